@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { idSchema, noteSchema } from './fields';
+import { measurementTypeSchema } from './measurements';
+
+export const severitySchema = z.enum(['low', 'medium', 'high']);
+export type Severity = z.infer<typeof severitySchema>;
+
+/** A number that a rule can watch, in its stored unit: steps, hours, bpm, mmHg, kg or mg/dL. */
+export const readingFieldSchema = z.enum([
+  'steps',
+  'sleep',
+  'heart_rate',
+  'systolic',
+  'diastolic',
+  'weight',
+  'glucose',
+]);
+export type ReadingField = z.infer<typeof readingFieldSchema>;
+
+export const watchSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('score'), assessmentId: idSchema }),
+  z.object({ kind: z.literal('answer'), assessmentId: idSchema, questionId: idSchema }),
+  z.object({ kind: z.literal('reading'), field: readingFieldSchema }),
+  z.object({ kind: z.literal('rise'), field: readingFieldSchema, days: z.int().min(1).max(90) }),
+  // The threshold is the number of days with no reading that raises the alert.
+  z.object({ kind: z.literal('no_reading'), type: measurementTypeSchema }),
+  z.object({ kind: z.literal('adherence') }),
+  // Built in, never part of a pathway: a vital sign outside the limits that the patient reported.
+  z.object({ kind: z.literal('out_of_range'), type: measurementTypeSchema }),
+]);
+export type Watch = z.infer<typeof watchSchema>;
+
+export const alertRuleSchema = z.object({
+  id: idSchema,
+  watch: watchSchema,
+  operator: z.enum(['gt', 'lt', 'eq']),
+  threshold: z.number().min(-1_000_000).max(1_000_000),
+  severity: severitySchema,
+  /** Shown to the patient. Empty where the rule is for staff alone. */
+  advice: noteSchema,
+});
+export type AlertRule = z.infer<typeof alertRuleSchema>;

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { alertRuleSchema } from './alertRules';
+import { idSchema, instantSchema, requiredNoteSchema } from './fields';
+
+export const alertBreachSchema = z.object({
+  id: idSchema,
+  value: z.number(),
+  /** The chosen answers in words, where the value is only their points. */
+  valueLabel: z.string().nullable(),
+  occurredAt: instantSchema,
+});
+export type AlertBreach = z.infer<typeof alertBreachSchema>;
+
+export const alertSchema = z.object({
+  id: idSchema,
+  /** The rule as it stood when the alert opened. */
+  rule: alertRuleSchema,
+  /** The question or the assessment that the rule watches, in its words at that time. */
+  subject: z.string().nullable(),
+  state: z.enum(['open', 'acknowledged', 'resolved']),
+  createdAt: instantSchema,
+  /** Newest first. */
+  breaches: z.array(alertBreachSchema),
+  handledByName: z.string().nullable(),
+  handledAt: instantSchema.nullable(),
+  note: z.string().nullable(),
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const resolveAlertRequestSchema = z.object({
+  note: requiredNoteSchema,
+  /** How many breaches were on the nurse's screen. */
+  seenBreaches: z.int32().min(0),
+});
+export type ResolveAlertRequest = z.infer<typeof resolveAlertRequestSchema>;

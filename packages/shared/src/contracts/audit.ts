@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** The part of a patient's record that was read or changed. */
+export const auditSubjectSchema = z.enum([
+  'alerts',
+  'answers',
+  'circle',
+  'details',
+  'devices',
+  'discharge',
+  'education',
+  'enrolment',
+  'entries',
+  'export',
+  'invite',
+  'plan',
+  'progress',
+  'readings',
+  'tasks',
+  'thresholds',
+  'updates',
+]);
+export type AuditSubject = z.infer<typeof auditSubjectSchema>;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import type { Problem } from '../text/problems';
+
+/** Lets the compiler check a problem's name where zod would take any string. */
+export function problem(name: Problem): { error: Problem } {
+  return { error: name };
+}
+
+// PostgreSQL stores neither a NUL nor half of a surrogate pair.
+const STORABLE_TEXT = /^[^\0\ud800-\udfff]*$/u;
+
+export const idSchema = z.uuid(problem('choiceRequired')).toLowerCase();
+
+const isPlausibleYear = (date: string): boolean => date >= '1900' && date < '2200';
+
+/** A calendar date with no time zone, such as `2027-01-31`. */
+export const dateSchema = z.iso
+  .date(problem('dateRequired'))
+  .refine(isPlausibleYear, problem('dateImplausible'));
+
+export const instantSchema = z.iso
+  .datetime({ offset: true, ...problem('dateRequired') })
+  .refine(isPlausibleYear, problem('dateImplausible'));
+
+export const textSchema = z
+  .string(problem('required'))
+  .trim()
+  .refine((text) => STORABLE_TEXT.test(text), problem('unreadableText'));
+
+export const lineSchema = textSchema.max(200, problem('lineTooLong'));
+export const requiredLineSchema = lineSchema.min(1, problem('required'));
+
+export const noteSchema = textSchema.max(2000, problem('noteTooLong'));
+export const requiredNoteSchema = noteSchema.min(1, problem('required'));
+
+/** Empty where the person gave no address. */
+export const emailSchema = lineSchema
+  .toLowerCase()
+  .refine((text) => text === '' || z.regexes.email.test(text), problem('emailInvalid'));

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { alertRuleSchema } from './alertRules';
+import {
+  idSchema,
+  lineSchema,
+  noteSchema,
+  problem,
+  requiredLineSchema,
+  requiredNoteSchema,
+  textSchema,
+} from './fields';
+import { questionnaireSchema } from './questions';
+
+/** The start date is day 1, so preparation uses 0 and below. */
+export const stageDaySchema = z.int().min(-365).max(3650);
+
+const longTextSchema = textSchema.max(20_000, problem('articleTooLong'));
+
+export const stageSchema = z.object({
+  id: idSchema,
+  name: requiredLineSchema,
+  startDayOffset: stageDaySchema,
+});
+export type Stage = z.infer<typeof stageSchema>;
+
+export const contentItemSchema = z.object({
+  id: idSchema,
+  stageId: idSchema,
+  kind: z.enum(['article', 'video']),
+  title: requiredLineSchema,
+  /** Markdown. */
+  body: longTextSchema,
+  releaseDayOffset: stageDaySchema,
+  /** The uploaded video file. The fields from here on are empty for an article. */
+  mediaId: idSchema.nullable(),
+  steps: z.array(requiredNoteSchema).max(30),
+  repetitions: lineSchema,
+  /** WebVTT. */
+  captions: longTextSchema,
+});
+export type ContentItem = z.infer<typeof contentItemSchema>;
+
+export const taskTemplateSchema = z.object({
+  id: idSchema,
+  stageId: idSchema,
+  title: requiredLineSchema,
+  instructions: noteSchema,
+  contentItemId: idSchema.nullable(),
+  frequency: z.enum(['once', 'daily', 'weekdays']),
+  dayFrom: stageDaySchema,
+  dayTo: stageDaySchema,
+  /** A course of medicine, say, neither shifts nor stops when staff move the stage. */
+  keepsDates: z.boolean(),
+});
+export type TaskTemplate = z.infer<typeof taskTemplateSchema>;
+
+export const assessmentSchema = questionnaireSchema.extend({
+  id: idSchema,
+  stageId: idSchema,
+  dueDayOffset: stageDaySchema,
+  repeat: z.object({ every: z.enum(['day', 'week']), lastDay: stageDaySchema }).nullable(),
+});
+export type Assessment = z.infer<typeof assessmentSchema>;
+
+/** Everything in one version of a pathway. An item keeps its id from version to version. */
+export const pathwayDefinitionSchema = z.object({
+  stages: z.array(stageSchema).max(30),
+  contentItems: z.array(contentItemSchema).max(200),
+  taskTemplates: z.array(taskTemplateSchema).max(200),
+  assessments: z.array(assessmentSchema).max(50),
+  alertRules: z.array(alertRuleSchema).max(100),
+});
+export type PathwayDefinition = z.infer<typeof pathwayDefinitionSchema>;
+
+export const pathwaySummarySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  treatment: z.string(),
+  /** A retired pathway keeps its patients and takes no new ones. */
+  isRetired: z.boolean(),
+  stages: z.array(stageSchema),
+});
+export type PathwaySummary = z.infer<typeof pathwaySummarySchema>;

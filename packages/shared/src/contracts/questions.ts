@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { idSchema, lineSchema, requiredLineSchema, requiredNoteSchema } from './fields';
+
+const amountSchema = z.number().min(-1_000_000).max(1_000_000);
+
+export const optionSchema = z.object({
+  id: idSchema,
+  label: requiredLineSchema,
+  points: amountSchema,
+});
+export type Option = z.infer<typeof optionSchema>;
+
+const questionBaseSchema = z.object({
+  id: idSchema,
+  text: requiredNoteSchema,
+  required: z.boolean(),
+  /** Zero keeps the question out of the score. */
+  weight: amountSchema,
+});
+
+export const questionSchema = z.discriminatedUnion('type', [
+  questionBaseSchema.extend({ type: z.literal('single'), options: z.array(optionSchema).max(30) }),
+  questionBaseSchema.extend({ type: z.literal('multi'), options: z.array(optionSchema).max(30) }),
+  questionBaseSchema.extend({
+    type: z.literal('scale'),
+    lowLabel: lineSchema,
+    highLabel: lineSchema,
+  }),
+  questionBaseSchema.extend({
+    type: z.literal('number'),
+    unit: lineSchema,
+    min: amountSchema.nullable(),
+    max: amountSchema.nullable(),
+  }),
+]);
+export type Question = z.infer<typeof questionSchema>;
+
+export const questionnaireSchema = z.object({
+  title: requiredLineSchema,
+  questions: z.array(questionSchema).max(100),
+  /** Turns the raw sum into the published score. Empty where the sum is the score. */
+  conversion: z.array(z.object({ raw: amountSchema, score: amountSchema })).max(500),
+});
+export type Questionnaire = z.infer<typeof questionnaireSchema>;
+
+/** An option's id, several of them, or a number, by the type of the question. */
+export const answerSchema = z.union([idSchema, z.array(idSchema).max(30), amountSchema]);
+export type Answer = z.infer<typeof answerSchema>;
+
+/** By question id. An unanswered question has no entry. */
+export const answersSchema = z.record(z.uuid(), answerSchema);
+export type Answers = z.infer<typeof answersSchema>;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { changeSchema } from './change';
+import { dateSchema, idSchema, instantSchema } from './fields';
+import { answersSchema, questionnaireSchema } from './questions';
+
+const turnSchema = z.object({ assessmentId: idSchema, versionId: idSchema, dueDate: dateSchema });
+
+export const pendingAssessmentSchema = questionnaireSchema.extend(turnSchema.shape);
+export type PendingAssessment = z.infer<typeof pendingAssessmentSchema>;
+
+/** A response is never edited, so its client id becomes its id. */
+export const responseRecordSchema = changeSchema.extend({
+  ...turnSchema.shape,
+  kind: z.literal('response'),
+  answers: answersSchema,
+});
+export type ResponseRecord = z.infer<typeof responseRecordSchema>;
+
+export const assessmentResponseSchema = questionnaireSchema.omit({ conversion: true }).extend({
+  id: idSchema,
+  answers: answersSchema,
+  /** Null where no question counts towards a score. */
+  score: z.number().nullable(),
+  submittedAt: instantSchema,
+  submittedByName: z.string().nullable(),
+});
+export type AssessmentResponse = z.infer<typeof assessmentResponseSchema>;

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { alertRuleSchema } from './alertRules';
+import { dateSchema, idSchema, instantSchema } from './fields';
+import { stageSchema } from './pathways';
+import { pendingAssessmentSchema } from './responses';
+import { taskSchema } from './tasks';
+
+/** A day in the provider's time zone. The phone only compares instants, and needs no zone data. */
+export const daySpanSchema = z.object({
+  date: dateSchema,
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+});
+export type DaySpan = z.infer<typeof daySpanSchema>;
+
+export const daySchema = daySpanSchema.extend({
+  stageDay: z.int(),
+  stage: stageSchema,
+  tasks: z.array(taskSchema),
+  assessments: z.array(pendingAssessmentSchema),
+});
+export type Day = z.infer<typeof daySchema>;
+
+export const todaySchema = daySchema.extend({
+  enrolmentId: idSchema,
+  stages: z.array(stageSchema),
+  isPaused: z.boolean(),
+  adherencePct: z.int().nullable(),
+  /** With this patient's own thresholds. The phone judges them for advice alone. */
+  rules: z.array(alertRuleSchema),
+});
+export type Today = z.infer<typeof todaySchema>;
+
+export const PLAN_DAYS = 7;
+
+/** What the phone needs to carry on with no signal: the days after today. */
+export const planSchema = z.object({ days: z.array(daySchema) });
+export type Plan = z.infer<typeof planSchema>;

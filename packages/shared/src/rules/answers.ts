@@ -1,0 +1,56 @@
+import { answerSchema, type Answer, type Option, type Question } from '../contracts/questions';
+import type { Problem } from '../text/problems';
+
+export const SCALE_STEPS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+
+/** A score with a question left out would look better, or worse, than the patient is. */
+export function isRequired(question: Question): boolean {
+  return question.required || question.weight !== 0;
+}
+
+export function answerProblem(question: Question, answer: Answer | undefined): Problem | null {
+  if (!isGiven(answer)) return isRequired(question) ? 'answerRequired' : null;
+  if (!fitsType(question, answer)) return 'answerDoesNotFit';
+  return typeof answer === 'number' && !isInRange(question, answer) ? 'answerOutOfRange' : null;
+}
+
+/** The number given, or the points of the choices. Null, never zero, where unanswered. */
+export function answerValue(question: Question, answer: Answer | undefined): number | null {
+  if (!isGiven(answer)) return null;
+  if (typeof answer === 'number') return answer;
+  return chosenOptions(question, answer).reduce((sum, option) => sum + option.points, 0);
+}
+
+/** Null where nothing was chosen, as for a scale or a number. */
+export function chosenLabels(question: Question, answer: Answer | undefined): string | null {
+  const labels = chosenOptions(question, answer).map((option) => option.label);
+  return labels.length === 0 ? null : labels.join('; ');
+}
+
+function chosenOptions(question: Question, answer: Answer | undefined): Option[] {
+  if (question.type !== 'single' && question.type !== 'multi') return [];
+  const chosenIds = [answer].flat();
+  return question.options.filter((option) => chosenIds.includes(option.id));
+}
+
+function isGiven(answer: Answer | undefined): answer is Answer {
+  return Array.isArray(answer) ? answer.length > 0 : answer !== undefined;
+}
+
+function fitsType(question: Question, answer: Answer): boolean {
+  switch (question.type) {
+    case 'single':
+      return typeof answer === 'string' && chosenOptions(question, answer).length === 1;
+    case 'multi':
+      return Array.isArray(answer) && chosenOptions(question, answer).length === answer.length;
+    case 'scale':
+    case 'number':
+      return typeof answer === 'number';
+  }
+}
+
+function isInRange(question: Question, answer: number): boolean {
+  if (question.type !== 'number') return SCALE_STEPS.includes(answer);
+  if (!answerSchema.safeParse(answer).success) return false;
+  return answer >= (question.min ?? -Infinity) && answer <= (question.max ?? Infinity);
+}

@@ -1,0 +1,28 @@
+import type { AlertRule } from '../contracts/alertRules';
+
+export interface Breach {
+  rule: AlertRule;
+  value: number;
+  /** The chosen answers in words, where the value is only their points. */
+  valueLabel: string | null;
+  /** The question or the assessment that the rule watches. */
+  subject: string | null;
+}
+
+/** Thresholds that staff set for one patient, by rule id. */
+export type PatientThresholds = Record<string, number>;
+
+export function isBreachedBy({ operator, threshold }: AlertRule, value: number): boolean {
+  switch (operator) {
+    case 'gt':
+      return value > threshold;
+    case 'lt':
+      return value < threshold;
+    case 'eq':
+      return value === threshold;
+  }
+}
+
+export function rulesForPatient(rules: AlertRule[], thresholds: PatientThresholds): AlertRule[] {
+  return rules.map((rule) => ({ ...rule, threshold: thresholds[rule.id] ?? rule.threshold }));
+}

@@ -1,0 +1,56 @@
+import type { PathwayDefinition } from '../contracts/pathways';
+import type { Task } from '../contracts/tasks';
+import type { Day, DaySpan } from '../contracts/today';
+import { pendingAssessments, type AnsweredTurns } from './assessmentTurns';
+import { stageDayOn, stageOn, type Schedule } from './stages';
+import { planTasks, type PlannedTask } from './taskPlan';
+
+export interface PathwayVersion extends PathwayDefinition {
+  versionId: string;
+}
+
+/** What the patient has already been given or has answered. */
+export interface History {
+  issuedOnceIds: string[];
+  answered: AnsweredTurns;
+}
+
+/** Days that have not begun, as the patient will find them if nothing changes. */
+export function forecastDays(
+  pathway: PathwayVersion,
+  schedule: Schedule,
+  spans: DaySpan[],
+  history: History
+): Day[] {
+  const dates = spans.map((span) => span.date);
+  const tasks = planTasks(pathway, schedule, dates, history.issuedOnceIds);
+  return spans.map((span) => ({
+    ...span,
+    stageDay: stageDayOn(schedule.startDate, span.date),
+    stage: stageOn(pathway.stages, schedule, span.date),
+    tasks: tasks.filter(({ date }) => date === span.date).map((task) => dueTask(pathway, task)),
+    assessments: pendingAssessments(pathway, schedule, span.date, history.answered),
+  }));
+}
+
+function dueTask(pathway: PathwayVersion, { template, date }: PlannedTask): Task {
+  return {
+    templateId: template.id,
+    versionId: pathway.versionId,
+    dueDate: date,
+    title: template.title,
+    instructions: template.instructions,
+    content: linkedContent(pathway, template.contentItemId),
+    state: 'due',
+    note: '',
+    completedBy: null,
+    completedAt: null,
+  };
+}
+
+function linkedContent(pathway: PathwayVersion, contentItemId: string | null): Task['content'] {
+  const item = pathway.contentItems.find((candidate) => candidate.id === contentItemId);
+  if (!item) return null;
+  const { id, kind, title, steps, repetitions } = item;
+  return { id, kind, title, steps, repetitions };
+}

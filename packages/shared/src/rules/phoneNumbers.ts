@@ -1,0 +1,16 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+
+/** The one stored spelling (E.164) of a number typed in any other. Null if it is no number. */
+export function normalisePhone(typed: string, country: string): string | null {
+  const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry, extract: false });
+  return phone?.isPossible() ? phone.number : null;
+}
+
+/** As people in `country` write it. Short numbers, such as 911, stay as they are. */
+export function formatPhone(stored: string, country: string): string {
+  const phone = parsePhoneNumberFromString(stored);
+  if (!phone) return stored;
+  const isLocal = phone.getPossibleCountries().some((possible) => possible === country);
+  return isLocal ? phone.formatNational() : phone.formatInternational();
+}

@@ -1,0 +1,5 @@
+import type { Role } from '../contracts/profile';
+
+export function isOnStaff(role: Role): boolean {
+  return role === 'staff' || role === 'admin';
+}

@@ -1,0 +1,23 @@
+import type { Language, Translated } from './language';
+import { accountProblems } from './problems/account';
+import { commonProblems } from './problems/common';
+import { measurementProblems } from './problems/measurements';
+import { pathwayProblems } from './problems/pathways';
+import { providerProblems } from './problems/provider';
+
+const problems = {
+  ...commonProblems,
+  ...accountProblems,
+  ...measurementProblems,
+  ...pathwayProblems,
+  ...providerProblems,
+};
+const problemsByName = new Map<string, Translated>(Object.entries(problems));
+
+/** What is wrong with an input. Schemas give these names as their messages. */
+export type Problem = keyof typeof problems;
+
+/** zod's own messages are written for programmers, so people get a general sentence instead. */
+export function describeProblem(message: string, language: Language): string {
+  return (problemsByName.get(message) ?? problems.invalid)[language];
+}

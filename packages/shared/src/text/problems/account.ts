@@ -1,0 +1,24 @@
+export const accountProblems = {
+  emailInvalid: {
+    en: 'Enter an e-mail address, such as name@example.com.',
+    es: 'Escriba un correo electrónico, como nombre@example.com.',
+  },
+  phoneInvalid: {
+    en: 'Enter a full phone number, with its area code.',
+    es: 'Escriba un número de teléfono completo, con su prefijo.',
+  },
+  emailNeededForInvite: {
+    en: 'Enter the e-mail address to send the invite to.',
+    es: 'Escriba el correo al que enviar la invitación.',
+  },
+  phoneNeededForInvite: {
+    en: 'Enter the phone number to send the invite to.',
+    es: 'Escriba el teléfono al que enviar la invitación.',
+  },
+  inviteCodeInvalid: {
+    en: 'The code has 8 letters and numbers.',
+    es: 'El código tiene 8 letras y números.',
+  },
+  passwordTooShort: { en: 'Use at least 10 characters.', es: 'Use al menos 10 caracteres.' },
+  passwordTooLong: { en: 'Use at most 128 characters.', es: 'Use 128 caracteres como máximo.' },
+};
