@@ -1,0 +1,35 @@
+import type { INestApplication } from '@nestjs/common';
+import { setTimeout } from 'node:timers/promises';
+import { Database } from '../../src/database/database';
+import { JobRunner } from '../../src/jobs/jobRunner';
+import type { MovableClock } from './movableClock';
+
+/** Moves the clock, and runs the jobs that would have come due on the way. */
+export async function travelTo(
+  app: INestApplication,
+  clock: MovableClock,
+  instant: Date
+): Promise<void> {
+  const database = app.get(Database);
+  await finishDueJobs(database);
+
+  const skippedMs = Math.max(0, instant.getTime() - clock.now().getTime());
+  await clock.set(instant);
+  // The job queue goes by PostgreSQL's own clock, so waiting jobs are brought forward instead.
+  await database.run(
+    `select graphile_worker.reschedule_jobs(array[id], run_at => run_at - $1::bigint * interval '1 ms')
+     from graphile_worker.jobs`,
+    [skippedMs]
+  );
+  await database.run(
+    'select graphile_worker.add_job(name, max_attempts => 1, job_key => name) from unnest($1::text[]) as name',
+    [app.get(JobRunner).recurring.map((job) => job.task)]
+  );
+  await finishDueJobs(database);
+}
+
+export async function finishDueJobs(database: Database): Promise<void> {
+  const dueJob = `select id from graphile_worker.jobs
+                  where locked_at is not null or (run_at <= now() and attempts < max_attempts)`;
+  while (await database.first(dueJob)) await setTimeout(10);
+}

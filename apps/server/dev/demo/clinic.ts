@@ -1,0 +1,41 @@
+import { pathwayDefinitionSchema } from '@mendalong/shared/contracts/pathways';
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import kneeReplacement from '../../src/features/starters/kneeReplacement.json' with { type: 'json' };
+import type { DevServer } from '../devServer';
+import { addPathway, addProvider, addStaffMember } from '../founding';
+import { DEMO_PASSWORD, demoAdmin, demoNurse } from './logins';
+
+export const DEMO_TIME_ZONE = 'America/New_York';
+
+/** Returns the id of the knee-replacement pathway. */
+export async function foundDemoClinic(server: DevServer, mediaDir: string): Promise<string> {
+  const providerId = await addProvider(server, {
+    name: 'Riverside Health',
+    timeZone: DEMO_TIME_ZONE,
+    country: 'US',
+    careTeamPhone: '+12025550100',
+    emergencyPhone: '911',
+    monitoringHours: 'Monday to Friday, 8 am to 6 pm',
+  });
+  await cp(new URL('riverside.png', import.meta.url), join(mediaDir, 'logos', 'riverside.png'));
+  await server.database.run(`update providers set logo_file = 'riverside.png' where id = $1`, [
+    providerId,
+  ]);
+
+  await addStaffMember(server, {
+    ...demoNurse,
+    providerId,
+    role: 'staff',
+    password: DEMO_PASSWORD,
+  });
+  await addStaffMember(server, {
+    ...demoAdmin,
+    providerId,
+    role: 'admin',
+    password: DEMO_PASSWORD,
+  });
+
+  const definition = pathwayDefinitionSchema.parse(kneeReplacement.definition);
+  return addPathway(server, { ...kneeReplacement, providerId, definition });
+}

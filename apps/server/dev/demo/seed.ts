@@ -1,0 +1,98 @@
+import type { Enrolled } from '@mendalong/shared/contracts/enrolments';
+import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
+import { finishDueJobs, travelTo } from '../clock/travel';
+import { createDevServer, type DevServer, type DevSettings } from '../devServer';
+import { bodyOf, signIn } from '../people/client';
+import { inviteCodeIn, redeem } from '../people/invitee';
+import type { Member } from '../people/member';
+import { StaffMember } from '../people/staffMember';
+import { DEMO_TIME_ZONE, foundDemoClinic } from './clinic';
+import { liveOneDay } from './liveOneDay';
+import { DEMO_PASSWORD, demoNurse } from './logins';
+import { demoPatients, emailOf, type DemoPatient } from './patients';
+
+const LONGEST_HISTORY_DAYS = 21;
+const FIRST_STAGE_DAY = -13;
+
+/** The clinic's past is lived day by day through the API, so it obeys every rule of the product. */
+export async function seedDemoClinicOnce(settings: DevSettings): Promise<void> {
+  const server = await createDevServer({ ...settings, logLevel: 'warn' });
+  await server.app.listen(0, '127.0.0.1');
+  try {
+    if (await server.database.first('select id from providers limit 1')) return;
+    console.log('Seeding the demo clinic…');
+    await liveHistory(server, await foundDemoClinic(server, settings.mediaDir));
+  } finally {
+    await server.app.close();
+  }
+}
+
+async function liveHistory(server: DevServer, pathwayId: string): Promise<void> {
+  const apiUrl = await server.app.getUrl();
+  const members = new Map<DemoPatient, Member>();
+
+  for (let daysAgo = LONGEST_HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
+    await travelTo(server.app, server.clock, new Date(Date.now() - daysAgo * DAY_MS));
+    const nurse = new StaffMember(apiUrl, await signIn(apiUrl, demoNurse.email, DEMO_PASSWORD));
+    await nurse.consent();
+
+    for (const patient of demoPatients.filter(
+      (candidate) => enrolledDaysAgo(candidate) === daysAgo
+    )) {
+      const member = await enrol(server, nurse, pathwayId, patient);
+      if (member) members.set(patient, member);
+    }
+    await Promise.all(
+      [...members].map(async ([patient, member]) => {
+        if (daysAgo > 0) await liveOneDay(member, patient);
+        else if (patient.painToday !== undefined)
+          await liveOneDay(member, patient, patient.painToday);
+      })
+    );
+    await resolveRecoveredAlerts(nurse);
+  }
+}
+
+function enrolledDaysAgo({ stageDay }: DemoPatient): number {
+  return Math.min(stageDay - FIRST_STAGE_DAY, LONGEST_HISTORY_DAYS);
+}
+
+async function enrol(
+  server: DevServer,
+  nurse: StaffMember,
+  pathwayId: string,
+  patient: DemoPatient
+): Promise<Member | null> {
+  const position = demoPatients.indexOf(patient);
+  const today = new Date().toLocaleDateString('sv', { timeZone: DEMO_TIME_ZONE });
+  const request = {
+    name: patient.name,
+    dateOfBirth: addDays('1952-04-17', position * 131),
+    channel: 'sms',
+    email: emailOf(patient),
+    phone: `+120255501${20 + position}`,
+    pathwayId,
+    startDate: addDays(today, 1 - patient.stageDay),
+  };
+  const { enrolmentId } = await bodyOf(nurse.post<Enrolled>('/enrolments', request));
+  if (patient.diligence === 0) return null;
+
+  await finishDueJobs(server.database);
+  const code = inviteCodeIn(server.inbox.messages, request.phone);
+  const member = await redeem(nurse.apiUrl, {
+    ...request,
+    enrolmentId,
+    code,
+    password: DEMO_PASSWORD,
+  });
+  return member.consent();
+}
+
+async function resolveRecoveredAlerts(nurse: StaffMember): Promise<void> {
+  const rows = await nurse.dashboard({ alert: 'low' });
+  for (const row of rows.filter(({ adherencePct }) => (adherencePct ?? 0) >= 70)) {
+    const alerts = await nurse.alertsOf(row);
+    const dip = alerts.find(({ rule, state }) => rule.severity === 'low' && state === 'open');
+    if (dip) await nurse.resolve(row, dip, 'Phoned. Back on track with the exercises.');
+  }
+}

@@ -1,0 +1,69 @@
+import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { fileURLToPath } from 'node:url';
+import type { LevelWithSilent } from 'pino';
+import { createServer } from '../src/createServer';
+import { Database } from '../src/database/database';
+import { migrate } from '../src/database/migrate';
+import { Logger } from '../src/services/logger';
+import { SmtpMailSender } from '../src/services/smtpMailSender';
+import { addClockRoutes } from './clock/clockRoutes';
+import { MovableClock } from './clock/movableClock';
+import { FakePushSender, FakeSmsSender } from './inbox/fakeSenders';
+import { Inbox } from './inbox/inbox';
+import { addInboxRoutes } from './inbox/inboxRoutes';
+import { listenForMail } from './inbox/mailListener';
+
+export interface DevSettings {
+  databaseUrl: string;
+  publicUrl: string;
+  mediaDir: string;
+}
+
+export interface DevServer {
+  app: NestFastifyApplication;
+  database: Database;
+  clock: MovableClock;
+  inbox: Inbox;
+}
+
+/** The real server with stand-ins handed in, and the `/dev` routes added. It is not listening yet. */
+export async function createDevServer({
+  logLevel,
+  ...settings
+}: DevSettings & { logLevel: LevelWithSilent }): Promise<DevServer> {
+  const logger = new Logger(logLevel);
+  await migrate(
+    settings.databaseUrl,
+    fileURLToPath(new URL('../migrations', import.meta.url)),
+    logger
+  );
+
+  const inbox = new Inbox();
+  const mail = await listenForMail(inbox);
+  const config = { ...settings, port: 0, smtpUrl: mail.url, mailFrom: 'care@mendalong.test' };
+  const database = Database.connect(config.databaseUrl, logger);
+  const clock = await MovableClock.load(database);
+
+  const app = await createServer({
+    config,
+    logger,
+    clock,
+    database,
+    mailSender: new SmtpMailSender(config),
+    pushSender: new FakePushSender(inbox),
+    smsSender: new FakeSmsSender(inbox),
+  });
+  // Only the preview needs this. A phone is not a browser.
+  app.enableCors({
+    origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER],
+  });
+
+  const server = { app, database, clock, inbox };
+  addInboxRoutes(app, inbox);
+  addClockRoutes(app, clock);
+  app.getHttpAdapter().getInstance().addHook('onClose', mail.close);
+  return server;
+}

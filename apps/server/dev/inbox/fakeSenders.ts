@@ -1,0 +1,18 @@
+import type { PushSender, SmsSender } from '../../src/services/senders';
+import type { Inbox } from './inbox';
+
+export class FakeSmsSender implements SmsSender {
+  constructor(private readonly inbox: Inbox) {}
+
+  send(phone: string, text: string): Promise<void> {
+    return this.inbox.receive({ channel: 'sms', to: phone, title: '', body: text });
+  }
+}
+
+export class FakePushSender implements PushSender {
+  constructor(private readonly inbox: Inbox) {}
+
+  send(userId: string, title: string, body: string): Promise<void> {
+    return this.inbox.receive({ channel: 'push', to: userId, title, body });
+  }
+}

@@ -1,0 +1,47 @@
+import type { Alert } from '@mendalong/shared/contracts/alerts';
+import type { DashboardFilter, DashboardRow } from '@mendalong/shared/contracts/dashboard';
+import type { Enrolled, PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type { Page } from '@mendalong/shared/contracts/paging';
+import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
+import type { Task } from '@mendalong/shared/contracts/tasks';
+import { bodyOf, Person, type Reply } from './client';
+
+export class StaffMember extends Person {
+  dashboard(filter: DashboardFilter = {}): Promise<DashboardRow[]> {
+    return this.firstPage('/dashboard', filter);
+  }
+
+  detailOf({ enrolmentId }: Enrolled): Promise<PatientDetail> {
+    return bodyOf(this.get(`/enrolments/${enrolmentId}`));
+  }
+
+  alertsOf({ enrolmentId }: Enrolled): Promise<Alert[]> {
+    return this.firstPage(`/enrolments/${enrolmentId}/alerts`);
+  }
+
+  tasksOf({ enrolmentId }: Enrolled): Promise<Task[]> {
+    return this.firstPage(`/enrolments/${enrolmentId}/tasks`);
+  }
+
+  responsesOf({ enrolmentId }: Enrolled): Promise<AssessmentResponse[]> {
+    return this.firstPage(`/enrolments/${enrolmentId}/responses`);
+  }
+
+  acknowledge({ enrolmentId }: Enrolled, alert: Alert): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/acknowledge`);
+  }
+
+  resolve({ enrolmentId }: Enrolled, alert: Alert, note = 'Phoned the patient.'): Promise<Reply> {
+    const request = { note, seenBreaches: alert.breaches.length };
+    return this.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/resolve`, request);
+  }
+
+  moveStage({ enrolmentId }: Enrolled, stageId: string | null): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/stage`, { stageId });
+  }
+
+  async firstPage<Item>(path: string, query?: object): Promise<Item[]> {
+    const { items } = await bodyOf(this.get<Page<Item>>(path, query));
+    return items;
+  }
+}

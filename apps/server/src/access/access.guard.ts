@@ -1,0 +1,32 @@
+import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { Refusal } from '../errors/refusal';
+import { Access } from './access';
+import { consentNeeded, notAllowed, signInExpired } from './access.reasons';
+import { SessionsService } from './sessions.service';
+import type { SignedInRequest } from './signedInUser';
+
+@Injectable()
+export class AccessGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly sessions: SessionsService
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const rule = this.reflector.get(Access, context.getHandler());
+    // A route that forgot to declare its access is closed to everyone.
+    if (!rule) throw new Refusal(notAllowed);
+    if (rule === 'public') return true;
+
+    const request = context.switchToHttp().getRequest<SignedInRequest>();
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const user = token ? await this.sessions.userFor(token) : undefined;
+    if (!user) throw new Refusal(signInExpired);
+    if (!rule.roles.includes(user.role)) throw new Refusal(notAllowed);
+    if (rule.needsConsent && !user.hasConsented) throw new Refusal(consentNeeded);
+
+    request.user = user;
+    return true;
+  }
+}

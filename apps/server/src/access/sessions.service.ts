@@ -1,0 +1,63 @@
+import type { Role } from '@mendalong/shared/contracts/profile';
+import { DAY_MS, HOUR_MS } from '@mendalong/shared/rules/calendar';
+import { steadySkew } from '@mendalong/shared/rules/clockSkew';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
+import { Injectable } from '@nestjs/common';
+import { Database, type Queryable } from '../database/database';
+import { Clock } from '../services/clock';
+import { hashSecret, newToken } from './secrets';
+import { SessionsRepository } from './sessions.repository';
+import type { SignedInUser } from './signedInUser';
+
+const STAFF_LIFETIME_MS = 12 * HOUR_MS;
+const MEMBER_IDLE_LIMIT_MS = 30 * DAY_MS;
+
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly sessions: SessionsRepository
+  ) {}
+
+  /** Returns the bearer token. */
+  async start(db: Queryable, user: { id: string; role: Role }): Promise<string> {
+    const token = newToken();
+    await this.sessions.insert(db, {
+      tokenHash: hashSecret(token),
+      userId: user.id,
+      createdAt: this.clock.now(),
+      expiresAt: this.clock.after(isOnStaff(user.role) ? STAFF_LIFETIME_MS : MEMBER_IDLE_LIMIT_MS),
+    });
+    return token;
+  }
+
+  async userFor(token: string): Promise<SignedInUser | undefined> {
+    const user = await this.sessions.findLive(this.database, hashSecret(token), this.clock.now());
+    if (!user || isOnStaff(user.role)) return user;
+
+    // At most once an hour, so that reading seldom costs a write.
+    const expiresAt = this.clock.after(MEMBER_IDLE_LIMIT_MS);
+    if (expiresAt.getTime() - Date.parse(user.expiresAt) > HOUR_MS) {
+      await this.sessions.extend(this.database, user.sessionId, expiresAt);
+    }
+    return user;
+  }
+
+  /** How far the server's clock is ahead of the phone that says it is now `phoneTime`. */
+  async measureClockSkew(user: SignedInUser, phoneTime: string): Promise<number> {
+    const skewMs = steadySkew(user.clockSkewMs, this.clock.now().getTime() - Date.parse(phoneTime));
+    if (skewMs !== user.clockSkewMs) {
+      await this.sessions.setClockSkew(this.database, user.sessionId, skewMs);
+    }
+    return skewMs;
+  }
+
+  end(user: SignedInUser): Promise<void> {
+    return this.sessions.delete(this.database, user.sessionId);
+  }
+
+  forgetExpired(): Promise<void> {
+    return this.sessions.deleteExpired(this.database, this.clock.now());
+  }
+}

@@ -1,0 +1,33 @@
+import { Module } from '@nestjs/common';
+import { AccessModule } from './access/access.module';
+import { AlertsModule } from './features/alerts/alerts.module';
+import { ConsentModule } from './features/consent/consent.module';
+import { DashboardModule } from './features/dashboard/dashboard.module';
+import { EnrolmentsModule } from './features/enrolments/enrolments.module';
+import { HealthModule } from './features/health/health.module';
+import { JoinModule } from './features/join/join.module';
+import { PatientsModule } from './features/patients/patients.module';
+import { PlanChangesModule } from './features/planChanges/planChanges.module';
+import { ResponsesModule } from './features/responses/responses.module';
+import { SignInModule } from './features/signIn/signIn.module';
+import { TasksModule } from './features/tasks/tasks.module';
+import { TodayModule } from './features/today/today.module';
+
+@Module({
+  imports: [
+    AccessModule,
+    AlertsModule,
+    ConsentModule,
+    DashboardModule,
+    EnrolmentsModule,
+    HealthModule,
+    JoinModule,
+    PatientsModule,
+    PlanChangesModule,
+    ResponsesModule,
+    SignInModule,
+    TasksModule,
+    TodayModule,
+  ],
+})
+export class AppModule {}

@@ -1,0 +1,30 @@
+import fastifyStatic from '@fastify/static';
+import { StandardSchemaValidationPipe } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module';
+import { CoreModule, type ServerParts } from './core.module';
+import { ErrorFilter } from './errors/error.filter';
+import { InvalidInput } from './errors/refusal';
+import { addReplyHeaders, logRequests } from './http/hooks';
+import { serveOpenApi } from './http/openApi';
+
+export async function createServer(parts: ServerParts): Promise<NestFastifyApplication> {
+  const app = await NestFactory.create<NestFastifyApplication>(
+    { module: AppModule, imports: [CoreModule.with(parts)] },
+    new FastifyAdapter(),
+    { logger: false, abortOnError: false }
+  );
+  app.useGlobalFilters(new ErrorFilter(parts.logger));
+  app.useGlobalPipes(
+    new StandardSchemaValidationPipe({ exceptionFactory: (issues) => new InvalidInput(issues) })
+  );
+
+  const fastify = app.getHttpAdapter().getInstance();
+  addReplyHeaders(fastify, parts.clock);
+  logRequests(fastify, parts.logger);
+  // No file has an address of its own: a route checks access and then calls `sendFile`.
+  await app.register(fastifyStatic, { root: parts.config.mediaDir, serve: false });
+  serveOpenApi(app);
+  return app;
+}

@@ -1,0 +1,43 @@
+import type { TaskCounts } from '@mendalong/shared/rules/adherence';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+export interface Standing extends TaskCounts {
+  enrolmentId: string;
+  /** Rules whose alert is unresolved, or was resolved too recently to be raised again. */
+  quietRuleIds: string[];
+}
+
+@Injectable()
+export class AdherenceRepository {
+  standings(
+    db: Queryable,
+    enrolmentIds: string[],
+    { firstDate, quietSince }: { firstDate: string; quietSince: Date }
+  ): Promise<Standing[]> {
+    return db.rows(
+      `select enrolment.id as "enrolmentId", counts.*,
+              array(
+                select rule_id from alerts
+                where enrolment_id = enrolment.id and (state <> 'resolved' or handled_at > $3)
+              ) as "quietRuleIds"
+       from unnest($1::uuid[]) as enrolment (id)
+       cross join lateral (
+         select count(*) filter (where state = 'done') as done,
+                count(*) filter (where state = 'skipped') as skipped,
+                count(*) filter (where state = 'missed') as missed
+         from task_instances where enrolment_id = enrolment.id and due_date >= $2
+       ) counts`,
+      [enrolmentIds, firstDate, quietSince]
+    );
+  }
+
+  async save(tx: Queryable, enrolmentIds: string[], percents: (number | null)[]): Promise<void> {
+    await tx.run(
+      `update enrolments set adherence_pct = latest.percent
+       from unnest($1::uuid[], $2::integer[]) as latest (id, percent)
+       where enrolments.id = latest.id and adherence_pct is distinct from latest.percent`,
+      [enrolmentIds, percents]
+    );
+  }
+}

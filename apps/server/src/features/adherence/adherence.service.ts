@@ -1,0 +1,65 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import {
+  ADHERENCE_QUIET_DAYS,
+  ADHERENCE_WINDOW_DAYS,
+  adherencePercent,
+  breachedAdherenceRules,
+} from '@mendalong/shared/rules/adherence';
+import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/breaches';
+import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import { Clock } from '../../services/clock';
+import { AlertingService } from '../alerting/alerting.service';
+import { AdherenceRepository, type Standing } from './adherence.repository';
+
+interface Patient {
+  enrolmentId: string;
+  thresholds: PatientThresholds;
+}
+
+@Injectable()
+export class AdherenceService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly adherence: AdherenceRepository,
+    private readonly alerting: AlertingService
+  ) {}
+
+  async recalculate(
+    tx: Queryable,
+    patients: Patient[],
+    rules: AlertRule[],
+    today: string
+  ): Promise<void> {
+    const thresholds = new Map(
+      patients.map((patient) => [patient.enrolmentId, patient.thresholds])
+    );
+    const standings = await this.adherence.standings(tx, [...thresholds.keys()], {
+      firstDate: addDays(today, 1 - ADHERENCE_WINDOW_DAYS),
+      quietSince: this.clock.ago(ADHERENCE_QUIET_DAYS * DAY_MS),
+    });
+    await this.adherence.save(
+      tx,
+      standings.map((standing) => standing.enrolmentId),
+      standings.map(adherencePercent)
+    );
+    for (const standing of standings) {
+      const ownRules = rulesForPatient(rules, thresholds.get(standing.enrolmentId) ?? {});
+      await this.alertIfLow(tx, standing, ownRules);
+    }
+  }
+
+  private async alertIfLow(tx: Queryable, standing: Standing, rules: AlertRule[]): Promise<void> {
+    const value = adherencePercent(standing);
+    if (value === null) return;
+
+    const breaches = breachedAdherenceRules(rules, value)
+      .filter((rule) => !standing.quietRuleIds.includes(rule.id))
+      .map((rule) => ({ rule, value, valueLabel: null, subject: null }));
+    await this.alerting.raise(tx, standing.enrolmentId, breaches, {
+      entryId: null,
+      occurredAt: this.clock.now().toISOString(),
+    });
+  }
+}

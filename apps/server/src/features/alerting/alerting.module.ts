@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
+import { AlertingRepository } from './alerting.repository';
+import { AlertingService } from './alerting.service';
+
+@Module({
+  imports: [AlertDeliveryModule],
+  providers: [AlertingRepository, AlertingService],
+  exports: [AlertingService],
+})
+export class AlertingModule {}

@@ -1,0 +1,73 @@
+import type { AlertRule, Severity } from '@mendalong/shared/contracts/alertRules';
+import type { Alert } from '@mendalong/shared/contracts/alerts';
+import type { Breach } from '@mendalong/shared/rules/breaches';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+export interface Cause {
+  /** The response or measurement that breached the rule, if one did. */
+  entryId: string | null;
+  occurredAt: string;
+}
+
+interface UnresolvedAlert {
+  id: string;
+  state: Alert['state'];
+  severity: Severity;
+}
+
+@Injectable()
+export class AlertingRepository {
+  findUnresolved(
+    db: Queryable,
+    enrolmentId: string,
+    ruleId: string
+  ): Promise<UnresolvedAlert | undefined> {
+    return db.first(
+      `select id, state, severity from alerts
+       where enrolment_id = $1 and rule_id = $2 and state <> 'resolved'`,
+      [enrolmentId, ruleId]
+    );
+  }
+
+  async open(tx: Queryable, enrolmentId: string, breach: Breach, now: Date): Promise<string> {
+    const { id } = await tx.one<{ id: string }>(
+      `insert into alerts (enrolment_id, rule, subject, created_at)
+       values ($1, $2, $3, $4) returning id`,
+      [enrolmentId, breach.rule, breach.subject, now]
+    );
+    return id;
+  }
+
+  /** An alert keeps the rule that it was made with, unless that would understate it. */
+  async reopen(tx: Queryable, alertId: string, highRule: AlertRule): Promise<void> {
+    await tx.run(
+      `update alerts
+       set state = 'open', handled_by = null, handled_at = null,
+           rule = case severity when 'high' then rule else $2 end
+       where id = $1`,
+      [alertId, highRule]
+    );
+  }
+
+  async attachBreach(tx: Queryable, alertId: string, breach: Breach, cause: Cause): Promise<void> {
+    await tx.run(
+      `insert into alert_breaches (alert_id, entry_id, value, value_label, occurred_at)
+       values ($1, $2, $3, $4, $5)`,
+      [alertId, cause.entryId, breach.value, breach.valueLabel, cause.occurredAt]
+    );
+  }
+
+  async recount(tx: Queryable, enrolmentId: string): Promise<void> {
+    await tx.run(
+      `update enrolments set (high_alerts, medium_alerts, low_alerts) = (
+         select count(*) filter (where severity = 'high'),
+                count(*) filter (where severity = 'medium'),
+                count(*) filter (where severity = 'low')
+         from alerts where enrolment_id = $1 and state <> 'resolved'
+       )
+       where id = $1`,
+      [enrolmentId]
+    );
+  }
+}

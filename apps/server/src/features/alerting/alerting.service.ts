@@ -1,0 +1,48 @@
+import type { Breach } from '@mendalong/shared/rules/breaches';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import { Clock } from '../../services/clock';
+import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
+import { AlertingRepository, type Cause } from './alerting.repository';
+
+/** Turns breaches of rules into alerts. The caller holds the enrolment's lock. */
+@Injectable()
+export class AlertingService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly alerts: AlertingRepository,
+    private readonly delivery: AlertDeliveryService
+  ) {}
+
+  async raise(tx: Queryable, enrolmentId: string, breaches: Breach[], cause: Cause): Promise<void> {
+    if (breaches.length === 0) return;
+    for (const breach of breaches) {
+      const alertId = await this.alertFor(tx, enrolmentId, breach);
+      await this.alerts.attachBreach(tx, alertId, breach, cause);
+    }
+    await this.recount(tx, enrolmentId);
+  }
+
+  /** Brings the dashboard's counts in line with the enrolment's alerts. */
+  recount(tx: Queryable, enrolmentId: string): Promise<void> {
+    return this.alerts.recount(tx, enrolmentId);
+  }
+
+  private async alertFor(tx: Queryable, enrolmentId: string, breach: Breach): Promise<string> {
+    const isHigh = breach.rule.severity === 'high';
+    const unresolved = await this.alerts.findUnresolved(tx, enrolmentId, breach.rule.id);
+    if (!unresolved) {
+      const alertId = await this.alerts.open(tx, enrolmentId, breach, this.clock.now());
+      if (isHigh) await this.delivery.begin(tx, alertId);
+      return alertId;
+    }
+
+    // The rule may have become high since its alert opened.
+    const isAlreadyCalling = unresolved.state === 'open' && unresolved.severity === 'high';
+    if (isHigh && !isAlreadyCalling) {
+      await this.alerts.reopen(tx, unresolved.id, breach.rule);
+      await this.delivery.begin(tx, unresolved.id);
+    }
+    return unresolved.id;
+  }
+}

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { AlertingModule } from '../alerting/alerting.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { AlertsController } from './alerts.controller';
+import { AlertsRepository } from './alerts.repository';
+import { AlertsService } from './alerts.service';
+
+@Module({
+  imports: [AlertingModule, SpacesModule],
+  controllers: [AlertsController],
+  providers: [AlertsRepository, AlertsService],
+})
+export class AlertsModule {}

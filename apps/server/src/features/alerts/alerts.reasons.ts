@@ -1,0 +1,15 @@
+import type { Reason } from '../../errors/refusal';
+
+export const alreadyResolved: Reason = {
+  status: 409,
+  code: 'alert_resolved',
+  en: 'This alert has already been resolved.',
+  es: 'Esta alerta ya está resuelta.',
+};
+
+export const unseenBreach: Reason = {
+  status: 409,
+  code: 'unseen_breach',
+  en: 'A new report arrived for this alert. Please look at it before resolving.',
+  es: 'Ha llegado un nuevo dato para esta alerta. Revíselo antes de resolverla.',
+};

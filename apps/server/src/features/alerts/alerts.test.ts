@@ -1,0 +1,112 @@
+import { describe, expect, it } from 'vitest';
+import { openClinic } from '../../../dev/testing/clinic';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+import { pain } from '../../../dev/testing/testPathway';
+
+const server = serverForTests();
+
+async function afterPain(level) {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const painCheck = await patient.assessment('Pain check');
+  const report = async (value) =>
+    patient.sync(await patient.responseRecord(painCheck, pain(value)));
+  await report(level);
+  const [alert] = await clinic.nurse.alertsOf(patient);
+  return { nurse: clinic.nurse, patient, alert, report };
+}
+
+it('raises nothing at the threshold itself', async () => {
+  const { alert } = await afterPain(7);
+
+  expect(alert).toBeUndefined();
+});
+
+it('keeps the patient and their answer out of the push', async () => {
+  const { nurse } = await afterPain(9);
+
+  const [{ title, body }] = await server.messagesTo(nurse.id);
+
+  expect(title + body).not.toMatch(/Margaret|pain|9/);
+});
+
+it('attaches a further breach to the unresolved alert', async () => {
+  const { nurse, patient, report } = await afterPain(9);
+
+  await report(10);
+
+  expect(await nurse.alertsOf(patient)).toMatchObject([
+    { breaches: [{ value: 10 }, { value: 9 }] },
+  ]);
+});
+
+it('reopens an acknowledged high alert on a new breach, and pushes again', async () => {
+  const { nurse, patient, alert, report } = await afterPain(9);
+  await server.messages();
+  await nurse.acknowledge(patient, alert);
+
+  await report(10);
+
+  expect(await nurse.alertsOf(patient)).toMatchObject([{ state: 'open' }]);
+  expect(await server.messagesTo(nurse.id)).toHaveLength(2);
+});
+
+it('opens a new alert after the last was resolved', async () => {
+  const { nurse, patient, alert, report } = await afterPain(9);
+  await nurse.resolve(patient, alert);
+
+  await report(8);
+
+  expect(await nurse.alertsOf(patient)).toMatchObject([{ state: 'open' }, { state: 'resolved' }]);
+});
+
+it('needs a note to resolve', async () => {
+  const { nurse, patient, alert } = await afterPain(9);
+
+  expect((await nurse.resolve(patient, alert, '  ')).status).toBe(400);
+});
+
+it('takes a resolved alert off the dashboard', async () => {
+  const { nurse, patient, alert } = await afterPain(9);
+
+  await nurse.resolve(patient, alert);
+
+  expect(await nurse.dashboard()).toMatchObject([{ openAlerts: { high: 0 } }]);
+});
+
+it('hides an alert from another provider’s staff', async () => {
+  const { patient, alert } = await afterPain(9);
+  const { nurse: outsider } = await openClinic(server);
+
+  expect((await outsider.acknowledge(patient, alert)).status).toBe(404);
+});
+
+describe('adherence below 60%', () => {
+  async function afterSkipping() {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    await patient.skip('Ankle pumps');
+    const [alert] = await clinic.nurse.alertsOf(patient);
+    return { clinic, patient, alert };
+  }
+
+  it('raises one low alert, however long it lasts', async () => {
+    const { clinic, patient } = await afterSkipping();
+
+    await clinic.daysLater(2);
+
+    expect(await clinic.nurse.alertsOf(patient)).toMatchObject([{ rule: { severity: 'low' } }]);
+  });
+
+  it.each([
+    [6, 1],
+    [7, 2],
+  ])('leaves, %i days after a resolve, %i in the history', async (days, total) => {
+    const { clinic, patient, alert } = await afterSkipping();
+    await clinic.nurse.resolve(patient, alert);
+
+    await clinic.daysLater(days);
+
+    expect(await clinic.nurse.alertsOf(patient)).toHaveLength(total);
+  });
+});

@@ -1,0 +1,27 @@
+import {
+  dashboardQuerySchema,
+  dashboardRowSchema,
+  type DashboardQuery,
+  type DashboardRow,
+} from '@mendalong/shared/contracts/dashboard';
+import { pageSchema, type Page } from '@mendalong/shared/contracts/paging';
+import { Controller, Get, Query } from '@nestjs/common';
+import { Allow, STAFF } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { Replies } from '../../http/replies';
+import { DashboardService } from './dashboard.service';
+
+@Controller('dashboard')
+export class DashboardController {
+  constructor(private readonly dashboard: DashboardService) {}
+
+  @Get()
+  @Allow(STAFF)
+  @Replies(pageSchema(dashboardRowSchema))
+  list(
+    @CurrentUser() staff: SignedInUser,
+    @Query({ schema: dashboardQuerySchema }) query: DashboardQuery
+  ): Promise<Page<DashboardRow>> {
+    return this.dashboard.list(staff, query);
+  }
+}

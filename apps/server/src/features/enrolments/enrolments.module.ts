@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { InvitesModule } from '../invites/invites.module';
+import { PathwaysModule } from '../pathways/pathways.module';
+import { PlanningModule } from '../planning/planning.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { UsersModule } from '../users/users.module';
+import { EnrolmentsController } from './enrolments.controller';
+import { EnrolmentsRepository } from './enrolments.repository';
+import { EnrolmentsService } from './enrolments.service';
+
+@Module({
+  imports: [InvitesModule, PathwaysModule, PlanningModule, SpacesModule, UsersModule],
+  controllers: [EnrolmentsController],
+  providers: [EnrolmentsRepository, EnrolmentsService],
+})
+export class EnrolmentsModule {}

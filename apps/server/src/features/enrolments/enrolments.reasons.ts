@@ -1,0 +1,15 @@
+import type { Reason } from '../../errors/refusal';
+
+export const alreadyEnrolled: Reason = {
+  status: 409,
+  code: 'already_enrolled',
+  en: 'This patient is already on that pathway with that start date.',
+  es: 'Este paciente ya está en ese programa con esa fecha de inicio.',
+};
+
+export const noInviteNeeded: Reason = {
+  status: 409,
+  code: 'no_invite_needed',
+  en: 'This patient is no longer waiting for an invite.',
+  es: 'Este paciente ya no está pendiente de una invitación.',
+};

@@ -1,0 +1,102 @@
+import type { Enrolled, EnrolRequest } from '@mendalong/shared/contracts/enrolments';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database, type Queryable } from '../../database/database';
+import { notFound } from '../../errors/reasons';
+import { InvalidInput, Refusal } from '../../errors/refusal';
+import { Clock } from '../../services/clock';
+import { InvitesService } from '../invites/invites.service';
+import { PathwaysRepository } from '../pathways/pathways.repository';
+import { PlanningService } from '../planning/planning.service';
+import { SpacesService } from '../spaces/spaces.service';
+import { ContactsService } from '../users/contacts.service';
+import { UsersRepository, type KnownUser } from '../users/users.repository';
+import { alreadyEnrolled, noInviteNeeded } from './enrolments.reasons';
+import { EnrolmentsRepository } from './enrolments.repository';
+
+const nameOrder = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
+
+@Injectable()
+export class EnrolmentsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly contacts: ContactsService,
+    private readonly enrolments: EnrolmentsRepository,
+    private readonly invites: InvitesService,
+    private readonly pathways: PathwaysRepository,
+    private readonly planning: PlanningService,
+    private readonly spaces: SpacesService,
+    private readonly users: UsersRepository
+  ) {}
+
+  enrol(staff: SignedInUser, request: EnrolRequest): Promise<Enrolled> {
+    if (new Date(request.dateOfBirth) > this.clock.now()) {
+      throw InvalidInput.at('dateOfBirth', 'dateImplausible');
+    }
+    return this.database.transaction(async (tx) => {
+      const isOffered = await this.pathways.takesPatients(tx, staff.providerId, request.pathwayId);
+      if (!isOffered) throw new Refusal(notFound);
+
+      const userId = await this.accountFor(tx, staff.providerId, request);
+      const enrolmentId = await this.enrolments.insert(
+        tx,
+        staff,
+        userId,
+        request,
+        this.clock.now()
+      );
+      if (!enrolmentId) throw new Refusal(alreadyEnrolled);
+
+      await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolment');
+      await this.planning.planToday(tx, enrolmentId);
+      await this.invites.issue(tx, {
+        userId,
+        enrolmentId,
+        purpose: 'patient',
+        channel: request.channel,
+      });
+      return { enrolmentId };
+    });
+  }
+
+  resendInvite(staff: SignedInUser, enrolmentId: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'invite', async (tx, space) => {
+      const target = { userId: space.patientId, enrolmentId };
+      const earlier = await this.invites.latest(tx, target);
+      if (!earlier || space.status !== 'invited') throw new Refusal(noInviteNeeded);
+      await this.invites.issue(tx, { ...target, purpose: 'patient', channel: earlier.channel });
+    });
+  }
+
+  /** A returning patient keeps their account. Anyone else on a taken address is refused. */
+  private async accountFor(
+    tx: Queryable,
+    providerId: string,
+    request: EnrolRequest
+  ): Promise<string> {
+    const { name, dateOfBirth, language } = request;
+    const contact = await this.contacts.read(tx, providerId, request);
+    const holders = await this.users.findByContact(tx, providerId, contact);
+
+    const returning = holders.find((holder) => isSamePerson(holder, request));
+    if (returning) {
+      await this.users.makePatient(tx, returning.id, dateOfBirth, contact);
+      return returning.id;
+    }
+    return this.users.insertInvited(
+      tx,
+      { providerId, role: 'patient', name, dateOfBirth, language, ...contact },
+      this.clock.now()
+    );
+  }
+}
+
+/** A carer's account has no date of birth, so their name alone decides. */
+function isSamePerson(user: KnownUser, { name, dateOfBirth }: EnrolRequest): boolean {
+  if (isOnStaff(user.role) || user.status === 'deleted') return false;
+  return (
+    nameOrder.compare(user.name, name) === 0 && (user.dateOfBirth ?? dateOfBirth) === dateOfBirth
+  );
+}

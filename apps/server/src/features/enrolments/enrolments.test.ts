@@ -1,0 +1,92 @@
+import { expect, it } from 'vitest';
+import { openClinic } from '../../../dev/testing/clinic';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+const enrol = async (clinic, options) =>
+  clinic.nurse.post('/enrolments', await clinic.enrolRequest(options));
+
+it('texts the invite to a number typed in its national spelling', async () => {
+  const clinic = await openClinic(server);
+
+  await enrol(clinic, { channel: 'sms', phone: '202 555 0143' });
+
+  expect(await server.messages()).toMatchObject([{ channel: 'sms', to: '+12025550143' }]);
+});
+
+it('writes the invite in the patient’s language', async () => {
+  const clinic = await openClinic(server);
+
+  await enrol(clinic, { language: 'es' });
+
+  expect(await server.messages()).toMatchObject([{ title: 'Su invitación a Mendalong' }]);
+});
+
+it('keeps the treatment out of the invite', async () => {
+  const clinic = await openClinic(server);
+
+  await clinic.invite();
+
+  expect(JSON.stringify(await server.messages())).not.toMatch(/Knee replacement/);
+});
+
+it('sends the invite once the mail server is back', async () => {
+  const clinic = await openClinic(server);
+  await server.setChannelsDown(['email']);
+  await enrol(clinic, { email: 'ada@example.test' });
+
+  await server.setChannelsDown([]);
+  await server.advance({ minutes: 1 });
+
+  expect(await server.messagesTo('ada@example.test')).toHaveLength(1);
+});
+
+it('refuses a different person on a taken e-mail address, whatever its case', async () => {
+  const clinic = await openClinic(server);
+  await enrol(clinic, { email: 'ada@example.test' });
+
+  const reply = await enrol(clinic, { name: 'Ben Ito', email: 'ADA@example.test' });
+
+  expect(reply.body.code).toBe('email_taken');
+});
+
+it('refuses a different person on a taken phone number, however it is spelt', async () => {
+  const clinic = await openClinic(server);
+  await enrol(clinic, { phone: '+12025550143' });
+
+  const reply = await enrol(clinic, { name: 'Ben Ito', phone: '(202) 555-0143' });
+
+  expect(reply.body.code).toBe('phone_taken');
+});
+
+it('gives a returning patient a second enrolment on the same account', async () => {
+  const clinic = await openClinic(server);
+  const { email, id } = await clinic.patient();
+
+  await enrol(clinic, { name: 'margaret okafor', email, stageDay: -5 });
+
+  expect(await server.sql('select id from enrolments where patient_id = $1', [id])).toHaveLength(2);
+});
+
+it('does not enrol twice when the same request is repeated', async () => {
+  const clinic = await openClinic(server);
+  await enrol(clinic, { email: 'ada@example.test' });
+
+  expect((await enrol(clinic, { email: 'ada@example.test' })).body.code).toBe('already_enrolled');
+});
+
+it('refuses a date of birth in the future', async () => {
+  const clinic = await openClinic(server);
+
+  expect((await enrol(clinic, { dateOfBirth: '2052-04-17' })).body.fields).toMatchObject([
+    { path: 'dateOfBirth' },
+  ]);
+});
+
+it('refuses another provider’s pathway', async () => {
+  const clinic = await openClinic(server);
+  const { pathwayId } = await openClinic(server);
+
+  expect((await enrol(clinic, { pathwayId })).status).toBe(404);
+});

@@ -1,0 +1,22 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { JobRunner } from '../../jobs/jobRunner';
+import { MessagingModule } from '../messaging/messaging.module';
+import { sendInviteJob } from './invites.jobs';
+import { InvitesRepository } from './invites.repository';
+import { InvitesService } from './invites.service';
+
+@Module({
+  imports: [MessagingModule],
+  providers: [InvitesRepository, InvitesService],
+  exports: [InvitesService],
+})
+export class InvitesModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly invites: InvitesService
+  ) {}
+
+  onModuleInit(): void {
+    this.runner.handle(sendInviteJob, ({ inviteId }) => this.invites.send(inviteId));
+  }
+}

@@ -1,0 +1,109 @@
+import { expect, it } from 'vitest';
+import { redeem } from '../../../dev/people/invitee';
+import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+const tryRedeem = (invitation, fields = {}) =>
+  server.visitor.post('/invites/redeem', { ...invitation, ...fields });
+
+async function invited(options = {}) {
+  const clinic = await openClinic(server);
+  return { clinic, invitation: await clinic.invite(options) };
+}
+
+it('does not use a code up by checking the date of birth', async () => {
+  const { invitation } = await invited();
+  await server.visitor.post('/invites/verify', invitation);
+
+  expect((await tryRedeem(invitation)).status).toBe(200);
+});
+
+it('refuses a code that has been used', async () => {
+  const { invitation } = await invited();
+  await tryRedeem(invitation);
+
+  expect(await tryRedeem(invitation)).toMatchObject({ status: 401, body: { code: 'invite_used' } });
+});
+
+it('voids a code after three wrong dates of birth', async () => {
+  const { invitation } = await invited();
+  for (const dateOfBirth of ['1950-01-01', '1950-01-02', '1950-01-03'])
+    await tryRedeem(invitation, { dateOfBirth });
+
+  expect((await tryRedeem(invitation)).body.reason).toBe('Ask your care team for a new invite.');
+});
+
+it('revokes the earlier code when the invite is resent', async () => {
+  const { clinic, invitation } = await invited();
+
+  await clinic.nurse.post(`/enrolments/${invitation.enrolmentId}/invite`);
+
+  expect((await tryRedeem(invitation)).body.code).toBe('invite_ended');
+});
+
+it.each([
+  ['short', 'nine char', 'Use at least 10 characters.'],
+  ['long', 'word '.repeat(26), 'Use at most 128 characters.'],
+  ['common', 'Qwertyuiop', expect.stringContaining('too easy to guess')],
+])('refuses a password that is too %s', async (_fault, password, reason) => {
+  const { invitation } = await invited();
+
+  expect((await tryRedeem(invitation, { password })).body.reason).toEqual(reason);
+});
+
+it('leaves the code usable after a refused password', async () => {
+  const { invitation } = await invited();
+  await tryRedeem(invitation, { password: 'qwertyuiop' });
+
+  expect((await tryRedeem(invitation)).status).toBe(200);
+});
+
+it('never resets the password of an existing account', async () => {
+  const clinic = await openClinic(server);
+  const { email } = await clinic.patient();
+
+  await tryRedeem(await clinic.invite({ email, stageDay: -5 }), {
+    password: 'another long phrase',
+  });
+
+  expect(
+    (await server.visitor.post('/auth/login', { identifier: email, password: PASSWORD })).status
+  ).toBe(200);
+});
+
+it('stores no code, token or password in the clear', async () => {
+  const { invitation } = await invited();
+  const { signedIn } = await redeem(server.url, invitation);
+
+  const stored = await server.sql(
+    `select encode(code_hash, 'escape') as code, encode(token_hash, 'escape') as token, password_hash
+     from invites join sessions using (user_id) join users on users.id = user_id`
+  );
+
+  expect(stored).toEqual([
+    {
+      code: expect.not.stringContaining(invitation.code),
+      token: expect.not.stringContaining(signedIn.token),
+      password_hash: expect.stringMatching(/^\$argon2id\$/),
+    },
+  ]);
+});
+
+it('keeps a patient out until they have consented', async () => {
+  const { invitation } = await invited();
+  const patient = await redeem(server.url, invitation);
+
+  expect(await patient.get('/today')).toMatchObject({
+    status: 403,
+    body: { code: 'consent_needed' },
+  });
+});
+
+it('refuses consent to any version but the current one', async () => {
+  const { invitation } = await invited();
+  const patient = await redeem(server.url, invitation);
+
+  expect((await patient.post('/consent', { version: 2 })).body.code).toBe('terms_changed');
+});

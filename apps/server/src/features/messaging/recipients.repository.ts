@@ -1,0 +1,22 @@
+import type { Language } from '@mendalong/shared/text/language';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+export interface Recipient {
+  email: string | null;
+  phone: string | null;
+  language: Language;
+  providerName: string;
+}
+
+@Injectable()
+export class RecipientsRepository {
+  get(db: Queryable, userId: string): Promise<Recipient> {
+    return db.one(
+      `select users.email, users.phone, users.language, providers.name as "providerName"
+       from users join providers on providers.id = users.provider_id
+       where users.id = $1`,
+      [userId]
+    );
+  }
+}

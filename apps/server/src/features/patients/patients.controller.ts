@@ -1,0 +1,22 @@
+import { patientDetailSchema, type PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import { Controller, Get } from '@nestjs/common';
+import { Allow, STAFF } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { IdParam } from '../../http/parameters';
+import { Replies } from '../../http/replies';
+import { PatientsService } from './patients.service';
+
+@Controller('enrolments/:enrolmentId')
+export class PatientsController {
+  constructor(private readonly patients: PatientsService) {}
+
+  @Get()
+  @Allow(STAFF)
+  @Replies(patientDetailSchema)
+  detail(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string
+  ): Promise<PatientDetail> {
+    return this.patients.detail(staff, enrolmentId);
+  }
+}

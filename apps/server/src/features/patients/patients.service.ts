@@ -1,0 +1,60 @@
+import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type { PassedOverTask } from '@mendalong/shared/contracts/tasks';
+import { addDays } from '@mendalong/shared/rules/calendar';
+import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
+import { passedOverTemplates } from '@mendalong/shared/rules/taskPlan';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import { InvitesService } from '../invites/invites.service';
+import { VersionsRepository } from '../pathways/versions.repository';
+import { IssuedWorkRepository } from '../planning/issuedWork.repository';
+import type { Space } from '../spaces/space';
+import { SpacesService } from '../spaces/spaces.service';
+import { PatientsRepository } from './patients.repository';
+
+@Injectable()
+export class PatientsService {
+  constructor(
+    private readonly database: Database,
+    private readonly invites: InvitesService,
+    private readonly issuedWork: IssuedWorkRepository,
+    private readonly patients: PatientsRepository,
+    private readonly spaces: SpacesService,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  async detail(staff: SignedInUser, enrolmentId: string): Promise<PatientDetail> {
+    const space = await this.spaces.read(staff, enrolmentId, 'details');
+    const { schedule, today } = space;
+    const pathway = await this.versions.get(this.database, space.versionId);
+    return {
+      ...(await this.patients.particulars(this.database, enrolmentId)),
+      enrolmentId,
+      status: space.status,
+      startDate: schedule.startDate,
+      stageDay: stageDayOn(schedule.startDate, today),
+      stage: stageOn(pathway.stages, schedule, today),
+      stages: pathway.stages,
+      isHeld: schedule.hold !== null,
+      hasHoldRunOut: hasHoldRunOut(pathway.stages, schedule, today),
+      adherencePct: space.adherencePct,
+      invite: await this.invites.latest(this.database, { userId: space.patientId, enrolmentId }),
+      passedOverTasks: await this.passedOverTasks(space, pathway),
+    };
+  }
+
+  private async passedOverTasks(space: Space, pathway: PathwayVersion): Promise<PassedOverTask[]> {
+    if (space.status !== 'active') return [];
+    const { enrolmentId, schedule, today } = space;
+    const issuedOnce = await this.issuedWork.issuedOnceBefore(
+      this.database,
+      [enrolmentId],
+      addDays(today, 1)
+    );
+    return passedOverTemplates(pathway, schedule, today, issuedOnce.get(enrolmentId) ?? []).map(
+      ({ id, title }) => ({ templateId: id, title })
+    );
+  }
+}

@@ -1,0 +1,85 @@
+import type { ContentItem } from '@mendalong/shared/contracts/pathways';
+import type { PlannedTask } from '@mendalong/shared/rules/taskPlan';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+export interface Release {
+  enrolmentId: string;
+  item: ContentItem;
+}
+
+/** The tasks and content that planning hands to patients, many enrolments to a statement. */
+@Injectable()
+export class IssuedWorkRepository {
+  /** The ids of the one-off templates already given, by enrolment. */
+  async issuedOnceBefore(
+    db: Queryable,
+    enrolmentIds: string[],
+    date: string
+  ): Promise<Map<string, string[]>> {
+    const rows = await db.rows<{ enrolmentId: string; templateIds: string[] }>(
+      `select enrolment_id as "enrolmentId", array_agg(template_id) as "templateIds"
+       from task_instances
+       where enrolment_id = any($1) and is_only_turn and due_date < $2
+         and not (is_withdrawn and state = 'due')
+       group by enrolment_id`,
+      [enrolmentIds, date]
+    );
+    return new Map(rows.map((row) => [row.enrolmentId, row.templateIds]));
+  }
+
+  /** A task that exists already comes back into the plan, in the new wording if it is still due. */
+  async issueTasks(
+    tx: Queryable,
+    versionId: string,
+    tasks: (PlannedTask & { enrolmentId: string })[]
+  ): Promise<void> {
+    await tx.run(
+      `insert into task_instances as task (version_id, enrolment_id, due_date, template_id, is_only_turn)
+       select $1, * from unnest($2::uuid[], $3::date[], $4::uuid[], $5::boolean[])
+       on conflict (enrolment_id, due_date, template_id) do update
+       set is_withdrawn = false,
+           is_only_turn = excluded.is_only_turn,
+           version_id = case task.state when 'due' then excluded.version_id else task.version_id end`,
+      [
+        versionId,
+        tasks.map((task) => task.enrolmentId),
+        tasks.map((task) => task.date),
+        tasks.map((task) => task.template.id),
+        tasks.map((task) => task.template.frequency === 'once'),
+      ]
+    );
+  }
+
+  async withdrawTasks(tx: Queryable, enrolmentIds: string[], date: string): Promise<void> {
+    await tx.run(
+      'update task_instances set is_withdrawn = true where enrolment_id = any($1) and due_date = $2',
+      [enrolmentIds, date]
+    );
+  }
+
+  /** Days before the last planned one were closed on an earlier night. */
+  async markMissed(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
+    await tx.run(
+      `update task_instances task set state = 'missed'
+       from enrolments enrolment
+       where enrolment.id = any($1) and task.enrolment_id = enrolment.id
+         and task.due_date >= enrolment.planned_through and task.due_date < $2
+         and task.state = 'due' and not task.is_withdrawn`,
+      [enrolmentIds, today]
+    );
+  }
+
+  async release(tx: Queryable, releases: Release[], today: string): Promise<void> {
+    await tx.run(
+      `insert into content_releases (enrolment_id, content_item_id, released_on)
+       select *, $3::date from unnest($1::uuid[], $2::uuid[])
+       on conflict do nothing`,
+      [
+        releases.map((release) => release.enrolmentId),
+        releases.map((release) => release.item.id),
+        today,
+      ]
+    );
+  }
+}

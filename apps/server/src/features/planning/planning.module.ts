@@ -1,0 +1,24 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { EVERY_MINUTE, JobRunner } from '../../jobs/jobRunner';
+import { AdherenceModule } from '../adherence/adherence.module';
+import { PathwaysModule } from '../pathways/pathways.module';
+import { IssuedWorkRepository } from './issuedWork.repository';
+import { PlanningRepository } from './planning.repository';
+import { PlanningService } from './planning.service';
+
+@Module({
+  imports: [AdherenceModule, PathwaysModule],
+  providers: [IssuedWorkRepository, PlanningRepository, PlanningService],
+  exports: [IssuedWorkRepository, PlanningService],
+})
+export class PlanningModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly planning: PlanningService
+  ) {}
+
+  onModuleInit(): void {
+    // Every minute, because each provider has a midnight of its own.
+    this.runner.repeat('begin_new_days', EVERY_MINUTE, () => this.planning.beginNewDays());
+  }
+}

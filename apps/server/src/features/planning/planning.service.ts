@@ -1,0 +1,144 @@
+import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
+import { contentReleasedBy } from '@mendalong/shared/rules/contentRelease';
+import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import { stageOn } from '@mendalong/shared/rules/stages';
+import { planTasks } from '@mendalong/shared/rules/taskPlan';
+import { Injectable } from '@nestjs/common';
+import { Database, type Queryable } from '../../database/database';
+import { Clock } from '../../services/clock';
+import { AdherenceService } from '../adherence/adherence.service';
+import { VersionsRepository } from '../pathways/versions.repository';
+import { idsOf, isBehind, type Enrolment } from './enrolment';
+import { IssuedWorkRepository, type Release } from './issuedWork.repository';
+import { PlanningRepository } from './planning.repository';
+
+const COHORT_SIZE = 500;
+
+/** Locked enrolments on one pathway, which therefore share a version and a date. */
+interface Cohort {
+  pathway: PathwayVersion;
+  today: string;
+  enrolments: Enrolment[];
+}
+
+/** Turns the shared rules' plan into each patient's stored tasks, content and stage. */
+@Injectable()
+export class PlanningService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly adherence: AdherenceService,
+    private readonly enrolments: PlanningRepository,
+    private readonly issuedWork: IssuedWorkRepository,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  /** The midnight job. Each cohort commits alone, so a stopped run loses nothing. */
+  async beginNewDays(): Promise<void> {
+    const pathways = await this.enrolments.pathwaysBehind(this.database, this.clock.now());
+    for (const { pathwayId, today } of pathways) {
+      let hasMore = true;
+      while (hasMore) hasMore = await this.catchUpNextCohort(pathwayId, today);
+    }
+  }
+
+  lock(tx: Queryable, enrolmentId: string): Promise<void> {
+    return this.enrolments.lock(tx, enrolmentId);
+  }
+
+  /** Locks the enrolment, and does the midnight job's work for it if that is still to come. */
+  async lockUpToDate(tx: Queryable, enrolmentId: string): Promise<Enrolment> {
+    await this.lock(tx, enrolmentId);
+    const enrolment = await this.get(tx, enrolmentId);
+    if (!isBehind(enrolment)) return enrolment;
+
+    await this.catchUp(tx, await this.cohortOf(tx, enrolment, [enrolment]));
+    return this.get(tx, enrolmentId);
+  }
+
+  /** Plans today afresh for a locked enrolment. Settled tasks and released content stay. */
+  async planToday(tx: Queryable, enrolmentId: string): Promise<void> {
+    const enrolment = await this.get(tx, enrolmentId);
+    const unplanned = { ...enrolment, plannedThrough: addDays(enrolment.today, -1) };
+    const cohort = await this.cohortOf(tx, enrolment, [unplanned]);
+
+    await this.issuedWork.withdrawTasks(tx, [enrolmentId], cohort.today);
+    await this.issueTasks(tx, cohort);
+    await this.issuedWork.release(tx, releasesSoFar(cohort), cohort.today);
+    await this.markPlanned(tx, cohort);
+  }
+
+  /** For a change of plan, which an offline phone will not know of for a while. */
+  async replan(tx: Queryable, enrolmentId: string): Promise<void> {
+    await this.planToday(tx, enrolmentId);
+    await this.enrolments.markPlanChanged(tx, [enrolmentId]);
+  }
+
+  private catchUpNextCohort(pathwayId: string, today: string): Promise<boolean> {
+    return this.database.transaction(async (tx) => {
+      const ids = await this.enrolments.lockBehind(tx, pathwayId, today, COHORT_SIZE);
+      const enrolments = await this.enrolments.list(tx, ids, this.clock.now());
+      if (!enrolments[0]) return false;
+      await this.catchUp(tx, await this.cohortOf(tx, enrolments[0], enrolments));
+      return true;
+    });
+  }
+
+  private async catchUp(tx: Queryable, cohort: Cohort): Promise<void> {
+    await this.issueTasks(tx, cohort);
+    await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), cohort.today);
+    await this.issuedWork.release(tx, newReleases(cohort), cohort.today);
+    await this.markPlanned(tx, cohort);
+    await this.adherence.recalculate(tx, joined(cohort), cohort.pathway.alertRules, cohort.today);
+  }
+
+  private async issueTasks(tx: Queryable, cohort: Cohort): Promise<void> {
+    const { pathway, today } = cohort;
+    const issuedOnce = await this.issuedWork.issuedOnceBefore(tx, idsOf(cohort.enrolments), today);
+    const tasks = joined(cohort).flatMap(({ enrolmentId, schedule, plannedThrough }) => {
+      const dates = datesFromTo(addDays(plannedThrough, 1), today);
+      const planned = planTasks(pathway, schedule, dates, issuedOnce.get(enrolmentId) ?? []);
+      return planned.map((task) => ({ enrolmentId, ...task }));
+    });
+    await this.issuedWork.issueTasks(tx, pathway.versionId, tasks);
+  }
+
+  private async markPlanned(tx: Queryable, { pathway, today, enrolments }: Cohort): Promise<void> {
+    const stageIds = enrolments.map(({ schedule }) => stageOn(pathway.stages, schedule, today).id);
+    await this.enrolments.markPlanned(tx, idsOf(enrolments), stageIds, today);
+  }
+
+  private async get(tx: Queryable, enrolmentId: string): Promise<Enrolment> {
+    const [enrolment] = await this.enrolments.list(tx, [enrolmentId], this.clock.now());
+    if (!enrolment) throw new Error('The enrolment is gone');
+    return enrolment;
+  }
+
+  private async cohortOf(
+    tx: Queryable,
+    { versionId, today }: Enrolment,
+    enrolments: Enrolment[]
+  ): Promise<Cohort> {
+    return { pathway: await this.versions.get(tx, versionId), today, enrolments };
+  }
+}
+
+/** Someone who is only invited moves through the stages, but is given nothing. */
+function joined({ enrolments }: Cohort): Enrolment[] {
+  return enrolments.filter((enrolment) => enrolment.status === 'active');
+}
+
+function releasesSoFar(cohort: Cohort): Release[] {
+  return joined(cohort).flatMap(({ enrolmentId, schedule }) =>
+    contentReleasedBy(cohort.pathway, schedule, cohort.today).map((item) => ({ enrolmentId, item }))
+  );
+}
+
+function newReleases(cohort: Cohort): Release[] {
+  return joined(cohort).flatMap(({ enrolmentId, schedule, plannedThrough }) => {
+    const earlier = contentReleasedBy(cohort.pathway, schedule, plannedThrough);
+    return contentReleasedBy(cohort.pathway, schedule, cohort.today)
+      .filter((item) => !earlier.includes(item))
+      .map((item) => ({ enrolmentId, item }));
+  });
+}

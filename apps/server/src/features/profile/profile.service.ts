@@ -1,0 +1,41 @@
+import type { SignedIn } from '@mendalong/shared/contracts/auth';
+import type { Profile } from '@mendalong/shared/contracts/profile';
+import { Injectable } from '@nestjs/common';
+import { signInExpired } from '../../access/access.reasons';
+import { SessionsService } from '../../access/sessions.service';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import { Refusal } from '../../errors/refusal';
+import { MessagingService } from '../messaging/messaging.service';
+import { ProvidersRepository } from '../providers/providers.repository';
+import { SpacesService } from '../spaces/spaces.service';
+import { UsersRepository } from '../users/users.repository';
+
+@Injectable()
+export class ProfileService {
+  constructor(
+    private readonly database: Database,
+    private readonly messaging: MessagingService,
+    private readonly providers: ProvidersRepository,
+    private readonly sessions: SessionsService,
+    private readonly spaces: SpacesService,
+    private readonly users: UsersRepository
+  ) {}
+
+  async get(user: SignedInUser): Promise<Profile> {
+    return {
+      user: await this.users.get(this.database, user.id),
+      provider: await this.providers.get(this.database, user.providerId),
+      offersSms: this.messaging.offersSms,
+      needsConsent: !user.hasConsented,
+      spaces: await this.spaces.listFor(user),
+    };
+  }
+
+  /** The reply to every way of signing in. */
+  async welcome(token: string): Promise<SignedIn> {
+    const user = await this.sessions.userFor(token);
+    if (!user) throw new Refusal(signInExpired);
+    return { outcome: 'signed_in', token, profile: await this.get(user) };
+  }
+}

@@ -1,0 +1,28 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { AlertingModule } from '../alerting/alerting.module';
+import { PathwaysModule } from '../pathways/pathways.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { RecordSavers } from '../sync/recordSavers';
+import { SyncModule } from '../sync/sync.module';
+import { ResponsesController } from './responses.controller';
+import { ResponsesRepository } from './responses.repository';
+import { ResponsesService } from './responses.service';
+
+@Module({
+  imports: [AlertingModule, PathwaysModule, SpacesModule, SyncModule],
+  controllers: [ResponsesController],
+  providers: [ResponsesRepository, ResponsesService],
+})
+export class ResponsesModule implements OnModuleInit {
+  constructor(
+    private readonly savers: RecordSavers,
+    private readonly responses: ResponsesService
+  ) {}
+
+  onModuleInit(): void {
+    this.savers.register('response', {
+      needsTaskPermission: true,
+      save: (delivery, records) => this.responses.save(delivery, records),
+    });
+  }
+}

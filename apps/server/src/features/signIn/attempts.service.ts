@@ -1,0 +1,42 @@
+import { DAY_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
+import { Injectable } from '@nestjs/common';
+import { hashSecret } from '../../access/secrets';
+import { Database } from '../../database/database';
+import { Clock } from '../../services/clock';
+import type { Account } from './accounts.repository';
+import { AttemptsRepository } from './attempts.repository';
+
+const ATTEMPTS_BEFORE_LOCK = 5;
+const LOCK_MS = 15 * MINUTE_MS;
+
+/** The lock: five failures in a row stop new sign-ins for 15 minutes. */
+@Injectable()
+export class AttemptsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly attempts: AttemptsRepository
+  ) {}
+
+  /** The key is an account's id, or an address with no account. False while it is locked. */
+  take(key: string): Promise<boolean> {
+    return this.attempts.take(this.database, hashSecret(key), {
+      limit: ATTEMPTS_BEFORE_LOCK,
+      now: this.clock.now(),
+      locksLapseBefore: this.clock.ago(LOCK_MS),
+    });
+  }
+
+  /** Signing in at one provider is no failure at another, where the same address has an account. */
+  async settle(tried: Account[], proven: Account[]): Promise<void> {
+    for (const account of tried) {
+      const keyHash = hashSecret(account.id);
+      if (proven.includes(account)) await this.attempts.clear(this.database, keyHash);
+      else await this.attempts.giveBack(this.database, keyHash);
+    }
+  }
+
+  forgetOld(): Promise<void> {
+    return this.attempts.deleteBefore(this.database, this.clock.ago(DAY_MS));
+  }
+}

@@ -1,0 +1,8 @@
+import type { Enrolment } from '../planning/enrolment';
+
+/** An enrolment, with what the user who entered it may do there. */
+export interface Space extends Enrolment {
+  /** Not always the account's role: a patient may also be their partner's carer. */
+  role: 'patient' | 'carer' | 'staff';
+  canCompleteTasks: boolean;
+}

@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { PlanningModule } from '../planning/planning.module';
+import { AuditRepository } from './audit.repository';
+import { SpacesRepository } from './spaces.repository';
+import { SpacesService } from './spaces.service';
+
+@Module({
+  imports: [PlanningModule],
+  providers: [AuditRepository, SpacesRepository, SpacesService],
+  exports: [SpacesService],
+})
+export class SpacesModule {}

@@ -1,0 +1,48 @@
+import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import type { Queryable } from '../../database/database';
+import type { Space } from './space';
+
+@Injectable()
+export class SpacesRepository {
+  find(
+    db: Queryable,
+    user: SignedInUser,
+    enrolmentId: string,
+    now: Date
+  ): Promise<Space | undefined> {
+    return db.first(
+      `select enrolment.*, ($5::timestamptz at time zone enrolment."timeZone")::date as today,
+              coalesce(member.role, 'staff') as role,
+              coalesce(member.can_complete_tasks, false) as "canCompleteTasks"
+       from enrolment_states enrolment
+       left join space_members member
+         on member.enrolment_id = $1 and member.user_id = $3
+        and (member.archived_at is null or member.archived_at > $5)
+       where enrolment."enrolmentId" = $1 and enrolment."providerId" = $2
+         and ($4 or member.user_id is not null)`,
+      [enrolmentId, user.providerId, user.id, isOnStaff(user.role), now]
+    );
+  }
+
+  /** Running episodes come first, and the user's own before those that they help with. */
+  listFor(db: Queryable, userId: string, now: Date): Promise<SpaceSummary[]> {
+    return db.rows(
+      `select enrolment.id as "enrolmentId", patient.name as "patientName",
+              pathway.name as "pathwayName", enrolment.start_date as "startDate", enrolment.status,
+              enrolment.start_date + (
+                select least(min(start_day_offset), 1) - 1 from stages where version_id = pathway.version_id
+              ) as "firstDate",
+              member.role, member.can_complete_tasks as "canCompleteTasks"
+       from space_members member
+       join enrolments enrolment on enrolment.id = member.enrolment_id
+       join users patient on patient.id = enrolment.patient_id
+       join pathways pathway on pathway.id = enrolment.pathway_id
+       where member.user_id = $1 and (member.archived_at is null or member.archived_at > $2)
+       order by enrolment.status = 'discharged', member.role = 'carer', enrolment.created_at desc`,
+      [userId, now]
+    );
+  }
+}

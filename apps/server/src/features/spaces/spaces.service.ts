@@ -1,0 +1,85 @@
+import type { AuditSubject } from '@mendalong/shared/contracts/audit';
+import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database, type Queryable } from '../../database/database';
+import { notFound } from '../../errors/reasons';
+import { Refusal } from '../../errors/refusal';
+import { Clock } from '../../services/clock';
+import { isBehind } from '../planning/enrolment';
+import { PlanningService } from '../planning/planning.service';
+import { AuditRepository } from './audit.repository';
+import type { Space } from './space';
+import { SpacesRepository } from './spaces.repository';
+
+/**
+ * The one way into a patient's record. It checks that the user belongs there, brings the plan up
+ * to today, and writes the audit log.
+ */
+@Injectable()
+export class SpacesService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly audit: AuditRepository,
+    private readonly planning: PlanningService,
+    private readonly spaces: SpacesRepository
+  ) {}
+
+  listFor(user: SignedInUser): Promise<SpaceSummary[]> {
+    return this.spaces.listFor(this.database, user.id, this.clock.now());
+  }
+
+  /** With no id, the user's first space. */
+  async read(
+    user: SignedInUser,
+    enrolmentId: string | undefined,
+    subject: AuditSubject
+  ): Promise<Space> {
+    const id = enrolmentId ?? (await this.listFor(user))[0]?.enrolmentId;
+    if (!id) throw new Refusal(notFound);
+
+    const space = await this.enter(this.database, user, id);
+    if (space.role !== 'patient') {
+      await this.audit.append(this.database, user, id, 'read', subject, this.clock.now());
+    }
+    if (!isBehind(space)) return space;
+    return {
+      ...space,
+      ...(await this.database.transaction((tx) => this.planning.lockUpToDate(tx, id))),
+    };
+  }
+
+  /** Runs the work in a transaction. Changes to one enrolment take turns. */
+  change<Result>(
+    user: SignedInUser,
+    enrolmentId: string,
+    subject: AuditSubject,
+    work: (tx: Queryable, space: Space) => Promise<Result>
+  ): Promise<Result> {
+    return this.database.transaction(async (tx) =>
+      work(tx, await this.lockForChange(tx, user, enrolmentId, subject))
+    );
+  }
+
+  /** As `change`, for work that has a transaction already. */
+  async lockForChange(
+    tx: Queryable,
+    user: SignedInUser,
+    enrolmentId: string,
+    subject: AuditSubject
+  ): Promise<Space> {
+    // Access is read under the lock, so a revocation that was waited for counts.
+    await this.planning.lock(tx, enrolmentId);
+    const space = await this.enter(tx, user, enrolmentId);
+    await this.audit.append(tx, user, enrolmentId, 'change', subject, this.clock.now());
+    if (!isBehind(space)) return space;
+    return { ...space, ...(await this.planning.lockUpToDate(tx, enrolmentId)) };
+  }
+
+  private async enter(db: Queryable, user: SignedInUser, enrolmentId: string): Promise<Space> {
+    const space = await this.spaces.find(db, user, enrolmentId, this.clock.now());
+    if (!space) throw new Refusal(notFound);
+    return space;
+  }
+}

@@ -1,0 +1,121 @@
+import type { ErrorReply } from '@mendalong/shared/contracts/errors';
+import {
+  syncRecordSchema,
+  type SyncRecord,
+  type SyncReply,
+  type SyncRequest,
+  type SyncResult,
+} from '@mendalong/shared/contracts/sync';
+import { correctedTime } from '@mendalong/shared/rules/clockSkew';
+import type { Language } from '@mendalong/shared/text/language';
+import { Injectable } from '@nestjs/common';
+import { SessionsService } from '../../access/sessions.service';
+import type { SignedInUser } from '../../access/signedInUser';
+import { isDataFault } from '../../database/failures';
+import { describeInvalidInput, describeReason } from '../../errors/errorReply';
+import { InvalidInput, Refusal, type Reason } from '../../errors/refusal';
+import { Clock } from '../../services/clock';
+import { Logger } from '../../services/logger';
+import { SpacesService } from '../spaces/spaces.service';
+import { ReceiptsRepository } from './receipts.repository';
+import { RecordSavers, type Delivery, type RefusedRecord } from './recordSavers';
+import { recordUnstorable } from './sync.reasons';
+
+@Injectable()
+export class SyncService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly logger: Logger,
+    private readonly receipts: ReceiptsRepository,
+    private readonly savers: RecordSavers,
+    private readonly sessions: SessionsService,
+    private readonly spaces: SpacesService
+  ) {}
+
+  async receive(user: SignedInUser, request: SyncRequest, language: Language): Promise<SyncReply> {
+    const arrival = this.clock.now();
+    const skewMs = await this.sessions.measureClockSkew(user, request.sentAt);
+
+    const refusals = new Map<string, ErrorReply>();
+    const records: SyncRecord[] = [];
+    for (const sent of request.records) {
+      const { data, error } = syncRecordSchema.safeParse(sent);
+      if (data)
+        records.push({ ...data, changedAt: correctedTime(data.changedAt, skewMs, arrival) });
+      else
+        refusals.set(
+          sent.clientId.toLowerCase(),
+          describeInvalidInput(new InvalidInput(error.issues), language)
+        );
+    }
+
+    for (const enrolmentId of new Set(records.map((record) => record.enrolmentId))) {
+      const batch = records.filter((record) => record.enrolmentId === enrolmentId);
+      for (const { clientId, reason } of await this.saveBatch(user, enrolmentId, batch)) {
+        refusals.set(clientId, describeReason(reason, language));
+      }
+    }
+
+    return {
+      results: request.records.map(({ clientId }) =>
+        resultOf(clientId, refusals.get(clientId.toLowerCase()))
+      ),
+    };
+  }
+
+  private async saveBatch(
+    user: SignedInUser,
+    enrolmentId: string,
+    records: SyncRecord[]
+  ): Promise<RefusedRecord[]> {
+    try {
+      return await this.spaces.change(user, enrolmentId, 'entries', (tx, space) =>
+        this.saveUnseen({ tx, user, space }, records)
+      );
+    } catch (error) {
+      if (error instanceof Refusal) return refuseAll(records, error.reason);
+      if (!isDataFault(error)) throw error;
+      if (records.length > 1) return this.saveOneByOne(user, enrolmentId, records);
+      this.logger.error('A record passed its contract but could not be stored', error);
+      return refuseAll(records, recordUnstorable);
+    }
+  }
+
+  /** Finds the record that the database will not take, so that it holds no other back. */
+  private async saveOneByOne(
+    user: SignedInUser,
+    enrolmentId: string,
+    records: SyncRecord[]
+  ): Promise<RefusedRecord[]> {
+    const refused: RefusedRecord[] = [];
+    for (const record of records)
+      refused.push(...(await this.saveBatch(user, enrolmentId, [record])));
+    return refused;
+  }
+
+  private async saveUnseen(delivery: Delivery, records: SyncRecord[]): Promise<RefusedRecord[]> {
+    const { tx, space } = delivery;
+    const byId = new Map(records.map((record) => [record.clientId, record]));
+    const unseenIds = await this.receipts.claim(tx, space.enrolmentId, [...byId.keys()]);
+    const unseen = [...byId.values()].filter((record) => unseenIds.has(record.clientId));
+
+    const refused = await this.savers.save(delivery, unseen);
+    if (refused.length > 0) {
+      await this.receipts.release(
+        tx,
+        space.enrolmentId,
+        refused.map(({ clientId }) => clientId)
+      );
+    }
+    return refused;
+  }
+}
+
+function refuseAll(records: SyncRecord[], reason: Reason): RefusedRecord[] {
+  return records.map(({ clientId }) => ({ clientId, reason }));
+}
+
+function resultOf(clientId: string, refusal: ErrorReply | undefined): SyncResult {
+  if (!refusal) return { clientId, status: 'saved' };
+  return { clientId, status: 'refused', code: refusal.code, reason: refusal.reason };
+}

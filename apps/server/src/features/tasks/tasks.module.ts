@@ -1,0 +1,28 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { AdherenceModule } from '../adherence/adherence.module';
+import { PathwaysModule } from '../pathways/pathways.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { RecordSavers } from '../sync/recordSavers';
+import { SyncModule } from '../sync/sync.module';
+import { TasksController } from './tasks.controller';
+import { TasksRepository } from './tasks.repository';
+import { TasksService } from './tasks.service';
+
+@Module({
+  imports: [AdherenceModule, PathwaysModule, SpacesModule, SyncModule],
+  controllers: [TasksController],
+  providers: [TasksRepository, TasksService],
+})
+export class TasksModule implements OnModuleInit {
+  constructor(
+    private readonly savers: RecordSavers,
+    private readonly tasks: TasksService
+  ) {}
+
+  onModuleInit(): void {
+    this.savers.register('task', {
+      needsTaskPermission: true,
+      save: (delivery, records) => this.tasks.save(delivery, records),
+    });
+  }
+}

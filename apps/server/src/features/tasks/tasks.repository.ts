@@ -1,0 +1,70 @@
+import type { Page } from '@mendalong/shared/contracts/paging';
+import type { Task, TaskRecord } from '@mendalong/shared/contracts/tasks';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import { PAGE_LIMIT, toPage } from '../../database/paging';
+import type { Space } from '../spaces/space';
+
+@Injectable()
+export class TasksRepository {
+  async page(db: Queryable, enrolmentId: string, offset: number): Promise<Page<Task>> {
+    const rows = await db.rows<{ task: Task }>(
+      `select task from visible_tasks where enrolment_id = $1
+       order by due_date desc, position limit $2 offset $3`,
+      [enrolmentId, PAGE_LIMIT, offset]
+    );
+    return toPage(
+      rows.map((row) => row.task),
+      offset
+    );
+  }
+
+  async exists(db: Queryable, record: TaskRecord): Promise<boolean> {
+    const task = await db.first(
+      `select state from task_instances
+       where enrolment_id = $1 and due_date = $2 and template_id = $3`,
+      [record.enrolmentId, record.dueDate, record.templateId]
+    );
+    return task !== undefined;
+  }
+
+  /** Adds nothing if the task exists, or its template was never on the patient's pathway. */
+  async addAsWithdrawn(tx: Queryable, space: Space, record: TaskRecord): Promise<void> {
+    await tx.run(
+      `insert into task_instances (enrolment_id, due_date, template_id, version_id, is_only_turn, is_withdrawn)
+       select $1, $2, template.id, template.version_id, template.frequency = 'once', true
+       from task_templates template
+       join pathway_versions version on version.id = template.version_id
+       where template.id = $3 and version.id = $4 and version.pathway_id = $5
+       on conflict do nothing`,
+      [space.enrolmentId, record.dueDate, record.templateId, record.versionId, space.pathwayId]
+    );
+  }
+
+  /** Being missed is no change by a person, so any tick beats it. A past day's undo is a miss. */
+  async applyIfLatest(
+    tx: Queryable,
+    record: TaskRecord,
+    userId: string,
+    today: string
+  ): Promise<void> {
+    const isUndo = record.state === 'due';
+    await tx.run(
+      `update task_instances
+       set state = case when $4 = 'due' and due_date < $8 and not is_withdrawn then 'missed' else $4 end,
+           note = $5, completed_by = $6, changed_at = $7
+       where enrolment_id = $1 and due_date = $2 and template_id = $3
+         and (changed_at is null or changed_at <= $7)`,
+      [
+        record.enrolmentId,
+        record.dueDate,
+        record.templateId,
+        record.state,
+        isUndo ? '' : record.note,
+        isUndo ? null : userId,
+        record.changedAt,
+        today,
+      ]
+    );
+  }
+}

@@ -1,0 +1,54 @@
+import type { Page } from '@mendalong/shared/contracts/paging';
+import type { Task, TaskRecord } from '@mendalong/shared/contracts/tasks';
+import { PLAN_DAYS } from '@mendalong/shared/contracts/today';
+import { addDays } from '@mendalong/shared/rules/calendar';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import type { Reason } from '../../errors/refusal';
+import { AdherenceService } from '../adherence/adherence.service';
+import { VersionsRepository } from '../pathways/versions.repository';
+import type { Space } from '../spaces/space';
+import { SpacesService } from '../spaces/spaces.service';
+import { saveEach, type Delivery, type RefusedRecord } from '../sync/recordSavers';
+import { dayNotBegun, taskNotInPlan } from './tasks.reasons';
+import { TasksRepository } from './tasks.repository';
+
+@Injectable()
+export class TasksService {
+  constructor(
+    private readonly database: Database,
+    private readonly adherence: AdherenceService,
+    private readonly spaces: SpacesService,
+    private readonly tasks: TasksRepository,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  async list(staff: SignedInUser, enrolmentId: string, offset: number): Promise<Page<Task>> {
+    const space = await this.spaces.read(staff, enrolmentId, 'tasks');
+    return this.tasks.page(this.database, space.enrolmentId, offset);
+  }
+
+  async save(delivery: Delivery, records: TaskRecord[]): Promise<RefusedRecord[]> {
+    const refused = await saveEach(records, (record) => this.saveOne(delivery, record));
+
+    const { tx, space } = delivery;
+    const rules = await this.versions.rules(tx, space.versionId);
+    await this.adherence.recalculate(tx, [space], rules, space.plannedThrough);
+    return refused;
+  }
+
+  private async saveOne({ tx, user, space }: Delivery, record: TaskRecord): Promise<Reason | null> {
+    if (record.dueDate > space.today) return dayNotBegun;
+    if (mayBeFromEarlierPlan(space, record)) await this.tasks.addAsWithdrawn(tx, space, record);
+    if (!(await this.tasks.exists(tx, record))) return taskNotInPlan;
+
+    await this.tasks.applyIfLatest(tx, record, user.id, space.today);
+    return null;
+  }
+}
+
+/** An offline phone follows the plan that it downloaded, and staff need to see what was done. */
+function mayBeFromEarlierPlan({ planChangedOn }: Space, { dueDate }: TaskRecord): boolean {
+  return planChangedOn !== null && dueDate <= addDays(planChangedOn, PLAN_DAYS);
+}

@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { PathwaysModule } from '../pathways/pathways.module';
+import { PlanningModule } from '../planning/planning.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { TodayController } from './today.controller';
+import { TodayRepository } from './today.repository';
+import { TodayService } from './today.service';
+
+@Module({
+  imports: [PathwaysModule, PlanningModule, SpacesModule],
+  controllers: [TodayController],
+  providers: [TodayRepository, TodayService],
+})
+export class TodayModule {}

@@ -1,0 +1,43 @@
+import type { Task } from '@mendalong/shared/contracts/tasks';
+import type { DaySpan } from '@mendalong/shared/contracts/today';
+import type { AnsweredTurns } from '@mendalong/shared/rules/assessmentTurns';
+import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import type { Space } from '../spaces/space';
+
+interface TodayRow extends Pick<
+  PathwayVersion,
+  'versionId' | 'stages' | 'assessments' | 'alertRules'
+> {
+  span: DaySpan;
+  answered: AnsweredTurns;
+  tasks: Task[];
+}
+
+@Injectable()
+export class TodayRepository {
+  today(db: Queryable, space: Space): Promise<TodayRow> {
+    return db.one(
+      `select "versionId", stages, assessments, "alertRules", day_span($3, $4) as span,
+              (select answered from answered_turns($1, $2)),
+              (select coalesce(json_agg(task order by position), '[]')
+               from visible_tasks where enrolment_id = $1 and due_date = $3) as tasks
+       from pathway_definitions where "versionId" = $2`,
+      [space.enrolmentId, space.versionId, space.today, space.timeZone]
+    );
+  }
+
+  ahead(
+    db: Queryable,
+    space: Space,
+    dates: string[]
+  ): Promise<{ spans: DaySpan[]; answered: AnsweredTurns }> {
+    return db.one(
+      `select answered,
+              (select json_agg(day_span(date, $4) order by date) from unnest($3::date[]) as date) as spans
+       from answered_turns($1, $2)`,
+      [space.enrolmentId, space.versionId, dates, space.timeZone]
+    );
+  }
+}

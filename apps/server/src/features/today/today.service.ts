@@ -1,0 +1,64 @@
+import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/today';
+import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
+import { rulesForPatient } from '@mendalong/shared/rules/breaches';
+import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
+import { forecastDays } from '@mendalong/shared/rules/forecast';
+import { stageDayOn, stageOn, type Schedule } from '@mendalong/shared/rules/stages';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import { VersionsRepository } from '../pathways/versions.repository';
+import { IssuedWorkRepository } from '../planning/issuedWork.repository';
+import type { Space } from '../spaces/space';
+import { SpacesService } from '../spaces/spaces.service';
+import { TodayRepository } from './today.repository';
+
+@Injectable()
+export class TodayService {
+  constructor(
+    private readonly database: Database,
+    private readonly days: TodayRepository,
+    private readonly issuedWork: IssuedWorkRepository,
+    private readonly spaces: SpacesService,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  async today(user: SignedInUser, enrolmentId?: string): Promise<Today> {
+    const space = await this.spaces.read(user, enrolmentId, 'plan');
+    const { span, tasks, answered, ...pathway } = await this.days.today(this.database, space);
+    const schedule = scheduleOf(space);
+    return {
+      ...span,
+      enrolmentId: space.enrolmentId,
+      stageDay: stageDayOn(schedule.startDate, space.today),
+      stage: stageOn(pathway.stages, schedule, space.today),
+      stages: pathway.stages,
+      isPaused: space.schedule.isPaused,
+      adherencePct: space.adherencePct,
+      rules: rulesForPatient(pathway.alertRules, space.thresholds),
+      tasks,
+      assessments: pendingAssessments(pathway, schedule, space.today, answered),
+    };
+  }
+
+  async plan(user: SignedInUser, enrolmentId?: string): Promise<Plan> {
+    const space = await this.spaces.read(user, enrolmentId, 'plan');
+    const tomorrow = addDays(space.today, 1);
+    const dates = datesFromTo(tomorrow, addDays(space.today, PLAN_DAYS));
+
+    const pathway = await this.versions.get(this.database, space.versionId);
+    const { spans, answered } = await this.days.ahead(this.database, space, dates);
+    const issuedOnce = await this.issuedWork.issuedOnceBefore(
+      this.database,
+      [space.enrolmentId],
+      tomorrow
+    );
+    const history = { answered, issuedOnceIds: issuedOnce.get(space.enrolmentId) ?? [] };
+    return { days: forecastDays(pathway, scheduleOf(space), spans, history) };
+  }
+}
+
+/** After a discharge, as during a pause, nothing is asked of the patient. */
+function scheduleOf({ schedule, status }: Space): Schedule {
+  return { ...schedule, isPaused: schedule.isPaused || status === 'discharged' };
+}

@@ -1,0 +1,103 @@
+import type { Role, User } from '@mendalong/shared/contracts/profile';
+import type { Language } from '@mendalong/shared/text/language';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import { violatedConstraint } from '../../database/failures';
+import { Refusal } from '../../errors/refusal';
+import { emailTaken, phoneTaken } from './users.reasons';
+
+export interface Contact {
+  email: string | null;
+  phone: string | null;
+}
+
+export interface NewUser extends Contact {
+  providerId: string;
+  role: Role;
+  name: string;
+  dateOfBirth: string | null;
+  language: Language;
+}
+
+export interface KnownUser {
+  id: string;
+  role: Role;
+  status: 'invited' | 'active' | 'deactivated' | 'deleted';
+  name: string;
+  dateOfBirth: string | null;
+}
+
+@Injectable()
+export class UsersRepository {
+  get(db: Queryable, userId: string): Promise<User> {
+    return db.one(
+      `select id, role, name, email, phone, language,
+              weight_unit as "weightUnit", glucose_unit as "glucoseUnit"
+       from users where id = $1`,
+      [userId]
+    );
+  }
+
+  /** Two accounts, where the e-mail address is one person's and the phone number another's. */
+  findByContact(db: Queryable, providerId: string, contact: Contact): Promise<KnownUser[]> {
+    return db.rows(
+      `select id, role, status, name, date_of_birth as "dateOfBirth"
+       from users where provider_id = $1 and (email = $2 or phone = $3)`,
+      [providerId, contact.email, contact.phone]
+    );
+  }
+
+  /** The account has no credentials until its invite is redeemed. */
+  async insertInvited(db: Queryable, user: NewUser, now: Date): Promise<string> {
+    const { id } = await db
+      .one<{ id: string }>(
+        `insert into users (provider_id, role, name, email, phone, date_of_birth, language, created_at, weight_unit)
+         select id, $2, $3, $4, $5, $6, $7, $8, case country when 'US' then 'lb' else 'kg' end
+         from providers where id = $1
+         returning id`,
+        [
+          user.providerId,
+          user.role,
+          user.name,
+          user.email,
+          user.phone,
+          user.dateOfBirth,
+          user.language,
+          now,
+        ]
+      )
+      .catch(refuseTakenContact);
+    return id;
+  }
+
+  async activate(db: Queryable, userId: string, passwordHash: string): Promise<boolean> {
+    const changed = await db.run(
+      `update users set status = 'active', password_hash = $2 where id = $1 and status = 'invited'`,
+      [userId, passwordHash]
+    );
+    return changed === 1;
+  }
+
+  /** An address that staff left empty stays as it was. */
+  async makePatient(
+    db: Queryable,
+    userId: string,
+    dateOfBirth: string,
+    contact: Contact
+  ): Promise<void> {
+    await db
+      .run(
+        `update users
+         set role = 'patient', date_of_birth = $2, email = coalesce($3, email), phone = coalesce($4, phone)
+         where id = $1`,
+        [userId, dateOfBirth, contact.email, contact.phone]
+      )
+      .catch(refuseTakenContact);
+  }
+}
+
+export function refuseTakenContact(error: unknown): never {
+  if (violatedConstraint(error) === 'users_email_key') throw new Refusal(emailTaken);
+  if (violatedConstraint(error) === 'users_phone_key') throw new Refusal(phoneTaken);
+  throw error;
+}

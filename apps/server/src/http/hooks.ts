@@ -1,0 +1,27 @@
+import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
+import type { FastifyInstance } from 'fastify';
+import type { Clock } from '../services/clock';
+import type { Logger } from '../services/logger';
+
+export function addReplyHeaders(fastify: FastifyInstance, clock: Clock): void {
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
+    // A phone's HTTP cache is not encrypted.
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+}
+
+/** Logs the route's pattern, because the address itself may hold a code or a searched name. */
+export function logRequests(fastify: FastifyInstance, logger: Logger): void {
+  fastify.addHook('onResponse', (request, reply, done) => {
+    logger.info('Request', {
+      requestId: request.id,
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      milliseconds: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+}
