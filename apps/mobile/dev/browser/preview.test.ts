@@ -1,0 +1,51 @@
+import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { pain } from '@mendalong/server/dev/testing/testPathway';
+import { expect, it } from 'vitest';
+import { previewForTests } from './previewForTests';
+
+const preview = previewForTests();
+const { server } = preview;
+const patiently = { timeout: 15_000 };
+
+it('leads from an invite link to Today', async () => {
+  const clinic = await openClinic(server);
+  const { code, dateOfBirth } = await clinic.invite({ stageDay: 3 });
+  const page = await preview.open(`/join/${code}`);
+
+  await page.getByRole('button', { name: 'Your date of birth' }).click();
+  await page.getByLabel('YYYY-MM-DD').fill(dateOfBirth);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByLabel('New password').fill(PASSWORD);
+  await page.getByRole('button', { name: 'Create my account' }).click();
+  await page.getByRole('button', { name: 'I accept' }).click();
+
+  expect(await page.getByText(/^Day \d+$/).textContent()).toBe('Day 3');
+});
+
+it('keeps a tick through a reload while the server is out of reach', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const page = await preview.signIn(patient.email);
+  await page.getByText('Ankle pumps').waitFor();
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await page.getByRole('checkbox', { name: 'Ankle pumps' }).click();
+  await page.getByText('1 of 2 done').waitFor();
+
+  await page.reload();
+
+  expect(await page.getByRole('checkbox', { name: 'Ankle pumps' }).isChecked()).toBe(true);
+});
+
+it('lets a nurse acknowledge an alert', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await patient.answer('Pain check', pain(9));
+  const page = await preview.signIn(clinic.nurse.email);
+
+  await page.getByRole('button', { name: 'Margaret Okafor' }).click();
+  await page.getByRole('button', { name: 'Acknowledge' }).click();
+
+  await expect
+    .poll(() => clinic.nurse.alertsOf(patient), patiently)
+    .toMatchObject([{ state: 'acknowledged' }]);
+});

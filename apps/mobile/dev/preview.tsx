@@ -1,0 +1,36 @@
+// Lets the icon font load in a browser.
+import 'expo-font';
+import { registerRootComponent } from 'expo';
+import { App } from '../src/App';
+import { nativeCrypto } from '../src/services/crypto/nativeCrypto';
+import type { DeviceServices } from '../src/services/deviceServices';
+import { createNativeNetwork } from '../src/services/network/nativeNetwork';
+import { nativeSystem } from '../src/services/system/nativeSystem';
+import { StandInHaptics } from './standIns/haptics';
+import { StandInSecureStore, StandInStorage } from './standIns/storage';
+import { TypedDatePicker } from './standIns/TypedDatePicker';
+
+// Browser tests point each tab at a server of their own.
+const apiUrl = sessionStorage.getItem('apiUrl') ?? 'http://localhost:3000';
+
+// Each browser tab is a phone of its own, so a nurse and a patient can be open side by side.
+const device: DeviceServices = {
+  apiUrl,
+  crypto: nativeCrypto,
+  DatePicker: TypedDatePicker,
+  haptics: new StandInHaptics(),
+  network: createNativeNetwork(apiUrl),
+  secureStore: new StandInSecureStore(sessionStorage),
+  storage: new StandInStorage(sessionStorage),
+  system: {
+    ...nativeSystem,
+    // A link opens once, as on a phone, rather than again on every reload.
+    onLink(listener) {
+      listener(location.href);
+      history.replaceState(null, '', '/');
+      return () => undefined;
+    },
+  },
+};
+
+registerRootComponent(() => <App device={device} />);

@@ -1,0 +1,9 @@
+import type { Haptics } from '../../src/services/haptics/haptics';
+
+export class StandInHaptics implements Haptics {
+  taps = 0;
+
+  tap(): void {
+    this.taps += 1;
+  }
+}

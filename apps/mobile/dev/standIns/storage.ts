@@ -1,0 +1,48 @@
+import type { SecretName, SecureStore } from '../../src/services/secureStore/secureStore';
+import type { Storage } from '../../src/services/storage/storage';
+
+/** A plain object in tests, and the tab's `sessionStorage` in the preview. */
+type Items = Record<string, string>;
+
+export class StandInStorage implements Storage {
+  isFull = false;
+
+  constructor(readonly items: Items = {}) {}
+
+  keys(): Promise<string[]> {
+    return Promise.resolve(Object.keys(this.items));
+  }
+
+  read(keys: string[]): Promise<string[]> {
+    return Promise.resolve(keys.flatMap((key) => this.items[key] ?? []));
+  }
+
+  write(items: [string, string][]): Promise<void> {
+    if (this.isFull) return Promise.reject(new Error('The disk is full'));
+    for (const [key, value] of items) this.items[key] = value;
+    return Promise.resolve();
+  }
+
+  remove(keys: string[]): Promise<void> {
+    for (const key of keys) delete this.items[key];
+    return Promise.resolve();
+  }
+}
+
+export class StandInSecureStore implements SecureStore {
+  constructor(readonly items: Items = {}) {}
+
+  get(name: SecretName): Promise<string | null> {
+    return Promise.resolve(this.items[name] ?? null);
+  }
+
+  set(name: SecretName, value: string): Promise<void> {
+    this.items[name] = value;
+    return Promise.resolve();
+  }
+
+  remove(name: SecretName): Promise<void> {
+    delete this.items[name];
+    return Promise.resolve();
+  }
+}

@@ -1,0 +1,30 @@
+import type { System } from '../../src/services/system/system';
+import { Listeners } from './listeners';
+
+export class StandInSystem implements System {
+  locale = 'en-US';
+  clockOffsetMs = 0;
+  startingLink: string | null = null;
+  readonly openedUrls: string[] = [];
+  readonly returns = new Listeners();
+  readonly links = new Listeners<string>();
+
+  now(): number {
+    return Date.now() + this.clockOffsetMs;
+  }
+
+  onReturnToApp(listener: () => void): () => void {
+    return this.returns.add(listener);
+  }
+
+  onLink(listener: (url: string) => void): () => void {
+    if (this.startingLink) listener(this.startingLink);
+    this.startingLink = null;
+    return this.links.add(listener);
+  }
+
+  openUrl(url: string): Promise<void> {
+    this.openedUrls.push(url);
+    return Promise.resolve();
+  }
+}

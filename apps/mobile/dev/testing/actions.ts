@@ -1,0 +1,46 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { PICKER_LABELS } from '../standIns/TypedDatePicker';
+
+type Name = string | RegExp;
+
+// What a user does, each waiting until its control is on screen. Controls are found as a screen
+// reader finds them, so a missing role or label fails the test.
+
+export async function press(name: Name): Promise<void> {
+  fireEvent.press(await screen.findByRole(/^(button|tab|link)$/, { name, disabled: false }));
+}
+
+export async function choose(name: Name): Promise<void> {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function tick(name: Name): Promise<void> {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function type(label: Name, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function select(label: string, option: Name): Promise<void> {
+  await press(new RegExp(`^${label}, `));
+  await choose(option);
+}
+
+export async function pickDate(label: string, date: string): Promise<void> {
+  await press(new RegExp(`^${label}, `));
+  await type(PICKER_LABELS.date, date);
+}
+
+export function pullToRefresh(): void {
+  act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+}
+
+/** Resolves to null once the text has left the screen. */
+export function gone(text: Name): Promise<null> {
+  return waitFor(() => {
+    if (screen.queryByText(text)) throw new Error(`"${text}" is still on screen`);
+    return null;
+  });
+}

@@ -1,0 +1,106 @@
+import type { Person } from '@mendalong/server/dev/people/client';
+import type { TestServer } from '@mendalong/server/dev/testing/testServer';
+import { act, render, type RenderResult } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+import { App } from '../../src/App';
+import { createStores, type Stores } from '../../src/store/createStores';
+import { StandInHaptics } from '../standIns/haptics';
+import { StandInNetwork } from '../standIns/network';
+import { nodeCrypto } from '../standIns/nodeCrypto';
+import { StandInSecureStore, StandInStorage } from '../standIns/storage';
+import { StandInSystem } from '../standIns/system';
+import { TypedDatePicker } from '../standIns/TypedDatePicker';
+import { Signal, type Reception } from './signal';
+
+const phonesInUse: Phone[] = [];
+
+/** A phone made of stand-ins. Its disk outlives the app, as a real one does. */
+export class Phone {
+  readonly device = {
+    apiUrl: '',
+    crypto: nodeCrypto,
+    DatePicker: TypedDatePicker,
+    haptics: new StandInHaptics(),
+    network: new StandInNetwork(),
+    secureStore: new StandInSecureStore(),
+    storage: new StandInStorage(),
+    system: new StandInSystem(),
+  };
+  private app?: RenderResult;
+
+  constructor(readonly signal: Signal) {}
+
+  launch(): void {
+    this.app = render(<App device={this.device} />);
+  }
+
+  kill(): void {
+    this.app?.unmount();
+    this.app = undefined;
+  }
+
+  relaunch(): void {
+    this.kill();
+    this.launch();
+  }
+
+  returnToApp(): void {
+    act(() => this.device.system.returns.tell());
+  }
+
+  setClock(instant: string): void {
+    this.device.system.clockOffsetMs = Date.parse(instant) - Date.now();
+  }
+
+  async setReception(reception: Reception): Promise<void> {
+    this.signal.set(reception);
+    // Gives the HTTP client a moment to notice that its open connections were cut.
+    await setTimeout(20);
+    act(() => this.device.network.setOnline(reception !== 'none'));
+  }
+
+  /** The phone's stores with no screens on top, for arranging or inspecting what is on its disk. */
+  async openStores(): Promise<Stores> {
+    const stores = createStores(this.device);
+    await stores.session.getState().restore();
+    return stores;
+  }
+}
+
+/** A phone whose clock agrees with the server's. The app is not running yet. */
+export async function newPhone(server: TestServer, signedInAs?: Person): Promise<Phone> {
+  const phone = new Phone(new Signal(new URL(server.url)));
+  phonesInUse.push(phone);
+  phone.device.apiUrl = await phone.signal.open();
+  phone.setClock(await server.visitor.serverTime());
+
+  if (signedInAs) {
+    const { body: profile } = await signedInAs.get('/profile');
+    const { session } = await phone.openStores();
+    await session.getState().begin({ ...signedInAs.signedIn, profile });
+  }
+  return phone;
+}
+
+export async function openApp(server: TestServer, signedInAs?: Person): Promise<Phone> {
+  const phone = await newPhone(server, signedInAs);
+  phone.launch();
+  return phone;
+}
+
+/** A cold start from the link in an invite. */
+export async function openInviteLink(
+  server: TestServer,
+  { code }: { code: string }
+): Promise<void> {
+  const phone = await newPhone(server);
+  phone.device.system.startingLink = `https://care.mendalong.test/join/${code}`;
+  phone.launch();
+}
+
+export function putPhonesAway(): void {
+  for (const phone of phonesInUse.splice(0)) {
+    phone.kill();
+    phone.signal.close();
+  }
+}

@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { nativeCrypto } from './src/services/crypto/nativeCrypto';
+import { NativeDatePicker } from './src/services/datePicker/NativeDatePicker';
+import { nativeHaptics } from './src/services/haptics/nativeHaptics';
+import { createNativeNetwork } from './src/services/network/nativeNetwork';
+import { nativeSecureStore } from './src/services/secureStore/nativeSecureStore';
+import { nativeStorage } from './src/services/storage/nativeStorage';
+import { nativeSystem } from './src/services/system/nativeSystem';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+const device = {
+  apiUrl,
+  crypto: nativeCrypto,
+  DatePicker: NativeDatePicker,
+  haptics: nativeHaptics,
+  network: createNativeNetwork(apiUrl),
+  secureStore: nativeSecureStore,
+  storage: nativeStorage,
+  system: nativeSystem,
+};
+
+registerRootComponent(() => createElement(App, { device }));

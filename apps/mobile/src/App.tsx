@@ -1,0 +1,43 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { DatePickerContext } from './components/ui/DateField';
+import { ToastProvider } from './components/ui/Toast';
+import { CrashScreen } from './features/start/screens/CrashScreen';
+import { LanguageProvider } from './localization/LanguageProvider';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { DeviceServices } from './services/deviceServices';
+import { createStores } from './store/createStores';
+import { StoresContext } from './store/hooks';
+import { keepInTouch } from './store/keepInTouch';
+import { BrandTheme } from './theme/BrandTheme';
+
+export function App({ device }: { device: DeviceServices }): ReactElement {
+  const [stores] = useState(() => createStores(device));
+  const language = useStore(stores.session, (session) => session.language);
+  const brandColor = useStore(stores.session, (session) => session.profile?.provider.primaryColor);
+
+  useEffect(() => keepInTouch(stores), [stores]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StoresContext value={stores}>
+          <DatePickerContext value={device}>
+            <LanguageProvider language={language} phoneLocale={device.system.locale}>
+              <BrandTheme color={brandColor}>
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <ToastProvider>
+                    <RootNavigator />
+                  </ToastProvider>
+                </ErrorBoundary>
+              </BrandTheme>
+            </LanguageProvider>
+          </DatePickerContext>
+        </StoresContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Button } from './Button';
+import { Stack } from './layout';
+import { Notice } from './Notice';
+
+export interface ButtonAction {
+  run: () => void;
+  isBusy?: boolean;
+  failure?: string;
+}
+
+interface Props extends Omit<ComponentProps<typeof Button>, 'onPress' | 'isBusy'> {
+  action: ButtonAction;
+}
+
+/** A button that shows its work under way, with any refusal in a strip above it. */
+export function ActionButton({ action, ...button }: Props): ReactElement {
+  return (
+    <Stack>
+      {action.failure !== undefined && <Notice tone="error" message={action.failure} />}
+      <Button {...button} onPress={action.run} isBusy={action.isBusy} />
+    </Stack>
+  );
+}

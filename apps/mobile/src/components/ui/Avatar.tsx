@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Text } from './Text';
+
+export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
+  return (
+    <Disc aria-hidden $size={size}>
+      <Text variant="strong" ink="accent" allowFontScaling={false}>
+        {initialsOf(name)}
+      </Text>
+    </Disc>
+  );
+}
+
+function initialsOf(name: string): string {
+  const [first = '', ...others] = name.split(/\s+/).map(([letter = '']) => letter.toUpperCase());
+  return first + (others.at(-1) ?? '');
+}
+
+const Disc = styled.View<{ $size: number }>`
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
+  border-radius: ${({ $size }) => $size / 2}px;
+  align-items: center;
+  justify-content: center;
+  background-color: ${({ theme }) => theme.tones.accent.tint};
+`;

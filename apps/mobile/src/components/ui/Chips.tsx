@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { Option } from './Choice';
+import { Icon } from './Icon';
+import { Inline, Wrap } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ChipsProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few short ones. */
+export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Value>): ReactElement {
+  return (
+    <Wrap $gap="xs" role="radiogroup" aria-label={label}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isChosen}
+            style={{ maxWidth: '100%' }}
+            onPress={() => onChange(option.value)}
+          >
+            <Chip $gap="xxs" $isChosen={isChosen}>
+              {isChosen && <Icon name="checkmark" ink="onAccent" size={16} />}
+              <Text variant="label" ink={isChosen ? 'onAccent' : 'secondary'}>
+                {option.label}
+              </Text>
+            </Chip>
+          </Touchable>
+        );
+      })}
+    </Wrap>
+  );
+}
+
+const Chip = styled(Inline)<{ $isChosen: boolean }>`
+  min-width: ${({ theme }) => theme.size.target}px;
+  min-height: ${({ theme }) => theme.size.target}px;
+  justify-content: center;
+  padding: 0 ${({ theme }) => theme.space.md}px;
+  border-radius: ${({ theme }) => theme.radius.sheet}px;
+  border: 1px solid
+    ${({ theme, $isChosen }) => ($isChosen ? theme.tones.accent.ink : theme.colors.divider)};
+  background-color: ${({ theme, $isChosen }) => ($isChosen ? theme.tones.accent.ink : theme.colors.card)};
+`;

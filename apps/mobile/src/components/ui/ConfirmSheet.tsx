@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, type ButtonAction } from './ActionButton';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  action: ButtonAction;
+  onClose: () => void;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  action,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text ink="secondary">{body}</Text>
+      <ActionButton tone="error" label={confirmLabel} action={action} />
+      <Button variant="tinted" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}

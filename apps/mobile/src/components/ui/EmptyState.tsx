@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import type { Tone } from '../../theme/theme';
+import { IconTile, type IconName } from './Icon';
+import { Centered } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  body: string;
+  /** At most one button. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, tone, title, body, children }: Props): ReactElement {
+  return (
+    <Holder>
+      <IconTile name={icon} tone={tone} size={72} />
+      <Text variant="subheading" centered>
+        {title}
+      </Text>
+      <Text ink="secondary" centered>
+        {body}
+      </Text>
+      {children}
+    </Holder>
+  );
+}
+
+const Holder = styled(Centered)`
+  padding: ${({ theme }) => theme.space.xl}px ${({ theme }) => theme.space.sm}px;
+`;

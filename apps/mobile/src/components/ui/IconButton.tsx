@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+export function IconButton({ icon, label, onPress }: Props): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress}>
+      <Target>
+        <Icon name={icon} size={24} />
+      </Target>
+    </Touchable>
+  );
+}
+
+const Target = styled.View`
+  width: ${({ theme }) => theme.size.target}px;
+  height: ${({ theme }) => theme.size.target}px;
+  align-items: center;
+  justify-content: center;
+`;

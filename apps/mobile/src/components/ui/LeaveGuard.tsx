@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** Asks before a screen is left with unsaved input. Turn it off while the input is being saved. */
+export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+  usePreventRemove(when, ({ data }) => setHeldBack(data.action));
+
+  if (!heldBack) return null;
+  const leave = (): void => {
+    setHeldBack(null);
+    navigation.dispatch(heldBack);
+  };
+  return (
+    <ConfirmSheet
+      title={t('common.discardTitle')}
+      body={t('common.discardBody')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
+      action={{ run: leave }}
+      onClose={() => setHeldBack(null)}
+    />
+  );
+}

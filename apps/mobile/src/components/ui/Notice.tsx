@@ -1,0 +1,46 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import styled from 'styled-components/native';
+import type { Tone } from '../../theme/theme';
+import { Icon, type IconName } from './Icon';
+import { Fill, Inline, Stack } from './layout';
+import { Text } from './Text';
+
+const ICONS: Record<Tone, IconName> = {
+  accent: 'information-circle-outline',
+  neutral: 'information-circle-outline',
+  info: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  error: 'alert-circle-outline',
+};
+
+interface Props {
+  tone: Tone;
+  message: string;
+  children?: ReactNode;
+}
+
+export function Notice({ tone, message, children }: Props): ReactElement {
+  useEffect(() => {
+    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
+
+  return (
+    <Strip $tone={tone}>
+      <Inline $gap="xs">
+        <Icon name={ICONS[tone]} ink={tone} />
+        <Fill>
+          <Text ink={tone}>{message}</Text>
+        </Fill>
+      </Inline>
+      {children}
+    </Strip>
+  );
+}
+
+const Strip = styled(Stack)<{ $tone: Tone }>`
+  padding: ${({ theme }) => theme.space.sm}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  background-color: ${({ theme, $tone }) => theme.tones[$tone].tint};
+`;

@@ -1,0 +1,55 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Card } from './Card';
+import { Stack } from './layout';
+import { Text } from './Text';
+
+export function GroupLabel({ children }: { children: string }): ReactElement {
+  return (
+    <Text
+      role="heading"
+      variant="caption"
+      ink="secondary"
+      style={{ textTransform: 'uppercase', letterSpacing: 0.6 }}
+    >
+      {children}
+    </Text>
+  );
+}
+
+/** Rows in one card, with a line between them. */
+export function RowGroup({
+  label,
+  children,
+}: {
+  label?: string;
+  children: ReactNode;
+}): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Stack $gap="xs">
+      {label !== undefined && <GroupLabel>{label}</GroupLabel>}
+      <Rows>
+        {rows.map((row, position) => (
+          <Slot key={row.key} $isFirst={position === 0}>
+            {row}
+          </Slot>
+        ))}
+      </Rows>
+    </Stack>
+  );
+}
+
+const Rows = styled(Card)`
+  gap: 0;
+  padding-top: 0;
+  padding-bottom: 0;
+`;
+
+const Slot = styled.View<{ $isFirst: boolean }>`
+  min-height: ${({ theme }) => theme.size.row}px;
+  padding: ${({ theme }) => theme.space.xs}px 0;
+  justify-content: center;
+  border-top-width: ${({ $isFirst }) => ($isFirst ? 0 : 1)}px;
+  border-top-color: ${({ theme }) => theme.colors.divider};
+`;

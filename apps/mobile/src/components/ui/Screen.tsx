@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Stack } from './layout';
+import { Pending, type Source } from './Pending';
+import { ScreenFrame, useContentPadding } from './ScreenFrame';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface Props {
+  children: ReactNode;
+  /** Stays in view under the scrolling part. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function Screen({ children, footer, onRefresh }: Props): ReactElement {
+  return (
+    <ScreenFrame footer={footer}>
+      <ScrollView
+        contentContainerStyle={useContentPadding()}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(onRefresh)}
+      >
+        <Stack $gap="lg">{children}</Stack>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+/** For a screen that has nothing to show until its data is there. */
+export function PendingScreen({ source }: { source: Source }): ReactElement {
+  return (
+    <Screen>
+      <Pending source={source} />
+    </Screen>
+  );
+}

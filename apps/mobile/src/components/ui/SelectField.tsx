@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import DropDownPicker from 'react-native-dropdown-picker';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { Choice, type Option } from './Choice';
+import { Field, fieldBorder, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface SelectFieldProps<Value extends string> extends FieldProps {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...field
+}: SelectFieldProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isOpen, setOpen] = useState(false);
+  const { colors, radius, size, space, type } = theme;
+  const chosen = options.find((option) => option.value === value);
+
+  const choose = (picked: Value): void => {
+    setOpen(false);
+    onChange(picked);
+  };
+
+  return (
+    <Field {...field}>
+      <DropDownPicker
+        // The default list would sit inside the screen's own scrolling, and behind its siblings.
+        listMode="MODAL"
+        dropDownDirection="BOTTOM"
+        items={options}
+        value={value}
+        // Each row reports its own press.
+        setValue={() => undefined}
+        open={isOpen}
+        setOpen={setOpen}
+        placeholder={t('common.choose')}
+        modalTitle={field.label}
+        modalProps={{ 'aria-label': field.label, statusBarTranslucent: true }}
+        props={{
+          accessibilityRole: 'button',
+          'aria-label': `${field.label}, ${chosen?.label ?? t('common.choose')}`,
+        }}
+        renderListItem={({ item }) => (
+          <View style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
+            <Choice
+              role="radio"
+              label={item.label ?? ''}
+              isChosen={item.value === value}
+              onPress={() => choose(item.value ?? value)}
+            />
+          </View>
+        )}
+        ArrowDownIconComponent={Arrow}
+        ArrowUpIconComponent={Arrow}
+        CloseIconComponent={CloseLabel}
+        style={{
+          minHeight: size.control,
+          paddingHorizontal: space.sm,
+          borderRadius: radius.control,
+          backgroundColor: colors.field,
+          ...fieldBorder(theme, { $isActive: isOpen, $hasError: field.error !== undefined }),
+        }}
+        textStyle={{ fontSize: type.body.size, color: chosen ? colors.text : colors.secondary }}
+        modalTitleStyle={{ fontSize: type.heading.size, fontWeight: '600' }}
+        modalContentContainerStyle={{
+          backgroundColor: colors.page,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+        }}
+        searchContainerStyle={{ paddingLeft: space.lg, borderBottomColor: colors.divider }}
+      />
+    </Field>
+  );
+}
+
+function Arrow(): ReactElement {
+  return <Icon name="chevron-down" size={18} />;
+}
+
+function CloseLabel(): ReactElement {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  return (
+    <Text variant="strong" ink="accent" style={{ padding: space.sm }}>
+      {t('common.close')}
+    </Text>
+  );
+}

@@ -1,0 +1,118 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+} from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+import { IconButton } from './IconButton';
+import { Fill, Inline, Stack } from './layout';
+import { Text } from './Text';
+
+const DRAG_TO_CLOSE = 80;
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** While something is typed, a stray tap or drag puts the keyboard away and closes nothing. */
+  holdsInput?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, holdsInput = false, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors, space } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(0));
+
+  const dismiss = useMemo(
+    () => (holdsInput ? () => Keyboard.dismiss() : onClose),
+    [holdsInput, onClose]
+  );
+  const drag = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .onUpdate(({ translationY }) => translateY.setValue(Math.max(0, translationY)))
+        .onEnd(({ translationY }) => {
+          if (translationY > DRAG_TO_CLOSE) dismiss();
+          Animated.spring(translateY, { toValue: 0, useNativeDriver: true }).start();
+        }),
+    [dismiss, translateY]
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={dismiss}
+            style={{ flexGrow: 1, minHeight: insets.top + space.xl }}
+          />
+          <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
+            <Panel onAccessibilityEscape={onClose}>
+              <GestureDetector gesture={drag}>
+                <Head collapsable={false}>
+                  <Handle />
+                  <Inline>
+                    <Fill>
+                      <Text variant="heading">{title}</Text>
+                    </Fill>
+                    <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                  </Inline>
+                </Head>
+              </GestureDetector>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{
+                  paddingHorizontal: space.lg,
+                  paddingBottom: space.lg + insets.bottom,
+                }}
+              >
+                <Stack $gap="md">{children}</Stack>
+              </ScrollView>
+            </Panel>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const Panel = styled.View`
+  flex-shrink: 1;
+  border-top-left-radius: ${({ theme }) => theme.radius.sheet}px;
+  border-top-right-radius: ${({ theme }) => theme.radius.sheet}px;
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+const Head = styled.View`
+  padding: ${({ theme }) => theme.space.xs}px;
+  padding-left: ${({ theme }) => theme.space.lg}px;
+`;
+
+const Handle = styled.View`
+  align-self: center;
+  width: 40px;
+  height: 4px;
+  margin-bottom: ${({ theme }) => theme.space.xs}px;
+  border-radius: 2px;
+  background-color: ${({ theme }) => theme.colors.divider};
+`;

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import type { TextProps } from 'react-native';
+import styled from 'styled-components/native';
+import type { Theme, Tone } from '../../theme/theme';
+
+type Variant = keyof Theme['type'];
+type PlainColor = 'text' | 'secondary' | 'caption' | 'onAccent' | 'onHero';
+export type Ink = PlainColor | Tone;
+
+const HEADINGS: Variant[] = ['title', 'heading', 'subheading'];
+
+export function inkColor(theme: Theme, ink: Ink): string {
+  switch (ink) {
+    case 'text':
+    case 'secondary':
+    case 'caption':
+    case 'onAccent':
+    case 'onHero':
+      return theme.colors[ink];
+    default:
+      return theme.tones[ink].ink;
+  }
+}
+
+interface Props extends TextProps {
+  variant?: Variant;
+  ink?: Ink;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  ink = 'text',
+  centered = false,
+  ...props
+}: Props): ReactElement {
+  const role = HEADINGS.includes(variant) ? 'heading' : undefined;
+  return <Words role={role} $variant={variant} $ink={ink} $centered={centered} {...props} />;
+}
+
+const Words = styled.Text<{ $variant: Variant; $ink: Ink; $centered: boolean }>`
+  flex-shrink: 1;
+  font-size: ${({ theme, $variant }) => theme.type[$variant].size}px;
+  line-height: ${({ theme, $variant }) => theme.type[$variant].line}px;
+  font-weight: ${({ theme, $variant }) => theme.type[$variant].weight};
+  color: ${({ theme, $ink }) => inkColor(theme, $ink)};
+  text-align: ${({ $centered }) => ($centered ? 'center' : 'left')};
+`;

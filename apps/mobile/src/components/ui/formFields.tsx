@@ -1,0 +1,76 @@
+import { languageOf } from '@mendalong/shared/text/language';
+import { describeProblem } from '@mendalong/shared/text/problems';
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type ControllerRenderProps,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chips, type ChipsProps } from './Chips';
+import { DateField, type DateFieldProps } from './DateField';
+import { Field } from './Field';
+import { SelectField, type SelectFieldProps } from './SelectField';
+import { TextField, type TextFieldProps } from './TextField';
+
+// The kit's inputs, each bound to one field of a react-hook-form form.
+
+interface Binding<Values extends FieldValues> {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+}
+
+type Bound<Values extends FieldValues, Props> = Binding<Values> &
+  Omit<Props, 'value' | 'onChange' | 'error'>;
+
+export function useBoundField<Values extends FieldValues>(
+  binding: Binding<Values>
+): ControllerRenderProps<Values> & { error: string | undefined } {
+  const { i18n } = useTranslation();
+  const { field, fieldState } = useController(binding);
+  const { error } = fieldState;
+  if (!error || error.type === 'server') return { ...field, error: error?.message };
+  return { ...field, error: describeProblem(error.message ?? '', languageOf(i18n.language)) };
+}
+
+export function FormText<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Bound<Values, TextFieldProps>): ReactElement {
+  const { value, onChange, error, ref } = useBoundField({ control, name });
+  return <TextField {...props} ref={ref} value={value} onChange={onChange} error={error} />;
+}
+
+export function FormDate<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Bound<Values, DateFieldProps>): ReactElement {
+  const { value, onChange, error } = useBoundField({ control, name });
+  return <DateField {...props} value={value} onChange={onChange} error={error} />;
+}
+
+export function FormSelect<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Bound<Values, SelectFieldProps<string>>): ReactElement {
+  const { value, onChange, error } = useBoundField({ control, name });
+  return <SelectField<string> {...props} value={value} onChange={onChange} error={error} />;
+}
+
+export function FormChips<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Bound<Values, ChipsProps<unknown>>): ReactElement {
+  const { value, onChange, error } = useBoundField({ control, name });
+  return (
+    <Field label={props.label} error={error}>
+      <Chips {...props} value={value} onChange={onChange} />
+    </Field>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
+import { logOut } from '../../../services/api/auth';
+import { useStores } from '../../../store/hooks';
+import { isUnsent } from '../../../store/outboxEntry';
+import { useAction } from '../../../store/useAction';
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const { api, outbox, sender, session } = useStores();
+  const [unsentCount, setUnsentCount] = useState(0);
+
+  async function signOut(): Promise<void> {
+    await outbox.getState().remove(outbox.getState().entries);
+    // With no signal, the phone forgets the token and the server lets it expire.
+    logOut(api).catch(() => undefined);
+    await session.getState().end();
+  }
+
+  const sendThenSignOut = useAction(async () => {
+    await sender.sendNow();
+    const unsent = outbox.getState().entries.filter(isUnsent);
+    if (unsent.length > 0) setUnsentCount(unsent.length);
+    else await signOut();
+  });
+  const signOutAnyway = useAction(signOut);
+
+  return (
+    <>
+      <ActionButton
+        variant="tinted"
+        icon="log-out-outline"
+        label={t('account.signOut')}
+        action={sendThenSignOut}
+      />
+      {unsentCount > 0 && (
+        <ConfirmSheet
+          title={t('account.unsentTitle', { count: unsentCount })}
+          body={t('account.unsentBody')}
+          confirmLabel={t('account.signOutAnyway')}
+          cancelLabel={t('account.staySignedIn')}
+          action={signOutAnyway}
+          onClose={() => setUnsentCount(0)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Alert } from '@mendalong/shared/contracts/alerts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
+import { acknowledgeAlert } from '../../../services/api/alerts';
+import { useCache, useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { ResolveSheet } from './ResolveSheet';
+
+export function AlertActions({
+  enrolmentId,
+  alert,
+}: {
+  enrolmentId: string;
+  alert: Alert;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const markStale = useCache((cache) => cache.markStale);
+  const [isResolving, setResolving] = useState(false);
+  const acknowledge = useAction(() => acknowledgeAlert(api, enrolmentId, alert).finally(markStale));
+
+  return (
+    <>
+      {alert.state === 'open' && (
+        <ActionButton small label={t('alerts.acknowledge')} action={acknowledge} />
+      )}
+      <Button
+        small
+        variant="tinted"
+        label={t('alerts.resolve')}
+        onPress={() => setResolving(true)}
+      />
+      {isResolving && (
+        <ResolveSheet enrolmentId={enrolmentId} alert={alert} onClose={() => setResolving(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Alert } from '@mendalong/shared/contracts/alerts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
+import { Card } from '../../../components/ui/Card';
+import { Wrap } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { SEVERITY_LOOKS } from '../severityLooks';
+import { AlertActions } from './AlertActions';
+import { AlertBreaches } from './AlertBreaches';
+
+export function AlertCard({
+  enrolmentId,
+  alert,
+}: {
+  enrolmentId: string;
+  alert: Alert;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { severity } = alert.rule;
+  const state = t(`alerts.state.${alert.state}`);
+
+  return (
+    <Card>
+      <Wrap $gap="xs">
+        <Badge {...SEVERITY_LOOKS[severity]} label={t(`alerts.severity.${severity}`)} />
+        <Badge tone={alert.state === 'resolved' ? 'success' : 'neutral'} label={state} />
+      </Wrap>
+      <AlertBreaches alert={alert} />
+      {alert.handledAt !== null && (
+        <Text variant="small" ink="secondary">
+          {t('alerts.handledBy', {
+            state,
+            name: alert.handledByName ?? t('alerts.formerStaff'),
+            time: format.dateTime(alert.handledAt),
+          })}
+        </Text>
+      )}
+      {alert.note !== null && <Text>{alert.note}</Text>}
+      {alert.state !== 'resolved' && <AlertActions enrolmentId={enrolmentId} alert={alert} />}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { alertsQuery } from '../../../services/api/alerts';
+import { usePagedData } from '../../../store/usePagedData';
+import { AlertCard } from '../components/AlertCard';
+
+export function AlertHistoryScreen({
+  route,
+}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+  const { enrolmentId } = route.params;
+  const { t } = useTranslation();
+  return (
+    <ListScreen
+      source={usePagedData(alertsQuery(enrolmentId))}
+      keyOf={(alert) => alert.id}
+      renderItem={(alert) => <AlertCard enrolmentId={enrolmentId} alert={alert} />}
+      empty={
+        <EmptyState
+          icon="notifications-outline"
+          title={t('alerts.emptyTitle')}
+          body={t('alerts.emptyBody')}
+        />
+      }
+    />
+  );
+}

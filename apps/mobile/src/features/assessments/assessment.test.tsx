@@ -1,0 +1,100 @@
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { painCheck, testPathway } from '@mendalong/server/dev/testing/testPathway';
+import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { choose, gone, press, tick, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+const options = [
+  { id: randomUUID(), label: 'Stairs', points: 20 },
+  { id: randomUUID(), label: 'Sleeping', points: 30 },
+];
+
+async function openQuestion(fields) {
+  const question = { id: randomUUID(), text: 'Which?', required: true, weight: 1, ...fields };
+  const pathway = {
+    ...testPathway,
+    assessments: [{ ...painCheck, questions: [question] }],
+    alertRules: [],
+  };
+  const clinic = await openClinic(server, { pathway });
+  await openApp(server, await clinic.patient());
+  await press('Pain check');
+}
+
+async function answerPain(level) {
+  await press('Pain check');
+  await choose(level);
+  await press('Submit');
+}
+
+it('gives the advice of a broken rule, and says that it is not a diagnosis', async () => {
+  const clinic = await openClinic(server);
+  await openApp(server, await clinic.patient());
+
+  await answerPain('9');
+
+  expect(await screen.findByText('Contact your care team today.')).toBeOnTheScreen();
+  expect(screen.getByText(/not a diagnosis/)).toBeOnTheScreen();
+});
+
+it('adds, with no signal, that the care team has not received the answer', async () => {
+  const clinic = await openClinic(server);
+  const phone = await openApp(server, await clinic.patient());
+  await screen.findByText('Pain check');
+  await phone.setReception('none');
+
+  await answerPain('9');
+
+  expect(await screen.findByText(/has not received this yet/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Call the care team' })).toBeOnTheScreen();
+});
+
+it('takes an answered assessment off Today', async () => {
+  const clinic = await openClinic(server);
+  await openApp(server, await clinic.patient());
+
+  await answerPain('2');
+  await press('Back to Today');
+
+  expect(await gone('Pain check')).toBeNull();
+});
+
+it('will not move on from a required question', async () => {
+  await openQuestion({ type: 'single', options });
+
+  await press('Submit');
+
+  expect(await screen.findByText('Please answer this question to go on.')).toBeOnTheScreen();
+});
+
+it('scores a single choice by its points', async () => {
+  await openQuestion({ type: 'single', options });
+
+  await choose('Sleeping');
+  await press('Submit');
+
+  expect(await screen.findByText('30')).toBeOnTheScreen();
+});
+
+it('adds up the points of several choices', async () => {
+  await openQuestion({ type: 'multi', options });
+
+  await tick('Stairs');
+  await tick('Sleeping');
+  await press('Submit');
+
+  expect(await screen.findByText('50')).toBeOnTheScreen();
+});
+
+it('reads a number typed with a decimal comma', async () => {
+  await openQuestion({ type: 'number', unit: '°C', min: 30, max: 45 });
+
+  await type('Your answer (°C)', '37,5');
+  await press('Submit');
+
+  expect(await screen.findByText('37.5')).toBeOnTheScreen();
+});

@@ -1,0 +1,20 @@
+import type { Answer, Question } from '@mendalong/shared/contracts/questions';
+import { answerProblem } from '@mendalong/shared/rules/answers';
+import { readDecimal } from '@mendalong/shared/rules/numbers';
+import type { Problem } from '@mendalong/shared/text/problems';
+
+type Checked = { answer: Answer | undefined } | { problem: Problem };
+
+/** The input of a number question is the text as typed. For the other types it is the answer itself. */
+export function checkInput(question: Question, input: Answer | undefined): Checked {
+  if (question.type !== 'number' || typeof input !== 'string') return checkAnswer(question, input);
+  if (input.trim() === '') return checkAnswer(question, undefined);
+
+  const typed = readDecimal(input);
+  return 'problem' in typed ? typed : checkAnswer(question, typed.value);
+}
+
+function checkAnswer(question: Question, answer: Answer | undefined): Checked {
+  const problem = answerProblem(question, answer);
+  return problem ? { problem } : { answer };
+}

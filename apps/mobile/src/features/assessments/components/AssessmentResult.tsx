@@ -1,0 +1,62 @@
+import type { Answers } from '@mendalong/shared/contracts/questions';
+import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
+import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
+import { scoreOf } from '@mendalong/shared/rules/scoring';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Spread } from '../../../components/ui/layout';
+import { Notice } from '../../../components/ui/Notice';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { useUnsentEntry } from '../../../store/hooks';
+import { Advice } from '../../help/components/Advice';
+import { useAdviceRules } from '../../help/useAdviceRules';
+
+interface Props {
+  assessment: PendingAssessment;
+  answers: Answers;
+  clientId: string;
+}
+
+export function AssessmentResult({ assessment, answers, clientId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const rules = useAdviceRules();
+  const unsent = useUnsentEntry(clientId);
+  const score = scoreOf(assessment, answers);
+
+  return (
+    <Screen
+      footer={
+        <Button
+          variant="tinted"
+          label={t('assessment.backToToday')}
+          onPress={() => navigation.goBack()}
+        />
+      }
+    >
+      <Text variant="title">{t('assessment.thanks')}</Text>
+      <Advice breaches={responseBreaches(rules, assessment, answers)} clientId={clientId} />
+      {score !== null && (
+        <Card>
+          <Spread accessible>
+            <Text variant="strong">{t('assessment.score')}</Text>
+            <Text variant="display" ink="accent">
+              {format.number(score)}
+            </Text>
+          </Spread>
+        </Card>
+      )}
+      {!unsent && <Notice tone="success" message={t('assessment.sent')} />}
+      {unsent?.answer === null && <Notice tone="info" message={t('assessment.saved')} />}
+      {unsent?.answer?.status === 'refused' && (
+        <Notice tone="error" message={unsent.answer.reason} />
+      )}
+    </Screen>
+  );
+}

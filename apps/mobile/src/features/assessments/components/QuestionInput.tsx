@@ -1,0 +1,102 @@
+import type { Answer, Question } from '@mendalong/shared/contracts/questions';
+import { isRequired } from '@mendalong/shared/rules/answers';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../../components/ui/Choice';
+import { Stack } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { TextField } from '../../../components/ui/TextField';
+import { useFormat } from '../../../localization/useFormat';
+import { Scale } from './Scale';
+
+interface Props<Type extends Question['type'] = Question['type']> {
+  question: Extract<Question, { type: Type }>;
+  input: Answer | undefined;
+  onChange: (input: Answer | undefined) => void;
+}
+
+export function QuestionInput({ question, input, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  // A second tap takes back the answer to an optional question.
+  const pick = (picked: Answer | undefined): void =>
+    onChange(picked === input && !isRequired(question) ? undefined : picked);
+
+  return (
+    <Stack $gap="md">
+      <Stack $gap="xxs">
+        <Text variant="title">{question.text}</Text>
+        {question.type === 'multi' && <Text ink="secondary">{t('assessment.chooseAny')}</Text>}
+        {!isRequired(question) && <Text ink="secondary">{t('assessment.optional')}</Text>}
+      </Stack>
+      {question.type === 'single' && (
+        <SingleChoice question={question} input={input} onChange={pick} />
+      )}
+      {question.type === 'multi' && (
+        <MultiChoice question={question} input={input} onChange={onChange} />
+      )}
+      {question.type === 'scale' && <Scale question={question} input={input} onChange={pick} />}
+      {question.type === 'number' && (
+        <NumberInput question={question} input={input} onChange={onChange} />
+      )}
+    </Stack>
+  );
+}
+
+function SingleChoice({ question, input, onChange }: Props<'single'>): ReactElement {
+  return (
+    <Stack role="radiogroup" aria-label={question.text}>
+      {question.options.map(({ id, label }) => (
+        <Choice
+          key={id}
+          role="radio"
+          label={label}
+          isChosen={input === id}
+          onPress={() => onChange(id)}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+function MultiChoice({ question, input, onChange }: Props<'multi'>): ReactElement {
+  const chosen = Array.isArray(input) ? input : [];
+  const toggle = (id: string): void =>
+    onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
+  return (
+    <Stack>
+      {question.options.map(({ id, label }) => (
+        <Choice
+          key={id}
+          role="checkbox"
+          label={label}
+          isChosen={chosen.includes(id)}
+          onPress={() => toggle(id)}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+function NumberInput({
+  question: { unit, min, max },
+  input,
+  onChange,
+}: Props<'number'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const hasRange = min !== null && max !== null;
+  return (
+    <TextField
+      label={unit ? t('assessment.yourAnswerIn', { unit }) : t('assessment.yourAnswer')}
+      hint={
+        hasRange
+          ? t('assessment.range', { min: format.number(min), max: format.number(max) })
+          : undefined
+      }
+      // The decimal pad has no minus sign.
+      keyboardType={min !== null && min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+      value={typeof input === 'string' ? input : ''}
+      onChange={onChange}
+    />
+  );
+}

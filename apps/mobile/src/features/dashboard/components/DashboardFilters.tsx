@@ -1,0 +1,87 @@
+import { dashboardFilterSchema, type DashboardFilter } from '@mendalong/shared/contracts/dashboard';
+import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { Option } from '../../../components/ui/Choice';
+import { Wrap } from '../../../components/ui/layout';
+import { SelectField } from '../../../components/ui/SelectField';
+import { pathwaysQuery } from '../../../services/api/pathways';
+import { useServerData } from '../../../store/useServerData';
+
+const ALERT_FILTERS = dashboardFilterSchema.shape.alert.unwrap().options;
+
+interface Props {
+  filter: DashboardFilter;
+  onChange: (filter: DashboardFilter) => void;
+}
+
+export function DashboardFilters({ filter, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const pathways = useServerData(pathwaysQuery()).data ?? [];
+  const shownPathways = pathways.filter(({ id }) => id === (filter.pathwayId ?? id));
+
+  return (
+    <Wrap $gap="xs">
+      <Filter
+        label={t('dashboard.pathway')}
+        options={pathways.map(({ id, name }) => ({ value: id, label: name }))}
+        value={filter.pathwayId}
+        onChange={(pathwayId) => onChange({ ...filter, pathwayId, stageId: undefined })}
+      />
+      <Filter
+        label={t('dashboard.stage')}
+        options={stageOptions(shownPathways)}
+        value={filter.stageId}
+        onChange={(stageId) => onChange({ ...filter, stageId })}
+      />
+      <Filter
+        label={t('dashboard.alert')}
+        options={ALERT_FILTERS.map((value) => ({
+          value,
+          label: t(`dashboard.alertFilter.${value}`),
+        }))}
+        value={filter.alert}
+        onChange={(alert) => onChange({ ...filter, alert })}
+      />
+    </Wrap>
+  );
+}
+
+function stageOptions(pathways: PathwaySummary[]): Option<string>[] {
+  return pathways.flatMap((pathway) =>
+    pathway.stages.map(({ id, name }) => ({
+      value: id,
+      label: pathways.length === 1 ? name : `${name} · ${pathway.name}`,
+    }))
+  );
+}
+
+interface FilterProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+function Filter<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: FilterProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  // A chosen value is longer than "All", and pushes the other filters on to the next line.
+  const flexBasis = (value === undefined ? 84 : 220) * fontScale;
+  return (
+    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+      <SelectField<Value | 'all'>
+        label={label}
+        options={[{ value: 'all', label: t('dashboard.all') }, ...options]}
+        value={value ?? 'all'}
+        onChange={(chosen) => onChange(chosen === 'all' ? undefined : chosen)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { enrolRequestSchema } from '@mendalong/shared/contracts/enrolments';
+import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
+import { languageSchema } from '@mendalong/shared/text/language';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { TYPICAL_BIRTH_DATE } from '../../../components/ui/DateField';
+import { FormChips, FormDate, FormSelect, FormText } from '../../../components/ui/formFields';
+import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { useToast } from '../../../components/ui/Toast';
+import { calendarDateOf } from '../../../localization/localDates';
+import { enrolPatient } from '../../../services/api/enrolments';
+import { useConnection, useProfile, useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+import { InviteAddressFields } from './InviteAddressFields';
+
+export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { api } = useStores();
+  const { user } = useProfile();
+  const today = useConnection(({ lastTick }) => calendarDateOf(new Date(lastTick)));
+
+  const form = useForm({
+    resolver: zodResolver(enrolRequestSchema),
+    defaultValues: {
+      name: '',
+      dateOfBirth: '',
+      language: user.language,
+      channel: 'email',
+      email: '',
+      phone: '',
+      pathwayId: pathways.length === 1 ? pathways[0]?.id : '',
+      startDate: today,
+    },
+  });
+  const { control } = form;
+
+  const submit = useSubmit(form, async (request) => {
+    const enrolled = await enrolPatient(api, request);
+    showToast(t('enrol.enrolled', { name: request.name }));
+    navigation.dispatch(StackActions.replace('PatientDetail', enrolled));
+  });
+
+  return (
+    <FormProvider {...form}>
+      <FormText
+        control={control}
+        name="name"
+        label={t('enrol.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormDate
+        control={control}
+        name="dateOfBirth"
+        label={t('enrol.dateOfBirth')}
+        opensAt={TYPICAL_BIRTH_DATE}
+      />
+      <FormSelect
+        control={control}
+        name="pathwayId"
+        label={t('enrol.pathway')}
+        options={pathways.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      <FormDate
+        control={control}
+        name="startDate"
+        label={t('enrol.startDate')}
+        hint={t('enrol.startDateHint')}
+        opensAt={today}
+      />
+      <InviteAddressFields />
+      <FormChips
+        control={control}
+        name="language"
+        label={t('enrol.language')}
+        options={languageSchema.options.map((value) => ({
+          value,
+          label: t(`enrol.languages.${value}`),
+        }))}
+      />
+      <ActionButton label={t('enrol.submit')} action={submit} />
+      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+    </FormProvider>
+  );
+}

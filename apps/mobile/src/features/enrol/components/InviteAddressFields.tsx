@@ -1,0 +1,46 @@
+import type { Invitee } from '@mendalong/shared/contracts/invitee';
+import { channelSchema } from '@mendalong/shared/contracts/invites';
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormChips, FormText } from '../../../components/ui/formFields';
+import { useProfile } from '../../../store/hooks';
+
+/** Where to send an invite, inside the `FormProvider` of any form that invites someone. */
+export function InviteAddressFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<Invitee>();
+  const { offersSms } = useProfile();
+
+  return (
+    <>
+      <FormText
+        control={control}
+        name="email"
+        label={t('enrol.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormText
+        control={control}
+        name="phone"
+        label={t('enrol.phone')}
+        inputMode="tel"
+        autoComplete="off"
+      />
+      {offersSms && (
+        <FormChips
+          control={control}
+          name="channel"
+          label={t('enrol.channel')}
+          options={channelSchema.options.map((value) => ({
+            value,
+            label: t(`enrol.channels.${value}`),
+          }))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { screen } from '@testing-library/react-native';
+import { choose, pickDate, press, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+async function beginEnrolling() {
+  const { nurse } = await openClinic(server);
+  await openApp(server, nurse);
+  await press('Enrol');
+  await type('Full name', 'Ada Byron');
+  await pickDate('Date of birth', '1950-12-10');
+}
+
+it('enrols a patient and e-mails the invite', async () => {
+  await beginEnrolling();
+
+  await type('E-mail address', ' Ada@Example.test ');
+  await press('Enrol and send invite');
+  await screen.findByText('Born Dec 10, 1950');
+
+  expect(await server.messagesTo('ada@example.test')).toMatchObject([{ channel: 'email' }]);
+});
+
+it('asks for the address that the invite needs', async () => {
+  await beginEnrolling();
+
+  await choose('Text message');
+  await press('Enrol and send invite');
+
+  expect(
+    await screen.findByText('Enter the phone number to send the invite to.')
+  ).toBeOnTheScreen();
+});
+
+it('puts a problem that the server finds under its field', async () => {
+  await beginEnrolling();
+
+  await choose('Text message');
+  await type('Phone number', '555');
+  await press('Enrol and send invite');
+
+  expect(
+    await screen.findByText('Enter a full phone number, with its area code.')
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,45 @@
+import type { Breach } from '@mendalong/shared/rules/breaches';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
+import { useProfile, useUnsentEntry } from '../../../store/hooks';
+import { CallButton } from './CallButton';
+
+interface Props {
+  breaches: Breach[];
+  /** The outbox entry that broke the rules. */
+  clientId: string;
+}
+
+/** The phone judges the rules itself, so that the advice appears with no signal too. */
+export function Advice({ breaches, clientId }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { provider } = useProfile();
+  const isUnsent = useUnsentEntry(clientId) !== undefined;
+  const sentences = new Set(breaches.map(({ rule }) => rule.advice).filter(Boolean));
+  const isSerious = breaches.some(({ rule }) => rule.severity === 'high');
+
+  if (sentences.size === 0 && !(isSerious && isUnsent)) return null;
+  return (
+    <Card>
+      {[...sentences].map((sentence) => (
+        <Notice key={sentence} tone={isSerious ? 'error' : 'warning'} message={sentence} />
+      ))}
+      <Text variant="small" ink="secondary">
+        {t('help.notADiagnosis')}
+      </Text>
+      {isUnsent && <Text variant="strong">{t('help.notReceived')}</Text>}
+      <CallButton label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+      {isSerious && (
+        <CallButton
+          variant="plain"
+          tone="error"
+          label={t('help.callEmergency', { number: provider.emergencyPhone })}
+          phone={provider.emergencyPhone}
+        />
+      )}
+    </Card>
+  );
+}

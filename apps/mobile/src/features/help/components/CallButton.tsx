@@ -1,0 +1,28 @@
+import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { useProfile, useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+
+interface Props extends Partial<
+  Pick<ComponentProps<typeof ActionButton>, 'label' | 'tone' | 'variant' | 'small'>
+> {
+  phone: string;
+}
+
+export function CallButton({ phone, label, ...look }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useStores().device;
+  const number = formatPhone(phone, useProfile().provider.country);
+  const call = useAction(() => system.openUrl(`tel:${phone}`));
+
+  return (
+    <ActionButton
+      {...look}
+      icon="call"
+      label={label ?? t('help.call', { number })}
+      action={{ run: call.run, failure: call.failure && t('help.cannotCall', { number }) }}
+    />
+  );
+}

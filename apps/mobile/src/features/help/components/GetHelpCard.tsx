@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Row';
+import { Sheet } from '../../../components/ui/Sheet';
+import { useProfile } from '../../../store/hooks';
+import { CallButton } from './CallButton';
+
+export function GetHelpCard(): ReactElement {
+  const { t } = useTranslation();
+  const { provider } = useProfile();
+  const [isOpen, setOpen] = useState(false);
+
+  return (
+    <Card>
+      <Row
+        icon="call-outline"
+        tone="error"
+        title={t('help.title')}
+        caption={t('help.summary')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('help.title')} onClose={() => setOpen(false)}>
+          <Card>
+            <Row
+              icon="people-outline"
+              title={t('help.careTeam')}
+              caption={t('help.hours', { hours: provider.monitoringHours })}
+            />
+            <CallButton phone={provider.careTeamPhone} />
+          </Card>
+          <Card>
+            <Row
+              icon="medkit-outline"
+              tone="error"
+              title={t('help.emergency')}
+              caption={t('help.emergencyBody')}
+            />
+            <CallButton tone="error" phone={provider.emergencyPhone} />
+          </Card>
+        </Sheet>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import type { InvitePreview, InviteProof } from '@mendalong/shared/contracts/invites';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Masthead } from '../../../components/ui/Masthead';
+import { Pending } from '../../../components/ui/Pending';
+import { Screen } from '../../../components/ui/Screen';
+import { refusalCode } from '../../../services/api/apiError';
+import { previewInvite } from '../../../services/api/invites';
+import { describeFailure } from '../../../store/describeFailure';
+import { useSession, useStores } from '../../../store/hooks';
+import { useRefreshInView } from '../../../store/useServerData';
+import { BrandTheme } from '../../../theme/BrandTheme';
+import { ProviderLogo } from '../../provider/components/ProviderLogo';
+import { BirthDateStep } from '../components/BirthDateStep';
+import { PasswordStep } from '../components/PasswordStep';
+
+export function JoinScreen({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const setInviteCode = useSession((session) => session.setInviteCode);
+  const [invite, setInvite] = useState<InvitePreview>();
+  const [error, setError] = useState<unknown>();
+  const [proof, setProof] = useState<InviteProof>();
+
+  const refresh = useCallback(
+    () => previewInvite(api, code).then(setInvite, setError),
+    [api, code]
+  );
+  useRefreshInView(refresh);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setInviteCode(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [setInviteCode]);
+
+  const failure = error === undefined ? undefined : describeFailure(error, t);
+  const isUnusable = failure !== undefined && refusalCode(error)?.startsWith('invite_') === true;
+
+  return (
+    <BrandTheme color={invite?.provider.primaryColor}>
+      <Screen>
+        {!invite && !isUnusable && <Pending source={{ failure, refresh }} />}
+        {!invite && isUnusable && (
+          <EmptyState
+            icon="mail-outline"
+            tone="warning"
+            title={t('join.unusable')}
+            body={failure}
+          />
+        )}
+        {invite && (
+          <Masthead
+            logo={<ProviderLogo provider={invite.provider} size={72} />}
+            title={invite.provider.name}
+            subtitle={t('join.invitedBy')}
+          />
+        )}
+        {invite && !proof && (
+          <BirthDateStep code={code} purpose={invite.purpose} onProven={setProof} />
+        )}
+        {proof && <PasswordStep proof={proof} />}
+        <Button
+          variant="plain"
+          label={t(invite ? 'join.leave' : 'common.close')}
+          onPress={() => setInviteCode(null)}
+        />
+      </Screen>
+    </BrandTheme>
+  );
+}

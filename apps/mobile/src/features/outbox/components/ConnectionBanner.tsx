@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/ui/Banner';
+import { useConnection, useIsInSpace, useOutbox } from '../../../store/hooks';
+import { isRefused, isWaiting } from '../../../store/outboxEntry';
+
+export function ConnectionBanner(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useConnection((connection) => connection.isOffline);
+  const isStalled = useOutbox((outbox) => outbox.isStalled);
+  const waiting = useOutbox(({ entries }) => entries.filter(isWaiting).length);
+  const refused = useOutbox(({ entries }) => entries.filter(isRefused).length);
+  const showEntries = useIsInSpace() ? (): void => navigation.navigate('UnsentEntries') : undefined;
+
+  return (
+    <>
+      {isOffline && waiting === 0 && (
+        <Banner tone="warning" icon="cloud-offline-outline" message={t('outbox.offline')} />
+      )}
+      {(isOffline || isStalled) && waiting > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={t(isOffline ? 'outbox.offlineWaiting' : 'outbox.waiting', { count: waiting })}
+          onPress={showEntries}
+        />
+      )}
+      {refused > 0 && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message={t('outbox.refused', { count: refused })}
+          onPress={showEntries}
+        />
+      )}
+    </>
+  );
+}

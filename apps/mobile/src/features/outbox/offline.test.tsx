@@ -1,0 +1,163 @@
+import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { screen, waitFor } from '@testing-library/react-native';
+import { gone, press, tick, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+/** A patient on Monday 1 March, whose phone has the week's plan and then loses its signal. */
+async function goOffline({ stageDay = 1, reception = 'none' } = {}) {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient({ stageDay });
+  const phone = await openApp(server, patient);
+  const stored = () => Object.keys(phone.device.storage.items).join();
+  await waitFor(() => expect(stored()).toMatch(/\/plan.*\/today|\/today.*\/plan/));
+  await phone.setReception(reception);
+  return { clinic, patient, phone };
+}
+
+async function tickAndWait() {
+  await tick('Ankle pumps');
+  await screen.findByText('Offline · 1 entry waiting');
+}
+
+function expectDoneOnServer(patient) {
+  return waitFor(async () => expect((await patient.task('Ankle pumps')).state).toBe('done'));
+}
+
+describe('Today with no signal', () => {
+  it('appears on a cold start while no request is answered', async () => {
+    const { phone } = await goOffline({ reception: 'stalled' });
+
+    phone.relaunch();
+
+    expect(await screen.findByText('Ankle pumps')).toBeOnTheScreen();
+  });
+
+  it('takes a tick while no request is answered', async () => {
+    await goOffline({ reception: 'stalled' });
+
+    await tick('Ankle pumps');
+
+    expect(
+      await screen.findByRole('checkbox', { name: 'Ankle pumps', checked: true })
+    ).toBeOnTheScreen();
+  });
+
+  it('turns to the next day overnight, without yesterday’s ticks', async () => {
+    const { phone } = await goOffline({ stageDay: 4 });
+    await tickAndWait();
+
+    phone.setClock('2027-03-02T07:00:00-05:00');
+    phone.returnToApp();
+
+    expect(await screen.findByText('Day 5')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 2 done')).toBeOnTheScreen();
+  });
+
+  it('says that the plan is not downloaded once the week has run out', async () => {
+    const { phone } = await goOffline({ stageDay: 30 });
+
+    phone.setClock('2027-03-09T07:00:00-05:00');
+    phone.returnToApp();
+
+    expect(await screen.findByText('Today’s plan has not been downloaded')).toBeOnTheScreen();
+    expect(screen.queryByText("You're all set for today.")).toBeNull();
+  });
+});
+
+describe('the outbox', () => {
+  it('sends what is waiting when the signal returns', async () => {
+    const { patient, phone } = await goOffline();
+    await tickAndWait();
+
+    await phone.setReception('good');
+
+    await expectDoneOnServer(patient);
+  });
+
+  it('survives the app being killed', async () => {
+    const { patient, phone } = await goOffline();
+    await tickAndWait();
+
+    phone.kill();
+    await phone.setReception('good');
+    phone.launch();
+
+    await expectDoneOnServer(patient);
+  });
+
+  it('survives a lost reply, and sends the entry until it is answered', async () => {
+    const { phone } = await goOffline({ reception: 'oneWay' });
+    await tickAndWait();
+
+    phone.signal.set('good');
+    await gone(/1 entry waiting/);
+
+    expect(
+      phone.signal.requests.filter((request) => request === 'POST /sync').length
+    ).toBeGreaterThan(1);
+    expect(await server.sql('select client_id from sync_receipts')).toHaveLength(1);
+  });
+
+  it('survives an expired sign-in, and waits for the same user', async () => {
+    const { clinic, patient, phone } = await goOffline();
+    await tickAndWait();
+    await patient.post('/auth/logout');
+    await phone.setReception('good');
+
+    await type('E-mail or phone number', patient.email);
+    await type('Password', PASSWORD);
+    await press('Sign in');
+
+    await waitFor(async () => expect((await clinic.nurse.tasksOf(patient))[0].state).toBe('done'));
+  });
+
+  it('does not show a tick that could not be written to disk', async () => {
+    const { phone } = await goOffline();
+    phone.device.storage.isFull = true;
+
+    await tick('Ankle pumps');
+
+    expect(await screen.findByText('That did not work. Please try again.')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 2 done')).toBeOnTheScreen();
+  });
+
+  it('keeps a refused entry visible with its reason', async () => {
+    const { phone } = await goOffline();
+    phone.setClock('2027-03-02T07:00:00-05:00');
+    phone.returnToApp();
+    await screen.findByText('Day 2');
+    await tickAndWait();
+
+    await phone.setReception('good');
+    await press('1 entry was not accepted');
+
+    expect(await screen.findByText(/a day that has not begun/)).toBeOnTheScreen();
+  });
+});
+
+describe('stored data', () => {
+  it('holds no readable word', async () => {
+    const { phone } = await goOffline();
+    await tickAndWait();
+
+    const stored = Object.values(phone.device.storage.items);
+    const decoded = stored.map((value) => Buffer.from(value, 'base64').toString());
+
+    expect([...stored, ...decoded].join()).not.toMatch(/Ankle|Margaret/);
+  });
+
+  it('cannot be opened without the key', async () => {
+    const { patient, phone } = await goOffline();
+    await tickAndWait();
+    phone.kill();
+    await phone.device.secureStore.remove('storageKey');
+
+    const { outbox } = await phone.openStores();
+    await outbox.getState().load(patient.id);
+
+    expect(outbox.getState().entries).toEqual([]);
+  });
+});

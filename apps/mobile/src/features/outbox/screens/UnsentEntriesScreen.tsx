@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { useOutbox, useStores } from '../../../store/hooks';
+import { isRefused, isWaiting } from '../../../store/outboxEntry';
+import { UnsentEntryCard } from '../components/UnsentEntryCard';
+
+export function UnsentEntriesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { sender } = useStores();
+  const unsent = useOutbox(
+    useShallow(({ entries }) => [...entries.filter(isRefused), ...entries.filter(isWaiting)])
+  );
+
+  return (
+    <ListScreen
+      source={{ data: unsent, failure: undefined, refresh: () => sender.sendNow() }}
+      keyOf={(entry) => entry.record.clientId}
+      renderItem={(entry) => <UnsentEntryCard entry={entry} />}
+      empty={
+        <EmptyState
+          icon="cloud-done-outline"
+          tone="success"
+          title={t('outbox.emptyTitle')}
+          body={t('outbox.emptyBody')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+
+export function RecordLinks({ enrolmentId }: { enrolmentId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RowGroup label={t('patient.record')}>
+      <Row
+        icon="checkbox-outline"
+        title={t('patient.tasks')}
+        onPress={() => navigation.navigate('PatientTasks', { enrolmentId })}
+      />
+      <Row
+        icon="clipboard-outline"
+        title={t('patient.answers')}
+        onPress={() => navigation.navigate('PatientAnswers', { enrolmentId })}
+      />
+      <Row
+        icon="notifications-outline"
+        title={t('alerts.history')}
+        onPress={() => navigation.navigate('AlertHistory', { enrolmentId })}
+      />
+    </RowGroup>
+  );
+}

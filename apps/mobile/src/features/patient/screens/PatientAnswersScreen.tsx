@@ -1,0 +1,28 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { patientResponsesQuery } from '../../../services/api/enrolments';
+import { usePagedData } from '../../../store/usePagedData';
+import { ResponseCard } from '../components/ResponseCard';
+
+export function PatientAnswersScreen({
+  route,
+}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListScreen
+      source={usePagedData(patientResponsesQuery(route.params.enrolmentId))}
+      keyOf={(response) => response.id}
+      renderItem={(response) => <ResponseCard response={response} />}
+      empty={
+        <EmptyState
+          icon="clipboard-outline"
+          title={t('patient.noAnswersTitle')}
+          body={t('patient.noAnswersBody')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/Notice';
+import { PendingScreen, Screen } from '../../../components/ui/Screen';
+import { patientDetailQuery } from '../../../services/api/enrolments';
+import { useCache } from '../../../store/hooks';
+import { useServerData } from '../../../store/useServerData';
+import { OpenAlerts } from '../../alerts/components/OpenAlerts';
+import { InviteCard } from '../components/InviteCard';
+import { PatientActions } from '../components/PatientActions';
+import { PatientSummary } from '../components/PatientSummary';
+import { RecordLinks } from '../components/RecordLinks';
+
+export function PatientDetailScreen({
+  route,
+}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+  const { enrolmentId } = route.params;
+  const { t } = useTranslation();
+  const markStale = useCache((cache) => cache.markStale);
+  const detail = useServerData(patientDetailQuery(enrolmentId));
+  const patient = detail.data;
+  if (!patient) return <PendingScreen source={detail} />;
+
+  const refreshAll = (): Promise<void> => {
+    markStale();
+    return detail.refresh();
+  };
+
+  return (
+    <Screen onRefresh={refreshAll}>
+      {detail.failure !== undefined && (
+        <Notice tone="warning" message={t('common.notRefreshed', { reason: detail.failure })} />
+      )}
+      <PatientSummary patient={patient} />
+      {patient.status === 'invited' && patient.invite ? (
+        <InviteCard enrolmentId={enrolmentId} invite={patient.invite} />
+      ) : (
+        <OpenAlerts enrolmentId={enrolmentId} />
+      )}
+      <RecordLinks enrolmentId={enrolmentId} />
+      {patient.status === 'active' && <PatientActions patient={patient} />}
+    </Screen>
+  );
+}

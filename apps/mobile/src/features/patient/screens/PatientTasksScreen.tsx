@@ -1,0 +1,53 @@
+import type { Task } from '@mendalong/shared/contracts/tasks';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Stack } from '../../../components/ui/layout';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { Row } from '../../../components/ui/Row';
+import { GroupLabel } from '../../../components/ui/RowGroup';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { patientTasksQuery } from '../../../services/api/enrolments';
+import { usePagedData } from '../../../store/usePagedData';
+import { useTaskStatus } from '../../tasks/useTaskStatus';
+
+export function PatientTasksScreen({
+  route,
+}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <ListScreen
+      source={usePagedData(patientTasksQuery(route.params.enrolmentId))}
+      keyOf={(task) => `${task.dueDate} ${task.templateId}`}
+      renderItem={(task, previous) => (
+        <Stack $gap="xs">
+          {task.dueDate !== previous?.dueDate && (
+            <GroupLabel>{format.weekday(task.dueDate)}</GroupLabel>
+          )}
+          <PastTask task={task} />
+        </Stack>
+      )}
+      empty={
+        <EmptyState
+          icon="checkbox-outline"
+          title={t('patient.noTasksTitle')}
+          body={t('patient.noTasksBody')}
+        />
+      }
+    />
+  );
+}
+
+function PastTask({ task }: { task: Task }): ReactElement {
+  const { icon, tone, label } = useTaskStatus(task);
+  return (
+    <Card>
+      <Row icon={icon} tone={tone} title={task.title} caption={label} />
+      {task.note !== '' && <Text>{task.note}</Text>}
+    </Card>
+  );
+}

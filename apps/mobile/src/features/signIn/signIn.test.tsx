@@ -1,0 +1,93 @@
+import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, tick, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+async function signIn(identifier, password) {
+  await type('E-mail or phone number', identifier);
+  await type('Password', password);
+  await press('Sign in');
+}
+
+describe('signing in', () => {
+  it('takes a nurse to the dashboard', async () => {
+    const { nurse } = await openClinic(server);
+    await openApp(server);
+
+    await signIn(nurse.email, PASSWORD);
+
+    expect(await screen.findByText('No patients yet')).toBeOnTheScreen();
+  });
+
+  it('shows the reason for a refusal', async () => {
+    const { nurse } = await openClinic(server);
+    await openApp(server);
+
+    await signIn(nurse.email, 'not the password');
+
+    expect(await screen.findByText(/do not match an account/)).toBeOnTheScreen();
+  });
+
+  it('says so when the server cannot be reached', async () => {
+    const phone = await openApp(server);
+    await phone.setReception('none');
+
+    await signIn('ada@example.test', PASSWORD);
+
+    expect(await screen.findByText(/cannot reach the server/)).toBeOnTheScreen();
+  });
+
+  it('asks which provider when the details fit two', async () => {
+    const alder = await openClinic(server);
+    const birch = await openClinic(server, { name: 'Birch Clinic' });
+    await alder.patient({ email: 'ada@example.test', stageDay: 2 });
+    await birch.patient({ email: 'ada@example.test', stageDay: 5 });
+    await openApp(server);
+
+    await signIn('ada@example.test', PASSWORD);
+    await press('Birch Clinic');
+
+    expect(await screen.findByText('Day 5')).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  it('ends the sign-in on the server', async () => {
+    const { nurse } = await openClinic(server);
+    await openApp(server, nurse);
+
+    await press('Account');
+    await press('Sign out');
+
+    await waitFor(async () => expect((await nurse.get('/profile')).status).toBe(401));
+  });
+
+  it('leaves nothing of the patient on the phone', async () => {
+    const clinic = await openClinic(server);
+    const phone = await openApp(server, await clinic.patient());
+    await tick('Ankle pumps');
+    await screen.findByText('1 of 2 done');
+
+    await press('Account');
+    await press('Sign out');
+
+    await waitFor(() => expect(Object.keys(phone.device.storage.items)).toEqual(['installed']));
+  });
+
+  it('warns about entries that would be lost', async () => {
+    const clinic = await openClinic(server);
+    const phone = await openApp(server, await clinic.patient());
+    await screen.findByText('Ankle pumps');
+    await phone.setReception('none');
+    await tick('Ankle pumps');
+    await screen.findByText('1 of 2 done');
+
+    await press('Account');
+    await press('Sign out');
+
+    expect(await screen.findByText('1 entry has not reached your care team')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,24 @@
+import { useEffect, type ReactElement } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { Centered } from '../../../components/ui/layout';
+import { Logo } from '../../../components/ui/Logo';
+import { useSession } from '../../../store/hooks';
+import { CenteredPage } from '../components/CenteredPage';
+
+/** Continues the launch screen for the moment that it takes to read the phone's own storage. */
+export function StartScreen(): ReactElement {
+  const restore = useSession((session) => session.restore);
+  const { showBoundary } = useErrorBoundary();
+
+  useEffect(() => {
+    restore().catch(showBoundary);
+  }, [restore, showBoundary]);
+
+  return (
+    <CenteredPage>
+      <Centered>
+        <Logo size={96} />
+      </Centered>
+    </CenteredPage>
+  );
+}

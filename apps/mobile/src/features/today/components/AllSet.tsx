@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Row';
+import { useOwnRecords } from '../../../store/useOwnRecords';
+import { isDayDone, type DayProps } from '../dayProgress';
+
+export function AllSet({ day, askedAt }: DayProps): ReactElement | null {
+  const { t } = useTranslation();
+  const tasks = useOwnRecords('task', askedAt);
+  const responses = useOwnRecords('response', askedAt);
+
+  if (!isDayDone(day, tasks, responses)) return null;
+  return (
+    <Card>
+      <Row
+        icon="checkmark-done"
+        tone="success"
+        title={t('today.allSet')}
+        caption={t('today.allSetBody')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Fill, Inline } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { useConnection, useProfile } from '../../../store/hooks';
+import { ProviderLogo } from '../../provider/components/ProviderLogo';
+
+export function Greeting(): ReactElement {
+  const { t } = useTranslation();
+  const { user, provider } = useProfile();
+  const partOfDay = useConnection(({ lastTick }) => partOfDayAt(new Date(lastTick).getHours()));
+
+  return (
+    <Inline>
+      <ProviderLogo provider={provider} size={44} />
+      <Fill>
+        <Text variant="small" ink="secondary">
+          {t(`today.${partOfDay}`)}
+        </Text>
+        <Text variant="title">{user.name.split(' ')[0]}</Text>
+      </Fill>
+      <Avatar name={user.name} />
+    </Inline>
+  );
+}
+
+function partOfDayAt(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Stack } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useCanMakeEntries } from '../../../store/hooks';
+import { useOwnRecords } from '../../../store/useOwnRecords';
+import { unansweredAssessments, type DayProps } from '../dayProgress';
+
+export function PendingAssessments({ day, askedAt }: DayProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canAnswer = useCanMakeEntries();
+  const assessments = unansweredAssessments(day, useOwnRecords('response', askedAt));
+
+  if (assessments.length === 0) return null;
+  return (
+    <Stack>
+      <Text variant="subheading">{t('today.assessments')}</Text>
+      {assessments.map((assessment) => (
+        <Card key={assessment.assessmentId}>
+          <Row
+            icon="clipboard-outline"
+            tone="info"
+            title={assessment.title}
+            caption={t('today.questions', { count: assessment.questions.length })}
+            onPress={
+              canAnswer ? () => navigation.navigate('Assessment', { assessment }) : undefined
+            }
+          />
+        </Card>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Stage } from '@mendalong/shared/contracts/pathways';
+import type { Day } from '@mendalong/shared/contracts/today';
+import { useId, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import styled, { useTheme } from 'styled-components/native';
+import { Icon } from '../../../components/ui/Icon';
+import { Inline, Spread, Stack } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { useFormat } from '../../../localization/useFormat';
+import { JourneySheet } from './JourneySheet';
+
+export function StageHero({ day, stages }: { day: Day; stages: Stage[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isJourneyOpen, setJourneyOpen] = useState(false);
+  const current = stages.findIndex(({ id }) => id === day.stage.id);
+
+  return (
+    <>
+      <Touchable onPress={() => setJourneyOpen(true)}>
+        <Hero>
+          <Gradient />
+          <Content>
+            <View>
+              <Text variant="small" ink="onHero">
+                {format.weekday(day.date)}
+              </Text>
+              <Text variant="display" ink="onHero">
+                {format.stageDay(day.stageDay)}
+              </Text>
+              <Text variant="subheading" ink="onHero">
+                {day.stage.name}
+              </Text>
+            </View>
+            <Inline $gap="xxs">
+              {stages.map((stage, position) => (
+                <Segment key={stage.id} $isReached={position <= current} />
+              ))}
+            </Inline>
+            <Spread $gap="xxs">
+              <Text variant="small" ink="onHero">
+                {t('today.stagePosition', { position: current + 1, total: stages.length })}
+              </Text>
+              <Inline $gap="xxs">
+                <Text variant="label" ink="onHero">
+                  {t('today.seeJourney')}
+                </Text>
+                <Icon name="chevron-forward" ink="onHero" size={16} />
+              </Inline>
+            </Spread>
+          </Content>
+        </Hero>
+      </Touchable>
+      {isJourneyOpen && (
+        <JourneySheet stages={stages} current={current} onClose={() => setJourneyOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function Gradient(): ReactElement {
+  const [dark, light] = useTheme().hero;
+  const id = useId();
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
+          <Stop offset="0" stopColor={dark} />
+          <Stop offset="1" stopColor={light} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+      <Circle cx="92%" cy="8%" r={84} fill="white" opacity={0.07} />
+      <Circle cx="92%" cy="8%" r={48} fill="white" opacity={0.07} />
+    </Svg>
+  );
+}
+
+const Hero = styled.View`
+  overflow: hidden;
+  border-radius: ${({ theme }) => theme.radius.sheet}px;
+  background-color: ${({ theme }) => theme.hero[1]};
+`;
+
+const Content = styled(Stack)`
+  padding: ${({ theme }) => theme.space.lg}px;
+`;
+
+const Segment = styled.View<{ $isReached: boolean }>`
+  flex: 1;
+  height: 6px;
+  border-radius: 3px;
+  background-color: ${({ theme }) => theme.colors.onHero};
+  opacity: ${({ $isReached }) => ($isReached ? 1 : 0.3)};
+`;

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/Notice';
+import { Pending } from '../../../components/ui/Pending';
+import { Screen } from '../../../components/ui/Screen';
+import { GetHelpCard } from '../../help/components/GetHelpCard';
+import { AllSet } from '../components/AllSet';
+import { Greeting } from '../components/Greeting';
+import { PendingAssessments } from '../components/PendingAssessments';
+import { StageHero } from '../components/StageHero';
+import { TaskList } from '../components/TaskList';
+import { useCurrentDay } from '../useCurrentDay';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const current = useCurrentDay();
+  const { day, askedAt, latest } = current;
+
+  return (
+    <Screen onRefresh={current.refresh}>
+      <Greeting />
+      {day && latest ? (
+        <>
+          <StageHero day={day} stages={latest.stages} />
+          {latest.isPaused ? (
+            <Notice tone="info" message={t('today.paused')} />
+          ) : (
+            <AllSet day={day} askedAt={askedAt} />
+          )}
+          <PendingAssessments day={day} askedAt={askedAt} />
+          <TaskList day={day} askedAt={askedAt} />
+        </>
+      ) : (
+        <Pending source={current} title={t('today.notDownloaded')} />
+      )}
+      <GetHelpCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { screen, waitFor } from '@testing-library/react-native';
+import { choose, press, tick, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+async function openToday(options = {}) {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient(options);
+  return { patient, phone: await openApp(server, patient) };
+}
+
+it('counts down the days before the start', async () => {
+  await openToday({ stageDay: -2 });
+
+  expect(await screen.findByText('3 days to go')).toBeOnTheScreen();
+});
+
+it('shows the stages behind and ahead', async () => {
+  await openToday();
+
+  await press('See journey');
+
+  expect(await screen.findByText('Getting ready')).toBeOnTheScreen();
+  expect(screen.getByText('Getting stronger')).toBeOnTheScreen();
+});
+
+it('sends the note with a done task', async () => {
+  const { patient } = await openToday();
+
+  await press('Ankle pumps');
+  await type(/^Note/, 'Easier today');
+  await press('Done');
+
+  await waitFor(async () => expect((await patient.task('Ankle pumps')).note).toBe('Easier today'));
+});
+
+it('skips a task with its reason', async () => {
+  const { patient } = await openToday();
+
+  await press('Ankle pumps');
+  await press('Skip');
+  await choose('Too tired');
+  await press('Skip this task');
+
+  await waitFor(async () =>
+    expect(await patient.task('Ankle pumps')).toMatchObject({ state: 'skipped', note: 'Too tired' })
+  );
+});
+
+it('will not skip a task without a reason', async () => {
+  await openToday();
+
+  await press('Ankle pumps');
+  await press('Skip');
+  await press('Skip this task');
+
+  expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
+});
+
+it('answers a tick with a light tap', async () => {
+  const { phone } = await openToday();
+
+  await tick('Ankle pumps');
+
+  await waitFor(() => expect(phone.device.haptics.taps).toBe(1));
+});
+
+it('undoes a mistaken tick', async () => {
+  const { patient } = await openToday();
+  await tick('Ankle pumps');
+  await waitFor(async () => expect((await patient.task('Ankle pumps')).state).toBe('done'));
+
+  await tick('Ankle pumps');
+
+  await waitFor(async () => expect((await patient.task('Ankle pumps')).state).toBe('due'));
+});
+
+it('calls the care team from Get help with no signal', async () => {
+  const { phone } = await openToday();
+  await phone.setReception('none');
+
+  await press('Get help');
+  await press('Call (202) 555-0100');
+
+  expect(phone.device.system.openedUrls).toEqual(['tel:+12025550100']);
+});

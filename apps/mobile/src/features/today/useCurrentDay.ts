@@ -1,0 +1,47 @@
+import type { Day, Today } from '@mendalong/shared/contracts/today';
+import { useEffect } from 'react';
+import { planQuery, todayQuery } from '../../services/api/today';
+import { useConnection, useSpace, useStores } from '../../store/hooks';
+import { useKeptData, useServerData } from '../../store/useServerData';
+
+interface CurrentDay {
+  /** Undefined when the phone holds no plan for the day that it now is. */
+  day: Day | undefined;
+  /** When the copy that `day` comes from was asked for. */
+  askedAt: number;
+  /** The last Today that the server sent, which may be an earlier day's. */
+  latest: Today | undefined;
+  failure: string | undefined;
+  refresh: () => Promise<void>;
+}
+
+export function useCurrentDay(): CurrentDay {
+  const { cache, sender } = useStores();
+  const { enrolmentId } = useSpace();
+  const today = useServerData(todayQuery(enrolmentId));
+  const plan = useKeptData(planQuery(enrolmentId));
+
+  const days = today.data ? [today.data, ...(plan.data?.days ?? [])] : [];
+  const day = useConnection(({ lastTick }) =>
+    days.find(({ endsAt }) => lastTick < Date.parse(endsAt))
+  );
+
+  const hasDayTurned = day !== today.data;
+  useEffect(() => {
+    if (hasDayTurned) cache.getState().markStale();
+  }, [hasDayTurned, cache]);
+
+  const refresh = (): Promise<void> => {
+    void sender.sendNow();
+    cache.getState().markStale();
+    return today.refresh();
+  };
+
+  return {
+    day,
+    askedAt: hasDayTurned ? plan.askedAt : today.askedAt,
+    latest: today.data,
+    failure: today.failure,
+    refresh,
+  };
+}

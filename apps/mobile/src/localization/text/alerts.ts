@@ -1,0 +1,38 @@
+import { translated } from '../translated';
+
+export const alerts = translated({
+  en: {
+    title: 'Alerts',
+    history: 'Alert history',
+    none: 'No open alerts.',
+    emptyTitle: 'No alerts',
+    emptyBody: 'Nothing that this patient entered has broken a rule.',
+    severity: { high: 'High', medium: 'Medium', low: 'Low' },
+    state: { open: 'Open', acknowledged: 'Acknowledged', resolved: 'Resolved' },
+    handledBy: '{{state}} by {{name}}, {{time}}',
+    formerStaff: 'a former member of staff',
+    acknowledge: 'Acknowledge',
+    resolve: 'Resolve',
+    resolveTitle: 'Resolve alert',
+    note: 'What was done?',
+    confirmResolve: 'Mark as resolved',
+    resolved: 'Alert resolved',
+  },
+  es: {
+    title: 'Alertas',
+    history: 'Historial de alertas',
+    none: 'No hay alertas abiertas.',
+    emptyTitle: 'No hay alertas',
+    emptyBody: 'Nada de lo que anotó este paciente ha activado una regla.',
+    severity: { high: 'Alta', medium: 'Media', low: 'Baja' },
+    state: { open: 'Abierta', acknowledged: 'Vista', resolved: 'Resuelta' },
+    handledBy: '{{state}} por {{name}}, {{time}}',
+    formerStaff: 'un antiguo miembro del equipo',
+    acknowledge: 'Marcar como vista',
+    resolve: 'Resolver',
+    resolveTitle: 'Resolver alerta',
+    note: '¿Qué se hizo?',
+    confirmResolve: 'Marcar como resuelta',
+    resolved: 'Alerta resuelta',
+  },
+});

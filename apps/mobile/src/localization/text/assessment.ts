@@ -1,0 +1,36 @@
+import { translated } from '../translated';
+
+export const assessment = translated({
+  en: {
+    position: 'Question {{position}} of {{total}}',
+    chooseAny: 'Choose all that apply.',
+    optional: 'You can leave this one empty.',
+    scaleEnd: '{{value}} = {{label}}',
+    yourAnswer: 'Your answer',
+    yourAnswerIn: 'Your answer ({{unit}})',
+    range: 'From {{min}} to {{max}}.',
+    next: 'Next',
+    submit: 'Submit',
+    thanks: 'Thank you',
+    sent: 'Your answers have reached your care team.',
+    saved: 'Your answers are saved on this phone, and will be sent when there is a connection.',
+    score: 'Your score',
+    backToToday: 'Back to Today',
+  },
+  es: {
+    position: 'Pregunta {{position}} de {{total}}',
+    chooseAny: 'Elija todas las que correspondan.',
+    optional: 'Puede dejarla en blanco.',
+    scaleEnd: '{{value}} = {{label}}',
+    yourAnswer: 'Su respuesta',
+    yourAnswerIn: 'Su respuesta ({{unit}})',
+    range: 'De {{min}} a {{max}}.',
+    next: 'Siguiente',
+    submit: 'Enviar',
+    thanks: 'Gracias',
+    sent: 'Sus respuestas han llegado a su equipo de atención.',
+    saved: 'Sus respuestas están guardadas en este teléfono y se enviarán cuando haya conexión.',
+    score: 'Su puntuación',
+    backToToday: 'Volver a Hoy',
+  },
+});

@@ -1,0 +1,38 @@
+import { translated } from '../translated';
+
+export const join = translated({
+  en: {
+    title: 'Join',
+    codeHeading: 'Type your invite code',
+    codeHelp: 'It is in the e-mail or text message that invited you.',
+    code: 'Invite code',
+    invitedBy: 'has invited you to Mendalong',
+    ownBirthDateHeading: 'First, confirm that it is you',
+    ownBirthDate: 'Your date of birth',
+    patientBirthDateHeading: 'First, give the date of birth of the person you care for',
+    patientBirthDate: 'The patient’s date of birth',
+    passwordHeading: 'Now choose a password',
+    newPassword: 'New password',
+    passwordHint: 'At least 10 characters. Three or four unrelated words work well.',
+    submit: 'Create my account',
+    unusable: 'This invite cannot be opened',
+    leave: 'Not now',
+  },
+  es: {
+    title: 'Unirse',
+    codeHeading: 'Escriba su código de invitación',
+    codeHelp: 'Está en el correo o el mensaje de texto de la invitación.',
+    code: 'Código de invitación',
+    invitedBy: 'le invita a Mendalong',
+    ownBirthDateHeading: 'Primero, confirme que es usted',
+    ownBirthDate: 'Su fecha de nacimiento',
+    patientBirthDateHeading: 'Primero, indique la fecha de nacimiento de la persona a la que cuida',
+    patientBirthDate: 'Fecha de nacimiento del paciente',
+    passwordHeading: 'Ahora elija una contraseña',
+    newPassword: 'Contraseña nueva',
+    passwordHint: 'Al menos 10 caracteres. Tres o cuatro palabras sin relación funcionan bien.',
+    submit: 'Crear mi cuenta',
+    unusable: 'No se puede abrir esta invitación',
+    leave: 'Ahora no',
+  },
+});

@@ -1,0 +1,44 @@
+import { translated } from '../translated';
+
+export const task = translated({
+  en: {
+    title: 'Task',
+    state: { due: 'To do', done: 'Completed', skipped: 'Skipped', missed: 'Missed' },
+    stateBy: '{{state}} by {{name}}',
+    steps: 'Steps',
+    note: 'Note for your care team (optional)',
+    done: 'Done',
+    skip: 'Skip',
+    undo: 'Undo',
+    skipTitle: 'Why are you skipping this?',
+    skipReason: 'Reason',
+    skipReasons: { pain: 'Too much pain', tired: 'Too tired', advised: 'I was told not to' },
+    confirmSkip: 'Skip this task',
+    saved: {
+      done: 'Done: {{title}}',
+      skipped: 'Skipped: {{title}}',
+      due: 'Still to do: {{title}}',
+    },
+    readOnly: 'You can follow this task, but not complete it.',
+  },
+  es: {
+    title: 'Tarea',
+    state: { due: 'Pendiente', done: 'Completada', skipped: 'Omitida', missed: 'Sin hacer' },
+    stateBy: '{{state}} por {{name}}',
+    steps: 'Pasos',
+    note: 'Nota para su equipo (opcional)',
+    done: 'Hecho',
+    skip: 'Omitir',
+    undo: 'Deshacer',
+    skipTitle: '¿Por qué la omite?',
+    skipReason: 'Motivo',
+    skipReasons: {
+      pain: 'Demasiado dolor',
+      tired: 'Demasiado cansancio',
+      advised: 'Me dijeron que no',
+    },
+    confirmSkip: 'Omitir esta tarea',
+    saved: { done: 'Hecho: {{title}}', skipped: 'Omitida: {{title}}', due: 'Pendiente: {{title}}' },
+    readOnly: 'Puede seguir esta tarea, pero no completarla.',
+  },
+});

@@ -1,0 +1,15 @@
+export { account } from './text/account';
+export { alerts } from './text/alerts';
+export { assessment } from './text/assessment';
+export { common } from './text/common';
+export { consent } from './text/consent';
+export { dashboard } from './text/dashboard';
+export { enrol } from './text/enrol';
+export { help } from './text/help';
+export { join } from './text/join';
+export { outbox } from './text/outbox';
+export { patient } from './text/patient';
+export { rules } from './text/rules';
+export { signIn } from './text/signIn';
+export { task } from './text/task';
+export { today } from './text/today';

@@ -1,0 +1,55 @@
+import type { TFunction } from 'i18next';
+import { createContext, useContext } from 'react';
+import { dateAtNoon } from './localDates';
+
+export interface Format {
+  locale: string;
+  /** Apr 17, 1952 */
+  date: (calendarDate: string) => string;
+  /** Monday, March 1 */
+  weekday: (calendarDate: string) => string;
+  /** Mar 1, 9:30 AM */
+  dateTime: (instant: string | Date) => string;
+  time: (instant: string | Date) => string;
+  number: (value: number) => string;
+  /** A dash for null. */
+  percent: (percent: number | null) => string;
+  /** "Day 3", or "3 days to go" before the start. */
+  stageDay: (day: number) => string;
+}
+
+export const FormatContext = createContext<Format | null>(null);
+
+export function useFormat(): Format {
+  const format = useContext(FormatContext);
+  if (!format) throw new Error('useFormat needs a LanguageProvider');
+  return format;
+}
+
+export function createFormat(locale: string, t: TFunction): Format {
+  const clock = { hour: 'numeric', minute: '2-digit' } as const;
+  const dates = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+  const weekdays = new Intl.DateTimeFormat(locale, {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+  });
+  const dateTimes = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', ...clock });
+  const times = new Intl.DateTimeFormat(locale, clock);
+  const numbers = new Intl.NumberFormat(locale);
+  return {
+    locale,
+    date: (calendarDate) => dates.format(dateAtNoon(calendarDate)),
+    weekday: (calendarDate) => weekdays.format(dateAtNoon(calendarDate)),
+    dateTime: (instant) => dateTimes.format(new Date(instant)),
+    time: (instant) => times.format(new Date(instant)),
+    number: (value) => numbers.format(value),
+    percent: (percent) => (percent === null ? '—' : t('common.percent', { percent })),
+    stageDay: (day) =>
+      day >= 1 ? t('common.day', { day }) : t('common.daysToGo', { count: 1 - day }),
+  };
+}

@@ -1,0 +1,45 @@
+import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssessmentScreen } from '../features/assessments/screens/AssessmentScreen';
+import { UnsentEntriesScreen } from '../features/outbox/screens/UnsentEntriesScreen';
+import { TaskDetailScreen } from '../features/tasks/screens/TaskDetailScreen';
+import { SpaceContext } from '../store/hooks';
+import { useOfflineCopies } from '../store/useOfflineCopies';
+import { underHeaderLayout } from './layouts';
+import { MemberTabs } from './MemberTabs';
+import { useStackOptions } from './options';
+import type { MemberRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<MemberRoutes>();
+
+/** The screens of a patient or a carer, inside one space. */
+export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElement {
+  const { t } = useTranslation();
+  useOfflineCopies(space.enrolmentId);
+  return (
+    <SpaceContext value={space}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
+        <Stack.Screen name="MemberTabs" component={MemberTabs} options={{ headerShown: false }} />
+        <Stack.Group screenLayout={underHeaderLayout}>
+          <Stack.Screen
+            name="TaskDetail"
+            component={TaskDetailScreen}
+            options={{ title: t('task.title') }}
+          />
+          <Stack.Screen
+            name="Assessment"
+            component={AssessmentScreen}
+            options={({ route }) => ({ title: route.params.assessment.title })}
+          />
+          <Stack.Screen
+            name="UnsentEntries"
+            component={UnsentEntriesScreen}
+            options={{ title: t('outbox.title') }}
+          />
+        </Stack.Group>
+      </Stack.Navigator>
+    </SpaceContext>
+  );
+}

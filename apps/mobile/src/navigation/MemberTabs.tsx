@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountScreen } from '../features/account/screens/AccountScreen';
+import { TodayScreen } from '../features/today/screens/TodayScreen';
+import { headerlessLayout } from './layouts';
+import { tab, useTabOptions } from './options';
+import type { MemberTabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<MemberTabRoutes>();
+
+export function MemberTabs(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator screenOptions={useTabOptions()} screenLayout={headerlessLayout}>
+      <Tabs.Screen
+        name="Today"
+        component={TodayScreen}
+        options={tab(t('today.title'), 'sunny-outline', 'sunny')}
+      />
+      <Tabs.Screen
+        name="Account"
+        component={AccountScreen}
+        options={tab(t('account.title'), 'person-outline', 'person')}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,82 @@
+import { isOnStaff } from '@mendalong/shared/rules/roles';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { NoSpaceScreen } from '../features/account/screens/NoSpaceScreen';
+import { ConsentScreen } from '../features/consent/screens/ConsentScreen';
+import { InviteCodeScreen } from '../features/join/screens/InviteCodeScreen';
+import { JoinScreen } from '../features/join/screens/JoinScreen';
+import { SignInScreen } from '../features/signIn/screens/SignInScreen';
+import { StartScreen } from '../features/start/screens/StartScreen';
+import { ProfileContext, useSession } from '../store/hooks';
+import type { Session } from '../store/session';
+import { headerlessLayout, underHeaderLayout } from './layouts';
+import { MemberNavigator } from './MemberNavigator';
+import { navigationTheme, useStackOptions } from './options';
+import type { EntranceRoutes } from './routes';
+import { StaffNavigator } from './StaffNavigator';
+
+const Stack = createNativeStackNavigator<EntranceRoutes>();
+
+type Area = 'join' | 'signIn' | 'consent' | 'staff' | 'member';
+
+function areaFor({ inviteCode, profile }: Session): Area {
+  if (inviteCode !== null) return 'join';
+  if (!profile) return 'signIn';
+  if (profile.needsConsent) return 'consent';
+  return isOnStaff(profile.user.role) ? 'staff' : 'member';
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const stackOptions = useStackOptions();
+  const isRestored = useSession((session) => session.isRestored);
+  const profile = useSession((session) => session.profile);
+  const inviteCode = useSession((session) => session.inviteCode);
+  const area = useSession(areaFor);
+  const space = profile?.spaces[0];
+
+  if (!isRestored) return <StartScreen />;
+  return (
+    <ProfileContext value={profile}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <NavigationContainer theme={navigationTheme(theme)}>
+        <Stack.Navigator screenOptions={{ ...stackOptions, headerShown: false }}>
+          {inviteCode !== null && (
+            <Stack.Screen name="Join" layout={headerlessLayout}>
+              {() => <JoinScreen key={inviteCode} code={inviteCode} />}
+            </Stack.Screen>
+          )}
+          {area === 'signIn' && (
+            <>
+              <Stack.Screen name="SignIn" component={SignInScreen} layout={headerlessLayout} />
+              <Stack.Group screenLayout={underHeaderLayout} screenOptions={{ headerShown: true }}>
+                <Stack.Screen
+                  name="InviteCode"
+                  component={InviteCodeScreen}
+                  options={{ title: t('join.title') }}
+                />
+              </Stack.Group>
+            </>
+          )}
+          {area === 'consent' && (
+            <Stack.Screen name="Consent" component={ConsentScreen} layout={headerlessLayout} />
+          )}
+          {area === 'staff' && <Stack.Screen name="Staff" component={StaffNavigator} />}
+          {area === 'member' && space && (
+            <Stack.Screen name="Member">
+              {() => <MemberNavigator key={space.enrolmentId} space={space} />}
+            </Stack.Screen>
+          )}
+          {area === 'member' && !space && (
+            <Stack.Screen name="NoSpace" component={NoSpaceScreen} layout={headerlessLayout} />
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ProfileContext>
+  );
+}

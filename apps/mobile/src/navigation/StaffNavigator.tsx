@@ -1,0 +1,50 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AlertHistoryScreen } from '../features/alerts/screens/AlertHistoryScreen';
+import { EnrolPatientScreen } from '../features/enrol/screens/EnrolPatientScreen';
+import { PatientAnswersScreen } from '../features/patient/screens/PatientAnswersScreen';
+import { PatientDetailScreen } from '../features/patient/screens/PatientDetailScreen';
+import { PatientTasksScreen } from '../features/patient/screens/PatientTasksScreen';
+import { underHeaderLayout } from './layouts';
+import { useStackOptions } from './options';
+import type { StaffRoutes } from './routes';
+import { StaffTabs } from './StaffTabs';
+
+const Stack = createNativeStackNavigator<StaffRoutes>();
+
+export function StaffNavigator(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="StaffTabs" component={StaffTabs} options={{ headerShown: false }} />
+      <Stack.Group screenLayout={underHeaderLayout}>
+        <Stack.Screen
+          name="EnrolPatient"
+          component={EnrolPatientScreen}
+          options={{ title: t('enrol.title') }}
+        />
+        <Stack.Screen
+          name="PatientDetail"
+          component={PatientDetailScreen}
+          options={{ title: t('patient.title') }}
+        />
+        <Stack.Screen
+          name="PatientTasks"
+          component={PatientTasksScreen}
+          options={{ title: t('patient.tasks') }}
+        />
+        <Stack.Screen
+          name="PatientAnswers"
+          component={PatientAnswersScreen}
+          options={{ title: t('patient.answers') }}
+        />
+        <Stack.Screen
+          name="AlertHistory"
+          component={AlertHistoryScreen}
+          options={{ title: t('alerts.history') }}
+        />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Page } from '../components/ui/layout';
+import { ConnectionBanner } from '../features/outbox/components/ConnectionBanner';
+
+interface LayoutProps {
+  children: ReactElement;
+}
+
+export function underHeaderLayout({ children }: LayoutProps): ReactElement {
+  return (
+    <Page>
+      <ConnectionBanner />
+      {children}
+    </Page>
+  );
+}
+
+export function headerlessLayout({ children }: LayoutProps): ReactElement {
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
+      <ConnectionBanner />
+      {children}
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,48 @@
+import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
+import type { Task } from '@mendalong/shared/contracts/tasks';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+type OfPatient = { enrolmentId: string };
+
+export type EntranceRoutes = {
+  SignIn: undefined;
+  InviteCode: undefined;
+  Join: undefined;
+  Consent: undefined;
+  NoSpace: undefined;
+  Member: undefined;
+  Staff: undefined;
+};
+
+export type MemberTabRoutes = {
+  Today: undefined;
+  Account: undefined;
+};
+
+export type MemberRoutes = {
+  MemberTabs: NavigatorScreenParams<MemberTabRoutes>;
+  TaskDetail: { task: Task; askedAt: number };
+  Assessment: { assessment: PendingAssessment };
+  UnsentEntries: undefined;
+};
+
+export type StaffTabRoutes = {
+  Dashboard: undefined;
+  Account: undefined;
+};
+
+export type StaffRoutes = {
+  StaffTabs: NavigatorScreenParams<StaffTabRoutes>;
+  EnrolPatient: undefined;
+  PatientDetail: OfPatient;
+  PatientTasks: OfPatient;
+  PatientAnswers: OfPatient;
+  AlertHistory: OfPatient;
+};
+
+// Types `useNavigation` in every feature, none of which may import from this folder.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends EntranceRoutes, MemberRoutes, StaffRoutes {}
+  }
+}

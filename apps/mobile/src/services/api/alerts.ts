@@ -1,0 +1,23 @@
+import { alertSchema, type Alert } from '@mendalong/shared/contracts/alerts';
+import { pageSchema } from '@mendalong/shared/contracts/paging';
+import type { ApiClient } from './client';
+import { defineQuery } from './query';
+
+export const alertsQuery = defineQuery({
+  schema: pageSchema(alertSchema),
+  url: (enrolmentId: string) => `/enrolments/${enrolmentId}/alerts`,
+});
+
+export function acknowledgeAlert(api: ApiClient, enrolmentId: string, alert: Alert): Promise<void> {
+  return api.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/acknowledge`);
+}
+
+export function resolveAlert(
+  api: ApiClient,
+  enrolmentId: string,
+  alert: Alert,
+  note: string
+): Promise<void> {
+  const request = { note, seenBreaches: alert.breaches.length };
+  return api.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/resolve`, request);
+}

@@ -1,0 +1,19 @@
+import type { SignedIn } from '@mendalong/shared/contracts/auth';
+import type {
+  InvitePreview,
+  InviteProof,
+  RedeemRequest,
+} from '@mendalong/shared/contracts/invites';
+import type { ApiClient } from './client';
+
+export function previewInvite(api: ApiClient, code: string): Promise<InvitePreview> {
+  return api.post('/invites/preview', { code });
+}
+
+export function verifyInvite(api: ApiClient, proof: InviteProof): Promise<void> {
+  return api.post('/invites/verify', proof);
+}
+
+export function redeemInvite(api: ApiClient, request: RedeemRequest): Promise<SignedIn> {
+  return api.post('/invites/redeem', request);
+}

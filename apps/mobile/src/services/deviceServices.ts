@@ -1,0 +1,19 @@
+import type { Crypto } from './crypto/crypto';
+import type { DatePicker } from './datePicker/datePicker';
+import type { Haptics } from './haptics/haptics';
+import type { Network } from './network/network';
+import type { SecureStore } from './secureStore/secureStore';
+import type { Storage } from './storage/storage';
+import type { System } from './system/system';
+
+/** Everything that the app needs from the phone. The entry point hands it in. */
+export interface DeviceServices {
+  apiUrl: string;
+  crypto: Crypto;
+  DatePicker: DatePicker;
+  haptics: Haptics;
+  network: Network;
+  secureStore: SecureStore;
+  storage: Storage;
+  system: System;
+}

@@ -1,0 +1,4 @@
+import { trigger } from 'react-native-haptic-feedback';
+import type { Haptics } from './haptics';
+
+export const nativeHaptics: Haptics = { tap: () => trigger('impactLight') };

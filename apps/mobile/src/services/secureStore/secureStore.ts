@@ -1,0 +1,7 @@
+export type SecretName = 'sessionToken' | 'storageKey';
+
+export interface SecureStore {
+  get(name: SecretName): Promise<string | null>;
+  set(name: SecretName, value: string): Promise<void>;
+  remove(name: SecretName): Promise<void>;
+}

@@ -1,0 +1,7 @@
+/** Plain text on the phone's disk. The app writes to it only through the vault. */
+export interface Storage {
+  keys(): Promise<readonly string[]>;
+  read(keys: string[]): Promise<string[]>;
+  write(items: [key: string, value: string][]): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+}

@@ -1,0 +1,74 @@
+import type { z } from 'zod';
+import type { Cipher } from '../crypto/crypto';
+import type { DeviceServices } from '../deviceServices';
+
+const INSTALLED_MARKER = 'installed';
+
+/** JSON on disk, encrypted with a key that stays in the secure store. */
+export class Vault {
+  private cipher?: Cipher;
+  private lastWork: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly device: Pick<DeviceServices, 'crypto' | 'secureStore' | 'storage'>
+  ) {}
+
+  async unlock(): Promise<void> {
+    const { crypto, secureStore, storage } = this.device;
+    // iOS keeps the secure store when an app is deleted, so a fresh install has to empty it.
+    if (!(await storage.keys()).includes(INSTALLED_MARKER)) {
+      await secureStore.remove('sessionToken');
+      await secureStore.remove('storageKey');
+      await storage.write([[INSTALLED_MARKER, 'yes']]);
+    }
+
+    let key = await secureStore.get('storageKey');
+    if (key === null) {
+      key = await crypto.newKey();
+      await secureStore.set('storageKey', key);
+    }
+    this.cipher = await crypto.cipherFor(key);
+  }
+
+  write(items: [name: string, value: unknown][]): Promise<void> {
+    return this.inTurn(async (cipher) => {
+      const sealed = items.map(async ([name, value]): Promise<[string, string]> => [
+        name,
+        await cipher.seal(JSON.stringify(value)),
+      ]);
+      await this.device.storage.write(await Promise.all(sealed));
+    });
+  }
+
+  /** A value that cannot be opened, or has another shape, is passed over and left on disk. */
+  readAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
+    return this.inTurn(async (cipher) => {
+      const stored = await this.device.storage.read(await this.namesUnder(prefix));
+      const opened = await Promise.allSettled(
+        stored.map(async (sealed) => schema.parse(JSON.parse(await cipher.open(sealed))))
+      );
+      return opened.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
+    });
+  }
+
+  remove(names: string[]): Promise<void> {
+    return this.inTurn(() => this.device.storage.remove(names));
+  }
+
+  removeAll(prefix: string): Promise<void> {
+    return this.inTurn(async () => this.device.storage.remove(await this.namesUnder(prefix)));
+  }
+
+  private async namesUnder(prefix: string): Promise<string[]> {
+    return (await this.device.storage.keys()).filter((name) => name.startsWith(prefix));
+  }
+
+  /** One at a time, in the order asked: a slow write must not land after a later removal. */
+  private inTurn<Result>(work: (cipher: Cipher) => Promise<Result>): Promise<Result> {
+    const { cipher } = this;
+    if (!cipher) return Promise.reject(new Error('The vault is locked'));
+    const result = this.lastWork.then(() => work(cipher));
+    this.lastWork = result.catch(() => undefined);
+    return result;
+  }
+}

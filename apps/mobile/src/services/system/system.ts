@@ -1,0 +1,12 @@
+/** What the operating system itself tells the app, or does for it. Each `on…` returns its undoing. */
+export interface System {
+  /** Such as `es-MX`. */
+  locale: string;
+  /** The phone's own clock, in milliseconds. It may be wrong. */
+  now(): number;
+  onReturnToApp(listener: () => void): () => void;
+  /** Also reports the link that started the app. */
+  onLink(listener: (url: string) => void): () => void;
+  /** Rejects where no app on the phone can open it. */
+  openUrl(url: string): Promise<void>;
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+import type { ApiClient } from '../services/api/client';
+import type { Query } from '../services/api/query';
+import type { DeviceServices } from '../services/deviceServices';
+import type { Vault } from '../services/storage/vault';
+
+const PREFIX = 'cache/';
+
+const copySchema = z.object({
+  url: z.string(),
+  reply: z.union([z.array(z.unknown()), z.looseObject({})]),
+  /** When the request left, by the phone's clock. Anything saved after that may be missing. */
+  askedAt: z.number(),
+});
+type Copy = z.infer<typeof copySchema>;
+
+export interface Cache {
+  /** By address. A copy stays when a refresh fails. */
+  copies: Record<string, Copy>;
+  failures: Record<string, unknown>;
+  /** Goes up whenever everything on screen should be fetched again. */
+  staleness: number;
+  load: () => Promise<void>;
+  /** Never rejects. Callers asking for one address at the same time share a request. */
+  refresh: (query: Query<unknown>) => Promise<void>;
+  markStale: () => void;
+  clear: () => Promise<void>;
+}
+
+export type CacheStore = StoreApi<Cache>;
+
+export function createCacheStore(
+  { system }: DeviceServices,
+  api: ApiClient,
+  vault: Vault
+): CacheStore {
+  // A request that is no longer listed here has been overtaken, and its reply is dropped.
+  const requests = new Map<string, Promise<Copy>>();
+
+  async function fetchCopy({ url, read }: Query<unknown>): Promise<Copy> {
+    const askedAt = system.now();
+    const reply = await api.get<Copy['reply']>(url);
+    if (read(reply) === undefined) throw new Error('The reply does not fit its contract');
+    return { url, reply, askedAt };
+  }
+
+  return createStore((set, get) => ({
+    copies: {},
+    failures: {},
+    staleness: 0,
+
+    async load() {
+      const stored = await vault.readAll(PREFIX, copySchema);
+      set({ copies: Object.fromEntries(stored.map((copy) => [copy.url, copy])) });
+    },
+
+    async refresh(query) {
+      const { url } = query;
+      const request = requests.get(url) ?? fetchCopy(query);
+      requests.set(url, request);
+      const [outcome] = await Promise.allSettled([request]);
+      if (requests.get(url) !== request) return;
+      requests.delete(url);
+
+      const { copies, failures } = get();
+      if (outcome.status === 'rejected') {
+        const failure: unknown = outcome.reason;
+        set({ failures: { ...failures, [url]: failure } });
+        return;
+      }
+      set({
+        copies: { ...copies, [url]: outcome.value },
+        failures: { ...failures, [url]: undefined },
+      });
+      if (query.keepOffline) void vault.write([[PREFIX + url, outcome.value]]);
+    },
+
+    markStale() {
+      requests.clear();
+      set({ staleness: get().staleness + 1 });
+    },
+
+    clear() {
+      requests.clear();
+      set({ copies: {}, failures: {} });
+      return vault.removeAll(PREFIX);
+    },
+  }));
+}

@@ -1,0 +1,54 @@
+import { ApiClient } from '../services/api/client';
+import type { DeviceServices } from '../services/deviceServices';
+import { Vault } from '../services/storage/vault';
+import { createCacheStore, type CacheStore } from './cache';
+import { createConnectionStore, type ConnectionStore } from './connection';
+import { createOutboxStore, type OutboxStore } from './outbox';
+import { OutboxSender } from './outboxSender';
+import { createSessionStore, type SessionStore } from './session';
+
+export interface Stores {
+  device: DeviceServices;
+  api: ApiClient;
+  cache: CacheStore;
+  connection: ConnectionStore;
+  outbox: OutboxStore;
+  sender: OutboxSender;
+  session: SessionStore;
+}
+
+export function createStores(device: DeviceServices): Stores {
+  const vault = new Vault(device);
+  const connection = createConnectionStore(device, vault);
+
+  const api: ApiClient = new ApiClient(device.apiUrl, {
+    identity: () => session.getState(),
+    onAnswer: (serverTime) => connection.getState().noteAnswer(serverTime),
+    onFailure: ({ reply }, token) => {
+      if (reply === null) connection.getState().setOffline(true);
+      if (token === null || token !== session.getState().token) return;
+      if (reply?.code === 'sign_in_expired') void session.getState().expire();
+      if (reply?.code === 'consent_needed') void session.getState().refreshProfile();
+    },
+  });
+
+  const cache = createCacheStore(device, api, vault);
+  const outbox = createOutboxStore(device, vault);
+  const sender = new OutboxSender(device, api, outbox);
+
+  const session = createSessionStore(device, api, vault, {
+    async open(userId) {
+      await Promise.all([
+        connection.getState().load(),
+        cache.getState().load(),
+        outbox.getState().load(userId),
+      ]);
+    },
+    async close() {
+      outbox.getState().unload();
+      await cache.getState().clear();
+    },
+  });
+
+  return { device, api, cache, connection, outbox, sender, session };
+}

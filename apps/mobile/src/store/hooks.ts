@@ -1,0 +1,67 @@
+import type { Profile } from '@mendalong/shared/contracts/profile';
+import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import { createContext, useContext, type Context } from 'react';
+import { useStore } from 'zustand';
+import type { Cache } from './cache';
+import type { Connection } from './connection';
+import type { Stores } from './createStores';
+import type { Outbox } from './outbox';
+import { isUnsent, type OutboxEntry } from './outboxEntry';
+import type { Session } from './session';
+
+export const StoresContext = createContext<Stores | null>(null);
+export const ProfileContext = createContext<Profile | null>(null);
+export const SpaceContext = createContext<SpaceSummary | null>(null);
+
+function useProvided<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error('This screen is outside the navigator that it needs');
+  return value;
+}
+
+export function useStores(): Stores {
+  return useProvided(StoresContext);
+}
+
+/** For screens behind the sign-in. */
+export function useProfile(): Profile {
+  return useProvided(ProfileContext);
+}
+
+/** For a patient's or carer's screens: the space that they are in. */
+export function useSpace(): SpaceSummary {
+  return useProvided(SpaceContext);
+}
+
+export function useIsInSpace(): boolean {
+  return useContext(SpaceContext) !== null;
+}
+
+/** Whether to offer ticks, answers and readings. The server enforces the same. */
+export function useCanMakeEntries(): boolean {
+  const { canCompleteTasks, status } = useSpace();
+  return canCompleteTasks && status === 'active';
+}
+
+export function useSession<Part>(select: (session: Session) => Part): Part {
+  return useStore(useStores().session, select);
+}
+
+export function useCache<Part>(select: (cache: Cache) => Part): Part {
+  return useStore(useStores().cache, select);
+}
+
+export function useConnection<Part>(select: (connection: Connection) => Part): Part {
+  return useStore(useStores().connection, select);
+}
+
+export function useOutbox<Part>(select: (outbox: Outbox) => Part): Part {
+  return useStore(useStores().outbox, select);
+}
+
+/** The entry, for as long as the server has not saved it. */
+export function useUnsentEntry(clientId: string): OutboxEntry | undefined {
+  return useOutbox(({ entries }) =>
+    entries.find((entry) => entry.record.clientId === clientId && isUnsent(entry))
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  syncRecordSchema,
+  type RecordKind,
+  type RecordOfKind,
+} from '@mendalong/shared/contracts/sync';
+import { z } from 'zod';
+
+/** The format on disk. Every later release has to read it. */
+export const outboxEntrySchema = z.object({
+  sequence: z.int(),
+  record: syncRecordSchema,
+  /** What the user would call the entry, such as the task's title. */
+  title: z.string(),
+  /** Null until the server has answered for the record. `at` is by the phone's clock. */
+  answer: z
+    .discriminatedUnion('status', [
+      z.object({ status: z.literal('saved'), at: z.number() }),
+      z.object({ status: z.literal('refused'), reason: z.string() }),
+    ])
+    .nullable(),
+});
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+/** A record before the outbox has given it its id and time. */
+export type Draft = {
+  [Kind in RecordKind]: Omit<RecordOfKind<Kind>, 'clientId' | 'changedAt'>;
+}[RecordKind];
+
+export function isWaiting({ answer }: OutboxEntry): boolean {
+  return answer === null;
+}
+
+export function isRefused({ answer }: OutboxEntry): boolean {
+  return answer?.status === 'refused';
+}
+
+/** Whether the entry has to be laid over a copy of the server's data that was asked for at that time. */
+export function isMissingFromCopy({ answer }: OutboxEntry, askedAt: number): boolean {
+  return answer === null || (answer.status === 'saved' && answer.at >= askedAt);
+}
+
+export function isUnsent(entry: OutboxEntry): boolean {
+  return isWaiting(entry) || isRefused(entry);
+}

@@ -1,0 +1,53 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Query } from '../services/api/query';
+import { describeFailure } from './describeFailure';
+import { useCache, useStores } from './hooks';
+
+export interface ServerData<Data> {
+  data: Data | undefined;
+  /** When `data` was asked for. Zero while there is none. */
+  askedAt: number;
+  /** Why the last refresh failed. */
+  failure: string | undefined;
+  refresh: () => Promise<void>;
+}
+
+/** Shows what is kept at once, and fetches afresh whenever the screen comes into view. */
+export function useServerData<Data>(query: Query<Data>): ServerData<Data> {
+  const kept = useKeptData(query);
+  useRefreshInView(kept.refresh);
+  return kept;
+}
+
+/** Reads what is kept, and leaves the fetching to another part of the app. */
+export function useKeptData<Data>({ url, keepOffline, read }: Query<Data>): ServerData<Data> {
+  const { t } = useTranslation();
+  const copy = useCache((cache) => cache.copies[url]);
+  const failure = useCache((cache) => cache.failures[url]);
+  const refreshQuery = useCache((cache) => cache.refresh);
+  const refresh = useCallback(
+    () => refreshQuery({ url, keepOffline, read }),
+    [refreshQuery, url, keepOffline, read]
+  );
+  return {
+    data: copy && read(copy.reply),
+    askedAt: copy?.askedAt ?? 0,
+    failure: failure === undefined ? undefined : describeFailure(failure, t),
+    refresh,
+  };
+}
+
+/** Also refreshes when the cache is marked stale: on reconnecting, returning, or after an action. */
+export function useRefreshInView(refresh: () => Promise<unknown>): void {
+  const { cache } = useStores();
+  useFocusEffect(
+    useCallback(() => {
+      void refresh();
+      return cache.subscribe((state, before) => {
+        if (state.staleness !== before.staleness) void refresh();
+      });
+    }, [cache, refresh])
+  );
+}
