@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ColleaguesModule } from '../colleagues/colleagues.module';
 import { InvitesModule } from '../invites/invites.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
@@ -8,7 +9,7 @@ import { PatientsRepository } from './patients.repository';
 import { PatientsService } from './patients.service';
 
 @Module({
-  imports: [InvitesModule, PathwaysModule, PlanningModule, SpacesModule],
+  imports: [ColleaguesModule, InvitesModule, PathwaysModule, PlanningModule, SpacesModule],
   controllers: [PatientsController],
   providers: [PatientsRepository, PatientsService],
 })
