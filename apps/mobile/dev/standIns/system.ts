@@ -5,6 +5,7 @@ export class StandInSystem implements System {
   locale = 'en-US';
   clockOffsetMs = 0;
   startingLink: string | null = null;
+  hasOpenedSettings = false;
   readonly openedUrls: string[] = [];
   readonly returns = new Listeners();
   readonly links = new Listeners<string>();
@@ -25,6 +26,11 @@ export class StandInSystem implements System {
 
   openUrl(url: string): Promise<void> {
     this.openedUrls.push(url);
+    return Promise.resolve();
+  }
+
+  openSettings(): Promise<void> {
+    this.hasOpenedSettings = true;
     return Promise.resolve();
   }
 }

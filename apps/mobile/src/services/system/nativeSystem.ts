@@ -22,4 +22,6 @@ export const nativeSystem: System = {
   async openUrl(url) {
     await Linking.openURL(url);
   },
+
+  openSettings: () => Linking.openSettings(),
 };

@@ -9,4 +9,6 @@ export interface System {
   onLink(listener: (url: string) => void): () => void;
   /** Rejects where no app on the phone can open it. */
   openUrl(url: string): Promise<void>;
+  /** The app's own page in the phone's settings, where a refused permission can be granted. */
+  openSettings(): Promise<void>;
 }
