@@ -50,6 +50,13 @@ export class SessionsRepository {
     await db.run('delete from sessions where id = $1', [sessionId]);
   }
 
+  async deleteAll(db: Queryable, userId: string, exceptSessionId?: string): Promise<void> {
+    await db.run('delete from sessions where user_id = $1 and id is distinct from $2', [
+      userId,
+      exceptSessionId,
+    ]);
+  }
+
   async deleteExpired(db: Queryable, now: Date): Promise<void> {
     await db.run('delete from sessions where expires_at <= $1', [now]);
   }

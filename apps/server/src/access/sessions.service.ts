@@ -57,6 +57,11 @@ export class SessionsService {
     return this.sessions.delete(this.database, user.sessionId);
   }
 
+  /** Signs the user out on every phone, or on every phone but one. */
+  endAll(db: Queryable, userId: string, exceptSessionId?: string): Promise<void> {
+    return this.sessions.deleteAll(db, userId, exceptSessionId);
+  }
+
   forgetExpired(): Promise<void> {
     return this.sessions.deleteExpired(this.database, this.clock.now());
   }
