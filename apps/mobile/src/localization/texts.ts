@@ -1,6 +1,7 @@
 export { account } from './text/account';
 export { alerts } from './text/alerts';
 export { assessment } from './text/assessment';
+export { clinic } from './text/clinic';
 export { common } from './text/common';
 export { consent } from './text/consent';
 export { dashboard } from './text/dashboard';

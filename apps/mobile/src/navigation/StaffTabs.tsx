@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../features/account/screens/AccountScreen';
+import { ClinicScreen } from '../features/clinic/screens/ClinicScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
+import { useProfile } from '../store/hooks';
 import { headerlessLayout } from './layouts';
 import { tab, useTabOptions } from './options';
 import type { StaffTabRoutes } from './routes';
@@ -11,6 +13,7 @@ const Tabs = createBottomTabNavigator<StaffTabRoutes>();
 
 export function StaffTabs(): ReactElement {
   const { t } = useTranslation();
+  const { user } = useProfile();
   return (
     <Tabs.Navigator screenOptions={useTabOptions()} screenLayout={headerlessLayout}>
       <Tabs.Screen
@@ -18,6 +21,13 @@ export function StaffTabs(): ReactElement {
         component={DashboardScreen}
         options={tab(t('dashboard.title'), 'people-outline', 'people')}
       />
+      {user.role === 'admin' && (
+        <Tabs.Screen
+          name="Clinic"
+          component={ClinicScreen}
+          options={tab(t('clinic.title'), 'business-outline', 'business')}
+        />
+      )}
       <Tabs.Screen
         name="Account"
         component={AccountScreen}

@@ -14,6 +14,15 @@ export type EntranceRoutes = {
   Staff: undefined;
 };
 
+/** Open to anyone who is signed in, with or without a space. */
+export type AccountRoutes = {
+  Profile: undefined;
+  ChangePassword: undefined;
+  AcceptedTerms: undefined;
+  RecordViewers: undefined;
+  RequestDeletion: undefined;
+};
+
 export type MemberTabRoutes = {
   Today: undefined;
   Account: undefined;
@@ -28,6 +37,7 @@ export type MemberRoutes = {
 
 export type StaffTabRoutes = {
   Dashboard: undefined;
+  Clinic: undefined;
   Account: undefined;
 };
 
@@ -38,11 +48,17 @@ export type StaffRoutes = {
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
   AlertHistory: OfPatient;
+  StaffList: undefined;
+  StaffMember: { staffId: string };
+  InviteStaff: undefined;
+  DeletionRequests: undefined;
+  AuditSearch: undefined;
+  AuditLog: { name: string; filter: { patientId: string } | { actorId: string } };
 };
 
 // Types `useNavigation` in every feature, none of which may import from this folder.
 declare global {
   namespace ReactNavigation {
-    interface RootParamList extends EntranceRoutes, MemberRoutes, StaffRoutes {}
+    interface RootParamList extends EntranceRoutes, AccountRoutes, MemberRoutes, StaffRoutes {}
   }
 }

@@ -1,38 +1,37 @@
-import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/ui/Avatar';
-import { Card } from '../../../components/ui/Card';
-import { Fill, Inline } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useProfile, useSession } from '../../../store/hooks';
+import { LanguageRow } from '../components/LanguageRow';
+import { PrivacyRows } from '../components/PrivacyRows';
+import { ProfileCard } from '../components/ProfileCard';
+import { SecurityRows } from '../components/SecurityRows';
 import { SignOutButton } from '../components/SignOutButton';
+import { UnitsRow } from '../components/UnitsRow';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, provider } = useProfile();
   const refreshProfile = useSession((session) => session.refreshProfile);
-  const details = [
-    user.email,
-    user.phone && formatPhone(user.phone, provider.country),
-    provider.name,
-  ];
+  const isStaff = isOnStaff(user.role);
 
   return (
     <Screen onRefresh={refreshProfile}>
       <Text variant="title">{t('account.title')}</Text>
-      <Card>
-        <Inline $gap="md">
-          <Avatar name={user.name} size={56} />
-          <Fill>
-            <Text variant="subheading">{user.name}</Text>
-            <Text variant="small" ink="secondary">
-              {details.filter(Boolean).join('\n')}
-            </Text>
-          </Fill>
-        </Inline>
-      </Card>
+      <ProfileCard />
+      <RowGroup label={t(isStaff ? 'account.work' : 'account.care')}>
+        <Row icon="business-outline" title={provider.name} caption={provider.monitoringHours} />
+      </RowGroup>
+      <RowGroup label={t('account.settings')}>
+        <LanguageRow />
+        <UnitsRow />
+      </RowGroup>
+      <SecurityRows />
+      <PrivacyRows />
       <SignOutButton />
     </Screen>
   );

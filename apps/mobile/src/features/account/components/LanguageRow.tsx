@@ -1,0 +1,52 @@
+import { languageSchema } from '@mendalong/shared/text/language';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Choice } from '../../../components/ui/Choice';
+import { Stack } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { useProfile } from '../../../store/hooks';
+import { useSavePreferences } from '../useSavePreferences';
+
+export function LanguageRow(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useProfile();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Row
+        icon="language-outline"
+        title={t('account.language')}
+        caption={t(`enrol.languages.${user.language}`)}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <LanguageSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function LanguageSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useProfile();
+  const [language, setLanguage] = useState(user.language);
+  const save = useSavePreferences({ language }, onClose);
+  return (
+    <Sheet title={t('account.language')} onClose={onClose}>
+      <Text ink="secondary">{t('account.languageHint')}</Text>
+      <Stack role="radiogroup">
+        {languageSchema.options.map((option) => (
+          <Choice
+            key={option}
+            role="radio"
+            label={t(`enrol.languages.${option}`)}
+            isChosen={option === language}
+            onPress={() => setLanguage(option)}
+          />
+        ))}
+      </Stack>
+      <ActionButton label={t('account.save')} action={save} />
+    </Sheet>
+  );
+}

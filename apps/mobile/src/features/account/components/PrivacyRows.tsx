@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { useProfile } from '../../../store/hooks';
+
+export function PrivacyRows(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useProfile();
+  return (
+    <RowGroup label={t('account.privacy')}>
+      {user.role === 'patient' && (
+        <Row
+          icon="eye-outline"
+          title={t('account.viewers')}
+          onPress={() => navigation.navigate('RecordViewers')}
+        />
+      )}
+      <Row
+        icon="document-text-outline"
+        title={t('account.terms')}
+        onPress={() => navigation.navigate('AcceptedTerms')}
+      />
+      <Row
+        icon="trash-outline"
+        tone="error"
+        title={t('account.requestDeletion')}
+        onPress={() => navigation.navigate('RequestDeletion')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,38 @@
+import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Fill, Inline } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { useProfile } from '../../../store/hooks';
+
+export function ProfileCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user, provider } = useProfile();
+  const addresses = [user.email, user.phone && formatPhone(user.phone, provider.country)];
+
+  return (
+    <Touchable
+      accessibilityHint={t('account.profile')}
+      onPress={() => navigation.navigate('Profile')}
+    >
+      <Card>
+        <Inline>
+          <Avatar name={user.name} size={56} />
+          <Fill>
+            <Text variant="subheading">{user.name}</Text>
+            <Text variant="small" ink="secondary">
+              {addresses.filter(Boolean).join('\n')}
+            </Text>
+          </Fill>
+          <Icon name="chevron-forward" ink="caption" size={20} />
+        </Inline>
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Preferences } from '@mendalong/shared/contracts/account';
+import { savePreferences } from '../../services/api/account';
+import { useStores } from '../../store/hooks';
+import { useAction, type Action } from '../../store/useAction';
+
+export function useSavePreferences(preferences: Preferences, onSaved: () => void): Action {
+  const { api, cache, session } = useStores();
+  return useAction(async () => {
+    await savePreferences(api, preferences);
+    await session.getState().refreshProfile();
+    // Some of what is kept was worded by the server, in the old language.
+    cache.getState().markStale();
+    onSaved();
+  });
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fill, Inline } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { useProfile, useSession } from '../../../store/hooks';
+import { ProviderLogo } from '../../provider/components/ProviderLogo';
+
+export function ClinicScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { provider } = useProfile();
+  const refreshProfile = useSession((session) => session.refreshProfile);
+
+  return (
+    <Screen onRefresh={refreshProfile}>
+      <Inline>
+        <ProviderLogo provider={provider} size={44} />
+        <Fill>
+          <Text variant="title">{provider.name}</Text>
+        </Fill>
+      </Inline>
+      <RowGroup label={t('clinic.manage')}>
+        <Row
+          icon="id-card-outline"
+          title={t('clinic.staff')}
+          caption={t('clinic.staffCaption')}
+          onPress={() => navigation.navigate('StaffList')}
+        />
+      </RowGroup>
+      <RowGroup label={t('clinic.privacy')}>
+        <Row
+          icon="trash-outline"
+          title={t('clinic.deletions')}
+          caption={t('clinic.deletionsCaption')}
+          onPress={() => navigation.navigate('DeletionRequests')}
+        />
+        <Row
+          icon="eye-outline"
+          title={t('clinic.audit')}
+          caption={t('clinic.auditCaption')}
+          onPress={() => navigation.navigate('AuditSearch')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
