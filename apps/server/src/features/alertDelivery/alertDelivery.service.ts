@@ -22,6 +22,11 @@ export class AlertDeliveryService {
 
   async push(alertId: string): Promise<void> {
     const responderIds = await this.responders.forAlert(this.database, alertId);
-    await Promise.all(responderIds.map((userId) => this.messaging.push(userId, highAlertMessage)));
+    const enrolmentId = await this.responders.enrolmentOf(this.database, alertId);
+    await Promise.all(
+      responderIds.map((userId) =>
+        this.messaging.push(userId, highAlertMessage, { screen: 'patient', enrolmentId })
+      )
+    );
   }
 }

@@ -3,6 +3,14 @@ import type { Queryable } from '../../database/database';
 
 @Injectable()
 export class RespondersRepository {
+  async enrolmentOf(db: Queryable, alertId: string): Promise<string> {
+    const { id } = await db.one<{ id: string }>(
+      'select enrolment_id as id from alerts where id = $1',
+      [alertId]
+    );
+    return id;
+  }
+
   /** The assigned member of staff; their cover while they are away; failing both, the admins. */
   async forAlert(db: Queryable, alertId: string): Promise<string[]> {
     const rows = await db.rows<{ id: string }>(

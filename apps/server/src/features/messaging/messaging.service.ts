@@ -1,9 +1,12 @@
 import type { Channel } from '@mendalong/shared/contracts/invites';
+import type { PushTarget } from '@mendalong/shared/contracts/pushes';
 import type { Translated } from '@mendalong/shared/text/language';
 import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
+import { Logger } from '../../services/logger';
 import { MailSender, PushSender, SmsSender } from '../../services/senders';
-import { RecipientsRepository } from './recipients.repository';
+import { PushesRepository } from './pushes.repository';
+import { RecipientsRepository, type Recipient } from './recipients.repository';
 
 /** Others may read it on a lock screen or in a shared inbox, so it holds no health details. */
 export type Message = Translated<{ title: string; body: string }>;
@@ -13,6 +16,8 @@ export type Message = Translated<{ title: string; body: string }>;
 export class MessagingService {
   constructor(
     private readonly database: Database,
+    private readonly logger: Logger,
+    private readonly pushes: PushesRepository,
     private readonly recipients: RecipientsRepository,
     private readonly mailSender: MailSender,
     private readonly pushSender: PushSender,
@@ -23,16 +28,45 @@ export class MessagingService {
     return this.smsSender !== null;
   }
 
-  async push(userId: string, message: Message): Promise<void> {
+  /** Reaches only an app that is running. Returns the id by which a phone confirms the push. */
+  async push(userId: string, message: Message, target: PushTarget): Promise<string> {
     const { language } = await this.recipients.get(this.database, userId);
-    await this.pushSender.send(userId, message[language].title, message[language].body);
+    const { title, body } = message[language];
+    // A sender takes words alone, so the target waits in a row that those words find.
+    const pushId = await this.pushes.prepare(this.database, { userId, title, body, target });
+    try {
+      await this.pushSender.send(userId, title, body);
+    } catch (error) {
+      await this.pushes.discardUnsent(this.database, pushId);
+      throw error;
+    }
+    return pushId;
+  }
+
+  /** Reaches someone whose app is closed: by SMS where it can, otherwise by e-mail. */
+  async tell(userId: string, message: Message): Promise<Channel> {
+    const recipient = await this.recipients.get(this.database, userId);
+    if (recipient.phone && this.offersSms) {
+      try {
+        await this.sendTo(recipient, 'sms', message);
+        return 'sms';
+      } catch (error) {
+        this.logger.error('Text message failed', error, { userId });
+      }
+    }
+    await this.sendTo(recipient, 'email', message);
+    return 'email';
   }
 
   async send(userId: string, channel: Channel, message: Message): Promise<void> {
-    const { email, phone, language, providerName } = await this.recipients.get(
-      this.database,
-      userId
-    );
+    await this.sendTo(await this.recipients.get(this.database, userId), channel, message);
+  }
+
+  private async sendTo(
+    { email, phone, language, providerName }: Recipient,
+    channel: Channel,
+    message: Message
+  ): Promise<void> {
     const { title, body } = message[language];
     if (channel === 'email' && email) {
       await this.mailSender.send({ to: email, fromName: providerName, subject: title, text: body });

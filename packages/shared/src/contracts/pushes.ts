@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idSchema } from './fields';
+
+/** The screen that a tap on a push opens. */
+export const pushTargetSchema = z.discriminatedUnion('screen', [
+  z.object({ screen: z.literal('patient'), enrolmentId: idSchema }),
+  z.object({ screen: z.literal('availability') }),
+  z.object({ screen: z.literal('update'), enrolmentId: idSchema, updateId: idSchema }),
+  z.object({ screen: z.literal('today'), enrolmentId: idSchema }),
+]);
+export type PushTarget = z.infer<typeof pushTargetSchema>;
+
+export const pushSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  title: z.string(),
+  body: z.string(),
+  target: pushTargetSchema,
+});
+export type Push = z.infer<typeof pushSchema>;
