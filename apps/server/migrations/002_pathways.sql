@@ -6,6 +6,8 @@ create table pathways (
   -- The version that patients follow. Null until the first one is published.
   version_id uuid,
   is_retired boolean not null default false,
+  -- Goes up with every edit and publication. A change names the revision that it was made on.
+  revision integer not null default 1,
   unique (provider_id, id)
 );
 

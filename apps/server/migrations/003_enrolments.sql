@@ -16,6 +16,8 @@ create table enrolments (
   discharged_at timestamptz,
   -- The last date whose tasks and content have been issued.
   planned_through date not null,
+  -- The version that issued them. It lags behind the pathway's for a moment after a publication.
+  planned_version_id uuid,
   plan_changed_on date,
   -- Kept here, rather than worked out on reading, so that the dashboard can filter and sort by them.
   current_stage_id uuid,
@@ -32,6 +34,7 @@ create table enrolments (
 );
 create index enrolments_patient on enrolments (patient_id);
 create index enrolments_staff on enrolments (assigned_staff_id);
+create index enrolments_by_version on enrolments (planned_version_id) where status <> 'discharged';
 create index enrolments_to_plan on enrolments (pathway_id, planned_through)
   where status <> 'discharged';
 create index enrolments_by_urgency
@@ -58,6 +61,7 @@ select
   enrolment.thresholds,
   enrolment.adherence_pct as "adherencePct",
   enrolment.planned_through as "plannedThrough",
+  coalesce(enrolment.planned_version_id, pathway.version_id) as "plannedVersionId",
   enrolment.plan_changed_on as "planChangedOn",
   enrolment.discharged_at as "dischargedAt",
   provider.time_zone as "timeZone"

@@ -15,6 +15,8 @@ export interface Enrolment {
   thresholds: PatientThresholds;
   adherencePct: number | null;
   plannedThrough: string;
+  /** The version that the stored tasks, content and stage were last planned with. */
+  plannedVersionId: string;
   planChangedOn: string | null;
   dischargedAt: string | null;
   timeZone: string;
@@ -25,7 +27,16 @@ export function idsOf(enrolments: Enrolment[]): string[] {
   return enrolments.map((enrolment) => enrolment.enrolmentId);
 }
 
-/** Midnight has passed, and the job has not reached this enrolment yet. */
-export function isBehind({ status, plannedThrough, today }: Enrolment): boolean {
-  return status !== 'discharged' && plannedThrough < today;
+/** Midnight has passed or a version was published, and no job has reached this enrolment yet. */
+export function isBehind(enrolment: Enrolment): boolean {
+  if (enrolment.status === 'discharged') return false;
+  return hasUnplannedDays(enrolment) || followsOldVersion(enrolment);
+}
+
+export function hasUnplannedDays({ plannedThrough, today }: Enrolment): boolean {
+  return plannedThrough < today;
+}
+
+export function followsOldVersion({ plannedVersionId, versionId }: Enrolment): boolean {
+  return plannedVersionId !== versionId;
 }

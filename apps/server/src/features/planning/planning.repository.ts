@@ -47,17 +47,48 @@ export class PlanningRepository {
     return rows.map((row) => row.id);
   }
 
+  async oldVersionsInUse(db: Queryable): Promise<string[]> {
+    const rows = await db.rows<{ id: string }>(
+      `select version.id
+       from pathway_versions version
+       join pathways pathway on pathway.id = version.pathway_id and pathway.version_id <> version.id
+       cross join lateral (
+         select from enrolments where planned_version_id = version.id and status <> 'discharged' limit 1
+       ) follower`
+    );
+    return rows.map((row) => row.id);
+  }
+
+  /** A row that is skipped is left to its own next request, or to the next run. */
+  async lockFollowers(tx: Queryable, versionId: string, limit: number): Promise<string[]> {
+    const rows = await tx.rows<{ id: string }>(
+      `select id from enrolments where planned_version_id = $1 and status <> 'discharged'
+       limit $2 for no key update skip locked`,
+      [versionId, limit]
+    );
+    return rows.map((row) => row.id);
+  }
+
+  /** Waits for a publication that is under way, and holds the next one back until the commit. */
+  async holdBackPublishing(tx: Queryable, enrolmentId: string): Promise<void> {
+    await tx.run(
+      'select from pathways where id = (select pathway_id from enrolments where id = $1) for key share',
+      [enrolmentId]
+    );
+  }
+
   async markPlanned(
     tx: Queryable,
     enrolmentIds: string[],
     stageIds: string[],
-    today: string
+    { today, versionId }: Pick<Enrolment, 'today' | 'versionId'>
   ): Promise<void> {
     await tx.run(
-      `update enrolments set planned_through = $3, current_stage_id = planned.stage_id
+      `update enrolments
+       set planned_through = $3, planned_version_id = $4, current_stage_id = planned.stage_id
        from unnest($1::uuid[], $2::uuid[]) as planned (id, stage_id)
        where enrolments.id = planned.id`,
-      [enrolmentIds, stageIds, today]
+      [enrolmentIds, stageIds, today, versionId]
     );
   }
 
