@@ -11,6 +11,8 @@ create table alerts (
   created_at timestamptz not null,
   handled_by uuid references users on delete set null,
   handled_at timestamptz,
+  -- The time of the latest breach that there was when staff handled the alert.
+  seen_through timestamptz,
   note text,
   check ((state = 'open') = (handled_at is null)),
   check ((state = 'resolved') = (note is not null))

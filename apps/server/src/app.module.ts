@@ -9,9 +9,11 @@ import { JoinModule } from './features/join/join.module';
 import { PatientsModule } from './features/patients/patients.module';
 import { PlanChangesModule } from './features/planChanges/planChanges.module';
 import { ResponsesModule } from './features/responses/responses.module';
+import { SeenReportsModule } from './features/seenReports/seenReports.module';
 import { SignInModule } from './features/signIn/signIn.module';
 import { TasksModule } from './features/tasks/tasks.module';
 import { TodayModule } from './features/today/today.module';
+import { UpdatesModule } from './features/updates/updates.module';
 
 @Module({
   imports: [
@@ -25,9 +27,11 @@ import { TodayModule } from './features/today/today.module';
     PatientsModule,
     PlanChangesModule,
     ResponsesModule,
+    SeenReportsModule,
     SignInModule,
     TasksModule,
     TodayModule,
+    UpdatesModule,
   ],
 })
 export class AppModule {}

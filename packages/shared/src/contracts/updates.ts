@@ -1,1 +1,67 @@
-export const updateRecordSchemas = [] as const;
+import { z } from 'zod';
+import { changeSchema } from './change';
+import { idSchema, instantSchema, problem, requiredNoteSchema } from './fields';
+
+const personSchema = z.object({ id: idSchema, name: z.string() });
+
+/** `circle` is the patient and their carers. */
+export const audienceSchema = z.enum(['patient', 'circle'], problem('choiceRequired'));
+
+/** A reply from the patient or a carer, or staff's answer to one. */
+export const updateReplySchema = z.object({
+  id: idSchema,
+  author: personSchema.nullable(),
+  /** The reply that staff are answering. */
+  answersId: idSchema.nullable(),
+  body: z.string(),
+  writtenAt: instantSchema,
+  needsAnswer: z.boolean(),
+});
+export type UpdateReply = z.infer<typeof updateReplySchema>;
+
+/** An update as one reader sees it. A carer gets no other person's replies or read marks. */
+export const updateSchema = z.object({
+  id: idSchema,
+  authorName: z.string().nullable(),
+  audience: audienceSchema,
+  body: z.string(),
+  createdAt: instantSchema,
+  readBy: z.array(personSchema),
+  /** How many of staff's answers this reader has seen. Null until they open the update. */
+  seenAnswers: z.int().nullable(),
+  /** In the order of their arrival. */
+  replies: z.array(updateReplySchema),
+});
+export type Update = z.infer<typeof updateSchema>;
+
+export const messageFormSchema = z.object({ body: requiredNoteSchema });
+
+export const updateFormSchema = messageFormSchema.extend({ audience: audienceSchema });
+export type UpdateForm = z.infer<typeof updateFormSchema>;
+
+/** The server drops a second request with the same client id. */
+export const sendUpdateRequestSchema = updateFormSchema.extend({ clientId: idSchema });
+export type SendUpdateRequest = z.infer<typeof sendUpdateRequestSchema>;
+
+export const answerReplyRequestSchema = messageFormSchema.extend({ clientId: idSchema });
+export type AnswerReplyRequest = z.infer<typeof answerReplyRequestSchema>;
+
+/** A reply is never edited, so its client id becomes its id. */
+export const replyRecordSchema = changeSchema.extend({
+  ...messageFormSchema.shape,
+  kind: z.literal('reply'),
+  updateId: idSchema,
+});
+export type ReplyRecord = z.infer<typeof replyRecordSchema>;
+
+export const updateReadRecordSchema = changeSchema.extend({
+  kind: z.literal('update_read'),
+  updateId: idSchema,
+  seenAnswers: z.int32().min(0),
+});
+export type UpdateReadRecord = z.infer<typeof updateReadRecordSchema>;
+
+export const updateRecordSchemas = [replyRecordSchema, updateReadRecordSchema] as const;
+
+export const notificationSettingsSchema = z.object({ isToldOfUpdates: z.boolean() });
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;

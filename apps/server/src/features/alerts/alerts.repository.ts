@@ -45,7 +45,9 @@ export class AlertsRepository {
 
   async acknowledge(tx: Queryable, alertId: string, staffId: string, now: Date): Promise<void> {
     await tx.run(
-      `update alerts set state = 'acknowledged', handled_by = $2, handled_at = $3
+      `update alerts
+       set state = 'acknowledged', handled_by = $2, handled_at = $3,
+           seen_through = (select max(occurred_at) from alert_breaches where alert_id = $1)
        where id = $1 and state = 'open'`,
       [alertId, staffId, now]
     );
@@ -59,7 +61,10 @@ export class AlertsRepository {
     now: Date
   ): Promise<void> {
     await tx.run(
-      `update alerts set state = 'resolved', handled_by = $2, note = $3, handled_at = $4 where id = $1`,
+      `update alerts
+       set state = 'resolved', handled_by = $2, note = $3, handled_at = $4,
+           seen_through = (select max(occurred_at) from alert_breaches where alert_id = $1)
+       where id = $1`,
       [alertId, staffId, note, now]
     );
   }

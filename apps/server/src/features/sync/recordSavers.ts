@@ -26,6 +26,8 @@ export interface RefusedRecord {
 interface Saver<Entry> {
   /** Whether a carer needs "can complete tasks" to send this kind. */
   needsTaskPermission: boolean;
+  /** For a mark that only says something was read: a discharged space can still be read. */
+  isAllowedAfterDischarge?: boolean;
   /** Gets only new records, in the phone's order and with corrected times. Returns those it refuses. */
   save(delivery: Delivery, records: Entry[]): Promise<RefusedRecord[]>;
 }
@@ -73,6 +75,7 @@ export async function saveEach<Entry extends SyncRecord>(
 /** An entry made before a discharge still counts, however late it arrives. */
 function whyNotAllowed(space: Space, saver: Saver<SyncRecord>, record: SyncRecord): Reason | null {
   if (saver.needsTaskPermission && !space.canCompleteTasks) return noTaskPermission;
+  if (saver.isAllowedAfterDischarge) return null;
   if (space.dischargedAt !== null && record.changedAt > space.dischargedAt) return episodeEnded;
   return null;
 }

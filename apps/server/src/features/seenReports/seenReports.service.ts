@@ -1,0 +1,26 @@
+import type { SeenReport } from '@mendalong/shared/contracts/seenReports';
+import { DAY_MS } from '@mendalong/shared/rules/calendar';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import { Clock } from '../../services/clock';
+import { SpacesService } from '../spaces/spaces.service';
+import { SeenReportsRepository } from './seenReports.repository';
+
+const SHOWN_FOR_MS = 2 * DAY_MS;
+
+@Injectable()
+export class SeenReportsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly reports: SeenReportsRepository,
+    private readonly spaces: SpacesService
+  ) {}
+
+  async list(user: SignedInUser, enrolmentId: string): Promise<SeenReport[]> {
+    const space = await this.spaces.read(user, enrolmentId, 'entries');
+    const seenSince = new Date(this.clock.now().getTime() - SHOWN_FOR_MS);
+    return this.reports.latest(this.database, space.enrolmentId, seenSince);
+  }
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import type { Job } from '../../jobs/job';
+
+const noticeSchema = z.object({
+  about: z.enum(['update', 'answer']),
+  updateId: z.uuid(),
+  userId: z.uuid(),
+});
+export type UpdateNotice = z.infer<typeof noticeSchema>;
+
+/** One job a reader, so that retrying a failure tells nobody else twice. */
+export const pushUpdateNoticeJob: Job<UpdateNotice> = {
+  name: 'push_update_notice',
+  payload: noticeSchema,
+  maxAttempts: 5,
+};

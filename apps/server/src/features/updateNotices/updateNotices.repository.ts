@@ -1,0 +1,42 @@
+import type { NotificationSettings } from '@mendalong/shared/contracts/updates';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+export interface Reader {
+  enrolmentId: string;
+  updateId: string;
+  userId: string;
+}
+
+@Injectable()
+export class UpdateNoticesRepository {
+  /** Those who may read each update and want to be told of it. */
+  readersToTell(db: Queryable, updateIds: string[]): Promise<Reader[]> {
+    return db.rows(
+      `select updates.enrolment_id as "enrolmentId", updates.id as "updateId", reader.id as "userId"
+       from updates
+       join space_members member on member.enrolment_id = updates.enrolment_id
+       join users reader on reader.id = member.user_id
+       where updates.id = any($1::uuid[])
+         and (member.role = 'patient' or updates.audience = 'circle')
+         and reader.status = 'active'
+         and not exists (select from update_opt_outs where user_id = reader.id)`,
+      [updateIds]
+    );
+  }
+
+  settings(db: Queryable, userId: string): Promise<NotificationSettings> {
+    return db.one(
+      'select not exists (select from update_opt_outs where user_id = $1) as "isToldOfUpdates"',
+      [userId]
+    );
+  }
+
+  async optIn(db: Queryable, userId: string): Promise<void> {
+    await db.run('delete from update_opt_outs where user_id = $1', [userId]);
+  }
+
+  async optOut(db: Queryable, userId: string): Promise<void> {
+    await db.run('insert into update_opt_outs values ($1) on conflict do nothing', [userId]);
+  }
+}

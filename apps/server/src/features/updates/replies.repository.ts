@@ -1,0 +1,73 @@
+import type { AnswerReplyRequest, ReplyRecord } from '@mendalong/shared/contracts/updates';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+/** A reply from the patient or a carer. */
+export interface StoredReply {
+  id: string;
+  enrolmentId: string;
+  updateId: string;
+  authorId: string | null;
+  sequence: number;
+}
+
+@Injectable()
+export class RepliesRepository {
+  find(db: Queryable, enrolmentId: string, replyId: string): Promise<StoredReply | undefined> {
+    return db.first(
+      `select id, enrolment_id as "enrolmentId", update_id as "updateId", author_id as "authorId", sequence
+       from update_replies where enrolment_id = $1 and id = $2 and answers_id is null`,
+      [enrolmentId, replyId]
+    );
+  }
+
+  async countBy(db: Queryable, updateId: string, authorId: string): Promise<number> {
+    const { count } = await db.one<{ count: number }>(
+      'select count(*) from update_replies where update_id = $1 and author_id = $2',
+      [updateId, authorId]
+    );
+    return count;
+  }
+
+  async add(tx: Queryable, authorId: string, record: ReplyRecord): Promise<void> {
+    await tx.run(
+      `insert into update_replies (enrolment_id, id, update_id, author_id, body, written_at, needs_answer)
+       values ($1, $2, $3, $4, $5, $6, true)`,
+      [
+        record.enrolmentId,
+        record.clientId,
+        record.updateId,
+        authorId,
+        record.body,
+        record.changedAt,
+      ]
+    );
+  }
+
+  /** False for a repeated request. */
+  async addAnswer(
+    tx: Queryable,
+    reply: StoredReply,
+    staffId: string,
+    { clientId, body }: AnswerReplyRequest,
+    now: Date
+  ): Promise<boolean> {
+    const added = await tx.run(
+      `insert into update_replies
+         (enrolment_id, id, update_id, answers_id, author_id, body, written_at, needs_answer)
+       values ($1, $2, $3, $4, $5, $6, $7, false)
+       on conflict do nothing`,
+      [reply.enrolmentId, clientId, reply.updateId, reply.id, staffId, body, now]
+    );
+    return added > 0;
+  }
+
+  /** Covers the same person's earlier replies. One that came later may not have been seen. */
+  async markAnswered(tx: Queryable, reply: StoredReply): Promise<void> {
+    await tx.run(
+      `update update_replies set needs_answer = false
+       where update_id = $1 and author_id is not distinct from $2 and sequence <= $3 and needs_answer`,
+      [reply.updateId, reply.authorId, reply.sequence]
+    );
+  }
+}

@@ -1,0 +1,71 @@
+import type { AnswerReplyRequest, ReplyRecord } from '@mendalong/shared/contracts/updates';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import type { Queryable } from '../../database/database';
+import { notFound } from '../../errors/reasons';
+import { Refusal, type Reason } from '../../errors/refusal';
+import { Clock } from '../../services/clock';
+import { SpacesService } from '../spaces/spaces.service';
+import type { Delivery } from '../sync/recordSavers';
+import { episodeEnded } from '../sync/sync.reasons';
+import { UpdateNoticesService } from '../updateNotices/updateNotices.service';
+import { RepliesRepository, type StoredReply } from './replies.repository';
+import { tooManyReplies } from './updates.reasons';
+import { UpdatesRepository } from './updates.repository';
+
+/** A thread travels whole with its update, so that it can be read offline. */
+const MOST_REPLIES_PER_PERSON = 100;
+
+@Injectable()
+export class RepliesService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly notices: UpdateNoticesService,
+    private readonly replies: RepliesRepository,
+    private readonly spaces: SpacesService,
+    private readonly updates: UpdatesRepository
+  ) {}
+
+  async save({ tx, user, space }: Delivery, record: ReplyRecord): Promise<Reason | null> {
+    if (!(await this.updates.isVisible(tx, space, record.updateId))) return notFound;
+    const earlier = await this.replies.countBy(tx, record.updateId, user.id);
+    if (earlier >= MOST_REPLIES_PER_PERSON) return tooManyReplies;
+
+    await this.replies.add(tx, user.id, record);
+    return null;
+  }
+
+  answer(
+    staff: SignedInUser,
+    enrolmentId: string,
+    replyId: string,
+    request: AnswerReplyRequest
+  ): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'updates', async (tx, space) => {
+      if (space.status === 'discharged') throw new Refusal(episodeEnded);
+      const reply = await this.requireReply(tx, enrolmentId, replyId);
+      const isNew = await this.replies.addAnswer(tx, reply, staff.id, request, this.clock.now());
+      if (!isNew) return;
+
+      await this.replies.markAnswered(tx, reply);
+      if (reply.authorId) await this.notices.announceAnswer(tx, reply.updateId, reply.authorId);
+    });
+  }
+
+  /** For a thank-you, or a question that was answered on the phone. */
+  markAnswered(staff: SignedInUser, enrolmentId: string, replyId: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'updates', async (tx) => {
+      await this.replies.markAnswered(tx, await this.requireReply(tx, enrolmentId, replyId));
+    });
+  }
+
+  private async requireReply(
+    tx: Queryable,
+    enrolmentId: string,
+    replyId: string
+  ): Promise<StoredReply> {
+    const reply = await this.replies.find(tx, enrolmentId, replyId);
+    if (!reply) throw new Refusal(notFound);
+    return reply;
+  }
+}

@@ -1,0 +1,38 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { SpacesModule } from '../spaces/spaces.module';
+import { RecordSavers, saveEach } from '../sync/recordSavers';
+import { SyncModule } from '../sync/sync.module';
+import { UpdateNoticesModule } from '../updateNotices/updateNotices.module';
+import { RepliesController } from './replies.controller';
+import { RepliesRepository } from './replies.repository';
+import { RepliesService } from './replies.service';
+import { UpdatesController } from './updates.controller';
+import { UpdatesRepository } from './updates.repository';
+import { UpdatesService } from './updates.service';
+
+@Module({
+  imports: [SpacesModule, SyncModule, UpdateNoticesModule],
+  controllers: [RepliesController, UpdatesController],
+  providers: [RepliesRepository, RepliesService, UpdatesRepository, UpdatesService],
+})
+export class UpdatesModule implements OnModuleInit {
+  constructor(
+    private readonly savers: RecordSavers,
+    private readonly replies: RepliesService,
+    private readonly updates: UpdatesService
+  ) {}
+
+  onModuleInit(): void {
+    this.savers.register('reply', {
+      needsTaskPermission: false,
+      save: (delivery, records) =>
+        saveEach(records, (record) => this.replies.save(delivery, record)),
+    });
+    this.savers.register('update_read', {
+      needsTaskPermission: false,
+      isAllowedAfterDischarge: true,
+      save: (delivery, records) =>
+        saveEach(records, (record) => this.updates.saveRead(delivery, record)),
+    });
+  }
+}

@@ -1,0 +1,88 @@
+import type { Page } from '@mendalong/shared/contracts/paging';
+import type {
+  SendUpdateRequest,
+  Update,
+  UpdateReadRecord,
+} from '@mendalong/shared/contracts/updates';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import { PAGE_LIMIT, toPage } from '../../database/paging';
+import type { Space } from '../spaces/space';
+
+@Injectable()
+export class UpdatesRepository {
+  /** The latest activity comes first, though staff get what needs an answer before that. */
+  async page(db: Queryable, space: Space, readerId: string, offset: number): Promise<Page<Update>> {
+    const rows = await db.rows<Update>(
+      `select updates.id, sender.name as "authorName", updates.audience, updates.body,
+              updates.created_at as "createdAt", thread.replies,
+              (select seen_answers from update_reads
+               where update_id = updates.id and user_id = $2) as "seenAnswers",
+              (select coalesce(json_agg(json_build_object('id', id, 'name', name) order by name), '[]')
+               from update_reads join users on users.id = user_id
+               where update_id = updates.id and ($3 <> 'carer' or user_id = $2)) as "readBy"
+       from updates
+       left join users sender on sender.id = updates.author_id
+       cross join lateral (
+         select max(reply.written_at) as last_written_at,
+                coalesce(bool_or(reply.needs_answer), false) as needs_answer,
+                coalesce(json_agg(json_build_object(
+                  'id', reply.id,
+                  'author', (select json_build_object('id', id, 'name', name) from users where id = reply.author_id),
+                  'answersId', reply.answers_id,
+                  'body', reply.body,
+                  'writtenAt', reply.written_at,
+                  'needsAnswer', reply.needs_answer
+                ) order by reply.sequence), '[]') as replies
+         from update_replies reply
+         left join update_replies answered
+           on answered.enrolment_id = $1 and answered.id = reply.answers_id
+         where reply.update_id = updates.id
+           and ($3 <> 'carer' or $2 in (reply.author_id, answered.author_id))
+       ) thread
+       where updates.enrolment_id = $1 and ($3 <> 'carer' or updates.audience = 'circle')
+       order by $3 = 'staff' and thread.needs_answer desc,
+                greatest(updates.created_at, thread.last_written_at) desc, updates.sequence desc
+       limit $4 offset $5`,
+      [space.enrolmentId, readerId, space.role, PAGE_LIMIT, offset]
+    );
+    return toPage(rows, offset);
+  }
+
+  async isVisible(db: Queryable, space: Space, updateId: string): Promise<boolean> {
+    const update = await db.first(
+      `select id from updates
+       where id = $1 and enrolment_id = $2 and ($3 <> 'carer' or audience = 'circle')`,
+      [updateId, space.enrolmentId, space.role]
+    );
+    return update !== undefined;
+  }
+
+  /** Returns the ids of the updates that are new. A repeated request makes none. */
+  async add(
+    tx: Queryable,
+    enrolmentIds: string[],
+    authorId: string,
+    { clientId, audience, body }: SendUpdateRequest,
+    now: Date
+  ): Promise<string[]> {
+    const rows = await tx.rows<{ id: string }>(
+      `insert into updates (enrolment_id, client_id, author_id, audience, body, created_at)
+       select unnest($1::uuid[]), $2, $3, $4, $5, $6
+       on conflict (client_id, enrolment_id) do nothing
+       returning id`,
+      [enrolmentIds, clientId, authorId, audience, body, now]
+    );
+    return rows.map((row) => row.id);
+  }
+
+  /** A mark from a phone that had an older copy never undoes a later one. */
+  async markRead(tx: Queryable, readerId: string, record: UpdateReadRecord): Promise<void> {
+    await tx.run(
+      `insert into update_reads (update_id, user_id, seen_answers) values ($1, $2, $3)
+       on conflict (update_id, user_id) do update
+       set seen_answers = greatest(update_reads.seen_answers, excluded.seen_answers)`,
+      [record.updateId, readerId, record.seenAnswers]
+    );
+  }
+}
