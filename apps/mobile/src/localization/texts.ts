@@ -10,6 +10,7 @@ export { help } from './text/help';
 export { join } from './text/join';
 export { outbox } from './text/outbox';
 export { patient } from './text/patient';
+export { readings } from './text/readings';
 export { rules } from './text/rules';
 export { signIn } from './text/signIn';
 export { task } from './text/task';

@@ -1,13 +1,83 @@
 import { z } from 'zod';
+import { measurementFault } from '../rules/measurementLimits';
+import { changeSchema } from './change';
+import { dateSchema, idSchema, instantSchema, problem } from './fields';
+import { pageQuerySchema } from './paging';
 
-export const measurementTypeSchema = z.enum([
-  'steps',
-  'sleep',
-  'heart_rate',
-  'blood_pressure',
-  'weight',
-  'glucose',
-]);
+export const vitalSignSchema = z.enum(['heart_rate', 'blood_pressure', 'weight', 'glucose']);
+export type VitalSign = z.infer<typeof vitalSignSchema>;
+
+export const measurementTypeSchema = z.enum(['steps', 'sleep', ...vitalSignSchema.options]);
 export type MeasurementType = z.infer<typeof measurementTypeSchema>;
 
-export const measurementRecordSchemas = [] as const;
+export const measurementSchema = z.object({
+  /** Stays the same through edits. An import derives it from the content, so a resend is no news. */
+  id: idSchema,
+  type: measurementTypeSchema,
+  /** Steps, hours asleep, bpm, systolic mmHg, kg or mg/dL. */
+  value: z.number(),
+  /** Diastolic mmHg. */
+  value2: z.number().nullable().default(null),
+  /** When a vital sign was measured, the bedtime, or the start of the day of a step total. */
+  start: instantSchema,
+  /** The wake time. A broken night has fewer hours asleep than lie between its start and end. */
+  end: instantSchema.nullable().default(null),
+  /** The day that it counts on, by the phone's own calendar. For sleep, the waking day. */
+  date: dateSchema,
+  /** Of sleep. */
+  quality: z.int().min(1).max(5).nullable().default(null),
+  /** An imported entry becomes `manual` when a person edits it. */
+  source: z.enum(['manual', 'device', 'health_store']),
+  deviceId: idSchema.nullable().default(null),
+});
+export type Measurement = z.infer<typeof measurementSchema>;
+
+export const savedMeasurementSchema = measurementSchema.extend({ changedAt: instantSchema });
+export type SavedMeasurement = z.infer<typeof savedMeasurementSchema>;
+
+export const historyEntrySchema = savedMeasurementSchema.extend({
+  /** Who last entered or edited it, where that was not the patient. */
+  carerName: z.string().nullable(),
+});
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+export const historyQuerySchema = pageQuerySchema.extend({
+  type: measurementTypeSchema.optional(),
+});
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+
+/** Adds, edits or deletes. It always holds the whole measurement, so any order of arrival works. */
+export const measurementRecordSchema = measurementSchema
+  .extend({
+    ...changeSchema.shape,
+    kind: z.literal('measurement'),
+    isDeleted: z.boolean().default(false),
+  })
+  .superRefine((record, context) => {
+    const fault = measurementFault(record);
+    if (fault) context.addIssue({ code: 'custom', path: [fault.part], message: fault.problem });
+  });
+export type MeasurementRecord = z.infer<typeof measurementRecordSchema>;
+
+/** A vital sign outside the limits. It opens a high alert, and is never stored as a measurement. */
+export const outOfRangeReportSchema = z.object({
+  /** As for a measurement: a report that is sent again alerts once. */
+  id: idSchema,
+  type: vitalSignSchema,
+  /** In the stored unit. Null where the meter gave only `meterSays`. */
+  value: z.number().nullable().default(null),
+  value2: z.number().nullable().default(null),
+  meterSays: z.enum(['high', 'low']).nullable().default(null),
+  measuredAt: instantSchema,
+});
+export type OutOfRangeReport = z.infer<typeof outOfRangeReportSchema>;
+
+export const outOfRangeRecordSchema = outOfRangeReportSchema
+  .extend({ ...changeSchema.shape, kind: z.literal('out_of_range') })
+  .refine(({ value, meterSays }) => (value === null) !== (meterSays === null), {
+    path: ['value'],
+    ...problem('invalid'),
+  });
+export type OutOfRangeRecord = z.infer<typeof outOfRangeRecordSchema>;
+
+export const measurementRecordSchemas = [measurementRecordSchema, outOfRangeRecordSchema] as const;

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readDecimal } from './numbers';
+import { readDecimal, readWholeNumber } from './numbers';
 
 it.each(['71,4', '71.4', ' 71.40 '])('reads "%s" as 71.4', (typed) => {
   expect(readDecimal(typed)).toEqual({ value: 71.4 });
@@ -11,4 +11,12 @@ it('does not guess whether 1,234 has thousands or decimals', () => {
 
 it.each(['', 'seven', '1e3', '7.1.4'])('refuses "%s"', (typed) => {
   expect(readDecimal(typed)).toEqual({ problem: 'notANumber' });
+});
+
+it.each(['6000', '6,000', '6.000', ' 6 000 '])('reads the count "%s" as 6000', (typed) => {
+  expect(readWholeNumber(typed)).toEqual({ value: 6000 });
+});
+
+it.each(['6,5', '60,00', '0.500', '-5', 'many'])('refuses "%s" as a count', (typed) => {
+  expect(readWholeNumber(typed)).toEqual({ problem: 'notAWholeNumber' });
 });

@@ -4,6 +4,7 @@ export type TypedNumber = { value: number } | { problem: Problem };
 
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_OR_DECIMALS = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+const WHOLE = /^(\d+|[1-9]\d{0,2}([.,\s]\d{3})+)$/;
 
 /** Reads `71,4` and `71.4` alike, because some number pads offer only a comma. */
 export function readDecimal(typed: string): TypedNumber {
@@ -11,6 +12,13 @@ export function readDecimal(typed: string): TypedNumber {
   if (!DECIMAL.test(text)) return { problem: 'notANumber' };
   if (THOUSANDS_OR_DECIMALS.test(text)) return { problem: 'ambiguousNumber' };
   return { value: Number(text.replace(',', '.')) };
+}
+
+/** A count has no decimals, so `6,000`, `6.000` and `6 000` can only be six thousand. */
+export function readWholeNumber(typed: string): TypedNumber {
+  const text = typed.trim();
+  if (!WHOLE.test(text)) return { problem: 'notAWholeNumber' };
+  return { value: Number(text.replace(/\D/g, '')) };
 }
 
 export function roundTo(value: number, decimals: number): number {

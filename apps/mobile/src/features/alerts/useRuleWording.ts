@@ -1,34 +1,70 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type { AlertBreach } from '@mendalong/shared/contracts/alerts';
+import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../localization/useFormat';
+import { useAmounts } from '../measurements/useAmounts';
 
 interface RuleWording {
   /** `subject` is the question or the assessment that the rule watches, if it watches one. */
   sentence: (rule: AlertRule, subject: string | null) => string;
-  /** A threshold or a breaching value, with its unit. */
+  /** A stored threshold or value, in the reader's unit. */
   amount: (rule: AlertRule, value: number) => string;
+  /** What broke the rule on one occasion. */
+  breach: (rule: AlertRule, breach: AlertBreach) => string;
 }
 
 export function useRuleWording(): RuleWording {
   const { t } = useTranslation();
   const format = useFormat();
+  const amounts = useAmounts();
 
-  const amount: RuleWording['amount'] = ({ watch }, value) =>
-    watch.kind === 'adherence' ? format.percent(value) : format.number(value);
-
-  const sentence: RuleWording['sentence'] = (rule, subject) => {
-    const comparison = t(`rules.operator.${rule.operator}`, {
-      threshold: amount(rule, rule.threshold),
-    });
-    switch (rule.watch.kind) {
+  const amount: RuleWording['amount'] = ({ watch }, value) => {
+    switch (watch.kind) {
       case 'score':
       case 'answer':
+        return format.number(value);
       case 'adherence':
-        return t(`rules.${rule.watch.kind}`, { subject, comparison });
-      default:
-        return t('rules.reading', { comparison });
+        return format.percent(value);
+      case 'reading':
+      case 'rise':
+        return amounts.withUnit(watch.field, value);
+      case 'no_reading':
+        return t('rules.days', { count: value });
+      case 'out_of_range':
+        return amounts.withUnit(mainFieldOf(watch.type), value);
     }
   };
 
-  return { sentence, amount };
+  const sentence: RuleWording['sentence'] = (rule, subject) => {
+    const { watch, operator } = rule;
+    const threshold = amount(rule, rule.threshold);
+    const comparison = t(`rules.operator.${operator}`, { threshold });
+    switch (watch.kind) {
+      case 'score':
+      case 'answer':
+      case 'adherence':
+        return t(`rules.${watch.kind}`, { subject, comparison });
+      case 'reading':
+        return t('rules.reading', { field: t(`readings.field.${watch.field}`), comparison });
+      case 'rise':
+        return t('rules.rise', {
+          field: t(`readings.field.${watch.field}`),
+          comparison: t(`rules.riseBy.${operator}`, { threshold }),
+          days: t('rules.days', { count: watch.days }),
+        });
+      case 'no_reading':
+        return t('rules.noReading', { type: t(`readings.type.${watch.type}`), days: threshold });
+      case 'out_of_range':
+        return t('rules.outOfRange', { type: t(`readings.type.${watch.type}`) });
+    }
+  };
+
+  const breach: RuleWording['breach'] = (rule, { value, valueLabel }) => {
+    if (value === null) return t(`readings.meterSays.${valueLabel === 'low' ? 'low' : 'high'}`);
+    if (rule.watch.kind === 'rise') return t('rules.up', { amount: amount(rule, value) });
+    return valueLabel ?? amount(rule, value);
+  };
+
+  return { sentence, amount, breach };
 }

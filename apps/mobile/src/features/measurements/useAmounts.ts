@@ -1,0 +1,50 @@
+import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
+import type { Measurement } from '@mendalong/shared/contracts/measurements';
+import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
+import { toShown, unitOf } from '@mendalong/shared/rules/units';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../localization/useFormat';
+import { useProfile } from '../../store/hooks';
+
+interface Amounts {
+  /** kg */
+  unit: (field: ReadingField) => string;
+  /** 71.4 */
+  number: (field: ReadingField, stored: number) => string;
+  /** 71.4 kg */
+  withUnit: (field: ReadingField, stored: number) => string;
+  /** 128/82 mmHg */
+  ofMeasurement: (measurement: Pick<Measurement, 'type' | 'value' | 'value2'>) => string;
+}
+
+/** Stored values in the reader's own units and language. */
+export function useAmounts(): Amounts {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { user } = useProfile();
+
+  const unit: Amounts['unit'] = (field) => t(`readings.unit.${unitOf(field, user)}`);
+
+  const number: Amounts['number'] = (field, stored) =>
+    format.number(toShown(stored, unitOf(field, user)));
+
+  function duration(storedHours: number): string {
+    const allMinutes = Math.round(storedHours * 60);
+    const hours = Math.trunc(allMinutes / 60);
+    const minutes = allMinutes % 60;
+    return t(minutes === 0 ? 'readings.hours' : 'readings.hoursAndMinutes', { hours, minutes });
+  }
+
+  const withUnit: Amounts['withUnit'] = (field, stored) => {
+    if (field === 'sleep') return duration(stored);
+    if (field === 'steps' && stored === 1) return t('readings.oneStep');
+    return `${number(field, stored)} ${unit(field)}`;
+  };
+
+  const ofMeasurement: Amounts['ofMeasurement'] = ({ type, value, value2 }) =>
+    value2 === null
+      ? withUnit(mainFieldOf(type), value)
+      : `${number('systolic', value)}/${withUnit('diastolic', value2)}`;
+
+  return { unit, number, withUnit, ofMeasurement };
+}
