@@ -25,6 +25,10 @@ create table enrolments (
   high_alerts integer not null default 0,
   medium_alerts integer not null default 0,
   low_alerts integer not null default 0,
+  has_alerts boolean not null generated always as (high_alerts + medium_alerts + low_alerts > 0) stored,
+  has_unacknowledged_high boolean not null default false,
+  -- The day on which an entry last arrived, the patient joined, or their plan was resumed.
+  quiet_since date,
   foreign key (patient_id, provider_id) references users (id, provider_id) on delete cascade,
   foreign key (assigned_staff_id, provider_id) references users (id, provider_id),
   foreign key (provider_id, pathway_id) references pathways (provider_id, id),
@@ -37,9 +41,17 @@ create index enrolments_staff on enrolments (assigned_staff_id);
 create index enrolments_by_version on enrolments (planned_version_id) where status <> 'discharged';
 create index enrolments_to_plan on enrolments (pathway_id, planned_through)
   where status <> 'discharged';
-create index enrolments_by_urgency
-  on enrolments (provider_id, high_alerts desc, medium_alerts desc, low_alerts desc, adherence_pct, id)
-  where status <> 'discharged';
+-- The dashboard's order. The columns after the id let its filters pass over rows inside the index.
+create index enrolments_by_urgency on enrolments (
+  provider_id, has_unacknowledged_high desc, high_alerts desc, medium_alerts desc, low_alerts desc,
+  discharged_at desc, adherence_pct, id, pathway_id, current_stage_id, quiet_since
+) where status <> 'discharged' or has_alerts;
+create index enrolments_discharged on enrolments (
+  provider_id, has_unacknowledged_high desc, high_alerts desc, medium_alerts desc, low_alerts desc,
+  discharged_at desc, adherence_pct, id
+) where status = 'discharged';
+create index enrolments_with_alerts on enrolments (provider_id) where has_alerts;
+create index enrolments_invited on enrolments (provider_id) where status = 'invited';
 create unique index enrolments_not_twice on enrolments (patient_id, pathway_id, start_date)
   where status <> 'discharged';
 
@@ -63,6 +75,7 @@ select
   enrolment.planned_through as "plannedThrough",
   coalesce(enrolment.planned_version_id, pathway.version_id) as "plannedVersionId",
   enrolment.plan_changed_on as "planChangedOn",
+  enrolment.quiet_since as "quietSince",
   enrolment.discharged_at as "dischargedAt",
   provider.time_zone as "timeZone"
 from enrolments enrolment

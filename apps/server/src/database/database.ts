@@ -29,6 +29,12 @@ export class Queryable {
     return result.rows;
   }
 
+  /** For a statement with optional filters, whose best plan depends on which of them are set. */
+  async rowsPlannedAfresh<Row extends object>(sql: string, values: unknown[]): Promise<Row[]> {
+    const result = await this.connection.query<Row>(sql, values).catch(asDatabaseFailure);
+    return result.rows;
+  }
+
   async first<Row extends object>(sql: string, values: unknown[] = []): Promise<Row | undefined> {
     const [row] = await this.rows<Row>(sql, values);
     return row;

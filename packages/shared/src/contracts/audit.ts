@@ -19,5 +19,6 @@ export const auditSubjectSchema = z.enum([
   'tasks',
   'thresholds',
   'updates',
+  'worklist',
 ]);
 export type AuditSubject = z.infer<typeof auditSubjectSchema>;

@@ -60,10 +60,11 @@ export class AlertingRepository {
 
   async recount(tx: Queryable, enrolmentId: string): Promise<void> {
     await tx.run(
-      `update enrolments set (high_alerts, medium_alerts, low_alerts) = (
+      `update enrolments set (high_alerts, medium_alerts, low_alerts, has_unacknowledged_high) = (
          select count(*) filter (where severity = 'high'),
                 count(*) filter (where severity = 'medium'),
-                count(*) filter (where severity = 'low')
+                count(*) filter (where severity = 'low'),
+                count(*) filter (where severity = 'high' and state = 'open') > 0
          from alerts where enrolment_id = $1 and state <> 'resolved'
        )
        where id = $1`,

@@ -30,6 +30,7 @@ export class AlertsService {
     return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
       await this.requireUnresolved(tx, enrolmentId, alertId);
       await this.alerts.acknowledge(tx, alertId, staff.id, this.clock.now());
+      await this.alerting.recount(tx, enrolmentId);
     });
   }
 

@@ -1,8 +1,12 @@
 import {
+  dashboardFilterSchema,
   dashboardQuerySchema,
   dashboardRowSchema,
+  tileCountsSchema,
+  type DashboardFilter,
   type DashboardQuery,
   type DashboardRow,
+  type TileCounts,
 } from '@mendalong/shared/contracts/dashboard';
 import { pageSchema, type Page } from '@mendalong/shared/contracts/paging';
 import { Controller, Get, Query } from '@nestjs/common';
@@ -23,5 +27,15 @@ export class DashboardController {
     @Query({ schema: dashboardQuerySchema }) query: DashboardQuery
   ): Promise<Page<DashboardRow>> {
     return this.dashboard.list(staff, query);
+  }
+
+  @Get('tiles')
+  @Allow(STAFF)
+  @Replies(tileCountsSchema)
+  tileCounts(
+    @CurrentUser() staff: SignedInUser,
+    @Query({ schema: dashboardFilterSchema }) filter: DashboardFilter
+  ): Promise<TileCounts> {
+    return this.dashboard.tileCounts(staff, filter);
   }
 }

@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
 import { PathwaysModule } from '../pathways/pathways.module';
+import { SpacesModule } from '../spaces/spaces.module';
 import { DashboardController } from './dashboard.controller';
 import { DashboardRepository } from './dashboard.repository';
 import { DashboardService } from './dashboard.service';
 
 @Module({
-  imports: [PathwaysModule],
+  imports: [PathwaysModule, SpacesModule],
   controllers: [DashboardController],
   providers: [DashboardRepository, DashboardService],
+  exports: [DashboardService],
 })
 export class DashboardModule {}

@@ -1,56 +1,169 @@
-import type { DashboardQuery, DashboardRow } from '@mendalong/shared/contracts/dashboard';
+import {
+  SILENT_AFTER_DAYS,
+  type DashboardFilter,
+  type DashboardQuery,
+  type DashboardRow,
+} from '@mendalong/shared/contracts/dashboard';
 import type { Page } from '@mendalong/shared/contracts/paging';
+import { addDays } from '@mendalong/shared/rules/calendar';
 import type { Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 import { PAGE_LIMIT, toPage } from '../../database/paging';
 
+/** Where, when and for whom the list is read. */
+export interface Viewpoint {
+  providerId: string;
+  today: string;
+  /** The reader, and the colleagues whom they stand in for. */
+  staffIds: string[];
+}
+
 export interface ListedPatient extends Omit<
   DashboardRow,
-  'stageName' | 'stageDay' | 'hasHoldRunOut'
+  'stageName' | 'stageDay' | 'isPaused' | 'hasHoldRunOut'
 > {
   pathwayId: string;
   schedule: Schedule;
-  today: string;
+}
+
+// The list, its counts and its ids all select from this, with the values of `matchingValues`.
+// The join is a left one so that PostgreSQL drops it when there is no search.
+const MATCHING = `
+  from enrolments enrolment
+  left join users patient on patient.id = enrolment.patient_id
+  where enrolment.provider_id = $1
+    and case
+          when $2::text = 'discharged' then enrolment.status = 'discharged'
+          when $4::text[] is null then enrolment.status <> 'discharged' or has_alerts
+          else true
+        end
+    and ($2 <> 'mine' or assigned_staff_id = any($3))
+    -- The index can look up one pattern, but not a list of them.
+    and ($4 is null or search_text like '%' || searchable($4[1]) || '%')
+    and ($4 is null or search_text like all (array(select '%' || searchable(unnest($4)) || '%')))
+    and ($5::uuid is null or pathway_id = $5)
+    and ($6::uuid is null or current_stage_id = $6)
+    and case $7::text
+          when 'high' then has_alerts and high_alerts > 0
+          when 'medium' then has_alerts and medium_alerts > 0
+          when 'low' then has_alerts and low_alerts > 0
+          when 'any' then has_alerts
+          when 'none' then high_alerts = 0 and medium_alerts = 0 and low_alerts = 0
+          else true
+        end
+    and case $8::text
+          when 'alerts' then has_alerts
+          when 'unanswered' then enrolment.id = any(array(
+            select enrolment_id from update_replies where needs_answer
+            union
+            select enrolment_id from content_releases where needs_answer
+          ))
+          when 'invited' then enrolment.status = 'invited'
+          when 'silent' then enrolment.status = 'active' and not is_paused and quiet_since <= $9
+          else true
+        end`;
+
+function matchingValues(viewpoint: Viewpoint, filter: DashboardFilter): unknown[] {
+  const longestWordFirst = filter.search
+    ?.match(/[\p{L}\p{M}\p{N}]+/gu)
+    ?.sort((first, second) => second.length - first.length);
+  return [
+    viewpoint.providerId,
+    filter.scope ?? 'all',
+    viewpoint.staffIds,
+    longestWordFirst,
+    filter.pathwayId,
+    filter.stageId,
+    filter.alert,
+    filter.tile,
+    addDays(viewpoint.today, -SILENT_AFTER_DAYS),
+  ];
 }
 
 @Injectable()
 export class DashboardRepository {
-  async page(
-    db: Queryable,
-    providerId: string,
-    query: DashboardQuery,
-    now: Date
-  ): Promise<Page<ListedPatient>> {
-    const rows = await db.rows<ListedPatient>(
-      `with listed as (
-         select * from enrolments
-         where provider_id = $1 and status <> 'discharged'
-           and ($2::uuid is null or pathway_id = $2)
-           and ($3::uuid is null or current_stage_id = $3)
-           and case $4::text
-                 when 'high' then high_alerts > 0
-                 when 'medium' then medium_alerts > 0
-                 when 'low' then low_alerts > 0
-                 when 'any' then high_alerts + medium_alerts + low_alerts > 0
-                 when 'none' then high_alerts + medium_alerts + low_alerts = 0
-                 else true
-               end
-         order by high_alerts desc, medium_alerts desc, low_alerts desc, adherence_pct, id
-         limit $5 offset $6
-       )
-       select listed.id as "enrolmentId", patient.name, listed.status, state.schedule,
-              pathway.id as "pathwayId", pathway.name as "pathwayName",
-              listed.adherence_pct as "adherencePct",
-              json_build_object('high', high_alerts, 'medium', medium_alerts, 'low', low_alerts) as "openAlerts",
-              ($7::timestamptz at time zone state."timeZone")::date as today
-       from listed
-       join enrolment_states state on state."enrolmentId" = listed.id
-       join users patient on patient.id = listed.patient_id
-       join pathways pathway on pathway.id = listed.pathway_id
-       order by high_alerts desc, medium_alerts desc, low_alerts desc, listed.adherence_pct, listed.id`,
-      [providerId, query.pathwayId, query.stageId, query.alert, PAGE_LIMIT, query.offset, now]
+  /** An admin stands in for whoever is away with no cover at work. */
+  viewpoint(db: Queryable, staff: SignedInUser, now: Date): Promise<Viewpoint> {
+    return db.one(
+      `select id as "providerId", ($4::timestamptz at time zone time_zone)::date as today,
+              $2::uuid || array(
+                select absent.id from users absent
+                left join users cover
+                  on cover.id = absent.cover_id and cover.status = 'active' and not cover.is_away
+                where absent.provider_id = $1 and absent.role in ('staff', 'admin') and absent.is_away
+                  and (absent.cover_id = $2 or (cover.id is null and $3 = 'admin'))
+              ) as "staffIds"
+       from providers where id = $1`,
+      [staff.providerId, staff.id, staff.role, now]
     );
-    return toPage(rows, query.offset);
+  }
+
+  /** Enrolment ids, the most urgent first. */
+  async page(db: Queryable, viewpoint: Viewpoint, query: DashboardQuery): Promise<Page<string>> {
+    const rows = await db.rowsPlannedAfresh<{ id: string }>(
+      `select enrolment.id ${MATCHING}
+       order by has_unacknowledged_high desc, high_alerts desc, medium_alerts desc, low_alerts desc,
+                discharged_at desc, adherence_pct, enrolment.id
+       limit $10 offset $11`,
+      [...matchingValues(viewpoint, query), PAGE_LIMIT, query.offset]
+    );
+    return toPage(
+      rows.map((row) => row.id),
+      query.offset
+    );
+  }
+
+  async ids(db: Queryable, viewpoint: Viewpoint, filter: DashboardFilter): Promise<string[]> {
+    const rows = await db.rowsPlannedAfresh<{ id: string }>(
+      `select enrolment.id ${MATCHING}`,
+      matchingValues(viewpoint, filter)
+    );
+    return rows.map((row) => row.id);
+  }
+
+  async count(db: Queryable, viewpoint: Viewpoint, filter: DashboardFilter): Promise<number> {
+    const [row] = await db.rowsPlannedAfresh<{ count: number }>(
+      `select count(*) ${MATCHING}`,
+      matchingValues(viewpoint, filter)
+    );
+    return row?.count ?? 0;
+  }
+
+  /** In the order of the ids. */
+  patients(db: Queryable, enrolmentIds: string[], today: string): Promise<ListedPatient[]> {
+    return db.rows(
+      `select enrolment.id as "enrolmentId", patient.name, patient.record_number as "recordNumber",
+              enrolment.status, patient.status = 'deleted' as "hasAskedForDeletion", state.schedule,
+              (enrolment.discharged_at at time zone state."timeZone")::date as "dischargedOn",
+              pathway.id as "pathwayId", pathway.name as "pathwayName",
+              enrolment.adherence_pct as "adherencePct",
+              json_build_object('high', high_alerts, 'medium', medium_alerts, 'low', low_alerts) as "openAlerts",
+              has_unacknowledged_high as "hasUnacknowledgedHigh",
+              education.has_question
+                or exists (select from update_replies where enrolment_id = enrolment.id and needs_answer)
+                as "needsAnswer",
+              case when enrolment.status = 'active' and not is_paused and $2::date - quiet_since >= $3
+                then $2::date - quiet_since end as "silentDays",
+              json_build_object('released', education.released, 'understood', education.understood) as education
+       from unnest($1::uuid[]) with ordinality as listed (id, position)
+       join enrolments enrolment on enrolment.id = listed.id
+       join enrolment_states state on state."enrolmentId" = listed.id
+       join users patient on patient.id = enrolment.patient_id
+       join pathways pathway on pathway.id = enrolment.pathway_id
+       cross join lateral (
+         select count(item.id) as released,
+                count(item.id) filter (where release.status = 'understood') as understood,
+                coalesce(bool_or(release.needs_answer), false) as has_question
+         from content_releases release
+         left join content_items item
+           on item.version_id = pathway.version_id and item.id = release.content_item_id
+          and not release.is_withdrawn
+         where release.enrolment_id = enrolment.id
+       ) education
+       order by listed.position`,
+      [enrolmentIds, today, SILENT_AFTER_DAYS]
+    );
   }
 }

@@ -1,12 +1,19 @@
-import type { DashboardQuery, DashboardRow } from '@mendalong/shared/contracts/dashboard';
+import type {
+  DashboardFilter,
+  DashboardQuery,
+  DashboardRow,
+  DashboardTile,
+  TileCounts,
+} from '@mendalong/shared/contracts/dashboard';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Stage } from '@mendalong/shared/contracts/pathways';
 import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
+import { Database, type Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
 import { PathwaysRepository } from '../pathways/pathways.repository';
+import { SpacesService } from '../spaces/spaces.service';
 import { DashboardRepository, type ListedPatient } from './dashboard.repository';
 
 @Injectable()
@@ -15,35 +22,61 @@ export class DashboardService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly dashboard: DashboardRepository,
-    private readonly pathways: PathwaysRepository
+    private readonly pathways: PathwaysRepository,
+    private readonly spaces: SpacesService
   ) {}
 
   async list(staff: SignedInUser, query: DashboardQuery): Promise<Page<DashboardRow>> {
-    const page = await this.dashboard.page(
-      this.database,
-      staff.providerId,
-      query,
-      this.clock.now()
-    );
+    const viewpoint = await this.dashboard.viewpoint(this.database, staff, this.clock.now());
+    const page = await this.dashboard.page(this.database, viewpoint, query);
+    await this.spaces.recordListing(staff, page.items);
+
+    const patients = await this.dashboard.patients(this.database, page.items, viewpoint.today);
     const pathways = await this.pathways.listPublished(this.database, staff.providerId);
     const stages = new Map(pathways.map((pathway) => [pathway.id, pathway.stages]));
     return {
       ...page,
-      items: page.items.map(({ pathwayId, ...patient }) =>
-        toRow(patient, stages.get(pathwayId) ?? [])
+      items: patients.map(({ pathwayId, ...patient }) =>
+        toRow(patient, stages.get(pathwayId) ?? [], viewpoint.today)
       ),
     };
+  }
+
+  async tileCounts(staff: SignedInUser, filter: DashboardFilter): Promise<TileCounts> {
+    const viewpoint = await this.dashboard.viewpoint(this.database, staff, this.clock.now());
+    const count = (tile: DashboardTile): Promise<number> =>
+      this.dashboard.count(this.database, viewpoint, { ...filter, tile });
+    return {
+      alerts: await count('alerts'),
+      unanswered: await count('unanswered'),
+      invited: await count('invited'),
+      silent: await count('silent'),
+    };
+  }
+
+  /** Every enrolment in the filtered list, on all its pages and whatever its status. */
+  async idsMatching(
+    db: Queryable,
+    staff: SignedInUser,
+    filter: DashboardFilter
+  ): Promise<string[]> {
+    const viewpoint = await this.dashboard.viewpoint(db, staff, this.clock.now());
+    return this.dashboard.ids(db, viewpoint, filter);
   }
 }
 
 function toRow(
-  { schedule, today, ...patient }: Omit<ListedPatient, 'pathwayId'>,
-  stages: Stage[]
+  { schedule, ...patient }: Omit<ListedPatient, 'pathwayId'>,
+  stages: Stage[],
+  today: string
 ): DashboardRow {
+  const date = patient.dischargedOn ?? today;
+  const isActive = patient.status === 'active';
   return {
     ...patient,
-    stageName: stageOn(stages, schedule, today).name,
-    stageDay: stageDayOn(schedule.startDate, today),
-    hasHoldRunOut: hasHoldRunOut(stages, schedule, today),
+    stageName: stageOn(stages, schedule, date).name,
+    stageDay: stageDayOn(schedule.startDate, date),
+    isPaused: isActive && schedule.isPaused,
+    hasHoldRunOut: isActive && hasHoldRunOut(stages, schedule, date),
   };
 }

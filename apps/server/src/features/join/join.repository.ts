@@ -51,7 +51,8 @@ export class JoinRepository {
 
   async activateEnrolment(db: Queryable, enrolmentId: string, now: Date): Promise<void> {
     await db.run(
-      `update enrolments set status = 'active', joined_at = $2 where id = $1 and status = 'invited'`,
+      `update enrolments set status = 'active', joined_at = $2, quiet_since = planned_through
+       where id = $1 and status = 'invited'`,
       [enrolmentId, now]
     );
   }

@@ -18,6 +18,7 @@ export interface Enrolment {
   /** The version that the stored tasks, content and stage were last planned with. */
   plannedVersionId: string;
   planChangedOn: string | null;
+  quietSince: string | null;
   dischargedAt: string | null;
   timeZone: string;
   today: string;

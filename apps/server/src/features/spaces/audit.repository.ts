@@ -19,4 +19,23 @@ export class AuditRepository {
       [actor.providerId, actor.id, enrolmentId, action, subject, now]
     );
   }
+
+  /** Leaves out the patients whom the log already has in a list of this actor's after `since`. */
+  async appendListing(
+    db: Queryable,
+    actor: SignedInUser,
+    enrolmentIds: string[],
+    { now, since }: { now: Date; since: Date }
+  ): Promise<void> {
+    await db.run(
+      `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, occurred_at)
+       select $1, $2, listed.id, 'read', 'worklist', $4
+       from unnest($3::uuid[]) as listed (id)
+       where $5 >= (
+         select coalesce(max(occurred_at), '-infinity') from audit_log
+         where subject = 'worklist' and actor_id = $2 and enrolment_id = listed.id
+       )`,
+      [actor.providerId, actor.id, enrolmentIds, now, since]
+    );
+  }
 }

@@ -1,5 +1,6 @@
 import type { AuditSubject } from '@mendalong/shared/contracts/audit';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
@@ -11,6 +12,8 @@ import { PlanningService } from '../planning/planning.service';
 import { AuditRepository } from './audit.repository';
 import type { Space } from './space';
 import { SpacesRepository } from './spaces.repository';
+
+const SHIFT_MS = 12 * HOUR_MS;
 
 /**
  * The one way into a patient's record. It checks that the user belongs there, brings the plan up
@@ -48,6 +51,14 @@ export class SpacesService {
       ...space,
       ...(await this.database.transaction((tx) => this.planning.lockUpToDate(tx, id))),
     };
+  }
+
+  /** The list refreshes all day, so each patient in it is logged once for a reader's shift. */
+  recordListing(staff: SignedInUser, enrolmentIds: string[]): Promise<void> {
+    return this.audit.appendListing(this.database, staff, enrolmentIds, {
+      now: this.clock.now(),
+      since: this.clock.ago(SHIFT_MS),
+    });
   }
 
   /** Runs the work in a transaction. Changes to one enrolment take turns. */

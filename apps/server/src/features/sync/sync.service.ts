@@ -99,6 +99,10 @@ export class SyncService {
     const unseenIds = await this.receipts.claim(tx, space.enrolmentId, [...byId.keys()]);
     const unseen = [...byId.values()].filter((record) => unseenIds.has(record.clientId));
 
+    if (unseen.length > 0 && space.quietSince !== space.today) {
+      await this.receipts.markHeardFrom(tx, space.enrolmentId, space.today);
+    }
+
     const refused = await this.savers.save(delivery, unseen);
     if (refused.length > 0) {
       await this.receipts.release(

@@ -1,0 +1,21 @@
+create extension if not exists pg_trgm;
+create extension if not exists unaccent;
+
+-- Text without its case, accents or punctuation, and so without any of LIKE's special characters.
+create function searchable(words text) returns text language sql immutable parallel safe
+return regexp_replace(lower(unaccent('unaccent', words)), '[[:punct:]]', '', 'g');
+
+alter table users
+  -- The patient's number in the provider's own records.
+  add column record_number text check (record_number <> ''),
+  add column search_text text not null
+    generated always as (searchable(name || ' ' || coalesce(record_number, ''))) stored;
+create unique index users_record_number_key on users (provider_id, upper(record_number))
+  where record_number is not null;
+create index users_search on users using gin (search_text gin_trgm_ops);
+
+-- Released for a start date that has since moved. It is hidden until its day comes again.
+alter table content_releases add column is_withdrawn boolean not null default false;
+
+create index audit_log_listings on audit_log (actor_id, enrolment_id, occurred_at)
+  where subject = 'worklist';
