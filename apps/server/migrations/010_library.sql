@@ -33,3 +33,16 @@ create table content_questions (
 create index content_questions_answerer on content_questions (answered_by) where answered_by is not null;
 
 create index content_items_media on content_items (media_id) where media_id is not null;
+
+-- A patient's questions about one item, oldest first, in the shape of the shared contract.
+create function questions_about(enrolment uuid, item uuid) returns table (questions json)
+language sql stable as $$
+  select coalesce(json_agg(json_build_object(
+    'id', question.id, 'words', words, 'askedAt', asked_at,
+    'answer', case when answered_at is not null then
+      json_build_object('words', answer, 'staffName', staff.name, 'answeredAt', answered_at) end
+  ) order by asked_at), '[]')
+  from content_questions question
+  left join users staff on staff.id = question.answered_by
+  where enrolment_id = enrolment and content_item_id = item
+$$;

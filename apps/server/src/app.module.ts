@@ -6,6 +6,7 @@ import { DashboardModule } from './features/dashboard/dashboard.module';
 import { EnrolmentsModule } from './features/enrolments/enrolments.module';
 import { HealthModule } from './features/health/health.module';
 import { JoinModule } from './features/join/join.module';
+import { LibraryModule } from './features/library/library.module';
 import { PatientsModule } from './features/patients/patients.module';
 import { PlanChangesModule } from './features/planChanges/planChanges.module';
 import { ResponsesModule } from './features/responses/responses.module';
@@ -24,6 +25,7 @@ import { UpdatesModule } from './features/updates/updates.module';
     EnrolmentsModule,
     HealthModule,
     JoinModule,
+    LibraryModule,
     PatientsModule,
     PlanChangesModule,
     ResponsesModule,

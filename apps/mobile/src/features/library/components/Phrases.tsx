@@ -1,0 +1,79 @@
+import { isSafeLink } from '@mendalong/shared/rules/library';
+import type { MarkedToken, Token, Tokens } from 'marked';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useToast } from '../../../components/ui/Toast';
+import { useStores } from '../../../store/hooks';
+import { visibleTokens } from '../visibleTokens';
+
+/** The inside of a paragraph or a heading. It belongs in a `Text`, whose look it inherits. */
+export function Phrases({ tokens }: { tokens: Token[] }): ReactNode {
+  return visibleTokens(tokens).map((token, position) => <Phrase key={position} token={token} />);
+}
+
+function Phrase({ token }: { token: MarkedToken }): ReactNode {
+  switch (token.type) {
+    case 'strong':
+      return (
+        <Bold>
+          <Phrases tokens={token.tokens} />
+        </Bold>
+      );
+    case 'em':
+      return (
+        <Italic>
+          <Phrases tokens={token.tokens} />
+        </Italic>
+      );
+    case 'del':
+      return (
+        <Struck>
+          <Phrases tokens={token.tokens} />
+        </Struck>
+      );
+    case 'link':
+      return isSafeLink(token.href) ? <Link link={token} /> : <Phrases tokens={token.tokens} />;
+    case 'br':
+      return '\n';
+    // An image gives its description: fetching it would tell another site what the patient reads.
+    case 'image':
+    case 'codespan':
+    case 'escape':
+    case 'text':
+      return token.text;
+    default:
+      return token.raw;
+  }
+}
+
+function Link({ link }: { link: Tokens.Link }): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useStores().device;
+  const showToast = useToast();
+  const open = (): void => {
+    system.openUrl(link.href).catch(() => showToast(t('library.linkFailed'), 'error'));
+  };
+  return (
+    <Underlined role="link" onPress={open}>
+      <Phrases tokens={link.tokens} />
+    </Underlined>
+  );
+}
+
+const Bold = styled.Text`
+  font-weight: 700;
+`;
+
+const Italic = styled.Text`
+  font-style: italic;
+`;
+
+const Struck = styled.Text`
+  text-decoration-line: line-through;
+`;
+
+const Underlined = styled.Text`
+  color: ${({ theme }) => theme.tones.accent.ink};
+  text-decoration-line: underline;
+`;

@@ -1,0 +1,51 @@
+import { translated } from '../translated';
+
+export const education = translated({
+  en: {
+    title: 'Information',
+    heading: 'Does the patient hold the information?',
+    understoodOf: '{{understood}} of {{total}} understood',
+    questions_one: '1 question',
+    questions_other: '{{count}} questions',
+    status: {
+      not_opened: 'Not opened',
+      opened: 'Opened',
+      understood: 'Understood',
+      question: 'Has a question',
+    },
+    released: 'Released {{date}}',
+    openedByCarers: 'In the care circle, opened by {{names}}',
+    emptyTitle: 'Nothing released yet',
+    emptyBody: 'Articles and videos are listed here from the day that the patient gets them.',
+    answer: 'Answer',
+    answerLabel: 'Answer for the patient (optional)',
+    answerHint: 'Leave this empty if you have already talked.',
+    markAnswered: 'Mark as answered',
+    markedAnswered: 'Question marked as answered',
+    whatTheySee: 'What the patient was given',
+  },
+  es: {
+    title: 'Información',
+    heading: '¿Tiene el paciente la información?',
+    understoodOf: 'Entendidos: {{understood}} de {{total}}',
+    questions_one: '1 pregunta',
+    questions_other: '{{count}} preguntas',
+    status: {
+      not_opened: 'Sin abrir',
+      opened: 'Abierto',
+      understood: 'Entendido',
+      question: 'Tiene una pregunta',
+    },
+    released: 'Disponible desde el {{date}}',
+    openedByCarers: 'En el círculo de cuidado, abierto por {{names}}',
+    emptyTitle: 'Aún no hay nada disponible',
+    emptyBody:
+      'Los artículos y los vídeos aparecen aquí desde el día en que el paciente los recibe.',
+    answer: 'Responder',
+    answerLabel: 'Respuesta para el paciente (opcional)',
+    answerHint: 'Déjelo en blanco si ya lo han hablado.',
+    markAnswered: 'Marcar como respondida',
+    markedAnswered: 'Pregunta marcada como respondida',
+    whatTheySee: 'Lo que recibió el paciente',
+  },
+});

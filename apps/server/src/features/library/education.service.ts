@@ -1,0 +1,43 @@
+import type { EducationItem } from '@mendalong/shared/contracts/library';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import { notFound } from '../../errors/reasons';
+import { Refusal } from '../../errors/refusal';
+import { Clock } from '../../services/clock';
+import { SpacesService } from '../spaces/spaces.service';
+import { EducationRepository } from './education.repository';
+import { alreadyAnswered } from './library.reasons';
+
+/** The staff's side of the library: does the patient hold the information? */
+@Injectable()
+export class EducationService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly education: EducationRepository,
+    private readonly spaces: SpacesService
+  ) {}
+
+  async list(staff: SignedInUser, enrolmentId: string): Promise<EducationItem[]> {
+    const space = await this.spaces.read(staff, enrolmentId, 'education');
+    return this.education.list(this.database, space);
+  }
+
+  answer(
+    staff: SignedInUser,
+    enrolmentId: string,
+    questionId: string,
+    words: string
+  ): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'education', async (tx, space) => {
+      const question = await this.education.findQuestion(tx, enrolmentId, questionId);
+      if (!question) throw new Refusal(notFound);
+      if (question.isAnswered) throw new Refusal(alreadyAnswered);
+
+      await this.education.saveAnswer(tx, question, words, staff.id, this.clock.now());
+      await this.education.closeIfAllAnswered(tx, question);
+      await this.education.markUnread(tx, question, space.patientId);
+    });
+  }
+}

@@ -1,0 +1,36 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { SpacesModule } from '../spaces/spaces.module';
+import { RecordSavers } from '../sync/recordSavers';
+import { SyncModule } from '../sync/sync.module';
+import { EducationController } from './education.controller';
+import { EducationRepository } from './education.repository';
+import { EducationService } from './education.service';
+import { LibraryController } from './library.controller';
+import { LibraryRepository } from './library.repository';
+import { LibraryService } from './library.service';
+import { MarksRepository } from './marks.repository';
+
+@Module({
+  imports: [SpacesModule, SyncModule],
+  controllers: [EducationController, LibraryController],
+  providers: [
+    EducationRepository,
+    EducationService,
+    LibraryRepository,
+    LibraryService,
+    MarksRepository,
+  ],
+})
+export class LibraryModule implements OnModuleInit {
+  constructor(
+    private readonly savers: RecordSavers,
+    private readonly library: LibraryService
+  ) {}
+
+  onModuleInit(): void {
+    this.savers.register('contentMark', {
+      needsTaskPermission: false,
+      save: (delivery, records) => this.library.saveMarks(delivery, records),
+    });
+  }
+}

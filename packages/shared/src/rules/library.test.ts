@@ -1,0 +1,98 @@
+import { describe, expect, it } from 'vitest';
+import { isSafeLink, searchLibrary, unreadNewestFirst, withMarks } from './library';
+
+function item(title, fields = {}) {
+  return {
+    id: title,
+    title,
+    body: '',
+    steps: [],
+    releasedOn: '2027-03-01',
+    isRead: false,
+    isUnderstood: false,
+    questions: [],
+    ...fields,
+  };
+}
+
+function record(mark, fields = {}) {
+  return { clientId: mark, contentItemId: 'Stairs', mark, words: '', ...fields };
+}
+
+const titlesOf = (items) => items.map(({ title }) => title);
+
+describe('searchLibrary', () => {
+  const items = [
+    item('Después de la operación', { body: "Don't soak the **wound**." }),
+    item('Heel slides', { steps: ['Bend the knee (slowly).'] }),
+  ];
+
+  it.each([
+    ['case', 'HEEL', ['Heel slides']],
+    ['accents in the text', 'operacion', ['Después de la operación']],
+    ['accents in the search', 'héel', ['Heel slides']],
+    ['stray spaces and word order', ' slides   heel ', ['Heel slides']],
+    ['the curly apostrophe that phones type', 'don’t', ['Después de la operación']],
+  ])('ignores %s', (_what, search, titles) => {
+    expect(titlesOf(searchLibrary(items, search))).toEqual(titles);
+  });
+
+  it('looks in the steps, and takes punctuation as text', () => {
+    expect(titlesOf(searchLibrary(items, '(slowly'))).toEqual(['Heel slides']);
+  });
+
+  it('needs every word', () => {
+    expect(searchLibrary(items, 'heel wound')).toEqual([]);
+  });
+});
+
+describe('isSafeLink', () => {
+  it.each(['https://example.test', 'HTTP://example.test', 'mailto:a@example.test', 'tel:911'])(
+    'allows %s',
+    (url) => expect(isSafeLink(url)).toBe(true)
+  );
+
+  it.each(['javascript:alert(1)', 'file:///notes', 'intent://scan', 'mendalong://join/A', '/page'])(
+    'refuses %s',
+    (url) => expect(isSafeLink(url)).toBe(false)
+  );
+});
+
+describe('unreadNewestFirst', () => {
+  it('leads with the latest release, and leaves out what has been read', () => {
+    const items = [
+      item('Late', { releasedOn: '2027-03-04' }),
+      item('Early'),
+      item('Read', { isRead: true }),
+    ];
+
+    expect(titlesOf(unreadNewestFirst(items))).toEqual(['Late', 'Early']);
+  });
+
+  it('puts an answer before any release', () => {
+    const items = [
+      item('Answered', { questions: [{ answer: { words: 'Yes.' } }] }),
+      item('Late', { releasedOn: '2027-03-04' }),
+    ];
+
+    expect(titlesOf(unreadNewestFirst(items))).toEqual(['Answered', 'Late']);
+  });
+});
+
+describe('withMarks', () => {
+  it('leaves other items alone', () => {
+    expect(withMarks(item('Sleep'), [record('opened')]).isRead).toBe(false);
+  });
+
+  it('takes understanding back when a question follows it', () => {
+    const marked = withMarks(item('Stairs'), [record('understood'), record('question')]);
+
+    expect(marked.isUnderstood).toBe(false);
+  });
+
+  it('shows a question once when the server has it and the outbox still does too', () => {
+    const asked = item('Stairs', { questions: [{ id: 'question', answer: null }] });
+
+    expect(withMarks(asked, [record('question')]).questions).toHaveLength(1);
+  });
+});

@@ -1,0 +1,57 @@
+import type { ContentMarkRecord, ContentQuestion, LibraryItem } from '../contracts/library';
+
+const ACCENTS = /[\u0300-\u036f]/g;
+const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)\S/i;
+
+/** An iPhone's keyboard curls the apostrophe, and a computer's does not. */
+function fold(text: string): string {
+  return text.normalize('NFD').replace(ACCENTS, '').replaceAll('’', "'").toLowerCase();
+}
+
+/** The items that hold every word, in any order, whatever its case or accents. */
+export function searchLibrary(items: LibraryItem[], search: string): LibraryItem[] {
+  if (search.trim() === '') return items;
+  const words = fold(search).split(/\s+/);
+  return items.filter(({ title, body, steps }) => {
+    const text = fold([title, body, ...steps].join(' '));
+    return words.every((word) => text.includes(word));
+  });
+}
+
+/** Any other scheme could start another app, or an action in this one. */
+export function isSafeLink(url: string): boolean {
+  return SAFE_LINK.test(url);
+}
+
+export function isUnanswered({ answer }: ContentQuestion): boolean {
+  return answer === null;
+}
+
+export function hasUnseenAnswer({ isRead, questions }: LibraryItem): boolean {
+  return !isRead && !questions.every(isUnanswered);
+}
+
+/** Answers first, then the latest releases. Of one day's, the furthest along the pathway leads. */
+export function unreadNewestFirst(items: LibraryItem[]): LibraryItem[] {
+  const unread = items
+    .filter((item) => !item.isRead)
+    .sort((first, second) => first.releasedOn.localeCompare(second.releasedOn))
+    .reverse();
+  return [...unread.filter(hasUnseenAnswer), ...unread.filter((item) => !hasUnseenAnswer(item))];
+}
+
+/** The item as it will be once the server has these records, which come oldest first. */
+export function withMarks(item: LibraryItem, records: ContentMarkRecord[]): LibraryItem {
+  return records.filter((record) => record.contentItemId === item.id).reduce(withMark, item);
+}
+
+function withMark(item: LibraryItem, record: ContentMarkRecord): LibraryItem {
+  const { mark, clientId, words, changedAt } = record;
+  if (mark === 'opened') return { ...item, isRead: true };
+  if (mark === 'understood') return { ...item, isUnderstood: true };
+  // The server has it already if only its reply was lost.
+  if (item.questions.some(({ id }) => id === clientId)) return { ...item, isUnderstood: false };
+
+  const question = { id: clientId, words, askedAt: changedAt, answer: null };
+  return { ...item, isUnderstood: false, questions: [...item.questions, question] };
+}
