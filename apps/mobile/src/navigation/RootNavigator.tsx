@@ -12,7 +12,7 @@ import { JoinScreen } from '../features/join/screens/JoinScreen';
 import { SignInScreen } from '../features/signIn/screens/SignInScreen';
 import { StartScreen } from '../features/start/screens/StartScreen';
 import { ProfileContext, useSession } from '../store/hooks';
-import type { Session } from '../store/session';
+import { currentSpace, type Session } from '../store/session';
 import { headerlessLayout, underHeaderLayout } from './layouts';
 import { MemberNavigator } from './MemberNavigator';
 import { navigationTheme, useStackOptions } from './options';
@@ -38,7 +38,7 @@ export function RootNavigator(): ReactElement {
   const profile = useSession((session) => session.profile);
   const inviteCode = useSession((session) => session.inviteCode);
   const area = useSession(areaFor);
-  const space = profile?.spaces[0];
+  const space = useSession(currentSpace);
 
   if (!isRestored) return <StartScreen />;
   return (

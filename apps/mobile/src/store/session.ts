@@ -1,6 +1,8 @@
 import type { SignedIn } from '@mendalong/shared/contracts/auth';
 import { profileSchema, type Profile } from '@mendalong/shared/contracts/profile';
+import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { languageOf, type Language } from '@mendalong/shared/text/language';
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { ApiClient } from '../services/api/client';
 import { fetchProfile } from '../services/api/profile';
@@ -8,6 +10,7 @@ import type { DeviceServices } from '../services/deviceServices';
 import type { Vault } from '../services/storage/vault';
 
 const PROFILE_NAME = 'profile';
+const CHOSEN_SPACE_NAME = 'chosenSpace';
 
 export interface Session {
   /** False until the phone has been searched for an earlier sign-in. */
@@ -17,12 +20,14 @@ export interface Session {
   /** The user's own choice, or the phone's while nobody is signed in. */
   language: Language;
   hasExpired: boolean;
+  chosenSpaceId: string | null;
   /** Set while an invite is being opened. */
   inviteCode: string | null;
   restore: () => Promise<void>;
   begin: (signedIn: SignedIn) => Promise<void>;
   /** Keeps the profile that it has if the server cannot be reached. */
   refreshProfile: () => Promise<void>;
+  chooseSpace: (enrolmentId: string) => void;
   end: () => Promise<void>;
   expire: () => Promise<void>;
   openLink: (url: string) => void;
@@ -30,6 +35,12 @@ export interface Session {
 }
 
 export type SessionStore = StoreApi<Session>;
+
+/** The space that the user chose or, if they chose none or it has gone, their first. */
+export function currentSpace({ profile, chosenSpaceId }: Session): SpaceSummary | undefined {
+  const spaces = profile?.spaces ?? [];
+  return spaces.find(({ enrolmentId }) => enrolmentId === chosenSpaceId) ?? spaces[0];
+}
 
 /** Everything else on the phone that belongs to whoever is signed in. */
 interface Belongings {
@@ -49,14 +60,16 @@ export function createSessionStore(
     profile: null,
     language: languageOf(system.locale),
     hasExpired: false,
+    chosenSpaceId: null,
     inviteCode: null,
 
     async restore() {
       await vault.unlock();
       const token = await secureStore.get('sessionToken');
       const [profile] = await vault.readAll(PROFILE_NAME, profileSchema);
+      const [chosenSpaceId = null] = await vault.readAll(CHOSEN_SPACE_NAME, z.string());
       if (token && profile) {
-        set({ token, language: profile.user.language });
+        set({ token, chosenSpaceId, language: profile.user.language });
         await belongings.open(profile.user.id);
         if (get().token === token) set({ profile });
         void get().refreshProfile();
@@ -81,11 +94,16 @@ export function createSessionStore(
       await vault.write([[PROFILE_NAME, profile]]);
     },
 
+    chooseSpace(enrolmentId) {
+      set({ chosenSpaceId: enrolmentId });
+      void vault.write([[CHOSEN_SPACE_NAME, enrolmentId]]);
+    },
+
     async end() {
-      set({ token: null, profile: null });
+      set({ token: null, profile: null, chosenSpaceId: null });
       await Promise.all([
         belongings.close(),
-        vault.remove([PROFILE_NAME]),
+        vault.remove([PROFILE_NAME, CHOSEN_SPACE_NAME]),
         secureStore.remove('sessionToken'),
       ]);
     },
