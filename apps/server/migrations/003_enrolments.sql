@@ -84,13 +84,21 @@ join providers provider on provider.id = enrolment.provider_id;
 
 create table care_circle_members (
   id uuid primary key default gen_random_uuid(),
+  sequence bigint generated always as identity,
   enrolment_id uuid not null references enrolments on delete cascade,
-  user_id uuid not null references users on delete cascade,
+  -- Null until the invite is accepted: before that there is only what the patient typed.
+  user_id uuid references users on delete cascade,
+  invited_name text not null,
+  channel text not null check (channel in ('email', 'sms')),
+  address text not null,
   relation text not null,
   can_complete_tasks boolean not null default false,
   state text not null default 'pending' check (state in ('pending', 'active', 'revoked')),
-  unique (enrolment_id, user_id)
+  unique (enrolment_id, user_id),
+  check ((state = 'pending') = (user_id is null))
 );
+create unique index care_circle_members_address on care_circle_members (address, enrolment_id)
+  where state <> 'revoked';
 create index care_circle_members_user on care_circle_members (user_id);
 
 -- Who, apart from staff, may enter each space, and until when.
@@ -112,8 +120,10 @@ where member.state = 'active' and patient.status = 'active';
 create table invites (
   id uuid primary key default gen_random_uuid(),
   sequence bigint generated always as identity,
-  user_id uuid not null references users on delete cascade,
+  user_id uuid references users on delete cascade,
   enrolment_id uuid references enrolments on delete cascade,
+  -- A carer's invite names a place in the circle, and no account.
+  member_id uuid references care_circle_members on delete set null,
   purpose text not null check (purpose in ('patient', 'carer', 'staff')),
   channel text not null check (channel in ('email', 'sms')),
   -- Null until the job that sends the invite makes the code.
@@ -122,10 +132,21 @@ create table invites (
   delivery text not null default 'sending' check (delivery in ('sending', 'delivered', 'failed')),
   wrong_birth_dates integer not null default 0,
   expires_at timestamptz not null,
-  check ((purpose = 'staff') = (enrolment_id is null))
+  check ((purpose = 'staff') = (enrolment_id is null)),
+  check ((purpose = 'carer') = (user_id is null))
 );
 create index invites_user on invites (user_id);
 create index invites_enrolment on invites (enrolment_id);
+create index invites_member on invites (member_id) where member_id is not null;
+
+-- How an invite stands at an instant, in the shape of the shared contract.
+create function invite_status(invite invites, instant timestamptz) returns json language sql stable
+return json_build_object(
+  'channel', invite.channel,
+  'delivery', invite.delivery,
+  'expiresAt', invite.expires_at,
+  'state', case when invite.state = 'sent' and invite.expires_at <= instant then 'expired' else invite.state end
+);
 
 create table audit_log (
   id bigint generated always as identity primary key,

@@ -3,6 +3,7 @@ import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { randomUUID } from 'node:crypto';
+import { Carer, inviteCarer, type CarerInvitation, type CarerOptions } from '../people/circle';
 import { bodyOf, signIn } from '../people/client';
 import { inviteCodeIn, redeem, type Invitation } from '../people/invitee';
 import type { Member } from '../people/member';
@@ -108,6 +109,26 @@ export class Clinic {
   async patient(options: PatientOptions = {}): Promise<Member> {
     const patient = await redeem(this.server.url, await this.invite(options));
     return patient.consent();
+  }
+
+  /** Someone whom the patient has invited into their circle, and who has not joined it. */
+  async carerInvite(patient: Member, options: CarerOptions = {}): Promise<CarerInvitation> {
+    const request = { email: newAddress(), phone: '', ...options };
+    const { memberId } = await bodyOf(inviteCarer(patient, request));
+    const address = request.channel === 'sms' ? request.phone : request.email;
+    const code = inviteCodeIn(await this.server.messages(), address);
+    // Not asked of the nurse, whose reading it would show in the audit log.
+    const [{ dateOfBirth } = { dateOfBirth: '' }] = await this.server.sql<{ dateOfBirth: string }>(
+      'select date_of_birth as "dateOfBirth" from users where id = $1',
+      [patient.id]
+    );
+    return { enrolmentId: patient.enrolmentId, memberId, code, dateOfBirth, password: PASSWORD };
+  }
+
+  /** A carer who has joined and consented. They may only follow, unless `options` say otherwise. */
+  async carer(patient: Member, options: CarerOptions = {}): Promise<Carer> {
+    const invitation = await this.carerInvite(patient, options);
+    return new Carer(await redeem(this.server.url, invitation), invitation).consent();
   }
 }
 

@@ -8,6 +8,11 @@ export function newCode(alphabet: string, length: number): string {
   return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 }
 
+/** Too long to guess, and with no 0, O, 1, I or L, which people mistake for one another. */
+export function newLongCode(): string {
+  return newCode('ABCDEFGHJKMNPQRSTUVWXYZ23456789', 8);
+}
+
 /** Tokens and codes are stored only in this form. */
 export function hashSecret(secret: string): Buffer {
   return createHash('sha256').update(secret).digest();

@@ -2,10 +2,14 @@ import type { Role } from '@mendalong/shared/contracts/profile';
 import { createParamDecorator } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 
-export interface SignedInUser {
+/** Whoever is acting. Someone who is just joining has no session yet. */
+export interface Actor {
   id: string;
   providerId: string;
   role: Role;
+}
+
+export interface SignedInUser extends Actor {
   hasConsented: boolean;
   sessionId: string;
   clockSkewMs: number;

@@ -1,12 +1,13 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { JobRunner } from '../../jobs/jobRunner';
 import { MessagingModule } from '../messaging/messaging.module';
+import { RateLimitsModule } from '../rateLimits/rateLimits.module';
 import { sendInviteJob } from './invites.jobs';
 import { InvitesRepository } from './invites.repository';
 import { InvitesService } from './invites.service';
 
 @Module({
-  imports: [MessagingModule],
+  imports: [MessagingModule, RateLimitsModule],
   providers: [InvitesRepository, InvitesService],
   exports: [InvitesService],
 })

@@ -1,6 +1,7 @@
 import type { Channel, InvitePurpose, InviteStatus } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { Recipient } from '../messaging/recipients.repository';
 
 export interface InviteTarget {
   userId: string;
@@ -11,6 +12,19 @@ export interface InviteTarget {
 export interface NewInvite extends InviteTarget {
   purpose: InvitePurpose;
   channel: Channel;
+}
+
+export interface NewCarerInvite {
+  enrolmentId: string;
+  memberId: string;
+  channel: Channel;
+  address: string;
+}
+
+interface Envelope {
+  channel: Channel;
+  recipient: Recipient;
+  invitedBy: string | null;
 }
 
 @Injectable()
@@ -32,27 +46,57 @@ export class InvitesRepository {
     );
   }
 
-  latest(db: Queryable, target: InviteTarget, now: Date): Promise<InviteStatus | undefined> {
-    return db.first(
-      `select channel, delivery, expires_at as "expiresAt",
-              case when state = 'sent' and expires_at <= $3 then 'expired' else state end as state
-       from invites
+  async insertForCarer(db: Queryable, invite: NewCarerInvite, expiresAt: Date): Promise<string> {
+    const { id } = await db.one<{ id: string }>(
+      `insert into invites (member_id, enrolment_id, purpose, channel, expires_at)
+       values ($1, $2, 'carer', $3, $4) returning id`,
+      [invite.memberId, invite.enrolmentId, invite.channel, expiresAt]
+    );
+    return id;
+  }
+
+  async revokeUnusedForCarer(db: Queryable, memberId: string): Promise<void> {
+    await db.run(`update invites set state = 'revoked' where member_id = $1 and state = 'sent'`, [
+      memberId,
+    ]);
+  }
+
+  async latest(db: Queryable, target: InviteTarget, now: Date): Promise<InviteStatus | undefined> {
+    const invite = await db.first<{ status: InviteStatus }>(
+      `select invite_status(invite, $3) as status from invites invite
        where user_id = $1 and enrolment_id is not distinct from $2
        order by sequence desc limit 1`,
       [target.userId, target.enrolmentId, now]
     );
+    return invite?.status;
   }
 
-  setCodeIfUnsent(
-    db: Queryable,
-    inviteId: string,
-    codeHash: Buffer
-  ): Promise<{ userId: string; channel: Channel } | undefined> {
-    return db.first(
-      `update invites set code_hash = $2
-       where id = $1 and state = 'sent' and delivery <> 'delivered'
-       returning user_id as "userId", channel`,
+  async setCodeIfUnsent(db: Queryable, inviteId: string, codeHash: Buffer): Promise<boolean> {
+    const changed = await db.run(
+      `update invites set code_hash = $2 where id = $1 and state = 'sent' and delivery <> 'delivered'`,
       [inviteId, codeHash]
+    );
+    return changed === 1;
+  }
+
+  /** A carer has no account yet, so they are written to in the patient's language. */
+  envelope(db: Queryable, inviteId: string): Promise<Envelope> {
+    return db.one(
+      `select invite.channel, split_part(patient.name, ' ', 1) as "invitedBy",
+              json_build_object(
+                'email', coalesce(member.address, invitee.email),
+                'phone', coalesce(member.address, invitee.phone),
+                'language', coalesce(patient.language, invitee.language),
+                'providerName', provider.name
+              ) as recipient
+       from invites invite
+       left join users invitee on invitee.id = invite.user_id
+       left join care_circle_members member on member.id = invite.member_id
+       left join enrolments enrolment on enrolment.id = member.enrolment_id
+       left join users patient on patient.id = enrolment.patient_id
+       join providers provider on provider.id = coalesce(patient.provider_id, invitee.provider_id)
+       where invite.id = $1`,
+      [inviteId]
     );
   }
 

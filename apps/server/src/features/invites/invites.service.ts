@@ -1,22 +1,25 @@
-import type { InviteStatus } from '@mendalong/shared/contracts/invites';
+import type { Channel, InviteStatus } from '@mendalong/shared/contracts/invites';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { hashSecret, newCode } from '../../access/secrets';
+import { hashSecret, newLongCode } from '../../access/secrets';
 import { Config } from '../../config/config';
 import { Database, type Queryable } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
 import { JobsRepository } from '../../jobs/jobs.repository';
 import { Clock } from '../../services/clock';
 import { MessagingService } from '../messaging/messaging.service';
+import { RateLimitsService } from '../rateLimits/rateLimits.service';
 import { sendInviteJob } from './invites.jobs';
 import { inviteMessage } from './invites.messages';
 import { smsNotOffered } from './invites.reasons';
-import { InvitesRepository, type InviteTarget, type NewInvite } from './invites.repository';
+import {
+  InvitesRepository,
+  type InviteTarget,
+  type NewCarerInvite,
+  type NewInvite,
+} from './invites.repository';
 
 const LIFETIME_MS = 7 * DAY_MS;
-
-// No 0, O, 1, I or L, which people mistake for one another.
-const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 @Injectable()
 export class InvitesService {
@@ -26,15 +29,32 @@ export class InvitesService {
     private readonly clock: Clock,
     private readonly invites: InvitesRepository,
     private readonly jobs: JobsRepository,
+    private readonly limits: RateLimitsService,
     private readonly messaging: MessagingService
   ) {}
 
   /** Revokes the person's earlier codes for the same thing. */
   async issue(tx: Queryable, invite: NewInvite): Promise<void> {
-    if (invite.channel === 'sms' && !this.messaging.offersSms) throw new Refusal(smsNotOffered);
+    this.requireOffered(invite.channel);
+    await this.limits.countOrRefuse(tx, 'invitesByInvitee', invite.userId);
     await this.invites.revokeUnused(tx, invite);
     const inviteId = await this.invites.insert(tx, invite, this.clock.after(LIFETIME_MS));
     await this.jobs.add(tx, sendInviteJob, { inviteId });
+  }
+
+  /** Counted within the patient's own space, so that they cannot use up anyone else's invites. */
+  async issueToCarer(tx: Queryable, invite: NewCarerInvite): Promise<void> {
+    const { enrolmentId, memberId, channel, address } = invite;
+    this.requireOffered(channel);
+    await this.limits.countOrRefuse(tx, 'carerInvitesBySpace', enrolmentId);
+    await this.limits.countOrRefuse(tx, 'invitesByInvitee', `${enrolmentId} ${address}`);
+    await this.cancelForCarer(tx, memberId);
+    const inviteId = await this.invites.insertForCarer(tx, invite, this.clock.after(LIFETIME_MS));
+    await this.jobs.add(tx, sendInviteJob, { inviteId });
+  }
+
+  cancelForCarer(tx: Queryable, memberId: string): Promise<void> {
+    return this.invites.revokeUnusedForCarer(tx, memberId);
   }
 
   async latest(db: Queryable, target: InviteTarget): Promise<InviteStatus | null> {
@@ -43,17 +63,22 @@ export class InvitesService {
 
   /** The code is made here, at the last moment, so that no table or job ever holds it in the clear. */
   async send(inviteId: string): Promise<void> {
-    const code = newCode(CODE_ALPHABET, 8);
-    const invite = await this.invites.setCodeIfUnsent(this.database, inviteId, hashSecret(code));
-    if (!invite) return;
+    const code = newLongCode();
+    const isUnsent = await this.invites.setCodeIfUnsent(this.database, inviteId, hashSecret(code));
+    if (!isUnsent) return;
 
-    const message = inviteMessage(`${this.config.publicUrl}/join/${code}`, code);
+    const { recipient, channel, invitedBy } = await this.invites.envelope(this.database, inviteId);
+    const message = inviteMessage(`${this.config.publicUrl}/join/${code}`, code, invitedBy);
     try {
-      await this.messaging.send(invite.userId, invite.channel, message);
+      await this.messaging.sendTo(recipient, channel, message);
     } catch (error) {
       await this.invites.setDelivery(this.database, inviteId, 'failed');
       throw error;
     }
     await this.invites.setDelivery(this.database, inviteId, 'delivered');
+  }
+
+  private requireOffered(channel: Channel): void {
+    if (channel === 'sms' && !this.messaging.offersSms) throw new Refusal(smsNotOffered);
   }
 }

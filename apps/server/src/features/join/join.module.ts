@@ -1,14 +1,17 @@
 import { Module } from '@nestjs/common';
+import { CircleModule } from '../circle/circle.module';
 import { PlanningModule } from '../planning/planning.module';
 import { ProfileModule } from '../profile/profile.module';
+import { RateLimitsModule } from '../rateLimits/rateLimits.module';
 import { UsersModule } from '../users/users.module';
+import { InviteProofsService } from './inviteProofs.service';
 import { JoinController } from './join.controller';
 import { JoinRepository } from './join.repository';
 import { JoinService } from './join.service';
 
 @Module({
-  imports: [PlanningModule, ProfileModule, UsersModule],
+  imports: [CircleModule, PlanningModule, ProfileModule, RateLimitsModule, UsersModule],
   controllers: [JoinController],
-  providers: [JoinRepository, JoinService],
+  providers: [InviteProofsService, JoinRepository, JoinService],
 })
 export class JoinModule {}

@@ -31,6 +31,27 @@ export const wrongBirthDate: Reason = {
 export const accountExists: Reason = {
   status: 409,
   code: 'account_exists',
-  en: 'You already have an account, and an invite cannot change its password.',
-  es: 'Ya tiene una cuenta, y una invitación no puede cambiar su contraseña.',
+  en: 'You already have an account. Sign in to accept this invite.',
+  es: 'Ya tiene una cuenta. Inicie sesión para aceptar esta invitación.',
+};
+
+export const ownInviteWaiting: Reason = {
+  status: 409,
+  code: 'own_invite_waiting',
+  en: 'The care team has also sent an invite to this address. Use that one first, then open this one again.',
+  es: 'El equipo de atención también envió una invitación a esta dirección. Use primero esa y después abra esta de nuevo.',
+};
+
+export const addressCannotJoin: Reason = {
+  status: 409,
+  code: 'address_cannot_join',
+  en: 'This address cannot be used for a care circle. Ask for an invite to another e-mail address or phone number.',
+  es: 'Esta dirección no sirve para un círculo de cuidado. Pida una invitación a otro correo o teléfono.',
+};
+
+export const inviteForSomeoneElse: Reason = {
+  status: 403,
+  code: 'invite_for_someone_else',
+  en: 'This invite is not for the account that is signed in. Sign out to use it.',
+  es: 'Esta invitación no es para la cuenta que ha iniciado sesión. Cierre la sesión para usarla.',
 };

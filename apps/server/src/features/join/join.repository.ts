@@ -1,37 +1,41 @@
-import type { InvitePreview } from '@mendalong/shared/contracts/invites';
-import type { Role } from '@mendalong/shared/contracts/profile';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
-
-export interface Invite extends InvitePreview {
-  id: string;
-  user: { id: string; role: Role };
-  enrolmentId: string | null;
-  state: 'sent' | 'accepted' | 'revoked';
-  expiresAt: string;
-  /** The patient's, for them and their carers. Staff give their own. */
-  provingBirthDate: string | null;
-  wrongBirthDates: number;
-}
+import type { Invite } from './invite';
 
 @Injectable()
 export class JoinRepository {
-  lockByCode(db: Queryable, codeHash: Buffer): Promise<Invite | undefined> {
+  findByCode(db: Queryable, codeHash: Buffer): Promise<Invite | undefined> {
     return db.first(
-      `select invite.id, invite.purpose, invite.state, invite.enrolment_id as "enrolmentId",
+      `select invite.id, invite.purpose, invite.state, invite.channel,
+              invite.enrolment_id as "enrolmentId", invite.member_id as "memberId",
               invite.expires_at as "expiresAt", invite.wrong_birth_dates as "wrongBirthDates",
-              json_build_object('id', invitee.id, 'role', invitee.role) as "user",
-              coalesce(patient.date_of_birth, invitee.date_of_birth) as "provingBirthDate",
-              to_json(branding) as provider
+              subject.date_of_birth as "provingBirthDate",
+              split_part(subject.name, ' ', 1) as "patientFirstName", subject.language as "patientLanguage",
+              subject.status in ('invited', 'active')
+                and enrolment.status is distinct from 'discharged' as "isStillWanted",
+              coalesce(member.invited_name, subject.name) as "inviteeName",
+              coalesce(
+                member.address, case invite.channel when 'sms' then subject.phone end, subject.email, subject.phone
+              ) as address,
+              to_json(branding) as provider,
+              (
+                select json_build_object('id', id, 'providerId', provider_id, 'role', role, 'status', status)
+                from users
+                where provider_id = subject.provider_id
+                  and (id = invite.user_id or email = member.address or phone = member.address)
+              ) as account
        from invites invite
-       join users invitee on invitee.id = invite.user_id
-       join provider_brandings branding on branding.id = invitee.provider_id
        left join enrolments enrolment on enrolment.id = invite.enrolment_id
-       left join users patient on patient.id = enrolment.patient_id
-       where invite.code_hash = $1
-       for update of invite`,
+       left join care_circle_members member on member.id = invite.member_id
+       join users subject on subject.id = coalesce(enrolment.patient_id, invite.user_id)
+       join provider_brandings branding on branding.id = subject.provider_id
+       where invite.code_hash = $1`,
       [codeHash]
     );
+  }
+
+  async lock(tx: Queryable, inviteId: string): Promise<void> {
+    await tx.run('select from invites where id = $1 for update', [inviteId]);
   }
 
   async countWrongBirthDate(

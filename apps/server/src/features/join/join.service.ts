@@ -1,90 +1,129 @@
 import type { SignedIn } from '@mendalong/shared/contracts/auth';
 import type {
+  AcceptedInvite,
+  InviteDetails,
   InvitePreview,
   InviteProof,
   RedeemRequest,
 } from '@mendalong/shared/contracts/invites';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
-import { hashSecret } from '../../access/secrets';
 import { SessionsService } from '../../access/sessions.service';
+import type { Actor, SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
+import { Refusal, type Reason } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { CircleService } from '../circle/circle.service';
 import { PlanningService } from '../planning/planning.service';
 import { ProfileService } from '../profile/profile.service';
 import { hashNewPassword } from '../users/passwords';
 import { UsersRepository } from '../users/users.repository';
+import type { Account, CarerInvite, Invite } from './invite';
+import { InviteProofsService } from './inviteProofs.service';
 import {
   accountExists,
-  codeUnknown,
-  inviteEnded,
-  inviteUsed,
-  wrongBirthDate,
+  addressCannotJoin,
+  inviteForSomeoneElse,
+  ownInviteWaiting,
 } from './join.reasons';
-import { JoinRepository, type Invite } from './join.repository';
-
-const WRONG_BIRTH_DATES_ALLOWED = 3;
+import { JoinRepository } from './join.repository';
 
 @Injectable()
 export class JoinService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly circle: CircleService,
     private readonly joins: JoinRepository,
     private readonly planning: PlanningService,
     private readonly profiles: ProfileService,
+    private readonly proofs: InviteProofsService,
     private readonly sessions: SessionsService,
     private readonly users: UsersRepository
   ) {}
 
-  async preview(code: string): Promise<InvitePreview> {
-    const { provider, purpose } = await this.lockUsable(this.database, code);
-    return { provider, purpose };
+  async preview(code: string, network: string): Promise<InvitePreview> {
+    const invite = await this.proofs.lookUp(code, network);
+    const invitedBy = invite.purpose === 'carer' ? invite.patientFirstName : null;
+    return { provider: invite.provider, purpose: invite.purpose, invitedBy };
   }
 
-  async verify({ code, dateOfBirth }: InviteProof): Promise<void> {
-    // Refused only after the commit: throwing inside would roll the count of wrong dates back.
-    const reason = await this.database.transaction(async (tx) => {
-      const invite = await this.lockUsable(tx, code);
-      if (dateOfBirth === invite.provingBirthDate) return null;
-
-      const isVoid = invite.wrongBirthDates + 1 >= WRONG_BIRTH_DATES_ALLOWED;
-      await this.joins.countWrongBirthDate(tx, invite.id, isVoid ? 'revoked' : 'sent');
-      return isVoid ? inviteEnded : wrongBirthDate;
-    });
-    if (reason) throw new Refusal(reason);
+  async verify(proof: InviteProof, network: string): Promise<InviteDetails> {
+    const { inviteeName, address, account } = await this.proofs.prove(proof, network);
+    const hasAccount = account?.status === 'active' && !isOnStaff(account.role);
+    return { name: inviteeName, address, hasAccount };
   }
 
-  async redeem(request: RedeemRequest): Promise<SignedIn> {
-    await this.verify(request);
+  /** For someone new, who chooses a password. */
+  async redeem(request: RedeemRequest, network: string): Promise<SignedIn> {
+    const proven = await this.proofs.prove(request, network);
     const passwordHash = await hashNewPassword(request.password);
 
     const token = await this.database.transaction(async (tx) => {
-      const invite = await this.lockUsable(tx, request.code);
-      const isNewAccount = await this.users.activate(tx, invite.user.id, passwordHash);
+      const invite = await this.proofs.lock(tx, proven, request.code);
+      const user =
+        invite.purpose === 'carer' ? await this.addCarer(tx, invite, request.name) : invite.account;
+      const isNewAccount = await this.users.activate(tx, user.id, passwordHash);
       if (!isNewAccount) throw new Refusal(accountExists);
-      await this.accept(tx, invite);
-      return this.sessions.start(tx, invite.user);
+      await this.grant(tx, invite, user);
+      return this.sessions.start(tx, user);
     });
     return this.profiles.welcome(token);
   }
 
-  private async accept(tx: Queryable, invite: Invite): Promise<void> {
+  /** For someone who has an account, and has signed in to it. */
+  async accept(user: SignedInUser, proof: InviteProof, network: string): Promise<AcceptedInvite> {
+    const invite = await this.proofs.prove(proof, network);
+    const { enrolmentId } = invite;
+    if (!enrolmentId || !mayAccept(user, invite)) throw new Refusal(inviteForSomeoneElse);
+
+    await this.database.transaction(async (tx) =>
+      this.grant(tx, await this.proofs.lock(tx, invite, proof.code), user)
+    );
+    return { enrolmentId, profile: await this.profiles.get(user) };
+  }
+
+  /** The account gets the one address that the code has just proved, and no other. */
+  private async addCarer(
+    tx: Queryable,
+    invite: CarerInvite,
+    name = invite.inviteeName
+  ): Promise<Actor> {
+    if (invite.account) throw new Refusal(reasonAddressIsTaken(invite.account));
+    const carer = {
+      providerId: invite.provider.id,
+      role: 'carer',
+      name,
+      email: invite.channel === 'email' ? invite.address : null,
+      phone: invite.channel === 'sms' ? invite.address : null,
+      dateOfBirth: null,
+      language: invite.patientLanguage,
+    } as const;
+    return { ...carer, id: await this.users.insertInvited(tx, carer, this.clock.now()) };
+  }
+
+  private async grant(tx: Queryable, invite: Invite, user: Actor): Promise<void> {
     await this.joins.markAccepted(tx, invite.id);
-    if (invite.purpose !== 'patient' || !invite.enrolmentId) return;
+    if (invite.purpose === 'carer') await this.circle.admit(tx, user, invite);
+    else if (invite.enrolmentId) await this.beginEpisode(tx, invite.enrolmentId);
+  }
 
+  private async beginEpisode(tx: Queryable, enrolmentId: string): Promise<void> {
     // Brought up to today while still only invited, so that nothing is missed before joining.
-    await this.planning.lockUpToDate(tx, invite.enrolmentId);
-    await this.joins.activateEnrolment(tx, invite.enrolmentId, this.clock.now());
-    await this.planning.planToday(tx, invite.enrolmentId);
+    await this.planning.lockUpToDate(tx, enrolmentId);
+    await this.joins.activateEnrolment(tx, enrolmentId, this.clock.now());
+    await this.planning.planToday(tx, enrolmentId);
   }
+}
 
-  private async lockUsable(db: Queryable, code: string): Promise<Invite> {
-    const invite = await this.joins.lockByCode(db, hashSecret(code));
-    if (!invite) throw new Refusal(codeUnknown);
-    if (invite.state === 'accepted') throw new Refusal(inviteUsed);
-    const hasExpired = new Date(invite.expiresAt) <= this.clock.now();
-    if (invite.state === 'revoked' || hasExpired) throw new Refusal(inviteEnded);
-    return invite;
-  }
+/** A carer may use any account of theirs: one parent may know her e-mail, the other her phone. */
+function mayAccept(user: Actor, invite: Invite): boolean {
+  if (invite.purpose !== 'carer') return user.id === invite.account.id;
+  return user.providerId === invite.provider.id && !isOnStaff(user.role);
+}
+
+function reasonAddressIsTaken({ role, status }: Account): Reason {
+  if (isOnStaff(role)) return addressCannotJoin;
+  if (status === 'invited') return ownInviteWaiting;
+  return status === 'active' ? accountExists : addressCannotJoin;
 }

@@ -62,7 +62,8 @@ export class MessagingService {
     await this.sendTo(await this.recipients.get(this.database, userId), channel, message);
   }
 
-  private async sendTo(
+  /** Also reaches someone who has no account yet. */
+  async sendTo(
     { email, phone, language, providerName }: Recipient,
     channel: Channel,
     message: Message

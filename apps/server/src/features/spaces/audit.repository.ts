@@ -1,13 +1,13 @@
 import type { AuditSubject } from '@mendalong/shared/contracts/audit';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
+import type { Actor } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 
 @Injectable()
 export class AuditRepository {
   async append(
     db: Queryable,
-    actor: SignedInUser,
+    actor: Actor,
     enrolmentId: string,
     action: 'read' | 'change',
     subject: AuditSubject,
@@ -23,7 +23,7 @@ export class AuditRepository {
   /** Leaves out the patients whom the log already has in a list of this actor's after `since`. */
   async appendListing(
     db: Queryable,
-    actor: SignedInUser,
+    actor: Actor,
     enrolmentIds: string[],
     { now, since }: { now: Date; since: Date }
   ): Promise<void> {

@@ -1,18 +1,13 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
+import type { Actor } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 import type { Space } from './space';
 
 @Injectable()
 export class SpacesRepository {
-  find(
-    db: Queryable,
-    user: SignedInUser,
-    enrolmentId: string,
-    now: Date
-  ): Promise<Space | undefined> {
+  find(db: Queryable, user: Actor, enrolmentId: string, now: Date): Promise<Space | undefined> {
     return db.first(
       `select enrolment.*, ($5::timestamptz at time zone enrolment."timeZone")::date as today,
               coalesce(member.role, 'staff') as role,
@@ -25,6 +20,14 @@ export class SpacesRepository {
          and ($4 or member.user_id is not null)`,
       [enrolmentId, user.providerId, user.id, isOnStaff(user.role), now]
     );
+  }
+
+  async wasRevoked(db: Queryable, userId: string, enrolmentId: string): Promise<boolean> {
+    const place = await db.first(
+      `select id from care_circle_members where enrolment_id = $1 and user_id = $2 and state = 'revoked'`,
+      [enrolmentId, userId]
+    );
+    return place !== undefined;
   }
 
   /** Running episodes come first, and the user's own before those that they help with. */

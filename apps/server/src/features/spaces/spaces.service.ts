@@ -2,7 +2,7 @@ import type { AuditSubject } from '@mendalong/shared/contracts/audit';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
+import type { Actor, SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
@@ -11,6 +11,7 @@ import { isBehind } from '../planning/enrolment';
 import { PlanningService } from '../planning/planning.service';
 import { AuditRepository } from './audit.repository';
 import type { Space } from './space';
+import { accessRevoked } from './spaces.reasons';
 import { SpacesRepository } from './spaces.repository';
 
 const SHIFT_MS = 12 * HOUR_MS;
@@ -76,7 +77,7 @@ export class SpacesService {
   /** As `change`, for work that has a transaction already. */
   async lockForChange(
     tx: Queryable,
-    user: SignedInUser,
+    user: Actor,
     enrolmentId: string,
     subject: AuditSubject
   ): Promise<Space> {
@@ -88,9 +89,10 @@ export class SpacesService {
     return { ...space, ...(await this.planning.lockUpToDate(tx, enrolmentId)) };
   }
 
-  private async enter(db: Queryable, user: SignedInUser, enrolmentId: string): Promise<Space> {
+  private async enter(db: Queryable, user: Actor, enrolmentId: string): Promise<Space> {
     const space = await this.spaces.find(db, user, enrolmentId, this.clock.now());
-    if (!space) throw new Refusal(notFound);
-    return space;
+    if (space) return space;
+    const wasRevoked = await this.spaces.wasRevoked(db, user.id, enrolmentId);
+    throw new Refusal(wasRevoked ? accessRevoked : notFound);
   }
 }

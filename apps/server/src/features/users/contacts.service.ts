@@ -1,3 +1,4 @@
+import type { Invitee } from '@mendalong/shared/contracts/invitee';
 import { normalisePhone } from '@mendalong/shared/rules/phoneNumbers';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
@@ -17,10 +18,19 @@ export class ContactsService {
   ): Promise<Contact> {
     const email = typed.email === '' ? null : typed.email;
     if (typed.phone === '') return { email, phone: null };
+    return { email, phone: await this.readPhone(db, providerId, typed.phone) };
+  }
 
+  /** The one address that an invite goes to, in its stored spelling. */
+  async readChosen(db: Queryable, providerId: string, invitee: Invitee): Promise<string> {
+    if (invitee.channel === 'email') return invitee.email;
+    return this.readPhone(db, providerId, invitee.phone);
+  }
+
+  private async readPhone(db: Queryable, providerId: string, typed: string): Promise<string> {
     const { country } = await this.providers.get(db, providerId);
-    const phone = normalisePhone(typed.phone, country);
+    const phone = normalisePhone(typed, country);
     if (!phone) throw InvalidInput.at('phone', 'phoneInvalid');
-    return { email, phone };
+    return phone;
   }
 }

@@ -1,0 +1,51 @@
+import type {
+  CarerInviteRequest,
+  Circle,
+  CircleMember,
+  InvitedCarer,
+} from '@mendalong/shared/contracts/circle';
+import type { Enrolled } from '@mendalong/shared/contracts/enrolments';
+import { bodyOf, type Person, type Reply } from './client';
+import type { Invitation } from './invitee';
+import { Member } from './member';
+
+export type CarerOptions = Partial<CarerInviteRequest>;
+export type CarerInvitation = Invitation & InvitedCarer;
+
+export class Carer extends Member {
+  readonly memberId: string;
+
+  constructor({ apiUrl, signedIn }: Person, { enrolmentId, memberId }: CarerInvitation) {
+    super(apiUrl, signedIn, enrolmentId);
+    this.memberId = memberId;
+  }
+}
+
+/** A daughter who may only follow, invited by e-mail, unless `options` say otherwise. */
+export function inviteCarer(patient: Member, options: CarerOptions): Promise<Reply<InvitedCarer>> {
+  return patient.post(`/enrolments/${patient.enrolmentId}/circle`, {
+    name: 'Grace Okafor',
+    relation: 'child',
+    channel: 'email',
+    ...options,
+  });
+}
+
+/** For someone who has an account already, and is signed in to it. */
+export async function acceptAsCarer(person: Person, invitation: CarerInvitation): Promise<Carer> {
+  await bodyOf(person.post('/invites/accept', invitation));
+  return new Carer(person, invitation);
+}
+
+/** Revokes a carer, or cancels their invite. */
+export function removeCarer(patient: Member, { memberId }: InvitedCarer): Promise<Reply> {
+  return patient.delete(`/enrolments/${patient.enrolmentId}/circle/${memberId}`);
+}
+
+export async function circleSeenBy(
+  person: Person,
+  { enrolmentId }: Enrolled
+): Promise<CircleMember[]> {
+  const { members } = await bodyOf(person.get<Circle>(`/enrolments/${enrolmentId}/circle`));
+  return members;
+}

@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { InvitesModule } from '../invites/invites.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { UsersModule } from '../users/users.module';
+import { CircleController } from './circle.controller';
+import { CircleRepository } from './circle.repository';
+import { CircleService } from './circle.service';
+
+@Module({
+  imports: [InvitesModule, SpacesModule, UsersModule],
+  controllers: [CircleController],
+  providers: [CircleRepository, CircleService],
+  exports: [CircleService],
+})
+export class CircleModule {}

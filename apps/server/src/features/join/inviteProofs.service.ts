@@ -1,0 +1,68 @@
+import type { InviteProof } from '@mendalong/shared/contracts/invites';
+import { Injectable } from '@nestjs/common';
+import { hashSecret } from '../../access/secrets';
+import { Database, type Queryable } from '../../database/database';
+import { Refusal } from '../../errors/refusal';
+import { Clock } from '../../services/clock';
+import { PlanningService } from '../planning/planning.service';
+import { RateLimitsService } from '../rateLimits/rateLimits.service';
+import type { Invite } from './invite';
+import { codeUnknown, inviteEnded, inviteUsed, wrongBirthDate } from './join.reasons';
+import { JoinRepository } from './join.repository';
+
+const WRONG_BIRTH_DATES_ALLOWED = 3;
+
+/** Judges the two things that prove an invite: its code and the date of birth. */
+@Injectable()
+export class InviteProofsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly joins: JoinRepository,
+    private readonly limits: RateLimitsService,
+    private readonly planning: PlanningService
+  ) {}
+
+  async lookUp(code: string, network: string): Promise<Invite> {
+    await this.limits.countOrRefuse(this.database, 'guessedCodesByNetwork', network);
+    const invite = await this.joins.findByCode(this.database, hashSecret(code));
+    if (invite) await this.limits.giveBack(this.database, 'guessedCodesByNetwork', network);
+    return this.requireUsable(invite);
+  }
+
+  async prove({ code, dateOfBirth }: InviteProof, network: string): Promise<Invite> {
+    const invite = await this.lookUp(code, network);
+
+    // Refused only after the commit: throwing inside would roll the count of wrong dates back.
+    const reason = await this.database.transaction(async (tx) => {
+      const { provingBirthDate, wrongBirthDates } = await this.lock(tx, invite, code);
+      if (dateOfBirth === provingBirthDate) return null;
+
+      const isVoid = wrongBirthDates + 1 >= WRONG_BIRTH_DATES_ALLOWED;
+      await this.joins.countWrongBirthDate(tx, invite.id, isVoid ? 'revoked' : 'sent');
+      return isVoid ? inviteEnded : wrongBirthDate;
+    });
+    if (reason) throw new Refusal(reason);
+    return invite;
+  }
+
+  /**
+   * Returns the invite as it stands under the lock. The enrolment is locked first, as it is when
+   * an invite is resent or cancelled, so that neither can deadlock with a redemption.
+   */
+  async lock(tx: Queryable, { id, enrolmentId }: Invite, code: string): Promise<Invite> {
+    if (enrolmentId) await this.planning.lock(tx, enrolmentId);
+    await this.joins.lock(tx, id);
+    return this.requireUsable(await this.joins.findByCode(tx, hashSecret(code)));
+  }
+
+  private requireUsable(invite: Invite | undefined): Invite {
+    if (!invite) throw new Refusal(codeUnknown);
+    if (invite.state === 'accepted') throw new Refusal(inviteUsed);
+    const hasExpired = new Date(invite.expiresAt) <= this.clock.now();
+    if (invite.state === 'revoked' || hasExpired || !invite.isStillWanted) {
+      throw new Refusal(inviteEnded);
+    }
+    return invite;
+  }
+}

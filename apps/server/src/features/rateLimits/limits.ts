@@ -1,0 +1,13 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
+
+/** A whole hospital may share one network, so those limits are wide and mostly count failures. */
+export const LIMITS = {
+  failedSignInsByNetwork: { uses: 100, windowMs: 15 * MINUTE_MS },
+  guessedCodesByNetwork: { uses: 100, windowMs: 15 * MINUTE_MS },
+  codeRequestsByNetwork: { uses: 300, windowMs: 15 * MINUTE_MS },
+  codeRequestsByAddress: { uses: 5, windowMs: HOUR_MS },
+  invitesByInvitee: { uses: 5, windowMs: HOUR_MS },
+  carerInvitesBySpace: { uses: 20, windowMs: DAY_MS },
+};
+
+export type LimitName = keyof typeof LIMITS;
