@@ -3,6 +3,7 @@ import { AccessModule } from './access/access.module';
 import { AlertsModule } from './features/alerts/alerts.module';
 import { ConsentModule } from './features/consent/consent.module';
 import { DashboardModule } from './features/dashboard/dashboard.module';
+import { DraftsModule } from './features/drafts/drafts.module';
 import { EnrolmentsModule } from './features/enrolments/enrolments.module';
 import { HealthModule } from './features/health/health.module';
 import { JoinModule } from './features/join/join.module';
@@ -15,6 +16,7 @@ import { SignInModule } from './features/signIn/signIn.module';
 import { TasksModule } from './features/tasks/tasks.module';
 import { TodayModule } from './features/today/today.module';
 import { UpdatesModule } from './features/updates/updates.module';
+import { UploadsModule } from './features/uploads/uploads.module';
 
 @Module({
   imports: [
@@ -22,6 +24,7 @@ import { UpdatesModule } from './features/updates/updates.module';
     AlertsModule,
     ConsentModule,
     DashboardModule,
+    DraftsModule,
     EnrolmentsModule,
     HealthModule,
     JoinModule,
@@ -34,6 +37,7 @@ import { UpdatesModule } from './features/updates/updates.module';
     TasksModule,
     TodayModule,
     UpdatesModule,
+    UploadsModule,
   ],
 })
 export class AppModule {}

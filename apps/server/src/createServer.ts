@@ -6,6 +6,7 @@ import { AppModule } from './app.module';
 import { CoreModule, type ServerParts } from './core.module';
 import { ErrorFilter } from './errors/error.filter';
 import { InvalidInput } from './errors/refusal';
+import { acceptLargeBodies } from './http/bodies';
 import { addReplyHeaders, logRequests } from './http/hooks';
 import { serveOpenApi } from './http/openApi';
 
@@ -21,6 +22,7 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
   );
 
   const fastify = app.getHttpAdapter().getInstance();
+  acceptLargeBodies(fastify);
   addReplyHeaders(fastify, parts.clock);
   logRequests(fastify, parts.logger);
   // No file has an address of its own: a route checks access and then calls `sendFile`.

@@ -5,6 +5,7 @@ import { ApiBearerAuth } from '@nestjs/swagger';
 
 export const MEMBERS: Role[] = ['patient', 'carer'];
 export const STAFF: Role[] = ['staff', 'admin'];
+export const ADMINS: Role[] = ['admin'];
 export const EVERYONE: Role[] = [...MEMBERS, ...STAFF];
 
 type AccessRule = 'public' | { roles: Role[]; needsConsent: boolean };

@@ -37,3 +37,18 @@ export const requiredNoteSchema = noteSchema.min(1, problem('required'));
 export const emailSchema = lineSchema
   .toLowerCase()
   .refine((text) => text === '' || z.regexes.email.test(text), problem('emailInvalid'));
+
+/** A list in which no id comes twice. */
+export function listWithIds<Item extends z.ZodType<{ id: string }>>(
+  item: Item,
+  most: number,
+  tooMany: Problem
+): z.ZodArray<Item> {
+  return z
+    .array(item)
+    .max(most, problem(tooMany))
+    .refine(
+      (items) => new Set(items.map(({ id }) => id)).size === items.length,
+      problem('itemRepeated')
+    );
+}

@@ -3,6 +3,7 @@ import { alertRuleSchema } from './alertRules';
 import {
   idSchema,
   lineSchema,
+  listWithIds,
   noteSchema,
   problem,
   requiredLineSchema,
@@ -12,7 +13,7 @@ import {
 import { questionnaireSchema } from './questions';
 
 /** The start date is day 1, so preparation uses 0 and below. */
-export const stageDaySchema = z.int().min(-365).max(3650);
+export const stageDaySchema = z.int(problem('dayOutOfRange')).min(-364).max(3650);
 
 const longTextSchema = textSchema.max(20_000, problem('articleTooLong'));
 
@@ -64,11 +65,11 @@ export type Assessment = z.infer<typeof assessmentSchema>;
 
 /** Everything in one version of a pathway. An item keeps its id from version to version. */
 export const pathwayDefinitionSchema = z.object({
-  stages: z.array(stageSchema).max(30),
-  contentItems: z.array(contentItemSchema).max(200),
-  taskTemplates: z.array(taskTemplateSchema).max(200),
-  assessments: z.array(assessmentSchema).max(50),
-  alertRules: z.array(alertRuleSchema).max(100),
+  stages: listWithIds(stageSchema, 30, 'pathwayFull'),
+  contentItems: listWithIds(contentItemSchema, 200, 'pathwayFull'),
+  taskTemplates: listWithIds(taskTemplateSchema, 200, 'pathwayFull'),
+  assessments: listWithIds(assessmentSchema, 50, 'pathwayFull'),
+  alertRules: listWithIds(alertRuleSchema, 100, 'pathwayFull'),
 });
 export type PathwayDefinition = z.infer<typeof pathwayDefinitionSchema>;
 

@@ -1,7 +1,16 @@
 import { z } from 'zod';
-import { idSchema, lineSchema, requiredLineSchema, requiredNoteSchema } from './fields';
+import {
+  idSchema,
+  lineSchema,
+  listWithIds,
+  problem,
+  requiredLineSchema,
+  requiredNoteSchema,
+} from './fields';
 
-const amountSchema = z.number().min(-1_000_000).max(1_000_000);
+export const MOST_CONVERSION_ROWS = 500;
+
+export const amountSchema = z.number(problem('amountOutOfRange')).min(-1_000_000).max(1_000_000);
 
 export const optionSchema = z.object({
   id: idSchema,
@@ -9,6 +18,8 @@ export const optionSchema = z.object({
   points: amountSchema,
 });
 export type Option = z.infer<typeof optionSchema>;
+
+const optionsSchema = listWithIds(optionSchema, 30, 'questionnaireFull');
 
 const questionBaseSchema = z.object({
   id: idSchema,
@@ -19,8 +30,8 @@ const questionBaseSchema = z.object({
 });
 
 export const questionSchema = z.discriminatedUnion('type', [
-  questionBaseSchema.extend({ type: z.literal('single'), options: z.array(optionSchema).max(30) }),
-  questionBaseSchema.extend({ type: z.literal('multi'), options: z.array(optionSchema).max(30) }),
+  questionBaseSchema.extend({ type: z.literal('single'), options: optionsSchema }),
+  questionBaseSchema.extend({ type: z.literal('multi'), options: optionsSchema }),
   questionBaseSchema.extend({
     type: z.literal('scale'),
     lowLabel: lineSchema,
@@ -37,9 +48,11 @@ export type Question = z.infer<typeof questionSchema>;
 
 export const questionnaireSchema = z.object({
   title: requiredLineSchema,
-  questions: z.array(questionSchema).max(100),
+  questions: listWithIds(questionSchema, 100, 'questionnaireFull'),
   /** Turns the raw sum into the published score. Empty where the sum is the score. */
-  conversion: z.array(z.object({ raw: amountSchema, score: amountSchema })).max(500),
+  conversion: z
+    .array(z.object({ raw: amountSchema, score: amountSchema }))
+    .max(MOST_CONVERSION_ROWS),
 });
 export type Questionnaire = z.infer<typeof questionnaireSchema>;
 

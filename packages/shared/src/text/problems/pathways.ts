@@ -3,4 +3,126 @@ export const pathwayProblems = {
     en: 'Use at most 20,000 characters.',
     es: 'Use 20 000 caracteres como máximo.',
   },
+  dayOutOfRange: {
+    en: 'Enter a whole number: a day from 1 to 3,650, or from 1 to 365 days to go.',
+    es: 'Escriba un número entero: un día del 1 al 3650, o de 1 a 365 días antes.',
+  },
+  daysOutOfRange: {
+    en: 'Enter a whole number of days, from 1 to 90.',
+    es: 'Escriba un número entero de días, de 1 a 90.',
+  },
+  amountOutOfRange: {
+    en: 'Enter a number between minus and plus one million.',
+    es: 'Escriba un número entre menos y más un millón.',
+  },
+  pathwayFull: {
+    en: 'A pathway holds up to 30 stages, 200 tasks, 200 articles and videos, 50 assessments and 100 rules.',
+    es: 'Un programa admite hasta 30 etapas, 200 tareas, 200 artículos y vídeos, 50 cuestionarios y 100 reglas.',
+  },
+  questionnaireFull: {
+    en: 'An assessment holds up to 100 questions, with up to 30 answers each.',
+    es: 'Un cuestionario admite hasta 100 preguntas, con hasta 30 respuestas cada una.',
+  },
+  itemRepeated: {
+    en: 'The same item is listed twice.',
+    es: 'El mismo elemento aparece dos veces.',
+  },
+  noStages: { en: 'Add at least one stage.', es: 'Añada al menos una etapa.' },
+  pathwayNameTaken: {
+    en: 'Another published pathway has this name, so staff could not tell the two apart.',
+    es: 'Otro programa publicado tiene este nombre, y el equipo no podría distinguirlos.',
+  },
+  heldStageRemoved: {
+    en: 'Staff hold patients in this stage, and the draft removes it. Move those patients first, or discard the draft.',
+    es: 'Hay pacientes fijados en esta etapa, y el borrador la quita. Muévalos primero o descarte el borrador.',
+  },
+  stagesShareDay: {
+    en: 'Another stage begins on the same day.',
+    es: 'Otra etapa empieza el mismo día.',
+  },
+  stageRemoved: {
+    en: 'Its stage has been removed. Choose another.',
+    es: 'Su etapa se ha quitado. Elija otra.',
+  },
+  lastDayBeforeFirst: {
+    en: 'The last day comes before the first.',
+    es: 'El último día es anterior al primero.',
+  },
+  linkedContentRemoved: {
+    en: 'The article or video that it opens has been removed.',
+    es: 'El artículo o vídeo que abre se ha quitado.',
+  },
+  linkedContentComesLater: {
+    en: 'The article or video that it opens is released after the task’s first day.',
+    es: 'El artículo o vídeo que abre aparece después del primer día de la tarea.',
+  },
+  articleEmpty: { en: 'This article has no text.', es: 'Este artículo no tiene texto.' },
+  videoEmpty: {
+    en: 'Upload a video, or write the steps.',
+    es: 'Suba un vídeo o escriba los pasos.',
+  },
+  videoFileUnknown: {
+    en: 'Its video file is not among this clinic’s uploads. Upload it again.',
+    es: 'Su archivo de vídeo no está entre los de esta clínica. Súbalo de nuevo.',
+  },
+  captionsUnreadable: {
+    en: 'These captions cannot be read. Use a WebVTT (.vtt) or SubRip (.srt) file.',
+    es: 'No se pueden leer estos subtítulos. Use un archivo WebVTT (.vtt) o SubRip (.srt).',
+  },
+  captionEndsEarly: {
+    en: 'A caption must end after it starts.',
+    es: 'Un subtítulo debe terminar después de empezar.',
+  },
+  captionSecondOutOfRange: {
+    en: 'Enter a second of the video, from 0 to 7,200.',
+    es: 'Escriba un segundo del vídeo, de 0 a 7200.',
+  },
+  noQuestions: {
+    en: 'This assessment has no questions.',
+    es: 'Este cuestionario no tiene preguntas.',
+  },
+  tooFewOptions: {
+    en: 'A question with choices needs at least two.',
+    es: 'Una pregunta con opciones necesita al menos dos.',
+  },
+  rangeBackwards: {
+    en: 'The highest number allowed is below the lowest.',
+    es: 'El número máximo es menor que el mínimo.',
+  },
+  conversionLacksSums: {
+    en: 'The conversion table has no score for these sums:',
+    es: 'La tabla de conversión no tiene puntuación para estas sumas:',
+  },
+  conversionRepeatsSums: {
+    en: 'The conversion table has more than one score for these sums:',
+    es: 'La tabla de conversión tiene más de una puntuación para estas sumas:',
+  },
+  conversionOpenEnded: {
+    en: 'The answers can add up to more sums than a conversion table holds. Keep number questions out of the score, or use no table.',
+    es: 'Las respuestas pueden dar más sumas de las que caben en una tabla de conversión. Deje las preguntas numéricas fuera de la puntuación o no use tabla.',
+  },
+  conversionWithoutScore: {
+    en: 'A conversion table needs a question that counts towards the score.',
+    es: 'Una tabla de conversión necesita una pregunta que cuente para la puntuación.',
+  },
+  ruleAssessmentRemoved: {
+    en: 'The assessment that this rule watches has been removed.',
+    es: 'El cuestionario que vigila esta regla se ha quitado.',
+  },
+  ruleQuestionRemoved: {
+    en: 'The question that this rule watches has been removed.',
+    es: 'La pregunta que vigila esta regla se ha quitado.',
+  },
+  ruleWithoutScore: {
+    en: 'That assessment has no score, because none of its questions counts towards one.',
+    es: 'Ese cuestionario no tiene puntuación, porque ninguna pregunta cuenta para ella.',
+  },
+  ruleOutOfReach: {
+    en: 'No possible value breaks this rule, so it would never raise an alert.',
+    es: 'Ningún valor posible activa esta regla, así que nunca daría una alerta.',
+  },
+  ruleBuiltIn: {
+    en: 'This alert is built in, and cannot be part of a pathway.',
+    es: 'Esta alerta viene incorporada y no puede formar parte de un programa.',
+  },
 };

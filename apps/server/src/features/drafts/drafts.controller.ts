@@ -1,0 +1,113 @@
+import {
+  createdPathwaySchema,
+  draftSchema,
+  draftSummarySchema,
+  newPathwayRequestSchema,
+  pathwayNamingSchema,
+  publishRequestSchema,
+  retirementSchema,
+  revisionSchema,
+  saveDraftRequestSchema,
+  type CreatedPathway,
+  type Draft,
+  type DraftSummary,
+  type NewPathwayRequest,
+  type PathwayNaming,
+  type PublishRequest,
+  type Retirement,
+  type Revision,
+  type SaveDraftRequest,
+} from '@mendalong/shared/contracts/drafts';
+import { MEGABYTE } from '@mendalong/shared/contracts/uploads';
+import { Body, Controller, Get, Post, Put } from '@nestjs/common';
+import { ADMINS, Allow } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { BodyLimit } from '../../http/bodies';
+import { IdParam } from '../../http/parameters';
+import { Replies, RepliesWithNothing } from '../../http/replies';
+import { DraftsService } from './drafts.service';
+
+@Controller('pathways')
+export class DraftsController {
+  constructor(private readonly drafts: DraftsService) {}
+
+  @Get('drafts')
+  @Allow(ADMINS)
+  @Replies(draftSummarySchema.array())
+  list(@CurrentUser() admin: SignedInUser): Promise<DraftSummary[]> {
+    return this.drafts.list(admin);
+  }
+
+  @Post()
+  @Allow(ADMINS)
+  @Replies(createdPathwaySchema)
+  create(
+    @CurrentUser() admin: SignedInUser,
+    @Body({ schema: newPathwayRequestSchema }) request: NewPathwayRequest
+  ): Promise<CreatedPathway> {
+    return this.drafts.create(admin, request);
+  }
+
+  @Post(':pathwayId/duplicate')
+  @Allow(ADMINS)
+  @Replies(createdPathwaySchema)
+  duplicate(
+    @CurrentUser() admin: SignedInUser,
+    @IdParam('pathwayId') pathwayId: string,
+    @Body({ schema: pathwayNamingSchema }) naming: PathwayNaming
+  ): Promise<CreatedPathway> {
+    return this.drafts.duplicate(admin, pathwayId, naming);
+  }
+
+  @Get(':pathwayId/draft')
+  @Allow(ADMINS)
+  @Replies(draftSchema)
+  get(@CurrentUser() admin: SignedInUser, @IdParam('pathwayId') pathwayId: string): Promise<Draft> {
+    return this.drafts.get(admin, pathwayId);
+  }
+
+  @Put(':pathwayId/draft')
+  @Allow(ADMINS)
+  @BodyLimit(5 * MEGABYTE)
+  @RepliesWithNothing()
+  save(
+    @CurrentUser() admin: SignedInUser,
+    @IdParam('pathwayId') pathwayId: string,
+    @Body({ schema: saveDraftRequestSchema }) request: SaveDraftRequest
+  ): Promise<void> {
+    return this.drafts.save(admin, pathwayId, request);
+  }
+
+  @Post(':pathwayId/discard')
+  @Allow(ADMINS)
+  @RepliesWithNothing()
+  discard(
+    @CurrentUser() admin: SignedInUser,
+    @IdParam('pathwayId') pathwayId: string,
+    @Body({ schema: revisionSchema }) { revision }: Revision
+  ): Promise<void> {
+    return this.drafts.discard(admin, pathwayId, revision);
+  }
+
+  @Post(':pathwayId/publish')
+  @Allow(ADMINS)
+  @RepliesWithNothing()
+  publish(
+    @CurrentUser() admin: SignedInUser,
+    @IdParam('pathwayId') pathwayId: string,
+    @Body({ schema: publishRequestSchema }) request: PublishRequest
+  ): Promise<void> {
+    return this.drafts.publish(admin, pathwayId, request);
+  }
+
+  @Put(':pathwayId/retirement')
+  @Allow(ADMINS)
+  @RepliesWithNothing()
+  setRetired(
+    @CurrentUser() admin: SignedInUser,
+    @IdParam('pathwayId') pathwayId: string,
+    @Body({ schema: retirementSchema }) { isRetired }: Retirement
+  ): Promise<void> {
+    return this.drafts.setRetired(admin, pathwayId, isRetired);
+  }
+}

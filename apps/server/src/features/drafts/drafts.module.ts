@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { PathwaysModule } from '../pathways/pathways.module';
+import { DraftsController } from './drafts.controller';
+import { DraftsRepository } from './drafts.repository';
+import { DraftsService } from './drafts.service';
+
+@Module({
+  imports: [PathwaysModule],
+  controllers: [DraftsController],
+  providers: [DraftsRepository, DraftsService],
+  exports: [DraftsService],
+})
+export class DraftsModule {}

@@ -1,0 +1,29 @@
+import type { Reason } from '../../errors/refusal';
+
+export const draftChanged: Reason = {
+  status: 409,
+  code: 'draft_changed',
+  en: 'This pathway has changed since you opened it, so nothing was overwritten. Another administrator may be editing it. Check their change, or try again to put yours on top.',
+  es: 'Este programa ha cambiado desde que lo abrió, así que no se ha sobrescrito nada. Puede que otro administrador lo esté editando. Revise su cambio, o reintente para aplicar el suyo encima.',
+};
+
+export const draftHasProblems: Reason = {
+  status: 409,
+  code: 'draft_has_problems',
+  en: 'This draft has problems. Put them right, and then publish.',
+  es: 'Este borrador tiene problemas. Corríjalos y después publique.',
+};
+
+export const nothingToPublish: Reason = {
+  status: 409,
+  code: 'nothing_to_publish',
+  en: 'There are no changes to publish.',
+  es: 'No hay cambios que publicar.',
+};
+
+export const reviewNeeded: Reason = {
+  status: 409,
+  code: 'review_needed',
+  en: 'This is a model-written sample. Confirm that a clinician has reviewed it.',
+  es: 'Es un ejemplo escrito por un modelo. Confirme que lo ha revisado un profesional clínico.',
+};

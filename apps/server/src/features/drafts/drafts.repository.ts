@@ -1,0 +1,150 @@
+import type {
+  DraftSummary,
+  PathwayDocument,
+  PathwayNaming,
+} from '@mendalong/shared/contracts/drafts';
+import type { Stage } from '@mendalong/shared/contracts/pathways';
+import type { UploadedVideo } from '@mendalong/shared/contracts/uploads';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+export interface EditedPathway {
+  id: string;
+  revision: number;
+  isRetired: boolean;
+  isSample: boolean;
+  /** The draft or, with none, the published version. */
+  document: PathwayDocument;
+  published: PathwayDocument | null;
+}
+
+export interface Surroundings {
+  patients: number;
+  heldStages: Stage[];
+  videos: UploadedVideo[];
+  otherNames: string[];
+}
+
+@Injectable()
+export class DraftsRepository {
+  list(db: Queryable, providerId: string): Promise<DraftSummary[]> {
+    return db.rows(
+      `select pathway.id,
+              coalesce(draft.document ->> 'name', pathway.name) as name,
+              coalesce(draft.document ->> 'treatment', pathway.treatment) as treatment,
+              pathway.version_id is not null as "isPublished",
+              draft.pathway_id is not null as "hasChanges",
+              pathway.is_retired as "isRetired",
+              coalesce(draft.is_sample, false) as "isSample",
+              (select count(*) from enrolments
+               where pathway_id = pathway.id and status <> 'discharged') as patients
+       from pathways pathway
+       left join pathway_drafts draft on draft.pathway_id = pathway.id
+       where pathway.provider_id = $1
+       order by pathway.is_retired, name, pathway.id`,
+      [providerId]
+    );
+  }
+
+  find(db: Queryable, providerId: string, pathwayId: string): Promise<EditedPathway | undefined> {
+    return db.first(
+      `select pathway.id, pathway.revision, pathway.is_retired as "isRetired",
+              coalesce(draft.is_sample, false) as "isSample",
+              coalesce(draft.document, published.document) as document,
+              published.document as published
+       from pathways pathway
+       left join pathway_drafts draft on draft.pathway_id = pathway.id
+       left join lateral (
+         select jsonb_build_object(
+           'name', pathway.name, 'treatment', pathway.treatment,
+           'definition', to_jsonb(definition) - 'versionId'
+         ) as document
+         from pathway_definitions definition where "versionId" = pathway.version_id
+       ) published on true
+       where pathway.provider_id = $1 and pathway.id = $2`,
+      [providerId, pathwayId]
+    );
+  }
+
+  surroundings(db: Queryable, pathwayId: string): Promise<Surroundings> {
+    return db.one(
+      `select
+         (select count(*) from enrolments where pathway_id = $1 and status <> 'discharged') as patients,
+         array(
+           select json_build_object('id', id, 'name', name, 'startDayOffset', start_day_offset)
+           from stages
+           where version_id = pathway.version_id and id in (
+             select held_stage_id from enrolments
+             where pathway_id = $1 and held_stage_id is not null and status <> 'discharged'
+           )
+         ) as "heldStages",
+         array(
+           select json_build_object('mediaId', id, 'bytes', bytes)
+           from media where provider_id = pathway.provider_id
+         ) as videos,
+         array(
+           select name from pathways
+           where provider_id = pathway.provider_id and id <> $1 and version_id is not null and not is_retired
+         ) as "otherNames"
+       from pathways pathway where id = $1`,
+      [pathwayId]
+    );
+  }
+
+  /** Edits take turns, and a stage move that is under way finishes first. */
+  async lock(tx: Queryable, providerId: string, pathwayId: string): Promise<void> {
+    await tx.run('select from pathways where provider_id = $1 and id = $2 for update', [
+      providerId,
+      pathwayId,
+    ]);
+  }
+
+  async countRevision(tx: Queryable, pathwayId: string): Promise<void> {
+    await tx.run('update pathways set revision = revision + 1 where id = $1', [pathwayId]);
+  }
+
+  async save(
+    tx: Queryable,
+    { id, document, isSample }: Pick<EditedPathway, 'id' | 'document' | 'isSample'>
+  ): Promise<void> {
+    await tx.run(
+      `insert into pathway_drafts (pathway_id, document, is_sample) values ($1, $2, $3)
+       on conflict (pathway_id) do update set document = excluded.document`,
+      [id, document, isSample]
+    );
+  }
+
+  async remove(tx: Queryable, pathwayId: string): Promise<void> {
+    await tx.run('delete from pathway_drafts where pathway_id = $1', [pathwayId]);
+  }
+
+  async removeUnpublishedPathway(tx: Queryable, pathwayId: string): Promise<void> {
+    await tx.run('delete from pathways where id = $1 and version_id is null', [pathwayId]);
+  }
+
+  async rename(
+    tx: Queryable,
+    pathwayId: string,
+    { name, treatment }: PathwayNaming
+  ): Promise<void> {
+    await tx.run('update pathways set name = $2, treatment = $3 where id = $1', [
+      pathwayId,
+      name,
+      treatment,
+    ]);
+  }
+
+  /** Returns whether the provider has published such a pathway. */
+  async setRetired(
+    db: Queryable,
+    providerId: string,
+    pathwayId: string,
+    isRetired: boolean
+  ): Promise<boolean> {
+    const changed = await db.run(
+      'update pathways set is_retired = $3 where provider_id = $1 and id = $2 and version_id is not null',
+      [providerId, pathwayId, isRetired]
+    );
+    return changed > 0;
+  }
+}

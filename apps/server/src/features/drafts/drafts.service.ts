@@ -1,0 +1,178 @@
+import type {
+  CreatedPathway,
+  Draft,
+  DraftSummary,
+  NewPathwayRequest,
+  PathwayDocument,
+  PathwayNaming,
+  PublishRequest,
+  SaveDraftRequest,
+} from '@mendalong/shared/contracts/drafts';
+import { draftProblems } from '@mendalong/shared/rules/draftProblems';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database, type Queryable } from '../../database/database';
+import { notFound } from '../../errors/reasons';
+import { Refusal } from '../../errors/refusal';
+import { JobsRepository } from '../../jobs/jobs.repository';
+import { Clock } from '../../services/clock';
+import { spreadVersionJob } from '../pathways/pathways.jobs';
+import { PathwaysRepository } from '../pathways/pathways.repository';
+import { VersionsRepository } from '../pathways/versions.repository';
+import { starters } from '../starters/starters';
+import { changesBetween } from './changes';
+import { draftChanged, draftHasProblems, nothingToPublish, reviewNeeded } from './drafts.reasons';
+import { DraftsRepository, type EditedPathway } from './drafts.repository';
+import { withFreshIds, withRepurposedRulesRenewed } from './freshIds';
+
+@Injectable()
+export class DraftsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly drafts: DraftsRepository,
+    private readonly jobs: JobsRepository,
+    private readonly pathways: PathwaysRepository,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  list(admin: SignedInUser): Promise<DraftSummary[]> {
+    return this.drafts.list(this.database, admin.providerId);
+  }
+
+  async get(admin: SignedInUser, pathwayId: string): Promise<Draft> {
+    return this.review(this.database, await this.find(this.database, admin, pathwayId));
+  }
+
+  async find(db: Queryable, admin: SignedInUser, pathwayId: string): Promise<EditedPathway> {
+    const pathway = await this.drafts.find(db, admin.providerId, pathwayId);
+    if (!pathway) throw new Refusal(notFound);
+    return pathway;
+  }
+
+  create(admin: SignedInUser, { starter, ...naming }: NewPathwayRequest): Promise<CreatedPathway> {
+    return this.begin(admin, { ...naming, definition: starters[starter] }, starter !== 'blank');
+  }
+
+  async duplicate(
+    admin: SignedInUser,
+    pathwayId: string,
+    naming: PathwayNaming
+  ): Promise<CreatedPathway> {
+    const { document, isSample } = await this.find(this.database, admin, pathwayId);
+    return this.begin(admin, { ...document, ...naming }, isSample);
+  }
+
+  save(
+    admin: SignedInUser,
+    pathwayId: string,
+    { revision, ...sent }: SaveDraftRequest
+  ): Promise<void> {
+    const document = withStagesInOrder(sent);
+    return this.edit(admin, pathwayId, revision, (tx, pathway) =>
+      changesBetween(pathway.published, document).length > 0
+        ? this.drafts.save(tx, { ...pathway, document })
+        : this.drafts.remove(tx, pathwayId)
+    );
+  }
+
+  /** A pathway that was never published is nothing but its draft, and goes with it. */
+  discard(admin: SignedInUser, pathwayId: string, revision: number): Promise<void> {
+    return this.edit(admin, pathwayId, revision, async (tx) => {
+      await this.drafts.remove(tx, pathwayId);
+      await this.drafts.removeUnpublishedPathway(tx, pathwayId);
+    });
+  }
+
+  publish(admin: SignedInUser, pathwayId: string, request: PublishRequest): Promise<void> {
+    return this.edit(admin, pathwayId, request.revision, async (tx, pathway) => {
+      const draft = await this.review(tx, pathway);
+      if (!draft.hasChanges) throw new Refusal(nothingToPublish);
+      if (draft.problems.length > 0) throw new Refusal(draftHasProblems);
+      if (draft.isSample && !request.isReviewed) throw new Refusal(reviewNeeded);
+
+      const alertRules = withRepurposedRulesRenewed(
+        draft.definition.alertRules,
+        pathway.published?.definition.alertRules ?? []
+      );
+      await this.versions.publish(
+        tx,
+        pathwayId,
+        { ...draft.definition, alertRules },
+        this.clock.now()
+      );
+      await this.drafts.rename(tx, pathwayId, draft);
+      await this.drafts.remove(tx, pathwayId);
+      await this.jobs.add(tx, spreadVersionJob, {});
+    });
+  }
+
+  async setRetired(admin: SignedInUser, pathwayId: string, isRetired: boolean): Promise<void> {
+    const isFound = await this.drafts.setRetired(
+      this.database,
+      admin.providerId,
+      pathwayId,
+      isRetired
+    );
+    if (!isFound) throw new Refusal(notFound);
+  }
+
+  private begin(
+    admin: SignedInUser,
+    source: PathwayDocument,
+    isSample: boolean
+  ): Promise<CreatedPathway> {
+    const document = { ...source, definition: withFreshIds(source.definition) };
+    return this.database.transaction(async (tx) => {
+      const id = await this.pathways.insert(tx, admin.providerId, document);
+      await this.drafts.save(tx, { id, document, isSample });
+      return { pathwayId: id };
+    });
+  }
+
+  /** Runs the work only if the administrator has seen the latest revision. */
+  private edit(
+    admin: SignedInUser,
+    pathwayId: string,
+    seenRevision: number,
+    work: (tx: Queryable, pathway: EditedPathway) => Promise<void>
+  ): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await this.drafts.lock(tx, admin.providerId, pathwayId);
+      const pathway = await this.find(tx, admin, pathwayId);
+      if (pathway.revision !== seenRevision) throw new Refusal(draftChanged);
+      await work(tx, pathway);
+      await this.drafts.countRevision(tx, pathwayId);
+    });
+  }
+
+  private async review(
+    db: Queryable,
+    { document, published, ...pathway }: EditedPathway
+  ): Promise<Draft> {
+    const { patients, heldStages, videos, otherNames } = await this.drafts.surroundings(
+      db,
+      pathway.id
+    );
+    const mediaIds = videos.map((video) => video.mediaId);
+    const changes = changesBetween(published, document);
+    return {
+      ...pathway,
+      ...document,
+      isPublished: published !== null,
+      hasChanges: changes.length > 0,
+      patients,
+      problems: draftProblems(document, { mediaIds, heldStages, otherNames }),
+      changes,
+      heldStageIds: heldStages.map((stage) => stage.id),
+      videos,
+    };
+  }
+}
+
+function withStagesInOrder({ definition, ...naming }: PathwayDocument): PathwayDocument {
+  const stages = definition.stages.toSorted(
+    (earlier, later) => earlier.startDayOffset - later.startDayOffset
+  );
+  return { ...naming, definition: { ...definition, stages } };
+}

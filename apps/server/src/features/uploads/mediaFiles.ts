@@ -1,0 +1,109 @@
+import { MEGABYTE } from '@mendalong/shared/contracts/uploads';
+import { DAY_MS } from '@mendalong/shared/rules/calendar';
+import { Injectable } from '@nestjs/common';
+import { fileTypeFromFile } from 'file-type';
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
+import { join } from 'node:path';
+import { Config } from '../../config/config';
+import { Refusal, type Reason } from '../../errors/refusal';
+import { Clock } from '../../services/clock';
+import { fileTooLarge, uploadInterrupted } from './uploads.reasons';
+
+export interface FileKind {
+  /** Under the media folder. */
+  folder: string;
+  limitMegabytes: number;
+  /** Judged by the file's content, whatever it was called. */
+  extensions: string[];
+  wrongType: Reason;
+}
+
+export interface StoredFile {
+  fileName: string;
+  bytes: number;
+}
+
+const ARRIVING = 'arriving';
+
+/** The files under the media folder. None is in its place until it is whole and has been checked. */
+@Injectable()
+export class MediaFiles {
+  constructor(
+    private readonly clock: Clock,
+    private readonly config: Config
+  ) {}
+
+  /** Streams the upload to disk. If that fails, or `record` does, no file is left. */
+  async receive<Result>(
+    upload: IncomingMessage,
+    kind: FileKind,
+    record: (file: StoredFile) => Promise<Result>
+  ): Promise<Result> {
+    const file = await this.store(upload, kind);
+    try {
+      return await record(file);
+    } catch (error) {
+      await this.remove(kind, file.fileName);
+      throw error;
+    }
+  }
+
+  remove({ folder }: FileKind, fileName: string): Promise<void> {
+    return rm(join(this.config.mediaDir, folder, fileName), { force: true });
+  }
+
+  /** Clears away what a server left that was killed in the middle of an upload. */
+  async removeAbandoned(): Promise<void> {
+    const folder = await this.folder(ARRIVING);
+    for (const name of await readdir(folder)) {
+      const begunAt = new Date(Number.parseInt(name, 10));
+      if (begunAt < this.clock.ago(DAY_MS)) await rm(join(folder, name), { force: true });
+    }
+  }
+
+  private async store(upload: IncomingMessage, kind: FileKind): Promise<StoredFile> {
+    const id = randomUUID();
+    const arriving = join(await this.folder(ARRIVING), `${this.clock.now().getTime()}-${id}`);
+    try {
+      await writeFile(arriving, chunksOf(upload, kind), { flush: true });
+      const type = await fileTypeFromFile(arriving);
+      if (!type || !kind.extensions.includes(type.ext)) throw new Refusal(kind.wrongType);
+
+      const file = { fileName: `${id}.${type.ext}`, bytes: (await stat(arriving)).size };
+      await rename(arriving, join(await this.folder(kind.folder), file.fileName));
+      return file;
+    } catch (error) {
+      await rm(arriving, { force: true });
+      // A phone reads the refusal only once it has sent the rest.
+      upload.resume();
+      throw upload.errored ? new Refusal(uploadInterrupted) : error;
+    }
+  }
+
+  private async folder(name: string): Promise<string> {
+    const path = join(this.config.mediaDir, name);
+    await mkdir(path, { recursive: true });
+    return path;
+  }
+}
+
+async function* chunksOf(
+  upload: IncomingMessage,
+  { limitMegabytes }: FileKind
+): AsyncGenerator<Buffer> {
+  const requireRoomFor = (bytes: number): void => {
+    if (bytes > limitMegabytes * MEGABYTE) throw new Refusal(fileTooLarge(limitMegabytes));
+  };
+  requireRoomFor(Number(upload.headers['content-length'] ?? 0));
+
+  // Destroying the stream would cut the connection that a refusal has to go back on.
+  const chunks: AsyncIterable<Buffer> = upload.iterator({ destroyOnReturn: false });
+  let received = 0;
+  for await (const chunk of chunks) {
+    received += chunk.length;
+    requireRoomFor(received);
+    yield chunk;
+  }
+}

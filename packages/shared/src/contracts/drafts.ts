@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { alertRuleSchema } from './alertRules';
+import { idSchema, lineSchema, problem, requiredLineSchema } from './fields';
+import { pathwayDefinitionSchema } from './pathways';
+import { uploadedVideoSchema } from './uploads';
+
+export const pathwayNamingSchema = z.object({ name: requiredLineSchema, treatment: lineSchema });
+export type PathwayNaming = z.infer<typeof pathwayNamingSchema>;
+
+/** All that an administrator edits, and that takes effect on Publish. */
+export const pathwayDocumentSchema = pathwayNamingSchema.extend({
+  definition: pathwayDefinitionSchema,
+});
+export type PathwayDocument = z.infer<typeof pathwayDocumentSchema>;
+
+/** How long a rule may look back for a rise, or wait for a reading. */
+export const ruleDaysSchema = z.int(problem('daysOutOfRange')).min(1).max(90);
+
+export const pathwayPartSchema = z.object({
+  kind: z.enum(['pathway', 'stage', 'article', 'video', 'task', 'assessment', 'rule']),
+  /** Null for the pathway as a whole. */
+  id: idSchema.nullable(),
+  /** For a rule, the question or the assessment that it watches, if that exists. */
+  title: z.string().nullable(),
+  rule: alertRuleSchema.optional(),
+});
+export type PathwayPart = z.infer<typeof pathwayPartSchema>;
+
+/** Something that stands in the way of publishing. */
+export const pathwayProblemSchema = pathwayPartSchema.extend({
+  /** A name that `describeProblem` puts into words. */
+  problem: z.string(),
+  questionId: idSchema.optional(),
+  /** The sums that a conversion table lacks, or repeats. */
+  sums: z.array(z.number()).optional(),
+});
+export type PathwayProblem = z.infer<typeof pathwayProblemSchema>;
+
+export const pathwayChangeSchema = pathwayPartSchema.extend({
+  change: z.enum(['added', 'changed', 'moved', 'removed']),
+});
+export type PathwayChange = z.infer<typeof pathwayChangeSchema>;
+
+export const draftSummarySchema = pathwayNamingSchema.extend({
+  id: idSchema,
+  isPublished: z.boolean(),
+  hasChanges: z.boolean(),
+  isRetired: z.boolean(),
+  /** Begun from a model-written starter, and not yet reviewed by the provider. */
+  isSample: z.boolean(),
+  /** Invited or active. */
+  patients: z.int(),
+});
+export type DraftSummary = z.infer<typeof draftSummarySchema>;
+
+/** A change names the revision that it was made on, and is refused if there is a later one. */
+export const revisionSchema = z.object({ revision: z.int32() });
+export type Revision = z.infer<typeof revisionSchema>;
+
+/** With no unpublished changes, the draft is a copy of the published version. */
+export const draftSchema = draftSummarySchema.extend({
+  ...revisionSchema.shape,
+  definition: pathwayDefinitionSchema,
+  problems: z.array(pathwayProblemSchema),
+  changes: z.array(pathwayChangeSchema),
+  heldStageIds: z.array(idSchema),
+  videos: z.array(uploadedVideoSchema),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+export const saveDraftRequestSchema = pathwayDocumentSchema.extend(revisionSchema.shape);
+export type SaveDraftRequest = z.infer<typeof saveDraftRequestSchema>;
+
+export const publishRequestSchema = revisionSchema.extend({
+  /** That a clinician has reviewed the content. Only a sample needs it. */
+  isReviewed: z.boolean().default(false),
+});
+export type PublishRequest = z.infer<typeof publishRequestSchema>;
+
+export const starterSchema = z.enum(['blank', 'kneeReplacement', 'heartFailure']);
+export type Starter = z.infer<typeof starterSchema>;
+
+export const newPathwayRequestSchema = pathwayNamingSchema.extend({
+  starter: starterSchema.default('blank'),
+});
+export type NewPathwayRequest = z.infer<typeof newPathwayRequestSchema>;
+
+export const createdPathwaySchema = z.object({ pathwayId: idSchema });
+export type CreatedPathway = z.infer<typeof createdPathwaySchema>;
+
+export const retirementSchema = z.object({ isRetired: z.boolean() });
+export type Retirement = z.infer<typeof retirementSchema>;

@@ -1,0 +1,49 @@
+import type { AlertRule, Watch } from '../contracts/alertRules';
+import type { PathwayPart } from '../contracts/drafts';
+import type {
+  Assessment,
+  ContentItem,
+  PathwayDefinition,
+  Stage,
+  TaskTemplate,
+} from '../contracts/pathways';
+import type { Question } from '../contracts/questions';
+
+// How each item of a pathway is named in a problem or in a list of changes.
+
+export function wholePart(name: string): PathwayPart {
+  return { kind: 'pathway', id: null, title: name };
+}
+
+export function stagePart({ id, name }: Stage): PathwayPart {
+  return { kind: 'stage', id, title: name };
+}
+
+export function contentPart({ id, kind, title }: ContentItem): PathwayPart {
+  return { kind, id, title };
+}
+
+export function taskPart({ id, title }: TaskTemplate): PathwayPart {
+  return { kind: 'task', id, title };
+}
+
+export function assessmentPart({ id, title }: Assessment): PathwayPart {
+  return { kind: 'assessment', id, title };
+}
+
+export function rulePart(definition: PathwayDefinition, rule: AlertRule): PathwayPart {
+  const { assessment, question } = watchedBy(definition, rule.watch);
+  const title = rule.watch.kind === 'answer' ? question?.text : assessment?.title;
+  return { kind: 'rule', id: rule.id, title: title ?? null, rule };
+}
+
+/** Each is undefined where the rule names none, or names one that has been removed. */
+export function watchedBy(
+  { assessments }: PathwayDefinition,
+  watch: Watch
+): { assessment?: Assessment; question?: Question } {
+  if (watch.kind !== 'score' && watch.kind !== 'answer') return {};
+  const assessment = assessments.find(({ id }) => id === watch.assessmentId);
+  if (watch.kind === 'score') return { assessment };
+  return { assessment, question: assessment?.questions.find(({ id }) => id === watch.questionId) };
+}

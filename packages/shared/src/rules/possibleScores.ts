@@ -1,0 +1,49 @@
+import { MOST_CONVERSION_ROWS, type Question, type Questionnaire } from '../contracts/questions';
+import { SCALE_STEPS } from './answers';
+import { roundTo } from './numbers';
+
+// Each list is in rising order. Null stands for more values than a conversion table has rows.
+type Possible = number[] | null;
+
+/** Every value that an answer to the question can have. */
+export function possibleValues(question: Question): Possible {
+  switch (question.type) {
+    case 'number':
+      return null;
+    case 'scale':
+      return SCALE_STEPS;
+    case 'single':
+      return distinct(question.options.map((option) => option.points));
+    case 'multi':
+      return question.options.reduce<Possible>(
+        (totals, { points }) =>
+          totals && distinct([...totals, points, ...totals.map((total) => total + points)]),
+        []
+      );
+  }
+}
+
+/** Every sum of weight × value that the answers can come to, rounded as a response's is. */
+export function possibleSums(questions: Question[]): Possible {
+  const scored = questions.filter((question) => question.weight !== 0);
+  if (scored.length === 0) return [];
+
+  let sums: Possible = [0];
+  for (const question of scored) {
+    const values = possibleValues(question);
+    if (!sums || !values) return null;
+    sums = distinct(sums.flatMap((sum) => values.map((value) => sum + question.weight * value)));
+  }
+  return sums && distinct(sums.map((sum) => roundTo(sum, 6)));
+}
+
+export function possibleScores({ questions, conversion }: Questionnaire): Possible {
+  if (conversion.length === 0) return possibleSums(questions);
+  return distinct(conversion.map((row) => row.score));
+}
+
+function distinct(values: number[]): Possible {
+  // Unrounded, 0.1 + 0.2 and 0.3 would count as two.
+  const unique = [...new Set(values.map((value) => roundTo(value, 10)))];
+  return unique.length > MOST_CONVERSION_ROWS ? null : unique.sort((low, high) => low - high);
+}
