@@ -5,6 +5,7 @@ import { nativeCrypto } from './src/services/crypto/nativeCrypto';
 import { NativeDatePicker } from './src/services/datePicker/NativeDatePicker';
 import { nativeHaptics } from './src/services/haptics/nativeHaptics';
 import { createNativeNetwork } from './src/services/network/nativeNetwork';
+import { nativeReminders } from './src/services/reminders/nativeReminders';
 import { nativeSecureStore } from './src/services/secureStore/nativeSecureStore';
 import { nativeStorage } from './src/services/storage/nativeStorage';
 import { nativeSystem } from './src/services/system/nativeSystem';
@@ -17,6 +18,7 @@ const device = {
   DatePicker: NativeDatePicker,
   haptics: nativeHaptics,
   network: createNativeNetwork(apiUrl),
+  reminders: nativeReminders,
   secureStore: nativeSecureStore,
   storage: nativeStorage,
   system: nativeSystem,

@@ -7,6 +7,7 @@ import type { DeviceServices } from '../src/services/deviceServices';
 import { createNativeNetwork } from '../src/services/network/nativeNetwork';
 import { nativeSystem } from '../src/services/system/nativeSystem';
 import { StandInHaptics } from './standIns/haptics';
+import { StandInReminders } from './standIns/reminders';
 import { StandInSecureStore, StandInStorage } from './standIns/storage';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
 
@@ -20,6 +21,7 @@ const device: DeviceServices = {
   DatePicker: TypedDatePicker,
   haptics: new StandInHaptics(),
   network: createNativeNetwork(apiUrl),
+  reminders: new StandInReminders(),
   secureStore: new StandInSecureStore(sessionStorage),
   storage: new StandInStorage(sessionStorage),
   system: {

@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 import { DatePickerContext } from './components/ui/DateField';
 import { ToastProvider } from './components/ui/Toast';
+import { keepRemindersInStep } from './features/reminders/keepRemindersInStep';
 import { CrashScreen } from './features/start/screens/CrashScreen';
 import { LanguageProvider } from './localization/LanguageProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -20,6 +21,7 @@ export function App({ device }: { device: DeviceServices }): ReactElement {
   const brandColor = useStore(stores.session, (session) => session.profile?.provider.primaryColor);
 
   useEffect(() => keepInTouch(stores), [stores]);
+  useEffect(() => keepRemindersInStep(stores), [stores]);
 
   return (
     <GestureHandlerRootView>

@@ -7,6 +7,7 @@ import { createStores, type Stores } from '../../src/store/createStores';
 import { StandInHaptics } from '../standIns/haptics';
 import { StandInNetwork } from '../standIns/network';
 import { nodeCrypto } from '../standIns/nodeCrypto';
+import { StandInReminders } from '../standIns/reminders';
 import { StandInSecureStore, StandInStorage } from '../standIns/storage';
 import { StandInSystem } from '../standIns/system';
 import { TypedDatePicker } from '../standIns/TypedDatePicker';
@@ -22,6 +23,7 @@ export class Phone {
     DatePicker: TypedDatePicker,
     haptics: new StandInHaptics(),
     network: new StandInNetwork(),
+    reminders: new StandInReminders(),
     secureStore: new StandInSecureStore(),
     storage: new StandInStorage(),
     system: new StandInSystem(),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AssessmentScreen } from '../features/assessments/screens/AssessmentScreen';
 import { UnsentEntriesScreen } from '../features/outbox/screens/UnsentEntriesScreen';
 import { TaskDetailScreen } from '../features/tasks/screens/TaskDetailScreen';
+import { UpdateThreadScreen } from '../features/updates/screens/UpdateThreadScreen';
 import { SpaceContext } from '../store/hooks';
 import { useOfflineCopies } from '../store/useOfflineCopies';
 import { underHeaderLayout } from './layouts';
@@ -37,6 +38,11 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="UnsentEntries"
             component={UnsentEntriesScreen}
             options={{ title: t('outbox.title') }}
+          />
+          <Stack.Screen
+            name="UpdateThread"
+            component={UpdateThreadScreen}
+            options={{ title: t('updates.thread') }}
           />
         </Stack.Group>
       </Stack.Navigator>

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../features/account/screens/AccountScreen';
 import { TodayScreen } from '../features/today/screens/TodayScreen';
+import { useUnreadCount } from '../features/updates/readState';
+import { UpdatesScreen } from '../features/updates/screens/UpdatesScreen';
 import { headerlessLayout } from './layouts';
 import { tab, useTabOptions } from './options';
 import type { MemberTabRoutes } from './routes';
@@ -11,12 +13,25 @@ const Tabs = createBottomTabNavigator<MemberTabRoutes>();
 
 export function MemberTabs(): ReactElement {
   const { t } = useTranslation();
+  const unread = useUnreadCount();
+  const unreadBadge = unread > 0 && {
+    tabBarBadge: unread,
+    tabBarAccessibilityLabel: t('updates.titleWithUnread', { total: unread }),
+  };
   return (
     <Tabs.Navigator screenOptions={useTabOptions()} screenLayout={headerlessLayout}>
       <Tabs.Screen
         name="Today"
         component={TodayScreen}
         options={tab(t('today.title'), 'sunny-outline', 'sunny')}
+      />
+      <Tabs.Screen
+        name="Updates"
+        component={UpdatesScreen}
+        options={{
+          ...tab(t('updates.title'), 'chatbubbles-outline', 'chatbubbles'),
+          ...unreadBadge,
+        }}
       />
       <Tabs.Screen
         name="Account"

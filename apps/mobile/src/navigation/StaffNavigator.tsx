@@ -6,6 +6,8 @@ import { EnrolPatientScreen } from '../features/enrol/screens/EnrolPatientScreen
 import { PatientAnswersScreen } from '../features/patient/screens/PatientAnswersScreen';
 import { PatientDetailScreen } from '../features/patient/screens/PatientDetailScreen';
 import { PatientTasksScreen } from '../features/patient/screens/PatientTasksScreen';
+import { PatientThreadScreen } from '../features/updates/screens/PatientThreadScreen';
+import { PatientUpdatesScreen } from '../features/updates/screens/PatientUpdatesScreen';
 import { underHeaderLayout } from './layouts';
 import { useStackOptions } from './options';
 import type { StaffRoutes } from './routes';
@@ -38,6 +40,16 @@ export function StaffNavigator(): ReactElement {
           name="PatientAnswers"
           component={PatientAnswersScreen}
           options={{ title: t('patient.answers') }}
+        />
+        <Stack.Screen
+          name="PatientUpdates"
+          component={PatientUpdatesScreen}
+          options={{ title: t('updates.title') }}
+        />
+        <Stack.Screen
+          name="PatientThread"
+          component={PatientThreadScreen}
+          options={{ title: t('updates.thread') }}
         />
         <Stack.Screen
           name="AlertHistory"

@@ -25,6 +25,7 @@ export type AccountRoutes = {
 
 export type MemberTabRoutes = {
   Today: undefined;
+  Updates: undefined;
   Account: undefined;
 };
 
@@ -33,6 +34,7 @@ export type MemberRoutes = {
   TaskDetail: { task: Task; askedAt: number };
   Assessment: { assessment: PendingAssessment };
   UnsentEntries: undefined;
+  UpdateThread: { updateId: string };
 };
 
 export type StaffTabRoutes = {
@@ -47,6 +49,8 @@ export type StaffRoutes = {
   PatientDetail: OfPatient;
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
+  PatientUpdates: OfPatient;
+  PatientThread: OfPatient & { updateId: string };
   AlertHistory: OfPatient;
   StaffList: undefined;
   StaffMember: { staffId: string };

@@ -2,6 +2,7 @@ import type { Crypto } from './crypto/crypto';
 import type { DatePicker } from './datePicker/datePicker';
 import type { Haptics } from './haptics/haptics';
 import type { Network } from './network/network';
+import type { Reminders } from './reminders/reminders';
 import type { SecureStore } from './secureStore/secureStore';
 import type { Storage } from './storage/storage';
 import type { System } from './system/system';
@@ -13,6 +14,7 @@ export interface DeviceServices {
   DatePicker: DatePicker;
   haptics: Haptics;
   network: Network;
+  reminders: Reminders;
   secureStore: SecureStore;
   storage: Storage;
   system: System;

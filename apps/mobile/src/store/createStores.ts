@@ -3,6 +3,7 @@ import type { DeviceServices } from '../services/deviceServices';
 import { Vault } from '../services/storage/vault';
 import { createCacheStore, type CacheStore } from './cache';
 import { createConnectionStore, type ConnectionStore } from './connection';
+import { createDailyReminderStore, type DailyReminderStore } from './dailyReminder';
 import { createOutboxStore, type OutboxStore } from './outbox';
 import { OutboxSender } from './outboxSender';
 import { createSessionStore, type SessionStore } from './session';
@@ -12,6 +13,7 @@ export interface Stores {
   api: ApiClient;
   cache: CacheStore;
   connection: ConnectionStore;
+  dailyReminder: DailyReminderStore;
   outbox: OutboxStore;
   sender: OutboxSender;
   session: SessionStore;
@@ -33,6 +35,7 @@ export function createStores(device: DeviceServices): Stores {
   });
 
   const cache = createCacheStore(device, api, vault);
+  const dailyReminder = createDailyReminderStore(device, vault);
   const outbox = createOutboxStore(device, vault);
   const sender = new OutboxSender(device, api, outbox);
 
@@ -41,14 +44,15 @@ export function createStores(device: DeviceServices): Stores {
       await Promise.all([
         connection.getState().load(),
         cache.getState().load(),
+        dailyReminder.getState().load(userId),
         outbox.getState().load(userId),
       ]);
     },
     async close() {
       outbox.getState().unload();
-      await cache.getState().clear();
+      await Promise.all([cache.getState().clear(), dailyReminder.getState().clear()]);
     },
   });
 
-  return { device, api, cache, connection, outbox, sender, session };
+  return { device, api, cache, connection, dailyReminder, outbox, sender, session };
 }

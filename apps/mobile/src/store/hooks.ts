@@ -1,5 +1,6 @@
 import type { Profile } from '@mendalong/shared/contracts/profile';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import { canMakeEntries } from '@mendalong/shared/rules/roles';
 import { createContext, useContext, type Context } from 'react';
 import { useStore } from 'zustand';
 import type { Cache } from './cache';
@@ -39,8 +40,7 @@ export function useIsInSpace(): boolean {
 
 /** Whether to offer ticks, answers and readings. The server enforces the same. */
 export function useCanMakeEntries(): boolean {
-  const { canCompleteTasks, status } = useSpace();
-  return canCompleteTasks && status === 'active';
+  return canMakeEntries(useSpace());
 }
 
 export function useSession<Part>(select: (session: Session) => Part): Part {

@@ -1,13 +1,19 @@
 import { useCallback } from 'react';
 import type { Query } from '../services/api/query';
 import { planQuery, todayQuery } from '../services/api/today';
+import { memberUpdatesQuery } from '../services/api/updates';
 import { useStores } from './hooks';
 import { isMissingFromCopy, isRefused } from './outboxEntry';
+import { pageAt } from './usePagedData';
 import { useRefreshInView } from './useServerData';
 
 /** What a patient or carer needs on the phone before the signal goes. */
 function offlineQueries(enrolmentId: string): Query<unknown>[] {
-  return [todayQuery(enrolmentId), planQuery(enrolmentId)];
+  return [
+    todayQuery(enrolmentId),
+    planQuery(enrolmentId),
+    pageAt(memberUpdatesQuery(enrolmentId), 0),
+  ];
 }
 
 /** Keeps those copies fresh, and lets a saved entry leave the outbox once all of them include it. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { isUnread, repliesToAnswer } from './threads';
+import { isUnread, latestReplies } from './threads';
 
 const replyFrom = (authorId, id) => ({
   id,
@@ -37,9 +37,10 @@ describe('an update', () => {
 it('asks staff to answer each person once', () => {
   const replies = [
     replyFrom('patient', 'first'),
+    answer,
     replyFrom('carer', 'second'),
     replyFrom('patient', 'third'),
   ];
 
-  expect(repliesToAnswer(update({ replies })).map(({ id }) => id)).toEqual(['third', 'second']);
+  expect(latestReplies(update({ replies })).map(({ id }) => id)).toEqual(['third', 'second']);
 });

@@ -12,8 +12,8 @@ export function isUnread(update: Update, reads: UpdateReadRecord[]): boolean {
   );
 }
 
-/** Each person's latest unanswered reply. Answering it answers their earlier ones too. */
-export function repliesToAnswer({ replies }: Update): UpdateReply[] {
-  const unanswered = replies.filter((reply) => reply.needsAnswer);
-  return [...new Map(unanswered.map((reply) => [reply.author?.id, reply])).values()];
+/** The patient's and each carer's latest reply. Answering it answers their earlier ones too. */
+export function latestReplies({ replies }: Update): UpdateReply[] {
+  const fromMembers = replies.filter((reply) => reply.answersId === null);
+  return [...new Map(fromMembers.map((reply) => [reply.author?.id, reply])).values()];
 }

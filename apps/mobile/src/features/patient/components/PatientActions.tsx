@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
+import { SendUpdateRow } from '../../updates/components/SendUpdateRow';
 import { MoveStageSheet } from './MoveStageSheet';
 
 export function PatientActions({ patient }: { patient: PatientDetail }): ReactElement {
@@ -11,6 +12,7 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
   return (
     <>
       <RowGroup label={t('patient.actions')}>
+        <SendUpdateRow enrolmentId={patient.enrolmentId} />
         <Row
           icon="git-branch-outline"
           title={t('patient.moveStage')}

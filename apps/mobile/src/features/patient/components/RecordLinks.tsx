@@ -20,6 +20,11 @@ export function RecordLinks({ enrolmentId }: { enrolmentId: string }): ReactElem
         onPress={() => navigation.navigate('PatientAnswers', { enrolmentId })}
       />
       <Row
+        icon="chatbubbles-outline"
+        title={t('updates.title')}
+        onPress={() => navigation.navigate('PatientUpdates', { enrolmentId })}
+      />
+      <Row
         icon="notifications-outline"
         title={t('alerts.history')}
         onPress={() => navigation.navigate('AlertHistory', { enrolmentId })}

@@ -7,6 +7,7 @@ import { patientDetailQuery } from '../../../services/api/enrolments';
 import { useCache } from '../../../store/hooks';
 import { useServerData } from '../../../store/useServerData';
 import { OpenAlerts } from '../../alerts/components/OpenAlerts';
+import { UnansweredReplies } from '../../updates/components/UnansweredReplies';
 import { InviteCard } from '../components/InviteCard';
 import { PatientActions } from '../components/PatientActions';
 import { PatientSummary } from '../components/PatientSummary';
@@ -38,6 +39,7 @@ export function PatientDetailScreen({
       ) : (
         <OpenAlerts enrolmentId={enrolmentId} />
       )}
+      <UnansweredReplies enrolmentId={enrolmentId} />
       <RecordLinks enrolmentId={enrolmentId} />
       {patient.status === 'active' && <PatientActions patient={patient} />}
     </Screen>

@@ -4,9 +4,11 @@ import { Notice } from '../../../components/ui/Notice';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
 import { GetHelpCard } from '../../help/components/GetHelpCard';
+import { NewestUpdate } from '../../updates/components/NewestUpdate';
 import { AllSet } from '../components/AllSet';
 import { Greeting } from '../components/Greeting';
 import { PendingAssessments } from '../components/PendingAssessments';
+import { SeenReports } from '../components/SeenReports';
 import { StageHero } from '../components/StageHero';
 import { TaskList } from '../components/TaskList';
 import { useCurrentDay } from '../useCurrentDay';
@@ -27,12 +29,14 @@ export function TodayScreen(): ReactElement {
           ) : (
             <AllSet day={day} askedAt={askedAt} />
           )}
+          <SeenReports />
           <PendingAssessments day={day} askedAt={askedAt} />
           <TaskList day={day} askedAt={askedAt} />
         </>
       ) : (
         <Pending source={current} title={t('today.notDownloaded')} />
       )}
+      <NewestUpdate />
       <GetHelpCard />
     </Screen>
   );

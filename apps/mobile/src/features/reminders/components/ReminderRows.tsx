@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { MomentField } from '../../../components/ui/DateField';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { useToast } from '../../../components/ui/Toast';
+import type { ReminderSetting } from '../../../store/dailyReminder';
+import { useStores } from '../../../store/hooks';
+
+export function ReminderRows(): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { setting, choose } = useStore(useStores().dailyReminder);
+
+  // The picker needs a date too, and on this one no clock changed.
+  const time = new Date(2001, 0, 15, setting.hour, setting.minute);
+  const change = (changes: Partial<ReminderSetting>): void => {
+    choose({ ...setting, ...changes }).catch(() => showToast(t('common.unexpected'), 'error'));
+  };
+
+  return (
+    <RowGroup label={t('reminders.title')}>
+      <SwitchRow
+        title={t('reminders.remindMe')}
+        caption={t('reminders.remindMeCaption')}
+        value={setting.isOn}
+        onChange={(isOn) => change({ isOn })}
+      />
+      {setting.isOn && (
+        <MomentField
+          mode="time"
+          label={t('reminders.time')}
+          hint={t('reminders.timeHint')}
+          value={time}
+          onChange={(picked) => change({ hour: picked.getHours(), minute: picked.getMinutes() })}
+        />
+      )}
+    </RowGroup>
+  );
+}

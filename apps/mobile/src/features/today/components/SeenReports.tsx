@@ -1,0 +1,38 @@
+import type { SeenReport } from '@mendalong/shared/contracts/seenReports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Row';
+import { useFormat } from '../../../localization/useFormat';
+import { seenReportsQuery } from '../../../services/api/seenReports';
+import { useSpace } from '../../../store/hooks';
+import { useServerData } from '../../../store/useServerData';
+
+export function SeenReports(): ReactElement | null {
+  const { data: reports = [] } = useServerData(seenReportsQuery(useSpace().enrolmentId));
+
+  if (reports.length === 0) return null;
+  return (
+    <Card>
+      {reports.map((report) => (
+        <SeenReportRow key={report.kind} report={report} />
+      ))}
+    </Card>
+  );
+}
+
+/** It names the entry's time, so that nobody takes it to cover a later one that is still unseen. */
+function SeenReportRow({ report }: { report: SeenReport }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = report.seenByName;
+  const seenAt = format.dateTime(report.seenAt);
+  return (
+    <Row
+      icon="eye-outline"
+      tone="success"
+      title={t(`seenReports.${report.kind}`, { reportedAt: format.dateTime(report.reportedAt) })}
+      caption={name ? t('seenReports.seenBy', { name, seenAt }) : t('seenReports.seen', { seenAt })}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { useRecentUpdates } from '../useRecentUpdates';
+import { MemberUpdateCard } from './MemberUpdateCard';
+
+export function NewestUpdate(): ReactElement | null {
+  const { t } = useTranslation();
+  const [newest] = useRecentUpdates();
+
+  if (!newest) return null;
+  return (
+    <Stack>
+      <Text variant="subheading">{t('updates.newest')}</Text>
+      <MemberUpdateCard update={newest} />
+    </Stack>
+  );
+}

@@ -1,0 +1,56 @@
+import type { UpdateReply } from '@mendalong/shared/contracts/updates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
+import { Wrap } from '../../../components/ui/layout';
+import { useToast } from '../../../components/ui/Toast';
+import { markReplyAnswered } from '../../../services/api/updates';
+import { useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { useCanWriteTo } from '../useCanWriteTo';
+
+interface Props {
+  enrolmentId: string;
+  reply: UpdateReply;
+  onAnswer: () => void;
+}
+
+export function ReplyActions({ enrolmentId, reply, onAnswer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { api, cache } = useStores();
+  const showToast = useToast();
+  const canWrite = useCanWriteTo(enrolmentId);
+
+  const markAnswered = useAction(async () => {
+    await markReplyAnswered(api, enrolmentId, reply.id);
+    cache.getState().markStale();
+    showToast(t('updates.markedAnswered'));
+  });
+
+  return (
+    <Buttons $gap="xs">
+      {canWrite && (
+        <Button
+          small
+          variant={reply.needsAnswer ? 'filled' : 'tinted'}
+          label={t('updates.answer')}
+          onPress={onAnswer}
+        />
+      )}
+      {reply.needsAnswer && (
+        <ActionButton
+          small
+          variant="tinted"
+          label={t('updates.markAnswered')}
+          action={markAnswered}
+        />
+      )}
+    </Buttons>
+  );
+}
+
+const Buttons = styled(Wrap)`
+  margin-top: ${({ theme }) => theme.space.xxs}px;
+`;

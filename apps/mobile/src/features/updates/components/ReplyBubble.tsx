@@ -1,0 +1,52 @@
+import type { Update, UpdateReply } from '@mendalong/shared/contracts/updates';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Card } from '../../../components/ui/Card';
+import { Wrap } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { useProfile } from '../../../store/hooks';
+import { useAuthorName } from '../useAuthorName';
+
+interface Props {
+  update: Update;
+  reply: UpdateReply;
+  badge: ReactNode;
+  /** What can be done with the reply. */
+  children?: ReactNode;
+}
+
+export function ReplyBubble({ update, reply, badge, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { user } = useProfile();
+  const authorName = useAuthorName();
+  const author = authorName(reply);
+  const addressee = update.replies.find(({ id }) => id === reply.answersId)?.author;
+
+  return (
+    <Bubble $gap="xxs" $isOwn={reply.author?.id === user.id}>
+      <Text variant="label" ink="secondary">
+        {addressee && addressee.id !== user.id
+          ? t('updates.answerTo', { author, name: addressee.name })
+          : author}
+      </Text>
+      <Text selectable>{reply.body}</Text>
+      <Wrap $gap="xs">
+        <Text variant="small" ink="secondary">
+          {format.dateTime(reply.writtenAt)}
+        </Text>
+        {badge}
+      </Wrap>
+      {children}
+    </Bubble>
+  );
+}
+
+const Bubble = styled(Card)<{ $isOwn: boolean }>`
+  padding: ${({ theme }) => theme.space.sm}px ${({ theme }) => theme.space.md}px;
+  margin-left: ${({ theme, $isOwn }) => ($isOwn ? theme.space.xxl : 0)}px;
+  margin-right: ${({ theme, $isOwn }) => ($isOwn ? 0 : theme.space.xxl)}px;
+  background-color: ${({ theme, $isOwn }) => ($isOwn ? theme.tones.accent.tint : theme.colors.card)};
+`;

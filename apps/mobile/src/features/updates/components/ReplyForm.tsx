@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { messageFormSchema } from '@mendalong/shared/contracts/updates';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { FormText } from '../../../components/ui/formFields';
+import { Fill, Inline } from '../../../components/ui/layout';
+import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { Notice } from '../../../components/ui/Notice';
+import { useSpace, useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+
+export function ReplyForm({ updateId }: { updateId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { outbox } = useStores();
+  const { enrolmentId } = useSpace();
+
+  const form = useForm({ resolver: zodResolver(messageFormSchema), defaultValues: { body: '' } });
+  const submit = useSubmit(form, async ({ body }) => {
+    await outbox.getState().add({
+      title: t('updates.replyEntry', { body }),
+      draft: { kind: 'reply', enrolmentId, updateId, body },
+    });
+    form.reset();
+    Keyboard.dismiss();
+  });
+
+  return (
+    <>
+      {submit.failure !== undefined && <Notice tone="error" message={submit.failure} />}
+      <Inline $gap="xs" style={{ alignItems: 'flex-end' }}>
+        <Fill>
+          <FormText
+            control={form.control}
+            name="body"
+            label={t('updates.yourReply')}
+            multiline
+            numberOfLines={3}
+          />
+        </Fill>
+        <Button label={t('updates.send')} onPress={submit.run} />
+      </Inline>
+      <LeaveGuard when={form.formState.isDirty} />
+    </>
+  );
+}

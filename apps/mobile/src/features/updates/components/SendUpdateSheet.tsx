@@ -1,0 +1,33 @@
+import type { SendUpdateRequest } from '@mendalong/shared/contracts/updates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../components/ui/Row';
+import { useToast } from '../../../components/ui/Toast';
+import { patientDetailQuery } from '../../../services/api/enrolments';
+import { sendUpdate } from '../../../services/api/updates';
+import { useStores } from '../../../store/hooks';
+import { useKeptData } from '../../../store/useServerData';
+import { UpdateFormSheet } from './UpdateFormSheet';
+
+interface Props {
+  enrolmentId: string;
+  onClose: () => void;
+}
+
+export function SendUpdateSheet({ enrolmentId, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const showToast = useToast();
+  const patient = useKeptData(patientDetailQuery(enrolmentId)).data;
+
+  const send = async (request: SendUpdateRequest): Promise<void> => {
+    await sendUpdate(api, enrolmentId, request);
+    showToast(t('updates.updateSent'));
+  };
+
+  return (
+    <UpdateFormSheet sendLabel={t('updates.sendUpdate')} send={send} onClose={onClose}>
+      {patient && <Row icon="person-outline" title={patient.name} caption={patient.pathwayName} />}
+    </UpdateFormSheet>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Update, UpdateReply } from '@mendalong/shared/contracts/updates';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Badge } from '../../../components/ui/Badge';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Wrap } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { useAuthorName } from '../useAuthorName';
+import { UpdateHeading } from './UpdateHeading';
+
+interface Props {
+  update: Update;
+  /** The reply to show the beginning of. */
+  quoted: UpdateReply | undefined;
+  badge: ReactNode;
+  onPress: () => void;
+}
+
+/** An update in a list. It opens the thread. */
+export function UpdateCard({ update, quoted, badge, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const authorName = useAuthorName();
+  const count = update.replies.length;
+  return (
+    <Touchable onPress={onPress}>
+      <Card>
+        <UpdateHeading
+          update={update}
+          trailing={<Icon name="chevron-forward" ink="caption" size={20} />}
+        />
+        <Text numberOfLines={quoted ? 2 : 3}>{update.body}</Text>
+        {quoted && (
+          <Quote>
+            <Text variant="label">{authorName(quoted)}</Text>
+            <Text variant="small" ink="secondary" numberOfLines={2}>
+              {quoted.body}
+            </Text>
+          </Quote>
+        )}
+        {(Boolean(badge) || count > 0) && (
+          <Wrap $gap="xs">
+            {badge}
+            {count > 0 && (
+              <Badge icon="chatbubbles-outline" label={t('updates.replies', { count })} />
+            )}
+          </Wrap>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const Quote = styled.View`
+  padding-left: ${({ theme }) => theme.space.sm}px;
+  border-left-width: 3px;
+  border-left-color: ${({ theme }) => theme.colors.divider};
+`;

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  updateFormSchema,
+  type SendUpdateRequest,
+  type UpdateForm,
+} from '@mendalong/shared/contracts/updates';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { FormChips, FormText } from '../../../components/ui/formFields';
+import { Sheet } from '../../../components/ui/Sheet';
+import { useCache } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+import { useClientId } from '../useClientId';
+
+// The family reads an update only when staff choose so.
+const EMPTY_FORM: UpdateForm = { audience: 'patient', body: '' };
+
+interface Props {
+  sendLabel: string;
+  send: (request: SendUpdateRequest) => Promise<void>;
+  onClose: () => void;
+  /** Says whom the update is for. */
+  children: ReactNode;
+}
+
+export function UpdateFormSheet({ sendLabel, send, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const markStale = useCache((cache) => cache.markStale);
+  const clientIdFor = useClientId();
+
+  const form = useForm({ resolver: zodResolver(updateFormSchema), defaultValues: EMPTY_FORM });
+  const submit = useSubmit(form, async (update) => {
+    await send({ ...update, clientId: clientIdFor(update) });
+    markStale();
+    onClose();
+  });
+
+  return (
+    <Sheet title={t('updates.compose')} holdsInput={form.formState.isDirty} onClose={onClose}>
+      {children}
+      <FormChips
+        control={form.control}
+        name="audience"
+        label={t('updates.audience')}
+        options={[
+          { value: 'patient', label: t('updates.patientOnly') },
+          { value: 'circle', label: t('updates.wholeCircle') },
+        ]}
+      />
+      <FormText control={form.control} name="body" label={t('updates.message')} multiline />
+      <ActionButton label={sendLabel} action={submit} />
+    </Sheet>
+  );
+}

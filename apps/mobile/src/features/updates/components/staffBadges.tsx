@@ -1,0 +1,27 @@
+import type { Update } from '@mendalong/shared/contracts/updates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
+
+export function NeedsAnswerBadge(): ReactElement {
+  const { t } = useTranslation();
+  return <Badge tone="warning" icon="arrow-undo" label={t('updates.needsAnswer')} />;
+}
+
+/** Who may read the update, and who has. */
+export function ReadershipBadges({ update }: { update: Update }): ReactElement {
+  const { t } = useTranslation();
+  const names = update.readBy.map((reader) => reader.name).join(', ');
+  return (
+    <>
+      {names === '' ? (
+        <Badge icon="mail-outline" label={t('updates.notRead')} />
+      ) : (
+        <Badge tone="success" icon="checkmark-done" label={t('updates.readBy', { names })} />
+      )}
+      {update.audience === 'patient' && (
+        <Badge icon="lock-closed-outline" label={t('updates.patientOnly')} />
+      )}
+    </>
+  );
+}

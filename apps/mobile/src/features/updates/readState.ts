@@ -1,0 +1,42 @@
+import type { Update, UpdateReadRecord } from '@mendalong/shared/contracts/updates';
+import { answerCount, isUnread } from '@mendalong/shared/rules/threads';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSpace, useStores } from '../../store/hooks';
+import { useAction } from '../../store/useAction';
+import { useOwnRecords } from '../../store/useOwnRecords';
+import { useRecentUpdates } from './useRecentUpdates';
+
+/** All that are in the outbox: one that the server's copy already includes does no harm. */
+function useOwnReads(): UpdateReadRecord[] {
+  return useOwnRecords('update_read', 0);
+}
+
+export function useIsUnread(update: Update): boolean {
+  return isUnread(update, useOwnReads());
+}
+
+export function useUnreadCount(): number {
+  const reads = useOwnReads();
+  return useRecentUpdates().filter((update) => isUnread(update, reads)).length;
+}
+
+/** Marks the update as read on opening, and again when an answer arrives while it is open. */
+export function useMarkRead(update: Update): void {
+  const { t } = useTranslation();
+  const { outbox } = useStores();
+  const { enrolmentId } = useSpace();
+  const needsMark = useIsUnread(update);
+  const seenAnswers = answerCount(update);
+
+  const mark = useAction(() =>
+    outbox.getState().add({
+      title: t('updates.readEntry'),
+      draft: { kind: 'update_read', enrolmentId, updateId: update.id, seenAnswers },
+    })
+  );
+  const markIfUnread = useEffectEvent(() => {
+    if (needsMark) mark.run();
+  });
+  useEffect(() => markIfUnread(), [update.id, seenAnswers]);
+}

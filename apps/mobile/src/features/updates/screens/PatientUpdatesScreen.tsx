@@ -1,0 +1,40 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { staffUpdatesQuery } from '../../../services/api/updates';
+import { usePagedData } from '../../../store/usePagedData';
+import { SendUpdateSheet } from '../components/SendUpdateSheet';
+import { StaffUpdateCard } from '../components/StaffUpdateCard';
+import { useCanWriteTo } from '../useCanWriteTo';
+
+export function PatientUpdatesScreen({
+  route,
+}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+  const { enrolmentId } = route.params;
+  const { t } = useTranslation();
+  const canWrite = useCanWriteTo(enrolmentId);
+  const [isWriting, setWriting] = useState(false);
+  return (
+    <>
+      <ListScreen
+        source={usePagedData(staffUpdatesQuery(enrolmentId))}
+        keyOf={(update) => update.id}
+        renderItem={(update) => <StaffUpdateCard enrolmentId={enrolmentId} update={update} />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('updates.emptyTitle')}
+            body={t('updates.noneSentBody')}
+          />
+        }
+        footer={
+          canWrite && <Button label={t('updates.compose')} onPress={() => setWriting(true)} />
+        }
+      />
+      {isWriting && <SendUpdateSheet enrolmentId={enrolmentId} onClose={() => setWriting(false)} />}
+    </>
+  );
+}

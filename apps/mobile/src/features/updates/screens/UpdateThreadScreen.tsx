@@ -1,0 +1,17 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { memberUpdatesQuery } from '../../../services/api/updates';
+import { useSpace } from '../../../store/hooks';
+import { usePagedData } from '../../../store/usePagedData';
+import { MemberThread } from '../components/MemberThread';
+import { PendingThread } from '../components/PendingThread';
+
+export function UpdateThreadScreen({
+  route,
+}: StaticScreenProps<{ updateId: string }>): ReactElement {
+  const feed = usePagedData(memberUpdatesQuery(useSpace().enrolmentId));
+  const update = feed.data?.find(({ id }) => id === route.params.updateId);
+
+  if (!update) return <PendingThread feed={feed} />;
+  return <MemberThread key={update.id} update={update} onRefresh={feed.refresh} />;
+}
