@@ -5,6 +5,7 @@ import type { LevelWithSilent } from 'pino';
 import { createServer } from '../src/createServer';
 import { Database } from '../src/database/database';
 import { migrate } from '../src/database/migrate';
+import { LivePushSender } from '../src/features/live/livePushSender';
 import { Logger } from '../src/services/logger';
 import { SmtpMailSender } from '../src/services/smtpMailSender';
 import { addClockRoutes } from './clock/clockRoutes';
@@ -51,7 +52,7 @@ export async function createDevServer({
     clock,
     database,
     mailSender: new SmtpMailSender(config),
-    pushSender: new FakePushSender(inbox),
+    pushSender: new FakePushSender(inbox, new LivePushSender(database, clock)),
     smsSender: new FakeSmsSender(inbox),
   });
   // Only the preview needs this. A phone is not a browser.

@@ -15,3 +15,67 @@ create index pushes_user on pushes (user_id, sent_at);
 create index pushes_enrolment on pushes (enrolment_id);
 create unique index pushes_unsent_once on pushes (user_id, title, body, target)
   where sent_at is null;
+
+-- The telling of one person about a high alert: a push, and then an SMS or e-mail as the fallback.
+create table alert_calls (
+  id uuid primary key default gen_random_uuid(),
+  alert_id uuid references alerts on delete cascade,
+  user_id uuid references users on delete set null,
+  reason text not null check (reason in ('assigned', 'cover', 'stand_in', 'escalation', 'test')),
+  began_at timestamptz not null,
+  -- Each due time is that of the next try, and null once there will be no more.
+  push_due_at timestamptz,
+  push_outcome text check (push_outcome in ('push_sent', 'push_failed')),
+  push_at timestamptz,
+  push_id uuid references pushes on delete set null,
+  fallback_due_at timestamptz,
+  fallback_outcome text check (fallback_outcome in ('sms', 'email', 'fallback_failed')),
+  fallback_at timestamptz,
+  check ((reason = 'test') = (alert_id is null)),
+  check ((push_outcome is null) = (push_at is null)),
+  check ((fallback_outcome is null) = (fallback_at is null))
+);
+create index alert_calls_alert on alert_calls (alert_id);
+create index alert_calls_user on alert_calls (user_id);
+create index alert_calls_push on alert_calls (push_id);
+create index alert_calls_to_push on alert_calls (push_due_at) where push_due_at is not null;
+create index alert_calls_to_fall_back on alert_calls (fallback_due_at)
+  where fallback_due_at is not null;
+create unique index alert_calls_one_test on alert_calls (user_id) where reason = 'test';
+
+create view alert_call_needs as
+select
+  call.id, call.reason, call.user_id as "userId", users.provider_id as "providerId",
+  alert.enrolment_id as "enrolmentId",
+  (users.status = 'active' and push.shown_at is null
+    and (call.reason = 'test' or alert.state = 'open')) is true as "isNeeded"
+from alert_calls call
+left join users on users.id = call.user_id
+left join alerts alert on alert.id = call.alert_id
+left join pushes push on push.id = call.push_id;
+
+-- Each call as staff see it.
+create view alert_call_reports as
+select
+  call.alert_id, call.user_id, call.reason, call.began_at,
+  json_build_object(
+    'id', call.id, 'name', users.name, 'reason', call.reason,
+    'steps', (
+      select coalesce(json_agg(step), '[]')
+      from (values
+        (case when push.shown_at is null then call.push_outcome else 'push_shown' end,
+         coalesce(push.shown_at, call.push_at)),
+        (call.fallback_outcome, call.fallback_at)
+      ) as step (outcome, at)
+      where step.outcome is not null
+    )
+  ) as report
+from alert_calls call
+left join users on users.id = call.user_id
+left join pushes push on push.id = call.push_id;
+
+create table alert_escalations (
+  alert_id uuid primary key references alerts on delete cascade,
+  due_at timestamptz not null
+);
+create index alert_escalations_due on alert_escalations (due_at);

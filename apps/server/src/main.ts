@@ -3,8 +3,9 @@ import { readConfig } from './config/config';
 import { createServer } from './createServer';
 import { Database } from './database/database';
 import { migrate } from './database/migrate';
-import { MailPushSender } from './features/messaging/mailPushSender';
+import { LivePushSender } from './features/live/livePushSender';
 import { SystemClock } from './services/clock';
+import { GatewaySmsSender } from './services/gatewaySmsSender';
 import { Logger } from './services/logger';
 import { SmtpMailSender } from './services/smtpMailSender';
 
@@ -14,15 +15,15 @@ const logger = new Logger('info');
 await migrate(config.databaseUrl, fileURLToPath(new URL('../migrations', import.meta.url)), logger);
 
 const database = Database.connect(config.databaseUrl, logger);
-const mailSender = new SmtpMailSender(config);
+const clock = new SystemClock();
 const app = await createServer({
   config,
   logger,
-  clock: new SystemClock(),
+  clock,
   database,
-  mailSender,
-  pushSender: new MailPushSender(database, mailSender),
-  smsSender: null,
+  mailSender: new SmtpMailSender(config),
+  pushSender: new LivePushSender(database, clock),
+  smsSender: config.smsGateway ? new GatewaySmsSender(config.smsGateway) : null,
 });
 
 app.enableShutdownHooks();

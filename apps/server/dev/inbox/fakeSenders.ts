@@ -9,10 +9,15 @@ export class FakeSmsSender implements SmsSender {
   }
 }
 
+/** Records each push, and then lets it travel on to the app. */
 export class FakePushSender implements PushSender {
-  constructor(private readonly inbox: Inbox) {}
+  constructor(
+    private readonly inbox: Inbox,
+    private readonly live: PushSender
+  ) {}
 
-  send(userId: string, title: string, body: string): Promise<void> {
-    return this.inbox.receive({ channel: 'push', to: userId, title, body });
+  async send(userId: string, title: string, body: string): Promise<void> {
+    await this.inbox.receive({ channel: 'push', to: userId, title, body });
+    await this.live.send(userId, title, body);
   }
 }

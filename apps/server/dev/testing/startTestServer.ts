@@ -25,11 +25,19 @@ export async function createTestDatabase(): Promise<string> {
 
 /** A server on a free port, with a database and a media folder that `stop` removes. */
 export async function startTestServer(): Promise<RunningServer> {
-  const settings = {
+  return startServerWith({
     databaseUrl: await createTestDatabase(),
     publicUrl: 'https://care.mendalong.test',
     mediaDir: await mkdtemp(join(tmpdir(), 'mendalong-media-')),
-  };
+  });
+}
+
+export async function startServerWith({
+  databaseUrl,
+  publicUrl,
+  mediaDir,
+}: DevSettings): Promise<RunningServer> {
+  const settings = { databaseUrl, publicUrl, mediaDir };
   const server = await createDevServer({ ...settings, logLevel: 'warn' });
   addTestRoutes(server);
   await server.app.listen(0, '127.0.0.1');

@@ -1,6 +1,11 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
+export interface SmsGateway {
+  url: string;
+  token?: string;
+}
+
 /** A class, so that Nest can inject it. */
 export abstract class Config {
   abstract readonly databaseUrl: string;
@@ -9,8 +14,15 @@ export abstract class Config {
   abstract readonly publicUrl: string;
   abstract readonly smtpUrl: string;
   abstract readonly mailFrom: string;
+  /** With none, the app does not offer SMS. */
+  abstract readonly smsGateway?: SmsGateway;
   abstract readonly mediaDir: string;
 }
+
+const gatewayUrlSchema = z
+  .url()
+  .regex(/^(https:|http:\/\/(localhost|127\.0\.0\.1)([:/]|$))/, 'Use https, except on localhost')
+  .regex(/^[^@]*$/, 'Put the secret in SMS_GATEWAY_TOKEN, not in the address');
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -18,6 +30,8 @@ const environmentSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https$/ }),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),
+  SMS_GATEWAY_URL: z.preprocess((url) => url || undefined, gatewayUrlSchema.optional()),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
   MEDIA_DIR: z.string().min(1),
 });
 
@@ -30,6 +44,9 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     publicUrl: new URL(data.PUBLIC_URL).origin,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    smsGateway: data.SMS_GATEWAY_URL
+      ? { url: data.SMS_GATEWAY_URL, token: data.SMS_GATEWAY_TOKEN }
+      : undefined,
     mediaDir: resolve(data.MEDIA_DIR),
   };
 }

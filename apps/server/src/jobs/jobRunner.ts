@@ -52,6 +52,7 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     await this.runner?.stop();
+    this.runner = undefined;
   }
 
   private async attempt(name: string, work: Promise<void>): Promise<void> {

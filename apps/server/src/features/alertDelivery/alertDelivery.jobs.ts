@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { Job } from '../../jobs/job';
 
-export const pushAlertJob: Job<{ alertId: string }> = {
+/** Starts a round at once. What is due, and when to try it again, is kept in the calls themselves. */
+export const pushAlertJob: Job<object> = {
   name: 'push_alert',
-  payload: z.object({ alertId: z.uuid() }),
+  payload: z.object({}),
   maxAttempts: 5,
 };

@@ -1,9 +1,45 @@
+import type { CallReason } from '@mendalong/shared/contracts/alertCalls';
 import type { Message } from '../messaging/messaging.service';
 
-export const highAlertMessage: Message = {
+const highAlert: Message = {
   en: { title: 'High alert', body: 'A patient needs your attention. Open Mendalong to see who.' },
   es: {
     title: 'Alerta alta',
     body: 'Un paciente necesita su atención. Abra Mendalong para ver quién es.',
   },
+};
+
+const colleaguesAlert: Message = {
+  en: {
+    title: 'High alert',
+    body: 'A colleague is away, and their patient needs your attention. Open Mendalong to see who.',
+  },
+  es: {
+    title: 'Alerta alta',
+    body: 'Un paciente de un colega ausente necesita su atención. Abra Mendalong para ver quién es.',
+  },
+};
+
+const unansweredAlert: Message = {
+  en: {
+    title: 'High alert not acknowledged',
+    body: 'Nobody has acknowledged a high alert after 15 minutes. Open Mendalong to see who needs attention.',
+  },
+  es: {
+    title: 'Alerta alta sin atender',
+    body: 'Nadie ha atendido una alerta alta tras 15 minutos. Abra Mendalong para ver quién necesita atención.',
+  },
+};
+
+const testAlert: Message = {
+  en: { title: 'Test alert', body: 'This is the test alert that you asked for. All is well.' },
+  es: { title: 'Alerta de prueba', body: 'Esta es la alerta de prueba que pidió. Todo va bien.' },
+};
+
+export const callMessages: Record<CallReason, Message> = {
+  assigned: highAlert,
+  cover: colleaguesAlert,
+  stand_in: colleaguesAlert,
+  escalation: unansweredAlert,
+  test: testAlert,
 };

@@ -1,22 +1,23 @@
-import { Module, type OnModuleInit } from '@nestjs/common';
-import { JobRunner } from '../../jobs/jobRunner';
+import { Module } from '@nestjs/common';
+import { LiveModule } from '../live/live.module';
 import { MessagingModule } from '../messaging/messaging.module';
-import { pushAlertJob } from './alertDelivery.jobs';
 import { AlertDeliveryService } from './alertDelivery.service';
+import { CallsRepository } from './calls.repository';
+import { CallsService } from './calls.service';
+import { DeliveryRounds } from './deliveryRounds';
+import { EscalationsRepository } from './escalations.repository';
 import { RespondersRepository } from './responders.repository';
 
 @Module({
-  imports: [MessagingModule],
-  providers: [AlertDeliveryService, RespondersRepository],
+  imports: [LiveModule, MessagingModule],
+  providers: [
+    AlertDeliveryService,
+    CallsRepository,
+    CallsService,
+    DeliveryRounds,
+    EscalationsRepository,
+    RespondersRepository,
+  ],
   exports: [AlertDeliveryService],
 })
-export class AlertDeliveryModule implements OnModuleInit {
-  constructor(
-    private readonly runner: JobRunner,
-    private readonly delivery: AlertDeliveryService
-  ) {}
-
-  onModuleInit(): void {
-    this.runner.handle(pushAlertJob, ({ alertId }) => this.delivery.push(alertId));
-  }
-}
+export class AlertDeliveryModule {}

@@ -1,0 +1,69 @@
+import { setInterval, setTimeout } from 'node:timers/promises';
+import pg from 'pg';
+
+const PROBE_MS = 10_000;
+const RETRY_MS = 1000;
+
+interface Subscriber {
+  /** Each time that listening starts. Whatever was said before then has been missed. */
+  onListening(): void;
+  onMessage(payload: string): void;
+  onLost(error: unknown): void;
+}
+
+/** Holds a connection of its own on one NOTIFY channel, and replaces it whenever it drops. */
+export class DatabaseListener {
+  private readonly stopping = new AbortController();
+  private listening?: Promise<void>;
+
+  constructor(
+    private readonly connectionString: string,
+    private readonly channel: string,
+    private readonly subscriber: Subscriber
+  ) {}
+
+  start(): void {
+    this.listening = this.keepListening();
+  }
+
+  async stop(): Promise<void> {
+    this.stopping.abort();
+    await this.listening;
+  }
+
+  private async keepListening(): Promise<void> {
+    while (!this.stopping.signal.aborted) {
+      try {
+        await this.listenUntilLost();
+      } catch (error) {
+        if (this.stopping.signal.aborted) return;
+        this.subscriber.onLost(error);
+        await setTimeout(RETRY_MS);
+      }
+    }
+  }
+
+  private async listenUntilLost(): Promise<void> {
+    const client = new pg.Client({
+      connectionString: this.connectionString,
+      application_name: `listen ${this.channel}`,
+      connectionTimeoutMillis: PROBE_MS,
+      query_timeout: PROBE_MS,
+    });
+    const lost = new AbortController();
+    client.on('error', (error) => lost.abort(error));
+    client.on('notification', ({ payload = '' }) => this.subscriber.onMessage(payload));
+    try {
+      await client.connect();
+      await client.query(`listen ${pg.escapeIdentifier(this.channel)}`);
+      this.subscriber.onListening();
+      // A link that a firewall or a failover has cut raises no error until it is used.
+      const signal = AbortSignal.any([this.stopping.signal, lost.signal]);
+      for await (const probe of setInterval(PROBE_MS, 'select 1', { signal })) {
+        await client.query(probe);
+      }
+    } finally {
+      await client.end();
+    }
+  }
+}

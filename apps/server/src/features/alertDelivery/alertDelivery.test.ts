@@ -1,0 +1,306 @@
+import { describe, expect, it } from 'vitest';
+import { LiveClient } from '../../../dev/people/liveClient';
+import { openClinic } from '../../../dev/testing/clinic';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+import { pain } from '../../../dev/testing/testPathway';
+import { JobRunner } from '../../jobs/jobRunner';
+import { DeliveryRounds } from './deliveryRounds';
+
+const server = serverForTests();
+
+async function openWard({ phone = '+12025550142' } = {}) {
+  const clinic = await openClinic(server);
+  if (phone) clinic.nurse = await clinic.addStaff({ phone });
+  const { nurse } = clinic;
+  const patient = await clinic.patient();
+  const painCheck = await patient.assessment('Pain check');
+  const alert = async () => (await nurse.alertsOf(patient))[0];
+  const reportPain = async () => patient.sync(await patient.responseRecord(painCheck, pain(9)));
+  return { clinic, nurse, patient, alert, reportPain };
+}
+
+async function outcomesOf(alert) {
+  await server.messages();
+  const { calls } = await alert();
+  return calls.flatMap((call) => call.steps.map((step) => step.outcome));
+}
+
+/** The server goes on taking requests, but sends nothing more. */
+async function stopSending() {
+  await server.running.app.get(JobRunner).onModuleDestroy();
+  await server.running.app.get(DeliveryRounds).onModuleDestroy();
+}
+
+describe('High alert delivery', () => {
+  it('reaches a real connected client, with the patient as its target', async () => {
+    const { nurse, patient, reportPain } = await openWard();
+    const phone = await LiveClient.connect(nurse);
+
+    await reportPain();
+
+    expect(await phone.firstPush()).toMatchObject({
+      title: 'High alert',
+      target: { screen: 'patient', enrolmentId: patient.enrolmentId },
+    });
+  });
+
+  it('happens after a restart between commit and send', async () => {
+    const { nurse, reportPain } = await openWard();
+    await stopSending();
+    await reportPain();
+
+    await server.restart();
+
+    const phone = await LiveClient.connect(nurse, server.url);
+    expect(await phone.firstPush()).toMatchObject({ title: 'High alert' });
+  });
+
+  it('falls back although no job runs, as when a killed process left it locked', async ({
+    onTestFinished,
+  }) => {
+    const { nurse, reportPain } = await openWard();
+    await server.running.app.get(JobRunner).onModuleDestroy();
+    onTestFinished(() => server.restart());
+    await reportPain();
+
+    await server.setClock(server.running.clock.after(45_000).toISOString());
+
+    const sentTo = () => server.running.inbox.messages.map((message) => message.to);
+    await expect.poll(sentTo, { timeout: 20_000 }).toContain(nurse.phone);
+  });
+
+  it('is tried again when the sender fails', async () => {
+    const { nurse, reportPain } = await openWard();
+    await server.setChannelsDown(['push']);
+    await reportPain();
+    await server.setChannelsDown([]);
+
+    await server.advance({ seconds: 10 });
+
+    expect(await server.messagesTo(nurse.id)).toMatchObject([{ title: 'High alert' }]);
+  });
+
+  it('leaves the alert open on the dashboard when the sender fails', async () => {
+    const { nurse, reportPain } = await openWard();
+    await server.setChannelsDown(['push']);
+    await reportPain();
+
+    await server.advance({ minutes: 1 });
+
+    expect(await nurse.dashboard()).toMatchObject([{ openAlerts: { high: 1 } }]);
+  });
+
+  it('stops pushing once the sender has failed for a minute', async () => {
+    const { alert, reportPain } = await openWard();
+    await server.setChannelsDown(['push']);
+    await reportPain();
+    await server.advance({ minutes: 1 });
+    await server.setChannelsDown([]);
+
+    await server.advance({ minutes: 1 });
+
+    expect(await outcomesOf(alert)).toEqual(['push_failed', 'sms']);
+  });
+
+  it.each([
+    [30, 0],
+    [45, 1],
+    [300, 1],
+  ])('has, %i seconds after an unconfirmed push, sent %i SMS', async (seconds, count) => {
+    const { nurse, reportPain } = await openWard();
+    await LiveClient.connect(nurse);
+    await reportPain();
+
+    await server.advance({ seconds });
+
+    expect(await server.messagesTo(nurse.phone)).toHaveLength(count);
+  });
+
+  it('needs no SMS once a phone has shown the push', async () => {
+    const { nurse, alert, reportPain } = await openWard();
+    const phone = await LiveClient.connect(nurse);
+    await reportPain();
+    phone.send({ kind: 'shown', pushId: (await phone.firstPush()).id });
+    await expect.poll(() => outcomesOf(alert), { timeout: 20_000 }).toEqual(['push_shown']);
+
+    await server.advance({ seconds: 45 });
+
+    expect(await server.messagesTo(nurse.phone)).toEqual([]);
+  });
+
+  it('needs no SMS once the alert is acknowledged', async () => {
+    const { nurse, patient, alert, reportPain } = await openWard();
+    await reportPain();
+    await nurse.acknowledge(patient, await alert());
+
+    await server.advance({ seconds: 45 });
+
+    expect(await server.messagesTo(nurse.phone)).toEqual([]);
+  });
+
+  it('keeps the patient and their answer out of the SMS', async () => {
+    const { nurse, reportPain } = await openWard();
+    await reportPain();
+
+    await server.advance({ seconds: 45 });
+
+    const [{ body }] = await server.messagesTo(nurse.phone);
+    expect(body).not.toMatch(/Margaret|pain|9/);
+  });
+
+  it('falls back to e-mail for a nurse with no phone number', async () => {
+    const { nurse, reportPain } = await openWard({ phone: null });
+    await reportPain();
+
+    await server.advance({ seconds: 45 });
+
+    expect(await server.messagesTo(nurse.email)).toMatchObject([{ title: 'High alert' }]);
+  });
+
+  it('falls back to e-mail when the SMS fails', async () => {
+    const { nurse, reportPain } = await openWard();
+    await server.setChannelsDown(['sms']);
+    await reportPain();
+
+    await server.advance({ seconds: 45 });
+
+    expect(await server.messagesTo(nurse.email)).toMatchObject([{ title: 'High alert' }]);
+  });
+
+  it('says so on the alert when both SMS and e-mail fail', async () => {
+    const { alert, reportPain } = await openWard();
+    await server.setChannelsDown(['sms', 'email']);
+    await reportPain();
+
+    await server.advance({ seconds: 45 });
+
+    expect(await outcomesOf(alert)).toEqual(['push_sent', 'fallback_failed']);
+  });
+
+  it('tries a failed fallback again', async () => {
+    const { nurse, reportPain } = await openWard();
+    await server.setChannelsDown(['sms', 'email']);
+    await reportPain();
+    await server.advance({ seconds: 45 });
+    await server.setChannelsDown([]);
+
+    await server.advance({ seconds: 30 });
+
+    expect(await server.messagesTo(nurse.phone)).toHaveLength(1);
+  });
+});
+
+describe('High alert delivery while the nurse is away', () => {
+  async function wardWithCover() {
+    const ward = await openWard({ phone: null });
+    const cover = await ward.clinic.addStaff({ name: 'Priya Raman' });
+    await ward.clinic.addStaff({ role: 'admin', name: 'Samuel Adeyemi' });
+    await ward.nurse.put('/availability', { isAway: true, coverId: cover.id });
+    return { ...ward, cover };
+  }
+
+  it('goes to the cover alone', async () => {
+    const { cover, reportPain } = await wardWithCover();
+
+    await reportPain();
+
+    const pushes = (await server.messages()).filter(({ channel }) => channel === 'push');
+    expect(pushes).toMatchObject([{ to: cover.id }]);
+  });
+
+  it('goes to the admins when no cover is named', async () => {
+    const { nurse, alert, reportPain } = await wardWithCover();
+    await nurse.put('/availability', { isAway: true, coverId: null });
+
+    await reportPain();
+
+    expect((await alert()).calls).toMatchObject([{ name: 'Samuel Adeyemi', reason: 'stand_in' }]);
+  });
+
+  it('goes to the admins when the cover has gone away too', async () => {
+    const { cover, alert, reportPain } = await wardWithCover();
+    await cover.put('/availability', { isAway: true, coverId: null });
+
+    await reportPain();
+
+    expect((await alert()).calls).toMatchObject([{ name: 'Samuel Adeyemi', reason: 'stand_in' }]);
+  });
+});
+
+describe('Alert escalation', () => {
+  async function unacknowledgedAlert() {
+    const ward = await openWard({ phone: null });
+    const admin = await ward.clinic.addStaff({ role: 'admin', name: 'Samuel Adeyemi' });
+    await ward.reportPain();
+    return { ...ward, admin };
+  }
+
+  it('tells the admins after 15 minutes unacknowledged', async () => {
+    const { admin } = await unacknowledgedAlert();
+
+    await server.advance({ minutes: 15 });
+
+    expect(await server.messagesTo(admin.id)).toMatchObject([
+      { title: 'High alert not acknowledged' },
+    ]);
+  });
+
+  it('has not begun after 14 minutes', async () => {
+    const { admin } = await unacknowledgedAlert();
+
+    await server.advance({ minutes: 14 });
+
+    expect(await server.messagesTo(admin.id)).toEqual([]);
+  });
+
+  it('happens once', async () => {
+    const { admin } = await unacknowledgedAlert();
+    await server.advance({ minutes: 15 });
+
+    await server.advance({ minutes: 30 });
+
+    expect(await server.messagesTo(admin.id)).toHaveLength(1);
+  });
+
+  it('is called off by an acknowledgement', async () => {
+    const { admin, nurse, patient, alert } = await unacknowledgedAlert();
+    await nurse.acknowledge(patient, await alert());
+
+    await server.advance({ minutes: 15 });
+
+    expect(await server.messagesTo(admin.id)).toEqual([]);
+  });
+
+  it('counts afresh from a reopening', async () => {
+    const { admin, nurse, patient, alert, reportPain } = await unacknowledgedAlert();
+    await nurse.acknowledge(patient, await alert());
+    await server.advance({ minutes: 10 });
+    await reportPain();
+
+    await server.advance({ minutes: 10 });
+
+    expect(await server.messagesTo(admin.id)).toEqual([]);
+  });
+
+  it('leaves out another provider’s admins', async () => {
+    await unacknowledgedAlert();
+    const outsider = await (await openClinic(server)).addStaff({ role: 'admin' });
+
+    await server.advance({ minutes: 15 });
+
+    expect(await server.messagesTo(outsider.id)).toEqual([]);
+  });
+
+  it('shows on the alert, with who was told and how', async () => {
+    const { alert } = await unacknowledgedAlert();
+    await server.advance({ minutes: 15 });
+
+    await server.advance({ seconds: 45 });
+
+    const steps = [{ outcome: 'push_sent' }, { outcome: 'email' }];
+    expect((await alert()).calls).toMatchObject([
+      { name: 'Nora Lindqvist', reason: 'assigned', steps },
+      { name: 'Samuel Adeyemi', reason: 'escalation', steps },
+    ]);
+  });
+});

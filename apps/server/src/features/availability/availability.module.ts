@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
+import { AvailabilityController } from './availability.controller';
+import { AvailabilityRepository } from './availability.repository';
+import { AvailabilityService } from './availability.service';
+
+@Module({
+  imports: [AlertDeliveryModule],
+  controllers: [AvailabilityController],
+  providers: [AvailabilityRepository, AvailabilityService],
+})
+export class AvailabilityModule {}

@@ -1,0 +1,37 @@
+import type { Availability, AvailabilityRequest } from '@mendalong/shared/contracts/availability';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import { Refusal } from '../../errors/refusal';
+import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
+import { coverNotAvailable } from './availability.reasons';
+import { AvailabilityRepository } from './availability.repository';
+
+@Injectable()
+export class AvailabilityService {
+  constructor(
+    private readonly database: Database,
+    private readonly availability: AvailabilityRepository,
+    private readonly delivery: AlertDeliveryService
+  ) {}
+
+  get(staff: SignedInUser): Promise<Availability> {
+    return this.availability.get(this.database, staff.id);
+  }
+
+  async set(staff: SignedInUser, request: AvailabilityRequest): Promise<void> {
+    const coverId = request.isAway ? request.coverId : null;
+    if (coverId !== null) await this.requireAvailable(staff, coverId);
+    await this.availability.set(this.database, staff.id, { isAway: request.isAway, coverId });
+  }
+
+  sendTestAlert(staff: SignedInUser): Promise<void> {
+    return this.delivery.sendTest(staff.id);
+  }
+
+  private async requireAvailable(staff: SignedInUser, coverId: string): Promise<void> {
+    const { colleagues } = await this.get(staff);
+    const cover = colleagues.find((colleague) => colleague.id === coverId);
+    if (!cover || cover.isAway) throw new Refusal(coverNotAvailable);
+  }
+}

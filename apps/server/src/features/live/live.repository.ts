@@ -1,0 +1,63 @@
+import type { Push } from '@mendalong/shared/contracts/pushes';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import { LIVE_CHANNEL } from './liveEvents';
+
+@Injectable()
+export class LiveRepository {
+  /** Announces, with its id and target, each push that was prepared with these words. */
+  async announcePushes(
+    db: Queryable,
+    { userId, title, body }: Pick<Push, 'userId' | 'title' | 'body'>,
+    now: Date
+  ): Promise<void> {
+    await db.run(
+      `with push as (
+         update pushes set sent_at = $5
+         where user_id = $2 and title = $3 and body = $4 and sent_at is null
+         returning id, user_id as "userId", title, body, target
+       )
+       select pg_notify($1, json_build_object('kind', 'push', 'push', push)::text) from push`,
+      [LIVE_CHANNEL, userId, title, body, now]
+    );
+  }
+
+  async announceChange(db: Queryable, providerId: string): Promise<void> {
+    await db.run('select pg_notify($1, $2)', [LIVE_CHANNEL, { kind: 'changed', providerId }]);
+  }
+
+  async announceChangeTo(db: Queryable, enrolmentId: string): Promise<void> {
+    await db.run(
+      `select pg_notify($1, json_build_object('kind', 'changed', 'providerId', provider_id)::text)
+       from enrolments where id = $2`,
+      [LIVE_CHANNEL, enrolmentId]
+    );
+  }
+
+  unshownPushes(db: Queryable, userIds: string[], sentSince: Date): Promise<Push[]> {
+    return db.rows(
+      `select id, user_id as "userId", title, body, target from pushes
+       where user_id = any($1) and sent_at > $2 and shown_at is null
+       order by sent_at`,
+      [userIds, sentSince]
+    );
+  }
+
+  /** False where the push is someone else's, or had been confirmed before. */
+  async markShown(db: Queryable, userId: string, pushId: string, now: Date): Promise<boolean> {
+    const marked = await db.run(
+      'update pushes set shown_at = $3 where id = $2 and user_id = $1 and shown_at is null',
+      [userId, pushId, now]
+    );
+    return marked > 0;
+  }
+
+  async stillSignedIn(db: Queryable, sessionIds: string[], now: Date): Promise<Set<string>> {
+    const sessions = await db.rows<{ id: string }>(
+      `select sessions.id from sessions join users on users.id = sessions.user_id
+       where sessions.id = any($1) and sessions.expires_at > $2 and users.status = 'active'`,
+      [sessionIds, now]
+    );
+    return new Set(sessions.map((session) => session.id));
+  }
+}

@@ -1,0 +1,100 @@
+import { readFrame, type ServerFrame } from '@mendalong/shared/contracts/live';
+import type { Push } from '@mendalong/shared/contracts/pushes';
+import { HOUR_MS } from '@mendalong/shared/rules/calendar';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database, type Queryable } from '../../database/database';
+import { Clock } from '../../services/clock';
+import { Logger } from '../../services/logger';
+import { Coalescer } from './coalescer';
+import { ConnectedPhones, type ConnectedPhone } from './connectedPhones';
+import { LiveRepository } from './live.repository';
+import { liveEventSchema } from './liveEvents';
+
+const PUSH_LIFETIME_MS = HOUR_MS;
+const BETWEEN_REFRESHES_MS = 3000;
+
+/** Decides what each connected phone is sent. */
+@Injectable()
+export class LiveService {
+  private readonly phones = new ConnectedPhones();
+  private readonly refreshes = new Coalescer(BETWEEN_REFRESHES_MS, (providerId) =>
+    this.sendChange(providerId)
+  );
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly logger: Logger,
+    private readonly live: LiveRepository
+  ) {}
+
+  /** Has the provider's staff fetch their screens again, silently, once `db` has committed. */
+  refreshStaff(db: Queryable, providerId: string): Promise<void> {
+    return this.live.announceChange(db, providerId);
+  }
+
+  /** The same, for the provider that has this enrolment. */
+  refreshStaffOf(db: Queryable, enrolmentId: string): Promise<void> {
+    return this.live.announceChangeTo(db, enrolmentId);
+  }
+
+  async welcome(phone: ConnectedPhone): Promise<void> {
+    this.phones.add(phone);
+    for (const push of await this.unshownPushes([phone])) phone.send({ kind: 'push', push });
+    phone.send({ kind: 'ready' });
+  }
+
+  forget(phone: ConnectedPhone): void {
+    this.phones.remove(phone);
+  }
+
+  async noteShown(user: SignedInUser, pushId: string): Promise<void> {
+    const isNews = await this.live.markShown(this.database, user.id, pushId, this.clock.now());
+    if (isNews && isOnStaff(user.role)) await this.refreshStaff(this.database, user.providerId);
+  }
+
+  async passOn(announcement: string): Promise<void> {
+    const event = readFrame(liveEventSchema, announcement);
+    if (event?.kind === 'changed') this.refreshes.ask(event.providerId);
+    if (event?.kind === 'push') await this.sendPush(event.push);
+  }
+
+  /** Makes up for announcements that this process could not hear. */
+  async catchUp(): Promise<void> {
+    for (const push of await this.unshownPushes(this.phones.all())) await this.sendPush(push);
+    await this.send(this.phones.ofStaff(), { kind: 'changed' });
+  }
+
+  sendHeartbeats(): Promise<void> {
+    return this.send(this.phones.all(), { kind: 'heartbeat' });
+  }
+
+  private unshownPushes(phones: ConnectedPhone[]): Promise<Push[]> {
+    const userIds = phones.map((phone) => phone.user.id);
+    return this.live.unshownPushes(this.database, userIds, this.clock.ago(PUSH_LIFETIME_MS));
+  }
+
+  private sendPush(push: Push): Promise<void> {
+    return this.send(this.phones.ofUser(push.userId), { kind: 'push', push });
+  }
+
+  private sendChange(providerId: string): void {
+    const phones = this.phones.ofStaff().filter(({ user }) => user.providerId === providerId);
+    this.send(phones, { kind: 'changed' }).catch((error: unknown) =>
+      this.logger.error('Live refresh failed', error, { providerId })
+    );
+  }
+
+  /** A sign-in can end in any process at any moment, so it is checked before every frame. */
+  private async send(phones: ConnectedPhone[], frame: ServerFrame): Promise<void> {
+    if (phones.length === 0) return;
+    const sessionIds = phones.map((phone) => phone.user.sessionId);
+    const signedIn = await this.live.stillSignedIn(this.database, sessionIds, this.clock.now());
+    for (const phone of phones) {
+      if (signedIn.has(phone.user.sessionId)) phone.send(frame);
+      else phone.turnAway();
+    }
+  }
+}

@@ -1,0 +1,64 @@
+import { NOT_SIGNED_IN, phoneFrameSchema, readFrame } from '@mendalong/shared/contracts/live';
+import type { WebSocket } from 'ws';
+import type { SessionsService } from '../../access/sessions.service';
+import type { SignedInUser } from '../../access/signedInUser';
+import type { Logger } from '../../services/logger';
+import type { ConnectedPhone } from './connectedPhones';
+import type { LiveService } from './live.service';
+
+const HELLO_WAIT_MS = 15_000;
+const POLICY_VIOLATION = 1008;
+
+/** One WebSocket, from its opening to its closing. It is sent nothing until it has said hello. */
+export class PhoneSocket {
+  private hasSaidHello = false;
+  private user?: SignedInUser;
+
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly live: LiveService,
+    private readonly sessions: SessionsService,
+    private readonly logger: Logger
+  ) {}
+
+  serve(): void {
+    const helloWait = setTimeout(() => {
+      if (!this.hasSaidHello) this.socket.terminate();
+    }, HELLO_WAIT_MS);
+    this.socket.on('close', () => clearTimeout(helloWait));
+    this.socket.on('error', (error) => this.logger.error('Live frame refused', error));
+    this.socket.on('message', (bytes: Buffer) => {
+      this.receive(bytes.toString()).catch((error: unknown) => {
+        this.logger.error('Live connection failed', error);
+        this.socket.terminate();
+      });
+    });
+  }
+
+  private async receive(text: string): Promise<void> {
+    const frame = readFrame(phoneFrameSchema, text);
+    if (frame?.kind === 'hello' && !this.hasSaidHello) {
+      await this.admit(frame.token);
+    } else if (frame?.kind === 'shown' && this.user) {
+      await this.live.noteShown(this.user, frame.pushId);
+    } else {
+      this.socket.close(POLICY_VIOLATION);
+    }
+  }
+
+  private async admit(token: string): Promise<void> {
+    this.hasSaidHello = true;
+    this.user = await this.sessions.userFor(token);
+    if (!this.user) return this.socket.close(NOT_SIGNED_IN);
+    // The phone may have hung up while its token was being looked up.
+    if (this.socket.readyState !== this.socket.OPEN) return;
+
+    const phone: ConnectedPhone = {
+      user: this.user,
+      send: (frame) => this.socket.send(JSON.stringify(frame)),
+      turnAway: () => this.socket.close(NOT_SIGNED_IN),
+    };
+    this.socket.on('close', () => this.live.forget(phone));
+    await this.live.welcome(phone);
+  }
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from './fields';
+
+const callStepSchema = z.object({
+  outcome: z.enum(['push_sent', 'push_shown', 'push_failed', 'sms', 'email', 'fallback_failed']),
+  at: instantSchema,
+});
+export type CallStep = z.infer<typeof callStepSchema>;
+
+/** The telling of one person about a high alert. */
+export const alertCallSchema = z.object({
+  id: idSchema,
+  /** Null once that member of staff has been purged. */
+  name: z.string().nullable(),
+  reason: z.enum(['assigned', 'cover', 'stand_in', 'escalation', 'test']),
+  /** How the push went, and then how the SMS or e-mail went, if one was needed. */
+  steps: z.array(callStepSchema),
+});
+export type AlertCall = z.infer<typeof alertCallSchema>;
+export type CallReason = AlertCall['reason'];

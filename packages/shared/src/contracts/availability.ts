@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { alertCallSchema } from './alertCalls';
+import { idSchema } from './fields';
+
+export const availabilityRequestSchema = z.object({
+  isAway: z.boolean(),
+  /** With none, the admins stand in. */
+  coverId: idSchema.nullable(),
+});
+export type AvailabilityRequest = z.infer<typeof availabilityRequestSchema>;
+
+export const availabilitySchema = availabilityRequestSchema.extend({
+  colleagues: z.array(availabilityRequestSchema.extend({ id: idSchema, name: z.string() })),
+  lastTest: alertCallSchema.nullable(),
+});
+export type Availability = z.infer<typeof availabilitySchema>;
