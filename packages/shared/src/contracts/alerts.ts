@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { alertCallSchema } from './alertCalls';
 import { alertRuleSchema } from './alertRules';
 import { idSchema, instantSchema, requiredNoteSchema } from './fields';
 
@@ -21,6 +22,8 @@ export const alertSchema = z.object({
   createdAt: instantSchema,
   /** Newest first. */
   breaches: z.array(alertBreachSchema),
+  /** Who was told, oldest first. Only a high alert has any. */
+  calls: z.array(alertCallSchema),
   handledByName: z.string().nullable(),
   handledAt: instantSchema.nullable(),
   note: z.string().nullable(),

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
 import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
+import { LiveService } from '../live/live.service';
 import { AlertingRepository, type Cause } from './alerting.repository';
 
 /** Turns breaches of rules into alerts. The caller holds the enrolment's lock. */
@@ -11,7 +12,8 @@ export class AlertingService {
   constructor(
     private readonly clock: Clock,
     private readonly alerts: AlertingRepository,
-    private readonly delivery: AlertDeliveryService
+    private readonly delivery: AlertDeliveryService,
+    private readonly live: LiveService
   ) {}
 
   async raise(tx: Queryable, enrolmentId: string, breaches: Breach[], cause: Cause): Promise<void> {
@@ -23,9 +25,10 @@ export class AlertingService {
     await this.recount(tx, enrolmentId);
   }
 
-  /** Brings the dashboard's counts in line with the enrolment's alerts. */
-  recount(tx: Queryable, enrolmentId: string): Promise<void> {
-    return this.alerts.recount(tx, enrolmentId);
+  /** Brings the dashboard's counts, and the screens that show them, in line with the alerts. */
+  async recount(tx: Queryable, enrolmentId: string): Promise<void> {
+    await this.alerts.recount(tx, enrolmentId);
+    await this.live.refreshStaffOf(tx, enrolmentId);
   }
 
   private async alertFor(tx: Queryable, enrolmentId: string, breach: Breach): Promise<string> {

@@ -18,7 +18,9 @@ export class AlertsRepository {
               handler.name as "handledByName", alert.handled_at as "handledAt", alert.note,
               (select json_agg(json_build_object(
                  'id', id, 'value', value, 'valueLabel', value_label, 'occurredAt', occurred_at
-               ) order by occurred_at desc) from alert_breaches where alert_id = alert.id) as breaches
+               ) order by occurred_at desc) from alert_breaches where alert_id = alert.id) as breaches,
+              (select coalesce(json_agg(report order by began_at, user_id), '[]')
+               from alert_call_reports where alert_id = alert.id) as calls
        from alerts alert
        left join users handler on handler.id = alert.handled_by
        where alert.enrolment_id = $1
