@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module';
 import { AlertsModule } from './features/alerts/alerts.module';
 import { AvailabilityModule } from './features/availability/availability.module';
+import { BroadcastsModule } from './features/broadcasts/broadcasts.module';
 import { ConsentModule } from './features/consent/consent.module';
 import { DashboardModule } from './features/dashboard/dashboard.module';
 import { DraftsModule } from './features/drafts/drafts.module';
@@ -23,6 +24,7 @@ import { UploadsModule } from './features/uploads/uploads.module';
   imports: [
     AccessModule,
     AlertsModule,
+    BroadcastsModule,
     AvailabilityModule,
     ConsentModule,
     DashboardModule,

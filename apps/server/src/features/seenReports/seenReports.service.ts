@@ -20,7 +20,6 @@ export class SeenReportsService {
 
   async list(user: SignedInUser, enrolmentId: string): Promise<SeenReport[]> {
     const space = await this.spaces.read(user, enrolmentId, 'entries');
-    const seenSince = new Date(this.clock.now().getTime() - SHOWN_FOR_MS);
-    return this.reports.latest(this.database, space.enrolmentId, seenSince);
+    return this.reports.latest(this.database, space.enrolmentId, this.clock.ago(SHOWN_FOR_MS));
   }
 }

@@ -20,6 +20,20 @@ export class AuditRepository {
     );
   }
 
+  async appendChanges(
+    db: Queryable,
+    actor: Actor,
+    enrolmentIds: string[],
+    subject: AuditSubject,
+    now: Date
+  ): Promise<void> {
+    await db.run(
+      `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, occurred_at)
+       select $1, $2, unnest($3::uuid[]), 'change', $4, $5`,
+      [actor.providerId, actor.id, enrolmentIds, subject, now]
+    );
+  }
+
   /** Leaves out the patients whom the log already has in a list of this actor's after `since`. */
   async appendListing(
     db: Queryable,

@@ -62,6 +62,16 @@ export class SpacesService {
     });
   }
 
+  /** For one change to a whole list of the provider's patients, which takes no locks. */
+  recordChangeToMany(
+    tx: Queryable,
+    staff: SignedInUser,
+    enrolmentIds: string[],
+    subject: AuditSubject
+  ): Promise<void> {
+    return this.audit.appendChanges(tx, staff, enrolmentIds, subject, this.clock.now());
+  }
+
   /** Runs the work in a transaction. Changes to one enrolment take turns. */
   change<Result>(
     user: SignedInUser,

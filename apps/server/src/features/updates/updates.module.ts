@@ -14,6 +14,7 @@ import { UpdatesService } from './updates.service';
   imports: [SpacesModule, SyncModule, UpdateNoticesModule],
   controllers: [RepliesController, UpdatesController],
   providers: [RepliesRepository, RepliesService, UpdatesRepository, UpdatesService],
+  exports: [UpdatesService],
 })
 export class UpdatesModule implements OnModuleInit {
   constructor(

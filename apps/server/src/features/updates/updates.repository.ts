@@ -9,6 +9,11 @@ import type { Queryable } from '../../database/database';
 import { PAGE_LIMIT, toPage } from '../../database/paging';
 import type { Space } from '../spaces/space';
 
+interface NewUpdate {
+  id: string;
+  enrolmentId: string;
+}
+
 @Injectable()
 export class UpdatesRepository {
   /** The latest activity comes first, though staff get what needs an answer before that. */
@@ -58,22 +63,21 @@ export class UpdatesRepository {
     return update !== undefined;
   }
 
-  /** Returns the ids of the updates that are new. A repeated request makes none. */
-  async add(
+  /** Returns the updates that are new. A repeated request makes none. */
+  add(
     tx: Queryable,
     enrolmentIds: string[],
     authorId: string,
     { clientId, audience, body }: SendUpdateRequest,
     now: Date
-  ): Promise<string[]> {
-    const rows = await tx.rows<{ id: string }>(
+  ): Promise<NewUpdate[]> {
+    return tx.rows(
       `insert into updates (enrolment_id, client_id, author_id, audience, body, created_at)
        select unnest($1::uuid[]), $2, $3, $4, $5, $6
        on conflict (client_id, enrolment_id) do nothing
-       returning id`,
+       returning id, enrolment_id as "enrolmentId"`,
       [enrolmentIds, clientId, authorId, audience, body, now]
     );
-    return rows.map((row) => row.id);
   }
 
   /** A mark from a phone that had an older copy never undoes a later one. */

@@ -6,7 +6,7 @@ import type {
 } from '@mendalong/shared/contracts/updates';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
+import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal, type Reason } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
@@ -34,9 +34,21 @@ export class UpdatesService {
   send(staff: SignedInUser, enrolmentId: string, request: SendUpdateRequest): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'updates', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(episodeEnded);
-      const newIds = await this.updates.add(tx, [enrolmentId], staff.id, request, this.clock.now());
-      await this.notices.announceUpdates(tx, newIds);
+      await this.post(tx, staff, [enrolmentId], request);
     });
+  }
+
+  /** The caller checks access. Returns the enrolments that did not have the update already. */
+  async post(
+    tx: Queryable,
+    staff: SignedInUser,
+    enrolmentIds: string[],
+    request: SendUpdateRequest
+  ): Promise<string[]> {
+    const added = await this.updates.add(tx, enrolmentIds, staff.id, request, this.clock.now());
+    const updateIds = added.map((update) => update.id);
+    await this.notices.announceUpdates(tx, updateIds);
+    return added.map((update) => update.enrolmentId);
   }
 
   async saveRead({ tx, user, space }: Delivery, record: UpdateReadRecord): Promise<Reason | null> {

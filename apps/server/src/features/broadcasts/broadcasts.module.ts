@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { DashboardModule } from '../dashboard/dashboard.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { UpdatesModule } from '../updates/updates.module';
+import { BroadcastsController } from './broadcasts.controller';
+import { BroadcastsRepository } from './broadcasts.repository';
+import { BroadcastsService } from './broadcasts.service';
+
+@Module({
+  imports: [DashboardModule, SpacesModule, UpdatesModule],
+  controllers: [BroadcastsController],
+  providers: [BroadcastsRepository, BroadcastsService],
+})
+export class BroadcastsModule {}

@@ -1,0 +1,55 @@
+import type { BroadcastRequest, Reach } from '@mendalong/shared/contracts/broadcasts';
+import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database, type Queryable } from '../../database/database';
+import { Refusal } from '../../errors/refusal';
+import { DashboardService } from '../dashboard/dashboard.service';
+import { SpacesService } from '../spaces/spaces.service';
+import { UpdatesService } from '../updates/updates.service';
+import { listChanged, listTooLong } from './broadcasts.reasons';
+import { BroadcastsRepository } from './broadcasts.repository';
+
+/** One transaction has to end well within the app's 15-second timeout. */
+const MOST_PATIENTS = 10_000;
+
+/** Sends one update to all in the dashboard's filtered list. Each patient gets a thread of their own. */
+@Injectable()
+export class BroadcastsService {
+  constructor(
+    private readonly database: Database,
+    private readonly broadcasts: BroadcastsRepository,
+    private readonly dashboard: DashboardService,
+    private readonly spaces: SpacesService,
+    private readonly updates: UpdatesService
+  ) {}
+
+  async reach(staff: SignedInUser, filter: DashboardFilter): Promise<Reach> {
+    const enrolmentIds = await this.recipients(this.database, staff, filter);
+    return { patients: enrolmentIds.length };
+  }
+
+  async send(staff: SignedInUser, request: BroadcastRequest): Promise<Reach> {
+    if (request.patients > MOST_PATIENTS) throw new Refusal(listTooLong);
+
+    return this.database.transaction(async (tx) => {
+      const alreadySent = await this.broadcasts.countSent(tx, staff.id, request.clientId);
+      if (alreadySent > 0) return { patients: alreadySent };
+
+      const enrolmentIds = await this.recipients(tx, staff, request.filter);
+      if (enrolmentIds.length !== request.patients) throw new Refusal(listChanged);
+
+      const reachedIds = await this.updates.post(tx, staff, enrolmentIds, request);
+      await this.spaces.recordChangeToMany(tx, staff, reachedIds, 'updates');
+      return { patients: enrolmentIds.length };
+    });
+  }
+
+  private async recipients(
+    db: Queryable,
+    staff: SignedInUser,
+    filter: DashboardFilter
+  ): Promise<string[]> {
+    return this.broadcasts.stillReachable(db, await this.dashboard.idsMatching(db, staff, filter));
+  }
+}
