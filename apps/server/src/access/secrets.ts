@@ -13,6 +13,10 @@ export function newLongCode(): string {
   return newCode('ABCDEFGHJKMNPQRSTUVWXYZ23456789', 8);
 }
 
+export function spacedCode(longCode: string): string {
+  return `${longCode.slice(0, 4)} ${longCode.slice(4)}`;
+}
+
 /** Tokens and codes are stored only in this form. */
 export function hashSecret(secret: string): Buffer {
   return createHash('sha256').update(secret).digest();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { newPasswordSchema } from './auth';
+import { longCodeSchema } from './codes';
 import { dateSchema, idSchema, instantSchema, problem, requiredLineSchema } from './fields';
 import { brandingSchema, profileSchema } from './profile';
 
@@ -9,12 +10,7 @@ export type Channel = z.infer<typeof channelSchema>;
 export const invitePurposeSchema = z.enum(['patient', 'carer', 'staff']);
 export type InvitePurpose = z.infer<typeof invitePurposeSchema>;
 
-export const inviteLookupSchema = z.object({
-  code: z
-    .string(problem('required'))
-    .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
-    .regex(/^[A-Z0-9]{8}$/, problem('inviteCodeInvalid')),
-});
+export const inviteLookupSchema = z.object({ code: longCodeSchema });
 export type InviteLookup = z.infer<typeof inviteLookupSchema>;
 
 export const invitePreviewSchema = z.object({

@@ -35,6 +35,64 @@ it('voids a code after three wrong dates of birth', async () => {
   expect((await tryRedeem(invitation)).body.reason).toBe('Ask your care team for a new invite.');
 });
 
+it('signs in one of two people who redeem a code at once', async () => {
+  const { invitation } = await invited();
+
+  const replies = await Promise.all([tryRedeem(invitation), tryRedeem(invitation)]);
+
+  expect(replies.map(({ body }) => body.outcome ?? body.code).sort()).toEqual([
+    'invite_used',
+    'signed_in',
+  ]);
+});
+
+it('tries only three of ten wrong dates of birth sent at once', async () => {
+  const { invitation } = await invited();
+  const guesses = Array.from({ length: 10 }, (_unused, year) => `194${year}-01-01`);
+
+  await Promise.all(guesses.map((dateOfBirth) => tryRedeem(invitation, { dateOfBirth })));
+
+  expect(await server.sql('select state, wrong_birth_dates from invites')).toEqual([
+    { state: 'revoked', wrong_birth_dates: 3 },
+  ]);
+});
+
+it('waits for the enrolment before it locks the invite, so a resend cannot deadlock with it', async () => {
+  const { invitation } = await invited();
+  const waiting = `select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const { redemption } = await server.running.database.transaction(async (resend) => {
+    await resend.run('select from enrolments for no key update');
+    const started = tryRedeem(invitation);
+    await expect.poll(() => server.sql(waiting), { timeout: 15_000 }).not.toEqual([]);
+    await resend.run('select from invites for update nowait');
+    return { redemption: started };
+  });
+
+  expect((await redemption).status).toBe(200);
+});
+
+it('gives a returning patient a second space once they sign in and accept', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const secondKnee = await clinic.invite({ email: patient.email, stageDay: -5 });
+
+  const { profile } = (await patient.post('/invites/accept', secondKnee)).body;
+
+  expect(profile.spaces).toMatchObject([
+    { enrolmentId: secondKnee.enrolmentId, status: 'active' },
+    { enrolmentId: patient.enrolmentId },
+  ]);
+});
+
+it('lets no other account accept a patient’s invite', async () => {
+  const { clinic, invitation } = await invited();
+
+  const reply = await (await clinic.patient()).post('/invites/accept', invitation);
+
+  expect(reply.body.code).toBe('invite_for_someone_else');
+});
+
 it('revokes the earlier code when the invite is resent', async () => {
   const { clinic, invitation } = await invited();
 

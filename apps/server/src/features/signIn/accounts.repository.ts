@@ -5,6 +5,8 @@ import type { Queryable } from '../../database/database';
 export interface Account {
   id: string;
   role: Role;
+  /** Whichever of its e-mail address and phone number the account was found by. */
+  address: string;
   passwordHash: string;
   provider: Branding;
 }
@@ -12,15 +14,24 @@ export interface Account {
 @Injectable()
 export class AccountsRepository {
   /** One address may have an account at each of several providers. */
-  findActive(db: Queryable, addresses: string[], providerId?: string): Promise<Account[]> {
+  findActive(db: Queryable, addresses: string[]): Promise<Account[]> {
     return db.rows(
-      `select users.id, users.role, users.password_hash as "passwordHash", to_json(branding) as provider
+      `select users.id, users.role, users.password_hash as "passwordHash", to_json(branding) as provider,
+              case when users.email = any($1) then users.email else users.phone end as address
        from users join provider_brandings branding on branding.id = users.provider_id
        where (users.email = any($1) or users.phone = any($1))
          and users.status = 'active'
-         and ($2::uuid is null or users.provider_id = $2)
        order by branding.name`,
-      [addresses, providerId]
+      [addresses]
     );
+  }
+
+  /** Keeps the password from changing until the commit. False if it has changed already. */
+  async holdPassword(tx: Queryable, { id, passwordHash }: Account): Promise<boolean> {
+    const held = await tx.first(
+      'select id from users where id = $1 and password_hash = $2 for share',
+      [id, passwordHash]
+    );
+    return held !== undefined;
   }
 }

@@ -30,10 +30,13 @@ export class AttemptsService {
   /** Signing in at one provider is no failure at another, where the same address has an account. */
   async settle(tried: Account[], proven: Account[]): Promise<void> {
     for (const account of tried) {
-      const keyHash = hashSecret(account.id);
-      if (proven.includes(account)) await this.attempts.clear(this.database, keyHash);
-      else await this.attempts.giveBack(this.database, keyHash);
+      if (proven.includes(account)) await this.clear(account.id);
+      else await this.attempts.giveBack(this.database, hashSecret(account.id));
     }
+  }
+
+  clear(accountId: string): Promise<void> {
+    return this.attempts.clear(this.database, hashSecret(accountId));
   }
 
   forgetOld(): Promise<void> {

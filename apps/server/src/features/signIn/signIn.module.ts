@@ -1,25 +1,52 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
+import { MessagingModule } from '../messaging/messaging.module';
 import { ProfileModule } from '../profile/profile.module';
 import { ProvidersModule } from '../providers/providers.module';
+import { RateLimitsModule } from '../rateLimits/rateLimits.module';
+import { UsersModule } from '../users/users.module';
 import { AccountsRepository } from './accounts.repository';
+import { AccountsService } from './accounts.service';
 import { AttemptsRepository } from './attempts.repository';
 import { AttemptsService } from './attempts.service';
+import { sendCodeJob } from './codes.jobs';
+import { CodesRepository } from './codes.repository';
+import { CodesService } from './codes.service';
+import { FamiliarNetworksRepository } from './familiarNetworks.repository';
+import { GateService } from './gate.service';
+import { PasswordResetController } from './passwordReset.controller';
+import { PasswordResetService } from './passwordReset.service';
 import { SignInController } from './signIn.controller';
 import { SignInService } from './signIn.service';
 
 @Module({
-  imports: [ProfileModule, ProvidersModule],
-  controllers: [SignInController],
-  providers: [AccountsRepository, AttemptsRepository, AttemptsService, SignInService],
+  imports: [MessagingModule, ProfileModule, ProvidersModule, RateLimitsModule, UsersModule],
+  controllers: [PasswordResetController, SignInController],
+  providers: [
+    AccountsRepository,
+    AccountsService,
+    AttemptsRepository,
+    AttemptsService,
+    CodesRepository,
+    CodesService,
+    FamiliarNetworksRepository,
+    GateService,
+    PasswordResetService,
+    SignInService,
+  ],
 })
 export class SignInModule implements OnModuleInit {
   constructor(
     private readonly runner: JobRunner,
-    private readonly attempts: AttemptsService
+    private readonly attempts: AttemptsService,
+    private readonly codes: CodesService,
+    private readonly gate: GateService
   ) {}
 
   onModuleInit(): void {
+    this.runner.handle(sendCodeJob, (order) => this.codes.send(order));
+    this.runner.repeat('forget_expired_codes', EVERY_HOUR, () => this.codes.forgetExpired());
+    this.runner.repeat('forget_old_networks', EVERY_HOUR, () => this.gate.forgetOldNetworks());
     this.runner.repeat('forget_old_sign_in_attempts', EVERY_HOUR, () => this.attempts.forgetOld());
   }
 }

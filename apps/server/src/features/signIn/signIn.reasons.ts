@@ -13,3 +13,17 @@ export const accountLocked: Reason = {
   en: 'Too many tries. Signing in is locked for 15 minutes.',
   es: 'Demasiados intentos. El acceso queda bloqueado durante 15 minutos.',
 };
+
+export const wrongCode: Reason = {
+  status: 401,
+  code: 'wrong_code',
+  en: 'That code is wrong or has run out. Check the newest message, or ask for a new code.',
+  es: 'Ese código es incorrecto o ha caducado. Revise el último mensaje o pida otro código.',
+};
+
+export const notAnAddress: Reason = {
+  status: 400,
+  code: 'not_an_address',
+  en: 'We cannot send a code there. Check it, and give a phone number with its area code.',
+  es: 'No podemos enviar un código ahí. Revíselo y, si es un teléfono, incluya el prefijo.',
+};

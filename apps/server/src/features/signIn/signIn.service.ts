@@ -1,70 +1,63 @@
 import type { LoginReply, LoginRequest } from '@mendalong/shared/contracts/auth';
-import { normalisePhone } from '@mendalong/shared/rules/phoneNumbers';
+import type { VerifyCodeRequest } from '@mendalong/shared/contracts/codes';
 import { Injectable } from '@nestjs/common';
 import { SessionsService } from '../../access/sessions.service';
 import { Database } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
 import { ProfileService } from '../profile/profile.service';
-import { ProvidersRepository } from '../providers/providers.repository';
 import { imitatePasswordCheck, isPasswordRight } from '../users/passwords';
 import { AccountsRepository, type Account } from './accounts.repository';
-import { AttemptsService } from './attempts.service';
-import { accountLocked, wrongCredentials } from './signIn.reasons';
+import { CodesService } from './codes.service';
+import { GateService } from './gate.service';
+import { askWhichProvider, chosenAccount } from './providerChoice';
+import { wrongCode, wrongCredentials } from './signIn.reasons';
 
 @Injectable()
 export class SignInService {
   constructor(
     private readonly database: Database,
     private readonly accounts: AccountsRepository,
-    private readonly attempts: AttemptsService,
+    private readonly codes: CodesService,
+    private readonly gate: GateService,
     private readonly profiles: ProfileService,
-    private readonly providers: ProvidersRepository,
     private readonly sessions: SessionsService
   ) {}
 
-  async withPassword({ identifier, password, providerId }: LoginRequest): Promise<LoginReply> {
-    const accounts = await this.accountsToTry(identifier, providerId);
-    if (accounts.length === 0) await imitatePasswordCheck(password);
+  async withPassword(request: LoginRequest, network: string): Promise<LoginReply> {
+    const { identifier, password, providerId } = request;
+    const attempt = await this.gate.begin(identifier, network);
+    if (attempt.accounts.length === 0 && !attempt.networkRefusal) {
+      await imitatePasswordCheck(password);
+    }
 
     const proven: Account[] = [];
-    for (const account of accounts) {
-      if (await isPasswordRight(account.passwordHash, password)) proven.push(account);
+    for (const candidate of attempt.accounts) {
+      if (await isPasswordRight(candidate.passwordHash, password)) proven.push(candidate);
     }
-    if (proven.length === 0) throw new Refusal(wrongCredentials);
+    await this.gate.finish(attempt, proven, wrongCredentials);
 
-    await this.attempts.settle(accounts, proven);
-    return this.admit(proven);
+    const account = chosenAccount(proven, providerId);
+    if (!account) return askWhichProvider(proven);
+    const token = await this.database.transaction(async (tx) => {
+      // A reset signs every phone out, also one that was just then giving the old password.
+      if (!(await this.accounts.holdPassword(tx, account))) throw new Refusal(wrongCredentials);
+      return this.sessions.start(tx, account);
+    });
+    return this.profiles.welcome(token);
   }
 
-  /** Counts an attempt against each account first, so that guesses sent at once cannot outrun the lock. */
-  private async accountsToTry(identifier: string, providerId?: string): Promise<Account[]> {
-    const addresses = await this.storedSpellings(identifier);
-    const accounts = await this.accounts.findActive(this.database, addresses, providerId);
-    if (accounts.length === 0) {
-      if (await this.attempts.take(addresses[0] ?? identifier)) return [];
-      throw new Refusal(accountLocked);
-    }
+  async withCode(request: VerifyCodeRequest, network: string): Promise<LoginReply> {
+    const { phone, code, providerId } = request;
+    const attempt = await this.gate.begin(phone, network);
+    const proven = await this.codes.provenAmong(attempt.accounts, 'sign_in', code);
+    await this.gate.finish(attempt, proven, wrongCode);
 
-    const unlocked: Account[] = [];
-    for (const account of accounts) {
-      if (await this.attempts.take(account.id)) unlocked.push(account);
-    }
-    if (unlocked.length === 0) throw new Refusal(accountLocked);
-    return unlocked;
-  }
-
-  /** The provider is not known yet, so a national number is read by every provider's country. */
-  private async storedSpellings(identifier: string): Promise<string[]> {
-    if (identifier.includes('@')) return [identifier.toLowerCase()];
-    const countries = await this.providers.countriesInUse(this.database);
-    return countries.flatMap((country) => normalisePhone(identifier, country) ?? []).sort();
-  }
-
-  private async admit(proven: Account[]): Promise<LoginReply> {
-    const [account] = proven;
-    if (!account || proven.length > 1) {
-      return { outcome: 'choose_provider', providers: proven.map(({ provider }) => provider) };
-    }
-    return this.profiles.welcome(await this.sessions.start(this.database, account));
+    const account = chosenAccount(proven, providerId);
+    if (!account) return askWhichProvider(proven);
+    const token = await this.database.transaction(async (tx) => {
+      await this.codes.spend(tx, account, 'sign_in', code);
+      return this.sessions.start(tx, account);
+    });
+    return this.profiles.welcome(token);
   }
 }

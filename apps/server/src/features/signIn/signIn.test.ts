@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
@@ -45,6 +46,28 @@ describe('the lock', () => {
     await fail(nurse.email, 5);
 
     expect((await logIn(nurse.email)).status).toBe(423);
+  });
+
+  it('tries only five of ten wrong passwords sent at once', async () => {
+    const { nurse } = await openClinic(server);
+
+    const replies = await Promise.all(
+      Array.from({ length: 10 }, () => logIn(nurse.email, 'a wrong password'))
+    );
+
+    expect(replies.map(({ status }) => status).sort()).toEqual([
+      ...Array(5).fill(401),
+      ...Array(5).fill(423),
+    ]);
+  });
+
+  it('holds whichever provider is named, or naming one would show where the account is', async () => {
+    const { nurse } = await openClinic(server);
+    await fail(nurse.email, 5);
+
+    const request = { identifier: nurse.email, password: PASSWORD, providerId: randomUUID() };
+
+    expect((await server.visitor.post('/auth/login', request)).status).toBe(423);
   });
 
   it('lifts after 15 minutes', async () => {

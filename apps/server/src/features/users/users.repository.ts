@@ -78,6 +78,10 @@ export class UsersRepository {
     return changed === 1;
   }
 
+  async setPassword(db: Queryable, userId: string, passwordHash: string): Promise<void> {
+    await db.run('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
+  }
+
   /** An address that staff left empty stays as it was. */
   async makePatient(
     db: Queryable,

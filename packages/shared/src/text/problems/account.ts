@@ -15,10 +15,11 @@ export const accountProblems = {
     en: 'Enter the phone number to send the invite to.',
     es: 'Escriba el teléfono al que enviar la invitación.',
   },
-  inviteCodeInvalid: {
+  longCodeInvalid: {
     en: 'The code has 8 letters and numbers.',
     es: 'El código tiene 8 letras y números.',
   },
+  smsCodeInvalid: { en: 'The code has 6 digits.', es: 'El código tiene 6 cifras.' },
   passwordTooShort: { en: 'Use at least 10 characters.', es: 'Use al menos 10 caracteres.' },
   passwordTooLong: { en: 'Use at most 128 characters.', es: 'Use 128 caracteres como máximo.' },
 };

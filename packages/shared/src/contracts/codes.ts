@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { loginRequestSchema, newPasswordSchema } from './auth';
+import { problem, requiredLineSchema } from './fields';
+
+const typedCodeSchema = z
+  .string(problem('required'))
+  .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase());
+
+/** The code in an invite, or for a forgotten password. */
+export const longCodeSchema = typedCodeSchema.regex(/^[A-Z0-9]{8}$/, problem('longCodeInvalid'));
+
+export const signInOptionsSchema = z.object({ offersSms: z.boolean() });
+export type SignInOptions = z.infer<typeof signInOptionsSchema>;
+
+export const smsCodeRequestSchema = z.object({ phone: requiredLineSchema });
+export type SmsCodeRequest = z.infer<typeof smsCodeRequestSchema>;
+
+export const verifyCodeRequestSchema = smsCodeRequestSchema.extend({
+  code: typedCodeSchema.regex(/^\d{6}$/, problem('smsCodeInvalid')),
+  providerId: loginRequestSchema.shape.providerId,
+});
+export type VerifyCodeRequest = z.infer<typeof verifyCodeRequestSchema>;
+
+export const resetCodeRequestSchema = loginRequestSchema.pick({ identifier: true });
+export type ResetCodeRequest = z.infer<typeof resetCodeRequestSchema>;
+
+export const resetPasswordRequestSchema = loginRequestSchema.extend({
+  code: longCodeSchema,
+  password: newPasswordSchema,
+});
+export type ResetPasswordRequest = z.infer<typeof resetPasswordRequestSchema>;
