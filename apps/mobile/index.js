@@ -9,6 +9,8 @@ import { nativeReminders } from './src/services/reminders/nativeReminders';
 import { nativeSecureStore } from './src/services/secureStore/nativeSecureStore';
 import { nativeStorage } from './src/services/storage/nativeStorage';
 import { nativeSystem } from './src/services/system/nativeSystem';
+import { nativeVideoFiles } from './src/services/videoFiles/nativeVideoFiles';
+import { NativeVideoPlayer } from './src/services/videoPlayer/NativeVideoPlayer';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
@@ -22,6 +24,8 @@ const device = {
   secureStore: nativeSecureStore,
   storage: nativeStorage,
   system: nativeSystem,
+  videoFiles: nativeVideoFiles,
+  VideoPlayer: NativeVideoPlayer,
 };
 
 registerRootComponent(() => createElement(App, { device }));

@@ -6,10 +6,12 @@ import { nativeCrypto } from '../src/services/crypto/nativeCrypto';
 import type { DeviceServices } from '../src/services/deviceServices';
 import { createNativeNetwork } from '../src/services/network/nativeNetwork';
 import { nativeSystem } from '../src/services/system/nativeSystem';
+import { BrowserVideoPlayer } from './standIns/BrowserVideoPlayer';
 import { StandInHaptics } from './standIns/haptics';
 import { StandInReminders } from './standIns/reminders';
 import { StandInSecureStore, StandInStorage } from './standIns/storage';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
+import { StandInVideoFiles } from './standIns/videoFiles';
 
 // Browser tests point each tab at a server of their own.
 const apiUrl = sessionStorage.getItem('apiUrl') ?? 'http://localhost:3000';
@@ -24,6 +26,8 @@ const device: DeviceServices = {
   reminders: new StandInReminders(),
   secureStore: new StandInSecureStore(sessionStorage),
   storage: new StandInStorage(sessionStorage),
+  videoFiles: new StandInVideoFiles(),
+  VideoPlayer: BrowserVideoPlayer,
   system: {
     ...nativeSystem,
     // A link opens once, as on a phone, rather than again on every reload.

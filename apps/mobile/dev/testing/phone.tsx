@@ -3,6 +3,7 @@ import type { TestServer } from '@mendalong/server/dev/testing/testServer';
 import { act, render, type RenderResult } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
 import { App } from '../../src/App';
+import { NativeVideoPlayer } from '../../src/services/videoPlayer/NativeVideoPlayer';
 import { createStores, type Stores } from '../../src/store/createStores';
 import { StandInHaptics } from '../standIns/haptics';
 import { StandInNetwork } from '../standIns/network';
@@ -11,6 +12,7 @@ import { StandInReminders } from '../standIns/reminders';
 import { StandInSecureStore, StandInStorage } from '../standIns/storage';
 import { StandInSystem } from '../standIns/system';
 import { TypedDatePicker } from '../standIns/TypedDatePicker';
+import { StandInVideoFiles } from '../standIns/videoFiles';
 import { Signal, type Reception } from './signal';
 
 const phonesInUse: Phone[] = [];
@@ -26,6 +28,8 @@ export class Phone {
     reminders: new StandInReminders(),
     secureStore: new StandInSecureStore(),
     storage: new StandInStorage(),
+    videoFiles: new StandInVideoFiles(),
+    VideoPlayer: NativeVideoPlayer,
     system: new StandInSystem(),
   };
   private app?: RenderResult;

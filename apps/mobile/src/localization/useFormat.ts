@@ -12,6 +12,8 @@ export interface Format {
   dateTime: (instant: string | Date) => string;
   time: (instant: string | Date) => string;
   number: (value: number) => string;
+  /** 42 kB, or 3.5 MB */
+  fileSize: (bytes: number) => string;
   /** A dash for null. */
   percent: (percent: number | null) => string;
   /** "Day 3", or "3 days to go" before the start. */
@@ -48,6 +50,10 @@ export function createFormat(locale: string, t: TFunction): Format {
     dateTime: (instant) => dateTimes.format(new Date(instant)),
     time: (instant) => times.format(new Date(instant)),
     number: (value) => numbers.format(value),
+    fileSize: (bytes) =>
+      bytes < 1_000_000
+        ? t('video.kilobytes', { amount: numbers.format(Math.ceil(bytes / 1000)) })
+        : t('video.megabytes', { amount: numbers.format(Math.round(bytes / 100_000) / 10) }),
     percent: (percent) => (percent === null ? '—' : t('common.percent', { percent })),
     stageDay: (day) =>
       day >= 1 ? t('common.day', { day }) : t('common.daysToGo', { count: 1 - day }),

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentScreen } from '../features/assessments/screens/AssessmentScreen';
+import { LibraryItemScreen } from '../features/library/screens/LibraryItemScreen';
 import { UnsentEntriesScreen } from '../features/outbox/screens/UnsentEntriesScreen';
 import { TaskDetailScreen } from '../features/tasks/screens/TaskDetailScreen';
 import { UpdateThreadScreen } from '../features/updates/screens/UpdateThreadScreen';
@@ -33,6 +34,11 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="Assessment"
             component={AssessmentScreen}
             options={({ route }) => ({ title: route.params.assessment.title })}
+          />
+          <Stack.Screen
+            name="LibraryItem"
+            component={LibraryItemScreen}
+            options={({ route }) => ({ title: t(`library.kind.${route.params.kind}`) })}
           />
           <Stack.Screen
             name="UnsentEntries"

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../features/account/screens/AccountScreen';
+import { LibraryScreen } from '../features/library/screens/LibraryScreen';
 import { TodayScreen } from '../features/today/screens/TodayScreen';
 import { useUnreadCount } from '../features/updates/readState';
 import { UpdatesScreen } from '../features/updates/screens/UpdatesScreen';
@@ -24,6 +25,11 @@ export function MemberTabs(): ReactElement {
         name="Today"
         component={TodayScreen}
         options={tab(t('today.title'), 'sunny-outline', 'sunny')}
+      />
+      <Tabs.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={tab(t('library.title'), 'book-outline', 'book')}
       />
       <Tabs.Screen
         name="Updates"

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertHistoryScreen } from '../features/alerts/screens/AlertHistoryScreen';
+import { PatientEducationScreen } from '../features/education/screens/PatientEducationScreen';
 import { EnrolPatientScreen } from '../features/enrol/screens/EnrolPatientScreen';
 import { PatientAnswersScreen } from '../features/patient/screens/PatientAnswersScreen';
 import { PatientDetailScreen } from '../features/patient/screens/PatientDetailScreen';
@@ -50,6 +51,11 @@ export function StaffNavigator(): ReactElement {
           name="PatientThread"
           component={PatientThreadScreen}
           options={{ title: t('updates.thread') }}
+        />
+        <Stack.Screen
+          name="PatientEducation"
+          component={PatientEducationScreen}
+          options={{ title: t('education.title') }}
         />
         <Stack.Screen
           name="AlertHistory"

@@ -1,3 +1,4 @@
+import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -25,6 +26,7 @@ export type AccountRoutes = {
 
 export type MemberTabRoutes = {
   Today: undefined;
+  Library: undefined;
   Updates: undefined;
   Account: undefined;
 };
@@ -33,6 +35,7 @@ export type MemberRoutes = {
   MemberTabs: NavigatorScreenParams<MemberTabRoutes>;
   TaskDetail: { task: Task; askedAt: number };
   Assessment: { assessment: PendingAssessment };
+  LibraryItem: { itemId: string; kind: LibraryItem['kind'] };
   UnsentEntries: undefined;
   UpdateThread: { updateId: string };
 };
@@ -49,6 +52,7 @@ export type StaffRoutes = {
   PatientDetail: OfPatient;
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
+  PatientEducation: OfPatient;
   PatientUpdates: OfPatient;
   PatientThread: OfPatient & { updateId: string };
   AlertHistory: OfPatient;

@@ -6,6 +6,8 @@ import type { Reminders } from './reminders/reminders';
 import type { SecureStore } from './secureStore/secureStore';
 import type { Storage } from './storage/storage';
 import type { System } from './system/system';
+import type { VideoFiles } from './videoFiles/videoFiles';
+import type { VideoPlayer } from './videoPlayer/videoPlayer';
 
 /** Everything that the app needs from the phone. The entry point hands it in. */
 export interface DeviceServices {
@@ -18,4 +20,6 @@ export interface DeviceServices {
   secureStore: SecureStore;
   storage: Storage;
   system: System;
+  videoFiles: VideoFiles;
+  VideoPlayer: VideoPlayer;
 }

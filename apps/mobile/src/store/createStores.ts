@@ -4,6 +4,7 @@ import { Vault } from '../services/storage/vault';
 import { createCacheStore, type CacheStore } from './cache';
 import { createConnectionStore, type ConnectionStore } from './connection';
 import { createDailyReminderStore, type DailyReminderStore } from './dailyReminder';
+import { createDownloadsStore, type DownloadsStore } from './downloads';
 import { createOutboxStore, type OutboxStore } from './outbox';
 import { OutboxSender } from './outboxSender';
 import { createSessionStore, type SessionStore } from './session';
@@ -14,6 +15,7 @@ export interface Stores {
   cache: CacheStore;
   connection: ConnectionStore;
   dailyReminder: DailyReminderStore;
+  downloads: DownloadsStore;
   outbox: OutboxStore;
   sender: OutboxSender;
   session: SessionStore;
@@ -36,6 +38,7 @@ export function createStores(device: DeviceServices): Stores {
 
   const cache = createCacheStore(device, api, vault);
   const dailyReminder = createDailyReminderStore(device, vault);
+  const downloads = createDownloadsStore(device, api);
   const outbox = createOutboxStore(device, vault);
   const sender = new OutboxSender(device, api, outbox);
 
@@ -45,14 +48,19 @@ export function createStores(device: DeviceServices): Stores {
         connection.getState().load(),
         cache.getState().load(),
         dailyReminder.getState().load(userId),
+        downloads.getState().load(),
         outbox.getState().load(userId),
       ]);
     },
     async close() {
       outbox.getState().unload();
-      await Promise.all([cache.getState().clear(), dailyReminder.getState().clear()]);
+      await Promise.all([
+        cache.getState().clear(),
+        dailyReminder.getState().clear(),
+        downloads.getState().clear(),
+      ]);
     },
   });
 
-  return { device, api, cache, connection, dailyReminder, outbox, sender, session };
+  return { device, api, cache, connection, dailyReminder, downloads, outbox, sender, session };
 }

@@ -3,7 +3,14 @@ import type { Stores } from './createStores';
 const TICK_MS = 30_000;
 
 /** Ties the stores to the phone's signal, clock and links. Returns a function that undoes it. */
-export function keepInTouch({ device, cache, connection, sender, session }: Stores): () => void {
+export function keepInTouch({
+  device,
+  cache,
+  connection,
+  downloads,
+  sender,
+  session,
+}: Stores): () => void {
   const catchUp = (): void => {
     connection.getState().tick();
     cache.getState().markStale();
@@ -23,6 +30,10 @@ export function keepInTouch({ device, cache, connection, sender, session }: Stor
     device.system.onReturnToApp(catchUp),
     device.system.onLink((url) => session.getState().openLink(url)),
     device.network.watch((isOnline) => connection.getState().setOffline(!isOnline)),
+    session.subscribe(({ profile }) => {
+      const enrolmentIds = profile?.spaces.map((space) => space.enrolmentId);
+      if (enrolmentIds) void downloads.getState().keepOnlySpaces(enrolmentIds);
+    }),
     connection.subscribe((state, before) => {
       if (before.isOffline && !state.isOffline) catchUp();
     }),

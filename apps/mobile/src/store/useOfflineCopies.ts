@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { libraryQuery } from '../services/api/library';
 import type { Query } from '../services/api/query';
 import { planQuery, todayQuery } from '../services/api/today';
 import { memberUpdatesQuery } from '../services/api/updates';
@@ -12,6 +13,7 @@ function offlineQueries(enrolmentId: string): Query<unknown>[] {
   return [
     todayQuery(enrolmentId),
     planQuery(enrolmentId),
+    libraryQuery(enrolmentId),
     pageAt(memberUpdatesQuery(enrolmentId), 0),
   ];
 }

@@ -1,4 +1,9 @@
-import type { ContentMarkRecord, ContentQuestion, LibraryItem } from '../contracts/library';
+import type {
+  ContentMarkRecord,
+  ContentQuestion,
+  LibraryItem,
+  VideoFile,
+} from '../contracts/library';
 
 const ACCENTS = /[\u0300-\u036f]/g;
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)\S/i;
@@ -21,6 +26,12 @@ export function searchLibrary(items: LibraryItem[], search: string): LibraryItem
 /** Any other scheme could start another app, or an action in this one. */
 export function isSafeLink(url: string): boolean {
   return SAFE_LINK.test(url);
+}
+
+/** Each file once, though several items may share it. */
+export function videosIn(items: LibraryItem[]): VideoFile[] {
+  const videos = items.flatMap((item) => item.video ?? []);
+  return [...new Map(videos.map((video) => [video.fileName, video])).values()];
 }
 
 export function isUnanswered({ answer }: ContentQuestion): boolean {

@@ -5,8 +5,8 @@ export const education = translated({
     title: 'Information',
     heading: 'Does the patient hold the information?',
     understoodOf: '{{understood}} of {{total}} understood',
-    questions_one: '1 question',
-    questions_other: '{{count}} questions',
+    questions_one: '1 question is waiting',
+    questions_other: '{{count}} questions are waiting',
     status: {
       not_opened: 'Not opened',
       opened: 'Opened',
@@ -28,8 +28,8 @@ export const education = translated({
     title: 'Información',
     heading: '¿Tiene el paciente la información?',
     understoodOf: 'Entendidos: {{understood}} de {{total}}',
-    questions_one: '1 pregunta',
-    questions_other: '{{count}} preguntas',
+    questions_one: '1 pregunta sin responder',
+    questions_other: '{{count}} preguntas sin responder',
     status: {
       not_opened: 'Sin abrir',
       opened: 'Abierto',

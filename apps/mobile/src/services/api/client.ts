@@ -39,6 +39,12 @@ export class ApiClient {
     return this.request({ method: 'DELETE', url });
   }
 
+  /** For the phone's own player and downloader, which make their requests themselves. */
+  addressOf(url: string): { uri: string; headers: Record<string, string> } {
+    const { token } = this.caller.identity();
+    return { uri: this.http.getUri({ url }), headers: { Authorization: `Bearer ${token}` } };
+  }
+
   private async request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
     const { token, language } = this.caller.identity();
     const headers = { 'Accept-Language': language, Authorization: token && `Bearer ${token}` };

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
+import { EducationLink } from '../../education/components/EducationLink';
 
 export function RecordLinks({ enrolmentId }: { enrolmentId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <RowGroup label={t('patient.record')}>
+      <EducationLink enrolmentId={enrolmentId} />
       <Row
         icon="checkbox-outline"
         title={t('patient.tasks')}

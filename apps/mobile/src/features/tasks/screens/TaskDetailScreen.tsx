@@ -13,6 +13,7 @@ import { useToast } from '../../../components/ui/Toast';
 import { useFormat } from '../../../localization/useFormat';
 import { useCanMakeEntries } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
+import { TaskContent } from '../../library/components/TaskContent';
 import { ExerciseSteps } from '../components/ExerciseSteps';
 import { TaskForm } from '../components/TaskForm';
 import { useTask } from '../useTask';
@@ -44,6 +45,7 @@ export function TaskDetailScreen({ route }: Props): ReactElement {
         <Text variant="title">{task.title}</Text>
         {task.instructions !== '' && <Text>{task.instructions}</Text>}
       </Stack>
+      {task.content && <TaskContent itemId={task.content.id} />}
       {task.content && (
         <ExerciseSteps steps={task.content.steps} repetitions={task.content.repetitions} />
       )}

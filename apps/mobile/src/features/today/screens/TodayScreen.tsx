@@ -4,6 +4,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
 import { GetHelpCard } from '../../help/components/GetHelpCard';
+import { NewContent } from '../../library/components/NewContent';
 import { NewestUpdate } from '../../updates/components/NewestUpdate';
 import { AllSet } from '../components/AllSet';
 import { Greeting } from '../components/Greeting';
@@ -37,6 +38,7 @@ export function TodayScreen(): ReactElement {
         <Pending source={current} title={t('today.notDownloaded')} />
       )}
       <NewestUpdate />
+      <NewContent />
       <GetHelpCard />
     </Screen>
   );

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  wordsSchema,
+  type ContentQuestion,
+  type EducationItem,
+} from '@mendalong/shared/contracts/library';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { FormText } from '../../../components/ui/formFields';
+import { GroupLabel } from '../../../components/ui/RowGroup';
+import { Sheet } from '../../../components/ui/Sheet';
+import { useToast } from '../../../components/ui/Toast';
+import { answerQuestion } from '../../../services/api/library';
+import { useCache, useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+import { Article } from '../../library/components/Article';
+import { QuestionAndAnswer } from '../../library/components/QuestionAndAnswer';
+import { ExerciseSteps } from '../../tasks/components/ExerciseSteps';
+
+export interface AskedAbout {
+  item: EducationItem;
+  question: ContentQuestion;
+}
+
+interface Props extends AskedAbout {
+  enrolmentId: string;
+  onClose: () => void;
+}
+
+export function AnswerSheet({ enrolmentId, item, question, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const showToast = useToast();
+  const markStale = useCache((cache) => cache.markStale);
+  const form = useForm({ resolver: zodResolver(wordsSchema), defaultValues: { words: '' } });
+  const submit = useSubmit(form, async (answer) => {
+    await answerQuestion(api, enrolmentId, question.id, answer).finally(markStale);
+    showToast(t('education.markedAnswered'));
+    onClose();
+  });
+
+  return (
+    <Sheet title={item.title} holdsInput={form.formState.isDirty} onClose={onClose}>
+      <QuestionAndAnswer question={question} />
+      <FormText
+        control={form.control}
+        name="words"
+        label={t('education.answerLabel')}
+        hint={t('education.answerHint')}
+        multiline
+      />
+      <ActionButton label={t('education.markAnswered')} action={submit} />
+      <GroupLabel>{t('education.whatTheySee')}</GroupLabel>
+      <Article markdown={item.body} />
+      <ExerciseSteps steps={item.steps} repetitions={item.repetitions} />
+    </Sheet>
+  );
+}

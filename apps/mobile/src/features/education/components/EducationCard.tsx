@@ -1,0 +1,65 @@
+import type {
+  ContentQuestion,
+  ContentStatus,
+  EducationItem,
+} from '@mendalong/shared/contracts/library';
+import { isUnanswered } from '@mendalong/shared/rules/library';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import type { IconName } from '../../../components/ui/Icon';
+import { Wrap } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import type { Tone } from '../../../theme/theme';
+import { QuestionAndAnswer } from '../../library/components/QuestionAndAnswer';
+import { CONTENT_ICONS } from '../../library/contentIcons';
+
+const LOOKS: Record<ContentStatus, { icon: IconName; tone: Tone }> = {
+  not_opened: { icon: 'eye-off-outline', tone: 'neutral' },
+  opened: { icon: 'eye-outline', tone: 'info' },
+  understood: { icon: 'checkmark-done', tone: 'success' },
+  question: { icon: 'help-circle-outline', tone: 'warning' },
+};
+
+interface Props {
+  item: EducationItem;
+  onAnswer: (question: ContentQuestion) => void;
+}
+
+export function EducationCard({ item, onAnswer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      <Row
+        icon={CONTENT_ICONS[item.kind]}
+        title={item.title}
+        caption={t('education.released', { date: format.date(item.releasedOn) })}
+      />
+      <Wrap $gap="xs">
+        <Badge {...LOOKS[item.status]} label={t(`education.status.${item.status}`)} />
+        {item.statusChangedAt !== null && item.status !== 'question' && (
+          <Text variant="small" ink="secondary">
+            {format.dateTime(item.statusChangedAt)}
+          </Text>
+        )}
+      </Wrap>
+      {item.openedByCarers.length > 0 && (
+        <Text variant="small" ink="secondary">
+          {t('education.openedByCarers', { names: item.openedByCarers.join(', ') })}
+        </Text>
+      )}
+      {item.questions.map((question) => (
+        <QuestionAndAnswer key={question.id} question={question}>
+          {isUnanswered(question) && (
+            <Button small label={t('education.answer')} onPress={() => onAnswer(question)} />
+          )}
+        </QuestionAndAnswer>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Text } from '../../../components/ui/Text';
+import { educationQuery } from '../../../services/api/library';
+import { useServerData } from '../../../store/useServerData';
+import { AnswerSheet, type AskedAbout } from '../components/AnswerSheet';
+import { EducationCard } from '../components/EducationCard';
+import { countUnderstood } from '../countUnderstood';
+
+type Props = StaticScreenProps<{ enrolmentId: string }>;
+
+export function PatientEducationScreen({ route }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { enrolmentId } = route.params;
+  const education = useServerData(educationQuery(enrolmentId));
+  const [answering, setAnswering] = useState<AskedAbout | null>(null);
+
+  const { understood, total } = countUnderstood(education.data ?? []);
+  const summary = t('education.understoodOf', { understood, total });
+  const header = total > 0 && (
+    <Card $gap="xs">
+      <Text variant="subheading">{t('education.heading')}</Text>
+      <Text ink="secondary">{summary}</Text>
+      <ProgressBar label={summary} fraction={understood / total} />
+    </Card>
+  );
+
+  return (
+    <>
+      <ListScreen
+        source={education}
+        header={header}
+        keyOf={(item) => item.id}
+        renderItem={(item) => (
+          <EducationCard item={item} onAnswer={(question) => setAnswering({ item, question })} />
+        )}
+        empty={
+          <EmptyState
+            icon="book-outline"
+            title={t('education.emptyTitle')}
+            body={t('education.emptyBody')}
+          />
+        }
+      />
+      {answering && (
+        <AnswerSheet enrolmentId={enrolmentId} {...answering} onClose={() => setAnswering(null)} />
+      )}
+    </>
+  );
+}

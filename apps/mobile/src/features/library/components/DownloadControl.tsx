@@ -1,0 +1,50 @@
+import type { VideoFile } from '@mendalong/shared/contracts/library';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Badge } from '../../../components/ui/Badge';
+import { Spread } from '../../../components/ui/layout';
+import { useFormat } from '../../../localization/useFormat';
+import { useSpace, useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { useDownload } from '../useDownload';
+import { DownloadProgress } from './DownloadProgress';
+
+export function DownloadControl({ video }: { video: VideoFile }): ReactElement {
+  const { t } = useTranslation();
+  const { downloads } = useStores();
+  const { enrolmentId } = useSpace();
+  const size = useFormat().fileSize(video.bytes);
+  const download = useDownload(video);
+  const remove = useAction(() => downloads.getState().remove(enrolmentId, video));
+
+  if (download?.status === 'running') {
+    return (
+      <DownloadProgress
+        receivedBytes={download.receivedBytes}
+        bytes={video.bytes}
+        onCancel={remove.run}
+      />
+    );
+  }
+  if (download?.status === 'saved') {
+    return (
+      <Spread $gap="xxs">
+        <Badge tone="success" icon="checkmark" label={t('video.onPhone', { size })} />
+        <ActionButton small variant="plain" label={t('video.remove')} action={remove} />
+      </Spread>
+    );
+  }
+  return (
+    <ActionButton
+      small
+      variant="tinted"
+      icon="download-outline"
+      label={t('video.download', { size })}
+      action={{
+        run: () => void downloads.getState().start(enrolmentId, video),
+        failure: download?.status === 'failed' ? t('video.failed') : undefined,
+      }}
+    />
+  );
+}

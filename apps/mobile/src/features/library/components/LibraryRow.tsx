@@ -1,0 +1,64 @@
+import type { LibraryItem } from '@mendalong/shared/contracts/library';
+import { hasUnseenAnswer, isUnanswered } from '@mendalong/shared/rules/library';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
+import { Card } from '../../../components/ui/Card';
+import { Icon, IconTile, type IconName } from '../../../components/ui/Icon';
+import { Fill, Inline, Stack, Wrap } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import type { Tone } from '../../../theme/theme';
+import { CONTENT_ICONS } from '../contentIcons';
+import { useDownload } from '../useDownload';
+
+type Standing = 'new' | 'read' | 'seen' | 'understood' | 'asked' | 'answered';
+
+const LOOKS: Record<Standing, { icon: IconName; tone: Tone }> = {
+  new: { icon: 'sparkles-outline', tone: 'info' },
+  read: { icon: 'checkmark', tone: 'neutral' },
+  seen: { icon: 'checkmark', tone: 'neutral' },
+  understood: { icon: 'checkmark-done', tone: 'success' },
+  asked: { icon: 'help-circle-outline', tone: 'warning' },
+  answered: { icon: 'chatbubble-outline', tone: 'info' },
+};
+
+function standingOf(item: LibraryItem): Standing {
+  if (hasUnseenAnswer(item)) return 'answered';
+  if (item.questions.some(isUnanswered)) return 'asked';
+  if (item.isUnderstood) return 'understood';
+  if (!item.isRead) return 'new';
+  return item.kind === 'video' ? 'seen' : 'read';
+}
+
+export function LibraryRow({ item }: { item: LibraryItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDownloaded = useDownload(item.video)?.status === 'saved';
+  const standing = standingOf(item);
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('LibraryItem', { itemId: item.id, kind: item.kind })}
+    >
+      <Card>
+        <Inline>
+          <IconTile name={CONTENT_ICONS[item.kind]} />
+          <Fill>
+            <Stack $gap="xxs">
+              <Text variant="strong">{item.title}</Text>
+              <Wrap $gap="xs">
+                <Text variant="small" ink="secondary">
+                  {t(isDownloaded ? 'video.downloaded' : `library.kind.${item.kind}`)}
+                </Text>
+                <Badge {...LOOKS[standing]} label={t(`library.mark.${standing}`)} />
+              </Wrap>
+            </Stack>
+          </Fill>
+          <Icon name="chevron-forward" ink="caption" size={20} />
+        </Inline>
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ContentQuestion, LibraryItem } from '@mendalong/shared/contracts/library';
+import { isUnanswered } from '@mendalong/shared/rules/library';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Stack } from '../../../components/ui/layout';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
+import { useUnsentEntry } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { useMark } from '../useLibrary';
+import { AskSheet } from './AskSheet';
+import { QuestionAndAnswer } from './QuestionAndAnswer';
+
+export function Understanding({ item }: { item: LibraryItem }): ReactElement {
+  const { t } = useTranslation();
+  const mark = useMark(item);
+  const understand = useAction(() => mark('understood'));
+  const [isAsking, setAsking] = useState(false);
+
+  return (
+    <Card>
+      <Stack $gap="xxs">
+        <Text variant="subheading">{t('library.isItClear')}</Text>
+        <Text variant="small" ink="secondary">
+          {t('library.isItClearHint')}
+        </Text>
+      </Stack>
+      {item.questions.filter(isUnanswered).map((question) => (
+        <WaitingQuestion key={question.id} question={question} />
+      ))}
+      {item.isUnderstood ? (
+        <Notice tone="success" message={t('library.understoodNotice')} />
+      ) : (
+        <ActionButton
+          variant={item.kind === 'article' ? 'filled' : 'tinted'}
+          icon="checkmark-done"
+          label={t('library.understand')}
+          action={understand}
+        />
+      )}
+      <Button
+        variant="tinted"
+        icon="help-circle-outline"
+        label={t('library.ask')}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && <AskSheet item={item} onClose={() => setAsking(false)} />}
+    </Card>
+  );
+}
+
+function WaitingQuestion({ question }: { question: ContentQuestion }): ReactElement {
+  const { t } = useTranslation();
+  const isUnsent = useUnsentEntry(question.id) !== undefined;
+  return (
+    <QuestionAndAnswer question={question}>
+      <Text variant="label" ink={isUnsent ? 'warning' : 'success'} aria-live="polite">
+        {t(isUnsent ? 'library.questionUnsent' : 'library.questionWaiting')}
+      </Text>
+    </QuestionAndAnswer>
+  );
+}

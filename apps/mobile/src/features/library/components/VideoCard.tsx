@@ -1,0 +1,105 @@
+import type { LibraryItem, VideoFile } from '@mendalong/shared/contracts/library';
+import { captionAt, parseCaptions } from '@mendalong/shared/rules/captions';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Card } from '../../../components/ui/Card';
+import { Stack } from '../../../components/ui/layout';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
+import { videoOnServer } from '../../../services/api/library';
+import type { VideoSource } from '../../../services/videoPlayer/videoPlayer';
+import { downloadName } from '../../../store/downloads';
+import { useConnection, useSpace, useStores } from '../../../store/hooks';
+import { useDownload } from '../useDownload';
+import { useMarkOpened } from '../useLibrary';
+import { DownloadControl } from './DownloadControl';
+import { Picture, VideoPoster } from './VideoPoster';
+
+/** Uses no data until Play is pressed, and none at all once the video is downloaded. */
+export function VideoCard({ item, video }: { item: LibraryItem; video: VideoFile }): ReactElement {
+  const { t } = useTranslation();
+  const { api, device } = useStores();
+  const { enrolmentId } = useSpace();
+  const markOpened = useMarkOpened(item);
+  const isDownloaded = useDownload(video)?.status === 'saved';
+  const canPlay = useConnection(({ isOffline }) => isDownloaded || !isOffline);
+  // Chosen once, so that a download which finishes meanwhile does not restart the video.
+  const [source, setSource] = useState<VideoSource | null>(null);
+  const [hasFailed, setFailed] = useState(false);
+
+  // Stops the sound when another screen covers this one.
+  useFocusEffect(useCallback(() => () => setSource(null), []));
+
+  function play(): void {
+    markOpened();
+    setFailed(false);
+    if (isDownloaded) setSource({ uri: device.videoFiles.uriOf(downloadName(enrolmentId, video)) });
+    else setSource(videoOnServer(api, video));
+  }
+
+  function fail(): void {
+    setFailed(true);
+    setSource(null);
+  }
+
+  return (
+    <Frame>
+      {source && <Playback source={source} webVtt={item.captions} onError={fail} />}
+      {!source && canPlay && <VideoPoster onPlay={play} />}
+      <Below>
+        {!source && !canPlay && <Notice tone="info" message={t('video.needsSignal')} />}
+        {hasFailed && canPlay && <Notice tone="error" message={t('video.playFailed')} />}
+        <DownloadControl video={video} />
+      </Below>
+    </Frame>
+  );
+}
+
+interface PlaybackProps {
+  source: VideoSource;
+  webVtt: string;
+  onError: () => void;
+}
+
+/** The app draws the captions: given a caption file, the iOS player shows nothing of a silent video. */
+function Playback({ source, webVtt, onError }: PlaybackProps): ReactElement {
+  const { VideoPlayer } = useStores().device;
+  const captions = useMemo(() => parseCaptions(webVtt), [webVtt]);
+  const [caption, setCaption] = useState('');
+  return (
+    <>
+      <Picture>
+        <VideoPlayer
+          source={source}
+          onTime={(seconds) => setCaption(captionAt(captions, seconds))}
+          onError={onError}
+        />
+      </Picture>
+      {captions.length > 0 && (
+        <CaptionStrip>
+          <Text variant="strong" centered>
+            {caption}
+          </Text>
+        </CaptionStrip>
+      )}
+    </>
+  );
+}
+
+const Frame = styled(Card)`
+  gap: 0;
+  padding: 0;
+  overflow: hidden;
+`;
+
+const Below = styled(Stack)`
+  padding: ${({ theme }) => theme.space.sm}px;
+`;
+
+const CaptionStrip = styled(Below)`
+  min-height: ${({ theme }) => 2 * (theme.type.strong.line + theme.space.sm)}px;
+  justify-content: center;
+  background-color: ${({ theme }) => theme.colors.field};
+`;

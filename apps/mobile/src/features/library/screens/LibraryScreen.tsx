@@ -1,0 +1,77 @@
+import { searchLibrary, videosIn } from '@mendalong/shared/rules/library';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Stack } from '../../../components/ui/layout';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { GroupLabel } from '../../../components/ui/RowGroup';
+import { Text } from '../../../components/ui/Text';
+import { TextField } from '../../../components/ui/TextField';
+import { useConnection, useSpace, useStores } from '../../../store/hooks';
+import { useRefreshInView } from '../../../store/useServerData';
+import { DownloadAllCard } from '../components/DownloadAllCard';
+import { LibraryRow } from '../components/LibraryRow';
+import { useLibrary } from '../useLibrary';
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { downloads } = useStores();
+  const { enrolmentId } = useSpace();
+  const { data: items, failure, refresh } = useLibrary();
+  const isOffline = useConnection((connection) => connection.isOffline);
+  const [search, setSearch] = useState('');
+  useRefreshInView(refresh);
+
+  useEffect(() => {
+    if (items) void downloads.getState().keepOnlyVideos(enrolmentId, videosIn(items));
+  }, [downloads, enrolmentId, items]);
+
+  const header = (
+    <>
+      <Text variant="title">{t('library.title')}</Text>
+      <TextField
+        label={t('library.search')}
+        value={search}
+        onChange={setSearch}
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        returnKeyType="search"
+      />
+      {items && search === '' && <DownloadAllCard videos={videosIn(items)} />}
+    </>
+  );
+  const noMatch = (
+    <EmptyState
+      icon="search-outline"
+      title={t('library.noMatchTitle')}
+      body={t('library.noMatchBody')}
+    >
+      <Button variant="tinted" label={t('library.clearSearch')} onPress={() => setSearch('')} />
+    </EmptyState>
+  );
+  const nothingYet = (
+    <EmptyState icon="book-outline" title={t('library.emptyTitle')} body={t('library.emptyBody')} />
+  );
+
+  return (
+    <ListScreen
+      source={{
+        data: items && searchLibrary(items, search),
+        // Reading with no signal is ordinary here, and the banner already says that there is none.
+        failure: items && isOffline ? undefined : failure,
+        refresh,
+      }}
+      header={header}
+      empty={search === '' ? nothingYet : noMatch}
+      keyOf={(item) => item.id}
+      renderItem={(item, previous) => (
+        <Stack $gap="xs">
+          {item.stage.id !== previous?.stage.id && <GroupLabel>{item.stage.name}</GroupLabel>}
+          <LibraryRow item={item} />
+        </Stack>
+      )}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import type { VideoFile } from '@mendalong/shared/contracts/library';
+import { useStore } from 'zustand';
+import { downloadName, type Download } from '../../store/downloads';
+import { useSpace, useStores } from '../../store/hooks';
+
+export function useDownload(video: VideoFile | null): Download | undefined {
+  const { enrolmentId } = useSpace();
+  return useStore(useStores().downloads, ({ byName }) =>
+    video ? byName[downloadName(enrolmentId, video)] : undefined
+  );
+}

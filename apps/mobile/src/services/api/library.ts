@@ -1,0 +1,33 @@
+import {
+  educationSchema,
+  librarySchema,
+  type VideoFile,
+  type Words,
+} from '@mendalong/shared/contracts/library';
+import type { VideoSource } from '../videoPlayer/videoPlayer';
+import type { ApiClient } from './client';
+import { defineQuery, withParams } from './query';
+
+export const libraryQuery = defineQuery({
+  schema: librarySchema,
+  url: (enrolmentId: string) => withParams('/library', { enrolmentId }),
+  keepOffline: true,
+});
+
+export const educationQuery = defineQuery({
+  schema: educationSchema,
+  url: (enrolmentId: string) => `/enrolments/${enrolmentId}/education`,
+});
+
+export function answerQuestion(
+  api: ApiClient,
+  enrolmentId: string,
+  questionId: string,
+  answer: Words
+): Promise<void> {
+  return api.post(`/enrolments/${enrolmentId}/education/questions/${questionId}/answer`, answer);
+}
+
+export function videoOnServer(api: ApiClient, { fileName }: VideoFile): VideoSource {
+  return api.addressOf(`/videos/${fileName}`);
+}
