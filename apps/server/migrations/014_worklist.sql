@@ -17,5 +17,11 @@ create index users_search on users using gin (search_text gin_trgm_ops);
 -- Released for a start date that has since moved. It is hidden until its day comes again.
 alter table content_releases add column is_withdrawn boolean not null default false;
 
+-- A row for each reply, and each item with a question, that waits for staff.
+create view awaited_answers as
+select enrolment_id from update_replies where needs_answer
+union all
+select enrolment_id from content_releases where needs_answer;
+
 create index audit_log_listings on audit_log (actor_id, enrolment_id, occurred_at)
   where subject = 'worklist';

@@ -6,6 +6,7 @@ import { BroadcastsModule } from './features/broadcasts/broadcasts.module';
 import { ConsentModule } from './features/consent/consent.module';
 import { DashboardModule } from './features/dashboard/dashboard.module';
 import { DraftsModule } from './features/drafts/drafts.module';
+import { DischargeModule } from './features/discharge/discharge.module';
 import { EnrolmentsModule } from './features/enrolments/enrolments.module';
 import { HealthModule } from './features/health/health.module';
 import { JoinModule } from './features/join/join.module';
@@ -29,6 +30,7 @@ import { UploadsModule } from './features/uploads/uploads.module';
     ConsentModule,
     DashboardModule,
     DraftsModule,
+    DischargeModule,
     EnrolmentsModule,
     HealthModule,
     JoinModule,

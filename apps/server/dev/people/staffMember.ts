@@ -40,6 +40,22 @@ export class StaffMember extends Person {
     return this.post(`/enrolments/${enrolmentId}/stage`, { stageId });
   }
 
+  changeStartDate({ enrolmentId }: Enrolled, startDate: string): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/start-date`, { startDate });
+  }
+
+  pause({ enrolmentId }: Enrolled): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/pause`);
+  }
+
+  resume({ enrolmentId }: Enrolled): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/resume`);
+  }
+
+  discharge({ enrolmentId }: Enrolled): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/discharge`);
+  }
+
   async firstPage<Item>(path: string, query?: object): Promise<Item[]> {
     const { items } = await bodyOf(this.get<Page<Item>>(path, query));
     return items;

@@ -1,14 +1,23 @@
 import { z } from 'zod';
 import { languageSchema } from '../text/language';
 import { inviteeSchema } from './invitee';
-import { dateSchema, idSchema } from './fields';
-import { inviteStatusSchema } from './invites';
+import {
+  dateSchema,
+  emailSchema,
+  idSchema,
+  lineSchema,
+  problem,
+  requiredLineSchema,
+} from './fields';
+import { channelSchema, inviteStatusSchema } from './invites';
 import { stageSchema } from './pathways';
 import { enrolmentStatusSchema } from './spaces';
 import { passedOverTaskSchema } from './tasks';
 
 export const enrolRequestSchema = inviteeSchema.safeExtend({
   dateOfBirth: dateSchema,
+  /** The patient's number in the provider's own records. */
+  recordNumber: lineSchema.optional(),
   language: languageSchema.default('en'),
   pathwayId: idSchema,
   startDate: dateSchema,
@@ -22,10 +31,14 @@ export const patientDetailSchema = z.object({
   enrolmentId: idSchema,
   name: z.string(),
   dateOfBirth: dateSchema,
+  recordNumber: z.string().nullable(),
+  language: languageSchema,
   email: z.string().nullable(),
   phone: z.string().nullable(),
   status: enrolmentStatusSchema,
+  dischargedOn: dateSchema.nullable(),
   pathwayName: z.string(),
+  assignedStaffId: idSchema,
   assignedStaffName: z.string(),
   startDate: dateSchema,
   stageDay: z.int(),
@@ -34,12 +47,33 @@ export const patientDetailSchema = z.object({
   /** Staff moved the patient here, and they stay until staff move them again. */
   isHeld: z.boolean(),
   hasHoldRunOut: z.boolean(),
+  isPaused: z.boolean(),
+  /** A reply or a question waits for staff. */
+  needsAnswer: z.boolean(),
   adherencePct: z.int().nullable(),
   invite: inviteStatusSchema.nullable(),
   passedOverTasks: z.array(passedOverTaskSchema),
 });
 export type PatientDetail = z.infer<typeof patientDetailSchema>;
 
-/** Null returns the patient to the schedule. */
-export const moveStageRequestSchema = z.object({ stageId: idSchema.nullable() });
-export type MoveStageRequest = z.infer<typeof moveStageRequestSchema>;
+/** With no channel, the invite goes the way that the last one went. */
+export const resendInviteRequestSchema = z.object({ channel: channelSchema.optional() });
+export type ResendInviteRequest = z.infer<typeof resendInviteRequestSchema>;
+
+export const correctDetailsRequestSchema = z
+  .object({
+    name: requiredLineSchema,
+    dateOfBirth: dateSchema,
+    recordNumber: lineSchema,
+    language: languageSchema,
+    email: emailSchema,
+    phone: lineSchema,
+  })
+  .refine(({ email, phone }) => email !== '' || phone !== '', {
+    path: ['email'],
+    ...problem('emailOrPhoneNeeded'),
+  });
+export type CorrectDetailsRequest = z.infer<typeof correctDetailsRequestSchema>;
+
+export const reassignRequestSchema = z.object({ staffId: idSchema });
+export type ReassignRequest = z.infer<typeof reassignRequestSchema>;

@@ -25,6 +25,8 @@ export const todaySchema = daySchema.extend({
   enrolmentId: idSchema,
   stages: z.array(stageSchema),
   isPaused: z.boolean(),
+  /** After a discharge nobody is monitoring, and the space can be read until this instant. */
+  archivesAt: instantSchema.nullable(),
   adherencePct: z.int().nullable(),
   /** With this patient's own thresholds. The phone judges them for advice alone. */
   rules: z.array(alertRuleSchema),

@@ -26,10 +26,14 @@ export class AlertDeliveryService {
   async begin(tx: Queryable, alertId: string): Promise<void> {
     await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_AFTER_MS));
     await this.calls.endEarlier(tx, alertId);
-    const onDuty = await this.responders.onDuty(tx, alertId);
-    if (onDuty) await this.calls.place(tx, { alertId, ...onDuty });
-    else await this.callAdmins(tx, alertId, 'stand_in');
-    await this.jobs.add(tx, pushAlertJob, {});
+    await this.callOnDuty(tx, alertId);
+  }
+
+  /** Tells whoever has just taken a patient over. It does not put the escalation off. */
+  async handOver(tx: Queryable, enrolmentId: string): Promise<void> {
+    for (const { id } of await this.responders.unacknowledgedHighAlerts(tx, enrolmentId)) {
+      await this.callOnDuty(tx, id);
+    }
   }
 
   /** Takes the path of a real alert, short of escalation. */
@@ -51,6 +55,13 @@ export class AlertDeliveryService {
         await this.callAdmins(tx, alertId, 'escalation');
       }
     });
+  }
+
+  private async callOnDuty(tx: Queryable, alertId: string): Promise<void> {
+    const onDuty = await this.responders.onDuty(tx, alertId);
+    if (onDuty) await this.calls.place(tx, { alertId, ...onDuty });
+    else await this.callAdmins(tx, alertId, 'stand_in');
+    await this.jobs.add(tx, pushAlertJob, {});
   }
 
   private async callAdmins(

@@ -23,6 +23,13 @@ export class RespondersRepository {
     );
   }
 
+  unacknowledgedHighAlerts(db: Queryable, enrolmentId: string): Promise<{ id: string }[]> {
+    return db.rows(
+      `select id from alerts where enrolment_id = $1 and state = 'open' and severity = 'high'`,
+      [enrolmentId]
+    );
+  }
+
   /** Away or not: there is nobody after them. */
   admins(db: Queryable, alertId: string): Promise<{ userId: string }[]> {
     return db.rows(

@@ -55,11 +55,7 @@ const MATCHING = `
         end
     and case $8::text
           when 'alerts' then has_alerts
-          when 'unanswered' then enrolment.id = any(array(
-            select enrolment_id from update_replies where needs_answer
-            union
-            select enrolment_id from content_releases where needs_answer
-          ))
+          when 'unanswered' then enrolment.id = any(array(select enrolment_id from awaited_answers))
           when 'invited' then enrolment.status = 'invited'
           when 'silent' then enrolment.status = 'active' and not is_paused and quiet_since <= $9
           else true
@@ -141,26 +137,21 @@ export class DashboardRepository {
               enrolment.adherence_pct as "adherencePct",
               json_build_object('high', high_alerts, 'medium', medium_alerts, 'low', low_alerts) as "openAlerts",
               has_unacknowledged_high as "hasUnacknowledgedHigh",
-              education.has_question
-                or exists (select from update_replies where enrolment_id = enrolment.id and needs_answer)
-                as "needsAnswer",
+              exists (select from awaited_answers where enrolment_id = enrolment.id) as "needsAnswer",
               case when enrolment.status = 'active' and not is_paused and $2::date - quiet_since >= $3
                 then $2::date - quiet_since end as "silentDays",
-              json_build_object('released', education.released, 'understood', education.understood) as education
+              to_json(education) as education
        from unnest($1::uuid[]) with ordinality as listed (id, position)
        join enrolments enrolment on enrolment.id = listed.id
        join enrolment_states state on state."enrolmentId" = listed.id
        join users patient on patient.id = enrolment.patient_id
        join pathways pathway on pathway.id = enrolment.pathway_id
        cross join lateral (
-         select count(item.id) as released,
-                count(item.id) filter (where release.status = 'understood') as understood,
-                coalesce(bool_or(release.needs_answer), false) as has_question
+         select count(*) as released, count(*) filter (where release.status = 'understood') as understood
          from content_releases release
-         left join content_items item
+         join content_items item
            on item.version_id = pathway.version_id and item.id = release.content_item_id
-          and not release.is_withdrawn
-         where release.enrolment_id = enrolment.id
+         where release.enrolment_id = enrolment.id and not release.is_withdrawn
        ) education
        order by listed.position`,
       [enrolmentIds, today, SILENT_AFTER_DAYS]

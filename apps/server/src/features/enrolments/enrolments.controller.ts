@@ -1,8 +1,10 @@
 import {
   enrolledSchema,
   enrolRequestSchema,
+  resendInviteRequestSchema,
   type Enrolled,
   type EnrolRequest,
+  type ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
 import { Body, Controller, Post } from '@nestjs/common';
 import { Allow, STAFF } from '../../access/access';
@@ -30,8 +32,9 @@ export class EnrolmentsController {
   @RepliesWithNothing()
   resendInvite(
     @CurrentUser() staff: SignedInUser,
-    @IdParam('enrolmentId') enrolmentId: string
+    @IdParam('enrolmentId') enrolmentId: string,
+    @Body({ schema: resendInviteRequestSchema }) request: ResendInviteRequest
   ): Promise<void> {
-    return this.enrolments.resendInvite(staff, enrolmentId);
+    return this.enrolments.resendInvite(staff, enrolmentId, request);
   }
 }

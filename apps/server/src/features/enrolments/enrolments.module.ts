@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { InvitesModule } from '../invites/invites.module';
 import { PathwaysModule } from '../pathways/pathways.module';
+import { PatientsModule } from '../patients/patients.module';
 import { PlanningModule } from '../planning/planning.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { UsersModule } from '../users/users.module';
@@ -9,7 +10,14 @@ import { EnrolmentsRepository } from './enrolments.repository';
 import { EnrolmentsService } from './enrolments.service';
 
 @Module({
-  imports: [InvitesModule, PathwaysModule, PlanningModule, SpacesModule, UsersModule],
+  imports: [
+    InvitesModule,
+    PathwaysModule,
+    PatientsModule,
+    PlanningModule,
+    SpacesModule,
+    UsersModule,
+  ],
   controllers: [EnrolmentsController],
   providers: [EnrolmentsRepository, EnrolmentsService],
 })

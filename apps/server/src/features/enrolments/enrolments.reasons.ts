@@ -13,3 +13,10 @@ export const noInviteNeeded: Reason = {
   en: 'This patient is no longer waiting for an invite.',
   es: 'Este paciente ya no está pendiente de una invitación.',
 };
+
+export const noAddress: Reason = {
+  status: 409,
+  code: 'no_address',
+  en: 'This patient cannot be reached that way. Correct their details first.',
+  es: 'No se puede contactar con este paciente por esa vía. Corrija antes sus datos.',
+};

@@ -1,4 +1,8 @@
-import type { Enrolled, EnrolRequest } from '@mendalong/shared/contracts/enrolments';
+import type {
+  Enrolled,
+  EnrolRequest,
+  ResendInviteRequest,
+} from '@mendalong/shared/contracts/enrolments';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
@@ -8,11 +12,12 @@ import { InvalidInput, Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { InvitesService } from '../invites/invites.service';
 import { PathwaysRepository } from '../pathways/pathways.repository';
+import { CorrectionsRepository } from '../patients/corrections.repository';
 import { PlanningService } from '../planning/planning.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { ContactsService } from '../users/contacts.service';
 import { UsersRepository, type KnownUser } from '../users/users.repository';
-import { alreadyEnrolled, noInviteNeeded } from './enrolments.reasons';
+import { alreadyEnrolled, noAddress, noInviteNeeded } from './enrolments.reasons';
 import { EnrolmentsRepository } from './enrolments.repository';
 
 const nameOrder = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
@@ -23,6 +28,7 @@ export class EnrolmentsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly contacts: ContactsService,
+    private readonly corrections: CorrectionsRepository,
     private readonly enrolments: EnrolmentsRepository,
     private readonly invites: InvitesService,
     private readonly pathways: PathwaysRepository,
@@ -40,6 +46,9 @@ export class EnrolmentsService {
       if (!isOffered) throw new Refusal(notFound);
 
       const userId = await this.accountFor(tx, staff.providerId, request);
+      if (request.recordNumber) {
+        await this.corrections.setRecordNumber(tx, userId, request.recordNumber);
+      }
       const enrolmentId = await this.enrolments.insert(
         tx,
         staff,
@@ -61,12 +70,20 @@ export class EnrolmentsService {
     });
   }
 
-  resendInvite(staff: SignedInUser, enrolmentId: string): Promise<void> {
+  resendInvite(
+    staff: SignedInUser,
+    enrolmentId: string,
+    request: ResendInviteRequest
+  ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'invite', async (tx, space) => {
       const target = { userId: space.patientId, enrolmentId };
       const earlier = await this.invites.latest(tx, target);
       if (!earlier || space.status !== 'invited') throw new Refusal(noInviteNeeded);
-      await this.invites.issue(tx, { ...target, purpose: 'patient', channel: earlier.channel });
+
+      const channel = request.channel ?? earlier.channel;
+      const { email, phone } = await this.users.get(tx, space.patientId);
+      if (!(channel === 'email' ? email : phone)) throw new Refusal(noAddress);
+      await this.invites.issue(tx, { ...target, purpose: 'patient', channel });
     });
   }
 

@@ -61,6 +61,20 @@ export class InvitesRepository {
     ]);
   }
 
+  async revokeUnusedInto(db: Queryable, enrolmentId: string): Promise<void> {
+    await db.run(
+      `update invites set state = 'revoked' where enrolment_id = $1 and state = 'sent'`,
+      [enrolmentId]
+    );
+  }
+
+  async revokeUnusedSentBy(db: Queryable, userId: string, channel: Channel): Promise<void> {
+    await db.run(
+      `update invites set state = 'revoked' where user_id = $1 and channel = $2 and state = 'sent'`,
+      [userId, channel]
+    );
+  }
+
   async latest(db: Queryable, target: InviteTarget, now: Date): Promise<InviteStatus | undefined> {
     const invite = await db.first<{ status: InviteStatus }>(
       `select invite_status(invite, $3) as status from invites invite

@@ -33,7 +33,7 @@ export class EducationRepository {
          order by version.published_at desc limit 1
        ) item
        cross join questions_about($1, item.id) asked
-       where release.enrolment_id = $1
+       where release.enrolment_id = $1 and (not release.is_withdrawn or release.needs_answer)
        order by release.needs_answer desc,
                 array_position(array['not_opened', 'opened', 'understood'], release.status),
                 item.release_day_offset desc, item.position`,

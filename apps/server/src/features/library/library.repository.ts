@@ -24,7 +24,7 @@ export class LibraryRepository {
        left join content_reads reader
          on reader.enrolment_id = $1 and reader.content_item_id = item.id and reader.user_id = $3
        cross join questions_about($1, item.id) asked
-       where release.enrolment_id = $1
+       where release.enrolment_id = $1 and not release.is_withdrawn
        order by stage.start_day_offset, item.release_day_offset, item.position`,
       [space.enrolmentId, space.versionId, readerId]
     );
@@ -41,6 +41,7 @@ export class LibraryRepository {
          join content_items item on item.version_id = pathway.version_id and item.media_id = media.id
          join content_releases release
            on release.enrolment_id = enrolment.id and release.content_item_id = item.id
+          and not release.is_withdrawn
          where member.user_id = $4 and (member.archived_at is null or member.archived_at > $5)
        ))`,
       [fileName, user.providerId, isOnStaff(user.role), user.id, now]

@@ -1,16 +1,30 @@
 import { Module } from '@nestjs/common';
+import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
 import { ColleaguesModule } from '../colleagues/colleagues.module';
 import { InvitesModule } from '../invites/invites.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
 import { SpacesModule } from '../spaces/spaces.module';
+import { UsersModule } from '../users/users.module';
+import { CorrectionsController } from './corrections.controller';
+import { CorrectionsRepository } from './corrections.repository';
+import { CorrectionsService } from './corrections.service';
 import { PatientsController } from './patients.controller';
 import { PatientsRepository } from './patients.repository';
 import { PatientsService } from './patients.service';
 
 @Module({
-  imports: [ColleaguesModule, InvitesModule, PathwaysModule, PlanningModule, SpacesModule],
-  controllers: [PatientsController],
-  providers: [PatientsRepository, PatientsService],
+  imports: [
+    AlertDeliveryModule,
+    ColleaguesModule,
+    InvitesModule,
+    PathwaysModule,
+    PlanningModule,
+    SpacesModule,
+    UsersModule,
+  ],
+  controllers: [CorrectionsController, PatientsController],
+  providers: [CorrectionsRepository, CorrectionsService, PatientsRepository, PatientsService],
+  exports: [CorrectionsRepository],
 })
 export class PatientsModule {}

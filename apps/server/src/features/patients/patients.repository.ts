@@ -4,7 +4,17 @@ import type { Queryable } from '../../database/database';
 
 type Particulars = Pick<
   PatientDetail,
-  'name' | 'dateOfBirth' | 'email' | 'phone' | 'pathwayName' | 'assignedStaffName'
+  | 'name'
+  | 'dateOfBirth'
+  | 'recordNumber'
+  | 'language'
+  | 'email'
+  | 'phone'
+  | 'pathwayName'
+  | 'assignedStaffId'
+  | 'assignedStaffName'
+  | 'dischargedOn'
+  | 'needsAnswer'
 >;
 
 @Injectable()
@@ -12,11 +22,15 @@ export class PatientsRepository {
   particulars(db: Queryable, enrolmentId: string): Promise<Particulars> {
     return db.one(
       `select patient.name, patient.date_of_birth as "dateOfBirth", patient.email, patient.phone,
-              pathway.name as "pathwayName", staff.name as "assignedStaffName"
+              patient.record_number as "recordNumber", patient.language, pathway.name as "pathwayName",
+              staff.id as "assignedStaffId", staff.name as "assignedStaffName",
+              (enrolment.discharged_at at time zone provider.time_zone)::date as "dischargedOn",
+              exists (select from awaited_answers where enrolment_id = $1) as "needsAnswer"
        from enrolments enrolment
        join users patient on patient.id = enrolment.patient_id
        join users staff on staff.id = enrolment.assigned_staff_id
        join pathways pathway on pathway.id = enrolment.pathway_id
+       join providers provider on provider.id = enrolment.provider_id
        where enrolment.id = $1`,
       [enrolmentId]
     );

@@ -27,18 +27,21 @@ export class PatientsService {
 
   async detail(staff: SignedInUser, enrolmentId: string): Promise<PatientDetail> {
     const space = await this.spaces.read(staff, enrolmentId, 'details');
-    const { schedule, today } = space;
+    const particulars = await this.patients.particulars(this.database, enrolmentId);
+    const { schedule } = space;
+    const date = particulars.dischargedOn ?? space.today;
     const pathway = await this.versions.get(this.database, space.versionId);
     return {
-      ...(await this.patients.particulars(this.database, enrolmentId)),
+      ...particulars,
       enrolmentId,
       status: space.status,
       startDate: schedule.startDate,
-      stageDay: stageDayOn(schedule.startDate, today),
-      stage: stageOn(pathway.stages, schedule, today),
+      stageDay: stageDayOn(schedule.startDate, date),
+      stage: stageOn(pathway.stages, schedule, date),
       stages: pathway.stages,
       isHeld: schedule.hold !== null,
-      hasHoldRunOut: hasHoldRunOut(pathway.stages, schedule, today),
+      hasHoldRunOut: hasHoldRunOut(pathway.stages, schedule, date),
+      isPaused: schedule.isPaused,
       adherencePct: space.adherencePct,
       invite: await this.invites.latest(this.database, { userId: space.patientId, enrolmentId }),
       passedOverTasks: await this.passedOverTasks(space, pathway),

@@ -1,7 +1,9 @@
 import {
   moveStageRequestSchema,
+  startDateRequestSchema,
   type MoveStageRequest,
-} from '@mendalong/shared/contracts/enrolments';
+  type StartDateRequest,
+} from '@mendalong/shared/contracts/planChanges';
 import { Body, Controller, Post } from '@nestjs/common';
 import { Allow, STAFF } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
@@ -22,5 +24,36 @@ export class PlanChangesController {
     @Body({ schema: moveStageRequestSchema }) { stageId }: MoveStageRequest
   ): Promise<void> {
     return this.changes.moveStage(staff, enrolmentId, stageId);
+  }
+
+  @Post('start-date')
+  @Allow(STAFF)
+  @RepliesWithNothing()
+  changeStartDate(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string,
+    @Body({ schema: startDateRequestSchema }) { startDate }: StartDateRequest
+  ): Promise<void> {
+    return this.changes.changeStartDate(staff, enrolmentId, startDate);
+  }
+
+  @Post('pause')
+  @Allow(STAFF)
+  @RepliesWithNothing()
+  pause(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string
+  ): Promise<void> {
+    return this.changes.pause(staff, enrolmentId);
+  }
+
+  @Post('resume')
+  @Allow(STAFF)
+  @RepliesWithNothing()
+  resume(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string
+  ): Promise<void> {
+    return this.changes.resume(staff, enrolmentId);
   }
 }

@@ -1,14 +1,17 @@
 import { Module } from '@nestjs/common';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
+import { PlanNoticesModule } from '../planNotices/planNotices.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { PlanChangesController } from './planChanges.controller';
 import { PlanChangesRepository } from './planChanges.repository';
 import { PlanChangesService } from './planChanges.service';
+import { PlanPreviewsController } from './planPreviews.controller';
+import { PlanPreviewsService } from './planPreviews.service';
 
 @Module({
-  imports: [PathwaysModule, PlanningModule, SpacesModule],
-  controllers: [PlanChangesController],
-  providers: [PlanChangesRepository, PlanChangesService],
+  imports: [PathwaysModule, PlanningModule, PlanNoticesModule, SpacesModule],
+  controllers: [PlanChangesController, PlanPreviewsController],
+  providers: [PlanChangesRepository, PlanChangesService, PlanPreviewsService],
 })
 export class PlanChangesModule {}

@@ -1,9 +1,15 @@
+import { workToRepeat, type WorkToRepeat } from '@mendalong/shared/rules/newStartDate';
+import type { Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
+import type { Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
+import { alreadyDischarged } from '../discharge/discharge.reasons';
 import { VersionsRepository } from '../pathways/versions.repository';
 import { PlanningService } from '../planning/planning.service';
+import { PlanNoticesService } from '../planNotices/planNotices.service';
+import type { Space } from '../spaces/space';
 import { SpacesService } from '../spaces/spaces.service';
 import { notUnderWay } from './planChanges.reasons';
 import { PlanChangesRepository } from './planChanges.repository';
@@ -12,6 +18,7 @@ import { PlanChangesRepository } from './planChanges.repository';
 export class PlanChangesService {
   constructor(
     private readonly changes: PlanChangesRepository,
+    private readonly notices: PlanNoticesService,
     private readonly planning: PlanningService,
     private readonly spaces: SpacesService,
     private readonly versions: VersionsRepository
@@ -21,11 +28,61 @@ export class PlanChangesService {
   moveStage(staff: SignedInUser, enrolmentId: string, stageId: string | null): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
       if (space.status !== 'active') throw new Refusal(notUnderWay);
-      const { stages } = await this.versions.get(tx, space.versionId);
-      if (stageId && !stages.some((stage) => stage.id === stageId)) throw new Refusal(notFound);
-
-      await this.changes.setHold(tx, enrolmentId, stageId ? { stageId, since: space.today } : null);
-      await this.planning.replan(tx, enrolmentId);
+      await this.changes.setHold(tx, enrolmentId, await this.holdFor(tx, space, stageId));
+      await this.takeEffect(tx, enrolmentId);
     });
+  }
+
+  changeStartDate(staff: SignedInUser, enrolmentId: string, startDate: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
+      if (space.status === 'discharged') throw new Refusal(alreadyDischarged);
+      if (startDate === space.schedule.startDate) return;
+
+      await this.changes.setStartDate(tx, enrolmentId, startDate);
+      await this.changes.setHold(tx, enrolmentId, null);
+      await this.changes.repeatWork(tx, enrolmentId, await this.repeatsFor(tx, space, startDate));
+      await this.takeEffect(tx, enrolmentId);
+    });
+  }
+
+  pause(staff: SignedInUser, enrolmentId: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
+      if (space.status !== 'active') throw new Refusal(notUnderWay);
+      if (space.schedule.isPaused) return;
+      await this.changes.pause(tx, enrolmentId);
+      await this.takeEffect(tx, enrolmentId);
+    });
+  }
+
+  resume(staff: SignedInUser, enrolmentId: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
+      if (space.status !== 'active') throw new Refusal(notUnderWay);
+      if (!space.schedule.isPaused) return;
+      await this.changes.resume(tx, enrolmentId, space.today);
+      await this.takeEffect(tx, enrolmentId);
+    });
+  }
+
+  /** The hold that a move to this stage would set today. */
+  async holdFor(db: Queryable, space: Space, stageId: string | null): Promise<Schedule['hold']> {
+    if (stageId === null) return null;
+    const { stages } = await this.versions.get(db, space.versionId);
+    if (!stages.some((stage) => stage.id === stageId)) throw new Refusal(notFound);
+    return { stageId, since: space.today };
+  }
+
+  /** An item that the patient has asked about stays in their Library, where its answer will appear. */
+  async repeatsFor(db: Queryable, space: Space, startDate: string): Promise<WorkToRepeat> {
+    const work = workToRepeat(await this.versions.get(db, space.versionId), startDate, space.today);
+    const askedAbout = await this.changes.contentAwaitingAnswer(db, space.enrolmentId);
+    return {
+      ...work,
+      contentItemIds: work.contentItemIds.filter((id) => !askedAbout.includes(id)),
+    };
+  }
+
+  private async takeEffect(tx: Queryable, enrolmentId: string): Promise<void> {
+    await this.planning.replan(tx, enrolmentId);
+    await this.notices.announce(tx, enrolmentId);
   }
 }

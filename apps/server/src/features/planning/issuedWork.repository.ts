@@ -74,7 +74,9 @@ export class IssuedWorkRepository {
     await tx.run(
       `insert into content_releases (enrolment_id, content_item_id, released_on)
        select *, $3::date from unnest($1::uuid[], $2::uuid[])
-       on conflict do nothing`,
+       on conflict (enrolment_id, content_item_id) do update
+       set is_withdrawn = false, released_on = excluded.released_on
+       where content_releases.is_withdrawn`,
       [
         releases.map((release) => release.enrolmentId),
         releases.map((release) => release.item.id),

@@ -45,6 +45,7 @@ export class ResponsesRepository {
     );
   }
 
+  /** An answer given offline, for a start date since put back, leaves its turn still to come. */
   async insert(
     tx: Queryable,
     record: ResponseRecord,
@@ -53,8 +54,12 @@ export class ResponsesRepository {
   ): Promise<void> {
     await tx.run(
       `insert into assessment_responses (enrolment_id, id, version_id, assessment_id, due_date,
-                                         answers, score, submitted_at, submitted_by)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+                                         answers, score, submitted_at, submitted_by, closes_turn)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, (
+         select held_stage_id is not null or $5::date - start_date + 1 >= due_day_offset
+         from enrolments, assessments
+         where enrolments.id = $1 and assessments.version_id = $3 and assessments.id = $4
+       ))`,
       [
         record.enrolmentId,
         record.clientId,

@@ -28,12 +28,17 @@ export class TasksRepository {
     return task !== undefined;
   }
 
-  /** Adds nothing if the task exists, or its template was never on the patient's pathway. */
+  /**
+   * Adds nothing if the task exists, or its template was never on the patient's pathway. A one-off
+   * that was done for a start date since put back is still asked for when its days come.
+   */
   async addAsWithdrawn(tx: Queryable, space: Space, record: TaskRecord): Promise<void> {
     await tx.run(
       `insert into task_instances (enrolment_id, due_date, template_id, version_id, is_only_turn, is_withdrawn)
-       select $1, $2, template.id, template.version_id, template.frequency = 'once', true
+       select enrolment.id, $2, template.id, template.version_id,
+              template.frequency = 'once' and $2::date - enrolment.start_date + 1 >= template.day_from, true
        from task_templates template
+       join enrolments enrolment on enrolment.id = $1
        join pathway_versions version on version.id = template.version_id
        where template.id = $3 and version.id = $4 and version.pathway_id = $5
        on conflict do nothing`,

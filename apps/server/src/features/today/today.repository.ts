@@ -13,6 +13,7 @@ interface TodayRow extends Pick<
   span: DaySpan;
   answered: AnsweredTurns;
   tasks: Task[];
+  archivesAt: string | null;
 }
 
 @Injectable()
@@ -21,6 +22,7 @@ export class TodayRepository {
     return db.one(
       `select "versionId", stages, assessments, "alertRules", day_span($3, $4) as span,
               (select answered from answered_turns($1, $2)),
+              (select archived_at from space_members where enrolment_id = $1 and role = 'patient') as "archivesAt",
               (select coalesce(json_agg(task order by position), '[]')
                from visible_tasks where enrolment_id = $1 and due_date = $3) as tasks
        from pathway_definitions where "versionId" = $2`,

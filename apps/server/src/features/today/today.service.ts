@@ -25,7 +25,10 @@ export class TodayService {
 
   async today(user: SignedInUser, enrolmentId?: string): Promise<Today> {
     const space = await this.spaces.read(user, enrolmentId, 'plan');
-    const { span, tasks, answered, ...pathway } = await this.days.today(this.database, space);
+    const { span, tasks, answered, archivesAt, ...pathway } = await this.days.today(
+      this.database,
+      space
+    );
     const schedule = scheduleOf(space);
     return {
       ...span,
@@ -34,6 +37,7 @@ export class TodayService {
       stage: stageOn(pathway.stages, schedule, space.today),
       stages: pathway.stages,
       isPaused: space.schedule.isPaused,
+      archivesAt,
       adherencePct: space.adherencePct,
       rules: rulesForPatient(pathway.alertRules, space.thresholds),
       tasks,

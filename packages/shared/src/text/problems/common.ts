@@ -10,6 +10,14 @@ export const commonProblems = {
   },
   dateRequired: { en: 'Please choose a date.', es: 'Elija una fecha.' },
   dateImplausible: { en: 'Please check the year.', es: 'Revise el año.' },
+  emailOrPhoneNeeded: {
+    en: 'Enter an e-mail address or a phone number.',
+    es: 'Escriba un correo electrónico o un número de teléfono.',
+  },
+  recordNumberTaken: {
+    en: 'A patient already has this record number. Search for it in the patient list.',
+    es: 'Ya hay un paciente con este número de historia. Búsquelo en la lista de pacientes.',
+  },
   notANumber: { en: 'Enter a number, such as 37.5.', es: 'Escriba un número, como 37,5.' },
   ambiguousNumber: {
     en: 'That separator could mean thousands or decimals. Leave it out, or use up to two decimals.',

@@ -1,0 +1,21 @@
+import { Controller, Post } from '@nestjs/common';
+import { Allow, STAFF } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { IdParam } from '../../http/parameters';
+import { RepliesWithNothing } from '../../http/replies';
+import { DischargeService } from './discharge.service';
+
+@Controller('enrolments/:enrolmentId/discharge')
+export class DischargeController {
+  constructor(private readonly discharges: DischargeService) {}
+
+  @Post()
+  @Allow(STAFF)
+  @RepliesWithNothing()
+  discharge(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string
+  ): Promise<void> {
+    return this.discharges.discharge(staff, enrolmentId);
+  }
+}

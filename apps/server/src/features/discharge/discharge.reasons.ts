@@ -1,0 +1,15 @@
+import type { Reason } from '../../errors/refusal';
+
+export const highAlertUnresolved: Reason = {
+  status: 409,
+  code: 'high_alert_unresolved',
+  en: 'Resolve this patient’s high alerts before discharging them.',
+  es: 'Resuelva las alertas altas de este paciente antes de darle el alta.',
+};
+
+export const alreadyDischarged: Reason = {
+  status: 409,
+  code: 'already_discharged',
+  en: 'This patient has already been discharged.',
+  es: 'Este paciente ya ha recibido el alta.',
+};

@@ -1,0 +1,39 @@
+import {
+  correctDetailsRequestSchema,
+  reassignRequestSchema,
+  type CorrectDetailsRequest,
+  type ReassignRequest,
+} from '@mendalong/shared/contracts/enrolments';
+import { Body, Controller, Put } from '@nestjs/common';
+import { Allow, STAFF } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { IdParam } from '../../http/parameters';
+import { RepliesWithNothing } from '../../http/replies';
+import { CorrectionsService } from './corrections.service';
+
+@Controller('enrolments/:enrolmentId')
+export class CorrectionsController {
+  constructor(private readonly corrections: CorrectionsService) {}
+
+  @Put('details')
+  @Allow(STAFF)
+  @RepliesWithNothing()
+  correctDetails(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string,
+    @Body({ schema: correctDetailsRequestSchema }) details: CorrectDetailsRequest
+  ): Promise<void> {
+    return this.corrections.correctDetails(staff, enrolmentId, details);
+  }
+
+  @Put('assignment')
+  @Allow(STAFF)
+  @RepliesWithNothing()
+  reassign(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string,
+    @Body({ schema: reassignRequestSchema }) { staffId }: ReassignRequest
+  ): Promise<void> {
+    return this.corrections.reassign(staff, enrolmentId, staffId);
+  }
+}

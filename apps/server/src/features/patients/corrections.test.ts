@@ -1,0 +1,144 @@
+import { describe, expect, it } from 'vitest';
+import { openClinic } from '../../../dev/testing/clinic';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+import { pain } from '../../../dev/testing/testPathway';
+
+const server = serverForTests();
+
+const correct = (clinic, { enrolmentId }, details) =>
+  clinic.nurse.put(`/enrolments/${enrolmentId}/details`, {
+    name: 'Margaret Okafor',
+    dateOfBirth: '1952-04-17',
+    language: 'en',
+    recordNumber: '',
+    email: 'margaret@example.test',
+    phone: '',
+    ...details,
+  });
+
+const resend = (clinic, { enrolmentId }, channel) =>
+  clinic.nurse.post(`/enrolments/${enrolmentId}/invite`, { channel });
+
+const reassign = (clinic, { enrolmentId }, { id }) =>
+  clinic.nurse.put(`/enrolments/${enrolmentId}/assignment`, { staffId: id });
+
+describe('correcting details', () => {
+  it('ends an invite that went to the wrong address', async () => {
+    const clinic = await openClinic(server);
+    const invitation = await clinic.invite({ email: 'margret@example.test' });
+
+    await correct(clinic, invitation, { email: 'margaret@example.test' });
+
+    expect((await clinic.nurse.detailOf(invitation)).invite.state).toBe('revoked');
+  });
+
+  it('lets the patient join with a corrected date of birth', async () => {
+    const clinic = await openClinic(server);
+    const invitation = await clinic.invite({ email: 'margaret@example.test' });
+
+    await correct(clinic, invitation, { dateOfBirth: '1952-07-14' });
+
+    const reply = await server.visitor.post('/invites/redeem', {
+      ...invitation,
+      dateOfBirth: '1952-07-14',
+    });
+    expect(reply.body.outcome).toBe('signed_in');
+  });
+
+  it('refuses someone else’s address', async () => {
+    const clinic = await openClinic(server);
+
+    const reply = await correct(clinic, await clinic.invite(), { email: clinic.nurse.email });
+
+    expect(reply.body.code).toBe('email_taken');
+  });
+
+  it('refuses to leave the patient with no address', async () => {
+    const clinic = await openClinic(server);
+
+    const reply = await correct(clinic, await clinic.invite(), { email: '' });
+
+    expect(reply.body.fields).toEqual([
+      { path: 'email', reason: 'Enter an e-mail address or a phone number.' },
+    ]);
+  });
+});
+
+describe('resending an invite', () => {
+  it('can go by the other channel, to a number added since', async () => {
+    const clinic = await openClinic(server);
+    const invitation = await clinic.invite();
+    await correct(clinic, invitation, { phone: '202 555 0143' });
+
+    await resend(clinic, invitation, 'sms');
+
+    expect(await server.messagesTo('+12025550143')).toMatchObject([{ channel: 'sms' }]);
+  });
+
+  it('is refused by a channel that the patient has no address for', async () => {
+    const clinic = await openClinic(server);
+
+    expect((await resend(clinic, await clinic.invite(), 'sms')).body.code).toBe('no_address');
+  });
+});
+
+describe('a record number', () => {
+  it('finds its patient by any part', async () => {
+    const clinic = await openClinic(server);
+    await clinic.invite({ recordNumber: 'MRN-0048213' });
+    await clinic.invite({ recordNumber: 'MRN-0051907' });
+
+    expect(await clinic.nurse.dashboard({ search: '48213' })).toMatchObject([
+      { recordNumber: 'MRN-0048213' },
+    ]);
+  });
+
+  it('belongs to one patient, whatever its case', async () => {
+    const clinic = await openClinic(server);
+    await clinic.invite({ recordNumber: 'A100' });
+
+    const request = await clinic.enrolRequest({ name: 'Ben Ito', recordNumber: 'a100' });
+
+    expect((await clinic.nurse.post('/enrolments', request)).body.fields).toMatchObject([
+      { path: 'recordNumber' },
+    ]);
+  });
+
+  it('stays with a returning patient who is enrolled without it', async () => {
+    const clinic = await openClinic(server);
+    await clinic.invite({ email: 'margaret@example.test', recordNumber: 'A100' });
+
+    const second = await clinic.invite({ email: 'margaret@example.test', stageDay: -5 });
+
+    expect((await clinic.nurse.detailOf(second)).recordNumber).toBe('A100');
+  });
+});
+
+describe('reassigning', () => {
+  it('moves the patient to the colleague’s list', async () => {
+    const clinic = await openClinic(server);
+    const colleague = await clinic.addStaff({ name: 'Priya Shah' });
+
+    await reassign(clinic, await clinic.invite(), colleague);
+
+    expect(await colleague.dashboard({ scope: 'mine' })).toHaveLength(1);
+  });
+
+  it('tells the colleague of a high alert that nobody has acknowledged', async () => {
+    const clinic = await openClinic(server);
+    const colleague = await clinic.addStaff({ name: 'Priya Shah' });
+    const patient = await clinic.patient();
+    await patient.answer('Pain check', pain(9));
+
+    await reassign(clinic, patient, colleague);
+
+    expect(await server.messagesTo(colleague.id)).toMatchObject([{ channel: 'push' }]);
+  });
+
+  it('refuses anyone who is not on the provider’s staff', async () => {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+
+    expect((await reassign(clinic, patient, patient)).status).toBe(404);
+  });
+});

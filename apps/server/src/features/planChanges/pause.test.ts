@@ -1,0 +1,66 @@
+import { expect, it } from 'vitest';
+import { openClinic } from '../../../dev/testing/clinic';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+async function pausedPatient() {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await patient.complete('Ankle pumps');
+  await clinic.nurse.pause(patient);
+  return { clinic, patient };
+}
+
+it('never counts a pause against adherence', async () => {
+  const { patient } = await pausedPatient();
+
+  await server.advance({ days: 3 });
+
+  expect(await patient.today()).toMatchObject({ isPaused: true, tasks: [], adherencePct: 100 });
+});
+
+it('gives the day’s tasks back on resuming, with the days of the pause counted', async () => {
+  const { clinic, patient } = await pausedPatient();
+  await clinic.daysLater(3);
+
+  await clinic.nurse.resume(patient);
+
+  expect(await patient.today()).toMatchObject({
+    stageDay: 4,
+    tasks: [{ state: 'due' }, { state: 'due' }],
+  });
+});
+
+it('does not take a pause for silence', async () => {
+  const { clinic, patient } = await pausedPatient();
+  await clinic.daysLater(3);
+
+  await clinic.nurse.resume(patient);
+
+  expect(await clinic.nurse.dashboard({ tile: 'silent' })).toEqual([]);
+});
+
+it('e-mails a patient with no phone number that the plan is paused', async () => {
+  const { patient } = await pausedPatient();
+
+  expect((await server.messagesTo(patient.email)).at(-1).title).toBe(
+    'The plan in Mendalong is paused'
+  );
+});
+
+it('never says "paused" in a notice that gets through only after resuming', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await server.setChannelsDown(['email']);
+  await clinic.nurse.pause(patient);
+  await clinic.nurse.resume(patient);
+
+  await server.setChannelsDown([]);
+  await server.advance({ minutes: 1 });
+
+  expect((await server.messagesTo(patient.email)).slice(1)).toMatchObject([
+    { title: 'The plan in Mendalong has changed' },
+    { title: 'The plan in Mendalong has changed' },
+  ]);
+});

@@ -1,0 +1,24 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { JobRunner } from '../../jobs/jobRunner';
+import { MessagingModule } from '../messaging/messaging.module';
+import { sendPlanNoticeJob } from './planNotices.jobs';
+import { PlanNoticesRepository } from './planNotices.repository';
+import { PlanNoticesService } from './planNotices.service';
+
+@Module({
+  imports: [MessagingModule],
+  providers: [PlanNoticesRepository, PlanNoticesService],
+  exports: [PlanNoticesService],
+})
+export class PlanNoticesModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly notices: PlanNoticesService
+  ) {}
+
+  onModuleInit(): void {
+    this.runner.handle(sendPlanNoticeJob, ({ enrolmentId, userId }) =>
+      this.notices.send(enrolmentId, userId)
+    );
+  }
+}

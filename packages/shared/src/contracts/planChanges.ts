@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { dateSchema, idSchema } from './fields';
+import { passedOverTaskSchema } from './tasks';
+
+/** Null returns the patient to the schedule. */
+export const moveStageRequestSchema = z.object({ stageId: idSchema.nullable() });
+export type MoveStageRequest = z.infer<typeof moveStageRequestSchema>;
+
+/** With no stage, the preview is of a return to the schedule. */
+export const movePreviewQuerySchema = z.object({ stageId: idSchema.optional() });
+export type MovePreviewQuery = z.infer<typeof movePreviewQuerySchema>;
+
+export const startDateRequestSchema = z.object({ startDate: dateSchema });
+export type StartDateRequest = z.infer<typeof startDateRequestSchema>;
+
+export const planItemSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['task', 'assessment', 'content']),
+  title: z.string(),
+  /** The first day, from today on, that the patient has it. */
+  date: dateSchema,
+});
+export type PlanItem = z.infer<typeof planItemSchema>;
+
+/** What a change would do, for staff to read before they confirm it. */
+export const planPreviewSchema = z.object({
+  today: dateSchema,
+  stageName: z.string(),
+  stageDay: z.int(),
+  stops: z.array(planItemSchema),
+  starts: z.array(planItemSchema),
+  /** One-off tasks that the change leaves no day for. */
+  passedOver: z.array(passedOverTaskSchema),
+});
+export type PlanPreview = z.infer<typeof planPreviewSchema>;

@@ -1,0 +1,93 @@
+import type { PlanItem, PlanPreview } from '../contracts/planChanges';
+import type { TaskTemplate } from '../contracts/pathways';
+import { PLAN_DAYS } from '../contracts/today';
+import { pendingAssessments } from './assessmentTurns';
+import { addDays, datesFromTo, daysBetween } from './calendar';
+import { contentReleasedBy } from './contentRelease';
+import type { History, PathwayVersion } from './forecast';
+import { stageDayOn, stageOn, type Schedule } from './stages';
+import { passedOverTemplates, planTasks } from './taskPlan';
+
+const LONGEST_PREVIEW_DAYS = 365;
+
+/** One patient's schedule, with all that they have been given so far. */
+export interface PatientPlan extends History {
+  schedule: Schedule;
+  releasedIds: string[];
+}
+
+/** Looks a week ahead, or as far as a new start date, so that its preparation is shown. */
+export function previewChange(
+  pathway: PathwayVersion,
+  before: PatientPlan,
+  after: PatientPlan,
+  today: string
+): PlanPreview {
+  const oldWork = comingWork(pathway, before, today, PLAN_DAYS);
+  const newWork = comingWork(pathway, after, today, daysToPreview(before, after, today));
+  const oldItems = [...oldWork, ...library(pathway, before, today)];
+  const newItems = [...newWork, ...library(pathway, after, today)];
+  const alreadyPassedOver = passedOver(pathway, before, today);
+
+  return {
+    today,
+    stageName: stageOn(pathway.stages, after.schedule, today).name,
+    stageDay: stageDayOn(after.schedule.startDate, today),
+    stops: oldItems.filter((item) => {
+      const newDate = dateIn(newItems, item);
+      return newDate === undefined || (item.date === today && newDate > today);
+    }),
+    starts: newItems
+      .filter((item) => item.date !== dateIn(oldItems, item))
+      .sort((first, second) => daysBetween(second.date, first.date)),
+    passedOver: passedOver(pathway, after, today)
+      .filter((template) => !alreadyPassedOver.includes(template))
+      .map(({ id, title }) => ({ templateId: id, title })),
+  };
+}
+
+function daysToPreview(before: PatientPlan, after: PatientPlan, today: string): number {
+  const { startDate } = after.schedule;
+  if (startDate === before.schedule.startDate) return PLAN_DAYS;
+  return Math.min(Math.max(daysBetween(today, startDate), PLAN_DAYS), LONGEST_PREVIEW_DAYS);
+}
+
+/** Each task and assessment once, on its first day. */
+function comingWork(
+  pathway: PathwayVersion,
+  { schedule, issuedOnceIds, answered }: PatientPlan,
+  today: string,
+  days: number
+): PlanItem[] {
+  const items = new Map<string, PlanItem>();
+  for (const date of datesFromTo(today, addDays(today, days))) {
+    for (const { template } of planTasks(pathway, schedule, [date], issuedOnceIds)) {
+      const { id, title } = template;
+      if (!items.has(id)) items.set(id, { id, kind: 'task', title, date });
+    }
+    for (const { assessmentId: id, title } of pendingAssessments(
+      pathway,
+      schedule,
+      date,
+      answered
+    )) {
+      if (!items.has(id)) items.set(id, { id, kind: 'assessment', title, date });
+    }
+  }
+  return [...items.values()];
+}
+
+function library(pathway: PathwayVersion, plan: PatientPlan, today: string): PlanItem[] {
+  const due = contentReleasedBy(pathway, plan.schedule, today);
+  return pathway.contentItems
+    .filter((item) => due.includes(item) || plan.releasedIds.includes(item.id))
+    .map(({ id, title }) => ({ id, kind: 'content', title, date: today }));
+}
+
+function passedOver(pathway: PathwayVersion, plan: PatientPlan, today: string): TaskTemplate[] {
+  return passedOverTemplates(pathway, plan.schedule, today, plan.issuedOnceIds);
+}
+
+function dateIn(items: PlanItem[], { id }: PlanItem): string | undefined {
+  return items.find((item) => item.id === id)?.date;
+}
