@@ -5,8 +5,10 @@ import { nativeCrypto } from './src/services/crypto/nativeCrypto';
 import { NativeDatePicker } from './src/services/datePicker/NativeDatePicker';
 import { nativeHaptics } from './src/services/haptics/nativeHaptics';
 import { createNativeNetwork } from './src/services/network/nativeNetwork';
+import { createNativeNotifications } from './src/services/notifications/nativeNotifications';
 import { nativeReminders } from './src/services/reminders/nativeReminders';
 import { nativeSecureStore } from './src/services/secureStore/nativeSecureStore';
+import { nativeSockets } from './src/services/sockets/nativeSockets';
 import { nativeStorage } from './src/services/storage/nativeStorage';
 import { nativeSystem } from './src/services/system/nativeSystem';
 import { nativeVideoFiles } from './src/services/videoFiles/nativeVideoFiles';
@@ -20,8 +22,10 @@ const device = {
   DatePicker: NativeDatePicker,
   haptics: nativeHaptics,
   network: createNativeNetwork(apiUrl),
+  notifications: createNativeNotifications(),
   reminders: nativeReminders,
   secureStore: nativeSecureStore,
+  sockets: nativeSockets,
   storage: nativeStorage,
   system: nativeSystem,
   videoFiles: nativeVideoFiles,

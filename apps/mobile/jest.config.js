@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   '@formatjs',
+  '@notifee',
   'marked',
 ];
 

@@ -5,9 +5,12 @@ import { App } from '../src/App';
 import { nativeCrypto } from '../src/services/crypto/nativeCrypto';
 import type { DeviceServices } from '../src/services/deviceServices';
 import { createNativeNetwork } from '../src/services/network/nativeNetwork';
+import { nativeSockets } from '../src/services/sockets/nativeSockets';
 import { nativeSystem } from '../src/services/system/nativeSystem';
 import { BrowserVideoPlayer } from './standIns/BrowserVideoPlayer';
 import { StandInHaptics } from './standIns/haptics';
+import { NotificationBanner } from './standIns/NotificationBanner';
+import { StandInNotifications } from './standIns/notifications';
 import { StandInReminders } from './standIns/reminders';
 import { StandInSecureStore, StandInStorage } from './standIns/storage';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
@@ -16,6 +19,8 @@ import { StandInVideoFiles } from './standIns/videoFiles';
 // Browser tests point each tab at a server of their own.
 const apiUrl = sessionStorage.getItem('apiUrl') ?? 'http://localhost:3000';
 
+const notifications = new StandInNotifications();
+
 // Each browser tab is a phone of its own, so a nurse and a patient can be open side by side.
 const device: DeviceServices = {
   apiUrl,
@@ -23,8 +28,10 @@ const device: DeviceServices = {
   DatePicker: TypedDatePicker,
   haptics: new StandInHaptics(),
   network: createNativeNetwork(apiUrl),
+  notifications,
   reminders: new StandInReminders(),
   secureStore: new StandInSecureStore(sessionStorage),
+  sockets: nativeSockets,
   storage: new StandInStorage(sessionStorage),
   videoFiles: new StandInVideoFiles(),
   VideoPlayer: BrowserVideoPlayer,
@@ -39,4 +46,9 @@ const device: DeviceServices = {
   },
 };
 
-registerRootComponent(() => <App device={device} />);
+registerRootComponent(() => (
+  <>
+    <App device={device} />
+    <NotificationBanner notifications={notifications} />
+  </>
+));

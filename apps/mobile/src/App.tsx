@@ -13,6 +13,7 @@ import type { DeviceServices } from './services/deviceServices';
 import { createStores } from './store/createStores';
 import { StoresContext } from './store/hooks';
 import { keepInTouch } from './store/keepInTouch';
+import { stayLive } from './store/stayLive';
 import { BrandTheme } from './theme/BrandTheme';
 
 export function App({ device }: { device: DeviceServices }): ReactElement {
@@ -21,6 +22,7 @@ export function App({ device }: { device: DeviceServices }): ReactElement {
   const brandColor = useStore(stores.session, (session) => session.profile?.provider.primaryColor);
 
   useEffect(() => keepInTouch(stores), [stores]);
+  useEffect(() => stayLive(stores), [stores]);
   useEffect(() => keepRemindersInStep(stores), [stores]);
 
   return (

@@ -2,12 +2,14 @@ import type { Person } from '@mendalong/server/dev/people/client';
 import type { TestServer } from '@mendalong/server/dev/testing/testServer';
 import { act, render, type RenderResult } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
+import { WebSocket } from 'ws';
 import { App } from '../../src/App';
 import { NativeVideoPlayer } from '../../src/services/videoPlayer/NativeVideoPlayer';
 import { createStores, type Stores } from '../../src/store/createStores';
 import { StandInHaptics } from '../standIns/haptics';
 import { StandInNetwork } from '../standIns/network';
 import { nodeCrypto } from '../standIns/nodeCrypto';
+import { StandInNotifications } from '../standIns/notifications';
 import { StandInReminders } from '../standIns/reminders';
 import { StandInSecureStore, StandInStorage } from '../standIns/storage';
 import { StandInSystem } from '../standIns/system';
@@ -25,8 +27,10 @@ export class Phone {
     DatePicker: TypedDatePicker,
     haptics: new StandInHaptics(),
     network: new StandInNetwork(),
+    notifications: new StandInNotifications(),
     reminders: new StandInReminders(),
     secureStore: new StandInSecureStore(),
+    sockets: { open: (url: string) => new WebSocket(url) },
     storage: new StandInStorage(),
     videoFiles: new StandInVideoFiles(),
     VideoPlayer: NativeVideoPlayer,

@@ -1,6 +1,8 @@
 export { account } from './text/account';
 export { alerts } from './text/alerts';
 export { assessment } from './text/assessment';
+export { availability } from './text/availability';
+export { calls } from './text/calls';
 export { clinic } from './text/clinic';
 export { common } from './text/common';
 export { consent } from './text/consent';
@@ -10,6 +12,7 @@ export { enrol } from './text/enrol';
 export { help } from './text/help';
 export { join } from './text/join';
 export { library } from './text/library';
+export { notifications } from './text/notifications';
 export { outbox } from './text/outbox';
 export { patient } from './text/patient';
 export { readings } from './text/readings';

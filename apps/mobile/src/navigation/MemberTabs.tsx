@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../features/account/screens/AccountScreen';
 import { LibraryScreen } from '../features/library/screens/LibraryScreen';
+import { useMemberNotifications } from '../features/notifications/useNotifications';
 import { TodayScreen } from '../features/today/screens/TodayScreen';
 import { useUnreadCount } from '../features/updates/readState';
 import { UpdatesScreen } from '../features/updates/screens/UpdatesScreen';
@@ -19,6 +20,7 @@ export function MemberTabs(): ReactElement {
     tabBarBadge: unread,
     tabBarAccessibilityLabel: t('updates.titleWithUnread', { total: unread }),
   };
+  useMemberNotifications();
   return (
     <Tabs.Navigator screenOptions={useTabOptions()} screenLayout={headerlessLayout}>
       <Tabs.Screen

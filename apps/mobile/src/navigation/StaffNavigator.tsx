@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertHistoryScreen } from '../features/alerts/screens/AlertHistoryScreen';
+import { AvailabilityScreen } from '../features/availability/screens/AvailabilityScreen';
 import { PatientEducationScreen } from '../features/education/screens/PatientEducationScreen';
 import { EnrolPatientScreen } from '../features/enrol/screens/EnrolPatientScreen';
 import { PatientAnswersScreen } from '../features/patient/screens/PatientAnswersScreen';
@@ -61,6 +62,11 @@ export function StaffNavigator(): ReactElement {
           name="AlertHistory"
           component={AlertHistoryScreen}
           options={{ title: t('alerts.history') }}
+        />
+        <Stack.Screen
+          name="Availability"
+          component={AvailabilityScreen}
+          options={{ title: t('availability.title') }}
         />
       </Stack.Group>
     </Stack.Navigator>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../features/account/screens/AccountScreen';
 import { ClinicScreen } from '../features/clinic/screens/ClinicScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
+import { useStaffNotifications } from '../features/notifications/useNotifications';
 import { useProfile } from '../store/hooks';
 import { headerlessLayout } from './layouts';
 import { tab, useTabOptions } from './options';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<StaffTabRoutes>();
 export function StaffTabs(): ReactElement {
   const { t } = useTranslation();
   const { user } = useProfile();
+  useStaffNotifications();
   return (
     <Tabs.Navigator screenOptions={useTabOptions()} screenLayout={headerlessLayout}>
       <Tabs.Screen

@@ -56,6 +56,7 @@ export type StaffRoutes = {
   PatientUpdates: OfPatient;
   PatientThread: OfPatient & { updateId: string };
   AlertHistory: OfPatient;
+  Availability: undefined;
   StaffList: undefined;
   StaffMember: { staffId: string };
   InviteStaff: undefined;

@@ -5,6 +5,7 @@ import { createCacheStore, type CacheStore } from './cache';
 import { createConnectionStore, type ConnectionStore } from './connection';
 import { createDailyReminderStore, type DailyReminderStore } from './dailyReminder';
 import { createDownloadsStore, type DownloadsStore } from './downloads';
+import { createNotificationStore, type NotificationStore } from './notifications';
 import { createOutboxStore, type OutboxStore } from './outbox';
 import { OutboxSender } from './outboxSender';
 import { createSessionStore, type SessionStore } from './session';
@@ -16,6 +17,7 @@ export interface Stores {
   connection: ConnectionStore;
   dailyReminder: DailyReminderStore;
   downloads: DownloadsStore;
+  notifications: NotificationStore;
   outbox: OutboxStore;
   sender: OutboxSender;
   session: SessionStore;
@@ -57,10 +59,24 @@ export function createStores(device: DeviceServices): Stores {
       await Promise.all([
         cache.getState().clear(),
         dailyReminder.getState().clear(),
+        device.notifications.clear(),
         downloads.getState().clear(),
       ]);
     },
   });
 
-  return { device, api, cache, connection, dailyReminder, downloads, outbox, sender, session };
+  const notifications = createNotificationStore(device, session);
+
+  return {
+    device,
+    api,
+    cache,
+    connection,
+    dailyReminder,
+    downloads,
+    notifications,
+    outbox,
+    sender,
+    session,
+  };
 }

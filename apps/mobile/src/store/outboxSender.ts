@@ -1,11 +1,11 @@
 import { SYNC_BATCH_SIZE } from '@mendalong/shared/contracts/sync';
 import type { ApiClient } from '../services/api/client';
+import { retryWaitMs } from '../services/api/retryWait';
 import { sendRecords } from '../services/api/sync';
 import type { DeviceServices } from '../services/deviceServices';
 import type { OutboxStore } from './outbox';
 import { isWaiting } from './outboxEntry';
 
-const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 120_000;
 
 /** Sends waiting entries, oldest first, one batch at a time. */
@@ -69,9 +69,8 @@ export class OutboxSender {
   }
 
   private retryLater(): void {
-    const waitMs = Math.min(FIRST_RETRY_MS * 2 ** this.failuresInARow, LONGEST_RETRY_MS);
+    const waitMs = retryWaitMs(this.failuresInARow, LONGEST_RETRY_MS);
     this.failuresInARow += 1;
-    // Spread out, so that every phone does not come back at the same moment after an outage.
-    this.retry = setTimeout(() => void this.sendNow(), waitMs * (0.5 + Math.random() / 2));
+    this.retry = setTimeout(() => void this.sendNow(), waitMs);
   }
 }

@@ -25,7 +25,7 @@ export const serverFrameSchema = z.discriminatedUnion('kind', [
 export type ServerFrame = z.infer<typeof serverFrameSchema>;
 
 /** Undefined for text that is not JSON, or does not fit. */
-export function readFrame<Frame>(schema: z.ZodType<Frame>, text: string): Frame | undefined {
+export function readJson<Value>(schema: z.ZodType<Value>, text: string): Value | undefined {
   try {
     return schema.parse(JSON.parse(text));
   } catch {

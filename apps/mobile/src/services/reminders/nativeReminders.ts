@@ -18,7 +18,7 @@ export const nativeReminders: Reminders = {
           id: `reminder-${timestamp}`,
           title,
           body,
-          android: { channelId, pressAction: { id: 'default' } },
+          android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
           ios: { sound: 'default' },
         },
         {

@@ -1,4 +1,4 @@
-import { readFrame, type ServerFrame } from '@mendalong/shared/contracts/live';
+import { readJson, type ServerFrame } from '@mendalong/shared/contracts/live';
 import type { Push } from '@mendalong/shared/contracts/pushes';
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
@@ -56,7 +56,7 @@ export class LiveService {
   }
 
   async passOn(announcement: string): Promise<void> {
-    const event = readFrame(liveEventSchema, announcement);
+    const event = readJson(liveEventSchema, announcement);
     if (event?.kind === 'changed') this.refreshes.ask(event.providerId);
     if (event?.kind === 'push') await this.sendPush(event.push);
   }

@@ -1,4 +1,4 @@
-import { NOT_SIGNED_IN, phoneFrameSchema, readFrame } from '@mendalong/shared/contracts/live';
+import { NOT_SIGNED_IN, phoneFrameSchema, readJson } from '@mendalong/shared/contracts/live';
 import type { WebSocket } from 'ws';
 import type { SessionsService } from '../../access/sessions.service';
 import type { SignedInUser } from '../../access/signedInUser';
@@ -36,7 +36,7 @@ export class PhoneSocket {
   }
 
   private async receive(text: string): Promise<void> {
-    const frame = readFrame(phoneFrameSchema, text);
+    const frame = readJson(phoneFrameSchema, text);
     if (frame?.kind === 'hello' && !this.hasSaidHello) {
       await this.admit(frame.token);
     } else if (frame?.kind === 'shown' && this.user) {

@@ -1,4 +1,5 @@
 import { isOnStaff } from '@mendalong/shared/rules/roles';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/Row';
@@ -6,6 +7,7 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useProfile, useSession } from '../../../store/hooks';
+import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
 import { LanguageRow } from '../components/LanguageRow';
 import { PrivacyRows } from '../components/PrivacyRows';
 import { ProfileCard } from '../components/ProfileCard';
@@ -15,6 +17,7 @@ import { UnitsRow } from '../components/UnitsRow';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { user, provider } = useProfile();
   const refreshProfile = useSession((session) => session.refreshProfile);
   const isStaff = isOnStaff(user.role);
@@ -23,8 +26,17 @@ export function AccountScreen(): ReactElement {
     <Screen onRefresh={refreshProfile}>
       <Text variant="title">{t('account.title')}</Text>
       <ProfileCard />
+      <NotificationsOffNotice />
       <RowGroup label={t(isStaff ? 'account.work' : 'account.care')}>
         <Row icon="business-outline" title={provider.name} caption={provider.monitoringHours} />
+        {isStaff && (
+          <Row
+            icon="notifications-outline"
+            title={t('availability.title')}
+            caption={t('availability.caption')}
+            onPress={() => navigation.navigate('Availability')}
+          />
+        )}
       </RowGroup>
       <RowGroup label={t('account.settings')}>
         <LanguageRow />

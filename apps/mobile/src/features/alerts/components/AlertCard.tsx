@@ -9,6 +9,7 @@ import { useFormat } from '../../../localization/useFormat';
 import { SEVERITY_LOOKS } from '../severityLooks';
 import { AlertActions } from './AlertActions';
 import { AlertBreaches } from './AlertBreaches';
+import { AlertCalls } from './AlertCalls';
 
 export function AlertCard({
   enrolmentId,
@@ -40,6 +41,7 @@ export function AlertCard({
       )}
       {alert.note !== null && <Text>{alert.note}</Text>}
       {alert.state !== 'resolved' && <AlertActions enrolmentId={enrolmentId} alert={alert} />}
+      <AlertCalls calls={alert.calls} />
     </Card>
   );
 }

@@ -1,0 +1,34 @@
+import type { CallStep } from '@mendalong/shared/contracts/alertCalls';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, type IconName } from '../../../components/ui/Icon';
+import { Inline, Stack } from '../../../components/ui/layout';
+import { Text, type Ink } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+
+const LOOKS: Record<CallStep['outcome'], { name: IconName; ink: Ink }> = {
+  push_sent: { name: 'notifications-outline', ink: 'secondary' },
+  push_shown: { name: 'checkmark-done-outline', ink: 'success' },
+  push_failed: { name: 'alert-circle-outline', ink: 'error' },
+  sms: { name: 'chatbox-outline', ink: 'secondary' },
+  email: { name: 'mail-outline', ink: 'secondary' },
+  fallback_failed: { name: 'alert-circle-outline', ink: 'error' },
+};
+
+/** How and when one person was told. */
+export function CallSteps({ steps }: { steps: CallStep[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack $gap="xxs">
+      {steps.map(({ outcome, at }) => (
+        <Inline key={outcome} $gap="xs">
+          <Icon {...LOOKS[outcome]} size={18} />
+          <Text variant="small" ink={LOOKS[outcome].ink}>
+            {t(`calls.outcome.${outcome}`, { time: format.dateTime(at) })}
+          </Text>
+        </Inline>
+      ))}
+    </Stack>
+  );
+}

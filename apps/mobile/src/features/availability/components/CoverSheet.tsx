@@ -1,0 +1,53 @@
+import type { Availability } from '@mendalong/shared/contracts/availability';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Choice } from '../../../components/ui/Choice';
+import { Stack } from '../../../components/ui/layout';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { setAvailability } from '../../../services/api/availability';
+import { useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+
+interface Props {
+  availability: Availability;
+  onClose: () => void;
+}
+
+export function CoverSheet({ availability, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { api, cache } = useStores();
+  const [chosenId, setChosenId] = useState(availability.coverId);
+  const candidates = availability.colleagues.filter(({ isAway }) => !isAway);
+  const coverId = candidates.find(({ id }) => id === chosenId)?.id ?? null;
+
+  const handOver = useAction(async () => {
+    await setAvailability(api, { isAway: true, coverId }).finally(cache.getState().markStale);
+    onClose();
+  });
+
+  return (
+    <Sheet title={t('availability.coverTitle')} onClose={onClose}>
+      <Text ink="secondary">{t('availability.coverBody')}</Text>
+      <Stack $gap="xs" role="radiogroup" aria-label={t('availability.coverTitle')}>
+        {candidates.map(({ id, name }) => (
+          <Choice
+            key={id}
+            role="radio"
+            label={name}
+            isChosen={id === coverId}
+            onPress={() => setChosenId(id)}
+          />
+        ))}
+        <Choice
+          role="radio"
+          label={t('availability.admins')}
+          isChosen={coverId === null}
+          onPress={() => setChosenId(null)}
+        />
+      </Stack>
+      <ActionButton label={t('availability.handOver')} action={handOver} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,168 @@
+import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
+import { sendUpdate } from '@mendalong/server/dev/people/correspondence';
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { pain } from '@mendalong/server/dev/testing/testPathway';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { choose, gone, press } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+const PAIN_RULE = 'The answer to “How bad is your pain?” is above 7';
+
+async function firstShownOn({ device: { notifications } }) {
+  await waitFor(() => expect(notifications.shown).not.toEqual([]));
+  return notifications.shown[0];
+}
+
+function tap(phone, push) {
+  act(() => phone.device.notifications.taps.tell({ push }));
+}
+
+async function alertedNurse() {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const phone = await openApp(server, clinic.nurse);
+  await screen.findByText(patient.name);
+  await patient.answer('Pain check', pain(9));
+  return { clinic, phone, push: await firstShownOn(phone) };
+}
+
+describe('High alert delivery', () => {
+  it('opens the patient when the notification is tapped', async () => {
+    const { phone, push } = await alertedNurse();
+
+    tap(phone, push);
+
+    expect(await screen.findByText(PAIN_RULE)).toBeOnTheScreen();
+  });
+
+  it('opens the patient when the tap starts the app', async () => {
+    const { phone, push } = await alertedNurse();
+    phone.device.notifications.startingTap = { push };
+
+    phone.relaunch();
+
+    expect(await screen.findByText(PAIN_RULE)).toBeOnTheScreen();
+  });
+
+  it('reaches a phone whose signal comes back', async () => {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    const phone = await openApp(server, clinic.nurse);
+    await phone.setReception('none');
+    await patient.answer('Pain check', pain(9));
+
+    await phone.setReception('good');
+
+    expect(await firstShownOn(phone)).toMatchObject({ title: 'High alert' });
+  });
+
+  it('falls back when the connected phone may not show notifications', async () => {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    const phone = await openApp(server, clinic.nurse);
+    phone.device.notifications.isAllowed = false;
+    await press(new RegExp(patient.name));
+    await patient.answer('Pain check', pain(9));
+    await screen.findByText(/^Sent to the app, not confirmed/);
+
+    await server.advance({ seconds: 45 });
+
+    expect(await screen.findByText(/^E-mail sent/)).toBeOnTheScreen();
+  });
+});
+
+it('shows a low alert on Patient Detail as it opens', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await openApp(server, clinic.nurse);
+  await press(new RegExp(patient.name));
+  await screen.findByText('No open alerts.');
+
+  await patient.skip('Ankle pumps');
+
+  expect(await screen.findByRole('button', { name: 'Acknowledge' })).toBeOnTheScreen();
+});
+
+it('opens a tapped update in the space that it belongs to', async () => {
+  const clinic = await openClinic(server);
+  const daughter = await clinic.carer(await clinic.patient());
+  const father = await clinic.patient({ name: 'Walter Okafor' });
+  await acceptAsCarer(daughter, await clinic.carerInvite(father, { email: daughter.email }));
+  const [, otherSpace] = (await daughter.get('/profile')).body.spaces;
+  const phone = await openApp(server, daughter);
+  await sendUpdate(clinic.nurse, otherSpace, { body: 'Home on Friday.', audience: 'circle' });
+
+  tap(phone, await firstShownOn(phone));
+
+  await screen.findAllByLabelText(/reply/i);
+  expect(screen.getByText('Home on Friday.')).toBeOnTheScreen();
+});
+
+it('takes notifications down on signing out', async () => {
+  const { phone } = await alertedNurse();
+  await press('Account');
+
+  await press('Sign out');
+
+  await waitFor(() => expect(phone.device.notifications.shown).toEqual([]));
+});
+
+it('opens the home screen from a notification that was for another account', async () => {
+  const { clinic, phone, push } = await alertedNurse();
+  phone.kill();
+  const colleaguesPhone = await openApp(server, await clinic.addStaff({ name: 'Priya Raman' }));
+  await press('Account');
+
+  tap(colleaguesPhone, push);
+
+  expect(await screen.findByRole('heading', { name: 'Patients' })).toBeOnTheScreen();
+});
+
+it('sends alerts to the cover whom the nurse chose', async () => {
+  const clinic = await openClinic(server);
+  await clinic.addStaff({ name: 'Priya Raman' });
+  await openApp(server, clinic.nurse);
+  await press('Account');
+  await press(/Availability/);
+  await press('I am going away');
+  await choose(/Priya Raman/);
+
+  await press('Hand over my alerts');
+
+  expect(
+    await screen.findByText('High alerts for your patients go to Priya Raman.')
+  ).toBeOnTheScreen();
+});
+
+it('lets a nurse who is still marked as away come back from the dashboard', async () => {
+  const { nurse } = await openClinic(server);
+  await nurse.put('/availability', { isAway: true, coverId: null });
+  await openApp(server, nurse);
+
+  await press('I am back');
+
+  expect(await gone(/You are marked as away/)).toBeNull();
+});
+
+it('says that a test alert was shown on the phone', async () => {
+  await openApp(server, (await openClinic(server)).nurse);
+  await press('Account');
+  await press(/Availability/);
+
+  await press('Send me a test alert');
+
+  expect(await screen.findByText(/^Shown on the phone/)).toBeOnTheScreen();
+});
+
+it('warns a nurse who returns to the app with notifications turned off', async () => {
+  const phone = await openApp(server, (await openClinic(server)).nurse);
+  await screen.findByRole('heading', { name: 'Patients' });
+  phone.device.notifications.isAllowed = false;
+
+  phone.returnToApp();
+
+  expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+});

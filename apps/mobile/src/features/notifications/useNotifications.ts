@@ -1,0 +1,73 @@
+import type { PushTarget } from '@mendalong/shared/contracts/pushes';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useProfile, useSpace, useStores } from '../../store/hooks';
+
+const HOME = { screen: 'home' } as const;
+
+// Screens are pushed, because navigating would reuse one that is open for another patient or
+// update, with whatever has been typed into it.
+
+/** Asks to show notifications, and opens the screen of one that is tapped. */
+export function useStaffNotifications(): void {
+  const navigation = useNavigation();
+  const { notifications } = useStores();
+  const target = useTappedTarget();
+  usePermissionPrompt();
+
+  useEffect(() => {
+    if (!target) return;
+    notifications.setState({ tap: null });
+    if (target.screen === 'patient') {
+      navigation.dispatch(StackActions.push('PatientDetail', { enrolmentId: target.enrolmentId }));
+    } else if (target.screen === 'availability') {
+      navigation.navigate('Availability');
+    } else {
+      navigation.navigate('StaffTabs', { screen: 'Dashboard' }, { pop: true });
+    }
+  }, [navigation, notifications, target]);
+}
+
+/** The same for a patient or a carer, whose notification may be about another of their spaces. */
+export function useMemberNotifications(): void {
+  const navigation = useNavigation();
+  const { notifications, session } = useStores();
+  const { spaces } = useProfile();
+  const { enrolmentId } = useSpace();
+  const target = useTappedTarget();
+  usePermissionPrompt();
+
+  useEffect(() => {
+    if (!target) return;
+    const space = spaces.find(
+      (own) => 'enrolmentId' in target && own.enrolmentId === target.enrolmentId
+    );
+    if (space && space.enrolmentId !== enrolmentId) {
+      // That space gets a navigator of its own, which finds the tap still waiting.
+      session.getState().chooseSpace(space.enrolmentId);
+      return;
+    }
+    notifications.setState({ tap: null });
+    if (space && target.screen === 'update') {
+      navigation.dispatch(StackActions.push('UpdateThread', { updateId: target.updateId }));
+    } else {
+      navigation.navigate('MemberTabs', { screen: 'Today' }, { pop: true });
+    }
+  }, [enrolmentId, navigation, notifications, session, spaces, target]);
+}
+
+/** A reminder, or a push that was left over from another account, opens the home screen. */
+function useTappedTarget(): PushTarget | typeof HOME | null {
+  const { user } = useProfile();
+  const tap = useStore(useStores().notifications, (state) => state.tap);
+  if (!tap) return null;
+  return tap.push?.userId === user.id ? tap.push.target : HOME;
+}
+
+function usePermissionPrompt(): void {
+  const { notifications } = useStores();
+  useEffect(() => {
+    void notifications.getState().askPermission();
+  }, [notifications]);
+}

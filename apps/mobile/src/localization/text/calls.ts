@@ -1,0 +1,42 @@
+import { translated } from '../translated';
+
+export const calls = translated({
+  en: {
+    title: 'Who was told',
+    formerStaff: 'A former member of staff',
+    reason: {
+      assigned: '{{name}}, assigned',
+      cover: '{{name}}, covering',
+      stand_in: '{{name}}, standing in',
+      escalation: '{{name}}, after 15 minutes unacknowledged',
+      test: '{{name}}, as a test',
+    },
+    outcome: {
+      push_sent: 'Sent to the app, not confirmed · {{time}}',
+      push_shown: 'Shown on the phone · {{time}}',
+      push_failed: 'Could not be sent to the app · {{time}}',
+      sms: 'Text message sent · {{time}}',
+      email: 'E-mail sent · {{time}}',
+      fallback_failed: 'No text or e-mail could be sent · {{time}}',
+    },
+  },
+  es: {
+    title: 'A quién se avisó',
+    formerStaff: 'Un antiguo miembro del equipo',
+    reason: {
+      assigned: '{{name}}, responsable',
+      cover: '{{name}}, en sustitución',
+      stand_in: '{{name}}, a falta de sustituto',
+      escalation: '{{name}}, tras 15 minutos sin atender',
+      test: '{{name}}, como prueba',
+    },
+    outcome: {
+      push_sent: 'Enviada a la app, sin confirmar · {{time}}',
+      push_shown: 'Mostrada en el teléfono · {{time}}',
+      push_failed: 'No se pudo enviar a la app · {{time}}',
+      sms: 'SMS enviado · {{time}}',
+      email: 'Correo enviado · {{time}}',
+      fallback_failed: 'No se pudo enviar SMS ni correo · {{time}}',
+    },
+  },
+});

@@ -1,0 +1,18 @@
+import { translated } from '../translated';
+
+export const notifications = translated({
+  en: {
+    channel: { alerts: 'Patient alerts', updates: 'Updates from your care team' },
+    offForStaff: 'Notifications are off, so this phone cannot show you a high alert.',
+    offForMembers: 'Notifications are off, so this phone cannot show you reminders or new updates.',
+    turnOn: 'Turn on in Settings',
+  },
+  es: {
+    channel: { alerts: 'Alertas de pacientes', updates: 'Novedades de su equipo' },
+    offForStaff:
+      'Las notificaciones están desactivadas: este teléfono no puede mostrarle una alerta alta.',
+    offForMembers:
+      'Las notificaciones están desactivadas: este teléfono no puede mostrarle recordatorios ni novedades.',
+    turnOn: 'Activar en Ajustes',
+  },
+});

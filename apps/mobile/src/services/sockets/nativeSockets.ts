@@ -1,0 +1,5 @@
+import type { Sockets } from './sockets';
+
+export const nativeSockets: Sockets = {
+  open: (url) => new WebSocket(url),
+};

@@ -1,0 +1,3 @@
+export interface Sockets {
+  open(url: string): WebSocket;
+}

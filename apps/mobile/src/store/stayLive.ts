@@ -1,0 +1,53 @@
+import type { ServerFrame } from '@mendalong/shared/contracts/live';
+import type { Push } from '@mendalong/shared/contracts/pushes';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
+import { LiveConnection } from '../services/api/liveConnection';
+import type { Stores } from './createStores';
+import type { Session } from './session';
+
+/** Ties the stores to the live connection and to notifications. Returns a function that undoes it. */
+export function stayLive({
+  device,
+  cache,
+  connection,
+  notifications,
+  session,
+}: Stores): () => void {
+  const live = new LiveConnection(device, {
+    onFrame(frame) {
+      if (bringsNews(frame, session.getState())) cache.getState().markStale();
+      if (frame.kind === 'push') void showAndConfirm(frame.push);
+    },
+    // The refusal of this request ends the sign-in in the usual way.
+    onNotSignedIn: () => void session.getState().refreshProfile(),
+  });
+
+  // A confirmation calls off the SMS, so a push that did not appear gets none.
+  async function showAndConfirm(push: Push): Promise<void> {
+    if (await notifications.getState().show(push)) live.send({ kind: 'shown', pushId: push.id });
+  }
+
+  const followSignIn = ({ profile, token }: Session): void => live.setToken(profile && token);
+  followSignIn(session.getState());
+
+  const undoings = [
+    session.subscribe(followSignIn),
+    device.notifications.onTap((tap) => notifications.setState({ tap })),
+    device.system.onReturnToApp(() => {
+      // The phone may have cut the connection, without a word, while the app was asleep.
+      live.reconnect();
+      void notifications.getState().checkPermission();
+    }),
+    connection.subscribe((state, before) => {
+      if (before.isOffline && !state.isOffline) live.reconnect();
+    }),
+    () => live.setToken(null),
+  ];
+  return () => undoings.forEach((undo) => undo());
+}
+
+function bringsNews({ kind }: ServerFrame, { profile }: Session): boolean {
+  // Staff have missed any signal that was sent before they were connected.
+  if (kind === 'ready') return profile !== null && isOnStaff(profile.user.role);
+  return kind === 'push' || kind === 'changed';
+}
