@@ -11,12 +11,15 @@ import { EnrolmentsModule } from './features/enrolments/enrolments.module';
 import { HealthModule } from './features/health/health.module';
 import { JoinModule } from './features/join/join.module';
 import { LibraryModule } from './features/library/library.module';
+import { MeasurementsModule } from './features/measurements/measurements.module';
 import { PatientsModule } from './features/patients/patients.module';
 import { PlanChangesModule } from './features/planChanges/planChanges.module';
+import { ProgressModule } from './features/progress/progress.module';
 import { ResponsesModule } from './features/responses/responses.module';
 import { SeenReportsModule } from './features/seenReports/seenReports.module';
 import { SignInModule } from './features/signIn/signIn.module';
 import { TasksModule } from './features/tasks/tasks.module';
+import { ThresholdsModule } from './features/thresholds/thresholds.module';
 import { TodayModule } from './features/today/today.module';
 import { UpdatesModule } from './features/updates/updates.module';
 import { UploadsModule } from './features/uploads/uploads.module';
@@ -25,22 +28,25 @@ import { UploadsModule } from './features/uploads/uploads.module';
   imports: [
     AccessModule,
     AlertsModule,
-    BroadcastsModule,
     AvailabilityModule,
+    BroadcastsModule,
     ConsentModule,
     DashboardModule,
-    DraftsModule,
     DischargeModule,
+    DraftsModule,
     EnrolmentsModule,
     HealthModule,
     JoinModule,
     LibraryModule,
+    MeasurementsModule,
     PatientsModule,
     PlanChangesModule,
+    ProgressModule,
     ResponsesModule,
     SeenReportsModule,
     SignInModule,
     TasksModule,
+    ThresholdsModule,
     TodayModule,
     UpdatesModule,
     UploadsModule,

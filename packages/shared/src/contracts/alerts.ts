@@ -5,10 +5,13 @@ import { idSchema, instantSchema, requiredNoteSchema } from './fields';
 
 export const alertBreachSchema = z.object({
   id: idSchema,
-  value: z.number(),
+  /** Null where a meter said only `high` or `low`, which is then the label. */
+  value: z.number().nullable(),
   /** The chosen answers in words, where the value is only their points. */
   valueLabel: z.string().nullable(),
   occurredAt: instantSchema,
+  /** What has happened since to a measurement that the breach rests on. */
+  entryChange: z.enum(['edited', 'deleted']).nullable(),
 });
 export type AlertBreach = z.infer<typeof alertBreachSchema>;
 

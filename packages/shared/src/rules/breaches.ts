@@ -2,7 +2,8 @@ import type { AlertRule } from '../contracts/alertRules';
 
 export interface Breach {
   rule: AlertRule;
-  value: number;
+  /** Null where a meter said only `high` or `low`, which is then the label. */
+  value: number | null;
   /** The chosen answers in words, where the value is only their points. */
   valueLabel: string | null;
   /** The question or the assessment that the rule watches. */

@@ -22,7 +22,7 @@ function watchedValue(
   watch: Watch,
   assessment: AnsweredAssessment,
   answers: Answers
-): Omit<Breach, 'rule'> | null {
+): (Omit<Breach, 'rule'> & { value: number }) | null {
   if (watch.kind !== 'score' && watch.kind !== 'answer') return null;
   if (watch.assessmentId !== assessment.assessmentId) return null;
 

@@ -18,6 +18,7 @@ export const rules = translated({
     days_one: '1 day',
     days_other: '{{count}} days',
     up: 'Up {{amount}}',
+    entryChange: { edited: 'Reading edited since', deleted: 'Reading deleted since' },
   },
   es: {
     operator: {
@@ -40,5 +41,6 @@ export const rules = translated({
     days_one: '1 día',
     days_other: '{{count}} días',
     up: 'Subió {{amount}}',
+    entryChange: { edited: 'Medición editada después', deleted: 'Medición eliminada después' },
   },
 });

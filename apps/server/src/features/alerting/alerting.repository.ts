@@ -7,8 +7,12 @@ import type { Queryable } from '../../database/database';
 export interface Cause {
   /** The response or measurement that breached the rule, if one did. */
   entryId: string | null;
+  /** The earlier measurement that a rise was counted from. */
+  baselineEntryId?: string;
   occurredAt: string;
 }
+
+export type CausedBreach = Breach & Cause;
 
 interface UnresolvedAlert {
   id: string;
@@ -50,11 +54,13 @@ export class AlertingRepository {
     );
   }
 
-  async attachBreach(tx: Queryable, alertId: string, breach: Breach, cause: Cause): Promise<void> {
+  async attachBreaches(tx: Queryable, alertId: string, breaches: CausedBreach[]): Promise<void> {
     await tx.run(
-      `insert into alert_breaches (alert_id, entry_id, value, value_label, occurred_at)
-       values ($1, $2, $3, $4, $5)`,
-      [alertId, cause.entryId, breach.value, breach.valueLabel, cause.occurredAt]
+      `insert into alert_breaches (alert_id, entry_id, baseline_entry_id, value, value_label, occurred_at)
+       select $1, * from json_to_recordset($2) as breach (
+         "entryId" uuid, "baselineEntryId" uuid, value double precision, "valueLabel" text,
+         "occurredAt" timestamptz)`,
+      [alertId, JSON.stringify(breaches)]
     );
   }
 

@@ -4,7 +4,7 @@ import type { Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
 import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
 import { LiveService } from '../live/live.service';
-import { AlertingRepository, type Cause } from './alerting.repository';
+import { AlertingRepository, type Cause, type CausedBreach } from './alerting.repository';
 
 /** Turns breaches of rules into alerts. The caller holds the enrolment's lock. */
 @Injectable()
@@ -16,11 +16,19 @@ export class AlertingService {
     private readonly live: LiveService
   ) {}
 
-  async raise(tx: Queryable, enrolmentId: string, breaches: Breach[], cause: Cause): Promise<void> {
+  raise(tx: Queryable, enrolmentId: string, breaches: Breach[], cause: Cause): Promise<void> {
+    const caused = breaches.map((breach) => ({ ...breach, ...cause }));
+    return this.raiseEach(tx, enrolmentId, caused);
+  }
+
+  /** For breaches with different causes. Its cost goes by the rules broken, not by the breaches. */
+  async raiseEach(tx: Queryable, enrolmentId: string, breaches: CausedBreach[]): Promise<void> {
     if (breaches.length === 0) return;
-    for (const breach of breaches) {
+    const byRule = new Map(breaches.map((breach) => [breach.rule.id, breach]));
+    for (const [ruleId, breach] of byRule) {
       const alertId = await this.alertFor(tx, enrolmentId, breach);
-      await this.alerts.attachBreach(tx, alertId, breach, cause);
+      const ofRule = breaches.filter(({ rule }) => rule.id === ruleId);
+      await this.alerts.attachBreaches(tx, alertId, ofRule);
     }
     await this.recount(tx, enrolmentId);
   }

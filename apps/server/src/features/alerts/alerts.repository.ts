@@ -17,7 +17,8 @@ export class AlertsRepository {
       `select alert.id, alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",
               handler.name as "handledByName", alert.handled_at as "handledAt", alert.note,
               (select json_agg(json_build_object(
-                 'id', id, 'value', value, 'valueLabel', value_label, 'occurredAt', occurred_at
+                 'id', id, 'value', value, 'valueLabel', value_label, 'occurredAt', occurred_at,
+                 'entryChange', entry_change
                ) order by occurred_at desc) from alert_breaches where alert_id = alert.id) as breaches,
               (select coalesce(json_agg(report order by began_at, user_id), '[]')
                from alert_call_reports where alert_id = alert.id) as calls

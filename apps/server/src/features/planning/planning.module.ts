@@ -1,6 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { EVERY_MINUTE, JobRunner } from '../../jobs/jobRunner';
 import { AdherenceModule } from '../adherence/adherence.module';
+import { MissingReadingsModule } from '../missingReadings/missingReadings.module';
 import { spreadVersionJob } from '../pathways/pathways.jobs';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { IssuedWorkRepository } from './issuedWork.repository';
@@ -8,7 +9,7 @@ import { PlanningRepository } from './planning.repository';
 import { PlanningService } from './planning.service';
 
 @Module({
-  imports: [AdherenceModule, PathwaysModule],
+  imports: [AdherenceModule, MissingReadingsModule, PathwaysModule],
   providers: [IssuedWorkRepository, PlanningRepository, PlanningService],
   exports: [IssuedWorkRepository, PlanningService],
 })

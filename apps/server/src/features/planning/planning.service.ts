@@ -9,6 +9,7 @@ import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { AdherenceService } from '../adherence/adherence.service';
+import { MissingReadingsService } from '../missingReadings/missingReadings.service';
 import { VersionsRepository } from '../pathways/versions.repository';
 import { followsOldVersion, hasUnplannedDays, idsOf, isBehind, type Enrolment } from './enrolment';
 import { IssuedWorkRepository, type Release } from './issuedWork.repository';
@@ -32,6 +33,7 @@ export class PlanningService {
     private readonly adherence: AdherenceService,
     private readonly enrolments: PlanningRepository,
     private readonly issuedWork: IssuedWorkRepository,
+    private readonly missingReadings: MissingReadingsService,
     private readonly versions: VersionsRepository
   ) {}
 
@@ -132,6 +134,7 @@ export class PlanningService {
     await this.issuedWork.release(tx, newReleases(cohort), cohort.today);
     await this.markPlanned(tx, cohort);
     await this.adherence.recalculate(tx, joined(cohort), cohort.pathway.alertRules, cohort.today);
+    await this.missingReadings.judge(tx, joined(cohort), cohort.pathway.alertRules, cohort.today);
   }
 
   private async issueTasks(tx: Queryable, cohort: Cohort): Promise<void> {

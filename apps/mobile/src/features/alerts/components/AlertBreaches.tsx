@@ -1,7 +1,9 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
 import { Fact } from '../../../components/ui/Fact';
-import { Stack } from '../../../components/ui/layout';
+import { Stack, Wrap } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { useRuleWording } from '../useRuleWording';
@@ -12,17 +14,25 @@ export function AlertBreaches({
 }: {
   alert: Alert;
 }): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
   const wording = useRuleWording();
   return (
     <Stack $gap="xs">
       <Text variant="strong">{wording.sentence(rule, subject)}</Text>
-      {breaches.map(({ id, occurredAt, value, valueLabel }) => (
-        <Fact
-          key={id}
-          label={format.dateTime(occurredAt)}
-          value={valueLabel ?? wording.amount(rule, value)}
-        />
+      {breaches.map((breach) => (
+        <Stack key={breach.id} $gap="xxs">
+          <Fact label={format.dateTime(breach.occurredAt)} value={wording.breach(rule, breach)} />
+          {breach.entryChange !== null && (
+            <Wrap>
+              <Badge
+                tone="warning"
+                icon="create-outline"
+                label={t(`rules.entryChange.${breach.entryChange}`)}
+              />
+            </Wrap>
+          )}
+        </Stack>
       ))}
     </Stack>
   );

@@ -1,0 +1,70 @@
+create table measurements (
+  enrolment_id uuid not null references enrolments on delete cascade,
+  id uuid not null,
+  type text not null
+    check (type in ('steps', 'sleep', 'heart_rate', 'blood_pressure', 'weight', 'glucose')),
+  -- Steps, hours asleep, bpm, systolic mmHg, kg or mg/dL.
+  value double precision not null,
+  -- Diastolic mmHg.
+  value2 double precision,
+  started_at timestamptz not null,
+  ended_at timestamptz check (ended_at > started_at),
+  -- The day that it counts on, by the patient's own calendar.
+  date date not null,
+  quality integer check (quality between 1 and 5),
+  source text not null check (source in ('manual', 'device', 'health_store')),
+  -- No foreign key: a reading may arrive before its device is registered, and outlives it.
+  device_id uuid,
+  -- A deleted entry keeps its row, so that an older edit or a resent import cannot revive it.
+  is_deleted boolean not null default false,
+  changed_at timestamptz not null,
+  changed_by uuid references users on delete set null,
+  primary key (enrolment_id, id),
+  check ((type = 'blood_pressure') = (value2 is not null)),
+  check ((type = 'sleep') = (ended_at is not null))
+);
+create index measurements_by_day on measurements (enrolment_id, type, date, started_at)
+  where not is_deleted;
+create index measurements_changer on measurements (changed_by);
+
+-- Two accounts of one day's steps, or of one sleep, are never added. A person's own counts before
+-- an imported one, and then the latest. A phone with no signal applies the same in `isReplaced`.
+create view counted_measurements as
+select entry.*
+from measurements entry
+where not entry.is_deleted and (entry.type not in ('steps', 'sleep') or not exists (
+  select from measurements rival
+  where rival.enrolment_id = entry.enrolment_id and rival.type = entry.type
+    and rival.date = entry.date and not rival.is_deleted
+    and (rival.type = 'steps' or (rival.started_at < entry.ended_at and entry.started_at < rival.ended_at))
+    and (rival.source = 'manual', rival.changed_at, rival.id)
+      > (entry.source = 'manual', entry.changed_at, entry.id)
+));
+
+-- The entries that people see, each in the shape of the shared contract.
+create view measurement_history as
+select
+  entry.enrolment_id, entry.id, entry.type, entry.date, entry.started_at, entry.changed_at,
+  json_build_object(
+    'id', entry.id, 'type', entry.type, 'value', entry.value, 'value2', entry.value2,
+    'start', entry.started_at, 'end', entry.ended_at, 'date', entry.date,
+    'quality', entry.quality, 'source', entry.source, 'deviceId', entry.device_id,
+    'changedAt', entry.changed_at,
+    'carerName', case when entry.changed_by <> enrolment.patient_id then
+      (select name from users where id = entry.changed_by) end
+  ) as entry
+from measurements entry
+join enrolments enrolment on enrolment.id = entry.enrolment_id
+where not entry.is_deleted;
+
+alter table alert_breaches
+  -- A meter may say only "high" or "low", which is then the label.
+  alter column value drop not null,
+  add check (value is not null or value_label is not null),
+  -- The earlier measurement that a rise was counted from.
+  add column baseline_entry_id uuid,
+  -- What has happened since to a measurement that the breach rests on.
+  add column entry_change text check (entry_change in ('edited', 'deleted'));
+
+-- The last day that began in a pause. No reading is expected up to and including it.
+alter table enrolments add column readings_excused_through date;

@@ -1,0 +1,43 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { AlertingModule } from '../alerting/alerting.module';
+import { PathwaysModule } from '../pathways/pathways.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { RecordSavers } from '../sync/recordSavers';
+import { SyncModule } from '../sync/sync.module';
+import { MeasurementsController } from './measurements.controller';
+import { MeasurementsRepository } from './measurements.repository';
+import { MeasurementsService } from './measurements.service';
+import { ReadingAlertsRepository } from './readingAlerts.repository';
+import { ReadingAlertsService } from './readingAlerts.service';
+
+@Module({
+  imports: [AlertingModule, PathwaysModule, SpacesModule, SyncModule],
+  controllers: [MeasurementsController],
+  providers: [
+    MeasurementsRepository,
+    MeasurementsService,
+    ReadingAlertsRepository,
+    ReadingAlertsService,
+  ],
+})
+export class MeasurementsModule implements OnModuleInit {
+  constructor(
+    private readonly savers: RecordSavers,
+    private readonly alerts: ReadingAlertsService,
+    private readonly measurements: MeasurementsService
+  ) {}
+
+  onModuleInit(): void {
+    this.savers.register('measurement', {
+      needsTaskPermission: true,
+      save: (delivery, records) => this.measurements.save(delivery, records),
+    });
+    this.savers.register('out_of_range', {
+      needsTaskPermission: true,
+      save: async ({ tx, space }, records) => {
+        await this.alerts.reportOutOfRange(tx, space, records);
+        return [];
+      },
+    });
+  }
+}

@@ -1,0 +1,85 @@
+import type {
+  HistoryEntry,
+  HistoryQuery,
+  MeasurementType,
+} from '@mendalong/shared/contracts/measurements';
+import type { Page } from '@mendalong/shared/contracts/paging';
+import type { Revision } from '@mendalong/shared/rules/measurementChanges';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import { PAGE_LIMIT, toPage } from '../../database/paging';
+
+const REVISION_COLUMNS = `id, type, value, value2, started_at as start, ended_at as "end", date,
+  quality, source, device_id as "deviceId", is_deleted as "isDeleted", changed_at as "changedAt"`;
+
+/** The entries of one type from one date to another, both included. */
+export interface Stretch {
+  type: MeasurementType;
+  first: string;
+  last: string;
+}
+
+@Injectable()
+export class MeasurementsRepository {
+  async page(
+    db: Queryable,
+    enrolmentId: string,
+    { type, offset }: HistoryQuery
+  ): Promise<Page<HistoryEntry>> {
+    const rows = await db.rows<{ entry: HistoryEntry }>(
+      `select entry from measurement_history
+       where enrolment_id = $1 and id in (
+         select id from measurements
+         where enrolment_id = $1 and not is_deleted and ($2::text is null or type = $2)
+         order by date desc, started_at desc, changed_at desc, id limit $3 offset $4
+       )
+       order by date desc, started_at desc, changed_at desc, id`,
+      [enrolmentId, type, PAGE_LIMIT, offset]
+    );
+    return toPage(
+      rows.map((row) => row.entry),
+      offset
+    );
+  }
+
+  /** Deleted ones too. */
+  withIds(db: Queryable, enrolmentId: string, ids: string[]): Promise<Revision[]> {
+    return db.rows(
+      `select ${REVISION_COLUMNS} from measurements where enrolment_id = $1 and id = any($2)`,
+      [enrolmentId, ids]
+    );
+  }
+
+  within(db: Queryable, enrolmentId: string, stretches: Stretch[]): Promise<Revision[]> {
+    return db.rows(
+      `select ${REVISION_COLUMNS}
+       from json_to_recordset($2) as stretch (type text, first date, last date)
+       join measurements using (type)
+       where enrolment_id = $1 and not is_deleted and date between stretch.first and stretch.last`,
+      [enrolmentId, JSON.stringify(stretches)]
+    );
+  }
+
+  async put(
+    tx: Queryable,
+    enrolmentId: string,
+    revisions: Revision[],
+    userId: string
+  ): Promise<void> {
+    await tx.run(
+      `insert into measurements (enrolment_id, changed_by, id, type, value, value2, started_at,
+                                 ended_at, date, quality, source, device_id, is_deleted, changed_at)
+       select $1, $2, * from json_to_recordset($3) as revision (
+         id uuid, type text, value double precision, value2 double precision, start timestamptz,
+         "end" timestamptz, date date, quality integer, source text, "deviceId" uuid,
+         "isDeleted" boolean, "changedAt" timestamptz)
+       on conflict (enrolment_id, id) do update set
+         type = excluded.type, value = excluded.value, value2 = excluded.value2,
+         started_at = excluded.started_at, ended_at = excluded.ended_at, date = excluded.date,
+         quality = excluded.quality, source = excluded.source, device_id = excluded.device_id,
+         is_deleted = excluded.is_deleted, changed_at = excluded.changed_at,
+         changed_by = excluded.changed_by`,
+      [enrolmentId, userId, JSON.stringify(revisions)]
+    );
+  }
+}

@@ -1,0 +1,88 @@
+import type {
+  HistoryEntry,
+  HistoryQuery,
+  MeasurementRecord,
+} from '@mendalong/shared/contracts/measurements';
+import type { Page } from '@mendalong/shared/contracts/paging';
+import { DAY_MS, HOUR_MS } from '@mendalong/shared/rules/calendar';
+import {
+  isByPerson,
+  isSameReading,
+  standingRevisions,
+  type Revision,
+} from '@mendalong/shared/rules/measurementChanges';
+import { isVitalSign, timeMeasured } from '@mendalong/shared/rules/measurementLimits';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import { Clock } from '../../services/clock';
+import { SpacesService } from '../spaces/spaces.service';
+import type { Delivery, RefusedRecord } from '../sync/recordSavers';
+import { measuredInFuture } from './measurements.reasons';
+import { MeasurementsRepository } from './measurements.repository';
+import { ReadingAlertsService } from './readingAlerts.service';
+
+@Injectable()
+export class MeasurementsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly alerts: ReadingAlertsService,
+    private readonly measurements: MeasurementsRepository,
+    private readonly spaces: SpacesService
+  ) {}
+
+  async history(
+    user: SignedInUser,
+    enrolmentId: string,
+    query: HistoryQuery
+  ): Promise<Page<HistoryEntry>> {
+    const space = await this.spaces.read(user, enrolmentId, 'readings');
+    return this.measurements.page(this.database, space.enrolmentId, query);
+  }
+
+  async save(delivery: Delivery, records: MeasurementRecord[]): Promise<RefusedRecord[]> {
+    const now = this.clock.now();
+    const refused = records.filter((record) => isFromTheFuture(record, now));
+    const arrivals = records
+      .filter((record) => !refused.includes(record))
+      .map((record) => measuredNoLaterThan(record, now, delivery.space.today));
+
+    await this.apply(delivery, arrivals);
+    return refused.map(({ clientId }) => ({ clientId, reason: measuredInFuture }));
+  }
+
+  private async apply({ tx, user, space }: Delivery, arrivals: Revision[]): Promise<void> {
+    const ids = arrivals.map(({ id }) => id);
+    const stored = await this.measurements.withIds(tx, space.enrolmentId, ids);
+    const changes = standingRevisions([...stored, ...arrivals]).filter(
+      (revision) => !stored.includes(revision)
+    );
+    await this.measurements.put(tx, space.enrolmentId, changes, user.id);
+
+    const before = new Map(stored.map((revision) => [revision.id, revision]));
+    const news = changes.filter((change) => isNews(change, before.get(change.id)));
+    const corrections = news.filter((change) => before.has(change.id) && isByPerson(change));
+    await this.alerts.markCorrected(tx, space, corrections);
+    await this.alerts.judge(
+      tx,
+      space,
+      news.filter(({ isDeleted }) => !isDeleted)
+    );
+  }
+}
+
+/** A cuff's clock may run hours fast, and that must not keep its reading from the care team. */
+function isFromTheFuture(record: MeasurementRecord, now: Date): boolean {
+  const allowanceMs = isVitalSign(record.type) ? DAY_MS : HOUR_MS;
+  return timeMeasured(record) > now.getTime() + allowanceMs;
+}
+
+function measuredNoLaterThan(record: MeasurementRecord, now: Date, today: string): Revision {
+  if (!isVitalSign(record.type) || timeMeasured(record) <= now.getTime()) return record;
+  return { ...record, start: now.toISOString(), date: today };
+}
+
+function isNews(change: Revision, before: Revision | undefined): boolean {
+  return !before || before.isDeleted !== change.isDeleted || !isSameReading(before, change);
+}

@@ -1,0 +1,36 @@
+import type { Revision } from '@mendalong/shared/rules/measurementChanges';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+interface KnownBreach {
+  ruleId: string;
+  entryId: string;
+}
+
+@Injectable()
+export class ReadingAlertsRepository {
+  /** Breaches that staff have been shown, of entries that are unchanged since. */
+  known(db: Queryable, enrolmentId: string, entryIds: (string | null)[]): Promise<KnownBreach[]> {
+    return db.rows(
+      `select alert.rule_id as "ruleId", breach.entry_id as "entryId"
+       from alerts alert
+       join alert_breaches breach on breach.alert_id = alert.id
+       where alert.enrolment_id = $1 and breach.entry_id = any($2) and breach.entry_change is null`,
+      [enrolmentId, entryIds]
+    );
+  }
+
+  async markCorrected(tx: Queryable, enrolmentId: string, corrections: Revision[]): Promise<void> {
+    await tx.run(
+      `update alert_breaches breach set entry_change = correction.change
+       from alerts alert, unnest($2::uuid[], $3::text[]) as correction (id, change)
+       where alert.enrolment_id = $1 and breach.alert_id = alert.id
+         and correction.id in (breach.entry_id, breach.baseline_entry_id)`,
+      [
+        enrolmentId,
+        corrections.map(({ id }) => id),
+        corrections.map(({ isDeleted }) => (isDeleted ? 'deleted' : 'edited')),
+      ]
+    );
+  }
+}

@@ -1,0 +1,112 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type {
+  MeasurementType,
+  OutOfRangeRecord,
+  SavedMeasurement,
+} from '@mendalong/shared/contracts/measurements';
+import { rulesForPatient } from '@mendalong/shared/rules/breaches';
+import { addDays } from '@mendalong/shared/rules/calendar';
+import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
+import { isVitalSign, timeMeasured, typeOfField } from '@mendalong/shared/rules/measurementLimits';
+import { outOfRangeBreach } from '@mendalong/shared/rules/outOfRange';
+import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import type { CausedBreach } from '../alerting/alerting.repository';
+import { AlertingService } from '../alerting/alerting.service';
+import { VersionsRepository } from '../pathways/versions.repository';
+import type { Space } from '../spaces/space';
+import { MeasurementsRepository, type Stretch } from './measurements.repository';
+import { ReadingAlertsRepository } from './readingAlerts.repository';
+
+/** What measurements mean for alerts. The caller holds the enrolment's lock. */
+@Injectable()
+export class ReadingAlertsService {
+  constructor(
+    private readonly alerting: AlertingService,
+    private readonly breaches: ReadingAlertsRepository,
+    private readonly measurements: MeasurementsRepository,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  /** Judges new or edited entries, once they are stored. */
+  async judge(tx: Queryable, space: Space, changed: Revision[]): Promise<void> {
+    if (changed.length === 0) return;
+    const rules = rulesForPatient(await this.versions.rules(tx, space.versionId), space.thresholds);
+    const stretches = stretchesAround(changed, rules);
+    const around =
+      stretches.length === 0
+        ? []
+        : await this.measurements.within(tx, space.enrolmentId, stretches);
+
+    const breaches = readingBreaches(rules, {
+      entries: standingRevisions([...around, ...changed]),
+      changedIds: new Set(changed.map(({ id }) => id)),
+      today: space.today,
+    });
+    await this.raiseOnce(
+      tx,
+      space,
+      breaches.map(({ entry, baseline, ...breach }) => ({
+        ...breach,
+        entryId: entry.id,
+        baselineEntryId: baseline?.id,
+        occurredAt: new Date(timeMeasured(entry)).toISOString(),
+      }))
+    );
+  }
+
+  /** The alert stays as it is: only a member of staff can say that it needs nothing more. */
+  async markCorrected(tx: Queryable, space: Space, corrections: Revision[]): Promise<void> {
+    if (corrections.length > 0)
+      await this.breaches.markCorrected(tx, space.enrolmentId, corrections);
+  }
+
+  reportOutOfRange(tx: Queryable, space: Space, records: OutOfRangeRecord[]): Promise<void> {
+    const reports = new Map(records.map((record) => [record.id, record]));
+    const breaches = [...reports.values()].map((report) => ({
+      ...outOfRangeBreach(report),
+      entryId: report.id,
+      occurredAt: earlierOf(report.measuredAt, report.changedAt),
+    }));
+    return this.raiseOnce(tx, space, breaches);
+  }
+
+  private async raiseOnce(tx: Queryable, space: Space, breaches: CausedBreach[]): Promise<void> {
+    if (breaches.length === 0) return;
+    const entryIds = breaches.map(({ entryId }) => entryId);
+    const known = await this.breaches.known(tx, space.enrolmentId, entryIds);
+    const unknown = breaches.filter(
+      (breach) =>
+        !known.some(
+          ({ ruleId, entryId }) => ruleId === breach.rule.id && entryId === breach.entryId
+        )
+    );
+    await this.alerting.raiseEach(tx, space.enrolmentId, unknown);
+  }
+}
+
+/** The other entries that the rules need: the rest of a day's total, and both ends of a rise. */
+function stretchesAround(changed: SavedMeasurement[], rules: AlertRule[]): Stretch[] {
+  const stretches = new Map<MeasurementType, Stretch>();
+  const oldestFirst = changed.toSorted((first, second) => first.date.localeCompare(second.date));
+  for (const { type, date } of oldestFirst) {
+    const reaches = rules.flatMap((rule) => daysLookedAround(rule, type) ?? []);
+    if (reaches.length === 0) continue;
+    const days = Math.max(...reaches);
+    const first = stretches.get(type)?.first ?? addDays(date, -days);
+    stretches.set(type, { type, first, last: addDays(date, days) });
+  }
+  return [...stretches.values()];
+}
+
+/** Null where the rule needs no other entry of this type. */
+function daysLookedAround({ watch }: AlertRule, type: MeasurementType): number | null {
+  if (!('field' in watch) || typeOfField(watch.field) !== type) return null;
+  if (watch.kind === 'rise') return watch.days;
+  return isVitalSign(type) ? null : 0;
+}
+
+function earlierOf(first: string, second: string): string {
+  return Date.parse(first) < Date.parse(second) ? first : second;
+}

@@ -1,0 +1,52 @@
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+export interface Silence {
+  enrolmentId: string;
+  /** The last day that had a reading, or on which none was expected. */
+  since: string;
+  /** The last day on which the rule was breached, or its alert resolved. */
+  noticedOn: string | null;
+}
+
+@Injectable()
+export class MissingReadingsRepository {
+  async excuse(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
+    await tx.run('update enrolments set readings_excused_through = $2 where id = any($1)', [
+      enrolmentIds,
+      today,
+    ]);
+  }
+
+  /** No reading is expected on the day of joining, before the first stage, or in a pause. */
+  silences(
+    db: Queryable,
+    enrolmentIds: string[],
+    type: MeasurementType,
+    ruleId: string
+  ): Promise<Silence[]> {
+    return db.rows(
+      `select enrolment.id as "enrolmentId",
+              greatest(
+                (select max(date) from measurements
+                 where enrolment_id = enrolment.id and type = $2 and not is_deleted),
+                (enrolment.joined_at at time zone provider.time_zone)::date,
+                enrolment.start_date
+                  + (select min(start_day_offset) - 2 from stages where version_id = pathway.version_id),
+                enrolment.readings_excused_through
+              ) as since,
+              (select (max(greatest(
+                         breach.occurred_at, case alert.state when 'resolved' then alert.handled_at end
+                       )) at time zone provider.time_zone)::date
+               from alerts alert
+               join alert_breaches breach on breach.alert_id = alert.id
+               where alert.enrolment_id = enrolment.id and alert.rule_id = $3) as "noticedOn"
+       from enrolments enrolment
+       join pathways pathway on pathway.id = enrolment.pathway_id
+       join providers provider on provider.id = enrolment.provider_id
+       where enrolment.id = any($1)`,
+      [enrolmentIds, type, ruleId]
+    );
+  }
+}

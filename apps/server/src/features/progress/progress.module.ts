@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { SpacesModule } from '../spaces/spaces.module';
+import { ProgressController } from './progress.controller';
+import { ProgressRepository } from './progress.repository';
+import { ProgressService } from './progress.service';
+
+@Module({
+  imports: [SpacesModule],
+  controllers: [ProgressController],
+  providers: [ProgressRepository, ProgressService],
+})
+export class ProgressModule {}

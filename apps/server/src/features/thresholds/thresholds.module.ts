@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { PathwaysModule } from '../pathways/pathways.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { ThresholdsController } from './thresholds.controller';
+import { ThresholdsRepository } from './thresholds.repository';
+import { ThresholdsService } from './thresholds.service';
+
+@Module({
+  imports: [PathwaysModule, SpacesModule],
+  controllers: [ThresholdsController],
+  providers: [ThresholdsRepository, ThresholdsService],
+})
+export class ThresholdsModule {}

@@ -1,0 +1,18 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+@Injectable()
+export class ThresholdsRepository {
+  /** Null removes the patient's own threshold. */
+  async set(
+    tx: Queryable,
+    enrolmentId: string,
+    ruleId: string,
+    threshold: number | null
+  ): Promise<void> {
+    await tx.run(
+      'update enrolments set thresholds = jsonb_strip_nulls(thresholds || $2) where id = $1',
+      [enrolmentId, { [ruleId]: threshold }]
+    );
+  }
+}

@@ -1,0 +1,70 @@
+import type { Watch } from '@mendalong/shared/contracts/alertRules';
+import type { PatientRule } from '@mendalong/shared/contracts/thresholds';
+import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import { thresholdProblem } from '@mendalong/shared/rules/thresholds';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import { notFound } from '../../errors/reasons';
+import { InvalidInput, Refusal } from '../../errors/refusal';
+import { VersionsRepository } from '../pathways/versions.repository';
+import { SpacesService } from '../spaces/spaces.service';
+import { episodeEnded } from '../sync/sync.reasons';
+import { ThresholdsRepository } from './thresholds.repository';
+
+type Subject = Pick<PatientRule, 'subject' | 'assessmentTitle' | 'stageName'>;
+
+@Injectable()
+export class ThresholdsService {
+  constructor(
+    private readonly database: Database,
+    private readonly spaces: SpacesService,
+    private readonly thresholds: ThresholdsRepository,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  async list(staff: SignedInUser, enrolmentId: string): Promise<PatientRule[]> {
+    const space = await this.spaces.read(staff, enrolmentId, 'thresholds');
+    const pathway = await this.versions.get(this.database, space.versionId);
+    return pathway.alertRules.map((rule) => ({
+      rule,
+      ...subjectOf(rule.watch, pathway),
+      ownThreshold: space.thresholds[rule.id] ?? null,
+    }));
+  }
+
+  /** It applies to entries from now on. Alerts keep the threshold that they opened with. */
+  set(
+    staff: SignedInUser,
+    enrolmentId: string,
+    ruleId: string,
+    threshold: number | null
+  ): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'thresholds', async (tx, space) => {
+      if (space.status === 'discharged') throw new Refusal(episodeEnded);
+      const rules = await this.versions.rules(tx, space.versionId);
+      const rule = rules.find(({ id }) => id === ruleId);
+      if (!rule) throw new Refusal(notFound);
+
+      const problem = threshold === null ? null : thresholdProblem(rule.watch, threshold);
+      if (problem) throw InvalidInput.at('threshold', problem);
+      await this.thresholds.set(tx, enrolmentId, ruleId, threshold);
+    });
+  }
+}
+
+function subjectOf(watch: Watch, { assessments, stages }: PathwayVersion): Subject {
+  const assessment = assessments.find(
+    ({ id }) => 'assessmentId' in watch && id === watch.assessmentId
+  );
+  if (!assessment) return { subject: null, assessmentTitle: null, stageName: null };
+
+  const question = assessment.questions.find(
+    ({ id }) => watch.kind === 'answer' && id === watch.questionId
+  );
+  return {
+    subject: question?.text ?? assessment.title,
+    assessmentTitle: question ? assessment.title : null,
+    stageName: stages.find(({ id }) => id === assessment.stageId)?.name ?? null,
+  };
+}

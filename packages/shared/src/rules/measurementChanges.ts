@@ -1,0 +1,39 @@
+import type { Measurement, SavedMeasurement } from '../contracts/measurements';
+import { timeMeasured } from './measurementLimits';
+
+/** A measurement as one change left it. A deleted one is kept, so that nothing older revives it. */
+export interface Revision extends SavedMeasurement {
+  isDeleted: boolean;
+}
+
+/** An import only ever adds. Editing or deleting an imported entry is a person's doing. */
+export function isByPerson({ source, isDeleted }: Revision): boolean {
+  return source === 'manual' || isDeleted;
+}
+
+/** The revision that stands for each measurement, whatever order they come in. */
+export function standingRevisions<Entry extends Revision>(revisions: Entry[]): Entry[] {
+  const byId = new Map<string, Entry>();
+  for (const revision of revisions) {
+    const standing = byId.get(revision.id);
+    if (!standing || overrides(revision, standing)) byId.set(revision.id, revision);
+  }
+  return [...byId.values()];
+}
+
+/** Whether the two say the same of the patient, as far as any rule can tell. */
+export function isSameReading(first: Measurement, second: Measurement): boolean {
+  return (
+    first.type === second.type &&
+    first.value === second.value &&
+    first.value2 === second.value2 &&
+    timeMeasured(first) === timeMeasured(second)
+  );
+}
+
+/** A cuff that resends its memory makes a later change, which must not undo what a person did. */
+function overrides(change: Revision, standing: Revision): boolean {
+  if (isByPerson(change) !== isByPerson(standing)) return isByPerson(change);
+  const laterByMs = Date.parse(change.changedAt) - Date.parse(standing.changedAt);
+  return laterByMs === 0 ? !standing.isDeleted : laterByMs > 0;
+}

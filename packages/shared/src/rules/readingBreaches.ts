@@ -1,0 +1,76 @@
+import type { AlertRule } from '../contracts/alertRules';
+import type { SavedMeasurement } from '../contracts/measurements';
+import { isBreachedBy, type Breach } from './breaches';
+import { addDays } from './calendar';
+import { roundTo } from './numbers';
+import { readingsOf, type Reading } from './readings';
+import { STORED_DECIMALS } from './units';
+
+/** A reading, or its rise over the `baseline` entry. */
+interface Watched extends Reading {
+  baseline: SavedMeasurement | null;
+}
+
+export type ReadingBreach = Breach & Watched;
+
+interface Judged {
+  /** The patient's entries around the changed ones, which are among them. None is deleted. */
+  entries: SavedMeasurement[];
+  changedIds: Set<string>;
+  today: string;
+}
+
+/**
+ * The breaches that new or edited entries bring to light. A late entry can show that a reading
+ * which arrived before it was a rise, so it counts as the baseline too.
+ */
+export function readingBreaches(
+  rules: AlertRule[],
+  { entries, changedIds, today }: Judged
+): ReadingBreach[] {
+  return rules.flatMap((rule) =>
+    watchedBy(rule, entries)
+      .filter(
+        ({ entry, baseline }) =>
+          changedIds.has(entry.id) || (baseline && changedIds.has(baseline.id))
+      )
+      .filter(({ entry }) => rule.operator === 'gt' || !isStillCounting(entry, today))
+      .filter(({ value }) => isBreachedBy(rule, value))
+      .map((watched) => ({ ...watched, rule, valueLabel: null, subject: null }))
+  );
+}
+
+function watchedBy({ watch }: AlertRule, entries: SavedMeasurement[]): Watched[] {
+  if (watch.kind === 'rise') return risesWithin(watch.days, readingsOf(watch.field, entries));
+  if (watch.kind !== 'reading') return [];
+  return readingsOf(watch.field, entries).map((reading) => ({ ...reading, baseline: null }));
+}
+
+/** A health store's steps at breakfast say nothing about whether the day will fall short. */
+function isStillCounting({ type, source, date }: SavedMeasurement, today: string): boolean {
+  return type === 'steps' && source !== 'manual' && date >= today;
+}
+
+/**
+ * Each reading less the lowest one before it. Days are calendar days, so that Monday at 7:00 and
+ * Thursday at 7:30 are within three.
+ */
+function risesWithin(days: number, readings: Reading[]): Watched[] {
+  const lowestByDate = new Map<string, Reading>();
+  const rises: Watched[] = [];
+  for (const reading of readings) {
+    const { value, entry } = reading;
+    const firstDate = addDays(entry.date, -days);
+    const [lowest] = [...lowestByDate.values()]
+      .filter((earlier) => earlier.entry.date >= firstDate)
+      .sort((first, second) => first.value - second.value);
+    if (lowest) {
+      const rise = roundTo(value - lowest.value, STORED_DECIMALS);
+      rises.push({ value: rise, entry, baseline: lowest.entry });
+    }
+
+    const lowestThatDay = lowestByDate.get(entry.date);
+    if (!lowestThatDay || value < lowestThatDay.value) lowestByDate.set(entry.date, reading);
+  }
+  return rises;
+}
