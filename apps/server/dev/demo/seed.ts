@@ -10,6 +10,7 @@ import { DEMO_TIME_ZONE, foundDemoClinic } from './clinic';
 import { liveOneDay } from './liveOneDay';
 import { DEMO_PASSWORD, demoNurse } from './logins';
 import { demoPatients, emailOf, type DemoPatient } from './patients';
+import { exchangeUpdates } from './updates';
 
 const LONGEST_HISTORY_DAYS = 21;
 const FIRST_STAGE_DAY = -13;
@@ -49,6 +50,7 @@ async function liveHistory(server: DevServer, pathwayId: string): Promise<void> 
           await liveOneDay(member, patient, patient.painToday);
       })
     );
+    await exchangeUpdates(nurse, [...members.values()], daysAgo);
     await resolveRecoveredAlerts(nurse);
   }
 }

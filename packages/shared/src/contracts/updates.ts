@@ -19,13 +19,14 @@ export const updateReplySchema = z.object({
 });
 export type UpdateReply = z.infer<typeof updateReplySchema>;
 
-/** An update as one reader sees it. A carer gets no other person's replies or read marks. */
+/** An update as one reader sees it. A carer gets no other person's replies. */
 export const updateSchema = z.object({
   id: idSchema,
   authorName: z.string().nullable(),
   audience: audienceSchema,
   body: z.string(),
   createdAt: instantSchema,
+  /** Empty unless the reader is on the staff. */
   readBy: z.array(personSchema),
   /** How many of staff's answers this reader has seen. Null until they open the update. */
   seenAnswers: z.int().nullable(),

@@ -5,6 +5,7 @@ import type { Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal, type Reason } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { LiveService } from '../live/live.service';
 import { SpacesService } from '../spaces/spaces.service';
 import type { Delivery } from '../sync/recordSavers';
 import { episodeEnded } from '../sync/sync.reasons';
@@ -20,6 +21,7 @@ const MOST_REPLIES_PER_PERSON = 100;
 export class RepliesService {
   constructor(
     private readonly clock: Clock,
+    private readonly live: LiveService,
     private readonly notices: UpdateNoticesService,
     private readonly replies: RepliesRepository,
     private readonly spaces: SpacesService,
@@ -32,6 +34,7 @@ export class RepliesService {
     if (earlier >= MOST_REPLIES_PER_PERSON) return tooManyReplies;
 
     await this.replies.add(tx, user.id, record);
+    await this.live.refreshStaff(tx, space.providerId);
     return null;
   }
 
@@ -48,6 +51,7 @@ export class RepliesService {
       if (!isNew) return;
 
       await this.replies.markAnswered(tx, reply);
+      await this.live.refreshStaff(tx, staff.providerId);
       if (reply.authorId) await this.notices.announceAnswer(tx, reply.updateId, reply.authorId);
     });
   }
@@ -56,6 +60,7 @@ export class RepliesService {
   markAnswered(staff: SignedInUser, enrolmentId: string, replyId: string): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'updates', async (tx) => {
       await this.replies.markAnswered(tx, await this.requireReply(tx, enrolmentId, replyId));
+      await this.live.refreshStaff(tx, staff.providerId);
     });
   }
 

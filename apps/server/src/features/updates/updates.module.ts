@@ -1,4 +1,5 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
+import { LiveModule } from '../live/live.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { RecordSavers, saveEach } from '../sync/recordSavers';
 import { SyncModule } from '../sync/sync.module';
@@ -11,7 +12,7 @@ import { UpdatesRepository } from './updates.repository';
 import { UpdatesService } from './updates.service';
 
 @Module({
-  imports: [SpacesModule, SyncModule, UpdateNoticesModule],
+  imports: [LiveModule, SpacesModule, SyncModule, UpdateNoticesModule],
   controllers: [RepliesController, UpdatesController],
   providers: [RepliesRepository, RepliesService, UpdatesRepository, UpdatesService],
   exports: [UpdatesService],

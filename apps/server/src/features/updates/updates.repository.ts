@@ -25,7 +25,7 @@ export class UpdatesRepository {
                where update_id = updates.id and user_id = $2) as "seenAnswers",
               (select coalesce(json_agg(json_build_object('id', id, 'name', name) order by name), '[]')
                from update_reads join users on users.id = user_id
-               where update_id = updates.id and ($3 <> 'carer' or user_id = $2)) as "readBy"
+               where update_id = updates.id and $3 = 'staff') as "readBy"
        from updates
        left join users sender on sender.id = updates.author_id
        cross join lateral (

@@ -1,0 +1,98 @@
+import { beforeEach, expect, it } from 'vitest';
+import { feedOf, sendReply, updateRequest } from '../../../dev/people/correspondence';
+import { openClinic } from '../../../dev/testing/clinic';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+import { firstWeek } from '../../../dev/testing/testPathway';
+
+const server = serverForTests();
+let clinic, newPatient, laterPatient;
+
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  newPatient = await clinic.patient({ stageDay: 2 });
+  laterPatient = await clinic.patient({ stageDay: 10 });
+});
+
+const toBoth = (fields = {}) => ({ ...updateRequest(), filter: {}, patients: 2, ...fields });
+const broadcast = (request) => clinic.nurse.post('/broadcasts', request);
+const updateCount = async (patient) => (await feedOf(patient, patient)).length;
+
+it('reaches the filtered list and nobody else', async () => {
+  await broadcast(toBoth({ filter: { stageId: firstWeek.id }, patients: 1 }));
+
+  expect([await updateCount(newPatient), await updateCount(laterPatient)]).toEqual([1, 0]);
+});
+
+it('never reaches another provider’s patients', async () => {
+  const stranger = await (await openClinic(server)).patient();
+
+  await broadcast(toBoth());
+
+  expect([await updateCount(newPatient), await updateCount(stranger)]).toEqual([1, 0]);
+});
+
+it('leaves out a discharged patient whom the list shows', async () => {
+  await server.sql(
+    "update enrolments set status = 'discharged', discharged_at = now() where id = $1",
+    [laterPatient.enrolmentId]
+  );
+
+  const { body } = await clinic.nurse.get('/broadcasts/reach', { search: 'Margaret' });
+
+  expect(body).toEqual({ patients: 1 });
+});
+
+it('keeps one patient’s reply from the others', async () => {
+  await broadcast(toBoth());
+  const [update] = await feedOf(newPatient, newPatient);
+
+  await sendReply(newPatient, update);
+
+  expect(await feedOf(laterPatient, laterPatient)).toMatchObject([{ replies: [] }]);
+});
+
+it('tells each patient once when the request arrives three times at once', async () => {
+  const request = toBoth();
+
+  await Promise.all([broadcast(request), broadcast(request), broadcast(request)]);
+
+  expect(await updateCount(newPatient)).toBe(1);
+  expect(await server.messagesTo(newPatient.id)).toHaveLength(1);
+});
+
+it('does not reach a patient who joined the list before a repeat', async () => {
+  const request = toBoth();
+  await broadcast(request);
+  const newcomer = await clinic.patient();
+
+  const repeat = await broadcast({ ...request, patients: 3 });
+
+  expect(repeat.body).toEqual({ patients: 2 });
+  expect(await updateCount(newcomer)).toBe(0);
+});
+
+it('logs one change in each patient’s record, however often it is repeated', async () => {
+  const request = toBoth();
+
+  await Promise.all([broadcast(request), broadcast(request)]);
+
+  const logged = await server.sql(
+    "select enrolment_id as id from audit_log where subject = 'updates' and action = 'change'"
+  );
+  expect(logged.map(({ id }) => id).sort()).toEqual(
+    [newPatient.enrolmentId, laterPatient.enrolmentId].sort()
+  );
+});
+
+it('sends nothing when the list has grown since the sender confirmed it', async () => {
+  const reply = await broadcast(toBoth({ patients: 1 }));
+
+  expect(reply.body.code).toBe('list_changed');
+  expect(await updateCount(newPatient)).toBe(0);
+});
+
+it('refuses more than 10,000 patients', async () => {
+  const reply = await broadcast(toBoth({ patients: 10_001 }));
+
+  expect(reply.body.code).toBe('list_too_long');
+});
