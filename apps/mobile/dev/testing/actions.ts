@@ -16,7 +16,7 @@ export async function choose(name: Name): Promise<void> {
 }
 
 export async function tick(name: Name): Promise<void> {
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
+  fireEvent.press(await screen.findByRole(/^(checkbox|switch)$/, { name }));
 }
 
 export async function type(label: Name, text: string): Promise<void> {

@@ -13,6 +13,7 @@ export { help } from './text/help';
 export { join } from './text/join';
 export { library } from './text/library';
 export { notifications } from './text/notifications';
+export { notificationSettings } from './text/notificationSettings';
 export { outbox } from './text/outbox';
 export { patient } from './text/patient';
 export { readings } from './text/readings';

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentScreen } from '../features/assessments/screens/AssessmentScreen';
 import { LibraryItemScreen } from '../features/library/screens/LibraryItemScreen';
+import { NotificationSettingsScreen } from '../features/notificationSettings/screens/NotificationSettingsScreen';
 import { UnsentEntriesScreen } from '../features/outbox/screens/UnsentEntriesScreen';
 import { TaskDetailScreen } from '../features/tasks/screens/TaskDetailScreen';
 import { UpdateThreadScreen } from '../features/updates/screens/UpdateThreadScreen';
@@ -49,6 +50,11 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="UpdateThread"
             component={UpdateThreadScreen}
             options={{ title: t('updates.thread') }}
+          />
+          <Stack.Screen
+            name="NotificationSettings"
+            component={NotificationSettingsScreen}
+            options={{ title: t('notificationSettings.title') }}
           />
         </Stack.Group>
       </Stack.Navigator>

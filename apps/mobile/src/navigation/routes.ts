@@ -38,6 +38,7 @@ export type MemberRoutes = {
   LibraryItem: { itemId: string; kind: LibraryItem['kind'] };
   UnsentEntries: undefined;
   UpdateThread: { updateId: string };
+  NotificationSettings: undefined;
 };
 
 export type StaffTabRoutes = {

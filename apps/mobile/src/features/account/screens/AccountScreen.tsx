@@ -6,8 +6,9 @@ import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
-import { useProfile, useSession } from '../../../store/hooks';
+import { useIsInSpace, useProfile, useSession } from '../../../store/hooks';
 import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
+import { NotificationSettingsRow } from '../../notificationSettings/components/NotificationSettingsRow';
 import { LanguageRow } from '../components/LanguageRow';
 import { PrivacyRows } from '../components/PrivacyRows';
 import { ProfileCard } from '../components/ProfileCard';
@@ -20,6 +21,7 @@ export function AccountScreen(): ReactElement {
   const navigation = useNavigation();
   const { user, provider } = useProfile();
   const refreshProfile = useSession((session) => session.refreshProfile);
+  const isInSpace = useIsInSpace();
   const isStaff = isOnStaff(user.role);
 
   return (
@@ -39,6 +41,7 @@ export function AccountScreen(): ReactElement {
         )}
       </RowGroup>
       <RowGroup label={t('account.settings')}>
+        {isInSpace && <NotificationSettingsRow />}
         <LanguageRow />
         <UnitsRow />
       </RowGroup>

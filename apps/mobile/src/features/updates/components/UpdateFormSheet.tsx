@@ -19,13 +19,20 @@ const EMPTY_FORM: UpdateForm = { audience: 'patient', body: '' };
 
 interface Props {
   sendLabel: string;
+  canSend?: boolean;
   send: (request: SendUpdateRequest) => Promise<void>;
   onClose: () => void;
   /** Says whom the update is for. */
   children: ReactNode;
 }
 
-export function UpdateFormSheet({ sendLabel, send, onClose, children }: Props): ReactElement {
+export function UpdateFormSheet({
+  sendLabel,
+  canSend = true,
+  send,
+  onClose,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const markStale = useCache((cache) => cache.markStale);
   const clientIdFor = useClientId();
@@ -50,7 +57,7 @@ export function UpdateFormSheet({ sendLabel, send, onClose, children }: Props): 
         ]}
       />
       <FormText control={form.control} name="body" label={t('updates.message')} multiline />
-      <ActionButton label={sendLabel} action={submit} />
+      <ActionButton label={sendLabel} disabled={!canSend} action={submit} />
     </Sheet>
   );
 }

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/Notice';
+import { Pending } from '../../../components/ui/Pending';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { SwitchRow } from '../../../components/ui/SwitchRow';
+import {
+  notificationSettingsQuery,
+  saveNotificationSettings,
+} from '../../../services/api/notificationSettings';
+import { useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { useServerData } from '../../../store/useServerData';
+
+export function UpdateNoticeRows(): ReactElement {
+  const { t } = useTranslation();
+  const { api, cache } = useStores();
+  const settings = useServerData(notificationSettingsQuery());
+
+  const change = useAction(async (isToldOfUpdates: boolean) => {
+    await saveNotificationSettings(api, { isToldOfUpdates });
+    cache.getState().markStale();
+    await settings.refresh();
+  });
+
+  return (
+    <RowGroup label={t('updates.title')}>
+      {settings.data ? (
+        <SwitchRow
+          title={t('notificationSettings.tellMe')}
+          caption={t(
+            change.isBusy ? 'notificationSettings.saving' : 'notificationSettings.tellMeCaption'
+          )}
+          value={settings.data.isToldOfUpdates}
+          onChange={change.run}
+        />
+      ) : (
+        <Pending source={settings} />
+      )}
+      {change.failure !== undefined && <Notice tone="error" message={change.failure} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,16 @@
+import { canMakeEntries } from '@mendalong/shared/rules/roles';
+import type { ReactElement } from 'react';
+import { Screen } from '../../../components/ui/Screen';
+import { useProfile } from '../../../store/hooks';
+import { ReminderRows } from '../../reminders/components/ReminderRows';
+import { UpdateNoticeRows } from '../components/UpdateNoticeRows';
+
+export function NotificationSettingsScreen(): ReactElement {
+  const { spaces } = useProfile();
+  return (
+    <Screen>
+      {spaces.some(canMakeEntries) && <ReminderRows />}
+      <UpdateNoticeRows />
+    </Screen>
+  );
+}
