@@ -6,6 +6,8 @@ export interface Format {
   locale: string;
   /** Apr 17, 1952 */
   date: (calendarDate: string) => string;
+  /** Mar 1 */
+  dayAndMonth: (calendarDate: string) => string;
   /** Monday, March 1 */
   weekday: (calendarDate: string) => string;
   /** Mar 1, 9:30 AM */
@@ -35,6 +37,7 @@ export function createFormat(locale: string, t: TFunction): Format {
     month: 'short',
     year: 'numeric',
   });
+  const daysAndMonths = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
   const weekdays = new Intl.DateTimeFormat(locale, {
     weekday: 'long',
     day: 'numeric',
@@ -46,6 +49,7 @@ export function createFormat(locale: string, t: TFunction): Format {
   return {
     locale,
     date: (calendarDate) => dates.format(dateAtNoon(calendarDate)),
+    dayAndMonth: (calendarDate) => daysAndMonths.format(dateAtNoon(calendarDate)),
     weekday: (calendarDate) => weekdays.format(dateAtNoon(calendarDate)),
     dateTime: (instant) => dateTimes.format(new Date(instant)),
     time: (instant) => times.format(new Date(instant)),

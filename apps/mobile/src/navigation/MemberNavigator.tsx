@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentScreen } from '../features/assessments/screens/AssessmentScreen';
 import { LibraryItemScreen } from '../features/library/screens/LibraryItemScreen';
+import { EditEntryScreen } from '../features/measurements/screens/EditEntryScreen';
+import { EntryHistoryScreen } from '../features/measurements/screens/EntryHistoryScreen';
+import { LogEntryScreen } from '../features/measurements/screens/LogEntryScreen';
 import { NotificationSettingsScreen } from '../features/notificationSettings/screens/NotificationSettingsScreen';
 import { UnsentEntriesScreen } from '../features/outbox/screens/UnsentEntriesScreen';
 import { TaskDetailScreen } from '../features/tasks/screens/TaskDetailScreen';
@@ -40,6 +43,21 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="LibraryItem"
             component={LibraryItemScreen}
             options={({ route }) => ({ title: t(`library.kind.${route.params.kind}`) })}
+          />
+          <Stack.Screen
+            name="LogEntry"
+            component={LogEntryScreen}
+            options={{ title: t('entry.title') }}
+          />
+          <Stack.Screen
+            name="EditEntry"
+            component={EditEntryScreen}
+            options={{ title: t('entry.editTitle') }}
+          />
+          <Stack.Screen
+            name="EntryHistory"
+            component={EntryHistoryScreen}
+            options={{ title: t('entry.history') }}
           />
           <Stack.Screen
             name="UnsentEntries"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../features/account/screens/AccountScreen';
 import { LibraryScreen } from '../features/library/screens/LibraryScreen';
 import { useMemberNotifications } from '../features/notifications/useNotifications';
+import { ProgressScreen } from '../features/progress/screens/ProgressScreen';
 import { TodayScreen } from '../features/today/screens/TodayScreen';
 import { useUnreadCount } from '../features/updates/readState';
 import { UpdatesScreen } from '../features/updates/screens/UpdatesScreen';
@@ -32,6 +33,11 @@ export function MemberTabs(): ReactElement {
         name="Library"
         component={LibraryScreen}
         options={tab(t('library.title'), 'book-outline', 'book')}
+      />
+      <Tabs.Screen
+        name="Progress"
+        component={ProgressScreen}
+        options={tab(t('progress.title'), 'stats-chart-outline', 'stats-chart')}
       />
       <Tabs.Screen
         name="Updates"

@@ -5,9 +5,12 @@ import { AlertHistoryScreen } from '../features/alerts/screens/AlertHistoryScree
 import { AvailabilityScreen } from '../features/availability/screens/AvailabilityScreen';
 import { PatientEducationScreen } from '../features/education/screens/PatientEducationScreen';
 import { EnrolPatientScreen } from '../features/enrol/screens/EnrolPatientScreen';
+import { PatientReadingsScreen } from '../features/measurements/screens/PatientReadingsScreen';
 import { PatientAnswersScreen } from '../features/patient/screens/PatientAnswersScreen';
 import { PatientDetailScreen } from '../features/patient/screens/PatientDetailScreen';
 import { PatientTasksScreen } from '../features/patient/screens/PatientTasksScreen';
+import { PatientProgressScreen } from '../features/progress/screens/PatientProgressScreen';
+import { PatientThresholdsScreen } from '../features/thresholds/screens/PatientThresholdsScreen';
 import { PatientThreadScreen } from '../features/updates/screens/PatientThreadScreen';
 import { PatientUpdatesScreen } from '../features/updates/screens/PatientUpdatesScreen';
 import { underHeaderLayout } from './layouts';
@@ -57,6 +60,21 @@ export function StaffNavigator(): ReactElement {
           name="PatientEducation"
           component={PatientEducationScreen}
           options={{ title: t('education.title') }}
+        />
+        <Stack.Screen
+          name="PatientProgress"
+          component={PatientProgressScreen}
+          options={{ title: t('progress.charts') }}
+        />
+        <Stack.Screen
+          name="PatientReadings"
+          component={PatientReadingsScreen}
+          options={{ title: t('entry.readings') }}
+        />
+        <Stack.Screen
+          name="PatientThresholds"
+          component={PatientThresholdsScreen}
+          options={{ title: t('thresholds.title') }}
         />
         <Stack.Screen
           name="AlertHistory"

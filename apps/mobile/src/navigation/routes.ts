@@ -1,4 +1,5 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
+import type { Measurement, MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -27,6 +28,7 @@ export type AccountRoutes = {
 export type MemberTabRoutes = {
   Today: undefined;
   Library: undefined;
+  Progress: undefined;
   Updates: undefined;
   Account: undefined;
 };
@@ -36,6 +38,9 @@ export type MemberRoutes = {
   TaskDetail: { task: Task; askedAt: number };
   Assessment: { assessment: PendingAssessment };
   LibraryItem: { itemId: string; kind: LibraryItem['kind'] };
+  LogEntry: { type: MeasurementType };
+  EditEntry: { entry: Measurement };
+  EntryHistory: { type: MeasurementType };
   UnsentEntries: undefined;
   UpdateThread: { updateId: string };
   NotificationSettings: undefined;
@@ -53,6 +58,9 @@ export type StaffRoutes = {
   PatientDetail: OfPatient;
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
+  PatientProgress: OfPatient;
+  PatientReadings: OfPatient & { type?: MeasurementType };
+  PatientThresholds: OfPatient;
   PatientEducation: OfPatient;
   PatientUpdates: OfPatient;
   PatientThread: OfPatient & { updateId: string };

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { libraryQuery } from '../services/api/library';
+import { progressQuery } from '../services/api/progress';
 import type { Query } from '../services/api/query';
 import { planQuery, todayQuery } from '../services/api/today';
 import { memberUpdatesQuery } from '../services/api/updates';
@@ -13,6 +14,7 @@ function offlineQueries(enrolmentId: string): Query<unknown>[] {
   return [
     todayQuery(enrolmentId),
     planQuery(enrolmentId),
+    progressQuery(enrolmentId),
     libraryQuery(enrolmentId),
     pageAt(memberUpdatesQuery(enrolmentId), 0),
   ];

@@ -1,5 +1,5 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
-import type { Measurement } from '@mendalong/shared/contracts/measurements';
+import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
 import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { toShown, unitOf } from '@mendalong/shared/rules/units';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ interface Amounts {
   withUnit: (field: ReadingField, stored: number) => string;
   /** 128/82 mmHg */
   ofMeasurement: (measurement: Pick<Measurement, 'type' | 'value' | 'value2'>) => string;
+  ofReport: (report: OutOfRangeReport) => string;
 }
 
 /** Stored values in the reader's own units and language. */
@@ -46,5 +47,10 @@ export function useAmounts(): Amounts {
       ? withUnit(mainFieldOf(type), value)
       : `${number('systolic', value)}/${withUnit('diastolic', value2)}`;
 
-  return { unit, number, withUnit, ofMeasurement };
+  const ofReport: Amounts['ofReport'] = ({ type, value, value2, meterSays }) =>
+    value === null
+      ? t(`readings.meterSays.${meterSays ?? 'high'}`)
+      : ofMeasurement({ type, value, value2 });
+
+  return { unit, number, withUnit, ofMeasurement, ofReport };
 }

@@ -10,6 +10,16 @@ export function RecordLinks({ enrolmentId }: { enrolmentId: string }): ReactElem
   const navigation = useNavigation();
   return (
     <RowGroup label={t('patient.record')}>
+      <Row
+        icon="stats-chart-outline"
+        title={t('progress.charts')}
+        onPress={() => navigation.navigate('PatientProgress', { enrolmentId })}
+      />
+      <Row
+        icon="pulse-outline"
+        title={t('entry.readings')}
+        onPress={() => navigation.navigate('PatientReadings', { enrolmentId })}
+      />
       <EducationLink enrolmentId={enrolmentId} />
       <Row
         icon="checkbox-outline"
@@ -30,6 +40,11 @@ export function RecordLinks({ enrolmentId }: { enrolmentId: string }): ReactElem
         icon="notifications-outline"
         title={t('alerts.history')}
         onPress={() => navigation.navigate('AlertHistory', { enrolmentId })}
+      />
+      <Row
+        icon="options-outline"
+        title={t('thresholds.title')}
+        onPress={() => navigation.navigate('PatientThresholds', { enrolmentId })}
       />
     </RowGroup>
   );

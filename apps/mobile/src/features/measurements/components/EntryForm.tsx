@@ -1,0 +1,103 @@
+import type {
+  Measurement,
+  MeasurementType,
+  OutOfRangeReport,
+} from '@mendalong/shared/contracts/measurements';
+import type { Breach } from '@mendalong/shared/rules/breaches';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Stack } from '../../../components/ui/layout';
+import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { useConnection, useProfile, useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { blankValues, fieldsOf, valuesOf, type EntryValues } from '../entryValues';
+import { readEntry } from '../readEntry';
+import { useAmounts } from '../useAmounts';
+import { useEntryWriter } from '../useEntryWriter';
+import { useReadingBreaches } from '../useReadingBreaches';
+import { DeleteEntryButton } from './DeleteEntryButton';
+import { EntryFields } from './EntryFields';
+import { OutOfRangeSheet } from './OutOfRangeSheet';
+import { ReadingAdviceSheet, type AdvisedEntry } from './ReadingAdviceSheet';
+
+interface Props {
+  type: MeasurementType;
+  /** The entry to edit. With none, each save adds a new one. */
+  original?: Measurement;
+  /** Called once the entry is saved and any advice on it is closed, or once it is deleted. */
+  onFinished?: () => void;
+}
+
+export function EntryForm({ type, original, onFinished }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { device } = useStores();
+  const { user } = useProfile();
+  const now = useConnection((connection) => connection.now);
+  const amounts = useAmounts();
+  const writer = useEntryWriter();
+  const breachesOf = useReadingBreaches();
+  const [advised, setAdvised] = useState<AdvisedEntry>();
+  const [report, setReport] = useState<OutOfRangeReport>();
+  const [defaultValues] = useState(() =>
+    original ? valuesOf(original, amounts.number) : blankValues(now())
+  );
+  const form = useForm({ defaultValues });
+  const { isDirty } = form.formState;
+  const clear = (): void => fieldsOf(type).forEach((field) => form.resetField(field));
+
+  async function saveValues(values: EntryValues): Promise<void> {
+    const id = original?.id ?? device.crypto.newId();
+    const read = readEntry(type, values, { id, units: user, nowMs: now(), original });
+    Keyboard.dismiss();
+    if ('problem' in read) {
+      form.setError(read.field, { message: read.problem });
+      setReport(read.report);
+      return;
+    }
+
+    const { measurement } = read;
+    const breaches = breachesOf(measurement).filter(isForThePatient);
+    const clientId = await writer.save(measurement);
+    clear();
+    if (breaches.length > 0) setAdvised({ measurement, breaches, clientId });
+    else onFinished?.();
+  }
+
+  const save = useAction(() => {
+    form.clearErrors();
+    return form.handleSubmit(saveValues)();
+  });
+  const remove = useAction(async (entry: Measurement) => {
+    await writer.remove(entry);
+    onFinished?.();
+  });
+  const closeAdvice = (): void => {
+    setAdvised(undefined);
+    onFinished?.();
+  };
+
+  return (
+    <Stack $gap="md">
+      <EntryFields key={type} type={type} control={form.control} />
+      <ActionButton
+        label={t(original ? 'entry.saveChanges' : 'entry.save')}
+        disabled={original !== undefined && !isDirty}
+        action={save}
+      />
+      {original && <DeleteEntryButton entry={original} action={remove} />}
+      {advised && <ReadingAdviceSheet {...advised} onClose={closeAdvice} />}
+      {report && (
+        <OutOfRangeSheet report={report} onTold={clear} onClose={() => setReport(undefined)} />
+      )}
+      <LeaveGuard when={isDirty && !save.isBusy && !remove.isBusy} />
+    </Stack>
+  );
+}
+
+/** A high rule with no advice still has to say so while its entry is unsent. */
+function isForThePatient({ rule }: Breach): boolean {
+  return rule.advice !== '' || rule.severity === 'high';
+}

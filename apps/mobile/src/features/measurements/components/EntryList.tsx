@@ -1,0 +1,43 @@
+import { isReplaced } from '@mendalong/shared/rules/readings';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import type { PagedData } from '../../../store/usePagedData';
+import type { ShownEntry } from '../ownChanges';
+import { EntryRow } from './EntryRow';
+
+interface Props {
+  source: Pick<PagedData<ShownEntry>, 'data' | 'failure' | 'refresh' | 'loadMore'>;
+  canEdit: boolean;
+  header?: ReactNode;
+}
+
+const keyOf = ({ id }: ShownEntry): string => id;
+
+export function EntryList({ source, canEdit, header }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListScreen
+      source={source}
+      header={header}
+      keyOf={keyOf}
+      renderItem={(entry) => (
+        <EntryRow
+          entry={entry}
+          isReplaced={isReplaced(entry, source.data ?? [])}
+          onPress={canEdit ? () => navigation.navigate('EditEntry', { entry }) : undefined}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="create-outline"
+          title={t('entry.emptyTitle')}
+          body={t('entry.emptyBody')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { isVitalSign } from '@mendalong/shared/rules/measurementLimits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
+import { Card } from '../../../components/ui/Card';
+import { Wrap } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { useFormat } from '../../../localization/useFormat';
+import { useUnsentEntry } from '../../../store/hooks';
+import type { ShownEntry } from '../ownChanges';
+import { TYPE_ICONS } from '../typeIcons';
+import { useAmounts } from '../useAmounts';
+
+interface Props {
+  entry: ShownEntry;
+  isReplaced: boolean;
+  onPress?: () => void;
+}
+
+export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const amounts = useAmounts();
+  const isUnsent = useUnsentEntry(entry.clientId ?? '') !== undefined;
+  const { type, start, end, quality, source, carerName } = entry;
+
+  const caption = [
+    t(`readings.type.${type}`),
+    isVitalSign(type) ? format.dateTime(start) : format.date(entry.date),
+    ...(end === null ? [] : [`${format.time(start)} – ${format.time(end)}`]),
+  ].join(' · ');
+  const origin =
+    source === 'manual' && carerName !== null
+      ? t('entry.byCarer', { name: carerName })
+      : t(`entry.source.${source}`);
+
+  return (
+    <Card $gap="xs">
+      <Row
+        icon={TYPE_ICONS[type]}
+        title={amounts.ofMeasurement(entry)}
+        caption={caption}
+        onPress={onPress}
+      />
+      <Wrap $gap="xs">
+        <Badge label={origin} />
+        {quality !== null && <Badge label={t('entry.qualityOf', { quality })} />}
+        {isReplaced && <Badge tone="info" label={t('entry.replaced')} />}
+        {isUnsent && (
+          <Badge tone="warning" icon="cloud-offline-outline" label={t('entry.notSent')} />
+        )}
+      </Wrap>
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import type { OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
+import { outOfRangeBreach } from '@mendalong/shared/rules/outOfRange';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { useOutbox, useProfile, useSpace } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { CallButton } from '../../help/components/CallButton';
+import { useAmounts } from '../useAmounts';
+import { ReadingAdvice } from './ReadingAdvice';
+
+interface Props {
+  report: OutOfRangeReport;
+  onTold: () => void;
+  onClose: () => void;
+}
+
+/** Such a number is most often a slip of the finger, and otherwise an emergency. */
+export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { provider } = useProfile();
+  const { enrolmentId } = useSpace();
+  const add = useOutbox((outbox) => outbox.add);
+  const [clientId, setClientId] = useState<string>();
+  const reading = t('entry.named', {
+    type: t(`readings.type.${report.type}`),
+    amount: useAmounts().ofReport(report),
+  });
+
+  const tell = useAction(async () => {
+    const title = t('entry.report', { reading });
+    setClientId(await add({ title, draft: { ...report, kind: 'out_of_range', enrolmentId } }));
+    onTold();
+  });
+
+  if (clientId !== undefined) {
+    const breach = outOfRangeBreach(report);
+    const rule = { ...breach.rule, advice: t('entry.reportAdvice') };
+    return (
+      <Sheet title={reading} onClose={onClose}>
+        <ReadingAdvice breaches={[{ ...breach, rule }]} clientId={clientId} onDone={onClose} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={reading} onClose={onClose}>
+      <Notice tone="error" message={t('entry.outOfRange')} />
+      <Text variant="small" ink="secondary">
+        {t('help.notADiagnosis')}
+      </Text>
+      <Button label={t('entry.measureAgain')} onPress={onClose} />
+      <ActionButton variant="tinted" icon="send" label={t('entry.tellCareTeam')} action={tell} />
+      <CallButton variant="tinted" label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
+import { daysBetween } from '@mendalong/shared/rules/calendar';
+import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
+import { useMemo } from 'react';
+import { useConnection, useProfile, useSpace } from '../../store/hooks';
+import { useOwnRecords } from '../../store/useOwnRecords';
+
+export interface ShownEntry extends HistoryEntry {
+  /** Where the entry is shown as the outbox has it. */
+  clientId?: string;
+}
+
+export type OwnChange = ShownEntry & Revision;
+
+/** This phone's changes that a copy asked for at `askedAt` lacks, as the server will store them. */
+export function useOwnChanges(askedAt: number): OwnChange[] {
+  const records = useOwnRecords('measurement', askedAt);
+  const skewMs = useConnection((connection) => connection.skewMs);
+  const { user } = useProfile();
+  const carerName = useSpace().role === 'carer' ? user.name : null;
+  return useMemo(
+    () =>
+      records.map((record) => ({
+        ...record,
+        changedAt: new Date(Date.parse(record.changedAt) + skewMs).toISOString(),
+        carerName,
+      })),
+    [records, skewMs, carerName]
+  );
+}
+
+/** Newest first. */
+export function withOwnChanges(entries: HistoryEntry[], changes: OwnChange[]): ShownEntry[] {
+  const stored = entries.map((entry) => ({ ...entry, isDeleted: false }));
+  return standingRevisions([...stored, ...changes])
+    .filter(({ isDeleted }) => !isDeleted)
+    .sort(
+      (first, second) =>
+        daysBetween(first.date, second.date) ||
+        Date.parse(second.start) - Date.parse(first.start) ||
+        Date.parse(second.changedAt) - Date.parse(first.changedAt)
+    );
+}

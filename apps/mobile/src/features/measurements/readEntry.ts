@@ -1,0 +1,109 @@
+import type {
+  Measurement,
+  MeasurementType,
+  OutOfRangeReport,
+} from '@mendalong/shared/contracts/measurements';
+import type { Units } from '@mendalong/shared/contracts/profile';
+import { HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
+import {
+  isOutOfRange,
+  isVitalSign,
+  measurementFault,
+  timeMeasured,
+} from '@mendalong/shared/rules/measurementLimits';
+import type { TypedNumber } from '@mendalong/shared/rules/numbers';
+import { readAmount, toShown, toStored, unitOf, type Unit } from '@mendalong/shared/rules/units';
+import type { Problem } from '@mendalong/shared/text/problems';
+import { calendarDateOf } from '../../localization/localDates';
+import type { EntryValues, TypedField } from './entryValues';
+
+interface Context {
+  id: string;
+  units: Units;
+  nowMs: number;
+  /** The entry that is being edited, if one is. */
+  original?: Measurement;
+}
+
+interface Refused {
+  field: keyof EntryValues;
+  problem: Problem;
+  /** What the care team can be told instead, for a vital sign outside the limits. */
+  report?: OutOfRangeReport;
+}
+
+type ReadEntry = { measurement: Measurement } | Refused;
+
+const BY_HAND = {
+  source: 'manual',
+  deviceId: null,
+  value2: null,
+  end: null,
+  quality: null,
+} as const;
+
+/** Turns the form into a measurement in the stored units, or says which field is at fault. */
+export function readEntry(type: MeasurementType, values: EntryValues, context: Context): ReadEntry {
+  const read = type === 'sleep' ? readSleep(values, context) : readAmounts(type, values, context);
+  if ('problem' in read || timeMeasured(read.measurement) <= context.nowMs + MINUTE_MS) return read;
+  return { field: type === 'sleep' ? 'wakeTime' : 'measuredAt', problem: 'measuredInFuture' };
+}
+
+function readSleep(
+  { bedtime, wakeTime, quality }: EntryValues,
+  { id, original }: Context
+): ReadEntry {
+  // An imported night knows how much of it was spent awake, which rating it must not undo.
+  const hasSameTimes =
+    original &&
+    Date.parse(original.start) === bedtime.getTime() &&
+    timeMeasured(original) === wakeTime.getTime();
+  const measurement: Measurement = {
+    ...BY_HAND,
+    id,
+    type: 'sleep',
+    value: hasSameTimes ? original.value : (wakeTime.getTime() - bedtime.getTime()) / HOUR_MS,
+    start: bedtime.toISOString(),
+    end: wakeTime.toISOString(),
+    date: calendarDateOf(wakeTime),
+    quality,
+  };
+  const fault = measurementFault(measurement);
+  return fault ? { field: 'wakeTime', problem: fault.problem } : { measurement };
+}
+
+function readAmounts(
+  type: Exclude<MeasurementType, 'sleep'>,
+  values: EntryValues,
+  { id, units, nowMs, original }: Context
+): ReadEntry {
+  const field: TypedField = type === 'blood_pressure' ? 'systolic' : type;
+  const main = readTyped(values[field], unitOf(field, units), original?.value);
+  if ('problem' in main) return { field, ...main };
+  const diastolic =
+    type === 'blood_pressure' ? readTyped(values.diastolic, 'mmHg') : { value: null };
+  if ('problem' in diastolic) return { field: 'diastolic', ...diastolic };
+
+  const moment = new Date(values.measuredAt ?? nowMs);
+  if (type === 'steps') moment.setHours(0, 0, 0, 0);
+  const start = moment.toISOString();
+  const amounts = { id, value: main.value, value2: diastolic.value };
+  const measurement = { ...BY_HAND, ...amounts, type, start, date: calendarDateOf(moment) };
+
+  const fault = measurementFault(measurement);
+  if (!fault) return { measurement };
+  const refused: Refused = {
+    field: fault.part === 'value2' ? 'diastolic' : field,
+    problem: fault.problem,
+  };
+  if (!isVitalSign(type) || !isOutOfRange(measurement)) return refused;
+  return { ...refused, report: { ...amounts, type, meterSays: null, measuredAt: start } };
+}
+
+/** A number that was only rounded for the form keeps its stored value. */
+function readTyped(typed: string, unit: Unit, stored?: number): TypedNumber {
+  if (typed.trim() === '') return { problem: 'required' };
+  const read = readAmount(typed, unit);
+  if ('problem' in read || stored === undefined) return read;
+  return read.value === toStored(toShown(stored, unit), unit) ? { value: stored } : read;
+}

@@ -1,0 +1,29 @@
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { historyQuery } from '../../../services/api/measurements';
+import { progressQuery } from '../../../services/api/progress';
+import { useCanMakeEntries, useSpace } from '../../../store/hooks';
+import { pageAt, usePagedData } from '../../../store/usePagedData';
+import { useKeptData } from '../../../store/useServerData';
+import { EntryList } from '../components/EntryList';
+import { useOwnChanges, withOwnChanges } from '../ownChanges';
+
+export function EntryHistoryScreen({
+  route,
+}: StaticScreenProps<{ type: MeasurementType }>): ReactElement {
+  const { type } = route.params;
+  const { enrolmentId } = useSpace();
+  const query = historyQuery(enrolmentId, type);
+  const history = usePagedData(query);
+  const firstPage = useKeptData(pageAt(query, 0));
+  const progress = useKeptData(progressQuery(enrolmentId));
+
+  // Pages from an earlier visit lack entries that have since left the outbox. The offline copy never does.
+  const usesOfflineCopy = history.failure !== undefined && firstPage.askedAt < progress.askedAt;
+  const stored = usesOfflineCopy ? progress.data?.recent : history.data;
+  const changes = useOwnChanges(Math.min(firstPage.askedAt, progress.askedAt));
+  const data = stored && withOwnChanges(stored, changes).filter((entry) => entry.type === type);
+
+  return <EntryList source={{ ...history, data }} canEdit={useCanMakeEntries()} />;
+}

@@ -1,0 +1,117 @@
+import { evenPeriods, periodDays } from '@mendalong/shared/rules/points';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
+import { useTheme } from 'styled-components/native';
+import { calendarDateOf, dateAtNoon } from '../../../localization/localDates';
+import { useFormat } from '../../../localization/useFormat';
+import type { Chart } from '../useCharts';
+
+const HEIGHT = 180;
+const NARROWEST = 240;
+const MOST_PERIODS_WITH_LARGE_DOTS = 14;
+/** Beyond this, the axis labels would leave no room for the line. */
+const LARGEST_FONT_SCALE = 1.4;
+// Text in a drawing does not inherit the system font.
+const FONT_FAMILY = Platform.OS === 'ios' ? 'System' : 'sans-serif';
+
+export interface DateRange {
+  first: string;
+  last: string;
+}
+
+/** A period's time, and for each line its mean, low and high. Null is a gap. */
+type ChartRow = Record<string, Date | number | null>;
+
+interface Props {
+  chart: Chart;
+  range: DateRange;
+  /** What a screen reader says in place of the drawing. */
+  summary: string;
+}
+
+export function TimeChart({ chart, range, summary }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors, tones, type } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(NARROWEST);
+
+  const rows = rowsOf(chart, range);
+  const radius = rows.length > MOST_PERIODS_WITH_LARGE_DOTS ? 3 : 4.5;
+  const series = chart.lines.flatMap(({ label }, index): LineChartSeries<ChartRow>[] => {
+    const color = index === 0 ? tones.accent.ink : colors.secondary;
+    const dot = { fill: color, strokeWidth: 0 };
+    const extreme = { color, strokeOpacity: 0, dot: { ...dot, radius: 2 } };
+    return [
+      { yKey: `mean${index}`, label, color, strokeWidth: 2.5, dot: { ...dot, radius } },
+      { yKey: `low${index}`, label: t('progress.figure.low'), ...extreme },
+      { yKey: `high${index}`, label: t('progress.figure.high'), ...extreme },
+    ];
+  });
+  const needsYear = periodDays(chart.lines.flatMap((line) => line.points)) > 1;
+  const formatDate = needsYear ? format.date : format.dayAndMonth;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || NARROWEST)}
+    >
+      <View aria-hidden>
+        <LineChart
+          data={rows}
+          xKey="time"
+          series={series.filter(({ yKey }) => rows.some((row) => row[yKey] !== null))}
+          width={width}
+          height={HEIGHT}
+          yDomain={{ ...chart.axis, nice: true }}
+          formatXLabel={(time) => formatDate(calendarDateOf(new Date(time)))}
+          formatYLabel={format.number}
+          labelMinGap={16}
+          showHorizontalGridLines
+          legend={false}
+          interaction="tap"
+          tooltip
+          theme={{
+            background: colors.card,
+            plotBackground: colors.card,
+            grid: colors.divider,
+            axis: colors.divider,
+            text: colors.text,
+            mutedText: colors.secondary,
+            tooltip: {
+              background: colors.card,
+              border: colors.outline,
+              text: colors.text,
+              mutedText: colors.secondary,
+            },
+            typography: {
+              fontFamily: FONT_FAMILY,
+              axisLabelSize: type.caption.size * Math.min(fontScale, LARGEST_FONT_SCALE),
+            },
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+function rowsOf({ lines, toAxis }: Chart, { first, last }: DateRange): ChartRow[] {
+  const rows = new Map<string, ChartRow>();
+  for (const [index, { points }] of lines.entries()) {
+    for (const { date, summary } of evenPeriods(points, first, last)) {
+      const hasSpread = summary !== null && summary.low < summary.high;
+      rows.set(date, {
+        ...rows.get(date),
+        time: dateAtNoon(date),
+        [`mean${index}`]: summary && toAxis(summary.mean),
+        [`low${index}`]: hasSpread ? toAxis(summary.low) : null,
+        [`high${index}`]: hasSpread ? toAxis(summary.high) : null,
+      });
+    }
+  }
+  return [...rows.values()];
+}

@@ -1,0 +1,45 @@
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Pending } from '../../../components/ui/Pending';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { useCanMakeEntries } from '../../../store/hooks';
+import { useRefreshInView } from '../../../store/useServerData';
+import { ProgressCharts } from '../components/ProgressCharts';
+import { useOwnProgress } from '../useOwnProgress';
+
+export function ProgressScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canMakeEntries = useCanMakeEntries();
+  const { progress, isDownloaded, failure, refresh } = useOwnProgress();
+  useRefreshInView(refresh);
+
+  const openEntries = (type: MeasurementType): void =>
+    navigation.navigate(canMakeEntries ? 'LogEntry' : 'EntryHistory', { type });
+
+  return (
+    <Screen
+      onRefresh={refresh}
+      footer={
+        canMakeEntries && (
+          <Button icon="add" label={t('entry.title')} onPress={() => openEntries('steps')} />
+        )
+      }
+    >
+      <Text variant="title">{t('progress.title')}</Text>
+      {isDownloaded && failure !== undefined && (
+        <Notice tone="warning" message={t('common.notRefreshed', { reason: failure })} />
+      )}
+      {isDownloaded ? (
+        <ProgressCharts progress={progress} onOpenEntries={openEntries} />
+      ) : (
+        <Pending source={{ failure, refresh }} />
+      )}
+    </Screen>
+  );
+}

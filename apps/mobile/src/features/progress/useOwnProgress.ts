@@ -1,0 +1,50 @@
+import type { Progress } from '@mendalong/shared/contracts/progress';
+import { useMemo } from 'react';
+import { calendarDateOf } from '../../localization/localDates';
+import { progressQuery } from '../../services/api/progress';
+import { planQuery, todayQuery } from '../../services/api/today';
+import { useConnection, useSpace } from '../../store/hooks';
+import { useOwnRecords } from '../../store/useOwnRecords';
+import { useKeptData, type ServerData } from '../../store/useServerData';
+import { useOwnChanges } from '../measurements/ownChanges';
+import { withOwnMeasurements, withOwnScores, withOwnTicks } from './withOwnEntries';
+
+interface OwnProgress extends Pick<ServerData<Progress>, 'failure' | 'refresh'> {
+  /** Until the server's copy is downloaded, only what was entered on this phone. */
+  progress: Progress;
+  isDownloaded: boolean;
+}
+
+/** The kept copy with the outbox laid over it, so that an entry shows the moment it is saved. */
+export function useOwnProgress(): OwnProgress {
+  const { enrolmentId } = useSpace();
+  const { data, askedAt, failure, refresh } = useKeptData(progressQuery(enrolmentId));
+  const firstDay = useKeptData(todayQuery(enrolmentId)).data;
+  const plan = useKeptData(planQuery(enrolmentId)).data;
+  const isOffline = useConnection((connection) => connection.isOffline);
+  const today = useConnection(({ lastTick }) => calendarDateOf(new Date(lastTick)));
+  const changes = useOwnChanges(askedAt);
+  const responses = useOwnRecords('response', askedAt);
+  // Ticks are laid over the plan, which may be older than the charts. Applying one twice does no harm.
+  const ticks = useOwnRecords('task', 0);
+
+  const progress = useMemo(() => {
+    const stored = data ?? { today, completion: [], scores: [], readings: {}, recent: [] };
+    const days = [...(plan?.days ?? []), ...(firstDay ? [firstDay] : [])];
+    return {
+      today,
+      completion: withOwnTicks(stored.completion, days, ticks),
+      scores: withOwnScores(stored.scores, days, responses),
+      ...withOwnMeasurements(stored, changes),
+    };
+  }, [data, today, firstDay, plan, ticks, responses, changes]);
+
+  const isDownloaded = data !== undefined;
+  // The banner already says that there is no signal, and the copy is made for that.
+  return {
+    progress,
+    isDownloaded,
+    failure: isDownloaded && isOffline ? undefined : failure,
+    refresh,
+  };
+}

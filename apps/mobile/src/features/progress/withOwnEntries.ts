@@ -1,0 +1,94 @@
+import { readingFieldSchema, type ReadingField } from '@mendalong/shared/contracts/alertRules';
+import type { Point, Progress } from '@mendalong/shared/contracts/progress';
+import type { ResponseRecord } from '@mendalong/shared/contracts/responses';
+import type { TaskRecord } from '@mendalong/shared/contracts/tasks';
+import type { Day } from '@mendalong/shared/contracts/today';
+import { isVitalSign, typeOfField } from '@mendalong/shared/rules/measurementLimits';
+import { pointCovering, withValuesAdded, withValuesReplaced } from '@mendalong/shared/rules/points';
+import { readingsOf, type Reading } from '@mendalong/shared/rules/readings';
+import { scoreOf } from '@mendalong/shared/rules/scoring';
+import { calendarDateOf } from '../../localization/localDates';
+import { withOwnChanges, type OwnChange } from '../measurements/ownChanges';
+import { taskStates } from '../today/dayProgress';
+
+// The server's charts, with what this phone has entered since laid over them.
+
+interface Revised {
+  before: Reading[];
+  after: Reading[];
+  changedIds: Set<string>;
+}
+
+export function withOwnMeasurements(
+  progress: Progress,
+  changes: OwnChange[]
+): Pick<Progress, 'readings' | 'recent'> {
+  const recent = withOwnChanges(progress.recent, changes);
+  const changedIds = new Set(changes.map(({ id }) => id));
+  const readings = { ...progress.readings };
+  for (const field of readingFieldSchema.options) {
+    readings[field] = revisedPoints(field, readings[field] ?? [], {
+      before: readingsOf(field, progress.recent),
+      after: readingsOf(field, recent),
+      changedIds,
+    });
+  }
+  return { readings, recent };
+}
+
+export function withOwnTicks(completion: Point[], days: Day[], records: TaskRecord[]): Point[] {
+  let points = completion;
+  for (const day of days.filter(({ date }) => records.some(({ dueDate }) => dueDate === date))) {
+    const states = taskStates(day, records);
+    const done = states.filter((state) => state === 'done').length;
+    const isBegun = states.some((state) => state !== 'due');
+    points = withValuesReplaced(points, day.date, isBegun ? [(100 * done) / states.length] : []);
+  }
+  return points;
+}
+
+export function withOwnScores(
+  scores: Progress['scores'],
+  days: Day[],
+  records: ResponseRecord[]
+): Progress['scores'] {
+  const asked = days.flatMap((day) => day.assessments);
+  const byId = new Map(scores.map((series) => [series.assessmentId, series]));
+  for (const { assessmentId, answers, changedAt } of records) {
+    const assessment = asked.find((candidate) => candidate.assessmentId === assessmentId);
+    const score = assessment ? scoreOf(assessment, answers) : null;
+    if (!assessment || score === null) continue;
+    const date = calendarDateOf(new Date(changedAt));
+    const points = withValuesAdded(byId.get(assessmentId)?.points ?? [], date, [score]);
+    byId.set(assessmentId, { assessmentId, title: assessment.title, points });
+  }
+  return [...byId.values()];
+}
+
+/** A day is worked out afresh if the phone holds all of its entries. Otherwise it is added to. */
+function revisedPoints(
+  field: ReadingField,
+  stored: Point[],
+  { before, after, changedIds }: Revised
+): Point[] {
+  const isChanged = ({ entry }: Reading): boolean => changedIds.has(entry.id);
+  const dates = new Set([...before, ...after].filter(isChanged).map(({ entry }) => entry.date));
+  const added = after.filter(isChanged);
+
+  let points = stored;
+  for (const date of dates) {
+    if (!isVitalSign(typeOfField(field))) {
+      // Each of the day's readings holds its one total.
+      points = withValuesReplaced(points, date, valuesOn(date, after).slice(0, 1));
+    } else if (valuesOn(date, before).length === (pointCovering(stored, date)?.count ?? 0)) {
+      points = withValuesReplaced(points, date, valuesOn(date, after));
+    } else {
+      points = withValuesAdded(points, date, valuesOn(date, added));
+    }
+  }
+  return points;
+}
+
+function valuesOn(date: string, readings: Reading[]): number[] {
+  return readings.filter(({ entry }) => entry.date === date).map(({ value }) => value);
+}

@@ -1,0 +1,50 @@
+import type { PatientRule } from '@mendalong/shared/contracts/thresholds';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
+import { Card } from '../../../components/ui/Card';
+import { Wrap } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { SEVERITY_LOOKS } from '../../alerts/severityLooks';
+import { useRuleWording } from '../../alerts/useRuleWording';
+import { ThresholdSheet } from './ThresholdSheet';
+
+interface Props {
+  enrolmentId: string;
+  patientRule: PatientRule;
+}
+
+export function PatientRuleCard({ enrolmentId, patientRule }: Props): ReactElement {
+  const { t } = useTranslation();
+  const wording = useRuleWording();
+  const [isEditing, setEditing] = useState(false);
+  const { rule, subject, stageName, assessmentTitle, ownThreshold } = patientRule;
+  const sentence = wording.sentence(
+    { ...rule, threshold: ownThreshold ?? rule.threshold },
+    subject
+  );
+  const place = [stageName, assessmentTitle].filter(Boolean).join(' · ');
+
+  return (
+    <Card $gap="xs">
+      <Row title={sentence} caption={place || undefined} onPress={() => setEditing(true)} />
+      <Wrap $gap="xs">
+        <Badge {...SEVERITY_LOOKS[rule.severity]} label={t(`alerts.severity.${rule.severity}`)} />
+        {ownThreshold !== null && (
+          <Badge
+            tone="info"
+            label={t('thresholds.own', { amount: wording.amount(rule, rule.threshold) })}
+          />
+        )}
+      </Wrap>
+      {isEditing && (
+        <ThresholdSheet
+          enrolmentId={enrolmentId}
+          patientRule={patientRule}
+          sentence={sentence}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { translated } from '../translated';
+
+export const progress = translated({
+  en: {
+    title: 'Progress',
+    charts: 'Progress charts',
+    range: 'Period',
+    lastDays: '{{days}} days',
+    allDays: 'All days',
+    completion: 'Tasks completed',
+    completionUnit: '% of each day’s tasks',
+    scoreUnit: 'Score',
+    figure: { last: 'Latest', mean: 'Average', low: 'Lowest', high: 'Highest' },
+    summary:
+      'Chart of {{title}}, {{from}} to {{to}}. Latest {{last}}, average {{mean}}, lowest {{low}}, highest {{high}}.',
+    spread_one: 'The line is each day’s average. Small dots are the lowest and highest.',
+    spread_other:
+      'The line is the average of each {{count}} days. Small dots are the lowest and highest.',
+    noneInRange: 'Nothing in these days',
+    emptyTitle: 'No entries yet.',
+    emptyBody: 'Charts appear here as tasks are done and steps, sleep or readings are logged.',
+  },
+  es: {
+    title: 'Progreso',
+    charts: 'Gráficas de progreso',
+    range: 'Periodo',
+    lastDays: '{{days}} días',
+    allDays: 'Todo',
+    completion: 'Tareas completadas',
+    completionUnit: '% de las tareas de cada día',
+    scoreUnit: 'Puntuación',
+    figure: { last: 'Último', mean: 'Promedio', low: 'Mínimo', high: 'Máximo' },
+    summary:
+      'Gráfica de {{title}}, del {{from}} al {{to}}. Último {{last}}, promedio {{mean}}, mínimo {{low}}, máximo {{high}}.',
+    spread_one:
+      'La línea es el promedio de cada día. Los puntos pequeños son el mínimo y el máximo.',
+    spread_other:
+      'La línea es el promedio de cada {{count}} días. Los puntos pequeños son el mínimo y el máximo.',
+    noneInRange: 'Nada en estos días',
+    emptyTitle: 'Aún no hay registros.',
+    emptyBody: 'Las gráficas aparecen al hacer tareas y al anotar pasos, sueño o mediciones.',
+  },
+});
