@@ -10,6 +10,7 @@ import { DEMO_TIME_ZONE, foundDemoClinic } from './clinic';
 import { liveOneDay } from './liveOneDay';
 import { DEMO_PASSWORD, demoNurse } from './logins';
 import { demoPatients, emailOf, type DemoPatient } from './patients';
+import { logPastReadings } from './readings';
 import { exchangeUpdates } from './updates';
 
 const LONGEST_HISTORY_DAYS = 21;
@@ -53,6 +54,7 @@ async function liveHistory(server: DevServer, pathwayId: string): Promise<void> 
     await exchangeUpdates(nurse, [...members.values()], daysAgo);
     await resolveRecoveredAlerts(nurse);
   }
+  await logPastReadings(members);
 }
 
 function enrolledDaysAgo({ stageDay }: DemoPatient): number {

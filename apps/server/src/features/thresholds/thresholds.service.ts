@@ -1,7 +1,8 @@
 import type { Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PatientRule } from '@mendalong/shared/contracts/thresholds';
+import { ruleProblem } from '@mendalong/shared/rules/draftProblems';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
-import { thresholdProblem } from '@mendalong/shared/rules/thresholds';
+import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
@@ -42,29 +43,23 @@ export class ThresholdsService {
   ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'thresholds', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(episodeEnded);
-      const rules = await this.versions.rules(tx, space.versionId);
-      const rule = rules.find(({ id }) => id === ruleId);
+      const pathway = await this.versions.get(tx, space.versionId);
+      const rule = pathway.alertRules.find(({ id }) => id === ruleId);
       if (!rule) throw new Refusal(notFound);
 
-      const problem = threshold === null ? null : thresholdProblem(rule.watch, threshold);
+      const problem = threshold === null ? null : ruleProblem(pathway, { ...rule, threshold });
       if (problem) throw InvalidInput.at('threshold', problem);
       await this.thresholds.set(tx, enrolmentId, ruleId, threshold);
     });
   }
 }
 
-function subjectOf(watch: Watch, { assessments, stages }: PathwayVersion): Subject {
-  const assessment = assessments.find(
-    ({ id }) => 'assessmentId' in watch && id === watch.assessmentId
-  );
+function subjectOf(watch: Watch, pathway: PathwayVersion): Subject {
+  const { assessment, question } = watchedBy(pathway, watch);
   if (!assessment) return { subject: null, assessmentTitle: null, stageName: null };
-
-  const question = assessment.questions.find(
-    ({ id }) => watch.kind === 'answer' && id === watch.questionId
-  );
   return {
     subject: question?.text ?? assessment.title,
     assessmentTitle: question ? assessment.title : null,
-    stageName: stages.find(({ id }) => id === assessment.stageId)?.name ?? null,
+    stageName: pathway.stages.find(({ id }) => id === assessment.stageId)?.name ?? null,
   };
 }

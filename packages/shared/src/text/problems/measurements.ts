@@ -56,12 +56,4 @@ export const measurementProblems = {
     en: 'That is in the future. Check the date and time.',
     es: 'Ese momento aún no ha llegado. Revise la fecha y la hora.',
   },
-  thresholdOutOfReach: {
-    en: 'No entry can have that value. Check the number and its unit.',
-    es: 'Ningún registro puede tener ese valor. Revise el número y su unidad.',
-  },
-  thresholdNotDays: {
-    en: 'Enter a whole number of days, from 1 to 90.',
-    es: 'Escriba un número entero de días, de 1 a 90.',
-  },
 };
