@@ -1,10 +1,13 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module';
+import { AccountModule } from './features/account/account.module';
 import { AlertsModule } from './features/alerts/alerts.module';
+import { AuditLogModule } from './features/auditLog/auditLog.module';
 import { AvailabilityModule } from './features/availability/availability.module';
 import { BroadcastsModule } from './features/broadcasts/broadcasts.module';
 import { ConsentModule } from './features/consent/consent.module';
 import { DashboardModule } from './features/dashboard/dashboard.module';
+import { DeletionModule } from './features/deletion/deletion.module';
 import { DraftsModule } from './features/drafts/drafts.module';
 import { DischargeModule } from './features/discharge/discharge.module';
 import { EnrolmentsModule } from './features/enrolments/enrolments.module';
@@ -27,11 +30,14 @@ import { UploadsModule } from './features/uploads/uploads.module';
 @Module({
   imports: [
     AccessModule,
+    AccountModule,
     AlertsModule,
+    AuditLogModule,
     AvailabilityModule,
     BroadcastsModule,
     ConsentModule,
     DashboardModule,
+    DeletionModule,
     DischargeModule,
     DraftsModule,
     EnrolmentsModule,

@@ -1,3 +1,4 @@
+import fastifyHelmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
@@ -9,6 +10,7 @@ import { InvalidInput } from './errors/refusal';
 import { acceptLargeBodies } from './http/bodies';
 import { addReplyHeaders, logRequests } from './http/hooks';
 import { serveOpenApi } from './http/openApi';
+import { securityHeaders } from './http/securityHeaders';
 
 export async function createServer(parts: ServerParts): Promise<NestFastifyApplication> {
   const app = await NestFactory.create<NestFastifyApplication>(
@@ -25,6 +27,7 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
   acceptLargeBodies(fastify);
   addReplyHeaders(fastify, parts.clock);
   logRequests(fastify, parts.logger);
+  await app.register(fastifyHelmet, securityHeaders);
   // No file has an address of its own: a route checks access and then calls `sendFile`.
   await app.register(fastifyStatic, { root: parts.config.mediaDir, serve: false });
   serveOpenApi(app);

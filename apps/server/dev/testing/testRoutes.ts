@@ -54,7 +54,12 @@ async function reset({ database, inbox }: DevServer): Promise<void> {
   // A recurring job may start at any moment. Waiting for its locks could deadlock, so try again.
   await database.run(
     `do $$ begin loop
-       begin lock table ${names} nowait; truncate ${names}; return;
+       begin
+         lock table ${names} nowait;
+         alter table audit_log disable trigger audit_log_kept;
+         truncate ${names};
+         alter table audit_log enable trigger audit_log_kept;
+         return;
        exception when lock_not_available then perform pg_sleep(0.01); end;
      end loop; end $$`
   );

@@ -1,7 +1,40 @@
 import { z } from 'zod';
 import { languageSchema } from '../text/language';
+import { newPasswordSchema, passwordSchema } from './auth';
+import { verifyCodeRequestSchema } from './codes';
+import { emailSchema, problem, requiredLineSchema } from './fields';
 import { unitsSchema } from './profile';
 
 /** What is left out stays as it is. */
 export const preferencesSchema = unitsSchema.extend({ language: languageSchema }).partial();
 export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const nameChangeSchema = z.object({ name: requiredLineSchema });
+export type NameChange = z.infer<typeof nameChangeSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  password: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const addressChangeSchema = z.discriminatedUnion('channel', [
+  z.object({
+    channel: z.literal('email'),
+    address: emailSchema.min(1, problem('required')),
+    currentPassword: passwordSchema,
+  }),
+  z.object({
+    channel: z.literal('sms'),
+    address: requiredLineSchema,
+    currentPassword: passwordSchema,
+  }),
+]);
+export type AddressChange = z.infer<typeof addressChangeSchema>;
+
+/** A phone number is saved with no code where the server cannot send text messages. */
+export const addressChangeReplySchema = z.object({ outcome: z.enum(['code_sent', 'saved']) });
+export type AddressChangeReply = z.infer<typeof addressChangeReplySchema>;
+
+export const addressProofSchema = verifyCodeRequestSchema.pick({ code: true });
+export type AddressProof = z.infer<typeof addressProofSchema>;

@@ -4,7 +4,10 @@ import { z } from 'zod';
 export const auditSubjectSchema = z.enum([
   'alerts',
   'answers',
+  'assignment',
+  'audit',
   'circle',
+  'deletion',
   'details',
   'devices',
   'discharge',

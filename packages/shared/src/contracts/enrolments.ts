@@ -5,6 +5,7 @@ import {
   dateSchema,
   emailSchema,
   idSchema,
+  instantSchema,
   lineSchema,
   problem,
   requiredLineSchema,
@@ -36,6 +37,8 @@ export const patientDetailSchema = z.object({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   status: enrolmentStatusSchema,
+  /** When the record will be erased, if the patient has asked for that. */
+  purgeAt: instantSchema.nullable(),
   dischargedOn: dateSchema.nullable(),
   pathwayName: z.string(),
   assignedStaffId: idSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from './fields';
+import { instantSchema, problem } from './fields';
 import { libraryRecordSchemas } from './library';
 import { measurementRecordSchemas } from './measurements';
 import { responseRecordSchema } from './responses';
@@ -30,7 +30,9 @@ export function isOfKind<Kind extends RecordKind>(
 export const syncRequestSchema = z.object({
   /** By the same clock as each record's `changedAt`. */
   sentAt: instantSchema,
-  records: z.array(z.looseObject({ clientId: z.string().max(100) })).max(SYNC_BATCH_SIZE),
+  records: z
+    .array(z.looseObject({ clientId: z.string().max(100) }))
+    .max(SYNC_BATCH_SIZE, problem('batchTooLarge')),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 

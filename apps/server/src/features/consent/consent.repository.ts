@@ -1,6 +1,7 @@
 import type { TermsWording } from '@mendalong/shared/contracts/consent';
 import type { Translated } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
+import type { Actor } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 
 interface StoredTerms {
@@ -17,6 +18,16 @@ export class ConsentRepository {
        join terms on terms.provider_id = providers.id and terms.version = providers.terms_version
        where providers.id = $1`,
       [providerId]
+    );
+  }
+
+  lastAccepted(db: Queryable, user: Actor): Promise<StoredTerms & { acceptedAt: string }> {
+    return db.one(
+      `select version, terms.wording, consents.accepted_at as "acceptedAt"
+       from consents join terms using (version)
+       where consents.user_id = $1 and terms.provider_id = $2
+       order by version desc limit 1`,
+      [user.id, user.providerId]
     );
   }
 

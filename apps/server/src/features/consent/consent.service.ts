@@ -1,4 +1,4 @@
-import type { Terms } from '@mendalong/shared/contracts/consent';
+import type { AcceptedTerms, Terms } from '@mendalong/shared/contracts/consent';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
@@ -19,6 +19,11 @@ export class ConsentService {
   async currentTerms(user: SignedInUser, language: Language): Promise<Terms> {
     const { version, wording } = await this.consents.currentTerms(this.database, user.providerId);
     return { version, ...wording[language] };
+  }
+
+  async acceptedTerms(user: SignedInUser, language: Language): Promise<AcceptedTerms> {
+    const { wording, ...accepted } = await this.consents.lastAccepted(this.database, user);
+    return { ...accepted, ...wording[language] };
   }
 
   async accept(user: SignedInUser, version: number): Promise<void> {

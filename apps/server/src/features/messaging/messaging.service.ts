@@ -62,6 +62,16 @@ export class MessagingService {
     await this.sendTo(await this.recipients.get(this.database, userId), channel, message);
   }
 
+  /** To an address that the user has yet to prove. */
+  async sendToNewAddress(
+    userId: string,
+    { channel, address }: { channel: Channel; address: string },
+    message: Message
+  ): Promise<void> {
+    const recipient = await this.recipients.get(this.database, userId);
+    await this.sendTo({ ...recipient, email: address, phone: address }, channel, message);
+  }
+
   /** Also reaches someone who has no account yet. */
   async sendTo(
     { email, phone, language, providerName }: Recipient,

@@ -51,7 +51,7 @@ export class CorrectionsService {
       const isActive = await this.colleagues.lockActive(tx, staff.providerId, colleagueId);
       if (!isActive) throw new Refusal(notFound);
 
-      await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolment');
+      await this.spaces.lockForChange(tx, staff, enrolmentId, 'assignment');
       await this.corrections.assign(tx, enrolmentId, colleagueId);
     });
   }

@@ -35,6 +35,7 @@ export class PatientsService {
       ...particulars,
       enrolmentId,
       status: space.status,
+      purgeAt: space.purgeAt,
       startDate: schedule.startDate,
       stageDay: stageDayOn(schedule.startDate, date),
       stage: stageOn(pathway.stages, schedule, date),

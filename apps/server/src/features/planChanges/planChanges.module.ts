@@ -13,5 +13,6 @@ import { PlanPreviewsService } from './planPreviews.service';
   imports: [PathwaysModule, PlanningModule, PlanNoticesModule, SpacesModule],
   controllers: [PlanChangesController, PlanPreviewsController],
   providers: [PlanChangesRepository, PlanChangesService, PlanPreviewsService],
+  exports: [PlanChangesRepository],
 })
 export class PlanChangesModule {}

@@ -133,7 +133,9 @@ export class PlanningService {
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), cohort.today);
     await this.issuedWork.release(tx, newReleases(cohort), cohort.today);
     await this.markPlanned(tx, cohort);
-    await this.adherence.recalculate(tx, joined(cohort), cohort.pathway.alertRules, cohort.today);
+    // Otherwise good days would drop out of the window during a pause, and that would raise an alert.
+    const running = joined(cohort).filter(({ schedule }) => !schedule.isPaused);
+    await this.adherence.recalculate(tx, running, cohort.pathway.alertRules, cohort.today);
     await this.missingReadings.judge(tx, joined(cohort), cohort.pathway.alertRules, cohort.today);
   }
 

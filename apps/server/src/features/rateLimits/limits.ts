@@ -6,6 +6,7 @@ export const LIMITS = {
   guessedCodesByNetwork: { uses: 100, windowMs: 15 * MINUTE_MS },
   codeRequestsByNetwork: { uses: 300, windowMs: 15 * MINUTE_MS },
   codeRequestsByAddress: { uses: 5, windowMs: HOUR_MS },
+  addressChangesByUser: { uses: 5, windowMs: HOUR_MS },
   invitesByInvitee: { uses: 5, windowMs: HOUR_MS },
   carerInvitesBySpace: { uses: 20, windowMs: DAY_MS },
 };

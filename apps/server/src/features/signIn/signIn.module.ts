@@ -34,6 +34,7 @@ import { SignInService } from './signIn.service';
     PasswordResetService,
     SignInService,
   ],
+  exports: [AttemptsService],
 })
 export class SignInModule implements OnModuleInit {
   constructor(

@@ -34,6 +34,21 @@ export class AuditRepository {
     );
   }
 
+  async appendForPatient(
+    db: Queryable,
+    actor: Actor,
+    patientId: string,
+    action: 'read' | 'change',
+    subject: AuditSubject,
+    now: Date
+  ): Promise<void> {
+    await db.run(
+      `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, occurred_at)
+       select $1, $2, id, $4, $5, $6 from enrolments where patient_id = $3`,
+      [actor.providerId, actor.id, patientId, action, subject, now]
+    );
+  }
+
   /** Leaves out the patients whom the log already has in a list of this actor's after `since`. */
   async appendListing(
     db: Queryable,

@@ -5,4 +5,6 @@ export interface Space extends Enrolment {
   /** Not always the account's role: a patient may also be their partner's carer. */
   role: 'patient' | 'carer' | 'staff';
   canCompleteTasks: boolean;
+  /** When the record will be erased, if the patient has asked for that. */
+  purgeAt: string | null;
 }

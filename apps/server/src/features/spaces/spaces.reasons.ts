@@ -6,3 +6,10 @@ export const accessRevoked: Reason = {
   en: 'You are no longer in this care circle.',
   es: 'Ya no forma parte de este círculo de cuidado.',
 };
+
+export const awaitingDeletion: Reason = {
+  status: 409,
+  code: 'awaiting_deletion',
+  en: 'This patient has asked for their data to be deleted, so their record cannot be changed.',
+  es: 'Este paciente ha pedido que se eliminen sus datos, así que su historial no se puede cambiar.',
+};

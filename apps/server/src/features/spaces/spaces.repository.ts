@@ -11,7 +11,8 @@ export class SpacesRepository {
     return db.first(
       `select enrolment.*, ($5::timestamptz at time zone enrolment."timeZone")::date as today,
               coalesce(member.role, 'staff') as role,
-              coalesce(member.can_complete_tasks, false) as "canCompleteTasks"
+              coalesce(member.can_complete_tasks, false) as "canCompleteTasks",
+              (select purge_at from deletion_requests where user_id = enrolment."patientId") as "purgeAt"
        from enrolment_states enrolment
        left join space_members member
          on member.enrolment_id = $1 and member.user_id = $3

@@ -11,10 +11,13 @@ import { isBehind } from '../planning/enrolment';
 import { PlanningService } from '../planning/planning.service';
 import { AuditRepository } from './audit.repository';
 import type { Space } from './space';
-import { accessRevoked } from './spaces.reasons';
+import { accessRevoked, awaitingDeletion } from './spaces.reasons';
 import { SpacesRepository } from './spaces.repository';
 
 const SHIFT_MS = 12 * HOUR_MS;
+
+/** An alert that was raised before a deletion request still needs someone to answer it. */
+const OPEN_UNTIL_PURGE: AuditSubject[] = ['alerts', 'assignment'];
 
 /**
  * The one way into a patient's record. It checks that the user belongs there, brings the plan up
@@ -65,11 +68,22 @@ export class SpacesService {
   /** For one change to a whole list of the provider's patients, which takes no locks. */
   recordChangeToMany(
     tx: Queryable,
-    staff: SignedInUser,
+    staff: Actor,
     enrolmentIds: string[],
     subject: AuditSubject
   ): Promise<void> {
     return this.audit.appendChanges(tx, staff, enrolmentIds, subject, this.clock.now());
+  }
+
+  /** For what concerns all of a patient's episodes. Nothing is written for anyone else's account. */
+  recordForPatient(
+    db: Queryable,
+    user: Actor,
+    patientId: string,
+    action: 'read' | 'change',
+    subject: AuditSubject
+  ): Promise<void> {
+    return this.audit.appendForPatient(db, user, patientId, action, subject, this.clock.now());
   }
 
   /** Runs the work in a transaction. Changes to one enrolment take turns. */
@@ -94,6 +108,7 @@ export class SpacesService {
     // Access is read under the lock, so a revocation that was waited for counts.
     await this.planning.lock(tx, enrolmentId);
     const space = await this.enter(tx, user, enrolmentId);
+    if (space.purgeAt && !OPEN_UNTIL_PURGE.includes(subject)) throw new Refusal(awaitingDeletion);
     await this.audit.append(tx, user, enrolmentId, 'change', subject, this.clock.now());
     if (!isBehind(space)) return space;
     return { ...space, ...(await this.planning.lockUpToDate(tx, enrolmentId)) };

@@ -27,10 +27,15 @@ export class ContactsService {
     return this.readPhone(db, providerId, invitee.phone);
   }
 
-  private async readPhone(db: Queryable, providerId: string, typed: string): Promise<string> {
+  async readPhone(
+    db: Queryable,
+    providerId: string,
+    typed: string,
+    field = 'phone'
+  ): Promise<string> {
     const { country } = await this.providers.get(db, providerId);
     const phone = normalisePhone(typed, country);
-    if (!phone) throw InvalidInput.at('phone', 'phoneInvalid');
+    if (!phone) throw InvalidInput.at(field, 'phoneInvalid');
     return phone;
   }
 }

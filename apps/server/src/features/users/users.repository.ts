@@ -78,6 +78,18 @@ export class UsersRepository {
     return changed === 1;
   }
 
+  async lockStatus(tx: Queryable, userId: string): Promise<KnownUser['status']> {
+    const { status } = await tx.one<Pick<KnownUser, 'status'>>(
+      'select status from users where id = $1 for no key update',
+      [userId]
+    );
+    return status;
+  }
+
+  async setStatus(tx: Queryable, userId: string, status: KnownUser['status']): Promise<void> {
+    await tx.run('update users set status = $2 where id = $1', [userId, status]);
+  }
+
   async setPassword(db: Queryable, userId: string, passwordHash: string): Promise<void> {
     await db.run('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
   }

@@ -20,6 +20,14 @@ export const accountProblems = {
     es: 'El código tiene 8 letras y números.',
   },
   smsCodeInvalid: { en: 'The code has 6 digits.', es: 'El código tiene 6 cifras.' },
+  addressCodeWrong: {
+    en: 'That code is wrong or no longer works. Check it, or ask for another.',
+    es: 'Ese código no es correcto o ya no vale. Revíselo o pida otro.',
+  },
+  passwordWrong: {
+    en: 'That is not your current password.',
+    es: 'Esa no es su contraseña actual.',
+  },
   passwordTooShort: { en: 'Use at least 10 characters.', es: 'Use al menos 10 caracteres.' },
   passwordTooLong: { en: 'Use at most 128 characters.', es: 'Use 128 caracteres como máximo.' },
 };

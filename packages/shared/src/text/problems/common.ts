@@ -4,6 +4,10 @@ export const commonProblems = {
   choiceRequired: { en: 'Please choose one.', es: 'Elija una opción.' },
   lineTooLong: { en: 'Use at most 200 characters.', es: 'Use 200 caracteres como máximo.' },
   noteTooLong: { en: 'Use at most 2,000 characters.', es: 'Use 2000 caracteres como máximo.' },
+  batchTooLarge: {
+    en: 'Send at most 100 entries at a time.',
+    es: 'Envíe 100 registros como máximo cada vez.',
+  },
   unreadableText: {
     en: 'This has a character that cannot be saved. Please type it again.',
     es: 'Hay un carácter que no se puede guardar. Escríbalo de nuevo.',

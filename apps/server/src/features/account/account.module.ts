@@ -1,0 +1,38 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
+import { MessagingModule } from '../messaging/messaging.module';
+import { NoticesModule } from '../notices/notices.module';
+import { RateLimitsModule } from '../rateLimits/rateLimits.module';
+import { SignInModule } from '../signIn/signIn.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { UsersModule } from '../users/users.module';
+import { AccountController } from './account.controller';
+import { AccountRepository } from './account.repository';
+import { AccountService } from './account.service';
+import { sendAddressCodeJob } from './addressChanges.jobs';
+import { AddressChangesRepository } from './addressChanges.repository';
+import { AddressChangesService } from './addressChanges.service';
+
+@Module({
+  imports: [
+    MessagingModule,
+    NoticesModule,
+    RateLimitsModule,
+    SignInModule,
+    SpacesModule,
+    UsersModule,
+  ],
+  controllers: [AccountController],
+  providers: [AccountRepository, AccountService, AddressChangesRepository, AddressChangesService],
+})
+export class AccountModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly addresses: AddressChangesService
+  ) {}
+
+  onModuleInit(): void {
+    this.runner.handle(sendAddressCodeJob, ({ userId }) => this.addresses.sendCode(userId));
+    this.runner.repeat('forget_address_changes', EVERY_HOUR, () => this.addresses.forgetExpired());
+  }
+}

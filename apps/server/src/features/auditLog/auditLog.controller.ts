@@ -1,0 +1,69 @@
+import {
+  auditedPersonSchema,
+  auditEntrySchema,
+  auditSearchQuerySchema,
+  recordVisitSchema,
+  type AuditedPerson,
+  type AuditEntry,
+  type AuditSearchQuery,
+  type RecordVisit,
+} from '@mendalong/shared/contracts/auditLog';
+import {
+  pageQuerySchema,
+  pageSchema,
+  type Page,
+  type PageQuery,
+} from '@mendalong/shared/contracts/paging';
+import { Controller, Get, Query } from '@nestjs/common';
+import { Allow } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { IdParam } from '../../http/parameters';
+import { Replies } from '../../http/replies';
+import { AuditLogService } from './auditLog.service';
+
+@Controller()
+export class AuditLogController {
+  constructor(private readonly log: AuditLogService) {}
+
+  @Get('audit/people')
+  @Allow(['admin'])
+  @Replies(pageSchema(auditedPersonSchema))
+  people(
+    @CurrentUser() admin: SignedInUser,
+    @Query({ schema: auditSearchQuerySchema }) query: AuditSearchQuery
+  ): Promise<Page<AuditedPerson>> {
+    return this.log.people(admin, query);
+  }
+
+  @Get('audit/patients/:patientId')
+  @Allow(['admin'])
+  @Replies(pageSchema(auditEntrySchema))
+  aboutPatient(
+    @CurrentUser() admin: SignedInUser,
+    @IdParam('patientId') patientId: string,
+    @Query({ schema: pageQuerySchema }) { offset }: PageQuery
+  ): Promise<Page<AuditEntry>> {
+    return this.log.aboutPatient(admin, patientId, offset);
+  }
+
+  @Get('audit/staff/:staffId')
+  @Allow(['admin'])
+  @Replies(pageSchema(auditEntrySchema))
+  byStaffMember(
+    @CurrentUser() admin: SignedInUser,
+    @IdParam('staffId') staffId: string,
+    @Query({ schema: pageQuerySchema }) { offset }: PageQuery
+  ): Promise<Page<AuditEntry>> {
+    return this.log.byStaffMember(admin, staffId, offset);
+  }
+
+  @Get('account/viewers')
+  @Allow(['patient'])
+  @Replies(pageSchema(recordVisitSchema))
+  visits(
+    @CurrentUser() patient: SignedInUser,
+    @Query({ schema: pageQuerySchema }) { offset }: PageQuery
+  ): Promise<Page<RecordVisit>> {
+    return this.log.visits(patient, offset);
+  }
+}

@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { SpacesModule } from '../spaces/spaces.module';
+import { AuditLogController } from './auditLog.controller';
+import { AuditLogRepository } from './auditLog.repository';
+import { AuditLogService } from './auditLog.service';
+
+@Module({
+  imports: [SpacesModule],
+  controllers: [AuditLogController],
+  providers: [AuditLogRepository, AuditLogService],
+})
+export class AuditLogModule {}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { Job } from '../../jobs/job';
+import { noticeSchema, type Notice } from './notices.messages';
+
+export interface AddressedNotice {
+  userId: string;
+  notice: Notice;
+}
+
+export interface PatientNotice extends AddressedNotice {
+  enrolmentId: string;
+}
+
+const addressedSchema = z.object({ userId: z.uuid(), notice: noticeSchema });
+
+export const tellNoticeJob: Job<AddressedNotice> = {
+  name: 'tell_notice',
+  payload: addressedSchema,
+  maxAttempts: 10,
+};
+
+export const pushNoticeJob: Job<PatientNotice> = {
+  name: 'push_notice',
+  payload: addressedSchema.extend({ enrolmentId: z.uuid() }),
+  maxAttempts: 4,
+};

@@ -1,0 +1,18 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { JobRunner } from '../../jobs/jobRunner';
+import { MessagingModule } from '../messaging/messaging.module';
+import { pushNoticeJob, tellNoticeJob } from './notices.jobs';
+import { NoticesService } from './notices.service';
+
+@Module({ imports: [MessagingModule], providers: [NoticesService], exports: [NoticesService] })
+export class NoticesModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly notices: NoticesService
+  ) {}
+
+  onModuleInit(): void {
+    this.runner.handle(tellNoticeJob, (notice) => this.notices.tell(notice));
+    this.runner.handle(pushNoticeJob, (notice) => this.notices.push(notice));
+  }
+}

@@ -1,0 +1,38 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import { JobsRepository } from '../../jobs/jobs.repository';
+import { MessagingService } from '../messaging/messaging.service';
+import {
+  pushNoticeJob,
+  tellNoticeJob,
+  type AddressedNotice,
+  type PatientNotice,
+} from './notices.jobs';
+import { noticeMessages, type Notice } from './notices.messages';
+
+/** Tells people what has happened to an account, once the transaction that did it has committed. */
+@Injectable()
+export class NoticesService {
+  constructor(
+    private readonly jobs: JobsRepository,
+    private readonly messaging: MessagingService
+  ) {}
+
+  queue(tx: Queryable, userId: string, notice: Notice): Promise<void> {
+    return this.jobs.add(tx, tellNoticeJob, { userId, notice });
+  }
+
+  /** A message may not name the patient, so a push that opens their record goes with it. */
+  async queueAboutPatient(tx: Queryable, about: PatientNotice): Promise<void> {
+    await this.queue(tx, about.userId, about.notice);
+    await this.jobs.add(tx, pushNoticeJob, about);
+  }
+
+  async tell({ userId, notice }: AddressedNotice): Promise<void> {
+    await this.messaging.tell(userId, noticeMessages[notice]);
+  }
+
+  async push({ userId, notice, enrolmentId }: PatientNotice): Promise<void> {
+    await this.messaging.push(userId, noticeMessages[notice], { screen: 'patient', enrolmentId });
+  }
+}

@@ -1,0 +1,19 @@
+import { Module } from '@nestjs/common';
+import { ColleaguesModule } from '../colleagues/colleagues.module';
+import { InvitesModule } from '../invites/invites.module';
+import { NoticesModule } from '../notices/notices.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { UsersModule } from '../users/users.module';
+import { RosterRepository } from './roster.repository';
+import { RosterService } from './roster.service';
+import { StaffController } from './staff.controller';
+import { StaffRepository } from './staff.repository';
+import { StaffService } from './staff.service';
+
+@Module({
+  imports: [ColleaguesModule, InvitesModule, NoticesModule, SpacesModule, UsersModule],
+  controllers: [StaffController],
+  providers: [RosterRepository, RosterService, StaffRepository, StaffService],
+  exports: [RosterService],
+})
+export class StaffModule {}
