@@ -5,6 +5,7 @@ import { Database } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { InvalidInput, Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
 import { ColleaguesRepository } from '../colleagues/colleagues.repository';
 import { InvitesService } from '../invites/invites.service';
 import { SpacesService } from '../spaces/spaces.service';
@@ -21,6 +22,7 @@ export class CorrectionsService {
     private readonly colleagues: ColleaguesRepository,
     private readonly contacts: ContactsService,
     private readonly corrections: CorrectionsRepository,
+    private readonly delivery: AlertDeliveryService,
     private readonly invites: InvitesService,
     private readonly spaces: SpacesService,
     private readonly users: UsersRepository
@@ -53,6 +55,7 @@ export class CorrectionsService {
 
       await this.spaces.lockForChange(tx, staff, enrolmentId, 'assignment');
       await this.corrections.assign(tx, enrolmentId, colleagueId);
+      await this.delivery.handOver(tx, enrolmentId);
     });
   }
 }
