@@ -6,6 +6,7 @@ import { AvailabilityScreen } from '../features/availability/screens/Availabilit
 import { PatientEducationScreen } from '../features/education/screens/PatientEducationScreen';
 import { EnrolPatientScreen } from '../features/enrol/screens/EnrolPatientScreen';
 import { PatientReadingsScreen } from '../features/measurements/screens/PatientReadingsScreen';
+import { CorrectDetailsScreen } from '../features/patient/screens/CorrectDetailsScreen';
 import { PatientAnswersScreen } from '../features/patient/screens/PatientAnswersScreen';
 import { PatientDetailScreen } from '../features/patient/screens/PatientDetailScreen';
 import { PatientTasksScreen } from '../features/patient/screens/PatientTasksScreen';
@@ -35,6 +36,11 @@ export function StaffNavigator(): ReactElement {
           name="PatientDetail"
           component={PatientDetailScreen}
           options={{ title: t('patient.title') }}
+        />
+        <Stack.Screen
+          name="CorrectDetails"
+          component={CorrectDetailsScreen}
+          options={{ title: t('patient.correctDetails') }}
         />
         <Stack.Screen
           name="PatientTasks"

@@ -1,5 +1,6 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { Measurement, MeasurementType } from '@mendalong/shared/contracts/measurements';
+import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -56,6 +57,7 @@ export type StaffRoutes = {
   StaffTabs: NavigatorScreenParams<StaffTabRoutes>;
   EnrolPatient: undefined;
   PatientDetail: OfPatient;
+  CorrectDetails: { patient: PatientDetail };
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
   PatientProgress: OfPatient;

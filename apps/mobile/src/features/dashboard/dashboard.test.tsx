@@ -1,7 +1,8 @@
+import { sendReply, sendUpdate } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
-import { gone, select } from '../../../dev/testing/actions';
+import { gone, press, select, tick, type } from '../../../dev/testing/actions';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -18,6 +19,7 @@ it('filters by pathway', async () => {
   await clinic.patient({ name: 'Ben Ito', pathwayId: await clinic.addPathway('Hip', testPathway) });
   await openDashboardWithAda(clinic);
 
+  await press('Filters');
   await select('Pathway', 'Hip');
 
   expect(await gone('Ada Byron')).toBeNull();
@@ -29,6 +31,7 @@ it('filters by stage', async () => {
   await clinic.patient({ name: 'Ben Ito', stageDay: 9 });
   await openDashboardWithAda(clinic);
 
+  await press('Filters');
   await select('Stage', 'Getting stronger');
 
   expect(await gone('Ada Byron')).toBeNull();
@@ -41,8 +44,44 @@ it('filters by alert', async () => {
   await ben.answer('Pain check', pain(9));
   await openDashboardWithAda(clinic);
 
+  await press('Filters');
   await select('Alerts', 'High');
 
   expect(await gone('Ada Byron')).toBeNull();
   expect(await screen.findByText('Ben Ito')).toBeOnTheScreen();
+});
+
+it('filters to the patients who wait for an answer, from their tile', async () => {
+  const clinic = await openClinic(server);
+  const ben = await clinic.patient({ name: 'Ben Ito' });
+  await sendReply(ben, await sendUpdate(clinic.nurse, ben));
+  await openDashboardWithAda(clinic);
+
+  await tick('Unanswered: 1');
+
+  expect(await gone('Ada Byron')).toBeNull();
+  expect(await screen.findByText('Ben Ito')).toBeOnTheScreen();
+});
+
+it('leads from a search of my patients to a colleague’s patient', async () => {
+  const clinic = await openClinic(server);
+  await clinic.invite({ name: 'Rosa Jiménez' });
+  await openApp(server, await clinic.addStaff({ name: 'Priya Shah' }));
+  await type('Name or record number', 'jimenez');
+  await screen.findByText('None of your patients match');
+
+  await press('Look in all patients');
+
+  expect(await screen.findByText('Rosa Jiménez')).toBeOnTheScreen();
+});
+
+it('shows how much of the released education a patient has understood', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient({ stageDay: 5 });
+  const mark = { kind: 'contentMark', contentItemId: testPathway.contentItems[0].id };
+  await patient.sync({ ...(await patient.newChange()), ...mark, mark: 'understood' });
+
+  await openApp(server, clinic.nurse);
+
+  expect(await screen.findByText('1 of 2 understood')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import {
   patientDetailSchema,
+  type CorrectDetailsRequest,
   type Enrolled,
   type EnrolRequest,
+  type ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
 import { pageSchema } from '@mendalong/shared/contracts/paging';
 import { assessmentResponseSchema } from '@mendalong/shared/contracts/responses';
@@ -28,14 +30,30 @@ export function enrolPatient(api: ApiClient, request: EnrolRequest): Promise<Enr
   return api.post('/enrolments', request);
 }
 
-export function resendInvite(api: ApiClient, enrolmentId: string): Promise<void> {
-  return api.post(`/enrolments/${enrolmentId}/invite`);
-}
-
-export function moveStage(
+export function resendInvite(
   api: ApiClient,
   enrolmentId: string,
-  stageId: string | null
+  request: ResendInviteRequest
 ): Promise<void> {
-  return api.post(`/enrolments/${enrolmentId}/stage`, { stageId });
+  return api.post(`/enrolments/${enrolmentId}/invite`, request);
+}
+
+export function correctDetails(
+  api: ApiClient,
+  enrolmentId: string,
+  details: CorrectDetailsRequest
+): Promise<void> {
+  return api.put(`/enrolments/${enrolmentId}/details`, details);
+}
+
+export function reassignPatient(
+  api: ApiClient,
+  enrolmentId: string,
+  staffId: string
+): Promise<void> {
+  return api.put(`/enrolments/${enrolmentId}/assignment`, { staffId });
+}
+
+export function dischargePatient(api: ApiClient, enrolmentId: string): Promise<void> {
+  return api.post(`/enrolments/${enrolmentId}/discharge`);
 }

@@ -13,7 +13,7 @@ const ALERT_FILTERS = dashboardFilterSchema.shape.alert.unwrap().options;
 
 interface Props {
   filter: DashboardFilter;
-  onChange: (filter: DashboardFilter) => void;
+  onChange: (change: DashboardFilter) => void;
 }
 
 export function DashboardFilters({ filter, onChange }: Props): ReactElement {
@@ -27,13 +27,13 @@ export function DashboardFilters({ filter, onChange }: Props): ReactElement {
         label={t('dashboard.pathway')}
         options={pathways.map(({ id, name }) => ({ value: id, label: name }))}
         value={filter.pathwayId}
-        onChange={(pathwayId) => onChange({ ...filter, pathwayId, stageId: undefined })}
+        onChange={(pathwayId) => onChange({ pathwayId, stageId: undefined })}
       />
       <Filter
         label={t('dashboard.stage')}
         options={stageOptions(shownPathways)}
         value={filter.stageId}
-        onChange={(stageId) => onChange({ ...filter, stageId })}
+        onChange={(stageId) => onChange({ stageId })}
       />
       <Filter
         label={t('dashboard.alert')}
@@ -42,7 +42,7 @@ export function DashboardFilters({ filter, onChange }: Props): ReactElement {
           label: t(`dashboard.alertFilter.${value}`),
         }))}
         value={filter.alert}
-        onChange={(alert) => onChange({ ...filter, alert })}
+        onChange={(alert) => onChange({ alert })}
       />
     </Wrap>
   );

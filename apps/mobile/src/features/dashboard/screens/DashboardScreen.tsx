@@ -1,25 +1,35 @@
-import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
+import type { DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { Inline, Spread } from '../../../components/ui/layout';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { Text } from '../../../components/ui/Text';
 import { dashboardQuery } from '../../../services/api/dashboard';
-import { useProfile } from '../../../store/hooks';
+import { useCache, useProfile } from '../../../store/hooks';
 import { usePagedData } from '../../../store/usePagedData';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
-import { DashboardFilters } from '../components/DashboardFilters';
+import { ListControls } from '../components/ListControls';
+import { NoPatients } from '../components/NoPatients';
 import { PatientRow } from '../components/PatientRow';
+import { useDashboardFilter } from '../useDashboardFilter';
+
+const keyOf = (patient: DashboardRow): string => patient.enrolmentId;
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { provider } = useProfile();
-  const [filter, setFilter] = useState<DashboardFilter>({});
+  const markStale = useCache((cache) => cache.markStale);
+  const controls = useDashboardFilter();
+  const { filter } = controls;
   const patients = usePagedData(dashboardQuery(filter));
+
+  const refreshWithTiles = (): Promise<void> => {
+    markStale();
+    return patients.refresh();
+  };
 
   const header = (
     <>
@@ -35,33 +45,17 @@ export function DashboardScreen(): ReactElement {
           onPress={() => navigation.navigate('EnrolPatient')}
         />
       </Spread>
-      <DashboardFilters filter={filter} onChange={setFilter} />
+      <ListControls controls={controls} />
     </>
-  );
-
-  const empty = Object.values(filter).some(Boolean) ? (
-    <EmptyState
-      icon="funnel-outline"
-      title={t('dashboard.noMatchTitle')}
-      body={t('dashboard.noMatchBody')}
-    >
-      <Button variant="tinted" label={t('dashboard.clearFilters')} onPress={() => setFilter({})} />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon="people-outline"
-      title={t('dashboard.emptyTitle')}
-      body={t('dashboard.emptyBody')}
-    />
   );
 
   return (
     <ListScreen
-      source={patients}
-      keyOf={(patient) => patient.enrolmentId}
+      source={{ ...patients, refresh: refreshWithTiles }}
+      keyOf={keyOf}
       renderItem={(patient) => <PatientRow patient={patient} />}
       header={header}
-      empty={empty}
+      empty={<NoPatients controls={controls} />}
     />
   );
 }

@@ -1,21 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { enrolRequestSchema } from '@mendalong/shared/contracts/enrolments';
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
-import { languageSchema } from '@mendalong/shared/text/language';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
-import { TYPICAL_BIRTH_DATE } from '../../../components/ui/DateField';
-import { FormChips, FormDate, FormSelect, FormText } from '../../../components/ui/formFields';
+import { FormDate, FormSelect } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { useToast } from '../../../components/ui/Toast';
 import { calendarDateOf } from '../../../localization/localDates';
 import { enrolPatient } from '../../../services/api/enrolments';
 import { useConnection, useProfile, useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
+import { IdentityFields } from './IdentityFields';
 import { InviteAddressFields } from './InviteAddressFields';
+import { LanguageField } from './LanguageField';
 
 export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +30,7 @@ export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactEl
     defaultValues: {
       name: '',
       dateOfBirth: '',
+      recordNumber: '',
       language: user.language,
       channel: 'email',
       email: '',
@@ -48,19 +49,7 @@ export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactEl
 
   return (
     <FormProvider {...form}>
-      <FormText
-        control={control}
-        name="name"
-        label={t('enrol.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <FormDate
-        control={control}
-        name="dateOfBirth"
-        label={t('enrol.dateOfBirth')}
-        opensAt={TYPICAL_BIRTH_DATE}
-      />
+      <IdentityFields />
       <FormSelect
         control={control}
         name="pathwayId"
@@ -75,15 +64,7 @@ export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactEl
         opensAt={today}
       />
       <InviteAddressFields />
-      <FormChips
-        control={control}
-        name="language"
-        label={t('enrol.language')}
-        options={languageSchema.options.map((value) => ({
-          value,
-          label: t(`enrol.languages.${value}`),
-        }))}
-      />
+      <LanguageField />
       <ActionButton label={t('enrol.submit')} action={submit} />
       <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
     </FormProvider>

@@ -3,8 +3,9 @@ import { channelSchema } from '@mendalong/shared/contracts/invites';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormText } from '../../../components/ui/formFields';
+import { FormChips } from '../../../components/ui/formFields';
 import { useProfile } from '../../../store/hooks';
+import { ContactFields } from './ContactFields';
 
 /** Where to send an invite, inside the `FormProvider` of any form that invites someone. */
 export function InviteAddressFields(): ReactElement {
@@ -14,22 +15,7 @@ export function InviteAddressFields(): ReactElement {
 
   return (
     <>
-      <FormText
-        control={control}
-        name="email"
-        label={t('enrol.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
-      <FormText
-        control={control}
-        name="phone"
-        label={t('enrol.phone')}
-        inputMode="tel"
-        autoComplete="off"
-      />
+      <ContactFields />
       {offersSms && (
         <FormChips
           control={control}

@@ -5,6 +5,7 @@ import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useProfile, useUnsentEntry } from '../../../store/hooks';
+import { useIsMonitored } from '../useIsMonitored';
 import { CallButton } from './CallButton';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 export function Advice({ breaches, clientId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { provider } = useProfile();
+  const isMonitored = useIsMonitored();
   const isUnsent = useUnsentEntry(clientId) !== undefined;
   const sentences = new Set(breaches.map(({ rule }) => rule.advice).filter(Boolean));
   const isSerious = breaches.some(({ rule }) => rule.severity === 'high');
@@ -30,7 +32,8 @@ export function Advice({ breaches, clientId }: Props): ReactElement | null {
       <Text variant="small" ink="secondary">
         {t('help.notADiagnosis')}
       </Text>
-      {isUnsent && <Text variant="strong">{t('help.notReceived')}</Text>}
+      {!isMonitored && <Text variant="strong">{t('discharge.notMonitored')}</Text>}
+      {isMonitored && isUnsent && <Text variant="strong">{t('help.notReceived')}</Text>}
       <CallButton label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
       {isSerious && (
         <CallButton

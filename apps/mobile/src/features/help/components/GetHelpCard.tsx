@@ -4,11 +4,13 @@ import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Row';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useProfile } from '../../../store/hooks';
+import { useIsMonitored } from '../useIsMonitored';
 import { CallButton } from './CallButton';
 
 export function GetHelpCard(): ReactElement {
   const { t } = useTranslation();
   const { provider } = useProfile();
+  const isMonitored = useIsMonitored();
   const [isOpen, setOpen] = useState(false);
 
   return (
@@ -26,7 +28,11 @@ export function GetHelpCard(): ReactElement {
             <Row
               icon="people-outline"
               title={t('help.careTeam')}
-              caption={t('help.hours', { hours: provider.monitoringHours })}
+              caption={
+                isMonitored
+                  ? t('help.hours', { hours: provider.monitoringHours })
+                  : t('discharge.notMonitored')
+              }
             />
             <CallButton phone={provider.careTeamPhone} />
           </Card>

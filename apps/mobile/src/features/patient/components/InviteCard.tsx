@@ -1,39 +1,68 @@
-import type { InviteStatus } from '@mendalong/shared/contracts/invites';
-import type { ReactElement } from 'react';
+import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import { channelSchema, type InviteStatus } from '@mendalong/shared/contracts/invites';
+import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { useToast } from '../../../components/ui/Toast';
+import { Choice } from '../../../components/ui/Choice';
+import { Stack } from '../../../components/ui/layout';
 import { resendInvite } from '../../../services/api/enrolments';
-import { useCache, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { useProfile } from '../../../store/hooks';
 import { InviteNotice } from '../../enrol/components/InviteNotice';
+import { useConfirmedChange } from '../useConfirmedChange';
 
-export function InviteCard({
-  enrolmentId,
-  invite,
-}: {
-  enrolmentId: string;
+interface Props {
+  patient: PatientDetail;
   invite: InviteStatus;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { api } = useStores();
-  const showToast = useToast();
-  const markStale = useCache((cache) => cache.markStale);
+}
 
-  const resend = useAction(async () => {
-    await resendInvite(api, enrolmentId).finally(markStale);
-    showToast(t('patient.inviteResent'));
+export function InviteCard({ patient, invite }: Props): ReactElement {
+  const { enrolmentId, email, phone } = patient;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { offersSms, provider } = useProfile();
+  const [chosen, setChosen] = useState(invite.channel);
+
+  const addresses = {
+    email,
+    sms: offersSms && phone ? formatPhone(phone, provider.country) : null,
+  };
+  const usable = channelSchema.options.filter((option) => addresses[option] !== null);
+  const channel = usable.includes(chosen) ? chosen : usable[0];
+  const resend = useConfirmedChange({
+    send: (api) => resendInvite(api, enrolmentId, { channel }),
+    doneMessage: t('patient.inviteResent'),
   });
 
   return (
     <Card>
       <InviteNotice invite={invite} />
+      <Stack $gap="xs" role="radiogroup" aria-label={t('enrol.channel')}>
+        {usable.map((option) => (
+          <Choice
+            key={option}
+            role="radio"
+            label={t(`enrol.channels.${option}`)}
+            caption={addresses[option] ?? undefined}
+            isChosen={option === channel}
+            onPress={() => setChosen(option)}
+          />
+        ))}
+      </Stack>
       <ActionButton
         variant="tinted"
         icon="mail-outline"
         label={t('patient.resendInvite')}
         action={resend}
+      />
+      <Button
+        small
+        variant="plain"
+        label={t('patient.wrongAddress')}
+        onPress={() => navigation.navigate('CorrectDetails', { patient })}
       />
     </Card>
   );

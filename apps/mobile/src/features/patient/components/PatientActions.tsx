@@ -1,25 +1,81 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SendUpdateRow } from '../../updates/components/SendUpdateRow';
+import { DischargeSheet } from './DischargeSheet';
 import { MoveStageSheet } from './MoveStageSheet';
+import { PauseSheet } from './PauseSheet';
+import { ReassignSheet } from './ReassignSheet';
+import { ResumeSheet } from './ResumeSheet';
+import { SheetRow } from './SheetRow';
+import { StartDateSheet } from './StartDateSheet';
 
 export function PatientActions({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
-  const [isMoving, setMoving] = useState(false);
+  const navigation = useNavigation();
+  const isActive = patient.status === 'active';
+  const isEnrolled = patient.status !== 'discharged';
+
   return (
-    <>
-      <RowGroup label={t('patient.actions')}>
-        <SendUpdateRow enrolmentId={patient.enrolmentId} />
-        <Row
+    <RowGroup label={t('patient.actions')}>
+      {isActive && <SendUpdateRow enrolmentId={patient.enrolmentId} />}
+      {isActive && (
+        <SheetRow
           icon="git-branch-outline"
-          title={t('patient.moveStage')}
-          onPress={() => setMoving(true)}
+          title={t('planChange.moveStage')}
+          sheet={MoveStageSheet}
+          patient={patient}
         />
-      </RowGroup>
-      {isMoving && <MoveStageSheet patient={patient} onClose={() => setMoving(false)} />}
-    </>
+      )}
+      {isEnrolled && (
+        <SheetRow
+          icon="calendar-outline"
+          title={t('planChange.changeStartDate')}
+          sheet={StartDateSheet}
+          patient={patient}
+        />
+      )}
+      {isActive && !patient.isPaused && (
+        <SheetRow
+          icon="pause-outline"
+          title={t('planChange.pause')}
+          sheet={PauseSheet}
+          patient={patient}
+        />
+      )}
+      {patient.isPaused && (
+        <SheetRow
+          icon="play-outline"
+          title={t('planChange.resume')}
+          sheet={ResumeSheet}
+          patient={patient}
+        />
+      )}
+      {isEnrolled && (
+        <SheetRow
+          icon="swap-horizontal-outline"
+          title={t('patient.reassign')}
+          sheet={ReassignSheet}
+          patient={patient}
+        />
+      )}
+      <Row
+        icon="create-outline"
+        title={t('patient.correctDetails')}
+        onPress={() => navigation.navigate('CorrectDetails', { patient })}
+      />
+      {isEnrolled && (
+        <SheetRow
+          icon="exit-outline"
+          tone="error"
+          title={t('discharge.action')}
+          sheet={DischargeSheet}
+          patient={patient}
+        />
+      )}
+    </RowGroup>
   );
 }

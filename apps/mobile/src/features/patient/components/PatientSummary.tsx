@@ -5,15 +5,14 @@ import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
 import { Fact } from '../../../components/ui/Fact';
 import { Fill, Inline, Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { CallButton } from '../../help/components/CallButton';
+import { PlanNotices } from './PlanNotices';
 
 export function PatientSummary({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const passedOver = patient.passedOverTasks.map((task) => task.title).join(', ');
 
   return (
     <Card>
@@ -32,6 +31,9 @@ export function PatientSummary({ patient }: { patient: PatientDetail }): ReactEl
         </Fill>
       </Inline>
       <Stack $gap="xs">
+        {patient.recordNumber !== null && (
+          <Fact label={t('patient.recordNumber')} value={patient.recordNumber} />
+        )}
         <Fact label={t('patient.pathway')} value={patient.pathwayName} />
         <Fact
           label={t('patient.stage')}
@@ -41,13 +43,7 @@ export function PatientSummary({ patient }: { patient: PatientDetail }): ReactEl
         <Fact label={t('patient.adherence')} value={format.percent(patient.adherencePct)} />
         <Fact label={t('patient.assignedTo')} value={patient.assignedStaffName} />
       </Stack>
-      {patient.hasHoldRunOut && <Notice tone="warning" message={t('patient.holdRunOut')} />}
-      {patient.isHeld && !patient.hasHoldRunOut && (
-        <Notice tone="info" message={t('patient.held')} />
-      )}
-      {passedOver !== '' && (
-        <Notice tone="warning" message={t('patient.passedOver', { titles: passedOver })} />
-      )}
+      <PlanNotices patient={patient} />
       {patient.phone !== null && <CallButton small variant="tinted" phone={patient.phone} />}
     </Card>
   );

@@ -35,13 +35,13 @@ export function PatientDetailScreen({
       )}
       <PatientSummary patient={patient} />
       {patient.status === 'invited' && patient.invite ? (
-        <InviteCard enrolmentId={enrolmentId} invite={patient.invite} />
+        <InviteCard patient={patient} invite={patient.invite} />
       ) : (
         <OpenAlerts enrolmentId={enrolmentId} />
       )}
       <UnansweredReplies enrolmentId={enrolmentId} />
       <RecordLinks enrolmentId={enrolmentId} />
-      {patient.status === 'active' && <PatientActions patient={patient} />}
+      <PatientActions patient={patient} />
     </Screen>
   );
 }

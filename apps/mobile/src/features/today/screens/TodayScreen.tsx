@@ -7,6 +7,7 @@ import { GetHelpCard } from '../../help/components/GetHelpCard';
 import { NewContent } from '../../library/components/NewContent';
 import { NewestUpdate } from '../../updates/components/NewestUpdate';
 import { AllSet } from '../components/AllSet';
+import { DischargedCard } from '../components/DischargedCard';
 import { Greeting } from '../components/Greeting';
 import { PendingAssessments } from '../components/PendingAssessments';
 import { SeenReports } from '../components/SeenReports';
@@ -19,6 +20,15 @@ export function TodayScreen(): ReactElement {
   const current = useCurrentDay();
   const { day, askedAt, latest } = current;
 
+  if (latest?.archivesAt) {
+    return (
+      <Screen onRefresh={current.refresh}>
+        <Greeting />
+        <DischargedCard archivesAt={latest.archivesAt} />
+        <GetHelpCard />
+      </Screen>
+    );
+  }
   return (
     <Screen onRefresh={current.refresh}>
       <Greeting />

@@ -1,0 +1,52 @@
+import { dashboardScopeSchema } from '@mendalong/shared/contracts/dashboard';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips } from '../../../components/ui/Chips';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Fill, Inline, Stack } from '../../../components/ui/layout';
+import { SearchField } from '../../../components/ui/SearchField';
+import { showsTiles, type FilterControls } from '../useDashboardFilter';
+import { CountTiles } from './CountTiles';
+import { DashboardFilters } from './DashboardFilters';
+
+export function ListControls({ controls }: { controls: FilterControls }): ReactElement {
+  const { filter, typed, setTyped, change } = controls;
+  const { t } = useTranslation();
+  const [showsDropdowns, setShowsDropdowns] = useState(false);
+
+  // A filter that stayed on out of sight would hide patients from the nurse.
+  const closeDropdowns = (): void => {
+    change({ pathwayId: undefined, stageId: undefined, alert: undefined });
+    setShowsDropdowns(false);
+  };
+
+  return (
+    <Stack>
+      <Inline $gap="xxs">
+        <Fill>
+          <SearchField label={t('dashboard.search')} value={typed} onChange={setTyped} />
+        </Fill>
+        {showsDropdowns ? (
+          <IconButton icon="close" label={t('dashboard.closeFilters')} onPress={closeDropdowns} />
+        ) : (
+          <IconButton
+            icon="options-outline"
+            label={t('dashboard.filters')}
+            onPress={() => setShowsDropdowns(true)}
+          />
+        )}
+      </Inline>
+      {showsDropdowns && <DashboardFilters filter={filter} onChange={change} />}
+      <Chips
+        label={t('dashboard.scope')}
+        options={dashboardScopeSchema.options.map((value) => ({
+          value,
+          label: t(`dashboard.scopes.${value}`),
+        }))}
+        value={filter.scope}
+        onChange={(scope) => change({ scope })}
+      />
+      {showsTiles(filter) && <CountTiles filter={filter} onChange={(tile) => change({ tile })} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,89 @@
+import type { PlanItem, PlanPreview } from '@mendalong/shared/contracts/planChanges';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '../../../components/ui/Fact';
+import { Icon, type IconName } from '../../../components/ui/Icon';
+import { Inline, Stack } from '../../../components/ui/layout';
+import { Notice } from '../../../components/ui/Notice';
+import { Pending } from '../../../components/ui/Pending';
+import { GroupLabel } from '../../../components/ui/RowGroup';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import type { Query } from '../../../services/api/query';
+import { useServerData } from '../../../store/useServerData';
+import type { Tone } from '../../../theme/theme';
+
+const ICONS: Record<PlanItem['kind'], IconName> = {
+  task: 'checkbox-outline',
+  assessment: 'clipboard-outline',
+  content: 'book-outline',
+};
+
+interface Props {
+  query: Query<PlanPreview>;
+  /** The button that confirms the change. It appears only under a preview. */
+  children: ReactNode;
+}
+
+export function ChangePreview({ query, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const preview = useServerData(query);
+  if (!preview.data || preview.failure !== undefined) return <Pending source={preview} />;
+
+  const { today, stageName, stageDay, stops, starts, passedOver } = preview.data;
+  const startDates = [...new Set(starts.map((item) => item.date))];
+  const titles = passedOver.map((task) => task.title).join(', ');
+  return (
+    <>
+      <Fact label={t('planChange.today')} value={`${stageName} · ${format.stageDay(stageDay)}`} />
+      <Items heading={t('planChange.stops')} tone="error" items={stops} />
+      {starts.length === 0 && (
+        <Items heading={t('planChange.startsToday')} tone="success" items={[]} />
+      )}
+      {startDates.map((date) => (
+        <Items
+          key={date}
+          heading={
+            date === today
+              ? t('planChange.startsToday')
+              : t('planChange.startsOn', { date: format.weekday(date) })
+          }
+          tone="success"
+          items={starts.filter((item) => item.date === date)}
+        />
+      ))}
+      {titles !== '' && <Notice tone="warning" message={t('planChange.passedOver', { titles })} />}
+      {children}
+    </>
+  );
+}
+
+function Items({
+  heading,
+  tone,
+  items,
+}: {
+  heading: string;
+  tone: Tone;
+  items: PlanItem[];
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack $gap="xxs">
+      <GroupLabel>{heading}</GroupLabel>
+      {items.length === 0 && <Text ink="secondary">{t('planChange.nothing')}</Text>}
+      {items.map(({ id, kind, title }) => (
+        <Inline
+          key={id}
+          $gap="xs"
+          accessible
+          aria-label={`${heading}: ${title}, ${t(`planChange.kinds.${kind}`)}`}
+        >
+          <Icon name={ICONS[kind]} ink={tone} size={20} />
+          <Text>{title}</Text>
+        </Inline>
+      ))}
+    </Stack>
+  );
+}

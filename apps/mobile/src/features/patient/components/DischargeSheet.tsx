@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { dischargePatient } from '../../../services/api/enrolments';
+import type { ActionSheetProps } from '../actionSheetProps';
+import { useConfirmedChange } from '../useConfirmedChange';
+
+export function DischargeSheet({ patient, onClose }: ActionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { name } = patient;
+  const discharge = useConfirmedChange({
+    send: (api) => dischargePatient(api, patient.enrolmentId),
+    doneMessage: t('discharge.done', { name }),
+    onDone: onClose,
+  });
+
+  return (
+    <Sheet title={t('discharge.question', { name })} onClose={onClose}>
+      <Text ink="secondary">
+        {t(patient.status === 'invited' ? 'discharge.helpNotJoined' : 'discharge.help')}
+      </Text>
+      {patient.needsAnswer && <Notice tone="warning" message={t('discharge.needsAnswer')} />}
+      <ActionButton tone="error" label={t('discharge.confirm')} action={discharge} />
+      <Button variant="tinted" label={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}

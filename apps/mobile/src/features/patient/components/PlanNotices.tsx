@@ -1,0 +1,31 @@
+import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/Notice';
+import { useFormat } from '../../../localization/useFormat';
+
+/** Each way in which the patient is off the ordinary schedule. */
+export function PlanNotices({ patient }: { patient: PatientDetail }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (patient.dischargedOn !== null) {
+    return (
+      <Notice
+        tone="neutral"
+        message={t('discharge.since', { date: format.date(patient.dischargedOn) })}
+      />
+    );
+  }
+
+  const titles = patient.passedOverTasks.map((task) => task.title).join(', ');
+  return (
+    <>
+      {patient.isPaused && <Notice tone="warning" message={t('patient.paused')} />}
+      {patient.hasHoldRunOut && <Notice tone="warning" message={t('patient.holdRunOut')} />}
+      {patient.isHeld && !patient.hasHoldRunOut && (
+        <Notice tone="info" message={t('patient.held')} />
+      )}
+      {titles !== '' && <Notice tone="warning" message={t('patient.passedOver', { titles })} />}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Notice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { resumePlan, resumePreviewQuery } from '../../../services/api/planChanges';
+import type { ActionSheetProps } from '../actionSheetProps';
+import { useConfirmedChange } from '../useConfirmedChange';
+import { ChangePreview } from './ChangePreview';
+
+export function ResumeSheet({ patient, onClose }: ActionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const resume = useConfirmedChange({
+    send: (api) => resumePlan(api, patient.enrolmentId),
+    doneMessage: t('planChange.resumed'),
+    onDone: onClose,
+  });
+
+  return (
+    <Sheet title={t('planChange.resume')} onClose={onClose}>
+      <Text ink="secondary">{t('planChange.resumeHelp')}</Text>
+      <ChangePreview query={resumePreviewQuery(patient.enrolmentId)}>
+        <Notice tone="info" message={t('planChange.atOnce')} />
+        <ActionButton label={t('planChange.confirmResume')} action={resume} />
+      </ChangePreview>
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  correctDetailsRequestSchema,
+  type PatientDetail,
+} from '@mendalong/shared/contracts/enrolments';
+import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { useToast } from '../../../components/ui/Toast';
+import { correctDetails } from '../../../services/api/enrolments';
+import { useProfile, useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+import { ContactFields } from '../../enrol/components/ContactFields';
+import { IdentityFields } from '../../enrol/components/IdentityFields';
+import { LanguageField } from '../../enrol/components/LanguageField';
+
+export function CorrectDetailsScreen({
+  route,
+}: StaticScreenProps<{ patient: PatientDetail }>): ReactElement {
+  const { patient } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { api } = useStores();
+  const { country } = useProfile().provider;
+
+  const form = useForm({
+    resolver: zodResolver(correctDetailsRequestSchema),
+    defaultValues: {
+      name: patient.name,
+      dateOfBirth: patient.dateOfBirth,
+      recordNumber: patient.recordNumber ?? '',
+      language: patient.language,
+      email: patient.email ?? '',
+      phone: formatPhone(patient.phone ?? '', country),
+    },
+  });
+  const submit = useSubmit(form, async (details) => {
+    await correctDetails(api, patient.enrolmentId, details);
+    showToast(t('patient.corrected'));
+    navigation.goBack();
+  });
+
+  return (
+    <Screen>
+      <FormProvider {...form}>
+        <IdentityFields />
+        <ContactFields />
+        <Text variant="small" ink="secondary">
+          {t(patient.status === 'invited' ? 'patient.addressEndsInvite' : 'patient.addressSignsIn')}
+        </Text>
+        <LanguageField />
+      </FormProvider>
+      <ActionButton label={t('patient.saveDetails')} action={submit} />
+      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useToast } from '../../components/ui/Toast';
+import type { ApiClient } from '../../services/api/client';
+import { useCache, useStores } from '../../store/hooks';
+import { useAction, type Action } from '../../store/useAction';
+
+interface Change {
+  send: (api: ApiClient) => Promise<void>;
+  doneMessage: string;
+  onDone?: () => void;
+}
+
+/** Shows as done only once the server agrees. A refusal refreshes the record too: it may be why. */
+export function useConfirmedChange({ send, doneMessage, onDone }: Change): Action {
+  const { api } = useStores();
+  const showToast = useToast();
+  const markStale = useCache((cache) => cache.markStale);
+
+  return useAction(async () => {
+    await send(api).finally(markStale);
+    showToast(doneMessage);
+    onDone?.();
+  });
+}

@@ -1,0 +1,32 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Notice } from '../../../components/ui/Notice';
+import { calendarDateOf } from '../../../localization/localDates';
+import { useFormat } from '../../../localization/useFormat';
+import { useSession, useSpace } from '../../../store/hooks';
+
+export function DischargedCard({ archivesAt }: { archivesAt: string }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { status } = useSpace();
+  const refreshProfile = useSession((session) => session.refreshProfile);
+
+  // The other screens learn from the profile that the space has become read-only.
+  useEffect(() => {
+    if (status !== 'discharged') void refreshProfile();
+  }, [status, refreshProfile]);
+
+  const date = format.date(calendarDateOf(new Date(archivesAt)));
+  return (
+    <Card>
+      <EmptyState
+        icon="flag-outline"
+        title={t('discharge.ended')}
+        body={t('discharge.readableUntil', { date })}
+      />
+      <Notice tone="warning" message={t('discharge.notMonitored')} />
+    </Card>
+  );
+}

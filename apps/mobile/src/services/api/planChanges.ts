@@ -1,0 +1,44 @@
+import { planPreviewSchema } from '@mendalong/shared/contracts/planChanges';
+import type { ApiClient } from './client';
+import { defineQuery, withParams } from './query';
+
+export const movePreviewQuery = defineQuery({
+  schema: planPreviewSchema,
+  url: (enrolmentId: string, stageId: string | null) =>
+    withParams(`/enrolments/${enrolmentId}/stage/preview`, { stageId }),
+});
+
+export const startDatePreviewQuery = defineQuery({
+  schema: planPreviewSchema,
+  url: (enrolmentId: string, startDate: string) =>
+    withParams(`/enrolments/${enrolmentId}/start-date/preview`, { startDate }),
+});
+
+export const resumePreviewQuery = defineQuery({
+  schema: planPreviewSchema,
+  url: (enrolmentId: string) => `/enrolments/${enrolmentId}/resume/preview`,
+});
+
+export function moveStage(
+  api: ApiClient,
+  enrolmentId: string,
+  stageId: string | null
+): Promise<void> {
+  return api.post(`/enrolments/${enrolmentId}/stage`, { stageId });
+}
+
+export function changeStartDate(
+  api: ApiClient,
+  enrolmentId: string,
+  startDate: string
+): Promise<void> {
+  return api.post(`/enrolments/${enrolmentId}/start-date`, { startDate });
+}
+
+export function pausePlan(api: ApiClient, enrolmentId: string): Promise<void> {
+  return api.post(`/enrolments/${enrolmentId}/pause`);
+}
+
+export function resumePlan(api: ApiClient, enrolmentId: string): Promise<void> {
+  return api.post(`/enrolments/${enrolmentId}/resume`);
+}
