@@ -5,6 +5,7 @@ import kneeReplacement from '../../src/features/starters/kneeReplacement.json' w
 import type { DevServer } from '../devServer';
 import { addPathway, addProvider, addStaffMember } from '../founding';
 import { DEMO_PASSWORD, demoAdmin, demoNurse } from './logins';
+import { withClips } from './withClips';
 
 export const DEMO_TIME_ZONE = 'America/New_York';
 
@@ -36,6 +37,7 @@ export async function foundDemoClinic(server: DevServer, mediaDir: string): Prom
     password: DEMO_PASSWORD,
   });
 
-  const definition = pathwayDefinitionSchema.parse(kneeReplacement.definition);
+  const starter = pathwayDefinitionSchema.parse(kneeReplacement.definition);
+  const definition = await withClips(server, providerId, starter);
   return addPathway(server, { ...kneeReplacement, providerId, definition });
 }

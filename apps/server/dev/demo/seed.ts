@@ -7,6 +7,7 @@ import { inviteCodeIn, redeem } from '../people/invitee';
 import type { Member } from '../people/member';
 import { StaffMember } from '../people/staffMember';
 import { DEMO_TIME_ZONE, foundDemoClinic } from './clinic';
+import { readLibraries } from './library';
 import { liveOneDay } from './liveOneDay';
 import { DEMO_PASSWORD, demoNurse } from './logins';
 import { demoPatients, emailOf, type DemoPatient } from './patients';
@@ -53,6 +54,7 @@ async function liveHistory(server: DevServer, pathwayId: string): Promise<void> 
     );
     await exchangeUpdates(nurse, [...members.values()], daysAgo);
     await resolveRecoveredAlerts(nurse);
+    if (daysAgo === 0) await readLibraries(nurse, members);
   }
   await logPastReadings(members);
 }

@@ -4,7 +4,14 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnreachable } from '../database/failures';
 import { Logger } from '../services/logger';
 import { describeInvalidInput, describeReason } from './errorReply';
-import { malformedRequest, notFound, requestTooLarge, serverFault, unavailable } from './reasons';
+import {
+  filePartRefused,
+  malformedRequest,
+  notFound,
+  requestTooLarge,
+  serverFault,
+  unavailable,
+} from './reasons';
 import { InvalidInput, Refusal, type Reason } from './refusal';
 
 @Catch()
@@ -29,6 +36,9 @@ export class ErrorFilter implements ExceptionFilter {
 function reasonFor(error: unknown): Reason {
   if (error instanceof Refusal) return error.reason;
   if (error instanceof DatabaseUnreachable) return unavailable;
+  // `sendFile` turns down a Range or an If-Match with a plain error that carries the status.
+  const status = error instanceof Error && 'status' in error ? error.status : undefined;
+  if (status === 412 || status === 416) return { ...filePartRefused, status };
   if (!(error instanceof HttpException) || error.getStatus() >= 500) return serverFault;
   if (error.getStatus() === 404) return notFound;
   return error.getStatus() === 413 ? requestTooLarge : malformedRequest;

@@ -22,6 +22,13 @@ export const requestTooLarge: Reason = {
   es: 'Es demasiado grande para enviarlo.',
 };
 
+export const filePartRefused: Reason = {
+  status: 416,
+  code: 'file_part_refused',
+  en: 'That part or version of the file does not exist.',
+  es: 'Esa parte o versión del archivo no existe.',
+};
+
 export const unavailable: Reason = {
   status: 503,
   code: 'unavailable',

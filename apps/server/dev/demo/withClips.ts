@@ -1,0 +1,40 @@
+import type { ContentItem, PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import { randomUUID } from 'node:crypto';
+import { cp, readFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Config } from '../../src/config/config';
+import { UploadedVideosRepository } from '../../src/features/uploads/uploadedVideos.repository';
+import type { DevServer } from '../devServer';
+
+/** Gives each exercise the clip and the captions that are named after it. */
+export async function withClips(
+  server: DevServer,
+  providerId: string,
+  definition: PathwayDefinition
+): Promise<PathwayDefinition> {
+  const items = definition.contentItems.map(async (item): Promise<ContentItem> => {
+    if (item.kind !== 'video') return item;
+    const clip = item.title.toLowerCase().replaceAll(' ', '-');
+    return {
+      ...item,
+      mediaId: await storeClip(server, providerId, clip),
+      captions: await readFile(new URL(`clips/${clip}.vtt`, import.meta.url), 'utf8'),
+    };
+  });
+  return { ...definition, contentItems: await Promise.all(items) };
+}
+
+/** Leaves the clip as an upload would, and returns its media id. */
+async function storeClip(
+  { app, database, clock }: DevServer,
+  providerId: string,
+  clip: string
+): Promise<string> {
+  const source = new URL(`clips/${clip}.mp4`, import.meta.url);
+  const file = { fileName: `${randomUUID()}.mp4`, bytes: (await stat(source)).size };
+  await cp(source, join(app.get(Config).mediaDir, 'videos', file.fileName));
+
+  const videos = app.get(UploadedVideosRepository);
+  const { mediaId } = await videos.insert(database, providerId, file, clock.now());
+  return mediaId;
+}

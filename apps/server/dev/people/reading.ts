@@ -1,0 +1,46 @@
+import type { Enrolled } from '@mendalong/shared/contracts/enrolments';
+import type {
+  ContentMarkRecord,
+  ContentQuestion,
+  EducationItem,
+  LibraryItem,
+} from '@mendalong/shared/contracts/library';
+import { bodyOf, type Reply } from './client';
+import type { Member } from './member';
+import type { StaffMember } from './staffMember';
+
+export function libraryOf(member: Member): Promise<LibraryItem[]> {
+  return bodyOf(member.get('/library', { enrolmentId: member.enrolmentId }));
+}
+
+/** It is not sent yet. */
+export async function markRecord(
+  member: Member,
+  item: { id: string },
+  mark: ContentMarkRecord['mark'],
+  words = ''
+): Promise<ContentMarkRecord> {
+  return {
+    ...(await member.newChange()),
+    kind: 'contentMark',
+    contentItemId: item.id,
+    mark,
+    words,
+  };
+}
+
+export function educationOf(
+  staff: StaffMember,
+  { enrolmentId }: Enrolled
+): Promise<EducationItem[]> {
+  return bodyOf(staff.get(`/enrolments/${enrolmentId}/education`));
+}
+
+export function answerQuestion(
+  staff: StaffMember,
+  { enrolmentId }: Enrolled,
+  { id }: Pick<ContentQuestion, 'id'>,
+  words = ''
+): Promise<Reply> {
+  return staff.post(`/enrolments/${enrolmentId}/education/questions/${id}/answer`, { words });
+}
