@@ -68,8 +68,8 @@ export function RootNavigator(): ReactElement {
           )}
           {area === 'staff' && <Stack.Screen name="Staff" component={StaffNavigator} />}
           {area === 'member' && space && (
-            <Stack.Screen name="Member">
-              {() => <MemberNavigator key={space.enrolmentId} space={space} />}
+            <Stack.Screen name="Member" navigationKey={space.enrolmentId}>
+              {() => <MemberNavigator space={space} />}
             </Stack.Screen>
           )}
           {area === 'member' && !space && (

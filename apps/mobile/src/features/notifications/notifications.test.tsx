@@ -97,7 +97,7 @@ it('opens a tapped update in the space that it belongs to', async () => {
 
   tap(phone, await firstShownOn(phone));
 
-  await screen.findAllByLabelText(/reply/i);
+  await screen.findByLabelText('Your reply');
   expect(screen.getByText('Home on Friday.')).toBeOnTheScreen();
 });
 
