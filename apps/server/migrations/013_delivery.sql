@@ -1,6 +1,7 @@
 create table pushes (
   id uuid primary key default gen_random_uuid(),
-  user_id uuid not null references users on delete cascade,
+  -- An alert's history outlives the member of staff whose phone showed it.
+  user_id uuid references users on delete set null,
   title text not null,
   body text not null,
   -- The screen that a tap opens.
@@ -13,6 +14,7 @@ create table pushes (
 );
 create index pushes_user on pushes (user_id, sent_at);
 create index pushes_enrolment on pushes (enrolment_id);
+create index pushes_to_forget on pushes (sent_at) where target ->> 'screen' in ('update', 'today');
 create unique index pushes_unsent_once on pushes (user_id, title, body, target)
   where sent_at is null;
 

@@ -52,6 +52,14 @@ export class LiveRepository {
     return marked > 0;
   }
 
+  /** Pushes to staff stay, because alerts show whether they appeared. */
+  async deleteMembersPushes(db: Queryable, sentBefore: Date): Promise<void> {
+    await db.run(
+      `delete from pushes where sent_at <= $1 and target ->> 'screen' in ('update', 'today')`,
+      [sentBefore]
+    );
+  }
+
   async stillSignedIn(db: Queryable, sessionIds: string[], now: Date): Promise<Set<string>> {
     const sessions = await db.rows<{ id: string }>(
       `select sessions.id from sessions join users on users.id = sessions.user_id

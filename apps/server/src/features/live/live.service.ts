@@ -71,6 +71,10 @@ export class LiveService {
     return this.send(this.phones.all(), { kind: 'heartbeat' });
   }
 
+  forgetOldPushes(): Promise<void> {
+    return this.live.deleteMembersPushes(this.database, this.clock.ago(PUSH_LIFETIME_MS));
+  }
+
   private unshownPushes(phones: ConnectedPhone[]): Promise<Push[]> {
     const userIds = phones.map((phone) => phone.user.id);
     return this.live.unshownPushes(this.database, userIds, this.clock.ago(PUSH_LIFETIME_MS));

@@ -1,5 +1,6 @@
 import { NOT_SIGNED_IN } from '@mendalong/shared/contracts/live';
 import { expect, it } from 'vitest';
+import { sendUpdate } from '../../../dev/people/correspondence';
 import { LiveClient } from '../../../dev/people/liveClient';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
@@ -112,4 +113,15 @@ it('does not let one user confirm another’s push', async () => {
   await server.running.app.get(LiveService).noteShown(user, pushId);
 
   expect((await LiveClient.connect(clinic.nurse)).pushes).toHaveLength(1);
+});
+
+it('keeps no record of a patient’s push once it is too old to deliver', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await sendUpdate(clinic.nurse, patient);
+  await (await LiveClient.connect(patient)).firstPush();
+
+  await server.advance({ minutes: 61 });
+
+  expect(await server.sql('select id from pushes')).toEqual([]);
 });
