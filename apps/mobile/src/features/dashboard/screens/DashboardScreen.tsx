@@ -9,6 +9,8 @@ import { Text } from '../../../components/ui/Text';
 import { dashboardQuery } from '../../../services/api/dashboard';
 import { useCache, useProfile } from '../../../store/hooks';
 import { usePagedData } from '../../../store/usePagedData';
+import { AwayNotice } from '../../availability/components/AwayNotice';
+import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
 import { ListControls } from '../components/ListControls';
 import { NoPatients } from '../components/NoPatients';
@@ -45,6 +47,8 @@ export function DashboardScreen(): ReactElement {
           onPress={() => navigation.navigate('EnrolPatient')}
         />
       </Spread>
+      <NotificationsOffNotice />
+      <AwayNotice />
       <ListControls controls={controls} />
     </>
   );
