@@ -11,6 +11,7 @@ import { readLibraries } from './library';
 import { liveOneDay } from './liveOneDay';
 import { DEMO_PASSWORD, demoNurse } from './logins';
 import { demoPatients, emailOf, type DemoPatient } from './patients';
+import { changePlans } from './planChanges';
 import { logPastReadings } from './readings';
 import { exchangeUpdates } from './updates';
 
@@ -47,6 +48,7 @@ async function liveHistory(server: DevServer, pathwayId: string): Promise<void> 
     }
     await Promise.all(
       [...members].map(async ([patient, member]) => {
+        if (daysAgo < (patient.silentDays ?? 0)) return;
         if (daysAgo > 0) await liveOneDay(member, patient);
         else if (patient.painToday !== undefined)
           await liveOneDay(member, patient, patient.painToday);
@@ -54,6 +56,7 @@ async function liveHistory(server: DevServer, pathwayId: string): Promise<void> 
     );
     await exchangeUpdates(nurse, [...members.values()], daysAgo);
     await resolveRecoveredAlerts(nurse);
+    if (daysAgo === 0) await changePlans(nurse, [...members.values()]);
     if (daysAgo === 0) await readLibraries(nurse, members);
   }
   await logPastReadings(members);
@@ -74,6 +77,7 @@ async function enrol(
   const request = {
     name: patient.name,
     dateOfBirth: addDays('1952-04-17', position * 131),
+    recordNumber: `RH-${204817 + position * 1373}`,
     channel: 'sms',
     email: emailOf(patient),
     phone: `+120255501${20 + position}`,
