@@ -1,17 +1,17 @@
 import type { Message } from '../messaging/messaging.service';
 
 export const newUpdateMessage: Message = {
-  en: { title: 'New update', body: 'The care team has written. Open Mendalong to read it.' },
+  en: { title: 'New update', body: 'The care team has written. Tap to read it.' },
   es: {
     title: 'Nuevo mensaje',
-    body: 'El equipo de atención le ha escrito. Abra Mendalong para leerlo.',
+    body: 'El equipo de atención le ha escrito. Toque para leerlo.',
   },
 };
 
 export const newAnswerMessage: Message = {
-  en: { title: 'New answer', body: 'The care team has answered you. Open Mendalong to read it.' },
+  en: { title: 'New answer', body: 'The care team has answered you. Tap to read it.' },
   es: {
     title: 'Nueva respuesta',
-    body: 'El equipo de atención le ha respondido. Abra Mendalong para leerlo.',
+    body: 'El equipo de atención le ha respondido. Toque para leerlo.',
   },
 };

@@ -15,7 +15,10 @@ export class UpdateNoticesRepository {
     return db.rows(
       `select updates.enrolment_id as "enrolmentId", updates.id as "updateId", reader.id as "userId"
        from updates
-       join space_members member on member.enrolment_id = updates.enrolment_id
+       cross join lateral (
+         -- The offset keeps this a look-up by index. As a plain join it reads every enrolment.
+         select user_id, role from space_members where enrolment_id = updates.enrolment_id offset 0
+       ) member
        join users reader on reader.id = member.user_id
        where updates.id = any($1::uuid[])
          and (member.role = 'patient' or updates.audience = 'circle')
