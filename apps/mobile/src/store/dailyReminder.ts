@@ -60,7 +60,7 @@ export function createDailyReminderStore(
       set({ userId: null });
       scheduled = null;
       await lastScheduling;
-      await reminders.clear();
+      await reminders.cancelAll();
     },
   }));
 }

@@ -6,7 +6,7 @@ import { unfinishedDays } from './unfinishedDays';
 
 /** Schedules one reminder for each unfinished day, in any space. Returns a function that stops it. */
 export function keepRemindersInStep(stores: Stores): () => void {
-  const { device, cache, dailyReminder, outbox, session } = stores;
+  const { device, cache, dailyReminder, notifications, outbox, session } = stores;
 
   const reschedule = (): void => {
     const { profile, language } = session.getState();
@@ -21,7 +21,7 @@ export function keepRemindersInStep(stores: Stores): () => void {
     schedule([...new Set(instants)], text[language].notification);
   };
 
-  const undoings = [cache, dailyReminder, outbox, session].map((store) =>
+  const undoings = [cache, dailyReminder, notifications, outbox, session].map((store) =>
     store.subscribe(reschedule)
   );
   return () => undoings.forEach((undo) => undo());

@@ -8,11 +8,11 @@ export const notifications = translated({
     turnOn: 'Turn on in Settings',
   },
   es: {
-    channel: { alerts: 'Alertas de pacientes', updates: 'Novedades de su equipo' },
+    channel: { alerts: 'Alertas de pacientes', updates: 'Mensajes de su equipo' },
     offForStaff:
       'Las notificaciones están desactivadas: este teléfono no puede mostrarle una alerta alta.',
     offForMembers:
-      'Las notificaciones están desactivadas: este teléfono no puede mostrarle recordatorios ni novedades.',
+      'Las notificaciones están desactivadas: este teléfono no puede mostrarle recordatorios ni mensajes.',
     turnOn: 'Activar en Ajustes',
   },
 });

@@ -31,5 +31,5 @@ export const nativeReminders: Reminders = {
     }
   },
 
-  clear: () => notifee.cancelAllNotifications(),
+  cancelAll: () => notifee.cancelTriggerNotifications(),
 };

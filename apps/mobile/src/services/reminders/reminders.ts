@@ -7,6 +7,5 @@ export interface ReminderWording {
 export interface Reminders {
   /** Replaces those that are pending. Each instant is in milliseconds, by the phone's clock. */
   schedule(instants: number[], wording: ReminderWording): Promise<void>;
-  /** Also takes down whatever the app has already shown. */
-  clear(): Promise<void>;
+  cancelAll(): Promise<void>;
 }
