@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentScreen } from '../features/assessments/screens/AssessmentScreen';
+import { CareCircleScreen } from '../features/circle/screens/CareCircleScreen';
 import { LibraryItemScreen } from '../features/library/screens/LibraryItemScreen';
 import { EditEntryScreen } from '../features/measurements/screens/EditEntryScreen';
 import { EntryHistoryScreen } from '../features/measurements/screens/EntryHistoryScreen';
@@ -73,6 +74,11 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="NotificationSettings"
             component={NotificationSettingsScreen}
             options={{ title: t('notificationSettings.title') }}
+          />
+          <Stack.Screen
+            name="CareCircle"
+            component={CareCircleScreen}
+            options={{ title: t('circle.title') }}
           />
         </Stack.Group>
       </Stack.Navigator>

@@ -9,7 +9,9 @@ import { NoSpaceScreen } from '../features/account/screens/NoSpaceScreen';
 import { ConsentScreen } from '../features/consent/screens/ConsentScreen';
 import { InviteCodeScreen } from '../features/join/screens/InviteCodeScreen';
 import { JoinScreen } from '../features/join/screens/JoinScreen';
+import { ResetPasswordScreen } from '../features/signIn/screens/ResetPasswordScreen';
 import { SignInScreen } from '../features/signIn/screens/SignInScreen';
+import { SmsSignInScreen } from '../features/signIn/screens/SmsSignInScreen';
 import { StartScreen } from '../features/start/screens/StartScreen';
 import { ProfileContext, useSession } from '../store/hooks';
 import { currentSpace, type Session } from '../store/session';
@@ -56,9 +58,14 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="SignIn" component={SignInScreen} layout={headerlessLayout} />
               <Stack.Group screenLayout={underHeaderLayout} screenOptions={{ headerShown: true }}>
                 <Stack.Screen
-                  name="InviteCode"
-                  component={InviteCodeScreen}
-                  options={{ title: t('join.title') }}
+                  name="SmsSignIn"
+                  component={SmsSignInScreen}
+                  options={{ title: t('signIn.sms.title') }}
+                />
+                <Stack.Screen
+                  name="ResetPassword"
+                  component={ResetPasswordScreen}
+                  options={{ title: t('signIn.reset.title') }}
                 />
               </Stack.Group>
             </>
@@ -74,6 +81,15 @@ export function RootNavigator(): ReactElement {
           )}
           {area === 'member' && !space && (
             <Stack.Screen name="NoSpace" component={NoSpaceScreen} layout={headerlessLayout} />
+          )}
+          {(area === 'signIn' || area === 'member') && (
+            <Stack.Screen
+              name="InviteCode"
+              navigationKey={space?.enrolmentId ?? area}
+              component={InviteCodeScreen}
+              layout={underHeaderLayout}
+              options={{ headerShown: true, title: t('join.title') }}
+            />
           )}
         </Stack.Navigator>
       </NavigationContainer>

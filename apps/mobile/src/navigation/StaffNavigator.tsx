@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertHistoryScreen } from '../features/alerts/screens/AlertHistoryScreen';
 import { AvailabilityScreen } from '../features/availability/screens/AvailabilityScreen';
+import { PatientCircleScreen } from '../features/circle/screens/PatientCircleScreen';
 import { PatientEducationScreen } from '../features/education/screens/PatientEducationScreen';
 import { EnrolPatientScreen } from '../features/enrol/screens/EnrolPatientScreen';
 import { PatientReadingsScreen } from '../features/measurements/screens/PatientReadingsScreen';
@@ -81,6 +82,11 @@ export function StaffNavigator(): ReactElement {
           name="PatientThresholds"
           component={PatientThresholdsScreen}
           options={{ title: t('thresholds.title') }}
+        />
+        <Stack.Screen
+          name="PatientCircle"
+          component={PatientCircleScreen}
+          options={{ title: t('circle.title') }}
         />
         <Stack.Screen
           name="AlertHistory"

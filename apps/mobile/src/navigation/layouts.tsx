@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Page } from '../components/ui/layout';
 import { ConnectionBanner } from '../features/outbox/components/ConnectionBanner';
+import { LostSpaceBanner } from '../features/spaces/components/LostSpaceBanner';
+import { SpaceBanner, SpaceSwitcher } from '../features/spaces/components/SpaceBanner';
 
 interface LayoutProps {
   children: ReactElement;
@@ -11,6 +13,7 @@ export function underHeaderLayout({ children }: LayoutProps): ReactElement {
   return (
     <Page>
       <ConnectionBanner />
+      <SpaceBanner />
       {children}
     </Page>
   );
@@ -20,6 +23,8 @@ export function headerlessLayout({ children }: LayoutProps): ReactElement {
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
       <ConnectionBanner />
+      <LostSpaceBanner />
+      <SpaceSwitcher />
       {children}
     </SafeAreaView>
   );

@@ -9,6 +9,8 @@ type OfPatient = { enrolmentId: string };
 
 export type EntranceRoutes = {
   SignIn: undefined;
+  SmsSignIn: undefined;
+  ResetPassword: { identifier: string };
   InviteCode: undefined;
   Join: undefined;
   Consent: undefined;
@@ -43,6 +45,7 @@ export type MemberRoutes = {
   EditEntry: { entry: Measurement };
   EntryHistory: { type: MeasurementType };
   UnsentEntries: undefined;
+  CareCircle: undefined;
   UpdateThread: { updateId: string };
   NotificationSettings: undefined;
 };
@@ -60,6 +63,7 @@ export type StaffRoutes = {
   CorrectDetails: { patient: PatientDetail };
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
+  PatientCircle: OfPatient;
   PatientProgress: OfPatient;
   PatientReadings: OfPatient & { type?: MeasurementType };
   PatientThresholds: OfPatient;

@@ -25,6 +25,7 @@ export interface Cache {
   /** Never rejects. Callers asking for one address at the same time share a request. */
   refresh: (query: Query<unknown>) => Promise<void>;
   markStale: () => void;
+  forgetSpace: (enrolmentId: string) => Promise<void>;
   clear: () => Promise<void>;
 }
 
@@ -79,6 +80,19 @@ export function createCacheStore(
     markStale() {
       requests.clear();
       set({ staleness: get().staleness + 1 });
+    },
+
+    forgetSpace(enrolmentId) {
+      // Every address inside a space names it.
+      const isInside = (url: string): boolean => url.includes(enrolmentId);
+      const outside = <Value>(byUrl: Record<string, Value>): Record<string, Value> =>
+        Object.fromEntries(Object.entries(byUrl).filter(([url]) => !isInside(url)));
+
+      [...requests.keys()].filter(isInside).forEach((url) => requests.delete(url));
+      const { copies, failures } = get();
+      set({ copies: outside(copies), failures: outside(failures) });
+      const urls = Object.keys(copies).filter(isInside);
+      return vault.remove(urls.map((url) => PREFIX + url));
     },
 
     clear() {

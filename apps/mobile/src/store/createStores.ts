@@ -7,8 +7,12 @@ import { createDailyReminderStore, type DailyReminderStore } from './dailyRemind
 import { createDownloadsStore, type DownloadsStore } from './downloads';
 import { createNotificationStore, type NotificationStore } from './notifications';
 import { createOutboxStore, type OutboxStore } from './outbox';
+import { isUnsent } from './outboxEntry';
 import { OutboxSender } from './outboxSender';
 import { createSessionStore, type SessionStore } from './session';
+
+// A space that is archived, or whose patient has asked for deletion, answers `not_found`.
+const PROFILE_MAY_HAVE_CHANGED = ['consent_needed', 'access_revoked', 'not_found'];
 
 export interface Stores {
   device: DeviceServices;
@@ -34,7 +38,8 @@ export function createStores(device: DeviceServices): Stores {
       if (reply === null) connection.getState().setOffline(true);
       if (token === null || token !== session.getState().token) return;
       if (reply?.code === 'sign_in_expired') void session.getState().expire();
-      if (reply?.code === 'consent_needed') void session.getState().refreshProfile();
+      if (reply && PROFILE_MAY_HAVE_CHANGED.includes(reply.code))
+        void session.getState().refreshProfile();
     },
   });
 
@@ -53,6 +58,16 @@ export function createStores(device: DeviceServices): Stores {
         downloads.getState().load(),
         outbox.getState().load(userId),
       ]);
+    },
+    async forgetSpace(enrolmentId) {
+      const entries = outbox
+        .getState()
+        .entries.filter(({ record }) => record.enrolmentId === enrolmentId);
+      await Promise.all([
+        cache.getState().forgetSpace(enrolmentId),
+        outbox.getState().remove(entries),
+      ]);
+      return entries.filter(isUnsent).length;
     },
     async close() {
       outbox.getState().unload();

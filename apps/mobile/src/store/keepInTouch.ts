@@ -1,4 +1,5 @@
 import type { Stores } from './createStores';
+import { isRefused } from './outboxEntry';
 
 const TICK_MS = 30_000;
 
@@ -8,6 +9,7 @@ export function keepInTouch({
   cache,
   connection,
   downloads,
+  outbox,
   sender,
   session,
 }: Stores): () => void {
@@ -33,6 +35,12 @@ export function keepInTouch({
     session.subscribe(({ profile }) => {
       const enrolmentIds = profile?.spaces.map((space) => space.enrolmentId);
       if (enrolmentIds) void downloads.getState().keepOnlySpaces(enrolmentIds);
+    }),
+    outbox.subscribe(({ entries }, before) => {
+      // A carer's permission, or their place in the circle, may have been taken away.
+      const isNewlyRefused =
+        entries.filter(isRefused).length > before.entries.filter(isRefused).length;
+      if (isNewlyRefused) void session.getState().refreshProfile();
     }),
     connection.subscribe((state, before) => {
       if (before.isOffline && !state.isOffline) catchUp();

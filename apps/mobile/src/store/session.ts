@@ -1,4 +1,5 @@
 import type { SignedIn } from '@mendalong/shared/contracts/auth';
+import type { InviteDetails, InviteProof } from '@mendalong/shared/contracts/invites';
 import { profileSchema, type Profile } from '@mendalong/shared/contracts/profile';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { languageOf, type Language } from '@mendalong/shared/text/language';
@@ -12,6 +13,14 @@ import type { Vault } from '../services/storage/vault';
 const PROFILE_NAME = 'profile';
 const CHOSEN_SPACE_NAME = 'chosenSpace';
 
+export type ProvenInvite = InviteProof & InviteDetails;
+
+interface LostSpace {
+  patientName: string;
+  /** How many of the carer's entries there the server had not saved. */
+  unsentCount: number;
+}
+
 export interface Session {
   /** False until the phone has been searched for an earlier sign-in. */
   isRestored: boolean;
@@ -21,17 +30,26 @@ export interface Session {
   language: Language;
   hasExpired: boolean;
   chosenSpaceId: string | null;
+  /** Spaces that a carer can no longer enter, until they have been told. */
+  lostSpaces: LostSpace[];
   /** Set while an invite is being opened. */
   inviteCode: string | null;
+  /** Set once the date of birth has been given. It waits here while its holder signs in. */
+  provenInvite: ProvenInvite | null;
   restore: () => Promise<void>;
   begin: (signedIn: SignedIn) => Promise<void>;
   /** Keeps the profile that it has if the server cannot be reached. */
   refreshProfile: () => Promise<void>;
+  /** Also wipes from the phone any space that the profile no longer lists. */
+  takeProfile: (profile: Profile, turn?: number) => Promise<void>;
   chooseSpace: (enrolmentId: string) => void;
+  dismissLostSpace: () => void;
   end: () => Promise<void>;
   expire: () => Promise<void>;
   openLink: (url: string) => void;
   setInviteCode: (inviteCode: string | null) => void;
+  holdInvite: (provenInvite: ProvenInvite) => void;
+  signInToAccept: () => void;
 }
 
 export type SessionStore = StoreApi<Session>;
@@ -42,10 +60,16 @@ export function currentSpace({ profile, chosenSpaceId }: Session): SpaceSummary 
   return spaces.find(({ enrolmentId }) => enrolmentId === chosenSpaceId) ?? spaces[0];
 }
 
+export function hasSeveralSpaces({ profile }: Session): boolean {
+  return profile !== null && profile.spaces.length > 1;
+}
+
 /** Everything else on the phone that belongs to whoever is signed in. */
 interface Belongings {
   open(userId: string): Promise<void>;
   close(): Promise<void>;
+  /** Resolves to the number of unsent entries that went with it. */
+  forgetSpace(enrolmentId: string): Promise<number>;
 }
 
 export function createSessionStore(
@@ -54,6 +78,10 @@ export function createSessionStore(
   vault: Vault,
   belongings: Belongings
 ): SessionStore {
+  // A slow reply must not undo a newer profile: a space that it lacked would be wiped.
+  let profilesAsked = 0;
+  let newestTaken = 0;
+
   return createStore((set, get) => ({
     isRestored: false,
     token: null,
@@ -61,7 +89,9 @@ export function createSessionStore(
     language: languageOf(system.locale),
     hasExpired: false,
     chosenSpaceId: null,
+    lostSpaces: [],
     inviteCode: null,
+    provenInvite: null,
 
     async restore() {
       await vault.unlock();
@@ -83,15 +113,35 @@ export function createSessionStore(
       await secureStore.set('sessionToken', token);
       set({ token, language: profile.user.language });
       await belongings.open(profile.user.id);
-      set({ profile, hasExpired: false, inviteCode: null });
+      // Either an open invite has just been redeemed, or one may have waited for this sign-in.
+      const provenInvite = get().inviteCode === null ? get().provenInvite : null;
+      set({ profile, hasExpired: false, provenInvite, inviteCode: provenInvite?.code ?? null });
     },
 
     async refreshProfile() {
       const { token } = get();
+      const turn = ++profilesAsked;
       const profile = token && (await fetchProfile(api).catch(() => null));
-      if (!profile || get().token !== token) return;
+      if (profile && get().token === token && turn > newestTaken)
+        await get().takeProfile(profile, turn);
+    },
+
+    async takeProfile(profile, turn = ++profilesAsked) {
+      const { token, profile: before } = get();
+      if (!before) return;
+      newestTaken = turn;
       set({ profile, language: profile.user.language });
-      await vault.write([[PROFILE_NAME, profile]]);
+
+      const keptIds = profile.spaces.map((space) => space.enrolmentId);
+      const lost = before.spaces.filter((space) => !keptIds.includes(space.enrolmentId));
+      for (const { enrolmentId, role, patientName } of lost) {
+        const unsentCount = await belongings.forgetSpace(enrolmentId);
+        if (get().token !== token) return;
+        if (role === 'carer')
+          set({ lostSpaces: [...get().lostSpaces, { patientName, unsentCount }] });
+      }
+      // Saved last, so that a wipe which was cut short is done again at the next start.
+      await vault.write([[PROFILE_NAME, get().profile]]);
     },
 
     chooseSpace(enrolmentId) {
@@ -99,8 +149,10 @@ export function createSessionStore(
       void vault.write([[CHOSEN_SPACE_NAME, enrolmentId]]);
     },
 
+    dismissLostSpace: () => set({ lostSpaces: get().lostSpaces.slice(1) }),
+
     async end() {
-      set({ token: null, profile: null, chosenSpaceId: null });
+      set({ token: null, profile: null, chosenSpaceId: null, lostSpaces: [] });
       await Promise.all([
         belongings.close(),
         vault.remove([PROFILE_NAME, CHOSEN_SPACE_NAME]),
@@ -115,9 +167,13 @@ export function createSessionStore(
 
     openLink(url) {
       const inviteCode = /\/join\/([\w-]+)/.exec(url)?.[1];
-      if (inviteCode) set({ inviteCode });
+      if (inviteCode) get().setInviteCode(inviteCode);
     },
 
-    setInviteCode: (inviteCode) => set({ inviteCode }),
+    setInviteCode: (inviteCode) => set({ inviteCode, provenInvite: null }),
+
+    holdInvite: (provenInvite) => set({ provenInvite }),
+
+    signInToAccept: () => set({ inviteCode: null }),
   }));
 }

@@ -16,7 +16,7 @@ interface CurrentDay {
 }
 
 export function useCurrentDay(): CurrentDay {
-  const { cache, sender } = useStores();
+  const { cache, sender, session } = useStores();
   const { enrolmentId } = useSpace();
   const today = useServerData(todayQuery(enrolmentId));
   const plan = useKeptData(planQuery(enrolmentId));
@@ -33,6 +33,7 @@ export function useCurrentDay(): CurrentDay {
 
   const refresh = (): Promise<void> => {
     void sender.sendNow();
+    void session.getState().refreshProfile();
     cache.getState().markStale();
     return today.refresh();
   };

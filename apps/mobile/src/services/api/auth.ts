@@ -1,8 +1,37 @@
 import type { LoginReply, LoginRequest } from '@mendalong/shared/contracts/auth';
+import {
+  signInOptionsSchema,
+  type ResetCodeRequest,
+  type ResetPasswordRequest,
+  type SmsCodeRequest,
+  type VerifyCodeRequest,
+} from '@mendalong/shared/contracts/codes';
 import type { ApiClient } from './client';
+import { defineQuery } from './query';
+
+export const signInOptionsQuery = defineQuery({
+  schema: signInOptionsSchema,
+  url: () => '/auth/options',
+});
 
 export function logIn(api: ApiClient, request: LoginRequest): Promise<LoginReply> {
   return api.post('/auth/login', request);
+}
+
+export function requestSmsCode(api: ApiClient, request: SmsCodeRequest): Promise<void> {
+  return api.post('/auth/sms-code', request);
+}
+
+export function verifySmsCode(api: ApiClient, request: VerifyCodeRequest): Promise<LoginReply> {
+  return api.post('/auth/verify-code', request);
+}
+
+export function requestResetCode(api: ApiClient, request: ResetCodeRequest): Promise<void> {
+  return api.post('/auth/reset-code', request);
+}
+
+export function resetPassword(api: ApiClient, request: ResetPasswordRequest): Promise<LoginReply> {
+  return api.post('/auth/reset-password', request);
 }
 
 export function logOut(api: ApiClient): Promise<void> {

@@ -7,8 +7,12 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useIsInSpace, useProfile, useSession } from '../../../store/hooks';
+import { hasSeveralSpaces } from '../../../store/session';
+import { CircleRow } from '../../circle/components/CircleRow';
+import { InviteCodeRow } from '../../join/components/InviteCodeRow';
 import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
 import { NotificationSettingsRow } from '../../notificationSettings/components/NotificationSettingsRow';
+import { SwitchSpaceRow } from '../../spaces/components/SwitchSpaceRow';
 import { LanguageRow } from '../components/LanguageRow';
 import { PrivacyRows } from '../components/PrivacyRows';
 import { ProfileCard } from '../components/ProfileCard';
@@ -22,6 +26,7 @@ export function AccountScreen(): ReactElement {
   const { user, provider } = useProfile();
   const refreshProfile = useSession((session) => session.refreshProfile);
   const isInSpace = useIsInSpace();
+  const canSwitch = useSession(hasSeveralSpaces);
   const isStaff = isOnStaff(user.role);
 
   return (
@@ -31,6 +36,9 @@ export function AccountScreen(): ReactElement {
       <NotificationsOffNotice />
       <RowGroup label={t(isStaff ? 'account.work' : 'account.care')}>
         <Row icon="business-outline" title={provider.name} caption={provider.monitoringHours} />
+        {isInSpace && <CircleRow />}
+        {canSwitch && <SwitchSpaceRow />}
+        {!isStaff && <InviteCodeRow />}
         {isStaff && (
           <Row
             icon="notifications-outline"

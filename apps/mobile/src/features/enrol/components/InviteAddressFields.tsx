@@ -9,24 +9,28 @@ import { ContactFields } from './ContactFields';
 
 /** Where to send an invite, inside the `FormProvider` of any form that invites someone. */
 export function InviteAddressFields(): ReactElement {
-  const { t } = useTranslation();
-  const { control } = useFormContext<Invitee>();
-  const { offersSms } = useProfile();
-
   return (
     <>
       <ContactFields />
-      {offersSms && (
-        <FormChips
-          control={control}
-          name="channel"
-          label={t('enrol.channel')}
-          options={channelSchema.options.map((value) => ({
-            value,
-            label: t(`enrol.channels.${value}`),
-          }))}
-        />
-      )}
+      <ChannelField />
     </>
+  );
+}
+
+export function ChannelField(): ReactElement | null {
+  const { t } = useTranslation();
+  const { control } = useFormContext<Pick<Invitee, 'channel'>>();
+  const { offersSms } = useProfile();
+  if (!offersSms) return null;
+  return (
+    <FormChips
+      control={control}
+      name="channel"
+      label={t('enrol.channel')}
+      options={channelSchema.options.map((value) => ({
+        value,
+        label: t(`enrol.channels.${value}`),
+      }))}
+    />
   );
 }

@@ -1,9 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  inviteProofSchema,
-  type InviteProof,
-  type InvitePurpose,
-} from '@mendalong/shared/contracts/invites';
+import { inviteProofSchema } from '@mendalong/shared/contracts/invites';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,36 +9,39 @@ import { TYPICAL_BIRTH_DATE } from '../../../components/ui/DateField';
 import { FormDate } from '../../../components/ui/formFields';
 import { Text } from '../../../components/ui/Text';
 import { verifyInvite } from '../../../services/api/invites';
-import { useStores } from '../../../store/hooks';
+import { useSession, useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
 
 interface Props {
   code: string;
-  purpose: InvitePurpose;
-  onProven: (proof: InviteProof) => void;
+  /** For a carer, the patient whose date of birth is wanted. */
+  invitedBy: string | null;
 }
 
-export function BirthDateStep({ code, purpose, onProven }: Props): ReactElement {
+export function BirthDateStep({ code, invitedBy }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
-  const whose = purpose === 'carer' ? 'patient' : 'own';
+  const holdInvite = useSession((session) => session.holdInvite);
 
   const form = useForm({
     resolver: zodResolver(inviteProofSchema),
     defaultValues: { code, dateOfBirth: '' },
   });
   const submit = useSubmit(form, async (proof) => {
-    await verifyInvite(api, proof);
-    onProven(proof);
+    holdInvite({ ...proof, ...(await verifyInvite(api, proof)) });
   });
 
   return (
     <Card $gap="md">
-      <Text variant="subheading">{t(`join.${whose}BirthDateHeading`)}</Text>
+      <Text variant="subheading">
+        {invitedBy
+          ? t('join.patientBirthDateHeading', { name: invitedBy })
+          : t('join.ownBirthDateHeading')}
+      </Text>
       <FormDate
         control={form.control}
         name="dateOfBirth"
-        label={t(`join.${whose}BirthDate`)}
+        label={t(invitedBy ? 'join.patientBirthDate' : 'join.ownBirthDate')}
         opensAt={TYPICAL_BIRTH_DATE}
       />
       <ActionButton label={t('common.continue')} action={submit} />

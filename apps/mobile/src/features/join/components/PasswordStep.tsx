@@ -1,30 +1,49 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { redeemRequestSchema, type InviteProof } from '@mendalong/shared/contracts/invites';
+import { redeemRequestSchema, type InvitePurpose } from '@mendalong/shared/contracts/invites';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { FormText } from '../../../components/ui/formFields';
 import { Text } from '../../../components/ui/Text';
 import { redeemInvite } from '../../../services/api/invites';
 import { useSession, useStores } from '../../../store/hooks';
+import type { ProvenInvite } from '../../../store/session';
 import { useSubmit } from '../../../store/useSubmit';
 
-export function PasswordStep({ proof }: { proof: InviteProof }): ReactElement {
+interface Props {
+  purpose: InvitePurpose;
+  proven: ProvenInvite;
+}
+
+export function PasswordStep({ purpose, proven }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const begin = useSession((session) => session.begin);
+  const signInToAccept = useSession((session) => session.signInToAccept);
+  const { code, dateOfBirth, name } = proven;
 
   const form = useForm({
     resolver: zodResolver(redeemRequestSchema),
-    defaultValues: { ...proof, password: '' },
+    defaultValues: { code, dateOfBirth, name, password: '' },
   });
   const submit = useSubmit(form, async (request) => begin(await redeemInvite(api, request)));
 
   return (
     <Card $gap="md">
       <Text variant="subheading">{t('join.passwordHeading')}</Text>
+      {purpose === 'carer' && (
+        <FormText
+          control={form.control}
+          name="name"
+          label={t('join.ownName')}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+        />
+      )}
       <FormText
         control={form.control}
         name="password"
@@ -35,6 +54,9 @@ export function PasswordStep({ proof }: { proof: InviteProof }): ReactElement {
         onSubmitEditing={() => submit.run()}
       />
       <ActionButton label={t('join.submit')} action={submit} />
+      {purpose === 'carer' && (
+        <Button variant="plain" label={t('join.haveAccount')} onPress={signInToAccept} />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { InvitePreview, InviteProof } from '@mendalong/shared/contracts/invites';
+import type { InvitePreview } from '@mendalong/shared/contracts/invites';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
@@ -14,16 +14,19 @@ import { useSession, useStores } from '../../../store/hooks';
 import { useRefreshInView } from '../../../store/useServerData';
 import { BrandTheme } from '../../../theme/BrandTheme';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
+import { AcceptStep } from '../components/AcceptStep';
 import { BirthDateStep } from '../components/BirthDateStep';
 import { PasswordStep } from '../components/PasswordStep';
+import { SignInStep } from '../components/SignInStep';
 
 export function JoinScreen({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const setInviteCode = useSession((session) => session.setInviteCode);
+  const profile = useSession((session) => session.profile);
+  const proven = useSession((session) => session.provenInvite);
   const [invite, setInvite] = useState<InvitePreview>();
   const [error, setError] = useState<unknown>();
-  const [proof, setProof] = useState<InviteProof>();
 
   const refresh = useCallback(
     () => previewInvite(api, code).then(setInvite, setError),
@@ -58,13 +61,23 @@ export function JoinScreen({ code }: { code: string }): ReactElement {
           <Masthead
             logo={<ProviderLogo provider={invite.provider} size={72} />}
             title={invite.provider.name}
-            subtitle={t('join.invitedBy')}
+            subtitle={
+              invite.invitedBy
+                ? t('join.invitedToCircle', { name: invite.invitedBy })
+                : t('join.invitedBy')
+            }
           />
         )}
-        {invite && !proof && (
-          <BirthDateStep code={code} purpose={invite.purpose} onProven={setProof} />
+        {invite && !proven && <BirthDateStep code={code} invitedBy={invite.invitedBy} />}
+        {invite && proven && (
+          <>
+            {profile && <AcceptStep invite={invite} proven={proven} profile={profile} />}
+            {!profile && proven.hasAccount && <SignInStep />}
+            {!profile && !proven.hasAccount && (
+              <PasswordStep purpose={invite.purpose} proven={proven} />
+            )}
+          </>
         )}
-        {proof && <PasswordStep proof={proof} />}
         <Button
           variant="plain"
           label={t(invite ? 'join.leave' : 'common.close')}

@@ -46,6 +46,11 @@ export function RecordLinks({ enrolmentId }: { enrolmentId: string }): ReactElem
         title={t('thresholds.title')}
         onPress={() => navigation.navigate('PatientThresholds', { enrolmentId })}
       />
+      <Row
+        icon="people-outline"
+        title={t('circle.title')}
+        onPress={() => navigation.navigate('PatientCircle', { enrolmentId })}
+      />
     </RowGroup>
   );
 }

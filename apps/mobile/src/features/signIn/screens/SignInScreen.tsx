@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { loginRequestSchema } from '@mendalong/shared/contracts/auth';
-import type { Branding } from '@mendalong/shared/contracts/profile';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
@@ -14,34 +13,23 @@ import { Masthead } from '../../../components/ui/Masthead';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
-import { logIn } from '../../../services/api/auth';
-import { useSession, useStores } from '../../../store/hooks';
-import { useSubmit } from '../../../store/useSubmit';
-import { ProviderSheet } from '../components/ProviderSheet';
+import { logIn, signInOptionsQuery } from '../../../services/api/auth';
+import { useSession } from '../../../store/hooks';
+import { useServerData } from '../../../store/useServerData';
+import { useSignIn } from '../useSignIn';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api } = useStores();
-  const begin = useSession((session) => session.begin);
+  const options = useServerData(signInOptionsQuery());
   const hasExpired = useSession((session) => session.hasExpired);
-  const [providers, setProviders] = useState<Branding[] | null>(null);
+  const invite = useSession((session) => session.provenInvite);
 
   const form = useForm({
     resolver: zodResolver(loginRequestSchema),
-    defaultValues: { identifier: '', password: '' },
+    defaultValues: { identifier: invite?.hasAccount ? invite.address : '', password: '' },
   });
-  const submit = useSubmit(form, async (request) => {
-    form.setValue('providerId', undefined);
-    const reply = await logIn(api, request);
-    if (reply.outcome === 'choose_provider') setProviders(reply.providers);
-    else await begin(reply);
-  });
-  const submitAt = (providerId: string): void => {
-    setProviders(null);
-    form.setValue('providerId', providerId);
-    submit.run();
-  };
+  const { submit, providerSheet } = useSignIn(form, logIn);
 
   return (
     <Screen>
@@ -51,6 +39,7 @@ export function SignInScreen(): ReactElement {
         subtitle={t('signIn.tagline')}
       />
       {hasExpired && <Notice tone="info" message={t('signIn.expired')} />}
+      {invite && <Notice tone="info" message={t('signIn.inviteWaiting')} />}
       <FormText
         control={form.control}
         name="identifier"
@@ -72,7 +61,24 @@ export function SignInScreen(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={() => submit.run()}
       />
-      <ActionButton label={t('signIn.submit')} action={submit} />
+      <Stack $gap="xxs">
+        <ActionButton label={t('signIn.submit')} action={submit} />
+        <Button
+          variant="plain"
+          label={t('signIn.reset.open')}
+          onPress={() =>
+            navigation.navigate('ResetPassword', { identifier: form.getValues('identifier') })
+          }
+        />
+        {options.data?.offersSms && (
+          <Button
+            variant="tinted"
+            icon="chatbubble-ellipses-outline"
+            label={t('signIn.sms.open')}
+            onPress={() => navigation.navigate('SmsSignIn')}
+          />
+        )}
+      </Stack>
       <Stack>
         <Text variant="small" ink="secondary" centered>
           {t('signIn.firstTime')}
@@ -83,13 +89,7 @@ export function SignInScreen(): ReactElement {
           onPress={() => navigation.navigate('InviteCode')}
         />
       </Stack>
-      {providers && (
-        <ProviderSheet
-          providers={providers}
-          onChoose={submitAt}
-          onClose={() => setProviders(null)}
-        />
-      )}
+      {providerSheet}
     </Screen>
   );
 }

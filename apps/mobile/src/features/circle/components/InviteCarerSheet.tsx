@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { carerInviteRequestSchema, relationSchema } from '@mendalong/shared/contracts/circle';
+import { useEffect, type ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { FormChips, FormText } from '../../../components/ui/formFields';
+import { Sheet } from '../../../components/ui/Sheet';
+import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { Text } from '../../../components/ui/Text';
+import { useToast } from '../../../components/ui/Toast';
+import { inviteCarer } from '../../../services/api/circle';
+import { useSpace, useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+import { EmailField, PhoneField } from '../../enrol/components/ContactFields';
+import { ChannelField } from '../../enrol/components/InviteAddressFields';
+import { useReloadCircle } from '../useReloadCircle';
+
+export function InviteCarerSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const { enrolmentId } = useSpace();
+  const showToast = useToast();
+  const reload = useReloadCircle();
+
+  const form = useForm({
+    resolver: zodResolver(carerInviteRequestSchema),
+    defaultValues: { name: '', channel: 'email', email: '', phone: '', canCompleteTasks: false },
+  });
+  const { control, resetField } = form;
+  const channel = useWatch({ control, name: 'channel' });
+  const canCompleteTasks = useWatch({ control, name: 'canCompleteTasks' });
+
+  // Half an e-mail address, left in a field that is now hidden, would keep the form from sending.
+  useEffect(() => {
+    if (channel === 'sms') resetField('email');
+  }, [channel, resetField]);
+
+  const submit = useSubmit(form, async (request) => {
+    await inviteCarer(api, enrolmentId, request).then(reload);
+    showToast(t('circle.sent', { name: request.name }));
+    onClose();
+  });
+
+  return (
+    <Sheet title={t('circle.invite')} holdsInput={form.formState.isDirty} onClose={onClose}>
+      <FormText
+        control={control}
+        name="name"
+        label={t('circle.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormChips
+        control={control}
+        name="relation"
+        label={t('circle.relation')}
+        options={relationSchema.options.map((value) => ({
+          value,
+          label: t(`circle.relations.${value}`),
+        }))}
+      />
+      <FormProvider {...form}>
+        <ChannelField />
+        {channel === 'email' ? <EmailField /> : <PhoneField />}
+      </FormProvider>
+      <SwitchRow
+        title={t('circle.canComplete')}
+        caption={t('circle.canCompleteHelp')}
+        value={canCompleteTasks === true}
+        onChange={(isAllowed) => form.setValue('canCompleteTasks', isAllowed)}
+      />
+      <Text variant="small" ink="secondary">
+        {t('circle.birthDateNeeded')}
+      </Text>
+      <ActionButton label={t('circle.send')} action={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Circle } from '@mendalong/shared/contracts/circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Notice } from '../../../components/ui/Notice';
+import { PendingScreen, Screen } from '../../../components/ui/Screen';
+import type { ServerData } from '../../../store/useServerData';
+import { MemberGroups } from './MemberGroups';
+import { MemberHeading } from './MemberHeading';
+
+/** The circle as staff and carers see it. */
+export function ReadOnlyCircle({ circle }: { circle: ServerData<Circle> }): ReactElement {
+  const { t } = useTranslation();
+  if (!circle.data) return <PendingScreen source={circle} />;
+  const { members } = circle.data;
+
+  return (
+    <Screen onRefresh={circle.refresh}>
+      <Notice tone="accent" message={t('circle.managedByPatient')} />
+      {circle.failure !== undefined && (
+        <Notice tone="warning" message={t('common.notRefreshed', { reason: circle.failure })} />
+      )}
+      {members.length === 0 && (
+        <EmptyState
+          icon="people-outline"
+          title={t('circle.emptyTitle')}
+          body={t('circle.emptyBodyForOthers')}
+        />
+      )}
+      <MemberGroups
+        members={members}
+        renderMember={(member) => (
+          <Card key={member.id}>
+            <MemberHeading member={member}>
+              {member.canCompleteTasks ? (
+                <Badge tone="success" icon="checkmark" label={t('circle.canComplete')} />
+              ) : (
+                <Badge tone="info" icon="eye-outline" label={t('circle.followsOnly')} />
+              )}
+              {member.invite && member.invite.state !== 'sent' && (
+                <Badge tone="warning" icon="time-outline" label={t('circle.inviteEnded')} />
+              )}
+            </MemberHeading>
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { CIRCLE_SIZE } from '@mendalong/shared/contracts/circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Notice } from '../../../components/ui/Notice';
+import { PendingScreen, Screen } from '../../../components/ui/Screen';
+import { circleQuery } from '../../../services/api/circle';
+import { useSpace } from '../../../store/hooks';
+import { useServerData } from '../../../store/useServerData';
+import { InviteButton } from '../components/InviteButton';
+import { MemberCard } from '../components/MemberCard';
+import { MemberGroups } from '../components/MemberGroups';
+import { ReadOnlyCircle } from '../components/ReadOnlyCircle';
+
+export function CareCircleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { enrolmentId, role, status } = useSpace();
+  const circle = useServerData(circleQuery(enrolmentId));
+
+  if (role === 'carer') return <ReadOnlyCircle circle={circle} />;
+  if (!circle.data) return <PendingScreen source={circle} />;
+  const { members } = circle.data;
+
+  return (
+    <Screen
+      onRefresh={circle.refresh}
+      footer={status === 'active' && <InviteButton members={members} />}
+    >
+      <Notice tone="accent" message={t('circle.introduction', { size: CIRCLE_SIZE })} />
+      {circle.failure !== undefined && (
+        <Notice tone="warning" message={t('common.notRefreshed', { reason: circle.failure })} />
+      )}
+      {members.length === 0 && (
+        <EmptyState
+          icon="people-outline"
+          title={t('circle.emptyTitle')}
+          body={t(status === 'active' ? 'circle.emptyBody' : 'circle.closed')}
+        />
+      )}
+      <MemberGroups
+        members={members}
+        renderMember={(member) => <MemberCard key={member.id} member={member} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { circleQuery } from '../../services/api/circle';
+import { useSpace, useStores } from '../../store/hooks';
+
+/** For use after a change: any reply that was already on its way is dropped. */
+export function useReloadCircle(): () => Promise<void> {
+  const { cache } = useStores();
+  const { enrolmentId } = useSpace();
+  return () => {
+    cache.getState().markStale();
+    return cache.getState().refresh(circleQuery(enrolmentId));
+  };
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+import { useSession } from '../../../store/hooks';
+
+export function SignInStep(): ReactElement {
+  const { t } = useTranslation();
+  const signInToAccept = useSession((session) => session.signInToAccept);
+  return (
+    <Card $gap="md">
+      <Text variant="subheading">{t('join.hasAccountHeading')}</Text>
+      <Text ink="secondary">{t('join.hasAccountBody')}</Text>
+      <Button label={t('join.signInToAccept')} onPress={signInToAccept} />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { resetPasswordRequestSchema } from '@mendalong/shared/contracts/codes';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { FormText } from '../../../components/ui/formFields';
+import { Stack } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { resetPassword } from '../../../services/api/auth';
+import { useSignIn } from '../useSignIn';
+
+export function NewPasswordStep({ identifier }: { identifier: string }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(resetPasswordRequestSchema),
+    defaultValues: { identifier, code: '', password: '' },
+  });
+  const { submit, providerSheet } = useSignIn(form, resetPassword);
+
+  return (
+    <>
+      <Stack $gap="xxs">
+        <Text variant="heading">{t('signIn.codeHeading')}</Text>
+        <Text ink="secondary">{t('signIn.reset.sent', { identifier })}</Text>
+      </Stack>
+      <FormText
+        control={form.control}
+        name="code"
+        label={t('signIn.reset.code')}
+        autoCapitalize="characters"
+        autoComplete="one-time-code"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormText
+        control={form.control}
+        name="password"
+        label={t('join.newPassword')}
+        hint={t('join.passwordHint')}
+        autoComplete="new-password"
+        secureTextEntry
+        onSubmitEditing={() => submit.run()}
+      />
+      <Text variant="small" ink="secondary">
+        {t('signIn.reset.signsOthersOut')}
+      </Text>
+      <ActionButton label={t('signIn.reset.submit')} action={submit} />
+      {providerSheet}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../../components/ui/Choice';
+import { Stack } from '../../../components/ui/layout';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { useProfile, useSession, useSpace } from '../../../store/hooks';
+
+export function SpaceSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { spaces } = useProfile();
+  const current = useSpace();
+  const chooseSpace = useSession((session) => session.chooseSpace);
+
+  function choose(enrolmentId: string): void {
+    onClose();
+    chooseSpace(enrolmentId);
+  }
+
+  return (
+    <Sheet title={t('spaces.switch')} onClose={onClose}>
+      <Text ink="secondary">{t('spaces.switchHelp')}</Text>
+      <Stack role="radiogroup">
+        {spaces.map(({ enrolmentId, role, patientName, pathwayName, startDate, status }) => (
+          <Choice
+            key={enrolmentId}
+            role="radio"
+            label={role === 'patient' ? t('spaces.own') : patientName}
+            caption={t(status === 'discharged' ? 'spaces.endedEpisode' : 'spaces.episode', {
+              pathway: pathwayName,
+              date: format.date(startDate),
+            })}
+            isChosen={enrolmentId === current.enrolmentId}
+            onPress={() => choose(enrolmentId)}
+          />
+        ))}
+      </Stack>
+    </Sheet>
+  );
+}

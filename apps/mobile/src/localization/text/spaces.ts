@@ -1,0 +1,37 @@
+import { translated } from '../translated';
+
+export const spaces = translated({
+  en: {
+    caringFor: 'Caring for {{name}}',
+    own: 'Your own care',
+    ownWithPathway: 'Your own care: {{pathway}}, {{date}}',
+    episode: '{{pathway}}, {{date}}',
+    endedEpisode: '{{pathway}}, {{date}} (ended)',
+    switch: 'Switch space',
+    switchHelp: 'Choose whose care you want to see.',
+    lost: 'You are no longer in {{name}}’s care circle.',
+    lostTitle: 'Your access has ended',
+    lostBody: 'Everything about {{name}} has been removed from this phone.',
+    lostEntries_one: '1 entry of yours was not saved. If it matters, tell them or their care team.',
+    lostEntries_other:
+      '{{count}} entries of yours were not saved. If they matter, tell them or their care team.',
+    understood: 'I understand',
+  },
+  es: {
+    caringFor: 'Cuidando de {{name}}',
+    own: 'Su propia atención',
+    ownWithPathway: 'Su propia atención: {{pathway}}, {{date}}',
+    episode: '{{pathway}}, {{date}}',
+    endedEpisode: '{{pathway}}, {{date}} (finalizado)',
+    switch: 'Cambiar de espacio',
+    switchHelp: 'Elija de quién es la atención que quiere ver.',
+    lost: 'Ya no forma parte del círculo de cuidado de {{name}}.',
+    lostTitle: 'Su acceso ha terminado',
+    lostBody: 'Se ha borrado de este teléfono todo lo relativo a {{name}}.',
+    lostEntries_one:
+      'No se guardó 1 registro suyo. Si es importante, avise a esa persona o a su equipo.',
+    lostEntries_other:
+      'No se guardaron {{count}} registros suyos. Si son importantes, avise a esa persona o a su equipo.',
+    understood: 'Entendido',
+  },
+});
