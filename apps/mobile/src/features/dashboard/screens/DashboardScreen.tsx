@@ -12,6 +12,7 @@ import { usePagedData } from '../../../store/usePagedData';
 import { AwayNotice } from '../../availability/components/AwayNotice';
 import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
+import { BroadcastButton } from '../../updates/components/BroadcastButton';
 import { ListControls } from '../components/ListControls';
 import { NoPatients } from '../components/NoPatients';
 import { PatientRow } from '../components/PatientRow';
@@ -50,6 +51,7 @@ export function DashboardScreen(): ReactElement {
       <NotificationsOffNotice />
       <AwayNotice />
       <ListControls controls={controls} />
+      <BroadcastButton filter={filter} patients={patients.data ?? []} />
     </>
   );
 

@@ -1,0 +1,121 @@
+import {
+  answerReply,
+  feedOf,
+  sendReply,
+  sendUpdate,
+} from '@mendalong/server/dev/people/correspondence';
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { pain } from '@mendalong/server/dev/testing/testPathway';
+import { screen, waitFor } from '@testing-library/react-native';
+import { choose, gone, press, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+let clinic, nurse, patient;
+
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  nurse = clinic.nurse;
+  patient = await clinic.patient();
+});
+
+describe('a patient', () => {
+  it('clears the tab’s badge by reading, and staff see it read', async () => {
+    await sendUpdate(nurse, patient, { body: 'Your X-ray looks good.' });
+    await openApp(server, patient);
+
+    await press('Updates, 1 unread');
+    await press(/Your X-ray looks good/);
+
+    await waitFor(async () => expect((await feedOf(nurse, patient))[0].readBy).toHaveLength(1));
+    expect(screen.queryByLabelText(/unread/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('replies from a cold start with no signal, and it arrives on reconnecting', async () => {
+    await sendUpdate(nurse, patient, { body: 'How is the knee?' });
+    const phone = await openApp(server, patient);
+    await waitFor(() => expect(Object.keys(phone.device.storage.items).join()).toMatch('/updates'));
+    await phone.setReception('none');
+    phone.relaunch();
+
+    await press(/How is the knee/);
+    await type('Your reply', 'Much better.');
+    await press('Send');
+    await screen.findByText('Not sent yet');
+    await phone.setReception('good');
+
+    await screen.findByText('Sent');
+    expect(await feedOf(nurse, patient)).toMatchObject([{ replies: [{ body: 'Much better.' }] }]);
+  });
+
+  it('finds staff’s answer on Today', async () => {
+    const reply = await sendReply(patient, await sendUpdate(nurse, patient));
+    await answerReply(nurse, reply, { body: 'Yes, from tomorrow.' });
+
+    await openApp(server, patient);
+
+    expect(await screen.findByRole('button', { name: 'New answer' })).toHaveTextContent(
+      /Yes, from tomorrow/
+    );
+  });
+
+  it('sees on Today that the care team has seen what they reported', async () => {
+    await patient.answer('Pain check', pain(9));
+    const [alert] = await nurse.alertsOf(patient);
+    await nurse.acknowledge(patient, alert);
+
+    await openApp(server, patient);
+
+    expect(
+      await screen.findByText(/^Your care team has seen the answers from Mar 1, 10:00/)
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a nurse', () => {
+  it('sends an update once, though its first reply is lost', async () => {
+    const phone = await openApp(server, nurse);
+    await press(/Margaret Okafor/);
+    await press('Send an update');
+    await choose('Patient and care circle');
+    await type('Message', 'Visiting is from 4 pm.');
+
+    await phone.setReception('oneWay');
+    await press('Send update');
+    await screen.findByText(/^We cannot reach the server/);
+    await phone.setReception('good');
+    await press('Send update');
+
+    await screen.findByText('Update sent');
+    expect(await feedOf(patient, patient)).toMatchObject([{ audience: 'circle' }]);
+  });
+
+  it('answers a reply from Patient Detail', async () => {
+    await sendReply(patient, await sendUpdate(nurse, patient), 'May I shower?');
+    await openApp(server, nurse);
+    await press(/Margaret Okafor/);
+
+    await press(/May I shower/);
+    await press('Answer');
+    await type('Your answer', 'Yes, from tomorrow.');
+    await press('Send answer');
+
+    await gone('No answer needed');
+    const [{ replies }] = await feedOf(patient, patient);
+    expect(replies.at(-1).body).toBe('Yes, from tomorrow.');
+  });
+
+  it('is asked again when the list grows while they write to it', async () => {
+    await openApp(server, nurse);
+    await press('Write to this list');
+    await type('Message', 'The car park is closed.');
+    await screen.findByText('Send to 1 patient');
+    await clinic.patient();
+
+    await press('Send to 1 patient');
+    await press('Send to 2 patients');
+
+    expect(await screen.findByText('Update sent to 2 patients')).toBeOnTheScreen();
+  });
+});
