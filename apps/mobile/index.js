@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { App } from './src/App';
 import { nativeCrypto } from './src/services/crypto/nativeCrypto';
 import { NativeDatePicker } from './src/services/datePicker/NativeDatePicker';
+import { nativeDocuments } from './src/services/documents/nativeDocuments';
 import { nativeHaptics } from './src/services/haptics/nativeHaptics';
 import { createNativeNetwork } from './src/services/network/nativeNetwork';
 import { createNativeNotifications } from './src/services/notifications/nativeNotifications';
@@ -20,6 +21,7 @@ const device = {
   apiUrl,
   crypto: nativeCrypto,
   DatePicker: NativeDatePicker,
+  documents: nativeDocuments,
   haptics: nativeHaptics,
   network: createNativeNetwork(apiUrl),
   notifications: createNativeNotifications(),

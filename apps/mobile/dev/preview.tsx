@@ -8,6 +8,7 @@ import { createNativeNetwork } from '../src/services/network/nativeNetwork';
 import { nativeSockets } from '../src/services/sockets/nativeSockets';
 import { nativeSystem } from '../src/services/system/nativeSystem';
 import { BrowserVideoPlayer } from './standIns/BrowserVideoPlayer';
+import { browserDocuments } from './standIns/documents';
 import { StandInHaptics } from './standIns/haptics';
 import { NotificationBanner } from './standIns/NotificationBanner';
 import { StandInNotifications } from './standIns/notifications';
@@ -26,6 +27,7 @@ const device: DeviceServices = {
   apiUrl,
   crypto: nativeCrypto,
   DatePicker: TypedDatePicker,
+  documents: browserDocuments,
   haptics: new StandInHaptics(),
   network: createNativeNetwork(apiUrl),
   notifications,

@@ -68,3 +68,17 @@ alter table alert_breaches
 
 -- The last day that began in a pause. No reading is expected up to and including it.
 alter table enrolments add column readings_excused_through date;
+
+-- No reading is expected on the day of joining, before the first stage, or in a pause.
+create view excused_readings as
+select
+  enrolment.id as enrolment_id,
+  greatest(
+    (enrolment.joined_at at time zone provider.time_zone)::date,
+    enrolment.start_date
+      + (select min(start_day_offset) - 2 from stages where version_id = pathway.version_id),
+    enrolment.readings_excused_through
+  ) as through
+from enrolments enrolment
+join pathways pathway on pathway.id = enrolment.pathway_id
+join providers provider on provider.id = enrolment.provider_id;

@@ -18,6 +18,7 @@ import { MeasurementsModule } from './features/measurements/measurements.module'
 import { PatientsModule } from './features/patients/patients.module';
 import { PlanChangesModule } from './features/planChanges/planChanges.module';
 import { ProgressModule } from './features/progress/progress.module';
+import { RehearsalModule } from './features/rehearsal/rehearsal.module';
 import { ResponsesModule } from './features/responses/responses.module';
 import { SeenReportsModule } from './features/seenReports/seenReports.module';
 import { SignInModule } from './features/signIn/signIn.module';
@@ -48,6 +49,7 @@ import { UploadsModule } from './features/uploads/uploads.module';
     PatientsModule,
     PlanChangesModule,
     ProgressModule,
+    RehearsalModule,
     ResponsesModule,
     SeenReportsModule,
     SignInModule,

@@ -6,6 +6,7 @@ import { WebSocket } from 'ws';
 import { App } from '../../src/App';
 import { NativeVideoPlayer } from '../../src/services/videoPlayer/NativeVideoPlayer';
 import { createStores, type Stores } from '../../src/store/createStores';
+import { StandInDocuments } from '../standIns/documents';
 import { StandInHaptics } from '../standIns/haptics';
 import { StandInNetwork } from '../standIns/network';
 import { nodeCrypto } from '../standIns/nodeCrypto';
@@ -25,6 +26,7 @@ export class Phone {
     apiUrl: '',
     crypto: nodeCrypto,
     DatePicker: TypedDatePicker,
+    documents: new StandInDocuments(),
     haptics: new StandInHaptics(),
     network: new StandInNetwork(),
     notifications: new StandInNotifications(),

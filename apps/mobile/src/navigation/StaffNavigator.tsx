@@ -17,6 +17,7 @@ import { PatientThreadScreen } from '../features/updates/screens/PatientThreadSc
 import { PatientUpdatesScreen } from '../features/updates/screens/PatientUpdatesScreen';
 import { underHeaderLayout } from './layouts';
 import { useStackOptions } from './options';
+import { pathwayScreens } from './pathwayScreens';
 import type { StaffRoutes } from './routes';
 import { StaffTabs } from './StaffTabs';
 
@@ -98,6 +99,7 @@ export function StaffNavigator(): ReactElement {
           component={AvailabilityScreen}
           options={{ title: t('availability.title') }}
         />
+        {pathwayScreens(Stack, t)}
       </Stack.Group>
     </Stack.Navigator>
   );

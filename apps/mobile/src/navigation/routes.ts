@@ -4,6 +4,7 @@ import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { PathwayRoutes } from './pathwayRoutes';
 
 type OfPatient = { enrolmentId: string };
 
@@ -56,7 +57,7 @@ export type StaffTabRoutes = {
   Account: undefined;
 };
 
-export type StaffRoutes = {
+export type StaffRoutes = PathwayRoutes & {
   StaffTabs: NavigatorScreenParams<StaffTabRoutes>;
   EnrolPatient: undefined;
   PatientDetail: OfPatient;

@@ -1,5 +1,6 @@
 import type { Crypto } from './crypto/crypto';
 import type { DatePicker } from './datePicker/datePicker';
+import type { Documents } from './documents/documents';
 import type { Haptics } from './haptics/haptics';
 import type { Network } from './network/network';
 import type { Notifications } from './notifications/notifications';
@@ -16,6 +17,7 @@ export interface DeviceServices {
   apiUrl: string;
   crypto: Crypto;
   DatePicker: DatePicker;
+  documents: Documents;
   haptics: Haptics;
   network: Network;
   notifications: Notifications;

@@ -24,6 +24,8 @@ export const stageSchema = z.object({
 });
 export type Stage = z.infer<typeof stageSchema>;
 
+export const MOST_STEPS = 30;
+
 export const contentItemSchema = z.object({
   id: idSchema,
   stageId: idSchema,
@@ -34,7 +36,7 @@ export const contentItemSchema = z.object({
   releaseDayOffset: stageDaySchema,
   /** The uploaded video file. The fields from here on are empty for an article. */
   mediaId: idSchema.nullable(),
-  steps: z.array(requiredNoteSchema).max(30),
+  steps: z.array(requiredNoteSchema).max(MOST_STEPS),
   repetitions: lineSchema,
   /** WebVTT. */
   captions: longTextSchema,

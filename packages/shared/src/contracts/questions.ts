@@ -8,6 +8,8 @@ import {
   requiredNoteSchema,
 } from './fields';
 
+export const FEWEST_OPTIONS = 2;
+export const MOST_OPTIONS = 30;
 export const MOST_CONVERSION_ROWS = 500;
 
 export const amountSchema = z.number(problem('amountOutOfRange')).min(-1_000_000).max(1_000_000);
@@ -19,7 +21,7 @@ export const optionSchema = z.object({
 });
 export type Option = z.infer<typeof optionSchema>;
 
-const optionsSchema = listWithIds(optionSchema, 30, 'questionnaireFull');
+const optionsSchema = listWithIds(optionSchema, MOST_OPTIONS, 'questionnaireFull');
 
 const questionBaseSchema = z.object({
   id: idSchema,
@@ -57,7 +59,7 @@ export const questionnaireSchema = z.object({
 export type Questionnaire = z.infer<typeof questionnaireSchema>;
 
 /** An option's id, several of them, or a number, by the type of the question. */
-export const answerSchema = z.union([idSchema, z.array(idSchema).max(30), amountSchema]);
+export const answerSchema = z.union([idSchema, z.array(idSchema).max(MOST_OPTIONS), amountSchema]);
 export type Answer = z.infer<typeof answerSchema>;
 
 /** By question id. An unanswered question has no entry. */

@@ -14,7 +14,7 @@ import type {
 } from '../contracts/pathways';
 import type { Problem } from '../text/problems';
 import { isBreachedBy } from './breaches';
-import { isWebVtt } from './captionCues';
+import { parseCaptions } from './captions';
 import { isWithinLimits, LIMITS } from './measurementLimits';
 import {
   assessmentPart,
@@ -98,7 +98,9 @@ function contentProblem(
   if (item.mediaId !== null && !mediaIds.includes(item.mediaId)) return 'videoFileUnknown';
   if (item.kind === 'article') return item.body === '' ? 'articleEmpty' : null;
   if (item.mediaId === null && item.steps.length === 0) return 'videoEmpty';
-  return item.captions === '' || isWebVtt(item.captions) ? null : 'captionsUnreadable';
+  return item.captions === '' || parseCaptions(item.captions).length > 0
+    ? null
+    : 'captionsUnreadable';
 }
 
 function assessmentProblems(
@@ -140,7 +142,7 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
     case 'reading':
       return readingProblem(rule, rule.watch.field);
     case 'rise':
-      return null;
+      return riseProblem(rule, rule.watch.field);
   }
 }
 
@@ -151,6 +153,11 @@ function readingProblem(rule: AlertRule, field: ReadingField): Problem | null {
     rule,
     candidates.filter((value) => isWithinLimits(field, value))
   );
+}
+
+function riseProblem(rule: AlertRule, field: ReadingField): Problem | null {
+  const widest = LIMITS[field].max - LIMITS[field].min;
+  return Math.abs(rule.threshold) < widest ? null : 'ruleOutOfReach';
 }
 
 function reachProblem(rule: AlertRule, possible: number[] | null): Problem | null {

@@ -8,10 +8,14 @@ const WHOLE = /^(\d+|[1-9]\d{0,2}([.,\s]\d{3})+)$/;
 
 /** Reads `71,4` and `71.4` alike, because some number pads offer only a comma. */
 export function readDecimal(typed: string): TypedNumber {
+  if (THOUSANDS_OR_DECIMALS.test(typed.trim())) return { problem: 'ambiguousNumber' };
+  return readFineDecimal(typed);
+}
+
+/** For points and scores, which do have three decimals, as in `91,975`, and never run to thousands. */
+export function readFineDecimal(typed: string): TypedNumber {
   const text = typed.trim();
-  if (!DECIMAL.test(text)) return { problem: 'notANumber' };
-  if (THOUSANDS_OR_DECIMALS.test(text)) return { problem: 'ambiguousNumber' };
-  return { value: Number(text.replace(',', '.')) };
+  return DECIMAL.test(text) ? { value: Number(text.replace(',', '.')) } : { problem: 'notANumber' };
 }
 
 /** A count has no decimals, so `6,000`, `6.000` and `6 000` can only be six thousand. */

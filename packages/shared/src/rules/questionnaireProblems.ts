@@ -1,4 +1,4 @@
-import type { Question, Questionnaire } from '../contracts/questions';
+import { FEWEST_OPTIONS, type Question, type Questionnaire } from '../contracts/questions';
 import type { Problem } from '../text/problems';
 import { possibleSums } from './possibleScores';
 
@@ -22,7 +22,7 @@ function questionProblem(question: Question): Problem | null {
   switch (question.type) {
     case 'single':
     case 'multi':
-      return question.options.length < 2 ? 'tooFewOptions' : null;
+      return question.options.length < FEWEST_OPTIONS ? 'tooFewOptions' : null;
     case 'number':
       return (question.min ?? -Infinity) > (question.max ?? Infinity) ? 'rangeBackwards' : null;
     case 'scale':

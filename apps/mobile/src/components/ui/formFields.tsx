@@ -1,6 +1,6 @@
 import { languageOf } from '@mendalong/shared/text/language';
 import { describeProblem } from '@mendalong/shared/text/problems';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import {
   useController,
   type Control,
@@ -13,6 +13,7 @@ import { Chips, type ChipsProps } from './Chips';
 import { DateField, type DateFieldProps } from './DateField';
 import { Field } from './Field';
 import { SelectField, type SelectFieldProps } from './SelectField';
+import { SwitchRow } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
 
 // The kit's inputs, each bound to one field of a react-hook-form form.
@@ -73,4 +74,13 @@ export function FormChips<Values extends FieldValues>({
       <Chips {...props} value={value} onChange={onChange} />
     </Field>
   );
+}
+
+export function FormSwitch<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Bound<Values, ComponentProps<typeof SwitchRow>>): ReactElement {
+  const { value, onChange } = useBoundField({ control, name });
+  return <SwitchRow {...props} value={value} onChange={onChange} />;
 }

@@ -1,10 +1,18 @@
 import { errorReplySchema } from '@mendalong/shared/contracts/errors';
+import { UPLOAD_CONTENT_TYPE } from '@mendalong/shared/contracts/uploads';
 import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
 import type { Language } from '@mendalong/shared/text/language';
-import axios, { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axios, { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { ApiError } from './apiError';
 
 const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 30 * 60_000;
+
+interface UploadWatch {
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress: (fraction: number) => void;
+}
 
 interface Caller {
   identity(): { token: string | null; language: Language };
@@ -35,6 +43,23 @@ export class ApiClient {
     return this.request({ method: 'PUT', url, data });
   }
 
+  /** `body` comes from a picked document. */
+  upload<Reply>(url: string, body: object, { signal, onProgress }: UploadWatch): Promise<Reply> {
+    return this.request({
+      method: 'POST',
+      url,
+      data: body,
+      // Left to itself, axios would send a phone's reference to a file as JSON.
+      transformRequest(file: object, headers) {
+        headers.setContentType(UPLOAD_CONTENT_TYPE);
+        return file;
+      },
+      timeout: UPLOAD_TIMEOUT_MS,
+      signal,
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    });
+  }
+
   delete(url: string): Promise<void> {
     return this.request({ method: 'DELETE', url });
   }
@@ -51,7 +76,7 @@ export class ApiClient {
     const response = await this.http
       .request<Reply>({ ...config, headers })
       .catch((error: unknown) => {
-        if (isAxiosError(error)) return null;
+        if (isAxiosError(error) && !isCancel(error)) return null;
         throw error;
       });
 

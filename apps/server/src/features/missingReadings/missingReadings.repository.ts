@@ -19,7 +19,6 @@ export class MissingReadingsRepository {
     ]);
   }
 
-  /** No reading is expected on the day of joining, before the first stage, or in a pause. */
   silences(
     db: Queryable,
     enrolmentIds: string[],
@@ -31,10 +30,7 @@ export class MissingReadingsRepository {
               greatest(
                 (select max(date) from measurements
                  where enrolment_id = enrolment.id and type = $2 and not is_deleted),
-                (enrolment.joined_at at time zone provider.time_zone)::date,
-                enrolment.start_date
-                  + (select min(start_day_offset) - 2 from stages where version_id = pathway.version_id),
-                enrolment.readings_excused_through
+                (select through from excused_readings where enrolment_id = enrolment.id)
               ) as since,
               (select (max(greatest(
                          breach.occurred_at, case alert.state when 'resolved' then alert.handled_at end
@@ -43,7 +39,6 @@ export class MissingReadingsRepository {
                join alert_breaches breach on breach.alert_id = alert.id
                where alert.enrolment_id = enrolment.id and alert.rule_id = $3) as "noticedOn"
        from enrolments enrolment
-       join pathways pathway on pathway.id = enrolment.pathway_id
        join providers provider on provider.id = enrolment.provider_id
        where enrolment.id = any($1)`,
       [enrolmentIds, type, ruleId]

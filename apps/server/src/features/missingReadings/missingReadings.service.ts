@@ -35,7 +35,7 @@ export class MissingReadingsService {
       const silences = await this.readings.silences(tx, idsOf(patients), rule.watch.type, rule.id);
       for (const silence of silences) {
         const breaches = rulesForPatient([rule], thresholds.get(silence.enrolmentId) ?? {}).flatMap(
-          (ownRule) => breachOf(ownRule, silence, today) ?? []
+          (ownRule) => silenceBreach(ownRule, silence, today) ?? []
         );
         await this.alerting.raise(tx, silence.enrolmentId, breaches, cause);
       }
@@ -44,7 +44,11 @@ export class MissingReadingsService {
 }
 
 /** A silence that goes on is raised again after as many days, rather than every morning. */
-function breachOf(rule: AlertRule, { since, noticedOn }: Silence, today: string): Breach | null {
+export function silenceBreach(
+  rule: AlertRule,
+  { since, noticedOn }: Silence,
+  today: string
+): Breach | null {
   const wholeDays = daysBetween(since, today) - 1;
   if (wholeDays < rule.threshold) return null;
   if (noticedOn !== null && daysBetween(noticedOn, today) < rule.threshold) return null;

@@ -25,6 +25,12 @@ export function ClinicScreen(): ReactElement {
       </Inline>
       <RowGroup label={t('clinic.manage')}>
         <Row
+          icon="map-outline"
+          title={t('pathways.title')}
+          caption={t('pathways.caption')}
+          onPress={() => navigation.navigate('Pathways')}
+        />
+        <Row
           icon="id-card-outline"
           title={t('clinic.staff')}
           caption={t('clinic.staffCaption')}

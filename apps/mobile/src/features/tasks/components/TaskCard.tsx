@@ -1,6 +1,7 @@
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { ButtonAction } from '../../../components/ui/ActionButton';
 import { Card } from '../../../components/ui/Card';
 import { Checkbox } from '../../../components/ui/Checkbox';
 import { Fill, Inline } from '../../../components/ui/layout';
@@ -22,23 +23,43 @@ export function TaskCard({
   const navigation = useNavigation();
   const canComplete = useCanMakeEntries();
   const { task, settle } = useTask(fromServer, askedAt);
-  const { icon, tone, label } = useTaskStatus(task);
-
   const isDone = task.state === 'done';
   const toggle = useAction(() => settle({ state: isDone ? 'due' : 'done', note: '' }));
+
+  return (
+    <TaskCardView
+      task={task}
+      onOpen={() => navigation.navigate('TaskDetail', { task, askedAt })}
+      toggle={canComplete ? toggle : undefined}
+    />
+  );
+}
+
+interface ViewProps {
+  task: Task;
+  onOpen: () => void;
+  /** With none, there is no checkbox. */
+  toggle?: ButtonAction;
+}
+
+/** Needs no space and no outbox, so the preview of a draft pathway draws the same card. */
+export function TaskCardView({ task, onOpen, toggle }: ViewProps): ReactElement {
+  const { icon, tone, label } = useTaskStatus(task);
   const caption = (task.state === 'due' && task.content?.repetitions) || label;
 
   return (
     <Card>
       <Inline>
         <Fill>
-          <Touchable onPress={() => navigation.navigate('TaskDetail', { task, askedAt })}>
+          <Touchable onPress={onOpen}>
             <Row icon={icon} tone={tone} title={task.title} caption={caption} />
           </Touchable>
         </Fill>
-        {canComplete && <Checkbox label={task.title} isChecked={isDone} onPress={toggle.run} />}
+        {toggle && (
+          <Checkbox label={task.title} isChecked={task.state === 'done'} onPress={toggle.run} />
+        )}
       </Inline>
-      {toggle.failure !== undefined && <Notice tone="error" message={toggle.failure} />}
+      {toggle?.failure !== undefined && <Notice tone="error" message={toggle.failure} />}
     </Card>
   );
 }

@@ -6,11 +6,14 @@ import { useOwnRecords } from '../../../store/useOwnRecords';
 import { isDayDone, type DayProps } from '../dayProgress';
 
 export function AllSet({ day, askedAt }: DayProps): ReactElement | null {
-  const { t } = useTranslation();
   const tasks = useOwnRecords('task', askedAt);
   const responses = useOwnRecords('response', askedAt);
 
-  if (!isDayDone(day, tasks, responses)) return null;
+  return isDayDone(day, tasks, responses) ? <AllSetView /> : null;
+}
+
+export function AllSetView(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Card>
       <Row

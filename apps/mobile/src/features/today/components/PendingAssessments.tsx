@@ -1,3 +1,4 @@
+import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,23 @@ import { useCanMakeEntries } from '../../../store/hooks';
 import { useOwnRecords } from '../../../store/useOwnRecords';
 import { unansweredAssessments, type DayProps } from '../dayProgress';
 
-export function PendingAssessments({ day, askedAt }: DayProps): ReactElement | null {
-  const { t } = useTranslation();
+export function PendingAssessments({ day, askedAt }: DayProps): ReactElement {
   const navigation = useNavigation();
   const canAnswer = useCanMakeEntries();
   const assessments = unansweredAssessments(day, useOwnRecords('response', askedAt));
+  const open = (assessment: PendingAssessment): void =>
+    navigation.navigate('Assessment', { assessment });
 
+  return <PendingAssessmentsView assessments={assessments} onOpen={canAnswer ? open : undefined} />;
+}
+
+interface ViewProps {
+  assessments: PendingAssessment[];
+  onOpen?: (assessment: PendingAssessment) => void;
+}
+
+export function PendingAssessmentsView({ assessments, onOpen }: ViewProps): ReactElement | null {
+  const { t } = useTranslation();
   if (assessments.length === 0) return null;
   return (
     <Stack>
@@ -26,9 +38,7 @@ export function PendingAssessments({ day, askedAt }: DayProps): ReactElement | n
             tone="info"
             title={assessment.title}
             caption={t('today.questions', { count: assessment.questions.length })}
-            onPress={
-              canAnswer ? () => navigation.navigate('Assessment', { assessment }) : undefined
-            }
+            onPress={onOpen && (() => onOpen(assessment))}
           />
         </Card>
       ))}

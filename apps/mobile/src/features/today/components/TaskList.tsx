@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Spread, Stack } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
@@ -8,28 +8,46 @@ import { taskStates, type DayProps } from '../dayProgress';
 
 /** The list itself does not watch the outbox, so a tick redraws only its card and the count. */
 export function TaskList({ day, askedAt }: DayProps): ReactElement | null {
-  const { t } = useTranslation();
   if (day.tasks.length === 0) return null;
+  return (
+    <TaskListView count={<DoneCount day={day} askedAt={askedAt} />}>
+      {day.tasks.map((task) => (
+        <TaskCard key={task.templateId} task={task} askedAt={askedAt} />
+      ))}
+    </TaskListView>
+  );
+}
+
+export function TaskListView({
+  count,
+  children,
+}: {
+  count: ReactElement;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
   return (
     <Stack>
       <Spread $gap="xxs">
         <Text variant="subheading">{t('today.tasks')}</Text>
-        <DoneCount day={day} askedAt={askedAt} />
+        {count}
       </Spread>
-      {day.tasks.map((task) => (
-        <TaskCard key={task.templateId} task={task} askedAt={askedAt} />
-      ))}
+      {children}
     </Stack>
   );
 }
 
 function DoneCount({ day, askedAt }: DayProps): ReactElement {
-  const { t } = useTranslation();
   const states = taskStates(day, useOwnRecords('task', askedAt));
   const done = states.filter((state) => state === 'done').length;
+  return <DoneCountView done={done} total={states.length} />;
+}
+
+export function DoneCountView({ done, total }: { done: number; total: number }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Text variant="label" ink="secondary">
-      {t('today.doneCount', { done, total: states.length })}
+      {t('today.doneCount', { done, total })}
     </Text>
   );
 }

@@ -1,0 +1,74 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type {
+  Assessment,
+  ContentItem,
+  PathwayDefinition,
+  Stage,
+  TaskTemplate,
+} from '@mendalong/shared/contracts/pathways';
+import type { Question } from '@mendalong/shared/contracts/questions';
+import { lastDayOf } from './stageEdits';
+
+// What each form opens with for a new item.
+
+export function blankStage(id: string, definition: PathwayDefinition): Stage {
+  const last = definition.stages.at(-1);
+  return { id, name: '', startDayOffset: last ? lastDayOf(definition, last) + 1 : 1 };
+}
+
+export function blankTask(id: string, definition: PathwayDefinition, stage: Stage): TaskTemplate {
+  return {
+    id,
+    stageId: stage.id,
+    title: '',
+    instructions: '',
+    contentItemId: null,
+    frequency: 'daily',
+    dayFrom: stage.startDayOffset,
+    dayTo: lastDayOf(definition, stage),
+    keepsDates: false,
+  };
+}
+
+export function blankContent(id: string, kind: ContentItem['kind'], stage: Stage): ContentItem {
+  return {
+    id,
+    stageId: stage.id,
+    kind,
+    title: '',
+    body: '',
+    releaseDayOffset: stage.startDayOffset,
+    mediaId: null,
+    steps: [],
+    repetitions: '',
+    captions: '',
+  };
+}
+
+export function blankAssessment(id: string, stage: Stage): Assessment {
+  return {
+    id,
+    stageId: stage.id,
+    title: '',
+    questions: [],
+    conversion: [],
+    dueDayOffset: stage.startDayOffset,
+    repeat: null,
+  };
+}
+
+export function blankQuestion(id: string): Question {
+  return { id, type: 'single', text: '', required: true, weight: 1, options: [] };
+}
+
+/** Its threshold is never shown: a clinician has to choose one. */
+export function blankRule(id: string): AlertRule {
+  return {
+    id,
+    watch: { kind: 'answer', assessmentId: '', questionId: '' },
+    operator: 'gt',
+    threshold: 0,
+    severity: 'high',
+    advice: '',
+  };
+}

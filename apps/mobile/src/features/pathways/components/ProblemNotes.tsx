@@ -1,0 +1,32 @@
+import type { PathwayProblem } from '@mendalong/shared/contracts/drafts';
+import { describeProblem } from '@mendalong/shared/text/problems';
+import type { ReactElement } from 'react';
+import { Icon } from '../../../components/ui/Icon';
+import { Inline } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { useSession } from '../../../store/hooks';
+
+const MOST_SUMS_NAMED = 12;
+
+export function ProblemNotes({
+  problems,
+}: {
+  problems: Pick<PathwayProblem, 'problem' | 'sums'>[];
+}): ReactElement[] {
+  const format = useFormat();
+  const language = useSession((session) => session.language);
+
+  return problems.map(({ problem, sums = [] }, position) => {
+    const named = sums.slice(0, MOST_SUMS_NAMED).map(format.number).join('; ');
+    const more = sums.length > MOST_SUMS_NAMED ? '…' : '';
+    return (
+      <Inline key={position} $gap="xs">
+        <Icon name="alert-circle" ink="error" size={18} />
+        <Text variant="small" ink="error">
+          {`${describeProblem(problem, language)} ${named}${more}`.trim()}
+        </Text>
+      </Inline>
+    );
+  });
+}

@@ -1,0 +1,42 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Choice } from '../../../components/ui/Choice';
+import { useToast } from '../../../components/ui/Toast';
+import { publishDraft } from '../../../services/api/drafts';
+import { useAction } from '../../../store/useAction';
+import { useDraftWriter } from '../useDraftWriter';
+
+export function PublishControls({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const writer = useDraftWriter(draft);
+  const [isReviewed, setReviewed] = useState(false);
+
+  const publish = useAction(async () => {
+    await writer.send((api, seen) => publishDraft(api, seen, isReviewed));
+    showToast(t('publishing.done', { name: draft.name }));
+    navigation.goBack();
+  });
+
+  return (
+    <>
+      {draft.isSample && (
+        <Choice
+          role="checkbox"
+          label={t('publishing.reviewed')}
+          isChosen={isReviewed}
+          onPress={() => setReviewed(!isReviewed)}
+        />
+      )}
+      <ActionButton
+        label={t('publishing.publish')}
+        action={publish}
+        disabled={draft.problems.length > 0}
+      />
+    </>
+  );
+}

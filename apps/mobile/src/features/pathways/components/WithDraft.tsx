@@ -1,0 +1,30 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/Notice';
+import { PendingScreen, Screen } from '../../../components/ui/Screen';
+import { draftQuery } from '../../../services/api/drafts';
+import { useServerData } from '../../../store/useServerData';
+
+interface Props {
+  pathwayId: string;
+  children: (draft: Draft) => ReactNode;
+  footer?: (draft: Draft) => ReactNode;
+}
+
+/** A screen that shows the draft as it now stands. A form is handed the revision it opened on instead. */
+export function WithDraft({ pathwayId, children, footer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const source = useServerData(draftQuery(pathwayId));
+  const { data: draft, failure } = source;
+
+  if (!draft) return <PendingScreen source={source} />;
+  return (
+    <Screen onRefresh={source.refresh} footer={footer?.(draft)}>
+      {failure !== undefined && (
+        <Notice tone="warning" message={t('common.notRefreshed', { reason: failure })} />
+      )}
+      {children(draft)}
+    </Screen>
+  );
+}

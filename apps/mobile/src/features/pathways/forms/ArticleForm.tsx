@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type { ContentItem } from '@mendalong/shared/contracts/pathways';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { FormText } from '../../../components/ui/formFields';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Article } from '../../library/components/Article';
+import { isListed, removeItem, saveItem } from '../edits';
+import { FormDay } from './DayField';
+import { DraftForm } from './DraftForm';
+import { StageField } from './StageField';
+import { toTypedArticle, typedArticleSchema } from './typedContent';
+
+export function ArticleForm({
+  route,
+}: StaticScreenProps<{ draft: Draft; item: ContentItem }>): ReactElement {
+  const { draft, item } = route.params;
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(typedArticleSchema),
+    defaultValues: toTypedArticle(item),
+  });
+  const [preview, setPreview] = useState<Pick<ContentItem, 'title' | 'body'> | null>(null);
+
+  return (
+    <DraftForm
+      draft={draft}
+      itemId={item.id}
+      form={form}
+      edit={(checked) => saveItem('contentItems', checked)}
+      removal={
+        isListed(draft.definition.contentItems, item) && {
+          kind: 'article',
+          edit: removeItem('contentItems', item.id),
+        }
+      }
+    >
+      <FormText control={form.control} name="title" label={t('pathwayForms.title')} />
+      <FormText
+        control={form.control}
+        name="body"
+        label={t('pathwayForms.body')}
+        hint={t('pathwayForms.bodyHint')}
+        multiline
+        numberOfLines={12}
+      />
+      <Button
+        small
+        variant="tinted"
+        icon="eye-outline"
+        label={t('pathwayForms.previewArticle')}
+        onPress={() => setPreview(form.getValues())}
+      />
+      <FormDay name="releaseDayOffset" label={t('pathwayForms.releaseDay')} />
+      <StageField draft={draft} />
+      {preview && (
+        <Sheet title={preview.title || t('pathways.kind.article')} onClose={() => setPreview(null)}>
+          <Article markdown={preview.body} />
+        </Sheet>
+      )}
+    </DraftForm>
+  );
+}

@@ -1,0 +1,72 @@
+import { parseCaptions } from '@mendalong/shared/rules/captions';
+import type { ReactElement } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { FormText, useBoundField } from '../../../components/ui/formFields';
+import { useChosenFile } from '../../../store/useChosenFile';
+import { AddButton } from '../components/AddButton';
+import { FieldPair } from './FieldPair';
+import { RepeatedFields } from './RepeatedFields';
+import { toTypedCue, type TypedVideo } from './typedContent';
+
+export function CaptionFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control, getValues, setError, clearErrors } = useFormContext<TypedVideo>();
+  const cues = useFieldArray({ control, name: 'cues' });
+  const { error } = useBoundField({ control, name: 'captions' });
+  const nameAt = (position: number): string => t('pathwayForms.caption', { number: position + 1 });
+
+  const importFile = useChosenFile({ kind: 'text', limitMegabytes: 1 }, async (file) => {
+    const imported = parseCaptions(await file.readText());
+    clearErrors('captions');
+    if (imported.length > 0) cues.replace(imported.map(toTypedCue));
+    else setError('captions', { message: 'captionsUnreadable' });
+  });
+  const add = (): void =>
+    cues.append({ text: '', start: getValues('cues').at(-1)?.end ?? '0', end: '' });
+
+  return (
+    <RepeatedFields
+      label={t('pathwayForms.captions')}
+      fields={cues.fields}
+      nameAt={nameAt}
+      inputsAt={(position) => (
+        <>
+          <FormText
+            control={control}
+            name={`cues.${position}.text`}
+            label={nameAt(position)}
+            multiline
+          />
+          <FieldPair>
+            <FormText
+              control={control}
+              name={`cues.${position}.start`}
+              label={t('pathwayForms.fromSecond')}
+              keyboardType="decimal-pad"
+            />
+            <FormText
+              control={control}
+              name={`cues.${position}.end`}
+              label={t('pathwayForms.toSecond')}
+              keyboardType="decimal-pad"
+            />
+          </FieldPair>
+        </>
+      )}
+      onRemove={cues.remove}
+    >
+      <AddButton label={t('pathwayForms.addCaption')} onPress={add} />
+      <ActionButton
+        small
+        variant="plain"
+        icon="document-text-outline"
+        label={t(
+          cues.fields.length > 0 ? 'pathwayForms.replaceCaptions' : 'pathwayForms.importCaptions'
+        )}
+        action={{ ...importFile, failure: importFile.failure ?? error }}
+      />
+    </RepeatedFields>
+  );
+}

@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type { Assessment } from '@mendalong/shared/contracts/pathways';
+import { readFineDecimal } from '@mendalong/shared/rules/numbers';
+import { possibleSums } from '@mendalong/shared/rules/possibleScores';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormText } from '../../../components/ui/formFields';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { ProblemNotes } from '../components/ProblemNotes';
+import { editAssessment } from '../edits';
+import { DraftForm } from './DraftForm';
+import { optionalTypedNumber, SIGNED_KEYBOARD } from './typedValues';
+
+/** A long table can be saved half done. The draft's problems then name the sums that are left. */
+const typedConversionSchema = z.object({
+  conversion: z
+    .array(z.object({ raw: z.number(), score: optionalTypedNumber(readFineDecimal) }))
+    .transform((rows) =>
+      rows.flatMap(({ raw, score }) => (score === null ? [] : [{ raw, score }]))
+    ),
+});
+
+export function ConversionForm({
+  route,
+}: StaticScreenProps<{ draft: Draft; assessment: Assessment }>): ReactElement {
+  const { draft, assessment } = route.params;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const sums = possibleSums(assessment.questions);
+  const rows = (sums ?? []).map((raw) => ({
+    raw,
+    score: String(assessment.conversion.find((row) => row.raw === raw)?.score ?? ''),
+  }));
+  const form = useForm({
+    resolver: zodResolver(typedConversionSchema),
+    defaultValues: { conversion: rows },
+  });
+
+  return (
+    <DraftForm
+      draft={draft}
+      form={form}
+      edit={(checked) => editAssessment(assessment, () => checked)}
+      removal={
+        assessment.conversion.length > 0 && {
+          kind: 'conversion',
+          edit: editAssessment(assessment, () => ({ conversion: [] })),
+        }
+      }
+    >
+      <Text ink="secondary">{t('pathwayForms.conversionExplained')}</Text>
+      {rows.length === 0 && (
+        <ProblemNotes
+          problems={[{ problem: sums ? 'conversionWithoutScore' : 'conversionOpenEnded' }]}
+        />
+      )}
+      {rows.map(({ raw }, position) => (
+        <FormText
+          key={raw}
+          control={form.control}
+          name={`conversion.${position}.score`}
+          label={t('pathwayForms.scoreForSum', { sum: format.number(raw) })}
+          keyboardType={SIGNED_KEYBOARD}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus(`conversion.${position + 1}.score`)}
+        />
+      ))}
+    </DraftForm>
+  );
+}

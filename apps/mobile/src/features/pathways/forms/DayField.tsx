@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chips } from '../../../components/ui/Chips';
+import type { FieldProps } from '../../../components/ui/Field';
+import { useBoundField } from '../../../components/ui/formFields';
+import { Stack } from '../../../components/ui/layout';
+import { TextField } from '../../../components/ui/TextField';
+import type { TypedDay } from './typedValues';
+
+interface Props extends FieldProps {
+  value: TypedDay;
+  onChange: (day: TypedDay) => void;
+}
+
+export function DayField({ value, onChange, ...field }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack $gap="xs">
+      <TextField
+        {...field}
+        selectTextOnFocus
+        keyboardType="number-pad"
+        value={value.count}
+        onChange={(count) => onChange({ ...value, count })}
+      />
+      <Chips
+        label={t('pathwayForms.countedAs', { label: field.label })}
+        options={[
+          { value: false, label: t('pathwayForms.dayNumber') },
+          { value: true, label: t('pathwayForms.daysToGo') },
+        ]}
+        value={value.isBeforeStart}
+        onChange={(isBeforeStart) => onChange({ ...value, isBeforeStart })}
+      />
+    </Stack>
+  );
+}
+
+export function FormDay({ name, label }: { name: string; label: string }): ReactElement {
+  const { control } = useFormContext();
+  const { value, onChange, error }: Omit<Props, 'label'> = useBoundField({ control, name });
+  return <DayField label={label} value={value} onChange={onChange} error={error} />;
+}

@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type { Assessment } from '@mendalong/shared/contracts/pathways';
+import type { Question } from '@mendalong/shared/contracts/questions';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormChips, FormSwitch, FormText } from '../../../components/ui/formFields';
+import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { useStores } from '../../../store/hooks';
+import { editAssessment, including, isListed, without } from '../edits';
+import { DraftForm } from './DraftForm';
+import { FieldPair } from './FieldPair';
+import { OptionFields } from './OptionFields';
+import { toTypedQuestion, typedQuestionSchema, type TypedQuestion } from './typedQuestion';
+import { SIGNED_KEYBOARD } from './typedValues';
+
+const TYPES = ['single', 'multi', 'scale', 'number'] as const;
+
+type Props = StaticScreenProps<{ draft: Draft; assessment: Assessment; question: Question }>;
+
+export function QuestionForm({ route }: Props): ReactElement {
+  const { draft, assessment, question } = route.params;
+  const { t } = useTranslation();
+  const { device } = useStores();
+  const [defaultValues] = useState(() => toTypedQuestion(question, () => device.crypto.newId()));
+  const form = useForm<TypedQuestion, unknown, Question>({
+    resolver: zodResolver(typedQuestionSchema),
+    defaultValues,
+  });
+  const { control } = form;
+  const type = useWatch({ control, name: 'type' });
+
+  const [isScored, setScored] = useState(question.weight !== 0);
+  function changeScoring(counts: boolean): void {
+    setScored(counts);
+    form.setValue('weight', counts ? '1' : '0', { shouldDirty: true, shouldValidate: true });
+  }
+
+  const removal = editAssessment(assessment, ({ questions }) => ({
+    questions: without(questions, question.id),
+  }));
+  return (
+    <DraftForm
+      draft={draft}
+      form={form}
+      edit={(checked) =>
+        editAssessment(assessment, ({ questions }) => ({
+          questions: including(questions, checked),
+        }))
+      }
+      removal={isListed(assessment.questions, question) && { kind: 'question', edit: removal }}
+    >
+      <FormText control={control} name="text" label={t('pathwayForms.questionText')} multiline />
+      <FormChips
+        control={control}
+        name="type"
+        label={t('pathwayForms.questionType')}
+        options={TYPES.map((value) => ({ value, label: t(`pathwayForms.questionTypes.${value}`) }))}
+      />
+      {(type === 'single' || type === 'multi') && <OptionFields />}
+      {type === 'scale' && (
+        <FieldPair>
+          <FormText control={control} name="lowLabel" label={t('pathwayForms.lowLabel')} />
+          <FormText control={control} name="highLabel" label={t('pathwayForms.highLabel')} />
+        </FieldPair>
+      )}
+      {type === 'number' && (
+        <>
+          <FormText
+            control={control}
+            name="unit"
+            label={t('pathwayForms.unit')}
+            autoCapitalize="none"
+          />
+          <FieldPair>
+            <FormText
+              control={control}
+              name="min"
+              label={t('pathwayForms.min')}
+              keyboardType={SIGNED_KEYBOARD}
+            />
+            <FormText
+              control={control}
+              name="max"
+              label={t('pathwayForms.max')}
+              keyboardType={SIGNED_KEYBOARD}
+            />
+          </FieldPair>
+        </>
+      )}
+      <SwitchRow
+        title={t('pathwayForms.scored')}
+        caption={t('pathwayForms.scoredHint')}
+        value={isScored}
+        onChange={changeScoring}
+      />
+      {isScored ? (
+        <FormText
+          control={control}
+          name="weight"
+          label={t('pathwayForms.weight')}
+          hint={t('pathwayForms.weightHint')}
+          keyboardType={SIGNED_KEYBOARD}
+        />
+      ) : (
+        <FormSwitch control={control} name="required" title={t('pathwayForms.required')} />
+      )}
+    </DraftForm>
+  );
+}

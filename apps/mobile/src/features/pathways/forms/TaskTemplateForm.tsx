@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { problem } from '@mendalong/shared/contracts/fields';
+import { taskTemplateSchema, type TaskTemplate } from '@mendalong/shared/contracts/pathways';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormChips, FormSelect, FormSwitch, FormText } from '../../../components/ui/formFields';
+import { Notice } from '../../../components/ui/Notice';
+import { isListed, removeItem, saveItem } from '../edits';
+import { FormDay } from './DayField';
+import { DraftForm } from './DraftForm';
+import { StageField } from './StageField';
+import { toTypedDay, typedDaySchema } from './typedValues';
+
+const NO_CONTENT = 'none';
+
+const typedTaskSchema = taskTemplateSchema
+  .extend({
+    contentItemId: z.string().transform((id) => (id === NO_CONTENT ? null : id)),
+    dayFrom: typedDaySchema,
+    dayTo: typedDaySchema,
+  })
+  .refine(({ dayFrom, dayTo }) => dayTo >= dayFrom, {
+    path: ['dayTo'],
+    ...problem('lastDayBeforeFirst'),
+  });
+
+export function TaskTemplateForm({
+  route,
+}: StaticScreenProps<{ draft: Draft; task: TaskTemplate }>): ReactElement {
+  const { draft, task } = route.params;
+  const { contentItems, taskTemplates } = draft.definition;
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(typedTaskSchema),
+    defaultValues: {
+      ...task,
+      contentItemId: contentItems.find(({ id }) => id === task.contentItemId)?.id ?? NO_CONTENT,
+      dayFrom: toTypedDay(task.dayFrom),
+      dayTo: toTypedDay(task.dayTo),
+    },
+  });
+  const { control } = form;
+  const frequency = useWatch({ control, name: 'frequency' });
+
+  return (
+    <DraftForm
+      draft={draft}
+      itemId={task.id}
+      form={form}
+      edit={(checked) => saveItem('taskTemplates', checked)}
+      removal={
+        isListed(taskTemplates, task) && {
+          kind: 'task',
+          edit: removeItem('taskTemplates', task.id),
+        }
+      }
+    >
+      <FormText control={control} name="title" label={t('pathwayForms.title')} />
+      <FormText
+        control={control}
+        name="instructions"
+        label={t('pathwayForms.instructions')}
+        multiline
+      />
+      <FormSelect
+        control={control}
+        name="contentItemId"
+        label={t('pathwayForms.linkedContent')}
+        options={[
+          { value: NO_CONTENT, label: t('pathwayForms.noLinkedContent') },
+          ...contentItems.map(({ id, title }) => ({ value: id, label: title })),
+        ]}
+      />
+      <FormChips
+        control={control}
+        name="frequency"
+        label={t('pathwayForms.howOften')}
+        options={taskTemplateSchema.shape.frequency.options.map((value) => ({
+          value,
+          label: t(`pathwayForms.frequencies.${value}`),
+        }))}
+      />
+      {frequency === 'once' && <Notice tone="neutral" message={t('pathwayForms.onceExplained')} />}
+      <FormDay name="dayFrom" label={t('pathwayForms.firstDay')} />
+      <FormDay name="dayTo" label={t('pathwayForms.lastDay')} />
+      <FormSwitch
+        control={control}
+        name="keepsDates"
+        title={t('pathwayForms.keepsDates')}
+        caption={t('pathwayForms.keepsDatesHint')}
+      />
+      <StageField draft={draft} />
+    </DraftForm>
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  MEGABYTE,
+  VIDEO_LIMIT_MEGABYTES,
+  type UploadedVideo,
+} from '@mendalong/shared/contracts/uploads';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { UploadButton } from '../../../components/ui/UploadButton';
+import { useFormat } from '../../../localization/useFormat';
+import type { UploadAction } from '../../../store/useUpload';
+
+interface Props {
+  file: UploadedVideo | undefined;
+  upload: UploadAction;
+  onDetach: () => void;
+}
+
+export function VideoFileCard({ file, upload, onDetach }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      {file ? (
+        <Row
+          icon="videocam"
+          tone="success"
+          title={t('pathwayForms.videoUploaded')}
+          caption={t('pathwayForms.megabytes', {
+            size: format.number(Math.ceil((10 * file.bytes) / MEGABYTE) / 10),
+          })}
+          trailing={
+            <IconButton
+              icon="trash-outline"
+              label={t('pathwayForms.detachVideo')}
+              onPress={onDetach}
+            />
+          }
+        />
+      ) : (
+        <Row
+          icon="videocam-outline"
+          tone="neutral"
+          title={t('pathwayForms.noVideo')}
+          caption={t('pathwayForms.noVideoHint')}
+        />
+      )}
+      <UploadButton
+        label={t(file ? 'pathwayForms.replaceVideo' : 'pathwayForms.uploadVideo')}
+        upload={upload}
+      />
+      <Text variant="small" ink="secondary">
+        {t('pathwayForms.videoLimit', { limit: VIDEO_LIMIT_MEGABYTES })}
+      </Text>
+    </Card>
+  );
+}

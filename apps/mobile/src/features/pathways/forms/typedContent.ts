@@ -1,0 +1,43 @@
+import { problem, requiredNoteSchema } from '@mendalong/shared/contracts/fields';
+import { contentItemSchema, type ContentItem } from '@mendalong/shared/contracts/pathways';
+import { parseCaptions, type Caption } from '@mendalong/shared/rules/captions';
+import { readFineDecimal, roundTo } from '@mendalong/shared/rules/numbers';
+import { writeWebVtt } from '@mendalong/shared/rules/webVtt';
+import { z } from 'zod';
+import { toTypedDay, typedDaySchema, typedNumber } from './typedValues';
+
+export const typedArticleSchema = contentItemSchema.extend({ releaseDayOffset: typedDaySchema });
+
+const secondSchema = typedNumber(readFineDecimal).pipe(
+  z.number(problem('captionSecondOutOfRange')).min(0).max(7200)
+);
+
+const typedCueSchema = z
+  .object({ start: secondSchema, end: secondSchema, text: requiredNoteSchema })
+  .refine(({ start, end }) => end > start, { path: ['end'], ...problem('captionEndsEarly') });
+
+export const typedVideoSchema = typedArticleSchema
+  .extend({ steps: z.array(z.object({ text: requiredNoteSchema })), cues: z.array(typedCueSchema) })
+  .transform(({ steps, cues, ...item }) => ({
+    ...item,
+    steps: steps.map((step) => step.text),
+    captions: writeWebVtt(cues),
+  }))
+  .pipe(contentItemSchema);
+export type TypedVideo = z.input<typeof typedVideoSchema>;
+
+export function toTypedArticle(item: ContentItem): z.input<typeof typedArticleSchema> {
+  return { ...item, releaseDayOffset: toTypedDay(item.releaseDayOffset) };
+}
+
+export function toTypedVideo(item: ContentItem): TypedVideo {
+  return {
+    ...toTypedArticle(item),
+    steps: item.steps.map((text) => ({ text })),
+    cues: parseCaptions(item.captions).map(toTypedCue),
+  };
+}
+
+export function toTypedCue({ start, end, text }: Caption): z.input<typeof typedCueSchema> {
+  return { start: String(roundTo(start, 3)), end: String(roundTo(end, 3)), text };
+}

@@ -1,0 +1,60 @@
+import {
+  idSchema,
+  lineSchema,
+  problem,
+  requiredNoteSchema,
+} from '@mendalong/shared/contracts/fields';
+import { optionSchema, type Question } from '@mendalong/shared/contracts/questions';
+import { readDecimal, readFineDecimal } from '@mendalong/shared/rules/numbers';
+import { z } from 'zod';
+import { optionalTypedNumber, typedNumber } from './typedValues';
+
+const commonSchema = z.object({
+  id: idSchema,
+  text: requiredNoteSchema,
+  required: z.boolean(),
+  weight: typedNumber(readFineDecimal),
+});
+
+const optionsSchema = z.array(optionSchema.extend({ points: typedNumber(readFineDecimal) }));
+
+export const typedQuestionSchema = z.discriminatedUnion('type', [
+  commonSchema.extend({ type: z.literal('single'), options: optionsSchema }),
+  commonSchema.extend({ type: z.literal('multi'), options: optionsSchema }),
+  commonSchema.extend({ type: z.literal('scale'), lowLabel: lineSchema, highLabel: lineSchema }),
+  commonSchema
+    .extend({
+      type: z.literal('number'),
+      unit: lineSchema,
+      min: optionalTypedNumber(readDecimal),
+      max: optionalTypedNumber(readDecimal),
+    })
+    .refine(({ min, max }) => min === null || max === null || min <= max, {
+      path: ['max'],
+      ...problem('rangeBackwards'),
+    }),
+]);
+export type TypedQuestion = z.input<typeof typedQuestionSchema>;
+
+/** Holds the fields of every type, so that trying another type loses nothing that was typed. */
+export function toTypedQuestion(question: Question, newId: () => string): TypedQuestion {
+  const all = {
+    options: [],
+    lowLabel: '',
+    highLabel: '',
+    unit: '',
+    min: null,
+    max: null,
+    ...question,
+  };
+  const blankOptions = [0, 1].map((points) => ({ id: newId(), label: '', points }));
+  const options = [...all.options, ...blankOptions.slice(all.options.length)];
+  const typed = {
+    ...all,
+    weight: String(all.weight),
+    min: String(all.min ?? ''),
+    max: String(all.max ?? ''),
+    options: options.map((option) => ({ ...option, points: String(option.points) })),
+  };
+  return typed;
+}

@@ -1,0 +1,108 @@
+import {
+  alertRuleSchema,
+  readingFieldSchema,
+  type AlertRule,
+} from '@mendalong/shared/contracts/alertRules';
+import { ruleDaysSchema } from '@mendalong/shared/contracts/drafts';
+import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
+import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import type { Units } from '@mendalong/shared/contracts/profile';
+import { ruleProblem } from '@mendalong/shared/rules/draftProblems';
+import { readDecimal, readFineDecimal, type TypedNumber } from '@mendalong/shared/rules/numbers';
+import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
+import {
+  readAmount,
+  thresholdUnit,
+  toShown,
+  unitOf,
+  type Unit,
+} from '@mendalong/shared/rules/units';
+import { z } from 'zod';
+import { isListed } from '../edits';
+
+export const WATCH_KINDS = [
+  'answer',
+  'score',
+  'reading',
+  'rise',
+  'no_reading',
+  'adherence',
+] as const;
+
+/** The fields of every kind of watch, of which the form shows those for the chosen kind. */
+const fieldsSchema = alertRuleSchema.omit({ watch: true }).extend({
+  threshold: z.string(),
+  watch: z.object({
+    kind: z.enum(WATCH_KINDS),
+    assessmentId: z.string(),
+    questionId: z.string(),
+    field: readingFieldSchema,
+    days: z.string(),
+    type: measurementTypeSchema,
+  }),
+});
+export type TypedRule = z.input<typeof fieldsSchema>;
+
+export function typedThresholdUnit({ kind, field }: TypedRule['watch'], units: Units): Unit | null {
+  return kind === 'reading' || kind === 'rise' ? unitOf(field, units) : null;
+}
+
+export function toTypedRule(
+  rule: AlertRule,
+  definition: PathwayDefinition,
+  units: Units
+): TypedRule {
+  const { watch } = rule;
+  const { assessment, question } = watchedBy(definition, watch);
+  const unit = thresholdUnit(watch, units);
+  const threshold = unit ? toShown(rule.threshold, unit) : rule.threshold;
+  return {
+    ...rule,
+    threshold: isListed(definition.alertRules, rule) ? String(threshold) : '',
+    watch: {
+      kind: watch.kind === 'out_of_range' ? 'reading' : watch.kind,
+      assessmentId: assessment?.id ?? '',
+      questionId: question?.id ?? '',
+      field: 'field' in watch ? watch.field : 'weight',
+      days: 'days' in watch ? String(watch.days) : '',
+      type: 'type' in watch ? watch.type : 'weight',
+    },
+  };
+}
+
+export function typedRuleSchema(
+  opened: AlertRule,
+  definition: PathwayDefinition,
+  units: Units
+): z.ZodType<AlertRule, TypedRule> {
+  function readThreshold({ threshold, watch }: TypedRule): TypedNumber {
+    const unit = typedThresholdUnit(watch, units);
+    if (!unit) return watch.kind === 'score' ? readFineDecimal(threshold) : readDecimal(threshold);
+
+    // 2 kg is shown as 4.4 lb, and must not come back as 1.996 kg when only the advice is edited.
+    const isUntouched =
+      unit === thresholdUnit(opened.watch, units) &&
+      threshold === String(toShown(opened.threshold, unit));
+    return isUntouched ? { value: opened.threshold } : readAmount(threshold, unit);
+  }
+
+  return fieldsSchema
+    .transform((typed, context): unknown => {
+      const threshold = readThreshold(typed);
+      const days = ruleDaysSchema.safeParse(Number(typed.watch.days)).data;
+      if (typed.watch.kind === 'rise' && days === undefined) {
+        context.addIssue({ code: 'custom', path: ['watch', 'days'], message: 'daysOutOfRange' });
+      }
+      if ('problem' in threshold) {
+        context.addIssue({ code: 'custom', path: ['threshold'], message: threshold.problem });
+        return z.NEVER;
+      }
+      return { ...typed, threshold: threshold.value, watch: { ...typed.watch, days } };
+    })
+    .pipe(alertRuleSchema)
+    .transform((rule, context) => {
+      const problem = ruleProblem(definition, rule);
+      if (problem) context.addIssue({ code: 'custom', path: ['threshold'], message: problem });
+      return rule;
+    });
+}

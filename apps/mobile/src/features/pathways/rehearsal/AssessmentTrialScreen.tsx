@@ -1,0 +1,76 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type { Answers, Questionnaire } from '@mendalong/shared/contracts/questions';
+import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
+import { scoreOf } from '@mendalong/shared/rules/scoring';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { QuestionSteps } from '../../assessments/components/QuestionSteps';
+import { ProblemNotes } from '../components/ProblemNotes';
+import { useRuleRow } from '../useRuleRow';
+
+type Props = StaticScreenProps<{
+  draft: Draft;
+  assessment: Questionnaire & { assessmentId: string };
+}>;
+
+/** The patient's own questions, followed by what the answers would set off. Nothing is sent. */
+export function AssessmentTrialScreen({ route }: Props): ReactElement {
+  const { draft, assessment } = route.params;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const ruleRow = useRuleRow(draft.definition);
+  const [answers, setAnswers] = useState<Answers | null>(null);
+
+  if (assessment.questions.length === 0) {
+    return (
+      <Screen>
+        <ProblemNotes problems={[{ problem: 'noQuestions' }]} />
+      </Screen>
+    );
+  }
+  if (!answers) {
+    return (
+      <QuestionSteps
+        questions={assessment.questions}
+        onSubmit={(given) => Promise.resolve(setAnswers(given))}
+      />
+    );
+  }
+
+  const score = scoreOf(assessment, answers);
+  const breaches = responseBreaches(draft.definition.alertRules, assessment, answers);
+  return (
+    <Screen
+      footer={
+        <Button
+          variant="tinted"
+          label={t('rehearsal.tryOtherAnswers')}
+          onPress={() => setAnswers(null)}
+        />
+      }
+    >
+      <Text variant="title">
+        {score === null
+          ? t('rehearsal.noScore')
+          : t('rehearsal.score', { score: format.number(score) })}
+      </Text>
+      <Text ink="secondary">{t('rehearsal.wouldRaise', { count: breaches.length })}</Text>
+      {breaches.map(({ rule }) => (
+        <Card key={rule.id}>
+          <Row {...ruleRow(rule)} />
+          {rule.advice !== '' && (
+            <Notice tone="neutral" message={t('rehearsal.advice', { advice: rule.advice })} />
+          )}
+        </Card>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { describeProblem } from '@mendalong/shared/text/problems';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Fill, Inline } from '../../../components/ui/layout';
+import { useSession } from '../../../store/hooks';
+import { WithDraft } from '../components/WithDraft';
+import { DayField } from '../forms/DayField';
+import { toTypedDay, typedDaySchema } from '../forms/typedValues';
+import { PreviewedDay } from './PreviewedDay';
+
+export function PathwayPreviewScreen({
+  route,
+}: StaticScreenProps<{ pathwayId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const language = useSession((session) => session.language);
+  const [typedDay, setTypedDay] = useState(toTypedDay(1));
+  const stageDay = typedDaySchema.safeParse(typedDay).data;
+  const step = (days: number): void => setTypedDay(toTypedDay((stageDay ?? 1) + days));
+
+  const steppers = (
+    <Inline>
+      <Fill>
+        <Button small variant="tinted" label={t('rehearsal.dayBefore')} onPress={() => step(-1)} />
+      </Fill>
+      <Fill>
+        <Button small variant="tinted" label={t('rehearsal.dayAfter')} onPress={() => step(1)} />
+      </Fill>
+    </Inline>
+  );
+
+  return (
+    <WithDraft pathwayId={route.params.pathwayId} footer={() => steppers}>
+      {(draft) => (
+        <>
+          <DayField
+            label={t('rehearsal.day')}
+            value={typedDay}
+            onChange={setTypedDay}
+            error={stageDay === undefined ? describeProblem('dayOutOfRange', language) : undefined}
+          />
+          {stageDay !== undefined && (
+            <PreviewedDay key={stageDay} draft={draft} stageDay={stageDay} />
+          )}
+        </>
+      )}
+    </WithDraft>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type { Task } from '@mendalong/shared/contracts/tasks';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { calendarDateOf } from '../../../localization/localDates';
+import { useConnection } from '../../../store/hooks';
+import { ExerciseSteps } from '../../tasks/components/ExerciseSteps';
+import { TaskCardView } from '../../tasks/components/TaskCard';
+import { AllSetView } from '../../today/components/AllSet';
+import { PendingAssessmentsView } from '../../today/components/PendingAssessments';
+import { StageHero } from '../../today/components/StageHero';
+import { DoneCountView, TaskListView } from '../../today/components/TaskList';
+import { Removed } from '../components/Removed';
+import { PART_ICONS } from '../partLooks';
+import { useOpenPart } from '../useOpenPart';
+import { previewDay } from './previewDay';
+
+/** The patient's own Today components, with ticks that stay on this screen. */
+export function PreviewedDay({
+  draft,
+  stageDay,
+}: {
+  draft: Draft;
+  stageDay: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const open = useOpenPart(draft);
+  const today = useConnection(({ lastTick }) => calendarDateOf(new Date(lastTick)));
+  const [doneIds, setDoneIds] = useState<string[]>([]);
+  const [opened, setOpened] = useState<Task | null>(null);
+
+  const day = previewDay(draft.definition, today, stageDay);
+  if (!day) return <Removed />;
+  const released = draft.definition.contentItems.filter(
+    (item) => item.releaseDayOffset === stageDay
+  );
+  const toggle = (id: string): void =>
+    setDoneIds(doneIds.includes(id) ? doneIds.filter((other) => other !== id) : [...doneIds, id]);
+
+  return (
+    <>
+      <StageHero day={day} stages={draft.definition.stages} />
+      {day.assessments.length === 0 && doneIds.length === day.tasks.length && <AllSetView />}
+      <PendingAssessmentsView
+        assessments={day.assessments}
+        onOpen={(assessment) => navigate('AssessmentTrial', { draft, assessment })}
+      />
+      {day.tasks.length > 0 && (
+        <TaskListView count={<DoneCountView done={doneIds.length} total={day.tasks.length} />}>
+          {day.tasks.map((task) => (
+            <TaskCardView
+              key={task.templateId}
+              task={doneIds.includes(task.templateId) ? { ...task, state: 'done' } : task}
+              onOpen={() => setOpened(task)}
+              toggle={{ run: () => toggle(task.templateId) }}
+            />
+          ))}
+        </TaskListView>
+      )}
+      {released.length > 0 && (
+        <RowGroup label={t('rehearsal.released')}>
+          {released.map(({ id, kind, title }) => (
+            <Row key={id} icon={PART_ICONS[kind]} title={title} onPress={open(id)} />
+          ))}
+        </RowGroup>
+      )}
+      <Text variant="small" ink="secondary">
+        {t('rehearsal.assumption')}
+      </Text>
+      {opened && (
+        <Sheet title={opened.title} onClose={() => setOpened(null)}>
+          <Text>{opened.instructions || t('rehearsal.noInstructions')}</Text>
+          {opened.content && (
+            <ExerciseSteps steps={opened.content.steps} repetitions={opened.content.repetitions} />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

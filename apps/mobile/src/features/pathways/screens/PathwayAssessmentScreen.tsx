@@ -1,0 +1,86 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Stack } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { useAction } from '../../../store/useAction';
+import { ProblemNotes } from '../components/ProblemNotes';
+import { QuestionList } from '../components/QuestionList';
+import { RemoveButton } from '../components/RemoveButton';
+import { Removed } from '../components/Removed';
+import { WithDraft } from '../components/WithDraft';
+import { removeItem } from '../edits';
+import { PART_ICONS } from '../partLooks';
+import { usePathwayWording } from '../usePathwayWording';
+import { useSaveAndLeave } from '../useSaveAndLeave';
+
+type Props = StaticScreenProps<{ pathwayId: string; assessmentId: string }>;
+
+export function PathwayAssessmentScreen({ route: { params } }: Props): ReactElement {
+  return (
+    <WithDraft pathwayId={params.pathwayId}>
+      {(draft) => <AssessmentOverview draft={draft} assessmentId={params.assessmentId} />}
+    </WithDraft>
+  );
+}
+
+function AssessmentOverview({
+  draft,
+  assessmentId,
+}: {
+  draft: Draft;
+  assessmentId: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const wording = usePathwayWording();
+  const saveAndLeave = useSaveAndLeave(draft);
+  const remove = useAction(() => saveAndLeave(removeItem('assessments', assessmentId)));
+
+  const assessment = draft.definition.assessments.find(({ id }) => id === assessmentId);
+  if (!assessment) return <Removed />;
+  const problems = draft.problems.filter(
+    ({ id, questionId }) => id === assessmentId && !questionId
+  );
+  return (
+    <>
+      <Card>
+        <Row
+          icon={PART_ICONS.assessment}
+          title={assessment.title}
+          caption={wording.assessmentTiming(assessment)}
+          onPress={() => navigate('AssessmentForm', { draft, assessment })}
+        />
+        <ProblemNotes problems={problems.filter(({ sums }) => !sums)} />
+      </Card>
+      <QuestionList draft={draft} assessment={assessment} />
+      {assessment.questions.length > 0 && (
+        <RowGroup>
+          <Stack $gap="xxs">
+            <Row
+              icon="swap-horizontal"
+              tone="neutral"
+              title={t('pathways.conversion')}
+              caption={t('pathways.conversionRows', { count: assessment.conversion.length })}
+              onPress={() => navigate('ConversionForm', { draft, assessment })}
+            />
+            <ProblemNotes problems={problems.filter(({ sums }) => sums)} />
+          </Stack>
+          <Row
+            icon="eye-outline"
+            tone="info"
+            title={t('rehearsal.tryAssessment')}
+            caption={t('rehearsal.tryAssessmentCaption')}
+            onPress={() =>
+              navigate('AssessmentTrial', { draft, assessment: { ...assessment, assessmentId } })
+            }
+          />
+        </RowGroup>
+      )}
+      <RemoveButton kind="assessment" action={remove} />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Stack } from '../../../components/ui/layout';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { Text } from '../../../components/ui/Text';
+import { PathwayActions } from '../components/PathwayActions';
+import { ProblemCount } from '../components/ProblemCount';
+import { StageList } from '../components/StageList';
+import { StatusBadges } from '../components/StatusBadges';
+import { WithDraft } from '../components/WithDraft';
+import { PART_ICONS } from '../partLooks';
+
+export function PathwayEditorScreen({
+  route,
+}: StaticScreenProps<{ pathwayId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const publishButton = (
+    <Button
+      label={t('publishing.review')}
+      onPress={() => navigate('PathwayPublish', route.params)}
+    />
+  );
+  return (
+    <WithDraft
+      pathwayId={route.params.pathwayId}
+      footer={(draft) => draft.hasChanges && publishButton}
+    >
+      {(draft) => <Overview draft={draft} />}
+    </WithDraft>
+  );
+}
+
+function Overview({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { id: pathwayId, definition } = draft;
+  return (
+    <>
+      <Stack $gap="xs">
+        <Text variant="title">{draft.name}</Text>
+        {draft.treatment !== '' && <Text ink="secondary">{draft.treatment}</Text>}
+        <StatusBadges pathway={draft} />
+      </Stack>
+      {draft.isSample && <Notice tone="info" message={t('pathways.sampleNotice')} />}
+      <StageList draft={draft} />
+      <RowGroup>
+        <Stack $gap="xxs">
+          <Row
+            icon={PART_ICONS.rule}
+            tone="warning"
+            title={t('pathways.rules')}
+            caption={t('pathways.ruleCount', { count: definition.alertRules.length })}
+            onPress={() => navigate('PathwayRules', { pathwayId })}
+          />
+          <ProblemCount count={draft.problems.filter(({ kind }) => kind === 'rule').length} />
+        </Stack>
+        {definition.stages.length > 0 && (
+          <Row
+            icon="eye-outline"
+            tone="info"
+            title={t('rehearsal.preview')}
+            caption={t('rehearsal.previewCaption')}
+            onPress={() => navigate('PathwayPreview', { pathwayId })}
+          />
+        )}
+      </RowGroup>
+      <PathwayActions draft={draft} />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Draft, PathwayChange } from '@mendalong/shared/contracts/drafts';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Stack } from '../../../components/ui/layout';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { Text } from '../../../components/ui/Text';
+import type { Tone } from '../../../theme/theme';
+import { ProblemNotes } from '../components/ProblemNotes';
+import { PublishControls } from '../components/PublishControls';
+import { WithDraft } from '../components/WithDraft';
+import { PART_ICONS } from '../partLooks';
+import { useOpenPart } from '../useOpenPart';
+import { usePathwayWording } from '../usePathwayWording';
+
+const CHANGE_TONES: Record<PathwayChange['change'], Tone> = {
+  added: 'success',
+  changed: 'info',
+  moved: 'neutral',
+  removed: 'warning',
+};
+
+export function PathwayPublishScreen({
+  route,
+}: StaticScreenProps<{ pathwayId: string }>): ReactElement {
+  return (
+    <WithDraft
+      pathwayId={route.params.pathwayId}
+      footer={(draft) => draft.hasChanges && <PublishControls draft={draft} />}
+    >
+      {(draft) => <Review draft={draft} />}
+    </WithDraft>
+  );
+}
+
+function Review({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation();
+  const wording = usePathwayWording();
+  const open = useOpenPart(draft);
+  const { problems, changes } = draft;
+
+  if (!draft.hasChanges) {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        tone="success"
+        title={t('publishing.nothingTitle')}
+        body={t('publishing.nothingBody')}
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="title">{draft.name}</Text>
+      {problems.length > 0 && (
+        <RowGroup label={t('publishing.problems', { count: problems.length })}>
+          {problems.map((problem, position) => (
+            <Stack key={position} $gap="xxs">
+              <Row
+                icon={PART_ICONS[problem.kind]}
+                tone="error"
+                title={wording.title(problem)}
+                onPress={open(problem.id)}
+              />
+              <ProblemNotes problems={[problem]} />
+            </Stack>
+          ))}
+        </RowGroup>
+      )}
+      <Notice
+        tone="info"
+        message={
+          draft.isPublished
+            ? t('publishing.reach', { count: draft.patients })
+            : t('publishing.firstTime')
+        }
+      />
+      <RowGroup label={t('publishing.changes')}>
+        {changes.map((part, position) => (
+          <Row
+            key={position}
+            icon={PART_ICONS[part.kind]}
+            tone={CHANGE_TONES[part.change]}
+            title={wording.title(part)}
+            caption={`${t(`pathways.kind.${part.kind}`)} · ${t(`publishing.change.${part.change}`)}`}
+            onPress={open(part.id)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/Notice';
+import { blankRule } from '../blanks';
+import { AddButton } from '../components/AddButton';
+import { EditorList, type EditorRow } from '../components/EditorList';
+import { ProblemNotes } from '../components/ProblemNotes';
+import { WithDraft } from '../components/WithDraft';
+import { swapItems } from '../edits';
+import { useRuleRow } from '../useRuleRow';
+
+export function PathwayRulesScreen({
+  route,
+}: StaticScreenProps<{ pathwayId: string }>): ReactElement {
+  return (
+    <WithDraft pathwayId={route.params.pathwayId}>
+      {(draft) => <RuleList draft={draft} />}
+    </WithDraft>
+  );
+}
+
+function RuleList({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const ruleRow = useRuleRow(draft.definition);
+  const open = (rule: AlertRule): void => navigate('RuleForm', { draft, rule });
+
+  const rowOf = (rule: AlertRule): EditorRow => ({
+    ...ruleRow(rule),
+    id: rule.id,
+    below: <ProblemNotes problems={draft.problems.filter(({ id }) => id === rule.id)} />,
+    onPress: () => open(rule),
+  });
+
+  return (
+    <>
+      <EditorList
+        draft={draft}
+        label={draft.name}
+        rows={draft.definition.alertRules.map(rowOf)}
+        whenEmpty={t('pathways.noRules')}
+        swap={(earlierId, laterId) => swapItems('alertRules', earlierId, laterId)}
+      >
+        <AddButton label={t('pathways.add.rule')} onPress={(id) => open(blankRule(id))} />
+      </EditorList>
+      <Notice tone="neutral" message={t('pathways.builtInRules')} />
+    </>
+  );
+}

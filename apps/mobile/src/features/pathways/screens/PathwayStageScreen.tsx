@@ -1,0 +1,57 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { useAction } from '../../../store/useAction';
+import { ProblemNotes } from '../components/ProblemNotes';
+import { RemoveButton } from '../components/RemoveButton';
+import { Removed } from '../components/Removed';
+import { StageItems } from '../components/StageItems';
+import { WithDraft } from '../components/WithDraft';
+import { PART_ICONS } from '../partLooks';
+import { lastDayOf, removeStage } from '../stageEdits';
+import { usePathwayWording } from '../usePathwayWording';
+import { useSaveAndLeave } from '../useSaveAndLeave';
+
+type Props = StaticScreenProps<{ pathwayId: string; stageId: string }>;
+
+export function PathwayStageScreen({ route: { params } }: Props): ReactElement {
+  return (
+    <WithDraft pathwayId={params.pathwayId}>
+      {(draft) => <StageOverview draft={draft} stageId={params.stageId} />}
+    </WithDraft>
+  );
+}
+
+function StageOverview({ draft, stageId }: { draft: Draft; stageId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const wording = usePathwayWording();
+  const saveAndLeave = useSaveAndLeave(draft);
+  const remove = useAction(() => saveAndLeave(removeStage(stageId)));
+
+  const stage = draft.definition.stages.find(({ id }) => id === stageId);
+  if (!stage) return <Removed />;
+  return (
+    <>
+      <Card>
+        <Row
+          icon={PART_ICONS.stage}
+          title={stage.name}
+          caption={wording.days(stage.startDayOffset, lastDayOf(draft.definition, stage))}
+          onPress={() => navigate('StageForm', { draft, stage })}
+        />
+        <ProblemNotes problems={draft.problems.filter(({ id }) => id === stageId)} />
+      </Card>
+      <StageItems draft={draft} stage={stage} />
+      {draft.heldStageIds.includes(stageId) ? (
+        <Notice tone="neutral" message={t('pathways.stageHeld')} />
+      ) : (
+        <RemoveButton kind="stage" action={remove} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { useState } from 'react';
+import { refusalCode } from '../../services/api/apiError';
+import type { ApiClient } from '../../services/api/client';
+import { draftQuery, saveDraft } from '../../services/api/drafts';
+import { useStores } from '../../store/hooks';
+import type { Edit } from './edits';
+
+interface DraftWriter {
+  /** Sends a request about the draft, and fetches the draft again before it settles. */
+  send: (request: (api: ApiClient, seen: Draft) => Promise<void>) => Promise<void>;
+  save: (edit: Edit) => Promise<void>;
+}
+
+/**
+ * Changes are made on the revision that the administrator has seen. Once they have been told of a
+ * later one, trying again puts their change on top of that, so neither person's work is lost.
+ */
+export function useDraftWriter(shown: Draft): DraftWriter {
+  const { api, cache } = useStores();
+  const [warnedOf, setWarnedOf] = useState<Draft>();
+  const seen = warnedOf && warnedOf.revision > shown.revision ? warnedOf : shown;
+
+  async function fetchLatest(): Promise<Draft | undefined> {
+    const query = draftQuery(shown.id);
+    cache.getState().markStale();
+    await cache.getState().refresh(query);
+    const copy = cache.getState().copies[query.url];
+    return copy && query.read(copy.reply);
+  }
+
+  const send: DraftWriter['send'] = async (request) => {
+    try {
+      await request(api, seen);
+    } catch (error) {
+      if (refusalCode(error) === 'draft_changed') setWarnedOf(await fetchLatest());
+      if (refusalCode(error) === 'draft_has_problems') await fetchLatest();
+      throw error;
+    }
+    await fetchLatest();
+  };
+
+  return { send, save: (edit) => send(() => saveDraft(api, seen, edit(seen))) };
+}

@@ -1,0 +1,30 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { useNavigation } from '@react-navigation/native';
+
+/** Finds the way to the screen that edits an item. There is none to an item that has been removed. */
+export function useOpenPart(draft: Draft): (id: string | null) => (() => void) | undefined {
+  const { navigate } = useNavigation();
+  const { stages, taskTemplates, contentItems, assessments, alertRules } = draft.definition;
+  const pathwayId = draft.id;
+
+  return (id) => {
+    const hasId = (item: { id: string }): boolean => item.id === id;
+
+    const stage = stages.find(hasId);
+    if (stage) return () => navigate('PathwayStage', { pathwayId, stageId: stage.id });
+
+    const task = taskTemplates.find(hasId);
+    if (task) return () => navigate('TaskTemplateForm', { draft, task });
+
+    const item = contentItems.find(hasId);
+    if (item?.kind === 'article') return () => navigate('ArticleForm', { draft, item });
+    if (item) return () => navigate('VideoForm', { draft, item });
+
+    const assessment = assessments.find(hasId);
+    if (assessment)
+      return () => navigate('PathwayAssessment', { pathwayId, assessmentId: assessment.id });
+
+    const rule = alertRules.find(hasId);
+    return rule && (() => navigate('RuleForm', { draft, rule }));
+  };
+}

@@ -1,0 +1,34 @@
+import type { PathwayPart } from '@mendalong/shared/contracts/drafts';
+import type { Assessment, TaskTemplate } from '@mendalong/shared/contracts/pathways';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../localization/useFormat';
+import { useRuleWording } from '../alerts/useRuleWording';
+
+interface PathwayWording {
+  /** For a rule, its sentence. */
+  title: (part: PathwayPart) => string;
+  days: (first: number, last: number) => string;
+  taskTiming: (task: TaskTemplate) => string;
+  assessmentTiming: (assessment: Assessment) => string;
+}
+
+export function usePathwayWording(): PathwayWording {
+  const { t } = useTranslation();
+  const { stageDay } = useFormat();
+  const { sentence } = useRuleWording();
+
+  const days: PathwayWording['days'] = (first, last) =>
+    first === last ? stageDay(first) : `${stageDay(first)} – ${stageDay(last)}`;
+
+  return {
+    days,
+    title({ title, rule }) {
+      const name = title ?? t('pathways.removedSubject');
+      return rule ? sentence(rule, name) : name;
+    },
+    taskTiming: ({ frequency, dayFrom, dayTo }) =>
+      `${t(`pathwayForms.frequencies.${frequency}`)} · ${days(dayFrom, dayTo)}`,
+    assessmentTiming: ({ dueDayOffset, repeat }) =>
+      `${t(`pathwayForms.repeats.${repeat?.every ?? 'never'}`)} · ${days(dueDayOffset, repeat?.lastDay ?? dueDayOffset)}`,
+  };
+}

@@ -1,0 +1,21 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import { rulePart } from '@mendalong/shared/rules/pathwayParts';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Row } from '../../components/ui/Row';
+import { SEVERITY_LOOKS } from '../alerts/severityLooks';
+import { usePathwayWording } from './usePathwayWording';
+
+/** A rule read back as a sentence, with the alert that it raises. */
+export function useRuleRow(
+  definition: PathwayDefinition
+): (rule: AlertRule) => ComponentProps<typeof Row> {
+  const { t } = useTranslation();
+  const wording = usePathwayWording();
+  return (rule) => ({
+    ...SEVERITY_LOOKS[rule.severity],
+    title: wording.title(rulePart(definition, rule)),
+    caption: t(`pathways.raises.${rule.severity}`),
+  });
+}

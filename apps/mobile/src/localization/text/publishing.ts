@@ -1,0 +1,41 @@
+import { translated } from '../translated';
+
+export const publishing = translated({
+  en: {
+    review: 'Review and publish',
+    publish: 'Publish',
+    done: '{{name}} is published',
+    problems_one: '1 problem to put right first',
+    problems_other: '{{count}} problems to put right first',
+    firstTime: 'Once it is published, staff can enrol patients on it.',
+    reach_zero: 'No patient is on this pathway now. The changes apply to those you enrol.',
+    reach_one:
+      'This changes the plan of 1 patient, from today. Their past tasks, answers and alerts stay as they are.',
+    reach_other:
+      'This changes the plan of {{count, number}} patients, from today. Their past tasks, answers and alerts stay as they are.',
+    changes: 'What changes',
+    change: { added: 'added', changed: 'changed', moved: 'reordered', removed: 'removed' },
+    reviewed: 'Our clinicians have reviewed this sample',
+    nothingTitle: 'Everything is published',
+    nothingBody: 'Patients follow this pathway as it now stands.',
+  },
+  es: {
+    review: 'Revisar y publicar',
+    publish: 'Publicar',
+    done: 'Se ha publicado {{name}}',
+    problems_one: '1 problema que corregir antes',
+    problems_other: '{{count}} problemas que corregir antes',
+    firstTime: 'Cuando lo publique, el equipo podrá inscribir pacientes.',
+    reach_zero:
+      'Ahora no hay pacientes en este programa. Los cambios valdrán para los que inscriba.',
+    reach_one:
+      'Esto cambia el plan de 1 paciente desde hoy. Sus tareas, respuestas y alertas anteriores quedan igual.',
+    reach_other:
+      'Esto cambia el plan de {{count, number}} pacientes desde hoy. Sus tareas, respuestas y alertas anteriores quedan igual.',
+    changes: 'Qué cambia',
+    change: { added: 'se añade', changed: 'cambia', moved: 'cambia de orden', removed: 'se quita' },
+    reviewed: 'Nuestros clínicos han revisado este ejemplo',
+    nothingTitle: 'Todo está publicado',
+    nothingBody: 'Los pacientes siguen este programa tal como está.',
+  },
+});

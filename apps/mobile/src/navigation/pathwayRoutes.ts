@@ -1,0 +1,33 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type {
+  Assessment,
+  ContentItem,
+  Stage,
+  TaskTemplate,
+} from '@mendalong/shared/contracts/pathways';
+import type { Question, Questionnaire } from '@mendalong/shared/contracts/questions';
+
+type OfPathway = { pathwayId: string };
+
+/** A form carries the draft that it was opened on, so a refresh never changes what it saves over. */
+export type PathwayRoutes = {
+  Pathways: undefined;
+  NewPathway: { copyOf?: Draft };
+  PathwayEditor: OfPathway;
+  PathwayStage: OfPathway & { stageId: string };
+  PathwayAssessment: OfPathway & { assessmentId: string };
+  PathwayRules: OfPathway;
+  PathwayPreview: OfPathway;
+  PathwayPublish: OfPathway;
+  PathwayNameForm: { draft: Draft };
+  StageForm: { draft: Draft; stage: Stage };
+  TaskTemplateForm: { draft: Draft; task: TaskTemplate };
+  ArticleForm: { draft: Draft; item: ContentItem };
+  VideoForm: { draft: Draft; item: ContentItem };
+  AssessmentForm: { draft: Draft; assessment: Assessment };
+  QuestionForm: { draft: Draft; assessment: Assessment; question: Question };
+  ConversionForm: { draft: Draft; assessment: Assessment };
+  RuleForm: { draft: Draft; rule: AlertRule };
+  AssessmentTrial: { draft: Draft; assessment: Questionnaire & { assessmentId: string } };
+};

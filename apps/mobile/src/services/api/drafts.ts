@@ -1,0 +1,71 @@
+import {
+  draftSchema,
+  draftSummarySchema,
+  type CreatedPathway,
+  type Draft,
+  type NewPathwayRequest,
+  type PathwayDocument,
+  type PathwayNaming,
+} from '@mendalong/shared/contracts/drafts';
+import { rehearsalSchema, type RuleCondition } from '@mendalong/shared/contracts/rehearsal';
+import { VIDEO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/uploads';
+import type { ApiClient } from './client';
+import { defineQuery, withParams } from './query';
+
+export const draftsQuery = defineQuery({
+  schema: draftSummarySchema.array(),
+  url: () => '/pathways/drafts',
+});
+
+export const draftQuery = defineQuery({
+  schema: draftSchema,
+  url: (pathwayId: string) => `/pathways/${pathwayId}/draft`,
+});
+
+export const rehearsalQuery = defineQuery({
+  schema: rehearsalSchema,
+  url: (pathwayId: string, { watch, operator, threshold }: RuleCondition) =>
+    withParams(`/pathways/${pathwayId}/rehearsal`, { ...watch, operator, threshold }),
+});
+
+export const videoUpload = {
+  url: '/uploads/videos',
+  kind: 'video',
+  limitMegabytes: VIDEO_LIMIT_MEGABYTES,
+} as const;
+
+export function createPathway(api: ApiClient, request: NewPathwayRequest): Promise<CreatedPathway> {
+  return api.post('/pathways', request);
+}
+
+export function duplicatePathway(
+  api: ApiClient,
+  { id }: Draft,
+  naming: PathwayNaming
+): Promise<CreatedPathway> {
+  return api.post(`/pathways/${id}/duplicate`, naming);
+}
+
+export function saveDraft(
+  api: ApiClient,
+  { id, revision }: Draft,
+  { name, treatment, definition }: PathwayDocument
+): Promise<void> {
+  return api.put(`/pathways/${id}/draft`, { revision, name, treatment, definition });
+}
+
+export function discardDraft(api: ApiClient, { id, revision }: Draft): Promise<void> {
+  return api.post(`/pathways/${id}/discard`, { revision });
+}
+
+export function publishDraft(
+  api: ApiClient,
+  { id, revision }: Draft,
+  isReviewed: boolean
+): Promise<void> {
+  return api.post(`/pathways/${id}/publish`, { revision, isReviewed });
+}
+
+export function setRetired(api: ApiClient, { id }: Draft, isRetired: boolean): Promise<void> {
+  return api.put(`/pathways/${id}/retirement`, { isRetired });
+}

@@ -1,0 +1,46 @@
+import { readFile, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import type { Documents } from './documents';
+
+// Phones disagree about the types of caption and JSON files, and would grey out good ones.
+const FILE_TYPES = { video: types.video, image: types.images, text: types.allFiles };
+
+export const nativeDocuments: Documents = {
+  async pick(kind) {
+    try {
+      const [{ uri, size }] = await pick({ type: FILE_TYPES[kind] });
+      return {
+        bytes: size,
+        readText: () => withLocalCopy(uri, (copy) => readFile(copy, 'utf8')),
+        // React Native's networking reads a body of this shape from disk, outside JavaScript.
+        withBody: (send) => withLocalCopy(uri, (copy) => send({ uri: copy })),
+      };
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+      throw error;
+    }
+  },
+};
+
+/** On Android, a file in a cloud drive is a stream of unknown length until it has been copied. */
+async function withLocalCopy<Result>(
+  uri: string,
+  work: (copy: string) => Promise<Result>
+): Promise<Result> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(copy.copyError);
+  try {
+    return await work(copy.localUri);
+  } finally {
+    await unlink(copy.localUri);
+  }
+}

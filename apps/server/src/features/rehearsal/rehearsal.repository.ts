@@ -1,0 +1,110 @@
+import type { MeasurementType, SavedMeasurement } from '@mendalong/shared/contracts/measurements';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import type { DatedAnswers, DayCounts, PastPatient } from './alertDates';
+
+/** Each patient's rows, by enrolment id. */
+type Histories<Row> = Map<string, Row[]>;
+
+@Injectable()
+export class RehearsalRepository {
+  /** Ids are random, so the first few by id are a fair sample, and the same one each time. */
+  sample(
+    db: Queryable,
+    pathwayId: string,
+    { now, days, size }: { now: Date; days: number; size: number }
+  ): Promise<(PastPatient & { total: number })[]> {
+    return db.rows(
+      `select enrolment.id as "enrolmentId", enrolment.total,
+              today - $3::integer + 1 as "firstDate",
+              least(today, (discharged_at at time zone time_zone)::date) as "lastDate",
+              (select through from excused_readings where enrolment_id = enrolment.id) as "excusedThrough"
+       from pathways pathway
+       join providers provider on provider.id = pathway.provider_id
+       cross join lateral cast($2::timestamptz at time zone time_zone as date) as today
+       cross join (
+         select id, discharged_at, count(*) over () as total
+         from enrolments
+         where pathway_id = $1 and joined_at is not null
+           and (discharged_at is null or discharged_at > $2::timestamptz - make_interval(days => $3))
+         order by id limit $4
+       ) enrolment
+       where pathway.id = $1`,
+      [pathwayId, now, days, size]
+    );
+  }
+
+  responses(
+    db: Queryable,
+    enrolmentIds: string[],
+    since: string,
+    assessmentId: string
+  ): Promise<Histories<DatedAnswers>> {
+    return byEnrolment(
+      db,
+      `select enrolment_id as id, json_agg(json_build_object('date', date, 'answers', answers)) as rows
+       from assessment_responses
+       join enrolment_states on "enrolmentId" = enrolment_id
+       cross join lateral cast(submitted_at at time zone "timeZone" as date) as date
+       where enrolment_id = any($1) and date >= $2 and assessment_id = $3
+       group by enrolment_id`,
+      [enrolmentIds, since, assessmentId]
+    );
+  }
+
+  measurements(
+    db: Queryable,
+    enrolmentIds: string[],
+    since: string,
+    type: MeasurementType
+  ): Promise<Histories<SavedMeasurement>> {
+    return byEnrolment(
+      db,
+      `select enrolment_id as id, json_agg(entry) as rows from measurement_history
+       where enrolment_id = any($1) and date >= $2 and type = $3
+       group by enrolment_id`,
+      [enrolmentIds, since, type]
+    );
+  }
+
+  readingDates(
+    db: Queryable,
+    enrolmentIds: string[],
+    since: string,
+    type: MeasurementType
+  ): Promise<Histories<string>> {
+    return byEnrolment(
+      db,
+      `select enrolment_id as id, json_agg(distinct date) as rows from measurements
+       where enrolment_id = any($1) and date >= $2 and type = $3 and not is_deleted
+       group by enrolment_id`,
+      [enrolmentIds, since, type]
+    );
+  }
+
+  taskCounts(db: Queryable, enrolmentIds: string[], since: string): Promise<Histories<DayCounts>> {
+    return byEnrolment(
+      db,
+      `select id, json_agg(day) as rows
+       from (
+         select enrolment_id as id, due_date as date,
+                count(*) filter (where state = 'done') as done,
+                count(*) filter (where state = 'skipped') as skipped,
+                count(*) filter (where state = 'missed') as missed
+         from task_instances where enrolment_id = any($1) and due_date >= $2
+         group by enrolment_id, due_date
+       ) as day
+       group by id`,
+      [enrolmentIds, since]
+    );
+  }
+}
+
+async function byEnrolment<Row>(
+  db: Queryable,
+  sql: string,
+  values: unknown[]
+): Promise<Histories<Row>> {
+  const histories = await db.rows<{ id: string; rows: Row[] }>(sql, values);
+  return new Map(histories.map(({ id, rows }) => [id, rows]));
+}
