@@ -26,7 +26,11 @@ export async function logPastReadings(members: Map<DemoPatient, Member>): Promis
 }
 
 /** Steps and sleep drop with the operation on day 1, and recover over the following weeks. */
-function entriesOfDay({ name, diligence }: DemoPatient, stageDay: number, midnight: number): MeasurementFields[] {
+function entriesOfDay(
+  { name, diligence }: DemoPatient,
+  stageDay: number,
+  midnight: number
+): MeasurementFields[] {
   const at = (hour: number): string => new Date(midnight + hour * HOUR_MS).toISOString();
   const around = (middle: number, spread: number): number =>
     middle + spread * (2 * chance(name, stageDay, spread) - 1);
@@ -34,12 +38,32 @@ function entriesOfDay({ name, diligence }: DemoPatient, stageDay: number, midnig
   const hoursAsleep = Math.round(4 * around(7.5 - 2 * soreness, 0.7)) / 4;
 
   const entries: MeasurementFields[] = [
-    { type: 'steps', value: Math.round(around(4800 - 4200 * soreness, 350)), start: at(1), source: 'health_store' },
-    { type: 'sleep', value: hoursAsleep, start: at(7 - hoursAsleep), end: at(7), quality: Math.round(4 - 2 * soreness) },
+    {
+      type: 'steps',
+      value: Math.round(around(4800 - 4200 * soreness, 350)),
+      start: at(1),
+      source: 'health_store',
+    },
+    {
+      type: 'sleep',
+      value: hoursAsleep,
+      start: at(7 - hoursAsleep),
+      end: at(7),
+      quality: Math.round(4 - 2 * soreness),
+    },
     { type: 'heart_rate', value: Math.round(around(70 + 12 * soreness, 5)), start: at(8) },
     { type: 'heart_rate', value: Math.round(around(78 + 12 * soreness, 6)), start: at(18) },
-    { type: 'blood_pressure', value: Math.round(around(132, 10)), value2: Math.round(around(81, 4)), start: at(8.25) },
-    { type: 'weight', value: roundTo(around(64 + 24 * chance(name) + soreness, 0.3), 1), start: at(7.5) },
+    {
+      type: 'blood_pressure',
+      value: Math.round(around(132, 10)),
+      value2: Math.round(around(81, 4)),
+      start: at(8.25),
+    },
+    {
+      type: 'weight',
+      value: roundTo(around(64 + 24 * chance(name) + soreness, 0.3), 1),
+      start: at(7.5),
+    },
   ];
   return entries.filter(({ type }) => chance(name, stageDay, type) < diligence);
 }

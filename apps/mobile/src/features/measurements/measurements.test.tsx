@@ -1,0 +1,207 @@
+import { historyOf, log } from '@mendalong/server/dev/people/readings';
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { pathwayWatching, weightGainRule } from '@mendalong/server/dev/testing/readingRules';
+import { screen, waitFor } from '@testing-library/react-native';
+import { choose, press, tick, type } from '../../../dev/testing/actions';
+import { openLogEntry } from '../../../dev/testing/logEntry';
+import { newPhone, openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+const yesterdaysWeight = { type: 'weight', value: 70, start: '2027-02-28T12:00:00Z' };
+
+async function joinedPatient() {
+  const clinic = await openClinic(server, { pathway: pathwayWatching(weightGainRule) });
+  const patient = await clinic.patient();
+  await server.sql(`update users set weight_unit = 'kg'`);
+  return { clinic, patient };
+}
+
+async function save(label, text) {
+  await type(label, text);
+  await press('Save entry');
+}
+
+function expectHistory(patient, entries) {
+  return waitFor(async () => expect(await historyOf(patient, patient)).toMatchObject(entries));
+}
+
+/** What a screen reader says of a chart. */
+async function summaryOf(title) {
+  return (await screen.findByRole('img', { name: new RegExp(`^Chart of ${title}`) })).props[
+    'aria-label'
+  ];
+}
+
+describe('Log Entry', () => {
+  it('Decimal commas: saves a weight of 71,4 as 71.4', async () => {
+    const { patient } = await joinedPatient();
+    await openLogEntry(server, patient, 'Weight');
+
+    await save('Weight (kg)', '71,4');
+
+    await expectHistory(patient, [{ value: 71.4 }]);
+  });
+
+  it('Decimal commas: takes a glucose of 5,6 in the patient’s mmol/L', async () => {
+    const { patient } = await joinedPatient();
+    await server.sql(`update users set glucose_unit = 'mmol/L'`);
+    await openLogEntry(server, patient, 'Glucose');
+
+    await save('Glucose (mmol/L)', '5,6');
+
+    expect(await screen.findByText('5.6 mmol/L')).toBeOnTheScreen();
+    await expectHistory(patient, [{ value: expect.closeTo(100.9, 1) }]);
+  });
+
+  it('advises on a weight gain with no signal, and says that the care team lacks it', async () => {
+    const { patient } = await joinedPatient();
+    await log(patient, yesterdaysWeight);
+    const phone = await openLogEntry(server, patient, 'Weight');
+    await phone.setReception('none');
+
+    await save('Weight (kg)', '72.5');
+
+    expect(await screen.findByText(weightGainRule.advice)).toBeOnTheScreen();
+    expect(screen.getByText(/not a diagnosis/)).toBeOnTheScreen();
+    expect(screen.getByText(/has not received this yet/)).toBeOnTheScreen();
+  });
+
+  it('lets the patient tell the care team of a heart rate outside the limits', async () => {
+    const { clinic, patient } = await joinedPatient();
+    await openLogEntry(server, patient, 'Heart rate');
+    await save('Heart rate (bpm)', '22');
+
+    await press('Tell my care team');
+    await screen.findByText('Your care team has been sent this reading.');
+
+    expect(await clinic.nurse.alertsOf(patient)).toMatchObject([
+      { rule: { severity: 'high' }, breaches: [{ value: 22 }] },
+    ]);
+  });
+
+  it('edits an entry in place', async () => {
+    const { patient } = await joinedPatient();
+    await log(patient, yesterdaysWeight);
+    await openLogEntry(server, patient, 'Weight');
+
+    await press(/^70 kg/);
+    await screen.findByText('Save changes');
+    await type('Weight (kg)', '70.6');
+    await press('Save changes');
+
+    expect(await screen.findByText('70.6 kg')).toBeOnTheScreen();
+    await expectHistory(patient, [{ value: 70.6, date: '2027-02-28' }]);
+  });
+
+  it('keeps the hours of an imported night when its quality is rated', async () => {
+    const { patient } = await joinedPatient();
+    const night = { start: '2027-03-01T03:00:00Z', end: '2027-03-01T12:00:00Z' };
+    await log(patient, { type: 'sleep', value: 7.5, source: 'health_store', ...night });
+    await openLogEntry(server, patient, 'Sleep');
+
+    await press(/^7 h 30 min/);
+    await screen.findByText('Save changes');
+    await choose('4');
+    await press('Save changes');
+
+    await expectHistory(patient, [{ value: 7.5, quality: 4 }]);
+  });
+});
+
+describe('Progress', () => {
+  it('says "No entries yet." to a new patient', async () => {
+    const { patient } = await joinedPatient();
+    await openApp(server, patient);
+
+    await press(/^Progress/);
+
+    expect(await screen.findByText('No entries yet.')).toBeOnTheScreen();
+  });
+
+  it('drops a reading that was deleted with no signal, after a cold start too', async () => {
+    const { patient } = await joinedPatient();
+    await log(patient, yesterdaysWeight, { type: 'weight', value: 17 });
+    const phone = await openLogEntry(server, patient, 'Weight');
+    await phone.setReception('none');
+    await press(/^17 kg/);
+    await press('Delete entry');
+    await press('Delete');
+    await screen.findByText('Deleted: 17 kg');
+
+    phone.relaunch();
+    await press(/^Progress/);
+
+    expect(await summaryOf('Weight')).toContain('lowest 70 kg');
+  });
+
+  it('counts a tick that is still waiting to be sent', async () => {
+    const phone = await openApp(server, await (await openClinic(server)).patient());
+    await waitFor(() =>
+      expect(Object.keys(phone.device.storage.items).join()).toContain('/progress')
+    );
+    await screen.findByText('Ankle pumps');
+    await phone.setReception('none');
+
+    await tick('Ankle pumps');
+    await press(/^Progress/);
+
+    expect(await summaryOf('Tasks completed')).toContain('Latest 50%');
+  });
+
+  it('offers no Log Entry to a carer without task permission', async () => {
+    const { clinic, patient } = await joinedPatient();
+    await log(patient, yesterdaysWeight);
+    await openApp(server, await clinic.carer(patient));
+
+    await press(/^Progress/);
+    await summaryOf('Weight');
+
+    expect(screen.queryByText('Log an entry')).toBeNull();
+  });
+});
+
+it('stores a threshold that a nurse types in pounds as kilograms', async () => {
+  const { clinic, patient } = await joinedPatient();
+  await server.sql(`update users set weight_unit = 'lb'`);
+  await openApp(server, clinic.nurse);
+  await press(/Margaret Okafor/);
+  await press('Alert thresholds');
+  await press('Weight rises by more than 4.4 lb within 3 days');
+
+  await type('Threshold (lb)', '3');
+  await press('Save threshold');
+  await screen.findByText('Threshold saved');
+
+  expect((await patient.today()).rules[0].threshold).toBeCloseTo(1.361, 3);
+});
+
+it('drains 5,000 waiting entries in 50 batches', async () => {
+  const { patient } = await joinedPatient();
+  const phone = await newPhone(server, patient);
+  const { outbox, sender } = await phone.openStores();
+  const pulse = {
+    kind: 'measurement',
+    enrolmentId: patient.enrolmentId,
+    type: 'heart_rate',
+    value: 70,
+    start: '2027-03-01T12:00:00Z',
+    date: '2027-03-01',
+    source: 'device',
+  };
+  await outbox
+    .getState()
+    .addAll(
+      Array.from({ length: 5000 }, () => ({
+        title: 'Pulse',
+        draft: { ...pulse, id: phone.device.crypto.newId() },
+      }))
+    );
+
+  const stop = sender.start();
+  await sender.sendNow();
+  stop();
+
+  expect(phone.signal.requests.filter((request) => request === 'POST /sync')).toHaveLength(50);
+  expect(await server.sql('select count(*) from measurements')).toEqual([{ count: 5000 }]);
+});

@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+import { evenPeriods, summaryOfValue, withValuesAdded } from './points';
+
+function point(date, value, days = 1) {
+  return { date, days, ...summaryOfValue(value) };
+}
+
+it('leaves a gap for each day with no value', () => {
+  const periods = evenPeriods(
+    [point('2027-03-01', 70), point('2027-03-04', 71)],
+    '2027-03-01',
+    '2027-03-05'
+  );
+
+  expect(periods.map(({ summary }) => summary?.mean)).toEqual([
+    70,
+    undefined,
+    undefined,
+    71,
+    undefined,
+  ]);
+});
+
+it('groups recent days as coarsely as the old ones, and keeps their extremes', () => {
+  const points = [point('2027-03-01', 70, 2), point('2027-03-03', 60), point('2027-03-04', 180)];
+
+  const [, recent] = evenPeriods(points, '2027-03-01', '2027-03-04');
+
+  expect(recent).toMatchObject({ date: '2027-03-03', summary: { low: 60, mean: 120, high: 180 } });
+});
+
+it('weighs a value that is added to a day against all that the day had', () => {
+  const [day] = withValuesAdded([{ ...point('2027-03-01', 70), count: 3 }], '2027-03-01', [90]);
+
+  expect(day).toMatchObject({ count: 4, mean: 75, last: 90 });
+});
