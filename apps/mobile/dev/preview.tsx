@@ -20,6 +20,9 @@ import { StandInVideoFiles } from './standIns/videoFiles';
 // Browser tests point each tab at a server of their own.
 const apiUrl = sessionStorage.getItem('apiUrl') ?? 'http://localhost:3000';
 
+// Links in messages lead to the preview, but this one is a page of the server's.
+if (location.pathname.startsWith('/keep-account/')) location.replace(apiUrl + location.pathname);
+
 const notifications = new StandInNotifications();
 
 // Each browser tab is a phone of its own, so a nurse and a patient can be open side by side.

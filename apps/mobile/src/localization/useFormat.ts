@@ -6,6 +6,8 @@ export interface Format {
   locale: string;
   /** Apr 17, 1952 */
   date: (calendarDate: string) => string;
+  /** The same, for the day on which an instant falls. */
+  dateOf: (instant: string) => string;
   /** Mar 1 */
   dayAndMonth: (calendarDate: string) => string;
   /** Monday, March 1 */
@@ -49,6 +51,7 @@ export function createFormat(locale: string, t: TFunction): Format {
   return {
     locale,
     date: (calendarDate) => dates.format(dateAtNoon(calendarDate)),
+    dateOf: (instant) => dates.format(new Date(instant)),
     dayAndMonth: (calendarDate) => daysAndMonths.format(dateAtNoon(calendarDate)),
     weekday: (calendarDate) => weekdays.format(dateAtNoon(calendarDate)),
     dateTime: (instant) => dateTimes.format(new Date(instant)),

@@ -14,6 +14,7 @@ import { TaskDetailScreen } from '../features/tasks/screens/TaskDetailScreen';
 import { UpdateThreadScreen } from '../features/updates/screens/UpdateThreadScreen';
 import { SpaceContext } from '../store/hooks';
 import { useOfflineCopies } from '../store/useOfflineCopies';
+import { accountScreens } from './accountScreens';
 import { underHeaderLayout } from './layouts';
 import { MemberTabs } from './MemberTabs';
 import { useStackOptions } from './options';
@@ -81,6 +82,7 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             options={{ title: t('circle.title') }}
           />
         </Stack.Group>
+        {accountScreens(t)}
       </Stack.Navigator>
     </SpaceContext>
   );

@@ -15,6 +15,7 @@ import { SmsSignInScreen } from '../features/signIn/screens/SmsSignInScreen';
 import { StartScreen } from '../features/start/screens/StartScreen';
 import { ProfileContext, useSession } from '../store/hooks';
 import { currentSpace, type Session } from '../store/session';
+import { accountScreens } from './accountScreens';
 import { headerlessLayout, underHeaderLayout } from './layouts';
 import { MemberNavigator } from './MemberNavigator';
 import { navigationTheme, useStackOptions } from './options';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
   const inviteCode = useSession((session) => session.inviteCode);
   const area = useSession(areaFor);
   const space = useSession(currentSpace);
+  const hasNoAccountTab = area === 'consent' || (area === 'member' && !space);
 
   if (!isRestored) return <StartScreen />;
   return (
@@ -91,6 +93,7 @@ export function RootNavigator(): ReactElement {
               options={{ headerShown: true, title: t('join.title') }}
             />
           )}
+          {hasNoAccountTab && <Stack.Group navigationKey={area}>{accountScreens(t)}</Stack.Group>}
         </Stack.Navigator>
       </NavigationContainer>
     </ProfileContext>

@@ -15,9 +15,12 @@ import { PatientProgressScreen } from '../features/progress/screens/PatientProgr
 import { PatientThresholdsScreen } from '../features/thresholds/screens/PatientThresholdsScreen';
 import { PatientThreadScreen } from '../features/updates/screens/PatientThreadScreen';
 import { PatientUpdatesScreen } from '../features/updates/screens/PatientUpdatesScreen';
+import { useProfile } from '../store/hooks';
+import { accountScreens } from './accountScreens';
 import { underHeaderLayout } from './layouts';
 import { useStackOptions } from './options';
 import { pathwayScreens } from './pathwayScreens';
+import { peopleScreens } from './peopleScreens';
 import type { StaffRoutes } from './routes';
 import { StaffTabs } from './StaffTabs';
 
@@ -25,6 +28,7 @@ const Stack = createNativeStackNavigator<StaffRoutes>();
 
 export function StaffNavigator(): ReactElement {
   const { t } = useTranslation();
+  const { user } = useProfile();
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="StaffTabs" component={StaffTabs} options={{ headerShown: false }} />
@@ -101,6 +105,8 @@ export function StaffNavigator(): ReactElement {
         />
         {pathwayScreens(Stack, t)}
       </Stack.Group>
+      {user.role === 'admin' && peopleScreens(t)}
+      {accountScreens(t)}
     </Stack.Navigator>
   );
 }

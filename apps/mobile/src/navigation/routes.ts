@@ -4,6 +4,7 @@ import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { AuditLogParams } from '../features/audit/screens/AuditLogScreen';
 import type { PathwayRoutes } from './pathwayRoutes';
 
 type OfPatient = { enrolmentId: string };
@@ -78,7 +79,7 @@ export type StaffRoutes = PathwayRoutes & {
   InviteStaff: undefined;
   DeletionRequests: undefined;
   AuditSearch: undefined;
-  AuditLog: { name: string; filter: { patientId: string } | { actorId: string } };
+  AuditLog: AuditLogParams;
 };
 
 // Types `useNavigation` in every feature, none of which may import from this folder.

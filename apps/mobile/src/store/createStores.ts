@@ -12,7 +12,7 @@ import { OutboxSender } from './outboxSender';
 import { createSessionStore, type SessionStore } from './session';
 
 // A space that is archived, or whose patient has asked for deletion, answers `not_found`.
-const PROFILE_MAY_HAVE_CHANGED = ['consent_needed', 'access_revoked', 'not_found'];
+const PROFILE_MAY_HAVE_CHANGED = ['consent_needed', 'access_revoked', 'not_allowed', 'not_found'];
 
 export interface Stores {
   device: DeviceServices;

@@ -29,6 +29,8 @@ export interface Session {
   /** The user's own choice, or the phone's while nobody is signed in. */
   language: Language;
   hasExpired: boolean;
+  /** When the data of whoever has just asked for deletion on this phone will be erased. */
+  purgeAt: string | null;
   chosenSpaceId: string | null;
   /** Spaces that a carer can no longer enter, until they have been told. */
   lostSpaces: LostSpace[];
@@ -46,6 +48,7 @@ export interface Session {
   dismissLostSpace: () => void;
   end: () => Promise<void>;
   expire: () => Promise<void>;
+  noteDeletion: (purgeAt: string) => void;
   openLink: (url: string) => void;
   setInviteCode: (inviteCode: string | null) => void;
   holdInvite: (provenInvite: ProvenInvite) => void;
@@ -88,6 +91,7 @@ export function createSessionStore(
     profile: null,
     language: languageOf(system.locale),
     hasExpired: false,
+    purgeAt: null,
     chosenSpaceId: null,
     lostSpaces: [],
     inviteCode: null,
@@ -115,7 +119,13 @@ export function createSessionStore(
       await belongings.open(profile.user.id);
       // Either an open invite has just been redeemed, or one may have waited for this sign-in.
       const provenInvite = get().inviteCode === null ? get().provenInvite : null;
-      set({ profile, hasExpired: false, provenInvite, inviteCode: provenInvite?.code ?? null });
+      set({
+        profile,
+        hasExpired: false,
+        purgeAt: null,
+        provenInvite,
+        inviteCode: provenInvite?.code ?? null,
+      });
     },
 
     async refreshProfile() {
@@ -164,6 +174,8 @@ export function createSessionStore(
       set({ hasExpired: true });
       return get().end();
     },
+
+    noteDeletion: (purgeAt) => set({ purgeAt, hasExpired: false }),
 
     openLink(url) {
       const inviteCode = /\/join\/([\w-]+)/.exec(url)?.[1];

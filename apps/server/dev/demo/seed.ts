@@ -7,6 +7,7 @@ import { inviteCodeIn, redeem } from '../people/invitee';
 import type { Member } from '../people/member';
 import { StaffMember } from '../people/staffMember';
 import { DEMO_TIME_ZONE, foundDemoClinic } from './clinic';
+import { addComingsAndGoings } from './comingsAndGoings';
 import { readLibraries } from './library';
 import { liveOneDay } from './liveOneDay';
 import { DEMO_PASSWORD, demoNurse } from './logins';
@@ -60,6 +61,7 @@ async function liveHistory(server: DevServer, pathwayId: string): Promise<void> 
     if (daysAgo === 0) await readLibraries(nurse, members);
   }
   await logPastReadings(members);
+  await addComingsAndGoings(server, [...members.values()]);
 }
 
 function enrolledDaysAgo({ stageDay }: DemoPatient): number {

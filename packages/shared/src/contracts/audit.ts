@@ -19,6 +19,7 @@ export const auditSubjectSchema = z.enum([
   'plan',
   'progress',
   'readings',
+  'replies',
   'tasks',
   'thresholds',
   'updates',

@@ -1,8 +1,7 @@
 import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useSearchWords } from '../../components/ui/useSearchWords';
 import { useProfile } from '../../store/hooks';
-
-const TYPING_PAUSE_MS = 250;
 
 export interface FilterControls {
   filter: DashboardFilter;
@@ -16,26 +15,20 @@ export interface FilterControls {
 
 export function useDashboardFilter(): FilterControls {
   const { role } = useProfile().user;
-  const [filter, setFilter] = useState<DashboardFilter>({
+  const [chosen, setChosen] = useState<DashboardFilter>({
     scope: role === 'admin' ? 'all' : 'mine',
   });
   const [typed, setTyped] = useState('');
-
-  useEffect(() => {
-    const search = typed.trim() || undefined;
-    if (search === filter.search) return undefined;
-    const timer = setTimeout(() => setFilter({ ...filter, search }), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [filter, typed]);
+  const filter = { ...chosen, search: useSearchWords(typed) || undefined };
 
   return {
     filter: showsTiles(filter) ? filter : { ...filter, tile: undefined },
     typed,
     setTyped,
-    change: (change) => setFilter({ ...filter, ...change }),
+    change: (change) => setChosen({ ...chosen, ...change }),
     clear: () => {
       setTyped('');
-      setFilter({ scope: filter.scope });
+      setChosen({ scope: filter.scope });
     },
   };
 }

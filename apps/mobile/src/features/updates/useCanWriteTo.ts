@@ -3,5 +3,6 @@ import { useKeptData } from '../../store/useServerData';
 
 /** Whether to offer staff a way to write to this patient. The server enforces the same. */
 export function useCanWriteTo(enrolmentId: string): boolean {
-  return useKeptData(patientDetailQuery(enrolmentId)).data?.status !== 'discharged';
+  const patient = useKeptData(patientDetailQuery(enrolmentId)).data;
+  return patient?.status !== 'discharged' && !patient?.purgeAt;
 }

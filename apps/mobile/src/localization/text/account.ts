@@ -4,6 +4,7 @@ export const account = translated({
   en: {
     title: 'Account',
     profile: 'Profile',
+    roles: { patient: 'Patient', carer: 'Family or carer', staff: 'Staff', admin: 'Administrator' },
     care: 'Your care',
     work: 'At work',
     settings: 'Settings',
@@ -37,6 +38,12 @@ export const account = translated({
   es: {
     title: 'Cuenta',
     profile: 'Perfil',
+    roles: {
+      patient: 'Paciente',
+      carer: 'Familiar o cuidador',
+      staff: 'Personal',
+      admin: 'Administrador',
+    },
     care: 'Su atención',
     work: 'En el trabajo',
     settings: 'Ajustes',

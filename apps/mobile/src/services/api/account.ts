@@ -1,6 +1,33 @@
-import type { Preferences } from '@mendalong/shared/contracts/account';
+import type {
+  AddressChange,
+  AddressChangeReply,
+  AddressProof,
+  NameChange,
+  PasswordChange,
+  Preferences,
+} from '@mendalong/shared/contracts/account';
 import type { ApiClient } from './client';
 
 export function savePreferences(api: ApiClient, preferences: Preferences): Promise<void> {
   return api.put('/account/preferences', preferences);
+}
+
+export function changeName(api: ApiClient, change: NameChange): Promise<void> {
+  return api.put('/account/name', change);
+}
+
+export function changeAddress(api: ApiClient, change: AddressChange): Promise<AddressChangeReply> {
+  return api.post('/account/address', change);
+}
+
+export function confirmAddress(api: ApiClient, proof: AddressProof): Promise<void> {
+  return api.post('/account/address/confirm', proof);
+}
+
+export function changePassword(api: ApiClient, change: PasswordChange): Promise<void> {
+  return api.post('/account/password', change);
+}
+
+export function endAllSessions(api: ApiClient): Promise<void> {
+  return api.delete('/account/sessions');
 }

@@ -16,8 +16,8 @@ import { SpacesRepository } from './spaces.repository';
 
 const SHIFT_MS = 12 * HOUR_MS;
 
-/** An alert that was raised before a deletion request still needs someone to answer it. */
-const OPEN_UNTIL_PURGE: AuditSubject[] = ['alerts', 'assignment'];
+/** What was raised or asked before a deletion request still needs someone to close it. */
+const OPEN_UNTIL_PURGE: AuditSubject[] = ['alerts', 'assignment', 'education', 'replies'];
 
 /**
  * The one way into a patient's record. It checks that the user belongs there, brings the plan up

@@ -46,7 +46,7 @@ export class StaffController {
     @CurrentUser() admin: SignedInUser,
     @Body({ schema: staffInviteSchema }) request: StaffInvite
   ): Promise<StaffInvited> {
-    return this.staff.invite(admin, request);
+    return this.staff.invite(admin.providerId, request);
   }
 
   @Get(':staffId')

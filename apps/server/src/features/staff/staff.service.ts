@@ -47,7 +47,7 @@ export class StaffService {
     };
   }
 
-  invite({ providerId }: SignedInUser, request: StaffInvite): Promise<StaffInvited> {
+  invite(providerId: string, request: StaffInvite): Promise<StaffInvited> {
     if (new Date(request.dateOfBirth) > this.clock.now()) {
       throw InvalidInput.at('dateOfBirth', 'dateImplausible');
     }

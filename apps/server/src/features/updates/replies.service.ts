@@ -58,7 +58,7 @@ export class RepliesService {
 
   /** For a thank-you, or a question that was answered on the phone. */
   markAnswered(staff: SignedInUser, enrolmentId: string, replyId: string): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'updates', async (tx) => {
+    return this.spaces.change(staff, enrolmentId, 'replies', async (tx) => {
       await this.replies.markAnswered(tx, await this.requireReply(tx, enrolmentId, replyId));
       await this.live.refreshStaff(tx, staff.providerId);
     });

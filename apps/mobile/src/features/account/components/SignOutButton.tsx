@@ -6,17 +6,18 @@ import { logOut } from '../../../services/api/auth';
 import { useStores } from '../../../store/hooks';
 import { isUnsent } from '../../../store/outboxEntry';
 import { useAction } from '../../../store/useAction';
+import { leavePhone } from '../leavePhone';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const { api, outbox, sender, session } = useStores();
+  const stores = useStores();
+  const { api, outbox, sender } = stores;
   const [unsentCount, setUnsentCount] = useState(0);
 
   async function signOut(): Promise<void> {
-    await outbox.getState().remove(outbox.getState().entries);
     // With no signal, the phone forgets the token and the server lets it expire.
     logOut(api).catch(() => undefined);
-    await session.getState().end();
+    await leavePhone(stores);
   }
 
   const sendThenSignOut = useAction(async () => {

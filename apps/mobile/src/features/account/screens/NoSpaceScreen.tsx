@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { useSession } from '../../../store/hooks';
+import { InviteCodeRow } from '../../join/components/InviteCodeRow';
+import { LanguageRow } from '../components/LanguageRow';
+import { PrivacyRows } from '../components/PrivacyRows';
+import { ProfileCard } from '../components/ProfileCard';
+import { SecurityRows } from '../components/SecurityRows';
 import { SignOutButton } from '../components/SignOutButton';
+import { UnitsRow } from '../components/UnitsRow';
 
 export function NoSpaceScreen(): ReactElement {
   const { t } = useTranslation();
@@ -15,6 +22,16 @@ export function NoSpaceScreen(): ReactElement {
         title={t('account.noSpaceTitle')}
         body={t('account.noSpaceBody')}
       />
+      <RowGroup>
+        <InviteCodeRow />
+      </RowGroup>
+      <ProfileCard />
+      <RowGroup label={t('account.settings')}>
+        <LanguageRow />
+        <UnitsRow />
+      </RowGroup>
+      <SecurityRows />
+      <PrivacyRows />
       <SignOutButton />
     </Screen>
   );

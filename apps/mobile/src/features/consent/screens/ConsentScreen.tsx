@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
 import { Masthead } from '../../../components/ui/Masthead';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
@@ -14,6 +16,7 @@ import { TermsCards } from '../components/TermsCards';
 
 export function ConsentScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { api, sender } = useStores();
   const { provider } = useProfile();
   const refreshProfile = useSession((session) => session.refreshProfile);
@@ -39,6 +42,12 @@ export function ConsentScreen(): ReactElement {
       />
       {terms.data ? <TermsCards wording={terms.data} /> : <Pending source={terms} />}
       <SignOutButton />
+      <Button
+        variant="plain"
+        tone="error"
+        label={t('account.requestDeletion')}
+        onPress={() => navigation.navigate('RequestDeletion')}
+      />
     </Screen>
   );
 }

@@ -8,6 +8,10 @@ import { useFormat } from '../../../localization/useFormat';
 export function PlanNotices({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  if (patient.purgeAt !== null) {
+    const date = format.dateOf(patient.purgeAt);
+    return <Notice tone="warning" message={t('deletion.patientNotice', { date })} />;
+  }
   if (patient.dischargedOn !== null) {
     return (
       <Notice

@@ -41,7 +41,7 @@ export function PatientDetailScreen({
       )}
       <UnansweredReplies enrolmentId={enrolmentId} />
       <RecordLinks enrolmentId={enrolmentId} />
-      <PatientActions patient={patient} />
+      {patient.purgeAt === null && <PatientActions patient={patient} />}
     </Screen>
   );
 }

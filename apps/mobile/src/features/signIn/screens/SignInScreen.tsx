@@ -16,6 +16,7 @@ import { Text } from '../../../components/ui/Text';
 import { logIn, signInOptionsQuery } from '../../../services/api/auth';
 import { useSession } from '../../../store/hooks';
 import { useServerData } from '../../../store/useServerData';
+import { FarewellNotice } from '../../deletion/components/FarewellNotice';
 import { useSignIn } from '../useSignIn';
 
 export function SignInScreen(): ReactElement {
@@ -38,6 +39,7 @@ export function SignInScreen(): ReactElement {
         title={t('signIn.welcome')}
         subtitle={t('signIn.tagline')}
       />
+      <FarewellNotice />
       {hasExpired && <Notice tone="info" message={t('signIn.expired')} />}
       {invite && <Notice tone="info" message={t('signIn.inviteWaiting')} />}
       <FormText

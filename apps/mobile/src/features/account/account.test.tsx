@@ -1,0 +1,104 @@
+import { signIn } from '@mendalong/server/dev/people/client';
+import { latestCodeIn } from '@mendalong/server/dev/people/codes';
+import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { screen } from '@testing-library/react-native';
+import { choose, press, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+async function openAccount() {
+  const patient = await (await openClinic(server)).patient();
+  const phone = await openApp(server, patient);
+  await press('Account');
+  return { patient, phone };
+}
+
+it('speaks Spanish as soon as it is chosen', async () => {
+  await openAccount();
+
+  await press('Language');
+  await choose('Español');
+  await press('Save');
+  await press('Condiciones aceptadas');
+
+  expect(await screen.findByText(/^Aceptó esta versión el 1 mar 2027/)).toBeOnTheScreen();
+});
+
+it('keeps the new password in its field when the current one is mistyped', async () => {
+  const { patient } = await openAccount();
+  await press('Change password');
+  await type('Current password', 'a wrong guess');
+  await type('New password', 'copper orchard swallow');
+  await press('Save new password');
+  await screen.findByText('That is not your current password.');
+
+  await type('Current password', PASSWORD);
+  await press('Save new password');
+
+  await screen.findByText('Your password is changed');
+  expect(await signIn(server.url, patient.email, 'copper orchard swallow')).toHaveProperty('token');
+});
+
+it('shows a new phone number once its code has been typed', async () => {
+  const { patient } = await openAccount();
+  await press(patient.email);
+  await press('Phone number');
+  await type('New phone number', '202 555 0142');
+  await type('Current password', PASSWORD);
+  await press('Continue');
+  await screen.findByLabelText('Code');
+
+  await type('Code', latestCodeIn(await server.messagesTo('+12025550142')));
+  await press('Confirm');
+
+  expect(await screen.findByText('(202) 555-0142')).toBeOnTheScreen();
+});
+
+it('returns to Sign in after signing out everywhere', async () => {
+  await openAccount();
+
+  await press('Sign out everywhere');
+  await press('Sign out on every phone');
+
+  expect(await screen.findByText('Welcome to Mendalong')).toBeOnTheScreen();
+});
+
+it('does not present a deletion as requested while there is no signal', async () => {
+  const { phone } = await openAccount();
+  await phone.setReception('none');
+
+  await press('Request data deletion');
+  await press('Request data deletion');
+  await press('Yes, delete my data');
+
+  expect(await screen.findByText(/^We cannot reach the server/)).toBeOnTheScreen();
+});
+
+it('lets someone who will not accept the terms ask for deletion', async () => {
+  const patient = await (await openClinic(server)).patient();
+  await server.sql('delete from consents where user_id = $1', [patient.id]);
+  await openApp(server, patient);
+
+  await press('Request data deletion');
+  await press('Request data deletion');
+  await press('Yes, delete my data');
+
+  expect(await screen.findByText(/^Your account is closed/)).toBeOnTheScreen();
+});
+
+it('shows a patient whose space has been archived who viewed their record', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await clinic.nurse.discharge(patient);
+  await server.advance({ days: 91 });
+  await openApp(server);
+  await type('E-mail or phone number', patient.email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+
+  await press('Who has viewed my record');
+
+  expect(await screen.findByText('Nora Lindqvist')).toBeOnTheScreen();
+});

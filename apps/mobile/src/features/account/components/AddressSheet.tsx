@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addressChangeSchema } from '@mendalong/shared/contracts/account';
+import type { Channel } from '@mendalong/shared/contracts/invites';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
+import { FormText } from '../../../components/ui/formFields';
+import { Sheet } from '../../../components/ui/Sheet';
+import { changeAddress } from '../../../services/api/account';
+import { useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+import { AddressCodeStep } from './AddressCodeStep';
+
+interface Props {
+  channel: Channel;
+  onSaved: () => Promise<void>;
+  onClose: () => void;
+}
+
+export function AddressSheet({ channel, onSaved, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const kind = channel === 'email' ? 'email' : 'tel';
+  const title = t(`profile.address.${channel}`);
+
+  const form = useForm({
+    resolver: zodResolver(addressChangeSchema),
+    defaultValues: { channel, address: '', currentPassword: '' },
+  });
+  const submit = useSubmit(form, async (change) => {
+    const { outcome } = await changeAddress(api, change);
+    if (outcome === 'saved') await onSaved();
+    else setSentTo(change.address);
+  });
+
+  if (sentTo !== null) {
+    return (
+      <Sheet title={title} holdsInput onClose={onClose}>
+        <AddressCodeStep address={sentTo} onConfirmed={onSaved} />
+        <Button variant="plain" label={t('profile.startAgain')} onPress={() => setSentTo(null)} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={title} holdsInput={form.formState.isDirty} onClose={onClose}>
+      <FormText
+        control={form.control}
+        name="address"
+        label={t(`profile.newAddress.${channel}`)}
+        inputMode={kind}
+        autoComplete={kind}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormText
+        control={form.control}
+        name="currentPassword"
+        label={t('profile.currentPassword')}
+        autoComplete="current-password"
+        secureTextEntry
+        onSubmitEditing={() => submit.run()}
+      />
+      <ActionButton label={t('common.continue')} action={submit} />
+    </Sheet>
+  );
+}

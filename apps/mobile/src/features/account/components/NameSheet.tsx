@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { nameChangeSchema } from '@mendalong/shared/contracts/account';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { FormText } from '../../../components/ui/formFields';
+import { Sheet } from '../../../components/ui/Sheet';
+import { changeName } from '../../../services/api/account';
+import { useProfile, useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+
+interface Props {
+  onSaved: () => Promise<void>;
+  onClose: () => void;
+}
+
+export function NameSheet({ onSaved, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const { user } = useProfile();
+
+  const form = useForm({
+    resolver: zodResolver(nameChangeSchema),
+    defaultValues: { name: user.name },
+  });
+  const submit = useSubmit(form, async (change) => {
+    await changeName(api, change);
+    await onSaved();
+  });
+
+  return (
+    <Sheet title={t('profile.name')} holdsInput={form.formState.isDirty} onClose={onClose}>
+      <FormText
+        control={form.control}
+        name="name"
+        label={t('enrol.name')}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        onSubmitEditing={() => submit.run()}
+      />
+      <ActionButton label={t('account.save')} action={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
+import { endAllSessions } from '../../../services/api/account';
+import { useOutbox, useStores } from '../../../store/hooks';
+import { isUnsent } from '../../../store/outboxEntry';
+import { useAction } from '../../../store/useAction';
+import { leavePhone } from '../leavePhone';
+
+export function SignOutEverywhereSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const unsentCount = useOutbox(({ entries }) => entries.filter(isUnsent).length);
+
+  const signOut = useAction(async () => {
+    await stores.sender.sendNow();
+    await endAllSessions(stores.api);
+    await leavePhone(stores);
+  });
+
+  const body = t('account.signOutEverywhereBody');
+  const warning = `${t('account.unsentTitle', { count: unsentCount })}. ${t('account.unsentBody')}`;
+  return (
+    <ConfirmSheet
+      title={t('account.signOutEverywhere')}
+      body={unsentCount > 0 ? `${body}\n\n${warning}` : body}
+      confirmLabel={t('account.signOutEverywhereConfirm')}
+      cancelLabel={t('account.staySignedIn')}
+      action={signOut}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { passwordChangeSchema } from '@mendalong/shared/contracts/account';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { FormText } from '../../../components/ui/formFields';
+import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { useToast } from '../../../components/ui/Toast';
+import { changePassword } from '../../../services/api/account';
+import { useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+
+export function ChangePasswordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { api } = useStores();
+
+  const form = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { currentPassword: '', password: '' },
+  });
+  const submit = useSubmit(form, async (change) => {
+    await changePassword(api, change);
+    showToast(t('profile.passwordChanged'));
+    navigation.goBack();
+  });
+
+  return (
+    <Screen>
+      <Text ink="secondary">{t('profile.passwordIntro')}</Text>
+      <FormText
+        control={form.control}
+        name="currentPassword"
+        label={t('profile.currentPassword')}
+        autoComplete="current-password"
+        secureTextEntry
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormText
+        control={form.control}
+        name="password"
+        label={t('join.newPassword')}
+        hint={t('join.passwordHint')}
+        autoComplete="new-password"
+        secureTextEntry
+        onSubmitEditing={() => submit.run()}
+      />
+      <ActionButton label={t('profile.savePassword')} action={submit} />
+      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+    </Screen>
+  );
+}

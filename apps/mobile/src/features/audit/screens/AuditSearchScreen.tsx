@@ -1,0 +1,71 @@
+import {
+  auditSearchSchema,
+  type AuditedPerson,
+  type AuditSearch,
+} from '@mendalong/shared/contracts/auditLog';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Chips } from '../../../components/ui/Chips';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { Row } from '../../../components/ui/Row';
+import { SearchField } from '../../../components/ui/SearchField';
+import { useSearchWords } from '../../../components/ui/useSearchWords';
+import { useFormat } from '../../../localization/useFormat';
+import { auditedPeopleQuery } from '../../../services/api/auditLog';
+import { usePagedData } from '../../../store/usePagedData';
+
+export function AuditSearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [among, setAmong] = useState<AuditSearch['among']>('patients');
+  const [typed, setTyped] = useState('');
+  const name = useSearchWords(typed);
+
+  const captionOf = ({ dateOfBirth, role }: AuditedPerson): string =>
+    dateOfBirth ? t('audit.born', { date: format.date(dateOfBirth) }) : t(`account.roles.${role}`);
+
+  const header = (
+    <>
+      <Chips
+        label={t('audit.among')}
+        options={auditSearchSchema.shape.among.options.map((value) => ({
+          value,
+          label: t(`audit.groups.${value}`),
+        }))}
+        value={among}
+        onChange={setAmong}
+      />
+      <SearchField label={t('audit.search')} value={typed} onChange={setTyped} />
+    </>
+  );
+
+  return (
+    <ListScreen
+      source={usePagedData(auditedPeopleQuery({ among, name }))}
+      keyOf={(person) => person.id}
+      renderItem={(person) => (
+        <Card>
+          <Row
+            title={person.name}
+            caption={captionOf(person)}
+            onPress={() =>
+              navigation.navigate('AuditLog', { among, personId: person.id, name: person.name })
+            }
+          />
+        </Card>
+      )}
+      header={header}
+      empty={
+        <EmptyState
+          icon="search-outline"
+          title={t('audit.nobodyTitle')}
+          body={t('audit.nobodyBody')}
+        />
+      }
+    />
+  );
+}

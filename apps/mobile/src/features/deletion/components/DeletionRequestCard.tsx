@@ -1,0 +1,61 @@
+import type { DeletionRequest } from '@mendalong/shared/contracts/deletion';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
+import { Fact } from '../../../components/ui/Fact';
+import { Row } from '../../../components/ui/Row';
+import { useToast } from '../../../components/ui/Toast';
+import { useFormat } from '../../../localization/useFormat';
+import { cancelDeletion } from '../../../services/api/deletion';
+import { useCache, useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { AddressFacts } from '../../account/components/AddressFacts';
+
+export function DeletionRequestCard({ request }: { request: DeletionRequest }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const showToast = useToast();
+  const { api } = useStores();
+  const markStale = useCache((cache) => cache.markStale);
+  const [isConfirming, setConfirming] = useState(false);
+  const { name } = request;
+
+  const cancel = useAction(async () => {
+    await cancelDeletion(api, request.id).finally(markStale);
+    setConfirming(false);
+    showToast(t('deletion.cancelled', { name }));
+  });
+
+  return (
+    <Card>
+      <Row
+        icon="trash-outline"
+        tone="warning"
+        title={name}
+        caption={t(`account.roles.${request.role}`)}
+      />
+      <AddressFacts person={request} />
+      <Fact label={t('deletion.requested')} value={format.dateOf(request.requestedAt)} />
+      <Fact label={t('deletion.erased')} value={format.dateOf(request.purgeAt)} />
+      <Button
+        small
+        variant="tinted"
+        icon="arrow-undo-outline"
+        label={t('deletion.cancel')}
+        onPress={() => setConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('deletion.cancelTitle', { name })}
+          body={t('deletion.cancelBody')}
+          confirmLabel={t('deletion.cancelConfirm')}
+          cancelLabel={t('deletion.cancelKeep')}
+          action={cancel}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Card>
+  );
+}

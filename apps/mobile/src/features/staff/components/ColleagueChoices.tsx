@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../../components/ui/Choice';
+import { Stack } from '../../../components/ui/layout';
+import { Pending } from '../../../components/ui/Pending';
+import { colleaguesQuery } from '../../../services/api/colleagues';
+import { useServerData } from '../../../store/useServerData';
+
+interface Props {
+  /** Names the group for screen readers. */
+  label: string;
+  exceptId?: string;
+  value: string | undefined;
+  onChange: (colleagueId: string) => void;
+}
+
+export function ColleagueChoices({ label, exceptId, value, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const colleagues = useServerData(colleaguesQuery());
+  if (!colleagues.data) return <Pending source={colleagues} />;
+
+  const offered = colleagues.data.filter(({ id }) => id !== exceptId);
+  return (
+    <Stack $gap="xs" role="radiogroup" aria-label={label}>
+      {offered.map(({ id, name, isAway }) => (
+        <Choice
+          key={id}
+          role="radio"
+          label={name}
+          caption={isAway ? t('patient.colleagueAway') : undefined}
+          isChosen={id === value}
+          onPress={() => onChange(id)}
+        />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { staffInviteSchema } from '@mendalong/shared/contracts/staff';
+import { languageSchema } from '@mendalong/shared/text/language';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Field } from '../../../components/ui/Field';
+import { FormChips, FormDate, FormText } from '../../../components/ui/formFields';
+import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { Screen } from '../../../components/ui/Screen';
+import { useToast } from '../../../components/ui/Toast';
+import { inviteStaff } from '../../../services/api/staff';
+import { useProfile, useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+import { InviteAddressFields } from '../../enrol/components/InviteAddressFields';
+import { RoleChoices } from '../components/RoleChoices';
+
+const WORKING_AGE_BIRTH_DATE = '1985-01-01';
+
+export function InviteStaffScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const { language } = useProfile().user;
+  const navigation = useNavigation();
+  const showToast = useToast();
+
+  const form = useForm({
+    resolver: zodResolver(staffInviteSchema),
+    defaultValues: {
+      name: '',
+      dateOfBirth: '',
+      role: 'staff',
+      channel: 'email',
+      email: '',
+      phone: '',
+      language,
+    },
+  });
+  const { control } = form;
+  const { field: role } = useController({ control, name: 'role' });
+
+  const submit = useSubmit(form, async (invite) => {
+    const invited = await inviteStaff(api, invite);
+    showToast(t('staff.invited', { name: invite.name }));
+    navigation.dispatch(StackActions.replace('StaffMember', invited));
+  });
+
+  return (
+    <Screen>
+      <FormText
+        control={control}
+        name="name"
+        label={t('enrol.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormDate
+        control={control}
+        name="dateOfBirth"
+        label={t('enrol.dateOfBirth')}
+        hint={t('staff.birthDateHint')}
+        opensAt={WORKING_AGE_BIRTH_DATE}
+      />
+      <Field label={t('staff.role')}>
+        <RoleChoices value={role.value} onChange={role.onChange} />
+      </Field>
+      <FormProvider {...form}>
+        <InviteAddressFields />
+      </FormProvider>
+      <FormChips
+        control={control}
+        name="language"
+        label={t('staff.language')}
+        options={languageSchema.options.map((value) => ({
+          value,
+          label: t(`enrol.languages.${value}`),
+        }))}
+      />
+      <ActionButton label={t('staff.sendInvite')} action={submit} />
+      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Icon } from '../../../components/ui/Icon';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { Touchable } from '../../../components/ui/Touchable';
+import { staffListQuery } from '../../../services/api/staff';
+import { usePagedData } from '../../../store/usePagedData';
+import { StaffHeading } from '../components/StaffHeading';
+
+export function StaffListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const chevron = <Icon name="chevron-forward" ink="caption" size={20} />;
+  return (
+    <ListScreen
+      source={usePagedData(staffListQuery())}
+      keyOf={(member) => member.id}
+      renderItem={(member) => (
+        <Touchable onPress={() => navigation.navigate('StaffMember', { staffId: member.id })}>
+          <Card>
+            <StaffHeading member={member} trailing={chevron} />
+          </Card>
+        </Touchable>
+      )}
+      empty={
+        <EmptyState
+          icon="id-card-outline"
+          title={t('staff.emptyTitle')}
+          body={t('staff.emptyBody')}
+        />
+      }
+      footer={
+        <Button
+          icon="person-add-outline"
+          label={t('staff.invite')}
+          onPress={() => navigation.navigate('InviteStaff')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { PendingScreen, Screen } from '../../../components/ui/Screen';
+import { reactivateStaff, resendStaffInvite, staffDetailQuery } from '../../../services/api/staff';
+import { useServerData } from '../../../store/useServerData';
+import { AddressFacts } from '../../account/components/AddressFacts';
+import { InviteNotice } from '../../enrol/components/InviteNotice';
+import { useConfirmedChange } from '../../patient/useConfirmedChange';
+import { StaffActions } from '../components/StaffActions';
+import { StaffHeading } from '../components/StaffHeading';
+
+export function StaffMemberScreen({ route }: StaticScreenProps<{ staffId: string }>): ReactElement {
+  const { staffId } = route.params;
+  const { t } = useTranslation();
+  const detail = useServerData(staffDetailQuery(staffId));
+  const member = detail.data;
+
+  const resend = useConfirmedChange({
+    send: (api) => resendStaffInvite(api, staffId),
+    doneMessage: t('patient.inviteResent'),
+  });
+  const reactivate = useConfirmedChange({
+    send: (api) => reactivateStaff(api, staffId),
+    doneMessage: t('staff.reactivated'),
+  });
+
+  if (!member) return <PendingScreen source={detail} />;
+  return (
+    <Screen onRefresh={detail.refresh}>
+      {detail.failure !== undefined && (
+        <Notice tone="warning" message={t('common.notRefreshed', { reason: detail.failure })} />
+      )}
+      <Card>
+        <StaffHeading member={member} />
+        <AddressFacts person={member} />
+      </Card>
+      {member.status === 'invited' && member.invite && (
+        <Card>
+          <InviteNotice invite={member.invite} />
+          <ActionButton
+            variant="tinted"
+            icon="mail-outline"
+            label={t('patient.resendInvite')}
+            action={resend}
+          />
+        </Card>
+      )}
+      <StaffActions member={member} />
+      {member.status === 'deactivated' && (
+        <ActionButton variant="tinted" label={t('staff.reactivate')} action={reactivate} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { translated } from '../translated';
+
+export const profile = translated({
+  en: {
+    name: 'Name',
+    address: { email: 'E-mail address', sms: 'Phone number' },
+    newAddress: { email: 'New e-mail address', sms: 'New phone number' },
+    notGiven: 'Not given',
+    intro: 'You sign in with your e-mail address or phone number, and messages are sent there.',
+    codeSent: 'We have sent a 6-digit code to {{address}}. It works for 10 minutes.',
+    code: 'Code',
+    confirm: 'Confirm',
+    startAgain: 'Send another code',
+    saved: 'Your profile is saved',
+    currentPassword: 'Current password',
+    passwordIntro: 'You stay signed in on this phone. Any other phone is signed out.',
+    savePassword: 'Save new password',
+    passwordChanged: 'Your password is changed',
+    acceptedOn: 'You accepted this version on {{date}}.',
+  },
+  es: {
+    name: 'Nombre',
+    address: { email: 'Correo electrónico', sms: 'Número de teléfono' },
+    newAddress: { email: 'Nuevo correo electrónico', sms: 'Nuevo número de teléfono' },
+    notGiven: 'Sin indicar',
+    intro: 'Inicia sesión con su correo o su teléfono, y ahí recibe los mensajes.',
+    codeSent: 'Hemos enviado un código de 6 cifras a {{address}}. Vale durante 10 minutos.',
+    code: 'Código',
+    confirm: 'Confirmar',
+    startAgain: 'Enviar otro código',
+    saved: 'Su perfil se ha guardado',
+    currentPassword: 'Contraseña actual',
+    passwordIntro: 'La sesión sigue abierta en este teléfono y se cierra en cualquier otro.',
+    savePassword: 'Guardar contraseña nueva',
+    passwordChanged: 'Su contraseña ha cambiado',
+    acceptedOn: 'Aceptó esta versión el {{date}}.',
+  },
+});

@@ -1,0 +1,45 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { ChangePasswordScreen } from '../features/account/screens/ChangePasswordScreen';
+import { ProfileScreen } from '../features/account/screens/ProfileScreen';
+import { RecordViewersScreen } from '../features/audit/screens/RecordViewersScreen';
+import { AcceptedTermsScreen } from '../features/consent/screens/AcceptedTermsScreen';
+import { RequestDeletionScreen } from '../features/deletion/screens/RequestDeletionScreen';
+import { underHeaderLayout } from './layouts';
+import type { AccountRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<AccountRoutes>();
+
+/** Every stack behind the sign-in has these, so that nobody is kept from their own account. */
+export function accountScreens(t: TFunction): ReactElement {
+  return (
+    <Stack.Group screenLayout={underHeaderLayout} screenOptions={{ headerShown: true }}>
+      <Stack.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ title: t('account.profile') }}
+      />
+      <Stack.Screen
+        name="ChangePassword"
+        component={ChangePasswordScreen}
+        options={{ title: t('account.changePassword') }}
+      />
+      <Stack.Screen
+        name="AcceptedTerms"
+        component={AcceptedTermsScreen}
+        options={{ title: t('account.terms') }}
+      />
+      <Stack.Screen
+        name="RecordViewers"
+        component={RecordViewersScreen}
+        options={{ title: t('audit.viewersTitle') }}
+      />
+      <Stack.Screen
+        name="RequestDeletion"
+        component={RequestDeletionScreen}
+        options={{ title: t('deletion.title') }}
+      />
+    </Stack.Group>
+  );
+}

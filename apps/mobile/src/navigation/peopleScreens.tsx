@@ -1,0 +1,51 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { AuditLogScreen } from '../features/audit/screens/AuditLogScreen';
+import { AuditSearchScreen } from '../features/audit/screens/AuditSearchScreen';
+import { DeletionRequestsScreen } from '../features/deletion/screens/DeletionRequestsScreen';
+import { InviteStaffScreen } from '../features/staff/screens/InviteStaffScreen';
+import { StaffListScreen } from '../features/staff/screens/StaffListScreen';
+import { StaffMemberScreen } from '../features/staff/screens/StaffMemberScreen';
+import { underHeaderLayout } from './layouts';
+import type { StaffRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StaffRoutes>();
+
+/** An administrator's screens for staff and privacy. */
+export function peopleScreens(t: TFunction): ReactElement {
+  return (
+    <Stack.Group screenLayout={underHeaderLayout}>
+      <Stack.Screen
+        name="StaffList"
+        component={StaffListScreen}
+        options={{ title: t('clinic.staff') }}
+      />
+      <Stack.Screen
+        name="StaffMember"
+        component={StaffMemberScreen}
+        options={{ title: t('staff.member') }}
+      />
+      <Stack.Screen
+        name="InviteStaff"
+        component={InviteStaffScreen}
+        options={{ title: t('staff.invite') }}
+      />
+      <Stack.Screen
+        name="DeletionRequests"
+        component={DeletionRequestsScreen}
+        options={{ title: t('clinic.deletions') }}
+      />
+      <Stack.Screen
+        name="AuditSearch"
+        component={AuditSearchScreen}
+        options={{ title: t('clinic.audit') }}
+      />
+      <Stack.Screen
+        name="AuditLog"
+        component={AuditLogScreen}
+        options={({ route }) => ({ title: route.params.name })}
+      />
+    </Stack.Group>
+  );
+}

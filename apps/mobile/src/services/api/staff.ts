@@ -1,0 +1,49 @@
+import { pageSchema } from '@mendalong/shared/contracts/paging';
+import {
+  staffDetailSchema,
+  staffSummarySchema,
+  type Deactivation,
+  type StaffInvite,
+  type StaffInvited,
+  type StaffRole,
+} from '@mendalong/shared/contracts/staff';
+import type { ApiClient } from './client';
+import { defineQuery } from './query';
+
+export const staffListQuery = defineQuery({
+  schema: pageSchema(staffSummarySchema),
+  url: () => '/staff',
+});
+
+export const staffDetailQuery = defineQuery({
+  schema: staffDetailSchema,
+  url: (staffId: string) => `/staff/${staffId}`,
+});
+
+export function inviteStaff(api: ApiClient, invite: StaffInvite): Promise<StaffInvited> {
+  return api.post('/staff', invite);
+}
+
+export function resendStaffInvite(api: ApiClient, staffId: string): Promise<void> {
+  return api.post(`/staff/${staffId}/invite`);
+}
+
+export function cancelStaffInvite(api: ApiClient, staffId: string): Promise<void> {
+  return api.delete(`/staff/${staffId}/invite`);
+}
+
+export function changeRole(api: ApiClient, staffId: string, role: StaffRole): Promise<void> {
+  return api.put(`/staff/${staffId}/role`, { role });
+}
+
+export function deactivateStaff(
+  api: ApiClient,
+  staffId: string,
+  deactivation: Deactivation
+): Promise<void> {
+  return api.post(`/staff/${staffId}/deactivation`, deactivation);
+}
+
+export function reactivateStaff(api: ApiClient, staffId: string): Promise<void> {
+  return api.delete(`/staff/${staffId}/deactivation`);
+}
