@@ -32,7 +32,7 @@ export const demoPatients: DemoPatient[] = [
   { name: 'Sunita Raman', stageDay: -5, diligence: 0.95 },
   { name: 'Leonard Baptiste', stageDay: 8, diligence: 0.82, painToday: 4 },
   { name: 'Joan MacAllister', stageDay: 21, diligence: 0.9 },
-  { name: 'Victor Petrov', stageDay: 13, diligence: 0.9, silentDays: 4 },
+  { name: 'Victor Petrov', stageDay: 13, diligence: 0.8, silentDays: 4 },
   { name: 'Esther Goldberg', stageDay: 4, diligence: 1, painToday: 5 },
   { name: 'Raymond Tanaka', stageDay: 27, diligence: 0.85 },
   { name: 'Carmen Ortega', stageDay: 0, diligence: 0.9 },

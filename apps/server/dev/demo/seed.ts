@@ -57,11 +57,11 @@ async function liveHistory(server: DevServer, pathwayId: string): Promise<void> 
     );
     await exchangeUpdates(nurse, [...members.values()], daysAgo);
     await resolveRecoveredAlerts(nurse);
-    if (daysAgo === 0) await changePlans(nurse, [...members.values()]);
     if (daysAgo === 0) await readLibraries(nurse, members);
   }
   await logPastReadings(members);
   await addComingsAndGoings(server, [...members.values()]);
+  await changePlans(apiUrl, [...members.values()]);
 }
 
 function enrolledDaysAgo({ stageDay }: DemoPatient): number {
