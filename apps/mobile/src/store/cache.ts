@@ -6,6 +6,8 @@ import type { DeviceServices } from '../services/deviceServices';
 import type { Vault } from '../services/storage/vault';
 
 const PREFIX = 'cache/';
+// Android cannot read back a value above 2 MB, and encrypting one adds a third to its size.
+const LARGEST_STORED_BYTES = 1_400_000;
 
 const copySchema = z.object({
   url: z.string(),
@@ -74,7 +76,9 @@ export function createCacheStore(
         copies: { ...copies, [url]: outcome.value },
         failures: { ...failures, [url]: undefined },
       });
-      if (query.keepOffline) void vault.write([[PREFIX + url, outcome.value]]);
+      if (query.keepOffline && fitsOnDisk(outcome.value)) {
+        void vault.write([[PREFIX + url, outcome.value]]);
+      }
     },
 
     markStale() {
@@ -101,4 +105,8 @@ export function createCacheStore(
       return vault.removeAll(PREFIX);
     },
   }));
+}
+
+function fitsOnDisk(copy: Copy): boolean {
+  return new TextEncoder().encode(JSON.stringify(copy)).length <= LARGEST_STORED_BYTES;
 }

@@ -28,7 +28,7 @@ const releasedItemSchema = contentItemSchema
 
 /** The marks and questions are the reader's own, so a carer sees none of the patient's. */
 export const libraryItemSchema = releasedItemSchema.extend({
-  stage: stageSchema.pick({ id: true, name: true }),
+  stage: stageSchema,
   video: videoFileSchema.nullable(),
   captions: contentItemSchema.shape.captions,
   /** False again once a question has been answered, until the patient has seen the answer. */
@@ -47,6 +47,8 @@ export type ContentStatus = z.infer<typeof contentStatusSchema>;
 export const educationItemSchema = releasedItemSchema.extend({
   status: contentStatusSchema,
   statusChangedAt: instantSchema.nullable(),
+  /** False for an item that the patient has lost, and that is listed only for its question. */
+  isInLibrary: z.boolean(),
   openedByCarers: z.array(z.string()),
 });
 export type EducationItem = z.infer<typeof educationItemSchema>;

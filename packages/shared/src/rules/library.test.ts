@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { isSafeLink, searchLibrary, unreadNewestFirst, withMarks } from './library';
+import {
+  isSafeLink,
+  latestStageFirst,
+  searchLibrary,
+  unreadNewestFirst,
+  withMarks,
+} from './library';
 
 function item(title, fields = {}) {
   return {
@@ -43,6 +49,18 @@ describe('searchLibrary', () => {
 
   it('needs every word', () => {
     expect(searchLibrary(items, 'heel wound')).toEqual([]);
+  });
+});
+
+describe('latestStageFirst', () => {
+  it('turns the stages round, and keeps the order within each', () => {
+    const items = [
+      item('Packing', { stage: { startDayOffset: -6 } }),
+      item('Pain', { stage: { startDayOffset: 1 } }),
+      item('Wound', { stage: { startDayOffset: 1 } }),
+    ];
+
+    expect(titlesOf(latestStageFirst(items))).toEqual(['Pain', 'Wound', 'Packing']);
   });
 });
 

@@ -23,6 +23,13 @@ export function searchLibrary(items: LibraryItem[], search: string): LibraryItem
   });
 }
 
+/** What the patient needs now comes first. Within a stage, the pathway's order stays. */
+export function latestStageFirst(items: LibraryItem[]): LibraryItem[] {
+  return [...items].sort(
+    (first, second) => second.stage.startDayOffset - first.stage.startDayOffset
+  );
+}
+
 /** Any other scheme could start another app, or an action in this one. */
 export function isSafeLink(url: string): boolean {
   return SAFE_LINK.test(url);

@@ -20,6 +20,8 @@ export const education = translated({
     answer: 'Answer',
     answerLabel: 'Answer for the patient (optional)',
     answerHint: 'Leave this empty if you have already talked.',
+    callInstead:
+      'This item has left the patient’s library, so they cannot read an answer here. Call them, or send an update.',
     markAnswered: 'Mark as answered',
     markedAnswered: 'Question marked as answered',
     whatTheySee: 'What the patient was given',
@@ -44,6 +46,8 @@ export const education = translated({
     answer: 'Responder',
     answerLabel: 'Respuesta para el paciente (opcional)',
     answerHint: 'Déjelo en blanco si ya lo han hablado.',
+    callInstead:
+      'Esto ya no está en la biblioteca del paciente, así que no podría leer aquí una respuesta. Llámele o envíele un mensaje.',
     markAnswered: 'Marcar como respondida',
     markedAnswered: 'Pregunta marcada como respondida',
     whatTheySee: 'Lo que recibió el paciente',

@@ -18,6 +18,7 @@ export class EducationRepository {
       `select item.id, item.kind, item.title, item.body, item.steps, item.repetitions,
               release.released_on as "releasedOn", release.status,
               release.status_changed_at as "statusChangedAt", asked.questions,
+              item.version_id = $3 and not release.is_withdrawn as "isInLibrary",
               array(
                 select carer.name from content_reads reader
                 join users carer on carer.id = reader.user_id

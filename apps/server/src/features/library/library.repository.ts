@@ -11,7 +11,9 @@ export class LibraryRepository {
   list(db: Queryable, space: Space, readerId: string): Promise<LibraryItem[]> {
     return db.rows(
       `select item.id, item.kind, item.title, item.body, item.steps, item.repetitions, item.captions,
-              json_build_object('id', stage.id, 'name', stage.name) as stage,
+              json_build_object(
+                'id', stage.id, 'name', stage.name, 'startDayOffset', stage.start_day_offset
+              ) as stage,
               (select json_build_object('fileName', file_name, 'bytes', bytes)
                from media where id = item.media_id) as video,
               release.released_on as "releasedOn",

@@ -186,7 +186,9 @@ describe('a question', () => {
 
     await ask(patient);
 
-    expect(titlesOf(await educationOf(nurse, patient))).toEqual(['Your first days']);
+    expect(await educationOf(nurse, patient)).toMatchObject([
+      { title: 'Your first days', isInLibrary: false },
+    ]);
   });
 
   it('leaves the dashboard once answered, without counting as understood', async () => {

@@ -9,6 +9,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormText } from '../../../components/ui/formFields';
+import { Notice } from '../../../components/ui/Notice';
 import { GroupLabel } from '../../../components/ui/RowGroup';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useToast } from '../../../components/ui/Toast';
@@ -44,13 +45,17 @@ export function AnswerSheet({ enrolmentId, item, question, onClose }: Props): Re
   return (
     <Sheet title={item.title} holdsInput={form.formState.isDirty} onClose={onClose}>
       <QuestionAndAnswer question={question} />
-      <FormText
-        control={form.control}
-        name="words"
-        label={t('education.answerLabel')}
-        hint={t('education.answerHint')}
-        multiline
-      />
+      {item.isInLibrary ? (
+        <FormText
+          control={form.control}
+          name="words"
+          label={t('education.answerLabel')}
+          hint={t('education.answerHint')}
+          multiline
+        />
+      ) : (
+        <Notice tone="warning" message={t('education.callInstead')} />
+      )}
       <ActionButton label={t('education.markAnswered')} action={submit} />
       <GroupLabel>{t('education.whatTheySee')}</GroupLabel>
       <Article markdown={item.body} />

@@ -1,5 +1,6 @@
 import type { LibraryItem, VideoFile } from '@mendalong/shared/contracts/library';
 import { captionAt, parseCaptions } from '@mendalong/shared/rules/captions';
+import { hasUnseenAnswer } from '@mendalong/shared/rules/library';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,8 @@ export function VideoCard({ item, video }: { item: LibraryItem; video: VideoFile
   useFocusEffect(useCallback(() => () => setSource(null), []));
 
   function play(): void {
-    markOpened();
+    // Playing from a task shows no answer, so an unseen one stays on Today.
+    if (!hasUnseenAnswer(item)) markOpened();
     setFailed(false);
     if (isDownloaded) setSource({ uri: device.videoFiles.uriOf(downloadName(enrolmentId, video)) });
     else setSource(videoOnServer(api, video));

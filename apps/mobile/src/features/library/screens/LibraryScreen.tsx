@@ -1,4 +1,4 @@
-import { searchLibrary, videosIn } from '@mendalong/shared/rules/library';
+import { latestStageFirst, searchLibrary, videosIn } from '@mendalong/shared/rules/library';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
@@ -32,6 +32,7 @@ export function LibraryScreen(): ReactElement {
       <Text variant="title">{t('library.title')}</Text>
       <TextField
         label={t('library.search')}
+        placeholder={t('library.searchExample')}
         value={search}
         onChange={setSearch}
         autoCapitalize="none"
@@ -58,7 +59,7 @@ export function LibraryScreen(): ReactElement {
   return (
     <ListScreen
       source={{
-        data: items && searchLibrary(items, search),
+        data: items && latestStageFirst(searchLibrary(items, search)),
         // Reading with no signal is ordinary here, and the banner already says that there is none.
         failure: items && isOffline ? undefined : failure,
         refresh,
