@@ -32,10 +32,7 @@ it('never reaches another provider’s patients', async () => {
 });
 
 it('leaves out a discharged patient whom the list shows', async () => {
-  await server.sql(
-    "update enrolments set status = 'discharged', discharged_at = now() where id = $1",
-    [laterPatient.enrolmentId]
-  );
+  await clinic.nurse.discharge(laterPatient);
 
   const { body } = await clinic.nurse.get('/broadcasts/reach', { search: 'Margaret' });
 

@@ -26,12 +26,6 @@ const bodies = (messages) => messages.map(({ body }) => body);
 const threadSeenBy = async (reader) => (await feedOf(reader, patient))[0].replies;
 const unanswered = async () => (await threadSeenBy(nurse)).filter((reply) => reply.needsAnswer);
 
-async function discharge() {
-  await server.sql("update enrolments set status = 'discharged', discharged_at = $1", [
-    await nurse.serverTime(),
-  ]);
-}
-
 describe('an update', () => {
   it('reaches the patient unread, with its author', async () => {
     await sendUpdate(nurse, patient, { body: 'Your X-ray looks good.' });
@@ -69,7 +63,7 @@ describe('an update', () => {
   });
 
   it('cannot be sent after discharge', async () => {
-    await discharge();
+    await nurse.discharge(patient);
 
     expect((await nurse.post(updatesPath, updateRequest())).body.code).toBe('episode_ended');
   });
@@ -109,7 +103,7 @@ describe('reading', () => {
 
   it('is still recorded after discharge', async () => {
     const update = await sendUpdate(nurse, patient);
-    await discharge();
+    await nurse.discharge(patient);
 
     expect(await markRead(patient, update)).toMatchObject([{ status: 'saved' }]);
   });
