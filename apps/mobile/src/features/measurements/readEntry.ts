@@ -29,7 +29,7 @@ interface Refused {
   field: keyof EntryValues;
   problem: Problem;
   /** What the care team can be told instead, for a vital sign outside the limits. */
-  report?: OutOfRangeReport;
+  report?: Omit<OutOfRangeReport, 'id'>;
 }
 
 type ReadEntry = { measurement: Measurement } | Refused;
@@ -87,8 +87,8 @@ function readAmounts(
   const moment = new Date(values.measuredAt ?? nowMs);
   if (type === 'steps') moment.setHours(0, 0, 0, 0);
   const start = moment.toISOString();
-  const amounts = { id, value: main.value, value2: diastolic.value };
-  const measurement = { ...BY_HAND, ...amounts, type, start, date: calendarDateOf(moment) };
+  const amounts = { value: main.value, value2: diastolic.value };
+  const measurement = { ...BY_HAND, ...amounts, id, type, start, date: calendarDateOf(moment) };
 
   const fault = measurementFault(measurement);
   if (!fault) return { measurement };

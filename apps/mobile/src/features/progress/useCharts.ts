@@ -22,8 +22,8 @@ export interface Chart {
   /** Where there are entries behind it to open. */
   type?: MeasurementType;
   /** Blood pressure has two. */
-  lines: { label: string; points: Point[] }[];
-  /** An end that is left out follows the data. A gain of 2 kg would vanish on an axis from zero. */
+  lines: Point[][];
+  /** A gain of 2 kg would vanish on an axis from zero. */
   axis: { includeZero: boolean; max?: number };
   toAxis: (stored: number) => number;
   /** Takes a stored value from each line. */
@@ -42,7 +42,7 @@ export function useCharts({ completion, scores, readings }: Progress): Chart[] {
     title: t('progress.completion'),
     unit: t('progress.completionUnit'),
     icon: 'checkbox-outline',
-    lines: [{ label: '%', points: completion }],
+    lines: [completion],
     axis: { includeZero: true, max: 100 },
     toAxis: Math.round,
     describe: ([percent = 0]) => format.percent(Math.round(percent)),
@@ -53,7 +53,7 @@ export function useCharts({ completion, scores, readings }: Progress): Chart[] {
     title,
     unit: t('progress.scoreUnit'),
     icon: 'clipboard-outline',
-    lines: [{ label: t('progress.scoreUnit'), points }],
+    lines: [points],
     axis: { includeZero: true },
     toAxis: (score) => roundTo(score, 1),
     describe: ([score = 0]) => format.number(roundTo(score, 1)),
@@ -67,10 +67,10 @@ export function useCharts({ completion, scores, readings }: Progress): Chart[] {
     return {
       key: type,
       title: t(`readings.type.${type}`),
-      unit,
+      unit: isVitalSign(type) ? unit : t('progress.eachDay', { unit }),
       icon: TYPE_ICONS[type],
       type,
-      lines: fields.map((field) => ({ label: unit, points: readings[field] ?? [] })),
+      lines: fields.map((field) => readings[field] ?? []),
       axis: { includeZero: !isVitalSign(type) },
       toAxis: (stored) => toShown(stored, unitOf(mainField, user)),
       describe: ([value = 0, value2]) =>
@@ -79,6 +79,6 @@ export function useCharts({ completion, scores, readings }: Progress): Chart[] {
   });
 
   return [completionChart, ...scoreCharts, ...readingCharts].filter(({ lines }) =>
-    lines.some(({ points }) => points.length > 0)
+    lines.some((points) => points.length > 0)
   );
 }

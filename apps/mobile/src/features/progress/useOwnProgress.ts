@@ -9,6 +9,8 @@ import { useKeptData, type ServerData } from '../../store/useServerData';
 import { useOwnChanges } from '../measurements/ownChanges';
 import { withOwnMeasurements, withOwnScores, withOwnTicks } from './withOwnEntries';
 
+const NOTHING_YET = { completion: [], scores: [], readings: {}, recent: [] };
+
 interface OwnProgress extends Pick<ServerData<Progress>, 'failure' | 'refresh'> {
   /** Until the server's copy is downloaded, only what was entered on this phone. */
   progress: Progress;
@@ -28,16 +30,16 @@ export function useOwnProgress(): OwnProgress {
   // Ticks are laid over the plan, which may be older than the charts. Applying one twice does no harm.
   const ticks = useOwnRecords('task', 0);
 
-  const progress = useMemo(() => {
-    const stored = data ?? { today, completion: [], scores: [], readings: {}, recent: [] };
-    const days = [...(plan?.days ?? []), ...(firstDay ? [firstDay] : [])];
-    return {
-      today,
-      completion: withOwnTicks(stored.completion, days, ticks),
-      scores: withOwnScores(stored.scores, days, responses),
-      ...withOwnMeasurements(stored, changes),
-    };
-  }, [data, today, firstDay, plan, ticks, responses, changes]);
+  const stored = data ?? NOTHING_YET;
+  // An import can leave thousands of measurements waiting, so this is not redone for a tick.
+  const measured = useMemo(() => withOwnMeasurements(stored, changes), [stored, changes]);
+  const days = [...(plan?.days ?? []), ...(firstDay ? [firstDay] : [])];
+  const progress = {
+    today,
+    completion: withOwnTicks(stored.completion, days, ticks),
+    scores: withOwnScores(stored.scores, days, responses),
+    ...measured,
+  };
 
   const isDownloaded = data !== undefined;
   // The banner already says that there is no signal, and the copy is made for that.

@@ -13,16 +13,15 @@ import { taskStates } from '../today/dayProgress';
 
 // The server's charts, with what this phone has entered since laid over them.
 
+type Measured = Pick<Progress, 'readings' | 'recent'>;
+
 interface Revised {
   before: Reading[];
   after: Reading[];
   changedIds: Set<string>;
 }
 
-export function withOwnMeasurements(
-  progress: Progress,
-  changes: OwnChange[]
-): Pick<Progress, 'readings' | 'recent'> {
+export function withOwnMeasurements(progress: Measured, changes: OwnChange[]): Measured {
   const recent = withOwnChanges(progress.recent, changes);
   const changedIds = new Set(changes.map(({ id }) => id));
   const readings = { ...progress.readings };

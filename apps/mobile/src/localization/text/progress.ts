@@ -10,6 +10,7 @@ export const progress = translated({
     completion: 'Tasks completed',
     completionUnit: '% of each day’s tasks',
     scoreUnit: 'Score',
+    eachDay: '{{unit}} a day',
     figure: { last: 'Latest', mean: 'Average', low: 'Lowest', high: 'Highest' },
     summary:
       'Chart of {{title}}, {{from}} to {{to}}. Latest {{last}}, average {{mean}}, lowest {{low}}, highest {{high}}.',
@@ -29,6 +30,7 @@ export const progress = translated({
     completion: 'Tareas completadas',
     completionUnit: '% de las tareas de cada día',
     scoreUnit: 'Puntuación',
+    eachDay: '{{unit}} al día',
     figure: { last: 'Último', mean: 'Promedio', low: 'Mínimo', high: 'Máximo' },
     summary:
       'Gráfica de {{title}}, del {{from}} al {{to}}. Último {{last}}, promedio {{mean}}, mínimo {{low}}, máximo {{high}}.',

@@ -18,6 +18,7 @@ export const rules = translated({
     days_one: '1 day',
     days_other: '{{count}} days',
     up: 'Up {{amount}}',
+    showEarlier: 'Show earlier ({{total, number}} more)',
     entryChange: { edited: 'Reading edited since', deleted: 'Reading deleted since' },
   },
   es: {
@@ -41,6 +42,7 @@ export const rules = translated({
     days_one: '1 día',
     days_other: '{{count}} días',
     up: 'Subió {{amount}}',
+    showEarlier: 'Ver anteriores ({{total, number}} más)',
     entryChange: { edited: 'Medición editada después', deleted: 'Medición eliminada después' },
   },
 });

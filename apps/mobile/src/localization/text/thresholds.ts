@@ -20,17 +20,17 @@ export const thresholds = translated({
     title: 'Umbrales de alerta',
     intro:
       'Elija una regla para dar a este paciente un umbral propio. Se aplica desde ese momento.',
-    own: 'Propio de este paciente. El general es {{amount}}',
+    own: 'Propio de este paciente. El del programa es {{amount}}',
     sheetTitle: 'Umbral para este paciente',
     label: 'Umbral',
     labelWithUnit: 'Umbral ({{unit}})',
     days: 'días',
-    pathwayHas: 'El umbral general es {{amount}}.',
+    pathwayHas: 'El umbral del programa es {{amount}}.',
     save: 'Guardar umbral',
-    reset: 'Usar el umbral general',
+    reset: 'Usar el umbral del programa',
     saved: 'Umbral guardado',
     emptyTitle: 'No hay reglas',
     emptyBody:
-      'El plan de este paciente no tiene reglas de alerta. Un administrador puede añadirlas.',
+      'El programa de este paciente no tiene reglas de alerta. Un administrador puede añadirlas.',
   },
 });

@@ -1,12 +1,16 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/ui/Badge';
+import { Button } from '../../../components/ui/Button';
 import { Fact } from '../../../components/ui/Fact';
 import { Stack, Wrap } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { useRuleWording } from '../useRuleWording';
+
+/** A watch can break one rule a thousand times in an afternoon. */
+const SHOWN_AT_A_TIME = 20;
 
 /** The rule that was broken, and each time that it was. */
 export function AlertBreaches({
@@ -17,10 +21,11 @@ export function AlertBreaches({
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useRuleWording();
+  const [shown, setShown] = useState(SHOWN_AT_A_TIME);
   return (
     <Stack $gap="xs">
       <Text variant="strong">{wording.sentence(rule, subject)}</Text>
-      {breaches.map((breach) => (
+      {breaches.slice(0, shown).map((breach) => (
         <Stack key={breach.id} $gap="xxs">
           <Fact label={format.dateTime(breach.occurredAt)} value={wording.breach(rule, breach)} />
           {breach.entryChange !== null && (
@@ -34,6 +39,14 @@ export function AlertBreaches({
           )}
         </Stack>
       ))}
+      {breaches.length > shown && (
+        <Button
+          small
+          variant="plain"
+          label={t('rules.showEarlier', { total: breaches.length - shown })}
+          onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
+        />
+      )}
     </Stack>
   );
 }

@@ -54,7 +54,7 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
     Keyboard.dismiss();
     if ('problem' in read) {
       form.setError(read.field, { message: read.problem });
-      setReport(read.report);
+      setReport(read.report && { ...read.report, id: device.crypto.newId() });
       return;
     }
 

@@ -24,11 +24,8 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
   const isUnsent = useUnsentEntry(entry.clientId ?? '') !== undefined;
   const { type, start, end, quality, source, carerName } = entry;
 
-  const caption = [
-    t(`readings.type.${type}`),
-    isVitalSign(type) ? format.dateTime(start) : format.date(entry.date),
-    ...(end === null ? [] : [`${format.time(start)} – ${format.time(end)}`]),
-  ].join(' · ');
+  const when = isVitalSign(type) ? format.dateTime(start) : format.date(entry.date);
+  const caption = `${t(`readings.type.${type}`)} · ${when}`;
   const origin =
     source === 'manual' && carerName !== null
       ? t('entry.byCarer', { name: carerName })
@@ -43,6 +40,7 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
         onPress={onPress}
       />
       <Wrap $gap="xs">
+        {end !== null && <Badge label={`${format.time(start)} – ${format.time(end)}`} />}
         <Badge label={origin} />
         {quality !== null && <Badge label={t('entry.qualityOf', { quality })} />}
         {isReplaced && <Badge tone="info" label={t('entry.replaced')} />}

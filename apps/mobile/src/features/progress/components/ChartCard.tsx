@@ -25,11 +25,8 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
   const { title, icon, type } = chart;
   const open = type && (() => onOpenEntries(type));
 
-  const lines = chart.lines.map((line) => ({
-    ...line,
-    points: line.points.filter(({ date }) => date >= range.first),
-  }));
-  const points = lines.flatMap((line) => line.points);
+  const lines = chart.lines.map((line) => line.filter(({ date }) => date >= range.first));
+  const points = lines.flat();
   if (points.length === 0) {
     return (
       <Card>
@@ -44,7 +41,7 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
     );
   }
 
-  const summaries = lines.flatMap((line) => combine(line.points) ?? []);
+  const summaries = lines.flatMap((line) => combine(line) ?? []);
   const figure = (name: keyof Summary): string =>
     chart.describe(summaries.map((summary) => summary[name]));
   const spoken = t('progress.summary', {

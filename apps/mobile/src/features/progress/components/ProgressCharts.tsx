@@ -54,7 +54,7 @@ export function ProgressCharts({ progress, onOpenEntries }: Props): ReactElement
 
 /** At least a week. It runs past the clinic's today for a patient who is further east. */
 function rangeOf(days: Days, charts: Chart[], today: string): DateRange {
-  const points = charts.flatMap(({ lines }) => lines).flatMap((line) => line.points);
+  const points = charts.flatMap(({ lines }) => lines.flat());
   const dates = [addDays(today, -6), today, ...points.map(({ date }) => date)].sort();
   const first = days === 'all' ? (dates[0] ?? today) : addDays(today, 1 - days);
   return { first, last: dates.at(-1) ?? today };

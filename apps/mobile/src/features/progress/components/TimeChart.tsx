@@ -1,6 +1,5 @@
 import { evenPeriods, periodDays } from '@mendalong/shared/rules/points';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import { useTheme } from 'styled-components/native';
@@ -32,7 +31,6 @@ interface Props {
 }
 
 export function TimeChart({ chart, range, summary }: Props): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
   const { colors, tones, type } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -40,17 +38,17 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
 
   const rows = rowsOf(chart, range);
   const radius = rows.length > MOST_PERIODS_WITH_LARGE_DOTS ? 3 : 4.5;
-  const series = chart.lines.flatMap(({ label }, index): LineChartSeries<ChartRow>[] => {
+  const series = chart.lines.flatMap((_points, index): LineChartSeries<ChartRow>[] => {
     const color = index === 0 ? tones.accent.ink : colors.secondary;
     const dot = { fill: color, strokeWidth: 0 };
     const extreme = { color, strokeOpacity: 0, dot: { ...dot, radius: 2 } };
     return [
-      { yKey: `mean${index}`, label, color, strokeWidth: 2.5, dot: { ...dot, radius } },
-      { yKey: `low${index}`, label: t('progress.figure.low'), ...extreme },
-      { yKey: `high${index}`, label: t('progress.figure.high'), ...extreme },
+      { yKey: `mean${index}`, color, strokeWidth: 2.5, dot: { ...dot, radius } },
+      { yKey: `low${index}`, ...extreme },
+      { yKey: `high${index}`, ...extreme },
     ];
   });
-  const needsYear = periodDays(chart.lines.flatMap((line) => line.points)) > 1;
+  const needsYear = periodDays(chart.lines.flat()) > 1;
   const formatDate = needsYear ? format.date : format.dayAndMonth;
 
   return (
@@ -73,8 +71,6 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
           labelMinGap={16}
           showHorizontalGridLines
           legend={false}
-          interaction="tap"
-          tooltip
           theme={{
             background: colors.card,
             plotBackground: colors.card,
@@ -82,12 +78,6 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
             axis: colors.divider,
             text: colors.text,
             mutedText: colors.secondary,
-            tooltip: {
-              background: colors.card,
-              border: colors.outline,
-              text: colors.text,
-              mutedText: colors.secondary,
-            },
             typography: {
               fontFamily: FONT_FAMILY,
               axisLabelSize: type.caption.size * Math.min(fontScale, LARGEST_FONT_SCALE),
@@ -101,7 +91,7 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
 
 function rowsOf({ lines, toAxis }: Chart, { first, last }: DateRange): ChartRow[] {
   const rows = new Map<string, ChartRow>();
-  for (const [index, { points }] of lines.entries()) {
+  for (const [index, points] of lines.entries()) {
     for (const { date, summary } of evenPeriods(points, first, last)) {
       const hasSpread = summary !== null && summary.low < summary.high;
       rows.set(date, {
