@@ -6,6 +6,7 @@ import { bodyOf, signIn } from '../people/client';
 import { inviteCodeIn, redeem } from '../people/invitee';
 import type { Member } from '../people/member';
 import { StaffMember } from '../people/staffMember';
+import { gatherCircles } from './circles';
 import { DEMO_TIME_ZONE, foundDemoClinic } from './clinic';
 import { addComingsAndGoings } from './comingsAndGoings';
 import { readLibraries } from './library';
@@ -60,6 +61,7 @@ async function liveHistory(server: DevServer, pathwayId: string): Promise<void> 
     if (daysAgo === 0) await readLibraries(nurse, members);
   }
   await logPastReadings(members);
+  await gatherCircles(server, [...members.values()]);
   await addComingsAndGoings(server, [...members.values()]);
   await changePlans(apiUrl, [...members.values()]);
 }

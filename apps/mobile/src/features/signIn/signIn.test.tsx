@@ -1,3 +1,4 @@
+import { latestCodeIn } from '@mendalong/server/dev/people/codes';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
 import { press, tick, type } from '../../../dev/testing/actions';
@@ -38,6 +39,35 @@ describe('signing in', () => {
     await signIn('ada@example.test', PASSWORD);
 
     expect(await screen.findByText(/cannot reach the server/)).toBeOnTheScreen();
+  });
+
+  it('works with a code by text message', async () => {
+    await (await openClinic(server)).patient({ phone: '+12025550143', stageDay: 2 });
+    await openApp(server);
+
+    await press('Text me a code instead');
+    await type('Phone number', '(202) 555-0143');
+    await press('Send the code');
+    await screen.findByText('Type the code');
+    await type('Six-digit code', latestCodeIn(await server.messagesTo('+12025550143')));
+    await press('Sign in');
+
+    expect(await screen.findByText('Day 2')).toBeOnTheScreen();
+  });
+
+  it('works after replacing a forgotten password', async () => {
+    const { email } = await (await openClinic(server)).patient({ stageDay: 2 });
+    await openApp(server);
+
+    await type('E-mail or phone number', email);
+    await press('Forgot your password?');
+    await press('Send the code');
+    await screen.findByText('Type the code');
+    await type('Code', latestCodeIn(await server.messagesTo(email)).toLowerCase());
+    await type('New password', 'copper kettle morning');
+    await press('Save and sign in');
+
+    expect(await screen.findByText('Day 2')).toBeOnTheScreen();
   });
 
   it('asks which provider when the details fit two', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { latestCodeIn } from '../../../dev/people/codes';
 import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
+import { secondServerFor } from '../../../dev/testing/secondServer';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
@@ -72,6 +73,16 @@ describe('a code by SMS', () => {
 
     expect((await post('sms-code', { phone: PHONE })).status).toBe(204);
     expect(await server.messagesTo(PHONE)).toEqual([]);
+  });
+
+  it('is not offered by a server with no SMS sender', async () => {
+    await addPatient();
+    const visitor = await secondServerFor(server.running, { smsSender: null });
+
+    const reply = await visitor.post('/auth/sms-code', { phone: PHONE });
+
+    expect(reply.body.code).toBe('sms_not_offered');
+    expect((await visitor.get('/auth/options')).body).toEqual({ offersSms: false });
   });
 
   it('is not used up by the question of which provider', async () => {

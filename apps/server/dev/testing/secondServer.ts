@@ -1,0 +1,31 @@
+import { onTestFinished } from 'vitest';
+import { Config } from '../../src/config/config';
+import type { ServerParts } from '../../src/core.module';
+import { createServer } from '../../src/createServer';
+import { Database } from '../../src/database/database';
+import { Logger } from '../../src/services/logger';
+import { MailSender, PushSender, SmsSender } from '../../src/services/senders';
+import type { DevServer } from '../devServer';
+import { Client } from '../people/client';
+
+/** Starts another server on the same database, until the test ends. Returns a visitor to it. */
+export async function secondServerFor(
+  { app, clock }: DevServer,
+  parts: Partial<ServerParts> = {}
+): Promise<Client> {
+  const config = app.get(Config);
+  const logger = app.get(Logger);
+  const second = await createServer({
+    config,
+    logger,
+    clock,
+    database: Database.connect(config.databaseUrl, logger),
+    mailSender: app.get(MailSender),
+    pushSender: app.get(PushSender),
+    smsSender: app.get(SmsSender),
+    ...parts,
+  });
+  await second.listen(0, '127.0.0.1');
+  onTestFinished(() => second.close());
+  return new Client(await second.getUrl());
+}

@@ -1,0 +1,114 @@
+import { describe, expect, it } from 'vitest';
+import { inviteCarer } from '../../../dev/people/circle';
+import { newAddress, openClinic, PASSWORD } from '../../../dev/testing/clinic';
+import { secondServerFor } from '../../../dev/testing/secondServer';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+const PHONE = '+12025550143';
+
+const times = (count, request) =>
+  Promise.all(Array.from({ length: count }, (_unused, turn) => request(turn)));
+const logIn = (identifier, password = PASSWORD) =>
+  server.visitor.post('/auth/login', { identifier, password });
+const askForCode = (visitor = server.visitor) => visitor.post('/auth/sms-code', { phone: PHONE });
+
+/** By code, which costs the server far less than a password does. */
+const failSignIns = (count) =>
+  times(count, (turn) =>
+    server.visitor.post('/auth/verify-code', { phone: `+1303555${1000 + turn}`, code: '123456' })
+  );
+
+describe('a network with 100 failed sign-ins', () => {
+  it('is refused, and told how long to wait', async () => {
+    await failSignIns(100);
+
+    expect(await logIn(newAddress())).toMatchObject({
+      status: 429,
+      body: { reason: 'That has been tried too many times. Try again in 15 minutes.' },
+    });
+  });
+
+  it('still lets in a nurse who has signed in there before', async () => {
+    const { nurse } = await openClinic(server);
+    await failSignIns(100);
+
+    expect((await logIn(nurse.email)).status).toBe(200);
+  });
+
+  it('does not show which addresses have signed in there', async () => {
+    const { nurse } = await openClinic(server);
+    await failSignIns(100);
+
+    const [known, unknown] = await Promise.all(
+      [nurse.email, newAddress()].map((address) => logIn(address, 'a wrong password'))
+    );
+
+    expect(known.body).toEqual(unknown.body);
+  });
+
+  it('holds no other network back', async () => {
+    await failSignIns(100);
+
+    const reply = await server.running.app.inject({
+      method: 'POST',
+      url: '/auth/login',
+      remoteAddress: '203.0.113.7',
+      payload: { identifier: newAddress(), password: PASSWORD },
+    });
+
+    expect(reply.statusCode).toBe(401);
+  });
+
+  it('may try again after 15 minutes', async () => {
+    await failSignIns(100);
+
+    await server.advance({ minutes: 15 });
+
+    expect((await logIn(newAddress())).status).toBe(401);
+  });
+});
+
+it('does not count a sign-in that succeeds against its network', async () => {
+  const { nurse } = await openClinic(server);
+  await failSignIns(99);
+  await logIn(nurse.email);
+
+  expect((await logIn(newAddress())).status).toBe(401);
+});
+
+it('sends a number five codes an hour, however many servers are asked', async () => {
+  await openClinic(server);
+  const second = await secondServerFor(server.running);
+  await times(5, () => askForCode());
+
+  expect((await askForCode(second)).status).toBe(429);
+});
+
+describe('invites', () => {
+  it('cannot be looked for more than 100 times by guessing', async () => {
+    const guess = () => server.visitor.post('/invites/preview', { code: 'AAAA2222' });
+    await times(100, guess);
+
+    expect((await guess()).status).toBe(429);
+  });
+
+  it('go to one person at most five times an hour', async () => {
+    const clinic = await openClinic(server);
+    const { enrolmentId } = await clinic.invite();
+    const resend = () => clinic.nurse.post(`/enrolments/${enrolmentId}/invite`);
+    await times(4, resend);
+
+    expect((await resend()).status).toBe(429);
+  });
+
+  it('are limited to 20 a day for a patient', async () => {
+    const patient = await (await openClinic(server)).patient();
+    const invite = (turn) =>
+      inviteCarer(patient, { channel: 'sms', phone: `+1303555${1000 + turn}` });
+    await times(20, invite);
+
+    expect((await invite(20)).body.reason).toContain('Try again in 24 hours.');
+  });
+});
