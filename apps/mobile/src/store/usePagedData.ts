@@ -27,11 +27,18 @@ export function usePagedData<Item>({ url, keepOffline, read }: Query<Page<Item>>
     ({ failures }) => failures[pageAt(query, 0).url] ?? failures[pageAt(query, nextOffset ?? 0).url]
   );
 
-  // Every loaded page is fetched again, so that the list does not jump back to its top.
+  // Every loaded page is fetched again, so that the list does not jump back to its top. They go one
+  // at a time, or a long list would hold up every other request and the screen with them.
   const refresh = useCallback(async () => {
     const earlierPages = keptPages(cache.getState(), query).slice(0, -1);
     const offsets = [0, ...earlierPages.flatMap((page) => page.nextOffset ?? [])];
-    await Promise.all(offsets.map((offset) => cache.getState().refresh(pageAt(query, offset))));
+    const { staleness } = cache.getState();
+    for (const offset of offsets) {
+      const page = pageAt(query, offset);
+      await cache.getState().refresh(page);
+      const isOvertaken = cache.getState().staleness !== staleness;
+      if (isOvertaken || cache.getState().failures[page.url] !== undefined) return;
+    }
   }, [cache, query]);
   useRefreshInView(refresh);
 
