@@ -11,6 +11,7 @@ import { CorrectDetailsScreen } from '../features/patient/screens/CorrectDetails
 import { PatientAnswersScreen } from '../features/patient/screens/PatientAnswersScreen';
 import { PatientDetailScreen } from '../features/patient/screens/PatientDetailScreen';
 import { PatientTasksScreen } from '../features/patient/screens/PatientTasksScreen';
+import { StartDateScreen } from '../features/patient/screens/StartDateScreen';
 import { PatientProgressScreen } from '../features/progress/screens/PatientProgressScreen';
 import { PatientThresholdsScreen } from '../features/thresholds/screens/PatientThresholdsScreen';
 import { PatientThreadScreen } from '../features/updates/screens/PatientThreadScreen';
@@ -42,6 +43,11 @@ export function StaffNavigator(): ReactElement {
           name="PatientDetail"
           component={PatientDetailScreen}
           options={{ title: t('patient.title') }}
+        />
+        <Stack.Screen
+          name="StartDate"
+          component={StartDateScreen}
+          options={{ title: t('planChange.changeStartDate') }}
         />
         <Stack.Screen
           name="CorrectDetails"

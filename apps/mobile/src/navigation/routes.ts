@@ -62,6 +62,7 @@ export type StaffRoutes = PathwayRoutes & {
   StaffTabs: NavigatorScreenParams<StaffTabRoutes>;
   EnrolPatient: undefined;
   PatientDetail: OfPatient;
+  StartDate: { patient: PatientDetail };
   CorrectDetails: { patient: PatientDetail };
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;

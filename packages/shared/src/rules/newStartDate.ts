@@ -28,7 +28,7 @@ export function workToRepeat(
       .filter(({ repeat, dueDayOffset }) => repeat === null && dueDayOffset >= day)
       .map(({ id }) => id),
     contentItemIds: contentItems
-      .filter(({ releaseDayOffset }) => releaseDayOffset > day)
+      .filter(({ releaseDayOffset }) => releaseDayOffset >= 1 && releaseDayOffset > day)
       .map(({ id }) => id),
   };
 }

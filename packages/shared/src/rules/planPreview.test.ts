@@ -28,7 +28,10 @@ const pathway = {
     task('walk', 'late', 'daily', 15, 28),
   ],
   assessments: [],
-  contentItems: [{ id: 'stairs', title: 'stairs', stageId: 'late', releaseDayOffset: 15 }],
+  contentItems: [
+    { id: 'home', title: 'home', stageId: 'before', releaseDayOffset: -5 },
+    { id: 'stairs', title: 'stairs', stageId: 'late', releaseDayOffset: 15 },
+  ],
 };
 
 function planOnDay(day, fields = {}) {
@@ -87,4 +90,10 @@ it('Change of start date: an earlier date names the preparation that it leaves n
   const before = planOnDay(-5, { issuedOnceIds: [] });
 
   expect(previewDelay(before, -6).passedOver).toMatchObject([{ title: 'pack' }]);
+});
+
+it('Change of start date: reading about preparation stays in the Library', () => {
+  const before = planOnDay(0, { releasedIds: ['home'] });
+
+  expect(idsOf(previewDelay(before, 28).stops)).not.toContain('home');
 });

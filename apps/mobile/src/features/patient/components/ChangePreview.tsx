@@ -32,12 +32,17 @@ export function ChangePreview({ query, children }: Props): ReactElement {
   if (!preview.data || preview.failure !== undefined) return <Pending source={preview} />;
 
   const { today, stageName, stageDay, stops, starts, passedOver } = preview.data;
+  const stoppedWork = stops.filter((item) => item.kind !== 'content');
+  const hiddenContent = stops.filter((item) => item.kind === 'content');
   const startDates = [...new Set(starts.map((item) => item.date))];
   const titles = passedOver.map((task) => task.title).join(', ');
   return (
     <>
       <Fact label={t('planChange.today')} value={`${stageName} · ${format.stageDay(stageDay)}`} />
-      <Items heading={t('planChange.stops')} tone="error" items={stops} />
+      <Items heading={t('planChange.stops')} tone="error" items={stoppedWork} />
+      {hiddenContent.length > 0 && (
+        <Items heading={t('planChange.leavesLibrary')} tone="error" items={hiddenContent} />
+      )}
       {starts.length === 0 && (
         <Items heading={t('planChange.startsToday')} tone="success" items={[]} />
       )}

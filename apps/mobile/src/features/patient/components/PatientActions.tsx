@@ -11,7 +11,6 @@ import { PauseSheet } from './PauseSheet';
 import { ReassignSheet } from './ReassignSheet';
 import { ResumeSheet } from './ResumeSheet';
 import { SheetRow } from './SheetRow';
-import { StartDateSheet } from './StartDateSheet';
 
 export function PatientActions({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
@@ -31,11 +30,10 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
         />
       )}
       {isEnrolled && (
-        <SheetRow
+        <Row
           icon="calendar-outline"
           title={t('planChange.changeStartDate')}
-          sheet={StartDateSheet}
-          patient={patient}
+          onPress={() => navigation.navigate('StartDate', { patient })}
         />
       )}
       {isActive && !patient.isPaused && (

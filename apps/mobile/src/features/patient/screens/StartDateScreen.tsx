@@ -1,26 +1,34 @@
+import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { DateField } from '../../../components/ui/DateField';
 import { Notice } from '../../../components/ui/Notice';
-import { Sheet } from '../../../components/ui/Sheet';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { changeStartDate, startDatePreviewQuery } from '../../../services/api/planChanges';
-import type { ActionSheetProps } from '../actionSheetProps';
+import { ChangePreview } from '../components/ChangePreview';
+import { WhenItApplies } from '../components/WhenItApplies';
 import { useConfirmedChange } from '../useConfirmedChange';
-import { ChangePreview } from './ChangePreview';
-import { WhenItApplies } from './WhenItApplies';
 
-export function StartDateSheet({ patient, onClose }: ActionSheetProps): ReactElement {
+/** Not a sheet, which would grow with the preview and move the date wheels from under the thumb. */
+export function StartDateScreen({
+  route,
+}: StaticScreenProps<{ patient: PatientDetail }>): ReactElement {
+  const { patient } = route.params;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [startDate, setStartDate] = useState(patient.startDate);
   const change = useConfirmedChange({
     send: (api) => changeStartDate(api, patient.enrolmentId, startDate),
     doneMessage: t('planChange.changed'),
-    onDone: onClose,
+    onDone: () => navigation.goBack(),
   });
 
   return (
-    <Sheet title={t('planChange.changeStartDate')} onClose={onClose}>
+    <Screen>
+      <Text variant="heading">{patient.name}</Text>
       <DateField
         label={t('planChange.newStartDate')}
         hint={t('planChange.startDateHelp')}
@@ -35,6 +43,6 @@ export function StartDateSheet({ patient, onClose }: ActionSheetProps): ReactEle
           <ActionButton label={t('planChange.confirmStartDate')} action={change} />
         </ChangePreview>
       )}
-    </Sheet>
+    </Screen>
   );
 }
