@@ -6,8 +6,8 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Stack } from '../../../components/ui/layout';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { GroupLabel } from '../../../components/ui/RowGroup';
+import { SearchField } from '../../../components/ui/SearchField';
 import { Text } from '../../../components/ui/Text';
-import { TextField } from '../../../components/ui/TextField';
 import { useConnection, useSpace, useStores } from '../../../store/hooks';
 import { useRefreshInView } from '../../../store/useServerData';
 import { DownloadAllCard } from '../components/DownloadAllCard';
@@ -30,16 +30,7 @@ export function LibraryScreen(): ReactElement {
   const header = (
     <>
       <Text variant="title">{t('library.title')}</Text>
-      <TextField
-        label={t('library.search')}
-        placeholder={t('library.searchExample')}
-        value={search}
-        onChange={setSearch}
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        returnKeyType="search"
-      />
+      <SearchField label={t('library.search')} value={search} onChange={setSearch} />
       {items && search === '' && <DownloadAllCard videos={videosIn(items)} />}
     </>
   );
