@@ -20,7 +20,7 @@ describe('signing in', () => {
 
     await signIn(nurse.email, PASSWORD);
 
-    expect(await screen.findByText('No patients yet')).toBeOnTheScreen();
+    expect(await screen.findByText('You have no patients yet')).toBeOnTheScreen();
   });
 
   it('shows the reason for a refusal', async () => {

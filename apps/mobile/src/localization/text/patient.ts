@@ -83,7 +83,7 @@ export const patient = translated({
     wrongAddress: 'Cambiar la dirección',
     invite: {
       sending: 'Se está enviando la invitación.',
-      delivered: 'Invitación enviada; aún no se ha unido. Es válida hasta el {{expiry}}.',
+      delivered: 'Invitación enviada y válida hasta el {{expiry}}; aún no se ha unido.',
       failed: 'No se pudo enviar la invitación. Revise la dirección y reenvíela.',
       ended: 'La invitación ya no funciona. Envíe una nueva.',
     },

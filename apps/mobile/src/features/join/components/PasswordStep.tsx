@@ -23,7 +23,7 @@ export function PasswordStep({ purpose, proven }: Props): ReactElement {
   const { api } = useStores();
   const begin = useSession((session) => session.begin);
   const signInToAccept = useSession((session) => session.signInToAccept);
-  const { code, dateOfBirth, name } = proven;
+  const { code, dateOfBirth, name, address } = proven;
 
   const form = useForm({
     resolver: zodResolver(redeemRequestSchema),
@@ -34,6 +34,7 @@ export function PasswordStep({ purpose, proven }: Props): ReactElement {
   return (
     <Card $gap="md">
       <Text variant="subheading">{t('join.passwordHeading')}</Text>
+      <Text ink="secondary">{t('join.signsInWith', { address })}</Text>
       {purpose === 'carer' && (
         <FormText
           control={form.control}

@@ -13,6 +13,9 @@ export function SignInStep(): ReactElement {
       <Text variant="subheading">{t('join.hasAccountHeading')}</Text>
       <Text ink="secondary">{t('join.hasAccountBody')}</Text>
       <Button label={t('join.signInToAccept')} onPress={signInToAccept} />
+      <Text variant="small" ink="secondary">
+        {t('join.sharedAddress')}
+      </Text>
     </Card>
   );
 }
