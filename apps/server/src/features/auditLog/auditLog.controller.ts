@@ -15,7 +15,7 @@ import {
   type PageQuery,
 } from '@mendalong/shared/contracts/paging';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Allow } from '../../access/access';
+import { ADMINS, Allow } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
 import { IdParam } from '../../http/parameters';
 import { Replies } from '../../http/replies';
@@ -26,7 +26,7 @@ export class AuditLogController {
   constructor(private readonly log: AuditLogService) {}
 
   @Get('audit/people')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @Replies(pageSchema(auditedPersonSchema))
   people(
     @CurrentUser() admin: SignedInUser,
@@ -36,7 +36,7 @@ export class AuditLogController {
   }
 
   @Get('audit/patients/:patientId')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @Replies(pageSchema(auditEntrySchema))
   aboutPatient(
     @CurrentUser() admin: SignedInUser,
@@ -47,7 +47,7 @@ export class AuditLogController {
   }
 
   @Get('audit/staff/:staffId')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @Replies(pageSchema(auditEntrySchema))
   byStaffMember(
     @CurrentUser() admin: SignedInUser,

@@ -11,7 +11,7 @@ import {
   type PageQuery,
 } from '@mendalong/shared/contracts/paging';
 import { Controller, Delete, Get, Post, Query } from '@nestjs/common';
-import { Allow, AllowBeforeConsent } from '../../access/access';
+import { ADMINS, Allow, AllowBeforeConsent } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
 import { IdParam } from '../../http/parameters';
 import { Replies, RepliesWithNothing } from '../../http/replies';
@@ -34,7 +34,7 @@ export class DeletionController {
   }
 
   @Get('deletion-requests')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @Replies(pageSchema(deletionRequestSchema))
   pending(
     @CurrentUser() admin: SignedInUser,
@@ -44,7 +44,7 @@ export class DeletionController {
   }
 
   @Delete('deletion-requests/:requestId')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @RepliesWithNothing()
   cancel(
     @CurrentUser() admin: SignedInUser,

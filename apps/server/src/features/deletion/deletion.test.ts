@@ -157,6 +157,22 @@ describe('until the purge', () => {
     expect(await clinic.nurse.alertsOf(patient)).toEqual([]);
   });
 
+  it('a message about the plan that was still being retried is dropped', async () => {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    await server.setChannelsDown(['email']);
+    await clinic.nurse.pause(patient);
+    await requestDeletion(patient);
+
+    await server.setChannelsDown([]);
+    await server.advance({ minutes: 5 });
+
+    expect(await titlesTo(patient.email)).toEqual([
+      'Your invite to Mendalong',
+      'Your data will be deleted',
+    ]);
+  });
+
   it('staff cannot send an update', async () => {
     const { clinic, patient } = await leavingPatient();
 

@@ -8,13 +8,14 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
-import { InvalidInput, Refusal } from '../../errors/refusal';
+import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { InvitesService } from '../invites/invites.service';
 import { PathwaysRepository } from '../pathways/pathways.repository';
 import { CorrectionsRepository } from '../patients/corrections.repository';
 import { PlanningService } from '../planning/planning.service';
 import { SpacesService } from '../spaces/spaces.service';
+import { refuseFutureBirthDate } from '../users/birthDates';
 import { ContactsService } from '../users/contacts.service';
 import { UsersRepository, type KnownUser } from '../users/users.repository';
 import { alreadyEnrolled, noAddress, noInviteNeeded } from './enrolments.reasons';
@@ -38,9 +39,7 @@ export class EnrolmentsService {
   ) {}
 
   enrol(staff: SignedInUser, request: EnrolRequest): Promise<Enrolled> {
-    if (new Date(request.dateOfBirth) > this.clock.now()) {
-      throw InvalidInput.at('dateOfBirth', 'dateImplausible');
-    }
+    refuseFutureBirthDate(request.dateOfBirth, this.clock.now());
     return this.database.transaction(async (tx) => {
       const isOffered = await this.pathways.takesPatients(tx, staff.providerId, request.pathwayId);
       if (!isOffered) throw new Refusal(notFound);

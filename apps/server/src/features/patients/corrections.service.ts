@@ -3,12 +3,13 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
 import { notFound } from '../../errors/reasons';
-import { InvalidInput, Refusal } from '../../errors/refusal';
+import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
 import { ColleaguesRepository } from '../colleagues/colleagues.repository';
 import { InvitesService } from '../invites/invites.service';
 import { SpacesService } from '../spaces/spaces.service';
+import { refuseFutureBirthDate } from '../users/birthDates';
 import { ContactsService } from '../users/contacts.service';
 import { UsersRepository } from '../users/users.repository';
 import { CorrectionsRepository } from './corrections.repository';
@@ -33,9 +34,7 @@ export class CorrectionsService {
     enrolmentId: string,
     details: CorrectDetailsRequest
   ): Promise<void> {
-    if (new Date(details.dateOfBirth) > this.clock.now()) {
-      throw InvalidInput.at('dateOfBirth', 'dateImplausible');
-    }
+    refuseFutureBirthDate(details.dateOfBirth, this.clock.now());
     return this.spaces.change(staff, enrolmentId, 'details', async (tx, { patientId }) => {
       const before = await this.users.get(tx, patientId);
       const contact = await this.contacts.read(tx, staff.providerId, details);

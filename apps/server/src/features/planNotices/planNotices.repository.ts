@@ -30,7 +30,8 @@ export class PlanNoticesRepository {
               provider.care_team_phone as "careTeamPhone", provider.emergency_phone as "emergencyPhone"
        from enrolments enrolment
        join providers provider on provider.id = enrolment.provider_id
-       where enrolment.id = $1`,
+       join users patient on patient.id = enrolment.patient_id
+       where enrolment.id = $1 and patient.status <> 'deleted'`,
       [enrolmentId]
     );
   }

@@ -33,13 +33,15 @@ export class RosterRepository {
     return cover?.id;
   }
 
-  async reassign(tx: Queryable, { fromId, toId, enrolmentIds }: HandOver): Promise<string[]> {
-    const moved = await tx.rows<{ id: string }>(
+  reassign(
+    tx: Queryable,
+    { fromId, toId, enrolmentIds }: HandOver
+  ): Promise<{ id: string; hasUnacknowledgedHigh: boolean }[]> {
+    return tx.rows(
       `update enrolments set assigned_staff_id = $2
        where assigned_staff_id = $1 and ($3::uuid[] is null or id = any($3))
-       returning id`,
+       returning id, has_unacknowledged_high as "hasUnacknowledgedHigh"`,
       [fromId, toId, enrolmentIds]
     );
-    return moved.map((enrolment) => enrolment.id);
   }
 }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Actor } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
+import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
 import { NoticesService } from '../notices/notices.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { RosterRepository, type HandOver } from './roster.repository';
@@ -11,6 +12,7 @@ import { lastAdmin } from './staff.reasons';
 @Injectable()
 export class RosterService {
   constructor(
+    private readonly delivery: AlertDeliveryService,
     private readonly notices: NoticesService,
     private readonly roster: RosterRepository,
     private readonly spaces: SpacesService
@@ -40,7 +42,11 @@ export class RosterService {
 
   /** Returns the enrolments that moved. */
   async handOver(tx: Queryable, actor: Actor, handOver: HandOver): Promise<string[]> {
-    const enrolmentIds = await this.roster.reassign(tx, handOver);
+    const moved = await this.roster.reassign(tx, handOver);
+    for (const { id, hasUnacknowledgedHigh } of moved) {
+      if (hasUnacknowledgedHigh) await this.delivery.handOver(tx, id);
+    }
+    const enrolmentIds = moved.map((enrolment) => enrolment.id);
     await this.spaces.recordChangeToMany(tx, actor, enrolmentIds, 'assignment');
     if (enrolmentIds.length > 0) await this.notices.queue(tx, handOver.toId, 'patientsHandedOver');
     return enrolmentIds;

@@ -19,7 +19,7 @@ import {
   type StaffSummary,
 } from '@mendalong/shared/contracts/staff';
 import { Body, Controller, Delete, Get, Post, Put, Query } from '@nestjs/common';
-import { Allow } from '../../access/access';
+import { ADMINS, Allow } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
 import { IdParam } from '../../http/parameters';
 import { Replies, RepliesWithNothing } from '../../http/replies';
@@ -30,7 +30,7 @@ export class StaffController {
   constructor(private readonly staff: StaffService) {}
 
   @Get()
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @Replies(pageSchema(staffSummarySchema))
   list(
     @CurrentUser() admin: SignedInUser,
@@ -40,7 +40,7 @@ export class StaffController {
   }
 
   @Post()
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @Replies(staffInvitedSchema)
   invite(
     @CurrentUser() admin: SignedInUser,
@@ -50,7 +50,7 @@ export class StaffController {
   }
 
   @Get(':staffId')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @Replies(staffDetailSchema)
   detail(
     @CurrentUser() admin: SignedInUser,
@@ -60,7 +60,7 @@ export class StaffController {
   }
 
   @Post(':staffId/invite')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @RepliesWithNothing()
   resendInvite(
     @CurrentUser() admin: SignedInUser,
@@ -70,7 +70,7 @@ export class StaffController {
   }
 
   @Delete(':staffId/invite')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @RepliesWithNothing()
   cancelInvite(
     @CurrentUser() admin: SignedInUser,
@@ -80,7 +80,7 @@ export class StaffController {
   }
 
   @Put(':staffId/role')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @RepliesWithNothing()
   setRole(
     @CurrentUser() admin: SignedInUser,
@@ -91,7 +91,7 @@ export class StaffController {
   }
 
   @Post(':staffId/deactivation')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @RepliesWithNothing()
   deactivate(
     @CurrentUser() admin: SignedInUser,
@@ -102,7 +102,7 @@ export class StaffController {
   }
 
   @Delete(':staffId/deactivation')
-  @Allow(['admin'])
+  @Allow(ADMINS)
   @RepliesWithNothing()
   reactivate(
     @CurrentUser() admin: SignedInUser,

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
 import { ColleaguesModule } from '../colleagues/colleagues.module';
 import { InvitesModule } from '../invites/invites.module';
 import { NoticesModule } from '../notices/notices.module';
@@ -11,7 +12,14 @@ import { StaffRepository } from './staff.repository';
 import { StaffService } from './staff.service';
 
 @Module({
-  imports: [ColleaguesModule, InvitesModule, NoticesModule, SpacesModule, UsersModule],
+  imports: [
+    AlertDeliveryModule,
+    ColleaguesModule,
+    InvitesModule,
+    NoticesModule,
+    SpacesModule,
+    UsersModule,
+  ],
   controllers: [StaffController],
   providers: [RosterRepository, RosterService, StaffRepository, StaffService],
   exports: [RosterService],

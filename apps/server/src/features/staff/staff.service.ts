@@ -12,10 +12,11 @@ import { SessionsService } from '../../access/sessions.service';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
-import { InvalidInput, Refusal } from '../../errors/refusal';
+import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { ColleaguesRepository } from '../colleagues/colleagues.repository';
 import { InvitesService } from '../invites/invites.service';
+import { refuseFutureBirthDate } from '../users/birthDates';
 import { ContactsService } from '../users/contacts.service';
 import { UsersRepository } from '../users/users.repository';
 import { RosterService } from './roster.service';
@@ -48,9 +49,7 @@ export class StaffService {
   }
 
   invite(providerId: string, request: StaffInvite): Promise<StaffInvited> {
-    if (new Date(request.dateOfBirth) > this.clock.now()) {
-      throw InvalidInput.at('dateOfBirth', 'dateImplausible');
-    }
+    refuseFutureBirthDate(request.dateOfBirth, this.clock.now());
     return this.database.transaction(async (tx) => {
       const contact = await this.contacts.read(tx, providerId, request);
       const userId = await this.users.insertInvited(

@@ -101,6 +101,15 @@ describe('deactivating', () => {
     expect(await server.messagesTo(successor.id)).toMatchObject([{ title: 'High alert' }]);
   });
 
+  it('calls the successor about a high alert that nobody has acknowledged', async () => {
+    const { clinic, admin } = await clinicWithAdmin();
+    await (await clinic.patient()).answer('Pain check', pain(9));
+
+    await deactivate(admin, clinic.nurse, admin);
+
+    expect(await server.messagesTo(admin.id)).toMatchObject([{ title: 'High alert' }]);
+  });
+
   it('tells the successor', async () => {
     const { clinic, admin } = await clinicWithAdmin();
     await clinic.invite();
