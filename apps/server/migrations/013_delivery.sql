@@ -63,7 +63,7 @@ select
   json_build_object(
     'id', call.id, 'name', users.name, 'reason', call.reason,
     'steps', (
-      select coalesce(json_agg(step), '[]')
+      select coalesce(json_agg(step order by step.at), '[]')
       from (values
         (case when push.shown_at is null then call.push_outcome else 'push_shown' end,
          coalesce(push.shown_at, call.push_at)),

@@ -13,7 +13,7 @@ export const alertCallSchema = z.object({
   /** Null once that member of staff has been purged. */
   name: z.string().nullable(),
   reason: z.enum(['assigned', 'cover', 'stand_in', 'escalation', 'test']),
-  /** How the push went, and then how the SMS or e-mail went, if one was needed. */
+  /** How the push went, and the SMS or e-mail if one was needed. Oldest first. */
   steps: z.array(callStepSchema),
 });
 export type AlertCall = z.infer<typeof alertCallSchema>;

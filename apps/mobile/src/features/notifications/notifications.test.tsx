@@ -74,6 +74,12 @@ describe('High alert delivery', () => {
   });
 });
 
+it('shows an alert on the dashboard as it opens', async () => {
+  await alertedNurse();
+
+  expect(await screen.findByText('1 high')).toBeOnTheScreen();
+});
+
 it('shows a low alert on Patient Detail as it opens', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();

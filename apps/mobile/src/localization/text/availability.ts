@@ -3,7 +3,7 @@ import { translated } from '../translated';
 export const availability = translated({
   en: {
     title: 'Availability',
-    caption: 'Cover when you are away, and a test alert',
+    caption: 'Cover and test alert',
     available: 'You are available',
     away: 'You are away',
     awayNotice: 'You are marked as away. {{where}}',
@@ -32,7 +32,7 @@ export const availability = translated({
   },
   es: {
     title: 'Disponibilidad',
-    caption: 'Sustitución en su ausencia y alerta de prueba',
+    caption: 'Sustitución y alerta de prueba',
     available: 'Está disponible',
     away: 'Está ausente',
     awayNotice: 'Figura como ausente. {{where}}',
