@@ -2,7 +2,7 @@ import type { CallStep } from '@mendalong/shared/contracts/alertCalls';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../../../components/ui/Icon';
-import { Inline, Stack } from '../../../components/ui/layout';
+import { Fill, Inline, Spread, Stack } from '../../../components/ui/layout';
 import { Text, type Ink } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 
@@ -24,9 +24,16 @@ export function CallSteps({ steps }: { steps: CallStep[] }): ReactElement {
       {steps.map(({ outcome, at }) => (
         <Inline key={outcome} $gap="xs">
           <Icon {...LOOKS[outcome]} size={18} />
-          <Text variant="small" ink={LOOKS[outcome].ink}>
-            {t(`calls.outcome.${outcome}`, { time: format.dateTime(at) })}
-          </Text>
+          <Fill>
+            <Spread $gap="xxs">
+              <Text variant="small" ink={LOOKS[outcome].ink}>
+                {t(`calls.outcome.${outcome}`)}
+              </Text>
+              <Text variant="small" ink="secondary">
+                {format.dateTime(at)}
+              </Text>
+            </Spread>
+          </Fill>
         </Inline>
       ))}
     </Stack>
