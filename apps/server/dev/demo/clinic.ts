@@ -1,7 +1,8 @@
-import { pathwayDefinitionSchema } from '@mendalong/shared/contracts/pathways';
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
+import heartFailure from '../../src/features/starters/heartFailure.json' with { type: 'json' };
 import kneeReplacement from '../../src/features/starters/kneeReplacement.json' with { type: 'json' };
+import { starters } from '../../src/features/starters/starters';
 import type { DevServer } from '../devServer';
 import { addPathway, addProvider, addStaffMember } from '../founding';
 import { DEMO_PASSWORD, demoAdmin, demoNurse } from './logins';
@@ -9,8 +10,15 @@ import { withClips } from './withClips';
 
 export const DEMO_TIME_ZONE = 'America/New_York';
 
-/** Returns the id of the knee-replacement pathway. */
-export async function foundDemoClinic(server: DevServer, mediaDir: string): Promise<string> {
+export interface DemoPathwayIds {
+  knee: string;
+  heart: string;
+}
+
+export async function foundDemoClinic(
+  server: DevServer,
+  mediaDir: string
+): Promise<DemoPathwayIds> {
   const providerId = await addProvider(server, {
     name: 'Riverside Health',
     timeZone: DEMO_TIME_ZONE,
@@ -37,7 +45,13 @@ export async function foundDemoClinic(server: DevServer, mediaDir: string): Prom
     password: DEMO_PASSWORD,
   });
 
-  const starter = pathwayDefinitionSchema.parse(kneeReplacement.definition);
-  const definition = await withClips(server, providerId, starter);
-  return addPathway(server, { ...kneeReplacement, providerId, definition });
+  const definition = await withClips(server, providerId, starters.kneeReplacement);
+  return {
+    knee: await addPathway(server, { ...kneeReplacement, providerId, definition }),
+    heart: await addPathway(server, {
+      ...heartFailure,
+      providerId,
+      definition: starters.heartFailure,
+    }),
+  };
 }

@@ -7,7 +7,8 @@ import { inviteCodeIn, redeem } from '../people/invitee';
 import type { Member } from '../people/member';
 import { StaffMember } from '../people/staffMember';
 import { gatherCircles } from './circles';
-import { DEMO_TIME_ZONE, foundDemoClinic } from './clinic';
+import { DEMO_TIME_ZONE, foundDemoClinic, type DemoPathwayIds } from './clinic';
+import { heartPatients, liveHeartDay, type HeartPatient } from './heartFailure';
 import { addComingsAndGoings } from './comingsAndGoings';
 import { readLibraries } from './library';
 import { liveOneDay } from './liveOneDay';
@@ -33,9 +34,10 @@ export async function seedDemoClinicOnce(settings: DevSettings): Promise<void> {
   }
 }
 
-async function liveHistory(server: DevServer, pathwayId: string): Promise<void> {
+async function liveHistory(server: DevServer, pathwayIds: DemoPathwayIds): Promise<void> {
   const apiUrl = await server.app.getUrl();
   const members = new Map<DemoPatient, Member>();
+  const heartMembers = new Map<HeartPatient, Member>();
 
   for (let daysAgo = LONGEST_HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
     await travelTo(server.app, server.clock, new Date(Date.now() - daysAgo * DAY_MS));
@@ -45,9 +47,14 @@ async function liveHistory(server: DevServer, pathwayId: string): Promise<void> 
     for (const patient of demoPatients.filter(
       (candidate) => enrolledDaysAgo(candidate) === daysAgo
     )) {
-      const member = await enrol(server, nurse, pathwayId, patient);
+      const member = await enrol(server, nurse, pathwayIds.knee, patient);
       if (member) members.set(patient, member);
     }
+    for (const patient of heartPatients.filter(({ stageDay }) => stageDay - 1 === daysAgo)) {
+      const member = await enrol(server, nurse, pathwayIds.heart, patient);
+      if (member) heartMembers.set(patient, member);
+    }
+    await liveHeartDay(heartMembers, daysAgo);
     await Promise.all(
       [...members].map(async ([patient, member]) => {
         if (daysAgo < (patient.silentDays ?? 0)) return;
@@ -76,7 +83,7 @@ async function enrol(
   pathwayId: string,
   patient: DemoPatient
 ): Promise<Member | null> {
-  const position = demoPatients.indexOf(patient);
+  const position = [...demoPatients, ...heartPatients].indexOf(patient);
   const today = new Date().toLocaleDateString('sv', { timeZone: DEMO_TIME_ZONE });
   const request = {
     name: patient.name,
