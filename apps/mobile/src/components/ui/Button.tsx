@@ -11,6 +11,8 @@ type ButtonTone = 'accent' | 'error';
 
 interface Props {
   label: string;
+  /** For screen readers, where several buttons on a screen have the same label. */
+  spokenLabel?: string;
   onPress: () => void;
   variant?: Variant;
   tone?: ButtonTone;
@@ -23,6 +25,7 @@ interface Props {
 
 export function Button({
   label,
+  spokenLabel = label,
   onPress,
   variant = 'filled',
   tone = 'accent',
@@ -35,7 +38,7 @@ export function Button({
   const ink = variant === 'filled' ? 'onAccent' : tone;
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}

@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
 
-const PAUSE_MS = 300;
+const PAUSE_MS = 250;
 
 /** The value as it last stood still for a moment, so that typing sends one request and not ten. */
 export function useSettled<Value>(value: Value): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
+    if (value === settled) return undefined;
     const timer = setTimeout(() => setSettled(value), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, settled]);
   return settled;
 }

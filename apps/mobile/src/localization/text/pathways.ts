@@ -86,6 +86,7 @@ export const pathways = translated({
       rule: 'Add a rule',
     },
     reorder: 'Reorder',
+    finishReordering: 'Finish',
     moveUp: 'Move up: {{name}}',
     moveDown: 'Move down: {{name}}',
     remove: {
@@ -218,6 +219,7 @@ export const pathways = translated({
       rule: 'Añadir una regla',
     },
     reorder: 'Ordenar',
+    finishReordering: 'Terminar',
     moveUp: 'Subir: {{name}}',
     moveDown: 'Bajar: {{name}}',
     remove: {

@@ -79,7 +79,7 @@ export class DraftsRepository {
            )
          ) as "heldStages",
          array(
-           select json_build_object('mediaId', id, 'bytes', bytes)
+           select json_build_object('mediaId', id, 'fileName', file_name, 'bytes', bytes)
            from media where provider_id = pathway.provider_id
          ) as videos,
          array(

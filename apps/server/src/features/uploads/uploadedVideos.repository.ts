@@ -8,7 +8,7 @@ export class UploadedVideosRepository {
   insert(db: Queryable, providerId: string, file: StoredFile, now: Date): Promise<UploadedVideo> {
     return db.one(
       `insert into media (provider_id, file_name, bytes, created_at) values ($1, $2, $3, $4)
-       returning id as "mediaId", bytes`,
+       returning id as "mediaId", file_name as "fileName", bytes`,
       [providerId, file.fileName, file.bytes, now]
     );
   }

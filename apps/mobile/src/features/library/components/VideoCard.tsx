@@ -66,7 +66,7 @@ interface PlaybackProps {
 }
 
 /** The app draws the captions: given a caption file, the iOS player shows nothing of a silent video. */
-function Playback({ source, webVtt, onError }: PlaybackProps): ReactElement {
+export function Playback({ source, webVtt, onError }: PlaybackProps): ReactElement {
   const { VideoPlayer } = useStores().device;
   const captions = useMemo(() => parseCaptions(webVtt), [webVtt]);
   const [caption, setCaption] = useState('');

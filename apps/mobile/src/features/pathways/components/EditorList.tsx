@@ -34,6 +34,7 @@ export function EditorList({ draft, label, rows, whenEmpty, swap, children }: Pr
   const { t } = useTranslation();
   const writer = useDraftWriter(draft);
   const [isReordering, setReordering] = useState(false);
+  const reorderLabel = t(isReordering ? 'pathways.finishReordering' : 'pathways.reorder');
   const swapWithNext = useAction(async (position: number) => {
     const [earlier, later] = rows.slice(position);
     if (earlier && later) await writer.save(swap(earlier.id, later.id));
@@ -47,7 +48,8 @@ export function EditorList({ draft, label, rows, whenEmpty, swap, children }: Pr
           <Button
             small
             variant="plain"
-            label={t(isReordering ? 'common.done' : 'pathways.reorder')}
+            label={reorderLabel}
+            spokenLabel={`${reorderLabel}: ${label}`}
             isBusy={swapWithNext.isBusy}
             onPress={() => setReordering(!isReordering)}
           />

@@ -1,6 +1,8 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { draftQuery } from '../../../services/api/drafts';
@@ -9,18 +11,23 @@ import { useServerData } from '../../../store/useServerData';
 interface Props {
   pathwayId: string;
   children: (draft: Draft) => ReactNode;
+  /** In place of the Done button, which says that there is nothing left to save. */
   footer?: (draft: Draft) => ReactNode;
 }
 
 /** A screen that shows the draft as it now stands. A form is handed the revision it opened on instead. */
 export function WithDraft({ pathwayId, children, footer }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const source = useServerData(draftQuery(pathwayId));
   const { data: draft, failure } = source;
 
   if (!draft) return <PendingScreen source={source} />;
+  const done = (
+    <Button variant="tinted" label={t('common.done')} onPress={() => navigation.goBack()} />
+  );
   return (
-    <Screen onRefresh={source.refresh} footer={footer?.(draft)}>
+    <Screen onRefresh={source.refresh} footer={footer ? footer(draft) : done}>
       {failure !== undefined && (
         <Notice tone="warning" message={t('common.notRefreshed', { reason: failure })} />
       )}

@@ -12,6 +12,7 @@ import { Text } from '../../../components/ui/Text';
 import { UploadButton } from '../../../components/ui/UploadButton';
 import { useFormat } from '../../../localization/useFormat';
 import type { UploadAction } from '../../../store/useUpload';
+import { VideoCheck } from './VideoCheck';
 
 interface Props {
   file: UploadedVideo | undefined;
@@ -48,6 +49,7 @@ export function VideoFileCard({ file, upload, onDetach }: Props): ReactElement {
           caption={t('pathwayForms.noVideoHint')}
         />
       )}
+      {file && <VideoCheck key={file.mediaId} file={file} />}
       <UploadButton
         label={t(file ? 'pathwayForms.replaceVideo' : 'pathwayForms.uploadVideo')}
         upload={upload}

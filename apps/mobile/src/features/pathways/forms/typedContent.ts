@@ -41,3 +41,8 @@ export function toTypedVideo(item: ContentItem): TypedVideo {
 export function toTypedCue({ start, end, text }: Caption): z.input<typeof typedCueSchema> {
   return { start: String(roundTo(start, 3)), end: String(roundTo(end, 3)), text };
 }
+
+/** Leaves out any caption that is only half typed. */
+export function captionsSoFar(cues: TypedVideo['cues']): string {
+  return writeWebVtt(cues.flatMap((cue) => typedCueSchema.safeParse(cue).data ?? []));
+}

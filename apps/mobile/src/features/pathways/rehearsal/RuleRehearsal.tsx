@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Pending } from '../../../components/ui/Pending';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
+import { useSettled } from '../../../components/ui/useSettled';
 import { rehearsalQuery } from '../../../services/api/drafts';
 import { useServerData } from '../../../store/useServerData';
-import { useSettled } from '../../../store/useSettled';
 import { useRuleRow } from '../useRuleRow';
 
 /** A rule read back as a sentence, with what it would have done to the nurses' last month. */

@@ -1,0 +1,107 @@
+import { expect, it } from 'vitest';
+import { PathwayAuthor, rehearse } from '../../../dev/people/pathwayAuthor';
+import { log } from '../../../dev/people/readings';
+import { openClinic } from '../../../dev/testing/clinic';
+import { noWeightRule, pathwayWatching, weightGainRule } from '../../../dev/testing/readingRules';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+import { pain, painCheck, painQuestion, painRule } from '../../../dev/testing/testPathway';
+
+const server = serverForTests();
+
+const authorAt = async (clinic) =>
+  new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+
+it('counts the alerts that a lower threshold would have raised, and for whom', async () => {
+  const clinic = await openClinic(server);
+  const [sore, comfortable] = [await clinic.patient(), await clinic.patient()];
+  await sore.answer('Pain check', pain(6));
+  await comfortable.answer('Pain check', pain(5));
+  await server.advance({ days: 1 });
+  await sore.answer('Pain check', pain(7));
+
+  const rehearsal = await rehearse(await authorAt(clinic), { ...painRule, threshold: 5 });
+
+  expect(rehearsal).toEqual({ alerts: 2, alertedPatients: 1, triedPatients: 2, patients: 2 });
+});
+
+it.each([
+  [29, 1],
+  [30, 0],
+])('counts an answer of %i days ago %i times', async (days, alerts) => {
+  const clinic = await openClinic(server);
+  await (await clinic.patient()).answer('Pain check', pain(6));
+  await server.advance({ days });
+
+  expect(await rehearse(await authorAt(clinic), { ...painRule, threshold: 5 })).toMatchObject({
+    alerts,
+  });
+});
+
+it('scores past answers with the draft’s weights', async () => {
+  const clinic = await openClinic(server);
+  await (await clinic.patient()).answer('Pain check', pain(6));
+  const author = await authorAt(clinic);
+  await author.edit({
+    assessments: [{ ...painCheck, questions: [{ ...painQuestion, weight: 2 }] }],
+  });
+
+  const rehearsal = await rehearse(author, {
+    watch: { kind: 'score', assessmentId: painCheck.id },
+    operator: 'gt',
+    threshold: 11,
+  });
+
+  expect(rehearsal.alerts).toBe(1);
+});
+
+it('counts two rises in weight on one day as one alert', async () => {
+  const clinic = await openClinic(server);
+  await log(
+    await clinic.patient(),
+    { type: 'weight', value: 70, start: '2027-02-27T12:00:00Z' },
+    { type: 'weight', value: 72.5, start: '2027-03-01T12:00:00Z' },
+    { type: 'weight', value: 72.6 }
+  );
+
+  expect(await rehearse(await authorAt(clinic), weightGainRule)).toMatchObject({ alerts: 1 });
+});
+
+it('counts days with no weight as the live rule did', async () => {
+  const clinic = await openClinic(server, { pathway: pathwayWatching(noWeightRule) });
+  const patient = await clinic.patient();
+  await server.advance({ days: 2 });
+  await log(patient, { type: 'weight', value: 70 });
+  for (let day = 0; day < 8; day++) await server.advance({ days: 1 });
+
+  const rehearsal = await rehearse(await authorAt(clinic), noWeightRule);
+
+  expect(rehearsal.alerts).toBe(2);
+  expect(await server.sql('select id from alert_breaches')).toHaveLength(2);
+});
+
+it('leaves a quiet week between two adherence alerts', async () => {
+  const clinic = await openClinic(server);
+  await clinic.patient();
+  await server.advance({ days: 10 });
+
+  const rehearsal = await rehearse(await authorAt(clinic), {
+    watch: { kind: 'adherence' },
+    operator: 'lt',
+    threshold: 80,
+  });
+
+  expect(rehearsal.alerts).toBe(2);
+});
+
+it('refuses a rule that could not be published', async () => {
+  const { admin, path } = await authorAt(await openClinic(server));
+
+  const reply = await admin.get(`${path}/rehearsal`, {
+    kind: 'no_reading',
+    type: 'weight',
+    operator: 'eq',
+    threshold: 999_999,
+  });
+
+  expect(reply.status).toBe(400);
+});
