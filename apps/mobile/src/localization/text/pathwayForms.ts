@@ -39,6 +39,8 @@ export const pathwayForms = translated({
     noVideo: 'No video file',
     noVideoHint: 'Patients see the written steps alone.',
     videoUploaded: 'Video uploaded',
+    videoUnplayable:
+      'The video did not play. If your connection is good, save it as an H.264 MP4 and upload that.',
     megabytes: '{{size}} MB',
     videoLimit: 'An MP4 or MOV file of up to {{limit}} MB.',
     uploadVideo: 'Upload a video',
@@ -141,6 +143,8 @@ export const pathwayForms = translated({
     noVideo: 'Sin archivo de vídeo',
     noVideoHint: 'Los pacientes solo ven los pasos escritos.',
     videoUploaded: 'Vídeo subido',
+    videoUnplayable:
+      'El vídeo no se ha reproducido. Si tiene buena conexión, guárdelo como MP4 H.264 y súbalo de nuevo.',
     megabytes: '{{size}} MB',
     videoLimit: 'Un archivo MP4 o MOV de hasta {{limit}} MB.',
     uploadVideo: 'Subir un vídeo',

@@ -1,0 +1,221 @@
+import { mp4Of, PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { pain, painCheck, painQuestion } from '@mendalong/server/dev/testing/testPathway';
+import { screen } from '@testing-library/react-native';
+import { Blob } from 'node:buffer';
+import { randomUUID } from 'node:crypto';
+import { choose, gone, press, select, tick, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+let clinic;
+let author;
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+});
+
+async function openPathways(...path) {
+  const phone = await openApp(server, author.admin);
+  for (const name of ['Clinic', /Pathways/, ...path]) await press(name);
+  return phone;
+}
+
+const openKnee = (...path) => openPathways(/Knee replacement/, ...path);
+const openFirstWeek = (...path) => openKnee(/First week/, ...path);
+
+async function save() {
+  await press('Save to draft');
+  await gone('Save to draft');
+  return (await author.draft()).definition;
+}
+
+describe('Publishing a pathway', () => {
+  it('that was written on the phone gives a patient its first task', async () => {
+    await openPathways('New pathway');
+    await type('Name', 'Hip replacement');
+    await press('Create draft');
+    await press('Add a stage');
+    await type('Name of the stage', 'Preparing');
+    await type('First day', '3');
+    await choose('Days to go');
+    await save();
+    await press('Add a task');
+    await type('Title', 'Arrange a lift');
+    await save();
+    await press('Done');
+    await press('Review and publish');
+
+    await press('Publish');
+
+    await screen.findByText('Hip replacement is published');
+    const {
+      body: [hip],
+    } = await clinic.nurse.get('/pathways');
+    const patient = await clinic.patient({ pathwayId: hip.id, stageDay: -2 });
+    expect((await patient.today()).tasks).toMatchObject([{ title: 'Arrange a lift' }]);
+  });
+
+  it('first says what changes, and for how many patients', async () => {
+    await clinic.patient();
+    await author.edit({ alertRules: [] });
+
+    await openKnee('Review and publish');
+
+    expect(await screen.findByText(/changes the plan of 1 patient/)).toBeVisible();
+    expect(screen.getByText('Alert rule · removed')).toBeVisible();
+  });
+
+  it('waits while a rule is about a removed question, and says so', async () => {
+    await author.edit({
+      assessments: [{ ...painCheck, questions: [{ ...painQuestion, id: randomUUID() }] }],
+    });
+
+    await openKnee('Review and publish');
+
+    expect(
+      await screen.findByText('The question that this rule watches has been removed.')
+    ).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+
+  it('from a sample takes the word of a clinical review', async () => {
+    await openPathways('New pathway');
+    await choose(/Heart failure at home/);
+    await press('Create draft');
+    await press('Review and publish');
+
+    await tick(/Our clinicians have reviewed this sample/);
+    await press('Publish');
+
+    expect(await screen.findByText('Heart failure at home is published')).toBeVisible();
+  });
+});
+
+it('names a last day before the first under its field', async () => {
+  await openFirstWeek(/Ankle pumps/);
+
+  await type('First day', '9');
+  await press('Save to draft');
+
+  expect(await screen.findByText('The last day comes before the first.')).toBeVisible();
+});
+
+it('tells an administrator of another’s change, and then keeps the work of both', async () => {
+  const phone = await openFirstWeek(/Ankle pumps/);
+  await type('Title', 'Foot circles');
+  await author.edit({ alertRules: [] });
+  phone.returnToApp();
+  await press('Save to draft');
+  await screen.findByText(/This pathway has changed since you opened it/);
+
+  const { alertRules, taskTemplates } = await save();
+
+  expect([alertRules, taskTemplates[1].title]).toEqual([[], 'Foot circles']);
+});
+
+it('reorders tasks', async () => {
+  await openFirstWeek('Reorder: Tasks');
+
+  await press('Move down: Ankle pumps');
+
+  expect(await screen.findByRole('button', { name: 'Move up: Ankle pumps' })).toBeVisible();
+});
+
+it('saves a question’s choices with points and a weight, as they were typed', async () => {
+  await openFirstWeek(/Pain check/, 'Add a question');
+  await type('What do you want to ask?', 'Did you sleep?');
+  await type('Choice 1', 'Yes');
+  await type('Choice 2', 'No');
+  await type('Points for choice 2', '2,5');
+  await type('Weight', '1.125');
+
+  const { assessments } = await save();
+
+  expect(assessments[0].questions[1]).toMatchObject({
+    weight: 1.125,
+    options: [
+      { label: 'Yes', points: 0 },
+      { label: 'No', points: 2.5 },
+    ],
+  });
+});
+
+it('names the sums that a half-done conversion table lacks', async () => {
+  await openFirstWeek(/Pain check/, /Conversion table/);
+  for (const sum of [0, 1, 2, 3, 4, 5, 6, 7, 8]) await type(`Score for a sum of ${sum}`, '50');
+
+  await save();
+
+  expect(await screen.findByText(/no score for these sums: 9; 10$/)).toBeVisible();
+});
+
+it('reads a rule back, with the alerts that it would have raised', async () => {
+  await (await clinic.patient()).answer('Pain check', pain(6));
+  await openKnee(/Alert rules/, 'Add a rule');
+
+  await select('Assessment', 'Pain check');
+  await select('Question', painQuestion.text);
+  await type('Threshold', '5');
+
+  expect(await screen.findByText('It would have raised 1 alert in the last 30 days')).toBeVisible();
+  expect(screen.getByText('The answer to “How bad is your pain?” is above 5')).toBeVisible();
+});
+
+it('previews a day of the draft, and sends none of its ticks', async () => {
+  const { definition } = await author.draft();
+  await author.edit({
+    taskTemplates: [{ ...definition.taskTemplates[3], title: 'Walk to the shop' }],
+  });
+  const phone = await openKnee(/Preview a day/);
+
+  await type('Preview day', '12');
+  await tick('Walk to the shop');
+
+  expect(await screen.findByText("You're all set for today.")).toBeVisible();
+  expect(phone.signal.requests).not.toContain('POST /sync');
+});
+
+describe('a video', () => {
+  it('is uploaded, and saved with captions from a SubRip file', async () => {
+    const { device } = await openFirstWeek('Add a video or exercise');
+    await type('Title', 'Heel slides');
+    device.documents.nextFile = new Blob([mp4Of(250_000)]);
+    await press('Upload a video');
+    await screen.findByText('0.3 MB');
+    device.documents.nextFile = new Blob(['1\r\n00:00:01,255 --> 00:00:04,000\r\nSlide\r\n']);
+    await press('Use a .vtt or .srt file');
+    await screen.findByLabelText('Caption 1');
+
+    const { contentItems } = await save();
+
+    expect(contentItems.at(-1)).toMatchObject({
+      mediaId: expect.any(String),
+      captions: 'WEBVTT\n\n00:00:01.255 --> 00:00:04.000\nSlide',
+    });
+  });
+
+  it('over the limit is refused before any of it is sent', async () => {
+    const phone = await openFirstWeek('Add a video or exercise');
+    phone.device.documents.nextFile = { size: 100_000_001 };
+
+    await press('Upload a video');
+
+    expect(await screen.findByText('That file is too large. The limit is 100 MB.')).toBeVisible();
+    expect(phone.signal.requests).not.toContain('POST /uploads/videos');
+  });
+
+  it('whose upload has stalled can be stopped, without the app taking itself for offline', async () => {
+    const phone = await openFirstWeek('Add a video or exercise');
+    phone.device.documents.nextFile = new Blob([mp4Of(1000)]);
+    await phone.setReception('stalled');
+    await press('Upload a video');
+
+    await press('Stop the upload');
+
+    expect(await screen.findByRole('button', { name: 'Upload a video' })).toBeVisible();
+    expect(screen.queryByText(/cannot reach the server/)).toBeNull();
+  });
+});
