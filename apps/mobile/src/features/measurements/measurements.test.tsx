@@ -119,6 +119,18 @@ describe('Progress', () => {
     expect(await screen.findByText('No entries yet.')).toBeOnTheScreen();
   });
 
+  it('starts each chart of all days at its own first value', async () => {
+    const { patient } = await joinedPatient();
+    const lastYear = { type: 'weight', value: 70, start: '2026-01-10T12:00:00Z' };
+    await log(patient, lastYear, { type: 'heart_rate', value: 70, start: '2027-02-10T12:00:00Z' });
+    await openApp(server, patient);
+    await press(/^Progress/);
+
+    await choose('All days');
+
+    expect(await summaryOf('Heart rate')).toContain('Feb 10, 2027 to Mar 1, 2027');
+  });
+
   it('drops a reading that was deleted with no signal, after a cold start too', async () => {
     const { patient } = await joinedPatient();
     await log(patient, yesterdaysWeight, { type: 'weight', value: 17 });
@@ -189,14 +201,12 @@ it('drains 5,000 waiting entries in 50 batches', async () => {
     date: '2027-03-01',
     source: 'device',
   };
-  await outbox
-    .getState()
-    .addAll(
-      Array.from({ length: 5000 }, () => ({
-        title: 'Pulse',
-        draft: { ...pulse, id: phone.device.crypto.newId() },
-      }))
-    );
+  await outbox.getState().addAll(
+    Array.from({ length: 5000 }, () => ({
+      title: 'Pulse',
+      draft: { ...pulse, id: phone.device.crypto.newId() },
+    }))
+  );
 
   const stop = sender.start();
   await sender.sendNow();

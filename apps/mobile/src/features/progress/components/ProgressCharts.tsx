@@ -32,7 +32,6 @@ export function ProgressCharts({ progress, onOpenEntries }: Props): ReactElement
       />
     );
   }
-  const range = rangeOf(days, charts, progress.today);
   return (
     <Stack>
       <Chips<Days>
@@ -46,16 +45,20 @@ export function ProgressCharts({ progress, onOpenEntries }: Props): ReactElement
         onChange={setDays}
       />
       {charts.map((chart) => (
-        <ChartCard key={chart.key} chart={chart} range={range} onOpenEntries={onOpenEntries} />
+        <ChartCard
+          key={chart.key}
+          chart={chart}
+          range={rangeOf(days, chart, progress.today)}
+          onOpenEntries={onOpenEntries}
+        />
       ))}
     </Stack>
   );
 }
 
 /** At least a week. It runs past the clinic's today for a patient who is further east. */
-function rangeOf(days: Days, charts: Chart[], today: string): DateRange {
-  const points = charts.flatMap(({ lines }) => lines.flat());
-  const dates = [addDays(today, -6), today, ...points.map(({ date }) => date)].sort();
+function rangeOf(days: Days, { lines }: Chart, today: string): DateRange {
+  const dates = [addDays(today, -6), today, ...lines.flat().map(({ date }) => date)].sort();
   const first = days === 'all' ? (dates[0] ?? today) : addDays(today, 1 - days);
   return { first, last: dates.at(-1) ?? today };
 }
