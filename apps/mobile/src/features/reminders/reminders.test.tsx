@@ -51,6 +51,15 @@ describe('reminders', () => {
     await expectReminders([]);
   });
 
+  it('do not outlive a deletion request', async () => {
+    await press('Account');
+    await press('Request data deletion');
+    await press('Request data deletion');
+    await press('Yes, delete my data');
+
+    await expectReminders([]);
+  });
+
   it('do not outlive an expired sign-in', async () => {
     await server.sql('delete from sessions where user_id = $1', [patient.id]);
 
