@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   '@formatjs',
   '@notifee',
   'marked',
+  'uuid',
 ];
 
 function projectFor(platform, folders) {

@@ -10,6 +10,7 @@ export { common } from './text/common';
 export { consent } from './text/consent';
 export { dashboard } from './text/dashboard';
 export { deletion } from './text/deletion';
+export { devices } from './text/devices';
 export { discharge } from './text/discharge';
 export { education } from './text/education';
 export { enrol } from './text/enrol';

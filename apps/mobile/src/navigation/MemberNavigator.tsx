@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentScreen } from '../features/assessments/screens/AssessmentScreen';
 import { CareCircleScreen } from '../features/circle/screens/CareCircleScreen';
+import { DevicesScreen } from '../features/devices/screens/DevicesScreen';
 import { LibraryItemScreen } from '../features/library/screens/LibraryItemScreen';
 import { EditEntryScreen } from '../features/measurements/screens/EditEntryScreen';
 import { EntryHistoryScreen } from '../features/measurements/screens/EntryHistoryScreen';
@@ -60,6 +61,11 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="EntryHistory"
             component={EntryHistoryScreen}
             options={{ title: t('entry.history') }}
+          />
+          <Stack.Screen
+            name="Devices"
+            component={DevicesScreen}
+            options={{ title: t('devices.title') }}
           />
           <Stack.Screen
             name="UnsentEntries"

@@ -46,6 +46,7 @@ export type MemberRoutes = {
   LogEntry: { type: MeasurementType };
   EditEntry: { entry: Measurement };
   EntryHistory: { type: MeasurementType };
+  Devices: undefined;
   UnsentEntries: undefined;
   CareCircle: undefined;
   UpdateThread: { updateId: string };

@@ -37,6 +37,14 @@ export function AccountScreen(): ReactElement {
       <RowGroup label={t(isStaff ? 'account.work' : 'account.care')}>
         <Row icon="business-outline" title={provider.name} caption={provider.monitoringHours} />
         {isInSpace && <CircleRow />}
+        {isInSpace && (
+          <Row
+            icon="bluetooth-outline"
+            title={t('devices.title')}
+            caption={t('devices.caption')}
+            onPress={() => navigation.navigate('Devices')}
+          />
+        )}
         {canSwitch && <SwitchSpaceRow />}
         {!isStaff && <InviteCodeRow />}
         {isStaff && (
