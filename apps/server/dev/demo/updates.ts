@@ -41,6 +41,12 @@ const demoThreads: DemoThread[] = [
     body: 'Your wound check is in five days, at 10:30 in Clinic 2. Wear loose trousers, and ask someone to drive you.',
   },
   {
+    patientName: 'Walter Brandt',
+    daysAgo: 1,
+    audience: 'circle',
+    body: 'Walter can go home this afternoon. Someone should stay with him for the first two nights.',
+  },
+  {
     patientName: 'Rosa Jiménez',
     daysAgo: 1,
     audience: 'circle',
