@@ -3,7 +3,7 @@ import { defineConfig } from 'rolldown';
 export default defineConfig({
   input: { main: 'src/main.ts' },
   platform: 'node',
-  // Our own workspaces are TypeScript source, so they go into the bundle. Libraries stay outside.
-  external: (id) => /^[@a-z]/.test(id) && !id.startsWith('@mendalong/'),
+  // Libraries stay outside. Our own workspaces, and rolldown's helpers for decorators, go in.
+  external: (id) => /^[@a-z]/.test(id) && !/^@(mendalong|oxc-project)\//.test(id),
   output: { dir: 'dist', cleanDir: true, sourcemap: true },
 });

@@ -3,6 +3,7 @@ import { Config } from './config/config';
 import { Database } from './database/database';
 import { JobRunner } from './jobs/jobRunner';
 import { JobsRepository } from './jobs/jobs.repository';
+import { RunnersRepository } from './jobs/runners.repository';
 import { Clock } from './services/clock';
 import { Logger } from './services/logger';
 import { MailSender, PushSender, SmsSender } from './services/senders';
@@ -35,6 +36,7 @@ export class CoreModule implements OnApplicationShutdown {
       { provide: SmsSender, useValue: parts.smsSender },
       JobRunner,
       JobsRepository,
+      RunnersRepository,
     ];
     return { module: CoreModule, global: true, providers, exports: providers };
   }

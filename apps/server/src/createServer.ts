@@ -2,7 +2,7 @@ import fastifyHelmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
-import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
 import { CoreModule, type ServerParts } from './core.module';
 import { ErrorFilter } from './errors/error.filter';
@@ -11,11 +11,12 @@ import { acceptLargeBodies } from './http/bodies';
 import { addReplyHeaders, logRequests } from './http/hooks';
 import { serveOpenApi } from './http/openApi';
 import { securityHeaders } from './http/securityHeaders';
+import { createAdapter } from './http/transport';
 
 export async function createServer(parts: ServerParts): Promise<NestFastifyApplication> {
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [CoreModule.with(parts)] },
-    new FastifyAdapter(),
+    createAdapter(parts.config),
     { logger: false, abortOnError: false }
   );
   app.useGlobalFilters(new ErrorFilter(parts.logger));

@@ -1,31 +1,25 @@
-import { fileURLToPath } from 'node:url';
 import { readConfig } from './config/config';
+import { SetupProblem } from './config/setupProblem';
 import { createServer } from './createServer';
-import { Database } from './database/database';
-import { migrate } from './database/migrate';
-import { LivePushSender } from './features/live/livePushSender';
-import { SystemClock } from './services/clock';
-import { GatewaySmsSender } from './services/gatewaySmsSender';
 import { Logger } from './services/logger';
-import { SmtpMailSender } from './services/smtpMailSender';
+import { prepareRealParts } from './startup/realParts';
+import { runProgram } from './startup/runProgram';
+import { closeGracefully, stopSignal } from './startup/shutdown';
 
-const config = readConfig(process.env);
-const logger = new Logger('info');
+await runProgram(async () => {
+  const config = readConfig(process.env);
+  const logger = new Logger('info');
+  const app = await createServer(await prepareRealParts(config, logger));
+  const stopping = stopSignal();
 
-await migrate(config.databaseUrl, fileURLToPath(new URL('../migrations', import.meta.url)), logger);
+  await app.init();
+  await app.listen({ port: config.port, host: config.host }).catch((error: unknown) => {
+    throw SetupProblem.causedBy(error, 'The server cannot listen. Check HOST and PORT.');
+  });
+  logger.info('Listening', { url: app.getHttpAdapter().getInstance().listeningOrigin });
 
-const database = Database.connect(config.databaseUrl, logger);
-const clock = new SystemClock();
-const app = await createServer({
-  config,
-  logger,
-  clock,
-  database,
-  mailSender: new SmtpMailSender(config),
-  pushSender: new LivePushSender(database, clock),
-  smsSender: config.smsGateway ? new GatewaySmsSender(config.smsGateway) : null,
+  logger.info('Stopping', { signal: await stopping });
+  const hasFinished = await closeGracefully(app);
+  logger.info(hasFinished ? 'Stopped' : 'Stopped with work unfinished');
+  process.exit(hasFinished ? 0 : 1);
 });
-
-app.enableShutdownHooks();
-await app.listen(config.port, '0.0.0.0');
-logger.info('Listening', { url: await app.getUrl() });

@@ -2,18 +2,20 @@ import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { SMTPServer, type SMTPServerSession } from 'smtp-server';
+import type { TlsKeys } from '../../src/config/config';
 import { portOf } from '../ports';
 import type { Inbox } from './inbox';
 
-interface MailListener {
+export interface MailListener {
   url: string;
   close: () => Promise<void>;
 }
 
 /** A real SMTP server on loopback, so that mail takes the same path as in production. */
-export async function listenForMail(inbox: Inbox): Promise<MailListener> {
+export async function listenForMail(inbox: Inbox, tls?: TlsKeys): Promise<MailListener> {
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    ...tls,
+    disabledCommands: tls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1000,
     onData: (stream, session, done) => {

@@ -6,6 +6,7 @@ import {
 } from '@mendalong/shared/contracts/live';
 import type { Push } from '@mendalong/shared/contracts/pushes';
 import { once } from 'node:events';
+import { globalAgent } from 'node:https';
 import { WebSocket } from 'ws';
 import type { Person } from './client';
 
@@ -24,7 +25,9 @@ export class LiveClient {
 
   /** It has not said hello yet. */
   static async open(apiUrl: string): Promise<LiveClient> {
-    const client = new LiveClient(new WebSocket(apiUrl + LIVE_PATH));
+    // ws does not go through the global agent, so it has to be told which certificate that trusts.
+    const { ca } = globalAgent.options;
+    const client = new LiveClient(new WebSocket(apiUrl + LIVE_PATH, { ca }));
     await once(client.socket, 'open');
     return client;
   }

@@ -1,5 +1,13 @@
+import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { z } from 'zod';
+import { createSecureContext } from 'node:tls';
+import { readEnvironment, type Environment } from './environment';
+import { SetupProblem } from './setupProblem';
+
+export interface TlsKeys {
+  cert: Buffer;
+  key: Buffer;
+}
 
 export interface SmsGateway {
   url: string;
@@ -9,44 +17,58 @@ export interface SmsGateway {
 /** A class, so that Nest can inject it. */
 export abstract class Config {
   abstract readonly databaseUrl: string;
+  abstract readonly host?: string;
   abstract readonly port: number;
   /** Where the links in invites lead, with no slash at the end. */
   abstract readonly publicUrl: string;
+  abstract readonly tls?: TlsKeys;
+  /** The addresses of proxies that speak TLS for the server. Only they can name a client's address. */
+  abstract readonly tlsProxies?: string[];
   abstract readonly smtpUrl: string;
   abstract readonly mailFrom: string;
   /** With none, the app does not offer SMS. */
   abstract readonly smsGateway?: SmsGateway;
   abstract readonly mediaDir: string;
+  abstract readonly iosApp?: { id?: string; storeUrl?: string };
+  abstract readonly androidApp?: { packageName: string; fingerprints: string[]; storeUrl?: string };
 }
 
-const gatewayUrlSchema = z
-  .url()
-  .regex(/^(https:|http:\/\/(localhost|127\.0\.0\.1)([:/]|$))/, 'Use https, except on localhost')
-  .regex(/^[^@]*$/, 'Put the secret in SMS_GATEWAY_TOKEN, not in the address');
-
-const environmentSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PUBLIC_URL: z.url({ protocol: /^https$/ }),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.email(),
-  SMS_GATEWAY_URL: z.preprocess((url) => url || undefined, gatewayUrlSchema.optional()),
-  SMS_GATEWAY_TOKEN: z.string().optional(),
-  MEDIA_DIR: z.string().min(1),
-});
-
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
-  const { data, error } = environmentSchema.safeParse(environment);
-  if (error) throw new Error(`The server's settings are not right:\n${z.prettifyError(error)}`);
+  const settings = readEnvironment(environment);
   return {
-    databaseUrl: data.DATABASE_URL,
-    port: data.PORT,
-    publicUrl: new URL(data.PUBLIC_URL).origin,
-    smtpUrl: data.SMTP_URL,
-    mailFrom: data.MAIL_FROM,
-    smsGateway: data.SMS_GATEWAY_URL
-      ? { url: data.SMS_GATEWAY_URL, token: data.SMS_GATEWAY_TOKEN }
+    databaseUrl: settings.DATABASE_URL,
+    host: settings.HOST,
+    port: settings.PORT,
+    publicUrl: new URL(settings.PUBLIC_URL).origin,
+    tls: readTlsKeys(settings),
+    tlsProxies: settings.TLS_PROXY.length > 0 ? settings.TLS_PROXY : undefined,
+    // Otherwise smtp:// would go on in the clear with a server that offers no STARTTLS.
+    smtpUrl: `${settings.SMTP_URL}?requireTLS=true`,
+    mailFrom: settings.MAIL_FROM,
+    smsGateway: settings.SMS_GATEWAY_URL
+      ? { url: settings.SMS_GATEWAY_URL, token: settings.SMS_GATEWAY_TOKEN }
       : undefined,
-    mediaDir: resolve(data.MEDIA_DIR),
+    mediaDir: resolve(settings.MEDIA_DIR),
+    iosApp: { id: settings.IOS_APP_ID, storeUrl: settings.APP_STORE_URL },
+    androidApp: {
+      packageName: settings.ANDROID_PACKAGE,
+      fingerprints: settings.ANDROID_FINGERPRINTS,
+      storeUrl: settings.PLAY_STORE_URL,
+    },
   };
+}
+
+function readTlsKeys({ TLS_CERT_FILE, TLS_KEY_FILE }: Environment): TlsKeys | undefined {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return undefined;
+  try {
+    const keys = { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
+    // Throws unless they are a certificate and its own key.
+    createSecureContext(keys);
+    return keys;
+  } catch (error) {
+    throw SetupProblem.causedBy(
+      error,
+      'TLS_CERT_FILE and TLS_KEY_FILE must be a PEM certificate and its key.'
+    );
+  }
 }

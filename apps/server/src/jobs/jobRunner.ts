@@ -2,28 +2,37 @@ import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@
 import {
   Logger as WorkerLogger,
   parseCronItems,
-  run,
   type CronItem,
-  type Runner,
   type TaskList,
 } from 'graphile-worker';
+import { setTimeout } from 'node:timers/promises';
 import { Config } from '../config/config';
+import { Database } from '../database/database';
 import { Logger } from '../services/logger';
 import type { Job } from './job';
+import { RunnersRepository } from './runners.repository';
+import { Workers } from './workers';
 
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '0 * * * *';
+
+const HEARTBEAT_MS = 5000;
+const DEAD_AFTER_MS = 30_000;
 
 /** Features hand their jobs in from `onModuleInit`. Each job runs in one server process. */
 @Injectable()
 export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
   readonly recurring: CronItem[] = [];
   private readonly tasks: TaskList = {};
-  private runner?: Runner;
+  private readonly stopping = new AbortController();
+  private workers?: Workers;
+  private tending?: Promise<void>;
 
   constructor(
     private readonly config: Config,
-    private readonly logger: Logger
+    private readonly logger: Logger,
+    private readonly database: Database,
+    private readonly runners: RunnersRepository
   ) {}
 
   handle<Payload>(job: Job<Payload>, work: (payload: Payload) => Promise<void>): void {
@@ -36,23 +45,46 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
     this.recurring.push({ task: name, match: crontab, options: { maxAttempts: 1, jobKey: name } });
   }
 
+  get isWorking(): boolean {
+    return !this.stopping.signal.aborted && this.workers?.areWorking === true;
+  }
+
   async onApplicationBootstrap(): Promise<void> {
-    this.runner = await run({
+    await this.tend();
+    this.tending = this.keepTending();
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    this.stopping.abort();
+    await this.tending;
+    await this.workers?.stop();
+  }
+
+  private async keepTending(): Promise<void> {
+    const { signal } = this.stopping;
+    while (await setTimeout(HEARTBEAT_MS, true, { signal }).catch(() => false)) {
+      await this.tend().catch((error: unknown) => this.logger.error('Job runner fault', error));
+    }
+  }
+
+  /** Workers give up if the database goes away in mid-job. Their jobs are freed like a dead process's. */
+  private async tend(): Promise<void> {
+    if (!this.workers || this.workers.hasStopped) this.workers = await this.startWorkers();
+    await this.runners.markAlive(this.database, this.workers.poolId);
+    await this.runners.freeJobsOfSilent(this.database, DEAD_AFTER_MS);
+  }
+
+  private startWorkers(): Promise<Workers> {
+    return Workers.start({
       connectionString: this.config.databaseUrl,
       taskList: this.tasks,
       parsedCronItems: parseCronItems(this.recurring),
       concurrency: 5,
       maxPoolSize: 3,
-      noHandleSignals: true,
       logger: new WorkerLogger(() => (level: string, _message, meta) => {
         if (level === 'error' && !meta?.failure) this.logger.error('Job runner fault', meta?.error);
       }),
     });
-  }
-
-  async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
-    this.runner = undefined;
   }
 
   private async attempt(name: string, work: Promise<void>): Promise<void> {

@@ -1,12 +1,28 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import type { Config } from '../config/config';
 import type { Mail, MailSender } from './senders';
 
 export class SmtpMailSender implements MailSender {
-  constructor(private readonly config: Config) {}
+  private readonly transport: Transporter;
+
+  constructor(private readonly config: Config) {
+    // By default a silent mail server would hold a worker for ten minutes, and alerts behind it.
+    this.transport = createTransport({
+      url: config.smtpUrl,
+      dnsTimeout: 5000,
+      connectionTimeout: 10_000,
+      greetingTimeout: 10_000,
+      socketTimeout: 20_000,
+    });
+  }
 
   async send({ to, fromName, subject, text }: Mail): Promise<void> {
     const from = { name: fromName, address: this.config.mailFrom };
-    await createTransport(this.config.smtpUrl).sendMail({ from, to, subject, text });
+    await this.transport.sendMail({ from, to, subject, text });
+  }
+
+  /** Connects and signs in, and sends nothing. */
+  async verify(): Promise<void> {
+    await this.transport.verify();
   }
 }

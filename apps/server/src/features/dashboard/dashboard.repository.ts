@@ -83,7 +83,7 @@ export class DashboardRepository {
   /** An admin stands in for whoever is away with no cover at work. */
   viewpoint(db: Queryable, staff: SignedInUser, now: Date): Promise<Viewpoint> {
     return db.one(
-      `select id as "providerId", ($4::timestamptz at time zone time_zone)::date as today,
+      `select id as "providerId", today_at(providers, $4) as today,
               $2::uuid || array(
                 select absent.id from users absent
                 left join users cover

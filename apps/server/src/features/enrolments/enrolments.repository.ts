@@ -16,7 +16,7 @@ export class EnrolmentsRepository {
     const enrolment = await tx.first<{ id: string }>(
       `insert into enrolments (provider_id, assigned_staff_id, patient_id, pathway_id, start_date,
                                created_at, planned_through)
-       select id, $2, $3, $4, $5, $6, ($6::timestamptz at time zone time_zone)::date
+       select id, $2, $3, $4, $5, $6, today_at(providers, $6)
        from providers where id = $1
        on conflict do nothing returning id`,
       [staff.providerId, staff.id, patientId, pathwayId, startDate, now]

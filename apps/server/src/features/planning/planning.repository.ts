@@ -6,8 +6,10 @@ import type { Enrolment } from './enrolment';
 export class PlanningRepository {
   list(db: Queryable, enrolmentIds: string[], now: Date): Promise<Enrolment[]> {
     return db.rows(
-      `select *, ($2::timestamptz at time zone "timeZone")::date as today
-       from enrolment_states where "enrolmentId" = any($1)`,
+      `select enrolment.*, today_at(provider, $2) as today
+       from enrolment_states enrolment
+       join providers provider on provider.id = enrolment."providerId"
+       where "enrolmentId" = any($1)`,
       [enrolmentIds, now]
     );
   }
@@ -21,7 +23,7 @@ export class PlanningRepository {
       `select pathway.id as "pathwayId", today
        from pathways pathway
        join providers provider on provider.id = pathway.provider_id
-       cross join lateral cast($1::timestamptz at time zone provider.time_zone as date) as today
+       cross join lateral today_at(provider, $1) as today
        where today > (
          select min(planned_through) from enrolments
          where pathway_id = pathway.id and status <> 'discharged'

@@ -21,7 +21,7 @@ export class RehearsalRepository {
               (select through from excused_readings where enrolment_id = enrolment.id) as "excusedThrough"
        from pathways pathway
        join providers provider on provider.id = pathway.provider_id
-       cross join lateral cast($2::timestamptz at time zone time_zone as date) as today
+       cross join lateral today_at(provider, $2) as today
        cross join (
          select id, discharged_at, count(*) over () as total
          from enrolments

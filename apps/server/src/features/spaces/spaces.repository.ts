@@ -9,11 +9,12 @@ import type { Space } from './space';
 export class SpacesRepository {
   find(db: Queryable, user: Actor, enrolmentId: string, now: Date): Promise<Space | undefined> {
     return db.first(
-      `select enrolment.*, ($5::timestamptz at time zone enrolment."timeZone")::date as today,
+      `select enrolment.*, today_at(provider, $5) as today,
               coalesce(member.role, 'staff') as role,
               coalesce(member.can_complete_tasks, false) as "canCompleteTasks",
               (select purge_at from deletion_requests where user_id = enrolment."patientId") as "purgeAt"
        from enrolment_states enrolment
+       join providers provider on provider.id = enrolment."providerId"
        left join space_members member
          on member.enrolment_id = $1 and member.user_id = $3
         and (member.archived_at is null or member.archived_at > $5)

@@ -20,13 +20,14 @@ interface TodayRow extends Pick<
 export class TodayRepository {
   today(db: Queryable, space: Space): Promise<TodayRow> {
     return db.one(
-      `select "versionId", stages, assessments, "alertRules", day_span($3, $4) as span,
+      `select "versionId", stages, assessments, "alertRules",
+              (select day_span(providers, $3) from providers where id = $4) as span,
               (select answered from answered_turns($1, $2)),
               (select archived_at from space_members where enrolment_id = $1 and role = 'patient') as "archivesAt",
               (select coalesce(json_agg(task order by position), '[]')
                from visible_tasks where enrolment_id = $1 and due_date = $3) as tasks
        from pathway_definitions where "versionId" = $2`,
-      [space.enrolmentId, space.versionId, space.today, space.timeZone]
+      [space.enrolmentId, space.versionId, space.today, space.providerId]
     );
   }
 
@@ -37,9 +38,10 @@ export class TodayRepository {
   ): Promise<{ spans: DaySpan[]; answered: AnsweredTurns }> {
     return db.one(
       `select answered,
-              (select json_agg(day_span(date, $4) order by date) from unnest($3::date[]) as date) as spans
+              (select json_agg(day_span(providers, date) order by date)
+               from providers, unnest($3::date[]) as date where id = $4) as spans
        from answered_turns($1, $2)`,
-      [space.enrolmentId, space.versionId, dates, space.timeZone]
+      [space.enrolmentId, space.versionId, dates, space.providerId]
     );
   }
 }

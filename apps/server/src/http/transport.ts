@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
+import { languageOf } from '@mendalong/shared/text/language';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
+import type { FastifyInstance } from 'fastify';
+import type { Config } from '../config/config';
+import { describeReason } from '../errors/errorReply';
+import type { Reason } from '../errors/refusal';
+
+/** Time for the largest video to arrive over a slow link. */
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
+
+const tlsNeeded: Reason = {
+  status: 403,
+  code: 'tls_needed',
+  en: 'This server answers only over HTTPS.',
+  es: 'Este servidor solo responde por HTTPS.',
+};
+
+export function createAdapter({ tls, tlsProxies }: Config): FastifyAdapter {
+  const options = { trustProxy: tlsProxies, requestTimeout: REQUEST_TIMEOUT_MS };
+  const adapter = new FastifyAdapter(tls ? { ...options, https: tls } : options);
+  if (tlsProxies) refusePlainHttp(adapter.getInstance());
+  return adapter;
+}
+
+/** Fastify believes X-Forwarded-Proto from a declared proxy alone. Health checks come direct. */
+function refusePlainHttp(fastify: FastifyInstance): void {
+  fastify.addHook('onRequest', (request, reply, done) => {
+    if (request.protocol === 'https' || request.routeOptions.url === '/health') return done();
+    const language = languageOf(request.headers['accept-language']);
+    reply.status(tlsNeeded.status).send(describeReason(tlsNeeded, language));
+  });
+}
