@@ -6,6 +6,7 @@ import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { RecordViewersScreen } from '../features/audit/screens/RecordViewersScreen';
 import { AcceptedTermsScreen } from '../features/consent/screens/AcceptedTermsScreen';
 import { RequestDeletionScreen } from '../features/deletion/screens/RequestDeletionScreen';
+import { SpaceContext } from '../store/hooks';
 import { underHeaderLayout } from './layouts';
 import type { AccountRoutes } from './routes';
 
@@ -14,7 +15,7 @@ const Stack = createNativeStackNavigator<AccountRoutes>();
 /** Every stack behind the sign-in has these, so that nobody is kept from their own account. */
 export function accountScreens(t: TFunction): ReactElement {
   return (
-    <Stack.Group screenLayout={underHeaderLayout} screenOptions={{ headerShown: true }}>
+    <Stack.Group screenLayout={outsideSpaceLayout} screenOptions={{ headerShown: true }}>
       <Stack.Screen
         name="Profile"
         component={ProfileScreen}
@@ -42,4 +43,9 @@ export function accountScreens(t: TFunction): ReactElement {
       />
     </Stack.Group>
   );
+}
+
+/** Under "Caring for Margaret", a carer could take "Delete my data" to mean Margaret's. */
+function outsideSpaceLayout(props: { children: ReactElement }): ReactElement {
+  return <SpaceContext value={null}>{underHeaderLayout(props)}</SpaceContext>;
 }

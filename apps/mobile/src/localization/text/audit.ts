@@ -4,7 +4,8 @@ export const audit = translated({
   en: {
     viewersTitle: 'Who has viewed it',
     viewersIntro:
-      'Everyone else who has opened your record. Ask your care team about anyone whom you do not know.',
+      'Everyone else who has opened your record. Ask your care team about anyone you do not know.',
+    opened: 'Opened: {{subjects}}',
     noViewersTitle: 'Nobody has opened it yet',
     noViewersBody: 'Your care team and care circle show here when they do.',
     among: 'Look up by',
@@ -49,6 +50,7 @@ export const audit = translated({
     viewersTitle: 'Quién lo ha visto',
     viewersIntro:
       'Las demás personas que han abierto su historial. Pregunte a su equipo si no conoce a alguna.',
+    opened: 'Abrió: {{subjects}}',
     noViewersTitle: 'Nadie lo ha abierto todavía',
     noViewersBody: 'Su equipo y su círculo de cuidado aparecerán aquí cuando lo hagan.',
     among: 'Buscar por',
@@ -83,10 +85,10 @@ export const audit = translated({
       plan: 'Plan de atención',
       progress: 'Progreso',
       readings: 'Mediciones',
-      replies: 'Respuestas a novedades',
+      replies: 'Respuestas a mensajes',
       tasks: 'Tareas',
       thresholds: 'Límites de alerta',
-      updates: 'Novedades',
+      updates: 'Mensajes',
       worklist: 'Lista de pacientes',
     },
   },

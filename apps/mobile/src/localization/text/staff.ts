@@ -50,7 +50,7 @@ export const staff = translated({
     you: '{{name}} (usted)',
     role: 'Función',
     roleHints: {
-      staff: 'Inscribe pacientes, envía novedades y atiende alertas.',
+      staff: 'Inscribe pacientes, envía mensajes y atiende alertas.',
       admin: 'Además gestiona programas, personal, privacidad y los ajustes del centro.',
     },
     statuses: {

@@ -39,7 +39,8 @@ export function RecordViewersScreen(): ReactElement {
 
 function Visit({ visit }: { visit: RecordVisit }): ReactElement {
   const { t } = useTranslation();
-  const { actorName, actorRole, subjects } = visit;
+  const { actorName, actorRole } = visit;
+  const subjects = visit.subjects.map((subject) => t(`audit.subjects.${subject}`)).join(', ');
   return (
     <Card accessible $gap="xs">
       <Row
@@ -48,7 +49,7 @@ function Visit({ visit }: { visit: RecordVisit }): ReactElement {
         caption={actorRole ? t(`audit.roles.${actorRole}`) : undefined}
       />
       <Text variant="small" ink="secondary">
-        {subjects.map((subject) => t(`audit.subjects.${subject}`)).join(' · ')}
+        {t('audit.opened', { subjects })}
       </Text>
     </Card>
   );
