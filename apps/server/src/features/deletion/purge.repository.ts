@@ -4,7 +4,6 @@ import type { Queryable } from '../../database/database';
 /** Everything that people type into a patient's record, by table. */
 const FREE_TEXT = [
   { table: 'alerts', column: 'note' },
-  { table: 'care_circle_members', column: 'relation' },
   { table: 'content_questions', column: 'answer' },
   { table: 'content_questions', column: 'words' },
   { table: 'task_instances', column: 'note' },
