@@ -13,6 +13,7 @@ import { useToast } from '../../../components/ui/Toast';
 import { changePassword } from '../../../services/api/account';
 import { useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
+import { NewPasswordField } from '../../signIn/components/NewPasswordField';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
@@ -43,13 +44,9 @@ export function ChangePasswordScreen(): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormText
+      <NewPasswordField
         control={form.control}
         name="password"
-        label={t('join.newPassword')}
-        hint={t('join.passwordHint')}
-        autoComplete="new-password"
-        secureTextEntry
         onSubmitEditing={() => submit.run()}
       />
       <ActionButton label={t('profile.savePassword')} action={submit} />

@@ -12,6 +12,7 @@ import { redeemInvite } from '../../../services/api/invites';
 import { useSession, useStores } from '../../../store/hooks';
 import type { ProvenInvite } from '../../../store/session';
 import { useSubmit } from '../../../store/useSubmit';
+import { NewPasswordField } from '../../signIn/components/NewPasswordField';
 
 interface Props {
   purpose: InvitePurpose;
@@ -45,13 +46,9 @@ export function PasswordStep({ purpose, proven }: Props): ReactElement {
           autoCorrect={false}
         />
       )}
-      <FormText
+      <NewPasswordField
         control={form.control}
         name="password"
-        label={t('join.newPassword')}
-        hint={t('join.passwordHint')}
-        autoComplete="new-password"
-        secureTextEntry
         onSubmitEditing={() => submit.run()}
       />
       <ActionButton label={t('join.submit')} action={submit} />

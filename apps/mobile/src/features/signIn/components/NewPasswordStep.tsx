@@ -9,6 +9,7 @@ import { Stack } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { resetPassword } from '../../../services/api/auth';
 import { useSignIn } from '../useSignIn';
+import { NewPasswordField } from './NewPasswordField';
 
 export function NewPasswordStep({ identifier }: { identifier: string }): ReactElement {
   const { t } = useTranslation();
@@ -35,13 +36,9 @@ export function NewPasswordStep({ identifier }: { identifier: string }): ReactEl
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormText
+      <NewPasswordField
         control={form.control}
         name="password"
-        label={t('join.newPassword')}
-        hint={t('join.passwordHint')}
-        autoComplete="new-password"
-        secureTextEntry
         onSubmitEditing={() => submit.run()}
       />
       <Text variant="small" ink="secondary">
