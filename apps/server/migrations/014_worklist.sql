@@ -5,6 +5,10 @@ create extension if not exists unaccent;
 create function searchable(words text) returns text language sql immutable parallel safe
 return regexp_replace(lower(unaccent('unaccent', words)), '[[:punct:]]', '', 'g');
 
+-- Immutable, so that PostgreSQL knows the patterns, and how many patients match them, as it plans.
+create function search_patterns(words text[]) returns text[] language sql immutable parallel safe
+return array(select '%' || searchable(word) || '%' from unnest(words) as word);
+
 alter table users
   -- The patient's number in the provider's own records.
   add column record_number text check (record_number <> ''),
@@ -22,6 +26,8 @@ create view awaited_answers as
 select enrolment_id from update_replies where needs_answer
 union all
 select enrolment_id from content_releases where needs_answer;
+
+create index enrolments_by_stage on enrolments (current_stage_id);
 
 create index audit_log_listings on audit_log (actor_id, enrolment_id, occurred_at)
   where subject = 'worklist';

@@ -89,7 +89,7 @@ export const dashboard = translated({
       alerts: 'Con alertas',
       unanswered: 'Sin responder',
       invited: 'Sin unirse',
-      silent: '3+ días en silencio',
+      silent: 'Silencio 3+ días',
     },
     empty: {
       mine: {

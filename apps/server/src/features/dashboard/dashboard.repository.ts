@@ -41,8 +41,8 @@ const MATCHING = `
         end
     and ($2 <> 'mine' or assigned_staff_id = any($3))
     -- The index can look up one pattern, but not a list of them.
-    and ($4 is null or search_text like '%' || searchable($4[1]) || '%')
-    and ($4 is null or search_text like all (array(select '%' || searchable(unnest($4)) || '%')))
+    and ($4 is null or search_text like (search_patterns($4))[1])
+    and ($4 is null or search_text like all (search_patterns($4[2:])))
     and ($5::uuid is null or pathway_id = $5)
     and ($6::uuid is null or current_stage_id = $6)
     and case $7::text

@@ -37,8 +37,8 @@ export function DashboardScreen(): ReactElement {
   const header = (
     <>
       <Spread>
-        <Inline>
-          <ProviderLogo provider={provider} size={44} />
+        <Inline $gap="xs">
+          <ProviderLogo provider={provider} size={36} />
           <Text variant="title">{t('dashboard.title')}</Text>
         </Inline>
         <Button
