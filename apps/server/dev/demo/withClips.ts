@@ -18,7 +18,8 @@ export async function withClips(
     return {
       ...item,
       mediaId: await storeClip(server, providerId, clip),
-      captions: await readFile(new URL(`clips/${clip}.vtt`, import.meta.url), 'utf8'),
+      // Trimmed as the API would, or the first edit would list every video as changed.
+      captions: (await readFile(new URL(`clips/${clip}.vtt`, import.meta.url), 'utf8')).trim(),
     };
   });
   return { ...definition, contentItems: await Promise.all(items) };

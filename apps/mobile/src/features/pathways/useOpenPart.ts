@@ -8,6 +8,10 @@ export function useOpenPart(draft: Draft): (id: string | null) => (() => void) |
   const pathwayId = draft.id;
 
   return (id) => {
+    if (id === null) {
+      // With no stages, that is what is wrong with the pathway as a whole, and not its name.
+      return stages.length > 0 ? () => navigate('PathwayNameForm', { draft }) : undefined;
+    }
     const hasId = (item: { id: string }): boolean => item.id === id;
 
     const stage = stages.find(hasId);

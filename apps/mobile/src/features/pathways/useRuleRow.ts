@@ -1,6 +1,6 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
-import { rulePart } from '@mendalong/shared/rules/pathwayParts';
+import { rulePart, watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '../../components/ui/Row';
@@ -13,9 +13,15 @@ export function useRuleRow(
 ): (rule: AlertRule) => ComponentProps<typeof Row> {
   const { t } = useTranslation();
   const wording = usePathwayWording();
-  return (rule) => ({
-    ...SEVERITY_LOOKS[rule.severity],
-    title: wording.title(rulePart(definition, rule)),
-    caption: t(`pathways.raises.${rule.severity}`),
-  });
+  return (rule) => {
+    const { assessment } = watchedBy(definition, rule.watch);
+    const raises = t(`pathways.raises.${rule.severity}`);
+    return {
+      ...SEVERITY_LOOKS[rule.severity],
+      title: wording.title(rulePart(definition, rule)),
+      // Several assessments may ask the same question.
+      caption:
+        assessment && rule.watch.kind === 'answer' ? `${assessment.title} · ${raises}` : raises,
+    };
+  };
 }

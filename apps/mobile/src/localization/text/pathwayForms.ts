@@ -101,7 +101,7 @@ export const pathwayForms = translated({
     threshold: 'Threshold',
     thresholdIn: 'Threshold ({{unit}})',
     daysWithout: 'After how many days',
-    severity: 'Severity',
+    severity: 'Severity (high notifies staff at once)',
     advice: 'Advice for the patient (optional)',
     adviceHint: 'Shown at once, also offline, with the words “not a diagnosis”.',
   },
@@ -205,7 +205,7 @@ export const pathwayForms = translated({
     threshold: 'Umbral',
     thresholdIn: 'Umbral ({{unit}})',
     daysWithout: 'Tras cuántos días',
-    severity: 'Gravedad',
+    severity: 'Gravedad (la alta avisa al equipo al momento)',
     advice: 'Consejo para el paciente (opcional)',
     adviceHint:
       'Se muestra al momento, también sin conexión, con el aviso de que no es un diagnóstico.',

@@ -71,9 +71,9 @@ export const pathways = translated({
     builtInRules:
       'Two alerts need no rule: adherence below 60%, and a vital sign outside the app’s limits that a patient reports.',
     raises: {
-      high: 'Raises a high alert, and notifies staff at once',
-      medium: 'Raises a medium alert',
-      low: 'Raises a low alert',
+      high: 'High alert',
+      medium: 'Medium alert',
+      low: 'Low alert',
     },
     removedSubject: '(removed)',
     add: {
@@ -204,9 +204,9 @@ export const pathways = translated({
     builtInRules:
       'Dos alertas no necesitan regla: la adherencia inferior al 60 % y una constante fuera de los límites de la aplicación que comunique un paciente.',
     raises: {
-      high: 'Da una alerta alta y avisa al equipo al momento',
-      medium: 'Da una alerta media',
-      low: 'Da una alerta baja',
+      high: 'Alerta alta',
+      medium: 'Alerta media',
+      low: 'Alerta baja',
     },
     removedSubject: '(se quitó)',
     add: {

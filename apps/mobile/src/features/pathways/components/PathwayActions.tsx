@@ -20,10 +20,13 @@ export function PathwayActions({ draft }: { draft: Draft }): ReactElement {
   const ending = draft.isPublished ? 'discard' : 'delete';
 
   const discard = useAction(async () => {
-    await writer.send(discardDraft);
-    setAsking(null);
+    await writer.send(async (api, seen) => {
+      await discardDraft(api, seen);
+      setAsking(null);
+      // Before the draft is fetched again and found to be gone.
+      if (ending === 'delete') navigation.goBack();
+    });
     showToast(t(`pathways.${ending}.done`));
-    if (ending === 'delete') navigation.goBack();
   });
   const retire = useAction(async () => {
     await writer.send((api) => setRetired(api, draft, true));

@@ -19,7 +19,7 @@ export function PublishControls({ draft }: { draft: Draft }): ReactElement {
   const publish = useAction(async () => {
     await writer.send((api, seen) => publishDraft(api, seen, isReviewed));
     showToast(t('publishing.done', { name: draft.name }));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../../components/ui/Chips';
 import type { FieldProps } from '../../../components/ui/Field';
@@ -37,8 +37,12 @@ export function DayField({ value, onChange, ...field }: Props): ReactElement {
   );
 }
 
-export function FormDay({ name, label }: { name: string; label: string }): ReactElement {
-  const { control } = useFormContext();
-  const { value, onChange, error }: Omit<Props, 'label'> = useBoundField({ control, name });
+type DayName =
+  'startDayOffset' | 'releaseDayOffset' | 'dueDayOffset' | 'dayFrom' | 'dayTo' | 'lastDay';
+
+export function FormDay({ name, label }: { name: DayName; label: string }): ReactElement {
+  const { control } = useFormContext<Record<DayName, TypedDay>>();
+  const value = useWatch({ control, name });
+  const { onChange, error } = useBoundField({ control, name });
   return <DayField label={label} value={value} onChange={onChange} error={error} />;
 }

@@ -10,6 +10,7 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
 import { PathwayActions } from '../components/PathwayActions';
 import { ProblemCount } from '../components/ProblemCount';
+import { ProblemNotes } from '../components/ProblemNotes';
 import { StageList } from '../components/StageList';
 import { StatusBadges } from '../components/StatusBadges';
 import { WithDraft } from '../components/WithDraft';
@@ -46,6 +47,9 @@ function Overview({ draft }: { draft: Draft }): ReactElement {
         <Text variant="title">{draft.name}</Text>
         {draft.treatment !== '' && <Text ink="secondary">{draft.treatment}</Text>}
         <StatusBadges pathway={draft} />
+        <ProblemNotes
+          problems={draft.problems.filter(({ problem }) => problem === 'pathwayNameTaken')}
+        />
       </Stack>
       {draft.isSample && <Notice tone="info" message={t('pathways.sampleNotice')} />}
       <StageList draft={draft} />
