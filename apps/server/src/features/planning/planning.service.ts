@@ -27,6 +27,9 @@ interface Cohort {
 /** Turns the shared rules' plan into each patient's stored tasks, content and stage. */
 @Injectable()
 export class PlanningService {
+  private isSpreading = false;
+  private mayHaveNewVersions = false;
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -47,8 +50,19 @@ export class PlanningService {
 
   /** Publishing touches no patient, so that it is as quick for 100,000 as for one. This follows it. */
   async spreadNewVersions(): Promise<void> {
-    for (const versionId of await this.enrolments.oldVersionsInUse(this.database)) {
-      await this.inCohorts((tx) => this.enrolments.lockFollowers(tx, versionId, COHORT_SIZE));
+    this.mayHaveNewVersions = true;
+    // A run of publications must not take up every worker, with a high alert waiting behind them.
+    if (this.isSpreading) return;
+    this.isSpreading = true;
+    try {
+      while (this.mayHaveNewVersions) {
+        this.mayHaveNewVersions = false;
+        for (const versionId of await this.enrolments.oldVersionsInUse(this.database)) {
+          await this.inCohorts((tx) => this.enrolments.lockFollowers(tx, versionId, COHORT_SIZE));
+        }
+      }
+    } finally {
+      this.isSpreading = false;
     }
   }
 
