@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module';
 import { AccountModule } from './features/account/account.module';
 import { AlertsModule } from './features/alerts/alerts.module';
+import { AppLinksModule } from './features/appLinks/appLinks.module';
 import { AuditLogModule } from './features/auditLog/auditLog.module';
 import { AvailabilityModule } from './features/availability/availability.module';
 import { BroadcastsModule } from './features/broadcasts/broadcasts.module';
@@ -18,11 +19,13 @@ import { MeasurementsModule } from './features/measurements/measurements.module'
 import { PatientsModule } from './features/patients/patients.module';
 import { PlanChangesModule } from './features/planChanges/planChanges.module';
 import { ProgressModule } from './features/progress/progress.module';
+import { ProviderSettingsModule } from './features/providerSettings/providerSettings.module';
 import { RehearsalModule } from './features/rehearsal/rehearsal.module';
 import { ResponsesModule } from './features/responses/responses.module';
 import { SeenReportsModule } from './features/seenReports/seenReports.module';
 import { SignInModule } from './features/signIn/signIn.module';
 import { TasksModule } from './features/tasks/tasks.module';
+import { TermsModule } from './features/terms/terms.module';
 import { ThresholdsModule } from './features/thresholds/thresholds.module';
 import { TodayModule } from './features/today/today.module';
 import { UpdatesModule } from './features/updates/updates.module';
@@ -33,6 +36,7 @@ import { UploadsModule } from './features/uploads/uploads.module';
     AccessModule,
     AccountModule,
     AlertsModule,
+    AppLinksModule,
     AuditLogModule,
     AvailabilityModule,
     BroadcastsModule,
@@ -49,11 +53,13 @@ import { UploadsModule } from './features/uploads/uploads.module';
     PatientsModule,
     PlanChangesModule,
     ProgressModule,
+    ProviderSettingsModule,
     RehearsalModule,
     ResponsesModule,
     SeenReportsModule,
     SignInModule,
     TasksModule,
+    TermsModule,
     ThresholdsModule,
     TodayModule,
     UpdatesModule,

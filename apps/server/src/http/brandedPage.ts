@@ -28,11 +28,17 @@ const STYLE = `
   main { padding: 24px 20px; border-top: 6px solid var(--brand); border-radius: 16px;
     background: var(--card); box-shadow: 0 2px 8px rgba(15, 23, 42, 0.08) }
   h1 { margin: 0; font-size: 1.5rem; line-height: 1.3 }
+  h2 { margin: 28px 0 0; font-size: 1.125rem }
   p { margin: 12px 0 0; color: var(--secondary) }
-  button { width: 100%; min-height: 52px; margin-top: 24px; padding: 8px 16px; border: 0;
+  code { display: block; margin-top: 12px; padding: 16px 8px; border-radius: 12px; background: var(--page);
+    font: 700 1.875rem/1.2 ui-monospace, monospace; letter-spacing: 0.08em; text-align: center;
+    -webkit-user-select: all; user-select: all }
+  button, .button { width: 100%; min-height: 52px; margin-top: 24px; padding: 8px 16px; border: 0;
     border-radius: 12px; background: var(--text); color: var(--card); font: inherit; font-weight: 600;
     cursor: pointer }
-  button:active { opacity: 0.85 }`;
+  .button { display: flex; align-items: center; justify-content: center; box-sizing: border-box;
+    margin-top: 12px; text-align: center; text-decoration: none }
+  button:active, .button:active { opacity: 0.85 }`;
 
 /** Answers a link that was opened in a browser, rather than in the app. */
 export function sendBrandedPage(reply: FastifyReply, page: BrandedPage): void {

@@ -4,23 +4,12 @@ import type {
   LibraryItem,
   VideoFile,
 } from '../contracts/library';
+import { searchIn } from './search';
 
-const ACCENTS = /[\u0300-\u036f]/g;
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)\S/i;
 
-/** An iPhone's keyboard curls the apostrophe, and a computer's does not. */
-function fold(text: string): string {
-  return text.normalize('NFD').replace(ACCENTS, '').replaceAll('’', "'").toLowerCase();
-}
-
-/** The items that hold every word, in any order, whatever its case or accents. */
 export function searchLibrary(items: LibraryItem[], search: string): LibraryItem[] {
-  if (search.trim() === '') return items;
-  const words = fold(search).split(/\s+/);
-  return items.filter(({ title, body, steps }) => {
-    const text = fold([title, body, ...steps].join(' '));
-    return words.every((word) => text.includes(word));
-  });
+  return searchIn(items, search, ({ title, body, steps }) => [title, body, ...steps]);
 }
 
 /** What the patient needs now comes first. Within a stage, the pathway's order stays. */

@@ -1,4 +1,17 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  getCountries,
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js';
+
+/** Those whose national spelling of a number can be read. */
+export const COUNTRIES = getCountries();
+
+export function callingCodeOf(country: CountryCode): string {
+  return `+${getCountryCallingCode(country)}`;
+}
 
 /** The one stored spelling (E.164) of a number typed in any other. Null if it is no number. */
 export function normalisePhone(typed: string, country: string): string | null {

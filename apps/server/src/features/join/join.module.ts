@@ -13,5 +13,6 @@ import { JoinService } from './join.service';
   imports: [CircleModule, PlanningModule, ProfileModule, RateLimitsModule, UsersModule],
   controllers: [JoinController],
   providers: [InviteProofsService, JoinRepository, JoinService],
+  exports: [InviteProofsService],
 })
 export class JoinModule {}

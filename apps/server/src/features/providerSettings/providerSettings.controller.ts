@@ -1,0 +1,81 @@
+import { providerSchema, type Provider } from '@mendalong/shared/contracts/profile';
+import {
+  colorChangeSchema,
+  countryChangeSchema,
+  providerDetailsSchema,
+  timeZoneChangeSchema,
+  type ColorChange,
+  type CountryChange,
+  type ProviderDetails,
+  type TimeZoneChange,
+} from '@mendalong/shared/contracts/providerSettings';
+import { Body, Controller, Delete, Post, Put } from '@nestjs/common';
+import type { IncomingMessage } from 'node:http';
+import { ADMINS, Allow } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { TakesUpload, Upload } from '../../http/bodies';
+import { Replies } from '../../http/replies';
+import { ProviderSettingsService } from './providerSettings.service';
+
+@Controller('provider')
+export class ProviderSettingsController {
+  constructor(private readonly settings: ProviderSettingsService) {}
+
+  @Put('details')
+  @Allow(ADMINS)
+  @Replies(providerSchema)
+  setDetails(
+    @CurrentUser() admin: SignedInUser,
+    @Body({ schema: providerDetailsSchema }) details: ProviderDetails
+  ): Promise<Provider> {
+    return this.settings.setDetails(admin.providerId, details);
+  }
+
+  @Put('color')
+  @Allow(ADMINS)
+  @Replies(providerSchema)
+  setColor(
+    @CurrentUser() admin: SignedInUser,
+    @Body({ schema: colorChangeSchema }) { primaryColor }: ColorChange
+  ): Promise<Provider> {
+    return this.settings.setColor(admin.providerId, primaryColor);
+  }
+
+  @Put('country')
+  @Allow(ADMINS)
+  @Replies(providerSchema)
+  setCountry(
+    @CurrentUser() admin: SignedInUser,
+    @Body({ schema: countryChangeSchema }) { country }: CountryChange
+  ): Promise<Provider> {
+    return this.settings.setCountry(admin.providerId, country);
+  }
+
+  @Put('time-zone')
+  @Allow(ADMINS)
+  @Replies(providerSchema)
+  setTimeZone(
+    @CurrentUser() admin: SignedInUser,
+    @Body({ schema: timeZoneChangeSchema }) { timeZone }: TimeZoneChange
+  ): Promise<Provider> {
+    return this.settings.setTimeZone(admin.providerId, timeZone);
+  }
+
+  @Post('logo')
+  @Allow(ADMINS)
+  @TakesUpload()
+  @Replies(providerSchema)
+  setLogo(
+    @CurrentUser() admin: SignedInUser,
+    @Upload() upload: IncomingMessage
+  ): Promise<Provider> {
+    return this.settings.setLogo(admin.providerId, upload);
+  }
+
+  @Delete('logo')
+  @Allow(ADMINS)
+  @Replies(providerSchema)
+  removeLogo(@CurrentUser() admin: SignedInUser): Promise<Provider> {
+    return this.settings.removeLogo(admin.providerId);
+  }
+}

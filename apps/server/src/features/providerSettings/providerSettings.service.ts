@@ -1,0 +1,77 @@
+import type { Provider } from '@mendalong/shared/contracts/profile';
+import {
+  LOGO_LIMIT_MEGABYTES,
+  type ProviderDetails,
+} from '@mendalong/shared/contracts/providerSettings';
+import { Injectable } from '@nestjs/common';
+import type { IncomingMessage } from 'node:http';
+import { Database } from '../../database/database';
+import { Clock } from '../../services/clock';
+import { PlacesService } from '../places/places.service';
+import { ProvidersRepository } from '../providers/providers.repository';
+import { MediaFiles, type FileKind } from '../uploads/mediaFiles';
+import { readProviderPhones } from './providerPhones';
+import { notAPicture } from './providerSettings.reasons';
+import { ProviderSettingsRepository } from './providerSettings.repository';
+
+const LOGO: FileKind = {
+  folder: 'logos',
+  limitMegabytes: LOGO_LIMIT_MEGABYTES,
+  // No SVG: a logo is public, and an SVG can hold a script.
+  extensions: ['png', 'jpg', 'webp'],
+  wrongType: notAPicture,
+};
+
+/** Each change returns the provider as it then is. */
+@Injectable()
+export class ProviderSettingsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly files: MediaFiles,
+    private readonly places: PlacesService,
+    private readonly providers: ProvidersRepository,
+    private readonly settings: ProviderSettingsRepository
+  ) {}
+
+  async setDetails(providerId: string, typed: ProviderDetails): Promise<Provider> {
+    const { country } = await this.get(providerId);
+    const details = { ...typed, ...readProviderPhones(typed, country) };
+    await this.settings.setDetails(this.database, providerId, details);
+    return this.get(providerId);
+  }
+
+  async setColor(providerId: string, color: string): Promise<Provider> {
+    await this.settings.setColor(this.database, providerId, color);
+    return this.get(providerId);
+  }
+
+  async setCountry(providerId: string, country: string): Promise<Provider> {
+    await this.settings.setCountry(this.database, providerId, country);
+    return this.get(providerId);
+  }
+
+  async setTimeZone(providerId: string, typed: string): Promise<Provider> {
+    const timeZone = await this.places.readTimeZone(typed);
+    await this.settings.setTimeZone(this.database, providerId, timeZone, this.clock.now());
+    return this.get(providerId);
+  }
+
+  async setLogo(providerId: string, upload: IncomingMessage): Promise<Provider> {
+    const replaced = await this.files.receive(upload, LOGO, ({ fileName }) =>
+      this.settings.setLogo(this.database, providerId, fileName)
+    );
+    if (replaced) await this.files.remove(LOGO, replaced);
+    return this.get(providerId);
+  }
+
+  async removeLogo(providerId: string): Promise<Provider> {
+    const replaced = await this.settings.setLogo(this.database, providerId, null);
+    if (replaced) await this.files.remove(LOGO, replaced);
+    return this.get(providerId);
+  }
+
+  private get(providerId: string): Promise<Provider> {
+    return this.providers.get(this.database, providerId);
+  }
+}
