@@ -1,7 +1,7 @@
 import { defineConfig } from 'rolldown';
 
 export default defineConfig({
-  input: { main: 'src/main.ts' },
+  input: { main: 'src/main.ts', createProvider: 'src/createProvider.ts' },
   platform: 'node',
   // Libraries stay outside. Our own workspaces, and rolldown's helpers for decorators, go in.
   external: (id) => /^[@a-z]/.test(id) && !/^@(mendalong|oxc-project)\//.test(id),
