@@ -22,6 +22,7 @@ import { underHeaderLayout } from './layouts';
 import { useStackOptions } from './options';
 import { pathwayScreens } from './pathwayScreens';
 import { peopleScreens } from './peopleScreens';
+import { providerScreens } from './providerScreens';
 import type { StaffRoutes } from './routes';
 import { StaffTabs } from './StaffTabs';
 
@@ -112,6 +113,7 @@ export function StaffNavigator(): ReactElement {
         {pathwayScreens(Stack, t)}
       </Stack.Group>
       {user.role === 'admin' && peopleScreens(t)}
+      {user.role === 'admin' && providerScreens(t)}
       {accountScreens(t)}
     </Stack.Navigator>
   );

@@ -1,6 +1,7 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { Measurement, MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type { TermsVersion } from '@mendalong/shared/contracts/providerSettings';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -82,6 +83,14 @@ export type StaffRoutes = PathwayRoutes & {
   DeletionRequests: undefined;
   AuditSearch: undefined;
   AuditLog: AuditLogParams;
+  Provider: undefined;
+  ProviderDetails: undefined;
+  ProviderColor: undefined;
+  ProviderTimeZone: undefined;
+  ProviderCountry: undefined;
+  TermsVersions: undefined;
+  TermsVersion: { terms: TermsVersion };
+  NewTerms: { current: TermsVersion };
 };
 
 // Types `useNavigation` in every feature, none of which may import from this folder.

@@ -60,7 +60,7 @@ export class ApiClient {
     });
   }
 
-  delete(url: string): Promise<void> {
+  delete<Reply = void>(url: string): Promise<Reply> {
     return this.request({ method: 'DELETE', url });
   }
 

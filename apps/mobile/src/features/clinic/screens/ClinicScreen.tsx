@@ -8,6 +8,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useProfile, useSession } from '../../../store/hooks';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
+import { SampleTermsNotice } from '../../terms/components/SampleTermsNotice';
 
 export function ClinicScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export function ClinicScreen(): ReactElement {
           <Text variant="title">{provider.name}</Text>
         </Fill>
       </Inline>
+      <SampleTermsNotice />
       <RowGroup label={t('clinic.manage')}>
         <Row
           icon="map-outline"
@@ -35,6 +37,12 @@ export function ClinicScreen(): ReactElement {
           title={t('clinic.staff')}
           caption={t('clinic.staffCaption')}
           onPress={() => navigation.navigate('StaffList')}
+        />
+        <Row
+          icon="business-outline"
+          title={t('provider.title')}
+          caption={t('provider.caption')}
+          onPress={() => navigation.navigate('Provider')}
         />
       </RowGroup>
       <RowGroup label={t('clinic.privacy')}>

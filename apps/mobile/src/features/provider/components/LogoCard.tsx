@@ -1,0 +1,68 @@
+import type { Provider } from '@mendalong/shared/contracts/profile';
+import { LOGO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/providerSettings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Fill, Inline } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { UploadButton } from '../../../components/ui/UploadButton';
+import { LOGO_URL, removeLogo } from '../../../services/api/providerSettings';
+import { useProfile, useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { useUpload } from '../../../store/useUpload';
+import { useProviderSaved } from '../useProviderSaved';
+import { ProviderLogo } from './ProviderLogo';
+
+export function LogoCard(): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const { provider } = useProfile();
+  const onSaved = useProviderSaved();
+  const [isAsking, setAsking] = useState(false);
+
+  const upload = useUpload<Provider>(
+    { url: LOGO_URL, kind: 'image', limitMegabytes: LOGO_LIMIT_MEGABYTES },
+    onSaved
+  );
+  const remove = useAction(async () => {
+    onSaved(await removeLogo(api));
+    setAsking(false);
+  });
+
+  const hasLogo = provider.logoUrl !== null;
+  return (
+    <Card>
+      <Inline>
+        <ProviderLogo provider={provider} size={64} />
+        <Fill>
+          <Text variant="subheading">{provider.name}</Text>
+        </Fill>
+        {hasLogo && (
+          <IconButton
+            icon="trash-outline"
+            label={t('provider.removeLogo')}
+            onPress={() => setAsking(true)}
+          />
+        )}
+      </Inline>
+      <UploadButton
+        label={t(hasLogo ? 'provider.replaceLogo' : 'provider.uploadLogo')}
+        upload={upload}
+      />
+      <Text variant="small" ink="secondary">
+        {t('provider.logoHint', { limit: LOGO_LIMIT_MEGABYTES })}
+      </Text>
+      {isAsking && (
+        <ConfirmSheet
+          title={t('provider.removeLogoTitle')}
+          body={t('provider.removeLogoBody')}
+          confirmLabel={t('provider.remove')}
+          action={remove}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+import type { Provider } from '@mendalong/shared/contracts/profile';
+import type { Place, Places } from '@mendalong/shared/contracts/providerSettings';
+import { searchIn } from '@mendalong/shared/rules/search';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Choice } from '../../../components/ui/Choice';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { SearchField } from '../../../components/ui/SearchField';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import type { ApiClient } from '../../../services/api/client';
+import type { Query } from '../../../services/api/query';
+import { useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { useServerData } from '../../../store/useServerData';
+import { useProviderSaved } from '../useProviderSaved';
+
+interface Change {
+  /** What will follow from it, for the sheet that asks first. */
+  consequence: string;
+  save: (api: ApiClient, value: string) => Promise<Provider>;
+}
+
+interface Props extends Change {
+  query: Query<Places>;
+  current: string;
+  searchLabel: string;
+}
+
+const valueOf = (place: Place): string => place.value;
+
+/** A searchable list of time zones or countries, with the provider's own at the top. */
+export function PlacePicker({ query, current, searchLabel, ...change }: Props): ReactElement {
+  const { t } = useTranslation();
+  const places = useServerData(query);
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState<Place | null>(null);
+
+  const all = places.data?.items;
+  const shown = useMemo(() => all && findPlaces(all, search, current), [all, search, current]);
+
+  function choose(place: Place): void {
+    Keyboard.dismiss();
+    if (place.value !== current) setChosen(place);
+  }
+
+  return (
+    <>
+      <ListScreen
+        source={{ ...places, data: shown }}
+        keyOf={valueOf}
+        header={<SearchField label={searchLabel} value={search} onChange={setSearch} />}
+        renderItem={(place) => (
+          <Choice
+            role="radio"
+            label={place.label}
+            caption={place.caption}
+            isChosen={place.value === current}
+            onPress={() => choose(place)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title={t('provider.noPlaces')}
+            body={t('provider.noPlacesBody')}
+          />
+        }
+      />
+      {chosen && <ChangeSheet {...change} place={chosen} onClose={() => setChosen(null)} />}
+    </>
+  );
+}
+
+function findPlaces(places: Place[], search: string, current: string): Place[] {
+  const found = searchIn(places, search, ({ value, label, caption }) => [value, label, caption]);
+  return [
+    ...found.filter((place) => place.value === current),
+    ...found.filter((place) => place.value !== current),
+  ];
+}
+
+interface SheetProps extends Change {
+  place: Place;
+  onClose: () => void;
+}
+
+function ChangeSheet({ place, consequence, save, onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const navigation = useNavigation();
+  const onSaved = useProviderSaved();
+
+  const change = useAction(async () => {
+    onSaved(await save(api, place.value));
+    onClose();
+    navigation.goBack();
+  });
+  return (
+    <Sheet title={t('provider.changeTo', { place: place.label })} onClose={onClose}>
+      <Text ink="secondary">{consequence}</Text>
+      <ActionButton label={t('provider.change')} action={change} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { colorChangeSchema, colorSchema } from '@mendalong/shared/contracts/providerSettings';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Field } from '../../../components/ui/Field';
+import { useBoundField } from '../../../components/ui/formFields';
+import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { Screen } from '../../../components/ui/Screen';
+import { TextField } from '../../../components/ui/TextField';
+import { saveColor } from '../../../services/api/providerSettings';
+import { useProfile, useStores } from '../../../store/hooks';
+import { useSubmit } from '../../../store/useSubmit';
+import { ColorPreview } from '../components/ColorPreview';
+import { Swatches } from '../components/Swatches';
+import { useProviderSaved } from '../useProviderSaved';
+
+export function ProviderColorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const { primaryColor } = useProfile().provider;
+  const navigation = useNavigation();
+  const onSaved = useProviderSaved();
+
+  const form = useForm({
+    resolver: zodResolver(colorChangeSchema),
+    defaultValues: { primaryColor },
+  });
+  const { value, onChange, error } = useBoundField({ control: form.control, name: 'primaryColor' });
+  const submit = useSubmit(form, async (change) => {
+    onSaved(await saveColor(api, change.primaryColor));
+    navigation.goBack();
+  });
+
+  const typedColor = colorSchema.safeParse(value).data;
+  return (
+    <Screen>
+      <ColorPreview color={typedColor ?? primaryColor} />
+      <Field label={t('provider.chooseColor')}>
+        <Swatches value={typedColor} onChange={onChange} />
+      </Field>
+      <TextField
+        label={t('provider.colorCode')}
+        hint={t('provider.colorHint')}
+        value={value}
+        onChange={onChange}
+        error={error}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <ActionButton label={t('provider.save')} action={submit} />
+      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  SAMPLE_TERMS_VERSION,
+  type TermsVersion,
+} from '@mendalong/shared/contracts/providerSettings';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
+import { Card } from '../../../components/ui/Card';
+import { Wrap } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { useFormat } from '../../../localization/useFormat';
+
+interface Props {
+  terms: TermsVersion;
+  isCurrent: boolean;
+}
+
+export function TermsVersionCard({ terms, isCurrent }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <Row
+        icon="document-text-outline"
+        tone={isCurrent ? 'accent' : 'neutral'}
+        title={t('terms.version', { version: terms.version })}
+        caption={t('terms.publishedOn', { date: format.dateOf(terms.publishedAt) })}
+        onPress={() => navigation.navigate('TermsVersion', { terms })}
+      />
+      <Wrap $gap="xs">
+        {isCurrent ? (
+          <Badge tone="success" icon="checkmark" label={t('terms.inForce')} />
+        ) : (
+          <Badge label={t('terms.replaced')} />
+        )}
+        {terms.version === SAMPLE_TERMS_VERSION && (
+          <Badge tone="warning" label={t('terms.sample')} />
+        )}
+      </Wrap>
+    </Card>
+  );
+}

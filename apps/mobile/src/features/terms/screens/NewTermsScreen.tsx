@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  newTermsSchema,
+  type NewTerms,
+  type TermsVersion,
+} from '@mendalong/shared/contracts/providerSettings';
+import { languageSchema } from '@mendalong/shared/text/language';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { Fragment, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { FormText } from '../../../components/ui/formFields';
+import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { Screen } from '../../../components/ui/Screen';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { useToast } from '../../../components/ui/Toast';
+import { publishTerms } from '../../../services/api/providerSettings';
+import { useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { useSubmit } from '../../../store/useSubmit';
+
+type Props = StaticScreenProps<{ current: TermsVersion }>;
+
+const VISIBLE_LINES = 9;
+
+export function NewTermsScreen({ route }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { current } = route.params;
+  const version = current.version + 1;
+  const [checked, setChecked] = useState<NewTerms | null>(null);
+
+  const form = useForm({
+    resolver: zodResolver(newTermsSchema),
+    defaultValues: { replacesVersion: current.version, wording: current.wording },
+  });
+  const check = useSubmit(form, (terms) => Promise.resolve(setChecked(terms)));
+  const publish = useAction(async (terms: NewTerms) => {
+    await publishTerms(api, terms);
+    showToast(t('terms.published', { version }));
+    setChecked(null);
+    navigation.goBack();
+  });
+
+  return (
+    <Screen footer={<ActionButton label={t('common.continue')} action={check} />}>
+      <Text ink="secondary">{t('terms.writeIntro')}</Text>
+      {languageSchema.options.map((language) => (
+        <Fragment key={language}>
+          <FormText
+            control={form.control}
+            name={`wording.${language}.terms`}
+            label={t(`terms.in.${language}.terms`)}
+            multiline
+            numberOfLines={VISIBLE_LINES}
+          />
+          <FormText
+            control={form.control}
+            name={`wording.${language}.dataUseNotice`}
+            label={t(`terms.in.${language}.dataUseNotice`)}
+            multiline
+            numberOfLines={VISIBLE_LINES}
+          />
+        </Fragment>
+      ))}
+      {checked && (
+        <Sheet title={t('terms.publishTitle', { version })} onClose={() => setChecked(null)}>
+          <Text ink="secondary">{t('terms.publishBody')}</Text>
+          <ActionButton
+            label={t('terms.publish')}
+            action={{ ...publish, run: () => publish.run(checked) }}
+          />
+        </Sheet>
+      )}
+      <LeaveGuard when={form.formState.isDirty && !publish.isBusy} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { ProviderColorScreen } from '../features/provider/screens/ProviderColorScreen';
+import { ProviderCountryScreen } from '../features/provider/screens/ProviderCountryScreen';
+import { ProviderDetailsScreen } from '../features/provider/screens/ProviderDetailsScreen';
+import { ProviderScreen } from '../features/provider/screens/ProviderScreen';
+import { ProviderTimeZoneScreen } from '../features/provider/screens/ProviderTimeZoneScreen';
+import { NewTermsScreen } from '../features/terms/screens/NewTermsScreen';
+import { TermsVersionScreen } from '../features/terms/screens/TermsVersionScreen';
+import { TermsVersionsScreen } from '../features/terms/screens/TermsVersionsScreen';
+import { underHeaderLayout } from './layouts';
+import type { StaffRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StaffRoutes>();
+
+/** An administrator's screens for the provider's own settings and terms. */
+export function providerScreens(t: TFunction): ReactElement {
+  return (
+    <Stack.Group screenLayout={underHeaderLayout}>
+      <Stack.Screen
+        name="Provider"
+        component={ProviderScreen}
+        options={{ title: t('provider.title') }}
+      />
+      <Stack.Screen
+        name="ProviderDetails"
+        component={ProviderDetailsScreen}
+        options={{ title: t('provider.details') }}
+      />
+      <Stack.Screen
+        name="ProviderColor"
+        component={ProviderColorScreen}
+        options={{ title: t('provider.color') }}
+      />
+      <Stack.Screen
+        name="ProviderTimeZone"
+        component={ProviderTimeZoneScreen}
+        options={{ title: t('provider.timeZone') }}
+      />
+      <Stack.Screen
+        name="ProviderCountry"
+        component={ProviderCountryScreen}
+        options={{ title: t('provider.country') }}
+      />
+      <Stack.Screen
+        name="TermsVersions"
+        component={TermsVersionsScreen}
+        options={{ title: t('terms.title') }}
+      />
+      <Stack.Screen
+        name="TermsVersion"
+        component={TermsVersionScreen}
+        options={({ route }) => ({
+          title: t('terms.version', { version: route.params.terms.version }),
+        })}
+      />
+      <Stack.Screen
+        name="NewTerms"
+        component={NewTermsScreen}
+        options={{ title: t('terms.newVersion') }}
+      />
+    </Stack.Group>
+  );
+}

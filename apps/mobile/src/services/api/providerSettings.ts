@@ -1,0 +1,45 @@
+import { pageSchema } from '@mendalong/shared/contracts/paging';
+import type { Provider } from '@mendalong/shared/contracts/profile';
+import {
+  placesSchema,
+  termsVersionSchema,
+  type NewTerms,
+  type ProviderDetails,
+} from '@mendalong/shared/contracts/providerSettings';
+import type { ApiClient } from './client';
+import { defineQuery } from './query';
+
+export const LOGO_URL = '/provider/logo';
+
+export const timeZonesQuery = defineQuery({ schema: placesSchema, url: () => '/time-zones' });
+
+export const countriesQuery = defineQuery({ schema: placesSchema, url: () => '/countries' });
+
+export const termsVersionsQuery = defineQuery({
+  schema: pageSchema(termsVersionSchema),
+  url: () => '/provider/terms',
+});
+
+export function saveDetails(api: ApiClient, details: ProviderDetails): Promise<Provider> {
+  return api.put('/provider/details', details);
+}
+
+export function saveColor(api: ApiClient, primaryColor: string): Promise<Provider> {
+  return api.put('/provider/color', { primaryColor });
+}
+
+export function saveTimeZone(api: ApiClient, timeZone: string): Promise<Provider> {
+  return api.put('/provider/time-zone', { timeZone });
+}
+
+export function saveCountry(api: ApiClient, country: string): Promise<Provider> {
+  return api.put('/provider/country', { country });
+}
+
+export function removeLogo(api: ApiClient): Promise<Provider> {
+  return api.delete(LOGO_URL);
+}
+
+export function publishTerms(api: ApiClient, terms: NewTerms): Promise<void> {
+  return api.post('/provider/terms', terms);
+}
