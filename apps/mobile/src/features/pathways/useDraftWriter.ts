@@ -24,7 +24,12 @@ export function useDraftWriter(shown: Draft): DraftWriter {
   async function fetchLatest(): Promise<Draft | undefined> {
     const query = draftQuery(shown.id);
     cache.getState().markStale();
-    await cache.getState().refresh(query);
+    // The cache drops a reply if it is marked stale meanwhile, as a new alert or a reconnection does.
+    let askedAtStaleness: number;
+    do {
+      askedAtStaleness = cache.getState().staleness;
+      await cache.getState().refresh(query);
+    } while (cache.getState().staleness !== askedAtStaleness);
     const copy = cache.getState().copies[query.url];
     return copy && query.read(copy.reply);
   }
