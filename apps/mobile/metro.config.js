@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// The address is compiled into the bundle, so cached code could name an earlier build's server.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
+module.exports = config;

@@ -4,6 +4,12 @@ set -euo pipefail
 cd "$(dirname "$0")/.."
 export EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1
 
+if [ -z "${EXPO_PUBLIC_API_URL:-}" ]; then
+  echo 'EXPO_PUBLIC_API_URL is not set, so these bundles can reach no server.'
+  export EXPO_PUBLIC_API_URL=https://mendalong.invalid
+fi
+node scripts/check-api-url.js
+
 [ "$(uname)" = Darwin ] && host=osx-bin || host=linux64-bin
 hermesc="$(dirname "$(node -p "require.resolve('hermes-compiler/package.json')")")/hermesc/$host/hermesc"
 

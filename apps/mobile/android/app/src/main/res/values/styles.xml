@@ -1,8 +1,12 @@
 <resources>
   <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="colorAccent">@color/accent</item>
     <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:statusBarColor">@color/page</item>
+    <item name="android:windowBackground">@color/page</item>
+    <item name="android:windowLightStatusBar">@bool/is_page_light</item>
   </style>
-  <style name="Theme.App.SplashScreen" parent="AppTheme">
-    <item name="android:windowBackground">@drawable/splashscreen_logo</item>
+  <style name="LaunchTheme" parent="AppTheme">
+    <item name="android:windowBackground">@drawable/launch_screen</item>
   </style>
 </resources>
