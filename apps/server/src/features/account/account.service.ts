@@ -6,7 +6,7 @@ import { Database } from '../../database/database';
 import { InvalidInput, Refusal } from '../../errors/refusal';
 import { NoticesService } from '../notices/notices.service';
 import { AttemptsService } from '../signIn/attempts.service';
-import { accountLocked } from '../signIn/signIn.reasons';
+import { accountLocked, lastTryFailed } from '../signIn/signIn.reasons';
 import { SpacesService } from '../spaces/spaces.service';
 import { hashNewPassword, isPasswordRight } from '../users/passwords';
 import { UsersRepository } from '../users/users.repository';
@@ -51,9 +51,11 @@ export class AccountService {
 
   /** Shares the sign-in lock, so that a borrowed phone is no place to guess the password. */
   async requirePassword(user: SignedInUser, password: string): Promise<void> {
-    if (!(await this.attempts.take(user.id))) throw new Refusal(accountLocked);
+    const triesLeft = await this.attempts.take(user.id);
+    if (triesLeft === 0) throw new Refusal(accountLocked);
     const passwordHash = await this.accounts.passwordHash(this.database, user.id);
     const isRight = await isPasswordRight(passwordHash, password);
+    if (!isRight && triesLeft === 1) throw new Refusal(lastTryFailed);
     if (!isRight) throw InvalidInput.at('currentPassword', 'passwordWrong');
     await this.attempts.clear(user.id);
   }

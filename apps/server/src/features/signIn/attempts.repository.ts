@@ -9,17 +9,18 @@ interface LockTerms {
 
 @Injectable()
 export class AttemptsRepository {
-  async take(db: Queryable, keyHash: Buffer, terms: LockTerms): Promise<boolean> {
-    const changed = await db.run(
+  async take(db: Queryable, keyHash: Buffer, terms: LockTerms): Promise<number> {
+    const counted = await db.first<{ attempts: number }>(
       `insert into sign_in_attempts as earlier (key_hash, attempts, last_attempt_at)
        values ($1, 1, $3)
        on conflict (key_hash) do update
        set attempts = case when earlier.attempts < $2 then earlier.attempts + 1 else 1 end,
            last_attempt_at = $3
-       where earlier.attempts < $2 or earlier.last_attempt_at <= $4`,
+       where earlier.attempts < $2 or earlier.last_attempt_at <= $4
+       returning attempts`,
       [keyHash, terms.limit, terms.now, terms.locksLapseBefore]
     );
-    return changed === 1;
+    return counted ? terms.limit - counted.attempts + 1 : 0;
   }
 
   async giveBack(db: Queryable, keyHash: Buffer): Promise<void> {

@@ -18,8 +18,11 @@ export class AttemptsService {
     private readonly attempts: AttemptsRepository
   ) {}
 
-  /** The key is an account's id, or an address with no account. False while it is locked. */
-  take(key: string): Promise<boolean> {
+  /**
+   * The key is an account's id, or an address with no account. Returns how many tries it has left,
+   * this one included, so 0 while it is locked.
+   */
+  take(key: string): Promise<number> {
     return this.attempts.take(this.database, hashSecret(key), {
       limit: ATTEMPTS_BEFORE_LOCK,
       now: this.clock.now(),

@@ -10,17 +10,22 @@ import type { Account } from './accounts.repository';
 import { AccountsService } from './accounts.service';
 import { AttemptsService } from './attempts.service';
 import { FamiliarNetworksRepository } from './familiarNetworks.repository';
-import { accountLocked } from './signIn.reasons';
+import { accountLocked, lastTryFailed } from './signIn.reasons';
 
 const FAMILIAR_FOR_MS = 30 * DAY_MS;
 
 // Longer than a password check, so that timing does not show whether one was made.
 const REFUSAL_DELAY_MS = 250;
 
-export interface Attempt {
-  network: string;
+interface Tries {
   /** The accounts against which the password or code may be tried. */
   accounts: Account[];
+  /** Before all of them are locked, this try included. */
+  triesLeft: number;
+}
+
+export interface Attempt extends Tries {
+  network: string;
   /** Set while the network is past its limit. It is then the answer to any failure. */
   networkRefusal?: Promise<Reason>;
 }
@@ -45,19 +50,24 @@ export class GateService {
       // One visitor guessing on a hospital's Wi-Fi must not keep its nurses from their alerts.
       const networkRefusal = setTimeout(REFUSAL_DELAY_MS, pastLimit);
       const regulars = await this.familiarWith(network, accounts);
-      return { network, accounts: await this.unlockedAmong(regulars), networkRefusal };
+      return { ...(await this.countAgainst(regulars)), network, networkRefusal };
     }
 
-    const unlocked = await this.unlockedAmong(accounts);
-    const mayTry = accounts.length > 0 ? unlocked.length > 0 : await this.attempts.take(spelling);
-    if (!mayTry) throw new Refusal(accountLocked);
-    return { network, accounts: unlocked };
+    const tries =
+      accounts.length > 0
+        ? await this.countAgainst(accounts)
+        : { accounts, triesLeft: await this.attempts.take(spelling) };
+    if (tries.triesLeft === 0) throw new Refusal(accountLocked);
+    return { ...tries, network };
   }
 
   /** Refuses with `failure` if no account was proven, and otherwise takes the counts back. */
   async finish(attempt: Attempt, proven: Account[], failure: Reason): Promise<void> {
-    const { network, accounts, networkRefusal } = attempt;
-    if (proven.length === 0) throw new Refusal((await networkRefusal) ?? failure);
+    const { network, accounts, triesLeft, networkRefusal } = attempt;
+    if (proven.length === 0) {
+      if (networkRefusal) throw new Refusal(await networkRefusal);
+      throw new Refusal(triesLeft === 1 ? lastTryFailed : failure);
+    }
 
     await this.attempts.settle(accounts, proven);
     await this.limits.giveBack(this.database, 'failedSignInsByNetwork', network);
@@ -75,11 +85,14 @@ export class GateService {
     return accounts.filter((account) => familiarIds.includes(account.id));
   }
 
-  private async unlockedAmong(accounts: Account[]): Promise<Account[]> {
+  private async countAgainst(accounts: Account[]): Promise<Tries> {
     const unlocked: Account[] = [];
+    let mostTriesLeft = 0;
     for (const account of accounts) {
-      if (await this.attempts.take(account.id)) unlocked.push(account);
+      const triesLeft = await this.attempts.take(account.id);
+      if (triesLeft > 0) unlocked.push(account);
+      mostTriesLeft = Math.max(mostTriesLeft, triesLeft);
     }
-    return unlocked;
+    return { accounts: unlocked, triesLeft: mostTriesLeft };
   }
 }

@@ -7,6 +7,13 @@ export const wrongCredentials: Reason = {
   es: 'Esos datos no coinciden con ninguna cuenta. Revíselos e inténtelo de nuevo.',
 };
 
+export const lastTryFailed: Reason = {
+  status: 401,
+  code: 'last_try_failed',
+  en: 'That was the fifth wrong try, so signing in is now locked for 15 minutes.',
+  es: 'Ha sido el quinto intento fallido, así que el acceso queda bloqueado durante 15 minutos.',
+};
+
 export const accountLocked: Reason = {
   status: 423,
   code: 'account_locked',

@@ -41,6 +41,14 @@ it('answers for an unknown address exactly as for a wrong password, lock include
 });
 
 describe('the lock', () => {
+  it('is announced by the fifth failure', async () => {
+    const { nurse } = await openClinic(server);
+
+    const codes = (await fail(nurse.email, 5)).map(({ code }) => code);
+
+    expect(codes).toEqual([...Array(4).fill('wrong_credentials'), 'last_try_failed']);
+  });
+
   it('refuses even the right password after five failures', async () => {
     const { nurse } = await openClinic(server);
     await fail(nurse.email, 5);
