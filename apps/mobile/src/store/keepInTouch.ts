@@ -1,24 +1,22 @@
 import type { Stores } from './createStores';
 import { isRefused } from './outboxEntry';
+import { endRetiredToken } from './retiredToken';
 
 const TICK_MS = 30_000;
 
 /** Ties the stores to the phone's signal, clock and links. Returns a function that undoes it. */
-export function keepInTouch({
-  device,
-  cache,
-  connection,
-  downloads,
-  outbox,
-  sender,
-  session,
-}: Stores): () => void {
+export function keepInTouch(stores: Stores): () => void {
+  const { device, cache, connection, downloads, outbox, sender, session } = stores;
+
   const catchUp = (): void => {
     connection.getState().tick();
     cache.getState().markStale();
     void sender.sendNow();
+    void endRetiredToken(stores);
     void session.getState().refreshProfile();
   };
+
+  void endRetiredToken(stores);
 
   const ticker = setInterval(() => {
     connection.getState().tick();

@@ -34,6 +34,6 @@ export function resetPassword(api: ApiClient, request: ResetPasswordRequest): Pr
   return api.post('/auth/reset-password', request);
 }
 
-export function logOut(api: ApiClient): Promise<void> {
-  return api.post('/auth/logout');
+export function logOut(api: ApiClient, token: string): Promise<void> {
+  return api.postAs(token, '/auth/logout');
 }

@@ -39,6 +39,11 @@ export class ApiClient {
     return this.request({ method: 'POST', url, data });
   }
 
+  /** For a sign-in that this phone has already left. */
+  postAs(token: string, url: string): Promise<void> {
+    return this.request({ method: 'POST', url, data: {} }, token);
+  }
+
   put<Reply = void>(url: string, data: object): Promise<Reply> {
     return this.request({ method: 'PUT', url, data });
   }
@@ -70,8 +75,11 @@ export class ApiClient {
     return { uri: this.http.getUri({ url }), headers: { Authorization: `Bearer ${token}` } };
   }
 
-  private async request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
-    const { token, language } = this.caller.identity();
+  private async request<Reply>(
+    config: AxiosRequestConfig,
+    token = this.caller.identity().token
+  ): Promise<Reply> {
+    const { language } = this.caller.identity();
     const headers = { 'Accept-Language': language, Authorization: token && `Bearer ${token}` };
     const response = await this.http
       .request<Reply>({ ...config, headers })

@@ -1,4 +1,4 @@
-export type SecretName = 'sessionToken' | 'storageKey';
+export type SecretName = 'sessionToken' | 'retiredToken' | 'storageKey';
 
 export interface SecureStore {
   get(name: SecretName): Promise<string | null>;

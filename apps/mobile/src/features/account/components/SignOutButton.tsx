@@ -2,21 +2,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { logOut } from '../../../services/api/auth';
 import { useStores } from '../../../store/hooks';
 import { isUnsent } from '../../../store/outboxEntry';
+import { retireToken } from '../../../store/retiredToken';
 import { useAction } from '../../../store/useAction';
 import { leavePhone } from '../leavePhone';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
-  const { api, outbox, sender } = stores;
+  const { outbox, sender } = stores;
   const [unsentCount, setUnsentCount] = useState(0);
 
   async function signOut(): Promise<void> {
-    // With no signal, the phone forgets the token and the server lets it expire.
-    logOut(api).catch(() => undefined);
+    await retireToken(stores);
     await leavePhone(stores);
   }
 

@@ -1,0 +1,23 @@
+import { refusalCode } from '../services/api/apiError';
+import { logOut } from '../services/api/auth';
+import type { Stores } from './createStores';
+
+/** Signing out never waits for a signal, so the token is put aside until the server has ended it. */
+export async function retireToken(stores: Stores): Promise<void> {
+  const { token } = stores.session.getState();
+  if (token === null) return;
+  await stores.device.secureStore.set('retiredToken', token);
+  void endRetiredToken(stores);
+}
+
+export async function endRetiredToken({ api, device }: Stores): Promise<void> {
+  const token = await device.secureStore.get('retiredToken');
+  if (token === null) return;
+  try {
+    await logOut(api, token);
+  } catch (error) {
+    const hasEndedAlready = refusalCode(error) === 'sign_in_expired';
+    if (!hasEndedAlready) return;
+  }
+  await device.secureStore.remove('retiredToken');
+}
