@@ -32,9 +32,5 @@ export const addressChangeSchema = z.discriminatedUnion('channel', [
 ]);
 export type AddressChange = z.infer<typeof addressChangeSchema>;
 
-/** A phone number is saved with no code where the server cannot send text messages. */
-export const addressChangeReplySchema = z.object({ outcome: z.enum(['code_sent', 'saved']) });
-export type AddressChangeReply = z.infer<typeof addressChangeReplySchema>;
-
 export const addressProofSchema = verifyCodeRequestSchema.pick({ code: true });
 export type AddressProof = z.infer<typeof addressProofSchema>;

@@ -7,6 +7,8 @@ export const profile = translated({
     newAddress: { email: 'New e-mail address', sms: 'New phone number' },
     notGiven: 'Not given',
     intro: 'You sign in with your e-mail address or phone number, and messages are sent there.',
+    introWithoutSms:
+      'Messages are sent to your e-mail address. A phone number cannot be changed here, because this clinic cannot text you a code to confirm it.',
     codeSent: 'We have sent a 6-digit code to {{address}}. It works for 10 minutes.',
     code: 'Code',
     confirm: 'Confirm',
@@ -24,6 +26,8 @@ export const profile = translated({
     newAddress: { email: 'Nuevo correo electrónico', sms: 'Nuevo número de teléfono' },
     notGiven: 'Sin indicar',
     intro: 'Inicia sesión con su correo o su teléfono, y ahí recibe los mensajes.',
+    introWithoutSms:
+      'Los mensajes se envían a su correo. El teléfono no se puede cambiar aquí, porque este centro no puede enviarle un código por SMS para confirmarlo.',
     codeSent: 'Hemos enviado un código de 6 cifras a {{address}}. Vale durante 10 minutos.',
     code: 'Código',
     confirm: 'Confirmar',

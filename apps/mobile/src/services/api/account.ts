@@ -1,6 +1,5 @@
 import type {
   AddressChange,
-  AddressChangeReply,
   AddressProof,
   NameChange,
   PasswordChange,
@@ -16,7 +15,7 @@ export function changeName(api: ApiClient, change: NameChange): Promise<void> {
   return api.put('/account/name', change);
 }
 
-export function changeAddress(api: ApiClient, change: AddressChange): Promise<AddressChangeReply> {
+export function changeAddress(api: ApiClient, change: AddressChange): Promise<void> {
   return api.post('/account/address', change);
 }
 

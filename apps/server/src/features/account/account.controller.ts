@@ -1,12 +1,10 @@
 import {
-  addressChangeReplySchema,
   addressChangeSchema,
   addressProofSchema,
   nameChangeSchema,
   passwordChangeSchema,
   preferencesSchema,
   type AddressChange,
-  type AddressChangeReply,
   type AddressProof,
   type NameChange,
   type PasswordChange,
@@ -15,7 +13,7 @@ import {
 import { Body, Controller, Delete, Post, Put } from '@nestjs/common';
 import { Allow, EVERYONE } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { RepliesWithNothing } from '../../http/replies';
 import { AccountService } from './account.service';
 import { AddressChangesService } from './addressChanges.service';
 
@@ -48,11 +46,11 @@ export class AccountController {
 
   @Post('address')
   @Allow(EVERYONE)
-  @Replies(addressChangeReplySchema)
+  @RepliesWithNothing()
   changeAddress(
     @CurrentUser() user: SignedInUser,
     @Body({ schema: addressChangeSchema }) change: AddressChange
-  ): Promise<AddressChangeReply> {
+  ): Promise<void> {
     return this.addresses.begin(user, change);
   }
 

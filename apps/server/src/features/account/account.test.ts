@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { Person, signIn } from '../../../dev/people/client';
 import { latestCodeIn } from '../../../dev/people/codes';
 import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
+import { secondServerFor } from '../../../dev/testing/secondServer';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
@@ -125,6 +126,19 @@ describe('a new address', () => {
     expect(await userOf(patient)).toMatchObject({ email: patient.email, phone: '+12025550142' });
   });
 
+  it('is never a phone number where no code can be sent to prove it', async () => {
+    const patient = await newPatient();
+    const withoutSms = await secondServerFor(server.running, { smsSender: null });
+
+    const reply = await ask(withoutSms.withHeaders(patient.headers), {
+      channel: 'sms',
+      address: '(202) 555-0142',
+    });
+
+    expect(reply.body.code).toBe('sms_not_offered');
+    expect((await userOf(patient)).phone).toBeNull();
+  });
+
   it('is announced at the old one', async () => {
     const patient = await newPatient();
 
@@ -157,7 +171,7 @@ describe('a new address', () => {
   it('is said to be taken only to someone who can read its mail', async () => {
     const clinic = await openClinic(server);
     const patient = await clinic.patient();
-    expect((await ask(patient, { address: clinic.nurse.email })).body.outcome).toBe('code_sent');
+    expect((await ask(patient, { address: clinic.nurse.email })).status).toBe(204);
 
     const reply = await confirm(patient, await codeSentTo(clinic.nurse.email));
 

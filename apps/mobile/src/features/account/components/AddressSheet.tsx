@@ -31,9 +31,8 @@ export function AddressSheet({ channel, onSaved, onClose }: Props): ReactElement
     defaultValues: { channel, address: '', currentPassword: '' },
   });
   const submit = useSubmit(form, async (change) => {
-    const { outcome } = await changeAddress(api, change);
-    if (outcome === 'saved') await onSaved();
-    else setSentTo(change.address);
+    await changeAddress(api, change);
+    setSentTo(change.address);
   });
 
   if (sentTo !== null) {

@@ -14,7 +14,7 @@ import { NameSheet } from '../components/NameSheet';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { user, provider } = useProfile();
+  const { user, provider, offersSms } = useProfile();
   const refreshProfile = useSession((session) => session.refreshProfile);
   const [editing, setEditing] = useState<'name' | Channel | null>(null);
 
@@ -44,10 +44,10 @@ export function ProfileScreen(): ReactElement {
           icon="call-outline"
           title={t('profile.address.sms')}
           caption={user.phone ? formatPhone(user.phone, provider.country) : t('profile.notGiven')}
-          onPress={() => setEditing('sms')}
+          onPress={offersSms ? () => setEditing('sms') : undefined}
         />
       </RowGroup>
-      <Text ink="secondary">{t('profile.intro')}</Text>
+      <Text ink="secondary">{t(offersSms ? 'profile.intro' : 'profile.introWithoutSms')}</Text>
       {editing === 'name' && <NameSheet onSaved={finish} onClose={close} />}
       {editing !== null && editing !== 'name' && (
         <AddressSheet channel={editing} onSaved={finish} onClose={close} />
