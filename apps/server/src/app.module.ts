@@ -12,6 +12,7 @@ import { DeletionModule } from './features/deletion/deletion.module';
 import { DraftsModule } from './features/drafts/drafts.module';
 import { DischargeModule } from './features/discharge/discharge.module';
 import { EnrolmentsModule } from './features/enrolments/enrolments.module';
+import { ExportsModule } from './features/exports/exports.module';
 import { HealthModule } from './features/health/health.module';
 import { JoinModule } from './features/join/join.module';
 import { LibraryModule } from './features/library/library.module';
@@ -46,6 +47,7 @@ import { UploadsModule } from './features/uploads/uploads.module';
     DischargeModule,
     DraftsModule,
     EnrolmentsModule,
+    ExportsModule,
     HealthModule,
     JoinModule,
     LibraryModule,

@@ -44,7 +44,7 @@ export class Client {
   async request<Body>(
     method: string,
     url: string,
-    content: { params?: object; data?: unknown }
+    content: { params?: object; data?: unknown; responseType?: 'arraybuffer' }
   ): Promise<Reply<Body>> {
     const { status, data, headers } = await axios.request<Body>({
       baseURL: this.apiUrl,

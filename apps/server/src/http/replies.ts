@@ -16,3 +16,8 @@ export function Replies(schema: z.ZodType): MethodDecorator {
 export function RepliesWithNothing(): MethodDecorator {
   return applyDecorators(HttpCode(204), ApiNoContentResponse(), ApiDefaultResponse(refusal));
 }
+
+export function RepliesWithFile(contentType: string): MethodDecorator {
+  const content = { [contentType]: { schema: { type: 'string', format: 'binary' } } };
+  return applyDecorators(ApiOkResponse({ content }), ApiDefaultResponse(refusal));
+}

@@ -27,7 +27,7 @@ export function chosenLabels(question: Question, answer: Answer | undefined): st
   return labels.length === 0 ? null : labels.join('; ');
 }
 
-function chosenOptions(question: Question, answer: Answer | undefined): Option[] {
+export function chosenOptions(question: Question, answer: Answer | undefined): Option[] {
   if (question.type !== 'single' && question.type !== 'multi') return [];
   const chosenIds = [answer].flat();
   return question.options.filter((option) => chosenIds.includes(option.id));

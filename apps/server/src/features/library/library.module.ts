@@ -20,6 +20,7 @@ import { MarksRepository } from './marks.repository';
     LibraryService,
     MarksRepository,
   ],
+  exports: [EducationRepository],
 })
 export class LibraryModule implements OnModuleInit {
   constructor(

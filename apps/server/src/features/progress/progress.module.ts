@@ -8,5 +8,6 @@ import { ProgressService } from './progress.service';
   imports: [SpacesModule],
   controllers: [ProgressController],
   providers: [ProgressRepository, ProgressService],
+  exports: [ProgressRepository],
 })
 export class ProgressModule {}

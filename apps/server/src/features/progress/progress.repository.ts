@@ -10,9 +10,24 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import type { Space } from '../spaces/space';
 
+const BEFORE_ANY_ENTRY = '1900-01-01';
+
 @Injectable()
 export class ProgressRepository {
-  of(db: Queryable, { enrolmentId, today, timeZone }: Space): Promise<Progress> {
+  of(db: Queryable, space: Space): Promise<Progress> {
+    return this.groupedBefore(db, space, addDays(space.today, -DAILY_POINT_DAYS));
+  }
+
+  /** A point a day however long ago, for a record that has to date each value. */
+  dayByDay(db: Queryable, space: Space): Promise<Progress> {
+    return this.groupedBefore(db, space, BEFORE_ANY_ENTRY);
+  }
+
+  private groupedBefore(
+    db: Queryable,
+    { enrolmentId, today, timeZone }: Space,
+    date: string
+  ): Promise<Progress> {
     return db.one(
       `with samples (kind, name, date, at, value) as (
          select 'completion', '', due_date, due_date::timestamptz,
@@ -81,7 +96,7 @@ export class ProgressRepository {
         enrolmentId,
         today,
         timeZone,
-        addDays(today, -DAILY_POINT_DAYS),
+        date,
         OLDER_POINTS,
         measurementTypeSchema.options,
         RECENT_ENTRIES_OF_A_TYPE,

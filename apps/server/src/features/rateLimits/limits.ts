@@ -9,6 +9,7 @@ export const LIMITS = {
   addressChangesByUser: { uses: 5, windowMs: HOUR_MS },
   invitesByInvitee: { uses: 5, windowMs: HOUR_MS },
   carerInvitesBySpace: { uses: 20, windowMs: DAY_MS },
+  exportsByUser: { uses: 100, windowMs: HOUR_MS },
 };
 
 export type LimitName = keyof typeof LIMITS;

@@ -2,6 +2,7 @@ import type { AuditSubject } from '@mendalong/shared/contracts/audit';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
+import { notAllowed } from '../../access/access.reasons';
 import type { Actor, SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
@@ -50,11 +51,15 @@ export class SpacesService {
     if (space.role !== 'patient') {
       await this.audit.append(this.database, user, id, 'read', subject, this.clock.now());
     }
-    if (!isBehind(space)) return space;
-    return {
-      ...space,
-      ...(await this.database.transaction((tx) => this.planning.lockUpToDate(tx, id))),
-    };
+    return this.upToDate(space);
+  }
+
+  /** A copy leaves our keeping, so a carer gets none, and even the patient's own is logged. */
+  async readForExport(user: SignedInUser, enrolmentId: string): Promise<Space> {
+    const space = await this.enter(this.database, user, enrolmentId);
+    if (space.role === 'carer') throw new Refusal(notAllowed);
+    await this.audit.append(this.database, user, enrolmentId, 'read', 'export', this.clock.now());
+    return this.upToDate(space);
   }
 
   /** The list refreshes all day, so each patient in it is logged once for a reader's shift. */
@@ -112,6 +117,16 @@ export class SpacesService {
     await this.audit.append(tx, user, enrolmentId, 'change', subject, this.clock.now());
     if (!isBehind(space)) return space;
     return { ...space, ...(await this.planning.lockUpToDate(tx, enrolmentId)) };
+  }
+
+  private async upToDate(space: Space): Promise<Space> {
+    if (!isBehind(space)) return space;
+    return {
+      ...space,
+      ...(await this.database.transaction((tx) =>
+        this.planning.lockUpToDate(tx, space.enrolmentId)
+      )),
+    };
   }
 
   private async enter(db: Queryable, user: Actor, enrolmentId: string): Promise<Space> {

@@ -1,0 +1,62 @@
+import type { Stage } from '@mendalong/shared/contracts/pathways';
+import type { Language } from '@mendalong/shared/text/language';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import type { Space } from '../spaces/space';
+
+/** Who and what an export is about. */
+export interface Episode extends Space {
+  patient: {
+    name: string;
+    dateOfBirth: string;
+    email: string | null;
+    phone: string | null;
+    language: Language;
+  };
+  provider: {
+    name: string;
+    logoFile: string | null;
+    primaryColor: string;
+    country: string;
+    careTeamPhone: string;
+  };
+  pathwayName: string;
+  treatment: string;
+  assignedStaffName: string;
+  /** Of the version that the patient last followed. */
+  stages: Stage[];
+  currentStageId: string | null;
+  enrolledOn: string;
+  joinedOn: string | null;
+  dischargedOn: string | null;
+}
+
+@Injectable()
+export class EpisodesRepository {
+  async of(db: Queryable, space: Space): Promise<Episode> {
+    const details = await db.one<Omit<Episode, keyof Space>>(
+      `select json_build_object(
+                'name', patient.name, 'dateOfBirth', patient.date_of_birth,
+                'email', patient.email, 'phone', patient.phone, 'language', patient.language
+              ) as patient,
+              json_build_object(
+                'name', provider.name, 'logoFile', logo_file, 'primaryColor', primary_color,
+                'country', country, 'careTeamPhone', care_team_phone
+              ) as provider,
+              pathway.name as "pathwayName", pathway.treatment, staff.name as "assignedStaffName",
+              (select stages from pathway_definitions where "versionId" = $2) as stages,
+              enrolment.current_stage_id as "currentStageId",
+              (enrolment.created_at at time zone time_zone)::date as "enrolledOn",
+              (enrolment.joined_at at time zone time_zone)::date as "joinedOn",
+              (enrolment.discharged_at at time zone time_zone)::date as "dischargedOn"
+       from enrolments enrolment
+       join users patient on patient.id = enrolment.patient_id
+       join users staff on staff.id = enrolment.assigned_staff_id
+       join providers provider on provider.id = enrolment.provider_id
+       join pathways pathway on pathway.id = enrolment.pathway_id
+       where enrolment.id = $1`,
+      [space.enrolmentId, space.plannedVersionId]
+    );
+    return { ...space, ...details };
+  }
+}

@@ -1,0 +1,43 @@
+import type { Language } from '@mendalong/shared/text/language';
+import { Controller, Get, StreamableFile } from '@nestjs/common';
+import { Allow, STAFF } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { IdParam, RequestLanguage } from '../../http/parameters';
+import { RepliesWithFile } from '../../http/replies';
+import { ExportsService } from './exports.service';
+
+const PDF = 'application/pdf';
+const FHIR_JSON = 'application/fhir+json';
+
+@Controller('enrolments/:enrolmentId')
+export class ExportsController {
+  constructor(private readonly records: ExportsService) {}
+
+  @Get('summary')
+  @Allow(['patient', ...STAFF])
+  @RepliesWithFile(PDF)
+  async summary(
+    @CurrentUser() user: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string,
+    @RequestLanguage() language: Language
+  ): Promise<StreamableFile> {
+    return new StreamableFile(await this.records.summary(user, enrolmentId, language), {
+      type: PDF,
+      disposition: 'attachment; filename="episode-summary.pdf"',
+    });
+  }
+
+  @Get('fhir')
+  @Allow(['patient', ...STAFF])
+  @RepliesWithFile(FHIR_JSON)
+  async fhir(
+    @CurrentUser() user: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string
+  ): Promise<StreamableFile> {
+    const bundle = await this.records.bundle(user, enrolmentId);
+    return new StreamableFile(Buffer.from(JSON.stringify(bundle)), {
+      type: `${FHIR_JSON}; charset=utf-8`,
+      disposition: 'attachment; filename="episode.fhir.json"',
+    });
+  }
+}

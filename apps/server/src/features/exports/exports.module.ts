@@ -1,0 +1,24 @@
+import { Module } from '@nestjs/common';
+import { LibraryModule } from '../library/library.module';
+import { ProgressModule } from '../progress/progress.module';
+import { RateLimitsModule } from '../rateLimits/rateLimits.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { EpisodesRepository } from './episodes.repository';
+import { ExportsController } from './exports.controller';
+import { ExportsService } from './exports.service';
+import { EntriesRepository } from './fhir/entries.repository';
+import { SummaryRepository } from './summary/summary.repository';
+import { SummaryService } from './summary/summary.service';
+
+@Module({
+  imports: [LibraryModule, ProgressModule, RateLimitsModule, SpacesModule],
+  controllers: [ExportsController],
+  providers: [
+    EntriesRepository,
+    EpisodesRepository,
+    ExportsService,
+    SummaryRepository,
+    SummaryService,
+  ],
+})
+export class ExportsModule {}

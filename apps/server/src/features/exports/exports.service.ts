@@ -1,0 +1,43 @@
+import type { Bundle } from '@medplum/fhirtypes';
+import type { Language } from '@mendalong/shared/text/language';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Config } from '../../config/config';
+import { Database } from '../../database/database';
+import { Clock } from '../../services/clock';
+import { RateLimitsService } from '../rateLimits/rateLimits.service';
+import { SpacesService } from '../spaces/spaces.service';
+import { EpisodesRepository, type Episode } from './episodes.repository';
+import { bundleOf } from './fhir/bundle';
+import { EntriesRepository } from './fhir/entries.repository';
+import { SummaryService } from './summary/summary.service';
+
+/** An export is made in memory for one request, so the purge has no file to find. */
+@Injectable()
+export class ExportsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly config: Config,
+    private readonly entries: EntriesRepository,
+    private readonly episodes: EpisodesRepository,
+    private readonly limits: RateLimitsService,
+    private readonly spaces: SpacesService,
+    private readonly summaries: SummaryService
+  ) {}
+
+  async summary(user: SignedInUser, enrolmentId: string, language: Language): Promise<Buffer> {
+    return this.summaries.write(await this.open(user, enrolmentId), user.id, language);
+  }
+
+  async bundle(user: SignedInUser, enrolmentId: string): Promise<Bundle> {
+    const episode = await this.open(user, enrolmentId);
+    const entries = await this.entries.of(this.database, episode);
+    return bundleOf(episode, entries, this.config.publicUrl, this.clock.now());
+  }
+
+  private async open(user: SignedInUser, enrolmentId: string): Promise<Episode> {
+    await this.limits.countOrRefuse(this.database, 'exportsByUser', user.id);
+    return this.episodes.of(this.database, await this.spaces.readForExport(user, enrolmentId));
+  }
+}

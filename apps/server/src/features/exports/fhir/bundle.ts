@@ -1,0 +1,30 @@
+import type { Bundle } from '@medplum/fhirtypes';
+import type { Episode } from '../episodes.repository';
+import { carePlanOf, taskOf } from './carePlan';
+import { communicationOf } from './communication';
+import type { Entries } from './entries.repository';
+import { observationOf, scoreObservationsOf } from './observation';
+import { patientOf } from './patient';
+import { questionnaireResponseOf } from './questionnaireResponse';
+
+/** `publicUrl` only says whose resources these are. Nothing is served at their addresses. */
+export function bundleOf(episode: Episode, entries: Entries, publicUrl: string, now: Date): Bundle {
+  const resources = [
+    patientOf(episode),
+    carePlanOf(episode),
+    ...entries.tasks.map((task) => taskOf(episode, task)),
+    ...entries.responses.map((response) => questionnaireResponseOf(episode, response)),
+    ...entries.responses.flatMap((response) => scoreObservationsOf(episode, response)),
+    ...entries.measurements.map((measurement) => observationOf(episode, measurement)),
+    ...entries.messages.map((message) => communicationOf(episode, message)),
+  ];
+  return {
+    resourceType: 'Bundle',
+    type: 'collection',
+    timestamp: now.toISOString(),
+    entry: resources.map((resource) => ({
+      fullUrl: `${publicUrl}/fhir/${resource.resourceType}/${resource.id}`,
+      resource,
+    })),
+  };
+}

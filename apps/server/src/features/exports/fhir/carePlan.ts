@@ -1,0 +1,66 @@
+import type { CarePlan, Task } from '@medplum/fhirtypes';
+import type { Episode } from '../episodes.repository';
+import { personOf, referenceTo, unlessEmpty } from './elements';
+import type { TaskEntry } from './entries.repository';
+
+const TASK_STATUSES: Record<TaskEntry['task']['state'], Task['status']> = {
+  due: 'requested',
+  done: 'completed',
+  skipped: 'rejected',
+  missed: 'failed',
+};
+
+export function carePlanOf(episode: Episode): CarePlan {
+  const { enrolledOn, dischargedOn, schedule } = episode;
+  return {
+    resourceType: 'CarePlan',
+    id: episode.enrolmentId,
+    status: carePlanStatus(episode),
+    intent: 'plan',
+    title: episode.pathwayName,
+    description: unlessEmpty(episode.treatment),
+    subject: referenceTo('Patient', episode.patientId),
+    // Preparation comes before the start date, and so may a discharge.
+    period: {
+      start: enrolledOn < schedule.startDate ? enrolledOn : schedule.startDate,
+      end: dischargedOn ?? undefined,
+    },
+    created: enrolledOn,
+    author: { display: episode.provider.name },
+    contributor: [{ display: episode.assignedStaffName }],
+    note: [{ text: `Day 1 of the pathway is ${schedule.startDate}.` }],
+  };
+}
+
+export function taskOf(episode: Episode, { id, task }: TaskEntry): Task {
+  const patient = referenceTo('Patient', episode.patientId);
+  const hasNote = task.note !== '';
+  const isSkipped = task.state === 'skipped';
+  return {
+    resourceType: 'Task',
+    id,
+    basedOn: [referenceTo('CarePlan', episode.enrolmentId)],
+    status: TASK_STATUSES[task.state],
+    statusReason: isSkipped ? { text: task.note } : undefined,
+    businessStatus: { text: task.state },
+    intent: 'plan',
+    code: { text: task.title },
+    description: unlessEmpty(task.instructions),
+    for: patient,
+    owner: task.completedAt ? personOf(episode, task.completedBy) : patient,
+    executionPeriod: task.completedAt ? { end: task.completedAt } : undefined,
+    restriction: { period: { start: task.dueDate, end: task.dueDate } },
+    note: hasNote && !isSkipped ? [{ text: task.note }] : undefined,
+  };
+}
+
+function carePlanStatus({ status, schedule, joinedOn }: Episode): CarePlan['status'] {
+  switch (status) {
+    case 'invited':
+      return 'draft';
+    case 'active':
+      return schedule.isPaused ? 'on-hold' : 'active';
+    case 'discharged':
+      return joinedOn ? 'completed' : 'revoked';
+  }
+}

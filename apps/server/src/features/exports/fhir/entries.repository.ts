@@ -1,0 +1,125 @@
+import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
+import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
+import type { Task } from '@mendalong/shared/contracts/tasks';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../../database/database';
+import type { Space } from '../../spaces/space';
+
+/** Null once their account has been purged. */
+export type Author = Task['completedBy'];
+
+export interface TaskEntry {
+  id: string;
+  task: Task;
+}
+
+export interface ResponseEntry extends Omit<AssessmentResponse, 'submittedByName'> {
+  scoreId: string;
+  assessmentId: string;
+  versionId: string;
+  author: Author;
+}
+
+export interface MeasurementEntry extends Omit<HistoryEntry, 'carerName' | 'deviceId'> {
+  author: Author;
+}
+
+export interface MessageEntry {
+  id: string;
+  answersId: string | null;
+  /** The article or video that a question is about. */
+  topic: string | null;
+  body: string;
+  sentAt: string;
+  isFromStaff: boolean;
+  author: Author;
+}
+
+export interface Entries {
+  tasks: TaskEntry[];
+  responses: ResponseEntry[];
+  measurements: MeasurementEntry[];
+  messages: MessageEntry[];
+}
+
+/**
+ * A task has no id, and one that a phone chose is unique only within its episode. So each exported
+ * id is a hash of the row's key: the same in every export, and never shared by two patients.
+ */
+@Injectable()
+export class EntriesRepository {
+  async of(db: Queryable, space: Space): Promise<Entries> {
+    return {
+      tasks: await this.tasks(db, space),
+      responses: await this.responses(db, space),
+      measurements: await this.measurements(db, space),
+      messages: await this.messages(db, space),
+    };
+  }
+
+  private tasks(db: Queryable, { enrolmentId }: Space): Promise<TaskEntry[]> {
+    return db.rows(
+      `select md5(concat('task', enrolment_id, task ->> 'dueDate', task ->> 'templateId'))::uuid as id, task
+       from visible_tasks where enrolment_id = $1 order by due_date, position`,
+      [enrolmentId]
+    );
+  }
+
+  private responses(db: Queryable, { enrolmentId }: Space): Promise<ResponseEntry[]> {
+    return db.rows(
+      `select md5(concat('response', enrolment_id, response.id))::uuid as id,
+              md5(concat('score', enrolment_id, response.id))::uuid as "scoreId",
+              assessment.id as "assessmentId", assessment.version_id as "versionId",
+              title, questions, answers, score, submitted_at as "submittedAt",
+              (select json_build_object('id', id, 'name', name) from users where id = submitted_by) as author
+       from assessment_responses response
+       join assessments assessment
+         on assessment.version_id = response.version_id and assessment.id = response.assessment_id
+       where enrolment_id = $1 order by submitted_at`,
+      [enrolmentId]
+    );
+  }
+
+  private measurements(db: Queryable, { enrolmentId }: Space): Promise<MeasurementEntry[]> {
+    return db.rows(
+      `select md5(concat('measurement', enrolment_id, id))::uuid as id, type, value, value2,
+              started_at as start, ended_at as "end", date, quality, source, changed_at as "changedAt",
+              (select json_build_object('id', id, 'name', name) from users where id = changed_by) as author
+       from counted_measurements where enrolment_id = $1 order by started_at, type`,
+      [enrolmentId]
+    );
+  }
+
+  private messages(db: Queryable, { enrolmentId, patientId }: Space): Promise<MessageEntry[]> {
+    return db.rows(
+      `with questions as (
+         select question.*, (
+           select item.title from pathway_versions version
+           join content_items item on item.version_id = version.id and item.id = question.content_item_id
+           where version.pathway_id = enrolment.pathway_id
+           order by version.published_at desc limit 1
+         ) as title
+         from content_questions question join enrolments enrolment on enrolment.id = question.enrolment_id
+         where question.enrolment_id = $1
+       ),
+       messages (key, answers_key, topic, body, sent_at, is_from_staff, author_id) as (
+         select id::text, null, null, body, created_at, true, author_id
+         from updates where enrolment_id = $1
+         union all
+         select 'reply' || id, coalesce('reply' || answers_id, update_id::text), null, body, written_at,
+                answers_id is not null, author_id
+         from update_replies where enrolment_id = $1
+         union all
+         select 'question' || id, null, title, words, asked_at, false, $2::uuid from questions
+         union all
+         select 'answer' || id, 'question' || id, title, answer, answered_at, true, answered_by
+         from questions where answered_at is not null
+       )
+       select md5($1::text || key)::uuid as id, md5($1::text || answers_key)::uuid as "answersId",
+              topic, body, sent_at as "sentAt", is_from_staff as "isFromStaff",
+              (select json_build_object('id', id, 'name', name) from users where id = author_id) as author
+       from messages order by sent_at`,
+      [enrolmentId, patientId]
+    );
+  }
+}

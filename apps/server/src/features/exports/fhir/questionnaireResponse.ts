@@ -1,0 +1,55 @@
+import type {
+  Extension,
+  QuestionnaireResponse,
+  QuestionnaireResponseItemAnswer,
+} from '@medplum/fhirtypes';
+import type { Answer, Question } from '@mendalong/shared/contracts/questions';
+import { chosenOptions } from '@mendalong/shared/rules/answers';
+import type { Episode } from '../episodes.repository';
+import { personOf, referenceTo, unlessEmpty, urnOf } from './elements';
+import type { ResponseEntry } from './entries.repository';
+
+const EXTENSIONS = 'http://hl7.org/fhir/StructureDefinition';
+
+/** The receiver cannot look our questionnaire up, so its title travels beside its address. */
+interface TitledResponse extends QuestionnaireResponse {
+  _questionnaire: { extension: Extension[] };
+}
+
+export function questionnaireResponseOf(episode: Episode, response: ResponseEntry): TitledResponse {
+  return {
+    resourceType: 'QuestionnaireResponse',
+    id: response.id,
+    basedOn: [referenceTo('CarePlan', episode.enrolmentId)],
+    questionnaire: `${urnOf(response.assessmentId)}|${response.versionId}`,
+    _questionnaire: { extension: [{ url: `${EXTENSIONS}/display`, valueString: response.title }] },
+    status: 'completed',
+    subject: referenceTo('Patient', episode.patientId),
+    authored: response.submittedAt,
+    author: personOf(episode, response.author),
+    item: response.questions.map((question) => ({
+      linkId: question.id,
+      text: question.text,
+      answer: unlessEmpty(answersTo(question, response.answers[question.id])),
+    })),
+  };
+}
+
+function answersTo(
+  question: Question,
+  answer: Answer | undefined
+): QuestionnaireResponseItemAnswer[] {
+  if (typeof answer !== 'number') {
+    return chosenOptions(question, answer).map((option) => ({
+      valueCoding: {
+        extension: [{ url: `${EXTENSIONS}/ordinalValue`, valueDecimal: option.points }],
+        system: urnOf(question.id),
+        code: option.id,
+        display: option.label,
+      },
+    }));
+  }
+  if (question.type !== 'number') return [{ valueInteger: answer }];
+  if (question.unit === '') return [{ valueDecimal: answer }];
+  return [{ valueQuantity: { value: answer, unit: question.unit } }];
+}

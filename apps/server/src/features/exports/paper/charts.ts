@@ -1,0 +1,155 @@
+import type { Point } from '@mendalong/shared/contracts/progress';
+import { daysBetween } from '@mendalong/shared/rules/calendar';
+import type { Box, Paper, Section } from './paper';
+import { caption, INKS, strong, type Paragraph } from './styles';
+
+const GAP = 20;
+const AXIS_WIDTH = 34;
+const PLOT = { above: 12, height: 76, below: 24, inset: 8 };
+/** Up to this many points are each labelled with their value. */
+const FEW_POINTS = 6;
+const MANY_POINTS = 60;
+
+export interface Chart {
+  title: string;
+  /** What the picture shows, in words. */
+  figures: string;
+  /** Each is oldest first, with a point a day. Blood pressure has two. */
+  lines: Point[][];
+  includesZero: boolean;
+}
+
+interface Format {
+  date: (calendarDate: string) => string;
+  number: (value: number) => string;
+}
+
+interface Charts extends Section {
+  charts: Chart[];
+  format: Format;
+}
+
+interface Scales {
+  leftOf: (date: string) => number;
+  topOf: (value: number) => number;
+}
+
+/** Two to a row. */
+export function drawCharts(paper: Paper, section: Charts): void {
+  const { charts, format } = section;
+  if (charts.length === 0) return paper.emptySection(section);
+
+  const width = (paper.width - GAP) / 2;
+  for (let first = 0; first < charts.length; first += 2) {
+    const pair = charts.slice(first, first + 2);
+    const wordsHeight = Math.max(...pair.map((chart) => paper.heightOf(wordsOf(chart), width)));
+    const height = wordsHeight + PLOT.above + PLOT.height + PLOT.below;
+    if (first === 0) paper.heading(section.title, height);
+    else paper.makeRoomFor(height);
+
+    const { top } = paper.rest();
+    pair.forEach((chart, position) => {
+      const left = paper.left + position * (width + GAP);
+      paper.write(wordsOf(chart), { left, top, width });
+      drawPlot(paper, chart, format, {
+        left: left + AXIS_WIDTH,
+        top: top + wordsHeight + PLOT.above,
+        width: width - AXIS_WIDTH,
+      });
+    });
+    paper.moveTo(top + height);
+  }
+  if (section.footnote) paper.note(section.footnote);
+}
+
+function wordsOf({ title, figures }: Chart): Paragraph[] {
+  return [strong(title), caption(figures)];
+}
+
+function drawPlot(paper: Paper, chart: Chart, format: Format, plot: Box): void {
+  const scales = {
+    topOf: drawValueAxis(paper, chart, format, plot),
+    leftOf: drawTimeAxis(paper, chart, format, plot),
+  };
+  for (const points of chart.lines) {
+    drawLine(paper, points, scales);
+    if (points.length <= FEW_POINTS) labelPoints(paper, points, format, scales);
+  }
+}
+
+function drawValueAxis(paper: Paper, chart: Chart, format: Format, plot: Box): Scales['topOf'] {
+  const values = chart.lines.flat().flatMap(({ low, high }) => [low, high]);
+  const ticks = ticksAround(chart.includesZero ? [0, ...values] : values);
+  const [lowest, highest] = [Math.min(...ticks), Math.max(...ticks)];
+  const topOf = (value: number): number =>
+    plot.top + (PLOT.height * (highest - value)) / (highest - lowest);
+
+  for (const tick of ticks) {
+    paper.rule({ ...plot, top: topOf(tick) });
+    paper.write([caption(format.number(tick))], {
+      left: plot.left - AXIS_WIDTH - GAP,
+      top: topOf(tick) - 5,
+      width: AXIS_WIDTH + GAP - 4,
+      align: 'right',
+    });
+  }
+  return topOf;
+}
+
+function drawTimeAxis(paper: Paper, chart: Chart, format: Format, plot: Box): Scales['leftOf'] {
+  const [first = '', ...later] = chart.lines
+    .flat()
+    .map(({ date }) => date)
+    .sort();
+  const last = later.at(-1) ?? first;
+  const labels = { ...plot, top: plot.top + PLOT.height + 4 };
+
+  if (first === last) {
+    paper.write([caption(format.date(first))], { ...labels, align: 'center' });
+    return () => plot.left + plot.width / 2;
+  }
+  paper.write([caption(format.date(first))], labels);
+  paper.write([caption(format.date(last))], { ...labels, align: 'right' });
+  const dayWidth = (plot.width - 2 * PLOT.inset) / daysBetween(first, last);
+  return (date) => plot.left + PLOT.inset + dayWidth * daysBetween(first, date);
+}
+
+/** Round numbers, evenly spaced, that enclose the values. There are at least two. */
+function ticksAround(values: number[]): number[] {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const roughStep = (high - low) / 4 || 1;
+  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
+  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
+  const first = Math.floor(low / step);
+  const steps = Math.max(1, Math.ceil(high / step) - first);
+  return Array.from({ length: steps + 1 }, (_unused, index) => (first + index) * step);
+}
+
+function drawLine({ pdf, accent }: Paper, points: Point[], { leftOf, topOf }: Scales): void {
+  const weight = points.length > MANY_POINTS ? 0.4 : 1;
+  for (const { date, low, high } of points) {
+    pdf.moveTo(leftOf(date), topOf(low)).lineTo(leftOf(date), topOf(high));
+  }
+  pdf.lineWidth(weight / 2).stroke(INKS.secondary);
+
+  const corners = points.map(({ date, mean }) => `${leftOf(date)} ${topOf(mean)}`);
+  pdf
+    .path(`M ${corners.join(' L ')}`)
+    .lineJoin('round')
+    .lineWidth(weight)
+    .stroke(accent);
+
+  for (const { date, mean } of points) pdf.circle(leftOf(date), topOf(mean), 1.5 * weight);
+  pdf.fill(INKS.text);
+}
+
+function labelPoints(paper: Paper, points: Point[], format: Format, scales: Scales): void {
+  for (const { date, mean } of points) {
+    paper.write([caption(format.number(mean))], {
+      left: scales.leftOf(date) - AXIS_WIDTH,
+      top: scales.topOf(mean) - PLOT.above,
+      width: 2 * AXIS_WIDTH,
+      align: 'center',
+    });
+  }
+}

@@ -1,0 +1,145 @@
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import { caption, INKS, STYLES, type Paragraph } from './styles';
+
+const MARGINS = { top: 48, left: 48, right: 48, bottom: 64 };
+const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'PR', 'CL', 'CO', 'PH'];
+const LINE_GAP = 1.5;
+const SECTION_GAP = 16;
+const HEADING_HEIGHT = 22;
+
+interface Cover {
+  title: string;
+  language: string;
+  now: Date;
+  provider: { name: string; country: string; primaryColor: string };
+}
+
+export interface Section {
+  title: string;
+  whenEmpty: string;
+  footnote?: string;
+}
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** A document that is written from top to bottom. Lengths are in points. */
+export class Paper {
+  readonly pdf: PDFKit.PDFDocument;
+  readonly accent: string;
+  readonly left = MARGINS.left;
+  readonly width: number;
+
+  constructor({ title, language, now, provider }: Cover) {
+    this.pdf = new PDFDocument({
+      size: LETTER_COUNTRIES.includes(provider.country) ? 'LETTER' : 'A4',
+      margins: MARGINS,
+      pdfVersion: '1.7',
+      lang: language,
+      bufferPages: true,
+      info: { Title: title, Author: provider.name, Creator: 'Mendalong', CreationDate: now },
+    });
+    this.accent = provider.primaryColor;
+    this.width = this.pdf.page.width - MARGINS.left - MARGINS.right;
+  }
+
+  /** The full width, from where writing has got to. */
+  rest(): Box {
+    return { left: this.left, top: this.pdf.y, width: this.width };
+  }
+
+  moveTo(top: number): void {
+    this.pdf.y = top;
+  }
+
+  hasRoomFor(height: number): boolean {
+    return this.pdf.y + height <= this.pdf.page.maxY();
+  }
+
+  /** Turns the page unless this much fits. What would fit on no page runs on from here. */
+  makeRoomFor(height: number): void {
+    const fitsOnAPage = MARGINS.top + height <= this.pdf.page.maxY();
+    if (!this.hasRoomFor(fitsOnAPage ? height : this.pdf.page.height / 4)) this.pdf.addPage();
+  }
+
+  heightOf(paragraphs: Paragraph[], width: number): number {
+    return paragraphs
+      .map(({ style, text }) => this.styled(style).heightOfString(printable(text), { width }))
+      .reduce((sum, height) => sum + height, 0);
+  }
+
+  write(paragraphs: Paragraph[], { left, top, width, align }: Box): void {
+    this.moveTo(top);
+    for (const { style, text } of paragraphs) {
+      this.styled(style).text(printable(text), left, this.pdf.y, { width, align });
+    }
+  }
+
+  /** A heading stays on one page with the `firstHeight` points that follow it. */
+  heading(text: string, firstHeight: number): void {
+    this.moveTo(this.pdf.y + SECTION_GAP);
+    this.makeRoomFor(HEADING_HEIGHT + firstHeight);
+    const box = this.rest();
+    this.pdf.outline.addItem(text);
+    this.write([{ style: 'heading', text }], box);
+    this.moveTo(box.top + HEADING_HEIGHT);
+  }
+
+  /** In a medical record, "none" is a finding, so an empty section keeps its place. */
+  emptySection({ title, whenEmpty }: Section): void {
+    this.heading(title, HEADING_HEIGHT);
+    this.write([caption(whenEmpty)], this.rest());
+  }
+
+  note(text: string): void {
+    this.write([caption(text)], { ...this.rest(), top: this.pdf.y + 6 });
+  }
+
+  rule({ left, top, width }: Box): void {
+    this.pdf
+      .moveTo(left, top)
+      .lineTo(left + width, top)
+      .lineWidth(0.5)
+      .stroke(INKS.rule);
+  }
+
+  tint({ left, top, width }: Box, height: number): void {
+    this.pdf
+      .save()
+      .roundedRect(left, top, width, height, 3)
+      .fillOpacity(0.1)
+      .fill(this.accent)
+      .restore();
+  }
+
+  /** Each page says whose it is, in case it is parted from the others. */
+  finish(identity: string, numbering: (page: number, pages: number) => string): Promise<Buffer> {
+    const { count } = this.pdf.bufferedPageRange();
+    for (let index = 0; index < count; index++) {
+      const page = this.pdf.switchToPage(index);
+      const foot = { ...this.rest(), top: page.height - MARGINS.bottom + 20 };
+      // pdfkit would start a new page for text in the margin.
+      page.margins = { ...MARGINS, bottom: 0 };
+      this.rule({ ...foot, top: foot.top - 6 });
+      this.write([caption(identity)], { ...foot, width: 0.8 * foot.width });
+      this.write([caption(numbering(index + 1, count))], { ...foot, align: 'right' });
+    }
+    this.pdf.end();
+    return buffer(this.pdf);
+  }
+
+  private styled(style: Paragraph['style']): PDFKit.PDFDocument {
+    const { font, size, ink } = STYLES[style];
+    return this.pdf.font(font).fontSize(size).fillColor(ink).lineGap(LINE_GAP);
+  }
+}
+
+/** Some keyboards type "ễ" as a letter and two marks, which would print on top of each other. */
+function printable(text: string): string {
+  return text.normalize().replace(/[\p{Cc} ]+/gu, ' ');
+}

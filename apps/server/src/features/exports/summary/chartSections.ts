@@ -1,0 +1,76 @@
+import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
+import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
+import type { Point, Progress } from '@mendalong/shared/contracts/progress';
+import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
+import { combine } from '@mendalong/shared/rules/points';
+import { drawCharts, type Chart } from '../paper/charts';
+import type { Paper } from '../paper/paper';
+import type { Wording } from './wording';
+
+export function writeScores(paper: Paper, wording: Wording, { scores }: Progress): void {
+  const charts = scores.map(({ title, points }) => ({
+    title,
+    lines: [points],
+    includesZero: true,
+  }));
+  writeCharts(paper, wording, wording.words.charts.scores, charts);
+}
+
+export function writeReadings(paper: Paper, wording: Wording, { readings }: Progress): void {
+  const charts = measurementTypeSchema.options
+    .filter((type) => readings[mainFieldOf(type)])
+    .map((type) => {
+      const mainField = mainFieldOf(type);
+      const fields: ReadingField[] =
+        type === 'blood_pressure' ? [mainField, 'diastolic'] : [mainField];
+      return {
+        title: `${wording.readings.type[type]} (${wording.unit(mainField)})`,
+        lines: fields.map((field) => inReadersUnit(field, readings[field] ?? [], wording)),
+        // A gain of 2 kg would vanish on an axis from zero.
+        includesZero: !isVitalSign(type),
+      };
+    });
+  writeCharts(paper, wording, wording.words.charts.readings, charts);
+}
+
+function writeCharts(
+  paper: Paper,
+  wording: Wording,
+  title: string,
+  charts: Omit<Chart, 'figures'>[]
+): void {
+  drawCharts(paper, {
+    title,
+    whenEmpty: wording.words.none,
+    footnote: charts.some(hasMeans) ? wording.words.charts.explained : undefined,
+    format: wording,
+    charts: charts.map((chart) => ({ ...chart, figures: figuresOf(chart.lines, wording) })),
+  });
+}
+
+function hasMeans({ lines }: Pick<Chart, 'lines'>): boolean {
+  return lines.flat().some(({ count }) => count > 1);
+}
+
+function inReadersUnit(field: ReadingField, points: Point[], { shown }: Wording): Point[] {
+  return points.map((point) => ({
+    ...point,
+    low: shown(field, point.low),
+    high: shown(field, point.high),
+    mean: shown(field, point.mean),
+    last: shown(field, point.last),
+  }));
+}
+
+/** Latest 128/82 · Range 118–168 / 72–101 · 14 entries */
+function figuresOf(lines: Point[][], { words, number }: Wording): string {
+  const summaries = lines.flatMap((points) => combine(points) ?? []);
+  const count = summaries[0]?.count ?? 0;
+  const latest = summaries.map(({ last }) => number(last)).join('/');
+  const range = summaries.map(({ low, high }) => `${number(low)}–${number(high)}`).join(' / ');
+  return [
+    words.charts.latest(latest),
+    ...(count > 1 ? [words.charts.range(range)] : []),
+    words.charts.count(count),
+  ].join(' · ');
+}

@@ -1,0 +1,43 @@
+import type { EducationItem } from '@mendalong/shared/contracts/library';
+import type { Paper } from '../paper/paper';
+import { body, caption, strong, type Paragraph } from '../paper/styles';
+import { drawTable } from '../paper/table';
+import type { Wording } from './wording';
+
+export function writeEducation(paper: Paper, wording: Wording, items: EducationItem[]): void {
+  const { education: words, none } = wording.words;
+  drawTable(paper, {
+    title: words.title,
+    whenEmpty: none,
+    footnote: words.explained,
+    columns: [
+      { label: words.item, share: 46 },
+      { label: words.released, share: 18 },
+      { label: words.standing, share: 36 },
+    ],
+    rows: items
+      .toSorted((first, second) => first.releasedOn.localeCompare(second.releasedOn))
+      .map((item) => [
+        itemCell(item, wording),
+        [body(wording.date(item.releasedOn))],
+        standingCell(item, wording),
+      ]),
+  });
+}
+
+function itemCell({ title, openedByCarers }: EducationItem, { words }: Wording): Paragraph[] {
+  if (openedByCarers.length === 0) return [body(title)];
+  return [body(title), caption(words.education.openedBy(openedByCarers.join(', ')))];
+}
+
+function standingCell(item: EducationItem, wording: Wording): Paragraph[] {
+  const { education: words, someOf } = wording.words;
+  const status = words.statuses[item.status];
+  const cell = [item.status === 'understood' ? strong(status) : body(status)];
+  if (item.statusChangedAt) cell.push(caption(wording.dateTime(item.statusChangedAt)));
+  if (item.questions.length > 0) {
+    const answered = item.questions.filter(({ answer }) => answer !== null);
+    cell.push(caption(words.answered(someOf(answered.length, item.questions.length))));
+  }
+  return cell;
+}

@@ -1,0 +1,59 @@
+import type { EducationItem } from '@mendalong/shared/contracts/library';
+import { adherencePercent } from '@mendalong/shared/rules/adherence';
+import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import type { Episode } from '../episodes.repository';
+import { drawFacts, drawFigures } from '../paper/facts';
+import type { Paper } from '../paper/paper';
+import { totalOf } from './planSections';
+import type { AlertOutline, TaskTally } from './summary.repository';
+import { NO_VALUE, type Wording } from './wording';
+
+interface Overview {
+  episode: Episode;
+  tasks: TaskTally[];
+  alerts: AlertOutline[];
+  education: EducationItem[];
+}
+
+export function writeOverview(
+  paper: Paper,
+  wording: Wording,
+  { episode, tasks, alerts, education }: Overview
+): void {
+  const { overview: words, someOf, source } = wording.words;
+  const { patient, provider, joinedOn } = episode;
+  const patientPhone = patient.phone && formatPhone(patient.phone, provider.country);
+  const careTeamPhone = formatPhone(provider.careTeamPhone, provider.country);
+  const unresolved = alerts.filter(({ state }) => state !== 'resolved');
+  const understood = education.filter(({ status }) => status === 'understood');
+
+  drawFacts(paper, [
+    { label: words.patient, value: patient.name },
+    { label: words.dateOfBirth, value: wording.date(patient.dateOfBirth) },
+    { label: words.contact, value: patientPhone ?? patient.email ?? NO_VALUE },
+  ]);
+  drawFacts(paper, [
+    { label: words.pathway, value: episode.pathwayName },
+    { label: words.treatment, value: episode.treatment || NO_VALUE },
+    { label: words.careTeam, value: `${episode.assignedStaffName} · ${careTeamPhone}` },
+  ]);
+  drawFacts(paper, [
+    { label: words.startDate, value: wording.date(episode.schedule.startDate) },
+    { label: words.joined, value: joinedOn ? wording.date(joinedOn) : NO_VALUE },
+    { label: words.status, value: statusOf(episode, wording) },
+  ]);
+  drawFigures(paper, [
+    { label: words.adherence, value: wording.percent(adherencePercent(totalOf(tasks))) },
+    { label: words.alerts, value: wording.number(alerts.length) },
+    { label: words.unresolved, value: wording.number(unresolved.length) },
+    { label: words.understood, value: someOf(understood.length, education.length) },
+  ]);
+  paper.note(source);
+}
+
+function statusOf({ status, schedule, dischargedOn }: Episode, wording: Wording): string {
+  const words = wording.words.overview;
+  if (dischargedOn) return words.discharged(wording.date(dischargedOn));
+  if (status === 'invited') return words.invited;
+  return schedule.isPaused ? words.paused : words.active;
+}

@@ -1,0 +1,164 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { summaryOf } from '../../../../dev/people/exports';
+import { libraryOf, markRecord } from '../../../../dev/people/reading';
+import { log } from '../../../../dev/people/readings';
+import { openClinic } from '../../../../dev/testing/clinic';
+import { pagesOf } from '../../../../dev/testing/pdfText';
+import { serverForTests } from '../../../../dev/testing/serverForTests';
+import { gettingStronger, pain } from '../../../../dev/testing/testPathway';
+
+const server = serverForTests();
+
+const logo = await readFile(new URL('../../../../dev/demo/riverside.png', import.meta.url));
+
+let clinic;
+let patient;
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  patient = await clinic.patient();
+});
+
+async function summaryText(reader = clinic.nurse) {
+  return pagesOf(await summaryOf(reader, patient)).join(' ');
+}
+
+async function setLogo(fileName, bytes) {
+  const folder = join(server.running.mediaDir, 'logos');
+  await mkdir(folder, { recursive: true });
+  await writeFile(join(folder, fileName), bytes);
+  await server.sql('update providers set logo_file = $1', [fileName]);
+}
+
+async function resolveHighPain(note) {
+  await patient.answer('Pain check', pain(9));
+  const [alert] = await clinic.nurse.alertsOf(patient);
+  await clinic.nurse.resolve(patient, alert, note);
+}
+
+describe('Episode summary', () => {
+  it.each(['Nguyễn Thị Hạnh', 'Łukasz Żółć', 'Ольга Йорданова'])(
+    'prints the name %s',
+    async (name) => {
+      patient = await clinic.patient({ name: name.normalize('NFD') });
+
+      expect(await summaryText()).toContain(`Patient ${name} Date of birth Apr 17, 1952`);
+    }
+  );
+
+  it('is headed by the provider’s name and logo', async () => {
+    await setLogo('alder.png', logo);
+
+    const pdf = await summaryOf(patient, patient);
+
+    expect(pagesOf(pdf)[0]).toMatch(/^Alder Clinic Episode summary/);
+    expect(pdf.includes('/Subtype /Image')).toBe(true);
+  });
+
+  it.each([
+    ['a damaged PNG', 'alder.png', Buffer.from(logo).fill(7, logo.length - 400, logo.length - 100)],
+    ['half a PNG', 'alder.png', logo.subarray(0, logo.length / 2)],
+    ['a WebP picture', 'alder.webp', Buffer.from('RIFF\0\0\0\0WEBPVP8 ')],
+  ])('does without a logo that is %s', async (_kind, fileName, bytes) => {
+    await setLogo(fileName, bytes);
+
+    expect(await summaryText()).toMatch(/^Alder Clinic Episode summary/);
+  });
+
+  it('says that there is nothing, rather than 0%, for a patient who has not joined', async () => {
+    patient = await clinic.invite();
+
+    const text = await summaryText();
+
+    expect(text).toContain('— Adherence, whole episode');
+    expect(text).toContain('Readings None recorded.');
+  });
+
+  it('counts adherence by stage and by task, leaving out what is still due', async () => {
+    await patient.complete('Ankle pumps');
+    await clinic.daysLater(1);
+    await patient.skip('Ankle pumps');
+
+    const text = await summaryText();
+
+    expect(text).toContain('Mar 1, 2027 1 1 1 33%');
+    expect(text).toContain('Ankle pumps Mar 1 – 2, 2027 1 1 0 50%');
+  });
+
+  it('says when staff moved the patient to a stage', async () => {
+    await clinic.nurse.moveStage(patient, gettingStronger.id);
+
+    expect(await summaryText()).toContain(
+      'Getting stronger Current stage Moved here by staff on Mar 1, 2027'
+    );
+  });
+
+  it('gives the latest score, and the range of them all', async () => {
+    await patient.answer('Pain check', pain(6));
+    await clinic.daysLater(1);
+    await patient.answer('Pain check', pain(2));
+
+    expect(await summaryText()).toContain('Pain check Latest 2 · Range 2–6 · 2 entries');
+  });
+
+  it('dates a reading to the day, long after discharge', async () => {
+    await log(patient, { type: 'blood_pressure', value: 128, value2: 82 });
+    await clinic.nurse.discharge(patient);
+    await clinic.daysLater(400);
+
+    expect(await summaryText()).toMatch(/Latest 128\/82 · 1 entry [\d ]+ Mar 1, 2027/);
+  });
+
+  it('says what raised an alert, who resolved it and what they did', async () => {
+    await resolveHighPain('Phoned, and changed the dose.');
+
+    const text = await summaryText();
+
+    expect(text).toContain('“How bad is your pain?”: above 7 9 · Mar 1, 2027');
+    expect(text).toMatch(
+      /Resolved Nora Lindqvist · Mar 1, 2027, .* Phoned, and changed the dose\./
+    );
+  });
+
+  it('prints the whole of a note that is longer than a page', async () => {
+    await resolveHighPain('WWWWWWWWWWWW '.repeat(150));
+
+    expect((await summaryText()).match(/W{12}/g)).toHaveLength(150);
+  });
+
+  it('names the patient on every page, and numbers it', async () => {
+    await resolveHighPain('Phoned the patient again. '.repeat(20));
+
+    const pages = pagesOf(await summaryOf(clinic.nurse, patient));
+
+    expect(pages).toEqual([
+      expect.stringContaining('Margaret Okafor · born Apr 17, 1952 Page 1 of 2'),
+      expect.stringContaining('Margaret Okafor · born Apr 17, 1952 Page 2 of 2'),
+    ]);
+  });
+
+  it('lists the education that the patient understood', async () => {
+    const [article] = await libraryOf(patient);
+    await patient.sync(await markRecord(patient, article, 'understood'));
+
+    const text = await summaryText();
+
+    expect(text).toContain('1 of 1 Education understood');
+    expect(text).toContain('Your first days Mar 1, 2027 Understood');
+  });
+
+  it('is in the reader’s units, not the patient’s', async () => {
+    await log(patient, { type: 'weight', value: 71.4 });
+    await server.sql(`update users set weight_unit = 'lb' where id = $1`, [clinic.nurse.id]);
+
+    expect(await summaryText()).toContain('Weight (lb) Latest 157.4');
+  });
+
+  it('is in the reader’s language', async () => {
+    const text = await summaryText(patient.withHeaders({ 'accept-language': 'es' }));
+
+    expect(text).toContain('Resumen del episodio');
+    expect(text).toContain('Fecha de nacimiento 17 abr 1952');
+  });
+});
