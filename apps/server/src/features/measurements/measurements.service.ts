@@ -84,5 +84,7 @@ function measuredNoLaterThan(record: MeasurementRecord, now: Date, today: string
 }
 
 function isNews(change: Revision, before: Revision | undefined): boolean {
+  // An imported total may be the same as when it last came, but its day may have ended since.
+  if (change.type === 'steps' && !isByPerson(change)) return true;
   return !before || before.isDeleted !== change.isDeleted || !isSameReading(before, change);
 }

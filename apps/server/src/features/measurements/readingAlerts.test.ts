@@ -263,3 +263,19 @@ describe('a threshold for one patient', () => {
     expect((await patient.put(path, { threshold: 200 })).status).toBe(403);
   });
 });
+
+it('judges an imported step total as too few when it comes again after its day', async () => {
+  const watch = { kind: 'reading', field: 'steps' };
+  const { clinic, patient, alerts } = await watchedBy({
+    ...fastHeartRule,
+    watch,
+    operator: 'lt',
+    threshold: 1000,
+  });
+  const [total] = await log(patient, { type: 'steps', value: 300, source: 'health_store' });
+  await clinic.daysLater(1);
+
+  await revise(patient, total);
+
+  expect(await alerts()).toMatchObject([{ breaches: [{ value: 300 }] }]);
+});
