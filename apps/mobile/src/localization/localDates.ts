@@ -4,6 +4,10 @@ export function dateAtNoon(calendarDate: string): Date {
   return new Date(year, month - 1, day, 12);
 }
 
+export function startOfDay(calendarDate: string): Date {
+  return new Date(dateAtNoon(calendarDate).setHours(0));
+}
+
 /** The date on the phone's own calendar. `toISOString` alone would give the one in Greenwich. */
 export function calendarDateOf(moment: Date): string {
   const sameDayInUtc = Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate());

@@ -1,0 +1,75 @@
+import {
+  measurementTypeSchema,
+  type MeasurementType,
+  type VitalSign,
+} from '@mendalong/shared/contracts/measurements';
+import type {
+  Availability,
+  HealthStore,
+  Period,
+  Sample,
+} from '../../src/services/healthStore/healthStore';
+
+const PAGE_SIZE = 1000;
+
+export class StandInHealthStore implements HealthStore {
+  name: HealthStore['name'] = 'appleHealth';
+  daysOfHistory: number | null = null;
+  state: Availability = 'available';
+  /** What the user allows, at the prompt or later in Settings. */
+  allowed: MeasurementType[] = [...measurementTypeSchema.options];
+  hasOpenedSettings = false;
+  private readonly walks: { time: number; steps: number }[] = [];
+  private readonly sleeps: Period[] = [];
+  private readonly samples: (Sample & { type: VitalSign })[] = [];
+
+  walk(time: number, steps: number): void {
+    this.walks.push({ time, steps });
+  }
+
+  sleep(start: number, end: number): void {
+    this.sleeps.push({ start, end });
+  }
+
+  measure(type: VitalSign, time: number, value: number, value2: number | null = null): void {
+    this.samples.push({ type, time, value, value2 });
+  }
+
+  availability(): Promise<Availability> {
+    return Promise.resolve(this.state);
+  }
+
+  askAccess(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  readableTypes(): Promise<MeasurementType[]> {
+    return Promise.resolve(this.allowed);
+  }
+
+  stepsDuring(period: Period): Promise<number> {
+    const walks = this.walks.filter(({ time }) => isIn(period, time));
+    return Promise.resolve(walks.reduce((total, { steps }) => total + steps, 0));
+  }
+
+  timesAsleep(period: Period): Promise<Period[]> {
+    return Promise.resolve(this.sleeps.filter(({ start }) => isIn(period, start)));
+  }
+
+  readSamples(type: VitalSign, period: Period, onPage: (samples: Sample[]) => void): Promise<void> {
+    const found = this.samples.filter(
+      (sample) => sample.type === type && isIn(period, sample.time)
+    );
+    while (found.length > 0) onPage(found.splice(0, PAGE_SIZE));
+    return Promise.resolve();
+  }
+
+  openSettings(): Promise<void> {
+    this.hasOpenedSettings = true;
+    return Promise.resolve();
+  }
+}
+
+function isIn({ start, end }: Period, time: number): boolean {
+  return time >= start && time < end;
+}

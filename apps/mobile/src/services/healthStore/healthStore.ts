@@ -1,0 +1,37 @@
+import type { MeasurementType, VitalSign } from '@mendalong/shared/contracts/measurements';
+
+/** In milliseconds. */
+export interface Period {
+  start: number;
+  end: number;
+}
+
+/** In bpm, mmHg, kg or mg/dL. */
+export interface Sample {
+  time: number;
+  value: number;
+  value2: number | null;
+}
+
+export type Availability = 'available' | 'needsUpdate' | 'unavailable';
+
+/** Apple Health or Health Connect. The app only ever reads from it. */
+export interface HealthStore {
+  name: 'appleHealth' | 'healthConnect';
+  /** How many days before today it lets an app read. Null where there is no limit. */
+  daysOfHistory: number | null;
+  /** Of the rest, only `openSettings` may be called unless this says `available`. */
+  availability(): Promise<Availability>;
+  /** Shows the phone's own prompt, if the phone is still willing to. */
+  askAccess(): Promise<void>;
+  /** iOS hides a refusal: it lists the type, and then has nothing of it. */
+  readableTypes(): Promise<MeasurementType[]>;
+  /** The store's own total, in which a walk that a phone and a watch both saw counts once. */
+  stepsDuring(period: Period): Promise<number>;
+  /** As each source recorded them, so they may overlap. Time awake in bed is left out. */
+  timesAsleep(period: Period): Promise<Period[]>;
+  /** A page at a time, in no set order: a watch can leave more samples than memory holds. */
+  readSamples(type: VitalSign, period: Period, onPage: (samples: Sample[]) => void): Promise<void>;
+  /** Opens the place where access is granted, or where the store is installed or updated. */
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,121 @@
+import {
+  AuthorizationRequestStatus,
+  CategoryValueSleepAnalysis,
+  getRequestStatusForAuthorization,
+  isHealthDataAvailableAsync,
+  queryCategorySamples,
+  queryQuantitySamples,
+  queryQuantitySamplesWithAnchor,
+  queryStatisticsForQuantity,
+  requestAuthorization,
+  type FilterForSamples,
+} from '@kingstinct/react-native-healthkit';
+import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
+import { Linking } from 'react-native';
+import type { HealthStore, Period, Sample } from './healthStore';
+
+const PAGE_SIZE = 1000;
+
+// Asking for blood pressure as a correlation, rather than as its two numbers, crashes the app.
+const IDENTIFIERS = {
+  steps: ['HKQuantityTypeIdentifierStepCount'],
+  sleep: ['HKCategoryTypeIdentifierSleepAnalysis'],
+  heart_rate: ['HKQuantityTypeIdentifierHeartRate'],
+  blood_pressure: [
+    'HKQuantityTypeIdentifierBloodPressureSystolic',
+    'HKQuantityTypeIdentifierBloodPressureDiastolic',
+  ],
+  weight: ['HKQuantityTypeIdentifierBodyMass'],
+  glucose: ['HKQuantityTypeIdentifierBloodGlucose'],
+} as const;
+
+/** With no unit, HealthKit answers in whichever the user prefers. */
+const UNITS = { heart_rate: 'count/min', weight: 'kg', glucose: 'mg/dL' } as const;
+
+const NOT_ASLEEP = [CategoryValueSleepAnalysis.inBed, CategoryValueSleepAnalysis.awake];
+
+export const nativeHealthStore: HealthStore = {
+  name: 'appleHealth',
+  daysOfHistory: null,
+
+  async availability() {
+    return (await isHealthDataAvailableAsync()) ? 'available' : 'unavailable';
+  },
+
+  async askAccess() {
+    await requestAuthorization({ toRead: Object.values(IDENTIFIERS).flat() });
+  },
+
+  // Querying a type that the user has not been asked about can crash the app.
+  async readableTypes() {
+    const types = measurementTypeSchema.options;
+    const statuses = await Promise.all(
+      types.map((type) => getRequestStatusForAuthorization({ toRead: IDENTIFIERS[type] }))
+    );
+    return types.filter(
+      (_type, index) => statuses[index] === AuthorizationRequestStatus.unnecessary
+    );
+  },
+
+  async stepsDuring(period) {
+    const { sumQuantity } = await queryStatisticsForQuantity(
+      IDENTIFIERS.steps[0],
+      ['cumulativeSum'],
+      { filter: startingIn(period), unit: 'count' }
+    );
+    // Merging a phone's steps with a watch's leaves fractions.
+    return Math.round(sumQuantity?.quantity ?? 0);
+  },
+
+  async timesAsleep(period) {
+    const samples = await queryCategorySamples(IDENTIFIERS.sleep[0], {
+      filter: startingIn(period),
+      limit: 0,
+    });
+    return samples
+      .filter(({ value }) => !NOT_ASLEEP.includes(value))
+      .map(({ startDate, endDate }) => ({ start: startDate.getTime(), end: endDate.getTime() }));
+  },
+
+  async readSamples(type, period, onPage) {
+    if (type === 'blood_pressure') return onPage(await pressuresDuring(period));
+
+    const query = { filter: startingIn(period), unit: UNITS[type], limit: PAGE_SIZE };
+    const [identifier] = IDENTIFIERS[type];
+    let page = await queryQuantitySamplesWithAnchor(identifier, query);
+    // Deleted samples count towards a page, so one that has only those is not the last.
+    while (page.samples.length + page.deletedSamples.length > 0) {
+      onPage(
+        page.samples.map(({ startDate, quantity }) => ({
+          time: startDate.getTime(),
+          value: quantity,
+          value2: null,
+        }))
+      );
+      page = await queryQuantitySamplesWithAnchor(identifier, { ...query, anchor: page.newAnchor });
+    }
+  },
+
+  openSettings: () => Linking.openSettings(),
+};
+
+/** Without the strict start, a walk across midnight would count on both days. */
+function startingIn({ start, end }: Period): FilterForSamples {
+  return { date: { startDate: new Date(start), endDate: new Date(end), strictStartDate: true } };
+}
+
+/** The numbers are paired by time, because the library's query for pairs takes no unit. */
+async function pressuresDuring(period: Period): Promise<Sample[]> {
+  const query = { filter: startingIn(period), unit: 'mmHg', limit: 0 } as const;
+  const [systolic, diastolic] = IDENTIFIERS.blood_pressure;
+  const tops = await queryQuantitySamples(systolic, query);
+  const unpaired = new Set(await queryQuantitySamples(diastolic, query));
+
+  return tops.flatMap((top) => {
+    const time = top.startDate.getTime();
+    const bottom = [...unpaired].find(({ startDate }) => startDate.getTime() === time);
+    if (!bottom) return [];
+    unpaired.delete(bottom);
+    return { time, value: top.quantity, value2: bottom.quantity };
+  });
+}

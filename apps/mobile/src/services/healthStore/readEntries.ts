@@ -1,0 +1,120 @@
+import type {
+  Measurement,
+  MeasurementType,
+  VitalSign,
+} from '@mendalong/shared/contracts/measurements';
+import { addDays, datesFromTo, HOUR_MS } from '@mendalong/shared/rules/calendar';
+import { isOutOfRange, timeMeasured } from '@mendalong/shared/rules/measurementLimits';
+import { roundTo } from '@mendalong/shared/rules/numbers';
+import { STORED_DECIMALS } from '@mendalong/shared/rules/units';
+import { calendarDateOf, startOfDay } from '../../localization/localDates';
+import { contentId } from '../crypto/contentId';
+import type { HealthStore, Period } from './healthStore';
+import { SampleSieve } from './sampleSieve';
+import { mayGoOn, sleepsFrom } from './sleeps';
+
+const IMPORTED = {
+  source: 'health_store',
+  value2: null,
+  end: null,
+  quality: null,
+  deviceId: null,
+} as const;
+
+interface Reach {
+  enrolmentId: string;
+  fromDate: string;
+  now: number;
+  /** What earlier imports found of this type. */
+  known: Measurement[];
+}
+
+/** What the store holds of one type, as entries. They have not been checked against the limits. */
+export function readEntries(
+  store: HealthStore,
+  type: MeasurementType,
+  reach: Reach
+): Promise<Measurement[]> {
+  if (type === 'steps') return readSteps(store, reach);
+  if (type === 'sleep') return readSleeps(store, reach);
+  return readVitalSigns(store, type, reach);
+}
+
+async function readSteps(
+  store: HealthStore,
+  { enrolmentId, fromDate, now }: Reach
+): Promise<Measurement[]> {
+  const today = calendarDateOf(new Date(now));
+  const entries: Measurement[] = [];
+  for (const date of datesFromTo(fromDate, today)) {
+    const value = await store.stepsDuring(wholeDays(date, date));
+    if (value > 0) {
+      const id = contentId(enrolmentId, 'steps', date);
+      const start = startOfDay(date).toISOString();
+      entries.push({ ...IMPORTED, id, type: 'steps', value, start, date });
+    } else if ((await store.stepsDuring(wholeDays(date, today))) === 0) {
+      // Health Connect rations calls, so a run of empty days up to today costs only this one.
+      break;
+    }
+  }
+  return entries;
+}
+
+async function readSleeps(
+  store: HealthStore,
+  { enrolmentId, fromDate, now, known }: Reach
+): Promise<Measurement[]> {
+  // The sleep that ends on the first day began on the day before.
+  const period = { start: startOfDay(addDays(fromDate, -1)).getTime(), end: now };
+  return sleepsFrom(await store.timesAsleep(period))
+    .filter((sleep) => sleep.end <= now && !mayGoOn(sleep, now))
+    .map((sleep): Measurement => ({
+      ...IMPORTED,
+      // A night grows at either end as more sources report it, and has to stay one entry.
+      id:
+        known.find((entry) => overlaps(entry, sleep))?.id ??
+        contentId(enrolmentId, 'sleep', sleep.start),
+      type: 'sleep',
+      value: roundTo(sleep.asleepMs / HOUR_MS, STORED_DECIMALS),
+      start: new Date(sleep.start).toISOString(),
+      end: new Date(sleep.end).toISOString(),
+      date: calendarDateOf(new Date(sleep.end)),
+    }))
+    .filter(({ date }) => date >= fromDate);
+}
+
+async function readVitalSigns(
+  store: HealthStore,
+  type: VitalSign,
+  { enrolmentId, fromDate, now }: Reach
+): Promise<Measurement[]> {
+  // They are sieved apart, so that a sensor's glitch cannot take the place of a real extreme.
+  const withinLimits = new SampleSieve();
+  const outOfRange = new SampleSieve();
+  await store.readSamples(type, { start: startOfDay(fromDate).getTime(), end: now }, (samples) => {
+    // Zero is how some sources write that nothing was measured.
+    for (const sample of samples.filter(({ value }) => value > 0)) {
+      const sieve = isOutOfRange({ type, ...sample }) ? outOfRange : withinLimits;
+      sieve.add(sample);
+    }
+  });
+
+  return [...withinLimits.kept(), ...outOfRange.kept()].map(({ time, value, value2 }) => ({
+    ...IMPORTED,
+    id: contentId(enrolmentId, type, time, value, value2),
+    type,
+    // A store's unit conversion can turn 120 into 120.00000000000001, which is above 120.
+    value: roundTo(value, STORED_DECIMALS),
+    value2: value2 === null ? null : roundTo(value2, STORED_DECIMALS),
+    start: new Date(time).toISOString(),
+    date: calendarDateOf(new Date(time)),
+  }));
+}
+
+function wholeDays(first: string, last: string): Period {
+  return { start: startOfDay(first).getTime(), end: startOfDay(addDays(last, 1)).getTime() };
+}
+
+function overlaps(entry: Measurement, { start, end }: Period): boolean {
+  return Date.parse(entry.start) < end && start < timeMeasured(entry);
+}
