@@ -77,7 +77,7 @@ export function PlacePicker({ query, current, searchLabel, ...change }: Props): 
 }
 
 function findPlaces(places: Place[], search: string, current: string): Place[] {
-  const found = searchIn(places, search, ({ value, label, caption }) => [value, label, caption]);
+  const found = searchIn(places, search, ({ label, caption }) => [label, caption]);
   return [
     ...found.filter((place) => place.value === current),
     ...found.filter((place) => place.value !== current),
