@@ -21,15 +21,21 @@ export async function travelTo(
      from graphile_worker.jobs`,
     [skippedMs]
   );
+  const recurring = app.get(JobRunner).recurring.map((job) => job.task);
+  await runJobs(database, recurring);
+}
+
+/** Starts recurring jobs ahead of their time, and waits for them. */
+export async function runJobs(database: Database, names: string[]): Promise<void> {
   await database.run(
     'select graphile_worker.add_job(name, max_attempts => 1, job_key => name) from unnest($1::text[]) as name',
-    [app.get(JobRunner).recurring.map((job) => job.task)]
+    [names]
   );
   await finishDueJobs(database);
 }
 
 export async function finishDueJobs(database: Database): Promise<void> {
   const dueJob = `select id from graphile_worker.jobs
-                  where locked_at is not null or (run_at <= now() and attempts < max_attempts)`;
+                  where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`;
   while (await database.first(dueJob)) await setTimeout(10);
 }

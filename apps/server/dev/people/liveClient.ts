@@ -56,6 +56,12 @@ export class LiveClient {
     return this.arrivalOf(() => this.pushes[0]);
   }
 
+  pushAbout(enrolmentId: string): Promise<Push> {
+    const isAbout = ({ target }: Push): boolean =>
+      target.screen === 'patient' && target.enrolmentId === enrolmentId;
+    return this.arrivalOf(() => this.pushes.find(isAbout));
+  }
+
   private async arrivalOf<Item>(find: () => Item | undefined): Promise<Item> {
     const item = find();
     if (item) return item;
