@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
+import { nativeBluetooth } from './src/services/bluetooth/nativeBluetooth';
 import { nativeCrypto } from './src/services/crypto/nativeCrypto';
 import { NativeDatePicker } from './src/services/datePicker/NativeDatePicker';
 import { nativeDocuments } from './src/services/documents/nativeDocuments';
@@ -19,6 +20,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
 const device = {
   apiUrl,
+  bluetooth: nativeBluetooth,
   crypto: nativeCrypto,
   DatePicker: NativeDatePicker,
   documents: nativeDocuments,

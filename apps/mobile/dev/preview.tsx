@@ -7,9 +7,11 @@ import type { DeviceServices } from '../src/services/deviceServices';
 import { createNativeNetwork } from '../src/services/network/nativeNetwork';
 import { nativeSockets } from '../src/services/sockets/nativeSockets';
 import { nativeSystem } from '../src/services/system/nativeSystem';
+import { StandInBluetooth } from './standIns/bluetooth';
 import { BrowserVideoPlayer } from './standIns/BrowserVideoPlayer';
 import { browserDocuments } from './standIns/documents';
 import { StandInHaptics } from './standIns/haptics';
+import { householdDevices } from './standIns/householdDevices';
 import { NotificationBanner } from './standIns/NotificationBanner';
 import { StandInNotifications } from './standIns/notifications';
 import { StandInReminders } from './standIns/reminders';
@@ -25,9 +27,14 @@ if (location.pathname.startsWith('/keep-account/')) location.replace(apiUrl + lo
 
 const notifications = new StandInNotifications();
 
+// To see a fault, type `bluetooth.fault = 'off'` in the browser's console.
+const bluetooth = new StandInBluetooth(householdDevices, 1200);
+Object.assign(globalThis, { bluetooth });
+
 // Each browser tab is a phone of its own, so a nurse and a patient can be open side by side.
 const device: DeviceServices = {
   apiUrl,
+  bluetooth,
   crypto: nativeCrypto,
   DatePicker: TypedDatePicker,
   documents: browserDocuments,

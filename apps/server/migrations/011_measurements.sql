@@ -41,22 +41,6 @@ where not entry.is_deleted and (entry.type not in ('steps', 'sleep') or not exis
       > (entry.source = 'manual', entry.changed_at, entry.id)
 ));
 
--- The entries that people see, each in the shape of the shared contract.
-create view measurement_history as
-select
-  entry.enrolment_id, entry.id, entry.type, entry.date, entry.started_at, entry.changed_at,
-  json_build_object(
-    'id', entry.id, 'type', entry.type, 'value', entry.value, 'value2', entry.value2,
-    'start', entry.started_at, 'end', entry.ended_at, 'date', entry.date,
-    'quality', entry.quality, 'source', entry.source, 'deviceId', entry.device_id,
-    'changedAt', entry.changed_at,
-    'carerName', case when entry.changed_by <> enrolment.patient_id then
-      (select name from users where id = entry.changed_by) end
-  ) as entry
-from measurements entry
-join enrolments enrolment on enrolment.id = entry.enrolment_id
-where not entry.is_deleted;
-
 alter table alert_breaches
   -- A meter may say only "high" or "low", which is then the label.
   alter column value drop not null,

@@ -10,6 +10,7 @@ import { ConsentModule } from './features/consent/consent.module';
 import { DashboardModule } from './features/dashboard/dashboard.module';
 import { DeletionModule } from './features/deletion/deletion.module';
 import { DraftsModule } from './features/drafts/drafts.module';
+import { DevicesModule } from './features/devices/devices.module';
 import { DischargeModule } from './features/discharge/discharge.module';
 import { EnrolmentsModule } from './features/enrolments/enrolments.module';
 import { ExportsModule } from './features/exports/exports.module';
@@ -44,6 +45,7 @@ import { UploadsModule } from './features/uploads/uploads.module';
     ConsentModule,
     DashboardModule,
     DeletionModule,
+    DevicesModule,
     DischargeModule,
     DraftsModule,
     EnrolmentsModule,

@@ -6,6 +6,7 @@ import { WebSocket } from 'ws';
 import { App } from '../../src/App';
 import { NativeVideoPlayer } from '../../src/services/videoPlayer/NativeVideoPlayer';
 import { createStores, type Stores } from '../../src/store/createStores';
+import { StandInBluetooth } from '../standIns/bluetooth';
 import { StandInDocuments } from '../standIns/documents';
 import { StandInHaptics } from '../standIns/haptics';
 import { StandInNetwork } from '../standIns/network';
@@ -24,6 +25,7 @@ const phonesInUse: Phone[] = [];
 export class Phone {
   readonly device = {
     apiUrl: '',
+    bluetooth: new StandInBluetooth(),
     crypto: nodeCrypto,
     DatePicker: TypedDatePicker,
     documents: new StandInDocuments(),

@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentScreen } from '../features/assessments/screens/AssessmentScreen';
 import { CareCircleScreen } from '../features/circle/screens/CareCircleScreen';
+import { AddDeviceScreen } from '../features/devices/screens/AddDeviceScreen';
 import { DevicesScreen } from '../features/devices/screens/DevicesScreen';
+import { TakeReadingScreen } from '../features/devices/screens/TakeReadingScreen';
 import { LibraryItemScreen } from '../features/library/screens/LibraryItemScreen';
 import { EditEntryScreen } from '../features/measurements/screens/EditEntryScreen';
 import { EntryHistoryScreen } from '../features/measurements/screens/EntryHistoryScreen';
@@ -66,6 +68,16 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="Devices"
             component={DevicesScreen}
             options={{ title: t('devices.title') }}
+          />
+          <Stack.Screen
+            name="AddDevice"
+            component={AddDeviceScreen}
+            options={{ title: t('devices.add') }}
+          />
+          <Stack.Screen
+            name="TakeReading"
+            component={TakeReadingScreen}
+            options={{ title: t('devices.takeReading') }}
           />
           <Stack.Screen
             name="UnsentEntries"

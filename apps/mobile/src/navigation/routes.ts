@@ -1,3 +1,4 @@
+import type { Device } from '@mendalong/shared/contracts/devices';
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { Measurement, MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
@@ -48,6 +49,8 @@ export type MemberRoutes = {
   EditEntry: { entry: Measurement };
   EntryHistory: { type: MeasurementType };
   Devices: undefined;
+  AddDevice: undefined;
+  TakeReading: { device: Device };
   UnsentEntries: undefined;
   CareCircle: undefined;
   UpdateThread: { updateId: string };

@@ -1,3 +1,4 @@
+import type { Bluetooth } from './bluetooth/bluetooth';
 import type { Crypto } from './crypto/crypto';
 import type { DatePicker } from './datePicker/datePicker';
 import type { Documents } from './documents/documents';
@@ -15,6 +16,7 @@ import type { VideoPlayer } from './videoPlayer/videoPlayer';
 /** Everything that the app needs from the phone. The entry point hands it in. */
 export interface DeviceServices {
   apiUrl: string;
+  bluetooth: Bluetooth;
   crypto: Crypto;
   DatePicker: DatePicker;
   documents: Documents;

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { devicesQuery } from '../services/api/devices';
 import { libraryQuery } from '../services/api/library';
 import { progressQuery } from '../services/api/progress';
 import type { Query } from '../services/api/query';
@@ -16,6 +17,7 @@ function offlineQueries(enrolmentId: string): Query<unknown>[] {
     planQuery(enrolmentId),
     progressQuery(enrolmentId),
     libraryQuery(enrolmentId),
+    devicesQuery(enrolmentId),
     pageAt(memberUpdatesQuery(enrolmentId), 0),
   ];
 }

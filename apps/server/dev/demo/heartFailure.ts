@@ -1,11 +1,14 @@
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import type { Member } from '../people/member';
 import { log } from '../people/readings';
+import { fromCuff, fromScale, pairScaleAndCuff } from './devices';
 import { chance, liveOneDay } from './liveOneDay';
 import type { DemoPatient } from './patients';
 
 export interface HeartPatient extends DemoPatient {
   usualKg: number;
+  /** Whether their readings come from a Bluetooth scale and cuff. */
+  hasDevices?: boolean;
   /** For how many days they have been gaining weight, where fluid is building up. */
   gainingDays?: number;
   /** For how many days they have stayed off the scales, where they have. */
@@ -14,9 +17,16 @@ export interface HeartPatient extends DemoPatient {
 
 /** Invented people. */
 export const heartPatients: HeartPatient[] = [
-  { name: 'Harold Kinsella', stageDay: 9, diligence: 0.92, usualKg: 84, gainingDays: 3 },
+  {
+    name: 'Harold Kinsella',
+    stageDay: 9,
+    diligence: 0.92,
+    usualKg: 84,
+    gainingDays: 3,
+    hasDevices: true,
+  },
   { name: 'Odette Laurent', stageDay: 7, diligence: 0.8, usualKg: 61, unweighedDays: 4 },
-  { name: 'Ibrahim Saleh', stageDay: 12, diligence: 0.97, usualKg: 77 },
+  { name: 'Ibrahim Saleh', stageDay: 12, diligence: 0.97, usualKg: 77, hasDevices: true },
   { name: 'Consuelo Marín', stageDay: 5, diligence: 0.9, usualKg: 68 },
   { name: 'Stanley Wojcik', stageDay: 4, diligence: 0.95, usualKg: 96 },
   { name: 'Pearl Whitaker', stageDay: 3, diligence: 1, usualKg: 58 },
@@ -33,6 +43,7 @@ export async function liveHeartDay(
 ): Promise<void> {
   await Promise.all(
     [...members].map(async ([patient, member]) => {
+      if (patient.hasDevices && daysAgo === patient.stageDay - 1) await pairScaleAndCuff(member);
       if (daysAgo >= (patient.unweighedDays ?? 0)) await takeReadings(member, patient, daysAgo);
       if (daysAgo > 0) await liveOneDay(member, patient);
     })
@@ -41,18 +52,23 @@ export async function liveHeartDay(
 
 async function takeReadings(
   member: Member,
-  { name, usualKg, gainingDays = 0 }: HeartPatient,
+  { name, usualKg, hasDevices, gainingDays = 0 }: HeartPatient,
   daysAgo: number
 ): Promise<void> {
   const wobble = chance(name, daysAgo) - 0.5;
   const gainedKg = Math.max(0, gainingDays - daysAgo) * DAILY_GAIN_KG;
   await log(
     member,
-    { type: 'weight', value: roundTo(usualKg + gainedKg + 0.4 * wobble, 1) },
+    {
+      type: 'weight',
+      value: roundTo(usualKg + gainedKg + 0.4 * wobble, 1),
+      ...(hasDevices && fromScale),
+    },
     {
       type: 'blood_pressure',
       value: Math.round(118 + 16 * wobble),
       value2: Math.round(72 + 8 * wobble),
+      ...(hasDevices && fromCuff),
     }
   );
 }

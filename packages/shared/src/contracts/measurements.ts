@@ -38,6 +38,7 @@ export type SavedMeasurement = z.infer<typeof savedMeasurementSchema>;
 export const historyEntrySchema = savedMeasurementSchema.extend({
   /** Who last entered or edited it, where that was not the patient. */
   carerName: z.string().nullable(),
+  deviceName: z.string().nullable(),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 

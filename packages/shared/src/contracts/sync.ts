@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { deviceRecordSchema } from './devices';
 import { instantSchema, problem } from './fields';
 import { libraryRecordSchemas } from './library';
 import { measurementRecordSchemas } from './measurements';
@@ -12,6 +13,7 @@ export const syncRecordSchema = z.discriminatedUnion('kind', [
   taskRecordSchema,
   responseRecordSchema,
   ...measurementRecordSchemas,
+  deviceRecordSchema,
   ...libraryRecordSchemas,
   ...updateRecordSchemas,
 ]);

@@ -20,6 +20,11 @@ it.each([
     revision(2, { source: 'health_store' }),
     revision(1, { source: 'health_store' }),
   ],
+  [
+    'a device’s first sending beats its resend',
+    revision(1, { source: 'device' }),
+    revision(2, { source: 'device' }),
+  ],
   ['an edit beats a later resend by the device', revision(1), revision(2, { source: 'device' })],
   [
     'a deletion beats a later resend by the device',

@@ -35,5 +35,7 @@ export function isSameReading(first: Measurement, second: Measurement): boolean 
 function overrides(change: Revision, standing: Revision): boolean {
   if (isByPerson(change) !== isByPerson(standing)) return isByPerson(change);
   const laterByMs = Date.parse(change.changedAt) - Date.parse(standing.changedAt);
+  // A record with no believable time is dated on arrival, and a resend must not date it again.
+  if (change.source === 'device' && !isByPerson(change)) return laterByMs < 0;
   return laterByMs === 0 ? !standing.isDeleted : laterByMs > 0;
 }

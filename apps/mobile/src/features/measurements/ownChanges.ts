@@ -24,6 +24,7 @@ export function useOwnChanges(askedAt: number): OwnChange[] {
         ...record,
         changedAt: new Date(Date.parse(record.changedAt) + skewMs).toISOString(),
         carerName,
+        deviceName: null,
       })),
     [records, skewMs, carerName]
   );

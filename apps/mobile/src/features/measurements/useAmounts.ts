@@ -15,7 +15,7 @@ interface Amounts {
   withUnit: (field: ReadingField, stored: number) => string;
   /** 128/82 mmHg */
   ofMeasurement: (measurement: Pick<Measurement, 'type' | 'value' | 'value2'>) => string;
-  ofReport: (report: OutOfRangeReport) => string;
+  ofReport: (report: Omit<OutOfRangeReport, 'id' | 'measuredAt'>) => string;
 }
 
 /** Stored values in the reader's own units and language. */

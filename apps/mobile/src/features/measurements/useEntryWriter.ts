@@ -1,35 +1,54 @@
-import type { Measurement } from '@mendalong/shared/contracts/measurements';
+import type {
+  Measurement,
+  MeasurementType,
+  OutOfRangeReport,
+} from '@mendalong/shared/contracts/measurements';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ui/Toast';
-import { useSpace, useStores } from '../../store/hooks';
+import { useOutbox, useSpace, useStores } from '../../store/hooks';
 import { useAmounts } from './useAmounts';
 
 interface EntryWriter {
   /** Resolves, with the outbox entry's client id, once it is on disk. */
   save: (measurement: Measurement) => Promise<string>;
+  /** The same with no toast, for a screen that shows the result itself. */
+  saveQuietly: (measurement: Measurement) => Promise<string>;
+  /** Tells the care team of a vital sign that is outside the limits. */
+  report: (report: OutOfRangeReport) => Promise<string>;
   remove: (measurement: Measurement) => Promise<void>;
 }
 
 export function useEntryWriter(): EntryWriter {
   const { t } = useTranslation();
-  const { device, outbox } = useStores();
+  const { device } = useStores();
+  const add = useOutbox((outbox) => outbox.add);
   const { enrolmentId } = useSpace();
   const amounts = useAmounts();
   const showToast = useToast();
 
   function write(title: string, measurement: Measurement, isDeleted: boolean): Promise<string> {
-    const { add } = outbox.getState();
     return add({ title, draft: { ...measurement, kind: 'measurement', enrolmentId, isDeleted } });
   }
 
+  const named = (type: MeasurementType, amount: string): string =>
+    t('entry.named', { type: t(`readings.type.${type}`), amount });
+
+  const saveQuietly = (measurement: Measurement): Promise<string> =>
+    write(named(measurement.type, amounts.ofMeasurement(measurement)), measurement, false);
+
   return {
+    saveQuietly,
+
     async save(measurement) {
-      const amount = amounts.ofMeasurement(measurement);
-      const type = t(`readings.type.${measurement.type}`);
-      const clientId = await write(t('entry.named', { type, amount }), measurement, false);
+      const clientId = await saveQuietly(measurement);
       device.haptics.tap();
-      showToast(t('entry.saved', { amount }));
+      showToast(t('entry.saved', { amount: amounts.ofMeasurement(measurement) }));
       return clientId;
+    },
+
+    report(report) {
+      const title = t('entry.report', { reading: named(report.type, amounts.ofReport(report)) });
+      return add({ title, draft: { ...report, kind: 'out_of_range', enrolmentId } });
     },
 
     async remove(measurement) {

@@ -22,8 +22,13 @@ export function useReadingBreaches(): (measurement: Measurement) => Breach[] {
       entries: [...lowsOfEarlierDays(entry, progress), ...others, entry],
       changedIds: new Set([entry.id]),
       today: progress.today,
-    });
+    }).filter(isForThePatient);
   };
+}
+
+/** A high rule with no advice still has to say so while its entry is unsent. */
+function isForThePatient({ rule }: Breach): boolean {
+  return rule.advice !== '' || rule.severity === 'high';
 }
 
 /** A rise may start before the recent entries do. The charts hold the lowest of each such day. */

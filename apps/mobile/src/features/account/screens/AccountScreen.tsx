@@ -9,6 +9,7 @@ import { Text } from '../../../components/ui/Text';
 import { useIsInSpace, useProfile, useSession } from '../../../store/hooks';
 import { hasSeveralSpaces } from '../../../store/session';
 import { CircleRow } from '../../circle/components/CircleRow';
+import { DevicesRow } from '../../devices/components/DevicesRow';
 import { InviteCodeRow } from '../../join/components/InviteCodeRow';
 import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
 import { NotificationSettingsRow } from '../../notificationSettings/components/NotificationSettingsRow';
@@ -37,14 +38,7 @@ export function AccountScreen(): ReactElement {
       <RowGroup label={t(isStaff ? 'account.work' : 'account.care')}>
         <Row icon="business-outline" title={provider.name} caption={provider.monitoringHours} />
         {isInSpace && <CircleRow />}
-        {isInSpace && (
-          <Row
-            icon="bluetooth-outline"
-            title={t('devices.title')}
-            caption={t('devices.caption')}
-            onPress={() => navigation.navigate('Devices')}
-          />
-        )}
+        {isInSpace && <DevicesRow />}
         {canSwitch && <SwitchSpaceRow />}
         {!isStaff && <InviteCodeRow />}
         {isStaff && (

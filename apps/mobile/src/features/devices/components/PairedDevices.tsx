@@ -1,10 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { Stack } from '../../../components/ui/layout';
+import { Pending } from '../../../components/ui/Pending';
+import { GroupLabel } from '../../../components/ui/RowGroup';
+import { useCanMakeEntries } from '../../../store/hooks';
+import { useRefreshInView } from '../../../store/useServerData';
+import { usePairedDevices } from '../usePairedDevices';
+import { DeviceCard } from './DeviceCard';
 
 export function PairedDevices(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canMakeEntries = useCanMakeEntries();
+  const paired = usePairedDevices();
+  useRefreshInView(paired.refresh);
+
   return (
-    <EmptyState icon="bluetooth" title={t('devices.emptyTitle')} body={t('devices.emptyBody')} />
+    <Stack>
+      {paired.data?.length === 0 ? (
+        <EmptyState
+          icon="bluetooth"
+          title={t('devices.emptyTitle')}
+          body={t(canMakeEntries ? 'devices.emptyBody' : 'devices.emptyForReader')}
+        />
+      ) : (
+        <GroupLabel>{t('devices.paired')}</GroupLabel>
+      )}
+      {paired.data === undefined && <Pending source={paired} />}
+      {paired.data?.map(({ device, lastReading }) => (
+        <DeviceCard key={device.id} device={device} lastReading={lastReading} />
+      ))}
+      {canMakeEntries && (
+        <Button
+          variant={paired.data?.length ? 'tinted' : 'filled'}
+          icon="add"
+          label={t('devices.add')}
+          onPress={() => navigation.navigate('AddDevice')}
+        />
+      )}
+    </Stack>
   );
 }

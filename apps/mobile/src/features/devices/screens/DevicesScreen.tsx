@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components/ui/Screen';
 import { PairedDevices } from '../components/PairedDevices';
+import { usePairedDevices } from '../usePairedDevices';
 
 export function DevicesScreen(): ReactElement {
+  const { refresh } = usePairedDevices();
   return (
-    <Screen>
+    <Screen onRefresh={refresh}>
       <PairedDevices />
     </Screen>
   );

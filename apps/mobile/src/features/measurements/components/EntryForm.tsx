@@ -3,7 +3,6 @@ import type {
   MeasurementType,
   OutOfRangeReport,
 } from '@mendalong/shared/contracts/measurements';
-import type { Breach } from '@mendalong/shared/rules/breaches';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -59,7 +58,7 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
     }
 
     const { measurement } = read;
-    const breaches = breachesOf(measurement).filter(isForThePatient);
+    const breaches = breachesOf(measurement);
     const clientId = await writer.save(measurement);
     clear();
     if (breaches.length > 0) setAdvised({ measurement, breaches, clientId });
@@ -95,9 +94,4 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
       <LeaveGuard when={isDirty && !save.isBusy && !remove.isBusy} />
     </Stack>
   );
-}
-
-/** A high rule with no advice still has to say so while its entry is unsent. */
-function isForThePatient({ rule }: Breach): boolean {
-  return rule.advice !== '' || rule.severity === 'high';
 }

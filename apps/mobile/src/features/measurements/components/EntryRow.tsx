@@ -22,14 +22,16 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
   const format = useFormat();
   const amounts = useAmounts();
   const isUnsent = useUnsentEntry(entry.clientId ?? '') !== undefined;
-  const { type, start, end, quality, source, carerName } = entry;
+  const { type, start, end, quality, source, carerName, deviceName } = entry;
 
   const when = isVitalSign(type) ? format.dateTime(start) : format.date(entry.date);
   const caption = `${t(`readings.type.${type}`)} · ${when}`;
-  const origin =
-    source === 'manual' && carerName !== null
-      ? t('entry.byCarer', { name: carerName })
-      : t(`entry.source.${source}`);
+
+  function origin(): string {
+    if (source === 'manual' && carerName !== null) return t('entry.byCarer', { name: carerName });
+    if (source === 'device' && deviceName !== null) return t('devices.from', { name: deviceName });
+    return t(`entry.source.${source}`);
+  }
 
   return (
     <Card $gap="xs">
@@ -41,7 +43,7 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
       />
       <Wrap $gap="xs">
         {end !== null && <Badge label={`${format.time(start)} – ${format.time(end)}`} />}
-        <Badge label={origin} />
+        <Badge label={origin()} />
         {quality !== null && <Badge label={t('entry.qualityOf', { quality })} />}
         {isReplaced && <Badge tone="info" label={t('entry.replaced')} />}
         {isUnsent && (

@@ -7,15 +7,16 @@ import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
-import { useOutbox, useProfile, useSpace } from '../../../store/hooks';
+import { useProfile } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
 import { CallButton } from '../../help/components/CallButton';
 import { useAmounts } from '../useAmounts';
+import { useEntryWriter } from '../useEntryWriter';
 import { ReadingAdvice } from './ReadingAdvice';
 
 interface Props {
   report: OutOfRangeReport;
-  onTold: () => void;
+  onTold?: () => void;
   onClose: () => void;
 }
 
@@ -23,8 +24,7 @@ interface Props {
 export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { provider } = useProfile();
-  const { enrolmentId } = useSpace();
-  const add = useOutbox((outbox) => outbox.add);
+  const writer = useEntryWriter();
   const [clientId, setClientId] = useState<string>();
   const reading = t('entry.named', {
     type: t(`readings.type.${report.type}`),
@@ -32,9 +32,8 @@ export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElemen
   });
 
   const tell = useAction(async () => {
-    const title = t('entry.report', { reading });
-    setClientId(await add({ title, draft: { ...report, kind: 'out_of_range', enrolmentId } }));
-    onTold();
+    setClientId(await writer.report(report));
+    onTold?.();
   });
 
   if (clientId !== undefined) {

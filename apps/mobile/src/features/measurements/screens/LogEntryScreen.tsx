@@ -9,6 +9,7 @@ import { Chips } from '../../../components/ui/Chips';
 import { Spread } from '../../../components/ui/layout';
 import { GroupLabel } from '../../../components/ui/RowGroup';
 import { useRefreshInView } from '../../../store/useServerData';
+import { DeviceShortcuts } from '../../devices/components/DeviceShortcuts';
 import { useOwnProgress } from '../../progress/useOwnProgress';
 import { EntryForm } from '../components/EntryForm';
 import { EntryList } from '../components/EntryList';
@@ -35,6 +36,7 @@ export function LogEntryScreen({
         <Chips label={t('entry.what')} options={typeOptions} value={type} onChange={setType} />
         <EntryForm type={type} />
       </Card>
+      <DeviceShortcuts type={type} />
       <Spread>
         <GroupLabel>{t('entry.recent')}</GroupLabel>
         {recent.length > 0 && (

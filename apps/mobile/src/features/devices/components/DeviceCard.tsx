@@ -1,0 +1,47 @@
+import type { PairedDevice } from '@mendalong/shared/contracts/devices';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Stack } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { useCanMakeEntries } from '../../../store/hooks';
+import { TYPE_ICONS } from '../../measurements/typeIcons';
+import { useAmounts } from '../../measurements/useAmounts';
+import { RemoveDeviceButton } from './RemoveDeviceButton';
+
+export function DeviceCard({ device, lastReading }: PairedDevice): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const amounts = useAmounts();
+  const canMakeEntries = useCanMakeEntries();
+  return (
+    <Card>
+      <Row
+        icon={TYPE_ICONS[device.kind]}
+        title={device.name}
+        caption={t(`devices.kind.${device.kind}`)}
+        trailing={canMakeEntries && <RemoveDeviceButton device={device} />}
+      />
+      <Stack $gap="xxs" accessible>
+        {lastReading && <Text variant="heading">{amounts.ofMeasurement(lastReading)}</Text>}
+        <Text variant="small" ink="secondary">
+          {lastReading
+            ? t('devices.lastReading', { when: format.dateTime(lastReading.start) })
+            : t('devices.noReadingYet', { date: format.dateOf(device.pairedAt) })}
+        </Text>
+      </Stack>
+      {canMakeEntries && (
+        <Button
+          label={t('devices.takeReading')}
+          spokenLabel={t('devices.takeReadingWith', { name: device.name })}
+          onPress={() => navigation.navigate('TakeReading', { device })}
+        />
+      )}
+    </Card>
+  );
+}

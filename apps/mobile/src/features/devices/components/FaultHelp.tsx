@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Stack } from '../../../components/ui/layout';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import type { BluetoothFault } from '../../../services/bluetooth/bluetooth';
+import { useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+
+interface Props {
+  fault: BluetoothFault;
+  onRetry: () => void;
+}
+
+export function FaultHelp({ fault, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useStores().device;
+  const openSettings = useAction(() => system.openSettings());
+  const title = t(`bluetooth.${fault}.title`);
+  const isDenied = fault === 'denied';
+  useAnnouncement(title);
+
+  return (
+    <Stack>
+      <EmptyState
+        icon="bluetooth"
+        tone="warning"
+        title={title}
+        body={t(`bluetooth.${fault}.body`)}
+      />
+      {isDenied && <ActionButton label={t('bluetooth.openSettings')} action={openSettings} />}
+      {fault !== 'unsupported' && (
+        <Button
+          variant={isDenied ? 'tinted' : 'filled'}
+          label={t('common.tryAgain')}
+          onPress={onRetry}
+        />
+      )}
+    </Stack>
+  );
+}

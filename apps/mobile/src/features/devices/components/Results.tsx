@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { useFormat } from '../../../localization/useFormat';
+import { OutOfRangeSheet } from '../../measurements/components/OutOfRangeSheet';
+import { useAmounts } from '../../measurements/useAmounts';
+import type { Result } from '../intake';
+import { SavedReading } from './SavedReading';
+
+export function Results({ results }: { results: Result[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const amounts = useAmounts();
+  const saved = results.filter((result) => result.status === 'saved');
+  const outside = results.filter((result) => result.status !== 'saved').reverse();
+  const newest = saved.at(-1);
+  const [opened, setOpened] = useState(outside.find(({ status }) => status === 'refused')?.report);
+
+  return (
+    <>
+      {outside.length > 0 && (
+        <RowGroup label={t('transfer.outsideLimits')}>
+          {outside.map(({ status, report }) => (
+            <Row
+              key={report.id}
+              icon="alert-circle-outline"
+              tone="error"
+              title={amounts.ofReport(report)}
+              caption={format.dateTime(report.measuredAt)}
+              onPress={status === 'refused' ? () => setOpened(report) : undefined}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {newest && <SavedReading {...newest} earlierCount={saved.length - 1} />}
+      {opened && <OutOfRangeSheet report={opened} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}

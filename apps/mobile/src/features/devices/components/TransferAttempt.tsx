@@ -1,0 +1,50 @@
+import type { Device } from '@mendalong/shared/contracts/devices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { Notice } from '../../../components/ui/Notice';
+import { Screen } from '../../../components/ui/Screen';
+import { TYPE_ICONS } from '../../measurements/typeIcons';
+import { useTransfer } from '../useTransfer';
+import { FaultHelp } from './FaultHelp';
+import { ManualEntryButton } from './ManualEntryButton';
+import { Strangers } from './Strangers';
+import { TransferOutcome } from './TransferOutcome';
+import { Waiting } from './Waiting';
+
+interface Props {
+  device: Device;
+  onRetry: () => void;
+}
+
+export function TransferAttempt({ device, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const transfer = useTransfer(device);
+  const { step, strangers, fault, outcome, finish } = transfer;
+  const hasSaved = outcome?.results.some(({ status }) => status === 'saved');
+  const isUnsaved = finish.failure !== undefined;
+
+  return (
+    <Screen footer={hasSaved && !fault ? undefined : <ManualEntryButton type={device.kind} />}>
+      {strangers.length > 0 && <Strangers device={device} nearby={strangers} onChosen={onRetry} />}
+      {step !== 'over' && (
+        <Waiting
+          icon={TYPE_ICONS[device.kind]}
+          title={t(`transfer.${step}`, { name: device.name })}
+          body={t(step === 'searching' ? `transfer.howTo.${device.kind}` : 'transfer.stayClose')}
+        />
+      )}
+      {isUnsaved && (
+        <Notice tone="error" message={t('transfer.notSaved')}>
+          <Button small label={t('transfer.saveAgain')} onPress={finish.run} />
+          <LeaveGuard when />
+        </Notice>
+      )}
+      {outcome && (
+        <TransferOutcome device={device} outcome={outcome} transfer={transfer} onRetry={onRetry} />
+      )}
+      {fault && !isUnsaved && <FaultHelp fault={fault} onRetry={onRetry} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type { PairedDevice } from '@mendalong/shared/contracts/devices';
+import { devicesQuery } from '../../services/api/devices';
+import { useSpace } from '../../store/hooks';
+import { useOwnRecords } from '../../store/useOwnRecords';
+import { useKeptData, type ServerData } from '../../store/useServerData';
+import { useOwnChanges, withOwnChanges } from '../measurements/ownChanges';
+
+/** The kept copy with the outbox laid over it, so that pairing and reading need no signal. */
+export function usePairedDevices(): ServerData<PairedDevice[]> {
+  const kept = useKeptData(devicesQuery(useSpace().enrolmentId));
+  const pairings = useOwnRecords('device', kept.askedAt);
+  const changes = useOwnChanges(kept.askedAt);
+  if (kept.data === undefined && pairings.length === 0) return kept;
+
+  const stored = kept.data ?? [];
+  const devices = new Map(stored.map(({ device }) => [device.id, device]));
+  for (const { device, isRemoved } of pairings) {
+    if (isRemoved) devices.delete(device.id);
+    else devices.set(device.id, device);
+  }
+
+  const storedReadings = stored.flatMap(({ lastReading }) => lastReading ?? []);
+  const newestFirst = withOwnChanges(storedReadings, changes);
+  const data = [...devices.values()].map((device) => ({
+    device,
+    lastReading: newestFirst.find(({ deviceId }) => deviceId === device.id) ?? null,
+  }));
+  return { ...kept, data };
+}

@@ -1,0 +1,77 @@
+import type { Device } from '@mendalong/shared/contracts/devices';
+import type { VitalSign } from '@mendalong/shared/contracts/measurements';
+import { BluetoothError, type Advertisement, type Bluetooth } from './bluetooth';
+import { PROFILES, shortUuid } from './profiles';
+import { whenAborted } from './whenAborted';
+
+/** Heart rate is last, because cuffs and scales may offer it as well. */
+const KINDS: VitalSign[] = ['blood_pressure', 'glucose', 'weight', 'heart_rate'];
+
+const SEARCH_MS = 20_000;
+/** Most cuffs keep their radio off until they have finished measuring. */
+const MEASURING_MS = 120_000;
+
+export interface NearbyDevice {
+  bleId: string;
+  name: string | null;
+  kind: VitalSign;
+}
+
+interface Search {
+  /** Called once for each device. */
+  onNearby: (nearby: NearbyDevice) => void;
+  signal: AbortSignal;
+}
+
+/** Never by name: a neighbour's cuff of the same model has the same one. */
+export function isSameDevice(device: Device, { bleId }: NearbyDevice): boolean {
+  return device.bleId === bleId || device.otherBleIds.includes(bleId);
+}
+
+/** Reports every device in range that speaks one of the profiles. */
+export function searchForDevices(bluetooth: Bluetooth, search: Search): Promise<void> {
+  return scanFor(bluetooth, KINDS, SEARCH_MS, search);
+}
+
+/** Resolves with this phone's id for a paired device. Until then it reports others of its kind. */
+export async function findDevice(
+  bluetooth: Bluetooth,
+  device: Device,
+  { onNearby, signal }: Search
+): Promise<string> {
+  const scan = new AbortController();
+  whenAborted(signal, () => scan.abort());
+
+  let bleId: string | undefined;
+  await scanFor(bluetooth, [device.kind], MEASURING_MS, {
+    signal: scan.signal,
+    onNearby(nearby) {
+      if (!isSameDevice(device, nearby)) return onNearby(nearby);
+      bleId = nearby.bleId;
+      scan.abort();
+    },
+  });
+  if (bleId === undefined) throw new BluetoothError('notFound');
+  return bleId;
+}
+
+function scanFor(
+  bluetooth: Bluetooth,
+  kinds: VitalSign[],
+  forMs: number,
+  { onNearby, signal }: Search
+): Promise<void> {
+  const reported = new Set<string>();
+
+  function onFound({ bleId, name, services }: Advertisement): void {
+    const offered = services.map(shortUuid);
+    const kind = kinds.find((candidate) => offered.includes(PROFILES[candidate].service));
+    if (kind === undefined || reported.has(bleId)) return;
+    reported.add(bleId);
+    // A name may be padded to a fixed length with spaces or zero bytes.
+    onNearby({ bleId, kind, name: name?.replaceAll('\0', '').trim() || null });
+  }
+
+  const services = kinds.map((kind) => PROFILES[kind].service);
+  return bluetooth.scan({ services, forMs, onFound, signal });
+}

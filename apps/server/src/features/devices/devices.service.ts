@@ -1,0 +1,26 @@
+import type { DeviceRecord, PairedDevice } from '@mendalong/shared/contracts/devices';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
+import { Database } from '../../database/database';
+import { SpacesService } from '../spaces/spaces.service';
+import type { Delivery, RefusedRecord } from '../sync/recordSavers';
+import { DevicesRepository } from './devices.repository';
+
+@Injectable()
+export class DevicesService {
+  constructor(
+    private readonly database: Database,
+    private readonly devices: DevicesRepository,
+    private readonly spaces: SpacesService
+  ) {}
+
+  async paired(user: SignedInUser, enrolmentId: string): Promise<PairedDevice[]> {
+    const space = await this.spaces.read(user, enrolmentId, 'devices');
+    return this.devices.paired(this.database, space.enrolmentId);
+  }
+
+  async save({ tx }: Delivery, records: DeviceRecord[]): Promise<RefusedRecord[]> {
+    for (const record of records) await this.devices.putIfLatest(tx, record);
+    return [];
+  }
+}
