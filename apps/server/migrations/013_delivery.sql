@@ -18,6 +18,16 @@ create index pushes_to_forget on pushes (sent_at) where target ->> 'screen' in (
 create unique index pushes_unsent_once on pushes (user_id, title, body, target)
   where sent_at is null;
 
+-- Who answers for each member of staff's patients: they do or, while away, a cover who is not.
+create view staff_on_duty as
+select
+  assigned.id as assigned_staff_id, responder.id as user_id,
+  case when assigned.is_away then 'cover' else 'assigned' end as reason
+from users assigned
+join users responder
+  on responder.id = case when assigned.is_away then assigned.cover_id else assigned.id end
+where responder.status = 'active' and not responder.is_away;
+
 -- The telling of one person about a high alert: a push, and then an SMS or e-mail as the fallback.
 create table alert_calls (
   id uuid primary key default gen_random_uuid(),
@@ -45,11 +55,12 @@ create index alert_calls_to_fall_back on alert_calls (fallback_due_at)
   where fallback_due_at is not null;
 create unique index alert_calls_one_test on alert_calls (user_id) where reason = 'test';
 
+-- A phone that shows the push calls off the SMS, except in an escalation: that did not work before.
 create view alert_call_needs as
 select
   call.id, call.reason, call.user_id as "userId", users.provider_id as "providerId",
   alert.enrolment_id as "enrolmentId",
-  (users.status = 'active' and push.shown_at is null
+  (users.status = 'active' and (push.shown_at is null or call.reason = 'escalation')
     and (call.reason = 'test' or alert.state = 'open')) is true as "isNeeded"
 from alert_calls call
 left join users on users.id = call.user_id

@@ -29,10 +29,17 @@ export class AlertDeliveryService {
     await this.callOnDuty(tx, alertId);
   }
 
-  /** Tells whoever has just taken a patient over. It does not put the escalation off. */
-  async handOver(tx: Queryable, enrolmentId: string): Promise<void> {
-    for (const { id } of await this.responders.unacknowledgedHighAlerts(tx, enrolmentId)) {
-      await this.callOnDuty(tx, id);
+  /** For a further breach of an open alert: begins again if its escalation has come and gone. */
+  async repeat(tx: Queryable, alertId: string): Promise<void> {
+    if (await this.escalations.isScheduled(tx, alertId)) return;
+    await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_AFTER_MS));
+    await this.callOnDuty(tx, alertId);
+  }
+
+  /** Follows any change to who is on duty. It does not put an escalation off. */
+  async handOver(tx: Queryable, providerId: string): Promise<void> {
+    for (const alertId of await this.responders.alertsThatChangedHands(tx, providerId)) {
+      await this.callOnDuty(tx, alertId);
     }
   }
 
@@ -52,7 +59,7 @@ export class AlertDeliveryService {
   private escalateDue(): Promise<void> {
     return this.database.transaction(async (tx) => {
       for (const alertId of await this.escalations.takeDue(tx, this.clock.now())) {
-        await this.callAdmins(tx, alertId, 'escalation');
+        await this.escalate(tx, alertId);
       }
     });
   }
@@ -60,17 +67,23 @@ export class AlertDeliveryService {
   private async callOnDuty(tx: Queryable, alertId: string): Promise<void> {
     const onDuty = await this.responders.onDuty(tx, alertId);
     if (onDuty) await this.calls.place(tx, { alertId, ...onDuty });
-    else await this.callAdmins(tx, alertId, 'stand_in');
+    else await this.callStandIns(tx, alertId);
     await this.jobs.add(tx, pushAlertJob, {});
   }
 
-  private async callAdmins(
-    tx: Queryable,
-    alertId: string,
-    reason: 'stand_in' | 'escalation'
-  ): Promise<void> {
-    for (const { userId } of await this.responders.admins(tx, alertId)) {
-      await this.calls.place(tx, { alertId, userId, reason });
+  private async callStandIns(tx: Queryable, alertId: string): Promise<void> {
+    for (const userId of await this.responders.adminIds(tx, alertId)) {
+      await this.calls.place(tx, { alertId, userId, reason: 'stand_in' });
+    }
+  }
+
+  /** Whoever is on duty is told again too: their phone may have shown the push to an empty room. */
+  private async escalate(tx: Queryable, alertId: string): Promise<void> {
+    const userIds = new Set(await this.responders.adminIds(tx, alertId));
+    const onDuty = await this.responders.onDuty(tx, alertId);
+    if (onDuty) userIds.add(onDuty.userId);
+    for (const userId of userIds) {
+      await this.calls.place(tx, { alertId, userId, reason: 'escalation' });
     }
   }
 }

@@ -8,7 +8,7 @@ const BETWEEN_ROUNDS_MS = 2000;
 
 /**
  * A round delivers whatever is due. Jobs start rounds, and so does a timer in every process: a job
- * can wait behind a long queue, and one that a killed process held stays locked for hours.
+ * can wait behind a long queue, and one that a killed process held stays locked for a while.
  */
 @Injectable()
 export class DeliveryRounds implements OnModuleInit, OnModuleDestroy {

@@ -8,36 +8,46 @@ interface Responder {
 
 @Injectable()
 export class RespondersRepository {
-  /** The assigned member of staff or, while they are away, a cover who is not. */
   onDuty(db: Queryable, alertId: string): Promise<Responder | undefined> {
     return db.first(
-      `select responder.id as "userId",
-              case when assigned.is_away then 'cover' else 'assigned' end as reason
+      `select duty.user_id as "userId", duty.reason
        from alerts alert
        join enrolments enrolment on enrolment.id = alert.enrolment_id
-       join users assigned on assigned.id = enrolment.assigned_staff_id
-       join users responder
-         on responder.id = case when assigned.is_away then assigned.cover_id else assigned.id end
-       where alert.id = $1 and responder.status = 'active' and not responder.is_away`,
+       join staff_on_duty duty using (assigned_staff_id)
+       where alert.id = $1`,
       [alertId]
     );
   }
 
-  unacknowledgedHighAlerts(db: Queryable, enrolmentId: string): Promise<{ id: string }[]> {
-    return db.rows(
-      `select id from alerts where enrolment_id = $1 and state = 'open' and severity = 'high'`,
-      [enrolmentId]
+  /** Unacknowledged high alerts whose latest call was not to whoever is on duty now. */
+  async alertsThatChangedHands(db: Queryable, providerId: string): Promise<string[]> {
+    const alerts = await db.rows<{ id: string }>(
+      `select alert.id
+       from enrolments enrolment
+       join alerts alert on alert.enrolment_id = enrolment.id
+       left join staff_on_duty duty using (assigned_staff_id)
+       where enrolment.provider_id = $1 and enrolment.has_alerts and enrolment.has_unacknowledged_high
+         and alert.state = 'open' and alert.severity = 'high'
+         -- On both sides, null means that the administrators stand in.
+         and duty.user_id is distinct from (
+           select case when reason <> 'stand_in' then user_id end from alert_calls
+           where alert_id = alert.id and reason <> 'escalation'
+           order by began_at desc limit 1
+         )`,
+      [providerId]
     );
+    return alerts.map((alert) => alert.id);
   }
 
   /** Away or not: there is nobody after them. */
-  admins(db: Queryable, alertId: string): Promise<{ userId: string }[]> {
-    return db.rows(
-      `select admin.id as "userId" from alerts alert
+  async adminIds(db: Queryable, alertId: string): Promise<string[]> {
+    const admins = await db.rows<{ id: string }>(
+      `select admin.id from alerts alert
        join enrolments enrolment on enrolment.id = alert.enrolment_id
        join users admin on admin.provider_id = enrolment.provider_id
        where alert.id = $1 and admin.role = 'admin' and admin.status = 'active'`,
       [alertId]
     );
+    return admins.map((admin) => admin.id);
   }
 }

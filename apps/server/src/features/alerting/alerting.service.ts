@@ -48,9 +48,12 @@ export class AlertingService {
       return alertId;
     }
 
-    // The rule may have become high since its alert opened.
-    const isAlreadyCalling = unresolved.state === 'open' && unresolved.severity === 'high';
-    if (isHigh && !isAlreadyCalling) {
+    if (!isHigh) return unresolved.id;
+
+    if (unresolved.state === 'open' && unresolved.severity === 'high') {
+      await this.delivery.repeat(tx, unresolved.id);
+    } else {
+      // It was acknowledged, or its rule has become high since it opened.
       await this.alerts.reopen(tx, unresolved.id, breach.rule);
       await this.delivery.begin(tx, unresolved.id);
     }

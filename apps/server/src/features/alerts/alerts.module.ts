@@ -1,13 +1,12 @@
 import { Module } from '@nestjs/common';
 import { AlertingModule } from '../alerting/alerting.module';
-import { LiveModule } from '../live/live.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { AlertsController } from './alerts.controller';
 import { AlertsRepository } from './alerts.repository';
 import { AlertsService } from './alerts.service';
 
 @Module({
-  imports: [AlertingModule, LiveModule, SpacesModule],
+  imports: [AlertingModule, SpacesModule],
   controllers: [AlertsController],
   providers: [AlertsRepository, AlertsService],
 })

@@ -7,7 +7,6 @@ import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { AlertingService } from '../alerting/alerting.service';
-import { LiveService } from '../live/live.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { alreadyResolved, unseenBreach } from './alerts.reasons';
 import { AlertsRepository, type AlertStanding } from './alerts.repository';
@@ -19,7 +18,6 @@ export class AlertsService {
     private readonly clock: Clock,
     private readonly alerting: AlertingService,
     private readonly alerts: AlertsRepository,
-    private readonly live: LiveService,
     private readonly spaces: SpacesService
   ) {}
 
@@ -32,7 +30,6 @@ export class AlertsService {
     return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
       await this.requireUnresolved(tx, enrolmentId, alertId);
       await this.alerts.acknowledge(tx, alertId, staff.id, this.clock.now());
-      await this.live.refreshStaff(tx, staff.providerId);
       await this.alerting.recount(tx, enrolmentId);
     });
   }

@@ -34,10 +34,16 @@ export class LiveRepository {
     );
   }
 
+  /** Leaves out a push whose alert has been acknowledged since. */
   unshownPushes(db: Queryable, userIds: string[], sentSince: Date): Promise<Push[]> {
     return db.rows(
       `select id, user_id as "userId", title, body, target from pushes
        where user_id = any($1) and sent_at > $2 and shown_at is null
+         and (
+           select bool_or(alert.state = 'open') from alert_calls call
+           join alerts alert on alert.id = call.alert_id
+           where call.push_id = pushes.id
+         ) is not false
        order by sent_at`,
       [userIds, sentSince]
     );

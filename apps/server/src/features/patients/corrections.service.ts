@@ -3,11 +3,12 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
 import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
+import { InvalidInput, Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
 import { ColleaguesRepository } from '../colleagues/colleagues.repository';
 import { InvitesService } from '../invites/invites.service';
+import { MessagingService } from '../messaging/messaging.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { refuseFutureBirthDate } from '../users/birthDates';
 import { ContactsService } from '../users/contacts.service';
@@ -25,6 +26,7 @@ export class CorrectionsService {
     private readonly corrections: CorrectionsRepository,
     private readonly delivery: AlertDeliveryService,
     private readonly invites: InvitesService,
+    private readonly messaging: MessagingService,
     private readonly spaces: SpacesService,
     private readonly users: UsersRepository
   ) {}
@@ -35,6 +37,9 @@ export class CorrectionsService {
     details: CorrectDetailsRequest
   ): Promise<void> {
     refuseFutureBirthDate(details.dateOfBirth, this.clock.now());
+    // With no SMS gateway, e-mail is the only way to tell the patient that their plan has changed.
+    if (details.email === '' && !this.messaging.offersSms)
+      throw InvalidInput.at('email', 'required');
     return this.spaces.change(staff, enrolmentId, 'details', async (tx, { patientId }) => {
       const before = await this.users.get(tx, patientId);
       const contact = await this.contacts.read(tx, staff.providerId, details);
@@ -54,7 +59,7 @@ export class CorrectionsService {
 
       await this.spaces.lockForChange(tx, staff, enrolmentId, 'assignment');
       await this.corrections.assign(tx, enrolmentId, colleagueId);
-      await this.delivery.handOver(tx, enrolmentId);
+      await this.delivery.handOver(tx, staff.providerId);
     });
   }
 }

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { StaffMember } from '../../../dev/people/staffMember';
 import { openClinic } from '../../../dev/testing/clinic';
+import { secondServerFor } from '../../../dev/testing/secondServer';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { pain } from '../../../dev/testing/testPathway';
 
@@ -61,6 +63,17 @@ describe('correcting details', () => {
     expect(reply.body.fields).toEqual([
       { path: 'email', reason: 'Enter an e-mail address or a phone number.' },
     ]);
+  });
+
+  it('refuses to leave only a phone number where no text can be sent', async () => {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    const { apiUrl } = await secondServerFor(server.running, { smsSender: null });
+    clinic.nurse = new StaffMember(apiUrl, clinic.nurse.signedIn);
+
+    const reply = await correct(clinic, patient, { email: '', phone: '202 555 0143' });
+
+    expect(reply.body.fields).toEqual([{ path: 'email', reason: 'Please fill this in.' }]);
   });
 });
 

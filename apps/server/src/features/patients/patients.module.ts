@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
 import { ColleaguesModule } from '../colleagues/colleagues.module';
 import { InvitesModule } from '../invites/invites.module';
+import { MessagingModule } from '../messaging/messaging.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
 import { SpacesModule } from '../spaces/spaces.module';
@@ -18,6 +19,7 @@ import { PatientsService } from './patients.service';
     AlertDeliveryModule,
     ColleaguesModule,
     InvitesModule,
+    MessagingModule,
     PathwaysModule,
     PlanningModule,
     SpacesModule,

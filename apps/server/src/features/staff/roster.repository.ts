@@ -33,15 +33,13 @@ export class RosterRepository {
     return cover?.id;
   }
 
-  reassign(
-    tx: Queryable,
-    { fromId, toId, enrolmentIds }: HandOver
-  ): Promise<{ id: string; hasUnacknowledgedHigh: boolean }[]> {
-    return tx.rows(
+  async reassign(tx: Queryable, { fromId, toId, enrolmentIds }: HandOver): Promise<string[]> {
+    const moved = await tx.rows<{ id: string }>(
       `update enrolments set assigned_staff_id = $2
        where assigned_staff_id = $1 and ($3::uuid[] is null or id = any($3))
-       returning id, has_unacknowledged_high as "hasUnacknowledgedHigh"`,
+       returning id`,
       [fromId, toId, enrolmentIds]
     );
+    return moved.map((enrolment) => enrolment.id);
   }
 }

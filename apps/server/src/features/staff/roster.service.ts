@@ -42,11 +42,8 @@ export class RosterService {
 
   /** Returns the enrolments that moved. */
   async handOver(tx: Queryable, actor: Actor, handOver: HandOver): Promise<string[]> {
-    const moved = await this.roster.reassign(tx, handOver);
-    for (const { id, hasUnacknowledgedHigh } of moved) {
-      if (hasUnacknowledgedHigh) await this.delivery.handOver(tx, id);
-    }
-    const enrolmentIds = moved.map((enrolment) => enrolment.id);
+    const enrolmentIds = await this.roster.reassign(tx, handOver);
+    await this.delivery.handOver(tx, actor.providerId);
     await this.spaces.recordChangeToMany(tx, actor, enrolmentIds, 'assignment');
     if (enrolmentIds.length > 0) await this.notices.queue(tx, handOver.toId, 'patientsHandedOver');
     return enrolmentIds;
