@@ -6,7 +6,7 @@ import { stageDayOn } from './stages';
 export interface WorkToRepeat {
   templateIds: string[];
   assessmentIds: string[];
-  /** Hidden until then: advice for after an operation is wrong for someone who has not had it. */
+  /** Hidden until then: advice for the night before an operation, or the day after, is wrong now. */
   contentItemIds: string[];
 }
 
@@ -28,7 +28,7 @@ export function workToRepeat(
       .filter(({ repeat, dueDayOffset }) => repeat === null && dueDayOffset >= day)
       .map(({ id }) => id),
     contentItemIds: contentItems
-      .filter(({ releaseDayOffset }) => releaseDayOffset >= 1 && releaseDayOffset > day)
+      .filter(({ releaseDayOffset }) => releaseDayOffset > day)
       .map(({ id }) => id),
   };
 }

@@ -92,8 +92,14 @@ it('Change of start date: an earlier date names the preparation that it leaves n
   expect(previewDelay(before, -6).passedOver).toMatchObject([{ title: 'pack' }]);
 });
 
-it('Change of start date: reading about preparation stays in the Library', () => {
+it('Change of start date: reading about preparation leaves the Library until its new day', () => {
   const before = planOnDay(0, { releasedIds: ['home'] });
 
-  expect(idsOf(previewDelay(before, 28).stops)).not.toContain('home');
+  expect(idsOf(previewDelay(before, 28).stops)).toContain('home');
+});
+
+it('Change of start date: reading whose day has still come stays in the Library', () => {
+  const before = planOnDay(0, { releasedIds: ['home'] });
+
+  expect(idsOf(previewDelay(before, 1).stops)).not.toContain('home');
 });

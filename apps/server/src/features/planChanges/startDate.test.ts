@@ -137,6 +137,16 @@ it('Change of start date: the patient is told by text, with no health details', 
   ]);
 });
 
+it('Change of start date: an app that is open is told at once', async () => {
+  const { patient, postpone } = await patientOnDay(0);
+
+  await postpone();
+
+  expect(titlesOf(await server.messagesTo(patient.id))).toEqual([
+    'The plan in Mendalong has changed',
+  ]);
+});
+
 it('Change of start date: a carer who completes tasks is told too', async () => {
   const { clinic, patient, postpone } = await patientOnDay(0);
   const carer = await clinic.carer(patient, { canCompleteTasks: true });

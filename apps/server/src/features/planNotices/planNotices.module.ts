@@ -1,7 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { JobRunner } from '../../jobs/jobRunner';
 import { MessagingModule } from '../messaging/messaging.module';
-import { sendPlanNoticeJob } from './planNotices.jobs';
+import { pushPlanNoticeJob, sendPlanNoticeJob } from './planNotices.jobs';
 import { PlanNoticesRepository } from './planNotices.repository';
 import { PlanNoticesService } from './planNotices.service';
 
@@ -17,8 +17,7 @@ export class PlanNoticesModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.runner.handle(sendPlanNoticeJob, ({ enrolmentId, userId }) =>
-      this.notices.send(enrolmentId, userId)
-    );
+    this.runner.handle(pushPlanNoticeJob, (notice) => this.notices.push(notice));
+    this.runner.handle(sendPlanNoticeJob, (notice) => this.notices.send(notice));
   }
 }

@@ -3,11 +3,14 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../../database/database';
 import { JobsRepository } from '../../jobs/jobs.repository';
 import { MessagingService, type Message } from '../messaging/messaging.service';
-import { sendPlanNoticeJob } from './planNotices.jobs';
+import { pushPlanNoticeJob, sendPlanNoticeJob, type PlanNotice } from './planNotices.jobs';
 import { planChangedMessage, planEndedMessage, planPausedMessage } from './planNotices.messages';
 import { PlanNoticesRepository, type PlanStanding } from './planNotices.repository';
 
-/** An offline phone still shows the old plan, so a change is also told by SMS or e-mail. */
+/**
+ * A push makes a running app fetch the new plan. An offline phone still shows the old one, so a
+ * change is also told by SMS or e-mail.
+ */
 @Injectable()
 export class PlanNoticesService {
   constructor(
@@ -19,12 +22,19 @@ export class PlanNoticesService {
 
   async announce(tx: Queryable, enrolmentId: string): Promise<void> {
     for (const userId of await this.notices.followerIds(tx, enrolmentId)) {
+      await this.jobs.add(tx, pushPlanNoticeJob, { enrolmentId, userId });
       await this.jobs.add(tx, sendPlanNoticeJob, { enrolmentId, userId });
     }
   }
 
+  async push({ enrolmentId, userId }: PlanNotice): Promise<void> {
+    const standing = await this.notices.standing(this.database, enrolmentId);
+    if (!standing) return;
+    await this.messaging.push(userId, messageFor(standing), { screen: 'today', enrolmentId });
+  }
+
   /** Worded at the last moment, so that a late retry never says "paused" of a resumed plan. */
-  async send(enrolmentId: string, userId: string): Promise<void> {
+  async send({ enrolmentId, userId }: PlanNotice): Promise<void> {
     const standing = await this.notices.standing(this.database, enrolmentId);
     if (standing) await this.messaging.tell(userId, messageFor(standing));
   }
