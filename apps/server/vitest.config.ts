@@ -1,6 +1,13 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  // Each file has a server and a database of its own, and PostgreSQL's connections are limited.
-  test: { testTimeout: 60_000, hookTimeout: 120_000, maxWorkers: 3 },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    // Each file has a server and a database of its own, and PostgreSQL's connections are limited.
+    maxWorkers: 3,
+    // Loading Nest afresh for each file would take longer than most files' tests.
+    isolate: false,
+    restoreMocks: true,
+  },
 });

@@ -1,22 +1,11 @@
-import {
-  startServerProcess,
-  type ServerProcess,
-} from '@mendalong/server/dev/testing/serverProcess';
 import { TestServer } from '@mendalong/server/dev/testing/testServer';
-import { resolve } from 'node:path';
 import { putPhonesAway } from './phone';
 
-/** Gives a Jest file the real server on a database of its own, emptied before each test. */
+/** Gives a Jest file its worker's real server, emptied before each test. */
 export function serverForTests(): TestServer {
   const server = new TestServer();
-  let running: ServerProcess;
-
-  beforeAll(async () => {
-    running = await startServerProcess(resolve(__dirname, '../../../server'));
-    server.url = running.url;
-  });
+  server.url = process.env[`TEST_SERVER_${process.env.JEST_WORKER_ID}`];
   beforeEach(() => server.reset());
   afterEach(putPhonesAway);
-  afterAll(() => running.stop());
   return server;
 }

@@ -1,4 +1,3 @@
-import pg from 'pg';
 import type { NewProvider } from '../../src/features/providers/providers.repository';
 import { finishDueJobs, travelTo } from '../clock/travel';
 import type { DevServer } from '../devServer';
@@ -10,6 +9,7 @@ import {
   type NewStaffMember,
 } from '../founding';
 import type { Inbox } from '../inbox/inbox';
+import { emptyDatabase } from './emptyDatabase';
 
 /** Lets a test in another process, such as one that renders the app, arrange and inspect the server. */
 export function addTestRoutes(server: DevServer): void {
@@ -44,25 +44,7 @@ export function addTestRoutes(server: DevServer): void {
 
 async function reset({ database, inbox }: DevServer): Promise<void> {
   await finishDueJobs(database);
-  await database.run(
-    'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))'
-  );
-  const tables = await database.rows<{ name: string }>(
-    `select tablename as name from pg_tables where schemaname = 'public' and tablename <> 'migrations'`
-  );
-  const names = tables.map(({ name }) => pg.escapeIdentifier(name)).join(', ');
-  // A recurring job may start at any moment. Waiting for its locks could deadlock, so try again.
-  await database.run(
-    `do $$ begin loop
-       begin
-         lock table ${names} nowait;
-         alter table audit_log disable trigger audit_log_kept;
-         truncate ${names};
-         alter table audit_log enable trigger audit_log_kept;
-         return;
-       exception when lock_not_available then perform pg_sleep(0.01); end;
-     end loop; end $$`
-  );
+  await emptyDatabase(database);
   inbox.messages = [];
   inbox.channelsDown = [];
 }
