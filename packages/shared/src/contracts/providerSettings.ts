@@ -31,7 +31,7 @@ export const timeZoneChangeSchema = z.object({ timeZone: requiredLineSchema });
 export type TimeZoneChange = z.infer<typeof timeZoneChangeSchema>;
 
 export const countryChangeSchema = z.object({
-  country: textSchema.toUpperCase().pipe(z.enum(COUNTRIES, problem('countryUnknown'))),
+  country: requiredLineSchema.toUpperCase().pipe(z.enum(COUNTRIES, problem('countryUnknown'))),
 });
 export type CountryChange = z.infer<typeof countryChangeSchema>;
 
