@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+import { readConfig } from './config';
+
+const settings = {
+  DATABASE_URL: 'postgres://mendalong:secret@localhost/mendalong',
+  PUBLIC_URL: 'https://care.example.test',
+  TLS_PROXY: '127.0.0.1',
+  SMTP_URL: 'smtp://mail.example.test:587',
+  MAIL_FROM: 'care@example.test',
+  MEDIA_DIR: 'media',
+};
+
+it.each([
+  [{ TLS_PROXY: ' ' }, 'does not run without TLS'],
+  [{ TLS_PROXY: 'true' }, 'IP address or range'],
+  [{ TLS_PROXY: '0.0.0.0/0' }, 'anyone forge their address'],
+  [{ TLS_CERT_FILE: 'cert.pem' }, 'TLS_CERT_FILE and TLS_KEY_FILE together'],
+  [{ TLS_CERT_FILE: 'missing.pem', TLS_KEY_FILE: 'missing.pem' }, 'no such file'],
+  [{ TLS_CERT_FILE: 'package.json', TLS_KEY_FILE: 'package.json' }, 'a PEM certificate'],
+  [{ SMTP_URL: 'smtp://mail.example.test?ignoreTLS=true' }, 'could turn TLS off'],
+  [{ PUBLIC_URL: 'http://care.example.test' }, 'begins https://'],
+  [{ PUBLIC_URL: 'https://example.test/care' }, 'Leave out any path'],
+  [{ PORT: 'https' }, 'Give a port number'],
+])('refuses %j', (changes, advice) => {
+  expect(() => readConfig({ ...settings, ...changes })).toThrow(advice);
+});
+
+it('reads a list of proxies as people type one', () => {
+  const config = readConfig({ ...settings, TLS_PROXY: '10.0.0.0/24, ::1,' });
+
+  expect(config.tlsProxies).toEqual(['10.0.0.0/24', '::1']);
+});
+
+it('takes an empty setting as not set', () => {
+  expect(readConfig({ ...settings, PORT: '' }).port).toBe(3000);
+});

@@ -1,0 +1,12 @@
+import { expect, it } from 'vitest';
+import { readFounding } from './foundingOptions';
+
+it.each([
+  [[], '--admin-email: Please fill this in.'],
+  [['--admin-birth-date', '05/06/1980'], '--admin-birth-date: Write the year, month and day'],
+  [['--country', 'UK'], '--country: Give a country’s two-letter code'],
+  [['--colour', 'red'], "Unknown option '--colour'"],
+  [['--name', 'Alder', 'Clinic'], "Unexpected argument 'Clinic'"],
+])('says what is wrong with the options %j', (args, advice) => {
+  expect(() => readFounding(args)).toThrow(advice);
+});
