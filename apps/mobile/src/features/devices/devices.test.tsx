@@ -83,8 +83,8 @@ it('The oldest stored reading is imported again: keeps and judges each reading o
   await press('Take another reading');
 
   await expectHistory(patient, [
-    { value: 168, value2: 101, start: THIS_MORNING.toISOString() },
-    { value: 122, value2: 80, start: YESTERDAY.toISOString() },
+    { value: 168, value2: 101, start: '2027-03-01T12:00:00+00:00' },
+    { value: 122, value2: 80, start: '2027-02-28T12:00:00+00:00' },
   ]);
   await expectAlerts(clinic, patient, [{ breaches: [{ value: 168 }, { value: 122 }] }]);
 });

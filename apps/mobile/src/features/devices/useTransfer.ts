@@ -45,12 +45,10 @@ export function useTransfer(device: Device): Transfer {
     intake.confirmTakenNow(record).then(show)
   );
 
-  async function findAndReceive(signal: AbortSignal): Promise<void> {
-    const onNearby = (found: NearbyDevice): void => setStrangers((before) => [...before, found]);
-    const bleId = await findDevice(bluetooth, device, { onNearby, signal });
+  function receiveFrom(bleId: string, signal: AbortSignal): Promise<void> {
     setStrangers([]);
     setStep('receiving');
-    await transferReadings(bluetooth, {
+    return transferReadings(bluetooth, {
       ...device,
       bleId,
       now,
@@ -60,7 +58,9 @@ export function useTransfer(device: Device): Transfer {
   }
 
   const start = useEffectEvent((signal: AbortSignal) => {
-    findAndReceive(signal)
+    const onNearby = (found: NearbyDevice): void => setStrangers((before) => [...before, found]);
+    findDevice(bluetooth, device, { onNearby, signal })
+      .then((bleId) => receiveFrom(bleId, signal))
       .catch((error) => setFault(faultOf(error)))
       .finally(() => {
         setStep('over');

@@ -16,8 +16,8 @@ export const transfer = translated({
     addedElsewhere:
       'If {{name}} was added on another phone, choose it here once. Do not choose somebody else’s device.',
     saved: 'Reading saved',
-    earlier_one: '1 earlier reading from its memory was saved too.',
-    earlier_other: '{{count}} earlier readings from its memory were saved too.',
+    earlier_one: '1 earlier reading from its memory was saved.',
+    earlier_other: '{{count}} earlier readings from its memory were saved.',
     outsideLimits: 'Outside the usual limits',
     takeAnother: 'Take another reading',
     notSaved: 'The reading arrived, but could not be saved. Check that the phone has free space.',
@@ -55,6 +55,7 @@ export const transfer = translated({
     ofOthers_other:
       '{{count}} readings from other users were left out. {{name}} is user {{number}}.',
     changeUser: 'Change the user',
+    noneOfThese: 'None of these, measure again',
   },
   es: {
     searching: 'Esperando a {{name}}',
@@ -72,8 +73,8 @@ export const transfer = translated({
     addedElsewhere:
       'Si {{name}} se añadió en otro teléfono, elíjalo aquí una vez. No elija el dispositivo de otra persona.',
     saved: 'Medición guardada',
-    earlier_one: 'También se guardó 1 medición anterior de su memoria.',
-    earlier_other: 'También se guardaron {{count}} mediciones anteriores de su memoria.',
+    earlier_one: 'Se guardó 1 medición anterior de su memoria.',
+    earlier_other: 'Se guardaron {{count}} mediciones anteriores de su memoria.',
     outsideLimits: 'Fuera de los límites habituales',
     takeAnother: 'Tomar otra medición',
     notSaved:
@@ -113,5 +114,6 @@ export const transfer = translated({
     ofOthers_other:
       'Se omitieron {{count}} mediciones de otros usuarios. {{name}} es el usuario {{number}}.',
     changeUser: 'Cambiar de usuario',
+    noneOfThese: 'Ninguno, volver a medir',
   },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
+import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { OutOfRangeSheet } from '../../measurements/components/OutOfRangeSheet';
 import { useAmounts } from '../../measurements/useAmounts';
@@ -14,11 +15,12 @@ export function Results({ results }: { results: Result[] }): ReactElement {
   const amounts = useAmounts();
   const saved = results.filter((result) => result.status === 'saved');
   const outside = results.filter((result) => result.status !== 'saved').reverse();
-  const newest = saved.at(-1);
+  const newest = results.at(-1);
   const [opened, setOpened] = useState(outside.find(({ status }) => status === 'refused')?.report);
 
   return (
     <>
+      {newest?.status === 'saved' && <SavedReading {...newest} earlierCount={saved.length - 1} />}
       {outside.length > 0 && (
         <RowGroup label={t('transfer.outsideLimits')}>
           {outside.map(({ status, report }) => (
@@ -33,7 +35,12 @@ export function Results({ results }: { results: Result[] }): ReactElement {
           ))}
         </RowGroup>
       )}
-      {newest && <SavedReading {...newest} earlierCount={saved.length - 1} />}
+      {/* An older, normal reading must not look like the answer to an alarming one. */}
+      {newest?.status !== 'saved' && saved.length > 0 && (
+        <Text variant="small" ink="secondary">
+          {t('transfer.earlier', { count: saved.length })}
+        </Text>
+      )}
       {opened && <OutOfRangeSheet report={opened} onClose={() => setOpened(undefined)} />}
     </>
   );

@@ -24,6 +24,7 @@ export function TransferOutcome({ device, outcome, transfer, onRetry }: Props): 
   const { results, failure, undated, misdatedCount, ofOthers } = outcome;
   const isComplete = transfer.fault === undefined;
   const isEmpty = results.length === 0 && undated === null && ofOthers.length === 0;
+  const isAskingForUser = ofOthers.length > 0 && device.userNumber === null;
 
   return (
     <Stack>
@@ -32,6 +33,7 @@ export function TransferOutcome({ device, outcome, transfer, onRetry }: Props): 
         <UndatedQuestion record={undated} confirm={transfer.confirmTakenNow} onDeny={onRetry} />
       )}
       {results.length > 0 && <Results key={results.length} results={results} />}
+      {results.length > 0 && <ResultsAdvice results={results} />}
       {ofOthers.length > 0 && (
         <OtherUsers
           key={`user ${device.userNumber}`}
@@ -43,11 +45,10 @@ export function TransferOutcome({ device, outcome, transfer, onRetry }: Props): 
       {misdatedCount > 0 && (
         <Notice tone="info" message={t('transfer.misdated', { count: misdatedCount })} />
       )}
-      {results.length > 0 && <ResultsAdvice results={results} />}
       {isComplete && undated === null && (
         <Button
           variant={isEmpty ? 'filled' : 'plain'}
-          label={t('transfer.takeAnother')}
+          label={t(isAskingForUser ? 'transfer.noneOfThese' : 'transfer.takeAnother')}
           onPress={onRetry}
         />
       )}
