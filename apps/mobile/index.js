@@ -10,6 +10,7 @@ import { createNativeNetwork } from './src/services/network/nativeNetwork';
 import { createNativeNotifications } from './src/services/notifications/nativeNotifications';
 import { nativeReminders } from './src/services/reminders/nativeReminders';
 import { nativeSecureStore } from './src/services/secureStore/nativeSecureStore';
+import { nativeShare } from './src/services/share/nativeShare';
 import { nativeSockets } from './src/services/sockets/nativeSockets';
 import { nativeStorage } from './src/services/storage/nativeStorage';
 import { nativeSystem } from './src/services/system/nativeSystem';
@@ -29,6 +30,7 @@ const device = {
   notifications: createNativeNotifications(),
   reminders: nativeReminders,
   secureStore: nativeSecureStore,
+  share: nativeShare,
   sockets: nativeSockets,
   storage: nativeStorage,
   system: nativeSystem,

@@ -15,6 +15,7 @@ import { householdDevices } from './standIns/householdDevices';
 import { NotificationBanner } from './standIns/NotificationBanner';
 import { StandInNotifications } from './standIns/notifications';
 import { StandInReminders } from './standIns/reminders';
+import { browserShare } from './standIns/share';
 import { StandInSecureStore, StandInStorage } from './standIns/storage';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
 import { StandInVideoFiles } from './standIns/videoFiles';
@@ -43,6 +44,7 @@ const device: DeviceServices = {
   notifications,
   reminders: new StandInReminders(),
   secureStore: new StandInSecureStore(sessionStorage),
+  share: browserShare,
   sockets: nativeSockets,
   storage: new StandInStorage(sessionStorage),
   videoFiles: new StandInVideoFiles(),

@@ -13,6 +13,7 @@ import { StandInNetwork } from '../standIns/network';
 import { nodeCrypto } from '../standIns/nodeCrypto';
 import { StandInNotifications } from '../standIns/notifications';
 import { StandInReminders } from '../standIns/reminders';
+import { StandInShare } from '../standIns/share';
 import { StandInSecureStore, StandInStorage } from '../standIns/storage';
 import { StandInSystem } from '../standIns/system';
 import { TypedDatePicker } from '../standIns/TypedDatePicker';
@@ -34,6 +35,7 @@ export class Phone {
     notifications: new StandInNotifications(),
     reminders: new StandInReminders(),
     secureStore: new StandInSecureStore(),
+    share: new StandInShare(),
     sockets: { open: (url: string) => new WebSocket(url) },
     storage: new StandInStorage(),
     videoFiles: new StandInVideoFiles(),

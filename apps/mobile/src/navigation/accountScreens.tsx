@@ -6,6 +6,7 @@ import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { RecordViewersScreen } from '../features/audit/screens/RecordViewersScreen';
 import { AcceptedTermsScreen } from '../features/consent/screens/AcceptedTermsScreen';
 import { RequestDeletionScreen } from '../features/deletion/screens/RequestDeletionScreen';
+import { ExportRecordScreen } from '../features/exports/screens/ExportRecordScreen';
 import { SpaceContext } from '../store/hooks';
 import { underHeaderLayout } from './layouts';
 import type { AccountRoutes } from './routes';
@@ -40,6 +41,11 @@ export function accountScreens(t: TFunction): ReactElement {
         name="RequestDeletion"
         component={RequestDeletionScreen}
         options={{ title: t('deletion.title') }}
+      />
+      <Stack.Screen
+        name="ExportRecord"
+        component={ExportRecordScreen}
+        options={{ title: t('records.title') }}
       />
     </Stack.Group>
   );

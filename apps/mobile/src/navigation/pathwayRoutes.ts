@@ -7,6 +7,7 @@ import type {
   TaskTemplate,
 } from '@mendalong/shared/contracts/pathways';
 import type { Question, Questionnaire } from '@mendalong/shared/contracts/questions';
+import type { QuestionnaireImport } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
 
 type OfPathway = { pathwayId: string };
 
@@ -26,6 +27,7 @@ export type PathwayRoutes = {
   ArticleForm: { draft: Draft; item: ContentItem };
   VideoForm: { draft: Draft; item: ContentItem };
   AssessmentForm: { draft: Draft; assessment: Assessment };
+  ImportReview: { draft: Draft; assessment: Assessment; result: QuestionnaireImport };
   QuestionForm: { draft: Draft; assessment: Assessment; question: Question };
   ConversionForm: { draft: Draft; assessment: Assessment };
   RuleForm: { draft: Draft; rule: AlertRule };

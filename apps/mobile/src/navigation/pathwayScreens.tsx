@@ -10,6 +10,7 @@ import { RuleForm } from '../features/pathways/forms/RuleForm';
 import { StageForm } from '../features/pathways/forms/StageForm';
 import { TaskTemplateForm } from '../features/pathways/forms/TaskTemplateForm';
 import { VideoForm } from '../features/pathways/forms/VideoForm';
+import { ImportReviewScreen } from '../features/pathways/importing/ImportReviewScreen';
 import { AssessmentTrialScreen } from '../features/pathways/rehearsal/AssessmentTrialScreen';
 import { PathwayPreviewScreen } from '../features/pathways/rehearsal/PathwayPreviewScreen';
 import { NewPathwayScreen } from '../features/pathways/screens/NewPathwayScreen';
@@ -109,6 +110,11 @@ export function pathwayScreens({ Screen }: StaffStack, t: TFunction): ReactEleme
         options={{ title: t('pathways.conversion') }}
       />
       <Screen name="RuleForm" component={RuleForm} options={{ title: t('pathways.kind.rule') }} />
+      <Screen
+        name="ImportReview"
+        component={ImportReviewScreen}
+        options={{ title: t('questionnaireImport.review') }}
+      />
     </>
   );
 }

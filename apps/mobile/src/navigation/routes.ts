@@ -7,6 +7,7 @@ import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AuditLogParams } from '../features/audit/screens/AuditLogScreen';
+import type { ExportRecordParams } from '../features/exports/screens/ExportRecordScreen';
 import type { PathwayRoutes } from './pathwayRoutes';
 
 type OfPatient = { enrolmentId: string };
@@ -29,6 +30,7 @@ export type AccountRoutes = {
   ChangePassword: undefined;
   AcceptedTerms: undefined;
   RecordViewers: undefined;
+  ExportRecord: ExportRecordParams;
   RequestDeletion: undefined;
 };
 

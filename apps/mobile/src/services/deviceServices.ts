@@ -7,6 +7,7 @@ import type { Network } from './network/network';
 import type { Notifications } from './notifications/notifications';
 import type { Reminders } from './reminders/reminders';
 import type { SecureStore } from './secureStore/secureStore';
+import type { Share } from './share/share';
 import type { Sockets } from './sockets/sockets';
 import type { Storage } from './storage/storage';
 import type { System } from './system/system';
@@ -25,6 +26,7 @@ export interface DeviceServices {
   notifications: Notifications;
   reminders: Reminders;
   secureStore: SecureStore;
+  share: Share;
   sockets: Sockets;
   storage: Storage;
   system: System;

@@ -75,6 +75,7 @@ export function createStores(device: DeviceServices): Stores {
         cache.getState().clear(),
         dailyReminder.getState().clear(),
         device.notifications.clear(),
+        device.share.clear(),
         downloads.getState().clear(),
       ]);
     },

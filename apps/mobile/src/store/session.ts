@@ -76,7 +76,7 @@ interface Belongings {
 }
 
 export function createSessionStore(
-  { secureStore, system }: DeviceServices,
+  { secureStore, share, system }: DeviceServices,
   api: ApiClient,
   vault: Vault,
   belongings: Belongings
@@ -98,7 +98,7 @@ export function createSessionStore(
     provenInvite: null,
 
     async restore() {
-      await vault.unlock();
+      await Promise.all([vault.unlock(), share.clear()]);
       const token = await secureStore.get('sessionToken');
       const [profile] = await vault.readAll(PROFILE_NAME, profileSchema);
       const [chosenSpaceId = null] = await vault.readAll(CHOSEN_SPACE_NAME, z.string());

@@ -3,11 +3,13 @@ import {
   idSchema,
   lineSchema,
   listWithIds,
+  noteSchema,
   problem,
   requiredLineSchema,
   requiredNoteSchema,
 } from './fields';
 
+export const MOST_QUESTIONS = 100;
 export const FEWEST_OPTIONS = 2;
 export const MOST_OPTIONS = 30;
 export const MOST_CONVERSION_ROWS = 500;
@@ -25,6 +27,8 @@ const optionsSchema = listWithIds(optionSchema, MOST_OPTIONS, 'questionnaireFull
 
 const questionBaseSchema = z.object({
   id: idSchema,
+  /** Shown above the question, as "Over the last two weeks" is. Rules and alerts leave it out. */
+  introduction: noteSchema.optional(),
   text: requiredNoteSchema,
   required: z.boolean(),
   /** Zero keeps the question out of the score. */
@@ -50,7 +54,7 @@ export type Question = z.infer<typeof questionSchema>;
 
 export const questionnaireSchema = z.object({
   title: requiredLineSchema,
-  questions: listWithIds(questionSchema, 100, 'questionnaireFull'),
+  questions: listWithIds(questionSchema, MOST_QUESTIONS, 'questionnaireFull'),
   /** Turns the raw sum into the published score. Empty where the sum is the score. */
   conversion: z
     .array(z.object({ raw: amountSchema, score: amountSchema }))

@@ -4,6 +4,7 @@ import { commonProblems } from './problems/common';
 import { measurementProblems } from './problems/measurements';
 import { pathwayProblems } from './problems/pathways';
 import { providerProblems } from './problems/provider';
+import { questionnaireImportProblems } from './problems/questionnaireImport';
 
 const problems = {
   ...commonProblems,
@@ -11,6 +12,7 @@ const problems = {
   ...measurementProblems,
   ...pathwayProblems,
   ...providerProblems,
+  ...questionnaireImportProblems,
 };
 const problemsByName = new Map<string, Translated>(Object.entries(problems));
 

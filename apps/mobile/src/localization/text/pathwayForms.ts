@@ -59,6 +59,7 @@ export const pathwayForms = translated({
     importCaptions: 'Use a .vtt or .srt file',
     replaceCaptions: 'Replace with a .vtt or .srt file',
     questionText: 'What do you want to ask?',
+    questionIntroductionHint: 'Shown above the question, such as “Over the last two weeks…”',
     questionType: 'Kind of answer',
     questionTypes: {
       single: 'One choice',
@@ -163,6 +164,7 @@ export const pathwayForms = translated({
     importCaptions: 'Usar un archivo .vtt o .srt',
     replaceCaptions: 'Sustituir por un archivo .vtt o .srt',
     questionText: '¿Qué quiere preguntar?',
+    questionIntroductionHint: 'Aparece sobre la pregunta, como «En las últimas dos semanas…»',
     questionType: 'Tipo de respuesta',
     questionTypes: {
       single: 'Una opción',

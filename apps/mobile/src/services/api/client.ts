@@ -6,6 +6,7 @@ import axios, { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestCon
 import { ApiError } from './apiError';
 
 const TIMEOUT_MS = 15_000;
+const DOWNLOAD_TIMEOUT_MS = 2 * 60_000;
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
 
 interface UploadWatch {
@@ -67,6 +68,20 @@ export class ApiClient {
 
   delete<Reply = void>(url: string): Promise<Reply> {
     return this.request({ method: 'DELETE', url });
+  }
+
+  download(url: string): Promise<ArrayBuffer> {
+    return this.request({
+      method: 'GET',
+      url,
+      responseType: 'arraybuffer',
+      // A refusal arrives as bytes too.
+      transformResponse: (bytes: ArrayBuffer, headers): unknown =>
+        String(headers['content-type']).startsWith('application/json')
+          ? JSON.parse(new TextDecoder().decode(new Uint8Array(bytes)))
+          : bytes,
+      timeout: DOWNLOAD_TIMEOUT_MS,
+    });
   }
 
   /** For the phone's own player and downloader, which make their requests themselves. */

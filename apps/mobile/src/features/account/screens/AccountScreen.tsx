@@ -10,6 +10,7 @@ import { useIsInSpace, useProfile, useSession } from '../../../store/hooks';
 import { hasSeveralSpaces } from '../../../store/session';
 import { CircleRow } from '../../circle/components/CircleRow';
 import { DevicesRow } from '../../devices/components/DevicesRow';
+import { OwnRecordRows } from '../../exports/components/OwnRecordRows';
 import { InviteCodeRow } from '../../join/components/InviteCodeRow';
 import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
 import { NotificationSettingsRow } from '../../notificationSettings/components/NotificationSettingsRow';
@@ -56,6 +57,7 @@ export function AccountScreen(): ReactElement {
         <UnitsRow />
       </RowGroup>
       <SecurityRows />
+      {isInSpace && <OwnRecordRows />}
       <PrivacyRows />
       <SignOutButton />
     </Screen>

@@ -47,7 +47,13 @@ export function ResolveSheet({ enrolmentId, alert, onClose }: Props): ReactEleme
   return (
     <Sheet title={t('alerts.resolveTitle')} holdsInput={form.formState.isDirty} onClose={onClose}>
       <AlertBreaches alert={alert} />
-      <FormText control={form.control} name="note" label={t('alerts.note')} multiline />
+      <FormText
+        control={form.control}
+        name="note"
+        label={t('alerts.note')}
+        hint={t('records.noteIsShared')}
+        multiline
+      />
       <ActionButton label={t('alerts.confirmResolve')} action={submit} />
     </Sheet>
   );

@@ -24,6 +24,7 @@ export function QuestionInput({ question, input, onChange }: Props): ReactElemen
   return (
     <Stack $gap="md">
       <Stack $gap="xxs">
+        {Boolean(question.introduction) && <Text ink="secondary">{question.introduction}</Text>}
         <Text variant="title">{question.text}</Text>
         {question.type === 'multi' && <Text ink="secondary">{t('assessment.chooseAny')}</Text>}
         {!isRequired(question) && <Text ink="secondary">{t('assessment.optional')}</Text>}

@@ -7,6 +7,7 @@ import type { IconName } from '../../../components/ui/Icon';
 import { useFormat } from '../../../localization/useFormat';
 import { blankAssessment, blankContent, blankTask } from '../blanks';
 import { swapItems } from '../edits';
+import { ImportButton } from '../importing/ImportButton';
 import { PART_ICONS } from '../partLooks';
 import { itemsOfStage } from '../stageEdits';
 import { useOpenPart } from '../useOpenPart';
@@ -90,6 +91,7 @@ export function StageItems({ draft, stage }: { draft: Draft; stage: Stage }): Re
             navigate('AssessmentForm', { draft, assessment: blankAssessment(id, stage) })
           }
         />
+        <ImportButton draft={draft} stage={stage} />
       </EditorList>
     </>
   );

@@ -4,15 +4,17 @@ import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import { readFineDecimal } from '@mendalong/shared/rules/numbers';
 import { possibleSums } from '@mendalong/shared/rules/possibleScores';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { Button } from '../../../components/ui/Button';
 import { FormText } from '../../../components/ui/formFields';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { editAssessment } from '../edits';
+import { PasteTableSheet } from '../importing/PasteTableSheet';
 import { DraftForm } from './DraftForm';
 import { optionalTypedNumber, SIGNED_KEYBOARD } from './typedValues';
 
@@ -41,6 +43,14 @@ export function ConversionForm({
     defaultValues: { conversion: rows },
   });
 
+  const [isPasting, setPasting] = useState(false);
+  function fillIn(scores: number[]): void {
+    scores.forEach((score, position) => {
+      form.setValue(`conversion.${position}.score`, String(score), { shouldDirty: true });
+    });
+    form.clearErrors();
+  }
+
   return (
     <DraftForm
       draft={draft}
@@ -58,6 +68,17 @@ export function ConversionForm({
         <ProblemNotes
           problems={[{ problem: sums ? 'conversionWithoutScore' : 'conversionOpenEnded' }]}
         />
+      )}
+      {rows.length > 0 && (
+        <Button
+          variant="tinted"
+          icon="clipboard-outline"
+          label={t('questionnaireImport.pasteTable')}
+          onPress={() => setPasting(true)}
+        />
+      )}
+      {isPasting && sums && (
+        <PasteTableSheet sums={sums} onRead={fillIn} onClose={() => setPasting(false)} />
       )}
       {rows.map(({ raw }, position) => (
         <FormText

@@ -53,6 +53,13 @@ export function QuestionForm({ route }: Props): ReactElement {
       removal={isListed(assessment.questions, question) && { kind: 'question', edit: removal }}
     >
       <FormText control={control} name="text" label={t('pathwayForms.questionText')} multiline />
+      <FormText
+        control={control}
+        name="introduction"
+        label={t('pathwayForms.introduction')}
+        hint={t('pathwayForms.questionIntroductionHint')}
+        multiline
+      />
       <FormChips
         control={control}
         name="type"

@@ -1,6 +1,7 @@
 import {
   idSchema,
   lineSchema,
+  noteSchema,
   problem,
   requiredNoteSchema,
 } from '@mendalong/shared/contracts/fields';
@@ -11,6 +12,7 @@ import { optionalTypedNumber, typedNumber } from './typedValues';
 
 const commonSchema = z.object({
   id: idSchema,
+  introduction: noteSchema.transform((text) => text || undefined),
   text: requiredNoteSchema,
   required: z.boolean(),
   weight: typedNumber(readFineDecimal),
@@ -51,6 +53,7 @@ export function toTypedQuestion(question: Question, newId: () => string): TypedQ
   const options = [...all.options, ...blankOptions.slice(all.options.length)];
   const typed = {
     ...all,
+    introduction: all.introduction ?? '',
     weight: String(all.weight),
     min: String(all.min ?? ''),
     max: String(all.max ?? ''),

@@ -1,3 +1,4 @@
+import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,8 @@ import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { EducationLink } from '../../education/components/EducationLink';
 
-export function RecordLinks({ enrolmentId }: { enrolmentId: string }): ReactElement {
+export function RecordLinks({ patient }: { patient: PatientDetail }): ReactElement {
+  const { enrolmentId, name: patientName, pathwayName } = patient;
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -50,6 +52,13 @@ export function RecordLinks({ enrolmentId }: { enrolmentId: string }): ReactElem
         icon="people-outline"
         title={t('circle.title')}
         onPress={() => navigation.navigate('PatientCircle', { enrolmentId })}
+      />
+      <Row
+        icon="share-outline"
+        title={t('records.title')}
+        onPress={() =>
+          navigation.navigate('ExportRecord', { enrolmentId, patientName, pathwayName })
+        }
       />
     </RowGroup>
   );

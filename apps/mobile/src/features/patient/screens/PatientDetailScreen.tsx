@@ -40,7 +40,7 @@ export function PatientDetailScreen({
         <OpenAlerts enrolmentId={enrolmentId} />
       )}
       <UnansweredReplies enrolmentId={enrolmentId} />
-      <RecordLinks enrolmentId={enrolmentId} />
+      <RecordLinks patient={patient} />
       {patient.purgeAt === null && <PatientActions patient={patient} />}
     </Screen>
   );

@@ -29,7 +29,7 @@ export function questionnaireResponseOf(episode: Episode, response: ResponseEntr
     author: personOf(episode, response.author),
     item: response.questions.map((question) => ({
       linkId: question.id,
-      text: question.text,
+      text: [question.introduction, question.text].filter(Boolean).join('\n'),
       answer: unlessEmpty(answersTo(question, response.answers[question.id])),
     })),
   };

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { fetchExport, type ExportKind } from '../../../services/api/exports';
+import { useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+
+// Few apps offer to take `application/fhir+json`.
+const MIME_TYPES = { summary: 'application/pdf', fhir: 'application/json' };
+
+interface Props {
+  enrolmentId: string;
+  kind: ExportKind;
+}
+
+export function ExportCard({ enrolmentId, kind }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { api, device } = useStores();
+
+  const share = useAction(async () => {
+    const bytes = new Uint8Array(await fetchExport(api, enrolmentId, kind));
+    // On a slow link, a nurse may be looking at another patient by now.
+    if (!navigation.isFocused()) return;
+    await device.share.offer({
+      name: t(`records.${kind}.fileName`),
+      mimeType: MIME_TYPES[kind],
+      bytes,
+    });
+  });
+
+  return (
+    <Card>
+      <Row
+        icon={kind === 'summary' ? 'document-text-outline' : 'server-outline'}
+        title={t(`records.${kind}.title`)}
+        caption={t(`records.${kind}.format`)}
+      />
+      <Text ink="secondary">{t(`records.${kind}.holds`)}</Text>
+      <ActionButton
+        variant={kind === 'summary' ? 'filled' : 'tinted'}
+        icon="share-outline"
+        label={t(`records.${kind}.share`)}
+        action={share}
+      />
+    </Card>
+  );
+}

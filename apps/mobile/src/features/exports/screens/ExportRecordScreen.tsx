@@ -1,0 +1,38 @@
+import { isOnStaff } from '@mendalong/shared/rules/roles';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '../../../components/ui/layout';
+import { Notice } from '../../../components/ui/Notice';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { useOutbox, useProfile } from '../../../store/hooks';
+import { isUnsent } from '../../../store/outboxEntry';
+import { ExportCard } from '../components/ExportCard';
+
+export type ExportRecordParams = { enrolmentId: string; patientName: string; pathwayName: string };
+
+export function ExportRecordScreen({ route }: StaticScreenProps<ExportRecordParams>): ReactElement {
+  const { enrolmentId, patientName, pathwayName } = route.params;
+  const { t } = useTranslation();
+  const { user } = useProfile();
+  const hasUnsent = useOutbox(({ entries }) =>
+    entries.some((entry) => entry.record.enrolmentId === enrolmentId && isUnsent(entry))
+  );
+
+  return (
+    <Screen>
+      <Stack $gap="xxs">
+        <Text variant="heading">{patientName}</Text>
+        <Text ink="secondary">{pathwayName}</Text>
+      </Stack>
+      {hasUnsent && <Notice tone="warning" message={t('records.unsent')} />}
+      <ExportCard enrolmentId={enrolmentId} kind="summary" />
+      <ExportCard enrolmentId={enrolmentId} kind="fhir" />
+      <Notice
+        tone="neutral"
+        message={t(isOnStaff(user.role) ? 'records.staffCaution' : 'records.patientCaution')}
+      />
+    </Screen>
+  );
+}

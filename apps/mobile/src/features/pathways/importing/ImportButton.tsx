@@ -1,0 +1,53 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type { Stage } from '@mendalong/shared/contracts/pathways';
+import {
+  importQuestionnaire,
+  QUESTIONNAIRE_LIMIT_MEGABYTES,
+} from '@mendalong/shared/questionnaireImport/importQuestionnaire';
+import { describeProblem } from '@mendalong/shared/text/problems';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { useSession, useStores } from '../../../store/hooks';
+import { useChosenFile, type FileChoice } from '../../../store/useChosenFile';
+import { blankAssessment } from '../blanks';
+
+const QUESTIONNAIRE_FILE: FileChoice = {
+  kind: 'text',
+  limitMegabytes: QUESTIONNAIRE_LIMIT_MEGABYTES,
+};
+
+export function ImportButton({ draft, stage }: { draft: Draft; stage: Stage }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { device } = useStores();
+  const language = useSession((session) => session.language);
+  const [refusal, setRefusal] = useState<string>();
+  const newId = (): string => device.crypto.newId();
+
+  const choice = useChosenFile(QUESTIONNAIRE_FILE, async (file) => {
+    const result = importQuestionnaire(await file.readText(), { language, newId });
+    if ('problem' in result) {
+      setRefusal(`${describeProblem(result.problem, language)} ${result.detail ?? ''}`.trim());
+      return;
+    }
+    setRefusal(undefined);
+    const assessment = {
+      ...blankAssessment(newId(), stage),
+      title: result.title,
+      questions: result.imported.map(({ question }) => question),
+    };
+    navigate('ImportReview', { draft, assessment, result });
+  });
+
+  return (
+    <ActionButton
+      small
+      variant="tinted"
+      icon="document-attach-outline"
+      label={t('questionnaireImport.choose')}
+      action={{ ...choice, failure: choice.failure ?? refusal }}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { Question } from '@mendalong/shared/contracts/questions';
+import type { ImportedQuestion } from '@mendalong/shared/questionnaireImport/importItem';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Fill, Inline, Stack } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+
+interface Props extends ImportedQuestion {
+  number: number;
+}
+
+export function ImportedQuestionCard({ number, question, caveats }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Stack $gap="xxs">
+        {question.introduction !== undefined && (
+          <Text variant="small" ink="secondary">
+            {question.introduction}
+          </Text>
+        )}
+        <Text variant="strong">{`${number}. ${question.text}`}</Text>
+        <Text variant="caption" ink="secondary">
+          {kindOf(question, t)}
+        </Text>
+      </Stack>
+      {'options' in question && (
+        <Stack $gap="xxs">
+          {question.options.map(({ id, label, points }) => (
+            <Inline key={id} accessible>
+              <Fill>
+                <Text>{label}</Text>
+              </Fill>
+              {question.weight !== 0 && (
+                <Text variant="small" ink="secondary">
+                  {t('questionnaireImport.points', { count: points })}
+                </Text>
+              )}
+            </Inline>
+          ))}
+        </Stack>
+      )}
+      {caveats.map((caveat) => (
+        <Text
+          key={caveat}
+          variant="small"
+          ink={caveat === 'madeRequired' ? 'secondary' : 'warning'}
+        >
+          {t(`questionnaireImport.caveats.${caveat}`)}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+function kindOf(question: Question, t: TFunction): string {
+  const parts: string[] = [t(`pathwayForms.questionTypes.${question.type}`)];
+  if (question.type === 'scale') parts.push(question.lowLabel, question.highLabel);
+  if (question.type === 'number') {
+    parts.push(question.unit);
+    if (question.min !== null)
+      parts.push(t('questionnaireImport.atLeast', { limit: question.min }));
+    if (question.max !== null) parts.push(t('questionnaireImport.atMost', { limit: question.max }));
+  }
+  return parts.filter(Boolean).join(' · ');
+}

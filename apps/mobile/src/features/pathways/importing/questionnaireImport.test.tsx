@@ -1,0 +1,91 @@
+import { PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { screen } from '@testing-library/react-native';
+import { Blob } from 'node:buffer';
+import { gone, press, type } from '../../../../dev/testing/actions';
+import { openApp } from '../../../../dev/testing/phone';
+import { serverForTests } from '../../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+const answerOption = ['Never', 'Often'].map((valueString, valueDecimal) => ({
+  valueString,
+  extension: [{ url: 'http://hl7.org/fhir/StructureDefinition/ordinalValue', valueDecimal }],
+}));
+const nights = {
+  resourceType: 'Questionnaire',
+  title: 'Your nights',
+  item: [
+    {
+      type: 'group',
+      text: 'In the last week:',
+      item: [
+        { type: 'choice', text: 'Did pain wake you?', answerOption },
+        { type: 'text', text: 'Anything else?' },
+      ],
+    },
+  ],
+};
+
+let clinic;
+let author;
+let phone;
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+  phone = await openApp(server, author.admin);
+  for (const name of ['Clinic', /Pathways/, /Knee replacement/, /First week/]) await press(name);
+});
+
+async function importFile(content) {
+  phone.device.documents.nextFile = new Blob([JSON.stringify(content)]);
+  await press('Import a FHIR questionnaire');
+}
+
+async function save() {
+  await press('Save to draft');
+  await gone('Save to draft');
+  return (await author.draft()).definition;
+}
+
+describe('Questionnaire import', () => {
+  it('lists what is left out, before anything is saved', async () => {
+    await importFile(nights);
+
+    expect(await screen.findByText('Anything else?')).toBeVisible();
+    expect(screen.getByText('Its answer is free text.')).toBeVisible();
+    expect((await author.draft()).definition.assessments).toHaveLength(1);
+  });
+
+  it('reaches the patient with the words of its group, once published', async () => {
+    await importFile(nights);
+    await press('Continue with 1 question');
+    await save();
+    phone.kill();
+    await author.publish();
+
+    await openApp(server, await clinic.patient());
+    await press(/Your nights/);
+
+    expect(await screen.findByText('In the last week:')).toBeVisible();
+    expect(screen.getByText('Did pain wake you?')).toBeVisible();
+  });
+
+  it('says so when the file is not a questionnaire', async () => {
+    await importFile({ resourceType: 'Patient' });
+
+    expect(await screen.findByText(/^This file is not a questionnaire.* Patient$/)).toBeVisible();
+  });
+
+  it('fills a conversion table from one paste', async () => {
+    await press(/Pain check/);
+    await press(/Conversion table/);
+    await press('Paste the whole table');
+    await type('Copied table', '100 95 90 85 80 75 70 65,125 40 20 0');
+    await press('Fill in the scores');
+
+    const { assessments } = await save();
+
+    expect(assessments[0].conversion[7]).toEqual({ raw: 7, score: 65.125 });
+  });
+});

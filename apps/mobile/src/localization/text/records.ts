@@ -1,0 +1,59 @@
+import { translated } from '../translated';
+
+export const records = translated({
+  en: {
+    title: 'Summary and export',
+    own: 'My record',
+    download: 'Download my data',
+    downloadCaption: 'Your episode summary, or every entry',
+    summary: {
+      title: 'Episode summary',
+      format: 'A PDF to read, print or file',
+      holds:
+        'Stages, tasks done, scores, charts of readings, alerts and how they were handled, and what was understood.',
+      share: 'Share the summary',
+      fileName: 'episode-summary.pdf',
+    },
+    fhir: {
+      title: 'Full data',
+      format: 'A FHIR file for another health system',
+      holds: 'Every task, answer, reading and message of this episode.',
+      share: 'Share the data',
+      fileName: 'episode.fhir.json',
+    },
+    noteIsShared: 'This goes into the episode summary, which the patient can read.',
+    unsent: 'Some entries on this phone have not been sent yet, so these files will not have them.',
+    patientCaution:
+      'You choose next whether to save, print or send the file. Anyone who has it can read your health details.',
+    staffCaution:
+      'Each export is logged under your name. The file has no password, so send it only where your clinic allows.',
+  },
+  es: {
+    title: 'Resumen y exportación',
+    own: 'Mi historial',
+    download: 'Descargar mis datos',
+    downloadCaption: 'El resumen de su episodio, o todos los registros',
+    summary: {
+      title: 'Resumen del episodio',
+      format: 'Un PDF para leer, imprimir o archivar',
+      holds:
+        'Etapas, tareas hechas, puntuaciones, gráficas de mediciones, alertas y cómo se atendieron, y lo que se entendió.',
+      share: 'Compartir el resumen',
+      fileName: 'resumen-del-episodio.pdf',
+    },
+    fhir: {
+      title: 'Datos completos',
+      format: 'Un archivo FHIR para otro sistema de salud',
+      holds: 'Cada tarea, respuesta, medición y mensaje de este episodio.',
+      share: 'Compartir los datos',
+      fileName: 'episodio.fhir.json',
+    },
+    noteIsShared: 'Esto aparece en el resumen del episodio, que el paciente puede leer.',
+    unsent:
+      'Algunos registros de este teléfono aún no se han enviado, y no estarán en estos archivos.',
+    patientCaution:
+      'Después elegirá si guarda, imprime o envía el archivo. Quien lo tenga podrá leer sus datos de salud.',
+    staffCaution:
+      'Cada exportación queda registrada a su nombre. El archivo no lleva contraseña: envíelo solo adonde su clínica permita.',
+  },
+});
