@@ -14,9 +14,14 @@ return case
   else (instant at time zone (provider).time_zone)::date
 end;
 
+-- Where the clocks go back to midnight, as in Havana, PostgreSQL means the second one. The day has
+-- ended at the first, a second after 23:59:59.
 create function day_end(provider providers, day date) returns timestamptz language sql stable
 return greatest(
-  (day + 1)::timestamp at time zone (provider).time_zone,
+  least(
+    (day + 1)::timestamp at time zone (provider).time_zone,
+    (day + time '23:59:59') at time zone (provider).time_zone + interval '1 second'
+  ),
   case when day >= (provider).held_date then (provider).held_until end
 );
 

@@ -79,8 +79,10 @@ function isFromTheFuture(record: MeasurementRecord, now: Date): boolean {
 }
 
 function measuredNoLaterThan(record: MeasurementRecord, now: Date, today: string): Revision {
-  if (!isVitalSign(record.type) || timeMeasured(record) <= now.getTime()) return record;
-  return { ...record, start: now.toISOString(), date: today };
+  const aheadMs = timeMeasured(record) - now.getTime();
+  if (!isVitalSign(record.type) || aheadMs <= 0) return record;
+  // A clock that is a little fast still knows a traveller's date better than the provider does.
+  return { ...record, start: now.toISOString(), date: aheadMs < HOUR_MS ? record.date : today };
 }
 
 function isNews(change: Revision, before: Revision | undefined): boolean {

@@ -65,6 +65,15 @@ it('dates a reading no later than its arrival, when the cuff’s clock is hours 
   ]);
 });
 
+it('keeps the date of a reading from Tokyo, on a phone that is a few seconds fast', async () => {
+  const { patient } = await joinedPatient();
+  const start = new Date(Date.parse(await patient.serverTime()) + 15_000).toISOString();
+
+  await log(patient, { type: 'weight', value: 70, start, date: '2027-03-02' });
+
+  expect(await historyOf(patient, patient)).toMatchObject([{ date: '2027-03-02' }]);
+});
+
 it('spends as many statements on 20 breaching readings as on 2', async () => {
   const { clinic } = await joinedPatient();
   async function statementsFor(count) {
