@@ -37,7 +37,11 @@ export function MemberTabs(): ReactElement {
       <Tabs.Screen
         name="Progress"
         component={ProgressScreen}
-        options={tab(t('progress.title'), 'stats-chart-outline', 'stats-chart')}
+        options={{
+          ...tab(t('progress.title'), 'stats-chart-outline', 'stats-chart'),
+          // Otherwise each tick on Today would wait for every chart to be drawn out of sight.
+          freezeOnBlur: true,
+        }}
       />
       <Tabs.Screen
         name="Updates"

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { datesFromTo } from './calendar';
 import { evenPeriods, summaryOfValue, withValuesAdded } from './points';
 
 function point(date, value, days = 1) {
@@ -33,4 +34,16 @@ it('weighs a value that is added to a day against all that the day had', () => {
   const [day] = withValuesAdded([{ ...point('2027-03-01', 70), count: 3 }], '2027-03-01', [90]);
 
   expect(day).toMatchObject({ count: 4, mean: 75, last: 90 });
+});
+
+it('puts a new date’s point between its neighbours', () => {
+  const points = [point('2027-03-01', 70), point('2027-03-04', 71)];
+
+  expect(withValuesAdded(points, '2027-03-02', [72]).map(({ last }) => last)).toEqual([70, 72, 71]);
+});
+
+it('draws two years of daily points five days at a time', () => {
+  const points = datesFromTo('2025-03-01', '2027-02-28').map((date) => point(date, 70));
+
+  expect(evenPeriods(points, '2025-03-01', '2027-02-28')).toHaveLength(146);
 });

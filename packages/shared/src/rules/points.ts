@@ -1,6 +1,9 @@
 import type { Point } from '../contracts/progress';
 import { addDays, daysBetween } from './calendar';
 
+/** A phone's chart has no room for more, and is slow to draw them. */
+const MOST_PERIODS = 150;
+
 export type Summary = Omit<Point, 'date' | 'days'>;
 
 /** A stretch of a chart's time axis. With no summary, it is a gap. */
@@ -27,8 +30,10 @@ export function combine(summaries: Summary[]): Summary | null {
   };
 }
 
+/** Takes them oldest first, as do the functions below. */
 export function pointCovering(points: Point[], date: string): Point | undefined {
-  return points.find((point) => point.date <= date && daysBetween(point.date, date) < point.days);
+  const latest = points.filter((point) => point.date <= date).at(-1);
+  return latest && daysBetween(latest.date, date) < latest.days ? latest : undefined;
 }
 
 /** The points, with more values on one date. */
@@ -36,10 +41,12 @@ export function withValuesAdded(points: Point[], date: string, values: number[])
   const covering = pointCovering(points, date);
   const summary = combine([...(covering ? [covering] : []), ...values.map(summaryOfValue)]);
   if (!summary) return points;
+  const revised = { date, days: 1, ...covering, ...summary };
   return [
-    ...points.filter((point) => point !== covering),
-    { date, days: 1, ...covering, ...summary },
-  ].sort((first, second) => daysBetween(second.date, first.date));
+    ...points.filter((point) => point.date < revised.date),
+    revised,
+    ...points.filter((point) => point.date > revised.date),
+  ];
 }
 
 /** The points, with these as the only values of a date. A point of several days cannot be split. */
@@ -50,7 +57,9 @@ export function withValuesReplaced(points: Point[], date: string, values: number
 
 /** How many days each period of a chart of these points covers. */
 export function periodDays(points: Point[]): number {
-  return Math.max(1, ...points.map(({ days }) => days));
+  // The server groups a long history, but an import that is still on the phone has a point a day.
+  const dateCount = new Set(points.map(({ date }) => date)).size;
+  return Math.max(1, Math.ceil(dateCount / MOST_PERIODS), ...points.map(({ days }) => days));
 }
 
 /** Periods of one length from `first` to `last`, so that time is drawn to scale and gaps show. */

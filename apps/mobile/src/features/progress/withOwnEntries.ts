@@ -57,11 +57,19 @@ export function withOwnScores(
     const assessment = asked.find((candidate) => candidate.assessmentId === assessmentId);
     const score = assessment ? scoreOf(assessment, answers) : null;
     if (!assessment || score === null) continue;
-    const date = calendarDateOf(new Date(changedAt));
+    const date = providersDateAt(new Date(changedAt), days);
     const points = withValuesAdded(byId.get(assessmentId)?.points ?? [], date, [score]);
     byId.set(assessmentId, { assessmentId, title: assessment.title, points });
   }
   return [...byId.values()];
+}
+
+/** The server charts a score on the provider's date, which a traveller's phone may not share. */
+function providersDateAt(moment: Date, days: Day[]): string {
+  const day = days.find(
+    ({ startsAt, endsAt }) => new Date(startsAt) <= moment && moment < new Date(endsAt)
+  );
+  return day?.date ?? calendarDateOf(moment);
 }
 
 /** A day is worked out afresh if the phone holds all of its entries. Otherwise it is added to. */
