@@ -9,6 +9,8 @@ export type Reception = 'good' | 'none' | 'oneWay' | 'stalled';
 export class Signal {
   /** Such as `POST /sync`, for each request that reached the server. */
   readonly requests: string[] = [];
+  /** One such request, which never gets its reply even while the others do. */
+  lostRequest?: string;
   private reception: Reception = 'good';
   private readonly sockets = new Set<Socket>();
   private readonly relay = createServer((socket) => this.carry(socket));
@@ -36,9 +38,12 @@ export class Signal {
     if (this.reception === 'none' || this.reception === 'stalled') return;
 
     const server = this.track(connect(Number(this.serverUrl.port), this.serverUrl.hostname));
-    phone.on('data', (bytes) =>
-      this.requests.push(...(bytes.toString().match(/^[A-Z]+ \/[^\s?]*/) ?? []))
-    );
+    phone.on('data', (bytes) => {
+      const [request] = bytes.toString().match(/^[A-Z]+ \/[^\s?]*/) ?? [];
+      if (!request) return;
+      this.requests.push(request);
+      if (request === this.lostRequest) phone.destroy();
+    });
     phone.pipe(server);
     if (this.reception === 'good') server.pipe(phone);
     else server.once('data', () => phone.destroy());

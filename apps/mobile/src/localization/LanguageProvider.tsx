@@ -40,7 +40,8 @@ function createTranslator(locale: string): i18n {
   );
   const translator = createInstance();
   void translator.init({
-    lng: language,
+    // The words fall back to the language, and the numbers among them follow the region.
+    lng: locale,
     resources: { [language]: { translation } },
     initAsync: false,
     // Text is drawn by React Native, never as HTML.

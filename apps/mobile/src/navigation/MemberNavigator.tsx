@@ -28,7 +28,7 @@ const Stack = createNativeStackNavigator<MemberRoutes>();
 /** The screens of a patient or a carer, inside one space. */
 export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElement {
   const { t } = useTranslation();
-  useOfflineCopies(space.enrolmentId);
+  useOfflineCopies();
   return (
     <SpaceContext value={space}>
       <Stack.Navigator screenOptions={useStackOptions()}>

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { ApiClient } from '../services/api/client';
 import type { Query } from '../services/api/query';
-import type { DeviceServices } from '../services/deviceServices';
 import type { Vault } from '../services/storage/vault';
+import type { ConnectionStore } from './connection';
 
 const PREFIX = 'cache/';
 // Android cannot read back a value above 2 MB, and encrypting one adds a third to its size.
@@ -12,7 +12,7 @@ const LARGEST_STORED_BYTES = 1_400_000;
 const copySchema = z.object({
   url: z.string(),
   reply: z.union([z.array(z.unknown()), z.looseObject({})]),
-  /** When the request left, by the phone's clock. Anything saved after that may be missing. */
+  /** The connection's `lastHeardAt` as the request left. Anything saved later may be missing. */
   askedAt: z.number(),
 });
 type Copy = z.infer<typeof copySchema>;
@@ -34,7 +34,7 @@ export interface Cache {
 export type CacheStore = StoreApi<Cache>;
 
 export function createCacheStore(
-  { system }: DeviceServices,
+  connection: ConnectionStore,
   api: ApiClient,
   vault: Vault
 ): CacheStore {
@@ -42,7 +42,7 @@ export function createCacheStore(
   const requests = new Map<string, Promise<Copy>>();
 
   async function fetchCopy({ url, read }: Query<unknown>): Promise<Copy> {
-    const askedAt = system.now();
+    const askedAt = connection.getState().lastHeardAt;
     const reply = await api.get<Copy['reply']>(url);
     if (read(reply) === undefined) throw new Error('The reply does not fit its contract');
     return { url, reply, askedAt };
@@ -77,7 +77,7 @@ export function createCacheStore(
         failures: { ...failures, [url]: undefined },
       });
       if (query.keepOffline && fitsOnDisk(outcome.value)) {
-        void vault.write([[PREFIX + url, outcome.value]]);
+        vault.writeIfRoom([[PREFIX + url, outcome.value]]);
       }
     },
 

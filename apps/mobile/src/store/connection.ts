@@ -4,12 +4,15 @@ import { createStore, type StoreApi } from 'zustand';
 import type { DeviceServices } from '../services/deviceServices';
 import type { Vault } from '../services/storage/vault';
 
-const SKEW_NAME = 'clockSkew';
+const CLOCK_NAME = 'serverClock';
+const clockSchema = z.object({ skewMs: z.number(), lastHeardAt: z.number() });
 
 export interface Connection {
   isOffline: boolean;
   /** How far the server's clock is ahead of the phone's. */
   skewMs: number;
+  /** The server's time in its last reply. No change to the phone's clock can move it. */
+  lastHeardAt: number;
   /** `now()` as of the last tick, for screens that follow the time. */
   lastTick: number;
   /** The phone's time, corrected against the server's. */
@@ -26,6 +29,7 @@ export function createConnectionStore({ system }: DeviceServices, vault: Vault):
   return createStore((set, get) => ({
     isOffline: false,
     skewMs: 0,
+    lastHeardAt: 0,
     lastTick: system.now(),
 
     now: () => system.now() + get().skewMs,
@@ -33,16 +37,18 @@ export function createConnectionStore({ system }: DeviceServices, vault: Vault):
     tick: () => set({ lastTick: get().now() }),
 
     async load() {
-      const [skewMs = 0] = await vault.readAll(SKEW_NAME, z.number());
-      set({ skewMs, lastTick: system.now() + skewMs });
+      const [clock] = await vault.readAll(CLOCK_NAME, clockSchema);
+      if (clock) set(clock);
+      get().tick();
     },
 
     setOffline: (isOffline) => set({ isOffline }),
 
     noteAnswer(serverTime) {
-      const skewMs = steadySkew(get().skewMs, Date.parse(serverTime) - system.now());
-      if (skewMs !== get().skewMs) void vault.write([[SKEW_NAME, skewMs]]);
-      set({ isOffline: false, skewMs, lastTick: system.now() + skewMs });
+      const lastHeardAt = Date.parse(serverTime);
+      const skewMs = steadySkew(get().skewMs, lastHeardAt - system.now());
+      vault.writeIfRoom([[CLOCK_NAME, { skewMs, lastHeardAt }]]);
+      set({ isOffline: false, skewMs, lastHeardAt, lastTick: system.now() + skewMs });
     },
   }));
 }

@@ -43,10 +43,10 @@ export function createStores(device: DeviceServices): Stores {
     },
   });
 
-  const cache = createCacheStore(device, api, vault);
+  const cache = createCacheStore(connection, api, vault);
   const dailyReminder = createDailyReminderStore(device, vault);
   const downloads = createDownloadsStore(device, api);
-  const outbox = createOutboxStore(device, vault);
+  const outbox = createOutboxStore(device, connection, vault);
   const sender = new OutboxSender(device, api, outbox);
 
   const session = createSessionStore(device, api, vault, {

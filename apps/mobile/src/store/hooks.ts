@@ -61,7 +61,7 @@ export function useOutbox<Part>(select: (outbox: Outbox) => Part): Part {
 
 /** The entry, for as long as the server has not saved it. */
 export function useUnsentEntry(clientId: string): OutboxEntry | undefined {
-  return useOutbox(({ entries }) =>
-    entries.find((entry) => entry.record.clientId === clientId && isUnsent(entry))
-  );
+  const isWanted = (entry: OutboxEntry): boolean =>
+    entry.record.clientId === clientId && isUnsent(entry);
+  return useOutbox(({ entries, discarded }) => entries.find(isWanted) ?? discarded.find(isWanted));
 }

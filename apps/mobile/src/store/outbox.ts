@@ -2,6 +2,7 @@ import { syncRecordSchema, type SyncResult } from '@mendalong/shared/contracts/s
 import { createStore, type StoreApi } from 'zustand';
 import type { DeviceServices } from '../services/deviceServices';
 import type { Vault } from '../services/storage/vault';
+import type { ConnectionStore } from './connection';
 import { isWaiting, outboxEntrySchema, type Draft, type OutboxEntry } from './outboxEntry';
 
 interface Addition {
@@ -14,6 +15,8 @@ export interface Outbox {
   userId: string | null;
   /** Oldest first. */
   entries: OutboxEntry[];
+  /** Refused entries that the user gave up on, so that no screen still open takes one for sent. */
+  discarded: OutboxEntry[];
   /** The last attempt to send failed. */
   isStalled: boolean;
   load: (userId: string) => Promise<void>;
@@ -21,29 +24,41 @@ export interface Outbox {
   /** Resolves, with the record's client id, once the entry is on disk. */
   add: (addition: Addition) => Promise<string>;
   addAll: (additions: Addition[]) => Promise<void>;
-  noteAnswers: (results: SyncResult[]) => Promise<void>;
-  sendAgain: (entry: OutboxEntry) => Promise<void>;
+  noteAnswers: (results: SyncResult[]) => void;
+  sendAgain: (entry: OutboxEntry) => void;
+  discard: (entry: OutboxEntry) => Promise<void>;
   remove: (entries: OutboxEntry[]) => Promise<void>;
 }
 
 export type OutboxStore = StoreApi<Outbox>;
 
-export function createOutboxStore({ crypto, system }: DeviceServices, vault: Vault): OutboxStore {
+export function createOutboxStore(
+  { crypto, system }: DeviceServices,
+  connection: ConnectionStore,
+  vault: Vault
+): OutboxStore {
   let lastSequence = 0;
 
   return createStore((set, get) => {
     const nameOf = ({ record }: OutboxEntry): string => `outbox/${get().userId}/${record.clientId}`;
 
     /** The disk comes first, so that the screen never shows what a crash would lose. */
-    async function put(changed: OutboxEntry[]): Promise<void> {
+    async function append(added: OutboxEntry[]): Promise<void> {
       const { userId } = get();
       if (userId === null) throw new Error('Nobody is signed in');
-      await vault.write(changed.map((entry) => [nameOf(entry), entry]));
-      if (get().userId !== userId) return;
-      const bySequence = new Map(
-        [...get().entries, ...changed].map((entry) => [entry.sequence, entry])
-      );
-      set({ entries: [...bySequence.values()] });
+      await vault.write(added.map((entry) => [nameOf(entry), entry]));
+      if (get().userId === userId) set({ entries: [...get().entries, ...added] });
+    }
+
+    /** A full disk must not stop the sending. An answer that it loses costs only a replay. */
+    function setAnswers(byClientId: Map<string, OutboxEntry['answer']>): void {
+      const entries = get().entries.map((entry) => {
+        const answer = byClientId.get(entry.record.clientId);
+        return answer === undefined ? entry : { ...entry, answer };
+      });
+      const changed = entries.filter(({ record }) => byClientId.has(record.clientId));
+      vault.writeIfRoom(changed.map((entry) => [nameOf(entry), entry]));
+      set({ entries });
     }
 
     /** Turning the phone's clock back must not date a change before the one that it follows. */
@@ -54,13 +69,19 @@ export function createOutboxStore({ crypto, system }: DeviceServices, vault: Vau
     }
 
     function newEntry({ title, draft }: Addition, changedAt: string): OutboxEntry {
-      const record = syncRecordSchema.parse({ ...draft, clientId: crypto.newId(), changedAt });
+      const record = syncRecordSchema.parse({
+        ...draft,
+        clientId: crypto.newId(),
+        changedAt,
+        lastHeardAt: new Date(connection.getState().lastHeardAt).toISOString(),
+      });
       return { sequence: ++lastSequence, record, title, answer: null };
     }
 
     return {
       userId: null,
       entries: [],
+      discarded: [],
       isStalled: false,
 
       async load(userId) {
@@ -70,40 +91,43 @@ export function createOutboxStore({ crypto, system }: DeviceServices, vault: Vau
         set({ userId, entries });
       },
 
-      unload: () => set({ userId: null, entries: [] }),
+      unload: () => set({ userId: null, entries: [], discarded: [], isStalled: false }),
 
       async add(addition) {
         const entry = newEntry(addition, nextChangeTime());
-        await put([entry]);
+        await append([entry]);
         return entry.record.clientId;
       },
 
       async addAll(additions) {
         const changedAt = nextChangeTime();
-        await put(additions.map((addition) => newEntry(addition, changedAt)));
+        await append(additions.map((addition) => newEntry(addition, changedAt)));
       },
 
       noteAnswers(results) {
-        const byId = new Map(results.map((result) => [result.clientId, result]));
-        const answered = get().entries.flatMap((entry) => {
-          const result = byId.get(entry.record.clientId);
-          return result ? [{ ...entry, answer: answerOf(result, system.now()) }] : [];
-        });
-        return put(answered);
+        const { lastHeardAt } = connection.getState();
+        setAnswers(
+          new Map(results.map((result) => [result.clientId, answerOf(result, lastHeardAt)]))
+        );
       },
 
-      sendAgain: (entry) => put([{ ...entry, answer: null }]),
+      sendAgain: ({ record }) => setAnswers(new Map([[record.clientId, null]])),
 
-      async remove(entries) {
-        await vault.remove(entries.map(nameOf));
+      discard(entry) {
+        set({ discarded: [...get().discarded, entry] });
+        return get().remove([entry]);
+      },
+
+      remove(entries) {
         const removedIds = new Set(entries.map(({ record }) => record.clientId));
         set({ entries: get().entries.filter(({ record }) => !removedIds.has(record.clientId)) });
+        return vault.remove(entries.map(nameOf));
       },
     };
   });
 }
 
-function answerOf(result: SyncResult, now: number): OutboxEntry['answer'] {
-  if (result.status === 'saved') return { status: 'saved', at: now };
+function answerOf(result: SyncResult, at: number): OutboxEntry['answer'] {
+  if (result.status === 'saved') return { status: 'saved', at };
   return { status: 'refused', reason: result.reason };
 }

@@ -11,7 +11,7 @@ export const outboxEntrySchema = z.object({
   record: syncRecordSchema,
   /** What the user would call the entry, such as the task's title. */
   title: z.string(),
-  /** Null until the server has answered for the record. `at` is by the phone's clock. */
+  /** Null until the server has answered for the record. `at` is by the server's clock. */
   answer: z
     .discriminatedUnion('status', [
       z.object({ status: z.literal('saved'), at: z.number() }),
@@ -36,9 +36,17 @@ export function isRefused({ answer }: OutboxEntry): boolean {
 
 /** Whether the entry has to be laid over a copy of the server's data that was asked for at that time. */
 export function isMissingFromCopy({ answer }: OutboxEntry, askedAt: number): boolean {
-  return answer === null || (answer.status === 'saved' && answer.at >= askedAt);
+  return answer === null || (answer.status === 'saved' && answer.at > askedAt);
 }
 
+/** Something that the user entered, and that the care team lacks. */
 export function isUnsent(entry: OutboxEntry): boolean {
-  return isWaiting(entry) || isRefused(entry);
+  return (isWaiting(entry) || isRefused(entry)) && !isReadMark(entry);
+}
+
+/** The app makes these by itself, so the user is not troubled with what becomes of them. */
+function isReadMark({ record }: OutboxEntry): boolean {
+  return (
+    record.kind === 'update_read' || (record.kind === 'contentMark' && record.mark === 'opened')
+  );
 }

@@ -1,17 +1,22 @@
 import { SYNC_BATCH_SIZE } from '@mendalong/shared/contracts/sync';
+import { refusalCode } from '../services/api/apiError';
 import type { ApiClient } from '../services/api/client';
 import { retryWaitMs } from '../services/api/retryWait';
 import { sendRecords } from '../services/api/sync';
 import type { DeviceServices } from '../services/deviceServices';
 import type { OutboxStore } from './outbox';
-import { isWaiting } from './outboxEntry';
+import { isWaiting, type OutboxEntry } from './outboxEntry';
 
 const LONGEST_RETRY_MS = 120_000;
+const FAILURES_AN_ENTRY_CAN_CAUSE = ['request_too_large', 'server_fault'];
 
 /** Sends waiting entries, oldest first, one batch at a time. */
 export class OutboxSender {
   private isStarted = false;
   private failuresInARow = 0;
+  private batchSize = SYNC_BATCH_SIZE;
+  /** By client id: how often the server has failed on an entry that was sent alone. */
+  private readonly loneFailures = new Map<string, number>();
   private sending: Promise<void> | null = null;
   private retry?: ReturnType<typeof setTimeout>;
 
@@ -45,8 +50,8 @@ export class OutboxSender {
   private async sendAll(): Promise<void> {
     clearTimeout(this.retry);
     try {
-      while (this.hasWork()) await this.sendBatch();
-      this.failuresInARow = 0;
+      while (this.hasWork()) await this.send(this.nextBatch());
+      this.batchSize = SYNC_BATCH_SIZE;
       this.outbox.setState({ isStalled: false });
     } catch {
       this.outbox.setState({ isStalled: true });
@@ -56,16 +61,44 @@ export class OutboxSender {
     }
   }
 
-  private async sendBatch(): Promise<void> {
+  /** An entry that the server fails on goes to the back, so that it holds no other up. */
+  private nextBatch(): OutboxEntry[] {
+    return this.outbox
+      .getState()
+      .entries.filter(isWaiting)
+      .sort(
+        (first, second) =>
+          this.failuresOf(first) - this.failuresOf(second) || first.sequence - second.sequence
+      )
+      .slice(0, this.batchSize);
+  }
+
+  private async send(batch: OutboxEntry[]): Promise<void> {
+    try {
+      const { results } = await sendRecords(this.api, {
+        sentAt: new Date(this.device.system.now()).toISOString(),
+        records: batch.map((entry) => entry.record),
+      });
+      this.outbox.getState().noteAnswers(results);
+      this.failuresInARow = 0;
+      this.batchSize = Math.min(2 * this.batchSize, SYNC_BATCH_SIZE);
+    } catch (error) {
+      this.noteFailure(batch, error);
+      throw error;
+    }
+  }
+
+  private noteFailure(batch: OutboxEntry[], error: unknown): void {
     // A weak signal may carry a small batch within the timeout, where a full one never arrives.
-    const size = Math.max(1, Math.floor(SYNC_BATCH_SIZE / 2 ** this.failuresInARow));
-    const batch = this.outbox.getState().entries.filter(isWaiting).slice(0, size);
-    const { results } = await sendRecords(this.api, {
-      sentAt: new Date(this.device.system.now()).toISOString(),
-      records: batch.map((entry) => entry.record),
-    });
-    await this.outbox.getState().noteAnswers(results);
-    this.failuresInARow = Math.floor(this.failuresInARow / 2);
+    this.batchSize = Math.ceil(batch.length / 2);
+    const loneEntry = batch.length === 1 && batch[0];
+    if (loneEntry && FAILURES_AN_ENTRY_CAN_CAUSE.includes(refusalCode(error) ?? '')) {
+      this.loneFailures.set(loneEntry.record.clientId, this.failuresOf(loneEntry) + 1);
+    }
+  }
+
+  private failuresOf({ record }: OutboxEntry): number {
+    return this.loneFailures.get(record.clientId) ?? 0;
   }
 
   private retryLater(): void {

@@ -151,12 +151,12 @@ export function createSessionStore(
           set({ lostSpaces: [...get().lostSpaces, { patientName, unsentCount }] });
       }
       // Saved last, so that a wipe which was cut short is done again at the next start.
-      await vault.write([[PROFILE_NAME, get().profile]]);
+      vault.writeIfRoom([[PROFILE_NAME, get().profile]]);
     },
 
     chooseSpace(enrolmentId) {
       set({ chosenSpaceId: enrolmentId });
-      void vault.write([[CHOSEN_SPACE_NAME, enrolmentId]]);
+      vault.writeIfRoom([[CHOSEN_SPACE_NAME, enrolmentId]]);
     },
 
     dismissLostSpace: () => set({ lostSpaces: get().lostSpaces.slice(1) }),

@@ -1,20 +1,20 @@
 import { useCallback } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { devicesQuery } from '../services/api/devices';
 import { libraryQuery } from '../services/api/library';
 import { progressQuery } from '../services/api/progress';
 import type { Query } from '../services/api/query';
 import { planQuery, todayQuery } from '../services/api/today';
 import { memberUpdatesQuery } from '../services/api/updates';
-import { useStores } from './hooks';
-import { isMissingFromCopy, isRefused } from './outboxEntry';
+import type { Stores } from './createStores';
+import { useSession, useStores } from './hooks';
+import { isMissingFromCopy, isUnsent } from './outboxEntry';
 import { pageAt } from './usePagedData';
 import { useRefreshInView } from './useServerData';
 
-/** What a patient or carer needs on the phone before the signal goes. */
-function offlineQueries(enrolmentId: string): Query<unknown>[] {
+/** What a patient or carer needs on the phone before the signal goes, besides the days. */
+function otherQueries(enrolmentId: string): Query<unknown>[] {
   return [
-    todayQuery(enrolmentId),
-    planQuery(enrolmentId),
     progressQuery(enrolmentId),
     libraryQuery(enrolmentId),
     devicesQuery(enrolmentId),
@@ -22,23 +22,46 @@ function offlineQueries(enrolmentId: string): Query<unknown>[] {
   ];
 }
 
-/** Keeps those copies fresh, and lets a saved entry leave the outbox once all of them include it. */
-export function useOfflineCopies(enrolmentId: string): void {
-  const { cache, outbox } = useStores();
+/** In every space, because a carer of two may switch between them where there is no signal. */
+export function useOfflineCopies(): void {
+  const stores = useStores();
+  const enrolmentIds = useSession(
+    useShallow(({ profile }) => profile?.spaces.map((space) => space.enrolmentId) ?? [])
+  );
+  useRefreshInView(
+    useCallback(
+      () => Promise.all(enrolmentIds.map((enrolmentId) => downloadCopies(stores, enrolmentId))),
+      [stores, enrolmentIds]
+    )
+  );
+}
 
-  const download = useCallback(async () => {
-    const queries = offlineQueries(enrolmentId);
-    await Promise.all(queries.map(cache.getState().refresh));
+/** Also lets a saved entry leave the outbox, once all of the copies include it. */
+export async function downloadCopies(
+  { cache, outbox }: Stores,
+  enrolmentId: string
+): Promise<void> {
+  const { refresh } = cache.getState();
+  const today = todayQuery(enrolmentId);
+  const plan = planQuery(enrolmentId);
+  const others = otherQueries(enrolmentId);
 
-    const oldestCopy = Math.min(
-      ...queries.map(({ url }) => cache.getState().copies[url]?.askedAt ?? 0)
-    );
-    const finished = outbox
-      .getState()
-      .entries.filter(({ record }) => record.enrolmentId === enrolmentId)
-      .filter((entry) => !isRefused(entry) && !isMissingFromCopy(entry, oldestCopy));
-    if (finished.length > 0) await outbox.getState().remove(finished);
-  }, [cache, outbox, enrolmentId]);
+  // The plan starts tomorrow. Beside yesterday's Today, a new one would leave today out.
+  async function refreshDays(): Promise<void> {
+    const before = cache.getState().copies[today.url];
+    await refresh(today);
+    const after = cache.getState().copies[today.url];
+    if (after && after !== before) await refresh(plan);
+  }
+  await Promise.all([refreshDays(), ...others.map(refresh)]);
 
-  useRefreshInView(download);
+  const { copies } = cache.getState();
+  const oldestCopy = Math.min(
+    ...[today, plan, ...others].map(({ url }) => copies[url]?.askedAt ?? 0)
+  );
+  const finished = outbox
+    .getState()
+    .entries.filter(({ record }) => record.enrolmentId === enrolmentId)
+    .filter((entry) => !isUnsent(entry) && !isMissingFromCopy(entry, oldestCopy));
+  if (finished.length > 0) await outbox.getState().remove(finished);
 }

@@ -5,9 +5,13 @@ import type { Logger } from '../services/logger';
 
 export function addReplyHeaders(fastify: FastifyInstance, clock: Clock): void {
   fastify.addHook('onRequest', (_request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
     // A phone's HTTP cache is not encrypted.
     reply.header('cache-control', 'no-store');
+    done();
+  });
+  // Stamped last, so that it is later than everything that the request saved or read.
+  fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
     done();
   });
 }

@@ -8,4 +8,7 @@ export const changeSchema = z.object({
   enrolmentId: idSchema,
   /** By the phone's own clock. The server corrects it. */
   changedAt: instantSchema,
+  /** The server's time in the last reply that the phone had received before the change. */
+  lastHeardAt: instantSchema.optional(),
 });
+export type Change = z.infer<typeof changeSchema>;

@@ -1,5 +1,6 @@
 import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
 import { daysBetween } from '@mendalong/shared/rules/calendar';
+import { correctedTime } from '@mendalong/shared/rules/clockSkew';
 import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
 import { useMemo } from 'react';
 import { useConnection, useProfile, useSpace } from '../../store/hooks';
@@ -22,7 +23,7 @@ export function useOwnChanges(askedAt: number): OwnChange[] {
     () =>
       records.map((record) => ({
         ...record,
-        changedAt: new Date(Date.parse(record.changedAt) + skewMs).toISOString(),
+        changedAt: correctedTime(record, skewMs),
         carerName,
         deviceName: null,
       })),

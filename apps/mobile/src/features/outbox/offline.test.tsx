@@ -1,18 +1,21 @@
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
-import { gone, press, tick, type } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
+import { choose, gone, press, tick, type } from '../../../dev/testing/actions';
+import { newPhone, openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
+import { downloadCopies } from '../../store/useOfflineCopies';
 
 const server = serverForTests();
+
+const storedPlans = (phone) =>
+  Object.keys(phone.device.storage.items).filter((name) => name.includes('/plan'));
 
 /** A patient on Monday 1 March, whose phone has the week's plan and then loses its signal. */
 async function goOffline({ stageDay = 1, reception = 'none' } = {}) {
   const clinic = await openClinic(server);
   const patient = await clinic.patient({ stageDay });
   const phone = await openApp(server, patient);
-  const stored = () => Object.keys(phone.device.storage.items).join();
-  await waitFor(() => expect(stored()).toMatch(/\/plan.*\/today|\/today.*\/plan/));
+  await waitFor(() => expect(storedPlans(phone)).toHaveLength(1));
   await phone.setReception(reception);
   return { clinic, patient, phone };
 }
@@ -56,6 +59,32 @@ describe('Today with no signal', () => {
     expect(screen.getByText('0 of 2 done')).toBeOnTheScreen();
   });
 
+  it('keeps the new day when a weak signal brings everything but Today', async () => {
+    const { patient, phone } = await goOffline({ stageDay: 4 });
+    phone.kill();
+    await server.setClock('2027-03-02T07:00:00-05:00');
+    phone.setClock('2027-03-02T07:00:00-05:00');
+    await phone.setReception('good');
+    phone.signal.lostRequest = 'GET /today';
+    await downloadCopies(await phone.openStores(), patient.enrolmentId);
+
+    phone.launch();
+
+    expect(await screen.findByText('Day 5')).toBeOnTheScreen();
+  });
+
+  it('is ready in a space that the user has not opened', async () => {
+    const clinic = await openClinic(server);
+    const [mother, father] = [await clinic.patient(), await clinic.patient()];
+    const carer = await clinic.carer(mother);
+    const { code, dateOfBirth } = await clinic.carerInvite(father, { email: carer.email });
+    await carer.post('/invites/accept', { code, dateOfBirth });
+
+    const phone = await openApp(server, carer);
+
+    await waitFor(() => expect(storedPlans(phone)).toHaveLength(2));
+  });
+
   it('says that the plan is not downloaded once the week has run out', async () => {
     const { phone } = await goOffline({ stageDay: 30 });
 
@@ -68,13 +97,31 @@ describe('Today with no signal', () => {
 });
 
 describe('the outbox', () => {
-  it('sends what is waiting when the signal returns', async () => {
-    const { patient, phone } = await goOffline();
-    await tickAndWait();
+  it('credits a week of ticks to their own days when the signal returns', async () => {
+    const { phone } = await goOffline();
+    for (let day = 1; day <= 7; day += 1) {
+      phone.setClock(`2027-03-0${day}T18:00:00-05:00`);
+      phone.returnToApp();
+      await screen.findByText(`Day ${day}`);
+      await tick('Ankle pumps');
+      await screen.findByText('1 of 2 done');
+    }
+    await server.travelTo('2027-03-07T18:00:00-05:00');
 
     await phone.setReception('good');
 
-    await expectDoneOnServer(patient);
+    const doneDates = `select distinct due_date from task_instances where state = 'done'`;
+    await waitFor(async () => expect(await server.sql(doneDates)).toHaveLength(7));
+  });
+
+  it('does not count the opening of an article as an entry', async () => {
+    await goOffline();
+    await press(/^Your first days/);
+
+    await press('I understand');
+    await gone('I understand');
+
+    expect(screen.getByText('Offline · 1 entry waiting')).toBeOnTheScreen();
   });
 
   it('survives the app being killed', async () => {
@@ -136,6 +183,25 @@ describe('the outbox', () => {
 
     expect(await screen.findByText(/a day that has not begun/)).toBeOnTheScreen();
   });
+
+  it('does not call a refused answer sent once it is discarded', async () => {
+    const { clinic, patient, phone } = await goOffline();
+    await clinic.nurse.discharge(patient);
+    await server.advance({ minutes: 60 });
+    phone.setClock(await patient.serverTime());
+    await press(/^Pain check/);
+    await choose('9');
+    await press('Submit');
+    await phone.setReception('good');
+    await press('1 entry was not accepted');
+
+    await press('Discard');
+    await press('Yes, discard it');
+    await screen.findByText('Nothing is waiting');
+
+    const onTheScreenBehind = { includeHiddenElements: true };
+    expect(screen.getByText(/nothing more can be added/, onTheScreenBehind)).toBeOnTheScreen();
+  });
 });
 
 describe('stored data', () => {
@@ -147,6 +213,19 @@ describe('stored data', () => {
     const decoded = stored.map((value) => Buffer.from(value, 'base64').toString());
 
     expect([...stored, ...decoded].join()).not.toMatch(/Ankle|Margaret/);
+  });
+
+  it.each([
+    ['includes', 699_000, true],
+    ['leaves out, as too large for Android,', 700_000, false],
+  ])('%s a reply of %i two-byte letters', async (_verdict, letters, isKept) => {
+    const { api, cache } = await (await newPhone(server)).openStores();
+    jest.spyOn(api, 'get').mockResolvedValue({ body: 'ñ'.repeat(letters) });
+    await cache.getState().refresh({ url: '/long', keepOffline: true, read: (reply) => reply });
+
+    await cache.getState().load();
+
+    expect('/long' in cache.getState().copies).toBe(isKept);
   });
 
   it('cannot be opened without the key', async () => {

@@ -3,6 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { choose, press, tick, type } from '../../../dev/testing/actions';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
+import { TaskCardView } from '../tasks/components/TaskCard';
+import { DoneCountView, TaskListView } from './components/TaskList';
 
 const server = serverForTests();
 
@@ -66,6 +68,31 @@ it('answers a tick with a light tap', async () => {
   await tick('Ankle pumps');
 
   await waitFor(() => expect(phone.device.haptics.taps).toBe(1));
+});
+
+it('re-renders a ticked task’s card and the day’s count, and not the list', async () => {
+  const { phone } = await openToday();
+  await waitFor(() => expect(Object.keys(phone.device.storage.items).join()).toContain('/today'));
+  await phone.setReception('stalled');
+  phone.relaunch();
+  await screen.findByText('0 of 2 done');
+  // A view gets a new props object each time that the component around it renders.
+  const propsOfViews = () => ({
+    list: screen.UNSAFE_getByType(TaskListView).props,
+    count: screen.UNSAFE_getByType(DoneCountView).props,
+    tickedCard: screen.UNSAFE_getAllByType(TaskCardView)[0].props,
+    otherCard: screen.UNSAFE_getAllByType(TaskCardView)[1].props,
+  });
+  const before = propsOfViews();
+
+  await tick('Ankle pumps');
+  await screen.findByText('1 of 2 done');
+
+  const after = propsOfViews();
+  expect(Object.keys(after).filter((view) => after[view] !== before[view])).toEqual([
+    'count',
+    'tickedCard',
+  ]);
 });
 
 it('undoes a mistaken tick', async () => {

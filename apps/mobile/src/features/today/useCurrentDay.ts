@@ -1,4 +1,4 @@
-import type { Day, Today } from '@mendalong/shared/contracts/today';
+import type { Day, Plan, Today } from '@mendalong/shared/contracts/today';
 import { useEffect } from 'react';
 import { planQuery, todayQuery } from '../../services/api/today';
 import { useConnection, useSpace, useStores } from '../../store/hooks';
@@ -21,10 +21,7 @@ export function useCurrentDay(): CurrentDay {
   const today = useServerData(todayQuery(enrolmentId));
   const plan = useKeptData(planQuery(enrolmentId));
 
-  const days = today.data ? [today.data, ...(plan.data?.days ?? [])] : [];
-  const day = useConnection(({ lastTick }) =>
-    days.find(({ endsAt }) => lastTick < Date.parse(endsAt))
-  );
+  const day = useConnection(({ lastTick }) => today.data && dayAt(lastTick, today.data, plan.data));
 
   const hasDayTurned = day !== today.data;
   useEffect(() => {
@@ -45,4 +42,11 @@ export function useCurrentDay(): CurrentDay {
     failure: today.failure,
     refresh,
   };
+}
+
+function dayAt(now: number, today: Today, plan: Plan | undefined): Day | undefined {
+  if (now < Date.parse(today.endsAt)) return today;
+  return plan?.days.find(
+    ({ startsAt, endsAt }) => Date.parse(startsAt) <= now && now < Date.parse(endsAt)
+  );
 }

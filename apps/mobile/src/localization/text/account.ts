@@ -28,7 +28,7 @@ export const account = translated({
     requestDeletion: 'Request data deletion',
     signOut: 'Sign out',
     unsentTitle_one: '1 entry has not reached your care team',
-    unsentTitle_other: '{{count}} entries have not reached your care team',
+    unsentTitle_other: '{{count, number}} entries have not reached your care team',
     unsentBody: 'Signing out deletes what is unsent from this phone. Stay signed in to keep it.',
     signOutAnyway: 'Delete and sign out',
     staySignedIn: 'Stay signed in',
@@ -67,7 +67,7 @@ export const account = translated({
     requestDeletion: 'Pedir la eliminación de mis datos',
     signOut: 'Cerrar sesión',
     unsentTitle_one: '1 registro no ha llegado a su equipo',
-    unsentTitle_other: '{{count}} registros no han llegado a su equipo',
+    unsentTitle_other: '{{count, number}} registros no han llegado a su equipo',
     unsentBody:
       'Al cerrar sesión se borra de este teléfono lo no enviado. Mantenga la sesión para conservarlo.',
     signOutAnyway: 'Borrar y cerrar sesión',

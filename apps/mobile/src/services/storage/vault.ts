@@ -40,6 +40,11 @@ export class Vault {
     });
   }
 
+  /** For what the server can give again, so that the app carries on when the disk is full. */
+  writeIfRoom(items: [name: string, value: unknown][]): void {
+    this.write(items).catch(() => undefined);
+  }
+
   /** A value that cannot be opened, or has another shape, is passed over and left on disk. */
   readAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
     return this.inTurn(async (cipher) => {

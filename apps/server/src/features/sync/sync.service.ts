@@ -33,15 +33,14 @@ export class SyncService {
   ) {}
 
   async receive(user: SignedInUser, request: SyncRequest, language: Language): Promise<SyncReply> {
-    const arrival = this.clock.now();
+    const arrivalMs = this.clock.now().getTime();
     const skewMs = await this.sessions.measureClockSkew(user, request.sentAt);
 
     const refusals = new Map<string, ErrorReply>();
     const records: SyncRecord[] = [];
     for (const sent of request.records) {
       const { data, error } = syncRecordSchema.safeParse(sent);
-      if (data)
-        records.push({ ...data, changedAt: correctedTime(data.changedAt, skewMs, arrival) });
+      if (data) records.push({ ...data, changedAt: correctedTime(data, skewMs, arrivalMs) });
       else
         refusals.set(
           sent.clientId.toLowerCase(),

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui/Banner';
 import { useConnection, useIsInSpace, useOutbox } from '../../../store/hooks';
-import { isRefused, isWaiting } from '../../../store/outboxEntry';
+import { isRefused, isUnsent, isWaiting } from '../../../store/outboxEntry';
 
 export function ConnectionBanner(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useConnection((connection) => connection.isOffline);
   const isStalled = useOutbox((outbox) => outbox.isStalled);
-  const waiting = useOutbox(({ entries }) => entries.filter(isWaiting).length);
-  const refused = useOutbox(({ entries }) => entries.filter(isRefused).length);
+  const waiting = useOutbox(({ entries }) => entries.filter(isUnsent).filter(isWaiting).length);
+  const refused = useOutbox(({ entries }) => entries.filter(isUnsent).filter(isRefused).length);
   const showEntries = useIsInSpace() ? (): void => navigation.navigate('UnsentEntries') : undefined;
 
   return (

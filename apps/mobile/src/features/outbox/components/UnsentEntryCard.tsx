@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { Wrap } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
@@ -15,8 +16,8 @@ export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
   const { t } = useTranslation();
   const format = useFormat();
   const { outbox } = useStores();
-  const sendAgain = useAction(() => outbox.getState().sendAgain(entry));
-  const discard = useAction(() => outbox.getState().remove([entry]));
+  const [isDiscarding, setDiscarding] = useState(false);
+  const discard = useAction(() => outbox.getState().discard(entry));
 
   return (
     <Card>
@@ -25,13 +26,18 @@ export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
         <>
           <Notice tone="error" message={entry.answer.reason} />
           <Wrap>
-            <ActionButton small variant="tinted" label={t('outbox.sendAgain')} action={sendAgain} />
-            <ActionButton
+            <Button
+              small
+              variant="tinted"
+              label={t('outbox.sendAgain')}
+              onPress={() => outbox.getState().sendAgain(entry)}
+            />
+            <Button
               small
               variant="plain"
               tone="error"
               label={t('outbox.discard')}
-              action={discard}
+              onPress={() => setDiscarding(true)}
             />
           </Wrap>
         </>
@@ -39,6 +45,15 @@ export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
         <Text variant="small" ink="secondary">
           {t('outbox.isWaiting')}
         </Text>
+      )}
+      {isDiscarding && (
+        <ConfirmSheet
+          title={t('outbox.discardTitle')}
+          body={t('outbox.discardBody')}
+          confirmLabel={t('outbox.confirmDiscard')}
+          action={discard}
+          onClose={() => setDiscarding(false)}
+        />
       )}
     </Card>
   );

@@ -4,19 +4,18 @@ import { useShallow } from 'zustand/react/shallow';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { useOutbox, useStores } from '../../../store/hooks';
-import { isRefused, isWaiting } from '../../../store/outboxEntry';
+import { isRefused, isUnsent, isWaiting } from '../../../store/outboxEntry';
 import { UnsentEntryCard } from '../components/UnsentEntryCard';
 
 export function UnsentEntriesScreen(): ReactElement {
   const { t } = useTranslation();
   const { sender } = useStores();
-  const unsent = useOutbox(
-    useShallow(({ entries }) => [...entries.filter(isRefused), ...entries.filter(isWaiting)])
-  );
+  const unsent = useOutbox(useShallow(({ entries }) => entries.filter(isUnsent)));
+  const refusedFirst = [...unsent.filter(isRefused), ...unsent.filter(isWaiting)];
 
   return (
     <ListScreen
-      source={{ data: unsent, failure: undefined, refresh: () => sender.sendNow() }}
+      source={{ data: refusedFirst, failure: undefined, refresh: () => sender.sendNow() }}
       keyOf={(entry) => entry.record.clientId}
       renderItem={(entry) => <UnsentEntryCard entry={entry} />}
       empty={

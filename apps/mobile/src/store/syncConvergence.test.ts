@@ -1,0 +1,166 @@
+import { signIn } from '@mendalong/server/dev/people/client';
+import { Member } from '@mendalong/server/dev/people/member';
+import { historyOf, measurementRecords } from '@mendalong/server/dev/people/readings';
+import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
+import fc from 'fast-check';
+import { newPhone, putPhonesAway } from '../../dev/testing/phone';
+import { serverForTests } from '../../dev/testing/serverForTests';
+import { attemptSending } from '../../dev/testing/stores';
+import { progressQuery } from '../services/api/progress';
+import { todayQuery } from '../services/api/today';
+import { downloadCopies } from './useOfflineCopies';
+
+const server = serverForTests();
+
+const SEEDED = { seed: 20270301, numRuns: 15, endOnFailure: true };
+const START_MS = Date.parse('2027-03-01T16:00:00Z');
+
+const eitherOfTwo = fc.constantFrom(0, 1);
+const clockError = fc.constantFrom(
+  0,
+  15_000,
+  -15_000,
+  HOUR_MS,
+  -HOUR_MS,
+  400 * DAY_MS,
+  -400 * DAY_MS
+);
+
+/** Each step changes one of two records on one of two phones, which then may or may not get through. */
+function stories(change) {
+  const step = fc.record({
+    phone: eitherOfTwo,
+    record: eitherOfTwo,
+    change,
+    signal: fc.constantFrom('none', 'good', 'garbled'),
+    picks: fc.array(fc.nat(), { minLength: 1, maxLength: 4 }),
+  });
+  return fc.record({
+    clockErrors: fc.tuple(clockError, clockError),
+    steps: fc.array(step, { minLength: 4, maxLength: 10 }),
+  });
+}
+
+/** The patient, signed in twice. */
+async function twoSignIns() {
+  const patient = await (await openClinic(server)).patient();
+  const again = await signIn(server.url, patient.email, PASSWORD);
+  return [patient, new Member(server.url, again, patient.enrolmentId)];
+}
+
+async function pickUpPhone(member, clockErrorMs) {
+  const phone = await newPhone(server, member);
+  return { member, clockErrorMs, phone, stores: await phone.openStores(), everMade: [] };
+}
+
+async function setClocks(phones, minute) {
+  const nowMs = START_MS + minute * MINUTE_MS;
+  await server.setClock(new Date(nowMs).toISOString());
+  for (const { phone, clockErrorMs } of phones)
+    phone.setClock(new Date(nowMs + clockErrorMs).toISOString());
+}
+
+async function enter({ member, stores, everMade }, fields) {
+  const draft = { ...fields, enrolmentId: member.enrolmentId };
+  await stores.outbox.getState().add({ title: 'Entry', draft });
+  everMade.push(stores.outbox.getState().entries.at(-1).record);
+}
+
+async function catchUp({ member, stores }) {
+  await attemptSending(stores);
+  await downloadCopies(stores, member.enrolmentId);
+}
+
+/** Some of the phone's changes, old or new, arrive in any order and number. It gets no reply. */
+function deliverGarbled({ member, phone, everMade }, picks) {
+  return member.post('/sync', {
+    sentAt: new Date(phone.device.system.now()).toISOString(),
+    records: picks.map((pick) => everMade[pick % everMade.length]),
+  });
+}
+
+/** Takes a step a minute, and then gives both phones a good signal. Resolves to their stores. */
+async function play({ clockErrors, steps }, members, records) {
+  putPhonesAway();
+  await setClocks([], 0);
+  const phones = await Promise.all(
+    members.map((member, index) => pickUpPhone(member, clockErrors[index]))
+  );
+  for (const [index, { phone, record, change, signal, picks }] of steps.entries()) {
+    await setClocks(phones, index + 1);
+    await enter(phones[phone], { ...records[record], ...change });
+    if (signal === 'good') await catchUp(phones[phone]);
+    if (signal === 'garbled') await deliverGarbled(phones[phone], picks);
+  }
+  await Promise.all(phones.map(({ stores }) => attemptSending(stores)));
+  await Promise.all(phones.map(catchUp));
+  return phones.map(({ stores }) => stores);
+}
+
+function lastChangeTo(record, { steps }) {
+  return steps.findLast((step) => step.record === record)?.change;
+}
+
+/** With an empty outbox, a phone shows exactly its copy. */
+function stateOf({ cache, outbox }, { url }) {
+  return { outbox: outbox.getState().entries, copy: cache.getState().copies[url].reply };
+}
+
+it('Sync convergence: both phones and the server end with each task’s last change', async () => {
+  const members = await twoSignIns();
+  const [patient] = members;
+  const records = (await patient.today()).tasks.map((task) => ({ ...task, kind: 'task' }));
+  const untouched = { state: 'due', note: '' };
+  const change = fc.oneof(
+    fc.constant(untouched),
+    fc.record({ state: fc.constantFrom('done', 'skipped'), note: fc.nat().map(String) })
+  );
+
+  const converges = fc.asyncProperty(stories(change), async (story) => {
+    await server.sql(
+      `update task_instances set state = 'due', note = '', completed_by = null, changed_at = null`
+    );
+
+    const phones = await play(story, members, records);
+
+    const tasks = [0, 1].map((record) => lastChangeTo(record, story) ?? untouched);
+    expect(await patient.today()).toMatchObject({ tasks });
+    for (const phone of phones) {
+      expect(stateOf(phone, todayQuery(patient.enrolmentId))).toMatchObject({
+        outbox: [],
+        copy: { tasks },
+      });
+    }
+  });
+  await fc.assert(converges, SEEDED);
+});
+
+it('Sync convergence: both phones and the server end with each measurement’s last change', async () => {
+  const members = await twoSignIns();
+  const [patient] = members;
+  const records = await measurementRecords(patient, [
+    { type: 'weight', value: 70, start: '2027-03-01T13:00:00Z' },
+    { type: 'heart_rate', value: 70, start: '2027-03-01T12:00:00Z' },
+  ]);
+  const change = fc.record({ value: fc.integer({ min: 40, max: 200 }), isDeleted: fc.boolean() });
+
+  const converges = fc.asyncProperty(stories(change), async (story) => {
+    await server.sql('delete from measurements');
+
+    const phones = await play(story, members, records);
+
+    const recent = records.flatMap(({ id }, record) => {
+      const last = lastChangeTo(record, story);
+      return last && !last.isDeleted ? { id, value: last.value } : [];
+    });
+    expect(await historyOf(patient, patient)).toMatchObject(recent);
+    for (const phone of phones) {
+      expect(stateOf(phone, progressQuery(patient.enrolmentId))).toMatchObject({
+        outbox: [],
+        copy: { recent },
+      });
+    }
+  });
+  await fc.assert(converges, SEEDED);
+});
