@@ -16,6 +16,8 @@ interface Amounts {
   /** 128/82 mmHg */
   ofMeasurement: (measurement: Pick<Measurement, 'type' | 'value' | 'value2'>) => string;
   ofReport: (report: Omit<OutOfRangeReport, 'id' | 'measuredAt'>) => string;
+  /** Weight: 71.4 kg */
+  named: (reading: Measurement | OutOfRangeReport) => string;
 }
 
 /** Stored values in the reader's own units and language. */
@@ -52,5 +54,11 @@ export function useAmounts(): Amounts {
       ? t(`readings.meterSays.${meterSays ?? 'high'}`)
       : ofMeasurement({ type, value, value2 });
 
-  return { unit, number, withUnit, ofMeasurement, ofReport };
+  const named: Amounts['named'] = (reading) =>
+    t('entry.named', {
+      type: t(`readings.type.${reading.type}`),
+      amount: 'meterSays' in reading ? ofReport(reading) : ofMeasurement(reading),
+    });
+
+  return { unit, number, withUnit, ofMeasurement, ofReport, named };
 }

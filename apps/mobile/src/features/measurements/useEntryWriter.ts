@@ -1,8 +1,4 @@
-import type {
-  Measurement,
-  MeasurementType,
-  OutOfRangeReport,
-} from '@mendalong/shared/contracts/measurements';
+import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ui/Toast';
 import { useOutbox, useSpace, useStores } from '../../store/hooks';
@@ -30,11 +26,8 @@ export function useEntryWriter(): EntryWriter {
     return add({ title, draft: { ...measurement, kind: 'measurement', enrolmentId, isDeleted } });
   }
 
-  const named = (type: MeasurementType, amount: string): string =>
-    t('entry.named', { type: t(`readings.type.${type}`), amount });
-
   const saveQuietly = (measurement: Measurement): Promise<string> =>
-    write(named(measurement.type, amounts.ofMeasurement(measurement)), measurement, false);
+    write(amounts.named(measurement), measurement, false);
 
   return {
     saveQuietly,
@@ -47,7 +40,7 @@ export function useEntryWriter(): EntryWriter {
     },
 
     report(report) {
-      const title = t('entry.report', { reading: named(report.type, amounts.ofReport(report)) });
+      const title = t('entry.report', { reading: amounts.named(report) });
       return add({ title, draft: { ...report, kind: 'out_of_range', enrolmentId } });
     },
 

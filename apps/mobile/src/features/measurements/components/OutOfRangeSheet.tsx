@@ -26,10 +26,7 @@ export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElemen
   const { provider } = useProfile();
   const writer = useEntryWriter();
   const [clientId, setClientId] = useState<string>();
-  const reading = t('entry.named', {
-    type: t(`readings.type.${report.type}`),
-    amount: useAmounts().ofReport(report),
-  });
+  const reading = useAmounts().named(report);
 
   const tell = useAction(async () => {
     setClientId(await writer.report(report));

@@ -1,7 +1,6 @@
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useAmounts } from '../useAmounts';
 import { ReadingAdvice } from './ReadingAdvice';
@@ -18,11 +17,9 @@ interface Props extends AdvisedEntry {
 
 /** A sheet, because advice under a long form could be out of sight. */
 export function ReadingAdviceSheet({ measurement, onClose, ...advice }: Props): ReactElement {
-  const { t } = useTranslation();
-  const amount = useAmounts().ofMeasurement(measurement);
-  const type = t(`readings.type.${measurement.type}`);
+  const { named } = useAmounts();
   return (
-    <Sheet title={t('entry.named', { type, amount })} onClose={onClose}>
+    <Sheet title={named(measurement)} onClose={onClose}>
       <ReadingAdvice {...advice} onDone={onClose} />
     </Sheet>
   );
