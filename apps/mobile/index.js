@@ -6,6 +6,7 @@ import { nativeCrypto } from './src/services/crypto/nativeCrypto';
 import { NativeDatePicker } from './src/services/datePicker/NativeDatePicker';
 import { nativeDocuments } from './src/services/documents/nativeDocuments';
 import { nativeHaptics } from './src/services/haptics/nativeHaptics';
+import { nativeHealthStore } from './src/services/healthStore/nativeHealthStore';
 import { createNativeNetwork } from './src/services/network/nativeNetwork';
 import { createNativeNotifications } from './src/services/notifications/nativeNotifications';
 import { nativeReminders } from './src/services/reminders/nativeReminders';
@@ -26,6 +27,7 @@ const device = {
   DatePicker: NativeDatePicker,
   documents: nativeDocuments,
   haptics: nativeHaptics,
+  healthStore: nativeHealthStore,
   network: createNativeNetwork(apiUrl),
   notifications: createNativeNotifications(),
   reminders: nativeReminders,

@@ -19,6 +19,7 @@ import { browserShare } from './standIns/share';
 import { StandInSecureStore, StandInStorage } from './standIns/storage';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
 import { StandInVideoFiles } from './standIns/videoFiles';
+import { watchWearersHealthStore } from './standIns/watchWearer';
 
 // Browser tests point each tab at a server of their own.
 const apiUrl = sessionStorage.getItem('apiUrl') ?? 'http://localhost:3000';
@@ -30,7 +31,8 @@ const notifications = new StandInNotifications();
 
 // To see a fault, type `bluetooth.fault = 'off'` in the browser's console.
 const bluetooth = new StandInBluetooth(householdDevices, 1200);
-Object.assign(globalThis, { bluetooth });
+const healthStore = watchWearersHealthStore(Date.now());
+Object.assign(globalThis, { bluetooth, healthStore });
 
 // Each browser tab is a phone of its own, so a nurse and a patient can be open side by side.
 const device: DeviceServices = {
@@ -40,6 +42,7 @@ const device: DeviceServices = {
   DatePicker: TypedDatePicker,
   documents: browserDocuments,
   haptics: new StandInHaptics(),
+  healthStore,
   network: createNativeNetwork(apiUrl),
   notifications,
   reminders: new StandInReminders(),

@@ -9,6 +9,7 @@ import { createStores, type Stores } from '../../src/store/createStores';
 import { StandInBluetooth } from '../standIns/bluetooth';
 import { StandInDocuments } from '../standIns/documents';
 import { StandInHaptics } from '../standIns/haptics';
+import { StandInHealthStore } from '../standIns/healthStore';
 import { StandInNetwork } from '../standIns/network';
 import { nodeCrypto } from '../standIns/nodeCrypto';
 import { StandInNotifications } from '../standIns/notifications';
@@ -31,6 +32,7 @@ export class Phone {
     DatePicker: TypedDatePicker,
     documents: new StandInDocuments(),
     haptics: new StandInHaptics(),
+    healthStore: new StandInHealthStore(),
     network: new StandInNetwork(),
     notifications: new StandInNotifications(),
     reminders: new StandInReminders(),

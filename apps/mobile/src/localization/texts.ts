@@ -16,6 +16,7 @@ export { discharge } from './text/discharge';
 export { education } from './text/education';
 export { enrol } from './text/enrol';
 export { entry } from './text/entry';
+export { healthStore } from './text/healthStore';
 export { help } from './text/help';
 export { join } from './text/join';
 export { library } from './text/library';

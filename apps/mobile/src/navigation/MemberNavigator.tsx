@@ -7,6 +7,7 @@ import { CareCircleScreen } from '../features/circle/screens/CareCircleScreen';
 import { AddDeviceScreen } from '../features/devices/screens/AddDeviceScreen';
 import { DevicesScreen } from '../features/devices/screens/DevicesScreen';
 import { TakeReadingScreen } from '../features/devices/screens/TakeReadingScreen';
+import { useImportOnReturn } from '../features/healthStore/useHealthImport';
 import { LibraryItemScreen } from '../features/library/screens/LibraryItemScreen';
 import { EditEntryScreen } from '../features/measurements/screens/EditEntryScreen';
 import { EntryHistoryScreen } from '../features/measurements/screens/EntryHistoryScreen';
@@ -29,6 +30,7 @@ const Stack = createNativeStackNavigator<MemberRoutes>();
 export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElement {
   const { t } = useTranslation();
   useOfflineCopies();
+  useImportOnReturn();
   return (
     <SpaceContext value={space}>
       <Stack.Navigator screenOptions={useStackOptions()}>

@@ -3,6 +3,7 @@ import type { Crypto } from './crypto/crypto';
 import type { DatePicker } from './datePicker/datePicker';
 import type { Documents } from './documents/documents';
 import type { Haptics } from './haptics/haptics';
+import type { HealthStore } from './healthStore/healthStore';
 import type { Network } from './network/network';
 import type { Notifications } from './notifications/notifications';
 import type { Reminders } from './reminders/reminders';
@@ -22,6 +23,7 @@ export interface DeviceServices {
   DatePicker: DatePicker;
   documents: Documents;
   haptics: Haptics;
+  healthStore: HealthStore;
   network: Network;
   notifications: Notifications;
   reminders: Reminders;

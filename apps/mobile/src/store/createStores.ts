@@ -5,6 +5,7 @@ import { createCacheStore, type CacheStore } from './cache';
 import { createConnectionStore, type ConnectionStore } from './connection';
 import { createDailyReminderStore, type DailyReminderStore } from './dailyReminder';
 import { createDownloadsStore, type DownloadsStore } from './downloads';
+import { createHealthImportStore, type HealthImportStore } from './healthImport';
 import { createNotificationStore, type NotificationStore } from './notifications';
 import { createOutboxStore, type OutboxStore } from './outbox';
 import { isUnsent } from './outboxEntry';
@@ -21,6 +22,7 @@ export interface Stores {
   connection: ConnectionStore;
   dailyReminder: DailyReminderStore;
   downloads: DownloadsStore;
+  healthImport: HealthImportStore;
   notifications: NotificationStore;
   outbox: OutboxStore;
   sender: OutboxSender;
@@ -47,6 +49,7 @@ export function createStores(device: DeviceServices): Stores {
   const dailyReminder = createDailyReminderStore(device, vault);
   const downloads = createDownloadsStore(device, api);
   const outbox = createOutboxStore(device, connection, vault);
+  const healthImport = createHealthImportStore(device, vault, outbox);
   const sender = new OutboxSender(device, api, outbox);
 
   const session = createSessionStore(device, api, vault, {
@@ -56,6 +59,7 @@ export function createStores(device: DeviceServices): Stores {
         cache.getState().load(),
         dailyReminder.getState().load(userId),
         downloads.getState().load(),
+        healthImport.getState().load(userId),
         outbox.getState().load(userId),
       ]);
     },
@@ -65,6 +69,7 @@ export function createStores(device: DeviceServices): Stores {
         .entries.filter(({ record }) => record.enrolmentId === enrolmentId);
       await Promise.all([
         cache.getState().forgetSpace(enrolmentId),
+        healthImport.getState().disconnect(enrolmentId),
         outbox.getState().remove(entries),
       ]);
       return entries.filter(isUnsent).length;
@@ -77,6 +82,7 @@ export function createStores(device: DeviceServices): Stores {
         device.notifications.clear(),
         device.share.clear(),
         downloads.getState().clear(),
+        healthImport.getState().clear(),
       ]);
     },
   });
@@ -90,6 +96,7 @@ export function createStores(device: DeviceServices): Stores {
     connection,
     dailyReminder,
     downloads,
+    healthImport,
     notifications,
     outbox,
     sender,

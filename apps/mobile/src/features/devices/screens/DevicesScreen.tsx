@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components/ui/Screen';
+import { HealthStoreCard } from '../../healthStore/components/HealthStoreCard';
+import { ImportedWarnings } from '../../healthStore/components/ImportedWarnings';
 import { PairedDevices } from '../components/PairedDevices';
 import { usePairedDevices } from '../usePairedDevices';
 
@@ -8,6 +10,8 @@ export function DevicesScreen(): ReactElement {
   return (
     <Screen onRefresh={refresh}>
       <PairedDevices />
+      <ImportedWarnings />
+      <HealthStoreCard />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
+import { ImportedWarnings } from '../../healthStore/components/ImportedWarnings';
 import { GetHelpCard } from '../../help/components/GetHelpCard';
 import { NewContent } from '../../library/components/NewContent';
 import { NewestUpdate } from '../../updates/components/NewestUpdate';
@@ -32,6 +33,7 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen onRefresh={current.refresh}>
       <Greeting />
+      <ImportedWarnings />
       {day && latest ? (
         <>
           <StageHero day={day} stages={latest.stages} />

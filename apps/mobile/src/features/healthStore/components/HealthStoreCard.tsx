@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useToast } from '../../../components/ui/Toast';
+import { useFormat } from '../../../localization/useFormat';
+import { canImportInto } from '../../../store/healthImport';
+import { useSpace, useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import {
+  useHealthImport,
+  useHealthLedger,
+  useHealthStoreName,
+  useRunImport,
+} from '../useHealthImport';
+import { ImportedSoFar } from './ImportedSoFar';
+import { StoreMissingNotice } from './StoreMissingNotice';
+
+export function HealthStoreCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const showToast = useToast();
+  const { healthImport } = useStores();
+  const space = useSpace();
+  const store = useHealthStoreName();
+  const ledger = useHealthLedger();
+  const runImport = useRunImport();
+  const availability = useHealthImport((state) => state.availability ?? 'available');
+  const isConnected = useHealthImport((state) => state.connectedIds.includes(space.enrolmentId));
+
+  const checkNow = useAction(runImport);
+  const connect = useAction(async () => {
+    await healthImport.getState().connect(space.enrolmentId);
+    checkNow.run();
+  });
+  const disconnect = useAction(async () => {
+    await healthImport.getState().disconnect(space.enrolmentId);
+    showToast(t('healthStore.stopped'));
+  });
+
+  if (!canImportInto(space)) return null;
+  if (availability !== 'available') {
+    return (
+      <Card>
+        <Row icon="heart-outline" title={store} />
+        <StoreMissingNotice availability={availability} />
+      </Card>
+    );
+  }
+  if (!isConnected) {
+    return (
+      <Card>
+        <Row icon="heart-outline" title={store} caption={t('healthStore.notConnected')} />
+        <Text ink="secondary">{t('healthStore.offer', { store })}</Text>
+        <Text variant="small" ink="secondary">
+          {t('healthStore.ownPhoneOnly')}
+        </Text>
+        <ActionButton
+          variant="tinted"
+          label={t('healthStore.connect', { store })}
+          action={connect}
+        />
+      </Card>
+    );
+  }
+  const caption = ledger && t('healthStore.checkedAt', { time: format.dateTime(ledger.readAt) });
+  return (
+    <Card>
+      <Row icon="heart" title={store} caption={caption} />
+      <ImportedSoFar />
+      <ActionButton small variant="tinted" label={t('healthStore.checkNow')} action={checkNow} />
+      <ActionButton
+        small
+        variant="plain"
+        tone="error"
+        label={t('healthStore.stop')}
+        action={disconnect}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  measurementTypeSchema,
+  type MeasurementType,
+} from '@mendalong/shared/contracts/measurements';
+import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Fact } from '../../../components/ui/Fact';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { latestOfEachType } from '../../../services/healthStore/findNews';
+import { useStores } from '../../../store/hooks';
+import { useAmounts } from '../../measurements/useAmounts';
+import { useHealthImport, useHealthLedger, useHealthStoreName } from '../useHealthImport';
+import { ByHandButton, SettingsButton } from './helpButtons';
+
+/** The latest entry of each type or, where there is none, what to do about it. */
+export function ImportedSoFar(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const amounts = useAmounts();
+  const store = useHealthStoreName();
+  const ledger = useHealthLedger();
+  const hasFailed = useHealthImport((state) => state.hasFailed);
+  const readableTypes = useHealthImport((state) => state.readableTypes);
+  const [wantsHelp, setWantsHelp] = useState(false);
+
+  if (hasFailed) return <Notice tone="error" message={t('healthStore.failed', { store })} />;
+  if (!ledger) return null;
+  if (readableTypes?.length === 0)
+    return <AccessHelp problem={t('healthStore.denied', { store })} />;
+  if (ledger.known.length === 0) return <AccessHelp problem={t('healthStore.empty', { store })} />;
+
+  const latest = latestOfEachType(ledger.known.filter((entry) => !isOutOfRange(entry)));
+
+  function describe(type: MeasurementType): string {
+    if (readableTypes && !readableTypes.includes(type)) return t('healthStore.notAllowed');
+    const entry = latest.find((candidate) => candidate.type === type);
+    if (!entry) return t('healthStore.noneFound');
+    return `${amounts.ofMeasurement(entry)} · ${format.dayAndMonth(entry.date)}`;
+  }
+
+  return (
+    <>
+      {measurementTypeSchema.options.map((type) => (
+        <Fact key={type} label={t(`readings.type.${type}`)} value={describe(type)} />
+      ))}
+      {wantsHelp ? (
+        <AccessHelp problem={t('healthStore.eachKind')} />
+      ) : (
+        <Button
+          small
+          variant="plain"
+          label={t('healthStore.missing')}
+          onPress={() => setWantsHelp(true)}
+        />
+      )}
+    </>
+  );
+}
+
+function AccessHelp({ problem }: { problem: string }): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useStores().device.healthStore;
+  return (
+    <>
+      <Notice tone="warning" message={problem} />
+      <Text>{t(`healthStore.howToAllow.${name}`)}</Text>
+      <SettingsButton label={t('healthStore.openSettings')} />
+      <ByHandButton />
+    </>
+  );
+}
