@@ -9,6 +9,7 @@ export interface Episode extends Space {
   patient: {
     name: string;
     dateOfBirth: string;
+    recordNumber: string | null;
     email: string | null;
     phone: string | null;
     language: Language;
@@ -37,6 +38,7 @@ export class EpisodesRepository {
     const details = await db.one<Omit<Episode, keyof Space>>(
       `select json_build_object(
                 'name', patient.name, 'dateOfBirth', patient.date_of_birth,
+                'recordNumber', patient.record_number,
                 'email', patient.email, 'phone', patient.phone, 'language', patient.language
               ) as patient,
               json_build_object(

@@ -4,8 +4,8 @@ export const questionnaireImportProblems = {
     es: 'Este archivo no es un cuestionario FHIR en UTF-8. Si se abre en un editor de texto, elija Guardar como, con la codificación UTF-8, e inténtelo de nuevo.',
   },
   fileNotJson: {
-    en: 'This file is not a questionnaire, or it is damaged. Choose a FHIR Questionnaire saved as JSON.',
-    es: 'Este archivo no es un cuestionario, o está dañado. Elija un Questionnaire de FHIR guardado como JSON.',
+    en: 'This file is not a questionnaire, or its JSON has a mistake in it. Choose a FHIR Questionnaire saved as JSON.',
+    es: 'Este archivo no es un cuestionario, o su JSON tiene un error. Elija un Questionnaire de FHIR guardado como JSON.',
   },
   fileNotFhir: {
     en: 'This file is not a questionnaire. Choose a FHIR Questionnaire saved as JSON.',

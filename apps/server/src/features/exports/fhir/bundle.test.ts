@@ -118,6 +118,18 @@ describe('FHIR export', () => {
     expect((await fhirBundleOf(patient, patient)).entry).toEqual(entry);
   });
 
+  it('identifies the patient by their medical record number', async () => {
+    patient = await clinic.patient({ recordNumber: 'RH-20417' });
+
+    const [resource] = await exported('Patient');
+
+    expect(validateResource(resource)).toEqual([]);
+    expect(resource.identifier[1]).toMatchObject({
+      type: { coding: [{ code: 'MR' }] },
+      value: 'RH-20417',
+    });
+  });
+
   it('names the patient as they are spelled', async () => {
     patient = await clinic.patient({ name: 'Ольга Nguyễn' });
 

@@ -5,7 +5,8 @@ import { caption, INKS, strong, type Paragraph } from './styles';
 
 const GAP = 20;
 const AXIS_WIDTH = 34;
-const PLOT = { above: 12, height: 76, below: 24, inset: 8 };
+const LABEL_HEIGHT = 12;
+const PLOT = { above: 15, height: 70, below: 22, inset: 8 };
 /** Up to this many points are each labelled with their value. */
 const FEW_POINTS = 6;
 const MANY_POINTS = 60;
@@ -147,7 +148,7 @@ function labelPoints(paper: Paper, points: Point[], format: Format, scales: Scal
   for (const { date, mean } of points) {
     paper.write([caption(format.number(mean))], {
       left: scales.leftOf(date) - AXIS_WIDTH,
-      top: scales.topOf(mean) - PLOT.above,
+      top: scales.topOf(mean) - LABEL_HEIGHT,
       width: 2 * AXIS_WIDTH,
       align: 'center',
     });

@@ -60,7 +60,8 @@ function breachesOf(alert: AlertOutline, wording: Wording): string[] {
   const words = wording.words.alerts;
   const lines = breaches.map((breach) => {
     const change = breach.entryChange ? words.entryChanges[breach.entryChange] : '';
-    return `${valueOf(rule.watch, breach, wording)} · ${wording.dateTime(breach.occurredAt)} ${change}`;
+    const value = valueOf(rule.watch, breach, wording);
+    return `${words.value}: ${value} · ${wording.dateTime(breach.occurredAt)} ${change}`;
   });
   if (breachCount === breaches.length) return lines;
   if (lowest === null || highest === null) return [...lines, words.inAll(breachCount)];

@@ -23,8 +23,9 @@ export function writeReadings(paper: Paper, wording: Wording, { readings }: Prog
       const mainField = mainFieldOf(type);
       const fields: ReadingField[] =
         type === 'blood_pressure' ? [mainField, 'diastolic'] : [mainField];
+      const unit = type === 'steps' ? wording.words.charts.perDay : wording.unit(mainField);
       return {
-        title: `${wording.readings.type[type]} (${wording.unit(mainField)})`,
+        title: `${wording.readings.type[type]} (${unit})`,
         lines: fields.map((field) => inReadersUnit(field, readings[field] ?? [], wording)),
         // A gain of 2 kg would vanish on an axis from zero.
         includesZero: !isVitalSign(type),

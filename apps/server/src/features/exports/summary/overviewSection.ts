@@ -22,7 +22,6 @@ export function writeOverview(
 ): void {
   const { overview: words, someOf, source } = wording.words;
   const { patient, provider, joinedOn } = episode;
-  const patientPhone = patient.phone && formatPhone(patient.phone, provider.country);
   const careTeamPhone = formatPhone(provider.careTeamPhone, provider.country);
   const unresolved = alerts.filter(({ state }) => state !== 'resolved');
   const understood = education.filter(({ status }) => status === 'understood');
@@ -30,7 +29,7 @@ export function writeOverview(
   drawFacts(paper, [
     { label: words.patient, value: patient.name },
     { label: words.dateOfBirth, value: wording.date(patient.dateOfBirth) },
-    { label: words.contact, value: patientPhone ?? patient.email ?? NO_VALUE },
+    { label: words.recordNumber, value: patient.recordNumber ?? NO_VALUE },
   ]);
   drawFacts(paper, [
     { label: words.pathway, value: episode.pathwayName },

@@ -50,7 +50,7 @@ export class SummaryService {
     drawLetterhead(paper, {
       sender: provider.name,
       title: words.title,
-      caption: words.madeBy(reader.name, wording.dateTime(now.toISOString()), episode.timeZone),
+      caption: words.madeBy(reader.name, wording.dateTime(now.toISOString()), wording.timeZone),
     });
     writeOverview(paper, wording, { episode, tasks, alerts, education });
     writeStages(paper, wording, episode, tasks);
@@ -61,7 +61,7 @@ export class SummaryService {
     writeEducation(paper, wording, education);
 
     const identity = words.identity(patient.name, wording.date(patient.dateOfBirth));
-    return paper.finish(identity, words.page);
+    return paper.finish([identity, patient.recordNumber].filter(Boolean).join(' · '), words.page);
   }
 
   /** The provider's name and colour still head a summary whose logo cannot be drawn. */

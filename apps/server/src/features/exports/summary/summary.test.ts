@@ -47,6 +47,12 @@ describe('Episode summary', () => {
     }
   );
 
+  it('carries the record number that a hospital files it under', async () => {
+    patient = await clinic.patient({ recordNumber: 'RH-20417' });
+
+    expect(await summaryText()).toContain('born Apr 17, 1952 · RH-20417 Page 1');
+  });
+
   it('is headed by the provider’s name and logo', async () => {
     await setLogo('alder.png', logo);
 
@@ -83,7 +89,7 @@ describe('Episode summary', () => {
     const text = await summaryText();
 
     expect(text).toContain('Mar 1, 2027 1 1 1 33%');
-    expect(text).toContain('Ankle pumps Mar 1 – 2, 2027 1 1 0 50%');
+    expect(text).toContain('Ankle pumps Mar 1, 2027 – Mar 2, 2027 1 1 0 50%');
   });
 
   it('says when staff moved the patient to a stage', async () => {
@@ -115,7 +121,7 @@ describe('Episode summary', () => {
 
     const text = await summaryText();
 
-    expect(text).toContain('“How bad is your pain?”: above 7 9 · Mar 1, 2027');
+    expect(text).toContain('“How bad is your pain?”: above 7 Value: 9 · Mar 1, 2027');
     expect(text).toMatch(
       /Resolved Nora Lindqvist · Mar 1, 2027, .* Phoned, and changed the dose\./
     );

@@ -13,7 +13,7 @@ const en = {
   overview: {
     patient: 'Patient',
     dateOfBirth: 'Date of birth',
-    contact: 'Contact',
+    recordNumber: 'Record number',
     pathway: 'Pathway',
     treatment: 'Treatment',
     careTeam: 'Care team',
@@ -48,6 +48,7 @@ const en = {
   charts: {
     scores: 'Assessment scores',
     readings: 'Readings',
+    perDay: 'each day',
     latest: (value: string): string => `Latest ${value}`,
     range: (range: string): string => `Range ${range}`,
     count: (count: number): string => (count === 1 ? '1 entry' : `${count} entries`),
@@ -70,6 +71,7 @@ const en = {
     noReading: (days: string): string => `nothing logged for ${days}`,
     outOfRange: 'a reading outside the limits was reported',
     days: (count: number): string => (count === 1 ? '1 day' : `${count} days`),
+    value: 'Value',
     entryChanges: { edited: '(edited since)', deleted: '(deleted since)' },
     inAll: (count: number): string => `${count} times in all`,
   },
@@ -94,7 +96,7 @@ export type SummaryWords = typeof en;
 
 const es: SummaryWords = {
   title: 'Resumen del episodio',
-  madeBy: (name, time, zone) => `Exportado por ${name} el ${time} (hora de ${zone}).`,
+  madeBy: (name, time, zone) => `Exportado por ${name} el ${time} (${zone}).`,
   identity: (name, born) => `${name} · nacimiento: ${born}`,
   page: (page, pages) => `Página ${page} de ${pages}`,
   source:
@@ -104,7 +106,7 @@ const es: SummaryWords = {
   overview: {
     patient: 'Paciente',
     dateOfBirth: 'Fecha de nacimiento',
-    contact: 'Contacto',
+    recordNumber: 'Número de historia',
     pathway: 'Programa',
     treatment: 'Tratamiento',
     careTeam: 'Equipo de atención',
@@ -140,6 +142,7 @@ const es: SummaryWords = {
   charts: {
     scores: 'Puntuaciones de los cuestionarios',
     readings: 'Mediciones',
+    perDay: 'al día',
     latest: (value) => `Último valor: ${value}`,
     range: (range) => `Rango: ${range}`,
     count: (count) => (count === 1 ? '1 registro' : `${count} registros`),
@@ -162,6 +165,7 @@ const es: SummaryWords = {
     noReading: (days) => `sin registros durante ${days}`,
     outOfRange: 'se avisó de una medición fuera de los límites',
     days: (count) => (count === 1 ? '1 día' : `${count} días`),
+    value: 'Valor',
     entryChanges: { edited: '(editada después)', deleted: '(eliminada después)' },
     inAll: (count) => `${count} veces en total`,
   },

@@ -15,6 +15,8 @@ export interface Wording {
   date: (calendarDate: string) => string;
   dates: (first: string, last: string) => string;
   dateTime: (instant: string) => string;
+  /** Eastern Time */
+  timeZone: string;
   number: (value: number) => string;
   percent: (percent: number | null) => string;
   /** A stored value, in the reader's unit. */
@@ -32,15 +34,23 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
     minute: '2-digit',
     timeZone: episode.timeZone,
   });
+  const zoneName = new Intl.DateTimeFormat(locale, {
+    timeZone: episode.timeZone,
+    timeZoneName: 'longGeneric',
+  })
+    .formatToParts()
+    .find(({ type }) => type === 'timeZoneName');
   const numbers = new Intl.NumberFormat(locale);
   const percents = new Intl.NumberFormat(locale, { style: 'percent' });
+  const date: Wording['date'] = (calendarDate) => dates.format(new Date(calendarDate));
 
   return {
     words: summaryWords[language],
     readings: readingWords[language],
-    date: (calendarDate) => dates.format(new Date(calendarDate)),
-    dates: (first, last) => dates.formatRange(new Date(first), new Date(last)),
+    date,
+    dates: (first, last) => (first === last ? date(first) : `${date(first)} – ${date(last)}`),
     dateTime: (instant) => dateTimes.format(new Date(instant)),
+    timeZone: zoneName?.value ?? episode.timeZone,
     number: (value) => numbers.format(value),
     percent: (percent) => (percent === null ? NO_VALUE : percents.format(percent / 100)),
     shown: (field, stored) => toShown(stored, unitOf(field, units)),
