@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
-export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
+export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement | null {
+  if (useIsCramped()) return null;
   return (
     <Disc aria-hidden $size={size}>
       <Text variant="strong" ink="accent" allowFontScaling={false}>

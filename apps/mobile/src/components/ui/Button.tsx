@@ -5,6 +5,7 @@ import type { Theme } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { inkColor, Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 type Variant = 'filled' | 'tinted' | 'plain';
 type ButtonTone = 'accent' | 'error';
@@ -35,6 +36,7 @@ export function Button({
   disabled = false,
 }: Props): ReactElement {
   const theme = useTheme();
+  const isCramped = useIsCramped();
   const ink = variant === 'filled' ? 'onAccent' : tone;
   return (
     <Touchable
@@ -45,7 +47,7 @@ export function Button({
     >
       <Face $ground={groundOf(theme, variant, tone)} $small={small} $disabled={disabled}>
         {isBusy && <ActivityIndicator aria-hidden color={inkColor(theme, ink)} />}
-        {icon && !isBusy && <Icon name={icon} ink={ink} size={20} />}
+        {icon && !isBusy && !isCramped && <Icon name={icon} ink={ink} size={20} />}
         <Text variant={small ? 'label' : 'strong'} ink={ink} centered>
           {label}
         </Text>

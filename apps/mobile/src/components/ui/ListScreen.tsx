@@ -54,6 +54,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame footer={footer}>
       <FlatList
+        focusable
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, items[index - 1])}

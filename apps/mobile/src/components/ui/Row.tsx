@@ -5,6 +5,7 @@ import { Icon, IconTile, type IconName } from './Icon';
 import { Fill, Inline } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   title: string;
@@ -18,9 +19,10 @@ interface Props {
 }
 
 export function Row({ title, caption, icon, tone, trailing, onPress }: Props): ReactElement {
+  const isCramped = useIsCramped();
   const content = (
     <Line>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !isCramped && <IconTile name={icon} tone={tone} />}
       <Fill>
         <Text variant="strong">{title}</Text>
         {caption !== undefined && (

@@ -16,6 +16,8 @@ export function Screen({ children, footer, onRefresh }: Props): ReactElement {
   return (
     <ScreenFrame footer={footer}>
       <ScrollView
+        // Lets a keyboard scroll a page that has no control on it.
+        focusable
         contentContainerStyle={useContentPadding()}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(onRefresh)}

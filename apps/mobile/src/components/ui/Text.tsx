@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TextProps } from 'react-native';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import type { Theme, Tone } from '../../theme/theme';
 
 type Variant = keyof Theme['type'];
@@ -8,6 +8,9 @@ type PlainColor = 'text' | 'secondary' | 'caption' | 'onAccent' | 'onHero';
 export type Ink = PlainColor | Tone;
 
 const HEADINGS: Variant[] = ['title', 'heading', 'subheading'];
+
+/** As the phones do with their own text styles, big text grows less than small text. */
+const LARGEST_SIZE = 40;
 
 export function inkColor(theme: Theme, ink: Ink): string {
   switch (ink) {
@@ -34,8 +37,18 @@ export function Text({
   centered = false,
   ...props
 }: Props): ReactElement {
+  const { type } = useTheme();
   const role = HEADINGS.includes(variant) ? 'heading' : undefined;
-  return <Words role={role} $variant={variant} $ink={ink} $centered={centered} {...props} />;
+  return (
+    <Words
+      role={role}
+      maxFontSizeMultiplier={LARGEST_SIZE / type[variant].size}
+      $variant={variant}
+      $ink={ink}
+      $centered={centered}
+      {...props}
+    />
+  );
 }
 
 const Words = styled.Text<{ $variant: Variant; $ink: Ink; $centered: boolean }>`

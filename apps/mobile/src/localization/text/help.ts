@@ -3,6 +3,7 @@ import { translated } from '../translated';
 export const help = translated({
   en: {
     title: 'Get help',
+    shortTitle: 'Help',
     summary: 'Phone numbers and hours',
     careTeam: 'Your care team',
     hours: 'Entries are read {{hours}}.',
@@ -17,6 +18,7 @@ export const help = translated({
   },
   es: {
     title: 'Pedir ayuda',
+    shortTitle: 'Ayuda',
     summary: 'Teléfonos y horario',
     careTeam: 'Su equipo de atención',
     hours: 'Horario en que se leen los registros: {{hours}}.',

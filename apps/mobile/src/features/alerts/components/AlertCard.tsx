@@ -1,6 +1,7 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Wrap } from '../../../components/ui/layout';
@@ -20,11 +21,13 @@ export function AlertCard({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { tones } = useTheme();
   const { severity } = alert.rule;
+  const isUrgent = severity === 'high' && alert.state === 'open';
   const state = t(`alerts.state.${alert.state}`);
 
   return (
-    <Card>
+    <Card style={isUrgent && { borderColor: tones.error.ink }}>
       <Wrap $gap="xs">
         <Badge {...SEVERITY_LOOKS[severity]} label={t(`alerts.severity.${severity}`)} />
         <Badge tone={alert.state === 'resolved' ? 'success' : 'neutral'} label={state} />

@@ -2,15 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Row';
-import { Sheet } from '../../../components/ui/Sheet';
-import { useProfile } from '../../../store/hooks';
-import { useIsMonitored } from '../useIsMonitored';
-import { CallButton } from './CallButton';
+import { HelpSheet } from './HelpSheet';
 
 export function GetHelpCard(): ReactElement {
   const { t } = useTranslation();
-  const { provider } = useProfile();
-  const isMonitored = useIsMonitored();
   const [isOpen, setOpen] = useState(false);
 
   return (
@@ -22,31 +17,7 @@ export function GetHelpCard(): ReactElement {
         caption={t('help.summary')}
         onPress={() => setOpen(true)}
       />
-      {isOpen && (
-        <Sheet title={t('help.title')} onClose={() => setOpen(false)}>
-          <Card>
-            <Row
-              icon="people-outline"
-              title={t('help.careTeam')}
-              caption={
-                isMonitored
-                  ? t('help.hours', { hours: provider.monitoringHours })
-                  : t('discharge.notMonitored')
-              }
-            />
-            <CallButton phone={provider.careTeamPhone} />
-          </Card>
-          <Card>
-            <Row
-              icon="medkit-outline"
-              tone="error"
-              title={t('help.emergency')}
-              caption={t('help.emergencyBody')}
-            />
-            <CallButton tone="error" phone={provider.emergencyPhone} />
-          </Card>
-        </Sheet>
-      )}
+      {isOpen && <HelpSheet onClose={() => setOpen(false)} />}
     </Card>
   );
 }

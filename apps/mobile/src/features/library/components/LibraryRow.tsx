@@ -9,6 +9,7 @@ import { Icon, IconTile, type IconName } from '../../../components/ui/Icon';
 import { Fill, Inline, Stack, Wrap } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 import type { Tone } from '../../../theme/theme';
 import { CONTENT_ICONS } from '../contentIcons';
 import { useDownload } from '../useDownload';
@@ -36,6 +37,7 @@ export function LibraryRow({ item }: { item: LibraryItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDownloaded = useDownload(item.video)?.status === 'saved';
+  const isCramped = useIsCramped();
   const standing = standingOf(item);
 
   return (
@@ -44,7 +46,7 @@ export function LibraryRow({ item }: { item: LibraryItem }): ReactElement {
     >
       <Card>
         <Inline>
-          <IconTile name={CONTENT_ICONS[item.kind]} />
+          {!isCramped && <IconTile name={CONTENT_ICONS[item.kind]} />}
           <Fill>
             <Stack $gap="xxs">
               <Text variant="strong">{item.title}</Text>

@@ -3,23 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Fill, Inline } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { useConnection, useProfile } from '../../../store/hooks';
+import { HelpButton } from '../../help/components/HelpButton';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
 
 export function Greeting(): ReactElement {
   const { t } = useTranslation();
   const { user, provider } = useProfile();
+  const isCramped = useIsCramped();
   const partOfDay = useConnection(({ lastTick }) => partOfDayAt(new Date(lastTick).getHours()));
 
   return (
-    <Inline>
-      <ProviderLogo provider={provider} size={44} />
+    <Inline $gap="xs">
+      {!isCramped && <ProviderLogo provider={provider} size={44} />}
       <Fill>
         <Text variant="small" ink="secondary">
           {t(`today.${partOfDay}`)}
         </Text>
-        <Text variant="title">{user.name.split(' ')[0]}</Text>
+        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {user.name.split(' ')[0]}
+        </Text>
       </Fill>
+      <HelpButton />
       <Avatar name={user.name} />
     </Inline>
   );

@@ -18,7 +18,7 @@ export function MemberUpdateCard({ update }: { update: Update }): ReactElement {
     <UpdateCard
       update={thread}
       quoted={thread.replies.at(-1)}
-      badge={isUnread && <Badge tone="accent" icon="mail-unread" label={news} />}
+      badge={isUnread && <Badge tone="info" icon="mail-unread" label={news} />}
       onPress={() => navigation.navigate('UpdateThread', { updateId: update.id })}
     />
   );

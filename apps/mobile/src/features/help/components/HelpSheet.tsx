@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Row';
+import { Sheet } from '../../../components/ui/Sheet';
+import { useProfile } from '../../../store/hooks';
+import { useIsMonitored } from '../useIsMonitored';
+import { CallButton } from './CallButton';
+
+export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { provider } = useProfile();
+  const isMonitored = useIsMonitored();
+
+  return (
+    <Sheet title={t('help.title')} onClose={onClose}>
+      <Card>
+        <Row
+          icon="people-outline"
+          title={t('help.careTeam')}
+          caption={
+            isMonitored
+              ? t('help.hours', { hours: provider.monitoringHours })
+              : t('discharge.notMonitored')
+          }
+        />
+        <CallButton phone={provider.careTeamPhone} />
+      </Card>
+      <Card>
+        <Row
+          icon="medkit-outline"
+          tone="error"
+          title={t('help.emergency')}
+          caption={t('help.emergencyBody')}
+        />
+        <CallButton tone="error" phone={provider.emergencyPhone} />
+      </Card>
+    </Sheet>
+  );
+}
