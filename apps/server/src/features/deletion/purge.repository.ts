@@ -6,6 +6,7 @@ const FREE_TEXT = [
   { table: 'alerts', column: 'note' },
   { table: 'content_questions', column: 'answer' },
   { table: 'content_questions', column: 'words' },
+  { table: 'devices', column: 'name' },
   { table: 'task_instances', column: 'note' },
   { table: 'update_replies', column: 'body' },
   { table: 'updates', column: 'body' },

@@ -7,6 +7,7 @@ import {
   sendReply,
   sendUpdate,
 } from '../../../dev/people/correspondence';
+import { devicesOf, pair } from '../../../dev/people/devices';
 import { log } from '../../../dev/people/readings';
 import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
 import { tablesHolding } from '../../../dev/testing/searchDatabase';
@@ -15,6 +16,8 @@ import { pain, testPathway } from '../../../dev/testing/testPathway';
 import { mentionPattern } from './mentions';
 
 const server = serverForTests();
+
+const CUFF_BLE_ID = 'C4:7F:51:0A:93:E2';
 
 const identifiersOf = ({ id, name, email, phone }) => [id, name, email, phone].filter(Boolean);
 
@@ -35,6 +38,7 @@ async function busyEpisode() {
   await patient.answer('Pain check', pain(9));
   await log(patient, { type: 'weight', value: 71.4 });
   await log(carer, { type: 'heart_rate', value: 72 });
+  await pair(carer, { name: 'Cuff from Grace Okafor', kind: 'blood_pressure', bleId: CUFF_BLE_ID });
   const report = await patient.newChange();
   await patient.sync(
     {
@@ -72,7 +76,7 @@ it('leaves nothing of a patient in any table', async () => {
   const traces = [
     ...identifiersOf(patient),
     ...alerts.map(({ id }) => id),
-    ...[patient.enrolmentId, '1952-04-17', 'MRN-ZX81', 'Tunde Bello'],
+    ...[patient.enrolmentId, '1952-04-17', 'MRN-ZX81', 'Tunde Bello', CUFF_BLE_ID],
     ...['Swollen', 'bruising', 'Stitches', 'scar itches', 'Advised ice'],
   ];
   expect(await tablesHolding(server, traces)).toEqual(
@@ -83,6 +87,7 @@ it('leaves nothing of a patient in any table', async () => {
       'audit_log',
       'care_circle_members',
       'content_questions',
+      'devices',
       'measurements',
       'pushes',
       'task_instances',
@@ -151,6 +156,14 @@ it('keeps what a carer did for the patient, without the name', async () => {
   expect(await tablesHolding(server, ['I will drive. Write to […] at […]'])).toEqual([
     'update_replies',
   ]);
+});
+
+it('keeps a device that a carer paired, without the name', async () => {
+  const { patient, carer } = await busyEpisode();
+
+  await purge(carer);
+
+  expect(await devicesOf(patient, patient)).toMatchObject([{ device: { name: 'Cuff from […]' } }]);
 });
 
 it('leaves nothing of a nurse in any table, and keeps what they wrote', async () => {
