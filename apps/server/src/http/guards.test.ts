@@ -31,6 +31,26 @@ it('refuses a body of more than 1 MiB', async () => {
   expect([reply.statusCode, reply.json().code]).toEqual([413, 'request_too_large']);
 });
 
+it.each([
+  ['badly encoded', '%'],
+  ['far too long', 'x'.repeat(1000)],
+])('says in the user’s language that an address that is %s leads nowhere', async (_fault, id) => {
+  const visitor = server.visitor.withHeaders({ 'accept-language': 'es' });
+
+  expect(await visitor.get(`/enrolments/${id}`)).toMatchObject({
+    status: 404,
+    body: { reason: 'No lo hemos encontrado.' },
+  });
+});
+
+it('refuses a time whose offset no place has', async () => {
+  const patient = await (await openClinic(server)).patient();
+
+  const reply = await patient.post('/sync', { sentAt: '2027-03-01T10:00:00+16:00', records: [] });
+
+  expect(reply).toMatchObject({ status: 400, body: { fields: [{ path: 'sentAt' }] } });
+});
+
 it('names the limit to a batch of more than 100 records', async () => {
   const patient = await (await openClinic(server)).patient();
   const records = Array.from({ length: 101 }, (_unused, index) => ({ clientId: String(index) }));

@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { languageOf } from '@mendalong/shared/text/language';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Config } from '../config/config';
 import { describeReason } from '../errors/errorReply';
+import { notFound } from '../errors/reasons';
 import type { Reason } from '../errors/refusal';
 
 /** Time for the largest video to arrive over a slow link. */
@@ -17,7 +18,13 @@ const tlsNeeded: Reason = {
 };
 
 export function createAdapter({ tls, tlsProxies }: Config): FastifyAdapter {
-  const options = { trustProxy: tlsProxies, requestTimeout: REQUEST_TIMEOUT_MS };
+  const options = {
+    trustProxy: tlsProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // An address that is badly encoded, or far too long, reaches neither a route nor the error filter.
+    frameworkErrors: (_error: unknown, _request: unknown, reply: FastifyReply) =>
+      refuse(reply, notFound),
+  };
   const adapter = new FastifyAdapter(tls ? { ...options, https: tls } : options);
   if (tlsProxies) refusePlainHttp(adapter.getInstance());
   return adapter;
@@ -27,7 +34,11 @@ export function createAdapter({ tls, tlsProxies }: Config): FastifyAdapter {
 function refusePlainHttp(fastify: FastifyInstance): void {
   fastify.addHook('onRequest', (request, reply, done) => {
     if (request.protocol === 'https' || request.routeOptions.url === '/health') return done();
-    const language = languageOf(request.headers['accept-language']);
-    reply.status(tlsNeeded.status).send(describeReason(tlsNeeded, language));
+    refuse(reply, tlsNeeded);
   });
+}
+
+function refuse(reply: FastifyReply, reason: Reason): void {
+  const language = languageOf(reply.request.headers['accept-language']);
+  reply.status(reason.status).send(describeReason(reason, language));
 }

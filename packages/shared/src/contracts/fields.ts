@@ -18,8 +18,12 @@ export const dateSchema = z.iso
   .date(problem('dateRequired'))
   .refine(isPlausibleYear, problem('dateImplausible'));
 
+// No place is 15 hours from UTC, and PostgreSQL refuses such offsets from 16 hours on.
+const IMPOSSIBLE_OFFSET = /[+-](1[5-9]|2\d):\d\d$/;
+
 export const instantSchema = z.iso
   .datetime({ offset: true, ...problem('dateRequired') })
+  .refine((instant) => !IMPOSSIBLE_OFFSET.test(instant), problem('dateImplausible'))
   .refine(isPlausibleYear, problem('dateImplausible'));
 
 export const textSchema = z
