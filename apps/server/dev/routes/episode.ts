@@ -1,0 +1,99 @@
+import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type { ContentItem } from '@mendalong/shared/contracts/pathways';
+import type { SyncRecord } from '@mendalong/shared/contracts/sync';
+import type { Update } from '@mendalong/shared/contracts/updates';
+import { randomUUID } from 'node:crypto';
+import { bodyOf, type Client } from '../people/client';
+import { replyRecord, sendReply, sendUpdate } from '../people/correspondence';
+import { pairingRecord } from '../people/devices';
+import type { Member } from '../people/member';
+import { mp4Of, PathwayAuthor, uploadVideo } from '../people/pathwayAuthor';
+import { markRecord } from '../people/reading';
+import { measurementRecords } from '../people/readings';
+import type { Clinic } from '../testing/clinic';
+import {
+  contentItem,
+  firstWeek,
+  gettingStronger,
+  pain,
+  painCheck,
+  painRule,
+  taskTemplate,
+} from '../testing/testPathway';
+
+/** A patient with an open alert, a question and a reply, on a pathway with unpublished changes. */
+export interface Episode {
+  patient: Member;
+  draft: Draft;
+  videoFileName: string;
+  alertId: string;
+  questionId: string;
+  replyId: string;
+  /** One of every kind. */
+  unsentRecords: SyncRecord[];
+}
+
+export async function liveEpisode(clinic: Clinic, admin: Client, phone: string): Promise<Episode> {
+  const { mediaId, fileName } = await bodyOf(uploadVideo(admin, mp4Of(1000)));
+  const video = contentItem('Heel slides', { kind: 'video', mediaId, steps: ['Slide your heel.'] });
+  const pathwayId = await clinic.addPathway('Knee exercises', {
+    stages: [firstWeek, gettingStronger],
+    contentItems: [video],
+    taskTemplates: [taskTemplate('Ankle pumps')],
+    assessments: [painCheck],
+    // A high alert would stand in the way of a discharge.
+    alertRules: [{ ...painRule, severity: 'medium' }],
+  });
+
+  const patient = await clinic.patient({ pathwayId, phone });
+  await patient.answer('Pain check', pain(9));
+  const [alert] = await clinic.nurse.alertsOf(patient);
+  if (!alert) throw new Error('No alert was raised');
+  const question = await markRecord(patient, video, 'question', 'How far should it bend?');
+  await patient.sync(question);
+  const update = await sendUpdate(clinic.nurse, patient);
+
+  return {
+    patient,
+    draft: await new PathwayAuthor(admin, pathwayId).edit({}, { treatment: 'Knee surgery' }),
+    videoFileName: fileName,
+    alertId: alert.id,
+    questionId: question.clientId,
+    replyId: (await sendReply(patient, update)).clientId,
+    unsentRecords: await unsentRecords(patient, video, update),
+  };
+}
+
+async function unsentRecords(
+  patient: Member,
+  video: ContentItem,
+  update: Update
+): Promise<SyncRecord[]> {
+  const task = await patient.task('Ankle pumps');
+  const turn = { assessmentId: painCheck.id, versionId: task.versionId, dueDate: task.dueDate };
+  const report = await patient.newChange();
+  return [
+    await patient.taskRecord(task),
+    await patient.responseRecord({ ...painCheck, ...turn }, pain(2)),
+    ...(await measurementRecords(patient, [{ type: 'weight', value: 71.4 }])),
+    await markRecord(patient, video, 'question', 'Should it click?'),
+    await replyRecord(patient, update),
+    await pairingRecord(patient, {
+      name: 'Scale',
+      kind: 'weight',
+      bleId: 'A1',
+      otherBleIds: ['B2'],
+    }),
+    { ...(await patient.newChange()), kind: 'update_read', updateId: update.id, seenAnswers: 0 },
+    {
+      ...report,
+      kind: 'out_of_range',
+      id: randomUUID(),
+      type: 'heart_rate',
+      value: 260,
+      value2: null,
+      meterSays: null,
+      measuredAt: report.changedAt,
+    },
+  ];
+}

@@ -1,0 +1,89 @@
+import { syncRecordSchema } from '@mendalong/shared/contracts/sync';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { ACCESS_MATRIX, CALLERS, firstAllowed } from '../../dev/routes/accessMatrix';
+import { openRouteTester } from '../../dev/routes/routeTester';
+
+const tester = openRouteTester();
+
+function outcomeOf(route, reply) {
+  if (reply.statusCode >= 400) return String(reply.statusCode);
+  if (route !== 'POST /sync') return 'ok';
+  const statuses = reply.json().results.map(({ status }) => status);
+  if (!statuses.includes('saved')) return 'none';
+  return statuses.includes('refused') ? 'some' : 'ok';
+}
+
+async function routesThatTell(caller, secrets) {
+  const telling = [];
+  for (const { route } of ACCESS_MATRIX.filter((row) => row.route.startsWith('GET'))) {
+    const { body } = await tester.call(caller, route);
+    if (secrets.some((secret) => body.includes(secret))) telling.push(route);
+  }
+  return telling;
+}
+
+describe('Access matrix', () => {
+  it('has an entry for every route, and for no other', () => {
+    const routes = Object.entries(tester.openApi.paths).flatMap(([path, methods]) =>
+      Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`)
+    );
+
+    expect(ACCESS_MATRIX.map(({ route }) => route).sort()).toEqual(routes.sort());
+  });
+
+  it('tries every kind of record in its sync', () => {
+    const kinds = syncRecordSchema.options.map(({ shape }) => shape.kind.value);
+
+    expect(tester.cast.unsentRecords.map(({ kind }) => kind).sort()).toEqual(kinds.sort());
+  });
+
+  it.for(ACCESS_MATRIX.map((row) => [row.route, row.outcomes]))('%s', async ([route, expected]) => {
+    const outcomes = {};
+    for (const caller of CALLERS) {
+      outcomes[caller] = outcomeOf(route, await tester.call(caller, route));
+    }
+
+    expect(outcomes).toEqual(expected);
+  });
+
+  it.for(['visitor', 'revoked', 'neighbour', 'farPatient', 'farAdmin'])(
+    'names the patient in nothing that the %s can read',
+    async (caller) => {
+      const { id, enrolmentId, name, email, phone } = tester.cast.patient;
+
+      expect(await routesThatTell(caller, [id, enrolmentId, name, email, phone])).toEqual([]);
+    }
+  );
+
+  it('shows the addresses of her circle to the patient, and not to a carer', async () => {
+    const others = await tester.sql(
+      'select address from care_circle_members where user_id is distinct from $1',
+      [tester.cast.callers.carer.id]
+    );
+    const addresses = others.map(({ address }) => address);
+
+    expect(await routesThatTell('patient', addresses)).toEqual([
+      'GET /enrolments/{enrolmentId}/circle',
+    ]);
+    expect(await routesThatTell('carer', addresses)).toEqual([]);
+  });
+
+  it('lets someone who has not accepted the terms only accept them, or leave', async () => {
+    onTestFinished(() => tester.restore());
+    const open = [];
+    for (const row of ACCESS_MATRIX.filter(({ outcomes }) => outcomes.visitor === '401')) {
+      await tester.sql('delete from consents');
+      const { body } = await tester.call(firstAllowed(row), row.route);
+      if (!body.includes('consent_needed')) open.push(row.route);
+    }
+
+    expect(open).toEqual([
+      'POST /invites/accept',
+      'POST /auth/logout',
+      'GET /profile',
+      'GET /terms',
+      'POST /consent',
+      'POST /account/deletion',
+    ]);
+  });
+});
