@@ -18,7 +18,9 @@ export interface Connection {
   /** The phone's time, corrected against the server's. */
   now: () => number;
   tick: () => void;
+  /** What is known of the server's clock is kept on disk from `load` until `clear`. */
   load: () => Promise<void>;
+  clear: () => Promise<void>;
   setOffline: (isOffline: boolean) => void;
   noteAnswer: (serverTime: string) => void;
 }
@@ -26,6 +28,8 @@ export interface Connection {
 export type ConnectionStore = StoreApi<Connection>;
 
 export function createConnectionStore({ system }: DeviceServices, vault: Vault): ConnectionStore {
+  let isKeptOnDisk = false;
+
   return createStore((set, get) => ({
     isOffline: false,
     skewMs: 0,
@@ -37,9 +41,15 @@ export function createConnectionStore({ system }: DeviceServices, vault: Vault):
     tick: () => set({ lastTick: get().now() }),
 
     async load() {
+      isKeptOnDisk = true;
       const [clock] = await vault.readAll(CLOCK_NAME, clockSchema);
       if (clock) set(clock);
       get().tick();
+    },
+
+    clear() {
+      isKeptOnDisk = false;
+      return vault.remove([CLOCK_NAME]);
     },
 
     setOffline: (isOffline) => set({ isOffline }),
@@ -47,7 +57,7 @@ export function createConnectionStore({ system }: DeviceServices, vault: Vault):
     noteAnswer(serverTime) {
       const lastHeardAt = Date.parse(serverTime);
       const skewMs = steadySkew(get().skewMs, lastHeardAt - system.now());
-      vault.writeIfRoom([[CLOCK_NAME, { skewMs, lastHeardAt }]]);
+      if (isKeptOnDisk) vault.writeIfRoom([[CLOCK_NAME, { skewMs, lastHeardAt }]]);
       set({ isOffline: false, skewMs, lastHeardAt, lastTick: system.now() + skewMs });
     },
   }));

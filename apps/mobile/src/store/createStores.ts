@@ -78,6 +78,7 @@ export function createStores(device: DeviceServices): Stores {
       outbox.getState().unload();
       await Promise.all([
         cache.getState().clear(),
+        connection.getState().clear(),
         dailyReminder.getState().clear(),
         device.notifications.clear(),
         device.share.clear(),
