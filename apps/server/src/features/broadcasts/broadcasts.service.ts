@@ -2,7 +2,7 @@ import type { BroadcastRequest, Reach } from '@mendalong/shared/contracts/broadc
 import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
+import { Database } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
 import { DashboardService } from '../dashboard/dashboard.service';
 import { SpacesService } from '../spaces/spaces.service';
@@ -25,8 +25,7 @@ export class BroadcastsService {
   ) {}
 
   async reach(staff: SignedInUser, filter: DashboardFilter): Promise<Reach> {
-    const enrolmentIds = await this.recipients(this.database, staff, filter);
-    return { patients: enrolmentIds.length };
+    return { patients: await this.dashboard.countReachable(staff, filter) };
   }
 
   async send(staff: SignedInUser, request: BroadcastRequest): Promise<Reach> {
@@ -36,20 +35,17 @@ export class BroadcastsService {
       const alreadySent = await this.broadcasts.countSent(tx, staff.id, request.clientId);
       if (alreadySent > 0) return { patients: alreadySent };
 
-      const enrolmentIds = await this.recipients(tx, staff, request.filter);
+      const enrolmentIds = await this.dashboard.reachableIds(
+        tx,
+        staff,
+        request.filter,
+        MOST_PATIENTS + 1
+      );
       if (enrolmentIds.length !== request.patients) throw new Refusal(listChanged);
 
       const reachedIds = await this.updates.post(tx, staff, enrolmentIds, request);
       await this.spaces.recordChangeToMany(tx, staff, reachedIds, 'updates');
       return { patients: enrolmentIds.length };
     });
-  }
-
-  private async recipients(
-    db: Queryable,
-    staff: SignedInUser,
-    filter: DashboardFilter
-  ): Promise<string[]> {
-    return this.broadcasts.stillReachable(db, await this.dashboard.idsMatching(db, staff, filter));
   }
 }

@@ -55,11 +55,13 @@ const MATCHING = `
         end
     and case $8::text
           when 'alerts' then has_alerts
-          when 'unanswered' then enrolment.id = any(array(select enrolment_id from awaited_answers))
+          when 'unanswered' then exists (select from awaited_answers where enrolment_id = enrolment.id)
           when 'invited' then enrolment.status = 'invited'
           when 'silent' then enrolment.status = 'active' and not is_paused and quiet_since <= $9
           else true
         end`;
+
+const REACHABLE = `${MATCHING} and enrolment.status <> 'discharged' and patient.status <> 'deleted'`;
 
 function matchingValues(viewpoint: Viewpoint, filter: DashboardFilter): unknown[] {
   const longestWordFirst = filter.search
@@ -111,12 +113,30 @@ export class DashboardRepository {
     );
   }
 
-  async ids(db: Queryable, viewpoint: Viewpoint, filter: DashboardFilter): Promise<string[]> {
+  /** In a fixed order, so that two writes to all of them cannot deadlock. */
+  async reachableIds(
+    db: Queryable,
+    viewpoint: Viewpoint,
+    filter: DashboardFilter,
+    limit: number
+  ): Promise<string[]> {
     const rows = await db.rowsPlannedAfresh<{ id: string }>(
-      `select enrolment.id ${MATCHING}`,
-      matchingValues(viewpoint, filter)
+      `select id from (select enrolment.id ${REACHABLE} limit $10) as reachable order by id`,
+      [...matchingValues(viewpoint, filter), limit]
     );
     return rows.map((row) => row.id);
+  }
+
+  async countReachable(
+    db: Queryable,
+    viewpoint: Viewpoint,
+    filter: DashboardFilter
+  ): Promise<number> {
+    const [row] = await db.rowsPlannedAfresh<{ count: number }>(
+      `select count(*) ${REACHABLE}`,
+      matchingValues(viewpoint, filter)
+    );
+    return row?.count ?? 0;
   }
 
   async count(db: Queryable, viewpoint: Viewpoint, filter: DashboardFilter): Promise<number> {

@@ -54,14 +54,20 @@ export class DashboardService {
     };
   }
 
-  /** Every enrolment in the filtered list, on all its pages and whatever its status. */
-  async idsMatching(
+  /** Those in the filtered list, on all its pages, who can still be written to. */
+  async reachableIds(
     db: Queryable,
     staff: SignedInUser,
-    filter: DashboardFilter
+    filter: DashboardFilter,
+    limit: number
   ): Promise<string[]> {
     const viewpoint = await this.dashboard.viewpoint(db, staff, this.clock.now());
-    return this.dashboard.ids(db, viewpoint, filter);
+    return this.dashboard.reachableIds(db, viewpoint, filter, limit);
+  }
+
+  async countReachable(staff: SignedInUser, filter: DashboardFilter): Promise<number> {
+    const viewpoint = await this.dashboard.viewpoint(this.database, staff, this.clock.now());
+    return this.dashboard.countReachable(this.database, viewpoint, filter);
   }
 }
 
@@ -73,10 +79,11 @@ function toRow(
   const date = patient.dischargedOn ?? today;
   const isActive = patient.status === 'active';
   return {
-    ...patient,
     stageName: stageOn(stages, schedule, date).name,
     stageDay: stageDayOn(schedule.startDate, date),
     isPaused: isActive && schedule.isPaused,
     hasHoldRunOut: isActive && hasHoldRunOut(stages, schedule, date),
+    // Last, because V8 makes a new hidden class for every field that follows a leading spread.
+    ...patient,
   };
 }

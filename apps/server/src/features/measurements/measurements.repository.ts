@@ -52,10 +52,14 @@ export class MeasurementsRepository {
 
   within(db: Queryable, enrolmentId: string, stretches: Stretch[]): Promise<Revision[]> {
     return db.rows(
-      `select ${REVISION_COLUMNS}
+      `select revision.*
        from json_to_recordset($2) as stretch (type text, first date, last date)
-       join measurements using (type)
-       where enrolment_id = $1 and not is_deleted and date between stretch.first and stretch.last`,
+       cross join lateral (
+         -- The offset keeps this a look-up by date. As a plain join it reads the whole history.
+         select ${REVISION_COLUMNS} from measurements
+         where enrolment_id = $1 and type = stretch.type and not is_deleted
+           and date between stretch.first and stretch.last offset 0
+       ) revision`,
       [enrolmentId, JSON.stringify(stretches)]
     );
   }

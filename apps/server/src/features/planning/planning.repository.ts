@@ -54,9 +54,12 @@ export class PlanningRepository {
       `select version.id
        from pathway_versions version
        join pathways pathway on pathway.id = version.pathway_id and pathway.version_id <> version.id
-       cross join lateral (
-         select from enrolments where planned_version_id = version.id and status <> 'discharged' limit 1
-       ) follower`
+       -- The order keeps this in the index. Asked only for a match, PostgreSQL reads every enrolment.
+       where version.id = (
+         select planned_version_id from enrolments
+         where planned_version_id >= version.id and status <> 'discharged'
+         order by planned_version_id limit 1
+       )`
     );
     return rows.map((row) => row.id);
   }
