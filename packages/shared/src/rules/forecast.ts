@@ -25,11 +25,11 @@ export function forecastDays(
   const dates = spans.map((span) => span.date);
   const tasks = planTasks(pathway, schedule, dates, history.issuedOnceIds);
   return spans.map((span) => ({
-    ...span,
     stageDay: stageDayOn(schedule.startDate, span.date),
     stage: stageOn(pathway.stages, schedule, span.date),
     tasks: tasks.filter(({ date }) => date === span.date).map((task) => dueTask(pathway, task)),
     assessments: pendingAssessments(pathway, schedule, span.date, history.answered),
+    ...span,
   }));
 }
 

@@ -43,7 +43,7 @@ export function readingBreaches(
 function watchedBy({ watch }: AlertRule, entries: SavedMeasurement[]): Watched[] {
   if (watch.kind === 'rise') return risesWithin(watch.days, readingsOf(watch.field, entries));
   if (watch.kind !== 'reading') return [];
-  return readingsOf(watch.field, entries).map((reading) => ({ ...reading, baseline: null }));
+  return readingsOf(watch.field, entries).map((reading) => ({ baseline: null, ...reading }));
 }
 
 /** A health store's steps at breakfast say nothing about whether the day will fall short. */

@@ -31,7 +31,6 @@ export class TodayService {
     );
     const schedule = scheduleOf(space);
     return {
-      ...span,
       enrolmentId: space.enrolmentId,
       stageDay: stageDayOn(schedule.startDate, space.today),
       stage: stageOn(pathway.stages, schedule, space.today),
@@ -42,6 +41,7 @@ export class TodayService {
       rules: rulesForPatient(pathway.alertRules, space.thresholds),
       tasks,
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
+      ...span,
     };
   }
 
