@@ -18,7 +18,7 @@ export function MemberTabs(): ReactElement {
   const { t } = useTranslation();
   const unread = useUnreadCount();
   const unreadBadge = unread > 0 && {
-    tabBarBadge: unread,
+    tabBarBadge: '',
     tabBarAccessibilityLabel: t('updates.titleWithUnread', { total: unread }),
   };
   useMemberNotifications();

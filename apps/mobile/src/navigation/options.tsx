@@ -42,6 +42,8 @@ export function useTabOptions(): BottomTabNavigationOptions {
     // As in the phones' own tab bars: five enlarged labels would not fit.
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: { fontSize: type.caption.size, lineHeight: type.caption.line },
+    // A dot: a number this small is hard to read, and would hide half of its icon.
+    tabBarBadgeStyle: { minWidth: space.sm, height: space.sm, top: 0 },
     tabBarStyle: { height: size.row + space.xs + bottom, paddingTop: space.xxs },
   };
 }

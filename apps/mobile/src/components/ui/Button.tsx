@@ -43,6 +43,7 @@ export function Button({
       aria-label={spokenLabel}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      style={{ maxWidth: '100%' }}
       onPress={onPress}
     >
       <Face $ground={groundOf(theme, variant, tone)} $small={small} $disabled={disabled}>

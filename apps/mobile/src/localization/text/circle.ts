@@ -24,7 +24,7 @@ export const circle = translated({
       sibling: 'Brother or sister',
       relative: 'Other relative',
       friend: 'Friend',
-      caregiver: 'Caregiver',
+      caregiver: 'Carer',
     },
     birthDateNeeded: 'They will be asked for your date of birth when they join.',
     send: 'Send invite',
@@ -33,7 +33,7 @@ export const circle = translated({
     canCompleteHelp: 'Includes check-ins and readings',
     saving: 'Saving…',
     inviteEnded: 'Invite has ended',
-    closed: 'This episode of care has ended, so nobody else can be invited.',
+    closed: 'This plan has ended, so nobody else can be invited.',
     followsOnly: 'Follows only',
     cancel: {
       button: 'Cancel invite',
@@ -56,7 +56,7 @@ export const circle = translated({
     title: 'Círculo de cuidado',
     rowCaption: 'Familiares y amistades que acompañan',
     introduction:
-      'Hasta {{size}} personas pueden seguir sus tareas, su biblioteca, su progreso y las novedades dirigidas a su círculo. Usted decide quién puede, además, completar tareas.',
+      'Hasta {{size}} personas pueden seguir sus tareas, su biblioteca, su progreso y los mensajes dirigidos a su círculo. Usted decide quién puede, además, completar tareas.',
     managedByPatient:
       'El paciente decide quién está en este círculo y qué puede hacer cada persona.',
     joined: 'Miembros: {{joined}} de {{size}}',
@@ -85,7 +85,7 @@ export const circle = translated({
     canCompleteHelp: 'Incluye cuestionarios y mediciones',
     saving: 'Guardando…',
     inviteEnded: 'Invitación caducada',
-    closed: 'Este episodio de atención ha terminado y no se puede invitar a nadie más.',
+    closed: 'Este plan ha terminado y no se puede invitar a nadie más.',
     followsOnly: 'Solo puede ver',
     cancel: {
       button: 'Cancelar invitación',

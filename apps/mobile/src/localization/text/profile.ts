@@ -9,7 +9,7 @@ export const profile = translated({
     intro: 'You sign in with your e-mail address or phone number, and messages are sent there.',
     introWithoutSms:
       'Messages are sent to your e-mail address. A phone number cannot be changed here, because this clinic cannot text you a code to confirm it.',
-    codeSent: 'We have sent a 6-digit code to {{address}}. It works for 10 minutes.',
+    codeSent: 'We have sent a six-digit code to {{address}}. It works for 10 minutes.',
     code: 'Code',
     confirm: 'Confirm',
     startAgain: 'Send another code',
@@ -28,7 +28,7 @@ export const profile = translated({
     intro: 'Inicia sesión con su correo o su teléfono, y ahí recibe los mensajes.',
     introWithoutSms:
       'Los mensajes se envían a su correo. El teléfono no se puede cambiar aquí, porque este centro no puede enviarle un código por SMS para confirmarlo.',
-    codeSent: 'Hemos enviado un código de 6 cifras a {{address}}. Vale durante 10 minutos.',
+    codeSent: 'Hemos enviado un código de seis cifras a {{address}}. Vale durante 10 minutos.',
     code: 'Código',
     confirm: 'Confirmar',
     startAgain: 'Enviar otro código',

@@ -5,7 +5,7 @@ export const records = translated({
     title: 'Summary and export',
     own: 'My record',
     download: 'Download my data',
-    downloadCaption: 'Your episode summary, or every entry',
+    downloadCaption: 'A summary of your care, or every entry',
     summary: {
       title: 'Episode summary',
       format: 'A PDF to read, print or file',
@@ -32,7 +32,7 @@ export const records = translated({
     title: 'Resumen y exportación',
     own: 'Mi historial',
     download: 'Descargar mis datos',
-    downloadCaption: 'El resumen de su episodio, o todos los registros',
+    downloadCaption: 'Un resumen de su atención, o todos los registros',
     summary: {
       title: 'Resumen del episodio',
       format: 'Un PDF para leer, imprimir o archivar',
@@ -54,6 +54,6 @@ export const records = translated({
     patientCaution:
       'Después elegirá si guarda, imprime o envía el archivo. Quien lo tenga podrá leer sus datos de salud.',
     staffCaution:
-      'Cada exportación queda registrada a su nombre. El archivo no lleva contraseña: envíelo solo adonde su clínica permita.',
+      'Cada exportación queda registrada a su nombre. El archivo no lleva contraseña: envíelo solo adonde su centro permita.',
   },
 });

@@ -10,8 +10,8 @@ export const circleFull: Reason = {
 export const circleClosed: Reason = {
   status: 409,
   code: 'circle_closed',
-  en: 'This episode of care has ended, so nobody else can be invited.',
-  es: 'Este episodio de atención ha terminado y no se puede invitar a nadie más.',
+  en: 'This plan has ended, so nobody else can be invited.',
+  es: 'Este plan ha terminado y no se puede invitar a nadie más.',
 };
 
 export const alreadyInvited: Reason = {

@@ -10,8 +10,8 @@ export const noTaskPermission: Reason = {
 export const episodeEnded: Reason = {
   status: 409,
   code: 'episode_ended',
-  en: 'This episode of care has ended, so nothing more can be added to it.',
-  es: 'Este episodio de atención ha terminado y no se puede añadir nada más.',
+  en: 'This plan has ended, so nothing more can be added to it.',
+  es: 'Este plan ha terminado y no se puede añadir nada más.',
 };
 
 export const recordUnstorable: Reason = {

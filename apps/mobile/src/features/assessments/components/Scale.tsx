@@ -31,7 +31,12 @@ export function Scale({ question, input, onChange }: Props): ReactElement {
             </Text>
           ))}
       </Spread>
-      <Wrap $gap="xs" role="radiogroup" aria-label={question.text}>
+      <Wrap
+        $gap="xs"
+        role="radiogroup"
+        aria-label={question.text}
+        style={{ justifyContent: 'center' }}
+      >
         {SCALE_STEPS.map((step) => (
           <Touchable
             key={step}

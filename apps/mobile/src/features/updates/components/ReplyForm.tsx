@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { FormText } from '../../../components/ui/formFields';
+import { IconButton } from '../../../components/ui/IconButton';
 import { Fill, Inline } from '../../../components/ui/layout';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Notice } from '../../../components/ui/Notice';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { useSpace, useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
 
@@ -16,6 +18,7 @@ export function ReplyForm({ updateId }: { updateId: string }): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useStores();
   const { enrolmentId } = useSpace();
+  const isCramped = useIsCramped();
 
   const form = useForm({ resolver: zodResolver(messageFormSchema), defaultValues: { body: '' } });
   const submit = useSubmit(form, async ({ body }) => {
@@ -40,7 +43,11 @@ export function ReplyForm({ updateId }: { updateId: string }): ReactElement {
             numberOfLines={3}
           />
         </Fill>
-        <Button label={t('updates.send')} onPress={submit.run} />
+        {isCramped ? (
+          <IconButton icon="send" label={t('updates.send')} onPress={submit.run} />
+        ) : (
+          <Button label={t('updates.send')} onPress={submit.run} />
+        )}
       </Inline>
       <LeaveGuard when={form.formState.isDirty} />
     </>
