@@ -42,6 +42,13 @@ export function usePagedData<Item>({ url, keepOffline, read }: Query<Page<Item>>
   }, [cache, query]);
   useRefreshInView(refresh);
 
+  // A list asks for its next page only once, and a live refresh drops any reply that is on its way.
+  async function loadPage(offset: number): Promise<void> {
+    const { staleness } = cache.getState();
+    await cache.getState().refresh(pageAt(query, offset));
+    if (cache.getState().staleness !== staleness) await loadPage(offset);
+  }
+
   return {
     data: useMemo(
       () => (pages.length === 0 ? undefined : pages.flatMap((page) => page.items)),
@@ -49,8 +56,7 @@ export function usePagedData<Item>({ url, keepOffline, read }: Query<Page<Item>>
     ),
     failure: failure === undefined ? undefined : describeFailure(failure, t),
     refresh,
-    loadMore:
-      nextOffset === null ? undefined : () => cache.getState().refresh(pageAt(query, nextOffset)),
+    loadMore: nextOffset === null ? undefined : () => loadPage(nextOffset),
   };
 }
 

@@ -1,15 +1,24 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { pain } from '@mendalong/server/dev/testing/testPathway';
-import { screen } from '@testing-library/react-native';
-import { press, pullToRefresh, type } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
+import { pain, taskTemplate, testPathway } from '@mendalong/server/dev/testing/testPathway';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+import { choose, gone, pickDate, press, pullToRefresh, type } from '../../../dev/testing/actions';
+import { newPhone, openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
 
 async function openDetail(clinic) {
-  await openApp(server, clinic.nurse);
+  const phone = await openApp(server, clinic.nurse);
   await press('Margaret Okafor');
+  return phone;
+}
+
+const NOT_MONITORED = 'Nobody is monitoring this plan any more. If you need help, call.';
+
+async function openAction(clinic, action) {
+  await openDetail(clinic);
+  await press(action);
 }
 
 async function openPainAlert() {
@@ -53,10 +62,14 @@ it('stops a resolve when a breach arrived while the nurse was typing', async () 
   expect(await screen.findByText(/A new report arrived/)).toBeOnTheScreen();
 });
 
-it('shows a new alert on pulling down', async () => {
+it('shows a new alert on pulling down, where the live connection cannot get through', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();
-  await openDetail(clinic);
+  const phone = await newPhone(server, clinic.nurse);
+  const socketThatNeverOpens = { close: () => undefined };
+  phone.device.sockets.open = () => socketThatNeverOpens;
+  phone.launch();
+  await press('Margaret Okafor');
   await screen.findByText('No open alerts.');
   await patient.answer('Pain check', pain(9));
 
@@ -65,6 +78,44 @@ it('shows a new alert on pulling down', async () => {
   expect(
     await screen.findByText('The answer to “How bad is your pain?” is above 7')
   ).toBeOnTheScreen();
+});
+
+it('stops saying that there are no alerts once it cannot check', async () => {
+  const clinic = await openClinic(server);
+  await clinic.patient();
+  const phone = await openDetail(clinic);
+  await screen.findByText('No open alerts.');
+  await phone.setReception('none');
+
+  pullToRefresh();
+
+  expect(await gone('No open alerts.')).toBeNull();
+});
+
+it('says whose record a part of it belongs to', async () => {
+  const clinic = await openClinic(server);
+  await clinic.patient();
+
+  await openAction(clinic, 'Alert thresholds');
+
+  expect(await screen.findByText('Margaret Okafor · Born Apr 17, 1952')).toBeOnTheScreen();
+});
+
+it('loads a list’s next page although a refresh overtakes the request', async () => {
+  const taskTemplates = Array.from({ length: 51 }, (_unused, index) =>
+    taskTemplate(`Step ${index}`)
+  );
+  const clinic = await openClinic(server, { pathway: { ...testPathway, taskTemplates } });
+  await clinic.patient();
+  const phone = await openDetail(clinic);
+  await press('Tasks');
+  await screen.findByText('Step 0');
+  const list = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
+
+  fireEvent(list(), 'endReached');
+  phone.returnToApp();
+
+  await waitFor(() => expect(list().props.data).toHaveLength(51));
 });
 
 it('shows each answer with its question', async () => {
@@ -87,13 +138,88 @@ it('shows why a task was skipped', async () => {
   expect(await screen.findByText('Felt dizzy')).toBeOnTheScreen();
 });
 
-it('resends the invite of a patient who has not joined', async () => {
+it('Change of start date: the nurse sees what stops and starts before anything changes', async () => {
   const clinic = await openClinic(server);
-  await clinic.invite({ email: 'margaret@example.test' });
-  await openDetail(clinic);
+  const patient = await clinic.patient();
+  await openAction(clinic, 'Change start date');
 
+  await pickDate('New start date', '2027-03-15');
+
+  expect(await screen.findByLabelText('Stops: Ankle pumps, task')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Starts Thursday, March 11: Pack your bag, task')).toBeOnTheScreen();
+  expect((await patient.today()).stageDay).toBe(1);
+});
+
+it('Change of start date: Patient Detail shows the new date once it is confirmed', async () => {
+  const clinic = await openClinic(server);
+  await clinic.patient();
+  await openAction(clinic, 'Change start date');
+  await pickDate('New start date', '2027-03-15');
+
+  await press('Confirm new date');
+  await screen.findByText('The plan has changed');
+
+  expect(await screen.findByText('Mar 15, 2027')).toBeOnTheScreen();
+});
+
+it('offers to resume a plan once it is paused', async () => {
+  const clinic = await openClinic(server);
+  await clinic.patient();
+  await openAction(clinic, 'Pause plan');
+
+  await press('Pause now');
+
+  expect(await screen.findByText('Resume plan')).toBeOnTheScreen();
+});
+
+it('resends the invite by text, to a number that was just added', async () => {
+  const clinic = await openClinic(server);
+  await clinic.invite();
+  await openAction(clinic, 'Correct details');
+  await type('Phone number', '202 555 0143');
+  await press('Save details');
+
+  await choose('(202) 555-0143');
   await press('Resend invite');
   await screen.findByText('A new invite is on its way');
 
-  expect(await server.messagesTo('margaret@example.test')).toHaveLength(2);
+  expect(await server.messagesTo('+12025550143')).toHaveLength(1);
+});
+
+it('says why a patient with a high alert cannot be discharged', async () => {
+  const clinic = await openClinic(server);
+  await (await clinic.patient()).answer('Pain check', pain(9));
+  await openAction(clinic, 'Discharge');
+
+  await press('Discharge patient');
+
+  expect(await screen.findByText(/^Resolve this patient’s high alerts/)).toBeOnTheScreen();
+});
+
+it('tells a discharged patient on Today that nobody is monitoring', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await openApp(server, patient);
+  await screen.findByText('Ankle pumps');
+  await clinic.nurse.discharge(patient);
+
+  pullToRefresh();
+
+  expect(await screen.findByText(NOT_MONITORED)).toBeOnTheScreen();
+  expect(screen.queryByText("You're all set for today.")).toBeNull();
+});
+
+it('adds to the advice that nobody is monitoring, for an answer finished after discharge', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const phone = await openApp(server, patient);
+  await press('Pain check');
+  await choose('9');
+  await clinic.nurse.discharge(patient);
+  phone.returnToApp();
+
+  await press('Submit');
+
+  expect(await screen.findByText(NOT_MONITORED)).toBeOnTheScreen();
+  expect(screen.getByText('Contact your care team today.')).toBeOnTheScreen();
 });

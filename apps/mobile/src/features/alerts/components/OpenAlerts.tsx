@@ -12,12 +12,14 @@ export function OpenAlerts({ enrolmentId }: { enrolmentId: string }): ReactEleme
   const { t } = useTranslation();
   const alerts = usePagedData(alertsQuery(enrolmentId));
   const unresolved = alerts.data?.filter((alert) => alert.state !== 'resolved');
+  // A copy that could not be refreshed must not reassure anyone.
+  const isAllClear = unresolved?.length === 0 && alerts.failure === undefined;
 
   return (
     <Stack $gap="xs">
       <GroupLabel>{t('alerts.title')}</GroupLabel>
-      {!unresolved && <Pending source={alerts} />}
-      {unresolved?.length === 0 && <Notice tone="success" message={t('alerts.none')} />}
+      {!unresolved?.length && !isAllClear && <Pending source={alerts} />}
+      {isAllClear && <Notice tone="success" message={t('alerts.none')} />}
       {unresolved?.map((alert) => (
         <AlertCard key={alert.id} enrolmentId={enrolmentId} alert={alert} />
       ))}

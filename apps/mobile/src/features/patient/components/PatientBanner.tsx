@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/ui/Banner';
+import { useFormat } from '../../../localization/useFormat';
+import { patientDetailQuery } from '../../../services/api/enrolments';
+import { useKeptData } from '../../../store/useServerData';
+
+/** Says whose record this is. Patient Detail, which is always beneath, has fetched that. */
+export function PatientBanner({ enrolmentId }: { enrolmentId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const patient = useKeptData(patientDetailQuery(enrolmentId)).data;
+  if (!patient) return null;
+
+  const born = t('patient.born', { date: format.date(patient.dateOfBirth) });
+  return <Banner tone="accent" icon="person-outline" message={`${patient.name} · ${born}`} />;
+}

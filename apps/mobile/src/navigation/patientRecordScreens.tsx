@@ -1,0 +1,102 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { AlertHistoryScreen } from '../features/alerts/screens/AlertHistoryScreen';
+import { PatientCircleScreen } from '../features/circle/screens/PatientCircleScreen';
+import { PatientEducationScreen } from '../features/education/screens/PatientEducationScreen';
+import { PatientReadingsScreen } from '../features/measurements/screens/PatientReadingsScreen';
+import { PatientBanner } from '../features/patient/components/PatientBanner';
+import { PatientAnswersScreen } from '../features/patient/screens/PatientAnswersScreen';
+import { PatientTasksScreen } from '../features/patient/screens/PatientTasksScreen';
+import { PatientProgressScreen } from '../features/progress/screens/PatientProgressScreen';
+import { PatientThresholdsScreen } from '../features/thresholds/screens/PatientThresholdsScreen';
+import { PatientThreadScreen } from '../features/updates/screens/PatientThreadScreen';
+import { PatientUpdatesScreen } from '../features/updates/screens/PatientUpdatesScreen';
+import { underHeaderLayout } from './layouts';
+import type { StaffRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StaffRoutes>();
+
+/** The parts of one patient's record that staff open from Patient Detail. */
+export function patientRecordScreens(t: TFunction): ReactElement {
+  return (
+    <Stack.Group>
+      <Stack.Screen
+        name="PatientTasks"
+        layout={recordLayout}
+        component={PatientTasksScreen}
+        options={{ title: t('patient.tasks') }}
+      />
+      <Stack.Screen
+        name="PatientAnswers"
+        layout={recordLayout}
+        component={PatientAnswersScreen}
+        options={{ title: t('patient.answers') }}
+      />
+      <Stack.Screen
+        name="PatientUpdates"
+        layout={recordLayout}
+        component={PatientUpdatesScreen}
+        options={{ title: t('updates.title') }}
+      />
+      <Stack.Screen
+        name="PatientThread"
+        layout={recordLayout}
+        component={PatientThreadScreen}
+        options={{ title: t('updates.thread') }}
+      />
+      <Stack.Screen
+        name="PatientEducation"
+        layout={recordLayout}
+        component={PatientEducationScreen}
+        options={{ title: t('education.title') }}
+      />
+      <Stack.Screen
+        name="PatientProgress"
+        layout={recordLayout}
+        component={PatientProgressScreen}
+        options={{ title: t('progress.charts') }}
+      />
+      <Stack.Screen
+        name="PatientReadings"
+        layout={recordLayout}
+        component={PatientReadingsScreen}
+        options={{ title: t('entry.readings') }}
+      />
+      <Stack.Screen
+        name="PatientThresholds"
+        layout={recordLayout}
+        component={PatientThresholdsScreen}
+        options={{ title: t('thresholds.title') }}
+      />
+      <Stack.Screen
+        name="PatientCircle"
+        layout={recordLayout}
+        component={PatientCircleScreen}
+        options={{ title: t('circle.title') }}
+      />
+      <Stack.Screen
+        name="AlertHistory"
+        layout={recordLayout}
+        component={AlertHistoryScreen}
+        options={{ title: t('alerts.history') }}
+      />
+    </Stack.Group>
+  );
+}
+
+interface RecordLayoutProps {
+  route: { params: { enrolmentId: string } };
+  children: ReactElement;
+}
+
+function recordLayout({ route, children }: RecordLayoutProps): ReactElement {
+  return underHeaderLayout({
+    children: (
+      <>
+        <PatientBanner enrolmentId={route.params.enrolmentId} />
+        {children}
+      </>
+    ),
+  });
+}
