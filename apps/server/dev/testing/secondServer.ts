@@ -1,3 +1,4 @@
+import type { INestApplication } from '@nestjs/common';
 import { onTestFinished } from 'vitest';
 import { Config } from '../../src/config/config';
 import type { ServerParts } from '../../src/core.module';
@@ -8,11 +9,11 @@ import { MailSender, PushSender, SmsSender } from '../../src/services/senders';
 import type { DevServer } from '../devServer';
 import { Client } from '../people/client';
 
-/** Starts another server on the same database, until the test ends. Returns a visitor to it. */
-export async function secondServerFor(
+/** Starts another server on the same database, until the test ends. */
+export async function startSecondServer(
   { app, clock }: DevServer,
   parts: Partial<ServerParts> = {}
-): Promise<Client> {
+): Promise<INestApplication> {
   const config = app.get(Config);
   const logger = app.get(Logger);
   const second = await createServer({
@@ -27,5 +28,14 @@ export async function secondServerFor(
   });
   await second.listen(0, '127.0.0.1');
   onTestFinished(() => second.close());
+  return second;
+}
+
+/** The same, for a test that needs only a visitor to it. */
+export async function secondServerFor(
+  first: DevServer,
+  parts: Partial<ServerParts> = {}
+): Promise<Client> {
+  const second = await startSecondServer(first, parts);
   return new Client(await second.getUrl());
 }

@@ -1,7 +1,8 @@
 import { startTestServer } from './startTestServer';
 
 const server = await startTestServer();
-process.send?.(server.url);
+const { url, databaseUrl, publicUrl, mediaDir } = server;
+process.send?.({ url, databaseUrl, publicUrl, mediaDir });
 // Also fires when the parent is killed, so no server or database is left behind.
 process.once('disconnect', () => {
   server.app.getHttpServer().closeAllConnections();

@@ -1,9 +1,17 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-export interface ServerProcess {
+interface Whereabouts {
   url: string;
+  databaseUrl: string;
+  publicUrl: string;
+  mediaDir: string;
+}
+
+export interface ServerProcess extends Whereabouts {
   stop: () => Promise<void>;
+  /** As a power cut would, so its database and media folder stay. */
+  kill: () => Promise<void>;
 }
 
 /** Nest is ESM, which the app's test runner cannot load, so the server gets a process of its own. */
@@ -13,8 +21,8 @@ export async function startServerProcess(serverDir: string): Promise<ServerProce
     execArgv: ['--import', '@swc-node/register/esm-register'],
   });
   const exit = once(child, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
-    child.once('message', (message: string) => resolve(message));
+  const whereabouts = await new Promise<Whereabouts>((resolve, reject) => {
+    child.once('message', (message: Whereabouts) => resolve(message));
     child.once('exit', () => reject(new Error('The test server did not start')));
   });
 
@@ -22,5 +30,9 @@ export async function startServerProcess(serverDir: string): Promise<ServerProce
     child.disconnect();
     await exit;
   };
-  return { url, stop };
+  const kill = async (): Promise<void> => {
+    child.kill('SIGKILL');
+    await exit;
+  };
+  return { ...whereabouts, stop, kill };
 }

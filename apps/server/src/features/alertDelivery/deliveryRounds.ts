@@ -33,7 +33,7 @@ export class DeliveryRounds implements OnModuleInit, OnModuleDestroy {
   }
 
   /** Waits for earlier rounds too, which may have claimed some of what is due. */
-  private async deliverAllDue(): Promise<void> {
+  async deliverAllDue(): Promise<void> {
     this.startRound();
     await Promise.all(this.underWay);
   }

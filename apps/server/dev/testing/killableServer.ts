@@ -1,0 +1,55 @@
+import { rm } from 'node:fs/promises';
+import { onTestFinished } from 'vitest';
+import { Database } from '../../src/database/database';
+import { Logger } from '../../src/services/logger';
+import { dropDatabase } from '../databases';
+import { SERVER_DIR } from './builtProgram';
+import type { Roadblock } from './roadblock';
+import { startServerProcess, type ServerProcess } from './serverProcess';
+import { startServerWith, type RunningServer } from './startTestServer';
+import { TestServer } from './testServer';
+
+/** A server in a process of its own, for one test that kills it. */
+export class KillableServer extends TestServer {
+  private successor?: RunningServer;
+
+  private constructor(private readonly process: ServerProcess) {
+    super();
+    this.url = process.url;
+  }
+
+  static async start(): Promise<KillableServer> {
+    const server = new KillableServer(await startServerProcess(SERVER_DIR));
+    onTestFinished(() => server.remove());
+    return server;
+  }
+
+  get databaseUrl(): string {
+    return this.process.databaseUrl;
+  }
+
+  /** Sends SIGKILL once the roadblock halts it. A new server takes over, at a new address. */
+  async killAt(roadblock: Roadblock): Promise<void> {
+    await roadblock.reached();
+    await this.process.kill();
+    await roadblock.lift();
+    await this.skipSilence();
+
+    this.successor = await startServerWith(this.process);
+    this.url = this.successor.url;
+  }
+
+  /** A dead process's jobs are freed after a silence by PostgreSQL's clock, which tests cannot move. */
+  private async skipSilence(): Promise<void> {
+    const database = Database.connect(this.databaseUrl, new Logger('silent'));
+    await database.run(`update job_runners set seen_at = seen_at - interval '1 minute'`);
+    await database.close();
+  }
+
+  private async remove(): Promise<void> {
+    await this.process.kill();
+    await this.successor?.app.close();
+    await dropDatabase(this.databaseUrl);
+    await rm(this.process.mediaDir, { recursive: true });
+  }
+}
