@@ -48,7 +48,7 @@ export class Installation {
 
   run(entryPoint: string, args: string[] = [], changes: NodeJS.ProcessEnv = {}): BuiltProgram {
     const program = new BuiltProgram(join(this.folder, 'dist', `${entryPoint}.js`), args, {
-      DATABASE_URL: this.databaseUrl,
+      DATABASE_URL: withSslMode(this.databaseUrl),
       PGPASSWORD: process.env.PGPASSWORD,
       HOST: '127.0.0.1',
       PORT: '0',
@@ -71,4 +71,11 @@ export class Installation {
     await dropDatabase(this.databaseUrl);
     await rm(this.folder, { recursive: true });
   }
+}
+
+/** Production asks for one where PostgreSQL is on another host, as the tests' may be. */
+function withSslMode(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('sslmode', url.searchParams.get('sslmode') ?? 'disable');
+  return url.href;
 }

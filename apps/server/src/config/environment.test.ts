@@ -11,6 +11,9 @@ const settings = {
 };
 
 it.each([
+  [{ DATABASE_URL: '' }, 'DATABASE_URL'],
+  [{ DATABASE_URL: 'mendalong' }, 'an address such as postgres://'],
+  [{ DATABASE_URL: 'postgres://db.example.test/mendalong' }, 'sslmode=verify-full'],
   [{ TLS_PROXY: ' ' }, 'does not run without TLS'],
   [{ TLS_PROXY: 'true' }, 'IP address or range'],
   [{ TLS_PROXY: '0.0.0.0/0' }, 'anyone forge their address'],
@@ -23,6 +26,13 @@ it.each([
   [{ PORT: 'https' }, 'Give a port number'],
 ])('refuses %j', (changes, advice) => {
   expect(() => readConfig({ ...settings, ...changes })).toThrow(advice);
+});
+
+it.each([
+  'postgres://db.example.test/mendalong?sslmode=verify-full',
+  'postgres:///mendalong?host=/var/run/postgresql',
+])('takes the database at %s', (address) => {
+  expect(readConfig({ ...settings, DATABASE_URL: address }).databaseUrl).toBe(address);
 });
 
 it('reads a list of proxies as people type one', () => {

@@ -6,6 +6,24 @@ const httpsUrlSchema = z.url({
   error: 'Give an address that begins https://',
 });
 
+const databaseUrlSchema = z
+  .url({
+    protocol: /^postgres(ql)?$/,
+    error: 'Give an address such as postgres://user:password@host/database',
+    abort: true,
+  })
+  // Left to itself, pg never uses TLS, so records would cross the network in the clear.
+  .refine(
+    (address) => isOnThisMachine(new URL(address)) || new URL(address).searchParams.has('sslmode'),
+    'The database is on another machine. Add ?sslmode=verify-full, or ?sslmode=disable if the network itself is encrypted'
+  );
+
+/** A host that is a path, or is left out, stands for a local socket. */
+function isOnThisMachine({ hostname, searchParams }: URL): boolean {
+  const host = searchParams.get('host') ?? hostname;
+  return ['', 'localhost', '127.0.0.1', '[::1]'].includes(host) || /^(\/|%2f)/i.test(host);
+}
+
 const gatewayUrlSchema = z
   .url()
   .regex(/^(https:|http:\/\/(localhost|127\.0\.0\.1)([:/]|$))/, 'Use https, except on localhost')
@@ -32,10 +50,7 @@ function commaSeparated(item: z.ZodType<string, string>): z.ZodType<string[]> {
 
 const environmentSchema = z
   .object({
-    DATABASE_URL: z.url({
-      protocol: /^postgres(ql)?$/,
-      error: 'Give an address such as postgres://user:password@host/database',
-    }),
+    DATABASE_URL: databaseUrlSchema,
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number('Give a port number').int().min(0).max(65_535).default(3000),
     PUBLIC_URL: httpsUrlSchema.regex(/^[^/]*\/\/[^/?#]+\/?$/, 'Leave out any path'),
