@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks before a screen is left with unsaved input. Turn it off while the input is being saved. */
+/** Asks before a screen is left with unsaved input. `useLeaving` gets a saved form past it. */
 export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { passwordChangeSchema } from '@mendalong/shared/contracts/account';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { changePassword } from '../../../services/api/account';
 import { useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
@@ -17,7 +17,7 @@ import { NewPasswordField } from '../../signIn/components/NewPasswordField';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
   const { api } = useStores();
 
@@ -28,7 +28,7 @@ export function ChangePasswordScreen(): ReactElement {
   const submit = useSubmit(form, async (change) => {
     await changePassword(api, change);
     showToast(t('profile.passwordChanged'));
-    navigation.goBack();
+    leave();
   });
 
   return (
@@ -50,7 +50,7 @@ export function ChangePasswordScreen(): ReactElement {
         onSubmitEditing={() => submit.run()}
       />
       <ActionButton label={t('profile.savePassword')} action={submit} />
-      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+      <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );
 }

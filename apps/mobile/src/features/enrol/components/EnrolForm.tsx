@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { enrolRequestSchema } from '@mendalong/shared/contracts/enrolments';
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormDate, FormSelect } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { useToast } from '../../../components/ui/Toast';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { calendarDateOf } from '../../../localization/localDates';
 import { enrolPatient } from '../../../services/api/enrolments';
 import { useConnection, useProfile, useStores } from '../../../store/hooks';
@@ -19,7 +20,7 @@ import { LanguageField } from './LanguageField';
 
 export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
   const { api } = useStores();
   const { user } = useProfile();
@@ -44,7 +45,7 @@ export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactEl
   const submit = useSubmit(form, async (request) => {
     const enrolled = await enrolPatient(api, request);
     showToast(t('enrol.enrolled', { name: request.name }));
-    navigation.dispatch(StackActions.replace('PatientDetail', enrolled));
+    leave(StackActions.replace('PatientDetail', enrolled));
   });
 
   return (
@@ -66,7 +67,7 @@ export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactEl
       <InviteAddressFields />
       <LanguageField />
       <ActionButton label={t('enrol.submit')} action={submit} />
-      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+      <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </FormProvider>
   );
 }

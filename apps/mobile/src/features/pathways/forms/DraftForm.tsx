@@ -40,7 +40,7 @@ export function DraftForm<Typed extends FieldValues, Checked>({
   children,
 }: Props<Typed, Checked>): ReactElement {
   const { t } = useTranslation();
-  const saveAndLeave = useSaveAndLeave(draft);
+  const { saveAndLeave, isLeaving } = useSaveAndLeave(draft);
   const submit = useSubmit(form, (checked) => saveAndLeave(edit(checked), next));
   const remove = useAction(saveAndLeave);
   const holdsInput = form.formState.isDirty || isUploading;
@@ -59,7 +59,7 @@ export function DraftForm<Typed extends FieldValues, Checked>({
           action={{ ...remove, run: () => remove.run(removal.edit) }}
         />
       )}
-      <LeaveGuard when={holdsInput && !submit.isBusy && !remove.isBusy} />
+      <LeaveGuard when={holdsInput && !isLeaving} />
     </Screen>
   );
 }

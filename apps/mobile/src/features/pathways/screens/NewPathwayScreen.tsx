@@ -5,7 +5,7 @@ import {
   type Draft,
   type Starter,
 } from '@mendalong/shared/contracts/drafts';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { Field } from '../../../components/ui/Field';
 import { Stack } from '../../../components/ui/layout';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { createPathway, duplicatePathway } from '../../../services/api/drafts';
 import { useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
@@ -23,7 +24,7 @@ import { NamingFields } from '../forms/NamingFields';
 export function NewPathwayScreen({ route }: StaticScreenProps<{ copyOf?: Draft }>): ReactElement {
   const { copyOf } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { isLeaving, leave } = useLeaving();
   const { api } = useStores();
 
   const form = useForm({
@@ -49,7 +50,7 @@ export function NewPathwayScreen({ route }: StaticScreenProps<{ copyOf?: Draft }
     const created = await (copyOf
       ? duplicatePathway(api, copyOf, request)
       : createPathway(api, request));
-    navigation.dispatch(StackActions.replace('PathwayEditor', created));
+    leave(StackActions.replace('PathwayEditor', created));
   });
 
   return (
@@ -73,7 +74,7 @@ export function NewPathwayScreen({ route }: StaticScreenProps<{ copyOf?: Draft }
       <FormProvider {...form}>
         <NamingFields />
       </FormProvider>
-      <LeaveGuard when={Boolean(dirtyFields.name || dirtyFields.treatment) && !submit.isBusy} />
+      <LeaveGuard when={Boolean(dirtyFields.name || dirtyFields.treatment) && !isLeaving} />
     </Screen>
   );
 }

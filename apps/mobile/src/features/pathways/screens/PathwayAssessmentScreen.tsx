@@ -37,7 +37,7 @@ function AssessmentOverview({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const wording = usePathwayWording();
-  const saveAndLeave = useSaveAndLeave(draft);
+  const { saveAndLeave } = useSaveAndLeave(draft);
   const remove = useAction(() => saveAndLeave(removeItem('assessments', assessmentId)));
 
   const assessment = draft.definition.assessments.find(({ id }) => id === assessmentId);

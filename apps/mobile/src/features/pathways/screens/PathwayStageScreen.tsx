@@ -30,7 +30,7 @@ function StageOverview({ draft, stageId }: { draft: Draft; stageId: string }): R
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const wording = usePathwayWording();
-  const saveAndLeave = useSaveAndLeave(draft);
+  const { saveAndLeave } = useSaveAndLeave(draft);
   const remove = useAction(() => saveAndLeave(removeStage(stageId)));
 
   const stage = draft.definition.stages.find(({ id }) => id === stageId);

@@ -4,7 +4,7 @@ import {
   type PatientDetail,
 } from '@mendalong/shared/contracts/enrolments';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { correctDetails } from '../../../services/api/enrolments';
 import { useProfile, useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
@@ -25,7 +26,7 @@ export function CorrectDetailsScreen({
 }: StaticScreenProps<{ patient: PatientDetail }>): ReactElement {
   const { patient } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
   const { api } = useStores();
   const { country } = useProfile().provider;
@@ -44,7 +45,7 @@ export function CorrectDetailsScreen({
   const submit = useSubmit(form, async (details) => {
     await correctDetails(api, patient.enrolmentId, details);
     showToast(t('patient.corrected'));
-    navigation.goBack();
+    leave();
   });
 
   return (
@@ -58,7 +59,7 @@ export function CorrectDetailsScreen({
         <LanguageField />
       </FormProvider>
       <ActionButton label={t('patient.saveDetails')} action={submit} />
-      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+      <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { colorChangeSchema, colorSchema } from '@mendalong/shared/contracts/providerSettings';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useBoundField } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
 import { TextField } from '../../../components/ui/TextField';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { saveColor } from '../../../services/api/providerSettings';
 import { useProfile, useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
@@ -21,7 +21,7 @@ export function ProviderColorScreen(): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const { primaryColor } = useProfile().provider;
-  const navigation = useNavigation();
+  const { isLeaving, leave } = useLeaving();
   const onSaved = useProviderSaved();
 
   const form = useForm({
@@ -31,7 +31,7 @@ export function ProviderColorScreen(): ReactElement {
   const { value, onChange, error } = useBoundField({ control: form.control, name: 'primaryColor' });
   const submit = useSubmit(form, async (change) => {
     onSaved(await saveColor(api, change.primaryColor));
-    navigation.goBack();
+    leave();
   });
 
   const typedColor = colorSchema.safeParse(value).data;
@@ -52,7 +52,7 @@ export function ProviderColorScreen(): ReactElement {
         autoCorrect={false}
       />
       <ActionButton label={t('provider.save')} action={submit} />
-      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+      <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { providerDetailsSchema } from '@mendalong/shared/contracts/providerSettings';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormText } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { saveDetails } from '../../../services/api/providerSettings';
 import { useProfile, useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
@@ -18,7 +18,7 @@ export function ProviderDetailsScreen(): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const { provider } = useProfile();
-  const navigation = useNavigation();
+  const { isLeaving, leave } = useLeaving();
   const onSaved = useProviderSaved();
 
   const form = useForm({
@@ -33,7 +33,7 @@ export function ProviderDetailsScreen(): ReactElement {
   const { control } = form;
   const submit = useSubmit(form, async (details) => {
     onSaved(await saveDetails(api, details));
-    navigation.goBack();
+    leave();
   });
 
   return (
@@ -67,7 +67,7 @@ export function ProviderDetailsScreen(): ReactElement {
         hint={t('provider.hoursHint')}
       />
       <ActionButton label={t('provider.save')} action={submit} />
-      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+      <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );
 }

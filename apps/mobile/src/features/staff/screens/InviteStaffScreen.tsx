@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { staffInviteSchema } from '@mendalong/shared/contracts/staff';
 import { languageSchema } from '@mendalong/shared/text/language';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { FormChips, FormDate, FormText } from '../../../components/ui/formFields
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
 import { useToast } from '../../../components/ui/Toast';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { inviteStaff } from '../../../services/api/staff';
 import { useProfile, useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
@@ -23,7 +24,7 @@ export function InviteStaffScreen(): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const { language } = useProfile().user;
-  const navigation = useNavigation();
+  const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
 
   const form = useForm({
@@ -44,7 +45,7 @@ export function InviteStaffScreen(): ReactElement {
   const submit = useSubmit(form, async (invite) => {
     const invited = await inviteStaff(api, invite);
     showToast(t('staff.invited', { name: invite.name }));
-    navigation.dispatch(StackActions.replace('StaffMember', invited));
+    leave(StackActions.replace('StaffMember', invited));
   });
 
   return (
@@ -80,7 +81,7 @@ export function InviteStaffScreen(): ReactElement {
         }))}
       />
       <ActionButton label={t('staff.sendInvite')} action={submit} />
-      <LeaveGuard when={form.formState.isDirty && !submit.isBusy} />
+      <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );
 }

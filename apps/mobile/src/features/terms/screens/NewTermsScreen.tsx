@@ -5,7 +5,7 @@ import {
   type TermsVersion,
 } from '@mendalong/shared/contracts/providerSettings';
 import { languageSchema } from '@mendalong/shared/text/language';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { publishTerms } from '../../../services/api/providerSettings';
 import { useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
@@ -28,7 +29,7 @@ const VISIBLE_LINES = 9;
 export function NewTermsScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
-  const navigation = useNavigation();
+  const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
   const { current } = route.params;
   const version = current.version + 1;
@@ -43,7 +44,7 @@ export function NewTermsScreen({ route }: Props): ReactElement {
     await publishTerms(api, terms);
     showToast(t('terms.published', { version }));
     setChecked(null);
-    navigation.goBack();
+    leave();
   });
 
   return (
@@ -76,7 +77,7 @@ export function NewTermsScreen({ route }: Props): ReactElement {
           />
         </Sheet>
       )}
-      <LeaveGuard when={form.formState.isDirty && !publish.isBusy} />
+      <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );
 }
