@@ -9,4 +9,6 @@ create table pathway_drafts (
 
 create index enrolments_held on enrolments (pathway_id, held_stage_id)
   where held_stage_id is not null and status <> 'discharged';
+create index enrolments_with_thresholds on enrolments (pathway_id)
+  where thresholds <> '{}' and status <> 'discharged';
 create index media_provider on media (provider_id);

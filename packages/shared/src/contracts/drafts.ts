@@ -23,6 +23,8 @@ export const pathwayPartSchema = z.object({
   /** For a rule, the question or the assessment that it watches, if that exists. */
   title: z.string().nullable(),
   rule: alertRuleSchema.optional(),
+  /** For a rule about one question, its assessment: several may ask the same question. */
+  askedIn: z.string().optional(),
 });
 export type PathwayPart = z.infer<typeof pathwayPartSchema>;
 
@@ -38,6 +40,12 @@ export type PathwayProblem = z.infer<typeof pathwayProblemSchema>;
 
 export const pathwayChangeSchema = pathwayPartSchema.extend({
   change: z.enum(['added', 'changed', 'moved', 'removed']),
+  /** A changed rule as it is published. The fields from here on are only for such a rule. */
+  before: pathwayPartSchema.optional(),
+  /** Whether the answer or the score that it watches will be worked out differently. */
+  isRescored: z.boolean().optional(),
+  /** How many patients lose a threshold that staff set for them. */
+  droppedThresholds: z.int().optional(),
 });
 export type PathwayChange = z.infer<typeof pathwayChangeSchema>;
 

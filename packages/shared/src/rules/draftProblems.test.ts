@@ -151,6 +151,37 @@ it.each([
   ]);
 });
 
+describe('a rule about a number that patients type', () => {
+  const temperature = { ...pain, type: 'number', min: 34, max: 43 };
+  const problemsWith = (question, rule) =>
+    problemsOf({ assessments: [{ ...check, questions: [question] }], alertRules: [rule] });
+
+  it.each([
+    ['an answer above the highest allowed', temperature, { ...painRule, threshold: 100.4 }],
+    ['an answer below the lowest allowed', temperature, { ...painRule, operator: 'lt' }],
+    ['a score above the highest sum', temperature, { ...scoreRule, threshold: 43 }],
+    ['a score that a negative weight rules out', { ...temperature, weight: -1 }, scoreRule],
+  ])('is refused if it waits for %s', (_name, question, rule) => {
+    expect(problemsWith(question, rule)).toMatchObject([{ problem: 'ruleOutOfReach' }]);
+  });
+
+  it.each([
+    ['inside its range', temperature, { ...painRule, operator: 'eq', threshold: 38.5 }],
+    ['with no upper end', { ...temperature, max: null }, { ...scoreRule, threshold: 100.4 }],
+  ])('is accepted for a threshold %s', (_name, question, rule) => {
+    expect(problemsWith(question, rule)).toEqual([]);
+  });
+});
+
+it('refuses a rule that only a table’s row for a sum that no longer occurs would break', () => {
+  const shortened = { ...check, questions: [choice('single', 0, 1)], conversion: table(0, 1, 2) };
+  const rule = { ...scoreRule, operator: 'lt', threshold: 99 };
+
+  expect(problemsOf({ assessments: [shortened], alertRules: [rule] })).toMatchObject([
+    { problem: 'ruleOutOfReach' },
+  ]);
+});
+
 describe('a conversion table', () => {
   const tableProblems = (questions, conversion) =>
     problemsOf({ assessments: [{ ...check, questions, conversion }] });

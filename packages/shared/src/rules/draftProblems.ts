@@ -15,7 +15,7 @@ import type {
 import type { Problem } from '../text/problems';
 import { isBreachedBy } from './breaches';
 import { parseCaptions } from './captions';
-import { isWithinLimits, LIMITS } from './measurementLimits';
+import { LIMITS } from './measurementLimits';
 import {
   assessmentPart,
   contentPart,
@@ -25,8 +25,8 @@ import {
   watchedBy,
   wholePart,
 } from './pathwayParts';
-import { possibleScores, possibleValues } from './possibleScores';
 import { questionnaireProblems } from './questionnaireProblems';
+import { answerScale, scoreScale, type Scale } from './scales';
 
 /** What the draft itself cannot tell. */
 export interface ClinicFacts {
@@ -128,11 +128,11 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
   switch (rule.watch.kind) {
     case 'answer':
       if (!assessment) return 'ruleAssessmentRemoved';
-      return question ? reachProblem(rule, possibleValues(question)) : 'ruleQuestionRemoved';
+      return question ? reachProblem(rule, answerScale(question)) : 'ruleQuestionRemoved';
     case 'score':
       if (!assessment) return 'ruleAssessmentRemoved';
       if (assessment.questions.every(({ weight }) => weight === 0)) return 'ruleWithoutScore';
-      return reachProblem(rule, possibleScores(assessment));
+      return reachProblem(rule, scoreScale(assessment));
     case 'adherence':
       return reachProblem(rule, PERCENTAGES);
     case 'no_reading':
@@ -140,19 +140,11 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
     case 'out_of_range':
       return 'ruleBuiltIn';
     case 'reading':
-      return readingProblem(rule, rule.watch.field);
+      // A value outside the limits is never stored, and so is never judged.
+      return reachProblem(rule, LIMITS[rule.watch.field]);
     case 'rise':
       return riseProblem(rule, rule.watch.field);
   }
-}
-
-/** A value outside the limits is never stored, and so is never judged. */
-function readingProblem(rule: AlertRule, field: ReadingField): Problem | null {
-  const candidates = [LIMITS[field].min, rule.threshold, LIMITS[field].max];
-  return reachProblem(
-    rule,
-    candidates.filter((value) => isWithinLimits(field, value))
-  );
 }
 
 function riseProblem(rule: AlertRule, field: ReadingField): Problem | null {
@@ -160,7 +152,11 @@ function riseProblem(rule: AlertRule, field: ReadingField): Problem | null {
   return Math.abs(rule.threshold) < widest ? null : 'ruleOutOfReach';
 }
 
-function reachProblem(rule: AlertRule, possible: number[] | null): Problem | null {
-  const canBreak = possible === null || possible.some((value) => isBreachedBy(rule, value));
-  return canBreak ? null : 'ruleOutOfReach';
+function reachProblem(rule: AlertRule, scale: Scale): Problem | null {
+  const candidates = Array.isArray(scale)
+    ? scale
+    : [scale.min, rule.threshold, scale.max].filter(
+        (value) => value >= scale.min && value <= scale.max
+      );
+  return candidates.some((value) => isBreachedBy(rule, value)) ? null : 'ruleOutOfReach';
 }

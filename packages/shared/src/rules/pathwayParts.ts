@@ -33,8 +33,9 @@ export function assessmentPart({ id, title }: Assessment): PathwayPart {
 
 export function rulePart(definition: PathwayDefinition, rule: AlertRule): PathwayPart {
   const { assessment, question } = watchedBy(definition, rule.watch);
-  const title = rule.watch.kind === 'answer' ? question?.text : assessment?.title;
-  return { kind: 'rule', id: rule.id, title: title ?? null, rule };
+  const part = { kind: 'rule', id: rule.id, rule } as const;
+  if (rule.watch.kind !== 'answer') return { ...part, title: assessment?.title ?? null };
+  return { ...part, title: question?.text ?? null, askedIn: assessment?.title };
 }
 
 /** Each is undefined where the rule names none, or names one that has been removed. */

@@ -1,4 +1,4 @@
-import { MOST_CONVERSION_ROWS, type Question, type Questionnaire } from '../contracts/questions';
+import { MOST_CONVERSION_ROWS, type Question } from '../contracts/questions';
 import { SCALE_STEPS } from './answers';
 import { roundTo } from './numbers';
 
@@ -35,11 +35,6 @@ export function possibleSums(questions: Question[]): Possible {
     sums = distinct(sums.flatMap((sum) => values.map((value) => sum + question.weight * value)));
   }
   return sums && distinct(sums.map((sum) => roundTo(sum, 6)));
-}
-
-export function possibleScores({ questions, conversion }: Questionnaire): Possible {
-  if (conversion.length === 0) return possibleSums(questions);
-  return distinct(conversion.map((row) => row.score));
 }
 
 function distinct(values: number[]): Possible {

@@ -1,7 +1,7 @@
 import { mp4Of, PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { pain, painCheck, painQuestion } from '@mendalong/server/dev/testing/testPathway';
-import { screen } from '@testing-library/react-native';
+import { pain, painCheck, painQuestion, painRule } from '@mendalong/server/dev/testing/testPathway';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { choose, gone, press, select, tick, type } from '../../../dev/testing/actions';
@@ -65,7 +65,15 @@ describe('Publishing a pathway', () => {
     await openKnee('Review and publish');
 
     expect(await screen.findByText(/changes the plan of 1 patient/)).toBeVisible();
-    expect(screen.getByText('Alert rule · removed')).toBeVisible();
+    expect(screen.getByText('Pain check · High alert · removed')).toBeVisible();
+  });
+
+  it('first says what a changed rule was until now', async () => {
+    await author.edit({ alertRules: [{ ...painRule, severity: 'low' }] });
+
+    await openKnee('Review and publish');
+
+    expect(await screen.findByText(/^Until now: .* is above 7 .* High alert$/)).toBeVisible();
   });
 
   it('waits while a rule is about a removed question, and says so', async () => {
@@ -114,6 +122,17 @@ it('tells an administrator of another’s change, and then keeps the work of bot
   const { alertRules, taskTemplates } = await save();
 
   expect([alertRules, taskTemplates[1].title]).toEqual([[], 'Foot circles']);
+});
+
+it('asks before a form is left while its save is still under way', async () => {
+  const phone = await openFirstWeek(/Ankle pumps/);
+  await type('Title', 'Foot circles');
+  await phone.setReception('stalled');
+  await press('Save to draft');
+
+  fireEvent(screen.getByLabelText('Title'), 'headerBackButtonClicked');
+
+  expect(await screen.findByRole('button', { name: 'Stay' })).toBeVisible();
 });
 
 it('reorders tasks', async () => {

@@ -7,6 +7,8 @@ import { useRuleWording } from '../alerts/useRuleWording';
 interface PathwayWording {
   /** For a rule, its sentence. */
   title: (part: PathwayPart) => string;
+  /** For a rule, the alert that it raises. */
+  kind: (part: PathwayPart) => string;
   days: (first: number, last: number) => string;
   taskTiming: (task: TaskTemplate) => string;
   assessmentTiming: (assessment: Assessment) => string;
@@ -25,6 +27,11 @@ export function usePathwayWording(): PathwayWording {
     title({ title, rule }) {
       const name = title ?? t('pathways.removedSubject');
       return rule ? sentence(rule, name) : name;
+    },
+    kind({ kind, rule, askedIn }) {
+      if (!rule) return t(`pathways.kind.${kind}`);
+      const raises = t(`pathways.raises.${rule.severity}`);
+      return askedIn ? `${askedIn} · ${raises}` : raises;
     },
     taskTiming: ({ frequency, dayFrom, dayTo }) =>
       `${t(`pathwayForms.frequencies.${frequency}`)} · ${days(dayFrom, dayTo)}`,

@@ -15,6 +15,12 @@ export const publishing = translated({
       'This changes the plan of {{count, number}} patients, from today. Their past tasks, answers and alerts stay as they are.',
     changes: 'What changes',
     change: { added: 'added', changed: 'changed', moved: 'reordered', removed: 'removed' },
+    untilNow: 'Until now: {{rule}}',
+    rescored: 'What it watches is counted differently now, so check its threshold.',
+    droppedThresholds_one:
+      '1 patient loses the threshold that staff set for them, and gets this one.',
+    droppedThresholds_other:
+      '{{count, number}} patients lose the thresholds that staff set for them, and get this one.',
     reviewed: 'Our clinicians have reviewed this sample',
     nothingTitle: 'Everything is published',
     nothingBody: 'Patients follow this pathway as it now stands.',
@@ -34,6 +40,11 @@ export const publishing = translated({
       'Esto cambia el plan de {{count, number}} pacientes desde hoy. Sus tareas, respuestas y alertas anteriores quedan igual.',
     changes: 'Qué cambia',
     change: { added: 'se añade', changed: 'cambia', moved: 'cambia de orden', removed: 'se quita' },
+    untilNow: 'Hasta ahora: {{rule}}',
+    rescored: 'Lo que vigila se cuenta ahora de otra forma, así que revise su umbral.',
+    droppedThresholds_one: '1 paciente pierde el umbral que le fijó el equipo y pasa a tener este.',
+    droppedThresholds_other:
+      '{{count, number}} pacientes pierden el umbral que les fijó el equipo y pasan a tener este.',
     reviewed: 'Nuestros clínicos han revisado este ejemplo',
     nothingTitle: 'Todo está publicado',
     nothingBody: 'Los pacientes siguen este programa tal como está.',

@@ -1,3 +1,4 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type {
   PathwayChange,
   PathwayDocument,
@@ -13,6 +14,7 @@ import {
   wholePart,
 } from '@mendalong/shared/rules/pathwayParts';
 import { isDeepStrictEqual } from 'node:util';
+import { editOf } from './ruleEdits';
 
 interface Entry {
   key: string;
@@ -20,10 +22,14 @@ interface Entry {
   content: object;
 }
 
+/** How many patients have a threshold of their own, by rule id. */
+export type OwnThresholds = Record<string, number>;
+
 /** What publishing the draft would change. Empty only where the two are the same. */
 export function changesBetween(
   published: PathwayDocument | null,
-  draft: PathwayDocument
+  draft: PathwayDocument,
+  ownThresholds: OwnThresholds
 ): PathwayChange[] {
   const before = new Map(
     (published ? entriesOf(published) : []).map((entry) => [entry.key, entry])
@@ -35,9 +41,10 @@ export function changesBetween(
   const changes: PathwayChange[] = [];
   for (const { key, part, content } of after.values()) {
     const earlier = before.get(key);
+    const effects = published && part.rule && effectsOn(part.rule, draft, published, ownThresholds);
     if (!earlier) changes.push({ ...part, change: 'added' });
-    else if (!isDeepStrictEqual(earlier.content, content))
-      changes.push({ ...part, change: 'changed' });
+    else if (effects?.isRescored || !isDeepStrictEqual(earlier.content, content))
+      changes.push({ ...part, ...effects, change: 'changed' });
     else if (orderBefore.indexOf(key) !== orderAfter.indexOf(key))
       changes.push({ ...part, change: 'moved' });
   }
@@ -45,6 +52,21 @@ export function changesBetween(
     if (!after.has(key)) changes.push({ ...part, change: 'removed' });
   }
   return changes;
+}
+
+function effectsOn(
+  rule: AlertRule,
+  draft: PathwayDocument,
+  published: PathwayDocument,
+  ownThresholds: OwnThresholds
+): Pick<PathwayChange, 'before' | 'isRescored' | 'droppedThresholds'> {
+  const edit = editOf(rule, draft.definition, published.definition);
+  if (!edit) return {};
+  return {
+    before: rulePart(published.definition, edit.before),
+    isRescored: edit.isRescored,
+    droppedThresholds: edit.isRepurposed ? ownThresholds[rule.id] : undefined,
+  };
 }
 
 function entriesOf({ name, treatment, definition }: PathwayDocument): Entry[] {

@@ -7,6 +7,7 @@ import type { Stage } from '@mendalong/shared/contracts/pathways';
 import type { UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { OwnThresholds } from './changes';
 
 export interface EditedPathway {
   id: string;
@@ -23,6 +24,7 @@ export interface Surroundings {
   heldStages: Stage[];
   videos: UploadedVideo[];
   otherNames: string[];
+  ownThresholds: OwnThresholds;
 }
 
 @Injectable()
@@ -85,7 +87,12 @@ export class DraftsRepository {
          array(
            select name from pathways
            where provider_id = pathway.provider_id and id <> $1 and version_id is not null and not is_retired
-         ) as "otherNames"
+         ) as "otherNames",
+         (select coalesce(json_object_agg(rule_id, patients), '{}') from (
+            select rule_id, count(*) as patients from enrolments, jsonb_object_keys(thresholds) as rule_id
+            where pathway_id = $1 and thresholds <> '{}' and status <> 'discharged'
+            group by rule_id
+          ) counted) as "ownThresholds"
        from pathways pathway where id = $1`,
       [pathwayId]
     );

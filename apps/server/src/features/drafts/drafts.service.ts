@@ -10,6 +10,7 @@ import type {
 } from '@mendalong/shared/contracts/drafts';
 import { draftProblems } from '@mendalong/shared/rules/draftProblems';
 import { Injectable } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
@@ -23,7 +24,8 @@ import { starters } from '../starters/starters';
 import { changesBetween } from './changes';
 import { draftChanged, draftHasProblems, nothingToPublish, reviewNeeded } from './drafts.reasons';
 import { DraftsRepository, type EditedPathway } from './drafts.repository';
-import { withFreshIds, withRepurposedRulesRenewed } from './freshIds';
+import { withFreshIds } from './freshIds';
+import { withRepurposedRulesRenewed } from './ruleEdits';
 
 @Injectable()
 export class DraftsService {
@@ -70,9 +72,9 @@ export class DraftsService {
   ): Promise<void> {
     const document = withStagesInOrder(sent);
     return this.edit(admin, pathwayId, revision, (tx, pathway) =>
-      changesBetween(pathway.published, document).length > 0
-        ? this.drafts.save(tx, { ...pathway, document })
-        : this.drafts.remove(tx, pathwayId)
+      isDeepStrictEqual(pathway.published, document)
+        ? this.drafts.remove(tx, pathwayId)
+        : this.drafts.save(tx, { ...pathway, document })
     );
   }
 
@@ -91,16 +93,10 @@ export class DraftsService {
       if (draft.problems.length > 0) throw new Refusal(draftHasProblems);
       if (draft.isSample && !request.isReviewed) throw new Refusal(reviewNeeded);
 
-      const alertRules = withRepurposedRulesRenewed(
-        draft.definition.alertRules,
-        pathway.published?.definition.alertRules ?? []
-      );
-      await this.versions.publish(
-        tx,
-        pathwayId,
-        { ...draft.definition, alertRules },
-        this.clock.now()
-      );
+      const definition = pathway.published
+        ? withRepurposedRulesRenewed(draft.definition, pathway.published.definition)
+        : draft.definition;
+      await this.versions.publish(tx, pathwayId, definition, this.clock.now());
       await this.drafts.rename(tx, pathwayId, draft);
       await this.drafts.remove(tx, pathwayId);
       await this.jobs.add(tx, spreadVersionJob, {});
@@ -150,12 +146,10 @@ export class DraftsService {
     db: Queryable,
     { document, published, ...pathway }: EditedPathway
   ): Promise<Draft> {
-    const { patients, heldStages, videos, otherNames } = await this.drafts.surroundings(
-      db,
-      pathway.id
-    );
+    const { patients, heldStages, videos, otherNames, ownThresholds } =
+      await this.drafts.surroundings(db, pathway.id);
     const mediaIds = videos.map((video) => video.mediaId);
-    const changes = changesBetween(published, document);
+    const changes = changesBetween(published, document, ownThresholds);
     return {
       ...pathway,
       ...document,

@@ -1,7 +1,6 @@
-import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
+import type { Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 
 type Renaming = (id: string) => string;
 
@@ -40,19 +39,4 @@ export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
 
 function renamedWatch(watch: Watch, fresh: Renaming): Watch {
   return 'assessmentId' in watch ? { ...watch, assessmentId: fresh(watch.assessmentId) } : watch;
-}
-
-/**
- * A rule that now watches something else is a new rule. Under its old id, a threshold of 90 kg that
- * staff set for one patient would apply to their pain, and its breaches would join the old alert.
- */
-export function withRepurposedRulesRenewed(
-  rules: AlertRule[],
-  published: AlertRule[]
-): AlertRule[] {
-  return rules.map((rule) => {
-    const earlier = published.find(({ id }) => id === rule.id);
-    const isRepurposed = earlier !== undefined && !isDeepStrictEqual(earlier.watch, rule.watch);
-    return isRepurposed ? { ...rule, id: randomUUID() } : rule;
-  });
 }

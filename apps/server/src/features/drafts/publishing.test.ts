@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { PathwayAuthor } from '../../../dev/people/pathwayAuthor';
 import { libraryOf } from '../../../dev/people/reading';
@@ -268,24 +269,6 @@ describe('Publishing a pathway', () => {
     expect(await clinic.nurse.dashboard({ stageId: gettingStronger.id })).toHaveLength(1);
   });
 
-  it('keeps a patient’s own threshold when the rule’s changes', async () => {
-    const patient = await clinic.patient();
-    await server.sql('update enrolments set thresholds = $1', [{ [painRule.id]: 9 }]);
-
-    await author.editAndPublish({ alertRules: [{ ...painRule, threshold: 6 }] });
-
-    expect((await patient.today()).rules).toMatchObject([{ threshold: 9 }]);
-  });
-
-  it('drops a patient’s own threshold when the rule comes to watch something else', async () => {
-    const patient = await clinic.patient();
-    await server.sql('update enrolments set thresholds = $1', [{ [painRule.id]: 9 }]);
-
-    await author.editAndPublish({ alertRules: [{ ...fastHeartRule, id: painRule.id }] });
-
-    expect((await patient.today()).rules).toMatchObject([{ threshold: 120 }]);
-  });
-
   it('is refused while the draft has a problem', async () => {
     await author.edit({ taskTemplates: [{ ...pumps, dayTo: 0 }] });
 
@@ -323,5 +306,75 @@ describe('Publishing a pathway', () => {
 
   it('is refused when nothing has changed', async () => {
     expect((await author.publish()).body.code).toBe('nothing_to_publish');
+  });
+});
+
+describe('Publishing a pathway, for a patient with a threshold of their own,', () => {
+  const [none, severe] = ['None', 'Severe'].map((label, points) => ({
+    id: randomUUID(),
+    label,
+    points,
+  }));
+  const rescaled = {
+    assessments: [
+      { ...painCheck, questions: [{ ...painQuestion, type: 'single', options: [none, severe] }] },
+    ],
+    alertRules: [{ ...painRule, threshold: 0 }],
+  };
+
+  let patient;
+  beforeEach(async () => {
+    patient = await clinic.patient();
+    await server.sql('update enrolments set thresholds = $1', [{ [painRule.id]: 9 }]);
+  });
+
+  it('keeps it when the rule’s threshold changes', async () => {
+    await author.editAndPublish({ alertRules: [{ ...painRule, threshold: 6 }] });
+
+    expect((await patient.today()).rules).toMatchObject([{ threshold: 9 }]);
+  });
+
+  it('keeps it when the question is reworded', async () => {
+    await author.editAndPublish({
+      assessments: [{ ...painCheck, questions: [{ ...painQuestion, text: 'How sore are you?' }] }],
+    });
+
+    expect((await patient.today()).rules).toMatchObject([{ threshold: 9 }]);
+  });
+
+  it('drops it when the rule comes to watch something else', async () => {
+    await author.editAndPublish({ alertRules: [{ ...fastHeartRule, id: painRule.id }] });
+
+    expect((await patient.today()).rules).toMatchObject([{ threshold: 120 }]);
+  });
+
+  it('drops it when “above” becomes “below”', async () => {
+    await author.editAndPublish({ alertRules: [{ ...painRule, operator: 'lt', threshold: 2 }] });
+
+    expect((await patient.today()).rules).toMatchObject([{ threshold: 2 }]);
+  });
+
+  it('still alerts once the question has a scale that never reaches it', async () => {
+    await author.editAndPublish(rescaled);
+
+    await patient.answer('Pain check', { [painQuestion.id]: severe.id });
+
+    expect(await clinic.nurse.alertsOf(patient)).toHaveLength(1);
+  });
+
+  it('says beforehand that it will be dropped', async () => {
+    const { changes } = await author.edit(rescaled);
+
+    expect(changes.at(-1)).toMatchObject({ kind: 'rule', droppedThresholds: 1 });
+  });
+
+  it('says so too where only the question was edited', async () => {
+    const question = { ...painQuestion, type: 'number', unit: '', min: 0, max: 8 };
+
+    const { changes } = await author.edit({
+      assessments: [{ ...painCheck, questions: [question] }],
+    });
+
+    expect(changes.at(-1)).toMatchObject({ kind: 'rule', droppedThresholds: 1 });
   });
 });

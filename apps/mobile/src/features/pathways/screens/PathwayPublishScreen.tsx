@@ -1,4 +1,4 @@
-import type { Draft, PathwayChange } from '@mendalong/shared/contracts/drafts';
+import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,20 +8,13 @@ import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
-import type { Tone } from '../../../theme/theme';
+import { ChangeRow } from '../components/ChangeRow';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { PublishControls } from '../components/PublishControls';
 import { WithDraft } from '../components/WithDraft';
 import { PART_ICONS } from '../partLooks';
 import { useOpenPart } from '../useOpenPart';
 import { usePathwayWording } from '../usePathwayWording';
-
-const CHANGE_TONES: Record<PathwayChange['change'], Tone> = {
-  added: 'success',
-  changed: 'info',
-  moved: 'neutral',
-  removed: 'warning',
-};
 
 export function PathwayPublishScreen({
   route,
@@ -63,6 +56,7 @@ function Review({ draft }: { draft: Draft }): ReactElement {
                 icon={PART_ICONS[problem.kind]}
                 tone="error"
                 title={wording.title(problem)}
+                caption={problem.askedIn}
                 onPress={open(problem.id)}
               />
               <ProblemNotes problems={[problem]} />
@@ -80,14 +74,7 @@ function Review({ draft }: { draft: Draft }): ReactElement {
       />
       <RowGroup label={t('publishing.changes')}>
         {changes.map((part, position) => (
-          <Row
-            key={position}
-            icon={PART_ICONS[part.kind]}
-            tone={CHANGE_TONES[part.change]}
-            title={wording.title(part)}
-            caption={`${t(`pathways.kind.${part.kind}`)} · ${t(`publishing.change.${part.change}`)}`}
-            onPress={open(part.id)}
-          />
+          <ChangeRow key={position} part={part} onPress={open(part.id)} />
         ))}
       </RowGroup>
     </>
