@@ -69,7 +69,11 @@ export const dashboard = translated({
       low: 'Baja',
       none: 'Sin alertas',
     },
-    alertCount: { high: 'Alta: {{total}}', medium: 'Media: {{total}}', low: 'Baja: {{total}}' },
+    alertCount: {
+      high: 'Alerta alta: {{total}}',
+      medium: 'Alerta media: {{total}}',
+      low: 'Alerta baja: {{total}}',
+    },
     adherence: 'Adherencia',
     invited: 'Aún no se ha unido',
     holdRunOut: 'Etapa agotada',

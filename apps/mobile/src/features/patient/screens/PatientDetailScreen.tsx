@@ -1,5 +1,5 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
@@ -18,9 +18,16 @@ export function PatientDetailScreen({
 }: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
   const { enrolmentId } = route.params;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const markStale = useCache((cache) => cache.markStale);
   const detail = useServerData(patientDetailQuery(enrolmentId));
   const patient = detail.data;
+
+  // The actions are a long scroll below the card that names the patient.
+  useLayoutEffect(() => {
+    if (patient) navigation.setOptions({ title: patient.name });
+  }, [navigation, patient]);
+
   if (!patient) return <PendingScreen source={detail} />;
 
   const refreshAll = (): Promise<void> => {
