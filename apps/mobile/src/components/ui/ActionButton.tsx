@@ -16,7 +16,7 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'onPress' | 'isBusy'
 /** A button that shows its work under way, with any refusal in a strip above it. */
 export function ActionButton({ action, ...button }: Props): ReactElement {
   return (
-    <Stack>
+    <Stack style={{ maxWidth: '100%' }}>
       {action.failure !== undefined && <Notice tone="error" message={action.failure} />}
       <Button {...button} onPress={action.run} isBusy={action.isBusy} />
     </Stack>

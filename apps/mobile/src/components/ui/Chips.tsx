@@ -45,9 +45,9 @@ const Chip = styled(Inline)<{ $isChosen: boolean }>`
   min-width: ${({ theme }) => theme.size.target}px;
   min-height: ${({ theme }) => theme.size.target}px;
   justify-content: center;
-  padding: 0 ${({ theme }) => theme.space.md}px;
+  padding: ${({ theme }) => theme.space.xxs}px ${({ theme }) => theme.space.md}px;
   border-radius: ${({ theme }) => theme.radius.sheet}px;
   border: 1px solid
-    ${({ theme, $isChosen }) => ($isChosen ? theme.tones.accent.ink : theme.colors.divider)};
+    ${({ theme, $isChosen }) => ($isChosen ? theme.tones.accent.ink : theme.colors.outline)};
   background-color: ${({ theme, $isChosen }) => ($isChosen ? theme.tones.accent.ink : theme.colors.card)};
 `;

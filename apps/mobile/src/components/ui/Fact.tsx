@@ -8,7 +8,9 @@ export function Fact({ label, value }: { label: string; value: string }): ReactE
       <Text variant="small" ink="secondary">
         {label}
       </Text>
-      <Text variant="label">{value}</Text>
+      <Text variant="label" style={{ maxWidth: '100%' }}>
+        {value}
+      </Text>
     </Spread>
   );
 }

@@ -5,6 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { FieldBox } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   /** Shown inside the empty field, and read out by screen readers. */
@@ -16,6 +17,7 @@ interface Props {
 export function SearchField({ label, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, size, space, type } = useTheme();
+  const isCramped = useIsCramped();
   const [isFocused, setFocused] = useState(false);
 
   return (
@@ -23,7 +25,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
       <Icon name="search" size={20} />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={isCramped ? t('common.search') : label}
         placeholderTextColor={colors.secondary}
         value={value}
         maxLength={200}

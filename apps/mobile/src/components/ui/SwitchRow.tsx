@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
@@ -11,29 +11,24 @@ interface Props {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control, since a switch alone is a small target for an unsteady thumb. */
+/** The whole row can be pressed, since a switch alone is a small target for an unsteady thumb. */
 export function SwitchRow({ title, caption, value, onChange }: Props): ReactElement {
   const { colors, tones } = useTheme();
   return (
-    <Touchable
-      role="switch"
-      aria-label={title}
-      aria-checked={value}
-      accessibilityHint={caption}
-      onPress={() => onChange(!value)}
-    >
+    <Touchable role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
       <Row
         title={title}
         caption={caption}
         trailing={
-          <View aria-hidden style={{ pointerEvents: 'none' }}>
-            <Switch
-              value={value}
-              thumbColor={colors.onHero}
-              trackColor={{ false: colors.outline, true: tones.accent.ink }}
-              ios_backgroundColor={colors.outline}
-            />
-          </View>
+          <Switch
+            aria-label={title}
+            accessibilityHint={caption}
+            value={value}
+            onValueChange={onChange}
+            thumbColor={colors.onHero}
+            trackColor={{ false: colors.outline, true: tones.accent.ink }}
+            ios_backgroundColor={colors.outline}
+          />
         }
       />
     </Touchable>

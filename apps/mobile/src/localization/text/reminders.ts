@@ -14,7 +14,7 @@ export const reminders = translated({
   },
   es: {
     title: 'Recordatorio diario',
-    remindMe: 'Recordármelo cada día',
+    remindMe: 'Avisarme cada día',
     remindMeCaption: 'Solo cuando quede algo por hacer.',
     time: 'Hora',
     timeHint: 'Según el reloj de este teléfono, esté donde esté.',

@@ -28,7 +28,9 @@ export function SavedReading({ measurement, clientId, earlierCount }: Props): Re
     <Card>
       <Centered $gap="xs">
         <IconTile name="checkmark" tone="success" size={56} />
-        <Text variant="strong">{t('transfer.saved')}</Text>
+        <Text variant="strong" centered>
+          {t('transfer.saved')}
+        </Text>
         <Text variant="title" centered>
           {amount}
         </Text>

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled, { ThemeProvider } from 'styled-components/native';
-import { Button } from '../../../components/ui/Button';
 import { IconTile } from '../../../components/ui/Icon';
 import { Fill, Inline, Stack, Wrap } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { buildTheme } from '../../../theme/theme';
 
 /** A small Today in light and in dark mode, drawn with the very themes that the colour would give. */
@@ -20,10 +20,11 @@ export function ColorPreview({ color }: { color: string }): ReactElement {
 
 function Miniature({ color, isDark }: { color: string; isDark: boolean }): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const theme = useMemo(() => buildTheme(color, isDark), [color, isDark]);
   return (
     <ThemeProvider theme={theme}>
-      <Phone>
+      <Phone style={isCramped && { flexBasis: '100%' }}>
         <Text variant="caption" ink="secondary">
           {t(isDark ? 'provider.darkMode' : 'provider.lightMode')}
         </Text>
@@ -41,7 +42,11 @@ function Miniature({ color, isDark }: { color: string; isDark: boolean }): React
             <Text variant="label">{t('provider.previewTask')}</Text>
           </Fill>
         </Inline>
-        <Button small label={t('common.done')} onPress={() => undefined} />
+        <ButtonFace>
+          <Text variant="label" ink="onAccent" centered>
+            {t('common.done')}
+          </Text>
+        </ButtonFace>
       </Phone>
     </ThemeProvider>
   );
@@ -58,6 +63,12 @@ const Phone = styled(Stack)`
   border-radius: ${({ theme }) => theme.radius.sheet}px;
   border: 1px solid ${({ theme }) => theme.colors.outline};
   background-color: ${({ theme }) => theme.colors.page};
+`;
+
+const ButtonFace = styled.View`
+  padding: ${({ theme }) => theme.space.sm}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  background-color: ${({ theme }) => theme.tones.accent.ink};
 `;
 
 const Hero = styled.View`

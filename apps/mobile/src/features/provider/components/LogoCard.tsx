@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { IconButton } from '../../../components/ui/IconButton';
-import { Fill, Inline } from '../../../components/ui/layout';
+import { Spread } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { UploadButton } from '../../../components/ui/UploadButton';
 import { LOGO_URL, removeLogo } from '../../../services/api/providerSettings';
@@ -34,11 +34,8 @@ export function LogoCard(): ReactElement {
   const hasLogo = provider.logoUrl !== null;
   return (
     <Card>
-      <Inline>
+      <Spread>
         <ProviderLogo provider={provider} size={64} />
-        <Fill>
-          <Text variant="subheading">{provider.name}</Text>
-        </Fill>
         {hasLogo && (
           <IconButton
             icon="trash-outline"
@@ -46,7 +43,8 @@ export function LogoCard(): ReactElement {
             onPress={() => setAsking(true)}
           />
         )}
-      </Inline>
+      </Spread>
+      <Text variant="subheading">{provider.name}</Text>
       <UploadButton
         label={t(hasLogo ? 'provider.replaceLogo' : 'provider.uploadLogo')}
         upload={upload}
