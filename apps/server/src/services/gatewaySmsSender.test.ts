@@ -25,6 +25,7 @@ function gatewayFor(url) {
     SMTP_URL: 'smtps://mail.example.test',
     MAIL_FROM: 'care@example.test',
     MEDIA_DIR: 'media',
+    TLS_PROXY: '127.0.0.1',
     SMS_GATEWAY_URL: url,
   }).smsGateway;
 }
