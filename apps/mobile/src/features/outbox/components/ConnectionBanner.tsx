@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui/Banner';
@@ -12,7 +12,9 @@ export function ConnectionBanner(): ReactElement {
   const isStalled = useOutbox((outbox) => outbox.isStalled);
   const waiting = useOutbox(({ entries }) => entries.filter(isUnsent).filter(isWaiting).length);
   const refused = useOutbox(({ entries }) => entries.filter(isUnsent).filter(isRefused).length);
-  const showEntries = useIsInSpace() ? (): void => navigation.navigate('UnsentEntries') : undefined;
+  const isOnTheList = useRoute().name === 'UnsentEntries';
+  const canOpenList = useIsInSpace() && !isOnTheList;
+  const showEntries = canOpenList ? (): void => navigation.navigate('UnsentEntries') : undefined;
 
   return (
     <>
