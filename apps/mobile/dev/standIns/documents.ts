@@ -1,8 +1,13 @@
+import { decodeText } from '../../src/services/documents/decodeText';
 import type { Documents, PickedDocument } from '../../src/services/documents/documents';
 
 function pickedFrom(file: Blob | undefined): PickedDocument | null {
   if (!file) return null;
-  return { bytes: file.size, readText: () => file.text(), withBody: (send) => send(file) };
+  return {
+    bytes: file.size,
+    readText: async () => decodeText(new Uint8Array(await file.arrayBuffer())),
+    withBody: (send) => send(file),
+  };
 }
 
 export class StandInDocuments implements Documents {

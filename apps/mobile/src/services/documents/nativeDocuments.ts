@@ -6,6 +6,8 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { toByteArray } from 'base64-js';
+import { decodeText } from './decodeText';
 import type { Documents } from './documents';
 
 // Phones disagree about the types of caption and JSON files, and would grey out good ones.
@@ -17,7 +19,7 @@ export const nativeDocuments: Documents = {
       const [{ uri, size }] = await pick({ type: FILE_TYPES[kind] });
       return {
         bytes: size,
-        readText: () => withLocalCopy(uri, (copy) => readFile(copy, 'utf8')),
+        readText: () => withLocalCopy(uri, textOf),
         // React Native's networking reads a body of this shape from disk, outside JavaScript.
         withBody: (send) => withLocalCopy(uri, (copy) => send({ uri: copy })),
       };
@@ -27,6 +29,10 @@ export const nativeDocuments: Documents = {
     }
   },
 };
+
+async function textOf(path: string): Promise<string> {
+  return decodeText(toByteArray(await readFile(path, 'base64')));
+}
 
 /** On Android, a file in a cloud drive is a stream of unknown length until it has been copied. */
 async function withLocalCopy<Result>(
