@@ -256,6 +256,16 @@ describe('FHIR export', () => {
     ]);
   });
 
+  it('gives no points for a choice that is not in the score', async () => {
+    await patient.answer('Pain check', { ...pain(0), [signs.id]: [fever.id] });
+
+    const [response] = await exported('QuestionnaireResponse');
+
+    expect(response.item[1].answer).toEqual([
+      { valueCoding: { system: `urn:uuid:${signs.id}`, code: fever.id, display: 'Fever' } },
+    ]);
+  });
+
   it('gives a score as an observation derived from its response', async () => {
     await patient.answer('Pain check', pain(4));
 

@@ -3,7 +3,7 @@ import type {
   QuestionnaireResponse,
   QuestionnaireResponseItemAnswer,
 } from '@medplum/fhirtypes';
-import type { Answer, Question } from '@mendalong/shared/contracts/questions';
+import type { Answer, Option, Question } from '@mendalong/shared/contracts/questions';
 import { chosenOptions } from '@mendalong/shared/rules/answers';
 import type { Episode } from '../episodes.repository';
 import { personOf, referenceTo, unlessEmpty, urnOf } from './elements';
@@ -42,7 +42,8 @@ function answersTo(
   if (typeof answer !== 'number') {
     return chosenOptions(question, answer).map((option) => ({
       valueCoding: {
-        extension: [{ url: `${EXTENSIONS}/ordinalValue`, valueDecimal: option.points }],
+        // A receiver may add up every point that it is given.
+        extension: question.weight === 0 ? undefined : [ordinalValueOf(option)],
         system: urnOf(question.id),
         code: option.id,
         display: option.label,
@@ -52,4 +53,8 @@ function answersTo(
   if (question.type !== 'number') return [{ valueInteger: answer }];
   if (question.unit === '') return [{ valueDecimal: answer }];
   return [{ valueQuantity: { value: answer, unit: question.unit } }];
+}
+
+function ordinalValueOf({ points }: Option): Extension {
+  return { url: `${EXTENSIONS}/ordinalValue`, valueDecimal: points };
 }
