@@ -83,7 +83,10 @@ it('New clinic: the uploaded logo is served from the media folder', async () => 
 
   const { headers } = await visitor.get(logoUrl);
 
-  expect(headers).toMatchObject({ 'content-type': 'image/png', 'content-length': '500' });
+  expect(headers).toMatchObject({
+    'content-type': 'image/png',
+    'content-length': String(pngOf(500).length),
+  });
 });
 
 it('New clinic: running the command again replaces the first admin’s invite', async () => {

@@ -21,7 +21,8 @@ export const records = translated({
       share: 'Share the data',
       fileName: 'episode.fhir.json',
     },
-    noteIsShared: 'This goes into the episode summary, which the patient can read.',
+    noteIsShared:
+      'This goes into the episode summary for the chart. The patient’s own copy leaves it out.',
     unsent: 'Some entries on this phone have not been sent yet, so these files will not have them.',
     patientCaution:
       'You choose next whether to save, print or send the file. Anyone who has it can read your health details.',
@@ -48,7 +49,8 @@ export const records = translated({
       share: 'Compartir los datos',
       fileName: 'episodio.fhir.json',
     },
-    noteIsShared: 'Esto aparece en el resumen del episodio, que el paciente puede leer.',
+    noteIsShared:
+      'Esto aparece en el resumen para la historia clínica, pero no en la copia del paciente.',
     unsent:
       'Algunos registros de este teléfono aún no se han enviado, y no estarán en estos archivos.',
     patientCaution:

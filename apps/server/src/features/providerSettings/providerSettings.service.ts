@@ -1,26 +1,15 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
-import {
-  LOGO_LIMIT_MEGABYTES,
-  type ProviderDetails,
-} from '@mendalong/shared/contracts/providerSettings';
+import type { ProviderDetails } from '@mendalong/shared/contracts/providerSettings';
 import { Injectable } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
 import { Database } from '../../database/database';
 import { Clock } from '../../services/clock';
 import { PlacesService } from '../places/places.service';
 import { ProvidersRepository } from '../providers/providers.repository';
-import { MediaFiles, type FileKind } from '../uploads/mediaFiles';
+import { MediaFiles } from '../uploads/mediaFiles';
+import { LOGO } from './logoFile';
 import { readProviderPhones } from './providerPhones';
-import { notAPicture } from './providerSettings.reasons';
 import { ProviderSettingsRepository } from './providerSettings.repository';
-
-const LOGO: FileKind = {
-  folder: 'logos',
-  limitMegabytes: LOGO_LIMIT_MEGABYTES,
-  // No SVG: a logo is public, and an SVG can hold a script.
-  extensions: ['png', 'jpg', 'webp'],
-  wrongType: notAPicture,
-};
 
 /** Each change returns the provider as it then is. */
 @Injectable()

@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { AllowPublic } from '../../access/access';
 
-const fileNameSchema = z.string().regex(/^[\w-]+\.(png|jpg|webp)$/);
+const fileNameSchema = z.string().regex(/^[\w-]+\.(png|jpg)$/);
 
 @Controller('logos')
 export class LogosController {

@@ -18,6 +18,8 @@ export interface FileKind {
   /** Judged by the file's content, whatever it was called. */
   extensions: string[];
   wrongType: Reason;
+  /** May refuse the whole file, or rewrite it, before it is moved into place. */
+  prepare?: (path: string, extension: string) => Promise<void>;
 }
 
 export interface StoredFile {
@@ -70,6 +72,7 @@ export class MediaFiles {
       await writeFile(arriving, chunksOf(upload, kind), { flush: true });
       const type = await fileTypeFromFile(arriving);
       if (!type || !kind.extensions.includes(type.ext)) throw new Refusal(kind.wrongType);
+      await kind.prepare?.(arriving, type.ext);
 
       const file = { fileName: `${id}.${type.ext}`, bytes: (await stat(arriving)).size };
       await rename(arriving, join(await this.folder(kind.folder), file.fileName));

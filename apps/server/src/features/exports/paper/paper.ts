@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { printable, printsWell } from './letters';
 import { caption, INKS, STYLES, type Paragraph } from './styles';
 
 const MARGINS = { top: 48, left: 48, right: 48, bottom: 64 };
@@ -13,6 +14,13 @@ interface Cover {
   language: string;
   now: Date;
   provider: { name: string; country: string; primaryColor: string };
+}
+
+interface Footer {
+  identity: string;
+  numbering: (page: number, pages: number) => string;
+  /** Shown only if something was written that may not have printed as it was typed. */
+  misprintWarning: string;
 }
 
 export interface Section {
@@ -34,6 +42,7 @@ export class Paper {
   readonly accent: string;
   readonly left = MARGINS.left;
   readonly width: number;
+  private mayHaveMisprints = false;
 
   constructor({ title, language, now, provider }: Cover) {
     this.pdf = new PDFDocument({
@@ -76,6 +85,7 @@ export class Paper {
   write(paragraphs: Paragraph[], { left, top, width, align }: Box): void {
     this.moveTo(top);
     for (const { style, text } of paragraphs) {
+      if (!printsWell(text)) this.mayHaveMisprints = true;
       this.styled(style).text(printable(text), left, this.pdf.y, { width, align });
     }
   }
@@ -118,7 +128,7 @@ export class Paper {
   }
 
   /** Each page says whose it is, in case it is parted from the others. */
-  finish(identity: string, numbering: (page: number, pages: number) => string): Promise<Buffer> {
+  finish({ identity, numbering, misprintWarning }: Footer): Promise<Buffer> {
     const { count } = this.pdf.bufferedPageRange();
     for (let index = 0; index < count; index++) {
       const page = this.pdf.switchToPage(index);
@@ -128,6 +138,9 @@ export class Paper {
       this.rule({ ...foot, top: foot.top - 6 });
       this.write([caption(identity)], { ...foot, width: 0.8 * foot.width });
       this.write([caption(numbering(index + 1, count))], { ...foot, align: 'right' });
+      if (this.mayHaveMisprints) {
+        this.write([caption(misprintWarning)], { ...foot, top: foot.top - 18 });
+      }
     }
     this.pdf.end();
     return buffer(this.pdf);
@@ -137,9 +150,4 @@ export class Paper {
     const { font, size, ink } = STYLES[style];
     return this.pdf.font(font).fontSize(size).fillColor(ink).lineGap(LINE_GAP);
   }
-}
-
-/** Some keyboards type "ễ" as a letter and two marks, which would print on top of each other. */
-function printable(text: string): string {
-  return text.normalize().replace(/[\p{Cc} ]+/gu, ' ');
 }

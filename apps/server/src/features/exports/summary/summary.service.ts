@@ -15,7 +15,7 @@ import { writeReadings, writeScores } from './chartSections';
 import { writeEducation } from './educationSection';
 import { writeOverview } from './overviewSection';
 import { writeAdherence, writeStages } from './planSections';
-import { SummaryRepository } from './summary.repository';
+import { SummaryRepository, type AlertOutline } from './summary.repository';
 import { wordingFor } from './wording';
 
 @Injectable()
@@ -54,17 +54,21 @@ export class SummaryService {
     });
     writeOverview(paper, wording, { episode, tasks, alerts, education });
     writeStages(paper, wording, episode, tasks);
-    writeAlerts(paper, wording, alerts);
+    writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNote) : alerts);
     writeScores(paper, wording, progress);
     writeReadings(paper, wording, progress);
     writeAdherence(paper, wording, tasks);
     writeEducation(paper, wording, education);
 
     const identity = words.identity(patient.name, wording.date(patient.dateOfBirth));
-    return paper.finish([identity, patient.recordNumber].filter(Boolean).join(' · '), words.page);
+    return paper.finish({
+      identity: [identity, patient.recordNumber].filter(Boolean).join(' · '),
+      numbering: words.page,
+      misprintWarning: words.misprintWarning,
+    });
   }
 
-  /** The provider's name and colour still head a summary whose logo cannot be drawn. */
+  /** The provider's name and colour still head a summary whose logo has gone from the disk. */
   private async addLogo(paper: Paper, logoFile: string | null): Promise<void> {
     if (!logoFile) return;
     try {
@@ -73,4 +77,9 @@ export class SummaryService {
       this.logger.error('The logo was left out of an episode summary', error);
     }
   }
+}
+
+/** A nurse writes the note for colleagues, and a patient sees it nowhere else. */
+function withoutNote(alert: AlertOutline): AlertOutline {
+  return { ...alert, note: null };
 }

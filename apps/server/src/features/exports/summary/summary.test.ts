@@ -1,7 +1,8 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { summaryOf } from '../../../../dev/people/exports';
+import { uploadLogo } from '../../../../dev/people/logos';
 import { libraryOf, markRecord } from '../../../../dev/people/reading';
 import { log } from '../../../../dev/people/readings';
 import { openClinic } from '../../../../dev/testing/clinic';
@@ -24,13 +25,6 @@ async function summaryText(reader = clinic.nurse) {
   return pagesOf(await summaryOf(reader, patient)).join(' ');
 }
 
-async function setLogo(fileName, bytes) {
-  const folder = join(server.running.mediaDir, 'logos');
-  await mkdir(folder, { recursive: true });
-  await writeFile(join(folder, fileName), bytes);
-  await server.sql('update providers set logo_file = $1', [fileName]);
-}
-
 async function resolveHighPain(note) {
   await patient.answer('Pain check', pain(9));
   const [alert] = await clinic.nurse.alertsOf(patient);
@@ -47,6 +41,28 @@ describe('Episode summary', () => {
     }
   );
 
+  it('draws a Hebrew name from right to left', async () => {
+    const name = 'שרה כהן';
+    patient = await clinic.patient({ name });
+
+    expect(await summaryText()).toContain(`${[...name].reverse().join('')} · born`);
+  });
+
+  it.each(['王秀英', '김민준', 'فاطمة الزهراء'])(
+    'warns that %s may be misprinted',
+    async (name) => {
+      patient = await clinic.patient({ name });
+
+      expect(await summaryText()).toContain('may print as boxes or out of order');
+    }
+  );
+
+  it('gives no warning when every letter prints', async () => {
+    patient = await clinic.patient({ name: 'Ольга Nguyễn' });
+
+    expect(await summaryText()).not.toContain('may print as boxes');
+  });
+
   it('carries the record number that a hospital files it under', async () => {
     patient = await clinic.patient({ recordNumber: 'RH-20417' });
 
@@ -54,7 +70,7 @@ describe('Episode summary', () => {
   });
 
   it('is headed by the provider’s name and logo', async () => {
-    await setLogo('alder.png', logo);
+    await uploadLogo(await clinic.addStaff({ role: 'admin' }), logo);
 
     const pdf = await summaryOf(patient, patient);
 
@@ -62,12 +78,9 @@ describe('Episode summary', () => {
     expect(pdf.includes('/Subtype /Image')).toBe(true);
   });
 
-  it.each([
-    ['a damaged PNG', 'alder.png', Buffer.from(logo).fill(7, logo.length - 400, logo.length - 100)],
-    ['half a PNG', 'alder.png', logo.subarray(0, logo.length / 2)],
-    ['a WebP picture', 'alder.webp', Buffer.from('RIFF\0\0\0\0WEBPVP8 ')],
-  ])('does without a logo that is %s', async (_kind, fileName, bytes) => {
-    await setLogo(fileName, bytes);
+  it('does without a logo that has gone from the disk', async () => {
+    await uploadLogo(await clinic.addStaff({ role: 'admin' }), logo);
+    await rm(join(server.running.mediaDir, 'logos'), { recursive: true });
 
     expect(await summaryText()).toMatch(/^Alder Clinic Episode summary/);
   });
@@ -125,6 +138,15 @@ describe('Episode summary', () => {
     expect(text).toMatch(
       /Resolved Nora Lindqvist · Mar 1, 2027, .* Phoned, and changed the dose\./
     );
+  });
+
+  it('tells the patient who resolved an alert, without the nurse’s note', async () => {
+    await resolveHighPain('Suspect that she is not taking the tablets.');
+
+    const text = await summaryText(patient);
+
+    expect(text).toContain('Resolved Nora Lindqvist');
+    expect(text).not.toContain('Suspect');
   });
 
   it('prints the whole of a note that is longer than a page', async () => {

@@ -8,6 +8,8 @@ const en = {
   page: (page: number, pages: number): string => `Page ${page} of ${pages}`,
   source:
     'Tasks, answers and readings were recorded at home by the patient, their carers or their own devices. This summary is not a diagnosis.',
+  misprintWarning:
+    'Some words are in a script that may print as boxes or out of order. The app shows them as they were written.',
   none: 'None recorded.',
   someOf: (some: number, all: number): string => `${some} of ${all}`,
   overview: {
@@ -101,6 +103,8 @@ const es: SummaryWords = {
   page: (page, pages) => `Página ${page} de ${pages}`,
   source:
     'Las tareas, respuestas y mediciones las registraron en casa el paciente, sus cuidadores o sus propios dispositivos. Este resumen no es un diagnóstico.',
+  misprintWarning:
+    'Algunas palabras usan una escritura que puede salir como recuadros o en desorden. La aplicación las muestra tal cual.',
   none: 'No hay registros.',
   someOf: (some, all) => `${some} de ${all}`,
   overview: {

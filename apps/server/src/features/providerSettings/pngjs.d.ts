@@ -1,7 +1,8 @@
 declare module 'pngjs' {
-  interface Picture {
+  export interface Picture {
     width: number;
     height: number;
+    /** Red, green, blue and opacity, row by row. */
     data: Buffer;
   }
 
