@@ -47,6 +47,6 @@ export function isUnsent(entry: OutboxEntry): boolean {
 /** The app makes these by itself, so the user is not troubled with what becomes of them. */
 function isReadMark({ record }: OutboxEntry): boolean {
   return (
-    record.kind === 'update_read' || (record.kind === 'contentMark' && record.mark === 'opened')
+    record.kind === 'update_read' || (record.kind === 'content_mark' && record.mark === 'opened')
   );
 }

@@ -31,7 +31,7 @@ async function readLibrary(patient: DemoPatient, member: Member): Promise<void> 
   );
   const records = items.flatMap((item) =>
     marksFor(item, patient).map((mark): ContentMarkRecord => ({
-      kind: 'contentMark',
+      kind: 'content_mark',
       clientId: randomUUID(),
       enrolmentId: member.enrolmentId,
       changedAt: sometimeOn(item.releasedOn, chance(item.title, patient.name)),

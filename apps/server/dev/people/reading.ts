@@ -22,7 +22,7 @@ export async function markRecord(
 ): Promise<ContentMarkRecord> {
   return {
     ...(await member.newChange()),
-    kind: 'contentMark',
+    kind: 'content_mark',
     contentItemId: item.id,
     mark,
     words,

@@ -62,7 +62,7 @@ export type Words = z.infer<typeof wordsSchema>;
 
 export const contentMarkRecordSchema = changeSchema.extend({
   ...wordsSchema.shape,
-  kind: z.literal('contentMark'),
+  kind: z.literal('content_mark'),
   contentItemId: idSchema,
   mark: contentStatusSchema.exclude(['not_opened']),
 });

@@ -78,7 +78,7 @@ it('leads from a search of my patients to a colleague’s patient', async () => 
 it('shows how much of the released education a patient has understood', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient({ stageDay: 5 });
-  const mark = { kind: 'contentMark', contentItemId: testPathway.contentItems[0].id };
+  const mark = { kind: 'content_mark', contentItemId: testPathway.contentItems[0].id };
   await patient.sync({ ...(await patient.newChange()), ...mark, mark: 'understood' });
 
   await openApp(server, clinic.nurse);

@@ -11,7 +11,7 @@ import { useKeptData, type ServerData } from '../../store/useServerData';
 /** The phone's offline copy of the library, with this phone's own marks laid over it. */
 export function useLibrary(): ServerData<LibraryItem[]> {
   const kept = useKeptData(libraryQuery(useSpace().enrolmentId));
-  const marks = useOwnRecords('contentMark', kept.askedAt);
+  const marks = useOwnRecords('content_mark', kept.askedAt);
   const data = useMemo(() => kept.data?.map((item) => withMarks(item, marks)), [kept.data, marks]);
   return { ...kept, data };
 }
@@ -25,7 +25,7 @@ export function useMark({ id, title }: LibraryItem): Mark {
   return async (mark, words = '') => {
     await outbox.getState().add({
       title: t(`library.saved.${mark}`, { title }),
-      draft: { kind: 'contentMark', enrolmentId, contentItemId: id, mark, words },
+      draft: { kind: 'content_mark', enrolmentId, contentItemId: id, mark, words },
     });
   };
 }

@@ -51,7 +51,7 @@ async function busyEpisode() {
     },
     {
       ...(await patient.newChange()),
-      kind: 'contentMark',
+      kind: 'content_mark',
       contentItemId: testPathway.contentItems[0].id,
       mark: 'question',
       words: 'Is the bruising normal?',

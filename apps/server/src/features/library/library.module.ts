@@ -29,7 +29,7 @@ export class LibraryModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.savers.register('contentMark', {
+    this.savers.register('content_mark', {
       needsTaskPermission: false,
       save: (delivery, records) => this.library.saveMarks(delivery, records),
     });

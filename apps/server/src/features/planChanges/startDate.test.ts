@@ -108,7 +108,7 @@ it('Change of start date: that content comes back on its new day', async () => {
 
 it('Change of start date: an item stays while the patient’s question about it waits', async () => {
   const { patient, postpone } = await patientOnDay(1);
-  const question = { kind: 'contentMark', contentItemId: yourFirstDays.id, mark: 'question' };
+  const question = { kind: 'content_mark', contentItemId: yourFirstDays.id, mark: 'question' };
   await patient.sync({ ...(await patient.newChange()), ...question });
 
   await postpone();

@@ -1,0 +1,26 @@
+import { nodeCrypto } from '../../dev/standIns/nodeCrypto';
+import { StandInSecureStore, StandInStorage } from '../../dev/standIns/storage';
+import { StandInSystem } from '../../dev/standIns/system';
+import releasedEntries from '../../dev/testing/outbox-0.1.0.json';
+import { Vault } from '../services/storage/vault';
+import { createConnectionStore } from './connection';
+import { createOutboxStore } from './outbox';
+
+it('opens an outbox that release 0.1.0 left on the phone', async () => {
+  const device = {
+    crypto: nodeCrypto,
+    secureStore: new StandInSecureStore(),
+    storage: new StandInStorage(),
+    system: new StandInSystem(),
+  };
+  const vault = new Vault(device);
+  await vault.unlock();
+  await vault.write(
+    releasedEntries.map((entry) => [`outbox/margaret/${entry.record.clientId}`, entry])
+  );
+  const outbox = createOutboxStore(device, createConnectionStore(device, vault), vault);
+
+  await outbox.getState().load('margaret');
+
+  expect(outbox.getState().entries).toMatchObject(releasedEntries);
+});
