@@ -9,7 +9,7 @@ export type ReminderSetting = z.infer<typeof settingSchema>;
 
 const DEFAULT_SETTING: ReminderSetting = { isOn: true, hour: 9, minute: 0 };
 
-export interface DailyReminder {
+interface DailyReminder {
   userId: string | null;
   /** Kept on this phone for each user, so that it can be changed with no signal. */
   setting: ReminderSetting;

@@ -10,7 +10,7 @@ const PARTIAL = '.partial';
 export type Download =
   { status: 'running'; receivedBytes: number } | { status: 'saved' } | { status: 'failed' };
 
-export interface Downloads {
+interface Downloads {
   /** By `downloadName`. */
   byName: Record<string, Download | undefined>;
   load: () => Promise<void>;

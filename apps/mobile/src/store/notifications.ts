@@ -6,7 +6,7 @@ import type { DeviceServices } from '../services/deviceServices';
 import type { NotificationChannel, Tap } from '../services/notifications/notifications';
 import type { SessionStore } from './session';
 
-export interface NotificationState {
+interface NotificationState {
   /** Whether the phone's settings keep this user's notifications from appearing. */
   areBlocked: boolean;
   /** Waits here until there are screens to open, which may be after a sign-in. */

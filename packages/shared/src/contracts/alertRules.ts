@@ -17,7 +17,7 @@ export const readingFieldSchema = z.enum([
 ]);
 export type ReadingField = z.infer<typeof readingFieldSchema>;
 
-export const watchSchema = z.discriminatedUnion('kind', [
+const watchSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('score'), assessmentId: idSchema }),
   z.object({ kind: z.literal('answer'), assessmentId: idSchema, questionId: idSchema }),
   z.object({ kind: z.literal('reading'), field: readingFieldSchema }),

@@ -3,7 +3,7 @@ import { alertCallSchema } from './alertCalls';
 import { alertRuleSchema } from './alertRules';
 import { idSchema, instantSchema, requiredNoteSchema } from './fields';
 
-export const alertBreachSchema = z.object({
+const alertBreachSchema = z.object({
   id: idSchema,
   /** Null where a meter said only `high` or `low`, which is then the label. */
   value: z.number().nullable(),

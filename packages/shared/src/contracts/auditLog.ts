@@ -9,7 +9,6 @@ const actorSchema = z.object({
   actorName: z.string().nullable(),
   actorRole: z.enum(['patient', 'carer', 'staff']).nullable(),
 });
-export type Actor = z.infer<typeof actorSchema>;
 
 export const auditEntrySchema = actorSchema.extend({
   id: z.int(),

@@ -10,7 +10,6 @@ export const relationSchema = z.enum(
   ['partner', 'child', 'parent', 'sibling', 'relative', 'friend', 'caregiver'],
   problem('choiceRequired')
 );
-export type Relation = z.infer<typeof relationSchema>;
 
 export const carerRightsSchema = z.object({ canCompleteTasks: z.boolean() });
 export type CarerRights = z.infer<typeof carerRightsSchema>;
@@ -25,7 +24,7 @@ export type CarerInviteRequest = z.infer<typeof carerInviteRequestSchema>;
 export const invitedCarerSchema = z.object({ memberId: idSchema });
 export type InvitedCarer = z.infer<typeof invitedCarerSchema>;
 
-export const circleMemberSchema = carerRightsSchema.extend({
+const circleMemberSchema = carerRightsSchema.extend({
   id: idSchema,
   name: z.string(),
   relation: relationSchema,

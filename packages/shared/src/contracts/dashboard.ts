@@ -12,9 +12,8 @@ export const SILENT_AFTER_DAYS = 3;
  * a discharged patient only while an alert is unresolved, or when a search finds them.
  */
 export const dashboardScopeSchema = z.enum(['mine', 'all', 'discharged']);
-export type DashboardScope = z.infer<typeof dashboardScopeSchema>;
 
-export const dashboardTileSchema = z.enum(['alerts', 'unanswered', 'invited', 'silent']);
+const dashboardTileSchema = z.enum(['alerts', 'unanswered', 'invited', 'silent']);
 export type DashboardTile = z.infer<typeof dashboardTileSchema>;
 
 export const dashboardFilterSchema = z.object({

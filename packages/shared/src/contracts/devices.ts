@@ -6,7 +6,7 @@ import { historyEntrySchema, vitalSignSchema } from './measurements';
 export const MOST_OTHER_BLE_IDS = 10;
 export const MOST_REMEMBERED_RECORDS = 250;
 
-export const deviceSchema = z.object({
+const deviceSchema = z.object({
   id: idSchema,
   name: requiredLineSchema,
   kind: vitalSignSchema,
@@ -24,7 +24,7 @@ export const deviceSchema = z.object({
 });
 export type Device = z.infer<typeof deviceSchema>;
 
-export const pairedDeviceSchema = z.object({
+const pairedDeviceSchema = z.object({
   device: deviceSchema,
   lastReading: historyEntrySchema.nullable(),
 });

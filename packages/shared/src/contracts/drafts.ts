@@ -8,7 +8,7 @@ export const pathwayNamingSchema = z.object({ name: requiredLineSchema, treatmen
 export type PathwayNaming = z.infer<typeof pathwayNamingSchema>;
 
 /** All that an administrator edits, and that takes effect on Publish. */
-export const pathwayDocumentSchema = pathwayNamingSchema.extend({
+const pathwayDocumentSchema = pathwayNamingSchema.extend({
   definition: pathwayDefinitionSchema,
 });
 export type PathwayDocument = z.infer<typeof pathwayDocumentSchema>;
@@ -16,7 +16,7 @@ export type PathwayDocument = z.infer<typeof pathwayDocumentSchema>;
 /** How long a rule may look back for a rise, or wait for a reading. */
 export const ruleDaysSchema = z.int(problem('daysOutOfRange')).min(1).max(90);
 
-export const pathwayPartSchema = z.object({
+const pathwayPartSchema = z.object({
   kind: z.enum(['pathway', 'stage', 'article', 'video', 'task', 'assessment', 'rule']),
   /** Null for the pathway as a whole. */
   id: idSchema.nullable(),
@@ -29,7 +29,7 @@ export const pathwayPartSchema = z.object({
 export type PathwayPart = z.infer<typeof pathwayPartSchema>;
 
 /** Something that stands in the way of publishing. */
-export const pathwayProblemSchema = pathwayPartSchema.extend({
+const pathwayProblemSchema = pathwayPartSchema.extend({
   /** A name that `describeProblem` puts into words. */
   problem: z.string(),
   questionId: idSchema.optional(),
@@ -38,7 +38,7 @@ export const pathwayProblemSchema = pathwayPartSchema.extend({
 });
 export type PathwayProblem = z.infer<typeof pathwayProblemSchema>;
 
-export const pathwayChangeSchema = pathwayPartSchema.extend({
+const pathwayChangeSchema = pathwayPartSchema.extend({
   change: z.enum(['added', 'changed', 'moved', 'removed']),
   /** A changed rule as it is published. The fields from here on are only for such a rule. */
   before: pathwayPartSchema.optional(),

@@ -7,7 +7,7 @@ import { brandingSchema, profileSchema } from './profile';
 export const channelSchema = z.enum(['email', 'sms'], problem('choiceRequired'));
 export type Channel = z.infer<typeof channelSchema>;
 
-export const invitePurposeSchema = z.enum(['patient', 'carer', 'staff']);
+const invitePurposeSchema = z.enum(['patient', 'carer', 'staff']);
 export type InvitePurpose = z.infer<typeof invitePurposeSchema>;
 
 export const inviteLookupSchema = z.object({ code: longCodeSchema });

@@ -10,7 +10,7 @@ export type VitalSign = z.infer<typeof vitalSignSchema>;
 export const measurementTypeSchema = z.enum(['steps', 'sleep', ...vitalSignSchema.options]);
 export type MeasurementType = z.infer<typeof measurementTypeSchema>;
 
-export const measurementSchema = z.object({
+const measurementSchema = z.object({
   /** Stays the same through edits. An import derives it from the content, so a resend is no news. */
   id: idSchema,
   type: measurementTypeSchema,
@@ -48,7 +48,7 @@ export const historyQuerySchema = pageQuerySchema.extend({
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
 /** Adds, edits or deletes. It always holds the whole measurement, so any order of arrival works. */
-export const measurementRecordSchema = measurementSchema
+const measurementRecordSchema = measurementSchema
   .extend({
     ...changeSchema.shape,
     kind: z.literal('measurement'),
@@ -61,7 +61,7 @@ export const measurementRecordSchema = measurementSchema
 export type MeasurementRecord = z.infer<typeof measurementRecordSchema>;
 
 /** A vital sign outside the limits. It opens a high alert, and is never stored as a measurement. */
-export const outOfRangeReportSchema = z.object({
+const outOfRangeReportSchema = z.object({
   /** As for a measurement: a report that is sent again alerts once. */
   id: idSchema,
   type: vitalSignSchema,
@@ -73,7 +73,7 @@ export const outOfRangeReportSchema = z.object({
 });
 export type OutOfRangeReport = z.infer<typeof outOfRangeReportSchema>;
 
-export const outOfRangeRecordSchema = outOfRangeReportSchema
+const outOfRangeRecordSchema = outOfRangeReportSchema
   .extend({ ...changeSchema.shape, kind: z.literal('out_of_range') })
   .refine(({ value, meterSays }) => (value === null) !== (meterSays === null), {
     path: ['value'],

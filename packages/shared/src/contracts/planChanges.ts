@@ -13,7 +13,7 @@ export type MovePreviewQuery = z.infer<typeof movePreviewQuerySchema>;
 export const startDateRequestSchema = z.object({ startDate: dateSchema });
 export type StartDateRequest = z.infer<typeof startDateRequestSchema>;
 
-export const planItemSchema = z.object({
+const planItemSchema = z.object({
   id: idSchema,
   kind: z.enum(['task', 'assessment', 'content']),
   title: z.string(),

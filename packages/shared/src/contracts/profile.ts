@@ -31,7 +31,7 @@ export const unitsSchema = z.object({
 });
 export type Units = z.infer<typeof unitsSchema>;
 
-export const userSchema = unitsSchema.extend({
+const userSchema = unitsSchema.extend({
   id: idSchema,
   role: roleSchema,
   name: z.string(),

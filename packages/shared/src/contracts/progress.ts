@@ -10,7 +10,7 @@ export const OLDER_POINTS = 40;
 export const RECENT_ENTRIES_OF_A_TYPE = 14;
 
 /** The values of one day, or of several. `low` and `high` keep the extremes that a mean hides. */
-export const pointSchema = z.object({
+const pointSchema = z.object({
   date: dateSchema,
   /** How many days it covers, from `date` on. */
   days: z.int(),

@@ -36,7 +36,7 @@ export const countryChangeSchema = z.object({
 export type CountryChange = z.infer<typeof countryChangeSchema>;
 
 /** A time zone or a country, in words. Hermes can neither list nor name them. */
-export const placeSchema = z.object({ value: z.string(), label: z.string(), caption: z.string() });
+const placeSchema = z.object({ value: z.string(), label: z.string(), caption: z.string() });
 export type Place = z.infer<typeof placeSchema>;
 
 export const placesSchema = z.object({ items: z.array(placeSchema) });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from './fields';
 
 /** The screen that a tap on a push opens. */
-export const pushTargetSchema = z.discriminatedUnion('screen', [
+const pushTargetSchema = z.discriminatedUnion('screen', [
   z.object({ screen: z.literal('patient'), enrolmentId: idSchema }),
   z.object({ screen: z.literal('availability') }),
   z.object({ screen: z.literal('update'), enrolmentId: idSchema, updateId: idSchema }),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { instantSchema } from './fields';
 
 /** An entry that raised an alert, which staff have since acknowledged or resolved. */
-export const seenReportSchema = z.object({
+const seenReportSchema = z.object({
   kind: z.enum(['answers', 'reading']),
   reportedAt: instantSchema,
   seenAt: instantSchema,

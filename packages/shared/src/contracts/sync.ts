@@ -38,7 +38,7 @@ export const syncRequestSchema = z.object({
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
-export const syncResultSchema = z.discriminatedUnion('status', [
+const syncResultSchema = z.discriminatedUnion('status', [
   z.object({ clientId: z.string(), status: z.literal('saved') }),
   z.object({
     clientId: z.string(),

@@ -3,7 +3,7 @@ import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema, noteSchema, problem } from './fields';
 import { contentItemSchema } from './pathways';
 
-export const taskStateSchema = z.enum(['due', 'done', 'skipped', 'missed']);
+const taskStateSchema = z.enum(['due', 'done', 'skipped', 'missed']);
 export type TaskState = z.infer<typeof taskStateSchema>;
 
 export const taskSchema = z.object({

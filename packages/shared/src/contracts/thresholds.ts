@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { alertRuleSchema } from './alertRules';
 
-export const patientRuleSchema = z.object({
+const patientRuleSchema = z.object({
   /** As the pathway has it. */
   rule: alertRuleSchema,
   /** The question or the assessment that the rule watches. */

@@ -6,14 +6,14 @@ import { pendingAssessmentSchema } from './responses';
 import { taskSchema } from './tasks';
 
 /** A day in the provider's time zone. The phone only compares instants, and needs no zone data. */
-export const daySpanSchema = z.object({
+const daySpanSchema = z.object({
   date: dateSchema,
   startsAt: instantSchema,
   endsAt: instantSchema,
 });
 export type DaySpan = z.infer<typeof daySpanSchema>;
 
-export const daySchema = daySpanSchema.extend({
+const daySchema = daySpanSchema.extend({
   stageDay: z.int(),
   stage: stageSchema,
   tasks: z.array(taskSchema),

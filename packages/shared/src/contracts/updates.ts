@@ -5,10 +5,10 @@ import { idSchema, instantSchema, problem, requiredNoteSchema } from './fields';
 const personSchema = z.object({ id: idSchema, name: z.string() });
 
 /** `circle` is the patient and their carers. */
-export const audienceSchema = z.enum(['patient', 'circle'], problem('choiceRequired'));
+const audienceSchema = z.enum(['patient', 'circle'], problem('choiceRequired'));
 
 /** A reply from the patient or a carer, or staff's answer to one. */
-export const updateReplySchema = z.object({
+const updateReplySchema = z.object({
   id: idSchema,
   author: personSchema.nullable(),
   /** The reply that staff are answering. */
@@ -48,14 +48,14 @@ export const answerReplyRequestSchema = messageFormSchema.extend({ clientId: idS
 export type AnswerReplyRequest = z.infer<typeof answerReplyRequestSchema>;
 
 /** A reply is never edited, so its client id becomes its id. */
-export const replyRecordSchema = changeSchema.extend({
+const replyRecordSchema = changeSchema.extend({
   ...messageFormSchema.shape,
   kind: z.literal('reply'),
   updateId: idSchema,
 });
 export type ReplyRecord = z.infer<typeof replyRecordSchema>;
 
-export const updateReadRecordSchema = changeSchema.extend({
+const updateReadRecordSchema = changeSchema.extend({
   kind: z.literal('update_read'),
   updateId: idSchema,
   seenAnswers: z.int32().min(0),

@@ -21,7 +21,7 @@ export type Obstacle =
   | 'loneInstruction';
 
 /** How an imported question differs from what the administrator may expect. */
-export type Caveat = 'noPoints' | 'somePoints' | 'noOwnAnswer' | 'askedOnce' | 'madeRequired';
+type Caveat = 'noPoints' | 'somePoints' | 'noOwnAnswer' | 'askedOnce' | 'madeRequired';
 
 export interface ImportedQuestion {
   question: Question;

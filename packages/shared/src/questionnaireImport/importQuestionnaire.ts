@@ -13,7 +13,7 @@ import { readQuestionnaireFile, type FileProblem } from './readFile';
 
 export const QUESTIONNAIRE_LIMIT_MEGABYTES = 2;
 
-export interface LeftOutItem {
+interface LeftOutItem {
   text: string;
   obstacle: Obstacle;
 }
