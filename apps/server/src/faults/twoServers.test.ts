@@ -11,7 +11,7 @@ import { startServerWith } from '../../dev/testing/startTestServer';
 import { pain } from '../../dev/testing/testPathway';
 import { TestServer } from '../../dev/testing/testServer';
 import { DeliveryRounds } from '../features/alertDelivery/deliveryRounds';
-import { PlanningService } from '../features/planning/planning.service';
+import { PlanningJobsService } from '../features/planning/planningJobs.service';
 
 const server = serverForTests();
 
@@ -40,7 +40,7 @@ function skipMinutes(minutes) {
 async function runMidnightOnBoth() {
   const ward = await openWard();
   await skipMinutes(24 * 60);
-  await ward.onBoth((app) => app.get(PlanningService).beginNewDays());
+  await ward.onBoth((app) => app.get(PlanningJobsService).beginNewDays());
   await server.messages();
 }
 

@@ -10,6 +10,7 @@ import { Config } from '../config/config';
 import { Database } from '../database/database';
 import { Logger } from '../services/logger';
 import type { Job } from './job';
+import { oneAtATime } from './oneAtATime';
 import { RunnersRepository } from './runners.repository';
 import { Workers } from './workers';
 
@@ -41,7 +42,9 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
 
   /** The work must look for whatever is due by the clock, so that it catches up after an outage. */
   repeat(name: string, crontab: string, work: () => Promise<void>): void {
-    this.tasks[name] = () => this.attempt(name, work());
+    // A long run would otherwise take one more worker at each turn, until sign-in codes had none.
+    const run = oneAtATime(work);
+    this.tasks[name] = () => this.attempt(name, run());
     this.recurring.push({ task: name, match: crontab, options: { maxAttempts: 1, jobKey: name } });
   }
 

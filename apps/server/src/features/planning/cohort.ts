@@ -1,0 +1,31 @@
+import { contentReleasedBy } from '@mendalong/shared/rules/contentRelease';
+import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import type { Enrolment } from './enrolment';
+import type { Release } from './issuedWork.repository';
+
+/** Locked enrolments on one pathway, which therefore share a date, and the version to plan with. */
+export interface Cohort {
+  pathway: PathwayVersion;
+  today: string;
+  enrolments: Enrolment[];
+}
+
+/** Someone who is only invited moves through the stages, but is given nothing. */
+export function joined({ enrolments }: Cohort): Enrolment[] {
+  return enrolments.filter((enrolment) => enrolment.status === 'active');
+}
+
+export function releasesSoFar(cohort: Cohort): Release[] {
+  return joined(cohort).flatMap(({ enrolmentId, schedule }) =>
+    contentReleasedBy(cohort.pathway, schedule, cohort.today).map((item) => ({ enrolmentId, item }))
+  );
+}
+
+export function newReleases(cohort: Cohort): Release[] {
+  return joined(cohort).flatMap(({ enrolmentId, schedule, plannedThrough }) => {
+    const earlier = contentReleasedBy(cohort.pathway, schedule, plannedThrough);
+    return contentReleasedBy(cohort.pathway, schedule, cohort.today)
+      .filter((item) => !earlier.includes(item))
+      .map((item) => ({ enrolmentId, item }));
+  });
+}
