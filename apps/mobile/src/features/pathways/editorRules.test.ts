@@ -7,7 +7,7 @@ import {
   testPathway,
 } from '@mendalong/server/dev/testing/testPathway';
 import { toTypedRule, typedRuleSchema } from './forms/typedRule';
-import { typedDaySchema } from './forms/typedValues';
+import { suggestedLastDay, typedDaySchema } from './forms/typedValues';
 import { previewDay } from './rehearsal/previewDay';
 import { removeStage, saveStageWithItems, swapStages } from './stageEdits';
 
@@ -122,4 +122,8 @@ describe('a previewed day', () => {
       1, 0, 1, 0,
     ]);
   });
+});
+
+it('suggests no last day in a stage that has no end yet', () => {
+  expect(suggestedLastDay(1, 1).count).toBe('');
 });

@@ -44,6 +44,7 @@ describe('Publishing a pathway', () => {
     await save();
     await press('Add a task');
     await type('Title', 'Arrange a lift');
+    await type('Last day', '1');
     await save();
     await press('Done');
     await press('Review and publish');
@@ -143,6 +144,16 @@ it('reorders tasks', async () => {
   expect(await screen.findByRole('button', { name: 'Move up: Ankle pumps' })).toBeVisible();
 });
 
+it('repeats a new daily assessment until its stage ends, unless told otherwise', async () => {
+  await openFirstWeek('Add an assessment');
+  await type('Title', 'Wound check');
+  await choose('Every day');
+
+  const { assessments } = await save();
+
+  expect(assessments[1].repeat).toEqual({ every: 'day', lastDay: 7 });
+});
+
 it('saves a question’s choices with points and a weight, as they were typed', async () => {
   await openFirstWeek(/Pain check/, 'Add a question');
   await type('What do you want to ask?', 'Did you sleep?');
@@ -169,6 +180,18 @@ it('names the sums that a half-done conversion table lacks', async () => {
   await save();
 
   expect(await screen.findByText(/no score for these sums: 9; 10$/)).toBeVisible();
+});
+
+it('keeps a conversion table whose form is saved while no question counts', async () => {
+  const conversion = [{ raw: 0, score: 100 }];
+  await author.edit({
+    assessments: [{ ...painCheck, questions: [{ ...painQuestion, weight: 0 }], conversion }],
+  });
+  await openFirstWeek(/Pain check/, /Conversion table/);
+
+  const { assessments } = await save();
+
+  expect(assessments[0].conversion).toEqual(conversion);
 });
 
 it('reads a rule back, with the alerts that it would have raised', async () => {

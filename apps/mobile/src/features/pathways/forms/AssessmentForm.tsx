@@ -9,10 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormChips, FormText } from '../../../components/ui/formFields';
 import { editAssessment, isListed } from '../edits';
+import { lastDayOf } from '../stageEdits';
 import { FormDay } from './DayField';
 import { DraftForm } from './DraftForm';
 import { StageField } from './StageField';
-import { toTypedDay, typedDaySchema } from './typedValues';
+import { suggestedLastDay, toTypedDay, typedDaySchema } from './typedValues';
 
 const REPEATS = ['never', 'day', 'week'] as const;
 
@@ -44,6 +45,8 @@ export function AssessmentForm({
   const { draft, assessment } = route.params;
   const { id: assessmentId, title, stageId, dueDayOffset, repeat } = assessment;
   const { t } = useTranslation();
+  const stage = draft.definition.stages.find(({ id }) => id === stageId);
+  const lastDayOfStage = stage ? lastDayOf(draft.definition, stage) : dueDayOffset;
   const form = useForm({
     resolver: zodResolver(typedAssessmentSchema),
     defaultValues: {
@@ -51,7 +54,7 @@ export function AssessmentForm({
       stageId,
       dueDayOffset: toTypedDay(dueDayOffset),
       every: repeat?.every ?? 'never',
-      lastDay: toTypedDay(repeat?.lastDay ?? dueDayOffset),
+      lastDay: repeat ? toTypedDay(repeat.lastDay) : suggestedLastDay(dueDayOffset, lastDayOfStage),
     },
   });
   const { control } = form;

@@ -55,7 +55,8 @@ export function ConversionForm({
     <DraftForm
       draft={draft}
       form={form}
-      edit={(checked) => editAssessment(assessment, () => checked)}
+      // While the questions rule a table out, no row is shown, and saving must not empty it.
+      edit={(checked) => editAssessment(assessment, () => (rows.length > 0 ? checked : {}))}
       removal={
         assessment.conversion.length > 0 && {
           kind: 'conversion',

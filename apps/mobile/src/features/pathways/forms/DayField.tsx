@@ -5,10 +5,10 @@ import { Chips } from '../../../components/ui/Chips';
 import type { FieldProps } from '../../../components/ui/Field';
 import { useBoundField } from '../../../components/ui/formFields';
 import { Stack } from '../../../components/ui/layout';
-import { TextField } from '../../../components/ui/TextField';
+import { TextField, type TextFieldProps } from '../../../components/ui/TextField';
 import type { TypedDay } from './typedValues';
 
-interface Props extends FieldProps {
+interface Props extends FieldProps, Pick<TextFieldProps, 'ref'> {
   value: TypedDay;
   onChange: (day: TypedDay) => void;
 }
@@ -43,6 +43,6 @@ type DayName =
 export function FormDay({ name, label }: { name: DayName; label: string }): ReactElement {
   const { control } = useFormContext<Record<DayName, TypedDay>>();
   const value = useWatch({ control, name });
-  const { onChange, error } = useBoundField({ control, name });
-  return <DayField label={label} value={value} onChange={onChange} error={error} />;
+  const { onChange, error, ref } = useBoundField({ control, name });
+  return <DayField ref={ref} label={label} value={value} onChange={onChange} error={error} />;
 }

@@ -13,7 +13,7 @@ import { isListed, removeItem, saveItem } from '../edits';
 import { FormDay } from './DayField';
 import { DraftForm } from './DraftForm';
 import { StageField } from './StageField';
-import { toTypedDay, typedDaySchema } from './typedValues';
+import { suggestedLastDay, toTypedDay, typedDaySchema } from './typedValues';
 
 const NO_CONTENT = 'none';
 
@@ -34,13 +34,14 @@ export function TaskTemplateForm({
   const { draft, task } = route.params;
   const { contentItems, taskTemplates } = draft.definition;
   const { t } = useTranslation();
+  const isSaved = isListed(taskTemplates, task);
   const form = useForm({
     resolver: zodResolver(typedTaskSchema),
     defaultValues: {
       ...task,
       contentItemId: contentItems.find(({ id }) => id === task.contentItemId)?.id ?? NO_CONTENT,
       dayFrom: toTypedDay(task.dayFrom),
-      dayTo: toTypedDay(task.dayTo),
+      dayTo: isSaved ? toTypedDay(task.dayTo) : suggestedLastDay(task.dayFrom, task.dayTo),
     },
   });
   const { control } = form;
@@ -53,7 +54,7 @@ export function TaskTemplateForm({
       form={form}
       edit={(checked) => saveItem('taskTemplates', checked)}
       removal={
-        isListed(taskTemplates, task) && {
+        isSaved && {
           kind: 'task',
           edit: removeItem('taskTemplates', task.id),
         }

@@ -48,3 +48,9 @@ export type TypedDay = z.input<typeof typedDaySchema>;
 export function toTypedDay(day: number): TypedDay {
   return { count: String(day < 1 ? 1 - day : day), isBeforeStart: day < 1 };
 }
+
+/** Empty where the stage has no end yet, so that "every day" never stops after one by default. */
+export function suggestedLastDay(firstDay: number, lastDayOfStage: number): TypedDay {
+  if (lastDayOfStage > firstDay) return toTypedDay(lastDayOfStage);
+  return { ...toTypedDay(firstDay), count: '' };
+}
