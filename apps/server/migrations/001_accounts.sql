@@ -63,7 +63,6 @@ create table sessions (
   id uuid primary key default gen_random_uuid(),
   token_hash bytea not null unique,
   user_id uuid not null references users on delete cascade,
-  created_at timestamptz not null,
   expires_at timestamptz not null,
   -- How far the server's clock is ahead of this phone's.
   clock_skew_ms bigint not null default 0

@@ -5,17 +5,17 @@ import type { SignedInUser } from './signedInUser';
 interface NewSession {
   tokenHash: Buffer;
   userId: string;
-  createdAt: Date;
   expiresAt: Date;
 }
 
 @Injectable()
 export class SessionsRepository {
   async insert(db: Queryable, session: NewSession): Promise<void> {
-    await db.run(
-      'insert into sessions (token_hash, user_id, created_at, expires_at) values ($1, $2, $3, $4)',
-      [session.tokenHash, session.userId, session.createdAt, session.expiresAt]
-    );
+    await db.run('insert into sessions (token_hash, user_id, expires_at) values ($1, $2, $3)', [
+      session.tokenHash,
+      session.userId,
+      session.expiresAt,
+    ]);
   }
 
   findLive(

@@ -26,7 +26,6 @@ export class SessionsService {
     await this.sessions.insert(db, {
       tokenHash: hashSecret(token),
       userId: user.id,
-      createdAt: this.clock.now(),
       expiresAt: this.clock.after(isOnStaff(user.role) ? STAFF_LIFETIME_MS : MEMBER_IDLE_LIMIT_MS),
     });
     return token;
