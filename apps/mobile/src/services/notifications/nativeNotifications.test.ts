@@ -54,6 +54,18 @@ it('reports the tap that started the app once, with its push', async () => {
   expect(taps).toEqual([{ push }]);
 });
 
+it('holds a tap that arrives before the app is listening', async () => {
+  const notification = await shownNotification();
+  const notifications = createNativeNotifications();
+  const listener = jest.fn();
+  notifee.getInitialNotification.mockResolvedValue(null);
+  notifee.onForegroundEvent.mock.lastCall[0]({ type: EventType.PRESS, detail: { notification } });
+
+  notifications.onTap(listener);
+
+  expect(listener.mock.calls).toEqual([[{ push }]]);
+});
+
 it('reports a tap made while the app was in the background', async () => {
   const notification = await shownNotification();
   const taps = await tapsAfterStartingWith(null);

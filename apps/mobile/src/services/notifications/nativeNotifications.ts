@@ -14,14 +14,16 @@ import type { Notifications, Tap } from './notifications';
 export function createNativeNotifications(): Notifications {
   let tapListener: ((tap: Tap) => void) | undefined;
   let lastTappedId: string | undefined;
+  // iOS reports the tap that starts the app only as an event, which may come before any listener.
+  let earlyTap: Tap | undefined;
 
   function reportTap({ id, data }: Notification): void {
     // The tap that starts the app can arrive both as an event and as the initial notification.
-    if (!tapListener || id === lastTappedId) return;
+    if (id === lastTappedId) return;
     lastTappedId = id;
-    tapListener({
-      push: typeof data?.push === 'string' ? readJson(pushSchema, data.push) : undefined,
-    });
+    const push = typeof data?.push === 'string' ? readJson(pushSchema, data.push) : undefined;
+    if (tapListener) tapListener({ push });
+    else earlyTap = { push };
   }
 
   function onEvent({ type, detail }: Event): void {
@@ -66,6 +68,8 @@ export function createNativeNotifications(): Notifications {
 
     onTap(listener) {
       tapListener = listener;
+      if (earlyTap) listener(earlyTap);
+      earlyTap = undefined;
       void notifee
         .getInitialNotification()
         .then((initial) => initial && reportTap(initial.notification));
