@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { DatePickerContext } from './components/ui/DateField';
+import { SheetQueue } from './components/ui/SheetQueue';
 import { ToastProvider } from './components/ui/Toast';
 import { keepRemindersInStep } from './features/reminders/keepRemindersInStep';
 import { CrashScreen } from './features/start/screens/CrashScreen';
@@ -34,7 +35,9 @@ export function App({ device }: { device: DeviceServices }): ReactElement {
               <BrandTheme color={brandColor}>
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <ToastProvider>
-                    <RootNavigator />
+                    <SheetQueue>
+                      <RootNavigator />
+                    </SheetQueue>
                   </ToastProvider>
                 </ErrorBoundary>
               </BrandTheme>

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { IconButton } from './IconButton';
 import { Fill, Inline, Stack } from './layout';
+import { SheetQueue, useSheetTurn } from './SheetQueue';
 import { Text } from './Text';
 
 const DRAG_TO_CLOSE = 80;
@@ -25,11 +26,12 @@ interface Props {
   children: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is mounted. */
+/** A bottom sheet. Mount it to open it. */
 export function Sheet({ title, onClose, holdsInput = false, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, space } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasTurn = useSheetTurn();
   const [translateY] = useState(() => new Animated.Value(0));
 
   const dismiss = useMemo(
@@ -50,10 +52,12 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props): 
 
   return (
     <Modal
+      visible={hasTurn}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -67,7 +71,10 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props): 
             style={{ flexGrow: 1, minHeight: insets.top + space.xl }}
           />
           <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
-            <Panel onAccessibilityEscape={onClose}>
+            <Panel
+              onAccessibilityEscape={onClose}
+              style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+            >
               <GestureDetector gesture={drag}>
                 <Head collapsable={false}>
                   <Handle />
@@ -86,7 +93,9 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props): 
                   paddingBottom: space.lg + insets.bottom,
                 }}
               >
-                <Stack $gap="md">{children}</Stack>
+                <SheetQueue>
+                  <Stack $gap="md">{children}</Stack>
+                </SheetQueue>
               </ScrollView>
             </Panel>
           </Animated.View>

@@ -1,0 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+
+type Queue = [sheetIds: string[], setSheetIds: Dispatch<SetStateAction<string[]>>];
+
+const QueueContext = createContext<Queue | null>(null);
+
+/** The sheets inside take turns, because iOS never shows a modal that is opened beside another. */
+export function SheetQueue({ children }: { children: ReactNode }): ReactElement {
+  const queue = useState<string[]>([]);
+  return <QueueContext value={queue}>{children}</QueueContext>;
+}
+
+/** A sheet gives its turn up while its screen is covered, or iOS would leave it over the new one. */
+export function useSheetTurn(): boolean {
+  const id = useId();
+  const queue = useContext(QueueContext);
+  if (!queue) throw new Error('A sheet needs a SheetQueue');
+  const [sheetIds, setSheetIds] = queue;
+
+  useFocusEffect(
+    useCallback(() => {
+      setSheetIds((ids) => [...ids, id]);
+      return () => setSheetIds((ids) => ids.filter((other) => other !== id));
+    }, [id, setSheetIds])
+  );
+  return sheetIds[0] === id;
+}
