@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Page } from '../components/ui/layout';
 import { ConnectionBanner } from '../features/outbox/components/ConnectionBanner';
 import { LostSpaceBanner } from '../features/spaces/components/LostSpaceBanner';
 import { SpaceBanner, SpaceSwitcher } from '../features/spaces/components/SpaceBanner';
@@ -11,11 +10,11 @@ interface LayoutProps {
 
 export function underHeaderLayout({ children }: LayoutProps): ReactElement {
   return (
-    <Page>
+    <SafeAreaView edges={['left', 'right']} style={{ flex: 1 }}>
       <ConnectionBanner />
       <SpaceBanner />
       {children}
-    </Page>
+    </SafeAreaView>
   );
 }
 

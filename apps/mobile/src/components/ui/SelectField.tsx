@@ -47,7 +47,11 @@ export function SelectField<Value extends string>({
         setOpen={setOpen}
         placeholder={t('common.choose')}
         modalTitle={field.label}
-        modalProps={{ 'aria-label': field.label, statusBarTranslucent: true }}
+        modalProps={{
+          'aria-label': field.label,
+          statusBarTranslucent: true,
+          supportedOrientations: ['portrait', 'landscape'],
+        }}
         props={{
           accessibilityRole: 'button',
           'aria-label': `${field.label}, ${chosen?.label ?? t('common.choose')}`,
@@ -78,6 +82,8 @@ export function SelectField<Value extends string>({
           backgroundColor: colors.page,
           paddingTop: insets.top,
           paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
         }}
         searchContainerStyle={{ paddingLeft: space.lg, borderBottomColor: colors.divider }}
       />

@@ -35,6 +35,8 @@ export function TextField({
           autoCorrect={!secureTextEntry}
           secureTextEntry={secureTextEntry && !isRevealed}
           placeholderTextColor={colors.secondary}
+          // iOS moves a field of several lines clear of the keyboard only if it cannot scroll itself.
+          scrollEnabled={false}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

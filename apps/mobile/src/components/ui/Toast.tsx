@@ -43,7 +43,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={show}>
       {children}
       {toast && (
-        <Floating style={{ top }}>
+        <Floating style={{ top, boxShadow: '0 8px 24px rgba(15, 23, 42, 0.2)' }}>
           <Notice {...toast} />
         </Floating>
       )}
@@ -57,6 +57,5 @@ const Floating = styled.View`
   right: 0;
   margin: ${({ theme }) => theme.space.xs}px ${({ theme }) => theme.space.sm}px;
   border-radius: ${({ theme }) => theme.radius.control}px;
-  box-shadow: 0 8px 24px rgba(15, 23, 42, 0.2);
   pointer-events: none;
 `;
