@@ -3,7 +3,7 @@ import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema, noteSchema } from './fields';
 import { contentItemSchema, stageSchema } from './pathways';
 
-export const contentQuestionSchema = z.object({
+const contentQuestionSchema = z.object({
   /** The client id of the record that asked it. */
   id: idSchema,
   /** Empty when the patient would rather talk than type. */
@@ -27,7 +27,7 @@ const releasedItemSchema = contentItemSchema
   .extend({ releasedOn: dateSchema, questions: z.array(contentQuestionSchema) });
 
 /** The marks and questions are the reader's own, so a carer sees none of the patient's. */
-export const libraryItemSchema = releasedItemSchema.extend({
+const libraryItemSchema = releasedItemSchema.extend({
   stage: stageSchema,
   video: videoFileSchema.nullable(),
   captions: contentItemSchema.shape.captions,
@@ -40,11 +40,11 @@ export type LibraryItem = z.infer<typeof libraryItemSchema>;
 /** In the order of the pathway. */
 export const librarySchema = z.array(libraryItemSchema);
 
-export const contentStatusSchema = z.enum(['not_opened', 'opened', 'understood', 'question']);
+const contentStatusSchema = z.enum(['not_opened', 'opened', 'understood', 'question']);
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
 /** A released item as staff see it: whether the patient holds the information. */
-export const educationItemSchema = releasedItemSchema.extend({
+const educationItemSchema = releasedItemSchema.extend({
   status: contentStatusSchema,
   statusChangedAt: instantSchema.nullable(),
   /** False for an item that the patient has lost, and that is listed only for its question. */
@@ -60,7 +60,7 @@ export const educationSchema = z.array(educationItemSchema);
 export const wordsSchema = z.object({ words: noteSchema.default('') });
 export type Words = z.infer<typeof wordsSchema>;
 
-export const contentMarkRecordSchema = changeSchema.extend({
+const contentMarkRecordSchema = changeSchema.extend({
   ...wordsSchema.shape,
   kind: z.literal('content_mark'),
   contentItemId: idSchema,
