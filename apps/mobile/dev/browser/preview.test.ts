@@ -1,11 +1,12 @@
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
-import { expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { previewForTests } from './previewForTests';
 
 const preview = previewForTests();
 const { server } = preview;
-const patiently = { timeout: 15_000 };
+
+beforeEach(() => preview.reset());
 
 it('leads from an invite link to Today', async () => {
   const clinic = await openClinic(server);
@@ -25,9 +26,9 @@ it('leads from an invite link to Today', async () => {
 it('keeps a tick through a reload while the server is out of reach', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();
-  const page = await preview.signIn(patient.email);
+  const page = await preview.signIn(patient);
   await page.getByText('Ankle pumps').waitFor();
-  await page.route(`${server.url}/**`, (route) => route.abort());
+  await preview.cutOffServer(page);
   await page.getByRole('checkbox', { name: 'Ankle pumps' }).click();
   await page.getByText('1 of 2 done').waitFor();
 
@@ -40,12 +41,12 @@ it('lets a nurse acknowledge an alert', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();
   await patient.answer('Pain check', pain(9));
-  const page = await preview.signIn(clinic.nurse.email);
+  const page = await preview.signIn(clinic.nurse);
 
   await page.getByRole('button', { name: 'Margaret Okafor' }).click();
   await page.getByRole('button', { name: 'Acknowledge' }).click();
 
   await expect
-    .poll(() => clinic.nurse.alertsOf(patient), patiently)
+    .poll(() => clinic.nurse.alertsOf(patient))
     .toMatchObject([{ state: 'acknowledged' }]);
 });
