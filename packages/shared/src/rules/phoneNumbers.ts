@@ -21,9 +21,14 @@ export function normalisePhone(typed: string, country: string): string | null {
 }
 
 /** As people in `country` write it. Short numbers, such as 911, stay as they are. */
-export function formatPhone(stored: string, country: string): string {
+export function formatPhone(stored: string, country?: string): string {
   const phone = parsePhoneNumberFromString(stored);
   if (!phone) return stored;
   const isLocal = phone.getPossibleCountries().some((possible) => possible === country);
   return isLocal ? phone.formatNational() : phone.formatInternational();
+}
+
+/** An e-mail address as it is, or a phone number as people write it. */
+export function formatAddress(stored: string, country?: string): string {
+  return stored.includes('@') ? stored : formatPhone(stored, country);
 }

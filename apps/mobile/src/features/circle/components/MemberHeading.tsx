@@ -1,5 +1,5 @@
 import type { CircleMember } from '@mendalong/shared/contracts/circle';
-import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import { formatAddress } from '@mendalong/shared/rules/phoneNumbers';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/Avatar';
@@ -27,7 +27,7 @@ export function MemberHeading({ member, children }: Props): ReactElement {
           <Text variant="strong">{name}</Text>
           {address !== null && (
             <Text variant="small" ink="secondary" selectable>
-              {address.includes('@') ? address : formatPhone(address, provider.country)}
+              {formatAddress(address, provider.country)}
             </Text>
           )}
           <Wrap $gap="xxs">

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { redeemRequestSchema, type InvitePurpose } from '@mendalong/shared/contracts/invites';
+import { formatAddress } from '@mendalong/shared/rules/phoneNumbers';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +36,7 @@ export function PasswordStep({ purpose, proven }: Props): ReactElement {
   return (
     <Card $gap="md">
       <Text variant="subheading">{t('join.passwordHeading')}</Text>
-      <Text ink="secondary">{t('join.signsInWith', { address })}</Text>
+      <Text ink="secondary">{t('join.signsInWith', { address: formatAddress(address) })}</Text>
       {purpose === 'carer' && (
         <FormText
           control={form.control}

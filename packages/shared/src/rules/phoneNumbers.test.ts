@@ -1,0 +1,10 @@
+import { expect, it } from 'vitest';
+import { formatAddress } from './phoneNumbers';
+
+it('spaces out a phone number when the reader’s country is not known', () => {
+  expect(formatAddress('+12025550147')).toBe('+1 202 555 0147');
+});
+
+it('leaves an e-mail address alone, even one with a phone number in it', () => {
+  expect(formatAddress('norma+12025550147@example.test')).toBe('norma+12025550147@example.test');
+});
