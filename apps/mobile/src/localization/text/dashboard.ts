@@ -88,7 +88,7 @@ export const dashboard = translated({
     filters: 'Filtros',
     closeFilters: 'Quitar y cerrar los filtros',
     scope: 'Qué pacientes',
-    scopes: { mine: 'Míos', all: 'Todos', discharged: 'Dados de alta' },
+    scopes: { mine: 'Míos', all: 'Todos', discharged: 'De alta' },
     tiles: {
       alerts: 'Con alertas',
       unanswered: 'Sin responder',
