@@ -1,4 +1,7 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
+
+jest.mock('expo-keep-awake');
 
 const WEIGHT_SERVICE = '0000181d-0000-1000-8000-00805f9b34fb';
 const scale = { id: 'C4:11', name: null, localName: 'Larch', serviceUUIDs: [WEIGHT_SERVICE] };
@@ -63,6 +66,29 @@ it('stops scanning when the time is up', async () => {
   await scan();
 
   expect(radio.stopDeviceScan).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the phone awake for a scan, and no longer', async () => {
+  await scan();
+
+  expect(activateKeepAwakeAsync.mock.calls).toEqual([['scan']]);
+  expect(deactivateKeepAwake.mock.calls).toEqual([['scan']]);
+});
+
+it('keeps the phone awake while it is connected', async () => {
+  await connect();
+
+  expect(activateKeepAwakeAsync.mock.calls).toEqual([['link']]);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+});
+
+it('lets the phone sleep once it has hung up', async () => {
+  const connection = new AbortController();
+  await connect({ signal: connection.signal });
+
+  connection.abort();
+
+  expect(deactivateKeepAwake.mock.calls).toEqual([['link']]);
 });
 
 it('waits for a radio that is still starting', async () => {

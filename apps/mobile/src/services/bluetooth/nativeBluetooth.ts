@@ -1,4 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { PermissionsAndroid, Platform } from 'react-native';
 import {
   BleError,
@@ -49,6 +50,7 @@ function manager(): BleManager {
   return createdManager;
 }
 
+/** It keeps the phone awake: one that locked while a cuff inflated would suspend the app. */
 export const nativeBluetooth: Bluetooth = {
   async scan(request) {
     if (!(await requestAndroidPermissions())) throw new BluetoothError('denied');
@@ -84,6 +86,7 @@ function settledState(): Promise<State> {
 
 async function runScan({ services, forMs, onFound, signal }: ScanRequest): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  void activateKeepAwakeAsync('scan');
   try {
     await new Promise<void>((resolve, reject) => {
       timer = setTimeout(resolve, forMs);
@@ -101,6 +104,7 @@ async function runScan({ services, forMs, onFound, signal }: ScanRequest): Promi
     });
   } finally {
     clearTimeout(timer);
+    void deactivateKeepAwake('scan');
     await manager().stopDeviceScan();
   }
 }
@@ -108,7 +112,9 @@ async function runScan({ services, forMs, onFound, signal }: ScanRequest): Promi
 async function openLink({ bleId, service, onPacket, onEnd, signal }: LinkRequest): Promise<Link> {
   if (signal.aborted) throw new BluetoothError('dropped');
   const subscriptions: Subscription[] = [];
+  void activateKeepAwakeAsync('link');
   whenAborted(signal, () => {
+    void deactivateKeepAwake('link');
     subscriptions.forEach((subscription) => subscription.remove());
     // This rejects where the device has hung up first, as most do.
     manager()
