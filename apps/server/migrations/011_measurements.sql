@@ -53,14 +53,18 @@ alter table alert_breaches
 -- The last day that began in a pause. No reading is expected up to and including it.
 alter table enrolments add column readings_excused_through date;
 
--- No reading is expected on the day of joining, before the first stage, or in a pause.
+-- No reading is expected on the day of joining, in a pause, or before the first stage unless staff
+-- have moved the patient into a stage early.
 create view excused_readings as
 select
   enrolment.id as enrolment_id,
   greatest(
     (enrolment.joined_at at time zone provider.time_zone)::date,
-    enrolment.start_date
-      + (select min(start_day_offset) - 2 from stages where version_id = pathway.version_id),
+    least(
+      enrolment.start_date
+        + (select min(start_day_offset) - 2 from stages where version_id = pathway.version_id),
+      enrolment.held_since
+    ),
     enrolment.readings_excused_through
   ) as through
 from enrolments enrolment

@@ -9,6 +9,7 @@ import {
   weightGainRule,
 } from '../../../dev/testing/readingRules';
 import { serverForTests } from '../../../dev/testing/serverForTests';
+import { firstWeek } from '../../../dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -208,6 +209,25 @@ describe('a rule about 3 days with no reading', () => {
     await clinic.daysLater(1);
 
     expect(await alerts()).toMatchObject([{ state: 'resolved' }]);
+  });
+
+  it('expects nothing before the first stage', async () => {
+    const clinic = await openClinic(server, { pathway: pathwayWatching(noWeightRule) });
+    const patient = await clinic.patient({ stageDay: -30 });
+
+    await clinic.daysLater(4);
+
+    expect(await clinic.nurse.alertsOf(patient)).toEqual([]);
+  });
+
+  it('counts from a stage move that came before the first stage was due', async () => {
+    const clinic = await openClinic(server, { pathway: pathwayWatching(noWeightRule) });
+    const patient = await clinic.patient({ stageDay: -30 });
+    await clinic.nurse.moveStage(patient, firstWeek.id);
+
+    await clinic.daysLater(4);
+
+    expect(await clinic.nurse.alertsOf(patient)).toMatchObject([{ breaches: [{ value: 3 }] }]);
   });
 
   it('does not count the days of a pause', async () => {

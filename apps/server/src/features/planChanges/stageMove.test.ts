@@ -76,3 +76,12 @@ it('takes a tick that an offline phone made on the old plan', async () => {
 
   expect((await patient.task('Ankle pumps')).state).toBe('done');
 });
+
+it('begins the episode, for imports from a health store, with a move before the first stage', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient({ stageDay: -30 });
+
+  await clinic.nurse.moveStage(patient, gettingStronger.id);
+
+  expect((await patient.get('/profile')).body.spaces).toMatchObject([{ firstDate: '2027-03-01' }]);
+});

@@ -37,9 +37,9 @@ export class SpacesRepository {
     return db.rows(
       `select enrolment.id as "enrolmentId", patient.name as "patientName",
               pathway.name as "pathwayName", enrolment.start_date as "startDate", enrolment.status,
-              enrolment.start_date + (
+              least(enrolment.held_since, enrolment.start_date + (
                 select least(min(start_day_offset), 1) - 1 from stages where version_id = pathway.version_id
-              ) as "firstDate",
+              )) as "firstDate",
               member.role, member.can_complete_tasks as "canCompleteTasks"
        from space_members member
        join enrolments enrolment on enrolment.id = member.enrolment_id
