@@ -89,6 +89,19 @@ it('offers to tell the care team of a reading outside the limits, and does not s
   expect(await historyOf(patient, patient)).toEqual([]);
 });
 
+it('imports nothing, only to have it refused, on the first opening after a discharge', async () => {
+  await connectedStores();
+  await clinic.nurse.discharge(patient);
+  await server.advance({ minutes: 60 });
+  phone.setClock(await patient.serverTime());
+  health.measure('heart_rate', secondsAgo(60), 70);
+
+  await openDevices();
+  await waitFor(() => expect(Object.keys(phone.device.storage.items).join()).toContain('/plan'));
+
+  expect(Object.keys(phone.device.storage.items).join()).not.toContain('outbox');
+});
+
 it('leads to Settings when nothing comes back, as after a refusal on iOS', async () => {
   await openDevices();
   await press('Connect to Apple Health');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ledgerOf, type HealthImport } from '../../store/healthImport';
 import type { HealthLedger } from '../../store/healthLedger';
-import { useProfile, useSpace, useStores } from '../../store/hooks';
+import { useSpace, useStores } from '../../store/hooks';
 import { useAmounts } from '../measurements/useAmounts';
 
 export function useHealthImport<Part>(select: (healthImport: HealthImport) => Part): Part {
@@ -23,20 +23,24 @@ export function useHealthStoreName(): string {
 }
 
 export function useRunImport(): () => Promise<void> {
-  const { spaces } = useProfile();
+  const { session } = useStores();
   const { named } = useAmounts();
   const run = useHealthImport((healthImport) => healthImport.run);
-  return () => run(spaces, named);
+  return () => run(session.getState().profile?.spaces ?? [], named);
 }
 
 /** Imports as the app opens, and on each return to it. */
 export function useImportOnReturn(): void {
-  const { system } = useStores().device;
+  const { device, healthImport, session } = useStores();
   const runImport = useRunImport();
-  const onArrival = useEffectEvent(() => void runImport());
+  const onArrival = useEffectEvent(async () => {
+    // After a discharge that the phone has not heard of, every imported value would be refused.
+    if (healthImport.getState().connectedIds.length > 0) await session.getState().refreshProfile();
+    await runImport();
+  });
 
   useEffect(() => {
-    onArrival();
-    return system.onReturnToApp(() => onArrival());
-  }, [system]);
+    void onArrival();
+    return device.system.onReturnToApp(() => void onArrival());
+  }, [device]);
 }
