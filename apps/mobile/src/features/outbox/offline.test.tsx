@@ -29,6 +29,22 @@ function expectDoneOnServer(patient) {
   return waitFor(async () => expect((await patient.task('Ankle pumps')).state).toBe('done'));
 }
 
+it('shows day 5, unticked, on a return at 07:00 after day 4 was finished at 21:00', async () => {
+  await server.setClock('2027-03-01T21:00:00-05:00');
+  const patient = await (await openClinic(server)).patient({ stageDay: 4 });
+  await patient.complete('Ankle pumps');
+  await patient.complete('Take your medicine');
+  const phone = await openApp(server, patient);
+  await screen.findByText('2 of 2 done');
+  await server.travelTo('2027-03-02T07:00:00-05:00');
+  phone.setClock('2027-03-02T07:00:00-05:00');
+
+  phone.returnToApp();
+
+  expect(await screen.findByText('Day 5')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 2 done')).toBeOnTheScreen();
+});
+
 describe('Today with no signal', () => {
   it('appears on a cold start while no request is answered', async () => {
     const { phone } = await goOffline({ reception: 'stalled' });

@@ -60,6 +60,14 @@ describe('reminders', () => {
     await expectReminders([]);
   });
 
+  it('do not outlive a discharge', async () => {
+    await clinic.nurse.discharge(patient);
+
+    phone.returnToApp();
+
+    await expectReminders([]);
+  });
+
   it('do not outlive an expired sign-in', async () => {
     await server.sql('delete from sessions where user_id = $1', [patient.id]);
 

@@ -57,19 +57,32 @@ it('refuses a response that leaves a scored question out', async () => {
   expect(await patient.answer('Pain check', {})).toMatchObject([{ code: 'answers_incomplete' }]);
 });
 
-it('credits a tick made at 23:50 and synced at 00:20 to its own day', async () => {
-  const { clinic, patient, task } = await withTask();
-  const tick = await patient.taskRecord(task, { changedAt: '2027-03-01T23:50:00-05:00' });
-  await server.travelTo('2027-03-02T00:20:00-05:00');
-  await clinic.signNurseIn();
+describe('a tick made at 23:50 and synced at 00:20', () => {
+  async function afterLateTick() {
+    const { clinic, patient, task } = await withTask();
+    const tick = await patient.taskRecord(task, { changedAt: '2027-03-01T23:50:00-05:00' });
+    await server.travelTo('2027-03-02T00:20:00-05:00');
+    await clinic.signNurseIn();
+    await patient.sync(tick);
+    return { clinic, patient };
+  }
 
-  await patient.sync(tick);
+  it('is credited to its own day', async () => {
+    const { clinic, patient } = await afterLateTick();
 
-  const tasks = await clinic.nurse.tasksOf(patient);
-  expect(tasks.filter(({ title }) => title === 'Ankle pumps')).toMatchObject([
-    { dueDate: '2027-03-02', state: 'due' },
-    { dueDate: '2027-03-01', state: 'done' },
-  ]);
+    const tasks = await clinic.nurse.tasksOf(patient);
+
+    expect(tasks.filter(({ title }) => title === 'Ankle pumps')).toMatchObject([
+      { dueDate: '2027-03-02', state: 'due' },
+      { dueDate: '2027-03-01', state: 'done' },
+    ]);
+  });
+
+  it('counts towards adherence in place of the miss', async () => {
+    const { patient } = await afterLateTick();
+
+    expect((await patient.today()).adherencePct).toBe(50);
+  });
 });
 
 describe('the latest change', () => {
