@@ -3,6 +3,7 @@ import {
   type RecordKind,
   type RecordOfKind,
 } from '@mendalong/shared/contracts/sync';
+import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import { z } from 'zod';
 
 /** The format on disk. Every later release has to read it. */
@@ -41,12 +42,5 @@ export function isMissingFromCopy({ answer }: OutboxEntry, askedAt: number): boo
 
 /** Something that the user entered, and that the care team lacks. */
 export function isUnsent(entry: OutboxEntry): boolean {
-  return (isWaiting(entry) || isRefused(entry)) && !isReadMark(entry);
-}
-
-/** The app makes these by itself, so the user is not troubled with what becomes of them. */
-function isReadMark({ record }: OutboxEntry): boolean {
-  return (
-    record.kind === 'update_read' || (record.kind === 'content_mark' && record.mark === 'opened')
-  );
+  return (isWaiting(entry) || isRefused(entry)) && !isReadMark(entry.record);
 }

@@ -30,11 +30,9 @@ export function useMark({ id, title }: LibraryItem): Mark {
   };
 }
 
-/** Marks an unread item as read. After a discharge the space takes no more marks. */
 export function useMarkOpened(item: LibraryItem): () => void {
-  const { status } = useSpace();
   const mark = useMark(item);
   return useAction(async () => {
-    if (!item.isRead && status === 'active') await mark('opened');
+    if (!item.isRead) await mark('opened');
   }).run;
 }

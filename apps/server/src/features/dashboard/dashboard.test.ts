@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { markRead, sendReply, sendUpdate } from '../../../dev/people/correspondence';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { pain } from '../../../dev/testing/testPathway';
@@ -139,6 +140,41 @@ describe('the tiles', () => {
     await clinic.daysLater(2);
 
     expect(await clinic.nurse.dashboard({ tile: 'silent' })).toEqual([]);
+  });
+});
+
+describe('a silent patient, whose care circle the nurse writes to,', () => {
+  async function writtenTo() {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    const carer = await clinic.carer(patient);
+    await clinic.daysLater(3);
+    const update = await sendUpdate(clinic.nurse, patient);
+    return { patient, carer, update, silent: () => clinic.nurse.dashboard({ tile: 'silent' }) };
+  }
+
+  it('is still silent when a carer only reads the update', async () => {
+    const { carer, update, silent } = await writtenTo();
+
+    await markRead(carer, update);
+
+    expect(await silent()).toMatchObject([{ silentDays: 3 }]);
+  });
+
+  it('is heard from when a carer replies', async () => {
+    const { carer, update, silent } = await writtenTo();
+
+    await sendReply(carer, update);
+
+    expect(await silent()).toEqual([]);
+  });
+
+  it('is heard from when they read it themselves', async () => {
+    const { patient, update, silent } = await writtenTo();
+
+    await markRead(patient, update);
+
+    expect(await silent()).toEqual([]);
   });
 });
 

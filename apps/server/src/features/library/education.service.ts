@@ -5,6 +5,7 @@ import { Database } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { LiveService } from '../live/live.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { EducationRepository } from './education.repository';
 import { alreadyAnswered } from './library.reasons';
@@ -16,6 +17,7 @@ export class EducationService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly education: EducationRepository,
+    private readonly live: LiveService,
     private readonly spaces: SpacesService
   ) {}
 
@@ -38,6 +40,7 @@ export class EducationService {
       await this.education.saveAnswer(tx, question, words, staff.id, this.clock.now());
       await this.education.closeIfAllAnswered(tx, question);
       await this.education.markUnread(tx, question, space.patientId);
+      await this.live.refreshStaff(tx, staff.providerId);
     });
   }
 }

@@ -1,4 +1,5 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
+import { LiveModule } from '../live/live.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { RecordSavers } from '../sync/recordSavers';
 import { SyncModule } from '../sync/sync.module';
@@ -11,7 +12,7 @@ import { LibraryService } from './library.service';
 import { MarksRepository } from './marks.repository';
 
 @Module({
-  imports: [SpacesModule, SyncModule],
+  imports: [LiveModule, SpacesModule, SyncModule],
   controllers: [EducationController, LibraryController],
   providers: [
     EducationRepository,

@@ -5,6 +5,7 @@ import { Database } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal, type Reason } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { LiveService } from '../live/live.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { saveEach, type Delivery, type RefusedRecord } from '../sync/recordSavers';
 import { contentNotReleased, patientsOwnWord } from './library.reasons';
@@ -17,6 +18,7 @@ export class LibraryService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly library: LibraryRepository,
+    private readonly live: LiveService,
     private readonly marks: MarksRepository,
     private readonly spaces: SpacesService
   ) {}
@@ -52,7 +54,10 @@ export class LibraryService {
 
     if (space.role !== 'patient') return patientsOwnWord;
     // A question waits for staff whatever the patient marks afterwards.
-    if (record.mark === 'question') await this.marks.addQuestion(tx, record);
+    if (record.mark === 'question') {
+      await this.marks.addQuestion(tx, record);
+      await this.live.refreshStaff(tx, space.providerId);
+    }
     await this.marks.setStatusIfLatest(tx, record);
     return null;
   }

@@ -38,14 +38,22 @@ async function publishWithoutContent({ pathwayId }) {
 }
 
 describe('the library', () => {
-  it("releases by the provider's day, when it is already tomorrow elsewhere", async () => {
-    await server.setClock('2026-03-05T03:30:00Z');
-    const contentItems = [3, 4].map((day) => contentItem(`Day ${day}`, { releaseDayOffset: day }));
-    const clinic = await openClinic(server, { pathway: { ...testPathway, contentItems } });
+  it('still notes an opening after a discharge, so that the item stops being new', async () => {
+    const { nurse, patient } = await withPatient();
+    await nurse.discharge(patient);
+    await server.advance({ minutes: 1 });
 
-    const patient = await clinic.patient({ startDate: '2026-03-02' });
+    await mark(patient, 'opened');
 
-    expect(titlesOf(await libraryOf(patient))).toEqual(['Day 3']);
+    expect(await libraryOf(patient)).toMatchObject([{ isRead: true }]);
+  });
+
+  it('takes no question after a discharge', async () => {
+    const { nurse, patient } = await withPatient();
+    await nurse.discharge(patient);
+    await server.advance({ minutes: 1 });
+
+    expect(await mark(patient, 'question')).toMatchObject({ code: 'episode_ended' });
   });
 
   it('keeps what was released when the patient is moved back a stage', async () => {

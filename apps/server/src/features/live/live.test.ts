@@ -2,6 +2,7 @@ import { NOT_SIGNED_IN } from '@mendalong/shared/contracts/live';
 import { expect, it } from 'vitest';
 import { sendUpdate } from '../../../dev/people/correspondence';
 import { LiveClient } from '../../../dev/people/liveClient';
+import { libraryOf, markRecord } from '../../../dev/people/reading';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { MessagingService } from '../messaging/messaging.service';
@@ -63,6 +64,17 @@ it('signals an alert of any severity to all of the provider’s staff, silently'
 
   await colleague.frame('changed');
   expect(colleague.pushes).toEqual([]);
+});
+
+it('signals a question about an article to staff', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const [article] = await libraryOf(patient);
+  const phone = await LiveClient.connect(clinic.nurse);
+
+  await patient.sync(await markRecord(patient, article, 'question'));
+
+  expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
 });
 
 it('signals an alert to no patient, and to no other provider', async () => {

@@ -4,6 +4,7 @@ import {
   type RecordOfKind,
   type SyncRecord,
 } from '@mendalong/shared/contracts/sync';
+import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
@@ -26,8 +27,6 @@ export interface RefusedRecord {
 interface Saver<Entry> {
   /** Whether a carer needs "can complete tasks" to send this kind. */
   needsTaskPermission: boolean;
-  /** For a mark that only says something was read: a discharged space can still be read. */
-  isAllowedAfterDischarge?: boolean;
   /** Gets only new records, in the phone's order and with corrected times. Returns those it refuses. */
   save(delivery: Delivery, records: Entry[]): Promise<RefusedRecord[]>;
 }
@@ -72,10 +71,10 @@ export async function saveEach<Entry extends SyncRecord>(
   return refused;
 }
 
-/** An entry made before a discharge still counts, however late it arrives. */
+/** A discharged space can still be read, and an entry made before then counts, however late. */
 function whyNotAllowed(space: Space, saver: Saver<SyncRecord>, record: SyncRecord): Reason | null {
   if (saver.needsTaskPermission && !space.canCompleteTasks) return noTaskPermission;
-  if (saver.isAllowedAfterDischarge) return null;
+  if (isReadMark(record)) return null;
   if (space.dischargedAt !== null && record.changedAt > space.dischargedAt) return episodeEnded;
   return null;
 }

@@ -7,6 +7,7 @@ import {
   type SyncResult,
 } from '@mendalong/shared/contracts/sync';
 import { correctedTime } from '@mendalong/shared/rules/clockSkew';
+import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import { SessionsService } from '../../access/sessions.service';
@@ -98,7 +99,9 @@ export class SyncService {
     const unseenIds = await this.receipts.claim(tx, space.enrolmentId, [...byId.keys()]);
     const unseen = [...byId.values()].filter((record) => unseenIds.has(record.clientId));
 
-    if (unseen.length > 0 && space.quietSince !== space.today) {
+    // That a carer has read something says nothing of how the patient is.
+    const isHeardFrom = unseen.some((record) => space.role === 'patient' || !isReadMark(record));
+    if (isHeardFrom && space.quietSince !== space.today) {
       await this.receipts.markHeardFrom(tx, space.enrolmentId, space.today);
     }
 

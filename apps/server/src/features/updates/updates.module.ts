@@ -32,7 +32,6 @@ export class UpdatesModule implements OnModuleInit {
     });
     this.savers.register('update_read', {
       needsTaskPermission: false,
-      isAllowedAfterDischarge: true,
       save: (delivery, records) =>
         saveEach(records, (record) => this.updates.saveRead(delivery, record)),
     });
