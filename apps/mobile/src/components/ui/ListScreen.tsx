@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Stack } from './layout';
-import { Notice } from './Notice';
+import { OutOfDateNotice } from './OutOfDateNotice';
 import { Pending, type Source } from './Pending';
 import { ScreenFrame, useContentPadding } from './ScreenFrame';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -32,7 +31,6 @@ export function ListScreen<Item>({
   header,
   footer,
 }: Props<Item>): ReactElement {
-  const { t } = useTranslation();
   const { space } = useTheme();
   const { data, failure, loadMore } = source;
   const isOutOfDate = data !== undefined && failure !== undefined;
@@ -46,9 +44,7 @@ export function ListScreen<Item>({
   const top = (
     <Stack $gap="md">
       {header}
-      {isOutOfDate && (
-        <Notice tone="warning" message={t('common.notRefreshed', { reason: failure })} />
-      )}
+      {isOutOfDate && <OutOfDateNotice failure={failure} />}
     </Stack>
   );
   return (

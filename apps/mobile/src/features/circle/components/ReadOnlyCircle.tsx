@@ -5,6 +5,7 @@ import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
+import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import type { ServerData } from '../../../store/useServerData';
 import { MemberGroups } from './MemberGroups';
@@ -19,9 +20,7 @@ export function ReadOnlyCircle({ circle }: { circle: ServerData<Circle> }): Reac
   return (
     <Screen onRefresh={circle.refresh}>
       <Notice tone="accent" message={t('circle.managedByPatient')} />
-      {circle.failure !== undefined && (
-        <Notice tone="warning" message={t('common.notRefreshed', { reason: circle.failure })} />
-      )}
+      <OutOfDateNotice failure={circle.failure} />
       {members.length === 0 && (
         <EmptyState
           icon="people-outline"

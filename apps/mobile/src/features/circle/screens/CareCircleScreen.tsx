@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
+import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { circleQuery } from '../../../services/api/circle';
 import { useSpace } from '../../../store/hooks';
@@ -27,9 +28,7 @@ export function CareCircleScreen(): ReactElement {
       footer={status === 'active' && <InviteButton members={members} />}
     >
       <Notice tone="accent" message={t('circle.introduction', { size: CIRCLE_SIZE })} />
-      {circle.failure !== undefined && (
-        <Notice tone="warning" message={t('common.notRefreshed', { reason: circle.failure })} />
-      )}
+      <OutOfDateNotice failure={circle.failure} />
       {members.length === 0 && (
         <EmptyState
           icon="people-outline"

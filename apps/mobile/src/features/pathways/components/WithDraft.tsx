@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
+import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { draftQuery } from '../../../services/api/drafts';
 import { useServerData } from '../../../store/useServerData';
@@ -28,9 +28,7 @@ export function WithDraft({ pathwayId, children, footer }: Props): ReactElement 
   );
   return (
     <Screen onRefresh={source.refresh} footer={footer ? footer(draft) : done}>
-      {failure !== undefined && (
-        <Notice tone="warning" message={t('common.notRefreshed', { reason: failure })} />
-      )}
+      <OutOfDateNotice failure={failure} />
       {children(draft)}
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
+import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { patientDetailQuery } from '../../../services/api/enrolments';
 import { useCache } from '../../../store/hooks';
@@ -17,7 +16,6 @@ export function PatientDetailScreen({
   route,
 }: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
   const { enrolmentId } = route.params;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const markStale = useCache((cache) => cache.markStale);
   const detail = useServerData(patientDetailQuery(enrolmentId));
@@ -37,9 +35,7 @@ export function PatientDetailScreen({
 
   return (
     <Screen onRefresh={refreshAll}>
-      {detail.failure !== undefined && (
-        <Notice tone="warning" message={t('common.notRefreshed', { reason: detail.failure })} />
-      )}
+      <OutOfDateNotice failure={detail.failure} />
       <PatientSummary patient={patient} />
       {patient.status === 'invited' && patient.invite ? (
         <InviteCard patient={patient} invite={patient.invite} />

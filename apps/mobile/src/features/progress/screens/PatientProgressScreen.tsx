@@ -1,7 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
+import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { patientProgressQuery } from '../../../services/api/progress';
 import { useServerData } from '../../../store/useServerData';
@@ -11,16 +10,13 @@ export function PatientProgressScreen({
   route,
 }: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
   const { enrolmentId } = route.params;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const progress = useServerData(patientProgressQuery(enrolmentId));
   if (!progress.data) return <PendingScreen source={progress} />;
 
   return (
     <Screen onRefresh={progress.refresh}>
-      {progress.failure !== undefined && (
-        <Notice tone="warning" message={t('common.notRefreshed', { reason: progress.failure })} />
-      )}
+      <OutOfDateNotice failure={progress.failure} />
       <ProgressCharts
         progress={progress.data}
         onOpenEntries={(type) => navigation.navigate('PatientReadings', { enrolmentId, type })}

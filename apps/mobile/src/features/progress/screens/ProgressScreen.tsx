@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
+import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
@@ -32,9 +32,7 @@ export function ProgressScreen(): ReactElement {
       }
     >
       <Text variant="title">{t('progress.title')}</Text>
-      {isDownloaded && failure !== undefined && (
-        <Notice tone="warning" message={t('common.notRefreshed', { reason: failure })} />
-      )}
+      {isDownloaded && <OutOfDateNotice failure={failure} />}
       {isDownloaded ? (
         <ProgressCharts progress={progress} onOpenEntries={openEntries} />
       ) : (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Card } from '../../../components/ui/Card';
-import { Notice } from '../../../components/ui/Notice';
+import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { reactivateStaff, resendStaffInvite, staffDetailQuery } from '../../../services/api/staff';
 import { useServerData } from '../../../store/useServerData';
@@ -31,9 +31,7 @@ export function StaffMemberScreen({ route }: StaticScreenProps<{ staffId: string
   if (!member) return <PendingScreen source={detail} />;
   return (
     <Screen onRefresh={detail.refresh}>
-      {detail.failure !== undefined && (
-        <Notice tone="warning" message={t('common.notRefreshed', { reason: detail.failure })} />
-      )}
+      <OutOfDateNotice failure={detail.failure} />
       <Card>
         <StaffHeading member={member} />
         <AddressFacts person={member} />

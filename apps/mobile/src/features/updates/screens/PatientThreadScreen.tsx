@@ -2,8 +2,7 @@ import type { UpdateReply } from '@mendalong/shared/contracts/updates';
 import { latestReplies } from '@mendalong/shared/rules/threads';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
+import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { staffUpdatesQuery } from '../../../services/api/updates';
 import { usePagedData } from '../../../store/usePagedData';
 import { AnswerSheet } from '../components/AnswerSheet';
@@ -17,7 +16,6 @@ export function PatientThreadScreen({
   route,
 }: StaticScreenProps<{ enrolmentId: string; updateId: string }>): ReactElement {
   const { enrolmentId, updateId } = route.params;
-  const { t } = useTranslation();
   // Held here, so that a reply arriving while the nurse types does not close the sheet.
   const [answering, setAnswering] = useState<UpdateReply | null>(null);
   const feed = usePagedData(staffUpdatesQuery(enrolmentId));
@@ -47,9 +45,7 @@ export function PatientThreadScreen({
           )}
         </ReplyBubble>
       ))}
-      {feed.failure !== undefined && (
-        <Notice tone="warning" message={t('common.notRefreshed', { reason: feed.failure })} />
-      )}
+      <OutOfDateNotice failure={feed.failure} />
       {answering && (
         <AnswerSheet
           enrolmentId={enrolmentId}

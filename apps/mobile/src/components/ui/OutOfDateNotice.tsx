@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from './Notice';
+
+/** Goes beside data that stays on screen when its refresh fails. */
+export function OutOfDateNotice({ failure }: { failure: string | undefined }): ReactElement | null {
+  const { t } = useTranslation();
+  if (failure === undefined) return null;
+  return <Notice tone="warning" message={t('common.notRefreshed', { reason: failure })} />;
+}
