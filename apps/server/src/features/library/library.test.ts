@@ -3,7 +3,7 @@ import { removeCarer } from '../../../dev/people/circle';
 import { answerQuestion, educationOf, libraryOf, markRecord } from '../../../dev/people/reading';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
-import { contentItem, gettingReady, testPathway } from '../../../dev/testing/testPathway';
+import { gettingReady, testPathway } from '../../../dev/testing/testPathway';
 import { addVideoPathway } from '../../../dev/testing/videoPathway';
 import { VersionsRepository } from '../pathways/versions.repository';
 
