@@ -27,7 +27,8 @@ export class LiveClient {
   static async open(apiUrl: string): Promise<LiveClient> {
     // ws does not go through the global agent, so it has to be told which certificate that trusts.
     const { ca } = globalAgent.options;
-    const client = new LiveClient(new WebSocket(apiUrl + LIVE_PATH, { ca }));
+    const headers = { 'x-forwarded-proto': 'https' };
+    const client = new LiveClient(new WebSocket(apiUrl + LIVE_PATH, { ca, headers }));
     await once(client.socket, 'open');
     return client;
   }

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { expect, it } from 'vitest';
+import { WebSocket } from 'ws';
 import { secondServerFor } from '../../dev/testing/secondServer';
 import { serverForTests } from '../../dev/testing/serverForTests';
 import { Config } from '../config/config';
@@ -64,4 +66,14 @@ it('answers a health check that comes direct', async () => {
   const direct = await behindProxyAt('192.0.2.1');
 
   expect((await direct.get('/health')).status).toBe(200);
+});
+
+it('refuses a live connection that reached the proxy without TLS', async () => {
+  const proxy = await behindProxyAt('127.0.0.1');
+
+  const socket = new WebSocket(`${proxy.apiUrl}/live`, {
+    headers: { 'x-forwarded-proto': 'http' },
+  });
+
+  await expect(once(socket, 'open')).rejects.toThrow('socket hang up');
 });

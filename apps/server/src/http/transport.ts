@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { languageOf } from '@mendalong/shared/text/language';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { IncomingMessage } from 'node:http';
 import type { Config } from '../config/config';
 import { describeReason } from '../errors/errorReply';
 import { notFound } from '../errors/reasons';
@@ -36,6 +37,12 @@ function refusePlainHttp(fastify: FastifyInstance): void {
     if (request.protocol === 'https' || request.routeOptions.url === '/health') return done();
     refuse(reply, tlsNeeded);
   });
+}
+
+/** A WebSocket's upgrade never reaches Fastify's hooks. Some proxies call its protocol `wss`. */
+export function isPlainUpgrade({ tls, tlsProxies }: Config, { headers }: IncomingMessage): boolean {
+  if (tls || !tlsProxies) return false;
+  return !['https', 'wss'].includes(String(headers['x-forwarded-proto']));
 }
 
 function refuse(reply: FastifyReply, reason: Reason): void {

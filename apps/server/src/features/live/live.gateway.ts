@@ -6,6 +6,7 @@ import { WebSocketServer, type WebSocket } from 'ws';
 import { SessionsService } from '../../access/sessions.service';
 import { Config } from '../../config/config';
 import { DatabaseListener } from '../../database/listener';
+import { isPlainUpgrade } from '../../http/transport';
 import { Logger } from '../../services/logger';
 import { LiveService } from './live.service';
 import { LIVE_CHANNEL } from './liveEvents';
@@ -26,7 +27,7 @@ export class LiveGateway implements OnApplicationBootstrap, OnModuleDestroy {
   private heartbeat?: NodeJS.Timeout;
 
   constructor(
-    config: Config,
+    private readonly config: Config,
     private readonly logger: Logger,
     private readonly http: HttpAdapterHost<FastifyAdapter>,
     private readonly live: LiveService,
@@ -41,7 +42,8 @@ export class LiveGateway implements OnApplicationBootstrap, OnModuleDestroy {
 
   onApplicationBootstrap(): void {
     this.http.httpAdapter.getHttpServer().on('upgrade', (request, stream, head) => {
-      this.sockets.handleUpgrade(request, stream, head, (socket) => this.accept(socket));
+      if (isPlainUpgrade(this.config, request)) stream.destroy();
+      else this.sockets.handleUpgrade(request, stream, head, (socket) => this.accept(socket));
     });
     this.heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS);
     this.listener.start();
