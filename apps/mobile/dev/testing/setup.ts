@@ -12,6 +12,9 @@ console.warn = (message, ...details) => {
   if (!String(message).startsWith('SafeAreaView has been deprecated')) warn(message, ...details);
 };
 
+// React's development build captures a stack for every element, and Jest's 100 frames are slow.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // The server is real, so its replies arrive when they will, and cannot be wrapped in act().

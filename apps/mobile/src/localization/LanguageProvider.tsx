@@ -40,12 +40,14 @@ function createTranslator(locale: string): i18n {
   );
   const translator = createInstance();
   void translator.init({
-    // The words fall back to the language, and the numbers among them follow the region.
-    lng: locale,
+    // Not the locale: to match a region, the plural polyfill needs Intl.Locale, which Hermes lacks.
+    lng: language,
     resources: { [language]: { translation } },
     initAsync: false,
     // Text is drawn by React Native, never as HTML.
     interpolation: { escapeValue: false },
   });
+  const numbers = new Intl.NumberFormat(locale);
+  translator.services.formatter?.add('number', (value: number) => numbers.format(value));
   return translator;
 }
