@@ -1,4 +1,3 @@
-import fastifyHelmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
@@ -10,7 +9,7 @@ import { InvalidInput } from './errors/refusal';
 import { acceptLargeBodies } from './http/bodies';
 import { addReplyHeaders, logRequests } from './http/hooks';
 import { serveOpenApi } from './http/openApi';
-import { securityHeaders } from './http/securityHeaders';
+import { addSecurityHeaders } from './http/securityHeaders';
 import { createAdapter } from './http/transport';
 
 export async function createServer(parts: ServerParts): Promise<NestFastifyApplication> {
@@ -28,7 +27,7 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
   acceptLargeBodies(fastify);
   addReplyHeaders(fastify, parts.clock);
   logRequests(fastify, parts.logger);
-  await app.register(fastifyHelmet, securityHeaders);
+  addSecurityHeaders(fastify);
   // No file has an address of its own: a route checks access and then calls `sendFile`.
   await app.register(fastifyStatic, { root: parts.config.mediaDir, serve: false });
   serveOpenApi(app);

@@ -1,6 +1,7 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
-export const securityHeaders: FastifyHelmetOptions = {
+const setSecurityHeaders = helmet({
   // The few pages that the server has run no script.
   contentSecurityPolicy: {
     useDefaults: false,
@@ -16,4 +17,11 @@ export const securityHeaders: FastifyHelmetOptions = {
   // Logos and videos may be shown by a page on another port or subdomain of the same site.
   crossOriginResourcePolicy: { policy: 'same-site' },
   xFrameOptions: { action: 'deny' },
-};
+});
+
+/** Fastify's own plugin builds Helmet afresh for each request, and keeps each in memory for longer. */
+export function addSecurityHeaders(fastify: FastifyInstance): void {
+  fastify.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+}
