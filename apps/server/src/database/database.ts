@@ -20,19 +20,25 @@ function statementName(sql: string): string {
   return name;
 }
 
+/**
+ * Empties pg's own array. V8 soon takes that array to be long-lived, and rows left in it would wait
+ * for a full collection, which under load costs over 100 MB.
+ */
+function takeRows<Row extends object>(result: pg.QueryResult<Row>): Row[] {
+  return result.rows.splice(0);
+}
+
 /** The pool, or one transaction. SQL is constant text: every value goes in as a parameter. */
 export class Queryable {
   constructor(private readonly connection: pg.Pool | pg.PoolClient) {}
 
   async rows<Row extends object>(sql: string, values: unknown[] = []): Promise<Row[]> {
-    const result = await this.query<Row>(sql, values);
-    return result.rows;
+    return takeRows(await this.query<Row>(sql, values));
   }
 
   /** For a statement with optional filters, whose best plan depends on which of them are set. */
   async rowsPlannedAfresh<Row extends object>(sql: string, values: unknown[]): Promise<Row[]> {
-    const result = await this.connection.query<Row>(sql, values).catch(asDatabaseFailure);
-    return result.rows;
+    return takeRows(await this.connection.query<Row>(sql, values).catch(asDatabaseFailure));
   }
 
   async first<Row extends object>(sql: string, values: unknown[] = []): Promise<Row | undefined> {
