@@ -29,8 +29,9 @@ export async function seedDemoClinicOnce(settings: DevSettings): Promise<void> {
     if (await server.database.first('select id from providers limit 1')) return;
     console.log('Seeding the demo clinic…');
     await liveHistory(server, await foundDemoClinic(server, settings.mediaDir));
-    // A job that is cut off stays locked, and the dev clock would wait for it.
     await finishDueJobs(server.database);
+    // No phone was connected, and the past should not ring on the first one that signs in.
+    await server.database.run('update pushes set shown_at = sent_at');
   } finally {
     await server.app.close();
   }
