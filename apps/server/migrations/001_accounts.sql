@@ -32,6 +32,8 @@ create table users (
   name text not null check (name <> ''),
   email text check (email = lower(email)),
   phone text check (phone ~ '^\+[0-9]{4,17}$'),
+  -- Addresses that the user has shown to be theirs. Staff may have mistyped any other.
+  proven_addresses text[] not null default '{}',
   date_of_birth date,
   language text not null default 'en' check (language in ('en', 'es')),
   weight_unit text not null default 'kg' check (weight_unit in ('kg', 'lb')),

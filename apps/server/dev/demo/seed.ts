@@ -32,6 +32,10 @@ export async function seedDemoClinicOnce(settings: DevSettings): Promise<void> {
     await finishDueJobs(server.database);
     // No phone was connected, and the past should not ring on the first one that signs in.
     await server.database.run('update pushes set shown_at = sent_at');
+    // So that a code from the inbox signs in with no date of birth to look up.
+    await server.database.run(
+      `update users set proven_addresses = array[email, phone] where status = 'active'`
+    );
   } finally {
     await server.app.close();
   }

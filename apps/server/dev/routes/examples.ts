@@ -70,10 +70,12 @@ function entranceExamples({ openInvite, patient, resetCode, signInCode }: Cast):
     'POST /invites/accept': { body: { code, dateOfBirth } },
     'POST /auth/login': { body: { identifier, password: PASSWORD, providerId } },
     'POST /auth/sms-code': { body: { phone: identifier } },
-    'POST /auth/verify-code': { body: { phone: identifier, code: signInCode, providerId } },
+    'POST /auth/verify-code': {
+      body: { phone: identifier, code: signInCode, dateOfBirth, providerId },
+    },
     'POST /auth/reset-code': { body: { identifier } },
     'POST /auth/reset-password': {
-      body: { identifier, code: resetCode, password: NEW_PASSWORD, providerId },
+      body: { identifier, code: resetCode, password: NEW_PASSWORD, dateOfBirth, providerId },
     },
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { loginRequestSchema, newPasswordSchema } from './auth';
-import { problem, requiredLineSchema } from './fields';
+import { dateSchema, problem, requiredLineSchema } from './fields';
 
 const typedCodeSchema = z
   .string(problem('required'))
@@ -8,6 +8,9 @@ const typedCodeSchema = z
 
 /** The code in an invite, or for a forgotten password. */
 export const longCodeSchema = typedCodeSchema.regex(/^[A-Z0-9]{8}$/, problem('longCodeInvalid'));
+
+/** The answer to a `birth_date_needed` refusal. */
+const birthDateAnswerSchema = dateSchema.optional();
 
 export const signInOptionsSchema = z.object({ offersSms: z.boolean() });
 export type SignInOptions = z.infer<typeof signInOptionsSchema>;
@@ -18,6 +21,7 @@ export type SmsCodeRequest = z.infer<typeof smsCodeRequestSchema>;
 export const verifyCodeRequestSchema = smsCodeRequestSchema.extend({
   code: typedCodeSchema.regex(/^\d{6}$/, problem('smsCodeInvalid')),
   providerId: loginRequestSchema.shape.providerId,
+  dateOfBirth: birthDateAnswerSchema,
 });
 export type VerifyCodeRequest = z.infer<typeof verifyCodeRequestSchema>;
 
@@ -27,5 +31,6 @@ export type ResetCodeRequest = z.infer<typeof resetCodeRequestSchema>;
 export const resetPasswordRequestSchema = loginRequestSchema.extend({
   code: longCodeSchema,
   password: newPasswordSchema,
+  dateOfBirth: birthDateAnswerSchema,
 });
 export type ResetPasswordRequest = z.infer<typeof resetPasswordRequestSchema>;

@@ -13,6 +13,15 @@ async function signIn(identifier, password) {
   await press('Sign in');
 }
 
+async function signInByCode() {
+  await press('Text me a code instead');
+  await type('Phone number', '(202) 555-0143');
+  await press('Send the code');
+  await screen.findByText('Type the code');
+  await type('Six-digit code', latestCodeIn(await server.messagesTo('+12025550143')));
+  await press('Sign in');
+}
+
 describe('joining', () => {
   async function giveBirthDate(date) {
     await pickDate('Your date of birth', date);
@@ -98,17 +107,25 @@ describe('signing in', () => {
   });
 
   it('works with a code by text message', async () => {
-    await (await openClinic(server)).patient({ phone: '+12025550143', stageDay: 2 });
+    await (
+      await openClinic(server)
+    ).patient({ channel: 'sms', phone: '+12025550143', stageDay: 2 });
     await openApp(server);
 
-    await press('Text me a code instead');
-    await type('Phone number', '(202) 555-0143');
-    await press('Send the code');
-    await screen.findByText('Type the code');
-    await type('Six-digit code', latestCodeIn(await server.messagesTo('+12025550143')));
-    await press('Sign in');
+    await signInByCode();
 
     expect(await screen.findByText('Day 2')).toBeOnTheScreen();
+  });
+
+  it('asks for the date of birth with the first code to a number that staff typed', async () => {
+    await (await openClinic(server)).patient({ phone: '+12025550143', dateOfBirth: '1950-12-10' });
+    await openApp(server);
+    await signInByCode();
+
+    await pickDate('Your date of birth', '1950-12-10');
+    await press('Continue');
+
+    expect(await screen.findByText('Day 1')).toBeOnTheScreen();
   });
 
   it('works after replacing a forgotten password', async () => {

@@ -51,7 +51,8 @@ export class AddressChangesRepository {
         `with finished as (delete from address_changes where user_id = $1)
          update users
          set email = case $2 when 'email' then $3 else email end,
-             phone = case $2 when 'sms' then $3 else phone end
+             phone = case $2 when 'sms' then $3 else phone end,
+             proven_addresses = array_append(proven_addresses, $3)
          where id = $1`,
         [userId, channel, address]
       )

@@ -65,6 +65,7 @@ export class JoinService {
         invite.purpose === 'carer' ? await this.addCarer(tx, invite, request.name) : invite.account;
       const isNewAccount = await this.users.activate(tx, user.id, passwordHash);
       if (!isNewAccount) throw new Refusal(accountExists);
+      await this.users.markAddressProven(tx, user.id, invite.address);
       await this.grant(tx, invite, user);
       return this.sessions.start(tx, user);
     });

@@ -7,6 +7,8 @@ export interface Account {
   role: Role;
   /** Whichever of its e-mail address and phone number the account was found by. */
   address: string;
+  isAddressProven: boolean;
+  dateOfBirth: string | null;
   passwordHash: string;
   provider: Branding;
 }
@@ -17,7 +19,8 @@ export class AccountsRepository {
   findActive(db: Queryable, addresses: string[]): Promise<Account[]> {
     return db.rows(
       `select users.id, users.role, users.password_hash as "passwordHash", to_json(branding) as provider,
-              case when users.email = any($1) then users.email else users.phone end as address
+              case when users.email = any($1) then users.email else users.phone end as address,
+              users.proven_addresses && $1 as "isAddressProven", users.date_of_birth as "dateOfBirth"
        from users join provider_brandings branding on branding.id = users.provider_id
        where (users.email = any($1) or users.phone = any($1))
          and users.status = 'active'

@@ -8,19 +8,27 @@ const server = serverForTests();
 
 const PHONE = '+12025550143';
 const EMAIL = 'ada@example.test';
+const BORN = '1950-12-10';
 const NEW_PASSWORD = 'copper kettle morning';
 
 const post = (path, body) => server.visitor.post(`/auth/${path}`, body);
 const logIn = (password) => post('login', { identifier: EMAIL, password });
-const verify = (code, fields = {}) => post('verify-code', { phone: PHONE, code, ...fields });
+const verify = (code, fields = {}) =>
+  post('verify-code', { phone: PHONE, code, dateOfBirth: BORN, ...fields });
 const reset = (code, fields = {}) =>
-  post('reset-password', { identifier: EMAIL, code, password: NEW_PASSWORD, ...fields });
+  post('reset-password', {
+    identifier: EMAIL,
+    code,
+    password: NEW_PASSWORD,
+    dateOfBirth: BORN,
+    ...fields,
+  });
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 const times = (count, request) => Promise.all(Array.from({ length: count }, request));
 
 async function addPatient(clinicName = 'Alder Clinic') {
   const clinic = await openClinic(server, { name: clinicName });
-  return clinic.patient({ email: EMAIL, phone: PHONE });
+  return clinic.patient({ email: EMAIL, phone: PHONE, dateOfBirth: BORN });
 }
 
 async function smsCode(phone = PHONE) {
@@ -165,4 +173,44 @@ describe('the code for a forgotten password', () => {
 
     expect((await reset(await resetCode(), { identifier: clinic.nurse.email })).status).toBe(401);
   });
+});
+
+describe('a number that staff typed, and that the invite did not go to', () => {
+  const noBirthDate = { dateOfBirth: undefined };
+
+  it('does not sign in by a code alone', async () => {
+    await addPatient();
+
+    expect((await verify(await smsCode(), noBirthDate)).body.code).toBe('birth_date_needed');
+  });
+
+  it('does not reset the password by a code alone', async () => {
+    await addPatient();
+
+    const reply = await reset(await resetCode(PHONE), { identifier: PHONE, ...noBirthDate });
+
+    expect(reply.body.code).toBe('birth_date_needed');
+  });
+
+  it('allows one guess at the date of birth for each code', async () => {
+    await addPatient();
+    const code = await smsCode();
+
+    await verify(code, { dateOfBirth: '1960-01-01' });
+
+    expect((await verify(code)).body.code).toBe('wrong_code');
+  });
+
+  it('needs the date of birth only once', async () => {
+    await addPatient();
+    await verify(await smsCode());
+
+    expect((await verify(await smsCode(), noBirthDate)).status).toBe(200);
+  });
+});
+
+it('signs in by a code alone at the number that the invite went to', async () => {
+  await (await openClinic(server)).patient({ channel: 'sms', phone: PHONE });
+
+  expect((await verify(await smsCode(), { dateOfBirth: undefined })).status).toBe(200);
 });

@@ -11,6 +11,7 @@ import { UsersRepository } from '../users/users.repository';
 import { AccountsService } from './accounts.service';
 import { AttemptsService } from './attempts.service';
 import { CodesService } from './codes.service';
+import { OwnershipService } from './ownership.service';
 import { askWhichProvider, chosenAccount } from './providerChoice';
 import { wrongCode } from './signIn.reasons';
 
@@ -26,6 +27,7 @@ export class PasswordResetService {
     private readonly attempts: AttemptsService,
     private readonly codes: CodesService,
     private readonly limits: RateLimitsService,
+    private readonly ownership: OwnershipService,
     private readonly profiles: ProfileService,
     private readonly sessions: SessionsService,
     private readonly users: UsersRepository
@@ -41,6 +43,7 @@ export class PasswordResetService {
 
     const account = chosenAccount(proven, providerId);
     if (!account) return askWhichProvider(proven);
+    await this.ownership.requireOwner(account, 'password_reset', request);
     const passwordHash = await hashNewPassword(password);
     const token = await this.database.transaction(async (tx) => {
       await this.codes.spend(tx, account, 'password_reset', code);

@@ -14,6 +14,7 @@ import { CodesRepository } from './codes.repository';
 import { CodesService } from './codes.service';
 import { FamiliarNetworksRepository } from './familiarNetworks.repository';
 import { GateService } from './gate.service';
+import { OwnershipService } from './ownership.service';
 import { PasswordResetController } from './passwordReset.controller';
 import { PasswordResetService } from './passwordReset.service';
 import { SignInController } from './signIn.controller';
@@ -31,6 +32,7 @@ import { SignInService } from './signIn.service';
     CodesService,
     FamiliarNetworksRepository,
     GateService,
+    OwnershipService,
     PasswordResetService,
     SignInService,
   ],

@@ -34,3 +34,17 @@ export const notAnAddress: Reason = {
   en: 'We cannot send a code there. Check it, and give a phone number with its area code.',
   es: 'No podemos enviar un código ahí. Revíselo y, si es un teléfono, incluya el prefijo.',
 };
+
+export const birthDateNeeded: Reason = {
+  status: 401,
+  code: 'birth_date_needed',
+  en: 'This is the first code sent to this address, so please give your date of birth too.',
+  es: 'Es el primer código enviado a esta dirección, así que indique también su fecha de nacimiento.',
+};
+
+export const birthDateWrong: Reason = {
+  status: 401,
+  code: 'birth_date_wrong',
+  en: 'That date of birth does not match our records. Ask for a new code to try again.',
+  es: 'Esa fecha de nacimiento no coincide con nuestros datos. Pida un código nuevo para volver a intentarlo.',
+};

@@ -9,6 +9,7 @@ import { imitatePasswordCheck, isPasswordRight } from '../users/passwords';
 import { AccountsRepository, type Account } from './accounts.repository';
 import { CodesService } from './codes.service';
 import { GateService } from './gate.service';
+import { OwnershipService } from './ownership.service';
 import { askWhichProvider, chosenAccount } from './providerChoice';
 import { wrongCode, wrongCredentials } from './signIn.reasons';
 
@@ -19,6 +20,7 @@ export class SignInService {
     private readonly accounts: AccountsRepository,
     private readonly codes: CodesService,
     private readonly gate: GateService,
+    private readonly ownership: OwnershipService,
     private readonly profiles: ProfileService,
     private readonly sessions: SessionsService
   ) {}
@@ -54,6 +56,7 @@ export class SignInService {
 
     const account = chosenAccount(proven, providerId);
     if (!account) return askWhichProvider(proven);
+    await this.ownership.requireOwner(account, 'sign_in', request);
     const token = await this.database.transaction(async (tx) => {
       await this.codes.spend(tx, account, 'sign_in', code);
       return this.sessions.start(tx, account);

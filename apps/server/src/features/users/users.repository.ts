@@ -78,6 +78,13 @@ export class UsersRepository {
     return changed === 1;
   }
 
+  async markAddressProven(db: Queryable, userId: string, address: string): Promise<void> {
+    await db.run(
+      'update users set proven_addresses = array_append(proven_addresses, $2) where id = $1',
+      [userId, address]
+    );
+  }
+
   async lockStatus(tx: Queryable, userId: string): Promise<KnownUser['status']> {
     const { status } = await tx.one<Pick<KnownUser, 'status'>>(
       'select status from users where id = $1 for no key update',

@@ -17,7 +17,7 @@ export function NewPasswordStep({ identifier }: { identifier: string }): ReactEl
     resolver: zodResolver(resetPasswordRequestSchema),
     defaultValues: { identifier, code: '', password: '' },
   });
-  const { submit, providerSheet } = useSignIn(form, resetPassword);
+  const { submit, questionSheet } = useSignIn(form, resetPassword);
 
   return (
     <>
@@ -45,7 +45,7 @@ export function NewPasswordStep({ identifier }: { identifier: string }): ReactEl
         {t('signIn.reset.signsOthersOut')}
       </Text>
       <ActionButton label={t('signIn.reset.submit')} action={submit} />
-      {providerSheet}
+      {questionSheet}
     </>
   );
 }

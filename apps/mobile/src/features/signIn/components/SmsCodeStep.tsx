@@ -16,7 +16,7 @@ export function SmsCodeStep({ phone }: { phone: string }): ReactElement {
     resolver: zodResolver(verifyCodeRequestSchema),
     defaultValues: { phone, code: '' },
   });
-  const { submit, providerSheet } = useSignIn(form, verifySmsCode);
+  const { submit, questionSheet } = useSignIn(form, verifySmsCode);
 
   return (
     <>
@@ -34,7 +34,7 @@ export function SmsCodeStep({ phone }: { phone: string }): ReactElement {
         onSubmitEditing={() => submit.run()}
       />
       <ActionButton label={t('signIn.submit')} action={submit} />
-      {providerSheet}
+      {questionSheet}
     </>
   );
 }

@@ -30,7 +30,7 @@ export function SignInScreen(): ReactElement {
     resolver: zodResolver(loginRequestSchema),
     defaultValues: { identifier: invite?.hasAccount ? invite.address : '', password: '' },
   });
-  const { submit, providerSheet } = useSignIn(form, logIn);
+  const { submit, questionSheet } = useSignIn(form, logIn);
 
   return (
     <Screen>
@@ -91,7 +91,7 @@ export function SignInScreen(): ReactElement {
           onPress={() => navigation.navigate('InviteCode')}
         />
       </Stack>
-      {providerSheet}
+      {questionSheet}
     </Screen>
   );
 }
