@@ -49,7 +49,7 @@ const darkTones: typeof lightTones = {
 };
 
 const measures = {
-  space: { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32, xxxl: 40 },
+  space: { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 },
   radius: { badge: 6, control: 12, card: 16, sheet: 24 },
   size: { target: 44, control: 52, row: 56 },
   type: {
