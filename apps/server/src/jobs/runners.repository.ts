@@ -17,8 +17,13 @@ export class RunnersRepository {
       `with silent as (
          delete from job_runners where seen_at < now() - $1::integer * interval '1 ms'
          returning pool_id
+       ), never_heard as (
+         select locked_by as pool_id from graphile_worker.jobs
+         where locked_at < now() - $1::integer * interval '1 ms'
+           and locked_by not in (select pool_id from job_runners)
        )
-       select graphile_worker.force_unlock_workers(array[pool_id]) from silent`,
+       select graphile_worker.force_unlock_workers(array[pool_id])
+       from (select pool_id from silent union select pool_id from never_heard) dead`,
       [silenceMs]
     );
   }
