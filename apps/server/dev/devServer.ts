@@ -7,6 +7,7 @@ import { Database } from '../src/database/database';
 import { migrate } from '../src/database/migrate';
 import { LivePushSender } from '../src/features/live/livePushSender';
 import { Logger } from '../src/services/logger';
+import { PasswordHasher, type Argon2Cost } from '../src/services/passwordHasher';
 import { SmtpMailSender } from '../src/services/smtpMailSender';
 import { addClockRoutes } from './clock/clockRoutes';
 import { MovableClock } from './clock/movableClock';
@@ -14,6 +15,9 @@ import { FakePushSender, FakeSmsSender } from './inbox/fakeSenders';
 import { Inbox } from './inbox/inbox';
 import { addInboxRoutes } from './inbox/inboxRoutes';
 import { listenForMail } from './inbox/mailListener';
+
+/** Tests make thousands of accounts, whose passwords protect nothing. */
+const LOW_COST: Argon2Cost = { memoryCost: 64, timeCost: 1 };
 
 export interface DevSettings {
   databaseUrl: string;
@@ -51,6 +55,7 @@ export async function createDevServer({
     logger,
     clock,
     database,
+    passwordHasher: new PasswordHasher(LOW_COST),
     mailSender: new SmtpMailSender(config),
     pushSender: new FakePushSender(inbox, new LivePushSender(database, clock)),
     smsSender: new FakeSmsSender(inbox),

@@ -5,7 +5,7 @@ import {
   ProvidersRepository,
   type NewProvider,
 } from '../src/features/providers/providers.repository';
-import { hashNewPassword } from '../src/features/users/passwords';
+import { PasswordsService } from '../src/features/users/passwords.service';
 import { UsersRepository } from '../src/features/users/users.repository';
 import type { DevServer } from './devServer';
 
@@ -44,7 +44,7 @@ export async function addStaffMember(
     { ...member, dateOfBirth: '1985-06-15', language: 'en' },
     clock.now()
   );
-  await users.activate(database, userId, await hashNewPassword(member.password));
+  await users.activate(database, userId, await app.get(PasswordsService).hashNew(member.password));
   return userId;
 }
 

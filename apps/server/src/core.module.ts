@@ -6,6 +6,7 @@ import { JobsRepository } from './jobs/jobs.repository';
 import { RunnersRepository } from './jobs/runners.repository';
 import { Clock } from './services/clock';
 import { Logger } from './services/logger';
+import { PasswordHasher } from './services/passwordHasher';
 import { MailSender, PushSender, SmsSender } from './services/senders';
 
 /** What an entry point hands in: real parts in production, stand-ins in development and tests. */
@@ -15,6 +16,7 @@ export interface ServerParts {
   clock: Clock;
   /** The server closes it on shutting down. */
   database: Database;
+  passwordHasher: PasswordHasher;
   mailSender: MailSender;
   pushSender: PushSender;
   /** With none, the app does not offer SMS. */
@@ -31,6 +33,7 @@ export class CoreModule implements OnApplicationShutdown {
       { provide: Logger, useValue: parts.logger },
       { provide: Clock, useValue: parts.clock },
       { provide: Database, useValue: parts.database },
+      { provide: PasswordHasher, useValue: parts.passwordHasher },
       { provide: MailSender, useValue: parts.mailSender },
       { provide: PushSender, useValue: parts.pushSender },
       { provide: SmsSender, useValue: parts.smsSender },

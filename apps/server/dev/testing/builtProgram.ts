@@ -1,23 +1,9 @@
 import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
-import { symlink } from 'node:fs/promises';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { build } from 'rolldown';
-import buildOptions from '../../rolldown.config';
 
 export const SERVER_DIR = fileURLToPath(new URL('../..', import.meta.url));
 
 const OUTPUT_KEPT = 100_000;
-
-/**
- * Builds as `npm run build` does, but into `folder`, so that test files cannot disturb one another.
- * The folder must be inside the server's own, for its libraries to be found.
- */
-export async function buildInto(folder: string): Promise<void> {
-  const output = { ...buildOptions.output, dir: join(folder, 'dist') };
-  await build({ ...buildOptions, cwd: SERVER_DIR, output });
-  await symlink(join(SERVER_DIR, 'migrations'), join(folder, 'migrations'), 'junction');
-}
 
 /** One of the built entry points, in a process of its own that sees only the given settings. */
 export class BuiltProgram {

@@ -1,12 +1,14 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { globalAgent } from 'node:https';
 import { join } from 'node:path';
+import pg from 'pg';
 import { dropDatabase } from '../databases';
 import { Inbox } from '../inbox/inbox';
 import { listenForMail, type MailListener } from '../inbox/mailListener';
-import { BuiltProgram, buildInto, SERVER_DIR } from './builtProgram';
+import { buildFolder } from './buildFolder';
+import { BuiltProgram, SERVER_DIR } from './builtProgram';
 import { makeCertificate, type Certificate } from './certificate';
-import { createTestDatabase } from './startTestServer';
+import { createTestDatabase } from './testSettings';
 
 export type BuiltServer = BuiltProgram & { url: string };
 
@@ -27,11 +29,10 @@ export class Installation {
 
   /** Also makes this process's HTTPS clients trust the certificate. */
   static async create(): Promise<Installation> {
-    const folder = await mkdtemp(join(SERVER_DIR, '.installation-'));
+    const folder = await buildFolder(SERVER_DIR);
     const [databaseUrl, certificate] = await Promise.all([
       createTestDatabase(),
       makeCertificate(folder),
-      buildInto(folder),
     ]);
     globalAgent.options.ca = certificate.cert;
     const inbox = new Inbox();
@@ -63,6 +64,13 @@ export class Installation {
     });
     this.programs.push(program);
     return program;
+  }
+
+  async sql(statement: string): Promise<unknown[]> {
+    const client = new pg.Client(this.databaseUrl);
+    await client.connect();
+    const { rows } = await client.query<object>(statement).finally(() => client.end());
+    return rows;
   }
 
   async remove(): Promise<void> {

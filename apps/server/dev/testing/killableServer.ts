@@ -1,13 +1,12 @@
-import { rm } from 'node:fs/promises';
 import { onTestFinished } from 'vitest';
 import { Database } from '../../src/database/database';
 import { Logger } from '../../src/services/logger';
-import { dropDatabase } from '../databases';
 import { SERVER_DIR } from './builtProgram';
 import type { Roadblock } from './roadblock';
 import { startServerProcess, type ServerProcess } from './serverProcess';
 import { startServerWith, type RunningServer } from './startTestServer';
 import { TestServer } from './testServer';
+import { removeStoredData } from './testSettings';
 
 /** A server in a process of its own, for one test that kills it. */
 export class KillableServer extends TestServer {
@@ -49,7 +48,6 @@ export class KillableServer extends TestServer {
   private async remove(): Promise<void> {
     await this.process.kill();
     await this.successor?.app.close();
-    await dropDatabase(this.databaseUrl);
-    await rm(this.process.mediaDir, { recursive: true });
+    await removeStoredData(this.process);
   }
 }

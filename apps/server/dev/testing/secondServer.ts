@@ -5,6 +5,7 @@ import type { ServerParts } from '../../src/core.module';
 import { createServer } from '../../src/createServer';
 import { Database } from '../../src/database/database';
 import { Logger } from '../../src/services/logger';
+import { PasswordHasher } from '../../src/services/passwordHasher';
 import { MailSender, PushSender, SmsSender } from '../../src/services/senders';
 import type { DevServer } from '../devServer';
 import { Client } from '../people/client';
@@ -21,6 +22,7 @@ export async function startSecondServer(
     logger,
     clock,
     database: Database.connect(config.databaseUrl, logger),
+    passwordHasher: app.get(PasswordHasher),
     mailSender: app.get(MailSender),
     pushSender: app.get(PushSender),
     smsSender: app.get(SmsSender),

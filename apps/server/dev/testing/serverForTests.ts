@@ -1,26 +1,37 @@
-import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { startServerWith, startTestServer, type RunningServer } from './startTestServer';
+import { beforeAll, beforeEach, inject } from 'vitest';
+import type { DevSettings } from '../devServer';
+import { startServerWith, type RunningServer } from './startTestServer';
 import { TestServer } from './testServer';
 
 class InProcessServer extends TestServer {
   running!: RunningServer;
 
+  async start(settings: DevSettings): Promise<void> {
+    this.running = await startServerWith(settings);
+    this.url = this.running.url;
+  }
+
   /** A new server on the same database, with a new address and an empty inbox. */
   async restart(): Promise<void> {
     await this.running.app.close();
-    this.running = await startServerWith(this.running);
-    this.url = this.running.url;
+    await this.start(this.running);
   }
 }
 
-/** Gives a Vitest file its own server, emptied before each test. */
+// A worker keeps its modules from one file to the next, so its files take turns with this server.
+const server = new InProcessServer();
+
+/** Gives a Vitest file its worker's server, emptied before each test. */
 export function serverForTests(): InProcessServer {
-  const server = new InProcessServer();
   beforeAll(async () => {
-    server.running = await startTestServer();
-    server.url = server.running.url;
+    if (!server.url) await server.start(ownSettings());
   });
   beforeEach(() => server.reset());
-  afterAll(() => server.running.stop());
   return server;
+}
+
+function ownSettings(): DevSettings {
+  const settings = inject('workerSettings')[Number(process.env.VITEST_POOL_ID) - 1];
+  if (!settings) throw new Error('No database was prepared for this worker');
+  return settings;
 }

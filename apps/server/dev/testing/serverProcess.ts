@@ -1,5 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { buildFolder } from './buildFolder';
 
 interface Whereabouts {
   url: string;
@@ -16,15 +19,14 @@ export interface ServerProcess extends Whereabouts {
 
 /** Nest is ESM, which the app's test runner cannot load, so the server gets a process of its own. */
 export async function startServerProcess(serverDir: string): Promise<ServerProcess> {
-  const child = fork('dev/testing/serveForParent.ts', {
-    cwd: serverDir,
-    execArgv: ['--import', '@swc-node/register/esm-register'],
-  });
+  // Building it and starting the build takes half as long as starting it from its source.
+  const folder = await buildFolder(serverDir, { main: 'dev/testing/serveForParent.ts' });
+  const child = fork(join(folder, 'dist', 'main.js'), { execArgv: ['--enable-source-maps'] });
   const exit = once(child, 'exit');
   const whereabouts = await new Promise<Whereabouts>((resolve, reject) => {
     child.once('message', (message: Whereabouts) => resolve(message));
     child.once('exit', () => reject(new Error('The test server did not start')));
-  });
+  }).finally(() => rm(folder, { recursive: true }));
 
   const stop = async (): Promise<void> => {
     child.disconnect();

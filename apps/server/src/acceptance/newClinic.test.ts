@@ -78,6 +78,16 @@ it('New clinic: an invited nurse enrols a patient, who gets a starter pathway’
   expect((await patient.today()).tasks).not.toHaveLength(0);
 });
 
+it('New clinic: a password is hashed with Argon2id at its full cost', async () => {
+  await firstAdmin();
+
+  const costs = await installation.sql(
+    `select distinct left(password_hash, 30) as cost from users where status = 'active'`
+  );
+
+  expect(costs).toEqual([{ cost: '$argon2id$v=19$m=19456,t=2,p=1' }]);
+});
+
 it('New clinic: the uploaded logo is served from the media folder', async () => {
   const { logoUrl } = await bodyOf(uploadLogo(await firstAdmin(), pngOf(500)));
 

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:https';
 import { createServer } from 'node:net';
-import pg from 'pg';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { takeDatabaseDown } from '../../dev/databases';
 import { bodyOf, Client } from '../../dev/people/client';
@@ -18,12 +17,6 @@ beforeEach(async () => {
   installation = await Installation.create();
 });
 afterEach(() => installation.remove());
-
-async function sql(statement) {
-  const client = new pg.Client(installation.databaseUrl);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
 
 function expectHealthOf(server) {
   const check = async () => (await new Client(server.url).get('/health')).status;
@@ -66,7 +59,7 @@ it('New clinic: health fails while the job runner cannot read its queue', async 
   const server = await installation.startServer();
   await expectHealthOf(server).toBe(200);
 
-  await sql('alter schema graphile_worker rename to mislaid');
+  await installation.sql('alter schema graphile_worker rename to mislaid');
 
   await expectHealthOf(server).toBe(503);
 });
@@ -87,7 +80,7 @@ it('New clinic: a job that a killed server left locked is taken up within a minu
   const { server } = await serverInMidJob('nora@example.test');
 
   await server.kill();
-  await sql(`update job_runners set seen_at = seen_at - interval '31 seconds'`);
+  await installation.sql(`update job_runners set seen_at = seen_at - interval '31 seconds'`);
   await installation.startServer();
 
   expect(await codeSentTo(installation, 'nora@example.test')).toHaveLength(8);

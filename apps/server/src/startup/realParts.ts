@@ -9,6 +9,7 @@ import { LivePushSender } from '../features/live/livePushSender';
 import { SystemClock } from '../services/clock';
 import { GatewaySmsSender } from '../services/gatewaySmsSender';
 import type { Logger } from '../services/logger';
+import { FULL_COST, PasswordHasher } from '../services/passwordHasher';
 import { SmtpMailSender } from '../services/smtpMailSender';
 
 // As seen from dist/, which is where this file runs.
@@ -26,6 +27,7 @@ export async function prepareRealParts(config: Config, logger: Logger): Promise<
     logger,
     clock,
     database,
+    passwordHasher: new PasswordHasher(FULL_COST),
     mailSender: new SmtpMailSender(config),
     pushSender: new LivePushSender(database, clock),
     smsSender: config.smsGateway ? new GatewaySmsSender(config.smsGateway) : null,

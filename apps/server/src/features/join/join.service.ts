@@ -16,7 +16,7 @@ import { Clock } from '../../services/clock';
 import { CircleService } from '../circle/circle.service';
 import { PlanningService } from '../planning/planning.service';
 import { ProfileService } from '../profile/profile.service';
-import { hashNewPassword } from '../users/passwords';
+import { PasswordsService } from '../users/passwords.service';
 import { UsersRepository } from '../users/users.repository';
 import type { Account, CarerInvite, Invite } from './invite';
 import { InviteProofsService } from './inviteProofs.service';
@@ -38,6 +38,7 @@ export class JoinService {
     private readonly planning: PlanningService,
     private readonly profiles: ProfileService,
     private readonly proofs: InviteProofsService,
+    private readonly passwords: PasswordsService,
     private readonly sessions: SessionsService,
     private readonly users: UsersRepository
   ) {}
@@ -57,7 +58,7 @@ export class JoinService {
   /** For someone new, who chooses a password. */
   async redeem(request: RedeemRequest, network: string): Promise<SignedIn> {
     const proven = await this.proofs.prove(request, network);
-    const passwordHash = await hashNewPassword(request.password);
+    const passwordHash = await this.passwords.hashNew(request.password);
 
     const token = await this.database.transaction(async (tx) => {
       const invite = await this.proofs.lock(tx, proven, request.code);

@@ -6,7 +6,7 @@ import { Database } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
 import { ProfileService } from '../profile/profile.service';
 import { RateLimitsService } from '../rateLimits/rateLimits.service';
-import { hashNewPassword } from '../users/passwords';
+import { PasswordsService } from '../users/passwords.service';
 import { UsersRepository } from '../users/users.repository';
 import { AccountsService } from './accounts.service';
 import { AttemptsService } from './attempts.service';
@@ -29,6 +29,7 @@ export class PasswordResetService {
     private readonly limits: RateLimitsService,
     private readonly ownership: OwnershipService,
     private readonly profiles: ProfileService,
+    private readonly passwords: PasswordsService,
     private readonly sessions: SessionsService,
     private readonly users: UsersRepository
   ) {}
@@ -44,7 +45,7 @@ export class PasswordResetService {
     const account = chosenAccount(proven, providerId);
     if (!account) return askWhichProvider(proven);
     await this.ownership.requireOwner(account, 'password_reset', request);
-    const passwordHash = await hashNewPassword(password);
+    const passwordHash = await this.passwords.hashNew(password);
     const token = await this.database.transaction(async (tx) => {
       await this.codes.spend(tx, account, 'password_reset', code);
       await this.users.setPassword(tx, account.id, passwordHash);

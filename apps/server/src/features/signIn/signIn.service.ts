@@ -5,7 +5,7 @@ import { SessionsService } from '../../access/sessions.service';
 import { Database } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
 import { ProfileService } from '../profile/profile.service';
-import { imitatePasswordCheck, isPasswordRight } from '../users/passwords';
+import { PasswordsService } from '../users/passwords.service';
 import { AccountsRepository, type Account } from './accounts.repository';
 import { CodesService } from './codes.service';
 import { GateService } from './gate.service';
@@ -22,6 +22,7 @@ export class SignInService {
     private readonly gate: GateService,
     private readonly ownership: OwnershipService,
     private readonly profiles: ProfileService,
+    private readonly passwords: PasswordsService,
     private readonly sessions: SessionsService
   ) {}
 
@@ -29,12 +30,12 @@ export class SignInService {
     const { identifier, password, providerId } = request;
     const attempt = await this.gate.begin(identifier, network);
     if (attempt.accounts.length === 0 && !attempt.networkRefusal) {
-      await imitatePasswordCheck(password);
+      await this.passwords.imitateCheck(password);
     }
 
     const proven: Account[] = [];
     for (const candidate of attempt.accounts) {
-      if (await isPasswordRight(candidate.passwordHash, password)) proven.push(candidate);
+      if (await this.passwords.isRight(candidate.passwordHash, password)) proven.push(candidate);
     }
     await this.gate.finish(attempt, proven, wrongCredentials);
 
