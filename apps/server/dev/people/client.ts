@@ -1,5 +1,7 @@
 import type { SignedIn } from '@mendalong/shared/contracts/auth';
 import type { Terms } from '@mendalong/shared/contracts/consent';
+import type { DeletionReceipt } from '@mendalong/shared/contracts/deletion';
+import type { Profile, User } from '@mendalong/shared/contracts/profile';
 import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
 import axios from 'axios';
 
@@ -81,6 +83,16 @@ export class Person extends Client {
     const { version } = await bodyOf(this.get<Terms>('/terms'));
     await bodyOf(this.post('/consent', { version }));
     return this;
+  }
+
+  /** As it is now, rather than at signing in. */
+  async account(): Promise<User> {
+    const { user } = await bodyOf(this.get<Profile>('/profile'));
+    return user;
+  }
+
+  requestDeletion(): Promise<Reply<DeletionReceipt>> {
+    return this.post('/account/deletion');
   }
 }
 

@@ -76,6 +76,11 @@ export class Member extends Person {
     };
   }
 
+  /** A response to today's assessment of this title. It is not sent yet. */
+  async answerRecord(title: string, answers: Answers): Promise<ResponseRecord> {
+    return this.responseRecord(await this.assessment(title), answers);
+  }
+
   async sync(...records: object[]): Promise<SyncResult[]> {
     const request = { sentAt: await this.serverTime(), records };
     const { results } = await bodyOf(this.post<SyncReply>('/sync', request));
@@ -91,7 +96,7 @@ export class Member extends Person {
   }
 
   async answer(title: string, answers: Answers): Promise<SyncResult[]> {
-    return this.sync(await this.responseRecord(await this.assessment(title), answers));
+    return this.sync(await this.answerRecord(title, answers));
   }
 }
 

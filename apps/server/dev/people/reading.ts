@@ -5,6 +5,7 @@ import type {
   EducationItem,
   LibraryItem,
 } from '@mendalong/shared/contracts/library';
+import type { SyncResult } from '@mendalong/shared/contracts/sync';
 import { bodyOf, type Reply } from './client';
 import type { Member } from './member';
 import type { StaffMember } from './staffMember';
@@ -27,6 +28,16 @@ export async function markRecord(
     mark,
     words,
   };
+}
+
+export async function sendMark(
+  member: Member,
+  item: { id: string },
+  mark: ContentMarkRecord['mark'],
+  words?: string
+): Promise<SyncResult | undefined> {
+  const [result] = await member.sync(await markRecord(member, item, mark, words));
+  return result;
 }
 
 export function educationOf(

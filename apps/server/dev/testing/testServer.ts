@@ -1,5 +1,6 @@
-import { bodyOf, Client } from '../people/client';
 import type { SentMessage } from '../inbox/inbox';
+import { bodyOf } from '../people/client';
+import { Visitor } from '../people/visitor';
 
 /** A Monday, at 10:00 in New York, where test clinics are unless a test says otherwise. */
 const FIRST_INSTANT = '2027-03-01T15:00:00Z';
@@ -8,9 +9,8 @@ const FIRST_INSTANT = '2027-03-01T15:00:00Z';
 export class TestServer {
   url = '';
 
-  /** Someone who has not signed in. */
-  get visitor(): Client {
-    return new Client(this.url);
+  get visitor(): Visitor {
+    return new Visitor(this.url);
   }
 
   /** Empties the database and the inbox, and turns the clock back. */

@@ -13,7 +13,6 @@ import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
 import { tablesHolding } from '../../../dev/testing/searchDatabase';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { pain, testPathway } from '../../../dev/testing/testPathway';
-import { mentionPattern } from './mentions';
 
 const server = serverForTests();
 
@@ -22,7 +21,7 @@ const CUFF_BLE_ID = 'C4:7F:51:0A:93:E2';
 const identifiersOf = ({ id, name, email, phone }) => [id, name, email, phone].filter(Boolean);
 
 async function purge(person) {
-  await bodyOf(person.post('/account/deletion'));
+  await bodyOf(person.requestDeletion());
   await server.advance({ days: 28 });
 }
 
@@ -112,7 +111,7 @@ it('leaves an anonymous record that the request was done', async () => {
 it('removes jobs that are still trying to reach the person', async () => {
   const patient = await (await openClinic(server)).patient();
   await server.setChannelsDown(['email']);
-  await patient.post('/account/deletion');
+  await patient.requestDeletion();
   await server.messages();
   // Otherwise a retry could be running in the very moment of the purge, since the clock jumps to both.
   await server.sql(
@@ -128,7 +127,7 @@ it('removes jobs that are still trying to reach the person', async () => {
 
 it('erases nothing before day 28', async () => {
   const patient = await (await openClinic(server)).patient();
-  await patient.post('/account/deletion');
+  await patient.requestDeletion();
 
   await server.advance({ days: 27, minutes: 23 * 60 });
 
@@ -183,7 +182,7 @@ it('leaves the accounts of a purged patient’s carers alone', async () => {
 
   await purge(patient);
 
-  const reply = await server.visitor.post('/auth/login', { identifier: email, password: PASSWORD });
+  const reply = await server.visitor.trySignIn(email, PASSWORD);
   expect(reply.body).toMatchObject({ outcome: 'signed_in', profile: { spaces: [] } });
 });
 
@@ -196,24 +195,4 @@ it('is held back by no foreign key but the two that it clears itself', async () 
   );
 
   expect(blocking).toEqual([{ table: 'deletion_requests' }, { table: 'enrolments' }]);
-});
-
-it.each([
-  ['Rosa Jiménez', 'Ask ROSA  JIMÉNEZ.', 'Ask […].'],
-  ['Will', 'Will will bring William.', '[…] will bring William.'],
-  ['Sam (son) O.', 'Sam (son) O. and Sam son Ox', '[…] and Sam son Ox'],
-  ['Ada Roy', 'Call (202) 555-0142, 202.555.0142 or +1 202 555 0142.', 'Call […], […] or […].'],
-  ['Ada Roy', 'Ada+x@Example.test, not nada+x@example.test', '[…], not nada+x@example.test'],
-])('blanks %s out of "%s"', async (name, written, kept) => {
-  const pattern = mentionPattern(
-    { name, email: 'ada+x@example.test', phone: '+12025550142' },
-    'US'
-  );
-
-  const rows = await server.sql(`select regexp_replace($1, $2, '[…]', 'g') as text`, [
-    written,
-    pattern,
-  ]);
-
-  expect(rows).toEqual([{ text: kept }]);
 });

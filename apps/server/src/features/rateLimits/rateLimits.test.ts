@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { inviteCarer } from '../../../dev/people/circle';
+import { atOnce } from '../../../dev/testing/atOnce';
 import { newAddress, openClinic, PASSWORD } from '../../../dev/testing/clinic';
 import { secondServerFor } from '../../../dev/testing/secondServer';
 import { serverForTests } from '../../../dev/testing/serverForTests';
@@ -8,15 +9,11 @@ const server = serverForTests();
 
 const PHONE = '+12025550143';
 
-const times = (count, request) =>
-  Promise.all(Array.from({ length: count }, (_unused, turn) => request(turn)));
-const logIn = (identifier, password = PASSWORD) =>
-  server.visitor.post('/auth/login', { identifier, password });
 const askForCode = (visitor = server.visitor) => visitor.post('/auth/sms-code', { phone: PHONE });
 
 /** By code, which costs the server far less than a password does. */
 const failSignIns = (count) =>
-  times(count, (turn) =>
+  atOnce(count, (turn) =>
     server.visitor.post('/auth/verify-code', { phone: `+1303555${1000 + turn}`, code: '123456' })
   );
 
@@ -24,7 +21,7 @@ describe('a network with 100 failed sign-ins', () => {
   it('is refused, and told how long to wait', async () => {
     await failSignIns(100);
 
-    expect(await logIn(newAddress())).toMatchObject({
+    expect(await server.visitor.trySignIn(newAddress(), PASSWORD)).toMatchObject({
       status: 429,
       body: { reason: 'That has been tried too many times. Try again in 15 minutes.' },
     });
@@ -34,7 +31,7 @@ describe('a network with 100 failed sign-ins', () => {
     const { nurse } = await openClinic(server);
     await failSignIns(100);
 
-    expect((await logIn(nurse.email)).status).toBe(200);
+    expect((await server.visitor.trySignIn(nurse.email, PASSWORD)).status).toBe(200);
   });
 
   it('does not show which addresses have signed in there', async () => {
@@ -42,7 +39,9 @@ describe('a network with 100 failed sign-ins', () => {
     await failSignIns(100);
 
     const [known, unknown] = await Promise.all(
-      [nurse.email, newAddress()].map((address) => logIn(address, 'a wrong password'))
+      [nurse.email, newAddress()].map((address) =>
+        server.visitor.trySignIn(address, 'a wrong password')
+      )
     );
 
     expect(known.body).toEqual(unknown.body);
@@ -66,22 +65,22 @@ describe('a network with 100 failed sign-ins', () => {
 
     await server.advance({ minutes: 15 });
 
-    expect((await logIn(newAddress())).status).toBe(401);
+    expect((await server.visitor.trySignIn(newAddress(), PASSWORD)).status).toBe(401);
   });
 });
 
 it('does not count a sign-in that succeeds against its network', async () => {
   const { nurse } = await openClinic(server);
   await failSignIns(99);
-  await logIn(nurse.email);
+  await server.visitor.trySignIn(nurse.email, PASSWORD);
 
-  expect((await logIn(newAddress())).status).toBe(401);
+  expect((await server.visitor.trySignIn(newAddress(), PASSWORD)).status).toBe(401);
 });
 
 it('sends a number five codes an hour, however many servers are asked', async () => {
   await openClinic(server);
   const second = await secondServerFor(server.running);
-  await times(5, () => askForCode());
+  await atOnce(5, () => askForCode());
 
   expect((await askForCode(second)).status).toBe(429);
 });
@@ -89,7 +88,7 @@ it('sends a number five codes an hour, however many servers are asked', async ()
 describe('invites', () => {
   it('cannot be looked for more than 100 times by guessing', async () => {
     const guess = () => server.visitor.post('/invites/preview', { code: 'AAAA2222' });
-    await times(100, guess);
+    await atOnce(100, guess);
 
     expect((await guess()).status).toBe(429);
   });
@@ -98,7 +97,7 @@ describe('invites', () => {
     const clinic = await openClinic(server);
     const { enrolmentId } = await clinic.invite();
     const resend = () => clinic.nurse.post(`/enrolments/${enrolmentId}/invite`);
-    await times(4, resend);
+    await atOnce(4, resend);
 
     expect((await resend()).status).toBe(429);
   });
@@ -107,7 +106,7 @@ describe('invites', () => {
     const patient = await (await openClinic(server)).patient();
     const invite = (turn) =>
       inviteCarer(patient, { channel: 'sms', phone: `+1303555${1000 + turn}` });
-    await times(20, invite);
+    await atOnce(20, invite);
 
     expect((await invite(20)).body.reason).toContain('Try again in 24 hours.');
   });

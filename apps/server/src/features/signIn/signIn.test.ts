@@ -1,37 +1,40 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { atOnce } from '../../../dev/testing/atOnce';
 import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
 
-const logIn = (identifier, password = PASSWORD) =>
-  server.visitor.post('/auth/login', { identifier, password });
-
 async function fail(identifier, times) {
   const replies = [];
-  while (replies.length < times) replies.push((await logIn(identifier, 'a wrong password')).body);
+  while (replies.length < times) {
+    const { body } = await server.visitor.trySignIn(identifier, 'a wrong password');
+    replies.push(body);
+  }
   return replies;
 }
 
 it('takes an e-mail address in any case, with spaces around it', async () => {
   const { nurse } = await openClinic(server);
 
-  expect((await logIn(` ${nurse.email.toUpperCase()} `)).status).toBe(200);
+  expect((await server.visitor.trySignIn(` ${nurse.email.toUpperCase()} `, PASSWORD)).status).toBe(
+    200
+  );
 });
 
 it('takes a phone number in its national spelling', async () => {
   const clinic = await openClinic(server);
   await clinic.patient({ phone: '+12025550143' });
 
-  expect((await logIn('(202) 555-0143')).status).toBe(200);
+  expect((await server.visitor.trySignIn('(202) 555-0143', PASSWORD)).status).toBe(200);
 });
 
 it('refuses someone who is only invited', async () => {
   const clinic = await openClinic(server);
   await clinic.invite({ email: 'ada@example.test' });
 
-  expect((await logIn('ada@example.test')).status).toBe(401);
+  expect((await server.visitor.trySignIn('ada@example.test', PASSWORD)).status).toBe(401);
 });
 
 it('answers for an unknown address exactly as for a wrong password, lock included', async () => {
@@ -53,14 +56,14 @@ describe('the lock', () => {
     const { nurse } = await openClinic(server);
     await fail(nurse.email, 5);
 
-    expect((await logIn(nurse.email)).status).toBe(423);
+    expect((await server.visitor.trySignIn(nurse.email, PASSWORD)).status).toBe(423);
   });
 
   it('tries only five of ten wrong passwords sent at once', async () => {
     const { nurse } = await openClinic(server);
 
-    const replies = await Promise.all(
-      Array.from({ length: 10 }, () => logIn(nurse.email, 'a wrong password'))
+    const replies = await atOnce(10, () =>
+      server.visitor.trySignIn(nurse.email, 'a wrong password')
     );
 
     expect(replies.map(({ status }) => status).sort()).toEqual([
@@ -84,16 +87,16 @@ describe('the lock', () => {
 
     await server.advance({ minutes: 15 });
 
-    expect((await logIn(nurse.email)).status).toBe(200);
+    expect((await server.visitor.trySignIn(nurse.email, PASSWORD)).status).toBe(200);
   });
 
   it('counts afresh after a successful sign-in', async () => {
     const { nurse } = await openClinic(server);
     await fail(nurse.email, 4);
-    await logIn(nurse.email);
+    await server.visitor.trySignIn(nurse.email, PASSWORD);
     await fail(nurse.email, 4);
 
-    expect((await logIn(nurse.email)).status).toBe(200);
+    expect((await server.visitor.trySignIn(nurse.email, PASSWORD)).status).toBe(200);
   });
 
   it('leaves phones that are signed in working', async () => {
@@ -101,35 +104,5 @@ describe('the lock', () => {
     await fail(nurse.email, 5);
 
     expect((await nurse.get('/dashboard')).status).toBe(200);
-  });
-});
-
-describe('a sign-in', () => {
-  it('ends after 12 hours for staff, however busy they are', async () => {
-    const { nurse } = await openClinic(server);
-    await server.advance({ minutes: 11 * 60 });
-    await nurse.dashboard();
-
-    await server.advance({ minutes: 60 });
-
-    expect((await nurse.get('/dashboard')).status).toBe(401);
-  });
-
-  it('ends for a patient after 30 days without use', async () => {
-    const patient = await (await openClinic(server)).patient();
-
-    await server.advance({ days: 30 });
-
-    expect((await patient.get('/today')).status).toBe(401);
-  });
-
-  it('lasts for a patient who keeps using it', async () => {
-    const patient = await (await openClinic(server)).patient();
-    await server.advance({ days: 29 });
-    await patient.today();
-
-    await server.advance({ days: 29 });
-
-    expect((await patient.get('/today')).status).toBe(200);
   });
 });

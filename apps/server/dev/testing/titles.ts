@@ -1,0 +1,3 @@
+export function titlesOf(items: { title: string }[]): string[] {
+  return items.map(({ title }) => title);
+}
