@@ -1,8 +1,10 @@
+import { languageOf } from '@mendalong/shared/text/language';
+import { describeProblem } from '@mendalong/shared/text/problems';
 import type { TFunction } from 'i18next';
 import { createContext, useContext } from 'react';
 import { dateAtNoon } from './localDates';
 
-export interface Format {
+interface Format {
   locale: string;
   /** Apr 17, 1952 */
   date: (calendarDate: string) => string;
@@ -22,6 +24,8 @@ export interface Format {
   percent: (percent: number | null) => string;
   /** "Day 3", or "3 days to go" before the start. */
   stageDay: (day: number) => string;
+  /** The sentence for a problem that a shared rule or schema has named. */
+  problem: (name: string) => string;
 }
 
 export const FormatContext = createContext<Format | null>(null);
@@ -64,5 +68,6 @@ export function createFormat(locale: string, t: TFunction): Format {
     percent: (percent) => (percent === null ? '—' : t('common.percent', { percent })),
     stageDay: (day) =>
       day >= 1 ? t('common.day', { day }) : t('common.daysToGo', { count: 1 - day }),
+    problem: (name) => describeProblem(name, languageOf(locale)),
   };
 }

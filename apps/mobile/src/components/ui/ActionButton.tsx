@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Button } from './Button';
+import { FailureNotice } from './FailureNotice';
 import { Stack } from './layout';
-import { Notice } from './Notice';
 
 export interface ButtonAction {
   run: () => void;
@@ -17,7 +17,7 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'onPress' | 'isBusy'
 export function ActionButton({ action, ...button }: Props): ReactElement {
   return (
     <Stack style={{ maxWidth: '100%' }}>
-      {action.failure !== undefined && <Notice tone="error" message={action.failure} />}
+      <FailureNotice failure={action.failure} />
       <Button {...button} onPress={action.run} isBusy={action.isBusy} />
     </Stack>
   );

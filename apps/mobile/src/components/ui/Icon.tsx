@@ -17,6 +17,11 @@ export function Icon({ name, ink = 'secondary', size = 22 }: IconProps): ReactEl
   return <Ionicons aria-hidden name={name} size={size} color={inkColor(useTheme(), ink)} />;
 }
 
+/** Ends a row or a card that opens something. */
+export function Chevron(): ReactElement {
+  return <Icon name="chevron-forward" ink="caption" size={20} />;
+}
+
 interface IconTileProps {
   name: IconName;
   tone?: Tone;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import type { Tone } from '../../theme/theme';
-import { Icon, IconTile, type IconName } from './Icon';
+import { Chevron, IconTile, type IconName } from './Icon';
 import { Fill, Inline } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,7 +32,7 @@ export function Row({ title, caption, icon, tone, trailing, onPress }: Props): R
         )}
       </Fill>
       {trailing}
-      {onPress && <Icon name="chevron-forward" ink="caption" size={20} />}
+      {onPress && <Chevron />}
     </Line>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;

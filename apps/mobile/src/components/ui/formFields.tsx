@@ -1,5 +1,3 @@
-import { languageOf } from '@mendalong/shared/text/language';
-import { describeProblem } from '@mendalong/shared/text/problems';
 import type { ComponentProps, ReactElement } from 'react';
 import {
   useController,
@@ -8,7 +6,7 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../localization/useFormat';
 import { Chips, type ChipsProps } from './Chips';
 import { DateField, type DateFieldProps } from './DateField';
 import { Field } from './Field';
@@ -29,11 +27,11 @@ type Bound<Values extends FieldValues, Props> = Binding<Values> &
 export function useBoundField<Values extends FieldValues>(
   binding: Binding<Values>
 ): ControllerRenderProps<Values> & { error: string | undefined } {
-  const { i18n } = useTranslation();
+  const format = useFormat();
   const { field, fieldState } = useController(binding);
   const { error } = fieldState;
   if (!error || error.type === 'server') return { ...field, error: error?.message };
-  return { ...field, error: describeProblem(error.message ?? '', languageOf(i18n.language)) };
+  return { ...field, error: format.problem(error.message ?? '') };
 }
 
 export function FormText<Values extends FieldValues>({

@@ -1,12 +1,12 @@
 import type { PathwayPart } from '@mendalong/shared/contracts/drafts';
 import type { IconName } from '../../components/ui/Icon';
+import { CONTENT_ICONS } from '../library/contentIcons';
 
 export const PART_ICONS: Record<PathwayPart['kind'], IconName> = {
   pathway: 'map-outline',
   stage: 'flag-outline',
   task: 'checkbox-outline',
-  article: 'book-outline',
-  video: 'play-outline',
+  ...CONTENT_ICONS,
   assessment: 'clipboard-outline',
   rule: 'notifications-outline',
 };

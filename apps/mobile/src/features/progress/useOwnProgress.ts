@@ -1,10 +1,10 @@
 import type { Progress } from '@mendalong/shared/contracts/progress';
 import { useMemo } from 'react';
-import { calendarDateOf } from '../../localization/localDates';
 import { progressQuery } from '../../services/api/progress';
 import { planQuery, todayQuery } from '../../services/api/today';
 import { useConnection, useSpace } from '../../store/hooks';
 import { useOwnRecords } from '../../store/useOwnRecords';
+import { usePhoneDate } from '../../store/usePhoneDate';
 import { useKeptData, type ServerData } from '../../store/useServerData';
 import { useOwnChanges } from '../measurements/ownChanges';
 import { withOwnMeasurements, withOwnScores, withOwnTicks } from './withOwnEntries';
@@ -24,7 +24,7 @@ export function useOwnProgress(): OwnProgress {
   const firstDay = useKeptData(todayQuery(enrolmentId)).data;
   const plan = useKeptData(planQuery(enrolmentId)).data;
   const isOffline = useConnection((connection) => connection.isOffline);
-  const today = useConnection(({ lastTick }) => calendarDateOf(new Date(lastTick)));
+  const today = usePhoneDate();
   const changes = useOwnChanges(askedAt);
   const responses = useOwnRecords('response', askedAt);
   // Ticks are laid over the plan, which may be older than the charts. Applying one twice does no harm.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/ui/Icon';
 import { useProfile } from '../../store/hooks';
 import type { Tone } from '../../theme/theme';
+import { CONTENT_ICONS } from '../library/contentIcons';
 
 interface Look {
   icon: IconName;
@@ -23,11 +24,7 @@ export function useTaskStatus({ state, completedBy, content }: Task): Look & { l
   const word = t(`task.state.${state}`);
 
   if (state === 'due' && content) {
-    return {
-      ...LOOKS.due,
-      icon: content.kind === 'video' ? 'play-outline' : 'book-outline',
-      label: word,
-    };
+    return { ...LOOKS.due, icon: CONTENT_ICONS[content.kind], label: word };
   }
   const isSomeoneElse = completedBy !== null && completedBy.id !== user.id;
   return {

@@ -2,7 +2,6 @@ import { translated } from '../translated';
 
 export const bluetooth = translated({
   en: {
-    openSettings: 'Open Settings',
     off: {
       title: 'Bluetooth is off',
       body: 'Turn Bluetooth on in the phone’s settings, then try again.',
@@ -41,7 +40,6 @@ export const bluetooth = translated({
     },
   },
   es: {
-    openSettings: 'Abrir Ajustes',
     off: {
       title: 'El Bluetooth está apagado',
       body: 'Active el Bluetooth en los ajustes del teléfono e inténtelo de nuevo.',

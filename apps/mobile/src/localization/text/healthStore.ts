@@ -24,7 +24,6 @@ export const healthStore = translated({
       healthConnect:
         'In Health Connect’s settings, tap App permissions, then Mendalong. Turn on what you want to share, and come back here.',
     },
-    openSettings: 'Open Settings',
     byHand: 'Log an entry by hand',
     failed: 'Not everything could be read from {{store}}. Nothing is lost. Please check again.',
     needsUpdate: '{{store}} has to be installed or updated first.',
@@ -57,7 +56,6 @@ export const healthStore = translated({
       healthConnect:
         'En los ajustes de Health Connect, toque Permisos de aplicaciones y luego Mendalong. Active lo que quiera compartir y vuelva aquí.',
     },
-    openSettings: 'Abrir Ajustes',
     byHand: 'Anotar un registro a mano',
     failed: 'No se pudo leer todo de {{store}}. No se ha perdido nada. Consulte de nuevo.',
     needsUpdate: 'Primero hay que instalar o actualizar {{store}}.',

@@ -5,7 +5,7 @@ const LENGTH_WITHOUT_ZONE = 19;
 const FIRST_YEAR = 1582;
 const LAST_YEAR = 9999;
 
-export type TimeParts = [
+type TimeParts = [
   year: number,
   month: number,
   day: number,

@@ -11,7 +11,7 @@ const RESULTS = new Map<number, RecordAccessResult>([
   [6, 'no records'],
 ]);
 
-export type RecordAccessReply =
+type RecordAccessReply =
   | { request: number; result: RecordAccessResult }
   | { recordCount: number }
   | { problem: 'too-short' | 'unknown-reply' };

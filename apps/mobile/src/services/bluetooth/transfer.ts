@@ -16,7 +16,7 @@ const QUIET_AT_THE_END_MS = 5000;
 const STRAP_SAMPLES = 9;
 const MOST_STRAP_PACKETS = 30;
 
-export interface TransferRequest extends Pick<Device, 'bleId' | 'kind' | 'lastSequence'> {
+interface TransferRequest extends Pick<Device, 'bleId' | 'kind' | 'lastSequence'> {
   now: () => number;
   /** The next one waits until this has resolved. */
   onDecoded: (decoded: Decoded) => Promise<void>;

@@ -46,7 +46,7 @@ function LanguageSheet({ onClose }: { onClose: () => void }): ReactElement {
           />
         ))}
       </Stack>
-      <ActionButton label={t('account.save')} action={save} />
+      <ActionButton label={t('common.save')} action={save} />
     </Sheet>
   );
 }

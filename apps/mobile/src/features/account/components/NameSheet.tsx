@@ -40,7 +40,7 @@ export function NameSheet({ onSaved, onClose }: Props): ReactElement {
         autoCorrect={false}
         onSubmitEditing={() => submit.run()}
       />
-      <ActionButton label={t('account.save')} action={submit} />
+      <ActionButton label={t('common.save')} action={submit} />
     </Sheet>
   );
 }

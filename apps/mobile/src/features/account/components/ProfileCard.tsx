@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
+import { Chevron } from '../../../components/ui/Icon';
 import { Fill, Inline } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -30,7 +30,7 @@ export function ProfileCard(): ReactElement {
               {addresses.filter(Boolean).join('\n')}
             </Text>
           </Fill>
-          <Icon name="chevron-forward" ink="caption" size={20} />
+          <Chevron />
         </Inline>
       </Card>
     </Touchable>

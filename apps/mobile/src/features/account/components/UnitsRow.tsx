@@ -55,7 +55,7 @@ function UnitsSheet({ onClose }: { onClose: () => void }): ReactElement {
           onChange={setGlucoseUnit}
         />
       </Field>
-      <ActionButton label={t('account.save')} action={save} />
+      <ActionButton label={t('common.save')} action={save} />
     </Sheet>
   );
 }

@@ -1,15 +1,14 @@
 import type { Answer, Answers, Question } from '@mendalong/shared/contracts/questions';
-import { describeProblem } from '@mendalong/shared/text/problems';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Fill, Inline, Stack } from '../../../components/ui/layout';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { Notice } from '../../../components/ui/Notice';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
-import { useSession } from '../../../store/hooks';
+import { useFormat } from '../../../localization/useFormat';
 import { useAction } from '../../../store/useAction';
 import { checkInput } from '../checkInput';
 import { QuestionInput } from './QuestionInput';
@@ -23,7 +22,7 @@ interface Props {
 
 export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
-  const language = useSession((session) => session.language);
+  const format = useFormat();
   const [position, setPosition] = useState(0);
   const [inputs, setInputs] = useState<Inputs>({});
   const [hasTriedNext, setTriedNext] = useState(false);
@@ -34,9 +33,7 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
   const isLast = position === questions.length - 1;
   const checked = checkInput(question, inputs[question.id]);
   const problem =
-    hasTriedNext && 'problem' in checked
-      ? describeProblem(checked.problem, language)
-      : submit.failure;
+    hasTriedNext && 'problem' in checked ? format.problem(checked.problem) : submit.failure;
   const progress = t('assessment.position', { position: position + 1, total: questions.length });
 
   const goTo = (next: number): void => {
@@ -51,7 +48,7 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
 
   const footer = (
     <>
-      {problem !== undefined && <Notice tone="error" message={problem} />}
+      <FailureNotice failure={problem} />
       <Inline>
         {position > 0 && (
           <Button variant="tinted" label={t('common.back')} onPress={() => goTo(position - 1)} />

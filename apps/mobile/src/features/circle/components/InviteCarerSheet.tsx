@@ -4,9 +4,8 @@ import { useEffect, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormChips, FormText } from '../../../components/ui/formFields';
+import { FormChips, FormSwitch, FormText } from '../../../components/ui/formFields';
 import { Sheet } from '../../../components/ui/Sheet';
-import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
 import { inviteCarer } from '../../../services/api/circle';
@@ -29,7 +28,6 @@ export function InviteCarerSheet({ onClose }: { onClose: () => void }): ReactEle
   });
   const { control, resetField } = form;
   const channel = useWatch({ control, name: 'channel' });
-  const canCompleteTasks = useWatch({ control, name: 'canCompleteTasks' });
 
   // Half an e-mail address, left in a field that is now hidden, would keep the form from sending.
   useEffect(() => {
@@ -65,11 +63,11 @@ export function InviteCarerSheet({ onClose }: { onClose: () => void }): ReactEle
         <ChannelField />
         {channel === 'email' ? <EmailField /> : <PhoneField />}
       </FormProvider>
-      <SwitchRow
+      <FormSwitch
+        control={control}
+        name="canCompleteTasks"
         title={t('circle.canComplete')}
         caption={t('circle.canCompleteHelp')}
-        value={canCompleteTasks === true}
-        onChange={(isAllowed) => form.setValue('canCompleteTasks', isAllowed)}
       />
       <Text variant="small" ink="secondary">
         {t('circle.birthDateNeeded')}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Card } from '../../../components/ui/Card';
-import { Notice } from '../../../components/ui/Notice';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { useToast } from '../../../components/ui/Toast';
 import { resendCarerInvite, setCarerRights } from '../../../services/api/circle';
@@ -37,12 +37,12 @@ export function MemberCard({ member }: { member: CircleMember }): ReactElement {
       {status === 'active' && (
         <SwitchRow
           title={t('circle.canComplete')}
-          caption={t(setRights.isBusy ? 'circle.saving' : 'circle.canCompleteHelp')}
+          caption={t(setRights.isBusy ? 'common.saving' : 'circle.canCompleteHelp')}
           value={member.canCompleteTasks}
           onChange={setRights.run}
         />
       )}
-      {setRights.failure !== undefined && <Notice tone="error" message={setRights.failure} />}
+      <FailureNotice failure={setRights.failure} />
       {status === 'active' && member.invite && (
         <ActionButton small variant="tinted" label={t('patient.resendInvite')} action={resend} />
       )}

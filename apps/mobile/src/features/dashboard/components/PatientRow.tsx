@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
+import { Chevron } from '../../../components/ui/Icon';
 import { Fill, Inline } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -35,7 +35,7 @@ export const PatientRow = memo(function PatientRow({
               {[patient.pathwayName, patient.recordNumber].filter(Boolean).join(' · ')}
             </Text>
           </Fill>
-          <Icon name="chevron-forward" ink="caption" size={20} />
+          <Chevron />
         </Inline>
         <PatientBadges patient={patient} />
       </Card>

@@ -30,7 +30,7 @@ export function FaultHelp({ fault, onRetry }: Props): ReactElement {
         title={title}
         body={t(`bluetooth.${fault}.body`)}
       />
-      {isDenied && <ActionButton label={t('bluetooth.openSettings')} action={openSettings} />}
+      {isDenied && <ActionButton label={t('common.openSettings')} action={openSettings} />}
       {fault !== 'unsupported' && (
         <Button
           variant={isDenied ? 'tinted' : 'filled'}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { isSameDevice, type NearbyDevice } from '../../../services/bluetooth/nearbyDevices';
@@ -20,7 +20,7 @@ export function NearbyList({ label, nearby, choose }: Props): ReactElement {
   const paired = usePairedDevices().data ?? [];
   return (
     <Stack>
-      {choose.failure !== undefined && <Notice tone="error" message={choose.failure} />}
+      <FailureNotice failure={choose.failure} />
       <RowGroup label={label}>
         {nearby.map((found) => {
           const kind = t(`devices.kind.${found.kind}`);

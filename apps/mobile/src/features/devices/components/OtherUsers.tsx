@@ -2,6 +2,7 @@ import type { Device } from '@mendalong/shared/contracts/devices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Stack } from '../../../components/ui/layout';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Notice } from '../../../components/ui/Notice';
@@ -49,7 +50,7 @@ export function OtherUsers({ device, records, choose }: Props): ReactElement {
     <Stack>
       <Text variant="heading">{t('transfer.whichUser', { name })}</Text>
       <Text ink="secondary">{t('transfer.whyUser')}</Text>
-      {choose.failure !== undefined && <Notice tone="error" message={choose.failure} />}
+      <FailureNotice failure={choose.failure} />
       <RowGroup>
         {[...latestByUser].map(([number, record]) => (
           <Row

@@ -10,9 +10,9 @@ import { FormDate, FormSelect } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { useToast } from '../../../components/ui/Toast';
 import { useLeaving } from '../../../components/ui/useLeaving';
-import { calendarDateOf } from '../../../localization/localDates';
 import { enrolPatient } from '../../../services/api/enrolments';
-import { useConnection, useProfile, useStores } from '../../../store/hooks';
+import { useProfile, useStores } from '../../../store/hooks';
+import { usePhoneDate } from '../../../store/usePhoneDate';
 import { useSubmit } from '../../../store/useSubmit';
 import { IdentityFields } from './IdentityFields';
 import { InviteAddressFields } from './InviteAddressFields';
@@ -24,7 +24,7 @@ export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactEl
   const showToast = useToast();
   const { api } = useStores();
   const { user } = useProfile();
-  const today = useConnection(({ lastTick }) => calendarDateOf(new Date(lastTick)));
+  const today = usePhoneDate();
 
   const form = useForm({
     resolver: zodResolver(enrolRequestSchema),

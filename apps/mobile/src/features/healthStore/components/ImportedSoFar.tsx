@@ -68,7 +68,7 @@ function AccessHelp({ problem }: { problem: string }): ReactElement {
     <>
       <Notice tone="warning" message={problem} />
       <Text>{t(`healthStore.howToAllow.${name}`)}</Text>
-      <SettingsButton label={t('healthStore.openSettings')} />
+      <SettingsButton label={t('common.openSettings')} />
       <ByHandButton />
     </>
   );

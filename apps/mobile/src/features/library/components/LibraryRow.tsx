@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
-import { Icon, IconTile, type IconName } from '../../../components/ui/Icon';
+import { Chevron, IconTile, type IconName } from '../../../components/ui/Icon';
 import { Fill, Inline, Stack, Wrap } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -58,7 +58,7 @@ export function LibraryRow({ item }: { item: LibraryItem }): ReactElement {
               </Wrap>
             </Stack>
           </Fill>
-          <Icon name="chevron-forward" ink="caption" size={20} />
+          <Chevron />
         </Inline>
       </Card>
     </Touchable>

@@ -9,7 +9,7 @@ import type { ShownEntry } from '../ownChanges';
 import { EntryRow } from './EntryRow';
 
 interface Props {
-  source: Pick<PagedData<ShownEntry>, 'data' | 'failure' | 'refresh' | 'loadMore'>;
+  source: PagedData<ShownEntry>;
   canEdit: boolean;
   header?: ReactNode;
 }

@@ -28,9 +28,7 @@ export function UpdateNoticeRows(): ReactElement {
       {settings.data ? (
         <SwitchRow
           title={t('notificationSettings.tellMe')}
-          caption={t(
-            change.isBusy ? 'notificationSettings.saving' : 'notificationSettings.tellMeCaption'
-          )}
+          caption={t(change.isBusy ? 'common.saving' : 'notificationSettings.tellMeCaption')}
           value={settings.data.isToldOfUpdates}
           onChange={change.run}
         />

@@ -2,8 +2,8 @@ import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Spread, Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { GroupLabel, RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
@@ -55,7 +55,7 @@ export function EditorList({ draft, label, rows, whenEmpty, swap, children }: Pr
           />
         )}
       </Spread>
-      {swapWithNext.failure !== undefined && <Notice tone="error" message={swapWithNext.failure} />}
+      <FailureNotice failure={swapWithNext.failure} />
       <RowGroup>
         {rows.length === 0 && (
           <Text variant="small" ink="secondary">

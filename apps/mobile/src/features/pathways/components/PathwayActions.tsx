@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { Notice } from '../../../components/ui/Notice';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { useToast } from '../../../components/ui/Toast';
@@ -73,7 +73,7 @@ export function PathwayActions({ draft }: { draft: Draft }): ReactElement {
           />
         )}
       </RowGroup>
-      {restore.failure !== undefined && <Notice tone="error" message={restore.failure} />}
+      <FailureNotice failure={restore.failure} />
       {asking && (
         <ConfirmSheet
           title={t(`pathways.${asking}.title`)}

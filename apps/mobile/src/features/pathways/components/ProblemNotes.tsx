@@ -1,11 +1,9 @@
 import type { PathwayProblem } from '@mendalong/shared/contracts/drafts';
-import { describeProblem } from '@mendalong/shared/text/problems';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../components/ui/Icon';
 import { Inline } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
-import { useSession } from '../../../store/hooks';
 
 const MOST_SUMS_NAMED = 12;
 
@@ -15,7 +13,6 @@ export function ProblemNotes({
   problems: Pick<PathwayProblem, 'problem' | 'sums'>[];
 }): ReactElement[] {
   const format = useFormat();
-  const language = useSession((session) => session.language);
 
   return problems.map(({ problem, sums = [] }, position) => {
     const named = sums.slice(0, MOST_SUMS_NAMED).map(format.number).join('; ');
@@ -24,7 +21,7 @@ export function ProblemNotes({
       <Inline key={position} $gap="xs">
         <Icon name="alert-circle" ink="error" size={18} />
         <Text variant="small" ink="error">
-          {`${describeProblem(problem, language)} ${named}${more}`.trim()}
+          {`${format.problem(problem)} ${named}${more}`.trim()}
         </Text>
       </Inline>
     );

@@ -4,11 +4,11 @@ import {
   importQuestionnaire,
   QUESTIONNAIRE_LIMIT_MEGABYTES,
 } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
-import { describeProblem } from '@mendalong/shared/text/problems';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import { useFormat } from '../../../localization/useFormat';
 import { useSession, useStores } from '../../../store/hooks';
 import { useChosenFile, type FileChoice } from '../../../store/useChosenFile';
 import { blankAssessment } from '../blanks';
@@ -22,6 +22,7 @@ export function ImportButton({ draft, stage }: { draft: Draft; stage: Stage }): 
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { device } = useStores();
+  const format = useFormat();
   const language = useSession((session) => session.language);
   const [refusal, setRefusal] = useState<string>();
   const newId = (): string => device.crypto.newId();
@@ -29,7 +30,7 @@ export function ImportButton({ draft, stage }: { draft: Draft; stage: Stage }): 
   const choice = useChosenFile(QUESTIONNAIRE_FILE, async (file) => {
     const result = importQuestionnaire(await file.readText(), { language, newId });
     if ('problem' in result) {
-      setRefusal(`${describeProblem(result.problem, language)} ${result.detail ?? ''}`.trim());
+      setRefusal(`${format.problem(result.problem)} ${result.detail ?? ''}`.trim());
       return;
     }
     setRefusal(undefined);

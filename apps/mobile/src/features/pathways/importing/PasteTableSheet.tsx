@@ -1,12 +1,11 @@
 import { readPastedConversion } from '@mendalong/shared/questionnaireImport/pastedConversion';
-import { describeProblem, type Problem } from '@mendalong/shared/text/problems';
+import type { Problem } from '@mendalong/shared/text/problems';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
 import { TextField } from '../../../components/ui/TextField';
 import { useFormat } from '../../../localization/useFormat';
-import { useSession } from '../../../store/hooks';
 
 /** Any more, and a pasted table would push the button out of sight. */
 const VISIBLE_LINES = 6;
@@ -21,7 +20,6 @@ interface Props {
 export function PasteTableSheet({ sums, onRead, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const language = useSession((session) => session.language);
   const [pasted, setPasted] = useState('');
   const [problem, setProblem] = useState<Problem>();
 
@@ -44,7 +42,7 @@ export function PasteTableSheet({ sums, onRead, onClose }: Props): ReactElement 
           lowest: format.number(Math.min(...sums)),
           highest: format.number(Math.max(...sums)),
         })}
-        error={problem && describeProblem(problem, language)}
+        error={problem && format.problem(problem)}
         value={pasted}
         onChange={setPasted}
       />

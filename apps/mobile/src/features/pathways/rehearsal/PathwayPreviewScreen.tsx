@@ -1,10 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { describeProblem } from '@mendalong/shared/text/problems';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Fill, Inline } from '../../../components/ui/layout';
-import { useSession } from '../../../store/hooks';
+import { useFormat } from '../../../localization/useFormat';
 import { WithDraft } from '../components/WithDraft';
 import { DayField } from '../forms/DayField';
 import { toTypedDay, typedDaySchema } from '../forms/typedValues';
@@ -14,7 +13,7 @@ export function PathwayPreviewScreen({
   route,
 }: StaticScreenProps<{ pathwayId: string }>): ReactElement {
   const { t } = useTranslation();
-  const language = useSession((session) => session.language);
+  const format = useFormat();
   const [typedDay, setTypedDay] = useState(toTypedDay(1));
   const stageDay = typedDaySchema.safeParse(typedDay).data;
   const step = (days: number): void => setTypedDay(toTypedDay((stageDay ?? 1) + days));
@@ -38,7 +37,7 @@ export function PathwayPreviewScreen({
             label={t('rehearsal.day')}
             value={typedDay}
             onChange={setTypedDay}
-            error={stageDay === undefined ? describeProblem('dayOutOfRange', language) : undefined}
+            error={stageDay === undefined ? format.problem('dayOutOfRange') : undefined}
           />
           {stageDay !== undefined && (
             <PreviewedDay key={stageDay} draft={draft} stageDay={stageDay} />

@@ -7,8 +7,7 @@ import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
-import { calendarDateOf } from '../../../localization/localDates';
-import { useConnection } from '../../../store/hooks';
+import { usePhoneDate } from '../../../store/usePhoneDate';
 import { ExerciseSteps } from '../../tasks/components/ExerciseSteps';
 import { TaskCardView } from '../../tasks/components/TaskCard';
 import { AllSetView } from '../../today/components/AllSet';
@@ -31,7 +30,7 @@ export function PreviewedDay({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const open = useOpenPart(draft);
-  const today = useConnection(({ lastTick }) => calendarDateOf(new Date(lastTick)));
+  const today = usePhoneDate();
   const [doneIds, setDoneIds] = useState<string[]>([]);
   const [opened, setOpened] = useState<Task | null>(null);
 

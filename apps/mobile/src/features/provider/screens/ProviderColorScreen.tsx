@@ -51,7 +51,7 @@ export function ProviderColorScreen(): ReactElement {
         autoComplete="off"
         autoCorrect={false}
       />
-      <ActionButton label={t('provider.save')} action={submit} />
+      <ActionButton label={t('common.save')} action={submit} />
       <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );

@@ -66,7 +66,7 @@ export function ProviderDetailsScreen(): ReactElement {
         label={t('provider.hours')}
         hint={t('provider.hoursHint')}
       />
-      <ActionButton label={t('provider.save')} action={submit} />
+      <ActionButton label={t('common.save')} action={submit} />
       <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );

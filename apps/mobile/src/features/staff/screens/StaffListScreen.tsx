@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { Icon } from '../../../components/ui/Icon';
+import { Chevron } from '../../../components/ui/Icon';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { Touchable } from '../../../components/ui/Touchable';
 import { staffListQuery } from '../../../services/api/staff';
@@ -14,7 +14,6 @@ import { StaffHeading } from '../components/StaffHeading';
 export function StaffListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const chevron = <Icon name="chevron-forward" ink="caption" size={20} />;
   return (
     <ListScreen
       source={usePagedData(staffListQuery())}
@@ -22,7 +21,7 @@ export function StaffListScreen(): ReactElement {
       renderItem={(member) => (
         <Touchable onPress={() => navigation.navigate('StaffMember', { staffId: member.id })}>
           <Card>
-            <StaffHeading member={member} trailing={chevron} />
+            <StaffHeading member={member} trailing={<Chevron />} />
           </Card>
         </Touchable>
       )}

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import type { ButtonAction } from '../../../components/ui/ActionButton';
 import { Card } from '../../../components/ui/Card';
 import { Checkbox } from '../../../components/ui/Checkbox';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Fill, Inline } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useCanMakeEntries } from '../../../store/hooks';
@@ -59,7 +59,7 @@ export function TaskCardView({ task, onOpen, toggle }: ViewProps): ReactElement 
           <Checkbox label={task.title} isChecked={task.state === 'done'} onPress={toggle.run} />
         )}
       </Inline>
-      {toggle?.failure !== undefined && <Notice tone="error" message={toggle.failure} />}
+      <FailureNotice failure={toggle?.failure} />
     </Card>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
-import { calendarDateOf } from '../../../localization/localDates';
 import { useFormat } from '../../../localization/useFormat';
 import { useSession, useSpace } from '../../../store/hooks';
 
@@ -18,7 +17,7 @@ export function DischargedCard({ archivesAt }: { archivesAt: string }): ReactEle
     if (status !== 'discharged') void refreshProfile();
   }, [status, refreshProfile]);
 
-  const date = format.date(calendarDateOf(new Date(archivesAt)));
+  const date = format.dateOf(archivesAt);
   return (
     <Card>
       <EmptyState

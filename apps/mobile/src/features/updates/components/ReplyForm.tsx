@@ -5,11 +5,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/ui/Button';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { FormText } from '../../../components/ui/formFields';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Fill, Inline } from '../../../components/ui/layout';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { Notice } from '../../../components/ui/Notice';
 import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { useSpace, useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
@@ -32,7 +32,7 @@ export function ReplyForm({ updateId }: { updateId: string }): ReactElement {
 
   return (
     <>
-      {submit.failure !== undefined && <Notice tone="error" message={submit.failure} />}
+      <FailureNotice failure={submit.failure} />
       <Inline $gap="xs" style={{ alignItems: 'flex-end' }}>
         <Fill>
           <FormText

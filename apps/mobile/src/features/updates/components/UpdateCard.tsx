@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
+import { Chevron } from '../../../components/ui/Icon';
 import { Wrap } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -27,10 +27,7 @@ export function UpdateCard({ update, quoted, badge, onPress }: Props): ReactElem
   return (
     <Touchable onPress={onPress}>
       <Card>
-        <UpdateHeading
-          update={update}
-          trailing={<Icon name="chevron-forward" ink="caption" size={20} />}
-        />
+        <UpdateHeading update={update} trailing={<Chevron />} />
         <Text numberOfLines={quoted ? 2 : 3}>{update.body}</Text>
         {quoted && (
           <Quote>

@@ -1,0 +1,7 @@
+import { calendarDateOf } from '../localization/localDates';
+import { useConnection } from './hooks';
+
+/** Today on the phone's own calendar, which may not be the provider's. */
+export function usePhoneDate(): string {
+  return useConnection(({ lastTick }) => calendarDateOf(new Date(lastTick)));
+}
