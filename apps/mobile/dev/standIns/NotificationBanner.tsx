@@ -5,12 +5,12 @@ import type { StandInNotifications } from './notifications';
 
 const SHOWN_FOR_MS = 6000;
 
-/** Draws the newest notification over the preview, as a phone would over the app. */
-export function NotificationBanner({
-  notifications,
-}: {
+interface Props {
   notifications: StandInNotifications;
-}): ReactElement | null {
+}
+
+/** Draws the newest notification over the preview, as a phone would over the app. */
+export function NotificationBanner({ notifications }: Props): ReactElement | null {
   const [push, setPush] = useState<Push | null>(null);
 
   useEffect(() => notifications.showings.add(setPush), [notifications]);

@@ -51,9 +51,9 @@ export function StaffNavigator(): ReactElement {
           component={AvailabilityScreen}
           options={{ title: t('availability.title') }}
         />
-        {pathwayScreens(Stack, t)}
       </Stack.Group>
       {patientRecordScreens(t)}
+      {user.role === 'admin' && pathwayScreens(t)}
       {user.role === 'admin' && peopleScreens(t)}
       {user.role === 'admin' && providerScreens(t)}
       {accountScreens(t)}

@@ -1,4 +1,4 @@
-import type { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { ArticleForm } from '../features/pathways/forms/ArticleForm';
@@ -20,101 +20,110 @@ import { PathwayPublishScreen } from '../features/pathways/screens/PathwayPublis
 import { PathwayRulesScreen } from '../features/pathways/screens/PathwayRulesScreen';
 import { PathwayStageScreen } from '../features/pathways/screens/PathwayStageScreen';
 import { PathwaysScreen } from '../features/pathways/screens/PathwaysScreen';
+import { underHeaderLayout } from './layouts';
 import type { StaffRoutes } from './routes';
 
-type StaffStack = ReturnType<typeof createNativeStackNavigator<StaffRoutes>>;
+const Stack = createNativeStackNavigator<StaffRoutes>();
 
-/** The Pathway Editor's part of the staff stack. A navigator takes screens, not components around them. */
-export function pathwayScreens({ Screen }: StaffStack, t: TFunction): ReactElement {
+/** An administrator's screens for writing and publishing pathways. */
+export function pathwayScreens(t: TFunction): ReactElement {
   return (
-    <>
-      <Screen name="Pathways" component={PathwaysScreen} options={{ title: t('pathways.title') }} />
-      <Screen
+    <Stack.Group screenLayout={underHeaderLayout}>
+      <Stack.Screen
+        name="Pathways"
+        component={PathwaysScreen}
+        options={{ title: t('pathways.title') }}
+      />
+      <Stack.Screen
         name="NewPathway"
         component={NewPathwayScreen}
         options={{ title: t('pathways.new') }}
       />
-      <Screen
+      <Stack.Screen
         name="PathwayEditor"
         component={PathwayEditorScreen}
         options={{ title: t('pathways.editor') }}
       />
-      <Screen
+      <Stack.Screen
         name="PathwayStage"
         component={PathwayStageScreen}
         options={{ title: t('pathways.kind.stage') }}
       />
-      <Screen
+      <Stack.Screen
         name="PathwayAssessment"
         component={PathwayAssessmentScreen}
         options={{ title: t('pathways.kind.assessment') }}
       />
-      <Screen
+      <Stack.Screen
         name="PathwayRules"
         component={PathwayRulesScreen}
         options={{ title: t('pathways.rules') }}
       />
-      <Screen
+      <Stack.Screen
         name="PathwayPublish"
         component={PathwayPublishScreen}
         options={{ title: t('publishing.review') }}
       />
-      <Screen
+      <Stack.Screen
         name="PathwayPreview"
         component={PathwayPreviewScreen}
         options={{ title: t('rehearsal.preview') }}
       />
-      <Screen
+      <Stack.Screen
         name="AssessmentTrial"
         component={AssessmentTrialScreen}
         options={{ title: t('rehearsal.tryAssessment') }}
       />
-      <Screen
+      <Stack.Screen
         name="PathwayNameForm"
         component={PathwayNameForm}
         options={{ title: t('pathways.rename') }}
       />
-      <Screen
+      <Stack.Screen
         name="StageForm"
         component={StageForm}
         options={{ title: t('pathways.kind.stage') }}
       />
-      <Screen
+      <Stack.Screen
         name="TaskTemplateForm"
         component={TaskTemplateForm}
         options={{ title: t('pathways.kind.task') }}
       />
-      <Screen
+      <Stack.Screen
         name="ArticleForm"
         component={ArticleForm}
         options={{ title: t('pathways.kind.article') }}
       />
-      <Screen
+      <Stack.Screen
         name="VideoForm"
         component={VideoForm}
         options={{ title: t('pathways.kind.video') }}
       />
-      <Screen
+      <Stack.Screen
         name="AssessmentForm"
         component={AssessmentForm}
         options={{ title: t('pathways.kind.assessment') }}
       />
-      <Screen
+      <Stack.Screen
         name="QuestionForm"
         component={QuestionForm}
         options={{ title: t('pathways.kind.question') }}
       />
-      <Screen
+      <Stack.Screen
         name="ConversionForm"
         component={ConversionForm}
         options={{ title: t('pathways.conversion') }}
       />
-      <Screen name="RuleForm" component={RuleForm} options={{ title: t('pathways.kind.rule') }} />
-      <Screen
+      <Stack.Screen
+        name="RuleForm"
+        component={RuleForm}
+        options={{ title: t('pathways.kind.rule') }}
+      />
+      <Stack.Screen
         name="ImportReview"
         component={ImportReviewScreen}
         options={{ title: t('questionnaireImport.review') }}
       />
-    </>
+    </Stack.Group>
   );
 }

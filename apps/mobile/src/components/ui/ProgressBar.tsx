@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-/** `fraction` runs from 0 to 1. */
-export function ProgressBar({
-  label,
-  fraction,
-}: {
+interface Props {
   label: string;
   fraction: number;
-}): ReactElement {
+}
+
+/** `fraction` runs from 0 to 1. */
+export function ProgressBar({ label, fraction }: Props): ReactElement {
   const percent = Math.round(fraction * 100);
   return (
     <Track

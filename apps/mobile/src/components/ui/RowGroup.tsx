@@ -17,14 +17,13 @@ export function GroupLabel({ children }: { children: string }): ReactElement {
   );
 }
 
-/** Rows in one card, with a line between them. */
-export function RowGroup({
-  label,
-  children,
-}: {
+interface Props {
   label?: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Rows in one card, with a line between them. */
+export function RowGroup({ label, children }: Props): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Stack $gap="xs">

@@ -3,32 +3,35 @@ import { useNavigation } from '@react-navigation/native';
 
 /** Finds the way to the screen that edits an item. There is none to an item that has been removed. */
 export function useOpenPart(draft: Draft): (id: string | null) => (() => void) | undefined {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { stages, taskTemplates, contentItems, assessments, alertRules } = draft.definition;
   const pathwayId = draft.id;
 
   return (id) => {
     if (id === null) {
       // With no stages, that is what is wrong with the pathway as a whole, and not its name.
-      return stages.length > 0 ? () => navigate('PathwayNameForm', { draft }) : undefined;
+      return stages.length > 0
+        ? () => navigation.navigate('PathwayNameForm', { draft })
+        : undefined;
     }
     const hasId = (item: { id: string }): boolean => item.id === id;
 
     const stage = stages.find(hasId);
-    if (stage) return () => navigate('PathwayStage', { pathwayId, stageId: stage.id });
+    if (stage) return () => navigation.navigate('PathwayStage', { pathwayId, stageId: stage.id });
 
     const task = taskTemplates.find(hasId);
-    if (task) return () => navigate('TaskTemplateForm', { draft, task });
+    if (task) return () => navigation.navigate('TaskTemplateForm', { draft, task });
 
     const item = contentItems.find(hasId);
-    if (item?.kind === 'article') return () => navigate('ArticleForm', { draft, item });
-    if (item) return () => navigate('VideoForm', { draft, item });
+    if (item?.kind === 'article') return () => navigation.navigate('ArticleForm', { draft, item });
+    if (item) return () => navigation.navigate('VideoForm', { draft, item });
 
     const assessment = assessments.find(hasId);
     if (assessment)
-      return () => navigate('PathwayAssessment', { pathwayId, assessmentId: assessment.id });
+      return () =>
+        navigation.navigate('PathwayAssessment', { pathwayId, assessmentId: assessment.id });
 
     const rule = alertRules.find(hasId);
-    return rule && (() => navigate('RuleForm', { draft, rule }));
+    return rule && (() => navigation.navigate('RuleForm', { draft, rule }));
   };
 }

@@ -8,13 +8,12 @@ import { useCache, useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
 import { ResolveSheet } from './ResolveSheet';
 
-export function AlertActions({
-  enrolmentId,
-  alert,
-}: {
+interface Props {
   enrolmentId: string;
   alert: Alert;
-}): ReactElement {
+}
+
+export function AlertActions({ enrolmentId, alert }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const markStale = useCache((cache) => cache.markStale);

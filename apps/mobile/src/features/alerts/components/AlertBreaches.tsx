@@ -12,12 +12,12 @@ import { useRuleWording } from '../useRuleWording';
 /** A watch can break one rule a thousand times in an afternoon. */
 const SHOWN_AT_A_TIME = 20;
 
-/** The rule that was broken, and each time that it was. */
-export function AlertBreaches({
-  alert: { rule, subject, breaches },
-}: {
+interface Props {
   alert: Alert;
-}): ReactElement {
+}
+
+/** The rule that was broken, and each time that it was. */
+export function AlertBreaches({ alert: { rule, subject, breaches } }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useRuleWording();

@@ -12,13 +12,12 @@ import { AlertActions } from './AlertActions';
 import { AlertBreaches } from './AlertBreaches';
 import { AlertCalls } from './AlertCalls';
 
-export function AlertCard({
-  enrolmentId,
-  alert,
-}: {
+interface Props {
   enrolmentId: string;
   alert: Alert;
-}): ReactElement {
+}
+
+export function AlertCard({ enrolmentId, alert }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { tones } = useTheme();

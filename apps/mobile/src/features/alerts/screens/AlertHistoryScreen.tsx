@@ -7,9 +7,9 @@ import { alertsQuery } from '../../../services/api/alerts';
 import { usePagedData } from '../../../store/usePagedData';
 import { AlertCard } from '../components/AlertCard';
 
-export function AlertHistoryScreen({
-  route,
-}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+type Props = StaticScreenProps<{ enrolmentId: string }>;
+
+export function AlertHistoryScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
   const { t } = useTranslation();
   return (

@@ -6,9 +6,9 @@ import { useSpace, useStores } from '../../../store/hooks';
 import { AssessmentResult } from '../components/AssessmentResult';
 import { QuestionSteps } from '../components/QuestionSteps';
 
-export function AssessmentScreen({
-  route,
-}: StaticScreenProps<{ assessment: PendingAssessment }>): ReactElement {
+type Props = StaticScreenProps<{ assessment: PendingAssessment }>;
+
+export function AssessmentScreen({ route }: Props): ReactElement {
   const { assessment } = route.params;
   const { outbox } = useStores();
   const { enrolmentId } = useSpace();

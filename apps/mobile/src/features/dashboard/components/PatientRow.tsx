@@ -11,11 +11,11 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../localization/useFormat';
 import { PatientBadges } from './PatientBadges';
 
-export const PatientRow = memo(function PatientRow({
-  patient,
-}: {
+interface Props {
   patient: DashboardRow;
-}): ReactElement {
+}
+
+export const PatientRow = memo(function PatientRow({ patient }: Props): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const { tones } = useTheme();

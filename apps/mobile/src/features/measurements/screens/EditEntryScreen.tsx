@@ -8,9 +8,9 @@ import { Screen } from '../../../components/ui/Screen';
 import { EntryForm } from '../components/EntryForm';
 import { TYPE_ICONS } from '../typeIcons';
 
-export function EditEntryScreen({
-  route,
-}: StaticScreenProps<{ entry: Measurement }>): ReactElement {
+type Props = StaticScreenProps<{ entry: Measurement }>;
+
+export function EditEntryScreen({ route }: Props): ReactElement {
   const { entry } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();

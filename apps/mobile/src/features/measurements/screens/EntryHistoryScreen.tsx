@@ -9,9 +9,9 @@ import { useKeptData } from '../../../store/useServerData';
 import { EntryList } from '../components/EntryList';
 import { useOwnChanges, withOwnChanges } from '../ownChanges';
 
-export function EntryHistoryScreen({
-  route,
-}: StaticScreenProps<{ type: MeasurementType }>): ReactElement {
+type Props = StaticScreenProps<{ type: MeasurementType }>;
+
+export function EntryHistoryScreen({ route }: Props): ReactElement {
   const { type } = route.params;
   const { enrolmentId } = useSpace();
   const query = historyQuery(enrolmentId, type);

@@ -15,9 +15,9 @@ import { EntryForm } from '../components/EntryForm';
 import { EntryList } from '../components/EntryList';
 import { useTypeOptions } from '../useTypeOptions';
 
-export function LogEntryScreen({
-  route,
-}: StaticScreenProps<{ type: MeasurementType }>): ReactElement {
+type Props = StaticScreenProps<{ type: MeasurementType }>;
+
+export function LogEntryScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const typeOptions = useTypeOptions();

@@ -8,9 +8,9 @@ import { usePagedData } from '../../../store/usePagedData';
 import { EntryList } from '../components/EntryList';
 import { useTypeOptions } from '../useTypeOptions';
 
-export function PatientReadingsScreen({
-  route,
-}: StaticScreenProps<{ enrolmentId: string; type?: MeasurementType }>): ReactElement {
+type Props = StaticScreenProps<{ enrolmentId: string; type?: MeasurementType }>;
+
+export function PatientReadingsScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const options = [{ value: null, label: t('entry.all') }, ...useTypeOptions()];
   const [type, setType] = useState(route.params.type ?? null);

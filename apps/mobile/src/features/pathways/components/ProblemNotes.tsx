@@ -7,11 +7,11 @@ import { useFormat } from '../../../localization/useFormat';
 
 const MOST_SUMS_NAMED = 12;
 
-export function ProblemNotes({
-  problems,
-}: {
+interface Props {
   problems: Pick<PathwayProblem, 'problem' | 'sums'>[];
-}): ReactElement[] {
+}
+
+export function ProblemNotes({ problems }: Props): ReactElement[] {
   const format = useFormat();
 
   return problems.map(({ problem, sums = [] }, position) => {

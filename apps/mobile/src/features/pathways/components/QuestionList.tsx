@@ -11,18 +11,17 @@ import { AddButton } from './AddButton';
 import { EditorList, type EditorRow } from './EditorList';
 import { ProblemNotes } from './ProblemNotes';
 
-export function QuestionList({
-  draft,
-  assessment,
-}: {
+interface Props {
   draft: Draft;
   assessment: Assessment;
-}): ReactElement {
+}
+
+export function QuestionList({ draft, assessment }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const open = (question: Question): void =>
-    navigate('QuestionForm', { draft, assessment, question });
+    navigation.navigate('QuestionForm', { draft, assessment, question });
 
   function rowOf(question: Question): EditorRow {
     const { id, type, text, weight } = question;

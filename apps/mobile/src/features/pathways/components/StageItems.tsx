@@ -18,7 +18,7 @@ import { ProblemNotes } from './ProblemNotes';
 
 export function StageItems({ draft, stage }: { draft: Draft; stage: Stage }): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const format = useFormat();
   const wording = usePathwayWording();
   const open = useOpenPart(draft);
@@ -52,7 +52,10 @@ export function StageItems({ draft, stage }: { draft: Draft; stage: Stage }): Re
         <AddButton
           label={t('pathways.add.task')}
           onPress={(id) =>
-            navigate('TaskTemplateForm', { draft, task: blankTask(id, draft.definition, stage) })
+            navigation.navigate('TaskTemplateForm', {
+              draft,
+              task: blankTask(id, draft.definition, stage),
+            })
           }
         />
       </EditorList>
@@ -68,12 +71,14 @@ export function StageItems({ draft, stage }: { draft: Draft; stage: Stage }): Re
         <AddButton
           label={t('pathways.add.article')}
           onPress={(id) =>
-            navigate('ArticleForm', { draft, item: blankContent(id, 'article', stage) })
+            navigation.navigate('ArticleForm', { draft, item: blankContent(id, 'article', stage) })
           }
         />
         <AddButton
           label={t('pathways.add.video')}
-          onPress={(id) => navigate('VideoForm', { draft, item: blankContent(id, 'video', stage) })}
+          onPress={(id) =>
+            navigation.navigate('VideoForm', { draft, item: blankContent(id, 'video', stage) })
+          }
         />
       </EditorList>
       <EditorList
@@ -88,7 +93,7 @@ export function StageItems({ draft, stage }: { draft: Draft; stage: Stage }): Re
         <AddButton
           label={t('pathways.add.assessment')}
           onPress={(id) =>
-            navigate('AssessmentForm', { draft, assessment: blankAssessment(id, stage) })
+            navigation.navigate('AssessmentForm', { draft, assessment: blankAssessment(id, stage) })
           }
         />
         <ImportButton draft={draft} stage={stage} />

@@ -15,9 +15,9 @@ import { DraftForm } from './DraftForm';
 import { StageField } from './StageField';
 import { toTypedArticle, typedArticleSchema } from './typedContent';
 
-export function ArticleForm({
-  route,
-}: StaticScreenProps<{ draft: Draft; item: ContentItem }>): ReactElement {
+type Props = StaticScreenProps<{ draft: Draft; item: ContentItem }>;
+
+export function ArticleForm({ route }: Props): ReactElement {
   const { draft, item } = route.params;
   const { t } = useTranslation();
   const form = useForm({

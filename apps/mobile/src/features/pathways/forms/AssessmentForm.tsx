@@ -38,10 +38,10 @@ const typedAssessmentSchema = z
     repeat: repeat.every === 'never' ? null : repeat,
   }));
 
+type Props = StaticScreenProps<{ draft: Draft; assessment: Assessment }>;
+
 /** The title and the timing. For an assessment that is not in the draft yet, saving adds it whole. */
-export function AssessmentForm({
-  route,
-}: StaticScreenProps<{ draft: Draft; assessment: Assessment }>): ReactElement {
+export function AssessmentForm({ route }: Props): ReactElement {
   const { draft, assessment } = route.params;
   const { id: assessmentId, title, stageId, dueDayOffset, repeat } = assessment;
   const { t } = useTranslation();

@@ -44,13 +44,13 @@ export function CaptionFields(): ReactElement {
               control={control}
               name={`cues.${position}.start`}
               label={t('pathwayForms.fromSecond')}
-              keyboardType="decimal-pad"
+              inputMode="decimal"
             />
             <FormText
               control={control}
               name={`cues.${position}.end`}
               label={t('pathwayForms.toSecond')}
-              keyboardType="decimal-pad"
+              inputMode="decimal"
             />
           </FieldPair>
         </>

@@ -27,9 +27,9 @@ const typedConversionSchema = z.object({
     ),
 });
 
-export function ConversionForm({
-  route,
-}: StaticScreenProps<{ draft: Draft; assessment: Assessment }>): ReactElement {
+type Props = StaticScreenProps<{ draft: Draft; assessment: Assessment }>;
+
+export function ConversionForm({ route }: Props): ReactElement {
   const { draft, assessment } = route.params;
   const { t } = useTranslation();
   const format = useFormat();

@@ -20,7 +20,7 @@ export function DayField({ value, onChange, ...field }: Props): ReactElement {
       <TextField
         {...field}
         selectTextOnFocus
-        keyboardType="number-pad"
+        inputMode="numeric"
         value={value.count}
         onChange={(count) => onChange({ ...value, count })}
       />

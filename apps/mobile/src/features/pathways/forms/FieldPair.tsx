@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Fill, Inline } from '../../../components/ui/layout';
 
-/** Two short fields side by side. */
-export function FieldPair({
-  children: [first, second],
-}: {
+interface Props {
   children: [ReactElement, ReactElement];
-}): ReactElement {
+}
+
+/** Two short fields side by side. */
+export function FieldPair({ children: [first, second] }: Props): ReactElement {
   return (
     <Inline style={{ alignItems: 'flex-start' }}>
       <Fill>{first}</Fill>

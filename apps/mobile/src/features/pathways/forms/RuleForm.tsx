@@ -18,9 +18,9 @@ import { toTypedRule, typedRuleSchema, typedThresholdUnit } from './typedRule';
 import { SIGNED_KEYBOARD } from './typedValues';
 import { WatchFields } from './WatchFields';
 
-export function RuleForm({
-  route,
-}: StaticScreenProps<{ draft: Draft; rule: AlertRule }>): ReactElement {
+type Props = StaticScreenProps<{ draft: Draft; rule: AlertRule }>;
+
+export function RuleForm({ route }: Props): ReactElement {
   const { draft, rule } = route.params;
   const { definition } = draft;
   const { t } = useTranslation();

@@ -19,9 +19,9 @@ const typedStageSchema = stageSchema.extend({
   movesItems: z.boolean(),
 });
 
-export function StageForm({
-  route,
-}: StaticScreenProps<{ draft: Draft; stage: Stage }>): ReactElement {
+type Props = StaticScreenProps<{ draft: Draft; stage: Stage }>;
+
+export function StageForm({ route }: Props): ReactElement {
   const { draft, stage } = route.params;
   const { t } = useTranslation();
   const form = useForm({

@@ -28,9 +28,9 @@ const typedTaskSchema = taskTemplateSchema
     ...problem('lastDayBeforeFirst'),
   });
 
-export function TaskTemplateForm({
-  route,
-}: StaticScreenProps<{ draft: Draft; task: TaskTemplate }>): ReactElement {
+type Props = StaticScreenProps<{ draft: Draft; task: TaskTemplate }>;
+
+export function TaskTemplateForm({ route }: Props): ReactElement {
   const { draft, task } = route.params;
   const { contentItems, taskTemplates } = draft.definition;
   const { t } = useTranslation();

@@ -19,9 +19,9 @@ import { StageField } from './StageField';
 import { toTypedVideo, typedVideoSchema } from './typedContent';
 import { VideoFileCard } from './VideoFileCard';
 
-export function VideoForm({
-  route,
-}: StaticScreenProps<{ draft: Draft; item: ContentItem }>): ReactElement {
+type Props = StaticScreenProps<{ draft: Draft; item: ContentItem }>;
+
+export function VideoForm({ route }: Props): ReactElement {
   const { draft, item } = route.params;
   const { t } = useTranslation();
   const form = useForm({

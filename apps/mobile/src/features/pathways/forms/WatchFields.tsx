@@ -75,7 +75,7 @@ export function WatchFields({ assessments }: { assessments: Assessment[] }): Rea
           control={control}
           name="watch.days"
           label={t('pathwayForms.withinDays')}
-          keyboardType="number-pad"
+          inputMode="numeric"
         />
       )}
       {kind === 'no_reading' && (

@@ -20,7 +20,7 @@ const QUESTIONNAIRE_FILE: FileChoice = {
 
 export function ImportButton({ draft, stage }: { draft: Draft; stage: Stage }): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { device } = useStores();
   const format = useFormat();
   const language = useSession((session) => session.language);
@@ -39,7 +39,7 @@ export function ImportButton({ draft, stage }: { draft: Draft; stage: Stage }): 
       title: result.title,
       questions: result.imported.map(({ question }) => question),
     };
-    navigate('ImportReview', { draft, assessment, result });
+    navigation.navigate('ImportReview', { draft, assessment, result });
   });
 
   return (

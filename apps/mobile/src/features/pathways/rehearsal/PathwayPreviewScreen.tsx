@@ -9,9 +9,9 @@ import { DayField } from '../forms/DayField';
 import { toTypedDay, typedDaySchema } from '../forms/typedValues';
 import { PreviewedDay } from './PreviewedDay';
 
-export function PathwayPreviewScreen({
-  route,
-}: StaticScreenProps<{ pathwayId: string }>): ReactElement {
+type Props = StaticScreenProps<{ pathwayId: string }>;
+
+export function PathwayPreviewScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [typedDay, setTypedDay] = useState(toTypedDay(1));

@@ -19,16 +19,15 @@ import { PART_ICONS } from '../partLooks';
 import { useOpenPart } from '../useOpenPart';
 import { previewDay } from './previewDay';
 
-/** The patient's own Today components, with ticks that stay on this screen. */
-export function PreviewedDay({
-  draft,
-  stageDay,
-}: {
+interface Props {
   draft: Draft;
   stageDay: number;
-}): ReactElement {
+}
+
+/** The patient's own Today components, with ticks that stay on this screen. */
+export function PreviewedDay({ draft, stageDay }: Props): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const open = useOpenPart(draft);
   const today = usePhoneDate();
   const [doneIds, setDoneIds] = useState<string[]>([]);
@@ -48,7 +47,7 @@ export function PreviewedDay({
       {day.assessments.length === 0 && doneIds.length === day.tasks.length && <AllSetView />}
       <PendingAssessmentsView
         assessments={day.assessments}
-        onOpen={(assessment) => navigate('AssessmentTrial', { draft, assessment })}
+        onOpen={(assessment) => navigation.navigate('AssessmentTrial', { draft, assessment })}
       />
       {day.tasks.length > 0 && (
         <TaskListView count={<DoneCountView done={doneIds.length} total={day.tasks.length} />}>

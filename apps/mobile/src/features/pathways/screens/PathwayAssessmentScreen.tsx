@@ -35,7 +35,7 @@ function AssessmentOverview({
   assessmentId: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const wording = usePathwayWording();
   const { saveAndLeave } = useSaveAndLeave(draft);
   const remove = useAction(() => saveAndLeave(removeItem('assessments', assessmentId)));
@@ -52,7 +52,7 @@ function AssessmentOverview({
           icon={PART_ICONS.assessment}
           title={assessment.title}
           caption={wording.assessmentTiming(assessment)}
-          onPress={() => navigate('AssessmentForm', { draft, assessment })}
+          onPress={() => navigation.navigate('AssessmentForm', { draft, assessment })}
         />
         <ProblemNotes problems={problems.filter(({ sums }) => !sums)} />
       </Card>
@@ -65,7 +65,7 @@ function AssessmentOverview({
               tone="neutral"
               title={t('pathways.conversion')}
               caption={t('pathways.conversionRows', { count: assessment.conversion.length })}
-              onPress={() => navigate('ConversionForm', { draft, assessment })}
+              onPress={() => navigation.navigate('ConversionForm', { draft, assessment })}
             />
             <ProblemNotes problems={problems.filter(({ sums }) => sums)} />
           </Stack>
@@ -75,7 +75,10 @@ function AssessmentOverview({
             title={t('rehearsal.tryAssessment')}
             caption={t('rehearsal.tryAssessmentCaption')}
             onPress={() =>
-              navigate('AssessmentTrial', { draft, assessment: { ...assessment, assessmentId } })
+              navigation.navigate('AssessmentTrial', {
+                draft,
+                assessment: { ...assessment, assessmentId },
+              })
             }
           />
         </RowGroup>

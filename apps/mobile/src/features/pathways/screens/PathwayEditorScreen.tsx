@@ -16,15 +16,15 @@ import { StatusBadges } from '../components/StatusBadges';
 import { WithDraft } from '../components/WithDraft';
 import { PART_ICONS } from '../partLooks';
 
-export function PathwayEditorScreen({
-  route,
-}: StaticScreenProps<{ pathwayId: string }>): ReactElement {
+type Props = StaticScreenProps<{ pathwayId: string }>;
+
+export function PathwayEditorScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const publishButton = (
     <Button
       label={t('publishing.review')}
-      onPress={() => navigate('PathwayPublish', route.params)}
+      onPress={() => navigation.navigate('PathwayPublish', route.params)}
     />
   );
   return (
@@ -39,7 +39,7 @@ export function PathwayEditorScreen({
 
 function Overview({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { id: pathwayId, definition } = draft;
   return (
     <>
@@ -60,7 +60,7 @@ function Overview({ draft }: { draft: Draft }): ReactElement {
             tone="warning"
             title={t('pathways.rules')}
             caption={t('pathways.ruleCount', { count: definition.alertRules.length })}
-            onPress={() => navigate('PathwayRules', { pathwayId })}
+            onPress={() => navigation.navigate('PathwayRules', { pathwayId })}
           />
           <ProblemCount count={draft.problems.filter(({ kind }) => kind === 'rule').length} />
         </Stack>
@@ -70,7 +70,7 @@ function Overview({ draft }: { draft: Draft }): ReactElement {
             tone="info"
             title={t('rehearsal.preview')}
             caption={t('rehearsal.previewCaption')}
-            onPress={() => navigate('PathwayPreview', { pathwayId })}
+            onPress={() => navigation.navigate('PathwayPreview', { pathwayId })}
           />
         )}
       </RowGroup>

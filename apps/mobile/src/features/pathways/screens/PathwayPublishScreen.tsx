@@ -16,9 +16,9 @@ import { PART_ICONS } from '../partLooks';
 import { useOpenPart } from '../useOpenPart';
 import { usePathwayWording } from '../usePathwayWording';
 
-export function PathwayPublishScreen({
-  route,
-}: StaticScreenProps<{ pathwayId: string }>): ReactElement {
+type Props = StaticScreenProps<{ pathwayId: string }>;
+
+export function PathwayPublishScreen({ route }: Props): ReactElement {
   return (
     <WithDraft
       pathwayId={route.params.pathwayId}

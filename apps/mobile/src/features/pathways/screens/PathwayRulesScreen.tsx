@@ -12,9 +12,9 @@ import { WithDraft } from '../components/WithDraft';
 import { swapItems } from '../edits';
 import { useRuleRow } from '../useRuleRow';
 
-export function PathwayRulesScreen({
-  route,
-}: StaticScreenProps<{ pathwayId: string }>): ReactElement {
+type Props = StaticScreenProps<{ pathwayId: string }>;
+
+export function PathwayRulesScreen({ route }: Props): ReactElement {
   return (
     <WithDraft pathwayId={route.params.pathwayId}>
       {(draft) => <RuleList draft={draft} />}
@@ -24,9 +24,9 @@ export function PathwayRulesScreen({
 
 function RuleList({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const ruleRow = useRuleRow(draft.definition);
-  const open = (rule: AlertRule): void => navigate('RuleForm', { draft, rule });
+  const open = (rule: AlertRule): void => navigation.navigate('RuleForm', { draft, rule });
 
   const rowOf = (rule: AlertRule): EditorRow => ({
     ...ruleRow(rule),

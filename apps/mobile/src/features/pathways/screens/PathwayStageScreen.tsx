@@ -28,7 +28,7 @@ export function PathwayStageScreen({ route: { params } }: Props): ReactElement {
 
 function StageOverview({ draft, stageId }: { draft: Draft; stageId: string }): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const wording = usePathwayWording();
   const { saveAndLeave } = useSaveAndLeave(draft);
   const remove = useAction(() => saveAndLeave(removeStage(stageId)));
@@ -42,7 +42,7 @@ function StageOverview({ draft, stageId }: { draft: Draft; stageId: string }): R
           icon={PART_ICONS.stage}
           title={stage.name}
           caption={wording.days(stage.startDayOffset, lastDayOf(draft.definition, stage))}
-          onPress={() => navigate('StageForm', { draft, stage })}
+          onPress={() => navigation.navigate('StageForm', { draft, stage })}
         />
         <ProblemNotes problems={draft.problems.filter(({ id }) => id === stageId)} />
       </Card>

@@ -13,7 +13,7 @@ import { PART_ICONS } from '../partLooks';
 
 export function PathwaysScreen(): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   return (
     <ListScreen
       source={useServerData(draftsQuery())}
@@ -25,7 +25,7 @@ export function PathwaysScreen(): ReactElement {
             tone={pathway.isRetired ? 'neutral' : 'accent'}
             title={pathway.name}
             caption={pathway.treatment || undefined}
-            onPress={() => navigate('PathwayEditor', { pathwayId: pathway.id })}
+            onPress={() => navigation.navigate('PathwayEditor', { pathwayId: pathway.id })}
           />
           <StatusBadges pathway={pathway} />
         </Card>
@@ -38,7 +38,11 @@ export function PathwaysScreen(): ReactElement {
         />
       }
       footer={
-        <Button icon="add" label={t('pathways.new')} onPress={() => navigate('NewPathway', {})} />
+        <Button
+          icon="add"
+          label={t('pathways.new')}
+          onPress={() => navigation.navigate('NewPathway', {})}
+        />
       }
     />
   );

@@ -4,7 +4,7 @@ import {
   type PatientDetail,
 } from '@mendalong/shared/contracts/enrolments';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
-import { type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,9 +21,9 @@ import { ContactFields } from '../../enrol/components/ContactFields';
 import { IdentityFields } from '../../enrol/components/IdentityFields';
 import { LanguageField } from '../../enrol/components/LanguageField';
 
-export function CorrectDetailsScreen({
-  route,
-}: StaticScreenProps<{ patient: PatientDetail }>): ReactElement {
+type Props = StaticScreenProps<{ patient: PatientDetail }>;
+
+export function CorrectDetailsScreen({ route }: Props): ReactElement {
   const { patient } = route.params;
   const { t } = useTranslation();
   const { isLeaving, leave } = useLeaving();

@@ -7,9 +7,9 @@ import { patientResponsesQuery } from '../../../services/api/enrolments';
 import { usePagedData } from '../../../store/usePagedData';
 import { ResponseCard } from '../components/ResponseCard';
 
-export function PatientAnswersScreen({
-  route,
-}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+type Props = StaticScreenProps<{ enrolmentId: string }>;
+
+export function PatientAnswersScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <ListScreen

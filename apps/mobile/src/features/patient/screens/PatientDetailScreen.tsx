@@ -12,9 +12,9 @@ import { PatientActions } from '../components/PatientActions';
 import { PatientSummary } from '../components/PatientSummary';
 import { RecordLinks } from '../components/RecordLinks';
 
-export function PatientDetailScreen({
-  route,
-}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+type Props = StaticScreenProps<{ enrolmentId: string }>;
+
+export function PatientDetailScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
   const navigation = useNavigation();
   const markStale = useCache((cache) => cache.markStale);

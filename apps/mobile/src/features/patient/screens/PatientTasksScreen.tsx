@@ -14,9 +14,9 @@ import { patientTasksQuery } from '../../../services/api/enrolments';
 import { usePagedData } from '../../../store/usePagedData';
 import { useTaskStatus } from '../../tasks/useTaskStatus';
 
-export function PatientTasksScreen({
-  route,
-}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+type Props = StaticScreenProps<{ enrolmentId: string }>;
+
+export function PatientTasksScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (

@@ -12,10 +12,10 @@ import { ChangePreview } from '../components/ChangePreview';
 import { WhenItApplies } from '../components/WhenItApplies';
 import { useConfirmedChange } from '../useConfirmedChange';
 
+type Props = StaticScreenProps<{ patient: PatientDetail }>;
+
 /** Not a sheet, which would grow with the preview and move the date wheels from under the thumb. */
-export function StartDateScreen({
-  route,
-}: StaticScreenProps<{ patient: PatientDetail }>): ReactElement {
+export function StartDateScreen({ route }: Props): ReactElement {
   const { patient } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();

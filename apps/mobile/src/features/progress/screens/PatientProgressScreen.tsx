@@ -6,9 +6,9 @@ import { patientProgressQuery } from '../../../services/api/progress';
 import { useServerData } from '../../../store/useServerData';
 import { ProgressCharts } from '../components/ProgressCharts';
 
-export function PatientProgressScreen({
-  route,
-}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+type Props = StaticScreenProps<{ enrolmentId: string }>;
+
+export function PatientProgressScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
   const navigation = useNavigation();
   const progress = useServerData(patientProgressQuery(enrolmentId));

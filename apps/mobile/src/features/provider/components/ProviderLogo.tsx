@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { Logo } from '../../../components/ui/Logo';
 import { useStores } from '../../../store/hooks';
 
-export function ProviderLogo({
-  provider,
-  size,
-}: {
+interface Props {
   provider: Branding;
   size: number;
-}): ReactElement {
+}
+
+export function ProviderLogo({ provider, size }: Props): ReactElement {
   const { apiUrl } = useStores().device;
   return <Logo uri={provider.logoUrl ? apiUrl + provider.logoUrl : undefined} size={size} />;
 }

@@ -6,13 +6,12 @@ import { Card } from '../../../components/ui/Card';
 import { Fill, Inline, Spread } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 
-export function ExerciseSteps({
-  steps,
-  repetitions,
-}: {
+interface Props {
   steps: string[];
   repetitions: string;
-}): ReactElement | null {
+}
+
+export function ExerciseSteps({ steps, repetitions }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (steps.length === 0 && repetitions === '') return null;
   return (

@@ -13,13 +13,12 @@ import { useAction } from '../../../store/useAction';
 import { useTask } from '../useTask';
 import { useTaskStatus } from '../useTaskStatus';
 
-export function TaskCard({
-  task: fromServer,
-  askedAt,
-}: {
+interface Props {
   task: Task;
   askedAt: number;
-}): ReactElement {
+}
+
+export function TaskCard({ task: fromServer, askedAt }: Props): ReactElement {
   const navigation = useNavigation();
   const canComplete = useCanMakeEntries();
   const { task, settle } = useTask(fromServer, askedAt);

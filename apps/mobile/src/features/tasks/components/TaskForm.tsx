@@ -11,11 +11,11 @@ import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { useSubmit } from '../../../store/useSubmit';
 import { SkipSheet } from './SkipSheet';
 
-export function TaskForm({
-  onSettle,
-}: {
+interface Props {
   onSettle: (outcome: TaskOutcome) => Promise<void>;
-}): ReactElement {
+}
+
+export function TaskForm({ onSettle }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSkipping, setSkipping] = useState(false);
   const form = useForm({

@@ -5,7 +5,7 @@ import {
   type TermsVersion,
 } from '@mendalong/shared/contracts/providerSettings';
 import { languageSchema } from '@mendalong/shared/text/language';
-import { type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

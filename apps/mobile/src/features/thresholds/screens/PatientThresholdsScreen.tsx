@@ -8,9 +8,9 @@ import { thresholdsQuery } from '../../../services/api/thresholds';
 import { useServerData } from '../../../store/useServerData';
 import { PatientRuleCard } from '../components/PatientRuleCard';
 
-export function PatientThresholdsScreen({
-  route,
-}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+type Props = StaticScreenProps<{ enrolmentId: string }>;
+
+export function PatientThresholdsScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
   const { t } = useTranslation();
   return (

@@ -18,13 +18,12 @@ export function TaskList({ day, askedAt }: DayProps): ReactElement | null {
   );
 }
 
-export function TaskListView({
-  count,
-  children,
-}: {
+interface Props {
   count: ReactElement;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function TaskListView({ count, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack>

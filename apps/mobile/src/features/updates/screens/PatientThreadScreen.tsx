@@ -12,9 +12,9 @@ import { ReplyBubble } from '../components/ReplyBubble';
 import { NeedsAnswerBadge, ReadershipBadges } from '../components/staffBadges';
 import { ThreadLayout } from '../components/ThreadLayout';
 
-export function PatientThreadScreen({
-  route,
-}: StaticScreenProps<{ enrolmentId: string; updateId: string }>): ReactElement {
+type Props = StaticScreenProps<{ enrolmentId: string; updateId: string }>;
+
+export function PatientThreadScreen({ route }: Props): ReactElement {
   const { enrolmentId, updateId } = route.params;
   // Held here, so that a reply arriving while the nurse types does not close the sheet.
   const [answering, setAnswering] = useState<UpdateReply | null>(null);

@@ -10,9 +10,9 @@ import { SendUpdateSheet } from '../components/SendUpdateSheet';
 import { StaffUpdateCard } from '../components/StaffUpdateCard';
 import { useCanWriteTo } from '../useCanWriteTo';
 
-export function PatientUpdatesScreen({
-  route,
-}: StaticScreenProps<{ enrolmentId: string }>): ReactElement {
+type Props = StaticScreenProps<{ enrolmentId: string }>;
+
+export function PatientUpdatesScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
   const { t } = useTranslation();
   const canWrite = useCanWriteTo(enrolmentId);

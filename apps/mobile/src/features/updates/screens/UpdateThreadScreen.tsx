@@ -6,9 +6,9 @@ import { usePagedData } from '../../../store/usePagedData';
 import { MemberThread } from '../components/MemberThread';
 import { PendingThread } from '../components/PendingThread';
 
-export function UpdateThreadScreen({
-  route,
-}: StaticScreenProps<{ updateId: string }>): ReactElement {
+type Props = StaticScreenProps<{ updateId: string }>;
+
+export function UpdateThreadScreen({ route }: Props): ReactElement {
   const feed = usePagedData(memberUpdatesQuery(useSpace().enrolmentId));
   const update = feed.data?.find(({ id }) => id === route.params.updateId);
 
