@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { DatePickerContext } from './components/ui/DateField';
+import { DatePickerContext } from './components/ui/MomentField';
 import { SheetQueue } from './components/ui/SheetQueue';
 import { ToastProvider } from './components/ui/Toast';
 import { keepRemindersInStep } from './features/reminders/keepRemindersInStep';

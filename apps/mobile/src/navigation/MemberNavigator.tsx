@@ -7,7 +7,7 @@ import { CareCircleScreen } from '../features/circle/screens/CareCircleScreen';
 import { AddDeviceScreen } from '../features/devices/screens/AddDeviceScreen';
 import { DevicesScreen } from '../features/devices/screens/DevicesScreen';
 import { TakeReadingScreen } from '../features/devices/screens/TakeReadingScreen';
-import { useImportOnReturn } from '../features/healthStore/useHealthImport';
+import { useImportOnReturn } from '../features/healthStore/useImportOnReturn';
 import { LibraryItemScreen } from '../features/library/screens/LibraryItemScreen';
 import { EditEntryScreen } from '../features/measurements/screens/EditEntryScreen';
 import { EntryHistoryScreen } from '../features/measurements/screens/EntryHistoryScreen';

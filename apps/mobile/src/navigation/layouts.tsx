@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../features/outbox/components/ConnectionBanner';
 import { LostSpaceBanner } from '../features/spaces/components/LostSpaceBanner';
-import { SpaceBanner, SpaceSwitcher } from '../features/spaces/components/SpaceBanner';
+import { SpaceBanner } from '../features/spaces/components/SpaceBanner';
+import { SpaceSwitcher } from '../features/spaces/components/SpaceSwitcher';
 
 interface LayoutProps {
   children: ReactElement;

@@ -1,20 +1,7 @@
-import { createContext, useContext, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import type { ReactElement } from 'react';
 import { calendarDateOf, dateAtNoon } from '../../localization/localDates';
-import { useFormat } from '../../localization/useFormat';
-import type { DatePicker } from '../../services/datePicker/datePicker';
-import { Button } from './Button';
-import { Field, FieldBox, type FieldProps } from './Field';
-import { Icon } from './Icon';
-import { Wrap } from './layout';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
-export const DatePickerContext = createContext<{ DatePicker: DatePicker }>({
-  DatePicker: () => null,
-});
+import type { FieldProps } from './Field';
+import { MomentField } from './MomentField';
 
 /** Where the wheels open for a date of birth. */
 export const TYPICAL_BIRTH_DATE = '1960-01-01';
@@ -36,83 +23,5 @@ export function DateField({ value, onChange, opensAt, ...field }: DateFieldProps
       isEmpty={value === ''}
       onChange={(moment) => onChange(calendarDateOf(moment))}
     />
-  );
-}
-
-type Half = 'date' | 'time';
-
-interface MomentFieldProps extends FieldProps {
-  mode: Half | 'dateAndTime';
-  value: Date;
-  isEmpty?: boolean;
-  onChange: (moment: Date) => void;
-}
-
-/** Picks the date or the time of a moment, and keeps the other half. Android has no picker for both. */
-export function MomentField({
-  mode,
-  value,
-  isEmpty = false,
-  onChange,
-  ...field
-}: MomentFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { DatePicker } = useContext(DatePickerContext);
-  const { space } = useTheme();
-  const [openHalf, setOpenHalf] = useState<Half | null>(null);
-  const halves: Half[] = mode === 'dateAndTime' ? ['date', 'time'] : [mode];
-
-  const shown = (half: Half): string => {
-    if (isEmpty) return t('common.choose');
-    return half === 'date' ? format.date(calendarDateOf(value)) : format.time(value);
-  };
-  const toggle = (half: Half): void => {
-    Keyboard.dismiss();
-    setOpenHalf(openHalf === half ? null : half);
-  };
-  // Wheels report only when they are turned, so this is how to accept the value that they open at.
-  const accept = (): void => {
-    onChange(value);
-    setOpenHalf(null);
-  };
-
-  return (
-    <Field {...field}>
-      <Wrap $gap="xs">
-        {halves.map((half) => (
-          <Touchable
-            key={half}
-            aria-label={`${field.label}, ${shown(half)}`}
-            aria-expanded={openHalf === half}
-            style={{ flexGrow: 1, maxWidth: '100%' }}
-            onPress={() => toggle(half)}
-          >
-            <FieldBox
-              $isActive={openHalf === half}
-              $hasError={field.error !== undefined}
-              style={{ justifyContent: 'space-between', gap: space.xs }}
-            >
-              <Text ink={isEmpty ? 'secondary' : 'text'}>{shown(half)}</Text>
-              <Icon name={half === 'date' ? 'calendar-outline' : 'time-outline'} />
-            </FieldBox>
-          </Touchable>
-        ))}
-      </Wrap>
-      {openHalf && (
-        <DatePicker
-          key={openHalf}
-          mode={openHalf}
-          label={field.label}
-          locale={format.locale}
-          value={value}
-          onChange={onChange}
-          onClose={() => setOpenHalf(null)}
-        />
-      )}
-      {openHalf && Platform.OS !== 'android' && (
-        <Button small variant="tinted" label={t('common.done')} onPress={accept} />
-      )}
-    </Field>
   );
 }

@@ -1,21 +1,8 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Card } from './Card';
+import { GroupLabel } from './GroupLabel';
 import { Stack } from './layout';
-import { Text } from './Text';
-
-export function GroupLabel({ children }: { children: string }): ReactElement {
-  return (
-    <Text
-      role="heading"
-      variant="caption"
-      ink="secondary"
-      style={{ textTransform: 'uppercase', letterSpacing: 0.6 }}
-    >
-      {children}
-    </Text>
-  );
-}
 
 interface Props {
   label?: string;

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ledgerOf, type HealthImport } from '../../store/healthImport';
@@ -27,20 +26,4 @@ export function useRunImport(): () => Promise<void> {
   const { named } = useAmounts();
   const run = useHealthImport((healthImport) => healthImport.run);
   return () => run(session.getState().profile?.spaces ?? [], named);
-}
-
-/** Imports as the app opens, and on each return to it. */
-export function useImportOnReturn(): void {
-  const { device, healthImport, session } = useStores();
-  const runImport = useRunImport();
-  const onArrival = useEffectEvent(async () => {
-    // After a discharge that the phone has not heard of, every imported value would be refused.
-    if (healthImport.getState().connectedIds.length > 0) await session.getState().refreshProfile();
-    await runImport();
-  });
-
-  useEffect(() => {
-    void onArrival();
-    return device.system.onReturnToApp(() => void onArrival());
-  }, [device]);
 }

@@ -1,8 +1,8 @@
 import type { AlertCall } from '@mendalong/shared/contracts/alertCalls';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Stack } from '../../../components/ui/layout';
-import { GroupLabel } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
 import { CallSteps } from './CallSteps';
 

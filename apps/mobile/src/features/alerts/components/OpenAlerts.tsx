@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Stack } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
 import { Pending } from '../../../components/ui/Pending';
-import { GroupLabel } from '../../../components/ui/RowGroup';
 import { alertsQuery } from '../../../services/api/alerts';
 import { usePagedData } from '../../../store/usePagedData';
 import { AlertCard } from './AlertCard';

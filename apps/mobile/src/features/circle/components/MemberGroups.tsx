@@ -1,8 +1,8 @@
 import { CIRCLE_SIZE, type CircleMember } from '@mendalong/shared/contracts/circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Stack } from '../../../components/ui/layout';
-import { GroupLabel } from '../../../components/ui/RowGroup';
 
 interface Props {
   members: CircleMember[];

@@ -6,26 +6,21 @@ import { Card } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { Fact } from '../../../components/ui/Fact';
 import { Row } from '../../../components/ui/Row';
-import { useToast } from '../../../components/ui/Toast';
 import { useFormat } from '../../../localization/useFormat';
 import { cancelDeletion } from '../../../services/api/deletion';
-import { useCache, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
 import { AddressFacts } from '../../account/components/AddressFacts';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 
 export function DeletionRequestCard({ request }: { request: DeletionRequest }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const showToast = useToast();
-  const { api } = useStores();
-  const markStale = useCache((cache) => cache.markStale);
   const [isConfirming, setConfirming] = useState(false);
   const { name } = request;
 
-  const cancel = useAction(async () => {
-    await cancelDeletion(api, request.id).finally(markStale);
-    setConfirming(false);
-    showToast(t('deletion.cancelled', { name }));
+  const cancel = useConfirmedChange({
+    send: (api) => cancelDeletion(api, request.id),
+    doneMessage: t('deletion.cancelled', { name }),
+    onDone: () => setConfirming(false),
   });
 
   return (

@@ -4,7 +4,7 @@ import { Button } from '../../../components/ui/Button';
 import { Spinner } from '../../../components/ui/Pending';
 import type { NearbyDevice } from '../../../services/bluetooth/nearbyDevices';
 import type { Action } from '../../../store/useAction';
-import { useSearch } from '../useSearch';
+import { useDeviceSearch } from '../useDeviceSearch';
 import { FaultHelp } from './FaultHelp';
 import { NearbyList } from './NearbyList';
 import { Waiting } from './Waiting';
@@ -16,7 +16,7 @@ interface Props {
 
 export function DeviceSearch({ choose, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
-  const { nearby, isOver, fault } = useSearch();
+  const { nearby, isOver, fault } = useDeviceSearch();
 
   if (fault) return <FaultHelp fault={fault} onRetry={onRetry} />;
   if (nearby.length === 0) {

@@ -8,7 +8,7 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { educationQuery } from '../../../services/api/library';
 import { useServerData } from '../../../store/useServerData';
-import { AnswerSheet, type AskedAbout } from '../components/AnswerSheet';
+import { AnswerQuestionSheet, type AskedAbout } from '../components/AnswerQuestionSheet';
 import { EducationCard } from '../components/EducationCard';
 import { countUnderstood } from '../countUnderstood';
 
@@ -48,7 +48,11 @@ export function PatientEducationScreen({ route }: Props): ReactElement {
         }
       />
       {answering && (
-        <AnswerSheet enrolmentId={enrolmentId} {...answering} onClose={() => setAnswering(null)} />
+        <AnswerQuestionSheet
+          enrolmentId={enrolmentId}
+          {...answering}
+          onClose={() => setAnswering(null)}
+        />
       )}
     </>
   );

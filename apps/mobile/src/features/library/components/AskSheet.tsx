@@ -10,7 +10,7 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { useProfile } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
 import { CallButton } from '../../help/components/CallButton';
-import { useMark } from '../useLibrary';
+import { useMark } from '../useMark';
 
 interface Props {
   item: LibraryItem;

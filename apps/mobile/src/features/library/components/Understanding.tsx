@@ -10,7 +10,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useUnsentEntry } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
-import { useMark } from '../useLibrary';
+import { useMark } from '../useMark';
 import { AskSheet } from './AskSheet';
 import { QuestionAndAnswer } from './QuestionAndAnswer';
 

@@ -1,22 +1,21 @@
 import type { LibraryItem, VideoFile } from '@mendalong/shared/contracts/library';
-import { captionAt, parseCaptions } from '@mendalong/shared/rules/captions';
 import { hasUnseenAnswer } from '@mendalong/shared/rules/library';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Card } from '../../../components/ui/Card';
 import { Stack } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
-import { Text } from '../../../components/ui/Text';
 import { videoOnServer } from '../../../services/api/library';
 import type { VideoSource } from '../../../services/videoPlayer/videoPlayer';
 import { downloadName } from '../../../store/downloads';
 import { useConnection, useSpace, useStores } from '../../../store/hooks';
 import { useDownload } from '../useDownload';
-import { useMarkOpened } from '../useLibrary';
+import { useMarkOpened } from '../useMark';
 import { DownloadControl } from './DownloadControl';
-import { Picture, VideoPoster } from './VideoPoster';
+import { Playback } from './Playback';
+import { VideoPoster } from './VideoPoster';
 
 /** Uses no data until Play is pressed, and none at all once the video is downloaded. */
 export function VideoCard({ item, video }: { item: LibraryItem; video: VideoFile }): ReactElement {
@@ -59,37 +58,6 @@ export function VideoCard({ item, video }: { item: LibraryItem; video: VideoFile
   );
 }
 
-interface PlaybackProps {
-  source: VideoSource;
-  webVtt: string;
-  onError: () => void;
-}
-
-/** The app draws the captions: given a caption file, the iOS player shows nothing of a silent video. */
-export function Playback({ source, webVtt, onError }: PlaybackProps): ReactElement {
-  const { VideoPlayer } = useStores().device;
-  const captions = useMemo(() => parseCaptions(webVtt), [webVtt]);
-  const [caption, setCaption] = useState('');
-  return (
-    <>
-      <Picture>
-        <VideoPlayer
-          source={source}
-          onTime={(seconds) => setCaption(captionAt(captions, seconds))}
-          onError={onError}
-        />
-      </Picture>
-      {captions.length > 0 && (
-        <CaptionStrip>
-          <Text variant="strong" centered>
-            {caption}
-          </Text>
-        </CaptionStrip>
-      )}
-    </>
-  );
-}
-
 const Frame = styled(Card)`
   gap: 0;
   padding: 0;
@@ -98,10 +66,4 @@ const Frame = styled(Card)`
 
 const Below = styled(Stack)`
   padding: ${({ theme }) => theme.space.sm}px;
-`;
-
-const CaptionStrip = styled(Below)`
-  min-height: ${({ theme }) => 2 * (theme.type.strong.line + theme.space.sm)}px;
-  justify-content: center;
-  background-color: ${({ theme }) => theme.colors.field};
 `;

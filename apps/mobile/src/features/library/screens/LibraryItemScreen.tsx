@@ -12,7 +12,8 @@ import { ExerciseTasks } from '../components/ExerciseTasks';
 import { QuestionAndAnswer } from '../components/QuestionAndAnswer';
 import { Understanding } from '../components/Understanding';
 import { VideoCard } from '../components/VideoCard';
-import { useLibrary, useMarkOpened } from '../useLibrary';
+import { useLibrary } from '../useLibrary';
+import { useMarkOpened } from '../useMark';
 
 /** An article to read or, for a video, the Video Player. */
 export function LibraryItemScreen({ route }: StaticScreenProps<{ itemId: string }>): ReactElement {

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { MomentField } from '../../../components/ui/DateField';
 import { useBoundField } from '../../../components/ui/formFields';
+import { MomentField } from '../../../components/ui/MomentField';
 import { useConnection } from '../../../store/hooks';
 import type { EntryValues } from '../entryValues';
 

@@ -6,7 +6,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import type { Tone } from '../../../theme/theme';
-import { PART_ICONS } from '../partLooks';
+import { PART_ICONS } from '../partIcons';
 import { usePathwayWording } from '../usePathwayWording';
 
 const TONES: Record<PathwayChange['change'], Tone> = {

@@ -3,9 +3,10 @@ import { useState, type ComponentProps, type ReactElement, type ReactNode } from
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { FailureNotice } from '../../../components/ui/FailureNotice';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Spread, Stack } from '../../../components/ui/layout';
 import { Row } from '../../../components/ui/Row';
-import { GroupLabel, RowGroup } from '../../../components/ui/RowGroup';
+import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
 import { useAction } from '../../../store/useAction';
 import type { Edit } from '../edits';

@@ -8,7 +8,7 @@ import { useFormat } from '../../../localization/useFormat';
 import { blankAssessment, blankContent, blankTask } from '../blanks';
 import { swapItems } from '../edits';
 import { ImportButton } from '../importing/ImportButton';
-import { PART_ICONS } from '../partLooks';
+import { PART_ICONS } from '../partIcons';
 import { itemsOfStage } from '../stageEdits';
 import { useOpenPart } from '../useOpenPart';
 import { usePathwayWording } from '../usePathwayWording';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { blankStage } from '../blanks';
-import { PART_ICONS } from '../partLooks';
+import { PART_ICONS } from '../partIcons';
 import { itemsOfStage, lastDayOf, swapStages } from '../stageEdits';
 import { useOpenPart } from '../useOpenPart';
 import { usePathwayWording } from '../usePathwayWording';

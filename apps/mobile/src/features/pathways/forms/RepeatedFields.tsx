@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Fill, Inline, Stack } from '../../../components/ui/layout';
-import { GroupLabel } from '../../../components/ui/RowGroup';
 import { MoveButtons } from '../components/MoveButtons';
 
 interface Props {

@@ -7,7 +7,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { videoOnServer } from '../../../services/api/library';
 import type { VideoSource } from '../../../services/videoPlayer/videoPlayer';
 import { useStores } from '../../../store/hooks';
-import { Playback } from '../../library/components/VideoCard';
+import { Playback } from '../../library/components/Playback';
 import { captionsSoFar, type TypedVideo } from './typedContent';
 
 /** Plays an upload in the patient's own player, with the captions as they have been typed. */

@@ -6,10 +6,11 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Stack } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
-import { GroupLabel, RowGroup } from '../../../components/ui/RowGroup';
+import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';

@@ -15,7 +15,7 @@ import { PendingAssessmentsView } from '../../today/components/PendingAssessment
 import { StageHero } from '../../today/components/StageHero';
 import { DoneCountView, TaskListView } from '../../today/components/TaskList';
 import { Removed } from '../components/Removed';
-import { PART_ICONS } from '../partLooks';
+import { PART_ICONS } from '../partIcons';
 import { useOpenPart } from '../useOpenPart';
 import { previewDay } from './previewDay';
 

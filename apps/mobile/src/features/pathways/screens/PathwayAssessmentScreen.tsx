@@ -13,7 +13,7 @@ import { RemoveButton } from '../components/RemoveButton';
 import { Removed } from '../components/Removed';
 import { WithDraft } from '../components/WithDraft';
 import { removeItem } from '../edits';
-import { PART_ICONS } from '../partLooks';
+import { PART_ICONS } from '../partIcons';
 import { usePathwayWording } from '../usePathwayWording';
 import { useSaveAndLeave } from '../useSaveAndLeave';
 

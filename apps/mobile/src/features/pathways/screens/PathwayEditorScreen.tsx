@@ -14,7 +14,7 @@ import { ProblemNotes } from '../components/ProblemNotes';
 import { StageList } from '../components/StageList';
 import { StatusBadges } from '../components/StatusBadges';
 import { WithDraft } from '../components/WithDraft';
-import { PART_ICONS } from '../partLooks';
+import { PART_ICONS } from '../partIcons';
 
 type Props = StaticScreenProps<{ pathwayId: string }>;
 

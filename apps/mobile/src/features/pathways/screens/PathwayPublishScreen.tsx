@@ -12,7 +12,7 @@ import { ChangeRow } from '../components/ChangeRow';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { PublishControls } from '../components/PublishControls';
 import { WithDraft } from '../components/WithDraft';
-import { PART_ICONS } from '../partLooks';
+import { PART_ICONS } from '../partIcons';
 import { useOpenPart } from '../useOpenPart';
 import { usePathwayWording } from '../usePathwayWording';
 

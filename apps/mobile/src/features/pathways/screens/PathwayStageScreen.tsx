@@ -11,7 +11,7 @@ import { RemoveButton } from '../components/RemoveButton';
 import { Removed } from '../components/Removed';
 import { StageItems } from '../components/StageItems';
 import { WithDraft } from '../components/WithDraft';
-import { PART_ICONS } from '../partLooks';
+import { PART_ICONS } from '../partIcons';
 import { lastDayOf, removeStage } from '../stageEdits';
 import { usePathwayWording } from '../usePathwayWording';
 import { useSaveAndLeave } from '../useSaveAndLeave';

@@ -9,7 +9,7 @@ import { Row } from '../../../components/ui/Row';
 import { draftsQuery } from '../../../services/api/drafts';
 import { useServerData } from '../../../store/useServerData';
 import { StatusBadges } from '../components/StatusBadges';
-import { PART_ICONS } from '../partLooks';
+import { PART_ICONS } from '../partIcons';
 
 export function PathwaysScreen(): ReactElement {
   const { t } = useTranslation();

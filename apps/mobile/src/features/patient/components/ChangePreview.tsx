@@ -2,11 +2,11 @@ import type { PlanItem, PlanPreview } from '@mendalong/shared/contracts/planChan
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '../../../components/ui/Fact';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Icon, type IconName } from '../../../components/ui/Icon';
 import { Inline, Stack } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
 import { Pending } from '../../../components/ui/Pending';
-import { GroupLabel } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import type { Query } from '../../../services/api/query';

@@ -6,8 +6,8 @@ import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { dischargePatient } from '../../../services/api/enrolments';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import type { ActionSheetProps } from '../actionSheetProps';
-import { useConfirmedChange } from '../useConfirmedChange';
 
 export function DischargeSheet({ patient, onClose }: ActionSheetProps): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { Stack } from '../../../components/ui/layout';
 import { resendInvite } from '../../../services/api/enrolments';
 import { useProfile } from '../../../store/hooks';
 import { InviteNotice } from '../../enrol/components/InviteNotice';
-import { useConfirmedChange } from '../useConfirmedChange';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 
 interface Props {
   patient: PatientDetail;

@@ -7,8 +7,8 @@ import { Stack } from '../../../components/ui/layout';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { movePreviewQuery, moveStage } from '../../../services/api/planChanges';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import type { ActionSheetProps } from '../actionSheetProps';
-import { useConfirmedChange } from '../useConfirmedChange';
 import { ChangePreview } from './ChangePreview';
 import { WhenItApplies } from './WhenItApplies';
 

@@ -5,8 +5,8 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { reassignPatient } from '../../../services/api/enrolments';
 import { ColleagueChoices } from '../../staff/components/ColleagueChoices';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import type { ActionSheetProps } from '../actionSheetProps';
-import { useConfirmedChange } from '../useConfirmedChange';
 
 export function ReassignSheet({ patient, onClose }: ActionSheetProps): ReactElement {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { resumePlan, resumePreviewQuery } from '../../../services/api/planChanges';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import type { ActionSheetProps } from '../actionSheetProps';
-import { useConfirmedChange } from '../useConfirmedChange';
 import { ChangePreview } from './ChangePreview';
 
 export function ResumeSheet({ patient, onClose }: ActionSheetProps): ReactElement {

@@ -8,9 +8,9 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { changeStartDate, startDatePreviewQuery } from '../../../services/api/planChanges';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { ChangePreview } from '../components/ChangePreview';
 import { WhenItApplies } from '../components/WhenItApplies';
-import { useConfirmedChange } from '../useConfirmedChange';
 
 type Props = StaticScreenProps<{ patient: PatientDetail }>;
 

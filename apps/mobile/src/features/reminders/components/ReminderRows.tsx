@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { MomentField } from '../../../components/ui/DateField';
+import { MomentField } from '../../../components/ui/MomentField';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { useToast } from '../../../components/ui/Toast';

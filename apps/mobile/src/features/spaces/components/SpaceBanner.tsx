@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui/Banner';
 import { useFormat } from '../../../localization/useFormat';
 import { useIsInSpace, useSession } from '../../../store/hooks';
 import { currentSpace, hasSeveralSpaces } from '../../../store/session';
-import { SpaceSheet } from './SpaceSheet';
 
 /** Says whose space this is, to anyone who could be in doubt. */
 export function SpaceBanner({ onPress }: { onPress?: () => void }): ReactElement | null {
@@ -25,16 +24,4 @@ export function SpaceBanner({ onPress }: { onPress?: () => void }): ReactElement
     date: format.date(space.startDate),
   });
   return <Banner tone="accent" icon="person-outline" message={message} onPress={onPress} />;
-}
-
-/** For the tabs alone: switching from a deeper screen would drop what was being typed there. */
-export function SpaceSwitcher(): ReactElement {
-  const hasOthers = useSession(hasSeveralSpaces);
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <SpaceBanner onPress={hasOthers ? () => setOpen(true) : undefined} />
-      {isOpen && <SpaceSheet onClose={() => setOpen(false)} />}
-    </>
-  );
 }

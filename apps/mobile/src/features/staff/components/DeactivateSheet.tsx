@@ -6,7 +6,7 @@ import { Field } from '../../../components/ui/Field';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { deactivateStaff } from '../../../services/api/staff';
-import { useConfirmedChange } from '../../patient/useConfirmedChange';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { ColleagueChoices } from './ColleagueChoices';
 
 interface Props {

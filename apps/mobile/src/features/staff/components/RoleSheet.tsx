@@ -6,7 +6,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { changeRole } from '../../../services/api/staff';
 import { useProfile } from '../../../store/hooks';
-import { useConfirmedChange } from '../../patient/useConfirmedChange';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { RoleChoices } from './RoleChoices';
 
 interface Props {

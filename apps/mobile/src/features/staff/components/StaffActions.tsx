@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { cancelStaffInvite } from '../../../services/api/staff';
-import { useConfirmedChange } from '../../patient/useConfirmedChange';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { DeactivateSheet } from './DeactivateSheet';
 import { RoleSheet } from './RoleSheet';
 

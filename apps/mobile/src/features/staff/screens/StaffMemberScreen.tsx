@@ -9,7 +9,7 @@ import { reactivateStaff, resendStaffInvite, staffDetailQuery } from '../../../s
 import { useServerData } from '../../../store/useServerData';
 import { AddressFacts } from '../../account/components/AddressFacts';
 import { InviteNotice } from '../../enrol/components/InviteNotice';
-import { useConfirmedChange } from '../../patient/useConfirmedChange';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { StaffActions } from '../components/StaffActions';
 import { StaffHeading } from '../components/StaffHeading';
 

@@ -3,8 +3,8 @@ import { languageSchema } from '@mendalong/shared/text/language';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Stack } from '../../../components/ui/layout';
-import { GroupLabel } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { TermsCards } from '../../consent/components/TermsCards';
 

@@ -5,10 +5,8 @@ import styled from 'styled-components/native';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
 import { Wrap } from '../../../components/ui/layout';
-import { useToast } from '../../../components/ui/Toast';
 import { markReplyAnswered } from '../../../services/api/updates';
-import { useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { useCanWriteTo } from '../useCanWriteTo';
 
 interface Props {
@@ -19,14 +17,11 @@ interface Props {
 
 export function ReplyActions({ enrolmentId, reply, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
-  const { api, cache } = useStores();
-  const showToast = useToast();
   const canWrite = useCanWriteTo(enrolmentId);
 
-  const markAnswered = useAction(async () => {
-    await markReplyAnswered(api, enrolmentId, reply.id);
-    cache.getState().markStale();
-    showToast(t('updates.markedAnswered'));
+  const markAnswered = useConfirmedChange({
+    send: (api) => markReplyAnswered(api, enrolmentId, reply.id),
+    doneMessage: t('updates.markedAnswered'),
   });
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Stack } from '../../../components/ui/layout';
-import { GroupLabel } from '../../../components/ui/RowGroup';
 import { staffUpdatesQuery } from '../../../services/api/updates';
 import { usePagedData } from '../../../store/usePagedData';
 import { StaffUpdateCard } from './StaffUpdateCard';

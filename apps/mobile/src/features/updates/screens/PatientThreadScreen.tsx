@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { staffUpdatesQuery } from '../../../services/api/updates';
 import { usePagedData } from '../../../store/usePagedData';
-import { AnswerSheet } from '../components/AnswerSheet';
+import { AnswerReplySheet } from '../components/AnswerReplySheet';
 import { PendingThread } from '../components/PendingThread';
 import { ReplyActions } from '../components/ReplyActions';
 import { ReplyBubble } from '../components/ReplyBubble';
@@ -47,7 +47,7 @@ export function PatientThreadScreen({ route }: Props): ReactElement {
       ))}
       <OutOfDateNotice failure={feed.failure} />
       {answering && (
-        <AnswerSheet
+        <AnswerReplySheet
           enrolmentId={enrolmentId}
           reply={answering}
           onClose={() => setAnswering(null)}

@@ -20,7 +20,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function AnswerSheet({ enrolmentId, reply, onClose }: Props): ReactElement {
+export function AnswerReplySheet({ enrolmentId, reply, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { api, cache } = useStores();
   const showToast = useToast();

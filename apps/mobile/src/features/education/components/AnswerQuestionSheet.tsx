@@ -9,8 +9,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormText } from '../../../components/ui/formFields';
+import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Notice } from '../../../components/ui/Notice';
-import { GroupLabel } from '../../../components/ui/RowGroup';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useToast } from '../../../components/ui/Toast';
 import { answerQuestion } from '../../../services/api/library';
@@ -30,7 +30,7 @@ interface Props extends AskedAbout {
   onClose: () => void;
 }
 
-export function AnswerSheet({ enrolmentId, item, question, onClose }: Props): ReactElement {
+export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const showToast = useToast();

@@ -10,7 +10,7 @@ interface Search {
 }
 
 /** Searches once, from when the component mounts. */
-export function useSearch(): Search {
+export function useDeviceSearch(): Search {
   const { bluetooth } = useStores().device;
   const [nearby, setNearby] = useState<NearbyDevice[]>([]);
   const [isOver, setOver] = useState(false);

@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useStores } from '../../store/hooks';
+import { useRunImport } from './useHealthImport';
+
+/** Imports as the app opens, and on each return to it. */
+export function useImportOnReturn(): void {
+  const { device, healthImport, session } = useStores();
+  const runImport = useRunImport();
+  const onArrival = useEffectEvent(async () => {
+    // After a discharge that the phone has not heard of, every imported value would be refused.
+    if (healthImport.getState().connectedIds.length > 0) await session.getState().refreshProfile();
+    await runImport();
+  });
+
+  useEffect(() => {
+    void onArrival();
+    return device.system.onReturnToApp(() => void onArrival());
+  }, [device]);
+}
