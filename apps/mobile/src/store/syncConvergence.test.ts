@@ -42,14 +42,9 @@ function stories(change) {
   });
 }
 
-/** The patient, signed in twice. */
-async function twoSignIns() {
-  const patient = await (await openClinic(server)).patient();
-  const again = await signIn(server.url, patient.email, PASSWORD);
-  return [patient, new Member(server.url, again, patient.enrolmentId)];
-}
-
-async function pickUpPhone(member, clockErrorMs) {
+async function pickUpPhone(patient, clockErrorMs) {
+  const signedIn = await signIn(server.url, patient.email, PASSWORD);
+  const member = new Member(server.url, signedIn, patient.enrolmentId);
   const phone = await newPhone(server, member);
   return { member, clockErrorMs, phone, stores: await phone.openStores(), everMade: [] };
 }
@@ -81,11 +76,11 @@ function deliverGarbled({ member, phone, everMade }, picks) {
 }
 
 /** Takes a step a minute, and then gives both phones a good signal. Resolves to their stores. */
-async function play({ clockErrors, steps }, members, records) {
+async function play({ clockErrors, steps }, patient, records) {
   putPhonesAway();
   await setClocks([], 0);
   const phones = await Promise.all(
-    members.map((member, index) => pickUpPhone(member, clockErrors[index]))
+    clockErrors.map((clockErrorMs) => pickUpPhone(patient, clockErrorMs))
   );
   for (const [index, { phone, record, change, signal, picks }] of steps.entries()) {
     await setClocks(phones, index + 1);
@@ -108,8 +103,7 @@ function stateOf({ cache, outbox }, { url }) {
 }
 
 it('Sync convergence: both phones and the server end with each task’s last change', async () => {
-  const members = await twoSignIns();
-  const [patient] = members;
+  const patient = await (await openClinic(server)).patient();
   const records = (await patient.today()).tasks.map((task) => ({ ...task, kind: 'task' }));
   const untouched = { state: 'due', note: '' };
   const change = fc.oneof(
@@ -122,7 +116,7 @@ it('Sync convergence: both phones and the server end with each task’s last cha
       `update task_instances set state = 'due', note = '', completed_by = null, changed_at = null`
     );
 
-    const phones = await play(story, members, records);
+    const phones = await play(story, patient, records);
 
     const tasks = [0, 1].map((record) => lastChangeTo(record, story) ?? untouched);
     expect(await patient.today()).toMatchObject({ tasks });
@@ -137,8 +131,7 @@ it('Sync convergence: both phones and the server end with each task’s last cha
 });
 
 it('Sync convergence: both phones and the server end with each measurement’s last change', async () => {
-  const members = await twoSignIns();
-  const [patient] = members;
+  const patient = await (await openClinic(server)).patient();
   const records = await measurementRecords(patient, [
     { type: 'weight', value: 70, start: '2027-03-01T13:00:00Z' },
     { type: 'heart_rate', value: 70, start: '2027-03-01T12:00:00Z' },
@@ -148,7 +141,7 @@ it('Sync convergence: both phones and the server end with each measurement’s l
   const converges = fc.asyncProperty(stories(change), async (story) => {
     await server.sql('delete from measurements');
 
-    const phones = await play(story, members, records);
+    const phones = await play(story, patient, records);
 
     const recent = records.flatMap(({ id }, record) => {
       const last = lastChangeTo(record, story);

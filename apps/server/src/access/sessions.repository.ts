@@ -25,8 +25,7 @@ export class SessionsRepository {
   ): Promise<(SignedInUser & { expiresAt: string }) | undefined> {
     return db.first(
       `select users.id, users.provider_id as "providerId", users.role,
-              sessions.id as "sessionId", sessions.clock_skew_ms as "clockSkewMs",
-              sessions.expires_at as "expiresAt",
+              sessions.id as "sessionId", sessions.expires_at as "expiresAt",
               exists (
                 select from consents where user_id = users.id and version = providers.terms_version
               ) as "hasConsented"
@@ -40,10 +39,6 @@ export class SessionsRepository {
 
   async extend(db: Queryable, sessionId: string, expiresAt: Date): Promise<void> {
     await db.run('update sessions set expires_at = $2 where id = $1', [sessionId, expiresAt]);
-  }
-
-  async setClockSkew(db: Queryable, sessionId: string, skewMs: number): Promise<void> {
-    await db.run('update sessions set clock_skew_ms = $2 where id = $1', [sessionId, skewMs]);
   }
 
   async delete(db: Queryable, sessionId: string): Promise<void> {

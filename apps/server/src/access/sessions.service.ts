@@ -1,6 +1,5 @@
 import type { Role } from '@mendalong/shared/contracts/profile';
 import { DAY_MS, HOUR_MS } from '@mendalong/shared/rules/calendar';
-import { steadySkew } from '@mendalong/shared/rules/clockSkew';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database';
@@ -41,15 +40,6 @@ export class SessionsService {
       await this.sessions.extend(this.database, user.sessionId, expiresAt);
     }
     return user;
-  }
-
-  /** How far the server's clock is ahead of the phone that says it is now `phoneTime`. */
-  async measureClockSkew(user: SignedInUser, phoneTime: string): Promise<number> {
-    const skewMs = steadySkew(user.clockSkewMs, this.clock.now().getTime() - Date.parse(phoneTime));
-    if (skewMs !== user.clockSkewMs) {
-      await this.sessions.setClockSkew(this.database, user.sessionId, skewMs);
-    }
-    return skewMs;
   }
 
   end(user: SignedInUser): Promise<void> {

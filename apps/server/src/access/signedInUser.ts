@@ -12,7 +12,6 @@ export interface Actor {
 export interface SignedInUser extends Actor {
   hasConsented: boolean;
   sessionId: string;
-  clockSkewMs: number;
 }
 
 export interface SignedInRequest extends FastifyRequest {

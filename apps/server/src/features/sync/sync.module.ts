@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
 import { SpacesModule } from '../spaces/spaces.module';
+import { ChangeTimesService } from './changeTimes.service';
+import { PhoneClocksRepository } from './phoneClocks.repository';
 import { ReceiptsRepository } from './receipts.repository';
 import { RecordSavers } from './recordSavers';
 import { SyncController } from './sync.controller';
@@ -8,7 +10,13 @@ import { SyncService } from './sync.service';
 @Module({
   imports: [SpacesModule],
   controllers: [SyncController],
-  providers: [ReceiptsRepository, RecordSavers, SyncService],
+  providers: [
+    ChangeTimesService,
+    PhoneClocksRepository,
+    ReceiptsRepository,
+    RecordSavers,
+    SyncService,
+  ],
   exports: [RecordSavers],
 })
 export class SyncModule {}

@@ -6,18 +6,16 @@ import {
   type SyncRequest,
   type SyncResult,
 } from '@mendalong/shared/contracts/sync';
-import { correctedTime } from '@mendalong/shared/rules/clockSkew';
 import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import { SessionsService } from '../../access/sessions.service';
 import type { SignedInUser } from '../../access/signedInUser';
 import { isDataFault } from '../../database/failures';
 import { describeInvalidInput, describeReason } from '../../errors/errorReply';
 import { InvalidInput, Refusal, type Reason } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
 import { Logger } from '../../services/logger';
 import { SpacesService } from '../spaces/spaces.service';
+import { ChangeTimesService } from './changeTimes.service';
 import { ReceiptsRepository } from './receipts.repository';
 import { RecordSavers, type Delivery, type RefusedRecord } from './recordSavers';
 import { recordUnstorable } from './sync.reasons';
@@ -25,23 +23,19 @@ import { recordUnstorable } from './sync.reasons';
 @Injectable()
 export class SyncService {
   constructor(
-    private readonly clock: Clock,
     private readonly logger: Logger,
+    private readonly changeTimes: ChangeTimesService,
     private readonly receipts: ReceiptsRepository,
     private readonly savers: RecordSavers,
-    private readonly sessions: SessionsService,
     private readonly spaces: SpacesService
   ) {}
 
   async receive(user: SignedInUser, request: SyncRequest, language: Language): Promise<SyncReply> {
-    const arrivalMs = this.clock.now().getTime();
-    const skewMs = await this.sessions.measureClockSkew(user, request.sentAt);
-
     const refusals = new Map<string, ErrorReply>();
-    const records: SyncRecord[] = [];
+    const valid: SyncRecord[] = [];
     for (const sent of request.records) {
       const { data, error } = syncRecordSchema.safeParse(sent);
-      if (data) records.push({ ...data, changedAt: correctedTime(data, skewMs, arrivalMs) });
+      if (data) valid.push(data);
       else
         refusals.set(
           sent.clientId.toLowerCase(),
@@ -49,6 +43,7 @@ export class SyncService {
         );
     }
 
+    const records = await this.changeTimes.correct(user.sessionId, request.sentAt, valid);
     for (const enrolmentId of new Set(records.map((record) => record.enrolmentId))) {
       const batch = records.filter((record) => record.enrolmentId === enrolmentId);
       for (const { clientId, reason } of await this.saveBatch(user, enrolmentId, batch)) {

@@ -108,6 +108,19 @@ describe('the latest change', () => {
     expect((await patient.task('Ankle pumps')).completedAt).toMatch(/^2027-03-01T14:00/);
   });
 
+  it('wins although the phone’s clock was put forward after the change before it was sent', async () => {
+    const { patient, task } = await withTask();
+    await patient.sync(await patient.taskRecord(task, { changedAt: '2027-03-01T14:00:00Z' }));
+    const undo = await patient.taskRecord(task, {
+      state: 'due',
+      changedAt: '2027-03-01T14:05:00Z',
+    });
+
+    await patient.post('/sync', { sentAt: '2027-03-01T16:00:00Z', records: [undo] });
+
+    expect((await patient.task('Ankle pumps')).state).toBe('due');
+  });
+
   it('never counts as later than its arrival', async () => {
     const { patient, task } = await withTask();
     await patient.sync(await patient.taskRecord(task, { changedAt: '2030-01-01T00:00:00Z' }));
