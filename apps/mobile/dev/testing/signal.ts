@@ -11,6 +11,8 @@ export class Signal {
   readonly requests: string[] = [];
   /** One such request, which never gets its reply even while the others do. */
   lostRequest?: string;
+  /** A request that holds these words never reaches the server, as behind a firewall. */
+  forbiddenWords?: string;
   private reception: Reception = 'good';
   private readonly sockets = new Set<Socket>();
   private readonly relay = createServer((socket) => this.carry(socket));
@@ -39,6 +41,11 @@ export class Signal {
 
     const server = this.track(connect(Number(this.serverUrl.port), this.serverUrl.hostname));
     phone.on('data', (bytes) => {
+      if (this.forbiddenWords && bytes.includes(this.forbiddenWords)) {
+        server.destroy();
+        phone.destroy();
+        return;
+      }
       const [request] = bytes.toString().match(/^[A-Z]+ \/[^\s?]*/) ?? [];
       if (!request) return;
       this.requests.push(request);

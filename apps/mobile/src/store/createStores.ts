@@ -6,6 +6,7 @@ import { createConnectionStore, type ConnectionStore } from './connection';
 import { createDailyReminderStore, type DailyReminderStore } from './dailyReminder';
 import { createDownloadsStore, type DownloadsStore } from './downloads';
 import { createHealthImportStore, type HealthImportStore } from './healthImport';
+import { createLostSpacesStore, type LostSpacesStore } from './lostSpaces';
 import { createNotificationStore, type NotificationStore } from './notifications';
 import { createOutboxStore, type OutboxStore } from './outbox';
 import { isUnsent } from './outboxEntry';
@@ -23,6 +24,7 @@ export interface Stores {
   dailyReminder: DailyReminderStore;
   downloads: DownloadsStore;
   healthImport: HealthImportStore;
+  lostSpaces: LostSpacesStore;
   notifications: NotificationStore;
   outbox: OutboxStore;
   sender: OutboxSender;
@@ -50,7 +52,8 @@ export function createStores(device: DeviceServices): Stores {
   const downloads = createDownloadsStore(device, api);
   const outbox = createOutboxStore(device, connection, vault);
   const healthImport = createHealthImportStore(device, vault, outbox);
-  const sender = new OutboxSender(device, api, outbox);
+  const lostSpaces = createLostSpacesStore(vault);
+  const sender = new OutboxSender(device, api, connection, outbox);
 
   const session = createSessionStore(device, api, vault, {
     async open(userId) {
@@ -60,21 +63,24 @@ export function createStores(device: DeviceServices): Stores {
         dailyReminder.getState().load(userId),
         downloads.getState().load(),
         healthImport.getState().load(userId),
+        lostSpaces.getState().load(userId),
         outbox.getState().load(userId),
       ]);
     },
-    async forgetSpace(enrolmentId) {
+    async forgetSpace(space) {
+      const { enrolmentId } = space;
       const entries = outbox
         .getState()
         .entries.filter(({ record }) => record.enrolmentId === enrolmentId);
+      if (space.role === 'carer') lostSpaces.getState().add(space, entries.filter(isUnsent));
       await Promise.all([
         cache.getState().forgetSpace(enrolmentId),
         healthImport.getState().disconnect(enrolmentId),
         outbox.getState().remove(entries),
       ]);
-      return entries.filter(isUnsent).length;
     },
     async close() {
+      lostSpaces.getState().unload();
       outbox.getState().unload();
       await Promise.all([
         cache.getState().clear(),
@@ -98,6 +104,7 @@ export function createStores(device: DeviceServices): Stores {
     dailyReminder,
     downloads,
     healthImport,
+    lostSpaces,
     notifications,
     outbox,
     sender,

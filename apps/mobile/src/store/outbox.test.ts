@@ -84,6 +84,17 @@ describe('a pain of 9 reaches the nurse', () => {
     expect(await clinic.nurse.alertsOf(patient)).toHaveLength(1);
   });
 
+  it('from behind an entry that a firewall always stops', async () => {
+    phone.signal.forbiddenWords = 'select all';
+    await add(tick({ note: 'Could not select all' }), await painOfNine());
+    await attemptSending(stores);
+    await stores.session.getState().refreshProfile();
+
+    await attemptSending(stores, 2);
+
+    expect(await clinic.nurse.alertsOf(patient)).toHaveLength(1);
+  });
+
   it('from behind a batch that is too large', async () => {
     const sixBytesInJson = '\u0001';
     await add(...Array(100).fill(tick({ note: sixBytesInJson.repeat(2000) })), await painOfNine());

@@ -1,21 +1,22 @@
 import { SYNC_BATCH_SIZE } from '@mendalong/shared/contracts/sync';
-import { refusalCode } from '../services/api/apiError';
 import type { ApiClient } from '../services/api/client';
 import { retryWaitMs } from '../services/api/retryWait';
 import { sendRecords } from '../services/api/sync';
 import type { DeviceServices } from '../services/deviceServices';
+import type { ConnectionStore } from './connection';
 import type { OutboxStore } from './outbox';
 import { isWaiting, type OutboxEntry } from './outboxEntry';
 
 const LONGEST_RETRY_MS = 120_000;
-const FAILURES_AN_ENTRY_CAN_CAUSE = ['request_too_large', 'server_fault'];
 
 /** Sends waiting entries, oldest first, one batch at a time. */
 export class OutboxSender {
   private isStarted = false;
   private failuresInARow = 0;
   private batchSize = SYNC_BATCH_SIZE;
-  /** By client id: how often the server has failed on an entry that was sent alone. */
+  /** The connection's `lastHeardAt` when a batch last failed. */
+  private heardByLastFailure?: number;
+  /** By client id: how often an entry has failed alone while the server was within reach. */
   private readonly loneFailures = new Map<string, number>();
   private sending: Promise<void> | null = null;
   private retry?: ReturnType<typeof setTimeout>;
@@ -23,6 +24,7 @@ export class OutboxSender {
   constructor(
     private readonly device: DeviceServices,
     private readonly api: ApiClient,
+    private readonly connection: ConnectionStore,
     private readonly outbox: OutboxStore
   ) {}
 
@@ -61,7 +63,7 @@ export class OutboxSender {
     }
   }
 
-  /** An entry that the server fails on goes to the back, so that it holds no other up. */
+  /** An entry that cannot get through goes to the back, so that it holds no other up. */
   private nextBatch(): OutboxEntry[] {
     return this.outbox
       .getState()
@@ -83,16 +85,22 @@ export class OutboxSender {
       this.failuresInARow = 0;
       this.batchSize = Math.min(2 * this.batchSize, SYNC_BATCH_SIZE);
     } catch (error) {
-      this.noteFailure(batch, error);
+      this.noteFailure(batch);
       throw error;
     }
   }
 
-  private noteFailure(batch: OutboxEntry[], error: unknown): void {
+  private noteFailure(batch: OutboxEntry[]): void {
     // A weak signal may carry a small batch within the timeout, where a full one never arrives.
     this.batchSize = Math.ceil(batch.length / 2);
+
+    // If the server is heard from between two failures, the signal may not be what is at fault.
+    const { lastHeardAt } = this.connection.getState();
+    const isWithinReach = lastHeardAt > (this.heardByLastFailure ?? lastHeardAt);
+    this.heardByLastFailure = lastHeardAt;
+
     const loneEntry = batch.length === 1 && batch[0];
-    if (loneEntry && FAILURES_AN_ENTRY_CAN_CAUSE.includes(refusalCode(error) ?? '')) {
+    if (loneEntry && isWithinReach) {
       this.loneFailures.set(loneEntry.record.clientId, this.failuresOf(loneEntry) + 1);
     }
   }

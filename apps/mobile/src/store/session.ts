@@ -15,12 +15,6 @@ const CHOSEN_SPACE_NAME = 'chosenSpace';
 
 export type ProvenInvite = InviteProof & InviteDetails;
 
-interface LostSpace {
-  patientName: string;
-  /** How many of the carer's entries there the server had not saved. */
-  unsentCount: number;
-}
-
 export interface Session {
   /** False until the phone has been searched for an earlier sign-in. */
   isRestored: boolean;
@@ -32,8 +26,6 @@ export interface Session {
   /** When the data of whoever has just asked for deletion on this phone will be erased. */
   purgeAt: string | null;
   chosenSpaceId: string | null;
-  /** Spaces that a carer can no longer enter, until they have been told. */
-  lostSpaces: LostSpace[];
   /** Set while an invite is being opened. */
   inviteCode: string | null;
   /** Set once the date of birth has been given. It waits here while its holder signs in. */
@@ -45,7 +37,6 @@ export interface Session {
   /** Also wipes from the phone any space that the profile no longer lists. */
   takeProfile: (profile: Profile, turn?: number) => Promise<void>;
   chooseSpace: (enrolmentId: string) => void;
-  dismissLostSpace: () => void;
   end: () => Promise<void>;
   expire: () => Promise<void>;
   noteDeletion: (purgeAt: string) => void;
@@ -71,8 +62,7 @@ export function hasSeveralSpaces({ profile }: Session): boolean {
 interface Belongings {
   open(userId: string): Promise<void>;
   close(): Promise<void>;
-  /** Resolves to the number of unsent entries that went with it. */
-  forgetSpace(enrolmentId: string): Promise<number>;
+  forgetSpace(space: SpaceSummary): Promise<void>;
 }
 
 export function createSessionStore(
@@ -93,7 +83,6 @@ export function createSessionStore(
     hasExpired: false,
     purgeAt: null,
     chosenSpaceId: null,
-    lostSpaces: [],
     inviteCode: null,
     provenInvite: null,
 
@@ -144,12 +133,8 @@ export function createSessionStore(
 
       const keptIds = profile.spaces.map((space) => space.enrolmentId);
       const lost = before.spaces.filter((space) => !keptIds.includes(space.enrolmentId));
-      for (const { enrolmentId, role, patientName } of lost) {
-        const unsentCount = await belongings.forgetSpace(enrolmentId);
-        if (get().token !== token) return;
-        if (role === 'carer')
-          set({ lostSpaces: [...get().lostSpaces, { patientName, unsentCount }] });
-      }
+      await Promise.all(lost.map((space) => belongings.forgetSpace(space)));
+      if (get().token !== token) return;
       // Saved last, so that a wipe which was cut short is done again at the next start.
       vault.writeIfRoom([[PROFILE_NAME, get().profile]]);
     },
@@ -159,10 +144,8 @@ export function createSessionStore(
       vault.writeIfRoom([[CHOSEN_SPACE_NAME, enrolmentId]]);
     },
 
-    dismissLostSpace: () => set({ lostSpaces: get().lostSpaces.slice(1) }),
-
     async end() {
-      set({ token: null, profile: null, chosenSpaceId: null, lostSpaces: [] });
+      set({ token: null, profile: null, chosenSpaceId: null });
       await Promise.all([
         belongings.close(),
         vault.remove([PROFILE_NAME, CHOSEN_SPACE_NAME]),

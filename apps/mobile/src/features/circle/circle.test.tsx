@@ -127,18 +127,20 @@ describe('a revoked carer', () => {
     expect(Object.keys(phone.device.storage.items).join()).not.toContain(mother.enrolmentId);
   });
 
-  it('is told about an entry that came too late', async () => {
+  it('is shown an entry that came too late, even after a restart', async () => {
     const { mother, daughter } = await family();
     const phone = await openApp(server, daughter);
     await screen.findByText('Ankle pumps');
     await phone.setReception('none');
     await tick('Ankle pumps');
     await removeCarer(mother, daughter);
-
     await phone.setReception('good');
+    await screen.findByText(/no longer in Margaret/);
+
+    phone.relaunch();
     await press(/no longer in Margaret/);
 
-    expect(await screen.findByText(/1 entry of yours was not saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Ankle pumps/)).toBeOnTheScreen();
   });
 
   it('does not carry an open task over into her other parent’s space', async () => {

@@ -11,7 +11,7 @@ export const spaces = translated({
     switchHelp: 'Choose whose care you want to see.',
     lost: 'You are no longer in {{name}}’s care circle.',
     lostTitle: 'Your access has ended',
-    lostBody: 'Everything about {{name}} has been removed from this phone.',
+    lostBody: '{{name}}’s care plan has been removed from this phone.',
     lostEntries_one: '1 entry of yours was not saved. If it matters, tell them or their care team.',
     lostEntries_other:
       '{{count}} entries of yours were not saved. If they matter, tell them or their care team.',
@@ -27,7 +27,7 @@ export const spaces = translated({
     switchHelp: 'Elija de quién es la atención que quiere ver.',
     lost: 'Ya no forma parte del círculo de cuidado de {{name}}.',
     lostTitle: 'Su acceso ha terminado',
-    lostBody: 'Se ha borrado de este teléfono todo lo relativo a {{name}}.',
+    lostBody: 'Se ha borrado de este teléfono el plan de {{name}}.',
     lostEntries_one:
       'No se guardó 1 registro suyo. Si es importante, avise a esa persona o a su equipo.',
     lostEntries_other:

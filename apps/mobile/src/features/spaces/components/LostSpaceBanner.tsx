@@ -1,25 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
-import { useSession } from '../../../store/hooks';
+import { useFormat } from '../../../localization/useFormat';
+import { useStores } from '../../../store/hooks';
 
 /** Tells a carer that a space has gone, until they say that they have read it. */
 export function LostSpaceBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const lost = useSession((session) => session.lostSpaces[0]);
-  const dismiss = useSession((session) => session.dismissLostSpace);
+  const format = useFormat();
+  const { lostSpaces } = useStores();
+  const lost = useStore(lostSpaces, ({ untold }) => untold[0]);
   const [isOpen, setOpen] = useState(false);
   if (!lost) return null;
-  const { patientName: name, unsentCount: count } = lost;
+  const { patientName: name, unsent } = lost;
 
-  function close(): void {
+  const dismiss = (): void => {
     setOpen(false);
-    dismiss();
-  }
+    lostSpaces.getState().dismiss(lost);
+  };
 
   return (
     <>
@@ -30,10 +34,15 @@ export function LostSpaceBanner(): ReactElement | null {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('spaces.lostTitle')} onClose={close}>
+        <Sheet title={t('spaces.lostTitle')} onClose={() => setOpen(false)}>
           <Text ink="secondary">{t('spaces.lostBody', { name })}</Text>
-          {count > 0 && <Notice tone="warning" message={t('spaces.lostEntries', { count })} />}
-          <Button label={t('spaces.understood')} onPress={close} />
+          {unsent.length > 0 && (
+            <Notice tone="warning" message={t('spaces.lostEntries', { count: unsent.length })} />
+          )}
+          {unsent.map(({ clientId, title, changedAt }) => (
+            <Row key={clientId} title={title} caption={format.dateTime(changedAt)} />
+          ))}
+          <Button label={t('spaces.understood')} onPress={dismiss} />
         </Sheet>
       )}
     </>
