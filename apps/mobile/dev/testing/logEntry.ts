@@ -1,4 +1,6 @@
 import type { Person } from '@mendalong/server/dev/people/client';
+import type { Member } from '@mendalong/server/dev/people/member';
+import { historyOf } from '@mendalong/server/dev/people/readings';
 import type { TestServer } from '@mendalong/server/dev/testing/testServer';
 import { waitFor } from '@testing-library/react-native';
 import { choose, press } from './actions';
@@ -11,13 +13,15 @@ export async function openLogEntry(
   type: string
 ): Promise<Phone> {
   const phone = await openApp(server, member);
-  await waitFor(() => {
-    const stored = Object.keys(phone.device.storage.items).join();
-    expect(stored).toContain('/today');
-    expect(stored).toContain('/progress');
-  });
+  await phone.untilStored('/today');
+  await phone.untilStored('/progress');
   await press(/^Progress/);
   await press('Log an entry');
   await choose(type);
   return phone;
+}
+
+/** Waits until the server holds these measurements of the patient's, newest first. */
+export function expectHistory(patient: Member, entries: object[]): Promise<void> {
+  return waitFor(async () => expect(await historyOf(patient, patient)).toMatchObject(entries));
 }

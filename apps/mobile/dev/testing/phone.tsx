@@ -1,6 +1,6 @@
 import type { Person } from '@mendalong/server/dev/people/client';
 import type { TestServer } from '@mendalong/server/dev/testing/testServer';
-import { act, render, type RenderResult } from '@testing-library/react-native';
+import { act, render, waitFor, type RenderResult } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
 import { WebSocket } from 'ws';
 import { App } from '../../src/App';
@@ -64,6 +64,20 @@ export class Phone {
 
   returnToApp(): void {
     act(() => this.device.system.returns.tell());
+  }
+
+  openLink(url: string): void {
+    act(() => this.device.system.links.tell(url));
+  }
+
+  /** The name of everything on the disk, as one text to search. */
+  storedNames(): string {
+    return Object.keys(this.device.storage.items).join();
+  }
+
+  /** Resolves once the offline copy of a reply, such as that of `/today`, is on the disk. */
+  async untilStored(path: string): Promise<void> {
+    await waitFor(() => expect(this.storedNames()).toContain(path));
   }
 
   setClock(instant: string): void {

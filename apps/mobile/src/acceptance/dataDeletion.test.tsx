@@ -1,6 +1,7 @@
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { press, type } from '../../dev/testing/actions';
+import { press } from '../../dev/testing/actions';
+import { requestDeletion, signIn } from '../../dev/testing/journeys';
 import { openApp } from '../../dev/testing/phone';
 import { serverForTests } from '../../dev/testing/serverForTests';
 
@@ -11,13 +12,9 @@ it('Data deletion: after confirming, the user is signed out, cannot sign in agai
   await openApp(server, patient);
 
   await press('Account');
-  await press('Request data deletion');
-  await press('Request data deletion');
-  await press('Yes, delete my data');
+  await requestDeletion();
   await screen.findByText(/your data will be deleted on Mar 29, 2027/);
-  await type('E-mail or phone number', patient.email);
-  await type('Password', PASSWORD);
-  await press('Sign in');
+  await signIn(patient.email, PASSWORD);
 
   expect(await screen.findByText(/Those details do not match an account/)).toBeOnTheScreen();
   expect(await server.sql('select user_id, state from deletion_requests')).toEqual([

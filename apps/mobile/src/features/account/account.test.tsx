@@ -3,6 +3,7 @@ import { latestCodeIn } from '@mendalong/server/dev/people/codes';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { choose, press, type } from '../../../dev/testing/actions';
+import { requestDeletion, signIn } from '../../../dev/testing/journeys';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -69,9 +70,7 @@ it('does not present a deletion as requested while there is no signal', async ()
   const { phone } = await openAccount();
   await phone.setReception('none');
 
-  await press('Request data deletion');
-  await press('Request data deletion');
-  await press('Yes, delete my data');
+  await requestDeletion();
 
   expect(await screen.findByText(/^We cannot reach the server/)).toBeOnTheScreen();
 });
@@ -81,9 +80,7 @@ it('lets someone who will not accept the terms ask for deletion', async () => {
   await server.sql('delete from consents where user_id = $1', [patient.id]);
   await openApp(server, patient);
 
-  await press('Request data deletion');
-  await press('Request data deletion');
-  await press('Yes, delete my data');
+  await requestDeletion();
 
   expect(await screen.findByText(/^Your account is closed/)).toBeOnTheScreen();
 });
@@ -94,9 +91,7 @@ it('shows a patient whose space has been archived who viewed their record', asyn
   await clinic.nurse.discharge(patient);
   await server.advance({ days: 91 });
   await openApp(server);
-  await type('E-mail or phone number', patient.email);
-  await type('Password', PASSWORD);
-  await press('Sign in');
+  await signIn(patient.email, PASSWORD);
 
   await press('Who has viewed my record');
 

@@ -1,11 +1,10 @@
 import { devicesOf, pair } from '@mendalong/server/dev/people/devices';
-import { historyOf } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { fastHeartRule, pathwayWatching } from '@mendalong/server/dev/testing/readingRules';
 import { screen, waitFor } from '@testing-library/react-native';
 import { glucosePacket, pressurePacket, weightPacket } from '../../../dev/standIns/packets';
 import { press } from '../../../dev/testing/actions';
-import { openLogEntry } from '../../../dev/testing/logEntry';
+import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -38,10 +37,6 @@ async function openDevices(member, ...inRange) {
 
 const takeReading = () => press(/^Take a reading/);
 
-function expectHistory(patient, entries) {
-  return waitFor(async () => expect(await historyOf(patient, patient)).toMatchObject(entries));
-}
-
 function expectAlerts({ nurse }, patient, alerts) {
   return waitFor(async () => expect(await nurse.alertsOf(patient)).toMatchObject(alerts));
 }
@@ -59,7 +54,7 @@ it('pairs a scale, whose weight reaches the server under its name', async () => 
 it('takes a reading after a cold start with no signal, and shows it as the last one', async () => {
   const { patient } = await patientWith(scale);
   const phone = await openDevices(patient, usedScale);
-  await waitFor(() => expect(Object.keys(phone.device.storage.items).join()).toContain('/devices'));
+  await phone.untilStored('/devices');
   await phone.setReception('none');
   phone.relaunch();
   await press(/^Account/);

@@ -1,9 +1,9 @@
-import { historyOf, log } from '@mendalong/server/dev/people/readings';
+import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pathwayWatching, weightGainRule } from '@mendalong/server/dev/testing/readingRules';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { choose, press, tick, type } from '../../../dev/testing/actions';
-import { openLogEntry } from '../../../dev/testing/logEntry';
+import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -20,10 +20,6 @@ async function joinedPatient() {
 async function save(label, text) {
   await type(label, text);
   await press('Save entry');
-}
-
-function expectHistory(patient, entries) {
-  return waitFor(async () => expect(await historyOf(patient, patient)).toMatchObject(entries));
 }
 
 /** What a screen reader says of a chart. */
@@ -149,9 +145,7 @@ describe('Progress', () => {
 
   it('counts a tick that is still waiting to be sent', async () => {
     const phone = await openApp(server, await (await openClinic(server)).patient());
-    await waitFor(() =>
-      expect(Object.keys(phone.device.storage.items).join()).toContain('/progress')
-    );
+    await phone.untilStored('/progress');
     await screen.findByText('Ankle pumps');
     await phone.setReception('none');
 

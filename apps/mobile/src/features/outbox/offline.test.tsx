@@ -1,6 +1,7 @@
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, gone, press, tick, type } from '../../../dev/testing/actions';
+import { choose, gone, press, tick } from '../../../dev/testing/actions';
+import { signIn } from '../../../dev/testing/journeys';
 import { newPhone, openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { downloadCopies } from '../../store/useOfflineCopies';
@@ -170,9 +171,7 @@ describe('the outbox', () => {
     await patient.post('/auth/logout');
     await phone.setReception('good');
 
-    await type('E-mail or phone number', patient.email);
-    await type('Password', PASSWORD);
-    await press('Sign in');
+    await signIn(patient.email, PASSWORD);
 
     await waitFor(async () => expect((await clinic.nurse.tasksOf(patient))[0].state).toBe('done'));
   });

@@ -3,6 +3,7 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
 import { PICKER_LABELS } from '../../../dev/standIns/TypedDatePicker';
 import { press, tick, type } from '../../../dev/testing/actions';
+import { requestDeletion, signOut } from '../../../dev/testing/journeys';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -45,17 +46,14 @@ describe('reminders', () => {
   });
 
   it('do not outlive signing out', async () => {
-    await press('Account');
-    await press('Sign out');
+    await signOut();
 
     await expectReminders([]);
   });
 
   it('do not outlive a deletion request', async () => {
     await press('Account');
-    await press('Request data deletion');
-    await press('Request data deletion');
-    await press('Yes, delete my data');
+    await requestDeletion();
 
     await expectReminders([]);
   });

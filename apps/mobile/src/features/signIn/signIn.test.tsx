@@ -1,17 +1,12 @@
 import { latestCodeIn } from '@mendalong/server/dev/people/codes';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { pickDate, press, tick, type } from '../../../dev/testing/actions';
+import { signIn, signOut } from '../../../dev/testing/journeys';
 import { openApp, openInviteLink } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
-
-async function signIn(identifier, password) {
-  await type('E-mail or phone number', identifier);
-  await type('Password', password);
-  await press('Sign in');
-}
 
 async function signInByCode() {
   await press('Text me a code instead');
@@ -39,7 +34,7 @@ describe('joining', () => {
     const phone = await openApp(server);
     await screen.findByText('Welcome to Mendalong');
 
-    act(() => phone.device.system.links.tell(`mendalong://join/${code}`));
+    phone.openLink(`mendalong://join/${code}`);
 
     expect(await screen.findByText('Alder Clinic')).toBeOnTheScreen();
   });
@@ -162,8 +157,7 @@ describe('signing out', () => {
     const { nurse } = await openClinic(server);
     await openApp(server, nurse);
 
-    await press('Account');
-    await press('Sign out');
+    await signOut();
 
     await waitFor(async () => expect((await nurse.get('/profile')).status).toBe(401));
   });
@@ -189,8 +183,7 @@ describe('signing out', () => {
     await tick('Ankle pumps');
     await screen.findByText('1 of 2 done');
 
-    await press('Account');
-    await press('Sign out');
+    await signOut();
 
     await waitFor(() => expect(Object.keys(phone.device.storage.items)).toEqual(['installed']));
   });
@@ -203,8 +196,7 @@ describe('signing out', () => {
     await tick('Ankle pumps');
     await screen.findByText('1 of 2 done');
 
-    await press('Account');
-    await press('Sign out');
+    await signOut();
 
     expect(await screen.findByText('1 entry has not reached your care team')).toBeOnTheScreen();
   });

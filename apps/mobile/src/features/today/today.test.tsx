@@ -72,7 +72,7 @@ it('answers a tick with a light tap', async () => {
 
 it('re-renders a ticked task’s card and the day’s count, and not the list', async () => {
   const { phone } = await openToday();
-  await waitFor(() => expect(Object.keys(phone.device.storage.items).join()).toContain('/today'));
+  await phone.untilStored('/today');
   await phone.setReception('stalled');
   phone.relaunch();
   await screen.findByText('0 of 2 done');

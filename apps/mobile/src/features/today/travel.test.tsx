@@ -23,7 +23,7 @@ describe('a phone in Tokyo at 12:30 on 5 March, while it is still 4 March at the
   });
 
   it('keeps the clinic’s day with no signal, though it holds the plan for 5 March', async () => {
-    await waitFor(() => expect(Object.keys(phone.device.storage.items).join()).toContain('/plan'));
+    await phone.untilStored('/plan');
     await phone.setReception('none');
 
     phone.relaunch();

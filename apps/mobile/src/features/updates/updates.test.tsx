@@ -35,7 +35,7 @@ describe('a patient', () => {
   it('replies from a cold start with no signal, and it arrives on reconnecting', async () => {
     await sendUpdate(nurse, patient, { body: 'How is the knee?' });
     const phone = await openApp(server, patient);
-    await waitFor(() => expect(Object.keys(phone.device.storage.items).join()).toMatch('/updates'));
+    await phone.untilStored('/updates');
     await phone.setReception('none');
     phone.relaunch();
 
