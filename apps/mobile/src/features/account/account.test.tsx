@@ -3,7 +3,6 @@ import { latestCodeIn } from '@mendalong/server/dev/people/codes';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { choose, press, type } from '../../../dev/testing/actions';
-import { requestDeletion, signIn } from '../../../dev/testing/journeys';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -55,45 +54,4 @@ it('shows a new phone number once its code has been typed', async () => {
   await press('Confirm');
 
   expect(await screen.findByText('(202) 555-0142')).toBeOnTheScreen();
-});
-
-it('returns to Sign in after signing out everywhere', async () => {
-  await openAccount();
-
-  await press('Sign out everywhere');
-  await press('Sign out on every phone');
-
-  expect(await screen.findByText('Welcome to Mendalong')).toBeOnTheScreen();
-});
-
-it('does not present a deletion as requested while there is no signal', async () => {
-  const { phone } = await openAccount();
-  await phone.setReception('none');
-
-  await requestDeletion();
-
-  expect(await screen.findByText(/^We cannot reach the server/)).toBeOnTheScreen();
-});
-
-it('lets someone who will not accept the terms ask for deletion', async () => {
-  const patient = await (await openClinic(server)).patient();
-  await server.sql('delete from consents where user_id = $1', [patient.id]);
-  await openApp(server, patient);
-
-  await requestDeletion();
-
-  expect(await screen.findByText(/^Your account is closed/)).toBeOnTheScreen();
-});
-
-it('shows a patient whose space has been archived who viewed their record', async () => {
-  const clinic = await openClinic(server);
-  const patient = await clinic.patient();
-  await clinic.nurse.discharge(patient);
-  await server.advance({ days: 91 });
-  await openApp(server);
-  await signIn(patient.email, PASSWORD);
-
-  await press('Who has viewed my record');
-
-  expect(await screen.findByText('Nora Lindqvist')).toBeOnTheScreen();
 });

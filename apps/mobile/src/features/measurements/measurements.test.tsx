@@ -2,9 +2,8 @@ import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pathwayWatching, weightGainRule } from '@mendalong/server/dev/testing/readingRules';
 import { screen } from '@testing-library/react-native';
-import { choose, press, tick, type } from '../../../dev/testing/actions';
+import { choose, press, type } from '../../../dev/testing/actions';
 import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
-import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
@@ -20,13 +19,6 @@ async function joinedPatient() {
 async function save(label, text) {
   await type(label, text);
   await press('Save entry');
-}
-
-/** What a screen reader says of a chart. */
-async function summaryOf(title) {
-  return (await screen.findByRole('img', { name: new RegExp(`^Chart of ${title}`) })).props[
-    'aria-label'
-  ];
 }
 
 describe('Log Entry', () => {
@@ -103,81 +95,4 @@ describe('Log Entry', () => {
 
     await expectHistory(patient, [{ value: 7.5, quality: 4 }]);
   });
-});
-
-describe('Progress', () => {
-  it('says "No entries yet." to a new patient', async () => {
-    const { patient } = await joinedPatient();
-    await openApp(server, patient);
-
-    await press(/^Progress/);
-
-    expect(await screen.findByText('No entries yet.')).toBeOnTheScreen();
-  });
-
-  it('starts each chart of all days at its own first value', async () => {
-    const { patient } = await joinedPatient();
-    const lastYear = { type: 'weight', value: 70, start: '2026-01-10T12:00:00Z' };
-    await log(patient, lastYear, { type: 'heart_rate', value: 70, start: '2027-02-10T12:00:00Z' });
-    await openApp(server, patient);
-    await press(/^Progress/);
-
-    await choose('All days');
-
-    expect(await summaryOf('Heart rate')).toContain('Feb 10, 2027 to Mar 1, 2027');
-  });
-
-  it('drops a reading that was deleted with no signal, after a cold start too', async () => {
-    const { patient } = await joinedPatient();
-    await log(patient, yesterdaysWeight, { type: 'weight', value: 17 });
-    const phone = await openLogEntry(server, patient, 'Weight');
-    await phone.setReception('none');
-    await press(/^17 kg/);
-    await press('Delete entry');
-    await press('Delete');
-    await screen.findByText('Deleted: 17 kg');
-
-    phone.relaunch();
-    await press(/^Progress/);
-
-    expect(await summaryOf('Weight')).toContain('lowest 70 kg');
-  });
-
-  it('counts a tick that is still waiting to be sent', async () => {
-    const phone = await openApp(server, await (await openClinic(server)).patient());
-    await phone.untilStored('/progress');
-    await screen.findByText('Ankle pumps');
-    await phone.setReception('none');
-
-    await tick('Ankle pumps');
-    await press(/^Progress/);
-
-    expect(await summaryOf('Tasks completed')).toContain('Latest 50%');
-  });
-
-  it('offers no Log Entry to a carer without task permission', async () => {
-    const { clinic, patient } = await joinedPatient();
-    await log(patient, yesterdaysWeight);
-    await openApp(server, await clinic.carer(patient));
-
-    await press(/^Progress/);
-    await summaryOf('Weight');
-
-    expect(screen.queryByText('Log an entry')).toBeNull();
-  });
-});
-
-it('stores a threshold that a nurse types in pounds as kilograms', async () => {
-  const { clinic, patient } = await joinedPatient();
-  await server.sql(`update users set weight_unit = 'lb'`);
-  await openApp(server, clinic.nurse);
-  await press(/Margaret Okafor/);
-  await press('Alert thresholds');
-  await press('Weight rises by more than 4.4 lb within 3 days');
-
-  await type('Threshold (lb)', '3');
-  await press('Save threshold');
-  await screen.findByText('Threshold saved');
-
-  expect((await patient.today()).rules[0].threshold).toBeCloseTo(1.361, 3);
 });

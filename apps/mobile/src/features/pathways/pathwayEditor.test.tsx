@@ -1,107 +1,23 @@
 import { mp4Of, PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { pain, painCheck, painQuestion, painRule } from '@mendalong/server/dev/testing/testPathway';
+import { pain, painCheck, painQuestion } from '@mendalong/server/dev/testing/testPathway';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
-import { randomUUID } from 'node:crypto';
-import { choose, gone, press, select, tick, type } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
+import { choose, press, select, tick, type } from '../../../dev/testing/actions';
+import { openPathways, saveToDraft } from '../../../dev/testing/pathwayEditor';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
 
-let clinic;
-let author;
+let clinic, author;
+
 beforeEach(async () => {
   clinic = await openClinic(server);
   author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
 });
 
-async function openPathways(...path) {
-  const phone = await openApp(server, author.admin);
-  for (const name of ['Clinic', /Pathways/, ...path]) await press(name);
-  return phone;
-}
-
-const openKnee = (...path) => openPathways(/Knee replacement/, ...path);
+const openKnee = (...path) => openPathways(server, author, /Knee replacement/, ...path);
 const openFirstWeek = (...path) => openKnee(/First week/, ...path);
-
-async function save() {
-  await press('Save to draft');
-  await gone('Save to draft');
-  return (await author.draft()).definition;
-}
-
-describe('Publishing a pathway', () => {
-  it('that was written on the phone gives a patient its first task', async () => {
-    await openPathways('New pathway');
-    await type('Name', 'Hip replacement');
-    await press('Create draft');
-    await press('Add a stage');
-    await type('Name of the stage', 'Preparing');
-    await type('First day', '3');
-    await choose('Days to go');
-    await save();
-    await press('Add a task');
-    await type('Title', 'Arrange a lift');
-    await type('Last day', '1');
-    await save();
-    await press('Done');
-    await press('Review and publish');
-
-    await press('Publish');
-
-    await screen.findByText('Hip replacement is published');
-    const {
-      body: [hip],
-    } = await clinic.nurse.get('/pathways');
-    const patient = await clinic.patient({ pathwayId: hip.id, stageDay: -2 });
-    expect((await patient.today()).tasks).toMatchObject([{ title: 'Arrange a lift' }]);
-  });
-
-  it('first says what changes, and for how many patients', async () => {
-    await clinic.patient();
-    await author.edit({ alertRules: [] });
-
-    await openKnee('Review and publish');
-
-    expect(await screen.findByText(/changes the plan of 1 patient/)).toBeVisible();
-    expect(screen.getByText('Pain check · High alert · removed')).toBeVisible();
-  });
-
-  it('first says what a changed rule was until now', async () => {
-    await author.edit({ alertRules: [{ ...painRule, severity: 'low' }] });
-
-    await openKnee('Review and publish');
-
-    expect(await screen.findByText(/^Until now: .* is above 7 .* High alert$/)).toBeVisible();
-  });
-
-  it('waits while a rule is about a removed question, and says so', async () => {
-    await author.edit({
-      assessments: [{ ...painCheck, questions: [{ ...painQuestion, id: randomUUID() }] }],
-    });
-
-    await openKnee('Review and publish');
-
-    expect(
-      await screen.findByText('The question that this rule watches has been removed.')
-    ).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
-  });
-
-  it('from a sample takes the word of a clinical review', async () => {
-    await openPathways('New pathway');
-    await choose(/Heart failure at home/);
-    await press('Create draft');
-    await press('Review and publish');
-
-    await tick(/Our clinicians have reviewed this sample/);
-    await press('Publish');
-
-    expect(await screen.findByText('Heart failure at home is published')).toBeVisible();
-  });
-});
 
 it('names a last day before the first under its field', async () => {
   await openFirstWeek(/Ankle pumps/);
@@ -120,7 +36,7 @@ it('tells an administrator of another’s change, and then keeps the work of bot
   await press('Save to draft');
   await screen.findByText(/This pathway has changed since you opened it/);
 
-  const { alertRules, taskTemplates } = await save();
+  const { alertRules, taskTemplates } = await saveToDraft(author);
 
   expect([alertRules, taskTemplates[1].title]).toEqual([[], 'Foot circles']);
 });
@@ -149,7 +65,7 @@ it('repeats a new daily assessment until its stage ends, unless told otherwise',
   await type('Title', 'Wound check');
   await choose('Every day');
 
-  const { assessments } = await save();
+  const { assessments } = await saveToDraft(author);
 
   expect(assessments[1].repeat).toEqual({ every: 'day', lastDay: 7 });
 });
@@ -162,7 +78,7 @@ it('saves a question’s choices with points and a weight, as they were typed', 
   await type('Points for choice 2', '2,5');
   await type('Weight', '1.125');
 
-  const { assessments } = await save();
+  const { assessments } = await saveToDraft(author);
 
   expect(assessments[0].questions[1]).toMatchObject({
     weight: 1.125,
@@ -177,7 +93,7 @@ it('names the sums that a half-done conversion table lacks', async () => {
   await openFirstWeek(/Pain check/, /Conversion table/);
   for (const sum of [0, 1, 2, 3, 4, 5, 6, 7, 8]) await type(`Score for a sum of ${sum}`, '50');
 
-  await save();
+  await saveToDraft(author);
 
   expect(await screen.findByText(/no score for these sums: 9; 10$/)).toBeVisible();
 });
@@ -189,7 +105,7 @@ it('keeps a conversion table whose form is saved while no question counts', asyn
   });
   await openFirstWeek(/Pain check/, /Conversion table/);
 
-  const { assessments } = await save();
+  const { assessments } = await saveToDraft(author);
 
   expect(assessments[0].conversion).toEqual(conversion);
 });
@@ -231,7 +147,7 @@ describe('a video', () => {
     await press('Use a .vtt or .srt file');
     await screen.findByLabelText('Caption 1');
 
-    const { contentItems } = await save();
+    const { contentItems } = await saveToDraft(author);
 
     expect(contentItems.at(-1)).toMatchObject({
       mediaId: expect.any(String),

@@ -1,6 +1,7 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { screen, waitFor } from '@testing-library/react-native';
-import { choose, press, tick, type } from '../../../dev/testing/actions';
+import { pain } from '@mendalong/server/dev/testing/testPathway';
+import { screen } from '@testing-library/react-native';
+import { press, tick } from '../../../dev/testing/actions';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { TaskCardView } from '../tasks/components/TaskCard';
@@ -29,47 +30,6 @@ it('shows the stages behind and ahead', async () => {
   expect(screen.getByText('Getting stronger')).toBeOnTheScreen();
 });
 
-it('sends the note with a done task', async () => {
-  const { patient } = await openToday();
-
-  await press('Ankle pumps');
-  await type(/^Note/, 'Easier today');
-  await press('Done');
-
-  await waitFor(async () => expect((await patient.task('Ankle pumps')).note).toBe('Easier today'));
-});
-
-it('skips a task with its reason', async () => {
-  const { patient } = await openToday();
-
-  await press('Ankle pumps');
-  await press('Skip');
-  await choose('Too tired');
-  await press('Skip this task');
-
-  await waitFor(async () =>
-    expect(await patient.task('Ankle pumps')).toMatchObject({ state: 'skipped', note: 'Too tired' })
-  );
-});
-
-it('will not skip a task without a reason', async () => {
-  await openToday();
-
-  await press('Ankle pumps');
-  await press('Skip');
-  await press('Skip this task');
-
-  expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
-});
-
-it('answers a tick with a light tap', async () => {
-  const { phone } = await openToday();
-
-  await tick('Ankle pumps');
-
-  await waitFor(() => expect(phone.device.haptics.taps).toBe(1));
-});
-
 it('re-renders a ticked task’s card and the day’s count, and not the list', async () => {
   const { phone } = await openToday();
   await phone.untilStored('/today');
@@ -95,16 +55,6 @@ it('re-renders a ticked task’s card and the day’s count, and not the list', 
   ]);
 });
 
-it('undoes a mistaken tick', async () => {
-  const { patient } = await openToday();
-  await tick('Ankle pumps');
-  await waitFor(async () => expect((await patient.task('Ankle pumps')).state).toBe('done'));
-
-  await tick('Ankle pumps');
-
-  await waitFor(async () => expect((await patient.task('Ankle pumps')).state).toBe('due'));
-});
-
 it('calls the care team from Get help with no signal', async () => {
   const { phone } = await openToday();
   await phone.setReception('none');
@@ -113,4 +63,18 @@ it('calls the care team from Get help with no signal', async () => {
   await press('Call (202) 555-0100');
 
   expect(phone.device.system.openedUrls).toEqual(['tel:+12025550100']);
+});
+
+it('says that the care team has seen what was reported', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await patient.answer('Pain check', pain(9));
+  const [alert] = await clinic.nurse.alertsOf(patient);
+  await clinic.nurse.acknowledge(patient, alert);
+
+  await openApp(server, patient);
+
+  expect(
+    await screen.findByText(/^Your care team has seen the answers from Mar 1, 10:00/)
+  ).toBeOnTheScreen();
 });

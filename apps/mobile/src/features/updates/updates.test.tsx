@@ -5,7 +5,6 @@ import {
   sendUpdate,
 } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, gone, press, type } from '../../../dev/testing/actions';
 import { openApp } from '../../../dev/testing/phone';
@@ -58,18 +57,6 @@ describe('a patient', () => {
     expect(await screen.findByRole('button', { name: 'New answer' })).toHaveTextContent(
       /Yes, from tomorrow/
     );
-  });
-
-  it('sees on Today that the care team has seen what they reported', async () => {
-    await patient.answer('Pain check', pain(9));
-    const [alert] = await nurse.alertsOf(patient);
-    await nurse.acknowledge(patient, alert);
-
-    await openApp(server, patient);
-
-    expect(
-      await screen.findByText(/^Your care team has seen the answers from Mar 1, 10:00/)
-    ).toBeOnTheScreen();
   });
 });
 

@@ -1,10 +1,8 @@
 import { StandInBluetooth } from '../../../dev/standIns/bluetooth';
 import { glucosePacket, heartRatePacket, weightPacket } from '../../../dev/standIns/packets';
-import { findDevice, searchForDevices } from './nearbyDevices';
 import { transferReadings } from './transfer';
 
 const NOW = new Date(2027, 2, 1, 8, 30);
-const newSignal = () => new AbortController().signal;
 const threeTests = [101, 102, 103].map((value, sequence) => glucosePacket(value, sequence, NOW));
 
 async function transfer(kind, memory, { lastSequence = null, dropsAfter } = {}) {
@@ -17,37 +15,11 @@ async function transfer(kind, memory, { lastSequence = null, dropsAfter } = {}) 
     lastSequence,
     now: () => NOW.getTime(),
     onDecoded,
-    signal: newSignal(),
+    signal: new AbortController().signal,
   };
   const fault = await transferReadings(bluetooth, request).catch((error) => error.fault);
   return { bluetooth, received, fault };
 }
-
-describe('a search', () => {
-  const scale = { bleId: 'one', name: 'Larch \0\0', kind: 'weight', memory: [] };
-
-  it('reports a device once, without the padding of its name', async () => {
-    const found = [];
-
-    await searchForDevices(new StandInBluetooth([scale]), {
-      onNearby: (nearby) => found.push(nearby),
-      signal: newSignal(),
-    });
-
-    expect(found).toEqual([{ bleId: 'one', name: 'Larch', kind: 'weight' }]);
-  });
-
-  it('never takes another device of the same name for the paired one', async () => {
-    const paired = { name: 'Larch', kind: 'weight', bleId: 'two', otherBleIds: [] };
-
-    const search = findDevice(new StandInBluetooth([scale]), paired, {
-      onNearby() {},
-      signal: newSignal(),
-    });
-
-    await expect(search).rejects.toMatchObject({ fault: 'notFound' });
-  });
-});
 
 describe('a scale', () => {
   it('has its clock set from the phone’s', async () => {

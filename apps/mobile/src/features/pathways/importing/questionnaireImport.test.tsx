@@ -2,7 +2,8 @@ import { PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
-import { gone, press, type } from '../../../../dev/testing/actions';
+import { press, type } from '../../../../dev/testing/actions';
+import { openPathways, saveToDraft } from '../../../../dev/testing/pathwayEditor';
 import { openApp } from '../../../../dev/testing/phone';
 import { serverForTests } from '../../../../dev/testing/serverForTests';
 
@@ -27,25 +28,17 @@ const nights = {
   ],
 };
 
-let clinic;
-let author;
-let phone;
+let clinic, author, phone;
+
 beforeEach(async () => {
   clinic = await openClinic(server);
   author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
-  phone = await openApp(server, author.admin);
-  for (const name of ['Clinic', /Pathways/, /Knee replacement/, /First week/]) await press(name);
+  phone = await openPathways(server, author, /Knee replacement/, /First week/);
 });
 
 async function importFile(content) {
   phone.device.documents.nextFile = new Blob([JSON.stringify(content)]);
   await press('Import a FHIR questionnaire');
-}
-
-async function save() {
-  await press('Save to draft');
-  await gone('Save to draft');
-  return (await author.draft()).definition;
 }
 
 describe('Questionnaire import', () => {
@@ -60,7 +53,7 @@ describe('Questionnaire import', () => {
   it('reaches the patient with the words of its group, once published', async () => {
     await importFile(nights);
     await press('Continue with 1 question');
-    await save();
+    await saveToDraft(author);
     phone.kill();
     await author.publish();
 
@@ -84,7 +77,7 @@ describe('Questionnaire import', () => {
     await type('Copied table', '100 95 90 85 80 75 70 65,125 40 20 0');
     await press('Fill in the scores');
 
-    const { assessments } = await save();
+    const { assessments } = await saveToDraft(author);
 
     expect(assessments[0].conversion[7]).toEqual({ raw: 7, score: 65.125 });
   });

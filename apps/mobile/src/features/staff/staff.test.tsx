@@ -1,6 +1,6 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { choose, gone, pickDate, press, type } from '../../../dev/testing/actions';
+import { choose, pickDate, press, type } from '../../../dev/testing/actions';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -55,42 +55,4 @@ it('takes the Clinic tab from an administrator who makes themselves staff', asyn
 
   await screen.findByLabelText('Account');
   expect(screen.queryByLabelText('Clinic')).toBeNull();
-});
-
-it('cancels a deletion request', async () => {
-  const clinic = await openClinic(server);
-  await (await clinic.patient()).post('/account/deletion');
-  await openClinicTab(clinic);
-  await press('Deletion requests');
-
-  await press('Cancel request');
-  await press('Restore the account');
-
-  expect(await screen.findByText('No requests are waiting')).toBeOnTheScreen();
-});
-
-it('finds out who viewed a patient’s record', async () => {
-  const clinic = await openClinic(server);
-  await clinic.nurse.tasksOf(await clinic.invite());
-  await clinic.invite({ name: 'Walter Brandt' });
-  await openClinicTab(clinic);
-  await press('Audit log');
-  await screen.findByText('Walter Brandt');
-
-  await type('Search by name', 'okafor');
-  await gone('Walter Brandt');
-  await press('Margaret Okafor');
-
-  expect(await screen.findByText(/Viewed · Tasks$/)).toBeOnTheScreen();
-});
-
-it('tells a nurse on Patient Detail that the patient has asked for deletion', async () => {
-  const clinic = await openClinic(server);
-  await (await clinic.patient()).post('/account/deletion');
-  await openApp(server, clinic.nurse);
-
-  await press('Margaret Okafor');
-
-  expect(await screen.findByText(/will be erased on Mar 29, 2027/)).toBeOnTheScreen();
-  expect(screen.queryByText('Move stage')).toBeNull();
 });

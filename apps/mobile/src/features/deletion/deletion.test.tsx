@@ -1,0 +1,52 @@
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { screen } from '@testing-library/react-native';
+import { press } from '../../../dev/testing/actions';
+import { requestDeletion } from '../../../dev/testing/journeys';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+it('does not present a deletion as requested while there is no signal', async () => {
+  const phone = await openApp(server, await (await openClinic(server)).patient());
+  await press('Account');
+  await phone.setReception('none');
+
+  await requestDeletion();
+
+  expect(await screen.findByText(/^We cannot reach the server/)).toBeOnTheScreen();
+});
+
+it('lets someone who will not accept the terms ask for deletion', async () => {
+  const patient = await (await openClinic(server)).patient();
+  await server.sql('delete from consents where user_id = $1', [patient.id]);
+  await openApp(server, patient);
+
+  await requestDeletion();
+
+  expect(await screen.findByText(/^Your account is closed/)).toBeOnTheScreen();
+});
+
+it('cancels a deletion request', async () => {
+  const clinic = await openClinic(server);
+  await (await clinic.patient()).post('/account/deletion');
+  await openApp(server, await clinic.addStaff({ role: 'admin' }));
+  await press('Clinic');
+  await press('Deletion requests');
+
+  await press('Cancel request');
+  await press('Restore the account');
+
+  expect(await screen.findByText('No requests are waiting')).toBeOnTheScreen();
+});
+
+it('tells a nurse on Patient Detail that the patient has asked for deletion', async () => {
+  const clinic = await openClinic(server);
+  await (await clinic.patient()).post('/account/deletion');
+  await openApp(server, clinic.nurse);
+
+  await press('Margaret Okafor');
+
+  expect(await screen.findByText(/will be erased on Mar 29, 2027/)).toBeOnTheScreen();
+  expect(screen.queryByText('Move stage')).toBeNull();
+});

@@ -1,0 +1,63 @@
+import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { screen } from '@testing-library/react-native';
+import { pickDate, press, type } from '../../../dev/testing/actions';
+import { openApp, openInviteLink } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+describe('a patient’s invite', () => {
+  async function giveBirthDate(date) {
+    await pickDate('Your date of birth', date);
+    await press('Continue');
+  }
+
+  async function setPassword(password) {
+    await type('New password', password);
+    await press('Create my account');
+  }
+
+  it('opens a link that arrives while the app is open', async () => {
+    const clinic = await openClinic(server);
+    const { code } = await clinic.invite();
+    const phone = await openApp(server);
+    await screen.findByText('Welcome to Mendalong');
+
+    phone.openLink(`mendalong://join/${code}`);
+
+    expect(await screen.findByText('Alder Clinic')).toBeOnTheScreen();
+  });
+
+  it('takes a code typed in lower case with a space', async () => {
+    const clinic = await openClinic(server);
+    const { code } = await clinic.invite();
+    await openApp(server);
+
+    await press('I have an invite code');
+    await type('Invite code', `${code.slice(0, 4)} ${code.slice(4)}`.toLowerCase());
+    await press('Continue');
+
+    expect(await screen.findByText('Alder Clinic')).toBeOnTheScreen();
+  });
+
+  it('says so when the date of birth is wrong', async () => {
+    const clinic = await openClinic(server);
+    await openInviteLink(server, await clinic.invite());
+
+    await giveBirthDate('1999-09-09');
+
+    expect(await screen.findByText(/date of birth does not match/)).toBeOnTheScreen();
+  });
+
+  it('leads from Consent to Today', async () => {
+    const clinic = await openClinic(server);
+    const invitation = await clinic.invite({ stageDay: 3 });
+    await openInviteLink(server, invitation);
+    await giveBirthDate(invitation.dateOfBirth);
+    await setPassword(PASSWORD);
+
+    await press('I accept');
+
+    expect(await screen.findByText('Day 3')).toBeOnTheScreen();
+  });
+});

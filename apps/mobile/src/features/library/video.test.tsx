@@ -1,0 +1,74 @@
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { addVideoPathway } from '@mendalong/server/dev/testing/videoPathway';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Video from 'react-native-video';
+import { press } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+async function openToday() {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient({ pathwayId: await addVideoPathway(clinic), stageDay: 3 });
+  const phone = await openApp(server, patient);
+  await screen.findByText('Heel slides');
+  return { patient, phone };
+}
+
+async function play() {
+  await press('Play video');
+  return waitFor(() => screen.UNSAFE_getByType(Video));
+}
+
+it('gives the player an address that the server accepts', async () => {
+  await openToday();
+  await press(/Heel slides/);
+
+  const { uri, headers } = (await play()).props.source;
+
+  expect((await server.visitor.withHeaders(headers).get(uri)).status).toBe(200);
+});
+
+it('shows the caption for the moment that is playing', async () => {
+  await openToday();
+  await press(/Heel slides/);
+
+  fireEvent(await play(), 'progress', { currentTime: 7 });
+
+  expect(await screen.findByText('Hold for a count of five.')).toBeOnTheScreen();
+});
+
+it('completes the linked task with "Mark exercise done"', async () => {
+  const { patient } = await openToday();
+  await press(/Heel slides/);
+
+  await press('Mark exercise done');
+
+  await waitFor(async () => expect((await patient.task('Bend your knee')).state).toBe('done'));
+});
+
+it("plays a task's downloaded video after a cold start with no signal", async () => {
+  const { phone } = await openToday();
+  await press(/Heel slides/);
+  await press('Download (43 kB)');
+  await screen.findByText('On this phone (43 kB)');
+  await phone.setReception('none');
+  phone.relaunch();
+
+  await press('Bend your knee');
+
+  const [name] = await phone.device.videoFiles.open();
+  expect((await play()).props.source).toEqual({ uri: phone.device.videoFiles.uriOf(name) });
+});
+
+it('shows the written steps of a task whose video is not downloaded', async () => {
+  const { phone } = await openToday();
+  await screen.findByText('Bend your knee');
+  await phone.setReception('none');
+
+  await press('Bend your knee');
+
+  expect(await screen.findByText(/not on your phone/)).toBeOnTheScreen();
+  expect(screen.getByText('Slide your heel towards you.')).toBeOnTheScreen();
+});

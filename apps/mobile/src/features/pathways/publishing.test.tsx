@@ -1,0 +1,90 @@
+import { PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { painCheck, painQuestion, painRule } from '@mendalong/server/dev/testing/testPathway';
+import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { choose, press, tick, type } from '../../../dev/testing/actions';
+import { openPathways, saveToDraft } from '../../../dev/testing/pathwayEditor';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+let clinic, author;
+
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+});
+
+const openKnee = (...path) => openPathways(server, author, /Knee replacement/, ...path);
+
+describe('Publishing a pathway', () => {
+  it('that was written on the phone gives a patient its first task', async () => {
+    await openPathways(server, author, 'New pathway');
+    await type('Name', 'Hip replacement');
+    await press('Create draft');
+    await press('Add a stage');
+    await type('Name of the stage', 'Preparing');
+    await type('First day', '3');
+    await choose('Days to go');
+    await saveToDraft(author);
+    await press('Add a task');
+    await type('Title', 'Arrange a lift');
+    await type('Last day', '1');
+    await saveToDraft(author);
+    await press('Done');
+    await press('Review and publish');
+
+    await press('Publish');
+
+    await screen.findByText('Hip replacement is published');
+    const {
+      body: [hip],
+    } = await clinic.nurse.get('/pathways');
+    const patient = await clinic.patient({ pathwayId: hip.id, stageDay: -2 });
+    expect((await patient.today()).tasks).toMatchObject([{ title: 'Arrange a lift' }]);
+  });
+
+  it('first says what changes, and for how many patients', async () => {
+    await clinic.patient();
+    await author.edit({ alertRules: [] });
+
+    await openKnee('Review and publish');
+
+    expect(await screen.findByText(/changes the plan of 1 patient/)).toBeVisible();
+    expect(screen.getByText('Pain check · High alert · removed')).toBeVisible();
+  });
+
+  it('first says what a changed rule was until now', async () => {
+    await author.edit({ alertRules: [{ ...painRule, severity: 'low' }] });
+
+    await openKnee('Review and publish');
+
+    expect(await screen.findByText(/^Until now: .* is above 7 .* High alert$/)).toBeVisible();
+  });
+
+  it('waits while a rule is about a removed question, and says so', async () => {
+    await author.edit({
+      assessments: [{ ...painCheck, questions: [{ ...painQuestion, id: randomUUID() }] }],
+    });
+
+    await openKnee('Review and publish');
+
+    expect(
+      await screen.findByText('The question that this rule watches has been removed.')
+    ).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+
+  it('from a sample takes the word of a clinical review', async () => {
+    await openPathways(server, author, 'New pathway');
+    await choose(/Heart failure at home/);
+    await press('Create draft');
+    await press('Review and publish');
+
+    await tick(/Our clinicians have reviewed this sample/);
+    await press('Publish');
+
+    expect(await screen.findByText('Heart failure at home is published')).toBeVisible();
+  });
+});

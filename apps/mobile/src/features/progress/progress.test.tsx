@@ -1,0 +1,81 @@
+import { log } from '@mendalong/server/dev/people/readings';
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { screen } from '@testing-library/react-native';
+import { choose, press, tick } from '../../../dev/testing/actions';
+import { openLogEntry } from '../../../dev/testing/logEntry';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+const yesterdaysWeight = { type: 'weight', value: 70, start: '2027-02-28T12:00:00Z' };
+let clinic, patient;
+
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  patient = await clinic.patient();
+  await server.sql(`update users set weight_unit = 'kg'`);
+});
+
+/** What a screen reader says of a chart. */
+async function summaryOf(title) {
+  const chart = await screen.findByRole('img', { name: new RegExp(`^Chart of ${title}`) });
+  return chart.props['aria-label'];
+}
+
+describe('Progress', () => {
+  it('says "No entries yet." to a new patient', async () => {
+    await openApp(server, patient);
+
+    await press(/^Progress/);
+
+    expect(await screen.findByText('No entries yet.')).toBeOnTheScreen();
+  });
+
+  it('starts each chart of all days at its own first value', async () => {
+    const lastYear = { type: 'weight', value: 70, start: '2026-01-10T12:00:00Z' };
+    await log(patient, lastYear, { type: 'heart_rate', value: 70, start: '2027-02-10T12:00:00Z' });
+    await openApp(server, patient);
+    await press(/^Progress/);
+
+    await choose('All days');
+
+    expect(await summaryOf('Heart rate')).toContain('Feb 10, 2027 to Mar 1, 2027');
+  });
+
+  it('drops a reading that was deleted with no signal, after a cold start too', async () => {
+    await log(patient, yesterdaysWeight, { type: 'weight', value: 17 });
+    const phone = await openLogEntry(server, patient, 'Weight');
+    await phone.setReception('none');
+    await press(/^17 kg/);
+    await press('Delete entry');
+    await press('Delete');
+    await screen.findByText('Deleted: 17 kg');
+
+    phone.relaunch();
+    await press(/^Progress/);
+
+    expect(await summaryOf('Weight')).toContain('lowest 70 kg');
+  });
+
+  it('counts a tick that is still waiting to be sent', async () => {
+    const phone = await openApp(server, patient);
+    await phone.untilStored('/progress');
+    await screen.findByText('Ankle pumps');
+    await phone.setReception('none');
+
+    await tick('Ankle pumps');
+    await press(/^Progress/);
+
+    expect(await summaryOf('Tasks completed')).toContain('Latest 50%');
+  });
+
+  it('offers no Log Entry to a carer without task permission', async () => {
+    await log(patient, yesterdaysWeight);
+    await openApp(server, await clinic.carer(patient));
+
+    await press(/^Progress/);
+    await summaryOf('Weight');
+
+    expect(screen.queryByText('Log an entry')).toBeNull();
+  });
+});
