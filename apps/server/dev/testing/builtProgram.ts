@@ -1,4 +1,5 @@
 import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const SERVER_DIR = fileURLToPath(new URL('../..', import.meta.url));
@@ -14,8 +15,8 @@ export class BuiltProgram {
   readonly process: ChildProcessWithoutNullStreams;
 
   constructor(file: string, args: string[], settings: NodeJS.ProcessEnv) {
-    this.process = spawn(process.execPath, ['--enable-source-maps', file, ...args], {
-      env: settings,
+    this.process = spawn(join(SERVER_DIR, 'scripts', 'run-built.sh'), [file, ...args], {
+      env: { PATH: process.env.PATH, ...settings },
     });
     for (const stream of [this.process.stdout, this.process.stderr]) {
       stream.setEncoding('utf8').on('data', (text: string) => this.keep(text));
