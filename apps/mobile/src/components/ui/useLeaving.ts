@@ -1,20 +1,27 @@
-import { CommonActions, useNavigation, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import {
+  CommonActions,
+  useFocusEffect,
+  useNavigation,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 interface Leaving {
-  /** Turns the screen's `LeaveGuard` off. */
+  /** Turns the screen's `LeaveGuard` off, which can thus stay on while a save may still fail. */
   isLeaving: boolean;
-  /** Goes back, or on to `next`. It does nothing if the user has left already. */
+  /** Goes back, or on to `next`, as soon as this screen is the one in view. */
   leave: (next?: NavigationAction) => void;
 }
 
-/** Leaves a form once it is saved, so that its guard can stay on for as long as the save may fail. */
+/** Leaves a screen once the server has answered. By then, `goBack` might close another one. */
 export function useLeaving(): Leaving {
   const navigation = useNavigation();
   const [action, setAction] = useState<NavigationAction>();
-  useEffect(() => {
-    if (action && navigation.isFocused()) navigation.dispatch(action);
-  }, [action, navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (action) navigation.dispatch(action);
+    }, [action, navigation])
+  );
 
   return {
     isLeaving: action !== undefined,

@@ -1,6 +1,6 @@
 import { pngOf } from '@mendalong/server/dev/people/logos';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
 import { StyleSheet } from 'react-native';
 import { choose, gone, press, type } from '../../../dev/testing/actions';
@@ -58,6 +58,19 @@ it('finds a time zone by its city, and changes to it', async () => {
 
   await screen.findByText('Saved');
   expect((await saved()).timeZone).toBe('America/Los_Angeles');
+});
+
+it('stays on the screen that the administrator went back to while a change was on its way', async () => {
+  await openProvider();
+  await press('Country');
+  await choose('Albania');
+  await press('Change');
+
+  fireEvent.press(screen.getByLabelText('Close'));
+  fireEvent(screen.getByText('Albania'), 'headerBackButtonClicked');
+  await screen.findByText('Saved');
+
+  expect(screen.getByText('Upload a logo')).toBeOnTheScreen();
 });
 
 it('marks the terms as a model-written sample until the provider publishes its own', async () => {

@@ -7,6 +7,7 @@ import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { useToast } from '../../../components/ui/Toast';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { discardDraft, setRetired } from '../../../services/api/drafts';
 import { useAction } from '../../../store/useAction';
 import { useDraftWriter } from '../useDraftWriter';
@@ -14,6 +15,7 @@ import { useDraftWriter } from '../useDraftWriter';
 export function PathwayActions({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { leave } = useLeaving();
   const showToast = useToast();
   const writer = useDraftWriter(draft);
   const [asking, setAsking] = useState<'retire' | 'discard' | 'delete' | null>(null);
@@ -24,7 +26,7 @@ export function PathwayActions({ draft }: { draft: Draft }): ReactElement {
       await discardDraft(api, seen);
       setAsking(null);
       // Before the draft is fetched again and found to be gone.
-      if (ending === 'delete') navigation.goBack();
+      if (ending === 'delete') leave();
     });
     showToast(t(`pathways.${ending}.done`));
   });

@@ -1,5 +1,4 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
@@ -9,9 +8,13 @@ import { publishDraft } from '../../../services/api/drafts';
 import { useAction } from '../../../store/useAction';
 import { useDraftWriter } from '../useDraftWriter';
 
-export function PublishControls({ draft }: { draft: Draft }): ReactElement {
+interface Props {
+  draft: Draft;
+  onPublished: () => void;
+}
+
+export function PublishControls({ draft, onPublished }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const showToast = useToast();
   const writer = useDraftWriter(draft);
   const [isReviewed, setReviewed] = useState(false);
@@ -19,7 +22,7 @@ export function PublishControls({ draft }: { draft: Draft }): ReactElement {
   const publish = useAction(async () => {
     await writer.send((api, seen) => publishDraft(api, seen, isReviewed));
     showToast(t('publishing.done', { name: draft.name }));
-    if (navigation.isFocused()) navigation.goBack();
+    onPublished();
   });
 
   return (

@@ -8,6 +8,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { ChangeRow } from '../components/ChangeRow';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { PublishControls } from '../components/PublishControls';
@@ -19,10 +20,11 @@ import { usePathwayWording } from '../usePathwayWording';
 type Props = StaticScreenProps<{ pathwayId: string }>;
 
 export function PathwayPublishScreen({ route }: Props): ReactElement {
+  const { leave } = useLeaving();
   return (
     <WithDraft
       pathwayId={route.params.pathwayId}
-      footer={(draft) => draft.hasChanges && <PublishControls draft={draft} />}
+      footer={(draft) => draft.hasChanges && <PublishControls draft={draft} onPublished={leave} />}
     >
       {(draft) => <Review draft={draft} />}
     </WithDraft>

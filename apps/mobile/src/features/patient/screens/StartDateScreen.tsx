@@ -1,5 +1,5 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
@@ -7,6 +7,7 @@ import { DateField } from '../../../components/ui/DateField';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { changeStartDate, startDatePreviewQuery } from '../../../services/api/planChanges';
 import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { ChangePreview } from '../components/ChangePreview';
@@ -18,12 +19,12 @@ type Props = StaticScreenProps<{ patient: PatientDetail }>;
 export function StartDateScreen({ route }: Props): ReactElement {
   const { patient } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { leave } = useLeaving();
   const [startDate, setStartDate] = useState(patient.startDate);
   const change = useConfirmedChange({
     send: (api) => changeStartDate(api, patient.enrolmentId, startDate),
     doneMessage: t('planChange.changed'),
-    onDone: () => navigation.goBack(),
+    onDone: leave,
   });
 
   return (

@@ -1,7 +1,6 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import type { Place, Places } from '@mendalong/shared/contracts/providerSettings';
 import { searchIn } from '@mendalong/shared/rules/search';
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -12,6 +11,7 @@ import { ListScreen } from '../../../components/ui/ListScreen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import type { ApiClient } from '../../../services/api/client';
 import type { Query } from '../../../services/api/query';
 import { useStores } from '../../../store/hooks';
@@ -36,6 +36,7 @@ const valueOf = (place: Place): string => place.value;
 /** A searchable list of time zones or countries, with the provider's own at the top. */
 export function PlacePicker({ query, current, searchLabel, ...change }: Props): ReactElement {
   const { t } = useTranslation();
+  const { leave } = useLeaving();
   const places = useServerData(query);
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<Place | null>(null);
@@ -71,7 +72,9 @@ export function PlacePicker({ query, current, searchLabel, ...change }: Props): 
           />
         }
       />
-      {chosen && <ChangeSheet {...change} place={chosen} onClose={() => setChosen(null)} />}
+      {chosen && (
+        <ChangeSheet {...change} place={chosen} onChanged={leave} onClose={() => setChosen(null)} />
+      )}
     </>
   );
 }
@@ -86,19 +89,19 @@ function findPlaces(places: Place[], search: string, current: string): Place[] {
 
 interface SheetProps extends Change {
   place: Place;
+  onChanged: () => void;
   onClose: () => void;
 }
 
-function ChangeSheet({ place, consequence, save, onClose }: SheetProps): ReactElement {
+function ChangeSheet({ place, consequence, save, onChanged, onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
-  const navigation = useNavigation();
   const onSaved = useProviderSaved();
 
   const change = useAction(async () => {
     onSaved(await save(api, place.value));
     onClose();
-    navigation.goBack();
+    onChanged();
   });
   return (
     <Sheet title={t('provider.changeTo', { place: place.label })} onClose={onClose}>

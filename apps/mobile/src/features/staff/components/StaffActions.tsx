@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
+import { useLeaving } from '../../../components/ui/useLeaving';
 import { cancelStaffInvite } from '../../../services/api/staff';
 import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { DeactivateSheet } from './DeactivateSheet';
@@ -13,6 +14,7 @@ import { RoleSheet } from './RoleSheet';
 export function StaffActions({ member }: { member: StaffDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { leave } = useLeaving();
   const [sheet, setSheet] = useState<'role' | 'deactivate' | 'cancelInvite' | null>(null);
   const close = (): void => setSheet(null);
   const { id, name, status } = member;
@@ -22,7 +24,7 @@ export function StaffActions({ member }: { member: StaffDetail }): ReactElement 
     doneMessage: t('staff.inviteCancelled'),
     onDone: () => {
       close();
-      navigation.goBack();
+      leave();
     },
   });
 
