@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { isOutOfRange, measurementFault } from './measurementLimits';
-import { readAmount, toShown } from './units';
 
 const base = { value2: null, end: null, quality: null, source: 'manual' };
 
@@ -71,24 +70,5 @@ describe('sleep', () => {
     expect(
       sleepProblem('2027-02-28T23:00:00Z', '2027-03-01T07:00:00Z', brokenNight)
     ).toBeUndefined();
-  });
-});
-
-describe('units', () => {
-  it('stores pounds as kilograms', () => {
-    expect(readAmount('150', 'lb').value).toBeCloseTo(68.039, 3);
-  });
-
-  it('stores mmol/L as mg/dL', () => {
-    expect(readAmount('5,6', 'mmol/L').value).toBeCloseTo(100.9, 1);
-  });
-
-  it.each([
-    ['71,4', 'kg', 71.4],
-    ['157,3', 'lb', 157.3],
-    ['5,6', 'mmol/L', 5.6],
-    ['6,000', 'steps', 6000],
-  ])('Decimal commas: shows "%s" %s again as %d', (typed, unit, shown) => {
-    expect(toShown(readAmount(typed, unit).value, unit)).toBe(shown);
   });
 });

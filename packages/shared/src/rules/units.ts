@@ -1,6 +1,12 @@
 import type { ReadingField, Watch } from '../contracts/alertRules';
 import type { Units } from '../contracts/profile';
-import { readDecimal, readWholeNumber, roundTo, type TypedNumber } from './numbers';
+import {
+  readDecimal,
+  readFineDecimal,
+  readWholeNumber,
+  roundTo,
+  type TypedNumber,
+} from './numbers';
 
 /** `size` is one of the unit, in the stored unit. `decimals` is how finely it is shown. */
 const UNITS = {
@@ -55,4 +61,10 @@ export function toShown(stored: number, unit: Unit): number {
 export function readAmount(typed: string, unit: Unit): TypedNumber {
   const read = COUNTED_UNITS.includes(unit) ? readWholeNumber(typed) : readDecimal(typed);
   return 'problem' in read ? read : { value: toStored(read.value, unit) };
+}
+
+/** Reads a threshold that was typed in its `thresholdUnit`. */
+export function readThreshold(typed: string, kind: Watch['kind'], unit: Unit | null): TypedNumber {
+  if (unit) return readAmount(typed, unit);
+  return kind === 'score' ? readFineDecimal(typed) : readDecimal(typed);
 }

@@ -37,11 +37,11 @@ export function RuleForm({ route }: Props): ReactElement {
 
   function thresholdLabel(): string {
     if (watch.kind === 'no_reading') return t('pathwayForms.daysWithout');
-    if (watch.kind === 'adherence') return t('pathwayForms.thresholdIn', { unit: '%' });
+    if (watch.kind === 'adherence') return t('thresholds.labelWithUnit', { unit: '%' });
     const unit = typedThresholdUnit(watch, user);
     return unit
-      ? t('pathwayForms.thresholdIn', { unit: t(`readings.unit.${unit}`) })
-      : t('pathwayForms.threshold');
+      ? t('thresholds.labelWithUnit', { unit: t(`readings.unit.${unit}`) })
+      : t('thresholds.label');
   }
 
   return (

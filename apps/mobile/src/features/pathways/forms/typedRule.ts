@@ -8,10 +8,10 @@ import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements'
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { Units } from '@mendalong/shared/contracts/profile';
 import { ruleProblem } from '@mendalong/shared/rules/draftProblems';
-import { readDecimal, readFineDecimal, type TypedNumber } from '@mendalong/shared/rules/numbers';
+import type { TypedNumber } from '@mendalong/shared/rules/numbers';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import {
-  readAmount,
+  readThreshold,
   thresholdUnit,
   toShown,
   unitOf,
@@ -75,20 +75,19 @@ export function typedRuleSchema(
   definition: PathwayDefinition,
   units: Units
 ): z.ZodType<AlertRule, TypedRule> {
-  function readThreshold({ threshold, watch }: TypedRule): TypedNumber {
+  function thresholdOf({ threshold, watch }: TypedRule): TypedNumber {
     const unit = typedThresholdUnit(watch, units);
-    if (!unit) return watch.kind === 'score' ? readFineDecimal(threshold) : readDecimal(threshold);
-
     // 2 kg is shown as 4.4 lb, and must not come back as 1.996 kg when only the advice is edited.
     const isUntouched =
+      unit !== null &&
       unit === thresholdUnit(opened.watch, units) &&
       threshold === String(toShown(opened.threshold, unit));
-    return isUntouched ? { value: opened.threshold } : readAmount(threshold, unit);
+    return isUntouched ? { value: opened.threshold } : readThreshold(threshold, watch.kind, unit);
   }
 
   return fieldsSchema
     .transform((typed, context): unknown => {
-      const threshold = readThreshold(typed);
+      const threshold = thresholdOf(typed);
       const days = ruleDaysSchema.safeParse(Number(typed.watch.days)).data;
       if (typed.watch.kind === 'rise' && days === undefined) {
         context.addIssue({ code: 'custom', path: ['watch', 'days'], message: 'daysOutOfRange' });

@@ -1,7 +1,6 @@
 import type { Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PatientRule } from '@mendalong/shared/contracts/thresholds';
-import { readDecimal } from '@mendalong/shared/rules/numbers';
-import { readAmount, thresholdUnit, toShown, type Unit } from '@mendalong/shared/rules/units';
+import { readThreshold, thresholdUnit, toShown, type Unit } from '@mendalong/shared/rules/units';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -55,7 +54,7 @@ export function ThresholdSheet({
 
   const reset = useAction(() => save(null));
   const submit = useSubmit(form, async ({ threshold }) => {
-    const read = unit ? readAmount(threshold, unit) : readDecimal(threshold);
+    const read = readThreshold(threshold, rule.watch.kind, unit);
     if ('problem' in read) form.setError('threshold', { message: read.problem });
     else await save(read.value);
   });
