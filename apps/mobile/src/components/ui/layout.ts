@@ -33,7 +33,3 @@ export const Spread = styled(Wrap)`
 export const Fill = styled.View`
   flex: 1;
 `;
-
-export const Page = styled(Fill)`
-  background-color: ${({ theme }) => theme.colors.page};
-`;

@@ -35,7 +35,9 @@ export function usePathwayWording(): PathwayWording {
     },
     taskTiming: ({ frequency, dayFrom, dayTo }) =>
       `${t(`pathwayForms.frequencies.${frequency}`)} · ${days(dayFrom, dayTo)}`,
-    assessmentTiming: ({ dueDayOffset, repeat }) =>
-      `${t(`pathwayForms.repeats.${repeat?.every ?? 'never'}`)} · ${days(dueDayOffset, repeat?.lastDay ?? dueDayOffset)}`,
+    assessmentTiming({ dueDayOffset, repeat }) {
+      const howOften = t(`pathwayForms.repeats.${repeat?.every ?? 'never'}`);
+      return `${howOften} · ${days(dueDayOffset, repeat?.lastDay ?? dueDayOffset)}`;
+    },
   };
 }

@@ -9,6 +9,7 @@ import { readingsOf, type Reading } from '@mendalong/shared/rules/readings';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { calendarDateOf } from '../../localization/localDates';
 import { withOwnChanges, type OwnChange } from '../measurements/ownChanges';
+import { dayAt } from '../today/dayAt';
 import { taskStates } from '../today/dayProgress';
 
 // The server's charts, with what this phone has entered since laid over them.
@@ -57,19 +58,11 @@ export function withOwnScores(
     const assessment = asked.find((candidate) => candidate.assessmentId === assessmentId);
     const score = assessment ? scoreOf(assessment, answers) : null;
     if (!assessment || score === null) continue;
-    const date = providersDateAt(new Date(changedAt), days);
+    const date = dayAt(Date.parse(changedAt), days)?.date ?? calendarDateOf(new Date(changedAt));
     const points = withValuesAdded(byId.get(assessmentId)?.points ?? [], date, [score]);
     byId.set(assessmentId, { assessmentId, title: assessment.title, points });
   }
   return [...byId.values()];
-}
-
-/** The server charts a score on the provider's date, which a traveller's phone may not share. */
-function providersDateAt(moment: Date, days: Day[]): string {
-  const day = days.find(
-    ({ startsAt, endsAt }) => new Date(startsAt) <= moment && moment < new Date(endsAt)
-  );
-  return day?.date ?? calendarDateOf(moment);
 }
 
 /** A day is worked out afresh if the phone holds all of its entries. Otherwise it is added to. */

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { planQuery, todayQuery } from '../../services/api/today';
 import { useConnection, useSpace, useStores } from '../../store/hooks';
 import { useKeptData, useServerData } from '../../store/useServerData';
+import { dayAt } from './dayAt';
 
 interface CurrentDay {
   /** Undefined when the phone holds no plan for the day that it now is. */
@@ -21,7 +22,9 @@ export function useCurrentDay(): CurrentDay {
   const today = useServerData(todayQuery(enrolmentId));
   const plan = useKeptData(planQuery(enrolmentId));
 
-  const day = useConnection(({ lastTick }) => today.data && dayAt(lastTick, today.data, plan.data));
+  const day = useConnection(
+    ({ lastTick }) => today.data && currentDayOf(lastTick, today.data, plan.data)
+  );
 
   const hasDayTurned = day !== today.data;
   useEffect(() => {
@@ -44,9 +47,7 @@ export function useCurrentDay(): CurrentDay {
   };
 }
 
-function dayAt(now: number, today: Today, plan: Plan | undefined): Day | undefined {
+function currentDayOf(now: number, today: Today, plan: Plan | undefined): Day | undefined {
   if (now < Date.parse(today.endsAt)) return today;
-  return plan?.days.find(
-    ({ startsAt, endsAt }) => Date.parse(startsAt) <= now && now < Date.parse(endsAt)
-  );
+  return dayAt(now, plan?.days ?? []);
 }

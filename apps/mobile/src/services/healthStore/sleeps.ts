@@ -12,9 +12,8 @@ export interface Sleep extends Period {
 /** Joins stretches into sleeps. A minute that several sources recorded counts once. */
 export function sleepsFrom(timesAsleep: Period[]): Sleep[] {
   const sleeps: Sleep[] = [];
-  for (const { start, end } of [...timesAsleep].sort(
-    (first, second) => first.start - second.start
-  )) {
+  const inOrder = [...timesAsleep].sort((first, second) => first.start - second.start);
+  for (const { start, end } of inOrder) {
     const current = sleeps.at(-1);
     if (!current || start > current.end + LONGEST_BREAK_MS) {
       sleeps.push({ start, end, asleepMs: end - start });

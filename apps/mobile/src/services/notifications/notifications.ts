@@ -19,6 +19,6 @@ export interface Notifications {
   show(push: Push, channel: NotificationChannel): Promise<void>;
   /** Takes down whatever has been shown. */
   clear(): Promise<void>;
-  /** Also reports the tap that started the app. Returns its undoing. */
+  /** Also reports the tap that started the app. Returns a function that stops the listening. */
   onTap(listener: (tap: Tap) => void): () => void;
 }

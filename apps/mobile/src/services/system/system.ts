@@ -1,4 +1,4 @@
-/** What the operating system itself tells the app, or does for it. Each `on…` returns its undoing. */
+/** The operating system. Each `on…` returns a function that stops the listening. */
 export interface System {
   /** Such as `es-MX`. */
   locale: string;

@@ -19,7 +19,9 @@ interface Props {
 export function DashboardFilters({ filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const pathways = useServerData(pathwaysQuery()).data ?? [];
-  const shownPathways = pathways.filter(({ id }) => id === (filter.pathwayId ?? id));
+  const shownPathways = filter.pathwayId
+    ? pathways.filter(({ id }) => id === filter.pathwayId)
+    : pathways;
 
   return (
     <Wrap $gap="xs">

@@ -11,7 +11,7 @@ import { useServerData } from '../../../store/useServerData';
 interface Props {
   pathwayId: string;
   children: (draft: Draft) => ReactNode;
-  /** In place of the Done button, which says that there is nothing left to save. */
+  /** In place of the Done button. */
   footer?: (draft: Draft) => ReactNode;
 }
 

@@ -27,13 +27,12 @@ export function PathwayAssessmentScreen({ route: { params } }: Props): ReactElem
   );
 }
 
-function AssessmentOverview({
-  draft,
-  assessmentId,
-}: {
+interface OverviewProps {
   draft: Draft;
   assessmentId: string;
-}): ReactElement {
+}
+
+function AssessmentOverview({ draft, assessmentId }: OverviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wording = usePathwayWording();

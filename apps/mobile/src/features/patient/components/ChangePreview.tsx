@@ -64,15 +64,13 @@ export function ChangePreview({ query, children }: Props): ReactElement {
   );
 }
 
-function Items({
-  heading,
-  tone,
-  items,
-}: {
+interface ItemsProps {
   heading: string;
   tone: Tone;
   items: PlanItem[];
-}): ReactElement {
+}
+
+function Items({ heading, tone, items }: ItemsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack $gap="xxs">

@@ -1,7 +1,8 @@
 import styled from 'styled-components/native';
-import { Page } from '../../../components/ui/layout';
 
-export const CenteredPage = styled(Page)`
+export const CenteredPage = styled.View`
+  flex: 1;
   justify-content: center;
   padding: ${({ theme }) => theme.space.lg}px;
+  background-color: ${({ theme }) => theme.colors.page};
 `;
