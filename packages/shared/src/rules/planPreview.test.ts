@@ -80,6 +80,10 @@ it('Change of start date: today’s tasks stop, even if they come back within th
   expect(idsOf(previewDelay(planOnDay(1), 2).stops)).toEqual(['pumps', 'medicine']);
 });
 
+it('Change of start date: work that is only put off is not said to stop', () => {
+  expect(previewDelay(planOnDay(8), 2).stops).toEqual([]);
+});
+
 it('Change of start date: a small correction does not repeat a one-off after the start', () => {
   const before = planOnDay(12, { issuedOnceIds: ['pack', 'dressing'] });
 

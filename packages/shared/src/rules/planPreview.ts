@@ -27,16 +27,17 @@ export function previewChange(
   const newWork = comingWork(pathway, after, today, daysToPreview(before, after, today));
   const oldItems = [...oldWork, ...library(pathway, before, today)];
   const newItems = [...newWork, ...library(pathway, after, today)];
+  const allNewWork = comingWork(pathway, after, today, LONGEST_PREVIEW_DAYS);
   const alreadyPassedOver = passedOver(pathway, before, today);
 
   return {
     today,
     stageName: stageOn(pathway.stages, after.schedule, today).name,
     stageDay: stageDayOn(after.schedule.startDate, today),
-    stops: oldItems.filter((item) => {
-      const newDate = dateIn(newItems, item);
-      return newDate === undefined || (item.date === today && newDate > today);
-    }),
+    // Work that has not begun, and is only put off, does not stop.
+    stops: oldItems.filter((item) =>
+      item.date === today ? dateIn(newItems, item) !== today : !dateIn(allNewWork, item)
+    ),
     starts: newItems
       .filter((item) => item.date !== dateIn(oldItems, item))
       .sort((first, second) => daysBetween(second.date, first.date)),
