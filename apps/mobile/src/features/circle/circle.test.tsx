@@ -1,7 +1,15 @@
 import { acceptAsCarer, circleSeenBy, removeCarer } from '@mendalong/server/dev/people/circle';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { choose, pickDate, press, pullToRefresh, tick, type } from '../../../dev/testing/actions';
+import {
+  choose,
+  gone,
+  pickDate,
+  press,
+  pullToRefresh,
+  tick,
+  type,
+} from '../../../dev/testing/actions';
 import { openApp, openInviteLink } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -123,8 +131,22 @@ describe('a revoked carer', () => {
 
     pullToRefresh();
 
-    await screen.findByText('You are no longer in Margaret Okafor’s care circle.');
+    await screen.findByText('You can no longer see Margaret Okafor’s care plan.');
     expect(Object.keys(phone.device.storage.items).join()).not.toContain(mother.enrolmentId);
+  });
+
+  it('is no longer told so once she is let back in', async () => {
+    const { clinic, mother, daughter } = await family();
+    const phone = await openApp(server, daughter);
+    await screen.findByText('Ankle pumps');
+    await removeCarer(mother, daughter);
+    phone.returnToApp();
+    await screen.findByText(/no longer see Margaret/);
+
+    await acceptAsCarer(daughter, await clinic.carerInvite(mother, { email: daughter.email }));
+    phone.returnToApp();
+
+    expect(await gone(/no longer see Margaret/)).toBeNull();
   });
 
   it('is shown an entry that came too late, even after a restart', async () => {
@@ -135,10 +157,10 @@ describe('a revoked carer', () => {
     await tick('Ankle pumps');
     await removeCarer(mother, daughter);
     await phone.setReception('good');
-    await screen.findByText(/no longer in Margaret/);
+    await screen.findByText(/no longer see Margaret/);
 
     phone.relaunch();
-    await press(/no longer in Margaret/);
+    await press(/no longer see Margaret/);
 
     expect(await screen.findByText(/Ankle pumps/)).toBeOnTheScreen();
   });

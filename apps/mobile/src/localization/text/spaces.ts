@@ -9,7 +9,7 @@ export const spaces = translated({
     endedEpisode: '{{pathway}}, {{date}} (ended)',
     switch: 'Switch care plan',
     switchHelp: 'Choose whose care you want to see.',
-    lost: 'You are no longer in {{name}}’s care circle.',
+    lost: 'You can no longer see {{name}}’s care plan.',
     lostTitle: 'Your access has ended',
     lostBody: '{{name}}’s care plan has been removed from this phone.',
     lostEntries_one: '1 entry of yours was not saved. If it matters, tell them or their care team.',
@@ -25,7 +25,7 @@ export const spaces = translated({
     endedEpisode: '{{pathway}}, {{date}} (finalizado)',
     switch: 'Cambiar de plan',
     switchHelp: 'Elija de quién es la atención que quiere ver.',
-    lost: 'Ya no forma parte del círculo de cuidado de {{name}}.',
+    lost: 'Ya no puede ver el plan de {{name}}.',
     lostTitle: 'Su acceso ha terminado',
     lostBody: 'Se ha borrado de este teléfono el plan de {{name}}.',
     lostEntries_one:

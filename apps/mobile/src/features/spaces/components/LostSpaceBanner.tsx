@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../../components/ui/Banner';
@@ -8,15 +8,23 @@ import { Row } from '../../../components/ui/Row';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
-import { useStores } from '../../../store/hooks';
+import { useSession, useStores } from '../../../store/hooks';
 
-/** Tells a carer that a space has gone, until they say that they have read it. */
+/** Tells a carer that a space has gone, until they have read that or are let back in. */
 export function LostSpaceBanner(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { lostSpaces } = useStores();
   const lost = useStore(lostSpaces, ({ untold }) => untold[0]);
+  const isBackIn = useSession(({ profile }) =>
+    profile?.spaces.some((space) => space.patientName === lost?.patientName)
+  );
   const [isOpen, setOpen] = useState(false);
+
+  useEffect(() => {
+    if (isBackIn && lost?.unsent.length === 0) lostSpaces.getState().dismiss(lost);
+  }, [isBackIn, lost, lostSpaces]);
+
   if (!lost) return null;
   const { patientName: name, unsent } = lost;
 
