@@ -24,6 +24,16 @@ it('enrols a patient and e-mails the invite', async () => {
   expect(await server.messagesTo('ada@example.test')).toMatchObject([{ channel: 'email' }]);
 });
 
+it('texts the invite to a patient who has only a phone number', async () => {
+  await beginEnrolling();
+
+  await type('Phone number', '202 555 0177');
+  await press('Enrol and send invite');
+  await screen.findByText('Born Dec 10, 1950');
+
+  expect(await server.messagesTo('+12025550177')).toMatchObject([{ channel: 'sms' }]);
+});
+
 it('asks for the address that the invite needs', async () => {
   await beginEnrolling();
 
