@@ -5,13 +5,17 @@ import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
+import { alertsQuery } from '../../../services/api/alerts';
 import { dischargePatient } from '../../../services/api/enrolments';
+import { usePagedData } from '../../../store/usePagedData';
 import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import type { ActionSheetProps } from '../actionSheetProps';
 
 export function DischargeSheet({ patient, onClose }: ActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { name } = patient;
+  const { data: alerts = [] } = usePagedData(alertsQuery(patient.enrolmentId));
+  const unresolved = alerts.filter((alert) => alert.state !== 'resolved').length;
   const discharge = useConfirmedChange({
     send: (api) => dischargePatient(api, patient.enrolmentId),
     doneMessage: t('discharge.done', { name }),
@@ -23,6 +27,9 @@ export function DischargeSheet({ patient, onClose }: ActionSheetProps): ReactEle
       <Text ink="secondary">
         {t(patient.status === 'invited' ? 'discharge.helpNotJoined' : 'discharge.help')}
       </Text>
+      {unresolved > 0 && (
+        <Notice tone="warning" message={t('discharge.unresolved', { count: unresolved })} />
+      )}
       {patient.needsAnswer && <Notice tone="warning" message={t('discharge.needsAnswer')} />}
       <ActionButton tone="error" label={t('discharge.confirm')} action={discharge} />
       <Button variant="tinted" label={t('common.cancel')} onPress={onClose} />
