@@ -25,6 +25,8 @@ const pathwayPartSchema = z.object({
   rule: alertRuleSchema.optional(),
   /** For a rule about one question, its assessment: several may ask the same question. */
   askedIn: z.string().optional(),
+  /** For a rule about a question with choices, those that break it. */
+  choices: z.array(z.string()).optional(),
 });
 export type PathwayPart = z.infer<typeof pathwayPartSchema>;
 

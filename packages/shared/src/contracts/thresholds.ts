@@ -10,6 +10,8 @@ const patientRuleSchema = z.object({
   assessmentTitle: z.string().nullable(),
   stageName: z.string().nullable(),
   ownThreshold: z.number().nullable(),
+  /** For a question with choices, those that break the rule for this patient. */
+  choices: z.array(z.string()),
 });
 export type PatientRule = z.infer<typeof patientRuleSchema>;
 

@@ -8,6 +8,7 @@ import type {
   TaskTemplate,
 } from '../contracts/pathways';
 import type { Question } from '../contracts/questions';
+import { breakingChoices } from './responseBreaches';
 
 // How each item of a pathway is named in a problem or in a list of changes.
 
@@ -35,7 +36,12 @@ export function rulePart(definition: PathwayDefinition, rule: AlertRule): Pathwa
   const { assessment, question } = watchedBy(definition, rule.watch);
   const part = { kind: 'rule', id: rule.id, rule } as const;
   if (rule.watch.kind !== 'answer') return { ...part, title: assessment?.title ?? null };
-  return { ...part, title: question?.text ?? null, askedIn: assessment?.title };
+  return {
+    ...part,
+    title: question?.text ?? null,
+    askedIn: assessment?.title,
+    choices: breakingChoices(rule, question),
+  };
 }
 
 /** Each is undefined where the rule names none, or names one that has been removed. */

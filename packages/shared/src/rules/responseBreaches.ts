@@ -1,5 +1,5 @@
 import type { AlertRule, Watch } from '../contracts/alertRules';
-import type { Answers, Questionnaire } from '../contracts/questions';
+import type { Answers, Question, Questionnaire } from '../contracts/questions';
 import { answerValue, chosenLabels } from './answers';
 import { isBreachedBy, type Breach } from './breaches';
 import { scoreOf } from './scoring';
@@ -15,6 +15,23 @@ export function responseBreaches(
     const watched = watchedValue(rule.watch, assessment, answers);
     return watched && isBreachedBy(rule, watched.value) ? [{ rule, ...watched }] : [];
   });
+}
+
+/** The choices that break the rule, in words. None where only points can say when it is broken. */
+export function breakingChoices(rule: AlertRule, question: Question | undefined): string[] {
+  if (question?.type !== 'single' && question?.type !== 'multi') return [];
+  const breaking = question.options.filter(({ points }) => isBreachedBy(rule, points));
+  const labels = breaking.map(({ label }) => label);
+  if (question.type === 'single') return labels;
+
+  const pointsOfTheRest = question.options
+    .filter((option) => !breaking.includes(option))
+    .reduce((sum, { points }) => sum + points, 0);
+  const dependsOnCombination =
+    rule.operator !== 'gt' ||
+    question.options.some(({ points }) => points < 0) ||
+    isBreachedBy(rule, pointsOfTheRest);
+  return dependsOnCombination ? [] : labels;
 }
 
 /** Null where the rule watches something else, or a question that was left unanswered. */

@@ -6,8 +6,11 @@ import { useFormat } from '../../localization/useFormat';
 import { useAmounts } from '../measurements/useAmounts';
 
 interface RuleWording {
-  /** `subject` is the question or the assessment that the rule watches, if it watches one. */
-  sentence: (rule: AlertRule, subject: string | null) => string;
+  /**
+   * `subject` is the question or the assessment that the rule watches, if it watches one. Any
+   * `choices` are named in place of their points.
+   */
+  sentence: (rule: AlertRule, subject: string | null, choices?: string[]) => string;
   /** A stored threshold or value, in the reader's unit. */
   amount: (rule: AlertRule, value: number) => string;
   /** What broke the rule on one occasion. */
@@ -36,8 +39,13 @@ export function useRuleWording(): RuleWording {
     }
   };
 
-  const sentence: RuleWording['sentence'] = (rule, subject) => {
+  const sentence: RuleWording['sentence'] = (rule, subject, choices = []) => {
     const { watch, operator } = rule;
+    if (watch.kind === 'answer' && choices.length > 0) {
+      const quoted = choices.map((choice) => t('rules.choice', { choice }));
+      return t('rules.answer', { subject, comparison: quoted.join(` ${t('rules.or')} `) });
+    }
+
     const threshold = amount(rule, rule.threshold);
     const comparison = t(`rules.operator.${operator}`, { threshold });
     switch (watch.kind) {

@@ -3,6 +3,7 @@ import type { PatientRule } from '@mendalong/shared/contracts/thresholds';
 import { ruleProblem } from '@mendalong/shared/rules/draftProblems';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
+import { breakingChoices } from '@mendalong/shared/rules/responseBreaches';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
@@ -27,11 +28,12 @@ export class ThresholdsService {
   async list(staff: SignedInUser, enrolmentId: string): Promise<PatientRule[]> {
     const space = await this.spaces.read(staff, enrolmentId, 'thresholds');
     const pathway = await this.versions.get(this.database, space.versionId);
-    return pathway.alertRules.map((rule) => ({
-      rule,
-      ...subjectOf(rule.watch, pathway),
-      ownThreshold: space.thresholds[rule.id] ?? null,
-    }));
+    return pathway.alertRules.map((rule) => {
+      const ownThreshold = space.thresholds[rule.id] ?? null;
+      const ownRule = { ...rule, threshold: ownThreshold ?? rule.threshold };
+      const choices = breakingChoices(ownRule, watchedBy(pathway, rule.watch).question);
+      return { rule, ...subjectOf(rule.watch, pathway), ownThreshold, choices };
+    });
   }
 
   /** It applies to entries from now on. Alerts keep the threshold that they opened with. */

@@ -22,9 +22,12 @@ export function AlertBreaches({ alert: { rule, subject, breaches } }: Props): Re
   const format = useFormat();
   const wording = useRuleWording();
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
+  const latestChoice = breaches[0]?.valueLabel;
   return (
     <Stack $gap="xs">
-      <Text variant="strong">{wording.sentence(rule, subject)}</Text>
+      <Text variant="strong">
+        {wording.sentence(rule, subject, latestChoice ? [latestChoice] : [])}
+      </Text>
       {breaches.slice(0, shown).map((breach) => (
         <Stack key={breach.id} $gap="xxs">
           <Fact label={format.dateTime(breach.occurredAt)} value={wording.breach(rule, breach)} />

@@ -18,10 +18,11 @@ export function PatientRuleCard({ enrolmentId, patientRule }: Props): ReactEleme
   const { t } = useTranslation();
   const wording = useRuleWording();
   const [isEditing, setEditing] = useState(false);
-  const { rule, subject, stageName, assessmentTitle, ownThreshold } = patientRule;
+  const { rule, subject, stageName, assessmentTitle, ownThreshold, choices } = patientRule;
   const sentence = wording.sentence(
     { ...rule, threshold: ownThreshold ?? rule.threshold },
-    subject
+    subject,
+    choices
   );
   const place = [stageName, assessmentTitle].filter(Boolean).join(' · ');
 

@@ -30,7 +30,7 @@ export function writeAlerts(paper: Paper, wording: Wording, alerts: AlertOutline
   });
 }
 
-function conditionOf({ rule, subject }: AlertOutline, wording: Wording): string {
+function conditionOf({ rule, subject, breaches }: AlertOutline, wording: Wording): string {
   const { watch, operator, threshold } = rule;
   const { field, type } = wording.readings;
   const words = wording.words.alerts;
@@ -40,7 +40,8 @@ function conditionOf({ rule, subject }: AlertOutline, wording: Wording): string 
     case 'score':
       return `${subject}: ${words.score} ${comparison}`;
     case 'answer':
-      return `“${subject}”: ${comparison}`;
+      // The points of a choice mean nothing to a reader, who is given the choice in words.
+      return breaches[0]?.valueLabel ? `“${subject}”` : `“${subject}”: ${comparison}`;
     case 'adherence':
       return `${words.adherence}: ${comparison}`;
     case 'reading':

@@ -1,0 +1,50 @@
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import {
+  painCheck,
+  painQuestion,
+  painRule,
+  testPathway,
+} from '@mendalong/server/dev/testing/testPathway';
+import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { press } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+const [mild, severe, unbearable] = ['Mild', 'Severe', 'Unbearable'].map((label, points) => ({
+  id: randomUUID(),
+  label,
+  points,
+}));
+const question = { ...painQuestion, type: 'single', options: [mild, severe, unbearable] };
+const pathway = {
+  ...testPathway,
+  assessments: [{ ...painCheck, questions: [question] }],
+  alertRules: [{ ...painRule, threshold: 0, severity: 'medium' }],
+};
+
+async function openPatientInSeverePain() {
+  const clinic = await openClinic(server, { pathway });
+  const patient = await clinic.patient();
+  await patient.answer('Pain check', { [question.id]: severe.id });
+  await openApp(server, clinic.nurse);
+  await press('Margaret Okafor');
+}
+
+it('heads an alert with what the patient chose, and not with its points', async () => {
+  await openPatientInSeverePain();
+
+  expect(
+    await screen.findByText('The answer to “How bad is your pain?” is “Severe”')
+  ).toBeOnTheScreen();
+});
+
+it('names the choices that would raise an alert for the patient', async () => {
+  await openPatientInSeverePain();
+
+  await press('Alert thresholds');
+
+  expect(await screen.findByText(/is “Severe” or “Unbearable”$/)).toBeOnTheScreen();
+});
