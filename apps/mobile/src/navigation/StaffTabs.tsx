@@ -9,12 +9,14 @@ import { useProfile } from '../store/hooks';
 import { headerlessLayout } from './layouts';
 import { tab, useTabOptions } from './options';
 import type { StaffTabRoutes } from './routes';
+import { useInterruptedScreens } from './useInterruptedScreens';
 
 const Tabs = createBottomTabNavigator<StaffTabRoutes>();
 
 export function StaffTabs(): ReactElement {
   const { t } = useTranslation();
   const { user } = useProfile();
+  useInterruptedScreens();
   useStaffNotifications();
   return (
     <Tabs.Navigator screenOptions={useTabOptions()} screenLayout={headerlessLayout}>

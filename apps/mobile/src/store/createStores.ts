@@ -6,6 +6,7 @@ import { createConnectionStore, type ConnectionStore } from './connection';
 import { createDailyReminderStore, type DailyReminderStore } from './dailyReminder';
 import { createDownloadsStore, type DownloadsStore } from './downloads';
 import { createHealthImportStore, type HealthImportStore } from './healthImport';
+import { createInterruptedWork, type InterruptedWork } from './interruptedWork';
 import { createLostSpacesStore, type LostSpacesStore } from './lostSpaces';
 import { createNotificationStore, type NotificationStore } from './notifications';
 import { createOutboxStore, type OutboxStore } from './outbox';
@@ -24,6 +25,7 @@ export interface Stores {
   dailyReminder: DailyReminderStore;
   downloads: DownloadsStore;
   healthImport: HealthImportStore;
+  interruptedWork: InterruptedWork;
   lostSpaces: LostSpacesStore;
   notifications: NotificationStore;
   outbox: OutboxStore;
@@ -94,6 +96,7 @@ export function createStores(device: DeviceServices): Stores {
     },
   });
 
+  const interruptedWork = createInterruptedWork(session);
   const notifications = createNotificationStore(device, session);
 
   return {
@@ -104,6 +107,7 @@ export function createStores(device: DeviceServices): Stores {
     dailyReminder,
     downloads,
     healthImport,
+    interruptedWork,
     lostSpaces,
     notifications,
     outbox,

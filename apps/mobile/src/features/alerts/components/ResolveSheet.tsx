@@ -10,6 +10,7 @@ import { useToast } from '../../../components/ui/Toast';
 import { resolveAlert } from '../../../services/api/alerts';
 import { refusalCode } from '../../../services/api/apiError';
 import { useCache, useStores } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { AlertBreaches } from './AlertBreaches';
 
@@ -31,6 +32,7 @@ export function ResolveSheet({ enrolmentId, alert, onClose }: Props): ReactEleme
   const [wasWarned, setWarned] = useState(false);
 
   const form = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { note: '' } });
+  useKeptTyping(form, `note on ${alert.id}`);
   const submit = useSubmit(form, async ({ note }) => {
     try {
       await resolveAlert(api, enrolmentId, wasWarned ? alert : asOpened, note);

@@ -15,6 +15,7 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { useToast } from '../../../components/ui/Toast';
 import { answerQuestion } from '../../../services/api/library';
 import { useCache, useStores } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { Article } from '../../library/components/Article';
 import { QuestionAndAnswer } from '../../library/components/QuestionAndAnswer';
@@ -36,6 +37,7 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
   const showToast = useToast();
   const markStale = useCache((cache) => cache.markStale);
   const form = useForm({ resolver: zodResolver(wordsSchema), defaultValues: { words: '' } });
+  useKeptTyping(form, `answer to ${question.id}`);
   const submit = useSubmit(form, async (answer) => {
     await answerQuestion(api, enrolmentId, question.id, answer).finally(markStale);
     showToast(t('education.markedAnswered'));

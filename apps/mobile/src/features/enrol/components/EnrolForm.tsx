@@ -12,6 +12,7 @@ import { useToast } from '../../../components/ui/Toast';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { enrolPatient } from '../../../services/api/enrolments';
 import { useProfile, useStores } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { usePhoneDate } from '../../../store/usePhoneDate';
 import { useSubmit } from '../../../store/useSubmit';
 import { IdentityFields } from './IdentityFields';
@@ -40,6 +41,7 @@ export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactEl
       startDate: today,
     },
   });
+  useKeptTyping(form, 'new patient');
   const { control } = form;
 
   const submit = useSubmit(form, async (request) => {

@@ -7,6 +7,7 @@ import { ActionButton } from '../../../components/ui/ActionButton';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
 import { useAction } from '../../../store/useAction';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { RemoveButton, type Removable } from '../components/RemoveButton';
@@ -44,6 +45,7 @@ export function DraftForm<Typed extends FieldValues, Checked>({
   const submit = useSubmit(form, (checked) => saveAndLeave(edit(checked), next));
   const remove = useAction(saveAndLeave);
   const holdsInput = form.formState.isDirty || isUploading;
+  useKeptTyping(form, `part of ${draft.id}`);
 
   return (
     <Screen

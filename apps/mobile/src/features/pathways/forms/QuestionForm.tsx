@@ -32,10 +32,11 @@ export function QuestionForm({ route }: Props): ReactElement {
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
 
-  const [isScored, setScored] = useState(question.weight !== 0);
+  const isScored = useWatch({ control, name: 'isScored' });
   function changeScoring(counts: boolean): void {
-    setScored(counts);
-    form.setValue('weight', counts ? '1' : '0', { shouldDirty: true, shouldValidate: true });
+    form.setValue('isScored', counts, { shouldDirty: true });
+    // A mistyped weight must not block saving from out of sight.
+    form.setValue('weight', '1', { shouldDirty: true, shouldValidate: true });
   }
 
   const removal = editAssessment(assessment, ({ questions }) => ({

@@ -15,7 +15,7 @@ import type { UploadAction } from '../../../store/useUpload';
 import { VideoCheck } from './VideoCheck';
 
 interface Props {
-  file: UploadedVideo | undefined;
+  file: UploadedVideo | null;
   upload: UploadAction;
   onDetach: () => void;
 }

@@ -3,8 +3,8 @@ import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { MOST_STEPS, type ContentItem } from '@mendalong/shared/contracts/pathways';
 import type { UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { type ReactElement } from 'react';
+import { useController, useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '../../../components/ui/formFields';
 import { videoUpload } from '../../../services/api/drafts';
@@ -26,25 +26,21 @@ export function VideoForm({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(typedVideoSchema),
-    defaultValues: toTypedVideo(item),
+    defaultValues: toTypedVideo(item, draft.videos),
   });
   const { control } = form;
   const steps = useFieldArray({ control, name: 'steps' });
   const stepName = (position: number): string => t('pathwayForms.step', { number: position + 1 });
 
-  const [file, setFile] = useState(draft.videos.find(({ mediaId }) => mediaId === item.mediaId));
-  function attach(video: UploadedVideo | undefined): void {
-    setFile(video);
-    form.setValue('mediaId', video?.mediaId ?? null, { shouldDirty: true });
-  }
-  const upload = useUpload<UploadedVideo>(videoUpload, attach);
+  const { field: file } = useController({ control, name: 'file' });
+  const upload = useUpload<UploadedVideo>(videoUpload, file.onChange);
 
   return (
     <DraftForm
       draft={draft}
       itemId={item.id}
       form={form}
-      edit={(checked) => saveItem('contentItems', { ...checked, mediaId: file?.mediaId ?? null })}
+      edit={(checked) => saveItem('contentItems', checked)}
       removal={
         isListed(draft.definition.contentItems, item) && {
           kind: 'video',
@@ -54,7 +50,7 @@ export function VideoForm({ route }: Props): ReactElement {
       isUploading={upload.isBusy}
     >
       <FormText control={control} name="title" label={t('pathwayForms.title')} />
-      <VideoFileCard file={file} upload={upload} onDetach={() => attach(undefined)} />
+      <VideoFileCard file={file.value} upload={upload} onDetach={() => file.onChange(null)} />
       <FormText control={control} name="body" label={t('pathwayForms.introduction')} multiline />
       <RepeatedFields
         label={t('task.steps')}

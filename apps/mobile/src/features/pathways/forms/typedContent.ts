@@ -1,5 +1,6 @@
 import { problem, requiredNoteSchema } from '@mendalong/shared/contracts/fields';
 import { contentItemSchema, type ContentItem } from '@mendalong/shared/contracts/pathways';
+import { uploadedVideoSchema, type UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import { parseCaptions, type Caption } from '@mendalong/shared/rules/captions';
 import { readFineDecimal, roundTo } from '@mendalong/shared/rules/numbers';
 import { writeWebVtt } from '@mendalong/shared/rules/webVtt';
@@ -17,9 +18,14 @@ const typedCueSchema = z
   .refine(({ start, end }) => end > start, { path: ['end'], ...problem('captionEndsEarly') });
 
 export const typedVideoSchema = typedArticleSchema
-  .extend({ steps: z.array(z.object({ text: requiredNoteSchema })), cues: z.array(typedCueSchema) })
-  .transform(({ steps, cues, ...item }) => ({
+  .extend({
+    file: uploadedVideoSchema.nullable(),
+    steps: z.array(z.object({ text: requiredNoteSchema })),
+    cues: z.array(typedCueSchema),
+  })
+  .transform(({ file, steps, cues, ...item }) => ({
     ...item,
+    mediaId: file?.mediaId ?? null,
     steps: steps.map((step) => step.text),
     captions: writeWebVtt(cues),
   }))
@@ -30,9 +36,10 @@ export function toTypedArticle(item: ContentItem): z.input<typeof typedArticleSc
   return { ...item, releaseDayOffset: toTypedDay(item.releaseDayOffset) };
 }
 
-export function toTypedVideo(item: ContentItem): TypedVideo {
+export function toTypedVideo(item: ContentItem, videos: UploadedVideo[]): TypedVideo {
   return {
     ...toTypedArticle(item),
+    file: videos.find(({ mediaId }) => mediaId === item.mediaId) ?? null,
     steps: item.steps.map((text) => ({ text })),
     cues: parseCaptions(item.captions).map(toTypedCue),
   };

@@ -15,12 +15,13 @@ const commonSchema = z.object({
   introduction: noteSchema.transform((text) => text || undefined),
   text: requiredNoteSchema,
   required: z.boolean(),
+  isScored: z.boolean(),
   weight: typedNumber(readFineDecimal),
 });
 
 const optionsSchema = z.array(optionSchema.extend({ points: typedNumber(readFineDecimal) }));
 
-export const typedQuestionSchema = z.discriminatedUnion('type', [
+const fieldsSchema = z.discriminatedUnion('type', [
   commonSchema.extend({ type: z.literal('single'), options: optionsSchema }),
   commonSchema.extend({ type: z.literal('multi'), options: optionsSchema }),
   commonSchema.extend({ type: z.literal('scale'), lowLabel: lineSchema, highLabel: lineSchema }),
@@ -36,6 +37,11 @@ export const typedQuestionSchema = z.discriminatedUnion('type', [
       ...problem('rangeBackwards'),
     }),
 ]);
+
+export const typedQuestionSchema = fieldsSchema.transform(({ isScored, ...question }) => ({
+  ...question,
+  weight: isScored ? question.weight : 0,
+}));
 export type TypedQuestion = z.input<typeof typedQuestionSchema>;
 
 /** Holds the fields of every type, so that trying another type loses nothing that was typed. */
@@ -54,6 +60,7 @@ export function toTypedQuestion(question: Question, newId: () => string): TypedQ
   const typed = {
     ...all,
     introduction: all.introduction ?? '',
+    isScored: all.weight !== 0,
     weight: String(all.weight),
     min: String(all.min ?? ''),
     max: String(all.max ?? ''),

@@ -18,6 +18,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { createPathway, duplicatePathway } from '../../../services/api/drafts';
 import { useStores } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { NamingFields } from '../forms/NamingFields';
 
@@ -35,6 +36,7 @@ export function NewPathwayScreen({ route }: StaticScreenProps<{ copyOf?: Draft }
       treatment: copyOf?.treatment ?? '',
     },
   });
+  useKeptTyping(form, 'new pathway');
   const chosen = useWatch({ control: form.control, name: 'starter' });
   const { dirtyFields } = form.formState;
 

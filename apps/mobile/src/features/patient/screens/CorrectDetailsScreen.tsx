@@ -16,6 +16,7 @@ import { useToast } from '../../../components/ui/Toast';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { correctDetails } from '../../../services/api/enrolments';
 import { useProfile, useStores } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { ContactFields } from '../../enrol/components/ContactFields';
 import { IdentityFields } from '../../enrol/components/IdentityFields';
@@ -42,6 +43,7 @@ export function CorrectDetailsScreen({ route }: Props): ReactElement {
       phone: formatPhone(patient.phone ?? '', country),
     },
   });
+  useKeptTyping(form, `details of ${patient.enrolmentId}`);
   const submit = useSubmit(form, async (details) => {
     await correctDetails(api, patient.enrolmentId, details);
     showToast(t('patient.corrected'));

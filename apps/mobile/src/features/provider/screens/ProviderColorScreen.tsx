@@ -12,6 +12,7 @@ import { TextField } from '../../../components/ui/TextField';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { saveColor } from '../../../services/api/providerSettings';
 import { useProfile, useStores } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { ColorPreview } from '../components/ColorPreview';
 import { Swatches } from '../components/Swatches';
@@ -28,6 +29,7 @@ export function ProviderColorScreen(): ReactElement {
     resolver: zodResolver(colorChangeSchema),
     defaultValues: { primaryColor },
   });
+  useKeptTyping(form, 'provider colour');
   const { value, onChange, error } = useBoundField({ control: form.control, name: 'primaryColor' });
   const submit = useSubmit(form, async (change) => {
     onSaved(await saveColor(api, change.primaryColor));

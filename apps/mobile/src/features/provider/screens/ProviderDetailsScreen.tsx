@@ -11,6 +11,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { saveDetails } from '../../../services/api/providerSettings';
 import { useProfile, useStores } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { useProviderSaved } from '../useProviderSaved';
 
@@ -30,6 +31,7 @@ export function ProviderDetailsScreen(): ReactElement {
       monitoringHours: provider.monitoringHours,
     },
   });
+  useKeptTyping(form, 'provider details');
   const { control } = form;
   const submit = useSubmit(form, async (details) => {
     onSaved(await saveDetails(api, details));

@@ -14,6 +14,7 @@ import { useToast } from '../../../components/ui/Toast';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { inviteStaff } from '../../../services/api/staff';
 import { useProfile, useStores } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { InviteAddressFields } from '../../enrol/components/InviteAddressFields';
 import { RoleChoices } from '../components/RoleChoices';
@@ -39,6 +40,7 @@ export function InviteStaffScreen(): ReactElement {
       language,
     },
   });
+  useKeptTyping(form, 'new member of staff');
   const { control } = form;
   const { field: role } = useController({ control, name: 'role' });
 

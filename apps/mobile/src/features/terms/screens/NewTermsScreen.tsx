@@ -20,6 +20,7 @@ import { useLeaving } from '../../../components/ui/useLeaving';
 import { publishTerms } from '../../../services/api/providerSettings';
 import { useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 
 type Props = StaticScreenProps<{ current: TermsVersion }>;
@@ -39,6 +40,7 @@ export function NewTermsScreen({ route }: Props): ReactElement {
     resolver: zodResolver(newTermsSchema),
     defaultValues: { replacesVersion: current.version, wording: current.wording },
   });
+  useKeptTyping(form, 'new terms');
   const check = useSubmit(form, (terms) => Promise.resolve(setChecked(terms)));
   const publish = useAction(async (terms: NewTerms) => {
     await publishTerms(api, terms);

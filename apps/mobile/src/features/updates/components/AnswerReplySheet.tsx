@@ -10,6 +10,7 @@ import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
 import { answerReply } from '../../../services/api/updates';
 import { useStores } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { useAuthorName } from '../useAuthorName';
 import { useClientId } from '../useClientId';
@@ -28,6 +29,7 @@ export function AnswerReplySheet({ enrolmentId, reply, onClose }: Props): ReactE
   const clientIdFor = useClientId();
 
   const form = useForm({ resolver: zodResolver(messageFormSchema), defaultValues: { body: '' } });
+  useKeptTyping(form, `answer to ${reply.id}`);
   const submit = useSubmit(form, async (answer) => {
     await answerReply(api, enrolmentId, reply.id, { ...answer, clientId: clientIdFor(answer) });
     cache.getState().markStale();

@@ -26,7 +26,12 @@ export function SendUpdateSheet({ enrolmentId, onClose }: Props): ReactElement {
   };
 
   return (
-    <UpdateFormSheet sendLabel={t('updates.sendUpdate')} send={send} onClose={onClose}>
+    <UpdateFormSheet
+      enrolmentId={enrolmentId}
+      sendLabel={t('updates.sendUpdate')}
+      send={send}
+      onClose={onClose}
+    >
       {patient && <Row icon="person-outline" title={patient.name} caption={patient.pathwayName} />}
     </UpdateFormSheet>
   );

@@ -11,6 +11,7 @@ import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormChips, FormText } from '../../../components/ui/formFields';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useCache } from '../../../store/hooks';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { useClientId } from '../useClientId';
 
@@ -18,6 +19,8 @@ import { useClientId } from '../useClientId';
 const EMPTY_FORM: UpdateForm = { audience: 'patient', body: '' };
 
 interface Props {
+  /** Left out for an update to a whole list. */
+  enrolmentId?: string;
   sendLabel: string;
   canSend?: boolean;
   send: (request: SendUpdateRequest) => Promise<void>;
@@ -27,6 +30,7 @@ interface Props {
 }
 
 export function UpdateFormSheet({
+  enrolmentId,
   sendLabel,
   canSend = true,
   send,
@@ -38,6 +42,7 @@ export function UpdateFormSheet({
   const clientIdFor = useClientId();
 
   const form = useForm({ resolver: zodResolver(updateFormSchema), defaultValues: EMPTY_FORM });
+  useKeptTyping(form, `update to ${enrolmentId ?? 'a list'}`);
   const submit = useSubmit(form, async (update) => {
     await send({ ...update, clientId: clientIdFor(update) });
     markStale();

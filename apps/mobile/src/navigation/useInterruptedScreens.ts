@@ -1,0 +1,28 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStores } from '../store/hooks';
+import { onExpiry } from '../store/interruptedWork';
+
+/** Leads back to a form that held unsaved typing when the sign-in expired. */
+export function useInterruptedScreens(): void {
+  const navigation = useNavigation();
+  const { interruptedWork, session } = useStores();
+  const { screens, typing } = interruptedWork;
+
+  useEffect(
+    () =>
+      onExpiry(session, () => {
+        const [, ...overTheTabs] = navigation.getState()?.routes ?? [];
+        screens.push(...overTheTabs);
+      }),
+    [navigation, screens, session]
+  );
+
+  useEffect(() => {
+    const interrupted = screens.splice(0);
+    if (typing.size === 0) return;
+    for (const { name, params } of interrupted) {
+      navigation.dispatch(StackActions.push(name, params));
+    }
+  }, [navigation, screens, typing]);
+}

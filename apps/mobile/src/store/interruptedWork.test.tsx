@@ -1,0 +1,78 @@
+import { mp4Of, PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
+import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { screen } from '@testing-library/react-native';
+import { Blob } from 'node:buffer';
+import { gone, press, type } from '../../dev/testing/actions';
+import { openApp } from '../../dev/testing/phone';
+import { serverForTests } from '../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+async function expireSignIn(phone, staff) {
+  await staff.post('/auth/logout');
+  phone.returnToApp();
+  await screen.findByLabelText('Password');
+}
+
+async function signIn({ email }) {
+  await type('E-mail or phone number', email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+}
+
+describe('A pathway form that is open when the sign-in expires', () => {
+  it('can be saved whole once its author has signed in again', async () => {
+    const clinic = await openClinic(server);
+    const admin = await clinic.addStaff({ role: 'admin' });
+    const colleague = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+    const phone = await openApp(server, admin);
+    for (const name of ['Clinic', /Pathways/, /Knee/, /First week/, /a video/]) await press(name);
+    await type('Title', 'Leg raises');
+    await press('Add a step');
+    await type('Step 1', 'Lie flat.');
+    phone.device.documents.nextFile = new Blob([mp4Of(1000)]);
+    await press('Upload a video');
+    await screen.findByText('Video uploaded');
+    await expireSignIn(phone, admin);
+    await signIn(admin);
+
+    await press('Save to draft');
+
+    await gone('Save to draft');
+    const { contentItems } = (await colleague.draft()).definition;
+    expect(contentItems.find(({ title }) => title === 'Leg raises')).toMatchObject({
+      steps: ['Lie flat.'],
+      mediaId: expect.any(String),
+    });
+  });
+});
+
+describe('An update that is half written when the sign-in expires', () => {
+  let clinic;
+  beforeEach(async () => {
+    clinic = await openClinic(server);
+    await clinic.patient({ name: 'Ada Byron' });
+    const phone = await openApp(server, clinic.nurse);
+    await press(/Ada Byron/);
+    await press('Send an update');
+    await type('Message', 'Your X-ray is');
+    await expireSignIn(phone, clinic.nurse);
+  });
+
+  it('waits in its sheet for the same nurse', async () => {
+    await signIn(clinic.nurse);
+
+    await press('Send an update');
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Your X-ray is');
+  });
+
+  it('is not shown to the next person who signs in', async () => {
+    await signIn(await clinic.addStaff({ role: 'admin' }));
+
+    await press(/Ada Byron/);
+    await press('Send an update');
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+  });
+});

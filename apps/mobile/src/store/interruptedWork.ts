@@ -1,0 +1,33 @@
+import type { Route } from '@react-navigation/native';
+import type { SessionStore } from './session';
+
+/**
+ * What a member of staff was doing when their sign-in expired. It is only ever in memory, and is
+ * dropped as soon as anyone else signs in.
+ */
+export interface InterruptedWork {
+  /** Those that were open over the tabs, the lowest first. */
+  screens: Route<string>[];
+  /** Each unsaved form's values, by the name that it gave to `useKeptTyping`. */
+  typing: Map<string, object>;
+}
+
+export function createInterruptedWork(session: SessionStore): InterruptedWork {
+  const work: InterruptedWork = { screens: [], typing: new Map() };
+  let ownerId: string | undefined;
+
+  session.subscribe(({ profile, hasExpired }) => {
+    if (hasExpired || profile?.user.id === ownerId) return;
+    ownerId = profile?.user.id;
+    work.screens.length = 0;
+    work.typing.clear();
+  });
+  return work;
+}
+
+/** Tells the listener while the screens are still there. Returns a function that stops it. */
+export function onExpiry(session: SessionStore, listener: () => void): () => void {
+  return session.subscribe(({ hasExpired }, before) => {
+    if (hasExpired && !before.hasExpired) listener();
+  });
+}
