@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { Icon, type IconName } from '../../../components/ui/Icon';
-import { Spread, Wrap } from '../../../components/ui/layout';
+import { Icon } from '../../../components/ui/Icon';
+import { Fill, Inline, Wrap } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../localization/useFormat';
@@ -12,11 +12,11 @@ import { tileCountsQuery } from '../../../services/api/dashboard';
 import { useServerData } from '../../../store/useServerData';
 import type { Tone } from '../../../theme/theme';
 
-const TILES: { tile: DashboardTile; icon: IconName; tone: Tone }[] = [
-  { tile: 'alerts', icon: 'alert-circle-outline', tone: 'error' },
-  { tile: 'unanswered', icon: 'chatbubble-ellipses-outline', tone: 'info' },
-  { tile: 'invited', icon: 'mail-outline', tone: 'accent' },
-  { tile: 'silent', icon: 'time-outline', tone: 'warning' },
+const TILES: { tile: DashboardTile; tone: Tone }[] = [
+  { tile: 'alerts', tone: 'error' },
+  { tile: 'unanswered', tone: 'info' },
+  { tile: 'invited', tone: 'accent' },
+  { tile: 'silent', tone: 'warning' },
 ];
 
 interface Props {
@@ -33,7 +33,7 @@ export function CountTiles({ filter, onChange }: Props): ReactElement {
 
   return (
     <Wrap $gap="xs" style={{ alignItems: 'stretch' }}>
-      {TILES.map(({ tile, icon, tone }) => {
+      {TILES.map(({ tile, tone }) => {
         const isChosen = tile === filter.tile;
         const label = t(`dashboard.tiles.${tile}`);
         const count = counts ? format.number(counts[tile]) : '—';
@@ -46,16 +46,16 @@ export function CountTiles({ filter, onChange }: Props): ReactElement {
             style={{ flexGrow: 1, flexBasis: fontScale > 1.5 ? '100%' : '40%' }}
             onPress={() => onChange(isChosen ? undefined : tile)}
           >
-            <Face $tone={tone} $isChosen={isChosen}>
-              <Spread>
-                <Text variant="title" role="none" ink={counts?.[tile] ? tone : 'secondary'}>
-                  {count}
-                </Text>
-                <Icon name={isChosen ? 'checkmark-circle' : icon} ink={tone} />
-              </Spread>
-              <Text variant="small" ink={isChosen ? tone : 'secondary'}>
-                {label}
+            <Face $gap="xs" $tone={tone} $isChosen={isChosen}>
+              <Text variant="heading" role="none" ink={counts?.[tile] ? tone : 'secondary'}>
+                {count}
               </Text>
+              <Fill>
+                <Text variant="small" ink={isChosen ? tone : 'secondary'}>
+                  {label}
+                </Text>
+              </Fill>
+              {isChosen && <Icon name="checkmark" ink={tone} size={16} />}
             </Face>
           </Touchable>
         );
@@ -64,10 +64,11 @@ export function CountTiles({ filter, onChange }: Props): ReactElement {
   );
 }
 
-const Face = styled.View<{ $tone: Tone; $isChosen: boolean }>`
+const Face = styled(Inline)<{ $tone: Tone; $isChosen: boolean }>`
   flex-grow: 1;
-  padding: ${({ theme }) => theme.space.xs}px ${({ theme }) => theme.space.sm}px;
-  border-radius: ${({ theme }) => theme.radius.card}px;
+  min-height: ${({ theme }) => theme.size.target}px;
+  padding: 0 ${({ theme }) => theme.space.sm}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
   border: 1px solid
     ${({ theme, $tone, $isChosen }) => ($isChosen ? theme.tones[$tone].ink : theme.colors.divider)};
   background-color: ${({ theme, $tone, $isChosen }) => ($isChosen ? theme.tones[$tone].tint : theme.colors.card)};

@@ -9,14 +9,14 @@ import { SEVERITY_LOOKS } from '../../alerts/severityLooks';
 
 const MOST_SEVERE_FIRST: Severity[] = ['high', 'medium', 'low'];
 
-/** What needs attention comes first, and the routine figures last. */
+/** Only what is out of the ordinary, the most urgent first. */
 export function PatientBadges({ patient }: { patient: DashboardRow }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { openAlerts, silentDays, dischargedOn, education, status } = patient;
+  const { openAlerts, silentDays, dischargedOn, status } = patient;
 
   return (
-    <Wrap $gap="xxs">
+    <Wrap $gap="xxs" style={{ maxWidth: '100%' }}>
       {MOST_SEVERE_FIRST.filter((severity) => openAlerts[severity] > 0).map((severity) => (
         <Badge
           key={severity}
@@ -46,12 +46,6 @@ export function PatientBadges({ patient }: { patient: DashboardRow }): ReactElem
           icon="exit-outline"
           label={t('dashboard.discharged', { date: format.date(dischargedOn) })}
         />
-      )}
-      {status === 'active' && (
-        <Badge label={`${t('dashboard.adherence')} ${format.percent(patient.adherencePct)}`} />
-      )}
-      {education.released > 0 && (
-        <Badge icon="book-outline" label={t('dashboard.understood', education)} />
       )}
     </Wrap>
   );

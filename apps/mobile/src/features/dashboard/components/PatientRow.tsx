@@ -1,11 +1,10 @@
 import type { DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTheme } from 'styled-components/native';
-import { Avatar } from '../../../components/ui/Avatar';
+import { useTranslation } from 'react-i18next';
+import styled, { useTheme } from 'styled-components/native';
 import { Card } from '../../../components/ui/Card';
-import { Chevron } from '../../../components/ui/Icon';
-import { Fill, Inline } from '../../../components/ui/layout';
+import { Spread } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../localization/useFormat';
@@ -16,29 +15,50 @@ interface Props {
 }
 
 export const PatientRow = memo(function PatientRow({ patient }: Props): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { tones } = useTheme();
-  const { enrolmentId } = patient;
+  const { enrolmentId, education } = patient;
 
   return (
     <Touchable onPress={() => navigation.navigate('PatientDetail', { enrolmentId })}>
-      <Card style={patient.hasUnacknowledgedHigh && { borderColor: tones.error.ink }}>
-        <Inline>
-          <Avatar name={patient.name} />
-          <Fill>
-            <Text variant="strong">{patient.name}</Text>
-            <Text variant="small" ink="secondary">
-              {patient.stageName} · {format.stageDay(patient.stageDay)}
+      <Face style={patient.hasUnacknowledgedHigh && { borderColor: tones.error.ink }}>
+        <Line>
+          <Text variant="strong">{patient.name}</Text>
+          <PatientBadges patient={patient} />
+        </Line>
+        <Line>
+          <Text variant="small" ink="secondary">
+            {patient.stageName} · {format.stageDay(patient.stageDay)}
+          </Text>
+          {patient.status === 'active' && (
+            <Text variant="caption" ink="secondary">
+              {t('dashboard.adherence')} {format.percent(patient.adherencePct)}
             </Text>
-            <Text variant="small" ink="secondary">
-              {[patient.pathwayName, patient.recordNumber].filter(Boolean).join(' · ')}
+          )}
+        </Line>
+        <Line>
+          <Text variant="small" ink="secondary">
+            {[patient.pathwayName, patient.recordNumber].filter(Boolean).join(' · ')}
+          </Text>
+          {education.released > 0 && (
+            <Text variant="caption" ink="caption">
+              {t('dashboard.understood', education)}
             </Text>
-          </Fill>
-          <Chevron />
-        </Inline>
-        <PatientBadges patient={patient} />
-      </Card>
+          )}
+        </Line>
+      </Face>
     </Touchable>
   );
 });
+
+const Face = styled(Card)`
+  gap: 0;
+  padding: ${({ theme }) => theme.space.sm}px;
+`;
+
+const Line = styled(Spread)`
+  row-gap: 0;
+  column-gap: ${({ theme }) => theme.space.xs}px;
+`;
