@@ -76,7 +76,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PatientDetail: { who: 'nurse', taps: record },
   PatientProgress: { who: 'nurse', taps: [...record, 'Progress charts'] },
   PatientReadings: { who: 'nurse', taps: [...record, 'Readings'] },
-  PatientEducation: { who: 'nurse', taps: [...record, 'the information'], title: 'Information' },
+  PatientEducation: { who: 'nurse', taps: [...record, 'Information'] },
   PatientTasks: { who: 'nurse', taps: [...record, 'Tasks'] },
   PatientAnswers: { who: 'nurse', taps: [...record, 'Answers'] },
   PatientUpdates: { who: 'nurse', taps: [...record, 'Updates'] },

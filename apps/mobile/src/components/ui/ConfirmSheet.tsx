@@ -10,6 +10,8 @@ interface Props {
   body: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** For a step that destroys nothing. */
+  tone?: 'accent';
   action: ButtonAction;
   onClose: () => void;
 }
@@ -20,6 +22,7 @@ export function ConfirmSheet({
   body,
   confirmLabel,
   cancelLabel,
+  tone,
   action,
   onClose,
 }: Props): ReactElement {
@@ -27,7 +30,7 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <Text ink="secondary">{body}</Text>
-      <ActionButton tone="error" label={confirmLabel} action={action} />
+      <ActionButton tone={tone ?? 'error'} label={confirmLabel} action={action} />
       <Button variant="tinted" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
     </Sheet>
   );

@@ -72,6 +72,7 @@ export function SelectField<Value extends string>({
         style={{
           minHeight: size.control,
           paddingHorizontal: space.sm,
+          paddingVertical: space.xs,
           borderRadius: radius.control,
           backgroundColor: colors.field,
           ...fieldBorder(theme, { $isActive: isOpen, $hasError: field.error !== undefined }),

@@ -55,7 +55,7 @@ export const availability = translated({
     reachBySms: 'Si está cerrada, se envía un SMS al {{phone}} a los 45 segundos.',
     reachByEmail: 'Si está cerrada, se envía un correo a {{email}} a los 45 segundos.',
     noFallback: 'Con Mendalong cerrada no le llega nada. Añada un correo electrónico a su perfil.',
-    sendTest: 'Enviarme una alerta de prueba',
+    sendTest: 'Probar una alerta',
     lastTest: 'Su última prueba',
     sending: 'Enviando…',
   },

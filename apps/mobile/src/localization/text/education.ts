@@ -38,7 +38,7 @@ export const education = translated({
       understood: 'Entendido',
       question: 'Tiene una pregunta',
     },
-    released: 'Disponible desde el {{date}}',
+    released: 'Desde el {{date}}',
     openedByCarers: 'En el círculo de cuidado, abierto por {{names}}',
     emptyTitle: 'Aún no hay nada disponible',
     emptyBody:

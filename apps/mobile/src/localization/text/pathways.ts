@@ -3,7 +3,7 @@ import { translated } from '../translated';
 export const pathways = translated({
   en: {
     title: 'Pathways',
-    caption: 'Stages, tasks, content and alert rules',
+    caption: 'Stages, tasks, content and alerts',
     editor: 'Pathway Editor',
     emptyTitle: 'No pathways yet',
     emptyBody:
@@ -134,7 +134,7 @@ export const pathways = translated({
   },
   es: {
     title: 'Programas',
-    caption: 'Etapas, tareas, contenido y reglas de alerta',
+    caption: 'Etapas, tareas, contenido y alertas',
     editor: 'Editor de programas',
     emptyTitle: 'Aún no hay programas',
     emptyBody:

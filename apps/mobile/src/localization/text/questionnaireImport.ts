@@ -27,7 +27,7 @@ export const questionnaireImport = translated({
       notAsked: 'It is hidden or read-only, so the patient does not answer it.',
       freeText: 'Its answer is free text.',
       outsideChoices: 'Its answers are in a list that is not in this file.',
-      otherType: 'Its answer is not a choice or a number, but a date or an attachment, say.',
+      otherType: 'Its answer is not a choice or a number.',
       unknownModifier: 'The file changes its meaning in a way that the app does not know.',
       outsideLimits: 'Its wording is missing or too long, or it does not have 2 to 30 answers.',
       loneInstruction: 'It is an instruction that belongs to no imported question.',
@@ -72,8 +72,7 @@ export const questionnaireImport = translated({
       notAsked: 'Está oculta o es de solo lectura, así que el paciente no la responde.',
       freeText: 'Su respuesta es texto libre.',
       outsideChoices: 'Sus respuestas están en una lista que no viene en este archivo.',
-      otherType:
-        'Su respuesta no es una opción ni un número, sino una fecha o un adjunto, por ejemplo.',
+      otherType: 'Su respuesta no es una opción ni un número.',
       unknownModifier: 'El archivo cambia su significado de un modo que la aplicación no conoce.',
       outsideLimits: 'Su texto falta o es demasiado largo, o no tiene de 2 a 30 respuestas.',
       loneInstruction: 'Es una instrucción que no corresponde a ninguna pregunta importada.',

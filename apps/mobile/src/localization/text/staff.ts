@@ -59,7 +59,7 @@ export const staff = translated({
     },
     patients_one: '1 paciente',
     patients_other: '{{count}} pacientes',
-    language: 'Su idioma',
+    language: 'Idioma de la persona',
     birthDateHint: 'La indicará para demostrar que la invitación es suya.',
     sendInvite: 'Enviar invitación',
     invited: 'Se ha invitado a {{name}}',

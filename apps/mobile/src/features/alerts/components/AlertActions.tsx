@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { acknowledgeAlert } from '../../../services/api/alerts';
 import { useCache, useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
@@ -22,15 +23,17 @@ export function AlertActions({ enrolmentId, alert }: Props): ReactElement {
 
   return (
     <>
-      {alert.state === 'open' && (
-        <ActionButton small label={t('alerts.acknowledge')} action={acknowledge} />
-      )}
-      <Button
-        small
-        variant="tinted"
-        label={t('alerts.resolve')}
-        onPress={() => setResolving(true)}
-      />
+      <ButtonRow>
+        {alert.state === 'open' && (
+          <ActionButton small label={t('alerts.acknowledge')} action={acknowledge} />
+        )}
+        <Button
+          small
+          variant="tinted"
+          label={t('alerts.resolve')}
+          onPress={() => setResolving(true)}
+        />
+      </ButtonRow>
       {isResolving && (
         <ResolveSheet enrolmentId={enrolmentId} alert={alert} onClose={() => setResolving(false)} />
       )}

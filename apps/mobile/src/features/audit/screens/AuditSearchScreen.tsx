@@ -6,11 +6,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
 import { Chips } from '../../../components/ui/Chips';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { LinkCard } from '../../../components/ui/LinkCard';
 import { ListScreen } from '../../../components/ui/ListScreen';
-import { Row } from '../../../components/ui/Row';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useSearchWords } from '../../../components/ui/useSearchWords';
 import { useFormat } from '../../../localization/useFormat';
@@ -48,15 +47,13 @@ export function AuditSearchScreen(): ReactElement {
       source={usePagedData(auditedPeopleQuery({ among, name }))}
       keyOf={(person) => person.id}
       renderItem={(person) => (
-        <Card>
-          <Row
-            title={person.name}
-            caption={captionOf(person)}
-            onPress={() =>
-              navigation.navigate('AuditLog', { among, personId: person.id, name: person.name })
-            }
-          />
-        </Card>
+        <LinkCard
+          title={person.name}
+          caption={captionOf(person)}
+          onPress={() =>
+            navigation.navigate('AuditLog', { among, personId: person.id, name: person.name })
+          }
+        />
       )}
       header={header}
       empty={

@@ -47,6 +47,7 @@ export function DeletionRequestCard({ request }: { request: DeletionRequest }): 
           body={t('deletion.cancelBody')}
           confirmLabel={t('deletion.cancelConfirm')}
           cancelLabel={t('deletion.cancelKeep')}
+          tone="accent"
           action={cancel}
           onClose={() => setConfirming(false)}
         />

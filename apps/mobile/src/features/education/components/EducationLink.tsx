@@ -22,7 +22,7 @@ export function EducationLink({ enrolmentId }: { enrolmentId: string }): ReactEl
     <Row
       icon={waiting > 0 ? 'help-circle-outline' : 'book-outline'}
       tone={waiting > 0 ? 'warning' : 'accent'}
-      title={t('education.heading')}
+      title={t('education.title')}
       caption={items.length > 0 ? caption : undefined}
       onPress={() => navigation.navigate('PatientEducation', { enrolmentId })}
     />

@@ -1,15 +1,25 @@
 import type { ReactElement } from 'react';
-import { Fill, Inline } from '../../../components/ui/layout';
+import { Fill, Inline, Stack } from '../../../components/ui/layout';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 
 interface Props {
+  /** How many times as wide as the second the first is. */
+  firstShare?: number;
   children: [ReactElement, ReactElement];
 }
 
-/** Two short fields side by side. */
-export function FieldPair({ children: [first, second] }: Props): ReactElement {
+/** Two short fields side by side, unless the text is too large for that. */
+export function FieldPair({ firstShare = 1, children: [first, second] }: Props): ReactElement {
+  if (useIsCramped())
+    return (
+      <Stack>
+        {first}
+        {second}
+      </Stack>
+    );
   return (
     <Inline style={{ alignItems: 'flex-start' }}>
-      <Fill>{first}</Fill>
+      <Fill style={{ flexGrow: firstShare }}>{first}</Fill>
       <Fill>{second}</Fill>
     </Inline>
   );

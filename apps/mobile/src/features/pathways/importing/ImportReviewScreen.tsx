@@ -53,8 +53,6 @@ export function ImportReviewScreen({ route }: Props): ReactElement {
           {leftOut.map(({ text, obstacle }, position) => (
             <Row
               key={position}
-              icon="remove-circle-outline"
-              tone="warning"
               title={text}
               caption={t(`questionnaireImport.obstacles.${obstacle}`)}
             />

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { LinkCard } from '../../../components/ui/LinkCard';
 import { ListScreen } from '../../../components/ui/ListScreen';
-import { Row } from '../../../components/ui/Row';
 import { draftsQuery } from '../../../services/api/drafts';
 import { useServerData } from '../../../store/useServerData';
 import { StatusBadges } from '../components/StatusBadges';
@@ -19,16 +18,15 @@ export function PathwaysScreen(): ReactElement {
       source={useServerData(draftsQuery())}
       keyOf={(pathway) => pathway.id}
       renderItem={(pathway) => (
-        <Card>
-          <Row
-            icon={PART_ICONS.pathway}
-            tone={pathway.isRetired ? 'neutral' : 'accent'}
-            title={pathway.name}
-            caption={pathway.treatment || undefined}
-            onPress={() => navigation.navigate('PathwayEditor', { pathwayId: pathway.id })}
-          />
+        <LinkCard
+          icon={PART_ICONS.pathway}
+          tone={pathway.isRetired ? 'neutral' : 'accent'}
+          title={pathway.name}
+          caption={pathway.treatment || undefined}
+          onPress={() => navigation.navigate('PathwayEditor', { pathwayId: pathway.id })}
+        >
           <StatusBadges pathway={pathway} />
-        </Card>
+        </LinkCard>
       )}
       empty={
         <EmptyState

@@ -13,5 +13,5 @@ export function PatientBanner({ enrolmentId }: { enrolmentId: string }): ReactEl
   if (!patient) return null;
 
   const born = t('patient.born', { date: format.date(patient.dateOfBirth) });
-  return <Banner tone="accent" icon="person-outline" message={`${patient.name} · ${born}`} />;
+  return <Banner tone="neutral" icon="person-outline" message={`${patient.name} · ${born}`} />;
 }

@@ -2,10 +2,10 @@ import type { Provider } from '@mendalong/shared/contracts/profile';
 import { LOGO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/providerSettings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Spread } from '../../../components/ui/layout';
+import { Inline } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { UploadButton } from '../../../components/ui/UploadButton';
 import { LOGO_URL, removeLogo } from '../../../services/api/providerSettings';
@@ -34,17 +34,10 @@ export function LogoCard(): ReactElement {
   const hasLogo = provider.logoUrl !== null;
   return (
     <Card>
-      <Spread>
-        <ProviderLogo provider={provider} size={64} />
-        {hasLogo && (
-          <IconButton
-            icon="trash-outline"
-            label={t('provider.removeLogo')}
-            onPress={() => setAsking(true)}
-          />
-        )}
-      </Spread>
-      <Text variant="subheading">{provider.name}</Text>
+      <Inline $gap="md">
+        <ProviderLogo provider={provider} size={56} />
+        <Text variant="subheading">{provider.name}</Text>
+      </Inline>
       <UploadButton
         label={t(hasLogo ? 'provider.replaceLogo' : 'provider.uploadLogo')}
         upload={upload}
@@ -52,6 +45,16 @@ export function LogoCard(): ReactElement {
       <Text variant="small" ink="secondary">
         {t('provider.logoHint', { limit: LOGO_LIMIT_MEGABYTES })}
       </Text>
+      {hasLogo && (
+        <Button
+          small
+          variant="plain"
+          tone="error"
+          icon="trash-outline"
+          label={t('provider.removeLogo')}
+          onPress={() => setAsking(true)}
+        />
+      )}
       {isAsking && (
         <ConfirmSheet
           title={t('provider.removeLogoTitle')}

@@ -6,9 +6,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/ui/Badge';
-import { Card } from '../../../components/ui/Card';
 import { Wrap } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
+import { LinkCard } from '../../../components/ui/LinkCard';
 import { useFormat } from '../../../localization/useFormat';
 
 interface Props {
@@ -21,14 +20,13 @@ export function TermsVersionCard({ terms, isCurrent }: Props): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   return (
-    <Card>
-      <Row
-        icon="document-text-outline"
-        tone={isCurrent ? 'accent' : 'neutral'}
-        title={t('terms.version', { version: terms.version })}
-        caption={t('terms.publishedOn', { date: format.dateOf(terms.publishedAt) })}
-        onPress={() => navigation.navigate('TermsVersion', { terms })}
-      />
+    <LinkCard
+      icon="document-text-outline"
+      tone={isCurrent ? 'accent' : 'neutral'}
+      title={t('terms.version', { version: terms.version })}
+      caption={t('terms.publishedOn', { date: format.dateOf(terms.publishedAt) })}
+      onPress={() => navigation.navigate('TermsVersion', { terms })}
+    >
       <Wrap $gap="xs">
         {isCurrent ? (
           <Badge tone="success" icon="checkmark" label={t('terms.inForce')} />
@@ -39,6 +37,6 @@ export function TermsVersionCard({ terms, isCurrent }: Props): ReactElement {
           <Badge tone="warning" label={t('terms.sample')} />
         )}
       </Wrap>
-    </Card>
+    </LinkCard>
   );
 }

@@ -1,10 +1,9 @@
 import type { UpdateReply } from '@mendalong/shared/contracts/updates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
-import { Wrap } from '../../../components/ui/layout';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { markReplyAnswered } from '../../../services/api/updates';
 import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { useCanWriteTo } from '../useCanWriteTo';
@@ -25,7 +24,7 @@ export function ReplyActions({ enrolmentId, reply, onAnswer }: Props): ReactElem
   });
 
   return (
-    <Buttons $gap="xs">
+    <ButtonRow>
       {canWrite && (
         <Button
           small
@@ -42,10 +41,6 @@ export function ReplyActions({ enrolmentId, reply, onAnswer }: Props): ReactElem
           action={markAnswered}
         />
       )}
-    </Buttons>
+    </ButtonRow>
   );
 }
-
-const Buttons = styled(Wrap)`
-  margin-top: ${({ theme }) => theme.space.xxs}px;
-`;

@@ -5,7 +5,7 @@ import { Badge } from '../../../components/ui/Badge';
 
 export function NeedsAnswerBadge(): ReactElement {
   const { t } = useTranslation();
-  return <Badge tone="warning" icon="arrow-undo" label={t('updates.needsAnswer')} />;
+  return <Badge tone="info" icon="chatbubble-ellipses" label={t('updates.needsAnswer')} />;
 }
 
 /** Who may read the update, and who has. */

@@ -1,0 +1,21 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Wrap } from './layout';
+
+/** Buttons that share one line while they fit on it, and otherwise take a whole line each. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement | null {
+  const buttons = Children.toArray(children).filter(isValidElement);
+  if (buttons.length === 0) return null;
+  return (
+    <Wrap $gap="xs">
+      {buttons.map((button) => (
+        <Slot key={button.key}>{button}</Slot>
+      ))}
+    </Wrap>
+  );
+}
+
+const Slot = styled.View`
+  flex-grow: 1;
+  max-width: 100%;
+`;
