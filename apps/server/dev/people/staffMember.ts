@@ -28,7 +28,8 @@ export class StaffMember extends Person {
   }
 
   acknowledge({ enrolmentId }: Enrolled, alert: Alert): Promise<Reply> {
-    return this.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/acknowledge`);
+    const request = { seenBreaches: alert.breaches.length };
+    return this.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/acknowledge`, request);
   }
 
   resolve({ enrolmentId }: Enrolled, alert: Alert, note = 'Phoned the patient.'): Promise<Reply> {

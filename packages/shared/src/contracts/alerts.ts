@@ -39,3 +39,10 @@ export const resolveAlertRequestSchema = z.object({
   seenBreaches: z.int32().min(0),
 });
 export type ResolveAlertRequest = z.infer<typeof resolveAlertRequestSchema>;
+
+/** With no count, or no body, every breach so far is acknowledged. */
+export const acknowledgeAlertRequestSchema = resolveAlertRequestSchema
+  .pick({ seenBreaches: true })
+  .partial()
+  .default({});
+export type AcknowledgeAlertRequest = z.infer<typeof acknowledgeAlertRequestSchema>;

@@ -9,7 +9,8 @@ export const alertsQuery = defineQuery({
 });
 
 export function acknowledgeAlert(api: ApiClient, enrolmentId: string, alert: Alert): Promise<void> {
-  return api.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/acknowledge`);
+  const request = { seenBreaches: alert.breaches.length };
+  return api.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/acknowledge`, request);
 }
 
 export function resolveAlert(

@@ -1,6 +1,8 @@
 import {
+  acknowledgeAlertRequestSchema,
   alertSchema,
   resolveAlertRequestSchema,
+  type AcknowledgeAlertRequest,
   type Alert,
   type ResolveAlertRequest,
 } from '@mendalong/shared/contracts/alerts';
@@ -11,6 +13,7 @@ import {
   type PageQuery,
 } from '@mendalong/shared/contracts/paging';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 import { Allow, STAFF } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
 import { IdParam } from '../../http/parameters';
@@ -34,13 +37,15 @@ export class AlertsController {
 
   @Post(':alertId/acknowledge')
   @Allow(STAFF)
+  @ApiBody({ required: false })
   @RepliesWithNothing()
   acknowledge(
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
-    @IdParam('alertId') alertId: string
+    @IdParam('alertId') alertId: string,
+    @Body({ schema: acknowledgeAlertRequestSchema }) request: AcknowledgeAlertRequest
   ): Promise<void> {
-    return this.alerts.acknowledge(staff, enrolmentId, alertId);
+    return this.alerts.acknowledge(staff, enrolmentId, alertId, request);
   }
 
   @Post(':alertId/resolve')

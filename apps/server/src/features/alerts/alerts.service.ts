@@ -1,4 +1,8 @@
-import type { Alert, ResolveAlertRequest } from '@mendalong/shared/contracts/alerts';
+import type {
+  AcknowledgeAlertRequest,
+  Alert,
+  ResolveAlertRequest,
+} from '@mendalong/shared/contracts/alerts';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
@@ -26,9 +30,17 @@ export class AlertsService {
     return this.alerts.page(this.database, space.enrolmentId, offset);
   }
 
-  acknowledge(staff: SignedInUser, enrolmentId: string, alertId: string): Promise<void> {
+  acknowledge(
+    staff: SignedInUser,
+    enrolmentId: string,
+    alertId: string,
+    { seenBreaches }: AcknowledgeAlertRequest
+  ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
-      await this.requireUnresolved(tx, enrolmentId, alertId);
+      const alert = await this.requireUnresolved(tx, enrolmentId, alertId);
+      if (seenBreaches !== undefined && alert.breachCount !== seenBreaches) {
+        throw new Refusal(unseenBreach);
+      }
       await this.alerts.acknowledge(tx, alertId, staff.id, this.clock.now());
       await this.alerting.recount(tx, enrolmentId);
     });

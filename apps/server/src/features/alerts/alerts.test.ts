@@ -51,6 +51,22 @@ it('reopens an acknowledged high alert on a new breach, and pushes again', async
   expect(await server.messagesTo(nurse.id)).toHaveLength(2);
 });
 
+it('refuses to acknowledge an alert with a breach that the nurse has not seen', async () => {
+  const { nurse, patient, alert, report } = await afterPain(8);
+  await report(10);
+
+  expect((await nurse.acknowledge(patient, alert)).body.code).toBe('unseen_breach');
+});
+
+it('acknowledges on a request with no body', async () => {
+  const { nurse, patient, alert } = await afterPain(9);
+  const path = `/enrolments/${patient.enrolmentId}/alerts/${alert.id}/acknowledge`;
+
+  await fetch(server.url + path, { method: 'POST', headers: nurse.headers });
+
+  expect(await nurse.alertsOf(patient)).toMatchObject([{ state: 'acknowledged' }]);
+});
+
 it('opens a new alert after the last was resolved', async () => {
   const { nurse, patient, alert, report } = await afterPain(9);
   await nurse.resolve(patient, alert);
