@@ -174,6 +174,36 @@ describe('High alert delivery', () => {
     expect(await server.messagesTo(nurse.phone)).toEqual([]);
   });
 
+  it('also goes by e-mail where the nurse’s number may have been mistyped', async () => {
+    const { nurse, reportPain } = await openWard();
+    await reportPain();
+
+    await server.advance({ seconds: 45 });
+
+    expect(await server.messagesTo(nurse.email)).toMatchObject([{ title: 'High alert' }]);
+  });
+
+  it('needs no e-mail where the nurse has proved their number', async () => {
+    const { nurse, reportPain } = await openWard();
+    await server.sql('update users set proven_addresses = array[phone] where id = $1', [nurse.id]);
+    await reportPain();
+
+    await server.advance({ seconds: 45 });
+
+    expect(await server.messagesTo(nurse.email)).toEqual([]);
+  });
+
+  it('does not repeat the SMS when only its copy by e-mail fails', async () => {
+    const { nurse, reportPain } = await openWard();
+    await server.setChannelsDown(['email']);
+    await reportPain();
+    await server.advance({ seconds: 45 });
+
+    await server.advance({ seconds: 30 });
+
+    expect(await server.messagesTo(nurse.phone)).toHaveLength(1);
+  });
+
   it('keeps the patient and their answer out of the SMS', async () => {
     const { nurse, reportPain } = await openWard();
     await reportPain();

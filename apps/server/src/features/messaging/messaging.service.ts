@@ -43,16 +43,18 @@ export class MessagingService {
     return pushId;
   }
 
-  /** Reaches someone whose app is closed: by SMS where it can, otherwise by e-mail. */
+  /**
+   * Reaches someone whose app is closed: by SMS where it can, otherwise by e-mail. A gateway also
+   * accepts a landline or a mistyped number, so a text to an unproven one is copied by e-mail.
+   */
   async tell(userId: string, message: Message): Promise<Channel> {
     const recipient = await this.recipients.get(this.database, userId);
-    if (recipient.phone && this.offersSms) {
-      try {
-        await this.sendTo(recipient, 'sms', message);
-        return 'sms';
-      } catch (error) {
-        this.logger.error('Text message failed', error, { userId });
+    const canBeTexted = recipient.phone !== null && this.offersSms;
+    if (canBeTexted && (await this.trySending(userId, 'sms', message))) {
+      if (recipient.email && !recipient.isPhoneProven) {
+        await this.trySending(userId, 'email', message);
       }
+      return 'sms';
     }
     await this.sendTo(recipient, 'email', message);
     return 'email';
@@ -85,6 +87,16 @@ export class MessagingService {
       await this.smsSender.send(phone, `${providerName}: ${body}`);
     } else {
       throw new Error(`The user cannot be reached by ${channel}`);
+    }
+  }
+
+  private async trySending(userId: string, channel: Channel, message: Message): Promise<boolean> {
+    try {
+      await this.send(userId, channel, message);
+      return true;
+    } catch (error) {
+      this.logger.error('Message failed', error, { userId, channel });
+      return false;
     }
   }
 }

@@ -11,9 +11,10 @@ export interface Recipient {
 
 @Injectable()
 export class RecipientsRepository {
-  get(db: Queryable, userId: string): Promise<Recipient> {
+  get(db: Queryable, userId: string): Promise<Recipient & { isPhoneProven: boolean }> {
     return db.one(
-      `select users.email, users.phone, users.language, providers.name as "providerName"
+      `select users.email, users.phone, users.language, providers.name as "providerName",
+              (users.phone = any(users.proven_addresses)) is true as "isPhoneProven"
        from users join providers on providers.id = users.provider_id
        where users.id = $1`,
       [userId]
