@@ -1,4 +1,5 @@
 import type { Measurement, SavedMeasurement } from '../contracts/measurements';
+import type { SyncRecord } from '../contracts/sync';
 import { timeMeasured } from './measurementLimits';
 
 /** A measurement as one change left it. A deleted one is kept, so that nothing older revives it. */
@@ -9,6 +10,11 @@ export interface Revision extends SavedMeasurement {
 /** An import only ever adds. Editing or deleting an imported entry is a person's doing. */
 export function isByPerson({ source, isDeleted }: Revision): boolean {
   return source === 'manual' || isDeleted;
+}
+
+/** The app makes these by itself, whenever it opens. */
+export function isHealthStoreImport(record: SyncRecord): boolean {
+  return record.kind === 'measurement' && record.source === 'health_store' && !isByPerson(record);
 }
 
 /** The revision that stands for each measurement, whatever order they come in. */

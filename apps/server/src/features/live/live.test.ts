@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { sendUpdate } from '../../../dev/people/correspondence';
 import { LiveClient } from '../../../dev/people/liveClient';
 import { libraryOf, markRecord } from '../../../dev/people/reading';
+import { log, revise } from '../../../dev/people/readings';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { MessagingService } from '../messaging/messaging.service';
@@ -73,6 +74,17 @@ it('signals a question about an article to staff', async () => {
   const phone = await LiveClient.connect(clinic.nurse);
 
   await patient.sync(await markRecord(patient, article, 'question'));
+
+  expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
+});
+
+it('signals the correction of a reading to staff', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const [weight] = await log(patient, { type: 'weight', value: 171 });
+  const phone = await LiveClient.connect(clinic.nurse);
+
+  await revise(patient, weight, { value: 71 });
 
   expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
 });

@@ -50,7 +50,8 @@ export class MeasurementsRepository {
     );
   }
 
-  within(db: Queryable, enrolmentId: string, stretches: Stretch[]): Promise<Revision[]> {
+  async within(db: Queryable, enrolmentId: string, stretches: Stretch[]): Promise<Revision[]> {
+    if (stretches.length === 0) return [];
     return db.rows(
       `select revision.*
        from json_to_recordset($2) as stretch (type text, first date, last date)
@@ -82,7 +83,12 @@ export class MeasurementsRepository {
          started_at = excluded.started_at, ended_at = excluded.ended_at, date = excluded.date,
          quality = excluded.quality, source = excluded.source, device_id = excluded.device_id,
          is_deleted = excluded.is_deleted, changed_at = excluded.changed_at,
-         changed_by = excluded.changed_by`,
+         changed_by = excluded.changed_by,
+         is_amended = measurements.is_amended
+           or (measurements.value, measurements.value2, measurements.started_at,
+               measurements.ended_at, measurements.quality) is distinct from
+              (excluded.value, excluded.value2, excluded.started_at,
+               excluded.ended_at, excluded.quality)`,
       [enrolmentId, userId, JSON.stringify(revisions)]
     );
   }

@@ -7,6 +7,7 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import { DAY_MS, HOUR_MS } from '@mendalong/shared/rules/calendar';
 import {
   isByPerson,
+  isHealthStoreImport,
   isSameReading,
   standingRevisions,
   type Revision,
@@ -15,11 +16,13 @@ import { isVitalSign, timeMeasured } from '@mendalong/shared/rules/measurementLi
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
+import type { Reason } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import type { Space } from '../spaces/space';
 import { SpacesService } from '../spaces/spaces.service';
 import type { Delivery, RefusedRecord } from '../sync/recordSavers';
-import { measuredInFuture } from './measurements.reasons';
-import { MeasurementsRepository } from './measurements.repository';
+import { measuredInFuture, notThePatientsPhone } from './measurements.reasons';
+import { MeasurementsRepository, type Stretch } from './measurements.repository';
 import { ReadingAlertsService } from './readingAlerts.service';
 
 @Injectable()
@@ -43,13 +46,16 @@ export class MeasurementsService {
 
   async save(delivery: Delivery, records: MeasurementRecord[]): Promise<RefusedRecord[]> {
     const now = this.clock.now();
-    const refused = records.filter((record) => isFromTheFuture(record, now));
-    const arrivals = records
-      .filter((record) => !refused.includes(record))
-      .map((record) => measuredNoLaterThan(record, now, delivery.space.today));
+    const refused: RefusedRecord[] = [];
+    const arrivals: Revision[] = [];
+    for (const record of records) {
+      const reason = whyRefused(record, delivery.space, now);
+      if (reason) refused.push({ clientId: record.clientId, reason });
+      else arrivals.push(measuredNoLaterThan(record, now, delivery.space.today));
+    }
 
     await this.apply(delivery, arrivals);
-    return refused.map(({ clientId }) => ({ clientId, reason: measuredInFuture }));
+    return refused;
   }
 
   private async apply({ tx, user, space }: Delivery, arrivals: Revision[]): Promise<void> {
@@ -63,13 +69,25 @@ export class MeasurementsService {
     const before = new Map(stored.map((revision) => [revision.id, revision]));
     const news = changes.filter((change) => isNews(change, before.get(change.id)));
     const corrections = news.filter((change) => before.has(change.id) && isByPerson(change));
-    await this.alerts.markCorrected(tx, space, corrections);
-    await this.alerts.judge(
-      tx,
-      space,
-      news.filter(({ isDeleted }) => !isDeleted)
-    );
+    const inDoubt = await this.alerts.markCorrected(tx, space, corrections);
+    const days = corrections.flatMap((change) => dayLeftBy(change, before.get(change.id)) ?? []);
+    const leftBehind = await this.measurements.within(tx, space.enrolmentId, days);
+
+    const toJudge = [...news, ...inDoubt, ...leftBehind].filter(({ isDeleted }) => !isDeleted);
+    await this.alerts.judge(tx, space, toJudge);
   }
+}
+
+function whyRefused(record: MeasurementRecord, space: Space, now: Date): Reason | null {
+  if (isHealthStoreImport(record) && space.role !== 'patient') return notThePatientsPhone;
+  return isFromTheFuture(record, now) ? measuredInFuture : null;
+}
+
+/** When steps or a sleep are deleted or redated, the day's other entries make a new total. */
+function dayLeftBy(change: Revision, before: Revision | undefined): Stretch | null {
+  if (!before || isVitalSign(before.type)) return null;
+  const hasLeft = change.isDeleted || change.date !== before.date;
+  return hasLeft ? { type: before.type, first: before.date, last: before.date } : null;
 }
 
 /** A cuff's clock may run hours fast, and that must not keep its reading from the care team. */

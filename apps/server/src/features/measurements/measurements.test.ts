@@ -156,6 +156,25 @@ describe('access', () => {
     expect(result.code).toBe('no_task_permission');
   });
 
+  it('refuses steps from a carer’s health store', async () => {
+    const { clinic, patient } = await joinedPatient();
+    const carer = await clinic.carer(patient, { canCompleteTasks: true });
+
+    const [result] = await send(carer, { type: 'steps', value: 9000, source: 'health_store' });
+
+    expect(result.code).toBe('not_the_patients_phone');
+  });
+
+  it('lets a carer delete what the patient’s health store sent', async () => {
+    const { clinic, patient } = await joinedPatient();
+    const carer = await clinic.carer(patient, { canCompleteTasks: true });
+    const [weight] = await log(patient, { type: 'weight', value: 171, source: 'health_store' });
+
+    await revise(carer, weight, { isDeleted: true });
+
+    expect(await historyOf(patient, patient)).toEqual([]);
+  });
+
   it('names the carer who entered a reading', async () => {
     const { clinic, patient } = await joinedPatient();
     const carer = await clinic.carer(patient, { canCompleteTasks: true });

@@ -20,17 +20,24 @@ export class ReadingAlertsRepository {
     );
   }
 
-  async markCorrected(tx: Queryable, enrolmentId: string, corrections: Revision[]): Promise<void> {
-    await tx.run(
+  /** Returns the ids of the entries whose breaches were marked. */
+  async markCorrected(
+    tx: Queryable,
+    enrolmentId: string,
+    corrections: Revision[]
+  ): Promise<string[]> {
+    const marked = await tx.rows<{ entryId: string }>(
       `update alert_breaches breach set entry_change = correction.change
        from alerts alert, unnest($2::uuid[], $3::text[]) as correction (id, change)
        where alert.enrolment_id = $1 and breach.alert_id = alert.id
-         and correction.id in (breach.entry_id, breach.baseline_entry_id)`,
+         and correction.id in (breach.entry_id, breach.baseline_entry_id)
+       returning breach.entry_id as "entryId"`,
       [
         enrolmentId,
         corrections.map(({ id }) => id),
         corrections.map(({ isDeleted }) => (isDeleted ? 'deleted' : 'edited')),
       ]
     );
+    return marked.map(({ entryId }) => entryId);
   }
 }

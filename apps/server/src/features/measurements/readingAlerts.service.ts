@@ -14,6 +14,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import type { CausedBreach } from '../alerting/alerting.repository';
 import { AlertingService } from '../alerting/alerting.service';
+import { LiveService } from '../live/live.service';
 import { VersionsRepository } from '../pathways/versions.repository';
 import type { Space } from '../spaces/space';
 import { MeasurementsRepository, type Stretch } from './measurements.repository';
@@ -25,19 +26,17 @@ export class ReadingAlertsService {
   constructor(
     private readonly alerting: AlertingService,
     private readonly breaches: ReadingAlertsRepository,
+    private readonly live: LiveService,
     private readonly measurements: MeasurementsRepository,
     private readonly versions: VersionsRepository
   ) {}
 
-  /** Judges new or edited entries, once they are stored. */
+  /** Judges entries that are new or edited, or that now count differently, once they are stored. */
   async judge(tx: Queryable, space: Space, changed: Revision[]): Promise<void> {
     if (changed.length === 0) return;
     const rules = rulesForPatient(await this.versions.rules(tx, space.versionId), space.thresholds);
     const stretches = stretchesAround(changed, rules);
-    const around =
-      stretches.length === 0
-        ? []
-        : await this.measurements.within(tx, space.enrolmentId, stretches);
+    const around = await this.measurements.within(tx, space.enrolmentId, stretches);
 
     const breaches = readingBreaches(rules, {
       entries: standingRevisions([...around, ...changed]),
@@ -56,10 +55,15 @@ export class ReadingAlertsService {
     );
   }
 
-  /** The alert stays as it is: only a member of staff can say that it needs nothing more. */
-  async markCorrected(tx: Queryable, space: Space, corrections: Revision[]): Promise<void> {
-    if (corrections.length > 0)
-      await this.breaches.markCorrected(tx, space.enrolmentId, corrections);
+  /**
+   * The alert stays as it is: only a member of staff can say that it needs nothing more. Returns the
+   * entries whose breaches are now in doubt, since a rise may still be one from another reading.
+   */
+  async markCorrected(tx: Queryable, space: Space, corrections: Revision[]): Promise<Revision[]> {
+    if (corrections.length === 0) return [];
+    const entryIds = await this.breaches.markCorrected(tx, space.enrolmentId, corrections);
+    await this.live.refreshStaff(tx, space.providerId);
+    return this.measurements.withIds(tx, space.enrolmentId, entryIds);
   }
 
   reportOutOfRange(tx: Queryable, space: Space, records: OutOfRangeRecord[]): Promise<void> {

@@ -84,6 +84,20 @@ it('Weight gain rule: correcting the weight that the gain was counted from marks
   expect(await alerts()).toMatchObject([{ state: 'open', breaches: [{ entryChange: 'edited' }] }]);
 });
 
+it.each([{ value: 71 }, { isDeleted: true }])(
+  'Weight gain rule: a gain that is left once a slip has become %o is reported',
+  async (correction) => {
+    const { patient, alerts } = await watchedBy(weightGainRule);
+    await log(patient, weight(70, '2027-02-27'));
+    const [slip] = await log(patient, weight(17, '2027-02-28'), weight(73, '2027-03-01'));
+
+    await revise(patient, slip, correction);
+
+    const [{ breaches }] = await alerts();
+    expect(breaches).toContainEqual(expect.objectContaining({ value: 3, entryChange: null }));
+  }
+);
+
 describe('a reading that has raised an alert', () => {
   async function afterFastPulse() {
     const watched = await watchedBy(fastHeartRule);
@@ -284,18 +298,34 @@ describe('a threshold for one patient', () => {
   });
 });
 
-it('judges an imported step total as too few when it comes again after its day', async () => {
+describe('an imported step total is judged as too few', () => {
   const watch = { kind: 'reading', field: 'steps' };
-  const { clinic, patient, alerts } = await watchedBy({
-    ...fastHeartRule,
-    watch,
-    operator: 'lt',
-    threshold: 1000,
+  const fewStepsRule = { ...fastHeartRule, watch, operator: 'lt', threshold: 1000 };
+
+  it('when it comes again after its day', async () => {
+    const { clinic, patient, alerts } = await watchedBy(fewStepsRule);
+    const [total] = await log(patient, { type: 'steps', value: 300, source: 'health_store' });
+    await clinic.daysLater(1);
+
+    await revise(patient, total);
+
+    expect(await alerts()).toMatchObject([{ breaches: [{ value: 300 }] }]);
   });
-  const [total] = await log(patient, { type: 'steps', value: 300, source: 'health_store' });
-  await clinic.daysLater(1);
 
-  await revise(patient, total);
+  it.each([
+    ['deleted', { isDeleted: true }],
+    ['moved to another day', { start: '2027-02-27T05:00:00Z', date: '2027-02-27' }],
+  ])('when the typed total that stood in its place is %s', async (_change, correction) => {
+    const { patient, alerts } = await watchedBy(fewStepsRule);
+    const yesterday = { type: 'steps', start: '2027-02-28T05:00:00Z' };
+    const [typed] = await log(
+      patient,
+      { ...yesterday, value: 6000 },
+      { ...yesterday, value: 300, source: 'health_store' }
+    );
 
-  expect(await alerts()).toMatchObject([{ breaches: [{ value: 300 }] }]);
+    await revise(patient, typed, correction);
+
+    expect(await alerts()).toMatchObject([{ breaches: [{ value: 300 }] }]);
+  });
 });

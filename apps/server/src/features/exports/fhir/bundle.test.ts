@@ -171,6 +171,20 @@ describe('FHIR export', () => {
     ]);
   });
 
+  it('calls an edited reading amended', async () => {
+    const [weight] = await log(patient, { type: 'weight', value: 171.4 });
+    await revise(patient, weight, { value: 71.4 });
+
+    expect(await exported('Observation')).toMatchObject([{ status: 'amended' }]);
+  });
+
+  it('calls a reading final that was only saved again', async () => {
+    const [weight] = await log(patient, { type: 'weight', value: 71.4 });
+    await revise(patient, weight);
+
+    expect(await exported('Observation')).toMatchObject([{ status: 'final' }]);
+  });
+
   it('leaves out a deleted reading', async () => {
     const [weight] = await log(patient, { type: 'weight', value: 171.4 });
     await revise(patient, weight, { isDeleted: true });

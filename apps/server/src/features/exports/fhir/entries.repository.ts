@@ -21,6 +21,7 @@ export interface ResponseEntry extends Omit<AssessmentResponse, 'submittedByName
 }
 
 export interface MeasurementEntry extends Omit<HistoryEntry, 'carerName' | 'deviceId'> {
+  isAmended: boolean;
   author: Author;
 }
 
@@ -84,8 +85,11 @@ export class EntriesRepository {
     return db.rows(
       `select md5(concat('measurement', enrolment_id, id))::uuid as id, type, value, value2,
               started_at as start, ended_at as "end", date, quality, source, changed_at as "changedAt",
+              is_amended as "isAmended",
               (select json_build_object('id', id, 'name', name) from users where id = changed_by) as author
-       from counted_measurements where enrolment_id = $1 order by started_at, type`,
+       from measurements
+       where enrolment_id = $1 and id in (select id from counted_measurements where enrolment_id = $1)
+       order by started_at, type`,
       [enrolmentId]
     );
   }

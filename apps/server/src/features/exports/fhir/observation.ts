@@ -13,12 +13,13 @@ const METHODS = {
 };
 
 export function observationOf(episode: Episode, entry: MeasurementEntry): Observation {
-  return observed(episode, entry.author, {
+  const observation = observed(episode, entry.author, {
     id: entry.id,
     ...findingOf(entry),
     issued: entry.changedAt,
     method: { text: METHODS[entry.source] },
   });
+  return entry.isAmended ? { ...observation, status: 'amended' } : observation;
 }
 
 /** None where the assessment has no score. */
