@@ -129,5 +129,5 @@ export function createOutboxStore(
 
 function answerOf(result: SyncResult, at: number): OutboxEntry['answer'] {
   if (result.status === 'saved') return { status: 'saved', at };
-  return { status: 'refused', reason: result.reason };
+  return { status: 'refused', code: result.code, reason: result.reason };
 }

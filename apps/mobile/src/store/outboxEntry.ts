@@ -3,6 +3,7 @@ import {
   type RecordKind,
   type RecordOfKind,
 } from '@mendalong/shared/contracts/sync';
+import { isHealthStoreImport } from '@mendalong/shared/rules/measurementChanges';
 import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import { z } from 'zod';
 
@@ -16,7 +17,7 @@ export const outboxEntrySchema = z.object({
   answer: z
     .discriminatedUnion('status', [
       z.object({ status: z.literal('saved'), at: z.number() }),
-      z.object({ status: z.literal('refused'), reason: z.string() }),
+      z.object({ status: z.literal('refused'), code: z.string().optional(), reason: z.string() }),
     ])
     .nullable(),
 });
@@ -42,5 +43,13 @@ export function isMissingFromCopy({ answer }: OutboxEntry, askedAt: number): boo
 
 /** Something that the user entered, and that the care team lacks. */
 export function isUnsent(entry: OutboxEntry): boolean {
-  return (isWaiting(entry) || isRefused(entry)) && !isReadMark(entry.record);
+  if (isReadMark(entry.record) || isImportAfterDischarge(entry)) return false;
+  return isWaiting(entry) || isRefused(entry);
+}
+
+/** An offline phone goes on importing. Nobody asked for these, and the health store still has them. */
+function isImportAfterDischarge({ record, answer }: OutboxEntry): boolean {
+  return (
+    isHealthStoreImport(record) && answer?.status === 'refused' && answer.code === 'episode_ended'
+  );
 }

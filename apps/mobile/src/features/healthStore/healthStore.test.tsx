@@ -5,6 +5,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { gone, press } from '../../../dev/testing/actions';
 import { newPhone } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
+import { attemptSending } from '../../../dev/testing/stores';
+import { isUnsent } from '../../store/outboxEntry';
 
 const server = serverForTests();
 let clinic, patient, phone, health;
@@ -100,6 +102,19 @@ it('imports nothing, only to have it refused, on the first opening after a disch
   await waitFor(() => expect(Object.keys(phone.device.storage.items).join()).toContain('/plan'));
 
   expect(Object.keys(phone.device.storage.items).join()).not.toContain('outbox');
+});
+
+it('shows no failed entry for what it imported before hearing of a discharge', async () => {
+  const stores = await connectedStores();
+  await clinic.nurse.discharge(patient);
+  await server.advance({ minutes: 60 });
+  phone.setClock(await patient.serverTime());
+  health.measure('heart_rate', secondsAgo(60), 70);
+  await runImport(stores);
+
+  await attemptSending(stores);
+
+  expect(stores.outbox.getState().entries.map(isUnsent)).toEqual([false]);
 });
 
 it('leads to Settings when nothing comes back, as after a refusal on iOS', async () => {

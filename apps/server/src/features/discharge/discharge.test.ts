@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { signIn } from '../../../dev/people/client';
 import { Member } from '../../../dev/people/member';
+import { measurementRecords } from '../../../dev/people/readings';
 import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { pain } from '../../../dev/testing/testPathway';
@@ -93,6 +94,20 @@ describe('after a discharge', () => {
     const results = await patient.sync({ ...unsent, ...(await patient.newChange()) });
 
     expect(results).toMatchObject([{ status: 'refused', code: 'episode_ended' }]);
+  });
+
+  it.each([
+    ['health_store', 'saved'],
+    ['device', 'saved'],
+    ['manual', 'refused'],
+  ])('a new %s record of a reading from before it is %s', async (source, status) => {
+    const { patient } = await dischargedPatient();
+    await server.advance({ minutes: 1 });
+    const pulse = { type: 'heart_rate', value: 70, start: '2027-03-01T14:00:00Z', source };
+
+    const results = await patient.sync(...(await measurementRecords(patient, [pulse])));
+
+    expect(results).toMatchObject([{ status }]);
   });
 
   it('the plan cannot be changed', async () => {

@@ -4,6 +4,8 @@ import {
   type RecordOfKind,
   type SyncRecord,
 } from '@mendalong/shared/contracts/sync';
+import { isByPerson } from '@mendalong/shared/rules/measurementChanges';
+import { timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
@@ -75,6 +77,14 @@ export async function saveEach<Entry extends SyncRecord>(
 function whyNotAllowed(space: Space, saver: Saver<SyncRecord>, record: SyncRecord): Reason | null {
   if (saver.needsTaskPermission && !space.canCompleteTasks) return noTaskPermission;
   if (isReadMark(record)) return null;
-  if (space.dischargedAt !== null && record.changedAt > space.dischargedAt) return episodeEnded;
-  return null;
+  const isTooLate =
+    space.dischargedAt !== null && timeMade(record) > Date.parse(space.dischargedAt);
+  return isTooLate ? episodeEnded : null;
+}
+
+/** A watch or a cuff made its entry when it measured, however much later the phone collected it. */
+function timeMade(record: SyncRecord): number {
+  const changedMs = Date.parse(record.changedAt);
+  if (record.kind !== 'measurement' || isByPerson(record)) return changedMs;
+  return Math.min(changedMs, timeMeasured(record));
 }
