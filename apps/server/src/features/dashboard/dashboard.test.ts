@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { markRead, sendReply, sendUpdate } from '../../../dev/people/correspondence';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
+import { pain, testPathway } from '../../../dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -140,6 +140,59 @@ describe('the tiles', () => {
     await clinic.daysLater(2);
 
     expect(await clinic.nurse.dashboard({ tile: 'silent' })).toEqual([]);
+  });
+});
+
+describe('silence', () => {
+  const silentDaysAt = async (clinic) => (await clinic.nurse.dashboard())[0].silentDays;
+
+  it('does not begin while the start is far off', async () => {
+    const clinic = await openClinic(server);
+    await clinic.patient({ stageDay: -30 });
+
+    await clinic.daysLater(5);
+
+    expect(await silentDaysAt(clinic)).toBeNull();
+  });
+
+  it('is counted from the first day that asks for something', async () => {
+    const clinic = await openClinic(server);
+    await clinic.patient({ stageDay: -9 });
+    await server.advance({ days: 5 });
+
+    await clinic.daysLater(3);
+
+    expect(await silentDaysAt(clinic)).toBe(3);
+  });
+
+  it('ends with a postponement that leaves nothing to do', async () => {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    await clinic.daysLater(2);
+    await clinic.nurse.changeStartDate(patient, '2027-05-01');
+
+    await clinic.daysLater(1);
+
+    expect(await silentDaysAt(clinic)).toBeNull();
+  });
+
+  it('goes on through free days once a task has gone by', async () => {
+    const clinic = await openClinic(server);
+    await clinic.patient({ stageDay: -4 });
+    await server.advance({ days: 1 });
+
+    await clinic.daysLater(2);
+
+    expect(await silentDaysAt(clinic)).toBe(3);
+  });
+
+  it('is counted where only an assessment is asked for', async () => {
+    const clinic = await openClinic(server, { pathway: { ...testPathway, taskTemplates: [] } });
+    await clinic.patient();
+
+    await clinic.daysLater(3);
+
+    expect(await silentDaysAt(clinic)).toBe(3);
   });
 });
 

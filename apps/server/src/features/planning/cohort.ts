@@ -1,3 +1,4 @@
+import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
 import { contentReleasedBy } from '@mendalong/shared/rules/contentRelease';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import type { Enrolment } from './enrolment';
@@ -13,6 +14,16 @@ export interface Cohort {
 /** Someone who is only invited moves through the stages, but is given nothing. */
 export function joined({ enrolments }: Cohort): Enrolment[] {
   return enrolments.filter((enrolment) => enrolment.status === 'active');
+}
+
+/** Those with none of these new tasks, and no assessment come due since they were last heard from. */
+export function unasked(cohort: Cohort, tasks: { enrolmentId: string }[]): Enrolment[] {
+  const busyIds = new Set(tasks.map((task) => task.enrolmentId));
+  return joined(cohort).filter(({ enrolmentId, schedule, quietSince }) => {
+    if (busyIds.has(enrolmentId) || quietSince === null) return false;
+    const turns = pendingAssessments(cohort.pathway, schedule, cohort.today, {});
+    return turns.every(({ dueDate }) => dueDate <= quietSince);
+  });
 }
 
 export function releasesSoFar(cohort: Cohort): Release[] {

@@ -6,7 +6,7 @@ import type { Queryable } from '../../database/database';
 import { AdherenceService } from '../adherence/adherence.service';
 import { MissingReadingsService } from '../missingReadings/missingReadings.service';
 import { VersionsRepository } from '../pathways/versions.repository';
-import { joined, newReleases, releasesSoFar, type Cohort } from './cohort';
+import { joined, newReleases, releasesSoFar, unasked, type Cohort } from './cohort';
 import { followsOldVersion, hasUnplannedDays, idsOf, type Enrolment } from './enrolment';
 import { IssuedWorkRepository } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';
@@ -61,7 +61,8 @@ export class CohortsService {
   }
 
   private async catchUp(tx: Queryable, cohort: Cohort): Promise<void> {
-    await this.issueTasks(tx, cohort);
+    const tasks = await this.issueTasks(tx, cohort);
+    await this.enrolments.excuseSilence(tx, idsOf(unasked(cohort, tasks)), cohort.today);
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), cohort.today);
     await this.issuedWork.release(tx, newReleases(cohort), cohort.today);
     await this.markPlanned(tx, cohort);
@@ -71,7 +72,7 @@ export class CohortsService {
     await this.missingReadings.judge(tx, joined(cohort), cohort.pathway.alertRules, cohort.today);
   }
 
-  private async issueTasks(tx: Queryable, cohort: Cohort): Promise<void> {
+  private async issueTasks(tx: Queryable, cohort: Cohort): Promise<{ enrolmentId: string }[]> {
     const { pathway, today } = cohort;
     const issuedOnce = await this.issuedWork.issuedOnceBefore(tx, idsOf(cohort.enrolments), today);
     const tasks = joined(cohort).flatMap(({ enrolmentId, schedule, plannedThrough }) => {
@@ -80,6 +81,7 @@ export class CohortsService {
       return planned.map((task) => ({ enrolmentId, ...task }));
     });
     await this.issuedWork.issueTasks(tx, pathway.versionId, tasks);
+    return tasks;
   }
 
   private async markPlanned(tx: Queryable, { pathway, today, enrolments }: Cohort): Promise<void> {

@@ -97,6 +97,19 @@ export class PlanningRepository {
     );
   }
 
+  /** A free day ends no silence that has let a task of the present plan go by. */
+  async excuseSilence(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
+    await tx.run(
+      `update enrolments set quiet_since = $2
+       where id = any($1) and not exists (
+         select from task_instances
+         where enrolment_id = enrolments.id and not is_withdrawn
+           and due_date > greatest(quiet_since, plan_changed_on)
+       )`,
+      [enrolmentIds, today]
+    );
+  }
+
   async markPlanChanged(tx: Queryable, enrolmentIds: string[]): Promise<void> {
     await tx.run('update enrolments set plan_changed_on = planned_through where id = any($1)', [
       enrolmentIds,
