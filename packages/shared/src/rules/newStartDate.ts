@@ -24,8 +24,9 @@ export function workToRepeat(
       .filter(({ frequency }) => frequency === 'once')
       .filter(({ dayFrom, dayTo }) => (isPreparing ? dayTo : dayFrom) >= day)
       .map(({ id }) => id),
+    // An assessment waits until it is answered, so one from preparation has days left until the start.
     assessmentIds: assessments
-      .filter(({ repeat, dueDayOffset }) => repeat === null && dueDayOffset >= day)
+      .filter(({ repeat, dueDayOffset }) => repeat === null && (isPreparing || dueDayOffset >= day))
       .map(({ id }) => id),
     contentItemIds: contentItems
       .filter(({ releaseDayOffset }) => releaseDayOffset > day)

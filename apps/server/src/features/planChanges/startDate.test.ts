@@ -71,6 +71,15 @@ it('Change of start date: preparation is asked for again', async () => {
   });
 });
 
+it('Change of start date: a date at short notice asks for the assessment again at once', async () => {
+  const { clinic, patient } = await patientOnDay(0);
+  await patient.answer('Baseline', pain(2));
+
+  await clinic.nurse.changeStartDate(patient, '2027-03-03');
+
+  expect(titlesOf((await patient.today()).assessments)).toEqual(['Baseline']);
+});
+
 it('Change of start date: preparation done offline for the old date is asked for again', async () => {
   const { patient, postpone } = await patientOnDay(-4);
   const [tomorrow] = (await patient.plan()).days;
