@@ -1,10 +1,20 @@
 import { expect, it } from 'vitest';
 import { datesFromTo } from './calendar';
-import { evenPeriods, summaryOfValue, withValuesAdded } from './points';
+import { combineUnfinished, evenPeriods, summaryOfValue, withValuesAdded } from './points';
 
 function point(date, value, days = 1) {
   return { date, days, ...summaryOfValue(value) };
 }
+
+it('keeps an unfinished day out of the lowest and the mean', () => {
+  const steps = [4000, 6000, 200].map(summaryOfValue);
+
+  expect(combineUnfinished(steps)).toMatchObject({ low: 4000, mean: 5000, last: 200 });
+});
+
+it('lets an unfinished day be the highest', () => {
+  expect(combineUnfinished([4000, 7000].map(summaryOfValue)).high).toBe(7000);
+});
 
 it('leaves a gap for each day with no value', () => {
   const periods = evenPeriods(

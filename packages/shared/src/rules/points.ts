@@ -30,6 +30,17 @@ export function combine(summaries: Summary[]): Summary | null {
   };
 }
 
+/** For a count that grows all day, and whose last day is not over: that is no low, and no part of the mean. */
+export function combineUnfinished(summaries: Summary[]): Summary | null {
+  const all = combine(summaries);
+  const finished = combine(summaries.slice(0, -1));
+  return all && finished ? { ...all, low: finished.low, mean: finished.mean } : all;
+}
+
+export function reachesToday(points: Point[], today: string): boolean {
+  return points.some(({ date }) => date >= today);
+}
+
 /** Takes them oldest first, as do the functions below. */
 export function pointCovering(points: Point[], date: string): Point | undefined {
   const latest = points.filter((point) => point.date <= date).at(-1);

@@ -66,7 +66,7 @@ describe('Progress', () => {
     await tick('Ankle pumps');
     await press(/^Progress/);
 
-    expect(await summaryOf('Tasks completed')).toContain('Latest 50%');
+    expect(await summaryOf('Tasks completed')).toContain('Today so far 50%');
   });
 
   it('offers no Log Entry to a carer without task permission', async () => {

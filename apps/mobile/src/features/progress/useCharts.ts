@@ -6,6 +6,7 @@ import {
 import type { Point, Progress } from '@mendalong/shared/contracts/progress';
 import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { roundTo } from '@mendalong/shared/rules/numbers';
+import { reachesToday } from '@mendalong/shared/rules/points';
 import { toShown, unitOf } from '@mendalong/shared/rules/units';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/ui/Icon';
@@ -23,6 +24,8 @@ export interface Chart {
   type?: MeasurementType;
   /** Blood pressure has two. */
   lines: Point[][];
+  /** The last point is today's count so far. */
+  isUnfinished: boolean;
   /** A gain of 2 kg would vanish on an axis from zero. */
   axis: { includeZero: boolean; max?: number };
   toAxis: (stored: number) => number;
@@ -31,7 +34,7 @@ export interface Chart {
 }
 
 /** A chart for everything that has ever had a value. */
-export function useCharts({ completion, scores, readings }: Progress): Chart[] {
+export function useCharts({ today, completion, scores, readings }: Progress): Chart[] {
   const { t } = useTranslation();
   const format = useFormat();
   const amounts = useAmounts();
@@ -43,6 +46,7 @@ export function useCharts({ completion, scores, readings }: Progress): Chart[] {
     unit: t('progress.completionUnit'),
     icon: 'checkbox-outline',
     lines: [completion],
+    isUnfinished: reachesToday(completion, today),
     axis: { includeZero: true, max: 100 },
     toAxis: Math.round,
     describe: ([percent = 0]) => format.percent(Math.round(percent)),
@@ -54,6 +58,7 @@ export function useCharts({ completion, scores, readings }: Progress): Chart[] {
     unit: t('progress.scoreUnit'),
     icon: 'clipboard-outline',
     lines: [points],
+    isUnfinished: false,
     axis: { includeZero: true },
     toAxis: (score) => roundTo(score, 1),
     describe: ([score = 0]) => format.number(roundTo(score, 1)),
@@ -71,6 +76,7 @@ export function useCharts({ completion, scores, readings }: Progress): Chart[] {
       icon: TYPE_ICONS[type],
       type,
       lines: fields.map((field) => readings[field] ?? []),
+      isUnfinished: type === 'steps' && reachesToday(readings.steps ?? [], today),
       axis: { includeZero: !isVitalSign(type) },
       toAxis: (stored) => toShown(stored, unitOf(mainField, user)),
       describe: ([value = 0, value2]) =>

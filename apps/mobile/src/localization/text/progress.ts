@@ -11,9 +11,15 @@ export const progress = translated({
     completionUnit: '% of each day’s tasks',
     scoreUnit: 'Score',
     eachDay: '{{unit}} a day',
-    figure: { last: 'Latest', mean: 'Average', low: 'Lowest', high: 'Highest' },
+    figure: {
+      last: 'Latest',
+      soFar: 'Today so far',
+      mean: 'Average',
+      low: 'Lowest',
+      high: 'Highest',
+    },
     summary:
-      'Chart of {{title}}, {{from}} to {{to}}. Latest {{last}}, average {{mean}}, lowest {{low}}, highest {{high}}.',
+      'Chart of {{title}}, {{from}} to {{to}}. {{lastLabel}} {{last}}, average {{mean}}, lowest {{low}}, highest {{high}}.',
     spread_one: 'The line is each day’s average. Small dots are the lowest and highest.',
     spread_other:
       'The line is the average of each {{count}} days. Small dots are the lowest and highest.',
@@ -31,9 +37,15 @@ export const progress = translated({
     completionUnit: '% de las tareas de cada día',
     scoreUnit: 'Puntuación',
     eachDay: '{{unit}} al día',
-    figure: { last: 'Último', mean: 'Promedio', low: 'Mínimo', high: 'Máximo' },
+    figure: {
+      last: 'Último',
+      soFar: 'Hoy, hasta ahora',
+      mean: 'Promedio',
+      low: 'Mínimo',
+      high: 'Máximo',
+    },
     summary:
-      'Gráfica de {{title}}, del {{from}} al {{to}}. Último {{last}}, promedio {{mean}}, mínimo {{low}}, máximo {{high}}.',
+      'Gráfica de {{title}}, del {{from}} al {{to}}. {{lastLabel}} {{last}}, promedio {{mean}}, mínimo {{low}}, máximo {{high}}.',
     spread_one:
       'La línea es el promedio de cada día. Los puntos pequeños son el mínimo y el máximo.',
     spread_other:

@@ -1,5 +1,10 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
-import { combine, periodDays, type Summary } from '@mendalong/shared/rules/points';
+import {
+  combine,
+  combineUnfinished,
+  periodDays,
+  type Summary,
+} from '@mendalong/shared/rules/points';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
@@ -41,13 +46,16 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
     );
   }
 
-  const summaries = lines.flatMap((line) => combine(line) ?? []);
+  const summarise = chart.isUnfinished ? combineUnfinished : combine;
+  const summaries = lines.flatMap((line) => summarise(line) ?? []);
+  const lastLabel = t(chart.isUnfinished ? 'progress.figure.soFar' : 'progress.figure.last');
   const figure = (name: keyof Summary): string =>
     chart.describe(summaries.map((summary) => summary[name]));
   const spoken = t('progress.summary', {
     title,
     from: format.date(range.first),
     to: format.date(range.last),
+    lastLabel,
     last: figure('last'),
     mean: figure('mean'),
     low: figure('low'),
@@ -60,7 +68,7 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
       <Row icon={icon} title={title} caption={chart.unit} onPress={open} />
       <Spread accessible $gap="xxs">
         <Text variant="small" ink="secondary">
-          {t('progress.figure.last')}
+          {lastLabel}
         </Text>
         <Text role="none" variant="heading" ink="accent">
           {figure('last')}

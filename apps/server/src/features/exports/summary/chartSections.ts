@@ -2,10 +2,15 @@ import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
 import type { Point, Progress } from '@mendalong/shared/contracts/progress';
 import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
-import { combine } from '@mendalong/shared/rules/points';
+import { combine, combineUnfinished, reachesToday } from '@mendalong/shared/rules/points';
 import { drawCharts, type Chart } from '../paper/charts';
 import type { Paper } from '../paper/paper';
 import type { Wording } from './wording';
+
+interface Series extends Omit<Chart, 'figures'> {
+  /** The last point is today's count so far. */
+  isUnfinished?: boolean;
+}
 
 export function writeScores(paper: Paper, wording: Wording, { scores }: Progress): void {
   const charts = scores.map(({ title, points }) => ({
@@ -16,7 +21,7 @@ export function writeScores(paper: Paper, wording: Wording, { scores }: Progress
   writeCharts(paper, wording, wording.words.charts.scores, charts);
 }
 
-export function writeReadings(paper: Paper, wording: Wording, { readings }: Progress): void {
+export function writeReadings(paper: Paper, wording: Wording, { today, readings }: Progress): void {
   const charts = measurementTypeSchema.options
     .filter((type) => readings[mainFieldOf(type)])
     .map((type) => {
@@ -29,23 +34,19 @@ export function writeReadings(paper: Paper, wording: Wording, { readings }: Prog
         lines: fields.map((field) => inReadersUnit(field, readings[field] ?? [], wording)),
         // A gain of 2 kg would vanish on an axis from zero.
         includesZero: !isVitalSign(type),
+        isUnfinished: type === 'steps' && reachesToday(readings.steps ?? [], today),
       };
     });
   writeCharts(paper, wording, wording.words.charts.readings, charts);
 }
 
-function writeCharts(
-  paper: Paper,
-  wording: Wording,
-  title: string,
-  charts: Omit<Chart, 'figures'>[]
-): void {
+function writeCharts(paper: Paper, wording: Wording, title: string, charts: Series[]): void {
   drawCharts(paper, {
     title,
     whenEmpty: wording.words.none,
     footnote: charts.some(hasMeans) ? wording.words.charts.explained : undefined,
     format: wording,
-    charts: charts.map((chart) => ({ ...chart, figures: figuresOf(chart.lines, wording) })),
+    charts: charts.map((chart) => ({ ...chart, figures: figuresOf(chart, wording) })),
   });
 }
 
@@ -64,13 +65,14 @@ function inReadersUnit(field: ReadingField, points: Point[], { shown }: Wording)
 }
 
 /** Latest 128/82 · Range 118–168 / 72–101 · 14 entries */
-function figuresOf(lines: Point[][], { words, number }: Wording): string {
-  const summaries = lines.flatMap((points) => combine(points) ?? []);
+function figuresOf({ lines, isUnfinished }: Series, { words, number }: Wording): string {
+  const summarise = isUnfinished ? combineUnfinished : combine;
+  const summaries = lines.flatMap((points) => summarise(points) ?? []);
   const count = summaries[0]?.count ?? 0;
   const latest = summaries.map(({ last }) => number(last)).join('/');
   const range = summaries.map(({ low, high }) => `${number(low)}–${number(high)}`).join(' / ');
   return [
-    words.charts.latest(latest),
+    isUnfinished ? words.charts.soFar(latest) : words.charts.latest(latest),
     ...(count > 1 ? [words.charts.range(range)] : []),
     words.charts.count(count),
   ].join(' · ');

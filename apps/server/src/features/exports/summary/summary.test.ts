@@ -121,6 +121,17 @@ describe('Episode summary', () => {
     expect(await summaryText()).toContain('Pain check Latest 2 · Range 2–6 · 2 entries');
   });
 
+  it('keeps today’s steps so far out of their range', async () => {
+    await log(
+      patient,
+      { type: 'steps', value: 4000, start: '2027-02-27T05:00:00Z' },
+      { type: 'steps', value: 6000, start: '2027-02-28T05:00:00Z' },
+      { type: 'steps', value: 200 }
+    );
+
+    expect(await summaryText()).toContain('Today so far 200 · Range 4,000–6,000');
+  });
+
   it('dates a reading to the day, long after discharge', async () => {
     await log(patient, { type: 'blood_pressure', value: 128, value2: 82 });
     await clinic.nurse.discharge(patient);

@@ -52,6 +52,7 @@ const en = {
     readings: 'Readings',
     perDay: 'each day',
     latest: (value: string): string => `Latest ${value}`,
+    soFar: (value: string): string => `Today so far ${value}`,
     range: (range: string): string => `Range ${range}`,
     count: (count: number): string => (count === 1 ? '1 entry' : `${count} entries`),
     explained:
@@ -148,6 +149,7 @@ const es: SummaryWords = {
     readings: 'Mediciones',
     perDay: 'al día',
     latest: (value) => `Último valor: ${value}`,
+    soFar: (value) => `Hoy, hasta ahora: ${value}`,
     range: (range) => `Rango: ${range}`,
     count: (count) => (count === 1 ? '1 registro' : `${count} registros`),
     explained:
