@@ -48,6 +48,8 @@ export const questionSchema = z.discriminatedUnion('type', [
     unit: lineSchema,
     min: amountSchema.nullable(),
     max: amountSchema.nullable(),
+    /** A count, say, which takes no decimals. */
+    isWhole: z.boolean().optional(),
   }),
 ]);
 export type Question = z.infer<typeof questionSchema>;

@@ -124,6 +124,7 @@ function questionOf(
     unit: unit?.display ?? unit?.code ?? '',
     min: numberNamed(item, 'minValue'),
     max: numberNamed(item, 'maxValue'),
+    isWhole: item.type === 'integer' || undefined,
   };
 }
 

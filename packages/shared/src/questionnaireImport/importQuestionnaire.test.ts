@@ -200,6 +200,15 @@ describe('Questionnaire import', () => {
     ).toMatchObject([{ type: 'number', unit: '°C', min: 34.5, max: 43, weight: 0 }]);
   });
 
+  it.each([
+    ['integer', true],
+    ['decimal', undefined],
+  ])('keeps whether an item of type %s takes whole numbers alone', (type, isWhole) => {
+    const [question] = questionsOf([{ text: 'How many?', type }]);
+
+    expect(question.isWhole).toBe(isWhole);
+  });
+
   it('asks a whole number from 0 to 10 as a scale', () => {
     const limits = [
       extension('minValue', { valueInteger: 0 }),

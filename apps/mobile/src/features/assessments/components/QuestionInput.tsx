@@ -79,13 +79,14 @@ function MultiChoice({ question, input, onChange }: Props<'multi'>): ReactElemen
 }
 
 function NumberInput({
-  question: { unit, min, max },
+  question: { unit, min, max, isWhole },
   input,
   onChange,
 }: Props<'number'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const hasRange = min !== null && max !== null;
+  const pad = isWhole ? 'number-pad' : 'decimal-pad';
   return (
     <TextField
       label={unit ? t('assessment.yourAnswerIn', { unit }) : t('assessment.yourAnswer')}
@@ -94,8 +95,8 @@ function NumberInput({
           ? t('assessment.range', { min: format.number(min), max: format.number(max) })
           : undefined
       }
-      // The decimal pad has no minus sign.
-      keyboardType={min !== null && min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+      // Neither pad has a minus sign.
+      keyboardType={min !== null && min < 0 ? 'numbers-and-punctuation' : pad}
       value={typeof input === 'string' ? input : ''}
       onChange={onChange}
     />

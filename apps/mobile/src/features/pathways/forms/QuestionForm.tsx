@@ -96,6 +96,7 @@ export function QuestionForm({ route }: Props): ReactElement {
               keyboardType={SIGNED_KEYBOARD}
             />
           </FieldPair>
+          <FormSwitch control={control} name="isWhole" title={t('pathwayForms.isWhole')} />
         </>
       )}
       <SwitchRow

@@ -31,6 +31,7 @@ const fieldsSchema = z.discriminatedUnion('type', [
       unit: lineSchema,
       min: optionalTypedNumber(readDecimal),
       max: optionalTypedNumber(readDecimal),
+      isWhole: z.boolean().transform((isWhole) => isWhole || undefined),
     })
     .refine(({ min, max }) => min === null || max === null || min <= max, {
       path: ['max'],
@@ -64,6 +65,7 @@ export function toTypedQuestion(question: Question, newId: () => string): TypedQ
     weight: String(all.weight),
     min: String(all.min ?? ''),
     max: String(all.max ?? ''),
+    isWhole: question.type === 'number' && question.isWhole === true,
     options: options.map((option) => ({ ...option, points: String(option.points) })),
   };
   return typed;

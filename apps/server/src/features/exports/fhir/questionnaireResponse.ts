@@ -51,8 +51,8 @@ function answersTo(
     }));
   }
   if (question.type !== 'number') return [{ valueInteger: answer }];
-  if (question.unit === '') return [{ valueDecimal: answer }];
-  return [{ valueQuantity: { value: answer, unit: question.unit } }];
+  if (question.unit !== '') return [{ valueQuantity: { value: answer, unit: question.unit } }];
+  return [question.isWhole ? { valueInteger: answer } : { valueDecimal: answer }];
 }
 
 function ordinalValueOf({ points }: Option): Extension {
