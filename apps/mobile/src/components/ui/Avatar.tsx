@@ -1,3 +1,4 @@
+import { initialsOf } from '@mendalong/shared/rules/names';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Text } from './Text';
@@ -12,11 +13,6 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
       </Text>
     </Disc>
   );
-}
-
-function initialsOf(name: string): string {
-  const [first = '', ...others] = name.split(/\s+/).map(([letter = '']) => letter.toUpperCase());
-  return first + (others.at(-1) ?? '');
 }
 
 const Disc = styled.View<{ $size: number }>`

@@ -1,10 +1,12 @@
+import { firstNameOf } from '@mendalong/shared/rules/names';
 import { spacedCode } from '../../access/secrets';
 import type { Message } from '../messaging/messaging.service';
 
 /** A carer is told the patient's first name, so that they know whose invite it is. */
 export function inviteMessage(link: string, code: string, invitedBy: string | null): Message {
-  const opening = invitedBy
-    ? { en: `${invitedBy} has invited you`, es: `${invitedBy} le invita` }
+  const name = invitedBy && firstNameOf(invitedBy);
+  const opening = name
+    ? { en: `${name} has invited you`, es: `${name} le invita` }
     : { en: 'You are invited', es: 'Le invitamos' };
   return {
     en: {

@@ -96,7 +96,7 @@ export class InvitesRepository {
   /** A carer has no account yet, so they are written to in the patient's language. */
   envelope(db: Queryable, inviteId: string): Promise<Envelope> {
     return db.one(
-      `select invite.channel, split_part(patient.name, ' ', 1) as "invitedBy",
+      `select invite.channel, patient.name as "invitedBy",
               json_build_object(
                 'email', coalesce(member.address, invitee.email),
                 'phone', coalesce(member.address, invitee.phone),
