@@ -67,7 +67,7 @@ export type StaffTabRoutes = {
 
 export type StaffRoutes = PathwayRoutes & {
   StaffTabs: NavigatorScreenParams<StaffTabRoutes>;
-  EnrolPatient: undefined;
+  EnrolPatient: { returning: PatientDetail } | undefined;
   PatientDetail: OfPatient;
   StartDate: { patient: PatientDetail };
   CorrectDetails: { patient: PatientDetail };

@@ -15,6 +15,9 @@ export const enrol = translated({
     pathway: 'Pathway',
     startDate: 'Start date',
     startDateHint: 'Day 1 of the pathway, such as the day of surgery.',
+    again: 'Enrol again',
+    returningHelp:
+      'If they have been a patient here before, find their record and press “Enrol again”.',
     submit: 'Enrol and send invite',
     enrolled: '{{name}} is enrolled',
     noPathwaysTitle: 'No pathway is ready',
@@ -34,6 +37,9 @@ export const enrol = translated({
     pathway: 'Programa',
     startDate: 'Fecha de inicio',
     startDateHint: 'El día 1 del programa; por ejemplo, el de la operación.',
+    again: 'Inscribir de nuevo',
+    returningHelp:
+      'Si ya fue paciente del centro, busque su historial y pulse «Inscribir de nuevo».',
     submit: 'Inscribir y enviar invitación',
     enrolled: 'Se ha inscrito a {{name}}',
     noPathwaysTitle: 'No hay ningún programa listo',

@@ -1,15 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { enrolRequestSchema } from '@mendalong/shared/contracts/enrolments';
+import { enrolRequestSchema, type PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
+import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { StackActions } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormDate, FormSelect } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
+import { Notice } from '../../../components/ui/Notice';
 import { useToast } from '../../../components/ui/Toast';
 import { useLeaving } from '../../../components/ui/useLeaving';
+import { refusalCode } from '../../../services/api/apiError';
 import { enrolPatient } from '../../../services/api/enrolments';
 import { useProfile, useStores } from '../../../store/hooks';
 import { useKeptTyping } from '../../../store/useKeptTyping';
@@ -19,33 +22,43 @@ import { IdentityFields } from './IdentityFields';
 import { InviteAddressFields } from './InviteAddressFields';
 import { LanguageField } from './LanguageField';
 
-export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactElement {
+interface Props {
+  pathways: PathwaySummary[];
+  /** They keep their account only if they are enrolled with the details that it has. */
+  returning?: PatientDetail;
+}
+
+export function EnrolForm({ pathways, returning }: Props): ReactElement {
   const { t } = useTranslation();
   const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
   const { api } = useStores();
-  const { user } = useProfile();
+  const { user, provider } = useProfile();
   const today = usePhoneDate();
+  const [isTaken, setTaken] = useState(false);
 
   const form = useForm({
     resolver: zodResolver(enrolRequestSchema),
     defaultValues: {
-      name: '',
-      dateOfBirth: '',
-      recordNumber: '',
-      language: user.language,
+      name: returning?.name ?? '',
+      dateOfBirth: returning?.dateOfBirth ?? '',
+      recordNumber: returning?.recordNumber ?? '',
+      language: returning?.language ?? user.language,
       channel: 'email',
-      email: '',
-      phone: '',
+      email: returning?.email ?? '',
+      phone: formatPhone(returning?.phone ?? '', provider.country),
       pathwayId: pathways.length === 1 ? pathways[0]?.id : '',
       startDate: today,
     },
   });
-  useKeptTyping(form, 'new patient');
+  useKeptTyping(form, returning ? `new episode after ${returning.enrolmentId}` : 'new patient');
   const { control } = form;
 
   const submit = useSubmit(form, async (request) => {
-    const enrolled = await enrolPatient(api, request);
+    const enrolled = await enrolPatient(api, request).catch((error: unknown) => {
+      setTaken(refusalCode(error)?.endsWith('_taken') === true);
+      throw error;
+    });
     showToast(t('enrol.enrolled', { name: request.name }));
     leave(StackActions.replace('PatientDetail', enrolled));
   });
@@ -68,6 +81,7 @@ export function EnrolForm({ pathways }: { pathways: PathwaySummary[] }): ReactEl
       />
       <InviteAddressFields />
       <LanguageField />
+      {isTaken && !returning && <Notice tone="info" message={t('enrol.returningHelp')} />}
       <ActionButton label={t('enrol.submit')} action={submit} />
       <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </FormProvider>

@@ -1,3 +1,4 @@
+import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -6,7 +7,11 @@ import { pathwaysQuery } from '../../../services/api/pathways';
 import { useServerData } from '../../../store/useServerData';
 import { EnrolForm } from '../components/EnrolForm';
 
-export function EnrolPatientScreen(): ReactElement {
+interface Props {
+  route: { params?: { returning: PatientDetail } };
+}
+
+export function EnrolPatientScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const pathways = useServerData(pathwaysQuery());
   if (!pathways.data) return <PendingScreen source={pathways} />;
@@ -15,7 +20,7 @@ export function EnrolPatientScreen(): ReactElement {
   return (
     <Screen>
       {offered.length > 0 ? (
-        <EnrolForm pathways={offered} />
+        <EnrolForm pathways={offered} returning={route.params?.returning} />
       ) : (
         <EmptyState
           icon="map-outline"

@@ -65,6 +65,13 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
         title={t('patient.correctDetails')}
         onPress={() => navigation.navigate('CorrectDetails', { patient })}
       />
+      {patient.status !== 'invited' && (
+        <Row
+          icon="add-circle-outline"
+          title={t('enrol.again')}
+          onPress={() => navigation.navigate('EnrolPatient', { returning: patient })}
+        />
+      )}
       {isEnrolled && (
         <SheetRow
           icon="exit-outline"
