@@ -14,6 +14,26 @@ async function openDashboardWithAda(clinic) {
   await screen.findByText('Ada Byron');
 }
 
+it('shows the administrator of a clinic with no published pathway where to begin', async () => {
+  const clinic = await openClinic(server);
+  await server.sql('update pathways set version_id = null where id = $1', [clinic.pathwayId]);
+  await openApp(server, await clinic.addStaff({ role: 'admin' }));
+
+  await press('Set up the clinic');
+
+  expect(await screen.findByText('Pathways')).toBeOnTheScreen();
+});
+
+it('says whom the nurse covers for', async () => {
+  const clinic = await openClinic(server);
+  const colleague = await clinic.addStaff({ name: 'Omar Haddad' });
+  await colleague.put('/availability', { isAway: true, coverId: clinic.nurse.id });
+
+  await openApp(server, clinic.nurse);
+
+  expect(await screen.findByText(/colleagues who are away: Omar Haddad/)).toBeOnTheScreen();
+});
+
 it('filters by pathway', async () => {
   const clinic = await openClinic(server);
   await clinic.patient({ name: 'Ben Ito', pathwayId: await clinic.addPathway('Hip', testPathway) });

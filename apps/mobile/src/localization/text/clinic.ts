@@ -3,6 +3,8 @@ import { translated } from '../translated';
 export const clinic = translated({
   en: {
     title: 'Clinic',
+    setupNotice: 'Before anyone can be enrolled, publish your terms and a pathway.',
+    setUp: 'Set up the clinic',
     manage: 'Manage',
     staff: 'Staff',
     staffCaption: 'Invites, roles and hand-over',
@@ -14,6 +16,8 @@ export const clinic = translated({
   },
   es: {
     title: 'Centro',
+    setupNotice: 'Antes de inscribir a nadie, publique sus condiciones y un programa.',
+    setUp: 'Preparar el centro',
     manage: 'Gestión',
     staff: 'Personal',
     staffCaption: 'Invitaciones, funciones y traspasos',

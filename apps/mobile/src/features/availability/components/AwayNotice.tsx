@@ -5,13 +5,15 @@ import { availabilityQuery } from '../../../services/api/availability';
 import { useServerData } from '../../../store/useServerData';
 import { whereAlertsGo } from '../whereAlertsGo';
 import { ComeBackButton } from './ComeBackButton';
+import { CoveringNotice } from './CoveringNotice';
 
-/** For someone who is back at work and has forgotten to say so. */
+/** For someone who has forgotten to say that they are back, or who covers for a colleague. */
 export function AwayNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { data: availability } = useServerData(availabilityQuery());
 
-  if (!availability?.isAway) return null;
+  if (!availability) return null;
+  if (!availability.isAway) return <CoveringNotice availability={availability} />;
   return (
     <Notice
       tone="warning"

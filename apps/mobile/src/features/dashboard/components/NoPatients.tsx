@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { useProfile } from '../../../store/hooks';
+import { SetupNotice } from '../../clinic/components/SetupNotice';
 import type { FilterControls } from '../useDashboardFilter';
 
 export function NoPatients({ controls }: { controls: FilterControls }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useProfile();
   const { scope = 'all', ...narrowing } = controls.filter;
   const showAll = (
     <Button
@@ -38,12 +41,15 @@ export function NoPatients({ controls }: { controls: FilterControls }): ReactEle
     );
   }
   return (
-    <EmptyState
-      icon="people-outline"
-      title={t(`dashboard.empty.${scope}.title`)}
-      body={t(`dashboard.empty.${scope}.body`)}
-    >
-      {scope === 'mine' && showAll}
-    </EmptyState>
+    <>
+      {user.role === 'admin' && <SetupNotice />}
+      <EmptyState
+        icon="people-outline"
+        title={t(`dashboard.empty.${scope}.title`)}
+        body={t(`dashboard.empty.${scope}.body`)}
+      >
+        {scope === 'mine' && showAll}
+      </EmptyState>
+    </>
   );
 }
