@@ -80,6 +80,7 @@ export function SelectField<Value extends string>({
         textStyle={{ fontSize: type.body.size, color: chosen ? colors.text : colors.secondary }}
         modalTitleStyle={{ fontSize: type.heading.size, fontWeight: '600' }}
         modalContentContainerStyle={{
+          flex: 1,
           backgroundColor: colors.page,
           paddingTop: insets.top,
           paddingBottom: insets.bottom,

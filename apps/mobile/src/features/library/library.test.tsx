@@ -90,7 +90,7 @@ it('lets staff answer a question from Patient Detail', async () => {
   await screen.findByText('May I shower?');
   await press('Answer');
   await type(/^Answer for the patient/, 'From day 3.');
-  await press('Mark as answered');
+  await press('Send answer');
 
   await gone('Has a question');
   const [{ questions }] = await libraryOf(patient);

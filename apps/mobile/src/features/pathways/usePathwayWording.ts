@@ -24,9 +24,9 @@ export function usePathwayWording(): PathwayWording {
 
   return {
     days,
-    title({ title, rule }) {
+    title({ title, rule, choices }) {
       const name = title ?? t('pathways.removedSubject');
-      return rule ? sentence(rule, name) : name;
+      return rule ? sentence(rule, name, choices) : name;
     },
     kind({ kind, rule, askedIn }) {
       if (!rule) return t(`pathways.kind.${kind}`);

@@ -32,7 +32,8 @@ export const account = translated({
     signOutAnyway: 'Delete and sign out',
     staySignedIn: 'Stay signed in',
     noSpaceTitle: 'There is no care plan here now',
-    noSpaceBody: 'A new one appears when you accept an invite.',
+    noSpaceBody:
+      'A plan leaves the app 90 days after it ends. A new one appears when you accept an invite.',
   },
   es: {
     title: 'Cuenta',
@@ -71,6 +72,7 @@ export const account = translated({
     signOutAnyway: 'Borrar y cerrar sesión',
     staySignedIn: 'Mantener la sesión',
     noSpaceTitle: 'Ahora no hay ningún plan de atención',
-    noSpaceBody: 'Aparecerá uno nuevo cuando acepte una invitación.',
+    noSpaceBody:
+      'Un plan sale de la aplicación 90 días después de terminar. Aparecerá uno nuevo cuando acepte una invitación.',
   },
 });

@@ -7,8 +7,7 @@ export const signIn = translated({
     identifier: 'E-mail or phone number',
     password: 'Password',
     submit: 'Sign in',
-    expired:
-      'Please sign in again. Entries that were waiting are safe, and will be sent when you do.',
+    expired: 'Your sign-in has ended. Nothing that you saved is lost. Please sign in again.',
     firstTime: 'First time here? Your care team sends you an invite.',
     haveCode: 'I have an invite code',
     chooseProvider: 'Which provider?',
@@ -45,8 +44,7 @@ export const signIn = translated({
     identifier: 'Correo o número de teléfono',
     password: 'Contraseña',
     submit: 'Iniciar sesión',
-    expired:
-      'Vuelva a iniciar sesión. Los registros pendientes están a salvo y se enviarán entonces.',
+    expired: 'Su sesión ha terminado. No se ha perdido nada de lo que guardó. Vuelva a iniciarla.',
     firstTime: '¿Es su primera vez? Su equipo de atención le envía una invitación.',
     haveCode: 'Tengo un código de invitación',
     chooseProvider: '¿Qué centro?',

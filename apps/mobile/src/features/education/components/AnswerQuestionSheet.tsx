@@ -5,7 +5,7 @@ import {
   type EducationItem,
 } from '@mendalong/shared/contracts/library';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormText } from '../../../components/ui/formFields';
@@ -38,9 +38,10 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
   const markStale = useCache((cache) => cache.markStale);
   const form = useForm({ resolver: zodResolver(wordsSchema), defaultValues: { words: '' } });
   useKeptTyping(form, `answer to ${question.id}`);
+  const hasWords = Boolean(useWatch({ control: form.control, name: 'words' })?.trim());
   const submit = useSubmit(form, async (answer) => {
     await answerQuestion(api, enrolmentId, question.id, answer).finally(markStale);
-    showToast(t('education.markedAnswered'));
+    showToast(t(hasWords ? 'updates.answerSent' : 'education.markedAnswered'));
     onClose();
   });
 
@@ -58,7 +59,10 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
       ) : (
         <Notice tone="warning" message={t('education.callInstead')} />
       )}
-      <ActionButton label={t('education.markAnswered')} action={submit} />
+      <ActionButton
+        label={t(hasWords ? 'updates.sendAnswer' : 'education.markAnswered')}
+        action={submit}
+      />
       <GroupLabel>{t('education.whatTheySee')}</GroupLabel>
       <Article markdown={item.body} />
       <ExerciseSteps steps={item.steps} repetitions={item.repetitions} />

@@ -4,11 +4,13 @@ import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
 import { useFormat } from '../../../localization/useFormat';
-import { useSession, useSpace } from '../../../store/hooks';
+import { useProfile, useSession, useSpace } from '../../../store/hooks';
+import { CallButton } from '../../help/components/CallButton';
 
 export function DischargedCard({ archivesAt }: { archivesAt: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { provider } = useProfile();
   const { status } = useSpace();
   const refreshProfile = useSession((session) => session.refreshProfile);
 
@@ -26,6 +28,7 @@ export function DischargedCard({ archivesAt }: { archivesAt: string }): ReactEle
         body={t('discharge.readableUntil', { date })}
       />
       <Notice tone="warning" message={t('discharge.notMonitored')} />
+      <CallButton variant="tinted" phone={provider.careTeamPhone} />
     </Card>
   );
 }
