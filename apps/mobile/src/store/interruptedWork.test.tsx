@@ -3,6 +3,7 @@ import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
 import { gone, press, type } from '../../dev/testing/actions';
+import { signIn } from '../../dev/testing/journeys';
 import { openApp } from '../../dev/testing/phone';
 import { serverForTests } from '../../dev/testing/serverForTests';
 
@@ -12,12 +13,6 @@ async function expireSignIn(phone, staff) {
   await staff.post('/auth/logout');
   phone.returnToApp();
   await screen.findByLabelText('Password');
-}
-
-async function signIn({ email }) {
-  await type('E-mail or phone number', email);
-  await type('Password', PASSWORD);
-  await press('Sign in');
 }
 
 describe('A pathway form that is open when the sign-in expires', () => {
@@ -34,7 +29,7 @@ describe('A pathway form that is open when the sign-in expires', () => {
     await press('Upload a video');
     await screen.findByText('Video uploaded');
     await expireSignIn(phone, admin);
-    await signIn(admin);
+    await signIn(admin.email, PASSWORD);
 
     await press('Save to draft');
 
@@ -60,7 +55,7 @@ describe('An update that is half written when the sign-in expires', () => {
   });
 
   it('waits in its sheet for the same nurse', async () => {
-    await signIn(clinic.nurse);
+    await signIn(clinic.nurse.email, PASSWORD);
 
     await press('Send an update');
 
@@ -68,7 +63,8 @@ describe('An update that is half written when the sign-in expires', () => {
   });
 
   it('is not shown to the next person who signs in', async () => {
-    await signIn(await clinic.addStaff({ role: 'admin' }));
+    const colleague = await clinic.addStaff({ role: 'admin' });
+    await signIn(colleague.email, PASSWORD);
 
     await press(/Ada Byron/);
     await press('Send an update');

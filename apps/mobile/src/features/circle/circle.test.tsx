@@ -1,6 +1,6 @@
 import { acceptAsCarer, circleSeenBy, removeCarer } from '@mendalong/server/dev/people/circle';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   choose,
   gone,
@@ -101,7 +101,7 @@ describe('a carer', () => {
     const phone = await openApp(server, household.daughter);
     await screen.findByText('Caring for Margaret Okafor');
 
-    act(() => phone.device.system.links.tell(`mendalong://join/${invitation.code}`));
+    phone.openLink(`mendalong://join/${invitation.code}`);
     await giveBirthDate(invitation);
     await press('Accept the invite');
 
@@ -132,7 +132,7 @@ describe('a revoked carer', () => {
     pullToRefresh();
 
     await screen.findByText('You can no longer see Margaret Okafor’s care plan.');
-    expect(Object.keys(phone.device.storage.items).join()).not.toContain(mother.enrolmentId);
+    expect(phone.storedNames()).not.toContain(mother.enrolmentId);
   });
 
   it('is no longer told so once she is let back in', async () => {
