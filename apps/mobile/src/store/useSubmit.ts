@@ -6,7 +6,7 @@ import { useAction, type Action } from './useAction';
 /** Checks a form, sends it, and puts any problem that the server finds under its field. */
 export function useSubmit<Typed extends FieldValues, Checked>(
   form: UseFormReturn<Typed, unknown, Checked>,
-  send: (values: Checked) => Promise<unknown>
+  send: (values: Checked) => Promise<unknown> | void
 ): Action {
   const { t } = useTranslation();
   const isField = (path: string): path is FieldPath<Typed> =>

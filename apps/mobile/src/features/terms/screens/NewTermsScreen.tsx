@@ -41,7 +41,7 @@ export function NewTermsScreen({ route }: Props): ReactElement {
     defaultValues: { replacesVersion: current.version, wording: current.wording },
   });
   useKeptTyping(form, 'new terms');
-  const check = useSubmit(form, (terms) => Promise.resolve(setChecked(terms)));
+  const check = useSubmit(form, (terms) => setChecked(terms));
   const publish = useAction(async (terms: NewTerms) => {
     await publishTerms(api, terms);
     showToast(t('terms.published', { version }));
