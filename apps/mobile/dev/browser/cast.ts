@@ -9,7 +9,7 @@ import type { Clinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { addVideoPathway } from '@mendalong/server/dev/testing/videoPathway';
 import type { Page } from 'playwright-core';
-import type { Preview } from './previewForTests';
+import type { Preview } from './preview';
 
 const QUESTIONNAIRE = {
   resourceType: 'Questionnaire',

@@ -1,0 +1,4 @@
+import { serveForParent } from './serveForParent';
+import { startTestServer } from './startTestServer';
+
+serveForParent(await startTestServer());
