@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
 interface Props {
-  /** The provider's logo. With none, Mendalong's own mark is drawn. */
+  /** The provider's logo. With none that loads, Mendalong's own mark is drawn. */
   uri?: string;
   size: number;
 }
@@ -12,9 +12,18 @@ interface Props {
 /** Always beside a name in words, so screen readers pass over it. */
 export function Logo({ uri, size }: Props): ReactElement {
   const { colors, hero } = useTheme();
-  if (uri) {
+  const [failedUri, setFailedUri] = useState<string>();
+  if (uri && uri !== failedUri) {
     const style = { width: size, height: size, borderRadius: size * 0.25 };
-    return <Image source={{ uri }} accessibilityLabel="" contentFit="contain" style={style} />;
+    return (
+      <Image
+        source={{ uri }}
+        accessibilityLabel=""
+        contentFit="contain"
+        style={style}
+        onError={() => setFailedUri(uri)}
+      />
+    );
   }
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">

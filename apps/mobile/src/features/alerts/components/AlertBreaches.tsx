@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
-import { Fact } from '../../../components/ui/Fact';
-import { Stack, Wrap } from '../../../components/ui/layout';
+import { Spread, Stack, Wrap } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
+import { SEVERITY_LOOKS } from '../severityLooks';
 import { useRuleWording } from '../useRuleWording';
 
 /** A watch can break one rule a thousand times in an afternoon. */
@@ -30,7 +30,14 @@ export function AlertBreaches({ alert: { rule, subject, breaches } }: Props): Re
       </Text>
       {breaches.slice(0, shown).map((breach) => (
         <Stack key={breach.id} $gap="xxs">
-          <Fact label={format.dateTime(breach.occurredAt)} value={wording.breach(rule, breach)} />
+          <Spread accessible $gap="xxs">
+            <Text variant="subheading" role="none" ink={SEVERITY_LOOKS[rule.severity].tone}>
+              {wording.breach(rule, breach)}
+            </Text>
+            <Text variant="small" ink="secondary">
+              {format.dateTime(breach.occurredAt)}
+            </Text>
+          </Spread>
           {breach.entryChange !== null && (
             <Wrap>
               <Badge

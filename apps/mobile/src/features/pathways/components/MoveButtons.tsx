@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Inline } from '../../../components/ui/layout';
 
@@ -12,6 +14,7 @@ interface Props {
 
 export function MoveButtons({ name, position, count, onSwapWithNext }: Props): ReactElement {
   const { t } = useTranslation();
+  const { size } = useTheme();
   return (
     <Inline $gap="xxs">
       {position > 0 && (
@@ -21,12 +24,15 @@ export function MoveButtons({ name, position, count, onSwapWithNext }: Props): R
           onPress={() => onSwapWithNext(position - 1)}
         />
       )}
-      {position < count - 1 && (
+      {position < count - 1 ? (
         <IconButton
           icon="arrow-down"
           label={t('pathways.moveDown', { name })}
           onPress={() => onSwapWithNext(position)}
         />
+      ) : (
+        // Keeps the last row's up arrow out of the others' down column.
+        <View style={{ width: size.target }} />
       )}
     </Inline>
   );

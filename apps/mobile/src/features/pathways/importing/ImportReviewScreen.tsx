@@ -9,12 +9,11 @@ import { Button } from '../../../components/ui/Button';
 import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Stack } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { ImportedQuestionCard } from './ImportedQuestionCard';
+import { LeftOutItems } from './LeftOutItems';
 
 type Props = StaticScreenProps<{
   draft: Draft;
@@ -48,17 +47,7 @@ export function ImportReviewScreen({ route }: Props): ReactElement {
       ) : (
         <Notice tone="error" message={t('questionnaireImport.nothingUsable')} />
       )}
-      {leftOut.length > 0 && (
-        <RowGroup label={t('questionnaireImport.leftOut', { total: leftOut.length })}>
-          {leftOut.map(({ text, obstacle }, position) => (
-            <Row
-              key={position}
-              title={text}
-              caption={t(`questionnaireImport.obstacles.${obstacle}`)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      {leftOut.length > 0 && <LeftOutItems leftOut={leftOut} />}
       {isUsable && (
         <Stack>
           <GroupLabel>{t('questionnaireImport.imported', { total: imported.length })}</GroupLabel>

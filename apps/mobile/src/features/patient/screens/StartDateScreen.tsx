@@ -6,11 +6,11 @@ import { ActionButton } from '../../../components/ui/ActionButton';
 import { DateField } from '../../../components/ui/DateField';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { changeStartDate, startDatePreviewQuery } from '../../../services/api/planChanges';
 import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { ChangePreview } from '../components/ChangePreview';
+import { PatientBanner } from '../components/PatientBanner';
 import { WhenItApplies } from '../components/WhenItApplies';
 
 type Props = StaticScreenProps<{ patient: PatientDetail }>;
@@ -28,22 +28,24 @@ export function StartDateScreen({ route }: Props): ReactElement {
   });
 
   return (
-    <Screen>
-      <Text variant="heading">{patient.name}</Text>
-      <DateField
-        label={t('planChange.newStartDate')}
-        hint={t('planChange.startDateHelp')}
-        value={startDate}
-        opensAt={patient.startDate}
-        onChange={setStartDate}
-      />
-      {startDate !== patient.startDate && (
-        <ChangePreview query={startDatePreviewQuery(patient.enrolmentId, startDate)}>
-          {patient.isHeld && <Notice tone="warning" message={t('planChange.endsHold')} />}
-          <WhenItApplies patient={patient} />
-          <ActionButton label={t('planChange.confirmStartDate')} action={change} />
-        </ChangePreview>
-      )}
-    </Screen>
+    <>
+      <PatientBanner enrolmentId={patient.enrolmentId} />
+      <Screen>
+        <DateField
+          label={t('planChange.newStartDate')}
+          hint={t('planChange.startDateHelp')}
+          value={startDate}
+          opensAt={patient.startDate}
+          onChange={setStartDate}
+        />
+        {startDate !== patient.startDate && (
+          <ChangePreview query={startDatePreviewQuery(patient.enrolmentId, startDate)}>
+            {patient.isHeld && <Notice tone="warning" message={t('planChange.endsHold')} />}
+            <WhenItApplies patient={patient} />
+            <ActionButton label={t('planChange.confirmStartDate')} action={change} />
+          </ChangePreview>
+        )}
+      </Screen>
+    </>
   );
 }

@@ -2,9 +2,8 @@ import type { PatientRule } from '@mendalong/shared/contracts/thresholds';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/ui/Badge';
-import { Card } from '../../../components/ui/Card';
 import { Wrap } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
+import { LinkCard } from '../../../components/ui/LinkCard';
 import { SEVERITY_LOOKS } from '../../alerts/severityLooks';
 import { useRuleWording } from '../../alerts/useRuleWording';
 import { ThresholdSheet } from './ThresholdSheet';
@@ -27,17 +26,18 @@ export function PatientRuleCard({ enrolmentId, patientRule }: Props): ReactEleme
   const place = [stageName, assessmentTitle].filter(Boolean).join(' · ');
 
   return (
-    <Card $gap="xs">
-      <Row title={sentence} caption={place || undefined} onPress={() => setEditing(true)} />
-      <Wrap $gap="xs">
-        <Badge {...SEVERITY_LOOKS[rule.severity]} label={t(`alerts.severity.${rule.severity}`)} />
-        {ownThreshold !== null && (
-          <Badge
-            tone="info"
-            label={t('thresholds.own', { amount: wording.amount(rule, rule.threshold) })}
-          />
-        )}
-      </Wrap>
+    <>
+      <LinkCard title={sentence} caption={place || undefined} onPress={() => setEditing(true)}>
+        <Wrap $gap="xs">
+          <Badge {...SEVERITY_LOOKS[rule.severity]} label={t(`alerts.severity.${rule.severity}`)} />
+          {ownThreshold !== null && (
+            <Badge
+              tone="info"
+              label={t('thresholds.own', { amount: wording.amount(rule, rule.threshold) })}
+            />
+          )}
+        </Wrap>
+      </LinkCard>
       {isEditing && (
         <ThresholdSheet
           enrolmentId={enrolmentId}
@@ -46,6 +46,6 @@ export function PatientRuleCard({ enrolmentId, patientRule }: Props): ReactEleme
           onClose={() => setEditing(false)}
         />
       )}
-    </Card>
+    </>
   );
 }
