@@ -9,7 +9,7 @@ import {
 import { useFormat } from '../../localization/useFormat';
 import { Chips, type ChipsProps } from './Chips';
 import { DateField, type DateFieldProps } from './DateField';
-import { Field } from './Field';
+import { Field, type FieldProps } from './Field';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { SwitchRow } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
@@ -64,11 +64,12 @@ export function FormSelect<Values extends FieldValues>({
 export function FormChips<Values extends FieldValues>({
   control,
   name,
+  hint,
   ...props
-}: Bound<Values, ChipsProps<unknown>>): ReactElement {
+}: Bound<Values, ChipsProps<unknown> & FieldProps>): ReactElement {
   const { value, onChange, error } = useBoundField({ control, name });
   return (
-    <Field label={props.label} error={error}>
+    <Field label={props.label} hint={hint} error={error}>
       <Chips {...props} value={value} onChange={onChange} />
     </Field>
   );

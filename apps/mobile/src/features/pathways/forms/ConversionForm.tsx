@@ -7,10 +7,13 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../../components/ui/Button';
 import { FormText } from '../../../components/ui/formFields';
+import { Spread } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { useFormat } from '../../../localization/useFormat';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { editAssessment } from '../edits';
@@ -33,6 +36,7 @@ export function ConversionForm({ route }: Props): ReactElement {
   const { draft, assessment } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const sums = possibleSums(assessment.questions);
   const rows = (sums ?? []).map((raw) => ({
     raw,
@@ -81,17 +85,21 @@ export function ConversionForm({ route }: Props): ReactElement {
       {isPasting && sums && (
         <PasteTableSheet sums={sums} onRead={fillIn} onClose={() => setPasting(false)} />
       )}
-      {rows.map(({ raw }, position) => (
-        <FormText
-          key={raw}
-          control={form.control}
-          name={`conversion.${position}.score`}
-          label={t('pathwayForms.scoreForSum', { sum: format.number(raw) })}
-          keyboardType={SIGNED_KEYBOARD}
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus(`conversion.${position + 1}.score`)}
-        />
-      ))}
+      <Spread style={{ alignItems: 'flex-start' }}>
+        {rows.map(({ raw }, position) => (
+          <View key={raw} style={{ width: isCramped ? '100%' : '47%' }}>
+            <FormText
+              control={form.control}
+              name={`conversion.${position}.score`}
+              label={t('pathwayForms.sum', { sum: format.number(raw) })}
+              aria-label={t('pathwayForms.scoreForSum', { sum: format.number(raw) })}
+              keyboardType={SIGNED_KEYBOARD}
+              returnKeyType="next"
+              onSubmitEditing={() => form.setFocus(`conversion.${position + 1}.score`)}
+            />
+          </View>
+        ))}
+      </Spread>
     </DraftForm>
   );
 }

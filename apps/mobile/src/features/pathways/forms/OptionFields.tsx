@@ -4,6 +4,7 @@ import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '../../../components/ui/formFields';
 import { AddButton } from '../components/AddButton';
+import { FieldPair } from './FieldPair';
 import { RepeatedFields } from './RepeatedFields';
 import type { TypedQuestion } from './typedQuestion';
 import { SIGNED_KEYBOARD } from './typedValues';
@@ -20,15 +21,16 @@ export function OptionFields(): ReactElement {
       fields={fields}
       nameAt={nameAt}
       inputsAt={(position) => (
-        <>
+        <FieldPair firstShare={2.5}>
           <FormText control={control} name={`options.${position}.label`} label={nameAt(position)} />
           <FormText
             control={control}
             name={`options.${position}.points`}
-            label={t('pathwayForms.points', { number: position + 1 })}
+            label={t('pathwayForms.points')}
+            aria-label={t('pathwayForms.pointsFor', { number: position + 1 })}
             keyboardType={SIGNED_KEYBOARD}
           />
-        </>
+        </FieldPair>
       )}
       onRemove={fields.length > FEWEST_OPTIONS ? remove : undefined}
       onSwap={swap}

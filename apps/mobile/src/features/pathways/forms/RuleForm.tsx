@@ -79,6 +79,7 @@ export function RuleForm({ route }: Props): ReactElement {
         control={control}
         name="severity"
         label={t('pathwayForms.severity')}
+        hint={t('pathwayForms.severityHint')}
         options={severitySchema.options.map((value) => ({
           value,
           label: t(`alerts.severity.${value}`),
