@@ -19,8 +19,12 @@ export function usePathwayWording(): PathwayWording {
   const { stageDay } = useFormat();
   const { sentence } = useRuleWording();
 
-  const days: PathwayWording['days'] = (first, last) =>
-    first === last ? stageDay(first) : `${stageDay(first)} – ${stageDay(last)}`;
+  const days: PathwayWording['days'] = (first, last) => {
+    if (first === last) return stageDay(first);
+    if (first >= 1) return t('pathways.days', { first, last });
+    if (last < 1) return t('pathways.daysToGo', { first: 1 - first, last: 1 - last });
+    return `${stageDay(first)} – ${stageDay(last)}`;
+  };
 
   return {
     days,

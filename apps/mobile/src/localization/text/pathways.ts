@@ -35,8 +35,10 @@ export const pathways = translated({
     patients_other: '{{count, number}} patients',
     problems_one: '1 problem',
     problems_other: '{{count}} problems',
+    days: 'Days {{first}}–{{last}}',
+    daysToGo: '{{first}}–{{last}} days to go',
     items_one: '1 item',
-    items_other: '{{count}} items',
+    items_other: '{{count}}\u00A0items',
     kind: {
       pathway: 'Name and treatment',
       stage: 'Stage',
@@ -167,8 +169,10 @@ export const pathways = translated({
     patients_other: '{{count, number}} pacientes',
     problems_one: '1 problema',
     problems_other: '{{count}} problemas',
+    days: 'Días {{first}}–{{last}}',
+    daysToGo: '{{first}}–{{last}} días antes',
     items_one: '1 elemento',
-    items_other: '{{count}} elementos',
+    items_other: '{{count}}\u00A0elementos',
     kind: {
       pathway: 'Nombre y tratamiento',
       stage: 'Etapa',
