@@ -21,17 +21,17 @@ const STYLE = `
   @media (prefers-color-scheme: dark) {
     :root { --page: #0f172a; --card: #1e293b; --text: #f8fafc; --secondary: #cbd5e1 }
   }
-  body { max-width: 28rem; margin: 0 auto; padding: 32px 20px; font: 1.125rem/1.5 system-ui, sans-serif;
+  body { max-width: 28rem; margin: 0 auto; padding: 32px 20px; font: min(1.125rem, 10vw)/1.5 system-ui, sans-serif;
     background: var(--page); color: var(--text); overflow-wrap: anywhere }
   header { display: flex; align-items: center; gap: 12px; margin-bottom: 20px; font-weight: 600 }
   header img { width: 48px; height: 48px; border-radius: 12px; object-fit: contain }
   main { padding: 24px 20px; border-top: 6px solid var(--brand); border-radius: 16px;
     background: var(--card); box-shadow: 0 2px 8px rgba(15, 23, 42, 0.08) }
-  h1 { margin: 0; font-size: 1.5rem; line-height: 1.3 }
-  h2 { margin: 28px 0 0; font-size: 1.125rem }
+  h1 { margin: 0; font-size: min(1.5rem, 11vw); line-height: 1.3 }
+  h2 { margin: 28px 0 0; font-size: 1em }
   p { margin: 12px 0 0; color: var(--secondary) }
   code { display: block; margin-top: 12px; padding: 16px 8px; border-radius: 12px; background: var(--page);
-    font: 700 1.875rem/1.2 ui-monospace, monospace; letter-spacing: 0.08em; text-align: center;
+    font: 700 min(1.875rem, 11vw)/1.2 ui-monospace, monospace; letter-spacing: 0.08em; text-align: center;
     -webkit-user-select: all; user-select: all }
   button, .button { width: 100%; min-height: 52px; margin-top: 24px; padding: 8px 16px; border: 0;
     border-radius: 12px; background: var(--text); color: var(--card); font: inherit; font-weight: 600;
