@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import type { Tone } from '../../theme/theme';
-import { Icon, type IconName } from './Icon';
+import { LeadingIcon, type IconName } from './Icon';
 import { Inline } from './layout';
 import { Text } from './Text';
 
@@ -14,7 +14,7 @@ interface Props {
 export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
   return (
     <Pill $tone={tone} $gap="xxs">
-      {icon && <Icon name={icon} ink={tone} size={14} />}
+      {icon && <LeadingIcon name={icon} ink={tone} size={14} />}
       <Text variant="caption" ink={tone}>
         {label}
       </Text>

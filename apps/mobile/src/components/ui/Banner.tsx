@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import type { Tone } from '../../theme/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon, LeadingIcon, type IconName } from './Icon';
 import { Fill, Inline } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Bars do not scroll away, so two of them at the largest text would leave little of the screen. */
+const LARGEST_FONT_SCALE = 1.4;
 
 interface Props {
   tone: Tone;
@@ -17,9 +20,9 @@ interface Props {
 export function Banner({ tone, icon, message, onPress }: Props): ReactElement {
   const bar = (
     <Bar $tone={tone} $gap="xs" aria-live="polite">
-      <Icon name={icon} ink={tone} size={20} />
+      <LeadingIcon name={icon} ink={tone} size={20} />
       <Fill>
-        <Text variant="label" ink={tone}>
+        <Text variant="label" ink={tone} maxFontSizeMultiplier={LARGEST_FONT_SCALE}>
           {message}
         </Text>
       </Fill>

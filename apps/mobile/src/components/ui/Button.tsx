@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Theme } from '../../theme/theme';
-import { Icon, type IconName } from './Icon';
+import { LeadingIcon, type IconName } from './Icon';
 import { inkColor, Text } from './Text';
 import { Touchable } from './Touchable';
-import { useIsCramped } from './useIsCramped';
 
 type Variant = 'filled' | 'tinted' | 'plain';
 type ButtonTone = 'accent' | 'error';
@@ -36,7 +35,6 @@ export function Button({
   disabled = false,
 }: Props): ReactElement {
   const theme = useTheme();
-  const isCramped = useIsCramped();
   const ink = variant === 'filled' ? 'onAccent' : tone;
   return (
     <Touchable
@@ -48,7 +46,7 @@ export function Button({
     >
       <Face $ground={groundOf(theme, variant, tone)} $small={small} $disabled={disabled}>
         {isBusy && <ActivityIndicator aria-hidden color={inkColor(theme, ink)} />}
-        {icon && !isBusy && !isCramped && <Icon name={icon} ink={ink} size={20} />}
+        {icon && !isBusy && <LeadingIcon name={icon} ink={ink} size={20} />}
         <Text variant={small ? 'label' : 'strong'} ink={ink} centered>
           {label}
         </Text>

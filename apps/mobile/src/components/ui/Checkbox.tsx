@@ -9,9 +9,16 @@ interface Props {
   onPress: () => void;
 }
 
+/** Takes the whole end of its card, so that an unsteady thumb need not land on the box itself. */
 export function Checkbox({ label, isChecked, onPress }: Props): ReactElement {
   return (
-    <Touchable role="checkbox" aria-label={label} aria-checked={isChecked} onPress={onPress}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      style={{ alignSelf: 'stretch', justifyContent: 'center' }}
+      onPress={onPress}
+    >
       <Box $isChecked={isChecked}>
         {isChecked && <Icon name="checkmark" ink="onAccent" size={24} />}
       </Box>
@@ -22,7 +29,8 @@ export function Checkbox({ label, isChecked, onPress }: Props): ReactElement {
 const Box = styled.View<{ $isChecked: boolean }>`
   width: 36px;
   height: 36px;
-  margin: ${({ theme }) => theme.space.xxs}px;
+  margin: ${({ theme }) => theme.space.md}px;
+  margin-left: ${({ theme }) => theme.space.sm}px;
   align-items: center;
   justify-content: center;
   border-radius: 10px;

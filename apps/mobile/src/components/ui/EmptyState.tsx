@@ -4,6 +4,7 @@ import type { Tone } from '../../theme/theme';
 import { IconTile, type IconName } from './Icon';
 import { Centered } from './layout';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   icon: IconName;
@@ -15,20 +16,23 @@ interface Props {
 }
 
 export function EmptyState({ icon, tone, title, body, children }: Props): ReactElement {
+  const isCramped = useIsCramped();
   return (
-    <Holder>
-      <IconTile name={icon} tone={tone} size={72} />
-      <Text variant="subheading" centered>
-        {title}
-      </Text>
-      <Text ink="secondary" centered>
-        {body}
-      </Text>
+    <Holder $gap="md">
+      {!isCramped && <IconTile name={icon} tone={tone} size={72} />}
+      <Centered $gap="xxs">
+        <Text variant="subheading" centered>
+          {title}
+        </Text>
+        <Text ink="secondary" centered>
+          {body}
+        </Text>
+      </Centered>
       {children}
     </Holder>
   );
 }
 
 const Holder = styled(Centered)`
-  padding: ${({ theme }) => theme.space.xl}px ${({ theme }) => theme.space.sm}px;
+  padding: ${({ theme }) => theme.space.xl}px 0;
 `;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import type { Theme } from '../../theme/theme';
-import { Icon } from './Icon';
+import { LeadingIcon } from './Icon';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
 
@@ -25,8 +25,8 @@ export function Field({
       </Text>
       {children}
       {error !== undefined && (
-        <Inline $gap="xxs" role="alert" aria-live="polite">
-          <Icon name="alert-circle" ink="error" size={16} />
+        <Inline $gap="xxs" role="alert" aria-live="polite" style={{ alignItems: 'flex-start' }}>
+          <LeadingIcon name="alert-circle" ink="error" size={18} />
           <Text variant="small" ink="error">
             {error}
           </Text>

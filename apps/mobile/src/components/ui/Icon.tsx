@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import type { Tone } from '../../theme/theme';
 import { inkColor, type Ink } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 export type IconName = IoniconsIconName;
 
@@ -15,6 +16,11 @@ interface IconProps {
 /** Decoration: screen readers pass over it, so the meaning must also be in words. */
 export function Icon({ name, ink = 'secondary', size = 22 }: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={inkColor(useTheme(), ink)} />;
+}
+
+/** Stands before some words, and gives them its width once the text is large. */
+export function LeadingIcon(props: IconProps): ReactElement | null {
+  return useIsCramped() ? null : <Icon {...props} />;
 }
 
 /** Ends a row or a card that opens something. */

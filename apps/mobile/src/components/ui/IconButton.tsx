@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Icon, type IconName } from './Icon';
+import type { Ink } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
   icon: IconName;
+  ink?: Ink;
   label: string;
   onPress: () => void;
 }
 
-export function IconButton({ icon, label, onPress }: Props): ReactElement {
+export function IconButton({ icon, ink, label, onPress }: Props): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress}>
       <Target>
-        <Icon name={icon} size={24} />
+        <Icon name={icon} ink={ink} size={24} />
       </Target>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { GroupLabel } from './GroupLabel';
 import { Stack } from './layout';
 import { OutOfDateNotice } from './OutOfDateNotice';
 import { Pending, type Source } from './Pending';
@@ -15,8 +16,9 @@ interface ListSource<Item> extends Source {
 interface Props<Item> {
   source: ListSource<Item>;
   keyOf: (item: Item) => string;
-  /** `previous` lets an item begin a new group with a heading. */
-  renderItem: (item: Item, previous: Item | undefined) => ReactElement;
+  /** Neighbours with the same label stand together under it. */
+  groupOf?: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
@@ -26,6 +28,7 @@ interface Props<Item> {
 export function ListScreen<Item>({
   source,
   keyOf,
+  groupOf,
   renderItem,
   empty,
   header,
@@ -41,6 +44,17 @@ export function ListScreen<Item>({
     [data, keyOf]
   );
 
+  function renderInGroup({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    const previous = items[index - 1];
+    if (!groupOf || (previous && groupOf(previous) === groupOf(item))) return renderItem(item);
+    return (
+      <Stack $gap="xs" style={{ marginTop: space.xs }}>
+        <GroupLabel>{groupOf(item)}</GroupLabel>
+        {renderItem(item)}
+      </Stack>
+    );
+  }
+
   const top = (
     <Stack $gap="md">
       {header}
@@ -53,7 +67,7 @@ export function ListScreen<Item>({
         focusable
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => renderItem(item, items[index - 1])}
+        renderItem={renderInGroup}
         ListHeaderComponent={header || isOutOfDate ? top : null}
         ListEmptyComponent={data ? empty : <Pending source={source} />}
         ListFooterComponent={loadMore && <Pending source={{ failure, refresh: loadMore }} />}

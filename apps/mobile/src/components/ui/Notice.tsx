@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import styled from 'styled-components/native';
 import type { Tone } from '../../theme/theme';
-import { Icon, type IconName } from './Icon';
+import { LeadingIcon, type IconName } from './Icon';
 import { Fill, Inline, Stack } from './layout';
 import { Text } from './Text';
 
@@ -28,10 +28,10 @@ export function Notice({ tone, message, children }: Props): ReactElement {
 
   return (
     <Strip $tone={tone}>
-      <Inline $gap="xs">
-        <Icon name={ICONS[tone]} ink={tone} />
+      <Inline $gap="xs" style={{ alignItems: 'flex-start' }}>
+        <LeadingIcon name={ICONS[tone]} ink={tone} size={24} />
         <Fill>
-          <Text ink={tone}>{message}</Text>
+          <Text>{message}</Text>
         </Fill>
       </Inline>
       {children}

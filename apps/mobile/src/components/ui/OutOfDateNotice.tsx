@@ -6,5 +6,8 @@ import { Notice } from './Notice';
 export function OutOfDateNotice({ failure }: { failure: string | undefined }): ReactElement | null {
   const { t } = useTranslation();
   if (failure === undefined) return null;
-  return <Notice tone="warning" message={t('common.notRefreshed', { reason: failure })} />;
+  const warning = t('common.notRefreshed');
+  // The offline bar already gives this reason.
+  const isUnreachable = failure === t('common.unreachable');
+  return <Notice tone="warning" message={isUnreachable ? warning : `${warning} ${failure}`} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import type { Tone } from '../../theme/theme';
 import { Chevron, IconTile, type IconName } from './Icon';
 import { Fill, Inline } from './layout';
@@ -12,13 +12,24 @@ interface Props {
   caption?: string;
   icon?: IconName;
   tone?: Tone;
+  /** More lines under the caption. */
+  children?: ReactNode;
   /** A value or a badge at the far end. */
   trailing?: ReactNode;
   /** Adds a chevron. */
   onPress?: () => void;
 }
 
-export function Row({ title, caption, icon, tone, trailing, onPress }: Props): ReactElement {
+export function Row({
+  title,
+  caption,
+  icon,
+  tone,
+  children,
+  trailing,
+  onPress,
+}: Props): ReactElement {
+  const { space } = useTheme();
   const isCramped = useIsCramped();
   const content = (
     <Line>
@@ -30,12 +41,18 @@ export function Row({ title, caption, icon, tone, trailing, onPress }: Props): R
             {caption}
           </Text>
         )}
+        {children}
       </Fill>
       {trailing}
       {onPress && <Chevron />}
     </Line>
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+  if (!onPress) return content;
+  return (
+    <Touchable hitSlop={space.xs} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
 }
 
 const Line = styled(Inline)`

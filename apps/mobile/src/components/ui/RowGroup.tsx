@@ -28,8 +28,8 @@ export function RowGroup({ label, children }: Props): ReactElement {
 
 const Rows = styled(Card)`
   gap: 0;
-  padding-top: 0;
-  padding-bottom: 0;
+  padding-top: ${({ theme }) => theme.space.xs}px;
+  padding-bottom: ${({ theme }) => theme.space.xs}px;
 `;
 
 const Slot = styled.View<{ $isFirst: boolean }>`

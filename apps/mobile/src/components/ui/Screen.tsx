@@ -12,6 +12,7 @@ interface Props {
   onRefresh?: () => Promise<unknown>;
 }
 
+/** Give each step of a screen its own `key`, so that it starts scrolled to its top. */
 export function Screen({ children, footer, onRefresh }: Props): ReactElement {
   return (
     <ScreenFrame footer={footer}>

@@ -15,6 +15,7 @@ import { IconButton } from './IconButton';
 import { Fill, Inline, Stack } from './layout';
 import { SheetQueue, useSheetTurn } from './SheetQueue';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 const DRAG_TO_CLOSE = 80;
 
@@ -23,15 +24,19 @@ interface Props {
   onClose: () => void;
   /** While something is typed, a stray tap or drag puts the keyboard away and closes nothing. */
   holdsInput?: boolean;
+  /** For a sheet of several steps, so that each starts scrolled to its top. */
+  step?: string;
   children: ReactNode;
 }
 
 /** A bottom sheet. Mount it to open it. */
-export function Sheet({ title, onClose, holdsInput = false, children }: Props): ReactElement {
+export function Sheet({ title, onClose, holdsInput = false, step, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, space } = useTheme();
   const insets = useSafeAreaInsets();
   const hasTurn = useSheetTurn();
+  // A large title that stayed in view would leave no room above the keyboard.
+  const doesTitleScroll = useIsCramped();
   const [translateY] = useState(() => new Animated.Value(0));
 
   const dismiss = useMemo(
@@ -49,6 +54,8 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props): 
         }),
     [dismiss, translateY]
   );
+
+  const heading = <Text variant="heading">{title}</Text>;
 
   return (
     <Modal
@@ -79,14 +86,13 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props): 
                 <Head collapsable={false}>
                   <Handle />
                   <Inline>
-                    <Fill>
-                      <Text variant="heading">{title}</Text>
-                    </Fill>
+                    <Fill>{!doesTitleScroll && heading}</Fill>
                     <IconButton icon="close" label={t('common.close')} onPress={onClose} />
                   </Inline>
                 </Head>
               </GestureDetector>
               <ScrollView
+                key={step}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{
                   paddingHorizontal: space.lg,
@@ -94,7 +100,10 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props): 
                 }}
               >
                 <SheetQueue>
-                  <Stack $gap="md">{children}</Stack>
+                  <Stack $gap="md">
+                    {doesTitleScroll && heading}
+                    {children}
+                  </Stack>
                 </SheetQueue>
               </ScrollView>
             </Panel>

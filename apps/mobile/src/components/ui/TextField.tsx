@@ -9,6 +9,8 @@ export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'onChange' | 'onFocus' | 'onBlur'> {
   value: string;
   onChange: (text: string) => void;
+  /** A field of several lines that starts as high as one. */
+  isCompact?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -17,6 +19,7 @@ export function TextField({
   hint,
   error,
   onChange,
+  isCompact = false,
   secureTextEntry,
   ...input
 }: TextFieldProps): ReactElement {
@@ -36,14 +39,15 @@ export function TextField({
           secureTextEntry={secureTextEntry && !isRevealed}
           placeholderTextColor={colors.secondary}
           // iOS moves a field of several lines clear of the keyboard only if it cannot scroll itself.
-          scrollEnabled={false}
+          // One that stops growing has to scroll all the same, or its later lines cannot be seen.
+          scrollEnabled={input.numberOfLines !== undefined}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={{
             flex: 1,
             minWidth: 0,
-            minHeight: input.multiline ? 2 * size.target : size.target,
+            minHeight: input.multiline && !isCompact ? 2 * size.target : size.target,
             paddingVertical: space.sm,
             fontSize: type.body.size,
             color: colors.text,

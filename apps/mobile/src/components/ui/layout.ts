@@ -33,3 +33,9 @@ export const Spread = styled(Wrap)`
 export const Fill = styled.View`
   flex: 1;
 `;
+
+/** Takes the spare width in a `Wrap`, or a line of its own where its words need one. */
+export const Grow = styled.View`
+  flex-grow: 1;
+  max-width: 100%;
+`;

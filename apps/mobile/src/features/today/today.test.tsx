@@ -21,6 +21,17 @@ it('counts down the days before the start', async () => {
   expect(await screen.findByText('3 days to go')).toBeOnTheScreen();
 });
 
+it('stops the countdown while the plan is paused', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient({ stageDay: -2 });
+  await clinic.nurse.pause(patient);
+
+  await openApp(server, patient);
+
+  expect(await screen.findByText('Paused')).toBeOnTheScreen();
+  expect(screen.queryByText('3 days to go')).toBeNull();
+});
+
 it('shows the stages behind and ahead', async () => {
   await openToday();
 

@@ -8,7 +8,9 @@ export const bluetooth = translated({
     },
     denied: {
       title: 'Mendalong needs permission',
-      body: 'Open Settings and allow Bluetooth. On Android it is under Permissions, as Nearby devices or Location. Then try again.',
+      body: 'Open Settings and allow Bluetooth. Then try again.',
+      bodyOnAndroid:
+        'Open Settings, tap Permissions, and allow Nearby devices or Location. Then try again.',
     },
     locationOff: {
       title: 'Location is off',
@@ -46,7 +48,9 @@ export const bluetooth = translated({
     },
     denied: {
       title: 'Mendalong necesita permiso',
-      body: 'Abra Ajustes y permita el Bluetooth. En Android está en Permisos, como Dispositivos cercanos o Ubicación. Después inténtelo de nuevo.',
+      body: 'Abra Ajustes y permita el Bluetooth. Después inténtelo de nuevo.',
+      bodyOnAndroid:
+        'Abra Ajustes, toque Permisos y permita Dispositivos cercanos o Ubicación. Después inténtelo de nuevo.',
     },
     locationOff: {
       title: 'La ubicación está desactivada',

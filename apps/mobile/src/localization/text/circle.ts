@@ -4,8 +4,7 @@ export const circle = translated({
   en: {
     title: 'Care Circle',
     rowCaption: 'Family and friends who follow along',
-    introduction:
-      'Up to {{size}} people can follow your tasks, library, progress and the updates meant for your circle. You decide who may also complete tasks.',
+    introduction: 'Up to {{size}} people can see your tasks, library, progress and family updates.',
     managedByPatient: 'The patient decides who is in this circle, and what each person may do.',
     joined: 'Members: {{joined}} of {{size}}',
     waiting: 'Invited',
@@ -53,9 +52,9 @@ export const circle = translated({
   },
   es: {
     title: 'Círculo de cuidado',
-    rowCaption: 'Familiares y amistades que acompañan',
+    rowCaption: 'Familiares y amigos',
     introduction:
-      'Hasta {{size}} personas pueden seguir sus tareas, su biblioteca, su progreso y los mensajes dirigidos a su círculo. Usted decide quién puede, además, completar tareas.',
+      'Hasta {{size}} personas pueden ver sus tareas, su biblioteca, su progreso y los mensajes para la familia.',
     managedByPatient:
       'El paciente decide quién está en este círculo y qué puede hacer cada persona.',
     joined: 'Miembros: {{joined}} de {{size}}',
@@ -66,7 +65,7 @@ export const circle = translated({
     full: 'El círculo de cuidado está completo.',
     fullHelp: 'Para invitar a otra persona, quite antes a un miembro.',
     invite: 'Invitar a alguien',
-    name: 'Nombre completo de la persona',
+    name: 'Nombre y apellidos',
     relation: '¿Qué relación tiene con usted?',
     relations: {
       partner: 'Pareja',
@@ -74,7 +73,7 @@ export const circle = translated({
       parent: 'Padre o madre',
       sibling: 'Hermano o hermana',
       relative: 'Otro familiar',
-      friend: 'Amistad',
+      friend: 'Amigo o amiga',
       caregiver: 'Cuidador o cuidadora',
     },
     birthDateNeeded: 'Para unirse, tendrá que indicar la fecha de nacimiento de usted.',

@@ -3,7 +3,7 @@ import { translated } from '../translated';
 export const devices = translated({
   en: {
     title: 'Devices',
-    caption: 'Cuffs, scales, meters and the health app',
+    caption: 'Bluetooth and the health app',
     paired: 'Bluetooth devices',
     emptyTitle: 'No devices yet',
     emptyBody:
@@ -38,7 +38,7 @@ export const devices = translated({
   },
   es: {
     title: 'Dispositivos',
-    caption: 'Tensiómetros, básculas, medidores y la aplicación de salud',
+    caption: 'Bluetooth y la aplicación de salud',
     paired: 'Dispositivos Bluetooth',
     emptyTitle: 'Aún no hay dispositivos',
     emptyBody:

@@ -55,7 +55,7 @@ export const entry = translated({
     reportAdvice: 'If you feel unwell, do not wait for an answer. Call now.',
   },
   es: {
-    title: 'Anotar un registro',
+    title: 'Nuevo registro',
     editTitle: 'Editar registro',
     what: 'Qué desea anotar',
     label: {
@@ -85,7 +85,7 @@ export const entry = translated({
     deleted: 'Eliminado: {{amount}}',
     recent: 'Registros recientes',
     history: 'Historial',
-    seeAll: 'Ver todos los registros',
+    seeAll: 'Ver todos',
     emptyTitle: 'Aún no hay registros.',
     emptyBody: 'Los registros aparecen aquí en cuanto se anotan.',
     source: {
@@ -95,7 +95,7 @@ export const entry = translated({
     },
     byCarer: 'Anotado por {{name}}',
     notSent: 'Aún sin enviar',
-    replaced: 'Cuenta otro registro en su lugar',
+    replaced: 'Sustituido por otro registro',
     readings: 'Mediciones',
     kind: 'Tipo de medición',
     all: 'Todas',

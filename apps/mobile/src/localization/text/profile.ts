@@ -25,7 +25,7 @@ export const profile = translated({
     address: { email: 'Correo electrónico', sms: 'Número de teléfono' },
     newAddress: { email: 'Nuevo correo electrónico', sms: 'Nuevo número de teléfono' },
     notGiven: 'Sin indicar',
-    intro: 'Inicia sesión con su correo o su teléfono, y ahí recibe los mensajes.',
+    intro: 'Usted inicia sesión con su correo o su teléfono, y ahí recibe los mensajes.',
     introWithoutSms:
       'Los mensajes se envían a su correo. El teléfono no se puede cambiar aquí, porque este centro no puede enviarle un código por SMS para confirmarlo.',
     codeSent: 'Hemos enviado un código de seis cifras a {{address}}. Vale durante 10 minutos.',
@@ -35,7 +35,7 @@ export const profile = translated({
     saved: 'Su perfil se ha guardado',
     currentPassword: 'Contraseña actual',
     passwordIntro: 'La sesión sigue abierta en este teléfono y se cierra en cualquier otro.',
-    savePassword: 'Guardar contraseña nueva',
+    savePassword: 'Guardar contraseña',
     passwordChanged: 'Su contraseña ha cambiado',
     acceptedOn: 'Aceptó esta versión el {{date}}.',
   },

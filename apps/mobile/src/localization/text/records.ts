@@ -5,7 +5,7 @@ export const records = translated({
     title: 'Summary and export',
     own: 'My record',
     download: 'Download my data',
-    downloadCaption: 'A summary of your care, or every entry',
+    downloadCaption: 'A summary, or every entry',
     summary: {
       title: 'Episode summary',
       format: 'A PDF to read, print or file',
@@ -33,7 +33,7 @@ export const records = translated({
     title: 'Resumen y exportación',
     own: 'Mi historial',
     download: 'Descargar mis datos',
-    downloadCaption: 'Un resumen de su atención, o todos los registros',
+    downloadCaption: 'Un resumen o todos los registros',
     summary: {
       title: 'Resumen del episodio',
       format: 'Un PDF para leer, imprimir o archivar',

@@ -20,6 +20,7 @@ export const today = translated({
     allSet: "You're all set for today.",
     allSetBody: 'There is nothing more to do until tomorrow.',
     notDownloaded: 'Today’s plan has not been downloaded',
+    onHold: 'Paused',
     paused: 'The care team has paused this plan. Nothing is due until they resume it.',
   },
   es: {
@@ -41,7 +42,7 @@ export const today = translated({
     allSet: 'Todo listo por hoy.',
     allSetBody: 'No hay nada más que hacer hasta mañana.',
     notDownloaded: 'El plan de hoy no se ha descargado',
-    paused:
-      'El equipo de atención ha pausado este plan. No hay nada pendiente hasta que lo reanude.',
+    onHold: 'En pausa',
+    paused: 'El equipo ha pausado este plan. No hay nada pendiente hasta que lo reanude.',
   },
 });

@@ -48,9 +48,8 @@ export const transfer = translated({
       '{{count}} stored readings were left out. Their dates are wrong, or before this care plan began.',
     whichUser: 'Which user is {{name}}?',
     whyUser:
-      'This device keeps readings for several people. Only those of the user you choose are saved. Go by the reading, since its display may number them differently.',
+      'Several people use this device. Choose by the latest reading, not by the user number. Only that user’s readings are saved.',
     user: 'User {{number}}',
-    latestOfUser: 'Latest reading: {{amount}}',
     ofOthers_one: '1 reading from another user was left out. {{name}} is user {{number}}.',
     ofOthers_other:
       '{{count}} readings from other users were left out. {{name}} is user {{number}}.',
@@ -107,9 +106,8 @@ export const transfer = translated({
       'Se omitieron {{count}} mediciones de la memoria. Sus fechas son incorrectas o anteriores a este plan.',
     whichUser: '¿Qué usuario es {{name}}?',
     whyUser:
-      'Este dispositivo tiene mediciones de varias personas. Solo se guardan las del usuario que elija. Guíese por la medición, ya que su pantalla puede numerarlos de otra forma.',
+      'Varias personas usan este dispositivo. Elija por la última medición, no por el número. Solo se guardan las de ese usuario.',
     user: 'Usuario {{number}}',
-    latestOfUser: 'Última medición: {{amount}}',
     ofOthers_one: 'Se omitió 1 medición de otro usuario. {{name}} es el usuario {{number}}.',
     ofOthers_other:
       'Se omitieron {{count}} mediciones de otros usuarios. {{name}} es el usuario {{number}}.',

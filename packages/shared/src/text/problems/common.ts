@@ -29,7 +29,7 @@ export const commonProblems = {
   },
   answerRequired: {
     en: 'Please answer this question to go on.',
-    es: 'Responda esta pregunta para continuar.',
+    es: 'Responda para continuar.',
   },
   answerOutOfRange: {
     en: 'That number is outside the range for this question.',

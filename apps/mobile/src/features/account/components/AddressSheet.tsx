@@ -12,6 +12,7 @@ import { changeAddress } from '../../../services/api/account';
 import { useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
 import { AddressCodeStep } from './AddressCodeStep';
+import { CurrentPasswordField } from './CurrentPasswordField';
 
 interface Props {
   channel: Channel;
@@ -37,7 +38,7 @@ export function AddressSheet({ channel, onSaved, onClose }: Props): ReactElement
 
   if (sentTo !== null) {
     return (
-      <Sheet title={title} holdsInput onClose={onClose}>
+      <Sheet title={title} step="code" holdsInput onClose={onClose}>
         <AddressCodeStep address={sentTo} onConfirmed={onSaved} />
         <Button variant="plain" label={t('profile.startAgain')} onPress={() => setSentTo(null)} />
       </Sheet>
@@ -54,12 +55,9 @@ export function AddressSheet({ channel, onSaved, onClose }: Props): ReactElement
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <FormText
+      <CurrentPasswordField
         control={form.control}
         name="currentPassword"
-        label={t('profile.currentPassword')}
-        autoComplete="current-password"
-        secureTextEntry
         onSubmitEditing={() => submit.run()}
       />
       <ActionButton label={t('common.continue')} action={submit} />

@@ -8,7 +8,11 @@ import { retireToken } from '../../../store/retiredToken';
 import { useAction } from '../../../store/useAction';
 import { leavePhone } from '../leavePhone';
 
-export function SignOutButton(): ReactElement {
+interface Props {
+  variant?: 'tinted' | 'plain';
+}
+
+export function SignOutButton({ variant = 'tinted' }: Props): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
   const { outbox, sender } = stores;
@@ -30,7 +34,7 @@ export function SignOutButton(): ReactElement {
   return (
     <>
       <ActionButton
-        variant="tinted"
+        variant={variant}
         icon="log-out-outline"
         label={t('account.signOut')}
         action={sendThenSignOut}

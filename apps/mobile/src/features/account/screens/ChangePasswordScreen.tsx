@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
@@ -14,6 +13,7 @@ import { changePassword } from '../../../services/api/account';
 import { useStores } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
 import { NewPasswordField } from '../../signIn/components/NewPasswordField';
+import { CurrentPasswordField } from '../components/CurrentPasswordField';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,12 +34,9 @@ export function ChangePasswordScreen(): ReactElement {
   return (
     <Screen>
       <Text ink="secondary">{t('profile.passwordIntro')}</Text>
-      <FormText
+      <CurrentPasswordField
         control={form.control}
         name="currentPassword"
-        label={t('profile.currentPassword')}
-        autoComplete="current-password"
-        secureTextEntry
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { useSession } from '../../../store/hooks';
-import { InviteCodeRow } from '../../join/components/InviteCodeRow';
 import { LanguageRow } from '../components/LanguageRow';
 import { PrivacyRows } from '../components/PrivacyRows';
 import { ProfileCard } from '../components/ProfileCard';
@@ -14,6 +15,7 @@ import { UnitsRow } from '../components/UnitsRow';
 
 export function NoSpaceScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const refreshProfile = useSession((session) => session.refreshProfile);
   return (
     <Screen onRefresh={refreshProfile}>
@@ -21,10 +23,9 @@ export function NoSpaceScreen(): ReactElement {
         icon="leaf-outline"
         title={t('account.noSpaceTitle')}
         body={t('account.noSpaceBody')}
-      />
-      <RowGroup>
-        <InviteCodeRow />
-      </RowGroup>
+      >
+        <Button label={t('signIn.haveCode')} onPress={() => navigation.navigate('InviteCode')} />
+      </EmptyState>
       <ProfileCard />
       <RowGroup label={t('account.settings')}>
         <LanguageRow />

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { FailureNotice } from '../../../components/ui/FailureNotice';
-import { Fill, Inline, Stack } from '../../../components/ui/layout';
+import { Grow, Stack, Wrap } from '../../../components/ui/layout';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
@@ -49,18 +49,18 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
   const footer = (
     <>
       <FailureNotice failure={problem} />
-      <Inline>
+      <Wrap>
         {position > 0 && (
           <Button variant="tinted" label={t('common.back')} onPress={() => goTo(position - 1)} />
         )}
-        <Fill>
+        <Grow>
           <Button
             label={t(isLast ? 'assessment.submit' : 'assessment.next')}
             isBusy={submit.isBusy}
             onPress={goOn}
           />
-        </Fill>
-      </Inline>
+        </Grow>
+      </Wrap>
     </>
   );
 

@@ -31,18 +31,13 @@ export function Scale({ question, input, onChange }: Props): ReactElement {
             </Text>
           ))}
       </Spread>
-      <Wrap
-        $gap="xs"
-        role="radiogroup"
-        aria-label={question.text}
-        style={{ justifyContent: 'center' }}
-      >
+      <Keypad role="radiogroup" aria-label={question.text}>
         {SCALE_STEPS.map((step) => (
           <Touchable
             key={step}
             role="radio"
             aria-checked={step === input}
-            style={{ width: '22.5%' }}
+            style={{ width: '25%' }}
             onPress={() => onChange(step)}
           >
             <Step $isChosen={step === input}>
@@ -52,17 +47,24 @@ export function Scale({ question, input, onChange }: Props): ReactElement {
             </Step>
           </Touchable>
         ))}
-      </Wrap>
+      </Keypad>
     </Stack>
   );
 }
 
+const Keypad = styled(Wrap)`
+  gap: 0;
+  margin: ${({ theme }) => -theme.space.xxs}px;
+  justify-content: center;
+`;
+
 const Step = styled.View<{ $isChosen: boolean }>`
+  margin: ${({ theme }) => theme.space.xxs}px;
   min-height: 64px;
   align-items: center;
   justify-content: center;
   border-radius: ${({ theme }) => theme.radius.control}px;
-  border: 2px solid
-    ${({ theme, $isChosen }) => ($isChosen ? theme.tones.accent.ink : theme.colors.divider)};
+  border: 1px solid
+    ${({ theme, $isChosen }) => ($isChosen ? theme.tones.accent.ink : theme.colors.outline)};
   background-color: ${({ theme, $isChosen }) => ($isChosen ? theme.tones.accent.ink : theme.colors.card)};
 `;

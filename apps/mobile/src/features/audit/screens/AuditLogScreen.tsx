@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
@@ -26,27 +24,22 @@ export function AuditLogScreen({ route }: StaticScreenProps<AuditLogParams>): Re
     return `${actorName} (${t(`audit.roles.${actorRole}`)})`;
   }
 
-  function renderEntry(entry: AuditEntry, previous: AuditEntry | undefined): ReactElement {
+  function renderEntry(entry: AuditEntry): ReactElement {
     const { action, subject, occurredAt } = entry;
-    const date = format.dateOf(occurredAt);
-    const beginsDay = !previous || format.dateOf(previous.occurredAt) !== date;
     const facts = [
       format.time(occurredAt),
       t(`audit.actions.${action}`),
       t(`audit.subjects.${subject}`),
     ];
     return (
-      <Stack $gap="xs">
-        {beginsDay && <GroupLabel>{date}</GroupLabel>}
-        <Card accessible>
-          <Row
-            icon={action === 'read' ? 'eye-outline' : 'create-outline'}
-            tone={action === 'read' ? 'neutral' : 'accent'}
-            title={otherParty(entry)}
-            caption={facts.join(' · ')}
-          />
-        </Card>
-      </Stack>
+      <Card accessible>
+        <Row
+          icon={action === 'read' ? 'eye-outline' : 'create-outline'}
+          tone={action === 'read' ? 'neutral' : 'accent'}
+          title={otherParty(entry)}
+          caption={facts.join(' · ')}
+        />
+      </Card>
     );
   }
 
@@ -54,6 +47,7 @@ export function AuditLogScreen({ route }: StaticScreenProps<AuditLogParams>): Re
     <ListScreen
       source={usePagedData(auditLogQuery(among, personId))}
       keyOf={(entry) => String(entry.id)}
+      groupOf={(entry) => format.dateOf(entry.occurredAt)}
       renderItem={renderEntry}
       header={
         <Text ink="secondary">

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
@@ -19,12 +17,8 @@ export function RecordViewersScreen(): ReactElement {
     <ListScreen
       source={usePagedData(recordVisitsQuery())}
       keyOf={(visit) => String(visit.id)}
-      renderItem={(visit, previous) => (
-        <Stack $gap="xs">
-          {visit.date !== previous?.date && <GroupLabel>{format.date(visit.date)}</GroupLabel>}
-          <Visit visit={visit} />
-        </Stack>
-      )}
+      groupOf={(visit) => format.date(visit.date)}
+      renderItem={(visit) => <Visit visit={visit} />}
       header={<Text ink="secondary">{t('audit.viewersIntro')}</Text>}
       empty={
         <EmptyState
@@ -42,15 +36,14 @@ function Visit({ visit }: { visit: RecordVisit }): ReactElement {
   const { actorName, actorRole } = visit;
   const subjects = visit.subjects.map((subject) => t(`audit.subjects.${subject}`)).join(', ');
   return (
-    <Card accessible $gap="xs">
+    <Card accessible>
       <Row
         icon={actorRole === 'staff' ? 'medkit-outline' : 'person-outline'}
         title={actorName ?? t('audit.deletedAccount')}
         caption={actorRole ? t(`audit.roles.${actorRole}`) : undefined}
-      />
-      <Text variant="small" ink="secondary">
-        {t('audit.opened', { subjects })}
-      </Text>
+      >
+        <Text variant="small">{t('audit.opened', { subjects })}</Text>
+      </Row>
     </Card>
   );
 }

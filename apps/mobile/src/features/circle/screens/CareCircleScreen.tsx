@@ -27,7 +27,9 @@ export function CareCircleScreen(): ReactElement {
       onRefresh={circle.refresh}
       footer={status === 'active' && <InviteButton members={members} />}
     >
-      <Notice tone="accent" message={t('circle.introduction', { size: CIRCLE_SIZE })} />
+      {status === 'active' && (
+        <Notice tone="accent" message={t('circle.introduction', { size: CIRCLE_SIZE })} />
+      )}
       <OutOfDateNotice failure={circle.failure} />
       {members.length === 0 && (
         <EmptyState

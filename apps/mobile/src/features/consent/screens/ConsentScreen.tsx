@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
+import { Stack } from '../../../components/ui/layout';
 import { Masthead } from '../../../components/ui/Masthead';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
@@ -41,13 +42,15 @@ export function ConsentScreen(): ReactElement {
         subtitle={t('consent.intro')}
       />
       {terms.data ? <TermsCards wording={terms.data} /> : <Pending source={terms} />}
-      <SignOutButton />
-      <Button
-        variant="plain"
-        tone="error"
-        label={t('account.requestDeletion')}
-        onPress={() => navigation.navigate('RequestDeletion')}
-      />
+      <Stack $gap="xxs">
+        <SignOutButton variant="plain" />
+        <Button
+          variant="plain"
+          tone="error"
+          label={t('account.requestDeletion')}
+          onPress={() => navigation.navigate('RequestDeletion')}
+        />
+      </Stack>
     </Screen>
   );
 }

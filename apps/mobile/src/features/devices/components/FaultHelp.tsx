@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -20,16 +21,15 @@ export function FaultHelp({ fault, onRetry }: Props): ReactElement {
   const openSettings = useAction(() => system.openSettings());
   const title = t(`bluetooth.${fault}.title`);
   const isDenied = fault === 'denied';
+  const body =
+    isDenied && Platform.OS === 'android'
+      ? t('bluetooth.denied.bodyOnAndroid')
+      : t(`bluetooth.${fault}.body`);
   useAnnouncement(title);
 
   return (
     <Stack>
-      <EmptyState
-        icon="bluetooth"
-        tone="warning"
-        title={title}
-        body={t(`bluetooth.${fault}.body`)}
-      />
+      <EmptyState icon="bluetooth" tone="warning" title={title} body={body} />
       {isDenied && <ActionButton label={t('common.openSettings')} action={openSettings} />}
       {fault !== 'unsupported' && (
         <Button

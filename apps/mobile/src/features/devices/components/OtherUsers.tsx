@@ -56,8 +56,8 @@ export function OtherUsers({ device, records, choose }: Props): ReactElement {
           <Row
             key={number}
             icon="person-outline"
-            title={t('transfer.user', { number })}
-            caption={t('transfer.latestOfUser', { amount: amounts.ofReport(record) })}
+            title={amounts.ofReport(record)}
+            caption={t('transfer.user', { number })}
             onPress={() => choose.run(number)}
           />
         ))}

@@ -1,7 +1,7 @@
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
+import { Stack } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useProfile, useUnsentEntry } from '../../../store/hooks';
@@ -25,13 +25,10 @@ export function Advice({ breaches, clientId }: Props): ReactElement | null {
 
   if (sentences.size === 0 && !(isSerious && isUnsent)) return null;
   return (
-    <Card>
+    <Stack>
       {[...sentences].map((sentence) => (
         <Notice key={sentence} tone={isSerious ? 'error' : 'warning'} message={sentence} />
       ))}
-      <Text variant="small" ink="secondary">
-        {t('help.notADiagnosis')}
-      </Text>
       {!isMonitored && <Text variant="strong">{t('discharge.notMonitored')}</Text>}
       {isMonitored && isUnsent && <Text variant="strong">{t('help.notReceived')}</Text>}
       <CallButton label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
@@ -43,6 +40,9 @@ export function Advice({ breaches, clientId }: Props): ReactElement | null {
           phone={provider.emergencyPhone}
         />
       )}
-    </Card>
+      <Text variant="small" ink="secondary">
+        {t('help.notADiagnosis')}
+      </Text>
+    </Stack>
   );
 }

@@ -7,6 +7,7 @@ import { useProfile } from '../../../store/hooks';
 import { useIsMonitored } from '../useIsMonitored';
 import { CallButton } from './CallButton';
 
+/** The emergency number comes first, so that large text never pushes it out of sight. */
 export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { provider } = useProfile();
@@ -14,6 +15,15 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   return (
     <Sheet title={t('help.title')} onClose={onClose}>
+      <Card>
+        <Row
+          icon="medkit-outline"
+          tone="error"
+          title={t('help.emergency')}
+          caption={t('help.emergencyBody')}
+        />
+        <CallButton tone="error" phone={provider.emergencyPhone} />
+      </Card>
       <Card>
         <Row
           icon="people-outline"
@@ -25,15 +35,6 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
           }
         />
         <CallButton phone={provider.careTeamPhone} />
-      </Card>
-      <Card>
-        <Row
-          icon="medkit-outline"
-          tone="error"
-          title={t('help.emergency')}
-          caption={t('help.emergencyBody')}
-        />
-        <CallButton tone="error" phone={provider.emergencyPhone} />
       </Card>
     </Sheet>
   );

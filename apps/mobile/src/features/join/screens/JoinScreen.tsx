@@ -47,7 +47,7 @@ export function JoinScreen({ code }: { code: string }): ReactElement {
 
   return (
     <BrandTheme color={invite?.provider.primaryColor}>
-      <Screen>
+      <Screen key={proven ? 'account' : 'birthDate'}>
         {!invite && !isUnusable && <Pending source={{ failure, refresh }} />}
         {!invite && isUnusable && (
           <EmptyState

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
-import { Chevron, IconTile, type IconName } from '../../../components/ui/Icon';
-import { Fill, Inline, Stack, Wrap } from '../../../components/ui/layout';
+import { Chevron, type IconName } from '../../../components/ui/Icon';
+import { Wrap } from '../../../components/ui/layout';
+import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { useIsCramped } from '../../../components/ui/useIsCramped';
 import type { Tone } from '../../../theme/theme';
 import { CONTENT_ICONS } from '../contentIcons';
 import { useDownload } from '../useDownload';
@@ -37,7 +37,6 @@ export function LibraryRow({ item }: { item: LibraryItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDownloaded = useDownload(item.video)?.status === 'saved';
-  const isCramped = useIsCramped();
   const standing = standingOf(item);
 
   return (
@@ -45,21 +44,14 @@ export function LibraryRow({ item }: { item: LibraryItem }): ReactElement {
       onPress={() => navigation.navigate('LibraryItem', { itemId: item.id, kind: item.kind })}
     >
       <Card>
-        <Inline>
-          {!isCramped && <IconTile name={CONTENT_ICONS[item.kind]} />}
-          <Fill>
-            <Stack $gap="xxs">
-              <Text variant="strong">{item.title}</Text>
-              <Wrap $gap="xs">
-                <Text variant="small" ink="secondary">
-                  {t(isDownloaded ? 'video.downloaded' : `library.kind.${item.kind}`)}
-                </Text>
-                <Badge {...LOOKS[standing]} label={t(`library.mark.${standing}`)} />
-              </Wrap>
-            </Stack>
-          </Fill>
-          <Chevron />
-        </Inline>
+        <Row icon={CONTENT_ICONS[item.kind]} title={item.title} trailing={<Chevron />}>
+          <Wrap $gap="xs">
+            <Text variant="small" ink="secondary">
+              {t(isDownloaded ? 'video.downloaded' : `library.kind.${item.kind}`)}
+            </Text>
+            <Badge {...LOOKS[standing]} label={t(`library.mark.${standing}`)} />
+          </Wrap>
+        </Row>
       </Card>
     </Touchable>
   );

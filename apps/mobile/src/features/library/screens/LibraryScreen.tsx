@@ -3,8 +3,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { Text } from '../../../components/ui/Text';
@@ -58,12 +56,8 @@ export function LibraryScreen(): ReactElement {
       header={header}
       empty={search === '' ? nothingYet : noMatch}
       keyOf={(item) => item.id}
-      renderItem={(item, previous) => (
-        <Stack $gap="xs">
-          {item.stage.id !== previous?.stage.id && <GroupLabel>{item.stage.name}</GroupLabel>}
-          <LibraryRow item={item} />
-        </Stack>
-      )}
+      groupOf={(item) => item.stage.name}
+      renderItem={(item) => <LibraryRow item={item} />}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Wrap } from '../../../components/ui/layout';
 import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { useUnsentEntry } from '../../../store/hooks';
 import type { ShownEntry } from '../ownChanges';
@@ -34,22 +35,33 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
   }
 
   return (
-    <Card $gap="xs">
+    <Card>
       <Row
         icon={TYPE_ICONS[type]}
         title={amounts.ofMeasurement(entry)}
         caption={caption}
         onPress={onPress}
-      />
-      <Wrap $gap="xs">
-        {end !== null && <Badge label={`${format.time(start)} – ${format.time(end)}`} />}
-        <Badge label={origin()} />
-        {quality !== null && <Badge label={t('entry.qualityOf', { quality })} />}
-        {isReplaced && <Badge tone="info" label={t('entry.replaced')} />}
-        {isUnsent && (
-          <Badge tone="warning" icon="cloud-offline-outline" label={t('entry.notSent')} />
-        )}
-      </Wrap>
+      >
+        {end !== null && <Detail>{`${format.time(start)} – ${format.time(end)}`}</Detail>}
+        {quality !== null && <Detail>{t('entry.qualityOf', { quality })}</Detail>}
+        <Detail>{origin()}</Detail>
+      </Row>
+      {(isReplaced || isUnsent) && (
+        <Wrap $gap="xs">
+          {isReplaced && <Badge tone="info" label={t('entry.replaced')} />}
+          {isUnsent && (
+            <Badge tone="warning" icon="cloud-offline-outline" label={t('entry.notSent')} />
+          )}
+        </Wrap>
+      )}
     </Card>
+  );
+}
+
+function Detail({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="small" ink="secondary">
+      {children}
+    </Text>
   );
 }

@@ -37,7 +37,7 @@ export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElemen
     const breach = outOfRangeBreach(report);
     const rule = { ...breach.rule, advice: t('entry.reportAdvice') };
     return (
-      <Sheet title={reading} onClose={onClose}>
+      <Sheet title={reading} step="told" onClose={onClose}>
         <ReadingAdvice breaches={[{ ...breach, rule }]} clientId={clientId} onDone={onClose} />
       </Sheet>
     );

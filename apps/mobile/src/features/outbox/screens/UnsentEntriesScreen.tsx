@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { useOutbox, useStores } from '../../../store/hooks';
 import { isRefused, isUnsent, isWaiting } from '../../../store/outboxEntry';
+import { useAction } from '../../../store/useAction';
 import { UnsentEntryCard } from '../components/UnsentEntryCard';
 
 export function UnsentEntriesScreen(): ReactElement {
@@ -12,12 +14,16 @@ export function UnsentEntriesScreen(): ReactElement {
   const { sender } = useStores();
   const unsent = useOutbox(useShallow(({ entries }) => entries.filter(isUnsent)));
   const refusedFirst = [...unsent.filter(isRefused), ...unsent.filter(isWaiting)];
+  const sendNow = useAction(() => sender.sendNow());
 
   return (
     <ListScreen
       source={{ data: refusedFirst, failure: undefined, refresh: () => sender.sendNow() }}
       keyOf={(entry) => entry.record.clientId}
       renderItem={(entry) => <UnsentEntryCard entry={entry} />}
+      footer={
+        unsent.some(isWaiting) && <ActionButton label={t('outbox.tryNow')} action={sendNow} />
+      }
       empty={
         <EmptyState
           icon="cloud-done-outline"

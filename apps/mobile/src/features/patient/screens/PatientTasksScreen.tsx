@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
@@ -23,14 +21,8 @@ export function PatientTasksScreen({ route }: Props): ReactElement {
     <ListScreen
       source={usePagedData(patientTasksQuery(route.params.enrolmentId))}
       keyOf={(task) => `${task.dueDate} ${task.templateId}`}
-      renderItem={(task, previous) => (
-        <Stack $gap="xs">
-          {task.dueDate !== previous?.dueDate && (
-            <GroupLabel>{format.weekday(task.dueDate)}</GroupLabel>
-          )}
-          <PastTask task={task} />
-        </Stack>
-      )}
+      groupOf={(task) => format.weekday(task.dueDate)}
+      renderItem={(task) => <PastTask task={task} />}
       empty={
         <EmptyState
           icon="checkbox-outline"

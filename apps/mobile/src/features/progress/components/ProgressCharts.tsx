@@ -32,6 +32,9 @@ export function ProgressCharts({ progress, onOpenEntries }: Props): ReactElement
       />
     );
   }
+
+  const cards = charts.map((chart) => ({ chart, range: rangeOf(days, chart, progress.today) }));
+  const emptyLast = [...cards.filter(hasPoints), ...cards.filter((card) => !hasPoints(card))];
   return (
     <Stack>
       <Chips<Days>
@@ -44,16 +47,15 @@ export function ProgressCharts({ progress, onOpenEntries }: Props): ReactElement
         value={days}
         onChange={setDays}
       />
-      {charts.map((chart) => (
-        <ChartCard
-          key={chart.key}
-          chart={chart}
-          range={rangeOf(days, chart, progress.today)}
-          onOpenEntries={onOpenEntries}
-        />
+      {emptyLast.map(({ chart, range }) => (
+        <ChartCard key={chart.key} chart={chart} range={range} onOpenEntries={onOpenEntries} />
       ))}
     </Stack>
   );
+}
+
+function hasPoints({ chart, range }: { chart: Chart; range: DateRange }): boolean {
+  return chart.lines.flat().some(({ date }) => date >= range.first);
 }
 
 /** At least a week. It runs past the clinic's today for a patient who is further east. */

@@ -33,7 +33,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<ResetCodeReques
 
   if (asked) {
     return (
-      <Screen>
+      <Screen key="code">
         <NewPasswordStep identifier={asked.identifier} />
         <NoCodeHelp
           onResend={() => requestResetCode(api, asked)}

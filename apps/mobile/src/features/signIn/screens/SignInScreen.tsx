@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
 import { FormText } from '../../../components/ui/formFields';
 import { Stack } from '../../../components/ui/layout';
 import { Logo } from '../../../components/ui/Logo';
@@ -81,16 +82,14 @@ export function SignInScreen(): ReactElement {
           />
         )}
       </Stack>
-      <Stack>
-        <Text variant="small" ink="secondary" centered>
-          {t('signIn.firstTime')}
-        </Text>
+      <Card>
+        <Text centered>{t('signIn.firstTime')}</Text>
         <Button
           variant="tinted"
           label={t('signIn.haveCode')}
           onPress={() => navigation.navigate('InviteCode')}
         />
-      </Stack>
+      </Card>
       {questionSheet}
     </Screen>
   );

@@ -30,7 +30,7 @@ export function SmsSignInScreen(): ReactElement {
 
   if (asked) {
     return (
-      <Screen>
+      <Screen key="code">
         <SmsCodeStep phone={asked.phone} />
         <NoCodeHelp
           onResend={() => requestSmsCode(api, asked)}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
-import { Fill, Inline, Spread } from '../../../components/ui/layout';
+import { LeadingIcon } from '../../../components/ui/Icon';
+import { Fill, Inline } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 
 interface Props {
@@ -16,10 +16,15 @@ export function ExerciseSteps({ steps, repetitions }: Props): ReactElement | nul
   if (steps.length === 0 && repetitions === '') return null;
   return (
     <Card>
-      <Spread $gap="xs">
-        <Text variant="subheading">{t('task.steps')}</Text>
-        {repetitions !== '' && <Badge tone="accent" icon="repeat" label={repetitions} />}
-      </Spread>
+      <Text variant="subheading">{t('task.steps')}</Text>
+      {repetitions !== '' && (
+        <Inline $gap="xs">
+          <LeadingIcon name="repeat" ink="accent" />
+          <Text variant="strong" ink="accent">
+            {repetitions}
+          </Text>
+        </Inline>
+      )}
       {steps.map((step, position) => (
         <Step key={position} accessible>
           <Text variant="strong" ink="accent">

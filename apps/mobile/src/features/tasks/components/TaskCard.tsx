@@ -1,11 +1,12 @@
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import styled, { useTheme } from 'styled-components/native';
 import type { ButtonAction } from '../../../components/ui/ActionButton';
 import { Card } from '../../../components/ui/Card';
 import { Checkbox } from '../../../components/ui/Checkbox';
 import { FailureNotice } from '../../../components/ui/FailureNotice';
-import { Fill, Inline } from '../../../components/ui/layout';
+import { Chevron } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Row';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useCanMakeEntries } from '../../../store/hooks';
@@ -43,22 +44,37 @@ interface ViewProps {
 
 /** Needs no space and no outbox, so the preview of a draft pathway draws the same card. */
 export function TaskCardView({ task, onOpen, toggle }: ViewProps): ReactElement {
+  const { space } = useTheme();
   const { icon, tone, label } = useTaskStatus(task);
   const caption = (task.state === 'due' && task.content?.repetitions) || label;
 
   return (
-    <Card>
-      <Inline>
-        <Fill>
-          <Touchable onPress={onOpen}>
-            <Row icon={icon} tone={tone} title={task.title} caption={caption} />
-          </Touchable>
-        </Fill>
+    <>
+      <Frame>
+        <Touchable
+          style={{ flex: 1, padding: space.md, paddingRight: toggle ? 0 : space.md }}
+          onPress={onOpen}
+        >
+          <Row
+            icon={icon}
+            tone={tone}
+            title={task.title}
+            caption={caption}
+            trailing={!toggle && <Chevron />}
+          />
+        </Touchable>
         {toggle && (
           <Checkbox label={task.title} isChecked={task.state === 'done'} onPress={toggle.run} />
         )}
-      </Inline>
+      </Frame>
       <FailureNotice failure={toggle?.failure} />
-    </Card>
+    </>
   );
 }
+
+/** Its padding belongs to the row and the checkbox, so that every point of the card answers a tap. */
+const Frame = styled(Card)`
+  flex-direction: row;
+  gap: 0;
+  padding: 0;
+`;

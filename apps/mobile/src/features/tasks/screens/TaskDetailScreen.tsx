@@ -36,8 +36,8 @@ export function TaskDetailScreen({ route }: Props): ReactElement {
   }
   const undo = useAction(() => settleAndLeave({ state: 'due', note: '' }));
 
-  return (
-    <Screen>
+  const instructions = (
+    <>
       <Stack $gap="xxs">
         <Text variant="small" ink="secondary">
           {format.weekday(task.dueDate)}
@@ -49,21 +49,31 @@ export function TaskDetailScreen({ route }: Props): ReactElement {
       {task.content && (
         <ExerciseSteps steps={task.content.steps} repetitions={task.content.repetitions} />
       )}
-      {task.state !== 'due' && (
+    </>
+  );
+
+  if (task.state === 'due' && canComplete) {
+    return <TaskForm onSettle={settleAndLeave}>{instructions}</TaskForm>;
+  }
+  return (
+    <Screen>
+      {instructions}
+      {task.state === 'due' ? (
+        <Notice tone="info" message={t('task.readOnly')} />
+      ) : (
         <Card>
           <Row
             icon={status.icon}
             tone={status.tone}
             title={status.label}
-            caption={task.note || undefined}
+            caption={task.completedAt ? format.dateTime(task.completedAt) : undefined}
           />
+          {task.note !== '' && <Text>{task.note}</Text>}
           {canComplete && (
             <ActionButton variant="tinted" icon="arrow-undo" label={t('task.undo')} action={undo} />
           )}
         </Card>
       )}
-      {task.state === 'due' && canComplete && <TaskForm onSettle={settleAndLeave} />}
-      {task.state === 'due' && !canComplete && <Notice tone="info" message={t('task.readOnly')} />}
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Fill, Inline } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
 import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { useConnection, useProfile } from '../../../store/hooks';
 import { HelpButton } from '../../help/components/HelpButton';
@@ -10,6 +12,7 @@ import { ProviderLogo } from '../../provider/components/ProviderLogo';
 
 export function Greeting(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { user, provider } = useProfile();
   const isCramped = useIsCramped();
   const partOfDay = useConnection(({ lastTick }) => partOfDayAt(new Date(lastTick).getHours()));
@@ -26,7 +29,11 @@ export function Greeting(): ReactElement {
         </Text>
       </Fill>
       <HelpButton />
-      <Avatar name={user.name} />
+      {!isCramped && (
+        <Touchable aria-label={t('account.profile')} onPress={() => navigation.navigate('Profile')}>
+          <Avatar name={user.name} />
+        </Touchable>
+      )}
     </Inline>
   );
 }

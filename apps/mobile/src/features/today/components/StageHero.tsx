@@ -12,7 +12,14 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../localization/useFormat';
 import { JourneySheet } from './JourneySheet';
 
-export function StageHero({ day, stages }: { day: Day; stages: Stage[] }): ReactElement {
+interface Props {
+  day: Day;
+  stages: Stage[];
+  /** A paused plan counts no days: its operation may have been put off. */
+  isPaused?: boolean;
+}
+
+export function StageHero({ day, stages, isPaused = false }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [isJourneyOpen, setJourneyOpen] = useState(false);
@@ -29,7 +36,7 @@ export function StageHero({ day, stages }: { day: Day; stages: Stage[] }): React
                 {format.weekday(day.date)}
               </Text>
               <Text variant="display" ink="onHero">
-                {format.stageDay(day.stageDay)}
+                {isPaused ? t('today.onHold') : format.stageDay(day.stageDay)}
               </Text>
               <Text variant="subheading" ink="onHero">
                 {day.stage.name}

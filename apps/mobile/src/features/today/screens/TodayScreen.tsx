@@ -36,7 +36,7 @@ export function TodayScreen(): ReactElement {
       <ImportedWarnings />
       {day && latest ? (
         <>
-          <StageHero day={day} stages={latest.stages} />
+          <StageHero day={day} stages={latest.stages} isPaused={latest.isPaused} />
           {latest.isPaused ? (
             <Notice tone="info" message={t('today.paused')} />
           ) : (

@@ -40,11 +40,12 @@ export function ReplyForm({ updateId }: { updateId: string }): ReactElement {
             name="body"
             label={t('updates.yourReply')}
             multiline
+            isCompact
             numberOfLines={3}
           />
         </Fill>
         {isCramped ? (
-          <IconButton icon="send" label={t('updates.send')} onPress={submit.run} />
+          <IconButton icon="send" ink="accent" label={t('updates.send')} onPress={submit.run} />
         ) : (
           <Button label={t('updates.send')} onPress={submit.run} />
         )}
