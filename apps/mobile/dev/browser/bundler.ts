@@ -6,7 +6,10 @@ import { setTimeout } from 'node:timers/promises';
 import type { Browser } from 'playwright-core';
 
 /** Serves the preview until this process ends. Resolves to its address once the bundle is built. */
-export async function startBundler(browser: Browser, mode: 'development' | 'production'): Promise<string> {
+export async function startBundler(
+  browser: Browser,
+  mode: 'development' | 'production'
+): Promise<string> {
   const port = await freePort();
   const expoOptions = mode === 'production' ? ['--no-dev', '--minify'] : [];
   const bundler = spawn('npm', ['run', 'dev', '--', '--port', String(port), ...expoOptions], {
