@@ -2,6 +2,11 @@ import type { TaskCounts } from '@mendalong/shared/rules/adherence';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 
+export interface Adherence {
+  enrolmentId: string;
+  percent: number | null;
+}
+
 export interface Standing extends TaskCounts {
   enrolmentId: string;
   /** Rules whose alert is unresolved, or was resolved too recently to be raised again. */
@@ -32,12 +37,10 @@ export class AdherenceRepository {
     );
   }
 
-  async save(tx: Queryable, enrolmentIds: string[], percents: (number | null)[]): Promise<void> {
+  async save(tx: Queryable, { enrolmentId, percent }: Adherence): Promise<void> {
     await tx.run(
-      `update enrolments set adherence_pct = latest.percent
-       from unnest($1::uuid[], $2::integer[]) as latest (id, percent)
-       where enrolments.id = latest.id and adherence_pct is distinct from latest.percent`,
-      [enrolmentIds, percents]
+      'update enrolments set adherence_pct = $2 where id = $1 and adherence_pct is distinct from $2',
+      [enrolmentId, percent]
     );
   }
 }

@@ -11,7 +11,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
 import { AlertingService } from '../alerting/alerting.service';
-import { AdherenceRepository, type Standing } from './adherence.repository';
+import { AdherenceRepository, type Adherence, type Standing } from './adherence.repository';
 
 interface Patient {
   enrolmentId: string;
@@ -28,10 +28,21 @@ export class AdherenceService {
 
   async recalculate(
     tx: Queryable,
-    patients: Patient[],
+    patient: Patient,
     rules: AlertRule[],
     today: string
   ): Promise<void> {
+    const [adherence] = await this.judge(tx, [patient], rules, today);
+    if (adherence) await this.adherence.save(tx, adherence);
+  }
+
+  /** Works out each patient's adherence, and alerts if it is low. The caller stores the figures. */
+  async judge(
+    tx: Queryable,
+    patients: Patient[],
+    rules: AlertRule[],
+    today: string
+  ): Promise<Adherence[]> {
     const thresholds = new Map(
       patients.map((patient) => [patient.enrolmentId, patient.thresholds])
     );
@@ -39,15 +50,14 @@ export class AdherenceService {
       firstDate: addDays(today, 1 - ADHERENCE_WINDOW_DAYS),
       quietSince: this.clock.ago(ADHERENCE_QUIET_DAYS * DAY_MS),
     });
-    await this.adherence.save(
-      tx,
-      standings.map((standing) => standing.enrolmentId),
-      standings.map(adherencePercent)
-    );
     for (const standing of standings) {
       const ownRules = rulesForPatient(rules, thresholds.get(standing.enrolmentId) ?? {});
       await this.alertIfLow(tx, standing, ownRules);
     }
+    return standings.map((standing) => ({
+      enrolmentId: standing.enrolmentId,
+      percent: adherencePercent(standing),
+    }));
   }
 
   private async alertIfLow(tx: Queryable, standing: Standing, rules: AlertRule[]): Promise<void> {

@@ -3,6 +3,7 @@ import { stageOn } from '@mendalong/shared/rules/stages';
 import { planTasks } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { Adherence } from '../adherence/adherence.repository';
 import { AdherenceService } from '../adherence/adherence.service';
 import { MissingReadingsService } from '../missingReadings/missingReadings.service';
 import { VersionsRepository } from '../pathways/versions.repository';
@@ -57,19 +58,20 @@ export class CohortsService {
     await this.issuedWork.withdrawTasks(tx, idsOf(unplanned), cohort.today);
     await this.issueTasks(tx, { ...cohort, enrolments: unplanned });
     await this.issuedWork.release(tx, releasesSoFar(cohort), cohort.today);
-    await this.markPlanned(tx, cohort);
+    await this.markPlanned(tx, cohort, []);
   }
 
   private async catchUp(tx: Queryable, cohort: Cohort): Promise<void> {
+    const { pathway, today } = cohort;
     const tasks = await this.issueTasks(tx, cohort);
-    await this.enrolments.excuseSilence(tx, idsOf(unasked(cohort, tasks)), cohort.today);
-    await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), cohort.today);
-    await this.issuedWork.release(tx, newReleases(cohort), cohort.today);
-    await this.markPlanned(tx, cohort);
+    await this.enrolments.excuseSilence(tx, idsOf(unasked(cohort, tasks)), today);
+    await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), today);
+    await this.issuedWork.release(tx, newReleases(cohort), today);
     // Otherwise good days would drop out of the window during a pause, and that would raise an alert.
     const running = joined(cohort).filter(({ schedule }) => !schedule.isPaused);
-    await this.adherence.recalculate(tx, running, cohort.pathway.alertRules, cohort.today);
-    await this.missingReadings.judge(tx, joined(cohort), cohort.pathway.alertRules, cohort.today);
+    const adherence = await this.adherence.judge(tx, running, pathway.alertRules, today);
+    await this.markPlanned(tx, cohort, adherence);
+    await this.missingReadings.judge(tx, joined(cohort), pathway.alertRules, today);
   }
 
   private async issueTasks(tx: Queryable, cohort: Cohort): Promise<{ enrolmentId: string }[]> {
@@ -84,9 +86,13 @@ export class CohortsService {
     return tasks;
   }
 
-  private async markPlanned(tx: Queryable, { pathway, today, enrolments }: Cohort): Promise<void> {
+  private async markPlanned(
+    tx: Queryable,
+    { pathway, today, enrolments }: Cohort,
+    adherence: Adherence[]
+  ): Promise<void> {
     const stageIds = enrolments.map(({ schedule }) => stageOn(pathway.stages, schedule, today).id);
-    await this.enrolments.markPlanned(tx, idsOf(enrolments), stageIds, {
+    await this.enrolments.markPlanned(tx, idsOf(enrolments), stageIds, adherence, {
       today,
       versionId: pathway.versionId,
     });

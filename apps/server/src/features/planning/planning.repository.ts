@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { Adherence } from '../adherence/adherence.repository';
 import type { Enrolment } from './enrolment';
 
 @Injectable()
@@ -82,18 +83,29 @@ export class PlanningRepository {
     );
   }
 
+  /** It stores any new adherence too, as each write of an enrolment also writes its many indexes. */
   async markPlanned(
     tx: Queryable,
     enrolmentIds: string[],
     stageIds: string[],
+    adherence: Adherence[],
     { today, versionId }: Pick<Enrolment, 'today' | 'versionId'>
   ): Promise<void> {
     await tx.run(
       `update enrolments
-       set planned_through = $3, planned_version_id = $4, current_stage_id = planned.stage_id
+       set planned_through = $3, planned_version_id = $4, current_stage_id = planned.stage_id,
+           adherence_pct = case when judged.id is null then adherence_pct else judged.percent end
        from unnest($1::uuid[], $2::uuid[]) as planned (id, stage_id)
+       left join unnest($5::uuid[], $6::integer[]) as judged (id, percent) on judged.id = planned.id
        where enrolments.id = planned.id`,
-      [enrolmentIds, stageIds, today, versionId]
+      [
+        enrolmentIds,
+        stageIds,
+        today,
+        versionId,
+        adherence.map(({ enrolmentId }) => enrolmentId),
+        adherence.map(({ percent }) => percent),
+      ]
     );
   }
 

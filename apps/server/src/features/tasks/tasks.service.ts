@@ -34,7 +34,7 @@ export class TasksService {
 
     const { tx, space } = delivery;
     const rules = await this.versions.rules(tx, space.versionId);
-    await this.adherence.recalculate(tx, [space], rules, space.plannedThrough);
+    await this.adherence.recalculate(tx, space, rules, space.plannedThrough);
     return refused;
   }
 
