@@ -15,7 +15,10 @@ export class AccountRepository {
   }
 
   async setName(tx: Queryable, userId: string, name: string): Promise<void> {
-    await tx.run('update users set name = $2 where id = $1', [userId, name]);
+    await tx.run(
+      'update users set name = $2, original_name = coalesce(original_name, name) where id = $1',
+      [userId, name]
+    );
   }
 
   async passwordHash(db: Queryable, userId: string): Promise<string> {

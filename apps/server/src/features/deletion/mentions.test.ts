@@ -4,22 +4,31 @@ import { mentionPattern } from './mentions';
 
 const server = serverForTests();
 
+async function blanked(written, name, originalName = name) {
+  const leaver = { name, originalName, email: 'ada+x@example.test', phone: '+12025550142' };
+  const [{ text }] = await server.sql(`select regexp_replace($1, $2, '[…]', 'g') as text`, [
+    written,
+    mentionPattern(leaver, 'US'),
+  ]);
+  return text;
+}
+
 it.each([
   ['Rosa Jiménez', 'Ask ROSA  JIMÉNEZ.', 'Ask […].'],
-  ['Will', 'Will will bring William.', '[…] will bring William.'],
+  ['ahmed al-rashid', 'Ask Ahmed al-Rashid.', 'Ask […].'],
+  ['김민준', 'Ask 김민준.', 'Ask […].'],
+  ['Will Call', 'Will Call will call. Will call again.', '[…] will call. Will call again.'],
   ['Sam (son) O.', 'Sam (son) O. and Sam son Ox', '[…] and Sam son Ox'],
   ['Ada Roy', 'Call (202) 555-0142, 202.555.0142 or +1 202 555 0142.', 'Call […], […] or […].'],
   ['Ada Roy', 'Ada+x@Example.test, not nada+x@example.test', '[…], not nada+x@example.test'],
 ])('blanks %s out of "%s"', async (name, written, kept) => {
-  const pattern = mentionPattern(
-    { name, email: 'ada+x@example.test', phone: '+12025550142' },
-    'US'
-  );
+  expect(await blanked(written, name)).toBe(kept);
+});
 
-  const rows = await server.sql(`select regexp_replace($1, $2, '[…]', 'g') as text`, [
-    written,
-    pattern,
-  ]);
+it('leaves a name of one word, which may be an ordinary one', async () => {
+  expect(await blanked('Stitches out on 3 May.', 'May')).toBe('Stitches out on 3 May.');
+});
 
-  expect(rows).toEqual([{ text: kept }]);
+it('blanks both names of someone who changed their surname', async () => {
+  expect(await blanked('Ada Roy, now Ada Byrne', 'Ada Byrne', 'Ada Roy')).toBe('[…], now […]');
 });

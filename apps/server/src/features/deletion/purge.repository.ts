@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { Leaver } from './mentions';
 
 /** Everything that people type into a patient's record, by table. */
 const FREE_TEXT = [
@@ -35,6 +36,14 @@ export class PurgeRepository {
       [patientId]
     );
     return enrolments.map((enrolment) => enrolment.id);
+  }
+
+  leaver(db: Queryable, userId: string): Promise<Leaver> {
+    return db.one(
+      `select name, coalesce(original_name, name) as "originalName", email, phone
+       from users where id = $1`,
+      [userId]
+    );
   }
 
   /** In every record that the user opened, or in whose care circle they were. */

@@ -7,7 +7,6 @@ import { Clock } from '../../services/clock';
 import { Logger } from '../../services/logger';
 import { ProvidersRepository } from '../providers/providers.repository';
 import { RosterService } from '../staff/roster.service';
-import { UsersRepository } from '../users/users.repository';
 import { DeletionRepository } from './deletion.repository';
 import { mentionPattern } from './mentions';
 import { PurgeRepository } from './purge.repository';
@@ -23,8 +22,7 @@ export class PurgeService {
     private readonly providers: ProvidersRepository,
     private readonly purges: PurgeRepository,
     private readonly requests: DeletionRepository,
-    private readonly roster: RosterService,
-    private readonly users: UsersRepository
+    private readonly roster: RosterService
   ) {}
 
   /** One that fails holds no other back, and is tried again on the next run. */
@@ -61,7 +59,7 @@ export class PurgeService {
 
   private async blankMentions(tx: Queryable, user: Actor): Promise<void> {
     const { country } = await this.providers.get(tx, user.providerId);
-    const pattern = mentionPattern(await this.users.get(tx, user.id), country);
+    const pattern = mentionPattern(await this.purges.leaver(tx, user.id), country);
     await this.purges.blankMentions(tx, user.id, pattern);
   }
 }

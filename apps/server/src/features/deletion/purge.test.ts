@@ -63,7 +63,7 @@ async function busyEpisode() {
   await markRead(patient, update);
   await markRead(carer, update);
   await answerReply(clinic.nurse, await sendReply(patient, update, 'The scar itches'));
-  await sendReply(carer, update, `I will drive. Write to grace okafor at ${carer.email}`);
+  await sendReply(carer, update, `I will drive. Write to Grace Okafor at ${carer.email}`);
   const alert = (await clinic.nurse.alertsOf(patient)).find(({ rule }) => rule.severity === 'high');
   await bodyOf(clinic.nurse.resolve(patient, alert, 'Advised ice; spoke to Grace Okafor.'));
   return { clinic, patient, carer };
@@ -154,6 +154,20 @@ it('keeps what a carer did for the patient, without the name', async () => {
   );
   expect(await tablesHolding(server, ['I will drive. Write to […] at […]'])).toEqual([
     'update_replies',
+  ]);
+});
+
+it('takes a renamed carer’s real name out of a note, and not the words that they chose', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const carer = await clinic.carer(patient);
+  await sendUpdate(clinic.nurse, patient, { body: 'Grace Okafor booked the Chest Pain clinic.' });
+  for (const name of ['Pain', 'Chest Pain']) await bodyOf(carer.put('/account/name', { name }));
+
+  await purge(carer);
+
+  expect(await feedOf(patient, patient)).toMatchObject([
+    { body: '[…] booked the Chest Pain clinic.' },
   ]);
 });
 
