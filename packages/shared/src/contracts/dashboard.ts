@@ -9,7 +9,8 @@ export const SILENT_AFTER_DAYS = 3;
 
 /**
  * `mine` includes the patients of colleagues whom the user stands in for. Both it and `all` hold
- * a discharged patient only while an alert is unresolved, or when a search finds them.
+ * a discharged patient only while an alert is unresolved, when a search finds them, or as one of
+ * the `unanswered` or `unreached`.
  */
 export const dashboardScopeSchema = z.enum(['mine', 'all', 'discharged']);
 
@@ -21,7 +22,8 @@ export const dashboardFilterSchema = z.object({
   scope: dashboardScopeSchema.optional(),
   /** Parts of a name or a record number, in any order. */
   search: lineSchema.optional(),
-  tile: dashboardTileSchema.optional(),
+  /** `unreached`, which has no count, is those whose invite or change of plan could not be sent. */
+  tile: z.enum([...dashboardTileSchema.options, 'unreached']).optional(),
   pathwayId: idSchema.optional(),
   stageId: idSchema.optional(),
   alert: z.enum(['any', ...severitySchema.options, 'none']).optional(),

@@ -53,6 +53,8 @@ export const patientDetailSchema = z.object({
   isPaused: z.boolean(),
   /** A reply or a question waits for staff. */
   needsAnswer: z.boolean(),
+  /** The message about a change of plan, or the discharge, could not be sent to the patient. */
+  needsTelling: z.boolean(),
   adherencePct: z.int().nullable(),
   invite: inviteStatusSchema.nullable(),
   passedOverTasks: z.array(passedOverTaskSchema),

@@ -38,6 +38,18 @@ it('acknowledges an alert in the nurse’s name', async () => {
   expect(await screen.findByText(/^Acknowledged by Nora Lindqvist/)).toBeOnTheScreen();
 });
 
+it('asks the nurse to tell a patient whose discharge could not be sent, until they have', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await server.setChannelsDown(['email']);
+  await clinic.nurse.discharge(patient);
+  await server.messages();
+
+  await openAction(clinic, 'I have told the patient');
+
+  expect(await gone(/^The message about the discharge could not be sent/)).toBeNull();
+});
+
 it('resolves an alert with a note', async () => {
   const { clinic, patient } = await openPainAlert();
 

@@ -14,6 +14,14 @@ export const patient = translated({
     held: 'Held in this stage until you move them again, or return them to the schedule.',
     holdRunOut: 'This held stage has run out. Move the patient on, or return them to the schedule.',
     passedOver: 'Never given, because of a late join or a change of plan: {{titles}}',
+    untold: {
+      planChange:
+        'The message about the change of plan could not be sent. Please call: the patient may still be following the old plan.',
+      discharge:
+        'The message about the discharge could not be sent. Please call: the patient may think that they are still monitored.',
+    },
+    markTold: 'I have told the patient',
+    markedTold: 'Marked as told',
     record: 'Record',
     actions: 'Actions',
     tasks: 'Tasks',
@@ -59,6 +67,14 @@ export const patient = translated({
     held: 'Seguirá en esta etapa hasta que lo mueva de nuevo o lo devuelva al calendario.',
     holdRunOut: 'Esta etapa fijada se ha agotado. Mueva al paciente o devuélvalo al calendario.',
     passedOver: 'Sin asignar, por unirse tarde o por un cambio de plan: {{titles}}',
+    untold: {
+      planChange:
+        'No se pudo enviar el aviso del cambio de plan. Llame al paciente: puede que siga con el plan anterior.',
+      discharge:
+        'No se pudo enviar el aviso del alta. Llame al paciente: puede que crea que aún tiene seguimiento.',
+    },
+    markTold: 'Ya he avisado al paciente',
+    markedTold: 'Marcado como avisado',
     record: 'Historial',
     actions: 'Acciones',
     tasks: 'Tareas',

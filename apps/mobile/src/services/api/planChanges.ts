@@ -42,3 +42,7 @@ export function pausePlan(api: ApiClient, enrolmentId: string): Promise<void> {
 export function resumePlan(api: ApiClient, enrolmentId: string): Promise<void> {
   return api.post(`/enrolments/${enrolmentId}/resume`);
 }
+
+export function markPatientTold(api: ApiClient, enrolmentId: string): Promise<void> {
+  return api.post(`/enrolments/${enrolmentId}/mark-told`);
+}

@@ -36,6 +36,7 @@ const MATCHING = `
   where enrolment.provider_id = $1
     and case
           when $2::text = 'discharged' then enrolment.status = 'discharged'
+          when $8::text in ('unanswered', 'unreached') then true
           when $4::text[] is null then enrolment.status <> 'discharged' or has_alerts
           else true
         end
@@ -56,6 +57,7 @@ const MATCHING = `
     and case $8::text
           when 'alerts' then has_alerts
           when 'unanswered' then exists (select from awaited_answers where enrolment_id = enrolment.id)
+          when 'unreached' then enrolment.id = any(array(select enrolment_id from unreached_patients))
           when 'invited' then enrolment.status = 'invited'
           when 'silent' then enrolment.status = 'active' and not is_paused and quiet_since <= $9
           else true

@@ -8,6 +8,7 @@ export const noticeSchema = z.enum([
   'passwordChanged',
   'patientLeaving',
   'patientStaying',
+  'patientUnreached',
   'patientsHandedOver',
 ]);
 export type Notice = z.infer<typeof noticeSchema>;
@@ -71,6 +72,16 @@ export const noticeMessages: Record<Notice, Message> = {
     es: {
       title: 'Un paciente ha vuelto',
       body: 'Se canceló la solicitud de eliminación de uno de sus pacientes y su historial vuelve a estar abierto.',
+    },
+  },
+  patientUnreached: {
+    en: {
+      title: 'A patient needs a call',
+      body: 'A message to one of your patients could not be sent. Open Mendalong to see who.',
+    },
+    es: {
+      title: 'Hay que llamar a un paciente',
+      body: 'No se pudo enviar un aviso a uno de sus pacientes. Abra Mendalong para ver quién es.',
     },
   },
   patientsHandedOver: {

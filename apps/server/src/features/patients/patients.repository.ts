@@ -15,6 +15,7 @@ type Particulars = Pick<
   | 'assignedStaffName'
   | 'dischargedOn'
   | 'needsAnswer'
+  | 'needsTelling'
 >;
 
 @Injectable()
@@ -25,7 +26,9 @@ export class PatientsRepository {
               patient.record_number as "recordNumber", patient.language, pathway.name as "pathwayName",
               staff.id as "assignedStaffId", staff.name as "assignedStaffName",
               (enrolment.discharged_at at time zone provider.time_zone)::date as "dischargedOn",
-              exists (select from awaited_answers where enrolment_id = $1) as "needsAnswer"
+              exists (select from awaited_answers where enrolment_id = $1) as "needsAnswer",
+              enrolment.status <> 'invited'
+                and exists (select from unreached_patients where enrolment_id = $1) as "needsTelling"
        from enrolments enrolment
        join users patient on patient.id = enrolment.patient_id
        join users staff on staff.id = enrolment.assigned_staff_id

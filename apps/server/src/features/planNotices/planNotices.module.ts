@@ -1,12 +1,17 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { JobRunner } from '../../jobs/jobRunner';
+import { LiveModule } from '../live/live.module';
 import { MessagingModule } from '../messaging/messaging.module';
+import { NoticesModule } from '../notices/notices.module';
+import { SpacesModule } from '../spaces/spaces.module';
+import { PlanNoticesController } from './planNotices.controller';
 import { pushPlanNoticeJob, sendPlanNoticeJob } from './planNotices.jobs';
 import { PlanNoticesRepository } from './planNotices.repository';
 import { PlanNoticesService } from './planNotices.service';
 
 @Module({
-  imports: [MessagingModule],
+  imports: [LiveModule, MessagingModule, NoticesModule, SpacesModule],
+  controllers: [PlanNoticesController],
   providers: [PlanNoticesRepository, PlanNoticesService],
   exports: [PlanNoticesService],
 })

@@ -2,11 +2,13 @@ import type { Provider } from '@mendalong/shared/contracts/profile';
 import type { EnrolmentStatus } from '@mendalong/shared/contracts/spaces';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { PlanNotice } from './planNotices.jobs';
 
 export interface PlanStanding extends Pick<
   Provider,
   'country' | 'careTeamPhone' | 'emergencyPhone'
 > {
+  patientId: string;
   status: EnrolmentStatus;
   isPaused: boolean;
 }
@@ -24,15 +26,60 @@ export class PlanNoticesRepository {
     return rows.map((row) => row.id);
   }
 
-  standing(db: Queryable, enrolmentId: string): Promise<PlanStanding | undefined> {
+  /** Returns nothing once the reader has lost their place in the space, or closed their account. */
+  standing(db: Queryable, { enrolmentId, userId }: PlanNotice): Promise<PlanStanding | undefined> {
     return db.first(
-      `select enrolment.status, enrolment.is_paused as "isPaused", provider.country,
-              provider.care_team_phone as "careTeamPhone", provider.emergency_phone as "emergencyPhone"
+      `select enrolment.patient_id as "patientId", enrolment.status, enrolment.is_paused as "isPaused",
+              provider.country, provider.care_team_phone as "careTeamPhone",
+              provider.emergency_phone as "emergencyPhone"
        from enrolments enrolment
        join providers provider on provider.id = enrolment.provider_id
-       join users patient on patient.id = enrolment.patient_id
-       where enrolment.id = $1 and patient.status <> 'deleted'`,
+       join space_members member on member.enrolment_id = $1 and member.user_id = $2
+       join users reader on reader.id = $2
+       where enrolment.id = $1 and reader.status = 'active'`,
+      [enrolmentId, userId]
+    );
+  }
+
+  /** A patient who has not joined is owed nothing: they have seen no plan. */
+  async markOwed(tx: Queryable, enrolmentId: string): Promise<void> {
+    await tx.run(
+      `insert into owed_plan_notices (enrolment_id)
+       select id from enrolments where id = $1 and joined_at is not null
+       on conflict do nothing`,
       [enrolmentId]
     );
+  }
+
+  /** False if it had failed before, or if the patient has been told since. */
+  async markFailed(tx: Queryable, enrolmentId: string): Promise<boolean> {
+    const marked = await tx.run(
+      'update owed_plan_notices set has_failed = true where enrolment_id = $1 and not has_failed',
+      [enrolmentId]
+    );
+    return marked === 1;
+  }
+
+  /** Returns whether staff had been asked to call. */
+  async markTold(db: Queryable, enrolmentId: string): Promise<boolean> {
+    const owed = await db.first<{ hasFailed: boolean }>(
+      'delete from owed_plan_notices where enrolment_id = $1 returning has_failed as "hasFailed"',
+      [enrolmentId]
+    );
+    return owed?.hasFailed ?? false;
+  }
+
+  /** Whoever is on duty for the patient or, with nobody, every administrator. */
+  async callerIds(db: Queryable, enrolmentId: string): Promise<string[]> {
+    const callers = await db.rows<{ id: string }>(
+      `select caller.id from enrolments enrolment
+       left join staff_on_duty duty using (assigned_staff_id)
+       join users caller
+         on caller.provider_id = enrolment.provider_id and caller.role in ('staff', 'admin')
+       where enrolment.id = $1 and caller.status = 'active'
+         and (caller.id = duty.user_id or (duty.user_id is null and caller.role = 'admin'))`,
+      [enrolmentId]
+    );
+    return callers.map((caller) => caller.id);
   }
 }

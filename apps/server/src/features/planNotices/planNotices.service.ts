@@ -1,26 +1,34 @@
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
 import { JobsRepository } from '../../jobs/jobs.repository';
+import { LiveService } from '../live/live.service';
 import { MessagingService, type Message } from '../messaging/messaging.service';
+import { NoticesService } from '../notices/notices.service';
+import { SpacesService } from '../spaces/spaces.service';
 import { pushPlanNoticeJob, sendPlanNoticeJob, type PlanNotice } from './planNotices.jobs';
 import { planChangedMessage, planEndedMessage, planPausedMessage } from './planNotices.messages';
 import { PlanNoticesRepository, type PlanStanding } from './planNotices.repository';
 
 /**
  * A push makes a running app fetch the new plan. An offline phone still shows the old one, so a
- * change is also told by SMS or e-mail.
+ * change is also told by SMS or e-mail. If the patient's cannot be sent, staff are asked to call.
  */
 @Injectable()
 export class PlanNoticesService {
   constructor(
     private readonly database: Database,
     private readonly jobs: JobsRepository,
+    private readonly live: LiveService,
     private readonly messaging: MessagingService,
-    private readonly notices: PlanNoticesRepository
+    private readonly notices: PlanNoticesRepository,
+    private readonly spaces: SpacesService,
+    private readonly staffNotices: NoticesService
   ) {}
 
   async announce(tx: Queryable, enrolmentId: string): Promise<void> {
+    await this.notices.markOwed(tx, enrolmentId);
     for (const userId of await this.notices.followerIds(tx, enrolmentId)) {
       await this.jobs.add(tx, pushPlanNoticeJob, { enrolmentId, userId });
       await this.jobs.add(tx, sendPlanNoticeJob, { enrolmentId, userId });
@@ -28,15 +36,50 @@ export class PlanNoticesService {
   }
 
   async push({ enrolmentId, userId }: PlanNotice): Promise<void> {
-    const standing = await this.notices.standing(this.database, enrolmentId);
+    const standing = await this.notices.standing(this.database, { enrolmentId, userId });
     if (!standing) return;
     await this.messaging.push(userId, messageFor(standing), { screen: 'today', enrolmentId });
   }
 
   /** Worded at the last moment, so that a late retry never says "paused" of a resumed plan. */
   async send({ enrolmentId, userId }: PlanNotice): Promise<void> {
-    const standing = await this.notices.standing(this.database, enrolmentId);
-    if (standing) await this.messaging.tell(userId, messageFor(standing));
+    const standing = await this.notices.standing(this.database, { enrolmentId, userId });
+    if (!standing) return;
+    if (userId === standing.patientId) await this.tellPatient(enrolmentId, standing);
+    else await this.messaging.tell(userId, messageFor(standing));
+  }
+
+  /** For when staff have told the patient themselves. The message is still sent if it can be. */
+  markTold(staff: SignedInUser, enrolmentId: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'plan', (tx) => this.settle(tx, enrolmentId));
+  }
+
+  private async tellPatient(enrolmentId: string, standing: PlanStanding): Promise<void> {
+    try {
+      await this.messaging.tell(standing.patientId, messageFor(standing));
+    } catch (error) {
+      await this.database.transaction((tx) => this.askStaffToCall(tx, enrolmentId));
+      throw error;
+    }
+    await this.settle(this.database, enrolmentId);
+  }
+
+  private async askStaffToCall(tx: Queryable, enrolmentId: string): Promise<void> {
+    const isNews = await this.notices.markFailed(tx, enrolmentId);
+    if (!isNews) return;
+    await this.live.refreshStaffOf(tx, enrolmentId);
+    for (const userId of await this.notices.callerIds(tx, enrolmentId)) {
+      await this.staffNotices.queueAboutPatient(tx, {
+        userId,
+        enrolmentId,
+        notice: 'patientUnreached',
+      });
+    }
+  }
+
+  private async settle(db: Queryable, enrolmentId: string): Promise<void> {
+    const hadFailed = await this.notices.markTold(db, enrolmentId);
+    if (hadFailed) await this.live.refreshStaffOf(db, enrolmentId);
   }
 }
 

@@ -110,6 +110,14 @@ describe('reading', () => {
 });
 
 describe('a reply', () => {
+  it('stays among the unanswered after a discharge', async () => {
+    await sendReply(patient, await sendUpdate(nurse, patient));
+
+    await nurse.discharge(patient);
+
+    expect(await nurse.dashboard({ scope: 'mine', tile: 'unanswered' })).toHaveLength(1);
+  });
+
   it('from a carer is seen, with its answer, by them, the patient and staff alone', async () => {
     const [carer, otherCarer] = [await clinic.carer(patient), await clinic.carer(patient)];
 

@@ -16,6 +16,7 @@ import { BroadcastButton } from '../../updates/components/BroadcastButton';
 import { ListControls } from '../components/ListControls';
 import { NoPatients } from '../components/NoPatients';
 import { PatientRow } from '../components/PatientRow';
+import { UnreachedNotice } from '../components/UnreachedNotice';
 import { useDashboardFilter } from '../useDashboardFilter';
 
 const keyOf = (patient: DashboardRow): string => patient.enrolmentId;
@@ -50,6 +51,7 @@ export function DashboardScreen(): ReactElement {
       </Spread>
       <NotificationsOffNotice />
       <AwayNotice />
+      <UnreachedNotice scope={filter.scope} />
       <ListControls controls={controls} />
       <BroadcastButton filter={filter} patients={patients.data ?? []} />
     </>

@@ -9,6 +9,7 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { CallButton } from '../../help/components/CallButton';
 import { PlanNotices } from './PlanNotices';
+import { UntoldNotice } from './UntoldNotice';
 
 export function PatientSummary({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export function PatientSummary({ patient }: { patient: PatientDetail }): ReactEl
         <Fact label={t('patient.assignedTo')} value={patient.assignedStaffName} />
       </Stack>
       <PlanNotices patient={patient} />
+      <UntoldNotice patient={patient} />
       {patient.phone !== null && <CallButton small variant="tinted" phone={patient.phone} />}
     </Card>
   );

@@ -1,0 +1,44 @@
+import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { dashboardQuery } from '../../../services/api/dashboard';
+import { useServerData } from '../../../store/useServerData';
+
+/** A long outage must not push the patients with alerts out of sight. */
+const SHOWN_AT_A_TIME = 2;
+
+export function UnreachedNotice({ scope }: Pick<DashboardFilter, 'scope'>): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const patients = useServerData(dashboardQuery({ scope, tile: 'unreached' })).data?.items ?? [];
+  const [shown, setShown] = useState(SHOWN_AT_A_TIME);
+
+  if (patients.length === 0) return null;
+  return (
+    <Notice tone="warning" message={t('dashboard.unreached')}>
+      <RowGroup>
+        {patients.slice(0, shown).map(({ enrolmentId, name }) => (
+          <Row
+            key={enrolmentId}
+            icon="call-outline"
+            title={name}
+            onPress={() => navigation.navigate('PatientDetail', { enrolmentId })}
+          />
+        ))}
+      </RowGroup>
+      {patients.length > shown && (
+        <Button
+          small
+          variant="tinted"
+          label={t('dashboard.moreUnreached')}
+          onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
+        />
+      )}
+    </Notice>
+  );
+}

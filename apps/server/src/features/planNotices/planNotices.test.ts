@@ -1,0 +1,110 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { removeCarer } from '../../../dev/people/circle';
+import { bodyOf } from '../../../dev/people/client';
+import { openClinic } from '../../../dev/testing/clinic';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+const PLEASE_CALL = { title: 'A patient needs a call' };
+
+let clinic, nurse, patient;
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  nurse = clinic.nurse;
+  patient = await clinic.patient();
+});
+
+async function unreached() {
+  await server.messages();
+  const rows = await nurse.dashboard({ scope: 'mine', tile: 'unreached' });
+  return rows.map(({ enrolmentId }) => enrolmentId);
+}
+
+async function postponeWithMailDown() {
+  await server.setChannelsDown(['email']);
+  await nurse.changeStartDate(patient, '2027-03-15');
+  await server.messages();
+}
+
+async function bringMailBack() {
+  await server.setChannelsDown([]);
+  await server.advance({ minutes: 1 });
+}
+
+describe('a change of plan that cannot be sent', () => {
+  it('lists the patient for their nurse at the first failure', async () => {
+    await postponeWithMailDown();
+
+    expect(await unreached()).toEqual([patient.enrolmentId]);
+  });
+
+  it('is pushed to the nurse once, however often it fails', async () => {
+    await postponeWithMailDown();
+
+    await server.advance({ minutes: 1 });
+
+    expect(await server.messagesTo(nurse.id)).toMatchObject([PLEASE_CALL]);
+  });
+
+  it('is pushed to the administrators while the nurse is away with no cover', async () => {
+    const admin = await clinic.addStaff({ role: 'admin' });
+    await nurse.put('/availability', { isAway: true, coverId: null });
+
+    await postponeWithMailDown();
+
+    expect(await server.messagesTo(admin.id)).toMatchObject([PLEASE_CALL]);
+  });
+
+  it('leaves the list when a later try gets through', async () => {
+    await postponeWithMailDown();
+
+    await bringMailBack();
+
+    expect(await unreached()).toEqual([]);
+  });
+
+  it('stays off the list once the nurse has told the patient', async () => {
+    await postponeWithMailDown();
+
+    await nurse.post(`/enrolments/${patient.enrolmentId}/mark-told`);
+    await server.advance({ minutes: 1 });
+
+    expect(await unreached()).toEqual([]);
+  });
+
+  it('leaves the list when the patient asks for deletion', async () => {
+    await postponeWithMailDown();
+
+    await patient.requestDeletion();
+
+    expect(await unreached()).toEqual([]);
+  });
+
+  it('is not sent later to a carer who has been revoked', async () => {
+    const carer = await clinic.carer(patient, { canCompleteTasks: true });
+    await postponeWithMailDown();
+    await removeCarer(patient, carer);
+
+    await bringMailBack();
+
+    expect(await server.messagesTo(carer.email)).toMatchObject([
+      { title: 'Your invite to Mendalong' },
+    ]);
+  });
+});
+
+it('lists a patient who could not be told of their discharge', async () => {
+  await server.setChannelsDown(['email']);
+
+  await nurse.discharge(patient);
+
+  expect(await unreached()).toEqual([patient.enrolmentId]);
+});
+
+it('lists a patient whose invite could not be sent', async () => {
+  await server.setChannelsDown(['email']);
+
+  const { enrolmentId } = await bodyOf(nurse.post('/enrolments', await clinic.enrolRequest()));
+
+  expect(await unreached()).toEqual([enrolmentId]);
+});
