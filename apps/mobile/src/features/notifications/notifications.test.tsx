@@ -1,5 +1,6 @@
 import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
 import { sendUpdate } from '@mendalong/server/dev/people/correspondence';
+import { answerQuestion, libraryOf, markRecord } from '@mendalong/server/dev/people/reading';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -105,6 +106,19 @@ it('opens a tapped update in the space that it belongs to', async () => {
 
   await screen.findByLabelText('Your reply');
   expect(screen.getByText('Home on Friday.')).toBeOnTheScreen();
+});
+
+it('opens the answer to a question about the library when its push is tapped', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const [article] = await libraryOf(patient);
+  const [{ clientId }] = await patient.sync(await markRecord(patient, article, 'question'));
+  const phone = await openApp(server, patient);
+  await answerQuestion(clinic.nurse, patient, { id: clientId }, 'You may shower from day 3.');
+
+  tap(phone, await firstShownOn(phone));
+
+  expect(await screen.findByText('You may shower from day 3.')).toBeOnTheScreen();
 });
 
 it('takes notifications down on signing out', async () => {

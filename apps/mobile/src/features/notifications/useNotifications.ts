@@ -51,6 +51,9 @@ export function useMemberNotifications(): void {
     notifications.setState({ tap: null });
     if (space && target.screen === 'update') {
       navigation.dispatch(StackActions.push('UpdateThread', { updateId: target.updateId }));
+    } else if (space && target.screen === 'libraryItem') {
+      const { itemId, kind } = target;
+      navigation.dispatch(StackActions.push('LibraryItem', { itemId, kind }));
     } else {
       navigation.navigate('MemberTabs', { screen: 'Today' }, { pop: true });
     }

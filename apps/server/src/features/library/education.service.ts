@@ -7,6 +7,7 @@ import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { LiveService } from '../live/live.service';
 import { SpacesService } from '../spaces/spaces.service';
+import { UpdateNoticesService } from '../updateNotices/updateNotices.service';
 import { EducationRepository } from './education.repository';
 import { alreadyAnswered } from './library.reasons';
 
@@ -18,6 +19,7 @@ export class EducationService {
     private readonly clock: Clock,
     private readonly education: EducationRepository,
     private readonly live: LiveService,
+    private readonly notices: UpdateNoticesService,
     private readonly spaces: SpacesService
   ) {}
 
@@ -41,6 +43,9 @@ export class EducationService {
       await this.education.closeIfAllAnswered(tx, question);
       await this.education.markUnread(tx, question, space.patientId);
       await this.live.refreshStaff(tx, staff.providerId);
+      // With no words, it was answered in person and there is nothing to read.
+      if (words === '') return;
+      await this.notices.announceLibraryAnswer(tx, { enrolmentId, itemId: question.contentItemId });
     });
   }
 }

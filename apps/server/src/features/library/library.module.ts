@@ -3,6 +3,7 @@ import { LiveModule } from '../live/live.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { RecordSavers } from '../sync/recordSavers';
 import { SyncModule } from '../sync/sync.module';
+import { UpdateNoticesModule } from '../updateNotices/updateNotices.module';
 import { EducationController } from './education.controller';
 import { EducationRepository } from './education.repository';
 import { EducationService } from './education.service';
@@ -12,7 +13,7 @@ import { LibraryService } from './library.service';
 import { MarksRepository } from './marks.repository';
 
 @Module({
-  imports: [LiveModule, SpacesModule, SyncModule],
+  imports: [LiveModule, SpacesModule, SyncModule, UpdateNoticesModule],
   controllers: [EducationController, LibraryController],
   providers: [
     EducationRepository,

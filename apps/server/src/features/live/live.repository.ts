@@ -61,7 +61,8 @@ export class LiveRepository {
   /** Pushes to staff stay, because alerts show whether they appeared. */
   async deleteMembersPushes(db: Queryable, sentBefore: Date): Promise<void> {
     await db.run(
-      `delete from pushes where sent_at <= $1 and target ->> 'screen' in ('update', 'today')`,
+      `delete from pushes
+       where sent_at <= $1 and target ->> 'screen' in ('update', 'today', 'libraryItem')`,
       [sentBefore]
     );
   }

@@ -14,3 +14,12 @@ export const pushUpdateNoticeJob: Job<UpdateNotice> = {
   payload: noticeSchema,
   maxAttempts: 5,
 };
+
+const libraryAnswerSchema = z.object({ enrolmentId: z.uuid(), itemId: z.uuid() });
+export type LibraryAnswer = z.infer<typeof libraryAnswerSchema>;
+
+export const pushLibraryAnswerJob: Job<LibraryAnswer> = {
+  name: 'push_library_answer',
+  payload: libraryAnswerSchema,
+  maxAttempts: 5,
+};

@@ -2,7 +2,7 @@ import { Module, type OnModuleInit } from '@nestjs/common';
 import { JobRunner } from '../../jobs/jobRunner';
 import { MessagingModule } from '../messaging/messaging.module';
 import { NotificationSettingsController } from './notificationSettings.controller';
-import { pushUpdateNoticeJob } from './updateNotices.jobs';
+import { pushLibraryAnswerJob, pushUpdateNoticeJob } from './updateNotices.jobs';
 import { UpdateNoticesRepository } from './updateNotices.repository';
 import { UpdateNoticesService } from './updateNotices.service';
 
@@ -20,5 +20,6 @@ export class UpdateNoticesModule implements OnModuleInit {
 
   onModuleInit(): void {
     this.runner.handle(pushUpdateNoticeJob, (notice) => this.notices.push(notice));
+    this.runner.handle(pushLibraryAnswerJob, (answer) => this.notices.pushLibraryAnswer(answer));
   }
 }

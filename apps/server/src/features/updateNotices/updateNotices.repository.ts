@@ -1,6 +1,8 @@
+import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { NotificationSettings } from '@mendalong/shared/contracts/updates';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { LibraryAnswer } from './updateNotices.jobs';
 
 export interface Reader {
   enrolmentId: string;
@@ -25,6 +27,22 @@ export class UpdateNoticesRepository {
          and reader.status = 'active'
          and not exists (select from update_opt_outs where user_id = reader.id)`,
       [updateIds]
+    );
+  }
+
+  /** Returns nothing if the patient does not want to be told, or the item has left the pathway. */
+  askerToTell(
+    db: Queryable,
+    { enrolmentId, itemId }: LibraryAnswer
+  ): Promise<{ patientId: string; kind: LibraryItem['kind'] } | undefined> {
+    return db.first(
+      `select enrolment.patient_id as "patientId", item.kind
+       from enrolments enrolment
+       join pathways pathway on pathway.id = enrolment.pathway_id
+       join content_items item on item.version_id = pathway.version_id and item.id = $2
+       where enrolment.id = $1
+         and not exists (select from update_opt_outs where user_id = enrolment.patient_id)`,
+      [enrolmentId, itemId]
     );
   }
 

@@ -4,7 +4,12 @@ import type { SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
 import { JobsRepository } from '../../jobs/jobs.repository';
 import { MessagingService } from '../messaging/messaging.service';
-import { pushUpdateNoticeJob, type UpdateNotice } from './updateNotices.jobs';
+import {
+  pushLibraryAnswerJob,
+  pushUpdateNoticeJob,
+  type LibraryAnswer,
+  type UpdateNotice,
+} from './updateNotices.jobs';
 import { newAnswerMessage, newUpdateMessage } from './updateNotices.messages';
 import { UpdateNoticesRepository } from './updateNotices.repository';
 
@@ -32,6 +37,10 @@ export class UpdateNoticesService {
     return this.jobs.add(tx, pushUpdateNoticeJob, { about: 'answer', updateId, userId });
   }
 
+  announceLibraryAnswer(tx: Queryable, answer: LibraryAnswer): Promise<void> {
+    return this.jobs.add(tx, pushLibraryAnswerJob, answer);
+  }
+
   /** Checks again, because a carer may have been revoked while the job was waiting. */
   async push({ about, updateId, userId }: UpdateNotice): Promise<void> {
     const readers = await this.notices.readersToTell(this.database, [updateId]);
@@ -43,6 +52,16 @@ export class UpdateNoticesService {
       screen: 'update',
       enrolmentId: reader.enrolmentId,
       updateId,
+    });
+  }
+
+  async pushLibraryAnswer(answer: LibraryAnswer): Promise<void> {
+    const asked = await this.notices.askerToTell(this.database, answer);
+    if (!asked) return;
+    await this.messaging.push(asked.patientId, newAnswerMessage, {
+      ...answer,
+      screen: 'libraryItem',
+      kind: asked.kind,
     });
   }
 

@@ -1,6 +1,7 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { removeCarer } from '../../../dev/people/circle';
 import { answerReply, sendReply, sendUpdate } from '../../../dev/people/correspondence';
+import { answerQuestion, libraryOf, markRecord } from '../../../dev/people/reading';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -46,6 +47,34 @@ it('tells of an answer only the person who was answered', async () => {
 
   expect(await pushesTo(carer)).toContain('New answer');
   expect(await pushesTo(patient)).not.toContain('New answer');
+});
+
+describe('an answer to a question about the library', () => {
+  async function askAndAnswer(words) {
+    const [article] = await libraryOf(patient);
+    const [{ clientId }] = await patient.sync(await markRecord(patient, article, 'question'));
+    await answerQuestion(nurse, patient, { id: clientId }, words);
+  }
+
+  it('is told to the patient alone', async () => {
+    await askAndAnswer('From day 3.');
+
+    expect([await pushesTo(patient), await pushesTo(carer)]).toEqual([['New answer'], []]);
+  });
+
+  it('is not told when it has no words to read', async () => {
+    await askAndAnswer('');
+
+    expect(await pushesTo(patient)).toEqual([]);
+  });
+
+  it('is not told to a patient who has turned that off', async () => {
+    await setTold(patient, false);
+
+    await askAndAnswer('From day 3.');
+
+    expect(await pushesTo(patient)).toEqual([]);
+  });
 });
 
 it('leaves alone someone who has turned it off', async () => {
