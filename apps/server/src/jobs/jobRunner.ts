@@ -63,18 +63,21 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
     await this.workers?.stop();
   }
 
+  /** Workers give up if the database goes away in mid-job. Their jobs are freed like a dead process's. */
+  async tend(): Promise<void> {
+    if (!this.workers || this.workers.hasStopped) this.workers = await this.startWorkers();
+    const { poolId } = this.workers;
+    await this.runners.markAlive(this.database, poolId);
+    await this.runners.freeJobsOfSilent(this.database, DEAD_AFTER_MS);
+    // The queue can only unlock all of a pool's jobs at once, so this waits until none is running.
+    if (this.workers.areIdle) await this.runners.freeLostJobs(this.database, poolId, DEAD_AFTER_MS);
+  }
+
   private async keepTending(): Promise<void> {
     const { signal } = this.stopping;
     while (await setTimeout(HEARTBEAT_MS, true, { signal }).catch(() => false)) {
       await this.tend().catch((error: unknown) => this.logger.error('Job runner fault', error));
     }
-  }
-
-  /** Workers give up if the database goes away in mid-job. Their jobs are freed like a dead process's. */
-  private async tend(): Promise<void> {
-    if (!this.workers || this.workers.hasStopped) this.workers = await this.startWorkers();
-    await this.runners.markAlive(this.database, this.workers.poolId);
-    await this.runners.freeJobsOfSilent(this.database, DEAD_AFTER_MS);
   }
 
   private startWorkers(): Promise<Workers> {

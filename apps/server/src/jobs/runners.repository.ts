@@ -27,4 +27,17 @@ export class RunnersRepository {
       [silenceMs]
     );
   }
+
+  /**
+   * A connection that drops as a job is taken leaves it locked for workers that never hear of it.
+   * A recent lock may be on a job that is about to start, so any such lock puts this off.
+   */
+  async freeLostJobs(db: Queryable, poolId: string, lostAfterMs: number): Promise<void> {
+    await db.run(
+      `select graphile_worker.force_unlock_workers(array[$1::text])
+       from graphile_worker.jobs where locked_by = $1
+       having max(locked_at) < now() - $2::integer * interval '1 ms'`,
+      [poolId, lostAfterMs]
+    );
+  }
 }

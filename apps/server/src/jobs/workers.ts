@@ -10,6 +10,7 @@ export class Workers {
   /** The name in which they lock jobs. */
   poolId = '';
   hasStopped = false;
+  private jobsUnderWay = 0;
   private canReadQueue = true;
   private readQueueAt = performance.now();
   private runner?: Runner;
@@ -31,6 +32,10 @@ export class Workers {
     return this.canReadQueue && !hasStalled && !this.hasStopped;
   }
 
+  get areIdle(): boolean {
+    return this.jobsUnderWay === 0;
+  }
+
   /** Waits for the jobs that are under way. */
   async stop(): Promise<void> {
     if (!this.hasStopped) await this.runner?.stop();
@@ -39,6 +44,8 @@ export class Workers {
   private watch(): WorkerEvents {
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => (this.poolId = workerPool.id));
+    events.on('job:start', () => (this.jobsUnderWay += 1));
+    events.on('job:complete', () => (this.jobsUnderWay -= 1));
     events.on('job:start', () => this.noteQueueRead());
     events.on('worker:getJob:empty', () => this.noteQueueRead());
     events.on('worker:getJob:error', () => (this.canReadQueue = false));
