@@ -19,6 +19,7 @@ it('shows an administrator who viewed and changed a record, newest first', async
   expect(await admin.firstPage(`/audit/patients/${patient.id}`)).toMatchObject([
     { actorName: 'Margaret Okafor', actorRole: 'patient', action: 'change', subject: 'entries' },
     { actorName: 'Nora Lindqvist', actorRole: 'staff', action: 'read', subject: 'tasks' },
+    { actorName: 'Margaret Okafor', actorRole: 'patient', action: 'change', subject: 'enrolment' },
     { actorName: 'Nora Lindqvist', actorRole: 'staff', action: 'change', subject: 'enrolment' },
   ]);
 });

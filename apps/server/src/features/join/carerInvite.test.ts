@@ -76,6 +76,15 @@ describe('someone else’s account', () => {
     expect((await tryRedeem(ownInvitation)).status).toBe(200);
   });
 
+  it('is not said to have an invite waiting once its episode was called off', async () => {
+    const { clinic, patient } = await clinicWithPatient();
+    await clinic.nurse.discharge(await clinic.invite({ email: EMAIL }));
+
+    const reply = await tryRedeem(await clinic.carerInvite(patient, { email: EMAIL }));
+
+    expect(reply.body.code).toBe('address_cannot_join');
+  });
+
   it('is not touched if it is a nurse’s', async () => {
     const { clinic, patient } = await clinicWithPatient();
 

@@ -4,7 +4,9 @@ import type { Language } from '@mendalong/shared/text/language';
 import type { Actor } from '../../access/signedInUser';
 import type { KnownUser } from '../users/users.repository';
 
-export type Account = Actor & Pick<KnownUser, 'status'>;
+export interface Account extends Actor, Pick<KnownUser, 'status'> {
+  hasEpisodeToJoin: boolean;
+}
 
 interface AnyInvite {
   id: string;

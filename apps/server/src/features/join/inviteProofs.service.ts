@@ -7,7 +7,13 @@ import { Clock } from '../../services/clock';
 import { PlanningService } from '../planning/planning.service';
 import { RateLimitsService } from '../rateLimits/rateLimits.service';
 import type { Invite } from './invite';
-import { codeUnknown, inviteEnded, inviteUsed, wrongBirthDate } from './join.reasons';
+import {
+  codeUnknown,
+  inviteEnded,
+  inviteUsed,
+  networkPastLimit,
+  wrongBirthDate,
+} from './join.reasons';
 import { JoinRepository } from './join.repository';
 
 const WRONG_BIRTH_DATES_ALLOWED = 3;
@@ -24,7 +30,9 @@ export class InviteProofsService {
   ) {}
 
   async lookUp(code: string, network: string): Promise<Invite> {
-    await this.limits.countOrRefuse(this.database, 'guessedCodesByNetwork', network);
+    const pastLimit = await this.limits.count(this.database, 'guessedCodesByNetwork', network);
+    // A right code is refused too. Otherwise the refusal would only tell a guesser to try the next.
+    if (pastLimit) throw new Refusal(networkPastLimit);
     const invite = await this.joins.findByCode(this.database, hashSecret(code));
     if (invite) await this.limits.giveBack(this.database, 'guessedCodesByNetwork', network);
     return this.requireUsable(invite);

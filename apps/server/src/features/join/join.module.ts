@@ -3,6 +3,7 @@ import { CircleModule } from '../circle/circle.module';
 import { PlanningModule } from '../planning/planning.module';
 import { ProfileModule } from '../profile/profile.module';
 import { RateLimitsModule } from '../rateLimits/rateLimits.module';
+import { SpacesModule } from '../spaces/spaces.module';
 import { UsersModule } from '../users/users.module';
 import { InviteProofsService } from './inviteProofs.service';
 import { JoinController } from './join.controller';
@@ -10,7 +11,14 @@ import { JoinRepository } from './join.repository';
 import { JoinService } from './join.service';
 
 @Module({
-  imports: [CircleModule, PlanningModule, ProfileModule, RateLimitsModule, UsersModule],
+  imports: [
+    CircleModule,
+    PlanningModule,
+    ProfileModule,
+    RateLimitsModule,
+    SpacesModule,
+    UsersModule,
+  ],
   controllers: [JoinController],
   providers: [InviteProofsService, JoinRepository, JoinService],
   exports: [InviteProofsService],

@@ -7,6 +7,14 @@ export const codeUnknown: Reason = {
   es: 'No reconocemos ese código. Revíselo e inténtelo de nuevo.',
 };
 
+/** The wrong codes may all be a stranger's, on a hospital's Wi-Fi. */
+export const networkPastLimit: Reason = {
+  status: 429,
+  code: 'too_many_requests',
+  en: 'Too many wrong codes have been tried on this network. Switch between Wi-Fi and mobile data, or try again in 15 minutes.',
+  es: 'Se han probado demasiados códigos incorrectos en esta red. Cambie entre wifi y datos móviles, o inténtelo de nuevo en 15 minutos.',
+};
+
 export const inviteEnded: Reason = {
   status: 401,
   code: 'invite_ended',

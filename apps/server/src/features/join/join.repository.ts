@@ -19,7 +19,11 @@ export class JoinRepository {
               ) as address,
               to_json(branding) as provider,
               (
-                select json_build_object('id', id, 'providerId', provider_id, 'role', role, 'status', status)
+                select json_build_object(
+                  'id', id, 'providerId', provider_id, 'role', role, 'status', status,
+                  'hasEpisodeToJoin',
+                    exists (select from enrolments where patient_id = users.id and status = 'invited')
+                )
                 from users
                 where provider_id = subject.provider_id
                   and (id = invite.user_id or email = member.address or phone = member.address)

@@ -16,6 +16,7 @@ import { Clock } from '../../services/clock';
 import { CircleService } from '../circle/circle.service';
 import { PlanningService } from '../planning/planning.service';
 import { ProfileService } from '../profile/profile.service';
+import { SpacesService } from '../spaces/spaces.service';
 import { PasswordsService } from '../users/passwords.service';
 import { UsersRepository } from '../users/users.repository';
 import type { Account, CarerInvite, Invite } from './invite';
@@ -40,6 +41,7 @@ export class JoinService {
     private readonly proofs: InviteProofsService,
     private readonly passwords: PasswordsService,
     private readonly sessions: SessionsService,
+    private readonly spaces: SpacesService,
     private readonly users: UsersRepository
   ) {}
 
@@ -107,14 +109,15 @@ export class JoinService {
   private async grant(tx: Queryable, invite: Invite, user: Actor): Promise<void> {
     await this.joins.markAccepted(tx, invite.id);
     if (invite.purpose === 'carer') await this.circle.admit(tx, user, invite);
-    else if (invite.enrolmentId) await this.beginEpisode(tx, invite.enrolmentId);
+    else if (invite.enrolmentId) await this.beginEpisode(tx, user, invite.enrolmentId);
   }
 
-  private async beginEpisode(tx: Queryable, enrolmentId: string): Promise<void> {
+  private async beginEpisode(tx: Queryable, patient: Actor, enrolmentId: string): Promise<void> {
     // Brought up to today while still only invited, so that nothing is missed before joining.
     await this.planning.lockUpToDate(tx, enrolmentId);
     await this.joins.activateEnrolment(tx, enrolmentId, this.clock.now());
     await this.planning.planToday(tx, enrolmentId);
+    await this.spaces.recordChangeToMany(tx, patient, [enrolmentId], 'enrolment');
   }
 }
 
@@ -124,8 +127,8 @@ function mayAccept(user: Actor, invite: Invite): boolean {
   return user.providerId === invite.provider.id && !isOnStaff(user.role);
 }
 
-function reasonAddressIsTaken({ role, status }: Account): Reason {
+function reasonAddressIsTaken({ role, status, hasEpisodeToJoin }: Account): Reason {
   if (isOnStaff(role)) return addressCannotJoin;
-  if (status === 'invited') return ownInviteWaiting;
+  if (status === 'invited' && hasEpisodeToJoin) return ownInviteWaiting;
   return status === 'active' ? accountExists : addressCannotJoin;
 }

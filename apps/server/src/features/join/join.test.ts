@@ -27,6 +27,16 @@ it('refuses a code that has been used', async () => {
   expect(await tryRedeem(invitation)).toMatchObject({ status: 401, body: { code: 'invite_used' } });
 });
 
+it('puts the patient’s joining in the audit log', async () => {
+  const { invitation } = await invited();
+
+  const { id } = await redeem(server.url, invitation);
+
+  expect(
+    await server.sql('select action, subject from audit_log where actor_id = $1', [id])
+  ).toEqual([{ action: 'change', subject: 'enrolment' }]);
+});
+
 it('voids a code after three wrong dates of birth', async () => {
   const { invitation } = await invited();
   for (const dateOfBirth of ['1950-01-01', '1950-01-02', '1950-01-03'])

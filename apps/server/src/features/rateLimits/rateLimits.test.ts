@@ -90,7 +90,10 @@ describe('invites', () => {
     const guess = () => server.visitor.post('/invites/preview', { code: 'AAAA2222' });
     await atOnce(100, guess);
 
-    expect((await guess()).status).toBe(429);
+    expect(await guess()).toMatchObject({
+      status: 429,
+      body: { reason: expect.stringContaining('Switch between Wi-Fi and mobile data') },
+    });
   });
 
   it('go to one person at most five times an hour', async () => {
