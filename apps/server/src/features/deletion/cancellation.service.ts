@@ -31,7 +31,7 @@ export class CancellationService {
     const request = await this.requestFor(token);
     if (!request) return;
     const link = `${this.config.publicUrl}/keep-account/${token}`;
-    await this.messaging.tell(userId, cancellationLinkMessage(request, link));
+    await this.messaging.tellSecret(userId, cancellationLinkMessage(request, link));
   }
 
   requestFor(token: string): Promise<PendingRequest | undefined> {

@@ -16,6 +16,15 @@ async function leavingPatient() {
 }
 
 describe('a request', () => {
+  it('sends no cancellation link to a number that staff may have mistyped', async () => {
+    const patient = await (await openClinic(server)).patient({ phone: '+12025550142' });
+
+    await patient.requestDeletion();
+
+    expect(await server.messagesTo(patient.phone)).toEqual([]);
+    expect(titlesOf(await server.messagesTo(patient.email))).toContain('Your data will be deleted');
+  });
+
   it('is to be purged 28 days later', async () => {
     const { request } = await leavingPatient();
 

@@ -60,6 +60,13 @@ export class MessagingService {
     return 'email';
   }
 
+  /** For a link that acts in the user's name, which a stranger at a mistyped number must not get. */
+  async tellSecret(userId: string, message: Message): Promise<void> {
+    const recipient = await this.recipients.get(this.database, userId);
+    const isByText = recipient.email === null || (recipient.isPhoneProven && this.offersSms);
+    await this.sendTo(recipient, isByText ? 'sms' : 'email', message);
+  }
+
   async send(userId: string, channel: Channel, message: Message): Promise<void> {
     await this.sendTo(await this.recipients.get(this.database, userId), channel, message);
   }
