@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
+import { onTestFinished } from 'vitest';
 
 /** A lock that halts a server at a chosen statement, so that a fault strikes there on every run. */
 export class Roadblock {
@@ -8,6 +9,8 @@ export class Roadblock {
   static async raise(databaseUrl: string, lockingSql: string): Promise<Roadblock> {
     const client = new pg.Client(databaseUrl);
     await client.connect();
+    // A test that fails before it lifts the lock would otherwise hold up every later one.
+    onTestFinished(() => client.end());
     await client.query('begin');
     await client.query(lockingSql);
     return new Roadblock(client);

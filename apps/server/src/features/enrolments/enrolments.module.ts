@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ColleaguesModule } from '../colleagues/colleagues.module';
 import { InvitesModule } from '../invites/invites.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PatientsModule } from '../patients/patients.module';
@@ -11,6 +12,7 @@ import { EnrolmentsService } from './enrolments.service';
 
 @Module({
   imports: [
+    ColleaguesModule,
     InvitesModule,
     PathwaysModule,
     PatientsModule,

@@ -5,11 +5,13 @@ import type {
 } from '@mendalong/shared/contracts/enrolments';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
+import { signInExpired } from '../../access/access.reasons';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { ColleaguesRepository } from '../colleagues/colleagues.repository';
 import { InvitesService } from '../invites/invites.service';
 import { PathwaysRepository } from '../pathways/pathways.repository';
 import { CorrectionsRepository } from '../patients/corrections.repository';
@@ -28,6 +30,7 @@ export class EnrolmentsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly colleagues: ColleaguesRepository,
     private readonly contacts: ContactsService,
     private readonly corrections: CorrectionsRepository,
     private readonly enrolments: EnrolmentsRepository,
@@ -43,6 +46,8 @@ export class EnrolmentsService {
     return this.database.transaction(async (tx) => {
       const isOffered = await this.pathways.takesPatients(tx, staff.providerId, request.pathwayId);
       if (!isOffered) throw new Refusal(notFound);
+      const isStillActive = await this.colleagues.lockActive(tx, staff.providerId, staff.id);
+      if (!isStillActive) throw new Refusal(signInExpired);
 
       const userId = await this.accountFor(tx, staff.providerId, request);
       if (request.recordNumber) {

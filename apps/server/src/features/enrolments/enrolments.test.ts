@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
+import { bodyOf } from '../../../dev/people/client';
 import { openClinic } from '../../../dev/testing/clinic';
+import { Roadblock } from '../../../dev/testing/roadblock';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
@@ -89,4 +91,19 @@ it('refuses another provider’s pathway', async () => {
   const { pathwayId } = await openClinic(server);
 
   expect((await enrol(clinic, { pathwayId })).status).toBe(404);
+});
+
+it('gives no patient to a nurse who is deactivated while enrolling them', async () => {
+  const clinic = await openClinic(server);
+  const admin = await clinic.addStaff({ role: 'admin' });
+  const request = await clinic.enrolRequest({});
+  const roadblock = await Roadblock.raise(server.running.databaseUrl, 'lock pathways');
+  const enrolling = clinic.nurse.post('/enrolments', request);
+  await roadblock.reached();
+
+  await bodyOf(admin.post(`/staff/${clinic.nurse.id}/deactivation`, {}));
+  await roadblock.lift();
+  await enrolling;
+
+  expect(await admin.dashboard({ scope: 'all' })).toEqual([]);
 });
