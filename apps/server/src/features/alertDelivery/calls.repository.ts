@@ -118,7 +118,12 @@ export class CallsRepository {
     );
   }
 
+  /** Its push goes too, or a phone that connects later would show every test. */
   async deleteTest(tx: Queryable, userId: string): Promise<void> {
-    await tx.run(`delete from alert_calls where user_id = $1 and reason = 'test'`, [userId]);
+    await tx.run(
+      `with test as (delete from alert_calls where user_id = $1 and reason = 'test' returning push_id)
+       delete from pushes where id in (select push_id from test)`,
+      [userId]
+    );
   }
 }

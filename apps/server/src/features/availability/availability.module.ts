@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
 import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
+import { StaffModule } from '../staff/staff.module';
 import { AvailabilityController } from './availability.controller';
 import { AvailabilityRepository } from './availability.repository';
 import { AvailabilityService } from './availability.service';
 
 @Module({
-  imports: [AlertDeliveryModule],
+  imports: [AlertDeliveryModule, StaffModule],
   controllers: [AvailabilityController],
   providers: [AvailabilityRepository, AvailabilityService],
 })
