@@ -2,7 +2,6 @@ import { Module } from '@nestjs/common';
 import { ColleaguesModule } from '../colleagues/colleagues.module';
 import { InvitesModule } from '../invites/invites.module';
 import { PathwaysModule } from '../pathways/pathways.module';
-import { PatientsModule } from '../patients/patients.module';
 import { PlanningModule } from '../planning/planning.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { UsersModule } from '../users/users.module';
@@ -15,7 +14,6 @@ import { EnrolmentsService } from './enrolments.service';
     ColleaguesModule,
     InvitesModule,
     PathwaysModule,
-    PatientsModule,
     PlanningModule,
     SpacesModule,
     UsersModule,

@@ -14,7 +14,6 @@ import { Clock } from '../../services/clock';
 import { ColleaguesRepository } from '../colleagues/colleagues.repository';
 import { InvitesService } from '../invites/invites.service';
 import { PathwaysRepository } from '../pathways/pathways.repository';
-import { CorrectionsRepository } from '../patients/corrections.repository';
 import { PlanningService } from '../planning/planning.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { refuseFutureBirthDate } from '../users/birthDates';
@@ -32,7 +31,6 @@ export class EnrolmentsService {
     private readonly clock: Clock,
     private readonly colleagues: ColleaguesRepository,
     private readonly contacts: ContactsService,
-    private readonly corrections: CorrectionsRepository,
     private readonly enrolments: EnrolmentsRepository,
     private readonly invites: InvitesService,
     private readonly pathways: PathwaysRepository,
@@ -51,7 +49,7 @@ export class EnrolmentsService {
 
       const userId = await this.accountFor(tx, staff.providerId, request);
       if (request.recordNumber) {
-        await this.corrections.setRecordNumber(tx, userId, request.recordNumber);
+        await this.users.setRecordNumber(tx, userId, request.recordNumber);
       }
       const enrolmentId = await this.enrolments.insert(
         tx,

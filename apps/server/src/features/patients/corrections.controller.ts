@@ -1,8 +1,6 @@
 import {
   correctDetailsRequestSchema,
-  reassignRequestSchema,
   type CorrectDetailsRequest,
-  type ReassignRequest,
 } from '@mendalong/shared/contracts/enrolments';
 import { Body, Controller, Put } from '@nestjs/common';
 import { Allow, STAFF } from '../../access/access';
@@ -24,16 +22,5 @@ export class CorrectionsController {
     @Body({ schema: correctDetailsRequestSchema }) details: CorrectDetailsRequest
   ): Promise<void> {
     return this.corrections.correctDetails(staff, enrolmentId, details);
-  }
-
-  @Put('assignment')
-  @Allow(STAFF)
-  @RepliesWithNothing()
-  reassign(
-    @CurrentUser() staff: SignedInUser,
-    @IdParam('enrolmentId') enrolmentId: string,
-    @Body({ schema: reassignRequestSchema }) { staffId }: ReassignRequest
-  ): Promise<void> {
-    return this.corrections.reassign(staff, enrolmentId, staffId);
   }
 }

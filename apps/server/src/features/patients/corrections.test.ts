@@ -3,7 +3,6 @@ import { StaffMember } from '../../../dev/people/staffMember';
 import { openClinic } from '../../../dev/testing/clinic';
 import { secondServerFor } from '../../../dev/testing/secondServer';
 import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -21,9 +20,6 @@ const correct = (clinic, { enrolmentId }, details) =>
 const resend = (clinic, { enrolmentId }, channel) =>
   clinic.nurse.post(`/enrolments/${enrolmentId}/invite`, { channel });
 
-const reassign = (clinic, { enrolmentId }, { id }) =>
-  clinic.nurse.put(`/enrolments/${enrolmentId}/assignment`, { staffId: id });
-
 describe('correcting details', () => {
   it('ends an invite that went to the wrong address', async () => {
     const clinic = await openClinic(server);
@@ -40,7 +36,7 @@ describe('correcting details', () => {
 
     await correct(clinic, invitation, { dateOfBirth: '1952-07-14' });
 
-    const reply = await server.visitor.post('/invites/redeem', {
+    const reply = await server.visitor.tryRedeem({
       ...invitation,
       dateOfBirth: '1952-07-14',
     });
@@ -124,34 +120,5 @@ describe('a record number', () => {
     const second = await clinic.invite({ email: 'margaret@example.test', stageDay: -5 });
 
     expect((await clinic.nurse.detailOf(second)).recordNumber).toBe('A100');
-  });
-});
-
-describe('reassigning', () => {
-  it('moves the patient to the colleague’s list', async () => {
-    const clinic = await openClinic(server);
-    const colleague = await clinic.addStaff({ name: 'Priya Shah' });
-
-    await reassign(clinic, await clinic.invite(), colleague);
-
-    expect(await colleague.dashboard({ scope: 'mine' })).toHaveLength(1);
-  });
-
-  it('tells the colleague of a high alert that nobody has acknowledged', async () => {
-    const clinic = await openClinic(server);
-    const colleague = await clinic.addStaff({ name: 'Priya Shah' });
-    const patient = await clinic.patient();
-    await patient.answer('Pain check', pain(9));
-
-    await reassign(clinic, patient, colleague);
-
-    expect(await server.messagesTo(colleague.id)).toMatchObject([{ channel: 'push' }]);
-  });
-
-  it('refuses anyone who is not on the provider’s staff', async () => {
-    const clinic = await openClinic(server);
-    const patient = await clinic.patient();
-
-    expect((await reassign(clinic, patient, patient)).status).toBe(404);
   });
 });

@@ -7,6 +7,9 @@ import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { UsersModule } from '../users/users.module';
+import { AssignmentsController } from './assignments.controller';
+import { AssignmentsRepository } from './assignments.repository';
+import { AssignmentsService } from './assignments.service';
 import { CorrectionsController } from './corrections.controller';
 import { CorrectionsRepository } from './corrections.repository';
 import { CorrectionsService } from './corrections.service';
@@ -25,8 +28,14 @@ import { PatientsService } from './patients.service';
     SpacesModule,
     UsersModule,
   ],
-  controllers: [CorrectionsController, PatientsController],
-  providers: [CorrectionsRepository, CorrectionsService, PatientsRepository, PatientsService],
-  exports: [CorrectionsRepository],
+  controllers: [AssignmentsController, CorrectionsController, PatientsController],
+  providers: [
+    AssignmentsRepository,
+    AssignmentsService,
+    CorrectionsRepository,
+    CorrectionsService,
+    PatientsRepository,
+    PatientsService,
+  ],
 })
 export class PatientsModule {}

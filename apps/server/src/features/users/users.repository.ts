@@ -3,7 +3,7 @@ import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { violatedConstraint } from '../../database/failures';
-import { Refusal } from '../../errors/refusal';
+import { InvalidInput, Refusal } from '../../errors/refusal';
 import { emailTaken, phoneTaken } from './users.reasons';
 
 export interface Contact {
@@ -99,6 +99,19 @@ export class UsersRepository {
 
   async setPassword(db: Queryable, userId: string, passwordHash: string): Promise<void> {
     await db.run('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
+  }
+
+  /** An empty number removes the one that the patient had. */
+  async setRecordNumber(tx: Queryable, patientId: string, recordNumber: string): Promise<void> {
+    try {
+      await tx.run(`update users set record_number = nullif($2, '') where id = $1`, [
+        patientId,
+        recordNumber,
+      ]);
+    } catch (error) {
+      if (violatedConstraint(error) !== 'users_record_number_key') throw error;
+      throw InvalidInput.at('recordNumber', 'recordNumberTaken');
+    }
   }
 
   /** An address that staff left empty stays as it was. */
