@@ -9,11 +9,9 @@ import {
   type ProviderDetails,
   type TimeZoneChange,
 } from '@mendalong/shared/contracts/providerSettings';
-import { Body, Controller, Delete, Post, Put } from '@nestjs/common';
-import type { IncomingMessage } from 'node:http';
+import { Body, Controller, Put } from '@nestjs/common';
 import { ADMINS, Allow } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { TakesUpload, Upload } from '../../http/bodies';
 import { Replies } from '../../http/replies';
 import { ProviderSettingsService } from './providerSettings.service';
 
@@ -59,23 +57,5 @@ export class ProviderSettingsController {
     @Body({ schema: timeZoneChangeSchema }) { timeZone }: TimeZoneChange
   ): Promise<Provider> {
     return this.settings.setTimeZone(admin.providerId, timeZone);
-  }
-
-  @Post('logo')
-  @Allow(ADMINS)
-  @TakesUpload()
-  @Replies(providerSchema)
-  setLogo(
-    @CurrentUser() admin: SignedInUser,
-    @Upload() upload: IncomingMessage
-  ): Promise<Provider> {
-    return this.settings.setLogo(admin.providerId, upload);
-  }
-
-  @Delete('logo')
-  @Allow(ADMINS)
-  @Replies(providerSchema)
-  removeLogo(@CurrentUser() admin: SignedInUser): Promise<Provider> {
-    return this.settings.removeLogo(admin.providerId);
   }
 }

@@ -1,13 +1,12 @@
 import { Module } from '@nestjs/common';
 import { PlacesModule } from '../places/places.module';
 import { ProvidersModule } from '../providers/providers.module';
-import { UploadsModule } from '../uploads/uploads.module';
 import { ProviderSettingsController } from './providerSettings.controller';
 import { ProviderSettingsRepository } from './providerSettings.repository';
 import { ProviderSettingsService } from './providerSettings.service';
 
 @Module({
-  imports: [PlacesModule, ProvidersModule, UploadsModule],
+  imports: [PlacesModule, ProvidersModule],
   controllers: [ProviderSettingsController],
   providers: [ProviderSettingsRepository, ProviderSettingsService],
 })

@@ -34,15 +34,4 @@ export class ProviderSettingsRepository {
       [providerId, timeZone, now]
     );
   }
-
-  /** Returns the file that it replaced. */
-  async setLogo(db: Queryable, providerId: string, file: string | null): Promise<string | null> {
-    const { replaced } = await db.one<{ replaced: string | null }>(
-      `update providers set logo_file = $2
-       from (select logo_file as replaced from providers where id = $1 for no key update) earlier
-       where id = $1 returning replaced`,
-      [providerId, file]
-    );
-    return replaced;
-  }
 }

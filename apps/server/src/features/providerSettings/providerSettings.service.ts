@@ -1,13 +1,10 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import type { ProviderDetails } from '@mendalong/shared/contracts/providerSettings';
 import { Injectable } from '@nestjs/common';
-import type { IncomingMessage } from 'node:http';
 import { Database } from '../../database/database';
 import { Clock } from '../../services/clock';
 import { PlacesService } from '../places/places.service';
 import { ProvidersRepository } from '../providers/providers.repository';
-import { MediaFiles } from '../uploads/mediaFiles';
-import { LOGO } from './logoFile';
 import { readProviderPhones } from './providerPhones';
 import { ProviderSettingsRepository } from './providerSettings.repository';
 
@@ -17,7 +14,6 @@ export class ProviderSettingsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly files: MediaFiles,
     private readonly places: PlacesService,
     private readonly providers: ProvidersRepository,
     private readonly settings: ProviderSettingsRepository
@@ -43,20 +39,6 @@ export class ProviderSettingsService {
   async setTimeZone(providerId: string, typed: string): Promise<Provider> {
     const timeZone = await this.places.readTimeZone(typed);
     await this.settings.setTimeZone(this.database, providerId, timeZone, this.clock.now());
-    return this.get(providerId);
-  }
-
-  async setLogo(providerId: string, upload: IncomingMessage): Promise<Provider> {
-    const replaced = await this.files.receive(upload, LOGO, ({ fileName }) =>
-      this.settings.setLogo(this.database, providerId, fileName)
-    );
-    if (replaced) await this.files.remove(LOGO, replaced);
-    return this.get(providerId);
-  }
-
-  async removeLogo(providerId: string): Promise<Provider> {
-    const replaced = await this.settings.setLogo(this.database, providerId, null);
-    if (replaced) await this.files.remove(LOGO, replaced);
     return this.get(providerId);
   }
 

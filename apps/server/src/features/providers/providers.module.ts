@@ -1,9 +1,7 @@
 import { Module } from '@nestjs/common';
-import { LogosController } from './logos.controller';
 import { ProvidersRepository } from './providers.repository';
 
 @Module({
-  controllers: [LogosController],
   providers: [ProvidersRepository],
   exports: [ProvidersRepository],
 })

@@ -6,7 +6,7 @@ import PDFDocument from 'pdfkit';
 import { PNG, type Picture } from 'pngjs';
 import { Refusal } from '../../errors/refusal';
 import type { FileKind } from '../uploads/mediaFiles';
-import { damagedPicture, notAPicture, tooManyPixels } from './providerSettings.reasons';
+import { damagedPicture, notAPicture, tooManyPixels } from './logos.reasons';
 import { shrinkToFit } from './shrinkToFit';
 
 const LARGEST_SQUARE = 2048;

@@ -1,0 +1,42 @@
+import { providerSchema, type Provider } from '@mendalong/shared/contracts/profile';
+import { Controller, Delete, Get, Param, Post, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
+import type { IncomingMessage } from 'node:http';
+import { z } from 'zod';
+import { ADMINS, Allow, AllowPublic } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { TakesUpload, Upload } from '../../http/bodies';
+import { Replies } from '../../http/replies';
+import { LogosService } from './logos.service';
+
+const fileNameSchema = z.string().regex(/^[\w-]+\.(png|jpg)$/);
+
+@Controller()
+export class LogosController {
+  constructor(private readonly logos: LogosService) {}
+
+  @Post('provider/logo')
+  @Allow(ADMINS)
+  @TakesUpload()
+  @Replies(providerSchema)
+  set(@CurrentUser() admin: SignedInUser, @Upload() upload: IncomingMessage): Promise<Provider> {
+    return this.logos.set(admin.providerId, upload);
+  }
+
+  @Delete('provider/logo')
+  @Allow(ADMINS)
+  @Replies(providerSchema)
+  remove(@CurrentUser() admin: SignedInUser): Promise<Provider> {
+    return this.logos.remove(admin.providerId);
+  }
+
+  /** Public, because Join shows the logo before anyone has signed in. A new logo gets a new name. */
+  @Get('logos/:fileName')
+  @AllowPublic()
+  send(
+    @Param('fileName', { schema: fileNameSchema }) fileName: string,
+    @Res() reply: FastifyReply
+  ): void {
+    reply.sendFile(`logos/${fileName}`, { maxAge: '365d', immutable: true });
+  }
+}
