@@ -25,11 +25,7 @@ async function invitePriya(admin) {
 }
 
 const join = (code) =>
-  server.visitor.post('/invites/redeem', {
-    code,
-    dateOfBirth: priya.dateOfBirth,
-    password: PASSWORD,
-  });
+  server.visitor.tryRedeem({ code, dateOfBirth: priya.dateOfBirth, password: PASSWORD });
 const setRole = (admin, { id }, role) => admin.put(`/staff/${id}/role`, { role });
 const deactivate = (admin, { id }, successor) =>
   admin.post(`/staff/${id}/deactivation`, { successorId: successor?.id });
@@ -62,13 +58,21 @@ describe('an invite', () => {
     expect((await join(inviteCodeIn(await server.messages(), priya.email))).status).toBe(200);
   });
 
-  it('that is cancelled stops working, and frees the address', async () => {
+  it('that is cancelled stops working', async () => {
     const { admin } = await clinicWithAdmin();
     const { id, code } = await invitePriya(admin);
 
     await admin.delete(`/staff/${id}/invite`);
 
     expect((await join(code)).status).toBe(401);
+  });
+
+  it('that is cancelled frees the address', async () => {
+    const { admin } = await clinicWithAdmin();
+    const { id } = await invitePriya(admin);
+
+    await admin.delete(`/staff/${id}/invite`);
+
     expect((await admin.post('/staff', priya)).status).toBe(200);
   });
 
@@ -171,22 +175,30 @@ describe('the last administrator', () => {
   });
 });
 
-it('gives a nurse the staff list only once they are made an administrator', async () => {
+it('gives a nurse the staff list as soon as they are made an administrator', async () => {
   const { clinic, admin } = await clinicWithAdmin();
-  await clinic.invite();
   expect((await clinic.nurse.get('/staff')).status).toBe(403);
 
   await setRole(admin, clinic.nurse, 'admin');
 
-  expect(await clinic.nurse.firstPage('/staff')).toMatchObject([
-    { name: 'Nora Lindqvist', role: 'admin', patientCount: 1 },
+  expect((await clinic.nurse.get('/staff')).status).toBe(200);
+});
+
+it('lists the staff with their roles and how many patients each has', async () => {
+  const { clinic, admin } = await clinicWithAdmin();
+  await clinic.invite();
+
+  expect(await admin.firstPage('/staff')).toMatchObject([
+    { name: 'Nora Lindqvist', role: 'staff', patientCount: 1 },
     { name: 'Samuel Adeyemi', role: 'admin', patientCount: 0 },
   ]);
 });
 
-it('does not find a patient, or another provider’s nurse, among the staff', async () => {
+it.each([
+  ['a patient', (clinic) => clinic.patient()],
+  ['another provider’s nurse', async () => (await openClinic(server)).nurse],
+])('does not find %s among the staff', async (_who, personAt) => {
   const { clinic, admin } = await clinicWithAdmin();
 
-  expect((await setRole(admin, await clinic.patient(), 'admin')).status).toBe(404);
-  expect((await setRole(admin, (await openClinic(server)).nurse, 'admin')).status).toBe(404);
+  expect((await setRole(admin, await personAt(clinic), 'admin')).status).toBe(404);
 });

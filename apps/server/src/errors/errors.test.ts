@@ -1,15 +1,9 @@
 import { expect, it } from 'vitest';
-import { takeDatabaseDown } from '../dev/databases';
-import { openClinic } from '../dev/testing/clinic';
-import { serverForTests } from '../dev/testing/serverForTests';
+import { takeDatabaseDown } from '../../dev/databases';
+import { openClinic } from '../../dev/testing/clinic';
+import { serverForTests } from '../../dev/testing/serverForTests';
 
 const server = serverForTests();
-
-it('describes its routes from the contracts', async () => {
-  const { body } = await server.visitor.get('/openapi.json');
-
-  expect(JSON.stringify(body.paths['/invites/redeem'].post.requestBody)).toContain('dateOfBirth');
-});
 
 it('says so when a body is not JSON', async () => {
   const client = server.visitor.withHeaders({ 'content-type': 'application/json' });
@@ -38,4 +32,16 @@ it('says that it is unavailable while the database is', async () => {
   const reply = await nurse.get('/dashboard').finally(bringBack);
 
   expect(reply).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+});
+
+it.each([
+  ['badly encoded', '%'],
+  ['far too long', 'x'.repeat(1000)],
+])('says in the user’s language that an address that is %s leads nowhere', async (_fault, id) => {
+  const visitor = server.visitor.withHeaders({ 'accept-language': 'es' });
+
+  expect(await visitor.get(`/enrolments/${id}`)).toMatchObject({
+    status: 404,
+    body: { reason: 'No lo hemos encontrado.' },
+  });
 });
