@@ -1,6 +1,6 @@
-import { UPLOAD_CONTENT_TYPE, type UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import { readFile } from 'node:fs/promises';
 import { bodyOf } from '../people/client';
+import { uploadVideo } from '../people/pathwayAuthor';
 import type { Clinic } from './clinic';
 import { contentItem, taskTemplate, testPathway } from './testPathway';
 
@@ -26,7 +26,6 @@ async function uploadClip(clinic: Clinic): Promise<string> {
   // From either app's folder, which is where its tests run.
   const clip = await readFile('../server/dev/demo/clips/heel-slides.mp4');
   const admin = await clinic.addStaff({ role: 'admin' });
-  const uploader = admin.withHeaders({ 'content-type': UPLOAD_CONTENT_TYPE });
-  const { mediaId } = await bodyOf(uploader.post<UploadedVideo>('/uploads/videos', clip));
+  const { mediaId } = await bodyOf(uploadVideo(admin, clip));
   return mediaId;
 }

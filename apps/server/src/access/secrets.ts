@@ -4,8 +4,13 @@ export function newToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
-export function newCode(alphabet: string, length: number): string {
+function newCode(alphabet: string, length: number): string {
   return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
+}
+
+/** Quick to type, and safe only where the tries are few. */
+export function newShortCode(): string {
+  return newCode('0123456789', 6);
 }
 
 /** Too long to guess, and with no 0, O, 1, I or L, which people mistake for one another. */

@@ -1,7 +1,7 @@
 import type { AddressChange } from '@mendalong/shared/contracts/account';
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { hashSecret, newCode } from '../../access/secrets';
+import { hashSecret, newShortCode } from '../../access/secrets';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
 import { InvalidInput, Refusal } from '../../errors/refusal';
@@ -51,7 +51,7 @@ export class AddressChangesService {
   }
 
   async sendCode(userId: string): Promise<void> {
-    const code = newCode('0123456789', 6);
+    const code = newShortCode();
     const change = await this.changes.setCode(this.database, userId, hashSecret(code));
     if (!change) return;
     await this.messaging.sendToNewAddress(userId, change, addressCodeMessage(code));

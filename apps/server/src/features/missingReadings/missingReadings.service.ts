@@ -1,12 +1,12 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
-import { rulesForPatient, type Breach } from '@mendalong/shared/rules/breaches';
-import { daysBetween } from '@mendalong/shared/rules/calendar';
+import { rulesForPatient } from '@mendalong/shared/rules/breaches';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
 import { AlertingService } from '../alerting/alerting.service';
 import { idsOf, type Enrolment } from '../planning/enrolment';
-import { MissingReadingsRepository, type Silence } from './missingReadings.repository';
+import { MissingReadingsRepository } from './missingReadings.repository';
+import { silenceBreach } from './silenceBreach';
 
 @Injectable()
 export class MissingReadingsService {
@@ -41,16 +41,4 @@ export class MissingReadingsService {
       }
     }
   }
-}
-
-/** A silence that goes on is raised again after as many days, rather than every morning. */
-export function silenceBreach(
-  rule: AlertRule,
-  { since, noticedOn }: Silence,
-  today: string
-): Breach | null {
-  const wholeDays = daysBetween(since, today) - 1;
-  if (wholeDays < rule.threshold) return null;
-  if (noticedOn !== null && daysBetween(noticedOn, today) < rule.threshold) return null;
-  return { rule, value: wholeDays, valueLabel: null, subject: null };
 }

@@ -6,6 +6,7 @@ import {
   ADHERENCE_QUIET_DAYS,
   ADHERENCE_WINDOW_DAYS,
   adherencePercent,
+  totalOf,
   type TaskCounts,
 } from '@mendalong/shared/rules/adherence';
 import { answerProblem } from '@mendalong/shared/rules/answers';
@@ -13,7 +14,7 @@ import { isBreachedBy } from '@mendalong/shared/rules/breaches';
 import { addDays, datesFromTo, daysBetween } from '@mendalong/shared/rules/calendar';
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
-import { silenceBreach } from '../missingReadings/missingReadings.service';
+import { silenceBreach } from '../missingReadings/silenceBreach';
 
 // Each function replays one patient's past through the rules that judge it live, and returns the
 // dates on which the rule would have been broken.
@@ -94,13 +95,7 @@ export function adherenceAlertDates(
 
     const firstCounted = addDays(date, 1 - ADHERENCE_WINDOW_DAYS);
     const counted = days.filter((day) => day.date >= firstCounted && day.date < date);
-    const total = (state: keyof TaskCounts): number =>
-      counted.reduce((sum, day) => sum + day[state], 0);
-    const percent = adherencePercent({
-      done: total('done'),
-      skipped: total('skipped'),
-      missed: total('missed'),
-    });
+    const percent = adherencePercent(totalOf(counted));
     if (percent !== null && isBreachedBy(rule, percent)) alerted.push(date);
   }
   return alerted;

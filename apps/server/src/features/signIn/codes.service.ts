@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { hashSecret, newCode, newLongCode } from '../../access/secrets';
+import { hashSecret, newLongCode, newShortCode } from '../../access/secrets';
 import { Database, type Queryable } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
 import { JobsRepository } from '../../jobs/jobs.repository';
@@ -58,7 +58,7 @@ export class CodesService {
     const address = channel === 'sms' ? phone : email;
     if (!address) return;
 
-    const code = purpose === 'sign_in' ? newCode('0123456789', 6) : newLongCode();
+    const code = purpose === 'sign_in' ? newShortCode() : newLongCode();
     const message = purpose === 'sign_in' ? signInCodeMessage(code) : resetCodeMessage(code);
     const expiresAt = this.clock.after(LIFETIMES_MS[purpose]);
     await this.codes.replace(this.database, storedForm(address, purpose, code), expiresAt);

@@ -1,10 +1,9 @@
 import type { EducationItem } from '@mendalong/shared/contracts/library';
-import { adherencePercent } from '@mendalong/shared/rules/adherence';
+import { adherencePercent, totalOf } from '@mendalong/shared/rules/adherence';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import type { Episode } from '../episodes.repository';
 import { drawFacts, drawFigures } from '../paper/facts';
 import type { Paper } from '../paper/paper';
-import { totalOf } from './planSections';
 import type { AlertOutline, TaskTally } from './summary.repository';
 import { NO_VALUE, type Wording } from './wording';
 

@@ -2,6 +2,7 @@ import type { Stage } from '@mendalong/shared/contracts/pathways';
 import {
   ADHERENCE_WINDOW_DAYS,
   adherencePercent,
+  totalOf,
   type TaskCounts,
 } from '@mendalong/shared/rules/adherence';
 import { addDays } from '@mendalong/shared/rules/calendar';
@@ -59,12 +60,6 @@ export function writeAdherence(paper: Paper, wording: Wording, tasks: TaskTally[
       ...countCells(task, wording),
     ]),
   });
-}
-
-export function totalOf(tasks: TaskCounts[]): TaskCounts {
-  const sumOf = (state: keyof TaskCounts): number =>
-    tasks.reduce((sum, task) => sum + task[state], 0);
-  return { done: sumOf('done'), skipped: sumOf('skipped'), missed: sumOf('missed') };
 }
 
 function stageCell(stage: Stage, episode: Episode, wording: Wording): Paragraph[] {

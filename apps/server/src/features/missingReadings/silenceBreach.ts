@@ -1,0 +1,16 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type { Breach } from '@mendalong/shared/rules/breaches';
+import { daysBetween } from '@mendalong/shared/rules/calendar';
+import type { Silence } from './missingReadings.repository';
+
+/** A silence that goes on is raised again after as many days, rather than every morning. */
+export function silenceBreach(
+  rule: AlertRule,
+  { since, noticedOn }: Silence,
+  today: string
+): Breach | null {
+  const wholeDays = daysBetween(since, today) - 1;
+  if (wholeDays < rule.threshold) return null;
+  if (noticedOn !== null && daysBetween(noticedOn, today) < rule.threshold) return null;
+  return { rule, value: wholeDays, valueLabel: null, subject: null };
+}
