@@ -1,4 +1,3 @@
-import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type {
   PathwayChange,
   PathwayDocument,
@@ -41,12 +40,14 @@ export function changesBetween(
   const changes: PathwayChange[] = [];
   for (const { key, part, content } of after.values()) {
     const earlier = before.get(key);
-    const effects = published && part.rule && effectsOn(part.rule, draft, published, ownThresholds);
-    if (!earlier) changes.push({ ...part, change: 'added' });
-    else if (effects?.isRescored || !isDeepStrictEqual(earlier.content, content))
+    const effects = effectsOnRule(part, draft, published, ownThresholds);
+    if (!earlier) {
+      changes.push({ ...part, change: 'added' });
+    } else if (effects.isRescored || !isDeepStrictEqual(earlier.content, content)) {
       changes.push({ ...part, ...effects, change: 'changed' });
-    else if (orderBefore.indexOf(key) !== orderAfter.indexOf(key))
+    } else if (orderBefore.indexOf(key) !== orderAfter.indexOf(key)) {
       changes.push({ ...part, change: 'moved' });
+    }
   }
   for (const { key, part } of before.values()) {
     if (!after.has(key)) changes.push({ ...part, change: 'removed' });
@@ -54,12 +55,14 @@ export function changesBetween(
   return changes;
 }
 
-function effectsOn(
-  rule: AlertRule,
+/** Empty for any part but a rule that has been published before. */
+function effectsOnRule(
+  { rule }: PathwayPart,
   draft: PathwayDocument,
-  published: PathwayDocument,
+  published: PathwayDocument | null,
   ownThresholds: OwnThresholds
 ): Pick<PathwayChange, 'before' | 'isRescored' | 'droppedThresholds'> {
+  if (!rule || !published) return {};
   const edit = editOf(rule, draft.definition, published.definition);
   if (!edit) return {};
   return {
