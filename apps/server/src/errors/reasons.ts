@@ -29,6 +29,13 @@ export const filePartRefused: Reason = {
   es: 'Esa parte o versión del archivo no existe.',
 };
 
+export const tlsNeeded: Reason = {
+  status: 403,
+  code: 'tls_needed',
+  en: 'This server answers only over HTTPS.',
+  es: 'Este servidor solo responde por HTTPS.',
+};
+
 export const unavailable: Reason = {
   status: 503,
   code: 'unavailable',

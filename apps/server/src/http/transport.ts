@@ -5,18 +5,11 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { IncomingMessage } from 'node:http';
 import type { Config } from '../config/config';
 import { describeReason } from '../errors/errorReply';
-import { notFound } from '../errors/reasons';
+import { notFound, tlsNeeded } from '../errors/reasons';
 import type { Reason } from '../errors/refusal';
 
 /** Time for the largest video to arrive over a slow link. */
 const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
-
-const tlsNeeded: Reason = {
-  status: 403,
-  code: 'tls_needed',
-  en: 'This server answers only over HTTPS.',
-  es: 'Este servidor solo responde por HTTPS.',
-};
 
 export function createAdapter({ tls, tlsProxies }: Config): FastifyAdapter {
   const options = {
