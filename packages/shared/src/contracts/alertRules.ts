@@ -17,11 +17,18 @@ export const readingFieldSchema = z.enum([
 ]);
 export type ReadingField = z.infer<typeof readingFieldSchema>;
 
+/** How long a rule may look back for a rise, or wait for a reading. */
+export const MOST_RULE_DAYS = 90;
+
 const watchSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('score'), assessmentId: idSchema }),
   z.object({ kind: z.literal('answer'), assessmentId: idSchema, questionId: idSchema }),
   z.object({ kind: z.literal('reading'), field: readingFieldSchema }),
-  z.object({ kind: z.literal('rise'), field: readingFieldSchema, days: z.int().min(1).max(90) }),
+  z.object({
+    kind: z.literal('rise'),
+    field: readingFieldSchema,
+    days: z.int().min(1).max(MOST_RULE_DAYS),
+  }),
   // The threshold is the number of days with no reading that raises the alert.
   z.object({ kind: z.literal('no_reading'), type: measurementTypeSchema }),
   z.object({ kind: z.literal('adherence') }),

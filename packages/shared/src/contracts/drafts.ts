@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { alertRuleSchema } from './alertRules';
+import { alertRuleSchema, MOST_RULE_DAYS } from './alertRules';
 import { idSchema, lineSchema, problem, requiredLineSchema } from './fields';
 import { pathwayDefinitionSchema } from './pathways';
 import { uploadedVideoSchema } from './uploads';
@@ -13,8 +13,7 @@ const pathwayDocumentSchema = pathwayNamingSchema.extend({
 });
 export type PathwayDocument = z.infer<typeof pathwayDocumentSchema>;
 
-/** How long a rule may look back for a rise, or wait for a reading. */
-export const ruleDaysSchema = z.int(problem('daysOutOfRange')).min(1).max(90);
+export const ruleDaysSchema = z.int(problem('daysOutOfRange')).min(1).max(MOST_RULE_DAYS);
 
 const pathwayPartSchema = z.object({
   kind: z.enum(['pathway', 'stage', 'article', 'video', 'task', 'assessment', 'rule']),

@@ -1,10 +1,4 @@
-import type { AlertRule, ReadingField } from '../contracts/alertRules';
-import {
-  ruleDaysSchema,
-  type PathwayDocument,
-  type PathwayPart,
-  type PathwayProblem,
-} from '../contracts/drafts';
+import { type PathwayDocument, type PathwayPart, type PathwayProblem } from '../contracts/drafts';
 import type {
   Assessment,
   ContentItem,
@@ -13,20 +7,17 @@ import type {
   TaskTemplate,
 } from '../contracts/pathways';
 import type { Problem } from '../text/problems';
-import { isBreachedBy } from './breaches';
 import { parseCaptions } from './captions';
-import { LIMITS } from './measurementLimits';
 import {
   assessmentPart,
   contentPart,
   rulePart,
   stagePart,
   taskPart,
-  watchedBy,
   wholePart,
 } from './pathwayParts';
 import { questionnaireProblems } from './questionnaireProblems';
-import { answerScale, scoreScale, type Scale } from './scales';
+import { ruleProblem } from './ruleProblem';
 
 /** What the draft itself cannot tell. */
 export interface ClinicFacts {
@@ -37,8 +28,6 @@ export interface ClinicFacts {
   /** The other pathways that staff can enrol a patient on. */
   otherNames: string[];
 }
-
-const PERCENTAGES = Array.from({ length: 101 }, (_unused, percent) => percent);
 
 /** A draft may be saved with any of these, and published with none. */
 export function draftProblems(document: PathwayDocument, facts: ClinicFacts): PathwayProblem[] {
@@ -120,43 +109,4 @@ function timingProblem(
 ): Problem | null {
   if (!hasStage(definition, stageId)) return 'stageRemoved';
   return repeat && repeat.lastDay < dueDayOffset ? 'lastDayBeforeFirst' : null;
-}
-
-/** A rule that can never be broken is a problem too: staff would trust an alarm that cannot ring. */
-export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Problem | null {
-  const { assessment, question } = watchedBy(definition, rule.watch);
-  switch (rule.watch.kind) {
-    case 'answer':
-      if (!assessment) return 'ruleAssessmentRemoved';
-      return question ? reachProblem(rule, answerScale(question)) : 'ruleQuestionRemoved';
-    case 'score':
-      if (!assessment) return 'ruleAssessmentRemoved';
-      if (assessment.questions.every(({ weight }) => weight === 0)) return 'ruleWithoutScore';
-      return reachProblem(rule, scoreScale(assessment));
-    case 'adherence':
-      return reachProblem(rule, PERCENTAGES);
-    case 'no_reading':
-      return ruleDaysSchema.safeParse(rule.threshold).success ? null : 'daysOutOfRange';
-    case 'out_of_range':
-      return 'ruleBuiltIn';
-    case 'reading':
-      // A value outside the limits is never stored, and so is never judged.
-      return reachProblem(rule, LIMITS[rule.watch.field]);
-    case 'rise':
-      return riseProblem(rule, rule.watch.field);
-  }
-}
-
-function riseProblem(rule: AlertRule, field: ReadingField): Problem | null {
-  const widest = LIMITS[field].max - LIMITS[field].min;
-  return Math.abs(rule.threshold) < widest ? null : 'ruleOutOfReach';
-}
-
-function reachProblem(rule: AlertRule, scale: Scale): Problem | null {
-  const candidates = Array.isArray(scale)
-    ? scale
-    : [scale.min, rule.threshold, scale.max].filter(
-        (value) => value >= scale.min && value <= scale.max
-      );
-  return candidates.some((value) => isBreachedBy(rule, value)) ? null : 'ruleOutOfReach';
 }

@@ -1,6 +1,7 @@
 import { MOST_CONVERSION_ROWS, type Question } from '../contracts/questions';
 import { SCALE_STEPS } from './answers';
 import { roundTo } from './numbers';
+import { SCORE_DECIMALS } from './scoring';
 
 // Each list is in rising order. Null stands for more values than a conversion table has rows.
 type Possible = number[] | null;
@@ -34,7 +35,7 @@ export function possibleSums(questions: Question[]): Possible {
     if (!sums || !values) return null;
     sums = distinct(sums.flatMap((sum) => values.map((value) => sum + question.weight * value)));
   }
-  return sums && distinct(sums.map((sum) => roundTo(sum, 6)));
+  return sums && distinct(sums.map((sum) => roundTo(sum, SCORE_DECIMALS)));
 }
 
 function distinct(values: number[]): Possible {

@@ -29,7 +29,7 @@ export function readingBreaches(
   { entries, changedIds, today }: Judged
 ): ReadingBreach[] {
   return rules.flatMap((rule) =>
-    watchedBy(rule, entries)
+    watchedReadings(rule, entries)
       .filter(
         ({ entry, baseline }) =>
           changedIds.has(entry.id) || (baseline && changedIds.has(baseline.id))
@@ -40,7 +40,7 @@ export function readingBreaches(
   );
 }
 
-function watchedBy({ watch }: AlertRule, entries: SavedMeasurement[]): Watched[] {
+function watchedReadings({ watch }: AlertRule, entries: SavedMeasurement[]): Watched[] {
   if (watch.kind === 'rise') return risesWithin(watch.days, readingsOf(watch.field, entries));
   if (watch.kind !== 'reading') return [];
   return readingsOf(watch.field, entries).map((reading) => ({ baseline: null, ...reading }));

@@ -7,7 +7,7 @@ import {
 } from '@mendalong/shared/contracts/rehearsal';
 import { ADHERENCE_WINDOW_DAYS } from '@mendalong/shared/rules/adherence';
 import { addDays } from '@mendalong/shared/rules/calendar';
-import { ruleProblem } from '@mendalong/shared/rules/draftProblems';
+import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import { typeOfField } from '@mendalong/shared/rules/measurementLimits';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { Injectable } from '@nestjs/common';

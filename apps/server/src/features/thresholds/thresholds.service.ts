@@ -1,6 +1,6 @@
 import type { Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PatientRule } from '@mendalong/shared/contracts/thresholds';
-import { ruleProblem } from '@mendalong/shared/rules/draftProblems';
+import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { breakingChoices } from '@mendalong/shared/rules/responseBreaches';

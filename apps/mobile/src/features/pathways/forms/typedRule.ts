@@ -7,7 +7,7 @@ import { ruleDaysSchema } from '@mendalong/shared/contracts/drafts';
 import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { Units } from '@mendalong/shared/contracts/profile';
-import { ruleProblem } from '@mendalong/shared/rules/draftProblems';
+import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import type { TypedNumber } from '@mendalong/shared/rules/numbers';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import {

@@ -1,0 +1,49 @@
+import type { AlertRule, ReadingField } from '../contracts/alertRules';
+import { ruleDaysSchema } from '../contracts/drafts';
+import type { PathwayDefinition } from '../contracts/pathways';
+import type { Problem } from '../text/problems';
+import { isBreachedBy } from './breaches';
+import { LIMITS } from './measurementLimits';
+import { watchedBy } from './pathwayParts';
+import { answerScale, scoreScale, type Scale } from './scales';
+
+const PERCENTAGES = Array.from({ length: 101 }, (_unused, percent) => percent);
+
+/** A rule that can never be broken is a problem too: staff would trust an alarm that cannot ring. */
+export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Problem | null {
+  const { assessment, question } = watchedBy(definition, rule.watch);
+  switch (rule.watch.kind) {
+    case 'answer':
+      if (!assessment) return 'ruleAssessmentRemoved';
+      return question ? reachProblem(rule, answerScale(question)) : 'ruleQuestionRemoved';
+    case 'score':
+      if (!assessment) return 'ruleAssessmentRemoved';
+      if (assessment.questions.every(({ weight }) => weight === 0)) return 'ruleWithoutScore';
+      return reachProblem(rule, scoreScale(assessment));
+    case 'adherence':
+      return reachProblem(rule, PERCENTAGES);
+    case 'no_reading':
+      return ruleDaysSchema.safeParse(rule.threshold).success ? null : 'daysOutOfRange';
+    case 'out_of_range':
+      return 'ruleBuiltIn';
+    case 'reading':
+      // A value outside the limits is never stored, and so is never judged.
+      return reachProblem(rule, LIMITS[rule.watch.field]);
+    case 'rise':
+      return riseProblem(rule, rule.watch.field);
+  }
+}
+
+function riseProblem(rule: AlertRule, field: ReadingField): Problem | null {
+  const widest = LIMITS[field].max - LIMITS[field].min;
+  return Math.abs(rule.threshold) < widest ? null : 'ruleOutOfReach';
+}
+
+function reachProblem(rule: AlertRule, scale: Scale): Problem | null {
+  const candidates = Array.isArray(scale)
+    ? scale
+    : [scale.min, rule.threshold, scale.max].filter(
+        (value) => value >= scale.min && value <= scale.max
+      );
+  return candidates.some((value) => isBreachedBy(rule, value)) ? null : 'ruleOutOfReach';
+}
