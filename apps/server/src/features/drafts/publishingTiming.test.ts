@@ -18,7 +18,9 @@ beforeEach(async () => {
 function publishWithoutItsJob(lists) {
   const { app, database, clock } = server.running;
   return database.transaction((tx) =>
-    app.get(VersionsRepository).publish(tx, clinic.pathwayId, { ...pathway, ...lists }, clock.now())
+    app
+      .get(VersionsRepository)
+      .publish(tx, clinic.pathwayId, { ...oneTaskPathway, ...lists }, clock.now())
   );
 }
 
@@ -29,6 +31,8 @@ describe('Publishing a pathway', () => {
     await author.edit({ taskTemplates: [ice] });
 
     await Promise.all([author.publish(), patient.sync(tick)]);
+    // The job skips a patient whom the sync has locked, and runs again within a minute.
+    await server.advance({ minutes: 1 });
 
     expect(await storedTasks(server)).toMatchObject([
       { title: 'Ankle pumps', state: 'done' },
