@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { breakingChoices } from './responseBreaches';
+import { breakingChoices, responseBreaches } from './responseBreaches';
 
 function question(type, pointsByLabel) {
   const options = Object.entries(pointsByLabel).map(([label, points]) => ({ label, points }));
@@ -32,4 +32,15 @@ describe('the choices that break a rule', () => {
 
     expect(breakingChoices(above(0), symptoms)).toEqual([]);
   });
+});
+
+it('does not read an unanswered optional question as zero', () => {
+  const assessment = {
+    assessmentId: 'check',
+    questions: [{ id: 'scale', type: 'scale', required: false, weight: 0 }],
+    conversion: [],
+  };
+  const watch = { kind: 'answer', assessmentId: 'check', questionId: 'scale' };
+
+  expect(responseBreaches([{ watch, operator: 'lt', threshold: 3 }], assessment, {})).toEqual([]);
 });
