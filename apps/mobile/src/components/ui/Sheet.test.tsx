@@ -1,6 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { press } from '../../../dev/testing/actions';
 import { navigation, show } from '../../../dev/testing/kit';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 function Sheets({ titles }) {
   return titles.map((title) => <Sheet key={title} title={title} />);
@@ -28,16 +31,6 @@ describe('A sheet', () => {
     expect(sheetsInView()).toEqual(['Advice']);
   });
 
-  it('opens over the sheet that it is inside', () => {
-    show(
-      <Sheet title="Advice">
-        <Sheet title="Get help" />
-      </Sheet>
-    );
-
-    expect(sheetsInView()).toEqual(['Advice', 'Get help']);
-  });
-
   it('is not left over a screen that covers its own', () => {
     show(<Sheet title="Send update" />);
 
@@ -53,5 +46,43 @@ describe('A sheet', () => {
     act(() => navigation.goBack());
 
     expect(sheetsInView()).toEqual(['Send update']);
+  });
+});
+
+describe('A sheet that holds input', () => {
+  let onClose;
+
+  const pressAndroidBack = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  beforeEach(() => {
+    onClose = jest.fn();
+    show(
+      <Sheet title="Send update" holdsInput onClose={onClose}>
+        <Text>Half a message</Text>
+      </Sheet>
+    );
+  });
+
+  it('asks before Android’s back button closes it', () => {
+    pressAndroidBack();
+
+    expect(sheetsInView()).toEqual(['Leave without saving?']);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('closes when the user chooses to leave', async () => {
+    await press('Close');
+
+    await press('Leave');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('goes back to the input when the user chooses to stay', async () => {
+    await press('Close');
+
+    await press('Stay');
+
+    expect(screen.getByText('Half a message')).toBeVisible();
   });
 });

@@ -1,136 +1,53 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-} from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled, { useTheme } from 'styled-components/native';
-import { IconButton } from './IconButton';
-import { Fill, Inline, Stack } from './layout';
-import { SheetQueue, useSheetTurn } from './SheetQueue';
+import { Keyboard } from 'react-native';
+import { Button } from './Button';
+import { Stack } from './layout';
+import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
-import { useIsCramped } from './useIsCramped';
-
-const DRAG_TO_CLOSE = 80;
 
 interface Props {
   title: string;
   onClose: () => void;
-  /** While something is typed, a stray tap or drag puts the keyboard away and closes nothing. */
+  /** While something is typed, closing asks first, and a stray tap or drag closes nothing. */
   holdsInput?: boolean;
   /** For a sheet of several steps, so that each starts scrolled to its top. */
   step?: string;
+  /** Never another sheet: asked to close both, iOS closes only the inner one. */
   children: ReactNode;
 }
 
 /** A bottom sheet. Mount it to open it. */
 export function Sheet({ title, onClose, holdsInput = false, step, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors, space } = useTheme();
-  const insets = useSafeAreaInsets();
-  const hasTurn = useSheetTurn();
-  // A large title that stayed in view would leave no room above the keyboard.
-  const doesTitleScroll = useIsCramped();
-  const [translateY] = useState(() => new Animated.Value(0));
+  const [isAsking, setAsking] = useState(false);
 
-  const dismiss = useMemo(
-    () => (holdsInput ? () => Keyboard.dismiss() : onClose),
-    [holdsInput, onClose]
-  );
-  const drag = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .onUpdate(({ translationY }) => translateY.setValue(Math.max(0, translationY)))
-        .onEnd(({ translationY }) => {
-          if (translationY > DRAG_TO_CLOSE) dismiss();
-          Animated.spring(translateY, { toValue: 0, useNativeDriver: true }).start();
-        }),
-    [dismiss, translateY]
-  );
-
-  const heading = <Text variant="heading">{title}</Text>;
+  function toggleQuestion(): void {
+    Keyboard.dismiss();
+    setAsking(!isAsking);
+  }
 
   return (
-    <Modal
-      visible={hasTurn}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
+    <SheetFrame
+      title={isAsking ? t('common.discardTitle') : title}
+      step={step}
+      onClose={holdsInput ? toggleQuestion : onClose}
+      onDismiss={holdsInput ? () => Keyboard.dismiss() : onClose}
     >
-      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
-          <Pressable
-            accessible={false}
-            focusable={false}
-            onPress={dismiss}
-            style={{ flexGrow: 1, minHeight: insets.top + space.xl }}
+      {isAsking && (
+        <>
+          <Text ink="secondary">{t('common.discardBody')}</Text>
+          <Button tone="error" label={t('common.discard')} onPress={onClose} />
+          <Button
+            variant="tinted"
+            label={t('common.keepEditing')}
+            onPress={() => setAsking(false)}
           />
-          <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
-            <Panel
-              onAccessibilityEscape={onClose}
-              style={{ paddingLeft: insets.left, paddingRight: insets.right }}
-            >
-              <GestureDetector gesture={drag}>
-                <Head collapsable={false}>
-                  <Handle />
-                  <Inline>
-                    <Fill>{!doesTitleScroll && heading}</Fill>
-                    <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-                  </Inline>
-                </Head>
-              </GestureDetector>
-              <ScrollView
-                key={step}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{
-                  paddingHorizontal: space.lg,
-                  paddingBottom: space.lg + insets.bottom,
-                }}
-              >
-                <SheetQueue>
-                  <Stack $gap="md">
-                    {doesTitleScroll && heading}
-                    {children}
-                  </Stack>
-                </SheetQueue>
-              </ScrollView>
-            </Panel>
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+        </>
+      )}
+      <Stack $gap="md" style={isAsking && { display: 'none' }}>
+        {children}
+      </Stack>
+    </SheetFrame>
   );
 }
-
-const Panel = styled.View`
-  flex-shrink: 1;
-  border-top-left-radius: ${({ theme }) => theme.radius.sheet}px;
-  border-top-right-radius: ${({ theme }) => theme.radius.sheet}px;
-  background-color: ${({ theme }) => theme.colors.card};
-`;
-
-const Head = styled.View`
-  padding: ${({ theme }) => theme.space.xs}px;
-  padding-left: ${({ theme }) => theme.space.lg}px;
-`;
-
-const Handle = styled.View`
-  align-self: center;
-  width: 40px;
-  height: 4px;
-  margin-bottom: ${({ theme }) => theme.space.xs}px;
-  border-radius: 2px;
-  background-color: ${({ theme }) => theme.colors.divider};
-`;
