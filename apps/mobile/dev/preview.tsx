@@ -27,6 +27,9 @@ const apiUrl = sessionStorage.getItem('apiUrl') ?? 'http://localhost:3000';
 // Links in messages lead to the preview, but this one is a page of the server's.
 if (location.pathname.startsWith('/keep-account/')) location.replace(apiUrl + location.pathname);
 
+// A phone draws no focus ring inside a text field, whose box already shows the focus.
+document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+
 const notifications = new StandInNotifications();
 
 // To see a fault, type `bluetooth.fault = 'off'` in the browser's console.

@@ -43,8 +43,6 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
           paddingLeft: space.xs,
           fontSize: type.body.size,
           color: colors.text,
-          outlineStyle: 'solid',
-          outlineWidth: 0,
         }}
       />
       {value !== '' && (

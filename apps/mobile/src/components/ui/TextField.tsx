@@ -52,8 +52,6 @@ export function TextField({
             fontSize: type.body.size,
             color: colors.text,
             textAlignVertical: input.multiline ? 'top' : 'center',
-            outlineStyle: 'solid',
-            outlineWidth: 0,
           }}
           {...input}
         />
