@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../../components/ui/Choice';
 import { Stack } from '../../../components/ui/layout';
+import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
 import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
 import { useFormat } from '../../../localization/useFormat';
@@ -95,8 +96,7 @@ function NumberInput({
           ? t('assessment.range', { min: format.number(min), max: format.number(max) })
           : undefined
       }
-      // Neither pad has a minus sign.
-      keyboardType={min !== null && min < 0 ? 'numbers-and-punctuation' : pad}
+      keyboardType={min !== null && min < 0 ? SIGNED_KEYBOARD : pad}
       value={typeof input === 'string' ? input : ''}
       onChange={onChange}
     />

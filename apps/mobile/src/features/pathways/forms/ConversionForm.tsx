@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { Button } from '../../../components/ui/Button';
 import { FormText } from '../../../components/ui/formFields';
 import { Spread } from '../../../components/ui/layout';
+import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
 import { Text } from '../../../components/ui/Text';
 import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { useFormat } from '../../../localization/useFormat';
@@ -19,7 +20,7 @@ import { ProblemNotes } from '../components/ProblemNotes';
 import { editAssessment } from '../edits';
 import { PasteTableSheet } from '../importing/PasteTableSheet';
 import { DraftForm } from './DraftForm';
-import { optionalTypedNumber, SIGNED_KEYBOARD } from './typedValues';
+import { optionalTypedNumber } from './typedValues';
 
 /** A long table can be saved half done. The draft's problems then name the sums that are left. */
 const typedConversionSchema = z.object({

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '../../../components/ui/formFields';
+import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
 import { AddButton } from '../components/AddButton';
 import { FieldPair } from './FieldPair';
 import { RepeatedFields } from './RepeatedFields';
 import type { TypedQuestion } from './typedQuestion';
-import { SIGNED_KEYBOARD } from './typedValues';
 
 export function OptionFields(): ReactElement {
   const { t } = useTranslation();

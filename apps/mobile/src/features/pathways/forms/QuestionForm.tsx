@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormSwitch, FormText } from '../../../components/ui/formFields';
+import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { useStores } from '../../../store/hooks';
 import { editAssessment, including, isListed, without } from '../edits';
@@ -14,7 +15,6 @@ import { DraftForm } from './DraftForm';
 import { FieldPair } from './FieldPair';
 import { OptionFields } from './OptionFields';
 import { toTypedQuestion, typedQuestionSchema, type TypedQuestion } from './typedQuestion';
-import { SIGNED_KEYBOARD } from './typedValues';
 
 const TYPES = ['single', 'multi', 'scale', 'number'] as const;
 

@@ -10,12 +10,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormText } from '../../../components/ui/formFields';
+import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
 import { useProfile } from '../../../store/hooks';
 import { isListed, removeItem, saveItem } from '../edits';
 import { RuleRehearsal } from '../rehearsal/RuleRehearsal';
 import { DraftForm } from './DraftForm';
 import { toTypedRule, typedRuleSchema, typedThresholdUnit } from './typedRule';
-import { SIGNED_KEYBOARD } from './typedValues';
 import { WatchFields } from './WatchFields';
 
 type Props = StaticScreenProps<{ draft: Draft; rule: AlertRule }>;

@@ -1,16 +1,11 @@
 import { stageDaySchema } from '@mendalong/shared/contracts/pathways';
 import { amountSchema } from '@mendalong/shared/contracts/questions';
 import { readWholeNumber, type TypedNumber } from '@mendalong/shared/rules/numbers';
-import { Platform, type KeyboardTypeOptions } from 'react-native';
 import { z } from 'zod';
 
 // A form holds numbers as they are typed, and these schemas read them.
 
 type Reader = (typed: string) => TypedNumber;
-
-/** An iPhone's number pads have no minus sign. */
-export const SIGNED_KEYBOARD: KeyboardTypeOptions =
-  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 function valueOrIssue(read: TypedNumber, context: z.RefinementCtx): number {
   if ('value' in read) return read.value;

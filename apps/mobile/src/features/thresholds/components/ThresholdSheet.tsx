@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormText } from '../../../components/ui/formFields';
 import { Sheet } from '../../../components/ui/Sheet';
+import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
 import { useFormat } from '../../../localization/useFormat';
@@ -67,8 +68,7 @@ export function ThresholdSheet({
         name="threshold"
         label={labelOf(rule.watch, unit, t)}
         hint={t('thresholds.pathwayHas', { amount: wording.amount(rule, rule.threshold) })}
-        // The decimal pad has no minus sign.
-        inputMode={rule.threshold < 0 ? 'text' : 'decimal'}
+        keyboardType={rule.threshold < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
       />
       <ActionButton label={t('thresholds.save')} disabled={!isDirty} action={submit} />
       {ownThreshold !== null && (
