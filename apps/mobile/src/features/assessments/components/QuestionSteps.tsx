@@ -17,7 +17,7 @@ type Inputs = Record<string, Answer | undefined>;
 
 interface Props {
   questions: Question[];
-  onSubmit: (answers: Answers) => Promise<void>;
+  onSubmit: (answers: Answers) => Promise<void> | void;
 }
 
 export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
@@ -26,7 +26,7 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
   const [position, setPosition] = useState(0);
   const [inputs, setInputs] = useState<Inputs>({});
   const [hasTriedNext, setTriedNext] = useState(false);
-  const submit = useAction(() => onSubmit(answersOf(questions, inputs)));
+  const submit = useAction(async () => onSubmit(answersOf(questions, inputs)));
 
   const question = questions[position];
   if (!question) throw new Error('A published assessment has at least one question');

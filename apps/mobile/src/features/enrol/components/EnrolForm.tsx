@@ -80,7 +80,7 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
         opensAt={today}
       />
       <InviteAddressFields />
-      <LanguageField />
+      <LanguageField label={t('enrol.language')} />
       {isTaken && !returning && <Notice tone="info" message={t('enrol.returningHelp')} />}
       <ActionButton label={t('enrol.submit')} action={submit} />
       <LeaveGuard when={form.formState.isDirty && !isLeaving} />

@@ -4,14 +4,14 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips } from '../../../components/ui/formFields';
 
-export function LanguageField(): ReactElement {
+export function LanguageField({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<{ language: Language }>();
   return (
     <FormChips
       control={control}
       name="language"
-      label={t('enrol.language')}
+      label={label}
       options={languageSchema.options.map((value) => ({
         value,
         label: t(`enrol.languages.${value}`),

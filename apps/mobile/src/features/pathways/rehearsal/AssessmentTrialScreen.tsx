@@ -37,12 +37,7 @@ export function AssessmentTrialScreen({ route }: Props): ReactElement {
     );
   }
   if (!answers) {
-    return (
-      <QuestionSteps
-        questions={assessment.questions}
-        onSubmit={(given) => Promise.resolve(setAnswers(given))}
-      />
-    );
+    return <QuestionSteps questions={assessment.questions} onSubmit={setAnswers} />;
   }
 
   const score = scoreOf(assessment, answers);

@@ -58,7 +58,7 @@ export function CorrectDetailsScreen({ route }: Props): ReactElement {
         <Text variant="small" ink="secondary">
           {t(patient.status === 'invited' ? 'patient.addressEndsInvite' : 'patient.addressSignsIn')}
         </Text>
-        <LanguageField />
+        <LanguageField label={t('enrol.language')} />
       </FormProvider>
       <ActionButton label={t('patient.saveDetails')} action={submit} />
       <LeaveGuard when={form.formState.isDirty && !isLeaving} />

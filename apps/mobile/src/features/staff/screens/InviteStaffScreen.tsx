@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { staffInviteSchema } from '@mendalong/shared/contracts/staff';
-import { languageSchema } from '@mendalong/shared/text/language';
 import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Field } from '../../../components/ui/Field';
-import { FormChips, FormDate, FormText } from '../../../components/ui/formFields';
+import { FormDate, FormText } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
 import { useToast } from '../../../components/ui/Toast';
@@ -17,6 +16,7 @@ import { useProfile, useStores } from '../../../store/hooks';
 import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { InviteAddressFields } from '../../enrol/components/InviteAddressFields';
+import { LanguageField } from '../../enrol/components/LanguageField';
 import { RoleChoices } from '../components/RoleChoices';
 
 const WORKING_AGE_BIRTH_DATE = '1985-01-01';
@@ -72,16 +72,8 @@ export function InviteStaffScreen(): ReactElement {
       </Field>
       <FormProvider {...form}>
         <InviteAddressFields />
+        <LanguageField label={t('staff.language')} />
       </FormProvider>
-      <FormChips
-        control={control}
-        name="language"
-        label={t('staff.language')}
-        options={languageSchema.options.map((value) => ({
-          value,
-          label: t(`enrol.languages.${value}`),
-        }))}
-      />
       <ActionButton label={t('staff.sendInvite')} action={submit} />
       <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>

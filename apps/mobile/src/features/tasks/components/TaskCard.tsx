@@ -46,7 +46,8 @@ interface ViewProps {
 export function TaskCardView({ task, onOpen, toggle }: ViewProps): ReactElement {
   const { space } = useTheme();
   const { icon, tone, label } = useTaskStatus(task);
-  const caption = (task.state === 'due' && task.content?.repetitions) || label;
+  const repetitions = task.content?.repetitions;
+  const caption = task.state === 'due' && repetitions ? repetitions : label;
 
   return (
     <>
