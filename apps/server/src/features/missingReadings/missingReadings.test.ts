@@ -58,6 +58,16 @@ describe('a rule about 3 days with no reading', () => {
     expect(await clinic.nurse.alertsOf(patient)).toEqual([]);
   });
 
+  it('does not count the wait for a start that is then brought forward', async () => {
+    const { clinic, patient } = await watchedPatient({ stageDay: -30 });
+    await clinic.daysLater(10);
+    await clinic.nurse.changeStartDate(patient, '2027-03-12');
+
+    await clinic.daysLater(1);
+
+    expect(await clinic.nurse.alertsOf(patient)).toEqual([]);
+  });
+
   it('counts from a stage move that came before the first stage was due', async () => {
     const { clinic, patient } = await watchedPatient({ stageDay: -30 });
     await clinic.nurse.moveStage(patient, firstWeek.id);

@@ -42,9 +42,17 @@ export class PlanChangesRepository {
     ]);
   }
 
+  /** An earlier date expects no readings of the days that were spent waiting for the old one. */
   async setStartDate(tx: Queryable, enrolmentId: string, startDate: string): Promise<void> {
     try {
-      await tx.run('update enrolments set start_date = $2 where id = $1', [enrolmentId, startDate]);
+      await tx.run(
+        `update enrolments
+         set start_date = $2, readings_excused_through = least(
+           planned_through, (select through from excused_readings where enrolment_id = $1)
+         )
+         where id = $1`,
+        [enrolmentId, startDate]
+      );
     } catch (error) {
       if (violatedConstraint(error) === 'enrolments_not_twice') throw new Refusal(alreadyEnrolled);
       throw error;
