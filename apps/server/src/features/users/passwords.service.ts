@@ -1,20 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { dictionary } from '@zxcvbn-ts/language-common';
 import { Refusal } from '../../errors/refusal';
 import { PasswordHasher } from '../../services/passwordHasher';
+import { isCommonPassword } from './commonPasswords';
 import { passwordCommon } from './users.reasons';
-
-const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
-const SHORT_RUN_REPEATED = /^(.{1,4})\1+$/;
 
 @Injectable()
 export class PasswordsService {
   constructor(private readonly hasher: PasswordHasher) {}
 
   hashNew(password: string): Promise<string> {
-    if (COMMON_PASSWORDS.has(password.toLowerCase()) || SHORT_RUN_REPEATED.test(password)) {
-      throw new Refusal(passwordCommon);
-    }
+    if (isCommonPassword(password)) throw new Refusal(passwordCommon);
     return this.hasher.hash(password);
   }
 
