@@ -172,6 +172,13 @@ describe('until the purge', () => {
     expect(reply.body.code).toBe('awaiting_deletion');
   });
 
+  it('staff who enrol the patient again are told why they cannot', async () => {
+    const { clinic, patient } = await leavingPatient();
+    const request = await clinic.enrolRequest({ email: patient.email, stageDay: -5 });
+
+    expect((await clinic.nurse.post('/enrolments', request)).body.code).toBe('awaiting_deletion');
+  });
+
   it('staff cannot start the plan again', async () => {
     const { clinic, patient } = await leavingPatient();
 

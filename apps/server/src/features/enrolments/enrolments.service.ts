@@ -15,6 +15,7 @@ import { ColleaguesRepository } from '../colleagues/colleagues.repository';
 import { InvitesService } from '../invites/invites.service';
 import { PathwaysRepository } from '../pathways/pathways.repository';
 import { PlanningService } from '../planning/planning.service';
+import { awaitingDeletion } from '../spaces/spaces.reasons';
 import { SpacesService } from '../spaces/spaces.service';
 import { refuseFutureBirthDate } from '../users/birthDates';
 import { ContactsService } from '../users/contacts.service';
@@ -100,6 +101,7 @@ export class EnrolmentsService {
     const holders = await this.users.findByContact(tx, providerId, contact);
 
     const returning = holders.find((holder) => isSamePerson(holder, request));
+    if (returning?.status === 'deleted') throw new Refusal(awaitingDeletion);
     if (returning) {
       await this.users.makePatient(tx, returning.id, dateOfBirth, contact);
       return returning.id;
@@ -114,7 +116,7 @@ export class EnrolmentsService {
 
 /** A carer's account has no date of birth, so their name alone decides. */
 function isSamePerson(user: KnownUser, { name, dateOfBirth }: EnrolRequest): boolean {
-  if (isOnStaff(user.role) || user.status === 'deleted') return false;
+  if (isOnStaff(user.role)) return false;
   return (
     nameOrder.compare(user.name, name) === 0 && (user.dateOfBirth ?? dateOfBirth) === dateOfBirth
   );
