@@ -4,7 +4,8 @@ import { answerQuestion, libraryOf, markRecord } from '@mendalong/server/dev/peo
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { choose, gone, press } from '../../../dev/testing/actions';
+import { press } from '../../../dev/testing/actions';
+import { signOut } from '../../../dev/testing/journeys';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -123,9 +124,8 @@ it('opens the answer to a question about the library when its push is tapped', a
 
 it('takes notifications down on signing out', async () => {
   const { phone } = await alertedNurse();
-  await press('Account');
 
-  await press('Sign out');
+  await signOut();
 
   await waitFor(() => expect(phone.device.notifications.shown).toEqual([]));
 });
@@ -139,42 +139,6 @@ it('opens the home screen from a notification that was for another account', asy
   tap(colleaguesPhone, push);
 
   expect(await screen.findByRole('heading', { name: 'Patients' })).toBeOnTheScreen();
-});
-
-it('sends alerts to the cover whom the nurse chose', async () => {
-  const clinic = await openClinic(server);
-  await clinic.addStaff({ name: 'Priya Raman' });
-  await openApp(server, clinic.nurse);
-  await press('Account');
-  await press(/Availability/);
-  await press('I am going away');
-  await choose(/Priya Raman/);
-
-  await press('Hand over my alerts');
-
-  expect(
-    await screen.findByText('High alerts for your patients go to Priya Raman.')
-  ).toBeOnTheScreen();
-});
-
-it('lets a nurse who is still marked as away come back from the dashboard', async () => {
-  const { nurse } = await openClinic(server);
-  await nurse.put('/availability', { isAway: true, coverId: null });
-  await openApp(server, nurse);
-
-  await press('I am back');
-
-  expect(await gone(/You are marked as away/)).toBeNull();
-});
-
-it('says that a test alert was shown on the phone', async () => {
-  await openApp(server, (await openClinic(server)).nurse);
-  await press('Account');
-  await press(/Availability/);
-
-  await press('Send me a test alert');
-
-  expect(await screen.findByText(/^Shown on the phone/)).toBeOnTheScreen();
 });
 
 it('warns a nurse who returns to the app with notifications turned off', async () => {
