@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { GroupLabel } from './GroupLabel';
 import { Stack } from './layout';
 import { OutOfDateNotice } from './OutOfDateNotice';
@@ -23,6 +23,11 @@ interface Props<Item> {
   header?: ReactNode;
   footer?: ReactNode;
 }
+
+// Not the container's `gap`: a list that finds no row at its scroll position goes blank.
+const RowSpacing = styled.View`
+  height: ${({ theme }) => theme.space.sm}px;
+`;
 
 /** A virtualised, paged list, with its loading, empty and failed states. */
 export function ListScreen<Item>({
@@ -69,10 +74,12 @@ export function ListScreen<Item>({
         keyExtractor={keyOf}
         renderItem={renderInGroup}
         ListHeaderComponent={header || isOutOfDate ? top : null}
+        ListHeaderComponentStyle={{ paddingBottom: space.sm }}
+        ItemSeparatorComponent={RowSpacing}
         ListEmptyComponent={data ? empty : <Pending source={source} />}
         ListFooterComponent={loadMore && <Pending source={{ failure, refresh: loadMore }} />}
         onEndReached={() => void loadMore?.()}
-        contentContainerStyle={[useContentPadding(), { gap: space.sm }]}
+        contentContainerStyle={useContentPadding()}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(source.refresh)}
       />
