@@ -29,7 +29,7 @@ export const healthStore = translated({
     needsUpdate: '{{store}} has to be installed or updated first.',
     update: 'Open Google Play',
     unavailable: 'This phone does not have {{store}}.',
-    warning: '{{reading}}, from {{store}} ({{time}}), needs your attention.',
+    warning: 'A reading from {{store}} needs your attention. {{reading}} ({{time}}).',
     seeAdvice: 'See what to do',
   },
   es: {
@@ -61,7 +61,7 @@ export const healthStore = translated({
     needsUpdate: 'Primero hay que instalar o actualizar {{store}}.',
     update: 'Abrir Google Play',
     unavailable: 'Este teléfono no tiene {{store}}.',
-    warning: '{{reading}}, de {{store}} ({{time}}), requiere su atención.',
+    warning: 'Una medición de {{store}} requiere su atención. {{reading}} ({{time}}).',
     seeAdvice: 'Ver qué hacer',
   },
 });

@@ -29,15 +29,7 @@ export function RequestDeletionScreen(): ReactElement {
   });
 
   return (
-    <Screen
-      footer={
-        <Button
-          tone="error"
-          label={t('account.requestDeletion')}
-          onPress={() => setConfirming(true)}
-        />
-      }
-    >
+    <Screen>
       <Text variant="heading">{t('deletion.heading')}</Text>
       <Stack>
         <Card>
@@ -58,6 +50,11 @@ export function RequestDeletionScreen(): ReactElement {
           </Text>
         </Card>
       </Stack>
+      <Button
+        tone="error"
+        label={t('account.requestDeletion')}
+        onPress={() => setConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={t('deletion.confirmTitle')}

@@ -24,10 +24,11 @@ export function TransferAttempt({ device, onRetry }: Props): ReactElement {
   const { step, strangers, fault, outcome, finish } = transfer;
   const hasSaved = outcome?.results.some(({ status }) => status === 'saved');
   const isUnsaved = finish.failure !== undefined;
+  const hasStrangers = strangers.length > 0;
 
   return (
     <Screen footer={hasSaved && !fault ? undefined : <ManualEntryButton type={device.kind} />}>
-      {strangers.length > 0 && <Strangers device={device} nearby={strangers} onChosen={onRetry} />}
+      {hasStrangers && <Strangers device={device} nearby={strangers} onChosen={onRetry} />}
       {step !== 'over' && (
         <Waiting
           icon={TYPE_ICONS[device.kind]}
@@ -44,7 +45,10 @@ export function TransferAttempt({ device, onRetry }: Props): ReactElement {
       {outcome && (
         <TransferOutcome device={device} outcome={outcome} transfer={transfer} onRetry={onRetry} />
       )}
-      {fault && !isUnsaved && <FaultHelp fault={fault} onRetry={onRetry} />}
+      {fault && hasStrangers && (
+        <Button variant="tinted" label={t('devices.searchAgain')} onPress={onRetry} />
+      )}
+      {fault && !hasStrangers && !isUnsaved && <FaultHelp fault={fault} onRetry={onRetry} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { hasUnseenAnswer, isUnanswered } from '@mendalong/shared/rules/library';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Chevron, type IconName } from '../../../components/ui/Icon';
@@ -45,14 +46,18 @@ export function LibraryRow({ item }: { item: LibraryItem }): ReactElement {
     >
       <Card>
         <Row icon={CONTENT_ICONS[item.kind]} title={item.title} trailing={<Chevron />}>
-          <Wrap $gap="xs">
+          <Marks $gap="xs">
             <Text variant="small" ink="secondary">
               {t(isDownloaded ? 'video.downloaded' : `library.kind.${item.kind}`)}
             </Text>
             <Badge {...LOOKS[standing]} label={t(`library.mark.${standing}`)} />
-          </Wrap>
+          </Marks>
         </Row>
       </Card>
     </Touchable>
   );
 }
+
+const Marks = styled(Wrap)`
+  margin-top: ${({ theme }) => theme.space.xxs}px;
+`;

@@ -28,6 +28,11 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
   const when = isVitalSign(type) ? format.dateTime(start) : format.date(entry.date);
   const caption = `${t(`readings.type.${type}`)} · ${when}`;
 
+  function night(wakeTime: string): string {
+    const times = `${format.time(start)} – ${format.time(wakeTime)}`;
+    return quality === null ? times : `${times} · ${t('entry.qualityOf', { quality })}`;
+  }
+
   function origin(): string {
     if (source === 'manual' && carerName !== null) return t('entry.byCarer', { name: carerName });
     if (source === 'device' && deviceName !== null) return t('devices.from', { name: deviceName });
@@ -42,8 +47,7 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
         caption={caption}
         onPress={onPress}
       >
-        {end !== null && <Detail>{`${format.time(start)} – ${format.time(end)}`}</Detail>}
-        {quality !== null && <Detail>{t('entry.qualityOf', { quality })}</Detail>}
+        {end !== null && <Detail>{night(end)}</Detail>}
         <Detail>{origin()}</Detail>
       </Row>
       {(isReplaced || isUnsent) && (

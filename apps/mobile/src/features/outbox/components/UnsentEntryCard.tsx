@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { Wrap } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
@@ -25,21 +24,19 @@ export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
       {entry.answer?.status === 'refused' ? (
         <>
           <Notice tone="error" message={entry.answer.reason} />
-          <Wrap>
-            <Button
-              small
-              variant="tinted"
-              label={t('outbox.sendAgain')}
-              onPress={() => outbox.getState().sendAgain(entry)}
-            />
-            <Button
-              small
-              variant="plain"
-              tone="error"
-              label={t('outbox.discard')}
-              onPress={() => setDiscarding(true)}
-            />
-          </Wrap>
+          <Button
+            small
+            variant="tinted"
+            label={t('outbox.sendAgain')}
+            onPress={() => outbox.getState().sendAgain(entry)}
+          />
+          <Button
+            small
+            variant="plain"
+            tone="error"
+            label={t('outbox.discard')}
+            onPress={() => setDiscarding(true)}
+          />
         </>
       ) : (
         <Text variant="small" ink="secondary">

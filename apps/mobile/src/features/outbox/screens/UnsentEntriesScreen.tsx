@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ListScreen } from '../../../components/ui/ListScreen';
+import { useToast } from '../../../components/ui/Toast';
 import { useOutbox, useStores } from '../../../store/hooks';
 import { isRefused, isUnsent, isWaiting } from '../../../store/outboxEntry';
 import { useAction } from '../../../store/useAction';
@@ -11,10 +12,14 @@ import { UnsentEntryCard } from '../components/UnsentEntryCard';
 
 export function UnsentEntriesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { sender } = useStores();
+  const showToast = useToast();
+  const { outbox, sender } = useStores();
   const unsent = useOutbox(useShallow(({ entries }) => entries.filter(isUnsent)));
   const refusedFirst = [...unsent.filter(isRefused), ...unsent.filter(isWaiting)];
-  const sendNow = useAction(() => sender.sendNow());
+  const sendNow = useAction(async () => {
+    await sender.sendNow();
+    if (outbox.getState().isStalled) showToast(t('outbox.stillWaiting'), 'error');
+  });
 
   return (
     <ListScreen

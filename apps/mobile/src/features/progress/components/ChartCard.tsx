@@ -32,7 +32,8 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
 
   const lines = chart.lines.map((line) => line.filter(({ date }) => date >= range.first));
   const points = lines.flat();
-  if (points.length === 0) {
+  const latest = points.at(-1);
+  if (!latest) {
     return (
       <Card>
         <Row
@@ -49,6 +50,7 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
   const summarise = chart.isUnfinished ? combineUnfinished : combine;
   const summaries = lines.flatMap((line) => summarise(line) ?? []);
   const lastLabel = t(chart.isUnfinished ? 'progress.figure.soFar' : 'progress.figure.last');
+  const hasLastDate = !chart.isUnfinished && latest.days === 1;
   const figure = (name: keyof Summary): string =>
     chart.describe(summaries.map((summary) => summary[name]));
   const spoken = t('progress.summary', {
@@ -68,7 +70,7 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
       <Row icon={icon} title={title} caption={chart.unit} onPress={open} />
       <Spread accessible $gap="xxs">
         <Text variant="small" ink="secondary">
-          {lastLabel}
+          {hasLastDate ? `${lastLabel} · ${format.dayAndMonth(latest.date)}` : lastLabel}
         </Text>
         <Text role="none" variant="heading" ink="accent">
           {figure('last')}
