@@ -1,13 +1,12 @@
 import type { SignedIn } from '@mendalong/shared/contracts/auth';
+import type { Change } from '@mendalong/shared/contracts/change';
 import type { Answers } from '@mendalong/shared/contracts/questions';
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
-import type { SyncRecord, SyncReply, SyncResult } from '@mendalong/shared/contracts/sync';
+import type { SyncReply, SyncResult } from '@mendalong/shared/contracts/sync';
 import type { Task, TaskRecord } from '@mendalong/shared/contracts/tasks';
 import type { Plan, Today } from '@mendalong/shared/contracts/today';
 import { randomUUID } from 'node:crypto';
 import { bodyOf, Person } from './client';
-
-type Change = Pick<SyncRecord, 'clientId' | 'enrolmentId' | 'changedAt'>;
 
 /** A patient or carer in one space, doing what their phone would. */
 export class Member extends Person {

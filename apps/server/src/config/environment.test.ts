@@ -44,3 +44,23 @@ it('reads a list of proxies as people type one', () => {
 it('takes an empty setting as not set', () => {
   expect(readConfig({ ...settings, PORT: '' }).port).toBe(3000);
 });
+
+const gatewayFor = (url) => readConfig({ ...settings, SMS_GATEWAY_URL: url }).smsGateway;
+
+it.each([undefined, ''])('has no gateway when its address is %j', (url) => {
+  expect(gatewayFor(url)).toBeUndefined();
+});
+
+it.each(['https://sms.example.test/send', 'http://localhost:13013/send'])(
+  'takes %s as a gateway',
+  (url) => {
+    expect(gatewayFor(url)).toMatchObject({ url });
+  }
+);
+
+it.each(['http://sms.example.test', 'https://user:secret@sms.example.test', 'sms.example.test'])(
+  'refuses %s as a gateway',
+  (url) => {
+    expect(() => gatewayFor(url)).toThrow('SMS_GATEWAY_URL');
+  }
+);

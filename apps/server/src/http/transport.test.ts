@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { expect, it } from 'vitest';
 import { WebSocket } from 'ws';
+import { atOnce } from '../../dev/testing/atOnce';
 import { secondServerFor } from '../../dev/testing/secondServer';
 import { serverForTests } from '../../dev/testing/serverForTests';
 import { Config } from '../config/config';
@@ -20,8 +21,7 @@ function guessCode(visitor, forwardedFor) {
 }
 
 function useUpGuesses(visitor, forwardedFor) {
-  const length = LIMITS.guessedCodesByNetwork.uses;
-  return Promise.all(Array.from({ length }, () => guessCode(visitor, forwardedFor)));
+  return atOnce(LIMITS.guessedCodesByNetwork.uses, () => guessCode(visitor, forwardedFor));
 }
 
 it('limits each client behind the proxy apart', async () => {

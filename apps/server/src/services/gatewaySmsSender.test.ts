@@ -3,7 +3,6 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect, it, onTestFinished } from 'vitest';
 import { portOf } from '../../dev/ports';
-import { readConfig } from '../config/config';
 import { GatewaySmsSender } from './gatewaySmsSender';
 
 async function gatewayAnswering(status) {
@@ -16,18 +15,6 @@ async function gatewayAnswering(status) {
   await once(gateway.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void gateway.close());
   return { url: `http://127.0.0.1:${portOf(gateway)}/messages`, token: 'secret', requests };
-}
-
-function gatewayFor(url) {
-  return readConfig({
-    DATABASE_URL: 'postgres://localhost/mendalong',
-    PUBLIC_URL: 'https://care.example.test',
-    SMTP_URL: 'smtps://mail.example.test',
-    MAIL_FROM: 'care@example.test',
-    MEDIA_DIR: 'media',
-    TLS_PROXY: '127.0.0.1',
-    SMS_GATEWAY_URL: url,
-  }).smsGateway;
 }
 
 it('posts the number and the text to the gateway, with its token', async () => {
@@ -49,21 +36,3 @@ it.each([302, 401, 500])('fails when the gateway answers %i', async (status) => 
 
   await expect(sender.send('+12025550142', 'Hello')).rejects.toThrow(`answered ${status}`);
 });
-
-it.each([undefined, ''])('has no gateway when its address is %j', (url) => {
-  expect(gatewayFor(url)).toBeUndefined();
-});
-
-it.each(['https://sms.example.test/send', 'http://localhost:13013/send'])(
-  'takes %s as a gateway',
-  (url) => {
-    expect(gatewayFor(url)).toMatchObject({ url });
-  }
-);
-
-it.each(['http://sms.example.test', 'https://user:secret@sms.example.test', 'sms.example.test'])(
-  'refuses %s as a gateway',
-  (url) => {
-    expect(() => gatewayFor(url)).toThrow('SMS_GATEWAY_URL');
-  }
-);

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { redeem } from '../../../dev/people/invitee';
+import { atOnce } from '../../../dev/testing/atOnce';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { LIMITS } from '../rateLimits/limits';
@@ -41,8 +42,7 @@ it('tells the holder of an expired link to ask for a new invite', async () => {
 });
 
 it('counts wrong codes on the invite page with the app’s own look-ups', async () => {
-  const length = LIMITS.guessedCodesByNetwork.uses;
-  await Promise.all(Array.from({ length }, () => server.visitor.get('/join/ABCDEFGH')));
+  await atOnce(LIMITS.guessedCodesByNetwork.uses, () => server.visitor.get('/join/ABCDEFGH'));
 
   const reply = await server.visitor.post('/invites/preview', { code: 'ABCDEFGH' });
 

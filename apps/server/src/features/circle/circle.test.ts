@@ -1,20 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { acceptAsCarer, circleSeenBy, inviteCarer, removeCarer } from '../../../dev/people/circle';
+import { atOnce } from '../../../dev/testing/atOnce';
 import { newAddress, openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { pain } from '../../../dev/testing/testPathway';
 
 const server = serverForTests();
 
-const tryRedeem = (invitation) => server.visitor.post('/invites/redeem', invitation);
 const placeOf = ({ enrolmentId, memberId }) => `/enrolments/${enrolmentId}/circle/${memberId}`;
 
 async function patientWith(activeCarers = 0) {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();
-  const carers = await Promise.all(
-    Array.from({ length: activeCarers }, () => clinic.carer(patient))
-  );
+  const carers = await atOnce(activeCarers, () => clinic.carer(patient));
   return { clinic, patient, carers };
 }
 
@@ -39,7 +37,9 @@ describe('the limit of five', () => {
     const { clinic, patient } = await patientWith(4);
     const invitations = [await clinic.carerInvite(patient), await clinic.carerInvite(patient)];
 
-    const replies = await Promise.all(invitations.map(tryRedeem));
+    const replies = await Promise.all(
+      invitations.map((invitation) => server.visitor.tryRedeem(invitation))
+    );
 
     expect(replies.map(({ body }) => body.outcome ?? body.reason).sort()).toEqual([
       'Care circle is full.',
@@ -132,7 +132,9 @@ describe('a pending invite', () => {
 
     await removeCarer(patient, invitation);
 
-    expect((await tryRedeem(invitation)).body.reason).toBe('Ask your care team for a new invite.');
+    expect((await server.visitor.tryRedeem(invitation)).body.reason).toBe(
+      'Ask your care team for a new invite.'
+    );
   });
 
   it('loses its earlier code when it is resent', async () => {
@@ -141,7 +143,7 @@ describe('a pending invite', () => {
 
     await patient.post(`${placeOf(invitation)}/invite`);
 
-    expect((await tryRedeem(invitation)).body.code).toBe('invite_ended');
+    expect((await server.visitor.tryRedeem(invitation)).body.code).toBe('invite_ended');
   });
 
   it('shows as expired after 7 days', async () => {

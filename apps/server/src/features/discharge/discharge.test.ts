@@ -47,7 +47,7 @@ describe('discharge', () => {
 
     await clinic.nurse.discharge(invitation);
 
-    const reply = await server.visitor.post('/invites/redeem', invitation);
+    const reply = await server.visitor.tryRedeem(invitation);
     expect(reply.body.reason).toContain('Ask your care team for a new invite.');
   });
 
@@ -58,9 +58,7 @@ describe('discharge', () => {
 
     await clinic.nurse.discharge(patient);
 
-    expect((await server.visitor.post('/invites/redeem', invitation)).body.code).toBe(
-      'invite_ended'
-    );
+    expect((await server.visitor.tryRedeem(invitation)).body.code).toBe('invite_ended');
   });
 
   it('tells the patient that nobody is monitoring any more', async () => {

@@ -2,10 +2,11 @@ import { expect, it } from 'vitest';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { firstWeek, gettingReady, gettingStronger } from '../../../dev/testing/testPathway';
+import { titlesOf } from '../../../dev/testing/titles';
 
 const server = serverForTests();
 
-const titlesToday = async (patient) => (await patient.today()).tasks.map((task) => task.title);
+const titlesToday = async (patient) => titlesOf((await patient.today()).tasks);
 
 async function movedTo(stage, stageDay = 2) {
   const clinic = await openClinic(server);

@@ -10,6 +10,7 @@ import {
   painCheck,
   testPathway,
 } from '../../../dev/testing/testPathway';
+import { titlesOf } from '../../../dev/testing/titles';
 
 const server = serverForTests();
 
@@ -27,7 +28,6 @@ const baseline = {
 const pathway = { ...testPathway, assessments: [baseline, painCheck] };
 const [yourFirstDays] = pathway.contentItems;
 
-const titlesOf = (items) => items.map((item) => item.title);
 const libraryOf = async (patient) => titlesOf((await patient.get('/library')).body);
 const travelToNewPreparation = () => server.travelTo('2027-03-11T15:00:00Z');
 
