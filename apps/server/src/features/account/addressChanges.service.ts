@@ -4,10 +4,9 @@ import { Injectable } from '@nestjs/common';
 import { hashSecret, newShortCode } from '../../access/secrets';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
-import { InvalidInput, Refusal } from '../../errors/refusal';
+import { InvalidInput } from '../../errors/refusal';
 import { JobsRepository } from '../../jobs/jobs.repository';
 import { Clock } from '../../services/clock';
-import { smsNotOffered } from '../invites/invites.reasons';
 import { MessagingService } from '../messaging/messaging.service';
 import { NoticesService } from '../notices/notices.service';
 import { RateLimitsService } from '../rateLimits/rateLimits.service';
@@ -38,7 +37,7 @@ export class AddressChangesService {
   ) {}
 
   async begin(user: SignedInUser, change: AddressChange): Promise<void> {
-    if (change.channel === 'sms' && !this.messaging.offersSms) throw new Refusal(smsNotOffered);
+    this.messaging.requireOffered(change.channel);
     const newAddress = await this.storedSpelling(user, change);
     await this.accounts.requirePassword(user, change.currentPassword);
     await this.limits.countOrRefuse(this.database, 'addressChangesByUser', user.id);

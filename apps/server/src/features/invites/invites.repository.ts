@@ -1,7 +1,7 @@
 import type { Channel, InvitePurpose, InviteStatus } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
-import type { Recipient } from '../messaging/recipients.repository';
+import type { Envelope } from '../messaging/envelope';
 
 export interface InviteTarget {
   userId: string;
@@ -21,9 +21,7 @@ export interface NewCarerInvite {
   address: string;
 }
 
-interface Envelope {
-  channel: Channel;
-  recipient: Recipient;
+interface InviteEnvelope extends Envelope {
   invitedBy: string | null;
 }
 
@@ -94,15 +92,15 @@ export class InvitesRepository {
   }
 
   /** A carer has no account yet, so they are written to in the patient's language. */
-  envelope(db: Queryable, inviteId: string): Promise<Envelope> {
+  envelope(db: Queryable, inviteId: string): Promise<InviteEnvelope> {
     return db.one(
       `select invite.channel, patient.name as "invitedBy",
-              json_build_object(
-                'email', coalesce(member.address, invitee.email),
-                'phone', coalesce(member.address, invitee.phone),
-                'language', coalesce(patient.language, invitee.language),
-                'providerName', provider.name
-              ) as recipient
+              coalesce(
+                member.address,
+                case invite.channel when 'email' then invitee.email else invitee.phone end
+              ) as address,
+              coalesce(patient.language, invitee.language) as language,
+              provider.name as "providerName"
        from invites invite
        left join users invitee on invitee.id = invite.user_id
        left join care_circle_members member on member.id = invite.member_id

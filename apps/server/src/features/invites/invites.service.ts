@@ -4,14 +4,12 @@ import { Injectable } from '@nestjs/common';
 import { hashSecret, newLongCode } from '../../access/secrets';
 import { Config } from '../../config/config';
 import { Database, type Queryable } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
 import { JobsRepository } from '../../jobs/jobs.repository';
 import { Clock } from '../../services/clock';
 import { MessagingService } from '../messaging/messaging.service';
 import { RateLimitsService } from '../rateLimits/rateLimits.service';
 import { sendInviteJob } from './invites.jobs';
 import { inviteMessage } from './invites.messages';
-import { smsNotOffered } from './invites.reasons';
 import {
   InvitesRepository,
   type InviteTarget,
@@ -35,7 +33,7 @@ export class InvitesService {
 
   /** Revokes the person's earlier codes for the same thing. */
   async issue(tx: Queryable, invite: NewInvite): Promise<void> {
-    this.requireOffered(invite.channel);
+    this.messaging.requireOffered(invite.channel);
     await this.limits.countOrRefuse(tx, 'invitesByInvitee', invite.userId);
     await this.invites.revokeUnused(tx, invite);
     const inviteId = await this.invites.insert(tx, invite, this.clock.after(LIFETIME_MS));
@@ -45,7 +43,7 @@ export class InvitesService {
   /** Counted within the patient's own space, so that they cannot use up anyone else's invites. */
   async issueToCarer(tx: Queryable, invite: NewCarerInvite): Promise<void> {
     const { enrolmentId, memberId, channel, address } = invite;
-    this.requireOffered(channel);
+    this.messaging.requireOffered(channel);
     await this.limits.countOrRefuse(tx, 'carerInvitesBySpace', enrolmentId);
     await this.limits.countOrRefuse(tx, 'invitesByInvitee', `${enrolmentId} ${address}`);
     await this.cancelForCarer(tx, memberId);
@@ -76,18 +74,18 @@ export class InvitesService {
     const isUnsent = await this.invites.setCodeIfUnsent(this.database, inviteId, hashSecret(code));
     if (!isUnsent) return;
 
-    const { recipient, channel, invitedBy } = await this.invites.envelope(this.database, inviteId);
-    const message = inviteMessage(`${this.config.publicUrl}/join/${code}`, code, invitedBy);
+    const envelope = await this.invites.envelope(this.database, inviteId);
+    const message = inviteMessage(
+      `${this.config.publicUrl}/join/${code}`,
+      code,
+      envelope.invitedBy
+    );
     try {
-      await this.messaging.sendTo(recipient, channel, message);
+      await this.messaging.sendTo(envelope, message);
     } catch (error) {
       await this.invites.setDelivery(this.database, inviteId, 'failed');
       throw error;
     }
     await this.invites.setDelivery(this.database, inviteId, 'delivered');
-  }
-
-  private requireOffered(channel: Channel): void {
-    if (channel === 'sms' && !this.messaging.offersSms) throw new Refusal(smsNotOffered);
   }
 }

@@ -3,10 +3,13 @@ import type { PushTarget } from '@mendalong/shared/contracts/pushes';
 import type { Translated } from '@mendalong/shared/text/language';
 import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
+import { Refusal } from '../../errors/refusal';
 import { Logger } from '../../services/logger';
 import { MailSender, PushSender, SmsSender } from '../../services/senders';
+import { envelopeFor, type Envelope } from './envelope';
+import { smsNotOffered } from './messaging.reasons';
 import { PushesRepository } from './pushes.repository';
-import { RecipientsRepository, type Recipient } from './recipients.repository';
+import { RecipientsRepository } from './recipients.repository';
 
 /** Others may read it on a lock screen or in a shared inbox, so it holds no health details. */
 export type Message = Translated<{ title: string; body: string }>;
@@ -26,6 +29,10 @@ export class MessagingService {
 
   get offersSms(): boolean {
     return this.smsSender !== null;
+  }
+
+  requireOffered(channel: Channel): void {
+    if (channel === 'sms' && !this.offersSms) throw new Refusal(smsNotOffered);
   }
 
   /** Reaches only an app that is running. Returns the id by which a phone confirms the push. */
@@ -56,7 +63,7 @@ export class MessagingService {
       }
       return 'sms';
     }
-    await this.sendTo(recipient, 'email', message);
+    await this.sendTo(envelopeFor(recipient, 'email'), message);
     return 'email';
   }
 
@@ -64,11 +71,12 @@ export class MessagingService {
   async tellSecret(userId: string, message: Message): Promise<void> {
     const recipient = await this.recipients.get(this.database, userId);
     const isByText = recipient.email === null || (recipient.isPhoneProven && this.offersSms);
-    await this.sendTo(recipient, isByText ? 'sms' : 'email', message);
+    await this.sendTo(envelopeFor(recipient, isByText ? 'sms' : 'email'), message);
   }
 
   async send(userId: string, channel: Channel, message: Message): Promise<void> {
-    await this.sendTo(await this.recipients.get(this.database, userId), channel, message);
+    const recipient = await this.recipients.get(this.database, userId);
+    await this.sendTo(envelopeFor(recipient, channel), message);
   }
 
   /** To an address that the user has yet to prove. */
@@ -77,21 +85,25 @@ export class MessagingService {
     { channel, address }: { channel: Channel; address: string },
     message: Message
   ): Promise<void> {
-    const recipient = await this.recipients.get(this.database, userId);
-    await this.sendTo({ ...recipient, email: address, phone: address }, channel, message);
+    const { language, providerName } = await this.recipients.get(this.database, userId);
+    await this.sendTo({ channel, address, language, providerName }, message);
   }
 
   /** Also reaches someone who has no account yet. */
   async sendTo(
-    { email, phone, language, providerName }: Recipient,
-    channel: Channel,
+    { channel, address, language, providerName }: Envelope,
     message: Message
   ): Promise<void> {
     const { title, body } = message[language];
-    if (channel === 'email' && email) {
-      await this.mailSender.send({ to: email, fromName: providerName, subject: title, text: body });
-    } else if (channel === 'sms' && phone && this.smsSender) {
-      await this.smsSender.send(phone, `${providerName}: ${body}`);
+    if (channel === 'email' && address) {
+      await this.mailSender.send({
+        to: address,
+        fromName: providerName,
+        subject: title,
+        text: body,
+      });
+    } else if (channel === 'sms' && address && this.smsSender) {
+      await this.smsSender.send(address, `${providerName}: ${body}`);
     } else {
       throw new Error(`The user cannot be reached by ${channel}`);
     }

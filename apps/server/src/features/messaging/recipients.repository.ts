@@ -5,13 +5,14 @@ import type { Queryable } from '../../database/database';
 export interface Recipient {
   email: string | null;
   phone: string | null;
+  isPhoneProven: boolean;
   language: Language;
   providerName: string;
 }
 
 @Injectable()
 export class RecipientsRepository {
-  get(db: Queryable, userId: string): Promise<Recipient & { isPhoneProven: boolean }> {
+  get(db: Queryable, userId: string): Promise<Recipient> {
     return db.one(
       `select users.email, users.phone, users.language, providers.name as "providerName",
               (users.phone = any(users.proven_addresses)) is true as "isPhoneProven"
