@@ -1,21 +1,16 @@
-import {
-  librarySchema,
-  videoFileSchema,
-  type LibraryItem,
-} from '@mendalong/shared/contracts/library';
+import { librarySchema, type LibraryItem } from '@mendalong/shared/contracts/library';
 import { spaceQuerySchema, type SpaceQuery } from '@mendalong/shared/contracts/spaces';
-import { Controller, Get, Param, Query, Res } from '@nestjs/common';
-import type { FastifyReply } from 'fastify';
-import { Allow, EVERYONE, MEMBERS } from '../../access/access';
+import { Controller, Get, Query } from '@nestjs/common';
+import { Allow, MEMBERS } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
 import { Replies } from '../../http/replies';
 import { LibraryService } from './library.service';
 
-@Controller()
+@Controller('library')
 export class LibraryController {
   constructor(private readonly library: LibraryService) {}
 
-  @Get('library')
+  @Get()
   @Allow(MEMBERS)
   @Replies(librarySchema)
   list(
@@ -23,18 +18,5 @@ export class LibraryController {
     @Query({ schema: spaceQuerySchema }) { enrolmentId }: SpaceQuery
   ): Promise<LibraryItem[]> {
     return this.library.list(user, enrolmentId);
-  }
-
-  /** iOS streams only from an address that has the file's extension, and that honours Range. */
-  @Get('videos/:fileName')
-  @Allow(EVERYONE)
-  async sendVideo(
-    @CurrentUser() user: SignedInUser,
-    @Param('fileName', { schema: videoFileSchema.shape.fileName }) fileName: string,
-    @Res() reply: FastifyReply
-  ): Promise<void> {
-    await this.library.requireMayWatch(user, fileName);
-    // By default the file would be marked public, and a proxy could hand it to anyone.
-    await reply.sendFile(`videos/${fileName}`, { cacheControl: false });
   }
 }

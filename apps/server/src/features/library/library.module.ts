@@ -11,29 +11,36 @@ import { LibraryController } from './library.controller';
 import { LibraryRepository } from './library.repository';
 import { LibraryService } from './library.service';
 import { MarksRepository } from './marks.repository';
+import { MarksService } from './marks.service';
+import { VideosController } from './videos.controller';
+import { VideosRepository } from './videos.repository';
+import { VideosService } from './videos.service';
 
 @Module({
   imports: [LiveModule, SpacesModule, SyncModule, UpdateNoticesModule],
-  controllers: [EducationController, LibraryController],
+  controllers: [EducationController, LibraryController, VideosController],
   providers: [
     EducationRepository,
     EducationService,
     LibraryRepository,
     LibraryService,
     MarksRepository,
+    MarksService,
+    VideosRepository,
+    VideosService,
   ],
   exports: [EducationRepository],
 })
 export class LibraryModule implements OnModuleInit {
   constructor(
     private readonly savers: RecordSavers,
-    private readonly library: LibraryService
+    private readonly marks: MarksService
   ) {}
 
   onModuleInit(): void {
     this.savers.register('content_mark', {
       needsTaskPermission: false,
-      save: (delivery, records) => this.library.saveMarks(delivery, records),
+      save: (delivery, records) => this.marks.save(delivery, records),
     });
   }
 }

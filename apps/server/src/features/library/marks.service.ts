@@ -1,0 +1,41 @@
+import type { ContentMarkRecord } from '@mendalong/shared/contracts/library';
+import { Injectable } from '@nestjs/common';
+import type { Reason } from '../../errors/refusal';
+import { LiveService } from '../live/live.service';
+import { saveEach, type Delivery, type RefusedRecord } from '../sync/recordSavers';
+import { contentNotReleased, patientsOwnWord } from './library.reasons';
+import { MarksRepository } from './marks.repository';
+
+@Injectable()
+export class MarksService {
+  constructor(
+    private readonly live: LiveService,
+    private readonly marks: MarksRepository
+  ) {}
+
+  save(delivery: Delivery, records: ContentMarkRecord[]): Promise<RefusedRecord[]> {
+    return saveEach(records, (record) => this.saveOne(delivery, record));
+  }
+
+  private async saveOne(
+    { tx, user, space }: Delivery,
+    record: ContentMarkRecord
+  ): Promise<Reason | null> {
+    if (!(await this.marks.isReleased(tx, record))) return contentNotReleased;
+
+    if (record.mark === 'opened') {
+      await this.marks.addReader(tx, record, user.id);
+      if (space.role === 'patient') await this.marks.noteFirstOpening(tx, record);
+      return null;
+    }
+
+    if (space.role !== 'patient') return patientsOwnWord;
+    // A question waits for staff whatever the patient marks afterwards.
+    if (record.mark === 'question') {
+      await this.marks.addQuestion(tx, record);
+      await this.live.refreshStaff(tx, space.providerId);
+    }
+    await this.marks.setStatusIfLatest(tx, record);
+    return null;
+  }
+}

@@ -1,0 +1,24 @@
+import { videoFileSchema } from '@mendalong/shared/contracts/library';
+import { Controller, Get, Param, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
+import { Allow, EVERYONE } from '../../access/access';
+import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { VideosService } from './videos.service';
+
+@Controller('videos')
+export class VideosController {
+  constructor(private readonly videos: VideosService) {}
+
+  /** iOS streams only from an address that has the file's extension, and that honours Range. */
+  @Get(':fileName')
+  @Allow(EVERYONE)
+  async send(
+    @CurrentUser() user: SignedInUser,
+    @Param('fileName', { schema: videoFileSchema.shape.fileName }) fileName: string,
+    @Res() reply: FastifyReply
+  ): Promise<void> {
+    await this.videos.requireMayWatch(user, fileName);
+    // By default the file would be marked public, and a proxy could hand it to anyone.
+    await reply.sendFile(`videos/${fileName}`, { cacheControl: false });
+  }
+}
