@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { hashSecret } from '../../access/secrets';
 import { Database } from '../../database/database';
 import { Clock } from '../../services/clock';
-import type { Account } from './accounts.repository';
+import type { Account } from './accountLookup.repository';
 import { AttemptsRepository } from './attempts.repository';
 
 const ATTEMPTS_BEFORE_LOCK = 5;

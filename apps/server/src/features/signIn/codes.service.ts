@@ -8,8 +8,8 @@ import { Clock } from '../../services/clock';
 import { MessagingService } from '../messaging/messaging.service';
 import { RateLimitsService } from '../rateLimits/rateLimits.service';
 import { UsersRepository } from '../users/users.repository';
-import type { Account } from './accounts.repository';
-import { AccountsService } from './accounts.service';
+import type { Account } from './accountLookup.repository';
+import { AccountLookupService } from './accountLookup.service';
 import { sendCodeJob, type CodeOrder, type CodePurpose } from './codes.jobs';
 import { resetCodeMessage, signInCodeMessage } from './codes.messages';
 import { CodesRepository, type StoredCode } from './codes.repository';
@@ -26,7 +26,7 @@ export class CodesService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly accounts: AccountsService,
+    private readonly accounts: AccountLookupService,
     private readonly codes: CodesRepository,
     private readonly jobs: JobsRepository,
     private readonly limits: RateLimitsService,

@@ -6,8 +6,8 @@ import { Database } from '../../database/database';
 import { Refusal, type Reason } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { RateLimitsService } from '../rateLimits/rateLimits.service';
-import type { Account } from './accounts.repository';
-import { AccountsService } from './accounts.service';
+import type { Account } from './accountLookup.repository';
+import { AccountLookupService } from './accountLookup.service';
 import { AttemptsService } from './attempts.service';
 import { FamiliarNetworksRepository } from './familiarNetworks.repository';
 import { accountLocked, lastTryFailed } from './signIn.reasons';
@@ -36,7 +36,7 @@ export class GateService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly accounts: AccountsService,
+    private readonly accounts: AccountLookupService,
     private readonly attempts: AttemptsService,
     private readonly limits: RateLimitsService,
     private readonly networks: FamiliarNetworksRepository

@@ -8,7 +8,7 @@ import { ProfileService } from '../profile/profile.service';
 import { RateLimitsService } from '../rateLimits/rateLimits.service';
 import { PasswordsService } from '../users/passwords.service';
 import { UsersRepository } from '../users/users.repository';
-import { AccountsService } from './accounts.service';
+import { AccountLookupService } from './accountLookup.service';
 import { AttemptsService } from './attempts.service';
 import { CodesService } from './codes.service';
 import { OwnershipService } from './ownership.service';
@@ -23,7 +23,7 @@ import { wrongCode } from './signIn.reasons';
 export class PasswordResetService {
   constructor(
     private readonly database: Database,
-    private readonly accounts: AccountsService,
+    private readonly accounts: AccountLookupService,
     private readonly attempts: AttemptsService,
     private readonly codes: CodesService,
     private readonly limits: RateLimitsService,

@@ -1,5 +1,5 @@
 import type { LoginReply } from '@mendalong/shared/contracts/auth';
-import type { Account } from './accounts.repository';
+import type { Account } from './accountLookup.repository';
 
 /** Undefined while the user has still to say which provider they mean. */
 export function chosenAccount(proven: Account[], providerId?: string): Account | undefined {

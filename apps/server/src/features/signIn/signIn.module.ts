@@ -5,8 +5,8 @@ import { ProfileModule } from '../profile/profile.module';
 import { ProvidersModule } from '../providers/providers.module';
 import { RateLimitsModule } from '../rateLimits/rateLimits.module';
 import { UsersModule } from '../users/users.module';
-import { AccountsRepository } from './accounts.repository';
-import { AccountsService } from './accounts.service';
+import { AccountLookupRepository } from './accountLookup.repository';
+import { AccountLookupService } from './accountLookup.service';
 import { AttemptsRepository } from './attempts.repository';
 import { AttemptsService } from './attempts.service';
 import { sendCodeJob } from './codes.jobs';
@@ -24,8 +24,8 @@ import { SignInService } from './signIn.service';
   imports: [MessagingModule, ProfileModule, ProvidersModule, RateLimitsModule, UsersModule],
   controllers: [PasswordResetController, SignInController],
   providers: [
-    AccountsRepository,
-    AccountsService,
+    AccountLookupRepository,
+    AccountLookupService,
     AttemptsRepository,
     AttemptsService,
     CodesRepository,

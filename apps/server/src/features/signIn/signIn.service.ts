@@ -6,7 +6,7 @@ import { Database } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
 import { ProfileService } from '../profile/profile.service';
 import { PasswordsService } from '../users/passwords.service';
-import { AccountsRepository, type Account } from './accounts.repository';
+import { AccountLookupRepository, type Account } from './accountLookup.repository';
 import { CodesService } from './codes.service';
 import { GateService } from './gate.service';
 import { OwnershipService } from './ownership.service';
@@ -17,7 +17,7 @@ import { wrongCode, wrongCredentials } from './signIn.reasons';
 export class SignInService {
   constructor(
     private readonly database: Database,
-    private readonly accounts: AccountsRepository,
+    private readonly accounts: AccountLookupRepository,
     private readonly codes: CodesService,
     private readonly gate: GateService,
     private readonly ownership: OwnershipService,

@@ -14,7 +14,7 @@ export interface Account {
 }
 
 @Injectable()
-export class AccountsRepository {
+export class AccountLookupRepository {
   /** One address may have an account at each of several providers. */
   findActive(db: Queryable, addresses: string[]): Promise<Account[]> {
     return db.rows(

@@ -2,7 +2,7 @@ import { normalisePhone } from '@mendalong/shared/rules/phoneNumbers';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
 import { ProvidersRepository } from '../providers/providers.repository';
-import { AccountsRepository, type Account } from './accounts.repository';
+import { AccountLookupRepository, type Account } from './accountLookup.repository';
 
 interface Match {
   /** What was typed, in a stored spelling. Undefined if it is neither an address nor a number. */
@@ -11,10 +11,10 @@ interface Match {
 }
 
 @Injectable()
-export class AccountsService {
+export class AccountLookupService {
   constructor(
     private readonly database: Database,
-    private readonly accounts: AccountsRepository,
+    private readonly accounts: AccountLookupRepository,
     private readonly providers: ProvidersRepository
   ) {}
 
