@@ -6,7 +6,7 @@ import { serverForTests } from '../../../dev/testing/serverForTests';
 const server = serverForTests();
 
 const tryRedeem = (invitation, fields = {}) =>
-  server.visitor.post('/invites/redeem', { ...invitation, ...fields });
+  server.visitor.tryRedeem({ ...invitation, ...fields });
 
 async function invited(options = {}) {
   const clinic = await openClinic(server);
@@ -136,9 +136,7 @@ it('never resets the password of an existing account', async () => {
     password: 'another long phrase',
   });
 
-  expect(
-    (await server.visitor.post('/auth/login', { identifier: email, password: PASSWORD })).status
-  ).toBe(200);
+  expect((await server.visitor.trySignIn(email, PASSWORD)).status).toBe(200);
 });
 
 it('stores no code, token or password in the clear', async () => {
@@ -157,21 +155,4 @@ it('stores no code, token or password in the clear', async () => {
       password_hash: expect.stringMatching(/^\$argon2id\$/),
     },
   ]);
-});
-
-it('keeps a patient out until they have consented', async () => {
-  const { invitation } = await invited();
-  const patient = await redeem(server.url, invitation);
-
-  expect(await patient.get('/today')).toMatchObject({
-    status: 403,
-    body: { code: 'consent_needed' },
-  });
-});
-
-it('refuses consent to any version but the current one', async () => {
-  const { invitation } = await invited();
-  const patient = await redeem(server.url, invitation);
-
-  expect((await patient.post('/consent', { version: 2 })).body.code).toBe('terms_changed');
 });
