@@ -18,8 +18,9 @@ export function siblingDatabaseUrl(databaseUrl: string, name: string): string {
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const name = databaseName(databaseUrl);
   const found = await administer(databaseUrl, 'select from pg_database where datname = $1', [name]);
-  if (found.rowCount === 0)
+  if (found.rowCount === 0) {
     await administer(databaseUrl, `create database ${pg.escapeIdentifier(name)}`);
+  }
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

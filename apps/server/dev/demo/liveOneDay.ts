@@ -18,9 +18,11 @@ export async function liveOneDay(
 
   for (const task of tasks) {
     const roll = chance(name, stageDay, task.title);
-    if (roll < diligence) records.push(await member.taskRecord(task));
-    else if (roll > 0.96)
+    if (roll < diligence) {
+      records.push(await member.taskRecord(task));
+    } else if (roll > 0.96) {
       records.push(await member.taskRecord(task, { state: 'skipped', note: 'Too sore today' }));
+    }
   }
 
   const usualPain = Math.max(1, Math.round(6 - stageDay / 5 + chance(name, stageDay)));

@@ -65,9 +65,11 @@ async function liveHistory(server: DevServer, pathwayIds: DemoPathwayIds): Promi
     await Promise.all(
       [...members].map(async ([patient, member]) => {
         if (daysAgo < (patient.silentDays ?? 0)) return;
-        if (daysAgo > 0) await liveOneDay(member, patient);
-        else if (patient.painToday !== undefined)
+        if (daysAgo > 0) {
+          await liveOneDay(member, patient);
+        } else if (patient.painToday !== undefined) {
           await liveOneDay(member, patient, patient.painToday);
+        }
       })
     );
     await exchangeUpdates(nurse, [...members.values()], daysAgo);

@@ -66,8 +66,9 @@ it('states a limit for every text and list that a request may hold', async () =>
   };
 
   for (const [path, routes] of Object.entries(body.paths)) {
-    for (const route of Object.values(routes))
+    for (const route of Object.values(routes)) {
       visit(route.requestBody?.content['application/json'], path);
+    }
   }
 
   expect(unlimited).toEqual([]);

@@ -37,8 +37,9 @@ function choicesInValueSet(valueSet: ContainedResource, defined: Coding[]): Choi
   const { include = [], exclude = [] } = valueSet.compose ?? {};
   const listed = include.flatMap(({ system, concept }) => inSystem(system, concept));
   const expanded = flattened(valueSet.expansion?.contains ?? []);
-  if (expanded.length > 0)
+  if (expanded.length > 0) {
     return expanded.map((coding) => choiceOf(coding, [...listed, ...defined]));
+  }
 
   const isListedInFull =
     listed.length > 0 &&

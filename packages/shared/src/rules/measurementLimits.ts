@@ -63,8 +63,9 @@ export function measurementFault(measurement: Measurement): MeasurementFault | n
 }
 
 function shapeFault({ type, value2, end, quality }: Measurement): MeasurementFault | null {
-  if ((type === 'blood_pressure') !== (value2 !== null))
+  if ((type === 'blood_pressure') !== (value2 !== null)) {
     return { part: 'value2', problem: 'invalid' };
+  }
   if ((type === 'sleep') !== (end !== null)) return { part: 'end', problem: 'invalid' };
   if (type !== 'sleep' && quality !== null) return { part: 'quality', problem: 'invalid' };
   return null;
@@ -91,8 +92,9 @@ function limitFault({ type, value, value2 }: Amounts): MeasurementFault | null {
 }
 
 function amountFault({ type, value, value2 }: Amounts): MeasurementFault | null {
-  if (type === 'steps' && !Number.isInteger(value))
+  if (type === 'steps' && !Number.isInteger(value)) {
     return { part: 'value', problem: 'notAWholeNumber' };
+  }
   if (value2 !== null && value <= value2) return { part: 'value', problem: 'systolicNotAbove' };
   return null;
 }

@@ -39,8 +39,9 @@ it('puts the patient’s joining in the audit log', async () => {
 
 it('voids a code after three wrong dates of birth', async () => {
   const { invitation } = await invited();
-  for (const dateOfBirth of ['1950-01-01', '1950-01-02', '1950-01-03'])
+  for (const dateOfBirth of ['1950-01-01', '1950-01-02', '1950-01-03']) {
     await tryRedeem(invitation, { dateOfBirth });
+  }
 
   expect((await tryRedeem(invitation)).body.reason).toBe('Ask your care team for a new invite.');
 });
