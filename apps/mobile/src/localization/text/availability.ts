@@ -48,7 +48,7 @@ export const availability = translated({
     welcomeBack: 'Vuelve a recibir sus alertas',
     coverTitle: '¿Quién le sustituye?',
     coverBody: 'Recibirá sus nuevas alertas altas desde ahora hasta que usted diga que ha vuelto.',
-    admins: 'Los administradores',
+    admins: 'Cada administrador',
     handOver: 'Traspasar mis alertas',
     reachTitle: 'Cómo le llegan las alertas',
     reachInApp: 'Con Mendalong abierta, una alerta alta aparece al instante en este teléfono.',

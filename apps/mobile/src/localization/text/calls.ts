@@ -3,6 +3,7 @@ import { translated } from '../translated';
 export const calls = translated({
   en: {
     title: 'Who was told',
+    showOthers: 'Show {{total}} more',
     formerStaff: 'A former member of staff',
     reason: {
       assigned: '{{name}}, assigned',
@@ -22,6 +23,7 @@ export const calls = translated({
   },
   es: {
     title: 'A quién se avisó',
+    showOthers: 'Ver {{total}} más',
     formerStaff: 'Un antiguo miembro del equipo',
     reason: {
       assigned: '{{name}}, responsable',

@@ -35,8 +35,8 @@ export const rehearsal = translated({
     preview: 'Vista previa de un día',
     previewCaption: 'Vea Hoy como lo vería un paciente',
     day: 'Día de la vista previa',
-    dayBefore: 'Día anterior',
-    dayAfter: 'Día siguiente',
+    dayBefore: 'Anterior',
+    dayAfter: 'Siguiente',
     released: 'Nuevo en la biblioteca',
     assumption:
       'Para un paciente cuyo día 1 es hoy y que ha hecho todo lo anterior a este día. No se guarda nada de lo que marque o responda aquí.',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui/Banner';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { useFormat } from '../../../localization/useFormat';
 import { patientDetailQuery } from '../../../services/api/enrolments';
 import { useKeptData } from '../../../store/useServerData';
@@ -9,9 +10,11 @@ import { useKeptData } from '../../../store/useServerData';
 export function PatientBanner({ enrolmentId }: { enrolmentId: string }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const patient = useKeptData(patientDetailQuery(enrolmentId)).data;
   if (!patient) return null;
 
   const born = t('patient.born', { date: format.date(patient.dateOfBirth) });
-  return <Banner tone="neutral" icon="person-outline" message={`${patient.name} · ${born}`} />;
+  const message = isCramped ? patient.name : `${patient.name} · ${born}`;
+  return <Banner tone="neutral" icon="person-outline" message={message} />;
 }
