@@ -87,7 +87,7 @@ it('leads from a search of my patients to a colleague’s patient', async () => 
   const clinic = await openClinic(server);
   await clinic.invite({ name: 'Rosa Jiménez' });
   await openApp(server, await clinic.addStaff({ name: 'Priya Shah' }));
-  await type('Name or record number', 'jimenez');
+  await type('Name or number', 'jimenez');
   await screen.findByText('None of your patients match');
 
   await press('Look in all patients');

@@ -5,6 +5,7 @@ import { Chips } from '../../../components/ui/Chips';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Fill, Inline, Stack } from '../../../components/ui/layout';
 import { SearchField } from '../../../components/ui/SearchField';
+import { BroadcastButton } from '../../updates/components/BroadcastButton';
 import { showsTiles, type FilterControls } from '../useDashboardFilter';
 import { CountTiles } from './CountTiles';
 import { DashboardFilters } from './DashboardFilters';
@@ -21,7 +22,7 @@ export function ListControls({ controls }: { controls: FilterControls }): ReactE
   };
 
   return (
-    <Stack>
+    <Stack $gap="xs">
       <Inline $gap="xxs">
         <Fill>
           <SearchField label={t('dashboard.search')} value={typed} onChange={setTyped} />
@@ -35,6 +36,7 @@ export function ListControls({ controls }: { controls: FilterControls }): ReactE
             onPress={() => setShowsDropdowns(true)}
           />
         )}
+        <BroadcastButton filter={filter} />
       </Inline>
       {showsDropdowns && <DashboardFilters filter={filter} onChange={change} />}
       <Chips

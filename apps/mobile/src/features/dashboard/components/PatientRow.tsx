@@ -2,6 +2,7 @@ import type { DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Card } from '../../../components/ui/Card';
 import { Spread } from '../../../components/ui/layout';
@@ -9,6 +10,8 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../localization/useFormat';
 import { PatientBadges } from './PatientBadges';
+
+const WIDTH_FOR_TWO_COLUMNS = 390;
 
 interface Props {
   patient: DashboardRow;
@@ -18,36 +21,41 @@ export const PatientRow = memo(function PatientRow({ patient }: Props): ReactEle
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { tones } = useTheme();
+  const { space, tones } = useTheme();
   const { enrolmentId, education } = patient;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= WIDTH_FOR_TWO_COLUMNS;
+  const Figures = isWide ? EndColumn : Line;
 
   return (
     <Touchable onPress={() => navigation.navigate('PatientDetail', { enrolmentId })}>
       <Face style={patient.hasUnacknowledgedHigh && { borderColor: tones.error.ink }}>
-        <Line>
+        <Line style={{ marginBottom: space.xxs }}>
           <Text variant="strong">{patient.name}</Text>
           <PatientBadges patient={patient} />
         </Line>
-        <Line>
-          <Text variant="small" ink="secondary">
-            {patient.stageName} · {format.stageDay(patient.stageDay)}
-          </Text>
-          {patient.status === 'active' && (
-            <Text variant="caption" ink="secondary">
-              {t('dashboard.adherence')} {format.percent(patient.adherencePct)}
+        <View style={{ flexDirection: isWide ? 'row' : 'column', gap: space.xxs }}>
+          <View style={isWide && { flex: 1 }}>
+            <Text variant="small" ink="secondary">
+              {patient.stageName} · {format.stageDay(patient.stageDay)}
             </Text>
-          )}
-        </Line>
-        <Line>
-          <Text variant="small" ink="secondary">
-            {[patient.pathwayName, patient.recordNumber].filter(Boolean).join(' · ')}
-          </Text>
-          {education.released > 0 && (
-            <Text variant="caption" ink="caption">
-              {t('dashboard.understood', education)}
+            <Text variant="small" ink="secondary">
+              {[patient.pathwayName, patient.recordNumber].filter(Boolean).join(' · ')}
             </Text>
-          )}
-        </Line>
+          </View>
+          <Figures>
+            {patient.status === 'active' && (
+              <Text variant="caption" ink="secondary">
+                {t('dashboard.adherence')} {format.percent(patient.adherencePct)}
+              </Text>
+            )}
+            {education.released > 0 && (
+              <Text variant="caption" ink="caption">
+                {t('dashboard.understood', education)}
+              </Text>
+            )}
+          </Figures>
+        </View>
       </Face>
     </Touchable>
   );
@@ -56,6 +64,11 @@ export const PatientRow = memo(function PatientRow({ patient }: Props): ReactEle
 const Face = styled(Card)`
   gap: 0;
   padding: ${({ theme }) => theme.space.sm}px;
+`;
+
+const EndColumn = styled.View`
+  align-items: flex-end;
+  justify-content: space-around;
 `;
 
 const Line = styled(Spread)`

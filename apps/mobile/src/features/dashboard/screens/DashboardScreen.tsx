@@ -12,7 +12,6 @@ import { usePagedData } from '../../../store/usePagedData';
 import { AwayNotice } from '../../availability/components/AwayNotice';
 import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
-import { BroadcastButton } from '../../updates/components/BroadcastButton';
 import { ListControls } from '../components/ListControls';
 import { NoPatients } from '../components/NoPatients';
 import { PatientRow } from '../components/PatientRow';
@@ -53,7 +52,6 @@ export function DashboardScreen(): ReactElement {
       <AwayNotice />
       <UnreachedNotice scope={filter.scope} />
       <ListControls controls={controls} />
-      <BroadcastButton filter={filter} patients={patients.data ?? []} />
     </>
   );
 
