@@ -1,6 +1,5 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import styled from 'styled-components/native';
-import { Wrap } from './layout';
+import { Grow, Wrap } from './layout';
 
 /** Buttons that share one line while they fit on it, and otherwise take a whole line each. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement | null {
@@ -9,13 +8,8 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement |
   return (
     <Wrap $gap="xs">
       {buttons.map((button) => (
-        <Slot key={button.key}>{button}</Slot>
+        <Grow key={button.key}>{button}</Grow>
       ))}
     </Wrap>
   );
 }
-
-const Slot = styled.View`
-  flex-grow: 1;
-  max-width: 100%;
-`;

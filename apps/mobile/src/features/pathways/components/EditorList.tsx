@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Spread, Stack } from '../../../components/ui/layout';
+import { Fill, Spread, Stack, Wrap } from '../../../components/ui/layout';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { useAction } from '../../../store/useAction';
 import type { Edit } from '../edits';
 import { useDraftWriter } from '../useDraftWriter';
@@ -33,6 +34,7 @@ interface Props {
 /** One of a draft's lists. Reordering uses buttons, because nothing in the app needs a gesture. */
 export function EditorList({ draft, label, rows, whenEmpty, swap, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const writer = useDraftWriter(draft);
   const [isReordering, setReordering] = useState(false);
   const reorderLabel = t(isReordering ? 'pathways.finishReordering' : 'pathways.reorder');
@@ -66,18 +68,17 @@ export function EditorList({ draft, label, rows, whenEmpty, swap, children }: Pr
         {rows.map(({ id, below, ...row }, position) => (
           <Stack key={id} $gap="xxs">
             {isReordering ? (
-              <Row
-                title={row.title}
-                caption={row.caption}
-                trailing={
-                  <MoveButtons
-                    name={row.title}
-                    position={position}
-                    count={rows.length}
-                    onSwapWithNext={swapWithNext.run}
-                  />
-                }
-              />
+              <Wrap $gap="xxs">
+                <Fill style={isCramped && { flexBasis: '100%' }}>
+                  <Row title={row.title} caption={row.caption} />
+                </Fill>
+                <MoveButtons
+                  name={row.title}
+                  position={position}
+                  count={rows.length}
+                  onSwapWithNext={swapWithNext.run}
+                />
+              </Wrap>
             ) : (
               <Row {...row} />
             )}

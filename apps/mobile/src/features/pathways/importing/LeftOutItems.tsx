@@ -24,8 +24,8 @@ export function LeftOutItems({ leftOut }: Props): ReactElement {
           {leftOut
             .filter((item) => item.obstacle === obstacle)
             .map(({ text }, position) => (
-              <Text key={position} variant="label">
-                {text}
+              <Text key={position} variant="small">
+                • {text}
               </Text>
             ))}
         </Notice>

@@ -1,6 +1,6 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Stack } from '../../../components/ui/layout';
@@ -8,6 +8,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { ChangeRow } from '../components/ChangeRow';
 import { ProblemNotes } from '../components/ProblemNotes';
@@ -21,12 +22,18 @@ type Props = StaticScreenProps<{ pathwayId: string }>;
 
 export function PathwayPublishScreen({ route }: Props): ReactElement {
   const { leave } = useLeaving();
+  // Fixed under large text, the controls would leave little room for what they ask about.
+  const isCramped = useIsCramped();
+  const controls = (draft: Draft): ReactNode =>
+    draft.hasChanges && <PublishControls draft={draft} onPublished={leave} />;
   return (
-    <WithDraft
-      pathwayId={route.params.pathwayId}
-      footer={(draft) => draft.hasChanges && <PublishControls draft={draft} onPublished={leave} />}
-    >
-      {(draft) => <Review draft={draft} />}
+    <WithDraft pathwayId={route.params.pathwayId} footer={(draft) => !isCramped && controls(draft)}>
+      {(draft) => (
+        <>
+          <Review draft={draft} />
+          {isCramped && controls(draft)}
+        </>
+      )}
     </WithDraft>
   );
 }

@@ -26,7 +26,7 @@ export function ReplyBubble({ update, reply, badge, children }: Props): ReactEle
   const addressee = update.replies.find(({ id }) => id === reply.answersId)?.author;
 
   return (
-    <Bubble $gap="xxs" $isOwn={reply.author?.id === user.id}>
+    <Bubble $gap="xs" $isOwn={reply.author?.id === user.id}>
       <Text variant="label" ink="secondary">
         {addressee && addressee.id !== user.id
           ? t('updates.answerTo', { author, name: addressee.name })
