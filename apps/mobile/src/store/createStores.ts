@@ -65,7 +65,7 @@ export function createStores(device: DeviceServices): Stores {
         dailyReminder.getState().load(userId),
         downloads.getState().load(),
         healthImport.getState().load(userId),
-        lostSpaces.getState().load(userId),
+        lostSpaces.getState().load(),
         outbox.getState().load(userId),
       ]);
     },
@@ -82,7 +82,6 @@ export function createStores(device: DeviceServices): Stores {
       ]);
     },
     async close() {
-      lostSpaces.getState().unload();
       outbox.getState().unload();
       await Promise.all([
         cache.getState().clear(),
@@ -92,6 +91,7 @@ export function createStores(device: DeviceServices): Stores {
         device.share.clear(),
         downloads.getState().clear(),
         healthImport.getState().clear(),
+        lostSpaces.getState().clear(),
       ]);
     },
   });

@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Vault } from '../services/storage/vault';
 import type { OutboxEntry } from './outboxEntry';
 
+const NAME = 'lostSpaces';
+
 const lostSpaceSchema = z.object({
   patientName: z.string(),
   /** What the carer had entered there and the server had not saved, for them to pass on. */
@@ -12,11 +14,10 @@ const lostSpaceSchema = z.object({
 type LostSpace = z.infer<typeof lostSpaceSchema>;
 
 interface LostSpaces {
-  userId: string | null;
   /** Spaces that a carer can no longer enter. Each stays on disk until they have been told. */
   untold: LostSpace[];
-  load: (userId: string) => Promise<void>;
-  unload: () => void;
+  load: () => Promise<void>;
+  clear: () => Promise<void>;
   add: (space: SpaceSummary, unsent: OutboxEntry[]) => void;
   dismiss: (space: LostSpace) => void;
 }
@@ -27,19 +28,21 @@ export function createLostSpacesStore(vault: Vault): LostSpacesStore {
   return createStore((set, get) => {
     function keep(untold: LostSpace[]): void {
       set({ untold });
-      vault.writeIfRoom([[`lostSpaces/${get().userId}`, untold]]);
+      vault.writeIfRoom([[NAME, untold]]);
     }
 
     return {
-      userId: null,
       untold: [],
 
-      async load(userId) {
-        const [untold = []] = await vault.readAll(`lostSpaces/${userId}`, lostSpaceSchema.array());
-        set({ userId, untold });
+      async load() {
+        const [untold = []] = await vault.readAll(NAME, lostSpaceSchema.array());
+        set({ untold });
       },
 
-      unload: () => set({ userId: null, untold: [] }),
+      clear() {
+        set({ untold: [] });
+        return vault.remove([NAME]);
+      },
 
       add({ patientName }, entries) {
         const unsent = entries.map(({ title, record: { clientId, changedAt } }) => ({
