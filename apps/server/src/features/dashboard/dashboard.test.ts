@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { markRead, sendReply, sendUpdate } from '../../../dev/people/correspondence';
 import { openClinic } from '../../../dev/testing/clinic';
+import { addAuthor } from '../../../dev/testing/publishing';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { pain, testPathway } from '../../../dev/testing/testPathway';
 
@@ -182,6 +183,26 @@ describe('silence', () => {
     await server.advance({ days: 1 });
 
     await clinic.daysLater(2);
+
+    expect(await silentDaysAt(clinic)).toBe(3);
+  });
+
+  it('goes on through free days that follow the publishing of a new version', async () => {
+    const clinic = await openClinic(server);
+    await clinic.patient({ stageDay: -4 });
+    await server.advance({ days: 1 });
+    await (await addAuthor(clinic)).editAndPublish({ contentItems: [] });
+
+    await clinic.daysLater(2);
+
+    expect(await silentDaysAt(clinic)).toBe(3);
+  });
+
+  it('goes on after the last turn of an assessment has lapsed', async () => {
+    const clinic = await openClinic(server, { pathway: { ...testPathway, taskTemplates: [] } });
+    await clinic.patient({ stageDay: 6 });
+
+    await clinic.daysLater(3);
 
     expect(await silentDaysAt(clinic)).toBe(3);
   });

@@ -1,4 +1,5 @@
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
+import { addDays } from '@mendalong/shared/rules/calendar';
 import { contentReleasedBy } from '@mendalong/shared/rules/contentRelease';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import type { Enrolment } from './enrolment';
@@ -21,7 +22,10 @@ export function unasked(cohort: Cohort, tasks: { enrolmentId: string }[]): Enrol
   const busyIds = new Set(tasks.map((task) => task.enrolmentId));
   return joined(cohort).filter(({ enrolmentId, schedule, quietSince }) => {
     if (busyIds.has(enrolmentId) || quietSince === null) return false;
-    const turns = pendingAssessments(cohort.pathway, schedule, cohort.today, {});
+    // The turn with which a silence began may have lapsed by today.
+    const turns = [addDays(quietSince, 1), cohort.today].flatMap((date) =>
+      pendingAssessments(cohort.pathway, schedule, date, {})
+    );
     return turns.every(({ dueDate }) => dueDate <= quietSince);
   });
 }

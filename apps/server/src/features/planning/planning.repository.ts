@@ -109,14 +109,17 @@ export class PlanningRepository {
     );
   }
 
-  /** A free day ends no silence that has let a task of the present plan go by. */
+  /**
+   * A free day ends no silence that has let a task go by. As with readings, days before the first
+   * stage do not count, so a long postponement does end it.
+   */
   async excuseSilence(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
     await tx.run(
       `update enrolments set quiet_since = $2
        where id = any($1) and not exists (
          select from task_instances
-         where enrolment_id = enrolments.id and not is_withdrawn
-           and due_date > greatest(quiet_since, plan_changed_on)
+         where enrolment_id = enrolments.id and not is_withdrawn and due_date > quiet_since
+           and due_date > (select through from excused_readings where enrolment_id = enrolments.id)
        )`,
       [enrolmentIds, today]
     );
