@@ -25,6 +25,16 @@ describe('a request', () => {
     expect(titlesOf(await server.messagesTo(patient.email))).toContain('Your data will be deleted');
   });
 
+  it('sends the cancellation link by e-mail when the text to a proven number fails', async () => {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient({ channel: 'sms', phone: '+12025550142' });
+    await server.setChannelsDown(['sms']);
+
+    await patient.requestDeletion();
+
+    expect(titlesOf(await server.messagesTo(patient.email))).toContain('Your data will be deleted');
+  });
+
   it('is to be purged 28 days later', async () => {
     const { request } = await leavingPatient();
 

@@ -69,9 +69,9 @@ export class MessagingService {
 
   /** For a link that acts in the user's name, which a stranger at a mistyped number must not get. */
   async tellSecret(userId: string, message: Message): Promise<void> {
-    const recipient = await this.recipients.get(this.database, userId);
-    const isByText = recipient.email === null || (recipient.isPhoneProven && this.offersSms);
-    await this.sendTo(envelopeFor(recipient, isByText ? 'sms' : 'email'), message);
+    const { email, isPhoneProven } = await this.recipients.get(this.database, userId);
+    if (email && !isPhoneProven) await this.send(userId, 'email', message);
+    else await this.tell(userId, message);
   }
 
   async send(userId: string, channel: Channel, message: Message): Promise<void> {
