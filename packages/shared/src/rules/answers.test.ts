@@ -8,15 +8,6 @@ it('requires a question that counts towards the score', () => {
   expect(answerProblem(scale, undefined)).toBe('answerRequired');
 });
 
-it.each([
-  [2, null],
-  [2.5, 'notAWholeNumber'],
-])('answers %d, where a whole number is asked for, with %s', (answer, problem) => {
-  const falls = { type: 'number', min: null, max: null, isWhole: true };
-
-  expect(answerProblem(falls, answer)).toBe(problem);
-});
-
 it('refuses a choice that the question does not offer', () => {
   expect(answerProblem(choice, 'never')).toBe('answerDoesNotFit');
 });

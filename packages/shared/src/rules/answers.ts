@@ -11,11 +11,7 @@ export function isRequired(question: Question): boolean {
 export function answerProblem(question: Question, answer: Answer | undefined): Problem | null {
   if (!isGiven(answer)) return isRequired(question) ? 'answerRequired' : null;
   if (!fitsType(question, answer)) return 'answerDoesNotFit';
-  if (typeof answer !== 'number') return null;
-  if (question.type === 'number' && question.isWhole && !Number.isInteger(answer)) {
-    return 'notAWholeNumber';
-  }
-  return isInRange(question, answer) ? null : 'answerOutOfRange';
+  return typeof answer === 'number' && !isInRange(question, answer) ? 'answerOutOfRange' : null;
 }
 
 /** The number given, or the points of the choices. Null, never zero, where unanswered. */

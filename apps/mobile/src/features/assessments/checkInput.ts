@@ -11,7 +11,10 @@ export function checkInput(question: Question, input: Answer | undefined): Check
   if (input.trim() === '') return checkAnswer(question, undefined);
 
   const typed = readDecimal(input);
-  return 'problem' in typed ? typed : checkAnswer(question, typed.value);
+  if ('problem' in typed) return typed;
+  // Only the form insists: the server would have to refuse the whole response, and its alerts too.
+  if (question.isWhole && !Number.isInteger(typed.value)) return { problem: 'notAWholeNumber' };
+  return checkAnswer(question, typed.value);
 }
 
 function checkAnswer(question: Question, answer: Answer | undefined): Checked {

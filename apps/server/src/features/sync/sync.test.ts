@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
+import { pain, painCheck, painQuestion, testPathway } from '../../../dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -55,6 +55,17 @@ it('refuses a response that leaves a scored question out', async () => {
   const { patient } = await withTask();
 
   expect(await patient.answer('Pain check', {})).toMatchObject([{ code: 'answers_incomplete' }]);
+});
+
+it('raises the alert of a response with decimals where a whole number was asked for', async () => {
+  const whole = { ...painQuestion, type: 'number', unit: '', min: 0, max: 20, isWhole: true };
+  const assessments = [{ ...painCheck, questions: [whole] }];
+  const clinic = await openClinic(server, { pathway: { ...testPathway, assessments } });
+  const patient = await clinic.patient();
+
+  await patient.answer('Pain check', pain(8.5));
+
+  expect(await clinic.nurse.alertsOf(patient)).toMatchObject([{ breaches: [{ value: 8.5 }] }]);
 });
 
 describe('a tick made at 23:50 and synced at 00:20', () => {

@@ -52,7 +52,8 @@ function answersTo(
   }
   if (question.type !== 'number') return [{ valueInteger: answer }];
   if (question.unit !== '') return [{ valueQuantity: { value: answer, unit: question.unit } }];
-  return [question.isWhole ? { valueInteger: answer } : { valueDecimal: answer }];
+  if (question.isWhole && Number.isInteger(answer)) return [{ valueInteger: answer }];
+  return [{ valueDecimal: answer }];
 }
 
 function ordinalValueOf({ points }: Option): Extension {
