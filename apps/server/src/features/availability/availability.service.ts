@@ -5,6 +5,7 @@ import { Database, type Queryable } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
 import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
 import { RosterService } from '../staff/roster.service';
+import { NoticesService } from '../notices/notices.service';
 import { coverNotAvailable } from './availability.reasons';
 import { AvailabilityRepository } from './availability.repository';
 
@@ -14,6 +15,7 @@ export class AvailabilityService {
     private readonly database: Database,
     private readonly availability: AvailabilityRepository,
     private readonly delivery: AlertDeliveryService,
+    private readonly notices: NoticesService,
     private readonly roster: RosterService
   ) {}
 
@@ -28,6 +30,7 @@ export class AvailabilityService {
       if (coverId !== null) await this.requireAvailable(tx, staff, coverId);
       await this.availability.set(tx, staff.id, { isAway: request.isAway, coverId });
       await this.delivery.handOver(tx, staff.providerId);
+      if (coverId !== null) await this.notices.queue(tx, coverId, 'coverBegun');
     });
   }
 

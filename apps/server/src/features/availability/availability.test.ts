@@ -6,6 +6,17 @@ import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
 
+it('tells the colleague who has been named as cover', async () => {
+  const clinic = await openClinic(server);
+  const cover = await clinic.addStaff({});
+
+  await clinic.nurse.put('/availability', { isAway: true, coverId: cover.id });
+
+  expect(await server.messagesTo(cover.email)).toMatchObject([
+    { title: 'You are covering for a colleague' },
+  ]);
+});
+
 it('forgets the cover when the nurse is back', async () => {
   const clinic = await openClinic(server);
   const cover = await clinic.addStaff({});

@@ -4,6 +4,7 @@ import type { Message } from '../messaging/messaging.service';
 export const noticeSchema = z.enum([
   'accountRestored',
   'addressChanging',
+  'coverBegun',
   'deletionRequested',
   'passwordChanged',
   'patientLeaving',
@@ -32,6 +33,16 @@ export const noticeMessages: Record<Notice, Message> = {
     es: {
       title: 'Se están cambiando sus datos de contacto',
       body: 'Alguien ha pedido cambiar el correo o el teléfono de su cuenta de Mendalong. Si no ha sido usted, cambie su contraseña y llámenos.',
+    },
+  },
+  coverBegun: {
+    en: {
+      title: 'You are covering for a colleague',
+      body: 'A colleague is away, and their patients’ high alerts now come to you. Open Mendalong to see who.',
+    },
+    es: {
+      title: 'Está cubriendo a un colega',
+      body: 'Un colega está ausente y las alertas altas de sus pacientes le llegan ahora a usted. Abra Mendalong para ver quién es.',
     },
   },
   deletionRequested: {
