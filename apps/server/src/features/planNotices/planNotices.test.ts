@@ -31,6 +31,14 @@ async function bringMailBack() {
   await server.advance({ minutes: 1 });
 }
 
+it('tells even a carer who only follows that monitoring has ended', async () => {
+  const carer = await clinic.carer(patient);
+
+  await nurse.discharge(patient);
+
+  expect((await server.messagesTo(carer.email)).at(-1).body).toContain('nobody is monitoring');
+});
+
 describe('a change of plan that cannot be sent', () => {
   it('lists the patient for their nurse at the first failure', async () => {
     await postponeWithMailDown();
