@@ -35,7 +35,7 @@ export interface CarerInvite extends AnyInvite {
   purpose: 'carer';
   enrolmentId: string;
   memberId: string;
-  patientFirstName: string;
+  patientName: string;
   patientLanguage: Language;
   /** Whichever account has the address that the invite went to. */
   account: Account | null;

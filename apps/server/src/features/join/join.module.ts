@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { CircleModule } from '../circle/circle.module';
+import { LiveModule } from '../live/live.module';
 import { PlanningModule } from '../planning/planning.module';
 import { ProfileModule } from '../profile/profile.module';
 import { RateLimitsModule } from '../rateLimits/rateLimits.module';
@@ -13,6 +14,7 @@ import { JoinService } from './join.service';
 @Module({
   imports: [
     CircleModule,
+    LiveModule,
     PlanningModule,
     ProfileModule,
     RateLimitsModule,

@@ -10,7 +10,7 @@ export class JoinRepository {
               invite.enrolment_id as "enrolmentId", invite.member_id as "memberId",
               invite.expires_at as "expiresAt", invite.wrong_birth_dates as "wrongBirthDates",
               subject.date_of_birth as "provingBirthDate",
-              split_part(subject.name, ' ', 1) as "patientFirstName", subject.language as "patientLanguage",
+              subject.name as "patientName", subject.language as "patientLanguage",
               subject.status in ('invited', 'active')
                 and enrolment.status is distinct from 'discharged' as "isStillWanted",
               coalesce(member.invited_name, subject.name) as "inviteeName",

@@ -6,6 +6,7 @@ import type {
   InviteProof,
   RedeemRequest,
 } from '@mendalong/shared/contracts/invites';
+import { firstNameOf } from '@mendalong/shared/rules/names';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
 import { SessionsService } from '../../access/sessions.service';
@@ -14,6 +15,7 @@ import { Database, type Queryable } from '../../database/database';
 import { Refusal, type Reason } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { CircleService } from '../circle/circle.service';
+import { LiveService } from '../live/live.service';
 import { PlanningService } from '../planning/planning.service';
 import { ProfileService } from '../profile/profile.service';
 import { SpacesService } from '../spaces/spaces.service';
@@ -36,6 +38,7 @@ export class JoinService {
     private readonly clock: Clock,
     private readonly circle: CircleService,
     private readonly joins: JoinRepository,
+    private readonly live: LiveService,
     private readonly planning: PlanningService,
     private readonly profiles: ProfileService,
     private readonly proofs: InviteProofsService,
@@ -47,7 +50,7 @@ export class JoinService {
 
   async preview(code: string, network: string): Promise<InvitePreview> {
     const invite = await this.proofs.lookUp(code, network);
-    const invitedBy = invite.purpose === 'carer' ? invite.patientFirstName : null;
+    const invitedBy = invite.purpose === 'carer' ? firstNameOf(invite.patientName) : null;
     return { provider: invite.provider, purpose: invite.purpose, invitedBy };
   }
 
@@ -118,6 +121,7 @@ export class JoinService {
     await this.joins.activateEnrolment(tx, enrolmentId, this.clock.now());
     await this.planning.planToday(tx, enrolmentId);
     await this.spaces.recordChangeToMany(tx, patient, [enrolmentId], 'enrolment');
+    await this.live.refreshStaff(tx, patient.providerId);
   }
 }
 

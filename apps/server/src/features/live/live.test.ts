@@ -67,6 +67,16 @@ it('signals an alert of any severity to all of the provider’s staff, silently'
   expect(colleague.pushes).toEqual([]);
 });
 
+it('signals to staff that a patient has joined', async () => {
+  const clinic = await openClinic(server);
+  const invitation = await clinic.invite();
+  const phone = await LiveClient.connect(clinic.nurse);
+
+  await server.visitor.post('/invites/redeem', invitation);
+
+  expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
+});
+
 it('signals a question about an article to staff', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();
