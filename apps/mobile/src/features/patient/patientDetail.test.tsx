@@ -104,6 +104,24 @@ it('stops saying that there are no alerts once it cannot check', async () => {
   expect(await gone('No open alerts.')).toBeNull();
 });
 
+it('shows what the patient wrote on a task', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await patient.skip('Ankle pumps', 'My calf hurts.');
+
+  await openDetail(clinic);
+
+  expect(await screen.findByText('My calf hurts.')).toBeOnTheScreen();
+});
+
+it('warns of an unresolved alert before a discharge', async () => {
+  await openPainAlert();
+
+  await press('Discharge');
+
+  expect(await screen.findByText(/^1 alert is not resolved/)).toBeOnTheScreen();
+});
+
 it('says whose record a part of it belongs to', async () => {
   const clinic = await openClinic(server);
   await clinic.patient();

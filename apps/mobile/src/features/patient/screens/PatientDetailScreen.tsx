@@ -11,6 +11,7 @@ import { InviteCard } from '../components/InviteCard';
 import { PatientActions } from '../components/PatientActions';
 import { PatientSummary } from '../components/PatientSummary';
 import { RecordLinks } from '../components/RecordLinks';
+import { TaskNotes } from '../components/TaskNotes';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;
 
@@ -43,6 +44,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
         <OpenAlerts enrolmentId={enrolmentId} />
       )}
       <UnansweredReplies enrolmentId={enrolmentId} />
+      <TaskNotes enrolmentId={enrolmentId} />
       <RecordLinks patient={patient} />
       {patient.purgeAt === null && <PatientActions patient={patient} />}
     </Screen>

@@ -48,7 +48,13 @@ export function TaskForm({ onSettle, children }: Props): ReactElement {
   return (
     <Screen footer={footer}>
       {children}
-      <FormText control={form.control} name="note" label={t('task.note')} multiline />
+      <FormText
+        control={form.control}
+        name="note"
+        label={t('task.note')}
+        hint={t('task.noteHint')}
+        multiline
+      />
       {isSkipping && <SkipSheet onSkip={onSettle} onClose={() => setSkipping(false)} />}
       <LeaveGuard when={form.formState.isDirty && !submit.isBusy && !isSkipping} />
     </Screen>
