@@ -6,7 +6,7 @@ import { LibraryScreen } from '../features/library/screens/LibraryScreen';
 import { useMemberNotifications } from '../features/notifications/useNotifications';
 import { ProgressScreen } from '../features/progress/screens/ProgressScreen';
 import { TodayScreen } from '../features/today/screens/TodayScreen';
-import { useUnreadCount } from '../features/updates/readState';
+import { useUnreadUpdates } from '../features/updates/readState';
 import { UpdatesScreen } from '../features/updates/screens/UpdatesScreen';
 import { headerlessLayout } from './layouts';
 import { tab, useTabOptions } from './options';
@@ -16,7 +16,7 @@ const Tabs = createBottomTabNavigator<MemberTabRoutes>();
 
 export function MemberTabs(): ReactElement {
   const { t } = useTranslation();
-  const unread = useUnreadCount();
+  const unread = useUnreadUpdates().length;
   const unreadBadge = unread > 0 && {
     tabBarBadge: '',
     tabBarAccessibilityLabel: t('updates.titleWithUnread', { total: unread }),

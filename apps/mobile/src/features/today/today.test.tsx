@@ -32,6 +32,24 @@ it('stops the countdown while the plan is paused', async () => {
   expect(screen.queryByText('3 days to go')).toBeNull();
 });
 
+it('says which date it counts down to', async () => {
+  await openToday({ stageDay: -2 });
+
+  expect(await screen.findByText('until Thursday, March 4')).toBeOnTheScreen();
+});
+
+it('does not move a paused patient on to the stages after the operation', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient({ stageDay: 0 });
+  await clinic.nurse.pause(patient);
+  await server.advance({ days: 2 });
+
+  await openApp(server, patient);
+
+  await screen.findByText('Paused');
+  expect(screen.queryByText('First week')).toBeNull();
+});
+
 it('shows the stages behind and ahead', async () => {
   await openToday();
 

@@ -16,9 +16,9 @@ export function useIsUnread(update: Update): boolean {
   return isUnread(update, useOwnReads());
 }
 
-export function useUnreadCount(): number {
+export function useUnreadUpdates(): Update[] {
   const reads = useOwnReads();
-  return useRecentUpdates().filter((update) => isUnread(update, reads)).length;
+  return useRecentUpdates().filter((update) => isUnread(update, reads));
 }
 
 /** Marks the update as read on opening, and again when an answer arrives while it is open. */

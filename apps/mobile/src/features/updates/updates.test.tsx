@@ -1,6 +1,7 @@
 import {
   answerReply,
   feedOf,
+  markRead,
   sendReply,
   sendUpdate,
 } from '@mendalong/server/dev/people/correspondence';
@@ -29,6 +30,15 @@ describe('a patient', () => {
 
     await waitFor(async () => expect((await feedOf(nurse, patient))[0].readBy).toHaveLength(1));
     expect(screen.queryByLabelText(/unread/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('finds an unread update on Today, though a newer one has been read', async () => {
+    await sendUpdate(nurse, patient, { body: 'Do not eat after midnight.' });
+    await markRead(patient, await sendUpdate(nurse, patient, { body: 'The car park is closed.' }));
+
+    await openApp(server, patient);
+
+    expect(await screen.findByText('Do not eat after midnight.')).toBeOnTheScreen();
   });
 
   it('replies from a cold start with no signal, and it arrives on reconnecting', async () => {

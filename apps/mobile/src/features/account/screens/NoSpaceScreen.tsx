@@ -5,7 +5,8 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
-import { useSession } from '../../../store/hooks';
+import { useProfile, useSession } from '../../../store/hooks';
+import { CallButton } from '../../help/components/CallButton';
 import { LanguageRow } from '../components/LanguageRow';
 import { PrivacyRows } from '../components/PrivacyRows';
 import { ProfileCard } from '../components/ProfileCard';
@@ -16,6 +17,7 @@ import { UnitsRow } from '../components/UnitsRow';
 export function NoSpaceScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { provider } = useProfile();
   const refreshProfile = useSession((session) => session.refreshProfile);
   return (
     <Screen onRefresh={refreshProfile}>
@@ -26,6 +28,7 @@ export function NoSpaceScreen(): ReactElement {
       >
         <Button label={t('signIn.haveCode')} onPress={() => navigation.navigate('InviteCode')} />
       </EmptyState>
+      <CallButton variant="plain" label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
       <ProfileCard />
       <RowGroup label={t('account.settings')}>
         <LanguageRow />

@@ -1,3 +1,4 @@
+import { firstNameOf } from '@mendalong/shared/rules/names';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ export function Greeting(): ReactElement {
           {t(`today.${partOfDay}`)}
         </Text>
         <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
-          {user.name.split(' ')[0]}
+          {firstNameOf(user.name)}
         </Text>
       </Fill>
       <HelpButton />

@@ -1,5 +1,6 @@
 import type { Stage } from '@mendalong/shared/contracts/pathways';
 import type { Day } from '@mendalong/shared/contracts/today';
+import { addDays } from '@mendalong/shared/rules/calendar';
 import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ import { JourneySheet } from './JourneySheet';
 interface Props {
   day: Day;
   stages: Stage[];
-  /** A paused plan counts no days: its operation may have been put off. */
+  /** A paused plan shows no day and no stage: its operation may have been put off. */
   isPaused?: boolean;
 }
 
@@ -24,7 +25,23 @@ export function StageHero({ day, stages, isPaused = false }: Props): ReactElemen
   const format = useFormat();
   const [isJourneyOpen, setJourneyOpen] = useState(false);
   const current = stages.findIndex(({ id }) => id === day.stage.id);
+  const startDate = addDays(day.date, 1 - day.stageDay);
 
+  if (isPaused) {
+    return (
+      <Hero>
+        <Gradient />
+        <Content $gap="xxs">
+          <Text variant="small" ink="onHero">
+            {format.weekday(day.date)}
+          </Text>
+          <Text variant="display" ink="onHero">
+            {t('today.onHold')}
+          </Text>
+        </Content>
+      </Hero>
+    );
+  }
   return (
     <>
       <Touchable onPress={() => setJourneyOpen(true)}>
@@ -36,8 +53,11 @@ export function StageHero({ day, stages, isPaused = false }: Props): ReactElemen
                 {format.weekday(day.date)}
               </Text>
               <Text variant="display" ink="onHero">
-                {isPaused ? t('today.onHold') : format.stageDay(day.stageDay)}
+                {format.stageDay(day.stageDay)}
               </Text>
+              {day.date < startDate && (
+                <Text ink="onHero">{t('today.until', { date: format.weekday(startDate) })}</Text>
+              )}
               <Text variant="subheading" ink="onHero">
                 {day.stage.name}
               </Text>

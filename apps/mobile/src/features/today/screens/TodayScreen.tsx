@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
+import { OwnRecordRows } from '../../exports/components/OwnRecordRows';
 import { ImportedWarnings } from '../../healthStore/components/ImportedWarnings';
 import { GetHelpCard } from '../../help/components/GetHelpCard';
+import { UrgentUnsentNotice } from '../../help/components/UrgentUnsentNotice';
+import { useUrgentUnsentEntry } from '../../help/useUrgentUnsentEntry';
 import { NewContent } from '../../library/components/NewContent';
 import { NewestUpdate } from '../../updates/components/NewestUpdate';
+import { UnreadUpdate } from '../../updates/components/UnreadUpdate';
 import { AllSet } from '../components/AllSet';
 import { DischargedCard } from '../components/DischargedCard';
 import { Greeting } from '../components/Greeting';
@@ -20,12 +24,15 @@ export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const current = useCurrentDay();
   const { day, askedAt, latest } = current;
+  const urgent = useUrgentUnsentEntry();
 
   if (latest?.archivesAt) {
     return (
       <Screen onRefresh={current.refresh}>
         <Greeting />
         <DischargedCard archivesAt={latest.archivesAt} />
+        <UnreadUpdate />
+        <OwnRecordRows />
         <GetHelpCard />
       </Screen>
     );
@@ -33,15 +40,14 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen onRefresh={current.refresh}>
       <Greeting />
+      {urgent && <UrgentUnsentNotice title={urgent.title} />}
       <ImportedWarnings />
       {day && latest ? (
         <>
           <StageHero day={day} stages={latest.stages} isPaused={latest.isPaused} />
-          {latest.isPaused ? (
-            <Notice tone="info" message={t('today.paused')} />
-          ) : (
-            <AllSet day={day} askedAt={askedAt} />
-          )}
+          <UnreadUpdate />
+          {latest.isPaused && <Notice tone="info" message={t('today.paused')} />}
+          {!latest.isPaused && !urgent && <AllSet day={day} askedAt={askedAt} />}
           <SeenReports />
           <PendingAssessments day={day} askedAt={askedAt} />
           <TaskList day={day} askedAt={askedAt} />

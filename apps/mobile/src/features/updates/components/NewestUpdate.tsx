@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
+import { useUnreadUpdates } from '../readState';
 import { useRecentUpdates } from '../useRecentUpdates';
 import { MemberUpdateCard } from './MemberUpdateCard';
 
 export function NewestUpdate(): ReactElement | null {
   const { t } = useTranslation();
   const [newest] = useRecentUpdates();
+  const [shownAbove] = useUnreadUpdates();
 
-  if (!newest) return null;
+  if (!newest || newest.id === shownAbove?.id) return null;
   return (
     <Stack>
       <Text variant="subheading">{t('updates.newest')}</Text>
