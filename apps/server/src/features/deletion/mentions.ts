@@ -34,13 +34,8 @@ function isFullName(name: string): boolean {
   return wordsOf(name).length > 1 || UNSPACED_FULL_NAME.test(name);
 }
 
-/** The first and last words need their capitals, which tell "Will Call" from "will call". */
 function namePattern(name: string): string {
-  const words = wordsOf(name);
-  const isOuter = (position: number): boolean => position === 0 || position === words.length - 1;
-  return words
-    .map((word, position) => (isOuter(position) ? withCapital(word) : inAnyCase(word)))
-    .join('[\\s-]+');
+  return wordsOf(name).map(inAnyCase).join('[\\s-]+');
 }
 
 function wordsOf(name: string): string[] {
@@ -50,11 +45,6 @@ function wordsOf(name: string): string[] {
 function phonePattern(phone: string): string {
   const digits = [...phone.replace(/\D/g, '')];
   return `[+(]?${digits.join('[ ().-]*')}`;
-}
-
-function withCapital(word: string): string {
-  const [initial = '', ...rest] = word;
-  return literally(initial.toUpperCase()) + inAnyCase(rest.join(''));
 }
 
 function inAnyCase(text: string): string {
