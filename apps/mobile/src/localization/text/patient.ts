@@ -4,7 +4,8 @@ export const patient = translated({
   en: {
     title: 'Patient',
     born: 'Born {{date}}',
-    recordNumber: 'Record number',
+    call: 'Call',
+    details: 'Details',
     pathway: 'Pathway',
     stage: 'Stage',
     startDate: 'Start date',
@@ -56,8 +57,9 @@ export const patient = translated({
   },
   es: {
     title: 'Paciente',
-    born: 'Nacimiento: {{date}}',
-    recordNumber: 'Número de historia',
+    born: 'Nació el {{date}}',
+    call: 'Llamar',
+    details: 'Datos',
     pathway: 'Programa',
     stage: 'Etapa',
     startDate: 'Fecha de inicio',

@@ -25,7 +25,9 @@ export function AuditSearchScreen(): ReactElement {
   const name = useSearchWords(typed);
 
   const captionOf = ({ dateOfBirth, role }: AuditedPerson): string =>
-    dateOfBirth ? t('audit.born', { date: format.date(dateOfBirth) }) : t(`account.roles.${role}`);
+    dateOfBirth
+      ? t('patient.born', { date: format.date(dateOfBirth) })
+      : t(`account.roles.${role}`);
 
   const header = (
     <>

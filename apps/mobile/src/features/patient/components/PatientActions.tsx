@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
-import { SendUpdateRow } from '../../updates/components/SendUpdateRow';
 import { DischargeSheet } from './DischargeSheet';
 import { MoveStageSheet } from './MoveStageSheet';
 import { PauseSheet } from './PauseSheet';
@@ -20,7 +19,6 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
 
   return (
     <RowGroup label={t('patient.actions')}>
-      {isActive && <SendUpdateRow enrolmentId={patient.enrolmentId} />}
       {isActive && (
         <SheetRow
           icon="git-branch-outline"

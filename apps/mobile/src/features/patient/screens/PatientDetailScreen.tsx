@@ -9,6 +9,7 @@ import { OpenAlerts } from '../../alerts/components/OpenAlerts';
 import { UnansweredReplies } from '../../updates/components/UnansweredReplies';
 import { InviteCard } from '../components/InviteCard';
 import { PatientActions } from '../components/PatientActions';
+import { PatientFacts } from '../components/PatientFacts';
 import { PatientSummary } from '../components/PatientSummary';
 import { RecordLinks } from '../components/RecordLinks';
 import { TaskNotes } from '../components/TaskNotes';
@@ -47,6 +48,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
       <TaskNotes enrolmentId={enrolmentId} />
       <RecordLinks patient={patient} />
       {patient.purgeAt === null && <PatientActions patient={patient} />}
+      <PatientFacts patient={patient} />
     </Screen>
   );
 }
