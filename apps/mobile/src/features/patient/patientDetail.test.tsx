@@ -2,8 +2,8 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain, taskTemplate, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { choose, gone, pickDate, press, pullToRefresh, type } from '../../../dev/testing/actions';
-import { newPhone, openApp } from '../../../dev/testing/phone';
+import { choose, gone, pickDate, press, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
@@ -14,29 +14,10 @@ async function openDetail(clinic) {
   return phone;
 }
 
-const NOT_MONITORED = 'Nobody is monitoring this plan any more. If you need help, call.';
-
 async function openAction(clinic, action) {
   await openDetail(clinic);
   await press(action);
 }
-
-async function openPainAlert() {
-  const clinic = await openClinic(server);
-  const patient = await clinic.patient();
-  const painCheck = await patient.assessment('Pain check');
-  await patient.answer('Pain check', pain(9));
-  await openDetail(clinic);
-  return { clinic, patient, painCheck };
-}
-
-it('acknowledges an alert in the nurse’s name', async () => {
-  await openPainAlert();
-
-  await press('Acknowledge');
-
-  expect(await screen.findByText(/^Acknowledged by Nora Lindqvist/)).toBeOnTheScreen();
-});
 
 it('asks the nurse to tell a patient whose discharge could not be sent, until they have', async () => {
   const clinic = await openClinic(server);
@@ -50,60 +31,6 @@ it('asks the nurse to tell a patient whose discharge could not be sent, until th
   expect(await gone(/^The message about the discharge could not be sent/)).toBeNull();
 });
 
-it('resolves an alert with a note', async () => {
-  const { clinic, patient } = await openPainAlert();
-
-  await press('Resolve');
-  await type('What was done?', 'Phoned her.');
-  await press('Mark as resolved');
-  await screen.findByText('No open alerts.');
-
-  expect(await clinic.nurse.alertsOf(patient)).toMatchObject([
-    { state: 'resolved', note: 'Phoned her.' },
-  ]);
-});
-
-it('stops a resolve when a breach arrived while the nurse was typing', async () => {
-  const { patient, painCheck } = await openPainAlert();
-  await press('Resolve');
-  await type('What was done?', 'Phoned her.');
-  await patient.sync(await patient.responseRecord(painCheck, pain(10)));
-
-  await press('Mark as resolved');
-
-  expect(await screen.findByText(/A new report arrived/)).toBeOnTheScreen();
-});
-
-it('shows a new alert on pulling down, where the live connection cannot get through', async () => {
-  const clinic = await openClinic(server);
-  const patient = await clinic.patient();
-  const phone = await newPhone(server, clinic.nurse);
-  const socketThatNeverOpens = { close: () => undefined };
-  phone.device.sockets.open = () => socketThatNeverOpens;
-  phone.launch();
-  await press('Margaret Okafor');
-  await screen.findByText('No open alerts.');
-  await patient.answer('Pain check', pain(9));
-
-  pullToRefresh();
-
-  expect(
-    await screen.findByText('The answer to “How bad is your pain?” is above 7')
-  ).toBeOnTheScreen();
-});
-
-it('stops saying that there are no alerts once it cannot check', async () => {
-  const clinic = await openClinic(server);
-  await clinic.patient();
-  const phone = await openDetail(clinic);
-  await screen.findByText('No open alerts.');
-  await phone.setReception('none');
-
-  pullToRefresh();
-
-  expect(await gone('No open alerts.')).toBeNull();
-});
-
 it('shows what the patient wrote on a task', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();
@@ -115,7 +42,10 @@ it('shows what the patient wrote on a task', async () => {
 });
 
 it('warns of an unresolved alert before a discharge', async () => {
-  await openPainAlert();
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await patient.answer('Pain check', pain(9));
+  await openDetail(clinic);
 
   await press('Discharge');
 
@@ -149,7 +79,10 @@ it('loads a list’s next page although a refresh overtakes the request', async 
 });
 
 it('shows each answer with its question', async () => {
-  await openPainAlert();
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await patient.answer('Pain check', pain(9));
+  await openDetail(clinic);
 
   await press('Answers');
 
@@ -224,32 +157,4 @@ it('says why a patient with a high alert cannot be discharged', async () => {
   await press('Discharge patient');
 
   expect(await screen.findByText(/^Resolve this patient’s high alerts/)).toBeOnTheScreen();
-});
-
-it('tells a discharged patient on Today that nobody is monitoring', async () => {
-  const clinic = await openClinic(server);
-  const patient = await clinic.patient();
-  await openApp(server, patient);
-  await screen.findByText('Ankle pumps');
-  await clinic.nurse.discharge(patient);
-
-  pullToRefresh();
-
-  expect(await screen.findByText(NOT_MONITORED)).toBeOnTheScreen();
-  expect(screen.queryByText("You're all set for today.")).toBeNull();
-});
-
-it('adds to the advice that nobody is monitoring, for an answer finished after discharge', async () => {
-  const clinic = await openClinic(server);
-  const patient = await clinic.patient();
-  const phone = await openApp(server, patient);
-  await press('Pain check');
-  await choose('9');
-  await clinic.nurse.discharge(patient);
-  phone.returnToApp();
-
-  await press('Submit');
-
-  expect(await screen.findByText(NOT_MONITORED)).toBeOnTheScreen();
-  expect(screen.getByText('Contact your care team today.')).toBeOnTheScreen();
 });

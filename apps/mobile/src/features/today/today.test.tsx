@@ -1,7 +1,7 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
-import { press, tick } from '../../../dev/testing/actions';
+import { choose, press, pullToRefresh, tick } from '../../../dev/testing/actions';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { TaskCardView } from '../tasks/components/TaskCard';
@@ -106,4 +106,34 @@ it('says that the care team has seen what was reported', async () => {
   expect(
     await screen.findByText(/^Your care team has seen the answers from Mar 1, 10:00/)
   ).toBeOnTheScreen();
+});
+
+const NOT_MONITORED = 'Nobody is monitoring this plan any more. If you need help, call.';
+
+it('tells a discharged patient on Today that nobody is monitoring', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await openApp(server, patient);
+  await screen.findByText('Ankle pumps');
+  await clinic.nurse.discharge(patient);
+
+  pullToRefresh();
+
+  expect(await screen.findByText(NOT_MONITORED)).toBeOnTheScreen();
+  expect(screen.queryByText("You're all set for today.")).toBeNull();
+});
+
+it('adds to the advice that nobody is monitoring, for an answer finished after discharge', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const phone = await openApp(server, patient);
+  await press('Pain check');
+  await choose('9');
+  await clinic.nurse.discharge(patient);
+  phone.returnToApp();
+
+  await press('Submit');
+
+  expect(await screen.findByText(NOT_MONITORED)).toBeOnTheScreen();
+  expect(screen.getByText('Contact your care team today.')).toBeOnTheScreen();
 });

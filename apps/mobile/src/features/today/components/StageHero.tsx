@@ -89,7 +89,8 @@ export function StageHero({ day, stages, isPaused = false }: Props): ReactElemen
 }
 
 function Gradient(): ReactElement {
-  const [dark, light] = useTheme().hero;
+  const { colors, hero } = useTheme();
+  const [dark, light] = hero;
   const id = useId();
   return (
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -100,8 +101,8 @@ function Gradient(): ReactElement {
         </LinearGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${id})`} />
-      <Circle cx="92%" cy="8%" r={84} fill="white" opacity={0.07} />
-      <Circle cx="92%" cy="8%" r={48} fill="white" opacity={0.07} />
+      <Circle cx="92%" cy="8%" r={84} fill={colors.onHero} opacity={0.07} />
+      <Circle cx="92%" cy="8%" r={48} fill={colors.onHero} opacity={0.07} />
     </Svg>
   );
 }
