@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { LiveClient } from '../../../dev/people/liveClient';
 import { atOnce } from '../../../dev/testing/atOnce';
 import { openClinic } from '../../../dev/testing/clinic';
+import { Roadblock } from '../../../dev/testing/roadblock';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
@@ -51,13 +52,17 @@ it.each([
 it('refuses one of two nurses who name each other as cover at once', async () => {
   const clinic = await openClinic(server);
   const colleague = await clinic.addStaff({});
+  const roadblock = await Roadblock.raise(server.running.databaseUrl, 'lock users in share mode');
+  const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
-  const replies = await Promise.all([
+  const replies = Promise.all([
     clinic.nurse.put('/availability', { isAway: true, coverId: colleague.id }),
     colleague.put('/availability', { isAway: true, coverId: clinic.nurse.id }),
   ]);
+  await expect.poll(() => server.sql(waiting), { timeout: 15_000 }).toHaveLength(2);
+  await roadblock.lift();
 
-  expect(replies.map((reply) => reply.status).sort()).toEqual([204, 409]);
+  expect((await replies).map((reply) => reply.status).sort()).toEqual([204, 409]);
 });
 
 it('sends a test alert to whoever asked, even while they are away', async () => {
