@@ -33,12 +33,11 @@ async function openPatientInSeverePain() {
   await press('Margaret Okafor');
 }
 
-it('heads an alert with what the patient chose, and not with its points', async () => {
+it('shows in an alert what the patient chose, and not its points', async () => {
   await openPatientInSeverePain();
 
-  expect(
-    await screen.findByText('The answer to “How bad is your pain?” is “Severe”')
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Severe')).toBeOnTheScreen();
+  expect(screen.getByText('How bad is your pain?')).toBeOnTheScreen();
 });
 
 it('names the choices that would raise an alert for the patient', async () => {

@@ -22,12 +22,11 @@ export function AlertBreaches({ alert: { rule, subject, breaches } }: Props): Re
   const format = useFormat();
   const wording = useRuleWording();
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
-  const latestChoice = breaches[0]?.valueLabel;
+  // The points of a choice mean nothing to a nurse, who is given the choice in words.
+  const isAboutChoice = rule.watch.kind === 'answer' && Boolean(breaches[0]?.valueLabel);
   return (
     <Stack $gap="xs">
-      <Text variant="strong">
-        {wording.sentence(rule, subject, latestChoice ? [latestChoice] : [])}
-      </Text>
+      <Text variant="strong">{isAboutChoice ? subject : wording.sentence(rule, subject)}</Text>
       {breaches.slice(0, shown).map((breach) => (
         <Stack key={breach.id} $gap="xxs">
           <Spread accessible $gap="xxs">

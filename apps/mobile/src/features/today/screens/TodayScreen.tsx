@@ -45,8 +45,8 @@ export function TodayScreen(): ReactElement {
       {day && latest ? (
         <>
           <StageHero day={day} stages={latest.stages} isPaused={latest.isPaused} />
-          <UnreadUpdate />
           {latest.isPaused && <Notice tone="info" message={t('today.paused')} />}
+          <UnreadUpdate />
           {!latest.isPaused && !urgent && <AllSet day={day} askedAt={askedAt} />}
           <SeenReports />
           <PendingAssessments day={day} askedAt={askedAt} />
