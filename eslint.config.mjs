@@ -86,7 +86,7 @@ export default defineConfig(
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
-    files: ['apps/mobile/*.js', 'apps/mobile/{dev,scripts}/*.js'],
+    files: ['apps/mobile/*.js', 'apps/mobile/scripts/*.js', 'apps/mobile/dev/*.cjs'],
     languageOptions: {
       globals: {
         __dirname: 'readonly',

@@ -11,6 +11,7 @@ import { migrate } from './migrate';
 
 const MIGRATIONS = join(import.meta.dirname, '../../migrations');
 const MIGRATIONS_IN_FIRST_RELEASE = 16;
+const FIRST_RELEASE_ROWS = join(import.meta.dirname, '../../dev/testing/database-0.1.0.sql');
 const logger = new Logger('silent');
 
 async function firstReleaseMigrations() {
@@ -29,7 +30,7 @@ async function firstReleaseDatabase() {
     await dropDatabase(databaseUrl);
   });
   await migrate(databaseUrl, await firstReleaseMigrations(), logger);
-  await database.run(await readFile(join(import.meta.dirname, 'firstReleaseRows.sql'), 'utf8'));
+  await database.run(await readFile(FIRST_RELEASE_ROWS, 'utf8'));
   return { databaseUrl, database };
 }
 

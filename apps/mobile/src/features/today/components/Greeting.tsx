@@ -1,4 +1,4 @@
-import { firstNameOf } from '@mendalong/shared/rules/names';
+import { firstNameOf, initialsOf } from '@mendalong/shared/rules/names';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,10 @@ export function Greeting(): ReactElement {
       </Fill>
       <HelpButton />
       {!isCramped && (
-        <Touchable aria-label={t('account.profile')} onPress={() => navigation.navigate('Profile')}>
+        <Touchable
+          aria-label={`${initialsOf(user.name)}, ${t('account.profile')}`}
+          onPress={() => navigation.navigate('Profile')}
+        >
           <Avatar name={user.name} />
         </Touchable>
       )}
