@@ -38,8 +38,13 @@ it('puts a patient’s new name in the audit log as a change', async () => {
   await patient.put('/account/name', { name: 'Maggie Okafor' });
 
   expect(
-    await server.sql('select action, subject from audit_log where actor_id = $1', [patient.id])
-  ).toEqual([{ action: 'change', subject: 'details' }]);
+    await server.sql('select action, subject from audit_log where actor_id = $1 order by id', [
+      patient.id,
+    ])
+  ).toEqual([
+    { action: 'change', subject: 'enrolment' },
+    { action: 'change', subject: 'details' },
+  ]);
 });
 
 it('signs out everywhere', async () => {

@@ -45,7 +45,7 @@ describe('Questionnaire import', () => {
   it('lists what is left out, before anything is saved', async () => {
     await importFile(nights);
 
-    expect(await screen.findByText('Anything else?')).toBeVisible();
+    expect(await screen.findByText('• Anything else?')).toBeVisible();
     expect(screen.getByText('Its answer is free text.')).toBeVisible();
     expect((await author.draft()).definition.assessments).toHaveLength(1);
   });
