@@ -129,6 +129,8 @@ export function createSessionStore(
       const { token, profile: before } = get();
       if (!before) return;
       newestTaken = turn;
+      // Taking it would redraw every screen, on each return to the app.
+      if (JSON.stringify(profile) === JSON.stringify(before)) return;
       set({ profile, language: profile.user.language });
 
       const keptIds = profile.spaces.map((space) => space.enrolmentId);
