@@ -37,6 +37,13 @@ async function painOfNine() {
   return addition({ ...assessment, kind: 'response', answers: pain(9) });
 }
 
+async function failForLackOfSignal(entry) {
+  await phone.setReception('none');
+  await add(entry);
+  await attemptSending(stores);
+  await phone.setReception('good');
+}
+
 describe('a phone whose clock is changed', () => {
   it('keeps an edit made while it was a year slow, and put right before sending', async () => {
     const [weight] = await log(patient, { type: 'weight', value: 17 });
@@ -91,6 +98,18 @@ describe('a pain of 9 reaches the nurse', () => {
     await stores.session.getState().refreshProfile();
 
     await attemptSending(stores, 2);
+
+    expect(await clinic.nurse.alertsOf(patient)).toHaveLength(1);
+  });
+
+  it('ahead of later entries, after the signal was lost for a second time', async () => {
+    await failForLackOfSignal(tick());
+    await attemptSending(stores);
+    await failForLackOfSignal(await painOfNine());
+    phone.signal.forbiddenWords = 'select all';
+    await add(tick({ note: 'Could not select all' }));
+
+    await attemptSending(stores);
 
     expect(await clinic.nurse.alertsOf(patient)).toHaveLength(1);
   });

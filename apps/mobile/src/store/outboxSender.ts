@@ -14,7 +14,7 @@ export class OutboxSender {
   private isStarted = false;
   private failuresInARow = 0;
   private batchSize = SYNC_BATCH_SIZE;
-  /** The connection's `lastHeardAt` when a batch last failed. */
+  /** The connection's `lastHeardAt` when a batch last failed, unless one has gone through since. */
   private heardByLastFailure?: number;
   /** By client id: how often an entry has failed alone while the server was within reach. */
   private readonly loneFailures = new Map<string, number>();
@@ -83,6 +83,7 @@ export class OutboxSender {
       });
       this.outbox.getState().noteAnswers(results);
       this.failuresInARow = 0;
+      this.heardByLastFailure = undefined;
       this.batchSize = Math.min(2 * this.batchSize, SYNC_BATCH_SIZE);
     } catch (error) {
       this.noteFailure(batch);
