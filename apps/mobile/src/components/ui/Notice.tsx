@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import type { Tone } from '../../theme/theme';
 import { LeadingIcon, type IconName } from './Icon';
 import { Fill, Inline, Stack } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS: Record<Tone, IconName> = {
   accent: 'information-circle-outline',
@@ -21,11 +21,13 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Notice({ tone, message, children }: Props): ReactElement {
-  useEffect(() => {
-    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
+export function Notice(props: Props): ReactElement {
+  useAnnouncement(props.tone === 'error' ? props.message : undefined);
+  return <NoticeView {...props} />;
+}
 
+/** Needs no screen around it, so a toast draws the same strip. */
+export function NoticeView({ tone, message, children }: Props): ReactElement {
   return (
     <Strip $tone={tone}>
       <Inline $gap="xs" style={{ alignItems: 'flex-start' }}>

@@ -10,7 +10,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { Notice } from './Notice';
+import { NoticeView } from './Notice';
 
 const SHOWN_FOR_MS = 4000;
 
@@ -29,8 +29,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   const show = useCallback<ShowToast>((message, tone = 'success') => {
     setToast({ message, tone });
-    // An error notice announces itself.
-    if (tone === 'success') AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
   useEffect(() => {
@@ -44,7 +43,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       {toast && (
         <Floating style={{ top, boxShadow: '0 8px 24px rgba(15, 23, 42, 0.2)' }}>
-          <Notice {...toast} />
+          <NoticeView {...toast} />
         </Floating>
       )}
     </ToastContext>
