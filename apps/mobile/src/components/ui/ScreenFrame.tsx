@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { Stack } from './layout';
@@ -25,7 +25,15 @@ export function ScreenFrame({ children, footer }: Props): ReactElement {
       {children}
       {Boolean(footer) && (
         <Footer>
-          <Stack>{footer}</Stack>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            scrollsToTop={false}
+            persistentScrollbar
+            style={{ flexGrow: 0 }}
+          >
+            <Stack>{footer}</Stack>
+          </ScrollView>
           <View style={{ height: homeBarHeight }} />
         </Footer>
       )}
@@ -44,7 +52,9 @@ function useHomeBarHeight(): number {
   return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
 }
 
+/** It scrolls past this height, or a long refusal in large text would push its button off the screen. */
 const Footer = styled.View`
+  max-height: 75%;
   padding: ${({ theme }) => theme.space.sm}px ${({ theme }) => theme.space.lg}px;
   border-top-width: 1px;
   border-top-color: ${({ theme }) => theme.colors.divider};
