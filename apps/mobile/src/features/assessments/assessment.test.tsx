@@ -63,6 +63,15 @@ it('takes an answered assessment off Today', async () => {
   expect(await gone('Pain check')).toBeNull();
 });
 
+it('shows the highest possible score beside the patient’s', async () => {
+  await openQuestion({ type: 'single', options });
+
+  await choose('Stairs');
+  await press('Submit');
+
+  expect(await screen.findByText('out of 30')).toBeOnTheScreen();
+});
+
 it('will not move on from a required question', async () => {
   await openQuestion({ type: 'single', options });
 

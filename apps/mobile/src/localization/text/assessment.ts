@@ -15,6 +15,7 @@ export const assessment = translated({
     sent: 'Your answers have reached your care team.',
     saved: 'Your answers are saved on this phone, and will be sent when there is a connection.',
     score: 'Your score',
+    outOf: 'out of {{highest}}',
     backToToday: 'Back to Today',
   },
   es: {
@@ -31,6 +32,7 @@ export const assessment = translated({
     sent: 'Sus respuestas han llegado a su equipo de atención.',
     saved: 'Sus respuestas están guardadas en este teléfono y se enviarán cuando haya conexión.',
     score: 'Su puntuación',
+    outOf: 'de {{highest}}',
     backToToday: 'Volver a Hoy',
   },
 });

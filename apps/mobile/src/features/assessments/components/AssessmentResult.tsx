@@ -1,13 +1,14 @@
 import type { Answers } from '@mendalong/shared/contracts/questions';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
+import { highestScore } from '@mendalong/shared/rules/scales';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { Spread } from '../../../components/ui/layout';
+import { Inline, Spread } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
@@ -29,6 +30,7 @@ export function AssessmentResult({ assessment, answers, clientId }: Props): Reac
   const rules = useAdviceRules();
   const unsent = useUnsentEntry(clientId);
   const score = scoreOf(assessment, answers);
+  const highest = highestScore(assessment);
 
   return (
     <Screen
@@ -46,9 +48,16 @@ export function AssessmentResult({ assessment, answers, clientId }: Props): Reac
         <Card>
           <Spread accessible>
             <Text variant="strong">{t('assessment.score')}</Text>
-            <Text variant="display" ink="accent">
-              {format.number(score)}
-            </Text>
+            <Inline $gap="xs" style={{ alignItems: 'baseline', maxWidth: '100%' }}>
+              <Text variant="display" ink="accent">
+                {format.number(score)}
+              </Text>
+              {highest !== null && (
+                <Text ink="secondary">
+                  {t('assessment.outOf', { highest: format.number(highest) })}
+                </Text>
+              )}
+            </Inline>
           </Spread>
         </Card>
       )}
