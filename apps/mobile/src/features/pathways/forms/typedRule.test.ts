@@ -36,6 +36,15 @@ describe('a typed rule', () => {
     });
   });
 
+  it('marks an unchosen assessment along with an empty threshold', () => {
+    const { error } = read(painRule, { threshold: '', watch: { kind: 'score', assessmentId: '' } });
+
+    expect(error.issues).toMatchObject([
+      { path: ['watch', 'assessmentId'], message: 'choiceRequired' },
+      { path: ['threshold'] },
+    ]);
+  });
+
   it.each([
     ['threshold', 'ruleOutOfReach', { threshold: '10' }],
     ['threshold', 'notANumber', { threshold: '' }],

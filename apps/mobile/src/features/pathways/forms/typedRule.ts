@@ -87,16 +87,14 @@ export function typedRuleSchema(
 
   return fieldsSchema
     .transform((typed, context): unknown => {
+      checkWatch(typed.watch, context);
       const threshold = thresholdOf(typed);
-      const days = ruleDaysSchema.safeParse(Number(typed.watch.days)).data;
-      if (typed.watch.kind === 'rise' && days === undefined) {
-        context.addIssue({ code: 'custom', path: ['watch', 'days'], message: 'daysOutOfRange' });
-      }
       if ('problem' in threshold) {
         context.addIssue({ code: 'custom', path: ['threshold'], message: threshold.problem });
         return z.NEVER;
       }
-      return { ...typed, threshold: threshold.value, watch: { ...typed.watch, days } };
+      const watch = { ...typed.watch, days: Number(typed.watch.days) };
+      return { ...typed, threshold: threshold.value, watch };
     })
     .pipe(alertRuleSchema)
     .transform((rule, context) => {
@@ -104,4 +102,23 @@ export function typedRuleSchema(
       if (problem) context.addIssue({ code: 'custom', path: ['threshold'], message: problem });
       return rule;
     });
+}
+
+function checkWatch(
+  { kind, assessmentId, questionId, days }: TypedRule['watch'],
+  context: z.RefinementCtx
+): void {
+  if ((kind === 'answer' || kind === 'score') && assessmentId === '') {
+    context.addIssue({
+      code: 'custom',
+      path: ['watch', 'assessmentId'],
+      message: 'choiceRequired',
+    });
+  }
+  if (kind === 'answer' && questionId === '') {
+    context.addIssue({ code: 'custom', path: ['watch', 'questionId'], message: 'choiceRequired' });
+  }
+  if (kind === 'rise' && !ruleDaysSchema.safeParse(Number(days)).success) {
+    context.addIssue({ code: 'custom', path: ['watch', 'days'], message: 'daysOutOfRange' });
+  }
 }
