@@ -15,6 +15,7 @@ import { useFormat } from '../../../localization/useFormat';
 import { setThreshold } from '../../../services/api/thresholds';
 import { useProfile, useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
+import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { useRuleWording } from '../../alerts/useRuleWording';
 
@@ -44,6 +45,7 @@ export function ThresholdSheet({
   const form = useForm({
     defaultValues: { threshold: format.number(unit ? toShown(current, unit) : current) },
   });
+  useKeptTyping(form, `threshold of ${rule.id} for ${enrolmentId}`);
   const { isDirty } = form.formState;
 
   async function save(threshold: number | null): Promise<void> {
