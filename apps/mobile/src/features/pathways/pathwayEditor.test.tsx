@@ -142,7 +142,7 @@ describe('a video', () => {
     await type('Title', 'Heel slides');
     device.documents.nextFile = new Blob([mp4Of(250_000)]);
     await press('Upload a video');
-    await screen.findByText('0.3 MB');
+    await screen.findByText('250 kB');
     device.documents.nextFile = new Blob(['1\r\n00:00:01,255 --> 00:00:04,000\r\nSlide\r\n']);
     await press('Use a .vtt or .srt file');
     await screen.findByLabelText('Caption 1');

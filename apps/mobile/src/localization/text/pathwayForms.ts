@@ -41,7 +41,6 @@ export const pathwayForms = translated({
     videoUploaded: 'Video uploaded',
     videoUnplayable:
       'The video did not play. If your connection is good, save it as an H.264 MP4 and upload that.',
-    megabytes: '{{size}} MB',
     videoLimit: 'An MP4 or MOV file of up to {{limit}} MB.',
     uploadVideo: 'Upload a video',
     replaceVideo: 'Upload another',
@@ -148,7 +147,6 @@ export const pathwayForms = translated({
     videoUploaded: 'Vídeo subido',
     videoUnplayable:
       'El vídeo no se ha reproducido. Si tiene buena conexión, guárdelo como MP4 H.264 y súbalo de nuevo.',
-    megabytes: '{{size}} MB',
     videoLimit: 'Un archivo MP4 o MOV de hasta {{limit}} MB.',
     uploadVideo: 'Subir un vídeo',
     replaceVideo: 'Subir otro',

@@ -1,8 +1,4 @@
-import {
-  MEGABYTE,
-  VIDEO_LIMIT_MEGABYTES,
-  type UploadedVideo,
-} from '@mendalong/shared/contracts/uploads';
+import { VIDEO_LIMIT_MEGABYTES, type UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
@@ -30,9 +26,7 @@ export function VideoFileCard({ file, upload, onDetach }: Props): ReactElement {
           icon="videocam"
           tone="success"
           title={t('pathwayForms.videoUploaded')}
-          caption={t('pathwayForms.megabytes', {
-            size: format.number(Math.ceil((10 * file.bytes) / MEGABYTE) / 10),
-          })}
+          caption={format.fileSize(file.bytes)}
           trailing={
             <IconButton
               icon="trash-outline"
