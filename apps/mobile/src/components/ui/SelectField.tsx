@@ -78,7 +78,8 @@ export function SelectField<Value extends string>({
           ...fieldBorder(theme, { $isActive: isOpen, $hasError: field.error !== undefined }),
         }}
         textStyle={{ fontSize: type.body.size, color: chosen ? colors.text : colors.secondary }}
-        modalTitleStyle={{ fontSize: type.heading.size, fontWeight: '600' }}
+        modalTitleStyle={{ fontWeight: '600' }}
+        flatListProps={{ contentContainerStyle: { paddingBottom: space.lg } }}
         modalContentContainerStyle={{
           flex: 1,
           backgroundColor: colors.page,

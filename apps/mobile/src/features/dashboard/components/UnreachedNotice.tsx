@@ -30,15 +30,15 @@ export function UnreachedNotice({ scope }: Pick<DashboardFilter, 'scope'>): Reac
             onPress={() => navigation.navigate('PatientDetail', { enrolmentId })}
           />
         ))}
+        {patients.length > shown && (
+          <Button
+            small
+            variant="plain"
+            label={t('dashboard.moreUnreached')}
+            onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
+          />
+        )}
       </RowGroup>
-      {patients.length > shown && (
-        <Button
-          small
-          variant="tinted"
-          label={t('dashboard.moreUnreached')}
-          onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
-        />
-      )}
     </Notice>
   );
 }
