@@ -47,7 +47,8 @@ export const availability = translated({
     comeBack: 'Ya he vuelto',
     welcomeBack: 'Vuelve a recibir sus alertas',
     coverTitle: '¿Quién le sustituye?',
-    coverBody: 'Recibirá sus nuevas alertas altas desde ahora hasta que usted diga que ha vuelto.',
+    coverBody:
+      'Esa persona recibirá sus nuevas alertas altas desde ahora hasta que usted diga que ha vuelto.',
     admins: 'Cada administrador',
     handOver: 'Traspasar mis alertas',
     reachTitle: 'Cómo le llegan las alertas',

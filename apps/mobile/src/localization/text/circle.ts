@@ -95,7 +95,7 @@ export const circle = translated({
     revoke: {
       button: 'Quitar del círculo',
       title: '¿Quitar a {{name}}?',
-      body: 'Perderá el acceso de inmediato. Lo que anotó por usted seguirá en su historial.',
+      body: 'Esa persona perderá el acceso de inmediato. Lo que anotó por usted seguirá en su historial.',
       confirm: 'Sí, quitar',
       keep: 'Mantener en el círculo',
       done: '{{name}} ya no está en su círculo',

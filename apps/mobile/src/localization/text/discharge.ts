@@ -22,7 +22,7 @@ export const discharge = translated({
     question: '¿Dar el alta a {{name}}?',
     help: 'Se detienen las tareas y las invitaciones, y se avisa al paciente de que ya nadie lo supervisa. Podrá consultar su plan durante 90 días. No se puede deshacer.',
     helpNotJoined:
-      'Su invitación deja de funcionar y sale de la lista de pacientes. No se puede deshacer.',
+      'Su invitación deja de funcionar y el paciente sale de la lista. No se puede deshacer.',
     needsAnswer: 'Aún hay un mensaje o una pregunta sin contestar. Conteste antes.',
     unresolved_one: 'Hay 1 alerta sin resolver. Atiéndala antes.',
     unresolved_other: 'Hay {{count}} alertas sin resolver. Atiéndalas antes.',

@@ -206,7 +206,7 @@ export const pathways = translated({
     noRules:
       'Una regla vigila una respuesta, una puntuación o una medición y avisa al equipo. Añada la primera.',
     builtInRules:
-      'Dos alertas no necesitan regla: la adherencia inferior al 60 % y una constante fuera de los límites de la aplicación que comunique un paciente.',
+      'Dos alertas no necesitan regla: la adherencia inferior al 60 % y una constante vital fuera de los límites de la aplicación que comunique un paciente.',
     raises: {
       high: 'Alerta alta',
       medium: 'Alerta media',

@@ -35,7 +35,7 @@ export const questionnaireImport = translated({
     caveats: {
       noPoints: 'Not in the score: the file gives it no points.',
       somePoints: 'Not in the score: the file gives points for only some of its answers.',
-      noOwnAnswer: 'The patient cannot add an answer of their own, as the file allows.',
+      noOwnAnswer: 'The patient cannot add an answer of their own, though the file allows it.',
       askedOnce: 'It is asked once, though the file lets it repeat.',
       madeRequired: 'Required here, because it counts towards the score.',
     },
@@ -80,7 +80,7 @@ export const questionnaireImport = translated({
     caveats: {
       noPoints: 'No puntúa: el archivo no le da puntos.',
       somePoints: 'No puntúa: el archivo solo da puntos a algunas de sus respuestas.',
-      noOwnAnswer: 'El paciente no puede añadir su propia respuesta, como permite el archivo.',
+      noOwnAnswer: 'El paciente no puede añadir su propia respuesta, aunque el archivo lo permite.',
       askedOnce: 'Se hace una sola vez, aunque el archivo permite repetirla.',
       madeRequired: 'Aquí es obligatoria, porque cuenta para la puntuación.',
     },

@@ -27,7 +27,7 @@ export const rehearsal = translated({
     among_other:
       'For {{alertedPatients, number}} of {{count, number}} patients, with each alert resolved on its day.',
     amongSample:
-      'That is in a sample of {{count, number}} of the {{patients, number}} patients: for {{alertedPatients, number}} of them, with each alert resolved on its day.',
+      'For {{alertedPatients, number}} patients in a sample of {{count, number}} out of {{patients, number}}, with each alert resolved on its day.',
     untried: 'Nothing to try it on yet',
     untriedCaption: 'No patient has followed this pathway in the last {{days}} days.',
   },
@@ -57,7 +57,7 @@ export const rehearsal = translated({
     among_other:
       'Para {{alertedPatients, number}} de {{count, number}} pacientes, si cada alerta se resuelve en su día.',
     amongSample:
-      'Es en una muestra de {{count, number}} de los {{patients, number}} pacientes: para {{alertedPatients, number}} de ellos, si cada alerta se resuelve en su día.',
+      'Para {{alertedPatients, number}} pacientes de una muestra de {{count, number}} entre {{patients, number}}, si cada alerta se resuelve en su día.',
     untried: 'Aún no hay con qué probarla',
     untriedCaption: 'Ningún paciente ha seguido este programa en los últimos {{days}} días.',
   },

@@ -44,7 +44,8 @@ export const signIn = translated({
     identifier: 'Correo o número de teléfono',
     password: 'Contraseña',
     submit: 'Iniciar sesión',
-    expired: 'Su sesión ha terminado. No se ha perdido nada de lo que guardó. Vuelva a iniciarla.',
+    expired:
+      'Su sesión ha terminado. No se ha perdido nada de lo que guardó. Vuelva a iniciar sesión.',
     firstTime: '¿Es su primera vez? Su equipo de atención le envía una invitación.',
     haveCode: 'Tengo un código de invitación',
     chooseProvider: '¿Qué centro?',

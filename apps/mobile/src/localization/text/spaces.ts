@@ -12,9 +12,10 @@ export const spaces = translated({
     lost: 'You can no longer see {{name}}’s care plan.',
     lostTitle: 'Your access has ended',
     lostBody: '{{name}}’s care plan has been removed from this phone.',
-    lostEntries_one: '1 entry of yours was not saved. If it matters, tell them or their care team.',
+    lostEntries_one:
+      '1 entry of yours was not saved. If it matters, tell {{name}} or their care team.',
     lostEntries_other:
-      '{{count}} entries of yours were not saved. If they matter, tell them or their care team.',
+      '{{count}} entries of yours were not saved. If they matter, tell {{name}} or their care team.',
     understood: 'I understand',
   },
   es: {
@@ -29,9 +30,9 @@ export const spaces = translated({
     lostTitle: 'Su acceso ha terminado',
     lostBody: 'Se ha borrado de este teléfono el plan de {{name}}.',
     lostEntries_one:
-      'No se guardó 1 registro suyo. Si es importante, avise a esa persona o a su equipo.',
+      'No se guardó 1 registro suyo. Si es importante, avise a {{name}} o a su equipo.',
     lostEntries_other:
-      'No se guardaron {{count}} registros suyos. Si son importantes, avise a esa persona o a su equipo.',
+      'No se guardaron {{count}} registros suyos. Si son importantes, avise a {{name}} o a su equipo.',
     understood: 'Entendido',
   },
 });

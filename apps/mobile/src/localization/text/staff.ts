@@ -20,7 +20,7 @@ export const staff = translated({
     sendInvite: 'Send invite',
     invited: '{{name}} is invited',
     cancelInvite: 'Cancel invite',
-    cancelInviteTitle: 'Cancel the invite of {{name}}?',
+    cancelInviteTitle: 'Cancel the invite to {{name}}?',
     cancelInviteBody: 'Their code stops working. You can invite them again at any time.',
     cancelInviteConfirm: 'Yes, cancel it',
     keepInvite: 'Keep the invite',

@@ -4,7 +4,7 @@ export const draftChanged: Reason = {
   status: 409,
   code: 'draft_changed',
   en: 'This pathway has changed since you opened it, so nothing was overwritten. Another administrator may be editing it. Check their change, or try again to put yours on top.',
-  es: 'Este programa ha cambiado desde que lo abrió, así que no se ha sobrescrito nada. Puede que otro administrador lo esté editando. Revise su cambio, o reintente para aplicar el suyo encima.',
+  es: 'Este programa ha cambiado desde que lo abrió, así que no se ha sobrescrito nada. Puede que otro administrador lo esté editando. Revise ese cambio, o reintente para aplicar el suyo encima.',
 };
 
 export const draftHasProblems: Reason = {

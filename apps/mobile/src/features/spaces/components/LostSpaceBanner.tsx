@@ -45,7 +45,10 @@ export function LostSpaceBanner(): ReactElement | null {
         <Sheet title={t('spaces.lostTitle')} onClose={() => setOpen(false)}>
           <Text ink="secondary">{t('spaces.lostBody', { name })}</Text>
           {unsent.length > 0 && (
-            <Notice tone="warning" message={t('spaces.lostEntries', { count: unsent.length })} />
+            <Notice
+              tone="warning"
+              message={t('spaces.lostEntries', { count: unsent.length, name })}
+            />
           )}
           {unsent.map(({ clientId, title, changedAt }) => (
             <Row key={clientId} title={title} caption={format.dateTime(changedAt)} />
