@@ -1,4 +1,3 @@
-import type { ServerFrame } from '@mendalong/shared/contracts/live';
 import type { Push } from '@mendalong/shared/contracts/pushes';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { LiveConnection } from '../services/api/liveConnection';
@@ -15,12 +14,24 @@ export function stayLive({
 }: Stores): () => void {
   const live = new LiveConnection(device, {
     onFrame(frame) {
-      if (bringsNews(frame, session.getState())) cache.getState().markStale();
-      if (frame.kind === 'push') void showAndConfirm(frame.push);
+      // Staff have missed any signal that was sent before they were connected.
+      if (frame.kind === 'ready' && isStaffSession(session.getState())) fetchAgain();
+      if (frame.kind === 'changed') fetchAgain();
+      if (frame.kind === 'push') {
+        cache.getState().markStale();
+        void showAndConfirm(frame.push);
+      }
     },
+    onRestored: fetchAgain,
     // The refusal of this request ends the sign-in in the usual way.
     onNotSignedIn: () => void session.getState().refreshProfile(),
   });
+
+  function fetchAgain(): void {
+    cache.getState().markStale();
+    // The profile holds a carer's spaces, and what they may do in each.
+    if (!isStaffSession(session.getState())) void session.getState().refreshProfile();
+  }
 
   // A confirmation calls off the SMS, so a push that did not appear gets none.
   async function showAndConfirm(push: Push): Promise<void> {
@@ -46,8 +57,6 @@ export function stayLive({
   return () => undoings.forEach((undo) => undo());
 }
 
-function bringsNews({ kind }: ServerFrame, { profile }: Session): boolean {
-  // Staff have missed any signal that was sent before they were connected.
-  if (kind === 'ready') return profile !== null && isOnStaff(profile.user.role);
-  return kind === 'push' || kind === 'changed';
+function isStaffSession({ profile }: Session): boolean {
+  return profile !== null && isOnStaff(profile.user.role);
 }

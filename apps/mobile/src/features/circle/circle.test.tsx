@@ -1,15 +1,7 @@
 import { acceptAsCarer, circleSeenBy, removeCarer } from '@mendalong/server/dev/people/circle';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  choose,
-  gone,
-  pickDate,
-  press,
-  pullToRefresh,
-  tick,
-  type,
-} from '../../../dev/testing/actions';
+import { choose, gone, pickDate, press, tick, type } from '../../../dev/testing/actions';
 import { openApp, openInviteLink } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -120,16 +112,41 @@ describe('a carer', () => {
 
     expect(await screen.findByText('Caring for Margaret Okafor')).toBeOnTheScreen();
   });
+
+  it('sees the patient’s tick on a Today that is already open', async () => {
+    const { mother, daughter } = await family();
+    await openApp(server, daughter);
+    await screen.findByText('Take your medicine');
+
+    await mother.complete('Take your medicine');
+
+    expect(
+      await screen.findByRole('checkbox', { name: /Take your medicine/, checked: true })
+    ).toBeOnTheScreen();
+  });
+
+  it('can tick as soon as the patient allows it', async () => {
+    const clinic = await openClinic(server);
+    const mother = await clinic.patient();
+    const son = await clinic.carer(mother, { canCompleteTasks: false });
+    await openApp(server, son);
+    await screen.findByText('Ankle pumps');
+
+    await mother.put(`/enrolments/${mother.enrolmentId}/circle/${son.memberId}`, {
+      canCompleteTasks: true,
+    });
+
+    expect(await screen.findByRole('checkbox', { name: /Ankle pumps/ })).toBeEnabled();
+  });
 });
 
 describe('a revoked carer', () => {
-  it('is told so at the next request, and keeps nothing of the patient on the phone', async () => {
+  it('is told so at once, and keeps nothing of the patient on the phone', async () => {
     const { mother, daughter } = await family();
     const phone = await openApp(server, daughter);
     await screen.findByText('Ankle pumps');
-    await removeCarer(mother, daughter);
 
-    pullToRefresh();
+    await removeCarer(mother, daughter);
 
     await screen.findByText('You can no longer see Margaret Okafor’s care plan.');
     expect(phone.storedNames()).not.toContain(mother.enrolmentId);
@@ -140,7 +157,6 @@ describe('a revoked carer', () => {
     const phone = await openApp(server, daughter);
     await screen.findByText('Ankle pumps');
     await removeCarer(mother, daughter);
-    phone.returnToApp();
     await screen.findByText(/no longer see Margaret/);
 
     await acceptAsCarer(daughter, await clinic.carerInvite(mother, { email: daughter.email }));
@@ -168,12 +184,11 @@ describe('a revoked carer', () => {
   it('does not carry an open task over into her other parent’s space', async () => {
     const household = await family();
     const { father, invitation } = await inviteFromFather(household);
-    const phone = await openApp(server, await acceptAsCarer(household.daughter, invitation));
+    await openApp(server, await acceptAsCarer(household.daughter, invitation));
     await press(/Ankle pumps/);
     await screen.findByText('Take your time.');
-    await removeCarer(father, invitation);
 
-    phone.returnToApp();
+    await removeCarer(father, invitation);
 
     await screen.findByText('Caring for Margaret Okafor');
     expect(screen.queryByText('Take your time.')).toBeNull();

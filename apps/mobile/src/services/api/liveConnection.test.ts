@@ -10,13 +10,14 @@ function connect() {
     opened.push({ url, send: jest.fn(), close: jest.fn() });
     return opened.at(-1);
   };
+  const onRestored = jest.fn();
   const live = new LiveConnection(
     { apiUrl: 'https://care.example.test', sockets: { open } },
-    { onFrame: jest.fn(), onNotSignedIn: jest.fn() }
+    { onFrame: jest.fn(), onRestored, onNotSignedIn: jest.fn() }
   );
   live.setToken('secret');
   opened[0].onopen();
-  return { live, opened };
+  return { live, opened, onRestored };
 }
 
 it('uses TLS, and keeps the token out of the address', () => {
@@ -49,6 +50,24 @@ it('dials again after the server hangs up', () => {
 
   jest.advanceTimersByTime(2000);
   expect(opened).toHaveLength(2);
+});
+
+it('says when a lost connection is back, since signals may have been missed', () => {
+  const { opened, onRestored } = connect();
+  opened[0].onclose({ code: 1006 });
+  jest.advanceTimersByTime(2000);
+
+  opened[1].onmessage({ data: '{"kind":"ready"}' });
+
+  expect(onRestored).toHaveBeenCalledTimes(1);
+});
+
+it('does not take its first connection for a restored one', () => {
+  const { opened, onRestored } = connect();
+
+  opened[0].onmessage({ data: '{"kind":"ready"}' });
+
+  expect(onRestored).not.toHaveBeenCalled();
 });
 
 it('stops dialling once the user has signed out', () => {

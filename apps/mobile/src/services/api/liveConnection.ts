@@ -16,6 +16,8 @@ const LONGEST_RETRY_MS = 30_000;
 
 interface Listener {
   onFrame(frame: ServerFrame): void;
+  /** A lost connection is back. Any signal that was sent in between has been missed. */
+  onRestored(): void;
   onNotSignedIn(): void;
 }
 
@@ -24,6 +26,7 @@ export class LiveConnection {
   private token: string | null = null;
   private socket?: WebSocket;
   private isOpen = false;
+  private wasLost = false;
   private failuresInARow = 0;
   private nextTry?: ReturnType<typeof setTimeout>;
 
@@ -72,13 +75,22 @@ export class LiveConnection {
     // A lost signal closes nothing, so only the missing heartbeats show it.
     this.reconnectAfter(LONGEST_SILENCE_MS);
     const frame = readJson(serverFrameSchema, text);
-    if (frame?.kind === 'ready') this.failuresInARow = 0;
+    if (frame?.kind === 'ready') this.noteReady();
     if (frame) this.listener.onFrame(frame);
+  }
+
+  private noteReady(): void {
+    if (this.wasLost) this.listener.onRestored();
+    this.wasLost = false;
+    this.failuresInARow = 0;
   }
 
   private reconnectAfter(waitMs: number): void {
     clearTimeout(this.nextTry);
-    this.nextTry = setTimeout(() => this.reconnect(), waitMs);
+    this.nextTry = setTimeout(() => {
+      this.wasLost = true;
+      this.reconnect();
+    }, waitMs);
   }
 
   private hangUp(): void {

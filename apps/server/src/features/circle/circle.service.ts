@@ -13,6 +13,7 @@ import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { InvitesService } from '../invites/invites.service';
+import { LiveService } from '../live/live.service';
 import type { Space } from '../spaces/space';
 import { SpacesService } from '../spaces/spaces.service';
 import { ContactsService } from '../users/contacts.service';
@@ -35,6 +36,7 @@ export class CircleService {
     private readonly circle: CircleRepository,
     private readonly contacts: ContactsService,
     private readonly invites: InvitesService,
+    private readonly live: LiveService,
     private readonly spaces: SpacesService,
     private readonly users: UsersRepository
   ) {}
@@ -84,6 +86,7 @@ export class CircleService {
     return this.changeAsPatient(patient, place.enrolmentId, async (tx) => {
       await this.requireHeld(tx, place);
       await this.circle.setCanCompleteTasks(tx, place.memberId, rights.canCompleteTasks);
+      await this.live.refreshOtherMembers(tx, place.enrolmentId, patient.id);
     });
   }
 
@@ -92,6 +95,8 @@ export class CircleService {
     return this.changeAsPatient(patient, place.enrolmentId, async (tx) => {
       const { state } = await this.requireHeld(tx, place);
       if (state === 'active') {
+        // First, while the carer is still a member.
+        await this.live.refreshOtherMembers(tx, place.enrolmentId, patient.id);
         await this.circle.revoke(tx, place.memberId);
       } else {
         await this.invites.cancelForCarer(tx, place.memberId);
@@ -108,6 +113,7 @@ export class CircleService {
     await this.circle.activate(tx, place, carer.id);
     // Entering the space puts their joining in the audit log.
     await this.spaces.lockForChange(tx, carer, enrolmentId, 'circle');
+    await this.live.refreshOtherMembers(tx, enrolmentId, carer.id);
   }
 
   private changeAsPatient<Result>(

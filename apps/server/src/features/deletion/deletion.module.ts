@@ -1,5 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
+import { LiveModule } from '../live/live.module';
 import { MessagingModule } from '../messaging/messaging.module';
 import { NoticesModule } from '../notices/notices.module';
 import { PlanChangesModule } from '../planChanges/planChanges.module';
@@ -21,6 +22,7 @@ import { SuspensionService } from './suspension.service';
 
 @Module({
   imports: [
+    LiveModule,
     MessagingModule,
     NoticesModule,
     PlanChangesModule,

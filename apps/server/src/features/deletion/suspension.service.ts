@@ -5,18 +5,20 @@ import { SessionsService } from '../../access/sessions.service';
 import type { Actor } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
+import { LiveService } from '../live/live.service';
 import { NoticesService } from '../notices/notices.service';
 import { PlanChangesRepository } from '../planChanges/planChanges.repository';
 import { PlanningService } from '../planning/planning.service';
 import { RosterService } from '../staff/roster.service';
 import { UsersRepository } from '../users/users.repository';
 import type { PendingRequest, Suspension } from './deletion.repository';
-import { SuspensionRepository } from './suspension.repository';
+import { SuspensionRepository, type Episode } from './suspension.repository';
 
 /** Stops an account and the care that hangs on it, in a way that can be undone exactly. */
 @Injectable()
 export class SuspensionService {
   constructor(
+    private readonly live: LiveService,
     private readonly notices: NoticesService,
     private readonly planChanges: PlanChangesRepository,
     private readonly planning: PlanningService,
@@ -63,6 +65,8 @@ export class SuspensionService {
   /** A plan that staff had paused already is not noted, so that a cancellation leaves it paused. */
   private async suspendMember(tx: Queryable, user: Actor): Promise<Suspension> {
     const episodes = await this.suspensions.lockRunningEpisodes(tx, user.id);
+    // First, because a closed account's carers are no longer members.
+    await this.refreshCarers(tx, user, episodes);
     await this.closeAccount(tx, user.id);
 
     const enrolmentIds = episodes
@@ -85,6 +89,7 @@ export class SuspensionService {
   ): Promise<void> {
     const episodes = await this.suspensions.lockRunningEpisodes(tx, user.id);
     await this.users.setStatus(tx, user.id, 'active');
+    await this.refreshCarers(tx, user, episodes);
 
     for (const enrolmentId of enrolmentIds) {
       const { today } = await this.planning.lockUpToDate(tx, enrolmentId);
@@ -93,6 +98,12 @@ export class SuspensionService {
     }
     for (const { enrolmentId, staffId: userId } of episodes) {
       await this.notices.queueAboutPatient(tx, { userId, enrolmentId, notice: 'patientStaying' });
+    }
+  }
+
+  private async refreshCarers(tx: Queryable, patient: Actor, episodes: Episode[]): Promise<void> {
+    for (const { enrolmentId } of episodes) {
+      await this.live.refreshOtherMembers(tx, enrolmentId, patient.id);
     }
   }
 

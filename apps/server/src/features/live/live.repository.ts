@@ -34,6 +34,15 @@ export class LiveRepository {
     );
   }
 
+  /** Announces nothing for a patient with no carers. */
+  async announceToOtherMembers(db: Queryable, enrolmentId: string, actorId: string): Promise<void> {
+    await db.run(
+      `select pg_notify($1, json_build_object('kind', 'changedForMember', 'userId', user_id)::text)
+       from space_members where enrolment_id = $2 and user_id <> $3`,
+      [LIVE_CHANNEL, enrolmentId, actorId]
+    );
+  }
+
   /** Leaves out a push whose alert has been acknowledged since. */
   unshownPushes(db: Queryable, userIds: string[], sentSince: Date): Promise<Push[]> {
     return db.rows(

@@ -19,8 +19,11 @@ const BETWEEN_REFRESHES_MS = 3000;
 @Injectable()
 export class LiveService {
   private readonly phones = new ConnectedPhones();
-  private readonly refreshes = new Coalescer(BETWEEN_REFRESHES_MS, (providerId) =>
-    this.sendChange(providerId)
+  private readonly staffRefreshes = new Coalescer(BETWEEN_REFRESHES_MS, (providerId) =>
+    this.sendChange(this.phones.ofStaff().filter(({ user }) => user.providerId === providerId))
+  );
+  private readonly memberRefreshes = new Coalescer(BETWEEN_REFRESHES_MS, (userId) =>
+    this.sendChange(this.phones.ofUser(userId))
   );
 
   constructor(
@@ -40,6 +43,11 @@ export class LiveService {
     return this.live.announceChangeTo(db, enrolmentId);
   }
 
+  /** The same, for the space's patient and carers, except for whoever made the change. */
+  refreshOtherMembers(db: Queryable, enrolmentId: string, actorId: string): Promise<void> {
+    return this.live.announceToOtherMembers(db, enrolmentId, actorId);
+  }
+
   async welcome(phone: ConnectedPhone): Promise<void> {
     this.phones.add(phone);
     for (const push of await this.unshownPushes([phone])) phone.send({ kind: 'push', push });
@@ -57,14 +65,15 @@ export class LiveService {
 
   async passOn(announcement: string): Promise<void> {
     const event = readJson(liveEventSchema, announcement);
-    if (event?.kind === 'changed') this.refreshes.ask(event.providerId);
+    if (event?.kind === 'changed') this.staffRefreshes.ask(event.providerId);
+    if (event?.kind === 'changedForMember') this.refreshIfConnected(event.userId);
     if (event?.kind === 'push') await this.sendPush(event.push);
   }
 
   /** Makes up for announcements that this process could not hear. */
   async catchUp(): Promise<void> {
     for (const push of await this.unshownPushes(this.phones.all())) await this.sendPush(push);
-    await this.send(this.phones.ofStaff(), { kind: 'changed' });
+    await this.send(this.phones.all(), { kind: 'changed' });
   }
 
   sendHeartbeats(): Promise<void> {
@@ -84,10 +93,13 @@ export class LiveService {
     return this.send(this.phones.ofUser(push.userId), { kind: 'push', push });
   }
 
-  private sendChange(providerId: string): void {
-    const phones = this.phones.ofStaff().filter(({ user }) => user.providerId === providerId);
+  private refreshIfConnected(userId: string): void {
+    if (this.phones.ofUser(userId).length > 0) this.memberRefreshes.ask(userId);
+  }
+
+  private sendChange(phones: ConnectedPhone[]): void {
     this.send(phones, { kind: 'changed' }).catch((error: unknown) =>
-      this.logger.error('Live refresh failed', error, { providerId })
+      this.logger.error('Live refresh failed', error)
     );
   }
 

@@ -1,11 +1,13 @@
 import { NOT_SIGNED_IN } from '@mendalong/shared/contracts/live';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { removeCarer } from '../../../dev/people/circle';
 import { sendUpdate } from '../../../dev/people/correspondence';
 import { LiveClient } from '../../../dev/people/liveClient';
 import { libraryOf, markRecord } from '../../../dev/people/reading';
 import { log, revise } from '../../../dev/people/readings';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
+import { pain } from '../../../dev/testing/testPathway';
 import { MessagingService } from '../messaging/messaging.service';
 import { LiveService } from './live.service';
 
@@ -20,6 +22,13 @@ function pushTo(person, title = 'Hello') {
 async function connectedNurse() {
   const clinic = await openClinic(server);
   return { clinic, nurse: clinic.nurse, phone: await LiveClient.connect(clinic.nurse) };
+}
+
+function cutListener() {
+  return server.running.database.one(
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+     where datname = current_database() and application_name = 'listen live'`
+  );
 }
 
 it('sends a push to its own user alone', async () => {
@@ -46,10 +55,7 @@ it.each([
 
 it('delivers a push that was sent while its database connection was down', async () => {
   const { nurse, phone } = await connectedNurse();
-  await server.running.database.one(
-    `select pg_terminate_backend(pid, 5000) from pg_stat_activity
-     where datname = current_database() and application_name = 'listen live'`
-  );
+  await cutListener();
 
   await pushTo(nurse);
 
@@ -110,6 +116,64 @@ it('signals an alert to no patient, and to no other provider', async () => {
   await server.running.app.get(LiveService).sendHeartbeats();
   await Promise.all(others.map((other) => other.frame('heartbeat')));
   expect(others.flatMap((other) => other.frames)).not.toContainEqual({ kind: 'changed' });
+});
+
+describe('within a space', () => {
+  async function family() {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    return { clinic, patient, carer: await clinic.carer(patient, { canCompleteTasks: true }) };
+  }
+
+  it.each([
+    ['a carer’s tick', ({ carer }) => carer.complete('Take your medicine')],
+    ['a carer’s answer', ({ carer }) => carer.answer('Pain check', pain(2))],
+    ['a carer’s joining', ({ clinic, patient }) => clinic.carer(patient)],
+  ])('signals %s to the patient', async (_change, makeChange) => {
+    const household = await family();
+    const phone = await LiveClient.connect(household.patient);
+
+    await makeChange(household);
+
+    expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
+  });
+
+  it.each([
+    ['the patient’s tick', ({ patient }) => patient.complete('Take your medicine')],
+    ['the patient’s deletion request', ({ patient }) => patient.requestDeletion()],
+    ['a revocation', ({ patient, carer }) => removeCarer(patient, carer)],
+  ])('signals %s to the carer', async (_change, makeChange) => {
+    const household = await family();
+    const phone = await LiveClient.connect(household.carer);
+
+    await makeChange(household);
+
+    expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
+  });
+
+  it.each([
+    ['their own tick', ({ patient }) => patient.complete('Take your medicine')],
+    ['a carer’s reading', ({ carer }) => log(carer, { type: 'weight', value: 71 })],
+  ])('does not signal %s to the patient', async (_change, makeChange) => {
+    const household = await family();
+    const phone = await LiveClient.connect(household.patient);
+
+    await makeChange(household);
+
+    await pushTo(household.patient);
+    await phone.firstPush();
+    expect(phone.frames).not.toContainEqual({ kind: 'changed' });
+  });
+
+  it('signals a tick that was made while its database connection was down', async () => {
+    const { patient, carer } = await family();
+    const phone = await LiveClient.connect(patient);
+    await cutListener();
+
+    await carer.complete('Take your medicine');
+
+    expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
+  });
 });
 
 it.each([

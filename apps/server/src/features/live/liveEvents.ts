@@ -8,4 +8,5 @@ export const LIVE_CHANNEL = 'live';
 export const liveEventSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('push'), push: pushSchema }),
   z.object({ kind: z.literal('changed'), providerId: idSchema }),
+  z.object({ kind: z.literal('changedForMember'), userId: idSchema }),
 ]);

@@ -1,5 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { AlertingModule } from '../alerting/alerting.module';
+import { LiveModule } from '../live/live.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { RecordSavers } from '../sync/recordSavers';
@@ -9,7 +10,7 @@ import { ResponsesRepository } from './responses.repository';
 import { ResponsesService } from './responses.service';
 
 @Module({
-  imports: [AlertingModule, PathwaysModule, SpacesModule, SyncModule],
+  imports: [AlertingModule, LiveModule, PathwaysModule, SpacesModule, SyncModule],
   controllers: [ResponsesController],
   providers: [ResponsesRepository, ResponsesService],
 })

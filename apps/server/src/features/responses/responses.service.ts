@@ -9,6 +9,7 @@ import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
 import type { Reason } from '../../errors/refusal';
 import { AlertingService } from '../alerting/alerting.service';
+import { LiveService } from '../live/live.service';
 import { VersionsRepository } from '../pathways/versions.repository';
 import { SpacesService } from '../spaces/spaces.service';
 import { saveEach, type Delivery, type RefusedRecord } from '../sync/recordSavers';
@@ -20,6 +21,7 @@ export class ResponsesService {
   constructor(
     private readonly database: Database,
     private readonly alerting: AlertingService,
+    private readonly live: LiveService,
     private readonly responses: ResponsesRepository,
     private readonly spaces: SpacesService,
     private readonly versions: VersionsRepository
@@ -34,8 +36,12 @@ export class ResponsesService {
     return this.responses.page(this.database, space.enrolmentId, offset);
   }
 
-  save(delivery: Delivery, records: ResponseRecord[]): Promise<RefusedRecord[]> {
-    return saveEach(records, (record) => this.saveOne(delivery, record));
+  async save(delivery: Delivery, records: ResponseRecord[]): Promise<RefusedRecord[]> {
+    const refused = await saveEach(records, (record) => this.saveOne(delivery, record));
+
+    const { tx, user, space } = delivery;
+    await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
+    return refused;
   }
 
   /** A second response to one turn, from a carer's phone say, is kept beside the first. */

@@ -1,5 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { AdherenceModule } from '../adherence/adherence.module';
+import { LiveModule } from '../live/live.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { RecordSavers } from '../sync/recordSavers';
@@ -9,7 +10,7 @@ import { TasksRepository } from './tasks.repository';
 import { TasksService } from './tasks.service';
 
 @Module({
-  imports: [AdherenceModule, PathwaysModule, SpacesModule, SyncModule],
+  imports: [AdherenceModule, LiveModule, PathwaysModule, SpacesModule, SyncModule],
   controllers: [TasksController],
   providers: [TasksRepository, TasksService],
 })

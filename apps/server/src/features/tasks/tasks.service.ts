@@ -7,6 +7,7 @@ import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
 import type { Reason } from '../../errors/refusal';
 import { AdherenceService } from '../adherence/adherence.service';
+import { LiveService } from '../live/live.service';
 import { VersionsRepository } from '../pathways/versions.repository';
 import type { Space } from '../spaces/space';
 import { SpacesService } from '../spaces/spaces.service';
@@ -19,6 +20,7 @@ export class TasksService {
   constructor(
     private readonly database: Database,
     private readonly adherence: AdherenceService,
+    private readonly live: LiveService,
     private readonly spaces: SpacesService,
     private readonly tasks: TasksRepository,
     private readonly versions: VersionsRepository
@@ -32,9 +34,10 @@ export class TasksService {
   async save(delivery: Delivery, records: TaskRecord[]): Promise<RefusedRecord[]> {
     const refused = await saveEach(records, (record) => this.saveOne(delivery, record));
 
-    const { tx, space } = delivery;
+    const { tx, user, space } = delivery;
     const rules = await this.versions.rules(tx, space.versionId);
     await this.adherence.recalculate(tx, space, rules, space.plannedThrough);
+    await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
     return refused;
   }
 
