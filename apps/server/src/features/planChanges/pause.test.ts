@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
+import { LiveClient } from '../../../dev/people/liveClient';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
+import { gettingStronger } from '../../../dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -47,6 +49,27 @@ it('e-mails a patient with no phone number that the plan is paused', async () =>
   expect((await server.messagesTo(patient.email)).at(-1).title).toBe(
     'The plan in Mendalong is paused'
   );
+});
+
+it.each([
+  ['a new start date', (nurse, patient) => nurse.changeStartDate(patient, '2027-03-15')],
+  ['a stage move', (nurse, patient) => nurse.moveStage(patient, gettingStronger.id)],
+])('does not say "paused" again for %s', async (_change, makeChange) => {
+  const { clinic, patient } = await pausedPatient();
+  const sentBefore = await server.messages();
+
+  await makeChange(clinic.nurse, patient);
+
+  expect(await server.messages()).toEqual(sentBefore);
+});
+
+it('signals a new start date to a paused patient’s open app', async () => {
+  const { clinic, patient } = await pausedPatient();
+  const phone = await LiveClient.connect(patient);
+
+  await clinic.nurse.changeStartDate(patient, '2027-03-15');
+
+  expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
 });
 
 it('never says "paused" in a notice that gets through only after resuming', async () => {
