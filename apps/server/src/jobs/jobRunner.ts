@@ -1,4 +1,10 @@
-import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import { DAY_MS } from '@mendalong/shared/rules/calendar';
+import {
+  Injectable,
+  type OnApplicationBootstrap,
+  type OnModuleDestroy,
+  type OnModuleInit,
+} from '@nestjs/common';
 import {
   Logger as WorkerLogger,
   parseCronItems,
@@ -10,6 +16,7 @@ import { Config } from '../config/config';
 import { Database } from '../database/database';
 import { Logger } from '../services/logger';
 import type { Job } from './job';
+import { JobsRepository } from './jobs.repository';
 import { oneAtATime } from './oneAtATime';
 import { RunnersRepository } from './runners.repository';
 import { Workers } from './workers';
@@ -19,10 +26,12 @@ export const EVERY_HOUR = '0 * * * *';
 
 const HEARTBEAT_MS = 5000;
 const DEAD_AFTER_MS = 30_000;
+// Long enough for an operator to see what an outage left undone.
+const KEEP_SPENT_JOBS_MS = 7 * DAY_MS;
 
 /** Features hand their jobs in from `onModuleInit`. Each job runs in one server process. */
 @Injectable()
-export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
+export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModuleDestroy {
   readonly recurring: CronItem[] = [];
   private readonly tasks: TaskList = {};
   private readonly stopping = new AbortController();
@@ -33,23 +42,31 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
     private readonly config: Config,
     private readonly logger: Logger,
     private readonly database: Database,
+    private readonly jobs: JobsRepository,
     private readonly runners: RunnersRepository
   ) {}
 
   handle<Payload>(job: Job<Payload>, work: (payload: Payload) => Promise<void>): void {
-    this.tasks[job.name] = (payload) => this.attempt(job.name, work(job.payload.parse(payload)));
+    this.tasks[job.name] = (payload) =>
+      this.attempt(job.name, () => work(job.payload.parse(payload)));
   }
 
   /** The work must look for whatever is due by the clock, so that it catches up after an outage. */
   repeat(name: string, crontab: string, work: () => Promise<void>): void {
     // A long run would otherwise take one more worker at each turn, until sign-in codes had none.
     const run = oneAtATime(work);
-    this.tasks[name] = () => this.attempt(name, run());
+    this.tasks[name] = () => this.attempt(name, run);
     this.recurring.push({ task: name, match: crontab, options: { maxAttempts: 1, jobKey: name } });
   }
 
   get isWorking(): boolean {
     return !this.stopping.signal.aborted && this.workers?.areWorking === true;
+  }
+
+  onModuleInit(): void {
+    this.repeat('forget_spent_jobs', EVERY_HOUR, () =>
+      this.jobs.removeSpent(this.database, KEEP_SPENT_JOBS_MS)
+    );
   }
 
   async onApplicationBootstrap(): Promise<void> {
@@ -93,9 +110,9 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
     });
   }
 
-  private async attempt(name: string, work: Promise<void>): Promise<void> {
+  private async attempt(name: string, work: () => Promise<void>): Promise<void> {
     try {
-      await work;
+      await work();
     } catch (error) {
       this.logger.error('Job failed', error, { job: name });
       // The runner stores this message, and the original may name a person.

@@ -38,6 +38,18 @@ export class JobsRepository {
       [ids]
     );
   }
+
+  /** Removes jobs that used up their attempts that long ago, by the queue's own clock. */
+  async removeSpent(db: Queryable, ageMs: number): Promise<void> {
+    await db.run(
+      `select graphile_worker.complete_jobs(array(
+         select id from graphile_worker.jobs
+         where attempts >= max_attempts and locked_at is null
+           and run_at < now() - $1::integer * interval '1 ms'
+       ))`,
+      [ageMs]
+    );
+  }
 }
 
 /** The queue's public view shows a job's flags but not its payload, so each id is also a flag. */
