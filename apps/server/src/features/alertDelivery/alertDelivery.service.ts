@@ -65,23 +65,16 @@ export class AlertDeliveryService {
   }
 
   private async callOnDuty(tx: Queryable, alertId: string): Promise<void> {
-    const onDuty = await this.responders.onDuty(tx, alertId);
-    if (onDuty) await this.calls.place(tx, { alertId, ...onDuty });
-    else await this.callStandIns(tx, alertId);
-    await this.jobs.add(tx, pushAlertJob, {});
-  }
-
-  private async callStandIns(tx: Queryable, alertId: string): Promise<void> {
-    for (const userId of await this.responders.adminIds(tx, alertId)) {
-      await this.calls.place(tx, { alertId, userId, reason: 'stand_in' });
+    for (const responder of await this.responders.onDuty(tx, alertId)) {
+      await this.calls.place(tx, { alertId, ...responder });
     }
+    await this.jobs.add(tx, pushAlertJob, {});
   }
 
   /** Whoever is on duty is told again too: their phone may have shown the push to an empty room. */
   private async escalate(tx: Queryable, alertId: string): Promise<void> {
     const userIds = new Set(await this.responders.adminIds(tx, alertId));
-    const onDuty = await this.responders.onDuty(tx, alertId);
-    if (onDuty) userIds.add(onDuty.userId);
+    for (const { userId } of await this.responders.onDuty(tx, alertId)) userIds.add(userId);
     for (const userId of userIds) {
       await this.calls.place(tx, { alertId, userId, reason: 'escalation' });
     }

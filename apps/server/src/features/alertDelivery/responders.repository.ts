@@ -3,17 +3,17 @@ import type { Queryable } from '../../database/database';
 
 interface Responder {
   userId: string;
-  reason: 'assigned' | 'cover';
+  reason: 'assigned' | 'cover' | 'stand_in';
 }
 
 @Injectable()
 export class RespondersRepository {
-  onDuty(db: Queryable, alertId: string): Promise<Responder | undefined> {
-    return db.first(
+  onDuty(db: Queryable, alertId: string): Promise<Responder[]> {
+    return db.rows(
       `select duty.user_id as "userId", duty.reason
        from alerts alert
        join enrolments enrolment on enrolment.id = alert.enrolment_id
-       join staff_on_duty duty using (assigned_staff_id)
+       cross join responders_for(enrolment.assigned_staff_id) duty
        where alert.id = $1`,
       [alertId]
     );

@@ -84,7 +84,10 @@ function matchingValues(viewpoint: Viewpoint, filter: DashboardFilter): unknown[
 
 @Injectable()
 export class DashboardRepository {
-  /** An admin stands in for whoever is away with no cover at work. */
+  /**
+   * An admin stands in for whoever is away with no cover at work. This is `responders_for` read from
+   * the other end: calling that for each absent colleague would slow every refresh.
+   */
   viewpoint(db: Queryable, staff: SignedInUser, now: Date): Promise<Viewpoint> {
     return db.one(
       `select id as "providerId", today_at(providers, $4) as today,
@@ -93,7 +96,7 @@ export class DashboardRepository {
                 left join users cover
                   on cover.id = absent.cover_id and cover.status = 'active' and not cover.is_away
                 where absent.provider_id = $1 and absent.role in ('staff', 'admin') and absent.is_away
-                  and (absent.cover_id = $2 or (cover.id is null and $3 = 'admin'))
+                  and (cover.id = $2 or (cover.id is null and $3 = 'admin'))
               ) as "staffIds"
        from providers where id = $1`,
       [staff.providerId, staff.id, staff.role, now]

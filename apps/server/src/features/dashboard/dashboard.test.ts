@@ -102,6 +102,15 @@ describe('my patients', () => {
     expect(await namesFor(colleague, { scope: 'mine' })).toEqual(['Ada Byron']);
   });
 
+  it('leaves out those that I covered once I am away myself', async () => {
+    const { nurse, colleague } = await colleagueOfAdasNurse();
+    await goAway(nurse, colleague);
+
+    await goAway(colleague);
+
+    expect(await namesFor(colleague, { scope: 'mine' })).toEqual([]);
+  });
+
   it('includes, for an admin, those of someone away with no cover', async () => {
     const { nurse, colleague } = await colleagueOfAdasNurse('admin');
 

@@ -93,6 +93,17 @@ describe('a request', () => {
     ]);
   });
 
+  it('is pushed to an administrator who stands in for the patient’s nurse', async () => {
+    const clinic = await openClinic(server);
+    const admin = await clinic.addStaff({ role: 'admin' });
+    const patient = await clinic.patient();
+    await clinic.nurse.put('/availability', { isAway: true, coverId: null });
+
+    await patient.requestDeletion();
+
+    expect(titlesOf(await server.messagesTo(admin.id))).toContain('A patient asked for deletion');
+  });
+
   it('is told to the administrators', async () => {
     const clinic = await openClinic(server);
     const admin = await clinic.addStaff({ role: 'admin' });

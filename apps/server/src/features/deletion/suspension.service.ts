@@ -77,8 +77,8 @@ export class SuspensionService {
       await this.planChanges.pause(tx, enrolmentId);
       await this.planning.replan(tx, enrolmentId);
     }
-    for (const { enrolmentId, staffId: userId } of episodes) {
-      await this.notices.queueAboutPatient(tx, { userId, enrolmentId, notice: 'patientLeaving' });
+    for (const { enrolmentId } of episodes) {
+      await this.notices.queueAboutPatient(tx, enrolmentId, 'patientLeaving');
     }
     return { enrolmentIds, successorId: null };
   }
@@ -96,8 +96,8 @@ export class SuspensionService {
       await this.planChanges.resume(tx, enrolmentId, today);
       await this.planning.replan(tx, enrolmentId);
     }
-    for (const { enrolmentId, staffId: userId } of episodes) {
-      await this.notices.queueAboutPatient(tx, { userId, enrolmentId, notice: 'patientStaying' });
+    for (const { enrolmentId } of episodes) {
+      await this.notices.queueAboutPatient(tx, enrolmentId, 'patientStaying');
     }
   }
 

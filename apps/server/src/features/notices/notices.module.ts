@@ -2,9 +2,14 @@ import { Module, type OnModuleInit } from '@nestjs/common';
 import { JobRunner } from '../../jobs/jobRunner';
 import { MessagingModule } from '../messaging/messaging.module';
 import { pushNoticeJob, tellNoticeJob } from './notices.jobs';
+import { NoticesRepository } from './notices.repository';
 import { NoticesService } from './notices.service';
 
-@Module({ imports: [MessagingModule], providers: [NoticesService], exports: [NoticesService] })
+@Module({
+  imports: [MessagingModule],
+  providers: [NoticesRepository, NoticesService],
+  exports: [NoticesService],
+})
 export class NoticesModule implements OnModuleInit {
   constructor(
     private readonly runner: JobRunner,

@@ -9,23 +9,27 @@ import {
   type PatientNotice,
 } from './notices.jobs';
 import { noticeMessages, type Notice } from './notices.messages';
+import { NoticesRepository } from './notices.repository';
 
 /** Tells people what has happened to an account, once the transaction that did it has committed. */
 @Injectable()
 export class NoticesService {
   constructor(
     private readonly jobs: JobsRepository,
-    private readonly messaging: MessagingService
+    private readonly messaging: MessagingService,
+    private readonly notices: NoticesRepository
   ) {}
 
   queue(tx: Queryable, userId: string, notice: Notice): Promise<void> {
     return this.jobs.add(tx, tellNoticeJob, { userId, notice });
   }
 
-  /** A message may not name the patient, so a push that opens their record goes with it. */
-  async queueAboutPatient(tx: Queryable, about: PatientNotice): Promise<void> {
-    await this.queue(tx, about.userId, about.notice);
-    await this.jobs.add(tx, pushNoticeJob, about);
+  /** To whoever is on duty. A message may not name the patient, so a push opens their record. */
+  async queueAboutPatient(tx: Queryable, enrolmentId: string, notice: Notice): Promise<void> {
+    for (const userId of await this.notices.responderIds(tx, enrolmentId)) {
+      await this.queue(tx, userId, notice);
+      await this.jobs.add(tx, pushNoticeJob, { userId, enrolmentId, notice });
+    }
   }
 
   async tell({ userId, notice }: AddressedNotice): Promise<void> {

@@ -69,18 +69,4 @@ export class PlanNoticesRepository {
     );
     return owed?.hasFailed ?? false;
   }
-
-  /** Whoever is on duty for the patient or, with nobody, every administrator. */
-  async callerIds(db: Queryable, enrolmentId: string): Promise<string[]> {
-    const callers = await db.rows<{ id: string }>(
-      `select caller.id from enrolments enrolment
-       left join staff_on_duty duty using (assigned_staff_id)
-       join users caller
-         on caller.provider_id = enrolment.provider_id and caller.role in ('staff', 'admin')
-       where enrolment.id = $1 and caller.status = 'active'
-         and (caller.id = duty.user_id or (duty.user_id is null and caller.role = 'admin'))`,
-      [enrolmentId]
-    );
-    return callers.map((caller) => caller.id);
-  }
 }

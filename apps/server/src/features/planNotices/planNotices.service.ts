@@ -68,13 +68,7 @@ export class PlanNoticesService {
     const isNews = await this.notices.markFailed(tx, enrolmentId);
     if (!isNews) return;
     await this.live.refreshStaffOf(tx, enrolmentId);
-    for (const userId of await this.notices.callerIds(tx, enrolmentId)) {
-      await this.staffNotices.queueAboutPatient(tx, {
-        userId,
-        enrolmentId,
-        notice: 'patientUnreached',
-      });
-    }
+    await this.staffNotices.queueAboutPatient(tx, enrolmentId, 'patientUnreached');
   }
 
   private async settle(db: Queryable, enrolmentId: string): Promise<void> {

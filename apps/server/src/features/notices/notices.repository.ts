@@ -1,0 +1,15 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+
+@Injectable()
+export class NoticesRepository {
+  async responderIds(db: Queryable, enrolmentId: string): Promise<string[]> {
+    const responders = await db.rows<{ id: string }>(
+      `select responder.user_id as id
+       from enrolments enrolment, responders_for(enrolment.assigned_staff_id) responder
+       where enrolment.id = $1`,
+      [enrolmentId]
+    );
+    return responders.map((responder) => responder.id);
+  }
+}
