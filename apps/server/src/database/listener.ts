@@ -1,4 +1,4 @@
-import { setInterval, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 
 const PROBE_MS = 10_000;
@@ -57,10 +57,11 @@ export class DatabaseListener {
       await client.connect();
       await client.query(`listen ${pg.escapeIdentifier(this.channel)}`);
       this.subscriber.onListening();
-      // A link that a firewall or a failover has cut raises no error until it is used.
       const signal = AbortSignal.any([this.stopping.signal, lost.signal]);
-      for await (const probe of setInterval(PROBE_MS, 'select 1', { signal })) {
-        await client.query(probe);
+      while (true) {
+        await setTimeout(PROBE_MS, undefined, { signal });
+        // A link that a firewall or a failover has cut raises no error until it is used.
+        await client.query('select 1');
       }
     } finally {
       await client.end();

@@ -45,8 +45,9 @@ export class PlanningService {
 
     // A version published since the caller looked may lack the stage that they chose.
     const { schedule, today } = enrolment;
-    if (schedule.hold && !holdOn(cohort.pathway.stages, schedule, today))
+    if (schedule.hold && !holdOn(cohort.pathway.stages, schedule, today)) {
       throw new Refusal(notFound);
+    }
 
     await this.cohorts.planAfresh(tx, cohort);
     await this.enrolments.markPlanChanged(tx, [enrolmentId]);

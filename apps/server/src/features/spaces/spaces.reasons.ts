@@ -13,3 +13,10 @@ export const awaitingDeletion: Reason = {
   en: 'This patient has asked for their data to be deleted, so their record cannot be changed.',
   es: 'Este paciente ha pedido que se eliminen sus datos, así que su historial no se puede cambiar.',
 };
+
+export const episodeEnded: Reason = {
+  status: 409,
+  code: 'episode_ended',
+  en: 'This plan has ended, so nothing more can be added to it.',
+  es: 'Este plan ha terminado y no se puede añadir nada más.',
+};

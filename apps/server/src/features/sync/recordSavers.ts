@@ -12,7 +12,8 @@ import type { SignedInUser } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 import type { Reason } from '../../errors/refusal';
 import type { Space } from '../spaces/space';
-import { episodeEnded, noTaskPermission } from './sync.reasons';
+import { episodeEnded } from '../spaces/spaces.reasons';
+import { noTaskPermission } from './sync.reasons';
 
 /** Who sent a batch, into which locked space. */
 export interface Delivery {

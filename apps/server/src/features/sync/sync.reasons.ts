@@ -7,13 +7,6 @@ export const noTaskPermission: Reason = {
   es: 'El paciente no le ha dado permiso para anotar en su nombre.',
 };
 
-export const episodeEnded: Reason = {
-  status: 409,
-  code: 'episode_ended',
-  en: 'This plan has ended, so nothing more can be added to it.',
-  es: 'Este plan ha terminado y no se puede añadir nada más.',
-};
-
 export const recordUnstorable: Reason = {
   status: 400,
   code: 'record_unstorable',

@@ -35,12 +35,12 @@ export class SyncService {
     const valid: SyncRecord[] = [];
     for (const sent of request.records) {
       const { data, error } = syncRecordSchema.safeParse(sent);
-      if (data) valid.push(data);
-      else
-        refusals.set(
-          sent.clientId.toLowerCase(),
-          describeInvalidInput(new InvalidInput(error.issues), language)
-        );
+      if (data) {
+        valid.push(data);
+      } else {
+        const refusal = describeInvalidInput(new InvalidInput(error.issues), language);
+        refusals.set(sent.clientId.toLowerCase(), refusal);
+      }
     }
 
     const records = await this.changeTimes.correct(user.sessionId, request.sentAt, valid);
@@ -83,8 +83,9 @@ export class SyncService {
     records: SyncRecord[]
   ): Promise<RefusedRecord[]> {
     const refused: RefusedRecord[] = [];
-    for (const record of records)
+    for (const record of records) {
       refused.push(...(await this.saveBatch(user, enrolmentId, [record])));
+    }
     return refused;
   }
 

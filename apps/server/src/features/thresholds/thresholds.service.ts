@@ -10,8 +10,8 @@ import { Database } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { InvalidInput, Refusal } from '../../errors/refusal';
 import { VersionsRepository } from '../pathways/versions.repository';
+import { episodeEnded } from '../spaces/spaces.reasons';
 import { SpacesService } from '../spaces/spaces.service';
-import { episodeEnded } from '../sync/sync.reasons';
 import { ThresholdsRepository } from './thresholds.repository';
 
 type Subject = Pick<PatientRule, 'subject' | 'assessmentTitle' | 'stageName'>;

@@ -10,9 +10,9 @@ import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal, type Reason } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { episodeEnded } from '../spaces/spaces.reasons';
 import { SpacesService } from '../spaces/spaces.service';
 import type { Delivery } from '../sync/recordSavers';
-import { episodeEnded } from '../sync/sync.reasons';
 import { UpdateNoticesService } from '../updateNotices/updateNotices.service';
 import { UpdatesRepository } from './updates.repository';
 
