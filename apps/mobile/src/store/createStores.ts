@@ -44,8 +44,9 @@ export function createStores(device: DeviceServices): Stores {
       if (reply === null) connection.getState().setOffline(true);
       if (token === null || token !== session.getState().token) return;
       if (reply?.code === 'sign_in_expired') void session.getState().expire();
-      if (reply && PROFILE_MAY_HAVE_CHANGED.includes(reply.code))
+      if (reply && PROFILE_MAY_HAVE_CHANGED.includes(reply.code)) {
         void session.getState().refreshProfile();
+      }
     },
   });
 

@@ -121,8 +121,9 @@ export function createSessionStore(
       const { token } = get();
       const turn = ++profilesAsked;
       const profile = token && (await fetchProfile(api).catch(() => null));
-      if (profile && get().token === token && turn > newestTaken)
+      if (profile && get().token === token && turn > newestTaken) {
         await get().takeProfile(profile, turn);
+      }
     },
 
     async takeProfile(profile, turn = ++profilesAsked) {

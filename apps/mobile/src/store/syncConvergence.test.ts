@@ -52,8 +52,9 @@ async function pickUpPhone(patient, clockErrorMs) {
 async function setClocks(phones, minute) {
   const nowMs = START_MS + minute * MINUTE_MS;
   await server.setClock(new Date(nowMs).toISOString());
-  for (const { phone, clockErrorMs } of phones)
+  for (const { phone, clockErrorMs } of phones) {
     phone.setClock(new Date(nowMs + clockErrorMs).toISOString());
+  }
 }
 
 async function enter({ member, stores, everMade }, fields) {

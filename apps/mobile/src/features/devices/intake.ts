@@ -125,8 +125,9 @@ export class Intake {
     const { writer } = this.setting;
     const { id, type, value, value2, meterSays } = record;
     const report = { id, type, value, value2, meterSays, measuredAt: moment.toISOString() };
-    if (value === null)
+    if (value === null) {
       return { status: 'reported', report, clientId: await writer.report(report) };
+    }
     if (isAlarming(record)) return { status: 'refused', report };
 
     const measurement: Measurement = {

@@ -48,14 +48,16 @@ export function valuesOf(
   show: (field: ReadingField, stored: number) => string
 ): EntryValues {
   const values = { ...blankValues(Date.parse(start)), measuredAt: new Date(start) };
-  if (end !== null)
+  if (end !== null) {
     return { ...values, bedtime: new Date(start), wakeTime: new Date(end), quality };
+  }
   if (type === 'blood_pressure') {
     const diastolic = value2 === null ? '' : show('diastolic', value2);
     return { ...values, systolic: show('systolic', value), diastolic };
   }
   // After a journey, the midnight that began a day's steps may fall on another date.
-  if (type === 'steps')
+  if (type === 'steps') {
     return { ...values, steps: show(type, value), measuredAt: dateAtNoon(date) };
+  }
   return { ...values, [type]: show(type, value) };
 }

@@ -27,9 +27,10 @@ export function useOpenPart(draft: Draft): (id: string | null) => (() => void) |
     if (item) return () => navigation.navigate('VideoForm', { draft, item });
 
     const assessment = assessments.find(hasId);
-    if (assessment)
+    if (assessment) {
       return () =>
         navigation.navigate('PathwayAssessment', { pathwayId, assessmentId: assessment.id });
+    }
 
     const rule = alertRules.find(hasId);
     return rule && (() => navigation.navigate('RuleForm', { draft, rule }));

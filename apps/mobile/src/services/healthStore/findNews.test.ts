@@ -22,8 +22,9 @@ async function importAt(now, firstDate = '2027-03-01') {
 const valuesOf = (entries) => entries.map(({ value }) => value);
 
 function wearWatch(from, to) {
-  for (let time = from; time < to; time += 10_000)
+  for (let time = from; time < to; time += 10_000) {
     store.measure('heart_rate', time, 60 + ((time / 10_000) % 21));
+  }
 }
 
 describe('steps', () => {
@@ -162,13 +163,14 @@ describe('vital signs', () => {
   });
 
   it('keeps the highest bottom number of a monitor’s many pressures', async () => {
-    for (let minute = 10; minute < 30; minute++)
+    for (let minute = 10; minute < 30; minute++) {
       store.measure(
         'blood_pressure',
         at(1, `07:${minute}`),
         130 + minute,
         minute === 20 ? 118 : 80
       );
+    }
 
     expect(await importAt(at(1, '08:00'))).toContainEqual(expect.objectContaining({ value2: 118 }));
   });

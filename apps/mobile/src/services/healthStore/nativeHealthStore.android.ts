@@ -132,8 +132,9 @@ function timesAsleepIn(session: RecordResult<'SleepSession'>): Period[] {
 }
 
 function samplesIn(record: VitalRecord): Sample[] {
-  if ('samples' in record)
+  if ('samples' in record) {
     return record.samples.map(({ time, beatsPerMinute }) => sampleAt(time, beatsPerMinute));
+  }
   if ('weight' in record) return [sampleAt(record.time, record.weight.inKilograms)];
   if ('level' in record) return [sampleAt(record.time, record.level.inMilligramsPerDeciliter)];
   const { time, systolic, diastolic } = record;

@@ -51,8 +51,9 @@ function Fallback(): ReactElement {
   const { user, provider, offersSms } = useProfile();
   const { email } = user;
   const phone = user.phone && formatPhone(user.phone, provider.country);
-  if (phone && offersSms)
+  if (phone && offersSms) {
     return <Text ink="secondary">{t('availability.reachBySms', { phone })}</Text>;
+  }
   if (email) return <Text ink="secondary">{t('availability.reachByEmail', { email })}</Text>;
   return <Notice tone="warning" message={t('availability.noFallback')} />;
 }

@@ -29,8 +29,9 @@ export function ImportedSoFar(): ReactElement | null {
 
   if (hasFailed) return <Notice tone="error" message={t('healthStore.failed', { store })} />;
   if (!ledger) return null;
-  if (readableTypes?.length === 0)
+  if (readableTypes?.length === 0) {
     return <AccessHelp problem={t('healthStore.denied', { store })} />;
+  }
   if (ledger.known.length === 0) return <AccessHelp problem={t('healthStore.empty', { store })} />;
 
   const latest = latestOfEachType(ledger.known.filter((entry) => !isOutOfRange(entry)));

@@ -87,8 +87,9 @@ function isSerious({ measurement, breaches }: Warning): boolean {
 }
 
 function saysTheSame(first: Warning, second: Warning): boolean {
-  if (isOutOfRange(first.measurement) || isOutOfRange(second.measurement))
+  if (isOutOfRange(first.measurement) || isOutOfRange(second.measurement)) {
     return first.measurement.id === second.measurement.id;
+  }
   const ruleIds = second.breaches.map(({ rule }) => rule.id);
   return first.breaches.every(({ rule }) => ruleIds.includes(rule.id));
 }

@@ -10,13 +10,14 @@ interface Props {
 
 /** Two short fields side by side, unless the text is too large for that. */
 export function FieldPair({ firstShare = 1, children: [first, second] }: Props): ReactElement {
-  if (useIsCramped())
+  if (useIsCramped()) {
     return (
       <Stack>
         {first}
         {second}
       </Stack>
     );
+  }
   return (
     <Inline style={{ alignItems: 'flex-start' }}>
       <Fill style={{ flexGrow: firstShare }}>{first}</Fill>

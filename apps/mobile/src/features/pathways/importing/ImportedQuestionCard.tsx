@@ -60,8 +60,9 @@ function kindOf(question: Question, t: TFunction): string {
   if (question.type === 'scale') parts.push(question.lowLabel, question.highLabel);
   if (question.type === 'number') {
     parts.push(question.unit);
-    if (question.min !== null)
+    if (question.min !== null) {
       parts.push(t('questionnaireImport.atLeast', { limit: question.min }));
+    }
     if (question.max !== null) parts.push(t('questionnaireImport.atMost', { limit: question.max }));
   }
   return parts.filter(Boolean).join(' · ');
