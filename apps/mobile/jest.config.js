@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // With Expo's own fetch in place, axios gets no data back in Node.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 // The test clinics' zone, so that the times on screen are the same on every machine.
@@ -23,6 +25,8 @@ function projectFor(platform, folders) {
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})(?!.*\\.mjs$)`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+    // React Native's mocks would otherwise hold on to every screen that a file has drawn.
+    clearMocks: true,
   };
 }
 
@@ -32,5 +36,6 @@ module.exports = {
   globalSetup: '<rootDir>/dev/testing/startServers.ts',
   globalTeardown: '<rootDir>/dev/testing/stopServers.ts',
   testTimeout: 90_000,
-  maxWorkers: 3,
+  // Each worker has a server of its own, and PostgreSQL's connections are limited.
+  maxWorkers: Math.min(3, availableParallelism()),
 };
