@@ -45,6 +45,7 @@ export default defineConfig(
     extends: [typescript.configs.recommended],
     rules: {
       eqeqeq: 'error',
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
       'id-length': ['error', { min: 2, properties: 'never', exceptions: ['t'] }],
     },
