@@ -6,9 +6,7 @@ import { asOneStatement, listTables } from './tables';
  * `refill` is SQL that runs before anything else can see the empty tables.
  */
 export async function emptyDatabase(database: Database, refill = ''): Promise<void> {
-  await database.run(
-    'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))'
-  );
+  await dropWaitingJobs(database);
   const names = (await listTables(database)).map(({ name }) => name);
 
   // A recurring job may start at any moment. Waiting for its locks could deadlock, so try again.
@@ -23,5 +21,11 @@ export async function emptyDatabase(database: Database, refill = ''): Promise<vo
          return;
        exception when lock_not_available then perform pg_sleep(0.01); end;
      end loop; end $$`
+  );
+}
+
+export async function dropWaitingJobs(database: Database): Promise<void> {
+  await database.run(
+    'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))'
   );
 }

@@ -9,7 +9,7 @@ import {
   type NewStaffMember,
 } from '../founding';
 import type { Inbox } from '../inbox/inbox';
-import { emptyDatabase } from './emptyDatabase';
+import { dropWaitingJobs, emptyDatabase } from './emptyDatabase';
 
 /** Lets a test in another process, such as one that renders the app, arrange and inspect the server. */
 export function addTestRoutes(server: DevServer): void {
@@ -43,6 +43,8 @@ export function addTestRoutes(server: DevServer): void {
 }
 
 async function reset({ database, inbox }: DevServer): Promise<void> {
+  // The last test may have left a job that no worker will ever take.
+  await dropWaitingJobs(database);
   await finishDueJobs(database);
   await emptyDatabase(database);
   inbox.messages = [];
