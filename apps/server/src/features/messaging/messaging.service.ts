@@ -57,9 +57,9 @@ export class MessagingService {
   async tell(userId: string, message: Message): Promise<Channel> {
     const recipient = await this.recipients.get(this.database, userId);
     const canBeTexted = recipient.phone !== null && this.offersSms;
-    if (canBeTexted && (await this.trySending(userId, 'sms', message))) {
+    if (canBeTexted && (await this.trySending(userId, envelopeFor(recipient, 'sms'), message))) {
       if (recipient.email && !recipient.isPhoneProven) {
-        await this.trySending(userId, 'email', message);
+        await this.trySending(userId, envelopeFor(recipient, 'email'), message);
       }
       return 'sms';
     }
@@ -109,12 +109,12 @@ export class MessagingService {
     }
   }
 
-  private async trySending(userId: string, channel: Channel, message: Message): Promise<boolean> {
+  private async trySending(userId: string, envelope: Envelope, message: Message): Promise<boolean> {
     try {
-      await this.send(userId, channel, message);
+      await this.sendTo(envelope, message);
       return true;
     } catch (error) {
-      this.logger.error('Message failed', error, { userId, channel });
+      this.logger.error('Message failed', error, { userId, channel: envelope.channel });
       return false;
     }
   }
