@@ -13,7 +13,7 @@ import { Clock } from '../../services/clock';
 import { AlertingService } from '../alerting/alerting.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { alreadyResolved, unseenBreach } from './alerts.reasons';
-import { AlertsRepository, type AlertStanding } from './alerts.repository';
+import { AlertsRepository } from './alerts.repository';
 
 @Injectable()
 export class AlertsService {
@@ -37,10 +37,7 @@ export class AlertsService {
     { seenBreaches }: AcknowledgeAlertRequest
   ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
-      const alert = await this.requireUnresolved(tx, enrolmentId, alertId);
-      if (seenBreaches !== undefined && alert.breachCount !== seenBreaches) {
-        throw new Refusal(unseenBreach);
-      }
+      await this.requireUnresolvedAndSeen(tx, enrolmentId, alertId, seenBreaches);
       await this.alerts.acknowledge(tx, alertId, staff.id, this.clock.now());
       await this.alerting.recount(tx, enrolmentId);
     });
@@ -53,21 +50,23 @@ export class AlertsService {
     { note, seenBreaches }: ResolveAlertRequest
   ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
-      const alert = await this.requireUnresolved(tx, enrolmentId, alertId);
-      if (alert.breachCount !== seenBreaches) throw new Refusal(unseenBreach);
+      await this.requireUnresolvedAndSeen(tx, enrolmentId, alertId, seenBreaches);
       await this.alerts.resolve(tx, alertId, staff.id, note, this.clock.now());
       await this.alerting.recount(tx, enrolmentId);
     });
   }
 
-  private async requireUnresolved(
+  private async requireUnresolvedAndSeen(
     tx: Queryable,
     enrolmentId: string,
-    alertId: string
-  ): Promise<AlertStanding> {
+    alertId: string,
+    seenBreaches: number | undefined
+  ): Promise<void> {
     const alert = await this.alerts.standing(tx, enrolmentId, alertId);
     if (!alert) throw new Refusal(notFound);
     if (alert.state === 'resolved') throw new Refusal(alreadyResolved);
-    return alert;
+    if (seenBreaches !== undefined && alert.breachCount !== seenBreaches) {
+      throw new Refusal(unseenBreach);
+    }
   }
 }
