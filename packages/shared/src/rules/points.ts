@@ -1,4 +1,5 @@
-import type { Point } from '../contracts/progress';
+import type { MeasurementType } from '../contracts/measurements';
+import type { Point, Progress } from '../contracts/progress';
 import { addDays, daysBetween } from './calendar';
 
 /** A phone's chart has no room for more, and is slow to draw them. */
@@ -35,6 +36,15 @@ export function combineUnfinished(summaries: Summary[]): Summary | null {
   const all = combine(summaries);
   const finished = combine(summaries.slice(0, -1));
   return all && finished ? { ...all, low: finished.low, mean: finished.mean } : all;
+}
+
+/** Of the readings, only steps grow all day. */
+export function isStillGrowing(
+  type: MeasurementType,
+  readings: Progress['readings'],
+  today: string
+): boolean {
+  return type === 'steps' && reachesToday(readings.steps ?? [], today);
 }
 
 export function reachesToday(points: Point[], today: string): boolean {

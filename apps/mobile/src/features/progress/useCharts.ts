@@ -6,7 +6,7 @@ import {
 import type { Point, Progress } from '@mendalong/shared/contracts/progress';
 import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { roundTo } from '@mendalong/shared/rules/numbers';
-import { reachesToday } from '@mendalong/shared/rules/points';
+import { isStillGrowing, reachesToday } from '@mendalong/shared/rules/points';
 import { toShown, unitOf } from '@mendalong/shared/rules/units';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/ui/Icon';
@@ -76,7 +76,7 @@ export function useCharts({ today, completion, scores, readings }: Progress): Ch
       icon: TYPE_ICONS[type],
       type,
       lines: fields.map((field) => readings[field] ?? []),
-      isUnfinished: type === 'steps' && reachesToday(readings.steps ?? [], today),
+      isUnfinished: isStillGrowing(type, readings, today),
       axis: { includeZero: !isVitalSign(type) },
       toAxis: (stored) => toShown(stored, unitOf(mainField, user)),
       describe: ([value = 0, value2]) =>

@@ -2,7 +2,7 @@ import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
 import type { Point, Progress } from '@mendalong/shared/contracts/progress';
 import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
-import { combine, combineUnfinished, reachesToday } from '@mendalong/shared/rules/points';
+import { combine, combineUnfinished, isStillGrowing } from '@mendalong/shared/rules/points';
 import { drawCharts, type Chart } from '../paper/charts';
 import type { Paper } from '../paper/paper';
 import type { Wording } from './wording';
@@ -34,7 +34,7 @@ export function writeReadings(paper: Paper, wording: Wording, { today, readings 
         lines: fields.map((field) => inReadersUnit(field, readings[field] ?? [], wording)),
         // A gain of 2 kg would vanish on an axis from zero.
         includesZero: !isVitalSign(type),
-        isUnfinished: type === 'steps' && reachesToday(readings.steps ?? [], today),
+        isUnfinished: isStillGrowing(type, readings, today),
       };
     });
   writeCharts(paper, wording, wording.words.charts.readings, charts);
