@@ -79,7 +79,7 @@ async function nurse(preview: Preview, clinic: Clinic): Promise<Page> {
 
 async function admin(preview: Preview, clinic: Clinic): Promise<Page> {
   const leaver = await clinic.patient();
-  await leaver.post('/account/deletion');
+  await leaver.requestDeletion();
   const samuel = await clinic.addStaff({ role: 'admin', name: 'Samuel Adeyemi' });
   await new PathwayAuthor(samuel, clinic.pathwayId).edit({}, { treatment: 'A new knee' });
   const page = await preview.signIn(samuel);

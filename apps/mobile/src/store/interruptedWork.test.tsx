@@ -1,9 +1,11 @@
-import { mp4Of, PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
+import { mp4Of } from '@mendalong/server/dev/people/pathwayAuthor';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
-import { gone, press, type } from '../../dev/testing/actions';
+import { press, type } from '../../dev/testing/actions';
 import { signIn } from '../../dev/testing/journeys';
+import { saveToDraft } from '../../dev/testing/pathwayEditor';
 import { openApp } from '../../dev/testing/phone';
 import { serverForTests } from '../../dev/testing/serverForTests';
 
@@ -19,7 +21,7 @@ describe('A pathway form that is open when the sign-in expires', () => {
   it('can be saved whole once its author has signed in again', async () => {
     const clinic = await openClinic(server);
     const admin = await clinic.addStaff({ role: 'admin' });
-    const colleague = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+    const colleague = await addAuthor(clinic);
     const phone = await openApp(server, admin);
     for (const name of ['Clinic', /Pathways/, /Knee/, /First week/, /a video/]) await press(name);
     await type('Title', 'Leg raises');
@@ -31,10 +33,8 @@ describe('A pathway form that is open when the sign-in expires', () => {
     await expireSignIn(phone, admin);
     await signIn(admin.email, PASSWORD);
 
-    await press('Save to draft');
+    const { contentItems } = await saveToDraft(colleague);
 
-    await gone('Save to draft');
-    const { contentItems } = (await colleague.draft()).definition;
     expect(contentItems.find(({ title }) => title === 'Leg raises')).toMatchObject({
       steps: ['Lie flat.'],
       mediaId: expect.any(String),

@@ -7,7 +7,7 @@ import type { Member } from '../people/member';
 export async function addComingsAndGoings({ app }: DevServer, members: Member[]): Promise<void> {
   const leaver = members.find((member) => member.name === 'Douglas Fairbanks');
   if (!leaver) throw new Error('The patient who leaves is not in the demo clinic');
-  await bodyOf(leaver.post('/account/deletion'));
+  await bodyOf(leaver.requestDeletion());
 
   await app.get(StaffService).invite(leaver.signedIn.profile.provider.id, {
     name: 'Tobias Renner',

@@ -29,7 +29,7 @@ it('lets someone who will not accept the terms ask for deletion', async () => {
 
 it('cancels a deletion request', async () => {
   const clinic = await openClinic(server);
-  await (await clinic.patient()).post('/account/deletion');
+  await (await clinic.patient()).requestDeletion();
   await openApp(server, await clinic.addStaff({ role: 'admin' }));
   await press('Clinic');
   await press('Deletion requests');
@@ -42,7 +42,7 @@ it('cancels a deletion request', async () => {
 
 it('tells a nurse on Patient Detail that the patient has asked for deletion', async () => {
   const clinic = await openClinic(server);
-  await (await clinic.patient()).post('/account/deletion');
+  await (await clinic.patient()).requestDeletion();
   await openApp(server, clinic.nurse);
 
   await press('Margaret Okafor');

@@ -1,5 +1,6 @@
-import { mp4Of, PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
+import { mp4Of } from '@mendalong/server/dev/people/pathwayAuthor';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { pain, painCheck, painQuestion } from '@mendalong/server/dev/testing/testPathway';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
@@ -13,7 +14,7 @@ let clinic, author;
 
 beforeEach(async () => {
   clinic = await openClinic(server);
-  author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+  author = await addAuthor(clinic);
 });
 
 const openKnee = (...path) => openPathways(server, author, /Knee replacement/, ...path);

@@ -1,5 +1,5 @@
-import { PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { painCheck, painQuestion, painRule } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
@@ -13,7 +13,7 @@ let clinic, author;
 
 beforeEach(async () => {
   clinic = await openClinic(server);
-  author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+  author = await addAuthor(clinic);
 });
 
 const openKnee = (...path) => openPathways(server, author, /Knee replacement/, ...path);

@@ -1,15 +1,13 @@
 import { expect, it } from 'vitest';
-import { PathwayAuthor, rehearse } from '../../../dev/people/pathwayAuthor';
+import { rehearse } from '../../../dev/people/pathwayAuthor';
 import { log } from '../../../dev/people/readings';
 import { openClinic } from '../../../dev/testing/clinic';
+import { addAuthor } from '../../../dev/testing/publishing';
 import { noWeightRule, pathwayWatching, weightGainRule } from '../../../dev/testing/readingRules';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { pain, painCheck, painQuestion, painRule } from '../../../dev/testing/testPathway';
 
 const server = serverForTests();
-
-const authorAt = async (clinic) =>
-  new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
 
 it('counts the alerts that a lower threshold would have raised, and for whom', async () => {
   const clinic = await openClinic(server);
@@ -19,7 +17,7 @@ it('counts the alerts that a lower threshold would have raised, and for whom', a
   await server.advance({ days: 1 });
   await sore.answer('Pain check', pain(7));
 
-  const rehearsal = await rehearse(await authorAt(clinic), { ...painRule, threshold: 5 });
+  const rehearsal = await rehearse(await addAuthor(clinic), { ...painRule, threshold: 5 });
 
   expect(rehearsal).toEqual({ alerts: 2, alertedPatients: 1, triedPatients: 2, patients: 2 });
 });
@@ -32,7 +30,7 @@ it.each([
   await (await clinic.patient()).answer('Pain check', pain(6));
   await server.advance({ days });
 
-  expect(await rehearse(await authorAt(clinic), { ...painRule, threshold: 5 })).toMatchObject({
+  expect(await rehearse(await addAuthor(clinic), { ...painRule, threshold: 5 })).toMatchObject({
     alerts,
   });
 });
@@ -40,7 +38,7 @@ it.each([
 it('scores past answers with the draft’s weights', async () => {
   const clinic = await openClinic(server);
   await (await clinic.patient()).answer('Pain check', pain(6));
-  const author = await authorAt(clinic);
+  const author = await addAuthor(clinic);
   await author.edit({
     assessments: [{ ...painCheck, questions: [{ ...painQuestion, weight: 2 }] }],
   });
@@ -63,7 +61,7 @@ it('counts two rises in weight on one day as one alert', async () => {
     { type: 'weight', value: 72.6 }
   );
 
-  expect(await rehearse(await authorAt(clinic), weightGainRule)).toMatchObject({ alerts: 1 });
+  expect(await rehearse(await addAuthor(clinic), weightGainRule)).toMatchObject({ alerts: 1 });
 });
 
 it('counts days with no weight as the live rule did', async () => {
@@ -73,7 +71,7 @@ it('counts days with no weight as the live rule did', async () => {
   await log(patient, { type: 'weight', value: 70 });
   for (let day = 0; day < 8; day++) await server.advance({ days: 1 });
 
-  const rehearsal = await rehearse(await authorAt(clinic), noWeightRule);
+  const rehearsal = await rehearse(await addAuthor(clinic), noWeightRule);
 
   expect(rehearsal.alerts).toBe(2);
   expect(await server.sql('select id from alert_breaches')).toHaveLength(2);
@@ -84,7 +82,7 @@ it('leaves a quiet week between two adherence alerts', async () => {
   await clinic.patient();
   await server.advance({ days: 10 });
 
-  const rehearsal = await rehearse(await authorAt(clinic), {
+  const rehearsal = await rehearse(await addAuthor(clinic), {
     watch: { kind: 'adherence' },
     operator: 'lt',
     threshold: 80,
@@ -94,7 +92,7 @@ it('leaves a quiet week between two adherence alerts', async () => {
 });
 
 it('refuses a rule that could not be published', async () => {
-  const { admin, path } = await authorAt(await openClinic(server));
+  const { admin, path } = await addAuthor(await openClinic(server));
 
   const reply = await admin.get(`${path}/rehearsal`, {
     kind: 'no_reading',

@@ -1,5 +1,5 @@
-import { PathwayAuthor } from '@mendalong/server/dev/people/pathwayAuthor';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
 import { press, type } from '../../../../dev/testing/actions';
@@ -32,7 +32,7 @@ let clinic, author, phone;
 
 beforeEach(async () => {
   clinic = await openClinic(server);
-  author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+  author = await addAuthor(clinic);
   phone = await openPathways(server, author, /Knee replacement/, /First week/);
 });
 

@@ -1,13 +1,12 @@
 import { painCheck, testPathway } from '@mendalong/server/dev/testing/testPathway';
+import { titlesOf } from '@mendalong/server/dev/testing/titles';
 import { previewDay } from './previewDay';
-
-const titles = (items) => items.map((item) => item.title);
 
 describe('a previewed day', () => {
   const monday = '2027-03-01';
 
   it('has a one-off task on its first day alone', () => {
-    const days = [-3, -2].map((day) => titles(previewDay(testPathway, monday, day).tasks));
+    const days = [-3, -2].map((day) => titlesOf(previewDay(testPathway, monday, day).tasks));
 
     expect(days).toEqual([['Pack your bag'], []]);
   });
