@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, noteSchema } from './fields';
 import { measurementTypeSchema } from './measurements';
+import { optionIdsSchema } from './questions';
 
 export const severitySchema = z.enum(['low', 'medium', 'high']);
 export type Severity = z.infer<typeof severitySchema>;
@@ -37,13 +38,20 @@ const watchSchema = z.discriminatedUnion('kind', [
 ]);
 export type Watch = z.infer<typeof watchSchema>;
 
+/** What the advice asks the patient to do, the most urgent first. */
+export const adviceActionSchema = z.enum(['emergency', 'call_now', 'call_today', 'self_care']);
+export type AdviceAction = z.infer<typeof adviceActionSchema>;
+
 export const alertRuleSchema = z.object({
   id: idSchema,
   watch: watchSchema,
   operator: z.enum(['gt', 'lt', 'eq']),
   threshold: z.number().min(-1_000_000).max(1_000_000),
+  /** For a question with choices: any of these breaks the rule, whatever their points are. */
+  optionIds: optionIdsSchema.optional(),
   severity: severitySchema,
   /** Shown to the patient. Empty where the rule is for staff alone. */
   advice: noteSchema,
+  action: adviceActionSchema.optional(),
 });
 export type AlertRule = z.infer<typeof alertRuleSchema>;

@@ -43,10 +43,14 @@ export const contentItemSchema = z.object({
 });
 export type ContentItem = z.infer<typeof contentItemSchema>;
 
+export const taskKindSchema = z.enum(['medicine', 'exercise', 'other']);
+export type TaskKind = z.infer<typeof taskKindSchema>;
+
 export const taskTemplateSchema = z.object({
   id: idSchema,
   stageId: idSchema,
   title: requiredLineSchema,
+  kind: taskKindSchema.optional(),
   instructions: noteSchema,
   contentItemId: idSchema.nullable(),
   frequency: z.enum(['once', 'daily', 'weekdays']),

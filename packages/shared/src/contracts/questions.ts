@@ -64,8 +64,13 @@ export const questionnaireSchema = z.object({
 });
 export type Questionnaire = z.infer<typeof questionnaireSchema>;
 
+/** The id of "None of these", which every question with several choices offers after its own. */
+export const NONE_OF_THESE_ID = '00000000-0000-4000-8000-000000000000';
+
+export const optionIdsSchema = z.array(idSchema).max(MOST_OPTIONS + 1);
+
 /** An option's id, several of them, or a number, by the type of the question. */
-export const answerSchema = z.union([idSchema, z.array(idSchema).max(MOST_OPTIONS), amountSchema]);
+export const answerSchema = z.union([idSchema, optionIdsSchema, amountSchema]);
 export type Answer = z.infer<typeof answerSchema>;
 
 /** By question id. An unanswered question has no entry. */

@@ -1,5 +1,6 @@
-import { answerSchema, type Answer, type Option, type Question } from '../contracts/questions';
+import { answerSchema, type Answer, type Question } from '../contracts/questions';
 import type { Problem } from '../text/problems';
+import { chosenOptions } from './choices';
 
 export const SCALE_STEPS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
@@ -19,18 +20,6 @@ export function answerValue(question: Question, answer: Answer | undefined): num
   if (!isGiven(answer)) return null;
   if (typeof answer === 'number') return answer;
   return chosenOptions(question, answer).reduce((sum, option) => sum + option.points, 0);
-}
-
-/** Null where nothing was chosen, as for a scale or a number. */
-export function chosenLabels(question: Question, answer: Answer | undefined): string | null {
-  const labels = chosenOptions(question, answer).map((option) => option.label);
-  return labels.length === 0 ? null : labels.join('; ');
-}
-
-export function chosenOptions(question: Question, answer: Answer | undefined): Option[] {
-  if (question.type !== 'single' && question.type !== 'multi') return [];
-  const chosenIds = [answer].flat();
-  return question.options.filter((option) => chosenIds.includes(option.id));
 }
 
 function isGiven(answer: Answer | undefined): answer is Answer {

@@ -10,9 +10,6 @@ export interface Breach {
   subject: string | null;
 }
 
-/** Thresholds that staff set for one patient, by rule id. */
-export type PatientThresholds = Record<string, number>;
-
 export function isBreachedBy({ operator, threshold }: AlertRule, value: number): boolean {
   switch (operator) {
     case 'gt':
@@ -22,8 +19,4 @@ export function isBreachedBy({ operator, threshold }: AlertRule, value: number):
     case 'eq':
       return value === threshold;
   }
-}
-
-export function rulesForPatient(rules: AlertRule[], thresholds: PatientThresholds): AlertRule[] {
-  return rules.map((rule) => ({ ...rule, threshold: thresholds[rule.id] ?? rule.threshold }));
 }

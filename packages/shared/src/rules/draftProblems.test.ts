@@ -43,7 +43,7 @@ const scoreRule = { ...painRule, watch: { kind: 'score', assessmentId: 'check' }
 const choice = (type, ...points) => ({
   ...pain,
   type,
-  options: points.map((each) => ({ points: each })),
+  options: points.map((each) => ({ label: `Worth ${each}`, points: each })),
 });
 const table = (...sums) => sums.map((raw) => ({ raw, score: 100 - raw }));
 
@@ -200,8 +200,8 @@ describe('a conversion table', () => {
     ]);
   });
 
-  it('needs a row for each combination of several choices, but not for choosing none', () => {
-    expect(tableProblems([choice('multi', 1, 4)], table(1, 4))).toMatchObject([{ sums: [5] }]);
+  it('needs a row for each combination of several choices, and for "None of these"', () => {
+    expect(tableProblems([choice('multi', 1, 4)], table(1, 4))).toMatchObject([{ sums: [0, 5] }]);
   });
 
   it('takes 0.1 × 3 for 0.3', () => {

@@ -1,4 +1,5 @@
 import type { OutOfRangeReport, VitalSign } from '../contracts/measurements';
+import { dangerousReadingAdvice } from '../text/dangerousReadingAdvice';
 import type { Breach } from './breaches';
 
 /** A rule for each vital sign, so that a report of glucose never hides under one of weight. */
@@ -19,7 +20,8 @@ export function outOfRangeBreach({ type, value, value2, meterSays }: OutOfRangeR
       operator: 'gt',
       threshold: 0,
       severity: 'high',
-      advice: '',
+      advice: dangerousReadingAdvice.en,
+      action: 'call_now',
     },
     value,
     valueLabel: isPressure ? `${Math.round(value)}/${Math.round(value2)} mmHg` : meterSays,

@@ -1,5 +1,6 @@
 import { MOST_CONVERSION_ROWS, type Question } from '../contracts/questions';
 import { SCALE_STEPS } from './answers';
+import { offeredOptions } from './choices';
 import { roundTo } from './numbers';
 import { SCORE_DECIMALS } from './scoring';
 
@@ -16,7 +17,7 @@ export function possibleValues(question: Question): Possible {
     case 'single':
       return distinct(question.options.map((option) => option.points));
     case 'multi':
-      return question.options.reduce<Possible>(
+      return offeredOptions(question).reduce<Possible>(
         (totals, { points }) =>
           totals && distinct([...totals, points, ...totals.map((total) => total + points)]),
         []

@@ -1,6 +1,7 @@
 import type { AlertRule } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
 import { isBreachedBy, type Breach } from './breaches';
+import { isBuiltInLimit, isIgnoredByBuiltInLimits } from './builtInLimits';
 import { addDays } from './calendar';
 import { roundTo } from './numbers';
 import { readingsOf, type Reading } from './readings';
@@ -36,6 +37,7 @@ export function readingBreaches(
       )
       .filter(({ entry }) => rule.operator === 'gt' || !isStillCounting(entry, today))
       .filter(({ value }) => isBreachedBy(rule, value))
+      .filter(({ entry }) => !(isBuiltInLimit(rule) && isIgnoredByBuiltInLimits(entry)))
       .map((watched) => ({ ...watched, rule, valueLabel: null, subject: null }))
   );
 }

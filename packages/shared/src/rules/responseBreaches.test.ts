@@ -44,3 +44,23 @@ it('does not read an unanswered optional question as zero', () => {
 
   expect(responseBreaches([{ watch, operator: 'lt', threshold: 3 }], assessment, {})).toEqual([]);
 });
+
+describe('a rule that names its choices', () => {
+  const options = [
+    { id: 'chest', label: 'Chest pain', points: 0 },
+    { id: 'tired', label: 'Tired', points: 5 },
+  ];
+  const questions = [{ id: 'symptoms', type: 'multi', weight: 0, options }];
+  const watch = { kind: 'answer', assessmentId: 'check', questionId: 'symptoms' };
+  const rule = { ...above(1), watch, optionIds: ['chest'] };
+  const breachesOf = (symptoms) =>
+    responseBreaches([rule], { assessmentId: 'check', questions }, { symptoms });
+
+  it('is broken by one of them, whatever its points', () => {
+    expect(breachesOf(['chest'])).toMatchObject([{ valueLabel: 'Chest pain' }]);
+  });
+
+  it('is not broken by the points of another', () => {
+    expect(breachesOf(['tired'])).toEqual([]);
+  });
+});

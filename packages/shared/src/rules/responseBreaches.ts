@@ -1,7 +1,8 @@
-import type { AlertRule, Watch } from '../contracts/alertRules';
-import type { Answers, Question, Questionnaire } from '../contracts/questions';
-import { answerValue, chosenLabels } from './answers';
+import type { AlertRule } from '../contracts/alertRules';
+import type { Answer, Answers, Option, Question, Questionnaire } from '../contracts/questions';
+import { answerValue } from './answers';
 import { isBreachedBy, type Breach } from './breaches';
+import { chosenLabels, chosenOptions, hasChoices, offeredOptions } from './choices';
 import { scoreOf } from './scoring';
 
 type AnsweredAssessment = Questionnaire & { assessmentId: string };
@@ -12,46 +13,54 @@ export function responseBreaches(
   answers: Answers
 ): Breach[] {
   return rules.flatMap((rule) => {
-    const watched = watchedValue(rule.watch, assessment, answers);
-    return watched && isBreachedBy(rule, watched.value) ? [{ rule, ...watched }] : [];
+    const { watch } = rule;
+    if (watch.kind !== 'score' && watch.kind !== 'answer') return [];
+    if (watch.assessmentId !== assessment.assessmentId) return [];
+    if (watch.kind === 'score') return scoreBreach(rule, assessment, answers) ?? [];
+
+    const question = assessment.questions.find(({ id }) => id === watch.questionId);
+    return (question && answerBreach(rule, question, answers[question.id])) ?? [];
   });
 }
 
-/** The choices that break the rule, in words. None where only points can say when it is broken. */
-export function breakingChoices(rule: AlertRule, question: Question | undefined): string[] {
-  if (question?.type !== 'single' && question?.type !== 'multi') return [];
-  const breaking = question.options.filter(({ points }) => isBreachedBy(rule, points));
-  const labels = breaking.map(({ label }) => label);
-  if (question.type === 'single') return labels;
+/** The choices that break the rule. None where only their points together can say when it is broken. */
+export function breakingOptions(rule: AlertRule, question: Question | undefined): Option[] {
+  if (!hasChoices(question)) return [];
+  if (rule.optionIds) return chosenOptions(question, rule.optionIds);
 
-  const pointsOfTheRest = question.options
+  const options = offeredOptions(question);
+  const breaking = options.filter(({ points }) => isBreachedBy(rule, points));
+  if (question.type === 'single') return breaking;
+
+  const pointsOfTheRest = options
     .filter((option) => !breaking.includes(option))
     .reduce((sum, { points }) => sum + points, 0);
   const dependsOnCombination =
     rule.operator !== 'gt' ||
-    question.options.some(({ points }) => points < 0) ||
+    options.some(({ points }) => points < 0) ||
     isBreachedBy(rule, pointsOfTheRest);
-  return dependsOnCombination ? [] : labels;
+  return dependsOnCombination ? [] : breaking;
 }
 
-/** Null where the rule watches something else, or a question that was left unanswered. */
-function watchedValue(
-  watch: Watch,
-  assessment: AnsweredAssessment,
-  answers: Answers
-): (Omit<Breach, 'rule'> & { value: number }) | null {
-  if (watch.kind !== 'score' && watch.kind !== 'answer') return null;
-  if (watch.assessmentId !== assessment.assessmentId) return null;
+export function breakingChoices(rule: AlertRule, question: Question | undefined): string[] {
+  return breakingOptions(rule, question).map(({ label }) => label);
+}
 
-  if (watch.kind === 'score') {
-    const value = scoreOf(assessment, answers);
-    return value === null ? null : { value, valueLabel: null, subject: assessment.title };
-  }
+function scoreBreach(rule: AlertRule, assessment: Questionnaire, answers: Answers): Breach | null {
+  const value = scoreOf(assessment, answers);
+  if (value === null || !isBreachedBy(rule, value)) return null;
+  return { rule, value, valueLabel: null, subject: assessment.title };
+}
 
-  const question = assessment.questions.find(({ id }) => id === watch.questionId);
-  if (!question) return null;
-  const answer = answers[question.id];
+/** A question that was left unanswered breaks no rule. */
+function answerBreach(rule: AlertRule, question: Question, answer?: Answer): Breach | null {
   const value = answerValue(question, answer);
   if (value === null) return null;
-  return { value, valueLabel: chosenLabels(question, answer), subject: question.text };
+
+  const { optionIds } = rule;
+  const isBroken = optionIds
+    ? chosenOptions(question, answer).some(({ id }) => optionIds.includes(id))
+    : isBreachedBy(rule, value);
+  if (!isBroken) return null;
+  return { rule, value, valueLabel: chosenLabels(question, answer), subject: question.text };
 }

@@ -1,8 +1,10 @@
 import type { AlertRule, ReadingField } from '../contracts/alertRules';
 import { ruleDaysSchema } from '../contracts/drafts';
 import type { PathwayDefinition } from '../contracts/pathways';
+import type { Question } from '../contracts/questions';
 import type { Problem } from '../text/problems';
 import { isBreachedBy } from './breaches';
+import { offeredOptions } from './choices';
 import { LIMITS } from './measurementLimits';
 import { watchedBy } from './pathwayParts';
 import { answerScale, scoreScale, type Scale } from './scales';
@@ -12,10 +14,13 @@ const PERCENTAGES = Array.from({ length: 101 }, (_unused, percent) => percent);
 /** A rule that can never be broken is a problem too: staff would trust an alarm that cannot ring. */
 export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Problem | null {
   const { assessment, question } = watchedBy(definition, rule.watch);
+  if (rule.optionIds && rule.watch.kind !== 'answer') return 'ruleChoiceRemoved';
   switch (rule.watch.kind) {
     case 'answer':
       if (!assessment) return 'ruleAssessmentRemoved';
-      return question ? reachProblem(rule, answerScale(question)) : 'ruleQuestionRemoved';
+      if (!question) return 'ruleQuestionRemoved';
+      if (rule.optionIds) return choicesProblem(rule.optionIds, question);
+      return reachProblem(rule, answerScale(question));
     case 'score':
       if (!assessment) return 'ruleAssessmentRemoved';
       if (assessment.questions.every(({ weight }) => weight === 0)) return 'ruleWithoutScore';
@@ -32,6 +37,12 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
     case 'rise':
       return riseProblem(rule, rule.watch.field);
   }
+}
+
+function choicesProblem(optionIds: string[], question: Question): Problem | null {
+  if (optionIds.length === 0) return 'ruleWithoutChoices';
+  const offeredIds = offeredOptions(question).map(({ id }) => id);
+  return optionIds.every((id) => offeredIds.includes(id)) ? null : 'ruleChoiceRemoved';
 }
 
 function riseProblem(rule: AlertRule, field: ReadingField): Problem | null {

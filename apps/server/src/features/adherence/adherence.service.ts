@@ -5,7 +5,7 @@ import {
   adherencePercent,
   breachedAdherenceRules,
 } from '@mendalong/shared/rules/adherence';
-import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/breaches';
+import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/patientRules';
 import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';

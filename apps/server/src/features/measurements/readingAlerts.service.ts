@@ -4,7 +4,7 @@ import type {
   OutOfRangeRecord,
   SavedMeasurement,
 } from '@mendalong/shared/contracts/measurements';
-import { rulesForPatient } from '@mendalong/shared/rules/breaches';
+import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
 import { isVitalSign, timeMeasured, typeOfField } from '@mendalong/shared/rules/measurementLimits';

@@ -1,5 +1,5 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
-import { rulesForPatient } from '@mendalong/shared/rules/breaches';
+import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';

@@ -44,10 +44,11 @@ export class VersionsRepository {
     );
     await tx.run(
       `insert into task_templates (version_id, id, stage_id, position, title, instructions,
-                                   content_item_id, frequency, day_from, day_to, keeps_dates)
+                                   content_item_id, frequency, day_from, day_to, keeps_dates, kind)
        select $1, * from json_to_recordset($2) as item (
          id uuid, "stageId" uuid, position integer, title text, instructions text,
-         "contentItemId" uuid, frequency text, "dayFrom" integer, "dayTo" integer, "keepsDates" boolean)`,
+         "contentItemId" uuid, frequency text, "dayFrom" integer, "dayTo" integer, "keepsDates" boolean,
+         kind text)`,
       [id, withPositions(definition.taskTemplates)]
     );
     await tx.run(
@@ -59,10 +60,11 @@ export class VersionsRepository {
       [id, withPositions(definition.assessments)]
     );
     await tx.run(
-      `insert into alert_rules (version_id, id, position, watch, operator, threshold, severity, advice)
+      `insert into alert_rules (version_id, id, position, watch, operator, threshold, severity, advice,
+         action, option_ids)
        select $1, * from json_to_recordset($2) as item (
          id uuid, position integer, watch jsonb, operator text, threshold double precision,
-         severity text, advice text)`,
+         severity text, advice text, action text, "optionIds" uuid[])`,
       [id, withPositions(definition.alertRules)]
     );
     await tx.run('update pathways set version_id = $2 where id = $1', [pathwayId, id]);

@@ -1,5 +1,5 @@
 import type { EnrolmentStatus } from '@mendalong/shared/contracts/spaces';
-import type { PatientThresholds } from '@mendalong/shared/rules/breaches';
+import type { PatientThresholds } from '@mendalong/shared/rules/patientRules';
 import type { Schedule } from '@mendalong/shared/rules/stages';
 
 /** A row of the `enrolment_states` view, with today's date in the provider's time zone. */

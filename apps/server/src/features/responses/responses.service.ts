@@ -1,7 +1,8 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import { answerProblem } from '@mendalong/shared/rules/answers';
-import { rulesForPatient, type Breach } from '@mendalong/shared/rules/breaches';
+import { type Breach } from '@mendalong/shared/rules/breaches';
+import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { Injectable } from '@nestjs/common';

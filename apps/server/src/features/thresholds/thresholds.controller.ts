@@ -32,8 +32,8 @@ export class ThresholdsController {
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
     @IdParam('ruleId') ruleId: string,
-    @Body({ schema: setThresholdRequestSchema }) { threshold }: SetThresholdRequest
+    @Body({ schema: setThresholdRequestSchema }) request: SetThresholdRequest
   ): Promise<void> {
-    return this.thresholds.set(staff, enrolmentId, ruleId, threshold);
+    return this.thresholds.set(staff, enrolmentId, ruleId, request);
   }
 }

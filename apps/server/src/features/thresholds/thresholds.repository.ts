@@ -1,3 +1,4 @@
+import type { OwnThreshold } from '@mendalong/shared/rules/patientRules';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 
@@ -8,7 +9,7 @@ export class ThresholdsRepository {
     tx: Queryable,
     enrolmentId: string,
     ruleId: string,
-    threshold: number | null
+    threshold: OwnThreshold | null
   ): Promise<void> {
     await tx.run(
       'update enrolments set thresholds = jsonb_strip_nulls(thresholds || $2) where id = $1',

@@ -1,6 +1,6 @@
 import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/today';
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
-import { rulesForPatient } from '@mendalong/shared/rules/breaches';
+import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
 import { stageDayOn, stageOn, type Schedule } from '@mendalong/shared/rules/stages';

@@ -113,6 +113,14 @@ export const pathwayProblems = {
     en: 'The question that this rule watches has been removed.',
     es: 'La pregunta que vigila esta regla se ha quitado.',
   },
+  ruleChoiceRemoved: {
+    en: 'A choice that this rule watches has been removed. Pick its choices again.',
+    es: 'Se ha quitado una opción que vigila esta regla. Vuelva a elegir sus opciones.',
+  },
+  ruleWithoutChoices: {
+    en: 'Pick at least one choice that raises the alert.',
+    es: 'Elija al menos una opción que dé la alerta.',
+  },
   ruleWithoutScore: {
     en: 'That assessment has no score, because none of its questions counts towards one.',
     es: 'Ese cuestionario no tiene puntuación, porque ninguna pregunta cuenta para ella.',

@@ -1,6 +1,6 @@
 import type { Question } from '@mendalong/shared/contracts/questions';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
-import { chosenLabels } from '@mendalong/shared/rules/answers';
+import { chosenLabels } from '@mendalong/shared/rules/choices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -4,7 +4,7 @@ import type {
   QuestionnaireResponseItemAnswer,
 } from '@medplum/fhirtypes';
 import type { Answer, Option, Question } from '@mendalong/shared/contracts/questions';
-import { chosenOptions } from '@mendalong/shared/rules/answers';
+import { chosenOptions } from '@mendalong/shared/rules/choices';
 import type { Episode } from '../episodes.repository';
 import { personOf, referenceTo, unlessEmpty, urnOf } from './elements';
 import type { ResponseEntry } from './entries.repository';

@@ -1,0 +1,41 @@
+import { NONE_OF_THESE_ID, type Answer, type Option, type Question } from '../contracts/questions';
+import type { Language, Translated } from '../text/language';
+
+const NONE_OF_THESE: Translated = { en: 'None of these', es: 'Ninguna de estas opciones' };
+
+type ChoiceQuestion = Extract<Question, { options: Option[] }>;
+
+export function hasChoices(question: Question | undefined): question is ChoiceQuestion {
+  return question?.type === 'single' || question?.type === 'multi';
+}
+
+/** Also true where the pathway's author wrote "None of these" as a choice of their own. */
+export function isNoneOfThese({ label }: Option): boolean {
+  return Object.values(NONE_OF_THESE).some((words) => words.toLowerCase() === label.toLowerCase());
+}
+
+/** What the patient chooses from. The language is only that of "None of these". */
+export function offeredOptions(question: Question, language: Language = 'en'): Option[] {
+  if (!hasChoices(question)) return [];
+  if (question.type === 'single' || question.options.some(isNoneOfThese)) return question.options;
+  return [...question.options, { id: NONE_OF_THESE_ID, label: NONE_OF_THESE[language], points: 0 }];
+}
+
+export function chosenOptions(
+  question: Question,
+  answer: Answer | undefined,
+  language?: Language
+): Option[] {
+  const chosenIds = [answer].flat();
+  return offeredOptions(question, language).filter((option) => chosenIds.includes(option.id));
+}
+
+/** Null where nothing was chosen, as for a scale or a number. */
+export function chosenLabels(
+  question: Question,
+  answer: Answer | undefined,
+  language?: Language
+): string | null {
+  const labels = chosenOptions(question, answer, language).map((option) => option.label);
+  return labels.length === 0 ? null : labels.join('; ');
+}

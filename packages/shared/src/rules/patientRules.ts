@@ -1,0 +1,16 @@
+import type { AlertRule } from '../contracts/alertRules';
+
+/** What staff set for one patient: a number or, for a question with choices, those that alert. */
+export type OwnThreshold = number | string[];
+
+/** By rule id. */
+export type PatientThresholds = Record<string, OwnThreshold>;
+
+export function rulesForPatient(rules: AlertRule[], thresholds: PatientThresholds): AlertRule[] {
+  return rules.map((rule) => withOwnThreshold(rule, thresholds[rule.id]));
+}
+
+export function withOwnThreshold(rule: AlertRule, own: OwnThreshold | undefined): AlertRule {
+  if (own === undefined) return rule;
+  return Array.isArray(own) ? { ...rule, optionIds: own } : { ...rule, threshold: own };
+}
