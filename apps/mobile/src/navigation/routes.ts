@@ -1,4 +1,3 @@
-import type { Device } from '@mendalong/shared/contracts/devices';
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { Measurement, MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
@@ -52,7 +51,7 @@ export type MemberRoutes = {
   EntryHistory: { type: MeasurementType };
   Devices: undefined;
   AddDevice: undefined;
-  TakeReading: { device: Device };
+  TakeReading: { deviceId: string };
   UnsentEntries: undefined;
   CareCircle: undefined;
   UpdateThread: { updateId: string };

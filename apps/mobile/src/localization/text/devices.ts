@@ -35,6 +35,7 @@ export const devices = translated({
     removeTitle: 'Remove {{name}}?',
     removeBody: 'Its readings stay in the history. You can add it again at any time.',
     removed: 'Removed: {{name}}',
+    gone: 'This device was removed',
   },
   es: {
     title: 'Dispositivos',
@@ -70,5 +71,6 @@ export const devices = translated({
     removeTitle: '¿Quitar {{name}}?',
     removeBody: 'Sus mediciones se quedan en el historial. Puede volver a añadirlo cuando quiera.',
     removed: 'Quitado: {{name}}',
+    gone: 'Este dispositivo se quitó',
   },
 });

@@ -39,7 +39,7 @@ export function DeviceCard({ device, lastReading }: PairedDevice): ReactElement 
         <Button
           label={t('devices.takeReading')}
           spokenLabel={t('devices.takeReadingWith', { name: device.name })}
-          onPress={() => navigation.navigate('TakeReading', { device })}
+          onPress={() => navigation.navigate('TakeReading', { deviceId: device.id })}
         />
       )}
     </Card>

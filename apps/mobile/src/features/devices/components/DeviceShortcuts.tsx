@@ -21,7 +21,7 @@ export function DeviceShortcuts({ type }: { type: MeasurementType }): ReactEleme
           icon={TYPE_ICONS[type]}
           title={t('devices.takeReading')}
           caption={device.name}
-          onPress={() => navigation.navigate('TakeReading', { device })}
+          onPress={() => navigation.navigate('TakeReading', { deviceId: device.id })}
         />
       ))}
       <DevicesRow />

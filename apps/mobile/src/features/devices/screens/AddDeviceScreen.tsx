@@ -36,7 +36,7 @@ export function AddDeviceScreen(): ReactElement {
     await saveDevice(device);
     showToast(t('devices.added', { name: device.name }));
     // The phone pairs on the first connection, in which a device may also empty its memory.
-    navigation.dispatch(StackActions.replace('TakeReading', { device }));
+    navigation.dispatch(StackActions.replace('TakeReading', { deviceId: device.id }));
   });
 
   return (

@@ -1,20 +1,26 @@
-import type { Device } from '@mendalong/shared/contracts/devices';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Screen } from '../../../components/ui/Screen';
 import { TransferAttempt } from '../components/TransferAttempt';
 import { usePairedDevices } from '../usePairedDevices';
 
-export function TakeReadingScreen({ route }: StaticScreenProps<{ device: Device }>): ReactElement {
+type Props = StaticScreenProps<{ deviceId: string }>;
+
+export function TakeReadingScreen({ route }: Props): ReactElement {
+  const { t } = useTranslation();
   const [attempt, setAttempt] = useState(0);
-  // Each attempt has to start from what the one before learned about the device.
-  const latest = usePairedDevices().data?.find(
-    ({ device }) => device.id === route.params.device.id
-  );
+  const paired = usePairedDevices().data?.find(({ device }) => device.id === route.params.deviceId);
+
+  if (!paired) {
+    return (
+      <Screen>
+        <EmptyState icon="bluetooth" title={t('devices.gone')} body={t('devices.removeBody')} />
+      </Screen>
+    );
+  }
   return (
-    <TransferAttempt
-      key={attempt}
-      device={latest?.device ?? route.params.device}
-      onRetry={() => setAttempt(attempt + 1)}
-    />
+    <TransferAttempt key={attempt} device={paired.device} onRetry={() => setAttempt(attempt + 1)} />
   );
 }
