@@ -4,11 +4,12 @@ import type {
   OutOfRangeRecord,
   SavedMeasurement,
 } from '@mendalong/shared/contracts/measurements';
-import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
+import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
 import { isVitalSign, timeMeasured, typeOfField } from '@mendalong/shared/rules/measurementLimits';
 import { outOfRangeBreach } from '@mendalong/shared/rules/outOfRange';
+import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
@@ -34,7 +35,8 @@ export class ReadingAlertsService {
   /** Judges entries that are new or edited, or that now count differently, once they are stored. */
   async judge(tx: Queryable, space: Space, changed: Revision[]): Promise<void> {
     if (changed.length === 0) return;
-    const rules = rulesForPatient(await this.versions.rules(tx, space.versionId), space.thresholds);
+    const pathwayRules = await this.versions.rules(tx, space.versionId);
+    const rules = rulesForPatient(withBuiltInLimits(pathwayRules), space.thresholds);
     const stretches = stretchesAround(changed, rules);
     const around = await this.measurements.within(tx, space.enrolmentId, stretches);
 

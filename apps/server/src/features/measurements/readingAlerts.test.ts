@@ -207,3 +207,21 @@ describe('an imported step total is judged as too few', () => {
     expect(await alerts()).toMatchObject([{ breaches: [{ value: 300 }] }]);
   });
 });
+
+describe('a built-in limit', () => {
+  it('opens a high alert for a reading that the pathway does not watch', async () => {
+    const { patient, alerts } = await watchedBy(weightGainRule);
+
+    await log(patient, { type: 'heart_rate', value: 28 });
+
+    expect(await alerts()).toMatchObject([{ rule: { severity: 'high', threshold: 41 } }]);
+  });
+
+  it('travels with Today, so that a phone gives its advice offline', async () => {
+    const { patient } = await watchedBy(weightGainRule);
+
+    const { rules } = await patient.today();
+
+    expect(rules).toContainEqual(expect.objectContaining({ threshold: 41, action: 'call_now' }));
+  });
+});

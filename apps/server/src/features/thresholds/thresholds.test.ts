@@ -29,7 +29,7 @@ describe('a threshold for one patient', () => {
 
     await setThreshold(100);
 
-    expect((await other.today()).rules).toMatchObject([{ threshold: 120 }]);
+    expect((await other.today()).rules[0].threshold).toBe(120);
   });
 
   it('can be returned to the pathway’s', async () => {
@@ -38,7 +38,7 @@ describe('a threshold for one patient', () => {
 
     await setThreshold(null);
 
-    expect((await patient.today()).rules).toMatchObject([{ threshold: 120 }]);
+    expect((await patient.today()).rules[0].threshold).toBe(120);
   });
 
   it('is refused where no reading could ever break it', async () => {

@@ -1,8 +1,9 @@
 import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/today';
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
-import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
+import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
+import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { stageDayOn, stageOn, type Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
@@ -38,7 +39,7 @@ export class TodayService {
       isPaused: space.schedule.isPaused,
       archivesAt,
       adherencePct: space.adherencePct,
-      rules: rulesForPatient(pathway.alertRules, space.thresholds),
+      rules: rulesForPatient(withBuiltInLimits(pathway.alertRules), space.thresholds),
       tasks,
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
       ...span,
