@@ -1,4 +1,4 @@
-import { languageOf } from '@mendalong/shared/text/language';
+import { languageOf, type Language } from '@mendalong/shared/text/language';
 import { describeProblem } from '@mendalong/shared/text/problems';
 import type { TFunction } from 'i18next';
 import { createContext, useContext } from 'react';
@@ -6,6 +6,7 @@ import { dateAtNoon } from './localDates';
 
 interface Format {
   locale: string;
+  language: Language;
   /** Apr 17, 1952 */
   date: (calendarDate: string) => string;
   /** The same, for the day on which an instant falls. */
@@ -52,8 +53,10 @@ export function createFormat(locale: string, t: TFunction): Format {
   const dateTimes = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', ...clock });
   const times = new Intl.DateTimeFormat(locale, clock);
   const numbers = new Intl.NumberFormat(locale);
+  const language = languageOf(locale);
   return {
     locale,
+    language,
     date: (calendarDate) => dates.format(dateAtNoon(calendarDate)),
     dateOf: (instant) => dates.format(new Date(instant)),
     dayAndMonth: (calendarDate) => daysAndMonths.format(dateAtNoon(calendarDate)),
@@ -68,6 +71,6 @@ export function createFormat(locale: string, t: TFunction): Format {
     percent: (percent) => (percent === null ? '—' : t('common.percent', { percent })),
     stageDay: (day) =>
       day >= 1 ? t('common.day', { day }) : t('common.daysToGo', { count: 1 - day }),
-    problem: (name) => describeProblem(name, languageOf(locale)),
+    problem: (name) => describeProblem(name, language),
   };
 }

@@ -1,5 +1,6 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { AlertBreach } from '@mendalong/shared/contracts/alerts';
+import { labelIn } from '@mendalong/shared/rules/choices';
 import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../localization/useFormat';
@@ -42,7 +43,9 @@ export function useRuleWording(): RuleWording {
   const sentence: RuleWording['sentence'] = (rule, subject, choices = []) => {
     const { watch, operator } = rule;
     if (watch.kind === 'answer' && choices.length > 0) {
-      const quoted = choices.map((choice) => t('rules.choice', { choice }));
+      const quoted = choices.map((choice) =>
+        t('rules.choice', { choice: labelIn(format.language, choice) })
+      );
       return t('rules.answer', { subject, comparison: quoted.join(` ${t('rules.or')} `) });
     }
 
@@ -71,7 +74,7 @@ export function useRuleWording(): RuleWording {
   const breach: RuleWording['breach'] = (rule, { value, valueLabel }) => {
     if (value === null) return t(`readings.meterSays.${valueLabel === 'low' ? 'low' : 'high'}`);
     if (rule.watch.kind === 'rise') return t('rules.up', { amount: amount(rule, value) });
-    return valueLabel ?? amount(rule, value);
+    return valueLabel ? labelIn(format.language, valueLabel) : amount(rule, value);
   };
 
   return { sentence, amount, breach };

@@ -1,5 +1,6 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { painCheck, testPathway } from '@mendalong/server/dev/testing/testPathway';
+import { NONE_OF_THESE_ID } from '@mendalong/shared/contracts/questions';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { choose, gone, press, tick, type } from '../../../dev/testing/actions';
@@ -13,14 +14,20 @@ const options = [
   { id: randomUUID(), label: 'Sleeping', points: 30 },
 ];
 
-async function openQuestion(fields) {
-  const question = { id: randomUUID(), text: 'Which?', required: true, weight: 1, ...fields };
+const questionId = randomUUID();
+
+function clinicThatAsks(fields) {
+  const question = { id: questionId, text: 'Which?', required: true, weight: 1, ...fields };
   const pathway = {
     ...testPathway,
     assessments: [{ ...painCheck, questions: [question] }],
     alertRules: [],
   };
-  const clinic = await openClinic(server, { pathway });
+  return openClinic(server, { pathway });
+}
+
+async function openQuestion(fields) {
+  const clinic = await clinicThatAsks(fields);
   await openApp(server, await clinic.patient());
   await press('Pain check');
 }
@@ -97,6 +104,40 @@ it('adds up the points of several choices', async () => {
   await press('Submit');
 
   expect(await screen.findByText('50')).toBeOnTheScreen();
+});
+
+it('takes "None of these" as the answer to a required question, in place of an earlier tick', async () => {
+  await openQuestion({ type: 'multi', options });
+  await tick('Stairs');
+
+  await tick('None of these');
+  await press('Submit');
+
+  expect(await screen.findByText('0')).toBeOnTheScreen();
+});
+
+it('offers "None of these" in the patient’s language', async () => {
+  const clinic = await clinicThatAsks({ type: 'multi', options });
+  await openApp(server, await clinic.patient({ language: 'es' }));
+
+  await press('Pain check');
+
+  expect(await screen.findByText('Ninguna de estas opciones')).toBeOnTheScreen();
+});
+
+it.each([
+  ['None of these', [NONE_OF_THESE_ID]],
+  ['Not answered', []],
+])('shows staff "%s" for the answer %j', async (words, answer) => {
+  const clinic = await clinicThatAsks({ type: 'multi', options, required: false, weight: 0 });
+  const patient = await clinic.patient();
+  await patient.answer('Pain check', { [questionId]: answer });
+  await openApp(server, clinic.nurse);
+
+  await press(/Margaret Okafor/);
+  await press('Answers');
+
+  expect(await screen.findByText(words)).toBeOnTheScreen();
 });
 
 it('reads a number typed with a decimal comma', async () => {

@@ -1,5 +1,6 @@
 import type { Answer, Question } from '@mendalong/shared/contracts/questions';
 import { isRequired } from '@mendalong/shared/rules/answers';
+import { offeredOptions, toggleChoice } from '@mendalong/shared/rules/choices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../../components/ui/Choice';
@@ -61,18 +62,17 @@ function SingleChoice({ question, input, onChange }: Props<'single'>): ReactElem
 }
 
 function MultiChoice({ question, input, onChange }: Props<'multi'>): ReactElement {
+  const { language } = useFormat();
   const chosen = Array.isArray(input) ? input : [];
-  const toggle = (id: string): void =>
-    onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
   return (
     <Stack>
-      {question.options.map(({ id, label }) => (
+      {offeredOptions(question, language).map((option) => (
         <Choice
-          key={id}
+          key={option.id}
           role="checkbox"
-          label={label}
-          isChosen={chosen.includes(id)}
-          onPress={() => toggle(id)}
+          label={option.label}
+          isChosen={chosen.includes(option.id)}
+          onPress={() => onChange(toggleChoice(question, input, option))}
         />
       ))}
     </Stack>

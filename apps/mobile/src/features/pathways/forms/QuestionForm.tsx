@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { FormChips, FormSwitch, FormText } from '../../../components/ui/formFields';
 import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { Text } from '../../../components/ui/Text';
 import { useStores } from '../../../store/hooks';
 import { editAssessment, including, isListed, without } from '../edits';
 import { DraftForm } from './DraftForm';
@@ -68,6 +69,7 @@ export function QuestionForm({ route }: Props): ReactElement {
         options={TYPES.map((value) => ({ value, label: t(`pathwayForms.questionTypes.${value}`) }))}
       />
       {(type === 'single' || type === 'multi') && <OptionFields />}
+      {type === 'multi' && <Text ink="secondary">{t('pathwayForms.noneIsOffered')}</Text>}
       {type === 'scale' && (
         <FieldPair>
           <FormText control={control} name="lowLabel" label={t('pathwayForms.lowLabel')} />

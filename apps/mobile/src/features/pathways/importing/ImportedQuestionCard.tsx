@@ -1,11 +1,13 @@
 import type { Question } from '@mendalong/shared/contracts/questions';
 import type { ImportedQuestion } from '@mendalong/shared/questionnaireImport/importItem';
+import { offeredOptions } from '@mendalong/shared/rules/choices';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { Fill, Inline, Stack } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
 
 interface Props extends ImportedQuestion {
   number: number;
@@ -13,6 +15,7 @@ interface Props extends ImportedQuestion {
 
 export function ImportedQuestionCard({ number, question, caveats }: Props): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormat();
   return (
     <Card>
       <Stack $gap="xxs">
@@ -28,7 +31,7 @@ export function ImportedQuestionCard({ number, question, caveats }: Props): Reac
       </Stack>
       {'options' in question && (
         <Stack $gap="xxs">
-          {question.options.map(({ id, label, points }) => (
+          {offeredOptions(question, language).map(({ id, label, points }) => (
             <Inline key={id} accessible>
               <Fill>
                 <Text>{label}</Text>

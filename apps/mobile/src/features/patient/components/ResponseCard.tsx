@@ -17,7 +17,7 @@ export function ResponseCard({ response }: { response: AssessmentResponse }): Re
   function answerTo(question: Question): string {
     const answer = response.answers[question.id];
     if (typeof answer !== 'number') {
-      return chosenLabels(question, answer) ?? t('patient.notAnswered');
+      return chosenLabels(question, answer, format.language) ?? t('patient.notAnswered');
     }
     return question.type === 'number'
       ? `${format.number(answer)} ${question.unit}`

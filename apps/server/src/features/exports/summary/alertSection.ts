@@ -1,5 +1,6 @@
 import type { Watch } from '@mendalong/shared/contracts/alertRules';
 import type { AlertBreach } from '@mendalong/shared/contracts/alerts';
+import { labelIn } from '@mendalong/shared/rules/choices';
 import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import type { Paper } from '../paper/paper';
 import { body, caption, strong, urgent, type Paragraph } from '../paper/styles';
@@ -73,7 +74,7 @@ function breachesOf(alert: AlertOutline, wording: Wording): string[] {
 
 function valueOf(watch: Watch, { value, valueLabel }: AlertBreach, wording: Wording): string {
   if (value === null) return wording.readings.meterSays[valueLabel === 'low' ? 'low' : 'high'];
-  return valueLabel ?? amountOf(watch, value, wording);
+  return valueLabel ? labelIn(wording.language, valueLabel) : amountOf(watch, value, wording);
 }
 
 function amountOf(watch: Watch, value: number, wording: Wording): string {

@@ -10,6 +10,7 @@ export const NO_VALUE = '—';
 
 /** The reader's language and units, with the dates and numbers of the provider's country. */
 export interface Wording {
+  language: Language;
   words: SummaryWords;
   readings: (typeof readingWords)[Language];
   date: (calendarDate: string) => string;
@@ -45,6 +46,7 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
   const date: Wording['date'] = (calendarDate) => dates.format(new Date(calendarDate));
 
   return {
+    language,
     words: summaryWords[language],
     readings: readingWords[language],
     date,
