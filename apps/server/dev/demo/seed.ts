@@ -74,6 +74,7 @@ async function liveHistory(server: DevServer, pathwayIds: DemoPathwayIds): Promi
     );
     await exchangeUpdates(nurse, [...members.values()], daysAgo);
     await resolveRecoveredAlerts(nurse);
+    if (daysAgo > 1) await markNotesSeen(nurse);
     if (daysAgo === 0) await readLibraries(nurse, members);
   }
   await logPastReadings(members);
@@ -116,6 +117,15 @@ async function enrol(
     password: DEMO_PASSWORD,
   });
   return member.consent();
+}
+
+async function markNotesSeen(nurse: StaffMember): Promise<void> {
+  for (const row of await nurse.dashboard({ tile: 'unanswered' })) {
+    const notes = await nurse.notesOf(row);
+    for (const note of notes.filter(({ needsAnswer }) => needsAnswer)) {
+      await nurse.markSeen(row, note);
+    }
+  }
 }
 
 async function resolveRecoveredAlerts(nurse: StaffMember): Promise<void> {

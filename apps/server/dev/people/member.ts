@@ -3,7 +3,7 @@ import type { Change } from '@mendalong/shared/contracts/change';
 import type { Answers } from '@mendalong/shared/contracts/questions';
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import type { SyncReply, SyncResult } from '@mendalong/shared/contracts/sync';
-import type { Task, TaskRecord } from '@mendalong/shared/contracts/tasks';
+import type { Task, TaskNoteRecord, TaskRecord } from '@mendalong/shared/contracts/tasks';
 import type { Plan, Today } from '@mendalong/shared/contracts/today';
 import { randomUUID } from 'node:crypto';
 import { bodyOf, Person } from './client';
@@ -61,6 +61,14 @@ export class Member extends Person {
     };
   }
 
+  /** A note that leaves the task as it is. It is not sent yet. */
+  async noteRecord(
+    { templateId, versionId, dueDate }: Task,
+    note: string
+  ): Promise<TaskNoteRecord> {
+    return { ...(await this.newChange()), kind: 'task_note', templateId, versionId, dueDate, note };
+  }
+
   async responseRecord(
     { assessmentId, versionId, dueDate }: PendingAssessment,
     answers: Answers
@@ -86,8 +94,12 @@ export class Member extends Person {
     return results;
   }
 
-  async complete(title: string): Promise<SyncResult[]> {
-    return this.sync(await this.taskRecord(await this.task(title)));
+  async complete(title: string, note = ''): Promise<SyncResult[]> {
+    return this.sync(await this.taskRecord(await this.task(title), { note }));
+  }
+
+  async undo(title: string): Promise<SyncResult[]> {
+    return this.sync(await this.taskRecord(await this.task(title), { state: 'due' }));
   }
 
   async skip(title: string, note = 'Too sore'): Promise<SyncResult[]> {

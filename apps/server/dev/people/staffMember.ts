@@ -3,6 +3,7 @@ import type { DashboardFilter, DashboardRow } from '@mendalong/shared/contracts/
 import type { Enrolled, PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
+import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { bodyOf, Person, type Reply } from './client';
 
@@ -21,6 +22,14 @@ export class StaffMember extends Person {
 
   tasksOf({ enrolmentId }: Enrolled): Promise<Task[]> {
     return this.firstPage(`/enrolments/${enrolmentId}/tasks`);
+  }
+
+  notesOf({ enrolmentId }: Enrolled): Promise<ListedNote[]> {
+    return this.firstPage(`/enrolments/${enrolmentId}/task-notes`);
+  }
+
+  markSeen({ enrolmentId }: Enrolled, note: ListedNote): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/task-notes/${note.id}/seen`);
   }
 
   responsesOf({ enrolmentId }: Enrolled): Promise<AssessmentResponse[]> {

@@ -78,6 +78,9 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        404      PUT /enrolments/{enrolmentId}/assignment
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/invite
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/tasks
+401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/task-notes
+401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/task-notes/{noteId}/seen
+401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/task-notes/{noteId}/answer
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/responses
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/alerts
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/acknowledge

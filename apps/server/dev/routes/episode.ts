@@ -21,13 +21,14 @@ import {
   taskTemplate,
 } from '../testing/testPathway';
 
-/** A patient with an open alert, a question and a reply, on a pathway with unpublished changes. */
+/** A patient with an open alert, a question, a note and a reply, on a pathway with a draft. */
 export interface Episode {
   patient: Member;
   draft: Draft;
   videoFileName: string;
   alertId: string;
   questionId: string;
+  noteId: string;
   replyId: string;
   /** One of every kind. */
   unsentRecords: SyncRecord[];
@@ -50,7 +51,8 @@ export async function liveEpisode(clinic: Clinic, admin: Client, phone: string):
   const [alert] = await clinic.nurse.alertsOf(patient);
   if (!alert) throw new Error('No alert was raised');
   const question = await markRecord(patient, video, 'question', 'How far should it bend?');
-  await patient.sync(question);
+  const note = await patient.noteRecord(await patient.task('Ankle pumps'), 'My calf aches.');
+  await patient.sync(question, note);
   const update = await sendUpdate(clinic.nurse, patient);
 
   return {
@@ -59,6 +61,7 @@ export async function liveEpisode(clinic: Clinic, admin: Client, phone: string):
     videoFileName: fileName,
     alertId: alert.id,
     questionId: question.clientId,
+    noteId: note.clientId,
     replyId: (await sendReply(patient, update)).clientId,
     unsentRecords: await unsentRecords(patient, video, update),
   };
@@ -74,6 +77,7 @@ async function unsentRecords(
   const report = await patient.newChange();
   return [
     await patient.taskRecord(task),
+    await patient.noteRecord(task, 'It went well.'),
     await patient.responseRecord({ ...painCheck, ...turn }, pain(2)),
     ...(await measurementRecords(patient, [{ type: 'weight', value: 71.4 }])),
     await markRecord(patient, video, 'question', 'Should it click?'),

@@ -47,6 +47,7 @@ function usualPathValues(cast: Cast): Record<string, string> {
     code: cast.openInvite.code,
     enrolmentId: cast.patient.enrolmentId,
     memberId: cast.pendingMemberId,
+    noteId: cast.noteId,
     pathwayId: cast.draft.id,
     patientId: cast.patient.id,
     questionId: cast.questionId,
@@ -140,6 +141,9 @@ function staffExamples(cast: Cast): Examples {
     'POST /enrolments/{enrolmentId}/updates': { body: updateRequest() },
     'POST /enrolments/{enrolmentId}/replies/{replyId}/answer': {
       body: { clientId: randomUUID(), body: 'Yes, from tomorrow.' },
+    },
+    'POST /enrolments/{enrolmentId}/task-notes/{noteId}/answer': {
+      body: { clientId: randomUUID(), body: 'That is usual this week.' },
     },
     'GET /enrolments/{enrolmentId}/stage/preview': { query: move },
     'POST /enrolments/{enrolmentId}/stage': { body: move },

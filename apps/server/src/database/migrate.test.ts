@@ -34,6 +34,10 @@ async function firstReleaseDatabase() {
   return { databaseUrl, database };
 }
 
+function withoutMovedColumns({ name, columns }) {
+  return { name, columns: name === 'task_instances' ? columns.replace('note, ', '') : columns };
+}
+
 async function rowsByTable(database, tables) {
   const rows = {};
   for (const { name, columns } of tables) {
@@ -44,10 +48,20 @@ async function rowsByTable(database, tables) {
 
 it('keeps every row of a database that the first release left', async () => {
   const { databaseUrl, database } = await firstReleaseDatabase();
-  const tables = await listTables(database);
+  const tables = (await listTables(database)).map(withoutMovedColumns);
   const before = await rowsByTable(database, tables);
 
   await migrate(databaseUrl, MIGRATIONS, logger);
 
   expect(await rowsByTable(database, tables)).toEqual(before);
+});
+
+it('keeps the notes on tasks from before the upgrade, and has none of them wait for staff', async () => {
+  const { databaseUrl, database } = await firstReleaseDatabase();
+
+  await migrate(databaseUrl, MIGRATIONS, logger);
+
+  expect(await database.rows('select state, words, needs_answer from task_notes')).toEqual([
+    { state: 'skipped', words: 'Too sore', needs_answer: false },
+  ]);
 });

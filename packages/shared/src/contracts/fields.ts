@@ -11,6 +11,8 @@ const STORABLE_TEXT = /^[^\0\ud800-\udfff]*$/u;
 
 export const idSchema = z.uuid(problem('choiceRequired')).toLowerCase();
 
+export const personSchema = z.object({ id: idSchema, name: z.string() });
+
 const isPlausibleYear = (date: string): boolean => date >= '1900' && date < '2200';
 
 /** A calendar date with no time zone, such as `2027-01-31`. */

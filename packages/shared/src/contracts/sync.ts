@@ -4,13 +4,13 @@ import { instantSchema, problem } from './fields';
 import { libraryRecordSchemas } from './library';
 import { measurementRecordSchemas } from './measurements';
 import { responseRecordSchema } from './responses';
-import { taskRecordSchema } from './tasks';
+import { taskRecordSchemas } from './tasks';
 import { updateRecordSchemas } from './updates';
 
 export const SYNC_BATCH_SIZE = 100;
 
 export const syncRecordSchema = z.discriminatedUnion('kind', [
-  taskRecordSchema,
+  ...taskRecordSchemas,
   responseRecordSchema,
   ...measurementRecordSchemas,
   deviceRecordSchema,

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { changeSchema } from './change';
-import { dateSchema, idSchema, instantSchema, noteSchema, problem } from './fields';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  noteSchema,
+  personSchema,
+  problem,
+  requiredNoteSchema,
+} from './fields';
 import { contentItemSchema } from './pathways';
+import { taskNoteSchema } from './taskNotes';
 
 const taskStateSchema = z.enum(['due', 'done', 'skipped', 'missed']);
 export type TaskState = z.infer<typeof taskStateSchema>;
@@ -17,9 +26,11 @@ export const taskSchema = z.object({
     .pick({ id: true, kind: true, title: true, steps: true, repetitions: true })
     .nullable(),
   state: taskStateSchema,
-  /** The note of a done task, or the reason for a skipped one. */
+  /** Of `notes`, the latest reason for a skipped task, or the latest note on any other. */
   note: z.string(),
-  completedBy: z.object({ id: idSchema, name: z.string() }).nullable(),
+  /** Oldest first. No later change removes one, and a carer gets only their own. */
+  notes: z.array(taskNoteSchema).default([]),
+  completedBy: personSchema.nullable(),
   completedAt: instantSchema.nullable(),
 });
 export type Task = z.infer<typeof taskSchema>;
@@ -36,14 +47,27 @@ export const taskOutcomeSchema = z
   });
 export type TaskOutcome = z.infer<typeof taskOutcomeSchema>;
 
-export const taskRecordSchema = taskOutcomeSchema.safeExtend({
-  ...changeSchema.shape,
-  kind: z.literal('task'),
+const taskChangeSchema = changeSchema.extend({
   templateId: idSchema,
   versionId: idSchema,
   dueDate: dateSchema,
 });
+export type TaskChange = z.infer<typeof taskChangeSchema>;
+
+const taskRecordSchema = taskOutcomeSchema.safeExtend({
+  ...taskChangeSchema.shape,
+  kind: z.literal('task'),
+});
 export type TaskRecord = z.infer<typeof taskRecordSchema>;
+
+/** Leaves the task as it is, and in the name of whoever settled it. */
+const taskNoteRecordSchema = taskChangeSchema.extend({
+  kind: z.literal('task_note'),
+  note: requiredNoteSchema,
+});
+export type TaskNoteRecord = z.infer<typeof taskNoteRecordSchema>;
+
+export const taskRecordSchemas = [taskRecordSchema, taskNoteRecordSchema] as const;
 
 /** A one-off task that a late join or a stage move left no day for. */
 export const passedOverTaskSchema = taskSchema.pick({ templateId: true, title: true });

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { changeSchema } from './change';
-import { idSchema, instantSchema, problem, requiredNoteSchema } from './fields';
-
-const personSchema = z.object({ id: idSchema, name: z.string() });
+import { idSchema, instantSchema, personSchema, problem, requiredNoteSchema } from './fields';
 
 /** `circle` is the patient and their carers. */
 const audienceSchema = z.enum(['patient', 'circle'], problem('choiceRequired'));
@@ -24,6 +22,8 @@ export const updateSchema = z.object({
   id: idSchema,
   authorName: z.string().nullable(),
   audience: audienceSchema,
+  /** The carer whose note on a task this answers. They read it as well as the patient. */
+  carerName: z.string().nullable().default(null),
   body: z.string(),
   createdAt: instantSchema,
   /** Empty unless the reader is on the staff. */

@@ -43,6 +43,7 @@ function dueTask(pathway: PathwayVersion, { template, date }: PlannedTask): Task
     content: linkedContent(pathway, template.contentItemId),
     state: 'due',
     note: '',
+    notes: [],
     completedBy: null,
     completedAt: null,
   };

@@ -8,7 +8,7 @@ const FREE_TEXT = [
   { table: 'content_questions', column: 'answer' },
   { table: 'content_questions', column: 'words' },
   { table: 'devices', column: 'name' },
-  { table: 'task_instances', column: 'note' },
+  { table: 'task_notes', column: 'words' },
   { table: 'update_replies', column: 'body' },
   { table: 'updates', column: 'body' },
 ];

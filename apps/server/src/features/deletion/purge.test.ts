@@ -33,7 +33,8 @@ async function busyEpisode() {
   await clinic.carerInvite(patient, { name: 'Tunde Bello' });
 
   await patient.skip('Ankle pumps', 'Swollen since Sunday');
-  await carer.complete('Take your medicine');
+  await carer.complete('Take your medicine', 'Given by Grace Okafor');
+  await clinic.nurse.markSeen(patient, (await clinic.nurse.notesOf(patient))[0]);
   await patient.answer('Pain check', pain(9));
   await log(patient, { type: 'weight', value: 71.4 });
   await log(carer, { type: 'heart_rate', value: 72 });
@@ -90,6 +91,7 @@ it('leaves nothing of a patient in any table', async () => {
       'measurements',
       'pushes',
       'task_instances',
+      'task_notes',
       'update_reads',
       'update_replies',
     ])
@@ -155,6 +157,17 @@ it('keeps what a carer did for the patient, without the name', async () => {
   expect(await tablesHolding(server, ['I will drive. Write to […] at […]'])).toEqual([
     'update_replies',
   ]);
+});
+
+it('keeps a carer’s note on a task, without the name', async () => {
+  const { clinic, patient, carer } = await busyEpisode();
+
+  await purge(carer);
+
+  await clinic.signNurseIn();
+  expect(await clinic.nurse.notesOf(patient)).toContainEqual(
+    expect.objectContaining({ words: 'Given by […]', author: null })
+  );
 });
 
 it('takes a renamed carer’s real name out of a note, and not the words that they chose', async () => {

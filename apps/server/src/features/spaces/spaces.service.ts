@@ -18,7 +18,7 @@ import { SpacesRepository } from './spaces.repository';
 const SHIFT_MS = 12 * HOUR_MS;
 
 /** What was raised or asked before a deletion request still needs someone to close it. */
-const OPEN_UNTIL_PURGE: AuditSubject[] = ['alerts', 'assignment', 'education', 'replies'];
+const OPEN_UNTIL_PURGE: AuditSubject[] = ['alerts', 'assignment', 'education', 'replies', 'tasks'];
 
 /**
  * The one way into a patient's record. It checks that the user belongs there, brings the plan up

@@ -5,14 +5,18 @@ import { PathwaysModule } from '../pathways/pathways.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { RecordSavers } from '../sync/recordSavers';
 import { SyncModule } from '../sync/sync.module';
+import { TaskNotesController } from './taskNotes.controller';
+import { TaskNotesRepository } from './taskNotes.repository';
+import { TaskNotesService } from './taskNotes.service';
 import { TasksController } from './tasks.controller';
 import { TasksRepository } from './tasks.repository';
 import { TasksService } from './tasks.service';
 
 @Module({
   imports: [AdherenceModule, LiveModule, PathwaysModule, SpacesModule, SyncModule],
-  controllers: [TasksController],
-  providers: [TasksRepository, TasksService],
+  controllers: [TaskNotesController, TasksController],
+  providers: [TaskNotesRepository, TaskNotesService, TasksRepository, TasksService],
+  exports: [TaskNotesService],
 })
 export class TasksModule implements OnModuleInit {
   constructor(
@@ -22,6 +26,10 @@ export class TasksModule implements OnModuleInit {
 
   onModuleInit(): void {
     this.savers.register('task', {
+      needsTaskPermission: true,
+      save: (delivery, records) => this.tasks.save(delivery, records),
+    });
+    this.savers.register('task_note', {
       needsTaskPermission: true,
       save: (delivery, records) => this.tasks.save(delivery, records),
     });

@@ -1,9 +1,12 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
-import type { Task, TaskRecord } from '@mendalong/shared/contracts/tasks';
+import type { TaskTemplate } from '@mendalong/shared/contracts/pathways';
+import type { Task, TaskChange, TaskRecord } from '@mendalong/shared/contracts/tasks';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { PAGE_LIMIT, toPage } from '../../database/paging';
 import type { Space } from '../spaces/space';
+
+type TemplateTraits = Pick<TaskTemplate, 'kind' | 'keepsDates'>;
 
 @Injectable()
 export class TasksRepository {
@@ -19,7 +22,7 @@ export class TasksRepository {
     );
   }
 
-  async exists(db: Queryable, record: TaskRecord): Promise<boolean> {
+  async exists(db: Queryable, record: TaskChange): Promise<boolean> {
     const task = await db.first(
       `select state from task_instances
        where enrolment_id = $1 and due_date = $2 and template_id = $3`,
@@ -28,11 +31,22 @@ export class TasksRepository {
     return task !== undefined;
   }
 
+  async templateOf(db: Queryable, record: TaskChange): Promise<TemplateTraits> {
+    const { template } = await db.one<{ template: TemplateTraits }>(
+      `select json_strip_nulls(json_build_object('kind', kind, 'keepsDates', keeps_dates)) as template
+       from task_instances task
+       join task_templates template on template.version_id = task.version_id and template.id = task.template_id
+       where enrolment_id = $1 and due_date = $2 and template_id = $3`,
+      [record.enrolmentId, record.dueDate, record.templateId]
+    );
+    return template;
+  }
+
   /**
    * Adds nothing if the task exists, or its template was never on the patient's pathway. A one-off
    * that was done for a start date since put back is still asked for when its days come.
    */
-  async addAsWithdrawn(tx: Queryable, space: Space, record: TaskRecord): Promise<void> {
+  async addAsWithdrawn(tx: Queryable, space: Space, record: TaskChange): Promise<void> {
     await tx.run(
       `insert into task_instances (enrolment_id, due_date, template_id, version_id, is_only_turn, is_withdrawn)
        select enrolment.id, $2, template.id, template.version_id,
@@ -56,16 +70,15 @@ export class TasksRepository {
     const isUndo = record.state === 'due';
     await tx.run(
       `update task_instances
-       set state = case when $4 = 'due' and due_date < $8 and not is_withdrawn then 'missed' else $4 end,
-           note = $5, completed_by = $6, changed_at = $7
+       set state = case when $4 = 'due' and due_date < $7 and not is_withdrawn then 'missed' else $4 end,
+           completed_by = $5, changed_at = $6
        where enrolment_id = $1 and due_date = $2 and template_id = $3
-         and (changed_at is null or changed_at <= $7)`,
+         and (changed_at is null or changed_at <= $6)`,
       [
         record.enrolmentId,
         record.dueDate,
         record.templateId,
         record.state,
-        isUndo ? '' : record.note,
         isUndo ? null : userId,
         record.changedAt,
         today,

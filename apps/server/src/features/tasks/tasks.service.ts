@@ -1,5 +1,10 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
-import type { Task, TaskRecord } from '@mendalong/shared/contracts/tasks';
+import type {
+  Task,
+  TaskChange,
+  TaskNoteRecord,
+  TaskRecord,
+} from '@mendalong/shared/contracts/tasks';
 import { PLAN_DAYS } from '@mendalong/shared/contracts/today';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
@@ -12,6 +17,7 @@ import { VersionsRepository } from '../pathways/versions.repository';
 import type { Space } from '../spaces/space';
 import { SpacesService } from '../spaces/spaces.service';
 import { saveEach, type Delivery, type RefusedRecord } from '../sync/recordSavers';
+import { TaskNotesService } from './taskNotes.service';
 import { dayNotBegun, taskNotInPlan } from './tasks.reasons';
 import { TasksRepository } from './tasks.repository';
 
@@ -21,6 +27,7 @@ export class TasksService {
     private readonly database: Database,
     private readonly adherence: AdherenceService,
     private readonly live: LiveService,
+    private readonly notes: TaskNotesService,
     private readonly spaces: SpacesService,
     private readonly tasks: TasksRepository,
     private readonly versions: VersionsRepository
@@ -31,7 +38,10 @@ export class TasksService {
     return this.tasks.page(this.database, space.enrolmentId, offset);
   }
 
-  async save(delivery: Delivery, records: TaskRecord[]): Promise<RefusedRecord[]> {
+  async save(
+    delivery: Delivery,
+    records: (TaskRecord | TaskNoteRecord)[]
+  ): Promise<RefusedRecord[]> {
     const refused = await saveEach(records, (record) => this.saveOne(delivery, record));
 
     const { tx, user, space } = delivery;
@@ -41,17 +51,22 @@ export class TasksService {
     return refused;
   }
 
-  private async saveOne({ tx, user, space }: Delivery, record: TaskRecord): Promise<Reason | null> {
+  private async saveOne(
+    delivery: Delivery,
+    record: TaskRecord | TaskNoteRecord
+  ): Promise<Reason | null> {
+    const { tx, user, space } = delivery;
     if (record.dueDate > space.today) return dayNotBegun;
     if (mayBeFromEarlierPlan(space, record)) await this.tasks.addAsWithdrawn(tx, space, record);
     if (!(await this.tasks.exists(tx, record))) return taskNotInPlan;
 
-    await this.tasks.applyIfLatest(tx, record, user.id, space.today);
+    if (record.kind === 'task') await this.tasks.applyIfLatest(tx, record, user.id, space.today);
+    await this.notes.keep(delivery, record);
     return null;
   }
 }
 
 /** An offline phone follows the plan that it downloaded, and staff need to see what was done. */
-function mayBeFromEarlierPlan({ planChangedOn }: Space, { dueDate }: TaskRecord): boolean {
+function mayBeFromEarlierPlan({ planChangedOn }: Space, { dueDate }: TaskChange): boolean {
   return planChangedOn !== null && dueDate <= addDays(planChangedOn, PLAN_DAYS);
 }

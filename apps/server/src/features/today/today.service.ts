@@ -5,6 +5,7 @@ import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { stageDayOn, stageOn, type Schedule } from '@mendalong/shared/rules/stages';
+import { asCarerSeesIt } from '@mendalong/shared/rules/taskNotes';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
@@ -40,7 +41,7 @@ export class TodayService {
       archivesAt,
       adherencePct: space.adherencePct,
       rules: rulesForPatient(withBuiltInLimits(pathway.alertRules), space.thresholds),
-      tasks,
+      tasks: space.role === 'carer' ? tasks.map((task) => asCarerSeesIt(task, user.id)) : tasks,
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
       ...span,
     };

@@ -23,7 +23,7 @@ export class UpdateNoticesRepository {
        ) member
        join users reader on reader.id = member.user_id
        where updates.id = any($1::uuid[])
-         and (member.role = 'patient' or updates.audience = 'circle')
+         and (member.role = 'patient' or updates.audience = 'circle' or updates.carer_id = reader.id)
          and reader.status = 'active'
          and not exists (select from update_opt_outs where user_id = reader.id)`,
       [updateIds]

@@ -29,7 +29,7 @@ export class RepliesService {
   ) {}
 
   async save({ tx, user, space }: Delivery, record: ReplyRecord): Promise<Reason | null> {
-    if (!(await this.updates.isVisible(tx, space, record.updateId))) return notFound;
+    if (!(await this.updates.isVisible(tx, space, user.id, record.updateId))) return notFound;
     const earlier = await this.replies.countBy(tx, record.updateId, user.id);
     if (earlier >= MOST_REPLIES_PER_PERSON) return tooManyReplies;
 

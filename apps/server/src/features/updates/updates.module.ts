@@ -3,7 +3,9 @@ import { LiveModule } from '../live/live.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { RecordSavers, saveEach } from '../sync/recordSavers';
 import { SyncModule } from '../sync/sync.module';
+import { TasksModule } from '../tasks/tasks.module';
 import { UpdateNoticesModule } from '../updateNotices/updateNotices.module';
+import { NoteAnswersController } from './noteAnswers.controller';
 import { RepliesController } from './replies.controller';
 import { RepliesRepository } from './replies.repository';
 import { RepliesService } from './replies.service';
@@ -12,8 +14,8 @@ import { UpdatesRepository } from './updates.repository';
 import { UpdatesService } from './updates.service';
 
 @Module({
-  imports: [LiveModule, SpacesModule, SyncModule, UpdateNoticesModule],
-  controllers: [RepliesController, UpdatesController],
+  imports: [LiveModule, SpacesModule, SyncModule, TasksModule, UpdateNoticesModule],
+  controllers: [NoteAnswersController, RepliesController, UpdatesController],
   providers: [RepliesRepository, RepliesService, UpdatesRepository, UpdatesService],
   exports: [UpdatesService],
 })

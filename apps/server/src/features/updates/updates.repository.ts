@@ -9,6 +9,11 @@ import type { Queryable } from '../../database/database';
 import { PAGE_LIMIT, toPage } from '../../database/paging';
 import type { Space } from '../spaces/space';
 
+export interface Sending extends SendUpdateRequest {
+  /** One carer who reads it as well as the patient. */
+  carerId?: string | null;
+}
+
 interface NewUpdate {
   id: string;
   enrolmentId: string;
@@ -21,6 +26,7 @@ export class UpdatesRepository {
     const rows = await db.rows<Update>(
       `select updates.id, sender.name as "authorName", updates.audience, updates.body,
               updates.created_at as "createdAt", thread.replies,
+              (select name from users where id = updates.carer_id) as "carerName",
               (select seen_answers from update_reads
                where update_id = updates.id and user_id = $2) as "seenAnswers",
               (select coalesce(json_agg(json_build_object('id', id, 'name', name) order by name), '[]')
@@ -45,7 +51,8 @@ export class UpdatesRepository {
          where reply.update_id = updates.id
            and ($3 <> 'carer' or $2 in (reply.author_id, answered.author_id))
        ) thread
-       where updates.enrolment_id = $1 and ($3 <> 'carer' or updates.audience = 'circle')
+       where updates.enrolment_id = $1
+         and ($3 <> 'carer' or updates.audience = 'circle' or updates.carer_id = $2)
        order by $3 = 'staff' and thread.needs_answer desc,
                 greatest(updates.created_at, thread.last_written_at) desc, updates.sequence desc
        limit $4 offset $5`,
@@ -54,11 +61,16 @@ export class UpdatesRepository {
     return toPage(rows, offset);
   }
 
-  async isVisible(db: Queryable, space: Space, updateId: string): Promise<boolean> {
+  async isVisible(
+    db: Queryable,
+    space: Space,
+    readerId: string,
+    updateId: string
+  ): Promise<boolean> {
     const update = await db.first(
       `select id from updates
-       where id = $1 and enrolment_id = $2 and ($3 <> 'carer' or audience = 'circle')`,
-      [updateId, space.enrolmentId, space.role]
+       where id = $1 and enrolment_id = $2 and ($3 <> 'carer' or audience = 'circle' or carer_id = $4)`,
+      [updateId, space.enrolmentId, space.role, readerId]
     );
     return update !== undefined;
   }
@@ -68,15 +80,15 @@ export class UpdatesRepository {
     tx: Queryable,
     enrolmentIds: string[],
     authorId: string,
-    { clientId, audience, body }: SendUpdateRequest,
+    { clientId, audience, body, carerId }: Sending,
     now: Date
   ): Promise<NewUpdate[]> {
     return tx.rows(
-      `insert into updates (enrolment_id, client_id, author_id, audience, body, created_at)
-       select unnest($1::uuid[]), $2, $3, $4, $5, $6
+      `insert into updates (enrolment_id, client_id, author_id, audience, body, created_at, carer_id)
+       select unnest($1::uuid[]), $2, $3, $4, $5, $6, $7
        on conflict (client_id, enrolment_id) do nothing
        returning id, enrolment_id as "enrolmentId"`,
-      [enrolmentIds, clientId, authorId, audience, body, now]
+      [enrolmentIds, clientId, authorId, audience, body, now, carerId]
     );
   }
 

@@ -1,5 +1,6 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type {
+  AnswerReplyRequest,
   SendUpdateRequest,
   Update,
   UpdateReadRecord,
@@ -13,14 +14,16 @@ import { Clock } from '../../services/clock';
 import { episodeEnded } from '../spaces/spaces.reasons';
 import { SpacesService } from '../spaces/spaces.service';
 import type { Delivery } from '../sync/recordSavers';
+import { TaskNotesService } from '../tasks/taskNotes.service';
 import { UpdateNoticesService } from '../updateNotices/updateNotices.service';
-import { UpdatesRepository } from './updates.repository';
+import { UpdatesRepository, type Sending } from './updates.repository';
 
 @Injectable()
 export class UpdatesService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly notes: TaskNotesService,
     private readonly notices: UpdateNoticesService,
     private readonly spaces: SpacesService,
     private readonly updates: UpdatesRepository
@@ -38,21 +41,36 @@ export class UpdatesService {
     });
   }
 
+  /** The answer may repeat the note's words, so it goes only to those who may read the note. */
+  answerNote(
+    staff: SignedInUser,
+    enrolmentId: string,
+    noteId: string,
+    request: AnswerReplyRequest
+  ): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'updates', async (tx, space) => {
+      if (space.status === 'discharged') throw new Refusal(episodeEnded);
+      const { authorId } = await this.notes.close(tx, staff, enrolmentId, noteId);
+      const carerId = authorId === space.patientId ? null : authorId;
+      await this.post(tx, staff, [enrolmentId], { ...request, audience: 'patient', carerId });
+    });
+  }
+
   /** The caller checks access. Returns the enrolments that did not have the update already. */
   async post(
     tx: Queryable,
     staff: SignedInUser,
     enrolmentIds: string[],
-    request: SendUpdateRequest
+    sending: Sending
   ): Promise<string[]> {
-    const added = await this.updates.add(tx, enrolmentIds, staff.id, request, this.clock.now());
+    const added = await this.updates.add(tx, enrolmentIds, staff.id, sending, this.clock.now());
     const updateIds = added.map((update) => update.id);
     await this.notices.announceUpdates(tx, updateIds);
     return added.map((update) => update.enrolmentId);
   }
 
   async saveRead({ tx, user, space }: Delivery, record: UpdateReadRecord): Promise<Reason | null> {
-    if (!(await this.updates.isVisible(tx, space, record.updateId))) return notFound;
+    if (!(await this.updates.isVisible(tx, space, user.id, record.updateId))) return notFound;
     await this.updates.markRead(tx, user.id, record);
     return null;
   }

@@ -217,6 +217,19 @@ describe('FHIR export', () => {
     ]);
   });
 
+  it('has the reason for a skip that was undone', async () => {
+    await patient.skip('Ankle pumps', 'Too sore');
+    await patient.undo('Ankle pumps');
+
+    expect(await exported('Communication')).toMatchObject([
+      {
+        topic: { text: 'Ankle pumps' },
+        sender: { display: patient.name },
+        payload: [{ contentString: 'Too sore' }],
+      },
+    ]);
+  });
+
   it('names the carer who did a task, and not their address', async () => {
     const carer = await clinic.carer(patient, { canCompleteTasks: true });
     await carer.complete('Ankle pumps');

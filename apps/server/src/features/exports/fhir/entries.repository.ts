@@ -28,7 +28,7 @@ export interface MeasurementEntry extends Omit<HistoryEntry, 'carerName' | 'devi
 export interface MessageEntry {
   id: string;
   answersId: string | null;
-  /** The article or video that a question is about. */
+  /** The article or video that a question is about, or the task that a note is on. */
   topic: string | null;
   body: string;
   sentAt: string;
@@ -118,6 +118,12 @@ export class EntriesRepository {
          union all
          select 'answer' || id, 'question' || id, title, answer, answered_at, true, answered_by
          from questions where answered_at is not null
+         union all
+         select 'note' || note.id, null, title, words, written_at, false, written_by
+         from task_notes note
+         join task_instances task using (enrolment_id, due_date, template_id)
+         join task_templates template on template.version_id = task.version_id and template.id = template_id
+         where enrolment_id = $1
        )
        select md5($1::text || key)::uuid as id, md5($1::text || answers_key)::uuid as "answersId",
               topic, body, sent_at as "sentAt", is_from_staff as "isFromStaff",

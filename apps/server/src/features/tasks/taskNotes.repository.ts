@@ -1,0 +1,73 @@
+import type { Page } from '@mendalong/shared/contracts/paging';
+import type { ListedNote, TaskNote } from '@mendalong/shared/contracts/taskNotes';
+import type { TaskChange } from '@mendalong/shared/contracts/tasks';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import { PAGE_LIMIT, toPage } from '../../database/paging';
+
+export interface StoredNote {
+  enrolmentId: string;
+  id: string;
+  authorId: string | null;
+}
+
+interface NewNote extends Omit<TaskNote, 'author'> {
+  authorId: string;
+  needsAnswer: boolean;
+}
+
+@Injectable()
+export class TaskNotesRepository {
+  /** Those that wait come first, however old they are. */
+  async page(db: Queryable, enrolmentId: string, offset: number): Promise<Page<ListedNote>> {
+    const rows = await db.rows<ListedNote>(
+      `select note.id, note.state, note.words, note.written_at as "writtenAt",
+              (select json_build_object('id', id, 'name', name) from users where id = note.written_by) as author,
+              template.title as "taskTitle", due_date as "dueDate", note.needs_answer as "needsAnswer",
+              (select name from users where id = note.seen_by) as "seenByName", note.seen_at as "seenAt"
+       from task_notes note
+       join task_instances task using (enrolment_id, due_date, template_id)
+       join task_templates template on template.version_id = task.version_id and template.id = template_id
+       where enrolment_id = $1
+       order by note.needs_answer desc, note.written_at desc, note.sequence desc limit $2 offset $3`,
+      [enrolmentId, PAGE_LIMIT, offset]
+    );
+    return toPage(rows, offset);
+  }
+
+  find(db: Queryable, enrolmentId: string, noteId: string): Promise<StoredNote | undefined> {
+    return db.first(
+      `select enrolment_id as "enrolmentId", id, written_by as "authorId"
+       from task_notes where enrolment_id = $1 and id = $2`,
+      [enrolmentId, noteId]
+    );
+  }
+
+  async add(tx: Queryable, task: TaskChange, note: NewNote): Promise<void> {
+    await tx.run(
+      `insert into task_notes
+         (enrolment_id, due_date, template_id, id, state, words, written_by, written_at, needs_answer)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+      [
+        task.enrolmentId,
+        task.dueDate,
+        task.templateId,
+        note.id,
+        note.state,
+        note.words,
+        note.authorId,
+        note.writtenAt,
+        note.needsAnswer,
+      ]
+    );
+  }
+
+  /** The note keeps the name of the first who saw it. */
+  async markSeen(tx: Queryable, note: StoredNote, staffId: string, now: Date): Promise<void> {
+    await tx.run(
+      `update task_notes set needs_answer = false, seen_by = $3, seen_at = $4
+       where enrolment_id = $1 and id = $2 and seen_at is null`,
+      [note.enrolmentId, note.id, staffId, now]
+    );
+  }
+}
