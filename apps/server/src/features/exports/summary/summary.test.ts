@@ -1,3 +1,5 @@
+import { NONE_OF_THESE_ID } from '@mendalong/shared/contracts/questions';
+import { randomUUID } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -8,7 +10,14 @@ import { log } from '../../../../dev/people/readings';
 import { openClinic } from '../../../../dev/testing/clinic';
 import { pagesOf } from '../../../../dev/testing/pdfText';
 import { serverForTests } from '../../../../dev/testing/serverForTests';
-import { gettingStronger, pain } from '../../../../dev/testing/testPathway';
+import {
+  gettingStronger,
+  pain,
+  painCheck,
+  painQuestion,
+  painRule,
+  testPathway,
+} from '../../../../dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -199,5 +208,20 @@ describe('Episode summary', () => {
 
     expect(text).toContain('Resumen del episodio');
     expect(text).toContain('Fecha de nacimiento 17 abr 1952');
+  });
+
+  it('names "None of these" in the reader’s language', async () => {
+    const options = ['Breakfast', 'Lunch'].map((label) => ({ id: randomUUID(), label, points: 1 }));
+    const assessments = [
+      { ...painCheck, questions: [{ ...painQuestion, type: 'multi', options }] },
+    ];
+    const alertRules = [{ ...painRule, operator: 'lt', threshold: 1 }];
+    clinic = await openClinic(server, { pathway: { ...testPathway, assessments, alertRules } });
+    patient = await clinic.patient();
+    await patient.answer('Pain check', { [painQuestion.id]: [NONE_OF_THESE_ID] });
+
+    const text = await summaryText(clinic.nurse.withHeaders({ 'accept-language': 'es' }));
+
+    expect(text).toContain('Ninguna de estas opciones');
   });
 });
