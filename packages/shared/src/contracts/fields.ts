@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Problem } from '../text/problems';
+import { replaceWordSymbols } from '../text/wordSymbols';
 
 /** Lets the compiler check a problem's name where zod would take any string. */
 export function problem(name: Problem): { error: Problem } {
@@ -31,6 +32,7 @@ export const instantSchema = z.iso
 export const textSchema = z
   .string(problem('required'))
   .trim()
+  .overwrite(replaceWordSymbols)
   .refine((text) => STORABLE_TEXT.test(text), problem('unreadableText'));
 
 export const lineSchema = textSchema.max(200, problem('lineTooLong'));

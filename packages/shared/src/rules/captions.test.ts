@@ -19,6 +19,10 @@ it('drops tags and restores escaped characters', () => {
   expect(caption.text).toBe('Lift & hold <5 s');
 });
 
+it.each(['Pain <mild or >7', 'Not <8:00 or >20:00'])('does not take "%s" for a tag', (text) => {
+  expect(parseCaptions(`00:00.000 --> 00:01.000\n${text}`)).toMatchObject([{ text }]);
+});
+
 it('finds nothing in an empty file', () => {
   expect(parseCaptions('')).toEqual([]);
 });

@@ -6,7 +6,8 @@ export interface Caption {
 }
 
 const TIMING = /^\s*([\d:.,]+)\s*-->\s*([\d:.,]+)/;
-const TAG = /<(\/?[a-z]|\d+:)[^<>]*>/gi;
+/** Only the tags that caption files have, so that `pain <mild or >7` stays whole. */
+const TAG = /<\/?(?:[bciuv]|font|lang|ruby|rt)(?:[\s.][^<>]*)?>|<\d+:[\d:.]+>/gi;
 const ESCAPE = /&\w+;/g;
 const ESCAPED: Record<string, string> = {
   '&amp;': '&',

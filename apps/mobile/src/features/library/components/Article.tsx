@@ -1,15 +1,18 @@
-import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import type { MarkedToken, Token, Tokens } from 'marked';
 import { useMemo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Card } from '../../../components/ui/Card';
 import { Fill, Inline, Stack } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
+import { readArticle } from '../readArticle';
 import { visibleTokens } from '../visibleTokens';
+import { ArticleTable } from './ArticleTable';
 import { Phrases } from './Phrases';
+
+const BULLET = '•';
 
 /** Markdown, drawn with the kit's own text. HTML is shown as it was typed. */
 export function Article({ markdown }: { markdown: string }): ReactElement {
-  const tokens = useMemo(() => Lexer.lex(markdown, { gfm: true, breaks: true }), [markdown]);
+  const tokens = useMemo(() => readArticle(markdown), [markdown]);
   return <Blocks tokens={tokens} />;
 }
 
@@ -41,17 +44,17 @@ function Block({ token }: { token: MarkedToken }): ReactElement {
     case 'list':
       return <List list={token} />;
     case 'table':
-      return <Table table={token} />;
+      return <ArticleTable table={token} />;
     case 'blockquote':
       return (
         <Callout>
-          <Blocks tokens={token.tokens} />
+          <Text>
+            <Phrases tokens={token.tokens} />
+          </Text>
         </Callout>
       );
     case 'hr':
       return <Divider />;
-    case 'code':
-      return <Text>{token.text}</Text>;
     default:
       return <Text>{token.raw.trim()}</Text>;
   }
@@ -60,40 +63,36 @@ function Block({ token }: { token: MarkedToken }): ReactElement {
 function List({ list }: { list: Tokens.List }): ReactElement {
   return (
     <Stack $gap="xs" role="list">
-      {list.items.map((item, position) => (
-        <ListItem key={position} $gap="xs" role="listitem">
-          <Marker variant="strong" ink="accent" centered aria-hidden={!list.ordered}>
-            {list.ordered ? `${Number(list.start) + position}.` : '•'}
-          </Marker>
-          <Fill>
-            <Blocks tokens={item.tokens} />
-          </Fill>
-        </ListItem>
-      ))}
+      {list.items.map((item, position) => {
+        const mark = markOf(item, list);
+        return (
+          <ListItem key={position} $gap="xs" role="listitem">
+            <Marker variant="strong" ink="accent" centered aria-hidden={mark === BULLET}>
+              {mark}
+            </Marker>
+            {item.task && <Text>{item.checked ? '☑' : '☐'}</Text>}
+            <Fill>
+              <Blocks tokens={item.tokens} />
+            </Fill>
+          </ListItem>
+        );
+      })}
     </Stack>
   );
 }
 
-/** Columns do not fit a phone with large text, so each row becomes a card of labelled lines. */
-function Table({ table }: { table: Tokens.Table }): ReactElement {
-  return (
-    <Stack $gap="xs">
-      {table.rows.map((cells, row) => (
-        <Card key={row} $gap="xs">
-          {cells.map((cell, column) => (
-            <Stack key={column} $gap="xxs">
-              <Text variant="label" ink="secondary">
-                <Phrases tokens={table.header[column]?.tokens ?? []} />
-              </Text>
-              <Text>
-                <Phrases tokens={cell.tokens} />
-              </Text>
-            </Stack>
-          ))}
-        </Card>
-      ))}
-    </Stack>
-  );
+/** Numbers stay as typed, as does a sign that may be a plus, a footnote's star or a lone dash. */
+function markOf(item: Tokens.ListItem, { items }: Tokens.List): string {
+  const isLeftToCount = items.every((other) => typedMarkOf(other) === '1.');
+  if (isLeftToCount) return `${items.indexOf(item) + 1}.`;
+
+  const typed = typedMarkOf(item);
+  const isBullet = typed === '-' || (typed === '*' && items.length > 1);
+  return isBullet && item.text !== '' ? BULLET : typed;
+}
+
+function typedMarkOf({ raw }: Tokens.ListItem): string {
+  return /\S+/.exec(raw)?.[0] ?? '';
 }
 
 const Heading = styled(Text)`

@@ -26,20 +26,12 @@ function Phrase({ token }: { token: MarkedToken }): ReactNode {
           <Phrases tokens={token.tokens} />
         </Italic>
       );
-    case 'del':
-      return (
-        <Struck>
-          <Phrases tokens={token.tokens} />
-        </Struck>
-      );
     case 'link':
       return isSafeLink(token.href) ? <Link link={token} /> : <Phrases tokens={token.tokens} />;
     case 'br':
       return '\n';
     // An image gives its description: fetching it would tell another site what the patient reads.
     case 'image':
-    case 'codespan':
-    case 'escape':
     case 'text':
       return token.text;
     default:
@@ -67,10 +59,6 @@ const Bold = styled.Text`
 
 const Italic = styled.Text`
   font-style: italic;
-`;
-
-const Struck = styled.Text`
-  text-decoration-line: line-through;
 `;
 
 const Underlined = styled.Text`
