@@ -1,9 +1,11 @@
+import type { Page } from '@mendalong/shared/contracts/paging';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { ApiClient } from '../services/api/client';
-import type { Query } from '../services/api/query';
+import { pageAt, type Query } from '../services/api/query';
 import type { Vault } from '../services/storage/vault';
 import type { ConnectionStore } from './connection';
+import { SharedFetches } from './sharedFetches';
 
 const PREFIX = 'cache/';
 // Android cannot read back a value above 2 MB, and encrypting one adds a third to its size.
@@ -24,8 +26,10 @@ export interface Cache {
   /** Goes up whenever everything on screen should be fetched again. */
   staleness: number;
   load: () => Promise<void>;
-  /** Never rejects. Callers asking for one address at the same time share a request. */
+  /** Resolves once a request made since the last `markStale` has landed or failed. Never rejects. */
   refresh: (query: Query<unknown>) => Promise<void>;
+  /** The same, for each page of a list that has been asked for, so that it keeps its length. */
+  refreshPages: (list: Query<Page<unknown>>) => Promise<void>;
   markStale: () => void;
   forgetSpace: (enrolmentId: string) => Promise<void>;
   clear: () => Promise<void>;
@@ -38,8 +42,7 @@ export function createCacheStore(
   api: ApiClient,
   vault: Vault
 ): CacheStore {
-  // A request that is no longer listed here has been overtaken, and its reply is dropped.
-  const requests = new Map<string, Promise<Copy>>();
+  const fetches = new SharedFetches();
 
   async function fetchCopy({ url, read }: Query<unknown>): Promise<Copy> {
     const askedAt = connection.getState().lastHeardAt;
@@ -48,7 +51,40 @@ export function createCacheStore(
     return { url, reply, askedAt };
   }
 
-  return createStore((set, get) => ({
+  async function fetchAndKeep(query: Query<unknown>, signal: AbortSignal): Promise<void> {
+    const { url } = query;
+    const [outcome] = await Promise.allSettled([fetchCopy(query)]);
+    if (signal.aborted) return;
+
+    const { copies, failures } = store.getState();
+    if (outcome.status === 'rejected') {
+      const failure: unknown = outcome.reason;
+      store.setState({ failures: { ...failures, [url]: failure } });
+      return;
+    }
+    store.setState({
+      copies: { ...copies, [url]: outcome.value },
+      failures: { ...failures, [url]: undefined },
+    });
+    if (query.keepOffline && fitsOnDisk(outcome.value)) {
+      vault.writeIfRoom([[PREFIX + url, outcome.value]]);
+    }
+  }
+
+  // One page at a time, or a long list would hold up every other request.
+  async function fetchPages(list: Query<Page<unknown>>, offset: number): Promise<void> {
+    const page = pageAt(list, offset);
+    await store.getState().refresh(page);
+
+    const { copies, failures } = store.getState();
+    const copy = copies[page.url];
+    const nextOffset = copy && list.read(copy.reply)?.nextOffset;
+    if (!nextOffset || failures[page.url] !== undefined) return;
+    const { url } = pageAt(list, nextOffset);
+    if (copies[url] || fetches.has(url)) await fetchPages(list, nextOffset);
+  }
+
+  const store: CacheStore = createStore((set, get) => ({
     copies: {},
     failures: {},
     staleness: 0,
@@ -58,31 +94,12 @@ export function createCacheStore(
       set({ copies: Object.fromEntries(stored.map((copy) => [copy.url, copy])) });
     },
 
-    async refresh(query) {
-      const { url } = query;
-      const request = requests.get(url) ?? fetchCopy(query);
-      requests.set(url, request);
-      const [outcome] = await Promise.allSettled([request]);
-      if (requests.get(url) !== request) return;
-      requests.delete(url);
+    refresh: (query) => fetches.join(query.url, (signal) => fetchAndKeep(query, signal)),
 
-      const { copies, failures } = get();
-      if (outcome.status === 'rejected') {
-        const failure: unknown = outcome.reason;
-        set({ failures: { ...failures, [url]: failure } });
-        return;
-      }
-      set({
-        copies: { ...copies, [url]: outcome.value },
-        failures: { ...failures, [url]: undefined },
-      });
-      if (query.keepOffline && fitsOnDisk(outcome.value)) {
-        vault.writeIfRoom([[PREFIX + url, outcome.value]]);
-      }
-    },
+    refreshPages: (list) => fetches.join(`pages of ${list.url}`, () => fetchPages(list, 0)),
 
     markStale() {
-      requests.clear();
+      fetches.markStale();
       set({ staleness: get().staleness + 1 });
     },
 
@@ -92,7 +109,7 @@ export function createCacheStore(
       const outside = <Value>(byUrl: Record<string, Value>): Record<string, Value> =>
         Object.fromEntries(Object.entries(byUrl).filter(([url]) => !isInside(url)));
 
-      [...requests.keys()].filter(isInside).forEach((url) => requests.delete(url));
+      fetches.abort(isInside);
       const { copies, failures } = get();
       set({ copies: outside(copies), failures: outside(failures) });
       const urls = Object.keys(copies).filter(isInside);
@@ -100,11 +117,12 @@ export function createCacheStore(
     },
 
     clear() {
-      requests.clear();
+      fetches.abort(() => true);
       set({ copies: {}, failures: {} });
       return vault.removeAll(PREFIX);
     },
   }));
+  return store;
 }
 
 function fitsOnDisk(copy: Copy): boolean {

@@ -3,13 +3,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { devicesQuery } from '../services/api/devices';
 import { libraryQuery } from '../services/api/library';
 import { progressQuery } from '../services/api/progress';
-import type { Query } from '../services/api/query';
+import { pageAt, type Query } from '../services/api/query';
 import { planQuery, todayQuery } from '../services/api/today';
 import { memberUpdatesQuery } from '../services/api/updates';
 import type { Stores } from './createStores';
 import { useSession, useStores } from './hooks';
 import { isMissingFromCopy, isUnsent } from './outboxEntry';
-import { pageAt } from './usePagedData';
 import { useRefreshInView } from './useServerData';
 
 /** What a patient or carer needs on the phone before the signal goes, besides the days. */
@@ -48,10 +47,9 @@ export async function downloadCopies(
 
   // The plan starts tomorrow. Beside yesterday's Today, a new one would leave today out.
   async function refreshDays(): Promise<void> {
-    const before = cache.getState().copies[today.url];
     await refresh(today);
-    const after = cache.getState().copies[today.url];
-    if (after && after !== before) await refresh(plan);
+    const { copies, failures } = cache.getState();
+    if (copies[today.url] && failures[today.url] === undefined) await refresh(plan);
   }
   await Promise.all([refreshDays(), ...others.map(refresh)]);
 

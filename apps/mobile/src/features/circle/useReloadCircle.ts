@@ -1,7 +1,7 @@
 import { circleQuery } from '../../services/api/circle';
 import { useSpace, useStores } from '../../store/hooks';
 
-/** For use after a change: any reply that was already on its way is dropped. */
+/** For use after a change, which a reply that is already on its way may lack. */
 export function useReloadCircle(): () => Promise<void> {
   const { cache } = useStores();
   const { enrolmentId } = useSpace();

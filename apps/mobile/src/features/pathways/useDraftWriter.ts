@@ -24,12 +24,7 @@ export function useDraftWriter(shown: Draft): DraftWriter {
   async function fetchLatest(): Promise<Draft | undefined> {
     const query = draftQuery(shown.id);
     cache.getState().markStale();
-    // The cache drops a reply if it is marked stale meanwhile, as a new alert or a reconnection does.
-    let askedAtStaleness: number;
-    do {
-      askedAtStaleness = cache.getState().staleness;
-      await cache.getState().refresh(query);
-    } while (cache.getState().staleness !== askedAtStaleness);
+    await cache.getState().refresh(query);
     const copy = cache.getState().copies[query.url];
     return copy && query.read(copy.reply);
   }

@@ -1,3 +1,4 @@
+import type { Page } from '@mendalong/shared/contracts/paging';
 import axios from 'axios';
 import type { z } from 'zod';
 
@@ -32,4 +33,8 @@ export function defineQuery<Data, Args extends unknown[]>({
 
 export function withParams(url: string, params: object): string {
   return axios.getUri({ url, params });
+}
+
+export function pageAt<Item>(query: Query<Page<Item>>, offset: number): Query<Page<Item>> {
+  return { ...query, url: withParams(query.url, { offset }) };
 }
