@@ -65,6 +65,16 @@ export class Clinic {
     return addPathway(this.server, this.providerId, name, definition);
   }
 
+  /** An administrator replaces the terms that everyone has accepted. */
+  async publishTerms(): Promise<void> {
+    const admin = await this.addStaff({ role: 'admin' });
+    const wording = {
+      en: { terms: 'Our new terms.', dataUseNotice: 'Our new notice.' },
+      es: { terms: 'Nuestras nuevas condiciones.', dataUseNotice: 'Nuestro nuevo aviso.' },
+    };
+    await bodyOf(admin.post('/provider/terms', { replacesVersion: 1, wording }));
+  }
+
   /** Staff are signed out after 12 hours, so the nurse signs in again on the new day. */
   async daysLater(days: number): Promise<void> {
     await this.server.advance({ days });

@@ -4,7 +4,7 @@ import { Refusal } from '../errors/refusal';
 import { Access } from './access';
 import { consentNeeded, notAllowed, signInExpired } from './access.reasons';
 import { SessionsService } from './sessions.service';
-import type { SignedInRequest } from './signedInUser';
+import type { SignedInRequest, SignedInUser } from './signedInUser';
 
 @Injectable()
 export class AccessGuard implements CanActivate {
@@ -24,9 +24,15 @@ export class AccessGuard implements CanActivate {
     const user = token ? await this.sessions.userFor(token) : undefined;
     if (!user) throw new Refusal(signInExpired);
     if (!rule.roles.includes(user.role)) throw new Refusal(notAllowed);
-    if (rule.needsConsent && !user.hasConsented) throw new Refusal(consentNeeded);
+    if (rule.needsConsent && !hasConsentFor(request.method, user)) throw new Refusal(consentNeeded);
 
     request.user = user;
     return true;
   }
+}
+
+/** New terms stop someone reading, but never hold back what they have entered or typed. */
+function hasConsentFor(method: string, user: SignedInUser): boolean {
+  const isReading = method === 'GET' || method === 'HEAD';
+  return user.hasConsented || (user.hasAcceptedEarlierTerms && !isReading);
 }

@@ -22,6 +22,19 @@ async function routesThatTell(caller, secrets) {
   return telling;
 }
 
+const signedInRows = ACCESS_MATRIX.filter(({ outcomes }) => outcomes.visitor === '401');
+
+async function routesOpenAfter(statement) {
+  onTestFinished(() => tester.restore());
+  const open = [];
+  for (const row of signedInRows) {
+    await tester.sql(statement);
+    const { body } = await tester.call(firstAllowed(row), row.route);
+    if (!body.includes('consent_needed')) open.push(row.route);
+  }
+  return open;
+}
+
 describe('Access matrix', () => {
   it('has an entry for every route, and for no other', () => {
     const routes = Object.entries(tester.openApi.paths).flatMap(([path, methods]) =>
@@ -69,13 +82,7 @@ describe('Access matrix', () => {
   });
 
   it('lets someone who has not accepted the terms only accept them, or leave', async () => {
-    onTestFinished(() => tester.restore());
-    const open = [];
-    for (const row of ACCESS_MATRIX.filter(({ outcomes }) => outcomes.visitor === '401')) {
-      await tester.sql('delete from consents');
-      const { body } = await tester.call(firstAllowed(row), row.route);
-      if (!body.includes('consent_needed')) open.push(row.route);
-    }
+    const open = await routesOpenAfter('delete from consents');
 
     expect(open).toEqual([
       'POST /invites/accept',
@@ -85,5 +92,13 @@ describe('Access matrix', () => {
       'POST /consent',
       'POST /account/deletion',
     ]);
+  });
+
+  it('lets someone who accepted earlier terms send everything, and read no record', async () => {
+    const changes = signedInRows.map(({ route }) => route).filter((route) => !/^GET/.test(route));
+
+    const open = await routesOpenAfter('update consents set version = 0');
+
+    expect(open.sort()).toEqual([...changes, 'GET /profile', 'GET /terms'].sort());
   });
 });

@@ -28,7 +28,10 @@ export class SessionsRepository {
               sessions.id as "sessionId", sessions.expires_at as "expiresAt",
               exists (
                 select from consents where user_id = users.id and version = providers.terms_version
-              ) as "hasConsented"
+              ) as "hasConsented",
+              exists (
+                select from consents where user_id = users.id and version < providers.terms_version
+              ) as "hasAcceptedEarlierTerms"
        from sessions
        join users on users.id = sessions.user_id
        join providers on providers.id = users.provider_id

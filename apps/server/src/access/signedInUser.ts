@@ -10,7 +10,9 @@ export interface Actor {
 }
 
 export interface SignedInUser extends Actor {
+  /** To the terms that are in force. */
   hasConsented: boolean;
+  hasAcceptedEarlierTerms: boolean;
   sessionId: string;
 }
 

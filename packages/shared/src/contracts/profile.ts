@@ -46,6 +46,8 @@ export const profileSchema = z.object({
   provider: providerSchema,
   offersSms: z.boolean(),
   needsConsent: z.boolean(),
+  /** The default is for a profile that an earlier release of the app stored. */
+  hasAcceptedEarlierTerms: z.boolean().default(false),
   spaces: z.array(spaceSummarySchema),
 });
 export type Profile = z.infer<typeof profileSchema>;

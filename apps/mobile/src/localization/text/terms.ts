@@ -32,7 +32,7 @@ export const terms = translated({
     },
     publishTitle: 'Publish version {{version}}?',
     publishBody:
-      'By publishing it, you accept it. Everyone else is asked to when they next open the app, and a patient’s entries wait on their phone until they have.',
+      'By publishing it, you accept it. Everyone else is asked to once they have finished what they are doing. Entries and alerts keep arriving meanwhile.',
     publish: 'Publish',
     published: 'Version {{version}} is in force',
   },
@@ -67,7 +67,7 @@ export const terms = translated({
     },
     publishTitle: '¿Publicar la versión {{version}}?',
     publishBody:
-      'Al publicarla, usted la acepta. A los demás se les pedirá cuando abran la aplicación, y los registros de un paciente esperan en su teléfono hasta que la acepte.',
+      'Al publicarla, usted la acepta. A los demás se les pedirá cuando terminen lo que estén haciendo. Mientras tanto, los registros y las alertas siguen llegando.',
     publish: 'Publicar',
     published: 'La versión {{version}} ya está vigente',
   },

@@ -28,6 +28,7 @@ export class ProfileService {
       provider: await this.providers.get(this.database, user.providerId),
       offersSms: this.messaging.offersSms,
       needsConsent: !user.hasConsented,
+      hasAcceptedEarlierTerms: user.hasAcceptedEarlierTerms,
       spaces: await this.spaces.listFor(user),
     };
   }
