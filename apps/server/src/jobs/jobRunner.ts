@@ -9,13 +9,14 @@ import {
   Logger as WorkerLogger,
   parseCronItems,
   type CronItem,
+  type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
 import { setTimeout } from 'node:timers/promises';
 import { Config } from '../config/config';
 import { Database } from '../database/database';
 import { Logger } from '../services/logger';
-import type { Job } from './job';
+import { SENDING_WORKERS, type Job } from './job';
 import { JobsRepository } from './jobs.repository';
 import { oneAtATime } from './oneAtATime';
 import { RunnersRepository } from './runners.repository';
@@ -34,8 +35,10 @@ const KEEP_SPENT_JOBS_MS = 7 * DAY_MS;
 export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModuleDestroy {
   readonly recurring: CronItem[] = [];
   private readonly tasks: TaskList = {};
+  private readonly sendingTasks: TaskList = {};
   private readonly stopping = new AbortController();
   private workers?: Workers;
+  private sendingWorkers?: Workers;
   private tending?: Promise<void>;
 
   constructor(
@@ -47,8 +50,8 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
   ) {}
 
   handle<Payload>(job: Job<Payload>, work: (payload: Payload) => Promise<void>): void {
-    this.tasks[job.name] = (payload) =>
-      this.attempt(job.name, () => work(job.payload.parse(payload)));
+    const tasks = job.waitsForSender ? this.sendingTasks : this.tasks;
+    tasks[job.name] = (payload) => this.attempt(job.name, () => work(job.payload.parse(payload)));
   }
 
   /** The work must look for whatever is due by the clock, so that it catches up after an outage. */
@@ -60,7 +63,8 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
   }
 
   get isWorking(): boolean {
-    return !this.stopping.signal.aborted && this.workers?.areWorking === true;
+    if (this.stopping.signal.aborted) return false;
+    return this.workers?.areWorking === true && this.sendingWorkers?.areWorking === true;
   }
 
   onModuleInit(): void {
@@ -77,17 +81,22 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
   async onModuleDestroy(): Promise<void> {
     this.stopping.abort();
     await this.tending;
-    await this.workers?.stop();
+    await Promise.all([this.workers?.stop(), this.sendingWorkers?.stop()]);
   }
 
   /** Workers give up if the database goes away in mid-job. Their jobs are freed like a dead process's. */
   async tend(): Promise<void> {
     if (!this.workers || this.workers.hasStopped) this.workers = await this.startWorkers();
-    const { poolId } = this.workers;
-    await this.runners.markAlive(this.database, poolId);
+    if (!this.sendingWorkers || this.sendingWorkers.hasStopped) {
+      this.sendingWorkers = await this.startSendingWorkers();
+    }
+    const pools = [this.workers, this.sendingWorkers];
+    for (const { poolId } of pools) await this.runners.markAlive(this.database, poolId);
     await this.runners.freeJobsOfSilent(this.database, DEAD_AFTER_MS);
     // The queue can only unlock all of a pool's jobs at once, so this waits until none is running.
-    if (this.workers.areIdle) await this.runners.freeLostJobs(this.database, poolId, DEAD_AFTER_MS);
+    for (const { poolId, areIdle } of pools) {
+      if (areIdle) await this.runners.freeLostJobs(this.database, poolId, DEAD_AFTER_MS);
+    }
   }
 
   private async keepTending(): Promise<void> {
@@ -98,12 +107,29 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
   }
 
   private startWorkers(): Promise<Workers> {
-    return Workers.start({
-      connectionString: this.config.databaseUrl,
+    return this.start({
       taskList: this.tasks,
       parsedCronItems: parseCronItems(this.recurring),
       concurrency: 5,
       maxPoolSize: 3,
+    });
+  }
+
+  private startSendingWorkers(): Promise<Workers> {
+    return this.start({
+      taskList: this.sendingTasks,
+      parsedCronItems: [],
+      concurrency: SENDING_WORKERS,
+      maxPoolSize: 2,
+      // One query fetches jobs for all of them. Otherwise each would poll the database by itself.
+      preset: { worker: { localQueue: { size: 10 } } },
+    });
+  }
+
+  private start(options: RunnerOptions): Promise<Workers> {
+    return Workers.start({
+      ...options,
+      connectionString: this.config.databaseUrl,
       logger: new WorkerLogger(() => (level: string, _message, meta) => {
         if (level === 'error' && !meta?.failure) this.logger.error('Job runner fault', meta?.error);
       }),

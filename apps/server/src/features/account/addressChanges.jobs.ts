@@ -5,4 +5,5 @@ export const sendAddressCodeJob: Job<{ userId: string }> = {
   name: 'send_address_code',
   payload: z.object({ userId: z.uuid() }),
   maxAttempts: 5,
+  waitsForSender: true,
 };

@@ -5,4 +5,5 @@ export const sendCancellationLinkJob: Job<{ userId: string }> = {
   name: 'send_cancellation_link',
   payload: z.object({ userId: z.uuid() }),
   maxAttempts: 20,
+  waitsForSender: true,
 };

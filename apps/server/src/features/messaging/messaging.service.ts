@@ -2,6 +2,7 @@ import type { Channel } from '@mendalong/shared/contracts/invites';
 import type { PushTarget } from '@mendalong/shared/contracts/pushes';
 import type { Translated } from '@mendalong/shared/text/language';
 import { Inject, Injectable } from '@nestjs/common';
+import { setTimeout } from 'node:timers/promises';
 import { Database } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
 import { Logger } from '../../services/logger';
@@ -10,6 +11,10 @@ import { envelopeFor, type Envelope } from './envelope';
 import { smsNotOffered } from './messaging.reasons';
 import { PushesRepository } from './pushes.repository';
 import { RecipientsRepository } from './recipients.repository';
+import { SendingLine } from './sendingLine';
+
+/** A working gateway answers well within this. */
+const SMS_HEAD_START_MS = 2000;
 
 /** Others may read it on a lock screen or in a shared inbox, so it holds no health details. */
 export type Message = Translated<{ title: string; body: string }>;
@@ -17,6 +22,8 @@ export type Message = Translated<{ title: string; body: string }>;
 /** Sends a message in its reader's language. Call it from a job, which retries a failure. */
 @Injectable()
 export class MessagingService {
+  private readonly lines = { email: new SendingLine(), sms: new SendingLine() };
+
   constructor(
     private readonly database: Database,
     private readonly logger: Logger,
@@ -51,20 +58,19 @@ export class MessagingService {
   }
 
   /**
-   * Reaches someone whose app is closed: by SMS where it can, otherwise by e-mail. A gateway also
-   * accepts a landline or a mistyped number, so a text to an unproven one is copied by e-mail.
+   * Reaches someone whose app is closed, and fails only if neither SMS nor e-mail does. A gateway
+   * also accepts a landline or a mistyped number, so only a proven number goes without the e-mail.
    */
   async tell(userId: string, message: Message): Promise<Channel> {
     const recipient = await this.recipients.get(this.database, userId);
-    const canBeTexted = recipient.phone !== null && this.offersSms;
-    if (canBeTexted && (await this.trySending(userId, envelopeFor(recipient, 'sms'), message))) {
-      if (recipient.email && !recipient.isPhoneProven) {
-        await this.trySending(userId, envelopeFor(recipient, 'email'), message);
-      }
-      return 'sms';
-    }
-    await this.sendTo(envelopeFor(recipient, 'email'), message);
-    return 'email';
+    const email = envelopeFor(recipient, 'email');
+    const texting = this.trySending(userId, envelopeFor(recipient, 'sms'), message);
+    if (recipient.isPhoneProven && (await isSentPromptly(texting))) return 'sms';
+
+    const wasMailed = await this.trySending(userId, email, message);
+    const wasTexted = await texting;
+    if (!wasMailed && !wasTexted) throw new Error('The user could not be reached');
+    return wasTexted ? 'sms' : 'email';
   }
 
   /** For a link that acts in the user's name, which a stranger at a mistyped number must not get. */
@@ -90,7 +96,15 @@ export class MessagingService {
   }
 
   /** Also reaches someone who has no account yet. */
-  async sendTo(
+  sendTo(envelope: Envelope, message: Message): Promise<void> {
+    return this.lines[envelope.channel].join(() => this.handToSender(envelope, message));
+  }
+
+  private canReach({ channel, address }: Envelope): boolean {
+    return address !== null && (channel === 'email' || this.offersSms);
+  }
+
+  private async handToSender(
     { channel, address, language, providerName }: Envelope,
     message: Message
   ): Promise<void> {
@@ -110,6 +124,7 @@ export class MessagingService {
   }
 
   private async trySending(userId: string, envelope: Envelope, message: Message): Promise<boolean> {
+    if (!this.canReach(envelope)) return false;
     try {
       await this.sendTo(envelope, message);
       return true;
@@ -118,4 +133,8 @@ export class MessagingService {
       return false;
     }
   }
+}
+
+function isSentPromptly(texting: Promise<boolean>): Promise<boolean> {
+  return Promise.race([texting, setTimeout(SMS_HEAD_START_MS, false, { ref: false })]);
 }

@@ -15,4 +15,5 @@ export const sendCodeJob: Job<CodeOrder> = {
   name: 'send_code',
   payload: codeOrderSchema,
   maxAttempts: 4,
+  waitsForSender: true,
 };
