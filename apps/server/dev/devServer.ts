@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import type { LevelWithSilent } from 'pino';
 import { createServer } from '../src/createServer';
 import { Database } from '../src/database/database';
+import { DEADLINES } from '../src/database/deadlines';
 import { migrate } from '../src/database/migrate';
 import { LivePushSender } from '../src/features/live/livePushSender';
 import { Logger } from '../src/services/logger';
@@ -46,8 +47,14 @@ export async function createDevServer({
 
   const inbox = new Inbox();
   const mail = await listenForMail(inbox);
-  const config = { ...settings, port: 0, smtpUrl: mail.url, mailFrom: 'care@mendalong.test' };
-  const database = Database.connect(config.databaseUrl, logger);
+  const config = {
+    ...settings,
+    databaseDeadlines: DEADLINES,
+    port: 0,
+    smtpUrl: mail.url,
+    mailFrom: 'care@mendalong.test',
+  };
+  const database = Database.connect(config.databaseUrl, logger, config.databaseDeadlines);
   const clock = await MovableClock.load(database);
 
   const app = await createServer({

@@ -15,13 +15,13 @@ export async function startSecondServer(
   { app, clock }: DevServer,
   parts: Partial<ServerParts> = {}
 ): Promise<INestApplication> {
-  const config = app.get(Config);
-  const logger = app.get(Logger);
+  const config = parts.config ?? app.get<Config>(Config);
+  const logger = parts.logger ?? app.get<Logger>(Logger);
   const second = await createServer({
     config,
     logger,
     clock,
-    database: Database.connect(config.databaseUrl, logger),
+    database: Database.connect(config.databaseUrl, logger, config.databaseDeadlines),
     passwordHasher: app.get(PasswordHasher),
     mailSender: app.get(MailSender),
     pushSender: app.get(PushSender),

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
+import { DEADLINES, type Deadlines } from '../database/deadlines';
 import { readEnvironment, type Environment } from './environment';
 import { SetupProblem } from './setupProblem';
 
@@ -17,6 +18,7 @@ export interface SmsGateway {
 /** A class, so that Nest can inject it. */
 export abstract class Config {
   abstract readonly databaseUrl: string;
+  abstract readonly databaseDeadlines: Deadlines;
   abstract readonly host?: string;
   abstract readonly port: number;
   /** Where the links in invites lead, with no slash at the end. */
@@ -37,6 +39,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
   const settings = readEnvironment(environment);
   return {
     databaseUrl: settings.DATABASE_URL,
+    databaseDeadlines: DEADLINES,
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: new URL(settings.PUBLIC_URL).origin,

@@ -1,6 +1,12 @@
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from '../services/logger';
-import { asDatabaseFailure } from './failures';
+import { createPool, timedConnection } from './connections';
+import { DEADLINES, type Deadlines } from './deadlines';
+import { asDatabaseFailure, DatabaseUnavailable, LockUnavailable } from './failures';
+
+const FIRST_PAUSE_MS = 20;
+const LONGEST_PAUSE_MS = 400;
 
 const { builtins } = pg.types;
 
@@ -30,15 +36,19 @@ function takeRows<Row extends object>(result: pg.QueryResult<Row>): Row[] {
 
 /** The pool, or one transaction. SQL is constant text: every value goes in as a parameter. */
 export class Queryable {
-  constructor(private readonly connection: pg.Pool | pg.PoolClient) {}
+  constructor(
+    private readonly connection: pg.Pool | pg.PoolClient,
+    /** How long to wait for each answer, in place of the connection's own deadline. */
+    private readonly answerMs?: number
+  ) {}
 
   async rows<Row extends object>(sql: string, values: unknown[] = []): Promise<Row[]> {
-    return takeRows(await this.query<Row>(sql, values));
+    return takeRows(await this.query<Row>(sql, values, statementName(sql)));
   }
 
   /** For a statement with optional filters, whose best plan depends on which of them are set. */
   async rowsPlannedAfresh<Row extends object>(sql: string, values: unknown[]): Promise<Row[]> {
-    return takeRows(await this.connection.query<Row>(sql, values).catch(asDatabaseFailure));
+    return takeRows(await this.query<Row>(sql, values));
   }
 
   async first<Row extends object>(sql: string, values: unknown[] = []): Promise<Row | undefined> {
@@ -54,53 +64,86 @@ export class Queryable {
 
   /** Returns how many rows the statement changed. */
   async run(sql: string, values: unknown[] = []): Promise<number> {
-    const result = await this.query(sql, values);
+    const result = await this.query(sql, values, statementName(sql));
     return result.rowCount ?? 0;
   }
 
-  private query<Row extends object>(text: string, values: unknown[]): Promise<pg.QueryResult<Row>> {
-    return this.connection
-      .query<Row>({ name: statementName(text), text, values })
-      .catch(asDatabaseFailure);
+  private query<Row extends object>(
+    text: string,
+    values: unknown[],
+    name?: string
+  ): Promise<pg.QueryResult<Row>> {
+    const statement = { name, text, values, query_timeout: this.answerMs };
+    return this.connection.query<Row>(statement).catch(asDatabaseFailure);
   }
 }
 
+type Work<Result> = (tx: Queryable) => Promise<Result>;
+
 export class Database extends Queryable {
-  constructor(private readonly pool: pg.Pool) {
+  constructor(
+    private readonly pool: pg.Pool,
+    private readonly deadlines: Deadlines
+  ) {
     super(pool);
   }
 
-  static connect(connectionString: string, logger: Logger): Database {
-    const pool = new pg.Pool({
-      connectionString,
-      types,
-      connectionTimeoutMillis: 10_000,
-      options: '-c TimeZone=UTC -c jit=off',
-    });
-    // With no listener, a connection that drops between statements would end the process.
-    const logDrop = (error: Error): void => logger.error('Database connection lost', error);
-    pool.on('error', logDrop);
-    pool.on('connect', (client) => client.on('error', logDrop));
-    return new Database(pool);
+  static connect(databaseUrl: string, logger: Logger, deadlines = DEADLINES): Database {
+    const pool = createPool({ ...timedConnection(databaseUrl, deadlines), types }, logger);
+    return new Database(pool, deadlines);
   }
 
-  async transaction<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result> {
-    const client = await this.pool.connect().catch(asDatabaseFailure);
-    const tx = new Queryable(client);
-    try {
-      await tx.run('begin');
-      const result = await work(tx);
-      await tx.run('commit');
-      return result;
-    } catch (error) {
-      await tx.run('rollback');
-      throw error;
-    } finally {
-      client.release();
+  /**
+   * Work that is refused a `nowait` lock is rolled back and run again, until the deadline for locks.
+   * It holds no connection in between, so however many are waiting, the pool stays free for others.
+   */
+  async transaction<Result>(work: Work<Result>): Promise<Result> {
+    const giveUpAt = performance.now() + this.deadlines.lockMs;
+    for (let failures = 0; ; failures += 1) {
+      try {
+        return await this.attempt(work);
+      } catch (error) {
+        if (!(error instanceof LockUnavailable) || performance.now() >= giveUpAt) throw error;
+      }
+      await setTimeout(Math.random() * Math.min(FIRST_PAUSE_MS * 2 ** failures, LONGEST_PAUSE_MS));
     }
+  }
+
+  /** For a job whose statements may take minutes. */
+  longTransaction<Result>(work: Work<Result>): Promise<Result> {
+    const { longStatementMs, graceMs } = this.deadlines;
+    return this.attempt(async (tx) => {
+      await tx.run(`select set_config('statement_timeout', $1, true)`, [longStatementMs]);
+      return work(tx);
+    }, longStatementMs + graceMs);
   }
 
   close(): Promise<void> {
     return this.pool.end();
   }
+
+  private async attempt<Result>(work: Work<Result>, answerMs?: number): Promise<Result> {
+    const client = await this.pool.connect().catch(asDatabaseFailure);
+    const connection = new Queryable(client);
+    let shouldDestroy = false;
+    try {
+      await connection.run('begin');
+      const result = await work(new Queryable(client, answerMs));
+      await connection.run('commit');
+      return result;
+    } catch (error) {
+      // On a silent link a rollback would only wait again. Closing the connection rolls back too.
+      shouldDestroy = error instanceof DatabaseUnavailable || !(await tryRollback(connection));
+      throw error;
+    } finally {
+      client.release(shouldDestroy);
+    }
+  }
+}
+
+function tryRollback(connection: Queryable): Promise<boolean> {
+  return connection.run('rollback').then(
+    () => true,
+    () => false
+  );
 }

@@ -1,11 +1,26 @@
 import pg from 'pg';
 
-export class DatabaseUnreachable extends Error {}
+const LOCK_NOT_AVAILABLE = '55P03';
+const QUERY_CANCELED = '57014';
+
+/** The link failed, or a statement ran out of time. The same work may succeed later. */
+export class DatabaseUnavailable extends Error {}
+
+/** Another transaction holds a lock that this one needs. */
+export class LockUnavailable extends Error {}
 
 /** PostgreSQL answers a bad statement with an ERROR. Anything else means the link to it failed. */
 export function asDatabaseFailure(error: unknown): never {
-  if (error instanceof pg.DatabaseError && error.severity !== 'FATAL') throw error;
-  throw new DatabaseUnreachable('The database cannot be reached', { cause: error });
+  if (!(error instanceof pg.DatabaseError) || error.severity === 'FATAL') {
+    throw new DatabaseUnavailable('The database cannot be reached', { cause: error });
+  }
+  if (error.code === QUERY_CANCELED) {
+    throw new DatabaseUnavailable('The statement ran out of time', { cause: error });
+  }
+  if (error.code === LOCK_NOT_AVAILABLE) {
+    throw new LockUnavailable('The lock is taken', { cause: error });
+  }
+  throw error;
 }
 
 /** The values were at fault (classes 22 and 23), so trying the same again cannot help. */

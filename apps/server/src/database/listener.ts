@@ -1,7 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
+import type { Config } from '../config/config';
+import { timedConnection } from './connections';
 
-const PROBE_MS = 10_000;
 const RETRY_MS = 1000;
 
 interface Subscriber {
@@ -17,7 +18,7 @@ export class DatabaseListener {
   private listening?: Promise<void>;
 
   constructor(
-    private readonly connectionString: string,
+    private readonly config: Config,
     private readonly channel: string,
     private readonly subscriber: Subscriber
   ) {}
@@ -44,11 +45,11 @@ export class DatabaseListener {
   }
 
   private async listenUntilLost(): Promise<void> {
+    const { databaseUrl, databaseDeadlines } = this.config;
     const client = new pg.Client({
-      connectionString: this.connectionString,
+      ...timedConnection(databaseUrl, databaseDeadlines),
       application_name: `listen ${this.channel}`,
-      connectionTimeoutMillis: PROBE_MS,
-      query_timeout: PROBE_MS,
+      query_timeout: databaseDeadlines.probeMs,
     });
     const lost = new AbortController();
     client.on('error', (error) => lost.abort(error));
@@ -59,7 +60,7 @@ export class DatabaseListener {
       this.subscriber.onListening();
       const signal = AbortSignal.any([this.stopping.signal, lost.signal]);
       while (true) {
-        await setTimeout(PROBE_MS, undefined, { signal });
+        await setTimeout(databaseDeadlines.probeMs, undefined, { signal });
         // A link that a firewall or a failover has cut raises no error until it is used.
         await client.query('select 1');
       }

@@ -1,17 +1,18 @@
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
-import pg from 'pg';
 import { SetupProblem } from '../config/setupProblem';
 import type { Logger } from '../services/logger';
+import { createPool, unhurriedConnection } from './connections';
+import { DEADLINES } from './deadlines';
 
 export async function migrate(databaseUrl: string, dir: string, logger: Logger): Promise<void> {
-  const dbClient = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: 10_000,
-  });
-  await dbClient.connect().catch((error: unknown) => {
+  const pool = createPool(unhurriedConnection(databaseUrl, DEADLINES), logger);
+  const dbClient = await pool.connect().catch((error: unknown) => {
     throw SetupProblem.causedBy(error, 'The database cannot be reached. Check DATABASE_URL.');
   });
   try {
+    // Its workers would do this as they start, but on connections that have deadlines.
+    await migrateJobQueue({ pgPool: pool });
     const applied = await runner({
       dbClient,
       dir,
@@ -26,6 +27,7 @@ export async function migrate(databaseUrl: string, dir: string, logger: Logger):
   } catch (error) {
     throw SetupProblem.causedBy(error, 'The database could not be migrated, and is as it was.');
   } finally {
-    await dbClient.end();
+    dbClient.release();
+    await pool.end();
   }
 }

@@ -1,7 +1,7 @@
 import { languageOf } from '@mendalong/shared/text/language';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnreachable } from '../database/failures';
+import { DatabaseUnavailable, LockUnavailable } from '../database/failures';
 import { Logger } from '../services/logger';
 import { describeInvalidInput, describeReason } from './errorReply';
 import {
@@ -35,7 +35,7 @@ export class ErrorFilter implements ExceptionFilter {
 
 function reasonFor(error: unknown): Reason {
   if (error instanceof Refusal) return error.reason;
-  if (error instanceof DatabaseUnreachable) return unavailable;
+  if (error instanceof DatabaseUnavailable || error instanceof LockUnavailable) return unavailable;
   // `sendFile` turns down a Range or an If-Match with a plain error that carries the status.
   const status = error instanceof Error && 'status' in error ? error.status : undefined;
   if (status === 412 || status === 416) return { ...filePartRefused, status };

@@ -13,7 +13,9 @@ import {
   type TaskList,
 } from 'graphile-worker';
 import { setTimeout } from 'node:timers/promises';
+import type pg from 'pg';
 import { Config } from '../config/config';
+import { createJobQueuePool } from '../database/connections';
 import { Database } from '../database/database';
 import { Logger } from '../services/logger';
 import { SENDING_WORKERS, type Job } from './job';
@@ -25,6 +27,8 @@ import { Workers } from './workers';
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '0 * * * *';
 
+// Each of the two kinds of workers keeps one of these to listen on.
+const QUEUE_CONNECTIONS = 5;
 const HEARTBEAT_MS = 5000;
 const DEAD_AFTER_MS = 30_000;
 // Long enough for an operator to see what an outage left undone.
@@ -40,14 +44,17 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
   private workers?: Workers;
   private sendingWorkers?: Workers;
   private tending?: Promise<void>;
+  private readonly connections: pg.Pool;
 
   constructor(
-    private readonly config: Config,
+    config: Config,
     private readonly logger: Logger,
     private readonly database: Database,
     private readonly jobs: JobsRepository,
     private readonly runners: RunnersRepository
-  ) {}
+  ) {
+    this.connections = createJobQueuePool(config, QUEUE_CONNECTIONS, logger);
+  }
 
   handle<Payload>(job: Job<Payload>, work: (payload: Payload) => Promise<void>): void {
     const tasks = job.waitsForSender ? this.sendingTasks : this.tasks;
@@ -82,10 +89,13 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
     this.stopping.abort();
     await this.tending;
     await Promise.all([this.workers?.stop(), this.sendingWorkers?.stop()]);
+    await this.connections.end();
   }
 
   /** Workers give up if the database goes away in mid-job. Their jobs are freed like a dead process's. */
   async tend(): Promise<void> {
+    await this.workers?.stopIfQueueNeverRead();
+    await this.sendingWorkers?.stopIfQueueNeverRead();
     if (!this.workers || this.workers.hasStopped) this.workers = await this.startWorkers();
     if (!this.sendingWorkers || this.sendingWorkers.hasStopped) {
       this.sendingWorkers = await this.startSendingWorkers();
@@ -111,7 +121,6 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
       taskList: this.tasks,
       parsedCronItems: parseCronItems(this.recurring),
       concurrency: 5,
-      maxPoolSize: 3,
     });
   }
 
@@ -120,7 +129,6 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
       taskList: this.sendingTasks,
       parsedCronItems: [],
       concurrency: SENDING_WORKERS,
-      maxPoolSize: 2,
       // One query fetches jobs for all of them. Otherwise each would poll the database by itself.
       preset: { worker: { localQueue: { size: 10 } } },
     });
@@ -129,7 +137,7 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
   private start(options: RunnerOptions): Promise<Workers> {
     return Workers.start({
       ...options,
-      connectionString: this.config.databaseUrl,
+      pgPool: this.connections,
       logger: new WorkerLogger(() => (level: string, _message, meta) => {
         if (level === 'error' && !meta?.failure) this.logger.error('Job runner fault', meta?.error);
       }),

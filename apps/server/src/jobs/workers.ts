@@ -12,6 +12,7 @@ export class Workers {
   hasStopped = false;
   private jobsUnderWay = 0;
   private canReadQueue = true;
+  private hasReadQueue = false;
   private readQueueAt = performance.now();
   private runner?: Runner;
 
@@ -43,6 +44,11 @@ export class Workers {
     if (!this.hasStopped) await this.runner?.stop();
   }
 
+  /** If its very first query fails, graphile-worker keeps that failure and never asks again. */
+  async stopIfQueueNeverRead(): Promise<void> {
+    if (!this.hasReadQueue) await this.stop();
+  }
+
   private watch(): WorkerEvents {
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => (this.poolId = workerPool.id));
@@ -58,6 +64,7 @@ export class Workers {
 
   private noteQueueRead(): void {
     this.canReadQueue = true;
+    this.hasReadQueue = true;
     this.readQueueAt = performance.now();
   }
 }

@@ -20,7 +20,7 @@ export async function prepareRealParts(config: Config, logger: Logger): Promise<
   await prepareMediaFolder(config.mediaDir);
   await migrate(config.databaseUrl, MIGRATIONS, logger);
 
-  const database = Database.connect(config.databaseUrl, logger);
+  const database = Database.connect(config.databaseUrl, logger, config.databaseDeadlines);
   const clock = new SystemClock();
   return {
     config,

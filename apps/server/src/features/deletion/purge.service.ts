@@ -29,7 +29,7 @@ export class PurgeService {
   async purgeDue(): Promise<void> {
     for (const requestId of await this.requests.dueIds(this.database, this.clock.now())) {
       await this.database
-        .transaction((tx) => this.purge(tx, requestId))
+        .longTransaction((tx) => this.purge(tx, requestId))
         .catch((error: unknown) => this.logger.error('Purge failed', error, { requestId }));
     }
   }

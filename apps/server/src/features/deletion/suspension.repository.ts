@@ -14,7 +14,7 @@ export class SuspensionRepository {
     return tx.rows(
       `select id as "enrolmentId", status, is_paused as "isPaused" from enrolments
        where patient_id = $1 and status <> 'discharged'
-       order by id for no key update`,
+       order by id for no key update nowait`,
       [patientId]
     );
   }

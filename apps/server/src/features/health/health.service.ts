@@ -1,16 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { setTimeout } from 'node:timers/promises';
+import { Config } from '../../config/config';
 import { Database } from '../../database/database';
 import { unavailable } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { JobRunner } from '../../jobs/jobRunner';
 import { HealthRepository } from './health.repository';
 
-const DATABASE_WAIT_MS = 5000;
-
 @Injectable()
 export class HealthService {
   constructor(
+    private readonly config: Config,
     private readonly database: Database,
     private readonly health: HealthRepository,
     private readonly jobRunner: JobRunner
@@ -20,7 +20,7 @@ export class HealthService {
   async requireHealthy(): Promise<void> {
     const hasAnswered = await Promise.race([
       this.health.ping(this.database).then(() => true),
-      setTimeout(DATABASE_WAIT_MS, false, { ref: false }),
+      setTimeout(this.config.databaseDeadlines.probeMs, false, { ref: false }),
     ]);
     if (!hasAnswered) throw new Refusal(unavailable);
     if (!this.jobRunner.isWorking) throw new Refusal({ ...unavailable, code: 'jobs_stopped' });

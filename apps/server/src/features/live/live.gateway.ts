@@ -33,7 +33,7 @@ export class LiveGateway implements OnApplicationBootstrap, OnModuleDestroy {
     private readonly live: LiveService,
     private readonly sessions: SessionsService
   ) {
-    this.listener = new DatabaseListener(config.databaseUrl, LIVE_CHANNEL, {
+    this.listener = new DatabaseListener(config, LIVE_CHANNEL, {
       onListening: () => this.logFailureOf(live.catchUp()),
       onMessage: (announcement) => this.logFailureOf(live.passOn(announcement)),
       onLost: (error) => logger.error('Database listener lost', error),

@@ -15,8 +15,9 @@ export class PlanningRepository {
     );
   }
 
+  /** With `nowait`, the transaction waits its turn without holding a connection. */
   async lock(tx: Queryable, enrolmentId: string): Promise<void> {
-    await tx.run('select from enrolments where id = $1 for no key update', [enrolmentId]);
+    await tx.run('select from enrolments where id = $1 for no key update nowait', [enrolmentId]);
   }
 
   pathwaysBehind(db: Queryable, now: Date): Promise<{ pathwayId: string; today: string }[]> {
@@ -33,7 +34,7 @@ export class PlanningRepository {
     );
   }
 
-  /** A row that is skipped is in the hands of a request or process that brings it up to date. */
+  /** A row that is skipped is brought up to date by whoever holds it, or else by the next run. */
   async lockBehind(
     tx: Queryable,
     pathwayId: string,

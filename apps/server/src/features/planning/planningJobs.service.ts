@@ -34,7 +34,7 @@ export class PlanningJobsService {
   private async inCohorts(lockNext: (tx: Queryable) => Promise<string[]>): Promise<void> {
     let hasMore = true;
     while (hasMore) {
-      hasMore = await this.database.transaction(async (tx) => {
+      hasMore = await this.database.longTransaction(async (tx) => {
         const locked = await this.enrolments.list(tx, await lockNext(tx), this.clock.now());
         await this.cohorts.bringUpToDate(tx, locked);
         return locked.some(isBehind);

@@ -8,6 +8,11 @@ export interface HandOver {
   enrolmentIds?: string[];
 }
 
+export interface Reassignment {
+  movedIds: string[];
+  lockedIds: string[];
+}
+
 @Injectable()
 export class RosterRepository {
   async lock(tx: Queryable, providerId: string): Promise<void> {
@@ -33,13 +38,22 @@ export class RosterRepository {
     return cover?.id;
   }
 
-  async reassign(tx: Queryable, { fromId, toId, enrolmentIds }: HandOver): Promise<string[]> {
-    const moved = await tx.rows<{ id: string }>(
-      `update enrolments set assigned_staff_id = $2
-       where assigned_staff_id = $1 and ($3::uuid[] is null or id = any($3))
-       returning id`,
+  /** Passes over the enrolments that are locked. */
+  reassign(tx: Queryable, { fromId, toId, enrolmentIds }: HandOver): Promise<Reassignment> {
+    return tx.one(
+      `with theirs as (
+         select id from enrolments
+         where assigned_staff_id = $1 and ($3::uuid[] is null or id = any($3))
+       ), unlocked as (
+         select id from enrolments where id in (select id from theirs) and assigned_staff_id = $1
+         for no key update skip locked
+       ), moved as (
+         update enrolments set assigned_staff_id = $2 where id in (select id from unlocked)
+         returning id
+       )
+       select array(select id from moved) as "movedIds",
+              array(select id from theirs except select id from moved) as "lockedIds"`,
       [fromId, toId, enrolmentIds]
     );
-    return moved.map((enrolment) => enrolment.id);
   }
 }

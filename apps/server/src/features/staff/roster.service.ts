@@ -1,18 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
+import { Database, type Queryable } from '../../database/database';
+import { LockUnavailable } from '../../database/failures';
+import { JobsRepository } from '../../jobs/jobs.repository';
 import { Refusal } from '../../errors/refusal';
 import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
+import { ColleaguesRepository } from '../colleagues/colleagues.repository';
 import { NoticesService } from '../notices/notices.service';
 import { SpacesService } from '../spaces/spaces.service';
-import { RosterRepository, type HandOver } from './roster.repository';
+import { finishHandOverJob, type UnfinishedHandOver } from './roster.jobs';
+import { RosterRepository, type HandOver, type Reassignment } from './roster.repository';
 import { lastAdmin } from './staff.reasons';
 
 /** Whoever leaves, a provider keeps an administrator and every patient keeps a member of staff. */
 @Injectable()
 export class RosterService {
   constructor(
+    private readonly database: Database,
+    private readonly colleagues: ColleaguesRepository,
     private readonly delivery: AlertDeliveryService,
+    private readonly jobs: JobsRepository,
     private readonly notices: NoticesService,
     private readonly roster: RosterRepository,
     private readonly spaces: SpacesService
@@ -40,12 +47,48 @@ export class RosterService {
     return coverId ?? this.requireAnotherAdmin(tx, providerId, leaverId);
   }
 
-  /** Returns the enrolments that moved. */
+  /** Returns the enrolments that move. Any that are locked follow by a job. */
   async handOver(tx: Queryable, actor: Actor, handOver: HandOver): Promise<string[]> {
-    const enrolmentIds = await this.roster.reassign(tx, handOver);
-    await this.delivery.handOver(tx, actor.providerId);
-    await this.spaces.recordChangeToMany(tx, actor, enrolmentIds, 'assignment');
+    const { movedIds, lockedIds } = await this.moveUnlocked(tx, actor, handOver);
+    if (lockedIds.length > 0) {
+      await this.jobs.add(tx, finishHandOverJob, {
+        ...handOver,
+        enrolmentIds: lockedIds,
+        actor: { id: actor.id, providerId: actor.providerId, role: actor.role },
+      });
+    }
+    const enrolmentIds = [...movedIds, ...lockedIds];
     if (enrolmentIds.length > 0) await this.notices.queue(tx, handOver.toId, 'patientsHandedOver');
     return enrolmentIds;
+  }
+
+  /** Fails while any patient is still locked, so that its job is tried again. */
+  async finishHandOver({ actor, ...handOver }: UnfinishedHandOver): Promise<void> {
+    const { lockedIds } = await this.database.transaction(async (tx) => {
+      await this.lock(tx, actor.providerId);
+      const toId = await this.selfOrSuccessor(tx, actor.providerId, handOver.toId);
+      return this.moveUnlocked(tx, actor, { ...handOver, toId });
+    });
+    if (lockedIds.length > 0) throw new LockUnavailable('Some patients are still locked');
+  }
+
+  private async selfOrSuccessor(
+    tx: Queryable,
+    providerId: string,
+    staffId: string
+  ): Promise<string> {
+    const isActive = await this.colleagues.lockActive(tx, providerId, staffId);
+    return isActive ? staffId : this.defaultSuccessor(tx, providerId, staffId);
+  }
+
+  private async moveUnlocked(
+    tx: Queryable,
+    actor: Actor,
+    handOver: HandOver
+  ): Promise<Reassignment> {
+    const reassignment = await this.roster.reassign(tx, handOver);
+    await this.delivery.handOver(tx, actor.providerId);
+    await this.spaces.recordChangeToMany(tx, actor, reassignment.movedIds, 'assignment');
+    return reassignment;
   }
 }

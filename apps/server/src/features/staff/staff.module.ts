@@ -1,10 +1,12 @@
-import { Module } from '@nestjs/common';
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { JobRunner } from '../../jobs/jobRunner';
 import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
 import { ColleaguesModule } from '../colleagues/colleagues.module';
 import { InvitesModule } from '../invites/invites.module';
 import { NoticesModule } from '../notices/notices.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { UsersModule } from '../users/users.module';
+import { finishHandOverJob } from './roster.jobs';
 import { RosterRepository } from './roster.repository';
 import { RosterService } from './roster.service';
 import { StaffController } from './staff.controller';
@@ -24,4 +26,13 @@ import { StaffService } from './staff.service';
   providers: [RosterRepository, RosterService, StaffRepository, StaffService],
   exports: [RosterService],
 })
-export class StaffModule {}
+export class StaffModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly roster: RosterService
+  ) {}
+
+  onModuleInit(): void {
+    this.runner.handle(finishHandOverJob, (handOver) => this.roster.finishHandOver(handOver));
+  }
+}

@@ -10,7 +10,7 @@ import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
-import { isDataFault } from '../../database/failures';
+import { isDataFault, LockUnavailable } from '../../database/failures';
 import { describeInvalidInput, describeReason } from '../../errors/errorReply';
 import { InvalidInput, Refusal, type Reason } from '../../errors/refusal';
 import { Logger } from '../../services/logger';
@@ -44,11 +44,8 @@ export class SyncService {
     }
 
     const records = await this.changeTimes.correct(user.sessionId, request.sentAt, valid);
-    for (const enrolmentId of new Set(records.map((record) => record.enrolmentId))) {
-      const batch = records.filter((record) => record.enrolmentId === enrolmentId);
-      for (const { clientId, reason } of await this.saveBatch(user, enrolmentId, batch)) {
-        refusals.set(clientId, describeReason(reason, language));
-      }
+    for (const { clientId, reason } of await this.saveByPatient(user, records)) {
+      refusals.set(clientId, describeReason(reason, language));
     }
 
     return {
@@ -56,6 +53,23 @@ export class SyncService {
         resultOf(clientId, refusals.get(clientId.toLowerCase()))
       ),
     };
+  }
+
+  /** A patient who stays locked fails the request, but only after the others' records are saved. */
+  private async saveByPatient(user: SignedInUser, records: SyncRecord[]): Promise<RefusedRecord[]> {
+    const refused: RefusedRecord[] = [];
+    let lockFailure: LockUnavailable | undefined;
+    for (const enrolmentId of new Set(records.map((record) => record.enrolmentId))) {
+      const batch = records.filter((record) => record.enrolmentId === enrolmentId);
+      try {
+        refused.push(...(await this.saveBatch(user, enrolmentId, batch)));
+      } catch (error) {
+        if (!(error instanceof LockUnavailable)) throw error;
+        lockFailure = error;
+      }
+    }
+    if (lockFailure) throw lockFailure;
+    return refused;
   }
 
   private async saveBatch(

@@ -1,0 +1,61 @@
+import pg from 'pg';
+import type { Config } from '../config/config';
+import type { Logger } from '../services/logger';
+import type { Deadlines } from './deadlines';
+
+const KEEP_ALIVE_SECONDS = 15;
+
+const SESSION_SETTINGS = [
+  'TimeZone=UTC',
+  'jit=off',
+  // With these PostgreSQL drops a vanished server in 30 seconds, even halfway through a message.
+  `tcp_keepalives_idle=${KEEP_ALIVE_SECONDS}s`,
+  'tcp_keepalives_interval=5s',
+  'tcp_keepalives_count=3',
+  'tcp_user_timeout=30s',
+];
+
+/** Statements take as long as they need, but each end still notices if the other vanishes. */
+export function unhurriedConnection(databaseUrl: string, deadlines: Deadlines): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: deadlines.connectMs,
+    idle_in_transaction_session_timeout: deadlines.idleTransactionMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_SECONDS * 1000,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+  };
+}
+
+export function timedConnection(databaseUrl: string, deadlines: Deadlines): pg.ClientConfig {
+  return {
+    ...unhurriedConnection(databaseUrl, deadlines),
+    lock_timeout: deadlines.lockMs,
+    statement_timeout: deadlines.statementMs,
+    query_timeout: deadlines.statementMs + deadlines.graceMs,
+  };
+}
+
+export function createPool(settings: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool(settings);
+  // With no listener, a connection that drops between statements would end the process.
+  const logDrop = (error: Error): void => logger.error('Database connection lost', error);
+  pool.on('error', logDrop);
+  pool.on('connect', (client) => client.on('error', logDrop));
+  return pool;
+}
+
+export function createJobQueuePool(config: Config, size: number, logger: Logger): pg.Pool {
+  const settings = timedConnection(config.databaseUrl, config.databaseDeadlines);
+  const pool = createPool({ ...settings, max: size }, logger);
+  // graphile-worker gives a connection back even if its statement was never answered, and every
+  // later statement on it would wait behind that one.
+  pool.on('release', (_error, client) => {
+    if (isAwaitingAnswer(client)) void client.end();
+  });
+  return pool;
+}
+
+function isAwaitingAnswer(client: pg.PoolClient): boolean {
+  return 'readyForQuery' in client && client.readyForQuery === false;
+}
