@@ -21,12 +21,9 @@ const MIDNIGHT = '2027-03-02T05:00:00Z';
 
 async function openWard() {
   const clinic = await openClinic(server);
-  return {
-    clinic,
-    nurse: clinic.nurse,
-    stuck: await clinic.patient(),
-    other: await clinic.patient(),
-  };
+  const stuck = await clinic.patient();
+  const answer = await stuck.answerRecord('Pain check', pain(9));
+  return { clinic, nurse: clinic.nurse, stuck, answer, other: await clinic.patient() };
 }
 
 function syncTo({ url }, member, ...records) {
@@ -34,15 +31,14 @@ function syncTo({ url }, member, ...records) {
 }
 
 /** A server falls silent halfway through saving a high answer. By default its locks never lapse. */
-async function silenceDuringSync(patient, idleTransactionMs = HOUR_MS) {
-  const answer = await patient.answerRecord('Pain check', pain(9));
+async function silenceDuringSync({ stuck, answer }, idleTransactionMs = HOUR_MS) {
   await server.messages();
   const silenced = await startRelayedServer(server.running, { idleTransactionMs });
   const roadblock = await Roadblock.raise(
     server.running.databaseUrl,
     'lock alert_breaches in share mode'
   );
-  const reply = syncTo(silenced, patient.withHeaders({ connection: 'close' }), answer);
+  const reply = syncTo(silenced, stuck.withHeaders({ connection: 'close' }), answer);
   await roadblock.reached();
   silenced.relay.fallSilent();
   await roadblock.lift();
@@ -52,12 +48,12 @@ async function silenceDuringSync(patient, idleTransactionMs = HOUR_MS) {
     await reply;
     await server.sql('select from enrolments for no key update');
   };
-  return { answer, freeLocks };
+  return { freeLocks };
 }
 
 async function wardWithStuckPatient() {
   const ward = await openWard();
-  return { ...ward, ...(await silenceDuringSync(ward.stuck)) };
+  return { ...ward, ...(await silenceDuringSync(ward)) };
 }
 
 /** Read from the database, because any request for a patient would bring them up to date. */
@@ -71,8 +67,8 @@ async function patientsWithTask(title, date) {
 
 describe('A patient whom a silenced server has locked', () => {
   it('has their entry saved once by another server, when PostgreSQL ends the transaction', async () => {
-    const { nurse, stuck } = await openWard();
-    const { answer } = await silenceDuringSync(stuck, 1000);
+    const { nurse, stuck, answer } = await openWard();
+    await silenceDuringSync({ stuck, answer }, 1000);
 
     await stuck.sync(answer);
 
@@ -108,7 +104,7 @@ describe('A patient whom a silenced server has locked', () => {
   });
 
   it('holds up no entry for their carer’s other parent in the same batch', async () => {
-    const { clinic, stuck, other } = await openWard();
+    const { clinic, stuck, other, answer } = await openWard();
     const carer = await clinic.carer(stuck, { canCompleteTasks: true });
     const invitation = await clinic.carerInvite(other, {
       email: String(carer.email),
@@ -118,7 +114,7 @@ describe('A patient whom a silenced server has locked', () => {
     const ticks = await Promise.all(
       places.map(async (place) => place.taskRecord(await place.task('Ankle pumps')))
     );
-    await silenceDuringSync(stuck);
+    await silenceDuringSync({ stuck, answer });
     const healthy = await startRelayedServer(server.running, { lockMs: 100 });
 
     await syncTo(healthy, carer, ...ticks);
@@ -225,5 +221,75 @@ describe('A hand-over while a silenced server has a patient locked', () => {
     await server.advance({ minutes: 1 });
 
     expect(await admin.dashboard({ scope: 'mine' })).toHaveLength(2);
+  });
+});
+
+describe('Alert delivery while a silenced server has a patient locked', () => {
+  async function wardWithEarlierAlert() {
+    const ward = await openWard();
+    await ward.stuck.answer('Pain check', pain(8));
+    return { ...ward, admin: await ward.clinic.addStaff({ role: 'admin' }) };
+  }
+
+  it('pushes another patient’s alert to the same nurse', async () => {
+    const { nurse, other } = await wardWithStuckPatient();
+
+    await other.answer('Pain check', pain(9));
+
+    expect(await server.messagesTo(nurse.id)).toMatchObject([{ title: 'High alert' }]);
+  });
+
+  it('e-mails the nurse about that patient’s earlier alert', async () => {
+    const ward = await wardWithEarlierAlert();
+    await silenceDuringSync(ward);
+
+    await server.advance({ minutes: 1 });
+
+    expect(await server.messagesTo(ward.nurse.email)).toMatchObject([{ title: 'High alert' }]);
+  });
+
+  it('escalates that patient’s earlier alert', async () => {
+    const ward = await wardWithEarlierAlert();
+    await silenceDuringSync(ward);
+
+    await server.advance({ minutes: 15 });
+
+    expect(await server.messagesTo(ward.admin.id)).toHaveLength(1);
+  });
+
+  it('passes that patient’s earlier alert on when the nurse goes away', async () => {
+    const ward = await wardWithEarlierAlert();
+    await silenceDuringSync(ward);
+
+    await ward.nurse.put('/availability', { isAway: true, coverId: null });
+
+    expect(await server.messagesTo(ward.admin.id)).toHaveLength(1);
+  });
+
+  it('escalates another patient’s alert past one that the server was reopening', async () => {
+    const ward = await wardWithEarlierAlert();
+    const [earlier] = await ward.nurse.alertsOf(ward.stuck);
+    await ward.nurse.acknowledge(ward.stuck, earlier);
+    await ward.other.answer('Pain check', pain(9));
+    await silenceDuringSync(ward);
+
+    await server.advance({ minutes: 15 });
+
+    expect(await server.messagesTo(ward.admin.id)).toHaveLength(1);
+  });
+
+  it('escalates another patient’s alert past a record that was being purged', async () => {
+    const { admin, stuck, other } = await wardWithEarlierAlert();
+    await other.answer('Pain check', pain(9));
+    await server.messages();
+    // Unlike a sync's lock, a deletion's also blocks every new row that refers to the patient.
+    await Roadblock.raise(
+      server.running.databaseUrl,
+      `set local mendalong.purging = 'on'; delete from enrolments where id = '${stuck.enrolmentId}'`
+    );
+
+    await server.advance({ minutes: 15 });
+
+    expect(await server.messagesTo(admin.id)).toHaveLength(1);
   });
 });
