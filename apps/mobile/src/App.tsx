@@ -3,9 +3,11 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { DatePickerContext } from './components/ui/MomentField';
 import { SheetQueue } from './components/ui/SheetQueue';
 import { ToastProvider } from './components/ui/Toast';
+import { UnsavedInputContext } from './components/ui/unsavedInput';
 import { keepRemindersInStep } from './features/reminders/keepRemindersInStep';
 import { CrashScreen } from './features/start/screens/CrashScreen';
 import { LanguageProvider } from './localization/LanguageProvider';
@@ -21,6 +23,10 @@ export function App({ device }: { device: DeviceServices }): ReactElement {
   const [stores] = useState(() => createStores(device));
   const language = useStore(stores.session, (session) => session.language);
   const brandColor = useStore(stores.session, (session) => session.profile?.provider.primaryColor);
+  const unsavedInput = useStore(
+    stores.unsavedInput,
+    useShallow(({ hold, question }) => ({ hold, question }))
+  );
 
   useEffect(() => keepInTouch(stores), [stores]);
   useEffect(() => stayLive(stores), [stores]);
@@ -36,7 +42,9 @@ export function App({ device }: { device: DeviceServices }): ReactElement {
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <ToastProvider>
                     <SheetQueue>
-                      <RootNavigator />
+                      <UnsavedInputContext value={unsavedInput}>
+                        <RootNavigator />
+                      </UnsavedInputContext>
                     </SheetQueue>
                   </ToastProvider>
                 </ErrorBoundary>

@@ -1,9 +1,11 @@
 import type { Person } from '@mendalong/server/dev/people/client';
 import type { TestServer } from '@mendalong/server/dev/testing/testServer';
+import { profileSchema, type Profile } from '@mendalong/shared/contracts/profile';
 import { act, render, waitFor, type RenderResult } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
 import { WebSocket } from 'ws';
 import { App } from '../../src/App';
+import { Vault } from '../../src/services/storage/vault';
 import { NativeVideoPlayer } from '../../src/services/videoPlayer/NativeVideoPlayer';
 import { createStores, type Stores } from '../../src/store/createStores';
 import { StandInBluetooth } from '../standIns/bluetooth';
@@ -78,6 +80,14 @@ export class Phone {
   /** Resolves once the offline copy of a reply, such as that of `/today`, is on the disk. */
   async untilStored(path: string): Promise<void> {
     await waitFor(() => expect(this.storedNames()).toContain(path));
+  }
+
+  /** The last one that the app has heard. */
+  async storedProfile(): Promise<Profile | undefined> {
+    const vault = new Vault(this.device);
+    await vault.unlock();
+    const [profile] = await vault.readAll('profile', profileSchema);
+    return profile;
   }
 
   setClock(instant: string): void {

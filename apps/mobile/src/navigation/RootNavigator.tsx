@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { useStore } from 'zustand';
+import { InterruptionSheet } from '../components/ui/InterruptionSheet';
 import { NoSpaceScreen } from '../features/account/screens/NoSpaceScreen';
 import { ConsentScreen } from '../features/consent/screens/ConsentScreen';
 import { InviteCodeScreen } from '../features/join/screens/InviteCodeScreen';
@@ -13,7 +15,7 @@ import { ResetPasswordScreen } from '../features/signIn/screens/ResetPasswordScr
 import { SignInScreen } from '../features/signIn/screens/SignInScreen';
 import { SmsSignInScreen } from '../features/signIn/screens/SmsSignInScreen';
 import { StartScreen } from '../features/start/screens/StartScreen';
-import { ProfileContext, useSession } from '../store/hooks';
+import { ProfileContext, useSession, useStores } from '../store/hooks';
 import { currentSpace, type Session } from '../store/session';
 import { accountScreens } from './accountScreens';
 import { headerlessLayout, underHeaderLayout } from './layouts';
@@ -29,7 +31,7 @@ type Area = 'join' | 'signIn' | 'consent' | 'staff' | 'member';
 function areaFor({ inviteCode, profile }: Session): Area {
   if (inviteCode !== null) return 'join';
   if (!profile) return 'signIn';
-  if (profile.needsConsent) return 'consent';
+  if (profile.needsConsent && !profile.hasAcceptedEarlierTerms) return 'consent';
   return isOnStaff(profile.user.role) ? 'staff' : 'member';
 }
 
@@ -42,13 +44,15 @@ export function RootNavigator(): ReactElement {
   const inviteCode = useSession((session) => session.inviteCode);
   const area = useSession(areaFor);
   const space = useSession(currentSpace);
-  const hasNoAccountTab = area === 'consent' || (area === 'member' && !space);
+  const timesGivenUp = useStore(useStores().unsavedInput, (input) => input.timesGivenUp);
+  const hasConsentScreen = area !== 'join' && profile?.needsConsent === true;
+  const hasNoAccountTab = hasConsentScreen || (area === 'member' && !space);
 
   if (!isRestored) return <StartScreen />;
   return (
     <ProfileContext value={profile}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      <NavigationContainer theme={navigationTheme(theme)}>
+      <NavigationContainer key={timesGivenUp} theme={navigationTheme(theme)}>
         <Stack.Navigator screenOptions={{ ...stackOptions, headerShown: false }}>
           {inviteCode !== null && (
             <Stack.Screen name="Join" layout={headerlessLayout}>
@@ -72,9 +76,6 @@ export function RootNavigator(): ReactElement {
               </Stack.Group>
             </>
           )}
-          {area === 'consent' && (
-            <Stack.Screen name="Consent" component={ConsentScreen} layout={headerlessLayout} />
-          )}
           {area === 'staff' && <Stack.Screen name="Staff" component={StaffNavigator} />}
           {area === 'member' && space && (
             <Stack.Screen name="Member" navigationKey={space.enrolmentId}>
@@ -84,17 +85,23 @@ export function RootNavigator(): ReactElement {
           {area === 'member' && !space && (
             <Stack.Screen name="NoSpace" component={NoSpaceScreen} layout={headerlessLayout} />
           )}
-          {(area === 'signIn' || area === 'member') && (
-            <Stack.Screen
-              name="InviteCode"
-              navigationKey={space?.enrolmentId ?? area}
-              component={InviteCodeScreen}
-              layout={underHeaderLayout}
-              options={{ headerShown: true, title: t('join.title') }}
-            />
-          )}
-          {hasNoAccountTab && <Stack.Group navigationKey={area}>{accountScreens(t)}</Stack.Group>}
+          {/* These open over the screens above, which stay as they are, and close with them. */}
+          <Stack.Group navigationKey={space?.enrolmentId ?? area}>
+            {hasConsentScreen && (
+              <Stack.Screen name="Consent" component={ConsentScreen} layout={headerlessLayout} />
+            )}
+            {(area === 'signIn' || area === 'member') && (
+              <Stack.Screen
+                name="InviteCode"
+                component={InviteCodeScreen}
+                layout={underHeaderLayout}
+                options={{ headerShown: true, title: t('join.title') }}
+              />
+            )}
+            {hasNoAccountTab && accountScreens(t)}
+          </Stack.Group>
         </Stack.Navigator>
+        <InterruptionSheet />
       </NavigationContainer>
     </ProfileContext>
   );

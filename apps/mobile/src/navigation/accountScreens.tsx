@@ -7,8 +7,7 @@ import { RecordViewersScreen } from '../features/audit/screens/RecordViewersScre
 import { AcceptedTermsScreen } from '../features/consent/screens/AcceptedTermsScreen';
 import { RequestDeletionScreen } from '../features/deletion/screens/RequestDeletionScreen';
 import { ExportRecordScreen } from '../features/exports/screens/ExportRecordScreen';
-import { SpaceContext } from '../store/hooks';
-import { underHeaderLayout } from './layouts';
+import { outsideSpaceLayout } from './layouts';
 import type { AccountRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<AccountRoutes>();
@@ -49,9 +48,4 @@ export function accountScreens(t: TFunction): ReactElement {
       />
     </Stack.Group>
   );
-}
-
-/** Under "Caring for Margaret", a carer could take "Delete my data" to mean Margaret's. */
-function outsideSpaceLayout(props: { children: ReactElement }): ReactElement {
-  return <SpaceContext value={null}>{underHeaderLayout(props)}</SpaceContext>;
 }

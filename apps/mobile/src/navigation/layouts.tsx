@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { NewTermsBanner } from '../features/consent/components/NewTermsBanner';
 import { ConnectionBanner } from '../features/outbox/components/ConnectionBanner';
 import { LostSpaceBanner } from '../features/spaces/components/LostSpaceBanner';
 import { SpaceBanner } from '../features/spaces/components/SpaceBanner';
 import { SpaceSwitcher } from '../features/spaces/components/SpaceSwitcher';
+import { SpaceContext } from '../store/hooks';
 
 interface LayoutProps {
   children: ReactElement;
@@ -13,16 +15,23 @@ export function underHeaderLayout({ children }: LayoutProps): ReactElement {
   return (
     <SafeAreaView edges={['left', 'right']} style={{ flex: 1 }}>
       <ConnectionBanner />
+      <NewTermsBanner isOverTabs />
       <SpaceBanner />
       {children}
     </SafeAreaView>
   );
 }
 
+/** Under "Caring for Margaret", a carer could take "Delete my data" to mean Margaret's. */
+export function outsideSpaceLayout(props: LayoutProps): ReactElement {
+  return <SpaceContext value={null}>{underHeaderLayout(props)}</SpaceContext>;
+}
+
 export function headerlessLayout({ children }: LayoutProps): ReactElement {
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
       <ConnectionBanner />
+      <NewTermsBanner isOverTabs={false} />
       <LostSpaceBanner />
       <SpaceSwitcher />
       {children}

@@ -13,9 +13,7 @@ import { createOutboxStore, type OutboxStore } from './outbox';
 import { isUnsent } from './outboxEntry';
 import { OutboxSender } from './outboxSender';
 import { createSessionStore, type SessionStore } from './session';
-
-// A space that is archived, or whose patient has asked for deletion, answers `not_found`.
-const PROFILE_MAY_HAVE_CHANGED = ['consent_needed', 'access_revoked', 'not_allowed', 'not_found'];
+import { createUnsavedInputStore, type UnsavedInputStore } from './unsavedInput';
 
 export interface Stores {
   device: DeviceServices;
@@ -31,6 +29,7 @@ export interface Stores {
   outbox: OutboxStore;
   sender: OutboxSender;
   session: SessionStore;
+  unsavedInput: UnsavedInputStore;
 }
 
 export function createStores(device: DeviceServices): Stores {
@@ -43,10 +42,7 @@ export function createStores(device: DeviceServices): Stores {
     onFailure: ({ reply }, token) => {
       if (reply === null) connection.getState().setOffline(true);
       if (token === null || token !== session.getState().token) return;
-      if (reply?.code === 'sign_in_expired') void session.getState().expire();
-      if (reply && PROFILE_MAY_HAVE_CHANGED.includes(reply.code)) {
-        void session.getState().refreshProfile();
-      }
+      if (reply) session.getState().noteRefusal(reply.code);
     },
   });
 
@@ -114,5 +110,6 @@ export function createStores(device: DeviceServices): Stores {
     outbox,
     sender,
     session,
+    unsavedInput: createUnsavedInputStore(),
   };
 }

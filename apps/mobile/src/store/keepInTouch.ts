@@ -6,7 +6,7 @@ const TICK_MS = 30_000;
 
 /** Ties the stores to the phone's signal, clock and links. Returns a function that undoes it. */
 export function keepInTouch(stores: Stores): () => void {
-  const { device, cache, connection, downloads, outbox, sender, session } = stores;
+  const { device, cache, connection, downloads, outbox, sender, session, unsavedInput } = stores;
 
   const catchUp = (): void => {
     connection.getState().tick();
@@ -14,6 +14,11 @@ export function keepInTouch(stores: Stores): () => void {
     void sender.sendNow();
     void endRetiredToken(stores);
     void session.getState().refreshProfile();
+  };
+
+  const openLink = (url: string): void => {
+    const code = /\/join\/([\w-]+)/.exec(url)?.[1];
+    if (code) unsavedInput.getState().askBefore(() => session.getState().setInviteCode(code));
   };
 
   void endRetiredToken(stores);
@@ -28,7 +33,8 @@ export function keepInTouch(stores: Stores): () => void {
     () => clearInterval(ticker),
     sender.start(),
     device.system.onReturnToApp(catchUp),
-    device.system.onLink((url) => session.getState().openLink(url)),
+    device.system.onReturnToApp(() => session.getState().setConsentTiming('whenFree')),
+    device.system.onLink(openLink),
     device.network.watch((isOnline) => connection.getState().setOffline(!isOnline)),
     session.subscribe(({ profile }) => {
       const enrolmentIds = profile?.spaces.map((space) => space.enrolmentId);

@@ -2,6 +2,7 @@ import type { SignedIn } from '@mendalong/shared/contracts/auth';
 import type { InviteDetails, InviteProof } from '@mendalong/shared/contracts/invites';
 import { profileSchema, type Profile } from '@mendalong/shared/contracts/profile';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { languageOf, type Language } from '@mendalong/shared/text/language';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
@@ -12,6 +13,9 @@ import type { Vault } from '../services/storage/vault';
 
 const PROFILE_NAME = 'profile';
 const CHOSEN_SPACE_NAME = 'chosenSpace';
+
+// A space that is archived, or whose patient has asked for deletion, answers `not_found`.
+const PROFILE_MAY_HAVE_CHANGED = ['consent_needed', 'access_revoked', 'not_allowed', 'not_found'];
 
 export type ProvenInvite = InviteProof & InviteDetails;
 
@@ -26,6 +30,8 @@ export interface Session {
   /** When the data of whoever has just asked for deletion on this phone will be erased. */
   purgeAt: string | null;
   chosenSpaceId: string | null;
+  /** When to ask about new terms. `later` lasts until the next return to the app. */
+  consentTiming: 'whenFree' | 'now' | 'later';
   /** Set while an invite is being opened. */
   inviteCode: string | null;
   /** Set once the date of birth has been given. It waits here while its holder signs in. */
@@ -40,7 +46,8 @@ export interface Session {
   end: () => Promise<void>;
   expire: () => Promise<void>;
   noteDeletion: (purgeAt: string) => void;
-  openLink: (url: string) => void;
+  noteRefusal: (code: string) => void;
+  setConsentTiming: (consentTiming: Session['consentTiming']) => void;
   setInviteCode: (inviteCode: string | null) => void;
   holdInvite: (provenInvite: ProvenInvite) => void;
   signInToAccept: () => void;
@@ -56,6 +63,15 @@ export function currentSpace({ profile, chosenSpaceId }: Session): SpaceSummary 
 
 export function hasSeveralSpaces({ profile }: Session): boolean {
   return profile !== null && profile.spaces.length > 1;
+}
+
+export function isStaffSession({ profile }: Session): boolean {
+  return profile !== null && isOnStaff(profile.user.role);
+}
+
+/** Whether the terms have changed since the user accepted them. */
+export function hasNewTerms({ profile }: Session): boolean {
+  return profile !== null && profile.needsConsent && profile.hasAcceptedEarlierTerms;
 }
 
 /** Everything else on the phone that belongs to whoever is signed in. */
@@ -75,7 +91,7 @@ export function createSessionStore(
   let profilesAsked = 0;
   let newestTaken = 0;
 
-  return createStore((set, get) => ({
+  const store: SessionStore = createStore((set, get) => ({
     isRestored: false,
     token: null,
     profile: null,
@@ -83,6 +99,7 @@ export function createSessionStore(
     hasExpired: false,
     purgeAt: null,
     chosenSpaceId: null,
+    consentTiming: 'whenFree',
     inviteCode: null,
     provenInvite: null,
 
@@ -148,7 +165,7 @@ export function createSessionStore(
     },
 
     async end() {
-      set({ token: null, profile: null, chosenSpaceId: null });
+      set({ token: null, profile: null, chosenSpaceId: null, consentTiming: 'whenFree' });
       await Promise.all([
         belongings.close(),
         vault.remove([PROFILE_NAME, CHOSEN_SPACE_NAME]),
@@ -163,10 +180,18 @@ export function createSessionStore(
 
     noteDeletion: (purgeAt) => set({ purgeAt, hasExpired: false }),
 
-    openLink(url) {
-      const inviteCode = /\/join\/([\w-]+)/.exec(url)?.[1];
-      if (inviteCode) get().setInviteCode(inviteCode);
+    noteRefusal(code) {
+      if (code === 'sign_in_expired') {
+        void get().expire();
+      } else if (PROFILE_MAY_HAVE_CHANGED.includes(code)) {
+        void get().refreshProfile();
+      } else if (hasNewTerms(get()) && isStaffSession(get())) {
+        // A refused form may have to read the record again, which takes the new terms.
+        set({ consentTiming: 'now' });
+      }
     },
+
+    setConsentTiming: (consentTiming) => set({ consentTiming }),
 
     setInviteCode: (inviteCode) => set({ inviteCode, provenInvite: null }),
 
@@ -174,4 +199,14 @@ export function createSessionStore(
 
     signInToAccept: () => set({ inviteCode: null }),
   }));
+
+  // The space in view counts as chosen, so that it stays in view when the list of spaces changes.
+  store.subscribe(() => {
+    const session = store.getState();
+    const space = currentSpace(session);
+    if (space && space.enrolmentId !== session.chosenSpaceId) {
+      session.chooseSpace(space.enrolmentId);
+    }
+  });
+  return store;
 }

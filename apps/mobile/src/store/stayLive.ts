@@ -1,8 +1,7 @@
 import type { Push } from '@mendalong/shared/contracts/pushes';
-import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { LiveConnection } from '../services/api/liveConnection';
 import type { Stores } from './createStores';
-import type { Session } from './session';
+import { isStaffSession, type Session } from './session';
 
 /** Ties the stores to the live connection and to notifications. Returns a function that undoes it. */
 export function stayLive({
@@ -55,8 +54,4 @@ export function stayLive({
     () => live.setToken(null),
   ];
   return () => undoings.forEach((undo) => undo());
-}
-
-function isStaffSession({ profile }: Session): boolean {
-  return profile !== null && isOnStaff(profile.user.role);
 }

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
+import { useHoldInput } from './unsavedInput';
 
 /** Asks before a screen is left with unsaved input. `useLeaving` gets a saved form past it. */
 export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
@@ -9,6 +10,7 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setHeldBack(data.action));
+  useHoldInput(when);
 
   if (!heldBack) return null;
   const leave = (): void => {

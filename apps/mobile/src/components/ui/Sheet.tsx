@@ -1,10 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from './Button';
 import { Stack } from './layout';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
+import { UnsavedInputContext, useHoldInput } from './unsavedInput';
 
 interface Props {
   title: string;
@@ -14,38 +15,40 @@ interface Props {
   /** For a sheet of several steps, so that each starts scrolled to its top. */
   step?: string;
   /** Never another sheet: asked to close both, iOS closes only the inner one. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A bottom sheet. Mount it to open it. */
 export function Sheet({ title, onClose, holdsInput = false, step, children }: Props): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
+  const { question: interruption } = useContext(UnsavedInputContext);
+  const ownQuestion = isAsking ? { leave: onClose, stay: () => setAsking(false) } : null;
+  const question = interruption ?? ownQuestion;
+  useHoldInput(holdsInput);
 
-  function toggleQuestion(): void {
+  function ask(): void {
     Keyboard.dismiss();
-    setAsking(!isAsking);
+    setAsking(true);
   }
 
   return (
     <SheetFrame
-      title={isAsking ? t('common.discardTitle') : title}
+      title={question ? t('common.discardTitle') : title}
       step={step}
-      onClose={holdsInput ? toggleQuestion : onClose}
-      onDismiss={holdsInput ? () => Keyboard.dismiss() : onClose}
+      onClose={question?.stay ?? (holdsInput ? ask : onClose)}
+      onDismiss={holdsInput || question ? () => Keyboard.dismiss() : onClose}
     >
-      {isAsking && (
+      {question && (
         <>
-          <Text ink="secondary">{t('common.discardBody')}</Text>
-          <Button tone="error" label={t('common.discard')} onPress={onClose} />
-          <Button
-            variant="tinted"
-            label={t('common.keepEditing')}
-            onPress={() => setAsking(false)}
-          />
+          <Text ink="secondary">
+            {t(interruption ? 'common.interruptBody' : 'common.discardBody')}
+          </Text>
+          <Button tone="error" label={t('common.discard')} onPress={question.leave} />
+          <Button variant="tinted" label={t('common.keepEditing')} onPress={question.stay} />
         </>
       )}
-      <Stack $gap="md" style={isAsking && { display: 'none' }}>
+      <Stack $gap="md" style={question && { display: 'none' }}>
         {children}
       </Stack>
     </SheetFrame>

@@ -24,9 +24,7 @@ export function SheetQueue({ children }: { children: ReactNode }): ReactElement 
 /** A sheet gives its turn up while its screen is covered, or iOS would leave it over the new one. */
 export function useSheetTurn(): boolean {
   const id = useId();
-  const queue = useContext(QueueContext);
-  if (!queue) throw new Error('A sheet needs a SheetQueue');
-  const [sheetIds, setSheetIds] = queue;
+  const [sheetIds, setSheetIds] = useQueue();
 
   useFocusEffect(
     useCallback(() => {
@@ -35,4 +33,15 @@ export function useSheetTurn(): boolean {
     }, [id, setSheetIds])
   );
   return sheetIds[0] === id;
+}
+
+export function useIsSheetOpen(): boolean {
+  const [sheetIds] = useQueue();
+  return sheetIds.length > 0;
+}
+
+function useQueue(): Queue {
+  const queue = useContext(QueueContext);
+  if (!queue) throw new Error('A sheet needs a SheetQueue');
+  return queue;
 }

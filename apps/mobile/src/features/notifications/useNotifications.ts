@@ -12,27 +12,28 @@ const HOME = { screen: 'home' } as const;
 /** Asks to show notifications, and opens the screen of one that is tapped. */
 export function useStaffNotifications(): void {
   const navigation = useNavigation();
-  const { notifications } = useStores();
+  const { notifications, unsavedInput } = useStores();
   const target = useTappedTarget();
   usePermissionPrompt();
 
   useEffect(() => {
     if (!target) return;
+    const { askBefore } = unsavedInput.getState();
     notifications.setState({ tap: null });
     if (target.screen === 'patient') {
       navigation.dispatch(StackActions.push('PatientDetail', { enrolmentId: target.enrolmentId }));
     } else if (target.screen === 'availability') {
       navigation.navigate('Availability');
     } else {
-      navigation.navigate('StaffTabs', { screen: 'Dashboard' }, { pop: true });
+      askBefore(() => navigation.navigate('StaffTabs', { screen: 'Dashboard' }, { pop: true }));
     }
-  }, [navigation, notifications, target]);
+  }, [navigation, notifications, target, unsavedInput]);
 }
 
 /** The same for a patient or a carer, whose notification may be about another of their spaces. */
 export function useMemberNotifications(): void {
   const navigation = useNavigation();
-  const { notifications, session } = useStores();
+  const { notifications, session, unsavedInput } = useStores();
   const { spaces } = useProfile();
   const { enrolmentId } = useSpace();
   const target = useTappedTarget();
@@ -43,21 +44,24 @@ export function useMemberNotifications(): void {
     const space = spaces.find(
       (own) => 'enrolmentId' in target && own.enrolmentId === target.enrolmentId
     );
-    if (space && space.enrolmentId !== enrolmentId) {
-      // That space gets a navigator of its own, which finds the tap still waiting.
-      session.getState().chooseSpace(space.enrolmentId);
-      return;
-    }
+    const { askBefore } = unsavedInput.getState();
+    const { tap } = notifications.getState();
     notifications.setState({ tap: null });
-    if (space && target.screen === 'update') {
+    if (space && space.enrolmentId !== enrolmentId) {
+      askBefore(() => {
+        // That space gets a navigator of its own, which finds the tap waiting.
+        session.getState().chooseSpace(space.enrolmentId);
+        notifications.setState({ tap });
+      });
+    } else if (space && target.screen === 'update') {
       navigation.dispatch(StackActions.push('UpdateThread', { updateId: target.updateId }));
     } else if (space && target.screen === 'libraryItem') {
       const { itemId, kind } = target;
       navigation.dispatch(StackActions.push('LibraryItem', { itemId, kind }));
     } else {
-      navigation.navigate('MemberTabs', { screen: 'Today' }, { pop: true });
+      askBefore(() => navigation.navigate('MemberTabs', { screen: 'Today' }, { pop: true }));
     }
-  }, [enrolmentId, navigation, notifications, session, spaces, target]);
+  }, [enrolmentId, navigation, notifications, session, spaces, target, unsavedInput]);
 }
 
 /** A reminder, or a push that was left over from another account, opens the home screen. */

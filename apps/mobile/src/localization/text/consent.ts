@@ -7,6 +7,9 @@ export const consent = translated({
     terms: 'Terms of use',
     dataUse: 'How your data is used',
     accept: 'I accept',
+    changedTitle: 'The terms have changed',
+    changedBanner: 'Accept the new terms to stay up to date',
+    notNow: 'Not now',
   },
   es: {
     title: 'Antes de empezar',
@@ -14,5 +17,8 @@ export const consent = translated({
     terms: 'Condiciones de uso',
     dataUse: 'Cómo se usan sus datos',
     accept: 'Acepto',
+    changedTitle: 'Las condiciones han cambiado',
+    changedBanner: 'Acepte las nuevas condiciones para seguir al día',
+    notNow: 'Ahora no',
   },
 });

@@ -1,56 +1,98 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
+import { BackHandler } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { Stack } from '../../../components/ui/layout';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
+import { Grow, Stack, Wrap } from '../../../components/ui/layout';
 import { Masthead } from '../../../components/ui/Masthead';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
+import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { acceptTerms, termsQuery } from '../../../services/api/consent';
-import { useProfile, useSession, useStores } from '../../../store/hooks';
+import {
+  SpaceContext,
+  useConnection,
+  useProfile,
+  useSession,
+  useStores,
+} from '../../../store/hooks';
+import { currentSpace } from '../../../store/session';
 import { useAction } from '../../../store/useAction';
 import { useServerData } from '../../../store/useServerData';
 import { SignOutButton } from '../../account/components/SignOutButton';
+import { HelpButton } from '../../help/components/HelpButton';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
 import { TermsCards } from '../components/TermsCards';
 
 export function ConsentScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api, sender } = useStores();
-  const { provider } = useProfile();
+  const { api, cache } = useStores();
+  const { provider, hasAcceptedEarlierTerms } = useProfile();
   const refreshProfile = useSession((session) => session.refreshProfile);
+  const setConsentTiming = useSession((session) => session.setConsentTiming);
+  const space = useSession(currentSpace) ?? null;
+  const isOffline = useConnection((connection) => connection.isOffline);
+  const isCramped = useIsCramped();
   const terms = useServerData(termsQuery());
 
   const accept = useAction(async () => {
     if (!terms.data) return;
     // A refusal means that the terms have changed since they were loaded.
-    await acceptTerms(api, terms.data.version).finally(() => void terms.refresh());
+    await acceptTerms(api, terms.data.version).finally(cache.getState().markStale);
     await refreshProfile();
-    void sender.sendNow();
+    setConsentTiming('whenFree');
   });
 
+  const hasFailed = (accept.failure ?? terms.failure) !== undefined;
+  const mayPutOff = hasAcceptedEarlierTerms && (isOffline || hasFailed);
+  // Android's back button leaves the app, as it does from the first terms.
+  usePreventRemove(hasAcceptedEarlierTerms && !mayPutOff, () => BackHandler.exitApp());
+
+  function putOff(): void {
+    setConsentTiming('later');
+    navigation.goBack();
+  }
+
+  const footer = (
+    <>
+      {/* The offline bar gives that reason too, and in large text it would hide a button. */}
+      {!(isOffline && isCramped) && <FailureNotice failure={accept.failure} />}
+      <Wrap>
+        {space && <HelpButton />}
+        <Grow>
+          <Button
+            label={t('consent.accept')}
+            disabled={!terms.data}
+            isBusy={accept.isBusy}
+            onPress={() => accept.run()}
+          />
+        </Grow>
+      </Wrap>
+      {mayPutOff && <Button variant="tinted" label={t('consent.notNow')} onPress={putOff} />}
+    </>
+  );
+
   return (
-    <Screen
-      onRefresh={terms.refresh}
-      footer={terms.data && <ActionButton label={t('consent.accept')} action={accept} />}
-    >
-      <Masthead
-        logo={<ProviderLogo provider={provider} size={56} />}
-        title={t('consent.title')}
-        subtitle={t('consent.intro')}
-      />
-      {terms.data ? <TermsCards wording={terms.data} /> : <Pending source={terms} />}
-      <Stack $gap="xxs">
-        <SignOutButton variant="plain" />
-        <Button
-          variant="plain"
-          tone="error"
-          label={t('account.requestDeletion')}
-          onPress={() => navigation.navigate('RequestDeletion')}
+    <SpaceContext value={space}>
+      <Screen onRefresh={terms.refresh} footer={footer}>
+        <Masthead
+          logo={<ProviderLogo provider={provider} size={56} />}
+          title={t(hasAcceptedEarlierTerms ? 'consent.changedTitle' : 'consent.title')}
+          subtitle={t('consent.intro')}
         />
-      </Stack>
-    </Screen>
+        {terms.data ? <TermsCards wording={terms.data} /> : <Pending source={terms} />}
+        <Stack $gap="xxs">
+          <SignOutButton variant="plain" />
+          <Button
+            variant="plain"
+            tone="error"
+            label={t('account.requestDeletion')}
+            onPress={() => navigation.navigate('RequestDeletion')}
+          />
+        </Stack>
+      </Screen>
+    </SpaceContext>
   );
 }

@@ -1,0 +1,66 @@
+import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Banner } from '../../../components/ui/Banner';
+import { useIsSheetOpen } from '../../../components/ui/SheetQueue';
+import { termsQuery } from '../../../services/api/consent';
+import { useConnection, useSession, useStores } from '../../../store/hooks';
+import { hasNewTerms, isStaffSession } from '../../../store/session';
+import { useServerData } from '../../../store/useServerData';
+
+// The first three work without the terms, and nothing may come before the advice on the others.
+const SCREENS_WITHOUT_BANNER: (keyof ReactNavigation.RootParamList)[] = [
+  'Consent',
+  'Join',
+  'RequestDeletion',
+  'Assessment',
+  'TakeReading',
+];
+
+interface Props {
+  /** A patient or carer has finished what they were doing only once they are back on the tabs. */
+  isOverTabs: boolean;
+}
+
+/** Says that the terms have changed, and opens Consent once nothing is under way. */
+export function NewTermsBanner(props: Props): ReactElement | null {
+  const { name } = useRoute();
+  const isDue = useSession(hasNewTerms);
+  if (!isDue || SCREENS_WITHOUT_BANNER.some((screen) => screen === name)) return null;
+  return <DueBanner {...props} />;
+}
+
+function DueBanner({ isOverTabs }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isStaff = useSession(isStaffSession);
+  const shouldAsk = useIsTimeToAsk() && (isStaff || !isOverTabs);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (shouldAsk) navigation.navigate('Consent');
+    }, [navigation, shouldAsk])
+  );
+
+  return (
+    <Banner
+      tone="info"
+      icon="document-text-outline"
+      message={t('consent.changedBanner')}
+      onPress={() => navigation.navigate('Consent')}
+    />
+  );
+}
+
+/** Never while the terms cannot be fetched, or Consent would stand between a patient and Today. */
+function useIsTimeToAsk(): boolean {
+  const terms = useServerData(termsQuery());
+  const isOffline = useConnection((connection) => connection.isOffline);
+  const timing = useSession((session) => session.consentTiming);
+  const holdsInput = useStore(useStores().unsavedInput, ({ holders }) => holders > 0);
+  const isSheetOpen = useIsSheetOpen();
+
+  if (isOffline || !terms.data || terms.failure !== undefined) return false;
+  return timing === 'now' || (timing === 'whenFree' && !holdsInput && !isSheetOpen);
+}
