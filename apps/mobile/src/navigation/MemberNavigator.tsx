@@ -19,7 +19,7 @@ import { UpdateThreadScreen } from '../features/updates/screens/UpdateThreadScre
 import { SpaceContext } from '../store/hooks';
 import { useOfflineCopies } from '../store/useOfflineCopies';
 import { accountScreens } from './accountScreens';
-import { underHeaderLayout } from './layouts';
+import { outsideSpaceLayout, underHeaderLayout } from './layouts';
 import { MemberTabs } from './MemberTabs';
 import { useStackOptions } from './options';
 import type { MemberRoutes } from './routes';
@@ -84,6 +84,7 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
           <Stack.Screen
             name="UnsentEntries"
             component={UnsentEntriesScreen}
+            layout={outsideSpaceLayout}
             options={{ title: t('outbox.title') }}
           />
           <Stack.Screen

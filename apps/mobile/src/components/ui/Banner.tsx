@@ -13,11 +13,13 @@ interface Props {
   tone: Tone;
   icon: IconName;
   message: string;
+  /** A second line, for something new that a press leads to. */
+  news?: string;
   onPress?: () => void;
 }
 
 /** A bar across the top of a screen. */
-export function Banner({ tone, icon, message, onPress }: Props): ReactElement {
+export function Banner({ tone, icon, message, news, onPress }: Props): ReactElement {
   const bar = (
     <Bar $tone={tone} $gap="xs" aria-live="polite">
       <LeadingIcon name={icon} ink={tone} size={20} />
@@ -25,6 +27,16 @@ export function Banner({ tone, icon, message, onPress }: Props): ReactElement {
         <Text variant="label" ink={tone} maxFontSizeMultiplier={LARGEST_FONT_SCALE}>
           {message}
         </Text>
+        {news !== undefined && (
+          <Inline $gap="xxs">
+            <Icon name="ellipse" ink="error" size={10} />
+            <Fill>
+              <Text variant="small" ink="secondary" maxFontSizeMultiplier={LARGEST_FONT_SCALE}>
+                {news}
+              </Text>
+            </Fill>
+          </Inline>
+        )}
       </Fill>
       {onPress && <Icon name="chevron-forward" ink={tone} size={18} />}
     </Bar>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Icon, type IconName } from './Icon';
 import { Fill, Inline } from './layout';
@@ -14,12 +14,14 @@ interface Props {
   role: 'radio' | 'checkbox';
   label: string;
   caption?: string;
+  /** More lines under the caption. */
+  children?: ReactNode;
   isChosen: boolean;
   onPress: () => void;
 }
 
 /** One full-width option among several. */
-export function Choice({ role, label, caption, isChosen, onPress }: Props): ReactElement {
+export function Choice({ role, label, caption, children, isChosen, onPress }: Props): ReactElement {
   return (
     <Touchable role={role} aria-checked={isChosen} onPress={onPress}>
       <Outlined $isChosen={isChosen}>
@@ -31,6 +33,7 @@ export function Choice({ role, label, caption, isChosen, onPress }: Props): Reac
               {caption}
             </Text>
           )}
+          {children}
         </Fill>
       </Outlined>
     </Touchable>

@@ -1,39 +1,46 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../../components/ui/Banner';
 import { useConnection, useIsInSpace, useOutbox } from '../../../store/hooks';
 import { isRefused, isUnsent, isWaiting } from '../../../store/outboxEntry';
+import { useWithOwners } from '../useWithOwners';
 
 export function ConnectionBanner(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useConnection((connection) => connection.isOffline);
   const isStalled = useOutbox((outbox) => outbox.isStalled);
-  const waiting = useOutbox(({ entries }) => entries.filter(isUnsent).filter(isWaiting).length);
-  const refused = useOutbox(({ entries }) => entries.filter(isUnsent).filter(isRefused).length);
+  const unsent = useOutbox(useShallow(({ entries }) => entries.filter(isUnsent)));
+  const waiting = unsent.filter(isWaiting);
+  const refused = unsent.filter(isRefused);
+  const withOwners = useWithOwners();
   const isOnTheList = useRoute().name === 'UnsentEntries';
   const canOpenList = useIsInSpace() && !isOnTheList;
   const showEntries = canOpenList ? (): void => navigation.navigate('UnsentEntries') : undefined;
 
   return (
     <>
-      {isOffline && waiting === 0 && (
+      {isOffline && waiting.length === 0 && (
         <Banner tone="warning" icon="cloud-offline-outline" message={t('outbox.offline')} />
       )}
-      {(isOffline || isStalled) && waiting > 0 && (
+      {(isOffline || isStalled) && waiting.length > 0 && (
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
-          message={t(isOffline ? 'outbox.offlineWaiting' : 'outbox.waiting', { count: waiting })}
+          message={withOwners(
+            t(isOffline ? 'outbox.offlineWaiting' : 'outbox.waiting', { count: waiting.length }),
+            waiting
+          )}
           onPress={showEntries}
         />
       )}
-      {refused > 0 && (
+      {refused.length > 0 && (
         <Banner
           tone="error"
           icon="alert-circle-outline"
-          message={t('outbox.refused', { count: refused })}
+          message={withOwners(t('outbox.refused', { count: refused.length }), refused)}
           onPress={showEntries}
         />
       )}

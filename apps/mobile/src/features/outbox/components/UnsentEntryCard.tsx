@@ -10,6 +10,7 @@ import { useFormat } from '../../../localization/useFormat';
 import { useStores } from '../../../store/hooks';
 import type { OutboxEntry } from '../../../store/outboxEntry';
 import { useAction } from '../../../store/useAction';
+import { SpaceBadge } from '../../spaces/components/SpaceBadge';
 
 export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
 
   return (
     <Card>
+      <SpaceBadge enrolmentId={entry.record.enrolmentId} />
       <Row title={entry.title} caption={format.dateTime(entry.record.changedAt)} />
       {entry.answer?.status === 'refused' ? (
         <>

@@ -1,27 +1,15 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ComponentProps, ReactElement } from 'react';
 import { Banner } from '../../../components/ui/Banner';
-import { useFormat } from '../../../localization/useFormat';
 import { useIsInSpace, useSession } from '../../../store/hooks';
-import { currentSpace, hasSeveralSpaces } from '../../../store/session';
+import { currentSpace } from '../../../store/session';
+import { useSpaceLabel } from '../useSpaceLabel';
+
+type Props = Pick<ComponentProps<typeof Banner>, 'news' | 'onPress'>;
 
 /** Says whose space this is, to anyone who could be in doubt. */
-export function SpaceBanner({ onPress }: { onPress?: () => void }): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
+export function SpaceBanner(props: Props): ReactElement | null {
   const isInSpace = useIsInSpace();
-  const space = useSession(currentSpace);
-  const hasOthers = useSession(hasSeveralSpaces);
-  if (!isInSpace || !space) return null;
-
-  if (space.role === 'carer') {
-    const message = t('spaces.caringFor', { name: space.patientName });
-    return <Banner tone="accent" icon="heart-outline" message={message} onPress={onPress} />;
-  }
-  if (!hasOthers) return null;
-  const message = t('spaces.ownWithPathway', {
-    pathway: space.pathwayName,
-    date: format.date(space.startDate),
-  });
-  return <Banner tone="accent" icon="person-outline" message={message} onPress={onPress} />;
+  const label = useSpaceLabel(useSession(currentSpace));
+  if (!isInSpace || !label) return null;
+  return <Banner tone="accent" icon={label.icon} message={label.text} {...props} />;
 }

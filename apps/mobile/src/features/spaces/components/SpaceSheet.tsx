@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
 import { Choice } from '../../../components/ui/Choice';
-import { Stack } from '../../../components/ui/layout';
+import { Stack, Wrap } from '../../../components/ui/layout';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { useProfile, useSession, useSpace } from '../../../store/hooks';
+import { useUnreadElsewhere } from '../useUnreadElsewhere';
 
 export function SpaceSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +15,7 @@ export function SpaceSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { spaces } = useProfile();
   const current = useSpace();
   const chooseSpace = useSession((session) => session.chooseSpace);
+  const unreadIds = useUnreadElsewhere().map((space) => space.enrolmentId);
 
   function choose(enrolmentId: string): void {
     onClose();
@@ -34,7 +37,13 @@ export function SpaceSheet({ onClose }: { onClose: () => void }): ReactElement {
             })}
             isChosen={enrolmentId === current.enrolmentId}
             onPress={() => choose(enrolmentId)}
-          />
+          >
+            {unreadIds.includes(enrolmentId) && (
+              <Wrap>
+                <Badge tone="info" icon="chatbubble-outline" label={t('spaces.unread')} />
+              </Wrap>
+            )}
+          </Choice>
         ))}
       </Stack>
     </Sheet>

@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useSession } from '../../../store/hooks';
 import { hasSeveralSpaces } from '../../../store/session';
+import { useUnreadNews } from '../useUnreadElsewhere';
 import { SpaceBanner } from './SpaceBanner';
 import { SpaceSheet } from './SpaceSheet';
 
 /** For the tabs alone: switching from a deeper screen would drop what was being typed there. */
 export function SpaceSwitcher(): ReactElement {
   const hasOthers = useSession(hasSeveralSpaces);
+  const news = useUnreadNews();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <SpaceBanner onPress={hasOthers ? () => setOpen(true) : undefined} />
+      <SpaceBanner news={news} onPress={hasOthers ? () => setOpen(true) : undefined} />
       {isOpen && <SpaceSheet onClose={() => setOpen(false)} />}
     </>
   );

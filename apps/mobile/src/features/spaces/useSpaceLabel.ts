@@ -1,0 +1,22 @@
+import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../components/ui/Icon';
+import { useFormat } from '../../localization/useFormat';
+import { useSession } from '../../store/hooks';
+import { hasSeveralSpaces } from '../../store/session';
+
+/** Says whose space this is. Null for a patient with only their own, who cannot be in doubt. */
+export function useSpaceLabel(
+  space: SpaceSummary | undefined
+): { icon: IconName; text: string } | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const hasOthers = useSession(hasSeveralSpaces);
+
+  if (space?.role === 'carer') {
+    return { icon: 'heart-outline', text: t('spaces.caringFor', { name: space.patientName }) };
+  }
+  if (!space || !hasOthers) return null;
+  const episode = { pathway: space.pathwayName, date: format.date(space.startDate) };
+  return { icon: 'person-outline', text: t('spaces.ownWithPathway', episode) };
+}
