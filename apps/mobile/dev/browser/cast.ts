@@ -10,6 +10,7 @@ import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { addVideoPathway } from '@mendalong/server/dev/testing/videoPathway';
 import type { Page } from 'playwright-core';
 import type { Preview } from './preview';
+import { tap } from './tap';
 
 const QUESTIONNAIRE = {
   resourceType: 'Questionnaire',
@@ -59,7 +60,7 @@ async function offlinePatient(preview: Preview, clinic: Clinic): Promise<Page> {
   const task = page.getByRole('checkbox', { name: 'Ankle pumps' });
   await task.waitFor();
   await preview.cutOffServer(page);
-  await task.click();
+  await tap(task);
   return page;
 }
 

@@ -2,6 +2,7 @@ import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { beforeEach, expect, it } from 'vitest';
 import { previewForTests } from './previewForTests';
+import { tap } from './tap';
 
 const preview = previewForTests();
 const { server } = preview;
@@ -13,12 +14,12 @@ it('leads from an invite link to Today', async () => {
   const { code, dateOfBirth } = await clinic.invite({ stageDay: 3 });
   const page = await preview.open(`/join/${code}`);
 
-  await page.getByRole('button', { name: 'Your date of birth' }).click();
+  await tap(page.getByRole('button', { name: 'Your date of birth' }));
   await page.getByLabel('YYYY-MM-DD').fill(dateOfBirth);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await tap(page.getByRole('button', { name: 'Continue' }));
   await page.getByLabel('New password').fill(PASSWORD);
-  await page.getByRole('button', { name: 'Create my account' }).click();
-  await page.getByRole('button', { name: 'I accept' }).click();
+  await tap(page.getByRole('button', { name: 'Create my account' }));
+  await tap(page.getByRole('button', { name: 'I accept' }));
 
   expect(await page.getByText(/^Day \d+$/).textContent()).toBe('Day 3');
 });
@@ -29,7 +30,7 @@ it('keeps a tick through a reload while the server is out of reach', async () =>
   const page = await preview.signIn(patient);
   await page.getByText('Ankle pumps').waitFor();
   await preview.cutOffServer(page);
-  await page.getByRole('checkbox', { name: 'Ankle pumps' }).click();
+  await tap(page.getByRole('checkbox', { name: 'Ankle pumps' }));
   await page.getByText('1 of 2 done').waitFor();
 
   await page.reload();
@@ -43,8 +44,8 @@ it('lets a nurse acknowledge an alert', async () => {
   await patient.answer('Pain check', pain(9));
   const page = await preview.signIn(clinic.nurse);
 
-  await page.getByRole('button', { name: 'Margaret Okafor' }).click();
-  await page.getByRole('button', { name: 'Acknowledge' }).click();
+  await tap(page.getByRole('button', { name: 'Margaret Okafor' }));
+  await tap(page.getByRole('button', { name: 'Acknowledge' }));
 
   await expect
     .poll(() => clinic.nurse.alertsOf(patient))

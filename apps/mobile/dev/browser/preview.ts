@@ -2,6 +2,7 @@ import type { Person } from '@mendalong/server/dev/people/client';
 import { PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { TestServer } from '@mendalong/server/dev/testing/testServer';
 import type { Browser, Page } from 'playwright-core';
+import { tap } from './tap';
 
 export class Preview {
   readonly server = new TestServer();
@@ -37,7 +38,7 @@ export class Preview {
     const page = await this.open();
     await page.getByLabel('E-mail or phone number').fill(email ?? '');
     await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await tap(page.getByRole('button', { name: 'Sign in', exact: true }));
     return page;
   }
 

@@ -8,7 +8,11 @@ type Name = string | RegExp;
 // reader finds them, so a missing role or label fails the test.
 
 export async function press(name: Name): Promise<void> {
-  fireEvent.press(await screen.findByRole(/^(button|tab|link)$/, { name, disabled: false }));
+  fireEvent.press(await findButton(name));
+}
+
+function findButton(name: Name): ReturnType<typeof screen.findByRole> {
+  return screen.findByRole(/^(button|tab|link)$/, { name, disabled: false });
 }
 
 export async function choose(name: Name): Promise<void> {
@@ -31,6 +35,20 @@ export async function select(label: string, option: Name): Promise<void> {
 export async function pickDate(label: string, date: string): Promise<void> {
   await press(new RegExp(`^${label}, `));
   await type(PICKER_LABELS.date, date);
+}
+
+let touchedAtMs = 0;
+
+/** The event of a finger on the screen, by default long after the one before. */
+export function touchAt(pageX: number, pageY: number, { afterMs = 60_000 } = {}): object {
+  touchedAtMs += afterMs;
+  return { timeStamp: touchedAtMs, nativeEvent: { pageX, pageY } };
+}
+
+/** The second tap lands on the control that has taken the first one's place. */
+export async function doubleTap(first: Name, second: Name): Promise<void> {
+  fireEvent.press(await findButton(first), touchAt(200, 700));
+  fireEvent.press(await findButton(second), touchAt(210, 690, { afterMs: 400 }));
 }
 
 export function pullToRefresh(): void {

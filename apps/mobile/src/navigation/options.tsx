@@ -1,9 +1,15 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type {
+  BottomTabBarButtonProps,
+  BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { acceptTap } from '../components/ui/doubleTap';
 import { Icon, type IconName } from '../components/ui/Icon';
 import type { Theme } from '../theme/theme';
 
@@ -37,6 +43,7 @@ export function useTabOptions(): BottomTabNavigationOptions {
   const { bottom } = useSafeAreaInsets();
   return {
     headerShown: false,
+    tabBarButton: (props) => <TabButton {...props} />,
     tabBarInactiveTintColor: colors.secondary,
     tabBarLabelPosition: 'below-icon',
     // As in the phones' own tab bars: five enlarged labels would not fit.
@@ -46,6 +53,11 @@ export function useTabOptions(): BottomTabNavigationOptions {
     tabBarBadgeStyle: { minWidth: space.sm, height: space.sm, top: 0 },
     tabBarStyle: { height: size.row + space.xs + bottom, paddingTop: space.xxs },
   };
+}
+
+/** The tab bar comes up in the place of the button that closes a screen. */
+function TabButton({ onPress, ...props }: BottomTabBarButtonProps): ReactElement {
+  return <PlatformPressable {...props} onPress={(event) => acceptTap(event) && onPress?.(event)} />;
 }
 
 export function tab(

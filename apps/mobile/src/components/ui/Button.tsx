@@ -21,6 +21,8 @@ interface Props {
   small?: boolean;
   isBusy?: boolean;
   disabled?: boolean;
+  /** Every tap counts, as on a stepper. */
+  repeats?: boolean;
 }
 
 export function Button({
@@ -33,6 +35,7 @@ export function Button({
   small = false,
   isBusy = false,
   disabled = false,
+  repeats,
 }: Props): ReactElement {
   const theme = useTheme();
   const ink = variant === 'filled' ? 'onAccent' : tone;
@@ -42,6 +45,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       style={{ maxWidth: '100%' }}
+      repeats={repeats}
       onPress={onPress}
     >
       <Face $ground={groundOf(theme, variant, tone)} $small={small} $disabled={disabled}>

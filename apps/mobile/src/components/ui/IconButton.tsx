@@ -8,12 +8,14 @@ interface Props {
   icon: IconName;
   ink?: Ink;
   label: string;
+  /** Every tap counts, as on a stepper. */
+  repeats?: boolean;
   onPress: () => void;
 }
 
-export function IconButton({ icon, ink, label, onPress }: Props): ReactElement {
+export function IconButton({ icon, ink, label, repeats, onPress }: Props): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress}>
+    <Touchable aria-label={label} repeats={repeats} onPress={onPress}>
       <Target>
         <Icon name={icon} ink={ink} size={24} />
       </Target>

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { Button } from './Button';
 import { Choice, type Option } from './Choice';
+import { acceptTap } from './doubleTap';
 import { Field, fieldBorder, type FieldProps } from './Field';
 import { Icon } from './Icon';
-import { Text } from './Text';
 
 export interface SelectFieldProps<Value extends string> extends FieldProps {
   options: Option<Value>[];
@@ -55,6 +56,7 @@ export function SelectField<Value extends string>({
         props={{
           accessibilityRole: 'button',
           'aria-label': `${field.label}, ${chosen?.label ?? t('common.choose')}`,
+          onPress: (event) => acceptTap(event) && setOpen(true),
         }}
         renderListItem={({ item }) => (
           <View style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
@@ -68,7 +70,9 @@ export function SelectField<Value extends string>({
         )}
         ArrowDownIconComponent={Arrow}
         ArrowUpIconComponent={Arrow}
-        CloseIconComponent={CloseLabel}
+        CloseIconComponent={() => (
+          <Button small variant="plain" label={t('common.close')} onPress={() => setOpen(false)} />
+        )}
         style={{
           minHeight: size.control,
           paddingHorizontal: space.sm,
@@ -96,14 +100,4 @@ export function SelectField<Value extends string>({
 
 function Arrow(): ReactElement {
   return <Icon name="chevron-down" size={18} />;
-}
-
-function CloseLabel(): ReactElement {
-  const { t } = useTranslation();
-  const { space } = useTheme();
-  return (
-    <Text variant="strong" ink="accent" style={{ padding: space.sm }}>
-      {t('common.close')}
-    </Text>
-  );
 }

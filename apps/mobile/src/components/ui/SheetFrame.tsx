@@ -4,6 +4,7 @@ import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView } from 're
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
+import { acceptTap } from './doubleTap';
 import { IconButton } from './IconButton';
 import { Fill, Inline, Stack } from './layout';
 import { useSheetTurn } from './SheetQueue';
@@ -62,7 +63,7 @@ export function SheetFrame({ title, onClose, onDismiss, step, children }: Props)
           <Pressable
             accessible={false}
             focusable={false}
-            onPress={onDismiss}
+            onPress={(event) => acceptTap(event) && onDismiss()}
             style={{ flexGrow: 1, minHeight: insets.top + space.xl }}
           />
           <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>

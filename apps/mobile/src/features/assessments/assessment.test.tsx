@@ -1,9 +1,9 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { painCheck, testPathway } from '@mendalong/server/dev/testing/testPathway';
+import { painCheck, painQuestion, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { NONE_OF_THESE_ID } from '@mendalong/shared/contracts/questions';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, gone, press, tick, type } from '../../../dev/testing/actions';
+import { choose, doubleTap, gone, press, tick, type } from '../../../dev/testing/actions';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -85,6 +85,45 @@ it('will not move on from a required question', async () => {
   await press('Submit');
 
   expect(await screen.findByText('Please answer this question to go on.')).toBeOnTheScreen();
+});
+
+it('does not skip the last question when Next is tapped twice', async () => {
+  const signs = {
+    id: questionId,
+    type: 'multi',
+    text: 'Which?',
+    required: false,
+    weight: 0,
+    options,
+  };
+  const assessments = [{ ...painCheck, questions: [painQuestion, signs] }];
+  const clinic = await openClinic(server, { pathway: { ...testPathway, assessments } });
+  await openApp(server, await clinic.patient());
+  await press('Pain check');
+  await choose('2');
+
+  await doubleTap('Next', 'Submit');
+
+  expect(screen.getByRole('button', { name: 'Submit' })).not.toBeBusy();
+});
+
+it('keeps the result in view when Submit is tapped twice', async () => {
+  await openQuestion({ type: 'single', options });
+  await choose('Stairs');
+
+  await doubleTap('Submit', 'Back to Today');
+
+  expect(screen.getByText('out of 30')).toBeOnTheScreen();
+});
+
+it('opens no other tab when "Back to Today" is tapped twice', async () => {
+  await openQuestion({ type: 'single', options });
+  await choose('Stairs');
+  await press('Submit');
+
+  await doubleTap('Back to Today', 'Library');
+
+  expect(screen.queryByLabelText('Search the library')).toBeNull();
 });
 
 it('scores a single choice by its points', async () => {

@@ -3,6 +3,7 @@ import type { MarkedToken, Token, Tokens } from 'marked';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { acceptTap } from '../../../components/ui/doubleTap';
 import { useToast } from '../../../components/ui/Toast';
 import { useStores } from '../../../store/hooks';
 import { visibleTokens } from '../visibleTokens';
@@ -47,7 +48,7 @@ function Link({ link }: { link: Tokens.Link }): ReactElement {
     system.openUrl(link.href).catch(() => showToast(t('library.linkFailed'), 'error'));
   };
   return (
-    <Underlined role="link" onPress={open}>
+    <Underlined role="link" onPress={(event) => acceptTap(event) && open()}>
       <Phrases tokens={link.tokens} />
     </Underlined>
   );

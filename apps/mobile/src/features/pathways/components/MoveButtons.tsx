@@ -19,6 +19,7 @@ export function MoveButtons({ name, position, count, onSwapWithNext }: Props): R
     <Inline $gap="xxs">
       {position > 0 && (
         <IconButton
+          repeats
           icon="arrow-up"
           label={t('pathways.moveUp', { name })}
           onPress={() => onSwapWithNext(position - 1)}
@@ -26,6 +27,7 @@ export function MoveButtons({ name, position, count, onSwapWithNext }: Props): R
       )}
       {position < count - 1 ? (
         <IconButton
+          repeats
           icon="arrow-down"
           label={t('pathways.moveDown', { name })}
           onPress={() => onSwapWithNext(position)}

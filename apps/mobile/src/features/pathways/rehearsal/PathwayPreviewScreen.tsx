@@ -21,10 +21,22 @@ export function PathwayPreviewScreen({ route }: Props): ReactElement {
   const steppers = (
     <Inline>
       <Fill>
-        <Button small variant="tinted" label={t('rehearsal.dayBefore')} onPress={() => step(-1)} />
+        <Button
+          small
+          repeats
+          variant="tinted"
+          label={t('rehearsal.dayBefore')}
+          onPress={() => step(-1)}
+        />
       </Fill>
       <Fill>
-        <Button small variant="tinted" label={t('rehearsal.dayAfter')} onPress={() => step(1)} />
+        <Button
+          small
+          repeats
+          variant="tinted"
+          label={t('rehearsal.dayAfter')}
+          onPress={() => step(1)}
+        />
       </Fill>
     </Inline>
   );
