@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { createContext, useContext, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import DropDownPicker from 'react-native-dropdown-picker';
+import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Button } from './Button';
@@ -16,6 +16,14 @@ export interface SelectFieldProps<Value extends string> extends FieldProps {
   onChange: (value: Value) => void;
 }
 
+interface ListActions {
+  choose: (value: string) => void;
+  close: () => void;
+}
+
+/** The picker takes its rows as components. Made anew at each render, they would lose a tap under way. */
+const ListContext = createContext<ListActions | null>(null);
+
 export function SelectField<Value extends string>({
   options,
   value,
@@ -29,73 +37,86 @@ export function SelectField<Value extends string>({
   const { colors, radius, size, space, type } = theme;
   const chosen = options.find((option) => option.value === value);
 
-  const choose = (picked: Value): void => {
-    setOpen(false);
-    onChange(picked);
+  const close = (): void => setOpen(false);
+  const choose = (picked: string): void => {
+    close();
+    onChange(options.find((option) => option.value === picked)?.value ?? value);
   };
 
   return (
     <Field {...field}>
-      <DropDownPicker
-        // The default list would sit inside the screen's own scrolling, and behind its siblings.
-        listMode="MODAL"
-        dropDownDirection="BOTTOM"
-        items={options}
-        value={value}
-        // Each row reports its own press.
-        setValue={() => undefined}
-        open={isOpen}
-        setOpen={setOpen}
-        placeholder={t('common.choose')}
-        modalTitle={field.label}
-        modalProps={{
-          'aria-label': field.label,
-          statusBarTranslucent: true,
-          supportedOrientations: ['portrait', 'landscape'],
-        }}
-        props={{
-          accessibilityRole: 'button',
-          'aria-label': `${field.label}, ${chosen?.label ?? t('common.choose')}`,
-          onPress: (event) => acceptTap(event) && setOpen(true),
-        }}
-        renderListItem={({ item }) => (
-          <View style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
-            <Choice
-              role="radio"
-              label={item.label ?? ''}
-              isChosen={item.value === value}
-              onPress={() => choose(item.value ?? value)}
-            />
-          </View>
-        )}
-        ArrowDownIconComponent={Arrow}
-        ArrowUpIconComponent={Arrow}
-        CloseIconComponent={() => (
-          <Button small variant="plain" label={t('common.close')} onPress={() => setOpen(false)} />
-        )}
-        style={{
-          minHeight: size.control,
-          paddingHorizontal: space.sm,
-          paddingVertical: space.xs,
-          borderRadius: radius.control,
-          backgroundColor: colors.field,
-          ...fieldBorder(theme, { $isActive: isOpen, $hasError: field.error !== undefined }),
-        }}
-        textStyle={{ fontSize: type.body.size, color: chosen ? colors.text : colors.secondary }}
-        modalTitleStyle={{ fontWeight: '600' }}
-        flatListProps={{ contentContainerStyle: { paddingBottom: space.lg } }}
-        modalContentContainerStyle={{
-          flex: 1,
-          backgroundColor: colors.page,
-          paddingTop: insets.top,
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        }}
-        searchContainerStyle={{ paddingLeft: space.lg, borderBottomColor: colors.divider }}
-      />
+      <ListContext value={{ choose, close }}>
+        <DropDownPicker<string>
+          // The default list would sit inside the screen's own scrolling, and behind its siblings.
+          listMode="MODAL"
+          dropDownDirection="BOTTOM"
+          items={options}
+          value={value}
+          // Each row reports its own press.
+          setValue={() => undefined}
+          open={isOpen}
+          setOpen={setOpen}
+          placeholder={t('common.choose')}
+          modalTitle={field.label}
+          modalProps={{
+            'aria-label': field.label,
+            statusBarTranslucent: true,
+            supportedOrientations: ['portrait', 'landscape'],
+          }}
+          props={{
+            accessibilityRole: 'button',
+            'aria-label': `${field.label}, ${chosen?.label ?? t('common.choose')}`,
+            onPress: (event) => acceptTap(event) && setOpen(true),
+          }}
+          renderListItem={ListRow}
+          ArrowDownIconComponent={Arrow}
+          ArrowUpIconComponent={Arrow}
+          CloseIconComponent={CloseButton}
+          style={{
+            minHeight: size.control,
+            paddingHorizontal: space.sm,
+            paddingVertical: space.xs,
+            borderRadius: radius.control,
+            backgroundColor: colors.field,
+            ...fieldBorder(theme, { $isActive: isOpen, $hasError: field.error !== undefined }),
+          }}
+          textStyle={{ fontSize: type.body.size, color: chosen ? colors.text : colors.secondary }}
+          modalTitleStyle={{ fontWeight: '600' }}
+          flatListProps={{ contentContainerStyle: { paddingBottom: space.lg } }}
+          modalContentContainerStyle={{
+            flex: 1,
+            backgroundColor: colors.page,
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          }}
+          searchContainerStyle={{ paddingLeft: space.lg, borderBottomColor: colors.divider }}
+        />
+      </ListContext>
     </Field>
   );
+}
+
+function ListRow({ label, value, isSelected }: RenderListItemPropsInterface<string>): ReactElement {
+  const { space } = useTheme();
+  const list = useContext(ListContext);
+  return (
+    <View style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
+      <Choice
+        role="radio"
+        label={label}
+        isChosen={isSelected}
+        onPress={() => list?.choose(value)}
+      />
+    </View>
+  );
+}
+
+function CloseButton(): ReactElement {
+  const { t } = useTranslation();
+  const list = useContext(ListContext);
+  return <Button small variant="plain" label={t('common.close')} onPress={() => list?.close()} />;
 }
 
 function Arrow(): ReactElement {
