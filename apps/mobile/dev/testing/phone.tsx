@@ -94,6 +94,13 @@ export class Phone {
     this.device.system.clockOffsetMs = Date.parse(instant) - Date.now();
   }
 
+  /** Leaves the app open, and comes back to it at the same hour of the next day. */
+  async returnNextDay(server: TestServer): Promise<void> {
+    await server.advance({ days: 1 });
+    this.setClock(await server.visitor.serverTime());
+    this.returnToApp();
+  }
+
   async setReception(reception: Reception): Promise<void> {
     this.signal.set(reception);
     // Gives the HTTP client a moment to notice that its open connections were cut.

@@ -44,7 +44,7 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
           <Stack.Screen
             name="Assessment"
             component={AssessmentScreen}
-            options={({ route }) => ({ title: route.params.assessment.title })}
+            options={{ title: t('today.assessments') }}
           />
           <Stack.Screen
             name="LibraryItem"

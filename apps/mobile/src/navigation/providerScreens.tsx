@@ -52,7 +52,7 @@ export function providerScreens(t: TFunction): ReactElement {
         name="TermsVersion"
         component={TermsVersionScreen}
         options={({ route }) => ({
-          title: t('terms.version', { version: route.params.terms.version }),
+          title: t('terms.version', { version: route.params.version }),
         })}
       />
       <Stack.Screen

@@ -1,9 +1,5 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
-import type { Measurement, MeasurementType } from '@mendalong/shared/contracts/measurements';
-import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
-import type { TermsVersion } from '@mendalong/shared/contracts/providerSettings';
-import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
-import type { Task } from '@mendalong/shared/contracts/tasks';
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AuditLogParams } from '../features/audit/screens/AuditLogScreen';
 import type { ExportRecordParams } from '../features/exports/screens/ExportRecordScreen';
@@ -43,11 +39,11 @@ export type MemberTabRoutes = {
 
 export type MemberRoutes = {
   MemberTabs: NavigatorScreenParams<MemberTabRoutes>;
-  TaskDetail: { task: Task; askedAt: number };
-  Assessment: { assessment: PendingAssessment };
+  TaskDetail: { templateId: string };
+  Assessment: { assessmentId: string };
   LibraryItem: { itemId: string; kind: LibraryItem['kind'] };
   LogEntry: { type: MeasurementType };
-  EditEntry: { entry: Measurement };
+  EditEntry: { type: MeasurementType; entryId: string };
   EntryHistory: { type: MeasurementType };
   Devices: undefined;
   AddDevice: undefined;
@@ -66,10 +62,10 @@ export type StaffTabRoutes = {
 
 export type StaffRoutes = PathwayRoutes & {
   StaffTabs: NavigatorScreenParams<StaffTabRoutes>;
-  EnrolPatient: { returning: PatientDetail } | undefined;
+  EnrolPatient: { earlierEnrolmentId: string } | undefined;
   PatientDetail: OfPatient;
-  StartDate: { patient: PatientDetail };
-  CorrectDetails: { patient: PatientDetail };
+  StartDate: OfPatient;
+  CorrectDetails: OfPatient;
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
   PatientCircle: OfPatient;
@@ -93,8 +89,8 @@ export type StaffRoutes = PathwayRoutes & {
   ProviderTimeZone: undefined;
   ProviderCountry: undefined;
   TermsVersions: undefined;
-  TermsVersion: { terms: TermsVersion };
-  NewTerms: { current: TermsVersion };
+  TermsVersion: { version: number };
+  NewTerms: { replacesVersion: number };
 };
 
 // Types `useNavigation` in every feature, none of which may import from this folder.

@@ -1,21 +1,35 @@
-import { isOfKind, type RecordKind, type RecordOfKind } from '@mendalong/shared/contracts/sync';
+import {
+  isOfKind,
+  type RecordKind,
+  type RecordOfKind,
+  type SyncRecord,
+} from '@mendalong/shared/contracts/sync';
 import { useShallow } from 'zustand/react/shallow';
 import { useOutbox, useSpace } from './hooks';
 import { isMissingFromCopy, type OutboxEntry } from './outboxEntry';
 
 /** This phone's changes in a space that a copy asked for at `askedAt` lacks, oldest first. */
+export function recordsMissingFromCopy(
+  entries: OutboxEntry[],
+  enrolmentId: string,
+  askedAt: number
+): SyncRecord[] {
+  return entries
+    .filter(
+      (entry) => entry.record.enrolmentId === enrolmentId && isMissingFromCopy(entry, askedAt)
+    )
+    .map((entry) => entry.record);
+}
+
+/** Those of one kind. */
 export function ownRecords<Kind extends RecordKind>(
   entries: OutboxEntry[],
   kind: Kind,
   enrolmentId: string,
   askedAt: number
 ): RecordOfKind<Kind>[] {
-  return entries
-    .filter(
-      (entry) => entry.record.enrolmentId === enrolmentId && isMissingFromCopy(entry, askedAt)
-    )
-    .map((entry) => entry.record)
-    .filter((record) => isOfKind(record, kind));
+  const records = recordsMissingFromCopy(entries, enrolmentId, askedAt);
+  return records.filter((record) => isOfKind(record, kind));
 }
 
 /** A screen lays these over the server's data, which is why it never waits for the network. */

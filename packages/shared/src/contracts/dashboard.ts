@@ -53,7 +53,7 @@ export const dashboardRowSchema = z.object({
   /** Alerts that are open or acknowledged. */
   openAlerts: z.record(severitySchema, z.int()),
   hasUnacknowledgedHigh: z.boolean(),
-  /** A reply to an update, or a question about an article or a video, waits for staff. */
+  /** A reply to an update, a question about the library or a note on a task waits for staff. */
   needsAnswer: z.boolean(),
   /** Null unless the patient is silent. */
   silentDays: z.int().nullable(),

@@ -51,7 +51,7 @@ export const patientDetailSchema = z.object({
   isHeld: z.boolean(),
   hasHoldRunOut: z.boolean(),
   isPaused: z.boolean(),
-  /** A reply or a question waits for staff. */
+  /** A reply, a question or a note on a task waits for staff. */
   needsAnswer: z.boolean(),
   /** The message about a change of plan, or the discharge, could not be sent to the patient. */
   needsTelling: z.boolean(),

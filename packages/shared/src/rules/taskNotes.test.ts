@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { kindOf, waitsForStaff } from './taskNotes';
+import { kindOf, waitsForStaff, withRecord } from './taskNotes';
 
 it.each([
   [{ kind: 'exercise', keepsDates: true }, 'exercise'],
@@ -25,4 +25,11 @@ it.each(['Too tired', 'Demasiado cansancio'])('spares staff "%s" on an exercise'
 
 it('has "Too tired" wait for staff when it was typed as a note', () => {
   expect(waitsForStaff({ state: 'done', words: 'Too tired' }, 'exercise')).toBe(true);
+});
+
+it('lays a note over a task once, when the server has it and only its reply was lost', () => {
+  const record = { kind: 'task', clientId: 'first', state: 'done', note: 'Stiff' };
+  const task = { state: 'done', notes: [{ id: 'first', state: 'done', words: 'Stiff' }] };
+
+  expect(withRecord(task, record, null).notes).toHaveLength(1);
 });

@@ -25,15 +25,36 @@ export function waitsForStaff(
   return kind === 'medicine' || !isOnlyTired;
 }
 
-/** The task with these notes in place of its own, and with the `note` that follows from them. */
-export function withNotes(task: Task, notes: TaskNote[]): Task {
-  const isSkipped = task.state === 'skipped';
-  const latest = notes.filter(({ state }) => (state === 'skipped') === isSkipped).at(-1);
-  return { ...task, notes, note: latest?.words ?? '' };
-}
-
 /** A carer reads neither the patient's words nor another carer's. */
 export function asCarerSeesIt(task: Task, carerId: string): Task {
   const ownNotes = task.notes.filter(({ author }) => author?.id === carerId);
   return withNotes(task, ownNotes);
+}
+
+/** The task as it will be once the server has this record, which `author` made. */
+export function withRecord(
+  task: Task,
+  record: TaskRecord | TaskNoteRecord,
+  author: TaskNote['author']
+): Task {
+  const note = noteIn(record);
+  // The server has the note already if only its reply was lost.
+  const isNew = note !== null && !task.notes.some(({ id }) => id === note.id);
+  const notes = isNew ? [...task.notes, { ...note, author }] : task.notes;
+  if (record.kind === 'task_note') return withNotes(task, notes);
+
+  const isSettled = record.state !== 'due';
+  const outcome = {
+    state: record.state,
+    completedBy: isSettled ? author : null,
+    completedAt: isSettled ? record.changedAt : null,
+  };
+  return withNotes({ ...task, ...outcome }, notes);
+}
+
+/** The task with these notes in place of its own, and with the `note` that follows from them. */
+function withNotes(task: Task, notes: TaskNote[]): Task {
+  const isSkipped = task.state === 'skipped';
+  const latest = notes.filter(({ state }) => (state === 'skipped') === isSkipped).at(-1);
+  return { ...task, notes, note: latest?.words ?? '' };
 }

@@ -1,3 +1,4 @@
+import { feedOf } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain, taskTemplate, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -31,14 +32,55 @@ it('asks the nurse to tell a patient whose discharge could not be sent, until th
   expect(await gone(/^The message about the discharge could not be sent/)).toBeNull();
 });
 
-it('shows what the patient wrote on a task', async () => {
+describe('a note on a task', () => {
+  let patient;
+  beforeEach(async () => {
+    const clinic = await openClinic(server);
+    patient = await clinic.patient();
+    await patient.complete('Ankle pumps', 'My calf hurts.');
+    await openDetail(clinic);
+  });
+
+  it('is shown with no all-clear above it', async () => {
+    await screen.findByText('My calf hurts.');
+
+    expect(await gone('Alerts')).toBeNull();
+  });
+
+  it('gives way to the all-clear once it is marked as seen', async () => {
+    await press('Mark as seen');
+
+    expect(await screen.findByText('No open alerts.')).toBeOnTheScreen();
+  });
+
+  it('counts as seen once the nurse has answered it', async () => {
+    await press('Answer');
+    await type('Your answer', 'Please come in today.');
+
+    await press('Send answer');
+
+    expect(await screen.findByText(/^Seen by Nora Lindqvist/)).toBeOnTheScreen();
+    expect(await feedOf(patient, patient)).toMatchObject([{ body: 'Please come in today.' }]);
+  });
+});
+
+it('keeps a colleague’s correction that arrives while another field is being corrected', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();
-  await patient.skip('Ankle pumps', 'My calf hurts.');
+  await openAction(clinic, 'Correct details');
+  await type('Phone number', '202 555 0143');
+  const details = { ...(await clinic.nurse.detailOf(patient)), phone: '', recordNumber: 'MRN-7' };
+  await clinic.nurse.put(`/enrolments/${patient.enrolmentId}/details`, details);
+  await screen.findByDisplayValue('MRN-7');
 
-  await openDetail(clinic);
+  await press('Save details');
 
-  expect(await screen.findByText('My calf hurts.')).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await clinic.nurse.detailOf(patient)).toMatchObject({
+      phone: '+12025550143',
+      recordNumber: 'MRN-7',
+    })
+  );
 });
 
 it('warns of an unresolved alert before a discharge', async () => {

@@ -1,14 +1,17 @@
 import type { Task, TaskOutcome } from '@mendalong/shared/contracts/tasks';
+import { withRecord } from '@mendalong/shared/rules/taskNotes';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { useOutbox, useProfile, useSpace, useStores } from '../../store/hooks';
-import { ownRecords } from '../../store/useOwnRecords';
-import { latestRecordFor } from './latestRecordFor';
+import { recordsMissingFromCopy } from '../../store/useOwnRecords';
+import { isFor } from './latestRecordFor';
 
+/** Each change resolves once it is on disk, with a sentence that says what was saved. */
 interface LiveTask {
-  /** With this phone's latest change laid over it. */
+  /** With this phone's changes laid over it. */
   task: Task;
-  /** Resolves, with a sentence that says what was saved, once the change is on disk. */
   settle: (outcome: TaskOutcome) => Promise<string>;
+  addNote: (note: string) => Promise<string>;
 }
 
 export function useTask(fromServer: Task, askedAt: number): LiveTask {
@@ -16,31 +19,30 @@ export function useTask(fromServer: Task, askedAt: number): LiveTask {
   const { device, outbox } = useStores();
   const { user } = useProfile();
   const { enrolmentId } = useSpace();
-  const record = useOutbox(({ entries }) =>
-    latestRecordFor(fromServer, ownRecords(entries, 'task', enrolmentId, askedAt))
+  const records = useOutbox(
+    useShallow(({ entries }) =>
+      recordsMissingFromCopy(entries, enrolmentId, askedAt)
+        .filter((record) => record.kind === 'task' || record.kind === 'task_note')
+        .filter((record) => isFor(fromServer, record))
+    )
   );
+  const { templateId, versionId, dueDate } = fromServer;
+  const key = { enrolmentId, templateId, versionId, dueDate };
 
-  async function settle(outcome: TaskOutcome): Promise<string> {
-    const { templateId, versionId, dueDate } = fromServer;
-    const title = t(`task.saved.${outcome.state}`, { title: fromServer.title });
-    await outbox.getState().add({
-      title,
-      draft: { kind: 'task', enrolmentId, templateId, versionId, dueDate, ...outcome },
-    });
-    if (outcome.state === 'done') device.haptics.tap();
-    return title;
-  }
-
-  if (!record) return { task: fromServer, settle };
-  const isSettled = record.state !== 'due';
   return {
-    task: {
-      ...fromServer,
-      state: record.state,
-      note: record.note,
-      completedBy: isSettled ? user : null,
-      completedAt: isSettled ? record.changedAt : null,
+    task: records.reduce((task, record) => withRecord(task, record, user), fromServer),
+
+    async settle(outcome) {
+      const title = t(`task.saved.${outcome.state}`, { title: fromServer.title });
+      await outbox.getState().add({ title, draft: { kind: 'task', ...key, ...outcome } });
+      if (outcome.state === 'done') device.haptics.tap();
+      return title;
     },
-    settle,
+
+    async addNote(note) {
+      const title = t('task.saved.note', { title: fromServer.title });
+      await outbox.getState().add({ title, draft: { kind: 'task_note', ...key, note } });
+      return title;
+    },
   };
 }

@@ -4,6 +4,7 @@ import type { SignedInUser } from '../../access/signedInUser';
 import { InvalidInput } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { InvitesService } from '../invites/invites.service';
+import { LiveService } from '../live/live.service';
 import { MessagingService } from '../messaging/messaging.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { refuseFutureBirthDate } from '../users/birthDates';
@@ -18,6 +19,7 @@ export class CorrectionsService {
     private readonly contacts: ContactsService,
     private readonly corrections: CorrectionsRepository,
     private readonly invites: InvitesService,
+    private readonly live: LiveService,
     private readonly messaging: MessagingService,
     private readonly spaces: SpacesService,
     private readonly users: UsersRepository
@@ -38,6 +40,7 @@ export class CorrectionsService {
       const contact = await this.contacts.read(tx, staff.providerId, details);
       await this.corrections.setDetails(tx, patientId, details, contact);
       await this.users.setRecordNumber(tx, patientId, details.recordNumber);
+      await this.live.refreshStaff(tx, staff.providerId);
 
       // A code that went to the wrong address is in a stranger's hands.
       if (contact.email !== before.email) await this.invites.revokeSentBy(tx, patientId, 'email');

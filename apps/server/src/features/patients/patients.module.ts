@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
 import { ColleaguesModule } from '../colleagues/colleagues.module';
 import { InvitesModule } from '../invites/invites.module';
+import { LiveModule } from '../live/live.module';
 import { MessagingModule } from '../messaging/messaging.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
@@ -22,6 +23,7 @@ import { PatientsService } from './patients.service';
     AlertDeliveryModule,
     ColleaguesModule,
     InvitesModule,
+    LiveModule,
     MessagingModule,
     PathwaysModule,
     PlanningModule,

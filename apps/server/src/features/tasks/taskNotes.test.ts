@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '@mendalong/shared/contracts/paging';
+import { withRecord } from '@mendalong/shared/rules/taskNotes';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { feedOf, replyRecord } from '../../../dev/people/correspondence';
@@ -151,6 +152,28 @@ describe('what is written on a task', () => {
       note: 'I feel sick',
     });
   });
+});
+
+it.each([
+  [[{ note: 'Stiff' }, { state: 'due' }]],
+  [[{ note: 'Stiff' }, { state: 'skipped', note: 'Too sore' }, { state: 'done' }]],
+  [
+    [
+      { state: 'skipped', note: 'Too sore' },
+      { kind: 'task_note', note: 'And swollen' },
+    ],
+  ],
+  [[{ state: 'done' }, { state: 'due', note: 'Ticked by mistake' }]],
+])('shows the task as the phone does after %j', async (changes) => {
+  const before = await patient.task(EXERCISE);
+  const records = [];
+  for (const change of changes) records.push(await patient.taskRecord(before, change));
+
+  await patient.sync(...records);
+
+  const shown = ({ state, note, notes }) => [state, note, wordsOf(notes)];
+  const onPhone = records.reduce((task, record) => withRecord(task, record, null), before);
+  expect(shown(await patient.task(EXERCISE))).toEqual(shown(onPhone));
 });
 
 describe('a carer', () => {

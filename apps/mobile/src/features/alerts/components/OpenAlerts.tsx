@@ -8,12 +8,19 @@ import { alertsQuery } from '../../../services/api/alerts';
 import { usePagedData } from '../../../store/usePagedData';
 import { AlertCard } from './AlertCard';
 
-export function OpenAlerts({ enrolmentId }: { enrolmentId: string }): ReactElement {
+interface Props {
+  enrolmentId: string;
+  /** Something other than an alert waits for staff, so "No open alerts" would mislead. */
+  hasOtherWork: boolean;
+}
+
+export function OpenAlerts({ enrolmentId, hasOtherWork }: Props): ReactElement | null {
   const { t } = useTranslation();
   const alerts = usePagedData(alertsQuery(enrolmentId));
   const unresolved = alerts.data?.filter((alert) => alert.state !== 'resolved');
   // A copy that could not be refreshed must not reassure anyone.
   const isAllClear = unresolved?.length === 0 && alerts.failure === undefined;
+  if (isAllClear && hasOtherWork) return null;
 
   return (
     <Stack $gap="xs">

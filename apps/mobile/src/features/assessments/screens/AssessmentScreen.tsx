@@ -1,21 +1,39 @@
 import type { Answers } from '@mendalong/shared/contracts/questions';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
-import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { GoneScreen } from '../../../components/ui/GoneScreen';
 import { useSpace, useStores } from '../../../store/hooks';
+import { useCurrentDay } from '../../today/useCurrentDay';
 import { AssessmentResult } from '../components/AssessmentResult';
 import { QuestionSteps } from '../components/QuestionSteps';
 
-type Props = StaticScreenProps<{ assessment: PendingAssessment }>;
+type Props = StaticScreenProps<{ assessmentId: string }>;
 
 export function AssessmentScreen({ route }: Props): ReactElement {
-  const { assessment } = route.params;
+  const { day } = useCurrentDay();
+  const turn = day?.assessments.find(
+    ({ assessmentId }) => assessmentId === route.params.assessmentId
+  );
+  // Answers belong to the questions that were shown, so only the date follows the plan.
+  const [opened] = useState(turn);
+  if (!opened) return <GoneScreen />;
+
+  // There is no turn once someone else has answered it.
+  const dueDate = turn?.dueDate ?? day?.date ?? opened.dueDate;
+  return <Answering assessment={{ ...opened, dueDate }} />;
+}
+
+function Answering({ assessment }: { assessment: PendingAssessment }): ReactElement {
+  const { title, assessmentId, versionId, dueDate } = assessment;
+  const navigation = useNavigation();
   const { outbox } = useStores();
   const { enrolmentId } = useSpace();
   const [submitted, setSubmitted] = useState<{ clientId: string; answers: Answers }>();
 
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
   async function submit(answers: Answers): Promise<void> {
-    const { title, assessmentId, versionId, dueDate } = assessment;
     const clientId = await outbox.getState().add({
       title,
       draft: { kind: 'response', enrolmentId, assessmentId, versionId, dueDate, answers },

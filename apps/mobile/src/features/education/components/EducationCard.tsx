@@ -33,6 +33,8 @@ interface Props {
 export function EducationCard({ item, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  // A question waits for staff even after the patient has marked the item as understood.
+  const status = item.questions.some(isUnanswered) ? 'question' : item.status;
   return (
     <Card>
       <Row
@@ -41,8 +43,8 @@ export function EducationCard({ item, onAnswer }: Props): ReactElement {
         caption={t('education.released', { date: format.date(item.releasedOn) })}
       />
       <Wrap $gap="xs">
-        <Badge {...LOOKS[item.status]} label={t(`education.status.${item.status}`)} />
-        {item.statusChangedAt !== null && item.status !== 'question' && (
+        <Badge {...LOOKS[status]} label={t(`education.status.${status}`)} />
+        {item.statusChangedAt !== null && status !== 'question' && (
           <Text variant="small" ink="secondary">
             {format.dateTime(item.statusChangedAt)}
           </Text>

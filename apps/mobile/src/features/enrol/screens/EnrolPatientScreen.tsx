@@ -1,14 +1,16 @@
-import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { Pending } from '../../../components/ui/Pending';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
+import { patientDetailQuery } from '../../../services/api/enrolments';
 import { pathwaysQuery } from '../../../services/api/pathways';
 import { useServerData } from '../../../store/useServerData';
 import { EnrolForm } from '../components/EnrolForm';
 
 interface Props {
-  route: { params?: { returning: PatientDetail } };
+  route: { params?: { earlierEnrolmentId: string } };
 }
 
 export function EnrolPatientScreen({ route }: Props): ReactElement {
@@ -17,17 +19,35 @@ export function EnrolPatientScreen({ route }: Props): ReactElement {
   if (!pathways.data) return <PendingScreen source={pathways} />;
 
   const offered = pathways.data.filter((pathway) => !pathway.isRetired);
-  return (
-    <Screen>
-      {offered.length > 0 ? (
-        <EnrolForm pathways={offered} returning={route.params?.returning} />
-      ) : (
+  if (offered.length === 0) {
+    return (
+      <Screen>
         <EmptyState
           icon="map-outline"
           title={t('enrol.noPathwaysTitle')}
           body={t('enrol.noPathwaysBody')}
         />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      {route.params ? (
+        <ReturningForm pathways={offered} enrolmentId={route.params.earlierEnrolmentId} />
+      ) : (
+        <EnrolForm pathways={offered} />
       )}
     </Screen>
   );
+}
+
+interface ReturningProps {
+  pathways: PathwaySummary[];
+  enrolmentId: string;
+}
+
+function ReturningForm({ pathways, enrolmentId }: ReturningProps): ReactElement {
+  const detail = useServerData(patientDetailQuery(enrolmentId));
+  if (!detail.data) return <Pending source={detail} />;
+  return <EnrolForm pathways={pathways} returning={detail.data} />;
 }

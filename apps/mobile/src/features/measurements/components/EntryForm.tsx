@@ -35,15 +35,17 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
   const { device } = useStores();
   const { user } = useProfile();
   const now = useConnection((connection) => connection.now);
+  const lastTick = useConnection((connection) => connection.lastTick);
   const amounts = useAmounts();
   const writer = useEntryWriter();
   const breachesOf = useReadingBreaches();
   const [advised, setAdvised] = useState<AdvisedEntry>();
   const [report, setReport] = useState<OutOfRangeReport>();
-  const [defaultValues] = useState(() =>
-    original ? valuesOf(original, amounts.number) : blankValues(now())
-  );
-  const form = useForm({ defaultValues });
+  // A field that has not been touched follows the clock, or the entry as others change it.
+  const form = useForm({
+    values: original ? valuesOf(original, amounts.number) : blankValues(lastTick),
+    resetOptions: { keepDirtyValues: true },
+  });
   const { isDirty } = form.formState;
   const clear = (): void => fieldsOf(type).forEach((field) => form.resetField(field));
 

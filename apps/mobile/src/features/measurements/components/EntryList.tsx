@@ -19,6 +19,9 @@ const keyOf = ({ id }: ShownEntry): string => id;
 export function EntryList({ source, canEdit, header }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const edit = ({ type, id }: ShownEntry): void =>
+    navigation.navigate('EditEntry', { type, entryId: id });
+
   return (
     <ListScreen
       source={source}
@@ -28,7 +31,7 @@ export function EntryList({ source, canEdit, header }: Props): ReactElement {
         <EntryRow
           entry={entry}
           isReplaced={isReplaced(entry, source.data ?? [])}
-          onPress={canEdit ? () => navigation.navigate('EditEntry', { entry }) : undefined}
+          onPress={canEdit ? () => edit(entry) : undefined}
         />
       )}
       empty={

@@ -1,21 +1,30 @@
-import type { Measurement } from '@mendalong/shared/contracts/measurements';
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
+import { GoneScreen } from '../../../components/ui/GoneScreen';
+import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { EntryForm } from '../components/EntryForm';
 import { TYPE_ICONS } from '../typeIcons';
+import { useEntry } from '../useEntry';
 
-type Props = StaticScreenProps<{ entry: Measurement }>;
+type Props = StaticScreenProps<{ type: MeasurementType; entryId: string }>;
 
 export function EditEntryScreen({ route }: Props): ReactElement {
-  const { entry } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const stored = useEntry(route.params.type, route.params.entryId);
+  // What is being typed outlasts someone else's deleting the entry.
+  const [opened] = useState(stored);
+  if (!opened) return <GoneScreen />;
+
+  const entry = stored ?? opened;
   return (
     <Screen>
+      {!stored && <Notice tone="warning" message={t('entry.wasDeleted')} />}
       <Card $gap="md">
         <Row
           icon={TYPE_ICONS[entry.type]}

@@ -62,7 +62,7 @@ export function InviteCard({ patient, invite }: Props): ReactElement {
         small
         variant="plain"
         label={t('patient.wrongAddress')}
-        onPress={() => navigation.navigate('CorrectDetails', { patient })}
+        onPress={() => navigation.navigate('CorrectDetails', { enrolmentId })}
       />
     </Card>
   );

@@ -12,6 +12,7 @@ import { ResumeSheet } from './ResumeSheet';
 import { SheetRow } from './SheetRow';
 
 export function PatientActions({ patient }: { patient: PatientDetail }): ReactElement {
+  const { enrolmentId } = patient;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isActive = patient.status === 'active';
@@ -31,7 +32,7 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
         <Row
           icon="calendar-outline"
           title={t('planChange.changeStartDate')}
-          onPress={() => navigation.navigate('StartDate', { patient })}
+          onPress={() => navigation.navigate('StartDate', { enrolmentId })}
         />
       )}
       {isActive && !patient.isPaused && (
@@ -61,13 +62,13 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
       <Row
         icon="create-outline"
         title={t('patient.correctDetails')}
-        onPress={() => navigation.navigate('CorrectDetails', { patient })}
+        onPress={() => navigation.navigate('CorrectDetails', { enrolmentId })}
       />
       {patient.status !== 'invited' && (
         <Row
           icon="add-circle-outline"
           title={t('enrol.again')}
-          onPress={() => navigation.navigate('EnrolPatient', { returning: patient })}
+          onPress={() => navigation.navigate('EnrolPatient', { earlierEnrolmentId: enrolmentId })}
         />
       )}
       {isEnrolled && (

@@ -1,37 +1,48 @@
-import type { ReactElement } from 'react';
+import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
 import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { patientTasksQuery } from '../../../services/api/enrolments';
-import { usePagedData } from '../../../store/usePagedData';
+import { answerNote } from '../../../services/api/taskNotes';
+import { AnswerSheet } from '../../updates/components/AnswerSheet';
+import { TaskNoteCard } from './TaskNoteCard';
 
-const NOTES_SHOWN = 3;
+interface Props {
+  enrolmentId: string;
+  label: string;
+  notes: ListedNote[];
+}
 
-/** A note raises no alert, so without this it would be read only by someone who opened Tasks. */
-export function TaskNotes({ enrolmentId }: { enrolmentId: string }): ReactElement | null {
+export function TaskNotes({ enrolmentId, label, notes }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { data: tasks = [] } = usePagedData(patientTasksQuery(enrolmentId));
-  const noted = tasks.filter(({ note }) => note !== '').slice(0, NOTES_SHOWN);
+  // Held here, so that a colleague's marking the note while the nurse types does not close the sheet.
+  const [answering, setAnswering] = useState<ListedNote | null>(null);
 
-  if (noted.length === 0) return null;
   return (
-    <Stack $gap="xs">
-      <GroupLabel>{t('task.latestNotes')}</GroupLabel>
-      <Card>
-        {noted.map(({ templateId, dueDate, title, state, note }) => (
-          <View key={`${dueDate} ${templateId}`} accessible>
-            <Text variant="small" ink="secondary">
-              {format.dayAndMonth(dueDate)} · {title} · {t(`task.state.${state}`)}
-            </Text>
-            <Text>{note}</Text>
-          </View>
-        ))}
-      </Card>
-    </Stack>
+    <>
+      {notes.length > 0 && (
+        <Stack $gap="xs">
+          <GroupLabel>{label}</GroupLabel>
+          {notes.map((note) => (
+            <TaskNoteCard
+              key={note.id}
+              enrolmentId={enrolmentId}
+              note={note}
+              onAnswer={() => setAnswering(note)}
+            />
+          ))}
+        </Stack>
+      )}
+      {answering && (
+        <AnswerSheet
+          message={{
+            ...answering,
+            authorName: answering.author?.name ?? t('updates.formerMember'),
+          }}
+          send={(api, request) => answerNote(api, enrolmentId, answering.id, request)}
+          onClose={() => setAnswering(null)}
+        />
+      )}
+    </>
   );
 }

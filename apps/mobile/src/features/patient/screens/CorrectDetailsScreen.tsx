@@ -10,22 +10,28 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { Screen } from '../../../components/ui/Screen';
+import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
 import { useLeaving } from '../../../components/ui/useLeaving';
-import { correctDetails } from '../../../services/api/enrolments';
+import { correctDetails, patientDetailQuery } from '../../../services/api/enrolments';
 import { useProfile, useStores } from '../../../store/hooks';
 import { useKeptTyping } from '../../../store/useKeptTyping';
+import { useServerData } from '../../../store/useServerData';
 import { useSubmit } from '../../../store/useSubmit';
 import { ContactFields } from '../../enrol/components/ContactFields';
 import { IdentityFields } from '../../enrol/components/IdentityFields';
 import { LanguageField } from '../../enrol/components/LanguageField';
 
-type Props = StaticScreenProps<{ patient: PatientDetail }>;
+type Props = StaticScreenProps<{ enrolmentId: string }>;
 
 export function CorrectDetailsScreen({ route }: Props): ReactElement {
-  const { patient } = route.params;
+  const detail = useServerData(patientDetailQuery(route.params.enrolmentId));
+  if (!detail.data) return <PendingScreen source={detail} />;
+  return <CorrectDetailsForm patient={detail.data} />;
+}
+
+function CorrectDetailsForm({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
@@ -34,7 +40,7 @@ export function CorrectDetailsScreen({ route }: Props): ReactElement {
 
   const form = useForm({
     resolver: zodResolver(correctDetailsRequestSchema),
-    defaultValues: {
+    values: {
       name: patient.name,
       dateOfBirth: patient.dateOfBirth,
       recordNumber: patient.recordNumber ?? '',
@@ -42,6 +48,8 @@ export function CorrectDetailsScreen({ route }: Props): ReactElement {
       email: patient.email ?? '',
       phone: formatPhone(patient.phone ?? '', country),
     },
+    // Untouched fields follow a colleague's correction, which saving would otherwise undo.
+    resetOptions: { keepDirtyValues: true },
   });
   useKeptTyping(form, `details of ${patient.enrolmentId}`);
   const submit = useSubmit(form, async (details) => {

@@ -1,11 +1,15 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { patientDetailQuery } from '../../../services/api/enrolments';
+import { taskNotesQuery } from '../../../services/api/taskNotes';
 import { useCache } from '../../../store/hooks';
+import { usePagedData } from '../../../store/usePagedData';
 import { useServerData } from '../../../store/useServerData';
 import { OpenAlerts } from '../../alerts/components/OpenAlerts';
+import { WaitingQuestions } from '../../education/components/WaitingQuestions';
 import { UnansweredReplies } from '../../updates/components/UnansweredReplies';
 import { InviteCard } from '../components/InviteCard';
 import { PatientActions } from '../components/PatientActions';
@@ -14,13 +18,17 @@ import { PatientSummary } from '../components/PatientSummary';
 import { RecordLinks } from '../components/RecordLinks';
 import { TaskNotes } from '../components/TaskNotes';
 
+const LATEST_NOTES_SHOWN = 3;
+
 type Props = StaticScreenProps<{ enrolmentId: string }>;
 
 export function PatientDetailScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const markStale = useCache((cache) => cache.markStale);
   const detail = useServerData(patientDetailQuery(enrolmentId));
+  const notes = usePagedData(taskNotesQuery(enrolmentId));
   const patient = detail.data;
 
   // The actions are a long scroll below the card that names the patient.
@@ -30,6 +38,9 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
 
   if (!patient) return <PendingScreen source={detail} />;
 
+  const waitingNotes = notes.data?.filter((note) => note.needsAnswer) ?? [];
+  const otherNotes = notes.data?.filter((note) => !note.needsAnswer) ?? [];
+  const hasOtherWork = patient.needsAnswer || patient.needsTelling || waitingNotes.length > 0;
   const refreshAll = (): Promise<void> => {
     markStale();
     return detail.refresh();
@@ -37,15 +48,21 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
 
   return (
     <Screen onRefresh={refreshAll}>
-      <OutOfDateNotice failure={detail.failure} />
+      <OutOfDateNotice failure={detail.failure ?? notes.failure} />
       <PatientSummary patient={patient} />
       {patient.status === 'invited' && patient.invite ? (
         <InviteCard patient={patient} invite={patient.invite} />
       ) : (
-        <OpenAlerts enrolmentId={enrolmentId} />
+        <OpenAlerts enrolmentId={enrolmentId} hasOtherWork={hasOtherWork} />
       )}
+      <TaskNotes enrolmentId={enrolmentId} label={t('task.waitingNotes')} notes={waitingNotes} />
       <UnansweredReplies enrolmentId={enrolmentId} />
-      <TaskNotes enrolmentId={enrolmentId} />
+      <WaitingQuestions enrolmentId={enrolmentId} />
+      <TaskNotes
+        enrolmentId={enrolmentId}
+        label={t('task.latestNotes')}
+        notes={otherNotes.slice(0, LATEST_NOTES_SHOWN)}
+      />
       <RecordLinks patient={patient} />
       {patient.purgeAt === null && <PatientActions patient={patient} />}
       <PatientFacts patient={patient} />

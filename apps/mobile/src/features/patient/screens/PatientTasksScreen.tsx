@@ -6,10 +6,10 @@ import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { patientTasksQuery } from '../../../services/api/enrolments';
 import { usePagedData } from '../../../store/usePagedData';
+import { WrittenNote } from '../../tasks/components/WrittenNote';
 import { useTaskStatus } from '../../tasks/useTaskStatus';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;
@@ -39,7 +39,9 @@ function PastTask({ task }: { task: Task }): ReactElement {
   return (
     <Card>
       <Row icon={icon} tone={tone} title={task.title} caption={label} />
-      {task.note !== '' && <Text>{task.note}</Text>}
+      {task.notes.map((note) => (
+        <WrittenNote key={note.id} note={note} />
+      ))}
     </Card>
   );
 }

@@ -5,22 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { DateField } from '../../../components/ui/DateField';
 import { Notice } from '../../../components/ui/Notice';
-import { Screen } from '../../../components/ui/Screen';
+import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { useLeaving } from '../../../components/ui/useLeaving';
+import { patientDetailQuery } from '../../../services/api/enrolments';
 import { changeStartDate, startDatePreviewQuery } from '../../../services/api/planChanges';
+import { useServerData } from '../../../store/useServerData';
 import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { ChangePreview } from '../components/ChangePreview';
 import { PatientBanner } from '../components/PatientBanner';
 import { WhenItApplies } from '../components/WhenItApplies';
 
-type Props = StaticScreenProps<{ patient: PatientDetail }>;
+type Props = StaticScreenProps<{ enrolmentId: string }>;
 
 /** Not a sheet, which would grow with the preview and move the date wheels from under the thumb. */
 export function StartDateScreen({ route }: Props): ReactElement {
-  const { patient } = route.params;
+  const detail = useServerData(patientDetailQuery(route.params.enrolmentId));
+  if (!detail.data) return <PendingScreen source={detail} />;
+  return <StartDateForm patient={detail.data} />;
+}
+
+function StartDateForm({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const { leave } = useLeaving();
-  const [startDate, setStartDate] = useState(patient.startDate);
+  const [picked, setPicked] = useState<string>();
+  const startDate = picked ?? patient.startDate;
   const change = useConfirmedChange({
     send: (api) => changeStartDate(api, patient.enrolmentId, startDate),
     doneMessage: t('planChange.changed'),
@@ -36,7 +44,7 @@ export function StartDateScreen({ route }: Props): ReactElement {
           hint={t('planChange.startDateHelp')}
           value={startDate}
           opensAt={patient.startDate}
-          onChange={setStartDate}
+          onChange={setPicked}
         />
         {startDate !== patient.startDate && (
           <ChangePreview query={startDatePreviewQuery(patient.enrolmentId, startDate)}>

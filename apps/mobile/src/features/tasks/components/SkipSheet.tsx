@@ -1,39 +1,53 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { taskOutcomeSchema, type TaskOutcome } from '@mendalong/shared/contracts/tasks';
-import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Chips } from '../../../components/ui/Chips';
-import { FormText } from '../../../components/ui/formFields';
 import { Sheet } from '../../../components/ui/Sheet';
-import { useSubmit } from '../../../store/useSubmit';
+import { TextField } from '../../../components/ui/TextField';
+import { useFormat } from '../../../localization/useFormat';
+import { useAction } from '../../../store/useAction';
 
 interface Props {
+  /** The note on the screen beneath. Typing here changes it, so closing the sheet loses nothing. */
+  words: string;
+  onChangeWords: (words: string) => void;
   onSkip: (outcome: TaskOutcome) => Promise<void>;
   onClose: () => void;
 }
 
-export function SkipSheet({ onSkip, onClose }: Props): ReactElement {
+export function SkipSheet({ words, onChangeWords, onSkip, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(taskOutcomeSchema),
-    defaultValues: { state: 'skipped', note: '' },
-  });
-  const note = useWatch({ control: form.control, name: 'note' });
-  const submit = useSubmit(form, onSkip);
+  const format = useFormat();
+  const [chosen, setChosen] = useState('');
+  const [hasTried, setTried] = useState(false);
   const usualReasons = Object.values(t('task.skipReasons', { returnObjects: true }));
 
+  const note = [chosen, words.trim()].filter((part) => part !== '').join('. ');
+  const outcome = taskOutcomeSchema.safeParse({ state: 'skipped', note });
+  const problem = outcome.error?.issues[0]?.message;
+  const skip = useAction(async () => {
+    setTried(true);
+    if (outcome.success) await onSkip(outcome.data);
+  });
+
   return (
-    <Sheet title={t('task.skipTitle')} holdsInput={note !== ''} onClose={onClose}>
+    <Sheet title={t('task.skipTitle')} onClose={onClose}>
       <Chips
         label={t('task.skipTitle')}
         options={usualReasons.map((reason) => ({ value: reason, label: reason }))}
-        value={note}
-        onChange={(reason) => form.setValue('note', reason, { shouldValidate: true })}
+        value={chosen}
+        onChange={setChosen}
       />
-      <FormText control={form.control} name="note" label={t('task.skipReason')} multiline />
-      <ActionButton label={t('task.confirmSkip')} action={submit} />
+      <TextField
+        label={t('task.skipReason')}
+        hint={t('task.skipHint')}
+        value={words}
+        onChange={onChangeWords}
+        error={hasTried && problem ? format.problem(problem) : undefined}
+        multiline
+      />
+      <ActionButton label={t('task.confirmSkip')} action={skip} />
     </Sheet>
   );
 }

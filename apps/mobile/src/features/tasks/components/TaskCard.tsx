@@ -29,7 +29,7 @@ export function TaskCard({ task: fromServer, askedAt }: Props): ReactElement {
   return (
     <TaskCardView
       task={task}
-      onOpen={() => navigation.navigate('TaskDetail', { task, askedAt })}
+      onOpen={() => navigation.navigate('TaskDetail', { templateId: task.templateId })}
       toggle={canComplete ? toggle : undefined}
     />
   );

@@ -1,62 +1,99 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { taskOutcomeSchema, type TaskOutcome } from '@mendalong/shared/contracts/tasks';
+import { noteSchema } from '@mendalong/shared/contracts/fields';
+import type { Task } from '@mendalong/shared/contracts/tasks';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
 import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { FormText } from '../../../components/ui/formFields';
 import { Grow, Wrap } from '../../../components/ui/layout';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
+import { useToast } from '../../../components/ui/Toast';
+import { useLeaving } from '../../../components/ui/useLeaving';
+import { useCanMakeEntries } from '../../../store/hooks';
 import { useSubmit } from '../../../store/useSubmit';
+import { useTask } from '../useTask';
 import { SkipSheet } from './SkipSheet';
+import { TaskStatusCard } from './TaskStatusCard';
+
+const noteFormSchema = z.object({ note: noteSchema });
 
 interface Props {
-  onSettle: (outcome: TaskOutcome) => Promise<void>;
+  task: Task;
+  askedAt: number;
+  /** False once the task has left today's plan. */
+  isPlanned: boolean;
   /** What there is to do. */
   children: ReactNode;
 }
 
-/** A task that is still to do. Done stays in view, however long the instructions are. */
-export function TaskForm({ onSettle, children }: Props): ReactElement {
+/**
+ * The task may change while a note is typed, so the field stays through every state and only the
+ * buttons follow. They stay in view, however long the instructions are.
+ */
+export function TaskForm({ task: fromServer, askedAt, isPlanned, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const showToast = useToast();
+  const { isLeaving, leave } = useLeaving();
+  const canWrite = useCanMakeEntries();
+  const { task, settle, addNote } = useTask(fromServer, askedAt);
   const [isSkipping, setSkipping] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(taskOutcomeSchema),
-    defaultValues: { state: 'done', note: '' },
-  });
-  const submit = useSubmit(form, onSettle);
+  const form = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { note: '' } });
+  const words = useWatch({ control: form.control, name: 'note' });
+  const hasWords = words.trim() !== '';
+  const canChange = canWrite && isPlanned;
+  const canSettle = canChange && task.state === 'due';
 
-  const footer = (
+  async function finish(saving: Promise<string>): Promise<void> {
+    showToast(await saving);
+    form.reset();
+    leave();
+  }
+  const done = useSubmit(form, ({ note }) => finish(settle({ state: 'done', note })));
+  const undo = useSubmit(form, ({ note }) => finish(settle({ state: 'due', note })));
+  const sendNote = useSubmit(form, ({ note }) => finish(addNote(note)));
+
+  const settleButtons = (
     <>
-      <FailureNotice failure={submit.failure} />
+      <FailureNotice failure={done.failure} />
       <Wrap>
         <Button variant="tinted" label={t('task.skip')} onPress={() => setSkipping(true)} />
         <Grow>
-          <Button
-            icon="checkmark"
-            label={t('task.done')}
-            isBusy={submit.isBusy}
-            onPress={submit.run}
-          />
+          <Button icon="checkmark" label={t('task.done')} isBusy={done.isBusy} onPress={done.run} />
         </Grow>
       </Wrap>
     </>
   );
+  const noteButton = canWrite && hasWords && (
+    <ActionButton icon="paper-plane" label={t('task.sendNote')} action={sendNote} />
+  );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={canSettle ? settleButtons : noteButton}>
       {children}
-      <FormText
-        control={form.control}
-        name="note"
-        label={t('task.note')}
-        hint={t('task.noteHint')}
-        multiline
-      />
-      {isSkipping && <SkipSheet onSkip={onSettle} onClose={() => setSkipping(false)} />}
-      <LeaveGuard when={form.formState.isDirty && !submit.isBusy && !isSkipping} />
+      <TaskStatusCard task={task} undo={canChange ? undo : undefined} />
+      {(canWrite || hasWords) && (
+        <FormText
+          control={form.control}
+          name="note"
+          label={t('task.note')}
+          hint={t('task.noteHint')}
+          multiline
+        />
+      )}
+      {canSettle && isSkipping && (
+        <SkipSheet
+          words={words}
+          onChangeWords={(typed) => form.setValue('note', typed)}
+          onSkip={(outcome) => finish(settle(outcome))}
+          onClose={() => setSkipping(false)}
+        />
+      )}
+      <LeaveGuard when={hasWords && !isLeaving} />
     </Screen>
   );
 }

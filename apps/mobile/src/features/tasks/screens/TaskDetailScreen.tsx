@@ -1,79 +1,61 @@
-import type { Task, TaskOutcome } from '@mendalong/shared/contracts/tasks';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { Task } from '@mendalong/shared/contracts/tasks';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
+import { GoneScreen } from '../../../components/ui/GoneScreen';
 import { Stack } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
-import { Row } from '../../../components/ui/Row';
-import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
-import { useToast } from '../../../components/ui/Toast';
 import { useFormat } from '../../../localization/useFormat';
 import { useCanMakeEntries } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
 import { TaskContent } from '../../library/components/TaskContent';
+import { useCurrentDay } from '../../today/useCurrentDay';
 import { ExerciseSteps } from '../components/ExerciseSteps';
 import { TaskForm } from '../components/TaskForm';
-import { useTask } from '../useTask';
-import { useTaskStatus } from '../useTaskStatus';
 
-type Props = StaticScreenProps<{ task: Task; askedAt: number }>;
+type Props = StaticScreenProps<{ templateId: string }>;
 
+/** Shows the template's task of the day that it now is, however long the screen has been open. */
 export function TaskDetailScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useNavigation();
-  const showToast = useToast();
   const canComplete = useCanMakeEntries();
-  const { task, settle } = useTask(route.params.task, route.params.askedAt);
-  const status = useTaskStatus(task);
+  const { day, askedAt } = useCurrentDay();
+  const planned = day?.tasks.find(({ templateId }) => templateId === route.params.templateId);
+  // A note that is being typed still needs a task if this one leaves the plan.
+  const [opened] = useState(planned);
+  if (!opened) return <GoneScreen />;
 
-  async function settleAndLeave(outcome: TaskOutcome): Promise<void> {
-    showToast(await settle(outcome));
-    navigation.goBack();
-  }
-  const undo = useAction(() => settleAndLeave({ state: 'due', note: '' }));
+  const task = planned ?? opened;
+  return (
+    <TaskForm task={task} askedAt={askedAt} isPlanned={planned !== undefined}>
+      <Instructions task={task} isPlanned={planned !== undefined} />
+      {!planned && (
+        <Notice tone="warning" message={t(day ? 'task.notPlanned' : 'today.notDownloaded')} />
+      )}
+      {task.dueDate !== opened.dueDate && <Notice tone="info" message={t('task.newDay')} />}
+      {planned?.state === 'due' && !canComplete && (
+        <Notice tone="info" message={t('task.readOnly')} />
+      )}
+    </TaskForm>
+  );
+}
 
-  const instructions = (
+/** A task that has left the plan, such as a medicine that was stopped, must not say what to do. */
+function Instructions({ task, isPlanned }: { task: Task; isPlanned: boolean }): ReactElement {
+  const format = useFormat();
+  const { dueDate, title, instructions } = task;
+  const content = isPlanned ? task.content : null;
+  return (
     <>
       <Stack $gap="xxs">
         <Text variant="small" ink="secondary">
-          {format.weekday(task.dueDate)}
+          {format.weekday(dueDate)}
         </Text>
-        <Text variant="title">{task.title}</Text>
-        {task.instructions !== '' && <Text>{task.instructions}</Text>}
+        <Text variant="title">{title}</Text>
+        {isPlanned && instructions !== '' && <Text>{instructions}</Text>}
       </Stack>
-      {task.content && <TaskContent itemId={task.content.id} />}
-      {task.content && (
-        <ExerciseSteps steps={task.content.steps} repetitions={task.content.repetitions} />
-      )}
+      {content && <TaskContent itemId={content.id} />}
+      {content && <ExerciseSteps steps={content.steps} repetitions={content.repetitions} />}
     </>
-  );
-
-  if (task.state === 'due' && canComplete) {
-    return <TaskForm onSettle={settleAndLeave}>{instructions}</TaskForm>;
-  }
-  return (
-    <Screen>
-      {instructions}
-      {task.state === 'due' ? (
-        <Notice tone="info" message={t('task.readOnly')} />
-      ) : (
-        <Card>
-          <Row
-            icon={status.icon}
-            tone={status.tone}
-            title={status.label}
-            caption={task.completedAt ? format.dateTime(task.completedAt) : undefined}
-          />
-          {task.note !== '' && <Text>{task.note}</Text>}
-          {canComplete && (
-            <ActionButton variant="tinted" icon="arrow-undo" label={t('task.undo')} action={undo} />
-          )}
-        </Card>
-      )}
-    </Screen>
   );
 }

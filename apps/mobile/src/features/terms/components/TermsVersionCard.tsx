@@ -25,7 +25,7 @@ export function TermsVersionCard({ terms, isCurrent }: Props): ReactElement {
       tone={isCurrent ? 'accent' : 'neutral'}
       title={t('terms.version', { version: terms.version })}
       caption={t('terms.publishedOn', { date: format.dateOf(terms.publishedAt) })}
-      onPress={() => navigation.navigate('TermsVersion', { terms })}
+      onPress={() => navigation.navigate('TermsVersion', { version: terms.version })}
     >
       <Wrap $gap="xs">
         {isCurrent ? (

@@ -12,33 +12,40 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormText } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { Screen } from '../../../components/ui/Screen';
+import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
 import { useLeaving } from '../../../components/ui/useLeaving';
-import { publishTerms } from '../../../services/api/providerSettings';
+import { publishTerms, termsVersionsQuery } from '../../../services/api/providerSettings';
 import { useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
 import { useKeptTyping } from '../../../store/useKeptTyping';
+import { usePagedData } from '../../../store/usePagedData';
 import { useSubmit } from '../../../store/useSubmit';
 
-type Props = StaticScreenProps<{ current: TermsVersion }>;
+type Props = StaticScreenProps<{ replacesVersion: number }>;
 
 const VISIBLE_LINES = 9;
 
 export function NewTermsScreen({ route }: Props): ReactElement {
+  const versions = usePagedData(termsVersionsQuery());
+  const replaced = versions.data?.find(({ version }) => version === route.params.replacesVersion);
+  if (!replaced) return <PendingScreen source={versions} />;
+  return <NewTermsForm replaced={replaced} />;
+}
+
+function NewTermsForm({ replaced }: { replaced: TermsVersion }): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
-  const { current } = route.params;
-  const version = current.version + 1;
+  const version = replaced.version + 1;
   const [checked, setChecked] = useState<NewTerms | null>(null);
 
   const form = useForm({
     resolver: zodResolver(newTermsSchema),
-    defaultValues: { replacesVersion: current.version, wording: current.wording },
+    defaultValues: { replacesVersion: replaced.version, wording: replaced.wording },
   });
   useKeptTyping(form, 'new terms');
   const check = useSubmit(form, (terms) => setChecked(terms));

@@ -41,7 +41,7 @@ export function TermsVersionsScreen(): ReactElement {
           <Button
             icon="create-outline"
             label={t('terms.write')}
-            onPress={() => navigation.navigate('NewTerms', { current })}
+            onPress={() => navigation.navigate('NewTerms', { replacesVersion: current.version })}
           />
         )
       }

@@ -14,8 +14,8 @@ export function PendingAssessments({ day, askedAt }: DayProps): ReactElement {
   const navigation = useNavigation();
   const canAnswer = useCanMakeEntries();
   const assessments = unansweredAssessments(day, useOwnRecords('response', askedAt));
-  const open = (assessment: PendingAssessment): void =>
-    navigation.navigate('Assessment', { assessment });
+  const open = ({ assessmentId }: PendingAssessment): void =>
+    navigation.navigate('Assessment', { assessmentId });
 
   return <PendingAssessmentsView assessments={assessments} onOpen={canAnswer ? open : undefined} />;
 }

@@ -22,7 +22,7 @@ export function MemberThread({ update, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const { user } = useProfile();
   const canReply = useSpace().status === 'active';
-  const isPrivate = update.audience === 'patient';
+  const isPrivate = update.audience === 'patient' && update.carerName === null;
   const thread = useWithOwnReplies(update);
   useMarkRead(update);
 

@@ -11,6 +11,7 @@ export function NeedsAnswerBadge(): ReactElement {
 /** Who may read the update, and who has. */
 export function ReadershipBadges({ update }: { update: Update }): ReactElement {
   const { t } = useTranslation();
+  const { carerName } = update;
   const names = update.readBy.map((reader) => reader.name).join(', ');
   return (
     <>
@@ -20,7 +21,12 @@ export function ReadershipBadges({ update }: { update: Update }): ReactElement {
         <Badge tone="success" icon="checkmark-done" label={t('updates.readBy', { names })} />
       )}
       {update.audience === 'patient' && (
-        <Badge icon="lock-closed-outline" label={t('updates.patientOnly')} />
+        <Badge
+          icon="lock-closed-outline"
+          label={
+            carerName ? t('updates.patientAnd', { name: carerName }) : t('updates.patientOnly')
+          }
+        />
       )}
     </>
   );

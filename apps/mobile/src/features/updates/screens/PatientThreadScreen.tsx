@@ -3,19 +3,21 @@ import { latestReplies } from '@mendalong/shared/rules/threads';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
-import { staffUpdatesQuery } from '../../../services/api/updates';
+import { answerReply, staffUpdatesQuery } from '../../../services/api/updates';
 import { usePagedData } from '../../../store/usePagedData';
-import { AnswerReplySheet } from '../components/AnswerReplySheet';
+import { AnswerSheet } from '../components/AnswerSheet';
 import { PendingThread } from '../components/PendingThread';
 import { ReplyActions } from '../components/ReplyActions';
 import { ReplyBubble } from '../components/ReplyBubble';
 import { NeedsAnswerBadge, ReadershipBadges } from '../components/staffBadges';
 import { ThreadLayout } from '../components/ThreadLayout';
+import { useAuthorName } from '../useAuthorName';
 
 type Props = StaticScreenProps<{ enrolmentId: string; updateId: string }>;
 
 export function PatientThreadScreen({ route }: Props): ReactElement {
   const { enrolmentId, updateId } = route.params;
+  const authorName = useAuthorName();
   // Held here, so that a reply arriving while the nurse types does not close the sheet.
   const [answering, setAnswering] = useState<UpdateReply | null>(null);
   const feed = usePagedData(staffUpdatesQuery(enrolmentId));
@@ -47,9 +49,9 @@ export function PatientThreadScreen({ route }: Props): ReactElement {
       ))}
       <OutOfDateNotice failure={feed.failure} />
       {answering && (
-        <AnswerReplySheet
-          enrolmentId={enrolmentId}
-          reply={answering}
+        <AnswerSheet
+          message={{ id: answering.id, authorName: authorName(answering), words: answering.body }}
+          send={(api, request) => answerReply(api, enrolmentId, answering.id, request)}
           onClose={() => setAnswering(null)}
         />
       )}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { messageFormSchema, type UpdateReply } from '@mendalong/shared/contracts/updates';
+import { messageFormSchema, type AnswerReplyRequest } from '@mendalong/shared/contracts/updates';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,30 +8,29 @@ import { FormText } from '../../../components/ui/formFields';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
-import { answerReply } from '../../../services/api/updates';
+import type { ApiClient } from '../../../services/api/client';
 import { useStores } from '../../../store/hooks';
 import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
-import { useAuthorName } from '../useAuthorName';
 import { useClientId } from '../useClientId';
 
 interface Props {
-  enrolmentId: string;
-  reply: UpdateReply;
+  /** A reply to an update, or a note on a task. */
+  message: { id: string; authorName: string; words: string };
+  send: (api: ApiClient, request: AnswerReplyRequest) => Promise<void>;
   onClose: () => void;
 }
 
-export function AnswerReplySheet({ enrolmentId, reply, onClose }: Props): ReactElement {
+export function AnswerSheet({ message, send, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { api, cache } = useStores();
   const showToast = useToast();
-  const authorName = useAuthorName();
   const clientIdFor = useClientId();
 
   const form = useForm({ resolver: zodResolver(messageFormSchema), defaultValues: { body: '' } });
-  useKeptTyping(form, `answer to ${reply.id}`);
+  useKeptTyping(form, `answer to ${message.id}`);
   const submit = useSubmit(form, async (answer) => {
-    await answerReply(api, enrolmentId, reply.id, { ...answer, clientId: clientIdFor(answer) });
+    await send(api, { ...answer, clientId: clientIdFor(answer) });
     cache.getState().markStale();
     showToast(t('updates.answerSent'));
     onClose();
@@ -39,11 +38,11 @@ export function AnswerReplySheet({ enrolmentId, reply, onClose }: Props): ReactE
 
   return (
     <Sheet
-      title={t('updates.answerTitle', { name: authorName(reply) })}
+      title={t('updates.answerTitle', { name: message.authorName })}
       holdsInput={form.formState.isDirty}
       onClose={onClose}
     >
-      <Text ink="secondary">{reply.body}</Text>
+      <Text ink="secondary">{message.words}</Text>
       <FormText
         control={form.control}
         name="body"

@@ -1,0 +1,16 @@
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
+import { historyQuery } from '../../services/api/measurements';
+import { progressQuery } from '../../services/api/progress';
+import { useSpace } from '../../store/hooks';
+import { usePagedData } from '../../store/usePagedData';
+import { useServerData } from '../../store/useServerData';
+import { useOwnChanges, withOwnChanges, type ShownEntry } from './ownChanges';
+
+/** The entry as it was last changed, by anyone. Undefined once it is deleted. */
+export function useEntry(type: MeasurementType, entryId: string): ShownEntry | undefined {
+  const { enrolmentId } = useSpace();
+  const history = usePagedData(historyQuery(enrolmentId, type)).data ?? [];
+  const keptOffline = useServerData(progressQuery(enrolmentId)).data?.recent ?? [];
+  const changes = useOwnChanges(0);
+  return withOwnChanges([...history, ...keptOffline], changes).find(({ id }) => id === entryId);
+}
