@@ -96,8 +96,11 @@ export class Phone {
 
   /** Leaves the app open, and comes back to it at the same hour of the next day. */
   async returnNextDay(server: TestServer): Promise<void> {
+    // A reply still on its way would bring yesterday's time with it.
+    await this.setReception('none');
     await server.advance({ days: 1 });
     this.setClock(await server.visitor.serverTime());
+    await this.setReception('good');
     this.returnToApp();
   }
 

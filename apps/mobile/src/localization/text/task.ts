@@ -24,7 +24,6 @@ export const task = translated({
     undo: 'Undo',
     skipTitle: 'Why are you skipping this?',
     skipReason: 'Reason',
-    skipHint: 'Choose one above, write your own, or both.',
     skipReasons: skipReasons.en,
     confirmSkip: 'Skip this task',
     saved: {
@@ -59,7 +58,6 @@ export const task = translated({
     undo: 'Deshacer',
     skipTitle: '¿Por qué la omite?',
     skipReason: 'Motivo',
-    skipHint: 'Elija uno de arriba, escriba el suyo o ambas cosas.',
     skipReasons: skipReasons.es,
     confirmSkip: 'Omitir esta tarea',
     saved: {

@@ -41,7 +41,7 @@ export function SkipSheet({ words, onChangeWords, onSkip, onClose }: Props): Rea
       />
       <TextField
         label={t('task.skipReason')}
-        hint={t('task.skipHint')}
+        hint={t('task.noteHint')}
         value={words}
         onChange={onChangeWords}
         error={hasTried && problem ? format.problem(problem) : undefined}
