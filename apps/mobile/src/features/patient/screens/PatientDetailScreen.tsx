@@ -38,7 +38,8 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
 
   if (!patient) return <PendingScreen source={detail} />;
 
-  const waitingNotes = notes.data?.filter((note) => note.needsAnswer) ?? [];
+  // Oldest first, so that a new note never slides under a thumb on its way to "Mark as seen".
+  const waitingNotes = notes.data?.filter((note) => note.needsAnswer).reverse() ?? [];
   const otherNotes = notes.data?.filter((note) => !note.needsAnswer) ?? [];
   const hasOtherWork = patient.needsAnswer || patient.needsTelling || waitingNotes.length > 0;
   const refreshAll = (): Promise<void> => {
