@@ -5,7 +5,11 @@ import type {
   PathwayNaming,
 } from '@mendalong/shared/contracts/drafts';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
-import type { Rehearsal, RuleCondition } from '@mendalong/shared/contracts/rehearsal';
+import {
+  toRehearsalQuery,
+  type Rehearsal,
+  type RuleCondition,
+} from '@mendalong/shared/contracts/rehearsal';
 import { UPLOAD_CONTENT_TYPE, type UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import type { Readable } from 'node:stream';
 import { bodyOf, type Client, type Reply } from './client';
@@ -62,9 +66,9 @@ export class PathwayAuthor {
 
 export function rehearse(
   { admin, path }: PathwayAuthor,
-  { watch, operator, threshold }: RuleCondition
+  condition: RuleCondition
 ): Promise<Rehearsal> {
-  return bodyOf(admin.get(`${path}/rehearsal`, { ...watch, operator, threshold }));
+  return bodyOf(admin.get(`${path}/rehearsal`, toRehearsalQuery(condition)));
 }
 
 export function uploadVideo(admin: Client, file: Buffer | Readable): Promise<Reply<UploadedVideo>> {

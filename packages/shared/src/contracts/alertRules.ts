@@ -42,11 +42,13 @@ export type Watch = z.infer<typeof watchSchema>;
 export const adviceActionSchema = z.enum(['emergency', 'call_now', 'call_today', 'self_care']);
 export type AdviceAction = z.infer<typeof adviceActionSchema>;
 
+export const HIGHEST_THRESHOLD = 1_000_000;
+
 export const alertRuleSchema = z.object({
   id: idSchema,
   watch: watchSchema,
   operator: z.enum(['gt', 'lt', 'eq']),
-  threshold: z.number().min(-1_000_000).max(1_000_000),
+  threshold: z.number().min(-HIGHEST_THRESHOLD).max(HIGHEST_THRESHOLD),
   /** For a question with choices: any of these breaks the rule, whatever their points are. */
   optionIds: optionIdsSchema.optional(),
   severity: severitySchema,

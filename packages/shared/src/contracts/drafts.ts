@@ -24,7 +24,7 @@ const pathwayPartSchema = z.object({
   rule: alertRuleSchema.optional(),
   /** For a rule about one question, its assessment: several may ask the same question. */
   askedIn: z.string().optional(),
-  /** For a rule about a question with choices, those that break it. */
+  /** For a rule about a question with choices, those that break it. Empty if it adds up their points. */
   choices: z.array(z.string()).optional(),
 });
 export type PathwayPart = z.infer<typeof pathwayPartSchema>;
@@ -41,12 +41,16 @@ export type PathwayProblem = z.infer<typeof pathwayProblemSchema>;
 
 const pathwayChangeSchema = pathwayPartSchema.extend({
   change: z.enum(['added', 'changed', 'moved', 'removed']),
-  /** A changed rule as it is published. The fields from here on are only for such a rule. */
+  /** A changed rule as it is published. The fields from here on are only for rules. */
   before: pathwayPartSchema.optional(),
   /** Whether the answer or the score that it watches will be worked out differently. */
   isRescored: z.boolean().optional(),
   /** How many patients lose a threshold that staff set for them. */
   droppedThresholds: z.int().optional(),
+  /** How many get theirs back, with a built-in limit that applies again. */
+  restoredThresholds: z.int().optional(),
+  /** New choices of its question, on which no rule alerts. */
+  unwatchedChoices: z.array(z.string()).optional(),
 });
 export type PathwayChange = z.infer<typeof pathwayChangeSchema>;
 

@@ -3,7 +3,12 @@ import { alertRuleSchema } from './alertRules';
 
 export const REHEARSAL_DAYS = 30;
 
-const ruleConditionSchema = alertRuleSchema.pick({ watch: true, operator: true, threshold: true });
+const ruleConditionSchema = alertRuleSchema.pick({
+  watch: true,
+  operator: true,
+  threshold: true,
+  optionIds: true,
+});
 export type RuleCondition = z.infer<typeof ruleConditionSchema>;
 
 /** In an address, the fields of the watch stand beside the operator and the threshold. */
@@ -11,6 +16,8 @@ export const rehearsalQuerySchema = z
   .object({
     operator: alertRuleSchema.shape.operator,
     threshold: z.coerce.number(),
+    /** With commas between them. */
+    optionIds: z.string().optional(),
     kind: z.string(),
     assessmentId: z.string().optional(),
     questionId: z.string().optional(),
@@ -18,8 +25,17 @@ export const rehearsalQuerySchema = z
     days: z.coerce.number().optional(),
     type: z.string().optional(),
   })
-  .transform(({ operator, threshold, ...watch }): unknown => ({ operator, threshold, watch }))
+  .transform(({ operator, threshold, optionIds, ...watch }): unknown => ({
+    operator,
+    threshold,
+    optionIds: optionIds?.split(','),
+    watch,
+  }))
   .pipe(ruleConditionSchema);
+
+export function toRehearsalQuery({ watch, operator, threshold, optionIds }: RuleCondition): object {
+  return { ...watch, operator, threshold, optionIds: optionIds?.join(',') };
+}
 
 export const rehearsalSchema = z.object({
   /** Had staff resolved each alert on the day that it opened. */

@@ -10,7 +10,9 @@ export interface Breach {
   subject: string | null;
 }
 
-export function isBreachedBy({ operator, threshold }: AlertRule, value: number): boolean {
+export type Comparison = Pick<AlertRule, 'operator' | 'threshold'>;
+
+export function isBreachedBy({ operator, threshold }: Comparison, value: number): boolean {
   switch (operator) {
     case 'gt':
       return value > threshold;

@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { breachedAdherenceRules } from './adherence';
+import { builtInLimitsFor } from './builtInLimits';
 import { draftProblems } from './draftProblems';
+import { outOfRangeBreach } from './outOfRange';
 
 const stage = { id: 'week', name: 'First week', startDayOffset: 1 };
 const article = {
@@ -114,6 +117,16 @@ it.each([
   ],
 ])('names %s at the item %s', (problem, id, lists) => {
   expect(problemsOf(lists)).toMatchObject([{ problem, id }]);
+});
+
+it.each([
+  ...builtInLimitsFor([]),
+  ...breachedAdherenceRules([], 0),
+  outOfRangeBreach({ type: 'weight', value: 500 }).rule,
+])('refuses a rule under the built-in id $id', ({ id }) => {
+  expect(problemsOf({ alertRules: [{ ...painRule, id }] })).toMatchObject([
+    { problem: 'ruleBuiltIn' },
+  ]);
 });
 
 it('names both of two stages that begin on one day', () => {

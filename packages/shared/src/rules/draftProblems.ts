@@ -1,3 +1,4 @@
+import type { AlertRule } from '../contracts/alertRules';
 import { type PathwayDocument, type PathwayPart, type PathwayProblem } from '../contracts/drafts';
 import type {
   Assessment,
@@ -18,6 +19,9 @@ import {
 } from './pathwayParts';
 import { questionnaireProblems } from './questionnaireProblems';
 import { ruleProblem } from './ruleProblem';
+
+/** The id of every built-in rule begins like this, and no random id does. */
+const BUILT_IN_ID_START = '00000000-0000-4000-8000-';
 
 /** What the draft itself cannot tell. */
 export interface ClinicFacts {
@@ -44,7 +48,7 @@ export function draftProblems(document: PathwayDocument, facts: ClinicFacts): Pa
     ),
     ...assessments.flatMap((assessment) => assessmentProblems(definition, assessment)),
     ...alertRules.flatMap((rule) =>
-      named(rulePart(definition, rule), ruleProblem(definition, rule))
+      named(rulePart(definition, rule), ownRuleProblem(definition, rule))
     ),
   ];
 }
@@ -109,4 +113,8 @@ function timingProblem(
 ): Problem | null {
   if (!hasStage(definition, stageId)) return 'stageRemoved';
   return repeat && repeat.lastDay < dueDayOffset ? 'lastDayBeforeFirst' : null;
+}
+
+function ownRuleProblem(definition: PathwayDefinition, rule: AlertRule): Problem | null {
+  return rule.id.startsWith(BUILT_IN_ID_START) ? 'ruleBuiltIn' : ruleProblem(definition, rule);
 }

@@ -8,7 +8,8 @@ import type {
   TaskTemplate,
 } from '../contracts/pathways';
 import type { Question } from '../contracts/questions';
-import { breakingChoices } from './responseBreaches';
+import { breakingChoices } from './alertingChoices';
+import { hasChoices } from './choices';
 
 // How each item of a pathway is named in a problem or in a list of changes.
 
@@ -40,7 +41,7 @@ export function rulePart(definition: PathwayDefinition, rule: AlertRule): Pathwa
     ...part,
     title: question?.text ?? null,
     askedIn: assessment?.title,
-    choices: breakingChoices(rule, question),
+    choices: hasChoices(question) ? breakingChoices(rule, question) : undefined,
   };
 }
 

@@ -1,7 +1,8 @@
 import type { AlertRule } from '../contracts/alertRules';
+import type { Comparison } from './breaches';
 
 /** What staff set for one patient: a number or, for a question with choices, those that alert. */
-export type OwnThreshold = number | string[];
+export type OwnThreshold = number | (Comparison & { optionIds: string[] });
 
 /** By rule id. */
 export type PatientThresholds = Record<string, OwnThreshold>;
@@ -11,6 +12,5 @@ export function rulesForPatient(rules: AlertRule[], thresholds: PatientThreshold
 }
 
 export function withOwnThreshold(rule: AlertRule, own: OwnThreshold | undefined): AlertRule {
-  if (own === undefined) return rule;
-  return Array.isArray(own) ? { ...rule, optionIds: own } : { ...rule, threshold: own };
+  return typeof own === 'number' ? { ...rule, threshold: own } : { ...rule, ...own };
 }

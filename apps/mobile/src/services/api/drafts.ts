@@ -7,7 +7,11 @@ import {
   type PathwayDocument,
   type PathwayNaming,
 } from '@mendalong/shared/contracts/drafts';
-import { rehearsalSchema, type RuleCondition } from '@mendalong/shared/contracts/rehearsal';
+import {
+  rehearsalSchema,
+  toRehearsalQuery,
+  type RuleCondition,
+} from '@mendalong/shared/contracts/rehearsal';
 import { VIDEO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/uploads';
 import type { ApiClient } from './client';
 import { defineQuery, withParams } from './query';
@@ -24,8 +28,8 @@ export const draftQuery = defineQuery({
 
 export const rehearsalQuery = defineQuery({
   schema: rehearsalSchema,
-  url: (pathwayId: string, { watch, operator, threshold }: RuleCondition) =>
-    withParams(`/pathways/${pathwayId}/rehearsal`, { ...watch, operator, threshold }),
+  url: (pathwayId: string, condition: RuleCondition) =>
+    withParams(`/pathways/${pathwayId}/rehearsal`, toRehearsalQuery(condition)),
 });
 
 export const videoUpload = {

@@ -4,6 +4,7 @@ import type {
   PathwayPart,
 } from '@mendalong/shared/contracts/drafts';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import { builtInLimitsFor } from '@mendalong/shared/rules/builtInLimits';
 import {
   assessmentPart,
   contentPart,
@@ -37,12 +38,15 @@ export function changesBetween(
   const orderBefore = [...before.keys()].filter((key) => after.has(key));
   const orderAfter = [...after.keys()].filter((key) => before.has(key));
 
+  const patientsWithOwn = ({ rule }: PathwayPart): number | undefined =>
+    rule && ownThresholds[rule.id];
+
   const changes: PathwayChange[] = [];
   for (const { key, part, content } of after.values()) {
     const earlier = before.get(key);
     const effects = effectsOnRule(part, draft, published, ownThresholds);
     if (!earlier) {
-      changes.push({ ...part, change: 'added' });
+      changes.push({ ...part, change: 'added', restoredThresholds: patientsWithOwn(part) });
     } else if (effects.isRescored || !isDeepStrictEqual(earlier.content, content)) {
       changes.push({ ...part, ...effects, change: 'changed' });
     } else if (orderBefore.indexOf(key) !== orderAfter.indexOf(key)) {
@@ -50,7 +54,8 @@ export function changesBetween(
     }
   }
   for (const { key, part } of before.values()) {
-    if (!after.has(key)) changes.push({ ...part, change: 'removed' });
+    if (after.has(key)) continue;
+    changes.push({ ...part, change: 'removed', droppedThresholds: patientsWithOwn(part) });
   }
   return changes;
 }
@@ -61,7 +66,7 @@ function effectsOnRule(
   draft: PathwayDocument,
   published: PathwayDocument | null,
   ownThresholds: OwnThresholds
-): Pick<PathwayChange, 'before' | 'isRescored' | 'droppedThresholds'> {
+): Pick<PathwayChange, 'before' | 'isRescored' | 'droppedThresholds' | 'unwatchedChoices'> {
   if (!rule || !published) return {};
   const edit = editOf(rule, draft.definition, published.definition);
   if (!edit) return {};
@@ -69,6 +74,7 @@ function effectsOnRule(
     before: rulePart(published.definition, edit.before),
     isRescored: edit.isRescored,
     droppedThresholds: edit.isRepurposed ? ownThresholds[rule.id] : undefined,
+    unwatchedChoices: edit.unwatchedChoices,
   };
 }
 
@@ -80,11 +86,14 @@ function entriesOf({ name, treatment, definition }: PathwayDocument): Entry[] {
     ...listed('contentItems', definition.contentItems, contentPart),
     ...listed('assessments', definition.assessments, assessmentPart),
     ...listed('alertRules', definition.alertRules, (rule) => rulePart(definition, rule)),
+    ...listed('builtInLimits', builtInLimitsFor(definition.alertRules), (rule) =>
+      rulePart(definition, rule)
+    ),
   ];
 }
 
 function listed<Item extends { id: string }>(
-  list: keyof PathwayDefinition,
+  list: keyof PathwayDefinition | 'builtInLimits',
   items: Item[],
   partOf: (item: Item) => PathwayPart
 ): Entry[] {

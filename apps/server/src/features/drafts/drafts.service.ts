@@ -26,6 +26,7 @@ import { draftChanged, draftHasProblems, nothingToPublish, reviewNeeded } from '
 import { DraftsRepository, type EditedPathway } from './drafts.repository';
 import { withFreshIds } from './freshIds';
 import { withRepurposedRulesRenewed } from './ruleEdits';
+import { tidyDefinition } from './tidyDefinition';
 
 @Injectable()
 export class DraftsService {
@@ -70,7 +71,7 @@ export class DraftsService {
     pathwayId: string,
     { revision, ...sent }: SaveDraftRequest
   ): Promise<void> {
-    const document = withStagesInOrder(sent);
+    const document = { ...sent, definition: tidyDefinition(sent.definition) };
     return this.edit(admin, pathwayId, revision, (tx, pathway) =>
       isDeepStrictEqual(pathway.published, document)
         ? this.drafts.remove(tx, pathwayId)
@@ -162,11 +163,4 @@ export class DraftsService {
       videos,
     };
   }
-}
-
-function withStagesInOrder({ definition, ...naming }: PathwayDocument): PathwayDocument {
-  const stages = definition.stages.toSorted(
-    (earlier, later) => earlier.startDayOffset - later.startDayOffset
-  );
-  return { ...naming, definition: { ...definition, stages } };
 }

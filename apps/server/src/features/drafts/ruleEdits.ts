@@ -1,6 +1,8 @@
 import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { Question } from '@mendalong/shared/contracts/questions';
+import { optionsBreakingAlone } from '@mendalong/shared/rules/alertingChoices';
+import { hasChoices, offeredOptions } from '@mendalong/shared/rules/choices';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
@@ -9,8 +11,10 @@ interface RuleEdit {
   before: AlertRule;
   /** It watches the same answer or score, but that is worked out differently. */
   isRescored: boolean;
-  /** Its threshold no longer means what it did. */
+  /** A number or choices that staff set for one patient would no longer mean what they did. */
   isRepurposed: boolean;
+  /** New choices of its question, on which no rule alerts. */
+  unwatchedChoices: string[];
 }
 
 /** How one of the draft's rules differs from the published one. Undefined for a new rule. */
@@ -22,17 +26,22 @@ export function editOf(
   const before = published.alertRules.find(({ id }) => id === rule.id);
   if (!before) return undefined;
 
-  const { watch, operator } = rule;
+  const { watch } = rule;
   const watchesTheSame = isDeepStrictEqual(before.watch, watch);
   const isRescored =
     watchesTheSame && !isDeepStrictEqual(scoringOf(published, watch), scoringOf(draft, watch));
-  const isRepurposed = !watchesTheSame || isRescored || before.operator !== operator;
-  return { before, isRescored, isRepurposed };
+  const isRepurposed =
+    !watchesTheSame ||
+    isRescored ||
+    !isDeepStrictEqual(purposeOf(published, before), purposeOf(draft, rule));
+  const unwatchedChoices = newUnwatchedChoices(watch, draft, published);
+  return { before, isRescored, isRepurposed, unwatchedChoices };
 }
 
 /**
  * A repurposed rule is a new rule. Under its old id, the "above 8" that staff set for one patient
  * would go on applying to an answer that now ends at 3, and that patient would never raise an alert.
+ * And the choices that staff picked for one patient would leave out one that alerts from now on.
  */
 export function withRepurposedRulesRenewed(
   draft: PathwayDefinition,
@@ -42,6 +51,34 @@ export function withRepurposedRulesRenewed(
     editOf(rule, draft, published)?.isRepurposed ? { ...rule, id: randomUUID() } : rule
   );
   return { ...draft, alertRules };
+}
+
+/** Which way the rule compares, and which choices break it. */
+function purposeOf(definition: PathwayDefinition, rule: AlertRule): object {
+  const { question } = watchedBy(definition, rule.watch);
+  const breaking = question ? optionsBreakingAlone(rule, question) : [];
+  return {
+    comparison: rule.optionIds ? 'choices' : rule.operator,
+    breakingIds: new Set(breaking.map(({ id }) => id)),
+  };
+}
+
+function newUnwatchedChoices(
+  watch: Watch,
+  draft: PathwayDefinition,
+  published: PathwayDefinition
+): string[] {
+  const { question } = watchedBy(draft, watch);
+  const { question: before } = watchedBy(published, watch);
+  if (!hasChoices(question) || !hasChoices(before)) return [];
+
+  const alerting = draft.alertRules
+    .filter((rule) => isDeepStrictEqual(rule.watch, watch))
+    .flatMap((rule) => optionsBreakingAlone(rule, question));
+  const oldOrAlertingIds = [...before.options, ...alerting].map(({ id }) => id);
+  return question.options
+    .filter(({ id }) => !oldOrAlertingIds.includes(id))
+    .map(({ label }) => label);
 }
 
 /** All that decides the value which a rule watches, and none of the wording or the order. */
@@ -65,6 +102,9 @@ function pointsOf(question: Question): object {
       return { type, unit: question.unit, min: question.min, max: question.max };
     case 'single':
     case 'multi':
-      return { type, options: new Map(question.options.map(({ id, points }) => [id, points])) };
+      return {
+        type,
+        options: new Map(offeredOptions(question).map(({ id, points }) => [id, points])),
+      };
   }
 }

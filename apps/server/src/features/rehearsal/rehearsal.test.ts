@@ -5,6 +5,14 @@ import { openClinic } from '../../../dev/testing/clinic';
 import { addAuthor } from '../../../dev/testing/publishing';
 import { noWeightRule, pathwayWatching, weightGainRule } from '../../../dev/testing/readingRules';
 import { serverForTests } from '../../../dev/testing/serverForTests';
+import {
+  chestPain,
+  fever,
+  reportSymptoms,
+  symptomPathway,
+  symptomRule,
+  tiredness,
+} from '../../../dev/testing/symptoms';
 import { pain, painCheck, painQuestion, painRule } from '../../../dev/testing/testPathway';
 
 const server = serverForTests();
@@ -50,6 +58,18 @@ it('scores past answers with the draft’s weights', async () => {
   });
 
   expect(rehearsal.alerts).toBe(1);
+});
+
+it('counts the answers that include a picked choice', async () => {
+  const clinic = await openClinic(server, { pathway: symptomPathway() });
+  for (const symptom of [tiredness, tiredness, fever, chestPain]) {
+    await reportSymptoms(await clinic.patient(), symptom);
+  }
+  const optionIds = [tiredness.id, chestPain.id];
+
+  const rehearsal = await rehearse(await addAuthor(clinic), { ...symptomRule, optionIds });
+
+  expect(rehearsal.alerts).toBe(3);
 });
 
 it('counts two rises in weight on one day as one alert', async () => {

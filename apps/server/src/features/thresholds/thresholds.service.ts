@@ -1,10 +1,12 @@
 import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PatientRule, SetThresholdRequest } from '@mendalong/shared/contracts/thresholds';
-import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
+import { breakingChoices, nearestComparison } from '@mendalong/shared/rules/alertingChoices';
+import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
+import { hasChoices } from '@mendalong/shared/rules/choices';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { withOwnThreshold, type OwnThreshold } from '@mendalong/shared/rules/patientRules';
-import { breakingChoices } from '@mendalong/shared/rules/responseBreaches';
+import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
@@ -29,7 +31,9 @@ export class ThresholdsService {
   async list(staff: SignedInUser, enrolmentId: string): Promise<PatientRule[]> {
     const space = await this.spaces.read(staff, enrolmentId, 'thresholds');
     const pathway = await this.versions.get(this.database, space.versionId);
-    return pathway.alertRules.map((rule) => describeRule(pathway, rule, space.thresholds[rule.id]));
+    return withBuiltInLimits(pathway.alertRules).map((rule) =>
+      describeRule(pathway, rule, space.thresholds[rule.id])
+    );
   }
 
   /** It applies to entries from now on. Alerts keep the threshold that they opened with. */
@@ -39,18 +43,35 @@ export class ThresholdsService {
     ruleId: string,
     request: SetThresholdRequest
   ): Promise<void> {
-    const own = request.optionIds ?? request.threshold ?? null;
     return this.spaces.change(staff, enrolmentId, 'thresholds', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(episodeEnded);
       const pathway = await this.versions.get(tx, space.versionId);
-      const rule = pathway.alertRules.find(({ id }) => id === ruleId);
+      const rule = withBuiltInLimits(pathway.alertRules).find(({ id }) => id === ruleId);
       if (!rule) throw new Refusal(notFound);
 
+      const own = requestedThreshold(pathway, rule, request);
       const problem = own === null ? null : ruleProblem(pathway, withOwnThreshold(rule, own));
-      if (problem) throw InvalidInput.at('threshold', problem);
+      if (problem) throw InvalidInput.at(request.optionIds ? 'optionIds' : 'threshold', problem);
       await this.thresholds.set(tx, enrolmentId, ruleId, own);
     });
   }
+}
+
+/** Null returns the patient to the rule as everyone else has it. */
+function requestedThreshold(
+  pathway: PathwayVersion,
+  { watch }: AlertRule,
+  { threshold = null, optionIds = null }: SetThresholdRequest
+): OwnThreshold | null {
+  if (threshold === null && optionIds === null) return null;
+
+  const { question } = watchedBy(pathway, watch);
+  if (!hasChoices(question)) {
+    if (optionIds) throw InvalidInput.at('threshold', 'notANumber');
+    return threshold;
+  }
+  if (!optionIds) throw InvalidInput.at('threshold', 'ruleTakesChoices');
+  return { optionIds, ...nearestComparison(question, optionIds) };
 }
 
 function describeRule(pathway: PathwayVersion, rule: AlertRule, own?: OwnThreshold): PatientRule {
@@ -60,7 +81,7 @@ function describeRule(pathway: PathwayVersion, rule: AlertRule, own?: OwnThresho
     ...subjectOf(rule.watch, pathway),
     question: question ?? null,
     ownThreshold: typeof own === 'number' ? own : null,
-    ownOptionIds: Array.isArray(own) ? own : null,
+    ownOptionIds: typeof own === 'object' ? own.optionIds : null,
     choices: breakingChoices(withOwnThreshold(rule, own), question),
   };
 }

@@ -121,6 +121,10 @@ export const pathwayProblems = {
     en: 'Pick at least one choice that raises the alert.',
     es: 'Elija al menos una opción que dé la alerta.',
   },
+  ruleTakesChoices: {
+    en: 'This question has choices, so a number cannot be used. Pick the choices that raise the alert.',
+    es: 'Esta pregunta tiene opciones, así que no admite un número. Elija las que dan la alerta.',
+  },
   ruleWithoutScore: {
     en: 'That assessment has no score, because none of its questions counts towards one.',
     es: 'Ese cuestionario no tiene puntuación, porque ninguna pregunta cuenta para ella.',
