@@ -1,4 +1,8 @@
-import type { Answer, Question } from '@mendalong/shared/contracts/questions';
+import {
+  NONE_OF_THESE_ID,
+  type Answer,
+  type Question,
+} from '@mendalong/shared/contracts/questions';
 import { createHash } from 'node:crypto';
 import type { Member } from '../people/member';
 import type { DemoPatient } from './patients';
@@ -43,7 +47,7 @@ function calmAnswer(question: Question, pain: number): Answer {
     case 'single':
       return question.options[0]?.id ?? '';
     case 'multi':
-      return [];
+      return [NONE_OF_THESE_ID];
     case 'number':
       return 5 * (10 - pain);
   }
