@@ -40,9 +40,5 @@ export const resolveAlertRequestSchema = z.object({
 });
 export type ResolveAlertRequest = z.infer<typeof resolveAlertRequestSchema>;
 
-/** With no count, or no body, every breach so far is acknowledged. */
-export const acknowledgeAlertRequestSchema = resolveAlertRequestSchema
-  .pick({ seenBreaches: true })
-  .partial()
-  .default({});
+export const acknowledgeAlertRequestSchema = resolveAlertRequestSchema.pick({ seenBreaches: true });
 export type AcknowledgeAlertRequest = z.infer<typeof acknowledgeAlertRequestSchema>;

@@ -13,7 +13,6 @@ import {
   type PageQuery,
 } from '@mendalong/shared/contracts/paging';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import { ApiBody } from '@nestjs/swagger';
 import { Allow, STAFF } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
 import { IdParam } from '../../http/parameters';
@@ -37,7 +36,6 @@ export class AlertsController {
 
   @Post(':alertId/acknowledge')
   @Allow(STAFF)
-  @ApiBody({ required: false })
   @RepliesWithNothing()
   acknowledge(
     @CurrentUser() staff: SignedInUser,

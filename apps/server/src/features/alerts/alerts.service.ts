@@ -60,13 +60,11 @@ export class AlertsService {
     tx: Queryable,
     enrolmentId: string,
     alertId: string,
-    seenBreaches: number | undefined
+    seenBreaches: number
   ): Promise<void> {
     const alert = await this.alerts.standing(tx, enrolmentId, alertId);
     if (!alert) throw new Refusal(notFound);
     if (alert.state === 'resolved') throw new Refusal(alreadyResolved);
-    if (seenBreaches !== undefined && alert.breachCount !== seenBreaches) {
-      throw new Refusal(unseenBreach);
-    }
+    if (alert.breachCount !== seenBreaches) throw new Refusal(unseenBreach);
   }
 }

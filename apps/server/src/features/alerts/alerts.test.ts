@@ -58,13 +58,13 @@ it('refuses to acknowledge an alert with a breach that the nurse has not seen', 
   expect((await nurse.acknowledge(patient, alert)).body.code).toBe('unseen_breach');
 });
 
-it('acknowledges on a request with no body', async () => {
+it('refuses to acknowledge without the number of breaches that were seen', async () => {
   const { nurse, patient, alert } = await afterPain(9);
   const path = `/enrolments/${patient.enrolmentId}/alerts/${alert.id}/acknowledge`;
 
-  await fetch(server.url + path, { method: 'POST', headers: nurse.headers });
+  const reply = await nurse.post(path, {});
 
-  expect(await nurse.alertsOf(patient)).toMatchObject([{ state: 'acknowledged' }]);
+  expect(reply).toMatchObject({ status: 400, body: { fields: [{ path: 'seenBreaches' }] } });
 });
 
 it('opens a new alert after the last was resolved', async () => {
