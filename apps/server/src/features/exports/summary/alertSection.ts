@@ -56,9 +56,9 @@ function conditionOf({ rule, subject, breaches }: AlertOutline, wording: Wording
   }
 }
 
-/** The latest few, and then the range of them all, so that the worst is never hidden. */
+/** The latest few, and then all the choices or the whole range, so that the worst is never hidden. */
 function breachesOf(alert: AlertOutline, wording: Wording): string[] {
-  const { rule, breaches, breachCount, lowest, highest } = alert;
+  const { rule, breaches, breachCount, lowest, highest, labels } = alert;
   const words = wording.words.alerts;
   const lines = breaches.map((breach) => {
     const change = breach.entryChange ? words.entryChanges[breach.entryChange] : '';
@@ -66,6 +66,9 @@ function breachesOf(alert: AlertOutline, wording: Wording): string[] {
     return `${words.value}: ${value} · ${wording.dateTime(breach.occurredAt)} ${change}`;
   });
   if (breachCount === breaches.length) return lines;
+  if (rule.watch.kind === 'answer' && labels) {
+    return [...lines, `${words.inAll(breachCount)}: ${labels}`];
+  }
   if (lowest === null || highest === null) return [...lines, words.inAll(breachCount)];
 
   const range = [lowest, highest].map((value) => amountOf(rule.watch, value, wording)).join(' – ');

@@ -23,6 +23,8 @@ export interface AlertOutline extends Omit<Alert, 'id' | 'calls'> {
   breachCount: number;
   lowest: number | null;
   highest: number | null;
+  /** Each different `valueLabel` among all its breaches. */
+  labels: string | null;
 }
 
 @Injectable()
@@ -62,7 +64,8 @@ export class SummaryRepository {
        from alerts alert
        left join users handler on handler.id = alert.handled_by
        cross join lateral (
-         select count(*) as "breachCount", min(value) as lowest, max(value) as highest
+         select count(*) as "breachCount", min(value) as lowest, max(value) as highest,
+                string_agg(distinct value_label, ' · ') as labels
          from alert_breaches where alert_id = alert.id
        ) whole
        where alert.enrolment_id = $1 order by alert.created_at, alert.id`,
