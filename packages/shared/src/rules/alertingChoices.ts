@@ -32,6 +32,21 @@ export function optionsBreakingAlone(rule: AlertRule, question: Question): Optio
   return offeredOptions(question).filter(({ points }) => isBreachedBy(rule, points));
 }
 
+/** The ids of the choices that are enough to break any of the rules about this question. */
+export function alertingIds(
+  rules: AlertRule[],
+  assessmentId: string,
+  question: Question
+): string[] {
+  const isAboutQuestion = ({ watch }: AlertRule): boolean =>
+    watch.kind === 'answer' &&
+    watch.assessmentId === assessmentId &&
+    watch.questionId === question.id;
+  return rules
+    .filter(isAboutQuestion)
+    .flatMap((rule) => optionsBreakingAlone(rule, question).map(({ id }) => id));
+}
+
 /** The choices that are enough to break `rule`, and are not enough once it is `changed`. */
 export function silencedChoices(rule: AlertRule, changed: AlertRule, question: Question): string[] {
   const keptIds = optionsBreakingAlone(changed, question).map(({ id }) => id);

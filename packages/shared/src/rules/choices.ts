@@ -8,7 +8,7 @@ const WORDS_FOR_NONE =
 
 type ChoiceQuestion = Extract<Question, { options: Option[] }>;
 
-export function hasChoices(question: Question | undefined): question is ChoiceQuestion {
+export function hasChoices(question?: Question | null): question is ChoiceQuestion {
   return question?.type === 'single' || question?.type === 'multi';
 }
 

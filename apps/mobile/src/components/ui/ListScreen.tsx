@@ -19,7 +19,8 @@ interface Props<Item> {
   /** Neighbours with the same label stand together under it. */
   groupOf?: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
-  empty: ReactElement;
+  /** Left out only for a list that cannot be empty. */
+  empty?: ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
 }

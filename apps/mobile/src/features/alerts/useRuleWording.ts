@@ -8,10 +8,12 @@ import { useAmounts } from '../measurements/useAmounts';
 
 interface RuleWording {
   /**
-   * `subject` is the question or the assessment that the rule watches, if it watches one. Any
-   * `choices` are named in place of their points.
+   * `subject` is the question or the assessment that the rule watches, if it watches one. Only a
+   * question with choices has `choices`, which are empty where the rule adds up their points.
    */
   sentence: (rule: AlertRule, subject: string | null, choices?: string[]) => string;
+  /** “Fever” or “Chest pain” */
+  anyOf: (choices: string[]) => string;
   /** A stored threshold or value, in the reader's unit. */
   amount: (rule: AlertRule, value: number) => string;
   /** What broke the rule on one occasion. */
@@ -40,20 +42,22 @@ export function useRuleWording(): RuleWording {
     }
   };
 
-  const sentence: RuleWording['sentence'] = (rule, subject, choices = []) => {
+  const anyOf: RuleWording['anyOf'] = (choices) =>
+    choices
+      .map((choice) => t('rules.choice', { choice: labelIn(format.language, choice) }))
+      .join(` ${t('rules.or')} `);
+
+  const sentence: RuleWording['sentence'] = (rule, subject, choices) => {
     const { watch, operator } = rule;
-    if (watch.kind === 'answer' && choices.length > 0) {
-      const quoted = choices.map((choice) =>
-        t('rules.choice', { choice: labelIn(format.language, choice) })
-      );
-      return t('rules.answer', { subject, comparison: quoted.join(` ${t('rules.or')} `) });
-    }
+    if (choices?.length) return t('rules.answer', { subject, comparison: anyOf(choices) });
+    if (rule.optionIds) return t('rules.answer', { subject, comparison: t('rules.removedChoice') });
 
     const threshold = amount(rule, rule.threshold);
     const comparison = t(`rules.operator.${operator}`, { threshold });
     switch (watch.kind) {
-      case 'score':
       case 'answer':
+        return t(choices ? 'rules.points' : 'rules.answer', { subject, comparison });
+      case 'score':
       case 'adherence':
         return t(`rules.${watch.kind}`, { subject, comparison });
       case 'reading':
@@ -77,5 +81,5 @@ export function useRuleWording(): RuleWording {
     return valueLabel ? labelIn(format.language, valueLabel) : amount(rule, value);
   };
 
-  return { sentence, amount, breach };
+  return { sentence, anyOf, amount, breach };
 }

@@ -20,6 +20,15 @@ beforeEach(async () => {
 const openKnee = (...path) => openPathways(server, author, /Knee replacement/, ...path);
 const openFirstWeek = (...path) => openKnee(/First week/, ...path);
 
+it('saves the kind of a task', async () => {
+  await openFirstWeek(/Ankle pumps/);
+  await choose('Exercise');
+
+  const { taskTemplates } = await saveToDraft(author);
+
+  expect(taskTemplates[1].kind).toBe('exercise');
+});
+
 it('names a last day before the first under its field', async () => {
   await openFirstWeek(/Ankle pumps/);
 

@@ -1,5 +1,6 @@
 import type { PathwayPart } from '@mendalong/shared/contracts/drafts';
 import type { Assessment, TaskTemplate } from '@mendalong/shared/contracts/pathways';
+import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../localization/useFormat';
 import { useRuleWording } from '../alerts/useRuleWording';
@@ -7,7 +8,7 @@ import { useRuleWording } from '../alerts/useRuleWording';
 interface PathwayWording {
   /** For a rule, its sentence. */
   title: (part: PathwayPart) => string;
-  /** For a rule, the alert that it raises. */
+  /** For a rule, the alert that it raises and what the patient is asked to do. */
   kind: (part: PathwayPart) => string;
   days: (first: number, last: number) => string;
   taskTiming: (task: TaskTemplate) => string;
@@ -35,7 +36,9 @@ export function usePathwayWording(): PathwayWording {
     kind({ kind, rule, askedIn }) {
       if (!rule) return t(`pathways.kind.${kind}`);
       const raises = t(`pathways.raises.${rule.severity}`);
-      return askedIn ? `${askedIn} · ${raises}` : raises;
+      const action = rule.action && t(`pathwayForms.actions.${rule.action}`);
+      const origin = isBuiltInLimit(rule) ? t('pathways.builtIn') : askedIn;
+      return [origin, raises, action].filter(Boolean).join(' · ');
     },
     taskTiming: ({ frequency, dayFrom, dayTo }) =>
       `${t(`pathwayForms.frequencies.${frequency}`)} · ${days(dayFrom, dayTo)}`,

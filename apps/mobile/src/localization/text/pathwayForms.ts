@@ -20,6 +20,9 @@ export const pathwayForms = translated({
     movesItems: 'Move its items too',
     movesItemsHint:
       'If you change the first day, its tasks, content and assessments move by as many days.',
+    taskKind: 'Kind of task',
+    taskKindHint: 'Staff are shown every reason for skipping a medicine, even “Too tired”.',
+    taskKinds: { medicine: 'Medicine', exercise: 'Exercise', other: 'Other' },
     instructions: 'Instructions (optional)',
     linkedContent: 'Article or video that it opens',
     noLinkedContent: 'None',
@@ -97,7 +100,6 @@ export const pathwayForms = translated({
       adherence: 'Adherence',
     },
     needsAssessment: 'Add an assessment to a stage first.',
-    pointsExplained: 'The rule looks at the points of what is chosen:',
     reading: 'Reading',
     withinDays: 'Within how many days',
     operator: 'Alert when it is',
@@ -107,6 +109,14 @@ export const pathwayForms = translated({
     severityHint: 'A high alert notifies staff at once.',
     advice: 'Advice for the patient (optional)',
     adviceHint: 'Shown at once, also offline, with the words “not a diagnosis”.',
+    action: 'What should the patient do?',
+    actionHint: 'This sets the headline and the main button. The most urgent advice comes first.',
+    actions: {
+      emergency: 'Call the emergency number',
+      call_now: 'Call the care team now',
+      call_today: 'Call the care team today',
+      self_care: 'Follow the advice at home',
+    },
   },
   es: {
     save: 'Guardar borrador',
@@ -127,6 +137,10 @@ export const pathwayForms = translated({
     movesItems: 'Mover también sus elementos',
     movesItemsHint:
       'Si cambia el primer día, sus tareas, contenido y cuestionarios se mueven los mismos días.',
+    taskKind: 'Tipo de tarea',
+    taskKindHint:
+      'Al equipo se le muestra cualquier motivo para omitir un medicamento, incluso el cansancio.',
+    taskKinds: { medicine: 'Medicamento', exercise: 'Ejercicio', other: 'Otra' },
     instructions: 'Instrucciones (opcional)',
     linkedContent: 'Artículo o vídeo que abre',
     noLinkedContent: 'Ninguno',
@@ -204,7 +218,6 @@ export const pathwayForms = translated({
       adherence: 'La adherencia',
     },
     needsAssessment: 'Añada antes un cuestionario a una etapa.',
-    pointsExplained: 'La regla mira los puntos de lo que se elige:',
     reading: 'Medición',
     withinDays: 'En cuántos días',
     operator: 'Alertar cuando sea',
@@ -215,5 +228,13 @@ export const pathwayForms = translated({
     advice: 'Consejo para el paciente (opcional)',
     adviceHint:
       'Se muestra al momento, también sin conexión, con el aviso de que no es un diagnóstico.',
+    action: '¿Qué debe hacer el paciente?',
+    actionHint: 'Decide el titular y el botón principal. El consejo más urgente va primero.',
+    actions: {
+      emergency: 'Llamar a emergencias',
+      call_now: 'Llamar al equipo ahora',
+      call_today: 'Llamar al equipo hoy',
+      self_care: 'Seguir el consejo en casa',
+    },
   },
 });

@@ -70,8 +70,11 @@ export const pathways = translated({
     ruleCount_one: '1 rule',
     ruleCount_other: '{{count}} rules',
     noRules: 'A rule watches an answer, a score or a reading, and alerts staff. Add the first.',
+    builtIn: 'Built in',
+    builtInLimits:
+      'These apply where the pathway has no high rule, so have your clinicians review them. Choose one to replace it with a high rule of your own.',
     builtInRules:
-      'Two alerts need no rule: adherence below 60%, and a vital sign outside the app’s limits that a patient reports.',
+      'Two more alerts need no rule: adherence below 60%, and a vital sign outside the app’s limits that a patient reports.',
     raises: {
       high: 'High alert',
       medium: 'Medium alert',
@@ -205,8 +208,11 @@ export const pathways = translated({
     ruleCount_other: '{{count}} reglas',
     noRules:
       'Una regla vigila una respuesta, una puntuación o una medición y avisa al equipo. Añada la primera.',
+    builtIn: 'Incorporado',
+    builtInLimits:
+      'Se aplican donde el programa no tiene una regla de alerta alta, así que sus clínicos deben revisarlos. Elija uno para sustituirlo por una regla propia de alerta alta.',
     builtInRules:
-      'Dos alertas no necesitan regla: la adherencia inferior al 60 % y una constante vital fuera de los límites de la aplicación que comunique un paciente.',
+      'Otras dos alertas no necesitan regla: la adherencia inferior al 60 % y una constante vital fuera de los límites de la aplicación que comunique un paciente.',
     raises: {
       high: 'Alerta alta',
       medium: 'Alerta media',

@@ -17,10 +17,15 @@ export const publishing = translated({
     change: { added: 'added', changed: 'changed', moved: 'reordered', removed: 'removed' },
     untilNow: 'Until now: {{rule}}',
     rescored: 'What it watches is counted differently now, so check its threshold.',
-    droppedThresholds_one:
-      '1 patient loses the threshold that staff set for them, and gets this one.',
+    choicesChanged: 'Its question’s choices or points have changed, so check which of them alert.',
+    unwatchedChoices:
+      'No rule alerts on the new choice {{choices}}. If it should alert, tick it in a rule.',
+    droppedThresholds_one: '1 patient loses the threshold or choices that staff set for them.',
     droppedThresholds_other:
-      '{{count, number}} patients lose the thresholds that staff set for them, and get this one.',
+      '{{count, number}} patients lose the thresholds or choices that staff set for them.',
+    restoredThresholds_one: '1 patient gets back the threshold that staff once set for them.',
+    restoredThresholds_other:
+      '{{count, number}} patients get back the thresholds that staff once set for them.',
     reviewed: 'Our clinicians have reviewed this sample',
     nothingTitle: 'Everything is published',
     nothingBody: 'Patients follow this pathway as it now stands.',
@@ -42,9 +47,16 @@ export const publishing = translated({
     change: { added: 'se añade', changed: 'cambia', moved: 'cambia de orden', removed: 'se quita' },
     untilNow: 'Hasta ahora: {{rule}}',
     rescored: 'Lo que vigila se cuenta ahora de otra forma, así que revise su umbral.',
-    droppedThresholds_one: '1 paciente pierde el umbral que le fijó el equipo y pasa a tener este.',
+    choicesChanged:
+      'Han cambiado las opciones o los puntos de su pregunta, así que revise cuáles dan la alerta.',
+    unwatchedChoices:
+      'Ninguna regla alerta con la nueva opción {{choices}}. Si debe alertar, márquela en una regla.',
+    droppedThresholds_one: '1 paciente pierde el umbral o las opciones que le fijó el equipo.',
     droppedThresholds_other:
-      '{{count, number}} pacientes pierden el umbral que les fijó el equipo y pasan a tener este.',
+      '{{count, number}} pacientes pierden el umbral o las opciones que les fijó el equipo.',
+    restoredThresholds_one: '1 paciente recupera el umbral que le había fijado el equipo.',
+    restoredThresholds_other:
+      '{{count, number}} pacientes recuperan el umbral que les había fijado el equipo.',
     reviewed: 'Nuestros clínicos han revisado este ejemplo',
     nothingTitle: 'Todo está publicado',
     nothingBody: 'Los pacientes siguen este programa tal como está.',

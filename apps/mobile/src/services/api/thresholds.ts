@@ -1,4 +1,7 @@
-import { patientRulesSchema } from '@mendalong/shared/contracts/thresholds';
+import {
+  patientRulesSchema,
+  type SetThresholdRequest,
+} from '@mendalong/shared/contracts/thresholds';
 import type { ApiClient } from './client';
 import { defineQuery } from './query';
 
@@ -11,7 +14,7 @@ export function setThreshold(
   api: ApiClient,
   enrolmentId: string,
   ruleId: string,
-  threshold: number | null
+  request: SetThresholdRequest
 ): Promise<void> {
-  return api.put(`/enrolments/${enrolmentId}/thresholds/${ruleId}`, { threshold });
+  return api.put(`/enrolments/${enrolmentId}/thresholds/${ruleId}`, request);
 }

@@ -1,7 +1,7 @@
 import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { Question } from '@mendalong/shared/contracts/questions';
-import { optionsBreakingAlone } from '@mendalong/shared/rules/alertingChoices';
+import { alertingIds, optionsBreakingAlone } from '@mendalong/shared/rules/alertingChoices';
 import { hasChoices, offeredOptions } from '@mendalong/shared/rules/choices';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { randomUUID } from 'node:crypto';
@@ -70,12 +70,12 @@ function newUnwatchedChoices(
 ): string[] {
   const { question } = watchedBy(draft, watch);
   const { question: before } = watchedBy(published, watch);
-  if (!hasChoices(question) || !hasChoices(before)) return [];
+  if (watch.kind !== 'answer' || !hasChoices(question) || !hasChoices(before)) return [];
 
-  const alerting = draft.alertRules
-    .filter((rule) => isDeepStrictEqual(rule.watch, watch))
-    .flatMap((rule) => optionsBreakingAlone(rule, question));
-  const oldOrAlertingIds = [...before.options, ...alerting].map(({ id }) => id);
+  const oldOrAlertingIds = [
+    ...before.options.map(({ id }) => id),
+    ...alertingIds(draft.alertRules, watch.assessmentId, question),
+  ];
   return question.options
     .filter(({ id }) => !oldOrAlertingIds.includes(id))
     .map(({ label }) => label);

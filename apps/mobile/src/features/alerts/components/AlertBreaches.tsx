@@ -23,7 +23,8 @@ export function AlertBreaches({ alert: { rule, subject, breaches } }: Props): Re
   const wording = useRuleWording();
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
   // The points of a choice mean nothing to a nurse, who is given the choice in words.
-  const isAboutChoice = rule.watch.kind === 'answer' && Boolean(breaches[0]?.valueLabel);
+  const isAboutChoice =
+    rule.watch.kind === 'answer' && Boolean(rule.optionIds ?? breaches[0]?.valueLabel);
   return (
     <Stack $gap="xs">
       <Text variant="strong">{isAboutChoice ? subject : wording.sentence(rule, subject)}</Text>

@@ -2,12 +2,12 @@ import type { PathwayChange, PathwayPart } from '@mendalong/shared/contracts/dra
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import type { Tone } from '../../../theme/theme';
 import { PART_ICONS } from '../partIcons';
 import { usePathwayWording } from '../usePathwayWording';
+import { RuleWarnings } from './RuleWarnings';
 
 const TONES: Record<PathwayChange['change'], Tone> = {
   added: 'success',
@@ -24,7 +24,7 @@ interface Props {
 export function ChangeRow({ part, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const wording = usePathwayWording();
-  const { before, isRescored, droppedThresholds = 0 } = part;
+  const { before } = part;
   const inFull = (rule: PathwayPart): string => `${wording.title(rule)} · ${wording.kind(rule)}`;
 
   return (
@@ -41,13 +41,7 @@ export function ChangeRow({ part, onPress }: Props): ReactElement {
           {t('publishing.untilNow', { rule: inFull(before) })}
         </Text>
       )}
-      {isRescored && <Notice tone="warning" message={t('publishing.rescored')} />}
-      {droppedThresholds > 0 && (
-        <Notice
-          tone="warning"
-          message={t('publishing.droppedThresholds', { count: droppedThresholds })}
-        />
-      )}
+      <RuleWarnings part={part} />
     </Stack>
   );
 }

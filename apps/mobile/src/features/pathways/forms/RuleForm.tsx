@@ -1,21 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  alertRuleSchema,
-  severitySchema,
-  type AlertRule,
-} from '@mendalong/shared/contracts/alertRules';
+import { severitySchema, type AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { alertingIds } from '@mendalong/shared/rules/alertingChoices';
+import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormText } from '../../../components/ui/formFields';
-import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
+import { FormChips } from '../../../components/ui/formFields';
 import { useProfile } from '../../../store/hooks';
-import { isListed, removeItem, saveItem } from '../edits';
+import { AlertingChoices } from '../../alerts/components/AlertingChoices';
+import { isListed, removeItem, saveItem, without } from '../edits';
 import { RuleRehearsal } from '../rehearsal/RuleRehearsal';
+import { AdviceFields } from './AdviceFields';
 import { DraftForm } from './DraftForm';
-import { toTypedRule, typedRuleSchema, typedThresholdUnit } from './typedRule';
+import { ThresholdFields } from './ThresholdFields';
+import { questionWithChoices, takesAdvice, toTypedRule, typedRuleSchema } from './typedRule';
 import { WatchFields } from './WatchFields';
 
 type Props = StaticScreenProps<{ draft: Draft; rule: AlertRule }>;
@@ -33,16 +33,11 @@ export function RuleForm({ route }: Props): ReactElement {
   const { control } = form;
   const watch = useWatch({ control, name: 'watch' });
   const typed = useWatch({ control });
-  const soFar = useMemo(() => schema.safeParse(typed).data, [schema, typed]);
-
-  function thresholdLabel(): string {
-    if (watch.kind === 'no_reading') return t('pathwayForms.daysWithout');
-    if (watch.kind === 'adherence') return t('thresholds.labelWithUnit', { unit: '%' });
-    const unit = typedThresholdUnit(watch, user);
-    return unit
-      ? t('thresholds.labelWithUnit', { unit: t(`readings.unit.${unit}`) })
-      : t('thresholds.label');
-  }
+  // The rehearsal stays on screen while the advice below it still lacks its action.
+  const soFar = useMemo(() => schema.safeParse({ ...typed, advice: '' }).data, [schema, typed]);
+  const question = questionWithChoices(definition, watch);
+  const otherRules = without(definition.alertRules, rule.id);
+  const isSameQuestion = question === watchedBy(definition, rule.watch).question;
 
   return (
     <DraftForm
@@ -58,23 +53,15 @@ export function RuleForm({ route }: Props): ReactElement {
       }
     >
       <WatchFields assessments={definition.assessments} />
-      {watch.kind !== 'no_reading' && (
-        <FormChips
-          control={control}
-          name="operator"
-          label={t('pathwayForms.operator')}
-          options={alertRuleSchema.shape.operator.options.map((value) => ({
-            value,
-            label: t(`pathwayForms.operators.${value}`),
-          }))}
+      {question ? (
+        <AlertingChoices
+          question={question}
+          opened={isSameQuestion ? rule : undefined}
+          coveredIds={alertingIds(otherRules, watch.assessmentId, question)}
         />
+      ) : (
+        <ThresholdFields />
       )}
-      <FormText
-        control={control}
-        name="threshold"
-        label={thresholdLabel()}
-        keyboardType={SIGNED_KEYBOARD}
-      />
       <FormChips
         control={control}
         name="severity"
@@ -86,16 +73,7 @@ export function RuleForm({ route }: Props): ReactElement {
         }))}
       />
       {soFar && <RuleRehearsal draft={draft} rule={soFar} />}
-      {/* Advice answers an entry, and these two rules are broken by making none. */}
-      {watch.kind !== 'no_reading' && watch.kind !== 'adherence' && (
-        <FormText
-          control={control}
-          name="advice"
-          label={t('pathwayForms.advice')}
-          hint={t('pathwayForms.adviceHint')}
-          multiline
-        />
-      )}
+      {takesAdvice(watch) && <AdviceFields />}
     </DraftForm>
   );
 }

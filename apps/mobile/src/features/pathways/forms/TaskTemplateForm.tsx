@@ -1,12 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { problem } from '@mendalong/shared/contracts/fields';
-import { taskTemplateSchema, type TaskTemplate } from '@mendalong/shared/contracts/pathways';
+import {
+  taskKindSchema,
+  taskTemplateSchema,
+  type TaskTemplate,
+} from '@mendalong/shared/contracts/pathways';
+import { kindOf } from '@mendalong/shared/rules/taskNotes';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { Chips } from '../../../components/ui/Chips';
+import { Field } from '../../../components/ui/Field';
 import { FormChips, FormSelect, FormSwitch, FormText } from '../../../components/ui/formFields';
 import { Notice } from '../../../components/ui/Notice';
 import { isListed, removeItem, saveItem } from '../edits';
@@ -45,7 +52,10 @@ export function TaskTemplateForm({ route }: Props): ReactElement {
     },
   });
   const { control } = form;
-  const frequency = useWatch({ control, name: 'frequency' });
+  const [frequency, kind, keepsDates] = useWatch({
+    control,
+    name: ['frequency', 'kind', 'keepsDates'],
+  });
 
   return (
     <DraftForm
@@ -61,6 +71,18 @@ export function TaskTemplateForm({ route }: Props): ReactElement {
       }
     >
       <FormText control={control} name="title" label={t('pathwayForms.title')} />
+      {/* Until a kind is picked, the chips show the one that follows from "Keeps its dates". */}
+      <Field label={t('pathwayForms.taskKind')} hint={t('pathwayForms.taskKindHint')}>
+        <Chips
+          label={t('pathwayForms.taskKind')}
+          options={taskKindSchema.options.map((value) => ({
+            value,
+            label: t(`pathwayForms.taskKinds.${value}`),
+          }))}
+          value={kindOf({ kind, keepsDates })}
+          onChange={(picked) => form.setValue('kind', picked, { shouldDirty: true })}
+        />
+      </Field>
       <FormText
         control={control}
         name="instructions"

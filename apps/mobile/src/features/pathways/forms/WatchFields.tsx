@@ -5,20 +5,15 @@ import { useEffect, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSelect, FormText } from '../../../components/ui/formFields';
-import { Notice } from '../../../components/ui/Notice';
-import { useFormat } from '../../../localization/useFormat';
 import { WATCH_KINDS, type TypedRule } from './typedRule';
 
 /** What a rule watches. */
 export function WatchFields({ assessments }: { assessments: Assessment[] }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { control, setValue } = useFormContext<TypedRule>();
   const { kind, assessmentId, questionId } = useWatch({ control, name: 'watch' });
   const questions = assessments.find(({ id }) => id === assessmentId)?.questions ?? [];
   const question = questions.find(({ id }) => id === questionId);
-  const options = kind === 'answer' && question && 'options' in question ? question.options : [];
-  const points = options.map((option) => `${format.number(option.points)}: ${option.label}`);
 
   const isOfAnotherAssessment = questionId !== '' && !question;
   useEffect(() => {
@@ -51,12 +46,6 @@ export function WatchFields({ assessments }: { assessments: Assessment[] }): Rea
           name="watch.questionId"
           label={t('pathways.kind.question')}
           options={questions.map(({ id, text }) => ({ value: id, label: text }))}
-        />
-      )}
-      {points.length > 0 && (
-        <Notice
-          tone="neutral"
-          message={[t('pathwayForms.pointsExplained'), ...points].join('\n')}
         />
       )}
       {(kind === 'reading' || kind === 'rise') && (

@@ -1,26 +1,36 @@
 import { weightGainRule } from '@mendalong/server/dev/testing/readingRules';
+import {
+  chestPain,
+  fever,
+  symptomPathway,
+  symptomPointsRule,
+  symptomRule,
+} from '@mendalong/server/dev/testing/symptoms';
 import { painRule, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { toTypedRule, typedRuleSchema } from './typedRule';
 
-describe('a typed rule', () => {
-  const units = { weightUnit: 'lb', glucoseUnit: 'mg/dL' };
-  const definition = { ...testPathway, alertRules: [painRule, weightGainRule] };
+const units = { weightUnit: 'lb', glucoseUnit: 'mg/dL' };
 
-  function read(rule, { watch, ...fields } = {}) {
-    const typed = toTypedRule(rule, definition, units);
-    return typedRuleSchema(rule, definition, units).safeParse({
-      ...typed,
-      ...fields,
-      watch: { ...typed.watch, ...watch },
-    });
-  }
+function readIn(definition, rule, { watch, ...fields } = {}) {
+  const typed = toTypedRule(rule, definition, units);
+  return typedRuleSchema(rule, definition, units).safeParse({
+    ...typed,
+    ...fields,
+    watch: { ...typed.watch, ...watch },
+  });
+}
+
+describe('a typed rule', () => {
+  const definition = { ...testPathway, alertRules: [painRule, weightGainRule] };
+  const action = 'call_today';
+  const read = (rule, fields) => readIn(definition, { ...rule, action }, fields);
 
   it('stores pounds as kilograms', () => {
     expect(read(weightGainRule, { threshold: '5,5' }).data.threshold).toBeCloseTo(2.4948);
   });
 
   it('comes back unchanged if nothing is typed, whatever unit it was shown in', () => {
-    expect(read(weightGainRule).data).toEqual(weightGainRule);
+    expect(read(weightGainRule).data).toEqual({ ...weightGainRule, action });
   });
 
   it('reads 6,000 steps as six thousand', () => {
@@ -31,6 +41,7 @@ describe('a typed rule', () => {
 
     expect(data).toEqual({
       ...painRule,
+      action,
       threshold: 6000,
       watch: { kind: 'reading', field: 'steps' },
     });
@@ -45,12 +56,53 @@ describe('a typed rule', () => {
     ]);
   });
 
+  it('drops the action along with the advice', () => {
+    expect(read(painRule, { advice: ' ' }).data).toEqual({ ...painRule, advice: '' });
+  });
+
   it.each([
+    ['action', 'choiceRequired', { action: undefined }],
     ['threshold', 'ruleOutOfReach', { threshold: '10' }],
     ['threshold', 'notANumber', { threshold: '' }],
     ['watch.questionId', 'choiceRequired', { watch: { questionId: '' } }],
     ['watch.days', 'daysOutOfRange', { watch: { kind: 'rise', days: '0' } }],
   ])('marks %s with %s', (path, message, fields) => {
     expect(read(painRule, fields).error.issues).toMatchObject([{ path: path.split('.'), message }]);
+  });
+});
+
+describe('a typed rule about a question with choices', () => {
+  const read = (rule, fields) => readIn(symptomPathway(rule), rule, fields);
+  const twoSymptomsRule = { ...symptomPointsRule, threshold: 1 };
+
+  it('opens with the choices ticked that its points stand for', () => {
+    const typed = toTypedRule(symptomPointsRule, symptomPathway(symptomPointsRule), units);
+
+    expect(typed.optionIds).toEqual([fever.id, chestPain.id]);
+  });
+
+  it.each([symptomPointsRule, twoSymptomsRule])(
+    'stays above $threshold points if no tick is changed',
+    (rule) => {
+      expect(read(rule).data).toEqual(rule);
+    }
+  );
+
+  it('names its choices once a tick is changed', () => {
+    const optionIds = [chestPain.id];
+
+    expect(read(twoSymptomsRule, { optionIds }).data).toMatchObject({ optionIds });
+  });
+
+  it('needs at least one tick', () => {
+    expect(read(symptomRule, { optionIds: [] }).error.issues).toMatchObject([
+      { path: ['optionIds'], message: 'ruleWithoutChoices' },
+    ]);
+  });
+
+  it('loses its choices when it comes to watch a reading', () => {
+    const { data } = read(symptomRule, { threshold: '200', watch: { kind: 'reading' } });
+
+    expect(data.optionIds).toBeUndefined();
   });
 });

@@ -7,9 +7,12 @@ import { ruleDaysSchema } from '@mendalong/shared/contracts/drafts';
 import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { Units } from '@mendalong/shared/contracts/profile';
-import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
+import type { Question } from '@mendalong/shared/contracts/questions';
+import { breakingOptions } from '@mendalong/shared/rules/alertingChoices';
+import { chosenOptions, hasChoices } from '@mendalong/shared/rules/choices';
 import type { TypedNumber } from '@mendalong/shared/rules/numbers';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
+import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import {
   readThreshold,
   thresholdUnit,
@@ -32,6 +35,7 @@ export const WATCH_KINDS = [
 /** The fields of every kind of watch, of which the form shows those for the chosen kind. */
 const fieldsSchema = alertRuleSchema.omit({ watch: true }).extend({
   threshold: z.string(),
+  optionIds: z.array(z.string()),
   watch: z.object({
     kind: z.enum(WATCH_KINDS),
     assessmentId: z.string(),
@@ -47,6 +51,25 @@ export function typedThresholdUnit({ kind, field }: TypedRule['watch'], units: U
   return kind === 'reading' || kind === 'rise' ? unitOf(field, units) : null;
 }
 
+/** The watched question, if it has choices. They are then ticked, and no threshold is typed. */
+export function questionWithChoices(
+  definition: PathwayDefinition,
+  { kind, assessmentId, questionId }: TypedRule['watch']
+): Question | undefined {
+  if (kind !== 'answer') return undefined;
+  const { question } = watchedBy(definition, { kind, assessmentId, questionId });
+  return hasChoices(question) ? question : undefined;
+}
+
+/** Advice answers an entry, and these two rules are broken by making none. */
+export function takesAdvice({ kind }: TypedRule['watch']): boolean {
+  return kind !== 'no_reading' && kind !== 'adherence';
+}
+
+export function needsAction({ watch, advice }: Pick<TypedRule, 'watch' | 'advice'>): boolean {
+  return takesAdvice(watch) && advice.trim() !== '';
+}
+
 export function toTypedRule(
   rule: AlertRule,
   definition: PathwayDefinition,
@@ -56,9 +79,12 @@ export function toTypedRule(
   const { assessment, question } = watchedBy(definition, watch);
   const unit = thresholdUnit(watch, units);
   const threshold = unit ? toShown(rule.threshold, unit) : rule.threshold;
+  const hasThreshold =
+    isListed(definition.alertRules, rule) && !rule.optionIds && !hasChoices(question);
   return {
     ...rule,
-    threshold: isListed(definition.alertRules, rule) ? String(threshold) : '',
+    threshold: hasThreshold ? String(threshold) : '',
+    optionIds: breakingOptions(rule, question).map(({ id }) => id),
     watch: {
       kind: watch.kind === 'out_of_range' ? 'reading' : watch.kind,
       assessmentId: assessment?.id ?? '',
@@ -85,21 +111,45 @@ export function typedRuleSchema(
     return isUntouched ? { value: opened.threshold } : readThreshold(threshold, watch.kind, unit);
   }
 
+  function choicesOf(typed: TypedRule, question: Question): Partial<AlertRule> {
+    const optionIds = chosenOptions(question, typed.optionIds).map(({ id }) => id);
+    // A rule that compares points goes on doing so until its ticks are changed.
+    const keepsPoints =
+      !opened.optionIds &&
+      question === watchedBy(definition, opened.watch).question &&
+      optionIds.join() === toTypedRule(opened, definition, units).optionIds.join();
+    const { operator, threshold } = opened;
+    return { operator, threshold, optionIds: keepsPoints ? undefined : optionIds };
+  }
+
   return fieldsSchema
     .transform((typed, context): unknown => {
       checkWatch(typed.watch, context);
+      if (needsAction(typed) && !typed.action) {
+        context.addIssue({ code: 'custom', path: ['action'], message: 'choiceRequired' });
+      }
+      const rule = {
+        ...typed,
+        watch: { ...typed.watch, days: Number(typed.watch.days) },
+        action: needsAction(typed) ? typed.action : undefined,
+      };
+      const question = questionWithChoices(definition, typed.watch);
+      if (question) return { ...rule, ...choicesOf(typed, question) };
+
       const threshold = thresholdOf(typed);
       if ('problem' in threshold) {
         context.addIssue({ code: 'custom', path: ['threshold'], message: threshold.problem });
         return z.NEVER;
       }
-      const watch = { ...typed.watch, days: Number(typed.watch.days) };
-      return { ...typed, threshold: threshold.value, watch };
+      return { ...rule, threshold: threshold.value, optionIds: undefined };
     })
     .pipe(alertRuleSchema)
     .transform((rule, context) => {
       const problem = ruleProblem(definition, rule);
-      if (problem) context.addIssue({ code: 'custom', path: ['threshold'], message: problem });
+      const field = hasChoices(watchedBy(definition, rule.watch).question)
+        ? 'optionIds'
+        : 'threshold';
+      if (problem) context.addIssue({ code: 'custom', path: [field], message: problem });
       return rule;
     });
 }

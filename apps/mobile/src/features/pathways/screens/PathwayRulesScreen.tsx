@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import { blankRule } from '../blanks';
 import { AddButton } from '../components/AddButton';
+import { BuiltInLimits } from '../components/BuiltInLimits';
 import { EditorList, type EditorRow } from '../components/EditorList';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { WithDraft } from '../components/WithDraft';
@@ -46,6 +47,7 @@ function RuleList({ draft }: { draft: Draft }): ReactElement {
       >
         <AddButton label={t('pathways.add.rule')} onPress={(id) => open(blankRule(id))} />
       </EditorList>
+      <BuiltInLimits definition={draft.definition} onReplace={open} />
       <Notice tone="neutral" message={t('pathways.builtInRules')} />
     </>
   );

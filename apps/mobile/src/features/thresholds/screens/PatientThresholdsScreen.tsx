@@ -1,7 +1,7 @@
+import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { Text } from '../../../components/ui/Text';
 import { thresholdsQuery } from '../../../services/api/thresholds';
@@ -13,21 +13,22 @@ type Props = StaticScreenProps<{ enrolmentId: string }>;
 export function PatientThresholdsScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
   const { t } = useTranslation();
+  const source = useServerData(thresholdsQuery(enrolmentId));
   return (
     <ListScreen
-      source={useServerData(thresholdsQuery(enrolmentId))}
+      source={source}
       header={<Text ink="secondary">{t('thresholds.intro')}</Text>}
       keyOf={({ rule }) => rule.id}
-      renderItem={(patientRule) => (
-        <PatientRuleCard enrolmentId={enrolmentId} patientRule={patientRule} />
-      )}
-      empty={
-        <EmptyState
-          icon="options-outline"
-          title={t('thresholds.emptyTitle')}
-          body={t('thresholds.emptyBody')}
-        />
+      groupOf={({ rule }) =>
+        t(isBuiltInLimit(rule) ? 'thresholds.builtIn' : 'thresholds.ofPathway')
       }
+      renderItem={(patientRule) => (
+        <PatientRuleCard
+          enrolmentId={enrolmentId}
+          patientRule={patientRule}
+          others={source.data?.filter((other) => other !== patientRule) ?? []}
+        />
+      )}
     />
   );
 }

@@ -1,0 +1,80 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type { Option, Question } from '@mendalong/shared/contracts/questions';
+import { breakingOptions, silencedChoices } from '@mendalong/shared/rules/alertingChoices';
+import { chosenOptions, offeredOptions } from '@mendalong/shared/rules/choices';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../../components/ui/Choice';
+import { Field } from '../../../components/ui/Field';
+import { useBoundField } from '../../../components/ui/formFields';
+import { Stack } from '../../../components/ui/layout';
+import { Notice } from '../../../components/ui/Notice';
+import { useFormat } from '../../../localization/useFormat';
+import { useRuleWording } from '../useRuleWording';
+
+interface Props {
+  question: Question;
+  /** The rule that the ticks began as. Absent where the rule did not watch this question. */
+  opened?: AlertRule;
+  /** The pathway's own rule, where `opened` is one patient's. */
+  usual?: AlertRule;
+  /** The choices on which another rule alerts. */
+  coveredIds: string[];
+}
+
+/** A form's `optionIds`, as ticks. It spells out what unticking would turn off. */
+export function AlertingChoices({
+  question,
+  opened,
+  usual = opened,
+  coveredIds,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const { anyOf } = useRuleWording();
+  const { control } = useFormContext<{ optionIds: string[] }>();
+  const { onChange, error } = useBoundField({ control, name: 'optionIds' });
+  const optionIds = useWatch({ control, name: 'optionIds' });
+
+  const options = offeredOptions(question, language);
+  const addsUpPoints =
+    opened && !opened.optionIds && breakingOptions(opened, question).length === 0;
+  const hasTicks = chosenOptions(question, optionIds).length > 0;
+  const silenced =
+    usual && hasTicks ? silencedChoices(usual, { ...usual, optionIds }, question) : [];
+
+  function captionOf({ id, points }: Option): string | undefined {
+    if (addsUpPoints) return t('rules.worth', { count: points });
+    return coveredIds.includes(id) ? t('rules.covered') : undefined;
+  }
+
+  function toggle(tappedId: string): void {
+    const willBeTicked = (id: string): boolean =>
+      id === tappedId ? !optionIds.includes(id) : optionIds.includes(id);
+    onChange(options.map(({ id }) => id).filter(willBeTicked));
+  }
+
+  return (
+    <>
+      {addsUpPoints && <Notice tone="info" message={t('rules.addsUpPoints')} />}
+      <Field label={t('rules.alertingChoices')} error={error}>
+        <Stack $gap="xs">
+          {options.map((option) => (
+            <Choice
+              key={option.id}
+              role="checkbox"
+              label={option.label}
+              caption={captionOf(option)}
+              isChosen={optionIds.includes(option.id)}
+              onPress={() => toggle(option.id)}
+            />
+          ))}
+        </Stack>
+      </Field>
+      {silenced.length > 0 && (
+        <Notice tone="warning" message={t('rules.silenced', { choices: anyOf(silenced) })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { PathwayChange } from '@mendalong/shared/contracts/drafts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/Notice';
+import { useRuleWording } from '../../alerts/useRuleWording';
+
+/** What publishing does to a rule beyond what its sentence shows. Nothing for any other part. */
+export function RuleWarnings({ part }: { part: PathwayChange }): ReactElement {
+  const { t } = useTranslation();
+  const { anyOf } = useRuleWording();
+  const { isRescored, unwatchedChoices = [], droppedThresholds = 0, restoredThresholds = 0 } = part;
+  const warnings: string[] = [];
+
+  if (unwatchedChoices.length > 0) {
+    warnings.push(t('publishing.unwatchedChoices', { choices: anyOf(unwatchedChoices) }));
+  } else if (isRescored) {
+    warnings.push(t(part.choices ? 'publishing.choicesChanged' : 'publishing.rescored'));
+  }
+  if (droppedThresholds > 0) {
+    warnings.push(t('publishing.droppedThresholds', { count: droppedThresholds }));
+  }
+  if (restoredThresholds > 0) {
+    warnings.push(t('publishing.restoredThresholds', { count: restoredThresholds }));
+  }
+
+  return (
+    <>
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
+    </>
+  );
+}

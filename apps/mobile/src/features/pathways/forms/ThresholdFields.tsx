@@ -1,0 +1,47 @@
+import { alertRuleSchema } from '@mendalong/shared/contracts/alertRules';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormChips, FormText } from '../../../components/ui/formFields';
+import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
+import { useProfile } from '../../../store/hooks';
+import { typedThresholdUnit, type TypedRule } from './typedRule';
+
+/** The number that a rule compares with, and which way. */
+export function ThresholdFields(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useProfile();
+  const { control } = useFormContext<TypedRule>();
+  const watch = useWatch({ control, name: 'watch' });
+
+  function thresholdLabel(): string {
+    if (watch.kind === 'no_reading') return t('pathwayForms.daysWithout');
+    if (watch.kind === 'adherence') return t('thresholds.labelWithUnit', { unit: '%' });
+    const unit = typedThresholdUnit(watch, user);
+    return unit
+      ? t('thresholds.labelWithUnit', { unit: t(`readings.unit.${unit}`) })
+      : t('thresholds.label');
+  }
+
+  return (
+    <>
+      {watch.kind !== 'no_reading' && (
+        <FormChips
+          control={control}
+          name="operator"
+          label={t('pathwayForms.operator')}
+          options={alertRuleSchema.shape.operator.options.map((value) => ({
+            value,
+            label: t(`pathwayForms.operators.${value}`),
+          }))}
+        />
+      )}
+      <FormText
+        control={control}
+        name="threshold"
+        label={thresholdLabel()}
+        keyboardType={SIGNED_KEYBOARD}
+      />
+    </>
+  );
+}
