@@ -170,6 +170,18 @@ describe('A publication while a silenced server has a patient locked', () => {
     return ward;
   }
 
+  it('goes ahead, though that patient’s row holds a share of the pathway’s', async () => {
+    const author = await addAuthor((await openWard()).clinic);
+    await author.edit({ taskTemplates: [ice] });
+    // A row that is written twice, as in a sync that alerts, locks the keys that it refers to.
+    await Roadblock.raise(
+      server.running.databaseUrl,
+      'update enrolments set quiet_since = null; update enrolments set low_alerts = 1'
+    );
+
+    expect((await author.publish()).status).toBe(204);
+  });
+
   it('replans the others', async () => {
     const { other } = await publishNewTask();
 

@@ -100,7 +100,7 @@ export class DraftsRepository {
 
   /** Edits take turns, and a stage move that is under way finishes first. */
   async lock(tx: Queryable, providerId: string, pathwayId: string): Promise<void> {
-    await tx.run('select from pathways where provider_id = $1 and id = $2 for update', [
+    await tx.run('select from pathways where provider_id = $1 and id = $2 for no key update', [
       providerId,
       pathwayId,
     ]);

@@ -79,7 +79,7 @@ export class PlanningRepository {
   /** Waits for a publication that is under way, and holds the next one back until the commit. */
   async holdBackPublishing(tx: Queryable, enrolmentId: string): Promise<void> {
     await tx.run(
-      'select from pathways where id = (select pathway_id from enrolments where id = $1) for key share',
+      'select from pathways where id = (select pathway_id from enrolments where id = $1) for share',
       [enrolmentId]
     );
   }
