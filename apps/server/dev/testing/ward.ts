@@ -1,6 +1,9 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { SyncResult } from '@mendalong/shared/contracts/sync';
 import { expect } from 'vitest';
+import { AlertDeliveryService } from '../../src/features/alertDelivery/alertDelivery.service';
+import { AlertingService } from '../../src/features/alerting/alerting.service';
+import type { DevServer } from '../devServer';
 import { LiveClient } from '../people/liveClient';
 import type { Member } from '../people/member';
 import type { StaffMember } from '../people/staffMember';
@@ -39,6 +42,24 @@ export async function wardWithAlert(server: TestServer): Promise<Ward & { admin:
   const admin = await ward.clinic.addStaff({ role: 'admin', name: 'Samuel Adeyemi' });
   await ward.reportPain();
   return { ...ward, admin };
+}
+
+/** Opens that many high alerts in one moment, each for a rule of its own. */
+export function openHighAlerts(
+  { app, clock, database }: DevServer,
+  patient: Member,
+  total: number
+): Promise<void> {
+  return database.transaction(async (tx) => {
+    const alerts = await tx.rows<{ id: string }>(
+      `insert into alerts (enrolment_id, rule, created_at)
+       select $1, jsonb_build_object('id', gen_random_uuid(), 'severity', 'high'), $2
+       from generate_series(1, $3) returning id`,
+      [patient.enrolmentId, clock.now(), total]
+    );
+    for (const { id } of alerts) await app.get(AlertDeliveryService).begin(tx, id);
+    await app.get(AlertingService).recount(tx, patient.enrolmentId);
+  });
 }
 
 /** Their phone shows the push and says so, whether or not anyone looks. */

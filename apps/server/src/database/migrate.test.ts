@@ -1,7 +1,7 @@
 import { copyFile, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { dropDatabase } from '../../dev/databases';
 import { listTables } from '../../dev/testing/tables';
 import { createTestDatabase } from '../../dev/testing/testSettings';
@@ -46,9 +46,15 @@ async function rowsByTable(database, tables) {
   return rows;
 }
 
+async function tablesInUse(database) {
+  const tables = (await listTables(database)).map(withoutMovedColumns);
+  const rows = await rowsByTable(database, tables);
+  return tables.filter(({ name }) => rows[name].length > 0);
+}
+
 it('keeps every row of a database that the first release left', async () => {
   const { databaseUrl, database } = await firstReleaseDatabase();
-  const tables = (await listTables(database)).map(withoutMovedColumns);
+  const tables = await tablesInUse(database);
   const before = await rowsByTable(database, tables);
 
   await migrate(databaseUrl, MIGRATIONS, logger);
@@ -64,4 +70,78 @@ it('keeps the notes on tasks from before the upgrade, and has none of them wait 
   expect(await database.rows('select state, words, needs_answer from task_notes')).toEqual([
     { state: 'skipped', words: 'Too sore', needs_answer: false },
   ]);
+});
+
+describe('a high alert from before the upgrade', () => {
+  const TRIED = '2027-03-01T17:01:00.000Z';
+  const DUE = '2027-03-01T17:02:00.000Z';
+  const message = (channel, times) => ({ channel, due: null, sent: null, failed: null, ...times });
+  const both = (times) => [message('email', times), message('sms', times)];
+
+  async function upgradeAfter(sql, values) {
+    const { databaseUrl, database } = await firstReleaseDatabase();
+    await database.run(sql, values);
+    await migrate(databaseUrl, MIGRATIONS, logger);
+    return database;
+  }
+
+  it.each([
+    ['is waiting', [DUE, null, null], both({ due: DUE }), []],
+    ['was called off', [null, null, null], [], []],
+    ['was texted', [null, 'sms', TRIED], [message('sms', { sent: TRIED })], ['sms']],
+    ['was e-mailed', [null, 'email', TRIED], [message('email', { sent: TRIED })], ['email']],
+    [
+      'is failing',
+      [DUE, 'fallback_failed', TRIED],
+      both({ due: DUE, failed: TRIED }),
+      ['fallback_failed'],
+    ],
+    [
+      'was given up',
+      [null, 'fallback_failed', TRIED],
+      both({ failed: TRIED }),
+      ['fallback_failed'],
+    ],
+  ])('keeps a fallback that %s', async (_state, fallback, messages, outcomes) => {
+    const database = await upgradeAfter(
+      `insert into alert_calls (
+         alert_id, reason, began_at, push_outcome, push_at,
+         fallback_due_at, fallback_outcome, fallback_at
+       )
+       select id, 'assigned', created_at, 'push_sent', created_at, $1, $2, $3 from alerts`,
+      fallback
+    );
+
+    const { report } = await database.one('select report from alert_call_reports');
+    expect(report.steps.map(({ outcome }) => outcome)).toEqual(['push_sent', ...outcomes]);
+    expect(
+      await database.rows(
+        `select channel, due_at as due, sent_at as sent, failed_at as failed
+         from alert_messages order by channel`
+      )
+    ).toEqual(messages);
+  });
+
+  it.each([
+    [
+      'escalates again if it has had its one escalation',
+      'delete from alert_escalations',
+      ['2027-03-01T17:15:00.000Z'],
+    ],
+    [
+      'keeps an escalation that was set',
+      `insert into alert_escalations select id, '${DUE}' from alerts`,
+      [DUE],
+    ],
+    [
+      'does not escalate once acknowledged',
+      `update alerts set state = 'acknowledged', handled_at = created_at`,
+      [],
+    ],
+  ])('%s', async (_idea, sql, dueTimes) => {
+    const database = await upgradeAfter(sql);
+
+    const escalations = await database.rows('select due_at as due from alert_escalations');
+    expect(escalations.map(({ due }) => due)).toEqual(dueTimes);
+  });
 });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { hangChannel } from '../../dev/testing/hangChannel';
 import { serverForTests } from '../../dev/testing/serverForTests';
 import { titlesOf } from '../../dev/testing/titles';
-import { openWard } from '../../dev/testing/ward';
+import { openHighAlerts, openWard } from '../../dev/testing/ward';
 import { sendCodeJob } from '../features/signIn/codes.jobs';
 import { SENDING_WORKERS } from '../jobs/job';
 import { JobsRepository } from '../jobs/jobs.repository';
@@ -22,6 +22,7 @@ async function jam(channel, user, total = 30) {
   const taken = hangChannel(server.running.inbox, channel);
   await queueCodes(user, channel, total);
   await expect.poll(() => taken, { timeout: 15_000 }).not.toEqual([]);
+  return taken;
 }
 
 /** Unlike `server.messagesTo`, this does not wait for the jobs that hang. */
@@ -82,4 +83,45 @@ describe('While the mail server hangs', () => {
 
     await expectTitlesAt(patient.phone).toHaveLength(1);
   });
+});
+
+describe.each([
+  ['sms', 'email'],
+  ['email', 'phone'],
+])('While an alert’s %s hangs', (channel, otherAddress) => {
+  async function hangAlert() {
+    const ward = await openWard(server, '+12025550142');
+    await ward.reportPain();
+    await server.messages();
+    const taken = hangChannel(server.running.inbox, channel);
+    await server.setClock(server.running.clock.after(45_000).toISOString());
+    await expect.poll(() => taken, { timeout: 15_000 }).toHaveLength(1);
+    return ward;
+  }
+
+  it('its other message goes', async () => {
+    const { nurse } = await hangAlert();
+
+    await expectTitlesAt(nurse[otherAddress]).toHaveLength(1);
+  });
+
+  it('further alerts are pushed, and leave the workers free for other jobs', async () => {
+    const { nurse, patient } = await hangAlert();
+
+    await openHighAlerts(server.running, patient, 10);
+
+    await expectTitlesAt(nurse.id).toHaveLength(11);
+    const pushJobs = `select from graphile_worker.jobs where task_identifier = 'push_alert'`;
+    await expect.poll(() => server.sql(pushJobs), { timeout: 15_000 }).toEqual([]);
+  });
+});
+
+it('An alert’s e-mail goes ahead of those that wait for a slow mail server', async () => {
+  const { nurse, patient, reportPain } = await openWard(server);
+  await reportPain();
+  const taken = await jam('email', patient);
+
+  await server.setClock(server.running.clock.after(45_000).toISOString());
+
+  await expect.poll(() => taken.map(({ to }) => to), { timeout: 15_000 }).toContain(nurse.email);
 });

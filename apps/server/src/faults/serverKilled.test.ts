@@ -51,6 +51,22 @@ it('Server killed between acknowledging a high answer and its push: the nurse is
   expect(await server.messagesTo(clinic.nurse.id)).toMatchObject([{ title: 'High alert' }]);
 });
 
+it('Server killed while it sends an alert’s e-mail: the next turn sends it', async () => {
+  const { server, clinic, patient } = await openWard();
+  await patient.answer('Pain check', pain(9));
+  await server.messages();
+  // The turn has been claimed by the time that the sender's name is read.
+  const roadblock = await Roadblock.raise(server.databaseUrl, 'lock providers');
+  await server.setClock('2027-03-01T15:05:00Z');
+  const turns = () => server.sql('select from alert_message_turns');
+  await expect.poll(turns, { timeout: 15_000 }).not.toEqual([]);
+
+  await server.killAt(roadblock);
+  await server.advance({ minutes: 2 });
+
+  expect(await server.messagesTo(clinic.nurse.email)).toMatchObject([{ title: 'High alert' }]);
+});
+
 it('Server killed during the midnight job: the next one closes the old day and begins the new', async () => {
   const { server, patient } = await openWard();
   await patient.complete('Ankle pumps');

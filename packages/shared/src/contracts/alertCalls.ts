@@ -13,7 +13,9 @@ export const alertCallSchema = z.object({
   /** Null once that member of staff has been purged. */
   name: z.string().nullable(),
   reason: z.enum(['assigned', 'cover', 'stand_in', 'escalation', 'test']),
-  /** How the push went, and the SMS or e-mail if one was needed. Oldest first. */
+  /** Counts this person's calls from 1. An alert lists only their first and their latest. */
+  attempt: z.int().min(1),
+  /** How the push went, and the SMS and e-mail if they were needed. Oldest first. */
   steps: z.array(callStepSchema),
 });
 export type AlertCall = z.infer<typeof alertCallSchema>;

@@ -22,10 +22,15 @@ export const availability = translated({
     handOver: 'Hand over my alerts',
     reachTitle: 'How alerts reach you',
     reachInApp: 'While Mendalong is open, a high alert appears on this phone at once.',
+    reachByBoth:
+      'When it is closed, a text message goes to {{phone}} and an e-mail to {{email}} after 45 seconds.',
     reachBySms: 'When it is closed, a text message goes to {{phone}} after 45 seconds.',
     reachByEmail: 'When it is closed, an e-mail goes to {{email}} after 45 seconds.',
     noFallback:
       'Nothing can reach you while Mendalong is closed. Add an e-mail address to your profile.',
+    reachShared: 'Alerts that are waiting share one message, at most every 2 minutes.',
+    reachAgain:
+      'Until someone acknowledges an alert, you and the administrators are told every 15 minutes.',
     sendTest: 'Send me a test alert',
     lastTest: 'Your last test',
     sending: 'Sending…',
@@ -53,9 +58,14 @@ export const availability = translated({
     handOver: 'Traspasar mis alertas',
     reachTitle: 'Cómo le llegan las alertas',
     reachInApp: 'Con Mendalong abierta, una alerta alta aparece al instante en este teléfono.',
+    reachByBoth:
+      'Si está cerrada, se envían un SMS al {{phone}} y un correo a {{email}} a los 45 segundos.',
     reachBySms: 'Si está cerrada, se envía un SMS al {{phone}} a los 45 segundos.',
     reachByEmail: 'Si está cerrada, se envía un correo a {{email}} a los 45 segundos.',
     noFallback: 'Con Mendalong cerrada no le llega nada. Añada un correo electrónico a su perfil.',
+    reachShared: 'Las alertas en espera comparten un mensaje, como mucho cada 2 minutos.',
+    reachAgain:
+      'Hasta que alguien atienda una alerta, se les avisa a usted y a los administradores cada 15 minutos.',
     sendTest: 'Probar una alerta',
     lastTest: 'Su última prueba',
     sending: 'Enviando…',

@@ -4,12 +4,13 @@ export const calls = translated({
   en: {
     title: 'Who was told',
     showOthers: 'Show {{total}} more',
+    latestOf: 'The latest of {{total, number}} attempts',
     formerStaff: 'A former member of staff',
     reason: {
       assigned: '{{name}}, assigned',
       cover: '{{name}}, covering',
       stand_in: '{{name}}, standing in',
-      escalation: '{{name}}, after 15 minutes unacknowledged',
+      escalation: '{{name}}, because nobody had acknowledged it',
       test: '{{name}}, as a test',
     },
     outcome: {
@@ -24,12 +25,13 @@ export const calls = translated({
   es: {
     title: 'A quién se avisó',
     showOthers: 'Ver {{total}} más',
+    latestOf: 'El último de {{total, number}} intentos',
     formerStaff: 'Un antiguo miembro del equipo',
     reason: {
       assigned: '{{name}}, responsable',
       cover: '{{name}}, en sustitución',
       stand_in: '{{name}}, a falta de sustituto',
-      escalation: '{{name}}, tras 15 minutos sin verse',
+      escalation: '{{name}}, porque nadie la había atendido',
       test: '{{name}}, como prueba',
     },
     outcome: {

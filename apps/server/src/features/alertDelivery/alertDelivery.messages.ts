@@ -23,11 +23,11 @@ const colleaguesAlert: Message = {
 const unansweredAlert: Message = {
   en: {
     title: 'High alert not acknowledged',
-    body: 'Nobody has acknowledged a high alert after 15 minutes. Open Mendalong to see who needs attention.',
+    body: 'Nobody has acknowledged a high alert for 15 minutes or more. Open Mendalong to see who needs attention.',
   },
   es: {
     title: 'Alerta alta sin atender',
-    body: 'Nadie ha atendido una alerta alta tras 15 minutos. Abra Mendalong para ver quién necesita atención.',
+    body: 'Nadie ha atendido una alerta alta en 15 minutos o más. Abra Mendalong para ver quién necesita atención.',
   },
 };
 
@@ -43,3 +43,16 @@ export const callMessages: Record<CallReason, Message> = {
   escalation: unansweredAlert,
   test: testAlert,
 };
+
+export function severalAlertsMessage(total: number): Message {
+  return {
+    en: {
+      title: `${total} high alerts`,
+      body: `${total} high alerts need your attention. Open Mendalong to see them.`,
+    },
+    es: {
+      title: `${total} alertas altas`,
+      body: `${total} alertas altas necesitan su atención. Abra Mendalong para verlas.`,
+    },
+  };
+}

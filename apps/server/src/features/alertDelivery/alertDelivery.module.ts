@@ -6,6 +6,8 @@ import { CallsRepository } from './calls.repository';
 import { CallsService } from './calls.service';
 import { DeliveryRounds } from './deliveryRounds';
 import { EscalationsRepository } from './escalations.repository';
+import { FallbacksRepository } from './fallbacks.repository';
+import { FallbacksService } from './fallbacks.service';
 import { RespondersRepository } from './responders.repository';
 
 @Module({
@@ -16,6 +18,8 @@ import { RespondersRepository } from './responders.repository';
     CallsService,
     DeliveryRounds,
     EscalationsRepository,
+    FallbacksRepository,
+    FallbacksService,
     RespondersRepository,
   ],
   exports: [AlertDeliveryService],

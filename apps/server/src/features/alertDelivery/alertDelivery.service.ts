@@ -8,7 +8,7 @@ import { CallsService } from './calls.service';
 import { EscalationsRepository } from './escalations.repository';
 import { RespondersRepository } from './responders.repository';
 
-const ESCALATE_AFTER_MS = 15 * MINUTE_MS;
+const ESCALATE_EVERY_MS = 15 * MINUTE_MS;
 
 /** Decides who is told of a high alert. */
 @Injectable()
@@ -24,15 +24,18 @@ export class AlertDeliveryService {
 
   /** In the alert's own transaction: there is never a high alert that nobody will be told of. */
   async begin(tx: Queryable, alertId: string): Promise<void> {
-    await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_AFTER_MS));
+    await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_EVERY_MS));
     await this.calls.endEarlier(tx, alertId);
     await this.callOnDuty(tx, alertId);
   }
 
-  /** For a further breach of an open alert: begins again if its escalation has come and gone. */
+  /**
+   * For a further breach of an open alert. Whoever is on duty is called again, unless their last call
+   * is under 15 minutes old. It does not put an escalation off.
+   */
   async repeat(tx: Queryable, alertId: string): Promise<void> {
-    if (await this.escalations.isScheduled(tx, alertId)) return;
-    await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_AFTER_MS));
+    const since = this.clock.ago(ESCALATE_EVERY_MS);
+    if (await this.calls.wasOnDutyCalledSince(tx, alertId, since)) return;
     await this.callOnDuty(tx, alertId);
   }
 
@@ -51,12 +54,7 @@ export class AlertDeliveryService {
     });
   }
 
-  async deliverDue(): Promise<void> {
-    await this.escalateDue();
-    await this.calls.attemptDue();
-  }
-
-  private escalateDue(): Promise<void> {
+  escalateDue(): Promise<void> {
     return this.database.transaction(async (tx) => {
       for (const alertId of await this.escalations.takeDue(tx, this.clock.now())) {
         await this.escalate(tx, alertId);
@@ -78,5 +76,6 @@ export class AlertDeliveryService {
     for (const userId of userIds) {
       await this.calls.place(tx, { alertId, userId, reason: 'escalation' });
     }
+    await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_EVERY_MS));
   }
 }

@@ -1,9 +1,6 @@
 import type { CallReason } from '@mendalong/shared/contracts/alertCalls';
-import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
-
-const CALLS_A_ROUND = 50;
 
 export interface NewCall {
   alertId: string | null;
@@ -27,36 +24,37 @@ export type DueCall = NeededCall | { isNeeded: false; id: string };
 export class CallsRepository {
   async insert(tx: Queryable, call: NewCall, now: Date, fallbackAt: Date): Promise<void> {
     await tx.run(
-      `insert into alert_calls (alert_id, user_id, reason, began_at, push_due_at, fallback_due_at)
-       values ($1, $2, $3, $4, $4, $5)
-       on conflict (user_id) where reason = 'test' do nothing`,
+      `with call as (
+         insert into alert_calls (alert_id, user_id, reason, began_at, push_due_at)
+         values ($1, $2, $3, $4, $4)
+         on conflict (user_id) where reason = 'test' do nothing
+         returning id
+       )
+       insert into alert_messages (call_id, channel, due_at)
+       select id, channel, $5 from call, unnest(array['sms', 'email']) as channel`,
       [call.alertId, call.userId, call.reason, now, fallbackAt]
     );
   }
 
-  claimPushes(db: Queryable, now: Date, nextTry: Date): Promise<DueCall[]> {
+  async wasOnDutyCalledSince(db: Queryable, alertId: string, since: Date): Promise<boolean> {
+    const call = await db.first(
+      `select from alert_calls where alert_id = $1 and reason <> 'escalation' and began_at > $2`,
+      [alertId, since]
+    );
+    return call !== undefined;
+  }
+
+  /** A new alert goes ahead of the escalations of old ones. */
+  claimPushes(db: Queryable, now: Date, nextTry: Date, limit: number): Promise<DueCall[]> {
     return db.rows(
       `with due as (
          select id from alert_calls where push_due_at <= $1
-         order by push_due_at limit $3 for update skip locked
+         order by reason = 'escalation', push_due_at limit $3 for update skip locked
        )
        update alert_calls call set push_due_at = $2
        from due join alert_call_needs need using (id)
        where call.id = due.id returning need.*`,
-      [now, nextTry, CALLS_A_ROUND]
-    );
-  }
-
-  claimFallbacks(db: Queryable, now: Date, nextTry: Date): Promise<DueCall[]> {
-    return db.rows(
-      `with due as (
-         select id from alert_calls where fallback_due_at <= $1
-         order by fallback_due_at limit $3 for update skip locked
-       )
-       update alert_calls call set fallback_due_at = $2
-       from due join alert_call_needs need using (id)
-       where call.id = due.id returning need.*`,
-      [now, nextTry, CALLS_A_ROUND]
+      [now, nextTry, limit]
     );
   }
 
@@ -80,40 +78,17 @@ export class CallsRepository {
     );
   }
 
-  async noteFallbackSent(
-    db: Queryable,
-    callId: string,
-    channel: Channel,
-    now: Date
-  ): Promise<void> {
-    await db.run(
-      `update alert_calls set fallback_outcome = $2, fallback_at = $3, fallback_due_at = null
-       where id = $1`,
-      [callId, channel, now]
-    );
-  }
-
-  /** Gives up on a call that began before `tooOld`. */
-  async noteFallbackFailed(db: Queryable, callId: string, now: Date, tooOld: Date): Promise<void> {
-    await db.run(
-      `update alert_calls
-       set fallback_outcome = 'fallback_failed', fallback_at = $2,
-           fallback_due_at = case when began_at > $3 then fallback_due_at end
-       where id = $1 and fallback_due_at is not null`,
-      [callId, now, tooOld]
-    );
-  }
-
-  async end(db: Queryable, callId: string): Promise<void> {
-    await db.run(
-      'update alert_calls set push_due_at = null, fallback_due_at = null where id = $1',
-      [callId]
-    );
+  async endPush(db: Queryable, callId: string): Promise<void> {
+    await db.run('update alert_calls set push_due_at = null where id = $1', [callId]);
   }
 
   async endAllFor(tx: Queryable, alertId: string): Promise<void> {
     await tx.run(
-      'update alert_calls set push_due_at = null, fallback_due_at = null where alert_id = $1',
+      `with pushes_ended as (
+         update alert_calls set push_due_at = null where alert_id = $1 and push_due_at is not null
+       )
+       update alert_messages set due_at = null
+       where due_at is not null and call_id in (select id from alert_calls where alert_id = $1)`,
       [alertId]
     );
   }

@@ -1,5 +1,5 @@
 import type { PushTarget } from '@mendalong/shared/contracts/pushes';
-import { DAY_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
+import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
@@ -12,10 +12,9 @@ import { CallsRepository, type DueCall, type NewCall } from './calls.repository'
 const PUSH_EVERY_MS = 10_000;
 const PUSH_FOR_MS = MINUTE_MS;
 const FALL_BACK_AFTER_MS = 45_000;
-const FALL_BACK_EVERY_MS = 30_000;
-const FALL_BACK_FOR_MS = DAY_MS;
+const PUSHES_A_BATCH = 50;
 
-/** A call tells one person: by push, and then by SMS or e-mail unless their phone has shown it. */
+/** A call tells one person: by push, and then by SMS and e-mail unless their phone has shown it. */
 @Injectable()
 export class CallsService {
   constructor(
@@ -31,6 +30,10 @@ export class CallsService {
     return this.calls.insert(tx, call, this.clock.now(), this.clock.after(FALL_BACK_AFTER_MS));
   }
 
+  wasOnDutyCalledSince(tx: Queryable, alertId: string, since: Date): Promise<boolean> {
+    return this.calls.wasOnDutyCalledSince(tx, alertId, since);
+  }
+
   /** A reopened alert starts afresh. */
   endEarlier(tx: Queryable, alertId: string): Promise<void> {
     return this.calls.endAllFor(tx, alertId);
@@ -43,18 +46,18 @@ export class CallsService {
   }
 
   /** Claiming a call sets its next try, so one whose process dies comes due again by itself. */
-  async attemptDue(): Promise<void> {
+  async pushAllDue(): Promise<void> {
     const { database, clock } = this;
-    const toPush = await this.calls.claimPushes(database, clock.now(), clock.after(PUSH_EVERY_MS));
-    await Promise.all(toPush.map((call) => this.push(call)));
-
-    const nextFallback = clock.after(FALL_BACK_EVERY_MS);
-    const toTell = await this.calls.claimFallbacks(database, clock.now(), nextFallback);
-    await Promise.all(toTell.map((call) => this.fallBack(call)));
+    let batch: DueCall[];
+    do {
+      const nextTry = clock.after(PUSH_EVERY_MS);
+      batch = await this.calls.claimPushes(database, clock.now(), nextTry, PUSHES_A_BATCH);
+      await Promise.all(batch.map((call) => this.push(call)));
+    } while (batch.length === PUSHES_A_BATCH);
   }
 
   private async push(call: DueCall): Promise<void> {
-    if (!call.isNeeded) return this.calls.end(this.database, call.id);
+    if (!call.isNeeded) return this.calls.endPush(this.database, call.id);
     const { id, userId, enrolmentId } = call;
     const target: PushTarget = enrolmentId
       ? { screen: 'patient', enrolmentId }
@@ -66,20 +69,6 @@ export class CallsService {
       this.logger.error('Alert push failed', error, { callId: id });
       const tooOld = this.clock.ago(PUSH_FOR_MS);
       await this.calls.notePushFailed(this.database, id, this.clock.now(), tooOld);
-    }
-    await this.live.refreshStaff(this.database, call.providerId);
-  }
-
-  private async fallBack(call: DueCall): Promise<void> {
-    if (!call.isNeeded) return this.calls.end(this.database, call.id);
-    const { id, userId } = call;
-    try {
-      const channel = await this.messaging.tell(userId, callMessages[call.reason]);
-      await this.calls.noteFallbackSent(this.database, id, channel, this.clock.now());
-    } catch (error) {
-      this.logger.error('Alert fallback failed', error, { callId: id });
-      const tooOld = this.clock.ago(FALL_BACK_FOR_MS);
-      await this.calls.noteFallbackFailed(this.database, id, this.clock.now(), tooOld);
     }
     await this.live.refreshStaff(this.database, call.providerId);
   }

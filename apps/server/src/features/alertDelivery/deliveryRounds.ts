@@ -3,6 +3,8 @@ import { EVERY_MINUTE, JobRunner } from '../../jobs/jobRunner';
 import { Logger } from '../../services/logger';
 import { pushAlertJob } from './alertDelivery.jobs';
 import { AlertDeliveryService } from './alertDelivery.service';
+import { CallsService } from './calls.service';
+import { FallbacksService } from './fallbacks.service';
 
 const BETWEEN_ROUNDS_MS = 2000;
 
@@ -12,38 +14,54 @@ const BETWEEN_ROUNDS_MS = 2000;
  */
 @Injectable()
 export class DeliveryRounds implements OnModuleInit, OnModuleDestroy {
-  private readonly underWay = new Set<Promise<void>>();
+  private readonly rounds = new Set<Promise<void>>();
+  private readonly pushes = new Set<Promise<void>>();
   private timer?: NodeJS.Timeout;
 
   constructor(
     private readonly logger: Logger,
     private readonly runner: JobRunner,
-    private readonly delivery: AlertDeliveryService
+    private readonly calls: CallsService,
+    private readonly delivery: AlertDeliveryService,
+    private readonly fallbacks: FallbacksService
   ) {}
 
   onModuleInit(): void {
-    this.runner.handle(pushAlertJob, () => this.deliverAllDue());
+    this.runner.handle(pushAlertJob, () => this.pushAllDue());
     this.runner.repeat('deliver_due_alerts', EVERY_MINUTE, () => this.deliverAllDue());
     this.timer = setInterval(() => this.startRound(), BETWEEN_ROUNDS_MS);
   }
 
   async onModuleDestroy(): Promise<void> {
     clearInterval(this.timer);
-    await Promise.all(this.underWay);
+    await Promise.all(this.rounds);
   }
 
   /** Waits for earlier rounds too, which may have claimed some of what is due. */
   async deliverAllDue(): Promise<void> {
     this.startRound();
-    await Promise.all(this.underWay);
+    await Promise.all(this.rounds);
   }
 
-  /** Rounds overlap, so that a slow mail server never holds up the next push. */
+  /** The same for pushes alone. Every alert adds a job for this, so it must wait for no sender. */
+  private async pushAllDue(): Promise<void> {
+    this.track(this.pushes, this.calls.pushAllDue());
+    await Promise.all(this.pushes);
+  }
+
+  /** Rounds overlap, and so do their two halves, so that a slow sender holds up nothing else. */
   private startRound(): void {
-    const round: Promise<void> = this.delivery
-      .deliverDue()
+    this.track(
+      this.rounds,
+      this.delivery.escalateDue().finally(() => this.pushAllDue())
+    );
+    this.track(this.rounds, this.fallbacks.sendDue());
+  }
+
+  private track(underWay: Set<Promise<void>>, work: Promise<void>): void {
+    const tracked: Promise<void> = work
       .catch((error: unknown) => this.logger.error('Alert delivery failed', error))
-      .finally(() => this.underWay.delete(round));
-    this.underWay.add(round);
+      .finally(() => underWay.delete(tracked));
+    underWay.add(tracked);
   }
 }

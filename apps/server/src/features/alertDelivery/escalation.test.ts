@@ -5,6 +5,14 @@ import { showPushTo, wardWithAlert } from '../../../dev/testing/ward';
 
 const server = serverForTests();
 
+/** Each escalation is followed as far as its SMS and e-mail. */
+async function letEscalate(times) {
+  for (let time = 0; time < times; time += 1) {
+    await server.advance({ minutes: 15 });
+    await server.advance({ seconds: 45 });
+  }
+}
+
 describe('Alert escalation', () => {
   it('tells the admins after 15 minutes unacknowledged', async () => {
     const { admin } = await wardWithAlert(server);
@@ -81,13 +89,90 @@ describe('Alert escalation', () => {
     expect(await server.messagesTo(admin.id)).toEqual([]);
   });
 
-  it('happens once', async () => {
+  it.each([
+    ['admin', 3],
+    ['nurse', 4],
+  ])('has, after 45 minutes, pushed to the %s %i times', async (person, total) => {
+    const ward = await wardWithAlert(server);
+
+    await letEscalate(3);
+
+    expect(await server.messagesTo(ward[person].id)).toHaveLength(total);
+  });
+
+  it('e-mails the admins again each time', async () => {
+    const { admin } = await wardWithAlert(server);
+
+    await letEscalate(3);
+
+    expect(await server.messagesTo(admin.email)).toHaveLength(3);
+  });
+
+  it.each([
+    [14, 1],
+    [15, 2],
+  ])('has, %i minutes after the first, happened %i times', async (minutes, total) => {
     const { admin } = await wardWithAlert(server);
     await server.advance({ minutes: 15 });
 
-    await server.advance({ minutes: 30 });
+    await server.advance({ minutes });
+
+    expect(await server.messagesTo(admin.id)).toHaveLength(total);
+  });
+
+  it('happens once for all the times that an outage passed over', async () => {
+    const { admin } = await wardWithAlert(server);
+    await server.advance({ minutes: 120 });
+
+    await server.advance({ minutes: 1 });
 
     expect(await server.messagesTo(admin.id)).toHaveLength(1);
+  });
+
+  it('goes to the cover who has come on duty since the last time', async () => {
+    const { clinic, nurse } = await wardWithAlert(server);
+    const cover = await clinic.addStaff({ name: 'Priya Raman' });
+    await letEscalate(1);
+    await nurse.put('/availability', { isAway: true, coverId: cover.id });
+
+    await letEscalate(1);
+
+    expect((await server.messagesTo(cover.id)).at(-1).title).toBe('High alert not acknowledged');
+  });
+
+  it('stops repeating at an acknowledgement', async () => {
+    const { admin, nurse, patient, alert } = await wardWithAlert(server);
+    await letEscalate(2);
+    await nurse.acknowledge(patient, await alert());
+
+    await letEscalate(1);
+
+    expect(await server.messagesTo(admin.id)).toHaveLength(2);
+  });
+
+  it('is not put off by a breach that pushes again', async () => {
+    const { admin, reportPain } = await wardWithAlert(server);
+    await server.advance({ minutes: 15 });
+    await server.advance({ minutes: 10 });
+    await reportPain();
+
+    await server.advance({ minutes: 5 });
+
+    expect(await server.messagesTo(admin.id)).toHaveLength(2);
+  });
+
+  it('leaves only each person’s first and latest call on the alert', async () => {
+    const { alert } = await wardWithAlert(server);
+
+    await letEscalate(4);
+
+    const { calls } = await alert();
+    expect(calls.map(({ name, attempt }) => `${name} ${attempt}`).sort()).toEqual([
+      'Nora Lindqvist 1',
+      'Nora Lindqvist 5',
+      'Samuel Adeyemi 1',
+      'Samuel Adeyemi 4',
+    ]);
   });
 
   it('is called off by an acknowledgement', async () => {
@@ -121,9 +206,9 @@ describe('Alert escalation', () => {
 
   it('shows on the alert, with who was told and how', async () => {
     const { alert } = await wardWithAlert(server);
-    await server.advance({ minutes: 15 });
-
     await server.advance({ seconds: 45 });
+
+    await letEscalate(1);
 
     const steps = [{ outcome: 'push_sent' }, { outcome: 'email' }];
     const { calls } = await alert();

@@ -11,13 +11,6 @@ export class EscalationsRepository {
     );
   }
 
-  async isScheduled(db: Queryable, alertId: string): Promise<boolean> {
-    const escalation = await db.first('select from alert_escalations where alert_id = $1', [
-      alertId,
-    ]);
-    return escalation !== undefined;
-  }
-
   /** Removes every escalation that is due, and returns the alerts that are still open. */
   async takeDue(tx: Queryable, now: Date): Promise<string[]> {
     const alerts = await tx.rows<{ id: string }>(

@@ -14,7 +14,7 @@ export class AvailabilityRepository {
                where provider_id = staff.provider_id and role in ('staff', 'admin')
                  and status = 'active' and id <> staff.id) as colleagues,
               (select report from alert_call_reports
-               where user_id = staff.id and reason = 'test') as "lastTest"
+               where user_id = staff.id and alert_id is null) as "lastTest"
        from users staff where staff.id = $1`,
       [staffId]
     );

@@ -19,6 +19,9 @@ const SMS_HEAD_START_MS = 2000;
 /** Others may read it on a lock screen or in a shared inbox, so it holds no health details. */
 export type Message = Translated<{ title: string; body: string }>;
 
+/** The reader has no address on the channel, or there is no gateway to text their number. */
+export class NoAddress extends Error {}
+
 /** Sends a message in its reader's language. Call it from a job, which retries a failure. */
 @Injectable()
 export class MessagingService {
@@ -61,16 +64,14 @@ export class MessagingService {
    * Reaches someone whose app is closed, and fails only if neither SMS nor e-mail does. A gateway
    * also accepts a landline or a mistyped number, so only a proven number goes without the e-mail.
    */
-  async tell(userId: string, message: Message): Promise<Channel> {
+  async tell(userId: string, message: Message): Promise<void> {
     const recipient = await this.recipients.get(this.database, userId);
-    const email = envelopeFor(recipient, 'email');
     const texting = this.trySending(userId, envelopeFor(recipient, 'sms'), message);
-    if (recipient.isPhoneProven && (await isSentPromptly(texting))) return 'sms';
+    if (recipient.isPhoneProven && (await isSentPromptly(texting))) return;
 
-    const wasMailed = await this.trySending(userId, email, message);
+    const wasMailed = await this.trySending(userId, envelopeFor(recipient, 'email'), message);
     const wasTexted = await texting;
     if (!wasMailed && !wasTexted) throw new Error('The user could not be reached');
-    return wasTexted ? 'sms' : 'email';
   }
 
   /** For a link that acts in the user's name, which a stranger at a mistyped number must not get. */
@@ -83,6 +84,12 @@ export class MessagingService {
   async send(userId: string, channel: Channel, message: Message): Promise<void> {
     const recipient = await this.recipients.get(this.database, userId);
     await this.sendTo(envelopeFor(recipient, channel), message);
+  }
+
+  /** Goes ahead of the jobs that wait in line. The caller limits how many it sends at once. */
+  async sendUrgently(userId: string, channel: Channel, message: Message): Promise<void> {
+    const recipient = await this.recipients.get(this.database, userId);
+    await this.handToSender(envelopeFor(recipient, channel), message);
   }
 
   /** To an address that the user has yet to prove. */
@@ -119,7 +126,7 @@ export class MessagingService {
     } else if (channel === 'sms' && address && this.smsSender) {
       await this.smsSender.send(address, `${providerName}: ${body}`);
     } else {
-      throw new Error(`The user cannot be reached by ${channel}`);
+      throw new NoAddress(`The user cannot be reached by ${channel}`);
     }
   }
 

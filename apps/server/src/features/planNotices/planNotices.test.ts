@@ -39,6 +39,18 @@ it('tells even a carer who only follows that monitoring has ended', async () => 
   expect((await server.messagesTo(carer.email)).at(-1).body).toContain('nobody is monitoring');
 });
 
+it.each([
+  ['copies by e-mail a text to a number that may have been mistyped', 'email', true],
+  ['sends no e-mail after a text to a proven number', 'sms', false],
+])('%s', async (_idea, invitedBy, isMailed) => {
+  const texted = await clinic.patient({ channel: invitedBy, phone: '+12025550142' });
+
+  await nurse.discharge(texted);
+
+  const mail = await server.messagesTo(texted.email);
+  expect(mail.some(({ body }) => body.includes('nobody is monitoring'))).toBe(isMailed);
+});
+
 describe('a change of plan that cannot be sent', () => {
   it('lists the patient for their nurse at the first failure', async () => {
     await postponeWithMailDown();

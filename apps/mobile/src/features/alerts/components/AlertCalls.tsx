@@ -18,11 +18,16 @@ export function AlertCalls({ calls }: { calls: AlertCall[] }): ReactElement | nu
   return (
     <Stack $gap="xs">
       <GroupLabel>{t('calls.title')}</GroupLabel>
-      {shown.map(({ id, name, reason, steps }) => (
+      {shown.map(({ id, name, reason, attempt, steps }) => (
         <Stack key={id} $gap="xxs" accessible>
           <Text variant="label">
             {t(`calls.reason.${reason}`, { name: name ?? t('calls.formerStaff') })}
           </Text>
+          {attempt > 1 && (
+            <Text variant="small" ink="secondary">
+              {t('calls.latestOf', { total: attempt })}
+            </Text>
+          )}
           <CallSteps steps={steps} />
         </Stack>
       ))}

@@ -23,6 +23,8 @@ export function TestAlertCard({ lastTest }: { lastTest: AlertCall | null }): Rea
       <Text variant="subheading">{t('availability.reachTitle')}</Text>
       <Text ink="secondary">{t('availability.reachInApp')}</Text>
       <Fallback />
+      <Text ink="secondary">{t('availability.reachShared')}</Text>
+      <Text ink="secondary">{t('availability.reachAgain')}</Text>
       <ActionButton
         small
         variant="tinted"
@@ -50,10 +52,11 @@ function Fallback(): ReactElement {
   const { t } = useTranslation();
   const { user, provider, offersSms } = useProfile();
   const { email } = user;
-  const phone = user.phone && formatPhone(user.phone, provider.country);
-  if (phone && offersSms) {
-    return <Text ink="secondary">{t('availability.reachBySms', { phone })}</Text>;
+  const phone = offersSms && user.phone && formatPhone(user.phone, provider.country);
+  if (phone && email) {
+    return <Text ink="secondary">{t('availability.reachByBoth', { phone, email })}</Text>;
   }
+  if (phone) return <Text ink="secondary">{t('availability.reachBySms', { phone })}</Text>;
   if (email) return <Text ink="secondary">{t('availability.reachByEmail', { email })}</Text>;
   return <Notice tone="warning" message={t('availability.noFallback')} />;
 }
