@@ -32,6 +32,19 @@ it('lets a nurse who is still marked as away come back from the dashboard', asyn
   expect(await gone(/You are marked as away/)).toBeNull();
 });
 
+it('names both the number and the e-mail address that alerts go to', async () => {
+  const clinic = await openClinic(server);
+  await openApp(
+    server,
+    await clinic.addStaff({ phone: '+12025550142', email: 'nora@example.test' })
+  );
+  await press('Account');
+
+  await press(/Availability/);
+
+  expect(await screen.findByText(/555-0142 and an e-mail to nora@example.test/)).toBeOnTheScreen();
+});
+
 it('says that a test alert was shown on the phone', async () => {
   await openApp(server, (await openClinic(server)).nurse);
   await press('Account');

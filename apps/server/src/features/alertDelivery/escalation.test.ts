@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { LiveClient } from '../../../dev/people/liveClient';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { showPushTo, wardWithAlert } from '../../../dev/testing/ward';
@@ -159,6 +160,15 @@ describe('Alert escalation', () => {
     await server.advance({ minutes: 5 });
 
     expect(await server.messagesTo(admin.id)).toHaveLength(2);
+  });
+
+  it('gives a phone that connects late only the alert’s latest push', async () => {
+    const { nurse } = await wardWithAlert(server);
+    await letEscalate(2);
+
+    const phone = await LiveClient.connect(nurse);
+
+    expect(phone.pushes).toMatchObject([{ title: 'High alert not acknowledged' }]);
   });
 
   it('leaves only each person’s first and latest call on the alert', async () => {
