@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { changeSchema } from './change';
 import { idSchema, instantSchema, requiredLineSchema } from './fields';
-import { historyEntrySchema, vitalSignSchema } from './measurements';
+import { deviceUserSchema, historyEntrySchema, vitalSignSchema } from './measurements';
 
 export const MOST_OTHER_BLE_IDS = 10;
 export const MOST_REMEMBERED_RECORDS = 250;
@@ -16,9 +16,13 @@ const deviceSchema = z.object({
   otherBleIds: z.array(requiredLineSchema).max(MOST_OTHER_BLE_IDS),
   pairedAt: instantSchema,
   /** The patient's number, on a device that tells the members of a household apart. */
-  userNumber: z.int().min(0).max(254).nullable(),
-  /** The records that it sent last time, which are no news if it sends them again. */
+  userNumber: deviceUserSchema.nullable(),
+  /** Whether other people use it too. Unknown until somebody's answer has shown it. */
+  isShared: z.boolean().nullish(),
+  /** The latest records that were the patient's, which are no news if it sends them again. */
   lastRecordIds: z.array(idSchema).max(MOST_REMEMBERED_RECORDS),
+  /** The latest records that somebody said were not the patient's. */
+  declinedRecordIds: z.array(idSchema).max(MOST_REMEMBERED_RECORDS).optional(),
   /** Where a glucose meter's next transfer starts. */
   lastSequence: z.int().min(0).max(0xffff).nullable(),
 });
@@ -37,5 +41,7 @@ export const deviceRecordSchema = changeSchema.extend({
   kind: z.literal('device'),
   device: deviceSchema,
   isRemoved: z.boolean(),
+  /** A user who turned out not to be the patient. Their readings until now are deleted. */
+  withdrawnUser: deviceUserSchema.optional(),
 });
 export type DeviceRecord = z.infer<typeof deviceRecordSchema>;

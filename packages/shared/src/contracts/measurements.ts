@@ -10,6 +10,9 @@ export type VitalSign = z.infer<typeof vitalSignSchema>;
 export const measurementTypeSchema = z.enum(['steps', 'sleep', ...vitalSignSchema.options]);
 export type MeasurementType = z.infer<typeof measurementTypeSchema>;
 
+/** A device's number for one member of a household. */
+export const deviceUserSchema = z.int().min(0).max(254);
+
 const measurementSchema = z.object({
   /** Stays the same through edits. An import derives it from the content, so a resend is no news. */
   id: idSchema,
@@ -29,6 +32,7 @@ const measurementSchema = z.object({
   /** An imported entry becomes `manual` when a person edits it. */
   source: z.enum(['manual', 'device', 'health_store']),
   deviceId: idSchema.nullable().default(null),
+  deviceUser: deviceUserSchema.nullish(),
 });
 export type Measurement = z.infer<typeof measurementSchema>;
 

@@ -7,6 +7,8 @@ export type EnrolmentStatus = z.infer<typeof enrolmentStatusSchema>;
 /** A space is one enrolment, as its patient or one of their carers sees it. */
 export const spaceSummarySchema = z.object({
   enrolmentId: idSchema,
+  /** The same in each of one patient's episodes. */
+  patientId: idSchema.optional(),
   patientName: z.string(),
   pathwayName: z.string(),
   startDate: dateSchema,

@@ -17,6 +17,11 @@ export function isHealthStoreImport(record: SyncRecord): boolean {
   return record.kind === 'measurement' && record.source === 'health_store' && !isByPerson(record);
 }
 
+/** A reading that names no user was saved for whichever user its device had. */
+export function isOfDeviceUser(entry: Measurement, deviceId: string, user: number): boolean {
+  return entry.deviceId === deviceId && (entry.deviceUser ?? user) === user;
+}
+
 /** The revision that stands for each measurement, whatever order they come in. */
 export function standingRevisions<Entry extends Revision>(revisions: Entry[]): Entry[] {
   const byId = new Map<string, Entry>();

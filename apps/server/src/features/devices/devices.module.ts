@@ -1,4 +1,5 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
+import { MeasurementsModule } from '../measurements/measurements.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { RecordSavers } from '../sync/recordSavers';
 import { SyncModule } from '../sync/sync.module';
@@ -7,7 +8,7 @@ import { DevicesRepository } from './devices.repository';
 import { DevicesService } from './devices.service';
 
 @Module({
-  imports: [SpacesModule, SyncModule],
+  imports: [MeasurementsModule, SpacesModule, SyncModule],
   controllers: [DevicesController],
   providers: [DevicesRepository, DevicesService],
 })

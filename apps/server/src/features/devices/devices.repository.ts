@@ -1,6 +1,7 @@
 import type { DeviceRecord, PairedDevice } from '@mendalong/shared/contracts/devices';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { Withdrawal } from '../measurements/measurements.repository';
 
 @Injectable()
 export class DevicesRepository {
@@ -10,7 +11,8 @@ export class DevicesRepository {
          json_build_object(
            'id', id, 'name', name, 'kind', kind, 'bleId', ble_id, 'otherBleIds', other_ble_ids,
            'pairedAt', paired_at, 'userNumber', user_number, 'lastRecordIds', last_record_ids,
-           'lastSequence', last_sequence
+           'lastSequence', last_sequence, 'isShared', is_shared,
+           'declinedRecordIds', coalesce(declined_record_ids, '{}')
          ) as device,
          (select entry from measurement_history
           where enrolment_id = $1 and id = (
@@ -26,18 +28,22 @@ export class DevicesRepository {
     );
   }
 
+  /** An optional field that the record leaves out stays as it is. */
   async putIfLatest(tx: Queryable, record: DeviceRecord): Promise<void> {
     const { device } = record;
     await tx.run(
       `insert into devices (enrolment_id, id, name, kind, ble_id, other_ble_ids, paired_at,
-                            user_number, last_record_ids, last_sequence, is_removed, changed_at)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+                            user_number, last_record_ids, last_sequence, is_removed, changed_at,
+                            is_shared, declined_record_ids)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
        on conflict (enrolment_id, id) do update set
          name = excluded.name, kind = excluded.kind, ble_id = excluded.ble_id,
          other_ble_ids = excluded.other_ble_ids, paired_at = excluded.paired_at,
          user_number = excluded.user_number, last_record_ids = excluded.last_record_ids,
          last_sequence = excluded.last_sequence, is_removed = excluded.is_removed,
-         changed_at = excluded.changed_at
+         changed_at = excluded.changed_at,
+         is_shared = coalesce(excluded.is_shared, devices.is_shared),
+         declined_record_ids = coalesce(excluded.declined_record_ids, devices.declined_record_ids)
        where devices.changed_at <= excluded.changed_at`,
       [
         record.enrolmentId,
@@ -52,7 +58,17 @@ export class DevicesRepository {
         device.lastSequence,
         record.isRemoved,
         record.changedAt,
+        device.isShared,
+        device.declinedRecordIds,
       ]
+    );
+  }
+
+  async noteWithdrawal(tx: Queryable, enrolmentId: string, withdrawal: Withdrawal): Promise<void> {
+    await tx.run(
+      `update devices set withdrawn_user = $3, withdrawn_at = $4
+       where enrolment_id = $1 and id = $2 and (withdrawn_at is null or withdrawn_at <= $4)`,
+      [enrolmentId, withdrawal.deviceId, withdrawal.user, withdrawal.at]
     );
   }
 }

@@ -2,6 +2,7 @@ import type { DeviceRecord, PairedDevice } from '@mendalong/shared/contracts/dev
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
+import { MeasurementsService } from '../measurements/measurements.service';
 import { SpacesService } from '../spaces/spaces.service';
 import type { Delivery, RefusedRecord } from '../sync/recordSavers';
 import { DevicesRepository } from './devices.repository';
@@ -11,6 +12,7 @@ export class DevicesService {
   constructor(
     private readonly database: Database,
     private readonly devices: DevicesRepository,
+    private readonly measurements: MeasurementsService,
     private readonly spaces: SpacesService
   ) {}
 
@@ -19,8 +21,19 @@ export class DevicesService {
     return this.devices.paired(this.database, space.enrolmentId);
   }
 
-  async save({ tx }: Delivery, records: DeviceRecord[]): Promise<RefusedRecord[]> {
-    for (const record of records) await this.devices.putIfLatest(tx, record);
+  async save(delivery: Delivery, records: DeviceRecord[]): Promise<RefusedRecord[]> {
+    for (const record of records) {
+      await this.devices.putIfLatest(delivery.tx, record);
+      await this.withdrawAnyUser(delivery, record);
+    }
     return [];
+  }
+
+  private async withdrawAnyUser(delivery: Delivery, record: DeviceRecord): Promise<void> {
+    const { enrolmentId, device, withdrawnUser, changedAt } = record;
+    if (withdrawnUser === undefined) return;
+    const withdrawal = { deviceId: device.id, user: withdrawnUser, at: changedAt };
+    await this.devices.noteWithdrawal(delivery.tx, enrolmentId, withdrawal);
+    await this.measurements.withdraw(delivery, withdrawal);
   }
 }

@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
 import { devicesOf, pair, pairingRecord } from '../../../dev/people/devices';
-import { historyOf, log } from '../../../dev/people/readings';
+import { historyOf, log, measurementRecords } from '../../../dev/people/readings';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -86,4 +87,93 @@ it('hides a patient’s devices from another patient', async () => {
   const reply = await stranger.get(`/enrolments/${patient.enrolmentId}/devices`);
 
   expect(reply.status).toBe(404);
+});
+
+it('keeps what is known of a device’s sharing when a change says nothing of it', async () => {
+  const { patient, device } = await patientWithScale();
+  const known = { isShared: true, declinedRecordIds: [randomUUID()] };
+  await pair(patient, { ...device, ...known });
+
+  await pair(patient, device);
+
+  expect(await devicesOf(patient, patient)).toMatchObject([{ device: known }]);
+});
+
+describe('withdrawing a user', () => {
+  async function patientTakenForUserTwo() {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    const cuff = { name: 'Cuff', kind: 'blood_pressure', bleId: 'cuff', userNumber: 2 };
+    const device = await pair(patient, cuff);
+    const origin = { source: 'device', deviceId: device.id, deviceUser: 2 };
+    const pressure = { type: 'blood_pressure', value: 130, value2: 80, ...origin };
+
+    async function withdraw() {
+      const record = await pairingRecord(patient, { ...device, userNumber: 1 });
+      await patient.sync({ ...record, withdrawnUser: 2 });
+    }
+    return { clinic, patient, pressure, withdraw };
+  }
+
+  it('deletes all of their readings', async () => {
+    const { patient, pressure, withdraw } = await patientTakenForUserTwo();
+    await log(patient, ...Array(60).fill(pressure));
+
+    await withdraw();
+
+    expect(await historyOf(patient, patient)).toEqual([]);
+  });
+
+  it('deletes a reading of the device that names no user', async () => {
+    const { patient, pressure, withdraw } = await patientTakenForUserTwo();
+    await log(patient, { ...pressure, deviceUser: undefined });
+
+    await withdraw();
+
+    expect(await historyOf(patient, patient)).toEqual([]);
+  });
+
+  it.each([
+    ['another user', { deviceUser: 1 }],
+    ['another device', { deviceId: randomUUID() }],
+    ['the keyboard', { source: 'manual', deviceId: null, deviceUser: undefined }],
+  ])('keeps a reading from %s', async (_idea, origin) => {
+    const { patient, pressure, withdraw } = await patientTakenForUserTwo();
+    await log(patient, { ...pressure, ...origin });
+
+    await withdraw();
+
+    expect(await historyOf(patient, patient)).toHaveLength(1);
+  });
+
+  it('marks their alert, which stays open', async () => {
+    const { clinic, patient, pressure, withdraw } = await patientTakenForUserTwo();
+    await log(patient, { ...pressure, value: 195 });
+
+    await withdraw();
+
+    expect(await clinic.nurse.alertsOf(patient)).toMatchObject([
+      { state: 'open', breaches: [{ value: 195, entryChange: 'deleted' }] },
+    ]);
+  });
+
+  it('covers a reading that was still waiting on another phone', async () => {
+    const { clinic, patient, pressure, withdraw } = await patientTakenForUserTwo();
+    const waiting = await measurementRecords(patient, [{ ...pressure, value: 195 }]);
+    await withdraw();
+
+    await patient.sync(...waiting);
+
+    expect(await historyOf(patient, patient)).toEqual([]);
+    expect(await clinic.nurse.alertsOf(patient)).toEqual([]);
+  });
+
+  it('does not cover a reading that somebody saves afterwards', async () => {
+    const { patient, pressure, withdraw } = await patientTakenForUserTwo();
+    await withdraw();
+
+    await log(patient, pressure);
+
+    expect(await historyOf(patient, patient)).toHaveLength(1);
+  });
 });

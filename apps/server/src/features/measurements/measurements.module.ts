@@ -20,6 +20,7 @@ import { ReadingAlertsService } from './readingAlerts.service';
     ReadingAlertsRepository,
     ReadingAlertsService,
   ],
+  exports: [MeasurementsService],
 })
 export class MeasurementsModule implements OnModuleInit {
   constructor(

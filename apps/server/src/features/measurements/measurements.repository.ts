@@ -10,13 +10,21 @@ import type { Queryable } from '../../database/database';
 import { PAGE_LIMIT, toPage } from '../../database/paging';
 
 const REVISION_COLUMNS = `id, type, value, value2, started_at as start, ended_at as "end", date,
-  quality, source, device_id as "deviceId", is_deleted as "isDeleted", changed_at as "changedAt"`;
+  quality, source, device_id as "deviceId", device_user as "deviceUser", is_deleted as "isDeleted",
+  changed_at as "changedAt"`;
 
 /** The entries of one type from one date to another, both included. */
 export interface Stretch {
   type: MeasurementType;
   first: string;
   last: string;
+}
+
+/** At this time, one user of a device was found not to be the patient. */
+export interface Withdrawal {
+  deviceId: string;
+  user: number;
+  at: string;
 }
 
 @Injectable()
@@ -50,6 +58,22 @@ export class MeasurementsRepository {
     );
   }
 
+  fromDevice(db: Queryable, enrolmentId: string, deviceId: string): Promise<Revision[]> {
+    return db.rows(
+      `select ${REVISION_COLUMNS} from measurements
+       where enrolment_id = $1 and device_id = $2 and not is_deleted`,
+      [enrolmentId, deviceId]
+    );
+  }
+
+  withdrawals(db: Queryable, enrolmentId: string): Promise<Withdrawal[]> {
+    return db.rows(
+      `select id as "deviceId", withdrawn_user as "user", withdrawn_at as at
+       from devices where enrolment_id = $1 and withdrawn_user is not null`,
+      [enrolmentId]
+    );
+  }
+
   async within(db: Queryable, enrolmentId: string, stretches: Stretch[]): Promise<Revision[]> {
     if (stretches.length === 0) return [];
     return db.rows(
@@ -73,17 +97,18 @@ export class MeasurementsRepository {
   ): Promise<void> {
     await tx.run(
       `insert into measurements (enrolment_id, changed_by, id, type, value, value2, started_at,
-                                 ended_at, date, quality, source, device_id, is_deleted, changed_at)
+                                 ended_at, date, quality, source, device_id, device_user, is_deleted,
+                                 changed_at)
        select $1, $2, * from json_to_recordset($3) as revision (
          id uuid, type text, value double precision, value2 double precision, start timestamptz,
          "end" timestamptz, date date, quality integer, source text, "deviceId" uuid,
-         "isDeleted" boolean, "changedAt" timestamptz)
+         "deviceUser" integer, "isDeleted" boolean, "changedAt" timestamptz)
        on conflict (enrolment_id, id) do update set
          type = excluded.type, value = excluded.value, value2 = excluded.value2,
          started_at = excluded.started_at, ended_at = excluded.ended_at, date = excluded.date,
          quality = excluded.quality, source = excluded.source, device_id = excluded.device_id,
-         is_deleted = excluded.is_deleted, changed_at = excluded.changed_at,
-         changed_by = excluded.changed_by,
+         device_user = excluded.device_user, is_deleted = excluded.is_deleted,
+         changed_at = excluded.changed_at, changed_by = excluded.changed_by,
          is_amended = measurements.is_amended
            or (measurements.value, measurements.value2, measurements.started_at,
                measurements.ended_at, measurements.quality) is distinct from

@@ -8,6 +8,7 @@ import { DAY_MS, HOUR_MS } from '@mendalong/shared/rules/calendar';
 import {
   isByPerson,
   isHealthStoreImport,
+  isOfDeviceUser,
   isSameReading,
   standingRevisions,
   type Revision,
@@ -22,7 +23,7 @@ import type { Space } from '../spaces/space';
 import { SpacesService } from '../spaces/spaces.service';
 import type { Delivery, RefusedRecord } from '../sync/recordSavers';
 import { measuredInFuture, notThePatientsPhone } from './measurements.reasons';
-import { MeasurementsRepository, type Stretch } from './measurements.repository';
+import { MeasurementsRepository, type Stretch, type Withdrawal } from './measurements.repository';
 import { ReadingAlertsService } from './readingAlerts.service';
 
 @Injectable()
@@ -54,8 +55,32 @@ export class MeasurementsService {
       else arrivals.push(measuredNoLaterThan(record, now, delivery.space.today));
     }
 
-    await this.apply(delivery, arrivals);
+    await this.apply(delivery, await this.withWithdrawnDeleted(delivery, arrivals));
     return refused;
+  }
+
+  /** Deletes the user's readings, which marks their alerts as any deletion does. */
+  async withdraw(delivery: Delivery, withdrawal: Withdrawal): Promise<void> {
+    const { tx, space } = delivery;
+    const readings = await this.measurements.fromDevice(tx, space.enrolmentId, withdrawal.deviceId);
+    const deletions = readings
+      .filter((reading) => isWithdrawn(reading, withdrawal))
+      .map((reading) => ({ ...reading, isDeleted: true, changedAt: withdrawal.at }));
+    await this.apply(delivery, deletions);
+  }
+
+  /** A reading may have been waiting on another phone when its user was withdrawn. */
+  private async withWithdrawnDeleted(
+    { tx, space }: Delivery,
+    arrivals: Revision[]
+  ): Promise<Revision[]> {
+    if (!arrivals.some(({ deviceUser }) => typeof deviceUser === 'number')) return arrivals;
+    const withdrawals = await this.measurements.withdrawals(tx, space.enrolmentId);
+    return arrivals.map((arrival) =>
+      withdrawals.some((withdrawal) => isWithdrawn(arrival, withdrawal))
+        ? { ...arrival, isDeleted: true }
+        : arrival
+    );
   }
 
   private async apply({ tx, user, space }: Delivery, arrivals: Revision[]): Promise<void> {
@@ -81,6 +106,10 @@ export class MeasurementsService {
 function whyRefused(record: MeasurementRecord, space: Space, now: Date): Reason | null {
   if (isHealthStoreImport(record) && space.role !== 'patient') return notThePatientsPhone;
   return isFromTheFuture(record, now) ? measuredInFuture : null;
+}
+
+function isWithdrawn(reading: Revision, { deviceId, user, at }: Withdrawal): boolean {
+  return isOfDeviceUser(reading, deviceId, user) && Date.parse(reading.changedAt) <= Date.parse(at);
 }
 
 /** When steps or a sleep are deleted or redated, the day's other entries make a new total. */

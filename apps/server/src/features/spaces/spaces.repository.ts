@@ -35,7 +35,7 @@ export class SpacesRepository {
   /** Running episodes come first, and the user's own before those that they help with. */
   listFor(db: Queryable, userId: string, now: Date): Promise<SpaceSummary[]> {
     return db.rows(
-      `select enrolment.id as "enrolmentId", patient.name as "patientName",
+      `select enrolment.id as "enrolmentId", patient.id as "patientId", patient.name as "patientName",
               pathway.name as "pathwayName", enrolment.start_date as "startDate", enrolment.status,
               least(enrolment.held_since, enrolment.start_date + (
                 select least(min(start_day_offset), 1) - 1 from stages where version_id = pathway.version_id
