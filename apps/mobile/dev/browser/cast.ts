@@ -28,6 +28,7 @@ export const cast = {
   newcomer,
   formerCarer,
   offlinePatient,
+  meterOwner,
   patient,
   nurse,
   admin,
@@ -61,6 +62,18 @@ async function offlinePatient(preview: Preview, clinic: Clinic): Promise<Page> {
   await task.waitFor();
   await preview.cutOffServer(page);
   await tap(task);
+  return page;
+}
+
+/** Has added a meter, and left the question about what it holds. */
+async function meterOwner(preview: Preview, clinic: Clinic): Promise<Page> {
+  const page = await preview.signIn(await clinic.patient());
+  await tap(page.getByRole('tab', { name: 'Account' }));
+  for (const name of ['Devices', 'Add a device', 'Hazel Gluco 5']) {
+    await tap(page.getByRole('button', { name }));
+  }
+  await page.getByText(/^(Is this your reading|Which readings are yours)/).waitFor();
+  await page.reload();
   return page;
 }
 

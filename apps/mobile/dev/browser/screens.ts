@@ -61,6 +61,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   Devices: { who: 'patient', taps: devices },
   AddDevice: { who: 'patient', taps: [...devices, 'Add a device'] },
   TakeReading: { who: 'patient', taps: [...devices, 'Take a reading'] },
+  WaitingReadings: { who: 'meterOwner', taps: ['Today', 'Say whose'], title: 'Waiting readings' },
   NotificationSettings: { who: 'patient', taps: ['Account', 'Notifications'] },
   ChangePassword: { who: 'patient', taps: ['Account', 'Change password'] },
   RecordViewers: {

@@ -49,3 +49,4 @@ export { transfer } from './text/transfer';
 export { updates } from './text/updates';
 export { upload } from './text/upload';
 export { video } from './text/video';
+export { whose } from './text/whose';

@@ -7,6 +7,7 @@ import { CareCircleScreen } from '../features/circle/screens/CareCircleScreen';
 import { AddDeviceScreen } from '../features/devices/screens/AddDeviceScreen';
 import { DevicesScreen } from '../features/devices/screens/DevicesScreen';
 import { TakeReadingScreen } from '../features/devices/screens/TakeReadingScreen';
+import { WaitingReadingsScreen } from '../features/devices/screens/WaitingReadingsScreen';
 import { useImportOnReturn } from '../features/healthStore/useImportOnReturn';
 import { LibraryItemScreen } from '../features/library/screens/LibraryItemScreen';
 import { EditEntryScreen } from '../features/measurements/screens/EditEntryScreen';
@@ -80,6 +81,11 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="TakeReading"
             component={TakeReadingScreen}
             options={{ title: t('devices.takeReading') }}
+          />
+          <Stack.Screen
+            name="WaitingReadings"
+            component={WaitingReadingsScreen}
+            options={{ title: t('whose.title') }}
           />
           <Stack.Screen
             name="UnsentEntries"

@@ -48,6 +48,7 @@ export type MemberRoutes = {
   Devices: undefined;
   AddDevice: undefined;
   TakeReading: { deviceId: string };
+  WaitingReadings: { deviceId: string };
   UnsentEntries: undefined;
   CareCircle: undefined;
   UpdateThread: { updateId: string };

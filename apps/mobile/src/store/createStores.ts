@@ -4,6 +4,7 @@ import { Vault } from '../services/storage/vault';
 import { createCacheStore, type CacheStore } from './cache';
 import { createConnectionStore, type ConnectionStore } from './connection';
 import { createDailyReminderStore, type DailyReminderStore } from './dailyReminder';
+import { createDeviceRecordsStore, type DeviceRecordsStore } from './deviceRecords';
 import { createDownloadsStore, type DownloadsStore } from './downloads';
 import { createHealthImportStore, type HealthImportStore } from './healthImport';
 import { createInterruptedWork, type InterruptedWork } from './interruptedWork';
@@ -21,6 +22,7 @@ export interface Stores {
   cache: CacheStore;
   connection: ConnectionStore;
   dailyReminder: DailyReminderStore;
+  deviceRecords: DeviceRecordsStore;
   downloads: DownloadsStore;
   healthImport: HealthImportStore;
   interruptedWork: InterruptedWork;
@@ -47,6 +49,7 @@ export function createStores(device: DeviceServices): Stores {
   });
 
   const cache = createCacheStore(connection, api, vault);
+  const deviceRecords = createDeviceRecordsStore(vault);
   const dailyReminder = createDailyReminderStore(device, vault);
   const downloads = createDownloadsStore(device, api);
   const outbox = createOutboxStore(device, connection, vault);
@@ -60,6 +63,7 @@ export function createStores(device: DeviceServices): Stores {
         connection.getState().load(),
         cache.getState().load(),
         dailyReminder.getState().load(userId),
+        deviceRecords.getState().load(userId),
         downloads.getState().load(),
         healthImport.getState().load(userId),
         lostSpaces.getState().load(),
@@ -77,8 +81,11 @@ export function createStores(device: DeviceServices): Stores {
         healthImport.getState().disconnect(enrolmentId),
         outbox.getState().remove(entries),
       ]);
+      // A held record is nobody's, so it stays for as long as any space could want it.
+      if (session.getState().profile?.spaces.length === 0) await deviceRecords.getState().erase();
     },
     async close() {
+      deviceRecords.getState().unload();
       outbox.getState().unload();
       await Promise.all([
         cache.getState().clear(),
@@ -102,6 +109,7 @@ export function createStores(device: DeviceServices): Stores {
     cache,
     connection,
     dailyReminder,
+    deviceRecords,
     downloads,
     healthImport,
     interruptedWork,

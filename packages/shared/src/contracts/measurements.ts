@@ -65,7 +65,7 @@ const measurementRecordSchema = measurementSchema
 export type MeasurementRecord = z.infer<typeof measurementRecordSchema>;
 
 /** A vital sign outside the limits. It opens a high alert, and is never stored as a measurement. */
-const outOfRangeReportSchema = z.object({
+export const outOfRangeReportSchema = z.object({
   /** As for a measurement: a report that is sent again alerts once. */
   id: idSchema,
   type: vitalSignSchema,

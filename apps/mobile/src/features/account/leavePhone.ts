@@ -1,7 +1,17 @@
 import type { Stores } from '../../store/createStores';
+import { isUnsent } from '../../store/outboxEntry';
+import { householdOf } from '../devices/household';
+import { waitingAnywhere } from '../devices/ownership';
+
+/** What leaving would lose: unsent entries, and a device's readings that wait for an answer. */
+export function countUnsent(stores: Stores): number {
+  const entries = stores.outbox.getState().entries.filter(isUnsent);
+  return entries.length + waitingAnywhere(householdOf(stores)).length;
+}
 
 /** Unlike a sign-in that expires, this leaves no entries waiting for the user's return. */
-export async function leavePhone({ outbox, session }: Stores): Promise<void> {
+export async function leavePhone({ deviceRecords, outbox, session }: Stores): Promise<void> {
   await outbox.getState().remove(outbox.getState().entries);
+  await deviceRecords.getState().erase();
   await session.getState().end();
 }

@@ -12,12 +12,13 @@ const server = serverForTests();
 
 const YESTERDAY = new Date(2027, 1, 28, 7);
 const THIS_MORNING = new Date(2027, 2, 1, 7);
+const JUST_NOW = new Date(2027, 2, 1, 10);
 const pressureRule = { ...fastHeartRule, watch: { kind: 'reading', field: 'systolic' } };
 
 const cuff = { bleId: 'cuff', name: 'Alder BP', kind: 'blood_pressure' };
 const meter = { bleId: 'meter', name: 'Hazel Gluco', kind: 'glucose' };
 const scale = { bleId: 'scale', name: 'Larch Scale', kind: 'weight' };
-const usedScale = { ...scale, memory: [weightPacket(71.4, { at: THIS_MORNING })] };
+const usedScale = { ...scale, memory: [weightPacket(71.4, { at: JUST_NOW })] };
 
 async function patientWith(...devices) {
   const clinic = await openClinic(server, { pathway: pathwayWatching(pressureRule) });
@@ -68,10 +69,11 @@ it('takes a reading after a cold start with no signal, and shows it as the last 
 });
 
 it('The oldest stored reading is imported again: keeps and judges each reading once', async () => {
-  const { clinic, patient } = await patientWith(cuff);
+  const { clinic, patient } = await patientWith({ ...cuff, pairedAt: YESTERDAY.toISOString() });
   const memory = [pressurePacket(122, 80, { at: YESTERDAY })];
   await openDevices(patient, { ...cuff, memory });
   await takeReading();
+  await press('Yes, save it');
   await screen.findByText(pressureRule.advice);
 
   memory.push(pressurePacket(168, 101, { at: THIS_MORNING }));
@@ -86,7 +88,7 @@ it('The oldest stored reading is imported again: keeps and judges each reading o
 
 it('opens a high alert by itself when the meter says "high"', async () => {
   const { clinic, patient } = await patientWith(meter);
-  await openDevices(patient, { ...meter, memory: [glucosePacket('high', 0, THIS_MORNING)] });
+  await openDevices(patient, { ...meter, memory: [glucosePacket('high', 0, JUST_NOW)] });
 
   await takeReading();
 
@@ -111,8 +113,9 @@ it('asks which user of a shared scale is the patient', async () => {
   const memory = [94, 71.4].map((value, user) => weightPacket(value, { at: THIS_MORNING, user }));
   await openDevices(patient, { ...scale, memory });
   await takeReading();
+  await press('Tick all of user 1');
 
-  await press(/71.4 kg/);
+  await press('Save 1, leave out 1');
 
   await expectHistory(patient, [{ value: 71.4 }]);
 });

@@ -1,207 +1,195 @@
+import { pair } from '@mendalong/server/dev/people/devices';
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { glucosePacket, pressurePacket, weightPacket } from '../../../dev/standIns/packets';
-import { decodeReading } from '../../services/bluetooth/decodeReading';
-import { PROFILES } from '../../services/bluetooth/profiles';
-import { Intake } from './intake';
+import { newDeviceReader } from '../../../dev/testing/deviceReader';
+import { serverForTests } from '../../../dev/testing/serverForTests';
 
-const MONDAY = new Date(2027, 2, 1, 8);
-const TUESDAY = new Date(2027, 2, 2, 8);
-const NOW = new Date(2027, 2, 2, 9);
+const server = serverForTests();
+
+const YESTERDAY = new Date(2027, 1, 28, 8);
+const THIS_MORNING = new Date(2027, 2, 1, 8);
 const NEVER_SET = new Date(2015, 0, 1, 0, 4);
+const ABOUT_NOW = expect.stringMatching(/^2027-03-01T15:0/);
 
-/** A paired device, and all that its transfers have put in the outbox. */
-function paired(kind, fields = {}) {
-  const home = {
-    device: { kind, userNumber: null, lastRecordIds: [], lastSequence: null, ...fields },
-    now: NOW,
-    saved: [],
-    reported: [],
-    writer: {
-      saveDevice: async (device) => (home.device = device),
-      saveReading: jest.fn(async (measurement) => home.saved.push(measurement)),
-      report: async (report) => home.reported.push(report),
-    },
-    async receive(...packets) {
-      const now = () => home.now.getTime();
-      home.intake = new Intake(home.device, { writer: home.writer, firstDate: '2027-02-20', now });
-      for (const bytes of packets) {
-        await home.intake.receive(decodeReading(PROFILES[kind].measurement, bytes));
-      }
-    },
-    async transfer(...packets) {
-      await home.receive(...packets);
-      return home.intake.finish();
-    },
-  };
-  return home;
+let patient, reader;
+
+/** A device that has been the patient's alone for a week. */
+async function pairOwn(kind, fields = {}) {
+  patient = await (await openClinic(server)).patient({ stageDay: 10 });
+  const pairedAt = '2027-02-22T12:00:00Z';
+  await pair(patient, { name: 'Own', kind, bleId: 'own', pairedAt, isShared: false, ...fields });
+  reader = await newDeviceReader(server, patient);
 }
 
+const transfer = (...packets) => reader.transfer(patient, ...packets);
+const saved = () => reader.inOutbox(patient, 'measurement');
+const reported = () => reader.inOutbox(patient, 'out_of_range');
+
 describe('stored records', () => {
-  const monday = pressurePacket(122, 80, { at: MONDAY });
+  const yesterdays = pressurePacket(122, 80, { at: YESTERDAY });
 
-  it('are saved as they arrive, before the transfer ends', async () => {
-    const cuff = paired('blood_pressure');
+  beforeEach(() => pairOwn('blood_pressure'));
 
-    await cuff.receive(monday);
+  it('are saved at their own time, with no question', async () => {
+    await transfer(yesterdays);
 
-    expect(cuff.saved).toMatchObject([{ start: MONDAY.toISOString(), date: '2027-03-01' }]);
+    expect(saved()).toMatchObject([{ start: YESTERDAY.toISOString(), date: '2027-02-28' }]);
+  });
+
+  it('outlast an app that is killed before the transfer ends', async () => {
+    await reader.receive(patient, yesterdays);
+
+    await reader.restart();
+
+    expect(reader.waiting(patient)).toEqual([122]);
   });
 
   it('are no news when they are sent again', async () => {
-    const cuff = paired('blood_pressure');
-    await cuff.transfer(monday);
+    await transfer(yesterdays);
 
-    expect((await cuff.transfer(monday)).results).toEqual([]);
+    expect((await transfer(yesterdays)).results).toEqual([]);
   });
 
-  it('have the same id through another pairing of the device', async () => {
-    const patients = paired('blood_pressure', { id: 'one' });
-    const carers = paired('blood_pressure', { id: 'two' });
+  it('have the same id on another phone', async () => {
+    const other = await newDeviceReader(server, patient);
 
-    await Promise.all([patients.transfer(monday), carers.transfer(monday)]);
+    await Promise.all([transfer(yesterdays), other.transfer(patient, yesterdays)]);
 
-    expect(carers.saved[0].id).toBe(patients.saved[0].id);
+    expect(other.inOutbox(patient, 'measurement')[0].id).toBe(saved()[0].id);
   });
 
-  it('are saved at the end if the first try failed', async () => {
-    const cuff = paired('blood_pressure');
-    cuff.writer.saveReading.mockRejectedValueOnce(new Error('The disk is full'));
+  it('are saved at the end if the first write failed', async () => {
+    reader.phone.device.storage.isFull = true;
+    await reader.receive(patient, yesterdays);
+    reader.phone.device.storage.isFull = false;
 
-    await cuff.transfer(monday);
+    await reader.intake(patient).finish();
 
-    expect(cuff.saved).toHaveLength(1);
+    expect(saved()).toHaveLength(1);
   });
 
-  it('are left out from before the episode', async () => {
-    const lastYear = pressurePacket(190, 110, { at: new Date(2026, 5, 1) });
+  it('do not bring back a device that was removed during the transfer', async () => {
+    await reader.receive(patient, yesterdays);
+    await reader.writer(patient).remove(reader.pairing(patient).device);
 
-    const outcome = await paired('blood_pressure').transfer(lastYear, monday);
+    await reader.intake(patient).finish();
 
-    expect(outcome).toMatchObject({ misdatedCount: 1, results: [{ measurement: { value: 122 } }] });
+    expect(reader.inOutbox(patient, 'device')).toMatchObject([{ isRemoved: true }]);
   });
 
-  it('mark where a meter’s next transfer starts', async () => {
-    const meter = paired('glucose');
+  describe('from before the episode', () => {
+    const lastYears = pressurePacket(190, 110, { at: new Date(2026, 5, 1) });
 
-    await meter.transfer(glucosePacket(101, 7, MONDAY), glucosePacket(99, 8, TUESDAY));
+    it('are left out', async () => {
+      const outcome = await transfer(lastYears, yesterdays);
 
-    expect(meter.device.lastSequence).toBe(8);
+      expect(outcome).toMatchObject({
+        misdatedCount: 1,
+        results: [{ measurement: { value: 122 } }],
+      });
+    });
+
+    it('are mentioned only once', async () => {
+      await transfer(lastYears, yesterdays);
+
+      expect((await transfer(lastYears, yesterdays)).misdatedCount).toBe(0);
+    });
   });
 });
 
+it('starts a meter’s next transfer at its last record', async () => {
+  await pairOwn('glucose');
+
+  await transfer(glucosePacket(101, 7, YESTERDAY), glucosePacket(99, 8, THIS_MORNING));
+
+  expect(reader.pairing(patient).device.lastSequence).toBe(8);
+});
+
 describe('a device’s clock', () => {
+  beforeEach(() => pairOwn('weight'));
+
   it.each([
     ['was never set', NEVER_SET],
-    ['is a day ahead', new Date(2027, 2, 3, 9)],
+    ['is a day ahead', new Date(2027, 2, 2, 10)],
   ])('that %s dates no reading, and the user is asked', async (_idea, at) => {
-    const outcome = await paired('weight').transfer(weightPacket(71.4, { at }));
+    await transfer(weightPacket(71.4, { at }));
 
-    expect(outcome).toMatchObject({ results: [], undated: { value: 71.4 } });
+    expect(reader.waiting(patient)).toEqual([71.4]);
   });
 
-  it('gives way to the phone’s for the last reading alone, once the user confirms it', async () => {
-    const scale = paired('weight');
-    const memory = [68, 71.4].map((kilograms) => weightPacket(kilograms, { at: NEVER_SET }));
-    const { undated } = await scale.transfer(...memory);
+  it('gives way to the time of arrival for the last reading alone, once it is confirmed', async () => {
+    await transfer(...[68, 71.4].map((kilograms) => weightPacket(kilograms, { at: NEVER_SET })));
+    reader.phone.setClock('2027-03-02T15:00:00Z');
 
-    await scale.intake.confirmTakenNow(undated);
+    await reader.answer(patient, 68, 71.4);
 
-    expect(scale.saved).toMatchObject([{ value: 71.4, start: NOW.toISOString() }]);
+    expect(saved()).toMatchObject([{ value: 71.4, start: ABOUT_NOW }]);
   });
 
-  it('raises an unanswered question again at the next transfer', async () => {
-    const scale = paired('weight');
+  it('keeps an unanswered question open through the next transfer', async () => {
     const packet = weightPacket(71.4, { at: NEVER_SET });
-    await scale.transfer(packet);
+    await transfer(packet);
 
-    expect((await scale.transfer(packet)).undated).toMatchObject({ value: 71.4 });
+    await transfer(packet, weightPacket(71.2, { at: THIS_MORNING }));
+
+    expect(reader.waiting(patient)).toEqual([71.4]);
   });
 
   it('that is an hour fast dates nothing in the future', async () => {
-    const scale = paired('weight');
+    await transfer(weightPacket(71.4, { at: new Date(2027, 2, 1, 11) }));
 
-    await scale.transfer(weightPacket(71.4, { at: new Date(2027, 2, 2, 10) }));
-
-    expect(scale.saved).toMatchObject([{ start: NOW.toISOString() }]);
+    expect(saved()).toMatchObject([{ start: ABOUT_NOW }]);
   });
 });
 
 describe('a scale with no clock', () => {
+  beforeEach(() => pairOwn('weight'));
+
   it('gives only the weight that it settled on', async () => {
-    const scale = paired('weight');
+    await transfer(weightPacket(31), weightPacket(69), weightPacket(71.4));
 
-    await scale.transfer(weightPacket(31), weightPacket(69), weightPacket(71.4));
-
-    expect(scale.saved).toMatchObject([{ value: 71.4, start: NOW.toISOString() }]);
+    expect(saved()).toMatchObject([{ value: 71.4, start: ABOUT_NOW }]);
   });
 
   it('gives nothing when the weighing ends in failure', async () => {
-    const outcome = await paired('weight').transfer(weightPacket(31), Uint8Array.of(0, 255, 255));
+    const outcome = await transfer(weightPacket(31), Uint8Array.of(0, 255, 255));
 
     expect(outcome).toMatchObject({ results: [], failure: 'special-value' });
   });
 
   it('gives two readings for the same weight on two days', async () => {
-    const scale = paired('weight');
-    await scale.transfer(weightPacket(70));
-    scale.now = new Date(2027, 2, 3, 9);
+    await transfer(weightPacket(70));
+    reader.phone.setClock('2027-03-02T15:00:00Z');
 
-    await scale.transfer(weightPacket(70));
+    await transfer(weightPacket(70));
 
-    expect(new Set(scale.saved.map(({ id }) => id)).size).toBe(2);
-  });
-});
-
-describe('a shared device', () => {
-  const household = [
-    weightPacket(71.4, { at: MONDAY, user: 1 }),
-    weightPacket(94, { at: TUESDAY, user: 2 }),
-  ];
-
-  it('gives nothing until the patient’s user is chosen', async () => {
-    expect((await paired('weight').transfer(...household)).results).toEqual([]);
-  });
-
-  it('gives the chosen user’s readings without another transfer', async () => {
-    const scale = paired('weight');
-    await scale.transfer(...household);
-
-    await scale.intake.chooseUser(1);
-
-    expect(scale.saved).toMatchObject([{ value: 71.4 }]);
-  });
-
-  it('never gives a guest’s reading as the patient’s', async () => {
-    const scale = paired('weight', { userNumber: 1 });
-
-    await scale.transfer(weightPacket(58, { at: TUESDAY, user: 255 }));
-
-    expect(scale.saved).toEqual([]);
+    expect(new Set(saved().map(({ id }) => id)).size).toBe(2);
   });
 });
 
 describe('a result outside the limits', () => {
   it('is neither saved nor reported unasked', async () => {
-    const cuff = paired('blood_pressure');
+    await pairOwn('blood_pressure');
 
-    const { results } = await cuff.transfer(pressurePacket(270, 120, { at: TUESDAY }));
+    const { results } = await transfer(pressurePacket(270, 120, { at: THIS_MORNING }));
 
     expect(results).toMatchObject([{ status: 'refused', report: { value: 270, value2: 120 } }]);
-    expect(cuff).toMatchObject({ saved: [], reported: [] });
+    expect([...saved(), ...reported()]).toEqual([]);
   });
 
   it('is reported by itself when the meter says "low", even with a wrong clock', async () => {
-    const meter = paired('glucose');
+    await pairOwn('glucose', { lastSequence: 2 });
 
-    await meter.transfer(glucosePacket('low', 3, NEVER_SET));
+    await transfer(glucosePacket('low', 3, NEVER_SET));
 
-    expect(meter.reported).toMatchObject([{ meterSays: 'low', measuredAt: NOW.toISOString() }]);
+    expect(reported()).toMatchObject([{ meterSays: 'low', measuredAt: ABOUT_NOW }]);
   });
 
   it('is not hidden by a second test on a meter with a wrong clock', async () => {
-    const meter = paired('glucose', { lastSequence: 2 });
+    await pairOwn('glucose', { lastSequence: 2 });
 
-    await meter.transfer(glucosePacket('high', 3, NEVER_SET), glucosePacket(480, 4, NEVER_SET));
+    await transfer(glucosePacket('high', 3, NEVER_SET), glucosePacket(480, 4, NEVER_SET));
 
-    expect(meter.reported).toMatchObject([{ meterSays: 'high' }]);
+    expect(reported()).toMatchObject([{ meterSays: 'high' }]);
   });
 });

@@ -1,164 +1,215 @@
-import { MOST_REMEMBERED_RECORDS, type Device } from '@mendalong/shared/contracts/devices';
-import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
-import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
-import { calendarDateOf } from '../../localization/localDates';
+import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import type { Decoded, FailedMeasurement } from '../../services/bluetooth/reading';
-import { sentRecordOf, trustedMoment, type SentRecord } from './sentRecord';
-import type { DeviceWriter } from './useDeviceWriter';
+import type { Stores } from '../../store/createStores';
+import type { HeldRecord } from '../../store/deviceRecords';
+import type { Pairing } from './household';
+import {
+  claimsOn,
+  isUndecided,
+  mayBeThePatient,
+  plainlyThePatients,
+  sharersOf,
+  sharingShownBy,
+  undecidedIn,
+  userShownBy,
+  waitingAnywhere,
+  waitingIn,
+} from './ownership';
+import { RecordKeeper } from './recordKeeper';
+import {
+  heldRecordOf,
+  isTimedJustNow,
+  sentRecordOf,
+  trustedMoment,
+  type SentRecord,
+} from './sentRecord';
+import type { DeviceWriter, Result } from './deviceWriter';
 
-/** What became of a record of the patient's that was news. */
-export type Result =
-  | { status: 'saved'; measurement: Measurement; clientId: string }
-  | { status: 'reported'; report: OutOfRangeReport; clientId: string }
-  | { status: 'refused'; report: OutOfRangeReport };
+export type { Result };
 
 export interface Outcome {
-  /** In the order that the device sent them. */
+  /** Oldest first. */
   results: Result[];
   /** Why the device's last packet held no measurement. */
   failure: FailedMeasurement | null;
-  /** The last reading, where only the user can say whether it was taken just now. */
-  undated: SentRecord | null;
-  /** How many more were left out for their date. */
+  /** Whether the device sent any record at all. */
+  hasSent: boolean;
+  /** The one waiting record that was plainly measured just now. */
+  freshId: string | undefined;
+  /** How many records were left out for their date. */
   misdatedCount: number;
-  /** The records that were left out as somebody else's. */
-  ofOthers: SentRecord[];
+  /** How many the user said were not the patient's. */
+  declinedCount: number;
+  /** The records that were left out for their user number. */
+  ofOthers: HeldRecord[];
+  /** Those of them that are new, and that no other space will ask about. */
+  ofNobody: HeldRecord[];
+  /** The device's last record has been saved for another patient. */
+  isLastTaken: boolean;
 }
 
-interface Setting {
-  writer: DeviceWriter;
-  /** The first day of the episode. */
-  firstDate: string;
-  now: () => number;
-}
-
-/** Decides what to keep of one transfer, and puts it in the outbox. */
+/** Takes in one transfer, and the user's answers about whose its records are. */
 export class Intake {
-  private readonly records: SentRecord[] = [];
-  private readonly results = new Map<string, Result>();
-  private readonly knownIds: Set<string>;
+  private readonly keeper: RecordKeeper;
+  private readonly sent: SentRecord[] = [];
+  /** Those that this phone had not held before. */
+  private readonly arrivals: HeldRecord[] = [];
+  private results: Result[] = [];
   private failure: FailedMeasurement | null = null;
+  private misdatedCount = 0;
+  private declinedCount = 0;
 
   constructor(
-    private device: Device,
-    private readonly setting: Setting
+    private readonly opened: Pairing,
+    private readonly stores: Stores,
+    writer: DeviceWriter
   ) {
-    this.knownIds = new Set(device.lastRecordIds);
+    this.keeper = new RecordKeeper(opened, stores, writer);
   }
 
-  /** Keeps a record at once where it can, because some devices never send one twice. */
+  /** Puts a dated record on disk at once, because some devices never send one twice. */
   async receive(decoded: Decoded): Promise<void> {
-    const record = sentRecordOf(decoded, this.setting.now());
+    const record = sentRecordOf(decoded, this.stores.connection.getState().now());
     this.failure = failureIn(decoded);
     if (!record) return;
-    this.records.push(record);
-    // A failed save must not cut the transfer short. `finish` tries it again, and reports it.
-    await this.keepIfDated(record).catch(() => undefined);
+    this.sent.push(record);
+    // A failed write must not cut the transfer short. `finish` tries it again, and reports it.
+    if (this.momentOf(record)) await this.hold([record]).catch(() => undefined);
   }
 
-  /** Safe to repeat. */
+  /** Saves what needs no question. Safe to repeat after a failure. */
   async finish(): Promise<Outcome> {
-    for (const record of this.records) {
-      await this.keepIfDated(record);
-      if (this.isWaiting(record) && this.isNewMeterAlarm(record)) await this.keepAsOfNow(record);
-    }
+    this.keeper.releaseLongUnwanted(this.sent);
+    const latest = this.latestOfEachUser();
+    await this.hold(
+      this.sent.filter(
+        (record) => this.momentOf(record) || latest.includes(record) || this.isNewMeterAlarm(record)
+      )
+    );
 
-    const latest = this.waitingLatest();
-    // An alarming result waits for no question.
-    if (latest && (!latest.hasClock || isAlarming(latest))) await this.keepAsOfNow(latest);
+    const { pairing, household, isRemoved } = this.keeper.current();
+    if (isRemoved) return this.outcome();
 
-    const undated = this.waitingLatest();
-    await this.rememberAllBut(undated);
+    const waiting = waitingIn(pairing, household);
+    const news = waiting.filter((record) => this.arrivals.includes(record));
+    const kept = plainlyThePatients(news, this.freshIdAmong(news), pairing, household);
+    const misdatedIds = this.misdatedIds().filter((id) => !hasRecord(waiting, id));
+    const lastSequence = this.nextStart(waiting.filter((record) => !kept.includes(record)));
+    const hasMovedOn = lastSequence !== pairing.device.lastSequence;
+    if (kept.length === 0 && misdatedIds.length === 0 && !hasMovedOn) return this.outcome();
+
+    this.results = await this.keeper.settle({ ...pairing.device, lastSequence }, kept, misdatedIds);
+    this.misdatedCount = misdatedIds.length;
+    return this.outcome();
+  }
+
+  /** Saves these of the waiting records, and declines the rest. */
+  async answer(keptIds: string[]): Promise<Outcome> {
+    const { pairing, household } = this.keeper.current();
+    const kept = waitingIn(pairing, household).filter(({ id }) => keptIds.includes(id));
+    const userNumber = pairing.device.userNumber ?? userShownBy(kept);
+    const device = { ...pairing.device, userNumber, lastSequence: this.nextStart([]) };
+
+    // Other users' records are not declined, so that they are still there if the user is changed.
+    const declined = waitingIn({ ...pairing, device }, household).filter(
+      (record) => !kept.includes(record)
+    );
+    const freshId = this.freshIdAmong(kept);
+    const keptFromMemory = kept.filter(({ id }) => id !== freshId);
+    // The patient's own phone cannot see the other space, so the pairing has to tell it.
+    const isShared =
+      sharersOf(pairing, household).length > 0 || sharingShownBy(device, keptFromMemory, declined);
+
+    const declinedIds = declined.map(({ id }) => id);
+    this.results = await this.keeper.settle({ ...device, isShared }, kept, declinedIds);
+    this.declinedCount = declined.length;
+    return this.outcome();
+  }
+
+  async changeUser(userNumber: number, withdrawn: Measurement[]): Promise<Outcome> {
+    await this.keeper.changeUser(userNumber, withdrawn);
+    this.results = [];
+    this.declinedCount = 0;
+    return this.outcome();
+  }
+
+  private outcome(): Outcome {
+    const { pairing, household } = this.keeper.current();
+    const waiting = waitingIn(pairing, household);
+    const ofOthers = undecidedIn(pairing, household).filter(
+      (record) => hasRecord(this.sent, record.id) && !waiting.includes(record)
+    );
+    const asked = waitingAnywhere(household);
+    const { keptForOtherPatients } = claimsOn(pairing, household);
+    const last = this.sent.at(-1);
     return {
-      results: [...this.results.values()],
+      results: this.results,
       failure: this.failure,
-      undated,
-      misdatedCount: this.records.filter(
-        (record) => record.hasClock && this.isWaiting(record) && record.id !== undated?.id
-      ).length,
-      ofOthers: this.records.filter((record) => !this.isPatients(record)),
+      hasSent: last !== undefined,
+      freshId: this.freshIdAmong(waiting),
+      misdatedCount: this.misdatedCount,
+      declinedCount: this.declinedCount,
+      ofOthers,
+      ofNobody: ofOthers.filter(
+        (record) => this.arrivals.includes(record) && !asked.includes(record)
+      ),
+      isLastTaken: last !== undefined && keptForOtherPatients.has(last.id),
     };
   }
 
-  async chooseUser(userNumber: number): Promise<Outcome> {
-    this.device = { ...this.device, userNumber };
-    return this.finish();
+  private async hold(records: SentRecord[]): Promise<void> {
+    const { device } = this.opened;
+    const held = records.map((record) => heldRecordOf(record, this.momentOf(record), device));
+    this.arrivals.push(...(await this.keeper.hold(held)));
   }
 
-  async confirmTakenNow(record: SentRecord): Promise<Outcome> {
-    await this.keepAsOfNow(record);
-    return this.finish();
+  /** A record from before this episode may belong in another of the user's spaces. */
+  private momentOf(record: SentRecord): Date | null {
+    const spaces = this.stores.session.getState().profile?.spaces ?? [];
+    const [earliest = this.opened.space.firstDate] = spaces.map((space) => space.firstDate).sort();
+    return trustedMoment(record, earliest);
   }
 
-  private isPatients(record: SentRecord): boolean {
-    return record.user === this.device.userNumber;
+  /** Devices send their oldest record first, so only a user's last can have been taken just now. */
+  private latestOfEachUser(): SentRecord[] {
+    if (this.failure !== null) return [];
+    return [...new Map(this.sent.map((record) => [record.user, record])).values()];
   }
 
-  private isWaiting(record: SentRecord): boolean {
-    return this.isPatients(record) && !this.knownIds.has(record.id) && !this.results.has(record.id);
+  private freshIdAmong(records: HeldRecord[]): string | undefined {
+    const [fresh, ...others] = this.latestOfEachUser().filter(
+      (record) => isTimedJustNow(record) && hasRecord(records, record.id)
+    );
+    return others.length === 0 ? fresh?.id : undefined;
   }
 
   /** Its number shows that it was made since the last transfer, whatever the meter's clock says. */
   private isNewMeterAlarm({ meterSays, sequence }: SentRecord): boolean {
-    const { lastSequence } = this.device;
+    const { lastSequence } = this.opened.device;
     if (meterSays === null || sequence === null || lastSequence === null) return false;
     return sequence > lastSequence;
   }
 
-  /** Devices send their oldest record first, so only the last can have been taken just now. */
-  private waitingLatest(): SentRecord | null {
-    const latest = this.records.filter((record) => this.isPatients(record)).at(-1);
-    return latest && this.failure === null && this.isWaiting(latest) ? latest : null;
+  private misdatedIds(): string[] {
+    const { pairing, household } = this.keeper.current();
+    const claims = claimsOn(pairing, household);
+    return this.sent
+      .filter((record) => record.hasClock && !trustedMoment(record, pairing.space.firstDate))
+      .filter(
+        ({ id, user }) => isUndecided(claims, id) && mayBeThePatient(user, pairing, household)
+      )
+      .map(({ id }) => id);
   }
 
-  private async keepIfDated(record: SentRecord): Promise<void> {
-    const moment = trustedMoment(record, this.setting.firstDate, this.setting.now());
-    if (!moment || !this.isWaiting(record)) return;
-    this.results.set(record.id, await this.write(record, moment));
-  }
-
-  private async keepAsOfNow(record: SentRecord): Promise<void> {
-    this.results.set(record.id, await this.write(record, new Date(this.setting.now())));
-  }
-
-  private async write(record: SentRecord, moment: Date): Promise<Result> {
-    const { writer } = this.setting;
-    const { id, type, value, value2, meterSays } = record;
-    const report = { id, type, value, value2, meterSays, measuredAt: moment.toISOString() };
-    if (value === null) {
-      return { status: 'reported', report, clientId: await writer.report(report) };
-    }
-    if (isAlarming(record)) return { status: 'refused', report };
-
-    const measurement: Measurement = {
-      id,
-      type,
-      value,
-      value2,
-      start: moment.toISOString(),
-      end: null,
-      date: calendarDateOf(moment),
-      quality: null,
-      source: 'device',
-      deviceId: this.device.id,
-    };
-    return { status: 'saved', measurement, clientId: await writer.saveReading(measurement) };
-  }
-
-  private async rememberAllBut(undated: SentRecord | null): Promise<void> {
-    const own = this.records.filter((record) => this.isPatients(record));
-    if (own.length === 0) return;
-    const settledIds = own.map(({ id }) => id).filter((id) => id !== undated?.id);
-    await this.setting.writer.saveDevice({
-      ...this.device,
-      lastRecordIds: settledIds.slice(-MOST_REMEMBERED_RECORDS),
-      lastSequence: own.at(-1)?.sequence ?? null,
-    });
+  /** A meter starts again at its first unanswered record, so that another phone can get it too. */
+  private nextStart(unanswered: HeldRecord[]): number | null {
+    const record = this.sent.find(({ id }) => hasRecord(unanswered, id)) ?? this.sent.at(-1);
+    return record?.sequence ?? this.keeper.current().pairing.device.lastSequence;
   }
 }
 
-function isAlarming({ type, value, value2 }: SentRecord): boolean {
-  return value === null || isOutOfRange({ type, value, value2 });
+function hasRecord(records: { id: string }[], recordId: string): boolean {
+  return records.some(({ id }) => id === recordId);
 }
 
 function failureIn(decoded: Decoded): FailedMeasurement | null {

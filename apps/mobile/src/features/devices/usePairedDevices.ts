@@ -1,9 +1,10 @@
-import type { PairedDevice } from '@mendalong/shared/contracts/devices';
+import type { Device, PairedDevice } from '@mendalong/shared/contracts/devices';
 import { devicesQuery } from '../../services/api/devices';
 import { useSpace } from '../../store/hooks';
 import { useOwnRecords } from '../../store/useOwnRecords';
 import { useKeptData, type ServerData } from '../../store/useServerData';
 import { useOwnChanges, withOwnChanges } from '../measurements/ownChanges';
+import { withOwnPairings } from './household';
 
 /** The kept copy with the outbox laid over it, so that pairing and reading need no signal. */
 export function usePairedDevices(): ServerData<PairedDevice[]> {
@@ -13,17 +14,15 @@ export function usePairedDevices(): ServerData<PairedDevice[]> {
   if (kept.data === undefined && pairings.length === 0) return kept;
 
   const stored = kept.data ?? [];
-  const devices = new Map(stored.map(({ device }) => [device.id, device]));
-  for (const { device, isRemoved } of pairings) {
-    if (isRemoved) devices.delete(device.id);
-    else devices.set(device.id, device);
-  }
-
   const storedReadings = stored.flatMap(({ lastReading }) => lastReading ?? []);
   const newestFirst = withOwnChanges(storedReadings, changes);
-  const data = [...devices.values()].map((device) => ({
+  const data = withOwnPairings(stored, pairings).map((device) => ({
     device,
     lastReading: newestFirst.find(({ deviceId }) => deviceId === device.id) ?? null,
   }));
   return { ...kept, data };
+}
+
+export function usePairedDevice(deviceId: string): Device | undefined {
+  return usePairedDevices().data?.find(({ device }) => device.id === deviceId)?.device;
 }

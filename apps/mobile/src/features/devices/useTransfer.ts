@@ -3,47 +3,23 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { faultOf, type BluetoothFault } from '../../services/bluetooth/bluetooth';
 import { findDevice, type NearbyDevice } from '../../services/bluetooth/nearbyDevices';
 import { transferReadings } from '../../services/bluetooth/transfer';
-import { useConnection, useSpace, useStores } from '../../store/hooks';
-import { useAction, type Action } from '../../store/useAction';
-import { Intake, type Outcome } from './intake';
-import type { SentRecord } from './sentRecord';
-import { useDeviceWriter } from './useDeviceWriter';
+import { useConnection, useStores } from '../../store/hooks';
+import type { IntakeState } from './useIntake';
 
-export interface Transfer {
+interface Transfer {
   step: 'searching' | 'receiving' | 'over';
   /** Devices of the same kind that turned up in its place. */
   strangers: NearbyDevice[];
   fault: BluetoothFault | undefined;
-  /** There once the transfer is over, and what it brought is on disk. */
-  outcome: Outcome | undefined;
-  finish: Action;
-  chooseUser: Action<[number]>;
-  confirmTakenNow: Action<[SentRecord]>;
 }
 
 /** Finds the device and takes its readings once, from when the component mounts. */
-export function useTransfer(device: Device): Transfer {
-  const { bluetooth, haptics } = useStores().device;
-  const { firstDate } = useSpace();
+export function useTransfer(device: Device, intake: IntakeState): Transfer {
+  const { bluetooth } = useStores().device;
   const now = useConnection((connection) => connection.now);
-  const writer = useDeviceWriter();
-  const [intake] = useState(() => new Intake(device, { writer, firstDate, now }));
   const [step, setStep] = useState<Transfer['step']>('searching');
   const [strangers, setStrangers] = useState<NearbyDevice[]>([]);
   const [fault, setFault] = useState<BluetoothFault>();
-  const [outcome, setOutcome] = useState<Outcome>();
-
-  function show(latest: Outcome): void {
-    setOutcome(latest);
-    // Someone standing on a scale is not looking at the phone.
-    if (latest.results.length > 0) haptics.tap();
-  }
-
-  const finish = useAction(() => intake.finish().then(show));
-  const chooseUser = useAction((user: number) => intake.chooseUser(user).then(show));
-  const confirmTakenNow = useAction((record: SentRecord) =>
-    intake.confirmTakenNow(record).then(show)
-  );
 
   function receiveFrom(bleId: string, signal: AbortSignal): Promise<void> {
     setStrangers([]);
@@ -52,7 +28,7 @@ export function useTransfer(device: Device): Transfer {
       ...device,
       bleId,
       now,
-      onDecoded: (decoded) => intake.receive(decoded),
+      onDecoded: intake.receive,
       signal,
     });
   }
@@ -64,7 +40,7 @@ export function useTransfer(device: Device): Transfer {
       .catch((error) => setFault(faultOf(error)))
       .finally(() => {
         setStep('over');
-        finish.run();
+        intake.finish.run();
       });
   });
 
@@ -74,5 +50,5 @@ export function useTransfer(device: Device): Transfer {
     return () => transfer.abort();
   }, []);
 
-  return { step, strangers, fault, outcome, finish, chooseUser, confirmTakenNow };
+  return { step, strangers, fault };
 }

@@ -7,8 +7,6 @@ import { useAmounts } from './useAmounts';
 interface EntryWriter {
   /** Resolves, with the outbox entry's client id, once it is on disk. */
   save: (measurement: Measurement) => Promise<string>;
-  /** The same with no toast, for a screen that shows the result itself. */
-  saveQuietly: (measurement: Measurement) => Promise<string>;
   /** Tells the care team of a vital sign that is outside the limits. */
   report: (report: OutOfRangeReport) => Promise<string>;
   remove: (measurement: Measurement) => Promise<void>;
@@ -26,14 +24,9 @@ export function useEntryWriter(): EntryWriter {
     return add({ title, draft: { ...measurement, kind: 'measurement', enrolmentId, isDeleted } });
   }
 
-  const saveQuietly = (measurement: Measurement): Promise<string> =>
-    write(amounts.named(measurement), measurement, false);
-
   return {
-    saveQuietly,
-
     async save(measurement) {
-      const clientId = await saveQuietly(measurement);
+      const clientId = await write(amounts.named(measurement), measurement, false);
       device.haptics.tap();
       showToast(t('entry.saved', { amount: amounts.ofMeasurement(measurement) }));
       return clientId;

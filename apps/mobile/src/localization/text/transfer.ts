@@ -38,23 +38,10 @@ export const transfer = translated({
       title: 'The last test used control solution',
       body: 'That checks the meter and not your blood, so it was not saved.',
     },
-    takenNow: 'Was this reading taken just now?',
-    clockIsWrong: 'The date on the device looks wrong. Set its clock, and we will not need to ask.',
-    yesSave: 'Yes, save it',
-    noMeasure: 'No, measure again',
     misdated_one:
       '1 stored reading was left out. Its date is wrong, or before this care plan began.',
     misdated_other:
       '{{count}} stored readings were left out. Their dates are wrong, or before this care plan began.',
-    whichUser: 'Which user is {{name}}?',
-    whyUser:
-      'Several people use this device. Choose by the latest reading, not by the user number. Only that user’s readings are saved.',
-    user: 'User {{number}}',
-    ofOthers_one: '1 reading from another user was left out. {{name}} is user {{number}}.',
-    ofOthers_other:
-      '{{count}} readings from other users were left out. {{name}} is user {{number}}.',
-    changeUser: 'Change the user',
-    noneOfThese: 'None of these, measure again',
   },
   es: {
     searching: 'Esperando a {{name}}',
@@ -95,23 +82,9 @@ export const transfer = translated({
       title: 'La última prueba usó solución de control',
       body: 'Sirve para comprobar el glucómetro y no su sangre, así que no se guardó.',
     },
-    takenNow: '¿Se acaba de tomar esta medición?',
-    clockIsWrong:
-      'La fecha del dispositivo parece incorrecta. Ajuste su reloj y no tendremos que preguntar.',
-    yesSave: 'Sí, guardarla',
-    noMeasure: 'No, volver a medir',
     misdated_one:
       'Se omitió 1 medición de la memoria. Su fecha es incorrecta o anterior a este plan.',
     misdated_other:
       'Se omitieron {{count}} mediciones de la memoria. Sus fechas son incorrectas o anteriores a este plan.',
-    whichUser: '¿Qué usuario es {{name}}?',
-    whyUser:
-      'Varias personas usan este dispositivo. Elija por la última medición, no por el número. Solo se guardan las de ese usuario.',
-    user: 'Usuario {{number}}',
-    ofOthers_one: 'Se omitió 1 medición de otro usuario. {{name}} es el usuario {{number}}.',
-    ofOthers_other:
-      'Se omitieron {{count}} mediciones de otros usuarios. {{name}} es el usuario {{number}}.',
-    changeUser: 'Cambiar de usuario',
-    noneOfThese: 'Ninguno, volver a medir',
   },
 });

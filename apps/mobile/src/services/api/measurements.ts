@@ -1,5 +1,10 @@
-import { historyEntrySchema, type MeasurementType } from '@mendalong/shared/contracts/measurements';
-import { pageSchema } from '@mendalong/shared/contracts/paging';
+import {
+  historyEntrySchema,
+  type HistoryEntry,
+  type MeasurementType,
+} from '@mendalong/shared/contracts/measurements';
+import { pageSchema, type Page } from '@mendalong/shared/contracts/paging';
+import type { ApiClient } from './client';
 import { defineQuery, withParams } from './query';
 
 export const historyQuery = defineQuery({
@@ -7,3 +12,19 @@ export const historyQuery = defineQuery({
   url: (enrolmentId: string, type: MeasurementType | null) =>
     withParams(`/enrolments/${enrolmentId}/measurements`, { type }),
 });
+
+export async function fetchWholeHistory(
+  api: ApiClient,
+  enrolmentId: string,
+  type: MeasurementType
+): Promise<HistoryEntry[]> {
+  const { url } = historyQuery(enrolmentId, type);
+  const entries: HistoryEntry[] = [];
+  let offset: number | null = 0;
+  while (offset !== null) {
+    const page: Page<HistoryEntry> = await api.get(withParams(url, { offset }));
+    entries.push(...page.items);
+    offset = page.nextOffset;
+  }
+  return entries;
+}

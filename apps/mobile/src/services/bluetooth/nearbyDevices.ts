@@ -23,9 +23,13 @@ interface Search {
   signal: AbortSignal;
 }
 
+export function bleIdsOf({ bleId, otherBleIds }: Device): string[] {
+  return [bleId, ...otherBleIds];
+}
+
 /** Never by name: a neighbour's cuff of the same model has the same one. */
 export function isSameDevice(device: Device, { bleId }: NearbyDevice): boolean {
-  return device.bleId === bleId || device.otherBleIds.includes(bleId);
+  return bleIdsOf(device).includes(bleId);
 }
 
 /** Reports every device in range that speaks one of the profiles. */

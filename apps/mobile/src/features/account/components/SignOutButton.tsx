@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { useStores } from '../../../store/hooks';
-import { isUnsent } from '../../../store/outboxEntry';
 import { retireToken } from '../../../store/retiredToken';
 import { useAction } from '../../../store/useAction';
-import { leavePhone } from '../leavePhone';
+import { countUnsent, leavePhone } from '../leavePhone';
 
 interface Props {
   variant?: 'tinted' | 'plain';
@@ -15,7 +14,6 @@ interface Props {
 export function SignOutButton({ variant = 'tinted' }: Props): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
-  const { outbox, sender } = stores;
   const [unsentCount, setUnsentCount] = useState(0);
 
   async function signOut(): Promise<void> {
@@ -24,9 +22,9 @@ export function SignOutButton({ variant = 'tinted' }: Props): ReactElement {
   }
 
   const sendThenSignOut = useAction(async () => {
-    await sender.sendNow();
-    const unsent = outbox.getState().entries.filter(isUnsent);
-    if (unsent.length > 0) setUnsentCount(unsent.length);
+    await stores.sender.sendNow();
+    const count = countUnsent(stores);
+    if (count > 0) setUnsentCount(count);
     else await signOut();
   });
   const signOutAnyway = useAction(signOut);

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { endAllSessions } from '../../../services/api/account';
 import { useOutbox, useStores } from '../../../store/hooks';
-import { isUnsent } from '../../../store/outboxEntry';
 import { useAction } from '../../../store/useAction';
-import { leavePhone } from '../leavePhone';
+import { countUnsent, leavePhone } from '../leavePhone';
 
 export function SignOutEverywhereSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
-  const unsentCount = useOutbox(({ entries }) => entries.filter(isUnsent).length);
+  const unsentCount = useOutbox(() => countUnsent(stores));
 
   const signOut = useAction(async () => {
     await stores.sender.sendNow();

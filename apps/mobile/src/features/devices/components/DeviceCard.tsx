@@ -12,6 +12,7 @@ import { useCanMakeEntries } from '../../../store/hooks';
 import { TYPE_ICONS } from '../../measurements/typeIcons';
 import { useAmounts } from '../../measurements/useAmounts';
 import { RemoveDeviceButton } from './RemoveDeviceButton';
+import { SharingRow } from './SharingRow';
 
 export function DeviceCard({ device, lastReading }: PairedDevice): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function DeviceCard({ device, lastReading }: PairedDevice): ReactElement 
           onPress={() => navigation.navigate('TakeReading', { deviceId: device.id })}
         />
       )}
+      {canMakeEntries && <SharingRow device={device} />}
     </Card>
   );
 }

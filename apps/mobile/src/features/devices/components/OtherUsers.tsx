@@ -1,45 +1,45 @@
-import type { Device } from '@mendalong/shared/contracts/devices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
-import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Stack } from '../../../components/ui/layout';
-import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
+import type { HeldRecord } from '../../../store/deviceRecords';
 import { useSpace } from '../../../store/hooks';
-import type { Action } from '../../../store/useAction';
 import { useAmounts } from '../../measurements/useAmounts';
-import type { SentRecord } from '../sentRecord';
+import { useRecordCaption } from '../useRecordCaption';
+import type { UserChange } from './ChangeUser';
 
 interface Props {
-  device: Device;
-  /** Those that were not taken for the patient's. */
-  records: SentRecord[];
-  choose: Action<[number]>;
+  /** The patient's. */
+  userNumber: number;
+  /** Oldest first. */
+  records: HeldRecord[];
+  onChange: (change: UserChange) => void;
 }
 
-/** Asks once which of a shared device's users is the patient, and after that says what it left out. */
-export function OtherUsers({ device, records, choose }: Props): ReactElement {
+/** Says what was left out for its user number, and lets the patient's number be put right. */
+export function OtherUsers({ userNumber, records, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const amounts = useAmounts();
+  const captionOf = useRecordCaption();
   const name = useSpace().patientName;
-  const [isChoosing, setChoosing] = useState(device.userNumber === null);
+  const [isChoosing, setChoosing] = useState(false);
 
-  const latestByUser = new Map<number, SentRecord>();
+  const latestByUser = new Map<number, HeldRecord>();
   for (const record of records) if (record.user !== null) latestByUser.set(record.user, record);
 
   if (!isChoosing) {
-    const facts = { count: records.length, name, number: device.userNumber };
+    const facts = { count: records.length, name, number: userNumber };
     return (
-      <Notice tone="info" message={t('transfer.ofOthers', facts)}>
+      <Notice tone="info" message={t('whose.ofOthers', facts)}>
         {latestByUser.size > 0 && (
           <Button
             small
             variant="plain"
-            label={t('transfer.changeUser')}
+            label={t('whose.changeUser')}
             onPress={() => setChoosing(true)}
           />
         )}
@@ -48,21 +48,19 @@ export function OtherUsers({ device, records, choose }: Props): ReactElement {
   }
   return (
     <Stack>
-      <Text variant="heading">{t('transfer.whichUser', { name })}</Text>
-      <Text ink="secondary">{t('transfer.whyUser')}</Text>
-      <FailureNotice failure={choose.failure} />
+      <Text variant="heading">{t('whose.whichUser', { name })}</Text>
+      <Text ink="secondary">{t('whose.whyUser')}</Text>
       <RowGroup>
         {[...latestByUser].map(([number, record]) => (
           <Row
             key={number}
             icon="person-outline"
             title={amounts.ofReport(record)}
-            caption={t('transfer.user', { number })}
-            onPress={() => choose.run(number)}
+            caption={captionOf(record)}
+            onPress={() => onChange({ from: userNumber, to: number })}
           />
         ))}
       </RowGroup>
-      <LeaveGuard when={device.userNumber === null} />
     </Stack>
   );
 }

@@ -5,17 +5,17 @@ import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useToast } from '../../../components/ui/Toast';
 import { useAction } from '../../../store/useAction';
-import { useDeviceWriter } from '../useDeviceWriter';
+import { useDeviceWriter } from '../deviceWriter';
 
 export function RemoveDeviceButton({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
-  const { removeDevice } = useDeviceWriter();
+  const writer = useDeviceWriter();
   const showToast = useToast();
   const [isAsking, setAsking] = useState(false);
   const { name } = device;
 
   const remove = useAction(async () => {
-    await removeDevice(device);
+    await writer.remove(device);
     showToast(t('devices.removed', { name }));
   });
 

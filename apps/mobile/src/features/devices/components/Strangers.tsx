@@ -5,7 +5,7 @@ import { Stack } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import type { NearbyDevice } from '../../../services/bluetooth/nearbyDevices';
 import { useAction } from '../../../store/useAction';
-import { useDeviceWriter } from '../useDeviceWriter';
+import { useDeviceWriter } from '../deviceWriter';
 import { NearbyList } from './NearbyList';
 
 interface Props {
@@ -17,11 +17,11 @@ interface Props {
 /** A device that was paired on another phone may have another id on this one. */
 export function Strangers({ device, nearby, onChosen }: Props): ReactElement {
   const { t } = useTranslation();
-  const { saveDevice } = useDeviceWriter();
+  const writer = useDeviceWriter();
 
   const recognise = useAction(async ({ bleId }: NearbyDevice) => {
     const otherBleIds = [...device.otherBleIds, bleId].slice(-MOST_OTHER_BLE_IDS);
-    await saveDevice({ ...device, otherBleIds });
+    await writer.save({ ...device, otherBleIds });
     onChosen();
   });
 

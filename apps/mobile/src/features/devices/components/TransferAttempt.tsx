@@ -1,17 +1,21 @@
 import type { Device } from '@mendalong/shared/contracts/devices';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { TYPE_ICONS } from '../../measurements/typeIcons';
+import { useIntake } from '../useIntake';
 import { useTransfer } from '../useTransfer';
+import { ChangeUser, type UserChange } from './ChangeUser';
 import { FaultHelp } from './FaultHelp';
 import { ManualEntryButton } from './ManualEntryButton';
 import { Strangers } from './Strangers';
 import { TransferOutcome } from './TransferOutcome';
 import { Waiting } from './Waiting';
+import { WaitingNotices } from './WaitingNotices';
+import { WhoseQuestion } from './WhoseQuestion';
 
 interface Props {
   device: Device;
@@ -20,14 +24,31 @@ interface Props {
 
 export function TransferAttempt({ device, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
-  const transfer = useTransfer(device);
-  const { step, strangers, fault, outcome, finish } = transfer;
+  const intake = useIntake(device);
+  const { step, strangers, fault } = useTransfer(device, intake);
+  const [userChange, setUserChange] = useState<UserChange>();
+  const { waiting, outcome, finish, answer } = intake;
+
+  if (userChange) {
+    const close = (): void => setUserChange(undefined);
+    return (
+      <ChangeUser {...userChange} device={device} changeUser={intake.changeUser} onClose={close} />
+    );
+  }
+  // The question never covers a saved reading's advice. There, a notice leads to it.
+  if (outcome?.hasSent && outcome.results.length === 0 && (waiting.length > 0 || answer.isBusy)) {
+    return (
+      <WhoseQuestion device={device} records={waiting} freshId={outcome.freshId} answer={answer} />
+    );
+  }
+
   const hasSaved = outcome?.results.some(({ status }) => status === 'saved');
   const isUnsaved = finish.failure !== undefined;
   const hasStrangers = strangers.length > 0;
 
   return (
     <Screen footer={hasSaved && !fault ? undefined : <ManualEntryButton type={device.kind} />}>
+      {step === 'searching' && <WaitingNotices />}
       {hasStrangers && <Strangers device={device} nearby={strangers} onChosen={onRetry} />}
       {step !== 'over' && (
         <Waiting
@@ -43,7 +64,13 @@ export function TransferAttempt({ device, onRetry }: Props): ReactElement {
         </Notice>
       )}
       {outcome && (
-        <TransferOutcome device={device} outcome={outcome} transfer={transfer} onRetry={onRetry} />
+        <TransferOutcome
+          device={device}
+          outcome={outcome}
+          isComplete={fault === undefined}
+          onChangeUser={setUserChange}
+          onRetry={onRetry}
+        />
       )}
       {fault && hasStrangers && (
         <Button variant="tinted" label={t('devices.searchAgain')} onPress={onRetry} />

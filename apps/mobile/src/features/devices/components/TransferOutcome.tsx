@@ -4,51 +4,55 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Stack } from '../../../components/ui/layout';
 import { Notice } from '../../../components/ui/Notice';
+import { useSpace } from '../../../store/hooks';
 import type { Outcome } from '../intake';
-import type { Transfer } from '../useTransfer';
+import { useDangerousRecords } from '../useDangerousRecords';
+import type { UserChange } from './ChangeUser';
+import { DangerNotice } from './DangerNotice';
+import { Decided } from './Decided';
 import { NoReading } from './NoReading';
 import { OtherUsers } from './OtherUsers';
-import { Results } from './Results';
-import { ResultsAdvice } from './ResultsAdvice';
-import { UndatedQuestion } from './UndatedQuestion';
 
 interface Props {
   device: Device;
   outcome: Outcome;
-  transfer: Transfer;
+  /** Whether the device sent all that it had. */
+  isComplete: boolean;
+  onChangeUser: (change: UserChange) => void;
   onRetry: () => void;
 }
 
-export function TransferOutcome({ device, outcome, transfer, onRetry }: Props): ReactElement {
+export function TransferOutcome({
+  device,
+  outcome,
+  isComplete,
+  onChangeUser,
+  onRetry,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { results, failure, undated, misdatedCount, ofOthers } = outcome;
-  const isComplete = transfer.fault === undefined;
-  const isEmpty = results.length === 0 && undated === null && ofOthers.length === 0;
-  const isAskingForUser = ofOthers.length > 0 && device.userNumber === null;
+  const { results, failure, declinedCount, misdatedCount, ofOthers } = outcome;
+  const { userNumber } = device;
+  const dangerous = useDangerousRecords(outcome.ofNobody, { space: useSpace(), device });
+  const isEmpty = results.length === 0 && declinedCount === 0 && ofOthers.length === 0;
 
   return (
     <Stack>
       {(failure !== null || (isEmpty && isComplete)) && <NoReading failure={failure} />}
-      {undated && (
-        <UndatedQuestion record={undated} confirm={transfer.confirmTakenNow} onDeny={onRetry} />
+      <Decided outcome={outcome} />
+      <DangerNotice dangerous={dangerous} />
+      {outcome.isLastTaken && results.length === 0 && (
+        <Notice tone="info" message={t('whose.lastIsTaken')} />
       )}
-      {results.length > 0 && <Results key={results.length} results={results} />}
-      {results.length > 0 && <ResultsAdvice results={results} />}
-      {ofOthers.length > 0 && (
-        <OtherUsers
-          key={`user ${device.userNumber}`}
-          device={device}
-          records={ofOthers}
-          choose={transfer.chooseUser}
-        />
+      {ofOthers.length > 0 && userNumber !== null && (
+        <OtherUsers userNumber={userNumber} records={ofOthers} onChange={onChangeUser} />
       )}
       {misdatedCount > 0 && (
         <Notice tone="info" message={t('transfer.misdated', { count: misdatedCount })} />
       )}
-      {isComplete && undated === null && (
+      {isComplete && (
         <Button
-          variant={isEmpty ? 'filled' : 'plain'}
-          label={t(isAskingForUser ? 'transfer.noneOfThese' : 'transfer.takeAnother')}
+          variant={results.length === 0 ? 'filled' : 'plain'}
+          label={t('transfer.takeAnother')}
           onPress={onRetry}
         />
       )}

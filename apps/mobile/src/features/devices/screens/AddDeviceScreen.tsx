@@ -10,13 +10,13 @@ import { useConnection } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
 import { DeviceSearch } from '../components/DeviceSearch';
 import { ManualEntryButton } from '../components/ManualEntryButton';
-import { useDeviceWriter } from '../useDeviceWriter';
+import { useDeviceWriter } from '../deviceWriter';
 
 export function AddDeviceScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useConnection((connection) => connection.now);
-  const { saveDevice } = useDeviceWriter();
+  const writer = useDeviceWriter();
   const showToast = useToast();
   const [attempt, setAttempt] = useState(0);
 
@@ -33,7 +33,7 @@ export function AddDeviceScreen(): ReactElement {
       lastRecordIds: [],
       lastSequence: null,
     };
-    await saveDevice(device);
+    await writer.save(device);
     showToast(t('devices.added', { name: device.name }));
     // The phone pairs on the first connection, in which a device may also empty its memory.
     navigation.dispatch(StackActions.replace('TakeReading', { deviceId: device.id }));

@@ -1,26 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { Screen } from '../../../components/ui/Screen';
+import { DeviceGone } from '../components/DeviceGone';
 import { TransferAttempt } from '../components/TransferAttempt';
-import { usePairedDevices } from '../usePairedDevices';
+import { usePairedDevice } from '../usePairedDevices';
 
 type Props = StaticScreenProps<{ deviceId: string }>;
 
 export function TakeReadingScreen({ route }: Props): ReactElement {
-  const { t } = useTranslation();
   const [attempt, setAttempt] = useState(0);
-  const paired = usePairedDevices().data?.find(({ device }) => device.id === route.params.deviceId);
-
-  if (!paired) {
-    return (
-      <Screen>
-        <EmptyState icon="bluetooth" title={t('devices.gone')} body={t('devices.removeBody')} />
-      </Screen>
-    );
-  }
-  return (
-    <TransferAttempt key={attempt} device={paired.device} onRetry={() => setAttempt(attempt + 1)} />
-  );
+  const device = usePairedDevice(route.params.deviceId);
+  if (!device) return <DeviceGone />;
+  return <TransferAttempt key={attempt} device={device} onRetry={() => setAttempt(attempt + 1)} />;
 }

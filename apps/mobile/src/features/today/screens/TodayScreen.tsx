@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
+import { WaitingNotices } from '../../devices/components/WaitingNotices';
+import { useIsAnyWaiting } from '../../devices/useIsAnyWaiting';
 import { OwnRecordRows } from '../../exports/components/OwnRecordRows';
 import { ImportedWarnings } from '../../healthStore/components/ImportedWarnings';
 import { GetHelpCard } from '../../help/components/GetHelpCard';
@@ -25,6 +27,7 @@ export function TodayScreen(): ReactElement {
   const current = useCurrentDay();
   const { day, askedAt, latest } = current;
   const urgent = useUrgentUnsentEntry();
+  const isReadingWaiting = useIsAnyWaiting();
 
   if (latest?.archivesAt) {
     return (
@@ -42,12 +45,15 @@ export function TodayScreen(): ReactElement {
       <Greeting />
       {urgent && <UrgentUnsentNotice title={urgent.title} />}
       <ImportedWarnings />
+      <WaitingNotices />
       {day && latest ? (
         <>
           <StageHero day={day} stages={latest.stages} isPaused={latest.isPaused} />
           {latest.isPaused && <Notice tone="info" message={t('today.paused')} />}
           <UnreadUpdate />
-          {!latest.isPaused && !urgent && <AllSet day={day} askedAt={askedAt} />}
+          {!latest.isPaused && !urgent && !isReadingWaiting && (
+            <AllSet day={day} askedAt={askedAt} />
+          )}
           <SeenReports />
           <PendingAssessments day={day} askedAt={askedAt} />
           <TaskList day={day} askedAt={askedAt} />

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import type { HeldRecord } from '../../../store/deviceRecords';
+import { useProfile } from '../../../store/hooks';
+import { CallButton } from '../../help/components/CallButton';
+import { useAmounts } from '../../measurements/useAmounts';
+
+interface Props {
+  /** Oldest first. */
+  dangerous: HeldRecord[];
+  children?: ReactNode;
+}
+
+/** No alert can open for a record that is nobody's yet, so the user has to know. */
+export function DangerNotice({ dangerous, children }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const amounts = useAmounts();
+  const { provider } = useProfile();
+  const latest = dangerous.at(-1);
+  if (!latest) return null;
+
+  const amount = amounts.ofReport(latest);
+  const reading = latest.isDated ? `${amount} (${format.dateTime(latest.measuredAt)})` : amount;
+  return (
+    <Notice tone="error" message={t('whose.danger', { count: dangerous.length, reading })}>
+      {children}
+      <ButtonRow>
+        <CallButton
+          small
+          tone="error"
+          label={t('help.callEmergency', { number: provider.emergencyPhone })}
+          phone={provider.emergencyPhone}
+        />
+        <CallButton
+          small
+          tone="error"
+          label={t('help.callCareTeam')}
+          phone={provider.careTeamPhone}
+        />
+      </ButtonRow>
+      <Text variant="small">{t('help.notADiagnosis')}</Text>
+    </Notice>
+  );
+}

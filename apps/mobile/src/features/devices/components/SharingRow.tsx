@@ -1,0 +1,38 @@
+import type { Device } from '@mendalong/shared/contracts/devices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
+import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { Text } from '../../../components/ui/Text';
+import { useSpace } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { useDeviceWriter } from '../deviceWriter';
+import { useHousehold } from '../household';
+import { sharersOf } from '../ownership';
+
+/** No phone can see that a spouse has the device on theirs, so people can say so here. */
+export function SharingRow({ device }: { device: Device }): ReactElement {
+  const { t } = useTranslation();
+  const writer = useDeviceWriter();
+  const [sharer] = sharersOf({ space: useSpace(), device }, useHousehold());
+  const setShared = useAction((isShared: boolean) => writer.save({ ...device, isShared }));
+
+  if (sharer) {
+    return (
+      <Text variant="small" ink="secondary">
+        {t('devices.alsoAddedFor', { name: sharer.space.patientName })}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <SwitchRow
+        title={t('devices.isShared')}
+        caption={t('devices.isSharedCaption')}
+        value={device.isShared === true}
+        onChange={setShared.run}
+      />
+      <FailureNotice failure={setShared.failure} />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Device } from '@mendalong/shared/contracts/devices';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Screen } from '../../../components/ui/Screen';
+import { Decided } from '../components/Decided';
+import { DeviceGone } from '../components/DeviceGone';
+import { WhoseQuestion } from '../components/WhoseQuestion';
+import { useIntake } from '../useIntake';
+import { usePairedDevice } from '../usePairedDevices';
+
+type Props = StaticScreenProps<{ deviceId: string }>;
+
+/** Asks about the records that the phone holds. It needs neither the device nor a signal. */
+export function WaitingReadingsScreen({ route }: Props): ReactElement {
+  const device = usePairedDevice(route.params.deviceId);
+  return device ? <WaitingReadings device={device} /> : <DeviceGone />;
+}
+
+function WaitingReadings({ device }: { device: Device }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { waiting, outcome, answer } = useIntake(device);
+
+  if (!outcome && (waiting.length > 0 || answer.isBusy)) {
+    return <WhoseQuestion device={device} records={waiting} answer={answer} />;
+  }
+  return (
+    <Screen>
+      {outcome ? (
+        <Decided outcome={outcome} />
+      ) : (
+        <Notice tone="info" message={t('whose.noneWaiting')} />
+      )}
+      {!outcome?.results.length && (
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      )}
+    </Screen>
+  );
+}
