@@ -101,7 +101,6 @@ export function RecordChecklist({ records, freshId, dangerous, answer }: Props):
       keyOf={idOf}
       renderItem={renderRecord}
       header={header}
-      empty={<></>}
       footer={
         <ActionButton
           variant={keptIds.length > 0 ? 'filled' : 'tinted'}
