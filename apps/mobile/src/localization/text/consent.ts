@@ -9,6 +9,7 @@ export const consent = translated({
     accept: 'I accept',
     changedTitle: 'The terms have changed',
     changedBanner: 'Accept the new terms to stay up to date',
+    question: 'Do you accept the new terms?',
     notNow: 'Not now',
   },
   es: {
@@ -19,6 +20,7 @@ export const consent = translated({
     accept: 'Acepto',
     changedTitle: 'Las condiciones han cambiado',
     changedBanner: 'Acepte las nuevas condiciones para seguir al día',
+    question: '¿Acepta las nuevas condiciones?',
     notNow: 'Ahora no',
   },
 });

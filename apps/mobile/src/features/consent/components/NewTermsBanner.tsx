@@ -16,6 +16,7 @@ const SCREENS_WITHOUT_BANNER: (keyof ReactNavigation.RootParamList)[] = [
   'RequestDeletion',
   'Assessment',
   'TakeReading',
+  'WaitingReadings',
 ];
 
 interface Props {

@@ -8,6 +8,7 @@ import { Grow, Stack, Wrap } from '../../../components/ui/layout';
 import { Masthead } from '../../../components/ui/Masthead';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { useIsCramped } from '../../../components/ui/useIsCramped';
 import { acceptTerms, termsQuery } from '../../../services/api/consent';
 import {
@@ -47,8 +48,9 @@ export function ConsentScreen(): ReactElement {
 
   const hasFailed = (accept.failure ?? terms.failure) !== undefined;
   const mayPutOff = hasAcceptedEarlierTerms && (isOffline || hasFailed);
+  const mustAnswer = hasAcceptedEarlierTerms && !mayPutOff;
   // Android's back button leaves the app, as it does from the first terms.
-  usePreventRemove(hasAcceptedEarlierTerms && !mayPutOff, () => BackHandler.exitApp());
+  usePreventRemove(mustAnswer, () => BackHandler.exitApp());
 
   function putOff(): void {
     setConsentTiming('later');
@@ -59,6 +61,7 @@ export function ConsentScreen(): ReactElement {
     <>
       {/* The offline bar gives that reason too, and in large text it would hide a button. */}
       {!(isOffline && isCramped) && <FailureNotice failure={accept.failure} />}
+      {mustAnswer && <Text variant="label">{t('consent.question')}</Text>}
       <Wrap>
         {space && <HelpButton />}
         <Grow>
