@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
+import { LiveModule } from '../live/live.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { DraftsController } from './drafts.controller';
 import { DraftsRepository } from './drafts.repository';
 import { DraftsService } from './drafts.service';
 
 @Module({
-  imports: [PathwaysModule],
+  imports: [LiveModule, PathwaysModule],
   controllers: [DraftsController],
   providers: [DraftsRepository, DraftsService],
   exports: [DraftsService],

@@ -17,6 +17,7 @@ import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { JobsRepository } from '../../jobs/jobs.repository';
 import { Clock } from '../../services/clock';
+import { LiveService } from '../live/live.service';
 import { spreadVersionJob } from '../pathways/pathways.jobs';
 import { PathwaysRepository } from '../pathways/pathways.repository';
 import { VersionsRepository } from '../pathways/versions.repository';
@@ -35,6 +36,7 @@ export class DraftsService {
     private readonly clock: Clock,
     private readonly drafts: DraftsRepository,
     private readonly jobs: JobsRepository,
+    private readonly live: LiveService,
     private readonly pathways: PathwaysRepository,
     private readonly versions: VersionsRepository
   ) {}
@@ -101,6 +103,7 @@ export class DraftsService {
       await this.drafts.rename(tx, pathwayId, draft);
       await this.drafts.remove(tx, pathwayId);
       await this.jobs.add(tx, spreadVersionJob, {});
+      await this.live.refreshAllMembers(tx, admin.providerId, pathwayId);
     });
   }
 

@@ -34,13 +34,32 @@ export class LiveRepository {
     );
   }
 
-  /** Announces nothing for a patient with no carers. */
-  async announceToOtherMembers(db: Queryable, enrolmentId: string, actorId: string): Promise<void> {
+  async announceToMembers(
+    db: Queryable,
+    enrolmentIds: string[],
+    exceptId: string | null
+  ): Promise<void> {
     await db.run(
       `select pg_notify($1, json_build_object('kind', 'changedForMember', 'userId', user_id)::text)
-       from space_members where enrolment_id = $2 and user_id <> $3`,
-      [LIVE_CHANNEL, enrolmentId, actorId]
+       from space_members where enrolment_id = any($2) and user_id is distinct from $3`,
+      [LIVE_CHANNEL, enrolmentIds, exceptId]
     );
+  }
+
+  async announceToAllMembers(db: Queryable, providerId: string, pathwayId?: string): Promise<void> {
+    const event = { kind: 'changedForAllMembers', providerId, pathwayId };
+    await db.run('select pg_notify($1, $2)', [LIVE_CHANNEL, event]);
+  }
+
+  /** Those of the users who are a patient on this pathway, or the carer of one. */
+  async followersAmong(db: Queryable, userIds: string[], pathwayId: string): Promise<string[]> {
+    const followers = await db.rows<{ id: string }>(
+      `select member.user_id as id from space_members member
+       join enrolments enrolment on enrolment.id = member.enrolment_id
+       where member.user_id = any($1) and enrolment.pathway_id = $2`,
+      [userIds, pathwayId]
+    );
+    return followers.map(({ id }) => id);
   }
 
   /** Leaves out a push whose alert has since been acknowledged, or pushed to them again. */

@@ -11,9 +11,12 @@ import { Coalescer } from './coalescer';
 import { ConnectedPhones, type ConnectedPhone } from './connectedPhones';
 import { LiveRepository } from './live.repository';
 import { liveEventSchema } from './liveEvents';
+import { Trickle } from './trickle';
 
 const PUSH_LIFETIME_MS = HOUR_MS;
 const BETWEEN_REFRESHES_MS = 3000;
+/** A phone answers a signal with several requests, so thousands must not all get one at once. */
+const MASS_REFRESH_PACE = { batchSize: 25, pauseMs: 500 };
 
 /** Decides what each connected phone is sent. */
 @Injectable()
@@ -24,6 +27,9 @@ export class LiveService {
   );
   private readonly memberRefreshes = new Coalescer(BETWEEN_REFRESHES_MS, (userId) =>
     this.sendChange(this.phones.ofUser(userId))
+  );
+  private readonly massRefreshes = new Trickle(MASS_REFRESH_PACE, (userIds) =>
+    this.sendChange(userIds.flatMap((userId) => this.phones.ofUser(userId)))
   );
 
   constructor(
@@ -45,7 +51,17 @@ export class LiveService {
 
   /** The same, for the space's patient and carers, except for whoever made the change. */
   refreshOtherMembers(db: Queryable, enrolmentId: string, actorId: string): Promise<void> {
-    return this.live.announceToOtherMembers(db, enrolmentId, actorId);
+    return this.live.announceToMembers(db, [enrolmentId], actorId);
+  }
+
+  /** The same, for every patient and carer in these spaces. */
+  refreshMembers(db: Queryable, enrolmentIds: string[]): Promise<void> {
+    return this.live.announceToMembers(db, enrolmentIds, null);
+  }
+
+  /** The same, in all spaces of a provider or of one pathway. Its cost goes by the open apps alone. */
+  refreshAllMembers(db: Queryable, providerId: string, pathwayId?: string): Promise<void> {
+    return this.live.announceToAllMembers(db, providerId, pathwayId);
   }
 
   async welcome(phone: ConnectedPhone): Promise<void> {
@@ -68,6 +84,9 @@ export class LiveService {
     if (event?.kind === 'changed') this.staffRefreshes.ask(event.providerId);
     if (event?.kind === 'changedForMember') this.refreshIfConnected(event.userId);
     if (event?.kind === 'push') await this.sendPush(event.push);
+    if (event?.kind === 'changedForAllMembers') {
+      this.massRefreshes.add(await this.connectedMembers(event.providerId, event.pathwayId));
+    }
   }
 
   /** Makes up for announcements that this process could not hear. */
@@ -91,6 +110,14 @@ export class LiveService {
 
   private sendPush(push: Push): Promise<void> {
     return this.send(this.phones.ofUser(push.userId), { kind: 'push', push });
+  }
+
+  private async connectedMembers(providerId: string, pathwayId?: string): Promise<string[]> {
+    const userIds = this.phones
+      .all()
+      .filter(({ user }) => user.providerId === providerId && !isOnStaff(user.role))
+      .map(({ user }) => user.id);
+    return pathwayId ? this.live.followersAmong(this.database, userIds, pathwayId) : userIds;
   }
 
   private refreshIfConnected(userId: string): void {

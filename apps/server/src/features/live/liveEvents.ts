@@ -9,4 +9,9 @@ export const liveEventSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('push'), push: pushSchema }),
   z.object({ kind: z.literal('changed'), providerId: idSchema }),
   z.object({ kind: z.literal('changedForMember'), userId: idSchema }),
+  z.object({
+    kind: z.literal('changedForAllMembers'),
+    providerId: idSchema,
+    pathwayId: idSchema.optional(),
+  }),
 ]);

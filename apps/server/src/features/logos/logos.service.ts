@@ -2,6 +2,7 @@ import type { Provider } from '@mendalong/shared/contracts/profile';
 import { Injectable } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
 import { Database } from '../../database/database';
+import { LiveService } from '../live/live.service';
 import { ProvidersRepository } from '../providers/providers.repository';
 import { MediaFiles } from '../uploads/mediaFiles';
 import { LOGO } from './logoFile';
@@ -13,6 +14,7 @@ export class LogosService {
   constructor(
     private readonly database: Database,
     private readonly files: MediaFiles,
+    private readonly live: LiveService,
     private readonly logos: LogosRepository,
     private readonly providers: ProvidersRepository
   ) {}
@@ -21,13 +23,17 @@ export class LogosService {
     const replaced = await this.files.receive(upload, LOGO, ({ fileName }) =>
       this.logos.set(this.database, providerId, fileName)
     );
-    if (replaced) await this.files.remove(LOGO, replaced);
-    return this.providers.get(this.database, providerId);
+    return this.finishChange(providerId, replaced);
   }
 
   async remove(providerId: string): Promise<Provider> {
     const replaced = await this.logos.set(this.database, providerId, null);
+    return this.finishChange(providerId, replaced);
+  }
+
+  private async finishChange(providerId: string, replaced: string | null): Promise<Provider> {
     if (replaced) await this.files.remove(LOGO, replaced);
+    await this.live.refreshAllMembers(this.database, providerId);
     return this.providers.get(this.database, providerId);
   }
 }

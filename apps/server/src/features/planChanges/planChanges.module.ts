@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '../live/live.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
 import { PlanNoticesModule } from '../planNotices/planNotices.module';
@@ -11,7 +10,7 @@ import { PlanPreviewsController } from './planPreviews.controller';
 import { PlanPreviewsService } from './planPreviews.service';
 
 @Module({
-  imports: [LiveModule, PathwaysModule, PlanningModule, PlanNoticesModule, SpacesModule],
+  imports: [PathwaysModule, PlanningModule, PlanNoticesModule, SpacesModule],
   controllers: [PlanChangesController, PlanPreviewsController],
   providers: [PlanChangesRepository, PlanChangesService, PlanPreviewsService],
   exports: [PlanChangesRepository],

@@ -6,7 +6,6 @@ import type { Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { alreadyDischarged } from '../discharge/discharge.reasons';
-import { LiveService } from '../live/live.service';
 import { VersionsRepository } from '../pathways/versions.repository';
 import { PlanningService } from '../planning/planning.service';
 import { PlanNoticesService } from '../planNotices/planNotices.service';
@@ -19,7 +18,6 @@ import { PlanChangesRepository } from './planChanges.repository';
 export class PlanChangesService {
   constructor(
     private readonly changes: PlanChangesRepository,
-    private readonly live: LiveService,
     private readonly notices: PlanNoticesService,
     private readonly planning: PlanningService,
     private readonly spaces: SpacesService,
@@ -31,7 +29,7 @@ export class PlanChangesService {
     return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
       if (space.status !== 'active') throw new Refusal(notUnderWay);
       await this.changes.setHold(tx, enrolmentId, await this.holdFor(tx, space, stageId));
-      await this.applyNewSchedule(tx, staff, space);
+      await this.applyNewSchedule(tx, space);
     });
   }
 
@@ -43,7 +41,7 @@ export class PlanChangesService {
       await this.changes.setStartDate(tx, enrolmentId, startDate);
       await this.changes.setHold(tx, enrolmentId, null);
       await this.changes.repeatWork(tx, enrolmentId, await this.repeatsFor(tx, space, startDate));
-      await this.applyNewSchedule(tx, staff, space);
+      await this.applyNewSchedule(tx, space);
     });
   }
 
@@ -84,10 +82,9 @@ export class PlanChangesService {
   }
 
   /** During a pause a message could only say "paused" again. Resuming tells of the change. */
-  private async applyNewSchedule(tx: Queryable, staff: SignedInUser, space: Space): Promise<void> {
+  private async applyNewSchedule(tx: Queryable, space: Space): Promise<void> {
     if (!space.schedule.isPaused) return this.takeEffect(tx, space.enrolmentId);
     await this.planning.replan(tx, space.enrolmentId);
-    await this.live.refreshOtherMembers(tx, space.enrolmentId, staff.id);
   }
 
   private async takeEffect(tx: Queryable, enrolmentId: string): Promise<void> {

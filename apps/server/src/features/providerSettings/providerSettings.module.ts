@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { LiveModule } from '../live/live.module';
 import { PlacesModule } from '../places/places.module';
 import { ProvidersModule } from '../providers/providers.module';
 import { ProviderSettingsController } from './providerSettings.controller';
@@ -6,7 +7,7 @@ import { ProviderSettingsRepository } from './providerSettings.repository';
 import { ProviderSettingsService } from './providerSettings.service';
 
 @Module({
-  imports: [PlacesModule, ProvidersModule],
+  imports: [LiveModule, PlacesModule, ProvidersModule],
   controllers: [ProviderSettingsController],
   providers: [ProviderSettingsRepository, ProviderSettingsService],
 })

@@ -3,6 +3,7 @@ import type { ProviderDetails } from '@mendalong/shared/contracts/providerSettin
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
 import { Clock } from '../../services/clock';
+import { LiveService } from '../live/live.service';
 import { PlacesService } from '../places/places.service';
 import { ProvidersRepository } from '../providers/providers.repository';
 import { readProviderPhones } from './providerPhones';
@@ -14,35 +15,37 @@ export class ProviderSettingsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly live: LiveService,
     private readonly places: PlacesService,
     private readonly providers: ProvidersRepository,
     private readonly settings: ProviderSettingsRepository
   ) {}
 
   async setDetails(providerId: string, typed: ProviderDetails): Promise<Provider> {
-    const { country } = await this.get(providerId);
+    const { country } = await this.providers.get(this.database, providerId);
     const details = { ...typed, ...readProviderPhones(typed, country) };
     await this.settings.setDetails(this.database, providerId, details);
-    return this.get(providerId);
+    return this.finishChange(providerId);
   }
 
   async setColor(providerId: string, color: string): Promise<Provider> {
     await this.settings.setColor(this.database, providerId, color);
-    return this.get(providerId);
+    return this.finishChange(providerId);
   }
 
   async setCountry(providerId: string, country: string): Promise<Provider> {
     await this.settings.setCountry(this.database, providerId, country);
-    return this.get(providerId);
+    return this.finishChange(providerId);
   }
 
   async setTimeZone(providerId: string, typed: string): Promise<Provider> {
     const timeZone = await this.places.readTimeZone(typed);
     await this.settings.setTimeZone(this.database, providerId, timeZone, this.clock.now());
-    return this.get(providerId);
+    return this.finishChange(providerId);
   }
 
-  private get(providerId: string): Promise<Provider> {
+  private async finishChange(providerId: string): Promise<Provider> {
+    await this.live.refreshAllMembers(this.database, providerId);
     return this.providers.get(this.database, providerId);
   }
 }

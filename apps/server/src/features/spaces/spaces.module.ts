@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
+import { LiveModule } from '../live/live.module';
 import { PlanningModule } from '../planning/planning.module';
 import { AuditRepository } from './audit.repository';
 import { SpacesRepository } from './spaces.repository';
 import { SpacesService } from './spaces.service';
 
 @Module({
-  imports: [PlanningModule],
+  imports: [LiveModule, PlanningModule],
   providers: [AuditRepository, SpacesRepository, SpacesService],
   exports: [SpacesService],
 })

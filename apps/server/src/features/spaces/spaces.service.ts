@@ -8,6 +8,7 @@ import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { LiveService } from '../live/live.service';
 import { isBehind } from '../planning/enrolment';
 import { PlanningService } from '../planning/planning.service';
 import { AuditRepository } from './audit.repository';
@@ -22,7 +23,7 @@ const OPEN_UNTIL_PURGE: AuditSubject[] = ['alerts', 'assignment', 'education', '
 
 /**
  * The one way into a patient's record. It checks that the user belongs there, brings the plan up
- * to today, and writes the audit log.
+ * to today, and writes the audit log. A change by staff also refreshes the space's open apps.
  */
 @Injectable()
 export class SpacesService {
@@ -30,6 +31,7 @@ export class SpacesService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly audit: AuditRepository,
+    private readonly live: LiveService,
     private readonly planning: PlanningService,
     private readonly spaces: SpacesRepository
   ) {}
@@ -71,13 +73,14 @@ export class SpacesService {
   }
 
   /** For one change to a whole list of the provider's patients, which takes no locks. */
-  recordChangeToMany(
+  async recordChangeToMany(
     tx: Queryable,
     staff: Actor,
     enrolmentIds: string[],
     subject: AuditSubject
   ): Promise<void> {
-    return this.audit.appendChanges(tx, staff, enrolmentIds, subject, this.clock.now());
+    await this.audit.appendChanges(tx, staff, enrolmentIds, subject, this.clock.now());
+    await this.live.refreshMembers(tx, enrolmentIds);
   }
 
   /** For what concerns all of a patient's episodes. Nothing is written for anyone else's account. */
@@ -115,6 +118,7 @@ export class SpacesService {
     const space = await this.enter(tx, user, enrolmentId);
     if (space.purgeAt && !OPEN_UNTIL_PURGE.includes(subject)) throw new Refusal(awaitingDeletion);
     await this.audit.append(tx, user, enrolmentId, 'change', subject, this.clock.now());
+    if (space.role === 'staff') await this.live.refreshMembers(tx, [enrolmentId]);
     if (!isBehind(space)) return space;
     return { ...space, ...(await this.planning.lockUpToDate(tx, enrolmentId)) };
   }
