@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module';
 import { AccountModule } from './features/account/account.module';
+import { AdviceModule } from './features/advice/advice.module';
 import { AlertsModule } from './features/alerts/alerts.module';
 import { AppLinksModule } from './features/appLinks/appLinks.module';
 import { AuditLogModule } from './features/auditLog/auditLog.module';
@@ -47,6 +48,7 @@ import { UploadsModule } from './features/uploads/uploads.module';
   imports: [
     AccessModule,
     AccountModule,
+    AdviceModule,
     AlertsModule,
     AppLinksModule,
     AuditLogModule,

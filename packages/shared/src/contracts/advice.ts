@@ -11,6 +11,8 @@ export const standingAdviceSchema = z.object({
   entryId: idSchema,
   value: z.number().nullable(),
   occurredAt: instantSchema,
+  /** When the entry was made or last edited, which may be long after the reading was taken. */
+  enteredAt: instantSchema,
   /** The reading has been edited or deleted since. */
   isCorrected: z.boolean(),
   /** Staff have acknowledged the alert with this entry in it. */

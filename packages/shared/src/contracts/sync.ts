@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { adviceDismissalRecordSchema } from './advice';
 import { deviceRecordSchema } from './devices';
 import { instantSchema, problem } from './fields';
 import { libraryRecordSchemas } from './library';
@@ -13,6 +14,7 @@ export const syncRecordSchema = z.discriminatedUnion('kind', [
   ...taskRecordSchemas,
   responseRecordSchema,
   ...measurementRecordSchemas,
+  adviceDismissalRecordSchema,
   deviceRecordSchema,
   ...libraryRecordSchemas,
   ...updateRecordSchemas,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { standingAdviceSchema } from './advice';
 import { alertRuleSchema } from './alertRules';
 import { dateSchema, idSchema, instantSchema } from './fields';
 import { stageSchema } from './pathways';
@@ -30,6 +31,10 @@ export const todaySchema = daySchema.extend({
   adherencePct: z.int().nullable(),
   /** With this patient's own thresholds. The phone judges them for advice alone. */
   rules: z.array(alertRuleSchema),
+  /** The patient sees all of it. A carer sees the advice on their own entries. */
+  advice: z.array(standingAdviceSchema),
+  /** For a carer: someone else's entry has emergency advice. Its cause is not theirs to see. */
+  hasEmergencyAdvice: z.boolean(),
 });
 export type Today = z.infer<typeof todaySchema>;
 

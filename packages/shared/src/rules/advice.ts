@@ -18,8 +18,26 @@ export function mostUrgentFirst<Item extends { rule: AlertRule }>(items: Item[])
   return [...items].sort((first, second) => rankOf(first) - rankOf(second));
 }
 
+/** By the time of entry, so that a cuff with a slow clock cannot hide behind dismissed advice. */
+export function latestOfEachRule<Item extends StandingAdvice>(items: Item[]): Item[] {
+  const oldestFirst = [...items].sort(
+    (first, second) =>
+      Date.parse(first.enteredAt) - Date.parse(second.enteredAt) ||
+      Date.parse(first.occurredAt) - Date.parse(second.occurredAt)
+  );
+  return [...new Map(oldestFirst.map((item) => [item.rule.id, item])).values()];
+}
+
+/** A rule without them is for staff alone. */
+export function hasWords({ rule }: { rule: AlertRule }): boolean {
+  return rule.advice !== '';
+}
+
 /** Until staff have seen it, advice to call can be dismissed only with "I have called". */
-export function needsCallToDismiss({ rule, isSeen }: StandingAdvice): boolean {
+export function needsCallToDismiss({
+  rule,
+  isSeen,
+}: Pick<StandingAdvice, 'rule' | 'isSeen'>): boolean {
   return urgencyOf(rule) !== 'self_care' && !isSeen;
 }
 

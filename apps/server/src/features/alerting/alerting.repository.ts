@@ -10,6 +10,9 @@ export interface Cause {
   /** The earlier measurement that a rise was counted from. */
   baselineEntryId?: string;
   occurredAt: string;
+  /** Who made the entry, and when. */
+  enteredBy?: string;
+  enteredAt?: string;
 }
 
 export type CausedBreach = Breach & Cause;
@@ -55,13 +58,22 @@ export class AlertingRepository {
   }
 
   async attachBreaches(tx: Queryable, alertId: string, breaches: CausedBreach[]): Promise<void> {
+    const dated = breaches.map((breach) => ({ enteredAt: breach.occurredAt, ...breach }));
     await tx.run(
-      `insert into alert_breaches (alert_id, entry_id, baseline_entry_id, value, value_label, occurred_at)
+      `insert into alert_breaches (alert_id, entry_id, baseline_entry_id, value, value_label, occurred_at,
+                                   rule, entered_by, entered_at)
        select $1, * from json_to_recordset($2) as breach (
          "entryId" uuid, "baselineEntryId" uuid, value double precision, "valueLabel" text,
-         "occurredAt" timestamptz)`,
-      [alertId, JSON.stringify(breaches)]
+         "occurredAt" timestamptz, rule jsonb, "enteredBy" uuid, "enteredAt" timestamptz)`,
+      [alertId, JSON.stringify(dated)]
     );
+  }
+
+  async markSeen(tx: Queryable, alertId: string, now: Date): Promise<void> {
+    await tx.run('update alert_breaches set seen_at = $2 where alert_id = $1 and seen_at is null', [
+      alertId,
+      now,
+    ]);
   }
 
   async recount(tx: Queryable, enrolmentId: string): Promise<void> {

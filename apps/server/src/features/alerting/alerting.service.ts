@@ -1,3 +1,4 @@
+import { hasWords } from '@mendalong/shared/rules/advice';
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
@@ -30,6 +31,14 @@ export class AlertingService {
       const ofRule = breaches.filter(({ rule }) => rule.id === ruleId);
       await this.alerts.attachBreaches(tx, alertId, ofRule);
     }
+    await this.recount(tx, enrolmentId);
+    // The author too, whose phone may have judged the entry by older rules or fewer readings.
+    if (breaches.some(hasWords)) await this.live.refreshMembers(tx, [enrolmentId]);
+  }
+
+  /** Staff have acknowledged or resolved the alert, with every breach that it now has. */
+  async noteHandled(tx: Queryable, enrolmentId: string, alertId: string): Promise<void> {
+    await this.alerts.markSeen(tx, alertId, this.clock.now());
     await this.recount(tx, enrolmentId);
   }
 

@@ -39,7 +39,7 @@ export class AlertsService {
     return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
       await this.requireUnresolvedAndSeen(tx, enrolmentId, alertId, seenBreaches);
       await this.alerts.acknowledge(tx, alertId, staff.id, this.clock.now());
-      await this.alerting.recount(tx, enrolmentId);
+      await this.alerting.noteHandled(tx, enrolmentId, alertId);
     });
   }
 
@@ -52,7 +52,7 @@ export class AlertsService {
     return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
       await this.requireUnresolvedAndSeen(tx, enrolmentId, alertId, seenBreaches);
       await this.alerts.resolve(tx, alertId, staff.id, note, this.clock.now());
-      await this.alerting.recount(tx, enrolmentId);
+      await this.alerting.noteHandled(tx, enrolmentId, alertId);
     });
   }
 

@@ -36,8 +36,8 @@ export class MeasurementsModule implements OnModuleInit {
     });
     this.savers.register('out_of_range', {
       needsTaskPermission: true,
-      save: async ({ tx, space }, records) => {
-        await this.alerts.reportOutOfRange(tx, space, records);
+      save: async (delivery, records) => {
+        await this.alerts.reportOutOfRange(delivery, records);
         return [];
       },
     });

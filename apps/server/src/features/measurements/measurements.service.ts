@@ -83,7 +83,8 @@ export class MeasurementsService {
     );
   }
 
-  private async apply({ tx, user, space }: Delivery, arrivals: Revision[]): Promise<void> {
+  private async apply(delivery: Delivery, arrivals: Revision[]): Promise<void> {
+    const { tx, user, space } = delivery;
     const ids = arrivals.map(({ id }) => id);
     const stored = await this.measurements.withIds(tx, space.enrolmentId, ids);
     const changes = standingRevisions([...stored, ...arrivals]).filter(
@@ -99,7 +100,7 @@ export class MeasurementsService {
     const leftBehind = await this.measurements.within(tx, space.enrolmentId, days);
 
     const toJudge = [...news, ...inDoubt, ...leftBehind].filter(({ isDeleted }) => !isDeleted);
-    await this.alerts.judge(tx, space, toJudge);
+    await this.alerts.judge(delivery, toJudge);
   }
 }
 

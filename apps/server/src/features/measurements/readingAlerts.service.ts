@@ -18,6 +18,7 @@ import { AlertingService } from '../alerting/alerting.service';
 import { LiveService } from '../live/live.service';
 import { VersionsRepository } from '../pathways/versions.repository';
 import type { Space } from '../spaces/space';
+import type { Delivery } from '../sync/recordSavers';
 import { MeasurementsRepository, type Stretch } from './measurements.repository';
 import { ReadingAlertsRepository } from './readingAlerts.repository';
 
@@ -33,7 +34,7 @@ export class ReadingAlertsService {
   ) {}
 
   /** Judges entries that are new or edited, or that now count differently, once they are stored. */
-  async judge(tx: Queryable, space: Space, changed: Revision[]): Promise<void> {
+  async judge({ tx, user, space }: Delivery, changed: Revision[]): Promise<void> {
     if (changed.length === 0) return;
     const pathwayRules = await this.versions.rules(tx, space.versionId);
     const rules = rulesForPatient(withBuiltInLimits(pathwayRules), space.thresholds);
@@ -53,6 +54,8 @@ export class ReadingAlertsService {
         entryId: entry.id,
         baselineEntryId: baseline?.id,
         occurredAt: new Date(timeMeasured(entry)).toISOString(),
+        enteredBy: user.id,
+        enteredAt: laterOf(entry.changedAt, (baseline ?? entry).changedAt),
       }))
     );
   }
@@ -68,12 +71,14 @@ export class ReadingAlertsService {
     return this.measurements.withIds(tx, space.enrolmentId, entryIds);
   }
 
-  reportOutOfRange(tx: Queryable, space: Space, records: OutOfRangeRecord[]): Promise<void> {
+  reportOutOfRange({ tx, user, space }: Delivery, records: OutOfRangeRecord[]): Promise<void> {
     const reports = new Map(records.map((record) => [record.id, record]));
     const breaches = [...reports.values()].map((report) => ({
       ...outOfRangeBreach(report),
       entryId: report.id,
       occurredAt: earlierOf(report.measuredAt, report.changedAt),
+      enteredBy: user.id,
+      enteredAt: report.changedAt,
     }));
     return this.raiseOnce(tx, space, breaches);
   }
@@ -115,4 +120,8 @@ function daysLookedAround({ watch }: AlertRule, type: MeasurementType): number |
 
 function earlierOf(first: string, second: string): string {
   return Date.parse(first) < Date.parse(second) ? first : second;
+}
+
+function laterOf(first: string, second: string): string {
+  return Date.parse(first) > Date.parse(second) ? first : second;
 }

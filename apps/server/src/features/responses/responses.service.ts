@@ -71,6 +71,7 @@ export class ResponsesService {
       {
         entryId: record.clientId,
         occurredAt: record.changedAt,
+        enteredBy: user.id,
       }
     );
     return null;

@@ -20,6 +20,7 @@ export class SeenReportsService {
 
   async list(user: SignedInUser, enrolmentId: string): Promise<SeenReport[]> {
     const space = await this.spaces.read(user, enrolmentId, 'entries');
-    return this.reports.latest(this.database, space.enrolmentId, this.clock.ago(SHOWN_FOR_MS));
+    const carerId = space.role === 'carer' ? user.id : null;
+    return this.reports.latest(this.database, enrolmentId, carerId, this.clock.ago(SHOWN_FOR_MS));
   }
 }

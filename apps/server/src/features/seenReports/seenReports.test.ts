@@ -14,11 +14,11 @@ beforeEach(async () => {
   patient = await clinic.patient();
 });
 
-const seenReports = async () =>
-  (await patient.get(`/enrolments/${patient.enrolmentId}/seen-reports`)).body;
+const seenReports = async (reader = patient) =>
+  (await reader.get(`/enrolments/${patient.enrolmentId}/seen-reports`)).body;
 
-async function reportPain() {
-  await patient.answer('Pain check', pain(9));
+async function reportPain(author = patient) {
+  await author.answer('Pain check', pain(9));
   const [alert] = await clinic.nurse.alertsOf(patient);
   return alert;
 }
@@ -51,6 +51,22 @@ it('does not claim a report that arrived after the acknowledgement', async () =>
   await reportPain();
 
   expect(await seenReports()).toEqual(before);
+});
+
+it('tells a carer nothing of the patient’s own report', async () => {
+  const carer = await clinic.carer(patient);
+
+  await clinic.nurse.acknowledge(patient, await reportPain());
+
+  expect(await seenReports(carer)).toEqual([]);
+});
+
+it('tells a carer that their own report was seen', async () => {
+  const carer = await clinic.carer(patient, { canCompleteTasks: true });
+
+  await clinic.nurse.acknowledge(patient, await reportPain(carer));
+
+  expect(await seenReports(carer)).toMatchObject([{ kind: 'answers' }]);
 });
 
 it('leaves out an adherence alert', async () => {

@@ -77,7 +77,7 @@ export async function saveEach<Entry extends SyncRecord>(
 /** A discharged space can still be read, and an entry made before then counts, however late. */
 function whyNotAllowed(space: Space, saver: Saver<SyncRecord>, record: SyncRecord): Reason | null {
   if (saver.needsTaskPermission && !space.canCompleteTasks) return noTaskPermission;
-  if (isReadMark(record)) return null;
+  if (isReadMark(record) || record.kind === 'advice_dismissal') return null;
   const isTooLate =
     space.dischargedAt !== null && timeMade(record) > Date.parse(space.dischargedAt);
   return isTooLate ? episodeEnded : null;

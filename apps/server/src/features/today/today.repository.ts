@@ -4,6 +4,7 @@ import type { AnsweredTurns } from '@mendalong/shared/rules/assessmentTurns';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { AdvisedBreach } from '../advice/adviceFor';
 import type { Space } from '../spaces/space';
 
 interface TodayRow extends Pick<
@@ -12,6 +13,7 @@ interface TodayRow extends Pick<
 > {
   span: DaySpan;
   answered: AnsweredTurns;
+  breaches: AdvisedBreach[];
   tasks: Task[];
   archivesAt: string | null;
 }
@@ -23,6 +25,7 @@ export class TodayRepository {
       `select "versionId", stages, assessments, "alertRules",
               (select day_span(providers, $3) from providers where id = $4) as span,
               (select answered from answered_turns($1, $2)),
+              (select breaches from advised_breaches($1)),
               (select archived_at from space_members where enrolment_id = $1 and role = 'patient') as "archivesAt",
               (select coalesce(json_agg(task order by position), '[]')
                from visible_tasks where enrolment_id = $1 and due_date = $3) as tasks

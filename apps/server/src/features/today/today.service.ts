@@ -9,6 +9,7 @@ import { asCarerSeesIt } from '@mendalong/shared/rules/taskNotes';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
+import { adviceFor } from '../advice/adviceFor';
 import { VersionsRepository } from '../pathways/versions.repository';
 import { IssuedWorkRepository } from '../planning/issuedWork.repository';
 import type { Space } from '../spaces/space';
@@ -27,7 +28,7 @@ export class TodayService {
 
   async today(user: SignedInUser, enrolmentId?: string): Promise<Today> {
     const space = await this.spaces.read(user, enrolmentId, 'plan');
-    const { span, tasks, answered, archivesAt, ...pathway } = await this.days.today(
+    const { span, tasks, answered, breaches, archivesAt, ...pathway } = await this.days.today(
       this.database,
       space
     );
@@ -43,6 +44,7 @@ export class TodayService {
       rules: rulesForPatient(withBuiltInLimits(pathway.alertRules), space.thresholds),
       tasks: space.role === 'carer' ? tasks.map((task) => asCarerSeesIt(task, user.id)) : tasks,
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
+      ...adviceFor(user.id, space.patientId, breaches),
       ...span,
     };
   }
