@@ -1,4 +1,5 @@
 export { account } from './text/account';
+export { advice } from './text/advice';
 export { alerts } from './text/alerts';
 export { assessment } from './text/assessment';
 export { audit } from './text/audit';

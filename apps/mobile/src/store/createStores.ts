@@ -15,6 +15,7 @@ import { isUnsent } from './outboxEntry';
 import { OutboxSender } from './outboxSender';
 import { createSessionStore, type SessionStore } from './session';
 import { createUnsavedInputStore, type UnsavedInputStore } from './unsavedInput';
+import { withWarnings } from './withWarnings';
 
 export interface Stores {
   device: DeviceServices;
@@ -52,12 +53,14 @@ export function createStores(device: DeviceServices): Stores {
   const deviceRecords = createDeviceRecordsStore(vault);
   const dailyReminder = createDailyReminderStore(device, vault);
   const downloads = createDownloadsStore(device, api);
-  const outbox = createOutboxStore(device, connection, vault);
+  const outbox: OutboxStore = createOutboxStore(device, connection, vault, (added, answered) =>
+    withWarnings({ cache, connection, outbox, session }, added, answered)
+  );
   const healthImport = createHealthImportStore(device, vault, outbox);
   const lostSpaces = createLostSpacesStore(vault);
   const sender = new OutboxSender(device, api, connection, outbox);
 
-  const session = createSessionStore(device, api, vault, {
+  const session: SessionStore = createSessionStore(device, api, vault, {
     async open(userId) {
       await Promise.all([
         connection.getState().load(),

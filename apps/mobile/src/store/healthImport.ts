@@ -111,7 +111,7 @@ export function createHealthImportStore(
 
       // The ledger comes second, so that a crash in between repeats entries rather than losing them.
       if (!isConnected(space)) return;
-      const unseen = worthShowing([...(ledgerOf(get(), enrolmentId)?.unseen ?? []), ...news], now);
+      const unseen = worthShowing([...(ledgerOf(get(), enrolmentId)?.unseen ?? []), ...news]);
       set({ readableTypes: types, hasFailed: !isComplete });
       await keepLedger({ enrolmentId, readAt: new Date(now).toISOString(), known, unseen });
     }

@@ -59,9 +59,9 @@ export function useOutbox<Part>(select: (outbox: Outbox) => Part): Part {
   return useStore(useStores().outbox, select);
 }
 
-/** The entry, for as long as the server has not saved it. */
-export function useUnsentEntry(clientId: string): OutboxEntry | undefined {
+/** The first of these entries that the server has not saved. */
+export function useUnsentEntry(...clientIds: string[]): OutboxEntry | undefined {
   const isWanted = (entry: OutboxEntry): boolean =>
-    entry.record.clientId === clientId && isUnsent(entry);
-  return useOutbox(({ entries, discarded }) => entries.find(isWanted) ?? discarded.find(isWanted));
+    clientIds.includes(entry.record.clientId) && isUnsent(entry);
+  return useOutbox(({ entries, departed }) => entries.find(isWanted) ?? departed.find(isWanted));
 }

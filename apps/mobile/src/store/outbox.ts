@@ -1,32 +1,45 @@
+import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import { syncRecordSchema, type SyncResult } from '@mendalong/shared/contracts/sync';
 import { createStore, type StoreApi } from 'zustand';
 import type { DeviceServices } from '../services/deviceServices';
 import type { Vault } from '../services/storage/vault';
 import type { ConnectionStore } from './connection';
-import { isWaiting, outboxEntrySchema, type Draft, type OutboxEntry } from './outboxEntry';
+import {
+  isRefused,
+  isWaiting,
+  outboxEntrySchema,
+  type Draft,
+  type OutboxEntry,
+} from './outboxEntry';
 
 interface Addition {
   title: string;
   draft: Draft;
+  /** For a response that goes through `add`. Today may no longer hold its questions. */
+  answered?: PendingAssessment;
 }
+
+/** Adds a `warning` to each of these entries, all of one space, that breaks a rule. */
+type Judge = (added: OutboxEntry[], answered?: PendingAssessment) => OutboxEntry[];
 
 export interface Outbox {
   /** Each user has an outbox of their own, which waits on disk while they are signed out. */
   userId: string | null;
   /** Oldest first. */
   entries: OutboxEntry[];
-  /** Refused entries that the user gave up on, so that no screen still open takes one for sent. */
-  discarded: OutboxEntry[];
+  /** Removed entries whose refusal or advice a screen that is still open may be showing. */
+  departed: OutboxEntry[];
   /** The last attempt to send failed. */
   isStalled: boolean;
   load: (userId: string) => Promise<void>;
   unload: () => void;
+  /** What is on disk for all users of this phone, signed in or not. */
+  readEveryOutbox: () => Promise<OutboxEntry[]>;
   /** Resolves, with the record's client id, once the entry is on disk. */
   add: (addition: Addition) => Promise<string>;
   addAll: (additions: Addition[]) => Promise<void>;
   noteAnswers: (results: SyncResult[]) => void;
   sendAgain: (entry: OutboxEntry) => void;
-  discard: (entry: OutboxEntry) => Promise<void>;
   remove: (entries: OutboxEntry[]) => Promise<void>;
 }
 
@@ -35,7 +48,8 @@ export type OutboxStore = StoreApi<Outbox>;
 export function createOutboxStore(
   { crypto, system }: DeviceServices,
   connection: ConnectionStore,
-  vault: Vault
+  vault: Vault,
+  judge: Judge
 ): OutboxStore {
   let lastSequence = 0;
 
@@ -81,7 +95,7 @@ export function createOutboxStore(
     return {
       userId: null,
       entries: [],
-      discarded: [],
+      departed: [],
       isStalled: false,
 
       async load(userId) {
@@ -91,17 +105,19 @@ export function createOutboxStore(
         set({ userId, entries });
       },
 
-      unload: () => set({ userId: null, entries: [], discarded: [], isStalled: false }),
+      unload: () => set({ userId: null, entries: [], departed: [], isStalled: false }),
+
+      readEveryOutbox: () => vault.readAll('outbox/', outboxEntrySchema),
 
       async add(addition) {
         const entry = newEntry(addition, nextChangeTime());
-        await append([entry]);
+        await append(judge([entry], addition.answered));
         return entry.record.clientId;
       },
 
       async addAll(additions) {
         const changedAt = nextChangeTime();
-        await append(additions.map((addition) => newEntry(addition, changedAt)));
+        await append(judge(additions.map((addition) => newEntry(addition, changedAt))));
       },
 
       noteAnswers(results) {
@@ -113,14 +129,15 @@ export function createOutboxStore(
 
       sendAgain: ({ record }) => setAnswers(new Map([[record.clientId, null]])),
 
-      discard(entry) {
-        set({ discarded: [...get().discarded, entry] });
-        return get().remove([entry]);
-      },
-
       remove(entries) {
         const removedIds = new Set(entries.map(({ record }) => record.clientId));
-        set({ entries: get().entries.filter(({ record }) => !removedIds.has(record.clientId)) });
+        set({
+          entries: get().entries.filter(({ record }) => !removedIds.has(record.clientId)),
+          departed: [
+            ...get().departed,
+            ...entries.filter((entry) => isRefused(entry) || entry.warning),
+          ],
+        });
         return vault.remove(entries.map(nameOf));
       },
     };

@@ -1,3 +1,5 @@
+import { standingAdviceSchema } from '@mendalong/shared/contracts/advice';
+import { providerSchema } from '@mendalong/shared/contracts/profile';
 import {
   syncRecordSchema,
   type RecordKind,
@@ -6,6 +8,9 @@ import {
 import { isHealthStoreImport } from '@mendalong/shared/rules/measurementChanges';
 import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import { z } from 'zod';
+
+const helpPhonesSchema = providerSchema.pick({ careTeamPhone: true, emergencyPhone: true });
+export type HelpPhones = z.infer<typeof helpPhonesSchema>;
 
 /** The format on disk. Every later release has to read it. */
 export const outboxEntrySchema = z.object({
@@ -20,6 +25,14 @@ export const outboxEntrySchema = z.object({
       z.object({ status: z.literal('refused'), code: z.string().optional(), reason: z.string() }),
     ])
     .nullable(),
+  /**
+   * What the rules said as the entry was made, and whom to call. It is kept here, because the plan
+   * and the profile may be gone before the entry is sent. If it cannot be read, the entry still opens.
+   */
+  warning: z
+    .object({ advice: z.array(standingAdviceSchema), phones: helpPhonesSchema })
+    .optional()
+    .catch(undefined),
 });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 
@@ -43,8 +56,25 @@ export function isMissingFromCopy({ answer }: OutboxEntry, askedAt: number): boo
 
 /** Something that the user entered, and that the care team lacks. */
 export function isUnsent(entry: OutboxEntry): boolean {
-  if (isReadMark(entry.record) || isImportAfterDischarge(entry)) return false;
+  const { record } = entry;
+  if (isReadMark(record) || isImportAfterDischarge(entry)) return false;
+  if (record.kind === 'advice_dismissal' && !record.hasCalled) return false;
   return isWaiting(entry) || isRefused(entry);
+}
+
+/** The entries that can leave the outbox, once every copy was asked for at that time or later. */
+export function finishedEntries(entries: OutboxEntry[], askedAt: number): OutboxEntry[] {
+  const stays = (entry: OutboxEntry): boolean =>
+    isUnsent(entry) || isMissingFromCopy(entry, askedAt);
+  // Without its dismissal, the advice on a refused entry would come back.
+  const advisedIds = entries
+    .filter(stays)
+    .flatMap(({ warning }) => warning?.advice.map(({ entryId }) => entryId) ?? []);
+  return entries
+    .filter((entry) => !stays(entry))
+    .filter(
+      ({ record }) => record.kind !== 'advice_dismissal' || !advisedIds.includes(record.entryId)
+    );
 }
 
 /** An offline phone goes on importing. Nobody asked for these, and the health store still has them. */

@@ -6,7 +6,7 @@ import { Vault } from '../services/storage/vault';
 import { createConnectionStore } from './connection';
 import { createOutboxStore } from './outbox';
 
-it('opens an outbox that release 0.1.0 left on the phone', async () => {
+async function reopen(entries) {
   const device = {
     crypto: nodeCrypto,
     secureStore: new StandInSecureStore(),
@@ -15,12 +15,18 @@ it('opens an outbox that release 0.1.0 left on the phone', async () => {
   };
   const vault = new Vault(device);
   await vault.unlock();
-  await vault.write(
-    releasedEntries.map((entry) => [`outbox/margaret/${entry.record.clientId}`, entry])
-  );
+  await vault.write(entries.map((entry) => [`outbox/margaret/${entry.record.clientId}`, entry]));
   const outbox = createOutboxStore(device, createConnectionStore(device, vault), vault);
-
   await outbox.getState().load('margaret');
+  return outbox.getState().entries;
+}
 
-  expect(outbox.getState().entries).toMatchObject(releasedEntries);
+it('opens an outbox that release 0.1.0 left on the phone', async () => {
+  expect(await reopen(releasedEntries)).toMatchObject(releasedEntries);
+});
+
+it('opens an entry whose advice it cannot read', async () => {
+  const [entry] = releasedEntries;
+
+  expect(await reopen([{ ...entry, warning: { advice: 'Rest' } }])).toMatchObject([entry]);
 });

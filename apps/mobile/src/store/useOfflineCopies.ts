@@ -8,7 +8,7 @@ import { planQuery, todayQuery } from '../services/api/today';
 import { memberUpdatesQuery } from '../services/api/updates';
 import type { Stores } from './createStores';
 import { useSession, useStores } from './hooks';
-import { isMissingFromCopy, isUnsent } from './outboxEntry';
+import { finishedEntries } from './outboxEntry';
 import { useRefreshInView } from './useServerData';
 
 /** What a patient or carer needs on the phone before the signal goes, besides the days. */
@@ -57,9 +57,9 @@ export async function downloadCopies(
   const oldestCopy = Math.min(
     ...[today, plan, ...others].map(({ url }) => copies[url]?.askedAt ?? 0)
   );
-  const finished = outbox
+  const entries = outbox
     .getState()
-    .entries.filter(({ record }) => record.enrolmentId === enrolmentId)
-    .filter((entry) => !isUnsent(entry) && !isMissingFromCopy(entry, oldestCopy));
+    .entries.filter(({ record }) => record.enrolmentId === enrolmentId);
+  const finished = finishedEntries(entries, oldestCopy);
   if (finished.length > 0) await outbox.getState().remove(finished);
 }

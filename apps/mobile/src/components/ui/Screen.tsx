@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { Stack } from './layout';
 import { Pending, type Source } from './Pending';
@@ -10,13 +10,15 @@ interface Props {
   /** Stays in view under the scrolling part. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** Give each step of a screen its own `key`, so that it starts scrolled to its top. */
-export function Screen({ children, footer, onRefresh }: Props): ReactElement {
+export function Screen({ children, footer, onRefresh, scrollRef }: Props): ReactElement {
   return (
     <ScreenFrame footer={footer}>
       <ScrollView
+        ref={scrollRef}
         // Lets a keyboard scroll a page that has no control on it.
         focusable
         contentContainerStyle={useContentPadding()}

@@ -1,3 +1,5 @@
+import type { Measurement } from '@mendalong/shared/contracts/measurements';
+import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ledgerOf, type HealthImport } from '../../store/healthImport';
@@ -13,6 +15,11 @@ export function useHealthImport<Part>(select: (healthImport: HealthImport) => Pa
 export function useHealthLedger(): HealthLedger | undefined {
   const { enrolmentId } = useSpace();
   return useHealthImport((healthImport) => ledgerOf(healthImport, enrolmentId));
+}
+
+/** The latest imported reading that is outside the limits, until the patient has been shown it. */
+export function useOutOfRangeImport(): Measurement | undefined {
+  return useHealthLedger()?.unseen.filter(isOutOfRange).at(-1);
 }
 
 /** Apple Health, or Health Connect. */

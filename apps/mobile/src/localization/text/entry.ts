@@ -53,7 +53,6 @@ export const entry = translated({
     tellCareTeam: 'Tell my care team',
     report: 'Report to the care team. {{reading}}',
     reportSent: 'Your care team has been sent this reading.',
-    reportAdvice: 'If you feel unwell, do not wait for an answer. Call now.',
   },
   es: {
     title: 'Nuevo registro',
@@ -107,6 +106,5 @@ export const entry = translated({
     tellCareTeam: 'Avisar a mi equipo',
     report: 'Aviso al equipo de atención. {{reading}}',
     reportSent: 'Se ha enviado esta medición a su equipo de atención.',
-    reportAdvice: 'Si se siente mal, no espere una respuesta. Llame ahora.',
   },
 });

@@ -14,8 +14,6 @@ export const help = translated({
     call: 'Call {{number}}',
     cannotCall: 'This device cannot make calls. Dial {{number}} from a phone.',
     notADiagnosis: 'This is general information, not a diagnosis.',
-    urgentUnsent:
-      'Your care team needs to know about “{{title}}”, but it has not reached them. Please call.',
     notReceived: 'Your care team has not received this yet. If you need them now, call.',
   },
   es: {
@@ -31,8 +29,6 @@ export const help = translated({
     call: 'Llamar al {{number}}',
     cannotCall: 'Este dispositivo no puede llamar. Marque el {{number}} desde un teléfono.',
     notADiagnosis: 'Esto es información general, no un diagnóstico.',
-    urgentUnsent:
-      'Su equipo de atención necesita ver «{{title}}», pero aún no le ha llegado. Llame, por favor.',
     notReceived: 'Su equipo de atención aún no lo ha recibido. Si lo necesita ahora, llame.',
   },
 });

@@ -1,6 +1,5 @@
 import type { Answers } from '@mendalong/shared/contracts/questions';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
-import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
 import { highestScore } from '@mendalong/shared/rules/scales';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { useNavigation } from '@react-navigation/native';
@@ -15,7 +14,7 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { useUnsentEntry } from '../../../store/hooks';
 import { Advice } from '../../help/components/Advice';
-import { useAdviceRules } from '../../help/useAdviceRules';
+import { useAdviceOn } from '../../help/useAdviceOn';
 
 interface Props {
   assessment: PendingAssessment;
@@ -27,7 +26,7 @@ export function AssessmentResult({ assessment, answers, clientId }: Props): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const rules = useAdviceRules();
+  const advice = useAdviceOn([clientId]);
   const unsent = useUnsentEntry(clientId);
   const score = scoreOf(assessment, answers);
   const highest = highestScore(assessment);
@@ -42,8 +41,8 @@ export function AssessmentResult({ assessment, answers, clientId }: Props): Reac
         />
       }
     >
+      <Advice advice={advice} />
       <Text variant="title">{t('assessment.thanks')}</Text>
-      <Advice breaches={responseBreaches(rules, assessment, answers)} clientId={clientId} />
       {score !== null && (
         <Card>
           <Spread accessible>

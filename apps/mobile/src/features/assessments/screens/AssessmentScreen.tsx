@@ -37,6 +37,7 @@ function Answering({ assessment }: { assessment: PendingAssessment }): ReactElem
     const clientId = await outbox.getState().add({
       title,
       draft: { kind: 'response', enrolmentId, assessmentId, versionId, dueDate, answers },
+      answered: assessment,
     });
     setSubmitted({ clientId, answers });
   }

@@ -12,8 +12,11 @@ export function Decided({ outcome }: { outcome: Outcome }): ReactElement {
   const { results, declinedCount } = outcome;
   return (
     <>
-      {results.length > 0 && <Results results={results} />}
-      {results.length > 0 && <ResultsAdvice results={results} />}
+      {results.length > 0 && (
+        <ResultsAdvice results={results}>
+          <Results results={results} />
+        </ResultsAdvice>
+      )}
       <WaitingNotices />
       {declinedCount > 0 && (
         <Notice tone="info" message={t('whose.leftOut', { count: declinedCount })} />

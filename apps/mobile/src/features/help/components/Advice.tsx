@@ -1,48 +1,85 @@
-import type { Breach } from '@mendalong/shared/rules/breaches';
-import type { ReactElement } from 'react';
+import { adviceIn, hasWords, urgencyOf } from '@mendalong/shared/rules/advice';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../../components/ui/layout';
+import { View } from 'react-native';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
-import { useProfile, useUnsentEntry } from '../../../store/hooks';
+import { useProfile } from '../../../store/hooks';
+import type { ShownAdvice } from '../shownAdvice';
+import { useCauseWording } from '../useCauseWording';
 import { useIsMonitored } from '../useIsMonitored';
-import { CallButton } from './CallButton';
+import { CallCard } from './CallCard';
 
 interface Props {
-  breaches: Breach[];
-  /** The outbox entry that broke the rules. */
-  clientId: string;
+  /** The first owns the headline and the main button. */
+  advice: ShownAdvice[];
+  /** Where the advice is not for the patient whose space is open. */
+  patientName?: string;
+  children?: ReactNode;
 }
 
-/** The phone judges the rules itself, so that the advice appears with no signal too. */
-export function Advice({ breaches, clientId }: Props): ReactElement | null {
+export function Advice({ advice, patientName, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { provider } = useProfile();
-  const isMonitored = useIsMonitored();
-  const isUnsent = useUnsentEntry(clientId) !== undefined;
-  const sentences = new Set(breaches.map(({ rule }) => rule.advice).filter(Boolean));
-  const isSerious = breaches.some(({ rule }) => rule.severity === 'high');
+  const [lead] = advice;
+  if (!lead) return null;
 
-  if (sentences.size === 0 && !(isSerious && isUnsent)) return null;
+  const urgency = urgencyOf(lead.rule);
+  const headline = t(`advice.headline.${urgency}`);
   return (
-    <Stack>
-      {[...sentences].map((sentence) => (
-        <Notice key={sentence} tone={isSerious ? 'error' : 'warning'} message={sentence} />
-      ))}
-      {!isMonitored && <Text variant="strong">{t('discharge.notMonitored')}</Text>}
-      {isMonitored && isUnsent && <Text variant="strong">{t('help.notReceived')}</Text>}
-      <CallButton label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
-      {isSerious && (
-        <CallButton
-          variant="plain"
-          tone="error"
-          label={t('help.callEmergency', { number: provider.emergencyPhone })}
-          phone={provider.emergencyPhone}
-        />
-      )}
+    <CallCard
+      urgency={urgency}
+      phones={provider}
+      headline={patientName ? t('advice.forPatient', { name: patientName, headline }) : headline}
+      footer={children}
+    >
+      <Sentences advice={advice} />
+      <Delivery advice={advice} />
       <Text variant="small" ink="secondary">
         {t('help.notADiagnosis')}
       </Text>
-    </Stack>
+    </CallCard>
   );
+}
+
+/** Rules that give the same advice share one sentence, and sentences about one entry share its line. */
+function Sentences({ advice }: Pick<Props, 'advice'>): ReactElement[] {
+  const { t } = useTranslation();
+  const { language } = useProfile().user;
+  const causeOf = useCauseWording();
+  const sentenceOf = (item: ShownAdvice): string =>
+    hasWords(item) ? adviceIn(language, item.rule) : t('advice.teamNeedsToKnow');
+
+  const paragraphs = [...new Set(advice.map(sentenceOf))].map((sentence) => {
+    const alike = advice.filter((item) => sentenceOf(item) === sentence);
+    return {
+      sentence,
+      causes: [...new Set(alike.map(causeOf))].join('\n'),
+      isEmergency: alike.some(({ rule }) => rule.action === 'emergency'),
+    };
+  });
+  return paragraphs.map(({ sentence, causes, isEmergency }, position) => (
+    <View key={sentence}>
+      <Text variant={isEmergency ? 'strong' : 'body'}>{sentence}</Text>
+      {causes !== paragraphs[position + 1]?.causes && (
+        <Text variant="small" ink="secondary">
+          {causes}
+        </Text>
+      )}
+    </View>
+  ));
+}
+
+function Delivery({ advice }: Pick<Props, 'advice'>): ReactElement | null {
+  const { t } = useTranslation();
+  const isMonitored = useIsMonitored();
+
+  if (!isMonitored) return <Notice tone="warning" message={t('discharge.notMonitored')} />;
+  if (advice.some(({ isUnsent }) => isUnsent)) {
+    return <Notice tone="warning" message={t('help.notReceived')} />;
+  }
+  if (advice.every(({ isSeen }) => isSeen)) {
+    return <Notice tone="success" message={t('advice.seen')} />;
+  }
+  return null;
 }

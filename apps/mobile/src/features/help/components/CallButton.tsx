@@ -2,7 +2,7 @@ import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
-import { useProfile, useStores } from '../../../store/hooks';
+import { useSession, useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
 
 interface Props extends Partial<
@@ -14,7 +14,8 @@ interface Props extends Partial<
 export function CallButton({ phone, label, ...look }: Props): ReactElement {
   const { t } = useTranslation();
   const { system } = useStores().device;
-  const number = formatPhone(phone, useProfile().provider.country);
+  const country = useSession(({ profile }) => profile?.provider.country);
+  const number = formatPhone(phone, country);
   const call = useAction(() => system.openUrl(`tel:${phone}`));
 
   return (

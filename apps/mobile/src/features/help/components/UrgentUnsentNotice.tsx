@@ -1,16 +1,30 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import { useProfile } from '../../../store/hooks';
-import { CallButton } from './CallButton';
+import { Text } from '../../../components/ui/Text';
+import { useOutbox } from '../../../store/hooks';
+import { isUnsent, type HelpPhones } from '../../../store/outboxEntry';
+import { isUrgent } from '../shownAdvice';
+import { CallCard } from './CallCard';
 
-/** The advice said so once. This says so until the entry has gone, which may take days. */
-export function UrgentUnsentNotice({ title }: { title: string }): ReactElement {
+/** For Sign in. Anyone may be holding the phone, so it says neither whose entry it is nor what. */
+export function UrgentUnsentNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { provider } = useProfile();
+  const readEveryOutbox = useOutbox((outbox) => outbox.readEveryOutbox);
+  const [phones, setPhones] = useState<HelpPhones>();
+
+  useEffect(() => {
+    void readEveryOutbox().then((entries) => {
+      const urgent = entries.find(
+        (entry) => isUnsent(entry) && entry.warning?.advice.some(isUrgent)
+      );
+      if (urgent) setPhones(urgent.warning?.phones);
+    });
+  }, [readEveryOutbox]);
+
+  if (!phones) return null;
   return (
-    <Notice tone="error" message={t('help.urgentUnsent', { title })}>
-      <CallButton small tone="error" phone={provider.careTeamPhone} />
-    </Notice>
+    <CallCard urgency="call_either" phones={phones} headline={t('advice.signedOut.headline')}>
+      <Text>{t('advice.signedOut.body')}</Text>
+    </CallCard>
   );
 }

@@ -12,11 +12,11 @@ import { Stack } from '../../../components/ui/layout';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { useConnection, useProfile, useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
+import { hasAdviceAtOnce } from '../../help/useAdviceOn';
 import { blankValues, fieldsOf, valuesOf, type EntryValues } from '../entryValues';
 import { readEntry } from '../readEntry';
 import { useAmounts } from '../useAmounts';
 import { useEntryWriter } from '../useEntryWriter';
-import { useReadingBreaches } from '../useReadingBreaches';
 import { DeleteEntryButton } from './DeleteEntryButton';
 import { EntryFields } from './EntryFields';
 import { OutOfRangeSheet } from './OutOfRangeSheet';
@@ -32,13 +32,13 @@ interface Props {
 
 export function EntryForm({ type, original, onFinished }: Props): ReactElement {
   const { t } = useTranslation();
-  const { device } = useStores();
+  const stores = useStores();
+  const { device } = stores;
   const { user } = useProfile();
   const now = useConnection((connection) => connection.now);
   const lastTick = useConnection((connection) => connection.lastTick);
   const amounts = useAmounts();
   const writer = useEntryWriter();
-  const breachesOf = useReadingBreaches();
   const [advised, setAdvised] = useState<AdvisedEntry>();
   const [report, setReport] = useState<OutOfRangeReport>();
   // A field that has not been touched follows the clock, or the entry as others change it.
@@ -60,10 +60,9 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
     }
 
     const { measurement } = read;
-    const breaches = breachesOf(measurement);
     const clientId = await writer.save(measurement);
     clear();
-    if (breaches.length > 0) setAdvised({ measurement, breaches, clientId });
+    if (hasAdviceAtOnce(stores, clientId)) setAdvised({ measurement, clientId });
     else onFinished?.();
   }
 

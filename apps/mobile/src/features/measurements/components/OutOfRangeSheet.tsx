@@ -1,5 +1,4 @@
 import type { OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
-import { outOfRangeBreach } from '@mendalong/shared/rules/outOfRange';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
@@ -34,11 +33,9 @@ export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElemen
   });
 
   if (clientId !== undefined) {
-    const breach = outOfRangeBreach(report);
-    const rule = { ...breach.rule, advice: t('entry.reportAdvice') };
     return (
       <Sheet title={reading} step="told" onClose={onClose}>
-        <ReadingAdvice breaches={[{ ...breach, rule }]} clientId={clientId} onDone={onClose} />
+        <ReadingAdvice clientIds={[clientId]} onDone={onClose} />
       </Sheet>
     );
   }

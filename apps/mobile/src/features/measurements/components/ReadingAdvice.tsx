@@ -1,28 +1,34 @@
-import type { Breach } from '@mendalong/shared/rules/breaches';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { useUnsentEntry } from '../../../store/hooks';
 import { Advice } from '../../help/components/Advice';
+import { useAdviceOn } from '../../help/useAdviceOn';
 
 interface Props {
-  breaches: Breach[];
-  clientId: string;
+  /** The outbox entries of the readings. */
+  clientIds: string[];
   onDone: () => void;
+  /** Goes under the advice, which must not be pushed out of view. */
+  children?: ReactNode;
 }
 
-export function ReadingAdvice({ breaches, clientId, onDone }: Props): ReactElement {
+/** Any advice on readings that were just taken, and the way out. */
+export function ReadingAdvice({ clientIds, onDone, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const unsent = useUnsentEntry(clientId);
+  const advice = useAdviceOn(clientIds);
+  const unsent = useUnsentEntry(...clientIds);
+  const hasAdvice = advice.length > 0;
   return (
     <>
-      <Advice breaches={breaches} clientId={clientId} />
-      {!unsent && <Notice tone="success" message={t('entry.reportSent')} />}
+      <Advice advice={advice} />
+      {children}
+      {hasAdvice && !unsent && <Notice tone="success" message={t('entry.reportSent')} />}
       {unsent?.answer?.status === 'refused' && (
         <Notice tone="error" message={unsent.answer.reason} />
       )}
-      <Button variant="tinted" label={t('common.done')} onPress={onDone} />
+      <Button variant={hasAdvice ? 'tinted' : 'filled'} label={t('common.done')} onPress={onDone} />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
-import type { Breach } from '@mendalong/shared/rules/breaches';
 import type { ReactElement } from 'react';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useAmounts } from '../useAmounts';
@@ -7,7 +6,6 @@ import { ReadingAdvice } from './ReadingAdvice';
 
 export interface AdvisedEntry {
   measurement: Measurement;
-  breaches: Breach[];
   clientId: string;
 }
 
@@ -16,11 +14,11 @@ interface Props extends AdvisedEntry {
 }
 
 /** A sheet, because advice under a long form could be out of sight. */
-export function ReadingAdviceSheet({ measurement, onClose, ...advice }: Props): ReactElement {
+export function ReadingAdviceSheet({ measurement, clientId, onClose }: Props): ReactElement {
   const { named } = useAmounts();
   return (
     <Sheet title={named(measurement)} onClose={onClose}>
-      <ReadingAdvice {...advice} onDone={onClose} />
+      <ReadingAdvice clientIds={[clientId]} onDone={onClose} />
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
   const format = useFormat();
   const { outbox } = useStores();
   const [isDiscarding, setDiscarding] = useState(false);
-  const discard = useAction(() => outbox.getState().discard(entry));
+  const discard = useAction(() => outbox.getState().remove([entry]));
 
   return (
     <Card>

@@ -18,6 +18,7 @@ import { logIn, signInOptionsQuery } from '../../../services/api/auth';
 import { useSession } from '../../../store/hooks';
 import { useServerData } from '../../../store/useServerData';
 import { FarewellNotice } from '../../deletion/components/FarewellNotice';
+import { UrgentUnsentNotice } from '../../help/components/UrgentUnsentNotice';
 import { useSignIn } from '../useSignIn';
 
 export function SignInScreen(): ReactElement {
@@ -35,6 +36,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen>
+      <UrgentUnsentNotice />
       <Masthead
         logo={<Logo size={72} />}
         title={t('signIn.welcome')}

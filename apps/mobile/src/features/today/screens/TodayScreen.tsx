@@ -7,9 +7,10 @@ import { WaitingNotices } from '../../devices/components/WaitingNotices';
 import { useIsAnyWaiting } from '../../devices/useIsAnyWaiting';
 import { OwnRecordRows } from '../../exports/components/OwnRecordRows';
 import { ImportedWarnings } from '../../healthStore/components/ImportedWarnings';
+import { useOutOfRangeImport } from '../../healthStore/useHealthImport';
 import { GetHelpCard } from '../../help/components/GetHelpCard';
-import { UrgentUnsentNotice } from '../../help/components/UrgentUnsentNotice';
-import { useUrgentUnsentEntry } from '../../help/useUrgentUnsentEntry';
+import { TodayAdvice } from '../../help/components/TodayAdvice';
+import { useTodayAdvice } from '../../help/useTodayAdvice';
 import { NewContent } from '../../library/components/NewContent';
 import { NewestUpdate } from '../../updates/components/NewestUpdate';
 import { UnreadUpdate } from '../../updates/components/UnreadUpdate';
@@ -21,18 +22,27 @@ import { SeenReports } from '../components/SeenReports';
 import { StageHero } from '../components/StageHero';
 import { TaskList } from '../components/TaskList';
 import { useCurrentDay } from '../useCurrentDay';
+import { useScrollToNewAdvice } from '../useScrollToNewAdvice';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const current = useCurrentDay();
   const { day, askedAt, latest } = current;
-  const urgent = useUrgentUnsentEntry();
+  const advised = useTodayAdvice();
+  const scrollRef = useScrollToNewAdvice(advised);
+  const hasImportedWarning = useOutOfRangeImport() !== undefined;
   const isReadingWaiting = useIsAnyWaiting();
+  const needsAttention =
+    advised.advice.length > 0 ||
+    advised.hasEmergencyAdvice ||
+    hasImportedWarning ||
+    isReadingWaiting;
 
   if (latest?.archivesAt) {
     return (
-      <Screen onRefresh={current.refresh}>
+      <Screen scrollRef={scrollRef} onRefresh={current.refresh}>
         <Greeting />
+        <TodayAdvice {...advised} />
         <DischargedCard archivesAt={latest.archivesAt} />
         <UnreadUpdate />
         <OwnRecordRows />
@@ -41,9 +51,9 @@ export function TodayScreen(): ReactElement {
     );
   }
   return (
-    <Screen onRefresh={current.refresh}>
+    <Screen scrollRef={scrollRef} onRefresh={current.refresh}>
       <Greeting />
-      {urgent && <UrgentUnsentNotice title={urgent.title} />}
+      <TodayAdvice {...advised} />
       <ImportedWarnings />
       <WaitingNotices />
       {day && latest ? (
@@ -51,9 +61,7 @@ export function TodayScreen(): ReactElement {
           <StageHero day={day} stages={latest.stages} isPaused={latest.isPaused} />
           {latest.isPaused && <Notice tone="info" message={t('today.paused')} />}
           <UnreadUpdate />
-          {!latest.isPaused && !urgent && !isReadingWaiting && (
-            <AllSet day={day} askedAt={askedAt} />
-          )}
+          {!latest.isPaused && !needsAttention && <AllSet day={day} askedAt={askedAt} />}
           <SeenReports />
           <PendingAssessments day={day} askedAt={askedAt} />
           <TaskList day={day} askedAt={askedAt} />

@@ -1,0 +1,104 @@
+import type { Urgency } from '@mendalong/shared/rules/advice';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { LeadingIcon, type IconName } from '../../../components/ui/Icon';
+import { Inline, Stack } from '../../../components/ui/layout';
+import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import type { HelpPhones } from '../../../store/outboxEntry';
+import type { Tone } from '../../../theme/theme';
+import { CallButton } from './CallButton';
+
+const LOOKS: Record<Urgency, { tone: Tone; icon: IconName }> = {
+  emergency: { tone: 'error', icon: 'warning' },
+  call_either: { tone: 'error', icon: 'warning' },
+  call_now: { tone: 'error', icon: 'alert-circle' },
+  call_today: { tone: 'warning', icon: 'alert-circle' },
+  self_care: { tone: 'info', icon: 'information-circle' },
+};
+
+interface CallProps {
+  urgency: Urgency;
+  phones: HelpPhones;
+}
+
+interface Props extends CallProps {
+  headline: string;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The main button comes before the words, so that no size or length of text pushes it out of view. */
+export function CallCard({ headline, children, footer, ...call }: Props): ReactElement {
+  const { tone, icon } = LOOKS[call.urgency];
+  useAnnouncement(headline);
+  return (
+    <Frame $tone={tone}>
+      <Inline $gap="xs">
+        <LeadingIcon name={icon} ink={tone} size={28} />
+        <Text variant="heading" ink={tone}>
+          {headline}
+        </Text>
+      </Inline>
+      <MainCalls {...call} />
+      {children}
+      <OtherCall {...call} />
+      {footer}
+    </Frame>
+  );
+}
+
+function MainCalls({ urgency, phones }: CallProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { careTeamPhone, emergencyPhone } = phones;
+  switch (urgency) {
+    case 'emergency':
+      return <CallButton tone="error" phone={emergencyPhone} />;
+    case 'call_either':
+      return (
+        <>
+          <CallButton
+            tone="error"
+            label={t('help.callEmergency', { number: emergencyPhone })}
+            phone={emergencyPhone}
+          />
+          <CallButton tone="error" label={t('help.callCareTeam')} phone={careTeamPhone} />
+        </>
+      );
+    case 'call_now':
+    case 'call_today':
+      return <CallButton label={t('help.callCareTeam')} phone={careTeamPhone} />;
+    case 'self_care':
+      return null;
+  }
+}
+
+function OtherCall({ urgency, phones }: CallProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { careTeamPhone, emergencyPhone } = phones;
+  switch (urgency) {
+    case 'emergency':
+    case 'self_care':
+      return <CallButton variant="tinted" label={t('help.callCareTeam')} phone={careTeamPhone} />;
+    case 'call_now':
+    case 'call_today':
+      return (
+        <CallButton
+          variant="plain"
+          tone="error"
+          label={t('help.callEmergency', { number: emergencyPhone })}
+          phone={emergencyPhone}
+        />
+      );
+    case 'call_either':
+      return null;
+  }
+}
+
+const Frame = styled(Stack)<{ $tone: Tone }>`
+  padding: ${({ theme }) => theme.space.md}px;
+  border-radius: ${({ theme }) => theme.radius.card}px;
+  border: 2px solid ${({ theme, $tone }) => theme.tones[$tone].ink};
+  background-color: ${({ theme }) => theme.colors.card};
+`;

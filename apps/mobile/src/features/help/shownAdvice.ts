@@ -1,0 +1,106 @@
+import type { AdviceKey, StandingAdvice } from '@mendalong/shared/contracts/advice';
+import {
+  hasWords,
+  latestOfEachRule,
+  mostUrgentFirst,
+  urgencyOf,
+} from '@mendalong/shared/rules/advice';
+import { isByPerson } from '@mendalong/shared/rules/measurementChanges';
+import type { Outbox } from '../../store/outbox';
+import { isMissingFromCopy, isRefused, isUnsent, type OutboxEntry } from '../../store/outboxEntry';
+
+export interface ShownAdvice extends StandingAdvice {
+  /** The care team has not received its entry. */
+  isUnsent: boolean;
+}
+
+/** Of one space. */
+type OwnEntries = Pick<Outbox, 'entries' | 'isStalled'>;
+
+/** The server's advice as of `askedAt`, with this phone's entries and dismissals laid over it. */
+export function standingAdvice(
+  served: StandingAdvice[],
+  askedAt: number,
+  { entries, isStalled }: OwnEntries
+): ShownAdvice[] {
+  const laid = entries.filter((entry) => isUnsent(entry) || isMissingFromCopy(entry, askedAt));
+  const dismissals = entries
+    .map(({ record }) => record)
+    .filter((record) => record.kind === 'advice_dismissal');
+  return withOwnAdvice(served, { entries: laid, isStalled }).filter(
+    (advice) => !dismissals.some((dismissal) => hasKey(advice, dismissal))
+  );
+}
+
+/** The advice on these entries alone, whatever has become of it since. */
+export function adviceOnEntries(
+  served: StandingAdvice[],
+  clientIds: string[],
+  own: OwnEntries
+): ShownAdvice[] {
+  const entries = own.entries.filter(({ record }) => clientIds.includes(record.clientId));
+  const foreseen = entries.flatMap(({ warning }) => warning?.advice ?? []);
+  // A response's id is its client id.
+  const confirmed = served.filter(
+    (advice) => clientIds.includes(advice.entryId) || isAmong(advice, foreseen)
+  );
+  return withOwnAdvice(confirmed, { ...own, entries });
+}
+
+/** Lets a screen follow the advice without being drawn again for every tick. */
+export function bearsOnAdvice(entry: OutboxEntry): boolean {
+  return (
+    Boolean(entry.warning ?? typedReadingId(entry)) || entry.record.kind === 'advice_dismissal'
+  );
+}
+
+export function isUrgent({ rule }: StandingAdvice): boolean {
+  return rule.severity === 'high' || urgencyOf(rule) !== 'self_care';
+}
+
+export function keyOf({ entryId, rule, value }: StandingAdvice): AdviceKey {
+  return { entryId, ruleId: rule.id, value };
+}
+
+/** One for each rule, the most urgent first. A rule with no words never leads one that has them. */
+function withOwnAdvice(served: StandingAdvice[], own: OwnEntries): ShownAdvice[] {
+  const latest = mostUrgentFirst(
+    latestOfEachRule([
+      ...served.map((advice) => ({ ...advice, isUnsent: false })),
+      ...ownAdvice(own).filter((advice) => !isAmong(advice, served)),
+    ])
+  );
+  return [...latest.filter(hasWords), ...latest.filter((advice) => !hasWords(advice))];
+}
+
+function ownAdvice({ entries, isStalled }: OwnEntries): ShownAdvice[] {
+  const lastChanges = new Map(entries.map((entry) => [typedReadingId(entry), entry.sequence]));
+  return (
+    entries
+      .flatMap((entry) => {
+        const isHeldUp = isRefused(entry) || (isUnsent(entry) && isStalled);
+        return (entry.warning?.advice ?? [])
+          .filter((advice) => hasWords(advice) || isHeldUp)
+          .map((advice) => ({
+            ...advice,
+            isCorrected: (lastChanges.get(advice.entryId) ?? 0) > entry.sequence,
+            isUnsent: isUnsent(entry),
+          }));
+      })
+      // The server judges a reading that arrives together with its correction only as corrected.
+      .filter((advice) => !(advice.isCorrected && advice.isUnsent))
+  );
+}
+
+/** The reading that a person entered, edited or deleted with this entry. */
+function typedReadingId({ record }: OutboxEntry): string | null {
+  return record.kind === 'measurement' && isByPerson(record) ? record.id : null;
+}
+
+function isAmong(advice: StandingAdvice, others: StandingAdvice[]): boolean {
+  return others.some((other) => hasKey(advice, keyOf(other)));
+}
+
+function hasKey({ entryId, rule, value }: StandingAdvice, key: AdviceKey): boolean {
+  return entryId === key.entryId && rule.id === key.ruleId && value === key.value;
+}

@@ -1,0 +1,24 @@
+import { hasWords } from '@mendalong/shared/rules/advice';
+import { useShallow } from 'zustand/react/shallow';
+import { todayQuery } from '../../services/api/today';
+import type { Stores } from '../../store/createStores';
+import { useOutbox, useSpace } from '../../store/hooks';
+import { useKeptData } from '../../store/useServerData';
+import { adviceOnEntries, type ShownAdvice } from './shownAdvice';
+
+/** For a screen that shows the result of entries that were just made. */
+export function useAdviceOn(clientIds: string[]): ShownAdvice[] {
+  const served = useKeptData(todayQuery(useSpace().enrolmentId)).data?.advice ?? [];
+  const isStalled = useOutbox((outbox) => outbox.isStalled);
+  const entries = useOutbox(
+    useShallow((outbox) => [...outbox.departed, ...outbox.entries].filter(({ warning }) => warning))
+  );
+  return adviceOnEntries(served, clientIds, { entries, isStalled });
+}
+
+/** Whether an entry that has just been added needs such a screen. */
+export function hasAdviceAtOnce({ connection, outbox }: Stores, clientId: string): boolean {
+  const entry = outbox.getState().entries.find(({ record }) => record.clientId === clientId);
+  if (!entry?.warning) return false;
+  return entry.warning.advice.some(hasWords) || connection.getState().isOffline;
+}

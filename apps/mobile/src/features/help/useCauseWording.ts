@@ -1,0 +1,42 @@
+import type { StandingAdvice } from '@mendalong/shared/contracts/advice';
+import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../localization/useFormat';
+import { useAmounts } from '../measurements/useAmounts';
+
+/** Names the entry that advice is about, as in "Heart rate: 150 bpm · Mar 1, 10:00 AM". */
+export function useCauseWording(): (advice: StandingAdvice) => string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const amounts = useAmounts();
+
+  function nameOf(field: ReadingField): string {
+    const isPressure = field === 'systolic' || field === 'diastolic';
+    return isPressure ? t(`advice.cause.${field}`) : t(`readings.type.${field}`);
+  }
+
+  function entryOf({ rule: { watch }, value }: StandingAdvice): string {
+    switch (watch.kind) {
+      case 'score':
+      case 'answer':
+        return t('advice.cause.answers');
+      case 'adherence':
+        return t('advice.cause.tasks');
+      case 'reading':
+      case 'rise':
+        return t(`advice.cause.${watch.kind}`, {
+          type: nameOf(watch.field),
+          amount: amounts.withUnit(watch.field, value ?? 0),
+        });
+      case 'no_reading':
+      case 'out_of_range':
+        return t(`advice.cause.${watch.kind}`, { type: t(`readings.type.${watch.type}`) });
+    }
+  }
+
+  return (advice) =>
+    t(advice.isCorrected ? 'advice.cause.corrected' : 'advice.cause.dated', {
+      entry: entryOf(advice),
+      time: format.dateTime(advice.occurredAt),
+    });
+}

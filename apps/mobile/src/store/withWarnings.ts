@@ -1,0 +1,57 @@
+import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
+import type { SyncRecord } from '@mendalong/shared/contracts/sync';
+import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
+import { correctedTime } from '@mendalong/shared/rules/clockSkew';
+import { foreseeAdvice } from '@mendalong/shared/rules/foreseeAdvice';
+import { standingRevisions } from '@mendalong/shared/rules/measurementChanges';
+import { calendarDateOf } from '../localization/localDates';
+import { progressQuery } from '../services/api/progress';
+import type { Query } from '../services/api/query';
+import { todayQuery } from '../services/api/today';
+import type { Stores } from './createStores';
+import type { OutboxEntry } from './outboxEntry';
+import { ownRecords } from './useOwnRecords';
+
+/** Judges new entries against what the phone holds, so that advice appears with no signal too. */
+export function withWarnings(
+  stores: Pick<Stores, 'cache' | 'connection' | 'outbox' | 'session'>,
+  added: OutboxEntry[],
+  answered?: PendingAssessment
+): OutboxEntry[] {
+  const { profile } = stores.session.getState();
+  const enrolmentId = added[0]?.record.enrolmentId;
+  if (!profile || !enrolmentId) return added;
+
+  const { copies } = stores.cache.getState();
+  const kept = <Data>({ url, read }: Query<Data>): Data | undefined =>
+    copies[url] && read(copies[url].reply);
+  const { skewMs, now } = stores.connection.getState();
+  const byServerClock = <Made extends SyncRecord>(record: Made): Made => ({
+    ...record,
+    changedAt: correctedTime(record, skewMs),
+  });
+
+  const progress = kept(progressQuery(enrolmentId));
+  const adviceByClientId = foreseeAdvice(
+    added.map(({ record }) => byServerClock(record)),
+    {
+      rules: kept(todayQuery(enrolmentId))?.rules ?? withBuiltInLimits([]),
+      answered,
+      measurements: standingRevisions([
+        ...(progress?.recent ?? []).map((entry) => ({ ...entry, isDeleted: false })),
+        ...ownRecords(stores.outbox.getState().entries, 'measurement', enrolmentId, 0).map(
+          byServerClock
+        ),
+      ]),
+      charts: progress?.readings ?? {},
+      today: calendarDateOf(new Date(now())),
+    }
+  );
+
+  const { careTeamPhone, emergencyPhone } = profile.provider;
+  const phones = { careTeamPhone, emergencyPhone };
+  return added.map((entry) => {
+    const advice = adviceByClientId.get(entry.record.clientId);
+    return advice ? { ...entry, warning: { advice, phones } } : entry;
+  });
+}

@@ -1,0 +1,132 @@
+import type { StandingAdvice } from '../contracts/advice';
+import type { AlertRule } from '../contracts/alertRules';
+import {
+  measurementTypeSchema,
+  type MeasurementRecord,
+  type SavedMeasurement,
+} from '../contracts/measurements';
+import type { Progress } from '../contracts/progress';
+import type { PendingAssessment } from '../contracts/responses';
+import type { SyncRecord } from '../contracts/sync';
+import { hasWords } from './advice';
+import type { Breach } from './breaches';
+import { DAY_MS } from './calendar';
+import { isByPerson, isHealthStoreImport, type Revision } from './measurementChanges';
+import { mainFieldOf, timeMeasured } from './measurementLimits';
+import { outOfRangeBreach } from './outOfRange';
+import { pointCovering } from './points';
+import { readingBreaches } from './readingBreaches';
+import { responseBreaches } from './responseBreaches';
+
+/** What a phone knows of a space as it makes an entry. */
+interface Held {
+  rules: AlertRule[];
+  /** The questions as they were asked, where the entry is a response. */
+  answered?: PendingAssessment;
+  /** The latest few of each type. */
+  measurements: Revision[];
+  charts: Progress['readings'];
+  today: string;
+}
+
+interface Finding extends Breach, Pick<StandingAdvice, 'entryId' | 'occurredAt'> {
+  record: SyncRecord;
+}
+
+/**
+ * The advice that the server will give on these records, by client id. A high rule with no words is
+ * among it, so that the phone can say when such an entry does not get through.
+ */
+export function foreseeAdvice(records: SyncRecord[], held: Held): Map<string, StandingAdvice[]> {
+  const findings = [
+    ...records.flatMap((record) => findingsIn(record, held)),
+    ...findingsInReadings(
+      records.filter((record) => record.kind === 'measurement'),
+      held
+    ),
+  ].filter((finding) => hasWords(finding) || finding.rule.severity === 'high');
+
+  const byClientId = new Map<string, StandingAdvice[]>();
+  for (const { record, rule, entryId, value, occurredAt } of findings) {
+    const { clientId, changedAt: enteredAt } = record;
+    byClientId.set(clientId, [
+      ...(byClientId.get(clientId) ?? []),
+      { rule, entryId, value, occurredAt, enteredAt, isCorrected: false, isSeen: false },
+    ]);
+  }
+  return byClientId;
+}
+
+/** For the kinds of record that are judged alone. */
+function findingsIn(record: SyncRecord, { rules, answered }: Held): Finding[] {
+  if (record.kind === 'out_of_range') {
+    return [
+      { ...outOfRangeBreach(record), record, entryId: record.id, occurredAt: record.measuredAt },
+    ];
+  }
+  if (record.kind !== 'response' || !answered) return [];
+  const cause = { record, entryId: record.clientId, occurredAt: record.changedAt };
+  return responseBreaches(rules, answered, record.answers).map((breach) => ({
+    ...breach,
+    ...cause,
+  }));
+}
+
+function findingsInReadings(records: MeasurementRecord[], held: Held): Finding[] {
+  const heldIds = new Set(held.measurements.map(({ id }) => id));
+  const news = records.filter((record) => isNews(record, heldIds));
+  if (news.length === 0) return [];
+
+  const newsById = new Map(news.map((record) => [record.id, record]));
+  const others = held.measurements.filter(({ id, isDeleted }) => !isDeleted && !newsById.has(id));
+  const lows = measurementTypeSchema.options.flatMap((type) =>
+    lowsOfEarlierDays(
+      news.filter((record) => record.type === type),
+      held
+    )
+  );
+  const breaches = readingBreaches(held.rules, {
+    entries: [...lows, ...others, ...news],
+    changedIds: new Set(newsById.keys()),
+    today: held.today,
+  });
+  return breaches.flatMap(({ entry, baseline, ...breach }) => {
+    const record = newsById.get(entry.id) ?? (baseline && newsById.get(baseline.id));
+    if (!record || lows.includes(entry)) return [];
+    const occurredAt = new Date(timeMeasured(entry)).toISOString();
+    return { ...breach, record, entryId: entry.id, occurredAt };
+  });
+}
+
+/** Devices and health stores send readings again, whose advice may have ended long ago. */
+function isNews(record: MeasurementRecord, heldIds: Set<string>): boolean {
+  if (isByPerson(record)) return !record.isDeleted;
+  const isOld = Date.parse(record.changedAt) - timeMeasured(record) > DAY_MS;
+  return !heldIds.has(record.id) && !(isOld && isHealthStoreImport(record));
+}
+
+/** A rise may start before the held readings of a type do. The charts have the lowest of each such day. */
+function lowsOfEarlierDays(
+  ofOneType: Revision[],
+  { measurements, charts }: Held
+): SavedMeasurement[] {
+  const [sample] = ofOneType;
+  if (!sample) return [];
+  const heldDates = new Set(
+    [...ofOneType, ...measurements]
+      .filter(({ type }) => type === sample.type)
+      .map(({ date }) => date)
+  );
+  return (charts[mainFieldOf(sample.type)] ?? [])
+    .filter(({ date, days }) => days === 1 && !heldDates.has(date))
+    .map(({ date, low }) => ({
+      ...sample,
+      id: date,
+      value: low,
+      value2:
+        sample.value2 === null ? null : (pointCovering(charts.diastolic ?? [], date)?.low ?? null),
+      start: `${date}T12:00:00Z`,
+      end: null,
+      date,
+    }));
+}
