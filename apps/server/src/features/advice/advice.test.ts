@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { adviceOf, dismiss } from '../../../dev/people/advice';
+import { summaryOf } from '../../../dev/people/exports';
 import { LiveClient } from '../../../dev/people/liveClient';
 import { log, revise } from '../../../dev/people/readings';
 import { openClinic } from '../../../dev/testing/clinic';
+import { pagesOf } from '../../../dev/testing/pdfText';
 import { addAuthor } from '../../../dev/testing/publishing';
 import { fastHeartRule, noWeightRule, pathwayWatching } from '../../../dev/testing/readingRules';
 import { serverForTests } from '../../../dev/testing/serverForTests';
@@ -189,6 +191,15 @@ describe('a dismissal', () => {
     await dismiss(patient, await adviceOnPulse(patient, 150), CALLED);
 
     expect(await theAlert()).toMatchObject({ state: 'open' });
+  });
+
+  it('with "I have called" is in the episode summary', async () => {
+    await follow(fastHeartRule);
+    await dismiss(patient, await adviceOnPulse(patient, 150), CALLED);
+
+    const pages = pagesOf(await summaryOf(clinic.nurse, patient));
+
+    expect(pages.join(' ')).toContain('The patient or a carer said');
   });
 
   it('counts when it arrives before its entry', async () => {

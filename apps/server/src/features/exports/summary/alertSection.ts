@@ -98,5 +98,6 @@ function handlingOf(alert: AlertOutline, wording: Wording): Paragraph[] {
     cell.push(caption(`${name} · ${wording.dateTime(alert.handledAt)}`));
   }
   if (alert.note) cell.push(body(alert.note));
+  if (alert.calledAt) cell.push(caption(`${words.called} · ${wording.dateTime(alert.calledAt)}`));
   return cell;
 }

@@ -19,6 +19,8 @@ export interface TaskTally extends TaskCounts {
 }
 
 export interface AlertOutline extends Omit<Alert, 'id' | 'calls'> {
+  /** When the patient or a carer last answered its advice with "I have called". */
+  calledAt: string | null;
   /** `breaches` holds only the latest few. */
   breachCount: number;
   lowest: number | null;
@@ -56,6 +58,10 @@ export class SummaryRepository {
     return db.rows(
       `select alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",
               handler.name as "handledByName", alert.handled_at as "handledAt", alert.note, whole.*,
+              (select max(dismissed_at) from advice_dismissals
+               where enrolment_id = $1 and rule_id = alert.rule_id and has_called and entry_id in (
+                 select coalesce(entry_id, id) from alert_breaches where alert_id = alert.id
+               )) as "calledAt",
               (select coalesce(json_agg(latest), '[]') from (
                  select id, value, value_label as "valueLabel", occurred_at as "occurredAt",
                         entry_change as "entryChange"
