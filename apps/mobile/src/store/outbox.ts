@@ -1,5 +1,5 @@
-import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import { syncRecordSchema, type SyncResult } from '@mendalong/shared/contracts/sync';
+import type { OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
 import { createStore, type StoreApi } from 'zustand';
 import type { DeviceServices } from '../services/deviceServices';
 import type { Vault } from '../services/storage/vault';
@@ -16,11 +16,11 @@ interface Addition {
   title: string;
   draft: Draft;
   /** For a response that goes through `add`. Today may no longer hold its questions. */
-  answered?: PendingAssessment;
+  answered?: OpenedAssessment;
 }
 
 /** Adds a `warning` to each of these entries, all of one space, that breaks a rule. */
-type Judge = (added: OutboxEntry[], answered?: PendingAssessment) => OutboxEntry[];
+type Judge = (added: OutboxEntry[], answered?: OpenedAssessment) => OutboxEntry[];
 
 export interface Outbox {
   /** Each user has an outbox of their own, which waits on disk while they are signed out. */

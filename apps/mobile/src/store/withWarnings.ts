@@ -1,8 +1,7 @@
-import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { correctedTime } from '@mendalong/shared/rules/clockSkew';
-import { foreseeAdvice } from '@mendalong/shared/rules/foreseeAdvice';
+import { foreseeAdvice, type OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
 import { standingRevisions } from '@mendalong/shared/rules/measurementChanges';
 import { calendarDateOf } from '../localization/localDates';
 import { progressQuery } from '../services/api/progress';
@@ -16,7 +15,7 @@ import { ownRecords } from './useOwnRecords';
 export function withWarnings(
   stores: Pick<Stores, 'cache' | 'connection' | 'outbox' | 'session'>,
   added: OutboxEntry[],
-  answered?: PendingAssessment
+  answered?: OpenedAssessment
 ): OutboxEntry[] {
   const { profile } = stores.session.getState();
   const enrolmentId = added[0]?.record.enrolmentId;

@@ -18,11 +18,16 @@ import { pointCovering } from './points';
 import { readingBreaches } from './readingBreaches';
 import { responseBreaches } from './responseBreaches';
 
+/** With the rules that the phone held as it was opened, since a new version may arrive meanwhile. */
+export interface OpenedAssessment extends PendingAssessment {
+  rules: AlertRule[];
+}
+
 /** What a phone knows of a space as it makes an entry. */
 interface Held {
   rules: AlertRule[];
-  /** The questions as they were asked, where the entry is a response. */
-  answered?: PendingAssessment;
+  /** Where the entry is a response. */
+  answered?: OpenedAssessment;
   /** The latest few of each type. */
   measurements: Revision[];
   charts: Progress['readings'];
@@ -58,7 +63,7 @@ export function foreseeAdvice(records: SyncRecord[], held: Held): Map<string, St
 }
 
 /** For the kinds of record that are judged alone. */
-function findingsIn(record: SyncRecord, { rules, answered }: Held): Finding[] {
+function findingsIn(record: SyncRecord, { answered }: Held): Finding[] {
   if (record.kind === 'out_of_range') {
     return [
       { ...outOfRangeBreach(record), record, entryId: record.id, occurredAt: record.measuredAt },
@@ -66,7 +71,7 @@ function findingsIn(record: SyncRecord, { rules, answered }: Held): Finding[] {
   }
   if (record.kind !== 'response' || !answered) return [];
   const cause = { record, entryId: record.clientId, occurredAt: record.changedAt };
-  return responseBreaches(rules, answered, record.answers).map((breach) => ({
+  return responseBreaches(answered.rules, answered, record.answers).map((breach) => ({
     ...breach,
     ...cause,
   }));

@@ -1,6 +1,7 @@
 import { adviceOf } from '@mendalong/server/dev/people/advice';
 import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { addAuthor, ice } from '@mendalong/server/dev/testing/publishing';
 import { pathwayWatching } from '@mendalong/server/dev/testing/readingRules';
 import { pain, painRule } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -40,12 +41,17 @@ async function reportPainOffline(member, level = '9') {
   return phone;
 }
 
+async function openLiveApp() {
+  const phone = await openApp(server, patient);
+  await waitFor(() => expect(phone.signal.requests).toContain('GET /live'));
+  return phone;
+}
+
 /** Resolves to the alert, once Today shows its advice. */
 async function openTodayAfterReporting() {
   await patient.answer('Pain check', pain(9));
-  const phone = await openApp(server, patient);
+  await openLiveApp();
   await screen.findByText(/not a diagnosis/);
-  await waitFor(() => expect(phone.signal.requests).toContain('GET /live'));
   return (await clinic.nurse.alertsOf(patient))[0];
 }
 
@@ -94,6 +100,21 @@ it('keeps the advice on an unsent reading through a restart on the next day', as
   phone.relaunch();
 
   expect(await screen.findByText(/^Heart rate: 150 bpm · Mar 1/)).toBeOnTheScreen();
+});
+
+it('advises by the plan that a check-in was opened with, though a new one has arrived', async () => {
+  await follow(emergencyRule);
+  const author = await addAuthor(clinic);
+  const phone = await openLiveApp();
+  await press(/^Pain check/);
+  await author.editAndPublish({ assessments: [], alertRules: [], taskTemplates: [ice] });
+  await screen.findByText(ice.title, { includeHiddenElements: true });
+  await phone.setReception('none');
+
+  await choose('9');
+  await press('Submit');
+
+  expect(await screen.findByText(emergencyRule.advice)).toBeOnTheScreen();
 });
 
 it.each([
@@ -178,7 +199,7 @@ describe('a carer', () => {
     );
     await reportPainOffline(carer);
 
-    await press(/Samuel Okafor/);
+    await press(/^Caring for Samuel/);
     await choose(/^Margaret Okafor/);
 
     expect(await screen.findByText(`For Samuel: ${EMERGENCY}`)).toBeOnTheScreen();

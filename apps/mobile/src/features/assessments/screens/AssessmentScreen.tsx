@@ -1,5 +1,5 @@
 import type { Answers } from '@mendalong/shared/contracts/questions';
-import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
+import type { OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { GoneScreen } from '../../../components/ui/GoneScreen';
@@ -11,12 +11,12 @@ import { QuestionSteps } from '../components/QuestionSteps';
 type Props = StaticScreenProps<{ assessmentId: string }>;
 
 export function AssessmentScreen({ route }: Props): ReactElement {
-  const { day } = useCurrentDay();
+  const { day, latest } = useCurrentDay();
   const turn = day?.assessments.find(
     ({ assessmentId }) => assessmentId === route.params.assessmentId
   );
   // Answers belong to the questions that were shown, so only the date follows the plan.
-  const [opened] = useState(turn);
+  const [opened] = useState(turn && latest && { ...turn, rules: latest.rules });
   if (!opened) return <GoneScreen />;
 
   // There is no turn once someone else has answered it.
@@ -24,7 +24,7 @@ export function AssessmentScreen({ route }: Props): ReactElement {
   return <Answering assessment={{ ...opened, dueDate }} />;
 }
 
-function Answering({ assessment }: { assessment: PendingAssessment }): ReactElement {
+function Answering({ assessment }: { assessment: OpenedAssessment }): ReactElement {
   const { title, assessmentId, versionId, dueDate } = assessment;
   const navigation = useNavigation();
   const { outbox } = useStores();
