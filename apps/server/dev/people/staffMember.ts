@@ -1,6 +1,7 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { DashboardFilter, DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import type { Enrolled, PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
@@ -14,6 +15,10 @@ export class StaffMember extends Person {
 
   detailOf({ enrolmentId }: Enrolled): Promise<PatientDetail> {
     return bodyOf(this.get(`/enrolments/${enrolmentId}`));
+  }
+
+  historyOf({ enrolmentId }: Enrolled): Promise<EpisodeEntry[]> {
+    return bodyOf(this.get(`/enrolments/${enrolmentId}/history`));
   }
 
   alertsOf({ enrolmentId }: Enrolled): Promise<Alert[]> {
@@ -60,6 +65,10 @@ export class StaffMember extends Person {
 
   resume({ enrolmentId }: Enrolled): Promise<Reply> {
     return this.post(`/enrolments/${enrolmentId}/resume`);
+  }
+
+  reassign({ enrolmentId }: Enrolled, colleague: Person): Promise<Reply> {
+    return this.put(`/enrolments/${enrolmentId}/assignment`, { staffId: colleague.id });
   }
 
   discharge({ enrolmentId }: Enrolled): Promise<Reply> {

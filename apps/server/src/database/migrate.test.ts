@@ -62,6 +62,25 @@ it('keeps every row of a database that the first release left', async () => {
   expect(await rowsByTable(database, tables)).toEqual(before);
 });
 
+it('begins a stored episode’s history with its plan, and guesses no event', async () => {
+  const { databaseUrl, database } = await firstReleaseDatabase();
+
+  await migrate(databaseUrl, MIGRATIONS, logger);
+
+  const { date } = await database.one('select start_date as date from enrolments');
+  expect(await database.rows('select date, event from episode_events')).toEqual([
+    {
+      date,
+      event: {
+        kind: 'recording_began',
+        stages: [{ id: expect.any(String), name: 'At home', startDayOffset: 0 }],
+        schedule: { startDate: date, hold: null, isPaused: false },
+        joinedOn: date,
+      },
+    },
+  ]);
+});
+
 it('keeps the notes on tasks from before the upgrade, and has none of them wait for staff', async () => {
   const { databaseUrl, database } = await firstReleaseDatabase();
 

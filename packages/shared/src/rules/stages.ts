@@ -1,5 +1,5 @@
 import type { Stage } from '../contracts/pathways';
-import { daysBetween } from './calendar';
+import { addDays, daysBetween } from './calendar';
 
 /** Where one patient stands on their pathway. */
 export interface Schedule {
@@ -11,6 +11,10 @@ export interface Schedule {
 
 export function stageDayOn(startDate: string, date: string): number {
   return daysBetween(startDate, date) + 1;
+}
+
+export function plannedStartOf(stage: Stage, startDate: string): string {
+  return addDays(startDate, stage.startDayOffset - 1);
 }
 
 /** Someone enrolled before the first stage begins waits in that stage. */

@@ -29,7 +29,7 @@ export class AvailabilityService {
       await this.roster.lock(tx, staff.providerId);
       if (coverId !== null) await this.requireAvailable(tx, staff, coverId);
       await this.availability.set(tx, staff.id, { isAway: request.isAway, coverId });
-      await this.delivery.handOver(tx, staff.providerId);
+      await this.roster.announceDutyChange(tx, staff.providerId);
       if (coverId !== null) await this.notices.queue(tx, coverId, 'coverBegun');
     });
   }

@@ -18,6 +18,31 @@ it('tells the colleague who has been named as cover', async () => {
   ]);
 });
 
+it('refreshes the open list of the colleague who begins to cover', async () => {
+  const clinic = await openClinic(server);
+  const cover = await clinic.addStaff({});
+  const phone = await LiveClient.connect(cover);
+
+  await clinic.nurse.put('/availability', { isAway: true, coverId: cover.id });
+
+  expect(await phone.frame('changed')).toMatchObject({ kind: 'changed' });
+});
+
+it('refreshes the open list of the colleague whose cover ends', async () => {
+  const clinic = await openClinic(server);
+  const cover = await clinic.addStaff({});
+  // Not by the route, whose own refresh might arrive late.
+  await server.sql('update users set is_away = true, cover_id = $2 where id = $1', [
+    clinic.nurse.id,
+    cover.id,
+  ]);
+  const phone = await LiveClient.connect(cover);
+
+  await clinic.nurse.put('/availability', { isAway: false, coverId: null });
+
+  expect(await phone.frame('changed')).toMatchObject({ kind: 'changed' });
+});
+
 it('forgets the cover when the nurse is back', async () => {
   const clinic = await openClinic(server);
   const cover = await clinic.addStaff({});

@@ -24,7 +24,7 @@ export interface ListedPatient extends Omit<
   DashboardRow,
   'stageName' | 'stageDay' | 'isPaused' | 'hasHoldRunOut'
 > {
-  pathwayId: string;
+  versionId: string;
   schedule: Schedule;
 }
 
@@ -158,7 +158,7 @@ export class DashboardRepository {
       `select enrolment.id as "enrolmentId", patient.name, patient.record_number as "recordNumber",
               enrolment.status, patient.status = 'deleted' as "hasAskedForDeletion", state.schedule,
               (enrolment.discharged_at at time zone state."timeZone")::date as "dischargedOn",
-              pathway.id as "pathwayId", pathway.name as "pathwayName",
+              state."versionId", version.name as "pathwayName",
               enrolment.adherence_pct as "adherencePct",
               json_build_object('high', high_alerts, 'medium', medium_alerts, 'low', low_alerts) as "openAlerts",
               has_unacknowledged_high as "hasUnacknowledgedHigh",
@@ -170,12 +170,12 @@ export class DashboardRepository {
        join enrolments enrolment on enrolment.id = listed.id
        join enrolment_states state on state."enrolmentId" = listed.id
        join users patient on patient.id = enrolment.patient_id
-       join pathways pathway on pathway.id = enrolment.pathway_id
+       join pathway_versions version on version.id = state."versionId"
        cross join lateral (
          select count(*) as released, count(*) filter (where release.status = 'understood') as understood
          from content_releases release
          join content_items item
-           on item.version_id = pathway.version_id and item.id = release.content_item_id
+           on item.version_id = version.id and item.id = release.content_item_id
          where release.enrolment_id = enrolment.id and not release.is_withdrawn
        ) education
        order by listed.position`,

@@ -12,7 +12,7 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database, type Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
-import { PathwaysRepository } from '../pathways/pathways.repository';
+import { VersionsRepository } from '../pathways/versions.repository';
 import { SpacesService } from '../spaces/spaces.service';
 import { DashboardRepository, type ListedPatient } from './dashboard.repository';
 
@@ -22,8 +22,8 @@ export class DashboardService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly dashboard: DashboardRepository,
-    private readonly pathways: PathwaysRepository,
-    private readonly spaces: SpacesService
+    private readonly spaces: SpacesService,
+    private readonly versions: VersionsRepository
   ) {}
 
   async list(staff: SignedInUser, query: DashboardQuery): Promise<Page<DashboardRow>> {
@@ -32,12 +32,12 @@ export class DashboardService {
     await this.spaces.recordListing(staff, page.items);
 
     const patients = await this.dashboard.patients(this.database, page.items, viewpoint.today);
-    const pathways = await this.pathways.listPublished(this.database, staff.providerId);
-    const stages = new Map(pathways.map((pathway) => [pathway.id, pathway.stages]));
+    const versionIds = patients.map((patient) => patient.versionId);
+    const stages = await this.versions.stagesByVersion(this.database, versionIds);
     return {
       ...page,
-      items: patients.map(({ pathwayId, ...patient }) =>
-        toRow(patient, stages.get(pathwayId) ?? [], viewpoint.today)
+      items: patients.map(({ versionId, ...patient }) =>
+        toRow(patient, stages.get(versionId) ?? [], viewpoint.today)
       ),
     };
   }
@@ -72,7 +72,7 @@ export class DashboardService {
 }
 
 function toRow(
-  { schedule, ...patient }: Omit<ListedPatient, 'pathwayId'>,
+  { schedule, ...patient }: Omit<ListedPatient, 'versionId'>,
   stages: Stage[],
   today: string
 ): DashboardRow {

@@ -1,5 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
+import { HistoryModule } from '../history/history.module';
 import { LiveModule } from '../live/live.module';
 import { MessagingModule } from '../messaging/messaging.module';
 import { NoticesModule } from '../notices/notices.module';
@@ -22,6 +23,7 @@ import { SuspensionService } from './suspension.service';
 
 @Module({
   imports: [
+    HistoryModule,
     LiveModule,
     MessagingModule,
     NoticesModule,

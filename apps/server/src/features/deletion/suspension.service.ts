@@ -5,6 +5,7 @@ import { SessionsService } from '../../access/sessions.service';
 import type { Actor } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
+import { HistoryRepository } from '../history/history.repository';
 import { LiveService } from '../live/live.service';
 import { NoticesService } from '../notices/notices.service';
 import { PlanChangesRepository } from '../planChanges/planChanges.repository';
@@ -18,6 +19,7 @@ import { SuspensionRepository, type Episode } from './suspension.repository';
 @Injectable()
 export class SuspensionService {
   constructor(
+    private readonly history: HistoryRepository,
     private readonly live: LiveService,
     private readonly notices: NoticesService,
     private readonly planChanges: PlanChangesRepository,
@@ -35,7 +37,7 @@ export class SuspensionService {
   restore(tx: Queryable, actor: Actor, request: PendingRequest): Promise<void> {
     return isOnStaff(request.user.role)
       ? this.restoreStaff(tx, actor, request)
-      : this.restoreMember(tx, request);
+      : this.restoreMember(tx, actor, request);
   }
 
   private async suspendStaff(tx: Queryable, user: Actor): Promise<Suspension> {
@@ -73,8 +75,9 @@ export class SuspensionService {
       .filter(({ status, isPaused }) => status === 'active' && !isPaused)
       .map((episode) => episode.enrolmentId);
     for (const enrolmentId of enrolmentIds) {
-      await this.planning.lockUpToDate(tx, enrolmentId);
+      const enrolment = await this.planning.lockUpToDate(tx, enrolmentId);
       await this.planChanges.pause(tx, enrolmentId);
+      await this.history.record(tx, enrolment, user.id, { kind: 'paused', isForDeletion: true });
       await this.planning.replan(tx, enrolmentId);
     }
     for (const { enrolmentId } of episodes) {
@@ -85,6 +88,7 @@ export class SuspensionService {
 
   private async restoreMember(
     tx: Queryable,
+    actor: Actor,
     { user, enrolmentIds }: PendingRequest
   ): Promise<void> {
     const episodes = await this.suspensions.lockRunningEpisodes(tx, user.id);
@@ -92,8 +96,9 @@ export class SuspensionService {
     await this.refreshCarers(tx, user, episodes);
 
     for (const enrolmentId of enrolmentIds) {
-      const { today } = await this.planning.lockUpToDate(tx, enrolmentId);
-      await this.planChanges.resume(tx, enrolmentId, today);
+      const enrolment = await this.planning.lockUpToDate(tx, enrolmentId);
+      await this.planChanges.resume(tx, enrolmentId, enrolment.today);
+      await this.history.record(tx, enrolment, actor.id, { kind: 'resumed' });
       await this.planning.replan(tx, enrolmentId);
     }
     for (const { enrolmentId } of episodes) {

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { HistoryModule } from '../history/history.module';
 import { InvitesModule } from '../invites/invites.module';
 import { PlanningModule } from '../planning/planning.module';
 import { PlanNoticesModule } from '../planNotices/planNotices.module';
@@ -8,7 +9,7 @@ import { DischargeRepository } from './discharge.repository';
 import { DischargeService } from './discharge.service';
 
 @Module({
-  imports: [InvitesModule, PlanningModule, PlanNoticesModule, SpacesModule],
+  imports: [HistoryModule, InvitesModule, PlanningModule, PlanNoticesModule, SpacesModule],
   controllers: [DischargeController],
   providers: [DischargeRepository, DischargeService],
 })

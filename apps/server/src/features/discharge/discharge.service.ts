@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { HistoryRepository } from '../history/history.repository';
 import { InvitesService } from '../invites/invites.service';
 import { IssuedWorkRepository } from '../planning/issuedWork.repository';
 import { PlanNoticesService } from '../planNotices/planNotices.service';
@@ -14,6 +15,7 @@ export class DischargeService {
   constructor(
     private readonly clock: Clock,
     private readonly discharges: DischargeRepository,
+    private readonly history: HistoryRepository,
     private readonly invites: InvitesService,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly notices: PlanNoticesService,
@@ -30,6 +32,7 @@ export class DischargeService {
       await this.issuedWork.withdrawTasks(tx, [enrolmentId], space.today);
       await this.invites.revokeAllInto(tx, enrolmentId);
       await this.discharges.markDischarged(tx, enrolmentId, this.clock.now());
+      await this.history.record(tx, space, staff.id, { kind: 'discharged' });
       await this.notices.announce(tx, enrolmentId);
     });
   }

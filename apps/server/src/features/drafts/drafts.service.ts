@@ -99,8 +99,9 @@ export class DraftsService {
       const definition = pathway.published
         ? withRepurposedRulesRenewed(draft.definition, pathway.published.definition)
         : draft.definition;
-      await this.versions.publish(tx, pathwayId, definition, this.clock.now());
+      // First, because the version keeps the name that the pathway has.
       await this.drafts.rename(tx, pathwayId, draft);
+      await this.versions.publish(tx, pathwayId, definition, this.clock.now());
       await this.drafts.remove(tx, pathwayId);
       await this.jobs.add(tx, spreadVersionJob, {});
       await this.live.refreshAllMembers(tx, admin.providerId, pathwayId);

@@ -62,7 +62,7 @@ export class EnrolmentsService {
       if (!enrolmentId) throw new Refusal(alreadyEnrolled);
 
       await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolment');
-      await this.planning.planToday(tx, enrolmentId);
+      await this.planning.planEnrolled(tx, enrolmentId, staff.id);
       await this.invites.issue(tx, {
         userId,
         enrolmentId,

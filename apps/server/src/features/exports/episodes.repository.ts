@@ -24,7 +24,6 @@ export interface Episode extends Space {
   pathwayName: string;
   treatment: string;
   assignedStaffName: string;
-  /** Of the version that the patient last followed. */
   stages: Stage[];
   currentStageId: string | null;
   enrolledOn: string;
@@ -45,7 +44,7 @@ export class EpisodesRepository {
                 'name', provider.name, 'logoFile', logo_file, 'primaryColor', primary_color,
                 'country', country, 'careTeamPhone', care_team_phone
               ) as provider,
-              pathway.name as "pathwayName", pathway.treatment, staff.name as "assignedStaffName",
+              version.name as "pathwayName", version.treatment, staff.name as "assignedStaffName",
               (select stages from pathway_definitions where "versionId" = $2) as stages,
               enrolment.current_stage_id as "currentStageId",
               (enrolment.created_at at time zone time_zone)::date as "enrolledOn",
@@ -55,9 +54,9 @@ export class EpisodesRepository {
        join users patient on patient.id = enrolment.patient_id
        join users staff on staff.id = enrolment.assigned_staff_id
        join providers provider on provider.id = enrolment.provider_id
-       join pathways pathway on pathway.id = enrolment.pathway_id
+       join pathway_versions version on version.id = $2
        where enrolment.id = $1`,
-      [space.enrolmentId, space.plannedVersionId]
+      [space.enrolmentId, space.versionId]
     );
     return { ...space, ...details };
   }

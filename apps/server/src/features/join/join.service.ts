@@ -119,7 +119,7 @@ export class JoinService {
     // Brought up to today while still only invited, so that nothing is missed before joining.
     await this.planning.lockUpToDate(tx, enrolmentId);
     await this.joins.activateEnrolment(tx, enrolmentId, this.clock.now());
-    await this.planning.planToday(tx, enrolmentId);
+    await this.planning.planJoined(tx, enrolmentId);
     await this.spaces.recordChangeToMany(tx, patient, [enrolmentId], 'enrolment');
     await this.live.refreshStaff(tx, patient.providerId);
   }

@@ -11,11 +11,10 @@ export class VideosRepository {
       `select id from media
        where file_name = $1 and provider_id = $2 and ($3 or exists (
          select from space_members member
-         join enrolments enrolment on enrolment.id = member.enrolment_id
-         join pathways pathway on pathway.id = enrolment.pathway_id
-         join content_items item on item.version_id = pathway.version_id and item.media_id = media.id
+         join enrolment_states state on state."enrolmentId" = member.enrolment_id
+         join content_items item on item.version_id = state."versionId" and item.media_id = media.id
          join content_releases release
-           on release.enrolment_id = enrolment.id and release.content_item_id = item.id
+           on release.enrolment_id = member.enrolment_id and release.content_item_id = item.id
           and not release.is_withdrawn
          where member.user_id = $4 and (member.archived_at is null or member.archived_at > $5)
        ))`,

@@ -7,6 +7,7 @@ export const noticeSchema = z.enum([
   'coverBegun',
   'deletionRequested',
   'passwordChanged',
+  'patientAssigned',
   'patientLeaving',
   'patientStaying',
   'patientUnreached',
@@ -63,6 +64,16 @@ export const noticeMessages: Record<Notice, Message> = {
     es: {
       title: 'Su contraseña ha cambiado',
       body: 'Su contraseña de Mendalong ha cambiado. Si no ha sido usted, restablézcala desde la pantalla de inicio de sesión y llámenos.',
+    },
+  },
+  patientAssigned: {
+    en: {
+      title: 'You have a new patient',
+      body: 'A colleague has assigned a patient to you. Open Mendalong to see who.',
+    },
+    es: {
+      title: 'Tiene un paciente nuevo',
+      body: 'Un colega le ha asignado un paciente. Abra Mendalong para ver quién es.',
     },
   },
   patientLeaving: {

@@ -24,11 +24,16 @@ export class NoticesService {
     return this.jobs.add(tx, tellNoticeJob, { userId, notice });
   }
 
-  /** To whoever is on duty. A message may not name the patient, so a push opens their record. */
+  /** A message may not name the patient, so a push opens their record. */
+  async queueWithPush(tx: Queryable, about: PatientNotice): Promise<void> {
+    await this.queue(tx, about.userId, about.notice);
+    await this.jobs.add(tx, pushNoticeJob, about);
+  }
+
+  /** To whoever is on duty. */
   async queueAboutPatient(tx: Queryable, enrolmentId: string, notice: Notice): Promise<void> {
     for (const userId of await this.notices.responderIds(tx, enrolmentId)) {
-      await this.queue(tx, userId, notice);
-      await this.jobs.add(tx, pushNoticeJob, { userId, enrolmentId, notice });
+      await this.queueWithPush(tx, { userId, enrolmentId, notice });
     }
   }
 

@@ -1,5 +1,5 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
-import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import type { PathwayDefinition, Stage } from '@mendalong/shared/contracts/pathways';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
@@ -8,6 +8,14 @@ import type { Queryable } from '../../database/database';
 export class VersionsRepository {
   get(db: Queryable, versionId: string): Promise<PathwayVersion> {
     return db.one('select * from pathway_definitions where "versionId" = $1', [versionId]);
+  }
+
+  async stagesByVersion(db: Queryable, versionIds: string[]): Promise<Map<string, Stage[]>> {
+    const versions = await db.rows<Pick<PathwayVersion, 'versionId' | 'stages'>>(
+      'select "versionId", stages from pathway_definitions where "versionId" = any($1)',
+      [versionIds]
+    );
+    return new Map(versions.map(({ versionId, stages }) => [versionId, stages]));
   }
 
   async rules(db: Queryable, versionId: string): Promise<AlertRule[]> {
@@ -26,7 +34,8 @@ export class VersionsRepository {
     now: Date
   ): Promise<string> {
     const { id } = await tx.one<{ id: string }>(
-      'insert into pathway_versions (pathway_id, published_at) values ($1, $2) returning id',
+      `insert into pathway_versions (pathway_id, name, treatment, published_at)
+       select id, name, treatment, $2 from pathways where id = $1 returning id`,
       [pathwayId, now]
     );
     await tx.run(

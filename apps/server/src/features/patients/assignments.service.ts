@@ -3,18 +3,24 @@ import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
-import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
+import { Clock } from '../../services/clock';
 import { ColleaguesRepository } from '../colleagues/colleagues.repository';
+import { HistoryRepository } from '../history/history.repository';
+import { NoticesService } from '../notices/notices.service';
 import { SpacesService } from '../spaces/spaces.service';
+import { RosterService } from '../staff/roster.service';
 import { AssignmentsRepository } from './assignments.repository';
 
 @Injectable()
 export class AssignmentsService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly assignments: AssignmentsRepository,
     private readonly colleagues: ColleaguesRepository,
-    private readonly delivery: AlertDeliveryService,
+    private readonly history: HistoryRepository,
+    private readonly notices: NoticesService,
+    private readonly roster: RosterService,
     private readonly spaces: SpacesService
   ) {}
 
@@ -24,8 +30,17 @@ export class AssignmentsService {
       if (!isActive) throw new Refusal(notFound);
 
       await this.spaces.lockForChange(tx, staff, enrolmentId, 'assignment');
-      await this.assignments.assign(tx, enrolmentId, colleagueId);
-      await this.delivery.handOver(tx, staff.providerId);
+      const hasMoved = await this.assignments.assign(tx, enrolmentId, colleagueId);
+      if (!hasMoved) return;
+
+      await this.history.recordHandOvers(tx, [enrolmentId], staff.id, this.clock.now());
+      await this.roster.announceDutyChange(tx, staff.providerId);
+      if (colleagueId === staff.id) return;
+      await this.notices.queueWithPush(tx, {
+        userId: colleagueId,
+        enrolmentId,
+        notice: 'patientAssigned',
+      });
     });
   }
 }

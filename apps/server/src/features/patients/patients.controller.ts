@@ -1,4 +1,8 @@
 import { patientDetailSchema, type PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import {
+  episodeHistorySchema,
+  type EpisodeEntry,
+} from '@mendalong/shared/contracts/episodeHistory';
 import { Controller, Get } from '@nestjs/common';
 import { Allow, STAFF } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
@@ -18,5 +22,15 @@ export class PatientsController {
     @IdParam('enrolmentId') enrolmentId: string
   ): Promise<PatientDetail> {
     return this.patients.detail(staff, enrolmentId);
+  }
+
+  @Get('history')
+  @Allow(STAFF)
+  @Replies(episodeHistorySchema)
+  history(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string
+  ): Promise<EpisodeEntry[]> {
+    return this.patients.historyOf(staff, enrolmentId);
   }
 }

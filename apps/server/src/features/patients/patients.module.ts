@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
-import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
 import { ColleaguesModule } from '../colleagues/colleagues.module';
+import { HistoryModule } from '../history/history.module';
 import { InvitesModule } from '../invites/invites.module';
 import { LiveModule } from '../live/live.module';
 import { MessagingModule } from '../messaging/messaging.module';
+import { NoticesModule } from '../notices/notices.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
 import { SpacesModule } from '../spaces/spaces.module';
+import { StaffModule } from '../staff/staff.module';
 import { UsersModule } from '../users/users.module';
 import { AssignmentsController } from './assignments.controller';
 import { AssignmentsRepository } from './assignments.repository';
@@ -20,14 +22,16 @@ import { PatientsService } from './patients.service';
 
 @Module({
   imports: [
-    AlertDeliveryModule,
     ColleaguesModule,
+    HistoryModule,
     InvitesModule,
     LiveModule,
     MessagingModule,
+    NoticesModule,
     PathwaysModule,
     PlanningModule,
     SpacesModule,
+    StaffModule,
     UsersModule,
   ],
   controllers: [AssignmentsController, CorrectionsController, PatientsController],

@@ -1,4 +1,5 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { PassedOverTask } from '@mendalong/shared/contracts/tasks';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
@@ -7,6 +8,7 @@ import { passedOverTemplates } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
+import { HistoryRepository } from '../history/history.repository';
 import { InvitesService } from '../invites/invites.service';
 import { VersionsRepository } from '../pathways/versions.repository';
 import { IssuedWorkRepository } from '../planning/issuedWork.repository';
@@ -18,6 +20,7 @@ import { PatientsRepository } from './patients.repository';
 export class PatientsService {
   constructor(
     private readonly database: Database,
+    private readonly history: HistoryRepository,
     private readonly invites: InvitesService,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly patients: PatientsRepository,
@@ -47,6 +50,11 @@ export class PatientsService {
       invite: await this.invites.latest(this.database, { userId: space.patientId, enrolmentId }),
       passedOverTasks: await this.passedOverTasks(space, pathway),
     };
+  }
+
+  async historyOf(staff: SignedInUser, enrolmentId: string): Promise<EpisodeEntry[]> {
+    await this.spaces.read(staff, enrolmentId, 'details');
+    return this.history.of(this.database, enrolmentId);
   }
 
   private async passedOverTasks(space: Space, pathway: PathwayVersion): Promise<PassedOverTask[]> {

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { HistoryModule } from '../history/history.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
 import { PlanNoticesModule } from '../planNotices/planNotices.module';
@@ -10,7 +11,7 @@ import { PlanPreviewsController } from './planPreviews.controller';
 import { PlanPreviewsService } from './planPreviews.service';
 
 @Module({
-  imports: [PathwaysModule, PlanningModule, PlanNoticesModule, SpacesModule],
+  imports: [HistoryModule, PathwaysModule, PlanningModule, PlanNoticesModule, SpacesModule],
   controllers: [PlanChangesController, PlanPreviewsController],
   providers: [PlanChangesRepository, PlanChangesService, PlanPreviewsService],
   exports: [PlanChangesRepository],

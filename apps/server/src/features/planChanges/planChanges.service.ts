@@ -1,11 +1,13 @@
 import { workToRepeat, type WorkToRepeat } from '@mendalong/shared/rules/newStartDate';
-import type { Schedule } from '@mendalong/shared/rules/stages';
+import { stageOn, type Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
 import type { SignedInUser } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { alreadyDischarged } from '../discharge/discharge.reasons';
+import { HistoryRepository } from '../history/history.repository';
 import { VersionsRepository } from '../pathways/versions.repository';
 import { PlanningService } from '../planning/planning.service';
 import { PlanNoticesService } from '../planNotices/planNotices.service';
@@ -18,6 +20,7 @@ import { PlanChangesRepository } from './planChanges.repository';
 export class PlanChangesService {
   constructor(
     private readonly changes: PlanChangesRepository,
+    private readonly history: HistoryRepository,
     private readonly notices: PlanNoticesService,
     private readonly planning: PlanningService,
     private readonly spaces: SpacesService,
@@ -28,7 +31,11 @@ export class PlanChangesService {
   moveStage(staff: SignedInUser, enrolmentId: string, stageId: string | null): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
       if (space.status !== 'active') throw new Refusal(notUnderWay);
-      await this.changes.setHold(tx, enrolmentId, await this.holdFor(tx, space, stageId));
+      const hold = await this.holdFor(tx, space, stageId);
+      if (isDeepStrictEqual(hold, space.schedule.hold)) return;
+
+      await this.changes.setHold(tx, enrolmentId, hold);
+      await this.recordMove(tx, staff, space, hold);
       await this.applyNewSchedule(tx, space);
     });
   }
@@ -38,6 +45,11 @@ export class PlanChangesService {
       if (space.status === 'discharged') throw new Refusal(alreadyDischarged);
       if (startDate === space.schedule.startDate) return;
 
+      await this.history.record(tx, space, staff.id, {
+        kind: 'start_date_changed',
+        from: space.schedule.startDate,
+        to: startDate,
+      });
       await this.changes.setStartDate(tx, enrolmentId, startDate);
       await this.changes.setHold(tx, enrolmentId, null);
       await this.changes.repeatWork(tx, enrolmentId, await this.repeatsFor(tx, space, startDate));
@@ -50,6 +62,7 @@ export class PlanChangesService {
       if (space.status !== 'active') throw new Refusal(notUnderWay);
       if (space.schedule.isPaused) return;
       await this.changes.pause(tx, enrolmentId);
+      await this.history.record(tx, space, staff.id, { kind: 'paused', isForDeletion: false });
       await this.takeEffect(tx, enrolmentId);
     });
   }
@@ -59,6 +72,7 @@ export class PlanChangesService {
       if (space.status !== 'active') throw new Refusal(notUnderWay);
       if (!space.schedule.isPaused) return;
       await this.changes.resume(tx, enrolmentId, space.today);
+      await this.history.record(tx, space, staff.id, { kind: 'resumed' });
       await this.takeEffect(tx, enrolmentId);
     });
   }
@@ -79,6 +93,19 @@ export class PlanChangesService {
       ...work,
       contentItemIds: work.contentItemIds.filter((id) => !askedAbout.includes(id)),
     };
+  }
+
+  private async recordMove(
+    tx: Queryable,
+    staff: SignedInUser,
+    space: Space,
+    hold: Schedule['hold']
+  ): Promise<void> {
+    const { stages } = await this.versions.get(tx, space.versionId);
+    await this.history.record(tx, space, staff.id, {
+      kind: hold ? 'stage_moved' : 'returned_to_schedule',
+      stage: stageOn(stages, { ...space.schedule, hold }, space.today),
+    });
   }
 
   /** During a pause a message could only say "paused" again. Resuming tells of the change. */

@@ -5,12 +5,14 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import type { Adherence } from '../adherence/adherence.repository';
 import { AdherenceService } from '../adherence/adherence.service';
+import { HistoryRepository } from '../history/history.repository';
 import { MissingReadingsService } from '../missingReadings/missingReadings.service';
 import { VersionsRepository } from '../pathways/versions.repository';
 import { joined, newReleases, releasesSoFar, unasked, type Cohort } from './cohort';
 import { followsOldVersion, hasUnplannedDays, idsOf, type Enrolment } from './enrolment';
 import { IssuedWorkRepository } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';
+import { stagesChanged, stagesEntered } from './stageChanges';
 
 /** Turns the shared rules' plan into stored tasks, content and stages, for many patients at once. */
 @Injectable()
@@ -18,6 +20,7 @@ export class CohortsService {
   constructor(
     private readonly adherence: AdherenceService,
     private readonly enrolments: PlanningRepository,
+    private readonly history: HistoryRepository,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly missingReadings: MissingReadingsService,
     private readonly versions: VersionsRepository
@@ -59,6 +62,9 @@ export class CohortsService {
     await this.issueTasks(tx, { ...cohort, enrolments: unplanned });
     await this.issuedWork.release(tx, releasesSoFar(cohort), cohort.today);
     await this.markPlanned(tx, cohort, []);
+
+    const latest = await this.history.latestAboutStage(tx, idsOf(joined(cohort)));
+    await this.history.recordScheduled(tx, stagesChanged(cohort, latest));
   }
 
   private async catchUp(tx: Queryable, cohort: Cohort): Promise<void> {
@@ -71,6 +77,7 @@ export class CohortsService {
     const running = joined(cohort).filter(({ schedule }) => !schedule.isPaused);
     const adherence = await this.adherence.judge(tx, running, pathway.alertRules, today);
     await this.markPlanned(tx, cohort, adherence);
+    await this.history.recordScheduled(tx, stagesEntered(cohort));
     await this.missingReadings.judge(tx, joined(cohort), pathway.alertRules, today);
   }
 

@@ -8,7 +8,7 @@ export interface Enrolment {
   providerId: string;
   patientId: string;
   pathwayId: string;
-  /** The pathway's published version. */
+  /** The pathway's published version or, after a discharge, the one that the patient last followed. */
   versionId: string;
   status: EnrolmentStatus;
   schedule: Schedule;

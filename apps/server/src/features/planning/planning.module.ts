@@ -1,6 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { EVERY_MINUTE, JobRunner } from '../../jobs/jobRunner';
 import { AdherenceModule } from '../adherence/adherence.module';
+import { HistoryModule } from '../history/history.module';
 import { MissingReadingsModule } from '../missingReadings/missingReadings.module';
 import { spreadVersionJob } from '../pathways/pathways.jobs';
 import { PathwaysModule } from '../pathways/pathways.module';
@@ -11,7 +12,7 @@ import { PlanningService } from './planning.service';
 import { PlanningJobsService } from './planningJobs.service';
 
 @Module({
-  imports: [AdherenceModule, MissingReadingsModule, PathwaysModule],
+  imports: [AdherenceModule, HistoryModule, MissingReadingsModule, PathwaysModule],
   providers: [
     CohortsService,
     IssuedWorkRepository,

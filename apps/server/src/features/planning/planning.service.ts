@@ -1,9 +1,10 @@
-import { holdOn } from '@mendalong/shared/rules/stages';
+import { holdOn, stageOn } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { HistoryRepository } from '../history/history.repository';
 import { CohortsService } from './cohorts.service';
 import { isBehind, type Enrolment } from './enrolment';
 import { PlanningRepository } from './planning.repository';
@@ -14,7 +15,8 @@ export class PlanningService {
   constructor(
     private readonly clock: Clock,
     private readonly cohorts: CohortsService,
-    private readonly enrolments: PlanningRepository
+    private readonly enrolments: PlanningRepository,
+    private readonly history: HistoryRepository
   ) {}
 
   lock(tx: Queryable, enrolmentId: string): Promise<void> {
@@ -31,10 +33,21 @@ export class PlanningService {
     return this.get(tx, enrolmentId);
   }
 
-  /** Plans today afresh for a locked enrolment. Settled tasks and released content stay. */
-  async planToday(tx: Queryable, enrolmentId: string): Promise<void> {
+  /** Begins a new enrolment's history, and puts the patient in a stage. */
+  async planEnrolled(tx: Queryable, enrolmentId: string, staffId: string): Promise<void> {
     const enrolment = await this.get(tx, enrolmentId);
+    const { startDate } = enrolment.schedule;
+    await this.history.record(tx, enrolment, staffId, { kind: 'enrolled', startDate });
     await this.cohorts.planAfresh(tx, await this.cohorts.cohortOf(tx, enrolment, [enrolment]));
+  }
+
+  /** Records the stage in which the patient has joined, and gives them their first day. */
+  async planJoined(tx: Queryable, enrolmentId: string): Promise<void> {
+    const enrolment = await this.get(tx, enrolmentId);
+    const cohort = await this.cohorts.cohortOf(tx, enrolment, [enrolment]);
+    const stage = stageOn(cohort.pathway.stages, enrolment.schedule, enrolment.today);
+    await this.history.record(tx, enrolment, enrolment.patientId, { kind: 'joined', stage });
+    await this.cohorts.planAfresh(tx, cohort);
   }
 
   /** For a change of plan, which an offline phone will not know of for a while. */

@@ -36,15 +36,16 @@ export class SpacesRepository {
   listFor(db: Queryable, userId: string, now: Date): Promise<SpaceSummary[]> {
     return db.rows(
       `select enrolment.id as "enrolmentId", patient.id as "patientId", patient.name as "patientName",
-              pathway.name as "pathwayName", enrolment.start_date as "startDate", enrolment.status,
+              version.name as "pathwayName", enrolment.start_date as "startDate", enrolment.status,
               least(enrolment.held_since, enrolment.start_date + (
-                select least(min(start_day_offset), 1) - 1 from stages where version_id = pathway.version_id
+                select least(min(start_day_offset), 1) - 1 from stages where version_id = version.id
               )) as "firstDate",
               member.role, member.can_complete_tasks as "canCompleteTasks"
        from space_members member
        join enrolments enrolment on enrolment.id = member.enrolment_id
        join users patient on patient.id = enrolment.patient_id
-       join pathways pathway on pathway.id = enrolment.pathway_id
+       join enrolment_states state on state."enrolmentId" = enrolment.id
+       join pathway_versions version on version.id = state."versionId"
        where member.user_id = $1 and (member.archived_at is null or member.archived_at > $2)
        order by enrolment.status = 'discharged', member.role = 'carer', enrolment.created_at desc`,
       [userId, now]

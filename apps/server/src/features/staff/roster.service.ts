@@ -4,8 +4,11 @@ import { Database, type Queryable } from '../../database/database';
 import { LockUnavailable } from '../../database/failures';
 import { JobsRepository } from '../../jobs/jobs.repository';
 import { Refusal } from '../../errors/refusal';
+import { Clock } from '../../services/clock';
 import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
 import { ColleaguesRepository } from '../colleagues/colleagues.repository';
+import { HistoryRepository } from '../history/history.repository';
+import { LiveService } from '../live/live.service';
 import { NoticesService } from '../notices/notices.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { finishHandOverJob, type UnfinishedHandOver } from './roster.jobs';
@@ -17,9 +20,12 @@ import { lastAdmin } from './staff.reasons';
 export class RosterService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly colleagues: ColleaguesRepository,
     private readonly delivery: AlertDeliveryService,
+    private readonly history: HistoryRepository,
     private readonly jobs: JobsRepository,
+    private readonly live: LiveService,
     private readonly notices: NoticesService,
     private readonly roster: RosterRepository,
     private readonly spaces: SpacesService
@@ -45,6 +51,12 @@ export class RosterService {
   async defaultSuccessor(tx: Queryable, providerId: string, leaverId: string): Promise<string> {
     const coverId = await this.roster.activeCoverId(tx, leaverId);
     return coverId ?? this.requireAnotherAdmin(tx, providerId, leaverId);
+  }
+
+  /** Open high alerts go to whoever now answers for them, and the staff's open lists refresh. */
+  async announceDutyChange(tx: Queryable, providerId: string): Promise<void> {
+    await this.delivery.handOver(tx, providerId);
+    await this.live.refreshStaff(tx, providerId);
   }
 
   /** Returns the enrolments that move. Any that are locked follow by a job. */
@@ -87,7 +99,8 @@ export class RosterService {
     handOver: HandOver
   ): Promise<Reassignment> {
     const reassignment = await this.roster.reassign(tx, handOver);
-    await this.delivery.handOver(tx, actor.providerId);
+    await this.history.recordHandOvers(tx, reassignment.movedIds, actor.id, this.clock.now());
+    await this.announceDutyChange(tx, actor.providerId);
     await this.spaces.recordChangeToMany(tx, actor, reassignment.movedIds, 'assignment');
     return reassignment;
   }

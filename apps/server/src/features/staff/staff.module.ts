@@ -2,7 +2,9 @@ import { Module, type OnModuleInit } from '@nestjs/common';
 import { JobRunner } from '../../jobs/jobRunner';
 import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
 import { ColleaguesModule } from '../colleagues/colleagues.module';
+import { HistoryModule } from '../history/history.module';
 import { InvitesModule } from '../invites/invites.module';
+import { LiveModule } from '../live/live.module';
 import { NoticesModule } from '../notices/notices.module';
 import { SpacesModule } from '../spaces/spaces.module';
 import { UsersModule } from '../users/users.module';
@@ -17,7 +19,9 @@ import { StaffService } from './staff.service';
   imports: [
     AlertDeliveryModule,
     ColleaguesModule,
+    HistoryModule,
     InvitesModule,
+    LiveModule,
     NoticesModule,
     SpacesModule,
     UsersModule,

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { inviteCodeIn } from '../../../dev/people/invitee';
+import { LiveClient } from '../../../dev/people/liveClient';
 import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { pain } from '../../../dev/testing/testPathway';
@@ -92,6 +93,17 @@ describe('deactivating', () => {
     await deactivate(admin, clinic.nurse);
 
     expect((await clinic.nurse.get('/dashboard')).status).toBe(401);
+  });
+
+  it('refreshes the successor’s open list', async () => {
+    const { clinic, admin } = await clinicWithAdmin();
+    const successor = await clinic.addStaff({ name: 'Priya Nair' });
+    await clinic.invite();
+    const phone = await LiveClient.connect(successor);
+
+    await deactivate(admin, clinic.nurse, successor);
+
+    expect(await phone.frame('changed')).toMatchObject({ kind: 'changed' });
   });
 
   it('sends their patients’ next high alert to the successor', async () => {

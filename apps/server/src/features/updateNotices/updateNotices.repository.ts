@@ -36,12 +36,11 @@ export class UpdateNoticesRepository {
     { enrolmentId, itemId }: LibraryAnswer
   ): Promise<{ patientId: string; kind: LibraryItem['kind'] } | undefined> {
     return db.first(
-      `select enrolment.patient_id as "patientId", item.kind
-       from enrolments enrolment
-       join pathways pathway on pathway.id = enrolment.pathway_id
-       join content_items item on item.version_id = pathway.version_id and item.id = $2
-       where enrolment.id = $1
-         and not exists (select from update_opt_outs where user_id = enrolment.patient_id)`,
+      `select "patientId", item.kind
+       from enrolment_states
+       join content_items item on item.version_id = "versionId" and item.id = $2
+       where "enrolmentId" = $1
+         and not exists (select from update_opt_outs where user_id = "patientId")`,
       [enrolmentId, itemId]
     );
   }

@@ -36,10 +36,7 @@ export class SummaryService {
     const tasks = await this.summaries.settledTasks(this.database, enrolmentId);
     const alerts = await this.summaries.alerts(this.database, enrolmentId);
     const progress = await this.progress.dayByDay(this.database, episode);
-    const education = await this.education.list(this.database, {
-      ...episode,
-      versionId: episode.plannedVersionId,
-    });
+    const education = await this.education.list(this.database, episode);
 
     const wording = wordingFor(episode, language, reader);
     const { words } = wording;
