@@ -24,6 +24,7 @@ import { useServerData } from '../../../store/useServerData';
 import { SignOutButton } from '../../account/components/SignOutButton';
 import { HelpButton } from '../../help/components/HelpButton';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
+import { AdviceBeforeTerms } from '../components/AdviceBeforeTerms';
 import { TermsCards } from '../components/TermsCards';
 
 export function ConsentScreen(): ReactElement {
@@ -80,6 +81,7 @@ export function ConsentScreen(): ReactElement {
   return (
     <SpaceContext value={space}>
       <Screen onRefresh={terms.refresh} footer={footer}>
+        {space && <AdviceBeforeTerms />}
         <Masthead
           logo={<ProviderLogo provider={provider} size={56} />}
           title={t(hasAcceptedEarlierTerms ? 'consent.changedTitle' : 'consent.title')}
