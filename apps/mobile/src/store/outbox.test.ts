@@ -128,8 +128,8 @@ describe('an entry on which the server always fails', () => {
   beforeEach(async () => {
     await server.sql(`create or replace function fail() returns trigger language plpgsql
                       as 'begin raise exception $$A fault$$; end'`);
-    await server.sql(`create or replace trigger fault before update on task_instances
-                      for each row when (new.note = 'Fatal') execute function fail()`);
+    await server.sql(`create or replace trigger fault before insert on task_notes
+                      for each row when (new.words = 'Fatal') execute function fail()`);
     await add(tick({ note: 'Fatal' }), await painOfNine());
   });
 
