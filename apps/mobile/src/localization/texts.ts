@@ -14,6 +14,7 @@ export { dashboard } from './text/dashboard';
 export { deletion } from './text/deletion';
 export { devices } from './text/devices';
 export { discharge } from './text/discharge';
+export { doubleCheck } from './text/doubleCheck';
 export { education } from './text/education';
 export { enrol } from './text/enrol';
 export { entry } from './text/entry';

@@ -118,13 +118,15 @@ function staffExamples(cast: Cast): Examples {
   const details = { ...NEWCOMER, recordNumber: 'MRN-7' };
   const move = { stageId: gettingStronger.id };
   const newStart = { startDate: '2027-03-08' };
+  const enrolment = { ...details, ...newStart, pathwayId: cast.draft.id };
   const paused = { enrolmentId: cast.pausedEnrolmentId };
   return {
     'PUT /availability': { body: { isAway: true, coverId: null } },
     'POST /broadcasts': {
       body: { ...updateRequest(), patients: 1, filter: { pathwayId: cast.draft.id, search: '' } },
     },
-    'POST /enrolments': { body: { ...details, ...newStart, pathwayId: cast.draft.id } },
+    'POST /enrolments': { body: enrolment },
+    'POST /enrolments/matches': { body: enrolment },
     'PUT /enrolments/{enrolmentId}/details': { body: details },
     'PUT /enrolments/{enrolmentId}/assignment': { body: { staffId: cast.adminId } },
     'POST /enrolments/{enrolmentId}/invite': {

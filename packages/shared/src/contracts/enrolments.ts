@@ -19,7 +19,8 @@ export const enrolRequestSchema = inviteeSchema.safeExtend({
   dateOfBirth: dateSchema,
   /** The patient's number in the provider's own records. */
   recordNumber: lineSchema.optional(),
-  language: languageSchema.default('en'),
+  /** Left out, a new patient gets English, and a returning one keeps their own. */
+  language: languageSchema.optional(),
   pathwayId: idSchema,
   startDate: dateSchema,
 });
@@ -27,6 +28,26 @@ export type EnrolRequest = z.infer<typeof enrolRequestSchema>;
 
 export const enrolledSchema = z.object({ enrolmentId: idSchema });
 export type Enrolled = z.infer<typeof enrolledSchema>;
+
+/** What an enrolment may be repeating, for staff to check before they make it. */
+export const enrolmentMatchesSchema = z.object({
+  /** The name, date of birth and an address fit an account, which the patient will keep. */
+  isReturning: z.boolean(),
+  /**
+   * A returning patient's current episodes on the same pathway. For anyone else, the latest episode
+   * of each patient with that date of birth and a similar name.
+   */
+  episodes: z.array(
+    z.object({
+      enrolmentId: idSchema,
+      name: z.string(),
+      recordNumber: z.string().nullable(),
+      pathwayName: z.string(),
+      startDate: dateSchema,
+    })
+  ),
+});
+export type EnrolmentMatches = z.infer<typeof enrolmentMatchesSchema>;
 
 export const patientDetailSchema = z.object({
   enrolmentId: idSchema,
@@ -65,14 +86,23 @@ export type PatientDetail = z.infer<typeof patientDetailSchema>;
 export const resendInviteRequestSchema = z.object({ channel: channelSchema.optional() });
 export type ResendInviteRequest = z.infer<typeof resendInviteRequestSchema>;
 
-export const correctDetailsRequestSchema = z
-  .object({
-    name: requiredLineSchema,
-    dateOfBirth: dateSchema,
-    recordNumber: lineSchema,
-    language: languageSchema,
-    email: emailSchema,
-    phone: lineSchema,
+export const personalDetailsSchema = z.object({
+  name: requiredLineSchema,
+  dateOfBirth: dateSchema,
+  recordNumber: lineSchema,
+  language: languageSchema,
+  email: emailSchema,
+  phone: lineSchema,
+});
+export type PersonalDetails = z.infer<typeof personalDetailsSchema>;
+
+export const correctDetailsRequestSchema = personalDetailsSchema
+  .extend({
+    /**
+     * The details as the form loaded them. With it, only what differs from them is written, and
+     * that is refused if someone else has changed it since.
+     */
+    seen: personalDetailsSchema.optional(),
   })
   .refine(({ email, phone }) => email !== '' || phone !== '', {
     path: ['email'],

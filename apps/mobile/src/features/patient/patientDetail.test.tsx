@@ -167,6 +167,18 @@ it('Change of start date: Patient Detail shows the new date once it is confirmed
   expect(await screen.findByText('Mar 15, 2027')).toBeOnTheScreen();
 });
 
+it('Change of start date: a date a year away is asked about before anything changes', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await openAction(clinic, 'Change start date');
+  await pickDate('New start date', '2026-03-15');
+
+  await press('Confirm new date');
+
+  expect(await screen.findByText(/Mar 15, 2026, was 351 days ago/)).toBeOnTheScreen();
+  expect((await patient.today()).stageDay).toBe(1);
+});
+
 it('offers to resume a plan once it is paused', async () => {
   const clinic = await openClinic(server);
   await clinic.patient();

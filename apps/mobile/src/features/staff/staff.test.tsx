@@ -26,6 +26,19 @@ it('invites a member of staff, and shows how the invite stands', async () => {
   expect(await screen.findByText(/^Invited, and not joined yet/)).toBeOnTheScreen();
 });
 
+it('asks before inviting a member of staff who would be a child', async () => {
+  await openClinicTab(await openClinic(server));
+  await press('Staff');
+  await press('Invite staff');
+  await type('Full name', 'Priya Nair');
+  await pickDate('Date of birth', '2019-02-11');
+  await type('E-mail address', 'priya@example.test');
+
+  await press('Send invite');
+
+  expect(await screen.findByText(/this person is 8 years old/)).toBeOnTheScreen();
+});
+
 it('hands a deactivated nurse’s patients to the chosen colleague', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.invite();

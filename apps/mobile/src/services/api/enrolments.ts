@@ -2,7 +2,9 @@ import {
   patientDetailSchema,
   type CorrectDetailsRequest,
   type Enrolled,
+  type EnrolmentMatches,
   type EnrolRequest,
+  type PatientDetail,
   type ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
 import { pageSchema } from '@mendalong/shared/contracts/paging';
@@ -25,6 +27,14 @@ export const patientResponsesQuery = defineQuery({
   schema: pageSchema(assessmentResponseSchema),
   url: (enrolmentId: string) => `/enrolments/${enrolmentId}/responses`,
 });
+
+export function fetchPatientDetail(api: ApiClient, enrolmentId: string): Promise<PatientDetail> {
+  return api.get(patientDetailQuery(enrolmentId).url);
+}
+
+export function findMatches(api: ApiClient, request: EnrolRequest): Promise<EnrolmentMatches> {
+  return api.post('/enrolments/matches', request);
+}
 
 export function enrolPatient(api: ApiClient, request: EnrolRequest): Promise<Enrolled> {
   return api.post('/enrolments', request);

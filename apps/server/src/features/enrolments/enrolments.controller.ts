@@ -1,8 +1,10 @@
 import {
   enrolledSchema,
+  enrolmentMatchesSchema,
   enrolRequestSchema,
   resendInviteRequestSchema,
   type Enrolled,
+  type EnrolmentMatches,
   type EnrolRequest,
   type ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
@@ -12,10 +14,14 @@ import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
 import { IdParam } from '../../http/parameters';
 import { Replies, RepliesWithNothing } from '../../http/replies';
 import { EnrolmentsService } from './enrolments.service';
+import { MatchesService } from './matches.service';
 
 @Controller('enrolments')
 export class EnrolmentsController {
-  constructor(private readonly enrolments: EnrolmentsService) {}
+  constructor(
+    private readonly enrolments: EnrolmentsService,
+    private readonly matches: MatchesService
+  ) {}
 
   @Post()
   @Allow(STAFF)
@@ -25,6 +31,16 @@ export class EnrolmentsController {
     @Body({ schema: enrolRequestSchema }) request: EnrolRequest
   ): Promise<Enrolled> {
     return this.enrolments.enrol(staff, request);
+  }
+
+  @Post('matches')
+  @Allow(STAFF)
+  @Replies(enrolmentMatchesSchema)
+  findMatches(
+    @CurrentUser() staff: SignedInUser,
+    @Body({ schema: enrolRequestSchema }) request: EnrolRequest
+  ): Promise<EnrolmentMatches> {
+    return this.matches.find(staff, request);
   }
 
   @Post(':enrolmentId/invite')

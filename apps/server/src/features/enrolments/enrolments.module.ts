@@ -8,6 +8,8 @@ import { UsersModule } from '../users/users.module';
 import { EnrolmentsController } from './enrolments.controller';
 import { EnrolmentsRepository } from './enrolments.repository';
 import { EnrolmentsService } from './enrolments.service';
+import { MatchesRepository } from './matches.repository';
+import { MatchesService } from './matches.service';
 
 @Module({
   imports: [
@@ -19,6 +21,6 @@ import { EnrolmentsService } from './enrolments.service';
     UsersModule,
   ],
   controllers: [EnrolmentsController],
-  providers: [EnrolmentsRepository, EnrolmentsService],
+  providers: [EnrolmentsRepository, EnrolmentsService, MatchesRepository, MatchesService],
 })
 export class EnrolmentsModule {}

@@ -3,7 +3,6 @@ import type {
   EnrolRequest,
   ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
-import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
 import { signInExpired } from '../../access/access.reasons';
 import type { SignedInUser } from '../../access/signedInUser';
@@ -19,11 +18,10 @@ import { awaitingDeletion } from '../spaces/spaces.reasons';
 import { SpacesService } from '../spaces/spaces.service';
 import { refuseFutureBirthDate } from '../users/birthDates';
 import { ContactsService } from '../users/contacts.service';
-import { UsersRepository, type KnownUser } from '../users/users.repository';
+import { UsersRepository } from '../users/users.repository';
 import { alreadyEnrolled, noAddress, noInviteNeeded } from './enrolments.reasons';
 import { EnrolmentsRepository } from './enrolments.repository';
-
-const nameOrder = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
+import { isSamePerson } from './returning';
 
 @Injectable()
 export class EnrolmentsService {
@@ -96,14 +94,14 @@ export class EnrolmentsService {
     providerId: string,
     request: EnrolRequest
   ): Promise<string> {
-    const { name, dateOfBirth, language } = request;
+    const { name, dateOfBirth, language = 'en' } = request;
     const contact = await this.contacts.read(tx, providerId, request);
     const holders = await this.users.findByContact(tx, providerId, contact);
 
     const returning = holders.find((holder) => isSamePerson(holder, request));
     if (returning?.status === 'deleted') throw new Refusal(awaitingDeletion);
     if (returning) {
-      await this.users.makePatient(tx, returning.id, dateOfBirth, contact);
+      await this.users.makePatient(tx, returning.id, request, contact);
       return returning.id;
     }
     return this.users.insertInvited(
@@ -112,12 +110,4 @@ export class EnrolmentsService {
       this.clock.now()
     );
   }
-}
-
-/** A carer's account has no date of birth, so their name alone decides. */
-function isSamePerson(user: KnownUser, { name, dateOfBirth }: EnrolRequest): boolean {
-  if (isOnStaff(user.role)) return false;
-  return (
-    nameOrder.compare(user.name, name) === 0 && (user.dateOfBirth ?? dateOfBirth) === dateOfBirth
-  );
 }

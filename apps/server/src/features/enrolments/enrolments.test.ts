@@ -36,6 +36,33 @@ it('gives a returning patient a second enrolment on the same account', async () 
   expect(await server.sql('select id from enrolments where patient_id = $1', [id])).toHaveLength(2);
 });
 
+it('gives a returning patient the language that they are enrolled in', async () => {
+  const clinic = await openClinic(server);
+  const { email } = await clinic.patient();
+
+  const second = await clinic.invite({ email, stageDay: -5, language: 'es' });
+
+  expect((await clinic.nurse.detailOf(second)).language).toBe('es');
+});
+
+it('leaves a returning patient their language when none is named', async () => {
+  const clinic = await openClinic(server);
+  const { email } = await clinic.patient({ language: 'es' });
+
+  const second = await clinic.invite({ email, stageDay: -5, language: undefined });
+
+  expect((await clinic.nurse.detailOf(second)).language).toBe('es');
+});
+
+it('enrols two people who share a name and a date of birth', async () => {
+  const clinic = await openClinic(server);
+  await enrol(clinic, { email: 'first@example.test' });
+
+  await enrol(clinic, { email: 'second@example.test' });
+
+  expect(await clinic.nurse.dashboard()).toHaveLength(2);
+});
+
 it('does not enrol twice when the same request is repeated', async () => {
   const clinic = await openClinic(server);
   await enrol(clinic, { email: 'ada@example.test' });

@@ -1,7 +1,14 @@
 import type { CorrectDetailsRequest } from '@mendalong/shared/contracts/enrolments';
+import {
+  changedFields,
+  clashingFields,
+  detailsAsShown,
+  withFieldsFrom,
+  type StoredDetails,
+} from '@mendalong/shared/rules/corrections';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
-import { InvalidInput } from '../../errors/refusal';
+import { InvalidInput, Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import { InvitesService } from '../invites/invites.service';
 import { LiveService } from '../live/live.service';
@@ -10,6 +17,7 @@ import { SpacesService } from '../spaces/spaces.service';
 import { refuseFutureBirthDate } from '../users/birthDates';
 import { ContactsService } from '../users/contacts.service';
 import { UsersRepository } from '../users/users.repository';
+import { detailsChanged } from './corrections.reasons';
 import { CorrectionsRepository } from './corrections.repository';
 
 @Injectable()
@@ -28,23 +36,43 @@ export class CorrectionsService {
   correctDetails(
     staff: SignedInUser,
     enrolmentId: string,
-    details: CorrectDetailsRequest
+    { seen, ...typed }: CorrectDetailsRequest
   ): Promise<void> {
-    refuseFutureBirthDate(details.dateOfBirth, this.clock.now());
-    // With no SMS gateway, e-mail is the only way to tell the patient that their plan has changed.
-    if (details.email === '' && !this.messaging.offersSms) {
-      throw InvalidInput.at('email', 'required');
-    }
+    refuseFutureBirthDate(typed.dateOfBirth, this.clock.now());
     return this.spaces.change(staff, enrolmentId, 'details', async (tx, { patientId }) => {
-      const before = await this.users.get(tx, patientId);
-      const contact = await this.contacts.read(tx, staff.providerId, details);
-      await this.corrections.setDetails(tx, patientId, details, contact);
-      await this.users.setRecordNumber(tx, patientId, details.recordNumber);
+      const { country, ...stored } = await this.corrections.lockDetails(tx, patientId);
+      const contact = await this.contacts.read(tx, staff.providerId, typed);
+      const details = merge(seen ?? stored, { ...typed, ...contact }, stored, country);
+      this.refuseUnreachable(details);
+
+      await this.corrections.setDetails(tx, patientId, details);
+      await this.users.setRecordNumber(tx, patientId, details.recordNumber ?? '');
       await this.live.refreshStaff(tx, staff.providerId);
 
       // A code that went to the wrong address is in a stranger's hands.
-      if (contact.email !== before.email) await this.invites.revokeSentBy(tx, patientId, 'email');
-      if (contact.phone !== before.phone) await this.invites.revokeSentBy(tx, patientId, 'sms');
+      if (details.email !== stored.email) await this.invites.revokeSentBy(tx, patientId, 'email');
+      if (details.phone !== stored.phone) await this.invites.revokeSentBy(tx, patientId, 'sms');
     });
   }
+
+  private refuseUnreachable({ email, phone }: StoredDetails): void {
+    if (email !== null) return;
+    // With no SMS gateway, e-mail is the only way to tell the patient that their plan has changed.
+    if (!this.messaging.offersSms) throw InvalidInput.at('email', 'required');
+    if (phone === null) throw InvalidInput.at('email', 'emailOrPhoneNeeded');
+  }
+}
+
+/** Lays what was changed in the form over what is stored now, so that no newer change is undone. */
+function merge(
+  seen: StoredDetails,
+  typed: StoredDetails,
+  stored: StoredDetails,
+  country: string
+): StoredDetails {
+  const before = detailsAsShown(seen, country);
+  const after = detailsAsShown(typed, country);
+  const clashes = clashingFields(before, after, detailsAsShown(stored, country));
+  if (clashes.length > 0) throw new Refusal(detailsChanged);
+  return withFieldsFrom(stored, typed, changedFields(before, after));
 }

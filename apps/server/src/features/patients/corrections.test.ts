@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { bodyOf } from '../../../dev/people/client';
 import { StaffMember } from '../../../dev/people/staffMember';
 import { openClinic } from '../../../dev/testing/clinic';
 import { secondServerFor } from '../../../dev/testing/secondServer';
@@ -70,6 +71,72 @@ describe('correcting details', () => {
     const reply = await correct(clinic, patient, { email: '', phone: '202 555 0143' });
 
     expect(reply.body.fields).toEqual([{ path: 'email', reason: 'Please fill this in.' }]);
+  });
+});
+
+describe('correcting details that have changed since the form was opened', () => {
+  const seen = {
+    name: 'Margaret Okafor',
+    dateOfBirth: '1952-04-17',
+    language: 'en',
+    recordNumber: '',
+    email: 'margaret@example.test',
+    phone: '(202) 555-0143',
+  };
+
+  async function openForm() {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient(seen);
+    const save = (typed) => correct(clinic, patient, { ...seen, ...typed, seen });
+    return { patient, save, stored: () => clinic.nurse.detailOf(patient) };
+  }
+
+  it('keeps a colleague’s change to another detail', async () => {
+    const { save, stored } = await openForm();
+    await save({ phone: '202 555 0199' });
+
+    await save({ recordNumber: 'A-1' });
+
+    expect(await stored()).toMatchObject({ phone: '+12025550199', recordNumber: 'A-1' });
+  });
+
+  it('keeps the language that the patient has just chosen', async () => {
+    const { patient, save, stored } = await openForm();
+    await bodyOf(patient.put('/account/preferences', { language: 'es' }));
+
+    await save({ recordNumber: 'A-1' });
+
+    expect((await stored()).language).toBe('es');
+  });
+
+  it('refuses to replace a colleague’s change to the same detail', async () => {
+    const { save } = await openForm();
+    await save({ phone: '202 555 0199' });
+
+    expect((await save({ phone: '202 555 0177' })).body.code).toBe('details_changed');
+  });
+
+  it('takes a phone number that is only spelt anew for no change', async () => {
+    const { save, stored } = await openForm();
+    await save({ phone: '202 555 0199' });
+
+    await save({ phone: '202-555-0143', recordNumber: 'A-1' });
+
+    expect(await stored()).toMatchObject({ phone: '+12025550199', recordNumber: 'A-1' });
+  });
+
+  it('accepts the same correction again, as after a lost reply', async () => {
+    const { save } = await openForm();
+    await save({ phone: '202 555 0199' });
+
+    expect((await save({ phone: '202 555 0199' })).status).toBe(204);
+  });
+
+  it('refuses to remove one address after a colleague has removed the other', async () => {
+    const { save } = await openForm();
+    await save({ phone: '' });
+
+    expect((await save({ email: '' })).body.fields).toMatchObject([{ path: 'email' }]);
   });
 });
 

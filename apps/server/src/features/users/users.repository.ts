@@ -114,19 +114,20 @@ export class UsersRepository {
     }
   }
 
-  /** An address that staff left empty stays as it was. */
+  /** An address or a language that staff left out stays as it was. */
   async makePatient(
     db: Queryable,
     userId: string,
-    dateOfBirth: string,
+    { dateOfBirth, language }: { dateOfBirth: string; language?: Language },
     contact: Contact
   ): Promise<void> {
     await db
       .run(
         `update users
-         set role = 'patient', date_of_birth = $2, email = coalesce($3, email), phone = coalesce($4, phone)
+         set role = 'patient', date_of_birth = $2, email = coalesce($3, email),
+             phone = coalesce($4, phone), language = coalesce($5, language)
          where id = $1`,
-        [userId, dateOfBirth, contact.email, contact.phone]
+        [userId, dateOfBirth, contact.email, contact.phone, language]
       )
       .catch(refuseTakenContact);
   }

@@ -1,5 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { enrolRequestSchema, type PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import {
+  enrolRequestSchema,
+  type EnrolmentMatches,
+  type PatientDetail,
+} from '@mendalong/shared/contracts/enrolments';
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { StackActions } from '@react-navigation/native';
@@ -11,16 +15,19 @@ import { FormDate, FormSelect } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Notice } from '../../../components/ui/Notice';
 import { useToast } from '../../../components/ui/Toast';
+import { useDoubleCheck, type Doubt } from '../../../components/ui/useDoubleCheck';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { refusalCode } from '../../../services/api/apiError';
-import { enrolPatient } from '../../../services/api/enrolments';
+import { enrolPatient, findMatches } from '../../../services/api/enrolments';
 import { useProfile, useStores } from '../../../store/hooks';
 import { useKeptTyping } from '../../../store/useKeptTyping';
 import { usePhoneDate } from '../../../store/usePhoneDate';
 import { useSubmit } from '../../../store/useSubmit';
+import { useDateDoubts } from '../useDateDoubts';
 import { IdentityFields } from './IdentityFields';
 import { InviteAddressFields } from './InviteAddressFields';
 import { LanguageField } from './LanguageField';
+import { MatchingEpisodes } from './MatchingEpisodes';
 
 interface Props {
   pathways: PathwaySummary[];
@@ -35,6 +42,8 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
   const { api } = useStores();
   const { user, provider } = useProfile();
   const today = usePhoneDate();
+  const doubleCheck = useDoubleCheck(t('doubleCheck.enrol'));
+  const { aboutBirth, aboutStart } = useDateDoubts();
   const [isTaken, setTaken] = useState(false);
 
   const form = useForm({
@@ -53,9 +62,29 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
   });
   useKeptTyping(form, returning ? `new episode after ${returning.enrolmentId}` : 'new patient');
   const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
+
+  function aboutMatches({ isReturning, episodes }: EnrolmentMatches): Doubt | null {
+    if (episodes.length === 0) return null;
+    return {
+      message: t(isReturning ? 'doubleCheck.onPathway' : 'doubleCheck.namesake'),
+      evidence: <MatchingEpisodes episodes={episodes} />,
+    };
+  }
 
   const submit = useSubmit(form, async (request) => {
-    const enrolled = await enrolPatient(api, request).catch((error: unknown) => {
+    const matches = await findMatches(api, request);
+    const isBirthOnRecord = request.dateOfBirth === returning?.dateOfBirth;
+    const isMeant = await doubleCheck.ask([
+      aboutMatches(matches),
+      isBirthOnRecord ? null : aboutBirth(request.dateOfBirth, 'patient'),
+      aboutStart(request.startDate),
+    ]);
+    if (!isMeant) return;
+
+    // The language that the form opened on must not replace one that the patient chose.
+    const language = matches.isReturning && !dirtyFields.language ? undefined : request.language;
+    const enrolled = await enrolPatient(api, { ...request, language }).catch((error: unknown) => {
       setTaken(refusalCode(error)?.endsWith('_taken') === true);
       throw error;
     });
@@ -83,7 +112,8 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
       <LanguageField label={t('enrol.language')} />
       {isTaken && !returning && <Notice tone="info" message={t('enrol.returningHelp')} />}
       <ActionButton label={t('enrol.submit')} action={submit} />
-      <LeaveGuard when={form.formState.isDirty && !isLeaving} />
+      {doubleCheck.sheet}
+      <LeaveGuard when={isDirty && !isLeaving} />
     </FormProvider>
   );
 }

@@ -1,27 +1,35 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { PatientDetail, PersonalDetails } from '@mendalong/shared/contracts/enrolments';
 import {
-  correctDetailsRequestSchema,
-  type PatientDetail,
-} from '@mendalong/shared/contracts/enrolments';
-import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+  clashingFields,
+  detailsAsShown,
+  withFieldsFrom,
+  type DetailField,
+} from '@mendalong/shared/rules/corrections';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useToast } from '../../../components/ui/Toast';
+import { useDoubleCheck, type Doubt } from '../../../components/ui/useDoubleCheck';
 import { useLeaving } from '../../../components/ui/useLeaving';
-import { correctDetails, patientDetailQuery } from '../../../services/api/enrolments';
+import { useFormat } from '../../../localization/useFormat';
+import {
+  correctDetails,
+  fetchPatientDetail,
+  patientDetailQuery,
+} from '../../../services/api/enrolments';
 import { useProfile, useStores } from '../../../store/hooks';
-import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useServerData } from '../../../store/useServerData';
 import { useSubmit } from '../../../store/useSubmit';
 import { ContactFields } from '../../enrol/components/ContactFields';
 import { IdentityFields } from '../../enrol/components/IdentityFields';
 import { LanguageField } from '../../enrol/components/LanguageField';
+import { useDateDoubts } from '../../enrol/useDateDoubts';
+import { useDetailsForm } from '../useDetailsForm';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;
 
@@ -37,23 +45,32 @@ function CorrectDetailsForm({ patient }: { patient: PatientDetail }): ReactEleme
   const showToast = useToast();
   const { api } = useStores();
   const { country } = useProfile().provider;
+  const format = useFormat();
+  const form = useDetailsForm(patient);
+  const doubleCheck = useDoubleCheck(t('doubleCheck.save'));
+  const { aboutBirth } = useDateDoubts();
 
-  const form = useForm({
-    resolver: zodResolver(correctDetailsRequestSchema),
-    values: {
-      name: patient.name,
-      dateOfBirth: patient.dateOfBirth,
-      recordNumber: patient.recordNumber ?? '',
-      language: patient.language,
-      email: patient.email ?? '',
-      phone: formatPhone(patient.phone ?? '', country),
-    },
-    // Untouched fields follow a colleague's correction, which saving would otherwise undo.
-    resetOptions: { keepDirtyValues: true },
-  });
-  useKeptTyping(form, `details of ${patient.enrolmentId}`);
-  const submit = useSubmit(form, async (details) => {
-    await correctDetails(api, patient.enrolmentId, details);
+  function aboutClash(field: DetailField, latest: PersonalDetails): Doubt {
+    const values = {
+      ...latest,
+      dateOfBirth: format.date(latest.dateOfBirth),
+      language: t(`enrol.languages.${latest.language}`),
+    };
+    const key = values[field] === '' ? 'doubleCheck.removed' : 'doubleCheck.changed';
+    return { message: t(key, { detail: t(`doubleCheck.details.${field}`), value: values[field] }) };
+  }
+
+  const submit = useSubmit(form, async ({ seen, ...typed }) => {
+    const latest = detailsAsShown(await fetchPatientDetail(api, patient.enrolmentId), country);
+    const clashes = clashingFields(seen, detailsAsShown(typed, country), latest);
+    const isMeant = await doubleCheck.ask([
+      ...clashes.map((field) => aboutClash(field, latest)),
+      typed.dateOfBirth === seen.dateOfBirth ? null : aboutBirth(typed.dateOfBirth, 'patient'),
+    ]);
+    if (!isMeant) return;
+
+    const nowSeen = withFieldsFrom(seen, latest, clashes);
+    await correctDetails(api, patient.enrolmentId, { ...typed, seen: nowSeen });
     showToast(t('patient.corrected'));
     leave();
   });
@@ -69,6 +86,7 @@ function CorrectDetailsForm({ patient }: { patient: PatientDetail }): ReactEleme
         <LanguageField label={t('enrol.language')} />
       </FormProvider>
       <ActionButton label={t('patient.saveDetails')} action={submit} />
+      {doubleCheck.sheet}
       <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );

@@ -6,10 +6,12 @@ import { ActionButton } from '../../../components/ui/ActionButton';
 import { DateField } from '../../../components/ui/DateField';
 import { Notice } from '../../../components/ui/Notice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
+import { useDoubleCheck } from '../../../components/ui/useDoubleCheck';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { patientDetailQuery } from '../../../services/api/enrolments';
 import { changeStartDate, startDatePreviewQuery } from '../../../services/api/planChanges';
 import { useServerData } from '../../../store/useServerData';
+import { useDateDoubts } from '../../enrol/useDateDoubts';
 import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
 import { ChangePreview } from '../components/ChangePreview';
 import { PatientBanner } from '../components/PatientBanner';
@@ -27,6 +29,8 @@ export function StartDateScreen({ route }: Props): ReactElement {
 function StartDateForm({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const { leave } = useLeaving();
+  const doubleCheck = useDoubleCheck(t('doubleCheck.keepDate'));
+  const { aboutStart } = useDateDoubts();
   const [picked, setPicked] = useState<string>();
   const startDate = picked ?? patient.startDate;
   const change = useConfirmedChange({
@@ -34,6 +38,10 @@ function StartDateForm({ patient }: { patient: PatientDetail }): ReactElement {
     doneMessage: t('planChange.changed'),
     onDone: leave,
   });
+
+  async function confirm(): Promise<void> {
+    if (await doubleCheck.ask([aboutStart(startDate, patient.startDate)])) change.run();
+  }
 
   return (
     <>
@@ -50,9 +58,13 @@ function StartDateForm({ patient }: { patient: PatientDetail }): ReactElement {
           <ChangePreview query={startDatePreviewQuery(patient.enrolmentId, startDate)}>
             {patient.isHeld && <Notice tone="warning" message={t('planChange.endsHold')} />}
             <WhenItApplies patient={patient} />
-            <ActionButton label={t('planChange.confirmStartDate')} action={change} />
+            <ActionButton
+              label={t('planChange.confirmStartDate')}
+              action={{ ...change, run: () => void confirm() }}
+            />
           </ChangePreview>
         )}
+        {doubleCheck.sheet}
       </Screen>
     </>
   );

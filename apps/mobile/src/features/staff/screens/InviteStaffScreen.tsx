@@ -10,6 +10,7 @@ import { FormDate, FormText } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
 import { useToast } from '../../../components/ui/Toast';
+import { useDoubleCheck } from '../../../components/ui/useDoubleCheck';
 import { useLeaving } from '../../../components/ui/useLeaving';
 import { inviteStaff } from '../../../services/api/staff';
 import { useProfile, useStores } from '../../../store/hooks';
@@ -17,6 +18,7 @@ import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
 import { InviteAddressFields } from '../../enrol/components/InviteAddressFields';
 import { LanguageField } from '../../enrol/components/LanguageField';
+import { useDateDoubts } from '../../enrol/useDateDoubts';
 import { RoleChoices } from '../components/RoleChoices';
 
 const WORKING_AGE_BIRTH_DATE = '1985-01-01';
@@ -27,6 +29,8 @@ export function InviteStaffScreen(): ReactElement {
   const { language } = useProfile().user;
   const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
+  const doubleCheck = useDoubleCheck(t('doubleCheck.invite'));
+  const { aboutBirth } = useDateDoubts();
 
   const form = useForm({
     resolver: zodResolver(staffInviteSchema),
@@ -45,6 +49,7 @@ export function InviteStaffScreen(): ReactElement {
   const { field: role } = useController({ control, name: 'role' });
 
   const submit = useSubmit(form, async (invite) => {
+    if (!(await doubleCheck.ask([aboutBirth(invite.dateOfBirth, 'staff')]))) return;
     const invited = await inviteStaff(api, invite);
     showToast(t('staff.invited', { name: invite.name }));
     leave(StackActions.replace('StaffMember', invited));
@@ -75,6 +80,7 @@ export function InviteStaffScreen(): ReactElement {
         <LanguageField label={t('staff.language')} />
       </FormProvider>
       <ActionButton label={t('staff.sendInvite')} action={submit} />
+      {doubleCheck.sheet}
       <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );

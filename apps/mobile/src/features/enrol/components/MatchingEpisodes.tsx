@@ -1,0 +1,25 @@
+import type { EnrolmentMatches } from '@mendalong/shared/contracts/enrolments';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Row } from '../../../components/ui/Row';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { useFormat } from '../../../localization/useFormat';
+
+/** Each opens over the form, so going back returns to the question with nothing lost. */
+export function MatchingEpisodes({ episodes }: Pick<EnrolmentMatches, 'episodes'>): ReactElement {
+  const navigation = useNavigation();
+  const format = useFormat();
+  return (
+    <RowGroup>
+      {episodes.map(({ enrolmentId, name, recordNumber, pathwayName, startDate }) => (
+        <Row
+          key={enrolmentId}
+          icon="person-outline"
+          title={name}
+          caption={[recordNumber, pathwayName, format.date(startDate)].filter(Boolean).join(' · ')}
+          onPress={() => navigation.dispatch(StackActions.push('PatientDetail', { enrolmentId }))}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,56 @@
+import { translated } from '../translated';
+
+export const doubleCheck = translated({
+  en: {
+    title: 'Is this right?',
+    age_zero: 'Born on {{date}}, this person is under a year old.',
+    age_one: 'Born on {{date}}, this person is 1 year old.',
+    age_other: 'Born on {{date}}, this person is {{count}} years old.',
+    startsLongAgo: 'The start date, {{date}}, was {{days}} days ago.',
+    startsFarAhead: 'The start date, {{date}}, is {{days}} days from now.',
+    namesake:
+      'A patient with this date of birth and a similar name is on record. If this is the same person, open that record. For a new episode, press “Enrol again” there.',
+    onPathway: 'This patient is already enrolled on this pathway.',
+    changed: 'While you were editing, someone else changed {{detail}} to {{value}}.',
+    removed: 'While you were editing, someone else removed {{detail}}.',
+    details: {
+      name: 'the name',
+      dateOfBirth: 'the date of birth',
+      recordNumber: 'the record number',
+      language: 'the language',
+      email: 'the e-mail address',
+      phone: 'the phone number',
+    },
+    keepEditing: 'Keep editing',
+    enrol: 'Enrol anyway',
+    invite: 'Invite anyway',
+    save: 'Save what I typed',
+    keepDate: 'Use this date',
+  },
+  es: {
+    title: '¿Es correcto?',
+    age_zero: 'Si nació el {{date}}, esta persona tiene menos de un año.',
+    age_one: 'Si nació el {{date}}, esta persona tiene 1 año.',
+    age_other: 'Si nació el {{date}}, esta persona tiene {{count}} años.',
+    startsLongAgo: 'La fecha de inicio, {{date}}, fue hace {{days}} días.',
+    startsFarAhead: 'La fecha de inicio, {{date}}, es dentro de {{days}} días.',
+    namesake:
+      'Ya hay un paciente con esta fecha de nacimiento y un nombre parecido. Si es la misma persona, abra su historial. Para un nuevo episodio, pulse allí «Inscribir de nuevo».',
+    onPathway: 'Este paciente ya está inscrito en este programa.',
+    changed: 'Mientras usted editaba, otra persona cambió {{detail}} a {{value}}.',
+    removed: 'Mientras usted editaba, otra persona borró {{detail}}.',
+    details: {
+      name: 'el nombre',
+      dateOfBirth: 'la fecha de nacimiento',
+      recordNumber: 'el número de historia',
+      language: 'el idioma',
+      email: 'el correo electrónico',
+      phone: 'el número de teléfono',
+    },
+    keepEditing: 'Seguir editando',
+    enrol: 'Inscribir de todos modos',
+    invite: 'Invitar de todos modos',
+    save: 'Guardar lo que escribí',
+    keepDate: 'Usar esta fecha',
+  },
+});
