@@ -6,7 +6,7 @@ import type { InvalidInput, Reason } from './refusal';
 const MOST_FIELDS_NAMED = 20;
 
 export function describeReason(reason: Reason, language: Language): ErrorReply {
-  return { code: reason.code, reason: reason[language] };
+  return { code: reason.code, reason: reason[language], detail: reason.detail?.[language] };
 }
 
 export function describeInvalidInput({ issues }: InvalidInput, language: Language): ErrorReply {

@@ -4,6 +4,7 @@ import type { Problem } from '@mendalong/shared/text/problems';
 export interface Reason extends Translated {
   status: number;
   code: string;
+  detail?: Translated;
 }
 
 /** A request that the server understood and turns down, with a sentence for the user. */

@@ -48,7 +48,9 @@ export function invitePage(code: string, config: Config, language: Language): Br
 
 export function unusableInvitePage(reason: Reason, language: Language): BrandedPage {
   const title = { en: 'This invite cannot be opened', es: 'No se puede abrir esta invitación' };
-  return { language, title: title[language], paragraphs: [reason[language]] };
+  const paragraphs = [reason[language]];
+  if (reason.detail) paragraphs.push(reason.detail[language]);
+  return { language, title: title[language], paragraphs };
 }
 
 function linkButton(url: string, label: string): string {

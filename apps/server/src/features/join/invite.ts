@@ -15,6 +15,8 @@ interface AnyInvite {
   expiresAt: string;
   /** False once the episode has ended, or the account that it is for has been closed. */
   isStillWanted: boolean;
+  /** A later invite to the same thing has been sent, and not revoked. */
+  isReplaced: boolean;
   inviteeName: string;
   channel: Channel;
   address: string;

@@ -7,13 +7,8 @@ import { Clock } from '../../services/clock';
 import { PlanningService } from '../planning/planning.service';
 import { RateLimitsService } from '../rateLimits/rateLimits.service';
 import type { Invite } from './invite';
-import {
-  codeUnknown,
-  inviteEnded,
-  inviteUsed,
-  networkPastLimit,
-  wrongBirthDate,
-} from './join.reasons';
+import { inviteEnded, type InviteEnding } from './inviteEnded';
+import { codeUnknown, inviteUsed, networkPastLimit, wrongBirthDate } from './join.reasons';
 import { JoinRepository } from './join.repository';
 
 const WRONG_BIRTH_DATES_ALLOWED = 3;
@@ -48,7 +43,7 @@ export class InviteProofsService {
 
       const isVoid = wrongBirthDates + 1 >= WRONG_BIRTH_DATES_ALLOWED;
       await this.joins.countWrongBirthDate(tx, invite.id, isVoid ? 'revoked' : 'sent');
-      return isVoid ? inviteEnded : wrongBirthDate;
+      return isVoid ? inviteEnded('voided', invite.purpose) : wrongBirthDate;
     });
     if (reason) throw new Refusal(reason);
     return invite;
@@ -67,10 +62,16 @@ export class InviteProofsService {
   private requireUsable(invite: Invite | undefined): Invite {
     if (!invite) throw new Refusal(codeUnknown);
     if (invite.state === 'accepted') throw new Refusal(inviteUsed);
-    const hasExpired = new Date(invite.expiresAt) <= this.clock.now();
-    if (invite.state === 'revoked' || hasExpired || !invite.isStillWanted) {
-      throw new Refusal(inviteEnded);
-    }
+    const ending = endingOf(invite, this.clock.now());
+    if (ending) throw new Refusal(inviteEnded(ending, invite.purpose));
     return invite;
   }
+}
+
+/** Null while the invite works. A discharge or a deletion request is told only as "cancelled". */
+function endingOf(invite: Invite, now: Date): InviteEnding | null {
+  if (!invite.isStillWanted) return 'cancelled';
+  if (invite.state === 'sent') return new Date(invite.expiresAt) <= now ? 'expired' : null;
+  if (invite.isReplaced) return 'replaced';
+  return invite.wrongBirthDates >= WRONG_BIRTH_DATES_ALLOWED ? 'voided' : 'cancelled';
 }

@@ -15,13 +15,6 @@ export const networkPastLimit: Reason = {
   es: 'Se han probado demasiados códigos incorrectos en esta red. Cambie entre wifi y datos móviles, o inténtelo de nuevo en 15 minutos.',
 };
 
-export const inviteEnded: Reason = {
-  status: 401,
-  code: 'invite_ended',
-  en: 'Ask your care team for a new invite.',
-  es: 'Pida una nueva invitación a su equipo de atención.',
-};
-
 export const inviteUsed: Reason = {
   status: 401,
   code: 'invite_used',

@@ -13,6 +13,12 @@ export class JoinRepository {
               subject.name as "patientName", subject.language as "patientLanguage",
               subject.status in ('invited', 'active')
                 and enrolment.status is distinct from 'discharged' as "isStillWanted",
+              exists (
+                select from invites later
+                where (later.user_id = invite.user_id or later.member_id = invite.member_id)
+                  and later.enrolment_id is not distinct from invite.enrolment_id
+                  and later.sequence > invite.sequence and later.state <> 'revoked'
+              ) as "isReplaced",
               coalesce(member.invited_name, subject.name) as "inviteeName",
               coalesce(
                 member.address, case invite.channel when 'sms' then subject.phone end, subject.email, subject.phone
