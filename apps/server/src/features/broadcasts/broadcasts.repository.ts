@@ -1,13 +1,15 @@
+import type { Reach } from '@mendalong/shared/contracts/broadcasts';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 
 @Injectable()
 export class BroadcastsRepository {
-  async countSent(db: Queryable, authorId: string, clientId: string): Promise<number> {
-    const { count } = await db.one<{ count: number }>(
-      'select count(*) from updates where client_id = $1 and author_id = $2',
+  countSent(db: Queryable, authorId: string, clientId: string): Promise<Reach> {
+    return db.one(
+      `select count(*) as patients, count(*) filter (where enrolment.status = 'invited') as "notJoined"
+       from updates join enrolments enrolment on enrolment.id = updates.enrolment_id
+       where updates.client_id = $1 and updates.author_id = $2`,
       [clientId, authorId]
     );
-    return count;
   }
 }

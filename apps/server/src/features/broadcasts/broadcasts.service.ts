@@ -24,8 +24,8 @@ export class BroadcastsService {
     private readonly updates: UpdatesService
   ) {}
 
-  async reach(staff: SignedInUser, filter: DashboardFilter): Promise<Reach> {
-    return { patients: await this.dashboard.countReachable(staff, filter) };
+  reach(staff: SignedInUser, filter: DashboardFilter): Promise<Reach> {
+    return this.dashboard.countReachable(staff, filter);
   }
 
   async send(staff: SignedInUser, request: BroadcastRequest): Promise<Reach> {
@@ -33,7 +33,7 @@ export class BroadcastsService {
 
     return this.database.transaction(async (tx) => {
       const alreadySent = await this.broadcasts.countSent(tx, staff.id, request.clientId);
-      if (alreadySent > 0) return { patients: alreadySent };
+      if (alreadySent.patients > 0) return alreadySent;
 
       const enrolmentIds = await this.dashboard.reachableIds(
         tx,
@@ -45,7 +45,7 @@ export class BroadcastsService {
 
       const reachedIds = await this.updates.post(tx, staff, enrolmentIds, request);
       await this.spaces.recordChangeToMany(tx, staff, reachedIds, 'updates');
-      return { patients: enrolmentIds.length };
+      return this.broadcasts.countSent(tx, staff.id, request.clientId);
     });
   }
 }

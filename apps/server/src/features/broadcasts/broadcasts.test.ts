@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { feedOf, sendReply, updateRequest } from '../../../dev/people/correspondence';
+import { redeem } from '../../../dev/people/invitee';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import { firstWeek } from '../../../dev/testing/testPathway';
@@ -36,7 +37,32 @@ it('leaves out a discharged patient whom the list shows', async () => {
 
   const { body } = await clinic.nurse.get('/broadcasts/reach', { search: 'Margaret' });
 
-  expect(body).toEqual({ patients: 1 });
+  expect(body).toEqual({ patients: 1, notJoined: 0 });
+});
+
+it('says how many of the list have not joined', async () => {
+  await clinic.invite();
+
+  const { body } = await clinic.nurse.get('/broadcasts/reach');
+
+  expect(body).toEqual({ patients: 3, notJoined: 1 });
+});
+
+it('says how many cannot read what was sent', async () => {
+  await clinic.invite();
+
+  const { body } = await broadcast(toBoth({ patients: 3 }));
+
+  expect(body).toEqual({ patients: 3, notJoined: 1 });
+});
+
+it('is there for a patient who joins afterwards', async () => {
+  const invitation = await clinic.invite();
+  await broadcast(toBoth({ patients: 3 }));
+
+  const latecomer = await (await redeem(server.url, invitation)).consent();
+
+  expect(await updateCount(latecomer)).toBe(1);
 });
 
 it('keeps one patient’s reply from the others', async () => {
@@ -64,7 +90,7 @@ it('does not reach a patient who joined the list before a repeat', async () => {
 
   const repeat = await broadcast({ ...request, patients: 3 });
 
-  expect(repeat.body).toEqual({ patients: 2 });
+  expect(repeat.body).toEqual({ patients: 2, notJoined: 0 });
   expect(await updateCount(newcomer)).toBe(0);
 });
 

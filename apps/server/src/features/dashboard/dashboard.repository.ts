@@ -1,3 +1,4 @@
+import type { Reach } from '@mendalong/shared/contracts/broadcasts';
 import {
   SILENT_AFTER_DAYS,
   type DashboardFilter,
@@ -136,12 +137,13 @@ export class DashboardRepository {
     db: Queryable,
     viewpoint: Viewpoint,
     filter: DashboardFilter
-  ): Promise<number> {
-    const [row] = await db.rowsPlannedAfresh<{ count: number }>(
-      `select count(*) ${REACHABLE}`,
+  ): Promise<Reach> {
+    const [row] = await db.rowsPlannedAfresh<Reach>(
+      `select count(*) as patients, count(*) filter (where enrolment.status = 'invited') as "notJoined"
+       ${REACHABLE}`,
       matchingValues(viewpoint, filter)
     );
-    return row?.count ?? 0;
+    return row ?? { patients: 0, notJoined: 0 };
   }
 
   async count(db: Queryable, viewpoint: Viewpoint, filter: DashboardFilter): Promise<number> {

@@ -1,3 +1,4 @@
+import type { Reach } from '@mendalong/shared/contracts/broadcasts';
 import type {
   DashboardFilter,
   DashboardQuery,
@@ -65,7 +66,7 @@ export class DashboardService {
     return this.dashboard.reachableIds(db, viewpoint, filter, limit);
   }
 
-  async countReachable(staff: SignedInUser, filter: DashboardFilter): Promise<number> {
+  async countReachable(staff: SignedInUser, filter: DashboardFilter): Promise<Reach> {
     const viewpoint = await this.dashboard.viewpoint(this.database, staff, this.clock.now());
     return this.dashboard.countReachable(this.database, viewpoint, filter);
   }
