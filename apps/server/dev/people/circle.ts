@@ -42,6 +42,10 @@ export function removeCarer(patient: Member, { memberId }: InvitedCarer): Promis
   return patient.delete(`/enrolments/${patient.enrolmentId}/circle/${memberId}`);
 }
 
+export function leaveCircle(carer: Member): Promise<Reply> {
+  return carer.post(`/enrolments/${carer.enrolmentId}/circle/leave`);
+}
+
 export async function circleSeenBy(
   person: Person,
   { enrolmentId }: Enrolled

@@ -58,6 +58,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     ok      ok    403     404       ok    ok    404        404      GET /enrolments/{enrolmentId}/updates
 401     ok      ok    403     404       ok    ok    404        404      GET /enrolments/{enrolmentId}/circle
 401     ok      403   403     404       403   403   404        403      POST /enrolments/{enrolmentId}/circle
+401     403     ok    403     404       403   403   404        403      POST /enrolments/{enrolmentId}/circle/leave
 401     ok      403   403     404       403   403   404        403      POST /enrolments/{enrolmentId}/circle/{memberId}/invite
 401     ok      403   403     404       403   403   404        403      PUT /enrolments/{enrolmentId}/circle/{memberId}
 401     ok      403   403     404       403   403   404        403      DELETE /enrolments/{enrolmentId}/circle/{memberId}

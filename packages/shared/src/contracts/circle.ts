@@ -35,5 +35,9 @@ const circleMemberSchema = carerRightsSchema.extend({
 });
 export type CircleMember = z.infer<typeof circleMemberSchema>;
 
-export const circleSchema = z.object({ members: z.array(circleMemberSchema) });
+export const circleSchema = z.object({
+  members: z.array(circleMemberSchema),
+  /** Carers who have closed their account and may still reopen it. Other carers get none. */
+  closedAccounts: z.array(circleMemberSchema).default([]),
+});
 export type Circle = z.infer<typeof circleSchema>;

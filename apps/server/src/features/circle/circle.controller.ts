@@ -14,10 +14,14 @@ import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
 import { IdParam } from '../../http/parameters';
 import { Replies, RepliesWithNothing } from '../../http/replies';
 import { CircleService } from './circle.service';
+import { DeparturesService } from './departures.service';
 
 @Controller('enrolments/:enrolmentId/circle')
 export class CircleController {
-  constructor(private readonly circle: CircleService) {}
+  constructor(
+    private readonly circle: CircleService,
+    private readonly departures: DeparturesService
+  ) {}
 
   @Get()
   @Allow(EVERYONE)
@@ -38,6 +42,16 @@ export class CircleController {
     @Body({ schema: carerInviteRequestSchema }) request: CarerInviteRequest
   ): Promise<InvitedCarer> {
     return this.circle.invite(patient, enrolmentId, request);
+  }
+
+  @Post('leave')
+  @Allow(MEMBERS)
+  @RepliesWithNothing()
+  leave(
+    @CurrentUser() carer: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string
+  ): Promise<void> {
+    return this.departures.leave(carer, enrolmentId);
   }
 
   @Post(':memberId/invite')

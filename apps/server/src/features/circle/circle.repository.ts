@@ -15,12 +15,23 @@ export interface HeldPlace {
   address: string;
 }
 
+interface ListedMember extends CircleMember {
+  isAccountClosed: boolean;
+}
+
+export interface CarersPlace extends Place {
+  patientId: string;
+  /** False once the plan has ended, or the patient has closed their own account. */
+  isRunning: boolean;
+}
+
 @Injectable()
 export class CircleRepository {
-  list(db: Queryable, enrolmentId: string, now: Date): Promise<CircleMember[]> {
+  list(db: Queryable, enrolmentId: string, now: Date): Promise<ListedMember[]> {
     return db.rows(
       `select member.id, coalesce(carer.name, member.invited_name) as name, member.relation,
               member.address, member.can_complete_tasks as "canCompleteTasks",
+              carer.status is not distinct from 'deleted' as "isAccountClosed",
               (
                 select invite_status(invite, $2) from invites invite
                 where invite.member_id = member.id and member.state = 'pending'
@@ -44,10 +55,25 @@ export class CircleRepository {
 
   async countActive(db: Queryable, enrolmentId: string): Promise<number> {
     const { count } = await db.one<{ count: number }>(
-      `select count(*) from care_circle_members where enrolment_id = $1 and state = 'active'`,
+      `select count(*) from care_circle_members member join users carer on carer.id = member.user_id
+       where member.enrolment_id = $1 and member.state = 'active' and carer.status = 'active'`,
       [enrolmentId]
     );
     return count;
+  }
+
+  /** Locks the enrolment of every circle that the user is in. */
+  lockPlacesOf(tx: Queryable, carerId: string): Promise<CarersPlace[]> {
+    return tx.rows(
+      `select enrolment.id as "enrolmentId", member.id as "memberId", patient.id as "patientId",
+              enrolment.status = 'active' and patient.status = 'active' as "isRunning"
+       from care_circle_members member
+       join enrolments enrolment on enrolment.id = member.enrolment_id
+       join users patient on patient.id = enrolment.patient_id
+       where member.user_id = $1 and member.state = 'active'
+       order by enrolment.id for no key update of enrolment nowait`,
+      [carerId]
+    );
   }
 
   async isInSpace(db: Queryable, enrolmentId: string, userId: string): Promise<boolean> {
@@ -96,6 +122,13 @@ export class CircleRepository {
 
   async revoke(tx: Queryable, memberId: string): Promise<void> {
     await tx.run(`update care_circle_members set state = 'revoked' where id = $1`, [memberId]);
+  }
+
+  async revokeCarer(tx: Queryable, enrolmentId: string, carerId: string): Promise<void> {
+    await tx.run(
+      `update care_circle_members set state = 'revoked' where enrolment_id = $1 and user_id = $2`,
+      [enrolmentId, carerId]
+    );
   }
 
   async delete(tx: Queryable, memberId: string): Promise<void> {

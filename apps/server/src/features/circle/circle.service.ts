@@ -43,11 +43,16 @@ export class CircleService {
 
   async get(user: SignedInUser, enrolmentId: string): Promise<Circle> {
     const space = await this.spaces.read(user, enrolmentId, 'circle');
-    const members = await this.circle.list(this.database, enrolmentId, this.clock.now());
-    if (space.role !== 'carer') return { members };
+    const listed = await this.circle.list(this.database, enrolmentId, this.clock.now());
+    const circle: Circle = { members: [], closedAccounts: [] };
+    for (const { isAccountClosed, ...member } of listed) {
+      if (isAccountClosed) circle.closedAccounts.push(member);
+      else circle.members.push(member);
+    }
+    if (space.role !== 'carer') return circle;
 
-    const joined = members.filter(({ invite }) => invite === null);
-    return { members: joined.map((member) => ({ ...member, address: null })) };
+    const joined = circle.members.filter(({ invite }) => invite === null);
+    return { members: joined.map((member) => ({ ...member, address: null })), closedAccounts: [] };
   }
 
   /**

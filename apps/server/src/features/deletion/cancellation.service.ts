@@ -5,6 +5,7 @@ import { Config } from '../../config/config';
 import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
+import { DeparturesService } from '../circle/departures.service';
 import { MessagingService } from '../messaging/messaging.service';
 import { NoticesService } from '../notices/notices.service';
 import { SpacesService } from '../spaces/spaces.service';
@@ -17,6 +18,7 @@ export class CancellationService {
   constructor(
     private readonly config: Config,
     private readonly database: Database,
+    private readonly departures: DeparturesService,
     private readonly messaging: MessagingService,
     private readonly notices: NoticesService,
     private readonly requests: DeletionRepository,
@@ -58,6 +60,7 @@ export class CancellationService {
   private async cancel(tx: Queryable, actor: Actor, request: PendingRequest): Promise<void> {
     await this.requests.delete(tx, request.id);
     await this.suspensions.restore(tx, actor, request);
+    await this.departures.noteAccountReopened(tx, actor, request.user.id);
     await this.spaces.recordForPatient(tx, actor, request.user.id, 'change', 'deletion');
     await this.notices.queue(tx, request.user.id, 'accountRestored');
   }

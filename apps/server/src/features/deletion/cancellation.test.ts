@@ -26,6 +26,14 @@ async function leavingPatient(options = {}) {
 }
 
 describe('the cancellation link', () => {
+  it('comes with word that the clinic can cancel too', async () => {
+    const { patient } = await leavingPatient();
+
+    const { body } = (await server.messagesTo(patient.email)).at(-1);
+
+    expect(body).toContain('we can cancel it until then. Call us, or open this link');
+  });
+
   it('is not used up by being opened', async () => {
     const { patient } = await leavingPatient();
     const link = await linkSentTo(patient);

@@ -1,5 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
+import { CircleModule } from '../circle/circle.module';
 import { HistoryModule } from '../history/history.module';
 import { LiveModule } from '../live/live.module';
 import { MessagingModule } from '../messaging/messaging.module';
@@ -23,6 +24,7 @@ import { SuspensionService } from './suspension.service';
 
 @Module({
   imports: [
+    CircleModule,
     HistoryModule,
     LiveModule,
     MessagingModule,

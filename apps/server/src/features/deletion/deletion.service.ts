@@ -10,6 +10,7 @@ import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
 import { JobsRepository } from '../../jobs/jobs.repository';
 import { Clock } from '../../services/clock';
+import { DeparturesService } from '../circle/departures.service';
 import { NoticesService } from '../notices/notices.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { RosterService } from '../staff/roster.service';
@@ -22,6 +23,7 @@ export class DeletionService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly departures: DeparturesService,
     private readonly jobs: JobsRepository,
     private readonly notices: NoticesService,
     private readonly requests: DeletionRepository,
@@ -37,6 +39,7 @@ export class DeletionService {
         requestedAt: this.clock.now(),
         purgeAt: this.clock.after(DAYS_BEFORE_PURGE * DAY_MS),
       });
+      await this.departures.noteAccountClosed(tx, user);
       await this.spaces.recordForPatient(tx, user, user.id, 'change', 'deletion');
       await this.jobs.add(tx, sendCancellationLinkJob, { userId: user.id });
       for (const adminId of await this.roster.activeAdminIds(tx, user.providerId)) {

@@ -1,0 +1,91 @@
+import { CIRCLE_SIZE } from '@mendalong/shared/contracts/circle';
+import { firstNameOf } from '@mendalong/shared/rules/names';
+import { Injectable } from '@nestjs/common';
+import { notAllowed } from '../../access/access.reasons';
+import type { Actor, SignedInUser } from '../../access/signedInUser';
+import { Database, type Queryable } from '../../database/database';
+import { Refusal } from '../../errors/refusal';
+import { JobsRepository } from '../../jobs/jobs.repository';
+import { LiveService } from '../live/live.service';
+import { MessagingService } from '../messaging/messaging.service';
+import { SpacesService } from '../spaces/spaces.service';
+import { UsersRepository } from '../users/users.repository';
+import { CircleRepository, type CarersPlace } from './circle.repository';
+import { sendCircleNoticeJob, type CircleNotice } from './departures.jobs';
+import { circleMessage, type CircleNews } from './departures.messages';
+
+/** The changes to a circle that a carer makes: leaving it, and closing or reopening their account. */
+@Injectable()
+export class DeparturesService {
+  constructor(
+    private readonly database: Database,
+    private readonly circle: CircleRepository,
+    private readonly jobs: JobsRepository,
+    private readonly live: LiveService,
+    private readonly messaging: MessagingService,
+    private readonly spaces: SpacesService,
+    private readonly users: UsersRepository
+  ) {}
+
+  leave(carer: SignedInUser, enrolmentId: string): Promise<void> {
+    return this.spaces.change(carer, enrolmentId, 'circle', async (tx, { role, patientId }) => {
+      if (role !== 'carer') throw new Refusal(notAllowed);
+      await this.circle.revokeCarer(tx, enrolmentId, carer.id);
+      await this.live.refreshOtherMembers(tx, enrolmentId, carer.id);
+      await this.queueNotice(tx, { userId: patientId, news: 'left', aboutId: carer.id });
+    });
+  }
+
+  /** The places stay in the table for a cancellation, but do not count while the account is closed. */
+  async noteAccountClosed(tx: Queryable, carer: Actor): Promise<void> {
+    const places = await this.circle.lockPlacesOf(tx, carer.id);
+    await this.recordChanges(tx, carer, places);
+    await this.tellPatients(tx, places, 'left', carer.id);
+  }
+
+  /** Call it once the account is active again, so that each circle's count includes the carer. */
+  async noteAccountReopened(tx: Queryable, actor: Actor, carerId: string): Promise<void> {
+    const places = await this.circle.lockPlacesOf(tx, carerId);
+    const regained: CarersPlace[] = [];
+    for (const place of places) {
+      if ((await this.circle.countActive(tx, place.enrolmentId)) <= CIRCLE_SIZE) {
+        regained.push(place);
+      } else {
+        await this.circle.revoke(tx, place.memberId);
+        await this.queueNotice(tx, { userId: carerId, news: 'noRoom', aboutId: place.patientId });
+      }
+    }
+    await this.recordChanges(tx, actor, places);
+    await this.tellPatients(tx, regained, 'back', carerId);
+  }
+
+  async sendNotice({ userId, news, aboutId }: CircleNotice): Promise<void> {
+    const { name } = await this.users.get(this.database, aboutId);
+    await this.messaging.tell(userId, circleMessage(news, firstNameOf(name)));
+  }
+
+  private async recordChanges(tx: Queryable, actor: Actor, places: CarersPlace[]): Promise<void> {
+    const enrolmentIds = places.map((place) => place.enrolmentId);
+    await this.spaces.recordChangeToMany(tx, actor, enrolmentIds, 'circle');
+    for (const enrolmentId of enrolmentIds) {
+      await this.live.refreshOtherMembers(tx, enrolmentId, actor.id);
+    }
+  }
+
+  /** A patient who has the carer in two episodes is told once. */
+  private async tellPatients(
+    tx: Queryable,
+    places: CarersPlace[],
+    news: CircleNews,
+    carerId: string
+  ): Promise<void> {
+    const patientIds = places.filter((place) => place.isRunning).map((place) => place.patientId);
+    for (const userId of new Set(patientIds)) {
+      await this.queueNotice(tx, { userId, news, aboutId: carerId });
+    }
+  }
+
+  private queueNotice(tx: Queryable, notice: CircleNotice): Promise<void> {
+    return this.jobs.add(tx, sendCircleNoticeJob, notice);
+  }
+}
