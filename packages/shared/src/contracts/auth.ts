@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from '../text/language';
 import { idSchema, problem, requiredLineSchema } from './fields';
 import { brandingSchema, profileSchema } from './profile';
 
@@ -15,6 +16,8 @@ export const loginRequestSchema = z.object({
   password: passwordSchema,
   /** The answer to a `choose_provider` reply. */
   providerId: idSchema.optional(),
+  /** One that was chosen before signing in. It becomes the account's. */
+  language: languageSchema.optional(),
 });
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 

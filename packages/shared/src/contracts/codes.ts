@@ -21,6 +21,7 @@ export type SmsCodeRequest = z.infer<typeof smsCodeRequestSchema>;
 export const verifyCodeRequestSchema = smsCodeRequestSchema.extend({
   code: typedCodeSchema.regex(/^\d{6}$/, problem('smsCodeInvalid')),
   providerId: loginRequestSchema.shape.providerId,
+  language: loginRequestSchema.shape.language,
   dateOfBirth: birthDateAnswerSchema,
 });
 export type VerifyCodeRequest = z.infer<typeof verifyCodeRequestSchema>;

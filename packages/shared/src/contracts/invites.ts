@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { newPasswordSchema } from './auth';
+import { loginRequestSchema, newPasswordSchema } from './auth';
 import { longCodeSchema } from './codes';
 import { dateSchema, idSchema, instantSchema, problem, requiredLineSchema } from './fields';
 import { brandingSchema, profileSchema } from './profile';
@@ -38,6 +38,7 @@ export const redeemRequestSchema = inviteProofSchema.extend({
   password: newPasswordSchema,
   /** A carer may correct what the patient called them. Other accounts are named by staff. */
   name: requiredLineSchema.optional(),
+  language: loginRequestSchema.shape.language,
 });
 export type RedeemRequest = z.infer<typeof redeemRequestSchema>;
 

@@ -75,7 +75,7 @@ export class JoinService {
       await this.grant(tx, invite, user);
       return this.sessions.start(tx, user);
     });
-    return this.profiles.welcome(token);
+    return this.profiles.welcome(token, request.language);
   }
 
   /** For someone who has an account, and has signed in to it. */

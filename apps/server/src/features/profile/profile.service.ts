@@ -1,5 +1,6 @@
 import type { SignedIn } from '@mendalong/shared/contracts/auth';
 import type { Profile } from '@mendalong/shared/contracts/profile';
+import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import { signInExpired } from '../../access/access.reasons';
 import { SessionsService } from '../../access/sessions.service';
@@ -34,9 +35,10 @@ export class ProfileService {
   }
 
   /** The reply to every way of signing in. */
-  async welcome(token: string): Promise<SignedIn> {
+  async welcome(token: string, chosenLanguage: Language | undefined): Promise<SignedIn> {
     const user = await this.sessions.userFor(token);
     if (!user) throw new Refusal(signInExpired);
+    if (chosenLanguage) await this.users.setLanguage(this.database, user.id, chosenLanguage);
     return { outcome: 'signed_in', token, profile: await this.get(user) };
   }
 }

@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { SessionsService } from '../../access/sessions.service';
 import { Database } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
+import { NoticesService } from '../notices/notices.service';
 import { ProfileService } from '../profile/profile.service';
 import { RateLimitsService } from '../rateLimits/rateLimits.service';
 import { PasswordsService } from '../users/passwords.service';
@@ -27,6 +28,7 @@ export class PasswordResetService {
     private readonly attempts: AttemptsService,
     private readonly codes: CodesService,
     private readonly limits: RateLimitsService,
+    private readonly notices: NoticesService,
     private readonly ownership: OwnershipService,
     private readonly profiles: ProfileService,
     private readonly passwords: PasswordsService,
@@ -50,9 +52,10 @@ export class PasswordResetService {
       await this.codes.spend(tx, account, 'password_reset', code);
       await this.users.setPassword(tx, account.id, passwordHash);
       await this.sessions.endAll(tx, account.id);
+      await this.notices.queue(tx, account.id, 'passwordChanged');
       return this.sessions.start(tx, account);
     });
     await this.attempts.clear(account.id);
-    return this.profiles.welcome(token);
+    return this.profiles.welcome(token, request.language);
   }
 }

@@ -34,6 +34,14 @@ describe('a forgotten password', () => {
     expect((await server.visitor.trySignIn(EMAIL, PASSWORD)).status).toBe(401);
   });
 
+  it('is reported to its owner when it is replaced', async () => {
+    await addPatient();
+
+    await reset(await askForResetCode(server, EMAIL));
+
+    expect((await server.messagesTo(EMAIL)).at(-1).title).toBe('Your password was changed');
+  });
+
   it('signs other phones out when it is replaced', async () => {
     const patient = await addPatient();
 

@@ -1,6 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
 import { MessagingModule } from '../messaging/messaging.module';
+import { NoticesModule } from '../notices/notices.module';
 import { ProfileModule } from '../profile/profile.module';
 import { ProvidersModule } from '../providers/providers.module';
 import { RateLimitsModule } from '../rateLimits/rateLimits.module';
@@ -21,7 +22,14 @@ import { SignInController } from './signIn.controller';
 import { SignInService } from './signIn.service';
 
 @Module({
-  imports: [MessagingModule, ProfileModule, ProvidersModule, RateLimitsModule, UsersModule],
+  imports: [
+    MessagingModule,
+    NoticesModule,
+    ProfileModule,
+    ProvidersModule,
+    RateLimitsModule,
+    UsersModule,
+  ],
   controllers: [PasswordResetController, SignInController],
   providers: [
     AccountLookupRepository,

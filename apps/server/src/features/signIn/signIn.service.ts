@@ -46,7 +46,7 @@ export class SignInService {
       if (!(await this.accounts.holdPassword(tx, account))) throw new Refusal(wrongCredentials);
       return this.sessions.start(tx, account);
     });
-    return this.profiles.welcome(token);
+    return this.profiles.welcome(token, request.language);
   }
 
   async withCode(request: VerifyCodeRequest, network: string): Promise<LoginReply> {
@@ -62,6 +62,6 @@ export class SignInService {
       await this.codes.spend(tx, account, 'sign_in', code);
       return this.sessions.start(tx, account);
     });
-    return this.profiles.welcome(token);
+    return this.profiles.welcome(token, request.language);
   }
 }

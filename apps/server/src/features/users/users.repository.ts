@@ -101,6 +101,10 @@ export class UsersRepository {
     await db.run('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
   }
 
+  async setLanguage(db: Queryable, userId: string, language: User['language']): Promise<void> {
+    await db.run('update users set language = $2 where id = $1', [userId, language]);
+  }
+
   /** An empty number removes the one that the patient had. */
   async setRecordNumber(tx: Queryable, patientId: string, recordNumber: string): Promise<void> {
     try {
