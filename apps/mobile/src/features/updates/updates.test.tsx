@@ -7,7 +7,7 @@ import {
 } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, gone, press, type } from '../../../dev/testing/actions';
+import { choose, gone, press, select, tick, type } from '../../../dev/testing/actions';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -101,6 +101,67 @@ describe('a nurse', () => {
     await gone('No answer needed');
     const [{ replies }] = await feedOf(patient, patient);
     expect(replies.at(-1).body).toBe('Yes, from tomorrow.');
+  });
+
+  it('is told that a patient who has not joined cannot read an update yet', async () => {
+    await clinic.invite({ name: 'Walter Amberley' });
+    await openApp(server, nurse);
+    await press(/Walter Amberley/);
+    await press('Updates');
+    await press('Send an update');
+    await screen.findByText('This patient has not joined, and cannot read it until they do.');
+    await type('Message', 'Bring your crutches.');
+
+    await press('Send update');
+
+    expect(
+      await screen.findByText('Update saved. The patient can read it after joining.')
+    ).toBeOnTheScreen();
+  });
+
+  it('is told how many of a list can read an update now', async () => {
+    await clinic.invite({ name: 'Walter Amberley' });
+    await clinic.invite({ name: 'Edith Varga' });
+    await openApp(server, nurse);
+    await press('Write to this list');
+    await screen.findByText('2 of them have not joined, and cannot read it until they do.');
+    await type('Message', 'The car park is closed.');
+
+    await press('Send to 3 patients');
+
+    expect(
+      await screen.findByText('Update sent to 1 patient. 2 more can read it after joining.')
+    ).toBeOnTheScreen();
+  });
+
+  it('is not told "sent" when nobody in the list has joined', async () => {
+    await clinic.invite({ name: 'Walter Amberley' });
+    await clinic.invite({ name: 'Edith Varga' });
+    await openApp(server, nurse);
+    await tick(/Not joined/);
+    await press('Write to this list');
+    await type('Message', 'The car park is closed.');
+
+    await press('Send to 2 patients');
+
+    expect(
+      await screen.findByText('Update saved. The 2 patients can read it after joining.')
+    ).toBeOnTheScreen();
+  });
+
+  it('reads in words which list they are writing to', async () => {
+    await openApp(server, nurse);
+    await press('Filters');
+    await select('Stage', 'First week');
+    await tick(/Silent/);
+
+    await press('Write to this list');
+
+    expect(
+      await screen.findByText(
+        'Your patients, and any you cover for · Pathway: Knee replacement · Stage: First week · Silent 3+ days'
+      )
+    ).toBeOnTheScreen();
   });
 
   it('is asked again when the list grows while they write to it', async () => {

@@ -55,6 +55,21 @@ export const updates = translated({
     sendToList_other: 'Send to {{count, number}} patients',
     sentToList_one: 'Update sent to 1 patient',
     sentToList_other: 'Update sent to {{count, number}} patients',
+    filter: {
+      mine: 'Your patients, and any you cover for',
+      all: 'All patients',
+      search: 'Matching “{{search}}”',
+    },
+    someNotJoined_one: '1 of them has not joined, and cannot read it until they do.',
+    someNotJoined_other:
+      '{{count, number}} of them have not joined, and cannot read it until they do.',
+    noneJoined_one: 'This patient has not joined, and cannot read it until they do.',
+    noneJoined_other: 'None of them has joined, so nobody can read it until they do.',
+    moreOnJoining_one: '1 more can read it after joining.',
+    moreOnJoining_other: '{{count, number}} more can read it after joining.',
+    savedUntilJoining_one: 'Update saved. The patient can read it after joining.',
+    savedUntilJoining_other:
+      'Update saved. The {{count, number}} patients can read it after joining.',
   },
   es: {
     title: 'Mensajes',
@@ -110,5 +125,20 @@ export const updates = translated({
     sendToList_other: 'Enviar a {{count, number}} pacientes',
     sentToList_one: 'Mensaje enviado a 1 paciente',
     sentToList_other: 'Mensaje enviado a {{count, number}} pacientes',
+    filter: {
+      mine: 'Sus pacientes y los que cubra',
+      all: 'Todos los pacientes',
+      search: 'Que coinciden con «{{search}}»',
+    },
+    someNotJoined_one: '1 de ellos aún no se ha unido y no podrá leerlo hasta que lo haga.',
+    someNotJoined_other:
+      '{{count, number}} de ellos aún no se han unido y no podrán leerlo hasta que lo hagan.',
+    noneJoined_one: 'Este paciente aún no se ha unido y no podrá leerlo hasta que lo haga.',
+    noneJoined_other: 'Ninguno se ha unido aún, así que nadie podrá leerlo hasta que lo haga.',
+    moreOnJoining_one: '1 más podrá leerlo cuando se una.',
+    moreOnJoining_other: '{{count, number}} más podrán leerlo cuando se unan.',
+    savedUntilJoining_one: 'Mensaje guardado. El paciente podrá leerlo cuando se una.',
+    savedUntilJoining_other:
+      'Mensaje guardado. Los {{count, number}} pacientes podrán leerlo cuando se unan.',
   },
 });

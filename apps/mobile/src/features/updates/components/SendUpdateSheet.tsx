@@ -6,7 +6,8 @@ import { useToast } from '../../../components/ui/Toast';
 import { patientDetailQuery } from '../../../services/api/enrolments';
 import { sendUpdate } from '../../../services/api/updates';
 import { useStores } from '../../../store/hooks';
-import { useKeptData } from '../../../store/useServerData';
+import { useServerData } from '../../../store/useServerData';
+import { NotJoinedNotice } from './NotJoinedNotice';
 import { UpdateFormSheet } from './UpdateFormSheet';
 
 interface Props {
@@ -18,11 +19,14 @@ export function SendUpdateSheet({ enrolmentId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const showToast = useToast();
-  const patient = useKeptData(patientDetailQuery(enrolmentId)).data;
+  const patient = useServerData(patientDetailQuery(enrolmentId)).data;
+  const isOnlyInvited = patient?.status === 'invited';
 
   const send = async (request: SendUpdateRequest): Promise<void> => {
     await sendUpdate(api, enrolmentId, request);
-    showToast(t('updates.updateSent'));
+    showToast(
+      isOnlyInvited ? t('updates.savedUntilJoining', { count: 1 }) : t('updates.updateSent')
+    );
   };
 
   return (
@@ -33,6 +37,7 @@ export function SendUpdateSheet({ enrolmentId, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       {patient && <Row icon="person-outline" title={patient.name} caption={patient.pathwayName} />}
+      {isOnlyInvited && <NotJoinedNotice patients={1} notJoined={1} />}
     </UpdateFormSheet>
   );
 }

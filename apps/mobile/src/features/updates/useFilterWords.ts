@@ -1,0 +1,27 @@
+import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
+import { useTranslation } from 'react-i18next';
+import { pathwaysQuery } from '../../services/api/pathways';
+import { useKeptData } from '../../store/useServerData';
+
+/** Such as "All patients · Stage: First week · Silent 3+ days". */
+export function useFilterWords(filter: DashboardFilter): string {
+  const { scope = 'all', pathwayId, stageId, alert, tile, search } = filter;
+  const { t } = useTranslation();
+  const pathways = useKeptData(pathwaysQuery()).data ?? [];
+  // Two pathways may have a stage of the same name, so a stage always comes with its pathway.
+  const pathway = pathways.find(
+    ({ id, stages }) => id === pathwayId || stages.some((stage) => stage.id === stageId)
+  );
+  const stage = pathway?.stages.find(({ id }) => id === stageId);
+
+  return [
+    t(scope === 'mine' ? 'updates.filter.mine' : 'updates.filter.all'),
+    pathway && `${t('dashboard.pathway')}: ${pathway.name}`,
+    stage && `${t('dashboard.stage')}: ${stage.name}`,
+    alert && `${t('dashboard.alert')}: ${t(`dashboard.alertFilter.${alert}`)}`,
+    tile && tile !== 'unreached' && t(`dashboard.tiles.${tile}`),
+    search && t('updates.filter.search', { search }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
