@@ -42,3 +42,7 @@ export function setCarerRights(
 export function removeCarer(api: ApiClient, enrolmentId: string, memberId: string): Promise<void> {
   return api.delete(`${circleUrl(enrolmentId)}/${memberId}`);
 }
+
+export function leaveCircle(api: ApiClient, enrolmentId: string): Promise<void> {
+  return api.post(`${circleUrl(enrolmentId)}/leave`);
+}

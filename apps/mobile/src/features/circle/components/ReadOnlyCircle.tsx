@@ -1,5 +1,5 @@
 import type { Circle } from '@mendalong/shared/contracts/circle';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
@@ -11,17 +11,23 @@ import type { ServerData } from '../../../store/useServerData';
 import { MemberGroups } from './MemberGroups';
 import { MemberHeading } from './MemberHeading';
 
+interface Props {
+  circle: ServerData<Circle>;
+  /** Shown under the members. */
+  children?: ReactNode;
+}
+
 /** The circle as staff and carers see it. */
-export function ReadOnlyCircle({ circle }: { circle: ServerData<Circle> }): ReactElement {
+export function ReadOnlyCircle({ circle, children }: Props): ReactElement {
   const { t } = useTranslation();
   if (!circle.data) return <PendingScreen source={circle} />;
-  const { members } = circle.data;
+  const { members, closedAccounts } = circle.data;
 
   return (
     <Screen onRefresh={circle.refresh}>
       <Notice tone="accent" message={t('circle.managedByPatient')} />
       <OutOfDateNotice failure={circle.failure} />
-      {members.length === 0 && (
+      {members.length + closedAccounts.length === 0 && (
         <EmptyState
           icon="people-outline"
           title={t('circle.emptyTitle')}
@@ -29,7 +35,7 @@ export function ReadOnlyCircle({ circle }: { circle: ServerData<Circle> }): Reac
         />
       )}
       <MemberGroups
-        members={members}
+        circle={circle.data}
         renderMember={(member) => (
           <Card key={member.id}>
             <MemberHeading member={member}>
@@ -45,6 +51,7 @@ export function ReadOnlyCircle({ circle }: { circle: ServerData<Circle> }): Reac
           </Card>
         )}
       />
+      {children}
     </Screen>
   );
 }

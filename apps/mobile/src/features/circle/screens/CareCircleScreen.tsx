@@ -9,18 +9,26 @@ import { circleQuery } from '../../../services/api/circle';
 import { useSpace } from '../../../store/hooks';
 import { useServerData } from '../../../store/useServerData';
 import { InviteButton } from '../components/InviteButton';
+import { LeaveCircleButton } from '../components/LeaveCircleButton';
 import { MemberCard } from '../components/MemberCard';
 import { MemberGroups } from '../components/MemberGroups';
 import { ReadOnlyCircle } from '../components/ReadOnlyCircle';
+import { RemoveMemberButton } from '../components/RemoveMemberButton';
 
 export function CareCircleScreen(): ReactElement {
   const { t } = useTranslation();
   const { enrolmentId, role, status } = useSpace();
   const circle = useServerData(circleQuery(enrolmentId));
 
-  if (role === 'carer') return <ReadOnlyCircle circle={circle} />;
+  if (role === 'carer') {
+    return (
+      <ReadOnlyCircle circle={circle}>
+        <LeaveCircleButton />
+      </ReadOnlyCircle>
+    );
+  }
   if (!circle.data) return <PendingScreen source={circle} />;
-  const { members } = circle.data;
+  const { members, closedAccounts } = circle.data;
 
   return (
     <Screen
@@ -31,7 +39,7 @@ export function CareCircleScreen(): ReactElement {
         <Notice tone="accent" message={t('circle.introduction', { size: CIRCLE_SIZE })} />
       )}
       <OutOfDateNotice failure={circle.failure} />
-      {members.length === 0 && (
+      {members.length + closedAccounts.length === 0 && (
         <EmptyState
           icon="people-outline"
           title={t('circle.emptyTitle')}
@@ -39,8 +47,9 @@ export function CareCircleScreen(): ReactElement {
         />
       )}
       <MemberGroups
-        members={members}
+        circle={circle.data}
         renderMember={(member) => <MemberCard key={member.id} member={member} />}
+        renderRemoval={(member) => <RemoveMemberButton member={member} />}
       />
     </Screen>
   );

@@ -1,0 +1,60 @@
+import { firstNameOf } from '@mendalong/shared/rules/names';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { useToast } from '../../../components/ui/Toast';
+import { useSpace, useStores } from '../../../store/hooks';
+import { useAction } from '../../../store/useAction';
+import { countUnsentIn, leaveSpace } from '../leaveSpace';
+
+export function LeaveCircleButton(): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const space = useSpace();
+  const showToast = useToast();
+  const [question, setQuestion] = useState<{ unsentCount: number } | null>(null);
+  const name = firstNameOf(space.patientName);
+  const close = (): void => setQuestion(null);
+
+  const sendThenAsk = useAction(async () => {
+    await stores.sender.sendNow();
+    setQuestion({ unsentCount: countUnsentIn(stores, space) });
+  });
+  const leave = useAction(async () => {
+    await leaveSpace(stores, space);
+    showToast(t('circle.leave.done', { name }));
+  });
+
+  return (
+    <>
+      <ActionButton
+        variant="tinted"
+        tone="error"
+        icon="exit-outline"
+        label={t('circle.leave.button')}
+        action={sendThenAsk}
+      />
+      {question && (
+        <Sheet title={t('circle.leave.title', { name })} onClose={close}>
+          <Text ink="secondary">{t('circle.leave.body', { name })}</Text>
+          {question.unsentCount > 0 && (
+            <Notice
+              tone="warning"
+              message={t('circle.leave.unsent', { count: question.unsentCount })}
+            />
+          )}
+          <ActionButton
+            tone="error"
+            label={t(question.unsentCount > 0 ? 'circle.leave.anyway' : 'circle.leave.confirm')}
+            action={leave}
+          />
+          <Button variant="tinted" label={t('circle.leave.stay')} onPress={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}

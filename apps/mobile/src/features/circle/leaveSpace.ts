@@ -1,0 +1,42 @@
+import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import { refusalCode } from '../../services/api/apiError';
+import { leaveCircle } from '../../services/api/circle';
+import type { Stores } from '../../store/createStores';
+import { isUnsent } from '../../store/outboxEntry';
+import { householdOf } from '../devices/household';
+import { waitingIn } from '../devices/ownership';
+
+/** What leaving would lose: unsent entries, and a device's readings that wait for an answer. */
+export function countUnsentIn(stores: Stores, { enrolmentId }: SpaceSummary): number {
+  const entries = stores.outbox
+    .getState()
+    .entries.filter((entry) => entry.record.enrolmentId === enrolmentId && isUnsent(entry));
+  const household = householdOf(stores);
+  const readings = household.pairings
+    .filter(({ space }) => space.enrolmentId === enrolmentId)
+    .flatMap((pairing) => waitingIn(pairing, household));
+  return entries.length + readings.length;
+}
+
+/** Takes the carer out of the circle, and the space off the phone. */
+export async function leaveSpace(
+  { api, lostSpaces, session }: Stores,
+  { enrolmentId, patientName }: SpaceSummary
+): Promise<void> {
+  try {
+    await leaveCircle(api, enrolmentId);
+  } catch (error) {
+    const hasLeftAlready = refusalCode(error) === 'access_revoked';
+    if (!hasLeftAlready) throw error;
+  }
+
+  const { profile, takeProfile } = session.getState();
+  if (!profile) return;
+  const spaces = profile.spaces.filter((space) => space.enrolmentId !== enrolmentId);
+  await takeProfile({ ...profile, spaces });
+
+  // They know that the space has gone. Its banner stays only to list entries that were not saved.
+  const { untold, dismiss } = lostSpaces.getState();
+  const lost = untold.find((space) => space.patientName === patientName);
+  if (lost?.unsent.length === 0) dismiss(lost);
+}
