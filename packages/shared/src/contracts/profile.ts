@@ -49,5 +49,7 @@ export const profileSchema = z.object({
   /** The default is for a profile that an earlier release of the app stored. */
   hasAcceptedEarlierTerms: z.boolean().default(false),
   spaces: z.array(spaceSummarySchema),
+  /** The user's own episodes that they can no longer enter, and can still take a copy of. */
+  archivedSpaces: z.array(spaceSummarySchema).default([]),
 });
 export type Profile = z.infer<typeof profileSchema>;

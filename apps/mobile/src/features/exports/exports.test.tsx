@@ -1,7 +1,8 @@
-import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { pagesOf } from '@mendalong/server/dev/testing/pdfText';
 import { screen, waitFor } from '@testing-library/react-native';
 import { press } from '../../../dev/testing/actions';
+import { signIn } from '../../../dev/testing/journeys';
 import { newPhone, openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -83,4 +84,16 @@ describe('FHIR export', () => {
     await screen.findByText('Sign out');
     expect(screen.queryByText('Download my data')).toBeNull();
   });
+});
+
+it('lets a patient take their copy after the plan has left the app', async () => {
+  await clinic.nurse.discharge(patient);
+  await server.advance({ days: 90 });
+  const phone = await openApp(server);
+  await signIn(patient.email, PASSWORD);
+  await press(/Download an earlier plan/);
+
+  await press('Share the data');
+
+  expect(JSON.parse((await sharedFile(phone)).content).resourceType).toBe('Bundle');
 });

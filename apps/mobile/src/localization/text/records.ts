@@ -5,6 +5,7 @@ export const records = translated({
     title: 'Summary and export',
     own: 'My record',
     download: 'Download my data',
+    downloadEarlier: 'Download an earlier plan',
     downloadCaption: 'A summary, or every entry',
     summary: {
       title: 'Episode summary',
@@ -33,6 +34,7 @@ export const records = translated({
     title: 'Resumen y exportación',
     own: 'Mi historial',
     download: 'Descargar mis datos',
+    downloadEarlier: 'Descargar un plan anterior',
     downloadCaption: 'Un resumen o todos los registros',
     summary: {
       title: 'Resumen del episodio',

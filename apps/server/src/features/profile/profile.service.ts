@@ -30,7 +30,7 @@ export class ProfileService {
       offersSms: this.messaging.offersSms,
       needsConsent: !user.hasConsented,
       hasAcceptedEarlierTerms: user.hasAcceptedEarlierTerms,
-      spaces: await this.spaces.listFor(user),
+      ...(await this.spaces.listFor(user)),
     };
   }
 

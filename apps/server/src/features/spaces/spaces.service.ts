@@ -1,5 +1,5 @@
 import type { AuditSubject } from '@mendalong/shared/contracts/audit';
-import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import type { Profile } from '@mendalong/shared/contracts/profile';
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { notAllowed } from '../../access/access.reasons';
@@ -15,6 +15,8 @@ import { AuditRepository } from './audit.repository';
 import type { Space } from './space';
 import { accessRevoked, awaitingDeletion } from './spaces.reasons';
 import { SpacesRepository } from './spaces.repository';
+
+type SpaceLists = Pick<Profile, 'spaces' | 'archivedSpaces'>;
 
 const SHIFT_MS = 12 * HOUR_MS;
 
@@ -36,8 +38,14 @@ export class SpacesService {
     private readonly spaces: SpacesRepository
   ) {}
 
-  listFor(user: SignedInUser): Promise<SpaceSummary[]> {
-    return this.spaces.listFor(this.database, user.id, this.clock.now());
+  async listFor(user: SignedInUser): Promise<SpaceLists> {
+    const listed = await this.spaces.listFor(this.database, user.id, this.clock.now());
+    const lists: SpaceLists = { spaces: [], archivedSpaces: [] };
+    for (const { isArchived, ...space } of listed) {
+      if (!isArchived) lists.spaces.push(space);
+      else if (space.role === 'patient') lists.archivedSpaces.push(space);
+    }
+    return lists;
   }
 
   /** With no id, the user's first space. */
@@ -46,7 +54,7 @@ export class SpacesService {
     enrolmentId: string | undefined,
     subject: AuditSubject
   ): Promise<Space> {
-    const id = enrolmentId ?? (await this.listFor(user))[0]?.enrolmentId;
+    const id = enrolmentId ?? (await this.listFor(user)).spaces[0]?.enrolmentId;
     if (!id) throw new Refusal(notFound);
 
     const space = await this.enter(this.database, user, id);
@@ -58,7 +66,8 @@ export class SpacesService {
 
   /** A copy leaves our keeping, so a carer gets none, and even the patient's own is logged. */
   async readForExport(user: SignedInUser, enrolmentId: string): Promise<Space> {
-    const space = await this.enter(this.database, user, enrolmentId);
+    const own = await this.spaces.findOwn(this.database, user.id, enrolmentId, this.clock.now());
+    const space = own ?? (await this.enter(this.database, user, enrolmentId));
     if (space.role === 'carer') throw new Refusal(notAllowed);
     await this.audit.append(this.database, user, enrolmentId, 'read', 'export', this.clock.now());
     return this.upToDate(space);

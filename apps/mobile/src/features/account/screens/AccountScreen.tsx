@@ -57,7 +57,7 @@ export function AccountScreen(): ReactElement {
         <UnitsRow />
       </RowGroup>
       <SecurityRows />
-      {isInSpace && <OwnRecordRows />}
+      <OwnRecordRows />
       <PrivacyRows />
       <SignOutButton />
     </Screen>

@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { useProfile, useSession } from '../../../store/hooks';
+import { OwnRecordRows } from '../../exports/components/OwnRecordRows';
 import { CallButton } from '../../help/components/CallButton';
 import { LanguageRow } from '../components/LanguageRow';
 import { PrivacyRows } from '../components/PrivacyRows';
@@ -29,6 +30,7 @@ export function NoSpaceScreen(): ReactElement {
         <Button label={t('signIn.haveCode')} onPress={() => navigation.navigate('InviteCode')} />
       </EmptyState>
       <CallButton variant="plain" label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+      <OwnRecordRows />
       <ProfileCard />
       <RowGroup label={t('account.settings')}>
         <LanguageRow />

@@ -1,27 +1,48 @@
+import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
-import { useSpace } from '../../../store/hooks';
+import { useFormat } from '../../../localization/useFormat';
+import { useProfile, useSession } from '../../../store/hooks';
+import { currentSpace } from '../../../store/session';
 
-/** Nothing for a carer: the record is not theirs to take. */
+/** The space in view, and any archived ones. Nothing for a carer: the record is not theirs to take. */
 export function OwnRecordRows(): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
-  const { role, enrolmentId, patientName, pathwayName } = useSpace();
-  if (role !== 'patient') return null;
+  const { archivedSpaces } = useProfile();
+  const current = useSession(currentSpace);
+  const isOwn = current?.role === 'patient';
+  if (!isOwn && archivedSpaces.length === 0) return null;
+
+  const open = ({ enrolmentId, patientName, pathwayName }: SpaceSummary): void =>
+    navigation.navigate('ExportRecord', { enrolmentId, patientName, pathwayName });
 
   return (
     <RowGroup label={t('records.own')}>
-      <Row
-        icon="download-outline"
-        title={t('records.download')}
-        caption={t('records.downloadCaption')}
-        onPress={() =>
-          navigation.navigate('ExportRecord', { enrolmentId, patientName, pathwayName })
-        }
-      />
+      {isOwn && (
+        <Row
+          icon="download-outline"
+          title={t('records.download')}
+          caption={t('records.downloadCaption')}
+          onPress={() => open(current)}
+        />
+      )}
+      {archivedSpaces.map((space) => (
+        <Row
+          key={space.enrolmentId}
+          icon="archive-outline"
+          title={t('records.downloadEarlier')}
+          caption={t('spaces.episode', {
+            pathway: space.pathwayName,
+            date: format.date(space.startDate),
+          })}
+          onPress={() => open(space)}
+        />
+      ))}
     </RowGroup>
   );
 }
