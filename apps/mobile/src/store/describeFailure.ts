@@ -3,5 +3,7 @@ import { ApiError } from '../services/api/apiError';
 
 export function describeFailure(error: unknown, t: TFunction): string {
   if (!(error instanceof ApiError)) return t('common.unexpected');
-  return error.reply?.reason ?? t('common.unreachable');
+  if (!error.reply) return t('common.unreachable');
+  const { reason, detail } = error.reply;
+  return detail ? `${reason} ${detail}` : reason;
 }

@@ -3,7 +3,7 @@ import type { InviteDetails, InviteProof } from '@mendalong/shared/contracts/inv
 import { profileSchema, type Profile } from '@mendalong/shared/contracts/profile';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
-import { languageOf, type Language } from '@mendalong/shared/text/language';
+import { languageOf, languageSchema, type Language } from '@mendalong/shared/text/language';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { ApiClient } from '../services/api/client';
@@ -13,6 +13,12 @@ import type { Vault } from '../services/storage/vault';
 
 const PROFILE_NAME = 'profile';
 const CHOSEN_SPACE_NAME = 'chosenSpace';
+const LANGUAGE_NAME = 'language';
+
+const keptLanguageSchema = z.object({
+  language: languageSchema,
+  chosenLanguage: languageSchema.optional(),
+});
 
 // A space that is archived, or whose patient has asked for deletion, answers `not_found`.
 const PROFILE_MAY_HAVE_CHANGED = ['consent_needed', 'access_revoked', 'not_allowed', 'not_found'];
@@ -24,8 +30,10 @@ export interface Session {
   isRestored: boolean;
   token: string | null;
   profile: Profile | null;
-  /** The user's own choice, or the phone's while nobody is signed in. */
+  /** The account's. With nobody signed in it is the last one in use, and at first the phone's. */
   language: Language;
+  /** Chosen before signing in or joining. The next account to be entered takes it. */
+  chosenLanguage: Language | undefined;
   hasExpired: boolean;
   /** When the data of whoever has just asked for deletion on this phone will be erased. */
   purgeAt: string | null;
@@ -38,11 +46,14 @@ export interface Session {
   provenInvite: ProvenInvite | null;
   restore: () => Promise<void>;
   begin: (signedIn: SignedIn) => Promise<void>;
+  /** For a new sign-in of the same user. Everything on the phone stays as it is. */
+  replaceToken: (token: string) => Promise<void>;
   /** Keeps the profile that it has if the server cannot be reached. */
   refreshProfile: () => Promise<void>;
   /** Also wipes from the phone any space that the profile no longer lists. */
   takeProfile: (profile: Profile, turn?: number) => Promise<void>;
   chooseSpace: (enrolmentId: string) => void;
+  chooseLanguage: (language: Language) => void;
   end: () => Promise<void>;
   expire: () => Promise<void>;
   noteDeletion: (purgeAt: string) => void;
@@ -96,6 +107,7 @@ export function createSessionStore(
     token: null,
     profile: null,
     language: languageOf(system.locale),
+    chosenLanguage: undefined,
     hasExpired: false,
     purgeAt: null,
     chosenSpaceId: null,
@@ -108,6 +120,8 @@ export function createSessionStore(
       const token = await secureStore.get('sessionToken');
       const [profile] = await vault.readAll(PROFILE_NAME, profileSchema);
       const [chosenSpaceId = null] = await vault.readAll(CHOSEN_SPACE_NAME, z.string());
+      const [keptLanguage] = await vault.readAll(LANGUAGE_NAME, keptLanguageSchema);
+      if (keptLanguage) set(keptLanguage);
       if (token && profile) {
         set({ token, chosenSpaceId, language: profile.user.language });
         await belongings.open(profile.user.id);
@@ -121,7 +135,7 @@ export function createSessionStore(
       await get().end();
       await vault.write([[PROFILE_NAME, profile]]);
       await secureStore.set('sessionToken', token);
-      set({ token, language: profile.user.language });
+      set({ token, language: profile.user.language, chosenLanguage: undefined });
       await belongings.open(profile.user.id);
       // Either an open invite has just been redeemed, or one may have waited for this sign-in.
       const provenInvite = get().inviteCode === null ? get().provenInvite : null;
@@ -132,6 +146,11 @@ export function createSessionStore(
         provenInvite,
         inviteCode: provenInvite?.code ?? null,
       });
+    },
+
+    replaceToken(token) {
+      set({ token });
+      return secureStore.set('sessionToken', token);
     },
 
     async refreshProfile() {
@@ -163,6 +182,8 @@ export function createSessionStore(
       set({ chosenSpaceId: enrolmentId });
       vault.writeIfRoom([[CHOSEN_SPACE_NAME, enrolmentId]]);
     },
+
+    chooseLanguage: (language) => set({ language, chosenLanguage: language }),
 
     async end() {
       set({ token: null, profile: null, chosenSpaceId: null, consentTiming: 'whenFree' });
@@ -206,6 +227,11 @@ export function createSessionStore(
     const space = currentSpace(session);
     if (space && space.enrolmentId !== session.chosenSpaceId) {
       session.chooseSpace(space.enrolmentId);
+    }
+  });
+  store.subscribe(({ language, chosenLanguage }, before) => {
+    if (language !== before.language || chosenLanguage !== before.chosenLanguage) {
+      vault.writeIfRoom([[LANGUAGE_NAME, { language, chosenLanguage }]]);
     }
   });
   return store;

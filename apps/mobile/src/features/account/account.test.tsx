@@ -41,6 +41,39 @@ it('keeps the new password in its field when the current one is mistyped', async
   expect(await signIn(server.url, patient.email, 'copper orchard swallow')).toHaveProperty('token');
 });
 
+describe('a password that is reset from Change password', () => {
+  async function resetPassword({ email }) {
+    await press('Change password');
+    await press('Forgot your password?');
+    await press('Send the code');
+    await screen.findByLabelText('Code');
+    await type('Code', latestCodeIn(await server.messagesTo(email)));
+    await type('New password', 'copper orchard swallow');
+    await press('Save new password');
+    await screen.findByText('Your password is changed');
+  }
+
+  it('needs no current password', async () => {
+    const { patient } = await openAccount();
+
+    await resetPassword(patient);
+
+    expect(await signIn(server.url, patient.email, 'copper orchard swallow')).toHaveProperty(
+      'token'
+    );
+  });
+
+  it('leaves this phone signed in, also after a restart', async () => {
+    const { patient, phone } = await openAccount();
+
+    await resetPassword(patient);
+
+    phone.kill();
+    const { api } = await phone.openStores();
+    expect(await api.get('/profile')).toMatchObject({ user: { id: patient.id } });
+  });
+});
+
 it('shows a new phone number once its code has been typed', async () => {
   const { patient } = await openAccount();
   await press(patient.email);

@@ -49,6 +49,38 @@ describe('a patient’s invite', () => {
     expect(await screen.findByText(/date of birth does not match/)).toBeOnTheScreen();
   });
 
+  it('says why a link has stopped working', async () => {
+    const invitation = await (await openClinic(server)).invite();
+    await server.advance({ days: 8 });
+
+    await openInviteLink(server, invitation);
+
+    expect(await screen.findByText(/ran out after 7 days/)).toBeOnTheScreen();
+  });
+
+  it('says why again in the language that is then chosen', async () => {
+    const invitation = await (await openClinic(server)).invite();
+    await server.advance({ days: 8 });
+    await openInviteLink(server, invitation);
+    await screen.findByText(/ran out/);
+
+    await press('Español');
+
+    expect(await screen.findByText(/caducó a los 7 días/)).toBeOnTheScreen();
+  });
+
+  it('says why a typed code has stopped working', async () => {
+    const { code } = await (await openClinic(server)).invite();
+    await server.advance({ days: 8 });
+    await openApp(server);
+
+    await press('I have an invite code');
+    await type('Invite code', code);
+    await press('Continue');
+
+    expect(await screen.findByText(/for a new invite\. This one ran out/)).toBeOnTheScreen();
+  });
+
   it('leads from Consent to Today', async () => {
     const clinic = await openClinic(server);
     const invitation = await clinic.invite({ stageDay: 3 });

@@ -1,10 +1,10 @@
-import type { LoginReply } from '@mendalong/shared/contracts/auth';
+import type { LoginReply, SignedIn } from '@mendalong/shared/contracts/auth';
 import type { Branding } from '@mendalong/shared/contracts/profile';
 import { useRef, useState, type ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { refusalCode } from '../../services/api/apiError';
 import type { ApiClient } from '../../services/api/client';
-import { useSession, useStores } from '../../store/hooks';
+import { useStores } from '../../store/hooks';
 import type { Action } from '../../store/useAction';
 import { useSubmit } from '../../store/useSubmit';
 import { BirthDateSheet } from './components/BirthDateSheet';
@@ -27,19 +27,27 @@ interface SignIn {
 /** Sends any form that ends in being signed in. */
 export function useSignIn<Typed extends FieldValues, Request extends Answers>(
   form: UseFormReturn<Typed, unknown, Request>,
-  send: (api: ApiClient, request: Request) => Promise<LoginReply>
+  send: (api: ApiClient, request: Request) => Promise<LoginReply>,
+  onSignedIn?: () => void
 ): SignIn {
-  const { api } = useStores();
-  const begin = useSession((session) => session.begin);
+  const { api, session } = useStores();
   const [question, setQuestion] = useState<Question | null>(null);
   const nextAnswers = useRef<Answers>({});
+
+  async function enter(signedIn: SignedIn): Promise<void> {
+    const { profile, begin, replaceToken } = session.getState();
+    if (profile?.user.id === signedIn.profile.user.id) await replaceToken(signedIn.token);
+    else await begin(signedIn);
+    onSignedIn?.();
+  }
 
   const submit = useSubmit(form, async (request) => {
     const answers = nextAnswers.current;
     nextAnswers.current = {};
+    const language = session.getState().chosenLanguage;
     try {
-      const reply = await send(api, { ...request, ...answers });
-      if (reply.outcome === 'signed_in') await begin(reply);
+      const reply = await send(api, { ...request, ...answers, language });
+      if (reply.outcome === 'signed_in') await enter(reply);
       else setQuestion({ about: 'provider', providers: reply.providers });
     } catch (error) {
       if (refusalCode(error) !== 'birth_date_needed') throw error;

@@ -12,7 +12,8 @@ export const deletion = translated({
       staff: 'You are signed out on every phone, and your patients go to a colleague.',
     },
     meanwhile: 'You have {{days}} days to change your mind',
-    meanwhileBody: 'We send you a link, by text message or e-mail, that brings everything back.',
+    meanwhileBody:
+      'We send you a link, by text message or e-mail, that brings everything back. {{provider}} can also cancel the deletion, if you ask.',
     later: 'Then your data is deleted for good',
     laterBody: {
       patient:
@@ -25,7 +26,7 @@ export const deletion = translated({
     confirm: 'Yes, delete my data',
     keep: 'No, keep my account',
     farewell:
-      'Your account is closed, and your data will be deleted on {{date}}. To stop that, open the link that we are sending you.',
+      'Your account is closed, and your data will be deleted on {{date}}. To stop that, open the link that we are sending you, or ask your clinic to cancel it.',
     patientNotice:
       'This patient has asked for their data to be deleted, and is no longer monitored. The record is read-only, and will be erased on {{date}}.',
     listIntro: 'These accounts are closed. Each is erased {{days}} days after its request.',
@@ -54,7 +55,7 @@ export const deletion = translated({
     },
     meanwhile: 'Tiene {{days}} días para cambiar de idea',
     meanwhileBody:
-      'Le enviamos un enlace, por mensaje de texto o por correo, que lo recupera todo.',
+      'Le enviamos un enlace, por mensaje de texto o por correo, que lo recupera todo. {{provider}} también puede cancelar la eliminación si usted lo pide.',
     later: 'Después, sus datos se eliminan para siempre',
     laterBody: {
       patient:
@@ -67,7 +68,7 @@ export const deletion = translated({
     confirm: 'Sí, eliminar mis datos',
     keep: 'No, conservar mi cuenta',
     farewell:
-      'Su cuenta está cerrada y sus datos se eliminarán el {{date}}. Para impedirlo, abra el enlace que le estamos enviando.',
+      'Su cuenta está cerrada y sus datos se eliminarán el {{date}}. Para impedirlo, abra el enlace que le estamos enviando o pida a su centro que lo cancele.',
     patientNotice:
       'Este paciente ha pedido que se eliminen sus datos y ya no tiene seguimiento. El historial es de solo lectura y se borrará el {{date}}.',
     listIntro:

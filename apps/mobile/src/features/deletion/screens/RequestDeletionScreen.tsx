@@ -41,7 +41,7 @@ export function RequestDeletionScreen(): ReactElement {
             icon="arrow-undo-outline"
             title={t('deletion.meanwhile', { days: DAYS_BEFORE_PURGE })}
           />
-          <Text ink="secondary">{t('deletion.meanwhileBody')}</Text>
+          <Text ink="secondary">{t('deletion.meanwhileBody', { provider: provider.name })}</Text>
         </Card>
         <Card>
           <Row icon="trash-outline" tone="error" title={t('deletion.later')} />

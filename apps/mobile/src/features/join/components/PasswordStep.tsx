@@ -24,6 +24,7 @@ export function PasswordStep({ purpose, proven }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const begin = useSession((session) => session.begin);
+  const language = useSession((session) => session.chosenLanguage);
   const signInToAccept = useSession((session) => session.signInToAccept);
   const { code, dateOfBirth, name, address } = proven;
 
@@ -31,7 +32,9 @@ export function PasswordStep({ purpose, proven }: Props): ReactElement {
     resolver: zodResolver(redeemRequestSchema),
     defaultValues: { code, dateOfBirth, name, password: '' },
   });
-  const submit = useSubmit(form, async (request) => begin(await redeemInvite(api, request)));
+  const submit = useSubmit(form, async (request) =>
+    begin(await redeemInvite(api, { ...request, language }))
+  );
 
   return (
     <Card $gap="md">

@@ -7,13 +7,15 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Masthead } from '../../../components/ui/Masthead';
 import { Pending } from '../../../components/ui/Pending';
 import { Screen } from '../../../components/ui/Screen';
-import { refusalCode } from '../../../services/api/apiError';
+import { Text } from '../../../components/ui/Text';
+import { ApiError } from '../../../services/api/apiError';
 import { previewInvite } from '../../../services/api/invites';
 import { describeFailure } from '../../../store/describeFailure';
 import { useSession, useStores } from '../../../store/hooks';
 import { useRefreshInView } from '../../../store/useServerData';
 import { BrandTheme } from '../../../theme/BrandTheme';
 import { ProviderLogo } from '../../provider/components/ProviderLogo';
+import { LanguageButtons } from '../../signIn/components/LanguageButtons';
 import { AcceptStep } from '../components/AcceptStep';
 import { BirthDateStep } from '../components/BirthDateStep';
 import { PasswordStep } from '../components/PasswordStep';
@@ -43,19 +45,23 @@ export function JoinScreen({ code }: { code: string }): ReactElement {
   }, [setInviteCode]);
 
   const failure = error === undefined ? undefined : describeFailure(error, t);
-  const isUnusable = failure !== undefined && refusalCode(error)?.startsWith('invite_') === true;
+  const refusal = error instanceof ApiError ? error.reply : null;
+  const isUnusable = refusal !== null && refusal.code.startsWith('invite_');
 
   return (
     <BrandTheme color={invite?.provider.primaryColor}>
       <Screen key={proven ? 'account' : 'birthDate'}>
+        {!profile && <LanguageButtons />}
         {!invite && !isUnusable && <Pending source={{ failure, refresh }} />}
         {!invite && isUnusable && (
           <EmptyState
             icon="mail-outline"
             tone="warning"
             title={t('join.unusable')}
-            body={failure}
-          />
+            body={refusal.reason}
+          >
+            {refusal.detail !== undefined && <Text centered>{refusal.detail}</Text>}
+          </EmptyState>
         )}
         {invite && (
           <Masthead

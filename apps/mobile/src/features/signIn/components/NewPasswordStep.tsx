@@ -11,19 +11,39 @@ import { resetPassword } from '../../../services/api/auth';
 import { useSignIn } from '../useSignIn';
 import { NewPasswordField } from './NewPasswordField';
 
-export function NewPasswordStep({ identifier }: { identifier: string }): ReactElement {
+interface Props {
+  identifier: string;
+  /** Known for someone who is signed in, so that they are not asked which. */
+  providerId?: string;
+  /** Says where the code went. */
+  intro: string;
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+export function NewPasswordStep({
+  identifier,
+  providerId,
+  intro,
+  submitLabel,
+  onSaved,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(resetPasswordRequestSchema),
     defaultValues: { identifier, code: '', password: '' },
   });
-  const { submit, questionSheet } = useSignIn(form, resetPassword);
+  const { submit, questionSheet } = useSignIn(
+    form,
+    (api, request) => resetPassword(api, { providerId, ...request }),
+    onSaved
+  );
 
   return (
     <>
       <Stack $gap="xxs">
         <Text variant="heading">{t('signIn.codeHeading')}</Text>
-        <Text ink="secondary">{t('signIn.reset.sent', { identifier })}</Text>
+        <Text ink="secondary">{intro}</Text>
       </Stack>
       <FormText
         control={form.control}
@@ -44,7 +64,7 @@ export function NewPasswordStep({ identifier }: { identifier: string }): ReactEl
       <Text variant="small" ink="secondary">
         {t('signIn.reset.signsOthersOut')}
       </Text>
-      <ActionButton label={t('signIn.reset.submit')} action={submit} />
+      <ActionButton label={submitLabel} action={submit} />
       {questionSheet}
     </>
   );

@@ -34,7 +34,11 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<ResetCodeReques
   if (asked) {
     return (
       <Screen key="code">
-        <NewPasswordStep identifier={asked.identifier} />
+        <NewPasswordStep
+          identifier={asked.identifier}
+          intro={t('signIn.reset.sent', asked)}
+          submitLabel={t('signIn.reset.submit')}
+        />
         <NoCodeHelp
           onResend={() => requestResetCode(api, asked)}
           changeLabel={t('signIn.reset.change')}

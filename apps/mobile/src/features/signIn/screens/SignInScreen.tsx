@@ -19,6 +19,7 @@ import { useSession } from '../../../store/hooks';
 import { useServerData } from '../../../store/useServerData';
 import { FarewellNotice } from '../../deletion/components/FarewellNotice';
 import { UrgentUnsentNotice } from '../../help/components/UrgentUnsentNotice';
+import { LanguageButtons } from '../components/LanguageButtons';
 import { useSignIn } from '../useSignIn';
 
 export function SignInScreen(): ReactElement {
@@ -37,6 +38,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen>
       <UrgentUnsentNotice />
+      <LanguageButtons />
       <Masthead
         logo={<Logo size={72} />}
         title={t('signIn.welcome')}
