@@ -74,6 +74,16 @@ it('accepts an exercise with written steps and no video file', () => {
 });
 
 it.each([
+  ['a task', { taskTemplates: [{ ...task, dayFrom: -6, dayTo: 1 }] }],
+  [
+    'an assessment',
+    { assessments: [{ ...check, dueDayOffset: -6, repeat: { every: 'day', lastDay: 1 } }] },
+  ],
+])('accepts %s that begins before its stage and runs into it', (_what, lists) => {
+  expect(problemsOf(lists)).toEqual([]);
+});
+
+it.each([
   ['noStages', null, { stages: [], contentItems: [], taskTemplates: [], assessments: [] }],
   ['stageRemoved', 'walk', { taskTemplates: [{ ...task, stageId: 'gone' }] }],
   ['lastDayBeforeFirst', 'walk', { taskTemplates: [{ ...task, dayFrom: 8 }] }],
@@ -82,6 +92,9 @@ it.each([
     'check',
     { assessments: [{ ...check, repeat: { every: 'day', lastDay: 0 } }] },
   ],
+  ['daysBeforeStage', 'walk', { taskTemplates: [{ ...task, dayFrom: -6, dayTo: 0 }] }],
+  ['daysBeforeStage', 'wound', { contentItems: [{ ...article, releaseDayOffset: 0 }] }],
+  ['daysBeforeStage', 'check', { assessments: [{ ...check, dueDayOffset: 0 }] }],
   ['linkedContentRemoved', 'walk', { taskTemplates: [{ ...task, contentItemId: 'gone' }] }],
   [
     'linkedContentComesLater',

@@ -53,6 +53,10 @@ export function draftProblems(document: PathwayDocument, facts: ClinicFacts): Pa
   ];
 }
 
+export function isNameTaken(name: string, otherNames: string[]): boolean {
+  return otherNames.some((other) => other.toLowerCase() === name.toLowerCase());
+}
+
 function named(part: PathwayPart, problem: Problem | null): PathwayProblem[] {
   return problem ? [{ ...part, problem }] : [];
 }
@@ -61,10 +65,14 @@ function hasStage({ stages }: PathwayDefinition, stageId: string): boolean {
   return stages.some((stage) => stage.id === stageId);
 }
 
+/** This usually means that its days were counted from the stage's first, not from the start date. */
+function isBeforeStage({ stages }: PathwayDefinition, stageId: string, lastDay: number): boolean {
+  return stages.some((stage) => stage.id === stageId && lastDay < stage.startDayOffset);
+}
+
 function wholeProblem({ name, definition }: PathwayDocument, facts: ClinicFacts): Problem | null {
   if (definition.stages.length === 0) return 'noStages';
-  const isTaken = facts.otherNames.some((other) => other.toLowerCase() === name.toLowerCase());
-  return isTaken ? 'pathwayNameTaken' : null;
+  return isNameTaken(name, facts.otherNames) ? 'pathwayNameTaken' : null;
 }
 
 function stageProblem(stages: Stage[], stage: Stage): Problem | null {
@@ -75,6 +83,7 @@ function stageProblem(stages: Stage[], stage: Stage): Problem | null {
 function taskProblem(definition: PathwayDefinition, task: TaskTemplate): Problem | null {
   if (!hasStage(definition, task.stageId)) return 'stageRemoved';
   if (task.dayTo < task.dayFrom) return 'lastDayBeforeFirst';
+  if (isBeforeStage(definition, task.stageId, task.dayTo)) return 'daysBeforeStage';
   if (task.contentItemId === null) return null;
 
   const linked = definition.contentItems.find((item) => item.id === task.contentItemId);
@@ -88,6 +97,7 @@ function contentProblem(
   { mediaIds }: ClinicFacts
 ): Problem | null {
   if (!hasStage(definition, item.stageId)) return 'stageRemoved';
+  if (isBeforeStage(definition, item.stageId, item.releaseDayOffset)) return 'daysBeforeStage';
   if (item.mediaId !== null && !mediaIds.includes(item.mediaId)) return 'videoFileUnknown';
   if (item.kind === 'article') return item.body === '' ? 'articleEmpty' : null;
   if (item.mediaId === null && item.steps.length === 0) return 'videoEmpty';
@@ -112,7 +122,9 @@ function timingProblem(
   { stageId, dueDayOffset, repeat }: Assessment
 ): Problem | null {
   if (!hasStage(definition, stageId)) return 'stageRemoved';
-  return repeat && repeat.lastDay < dueDayOffset ? 'lastDayBeforeFirst' : null;
+  const lastDay = repeat?.lastDay ?? dueDayOffset;
+  if (lastDay < dueDayOffset) return 'lastDayBeforeFirst';
+  return isBeforeStage(definition, stageId, lastDay) ? 'daysBeforeStage' : null;
 }
 
 function ownRuleProblem(definition: PathwayDefinition, rule: AlertRule): Problem | null {

@@ -48,6 +48,10 @@ export const pathwayProblems = {
     en: 'The last day comes before the first.',
     es: 'El último día es anterior al primero.',
   },
+  daysBeforeStage: {
+    en: 'It falls before its stage begins. Days count from the patient’s start date, not from the stage’s. Change its days or its stage.',
+    es: 'Cae antes de que empiece su etapa. Los días se cuentan desde la fecha de inicio del paciente, no de la etapa. Cambie sus días o su etapa.',
+  },
   linkedContentRemoved: {
     en: 'The article or video that it opens has been removed.',
     es: 'El artículo o vídeo que abre se ha quitado.',
