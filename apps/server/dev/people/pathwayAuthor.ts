@@ -58,9 +58,9 @@ export class PathwayAuthor {
     return this.admin.post(`${this.path}/publish`, { revision, ...fields });
   }
 
-  async editAndPublish(lists: Partial<PathwayDefinition>): Promise<void> {
+  async editAndPublish(lists: Partial<PathwayDefinition>, fields: object = {}): Promise<void> {
     await this.edit(lists);
-    await bodyOf(this.publish());
+    await bodyOf(this.publish(fields));
   }
 }
 

@@ -10,6 +10,11 @@ import { bodyOf, type Reply } from './client';
 import type { Member } from './member';
 import type { StaffMember } from './staffMember';
 
+interface MarkedItem {
+  id: string;
+  edition?: number;
+}
+
 export function libraryOf(member: Member): Promise<LibraryItem[]> {
   return bodyOf(member.get('/library', { enrolmentId: member.enrolmentId }));
 }
@@ -17,7 +22,7 @@ export function libraryOf(member: Member): Promise<LibraryItem[]> {
 /** It is not sent yet. */
 export async function markRecord(
   member: Member,
-  item: { id: string },
+  item: MarkedItem,
   mark: ContentMarkRecord['mark'],
   words = ''
 ): Promise<ContentMarkRecord> {
@@ -25,6 +30,7 @@ export async function markRecord(
     ...(await member.newChange()),
     kind: 'content_mark',
     contentItemId: item.id,
+    edition: item.edition,
     mark,
     words,
   };
@@ -32,7 +38,7 @@ export async function markRecord(
 
 export async function sendMark(
   member: Member,
-  item: { id: string },
+  item: MarkedItem,
   mark: ContentMarkRecord['mark'],
   words?: string
 ): Promise<SyncResult | undefined> {

@@ -12,6 +12,10 @@ import { migrate } from './migrate';
 const MIGRATIONS = join(import.meta.dirname, '../../migrations');
 const MIGRATIONS_IN_FIRST_RELEASE = 16;
 const FIRST_RELEASE_ROWS = join(import.meta.dirname, '../../dev/testing/database-0.1.0.sql');
+const MOVED_COLUMNS = {
+  task_instances: ['note'],
+  content_releases: ['status', 'status_changed_at'],
+};
 const logger = new Logger('silent');
 
 async function firstReleaseMigrations() {
@@ -34,8 +38,16 @@ async function firstReleaseDatabase() {
   return { databaseUrl, database };
 }
 
+async function upgradeAfter(sql, values) {
+  const { databaseUrl, database } = await firstReleaseDatabase();
+  await database.run(sql, values);
+  await migrate(databaseUrl, MIGRATIONS, logger);
+  return database;
+}
+
 function withoutMovedColumns({ name, columns }) {
-  return { name, columns: name === 'task_instances' ? columns.replace('note, ', '') : columns };
+  const kept = columns.split(', ').filter((column) => !MOVED_COLUMNS[name]?.includes(column));
+  return { name, columns: kept.join(', ') };
 }
 
 async function rowsByTable(database, tables) {
@@ -91,18 +103,75 @@ it('keeps the notes on tasks from before the upgrade, and has none of them wait 
   ]);
 });
 
+describe('an article that was rewritten before the upgrade', () => {
+  const BEFORE = '2027-03-02T18:00:00.000Z';
+  const AFTER = '2027-03-03T18:00:00.000Z';
+  const publish = (date, body) => `
+    with version as (
+      insert into pathway_versions select gen_random_uuid(), id, '${date}T12:00Z' from pathways returning id
+    ),
+    stage as (
+      insert into stages select distinct version.id, stages.id, name, start_day_offset from version, stages
+    ),
+    followed as (update pathways set version_id = version.id from version)
+    insert into content_items
+    select distinct version.id, item.id, stage_id, 0, kind, title, '${body}', 0, media_id, steps, '', ''
+    from version, content_items item;`;
+  const history = publish('2027-03-02', 'Keep it dry.') + publish('2027-03-03', 'Wash it daily.');
+  const upgradeWith = (marks) => upgradeAfter(`do $$ begin ${history} ${marks} end $$`);
+  const understoodAt = (time) => `
+    update content_releases set status = 'understood', status_changed_at = '${time}';
+    insert into content_reads select enrolment_id, content_item_id, patient_id from content_releases, enrolments;`;
+  const standings = (database) =>
+    database.rows(
+      `select standing.edition, body, status, changed_at as time
+       from content_standings standing join content_items using (version_id) order by 1`
+    );
+
+  it.each([
+    [BEFORE, 1, 'Keep it dry.'],
+    [AFTER, 2, 'Wash it daily.'],
+  ])('keeps an "understood" of %s with the wording of that time', async (time, edition, body) => {
+    const database = await upgradeWith(understoodAt(time));
+
+    expect(await standings(database)).toEqual([{ edition, body, status: 'understood', time }]);
+    expect(await database.rows('select edition from content_reads')).toEqual([{ edition }]);
+  });
+
+  it('keeps a question with the wording that it was about', async () => {
+    const database = await upgradeWith(
+      `${understoodAt(AFTER)}
+       insert into content_questions
+       select enrolment_id, gen_random_uuid(), content_item_id, 'Why?', '${BEFORE}' from content_releases;`
+    );
+
+    expect(await database.rows('select edition from content_questions')).toEqual([{ edition: 1 }]);
+    expect(await standings(database)).toMatchObject([
+      { status: 'opened' },
+      { status: 'understood' },
+    ]);
+  });
+
+  it('does not take a carer’s undated opening for one of the new wording', async () => {
+    const database = await upgradeWith(
+      `${understoodAt(AFTER)}
+       with carer as (
+         insert into users (provider_id, role, status, name, email, password_hash, created_at)
+         select id, 'carer', 'active', 'Ada Ito', 'ada@example.test', 'hash', '${BEFORE}' from providers
+         returning id
+       )
+       update content_reads set user_id = carer.id from carer;`
+    );
+
+    expect(await database.rows('select edition from content_reads')).toEqual([{ edition: 1 }]);
+  });
+});
+
 describe('a high alert from before the upgrade', () => {
   const TRIED = '2027-03-01T17:01:00.000Z';
   const DUE = '2027-03-01T17:02:00.000Z';
   const message = (channel, times) => ({ channel, due: null, sent: null, failed: null, ...times });
   const both = (times) => [message('email', times), message('sms', times)];
-
-  async function upgradeAfter(sql, values) {
-    const { databaseUrl, database } = await firstReleaseDatabase();
-    await database.run(sql, values);
-    await migrate(databaseUrl, MIGRATIONS, logger);
-    return database;
-  }
 
   it.each([
     ['is waiting', [DUE, null, null], both({ due: DUE }), []],

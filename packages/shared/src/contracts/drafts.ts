@@ -41,6 +41,8 @@ export type PathwayProblem = z.infer<typeof pathwayProblemSchema>;
 
 const pathwayChangeSchema = pathwayPartSchema.extend({
   change: z.enum(['added', 'changed', 'moved', 'removed']),
+  /** Whether an article or video says something else now, and so will be new to its readers again. */
+  isRewritten: z.boolean().optional(),
   /** A changed rule as it is published. The fields from here on are only for rules. */
   before: pathwayPartSchema.optional(),
   /** Whether the answer or the score that it watches will be worked out differently. */
@@ -87,13 +89,21 @@ export type SaveDraftRequest = z.infer<typeof saveDraftRequestSchema>;
 export const publishRequestSchema = revisionSchema.extend({
   /** That a clinician has reviewed the content. Only a sample needs it. */
   isReviewed: z.boolean().default(false),
+  /** Rewritten articles and videos whose meaning is the same. They stay read and understood. */
+  smallCorrectionIds: z.array(idSchema).default([]),
 });
 export type PublishRequest = z.infer<typeof publishRequestSchema>;
 
 export const starterSchema = z.enum(['blank', 'kneeReplacement', 'heartFailure']);
 export type Starter = z.infer<typeof starterSchema>;
 
-export const newPathwayRequestSchema = pathwayNamingSchema.extend({
+export const duplicateRequestSchema = pathwayNamingSchema.extend({
+  /** A second request with the same id gets the first one's pathway. */
+  clientId: idSchema.optional(),
+});
+export type DuplicateRequest = z.infer<typeof duplicateRequestSchema>;
+
+export const newPathwayRequestSchema = duplicateRequestSchema.extend({
   starter: starterSchema.default('blank'),
 });
 export type NewPathwayRequest = z.infer<typeof newPathwayRequestSchema>;

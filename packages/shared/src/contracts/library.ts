@@ -3,9 +3,13 @@ import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema, noteSchema } from './fields';
 import { contentItemSchema, stageSchema } from './pathways';
 
+/** Goes up when a publication changes what an item says, unless that is only a small correction. */
+const editionSchema = z.int32().positive();
+
 const contentQuestionSchema = z.object({
   /** The client id of the record that asked it. */
   id: idSchema,
+  edition: editionSchema,
   /** Empty when the patient would rather talk than type. */
   words: z.string(),
   askedAt: instantSchema,
@@ -22,17 +26,26 @@ export const videoFileSchema = z.object({
 });
 export type VideoFile = z.infer<typeof videoFileSchema>;
 
-const releasedItemSchema = contentItemSchema
-  .pick({ id: true, kind: true, title: true, body: true, steps: true, repetitions: true })
-  .extend({ releasedOn: dateSchema, questions: z.array(contentQuestionSchema) });
+const contentWordingSchema = contentItemSchema
+  .pick({ title: true, body: true, steps: true, repetitions: true })
+  .extend({ edition: editionSchema });
+export type ContentWording = z.infer<typeof contentWordingSchema>;
+
+const releasedItemSchema = contentItemSchema.pick({ id: true, kind: true }).extend({
+  ...contentWordingSchema.shape,
+  releasedOn: dateSchema,
+  questions: z.array(contentQuestionSchema),
+});
 
 /** The marks and questions are the reader's own, so a carer sees none of the patient's. */
 const libraryItemSchema = releasedItemSchema.extend({
   stage: stageSchema,
   video: videoFileSchema.nullable(),
   captions: contentItemSchema.shape.captions,
-  /** False again once a question has been answered, until the patient has seen the answer. */
+  /** False again with a new edition, or an answer to a question, until the reader has seen that. */
   isRead: z.boolean(),
+  /** The reader last opened an earlier edition. */
+  isUpdated: z.boolean(),
   isUnderstood: z.boolean(),
 });
 export type LibraryItem = z.infer<typeof libraryItemSchema>;
@@ -43,13 +56,23 @@ export const librarySchema = z.array(libraryItemSchema);
 const contentStatusSchema = z.enum(['not_opened', 'opened', 'understood', 'question']);
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
+const markSchema = contentStatusSchema.exclude(['not_opened']);
+
+const earlierEditionSchema = contentWordingSchema.extend({
+  status: markSchema,
+  statusChangedAt: instantSchema,
+});
+export type EarlierEdition = z.infer<typeof earlierEditionSchema>;
+
 /** A released item as staff see it: whether the patient holds the information. */
 const educationItemSchema = releasedItemSchema.extend({
   status: contentStatusSchema,
   statusChangedAt: instantSchema.nullable(),
-  /** False for an item that the patient has lost, and that is listed only for its question. */
+  /** False for an item that was removed or withdrawn. It has the wording that the patient last read. */
   isInLibrary: z.boolean(),
   openedByCarers: z.array(z.string()),
+  /** Those that the patient opened, the latest first. */
+  earlierEditions: z.array(earlierEditionSchema),
 });
 export type EducationItem = z.infer<typeof educationItemSchema>;
 
@@ -64,7 +87,9 @@ const contentMarkRecordSchema = changeSchema.extend({
   ...wordsSchema.shape,
   kind: z.literal('content_mark'),
   contentItemId: idSchema,
-  mark: contentStatusSchema.exclude(['not_opened']),
+  /** The edition that was on the screen. Without it, the one that was published at `lastHeardAt`. */
+  edition: editionSchema.optional(),
+  mark: markSchema,
 });
 export type ContentMarkRecord = z.infer<typeof contentMarkRecordSchema>;
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  countUnderstood,
   isSafeLink,
   latestStageFirst,
   searchLibrary,
@@ -14,7 +15,9 @@ function item(title, fields = {}) {
     body: '',
     steps: [],
     releasedOn: '2027-03-01',
+    edition: 1,
     isRead: false,
+    isUpdated: false,
     isUnderstood: false,
     questions: [],
     ...fields,
@@ -22,7 +25,7 @@ function item(title, fields = {}) {
 }
 
 function record(mark, fields = {}) {
-  return { clientId: mark, contentItemId: 'Stairs', mark, words: '', ...fields };
+  return { clientId: mark, contentItemId: 'Stairs', edition: 1, mark, words: '', ...fields };
 }
 
 const titlesOf = (items) => items.map(({ title }) => title);
@@ -95,11 +98,44 @@ describe('unreadNewestFirst', () => {
 
     expect(titlesOf(unreadNewestFirst(items))).toEqual(['Answered', 'Late']);
   });
+
+  it('puts an updated item before any release', () => {
+    const items = [
+      item('Updated', { isUpdated: true }),
+      item('Late', { releasedOn: '2027-03-04' }),
+    ];
+
+    expect(titlesOf(unreadNewestFirst(items))).toEqual(['Updated', 'Late']);
+  });
+});
+
+describe('countUnderstood', () => {
+  it('counts an item that has left the library only if it was understood', () => {
+    const items = [
+      { status: 'opened', isInLibrary: true },
+      { status: 'opened', isInLibrary: false },
+      { status: 'understood', isInLibrary: false },
+    ];
+
+    expect(countUnderstood(items)).toEqual({ understood: 1, total: 2 });
+  });
 });
 
 describe('withMarks', () => {
   it('leaves other items alone', () => {
     expect(withMarks(item('Sleep'), [record('opened')]).isRead).toBe(false);
+  });
+
+  it('lays no mark for an earlier edition over the new one', () => {
+    const updated = item('Stairs', { edition: 2, isUpdated: true });
+
+    expect(withMarks(updated, [record('opened'), record('understood')])).toEqual(updated);
+  });
+
+  it('still shows a question about an earlier edition', () => {
+    const marked = withMarks(item('Stairs', { edition: 2 }), [record('question')]);
+
+    expect(marked.questions).toMatchObject([{ edition: 1 }]);
   });
 
   it('takes understanding back when a question follows it', () => {

@@ -1,6 +1,7 @@
 import type {
   ContentMarkRecord,
   ContentQuestion,
+  EducationItem,
   LibraryItem,
   VideoFile,
 } from '../contracts/library';
@@ -34,31 +35,44 @@ export function isUnanswered({ answer }: ContentQuestion): boolean {
   return answer === null;
 }
 
-export function hasUnseenAnswer({ isRead, questions }: LibraryItem): boolean {
-  return !isRead && !questions.every(isUnanswered);
+/** A new edition or an answer has made the item unread again. */
+export function hasComeBack({ isRead, isUpdated, questions }: LibraryItem): boolean {
+  return !isRead && (isUpdated || !questions.every(isUnanswered));
 }
 
-/** Answers first, then the latest releases. Of one day's, the furthest along the pathway leads. */
+/** What has come back, then the latest releases. Of one day's, the furthest along the pathway leads. */
 export function unreadNewestFirst(items: LibraryItem[]): LibraryItem[] {
   const unread = items
     .filter((item) => !item.isRead)
     .sort((first, second) => first.releasedOn.localeCompare(second.releasedOn))
     .reverse();
-  return [...unread.filter(hasUnseenAnswer), ...unread.filter((item) => !hasUnseenAnswer(item))];
+  return [...unread.filter(hasComeBack), ...unread.filter((item) => !hasComeBack(item))];
+}
+
+/** An item that has left the library counts only if it was understood: the patient can do no more. */
+export function countUnderstood(items: EducationItem[]): { understood: number; total: number } {
+  const understood = items.filter(({ status }) => status === 'understood').length;
+  const toDo = items.filter(({ status, isInLibrary }) => isInLibrary && status !== 'understood');
+  return { understood, total: understood + toDo.length };
 }
 
 /** The item as it will be once the server has these records, which come oldest first. */
 export function withMarks(item: LibraryItem, records: ContentMarkRecord[]): LibraryItem {
-  return records.filter((record) => record.contentItemId === item.id).reduce(withMark, item);
+  const marks = records.filter((record) => record.contentItemId === item.id);
+  const asked = marks.filter(({ mark }) => mark === 'question').reduce(withQuestion, item);
+  return marks.filter(({ edition }) => edition === item.edition).reduce(withMark, asked);
 }
 
-function withMark(item: LibraryItem, record: ContentMarkRecord): LibraryItem {
-  const { mark, clientId, words, changedAt } = record;
-  if (mark === 'opened') return { ...item, isRead: true };
-  if (mark === 'understood') return { ...item, isUnderstood: true };
+function withQuestion(item: LibraryItem, record: ContentMarkRecord): LibraryItem {
+  const { clientId, edition = item.edition, words, changedAt } = record;
   // The server has it already if only its reply was lost.
-  if (item.questions.some(({ id }) => id === clientId)) return { ...item, isUnderstood: false };
+  if (item.questions.some(({ id }) => id === clientId)) return item;
 
-  const question = { id: clientId, words, askedAt: changedAt, answer: null };
-  return { ...item, isUnderstood: false, questions: [...item.questions, question] };
+  const question = { id: clientId, edition, words, askedAt: changedAt, answer: null };
+  return { ...item, questions: [...item.questions, question] };
+}
+
+function withMark(item: LibraryItem, { mark }: ContentMarkRecord): LibraryItem {
+  if (mark === 'opened') return { ...item, isRead: true, isUpdated: false };
+  return { ...item, isUnderstood: mark === 'understood' };
 }

@@ -1,5 +1,6 @@
 import { educationOf, libraryOf, markRecord } from '@mendalong/server/dev/people/reading';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { contentItem, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { gone, press, type } from '../../../dev/testing/actions';
@@ -95,4 +96,86 @@ it('lets staff answer a question from Patient Detail', async () => {
   await gone('Has a question');
   const [{ questions }] = await libraryOf(patient);
   expect(questions[0].answer.words).toBe('From day 3.');
+});
+
+describe('a rewritten article', () => {
+  let clinic, patient;
+  beforeEach(async () => {
+    clinic = await openClinic(server);
+    patient = await clinic.patient();
+  });
+
+  async function rewrite() {
+    const contentItems = [{ ...firstDays, body: 'Wash it daily.' }];
+    await (await addAuthor(clinic)).editAndPublish({ contentItems });
+  }
+
+  async function rewriteUnder(phone) {
+    await phone.setReception('none');
+    await rewrite();
+    await phone.setReception('good');
+    await screen.findByText('The care team has just updated this.', {
+      includeHiddenElements: true,
+    });
+  }
+
+  it('comes back to Today, and says that it was updated', async () => {
+    await patient.sync(await markRecord(patient, firstDays, 'opened'));
+    await rewrite();
+    await openApp(server, patient);
+
+    await press(/Updated$/);
+
+    expect(await screen.findByText(/updated this since you last opened it/)).toBeOnTheScreen();
+  });
+
+  it('neither changes under its reader nor takes their "I understand"', async () => {
+    const phone = await openApp(server, patient);
+    await press(/Your first days/);
+
+    await rewriteUnder(phone);
+
+    expect(screen.getByText('Keep the dressing dry.')).toBeOnTheScreen();
+    expect(screen.queryByText('I understand')).toBeNull();
+  });
+
+  it('can be understood once its reader has asked for the new version', async () => {
+    const phone = await openApp(server, patient);
+    await press(/Your first days/);
+    await rewriteUnder(phone);
+    await press('Show the new version');
+    await screen.findByText('Wash it daily.');
+
+    await press('I understand');
+
+    await waitFor(async () =>
+      expect(await libraryOf(patient)).toMatchObject([{ isRead: true, isUnderstood: true }])
+    );
+  });
+
+  it('keeps a question that was being typed, as one about the old text', async () => {
+    const phone = await openApp(server, patient);
+    await press(/Your first days/);
+    await press('I have a question');
+    await type(/^Your question/, 'May I shower?');
+    await rewriteUnder(phone);
+
+    await press('Send to my care team');
+
+    await screen.findByText('Your care team has your question.');
+    const [{ questions }] = await libraryOf(patient);
+    expect(questions).toMatchObject([{ words: 'May I shower?', edition: 1 }]);
+  });
+
+  it('lets staff read the wording that the patient understood', async () => {
+    await patient.sync(await markRecord(patient, firstDays, 'understood'));
+    await rewrite();
+    await openApp(server, clinic.nurse);
+    await press(/Margaret Okafor/);
+    await press(/Information/);
+
+    await press(/Understood an earlier wording/);
+
+    expect(await screen.findByText('Keep the dressing dry.')).toBeOnTheScreen();
+  });
 });

@@ -1,9 +1,15 @@
+import { libraryOf } from '@mendalong/server/dev/people/reading';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addAuthor } from '@mendalong/server/dev/testing/publishing';
-import { painCheck, painQuestion, painRule } from '@mendalong/server/dev/testing/testPathway';
+import {
+  painCheck,
+  painQuestion,
+  painRule,
+  testPathway,
+} from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, press, tick, type } from '../../../dev/testing/actions';
+import { choose, gone, press, tick, type } from '../../../dev/testing/actions';
 import { openPathways, saveToDraft } from '../../../dev/testing/pathwayEditor';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -87,4 +93,44 @@ describe('Publishing a pathway', () => {
 
     expect(await screen.findByText('Heart failure at home is published')).toBeVisible();
   });
+});
+
+describe('A rewritten article that is ticked as a small correction', () => {
+  const rewrite = (body) =>
+    author.edit({ contentItems: [{ ...testPathway.contentItems[0], body }] });
+
+  beforeEach(async () => {
+    await rewrite('Keep your dressing dry.');
+    await openKnee('Review and publish');
+    await tick(/Only a small correction/);
+  });
+
+  it('is published in the same edition', async () => {
+    await press('Publish');
+
+    await screen.findByText('Knee replacement is published');
+    expect(await libraryOf(await clinic.patient())).toMatchObject([{ edition: 1 }]);
+  });
+
+  it('loses its tick if a colleague has edited the draft meanwhile', async () => {
+    await rewrite('Wash it daily.');
+
+    await press('Publish');
+
+    await screen.findByText(/has changed since you opened it/);
+    expect(screen.getByRole('checkbox', { name: /Only a small correction/ })).not.toBeChecked();
+  });
+});
+
+it('makes one copy when Duplicate is tried again after a lost reply', async () => {
+  const phone = await openKnee('Duplicate');
+  await phone.setReception('oneWay');
+  await press('Create draft');
+  await screen.findByText(/^We cannot reach the server/);
+  await phone.setReception('good');
+
+  await press('Create draft');
+
+  await gone('Create draft');
+  expect((await author.admin.get('/pathways/drafts')).body).toHaveLength(2);
 });

@@ -13,7 +13,13 @@ export const education = translated({
       understood: 'Understood',
       question: 'Has a question',
     },
+    earlier: {
+      opened: 'Opened an earlier wording',
+      understood: 'Understood an earlier wording',
+      question: 'Asked about an earlier wording',
+    },
     released: 'Released {{date}}',
+    left: 'No longer in the library',
     openedByCarers: 'In the care circle, opened by {{names}}',
     emptyTitle: 'Nothing released yet',
     emptyBody: 'Articles and videos are listed here from the day that the patient gets them.',
@@ -25,6 +31,7 @@ export const education = translated({
     markAnswered: 'Mark as answered',
     markedAnswered: 'Question marked as answered',
     whatTheySee: 'What the patient was given',
+    askedAboutEarlier: 'This is the wording that they asked about. It has since been updated.',
   },
   es: {
     title: 'Información',
@@ -38,7 +45,13 @@ export const education = translated({
       understood: 'Entendido',
       question: 'Tiene una pregunta',
     },
+    earlier: {
+      opened: 'Abrió un texto anterior',
+      understood: 'Entendió un texto anterior',
+      question: 'Preguntó por un texto anterior',
+    },
     released: 'Desde el {{date}}',
+    left: 'Ya no está en la biblioteca',
     openedByCarers: 'En el círculo de cuidado, abierto por {{names}}',
     emptyTitle: 'Aún no hay nada disponible',
     emptyBody:
@@ -51,5 +64,6 @@ export const education = translated({
     markAnswered: 'Marcar como respondida',
     markedAnswered: 'Pregunta marcada como respondida',
     whatTheySee: 'Lo que recibió el paciente',
+    askedAboutEarlier: 'Este es el texto por el que preguntó. Después se ha actualizado.',
   },
 });

@@ -3,9 +3,10 @@ import {
   draftSummarySchema,
   type CreatedPathway,
   type Draft,
+  type DuplicateRequest,
   type NewPathwayRequest,
   type PathwayDocument,
-  type PathwayNaming,
+  type PublishRequest,
 } from '@mendalong/shared/contracts/drafts';
 import {
   rehearsalSchema,
@@ -45,9 +46,9 @@ export function createPathway(api: ApiClient, request: NewPathwayRequest): Promi
 export function duplicatePathway(
   api: ApiClient,
   { id }: Draft,
-  naming: PathwayNaming
+  request: DuplicateRequest
 ): Promise<CreatedPathway> {
-  return api.post(`/pathways/${id}/duplicate`, naming);
+  return api.post(`/pathways/${id}/duplicate`, request);
 }
 
 export function saveDraft(
@@ -65,9 +66,9 @@ export function discardDraft(api: ApiClient, { id, revision }: Draft): Promise<v
 export function publishDraft(
   api: ApiClient,
   { id, revision }: Draft,
-  isReviewed: boolean
+  choices: Omit<PublishRequest, 'revision'>
 ): Promise<void> {
-  return api.post(`/pathways/${id}/publish`, { revision, isReviewed });
+  return api.post(`/pathways/${id}/publish`, { revision, ...choices });
 }
 
 export function setRetired(api: ApiClient, { id }: Draft, isRetired: boolean): Promise<void> {

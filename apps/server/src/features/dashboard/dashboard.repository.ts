@@ -174,11 +174,9 @@ export class DashboardRepository {
        join users patient on patient.id = enrolment.patient_id
        join pathway_versions version on version.id = state."versionId"
        cross join lateral (
-         select count(*) as released, count(*) filter (where release.status = 'understood') as understood
-         from content_releases release
-         join content_items item
-           on item.version_id = version.id and item.id = release.content_item_id
-         where release.enrolment_id = enrolment.id and not release.is_withdrawn
+         select count(*) as released, count(*) filter (where status = 'understood') as understood
+         from education_of(enrolment.id, version.id)
+         where is_in_library or status = 'understood'
        ) education
        order by listed.position`,
       [enrolmentIds, today, SILENT_AFTER_DAYS]

@@ -14,6 +14,7 @@ import {
   wholePart,
 } from '@mendalong/shared/rules/pathwayParts';
 import { isDeepStrictEqual } from 'node:util';
+import { rewrittenIds } from './contentEdits';
 import { editOf } from './ruleEdits';
 
 interface Entry {
@@ -37,6 +38,7 @@ export function changesBetween(
   const after = new Map(entriesOf(draft).map((entry) => [entry.key, entry]));
   const orderBefore = [...before.keys()].filter((key) => after.has(key));
   const orderAfter = [...after.keys()].filter((key) => before.has(key));
+  const rewritten = rewrittenIds(draft.definition, published?.definition);
 
   const patientsWithOwn = ({ rule }: PathwayPart): number | undefined =>
     rule && ownThresholds[rule.id];
@@ -48,7 +50,8 @@ export function changesBetween(
     if (!earlier) {
       changes.push({ ...part, change: 'added', restoredThresholds: patientsWithOwn(part) });
     } else if (effects.isRescored || !isDeepStrictEqual(earlier.content, content)) {
-      changes.push({ ...part, ...effects, change: 'changed' });
+      const isRewritten = rewritten.some((id) => id === part.id);
+      changes.push({ ...part, ...effects, change: 'changed', isRewritten });
     } else if (orderBefore.indexOf(key) !== orderAfter.indexOf(key)) {
       changes.push({ ...part, change: 'moved' });
     }

@@ -2,8 +2,8 @@ import {
   createdPathwaySchema,
   draftSchema,
   draftSummarySchema,
+  duplicateRequestSchema,
   newPathwayRequestSchema,
-  pathwayNamingSchema,
   publishRequestSchema,
   retirementSchema,
   revisionSchema,
@@ -11,8 +11,8 @@ import {
   type CreatedPathway,
   type Draft,
   type DraftSummary,
+  type DuplicateRequest,
   type NewPathwayRequest,
-  type PathwayNaming,
   type PublishRequest,
   type Retirement,
   type Revision,
@@ -54,9 +54,9 @@ export class DraftsController {
   duplicate(
     @CurrentUser() admin: SignedInUser,
     @IdParam('pathwayId') pathwayId: string,
-    @Body({ schema: pathwayNamingSchema }) naming: PathwayNaming
+    @Body({ schema: duplicateRequestSchema }) request: DuplicateRequest
   ): Promise<CreatedPathway> {
-    return this.drafts.duplicate(admin, pathwayId, naming);
+    return this.drafts.duplicate(admin, pathwayId, request);
   }
 
   @Get(':pathwayId/draft')

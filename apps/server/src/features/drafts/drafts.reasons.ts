@@ -27,3 +27,10 @@ export const reviewNeeded: Reason = {
   en: 'This is a model-written sample. Confirm that a clinician has reviewed it.',
   es: 'Es un ejemplo escrito por un modelo. Confirme que lo ha revisado un profesional clínico.',
 };
+
+export const nameTakenSinceRetiring: Reason = {
+  status: 409,
+  code: 'pathway_name_taken',
+  en: 'Another published pathway now has this name. Rename one of the two and publish it, then try again.',
+  es: 'Otro programa publicado tiene ahora este nombre. Cambie el nombre de uno de los dos, publíquelo y vuelva a intentarlo.',
+};

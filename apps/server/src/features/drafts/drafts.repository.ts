@@ -110,13 +110,20 @@ export class DraftsRepository {
     await tx.run('update pathways set revision = revision + 1 where id = $1', [pathwayId]);
   }
 
+  async isUnedited(db: Queryable, pathwayId: string): Promise<boolean> {
+    const pathway = await db.first('select from pathways where id = $1 and revision = 1', [
+      pathwayId,
+    ]);
+    return pathway !== undefined;
+  }
+
   async save(
     tx: Queryable,
     { id, document, isSample }: Pick<EditedPathway, 'id' | 'document' | 'isSample'>
   ): Promise<void> {
     await tx.run(
       `insert into pathway_drafts (pathway_id, document, is_sample) values ($1, $2, $3)
-       on conflict (pathway_id) do update set document = excluded.document`,
+       on conflict (pathway_id) do update set document = $2, is_sample = $3`,
       [id, document, isSample]
     );
   }
@@ -127,6 +134,13 @@ export class DraftsRepository {
 
   async removeUnpublishedPathway(tx: Queryable, pathwayId: string): Promise<void> {
     await tx.run('delete from pathways where id = $1 and version_id is null', [pathwayId]);
+  }
+
+  /** Two pathways must not both find a name free at the same moment. */
+  async lockNames(tx: Queryable, providerId: string): Promise<void> {
+    await tx.run(`select pg_advisory_xact_lock(hashtext('pathway names'), hashtext($1))`, [
+      providerId,
+    ]);
   }
 
   async rename(
@@ -141,17 +155,7 @@ export class DraftsRepository {
     ]);
   }
 
-  /** Returns whether the provider has published such a pathway. */
-  async setRetired(
-    db: Queryable,
-    providerId: string,
-    pathwayId: string,
-    isRetired: boolean
-  ): Promise<boolean> {
-    const changed = await db.run(
-      'update pathways set is_retired = $3 where provider_id = $1 and id = $2 and version_id is not null',
-      [providerId, pathwayId, isRetired]
-    );
-    return changed > 0;
+  async setRetired(tx: Queryable, pathwayId: string, isRetired: boolean): Promise<void> {
+    await tx.run('update pathways set is_retired = $2 where id = $1', [pathwayId, isRetired]);
   }
 }

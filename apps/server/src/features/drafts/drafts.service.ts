@@ -2,13 +2,13 @@ import type {
   CreatedPathway,
   Draft,
   DraftSummary,
+  DuplicateRequest,
   NewPathwayRequest,
   PathwayDocument,
-  PathwayNaming,
   PublishRequest,
   SaveDraftRequest,
 } from '@mendalong/shared/contracts/drafts';
-import { draftProblems } from '@mendalong/shared/rules/draftProblems';
+import { draftProblems, isNameTaken } from '@mendalong/shared/rules/draftProblems';
 import { Injectable } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
 import type { SignedInUser } from '../../access/signedInUser';
@@ -23,7 +23,14 @@ import { PathwaysRepository } from '../pathways/pathways.repository';
 import { VersionsRepository } from '../pathways/versions.repository';
 import { starters } from '../starters/starters';
 import { changesBetween } from './changes';
-import { draftChanged, draftHasProblems, nothingToPublish, reviewNeeded } from './drafts.reasons';
+import { sameEditionIds } from './contentEdits';
+import {
+  draftChanged,
+  draftHasProblems,
+  nameTakenSinceRetiring,
+  nothingToPublish,
+  reviewNeeded,
+} from './drafts.reasons';
 import { DraftsRepository, type EditedPathway } from './drafts.repository';
 import { withFreshIds } from './freshIds';
 import { withRepurposedRulesRenewed } from './ruleEdits';
@@ -55,17 +62,17 @@ export class DraftsService {
     return pathway;
   }
 
-  create(admin: SignedInUser, { starter, ...naming }: NewPathwayRequest): Promise<CreatedPathway> {
-    return this.begin(admin, { ...naming, definition: starters[starter] }, starter !== 'blank');
+  create(admin: SignedInUser, { starter, ...request }: NewPathwayRequest): Promise<CreatedPathway> {
+    return this.begin(admin, { ...request, definition: starters[starter] }, starter !== 'blank');
   }
 
   async duplicate(
     admin: SignedInUser,
     pathwayId: string,
-    naming: PathwayNaming
+    request: DuplicateRequest
   ): Promise<CreatedPathway> {
     const { document, isSample } = await this.find(this.database, admin, pathwayId);
-    return this.begin(admin, { ...document, ...naming }, isSample);
+    return this.begin(admin, { ...document, ...request }, isSample);
   }
 
   save(
@@ -91,42 +98,55 @@ export class DraftsService {
 
   publish(admin: SignedInUser, pathwayId: string, request: PublishRequest): Promise<void> {
     return this.edit(admin, pathwayId, request.revision, async (tx, pathway) => {
+      await this.drafts.lockNames(tx, admin.providerId);
       const draft = await this.review(tx, pathway);
       if (!draft.hasChanges) throw new Refusal(nothingToPublish);
       if (draft.problems.length > 0) throw new Refusal(draftHasProblems);
       if (draft.isSample && !request.isReviewed) throw new Refusal(reviewNeeded);
 
-      const definition = pathway.published
-        ? withRepurposedRulesRenewed(draft.definition, pathway.published.definition)
+      const before = pathway.published?.definition;
+      const definition = before
+        ? withRepurposedRulesRenewed(draft.definition, before)
         : draft.definition;
+      const keptIds = sameEditionIds(definition, before, request.smallCorrectionIds);
       // First, because the version keeps the name that the pathway has.
       await this.drafts.rename(tx, pathwayId, draft);
-      await this.versions.publish(tx, pathwayId, definition, this.clock.now());
+      await this.versions.publish(tx, pathwayId, definition, this.clock.now(), keptIds);
       await this.drafts.remove(tx, pathwayId);
       await this.jobs.add(tx, spreadVersionJob, {});
       await this.live.refreshAllMembers(tx, admin.providerId, pathwayId);
     });
   }
 
-  async setRetired(admin: SignedInUser, pathwayId: string, isRetired: boolean): Promise<void> {
-    const isFound = await this.drafts.setRetired(
-      this.database,
-      admin.providerId,
-      pathwayId,
-      isRetired
-    );
-    if (!isFound) throw new Refusal(notFound);
+  setRetired(admin: SignedInUser, pathwayId: string, isRetired: boolean): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await this.drafts.lock(tx, admin.providerId, pathwayId);
+      const pathway = await this.find(tx, admin, pathwayId);
+      if (!pathway.published) throw new Refusal(notFound);
+
+      if (pathway.isRetired && !isRetired) {
+        await this.drafts.lockNames(tx, admin.providerId);
+        const { otherNames } = await this.drafts.surroundings(tx, pathwayId);
+        if (isNameTaken(pathway.published.name, otherNames)) {
+          throw new Refusal(nameTakenSinceRetiring);
+        }
+      }
+      await this.drafts.setRetired(tx, pathwayId, isRetired);
+    });
   }
 
+  /** A second try may bring another name or starter. Those stand, unless the draft has been edited. */
   private begin(
     admin: SignedInUser,
-    source: PathwayDocument,
+    { clientId, ...source }: PathwayDocument & DuplicateRequest,
     isSample: boolean
   ): Promise<CreatedPathway> {
     const document = { ...source, definition: withFreshIds(source.definition) };
     return this.database.transaction(async (tx) => {
-      const id = await this.pathways.insert(tx, admin.providerId, document);
-      await this.drafts.save(tx, { id, document, isSample });
+      const id = await this.pathways.insert(tx, admin.providerId, document, clientId);
+      if (await this.drafts.isUnedited(tx, id)) {
+        await this.drafts.save(tx, { id, document, isSample });
+      }
       return { pathwayId: id };
     });
   }

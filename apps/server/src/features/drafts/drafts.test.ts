@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { mp4Of, PathwayAuthor, uploadVideo } from '../../../dev/people/pathwayAuthor';
 import { openClinic } from '../../../dev/testing/clinic';
+import { addAuthor } from '../../../dev/testing/publishing';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 import {
   contentItem,
@@ -207,6 +209,46 @@ describe('a new pathway', () => {
   });
 });
 
+describe('a second try at a new pathway', () => {
+  const clientId = randomUUID();
+  const draftNames = async () => (await admin.get('/pathways/drafts')).body.map(({ name }) => name);
+
+  it('makes one copy, even while the first try is still running', async () => {
+    const duplicate = () =>
+      admin.post(`${author.path}/duplicate`, { clientId, name: 'Second knee', treatment: '' });
+
+    const [first, second] = await Promise.all([duplicate(), duplicate()]);
+
+    expect(second.body).toEqual(first.body);
+    expect(await draftNames()).toEqual(['Knee replacement', 'Second knee']);
+  });
+
+  it('gives the one draft the name and starter that were chosen last', async () => {
+    const first = await PathwayAuthor.create(admin, { clientId });
+
+    await PathwayAuthor.create(admin, { clientId, name: 'Heart', starter: 'heartFailure' });
+
+    expect(await first.draft()).toMatchObject({ name: 'Heart', isSample: true });
+  });
+
+  it('undoes no edit that was made in between', async () => {
+    const first = await PathwayAuthor.create(admin, { clientId });
+    await first.edit({ stages: [firstWeek] });
+
+    await PathwayAuthor.create(admin, { clientId });
+
+    expect((await first.draft()).definition.stages).toEqual([firstWeek]);
+  });
+
+  it('is never taken for another provider’s', async () => {
+    await PathwayAuthor.create(await strangerAdmin(), { clientId });
+
+    await PathwayAuthor.create(admin, { clientId });
+
+    expect(await draftNames()).toEqual(['Hip replacement', 'Knee replacement']);
+  });
+});
+
 describe('a retired pathway', () => {
   const setRetired = (isRetired) => admin.put(`${author.path}/retirement`, { isRetired });
   const enrol = async () => clinic.nurse.post('/enrolments', await clinic.enrolRequest());
@@ -232,5 +274,60 @@ describe('a retired pathway', () => {
     await setRetired(false);
 
     expect((await enrol()).status).toBe(200);
+  });
+
+  describe('whose name a new pathway takes', () => {
+    let successor;
+    beforeEach(async () => {
+      await setRetired(true);
+      successor = await PathwayAuthor.create(admin, { name: 'KNEE replacement' });
+      await successor.edit({ stages: [firstWeek] });
+    });
+
+    it('is not brought back under that name', async () => {
+      await successor.publish();
+
+      expect((await setRetired(false)).body.code).toBe('pathway_name_taken');
+    });
+
+    it('is brought back once it is renamed', async () => {
+      await successor.publish();
+      await author.edit({}, { name: 'Old knee' });
+      await author.publish();
+
+      await setRetired(false);
+
+      expect((await author.draft()).isRetired).toBe(false);
+    });
+
+    it('does not share it when both ask at the same moment', async () => {
+      const { revision } = await successor.draft();
+
+      const replies = await Promise.all([
+        admin.post(`${successor.path}/publish`, { revision }),
+        setRetired(false),
+      ]);
+
+      expect(replies.map((reply) => reply.status).sort()).toEqual([204, 409]);
+    });
+  });
+});
+
+describe('a stored pathway with a task that ends before its stage', () => {
+  beforeEach(async () => {
+    const taskTemplates = [taskTemplate('Stop eating', { dayFrom: 0, dayTo: 0 })];
+    clinic = await openClinic(server, { pathway: { ...testPathway, taskTemplates } });
+  });
+
+  it('goes on giving patients the task', async () => {
+    const patient = await clinic.patient({ stageDay: 0 });
+
+    expect((await patient.today()).tasks).toMatchObject([{ title: 'Stop eating' }]);
+  });
+
+  it('has the task named in its next review', async () => {
+    const { problems } = await (await addAuthor(clinic)).edit({ alertRules: [] });
+
+    expect(problems).toMatchObject([{ title: 'Stop eating', problem: 'daysBeforeStage' }]);
   });
 });

@@ -12,33 +12,37 @@ interface StoredQuestion {
 
 @Injectable()
 export class EducationRepository {
-  /** An item that has left the pathway stays, in its last wording, while a question about it waits. */
   list(db: Queryable, space: Space): Promise<EducationItem[]> {
     return db.rows(
-      `select item.id, item.kind, item.title, item.body, item.steps, item.repetitions,
-              release.released_on as "releasedOn", release.status,
-              release.status_changed_at as "statusChangedAt", asked.questions,
-              item.version_id = $3 and not release.is_withdrawn as "isInLibrary",
+      `select item.id, item.kind, item.edition, item.title, item.body, item.steps, item.repetitions,
+              education.released_on as "releasedOn", education.status,
+              education.changed_at as "statusChangedAt", asked.questions,
+              education.is_in_library as "isInLibrary",
               array(
                 select carer.name from content_reads reader
                 join users carer on carer.id = reader.user_id
-                where reader.enrolment_id = $1 and reader.content_item_id = item.id and carer.id <> $4
+                where reader.enrolment_id = $1 and reader.content_item_id = item.id
+                  and reader.edition = item.edition and carer.id <> $3
                 order by carer.name
-              ) as "openedByCarers"
-       from content_releases release
-       cross join lateral (
-         select wording.* from pathway_versions version
-         join content_items wording
-           on wording.version_id = version.id and wording.id = release.content_item_id
-         where version.pathway_id = $2 and (version.id = $3 or release.needs_answer)
-         order by version.published_at desc limit 1
-       ) item
+              ) as "openedByCarers",
+              array(
+                select json_build_object(
+                  'edition', earlier.edition, 'title', title, 'body', body, 'steps', steps,
+                  'repetitions', repetitions, 'status', status, 'statusChangedAt', changed_at
+                )
+                from content_standings standing
+                join content_items earlier on earlier.version_id = standing.version_id and earlier.id = item.id
+                where enrolment_id = $1 and content_item_id = item.id and standing.edition < item.edition
+                order by standing.edition desc
+              ) as "earlierEditions"
+       from education_of($1, $2) education
+       join content_items item
+         on item.version_id = education.version_id and item.id = education.content_item_id
        cross join questions_about($1, item.id) asked
-       where release.enrolment_id = $1 and (not release.is_withdrawn or release.needs_answer)
-       order by release.needs_answer desc,
-                array_position(array['not_opened', 'opened', 'understood'], release.status),
+       order by education.needs_answer desc, education.is_in_library desc,
+                array_position(array['not_opened', 'opened', 'understood'], education.status),
                 item.release_day_offset desc, item.position`,
-      [space.enrolmentId, space.pathwayId, space.versionId, space.patientId]
+      [space.enrolmentId, space.versionId, space.patientId]
     );
   }
 
@@ -72,12 +76,17 @@ export class EducationRepository {
   /** The item goes back to "opened": only the patient can say that the answer made it clear. */
   async closeIfAllAnswered(tx: Queryable, question: StoredQuestion): Promise<void> {
     await tx.run(
-      `update content_releases
-       set needs_answer = false, status = case status when 'question' then 'opened' else status end
-       where enrolment_id = $1 and content_item_id = $2 and not exists (
-         select from content_questions
-         where enrolment_id = $1 and content_item_id = $2 and answered_at is null
-       )`,
+      `with closed as (
+         update content_releases set needs_answer = false
+         where enrolment_id = $1 and content_item_id = $2 and not exists (
+           select from content_questions
+           where enrolment_id = $1 and content_item_id = $2 and answered_at is null
+         )
+         returning content_item_id
+       )
+       update content_standings set status = 'opened'
+       where enrolment_id = $1 and status = 'question'
+         and content_item_id in (select content_item_id from closed)`,
       [question.enrolmentId, question.contentItemId]
     );
   }

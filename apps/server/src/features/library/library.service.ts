@@ -17,6 +17,6 @@ export class LibraryService {
     const space = await this.spaces.read(user, enrolmentId, 'education');
     const items = await this.library.list(this.database, space, user.id);
     if (space.role === 'patient') return items;
-    return items.map((item) => ({ ...item, isUnderstood: false, questions: [] }));
+    return items.map((item) => ({ ...item, questions: [] }));
   }
 }

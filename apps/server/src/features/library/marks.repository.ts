@@ -1,56 +1,83 @@
 import type { ContentMarkRecord } from '@mendalong/shared/contracts/library';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import type { Space } from '../spaces/space';
+
+interface WordingRead {
+  edition: number;
+  versionId: string;
+}
+
+type Mark = ContentMarkRecord & WordingRead;
 
 @Injectable()
 export class MarksRepository {
-  async isReleased(db: Queryable, record: ContentMarkRecord): Promise<boolean> {
-    const release = await db.first(
-      'select status from content_releases where enrolment_id = $1 and content_item_id = $2',
-      [record.enrolmentId, record.contentItemId]
+  /**
+   * The latest wording of the mark's edition that its phone can have held, or else the earliest.
+   * Undefined if the patient was never given the item, or it has no such edition.
+   */
+  findWordingRead(
+    db: Queryable,
+    space: Space,
+    { contentItemId, edition, lastHeardAt, changedAt }: ContentMarkRecord
+  ): Promise<WordingRead | undefined> {
+    return db.first(
+      `select item.edition, item.version_id as "versionId"
+       from pathway_versions followed
+       join pathway_versions version
+         on version.pathway_id = followed.pathway_id and version.published_at <= followed.published_at
+       join content_items item on item.version_id = version.id and item.id = $3
+       join content_releases release on release.enrolment_id = $1 and release.content_item_id = $3
+       where followed.id = $2 and ($4::integer is null or item.edition = $4)
+       order by case when version.published_at <= $5 then version.published_at end desc nulls last,
+                version.published_at
+       limit 1`,
+      [space.enrolmentId, space.versionId, contentItemId, edition, lastHeardAt ?? changedAt]
     );
-    return release !== undefined;
   }
 
-  async addReader(tx: Queryable, record: ContentMarkRecord, userId: string): Promise<void> {
+  async addReader(tx: Queryable, mark: Mark, userId: string): Promise<void> {
     await tx.run(
-      `insert into content_reads (enrolment_id, content_item_id, user_id) values ($1, $2, $3)
-       on conflict do nothing`,
-      [record.enrolmentId, record.contentItemId, userId]
+      `insert into content_reads (enrolment_id, content_item_id, edition, user_id) values ($1, $2, $3, $4)
+       on conflict (enrolment_id, content_item_id, user_id) do update set edition = $3
+       where content_reads.edition < $3`,
+      [mark.enrolmentId, mark.contentItemId, mark.edition, userId]
     );
   }
 
-  async noteFirstOpening(tx: Queryable, record: ContentMarkRecord): Promise<void> {
+  async noteFirstOpening(tx: Queryable, mark: Mark): Promise<void> {
     await tx.run(
-      `update content_releases set status = 'opened', status_changed_at = $3
-       where enrolment_id = $1 and content_item_id = $2 and status = 'not_opened'`,
-      [record.enrolmentId, record.contentItemId, record.changedAt]
+      `insert into content_standings (enrolment_id, content_item_id, edition, version_id, changed_at, status)
+       values ($1, $2, $3, $4, $5, 'opened') on conflict do nothing`,
+      [mark.enrolmentId, mark.contentItemId, mark.edition, mark.versionId, mark.changedAt]
     );
   }
 
   /** What the patient says beats a mere opening, even a later one on another phone. */
-  async setStatusIfLatest(tx: Queryable, record: ContentMarkRecord): Promise<void> {
+  async setStatusIfLatest(tx: Queryable, { mark: status, ...mark }: Mark): Promise<void> {
     await tx.run(
-      `update content_releases set status = $3, status_changed_at = $4
-       where enrolment_id = $1 and content_item_id = $2
-         and (status = 'opened' or status_changed_at is null or status_changed_at <= $4)
-         and not exists (
-           select from content_questions
-           where enrolment_id = $1 and content_item_id = $2 and asked_at > $4
-         )`,
-      [record.enrolmentId, record.contentItemId, record.mark, record.changedAt]
+      `insert into content_standings as standing
+         (enrolment_id, content_item_id, edition, version_id, changed_at, status)
+       values ($1, $2, $3, $4, $5, $6)
+       on conflict (enrolment_id, content_item_id, edition) do update
+       set version_id = $4, changed_at = $5, status = $6
+       where (standing.status = 'opened' or standing.changed_at <= $5) and not exists (
+         select from content_questions
+         where enrolment_id = $1 and content_item_id = $2 and edition = $3 and asked_at > $5
+       )`,
+      [mark.enrolmentId, mark.contentItemId, mark.edition, mark.versionId, mark.changedAt, status]
     );
   }
 
-  async addQuestion(tx: Queryable, record: ContentMarkRecord): Promise<void> {
+  async addQuestion(tx: Queryable, { clientId, words, ...mark }: Mark): Promise<void> {
     await tx.run(
       `with question as (
-         insert into content_questions (enrolment_id, content_item_id, id, words, asked_at)
-         values ($1, $2, $3, $4, $5)
+         insert into content_questions (enrolment_id, content_item_id, edition, asked_at, id, words)
+         values ($1, $2, $3, $4, $5, $6)
        )
        update content_releases set needs_answer = true
        where enrolment_id = $1 and content_item_id = $2`,
-      [record.enrolmentId, record.contentItemId, record.clientId, record.words, record.changedAt]
+      [mark.enrolmentId, mark.contentItemId, mark.edition, mark.changedAt, clientId, words]
     );
   }
 }

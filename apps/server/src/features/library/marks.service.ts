@@ -21,21 +21,23 @@ export class MarksService {
     { tx, user, space }: Delivery,
     record: ContentMarkRecord
   ): Promise<Reason | null> {
-    if (!(await this.marks.isReleased(tx, record))) return contentNotReleased;
+    const wording = await this.marks.findWordingRead(tx, space, record);
+    if (!wording) return contentNotReleased;
+    const mark = { ...record, ...wording };
 
     if (record.mark === 'opened') {
-      await this.marks.addReader(tx, record, user.id);
-      if (space.role === 'patient') await this.marks.noteFirstOpening(tx, record);
+      await this.marks.addReader(tx, mark, user.id);
+      if (space.role === 'patient') await this.marks.noteFirstOpening(tx, mark);
       return null;
     }
 
     if (space.role !== 'patient') return patientsOwnWord;
+    await this.marks.setStatusIfLatest(tx, mark);
     // A question waits for staff whatever the patient marks afterwards.
     if (record.mark === 'question') {
-      await this.marks.addQuestion(tx, record);
+      await this.marks.addQuestion(tx, mark);
       await this.live.refreshStaff(tx, space.providerId);
     }
-    await this.marks.setStatusIfLatest(tx, record);
     return null;
   }
 }

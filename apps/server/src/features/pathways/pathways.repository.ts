@@ -25,14 +25,17 @@ export class PathwaysRepository {
     return pathway !== undefined;
   }
 
+  /** Returns the id of the new pathway, or of the one that this `clientId` has already made. */
   async insert(
     db: Queryable,
     providerId: string,
-    { name, treatment }: Pick<PathwaySummary, 'name' | 'treatment'>
+    { name, treatment }: Pick<PathwaySummary, 'name' | 'treatment'>,
+    clientId?: string
   ): Promise<string> {
     const { id } = await db.one<{ id: string }>(
-      'insert into pathways (provider_id, name, treatment) values ($1, $2, $3) returning id',
-      [providerId, name, treatment]
+      `insert into pathways (provider_id, name, treatment, client_id) values ($1, $2, $3, $4)
+       on conflict (provider_id, client_id) do update set client_id = $4 returning id`,
+      [providerId, name, treatment, clientId]
     );
     return id;
   }

@@ -26,12 +26,16 @@ export class VersionsRepository {
     return alertRules;
   }
 
-  /** Stores the definition as a new version, and makes it the one that patients follow. */
+  /**
+   * Stores the definition as a new version, and makes it the one that patients follow. Each article
+   * and video gets a new edition, except those in `sameEditionIds`.
+   */
   async publish(
     tx: Queryable,
     pathwayId: string,
     definition: PathwayDefinition,
-    now: Date
+    now: Date,
+    sameEditionIds: string[] = []
   ): Promise<string> {
     const { id } = await tx.one<{ id: string }>(
       `insert into pathway_versions (pathway_id, name, treatment, published_at)
@@ -45,11 +49,16 @@ export class VersionsRepository {
     );
     await tx.run(
       `insert into content_items (version_id, id, stage_id, position, kind, title, body,
-                                  release_day_offset, media_id, steps, repetitions, captions)
-       select $1, * from json_to_recordset($2) as item (
+                                  release_day_offset, media_id, steps, repetitions, captions, edition)
+       select $1, item.*, case when item.id = any($4) then latest.edition else latest.edition + 1 end
+       from json_to_recordset($2) as item (
          id uuid, "stageId" uuid, position integer, kind text, title text, body text,
-         "releaseDayOffset" integer, "mediaId" uuid, steps text[], repetitions text, captions text)`,
-      [id, withPositions(definition.contentItems)]
+         "releaseDayOffset" integer, "mediaId" uuid, steps text[], repetitions text, captions text)
+       cross join lateral (
+         select coalesce(max(edition), 0) as edition from content_items
+         where id = item.id and version_id in (select id from pathway_versions where pathway_id = $3)
+       ) latest`,
+      [id, withPositions(definition.contentItems), pathwayId, sameEditionIds]
     );
     await tx.run(
       `insert into task_templates (version_id, id, stage_id, position, title, instructions,

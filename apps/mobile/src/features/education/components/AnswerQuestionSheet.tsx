@@ -17,9 +17,8 @@ import { answerQuestion } from '../../../services/api/library';
 import { useCache, useStores } from '../../../store/hooks';
 import { useKeptTyping } from '../../../store/useKeptTyping';
 import { useSubmit } from '../../../store/useSubmit';
-import { Article } from '../../library/components/Article';
 import { QuestionAndAnswer } from '../../library/components/QuestionAndAnswer';
-import { ExerciseSteps } from '../../tasks/components/ExerciseSteps';
+import { Wording } from './Wording';
 
 export interface AskedAbout {
   item: EducationItem;
@@ -44,6 +43,7 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
     showToast(t(hasWords ? 'updates.answerSent' : 'education.markedAnswered'));
     onClose();
   });
+  const earlier = item.earlierEditions.find(({ edition }) => edition === question.edition);
 
   return (
     <Sheet title={item.title} holdsInput={form.formState.isDirty} onClose={onClose}>
@@ -64,8 +64,8 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
         action={submit}
       />
       <GroupLabel>{t('education.whatTheySee')}</GroupLabel>
-      <Article markdown={item.body} />
-      <ExerciseSteps steps={item.steps} repetitions={item.repetitions} />
+      {earlier && <Notice tone="info" message={t('education.askedAboutEarlier')} />}
+      <Wording wording={earlier ?? item} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type {
   ContentQuestion,
   ContentStatus,
+  ContentWording,
   EducationItem,
 } from '@mendalong/shared/contracts/library';
 import { isUnanswered } from '@mendalong/shared/rules/library';
@@ -28,9 +29,10 @@ const LOOKS: Record<ContentStatus, { icon: IconName; tone: Tone }> = {
 interface Props {
   item: EducationItem;
   onAnswer: (question: ContentQuestion) => void;
+  onRead: (wording: ContentWording) => void;
 }
 
-export function EducationCard({ item, onAnswer }: Props): ReactElement {
+export function EducationCard({ item, onAnswer, onRead }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   // A question waits for staff even after the patient has marked the item as understood.
@@ -41,7 +43,14 @@ export function EducationCard({ item, onAnswer }: Props): ReactElement {
         icon={CONTENT_ICONS[item.kind]}
         title={item.title}
         caption={t('education.released', { date: format.date(item.releasedOn) })}
-      />
+        onPress={() => onRead(item)}
+      >
+        {!item.isInLibrary && (
+          <Text variant="small" ink="secondary">
+            {t('education.left')}
+          </Text>
+        )}
+      </Row>
       <Wrap $gap="xs">
         <Badge {...LOOKS[status]} label={t(`education.status.${status}`)} />
         {item.statusChangedAt !== null && status !== 'question' && (
@@ -55,6 +64,16 @@ export function EducationCard({ item, onAnswer }: Props): ReactElement {
           {t('education.openedByCarers', { names: item.openedByCarers.join(', ') })}
         </Text>
       )}
+      {item.earlierEditions.map((earlier) => (
+        <Row
+          key={earlier.edition}
+          icon="time-outline"
+          tone="neutral"
+          title={t(`education.earlier.${earlier.status}`)}
+          caption={format.dateTime(earlier.statusChangedAt)}
+          onPress={() => onRead(earlier)}
+        />
+      ))}
       {item.questions.map((question) => (
         <QuestionAndAnswer key={question.id} question={question}>
           {isUnanswered(question) && (

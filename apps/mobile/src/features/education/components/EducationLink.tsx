@@ -1,10 +1,10 @@
+import { countUnderstood } from '@mendalong/shared/rules/library';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/Row';
 import { educationQuery } from '../../../services/api/library';
 import { useServerData } from '../../../store/useServerData';
-import { countUnderstood } from '../countUnderstood';
 
 /** The row on Patient Detail. */
 export function EducationLink({ enrolmentId }: { enrolmentId: string }): ReactElement {

@@ -1,3 +1,5 @@
+import type { ContentWording } from '@mendalong/shared/contracts/library';
+import { countUnderstood } from '@mendalong/shared/rules/library';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,12 +7,13 @@ import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { educationQuery } from '../../../services/api/library';
 import { useServerData } from '../../../store/useServerData';
 import { AnswerQuestionSheet, type AskedAbout } from '../components/AnswerQuestionSheet';
 import { EducationCard } from '../components/EducationCard';
-import { countUnderstood } from '../countUnderstood';
+import { Wording } from '../components/Wording';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;
 
@@ -19,6 +22,7 @@ export function PatientEducationScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
   const education = useServerData(educationQuery(enrolmentId));
   const [answering, setAnswering] = useState<AskedAbout | null>(null);
+  const [reading, setReading] = useState<ContentWording | null>(null);
 
   const { understood, total } = countUnderstood(education.data ?? []);
   const summary = t('education.understoodOf', { understood, total });
@@ -37,7 +41,11 @@ export function PatientEducationScreen({ route }: Props): ReactElement {
         header={header}
         keyOf={(item) => item.id}
         renderItem={(item) => (
-          <EducationCard item={item} onAnswer={(question) => setAnswering({ item, question })} />
+          <EducationCard
+            item={item}
+            onAnswer={(question) => setAnswering({ item, question })}
+            onRead={setReading}
+          />
         )}
         empty={
           <EmptyState
@@ -53,6 +61,11 @@ export function PatientEducationScreen({ route }: Props): ReactElement {
           {...answering}
           onClose={() => setAnswering(null)}
         />
+      )}
+      {reading && (
+        <Sheet title={reading.title} onClose={() => setReading(null)}>
+          <Wording wording={reading} />
+        </Sheet>
       )}
     </>
   );

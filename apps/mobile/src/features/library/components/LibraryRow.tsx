@@ -1,5 +1,5 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
-import { hasUnseenAnswer, isUnanswered } from '@mendalong/shared/rules/library';
+import { hasComeBack, isUnanswered } from '@mendalong/shared/rules/library';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +15,11 @@ import type { Tone } from '../../../theme/theme';
 import { CONTENT_ICONS } from '../contentIcons';
 import { useDownload } from '../useDownload';
 
-type Standing = 'new' | 'read' | 'seen' | 'understood' | 'asked' | 'answered';
+type Standing = 'new' | 'updated' | 'read' | 'seen' | 'understood' | 'asked' | 'answered';
 
 const LOOKS: Record<Standing, { icon: IconName; tone: Tone }> = {
   new: { icon: 'sparkles-outline', tone: 'info' },
+  updated: { icon: 'refresh', tone: 'info' },
   read: { icon: 'checkmark', tone: 'neutral' },
   seen: { icon: 'checkmark', tone: 'neutral' },
   understood: { icon: 'checkmark-done', tone: 'success' },
@@ -27,7 +28,7 @@ const LOOKS: Record<Standing, { icon: IconName; tone: Tone }> = {
 };
 
 function standingOf(item: LibraryItem): Standing {
-  if (hasUnseenAnswer(item)) return 'answered';
+  if (hasComeBack(item)) return item.isUpdated ? 'updated' : 'answered';
   if (item.questions.some(isUnanswered)) return 'asked';
   if (item.isUnderstood) return 'understood';
   if (!item.isRead) return 'new';

@@ -14,7 +14,13 @@ import { useMark } from '../useMark';
 import { AskSheet } from './AskSheet';
 import { QuestionAndAnswer } from './QuestionAndAnswer';
 
-export function Understanding({ item }: { item: LibraryItem }): ReactElement {
+interface Props {
+  item: LibraryItem;
+  /** A later edition has arrived. A question that is being typed can still be sent. */
+  isOutdated: boolean;
+}
+
+export function Understanding({ item, isOutdated }: Props): ReactElement {
   const { t } = useTranslation();
   const mark = useMark(item);
   const understand = useAction(() => mark('understood'));
@@ -31,9 +37,8 @@ export function Understanding({ item }: { item: LibraryItem }): ReactElement {
       {item.questions.filter(isUnanswered).map((question) => (
         <WaitingQuestion key={question.id} question={question} />
       ))}
-      {item.isUnderstood ? (
-        <Notice tone="success" message={t('library.understoodNotice')} />
-      ) : (
+      {item.isUnderstood && <Notice tone="success" message={t('library.understoodNotice')} />}
+      {!item.isUnderstood && !isOutdated && (
         <ActionButton
           variant={item.kind === 'article' ? 'filled' : 'tinted'}
           icon="checkmark-done"

@@ -1,5 +1,5 @@
 import type { LibraryItem, VideoFile } from '@mendalong/shared/contracts/library';
-import { hasUnseenAnswer } from '@mendalong/shared/rules/library';
+import { hasComeBack } from '@mendalong/shared/rules/library';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,8 +33,8 @@ export function VideoCard({ item, video }: { item: LibraryItem; video: VideoFile
   useFocusEffect(useCallback(() => () => setSource(null), []));
 
   function play(): void {
-    // Playing from a task shows no answer, so an unseen one stays on Today.
-    if (!hasUnseenAnswer(item)) markOpened();
+    // Playing from a task shows neither an answer nor updated text, so those stay on Today.
+    if (!hasComeBack(item)) markOpened();
     setFailed(false);
     if (isDownloaded) setSource({ uri: device.videoFiles.uriOf(downloadName(enrolmentId, video)) });
     else setSource(videoOnServer(api, video));

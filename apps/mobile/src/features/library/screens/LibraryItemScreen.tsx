@@ -1,8 +1,10 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { Notice } from '../../../components/ui/Notice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useSpace } from '../../../store/hooks';
@@ -22,30 +24,42 @@ export function LibraryItemScreen({ route }: StaticScreenProps<{ itemId: string 
   if (!library.data) return <PendingScreen source={library} />;
 
   const item = library.data.find(({ id }) => id === route.params.itemId);
+  if (item) return <OpenItem key={item.id} latest={item} onRefresh={library.refresh} />;
   return (
     <Screen onRefresh={library.refresh}>
-      {item ? (
-        <OpenItem key={item.id} item={item} />
-      ) : (
-        <EmptyState
-          icon="book-outline"
-          title={t('library.goneTitle')}
-          body={t('library.goneBody')}
-        />
-      )}
+      <EmptyState icon="book-outline" title={t('library.goneTitle')} body={t('library.goneBody')} />
     </Screen>
   );
 }
 
-function OpenItem({ item }: { item: LibraryItem }): ReactElement {
+interface OpenItemProps {
+  latest: LibraryItem;
+  onRefresh: () => Promise<unknown>;
+}
+
+function OpenItem({ latest, onRefresh }: OpenItemProps): ReactElement {
+  const { t } = useTranslation();
   const { role, status } = useSpace();
+  // A mark belongs to the text that was read, so a new edition waits until the reader asks for it.
+  const [opened, setOpened] = useState(latest);
+  const isOutdated = opened.edition !== latest.edition;
+  const item = isOutdated ? { ...opened, questions: latest.questions } : latest;
   // Only on opening: an answer that arrives while the screen is left open has not been seen yet.
   const markOpened = useEffectEvent(useMarkOpened(item));
-  useEffect(() => markOpened(), []);
+  useEffect(() => markOpened(), [opened]);
 
-  return (
+  const offerOfLatest = (
     <>
+      <Text variant="strong" ink="warning" aria-live="polite">
+        {t('library.justUpdated')}
+      </Text>
+      <Button label={t('library.showUpdate')} onPress={() => setOpened(latest)} />
+    </>
+  );
+  return (
+    <Screen key={item.edition} footer={isOutdated && offerOfLatest} onRefresh={onRefresh}>
       <Text variant="title">{item.title}</Text>
+      {opened.isUpdated && <Notice tone="info" message={t('library.updatedNotice')} />}
       {item.questions
         .filter(({ answer }) => answer !== null)
         .map((question) => (
@@ -55,7 +69,9 @@ function OpenItem({ item }: { item: LibraryItem }): ReactElement {
       {item.body !== '' && <Article markdown={item.body} />}
       <ExerciseSteps steps={item.steps} repetitions={item.repetitions} />
       {item.kind === 'video' && <ExerciseTasks itemId={item.id} />}
-      {role === 'patient' && status === 'active' && <Understanding item={item} />}
-    </>
+      {role === 'patient' && status === 'active' && (
+        <Understanding item={item} isOutdated={isOutdated} />
+      )}
+    </Screen>
   );
 }

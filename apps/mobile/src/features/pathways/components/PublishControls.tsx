@@ -10,17 +10,18 @@ import { useDraftWriter } from '../useDraftWriter';
 
 interface Props {
   draft: Draft;
+  smallCorrectionIds: string[];
   onPublished: () => void;
 }
 
-export function PublishControls({ draft, onPublished }: Props): ReactElement {
+export function PublishControls({ draft, smallCorrectionIds, onPublished }: Props): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const writer = useDraftWriter(draft);
   const [isReviewed, setReviewed] = useState(false);
 
   const publish = useAction(async () => {
-    await writer.send((api, seen) => publishDraft(api, seen, isReviewed));
+    await writer.send((api, seen) => publishDraft(api, seen, { isReviewed, smallCorrectionIds }));
     showToast(t('publishing.done', { name: draft.name }));
     onPublished();
   });

@@ -6,7 +6,7 @@ import {
   type Starter,
 } from '@mendalong/shared/contracts/drafts';
 import { StackActions, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
@@ -26,11 +26,13 @@ export function NewPathwayScreen({ route }: StaticScreenProps<{ copyOf?: Draft }
   const { copyOf } = route.params;
   const { t } = useTranslation();
   const { isLeaving, leave } = useLeaving();
-  const { api } = useStores();
+  const { api, device } = useStores();
+  const [clientId] = useState(() => device.crypto.newId());
 
   const form = useForm({
     resolver: zodResolver(newPathwayRequestSchema),
     defaultValues: {
+      clientId,
       starter: 'blank',
       name: copyOf ? t('pathways.copyName', { name: copyOf.name }) : '',
       treatment: copyOf?.treatment ?? '',

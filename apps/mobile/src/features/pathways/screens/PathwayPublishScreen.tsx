@@ -13,24 +13,33 @@ import { useLeaving } from '../../../components/ui/useLeaving';
 import { ChangeRow } from '../components/ChangeRow';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { PublishControls } from '../components/PublishControls';
+import { SmallCorrectionChoice } from '../components/SmallCorrectionChoice';
 import { WithDraft } from '../components/WithDraft';
 import { PART_ICONS } from '../partIcons';
 import { useOpenPart } from '../useOpenPart';
 import { usePathwayWording } from '../usePathwayWording';
+import { useSmallCorrections, type SmallCorrections } from '../useSmallCorrections';
 
 type Props = StaticScreenProps<{ pathwayId: string }>;
 
 export function PathwayPublishScreen({ route }: Props): ReactElement {
   const { leave } = useLeaving();
+  const corrections = useSmallCorrections();
   // Fixed under large text, the controls would leave little room for what they ask about.
   const isCramped = useIsCramped();
   const controls = (draft: Draft): ReactNode =>
-    draft.hasChanges && <PublishControls draft={draft} onPublished={leave} />;
+    draft.hasChanges && (
+      <PublishControls
+        draft={draft}
+        smallCorrectionIds={corrections.idsIn(draft)}
+        onPublished={leave}
+      />
+    );
   return (
     <WithDraft pathwayId={route.params.pathwayId} footer={(draft) => !isCramped && controls(draft)}>
       {(draft) => (
         <>
-          <Review draft={draft} />
+          <Review draft={draft} corrections={corrections} />
           {isCramped && controls(draft)}
         </>
       )}
@@ -38,7 +47,12 @@ export function PathwayPublishScreen({ route }: Props): ReactElement {
   );
 }
 
-function Review({ draft }: { draft: Draft }): ReactElement {
+interface ReviewProps {
+  draft: Draft;
+  corrections: SmallCorrections;
+}
+
+function Review({ draft, corrections }: ReviewProps): ReactElement {
   const { t } = useTranslation();
   const wording = usePathwayWording();
   const open = useOpenPart(draft);
@@ -83,7 +97,10 @@ function Review({ draft }: { draft: Draft }): ReactElement {
       />
       <RowGroup label={t('publishing.changes')}>
         {changes.map((part, position) => (
-          <ChangeRow key={position} part={part} onPress={open(part.id)} />
+          <Stack key={position} $gap="xs">
+            <ChangeRow part={part} onPress={open(part.id)} />
+            <SmallCorrectionChoice draft={draft} part={part} corrections={corrections} />
+          </Stack>
         ))}
       </RowGroup>
     </>

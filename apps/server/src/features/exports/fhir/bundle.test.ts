@@ -8,6 +8,7 @@ import { fhirBundleOf } from '../../../../dev/people/exports';
 import { answerQuestion, libraryOf, markRecord } from '../../../../dev/people/reading';
 import { log, revise } from '../../../../dev/people/readings';
 import { openClinic } from '../../../../dev/testing/clinic';
+import { addAuthor } from '../../../../dev/testing/publishing';
 import { serverForTests } from '../../../../dev/testing/serverForTests';
 import { pain, painCheck, painQuestion, testPathway } from '../../../../dev/testing/testPathway';
 
@@ -77,6 +78,7 @@ async function fullBundle() {
   const wordlessQuestion = await markRecord(patient, article, 'question');
   await patient.sync(wordlessQuestion);
   await answerQuestion(clinic.nurse, patient, { id: wordlessQuestion.clientId });
+  await patient.sync(await markRecord(patient, article, 'understood'));
   return fhirBundleOf(patient, patient);
 }
 
@@ -99,6 +101,35 @@ describe('FHIR export', () => {
         'Communication',
       ])
     );
+  });
+
+  it('gives an understood article in the wording that was read', async () => {
+    const [article] = testPathway.contentItems;
+    const record = await markRecord(patient, article, 'understood');
+    await patient.sync(record);
+    const contentItems = [{ ...article, title: 'At home', body: 'Wash it daily.' }];
+
+    await (await addAuthor(clinic)).editAndPublish({ contentItems });
+
+    expect(await exported('Communication')).toMatchObject([
+      {
+        category: [{ coding: [{ code: 'instruction' }] }],
+        topic: { text: 'Your first days' },
+        payload: [{ contentString: 'Keep the dressing dry.' }],
+        note: [{ text: 'Understood', time: record.changedAt }],
+      },
+    ]);
+  });
+
+  it('names a question’s article by the title that it had', async () => {
+    const [article] = testPathway.contentItems;
+    await patient.sync(await markRecord(patient, article, 'question'));
+
+    await (
+      await addAuthor(clinic)
+    ).editAndPublish({ contentItems: [{ ...article, title: 'At home' }] });
+
+    expect(await exported('Communication')).toMatchObject([{ topic: { text: 'Your first days' } }]);
   });
 
   it('refers only to resources that it holds', async () => {

@@ -1,7 +1,7 @@
 import type { Bundle } from '@medplum/fhirtypes';
 import type { Episode } from '../episodes.repository';
 import { carePlanOf, taskOf } from './carePlan';
-import { communicationOf } from './communication';
+import { communicationOf, instructionOf } from './communication';
 import type { Entries } from './entries.repository';
 import { observationOf, scoreObservationsOf } from './observation';
 import { patientOf } from './patient';
@@ -17,6 +17,7 @@ export function bundleOf(episode: Episode, entries: Entries, publicUrl: string, 
     ...entries.responses.flatMap((response) => scoreObservationsOf(episode, response)),
     ...entries.measurements.map((measurement) => observationOf(episode, measurement)),
     ...entries.messages.map((message) => communicationOf(episode, message)),
+    ...entries.understood.map((wording) => instructionOf(episode, wording)),
   ];
   return {
     resourceType: 'Bundle',

@@ -1,7 +1,9 @@
 import type { Communication } from '@medplum/fhirtypes';
 import type { Episode } from '../episodes.repository';
-import { personOf, referenceTo } from './elements';
-import type { MessageEntry } from './entries.repository';
+import { personOf, referenceTo, unlessEmpty } from './elements';
+import type { MessageEntry, UnderstoodEntry } from './entries.repository';
+
+const CATEGORIES = 'http://terminology.hl7.org/CodeSystem/communication-category';
 
 export function communicationOf(episode: Episode, message: MessageEntry): Communication {
   const patient = referenceTo('Patient', episode.patientId);
@@ -17,5 +19,24 @@ export function communicationOf(episode: Episode, message: MessageEntry): Commun
     sender: personOf(episode, message.author),
     recipient: [message.isFromStaff ? patient : { display: episode.provider.name }],
     payload: message.body ? [{ contentString: message.body }] : undefined,
+  };
+}
+
+/** An article or video, in the wording that the patient said they understood. */
+export function instructionOf(episode: Episode, entry: UnderstoodEntry): Communication {
+  const patient = referenceTo('Patient', episode.patientId);
+  const texts = [entry.body, entry.repetitions, ...entry.steps].filter((text) => text !== '');
+  return {
+    resourceType: 'Communication',
+    id: entry.id,
+    basedOn: [referenceTo('CarePlan', episode.enrolmentId)],
+    status: 'completed',
+    category: [{ coding: [{ system: CATEGORIES, code: 'instruction' }] }],
+    subject: patient,
+    topic: { text: entry.title },
+    sender: { display: episode.provider.name },
+    recipient: [patient],
+    payload: unlessEmpty(texts.map((contentString) => ({ contentString }))),
+    note: [{ authorReference: patient, time: entry.understoodAt, text: 'Understood' }],
   };
 }

@@ -1,3 +1,4 @@
+import type { ContentWording } from '@mendalong/shared/contracts/library';
 import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
@@ -36,11 +37,17 @@ export interface MessageEntry {
   author: Author;
 }
 
+export interface UnderstoodEntry extends Omit<ContentWording, 'edition'> {
+  id: string;
+  understoodAt: string;
+}
+
 export interface Entries {
   tasks: TaskEntry[];
   responses: ResponseEntry[];
   measurements: MeasurementEntry[];
   messages: MessageEntry[];
+  understood: UnderstoodEntry[];
 }
 
 /**
@@ -55,6 +62,7 @@ export class EntriesRepository {
       responses: await this.responses(db, space),
       measurements: await this.measurements(db, space),
       messages: await this.messages(db, space),
+      understood: await this.understood(db, space),
     };
   }
 
@@ -94,16 +102,24 @@ export class EntriesRepository {
     );
   }
 
+  private understood(db: Queryable, { enrolmentId }: Space): Promise<UnderstoodEntry[]> {
+    return db.rows(
+      `select md5(concat('understood', enrolment_id, item.id, item.edition))::uuid as id,
+              title, body, steps, repetitions, changed_at as "understoodAt"
+       from content_standings standing
+       join content_items item on item.version_id = standing.version_id and item.id = content_item_id
+       where enrolment_id = $1 and status = 'understood' order by changed_at`,
+      [enrolmentId]
+    );
+  }
+
   private messages(db: Queryable, { enrolmentId, patientId }: Space): Promise<MessageEntry[]> {
     return db.rows(
       `with questions as (
-         select question.*, (
-           select item.title from pathway_versions version
-           join content_items item on item.version_id = version.id and item.id = question.content_item_id
-           where version.pathway_id = enrolment.pathway_id
-           order by version.published_at desc limit 1
-         ) as title
-         from content_questions question join enrolments enrolment on enrolment.id = question.enrolment_id
+         select question.*, item.title
+         from content_questions question
+         join content_standings standing using (enrolment_id, content_item_id, edition)
+         join content_items item on item.version_id = standing.version_id and item.id = content_item_id
          where question.enrolment_id = $1
        ),
        messages (key, answers_key, topic, body, sent_at, is_from_staff, author_id) as (

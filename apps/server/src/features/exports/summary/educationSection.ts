@@ -25,9 +25,15 @@ export function writeEducation(paper: Paper, wording: Wording, items: EducationI
   });
 }
 
-function itemCell({ title, openedByCarers }: EducationItem, { words }: Wording): Paragraph[] {
-  if (openedByCarers.length === 0) return [body(title)];
-  return [body(title), caption(words.education.openedBy(openedByCarers.join(', ')))];
+function itemCell(
+  { title, isInLibrary, openedByCarers }: EducationItem,
+  wording: Wording
+): Paragraph[] {
+  const { education: words } = wording.words;
+  const cell = [body(title)];
+  if (!isInLibrary) cell.push(caption(words.left));
+  if (openedByCarers.length > 0) cell.push(caption(words.openedBy(openedByCarers.join(', '))));
+  return cell;
 }
 
 function standingCell(item: EducationItem, wording: Wording): Paragraph[] {
@@ -35,6 +41,11 @@ function standingCell(item: EducationItem, wording: Wording): Paragraph[] {
   const status = words.statuses[item.status];
   const cell = [item.status === 'understood' ? strong(status) : body(status)];
   if (item.statusChangedAt) cell.push(caption(wording.dateTime(item.statusChangedAt)));
+  for (const earlier of item.earlierEditions) {
+    cell.push(body(words.earlier(words.statuses[earlier.status])));
+    if (earlier.title !== item.title) cell.push(caption(earlier.title));
+    cell.push(caption(wording.dateTime(earlier.statusChangedAt)));
+  }
   if (item.questions.length > 0) {
     const answered = item.questions.filter(({ answer }) => answer !== null);
     cell.push(caption(words.answered(someOf(answered.length, item.questions.length))));

@@ -1,5 +1,6 @@
 import type { EducationItem } from '@mendalong/shared/contracts/library';
 import { adherencePercent, totalOf } from '@mendalong/shared/rules/adherence';
+import { countUnderstood } from '@mendalong/shared/rules/library';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import type { Episode } from '../episodes.repository';
 import { drawFacts, drawFigures } from '../paper/facts';
@@ -23,7 +24,7 @@ export function writeOverview(
   const { patient, provider, joinedOn } = episode;
   const careTeamPhone = formatPhone(provider.careTeamPhone, provider.country);
   const unresolved = alerts.filter(({ state }) => state !== 'resolved');
-  const understood = education.filter(({ status }) => status === 'understood');
+  const { understood, total } = countUnderstood(education);
 
   drawFacts(paper, [
     { label: words.patient, value: patient.name },
@@ -44,7 +45,7 @@ export function writeOverview(
     { label: words.adherence, value: wording.percent(adherencePercent(totalOf(tasks))) },
     { label: words.alerts, value: wording.number(alerts.length) },
     { label: words.unresolved, value: wording.number(unresolved.length) },
-    { label: words.understood, value: someOf(understood.length, education.length) },
+    { label: words.understood, value: someOf(understood, total) },
   ]);
   paper.note(source);
 }

@@ -9,6 +9,7 @@ import { libraryOf, markRecord } from '../../../../dev/people/reading';
 import { log } from '../../../../dev/people/readings';
 import { openClinic } from '../../../../dev/testing/clinic';
 import { pagesOf } from '../../../../dev/testing/pdfText';
+import { addAuthor } from '../../../../dev/testing/publishing';
 import { serverForTests } from '../../../../dev/testing/serverForTests';
 import {
   gettingStronger,
@@ -194,6 +195,31 @@ describe('Episode summary', () => {
 
     expect(text).toContain('1 of 1 Education understood');
     expect(text).toContain('Your first days Mar 1, 2027 Understood');
+  });
+
+  it('says that it was a rewritten article’s earlier wording that was understood', async () => {
+    const [article] = testPathway.contentItems;
+    await patient.sync(await markRecord(patient, article, 'understood'));
+    await (
+      await addAuthor(clinic)
+    ).editAndPublish({ contentItems: [{ ...article, title: 'At home' }] });
+
+    const text = await summaryText();
+
+    expect(text).toContain('0 of 1 Education understood');
+    expect(text).toContain(
+      'At home Mar 1, 2027 Not opened Earlier wording: Understood Your first days'
+    );
+  });
+
+  it('keeps an understood article that was removed', async () => {
+    await patient.sync(await markRecord(patient, testPathway.contentItems[0], 'understood'));
+    await (await addAuthor(clinic)).editAndPublish({ contentItems: [] });
+
+    const text = await summaryText();
+
+    expect(text).toContain('1 of 1 Education understood');
+    expect(text).toContain('Your first days No longer in the library Understood');
   });
 
   it('is in the reader’s units, not the patient’s', async () => {

@@ -81,7 +81,8 @@ const en = {
   },
   education: {
     title: 'Education',
-    explained: 'Only the patient’s own confirmation counts as understood.',
+    explained:
+      'Only the patient’s own confirmation counts as understood. An item that has left the library is in the total only if it was understood.',
     item: 'Article or video',
     released: 'Released',
     standing: 'Patient’s response',
@@ -93,6 +94,8 @@ const en = {
     },
     answered: (share: string): string => `Questions answered: ${share}`,
     openedBy: (names: string): string => `Opened by ${names}`,
+    earlier: (status: string): string => `Earlier wording: ${status}`,
+    left: 'No longer in the library',
   },
 };
 
@@ -179,7 +182,8 @@ const es: SummaryWords = {
   },
   education: {
     title: 'Educación',
-    explained: 'Solo cuenta como entendido lo que confirma el propio paciente.',
+    explained:
+      'Solo cuenta como entendido lo que confirma el propio paciente. Lo que ya no está en la biblioteca solo entra en el total si se entendió.',
     item: 'Artículo o vídeo',
     released: 'Disponible desde',
     standing: 'Respuesta del paciente',
@@ -191,6 +195,8 @@ const es: SummaryWords = {
     },
     answered: (share) => `Preguntas respondidas: ${share}`,
     openedBy: (names) => `Abierto por ${names}`,
+    earlier: (status) => `Texto anterior: ${status}`,
+    left: 'Ya no está en la biblioteca',
   },
 };
 

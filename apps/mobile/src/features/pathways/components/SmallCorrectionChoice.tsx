@@ -1,0 +1,35 @@
+import type { Draft, PathwayChange } from '@mendalong/shared/contracts/drafts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../../components/ui/Choice';
+import { Text } from '../../../components/ui/Text';
+import type { SmallCorrections } from '../useSmallCorrections';
+
+interface Props {
+  draft: Draft;
+  part: PathwayChange;
+  corrections: SmallCorrections;
+}
+
+/** For a rewritten article or video. Nothing for any other part. */
+export function SmallCorrectionChoice({ draft, part, corrections }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { id, isRewritten } = part;
+  if (!id || !isRewritten) return null;
+
+  const isSmall = corrections.idsIn(draft).includes(id);
+  return (
+    <>
+      <Choice
+        role="checkbox"
+        label={t('publishing.smallCorrection')}
+        caption={t('publishing.smallCorrectionHint')}
+        isChosen={isSmall}
+        onPress={() => corrections.toggle(draft, id)}
+      />
+      <Text variant="small" ink="secondary">
+        {t(isSmall ? 'publishing.staysRead' : 'publishing.unreadAgain')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ContentItem, PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import { isDeepStrictEqual } from 'node:util';
+
+/** The published articles and videos that say something else in the draft. */
+export function rewrittenIds(draft: PathwayDefinition, published?: PathwayDefinition): string[] {
+  return draft.contentItems
+    .filter((item) => {
+      const before = published?.contentItems.find(({ id }) => id === item.id);
+      return before !== undefined && !isDeepStrictEqual(whatItSays(before), whatItSays(item));
+    })
+    .map(({ id }) => id);
+}
+
+/** The published articles and videos that stay read and understood once the draft is published. */
+export function sameEditionIds(
+  draft: PathwayDefinition,
+  published: PathwayDefinition | undefined,
+  smallCorrectionIds: string[]
+): string[] {
+  const rewritten = rewrittenIds(draft, published);
+  const publishedIds = published?.contentItems.map(({ id }) => id) ?? [];
+  return publishedIds.filter((id) => !rewritten.includes(id) || smallCorrectionIds.includes(id));
+}
+
+function whatItSays({ title, body, mediaId, steps, repetitions, captions }: ContentItem): object {
+  return { title, body, mediaId, steps, repetitions, captions };
+}
