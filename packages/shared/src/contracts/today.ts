@@ -40,6 +40,6 @@ export type Today = z.infer<typeof todaySchema>;
 
 export const PLAN_DAYS = 7;
 
-/** What the phone needs to carry on with no signal: the days after today. */
-export const planSchema = z.object({ days: z.array(daySchema) });
+/** What the phone needs to carry on with no signal: the days after today, and their rules. */
+export const planSchema = z.object({ days: z.array(daySchema), rules: todaySchema.shape.rules });
 export type Plan = z.infer<typeof planSchema>;

@@ -7,12 +7,13 @@ import { scoreOf } from './scoring';
 
 type AnsweredAssessment = Questionnaire & { assessmentId: string };
 
+/** Where two versions of one rule are broken, the one that is listed later stands for both. */
 export function responseBreaches(
   rules: AlertRule[],
   assessment: AnsweredAssessment,
   answers: Answers
 ): Breach[] {
-  return rules.flatMap((rule) => {
+  const breaches = rules.flatMap((rule) => {
     const { watch } = rule;
     if (watch.kind !== 'score' && watch.kind !== 'answer') return [];
     if (watch.assessmentId !== assessment.assessmentId) return [];
@@ -21,6 +22,7 @@ export function responseBreaches(
     const question = assessment.questions.find(({ id }) => id === watch.questionId);
     return (question && answerBreach(rule, question, answers[question.id])) ?? [];
   });
+  return [...new Map(breaches.map((breach) => [breach.rule.id, breach])).values()];
 }
 
 function scoreBreach(rule: AlertRule, assessment: Questionnaire, answers: Answers): Breach | null {

@@ -1,3 +1,4 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { Day, Plan, Today } from '@mendalong/shared/contracts/today';
 import { useEffect } from 'react';
 import { planQuery, todayQuery } from '../../services/api/today';
@@ -10,6 +11,8 @@ interface CurrentDay {
   day: Day | undefined;
   /** When the copy that `day` comes from was asked for. */
   askedAt: number;
+  /** That copy's rules, which are of the same version as the day's questions. */
+  rules: AlertRule[];
   /** The last Today that the server sent, which may be an earlier day's. */
   latest: Today | undefined;
   failure: string | undefined;
@@ -38,9 +41,11 @@ export function useCurrentDay(): CurrentDay {
     return today.refresh();
   };
 
+  const copy = hasDayTurned ? plan : today;
   return {
     day,
-    askedAt: hasDayTurned ? plan.askedAt : today.askedAt,
+    askedAt: copy.askedAt,
+    rules: copy.data?.rules ?? [],
     latest: today.data,
     failure: today.failure,
     refresh,

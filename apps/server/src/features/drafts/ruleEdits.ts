@@ -1,9 +1,9 @@
 import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
-import type { Question } from '@mendalong/shared/contracts/questions';
 import { alertingIds, optionsBreakingAlone } from '@mendalong/shared/rules/alertingChoices';
-import { hasChoices, offeredOptions } from '@mendalong/shared/rules/choices';
+import { hasChoices } from '@mendalong/shared/rules/choices';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
+import { isScoredAlike } from '@mendalong/shared/rules/rescoring';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -29,7 +29,12 @@ export function editOf(
   const { watch } = rule;
   const watchesTheSame = isDeepStrictEqual(before.watch, watch);
   const isRescored =
-    watchesTheSame && !isDeepStrictEqual(scoringOf(published, watch), scoringOf(draft, watch));
+    watchesTheSame &&
+    !isScoredAlike(
+      watch,
+      watchedBy(published, watch).assessment,
+      watchedBy(draft, watch).assessment
+    );
   const isRepurposed =
     !watchesTheSame ||
     isRescored ||
@@ -79,32 +84,4 @@ function newUnwatchedChoices(
   return question.options
     .filter(({ id }) => !oldOrAlertingIds.includes(id))
     .map(({ label }) => label);
-}
-
-/** All that decides the value which a rule watches, and none of the wording or the order. */
-function scoringOf(definition: PathwayDefinition, watch: Watch): object | undefined {
-  const { assessment, question } = watchedBy(definition, watch);
-  if (watch.kind !== 'score' || !assessment) return question && pointsOf(question);
-
-  const scored = assessment.questions.filter(({ weight }) => weight !== 0);
-  return {
-    questions: new Map(scored.map((each) => [each.id, [each.weight, pointsOf(each)]])),
-    conversion: new Map(assessment.conversion.map(({ raw, score }) => [raw, score])),
-  };
-}
-
-function pointsOf(question: Question): object {
-  const { type } = question;
-  switch (type) {
-    case 'scale':
-      return { type };
-    case 'number':
-      return { type, unit: question.unit, min: question.min, max: question.max };
-    case 'single':
-    case 'multi':
-      return {
-        type,
-        options: new Map(offeredOptions(question).map(({ id, points }) => [id, points])),
-      };
-  }
 }

@@ -1,8 +1,9 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import { answerProblem } from '@mendalong/shared/rules/answers';
-import { type Breach } from '@mendalong/shared/rules/breaches';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
+import { rulesJudging } from '@mendalong/shared/rules/rescoring';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { Injectable } from '@nestjs/common';
@@ -64,10 +65,11 @@ export class ResponsesService {
       scoreOf(assessment, record.answers),
       user.id
     );
+    const rules = await this.rulesFor(delivery, assessment, record.versionId);
     await this.alerting.raise(
       tx,
       space.enrolmentId,
-      await this.breaches(delivery, assessment, record),
+      responseBreaches(rulesForPatient(rules, space.thresholds), assessment, record.answers),
       {
         entryId: record.clientId,
         occurredAt: record.changedAt,
@@ -77,19 +79,17 @@ export class ResponsesService {
     return null;
   }
 
-  /** An offline phone gave its advice by the rules that it held, so those count beside today's. */
-  private async breaches(
+  /** An offline phone may have asked an earlier version's questions. */
+  private async rulesFor(
     { tx, space }: Delivery,
     assessment: AskedAssessment,
-    record: ResponseRecord
-  ): Promise<Breach[]> {
-    const byRule = new Map<string, Breach>();
-    for (const versionId of new Set([record.versionId, space.versionId])) {
-      const rules = rulesForPatient(await this.versions.rules(tx, versionId), space.thresholds);
-      for (const breach of responseBreaches(rules, assessment, record.answers)) {
-        byRule.set(breach.rule.id, breach);
-      }
-    }
-    return [...byRule.values()];
+    versionId: string
+  ): Promise<AlertRule[]> {
+    const rules = await this.versions.rules(tx, versionId);
+    if (versionId === space.versionId) return rules;
+
+    const { assessments, alertRules } = await this.versions.get(tx, space.versionId);
+    const latest = assessments.find(({ id }) => id === assessment.assessmentId);
+    return rulesJudging({ ...assessment, rules }, latest && { ...latest, rules: alertRules });
   }
 }

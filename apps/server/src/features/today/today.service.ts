@@ -62,7 +62,10 @@ export class TodayService {
       tomorrow
     );
     const history = { answered, issuedOnceIds: issuedOnce.get(space.enrolmentId) ?? [] };
-    return { days: forecastDays(pathway, scheduleOf(space), spans, history) };
+    return {
+      days: forecastDays(pathway, scheduleOf(space), spans, history),
+      rules: rulesForPatient(withBuiltInLimits(pathway.alertRules), space.thresholds),
+    };
   }
 }
 

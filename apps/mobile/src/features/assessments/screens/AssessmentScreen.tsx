@@ -1,5 +1,6 @@
 import type { Answers } from '@mendalong/shared/contracts/questions';
 import type { OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
+import { rulesJudging } from '@mendalong/shared/rules/rescoring';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { GoneScreen } from '../../../components/ui/GoneScreen';
@@ -11,17 +12,18 @@ import { QuestionSteps } from '../components/QuestionSteps';
 type Props = StaticScreenProps<{ assessmentId: string }>;
 
 export function AssessmentScreen({ route }: Props): ReactElement {
-  const { day, latest } = useCurrentDay();
+  const { day, rules } = useCurrentDay();
   const turn = day?.assessments.find(
     ({ assessmentId }) => assessmentId === route.params.assessmentId
   );
-  // Answers belong to the questions that were shown, so only the date follows the plan.
-  const [opened] = useState(turn && latest && { ...turn, rules: latest.rules });
+  const latest = turn && { ...turn, rules };
+  // Answers belong to the questions that were shown, so those do not follow the plan.
+  const [opened] = useState(latest);
   if (!opened) return <GoneScreen />;
 
   // There is no turn once someone else has answered it.
   const dueDate = turn?.dueDate ?? day?.date ?? opened.dueDate;
-  return <Answering assessment={{ ...opened, dueDate }} />;
+  return <Answering assessment={{ ...opened, dueDate, rules: rulesJudging(opened, latest) }} />;
 }
 
 function Answering({ assessment }: { assessment: OpenedAssessment }): ReactElement {
