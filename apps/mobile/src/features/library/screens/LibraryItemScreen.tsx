@@ -7,6 +7,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
 import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { useSpace } from '../../../store/hooks';
 import { ExerciseSteps } from '../../tasks/components/ExerciseSteps';
 import { Article } from '../components/Article';
@@ -47,10 +48,11 @@ function OpenItem({ latest, onRefresh }: OpenItemProps): ReactElement {
   // Only on opening: an answer that arrives while the screen is left open has not been seen yet.
   const markOpened = useEffectEvent(useMarkOpened(item));
   useEffect(() => markOpened(), [opened]);
+  useAnnouncement(isOutdated ? t('library.justUpdated') : undefined);
 
   const offerOfLatest = (
     <>
-      <Text variant="strong" ink="warning" aria-live="polite">
+      <Text variant="strong" ink="warning">
         {t('library.justUpdated')}
       </Text>
       <Button label={t('library.showUpdate')} onPress={() => setOpened(latest)} />
@@ -59,7 +61,9 @@ function OpenItem({ latest, onRefresh }: OpenItemProps): ReactElement {
   return (
     <Screen key={item.edition} footer={isOutdated && offerOfLatest} onRefresh={onRefresh}>
       <Text variant="title">{item.title}</Text>
-      {opened.isUpdated && <Notice tone="info" message={t('library.updatedNotice')} />}
+      {opened.isUpdated && !isOutdated && (
+        <Notice tone="info" message={t('library.updatedNotice')} />
+      )}
       {item.questions
         .filter(({ answer }) => answer !== null)
         .map((question) => (

@@ -38,7 +38,8 @@ function itemCell(
 
 function standingCell(item: EducationItem, wording: Wording): Paragraph[] {
   const { education: words, someOf } = wording.words;
-  const status = words.statuses[item.status];
+  const label = words.statuses[item.status];
+  const status = item.earlierEditions.length > 0 ? words.updated(label) : label;
   const cell = [item.status === 'understood' ? strong(status) : body(status)];
   if (item.statusChangedAt) cell.push(caption(wording.dateTime(item.statusChangedAt)));
   for (const earlier of item.earlierEditions) {

@@ -208,7 +208,7 @@ describe('Episode summary', () => {
 
     expect(text).toContain('0 of 1 Education understood');
     expect(text).toContain(
-      'At home Mar 1, 2027 Not opened Earlier wording: Understood Your first days'
+      'At home Mar 1, 2027 Updated wording: Not opened Earlier wording: Understood Your first days'
     );
   });
 
