@@ -135,6 +135,15 @@ describe('an understood item', () => {
     expect(await asStaffSeeIt()).toMatchObject([{ status: 'understood', isInLibrary: false }]);
   });
 
+  it('stays as it was in a discharged patient’s record', async () => {
+    await clinic.nurse.discharge(patient);
+    const before = await asStaffSeeIt();
+
+    await publish(rewritten);
+
+    expect(await asStaffSeeIt()).toEqual(before);
+  });
+
   it('is not understood when it is removed and comes back with other words', async () => {
     await publish();
 
@@ -149,6 +158,15 @@ describe('an unopened item', () => {
     await publish(rewritten);
 
     expect(await libraryOf(patient)).toMatchObject([{ isRead: false, isUpdated: false }]);
+  });
+
+  it('is opened in its old wording by a patient who was discharged before the rewrite', async () => {
+    await clinic.nurse.discharge(patient);
+    await publish(rewritten);
+
+    await sendMark(patient, wound, 'opened');
+
+    expect(await libraryOf(patient)).toMatchObject([{ body: wound.body, isRead: true }]);
   });
 
   it('leaves the staff’s list when it is removed', async () => {
