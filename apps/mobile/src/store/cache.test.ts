@@ -9,7 +9,7 @@ import { createConnectionStore } from './connection';
 
 const record = { url: '/enrolments/margaret', keepOffline: true, read: (reply) => reply };
 const list = { url: '/dashboard', keepOffline: false, read: (reply) => reply };
-const [firstPage, secondPage] = [pageAt(list, 0), pageAt(list, 50)];
+const [firstPage, secondPage] = [pageAt(list, 0), pageAt(list, 1, 50)];
 
 let store, cache, requests;
 
@@ -24,7 +24,8 @@ beforeEach(async () => {
   const vault = new Vault(device);
   await vault.unlock();
   requests = [];
-  const api = { get: (url) => new Promise((resolve) => requests.push({ url, resolve })) };
+  const send = (asker) => (url) => new Promise((resolve) => requests.push({ url, asker, resolve }));
+  const api = { get: send('person'), getAutomatically: send('app') };
   store = createCacheStore(createConnectionStore(device, vault), api, vault);
   cache = store.getState();
 });
@@ -102,6 +103,49 @@ describe('with signals while a reply is on its way', () => {
   });
 });
 
+describe('who a request is sent for', () => {
+  async function askers() {
+    await setImmediate();
+    return requests.map(({ asker }) => asker);
+  }
+
+  it('is the person, in one request, when they and the app ask at once', async () => {
+    cache.refresh(record, 'app');
+
+    cache.refresh(record, 'person');
+
+    expect(await askers()).toEqual(['person']);
+  });
+
+  it('is the person, in a second request, when the app’s had already left', async () => {
+    cache.refresh(record, 'app');
+    await setImmediate();
+    cache.refresh(record, 'person');
+
+    await answer({ alerts: 1 });
+
+    expect(await askers()).toEqual(['person']);
+  });
+
+  it('is still the person when their own request was lost', async () => {
+    cache.refresh(record, 'person');
+    await answer(Promise.reject(new Error('timeout')));
+
+    cache.refresh(record, 'app');
+
+    expect(await askers()).toEqual(['person']);
+  });
+
+  it('is the app once the person’s request has been answered', async () => {
+    cache.refresh(record, 'person');
+    await answer({ alerts: 1 });
+
+    cache.refresh(record, 'app');
+
+    expect(await askers()).toEqual(['app']);
+  });
+});
+
 describe('a list', () => {
   const page = (items, nextOffset = null) => ({ items, nextOffset });
 
@@ -148,6 +192,15 @@ describe('a list', () => {
 
       expect(kept(firstPage).items).toEqual(['Cy']);
       expect(unanswered()).toEqual([]);
+    });
+
+    it('replaces its second page from where the first now ends', async () => {
+      await answer(page(['Cy'], 812));
+      expect(unanswered()).toEqual(['/dashboard?offset=812']);
+
+      await answer(page(['Ada', 'Ben']));
+
+      expect(kept(secondPage).items).toEqual(['Ada', 'Ben']);
     });
 
     it('asks for no further page after signing out', async () => {

@@ -17,7 +17,10 @@ const copySchema = z.object({
   /** The connection's `lastHeardAt` as the request left. Anything saved later may be missing. */
   askedAt: z.number(),
 });
-type Copy = z.infer<typeof copySchema>;
+export type Copy = z.infer<typeof copySchema>;
+
+/** Who wants a fetch: the person holding the phone, or the app by itself. */
+export type Asker = 'person' | 'app';
 
 export interface Cache {
   /** By address. A copy stays when a refresh fails. */
@@ -27,9 +30,9 @@ export interface Cache {
   staleness: number;
   load: () => Promise<void>;
   /** Resolves once a request made since the last `markStale` has landed or failed. Never rejects. */
-  refresh: (query: Query<unknown>) => Promise<void>;
+  refresh: (query: Query<unknown>, asker?: Asker) => Promise<void>;
   /** The same, for each page of a list that has been asked for, so that it keeps its length. */
-  refreshPages: (list: Query<Page<unknown>>) => Promise<void>;
+  refreshPages: (list: Query<Page<unknown>>, asker?: Asker) => Promise<void>;
   markStale: () => void;
   forgetSpace: (enrolmentId: string) => Promise<void>;
   clear: () => Promise<void>;
@@ -43,10 +46,23 @@ export function createCacheStore(
   vault: Vault
 ): CacheStore {
   const fetches = new SharedFetches();
+  // The addresses that the person has opened, until the server has answered and so logged the view.
+  const opened = new Set<string>();
 
-  async function fetchCopy({ url, read }: Query<unknown>): Promise<Copy> {
+  async function fetchReply({ url, fetchFrom = url }: Query<unknown>): Promise<Copy['reply']> {
+    // A pull or a return to the app has both askers at once. Waiting for the second saves a request.
+    if (!opened.has(url)) await Promise.resolve();
+    if (!opened.has(url)) return api.getAutomatically(fetchFrom);
+
+    const reply = await api.get<Copy['reply']>(fetchFrom);
+    opened.delete(url);
+    return reply;
+  }
+
+  async function fetchCopy(query: Query<unknown>): Promise<Copy> {
+    const { url, read } = query;
     const askedAt = connection.getState().lastHeardAt;
-    const reply = await api.get<Copy['reply']>(url);
+    const reply = await fetchReply(query);
     if (read(reply) === undefined) throw new Error('The reply does not fit its contract');
     return { url, reply, askedAt };
   }
@@ -71,17 +87,40 @@ export function createCacheStore(
     }
   }
 
+  function joinFetch(query: Query<unknown>): Promise<void> {
+    return fetches.join(query.url, (signal) => fetchAndKeep(query, signal));
+  }
+
+  async function fetchFor(asker: Asker, url: string, fetch: () => Promise<void>): Promise<void> {
+    if (asker === 'app') return fetch();
+
+    opened.add(url);
+    await fetch();
+    const hasJoinedAutomaticFetch = opened.has(url) && store.getState().failures[url] === undefined;
+    if (hasJoinedAutomaticFetch) await fetch();
+  }
+
+  function offsetAfter({ url, read }: Query<Page<unknown>>): number | null | undefined {
+    const copy = store.getState().copies[url];
+    return copy && read(copy.reply)?.nextOffset;
+  }
+
   // One page at a time, or a long list would hold up every other request.
-  async function fetchPages(list: Query<Page<unknown>>, offset: number): Promise<void> {
-    const page = pageAt(list, offset);
-    await store.getState().refresh(page);
+  async function fetchPages(
+    list: Query<Page<unknown>>,
+    place: number,
+    offset: number
+  ): Promise<void> {
+    const page = pageAt(list, place, offset);
+    const formerNextOffset = offsetAfter(page);
+    await joinFetch(page);
 
     const { copies, failures } = store.getState();
-    const copy = copies[page.url];
-    const nextOffset = copy && list.read(copy.reply)?.nextOffset;
+    const nextOffset = offsetAfter(page);
     if (!nextOffset || failures[page.url] !== undefined) return;
-    const { url } = pageAt(list, nextOffset);
-    if (copies[url] || fetches.has(url)) await fetchPages(list, nextOffset);
+    const { url } = pageAt(list, place + 1);
+    if (nextOffset !== formerNextOffset) fetches.markStale((name) => name === url);
+    if (copies[url] || fetches.has(url)) await fetchPages(list, place + 1, nextOffset);
   }
 
   const store: CacheStore = createStore((set, get) => ({
@@ -94,12 +133,15 @@ export function createCacheStore(
       set({ copies: Object.fromEntries(stored.map((copy) => [copy.url, copy])) });
     },
 
-    refresh: (query) => fetches.join(query.url, (signal) => fetchAndKeep(query, signal)),
+    refresh: (query, asker = 'person') => fetchFor(asker, query.url, () => joinFetch(query)),
 
-    refreshPages: (list) => fetches.join(`pages of ${list.url}`, () => fetchPages(list, 0)),
+    refreshPages: (list, asker = 'person') =>
+      fetchFor(asker, pageAt(list, 0).url, () =>
+        fetches.join(`pages of ${list.url}`, () => fetchPages(list, 0, 0))
+      ),
 
     markStale() {
-      fetches.markStale();
+      fetches.markStale(() => true);
       set({ staleness: get().staleness + 1 });
     },
 
@@ -110,6 +152,7 @@ export function createCacheStore(
         Object.fromEntries(Object.entries(byUrl).filter(([url]) => !isInside(url)));
 
       fetches.abort(isInside);
+      [...opened].filter(isInside).forEach((url) => opened.delete(url));
       const { copies, failures } = get();
       set({ copies: outside(copies), failures: outside(failures) });
       const urls = Object.keys(copies).filter(isInside);
@@ -118,6 +161,7 @@ export function createCacheStore(
 
     clear() {
       fetches.abort(() => true);
+      opened.clear();
       set({ copies: {}, failures: {} });
       return vault.removeAll(PREFIX);
     },

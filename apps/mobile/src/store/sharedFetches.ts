@@ -26,8 +26,8 @@ export class SharedFetches {
     return this.byName.has(name);
   }
 
-  markStale(): void {
-    for (const fetch of this.byName.values()) fetch.isStale = true;
+  markStale(matches: (name: string) => boolean): void {
+    for (const [name, fetch] of this.byName) fetch.isStale ||= matches(name);
   }
 
   abort(matches: (name: string) => boolean): void {

@@ -40,7 +40,7 @@ export async function downloadCopies(
   { cache, outbox }: Stores,
   enrolmentId: string
 ): Promise<void> {
-  const { refresh } = cache.getState();
+  const refresh = (query: Query<unknown>): Promise<void> => cache.getState().refresh(query, 'app');
   const today = todayQuery(enrolmentId);
   const plan = planQuery(enrolmentId);
   const others = otherQueries(enrolmentId);

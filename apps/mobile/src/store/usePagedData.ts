@@ -1,11 +1,11 @@
-import type { Page } from '@mendalong/shared/contracts/paging';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { pageAt, type Query } from '../services/api/query';
-import type { Cache } from './cache';
+import { pageAt, type ListQuery } from '../services/api/query';
+import type { Asker } from './cache';
 import { describeFailure } from './describeFailure';
 import { useCache, useStores } from './hooks';
+import { keptPages, rowsOf } from './keptPages';
 import { useRefreshInView } from './useServerData';
 
 export interface PagedData<Item> {
@@ -17,40 +17,30 @@ export interface PagedData<Item> {
   loadMore: (() => Promise<void>) | undefined;
 }
 
-export function usePagedData<Item>({ url, keepOffline, read }: Query<Page<Item>>): PagedData<Item> {
+export function usePagedData<Item>(query: ListQuery<Item>): PagedData<Item> {
+  const { url, keepOffline, read, keyOf } = query;
   const { t } = useTranslation();
   const { cache } = useStores();
-  const query = useMemo(() => ({ url, keepOffline, read }), [url, keepOffline, read]);
-  const pages = useCache(useShallow((state) => keptPages(state, query)));
-  const nextOffset = pages.at(-1)?.nextOffset ?? null;
-  const failure = useCache(
-    ({ failures }) => failures[pageAt(query, 0).url] ?? failures[pageAt(query, nextOffset ?? 0).url]
+  const list = useMemo(() => ({ url, keepOffline, read, keyOf }), [url, keepOffline, read, keyOf]);
+  const pages = useCache(useShallow((state) => keptPages(state, list)));
+  const lastPage = pages.at(-1);
+  const nextOffset = lastPage && read(lastPage.reply)?.nextOffset;
+  const nextPage = pageAt(list, pages.length, nextOffset ?? 0);
+  const wanted = nextOffset === null ? pages : [...pages, nextPage];
+  const failure = useCache(({ failures }) =>
+    wanted.map((page) => failures[page.url]).find((found) => found !== undefined)
   );
 
-  const refresh = useCallback(() => cache.getState().refreshPages(query), [cache, query]);
+  const refresh = useCallback(
+    (asker?: Asker) => cache.getState().refreshPages(list, asker),
+    [cache, list]
+  );
   useRefreshInView(refresh);
 
   return {
-    data: useMemo(
-      () => (pages.length === 0 ? undefined : pages.flatMap((page) => page.items)),
-      [pages]
-    ),
+    data: useMemo(() => (pages.length === 0 ? undefined : rowsOf(pages, list)), [pages, list]),
     failure: failure === undefined ? undefined : describeFailure(failure, t),
     refresh,
-    loadMore:
-      nextOffset === null ? undefined : () => cache.getState().refresh(pageAt(query, nextOffset)),
+    loadMore: nextOffset ? () => cache.getState().refresh(nextPage) : undefined,
   };
-}
-
-function keptPages<Item>({ copies }: Cache, query: Query<Page<Item>>): Page<Item>[] {
-  const pages: Page<Item>[] = [];
-  let offset: number | null = 0;
-  while (offset !== null) {
-    const reply: object | undefined = copies[pageAt(query, offset).url]?.reply;
-    const page: Page<Item> | undefined = reply && query.read(reply);
-    if (!page) break;
-    pages.push(page);
-    offset = page.nextOffset;
-  }
-  return pages;
 }

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Query } from '../services/api/query';
+import type { Asker } from './cache';
 import { describeFailure } from './describeFailure';
 import { useCache, useStores } from './hooks';
 
@@ -11,7 +12,7 @@ export interface ServerData<Data> {
   askedAt: number;
   /** Why the last refresh failed. */
   failure: string | undefined;
-  refresh: () => Promise<void>;
+  refresh: (asker?: Asker) => Promise<void>;
 }
 
 /** Shows what is kept at once, and fetches afresh whenever the screen comes into view. */
@@ -28,7 +29,7 @@ export function useKeptData<Data>({ url, keepOffline, read }: Query<Data>): Serv
   const failure = useCache((cache) => cache.failures[url]);
   const refreshQuery = useCache((cache) => cache.refresh);
   const refresh = useCallback(
-    () => refreshQuery({ url, keepOffline, read }),
+    (asker?: Asker) => refreshQuery({ url, keepOffline, read }, asker),
     [refreshQuery, url, keepOffline, read]
   );
   return {
@@ -39,15 +40,22 @@ export function useKeptData<Data>({ url, keepOffline, read }: Query<Data>): Serv
   };
 }
 
-/** Also refreshes when the cache is marked stale: on reconnecting, returning, or after an action. */
-export function useRefreshInView(refresh: () => Promise<unknown>): void {
-  const { cache } = useStores();
+/**
+ * Refreshes for the person when they open the screen or return to it, and for the app when the
+ * cache is marked stale: on a live signal, on reconnecting, or after an action.
+ */
+export function useRefreshInView(refresh: (asker: Asker) => Promise<unknown>): void {
+  const { cache, device } = useStores();
   useFocusEffect(
     useCallback(() => {
-      void refresh();
-      return cache.subscribe((state, before) => {
-        if (state.staleness !== before.staleness) void refresh();
-      });
-    }, [cache, refresh])
+      void refresh('person');
+      const undoings = [
+        device.system.onReturnToApp(() => void refresh('person')),
+        cache.subscribe((state, before) => {
+          if (state.staleness !== before.staleness) void refresh('app');
+        }),
+      ];
+      return () => undoings.forEach((undo) => undo());
+    }, [cache, device, refresh])
   );
 }

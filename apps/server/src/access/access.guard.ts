@@ -1,3 +1,4 @@
+import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { Refusal } from '../errors/refusal';
@@ -26,7 +27,7 @@ export class AccessGuard implements CanActivate {
     if (!rule.roles.includes(user.role)) throw new Refusal(notAllowed);
     if (rule.needsConsent && !hasConsentFor(request.method, user)) throw new Refusal(consentNeeded);
 
-    request.user = user;
+    request.user = { isAutomatic: request.headers[AUTOMATIC_HEADER] === 'true', ...user };
     return true;
   }
 }

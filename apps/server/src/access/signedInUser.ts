@@ -14,6 +14,8 @@ export interface SignedInUser extends Actor {
   hasConsented: boolean;
   hasAcceptedEarlierTerms: boolean;
   sessionId: string;
+  /** Their phone says that it made this request by itself. */
+  isAutomatic?: boolean;
 }
 
 export interface SignedInRequest extends FastifyRequest {

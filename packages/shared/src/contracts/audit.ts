@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** Sent as `true` with a request that the app makes by itself, such as for an offline copy. */
+export const AUTOMATIC_HEADER = 'x-automatic';
+
 /** The part of a patient's record that was read or changed. */
 export const auditSubjectSchema = z.enum([
   'alerts',
@@ -26,3 +29,26 @@ export const auditSubjectSchema = z.enum([
   'worklist',
 ]);
 export type AuditSubject = z.infer<typeof auditSubjectSchema>;
+
+/** What was done, where "changed this part" would not say it. */
+export const auditDeedSchema = z.enum([
+  'acknowledgedAlert',
+  'answeredMessage',
+  'answeredQuestion',
+  'cancelledDeletion',
+  'closedReply',
+  'discharged',
+  'enrolled',
+  'joined',
+  'joinedCircle',
+  'leftCircle',
+  'markedNoteSeen',
+  'markedRead',
+  'markedTold',
+  'requestedDeletion',
+  'resolvedAlert',
+  'sentEntries',
+  'sentInvite',
+  'sentUpdate',
+]);
+export type AuditDeed = z.infer<typeof auditDeedSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { auditSubjectSchema } from './audit';
+import { auditDeedSchema, auditSubjectSchema } from './audit';
 import { dateSchema, idSchema, instantSchema, lineSchema } from './fields';
 import { pageQuerySchema } from './paging';
 import { roleSchema } from './profile';
@@ -10,23 +10,45 @@ const actorSchema = z.object({
   actorRole: z.enum(['patient', 'carer', 'staff']).nullable(),
 });
 
-export const auditEntrySchema = actorSchema.extend({
+/** One thing that a person did in a record, however often they did it that day. */
+const auditActivitySchema = z.object({
   id: z.int(),
-  /** Null once the patient has been purged. */
-  patientName: z.string().nullable(),
   action: z.enum(['read', 'change']),
   subject: auditSubjectSchema,
+  deed: auditDeedSchema.nullable(),
+  /** Whether their phone did it by itself. Null from before the log told the two apart. */
+  isAutomatic: z.boolean().nullable(),
+  /** Each minute in which it happened, earliest first. */
+  times: z.array(instantSchema),
+  /** The last time. */
   occurredAt: instantSchema,
 });
-export type AuditEntry = z.infer<typeof auditEntrySchema>;
+export type AuditActivity = z.infer<typeof auditActivitySchema>;
 
-/** All that one person opened in a patient's record on one day. */
-export const recordVisitSchema = actorSchema.extend({
+/** All that one person did in one patient's record on one of the provider's days. */
+const visitSchema = actorSchema.extend({
   id: z.int(),
   date: dateSchema,
+  /** Null once the patient has been purged. */
+  patientName: z.string().nullable(),
+  activities: z.array(auditActivitySchema),
+});
+export type Visit = z.infer<typeof visitSchema>;
+
+/** An activity with its visit's details. A page holds whole visits. */
+export const auditEntrySchema = visitSchema
+  .omit({ activities: true })
+  .extend({ ...auditActivitySchema.shape, visitId: z.int() });
+export type AuditEntry = z.infer<typeof auditEntrySchema>;
+
+export const recordVisitSchema = visitSchema.extend({
+  /** The parts that the person opened. */
   subjects: z.array(auditSubjectSchema),
 });
 export type RecordVisit = z.infer<typeof recordVisitSchema>;
+
+/** A log grows while it is read, so its `nextOffset` names a visit and does not count rows. */
+export const logPageQuerySchema = z.object({ offset: z.coerce.number().int().min(0).default(0) });
 
 export const auditSearchSchema = z.object({
   among: z.enum(['patients', 'staff']),

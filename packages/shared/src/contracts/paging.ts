@@ -9,7 +9,7 @@ export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export interface Page<Item> {
   items: Item[];
-  /** Null on the last page. */
+  /** The `offset` that asks for the next page. Null on the last one. */
   nextOffset: number | null;
 }
 

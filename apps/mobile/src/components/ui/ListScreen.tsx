@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { GroupLabel } from './GroupLabel';
@@ -44,14 +44,8 @@ export function ListScreen<Item>({
   const { data, failure, loadMore } = source;
   const isOutOfDate = data !== undefined && failure !== undefined;
 
-  // A row that moves while the list is being paged arrives twice.
-  const items = useMemo(
-    () => [...new Map(data?.map((item) => [keyOf(item), item])).values()],
-    [data, keyOf]
-  );
-
   function renderInGroup({ item, index }: ListRenderItemInfo<Item>): ReactElement {
-    const previous = items[index - 1];
+    const previous = data?.[index - 1];
     if (!groupOf || (previous && groupOf(previous) === groupOf(item))) return renderItem(item);
     return (
       <Stack $gap="xs" style={{ marginTop: space.xs }}>
@@ -71,7 +65,7 @@ export function ListScreen<Item>({
     <ScreenFrame footer={footer}>
       <FlatList
         focusable
-        data={items}
+        data={data}
         keyExtractor={keyOf}
         renderItem={renderInGroup}
         ListHeaderComponent={header || isOutOfDate ? top : null}

@@ -1,5 +1,8 @@
+import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
+import { updateRequest } from '@mendalong/server/dev/people/correspondence';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
-import { screen } from '@testing-library/react-native';
+import { pain } from '@mendalong/server/dev/testing/testPathway';
+import { screen, waitFor } from '@testing-library/react-native';
 import { gone, press, type } from '../../../dev/testing/actions';
 import { signIn } from '../../../dev/testing/journeys';
 import { openApp } from '../../../dev/testing/phone';
@@ -20,7 +23,7 @@ it('finds out who viewed a patient’s record', async () => {
   await gone('Walter Brandt');
   await press('Margaret Okafor');
 
-  expect(await screen.findByText(/Viewed · Tasks$/)).toBeOnTheScreen();
+  expect(await screen.findByText('Viewed: Tasks')).toBeOnTheScreen();
 });
 
 it('shows a patient whose space has been archived who viewed their record', async () => {
@@ -34,4 +37,79 @@ it('shows a patient whose space has been archived who viewed their record', asyn
   await press('Who has viewed my record');
 
   expect(await screen.findByText('Nora Lindqvist')).toBeOnTheScreen();
+});
+
+it('tells a patient that an update was sent, and not that it was viewed', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await clinic.nurse.post(`/enrolments/${patient.enrolmentId}/updates`, updateRequest());
+  await openApp(server, patient);
+  await press('Account');
+
+  await press('Who has viewed my record');
+
+  expect(await screen.findByText('Sent an update')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Viewed/)).toBeNull();
+});
+
+const readsOf = ({ enrolmentId }) =>
+  server.sql(
+    `select subject, is_automatic as "isAutomatic" from audit_log
+     where action = 'read' and enrolment_id = $1 order by subject`,
+    [enrolmentId]
+  );
+const viewsOf = async (patient) =>
+  (await readsOf(patient)).filter((read) => !read.isAutomatic).map((read) => read.subject);
+
+describe('a carer of two, whose app opens in her father’s space', () => {
+  let mother, father, phone;
+
+  beforeEach(async () => {
+    const clinic = await openClinic(server);
+    mother = await clinic.patient();
+    father = await clinic.patient({ name: 'Walter Okafor' });
+    const daughter = await clinic.carer(mother);
+    await acceptAsCarer(daughter, await clinic.carerInvite(father, { email: daughter.email }));
+    phone = await openApp(server, daughter);
+    await phone.untilStored(`/plan?enrolmentId=${mother.enrolmentId}`);
+    await phone.untilStored(`/plan?enrolmentId=${father.enrolmentId}`);
+  });
+
+  it('has only a copy of her mother’s record', async () => {
+    const parts = ['devices', 'education', 'plan', 'progress', 'updates'];
+
+    await waitFor(async () =>
+      expect(await readsOf(mother)).toEqual(
+        parts.map((subject) => ({ subject, isAutomatic: true }))
+      )
+    );
+  });
+
+  it('has viewed an article that she opens from the copy', async () => {
+    await press(/Your first days/);
+
+    await waitFor(async () => expect(await viewsOf(father)).toContain('education'));
+  });
+
+  it('has viewed his plan again when she returns to the app', async () => {
+    phone.returnToApp();
+
+    await waitFor(async () =>
+      expect((await viewsOf(father)).filter((subject) => subject === 'plan')).toHaveLength(2)
+    );
+  });
+});
+
+it('logs nothing more while a nurse’s phone lies open on a patient', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await openApp(server, clinic.nurse);
+  await press(/Margaret Okafor/);
+  const opened = ['alerts', 'details', 'education', 'tasks', 'updates', 'worklist'];
+  await waitFor(async () => expect(await viewsOf(patient)).toEqual(opened));
+
+  await patient.answer('Pain check', pain(9));
+
+  await screen.findByText('Acknowledge');
+  expect(await readsOf(patient)).toHaveLength(opened.length);
 });

@@ -1,10 +1,10 @@
 import { alertSchema, type Alert } from '@mendalong/shared/contracts/alerts';
-import { pageSchema } from '@mendalong/shared/contracts/paging';
 import type { ApiClient } from './client';
-import { defineQuery } from './query';
+import { defineList } from './query';
 
-export const alertsQuery = defineQuery({
-  schema: pageSchema(alertSchema),
+export const alertsQuery = defineList({
+  item: alertSchema,
+  keyOf: ({ id }) => id,
   url: (enrolmentId: string) => `/enrolments/${enrolmentId}/alerts`,
 });
 

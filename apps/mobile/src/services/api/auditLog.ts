@@ -4,20 +4,22 @@ import {
   recordVisitSchema,
   type AuditSearch,
 } from '@mendalong/shared/contracts/auditLog';
-import { pageSchema } from '@mendalong/shared/contracts/paging';
-import { defineQuery, withParams } from './query';
+import { defineList, withParams } from './query';
 
-export const recordVisitsQuery = defineQuery({
-  schema: pageSchema(recordVisitSchema),
+export const recordVisitsQuery = defineList({
+  item: recordVisitSchema,
+  keyOf: ({ id }) => id,
   url: () => '/account/viewers',
 });
 
-export const auditedPeopleQuery = defineQuery({
-  schema: pageSchema(auditedPersonSchema),
+export const auditedPeopleQuery = defineList({
+  item: auditedPersonSchema,
+  keyOf: ({ id }) => id,
   url: (search: AuditSearch) => withParams('/audit/people', search),
 });
 
-export const auditLogQuery = defineQuery({
-  schema: pageSchema(auditEntrySchema),
+export const auditLogQuery = defineList({
+  item: auditEntrySchema,
+  keyOf: ({ id }) => id,
   url: (among: AuditSearch['among'], personId: string) => `/audit/${among}/${personId}`,
 });

@@ -1,3 +1,4 @@
+import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import { errorReplySchema } from '@mendalong/shared/contracts/errors';
 import { UPLOAD_CONTENT_TYPE } from '@mendalong/shared/contracts/uploads';
 import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
@@ -34,6 +35,11 @@ export class ApiClient {
 
   get<Reply>(url: string): Promise<Reply> {
     return this.request({ method: 'GET', url });
+  }
+
+  /** For what the app fetches by itself, which the audit log does not count as viewed. */
+  getAutomatically<Reply>(url: string): Promise<Reply> {
+    return this.request({ method: 'GET', url, headers: { [AUTOMATIC_HEADER]: 'true' } });
   }
 
   post<Reply = void>(url: string, data: object = {}): Promise<Reply> {
@@ -97,7 +103,7 @@ export class ApiClient {
     const { language } = this.caller.identity();
     const headers = { 'Accept-Language': language, Authorization: token && `Bearer ${token}` };
     const response = await this.http
-      .request<Reply>({ ...config, headers })
+      .request<Reply>({ ...config, headers: { ...config.headers, ...headers } })
       .catch((error: unknown) => {
         if (isAxiosError(error) && !isCancel(error)) return null;
         throw error;

@@ -3,11 +3,11 @@ import {
   tileCountsSchema,
   type DashboardFilter,
 } from '@mendalong/shared/contracts/dashboard';
-import { pageSchema } from '@mendalong/shared/contracts/paging';
-import { defineQuery, withParams } from './query';
+import { defineList, defineQuery, withParams } from './query';
 
-export const dashboardQuery = defineQuery({
-  schema: pageSchema(dashboardRowSchema),
+export const dashboardQuery = defineList({
+  item: dashboardRowSchema,
+  keyOf: (patient) => patient.enrolmentId,
   url: (filter: DashboardFilter) => withParams('/dashboard', filter),
 });
 

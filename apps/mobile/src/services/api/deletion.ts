@@ -1,10 +1,10 @@
 import { deletionRequestSchema, type DeletionReceipt } from '@mendalong/shared/contracts/deletion';
-import { pageSchema } from '@mendalong/shared/contracts/paging';
 import type { ApiClient } from './client';
-import { defineQuery } from './query';
+import { defineList } from './query';
 
-export const deletionRequestsQuery = defineQuery({
-  schema: pageSchema(deletionRequestSchema),
+export const deletionRequestsQuery = defineList({
+  item: deletionRequestSchema,
+  keyOf: ({ id }) => id,
   url: () => '/deletion-requests',
 });
 

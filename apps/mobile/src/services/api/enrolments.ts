@@ -7,24 +7,25 @@ import {
   type PatientDetail,
   type ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
-import { pageSchema } from '@mendalong/shared/contracts/paging';
 import { assessmentResponseSchema } from '@mendalong/shared/contracts/responses';
 import { taskSchema } from '@mendalong/shared/contracts/tasks';
 import type { ApiClient } from './client';
-import { defineQuery } from './query';
+import { defineList, defineQuery } from './query';
 
 export const patientDetailQuery = defineQuery({
   schema: patientDetailSchema,
   url: (enrolmentId: string) => `/enrolments/${enrolmentId}`,
 });
 
-export const patientTasksQuery = defineQuery({
-  schema: pageSchema(taskSchema),
+export const patientTasksQuery = defineList({
+  item: taskSchema,
+  keyOf: (task) => `${task.dueDate} ${task.templateId}`,
   url: (enrolmentId: string) => `/enrolments/${enrolmentId}/tasks`,
 });
 
-export const patientResponsesQuery = defineQuery({
-  schema: pageSchema(assessmentResponseSchema),
+export const patientResponsesQuery = defineList({
+  item: assessmentResponseSchema,
+  keyOf: ({ id }) => id,
   url: (enrolmentId: string) => `/enrolments/${enrolmentId}/responses`,
 });
 

@@ -3,12 +3,13 @@ import {
   type HistoryEntry,
   type MeasurementType,
 } from '@mendalong/shared/contracts/measurements';
-import { pageSchema, type Page } from '@mendalong/shared/contracts/paging';
+import type { Page } from '@mendalong/shared/contracts/paging';
 import type { ApiClient } from './client';
-import { defineQuery, withParams } from './query';
+import { defineList, withParams } from './query';
 
-export const historyQuery = defineQuery({
-  schema: pageSchema(historyEntrySchema),
+export const historyQuery = defineList({
+  item: historyEntrySchema,
+  keyOf: ({ id }) => id,
   url: (enrolmentId: string, type: MeasurementType | null) =>
     withParams(`/enrolments/${enrolmentId}/measurements`, { type }),
 });

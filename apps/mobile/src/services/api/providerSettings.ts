@@ -1,4 +1,3 @@
-import { pageSchema } from '@mendalong/shared/contracts/paging';
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import {
   placesSchema,
@@ -7,7 +6,7 @@ import {
   type ProviderDetails,
 } from '@mendalong/shared/contracts/providerSettings';
 import type { ApiClient } from './client';
-import { defineQuery } from './query';
+import { defineList, defineQuery } from './query';
 
 export const LOGO_URL = '/provider/logo';
 
@@ -15,8 +14,9 @@ export const timeZonesQuery = defineQuery({ schema: placesSchema, url: () => '/t
 
 export const countriesQuery = defineQuery({ schema: placesSchema, url: () => '/countries' });
 
-export const termsVersionsQuery = defineQuery({
-  schema: pageSchema(termsVersionSchema),
+export const termsVersionsQuery = defineList({
+  item: termsVersionSchema,
+  keyOf: (terms) => terms.version,
   url: () => '/provider/terms',
 });
 

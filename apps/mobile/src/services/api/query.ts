@@ -1,10 +1,12 @@
-import type { Page } from '@mendalong/shared/contracts/paging';
+import { PAGE_SIZE, pageSchema, type Page } from '@mendalong/shared/contracts/paging';
 import axios from 'axios';
 import type { z } from 'zod';
 
 /** Something that the app reads from the server and keeps. Its address is its key in the cache. */
 export interface Query<Data> {
   url: string;
+  /** Where to fetch it, if that is not the address under which it is kept. */
+  fetchFrom?: string;
   /** Whether a copy is also kept on disk, for use with no signal. */
   keepOffline: boolean;
   /** Undefined where a stored reply no longer fits the contract. */
@@ -31,10 +33,43 @@ export function defineQuery<Data, Args extends unknown[]>({
   return (...args) => ({ url: url(...args), keepOffline, read });
 }
 
+export interface ListQuery<Item> extends Query<Page<Item>> {
+  /** Tells a row that has come on two pages. */
+  keyOf: (item: Item) => string | number;
+}
+
+interface ListDefinition<Item, Args extends unknown[]> {
+  item: z.ZodType<Item>;
+  keyOf: ListQuery<Item>['keyOf'];
+  url: (...args: Args) => string;
+  keepOffline?: boolean;
+}
+
+export function defineList<Item, Args extends unknown[]>({
+  item,
+  keyOf,
+  ...definition
+}: ListDefinition<Item, Args>): (...args: Args) => ListQuery<Item> {
+  const query = defineQuery({ ...definition, schema: pageSchema(item) });
+  return (...args) => ({ ...query(...args), keyOf });
+}
+
 export function withParams(url: string, params: object): string {
   return axios.getUri({ url, params });
 }
 
-export function pageAt<Item>(query: Query<Page<Item>>, offset: number): Query<Page<Item>> {
-  return { ...query, url: withParams(query.url, { offset }) };
+/**
+ * `offset` comes from the page before, and may change as the list grows. A page is kept by its
+ * place in the list, so that it stays on screen until it is replaced.
+ */
+export function pageAt<Item>(
+  list: Query<Page<Item>>,
+  place: number,
+  offset = 0
+): Query<Page<Item>> {
+  return {
+    ...list,
+    url: withParams(list.url, { offset: place * PAGE_SIZE }),
+    fetchFrom: withParams(list.url, { offset }),
+  };
 }

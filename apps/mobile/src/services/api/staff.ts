@@ -1,4 +1,3 @@
-import { pageSchema } from '@mendalong/shared/contracts/paging';
 import {
   staffDetailSchema,
   staffSummarySchema,
@@ -8,10 +7,11 @@ import {
   type StaffRole,
 } from '@mendalong/shared/contracts/staff';
 import type { ApiClient } from './client';
-import { defineQuery } from './query';
+import { defineList, defineQuery } from './query';
 
-export const staffListQuery = defineQuery({
-  schema: pageSchema(staffSummarySchema),
+export const staffListQuery = defineList({
+  item: staffSummarySchema,
+  keyOf: ({ id }) => id,
   url: () => '/staff',
 });
 

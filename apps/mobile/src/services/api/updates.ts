@@ -1,20 +1,21 @@
-import { pageSchema } from '@mendalong/shared/contracts/paging';
 import {
   updateSchema,
+  type Update,
   type AnswerReplyRequest,
   type SendUpdateRequest,
 } from '@mendalong/shared/contracts/updates';
 import type { ApiClient } from './client';
-import { defineQuery } from './query';
+import { defineList } from './query';
 
 const feed = {
-  schema: pageSchema(updateSchema),
+  item: updateSchema,
+  keyOf: (update: Update): string => update.id,
   url: (enrolmentId: string): string => `/enrolments/${enrolmentId}/updates`,
 };
 
-export const memberUpdatesQuery = defineQuery({ ...feed, keepOffline: true });
+export const memberUpdatesQuery = defineList({ ...feed, keepOffline: true });
 
-export const staffUpdatesQuery = defineQuery(feed);
+export const staffUpdatesQuery = defineList(feed);
 
 export function sendUpdate(
   api: ApiClient,

@@ -32,7 +32,7 @@ export class AccountService {
   setName(user: SignedInUser, name: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       await this.accounts.setName(tx, user.id, name);
-      await this.spaces.recordForPatient(tx, user, user.id, 'change', 'details');
+      await this.spaces.recordForPatient(tx, user, user.id, 'details');
     });
   }
 

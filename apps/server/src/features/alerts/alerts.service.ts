@@ -36,7 +36,7 @@ export class AlertsService {
     alertId: string,
     { seenBreaches }: AcknowledgeAlertRequest
   ): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
+    return this.spaces.change(staff, enrolmentId, 'acknowledgedAlert', async (tx) => {
       await this.requireUnresolvedAndSeen(tx, enrolmentId, alertId, seenBreaches);
       await this.alerts.acknowledge(tx, alertId, staff.id, this.clock.now());
       await this.alerting.noteHandled(tx, enrolmentId, alertId);
@@ -49,7 +49,7 @@ export class AlertsService {
     alertId: string,
     { note, seenBreaches }: ResolveAlertRequest
   ): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
+    return this.spaces.change(staff, enrolmentId, 'resolvedAlert', async (tx) => {
       await this.requireUnresolvedAndSeen(tx, enrolmentId, alertId, seenBreaches);
       await this.alerts.resolve(tx, alertId, staff.id, note, this.clock.now());
       await this.alerting.noteHandled(tx, enrolmentId, alertId);

@@ -2,18 +2,14 @@ import {
   auditedPersonSchema,
   auditEntrySchema,
   auditSearchQuerySchema,
+  logPageQuerySchema,
   recordVisitSchema,
   type AuditedPerson,
   type AuditEntry,
   type AuditSearchQuery,
   type RecordVisit,
 } from '@mendalong/shared/contracts/auditLog';
-import {
-  pageQuerySchema,
-  pageSchema,
-  type Page,
-  type PageQuery,
-} from '@mendalong/shared/contracts/paging';
+import { pageSchema, type Page, type PageQuery } from '@mendalong/shared/contracts/paging';
 import { Controller, Get, Query } from '@nestjs/common';
 import { ADMINS, Allow } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
@@ -41,7 +37,7 @@ export class AuditLogController {
   aboutPatient(
     @CurrentUser() admin: SignedInUser,
     @IdParam('patientId') patientId: string,
-    @Query({ schema: pageQuerySchema }) { offset }: PageQuery
+    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery
   ): Promise<Page<AuditEntry>> {
     return this.log.aboutPatient(admin, patientId, offset);
   }
@@ -52,7 +48,7 @@ export class AuditLogController {
   byStaffMember(
     @CurrentUser() admin: SignedInUser,
     @IdParam('staffId') staffId: string,
-    @Query({ schema: pageQuerySchema }) { offset }: PageQuery
+    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery
   ): Promise<Page<AuditEntry>> {
     return this.log.byStaffMember(admin, staffId, offset);
   }
@@ -62,7 +58,7 @@ export class AuditLogController {
   @Replies(pageSchema(recordVisitSchema))
   visits(
     @CurrentUser() patient: SignedInUser,
-    @Query({ schema: pageQuerySchema }) { offset }: PageQuery
+    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery
   ): Promise<Page<RecordVisit>> {
     return this.log.visits(patient, offset);
   }

@@ -1,17 +1,17 @@
-import type {
-  AuditedPerson,
-  AuditEntry,
-  AuditSearchQuery,
-  RecordVisit,
-} from '@mendalong/shared/contracts/auditLog';
-import type { Page } from '@mendalong/shared/contracts/paging';
+import type { AuditedPerson, AuditSearchQuery, Visit } from '@mendalong/shared/contracts/auditLog';
+import { PAGE_SIZE, type Page } from '@mendalong/shared/contracts/paging';
 import { Injectable } from '@nestjs/common';
 import { STAFF } from '../../access/access';
+import type { Actor } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
 import { PAGE_LIMIT, toPage } from '../../database/paging';
 
-const ENTRY_COLUMNS = `id, actor_name as "actorName", actor_role as "actorRole",
-  patient_name as "patientName", action, subject, occurred_at as "occurredAt"`;
+/** Which entries each log holds, given the id of the person whose log it is. */
+const ENTRIES_OF = {
+  patient: 'patient_id = $2',
+  staffMember: 'actor_id = $2',
+  patientsVisitors: 'patient_id = $2 and actor_id is distinct from $2',
+};
 
 @Injectable()
 export class AuditLogRepository {
@@ -39,36 +39,56 @@ export class AuditLogRepository {
     return user !== undefined;
   }
 
-  async aboutPatient(db: Queryable, patientId: string, offset: number): Promise<Page<AuditEntry>> {
-    const rows = await db.rows<AuditEntry>(
-      // Gathered first: to sort by id, the planner might otherwise walk the whole log backwards.
-      `with entries as materialized (select * from audit_entries where patient_id = $1)
-       select ${ENTRY_COLUMNS} from entries order by id desc limit $2 offset $3`,
-      [patientId, PAGE_LIMIT, offset]
+  /**
+   * The latest begun first. A visit has the id of its first entry, so it keeps its place as the log
+   * grows. `lastVisitId` ended the page before, and is 0 for the first page.
+   */
+  async visits(
+    db: Queryable,
+    reader: Actor,
+    log: keyof typeof ENTRIES_OF,
+    personId: string,
+    lastVisitId: number
+  ): Promise<Page<Visit>> {
+    const { timeZone } = await db.one<{ timeZone: string }>(
+      'select time_zone as "timeZone" from providers where id = $1',
+      [reader.providerId]
     );
-    return toPage(rows, offset);
-  }
-
-  async byActor(db: Queryable, actorId: string, offset: number): Promise<Page<AuditEntry>> {
-    const rows = await db.rows<AuditEntry>(
-      `select ${ENTRY_COLUMNS} from audit_entries
-       where actor_id = $1 order by id desc limit $2 offset $3`,
-      [actorId, PAGE_LIMIT, offset]
+    const rows = await db.rowsPlannedAfresh<Visit>(
+      // A day at a time until the page is full, because a nurse's whole log is too long to group.
+      `with entries as not materialized (select * from audit_entries where ${ENTRIES_OF[log]})
+       select visit.*, day.date::date
+       from generate_series(
+         (select date_trunc('day', occurred_at at time zone $1) from entries
+          where $3::bigint = 0 or id = $3 order by occurred_at desc limit 1),
+         (select date_trunc('day', occurred_at at time zone $1) from entries
+          order by occurred_at limit 1),
+         '-1 day'
+       ) with ordinality as day (date, place),
+       lateral (
+         select min(id) as id, actor_name as "actorName", actor_role as "actorRole",
+                patient_name as "patientName", json_agg(activity order by id) as activities
+         from (
+           select min(id) as id, actor_id, actor_name, actor_role, patient_id, patient_name,
+                  json_build_object(
+                    'id', min(id), 'action', action, 'subject', subject, 'deed', deed,
+                    'isAutomatic', is_automatic, 'occurredAt', max(occurred_at),
+                    'times', array_agg(distinct minute order by minute)
+                  ) as activity
+           from entries, date_trunc('minute', occurred_at) as minute
+           where occurred_at >= day.date at time zone $1
+             and occurred_at < (day.date + '1 day') at time zone $1
+           group by actor_id, actor_name, actor_role, patient_id, patient_name,
+                    action, subject, deed, is_automatic
+         ) activities
+         group by actor_id, actor_name, actor_role, patient_id, patient_name
+       ) visit
+       where $3 = 0 or day.place > 1 or visit.id < $3
+       order by day.place, visit.id desc limit $4`,
+      [timeZone, personId, lastVisitId, PAGE_LIMIT]
     );
-    return toPage(rows, offset);
-  }
-
-  async visits(db: Queryable, patientId: string, offset: number): Promise<Page<RecordVisit>> {
-    const rows = await db.rows<RecordVisit>(
-      `select min(entry.id) as id, actor_name as "actorName", actor_role as "actorRole",
-              (occurred_at at time zone provider.time_zone)::date as date,
-              array_agg(distinct subject) as subjects
-       from audit_entries entry join providers provider on provider.id = entry.provider_id
-       where patient_id = $1 and actor_id is distinct from $1
-       group by date, actor_id, actor_name, actor_role
-       order by date desc, max(entry.id) desc limit $2 offset $3`,
-      [patientId, PAGE_LIMIT, offset]
-    );
-    return toPage(rows, offset);
+    const items = rows.slice(0, PAGE_SIZE);
+    const last = items.at(-1);
+    return { items, nextOffset: last && rows.length > PAGE_SIZE ? last.id : null };
   }
 }

@@ -44,7 +44,7 @@ export class BroadcastsService {
       if (enrolmentIds.length !== request.patients) throw new Refusal(listChanged);
 
       const reachedIds = await this.updates.post(tx, staff, enrolmentIds, request);
-      await this.spaces.recordChangeToMany(tx, staff, reachedIds, 'updates');
+      await this.spaces.recordChangeToMany(tx, staff, reachedIds, 'sentUpdate');
       return this.broadcasts.countSent(tx, staff.id, request.clientId);
     });
   }

@@ -117,7 +117,7 @@ export class CircleService {
     await this.requireRoom(tx, enrolmentId);
     await this.circle.activate(tx, place, carer.id);
     // Entering the space puts their joining in the audit log.
-    await this.spaces.lockForChange(tx, carer, enrolmentId, 'circle');
+    await this.spaces.lockForChange(tx, carer, enrolmentId, 'joinedCircle');
     await this.live.refreshOtherMembers(tx, enrolmentId, carer.id);
   }
 

@@ -28,7 +28,7 @@ export class DeparturesService {
   ) {}
 
   leave(carer: SignedInUser, enrolmentId: string): Promise<void> {
-    return this.spaces.change(carer, enrolmentId, 'circle', async (tx, { role, patientId }) => {
+    return this.spaces.change(carer, enrolmentId, 'leftCircle', async (tx, { role, patientId }) => {
       if (role !== 'carer') throw new Refusal(notAllowed);
       await this.circle.revokeCarer(tx, enrolmentId, carer.id);
       await this.live.refreshOtherMembers(tx, enrolmentId, carer.id);

@@ -61,7 +61,7 @@ export class CancellationService {
     await this.requests.delete(tx, request.id);
     await this.suspensions.restore(tx, actor, request);
     await this.departures.noteAccountReopened(tx, actor, request.user.id);
-    await this.spaces.recordForPatient(tx, actor, request.user.id, 'change', 'deletion');
+    await this.spaces.recordForPatient(tx, actor, request.user.id, 'cancelledDeletion');
     await this.notices.queue(tx, request.user.id, 'accountRestored');
   }
 }

@@ -40,7 +40,7 @@ export class DeletionService {
         purgeAt: this.clock.after(DAYS_BEFORE_PURGE * DAY_MS),
       });
       await this.departures.noteAccountClosed(tx, user);
-      await this.spaces.recordForPatient(tx, user, user.id, 'change', 'deletion');
+      await this.spaces.recordForPatient(tx, user, user.id, 'requestedDeletion');
       await this.jobs.add(tx, sendCancellationLinkJob, { userId: user.id });
       for (const adminId of await this.roster.activeAdminIds(tx, user.providerId)) {
         await this.notices.queue(tx, adminId, 'deletionRequested');

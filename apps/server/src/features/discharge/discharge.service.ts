@@ -24,7 +24,7 @@ export class DischargeService {
 
   /** No job archives the space: the `space_members` view closes it 90 days after this. */
   discharge(staff: SignedInUser, enrolmentId: string): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'discharge', async (tx, space) => {
+    return this.spaces.change(staff, enrolmentId, 'discharged', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(alreadyDischarged);
       if (await this.discharges.hasUnresolvedHighAlert(tx, enrolmentId)) {
         throw new Refusal(highAlertUnresolved);

@@ -59,7 +59,7 @@ export class EnrolmentsService {
       );
       if (!enrolmentId) throw new Refusal(alreadyEnrolled);
 
-      await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolment');
+      await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolled');
       await this.planning.planEnrolled(tx, enrolmentId, staff.id);
       await this.invites.issue(tx, {
         userId,
@@ -76,7 +76,7 @@ export class EnrolmentsService {
     enrolmentId: string,
     request: ResendInviteRequest
   ): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'invite', async (tx, space) => {
+    return this.spaces.change(staff, enrolmentId, 'sentInvite', async (tx, space) => {
       const target = { userId: space.patientId, enrolmentId };
       const earlier = await this.invites.latest(tx, target);
       if (!earlier || space.status !== 'invited') throw new Refusal(noInviteNeeded);

@@ -120,7 +120,7 @@ export class JoinService {
     await this.planning.lockUpToDate(tx, enrolmentId);
     await this.joins.activateEnrolment(tx, enrolmentId, this.clock.now());
     await this.planning.planJoined(tx, enrolmentId);
-    await this.spaces.recordChangeToMany(tx, patient, [enrolmentId], 'enrolment');
+    await this.spaces.recordChangeToMany(tx, patient, [enrolmentId], 'joined');
     await this.live.refreshStaff(tx, patient.providerId);
   }
 }

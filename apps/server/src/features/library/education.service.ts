@@ -34,7 +34,7 @@ export class EducationService {
     questionId: string,
     words: string
   ): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'education', async (tx, space) => {
+    return this.spaces.change(staff, enrolmentId, 'answeredQuestion', async (tx, space) => {
       const question = await this.education.findQuestion(tx, enrolmentId, questionId);
       if (!question) throw new Refusal(notFound);
       if (question.isAnswered) throw new Refusal(alreadyAnswered);

@@ -51,7 +51,9 @@ export class PlanNoticesService {
 
   /** For when staff have told the patient themselves. The message is still sent if it can be. */
   markTold(staff: SignedInUser, enrolmentId: string): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'plan', (tx) => this.settle(tx, enrolmentId));
+    return this.spaces.change(staff, enrolmentId, 'markedTold', (tx) =>
+      this.settle(tx, enrolmentId)
+    );
   }
 
   private async tellPatient(enrolmentId: string, standing: PlanStanding): Promise<void> {

@@ -1,22 +1,50 @@
 import type { AuditSubject } from '@mendalong/shared/contracts/audit';
 import { Injectable } from '@nestjs/common';
-import type { Actor } from '../../access/signedInUser';
+import type { Actor, SignedInUser } from '../../access/signedInUser';
 import type { Queryable } from '../../database/database';
+import { isDeed, subjectOf, type Change } from './change';
 
 @Injectable()
 export class AuditRepository {
-  async append(
+  async appendViews(
     db: Queryable,
-    actor: Actor,
-    enrolmentId: string,
-    action: 'read' | 'change',
+    reader: Actor,
+    enrolmentIds: string[],
     subject: AuditSubject,
     now: Date
   ): Promise<void> {
     await db.run(
       `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, occurred_at)
-       values ($1, $2, $3, $4, $5, $6)`,
-      [actor.providerId, actor.id, enrolmentId, action, subject, now]
+       select $1, $2, unnest($3::uuid[]), 'read', $4, $5`,
+      [reader.providerId, reader.id, enrolmentIds, subject, now]
+    );
+  }
+
+  /**
+   * Leaves out the records of which the log already has this reader reading this part after `since`.
+   * An automatic read never stands in for a view.
+   */
+  async appendFirstReads(
+    db: Queryable,
+    reader: SignedInUser,
+    enrolmentIds: string[],
+    subject: AuditSubject,
+    { now, since }: { now: Date; since: Date }
+  ): Promise<void> {
+    await db.run(
+      // In the order of their ids, so that two lists at once cannot wait for each other.
+      `insert into audit_log
+         (provider_id, actor_id, enrolment_id, action, subject, is_automatic, occurred_at)
+       select $1, $2, record.id, 'read', $4, $5, $6
+       from unnest($3::uuid[]) as record (id)
+       where $7 >= (
+         select coalesce(max(occurred_at), '-infinity') from audit_log
+         where action = 'read' and actor_id = $2 and enrolment_id = record.id and subject = $4
+           and occurred_at > $7 and ($5 or is_automatic is not true)
+       )
+       order by record.id
+       on conflict do nothing`,
+      [reader.providerId, reader.id, enrolmentIds, subject, reader.isAutomatic ?? false, now, since]
     );
   }
 
@@ -24,47 +52,21 @@ export class AuditRepository {
     db: Queryable,
     actor: Actor,
     enrolmentIds: string[],
-    subject: AuditSubject,
+    change: Change,
     now: Date
   ): Promise<void> {
+    const deed = isDeed(change) ? change : null;
     await db.run(
-      `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, occurred_at)
-       select $1, $2, unnest($3::uuid[]), 'change', $4, $5`,
-      [actor.providerId, actor.id, enrolmentIds, subject, now]
+      `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, deed, occurred_at)
+       select $1, $2, unnest($3::uuid[]), 'change', $4, $5, $6`,
+      [actor.providerId, actor.id, enrolmentIds, subjectOf(change), deed, now]
     );
   }
 
-  async appendForPatient(
-    db: Queryable,
-    actor: Actor,
-    patientId: string,
-    action: 'read' | 'change',
-    subject: AuditSubject,
-    now: Date
-  ): Promise<void> {
-    await db.run(
-      `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, occurred_at)
-       select $1, $2, id, $4, $5, $6 from enrolments where patient_id = $3`,
-      [actor.providerId, actor.id, patientId, action, subject, now]
-    );
-  }
-
-  /** Leaves out the patients whom the log already has in a list of this actor's after `since`. */
-  async appendListing(
-    db: Queryable,
-    actor: Actor,
-    enrolmentIds: string[],
-    { now, since }: { now: Date; since: Date }
-  ): Promise<void> {
-    await db.run(
-      `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, occurred_at)
-       select $1, $2, listed.id, 'read', 'worklist', $4
-       from unnest($3::uuid[]) as listed (id)
-       where $5 >= (
-         select coalesce(max(occurred_at), '-infinity') from audit_log
-         where subject = 'worklist' and actor_id = $2 and enrolment_id = listed.id
-       )`,
-      [actor.providerId, actor.id, enrolmentIds, now, since]
-    );
+  async enrolmentIdsOf(db: Queryable, patientId: string): Promise<string[]> {
+    const rows = await db.rows<{ id: string }>('select id from enrolments where patient_id = $1', [
+      patientId,
+    ]);
+    return rows.map(({ id }) => id);
   }
 }

@@ -12,6 +12,7 @@ import { LiveService } from '../live/live.service';
 import { isBehind } from '../planning/enrolment';
 import { PlanningService } from '../planning/planning.service';
 import { AuditRepository } from './audit.repository';
+import { subjectOf, type Change } from './change';
 import type { Space } from './space';
 import { accessRevoked, awaitingDeletion } from './spaces.reasons';
 import { SpacesRepository } from './spaces.repository';
@@ -58,9 +59,7 @@ export class SpacesService {
     if (!id) throw new Refusal(notFound);
 
     const space = await this.enter(this.database, user, id);
-    if (space.role !== 'patient') {
-      await this.audit.append(this.database, user, id, 'read', subject, this.clock.now());
-    }
+    if (space.role !== 'patient') await this.recordReads(user, [id], subject);
     return this.upToDate(space);
   }
 
@@ -69,16 +68,19 @@ export class SpacesService {
     const own = await this.spaces.findOwn(this.database, user.id, enrolmentId, this.clock.now());
     const space = own ?? (await this.enter(this.database, user, enrolmentId));
     if (space.role === 'carer') throw new Refusal(notAllowed);
-    await this.audit.append(this.database, user, enrolmentId, 'read', 'export', this.clock.now());
+    await this.audit.appendViews(this.database, user, [enrolmentId], 'export', this.clock.now());
     return this.upToDate(space);
   }
 
   /** The list refreshes all day, so each patient in it is logged once for a reader's shift. */
   recordListing(staff: SignedInUser, enrolmentIds: string[]): Promise<void> {
-    return this.audit.appendListing(this.database, staff, enrolmentIds, {
-      now: this.clock.now(),
-      since: this.clock.ago(SHIFT_MS),
-    });
+    return this.recordOnceAShift(staff, enrolmentIds, 'worklist');
+  }
+
+  /** A patient's log covers all of their episodes. */
+  async recordLogReading(admin: SignedInUser, patientId: string): Promise<void> {
+    const enrolmentIds = await this.audit.enrolmentIdsOf(this.database, patientId);
+    await this.recordReads(admin, enrolmentIds, 'audit');
   }
 
   /** For one change to a whole list of the provider's patients, which takes no locks. */
@@ -86,32 +88,32 @@ export class SpacesService {
     tx: Queryable,
     staff: Actor,
     enrolmentIds: string[],
-    subject: AuditSubject
+    change: Change
   ): Promise<void> {
-    await this.audit.appendChanges(tx, staff, enrolmentIds, subject, this.clock.now());
+    await this.audit.appendChanges(tx, staff, enrolmentIds, change, this.clock.now());
     await this.live.refreshMembers(tx, enrolmentIds);
   }
 
-  /** For what concerns all of a patient's episodes. Nothing is written for anyone else's account. */
-  recordForPatient(
-    db: Queryable,
+  /** For a change to all of a patient's episodes. Nothing is written for anyone else's account. */
+  async recordForPatient(
+    tx: Queryable,
     user: Actor,
     patientId: string,
-    action: 'read' | 'change',
-    subject: AuditSubject
+    change: Change
   ): Promise<void> {
-    return this.audit.appendForPatient(db, user, patientId, action, subject, this.clock.now());
+    const enrolmentIds = await this.audit.enrolmentIdsOf(tx, patientId);
+    await this.audit.appendChanges(tx, user, enrolmentIds, change, this.clock.now());
   }
 
   /** Runs the work in a transaction. Changes to one enrolment take turns. */
   change<Result>(
     user: SignedInUser,
     enrolmentId: string,
-    subject: AuditSubject,
+    change: Change,
     work: (tx: Queryable, space: Space) => Promise<Result>
   ): Promise<Result> {
     return this.database.transaction(async (tx) =>
-      work(tx, await this.lockForChange(tx, user, enrolmentId, subject))
+      work(tx, await this.lockForChange(tx, user, enrolmentId, change))
     );
   }
 
@@ -120,16 +122,38 @@ export class SpacesService {
     tx: Queryable,
     user: Actor,
     enrolmentId: string,
-    subject: AuditSubject
+    change: Change
   ): Promise<Space> {
     // Access is read under the lock, so a revocation that was waited for counts.
     await this.planning.lock(tx, enrolmentId);
     const space = await this.enter(tx, user, enrolmentId);
-    if (space.purgeAt && !OPEN_UNTIL_PURGE.includes(subject)) throw new Refusal(awaitingDeletion);
-    await this.audit.append(tx, user, enrolmentId, 'change', subject, this.clock.now());
+    if (space.purgeAt && !OPEN_UNTIL_PURGE.includes(subjectOf(change))) {
+      throw new Refusal(awaitingDeletion);
+    }
+    await this.audit.appendChanges(tx, user, [enrolmentId], change, this.clock.now());
     if (space.role === 'staff') await this.live.refreshMembers(tx, [enrolmentId]);
     if (!isBehind(space)) return space;
     return { ...space, ...(await this.planning.lockUpToDate(tx, enrolmentId)) };
+  }
+
+  private recordReads(
+    reader: SignedInUser,
+    enrolmentIds: string[],
+    subject: AuditSubject
+  ): Promise<void> {
+    if (reader.isAutomatic) return this.recordOnceAShift(reader, enrolmentIds, subject);
+    return this.audit.appendViews(this.database, reader, enrolmentIds, subject, this.clock.now());
+  }
+
+  private recordOnceAShift(
+    reader: SignedInUser,
+    enrolmentIds: string[],
+    subject: AuditSubject
+  ): Promise<void> {
+    return this.audit.appendFirstReads(this.database, reader, enrolmentIds, subject, {
+      now: this.clock.now(),
+      since: this.clock.ago(SHIFT_MS),
+    });
   }
 
   private async upToDate(space: Space): Promise<Space> {

@@ -77,8 +77,9 @@ export class SyncService {
     enrolmentId: string,
     records: SyncRecord[]
   ): Promise<RefusedRecord[]> {
+    const deed = records.every(isReadMark) ? 'markedRead' : 'sentEntries';
     try {
-      return await this.spaces.change(user, enrolmentId, 'entries', (tx, space) =>
+      return await this.spaces.change(user, enrolmentId, deed, (tx, space) =>
         this.saveUnseen({ tx, user, space }, records)
       );
     } catch (error) {

@@ -41,7 +41,7 @@ export class TaskNotesService {
   }
 
   async markSeen(staff: SignedInUser, enrolmentId: string, noteId: string): Promise<void> {
-    await this.spaces.change(staff, enrolmentId, 'tasks', (tx) =>
+    await this.spaces.change(staff, enrolmentId, 'markedNoteSeen', (tx) =>
       this.close(tx, staff, enrolmentId, noteId)
     );
   }

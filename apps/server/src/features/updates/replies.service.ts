@@ -44,7 +44,7 @@ export class RepliesService {
     replyId: string,
     request: AnswerReplyRequest
   ): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'updates', async (tx, space) => {
+    return this.spaces.change(staff, enrolmentId, 'answeredMessage', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(episodeEnded);
       const reply = await this.requireReply(tx, enrolmentId, replyId);
       const isNew = await this.replies.addAnswer(tx, reply, staff.id, request, this.clock.now());
@@ -58,7 +58,7 @@ export class RepliesService {
 
   /** For a thank-you, or a question that was answered on the phone. */
   markAnswered(staff: SignedInUser, enrolmentId: string, replyId: string): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'replies', async (tx) => {
+    return this.spaces.change(staff, enrolmentId, 'closedReply', async (tx) => {
       await this.replies.markAnswered(tx, await this.requireReply(tx, enrolmentId, replyId));
       await this.live.refreshStaff(tx, staff.providerId);
     });

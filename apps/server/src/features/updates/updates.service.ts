@@ -35,7 +35,7 @@ export class UpdatesService {
   }
 
   send(staff: SignedInUser, enrolmentId: string, request: SendUpdateRequest): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'updates', async (tx, space) => {
+    return this.spaces.change(staff, enrolmentId, 'sentUpdate', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(episodeEnded);
       await this.post(tx, staff, [enrolmentId], request);
     });
@@ -48,7 +48,7 @@ export class UpdatesService {
     noteId: string,
     request: AnswerReplyRequest
   ): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'updates', async (tx, space) => {
+    return this.spaces.change(staff, enrolmentId, 'answeredMessage', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(episodeEnded);
       const { authorId } = await this.notes.close(tx, staff, enrolmentId, noteId);
       const carerId = authorId === space.patientId ? null : authorId;

@@ -1,14 +1,12 @@
-import type { RecordVisit } from '@mendalong/shared/contracts/auditLog';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ListScreen } from '../../../components/ui/ListScreen';
-import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { recordVisitsQuery } from '../../../services/api/auditLog';
 import { usePagedData } from '../../../store/usePagedData';
+import { VisitCard } from '../components/VisitCard';
 
 export function RecordViewersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +16,7 @@ export function RecordViewersScreen(): ReactElement {
       source={usePagedData(recordVisitsQuery())}
       keyOf={(visit) => String(visit.id)}
       groupOf={(visit) => format.date(visit.date)}
-      renderItem={(visit) => <Visit visit={visit} />}
+      renderItem={(visit) => <VisitCard visit={visit} naming="visitor" />}
       header={<Text ink="secondary">{t('audit.viewersIntro')}</Text>}
       empty={
         <EmptyState
@@ -28,22 +26,5 @@ export function RecordViewersScreen(): ReactElement {
         />
       }
     />
-  );
-}
-
-function Visit({ visit }: { visit: RecordVisit }): ReactElement {
-  const { t } = useTranslation();
-  const { actorName, actorRole } = visit;
-  const subjects = visit.subjects.map((subject) => t(`audit.subjects.${subject}`)).join(', ');
-  return (
-    <Card accessible>
-      <Row
-        icon={actorRole === 'staff' ? 'medkit-outline' : 'person-outline'}
-        title={actorName ?? t('audit.deletedAccount')}
-        caption={actorRole ? t(`audit.roles.${actorRole}`) : undefined}
-      >
-        <Text variant="small">{t('audit.opened', { subjects })}</Text>
-      </Row>
-    </Card>
   );
 }

@@ -9,6 +9,7 @@ import { PendingScreen, Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { useSpace } from '../../../store/hooks';
+import { useRefreshInView } from '../../../store/useServerData';
 import { ExerciseSteps } from '../../tasks/components/ExerciseSteps';
 import { Article } from '../components/Article';
 import { ExerciseTasks } from '../components/ExerciseTasks';
@@ -22,6 +23,7 @@ import { useMarkOpened } from '../useMark';
 export function LibraryItemScreen({ route }: StaticScreenProps<{ itemId: string }>): ReactElement {
   const { t } = useTranslation();
   const library = useLibrary();
+  useRefreshInView(library.refresh);
   if (!library.data) return <PendingScreen source={library} />;
 
   const item = library.data.find(({ id }) => id === route.params.itemId);

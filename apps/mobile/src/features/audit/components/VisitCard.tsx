@@ -1,0 +1,52 @@
+import type { Visit } from '@mendalong/shared/contracts/auditLog';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../localization/useFormat';
+import { linesOf, type VisitLine } from '../visitLines';
+
+interface Props {
+  visit: Visit;
+  /** Whose name heads the card. */
+  naming: 'visitor' | 'patient';
+}
+
+export function VisitCard({ visit, naming }: Props): ReactElement {
+  const { t } = useTranslation();
+  const name = naming === 'patient' ? visit.patientName : visit.actorName;
+  const role = naming === 'patient' ? null : visit.actorRole;
+  return (
+    <Card accessible $gap="xs">
+      <Row
+        icon={role === 'staff' ? 'medkit-outline' : 'person-outline'}
+        title={name ?? t('audit.deletedAccount')}
+        caption={role ? t(`audit.roles.${role}`) : undefined}
+      />
+      {linesOf(visit.activities).map((line) => (
+        <Line key={line.verb} line={line} />
+      ))}
+    </Card>
+  );
+}
+
+function Line({ line }: { line: VisitLine }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const subjects = line.subjects.map((subject) => t(`audit.subjects.${subject}`)).join(', ');
+  const times = line.spans.map(({ from, to }) =>
+    from === to ? format.time(from) : `${format.time(from)} – ${format.time(to)}`
+  );
+  return (
+    <View>
+      <Text variant="small" ink={line.verb === 'copied' ? 'secondary' : 'text'}>
+        {t(`audit.verbs.${line.verb}`, { subjects })}
+      </Text>
+      <Text variant="caption" ink="secondary">
+        {times.join(', ')}
+      </Text>
+    </View>
+  );
+}

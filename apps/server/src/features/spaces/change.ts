@@ -1,0 +1,33 @@
+import type { AuditDeed, AuditSubject } from '@mendalong/shared/contracts/audit';
+
+/** How a change is logged: as what was done, or else as a change to that part of the record. */
+export type Change = AuditDeed | AuditSubject;
+
+const SUBJECT_OF: Record<AuditDeed, AuditSubject> = {
+  acknowledgedAlert: 'alerts',
+  answeredMessage: 'updates',
+  answeredQuestion: 'education',
+  cancelledDeletion: 'deletion',
+  closedReply: 'replies',
+  discharged: 'discharge',
+  enrolled: 'enrolment',
+  joined: 'enrolment',
+  joinedCircle: 'circle',
+  leftCircle: 'circle',
+  markedNoteSeen: 'tasks',
+  markedRead: 'entries',
+  markedTold: 'plan',
+  requestedDeletion: 'deletion',
+  resolvedAlert: 'alerts',
+  sentEntries: 'entries',
+  sentInvite: 'invite',
+  sentUpdate: 'updates',
+};
+
+export function isDeed(change: Change): change is AuditDeed {
+  return change in SUBJECT_OF;
+}
+
+export function subjectOf(change: Change): AuditSubject {
+  return isDeed(change) ? SUBJECT_OF[change] : change;
+}
