@@ -22,6 +22,9 @@ const planItemSchema = z.object({
 });
 export type PlanItem = z.infer<typeof planItemSchema>;
 
+const missesSchema = z.object({ count: z.int(), firstDate: dateSchema, lastDate: dateSchema });
+export type Misses = z.infer<typeof missesSchema>;
+
 /** What a change would do, for staff to read before they confirm it. */
 export const planPreviewSchema = z.object({
   today: dateSchema,
@@ -31,5 +34,9 @@ export const planPreviewSchema = z.object({
   starts: z.array(planItemSchema),
   /** One-off tasks that the change leaves no day for. */
   passedOver: z.array(passedOverTaskSchema),
+  /** Missed tasks that a new start date takes off the record. */
+  withdrawnMisses: missesSchema.optional(),
+  /** Missed tasks that an earlier change of date took off the record, and this one puts back. */
+  returningMisses: missesSchema.optional(),
 });
 export type PlanPreview = z.infer<typeof planPreviewSchema>;

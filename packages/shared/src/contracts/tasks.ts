@@ -26,6 +26,8 @@ export const taskSchema = z.object({
     .pick({ id: true, kind: true, title: true, steps: true, repetitions: true })
     .nullable(),
   state: taskStateSchema,
+  /** Added after midday, so it is withdrawn and not missed if it is still due at midnight. */
+  isAddedLate: z.boolean().optional(),
   /** Of `notes`, the latest reason for a skipped task, or the latest note on any other. */
   note: z.string(),
   /** Oldest first. No later change removes one, and a carer gets only their own. */

@@ -1,51 +1,42 @@
 import type { PathwayDefinition } from '../contracts/pathways';
-import type { PatientPlan } from './planPreview';
+import { daysBetween } from './calendar';
+import type { GivenItem } from './planPreview';
 import { stageDayOn } from './stages';
 
 /** What the patient is to be given for a new start date, even if they had it for the old one. */
-export interface WorkToRepeat {
-  templateIds: string[];
-  assessmentIds: string[];
-  /** Hidden until then: advice for the night before an operation, or the day after, is wrong now. */
-  contentItemIds: string[];
-}
-
-export function workToRepeat(
+export function idsToRepeat(
   { taskTemplates, assessments, contentItems }: PathwayDefinition,
   startDate: string,
   today: string
-): WorkToRepeat {
+): string[] {
   const day = stageDayOn(startDate, today);
   // Preparation is repeated while any of its days are left. After the start, a task whose days have
   // begun is not: correcting the date by a day must not ask for a dressing to come off twice.
   const isPreparing = day < 1;
-  return {
-    templateIds: taskTemplates
-      .filter(({ frequency }) => frequency === 'once')
-      .filter(({ dayFrom, dayTo }) => (isPreparing ? dayTo : dayFrom) >= day)
-      .map(({ id }) => id),
-    // An assessment waits until it is answered, so one from preparation has days left until the start.
-    assessmentIds: assessments
-      .filter(({ repeat, dueDayOffset }) => repeat === null && (isPreparing || dueDayOffset >= day))
-      .map(({ id }) => id),
-    contentItemIds: contentItems
-      .filter(({ releaseDayOffset }) => releaseDayOffset > day)
-      .map(({ id }) => id),
-  };
+  const tasks = taskTemplates
+    .filter(({ frequency }) => frequency === 'once')
+    .filter(({ dayFrom, dayTo }) => (isPreparing ? dayTo : dayFrom) >= day);
+  // An assessment waits until it is answered, so one from preparation has days left until the start.
+  const oneOffAssessments = assessments.filter(
+    ({ repeat, dueDayOffset }) => repeat === null && (isPreparing || dueDayOffset >= day)
+  );
+  // Hidden until then: advice for the night before an operation, or the day after, is wrong now.
+  const content = contentItems.filter(({ releaseDayOffset }) => releaseDayOffset > day);
+  return [...tasks, ...oneOffAssessments, ...content].map(({ id }) => id);
 }
 
-/** A new date also ends a hold, or the patient would stay in a stage of the old plan. */
-export function withNewStartDate(
-  plan: PatientPlan,
-  startDate: string,
-  repeated: WorkToRepeat
-): PatientPlan {
-  return {
-    schedule: { ...plan.schedule, startDate, hold: null },
-    issuedOnceIds: plan.issuedOnceIds.filter((id) => !repeated.templateIds.includes(id)),
-    answered: Object.fromEntries(
-      Object.entries(plan.answered).filter(([id]) => !repeated.assessmentIds.includes(id))
-    ),
-    releasedIds: plan.releasedIds.filter((id) => !repeated.contentItemIds.includes(id)),
-  };
+/**
+ * Whether an item counts as given once the start date has changed. A date that is put back gets all
+ * that counted for it. One that is nearer to a former date than to the current one, as when a slip
+ * is corrected to the date that was meant, is treated as a change from that former date.
+ */
+export function countsAfter(
+  { id, counts, formerStartDates }: GivenItem,
+  { from, to }: { from: string; to: string },
+  repeatedIds: string[]
+): boolean {
+  if (formerStartDates.includes(to)) return true;
+  if (repeatedIds.includes(id)) return false;
+  const daysFrom = (date: string): number => Math.abs(daysBetween(date, to));
+  return counts || formerStartDates.some((former) => daysFrom(former) < daysFrom(from));
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { addDays } from './calendar';
-import { withNewStartDate, workToRepeat } from './newStartDate';
+import { idsToRepeat } from './newStartDate';
 import { previewChange } from './planPreview';
 
 const TODAY = '2027-03-01';
@@ -61,7 +61,13 @@ describe('the preview of a move', () => {
 
 function previewDelay(before, days) {
   const startDate = addDays(before.schedule.startDate, days);
-  const after = withNewStartDate(before, startDate, workToRepeat(pathway, startDate, TODAY));
+  const isKept = (id) => !idsToRepeat(pathway, startDate, TODAY).includes(id);
+  const after = {
+    ...before,
+    schedule: { ...before.schedule, startDate },
+    issuedOnceIds: before.issuedOnceIds.filter(isKept),
+    releasedIds: before.releasedIds.filter(isKept),
+  };
   return previewChange(pathway, before, after, TODAY);
 }
 

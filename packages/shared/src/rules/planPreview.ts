@@ -16,6 +16,30 @@ export interface PatientPlan extends History {
   releasedIds: string[];
 }
 
+/** A one-off task, an answered assessment or released content, which is not given twice. */
+export interface GivenItem extends Pick<PlanItem, 'id' | 'kind'> {
+  /** When it was due, or released. */
+  date: string;
+  /** False once a new start date asks for it again. */
+  counts: boolean;
+  /** The earlier start dates that it counted for. */
+  formerStartDates: string[];
+  /** A task that is neither settled nor missed, which a change may withdraw. */
+  isDue: boolean;
+}
+
+/** `given` is oldest first. */
+export function planOf(schedule: Schedule, given: GivenItem[]): PatientPlan {
+  const counted = (kind: GivenItem['kind']): GivenItem[] =>
+    given.filter((item) => item.kind === kind && item.counts && !item.isDue);
+  return {
+    schedule,
+    issuedOnceIds: counted('task').map(({ id }) => id),
+    answered: Object.fromEntries(counted('assessment').map(({ id, date }) => [id, date])),
+    releasedIds: counted('content').map(({ id }) => id),
+  };
+}
+
 /** Looks a week ahead, or as far as a new start date, so that its preparation is shown. */
 export function previewChange(
   pathway: PathwayVersion,

@@ -110,7 +110,7 @@ it('leads a second try, after a lost reply, to the record that the first one mad
   await waitFor(async () => expect(await clinic.nurse.dashboard()).toHaveLength(1));
 
   await press('Enrol and send invite');
-  await press(/Knee replacement · Mar 1, 2027/);
+  await press(/Knee replacement from Mar 1, 2027/);
 
   expect(await screen.findByText('Born Dec 10, 1950')).toBeOnTheScreen();
 });

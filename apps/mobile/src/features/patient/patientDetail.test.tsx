@@ -167,6 +167,19 @@ it('Change of start date: Patient Detail shows the new date once it is confirmed
   expect(await screen.findByText('Mar 15, 2027')).toBeOnTheScreen();
 });
 
+it('Change of start date: the preview counts the misses that a postponement withdraws', async () => {
+  const clinic = await openClinic(server);
+  await clinic.patient();
+  await clinic.daysLater(2);
+  await openAction(clinic, 'Change start date');
+
+  await pickDate('New start date', '2027-03-15');
+
+  expect(
+    await screen.findByText(/^4 missed tasks \(Mar 1 – Mar 2\) will be withdrawn/)
+  ).toBeOnTheScreen();
+});
+
 it('Change of start date: a date a year away is asked about before anything changes', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();

@@ -7,6 +7,7 @@ import { useOwnRecords } from '../../store/useOwnRecords';
 import { usePhoneDate } from '../../store/usePhoneDate';
 import { useKeptData, type ServerData } from '../../store/useServerData';
 import { useOwnChanges } from '../measurements/ownChanges';
+import { afterMidnight } from '../today/dayProgress';
 import { withOwnMeasurements, withOwnScores, withOwnTicks } from './withOwnEntries';
 
 const NOTHING_YET = { completion: [], scores: [], readings: {}, recent: [] };
@@ -24,6 +25,9 @@ export function useOwnProgress(): OwnProgress {
   const firstDay = useKeptData(todayQuery(enrolmentId)).data;
   const plan = useKeptData(planQuery(enrolmentId)).data;
   const isOffline = useConnection((connection) => connection.isOffline);
+  const isFirstDayOver = useConnection(
+    ({ lastTick }) => firstDay !== undefined && lastTick >= Date.parse(firstDay.endsAt)
+  );
   const today = usePhoneDate();
   const changes = useOwnChanges(askedAt);
   const responses = useOwnRecords('response', askedAt);
@@ -33,7 +37,8 @@ export function useOwnProgress(): OwnProgress {
   const stored = data ?? NOTHING_YET;
   // An import can leave thousands of measurements waiting, so this is not redone for a tick.
   const measured = useMemo(() => withOwnMeasurements(stored, changes), [stored, changes]);
-  const days = [...(plan?.days ?? []), ...(firstDay ? [firstDay] : [])];
+  const days = [...(plan?.days ?? [])];
+  if (firstDay) days.push(isFirstDayOver ? afterMidnight(firstDay, ticks) : firstDay);
   const progress = {
     today,
     completion: withOwnTicks(stored.completion, days, ticks),

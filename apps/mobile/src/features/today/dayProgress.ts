@@ -1,5 +1,5 @@
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
-import type { TaskRecord, TaskState } from '@mendalong/shared/contracts/tasks';
+import type { Task, TaskRecord, TaskState } from '@mendalong/shared/contracts/tasks';
 import type { Day } from '@mendalong/shared/contracts/today';
 import { latestRecordFor } from '../tasks/latestRecordFor';
 
@@ -11,6 +11,13 @@ export interface DayProps {
 
 export function taskStates({ tasks }: Day, records: TaskRecord[]): TaskState[] {
   return tasks.map((task) => (latestRecordFor(task, records) ?? task).state);
+}
+
+/** The day as the server keeps it once it is over: an unfinished task that came late is withdrawn. */
+export function afterMidnight(day: Day, records: TaskRecord[]): Day {
+  const isWithdrawn = (task: Task): boolean =>
+    task.isAddedLate === true && (latestRecordFor(task, records) ?? task).state === 'due';
+  return { ...day, tasks: day.tasks.filter((task) => !isWithdrawn(task)) };
 }
 
 export function unansweredAssessments(

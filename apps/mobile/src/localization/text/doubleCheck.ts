@@ -11,6 +11,7 @@ export const doubleCheck = translated({
     namesake:
       'A patient with this date of birth and a similar name is on record. If this is the same person, open that record. For a new episode, press “Enrol again” there.',
     onPathway: 'This patient is already enrolled on this pathway.',
+    episode: '{{pathwayName}} from {{date}}',
     changed: 'While you were editing, someone else changed {{detail}} to {{value}}.',
     removed: 'While you were editing, someone else removed {{detail}}.',
     details: {
@@ -37,6 +38,7 @@ export const doubleCheck = translated({
     namesake:
       'Ya hay un paciente con esta fecha de nacimiento y un nombre parecido. Si es la misma persona, abra su historial. Para un nuevo episodio, pulse allí «Inscribir de nuevo».',
     onPathway: 'Este paciente ya está inscrito en este programa.',
+    episode: '{{pathwayName}} desde el {{date}}',
     changed: 'Mientras usted editaba, otra persona cambió {{detail}} a {{value}}.',
     removed: 'Mientras usted editaba, otra persona borró {{detail}}.',
     details: {

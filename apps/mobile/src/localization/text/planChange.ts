@@ -10,7 +10,7 @@ export const planChange = translated({
     confirmMove: 'Move patient',
     changeStartDate: 'Change start date',
     newStartDate: 'New start date',
-    startDateHelp: 'Finished work stays on record. Preparation is asked for again.',
+    startDateHelp: 'Finished work stays on record. A new date asks for preparation again.',
     endsHold: 'The patient leaves their held stage and returns to the schedule.',
     confirmStartDate: 'Confirm new date',
     changed: 'The plan has changed',
@@ -31,6 +31,11 @@ export const planChange = translated({
     nothing: 'Nothing',
     kinds: { task: 'task', assessment: 'assessment', content: 'Library item' },
     passedOver: 'Will never be given: {{titles}}',
+    withdrawnMisses_one: '1 missed task ({{dates}}) will be withdrawn, as it was for the old date.',
+    withdrawnMisses_other:
+      '{{count}} missed tasks ({{dates}}) will be withdrawn, as they were for the old date.',
+    returningMisses_one: '1 withdrawn task ({{dates}}) will count as missed again.',
+    returningMisses_other: '{{count}} withdrawn tasks ({{dates}}) will count as missed again.',
     atOnce: 'The patient is told now, by text message or e-mail.',
     onJoining: 'The patient has not joined, so they get no message. This applies once they do.',
     onResuming: 'The plan stays paused. This applies once you resume it.',
@@ -44,7 +49,8 @@ export const planChange = translated({
     confirmMove: 'Mover al paciente',
     changeStartDate: 'Cambiar fecha de inicio',
     newStartDate: 'Nueva fecha de inicio',
-    startDateHelp: 'Lo ya hecho queda registrado. La preparación se vuelve a pedir.',
+    startDateHelp:
+      'Lo ya hecho queda registrado. Con una fecha nueva se vuelve a pedir la preparación.',
     endsHold: 'El paciente deja su etapa fijada y vuelve al calendario.',
     confirmStartDate: 'Confirmar nueva fecha',
     changed: 'El plan ha cambiado',
@@ -65,6 +71,13 @@ export const planChange = translated({
     nothing: 'Nada',
     kinds: { task: 'tarea', assessment: 'cuestionario', content: 'contenido de la Biblioteca' },
     passedOver: 'No llegará a asignarse: {{titles}}',
+    withdrawnMisses_one:
+      'Se retirará 1 tarea no hecha ({{dates}}), porque era para la fecha anterior.',
+    withdrawnMisses_other:
+      'Se retirarán {{count}} tareas no hechas ({{dates}}), porque eran para la fecha anterior.',
+    returningMisses_one: '1 tarea retirada ({{dates}}) volverá a contar como no hecha.',
+    returningMisses_other:
+      '{{count}} tareas retiradas ({{dates}}) volverán a contar como no hechas.',
     atOnce: 'Se avisa ahora al paciente, por mensaje de texto o correo.',
     onJoining: 'El paciente aún no se ha unido y no recibe aviso. Se aplicará cuando se una.',
     onResuming: 'El plan sigue en pausa. Se aplicará cuando lo reanude.',

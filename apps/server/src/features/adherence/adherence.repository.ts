@@ -18,7 +18,7 @@ export class AdherenceRepository {
   standings(
     db: Queryable,
     enrolmentIds: string[],
-    { firstDate, quietSince }: { firstDate: string; quietSince: Date }
+    { today, days, quietSince }: { today: string; days: number; quietSince: Date }
   ): Promise<Standing[]> {
     return db.rows(
       `select enrolment.id as "enrolmentId", counts.*,
@@ -31,9 +31,12 @@ export class AdherenceRepository {
          select count(*) filter (where state = 'done') as done,
                 count(*) filter (where state = 'skipped') as skipped,
                 count(*) filter (where state = 'missed') as missed
-         from task_instances where enrolment_id = enrolment.id and due_date >= $2
+         from task_instances
+         where enrolment_id = enrolment.id and due_date >= (
+           select first_of_unpaused(paused_days, $2, $4) from enrolments where id = enrolment.id
+         )
        ) counts`,
-      [enrolmentIds, firstDate, quietSince]
+      [enrolmentIds, today, quietSince, days]
     );
   }
 

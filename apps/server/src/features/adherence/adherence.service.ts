@@ -6,7 +6,7 @@ import {
   breachedAdherenceRules,
 } from '@mendalong/shared/rules/adherence';
 import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/patientRules';
-import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
+import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
@@ -47,7 +47,8 @@ export class AdherenceService {
       patients.map((patient) => [patient.enrolmentId, patient.thresholds])
     );
     const standings = await this.adherence.standings(tx, [...thresholds.keys()], {
-      firstDate: addDays(today, 1 - ADHERENCE_WINDOW_DAYS),
+      today,
+      days: ADHERENCE_WINDOW_DAYS,
       quietSince: this.clock.ago(ADHERENCE_QUIET_DAYS * DAY_MS),
     });
     for (const standing of standings) {

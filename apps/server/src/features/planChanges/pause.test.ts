@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { LiveClient } from '../../../dev/people/liveClient';
 import { openClinic } from '../../../dev/testing/clinic';
 import { serverForTests } from '../../../dev/testing/serverForTests';
-import { gettingStronger } from '../../../dev/testing/testPathway';
+import { gettingStronger, taskTemplate, testPathway } from '../../../dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -20,6 +20,52 @@ it('never counts a pause against adherence', async () => {
   await server.advance({ days: 3 });
 
   expect(await patient.today()).toMatchObject({ isPaused: true, tasks: [], adherencePct: 100 });
+});
+
+describe('adherence around a pause of two weeks', () => {
+  const pathway = { ...testPathway, taskTemplates: [taskTemplate('Walk', { dayTo: 60 })] };
+
+  /** Two days are done and the third is missed, which makes 67%. */
+  async function pauseForTwoWeeks() {
+    const clinic = await openClinic(server, { pathway });
+    const patient = await clinic.patient();
+    await patient.complete('Walk');
+    await server.advance({ days: 1 });
+    await patient.complete('Walk');
+    await clinic.daysLater(2);
+    const [, missed] = await clinic.nurse.tasksOf(patient);
+    await clinic.nurse.pause(patient);
+    await clinic.daysLater(14);
+    return { clinic, patient, missed };
+  }
+
+  it('is the same on the morning after resuming at 16:40', async () => {
+    const { clinic, patient } = await pauseForTwoWeeks();
+    await server.travelTo('2027-03-18T16:40:00-04:00');
+
+    await clinic.nurse.resume(patient);
+    await server.advance({ days: 1 });
+
+    expect((await patient.today()).adherencePct).toBe(67);
+  });
+
+  it('still covers the days before it when an entry arrives during it', async () => {
+    const { patient, missed } = await pauseForTwoWeeks();
+
+    await patient.sync(await patient.taskRecord(missed, { state: 'skipped', note: 'In hospital' }));
+
+    expect((await patient.today()).adherencePct).toBe(67);
+  });
+
+  it('lets the days before it go, one by one, once the plan runs again', async () => {
+    const { clinic, patient } = await pauseForTwoWeeks();
+    await clinic.nurse.resume(patient);
+
+    await server.advance({ days: 11 });
+
+    // The first day has gone. The second is done, and the third and 11 more are missed.
+    expect((await patient.today()).adherencePct).toBe(8);
+  });
 });
 
 it('gives the day’s tasks back on resuming, with the days of the pause counted', async () => {

@@ -1,9 +1,13 @@
 import { Module } from '@nestjs/common';
+import { AdherenceModule } from '../adherence/adherence.module';
 import { HistoryModule } from '../history/history.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { PlanningModule } from '../planning/planning.module';
 import { PlanNoticesModule } from '../planNotices/planNotices.module';
 import { SpacesModule } from '../spaces/spaces.module';
+import { CrossedTasksRepository } from './crossedTasks.repository';
+import { GivenWorkRepository } from './givenWork.repository';
+import { PastWorkService } from './pastWork.service';
 import { PlanChangesController } from './planChanges.controller';
 import { PlanChangesRepository } from './planChanges.repository';
 import { PlanChangesService } from './planChanges.service';
@@ -11,9 +15,23 @@ import { PlanPreviewsController } from './planPreviews.controller';
 import { PlanPreviewsService } from './planPreviews.service';
 
 @Module({
-  imports: [HistoryModule, PathwaysModule, PlanningModule, PlanNoticesModule, SpacesModule],
+  imports: [
+    AdherenceModule,
+    HistoryModule,
+    PathwaysModule,
+    PlanningModule,
+    PlanNoticesModule,
+    SpacesModule,
+  ],
   controllers: [PlanChangesController, PlanPreviewsController],
-  providers: [PlanChangesRepository, PlanChangesService, PlanPreviewsService],
+  providers: [
+    CrossedTasksRepository,
+    GivenWorkRepository,
+    PastWorkService,
+    PlanChangesRepository,
+    PlanChangesService,
+    PlanPreviewsService,
+  ],
   exports: [PlanChangesRepository],
 })
 export class PlanChangesModule {}

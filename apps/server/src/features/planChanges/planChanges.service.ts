@@ -1,4 +1,3 @@
-import { workToRepeat, type WorkToRepeat } from '@mendalong/shared/rules/newStartDate';
 import { stageOn, type Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
@@ -13,6 +12,7 @@ import { PlanningService } from '../planning/planning.service';
 import { PlanNoticesService } from '../planNotices/planNotices.service';
 import type { Space } from '../spaces/space';
 import { SpacesService } from '../spaces/spaces.service';
+import { PastWorkService } from './pastWork.service';
 import { notUnderWay } from './planChanges.reasons';
 import { PlanChangesRepository } from './planChanges.repository';
 
@@ -22,6 +22,7 @@ export class PlanChangesService {
     private readonly changes: PlanChangesRepository,
     private readonly history: HistoryRepository,
     private readonly notices: PlanNoticesService,
+    private readonly pastWork: PastWorkService,
     private readonly planning: PlanningService,
     private readonly spaces: SpacesService,
     private readonly versions: VersionsRepository
@@ -45,14 +46,14 @@ export class PlanChangesService {
       if (space.status === 'discharged') throw new Refusal(alreadyDischarged);
       if (startDate === space.schedule.startDate) return;
 
+      await this.changes.setStartDate(tx, enrolmentId, startDate);
+      await this.changes.setHold(tx, enrolmentId, null);
+      await this.pastWork.carryOver(tx, space, startDate);
       await this.history.record(tx, space, staff.id, {
         kind: 'start_date_changed',
         from: space.schedule.startDate,
         to: startDate,
       });
-      await this.changes.setStartDate(tx, enrolmentId, startDate);
-      await this.changes.setHold(tx, enrolmentId, null);
-      await this.changes.repeatWork(tx, enrolmentId, await this.repeatsFor(tx, space, startDate));
       await this.applyNewSchedule(tx, space);
     });
   }
@@ -83,16 +84,6 @@ export class PlanChangesService {
     const { stages } = await this.versions.get(db, space.versionId);
     if (!stages.some((stage) => stage.id === stageId)) throw new Refusal(notFound);
     return { stageId, since: space.today };
-  }
-
-  /** An item that the patient has asked about stays in their Library, where its answer will appear. */
-  async repeatsFor(db: Queryable, space: Space, startDate: string): Promise<WorkToRepeat> {
-    const work = workToRepeat(await this.versions.get(db, space.versionId), startDate, space.today);
-    const askedAbout = await this.changes.contentAwaitingAnswer(db, space.enrolmentId);
-    return {
-      ...work,
-      contentItemIds: work.contentItemIds.filter((id) => !askedAbout.includes(id)),
-    };
   }
 
   private async recordMove(

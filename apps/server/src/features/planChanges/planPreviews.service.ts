@@ -1,13 +1,14 @@
-import type { PlanPreview } from '@mendalong/shared/contracts/planChanges';
-import { withNewStartDate } from '@mendalong/shared/rules/newStartDate';
-import { previewChange, type PatientPlan } from '@mendalong/shared/rules/planPreview';
+import type { Misses, PlanPreview } from '@mendalong/shared/contracts/planChanges';
+import { planOf, previewChange, type PatientPlan } from '@mendalong/shared/rules/planPreview';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
 import { Database } from '../../database/database';
 import { VersionsRepository } from '../pathways/versions.repository';
 import type { Space } from '../spaces/space';
 import { SpacesService } from '../spaces/spaces.service';
-import { PlanChangesRepository } from './planChanges.repository';
+import type { CrossedMiss } from './crossedTasks.repository';
+import { GivenWorkRepository } from './givenWork.repository';
+import { PastWorkService } from './pastWork.service';
 import { PlanChangesService } from './planChanges.service';
 
 /** Says what a change of plan would stop and start, and changes nothing. */
@@ -16,7 +17,8 @@ export class PlanPreviewsService {
   constructor(
     private readonly database: Database,
     private readonly changes: PlanChangesService,
-    private readonly plans: PlanChangesRepository,
+    private readonly givenWork: GivenWorkRepository,
+    private readonly pastWork: PastWorkService,
     private readonly spaces: SpacesService,
     private readonly versions: VersionsRepository
   ) {}
@@ -41,8 +43,14 @@ export class PlanPreviewsService {
     const plan = await this.runningPlan(space);
     if (startDate === plan.schedule.startDate) return this.compare(space, plan, plan);
 
-    const repeated = await this.changes.repeatsFor(this.database, space, startDate);
-    return this.compare(space, plan, withNewStartDate(plan, startDate, repeated));
+    const { given, misses } = await this.pastWork.foresee(this.database, space, startDate);
+    // A new date also ends a hold, or the patient would stay in a stage of the old plan.
+    const after = planOf({ ...plan.schedule, startDate, hold: null }, given);
+    return {
+      ...(await this.compare(space, plan, after)),
+      withdrawnMisses: summaryOf(misses.filter((miss) => !miss.isReturning)),
+      returningMisses: summaryOf(misses.filter((miss) => miss.isReturning)),
+    };
   }
 
   async ofResuming(staff: SignedInUser, enrolmentId: string): Promise<PlanPreview> {
@@ -53,8 +61,8 @@ export class PlanPreviewsService {
 
   /** A paused plan asks for nothing, so a change to it is shown as it will be once it is resumed. */
   private async runningPlan(space: Space): Promise<PatientPlan> {
-    const given = await this.plans.givenSoFar(this.database, space);
-    return { ...given, schedule: { ...space.schedule, isPaused: false } };
+    const given = await this.givenWork.list(this.database, space.enrolmentId);
+    return planOf({ ...space.schedule, isPaused: false }, given);
   }
 
   private async compare(
@@ -65,4 +73,9 @@ export class PlanPreviewsService {
     const pathway = await this.versions.get(this.database, space.versionId);
     return previewChange(pathway, before, after, space.today);
   }
+}
+
+function summaryOf(misses: CrossedMiss[]): Misses | undefined {
+  const [first, last] = [misses.at(0), misses.at(-1)];
+  return first && last && { count: misses.length, firstDate: first.date, lastDate: last.date };
 }

@@ -9,6 +9,7 @@ import type { Release } from './issuedWork.repository';
 export interface Cohort {
   pathway: PathwayVersion;
   today: string;
+  timeZone: string;
   enrolments: Enrolment[];
 }
 

@@ -1,8 +1,9 @@
 import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { stageOn } from '@mendalong/shared/rules/stages';
-import { planTasks } from '@mendalong/shared/rules/taskPlan';
+import { planTasks, type PlannedTask } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
+import { Clock } from '../../services/clock';
 import type { Adherence } from '../adherence/adherence.repository';
 import { AdherenceService } from '../adherence/adherence.service';
 import { HistoryRepository } from '../history/history.repository';
@@ -18,6 +19,7 @@ import { stagesChanged, stagesEntered } from './stageChanges';
 @Injectable()
 export class CohortsService {
   constructor(
+    private readonly clock: Clock,
     private readonly adherence: AdherenceService,
     private readonly enrolments: PlanningRepository,
     private readonly history: HistoryRepository,
@@ -28,10 +30,10 @@ export class CohortsService {
 
   async cohortOf(
     tx: Queryable,
-    { versionId, today }: Pick<Enrolment, 'versionId' | 'today'>,
+    { versionId, today, timeZone }: Pick<Enrolment, 'versionId' | 'today' | 'timeZone'>,
     enrolments: Enrolment[]
   ): Promise<Cohort> {
-    return { pathway: await this.versions.get(tx, versionId), today, enrolments };
+    return { pathway: await this.versions.get(tx, versionId), today, timeZone, enrolments };
   }
 
   /**
@@ -45,7 +47,7 @@ export class CohortsService {
     const late = enrolments.filter(hasUnplannedDays);
     for (const versionId of new Set(late.map((enrolment) => enrolment.plannedVersionId))) {
       const followers = late.filter((enrolment) => enrolment.plannedVersionId === versionId);
-      await this.catchUp(tx, await this.cohortOf(tx, { versionId, today: first.today }, followers));
+      await this.catchUp(tx, await this.cohortOf(tx, { ...first, versionId }, followers));
     }
 
     const outdated = enrolments.filter(followsOldVersion);
@@ -57,9 +59,12 @@ export class CohortsService {
   async planAfresh(tx: Queryable, cohort: Cohort): Promise<void> {
     const plannedThrough = addDays(cohort.today, -1);
     const unplanned = cohort.enrolments.map((enrolment) => ({ ...enrolment, plannedThrough }));
+    const tasks = await this.tasksToIssue(tx, { ...cohort, enrolments: unplanned });
+    const isAddedLate = await this.enrolments.isAfterMidday(tx, cohort, this.clock.now());
 
     await this.issuedWork.withdrawTasks(tx, idsOf(unplanned), cohort.today);
-    await this.issueTasks(tx, { ...cohort, enrolments: unplanned });
+    await this.issuedWork.issueTasks(tx, cohort.pathway.versionId, tasks, { isAddedLate });
+    if (!isAddedLate) await this.issuedWork.noteMorningPlan(tx, idsOf(unplanned), cohort.today);
     await this.issuedWork.release(tx, releasesSoFar(cohort), cohort.today);
     await this.markPlanned(tx, cohort, []);
 
@@ -69,11 +74,14 @@ export class CohortsService {
 
   private async catchUp(tx: Queryable, cohort: Cohort): Promise<void> {
     const { pathway, today } = cohort;
-    const tasks = await this.issueTasks(tx, cohort);
+    // First, so that a one-off task which came late is given again while it has days left.
+    await this.issuedWork.withdrawLateTasks(tx, idsOf(cohort.enrolments));
+    const tasks = await this.tasksToIssue(tx, cohort);
+    await this.issuedWork.issueTasks(tx, pathway.versionId, tasks, { isAddedLate: false });
     await this.enrolments.excuseSilence(tx, idsOf(unasked(cohort, tasks)), today);
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), today);
     await this.issuedWork.release(tx, newReleases(cohort), today);
-    // Otherwise good days would drop out of the window during a pause, and that would raise an alert.
+    // A pause holds adherence still, and must not raise its alert afresh.
     const running = joined(cohort).filter(({ schedule }) => !schedule.isPaused);
     const adherence = await this.adherence.judge(tx, running, pathway.alertRules, today);
     await this.markPlanned(tx, cohort, adherence);
@@ -81,16 +89,17 @@ export class CohortsService {
     await this.missingReadings.judge(tx, joined(cohort), pathway.alertRules, today);
   }
 
-  private async issueTasks(tx: Queryable, cohort: Cohort): Promise<{ enrolmentId: string }[]> {
+  private async tasksToIssue(
+    tx: Queryable,
+    cohort: Cohort
+  ): Promise<(PlannedTask & { enrolmentId: string })[]> {
     const { pathway, today } = cohort;
     const issuedOnce = await this.issuedWork.issuedOnceBefore(tx, idsOf(cohort.enrolments), today);
-    const tasks = joined(cohort).flatMap(({ enrolmentId, schedule, plannedThrough }) => {
+    return joined(cohort).flatMap(({ enrolmentId, schedule, plannedThrough }) => {
       const dates = datesFromTo(addDays(plannedThrough, 1), today);
       const planned = planTasks(pathway, schedule, dates, issuedOnce.get(enrolmentId) ?? []);
       return planned.map((task) => ({ enrolmentId, ...task }));
     });
-    await this.issuedWork.issueTasks(tx, pathway.versionId, tasks);
-    return tasks;
   }
 
   private async markPlanned(

@@ -28,15 +28,20 @@ export class IssuedWorkRepository {
     return new Map(rows.map((row) => [row.enrolmentId, row.templateIds]));
   }
 
-  /** A task that exists already comes back into the plan, in the new wording if it is still due. */
+  /**
+   * A task that exists already comes back into the plan, in the new wording if it is still due. Only
+   * a new one takes `isAddedLate`.
+   */
   async issueTasks(
     tx: Queryable,
     versionId: string,
-    tasks: (PlannedTask & { enrolmentId: string })[]
+    tasks: (PlannedTask & { enrolmentId: string })[],
+    { isAddedLate }: { isAddedLate: boolean }
   ): Promise<void> {
     await tx.run(
-      `insert into task_instances as task (version_id, enrolment_id, due_date, template_id, is_only_turn)
-       select $1, * from unnest($2::uuid[], $3::date[], $4::uuid[], $5::boolean[])
+      `insert into task_instances as task (version_id, is_added_late, enrolment_id, due_date,
+                                           template_id, is_only_turn)
+       select $1, $6, * from unnest($2::uuid[], $3::date[], $4::uuid[], $5::boolean[])
        on conflict (enrolment_id, due_date, template_id) do update
        set is_withdrawn = false,
            is_only_turn = excluded.is_only_turn,
@@ -47,6 +52,7 @@ export class IssuedWorkRepository {
         tasks.map((task) => task.date),
         tasks.map((task) => task.template.id),
         tasks.map((task) => task.template.frequency === 'once'),
+        isAddedLate,
       ]
     );
   }
@@ -55,6 +61,26 @@ export class IssuedWorkRepository {
     await tx.run(
       'update task_instances set is_withdrawn = true where enrolment_id = any($1) and due_date = $2',
       [enrolmentIds, date]
+    );
+  }
+
+  /** After a change in the morning: a task that it withdrew is late if it returns after midday. */
+  async noteMorningPlan(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
+    await tx.run(
+      `update task_instances set is_added_late = is_withdrawn
+       where enrolment_id = any($1) and due_date = $2 and is_added_late <> is_withdrawn`,
+      [enrolmentIds, today]
+    );
+  }
+
+  /** A finished one stays on record. It is withdrawn too, so that a late undo makes no miss of it. */
+  async withdrawLateTasks(tx: Queryable, enrolmentIds: string[]): Promise<void> {
+    await tx.run(
+      `update task_instances task set is_withdrawn = true
+       from enrolments enrolment
+       where enrolment.id = any($1) and task.enrolment_id = enrolment.id
+         and task.due_date = enrolment.planned_through and task.is_added_late`,
+      [enrolmentIds]
     );
   }
 

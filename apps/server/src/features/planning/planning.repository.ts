@@ -15,6 +15,18 @@ export class PlanningRepository {
     );
   }
 
+  async isAfterMidday(
+    db: Queryable,
+    { today, timeZone }: Pick<Enrolment, 'today' | 'timeZone'>,
+    now: Date
+  ): Promise<boolean> {
+    const { isAfter } = await db.one<{ isAfter: boolean }>(
+      `select $3 > ($1::date + time '12:00') at time zone $2 as "isAfter"`,
+      [today, timeZone, now]
+    );
+    return isAfter;
+  }
+
   /** With `nowait`, the transaction waits its turn without holding a connection. */
   async lock(tx: Queryable, enrolmentId: string): Promise<void> {
     await tx.run('select from enrolments where id = $1 for no key update nowait', [enrolmentId]);

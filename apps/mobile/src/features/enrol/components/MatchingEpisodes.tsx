@@ -1,12 +1,14 @@
 import type { EnrolmentMatches } from '@mendalong/shared/contracts/enrolments';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/Row';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { useFormat } from '../../../localization/useFormat';
 
 /** Each opens over the form, so going back returns to the question with nothing lost. */
 export function MatchingEpisodes({ episodes }: Pick<EnrolmentMatches, 'episodes'>): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   return (
@@ -16,7 +18,12 @@ export function MatchingEpisodes({ episodes }: Pick<EnrolmentMatches, 'episodes'
           key={enrolmentId}
           icon="person-outline"
           title={name}
-          caption={[recordNumber, pathwayName, format.date(startDate)].filter(Boolean).join(' · ')}
+          caption={[
+            recordNumber,
+            t('doubleCheck.episode', { pathwayName, date: format.date(startDate) }),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={() => navigation.dispatch(StackActions.push('PatientDetail', { enrolmentId }))}
         />
       ))}

@@ -1,4 +1,4 @@
-import type { PlanItem, PlanPreview } from '@mendalong/shared/contracts/planChanges';
+import type { Misses, PlanItem, PlanPreview } from '@mendalong/shared/contracts/planChanges';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '../../../components/ui/Fact';
@@ -59,9 +59,25 @@ export function ChangePreview({ query, children }: Props): ReactElement {
         />
       ))}
       {titles !== '' && <Notice tone="warning" message={t('planChange.passedOver', { titles })} />}
+      <MissesNotice kind="withdrawnMisses" misses={preview.data.withdrawnMisses} />
+      <MissesNotice kind="returningMisses" misses={preview.data.returningMisses} />
       {children}
     </>
   );
+}
+
+interface MissesProps {
+  kind: 'withdrawnMisses' | 'returningMisses';
+  misses: Misses | undefined;
+}
+
+function MissesNotice({ kind, misses }: MissesProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!misses) return null;
+  const { count, firstDate, lastDate } = misses;
+  const dates = [...new Set([firstDate, lastDate])].map(format.dayAndMonth).join(' – ');
+  return <Notice tone="info" message={t(`planChange.${kind}`, { count, dates })} />;
 }
 
 interface ItemsProps {

@@ -1,0 +1,49 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import type { Space } from '../spaces/space';
+
+export interface CrossedMiss {
+  templateId: string;
+  date: string;
+  /** An earlier change of date withdrew it. Otherwise this one does. */
+  isReturning: boolean;
+}
+
+// A task that the new date would have asked for on the same day is left as it is.
+const CROSSED = `
+  enrolment_id = $1 and due_date >= least($2::date, $3::date) and due_date < greatest($2, $3)
+  and due_date < $4
+  and (is_for_other_date or not is_withdrawn and not exists (
+    select from task_templates
+    where (version_id, id) = (task.version_id, task.template_id)
+      and task.due_date - $3 + 1 between day_from and day_to
+  ))`;
+
+/**
+ * Past tasks on the days between the old start date and a new one. They followed an operation that
+ * had not happened, or prepared for one that was over.
+ */
+@Injectable()
+export class CrossedTasksRepository {
+  /** Oldest first. */
+  misses(db: Queryable, space: Space, startDate: string): Promise<CrossedMiss[]> {
+    return db.rows(
+      `select template_id as "templateId", due_date as date, is_for_other_date as "isReturning"
+       from task_instances task where ${CROSSED} and state in ('due', 'missed')
+       order by due_date`,
+      [space.enrolmentId, space.schedule.startDate, startDate, space.today]
+    );
+  }
+
+  /** A finished task stays on record. It is marked too, so that a late undo makes no miss of it. */
+  async withdrawOrReturn(tx: Queryable, space: Space, startDate: string): Promise<void> {
+    await tx.run(
+      `update task_instances task
+       set is_for_other_date = not is_for_other_date,
+           is_withdrawn = not is_for_other_date,
+           state = case state when 'missed' then 'due' when 'due' then 'missed' else state end
+       where ${CROSSED}`,
+      [space.enrolmentId, space.schedule.startDate, startDate, space.today]
+    );
+  }
+}

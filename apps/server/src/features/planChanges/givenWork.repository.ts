@@ -1,0 +1,84 @@
+import type { GivenItem } from '@mendalong/shared/rules/planPreview';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../database/database';
+import type { Space } from '../spaces/space';
+
+/** What a patient is not to be given twice for one start date. */
+@Injectable()
+export class GivenWorkRepository {
+  /**
+   * Oldest first. Work that reached the server only after its start date had changed has no former
+   * date stored, so that is worked out from the day on which it was due.
+   */
+  list(db: Queryable, enrolmentId: string): Promise<GivenItem[]> {
+    return db.rows(
+      `select 'task' as kind, template.id, due_date as date, is_only_turn as counts,
+              state = 'due' as "isDue",
+              to_json(coalesce(
+                former_start_dates, array(select due_date - day_from + 1 where not is_only_turn)
+              )) as "formerStartDates"
+       from task_instances task
+       join task_templates template on (template.version_id, template.id) = (task.version_id, template_id)
+       where enrolment_id = $1 and (is_only_turn or frequency = 'once')
+       union all
+       select 'assessment', assessment.id, due_date, closes_turn, false,
+              to_json(coalesce(
+                former_start_dates, array(select due_date - due_day_offset + 1 where not closes_turn)
+              ))
+       from assessment_responses response
+       join assessments assessment on (assessment.version_id, assessment.id) = (response.version_id, assessment_id)
+       where enrolment_id = $1
+       union all
+       select 'content', content_item_id, released_on, not is_withdrawn, false,
+              to_json(coalesce(former_start_dates, '{}'))
+       from content_releases where enrolment_id = $1
+       order by date`,
+      [enrolmentId]
+    );
+  }
+
+  async contentAwaitingAnswer(db: Queryable, enrolmentId: string): Promise<string[]> {
+    const rows = await db.rows<{ id: string }>(
+      'select content_item_id as id from content_releases where enrolment_id = $1 and needs_answer',
+      [enrolmentId]
+    );
+    return rows.map((row) => row.id);
+  }
+
+  /**
+   * Notes what counted for the start date that the patient is leaving, and stores what counts from
+   * now on. Every tick, answer and read mark stays on record.
+   */
+  async recount(
+    tx: Queryable,
+    { enrolmentId, schedule }: Space,
+    given: GivenItem[]
+  ): Promise<void> {
+    const counted = given.filter((item) => item.counts);
+    await tx.run(
+      `with counted as (
+         select * from unnest($3::uuid[], $4::date[]) as item (id, date)
+       ), tasks as (
+         update task_instances
+         set former_start_dates = former_start_dates || case when is_only_turn then array[$2::date] end,
+             is_only_turn = (template_id, due_date) in (table counted)
+         where enrolment_id = $1 and (is_only_turn or (template_id, due_date) in (table counted))
+       ), responses as (
+         update assessment_responses
+         set former_start_dates = former_start_dates || case when closes_turn then array[$2::date] end,
+             closes_turn = (assessment_id, due_date) in (table counted)
+         where enrolment_id = $1
+       )
+       update content_releases
+       set former_start_dates = former_start_dates || case when not is_withdrawn then array[$2::date] end,
+           is_withdrawn = (content_item_id, released_on) not in (table counted)
+       where enrolment_id = $1`,
+      [
+        enrolmentId,
+        schedule.startDate,
+        counted.map(({ id }) => id),
+        counted.map(({ date }) => date),
+      ]
+    );
+  }
+}
