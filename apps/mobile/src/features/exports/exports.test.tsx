@@ -37,7 +37,7 @@ describe('Episode summary', () => {
     await press('Share the summary');
 
     const { name, content } = await sharedFile(phone);
-    expect(name).toBe('episode-summary.pdf');
+    expect(name).toBe('Margaret-Okafor-episode-summary.pdf');
     expect(pagesOf(content)[0]).toContain('Patient Margaret Okafor');
   });
 

@@ -13,14 +13,12 @@ export const records = translated({
       holds:
         'Stages, tasks done, scores, charts of readings, alerts and how they were handled, and what was understood.',
       share: 'Share the summary',
-      fileName: 'episode-summary.pdf',
     },
     fhir: {
       title: 'Full data',
       format: 'A FHIR file for another health system',
       holds: 'Every task, answer, reading and message of this episode.',
       share: 'Share the data',
-      fileName: 'episode.fhir.json',
     },
     noteIsShared:
       'This goes into the episode summary for the chart. The patient’s own copy leaves it out.',
@@ -42,14 +40,12 @@ export const records = translated({
       holds:
         'Etapas, tareas hechas, puntuaciones, gráficas de mediciones, alertas y cómo se atendieron, y lo que se entendió.',
       share: 'Compartir el resumen',
-      fileName: 'resumen-del-episodio.pdf',
     },
     fhir: {
       title: 'Datos completos',
       format: 'Un archivo FHIR para otro sistema de salud',
       holds: 'Cada tarea, respuesta, medición y mensaje de este episodio.',
       share: 'Compartir los datos',
-      fileName: 'episodio.fhir.json',
     },
     noteIsShared:
       'Esto aparece en el resumen para la historia clínica, pero no en la copia del paciente.',

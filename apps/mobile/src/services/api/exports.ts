@@ -1,6 +1,5 @@
+import type { ExportKind } from '@mendalong/shared/text/exportFileName';
 import type { ApiClient } from './client';
-
-export type ExportKind = 'summary' | 'fhir';
 
 export function fetchExport(
   api: ApiClient,

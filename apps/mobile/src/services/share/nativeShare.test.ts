@@ -30,6 +30,13 @@ it('offers the bytes as a file of their type', async () => {
   });
 });
 
+it('writes a name as it is, and encodes it in the file’s address', async () => {
+  await nativeShare.offer({ ...file, name: '王.pdf' });
+
+  expect(writeFile).toHaveBeenCalledWith('/caches/shared/once/王.pdf', 'AID/', 'base64');
+  expect(shareAsync.mock.calls[0][0]).toBe('file:///caches/shared/once/%E7%8E%8B.pdf');
+});
+
 it('removes the file as the sheet closes, except on Android, where it may not be read yet', async () => {
   await nativeShare.offer(file);
 

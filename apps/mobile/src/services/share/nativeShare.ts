@@ -19,7 +19,7 @@ export const nativeShare: Share = {
     try {
       await mkdir(folder);
       await writeFile(`${folder}/${name}`, fromByteArray(bytes), 'base64');
-      await shareAsync(`file://${folder}/${name}`, { mimeType });
+      await shareAsync(`file://${folder}/${encodeURIComponent(name)}`, { mimeType });
     } finally {
       if (Platform.OS === 'android') setTimeout(() => void remove(folder), ANDROID_READING_TIME_MS);
       else await remove(folder);

@@ -1,3 +1,4 @@
+import { exportFileName, type ExportKind } from '@mendalong/shared/text/exportFileName';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,8 @@ import { ActionButton } from '../../../components/ui/ActionButton';
 import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { fetchExport, type ExportKind } from '../../../services/api/exports';
+import { useFormat } from '../../../localization/useFormat';
+import { fetchExport } from '../../../services/api/exports';
 import { useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
 
@@ -14,11 +16,13 @@ const MIME_TYPES = { summary: 'application/pdf', fhir: 'application/json' };
 
 interface Props {
   enrolmentId: string;
+  patientName: string;
   kind: ExportKind;
 }
 
-export function ExportCard({ enrolmentId, kind }: Props): ReactElement {
+export function ExportCard({ enrolmentId, patientName, kind }: Props): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormat();
   const navigation = useNavigation();
   const { api, device } = useStores();
 
@@ -27,7 +31,7 @@ export function ExportCard({ enrolmentId, kind }: Props): ReactElement {
     // On a slow link, a nurse may be looking at another patient by now.
     if (!navigation.isFocused()) return;
     await device.share.offer({
-      name: t(`records.${kind}.fileName`),
+      name: exportFileName(kind, patientName, language),
       mimeType: MIME_TYPES[kind],
       bytes,
     });

@@ -27,8 +27,8 @@ export function ExportRecordScreen({ route }: StaticScreenProps<ExportRecordPara
         <Text ink="secondary">{pathwayName}</Text>
       </Stack>
       {hasUnsent && <Notice tone="warning" message={t('records.unsent')} />}
-      <ExportCard enrolmentId={enrolmentId} kind="summary" />
-      <ExportCard enrolmentId={enrolmentId} kind="fhir" />
+      <ExportCard enrolmentId={enrolmentId} patientName={patientName} kind="summary" />
+      <ExportCard enrolmentId={enrolmentId} patientName={patientName} kind="fhir" />
       <Notice
         tone="neutral"
         message={t(isOnStaff(user.role) ? 'records.staffCaution' : 'records.patientCaution')}
