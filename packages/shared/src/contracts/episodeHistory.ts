@@ -50,7 +50,7 @@ export type DatedEvent = Pick<EpisodeEntry, 'event' | 'date'>;
 export const episodeHistorySchema = z.array(episodeEntrySchema);
 
 /** Days that a patient spent in one stage, both ends included. */
-export const stageSpanSchema = inStageSchema.extend({
+const stageSpanSchema = inStageSchema.extend({
   from: dateSchema,
   /** Null while they are still in it. */
   to: dateSchema.nullable(),
@@ -58,3 +58,10 @@ export const stageSpanSchema = inStageSchema.extend({
   wasPaused: z.boolean(),
 });
 export type StageSpan = z.infer<typeof stageSpanSchema>;
+
+export const journeySoFarSchema = z.object({
+  /** The stage in which the patient joined. It has no span if they left it on the same day. */
+  firstStageId: idSchema.nullable(),
+  spans: z.array(stageSpanSchema),
+});
+export type JourneySoFar = z.infer<typeof journeySoFarSchema>;

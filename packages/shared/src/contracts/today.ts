@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { standingAdviceSchema } from './advice';
 import { alertRuleSchema } from './alertRules';
+import { journeySoFarSchema } from './episodeHistory';
 import { dateSchema, idSchema, instantSchema } from './fields';
 import { stageSchema } from './pathways';
 import { pendingAssessmentSchema } from './responses';
@@ -40,6 +41,13 @@ export type Today = z.infer<typeof todaySchema>;
 
 export const PLAN_DAYS = 7;
 
-/** What the phone needs to carry on with no signal: the days after today, and their rules. */
-export const planSchema = z.object({ days: z.array(daySchema), rules: todaySchema.shape.rules });
+/** What the phone needs to carry on with no signal. */
+export const planSchema = z.object({
+  /** The days after today, and their rules. */
+  days: z.array(daySchema),
+  rules: todaySchema.shape.rules,
+  journey: journeySoFarSchema,
+  /** Staff hold the patient in their stage, so those ahead have no dates. */
+  isHeld: z.boolean(),
+});
 export type Plan = z.infer<typeof planSchema>;

@@ -1,4 +1,9 @@
-import type { DatedEvent, RecordingBegan, StageSpan } from '../contracts/episodeHistory';
+import type {
+  DatedEvent,
+  JourneySoFar,
+  RecordingBegan,
+  StageSpan,
+} from '../contracts/episodeHistory';
 import type { Stage } from '../contracts/pathways';
 import { addDays } from './calendar';
 import { plannedStartOf, stageOn } from './stages';
@@ -17,6 +22,11 @@ export function stageSpans(history: DatedEvent[]): StageSpan[] {
     to: span.to ?? dischargedOn,
     wasPaused: wasPausedThroughout(history, span),
   }));
+}
+
+export function journeySoFar(history: DatedEvent[]): JourneySoFar {
+  const [firstDay] = history.flatMap(daysInStageOf);
+  return { firstStageId: firstDay?.stage.id ?? null, spans: stageSpans(history) };
 }
 
 /** Carries the spans on through later days, as a phone with no signal has to. */

@@ -1,3 +1,4 @@
+import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { Stage } from '@mendalong/shared/contracts/pathways';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
@@ -23,9 +24,10 @@ export interface Episode extends Space {
   };
   pathwayName: string;
   treatment: string;
+  /** After a discharge, whoever had the patient on that day. */
   assignedStaffName: string;
   stages: Stage[];
-  currentStageId: string | null;
+  history: EpisodeEntry[];
   enrolledOn: string;
   joinedOn: string | null;
   dischargedOn: string | null;
@@ -33,8 +35,8 @@ export interface Episode extends Space {
 
 @Injectable()
 export class EpisodesRepository {
-  async of(db: Queryable, space: Space): Promise<Episode> {
-    const details = await db.one<Omit<Episode, keyof Space>>(
+  async of(db: Queryable, space: Space, history: EpisodeEntry[]): Promise<Episode> {
+    const details = await db.one<Omit<Episode, keyof Space | 'history'>>(
       `select json_build_object(
                 'name', patient.name, 'dateOfBirth', patient.date_of_birth,
                 'recordNumber', patient.record_number,
@@ -46,7 +48,6 @@ export class EpisodesRepository {
               ) as provider,
               version.name as "pathwayName", version.treatment, staff.name as "assignedStaffName",
               (select stages from pathway_definitions where "versionId" = $2) as stages,
-              enrolment.current_stage_id as "currentStageId",
               (enrolment.created_at at time zone time_zone)::date as "enrolledOn",
               (enrolment.joined_at at time zone time_zone)::date as "joinedOn",
               (enrolment.discharged_at at time zone time_zone)::date as "dischargedOn"
@@ -58,6 +59,8 @@ export class EpisodesRepository {
        where enrolment.id = $1`,
       [space.enrolmentId, space.versionId]
     );
-    return { ...space, ...details };
+    const discharge = history.find(({ event }) => event.kind === 'discharged');
+    const assignedStaffName = discharge?.assigneeName ?? details.assignedStaffName;
+    return { ...space, ...details, assignedStaffName, history };
   }
 }

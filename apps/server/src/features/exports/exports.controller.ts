@@ -1,10 +1,11 @@
 import type { Language } from '@mendalong/shared/text/language';
 import { Controller, Get, StreamableFile } from '@nestjs/common';
+import { create as contentDisposition } from 'content-disposition';
 import { Allow, STAFF } from '../../access/access';
 import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
 import { IdParam, RequestLanguage } from '../../http/parameters';
 import { RepliesWithFile } from '../../http/replies';
-import { ExportsService } from './exports.service';
+import { ExportsService, type ExportedFile } from './exports.service';
 
 const PDF = 'application/pdf';
 const FHIR_JSON = 'application/fhir+json';
@@ -21,10 +22,7 @@ export class ExportsController {
     @IdParam('enrolmentId') enrolmentId: string,
     @RequestLanguage() language: Language
   ): Promise<StreamableFile> {
-    return new StreamableFile(await this.records.summary(user, enrolmentId, language), {
-      type: PDF,
-      disposition: 'attachment; filename="episode-summary.pdf"',
-    });
+    return asAttachment(await this.records.summary(user, enrolmentId, language), PDF);
   }
 
   @Get('fhir')
@@ -32,12 +30,14 @@ export class ExportsController {
   @RepliesWithFile(FHIR_JSON)
   async fhir(
     @CurrentUser() user: SignedInUser,
-    @IdParam('enrolmentId') enrolmentId: string
+    @IdParam('enrolmentId') enrolmentId: string,
+    @RequestLanguage() language: Language
   ): Promise<StreamableFile> {
-    const bundle = await this.records.bundle(user, enrolmentId);
-    return new StreamableFile(Buffer.from(JSON.stringify(bundle)), {
-      type: `${FHIR_JSON}; charset=utf-8`,
-      disposition: 'attachment; filename="episode.fhir.json"',
-    });
+    const bundle = await this.records.bundle(user, enrolmentId, language);
+    return asAttachment(bundle, `${FHIR_JSON}; charset=utf-8`);
   }
+}
+
+function asAttachment({ name, bytes }: ExportedFile, type: string): StreamableFile {
+  return new StreamableFile(bytes, { type, disposition: contentDisposition(name) });
 }

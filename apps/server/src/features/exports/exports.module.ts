@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { HistoryModule } from '../history/history.module';
 import { LibraryModule } from '../library/library.module';
 import { ProgressModule } from '../progress/progress.module';
 import { RateLimitsModule } from '../rateLimits/rateLimits.module';
@@ -11,7 +12,7 @@ import { SummaryRepository } from './summary/summary.repository';
 import { SummaryService } from './summary/summary.service';
 
 @Module({
-  imports: [LibraryModule, ProgressModule, RateLimitsModule, SpacesModule],
+  imports: [HistoryModule, LibraryModule, ProgressModule, RateLimitsModule, SpacesModule],
   controllers: [ExportsController],
   providers: [
     EntriesRepository,

@@ -9,12 +9,12 @@ const loggedExporters = () =>
   server.sql(`select actor_id as id from audit_log where subject = 'export' order by audit_log.id`);
 
 describe.each([
-  ['Episode summary', 'summary'],
-  ['FHIR export', 'fhir'],
-])('%s', (_name, route) => {
-  async function arrange() {
+  ['Episode summary', 'summary', 'episode-summary.pdf'],
+  ['FHIR export', 'fhir', 'episode.fhir.json'],
+])('%s', (_name, route, ending) => {
+  async function arrange(options = {}) {
     const clinic = await openClinic(server);
-    const patient = await clinic.patient();
+    const patient = await clinic.patient(options);
     return { clinic, patient, path: `/enrolments/${patient.enrolmentId}/${route}` };
   }
 
@@ -57,6 +57,22 @@ describe.each([
     const replies = await Promise.all(strangers.map((stranger) => stranger.get(path)));
 
     expect(replies.map(({ status }) => status)).toEqual([404, 404]);
+  });
+
+  it('is named for its patient', async () => {
+    const { patient, path } = await arrange();
+
+    const { headers } = await patient.get(path);
+
+    expect(headers['content-disposition']).toBe(`attachment; filename=Margaret-Okafor-${ending}`);
+  });
+
+  it('carries a name in any script in its header', async () => {
+    const { patient, path } = await arrange({ name: '王 "Ann"' });
+
+    const { headers } = await patient.get(path);
+
+    expect(headers['content-disposition']).toContain(`filename*=UTF-8''%E7%8E%8B-Ann-${ending}`);
   });
 
   it('is kept out of the phone’s HTTP cache', async () => {

@@ -1,3 +1,4 @@
+import type { DatedEvent } from '@mendalong/shared/contracts/episodeHistory';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { DaySpan } from '@mendalong/shared/contracts/today';
 import type { AnsweredTurns } from '@mendalong/shared/rules/assessmentTurns';
@@ -38,11 +39,15 @@ export class TodayRepository {
     db: Queryable,
     space: Space,
     dates: string[]
-  ): Promise<{ spans: DaySpan[]; answered: AnsweredTurns }> {
+  ): Promise<{ spans: DaySpan[]; answered: AnsweredTurns; events: DatedEvent[] }> {
     return db.one(
       `select answered,
               (select json_agg(day_span(providers, date) order by date)
-               from providers, unnest($3::date[]) as date where id = $4) as spans
+               from providers, unnest($3::date[]) as date where id = $4) as spans,
+              array(
+                select json_build_object('event', event, 'date', date)
+                from episode_events where enrolment_id = $1 order by date, id
+              ) as events
        from answered_turns($1, $2)`,
       [space.enrolmentId, space.versionId, dates, space.providerId]
     );

@@ -4,6 +4,7 @@ import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
+import { journeySoFar } from '@mendalong/shared/rules/stageSpans';
 import { stageDayOn, stageOn, type Schedule } from '@mendalong/shared/rules/stages';
 import { asCarerSeesIt } from '@mendalong/shared/rules/taskNotes';
 import { Injectable } from '@nestjs/common';
@@ -55,7 +56,7 @@ export class TodayService {
     const dates = datesFromTo(tomorrow, addDays(space.today, PLAN_DAYS));
 
     const pathway = await this.versions.get(this.database, space.versionId);
-    const { spans, answered } = await this.days.ahead(this.database, space, dates);
+    const { spans, answered, events } = await this.days.ahead(this.database, space, dates);
     const issuedOnce = await this.issuedWork.issuedOnceBefore(
       this.database,
       [space.enrolmentId],
@@ -65,6 +66,8 @@ export class TodayService {
     return {
       days: forecastDays(pathway, scheduleOf(space), spans, history),
       rules: rulesForPatient(withBuiltInLimits(pathway.alertRules), space.thresholds),
+      journey: journeySoFar(events),
+      isHeld: space.schedule.hold !== null,
     };
   }
 }

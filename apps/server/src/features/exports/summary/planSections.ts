@@ -1,45 +1,45 @@
-import type { Stage } from '@mendalong/shared/contracts/pathways';
 import {
   ADHERENCE_WINDOW_DAYS,
   adherencePercent,
   totalOf,
   type TaskCounts,
 } from '@mendalong/shared/rules/adherence';
-import { addDays } from '@mendalong/shared/rules/calendar';
+import { journeyOf, type JourneyStage } from '@mendalong/shared/rules/journey';
+import { journeySoFar, recordedFrom, spanOn } from '@mendalong/shared/rules/stageSpans';
+import { plannedStartOf } from '@mendalong/shared/rules/stages';
+import { describeRecordedFrom, describeSpan } from '@mendalong/shared/text/episodeWords';
 import type { Episode } from '../episodes.repository';
 import type { Paper } from '../paper/paper';
 import { body, caption, strong, type Paragraph } from '../paper/styles';
 import { drawTable, type Column } from '../paper/table';
-import type { TaskTally } from './summary.repository';
+import type { DayTally, TaskTally } from './summary.repository';
 import type { Wording } from './wording';
 
 export function writeStages(
   paper: Paper,
   wording: Wording,
   episode: Episode,
-  tasks: TaskTally[]
+  days: DayTally[]
 ): void {
-  const { stages: words, adherence, none } = wording.words;
-  const explanation = [adherence.explained];
-  if (episode.status === 'active' && episode.adherencePct !== null) {
-    explanation.push(
-      adherence.recent(wording.percent(episode.adherencePct), ADHERENCE_WINDOW_DAYS)
-    );
-  }
+  const { stages: words, none } = wording.words;
+  const soFar = journeySoFar(episode.history);
+  const countsIn = ({ stage }: JourneyStage): TaskCounts =>
+    totalOf(days.filter(({ date }) => spanOn(soFar.spans, date)?.stage.id === stage.id));
 
   drawTable(paper, {
     title: words.title,
     whenEmpty: none,
-    footnote: explanation.join(' '),
+    footnote: stagesFootnote(episode, wording),
     columns: [
-      { label: words.stage, share: 32 },
-      { label: words.planned, share: 26 },
+      { label: words.stage, share: 29 },
+      { label: words.dates, share: 29 },
       ...countColumns(wording),
     ],
-    rows: episode.stages.map((stage) => [
+    rows: journeyOf(episode.stages, soFar).map((stage) => [
       stageCell(stage, episode, wording),
-      [body(wording.date(addDays(episode.schedule.startDate, stage.startDayOffset - 1)))],
-      ...countCells(totalOf(tasks.filter(({ stageId }) => stageId === stage.id)), wording),
+      datesCell(stage, episode, wording),
+      ...countCells(countsIn(stage), wording),
+      adherenceCell(countsIn(stage), wording),
     ]),
   });
 }
@@ -58,14 +58,31 @@ export function writeAdherence(paper: Paper, wording: Wording, tasks: TaskTally[
       [body(task.title)],
       [body(wording.dates(task.firstDate, task.lastDate))],
       ...countCells(task, wording),
+      [body(wording.percent(adherencePercent(task)))],
     ]),
   });
 }
 
-function stageCell(stage: Stage, episode: Episode, wording: Wording): Paragraph[] {
-  if (stage.id !== episode.currentStageId) return [body(stage.name)];
+function stagesFootnote({ status, adherencePct, history }: Episode, wording: Wording): string {
+  const { stages, adherence } = wording.words;
+  const sentences = [stages.explained, adherence.explained];
+  if (status === 'active' && adherencePct !== null) {
+    sentences.push(adherence.recent(wording.percent(adherencePct), ADHERENCE_WINDOW_DAYS));
+  }
+  const firstDate = recordedFrom(history);
+  if (firstDate) sentences.push(describeRecordedFrom(firstDate, wording));
+  return sentences.join(' ');
+}
 
+function stageCell(
+  { stage, standing }: JourneyStage,
+  episode: Episode,
+  wording: Wording
+): Paragraph[] {
   const words = wording.words.stages;
+  if (standing === 'paused') return [body(stage.name), caption(words.paused)];
+  if (standing !== 'current') return [body(stage.name)];
+
   const { hold } = episode.schedule;
   const cell = [
     strong(stage.name),
@@ -74,11 +91,32 @@ function stageCell(stage: Stage, episode: Episode, wording: Wording): Paragraph[
   return hold ? [...cell, caption(words.held(wording.date(hold.since)))] : cell;
 }
 
+function datesCell(
+  { stage, standing, spans }: JourneyStage,
+  episode: Episode,
+  wording: Wording
+): Paragraph[] {
+  const words = wording.words.stages;
+  if (standing === 'beforeJoining' || standing === 'skipped') return [body(words[standing])];
+
+  const dates = spans.map((span) => body(describeSpan(span, wording)));
+  if (standing !== 'ahead') return dates;
+
+  const { hold, startDate } = episode.schedule;
+  if (hold || episode.dischargedOn) return dates.length > 0 ? dates : [body(words.notReached)];
+  return [...dates, body(words.planned(wording.date(plannedStartOf(stage, startDate))))];
+}
+
 function countColumns({ words }: Wording): Column[] {
   return words.adherence.counts.map((label) => ({ label, share: 10.5, align: 'right' }));
 }
 
 function countCells(counts: TaskCounts, wording: Wording): Paragraph[][] {
-  const figures = [counts.done, counts.skipped, counts.missed].map(wording.number);
-  return [...figures, wording.percent(adherencePercent(counts))].map((text) => [body(text)]);
+  return [counts.done, counts.skipped, counts.missed].map((count) => [body(wording.number(count))]);
+}
+
+function adherenceCell(counts: TaskCounts, wording: Wording): Paragraph[] {
+  const settled = counts.done + counts.skipped + counts.missed;
+  const percent = body(wording.percent(adherencePercent(counts)));
+  return settled === 0 ? [percent] : [percent, caption(wording.words.someOf(counts.done, settled))];
 }

@@ -12,10 +12,13 @@ export interface Reader extends Units {
 }
 
 export interface TaskTally extends TaskCounts {
-  stageId: string;
   title: string;
   firstDate: string;
   lastDate: string;
+}
+
+export interface DayTally extends TaskCounts {
+  date: string;
 }
 
 export interface AlertOutline extends Omit<Alert, 'id' | 'calls'> {
@@ -38,17 +41,28 @@ export class SummaryRepository {
     );
   }
 
+  settledByDay(db: Queryable, enrolmentId: string): Promise<DayTally[]> {
+    return db.rows(
+      `select due_date as date,
+              count(*) filter (where state = 'done') as done,
+              count(*) filter (where state = 'skipped') as skipped,
+              count(*) filter (where state = 'missed') as missed
+       from task_instances where enrolment_id = $1 group by due_date`,
+      [enrolmentId]
+    );
+  }
+
   /** A task that was reworded has a row for each wording. */
   settledTasks(db: Queryable, enrolmentId: string): Promise<TaskTally[]> {
     return db.rows(
-      `select stage_id as "stageId", title, min(due_date) as "firstDate", max(due_date) as "lastDate",
+      `select title, min(due_date) as "firstDate", max(due_date) as "lastDate",
               count(*) filter (where state = 'done') as done,
               count(*) filter (where state = 'skipped') as skipped,
               count(*) filter (where state = 'missed') as missed
        from task_instances task
        join task_templates template on template.version_id = task.version_id and template.id = task.template_id
        where enrolment_id = $1 and state <> 'due'
-       group by template_id, stage_id, title
+       group by template_id, title
        order by min(due_date), min(position)`,
       [enrolmentId]
     );

@@ -13,6 +13,7 @@ import { Paper } from '../paper/paper';
 import { writeAlerts } from './alertSection';
 import { writeReadings, writeScores } from './chartSections';
 import { writeEducation } from './educationSection';
+import { writeHistory } from './historySection';
 import { writeOverview } from './overviewSection';
 import { writeAdherence, writeStages } from './planSections';
 import { SummaryRepository, type AlertOutline } from './summary.repository';
@@ -33,6 +34,7 @@ export class SummaryService {
   async write(episode: Episode, readerId: string, language: Language): Promise<Buffer> {
     const { enrolmentId, patient, provider } = episode;
     const reader = await this.summaries.reader(this.database, readerId);
+    const days = await this.summaries.settledByDay(this.database, enrolmentId);
     const tasks = await this.summaries.settledTasks(this.database, enrolmentId);
     const alerts = await this.summaries.alerts(this.database, enrolmentId);
     const progress = await this.progress.dayByDay(this.database, episode);
@@ -50,12 +52,13 @@ export class SummaryService {
       caption: words.madeBy(reader.name, wording.dateTime(now.toISOString()), wording.timeZone),
     });
     writeOverview(paper, wording, { episode, tasks, alerts, education });
-    writeStages(paper, wording, episode, tasks);
+    writeStages(paper, wording, episode, days);
     writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNote) : alerts);
     writeScores(paper, wording, progress);
     writeReadings(paper, wording, progress);
     writeAdherence(paper, wording, tasks);
     writeEducation(paper, wording, education);
+    writeHistory(paper, wording, episode.history);
 
     const identity = words.identity(patient.name, wording.date(patient.dateOfBirth));
     return paper.finish({

@@ -111,7 +111,7 @@ describe('Episode summary', () => {
 
     const text = await summaryText();
 
-    expect(text).toContain('Mar 1, 2027 1 1 1 33%');
+    expect(text).toContain('Since Mar 1, 2027 1 1 1 First week Current stage 33% 1 of 3');
     expect(text).toContain('Ankle pumps Mar 1, 2027 – Mar 2, 2027 1 1 0 50%');
   });
 

@@ -1,0 +1,89 @@
+import type { EpisodeEntry, StageSpan } from '../contracts/episodeHistory';
+import type { Language, Translated } from './language';
+
+/** An episode's history reads the same on screen and on paper. Each writes dates its own way. */
+interface Reader {
+  language: Language;
+  date: (calendarDate: string) => string;
+}
+
+const en = {
+  recordingBegan: 'Changes are recorded from this day on',
+  enrolled: (date: string): string => `Enrolled, with a start date of ${date}`,
+  joined: (stage: string): string => `Joined the app, in “${stage}”`,
+  entered: (stage: string): string => `Entered “${stage}”`,
+  renamed: (from: string, to: string): string => `“${from}” was renamed “${to}”`,
+  moved: (stage: string): string => `Moved to “${stage}”`,
+  returned: (stage: string): string => `Returned to the schedule, in “${stage}”`,
+  newStartDate: (from: string, to: string): string => `Start date changed from ${from} to ${to}`,
+  paused: 'Plan paused',
+  pausedForDeletion: 'Plan paused by a deletion request',
+  resumed: 'Plan resumed',
+  handedOver: (name: string): string => `Handed over to ${name}`,
+  formerStaff: 'a former member of staff',
+  discharged: 'Discharged',
+  since: (date: string): string => `Since ${date}`,
+  recordedFrom: (date: string): string =>
+    `Changes are recorded from ${date}. Before that day, stages go by their planned dates.`,
+};
+
+const es: typeof en = {
+  recordingBegan: 'Los cambios se registran a partir de este día',
+  enrolled: (date) => `Inscripción, con fecha de inicio el ${date}`,
+  joined: (stage) => `Entró en la aplicación, en «${stage}»`,
+  entered: (stage) => `Empezó «${stage}»`,
+  renamed: (from, to) => `«${from}» pasó a llamarse «${to}»`,
+  moved: (stage) => `Cambio de etapa a «${stage}»`,
+  returned: (stage) => `Volvió al calendario, en «${stage}»`,
+  newStartDate: (from, to) => `La fecha de inicio pasó del ${from} al ${to}`,
+  paused: 'Plan puesto en pausa',
+  pausedForDeletion: 'Plan puesto en pausa por una solicitud de eliminación',
+  resumed: 'Plan reanudado',
+  handedOver: (name) => `Traspaso a ${name}`,
+  formerStaff: 'un antiguo miembro del equipo',
+  discharged: 'Recibió el alta',
+  since: (date) => `Desde el ${date}`,
+  recordedFrom: (date) =>
+    `Los cambios se registran desde el ${date}. Antes de ese día, las etapas siguen sus fechas previstas.`,
+};
+
+const episodeWords: Translated<typeof en> = { en, es };
+
+export function describeEntry({ event, assigneeName }: EpisodeEntry, reader: Reader): string {
+  const words = episodeWords[reader.language];
+  switch (event.kind) {
+    case 'recording_began':
+      return words.recordingBegan;
+    case 'enrolled':
+      return words.enrolled(reader.date(event.startDate));
+    case 'joined':
+      return words.joined(event.stage.name);
+    case 'stage_entered':
+      return words.entered(event.stage.name);
+    case 'stage_renamed':
+      return words.renamed(event.formerName, event.stage.name);
+    case 'stage_moved':
+      return words.moved(event.stage.name);
+    case 'returned_to_schedule':
+      return words.returned(event.stage.name);
+    case 'start_date_changed':
+      return words.newStartDate(reader.date(event.from), reader.date(event.to));
+    case 'paused':
+      return event.isForDeletion ? words.pausedForDeletion : words.paused;
+    case 'resumed':
+      return words.resumed;
+    case 'handed_over':
+      return words.handedOver(assigneeName ?? words.formerStaff);
+    case 'discharged':
+      return words.discharged;
+  }
+}
+
+export function describeSpan({ from, to }: StageSpan, { language, date }: Reader): string {
+  if (to === null) return episodeWords[language].since(date(from));
+  return from === to ? date(from) : `${date(from)} – ${date(to)}`;
+}
+
+export function describeRecordedFrom(firstDate: string, { language, date }: Reader): string {
+  return episodeWords[language].recordedFrom(date(firstDate));
+}
