@@ -78,6 +78,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PatientProgress: { who: 'nurse', taps: [...record, 'Progress charts'] },
   PatientReadings: { who: 'nurse', taps: [...record, 'Readings'] },
   PatientEducation: { who: 'nurse', taps: [...record, 'Information'] },
+  EpisodeHistory: { who: 'nurse', taps: [...record, 'Episode history'] },
   PatientTasks: { who: 'nurse', taps: [...record, 'Tasks'] },
   PatientAnswers: { who: 'nurse', taps: [...record, 'Answers'] },
   PatientUpdates: { who: 'nurse', taps: [...record, 'Updates'] },

@@ -6,6 +6,7 @@ import { PatientCircleScreen } from '../features/circle/screens/PatientCircleScr
 import { PatientEducationScreen } from '../features/education/screens/PatientEducationScreen';
 import { PatientReadingsScreen } from '../features/measurements/screens/PatientReadingsScreen';
 import { PatientBanner } from '../features/patient/components/PatientBanner';
+import { EpisodeHistoryScreen } from '../features/patient/screens/EpisodeHistoryScreen';
 import { PatientAnswersScreen } from '../features/patient/screens/PatientAnswersScreen';
 import { PatientTasksScreen } from '../features/patient/screens/PatientTasksScreen';
 import { PatientProgressScreen } from '../features/progress/screens/PatientProgressScreen';
@@ -21,6 +22,12 @@ const Stack = createNativeStackNavigator<StaffRoutes>();
 export function patientRecordScreens(t: TFunction): ReactElement {
   return (
     <Stack.Group>
+      <Stack.Screen
+        name="EpisodeHistory"
+        layout={recordLayout}
+        component={EpisodeHistoryScreen}
+        options={{ title: t('patient.history') }}
+      />
       <Stack.Screen
         name="PatientTasks"
         layout={recordLayout}

@@ -67,6 +67,7 @@ export type StaffRoutes = PathwayRoutes & {
   PatientDetail: OfPatient;
   StartDate: OfPatient;
   CorrectDetails: OfPatient;
+  EpisodeHistory: OfPatient;
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
   PatientCircle: OfPatient;

@@ -7,6 +7,7 @@ import {
   type PatientDetail,
   type ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
+import { episodeHistorySchema } from '@mendalong/shared/contracts/episodeHistory';
 import { assessmentResponseSchema } from '@mendalong/shared/contracts/responses';
 import { taskSchema } from '@mendalong/shared/contracts/tasks';
 import type { ApiClient } from './client';
@@ -15,6 +16,11 @@ import { defineList, defineQuery } from './query';
 export const patientDetailQuery = defineQuery({
   schema: patientDetailSchema,
   url: (enrolmentId: string) => `/enrolments/${enrolmentId}`,
+});
+
+export const episodeHistoryQuery = defineQuery({
+  schema: episodeHistorySchema,
+  url: (enrolmentId: string) => `/enrolments/${enrolmentId}/history`,
 });
 
 export const patientTasksQuery = defineList({

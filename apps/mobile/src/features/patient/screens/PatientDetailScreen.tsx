@@ -11,6 +11,7 @@ import { useServerData } from '../../../store/useServerData';
 import { OpenAlerts } from '../../alerts/components/OpenAlerts';
 import { WaitingQuestions } from '../../education/components/WaitingQuestions';
 import { UnansweredReplies } from '../../updates/components/UnansweredReplies';
+import { HistoryCard } from '../components/HistoryCard';
 import { InviteCard } from '../components/InviteCard';
 import { PatientActions } from '../components/PatientActions';
 import { PatientFacts } from '../components/PatientFacts';
@@ -65,6 +66,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
         notes={otherNotes.slice(0, LATEST_NOTES_SHOWN)}
       />
       <RecordLinks patient={patient} />
+      <HistoryCard enrolmentId={enrolmentId} />
       {patient.purgeAt === null && <PatientActions patient={patient} />}
       <PatientFacts patient={patient} />
     </Screen>

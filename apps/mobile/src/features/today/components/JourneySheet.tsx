@@ -1,60 +1,48 @@
 import type { Stage } from '@mendalong/shared/contracts/pathways';
+import type { Day, Plan } from '@mendalong/shared/contracts/today';
+import { journeyOf, type JourneyStage } from '@mendalong/shared/rules/journey';
+import { withDays } from '@mendalong/shared/rules/stageSpans';
+import { plannedStartOf } from '@mendalong/shared/rules/stages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { Row } from '../../../components/ui/Row';
+import { Pending } from '../../../components/ui/Pending';
 import { Sheet } from '../../../components/ui/Sheet';
+import { planQuery } from '../../../services/api/today';
+import { useSpace } from '../../../store/hooks';
+import { useKeptData } from '../../../store/useServerData';
+import { JourneyRow } from './JourneyRow';
 
 interface Props {
+  day: Day;
   stages: Stage[];
-  /** The position of the patient's stage. */
-  current: number;
+  startDate: string;
   onClose: () => void;
 }
 
-export function JourneySheet({ stages, current, onClose }: Props): ReactElement {
+export function JourneySheet({ day, stages, startDate, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-
-  function renderStage({ id, name }: Stage, position: number): ReactElement {
-    if (position < current) {
-      return (
-        <Row
-          key={id}
-          title={name}
-          caption={t('today.stageBehind')}
-          icon="checkmark"
-          tone="success"
-        />
-      );
-    }
-    if (position > current) {
-      return (
-        <Row
-          key={id}
-          title={name}
-          caption={t('today.stageAhead')}
-          icon="flag-outline"
-          tone="neutral"
-        />
-      );
-    }
-    return (
-      <Highlight key={id}>
-        <Row title={name} caption={t('today.stageNow')} icon="location" />
-      </Highlight>
-    );
-  }
+  const source = useKeptData(planQuery(useSpace().enrolmentId));
+  const plan = source.data;
 
   return (
     <Sheet title={t('today.journey')} onClose={onClose}>
-      {stages.map(renderStage)}
+      {plan ? (
+        journeyOn(day, stages, plan).map((step) => (
+          <JourneyRow
+            key={step.stage.id}
+            step={step}
+            plannedStart={plan.isHeld ? null : plannedStartOf(step.stage, startDate)}
+          />
+        ))
+      ) : (
+        <Pending source={source} />
+      )}
     </Sheet>
   );
 }
 
-const Highlight = styled.View`
-  margin: 0 ${({ theme }) => -theme.space.xs}px;
-  padding: ${({ theme }) => theme.space.xs}px;
-  border-radius: ${({ theme }) => theme.radius.card}px;
-  background-color: ${({ theme }) => theme.tones.accent.tint};
-`;
+/** With no signal, days of the plan may have gone by since it was downloaded. */
+function journeyOn(day: Day, stages: Stage[], { days, journey }: Plan): JourneyStage[] {
+  const daysSince = [...days.filter(({ date }) => date < day.date), day];
+  return journeyOf(stages, { ...journey, spans: withDays(journey.spans, daysSince) });
+}

@@ -82,7 +82,12 @@ export function StageHero({ day, stages, isPaused = false }: Props): ReactElemen
         </Hero>
       </Touchable>
       {isJourneyOpen && (
-        <JourneySheet stages={stages} current={current} onClose={() => setJourneyOpen(false)} />
+        <JourneySheet
+          day={day}
+          stages={stages}
+          startDate={startDate}
+          onClose={() => setJourneyOpen(false)}
+        />
       )}
     </>
   );
