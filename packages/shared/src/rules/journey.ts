@@ -23,10 +23,12 @@ export function journeyOf(stages: Stage[], { firstStageId, spans }: JourneySoFar
     const own = spans.filter((span) => span.stage.id === stage.id);
     const last = own.at(-1);
     if (position === nowAt) return { stage, standing: 'current', spans: own };
-    if (position > nowAt && !removed.includes(stage))
+    if (position > nowAt && !removed.includes(stage)) {
       return { stage, standing: 'ahead', spans: own };
-    if (!last)
+    }
+    if (!last) {
       return { stage, standing: position < joinedAt ? 'beforeJoining' : 'skipped', spans: [] };
+    }
 
     const standing = own.every((span) => span.wasPaused) ? 'paused' : 'completed';
     return { stage: last.stage, standing, spans: own };
