@@ -9,17 +9,18 @@ const SIMILAR_NAME = 0.3;
 
 const EPISODES = `
   enrolment.id as "enrolmentId", patient.name, patient.record_number as "recordNumber",
-  pathway.name as "pathwayName", enrolment.start_date as "startDate"
+  version.name as "pathwayName", enrolment.start_date as "startDate"
   from enrolments enrolment
   join users patient on patient.id = enrolment.patient_id
-  join pathways pathway on pathway.id = enrolment.pathway_id`;
+  join enrolment_states state on state."enrolmentId" = enrolment.id
+  join pathway_versions version on version.id = state."versionId"`;
 
 @Injectable()
 export class MatchesRepository {
   currentOnPathway(db: Queryable, patientId: string, pathwayId: string): Promise<Episodes> {
     return db.rows(
       `select ${EPISODES}
-       where patient.id = $1 and pathway.id = $2 and enrolment.status <> 'discharged'
+       where patient.id = $1 and enrolment.pathway_id = $2 and enrolment.status <> 'discharged'
        order by enrolment.start_date`,
       [patientId, pathwayId]
     );
