@@ -105,7 +105,7 @@ it('logs nothing more while a nurse’s phone lies open on a patient', async () 
   const patient = await clinic.patient();
   await openApp(server, clinic.nurse);
   await press(/Margaret Okafor/);
-  const opened = ['alerts', 'details', 'education', 'tasks', 'updates', 'worklist'];
+  const opened = ['alerts', 'details', 'education', 'plan', 'tasks', 'updates', 'worklist'];
   await waitFor(async () => expect(await viewsOf(patient)).toEqual(opened));
 
   await patient.answer('Pain check', pain(9));

@@ -53,7 +53,7 @@ export class PatientsService {
   }
 
   async historyOf(staff: SignedInUser, enrolmentId: string): Promise<EpisodeEntry[]> {
-    await this.spaces.read(staff, enrolmentId, 'details');
+    await this.spaces.read(staff, enrolmentId, 'plan');
     return this.history.of(this.database, enrolmentId);
   }
 
