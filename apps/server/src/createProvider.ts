@@ -1,3 +1,4 @@
+import { isUnusualEmergencyNumber } from '@mendalong/shared/rules/phoneNumbers';
 import { NestFactory } from '@nestjs/core';
 import { readConfig } from './config/config';
 import { SetupProblem } from './config/setupProblem';
@@ -36,4 +37,9 @@ await runProgram(async () => {
 
   console.log(`Created ${founding.name}, and sent ${founding.email} an invite that lasts 7 days.`);
   console.log('Its terms are a model-written sample. Replace them before enrolling a patient.');
+  if (isUnusualEmergencyNumber(founding.emergencyPhone)) {
+    console.log(
+      `Is ${founding.emergencyPhone} the emergency number? If not, run the command again.`
+    );
+  }
 });

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { withoutSpacesOrDashes } from '../text/cleanLine';
 import { loginRequestSchema, newPasswordSchema } from './auth';
 import { dateSchema, problem, requiredLineSchema } from './fields';
 
 const typedCodeSchema = z
   .string(problem('required'))
-  .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase());
+  .overwrite((typed) => withoutSpacesOrDashes(typed).toUpperCase());
 
 /** The code in an invite, or for a forgotten password. */
 export const longCodeSchema = typedCodeSchema.regex(/^[A-Z0-9]{8}$/, problem('longCodeInvalid'));

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cleanLine } from '../text/cleanLine';
 import type { Problem } from '../text/problems';
 import { replaceWordSymbols } from '../text/wordSymbols';
 
@@ -35,7 +36,7 @@ export const textSchema = z
   .overwrite(replaceWordSymbols)
   .refine((text) => STORABLE_TEXT.test(text), problem('unreadableText'));
 
-export const lineSchema = textSchema.max(200, problem('lineTooLong'));
+export const lineSchema = textSchema.overwrite(cleanLine).max(200, problem('lineTooLong'));
 export const requiredLineSchema = lineSchema.min(1, problem('required'));
 
 export const noteSchema = textSchema.max(2000, problem('noteTooLong'));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { COUNTRIES } from '../rules/phoneNumbers';
 import { languageSchema } from '../text/language';
 import { termsWordingSchema } from './consent';
-import { instantSchema, problem, requiredLineSchema, textSchema } from './fields';
+import { instantSchema, lineSchema, problem, requiredLineSchema, textSchema } from './fields';
 
 export const LOGO_LIMIT_MEGABYTES = 2;
 
@@ -19,7 +19,7 @@ export const providerDetailsSchema = z.object({
 export type ProviderDetails = z.infer<typeof providerDetailsSchema>;
 
 /** Takes `0f766e` and `#07a` too, and gives `#0F766E` and `#0077AA`. */
-export const colorSchema = textSchema
+export const colorSchema = lineSchema
   .toUpperCase()
   .overwrite((typed) => typed.replace(/^#?/, '#').replace(/^#(.)(.)(.)$/, '#$1$1$2$2$3$3'))
   .regex(/^#[\dA-F]{6}$/, problem('colorInvalid'));

@@ -1,9 +1,24 @@
+import { cleanLine } from '../text/cleanLine';
+
 const TITLE = /^(mr|mrs|ms|miss|mx|dr|dra|prof|rev|sr|sra|srta)\.?\s+/i;
-const SURNAME_FIRST = /^([^\s,]+),\s*(.+)$/;
+const GENERATION_OR_DEGREE = /^(jr|sr|ii|iii|iv|esq|rn|md|ph\.?d|pharmd|bsc|msc)\.?$/i;
+const JOB = /\b(nurse|physio\w*|therapist|enfermer[ao]|fisioterapeuta)\b/i;
+const CAPITALS = /^[A-Z. /-]+$/;
+const SMALL_LETTERS = /[a-z]{3}/;
+
+/** Tells the end of "Edith Moss, FNP-BC" from the end of "De La Cruz, José". */
+function isSuffix(part: string, beforeComma: string): boolean {
+  // Capitals say nothing where a chart has the whole name in them.
+  const isAbbreviation = CAPITALS.test(part) && SMALL_LETTERS.test(beforeComma);
+  return isAbbreviation || GENERATION_OR_DEGREE.test(part) || JOB.test(part);
+}
 
 /** The given name comes first, also for "Mrs Edith Moss" and for a chart's "Moss, Edith". */
 function wordsOf(name: string): string[] {
-  return name.replace(SURNAME_FIRST, '$2 $1').replace(TITLE, '').split(/\s+/);
+  const [beforeComma = '', ...parts] = cleanLine(name).split(/ ?, ?/);
+  const givenNames = parts.find((part) => !isSuffix(part, beforeComma));
+  const inOrder = givenNames ? `${givenNames} ${beforeComma}` : beforeComma;
+  return inOrder.replace(TITLE, '').split(' ');
 }
 
 export function firstNameOf(name: string): string {

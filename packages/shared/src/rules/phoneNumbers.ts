@@ -1,23 +1,30 @@
 import {
   getCountries,
   getCountryCallingCode,
-  isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
 } from 'libphonenumber-js';
+import { withoutSpacesOrDashes } from '../text/cleanLine';
 
 /** Those whose national spelling of a number can be read. */
 export const COUNTRIES = getCountries();
+
+const USUAL_EMERGENCY_NUMBERS = ['911', '112', '999', '000'];
 
 export function callingCodeOf(country: CountryCode): string {
   return `+${getCountryCallingCode(country)}`;
 }
 
-/** The one stored spelling (E.164) of a number typed in any other. Null if it is no number. */
-export function normalisePhone(typed: string, country: string): string | null {
-  const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry, extract: false });
-  return phone?.isPossible() ? phone.number : null;
+/** Such as 911, 9-1-1 or 15. Null for anything else. */
+export function readShortNumber(typed: string): string | null {
+  const digits = withoutSpacesOrDashes(typed);
+  return /^\d{2,6}$/.test(digits) ? digits : null;
+}
+
+/** Many such numbers are real, like France's 15, so this calls for a question and not a refusal. */
+export function isUnusualEmergencyNumber(typed: string): boolean {
+  const number = readShortNumber(typed);
+  return number !== null && !USUAL_EMERGENCY_NUMBERS.includes(number);
 }
 
 /** As people in `country` write it. Short numbers, such as 911, stay as they are. */

@@ -1,13 +1,15 @@
-import { pngOf } from '@mendalong/server/dev/people/logos';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { StyleSheet } from 'react-native';
 import { choose, gone, press, type } from '../../../dev/testing/actions';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
 const server = serverForTests();
+const logo = readFileSync(join(__dirname, '../../../../server/dev/demo/riverside.png'));
 
 async function openProvider() {
   const admin = await (await openClinic(server)).addStaff({ role: 'admin' });
@@ -27,6 +29,29 @@ it('shows a new name as soon as it is saved', async () => {
   expect(await screen.findByText('Alder Orthopaedics')).toBeOnTheScreen();
 });
 
+it('asks before it saves an emergency number of 91', async () => {
+  const { saved } = await openProvider();
+  await press('Name, phones and hours');
+  await type('Emergency number', '91');
+
+  await press('Save');
+
+  await screen.findByText('Is 91 your emergency number?');
+  expect((await saved()).emergencyPhone).toBe('911');
+});
+
+it('saves an unusual emergency number that the administrator confirms', async () => {
+  const { saved } = await openProvider();
+  await press('Name, phones and hours');
+  await type('Emergency number', '15');
+  await press('Save');
+
+  await press('Yes, use 15');
+
+  await screen.findByText('Saved');
+  expect((await saved()).emergencyPhone).toBe('15');
+});
+
 it('previews a colour before it is saved', async () => {
   await openProvider();
   await press('Colour');
@@ -40,7 +65,7 @@ it('previews a colour before it is saved', async () => {
 
 it('uploads a logo', async () => {
   const { phone, saved } = await openProvider();
-  phone.device.documents.nextFile = new Blob([pngOf(500)]);
+  phone.device.documents.nextFile = new Blob([logo]);
 
   await press('Upload a logo');
 

@@ -21,6 +21,11 @@ export const provider = translated({
     careTeamPhoneHint: 'The number that patients and carers call for advice.',
     emergencyPhone: 'Emergency number',
     emergencyPhoneHint: 'Such as 911 or 112.',
+    unusualNumberTitle: 'Is {{number}} your emergency number?',
+    unusualNumberBody:
+      'It is not one of the usual ones, such as 911 or 112. Patients who need an ambulance will be told to call it.',
+    useNumber: 'Yes, use {{number}}',
+    correctNumber: 'No, correct it',
     hours: 'Monitoring hours',
     hoursHint: 'When staff read entries. Everyone sees these words as you write them.',
     color: 'Colour',
@@ -66,6 +71,11 @@ export const provider = translated({
     careTeamPhoneHint: 'El número al que llaman pacientes y cuidadores para pedir consejo.',
     emergencyPhone: 'Número de emergencias',
     emergencyPhoneHint: 'Por ejemplo, 911 o 112.',
+    unusualNumberTitle: '¿Es el {{number}} su número de emergencias?',
+    unusualNumberBody:
+      'No es uno de los habituales, como el 911 o el 112. A los pacientes que necesiten una ambulancia se les dirá que llamen a este número.',
+    useNumber: 'Sí, usar el {{number}}',
+    correctNumber: 'No, corregirlo',
     hours: 'Horario de seguimiento',
     hoursHint: 'Cuándo lee el personal los registros. Todos verán el texto tal como lo escriba.',
     color: 'Color',

@@ -15,6 +15,23 @@ it('texts the invite to a number typed in its national spelling', async () => {
   expect(await server.messages()).toMatchObject([{ channel: 'sms', to: '+12025550143' }]);
 });
 
+it.each([
+  ['\u202d(202) 555-0143\u202c', '+12025550143'],
+  ['(+44) 7700 900123', '+447700900123'],
+])('texts the invite to a number pasted as %j', async (phone, to) => {
+  await enrol(await openClinic(server), { channel: 'sms', phone });
+
+  expect(await server.messages()).toMatchObject([{ to }]);
+});
+
+it('asks for the area code of a Canadian number that has none', async () => {
+  const reply = await enrol(await openClinic(server, { country: 'CA' }), { phone: '555-0143' });
+
+  expect(reply.body.fields).toEqual([
+    { path: 'phone', reason: 'Enter a full phone number, with its area code.' },
+  ]);
+});
+
 it('writes the invite in the patient’s language', async () => {
   const clinic = await openClinic(server);
 

@@ -30,6 +30,23 @@ it('takes a phone number in its national spelling', async () => {
   expect((await server.visitor.trySignIn('(202) 555-0143', PASSWORD)).status).toBe(200);
 });
 
+it.each([
+  ['\u202d(202) 555-0143\u202c', { phone: '+12025550143' }],
+  ['(+44) 7700 900123', { phone: '+447700900123' }],
+  ['\u200bada@example.test\u200e', { email: 'ada@example.test' }],
+])('takes %j as it was pasted', async (pasted, address) => {
+  await (await openClinic(server)).patient(address);
+
+  expect((await server.visitor.trySignIn(pasted, PASSWORD)).status).toBe(200);
+});
+
+it('takes a phone number that was stored without its area code', async () => {
+  const { nurse } = await openClinic(server, { country: 'CA' });
+  await server.sql(`update users set phone = '+15550143' where id = $1`, [nurse.id]);
+
+  expect((await server.visitor.trySignIn('555-0143', PASSWORD)).status).toBe(200);
+});
+
 it('refuses someone who is only invited', async () => {
   const clinic = await openClinic(server);
   await clinic.invite({ email: 'ada@example.test' });

@@ -1,5 +1,5 @@
 import type { Invitee } from '@mendalong/shared/contracts/invitee';
-import { normalisePhone } from '@mendalong/shared/rules/phoneNumbers';
+import { phoneToStore } from '@mendalong/shared/rules/typedPhone';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { InvalidInput } from '../../errors/refusal';
@@ -34,7 +34,7 @@ export class ContactsService {
     field = 'phone'
   ): Promise<string> {
     const { country } = await this.providers.get(db, providerId);
-    const phone = normalisePhone(typed, country);
+    const phone = phoneToStore(typed, country);
     if (!phone) throw InvalidInput.at(field, 'phoneInvalid');
     return phone;
   }

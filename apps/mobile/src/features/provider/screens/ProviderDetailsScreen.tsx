@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { providerDetailsSchema } from '@mendalong/shared/contracts/providerSettings';
-import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
-import type { ReactElement } from 'react';
+import { formatPhone, isUnusualEmergencyNumber } from '@mendalong/shared/rules/phoneNumbers';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { FormText } from '../../../components/ui/formFields';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { Screen } from '../../../components/ui/Screen';
@@ -21,6 +22,7 @@ export function ProviderDetailsScreen(): ReactElement {
   const { provider } = useProfile();
   const { isLeaving, leave } = useLeaving();
   const onSaved = useProviderSaved();
+  const [numberInQuestion, setNumberInQuestion] = useState<string>();
 
   const form = useForm({
     resolver: zodResolver(providerDetailsSchema),
@@ -33,7 +35,13 @@ export function ProviderDetailsScreen(): ReactElement {
   });
   useKeptTyping(form, 'provider details');
   const { control } = form;
+  // The question's own button submits again, and that is the answer.
   const submit = useSubmit(form, async (details) => {
+    if (!numberInQuestion && isUnusualEmergencyNumber(details.emergencyPhone)) {
+      setNumberInQuestion(details.emergencyPhone);
+      return;
+    }
+    setNumberInQuestion(undefined);
     onSaved(await saveDetails(api, details));
     leave();
   });
@@ -69,6 +77,17 @@ export function ProviderDetailsScreen(): ReactElement {
         hint={t('provider.hoursHint')}
       />
       <ActionButton label={t('common.save')} action={submit} />
+      {numberInQuestion && (
+        <ConfirmSheet
+          title={t('provider.unusualNumberTitle', { number: numberInQuestion })}
+          body={t('provider.unusualNumberBody')}
+          confirmLabel={t('provider.useNumber', { number: numberInQuestion })}
+          cancelLabel={t('provider.correctNumber')}
+          tone="accent"
+          action={{ run: submit.run }}
+          onClose={() => setNumberInQuestion(undefined)}
+        />
+      )}
       <LeaveGuard when={form.formState.isDirty && !isLeaving} />
     </Screen>
   );
