@@ -1,13 +1,7 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import { UPLOAD_CONTENT_TYPE } from '@mendalong/shared/contracts/uploads';
-import { PNG } from 'pngjs';
 import type { Client, Reply } from './client';
 
 export function uploadLogo(admin: Client, file: Buffer): Promise<Reply<Provider>> {
   return admin.withHeaders({ 'content-type': UPLOAD_CONTENT_TYPE }).post('/provider/logo', file);
-}
-
-/** A white line. */
-export function pngOf(width: number): Buffer {
-  return PNG.sync.write({ width, height: 1, data: Buffer.alloc(4 * width, 255) });
 }

@@ -3,7 +3,7 @@ import { Inbox } from '../../dev/inbox/inbox';
 import { listenForMail } from '../../dev/inbox/mailListener';
 import { bodyOf, Client } from '../../dev/people/client';
 import { redeem } from '../../dev/people/invitee';
-import { uploadLogo, pngOf } from '../../dev/people/logos';
+import { uploadLogo } from '../../dev/people/logos';
 import { PathwayAuthor } from '../../dev/people/pathwayAuthor';
 import { newAddress, PASSWORD } from '../../dev/testing/clinic';
 import {
@@ -14,6 +14,7 @@ import {
   runCreateProvider,
 } from '../../dev/testing/firstAdmin';
 import { Installation } from '../../dev/testing/installation';
+import { pngOf } from '../../dev/testing/pictures';
 
 const FINGERPRINT = Array(32).fill('A7').join(':');
 
@@ -89,13 +90,14 @@ it('New clinic: a password is hashed with Argon2id at its full cost', async () =
 });
 
 it('New clinic: the uploaded logo is served from the media folder', async () => {
-  const { logoUrl } = await bodyOf(uploadLogo(await firstAdmin(), pngOf(500)));
+  const logo = await pngOf(500);
+  const { logoUrl } = await bodyOf(uploadLogo(await firstAdmin(), logo));
 
   const { headers } = await visitor.get(logoUrl);
 
   expect(headers).toMatchObject({
     'content-type': 'image/png',
-    'content-length': String(pngOf(500).length),
+    'content-length': String(logo.length),
   });
 });
 

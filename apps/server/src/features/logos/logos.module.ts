@@ -1,8 +1,10 @@
-import { Module } from '@nestjs/common';
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { JobRunner } from '../../jobs/jobRunner';
 import { LiveModule } from '../live/live.module';
 import { ProvidersModule } from '../providers/providers.module';
 import { UploadsModule } from '../uploads/uploads.module';
 import { LogosController } from './logos.controller';
+import { redrawLogoJob } from './logos.jobs';
 import { LogosRepository } from './logos.repository';
 import { LogosService } from './logos.service';
 
@@ -11,4 +13,13 @@ import { LogosService } from './logos.service';
   controllers: [LogosController],
   providers: [LogosRepository, LogosService],
 })
-export class LogosModule {}
+export class LogosModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly logos: LogosService
+  ) {}
+
+  onModuleInit(): void {
+    this.runner.handle(redrawLogoJob, ({ providerId }) => this.logos.redrawStored(providerId));
+  }
+}

@@ -3,6 +3,14 @@ import type { Queryable } from '../../database/database';
 
 @Injectable()
 export class LogosRepository {
+  async fileOf(db: Queryable, providerId: string): Promise<string | null> {
+    const { file } = await db.one<{ file: string | null }>(
+      'select logo_file as file from providers where id = $1',
+      [providerId]
+    );
+    return file;
+  }
+
   /** Returns the file that it replaced. */
   async set(db: Queryable, providerId: string, file: string | null): Promise<string | null> {
     const { replaced } = await db.one<{ replaced: string | null }>(

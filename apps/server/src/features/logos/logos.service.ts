@@ -19,6 +19,11 @@ export class LogosService {
     private readonly providers: ProvidersRepository
   ) {}
 
+  async redrawStored(providerId: string): Promise<void> {
+    const fileName = await this.logos.fileOf(this.database, providerId);
+    if (fileName) await this.files.rewriteStored(LOGO, fileName);
+  }
+
   async set(providerId: string, upload: IncomingMessage): Promise<Provider> {
     const replaced = await this.files.receive(upload, LOGO, ({ fileName }) =>
       this.logos.set(this.database, providerId, fileName)

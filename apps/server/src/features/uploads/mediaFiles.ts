@@ -18,8 +18,8 @@ export interface FileKind {
   /** Judged by the file's content, whatever it was called. */
   extensions: string[];
   wrongType: Reason;
-  /** May refuse the whole file, or rewrite it, before it is moved into place. */
-  prepare?: (path: string, extension: string) => Promise<void>;
+  /** Gives what to store in place of the file as it came, or refuses it. */
+  rewrite?: (path: string) => Promise<Buffer>;
 }
 
 export interface StoredFile {
@@ -52,6 +52,15 @@ export class MediaFiles {
     }
   }
 
+  /** Treats a stored file as a new upload would be treated. It keeps its name, and is never half written. */
+  async rewriteStored({ folder, rewrite }: FileKind, fileName: string): Promise<void> {
+    if (!rewrite) return;
+    const path = join(this.config.mediaDir, folder, fileName);
+    const arriving = await this.newArrivingPath();
+    await writeFile(arriving, await rewrite(path), { flush: true });
+    await rename(arriving, path);
+  }
+
   remove({ folder }: FileKind, fileName: string): Promise<void> {
     return rm(join(this.config.mediaDir, folder, fileName), { force: true });
   }
@@ -66,15 +75,14 @@ export class MediaFiles {
   }
 
   private async store(upload: IncomingMessage, kind: FileKind): Promise<StoredFile> {
-    const id = randomUUID();
-    const arriving = join(await this.folder(ARRIVING), `${this.clock.now().getTime()}-${id}`);
+    const arriving = await this.newArrivingPath();
     try {
       await writeFile(arriving, chunksOf(upload, kind), { flush: true });
       const type = await fileTypeFromFile(arriving);
       if (!type || !kind.extensions.includes(type.ext)) throw new Refusal(kind.wrongType);
-      await kind.prepare?.(arriving, type.ext);
+      if (kind.rewrite) await writeFile(arriving, await kind.rewrite(arriving), { flush: true });
 
-      const file = { fileName: `${id}.${type.ext}`, bytes: (await stat(arriving)).size };
+      const file = { fileName: `${randomUUID()}.${type.ext}`, bytes: (await stat(arriving)).size };
       await rename(arriving, join(await this.folder(kind.folder), file.fileName));
       return file;
     } catch (error) {
@@ -83,6 +91,10 @@ export class MediaFiles {
       upload.resume();
       throw upload.errored ? new Refusal(uploadInterrupted) : error;
     }
+  }
+
+  private async newArrivingPath(): Promise<string> {
+    return join(await this.folder(ARRIVING), `${this.clock.now().getTime()}-${randomUUID()}`);
   }
 
   private async folder(name: string): Promise<string> {

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import type { Job } from '../../jobs/job';
+
+/** A migration adds this for each logo that was stored with its tags. */
+export const redrawLogoJob: Job<{ providerId: string }> = {
+  name: 'redraw_logo',
+  payload: z.object({ providerId: z.uuid() }),
+  maxAttempts: 25,
+};
