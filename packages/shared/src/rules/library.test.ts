@@ -11,6 +11,7 @@ import {
 function item(title, fields = {}) {
   return {
     id: title,
+    kind: 'article',
     title,
     body: '',
     steps: [],
@@ -33,7 +34,7 @@ const titlesOf = (items) => items.map(({ title }) => title);
 describe('searchLibrary', () => {
   const items = [
     item('Después de la operación', { body: "Don't soak the **wound**." }),
-    item('Heel slides', { steps: ['Bend the knee (slowly).'] }),
+    item('Heel slides', { kind: 'video', steps: ['Bend the knee (slowly).'] }),
   ];
 
   it.each([
@@ -42,12 +43,21 @@ describe('searchLibrary', () => {
     ['accents in the search', 'héel', ['Heel slides']],
     ['stray spaces and word order', ' slides   heel ', ['Heel slides']],
     ['the curly apostrophe that phones type', 'don’t', ['Después de la operación']],
+    ['a missing apostrophe', 'dont', ['Después de la operación']],
+    ['question marks', '¿operación?', ['Después de la operación']],
+    ['an English plural', 'wounds', ['Después de la operación']],
+    ['a Spanish plural', 'operaciones', ['Después de la operación']],
+    ['the ending of a verb', 'sliding', ['Heel slides']],
   ])('ignores %s', (_what, search, titles) => {
     expect(titlesOf(searchLibrary(items, search))).toEqual(titles);
   });
 
-  it('looks in the steps, and takes punctuation as text', () => {
+  it('looks in the steps', () => {
     expect(titlesOf(searchLibrary(items, '(slowly'))).toEqual(['Heel slides']);
+  });
+
+  it('does not cut a short word down to letters that any text holds', () => {
+    expect(searchLibrary(items, 'bed')).toEqual([]);
   });
 
   it('needs every word', () => {

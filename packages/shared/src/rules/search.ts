@@ -1,20 +1,28 @@
-const ACCENTS = /[\u0300-\u036f]/g;
+import { cleanLine } from '../text/cleanLine';
 
-/** An iPhone's keyboard curls the apostrophe, and a computer's does not. */
+/** An iPhone's keyboard curls the apostrophe, a computer's does not, and many people leave it out. */
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
+const BETWEEN_WORDS = /[\s\p{P}]+/u;
+
+/** English and Spanish endings, where enough of the word is left to tell it from others. */
+const ENDING = /(?<=.{4})(ing|ies|es|ed|e|y)$|(?<=.{3})s$/;
+
 function fold(text: string): string {
-  return text.normalize('NFD').replace(ACCENTS, '').replaceAll('’', "'").toLowerCase();
+  return cleanLine(text).normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, '').toLowerCase();
 }
 
-/** The items that hold every word, in any order, whatever its case or accents. */
+/** The items that hold every word, in any order, whatever its case, accents or ending. */
 export function searchIn<Item>(
   items: Item[],
   search: string,
   textsOf: (item: Item) => string[]
 ): Item[] {
   if (search.trim() === '') return items;
-  const words = fold(search).split(/\s+/);
+  const stems = fold(search)
+    .split(BETWEEN_WORDS)
+    .map((word) => word.replace(ENDING, ''));
   return items.filter((item) => {
     const text = fold(textsOf(item).join(' '));
-    return words.every((word) => text.includes(word));
+    return stems.every((stem) => text.includes(stem));
   });
 }
