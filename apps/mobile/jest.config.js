@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
+  '@exodus',
   '@formatjs',
   '@notifee',
   'marked',

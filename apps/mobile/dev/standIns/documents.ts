@@ -1,11 +1,11 @@
-import { decodeText } from '../../src/services/documents/decodeText';
+import { bytesToText } from '../../src/services/documents/bytesToText';
 import type { Documents, PickedDocument } from '../../src/services/documents/documents';
 
 function pickedFrom(file: Blob | undefined): PickedDocument | null {
   if (!file) return null;
   return {
     bytes: file.size,
-    readText: async () => decodeText(new Uint8Array(await file.arrayBuffer())),
+    readText: async () => bytesToText(new Uint8Array(await file.arrayBuffer())),
     withBody: (send) => send(file),
   };
 }

@@ -6,6 +6,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
+// Beside a Buffer, this library takes Expo's TextDecoder for Node's. It loads as on a phone, with none.
+const { Buffer: nodeBuffer } = globalThis;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
+
 // The dropdown library still uses React Native's own SafeAreaView, which warns in every test file.
 const warn = console.warn;
 console.warn = (message, ...details) => {

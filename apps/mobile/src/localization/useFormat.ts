@@ -25,8 +25,8 @@ interface Format {
   percent: (percent: number | null) => string;
   /** "Day 3", or "3 days to go" before the start. */
   stageDay: (day: number) => string;
-  /** The sentence for a problem that a shared rule or schema has named. */
-  problem: (name: string) => string;
+  /** The sentence for a problem that a shared rule or schema has named, then the input at fault. */
+  problem: (name: string, detail?: string) => string;
 }
 
 export const FormatContext = createContext<Format | null>(null);
@@ -71,6 +71,6 @@ export function createFormat(locale: string, t: TFunction): Format {
     percent: (percent) => (percent === null ? '—' : t('common.percent', { percent })),
     stageDay: (day) =>
       day >= 1 ? t('common.day', { day }) : t('common.daysToGo', { count: 1 - day }),
-    problem: (name) => describeProblem(name, language),
+    problem: (name, detail = '') => `${describeProblem(name, language)} ${detail}`.trim(),
   };
 }

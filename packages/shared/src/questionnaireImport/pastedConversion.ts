@@ -1,11 +1,26 @@
 import type { Questionnaire } from '../contracts/questions';
 import { readFineDecimal } from '../rules/numbers';
+import { cleanLine } from '../text/cleanLine';
 import type { Problem } from '../text/problems';
 
 type Conversion = Questionnaire['conversion'];
 
-const SEPARATORS = /[\s;|:="[\]]+|,(?!\d)/;
-const SEPARATORS_WITH_COMMA = /[\s;|:="[\],]+/;
+interface Refused {
+  problem: Problem;
+  /** The one that cannot be read. */
+  line?: string;
+}
+
+interface Table {
+  /** From its first two columns, or its only one. */
+  conversion: Conversion;
+  columns: number;
+}
+
+const SEPARATORS = /[\s;|:="[\]()±%]+|,(?!\d)/;
+const SEPARATORS_WITH_COMMA = /[\s;|:="[\]()±%,]+/;
+const ENDS_IN_STANDARD_ERROR =
+  /\b(s\.?e|e\.?e|sem|(standard|std\.?) error|error (est[aá]ndar|t[ií]pico))\W*$/i;
 
 /**
  * Reads a table copied from a spreadsheet or a scoring sheet: each sum beside its score, or the
@@ -14,43 +29,59 @@ const SEPARATORS_WITH_COMMA = /[\s;|:="[\],]+/;
 export function readPastedConversion(
   pasted: string,
   sums: number[]
-): { conversion: Conversion } | { problem: Problem } {
+): { conversion: Conversion } | Refused {
+  const lines = pasted.split(/[\r\n]/).map(cleanLine);
   // "7,68" may be a sum and its score, or one score with a decimal comma.
-  const withDecimalCommas = tableOf(rowsOf(pasted, SEPARATORS), sums);
-  const withSeparatingCommas = /,\d/.test(pasted)
-    ? tableOf(rowsOf(pasted, SEPARATORS_WITH_COMMA), sums)
-    : null;
-  if (withDecimalCommas && withSeparatingCommas) return { problem: 'pastedTableAmbiguous' };
+  const readings = /,\d/.test(pasted) ? [SEPARATORS, SEPARATORS_WITH_COMMA] : [SEPARATORS];
+  const tables = readings.flatMap((separators) => tableOf(lines, separators, sums) ?? []);
+  if (tables.length === 0) return whyNoneFits(lines, sums);
 
-  const conversion = withDecimalCommas ?? withSeparatingCommas;
-  return conversion ? { conversion } : { problem: 'pastedTableDoesNotFit' };
+  // Any other third column might be the score.
+  const mostColumns = hasStandardErrorsLast(lines) ? 3 : 2;
+  const [table, another] = tables.filter(({ columns }) => columns <= mostColumns);
+  if (!table) return { problem: 'pastedTableHasThirdColumn' };
+  return another ? { problem: 'pastedTableAmbiguous' } : { conversion: table.conversion };
 }
 
-/** A line with words in it is a title or a header. */
-function rowsOf(pasted: string, separators: RegExp): number[][] {
-  return pasted.split(/[\r\n]/).flatMap((line) => {
-    const cells = line.split(separators).filter(Boolean).map(readFineDecimal);
-    const numbers = cells.flatMap((cell) => ('value' in cell ? cell.value : []));
-    return numbers.length > 0 && numbers.length === cells.length ? [numbers] : [];
-  });
+function whyNoneFits(lines: string[], sums: number[]): Refused {
+  const line = lines
+    .filter((text) => sums.includes(Number.parseFloat(text)))
+    .find((text) => numbersIn(text, SEPARATORS_WITH_COMMA).length === 0);
+  return line ? { problem: 'pastedRowUnreadable', line } : { problem: 'pastedTableDoesNotFit' };
 }
 
-function tableOf(rows: number[][], sums: number[]): Conversion | null {
+function hasStandardErrorsLast(lines: string[]): boolean {
+  const firstRow = lines.findIndex((line) => numbersIn(line, SEPARATORS_WITH_COMMA).length > 0);
+  const headings = lines.slice(0, firstRow).join(' ');
+  return ENDS_IN_STANDARD_ERROR.test(headings);
+}
+
+/** None for a line with words in it, which is a title or a header. */
+function numbersIn(line: string, separators: RegExp): number[] {
+  const cells = line.split(separators).filter(Boolean).map(readFineDecimal);
+  const numbers = cells.flatMap((cell) => ('value' in cell ? cell.value : []));
+  return numbers.length === cells.length ? numbers : [];
+}
+
+function tableOf(lines: string[], separators: RegExp, sums: number[]): Table | null {
+  const rows = lines.map((line) => numbersIn(line, separators)).filter((row) => row.length > 0);
   const numbers = rows.flat();
+  const columns = numbers.length / sums.length;
   const isOneList = rows.length === 1 || rows.length === numbers.length;
+  const isSumsAlone = numbers.every((number, position) => number === sums[position]);
   const scoresBySum = new Map<number | undefined, number | undefined>();
 
-  if (isOneList && numbers.length === sums.length) {
+  if (columns === 1 && isOneList && !isSumsAlone) {
     sums.forEach((sum, position) => scoresBySum.set(sum, numbers[position]));
-  } else if (numbers.length === 2 * sums.length) {
-    for (let position = 0; position < numbers.length; position += 2) {
+  } else if (columns > 1 && Number.isInteger(columns)) {
+    for (let position = 0; position < numbers.length; position += columns) {
       scoresBySum.set(numbers[position], numbers[position + 1]);
     }
   }
 
-  const table = sums.flatMap((raw) => {
+  const conversion = sums.flatMap((raw) => {
     const score = scoresBySum.get(raw);
     return score === undefined ? [] : { raw, score };
   });
-  return table.length === sums.length ? table : null;
+  return conversion.length === sums.length ? { conversion, columns } : null;
 }

@@ -23,6 +23,32 @@ it.each(['Pain <mild or >7', 'Not <8:00 or >20:00'])('does not take "%s" for a t
   expect(parseCaptions(`00:00.000 --> 00:01.000\n${text}`)).toMatchObject([{ text }]);
 });
 
+it.each([
+  ['Don&#39;t pass 90&deg;', "Don't pass 90°"],
+  ['Ma&#xF1;ana &#128578;', 'Mañana 🙂'],
+  ['{\\an8}Lift', 'Lift'],
+  ['<font color="#ffff00"><I>Lift</I></font>', 'Lift'],
+  ['Go on if pain < 3, <i>slowly</i>', 'Go on if pain < 3, slowly'],
+  ['Bend --> straighten', 'Bend --> straighten'],
+  ['Rest & ice, R&R', 'Rest & ice, R&R'],
+])('shows "%s" as "%s"', (written, text) => {
+  expect(parseCaptions(`00:00.000 --> 00:01.000\n${written}`)).toMatchObject([{ text }]);
+});
+
+it('reads times that were typed without their zeros', () => {
+  expect(parseCaptions('0:01.5 --> 0:04\nBend')).toEqual([{ start: 1.5, end: 4, text: 'Bend' }]);
+});
+
+it.each([
+  ['an empty line', '\n\n'],
+  ['a line of one space', '\n \n'],
+  ['nothing', '\n'],
+])('tells a count from the next cue’s number, with %s between them', (_gap, gap) => {
+  const file = `1\n00:00:01,000 --> 00:00:02,000\n5${gap}2\n00:00:02,000 --> 00:00:03,000\n4`;
+
+  expect(parseCaptions(file)).toMatchObject([{ text: '5' }, { text: '4' }]);
+});
+
 it('finds nothing in an empty file', () => {
   expect(parseCaptions('')).toEqual([]);
 });

@@ -1,33 +1,18 @@
-export interface Caption {
-  /** In seconds. */
-  start: number;
-  end: number;
-  text: string;
-}
+import { WebVTTParser, type TreeNode, type TreeNodeObjectTagNameWithRt } from 'webvtt-parser';
+import entities from 'webvtt-parser/html-entities.json';
+import { cleanLine } from '../text/cleanLine';
+import { toStrictWebVtt, type Caption } from './webVtt';
 
-const TIMING = /^\s*([\d:.,]+)\s*-->\s*([\d:.,]+)/;
-/** Only the tags that caption files have, so that `pain <mild or >7` stays whole. */
-const TAG = /<\/?(?:[bciuv]|font|lang|ruby|rt)(?:[\s.][^<>]*)?>|<\d+:[\d:.]+>/gi;
-const ESCAPE = /&\w+;/g;
-const ESCAPED: Record<string, string> = {
-  '&amp;': '&',
-  '&lt;': '<',
-  '&gt;': '>',
-  '&nbsp;': ' ',
-  '&lrm;': '',
-  '&rlm;': '',
-};
+/** Such as `{\an8}`, which SubRip files use to place a caption. */
+const STYLE_CODE = /\{\\[^{}]*\}/g;
 
-/** The cues of a WebVTT file, as plain text. Notes, styles and positions are left out. */
-export function parseCaptions(webVtt: string): Caption[] {
-  return webVtt.split(/\n\s*\n/).flatMap((block) => {
-    const lines = block.trim().split(/\r?\n/);
-    const position = lines.findIndex((line) => TIMING.test(line));
-    const [, start, end] = TIMING.exec(lines[position] ?? '') ?? [];
-    if (!start || !end) return [];
-
-    const text = plainText(lines.slice(position + 1).join('\n'));
-    return [{ start: secondsOf(start), end: secondsOf(end), text }];
+/** The cues of a WebVTT or SubRip file, as plain text. Notes, styles and positions are left out. */
+export function parseCaptions(file: string): Caption[] {
+  const { cues } = new WebVTTParser(entities).parse(toStrictWebVtt(file));
+  return cues.flatMap(({ startTime, endTime, tree }) => {
+    const text = tree.children.map(textOf).join('').replace(STYLE_CODE, '');
+    const lines = text.split('\n').map(cleanLine).filter(Boolean);
+    return lines.length > 0 ? { start: startTime, end: endTime, text: lines.join('\n') } : [];
   });
 }
 
@@ -38,12 +23,7 @@ export function captionAt(captions: Caption[], seconds: number): string {
     .join('\n');
 }
 
-/** `01:02.500`, with or without hours. A file that began as SubRip has a decimal comma. */
-function secondsOf(timestamp: string): number {
-  const parts = timestamp.replace(',', '.').split(':');
-  return parts.reduce((total, part) => total * 60 + Number(part), 0);
-}
-
-function plainText(cue: string): string {
-  return cue.replace(TAG, '').replace(ESCAPE, (escape) => ESCAPED[escape] ?? escape);
+function textOf(node: TreeNode<TreeNodeObjectTagNameWithRt>): string {
+  if (node.type === 'object') return node.children.map(textOf).join('');
+  return node.type === 'text' ? node.value : '';
 }

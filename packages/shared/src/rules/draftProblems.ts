@@ -8,7 +8,6 @@ import type {
   TaskTemplate,
 } from '../contracts/pathways';
 import type { Problem } from '../text/problems';
-import { parseCaptions } from './captions';
 import {
   assessmentPart,
   contentPart,
@@ -19,6 +18,7 @@ import {
 } from './pathwayParts';
 import { questionnaireProblems } from './questionnaireProblems';
 import { ruleProblem } from './ruleProblem';
+import { hasCues } from './webVtt';
 
 /** The id of every built-in rule begins like this, and no random id does. */
 const BUILT_IN_ID_START = '00000000-0000-4000-8000-';
@@ -101,9 +101,7 @@ function contentProblem(
   if (item.mediaId !== null && !mediaIds.includes(item.mediaId)) return 'videoFileUnknown';
   if (item.kind === 'article') return item.body === '' ? 'articleEmpty' : null;
   if (item.mediaId === null && item.steps.length === 0) return 'videoEmpty';
-  return item.captions === '' || parseCaptions(item.captions).length > 0
-    ? null
-    : 'captionsUnreadable';
+  return item.captions === '' || hasCues(item.captions) ? null : 'captionsUnreadable';
 }
 
 function assessmentProblems(

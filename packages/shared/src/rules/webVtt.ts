@@ -1,12 +1,59 @@
-import type { Caption } from './captions';
+export interface Caption {
+  /** In seconds. */
+  start: number;
+  end: number;
+  text: string;
+}
+
+/** `01:02.500`, with or without hours. SubRip has a decimal comma. */
+const TIME = String.raw`\d{1,4}(?::\d{1,2}){0,2}(?:[.,]\d+)?`;
+const TIMES = new RegExp(String.raw`^\s*(${TIME})\s*-->\s*(${TIME})(?:\s|$)`);
+const CUE_NUMBER = /^\d+$/;
+
+/** Any that opens no tag of a caption file, as in `pain <mild or >7`. */
+const LESS_THAN = /<(?!\/?(?:[bciuv]|font|lang|ruby|rt)(?:[\s.][^<>]*)?>|\d+:[\d:.]+>)/gi;
+const NUMBERED_CHARACTER = /&#(x[\da-f]{1,5}|\d{1,6});/gi;
 
 /** The text that `parseCaptions` reads back. Empty for no captions. */
 export function writeWebVtt(captions: Caption[]): string {
   if (captions.length === 0) return '';
   const cues = [...captions]
     .sort((earlier, later) => earlier.start - later.start)
-    .map(({ start, end, text }) => `${timestamp(start)} --> ${timestamp(end)}\n${cueText(text)}`);
+    .map(({ start, end, text }) => `${timesLine(start, end)}\n${cueText(text)}`);
   return ['WEBVTT', ...cues].join('\n\n');
+}
+
+/** A WebVTT parser silently drops what SubRip, and people, write differently. This loses none of it. */
+export function toStrictWebVtt(file: string): string {
+  const lines = linesOf(file).map((line, position, all) => {
+    const [, start, end] = TIMES.exec(line) ?? [];
+    if (start && end) return timesLine(secondsOf(start), secondsOf(end));
+    const isCueNumber = CUE_NUMBER.test(line) && holdsTimes(all[position + 1] ?? '');
+    return isCueNumber ? '' : strictText(line);
+  });
+  // An empty line between a cue's times and its words would end the cue.
+  return ['WEBVTT', '', ...lines].join('\n').replace(/(-->.*)\n+/g, '$1\n');
+}
+
+export function linesOf(file: string): string[] {
+  return file.split(/\r*\n|\r/).map((line) => line.trim());
+}
+
+export function holdsTimes(line: string): boolean {
+  return TIMES.test(line);
+}
+
+export function hasCues(file: string): boolean {
+  return linesOf(file).some(holdsTimes);
+}
+
+function secondsOf(time: string): number {
+  const parts = time.replace(',', '.').split(':');
+  return parts.reduce((total, part) => total * 60 + Number(part), 0);
+}
+
+function timesLine(start: number, end: number): string {
+  return `${timestamp(start)} --> ${timestamp(end)}`;
 }
 
 function timestamp(seconds: number): string {
@@ -20,4 +67,16 @@ function cueText(plain: string): string {
     .replaceAll('&', '&amp;')
     .replaceAll('<', '&lt;')
     .replaceAll('>', '&gt;');
+}
+
+function strictText(line: string): string {
+  return line
+    .replace(LESS_THAN, '&lt;')
+    .replaceAll('-->', '--&gt;')
+    .replace(NUMBERED_CHARACTER, characterOf);
+}
+
+/** The parser leaves `&#xB0;` as it is, and misreads the number of an emoji. */
+function characterOf(_code: string, number: string): string {
+  return cueText(String.fromCodePoint(Number(`0${number}`)));
 }

@@ -7,7 +7,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { toByteArray } from 'base64-js';
-import { decodeText } from './decodeText';
+import { bytesToText } from './bytesToText';
 import type { Documents } from './documents';
 
 // Phones disagree about the types of caption and JSON files, and would grey out good ones.
@@ -31,7 +31,7 @@ export const nativeDocuments: Documents = {
 };
 
 async function textOf(path: string): Promise<string> {
-  return decodeText(toByteArray(await readFile(path, 'base64')));
+  return bytesToText(toByteArray(await readFile(path, 'base64')));
 }
 
 /** On Android, a file in a cloud drive is a stream of unknown length until it has been copied. */

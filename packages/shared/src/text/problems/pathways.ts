@@ -73,6 +73,10 @@ export const pathwayProblems = {
     en: 'These captions cannot be read. Use a WebVTT (.vtt) or SubRip (.srt) file.',
     es: 'No se pueden leer estos subtítulos. Use un archivo WebVTT (.vtt) o SubRip (.srt).',
   },
+  captionTimesUnreadable: {
+    en: 'The times of one caption cannot be read. Correct this line in the file:',
+    es: 'No se pueden leer los tiempos de un subtítulo. Corrija esta línea del archivo:',
+  },
   captionEndsEarly: {
     en: 'A caption must end after it starts.',
     es: 'Un subtítulo debe terminar después de empezar.',

@@ -24,8 +24,16 @@ export const questionnaireImportProblems = {
     es: 'El cuestionario de este archivo no tiene preguntas.',
   },
   pastedTableDoesNotFit: {
-    en: 'This does not give exactly one score for each sum. Check that it is the whole table, and the one for this questionnaire.',
-    es: 'Esto no da exactamente una puntuación por cada suma. Compruebe que es la tabla entera, y la de este cuestionario.',
+    en: 'This does not give exactly one score for each sum. Check that it is the whole table for this questionnaire, with the sums on the left.',
+    es: 'Esto no da exactamente una puntuación por cada suma. Compruebe que es la tabla entera de este cuestionario, con las sumas a la izquierda.',
+  },
+  pastedRowUnreadable: {
+    en: 'A row may hold only numbers. Correct this one:',
+    es: 'Una fila solo puede contener números. Corrija esta:',
+  },
+  pastedTableHasThirdColumn: {
+    en: 'This table has a third column, so it is not clear which holds the scores. Paste only the sums and the scores. A third column may stay if its heading is “SE” or “Standard error”.',
+    es: 'Esta tabla tiene una tercera columna, y no está claro cuál contiene las puntuaciones. Pegue solo las sumas y las puntuaciones. La tercera columna puede quedarse si su título es «EE» o «Error estándar».',
   },
   pastedTableAmbiguous: {
     en: 'The commas could separate columns or decimals. Put a space between each sum and its score.',

@@ -1,9 +1,10 @@
-import { parseCaptions } from '@mendalong/shared/rules/captions';
-import type { ReactElement } from 'react';
+import { importCaptions } from '@mendalong/shared/rules/importCaptions';
+import { useState, type ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormText, useBoundField } from '../../../components/ui/formFields';
+import { useFormat } from '../../../localization/useFormat';
 import { useChosenFile } from '../../../store/useChosenFile';
 import { AddButton } from '../components/AddButton';
 import { FieldPair } from './FieldPair';
@@ -12,16 +13,22 @@ import { toTypedCue, type TypedVideo } from './typedContent';
 
 export function CaptionFields(): ReactElement {
   const { t } = useTranslation();
-  const { control, getValues, setError, clearErrors } = useFormContext<TypedVideo>();
+  const format = useFormat();
+  const { control, getValues, clearErrors } = useFormContext<TypedVideo>();
+  const [refusal, setRefusal] = useState<string>();
   const cues = useFieldArray({ control, name: 'cues' });
   const { error } = useBoundField({ control, name: 'captions' });
   const nameAt = (position: number): string => t('pathwayForms.caption', { number: position + 1 });
 
   const importFile = useChosenFile({ kind: 'text', limitMegabytes: 1 }, async (file) => {
-    const imported = parseCaptions(await file.readText());
+    const result = importCaptions(await file.readText());
+    if ('problem' in result) {
+      setRefusal(format.problem(result.problem, result.line));
+      return;
+    }
+    setRefusal(undefined);
     clearErrors('captions');
-    if (imported.length > 0) cues.replace(imported.map(toTypedCue));
-    else setError('captions', { message: 'captionsUnreadable' });
+    cues.replace(result.captions.map(toTypedCue));
   });
   const add = (): void =>
     cues.append({ text: '', start: getValues('cues').at(-1)?.end ?? '0', end: '' });
@@ -65,7 +72,7 @@ export function CaptionFields(): ReactElement {
         label={t(
           cues.fields.length > 0 ? 'pathwayForms.replaceCaptions' : 'pathwayForms.importCaptions'
         )}
-        action={{ ...importFile, failure: importFile.failure ?? error }}
+        action={{ ...importFile, failure: importFile.failure ?? refusal ?? error }}
       />
     </RepeatedFields>
   );

@@ -1,9 +1,9 @@
 import { problem, requiredNoteSchema } from '@mendalong/shared/contracts/fields';
 import { contentItemSchema, type ContentItem } from '@mendalong/shared/contracts/pathways';
 import { uploadedVideoSchema, type UploadedVideo } from '@mendalong/shared/contracts/uploads';
-import { parseCaptions, type Caption } from '@mendalong/shared/rules/captions';
+import { parseCaptions } from '@mendalong/shared/rules/captions';
 import { readFineDecimal, roundTo } from '@mendalong/shared/rules/numbers';
-import { writeWebVtt } from '@mendalong/shared/rules/webVtt';
+import { writeWebVtt, type Caption } from '@mendalong/shared/rules/webVtt';
 import { z } from 'zod';
 import { toTypedDay, typedDaySchema, typedNumber } from './typedValues';
 

@@ -30,7 +30,7 @@ export function ImportButton({ draft, stage }: { draft: Draft; stage: Stage }): 
   const choice = useChosenFile(QUESTIONNAIRE_FILE, async (file) => {
     const result = importQuestionnaire(await file.readText(), { language, newId });
     if ('problem' in result) {
-      setRefusal(`${format.problem(result.problem)} ${result.detail ?? ''}`.trim());
+      setRefusal(format.problem(result.problem, result.detail));
       return;
     }
     setRefusal(undefined);

@@ -1,5 +1,4 @@
 import { readPastedConversion } from '@mendalong/shared/questionnaireImport/pastedConversion';
-import type { Problem } from '@mendalong/shared/text/problems';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
@@ -21,11 +20,11 @@ export function PasteTableSheet({ sums, onRead, onClose }: Props): ReactElement 
   const { t } = useTranslation();
   const format = useFormat();
   const [pasted, setPasted] = useState('');
-  const [problem, setProblem] = useState<Problem>();
+  const [refusal, setRefusal] = useState<string>();
 
   function read(): void {
     const result = readPastedConversion(pasted, sums);
-    if ('problem' in result) return setProblem(result.problem);
+    if ('problem' in result) return setRefusal(format.problem(result.problem, result.line));
     onRead(result.conversion.map(({ score }) => score));
     onClose();
   }
@@ -42,7 +41,7 @@ export function PasteTableSheet({ sums, onRead, onClose }: Props): ReactElement 
           lowest: format.number(Math.min(...sums)),
           highest: format.number(Math.max(...sums)),
         })}
-        error={problem && format.problem(problem)}
+        error={refusal}
         value={pasted}
         onChange={setPasted}
       />
