@@ -8,7 +8,7 @@ export const pathwayNamingSchema = z.object({ name: requiredLineSchema, treatmen
 export type PathwayNaming = z.infer<typeof pathwayNamingSchema>;
 
 /** All that an administrator edits, and that takes effect on Publish. */
-const pathwayDocumentSchema = pathwayNamingSchema.extend({
+export const pathwayDocumentSchema = pathwayNamingSchema.extend({
   definition: pathwayDefinitionSchema,
 });
 export type PathwayDocument = z.infer<typeof pathwayDocumentSchema>;

@@ -3,6 +3,7 @@ import {
   type PatientDetail,
   type PersonalDetails,
 } from '../contracts/enrolments';
+import { cleanLine } from '../text/cleanLine';
 import { formatPhone, normalisePhone } from './phoneNumbers';
 
 export type DetailField = keyof PersonalDetails;
@@ -14,9 +15,9 @@ export const DETAIL_FIELDS = personalDetailsSchema.keyof().options;
 export function detailsAsShown(details: StoredDetails, country: string): PersonalDetails {
   const phone = details.phone ?? '';
   return {
-    name: details.name,
+    name: cleanLine(details.name),
     dateOfBirth: details.dateOfBirth,
-    recordNumber: details.recordNumber ?? '',
+    recordNumber: cleanLine(details.recordNumber ?? ''),
     language: details.language,
     email: details.email ?? '',
     phone: formatPhone(normalisePhone(phone, country) ?? phone, country),

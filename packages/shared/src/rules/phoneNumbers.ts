@@ -1,10 +1,11 @@
 import {
   getCountries,
   getCountryCallingCode,
+  isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
 } from 'libphonenumber-js';
-import { withoutSpacesOrDashes } from '../text/cleanLine';
+import { cleanLine, withoutSpacesOrDashes } from '../text/cleanLine';
 
 /** Those whose national spelling of a number can be read. */
 export const COUNTRIES = getCountries();
@@ -13,6 +14,15 @@ const USUAL_EMERGENCY_NUMBERS = ['911', '112', '999', '000'];
 
 export function callingCodeOf(country: CountryCode): string {
   return `+${getCountryCallingCode(country)}`;
+}
+
+/** The one stored spelling (E.164) of a number typed in any other. Null if it is no number. */
+export function normalisePhone(typed: string, country: string): string | null {
+  const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  // The library takes a plus sign only at the very start, and people write (+44).
+  const text = cleanLine(typed).replace(/^\( ?\+/, '+(');
+  const phone = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
+  return phone?.isPossible() ? phone.number : null;
 }
 
 /** Such as 911, 9-1-1 or 15. Null for anything else. */

@@ -34,7 +34,7 @@ import {
 import { DraftsRepository, type EditedPathway } from './drafts.repository';
 import { withFreshIds } from './freshIds';
 import { withRepurposedRulesRenewed } from './ruleEdits';
-import { tidyDefinition } from './tidyDefinition';
+import { asIfSaved, tidyDefinition } from './tidyDefinition';
 
 @Injectable()
 export class DraftsService {
@@ -59,7 +59,8 @@ export class DraftsService {
   async find(db: Queryable, admin: SignedInUser, pathwayId: string): Promise<EditedPathway> {
     const pathway = await this.drafts.find(db, admin.providerId, pathwayId);
     if (!pathway) throw new Refusal(notFound);
-    return pathway;
+    const published = pathway.published && asIfSaved(pathway.published);
+    return { ...pathway, document: asIfSaved(pathway.document), published };
   }
 
   create(admin: SignedInUser, { starter, ...request }: NewPathwayRequest): Promise<CreatedPathway> {

@@ -68,6 +68,19 @@ describe('an understood item', () => {
     expect(await libraryOf(patient)).toMatchObject([{ isRead: true, isUnderstood: true }]);
   });
 
+  it('stays understood when a publish only cleans the spaces in its stored title', async () => {
+    await server.sql(`update content_items set title = 'Your  wound'`);
+
+    await publish({
+      ...wound,
+      title: 'Your  wound',
+      releaseDayOffset: 0,
+      stageId: gettingReady.id,
+    });
+
+    expect(await libraryOf(patient)).toMatchObject([{ title: 'Your wound', isUnderstood: true }]);
+  });
+
   it('stays understood after a small correction', async () => {
     await correct(rewritten);
 

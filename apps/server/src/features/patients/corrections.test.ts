@@ -91,6 +91,15 @@ describe('correcting details that have changed since the form was opened', () =>
     return { patient, save, stored: () => clinic.nurse.detailOf(patient) };
   }
 
+  it('does not take the odd spaces in a stored name for a colleague’s change', async () => {
+    const { patient, save, stored } = await openForm();
+    await server.sql(`update users set name = 'Margaret  Okafor' where id = $1`, [patient.id]);
+
+    await save({ name: 'Maggie Okafor' });
+
+    expect((await stored()).name).toBe('Maggie Okafor');
+  });
+
   it('keeps a colleague’s change to another detail', async () => {
     const { save, stored } = await openForm();
     await save({ phone: '202 555 0199' });

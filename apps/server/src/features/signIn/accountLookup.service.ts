@@ -1,4 +1,4 @@
-import { phoneToLookUp } from '@mendalong/shared/rules/typedPhone';
+import { normalisePhone } from '@mendalong/shared/rules/phoneNumbers';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
 import { ProvidersRepository } from '../providers/providers.repository';
@@ -28,6 +28,6 @@ export class AccountLookupService {
   private async storedSpellings(identifier: string): Promise<string[]> {
     if (identifier.includes('@')) return [identifier.toLowerCase()];
     const countries = await this.providers.countriesInUse(this.database);
-    return countries.flatMap((country) => phoneToLookUp(identifier, country) ?? []).sort();
+    return countries.flatMap((country) => normalisePhone(identifier, country) ?? []).sort();
   }
 }

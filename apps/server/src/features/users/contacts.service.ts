@@ -1,5 +1,5 @@
 import type { Invitee } from '@mendalong/shared/contracts/invitee';
-import { phoneToStore } from '@mendalong/shared/rules/typedPhone';
+import { phoneToStore } from '@mendalong/shared/rules/phoneToStore';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { InvalidInput } from '../../errors/refusal';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { phoneToStore } from './typedPhone';
+import { phoneToStore } from './phoneToStore';
 
 it.each([
   ['between invisible marks', '\u202d(202) 555-0143\u202c', 'US', '+12025550143'],
