@@ -22,6 +22,7 @@ import { BrandTheme } from './theme/BrandTheme';
 export function App({ device }: { device: DeviceServices }): ReactElement {
   const [stores] = useState(() => createStores(device));
   const language = useStore(stores.session, (session) => session.language);
+  const thisYear = useStore(stores.connection, ({ lastTick }) => new Date(lastTick).getFullYear());
   const brandColor = useStore(stores.session, (session) => session.profile?.provider.primaryColor);
   const unsavedInput = useStore(
     stores.unsavedInput,
@@ -37,7 +38,11 @@ export function App({ device }: { device: DeviceServices }): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StoresContext value={stores}>
           <DatePickerContext value={device}>
-            <LanguageProvider language={language} phoneLocale={device.system.locale}>
+            <LanguageProvider
+              language={language}
+              phoneLocale={device.system.locale}
+              thisYear={thisYear}
+            >
               <BrandTheme color={brandColor}>
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <ToastProvider>

@@ -19,7 +19,7 @@ export function show(element: ReactElement): void {
 function OnScreen({ children }: { children: ReactElement }): ReactElement {
   return (
     <SafeAreaProvider>
-      <LanguageProvider language="en" phoneLocale="en-US">
+      <LanguageProvider language="en" phoneLocale="en-US" thisYear={2027}>
         <BrandTheme>
           <SheetQueue>
             <NavigationContainer ref={navigation}>

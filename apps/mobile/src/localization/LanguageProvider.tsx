@@ -18,14 +18,23 @@ declare module 'i18next' {
 interface Props {
   language: Language;
   phoneLocale: string;
+  thisYear: number;
   children: ReactNode;
 }
 
-export function LanguageProvider({ language, phoneLocale, children }: Props): ReactElement {
+export function LanguageProvider({
+  language,
+  phoneLocale,
+  thisYear,
+  children,
+}: Props): ReactElement {
   // The phone's region decides the order of dates, as long as it speaks the user's language.
   const locale = phoneLocale.startsWith(language) ? phoneLocale : language;
   const translator = useMemo(() => createTranslator(locale), [locale]);
-  const format = useMemo(() => createFormat(locale, translator.t), [locale, translator]);
+  const format = useMemo(
+    () => createFormat(locale, translator.t, thisYear),
+    [locale, translator, thisYear]
+  );
   return (
     <I18nextProvider i18n={translator}>
       <FormatContext value={format}>{children}</FormatContext>

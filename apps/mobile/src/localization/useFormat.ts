@@ -11,7 +11,7 @@ interface Format {
   date: (calendarDate: string) => string;
   /** The same, for the day on which an instant falls. */
   dateOf: (instant: string) => string;
-  /** Mar 1 */
+  /** Mar 1. This and the next two add the year to a date in any year but the present one. */
   dayAndMonth: (calendarDate: string) => string;
   /** Monday, March 1 */
   weekday: (calendarDate: string) => string;
@@ -37,20 +37,21 @@ export function useFormat(): Format {
   return format;
 }
 
-export function createFormat(locale: string, t: TFunction): Format {
+export function createFormat(locale: string, t: TFunction, thisYear: number): Format {
   const clock = { hour: 'numeric', minute: '2-digit' } as const;
   const dates = new Intl.DateTimeFormat(locale, {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
   });
-  const daysAndMonths = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
-  const weekdays = new Intl.DateTimeFormat(locale, {
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-  });
-  const dateTimes = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', ...clock });
+  const withOtherYears = (parts: Intl.DateTimeFormatOptions): ((moment: Date) => string) => {
+    const short = new Intl.DateTimeFormat(locale, parts);
+    const full = new Intl.DateTimeFormat(locale, { ...parts, year: 'numeric' });
+    return (moment) => (moment.getFullYear() === thisYear ? short : full).format(moment);
+  };
+  const dayAndMonth = withOtherYears({ day: 'numeric', month: 'short' });
+  const weekday = withOtherYears({ weekday: 'long', day: 'numeric', month: 'long' });
+  const dateTime = withOtherYears({ day: 'numeric', month: 'short', ...clock });
   const times = new Intl.DateTimeFormat(locale, clock);
   const numbers = new Intl.NumberFormat(locale);
   const language = languageOf(locale);
@@ -59,9 +60,9 @@ export function createFormat(locale: string, t: TFunction): Format {
     language,
     date: (calendarDate) => dates.format(dateAtNoon(calendarDate)),
     dateOf: (instant) => dates.format(new Date(instant)),
-    dayAndMonth: (calendarDate) => daysAndMonths.format(dateAtNoon(calendarDate)),
-    weekday: (calendarDate) => weekdays.format(dateAtNoon(calendarDate)),
-    dateTime: (instant) => dateTimes.format(new Date(instant)),
+    dayAndMonth: (calendarDate) => dayAndMonth(dateAtNoon(calendarDate)),
+    weekday: (calendarDate) => weekday(dateAtNoon(calendarDate)),
+    dateTime: (instant) => dateTime(new Date(instant)),
     time: (instant) => times.format(new Date(instant)),
     number: (value) => numbers.format(value),
     fileSize: (bytes) =>
