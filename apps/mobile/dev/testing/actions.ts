@@ -37,6 +37,12 @@ export async function pickDate(label: string, date: string): Promise<void> {
   await type(PICKER_LABELS.date, date);
 }
 
+/** For a time that has not been picked yet. */
+export async function pickTime(label: string, time: string): Promise<void> {
+  await press(`${label}, Choose`);
+  await type(PICKER_LABELS.time, time);
+}
+
 let touchedAtMs = 0;
 
 /** The event of a finger on the screen, by default long after the one before. */

@@ -1,7 +1,7 @@
 import { historyOf } from '@mendalong/server/dev/people/readings';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, gone, pickDate, press, type } from '../../dev/testing/actions';
+import { choose, gone, pickDate, pickTime, press, type } from '../../dev/testing/actions';
 import { requestDeletion, signIn } from '../../dev/testing/journeys';
 import { openLogEntry } from '../../dev/testing/logEntry';
 import { openApp, openInviteLink } from '../../dev/testing/phone';
@@ -134,6 +134,8 @@ it('Sleep validation: a wake time before the bedtime is blocked with an error', 
   const patient = await (await openClinic(server)).patient();
   await openLogEntry(server, patient, 'Sleep');
 
+  await pickTime('Bedtime', '22:00');
+  await pickTime('Wake time', '07:00');
   await press('Wake time, Mar 1, 2027');
   await type('YYYY-MM-DD', '2027-02-28');
   await press('Save entry');

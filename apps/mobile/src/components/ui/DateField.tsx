@@ -20,7 +20,7 @@ export function DateField({ value, onChange, opensAt, ...field }: DateFieldProps
       {...field}
       mode="date"
       value={dateAtNoon(value || opensAt)}
-      isEmpty={value === ''}
+      emptyHalf={value === '' ? 'date' : undefined}
       onChange={(moment) => onChange(calendarDateOf(moment))}
     />
   );

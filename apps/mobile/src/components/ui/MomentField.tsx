@@ -18,21 +18,22 @@ export const DatePickerContext = createContext<{ DatePicker: DatePicker }>({
 
 type Half = 'date' | 'time';
 
-interface Props extends FieldProps {
+export interface MomentFieldProps extends FieldProps {
   mode: Half | 'dateAndTime';
   value: Date;
-  isEmpty?: boolean;
-  onChange: (moment: Date) => void;
+  /** This half has not been picked yet, and `value` only says where its wheels open. */
+  emptyHalf?: Half;
+  onChange: (moment: Date, picked: Half) => void;
 }
 
 /** Picks the date or the time of a moment, and keeps the other half. Android has no picker for both. */
 export function MomentField({
   mode,
   value,
-  isEmpty = false,
+  emptyHalf,
   onChange,
   ...field
-}: Props): ReactElement {
+}: MomentFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { DatePicker } = useContext(DatePickerContext);
@@ -41,7 +42,7 @@ export function MomentField({
   const halves: Half[] = mode === 'dateAndTime' ? ['date', 'time'] : [mode];
 
   const shown = (half: Half): string => {
-    if (isEmpty) return t('common.choose');
+    if (half === emptyHalf) return t('common.choose');
     return half === 'date' ? format.date(calendarDateOf(value)) : format.time(value);
   };
   const toggle = (half: Half): void => {
@@ -49,8 +50,8 @@ export function MomentField({
     setOpenHalf(openHalf === half ? null : half);
   };
   // Wheels report only when they are turned, so this is how to accept the value that they open at.
-  const accept = (): void => {
-    onChange(value);
+  const accept = (half: Half): void => {
+    onChange(value, half);
     setOpenHalf(null);
   };
 
@@ -70,7 +71,7 @@ export function MomentField({
               $hasError={field.error !== undefined}
               style={{ justifyContent: 'space-between', gap: space.xs }}
             >
-              <Text ink={isEmpty ? 'secondary' : 'text'}>{shown(half)}</Text>
+              <Text ink={half === emptyHalf ? 'secondary' : 'text'}>{shown(half)}</Text>
               <Icon name={half === 'date' ? 'calendar-outline' : 'time-outline'} />
             </FieldBox>
           </Touchable>
@@ -83,12 +84,12 @@ export function MomentField({
           label={field.label}
           locale={format.locale}
           value={value}
-          onChange={onChange}
+          onChange={(picked) => onChange(picked, openHalf)}
           onClose={() => setOpenHalf(null)}
         />
       )}
       {openHalf && Platform.OS !== 'android' && (
-        <Button small variant="tinted" label={t('common.done')} onPress={accept} />
+        <Button small variant="tinted" label={t('common.done')} onPress={() => accept(openHalf)} />
       )}
     </Field>
   );

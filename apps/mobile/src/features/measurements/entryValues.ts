@@ -1,34 +1,34 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import type { Measurement, MeasurementType } from '@mendalong/shared/contracts/measurements';
+import type { FieldPath } from 'react-hook-form';
 import { dateAtNoon } from '../../localization/localDates';
 
+/** Everything but sleep is typed as a number. */
+export type TypedType = Exclude<MeasurementType, 'sleep'>;
 export type TypedField = Exclude<ReadingField, 'sleep'>;
 
 /** The form has fields for every type, so that a stray tap on another type loses nothing. */
 export interface EntryValues extends Record<TypedField, string> {
   /** Null means the moment of saving. */
-  measuredAt: Date | null;
-  bedtime: Date;
-  wakeTime: Date;
+  measuredAt: Record<TypedType, Date | null>;
+  bedtime: Date | null;
+  wakeTime: Date | null;
   quality: number | null;
 }
 
-const USUAL_BEDTIME_HOUR = 22;
-const USUAL_WAKE_HOUR = 7;
+export type EntryField = FieldPath<EntryValues>;
 
-export function typedFieldsOf(type: Exclude<MeasurementType, 'sleep'>): TypedField[] {
+export function typedFieldsOf(type: TypedType): TypedField[] {
   return type === 'blood_pressure' ? ['systolic', 'diastolic'] : [type];
 }
 
-export function fieldsOf(type: MeasurementType): (keyof EntryValues)[] {
+export function fieldsOf(type: MeasurementType): EntryField[] {
   return type === 'sleep'
     ? ['bedtime', 'wakeTime', 'quality']
-    : [...typedFieldsOf(type), 'measuredAt'];
+    : [...typedFieldsOf(type), `measuredAt.${type}`];
 }
 
-export function blankValues(nowMs: number): EntryValues {
-  const now = new Date(nowMs);
-  const [year, month, day] = [now.getFullYear(), now.getMonth(), now.getDate()];
+export function blankValues(): EntryValues {
   return {
     steps: '',
     heart_rate: '',
@@ -36,9 +36,15 @@ export function blankValues(nowMs: number): EntryValues {
     diastolic: '',
     weight: '',
     glucose: '',
-    measuredAt: null,
-    bedtime: new Date(year, month, day - 1, USUAL_BEDTIME_HOUR),
-    wakeTime: new Date(year, month, day, Math.min(now.getHours(), USUAL_WAKE_HOUR)),
+    measuredAt: {
+      steps: null,
+      heart_rate: null,
+      blood_pressure: null,
+      weight: null,
+      glucose: null,
+    },
+    bedtime: null,
+    wakeTime: null,
     quality: null,
   };
 }
@@ -47,17 +53,15 @@ export function valuesOf(
   { type, value, value2, start, end, date, quality }: Measurement,
   show: (field: ReadingField, stored: number) => string
 ): EntryValues {
-  const values = { ...blankValues(Date.parse(start)), measuredAt: new Date(start) };
-  if (end !== null) {
-    return { ...values, bedtime: new Date(start), wakeTime: new Date(end), quality };
+  const values = blankValues();
+  if (type === 'sleep') {
+    return { ...values, bedtime: new Date(start), wakeTime: new Date(end ?? start), quality };
   }
+  // After a journey, the midnight that began a day's steps may fall on another date.
+  values.measuredAt[type] = type === 'steps' ? dateAtNoon(date) : new Date(start);
   if (type === 'blood_pressure') {
     const diastolic = value2 === null ? '' : show('diastolic', value2);
     return { ...values, systolic: show('systolic', value), diastolic };
-  }
-  // After a journey, the midnight that began a day's steps may fall on another date.
-  if (type === 'steps') {
-    return { ...values, steps: show(type, value), measuredAt: dateAtNoon(date) };
   }
   return { ...values, [type]: show(type, value) };
 }

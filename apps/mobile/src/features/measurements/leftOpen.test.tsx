@@ -1,7 +1,7 @@
 import { log, revise } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { choose, press, type } from '../../../dev/testing/actions';
+import { choose, pickTime, press, type } from '../../../dev/testing/actions';
 import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -27,6 +27,9 @@ describe('Log Entry, left open overnight,', () => {
     const phone = await openLogEntry(server, patient, 'Sleep');
     await choose('4');
     await phone.returnNextDay(server);
+    await screen.findByText('Mar 2, 2027');
+    await pickTime('Bedtime', '22:00');
+    await pickTime('Wake time', '07:00');
 
     await press('Save entry');
 

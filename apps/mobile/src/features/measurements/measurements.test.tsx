@@ -96,3 +96,36 @@ describe('Log Entry', () => {
     await expectHistory(patient, [{ value: 7.5, quality: 4 }]);
   });
 });
+
+describe('a picked date', () => {
+  let patient;
+  beforeEach(async () => {
+    ({ patient } = await joinedPatient());
+    await openLogEntry(server, patient, 'Weight');
+    await press('Date and time, Mar 1, 2027');
+    await type('YYYY-MM-DD', '2026-03-01');
+  });
+
+  it('does not carry over to another type', async () => {
+    await choose('Heart rate');
+
+    await save('Heart rate (bpm)', '72');
+
+    await expectHistory(patient, [{ date: '2027-03-01' }]);
+  });
+
+  it('is asked about if it lies before the episode', async () => {
+    await save('Weight (kg)', '70');
+
+    expect(await screen.findByText('Is Mar 1, 2026 the right date?')).toBeOnTheScreen();
+    await expectHistory(patient, []);
+  });
+
+  it('is saved once it is confirmed, and shown with its year', async () => {
+    await save('Weight (kg)', '70');
+
+    await press('Yes, save it');
+
+    expect(await screen.findByText(/^Weight · Mar 1, 2026/)).toBeOnTheScreen();
+  });
+});

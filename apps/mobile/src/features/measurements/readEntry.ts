@@ -15,7 +15,7 @@ import type { TypedNumber } from '@mendalong/shared/rules/numbers';
 import { readAmount, toShown, toStored, unitOf, type Unit } from '@mendalong/shared/rules/units';
 import type { Problem } from '@mendalong/shared/text/problems';
 import { calendarDateOf } from '../../localization/localDates';
-import type { EntryValues, TypedField } from './entryValues';
+import type { EntryField, EntryValues, TypedField, TypedType } from './entryValues';
 
 interface Context {
   id: string;
@@ -26,7 +26,7 @@ interface Context {
 }
 
 interface Refused {
-  field: keyof EntryValues;
+  field: EntryField;
   problem: Problem;
   /** What the care team can be told instead, for a vital sign outside the limits. */
   report?: Omit<OutOfRangeReport, 'id'>;
@@ -46,34 +46,46 @@ const BY_HAND = {
 export function readEntry(type: MeasurementType, values: EntryValues, context: Context): ReadEntry {
   const read = type === 'sleep' ? readSleep(values, context) : readAmounts(type, values, context);
   if ('problem' in read || timeMeasured(read.measurement) <= context.nowMs + MINUTE_MS) return read;
-  return { field: type === 'sleep' ? 'wakeTime' : 'measuredAt', problem: 'measuredInFuture' };
+  return {
+    field: type === 'sleep' ? 'wakeTime' : `measuredAt.${type}`,
+    problem: 'measuredInFuture',
+  };
 }
 
 function readSleep(
   { bedtime, wakeTime, quality }: EntryValues,
   { id, original }: Context
 ): ReadEntry {
-  // An imported night knows how much of it was spent awake, which rating it must not undo.
-  const hasSameTimes =
-    original &&
-    Date.parse(original.start) === bedtime.getTime() &&
-    timeMeasured(original) === wakeTime.getTime();
+  if (!bedtime) return { field: 'bedtime', problem: 'timeRequired' };
+  if (!wakeTime) return { field: 'wakeTime', problem: 'timeRequired' };
+  const inBedMs = wakeTime.getTime() - bedtime.getTime();
+  const value = hoursAsleep(inBedMs, original);
+  if (inBedMs > 0 && value <= 0) return { field: 'wakeTime', problem: 'shorterThanTimeAwake' };
+
   const measurement: Measurement = {
     ...BY_HAND,
     id,
     type: 'sleep',
-    value: hasSameTimes ? original.value : (wakeTime.getTime() - bedtime.getTime()) / HOUR_MS,
+    value,
     start: bedtime.toISOString(),
     end: wakeTime.toISOString(),
-    date: calendarDateOf(wakeTime),
+    date: dateOf(wakeTime, original),
     quality,
   };
   const fault = measurementFault(measurement);
   return fault ? { field: 'wakeTime', problem: fault.problem } : { measurement };
 }
 
+/** An imported night knows how much of it was spent awake, and an edit keeps that. */
+function hoursAsleep(inBedMs: number, original?: Measurement): number {
+  if (!original) return inBedMs / HOUR_MS;
+  const addedMs = inBedMs - (timeMeasured(original) - Date.parse(original.start));
+  if (addedMs === 0) return original.value;
+  return (Math.round(original.value * HOUR_MS) + addedMs) / HOUR_MS;
+}
+
 function readAmounts(
-  type: Exclude<MeasurementType, 'sleep'>,
+  type: TypedType,
   values: EntryValues,
   { id, units, nowMs, original }: Context
 ): ReadEntry {
@@ -84,11 +96,11 @@ function readAmounts(
     type === 'blood_pressure' ? readTyped(values.diastolic, 'mmHg') : { value: null };
   if ('problem' in diastolic) return { field: 'diastolic', ...diastolic };
 
-  const moment = new Date(values.measuredAt ?? nowMs);
+  const moment = new Date(values.measuredAt[type] ?? nowMs);
   if (type === 'steps') moment.setHours(0, 0, 0, 0);
   const start = moment.toISOString();
   const amounts = { value: main.value, value2: diastolic.value };
-  const measurement = { ...BY_HAND, ...amounts, id, type, start, date: calendarDateOf(moment) };
+  const measurement = { ...BY_HAND, ...amounts, id, type, start, date: dateOf(moment, original) };
 
   const fault = measurementFault(measurement);
   if (!fault) return { measurement };
@@ -98,6 +110,12 @@ function readAmounts(
   };
   if (!isVitalSign(type) || !isOutOfRange(measurement)) return refused;
   return { ...refused, report: { ...amounts, type, meterSays: null, measuredAt: start } };
+}
+
+/** An entry from another time zone keeps its date, unless its time is changed. */
+function dateOf(measured: Date, original?: Measurement): string {
+  const isUnchanged = original && timeMeasured(original) === measured.getTime();
+  return isUnchanged ? original.date : calendarDateOf(measured);
 }
 
 /** A number that was only rounded for the form keeps its stored value. */

@@ -16,6 +16,7 @@ export const measurementProblems = {
     en: 'Steps must be between 0 and 100,000 a day.',
     es: 'Los pasos deben estar entre 0 y 100 000 al día.',
   },
+  timeRequired: { en: 'Please choose a time.', es: 'Elija una hora.' },
   wakeNotAfterBedtime: {
     en: 'Wake time must be after bedtime. Check both dates and times.',
     es: 'La hora de despertar debe ser posterior a la de acostarse. Revise las fechas y las horas.',
@@ -23,6 +24,10 @@ export const measurementProblems = {
   sleepTooLong: {
     en: 'Sleep can be at most 16 hours. Check both dates and times.',
     es: 'El sueño puede durar 16 horas como máximo. Revise las fechas y las horas.',
+  },
+  shorterThanTimeAwake: {
+    en: 'That is less than the time spent awake that night. Check the times, or delete this entry and log a new one.',
+    es: 'Es menos que el tiempo sin dormir de esa noche. Revise las horas, o elimine este registro y anote otro.',
   },
   heartRateOutOfRange: withAdvice({
     en: 'That is outside 25 to 250 beats a minute.',

@@ -6,6 +6,7 @@ import { FormChips, FormText } from '../../../components/ui/formFields';
 import { typedFieldsOf, type EntryValues, type TypedField } from '../entryValues';
 import { useAmounts } from '../useAmounts';
 import { FormMoment } from './FormMoment';
+import { SleepTimes } from './SleepTimes';
 
 const QUALITIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 
@@ -21,18 +22,7 @@ export function EntryFields({ type, control }: Props): ReactElement {
   if (type === 'sleep') {
     return (
       <>
-        <FormMoment
-          control={control}
-          name="bedtime"
-          mode="dateAndTime"
-          label={t('entry.bedtime')}
-        />
-        <FormMoment
-          control={control}
-          name="wakeTime"
-          mode="dateAndTime"
-          label={t('entry.wakeTime')}
-        />
+        <SleepTimes control={control} />
         <FormChips
           control={control}
           name="quality"
@@ -62,7 +52,12 @@ export function EntryFields({ type, control }: Props): ReactElement {
           maxLength={12}
         />
       ))}
-      <FormMoment control={control} name="measuredAt" mode={mode} label={t(`entry.${mode}`)} />
+      <FormMoment
+        control={control}
+        name={`measuredAt.${type}`}
+        mode={mode}
+        label={t(`entry.${mode}`)}
+      />
     </>
   );
 }

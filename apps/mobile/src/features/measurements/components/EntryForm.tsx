@@ -10,7 +10,8 @@ import { Keyboard } from 'react-native';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Stack } from '../../../components/ui/layout';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { useConnection, useProfile, useStores } from '../../../store/hooks';
+import { calendarDateOf } from '../../../localization/localDates';
+import { useConnection, useProfile, useSpace, useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
 import { hasAdviceAtOnce } from '../../help/useAdviceOn';
 import { blankValues, fieldsOf, valuesOf, type EntryValues } from '../entryValues';
@@ -18,6 +19,7 @@ import { readEntry } from '../readEntry';
 import { useAmounts } from '../useAmounts';
 import { useEntryWriter } from '../useEntryWriter';
 import { DeleteEntryButton } from './DeleteEntryButton';
+import { EarlyDateSheet } from './EarlyDateSheet';
 import { EntryFields } from './EntryFields';
 import { OutOfRangeSheet } from './OutOfRangeSheet';
 import { ReadingAdviceSheet, type AdvisedEntry } from './ReadingAdviceSheet';
@@ -36,14 +38,15 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
   const { device } = stores;
   const { user } = useProfile();
   const now = useConnection((connection) => connection.now);
-  const lastTick = useConnection((connection) => connection.lastTick);
+  const { firstDate } = useSpace();
   const amounts = useAmounts();
   const writer = useEntryWriter();
   const [advised, setAdvised] = useState<AdvisedEntry>();
   const [report, setReport] = useState<OutOfRangeReport>();
-  // A field that has not been touched follows the clock, or the entry as others change it.
+  const [earlyEntry, setEarlyEntry] = useState<Measurement>();
+  // A field that has not been touched follows the entry as others change it.
   const form = useForm({
-    values: original ? valuesOf(original, amounts.number) : blankValues(lastTick),
+    values: original ? valuesOf(original, amounts.number) : blankValues(),
     resetOptions: { keepDirtyValues: true },
   });
   const { isDirty } = form.formState;
@@ -60,7 +63,19 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
     }
 
     const { measurement } = read;
+    if (isDoubtful(measurement.date)) setEarlyEntry(measurement);
+    else await saveEntry(measurement);
+  }
+
+  function isDoubtful(date: string): boolean {
+    // Someone who joins early may well make entries before the plan's first day.
+    const wasPicked = date !== (original?.date ?? calendarDateOf(new Date(now())));
+    return wasPicked && date < firstDate;
+  }
+
+  async function saveEntry(measurement: Measurement): Promise<void> {
     const clientId = await writer.save(measurement);
+    setEarlyEntry(undefined);
     clear();
     if (hasAdviceAtOnce(stores, clientId)) setAdvised({ measurement, clientId });
     else onFinished?.();
@@ -70,6 +85,7 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
     form.clearErrors();
     return form.handleSubmit(saveValues)();
   });
+  const confirm = useAction(saveEntry);
   const remove = useAction(async (entry: Measurement) => {
     await writer.remove(entry);
     onFinished?.();
@@ -88,11 +104,18 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
         action={save}
       />
       {original && <DeleteEntryButton entry={original} action={remove} />}
+      {earlyEntry && (
+        <EarlyDateSheet
+          date={earlyEntry.date}
+          save={{ ...confirm, run: () => confirm.run(earlyEntry) }}
+          onClose={() => setEarlyEntry(undefined)}
+        />
+      )}
       {advised && <ReadingAdviceSheet {...advised} onClose={closeAdvice} />}
       {report && (
         <OutOfRangeSheet report={report} onTold={clear} onClose={() => setReport(undefined)} />
       )}
-      <LeaveGuard when={isDirty && !save.isBusy && !remove.isBusy} />
+      <LeaveGuard when={isDirty && !save.isBusy && !confirm.isBusy && !remove.isBusy} />
     </Stack>
   );
 }

@@ -1,13 +1,13 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useBoundField } from '../../../components/ui/formFields';
-import { MomentField } from '../../../components/ui/MomentField';
+import { MomentField, type MomentFieldProps } from '../../../components/ui/MomentField';
 import { useConnection } from '../../../store/hooks';
-import type { EntryValues } from '../entryValues';
+import type { EntryValues, TypedType } from '../entryValues';
 
-interface Props extends Pick<ComponentProps<typeof MomentField>, 'label' | 'mode'> {
+interface Props extends Pick<MomentFieldProps, 'label' | 'mode'> {
   control: Control<EntryValues>;
-  name: 'measuredAt' | 'bedtime' | 'wakeTime';
+  name: `measuredAt.${TypedType}`;
 }
 
 /** Follows the clock until a moment is picked. */
