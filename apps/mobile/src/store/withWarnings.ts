@@ -2,7 +2,8 @@ import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { correctedTime } from '@mendalong/shared/rules/clockSkew';
 import { foreseeAdvice, type OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
-import { standingRevisions } from '@mendalong/shared/rules/measurementChanges';
+import { asRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
+import { withArrivals } from '@mendalong/shared/rules/withArrivals';
 import { calendarDateOf } from '../localization/localDates';
 import { progressQuery } from '../services/api/progress';
 import type { Query } from '../services/api/query';
@@ -36,12 +37,12 @@ export function withWarnings(
     {
       rules: kept(todayQuery(enrolmentId))?.rules ?? withBuiltInLimits([]),
       answered,
-      measurements: standingRevisions([
-        ...(progress?.recent ?? []).map((entry) => ({ ...entry, isDeleted: false })),
-        ...ownRecords(stores.outbox.getState().entries, 'measurement', enrolmentId, 0).map(
+      measurements: withArrivals<Revision>(
+        asRevisions(progress?.recent ?? [], progress?.deleted),
+        ownRecords(stores.outbox.getState().entries, 'measurement', enrolmentId, 0).map(
           byServerClock
-        ),
-      ]),
+        )
+      ),
       charts: progress?.readings ?? {},
       today: calendarDateOf(new Date(now())),
     }

@@ -178,6 +178,25 @@ describe('an article that was rewritten before the upgrade', () => {
   });
 });
 
+it('counts one account of each day’s steps, and of each sleep, from before the upgrade', async () => {
+  const database = await upgradeAfter(
+    `insert into measurements (enrolment_id, id, changed_at, type, source, value, started_at, ended_at, date)
+     select id, gen_random_uuid(), now(), entry.* from enrolments, (values
+       ('steps', 'manual', 5000, timestamptz '2027-03-02', null::timestamptz, date '2027-03-02'),
+       ('steps', 'health_store', 4200, '2027-03-02', null, '2027-03-02'),
+       ('steps', 'health_store', 3000, '2027-03-01', null, '2027-03-01'),
+       ('sleep', 'manual', 9, '2027-03-01 22:00', '2027-03-02 07:00', '2027-03-02'),
+       ('sleep', 'health_store', 2, '2027-03-01 21:30', '2027-03-01 23:30', '2027-03-01'),
+       ('sleep', 'health_store', 1, '2027-03-02 14:00', '2027-03-02 15:00', '2027-03-02')
+     ) entry`
+  );
+
+  const counted = await database.rows(
+    `select value from counted_measurements where type <> 'weight' order by value`
+  );
+  expect(counted.map(({ value }) => value)).toEqual([1, 9, 3000, 5000]);
+});
+
 describe('a high alert from before the upgrade', () => {
   const TRIED = '2027-03-01T17:01:00.000Z';
   const DUE = '2027-03-01T17:02:00.000Z';

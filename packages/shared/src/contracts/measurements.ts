@@ -36,7 +36,22 @@ const measurementSchema = z.object({
 });
 export type Measurement = z.infer<typeof measurementSchema>;
 
-export const savedMeasurementSchema = measurementSchema.extend({ changedAt: instantSchema });
+const importedSchema = measurementSchema.pick({
+  source: true,
+  value: true,
+  value2: true,
+  start: true,
+  end: true,
+});
+export type Imported = z.infer<typeof importedSchema>;
+
+export const savedMeasurementSchema = measurementSchema.extend({
+  changedAt: instantSchema,
+  /** The same measurement has also arrived under these ids, as by Bluetooth and a health store. */
+  otherIds: z.array(idSchema).nullish(),
+  /** What the device or the health store said, once a person has edited it. */
+  asImported: importedSchema.nullish(),
+});
 export type SavedMeasurement = z.infer<typeof savedMeasurementSchema>;
 
 export const historyEntrySchema = savedMeasurementSchema.extend({

@@ -8,6 +8,7 @@ export const DAILY_POINT_DAYS = 90;
 /** Earlier days are grouped into at most this many points. */
 export const OLDER_POINTS = 40;
 export const RECENT_ENTRIES_OF_A_TYPE = 14;
+export const RECENT_DELETIONS = 30;
 
 /** The values of one day, or of several. `low` and `high` keep the extremes that a mean hides. */
 const pointSchema = z.object({
@@ -34,5 +35,7 @@ export const progressSchema = z.object({
   readings: z.partialRecord(readingFieldSchema, pointsSchema),
   /** Newest first. A phone with no signal shows and edits these. */
   recent: z.array(historyEntrySchema),
+  /** The latest deletions, so that a phone can tell which of its imports will change nothing. */
+  deleted: z.array(historyEntrySchema).optional(),
 });
 export type Progress = z.infer<typeof progressSchema>;

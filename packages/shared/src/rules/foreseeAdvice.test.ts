@@ -94,3 +94,19 @@ it('gives nothing for a deletion', () => {
 it('gives nothing for a medium rule with no words', () => {
   expect(adviceOn(weight(95), { rules: [{ ...heavyRule, advice: '' }] })).toEqual([]);
 });
+
+it('does not advise again on the health store’s copy of a scale’s reading', () => {
+  const measurements = [weight(95, undefined, { id: 'first', source: 'device' })];
+  const copy = weight(95, undefined, { source: 'health_store' });
+
+  expect(adviceOn(copy, { rules: [heavyRule], measurements })).toEqual([]);
+});
+
+it('advises on a scale’s reading under the id that the health store gave it first', () => {
+  const measurements = [weight(95, undefined, { id: 'first', source: 'health_store' })];
+  const reading = weight(95, undefined, { source: 'device' });
+
+  expect(adviceOn(reading, { rules: [heavyRule], measurements })).toMatchObject([
+    { entryId: 'first' },
+  ]);
+});

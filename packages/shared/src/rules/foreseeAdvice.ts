@@ -17,6 +17,8 @@ import { outOfRangeBreach } from './outOfRange';
 import { pointCovering } from './points';
 import { readingBreaches } from './readingBreaches';
 import { responseBreaches } from './responseBreaches';
+import { idsOf } from './sameMeasurement';
+import { withArrivals } from './withArrivals';
 
 /** With the rules that the phone held as it was opened, since a new version may arrive meanwhile. */
 export interface OpenedAssessment extends PendingAssessment {
@@ -78,8 +80,11 @@ function findingsIn(record: SyncRecord, { answered }: Held): Finding[] {
 }
 
 function findingsInReadings(records: MeasurementRecord[], held: Held): Finding[] {
-  const heldIds = new Set(held.measurements.map(({ id }) => id));
-  const news = records.filter((record) => isNews(record, heldIds));
+  const heldIds = new Set(held.measurements.flatMap(idsOf));
+  const news = withTwinsJoined(
+    records.filter((record) => isNews(record, heldIds)),
+    held
+  );
   if (news.length === 0) return [];
 
   const newsById = new Map(news.map((record) => [record.id, record]));
@@ -108,6 +113,19 @@ function isNews(record: MeasurementRecord, heldIds: Set<string>): boolean {
   if (isByPerson(record)) return !record.isDeleted;
   const isOld = Date.parse(record.changedAt) - timeMeasured(record) > DAY_MS;
   return !heldIds.has(record.id) && !(isOld && isHealthStoreImport(record));
+}
+
+/** A reading that comes by two routes is judged as the device gave it, under its first id. */
+function withTwinsJoined(
+  records: MeasurementRecord[],
+  { measurements }: Held
+): MeasurementRecord[] {
+  const joined = withArrivals(measurements, records).filter(({ otherIds }) => otherIds);
+  const byAnyId = new Map(joined.flatMap((entry) => idsOf(entry).map((id) => [id, entry])));
+  return records.flatMap((record) => {
+    const { id, source, isDeleted } = byAnyId.get(record.id) ?? record;
+    return source === record.source && !isDeleted ? { ...record, id } : [];
+  });
 }
 
 /** A rise may start before the held readings of a type do. The charts have the lowest of each such day. */

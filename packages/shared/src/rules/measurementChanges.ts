@@ -7,6 +7,16 @@ export interface Revision extends SavedMeasurement {
   isDeleted: boolean;
 }
 
+export function asRevisions<Entry extends SavedMeasurement>(
+  entries: Entry[],
+  deleted: Entry[] = []
+): (Entry & Revision)[] {
+  return [
+    ...entries.map((entry) => ({ ...entry, isDeleted: false })),
+    ...deleted.map((entry) => ({ ...entry, isDeleted: true })),
+  ];
+}
+
 /** An import only ever adds. Editing or deleting an imported entry is a person's doing. */
 export function isByPerson({ source, isDeleted }: Revision): boolean {
   return source === 'manual' || isDeleted;
@@ -43,8 +53,10 @@ export function isSameReading(first: Measurement, second: Measurement): boolean 
 }
 
 /** A cuff that resends its memory makes a later change, which must not undo what a person did. */
-function overrides(change: Revision, standing: Revision): boolean {
+export function overrides(change: Revision, standing: Revision): boolean {
   if (isByPerson(change) !== isByPerson(standing)) return isByPerson(change);
+  // A device's own record is more exact than the copy in a health store.
+  if (change.source !== standing.source && !isByPerson(change)) return change.source === 'device';
   const laterByMs = Date.parse(change.changedAt) - Date.parse(standing.changedAt);
   // A record with no believable time is dated on arrival, and a resend must not date it again.
   if (change.source === 'device' && !isByPerson(change)) return laterByMs < 0;

@@ -1,7 +1,8 @@
 import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
 import { daysBetween } from '@mendalong/shared/rules/calendar';
 import { correctedTime } from '@mendalong/shared/rules/clockSkew';
-import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
+import { asRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
+import { withArrivals } from '@mendalong/shared/rules/withArrivals';
 import { useMemo } from 'react';
 import { useConnection, useProfile, useSpace } from '../../store/hooks';
 import { useOwnRecords } from '../../store/useOwnRecords';
@@ -31,15 +32,25 @@ export function useOwnChanges(askedAt: number): OwnChange[] {
   );
 }
 
-/** Newest first. */
-export function withOwnChanges(entries: HistoryEntry[], changes: OwnChange[]): ShownEntry[] {
-  const stored = entries.map((entry) => ({ ...entry, isDeleted: false }));
-  return standingRevisions([...stored, ...changes])
-    .filter(({ isDeleted }) => !isDeleted)
-    .sort(
-      (first, second) =>
-        daysBetween(first.date, second.date) ||
-        Date.parse(second.start) - Date.parse(first.start) ||
-        Date.parse(second.changedAt) - Date.parse(first.changedAt)
-    );
+/** Newest first. An import of one of the `deleted` changes nothing. */
+export function withOwnChanges(
+  entries: HistoryEntry[],
+  changes: OwnChange[],
+  deleted?: HistoryEntry[]
+): ShownEntry[] {
+  return revisionsAfter(entries, changes, deleted).filter(({ isDeleted }) => !isDeleted);
+}
+
+/** The same, with the deleted entries too. */
+export function revisionsAfter(
+  entries: HistoryEntry[],
+  changes: OwnChange[],
+  deleted?: HistoryEntry[]
+): OwnChange[] {
+  return withArrivals<OwnChange>(asRevisions(entries, deleted), changes).sort(
+    (first, second) =>
+      daysBetween(first.date, second.date) ||
+      Date.parse(second.start) - Date.parse(first.start) ||
+      Date.parse(second.changedAt) - Date.parse(first.changedAt)
+  );
 }

@@ -1,4 +1,5 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
+import { idsOf } from '@mendalong/shared/rules/sameMeasurement';
 import { historyQuery } from '../../services/api/measurements';
 import { progressQuery } from '../../services/api/progress';
 import { useSpace } from '../../store/hooks';
@@ -12,5 +13,7 @@ export function useEntry(type: MeasurementType, entryId: string): ShownEntry | u
   const history = usePagedData(historyQuery(enrolmentId, type)).data ?? [];
   const keptOffline = useServerData(progressQuery(enrolmentId)).data?.recent ?? [];
   const changes = useOwnChanges(0);
-  return withOwnChanges([...history, ...keptOffline], changes).find(({ id }) => id === entryId);
+  return withOwnChanges([...history, ...keptOffline], changes).find((entry) =>
+    idsOf(entry).includes(entryId)
+  );
 }

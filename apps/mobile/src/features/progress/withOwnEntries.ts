@@ -8,32 +8,30 @@ import { pointCovering, withValuesAdded, withValuesReplaced } from '@mendalong/s
 import { readingsOf, type Reading } from '@mendalong/shared/rules/readings';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { calendarDateOf } from '../../localization/localDates';
-import { withOwnChanges, type OwnChange } from '../measurements/ownChanges';
+import { revisionsAfter, type OwnChange } from '../measurements/ownChanges';
 import { dayAt } from '../today/dayAt';
 import { taskStates } from '../today/dayProgress';
 
 // The server's charts, with what this phone has entered since laid over them.
 
-type Measured = Pick<Progress, 'readings' | 'recent'>;
+type Measured = Pick<Progress, 'readings' | 'recent' | 'deleted'>;
 
 interface Revised {
   before: Reading[];
   after: Reading[];
-  changedIds: Set<string>;
 }
 
 export function withOwnMeasurements(progress: Measured, changes: OwnChange[]): Measured {
-  const recent = withOwnChanges(progress.recent, changes);
-  const changedIds = new Set(changes.map(({ id }) => id));
+  const revisions = revisionsAfter(progress.recent, changes, progress.deleted);
+  const recent = revisions.filter(({ isDeleted }) => !isDeleted);
   const readings = { ...progress.readings };
   for (const field of readingFieldSchema.options) {
     readings[field] = revisedPoints(field, readings[field] ?? [], {
       before: readingsOf(field, progress.recent),
       after: readingsOf(field, recent),
-      changedIds,
     });
   }
-  return { readings, recent };
+  return { readings, recent, deleted: revisions.filter(({ isDeleted }) => isDeleted) };
 }
 
 export function withOwnTicks(completion: Point[], days: Day[], records: TaskRecord[]): Point[] {
@@ -66,14 +64,12 @@ export function withOwnScores(
 }
 
 /** A day is worked out afresh if the phone holds all of its entries. Otherwise it is added to. */
-function revisedPoints(
-  field: ReadingField,
-  stored: Point[],
-  { before, after, changedIds }: Revised
-): Point[] {
-  const isChanged = ({ entry }: Reading): boolean => changedIds.has(entry.id);
-  const dates = new Set([...before, ...after].filter(isChanged).map(({ entry }) => entry.date));
-  const added = after.filter(isChanged);
+function revisedPoints(field: ReadingField, stored: Point[], { before, after }: Revised): Point[] {
+  const changed = missingFrom(before, after);
+  const dates = new Set([...missingFrom(after, before), ...changed].map(({ entry }) => entry.date));
+  const heldIds = new Set(before.map(({ entry }) => entry.id));
+  // A reading that has come again by another route is in the stored point already.
+  const added = changed.filter(({ entry }) => entry.source === 'manual' || !heldIds.has(entry.id));
 
   let points = stored;
   for (const date of dates) {
@@ -87,6 +83,13 @@ function revisedPoints(
     }
   }
   return points;
+}
+
+function missingFrom(others: Reading[], readings: Reading[]): Reading[] {
+  const keyOf = ({ value, entry }: Reading): string =>
+    `${entry.id} ${Date.parse(entry.start)} ${entry.date} ${value}`;
+  const otherKeys = new Set(others.map(keyOf));
+  return readings.filter((reading) => !otherKeys.has(keyOf(reading)));
 }
 
 function valuesOn(date: string, readings: Reading[]): number[] {

@@ -11,13 +11,27 @@ import { PAGE_LIMIT, toPage } from '../../database/paging';
 
 const REVISION_COLUMNS = `id, type, value, value2, started_at as start, ended_at as "end", date,
   quality, source, device_id as "deviceId", device_user as "deviceUser", is_deleted as "isDeleted",
-  changed_at as "changedAt"`;
+  changed_at as "changedAt", other_ids as "otherIds", as_imported as "asImported"`;
 
 /** The entries of one type from one date to another, both included. */
 export interface Stretch {
   type: MeasurementType;
   first: string;
   last: string;
+}
+
+/** The entries of a stretch that start from one instant to another. */
+export interface Neighbourhood extends Stretch {
+  since: Date;
+  until: Date;
+}
+
+export interface SignedRevision extends Revision {
+  changedBy: string | null;
+}
+
+export interface MeasurementRow extends SignedRevision {
+  isReplaced: boolean;
 }
 
 /** At this time, one user of a device was found not to be the patient. */
@@ -58,6 +72,42 @@ export class MeasurementsRepository {
     );
   }
 
+  /** The entries that have one of these ids, and their neighbours. Deleted ones too. */
+  withNeighbours(
+    db: Queryable,
+    enrolmentId: string,
+    ids: string[],
+    neighbourhoods: Neighbourhood[]
+  ): Promise<SignedRevision[]> {
+    return db.rows(
+      `select ${REVISION_COLUMNS}, changed_by as "changedBy"
+       from (
+         select unnest($2::uuid[]) as wanted_id
+         union
+         select id from measurements where other_ids && $2
+         union
+         select neighbour.id
+         from json_to_recordset($3)
+           as around (type text, first date, last date, since timestamptz, until timestamptz)
+         cross join lateral (
+           select id from measurements
+           where enrolment_id = $1 and type = around.type and not is_deleted
+             and date between around.first and around.last
+             and started_at between around.since and around.until
+           union all
+           -- An edit may have moved an import to any date.
+           select id from measurements
+           where enrolment_id = $1 and type = around.type and (is_deleted or as_imported is not null)
+             and changed_at >= around.since - interval '1 day'
+         ) neighbour
+       ) wanted
+       cross join lateral (
+         select * from measurements where enrolment_id = $1 and id = wanted_id offset 0
+       ) entry`,
+      [enrolmentId, ids, JSON.stringify(neighbourhoods)]
+    );
+  }
+
   fromDevice(db: Queryable, enrolmentId: string, deviceId: string): Promise<Revision[]> {
     return db.rows(
       `select ${REVISION_COLUMNS} from measurements
@@ -89,32 +139,30 @@ export class MeasurementsRepository {
     );
   }
 
-  async put(
-    tx: Queryable,
-    enrolmentId: string,
-    revisions: Revision[],
-    userId: string
-  ): Promise<void> {
+  async put(tx: Queryable, enrolmentId: string, rows: MeasurementRow[]): Promise<void> {
     await tx.run(
-      `insert into measurements (enrolment_id, changed_by, id, type, value, value2, started_at,
+      `insert into measurements (enrolment_id, id, type, value, value2, started_at,
                                  ended_at, date, quality, source, device_id, device_user, is_deleted,
-                                 changed_at)
-       select $1, $2, * from json_to_recordset($3) as revision (
+                                 changed_at, changed_by, is_replaced, other_ids, as_imported)
+       select $1, * from json_to_recordset($2) as revision (
          id uuid, type text, value double precision, value2 double precision, start timestamptz,
          "end" timestamptz, date date, quality integer, source text, "deviceId" uuid,
-         "deviceUser" integer, "isDeleted" boolean, "changedAt" timestamptz)
+         "deviceUser" integer, "isDeleted" boolean, "changedAt" timestamptz, "changedBy" uuid,
+         "isReplaced" boolean, "otherIds" uuid[], "asImported" jsonb)
        on conflict (enrolment_id, id) do update set
          type = excluded.type, value = excluded.value, value2 = excluded.value2,
          started_at = excluded.started_at, ended_at = excluded.ended_at, date = excluded.date,
          quality = excluded.quality, source = excluded.source, device_id = excluded.device_id,
          device_user = excluded.device_user, is_deleted = excluded.is_deleted,
          changed_at = excluded.changed_at, changed_by = excluded.changed_by,
+         is_replaced = excluded.is_replaced, other_ids = excluded.other_ids,
+         as_imported = excluded.as_imported,
          is_amended = measurements.is_amended
            or (measurements.value, measurements.value2, measurements.started_at,
                measurements.ended_at, measurements.quality) is distinct from
               (excluded.value, excluded.value2, excluded.started_at,
                excluded.ended_at, excluded.quality)`,
-      [enrolmentId, userId, JSON.stringify(revisions)]
+      [enrolmentId, JSON.stringify(rows)]
     );
   }
 }

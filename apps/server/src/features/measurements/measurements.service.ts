@@ -6,25 +6,27 @@ import type {
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { DAY_MS, HOUR_MS } from '@mendalong/shared/rules/calendar';
 import {
-  isByPerson,
   isHealthStoreImport,
   isOfDeviceUser,
-  isSameReading,
-  standingRevisions,
   type Revision,
 } from '@mendalong/shared/rules/measurementChanges';
 import { isVitalSign, timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
+import { Database, type Queryable } from '../../database/database';
 import type { Reason } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
 import type { Space } from '../spaces/space';
 import { SpacesService } from '../spaces/spaces.service';
 import type { Delivery, RefusedRecord } from '../sync/recordSavers';
 import { measuredInFuture, notThePatientsPhone } from './measurements.reasons';
-import { MeasurementsRepository, type Stretch, type Withdrawal } from './measurements.repository';
+import {
+  MeasurementsRepository,
+  type SignedRevision,
+  type Withdrawal,
+} from './measurements.repository';
 import { ReadingAlertsService } from './readingAlerts.service';
+import { neighbourhoods, settle, type Settlement } from './settle';
 
 @Injectable()
 export class MeasurementsService {
@@ -85,22 +87,28 @@ export class MeasurementsService {
 
   private async apply(delivery: Delivery, arrivals: Revision[]): Promise<void> {
     const { tx, user, space } = delivery;
-    const ids = arrivals.map(({ id }) => id);
-    const stored = await this.measurements.withIds(tx, space.enrolmentId, ids);
-    const changes = standingRevisions([...stored, ...arrivals]).filter(
-      (revision) => !stored.includes(revision)
-    );
-    await this.measurements.put(tx, space.enrolmentId, changes, user.id);
+    const signed = arrivals.map((arrival) => ({ ...arrival, changedBy: user.id }));
+    const settlement = await this.settlementOf(tx, space, signed);
+    await this.measurements.put(tx, space.enrolmentId, settlement.rows);
 
-    const before = new Map(stored.map((revision) => [revision.id, revision]));
-    const news = changes.filter((change) => isNews(change, before.get(change.id)));
-    const corrections = news.filter((change) => before.has(change.id) && isByPerson(change));
-    const inDoubt = await this.alerts.markCorrected(tx, space, corrections);
-    const days = corrections.flatMap((change) => dayLeftBy(change, before.get(change.id)) ?? []);
-    const leftBehind = await this.measurements.within(tx, space.enrolmentId, days);
-
-    const toJudge = [...news, ...inDoubt, ...leftBehind].filter(({ isDeleted }) => !isDeleted);
+    const inDoubt = await this.alerts.markCorrected(tx, space, settlement.corrections);
+    const toJudge = [...settlement.toJudge, ...inDoubt.filter(({ isDeleted }) => !isDeleted)];
     await this.alerts.judge(delivery, toJudge);
+  }
+
+  private async settlementOf(
+    tx: Queryable,
+    { enrolmentId }: Space,
+    arrivals: SignedRevision[]
+  ): Promise<Settlement> {
+    const ids = arrivals.map(({ id }) => id);
+    const storedAround = (entries: Revision[]): Promise<SignedRevision[]> =>
+      this.measurements.withNeighbours(tx, enrolmentId, ids, neighbourhoods(entries));
+
+    const settlement = settle(await storedAround(arrivals), arrivals);
+    if (settlement.elsewhere.length === 0) return settlement;
+    // An entry that is moved to another date also changes what counts on the date that it left.
+    return settle(await storedAround([...arrivals, ...settlement.elsewhere]), arrivals);
   }
 }
 
@@ -111,13 +119,6 @@ function whyRefused(record: MeasurementRecord, space: Space, now: Date): Reason 
 
 function isWithdrawn(reading: Revision, { deviceId, user, at }: Withdrawal): boolean {
   return isOfDeviceUser(reading, deviceId, user) && Date.parse(reading.changedAt) <= Date.parse(at);
-}
-
-/** When steps or a sleep are deleted or redated, the day's other entries make a new total. */
-function dayLeftBy(change: Revision, before: Revision | undefined): Stretch | null {
-  if (!before || isVitalSign(before.type)) return null;
-  const hasLeft = change.isDeleted || change.date !== before.date;
-  return hasLeft ? { type: before.type, first: before.date, last: before.date } : null;
 }
 
 /** A cuff's clock may run hours fast, and that must not keep its reading from the care team. */
@@ -131,10 +132,4 @@ function measuredNoLaterThan(record: MeasurementRecord, now: Date, today: string
   if (!isVitalSign(record.type) || aheadMs <= 0) return record;
   // A clock that is a little fast still knows a traveller's date better than the provider does.
   return { ...record, start: now.toISOString(), date: aheadMs < HOUR_MS ? record.date : today };
-}
-
-function isNews(change: Revision, before: Revision | undefined): boolean {
-  // An imported total may be the same as when it last came, but its day may have ended since.
-  if (change.type === 'steps' && !isByPerson(change)) return true;
-  return !before || before.isDeleted !== change.isDeleted || !isSameReading(before, change);
 }

@@ -114,8 +114,10 @@ function stretchesAround(changed: SavedMeasurement[], rules: AlertRule[]): Stret
 /** Null where the rule needs no other entry of this type. */
 function daysLookedAround({ watch }: AlertRule, type: MeasurementType): number | null {
   if (!('field' in watch) || typeOfField(watch.field) !== type) return null;
-  if (watch.kind === 'rise') return watch.days;
-  return isVitalSign(type) ? null : 0;
+  // A sleep may be replaced by one that counts on the date before or after its own.
+  const margin = type === 'sleep' ? 1 : 0;
+  if (watch.kind === 'rise') return watch.days + margin;
+  return isVitalSign(type) ? null : margin;
 }
 
 function earlierOf(first: string, second: string): string {

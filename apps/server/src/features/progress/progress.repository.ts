@@ -2,6 +2,7 @@ import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements'
 import {
   DAILY_POINT_DAYS,
   OLDER_POINTS,
+  RECENT_DELETIONS,
   RECENT_ENTRIES_OF_A_TYPE,
   type Progress,
 } from '@mendalong/shared/contracts/progress';
@@ -91,7 +92,11 @@ export class ProgressRepository {
                  select * from measurement_history
                  where enrolment_id = $1 and type = wanted.type
                  order by date desc, started_at desc limit $7
-               ) latest) as recent`,
+               ) latest) as recent,
+              (select coalesce(json_agg(entry), '[]') from (
+                 select entry from measurement_entries
+                 where enrolment_id = $1 and is_deleted order by changed_at desc limit $8
+               ) latest) as deleted`,
       [
         enrolmentId,
         today,
@@ -100,6 +105,7 @@ export class ProgressRepository {
         OLDER_POINTS,
         measurementTypeSchema.options,
         RECENT_ENTRIES_OF_A_TYPE,
+        RECENT_DELETIONS,
       ]
     );
   }

@@ -20,6 +20,7 @@ it('has no points, rather than zeros, for a patient who has just joined', async 
     scores: [],
     readings: {},
     recent: [],
+    deleted: [],
   });
 });
 

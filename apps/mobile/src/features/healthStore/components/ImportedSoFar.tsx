@@ -1,8 +1,10 @@
 import {
   measurementTypeSchema,
   type MeasurementType,
+  type SavedMeasurement,
 } from '@mendalong/shared/contracts/measurements';
 import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
+import { idsOf } from '@mendalong/shared/rules/sameMeasurement';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
@@ -13,16 +15,18 @@ import { useFormat } from '../../../localization/useFormat';
 import { latestOfEachType } from '../../../services/healthStore/findNews';
 import { useStores } from '../../../store/hooks';
 import { useAmounts } from '../../measurements/useAmounts';
+import { useOwnProgress } from '../../progress/useOwnProgress';
 import { useHealthImport, useHealthLedger, useHealthStoreName } from '../useHealthImport';
 import { ByHandButton, SettingsButton } from './helpButtons';
 
-/** The latest entry of each type or, where there is none, what to do about it. */
+/** The latest import of each type as the record has it or, where there is none, what to do about it. */
 export function ImportedSoFar(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const amounts = useAmounts();
   const store = useHealthStoreName();
   const ledger = useHealthLedger();
+  const { progress } = useOwnProgress();
   const hasFailed = useHealthImport((state) => state.hasFailed);
   const readableTypes = useHealthImport((state) => state.readableTypes);
   const [wantsHelp, setWantsHelp] = useState(false);
@@ -38,8 +42,13 @@ export function ImportedSoFar(): ReactElement | null {
 
   function describe(type: MeasurementType): string {
     if (readableTypes && !readableTypes.includes(type)) return t('healthStore.notAllowed');
-    const entry = latest.find((candidate) => candidate.type === type);
-    if (!entry) return t('healthStore.noneFound');
+    const found = latest.find((candidate) => candidate.type === type);
+    if (!found) return t('healthStore.noneFound');
+    const isFound = (entry: SavedMeasurement): boolean => idsOf(entry).includes(found.id);
+    if (progress.deleted?.some(isFound)) {
+      return `${t('healthStore.deleted')} · ${format.dayAndMonth(found.date)}`;
+    }
+    const entry = progress.recent.find(isFound) ?? found;
     return `${amounts.ofMeasurement(entry)} · ${format.dayAndMonth(entry.date)}`;
   }
 

@@ -1,4 +1,4 @@
-import { isReplaced } from '@mendalong/shared/rules/readings';
+import { replacedIds } from '@mendalong/shared/rules/replacedEntries';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,7 @@ const keyOf = ({ id }: ShownEntry): string => id;
 export function EntryList({ source, canEdit, header }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const replaced = replacedIds(source.data ?? []);
   const edit = ({ type, id }: ShownEntry): void =>
     navigation.navigate('EditEntry', { type, entryId: id });
 
@@ -30,7 +31,7 @@ export function EntryList({ source, canEdit, header }: Props): ReactElement {
       renderItem={(entry) => (
         <EntryRow
           entry={entry}
-          isReplaced={isReplaced(entry, source.data ?? [])}
+          isReplaced={replaced.has(entry.id)}
           onPress={canEdit ? () => edit(entry) : undefined}
         />
       )}

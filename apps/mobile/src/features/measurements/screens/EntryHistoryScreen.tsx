@@ -24,7 +24,9 @@ export function EntryHistoryScreen({ route }: Props): ReactElement {
   const usesOfflineCopy = history.failure !== undefined && firstPage.askedAt < progress.askedAt;
   const stored = usesOfflineCopy ? progress.data?.recent : history.data;
   const changes = useOwnChanges(Math.min(firstPage.askedAt, progress.askedAt));
-  const data = stored && withOwnChanges(stored, changes).filter((entry) => entry.type === type);
+  const data =
+    stored &&
+    withOwnChanges(stored, changes, progress.data?.deleted).filter((entry) => entry.type === type);
 
   return <EntryList source={{ ...history, data }} canEdit={useCanMakeEntries()} />;
 }

@@ -224,6 +224,13 @@ describe('FHIR export', () => {
     expect(await exported('Observation')).toEqual([]);
   });
 
+  it('has a weighing once, though it came by Bluetooth and from a health store', async () => {
+    await log(patient, { type: 'weight', value: 71.4, source: 'health_store' });
+    await log(patient, { type: 'weight', value: 71.35, source: 'device' });
+
+    expect(await exported('Observation')).toMatchObject([{ valueQuantity: { value: 71.35 } }]);
+  });
+
   it('has one step total a day, so that the receiver cannot add two', async () => {
     await log(
       patient,

@@ -1,0 +1,112 @@
+import {
+  measurementTypeSchema,
+  type MeasurementType,
+} from '@mendalong/shared/contracts/measurements';
+import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
+import {
+  isByPerson,
+  isSameReading,
+  type Revision,
+} from '@mendalong/shared/rules/measurementChanges';
+import { isVitalSign } from '@mendalong/shared/rules/measurementLimits';
+import { replacedIds } from '@mendalong/shared/rules/replacedEntries';
+import { CLOCK_GAP_MS } from '@mendalong/shared/rules/sameMeasurement';
+import { withArrivals } from '@mendalong/shared/rules/withArrivals';
+import type { MeasurementRow, Neighbourhood, SignedRevision } from './measurements.repository';
+
+/** What a batch of changes does to the stored entries. */
+export interface Settlement {
+  rows: MeasurementRow[];
+  /** Stored entries that a person has edited or deleted. */
+  corrections: Revision[];
+  /** Entries that say something new, and one from each other day whose total has changed. */
+  toJudge: Revision[];
+  /** Steps and sleeps that were changed, and were stored on a day that no arrival names. */
+  elsewhere: Revision[];
+}
+
+/** Takes the stored entries that the arrivals name, and those of their `neighbourhoods`. */
+export function settle(stored: SignedRevision[], arrivals: SignedRevision[]): Settlement {
+  const standing = withArrivals(stored, arrivals);
+  const before = new Map(stored.map((entry) => [entry.id, entry]));
+  const changes = standing.filter((entry) => entry !== before.get(entry.id));
+  const news = changes.filter((change) => isNews(change, before.get(change.id)));
+  const earlierFormsOf = (entries: Revision[]): Revision[] =>
+    entries.flatMap(({ id }) => before.get(id) ?? []);
+
+  const wasReplaced = replacedIds(stored.filter(isLive));
+  const replaced = replacedIds(standing.filter(isLive));
+  const recounted = standing.filter(({ id }) => replaced.has(id) !== wasReplaced.has(id));
+  const counts = (entry: Revision): boolean => isLive(entry) && !replaced.has(entry.id);
+
+  const countedNews = news.filter(counts);
+  const otherDays = daysOf([
+    ...earlierFormsOf([...news, ...recounted]).filter(({ id }) => !wasReplaced.has(id)),
+    ...recounted.filter(counts),
+  ]);
+  for (const entry of countedNews) otherDays.delete(dayOf(entry));
+  const oneOfEachDay = new Map(standing.filter(counts).map((entry) => [dayOf(entry), entry]));
+  const arrivalDays = daysOf(arrivals);
+
+  return {
+    rows: [...new Set([...changes, ...recounted])].map((entry) => ({
+      ...entry,
+      isReplaced: replaced.has(entry.id),
+    })),
+    corrections: news.filter((change) => before.has(change.id) && isByPerson(change)),
+    toJudge: [...countedNews, ...[...otherDays].flatMap((day) => oneOfEachDay.get(day) ?? [])],
+    elsewhere: earlierFormsOf(changes).filter(
+      (entry) => !isVitalSign(entry.type) && !arrivalDays.has(dayOf(entry))
+    ),
+  };
+}
+
+/** Where a stored entry may be the same measurement as one of these, or count in its place. */
+export function neighbourhoods(entries: Revision[]): Neighbourhood[] {
+  const withNeighbours = entries.filter(
+    ({ type, source }) => !isVitalSign(type) || source !== 'manual'
+  );
+  return measurementTypeSchema.options.flatMap((type) => {
+    const ofType = withNeighbours.filter((entry) => entry.type === type);
+    const dates = ofType.map(({ date }) => date).sort();
+    const [first, last] = [dates[0], dates.at(-1)];
+    if (!first || !last) return [];
+    const starts = ofType.map(({ start }) => Date.parse(start));
+    const { days, ms } = reachOf(type);
+    return {
+      type,
+      first: addDays(first, -days),
+      last: addDays(last, days),
+      since: new Date(Math.min(...starts) - ms),
+      until: new Date(Math.max(...starts) + ms),
+    };
+  });
+}
+
+/** How far a neighbour's date, and its start, can be from an entry's own. */
+function reachOf(type: MeasurementType): { days: number; ms: number } {
+  if (isVitalSign(type)) return { days: 1, ms: CLOCK_GAP_MS };
+  // A sleep can overlap one of the next date, which may be replaced by one of the date after.
+  return { days: type === 'sleep' ? 2 : 0, ms: 3 * DAY_MS };
+}
+
+function isNews(change: Revision, before: Revision | undefined): boolean {
+  // An imported total may be the same as when it last came, but its day may have ended since.
+  if (change.type === 'steps' && !isByPerson(change)) return true;
+  // The built-in limits ignore a pulse from a health store, but not the same one from a device.
+  if (change.source === 'device' && before?.source === 'health_store') return true;
+  return !before || before.isDeleted !== change.isDeleted || !isSameReading(before, change);
+}
+
+function isLive({ isDeleted }: Revision): boolean {
+  return !isDeleted;
+}
+
+/** The day's totals that the steps and sleeps among these belong to. */
+function daysOf(entries: Revision[]): Set<string> {
+  return new Set(entries.filter(({ type }) => !isVitalSign(type)).map(dayOf));
+}
+
+function dayOf({ type, date }: Revision): string {
+  return `${type} ${date}`;
+}

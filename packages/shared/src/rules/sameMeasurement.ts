@@ -1,0 +1,53 @@
+import type { Imported, SavedMeasurement, VitalSign } from '../contracts/measurements';
+import { MINUTE_MS } from './calendar';
+import { timeMeasured } from './measurementLimits';
+import { roundTo } from './numbers';
+import { STORED_DECIMALS } from './units';
+
+/** How far a device's clock may be from that of the app which writes to the health store. */
+export const CLOCK_GAP_MS = 5 * MINUTE_MS;
+
+/** One step on a device's display. Rounding moves a value by less. For glucose it is 0.1 mmol/L. */
+const DISPLAY_STEPS: Record<VitalSign, number> = {
+  heart_rate: 1,
+  blood_pressure: 1,
+  weight: 0.1,
+  glucose: 1.8,
+};
+
+/** What the device or the health store said. Null for an entry that a person made. */
+export function importOf(entry: SavedMeasurement): Imported | null {
+  const { source, value, value2, start, end } = entry;
+  return source === 'manual' ? (entry.asImported ?? null) : { source, value, value2, start, end };
+}
+
+export function idsOf({ id, otherIds }: SavedMeasurement): string[] {
+  return [id, ...(otherIds ?? [])];
+}
+
+/** Whether an import with a new id is a measurement that has already arrived. */
+export function isSameMeasurement(arrival: SavedMeasurement, known: SavedMeasurement): boolean {
+  const [first, second] = [importOf(known), importOf(arrival)];
+  const { type } = arrival;
+  if (!first || !second || type !== known.type || type === 'steps') return false;
+  // A night grows as more sources report it, and a phone that has forgotten it gives it a new id.
+  if (type === 'sleep') return overlap(first, second);
+  // Each route brings a reading once, so a third arrival is another reading, however alike.
+  return !known.otherIds && first.source !== second.source && areAlike(type, first, second);
+}
+
+function overlap(first: Imported, second: Imported): boolean {
+  return (
+    Date.parse(first.start) < timeMeasured(second) && Date.parse(second.start) < timeMeasured(first)
+  );
+}
+
+function areAlike(type: VitalSign, first: Imported, second: Imported): boolean {
+  const differences = [first.value - second.value, (first.value2 ?? 0) - (second.value2 ?? 0)];
+  return (
+    Math.abs(timeMeasured(first) - timeMeasured(second)) <= CLOCK_GAP_MS &&
+    differences.every(
+      (difference) => roundTo(Math.abs(difference), STORED_DECIMALS) < DISPLAY_STEPS[type]
+    )
+  );
+}
