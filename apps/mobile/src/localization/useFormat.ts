@@ -2,7 +2,7 @@ import { languageOf, type Language } from '@mendalong/shared/text/language';
 import { describeProblem } from '@mendalong/shared/text/problems';
 import type { TFunction } from 'i18next';
 import { createContext, useContext } from 'react';
-import { dateAtNoon } from './localDates';
+import { calendarDateOf, dateAtNoon } from './localDates';
 
 interface Format {
   locale: string;
@@ -17,6 +17,8 @@ interface Format {
   weekday: (calendarDate: string) => string;
   /** Mar 1, 9:30 AM */
   dateTime: (instant: string | Date) => string;
+  /** The same for a reading, which has the date of the place where it was made. */
+  readingTime: (calendarDate: string, instant: string) => string;
   time: (instant: string | Date) => string;
   number: (value: number) => string;
   /** 42 kB, or 3.5 MB */
@@ -63,6 +65,12 @@ export function createFormat(locale: string, t: TFunction, thisYear: number): Fo
     dayAndMonth: (calendarDate) => dayAndMonth(dateAtNoon(calendarDate)),
     weekday: (calendarDate) => weekday(dateAtNoon(calendarDate)),
     dateTime: (instant) => dateTime(new Date(instant)),
+    readingTime(calendarDate, instant) {
+      const moment = new Date(instant);
+      if (calendarDateOf(moment) === calendarDate) return dateTime(moment);
+      const date = dayAndMonth(dateAtNoon(calendarDate));
+      return t('common.measuredElsewhere', { date, time: times.format(moment) });
+    },
     time: (instant) => times.format(new Date(instant)),
     number: (value) => numbers.format(value),
     fileSize: (bytes) =>

@@ -25,7 +25,7 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
   const isUnsent = useUnsentEntry(entry.clientId ?? '') !== undefined;
   const { type, start, end, quality, source, carerName, deviceName } = entry;
 
-  const when = isVitalSign(type) ? format.dateTime(start) : format.date(entry.date);
+  const when = isVitalSign(type) ? format.readingTime(entry.date, start) : format.date(entry.date);
   const caption = `${t(`readings.type.${type}`)} · ${when}`;
 
   function night(wakeTime: string): string {
