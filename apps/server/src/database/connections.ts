@@ -45,17 +45,12 @@ export function createPool(settings: pg.PoolConfig, logger: Logger): pg.Pool {
   return pool;
 }
 
+/**
+ * graphile-worker gives a connection back even if its statement was never answered, and every later
+ * statement on it would wait behind that one. By then it is past its lifetime, so the pool drops it.
+ */
 export function createJobQueuePool(config: Config, size: number, logger: Logger): pg.Pool {
   const settings = timedConnection(config.databaseUrl, config.databaseDeadlines);
-  const pool = createPool({ ...settings, max: size }, logger);
-  // graphile-worker gives a connection back even if its statement was never answered, and every
-  // later statement on it would wait behind that one.
-  pool.on('release', (_error, client) => {
-    if (isAwaitingAnswer(client)) void client.end();
-  });
-  return pool;
-}
-
-function isAwaitingAnswer(client: pg.PoolClient): boolean {
-  return 'readyForQuery' in client && client.readyForQuery === false;
+  const maxLifetimeSeconds = config.databaseDeadlines.statementMs / 1000;
+  return createPool({ ...settings, max: size, maxLifetimeSeconds }, logger);
 }
