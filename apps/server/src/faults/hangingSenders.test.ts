@@ -4,7 +4,6 @@ import { serverForTests } from '../../dev/testing/serverForTests';
 import { titlesOf } from '../../dev/testing/titles';
 import { openHighAlerts, openWard } from '../../dev/testing/ward';
 import { sendCodeJob } from '../features/signIn/codes.jobs';
-import { SENDING_WORKERS } from '../jobs/job';
 import { JobsRepository } from '../jobs/jobs.repository';
 
 const server = serverForTests();
@@ -18,9 +17,9 @@ function queueCodes(user, channel, total) {
   });
 }
 
-async function jam(channel, user, total = 30) {
+async function jam(channel, user) {
   const taken = hangChannel(server.running.inbox, channel);
-  await queueCodes(user, channel, total);
+  await queueCodes(user, channel, 30);
   await expect.poll(() => taken, { timeout: 15_000 }).not.toEqual([]);
   return taken;
 }
@@ -34,7 +33,7 @@ function expectTitlesAt(address) {
 describe('While the SMS gateway hangs', () => {
   it('a reset code is e-mailed, although more texts wait than there are workers', async () => {
     const { nurse } = await openWard(server, '+12025550142');
-    await jam('sms', nurse, SENDING_WORKERS + 1);
+    await jam('sms', nurse);
 
     await queueCodes(nurse, 'email', 1);
 

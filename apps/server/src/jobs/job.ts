@@ -6,9 +6,4 @@ export interface Job<Payload> {
   payload: z.ZodType<Payload>;
   /** Attempt n is followed by a wait of eⁿ seconds: 3, 7, 20, 55, 148 and so on. */
   maxAttempts: number;
-  /** It sends an SMS or an e-mail. Such jobs have workers of their own, because a sender can hang. */
-  waitsForSender?: true;
 }
-
-/** There can be this many because a job that waits for a sender holds no database connection. */
-export const SENDING_WORKERS = 1000;

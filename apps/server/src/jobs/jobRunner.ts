@@ -1,3 +1,4 @@
+import { channelSchema, type Channel } from '@mendalong/shared/contracts/invites';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import {
   Injectable,
@@ -9,7 +10,6 @@ import {
   Logger as WorkerLogger,
   parseCronItems,
   type CronItem,
-  type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
 import { setTimeout } from 'node:timers/promises';
@@ -18,7 +18,7 @@ import { Config } from '../config/config';
 import { createJobQueuePool } from '../database/connections';
 import { Database } from '../database/database';
 import { Logger } from '../services/logger';
-import { SENDING_WORKERS, type Job } from './job';
+import type { Job } from './job';
 import { JobsRepository } from './jobs.repository';
 import { oneAtATime } from './oneAtATime';
 import { RunnersRepository } from './runners.repository';
@@ -27,8 +27,13 @@ import { Workers } from './workers';
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '0 * * * *';
 
-// Each of the two kinds of workers keeps one of these to listen on.
-const QUEUE_CONNECTIONS = 5;
+/** Each channel has a pool of its own, so that a sender that hangs can hold up nothing else. */
+const POOLS = ['general', ...channelSchema.options] as const;
+type Pool = (typeof POOLS)[number];
+
+const WORKERS_A_POOL = 5;
+// Each pool keeps one of these to listen on.
+const QUEUE_CONNECTIONS = 6;
 const HEARTBEAT_MS = 5000;
 const DEAD_AFTER_MS = 30_000;
 // Long enough for an operator to see what an outage left undone.
@@ -38,11 +43,9 @@ const KEEP_SPENT_JOBS_MS = 7 * DAY_MS;
 @Injectable()
 export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModuleDestroy {
   readonly recurring: CronItem[] = [];
-  private readonly tasks: TaskList = {};
-  private readonly sendingTasks: TaskList = {};
+  private readonly tasks: Record<Pool, TaskList> = { general: {}, email: {}, sms: {} };
+  private readonly workers: Partial<Record<Pool, Workers>> = {};
   private readonly stopping = new AbortController();
-  private workers?: Workers;
-  private sendingWorkers?: Workers;
   private tending?: Promise<void>;
   private readonly connections: pg.Pool;
 
@@ -57,21 +60,43 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
   }
 
   handle<Payload>(job: Job<Payload>, work: (payload: Payload) => Promise<void>): void {
-    const tasks = job.waitsForSender ? this.sendingTasks : this.tasks;
-    tasks[job.name] = (payload) => this.attempt(job.name, () => work(job.payload.parse(payload)));
+    this.handleIn('general', job, work);
+  }
+
+  /**
+   * For a job that sends an SMS, an e-mail or both. It is split into one job for each channel, which
+   * is retried by itself. `send` does nothing on a channel that the message is not meant for.
+   */
+  handleOnEachChannel<Payload>(
+    job: Job<Payload>,
+    send: (payload: Payload, channel: Channel) => Promise<void>
+  ): void {
+    const jobOn = (channel: Channel): Job<Payload> => ({
+      ...job,
+      name: `${job.name}_by_${channel}`,
+    });
+    this.handle(job, (payload) =>
+      this.database.transaction(async (tx) => {
+        for (const channel of channelSchema.options)
+          await this.jobs.add(tx, jobOn(channel), payload);
+      })
+    );
+    for (const channel of channelSchema.options) {
+      this.handleIn(channel, jobOn(channel), (payload) => send(payload, channel));
+    }
   }
 
   /** The work must look for whatever is due by the clock, so that it catches up after an outage. */
   repeat(name: string, crontab: string, work: () => Promise<void>): void {
     // A long run would otherwise take one more worker at each turn, until sign-in codes had none.
     const run = oneAtATime(work);
-    this.tasks[name] = () => this.attempt(name, run);
+    this.tasks.general[name] = () => this.attempt(name, run);
     this.recurring.push({ task: name, match: crontab, options: { maxAttempts: 1, jobKey: name } });
   }
 
   get isWorking(): boolean {
     if (this.stopping.signal.aborted) return false;
-    return this.workers?.areWorking === true && this.sendingWorkers?.areWorking === true;
+    return POOLS.every((pool) => this.workers[pool]?.areWorking);
   }
 
   onModuleInit(): void {
@@ -88,25 +113,27 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
   async onModuleDestroy(): Promise<void> {
     this.stopping.abort();
     await this.tending;
-    await Promise.all([this.workers?.stop(), this.sendingWorkers?.stop()]);
+    await Promise.all(Object.values(this.workers).map((workers) => workers.stop()));
     await this.connections.end();
   }
 
   /** Workers give up if the database goes away in mid-job. Their jobs are freed like a dead process's. */
   async tend(): Promise<void> {
-    await this.workers?.stopIfQueueNeverRead();
-    await this.sendingWorkers?.stopIfQueueNeverRead();
-    if (!this.workers || this.workers.hasStopped) this.workers = await this.startWorkers();
-    if (!this.sendingWorkers || this.sendingWorkers.hasStopped) {
-      this.sendingWorkers = await this.startSendingWorkers();
-    }
-    const pools = [this.workers, this.sendingWorkers];
-    for (const { poolId } of pools) await this.runners.markAlive(this.database, poolId);
+    for (const pool of POOLS) await this.keepAlive(pool);
     await this.runners.freeJobsOfSilent(this.database, DEAD_AFTER_MS);
     // The queue can only unlock all of a pool's jobs at once, so this waits until none is running.
-    for (const { poolId, areIdle } of pools) {
+    for (const { poolId, areIdle } of Object.values(this.workers)) {
       if (areIdle) await this.runners.freeLostJobs(this.database, poolId, DEAD_AFTER_MS);
     }
+  }
+
+  private handleIn<Payload>(
+    pool: Pool,
+    job: Job<Payload>,
+    work: (payload: Payload) => Promise<void>
+  ): void {
+    this.tasks[pool][job.name] = (payload) =>
+      this.attempt(job.name, () => work(job.payload.parse(payload)));
   }
 
   private async keepTending(): Promise<void> {
@@ -116,27 +143,19 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
     }
   }
 
-  private startWorkers(): Promise<Workers> {
-    return this.start({
-      taskList: this.tasks,
-      parsedCronItems: parseCronItems(this.recurring),
-      concurrency: 5,
-    });
+  private async keepAlive(pool: Pool): Promise<void> {
+    const current = this.workers[pool];
+    await current?.stopIfQueueNeverRead();
+    const workers = current && !current.hasStopped ? current : await this.start(pool);
+    this.workers[pool] = workers;
+    await this.runners.markAlive(this.database, workers.poolId);
   }
 
-  private startSendingWorkers(): Promise<Workers> {
-    return this.start({
-      taskList: this.sendingTasks,
-      parsedCronItems: [],
-      concurrency: SENDING_WORKERS,
-      // One query fetches jobs for all of them. Otherwise each would poll the database by itself.
-      preset: { worker: { localQueue: { size: 10 } } },
-    });
-  }
-
-  private start(options: RunnerOptions): Promise<Workers> {
+  private start(pool: Pool): Promise<Workers> {
     return Workers.start({
-      ...options,
+      taskList: this.tasks[pool],
+      parsedCronItems: pool === 'general' ? parseCronItems(this.recurring) : [],
+      concurrency: WORKERS_A_POOL,
       pgPool: this.connections,
       logger: new WorkerLogger(() => (level: string, _message, meta) => {
         if (level === 'error' && !meta?.failure) this.logger.error('Job runner fault', meta?.error);

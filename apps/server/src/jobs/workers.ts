@@ -23,9 +23,7 @@ export class Workers {
       events: workers.watch(),
       noHandleSignals: true,
       // Unbatched, an outcome that cannot be saved is an unhandled rejection, which ends the process.
-      preset: {
-        worker: { ...options.preset?.worker, completeJobBatchDelay: 0, failJobBatchDelay: 0 },
-      },
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
     return workers;
   }
@@ -56,7 +54,6 @@ export class Workers {
     events.on('job:complete', () => (this.jobsUnderWay -= 1));
     events.on('job:start', () => this.noteQueueRead());
     events.on('worker:getJob:empty', () => this.noteQueueRead());
-    events.on('localQueue:getJobs:complete', () => this.noteQueueRead());
     events.on('worker:getJob:error', () => (this.canReadQueue = false));
     events.on('stop', () => (this.hasStopped = true));
     return events;

@@ -32,7 +32,9 @@ export class AccountModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.runner.handle(sendAddressCodeJob, ({ userId }) => this.addresses.sendCode(userId));
+    this.runner.handleOnEachChannel(sendAddressCodeJob, ({ userId }, channel) =>
+      this.addresses.sendCode(userId, channel)
+    );
     this.runner.repeat('forget_address_changes', EVERY_HOUR, () => this.addresses.forgetExpired());
   }
 }

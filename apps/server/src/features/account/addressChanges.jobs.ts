@@ -5,5 +5,4 @@ export const sendAddressCodeJob: Job<{ userId: string }> = {
   name: 'send_address_code',
   payload: z.object({ userId: z.uuid() }),
   maxAttempts: 5,
-  waitsForSender: true,
 };

@@ -25,10 +25,16 @@ export class AddressChangesRepository {
     );
   }
 
-  setCode(db: Queryable, userId: string, codeHash: Buffer): Promise<NewAddress | undefined> {
+  setCode(
+    db: Queryable,
+    userId: string,
+    channel: Channel,
+    codeHash: Buffer
+  ): Promise<NewAddress | undefined> {
     return db.first(
-      'update address_changes set code_hash = $2 where user_id = $1 returning channel, address',
-      [userId, codeHash]
+      `update address_changes set code_hash = $3 where user_id = $1 and channel = $2
+       returning channel, address`,
+      [userId, channel, codeHash]
     );
   }
 

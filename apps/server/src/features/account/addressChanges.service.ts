@@ -1,4 +1,5 @@
 import type { AddressChange } from '@mendalong/shared/contracts/account';
+import type { Channel } from '@mendalong/shared/contracts/invites';
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { hashSecret, newShortCode } from '../../access/secrets';
@@ -49,9 +50,9 @@ export class AddressChangesService {
     });
   }
 
-  async sendCode(userId: string): Promise<void> {
+  async sendCode(userId: string, channel: Channel): Promise<void> {
     const code = newShortCode();
-    const change = await this.changes.setCode(this.database, userId, hashSecret(code));
+    const change = await this.changes.setCode(this.database, userId, channel, hashSecret(code));
     if (!change) return;
     await this.messaging.sendToNewAddress(userId, change, addressCodeMessage(code));
   }

@@ -37,7 +37,7 @@ export class FallbacksService {
   private async take(turn: Turn): Promise<void> {
     const { userId, channel, alertCount, reason } = turn;
     const message = alertCount > 1 ? severalAlertsMessage(alertCount) : callMessages[reason];
-    await this.messaging.sendUrgently(userId, channel, message).then(
+    await this.messaging.send(userId, channel, message).then(
       () => this.noteSent(turn),
       (error: unknown) => this.noteFailed(turn, error)
     );

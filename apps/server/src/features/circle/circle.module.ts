@@ -24,6 +24,8 @@ export class CircleModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.runner.handle(sendCircleNoticeJob, (notice) => this.departures.sendNotice(notice));
+    this.runner.handleOnEachChannel(sendCircleNoticeJob, (notice, channel) =>
+      this.departures.sendNotice(notice, channel)
+    );
   }
 }

@@ -13,5 +13,4 @@ export const sendCircleNoticeJob: Job<CircleNotice> = {
   name: 'send_circle_notice',
   payload: z.object({ userId: z.uuid(), news: circleNewsSchema, aboutId: z.uuid() }),
   maxAttempts: 10,
-  waitsForSender: true,
 };

@@ -1,4 +1,5 @@
 import { CIRCLE_SIZE } from '@mendalong/shared/contracts/circle';
+import type { Channel } from '@mendalong/shared/contracts/invites';
 import { firstNameOf } from '@mendalong/shared/rules/names';
 import { Injectable } from '@nestjs/common';
 import { notAllowed } from '../../access/access.reasons';
@@ -59,9 +60,9 @@ export class DeparturesService {
     await this.tellPatients(tx, regained, 'back', carerId);
   }
 
-  async sendNotice({ userId, news, aboutId }: CircleNotice): Promise<void> {
+  async sendNotice({ userId, news, aboutId }: CircleNotice, channel: Channel): Promise<void> {
     const { name } = await this.users.get(this.database, aboutId);
-    await this.messaging.tell(userId, circleMessage(news, firstNameOf(name)));
+    await this.messaging.tell(userId, channel, circleMessage(news, firstNameOf(name)));
   }
 
   private async recordChanges(tx: Queryable, actor: Actor, places: CarersPlace[]): Promise<void> {

@@ -1,3 +1,4 @@
+import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import { hashSecret, newToken } from '../../access/secrets';
 import type { Actor, SignedInUser } from '../../access/signedInUser';
@@ -27,13 +28,13 @@ export class CancellationService {
   ) {}
 
   /** The token is made here, at the last moment, so that no table or job holds it in the clear. */
-  async sendLink(userId: string): Promise<void> {
+  async sendLink(userId: string, channel: Channel): Promise<void> {
     const token = newToken();
-    await this.requests.setToken(this.database, userId, hashSecret(token));
+    await this.requests.setToken(this.database, userId, channel, hashSecret(token));
     const request = await this.requestFor(token);
     if (!request) return;
     const link = `${this.config.publicUrl}/keep-account/${token}`;
-    await this.messaging.tellSecret(userId, cancellationLinkMessage(request, link));
+    await this.messaging.tellSecret(userId, channel, cancellationLinkMessage(request, link));
   }
 
   requestFor(token: string): Promise<PendingRequest | undefined> {

@@ -5,8 +5,8 @@ import { titlesOf } from '../../../dev/testing/titles';
 
 const server = serverForTests();
 
-async function linkSentTo({ email }) {
-  const bodies = (await server.messagesTo(email)).map(({ body }) => body).join(' ');
+async function linkSentTo(person, address = 'email') {
+  const bodies = (await server.messagesTo(person[address])).map(({ body }) => body).join(' ');
   return bodies.match(/\/keep-account\/[\w-]+/)[0];
 }
 
@@ -32,6 +32,14 @@ describe('the cancellation link', () => {
     const { body } = (await server.messagesTo(patient.email)).at(-1);
 
     expect(body).toContain('we can cancel it until then. Call us, or open this link');
+  });
+
+  it.each(['phone', 'email'])('that goes to both addresses works from the %s', async (address) => {
+    const { patient } = await leavingPatient({ channel: 'sms', phone: '+12025550142' });
+
+    const reply = await pressKeep(await linkSentTo(patient, address));
+
+    expect(reply.status).toBe(200);
   });
 
   it('is not used up by being opened', async () => {

@@ -5,5 +5,4 @@ export const sendCancellationLinkJob: Job<{ userId: string }> = {
   name: 'send_cancellation_link',
   payload: z.object({ userId: z.uuid() }),
   maxAttempts: 20,
-  waitsForSender: true,
 };

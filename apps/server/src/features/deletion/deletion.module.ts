@@ -55,8 +55,8 @@ export class DeletionModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.runner.handle(sendCancellationLinkJob, ({ userId }) =>
-      this.cancellations.sendLink(userId)
+    this.runner.handleOnEachChannel(sendCancellationLinkJob, ({ userId }, channel) =>
+      this.cancellations.sendLink(userId, channel)
     );
     this.runner.repeat('purge_deleted_accounts', EVERY_HOUR, () => this.purges.purgeDue());
   }

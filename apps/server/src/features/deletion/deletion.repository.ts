@@ -1,4 +1,5 @@
 import type { DeletionReceipt, DeletionRequest } from '@mendalong/shared/contracts/deletion';
+import type { Channel } from '@mendalong/shared/contracts/invites';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Branding } from '@mendalong/shared/contracts/profile';
 import type { Language } from '@mendalong/shared/text/language';
@@ -68,9 +69,11 @@ export class DeletionRepository {
   }
 
   lockByToken(db: Queryable, tokenHash: Buffer): Promise<PendingRequest | undefined> {
-    return db.first(`${PENDING_REQUESTS} and request.token_hash = $1 for update of request`, [
-      tokenHash,
-    ]);
+    return db.first(
+      `${PENDING_REQUESTS} and $1 in (request.token_hash, request.sms_token_hash)
+       for update of request`,
+      [tokenHash]
+    );
   }
 
   lockById(tx: Queryable, requestId: string): Promise<PendingRequest | undefined> {
@@ -85,11 +88,13 @@ export class DeletionRepository {
     return due.map((request) => request.id);
   }
 
-  async setToken(db: Queryable, userId: string, tokenHash: Buffer): Promise<void> {
-    await db.run('update deletion_requests set token_hash = $2 where user_id = $1', [
-      userId,
-      tokenHash,
-    ]);
+  async setToken(db: Queryable, userId: string, channel: Channel, hash: Buffer): Promise<void> {
+    await db.run(
+      channel === 'sms'
+        ? 'update deletion_requests set sms_token_hash = $2 where user_id = $1'
+        : 'update deletion_requests set token_hash = $2 where user_id = $1',
+      [userId, hash]
+    );
   }
 
   async delete(tx: Queryable, requestId: string): Promise<void> {
@@ -99,7 +104,7 @@ export class DeletionRepository {
   async markDone(tx: Queryable, requestId: string, now: Date): Promise<void> {
     await tx.run(
       `update deletion_requests
-       set state = 'done', purge_at = $2, user_id = null, token_hash = null,
+       set state = 'done', purge_at = $2, user_id = null, token_hash = null, sms_token_hash = null,
            enrolment_ids = '{}', successor_id = null
        where id = $1`,
       [requestId, now]

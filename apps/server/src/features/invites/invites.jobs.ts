@@ -5,5 +5,4 @@ export const sendInviteJob: Job<{ inviteId: string }> = {
   name: 'send_invite',
   payload: z.object({ inviteId: z.uuid() }),
   maxAttempts: 12,
-  waitsForSender: true,
 };

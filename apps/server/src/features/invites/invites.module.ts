@@ -18,6 +18,8 @@ export class InvitesModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.runner.handle(sendInviteJob, ({ inviteId }) => this.invites.send(inviteId));
+    this.runner.handleOnEachChannel(sendInviteJob, ({ inviteId }, channel) =>
+      this.invites.send(inviteId, channel)
+    );
   }
 }

@@ -83,10 +83,16 @@ export class InvitesRepository {
     return invite?.status;
   }
 
-  async setCodeIfUnsent(db: Queryable, inviteId: string, codeHash: Buffer): Promise<boolean> {
+  async setCodeIfUnsent(
+    db: Queryable,
+    inviteId: string,
+    channel: Channel,
+    codeHash: Buffer
+  ): Promise<boolean> {
     const changed = await db.run(
-      `update invites set code_hash = $2 where id = $1 and state = 'sent' and delivery <> 'delivered'`,
-      [inviteId, codeHash]
+      `update invites set code_hash = $3
+       where id = $1 and channel = $2 and state = 'sent' and delivery <> 'delivered'`,
+      [inviteId, channel, codeHash]
     );
     return changed === 1;
   }

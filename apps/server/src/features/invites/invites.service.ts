@@ -69,9 +69,14 @@ export class InvitesService {
   }
 
   /** The code is made here, at the last moment, so that no table or job ever holds it in the clear. */
-  async send(inviteId: string): Promise<void> {
+  async send(inviteId: string, channel: Channel): Promise<void> {
     const code = newLongCode();
-    const isUnsent = await this.invites.setCodeIfUnsent(this.database, inviteId, hashSecret(code));
+    const isUnsent = await this.invites.setCodeIfUnsent(
+      this.database,
+      inviteId,
+      channel,
+      hashSecret(code)
+    );
     if (!isUnsent) return;
 
     const envelope = await this.invites.envelope(this.database, inviteId);

@@ -2,19 +2,13 @@ import type { Channel } from '@mendalong/shared/contracts/invites';
 import type { PushTarget } from '@mendalong/shared/contracts/pushes';
 import type { Translated } from '@mendalong/shared/text/language';
 import { Inject, Injectable } from '@nestjs/common';
-import { setTimeout } from 'node:timers/promises';
 import { Database } from '../../database/database';
 import { Refusal } from '../../errors/refusal';
-import { Logger } from '../../services/logger';
 import { MailSender, PushSender, SmsSender } from '../../services/senders';
 import { envelopeFor, type Envelope } from './envelope';
 import { smsNotOffered } from './messaging.reasons';
 import { PushesRepository } from './pushes.repository';
 import { RecipientsRepository } from './recipients.repository';
-import { SendingLine } from './sendingLine';
-
-/** A working gateway answers well within this. */
-const SMS_HEAD_START_MS = 2000;
 
 /** Others may read it on a lock screen or in a shared inbox, so it holds no health details. */
 export type Message = Translated<{ title: string; body: string }>;
@@ -25,11 +19,8 @@ export class NoAddress extends Error {}
 /** Sends a message in its reader's language. Call it from a job, which retries a failure. */
 @Injectable()
 export class MessagingService {
-  private readonly lines = { email: new SendingLine(), sms: new SendingLine() };
-
   constructor(
     private readonly database: Database,
-    private readonly logger: Logger,
     private readonly pushes: PushesRepository,
     private readonly recipients: RecipientsRepository,
     private readonly mailSender: MailSender,
@@ -61,35 +52,26 @@ export class MessagingService {
   }
 
   /**
-   * Reaches someone whose app is closed, and fails only if neither SMS nor e-mail does. A gateway
-   * also accepts a landline or a mistyped number, so only a proven number goes without the e-mail.
+   * For a message that goes on both channels, because a gateway also accepts texts that never arrive.
+   * Returns false if the reader cannot be reached on this one.
    */
-  async tell(userId: string, message: Message): Promise<void> {
-    const recipient = await this.recipients.get(this.database, userId);
-    const texting = this.trySending(userId, envelopeFor(recipient, 'sms'), message);
-    if (recipient.isPhoneProven && (await isSentPromptly(texting))) return;
-
-    const wasMailed = await this.trySending(userId, envelopeFor(recipient, 'email'), message);
-    const wasTexted = await texting;
-    if (!wasMailed && !wasTexted) throw new Error('The user could not be reached');
+  async tell(userId: string, channel: Channel, message: Message): Promise<boolean> {
+    const envelope = envelopeFor(await this.recipients.get(this.database, userId), channel);
+    if (!envelope.address || (channel === 'sms' && !this.offersSms)) return false;
+    await this.sendTo(envelope, message);
+    return true;
   }
 
   /** For a link that acts in the user's name, which a stranger at a mistyped number must not get. */
-  async tellSecret(userId: string, message: Message): Promise<void> {
+  async tellSecret(userId: string, channel: Channel, message: Message): Promise<void> {
     const { email, isPhoneProven } = await this.recipients.get(this.database, userId);
-    if (email && !isPhoneProven) await this.send(userId, 'email', message);
-    else await this.tell(userId, message);
+    if (channel === 'sms' && email && !isPhoneProven) return;
+    await this.tell(userId, channel, message);
   }
 
   async send(userId: string, channel: Channel, message: Message): Promise<void> {
     const recipient = await this.recipients.get(this.database, userId);
     await this.sendTo(envelopeFor(recipient, channel), message);
-  }
-
-  /** Goes ahead of the jobs that wait in line. The caller limits how many it sends at once. */
-  async sendUrgently(userId: string, channel: Channel, message: Message): Promise<void> {
-    const recipient = await this.recipients.get(this.database, userId);
-    await this.handToSender(envelopeFor(recipient, channel), message);
   }
 
   /** To an address that the user has yet to prove. */
@@ -103,15 +85,7 @@ export class MessagingService {
   }
 
   /** Also reaches someone who has no account yet. */
-  sendTo(envelope: Envelope, message: Message): Promise<void> {
-    return this.lines[envelope.channel].join(() => this.handToSender(envelope, message));
-  }
-
-  private canReach({ channel, address }: Envelope): boolean {
-    return address !== null && (channel === 'email' || this.offersSms);
-  }
-
-  private async handToSender(
+  async sendTo(
     { channel, address, language, providerName }: Envelope,
     message: Message
   ): Promise<void> {
@@ -129,19 +103,4 @@ export class MessagingService {
       throw new NoAddress(`The user cannot be reached by ${channel}`);
     }
   }
-
-  private async trySending(userId: string, envelope: Envelope, message: Message): Promise<boolean> {
-    if (!this.canReach(envelope)) return false;
-    try {
-      await this.sendTo(envelope, message);
-      return true;
-    } catch (error) {
-      this.logger.error('Message failed', error, { userId, channel: envelope.channel });
-      return false;
-    }
-  }
-}
-
-function isSentPromptly(texting: Promise<boolean>): Promise<boolean> {
-  return Promise.race([texting, setTimeout(SMS_HEAD_START_MS, false, { ref: false })]);
 }

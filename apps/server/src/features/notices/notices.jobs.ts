@@ -17,7 +17,6 @@ export const tellNoticeJob: Job<AddressedNotice> = {
   name: 'tell_notice',
   payload: addressedSchema,
   maxAttempts: 10,
-  waitsForSender: true,
 };
 
 export const pushNoticeJob: Job<PatientNotice> = {

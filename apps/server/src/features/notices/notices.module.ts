@@ -17,7 +17,9 @@ export class NoticesModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.runner.handle(tellNoticeJob, (notice) => this.notices.tell(notice));
+    this.runner.handleOnEachChannel(tellNoticeJob, (notice, channel) =>
+      this.notices.tell(notice, channel)
+    );
     this.runner.handle(pushNoticeJob, (notice) => this.notices.push(notice));
   }
 }

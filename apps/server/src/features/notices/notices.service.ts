@@ -1,3 +1,4 @@
+import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { JobsRepository } from '../../jobs/jobs.repository';
@@ -37,8 +38,8 @@ export class NoticesService {
     }
   }
 
-  async tell({ userId, notice }: AddressedNotice): Promise<void> {
-    await this.messaging.tell(userId, noticeMessages[notice]);
+  async tell({ userId, notice }: AddressedNotice, channel: Channel): Promise<void> {
+    await this.messaging.tell(userId, channel, noticeMessages[notice]);
   }
 
   async push({ userId, notice, enrolmentId }: PatientNotice): Promise<void> {

@@ -15,5 +15,4 @@ export const sendPlanNoticeJob: Job<PlanNotice> = {
   payload: planNoticeSchema,
   // Nearly four days, which outlasts a mail server that is down for a weekend.
   maxAttempts: 25,
-  waitsForSender: true,
 };

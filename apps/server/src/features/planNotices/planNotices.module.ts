@@ -23,6 +23,8 @@ export class PlanNoticesModule implements OnModuleInit {
 
   onModuleInit(): void {
     this.runner.handle(pushPlanNoticeJob, (notice) => this.notices.push(notice));
-    this.runner.handle(sendPlanNoticeJob, (notice) => this.notices.send(notice));
+    this.runner.handleOnEachChannel(sendPlanNoticeJob, (notice, channel) =>
+      this.notices.send(notice, channel)
+    );
   }
 }

@@ -1,3 +1,4 @@
+import type { Channel } from '@mendalong/shared/contracts/invites';
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import type { EnrolmentStatus } from '@mendalong/shared/contracts/spaces';
 import { Injectable } from '@nestjs/common';
@@ -52,13 +53,16 @@ export class PlanNoticesRepository {
     );
   }
 
-  /** False if it had failed before, or if the patient has been told since. */
-  async markFailed(tx: Queryable, enrolmentId: string): Promise<boolean> {
-    const marked = await tx.run(
-      'update owed_plan_notices set has_failed = true where enrolment_id = $1 and not has_failed',
-      [enrolmentId]
+  /** A notice has failed once both channels have. Returns true only for the call that makes it so. */
+  async markFailedOn(tx: Queryable, enrolmentId: string, channel: Channel): Promise<boolean> {
+    const owed = await tx.first<{ hasFailed: boolean }>(
+      `update owed_plan_notices
+       set failed_channel = $2, has_failed = (failed_channel <> $2) is true
+       where enrolment_id = $1 and not has_failed
+       returning has_failed as "hasFailed"`,
+      [enrolmentId, channel]
     );
-    return marked === 1;
+    return owed?.hasFailed ?? false;
   }
 
   /** Returns whether staff had been asked to call. */

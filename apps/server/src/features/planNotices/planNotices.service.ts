@@ -1,3 +1,4 @@
+import type { Channel } from '@mendalong/shared/contracts/invites';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '../../access/signedInUser';
@@ -13,7 +14,7 @@ import { PlanNoticesRepository, type PlanStanding } from './planNotices.reposito
 
 /**
  * A push makes a running app fetch the new plan. An offline phone still shows the old one, so a
- * change is also told by SMS or e-mail. If the patient's cannot be sent, staff are asked to call.
+ * change is also told by SMS and e-mail. If neither can go to the patient, staff are asked to call.
  */
 @Injectable()
 export class PlanNoticesService {
@@ -42,11 +43,11 @@ export class PlanNoticesService {
   }
 
   /** Worded at the last moment, so that a late retry never says "paused" of a resumed plan. */
-  async send({ enrolmentId, userId }: PlanNotice): Promise<void> {
+  async send({ enrolmentId, userId }: PlanNotice, channel: Channel): Promise<void> {
     const standing = await this.notices.standing(this.database, { enrolmentId, userId });
     if (!standing) return;
-    if (userId === standing.patientId) await this.tellPatient(enrolmentId, standing);
-    else await this.messaging.tell(userId, messageFor(standing));
+    if (userId === standing.patientId) await this.tellPatient(enrolmentId, channel, standing);
+    else await this.messaging.tell(userId, channel, messageFor(standing));
   }
 
   /** For when staff have told the patient themselves. The message is still sent if it can be. */
@@ -56,19 +57,23 @@ export class PlanNoticesService {
     );
   }
 
-  private async tellPatient(enrolmentId: string, standing: PlanStanding): Promise<void> {
+  private async tellPatient(
+    enrolmentId: string,
+    channel: Channel,
+    standing: PlanStanding
+  ): Promise<void> {
+    let wasSent = false;
     try {
-      await this.messaging.tell(standing.patientId, messageFor(standing));
-    } catch (error) {
-      await this.database.transaction((tx) => this.askStaffToCall(tx, enrolmentId));
-      throw error;
+      wasSent = await this.messaging.tell(standing.patientId, channel, messageFor(standing));
+    } finally {
+      if (wasSent) await this.settle(this.database, enrolmentId);
+      else await this.database.transaction((tx) => this.noteFailure(tx, enrolmentId, channel));
     }
-    await this.settle(this.database, enrolmentId);
   }
 
-  private async askStaffToCall(tx: Queryable, enrolmentId: string): Promise<void> {
-    const isNews = await this.notices.markFailed(tx, enrolmentId);
-    if (!isNews) return;
+  private async noteFailure(tx: Queryable, enrolmentId: string, channel: Channel): Promise<void> {
+    const hasJustFailed = await this.notices.markFailedOn(tx, enrolmentId, channel);
+    if (!hasJustFailed) return;
     await this.live.refreshStaffOf(tx, enrolmentId);
     await this.staffNotices.queueAboutPatient(tx, enrolmentId, 'patientUnreached');
   }

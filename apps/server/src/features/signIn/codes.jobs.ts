@@ -15,5 +15,4 @@ export const sendCodeJob: Job<CodeOrder> = {
   name: 'send_code',
   payload: codeOrderSchema,
   maxAttempts: 4,
-  waitsForSender: true,
 };

@@ -55,7 +55,9 @@ export class SignInModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.runner.handle(sendCodeJob, (order) => this.codes.send(order));
+    this.runner.handleOnEachChannel(sendCodeJob, async (order, channel) => {
+      if (channel === order.channel) await this.codes.send(order);
+    });
     this.runner.repeat('forget_expired_codes', EVERY_HOUR, () => this.codes.forgetExpired());
     this.runner.repeat('forget_old_networks', EVERY_HOUR, () => this.gate.forgetOldNetworks());
     this.runner.repeat('forget_old_sign_in_attempts', EVERY_HOUR, () => this.attempts.forgetOld());
