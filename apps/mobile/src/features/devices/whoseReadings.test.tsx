@@ -3,8 +3,8 @@ import { devicesOf, pair } from '@mendalong/server/dev/people/devices';
 import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pathwayWatching } from '@mendalong/server/dev/testing/readingRules';
-import { screen, waitFor } from '@testing-library/react-native';
-import { pressurePacket } from '../../../dev/standIns/packets';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressurePacket, weightPacket } from '../../../dev/standIns/packets';
 import { press, tick } from '../../../dev/testing/actions';
 import { expectHistory } from '../../../dev/testing/logEntry';
 import { openApp } from '../../../dev/testing/phone';
@@ -41,6 +41,14 @@ async function readCuff(user, ...memory) {
   return phone;
 }
 
+async function leaveUnanswered(phone, { name }) {
+  await press(/^Account/);
+  await press(/^Devices/);
+  await press(new RegExp(`^Take a reading.*${name}`));
+  await screen.findByText('Is this your reading?');
+  phone.relaunch();
+}
+
 it('gives each parent their own readings of one cuff, and alerts only for the right one', async () => {
   const father = await clinic.patient({ name: 'Walter Okafor', stageDay: 3 });
   const daughter = await clinic.carer(mother, { canCompleteTasks: true });
@@ -71,6 +79,15 @@ it('ticks only the reading that was measured just now', async () => {
   expect(screen.getByRole('checkbox', { name: /Feb 28/ })).not.toBeChecked();
 });
 
+it('offers no "Tick all" where each user has one reading', async () => {
+  await pair(mother, cuff);
+
+  await readCuff(mother, ...[1, 2].map((user) => pressurePacket(122, 80, { at: YESTERDAY, user })));
+
+  await screen.findByText('Which readings are yours?');
+  expect(screen.queryByText(/^Tick all/)).toBeNull();
+});
+
 it('asks again before a whole list is left out', async () => {
   await pair(mother, cuff);
   await readCuff(mother, hers, pressurePacket(125, 82, { at: THIS_MORNING }));
@@ -78,6 +95,25 @@ it('asks again before a whole list is left out', async () => {
   await press('Leave them all out');
 
   expect(await screen.findByText('Leave out all 2 readings?')).toBeOnTheScreen();
+});
+
+it('goes on from one device’s waiting reading to another’s', async () => {
+  const scale = { bleId: 'scale', name: 'Larch Scale', kind: 'weight' };
+  await Promise.all([pair(mother, cuff), pair(mother, scale)]);
+  const phone = await openApp(server, mother);
+  phone.device.bluetooth.inRange = [
+    { ...cuff, memory: [hers] },
+    { ...scale, memory: [weightPacket(70, { at: YESTERDAY })] },
+  ];
+  await leaveUnanswered(phone, cuff);
+  await leaveUnanswered(phone, scale);
+  await userEvent.press((await screen.findAllByRole('button', { name: 'Say whose it is' }))[0]);
+  await press('Yes, save it');
+  await screen.findByText('Reading saved');
+
+  await press('Say whose it is');
+
+  expect(await screen.findByText('Is this your reading?')).toBeOnTheScreen();
 });
 
 it('lets a patient say that others use a device', async () => {

@@ -8,7 +8,7 @@ export const whose = translated({
     howTo: 'Somebody else may have used this device. Only the readings that you tick are saved.',
     arrived: 'Time unknown. Arrived {{when}}',
     clockIsWrong:
-      'The date on the device looks wrong, so please set its clock. Save a reading with no time only if it was taken just before it arrived.',
+      'The device’s clock needs setting. Save a reading only if it was taken at about the time shown.',
     user: 'User {{number}}',
     yes: 'Yes, save it',
     no: 'No, leave it out',
@@ -69,7 +69,7 @@ export const whose = translated({
       'Puede que otra persona haya usado este dispositivo. Solo se guardan las mediciones que marque.',
     arrived: 'Hora desconocida. Llegada: {{when}}',
     clockIsWrong:
-      'La fecha del dispositivo parece incorrecta: ajuste su reloj. Guarde una medición sin hora solo si se tomó justo antes de llegar.',
+      'Hay que ajustar el reloj del dispositivo. Guarde una medición solo si se tomó cerca de la hora indicada.',
     user: 'Usuario {{number}}',
     yes: 'Sí, guardarla',
     no: 'No, omitirla',

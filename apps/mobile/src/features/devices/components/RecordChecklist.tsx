@@ -35,6 +35,7 @@ export function RecordChecklist({ records, freshId, dangerous, answer }: Props):
   const [ticks, setTicks] = useState(freshId === undefined ? [] : [freshId]);
   const keptIds = records.map(idOf).filter((id) => ticks.includes(id));
   const users = [...new Set(records.map(({ user }) => user))];
+  const hasGroups = users.length > 1 && records.length > users.length;
   const title = t(`whose.which.${role}`, { name: patientName });
   useAnnouncement(title);
 
@@ -78,7 +79,7 @@ export function RecordChecklist({ records, freshId, dangerous, answer }: Props):
             onPress={() => tickOnly(records)}
           />
         )}
-        {users.length > 1 &&
+        {hasGroups &&
           users
             .filter((number) => number !== null)
             .sort((first, second) => first - second)

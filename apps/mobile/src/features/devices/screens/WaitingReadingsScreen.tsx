@@ -16,7 +16,8 @@ type Props = StaticScreenProps<{ deviceId: string }>;
 /** Asks about the records that the phone holds. It needs neither the device nor a signal. */
 export function WaitingReadingsScreen({ route }: Props): ReactElement {
   const device = usePairedDevice(route.params.deviceId);
-  return device ? <WaitingReadings device={device} /> : <DeviceGone />;
+  // A notice on this screen leads to the next device, and navigation reuses the screen for it.
+  return device ? <WaitingReadings key={device.id} device={device} /> : <DeviceGone />;
 }
 
 function WaitingReadings({ device }: { device: Device }): ReactElement {
