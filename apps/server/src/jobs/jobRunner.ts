@@ -77,8 +77,9 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
     });
     this.handle(job, (payload) =>
       this.database.transaction(async (tx) => {
-        for (const channel of channelSchema.options)
+        for (const channel of channelSchema.options) {
           await this.jobs.add(tx, jobOn(channel), payload);
+        }
       })
     );
     for (const channel of channelSchema.options) {
