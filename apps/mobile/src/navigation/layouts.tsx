@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { SheetHost } from '../components/ui/SheetHost';
 import { NewTermsBanner } from '../features/consent/components/NewTermsBanner';
 import { ConnectionBanner } from '../features/outbox/components/ConnectionBanner';
 import { LostSpaceBanner } from '../features/spaces/components/LostSpaceBanner';
@@ -17,7 +18,7 @@ export function underHeaderLayout({ children }: LayoutProps): ReactElement {
       <ConnectionBanner />
       <NewTermsBanner isOverTabs />
       <SpaceBanner />
-      {children}
+      <SheetHost>{children}</SheetHost>
     </SafeAreaView>
   );
 }

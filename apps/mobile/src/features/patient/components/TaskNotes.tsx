@@ -1,8 +1,9 @@
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Stack } from '../../../components/ui/layout';
+import { useOpenSheet } from '../../../components/ui/SheetHost';
 import { answerNote } from '../../../services/api/taskNotes';
 import { AnswerSheet } from '../../updates/components/AnswerSheet';
 import { TaskNoteCard } from './TaskNoteCard';
@@ -13,36 +14,32 @@ interface Props {
   notes: ListedNote[];
 }
 
-export function TaskNotes({ enrolmentId, label, notes }: Props): ReactElement {
+export function TaskNotes({ enrolmentId, label, notes }: Props): ReactElement | null {
   const { t } = useTranslation();
-  // Held here, so that a colleague's marking the note while the nurse types does not close the sheet.
-  const [answering, setAnswering] = useState<ListedNote | null>(null);
+  const openSheet = useOpenSheet();
 
+  function answer(note: ListedNote): void {
+    openSheet((close) => (
+      <AnswerSheet
+        message={{ ...note, authorName: note.author?.name ?? t('updates.formerMember') }}
+        send={(api, request) => answerNote(api, enrolmentId, note.id, request)}
+        onClose={close}
+      />
+    ));
+  }
+
+  if (notes.length === 0) return null;
   return (
-    <>
-      {notes.length > 0 && (
-        <Stack $gap="xs">
-          <GroupLabel>{label}</GroupLabel>
-          {notes.map((note) => (
-            <TaskNoteCard
-              key={note.id}
-              enrolmentId={enrolmentId}
-              note={note}
-              onAnswer={() => setAnswering(note)}
-            />
-          ))}
-        </Stack>
-      )}
-      {answering && (
-        <AnswerSheet
-          message={{
-            ...answering,
-            authorName: answering.author?.name ?? t('updates.formerMember'),
-          }}
-          send={(api, request) => answerNote(api, enrolmentId, answering.id, request)}
-          onClose={() => setAnswering(null)}
+    <Stack $gap="xs">
+      <GroupLabel>{label}</GroupLabel>
+      {notes.map((note) => (
+        <TaskNoteCard
+          key={note.id}
+          enrolmentId={enrolmentId}
+          note={note}
+          onAnswer={() => answer(note)}
         />
-      )}
-    </>
+      ))}
+    </Stack>
   );
 }

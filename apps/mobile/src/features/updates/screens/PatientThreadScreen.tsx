@@ -1,8 +1,9 @@
 import type { UpdateReply } from '@mendalong/shared/contracts/updates';
 import { latestReplies } from '@mendalong/shared/rules/threads';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
+import { useOpenSheet } from '../../../components/ui/SheetHost';
 import { answerReply, staffUpdatesQuery } from '../../../services/api/updates';
 import { usePagedData } from '../../../store/usePagedData';
 import { AnswerSheet } from '../components/AnswerSheet';
@@ -18,10 +19,19 @@ type Props = StaticScreenProps<{ enrolmentId: string; updateId: string }>;
 export function PatientThreadScreen({ route }: Props): ReactElement {
   const { enrolmentId, updateId } = route.params;
   const authorName = useAuthorName();
-  // Held here, so that a reply arriving while the nurse types does not close the sheet.
-  const [answering, setAnswering] = useState<UpdateReply | null>(null);
+  const openSheet = useOpenSheet();
   const feed = usePagedData(staffUpdatesQuery(enrolmentId));
   const update = feed.data?.find(({ id }) => id === updateId);
+
+  function answer(reply: UpdateReply): void {
+    openSheet((close) => (
+      <AnswerSheet
+        message={{ id: reply.id, authorName: authorName(reply), words: reply.body }}
+        send={(api, request) => answerReply(api, enrolmentId, reply.id, request)}
+        onClose={close}
+      />
+    ));
+  }
 
   if (!update) return <PendingThread feed={feed} />;
   const answerable = latestReplies(update);
@@ -39,22 +49,11 @@ export function PatientThreadScreen({ route }: Props): ReactElement {
           badge={reply.needsAnswer && <NeedsAnswerBadge />}
         >
           {answerable.includes(reply) && (
-            <ReplyActions
-              enrolmentId={enrolmentId}
-              reply={reply}
-              onAnswer={() => setAnswering(reply)}
-            />
+            <ReplyActions enrolmentId={enrolmentId} reply={reply} onAnswer={() => answer(reply)} />
           )}
         </ReplyBubble>
       ))}
       <OutOfDateNotice failure={feed.failure} />
-      {answering && (
-        <AnswerSheet
-          message={{ id: answering.id, authorName: authorName(answering), words: answering.body }}
-          send={(api, request) => answerReply(api, enrolmentId, answering.id, request)}
-          onClose={() => setAnswering(null)}
-        />
-      )}
     </ThreadLayout>
   );
 }

@@ -1,0 +1,40 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+
+type OpenSheet = (sheet: (close: () => void) => ReactElement) => void;
+
+const OpenSheetContext = createContext<OpenSheet | null>(null);
+
+/** Holds the sheet that a part of its screen opened with `useOpenSheet`. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [shown, setShown] = useState<ReactElement | null>(null);
+
+  const open: OpenSheet = useCallback((sheet) => {
+    // A slow reply to a sheet that was given up must not close the next one.
+    const opened = sheet(() => setShown((current) => (current === opened ? null : current)));
+    setShown((current) => current ?? opened);
+  }, []);
+
+  return (
+    <OpenSheetContext value={open}>
+      {children}
+      {shown}
+    </OpenSheetContext>
+  );
+}
+
+/**
+ * For a sheet with typing, which has to stay when a refresh removes the card or button that opened it.
+ * Its props are fixed as it opens, so it reads for itself whatever should be live.
+ */
+export function useOpenSheet(): OpenSheet {
+  const open = useContext(OpenSheetContext);
+  if (!open) throw new Error('Opening a sheet needs a SheetHost');
+  return open;
+}
