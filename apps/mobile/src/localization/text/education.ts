@@ -30,6 +30,9 @@ export const education = translated({
       'This item has left the patient’s library, so they cannot read an answer here. Call them, or send an update.',
     markAnswered: 'Mark as answered',
     markedAnswered: 'Question marked as answered',
+    answeredMeanwhile:
+      'This question was answered while you were writing. You can still send your words to the patient.',
+    sendAsUpdate: 'Send as an update',
     whatTheySee: 'What the patient was given',
     askedAboutEarlier: 'This is the wording that they asked about. It has since been updated.',
   },
@@ -63,6 +66,9 @@ export const education = translated({
       'Esto ya no está en la biblioteca del paciente, así que no podría leer aquí una respuesta. Llámele o envíele un mensaje.',
     markAnswered: 'Marcar como respondida',
     markedAnswered: 'Pregunta marcada como respondida',
+    answeredMeanwhile:
+      'Esta pregunta se respondió mientras usted escribía. Aún puede enviar su texto al paciente.',
+    sendAsUpdate: 'Enviar como mensaje',
     whatTheySee: 'Lo que recibió el paciente',
     askedAboutEarlier: 'Este es el texto por el que preguntó. Después se ha actualizado.',
   },

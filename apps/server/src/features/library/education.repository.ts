@@ -8,6 +8,8 @@ interface StoredQuestion {
   id: string;
   contentItemId: string;
   isAnswered: boolean;
+  answer: string;
+  answeredBy: string | null;
 }
 
 @Injectable()
@@ -53,7 +55,7 @@ export class EducationRepository {
   ): Promise<StoredQuestion | undefined> {
     return db.first(
       `select enrolment_id as "enrolmentId", id, content_item_id as "contentItemId",
-              answered_at is not null as "isAnswered"
+              answered_at is not null as "isAnswered", answer, answered_by as "answeredBy"
        from content_questions where enrolment_id = $1 and id = $2`,
       [enrolmentId, questionId]
     );

@@ -37,6 +37,8 @@ export class EducationService {
     return this.spaces.change(staff, enrolmentId, 'answeredQuestion', async (tx, space) => {
       const question = await this.education.findQuestion(tx, enrolmentId, questionId);
       if (!question) throw new Refusal(notFound);
+      // A second try after a lost reply.
+      if (question.answeredBy === staff.id && question.answer === words) return;
       if (question.isAnswered) throw new Refusal(alreadyAnswered);
 
       await this.education.saveAnswer(tx, question, words, staff.id, this.clock.now());

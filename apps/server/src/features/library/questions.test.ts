@@ -95,6 +95,15 @@ describe('a question', () => {
     ]);
   });
 
+  it('takes the same answer again after a lost reply', async () => {
+    const question = await ask();
+    await answerQuestion(nurse, patient, question, 'From day 3.');
+
+    const reply = await answerQuestion(nurse, patient, question, 'From day 3.');
+
+    expect(reply.status).toBe(204);
+  });
+
   it("keeps a colleague's answer when a second one arrives", async () => {
     const question = await ask();
     await answerQuestion(nurse, patient, question, 'From day 3.');

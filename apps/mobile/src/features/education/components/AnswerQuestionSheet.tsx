@@ -4,7 +4,7 @@ import {
   type ContentQuestion,
   type EducationItem,
 } from '@mendalong/shared/contracts/library';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
@@ -13,11 +13,15 @@ import { GroupLabel } from '../../../components/ui/GroupLabel';
 import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useToast } from '../../../components/ui/Toast';
-import { answerQuestion } from '../../../services/api/library';
-import { useCache, useStores } from '../../../store/hooks';
+import { refusalCode } from '../../../services/api/apiError';
+import { answerQuestion, educationQuery } from '../../../services/api/library';
+import { sendUpdate } from '../../../services/api/updates';
+import { useCache, useProfile, useStores } from '../../../store/hooks';
 import { useKeptTyping } from '../../../store/useKeptTyping';
+import { useKeptData } from '../../../store/useServerData';
 import { useSubmit } from '../../../store/useSubmit';
 import { QuestionAndAnswer } from '../../library/components/QuestionAndAnswer';
+import { useClientId } from '../../updates/useClientId';
 import { Wording } from './Wording';
 
 export interface AskedAbout {
@@ -35,19 +39,49 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
   const { api } = useStores();
   const showToast = useToast();
   const markStale = useCache((cache) => cache.markStale);
+  const clientIdFor = useClientId();
+  const { user } = useProfile();
+  const { data: education = [] } = useKeptData(educationQuery(enrolmentId));
+  const current =
+    education.flatMap(({ questions }) => questions).find(({ id }) => id === question.id) ??
+    question;
+  const [wasTooLate, setTooLate] = useState(false);
+  // After a lost reply it is answered in the nurse's own name, and trying again succeeds.
+  const isAnswered =
+    wasTooLate || (current.answer !== null && current.answer.staffName !== user.name);
+
+  async function answer(words: string): Promise<void> {
+    try {
+      await answerQuestion(api, enrolmentId, question.id, { words });
+    } catch (error) {
+      if (refusalCode(error) === 'already_answered') return setTooLate(true);
+      throw error;
+    }
+    showToast(t(words === '' ? 'education.markedAnswered' : 'updates.answerSent'));
+    onClose();
+  }
+
+  async function sendAsUpdate(body: string): Promise<void> {
+    await sendUpdate(api, enrolmentId, {
+      audience: 'patient',
+      body,
+      clientId: clientIdFor({ body }),
+    });
+    showToast(t('updates.updateSent'));
+    onClose();
+  }
+
   const form = useForm({ resolver: zodResolver(wordsSchema), defaultValues: { words: '' } });
   useKeptTyping(form, `answer to ${question.id}`);
   const hasWords = Boolean(useWatch({ control: form.control, name: 'words' })?.trim());
-  const submit = useSubmit(form, async (answer) => {
-    await answerQuestion(api, enrolmentId, question.id, answer).finally(markStale);
-    showToast(t(hasWords ? 'updates.answerSent' : 'education.markedAnswered'));
-    onClose();
-  });
+  const submit = useSubmit(form, ({ words }) =>
+    (isAnswered ? sendAsUpdate(words) : answer(words)).finally(markStale)
+  );
   const earlier = item.earlierEditions.find(({ edition }) => edition === question.edition);
 
   return (
     <Sheet title={item.title} holdsInput={form.formState.isDirty} onClose={onClose}>
-      <QuestionAndAnswer question={question} />
+      <QuestionAndAnswer question={current} />
       {item.isInLibrary ? (
         <FormText
           control={form.control}
@@ -59,10 +93,17 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
       ) : (
         <Notice tone="warning" message={t('education.callInstead')} />
       )}
-      <ActionButton
-        label={t(hasWords ? 'updates.sendAnswer' : 'education.markAnswered')}
-        action={submit}
-      />
+      {isAnswered ? (
+        <>
+          <Notice tone="info" message={t('education.answeredMeanwhile')} />
+          <ActionButton label={t('education.sendAsUpdate')} disabled={!hasWords} action={submit} />
+        </>
+      ) : (
+        <ActionButton
+          label={t(hasWords ? 'updates.sendAnswer' : 'education.markAnswered')}
+          action={submit}
+        />
+      )}
       <GroupLabel>{t('education.whatTheySee')}</GroupLabel>
       {earlier && <Notice tone="info" message={t('education.askedAboutEarlier')} />}
       <Wording wording={earlier ?? item} />

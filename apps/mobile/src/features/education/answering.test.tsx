@@ -1,0 +1,31 @@
+import { answerQuestion, sendMark } from '@mendalong/server/dev/people/reading';
+import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { testPathway } from '@mendalong/server/dev/testing/testPathway';
+import { screen } from '@testing-library/react-native';
+import { press, type } from '../../../dev/testing/actions';
+import { openApp } from '../../../dev/testing/phone';
+import { serverForTests } from '../../../dev/testing/serverForTests';
+
+const server = serverForTests();
+
+it('sends a nurse’s words as an update when a colleague has answered the question first', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const colleague = await clinic.addStaff({ name: 'Sam Reyes' });
+  const [article] = testPathway.contentItems;
+  const { clientId: id } = await sendMark(patient, article, 'question', 'May I shower?');
+  await openApp(server, clinic.nurse);
+  await press('Margaret Okafor');
+  await press('Information');
+  await press('Answer');
+  await type('Answer for the patient (optional)', 'Pat it dry afterwards.');
+  await answerQuestion(colleague, patient, { id }, 'From day 3.');
+  await screen.findByText('Send as an update');
+
+  await press('Send as an update');
+  await screen.findByText('Update sent');
+
+  expect(await server.sql('select audience, body from updates')).toEqual([
+    { audience: 'patient', body: 'Pat it dry afterwards.' },
+  ]);
+});
