@@ -73,7 +73,6 @@ async function liveHistory(server: DevServer, pathwayIds: DemoPathwayIds): Promi
       })
     );
     await exchangeUpdates(nurse, [...members.values()], daysAgo);
-    await resolveRecoveredAlerts(nurse);
     if (daysAgo > 1) await markNotesSeen(nurse);
     if (daysAgo === 0) await readLibraries(nurse, members);
   }
@@ -125,14 +124,5 @@ async function markNotesSeen(nurse: StaffMember): Promise<void> {
     for (const note of notes.filter(({ needsAnswer }) => needsAnswer)) {
       await nurse.markSeen(row, note);
     }
-  }
-}
-
-async function resolveRecoveredAlerts(nurse: StaffMember): Promise<void> {
-  const rows = await nurse.dashboard({ alert: 'low' });
-  for (const row of rows.filter(({ adherencePct }) => (adherencePct ?? 0) >= 70)) {
-    const alerts = await nurse.alertsOf(row);
-    const dip = alerts.find(({ rule, state }) => rule.severity === 'low' && state === 'open');
-    if (dip) await nurse.resolve(row, dip, 'Phoned. Back on track with the exercises.');
   }
 }

@@ -88,6 +88,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/alerts
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/acknowledge
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/resolve
+401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/notes
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/thresholds
 401     403     403   403     403       ok    ok    403        404      PUT /enrolments/{enrolmentId}/thresholds/{ruleId}
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/education

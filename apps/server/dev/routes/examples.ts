@@ -137,6 +137,7 @@ function staffExamples(cast: Cast): Examples {
     'POST /enrolments/{enrolmentId}/alerts/{alertId}/resolve': {
       body: { note: 'Phoned the patient.', seenBreaches: 1 },
     },
+    'POST /enrolments/{enrolmentId}/alerts/{alertId}/notes': { body: { note: 'Phoned too.' } },
     'PUT /enrolments/{enrolmentId}/thresholds/{ruleId}': { body: { threshold: 8 } },
     'POST /enrolments/{enrolmentId}/education/questions/{questionId}/answer': {
       body: { words: 'As far as is comfortable.' },

@@ -13,6 +13,7 @@ const MIGRATIONS = join(import.meta.dirname, '../../migrations');
 const MIGRATIONS_IN_FIRST_RELEASE = 16;
 const FIRST_RELEASE_ROWS = join(import.meta.dirname, '../../dev/testing/database-0.1.0.sql');
 const MOVED_COLUMNS = {
+  alerts: ['note', 'seen_through'],
   task_instances: ['note'],
   content_releases: ['status', 'status_changed_at'],
 };
@@ -195,6 +196,62 @@ it('counts one account of each day’s steps, and of each sleep, from before the
     `select value from counted_measurements where type <> 'weight' order by value`
   );
   expect(counted.map(({ value }) => value)).toEqual([1, 9, 3000, 5000]);
+});
+
+describe('the record of an alert from before the upgrade', () => {
+  const HANDLED = '2027-03-01T18:00:00.000Z';
+  const handled = (state, note = 'null') => `
+    update alerts set state = '${state}', note = ${note}, handled_at = '${HANDLED}', seen_through = created_at,
+      handled_by = (select assigned_staff_id from enrolments);`;
+  const resolved = handled('resolved', `'Phoned.'`);
+  const laterBreach = `insert into alert_breaches (alert_id, value, occurred_at) select id, 10, '2027-03-02' from alerts;`;
+  const reopened = `update alerts set seen_through = created_at; ${laterBreach}`;
+  const upgradeWith = (statements) => upgradeAfter(`do $$ begin ${statements} end $$`);
+
+  it('has its last step, with the note', async () => {
+    const database = await upgradeWith(resolved);
+
+    expect(
+      await database.rows(
+        'select kind, occurred_at as at, note from alert_events where user_id is not null'
+      )
+    ).toEqual([{ kind: 'resolved', at: HANDLED, note: 'Phoned.' }]);
+  });
+
+  it.each([
+    ['is whole if nobody had handled it', laterBreach, true],
+    ['is whole if it can have been acknowledged only once', handled('acknowledged'), true],
+    ['may lack a step if it was reopened', reopened, false],
+    ['may lack a step if it was resolved', resolved, false],
+  ])('%s', async (_idea, sql, isWhole) => {
+    const database = await upgradeWith(sql);
+
+    expect(await database.one('select has_whole_history as "isWhole" from alerts')).toEqual({
+      isWhole,
+    });
+  });
+
+  it('counts as seen only the breaches that it had when it was acknowledged', async () => {
+    const database = await upgradeWith(handled('acknowledged') + laterBreach);
+
+    expect(await database.rows('select seen_at from alert_breaches order by occurred_at')).toEqual([
+      { seen_at: HANDLED },
+      { seen_at: null },
+    ]);
+  });
+
+  it.each([
+    ['gains both numbers of a blood pressure', 'null', { systolic: 190, diastolic: 125 }],
+    ['gains neither number from a reading that was edited', `'edited'`, null],
+  ])('%s', async (_idea, entryChange, pressure) => {
+    const database = await upgradeWith(
+      `update measurements set type = 'blood_pressure', value = 190, value2 = 125;
+       update alert_breaches set value = 190, entry_id = entry.id, entry_change = ${entryChange}
+       from measurements entry;`
+    );
+
+    expect(await database.one('select pressure from alert_breaches')).toEqual({ pressure });
+  });
 });
 
 describe('a high alert from before the upgrade', () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { alertCallSchema } from './alertCalls';
+import { alertEventSchema } from './alertHistory';
 import { alertRuleSchema } from './alertRules';
 import { idSchema, instantSchema, requiredNoteSchema } from './fields';
 
@@ -9,6 +10,10 @@ const alertBreachSchema = z.object({
   value: z.number().nullable(),
   /** The chosen answers in words, where the value is only their points. */
   valueLabel: z.string().nullable(),
+  /** Both numbers, where the value is one side of a blood pressure or its rise. */
+  pressure: z.object({ systolic: z.number(), diastolic: z.number() }).nullable(),
+  /** The patient's threshold at that time. Null where it was not recorded. */
+  threshold: z.number().nullable(),
   occurredAt: instantSchema,
   /** What has happened since to a measurement that the breach rests on. */
   entryChange: z.enum(['edited', 'deleted']).nullable(),
@@ -27,8 +32,16 @@ export const alertSchema = z.object({
   breaches: z.array(alertBreachSchema),
   /** Who was told, oldest first. Only a high alert has any. */
   calls: z.array(alertCallSchema),
+  /** Oldest first. */
+  history: z.array(alertEventSchema),
+  /** False for an alert that may have been acknowledged before each step was recorded. */
+  hasWholeHistory: z.boolean(),
+  /** The patient's adherence as it now stands. */
+  currentAdherencePct: z.number().nullable(),
+  /** Who put it in its present state, and when. Null while it is open, or if it closed itself. */
   handledByName: z.string().nullable(),
   handledAt: instantSchema.nullable(),
+  /** What it was resolved with. */
   note: z.string().nullable(),
 });
 export type Alert = z.infer<typeof alertSchema>;
@@ -42,3 +55,6 @@ export type ResolveAlertRequest = z.infer<typeof resolveAlertRequestSchema>;
 
 export const acknowledgeAlertRequestSchema = resolveAlertRequestSchema.pick({ seenBreaches: true });
 export type AcknowledgeAlertRequest = z.infer<typeof acknowledgeAlertRequestSchema>;
+
+export const alertNoteRequestSchema = resolveAlertRequestSchema.pick({ note: true });
+export type AlertNoteRequest = z.infer<typeof alertNoteRequestSchema>;

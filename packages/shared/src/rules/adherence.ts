@@ -42,3 +42,14 @@ export function breachedAdherenceRules(rules: AlertRule[], percent: number): Ale
   if (own.length > 0) return own;
   return isBreachedBy(BUILT_IN_RULE, percent) ? [BUILT_IN_RULE] : [];
 }
+
+/** The figure no longer breaks an alert's rule: neither as that stood then, nor as it stands now. */
+export function hasRecovered(
+  alertRule: AlertRule,
+  rules: AlertRule[],
+  percent: number | null
+): boolean {
+  if (percent === null) return true;
+  const ruleNow = rules.find(({ id }) => id === alertRule.id) ?? alertRule;
+  return !isBreachedBy(alertRule, percent) && !isBreachedBy(ruleNow, percent);
+}

@@ -1,6 +1,7 @@
+import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { pain } from '@mendalong/server/dev/testing/testPathway';
-import { screen } from '@testing-library/react-native';
+import { pain, painRule } from '@mendalong/server/dev/testing/testPathway';
+import { screen, waitFor } from '@testing-library/react-native';
 import { gone, press, pullToRefresh, type } from '../../../dev/testing/actions';
 import { newPhone, openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
@@ -18,8 +19,8 @@ async function openPainAlert() {
   const patient = await clinic.patient();
   const painCheck = await patient.assessment('Pain check');
   await patient.answer('Pain check', pain(9));
-  await openDetail(clinic);
-  return { clinic, patient, painCheck };
+  const phone = await openDetail(clinic);
+  return { clinic, patient, painCheck, phone };
 }
 
 it('acknowledges an alert in the nurse’s name', async () => {
@@ -52,6 +53,69 @@ it('stops a resolve when a breach arrived while the nurse was typing', async () 
   await press('Mark as resolved');
 
   expect(await screen.findByText(/A new report arrived/)).toBeOnTheScreen();
+});
+
+describe('a note that is being typed', () => {
+  async function typeNote() {
+    const { clinic, patient, phone } = await openPainAlert();
+    const theAlert = async () => (await clinic.nurse.alertsOf(patient))[0];
+    await press('Resolve');
+    await type('What was done?', 'Phoned her.');
+    return {
+      phone,
+      notes: async () => (await theAlert()).history.map(({ note }) => note),
+      colleagueResolves: async () => {
+        const colleague = await clinic.addStaff({ name: 'Sam Reyes' });
+        await colleague.resolve(patient, await theAlert(), 'Spoke to her son.');
+      },
+    };
+  }
+
+  it('can still be added after a colleague has resolved the alert', async () => {
+    const { notes, colleagueResolves } = await typeNote();
+    await colleagueResolves();
+    await screen.findByText('Resolved by Sam Reyes');
+
+    await press('Add my note');
+    await screen.findByText('Note added');
+
+    expect(await notes()).toEqual(['Spoke to her son.', 'Phoned her.']);
+  });
+
+  it('is saved once, and shown as saved, on a second try after a lost reply', async () => {
+    const { phone, notes } = await typeNote();
+    phone.signal.set('oneWay');
+    await press('Mark as resolved');
+    await waitFor(async () => expect(await notes()).toHaveLength(1));
+    await screen.findByRole('button', { name: 'Mark as resolved', busy: false });
+    phone.signal.set('good');
+
+    await press('Mark as resolved');
+    await screen.findByText('Alert resolved');
+
+    expect(await notes()).toEqual(['Phoned her.']);
+  });
+});
+
+it('takes the threshold out of the heading once it has changed, and gives each value its own', async () => {
+  const { clinic, patient, painCheck } = await openPainAlert();
+  await clinic.nurse.put(`/enrolments/${patient.enrolmentId}/thresholds/${painRule.id}`, {
+    threshold: 4,
+  });
+
+  await patient.sync(await patient.responseRecord(painCheck, pain(5)));
+
+  expect(await screen.findByText('Threshold: above 4')).toBeOnTheScreen();
+  expect(screen.queryByText(/is above 7/)).toBeNull();
+});
+
+it('shows both numbers of a blood pressure', async () => {
+  const clinic = await openClinic(server);
+  await log(await clinic.patient(), { type: 'blood_pressure', value: 190, value2: 110 });
+
+  await openDetail(clinic);
+
+  expect(await screen.findByText('190/110 mmHg')).toBeOnTheScreen();
 });
 
 it('shows a new alert on pulling down, where the live connection cannot get through', async () => {

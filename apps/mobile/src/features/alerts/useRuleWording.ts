@@ -1,5 +1,4 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
-import type { AlertBreach } from '@mendalong/shared/contracts/alerts';
 import { labelIn } from '@mendalong/shared/rules/choices';
 import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +15,6 @@ interface RuleWording {
   anyOf: (choices: string[]) => string;
   /** A stored threshold or value, in the reader's unit. */
   amount: (rule: AlertRule, value: number) => string;
-  /** What broke the rule on one occasion. */
-  breach: (rule: AlertRule, breach: AlertBreach) => string;
 }
 
 export function useRuleWording(): RuleWording {
@@ -75,11 +72,5 @@ export function useRuleWording(): RuleWording {
     }
   };
 
-  const breach: RuleWording['breach'] = (rule, { value, valueLabel }) => {
-    if (value === null) return t(`readings.meterSays.${valueLabel === 'low' ? 'low' : 'high'}`);
-    if (rule.watch.kind === 'rise') return t('rules.up', { amount: amount(rule, value) });
-    return valueLabel ? labelIn(format.language, valueLabel) : amount(rule, value);
-  };
-
-  return { sentence, anyOf, amount, breach };
+  return { sentence, anyOf, amount };
 }

@@ -22,3 +22,12 @@ export function resolveAlert(
   const request = { note, seenBreaches: alert.breaches.length };
   return api.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/resolve`, request);
 }
+
+export function addAlertNote(
+  api: ApiClient,
+  enrolmentId: string,
+  alertId: string,
+  note: string
+): Promise<void> {
+  return api.post(`/enrolments/${enrolmentId}/alerts/${alertId}/notes`, { note });
+}

@@ -1,3 +1,4 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { TaskCounts } from '@mendalong/shared/rules/adherence';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
@@ -9,8 +10,10 @@ export interface Adherence {
 
 export interface Standing extends TaskCounts {
   enrolmentId: string;
-  /** Rules whose alert is unresolved, or was resolved too recently to be raised again. */
+  /** Rules whose alert is unresolved, or was resolved by staff too recently to be raised again. */
   quietRuleIds: string[];
+  /** Adherence alerts that nobody has acknowledged. */
+  openAlerts: { id: string; rule: AlertRule }[];
 }
 
 @Injectable()
@@ -25,7 +28,12 @@ export class AdherenceRepository {
               array(
                 select rule_id from alerts
                 where enrolment_id = enrolment.id and (state <> 'resolved' or handled_at > $3)
-              ) as "quietRuleIds"
+              ) as "quietRuleIds",
+              array(
+                select json_build_object('id', id, 'rule', rule) from alerts
+                where enrolment_id = enrolment.id and state = 'open'
+                  and rule #>> '{watch,kind}' = 'adherence'
+              ) as "openAlerts"
        from unnest($1::uuid[]) as enrolment (id)
        cross join lateral (
          select count(*) filter (where state = 'done') as done,

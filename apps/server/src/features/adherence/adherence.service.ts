@@ -4,6 +4,7 @@ import {
   ADHERENCE_WINDOW_DAYS,
   adherencePercent,
   breachedAdherenceRules,
+  hasRecovered,
 } from '@mendalong/shared/rules/adherence';
 import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/patientRules';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
@@ -36,7 +37,7 @@ export class AdherenceService {
     if (adherence) await this.adherence.save(tx, adherence);
   }
 
-  /** Works out each patient's adherence, and alerts if it is low. The caller stores the figures. */
+  /** Works out each patient's adherence, and opens or closes its alerts. The caller stores the figures. */
   async judge(
     tx: Queryable,
     patients: Patient[],
@@ -53,12 +54,25 @@ export class AdherenceService {
     });
     for (const standing of standings) {
       const ownRules = rulesForPatient(rules, thresholds.get(standing.enrolmentId) ?? {});
+      await this.closeIfRecovered(tx, standing, ownRules);
       await this.alertIfLow(tx, standing, ownRules);
     }
     return standings.map((standing) => ({
       enrolmentId: standing.enrolmentId,
       percent: adherencePercent(standing),
     }));
+  }
+
+  private async closeIfRecovered(
+    tx: Queryable,
+    standing: Standing,
+    rules: AlertRule[]
+  ): Promise<void> {
+    const percent = adherencePercent(standing);
+    const recovered = standing.openAlerts.filter(({ rule }) => hasRecovered(rule, rules, percent));
+    for (const { id } of recovered) {
+      await this.alerting.closeAsRecovered(tx, standing.enrolmentId, id);
+    }
   }
 
   private async alertIfLow(tx: Queryable, standing: Standing, rules: AlertRule[]): Promise<void> {

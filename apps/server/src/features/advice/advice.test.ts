@@ -199,7 +199,7 @@ describe('a dismissal', () => {
 
     const pages = pagesOf(await summaryOf(clinic.nurse, patient));
 
-    expect(pages.join(' ')).toContain('The patient or a carer said');
+    expect(pages.join(' ')).toContain('Margaret Okafor answered “I have called”');
   });
 
   it('counts when it arrives before its entry', async () => {

@@ -1,12 +1,13 @@
 import { Module } from '@nestjs/common';
 import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
 import { LiveModule } from '../live/live.module';
+import { AlertEventsRepository } from './alertEvents.repository';
 import { AlertingRepository } from './alerting.repository';
 import { AlertingService } from './alerting.service';
 
 @Module({
   imports: [AlertDeliveryModule, LiveModule],
-  providers: [AlertingRepository, AlertingService],
-  exports: [AlertingService],
+  providers: [AlertEventsRepository, AlertingRepository, AlertingService],
+  exports: [AlertEventsRepository, AlertingService],
 })
 export class AlertingModule {}

@@ -1,5 +1,5 @@
 import type { AlertRule, Severity } from '@mendalong/shared/contracts/alertRules';
-import type { Alert } from '@mendalong/shared/contracts/alerts';
+import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
@@ -9,6 +9,7 @@ export interface Cause {
   entryId: string | null;
   /** The earlier measurement that a rise was counted from. */
   baselineEntryId?: string;
+  pressure?: AlertBreach['pressure'];
   occurredAt: string;
   /** Who made the entry, and when. */
   enteredBy?: string;
@@ -17,7 +18,7 @@ export interface Cause {
 
 export type CausedBreach = Breach & Cause;
 
-interface UnresolvedAlert {
+interface CurrentAlert {
   id: string;
   state: Alert['state'];
   severity: Severity;
@@ -25,15 +26,23 @@ interface UnresolvedAlert {
 
 @Injectable()
 export class AlertingRepository {
-  findUnresolved(
+  /** The rule's unresolved alert, or one of this very rule that has closed itself since that time. */
+  findCurrent(
     db: Queryable,
     enrolmentId: string,
-    ruleId: string
-  ): Promise<UnresolvedAlert | undefined> {
+    rule: AlertRule,
+    recoveredSince: Date
+  ): Promise<CurrentAlert | undefined> {
     return db.first(
       `select id, state, severity from alerts
-       where enrolment_id = $1 and rule_id = $2 and state <> 'resolved'`,
-      [enrolmentId, ruleId]
+       where enrolment_id = $1 and rule_id = $2 and (
+         state <> 'resolved' or (handled_at is null and rule = $3 and exists (
+           select from alert_events
+           where alert_id = alerts.id and kind = 'recovered' and occurred_at > $4
+         ))
+       )
+       order by state = 'resolved', created_at desc limit 1`,
+      [enrolmentId, rule.id, rule, recoveredSince]
     );
   }
 
@@ -47,13 +56,13 @@ export class AlertingRepository {
   }
 
   /** An alert keeps the rule that it was made with, unless that would understate it. */
-  async reopen(tx: Queryable, alertId: string, highRule: AlertRule): Promise<void> {
+  async reopen(tx: Queryable, alertId: string, rule: AlertRule): Promise<void> {
     await tx.run(
       `update alerts
        set state = 'open', handled_by = null, handled_at = null,
            rule = case severity when 'high' then rule else $2 end
        where id = $1`,
-      [alertId, highRule]
+      [alertId, rule]
     );
   }
 
@@ -61,19 +70,17 @@ export class AlertingRepository {
     const dated = breaches.map((breach) => ({ enteredAt: breach.occurredAt, ...breach }));
     await tx.run(
       `insert into alert_breaches (alert_id, entry_id, baseline_entry_id, value, value_label, occurred_at,
-                                   rule, entered_by, entered_at)
+                                   rule, entered_by, entered_at, pressure)
        select $1, * from json_to_recordset($2) as breach (
          "entryId" uuid, "baselineEntryId" uuid, value double precision, "valueLabel" text,
-         "occurredAt" timestamptz, rule jsonb, "enteredBy" uuid, "enteredAt" timestamptz)`,
+         "occurredAt" timestamptz, rule jsonb, "enteredBy" uuid, "enteredAt" timestamptz,
+         pressure jsonb)`,
       [alertId, JSON.stringify(dated)]
     );
   }
 
-  async markSeen(tx: Queryable, alertId: string, now: Date): Promise<void> {
-    await tx.run('update alert_breaches set seen_at = $2 where alert_id = $1 and seen_at is null', [
-      alertId,
-      now,
-    ]);
+  async closeUnhandled(tx: Queryable, alertId: string): Promise<void> {
+    await tx.run(`update alerts set state = 'resolved' where id = $1`, [alertId]);
   }
 
   async recount(tx: Queryable, enrolmentId: string): Promise<void> {

@@ -1,11 +1,16 @@
 import { hasWords } from '@mendalong/shared/rules/advice';
 import type { Breach } from '@mendalong/shared/rules/breaches';
+import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
 import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
 import { LiveService } from '../live/live.service';
+import { AlertEventsRepository } from './alertEvents.repository';
 import { AlertingRepository, type Cause, type CausedBreach } from './alerting.repository';
+
+/** Adherence can cross its threshold with every tick, and that should be one alert and not a heap. */
+const REOPEN_WITHIN_MS = DAY_MS;
 
 /** Turns breaches of rules into alerts. The caller holds the enrolment's lock. */
 @Injectable()
@@ -14,6 +19,7 @@ export class AlertingService {
     private readonly clock: Clock,
     private readonly alerts: AlertingRepository,
     private readonly delivery: AlertDeliveryService,
+    private readonly events: AlertEventsRepository,
     private readonly live: LiveService
   ) {}
 
@@ -36,9 +42,9 @@ export class AlertingService {
     if (breaches.some(hasWords)) await this.live.refreshMembers(tx, [enrolmentId]);
   }
 
-  /** Staff have acknowledged or resolved the alert, with every breach that it now has. */
-  async noteHandled(tx: Queryable, enrolmentId: string, alertId: string): Promise<void> {
-    await this.alerts.markSeen(tx, alertId, this.clock.now());
+  async closeAsRecovered(tx: Queryable, enrolmentId: string, alertId: string): Promise<void> {
+    await this.alerts.closeUnhandled(tx, alertId);
+    await this.events.add(tx, alertId, { kind: 'recovered' }, this.clock.now());
     await this.recount(tx, enrolmentId);
   }
 
@@ -50,22 +56,23 @@ export class AlertingService {
 
   private async alertFor(tx: Queryable, enrolmentId: string, breach: Breach): Promise<string> {
     const isHigh = breach.rule.severity === 'high';
-    const unresolved = await this.alerts.findUnresolved(tx, enrolmentId, breach.rule.id);
-    if (!unresolved) {
+    const recoveredSince = this.clock.ago(REOPEN_WITHIN_MS);
+    const current = await this.alerts.findCurrent(tx, enrolmentId, breach.rule, recoveredSince);
+    if (!current) {
       const alertId = await this.alerts.open(tx, enrolmentId, breach, this.clock.now());
       if (isHigh) await this.delivery.begin(tx, alertId);
       return alertId;
     }
 
-    if (!isHigh) return unresolved.id;
-
-    if (unresolved.state === 'open' && unresolved.severity === 'high') {
-      await this.delivery.repeat(tx, unresolved.id);
-    } else {
-      // It was acknowledged, or its rule has become high since it opened.
-      await this.alerts.reopen(tx, unresolved.id, breach.rule);
-      await this.delivery.begin(tx, unresolved.id);
+    const { id, state, severity } = current;
+    if (isHigh && state === 'open' && severity === 'high') {
+      await this.delivery.repeat(tx, id);
+    } else if (isHigh || state === 'resolved') {
+      // It was acknowledged, or had closed itself, or its rule has become high since it opened.
+      await this.alerts.reopen(tx, id, breach.rule);
+      if (state !== 'open') await this.events.add(tx, id, { kind: 'reopened' }, this.clock.now());
+      if (isHigh) await this.delivery.begin(tx, id);
     }
-    return unresolved.id;
+    return id;
   }
 }

@@ -1,9 +1,11 @@
 import {
   acknowledgeAlertRequestSchema,
+  alertNoteRequestSchema,
   alertSchema,
   resolveAlertRequestSchema,
   type AcknowledgeAlertRequest,
   type Alert,
+  type AlertNoteRequest,
   type ResolveAlertRequest,
 } from '@mendalong/shared/contracts/alerts';
 import {
@@ -56,5 +58,17 @@ export class AlertsController {
     @Body({ schema: resolveAlertRequestSchema }) request: ResolveAlertRequest
   ): Promise<void> {
     return this.alerts.resolve(staff, enrolmentId, alertId, request);
+  }
+
+  @Post(':alertId/notes')
+  @Allow(STAFF)
+  @RepliesWithNothing()
+  addNote(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string,
+    @IdParam('alertId') alertId: string,
+    @Body({ schema: alertNoteRequestSchema }) request: AlertNoteRequest
+  ): Promise<void> {
+    return this.alerts.addNote(staff, enrolmentId, alertId, request);
   }
 }

@@ -1,6 +1,7 @@
 import type {
   AcknowledgeAlertRequest,
   Alert,
+  AlertNoteRequest,
   ResolveAlertRequest,
 } from '@mendalong/shared/contracts/alerts';
 import type { Page } from '@mendalong/shared/contracts/paging';
@@ -10,11 +11,13 @@ import { Database, type Queryable } from '../../database/database';
 import { notFound } from '../../errors/reasons';
 import { Refusal } from '../../errors/refusal';
 import { Clock } from '../../services/clock';
+import { AlertEventsRepository } from '../alerting/alertEvents.repository';
 import { AlertingService } from '../alerting/alerting.service';
 import { SpacesService } from '../spaces/spaces.service';
 import { alreadyResolved, unseenBreach } from './alerts.reasons';
-import { AlertsRepository } from './alerts.repository';
+import { AlertsRepository, type AlertStanding, type Handling } from './alerts.repository';
 
+/** A step that is sent again, after a lost reply, succeeds and adds nothing to the history. */
 @Injectable()
 export class AlertsService {
   constructor(
@@ -22,6 +25,7 @@ export class AlertsService {
     private readonly clock: Clock,
     private readonly alerting: AlertingService,
     private readonly alerts: AlertsRepository,
+    private readonly events: AlertEventsRepository,
     private readonly spaces: SpacesService
   ) {}
 
@@ -37,9 +41,10 @@ export class AlertsService {
     { seenBreaches }: AcknowledgeAlertRequest
   ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'acknowledgedAlert', async (tx) => {
-      await this.requireUnresolvedAndSeen(tx, enrolmentId, alertId, seenBreaches);
-      await this.alerts.acknowledge(tx, alertId, staff.id, this.clock.now());
-      await this.alerting.noteHandled(tx, enrolmentId, alertId);
+      const alert = await this.requireAlert(tx, enrolmentId, alertId);
+      requireUnresolvedAndSeen(alert, seenBreaches);
+      if (hasAcknowledged(staff, alert)) return;
+      await this.handle(tx, enrolmentId, alertId, { kind: 'acknowledged', staffId: staff.id });
     });
   }
 
@@ -50,21 +55,68 @@ export class AlertsService {
     { note, seenBreaches }: ResolveAlertRequest
   ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'resolvedAlert', async (tx) => {
-      await this.requireUnresolvedAndSeen(tx, enrolmentId, alertId, seenBreaches);
-      await this.alerts.resolve(tx, alertId, staff.id, note, this.clock.now());
-      await this.alerting.noteHandled(tx, enrolmentId, alertId);
+      const alert = await this.requireAlert(tx, enrolmentId, alertId);
+      if (alert.state === 'resolved' && hasWritten(staff, note, alert)) return;
+      requireUnresolvedAndSeen(alert, seenBreaches);
+      await this.handle(tx, enrolmentId, alertId, { kind: 'resolved', staffId: staff.id, note });
     });
   }
 
-  private async requireUnresolvedAndSeen(
+  /** For a nurse who was still writing when the alert was closed. */
+  addNote(
+    staff: SignedInUser,
+    enrolmentId: string,
+    alertId: string,
+    { note }: AlertNoteRequest
+  ): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
+      if (hasWritten(staff, note, await this.requireAlert(tx, enrolmentId, alertId))) return;
+      await this.events.add(
+        tx,
+        alertId,
+        { kind: 'noted', staffId: staff.id, note },
+        this.clock.now()
+      );
+    });
+  }
+
+  private async handle(
     tx: Queryable,
     enrolmentId: string,
     alertId: string,
-    seenBreaches: number
+    handling: Handling
   ): Promise<void> {
+    const now = this.clock.now();
+    await this.alerts.markHandled(tx, alertId, handling, now);
+    await this.events.add(tx, alertId, handling, now);
+    await this.alerting.recount(tx, enrolmentId);
+  }
+
+  private async requireAlert(
+    tx: Queryable,
+    enrolmentId: string,
+    alertId: string
+  ): Promise<AlertStanding> {
     const alert = await this.alerts.standing(tx, enrolmentId, alertId);
     if (!alert) throw new Refusal(notFound);
-    if (alert.state === 'resolved') throw new Refusal(alreadyResolved);
-    if (alert.breachCount !== seenBreaches) throw new Refusal(unseenBreach);
+    return alert;
   }
+}
+
+function requireUnresolvedAndSeen(alert: AlertStanding, seenBreaches: number): void {
+  if (alert.state === 'resolved') throw new Refusal(alreadyResolved);
+  if (alert.breachCount !== seenBreaches) throw new Refusal(unseenBreach);
+}
+
+/** As the alert now stands: a new breach or a reopening calls for a new acknowledgement. */
+function hasAcknowledged(staff: SignedInUser, { events, hasUnseenBreach }: AlertStanding): boolean {
+  if (hasUnseenBreach) return false;
+  const sinceReopening = events.slice(events.findLastIndex(({ kind }) => kind === 'reopened') + 1);
+  return sinceReopening.some(
+    ({ kind, staffId }) => kind === 'acknowledged' && staffId === staff.id
+  );
+}
+
+function hasWritten(staff: SignedInUser, words: string, { events }: AlertStanding): boolean {
+  return events.some(({ staffId, note }) => staffId === staff.id && note === words);
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AlertsModule } from '../alerts/alerts.module';
 import { HistoryModule } from '../history/history.module';
 import { LibraryModule } from '../library/library.module';
 import { ProgressModule } from '../progress/progress.module';
@@ -12,7 +13,14 @@ import { SummaryRepository } from './summary/summary.repository';
 import { SummaryService } from './summary/summary.service';
 
 @Module({
-  imports: [HistoryModule, LibraryModule, ProgressModule, RateLimitsModule, SpacesModule],
+  imports: [
+    AlertsModule,
+    HistoryModule,
+    LibraryModule,
+    ProgressModule,
+    RateLimitsModule,
+    SpacesModule,
+  ],
   controllers: [ExportsController],
   providers: [
     EntriesRepository,

@@ -53,6 +53,7 @@ export class ReadingAlertsService {
         ...breach,
         entryId: entry.id,
         baselineEntryId: baseline?.id,
+        pressure: entry.value2 === null ? null : { systolic: entry.value, diastolic: entry.value2 },
         occurredAt: new Date(timeMeasured(entry)).toISOString(),
         enteredBy: user.id,
         enteredAt: laterOf(entry.changedAt, (baseline ?? entry).changedAt),

@@ -18,16 +18,15 @@ export class SeenReportsRepository {
       `select distinct on (kind)
               case when alert.rule #>> '{watch,kind}' in ('score', 'answer')
                 then 'answers' else 'reading' end as kind,
-              breach.occurred_at as "reportedAt", alert.handled_at as "seenAt",
-              handler.name as "seenByName"
+              breach.occurred_at as "reportedAt", breach.seen_at as "seenAt",
+              staff.name as "seenByName"
        from alerts alert
-       join alert_breaches breach
-         on breach.alert_id = alert.id and breach.occurred_at <= alert.seen_through
-       left join users handler on handler.id = alert.handled_by
-       where alert.enrolment_id = $1 and alert.handled_at > $2
-         and ($3::uuid is null or (breach.entered_by = $3 and breach.seen_at is not null))
+       join alert_breaches breach on breach.alert_id = alert.id
+       left join users staff on staff.id = breach.seen_by
+       where alert.enrolment_id = $1 and alert.state <> 'open' and breach.seen_at > $2
+         and ($3::uuid is null or breach.entered_by = $3)
          and alert.rule #>> '{watch,kind}' not in ('adherence', 'no_reading')
-       order by kind, breach.occurred_at desc, alert.handled_at desc`,
+       order by kind, breach.occurred_at desc, breach.seen_at`,
       [enrolmentId, seenSince, carerId]
     );
   }

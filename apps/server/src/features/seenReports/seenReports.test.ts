@@ -35,6 +35,18 @@ it('says who has seen the answers once the alert is acknowledged', async () => {
   expect(await seenReports()).toMatchObject([{ kind: 'answers', seenByName: 'Nora Lindqvist' }]);
 });
 
+it('still names whoever saw them first once a colleague has resolved the alert', async () => {
+  const colleague = await clinic.addStaff({ name: 'Sam Reyes' });
+  const alert = await reportPain();
+  await clinic.nurse.acknowledge(patient, alert);
+  const before = await seenReports();
+  await server.advance({ minutes: 90 });
+
+  await colleague.resolve(patient, alert);
+
+  expect(await seenReports()).toEqual(before);
+});
+
 it('keeps the note of a resolved alert from the patient', async () => {
   await clinic.nurse.resolve(patient, await reportPain(), 'Sounded anxious.');
 

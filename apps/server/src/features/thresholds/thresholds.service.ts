@@ -36,7 +36,7 @@ export class ThresholdsService {
     );
   }
 
-  /** It applies to entries from now on. Alerts keep the threshold that they opened with. */
+  /** It applies to entries from now on. Each earlier breach keeps the threshold that it broke. */
   set(
     staff: SignedInUser,
     enrolmentId: string,

@@ -1,9 +1,10 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { useOpenSheet } from '../../../components/ui/SheetHost';
 import { acknowledgeAlert } from '../../../services/api/alerts';
 import { useCache, useStores } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
@@ -18,25 +19,21 @@ export function AlertActions({ enrolmentId, alert }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const markStale = useCache((cache) => cache.markStale);
-  const [isResolving, setResolving] = useState(false);
+  const openSheet = useOpenSheet();
   const acknowledge = useAction(() => acknowledgeAlert(api, enrolmentId, alert).finally(markStale));
 
+  function resolve(): void {
+    openSheet((close) => (
+      <ResolveSheet enrolmentId={enrolmentId} asOpened={alert} onClose={close} />
+    ));
+  }
+
   return (
-    <>
-      <ButtonRow>
-        {alert.state === 'open' && (
-          <ActionButton small label={t('alerts.acknowledge')} action={acknowledge} />
-        )}
-        <Button
-          small
-          variant="tinted"
-          label={t('alerts.resolve')}
-          onPress={() => setResolving(true)}
-        />
-      </ButtonRow>
-      {isResolving && (
-        <ResolveSheet enrolmentId={enrolmentId} alert={alert} onClose={() => setResolving(false)} />
+    <ButtonRow>
+      {alert.state === 'open' && (
+        <ActionButton small label={t('alerts.acknowledge')} action={acknowledge} />
       )}
-    </>
+      <Button small variant="tinted" label={t('alerts.resolve')} onPress={resolve} />
+    </ButtonRow>
   );
 }

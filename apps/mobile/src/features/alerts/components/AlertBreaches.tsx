@@ -1,13 +1,18 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
+import {
+  needsThresholdOnEachBreach,
+  showsCurrentAdherence,
+} from '@mendalong/shared/rules/alertRecord';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { Spread, Stack, Wrap } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import { SEVERITY_LOOKS } from '../severityLooks';
-import { useRuleWording } from '../useRuleWording';
+import { useAlertWording } from '../useAlertWording';
 
 /** A watch can break one rule a thousand times in an afternoon. */
 const SHOWN_AT_A_TIME = 20;
@@ -17,27 +22,43 @@ interface Props {
 }
 
 /** The rule that was broken, and each time that it was. */
-export function AlertBreaches({ alert: { rule, subject, breaches } }: Props): ReactElement {
+export function AlertBreaches({ alert }: Props): ReactElement {
+  const { rule, breaches } = alert;
   const { t } = useTranslation();
   const format = useFormat();
-  const wording = useRuleWording();
+  const wording = useAlertWording();
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
-  // The points of a choice mean nothing to a nurse, who is given the choice in words.
-  const isAboutChoice =
-    rule.watch.kind === 'answer' && Boolean(rule.optionIds ?? breaches[0]?.valueLabel);
+  const showsThresholds = needsThresholdOnEachBreach(alert);
   return (
     <Stack $gap="xs">
-      <Text variant="strong">{isAboutChoice ? subject : wording.sentence(rule, subject)}</Text>
+      <Text variant="strong">{wording.heading(alert)}</Text>
+      {showsCurrentAdherence(alert) && (
+        <Spread accessible $gap="xxs">
+          <Text variant="subheading" role="none">
+            {format.percent(alert.currentAdherencePct)}
+          </Text>
+          <Text variant="small" ink="secondary">
+            {t('alerts.adherenceNow')}
+          </Text>
+        </Spread>
+      )}
       {breaches.slice(0, shown).map((breach) => (
         <Stack key={breach.id} $gap="xxs">
-          <Spread accessible $gap="xxs">
-            <Text variant="subheading" role="none" ink={SEVERITY_LOOKS[rule.severity].tone}>
-              {wording.breach(rule, breach)}
-            </Text>
-            <Text variant="small" ink="secondary">
-              {format.dateTime(breach.occurredAt)}
-            </Text>
-          </Spread>
+          <View accessible>
+            <Spread $gap="xxs">
+              <Text variant="subheading" role="none" ink={SEVERITY_LOOKS[rule.severity].tone}>
+                {wording.breach(rule, breach)}
+              </Text>
+              <Text variant="small" ink="secondary">
+                {format.dateTime(breach.occurredAt)}
+              </Text>
+            </Spread>
+            {showsThresholds && (
+              <Text variant="small" ink="secondary">
+                {wording.threshold(rule, breach)}
+              </Text>
+            )}
+          </View>
           {breach.entryChange !== null && (
             <Wrap>
               <Badge

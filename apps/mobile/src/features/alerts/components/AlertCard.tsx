@@ -5,12 +5,11 @@ import { useTheme } from 'styled-components/native';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Wrap } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
 import { SEVERITY_LOOKS } from '../severityLooks';
 import { AlertActions } from './AlertActions';
 import { AlertBreaches } from './AlertBreaches';
 import { AlertCalls } from './AlertCalls';
+import { AlertHistory } from './AlertHistory';
 
 interface Props {
   enrolmentId: string;
@@ -19,7 +18,6 @@ interface Props {
 
 export function AlertCard({ enrolmentId, alert }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { tones } = useTheme();
   const { severity } = alert.rule;
   const isUrgent = severity === 'high' && alert.state === 'open';
@@ -32,16 +30,7 @@ export function AlertCard({ enrolmentId, alert }: Props): ReactElement {
         <Badge tone={alert.state === 'resolved' ? 'success' : 'neutral'} label={state} />
       </Wrap>
       <AlertBreaches alert={alert} />
-      {alert.handledAt !== null && (
-        <Text variant="small" ink="secondary">
-          {t('alerts.handledBy', {
-            state,
-            name: alert.handledByName ?? t('alerts.formerStaff'),
-            time: format.dateTime(alert.handledAt),
-          })}
-        </Text>
-      )}
-      {alert.note !== null && <Text>{alert.note}</Text>}
+      <AlertHistory alert={alert} />
       {alert.state !== 'resolved' && <AlertActions enrolmentId={enrolmentId} alert={alert} />}
       <AlertCalls calls={alert.calls} />
     </Card>

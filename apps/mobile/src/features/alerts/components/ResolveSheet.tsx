@@ -1,50 +1,71 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { resolveAlertRequestSchema, type Alert } from '@mendalong/shared/contracts/alerts';
+import { alertNoteRequestSchema, type Alert } from '@mendalong/shared/contracts/alerts';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { FormText } from '../../../components/ui/formFields';
+import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useToast } from '../../../components/ui/Toast';
-import { resolveAlert } from '../../../services/api/alerts';
+import { addAlertNote, alertsQuery, resolveAlert } from '../../../services/api/alerts';
 import { refusalCode } from '../../../services/api/apiError';
-import { useCache, useStores } from '../../../store/hooks';
+import { useCache, useProfile, useStores } from '../../../store/hooks';
 import { useKeptTyping } from '../../../store/useKeptTyping';
+import { usePagedData } from '../../../store/usePagedData';
 import { useSubmit } from '../../../store/useSubmit';
 import { AlertBreaches } from './AlertBreaches';
-
-const noteFormSchema = resolveAlertRequestSchema.pick({ note: true });
+import { AlertStep } from './AlertStep';
 
 interface Props {
   enrolmentId: string;
-  alert: Alert;
+  asOpened: Alert;
   onClose: () => void;
 }
 
-export function ResolveSheet({ enrolmentId, alert, onClose }: Props): ReactElement {
+export function ResolveSheet({ enrolmentId, asOpened, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
+  const { user } = useProfile();
   const showToast = useToast();
   const markStale = useCache((cache) => cache.markStale);
+  const alerts = usePagedData(alertsQuery(enrolmentId));
+  const alert = alerts.data?.find(({ id }) => id === asOpened.id) ?? asOpened;
   // A breach that slips in while the nurse is typing counts as seen only once they were told of it.
-  const [asOpened] = useState(alert);
   const [wasWarned, setWarned] = useState(false);
+  const [wasTooLate, setTooLate] = useState(false);
+  // After a lost reply it is resolved in the nurse's own name, and trying again succeeds.
+  const isClosed = wasTooLate || (alert.state === 'resolved' && alert.handledByName !== user.name);
+  const closing = alert.history
+    .filter(({ kind }) => kind === 'resolved' || kind === 'recovered')
+    .at(-1);
 
-  const form = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { note: '' } });
-  useKeptTyping(form, `note on ${alert.id}`);
-  const submit = useSubmit(form, async ({ note }) => {
+  async function resolve(note: string): Promise<void> {
     try {
       await resolveAlert(api, enrolmentId, wasWarned ? alert : asOpened, note);
     } catch (error) {
+      if (refusalCode(error) === 'alert_resolved') return setTooLate(true);
       if (refusalCode(error) === 'unseen_breach') setWarned(true);
       throw error;
-    } finally {
-      markStale();
     }
     showToast(t('alerts.resolved'));
     onClose();
+  }
+
+  async function addNote(note: string): Promise<void> {
+    await addAlertNote(api, enrolmentId, alert.id, note);
+    showToast(t('alerts.noteAdded'));
+    onClose();
+  }
+
+  const form = useForm({
+    resolver: zodResolver(alertNoteRequestSchema),
+    defaultValues: { note: '' },
   });
+  useKeptTyping(form, `note on ${alert.id}`);
+  const submit = useSubmit(form, ({ note }) =>
+    (isClosed ? addNote(note) : resolve(note)).finally(markStale)
+  );
 
   return (
     <Sheet title={t('alerts.resolveTitle')} holdsInput={form.formState.isDirty} onClose={onClose}>
@@ -56,7 +77,15 @@ export function ResolveSheet({ enrolmentId, alert, onClose }: Props): ReactEleme
         hint={t('records.noteIsShared')}
         multiline
       />
-      <ActionButton label={t('alerts.confirmResolve')} action={submit} />
+      {isClosed && (
+        <Notice tone="info" message={t('alerts.closedMeanwhile')}>
+          {closing && <AlertStep alert={alert} event={closing} />}
+        </Notice>
+      )}
+      <ActionButton
+        label={t(isClosed ? 'alerts.addNote' : 'alerts.confirmResolve')}
+        action={submit}
+      />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { EducationItem } from '@mendalong/shared/contracts/library';
 import { adherencePercent, totalOf } from '@mendalong/shared/rules/adherence';
 import { countUnderstood } from '@mendalong/shared/rules/library';
@@ -5,13 +6,13 @@ import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import type { Episode } from '../episodes.repository';
 import { drawFacts, drawFigures } from '../paper/facts';
 import type { Paper } from '../paper/paper';
-import type { AlertOutline, TaskTally } from './summary.repository';
+import type { TaskTally } from './summary.repository';
 import { NO_VALUE, type Wording } from './wording';
 
 interface Overview {
   episode: Episode;
   tasks: TaskTally[];
-  alerts: AlertOutline[];
+  alerts: Alert[];
   education: EducationItem[];
 }
 

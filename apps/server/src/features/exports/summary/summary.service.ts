@@ -5,18 +5,19 @@ import { Config } from '../../../config/config';
 import { Database } from '../../../database/database';
 import { Clock } from '../../../services/clock';
 import { Logger } from '../../../services/logger';
+import { AlertsRepository } from '../../alerts/alerts.repository';
 import { EducationRepository } from '../../library/education.repository';
 import { ProgressRepository } from '../../progress/progress.repository';
 import type { Episode } from '../episodes.repository';
 import { drawLetterhead, drawLogo } from '../paper/letterhead';
 import { Paper } from '../paper/paper';
-import { writeAlerts } from './alertSection';
+import { withoutNotes, writeAlerts } from './alertSection';
 import { writeReadings, writeScores } from './chartSections';
 import { writeEducation } from './educationSection';
 import { writeHistory } from './historySection';
 import { writeOverview } from './overviewSection';
 import { writeAdherence, writeStages } from './planSections';
-import { SummaryRepository, type AlertOutline } from './summary.repository';
+import { SummaryRepository } from './summary.repository';
 import { wordingFor } from './wording';
 
 @Injectable()
@@ -26,6 +27,7 @@ export class SummaryService {
     private readonly clock: Clock,
     private readonly config: Config,
     private readonly logger: Logger,
+    private readonly alerts: AlertsRepository,
     private readonly education: EducationRepository,
     private readonly progress: ProgressRepository,
     private readonly summaries: SummaryRepository
@@ -36,7 +38,7 @@ export class SummaryService {
     const reader = await this.summaries.reader(this.database, readerId);
     const days = await this.summaries.settledByDay(this.database, enrolmentId);
     const tasks = await this.summaries.settledTasks(this.database, enrolmentId);
-    const alerts = await this.summaries.alerts(this.database, enrolmentId);
+    const alerts = await this.alerts.oldestFirst(this.database, enrolmentId);
     const progress = await this.progress.dayByDay(this.database, episode);
     const education = await this.education.list(this.database, episode);
 
@@ -53,7 +55,7 @@ export class SummaryService {
     });
     writeOverview(paper, wording, { episode, tasks, alerts, education });
     writeStages(paper, wording, episode, days);
-    writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNote) : alerts);
+    writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNotes) : alerts);
     writeScores(paper, wording, progress);
     writeReadings(paper, wording, progress);
     writeAdherence(paper, wording, tasks);
@@ -77,9 +79,4 @@ export class SummaryService {
       this.logger.error('The logo was left out of an episode summary', error);
     }
   }
-}
-
-/** A nurse writes the note for colleagues, and a patient sees it nowhere else. */
-function withoutNote(alert: AlertOutline): AlertOutline {
-  return { ...alert, note: null };
 }

@@ -157,7 +157,7 @@ describe('Episode summary', () => {
 
     expect(text).toContain('“How bad is your pain?”: above 7 Value: 9 · Mar 1, 2027');
     expect(text).toMatch(
-      /Resolved Nora Lindqvist · Mar 1, 2027, .* Phoned, and changed the dose\./
+      /Resolved by Nora Lindqvist Mar 1, 2027, .* “Phoned, and changed the dose\.”/
     );
   });
 
@@ -166,7 +166,7 @@ describe('Episode summary', () => {
 
     const text = await summaryText(patient);
 
-    expect(text).toContain('Resolved Nora Lindqvist');
+    expect(text).toContain('Resolved by Nora Lindqvist');
     expect(text).not.toContain('Suspect');
   });
 
