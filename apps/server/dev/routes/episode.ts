@@ -3,6 +3,7 @@ import type { ContentItem } from '@mendalong/shared/contracts/pathways';
 import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import type { Update } from '@mendalong/shared/contracts/updates';
 import { randomUUID } from 'node:crypto';
+import { dismissalRecord } from '../people/advice';
 import { bodyOf, type Client } from '../people/client';
 import { replyRecord, sendReply, sendUpdate } from '../people/correspondence';
 import { pairingRecord } from '../people/devices';
@@ -99,5 +100,6 @@ async function unsentRecords(
       meterSays: null,
       measuredAt: report.changedAt,
     },
+    await dismissalRecord(patient, { entryId: randomUUID(), rule: painRule, value: 9 }),
   ];
 }
