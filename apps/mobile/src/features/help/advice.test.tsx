@@ -189,21 +189,55 @@ describe('a carer', () => {
     expect(screen.queryByText(emergencyRule.advice)).toBeNull();
     expect(screen.queryByText(ALL_SET)).toBeNull();
   });
+});
 
-  it('is warned in one parent’s space of the other’s urgent unsent entry', async () => {
+describe('a carer of two, in Margaret’s space', () => {
+  let samuel, carer;
+
+  beforeEach(async () => {
     await follow(emergencyRule);
-    const father = await clinic.patient({ name: 'Samuel Okafor' });
-    const carer = await acceptAsCarer(
+    samuel = await clinic.patient({ name: 'Samuel Okafor' });
+    carer = await acceptAsCarer(
       await clinic.carer(patient),
-      await clinic.carerInvite(father, { canCompleteTasks: true })
+      await clinic.carerInvite(samuel, { canCompleteTasks: true })
     );
-    await reportPainOffline(carer);
+  });
 
+  async function switchToMargaret() {
     await press(/^Caring for Samuel/);
     await choose(/^Margaret Okafor/);
+  }
+
+  it('is warned of her urgent unsent entry for Samuel', async () => {
+    await reportPainOffline(carer);
+
+    await switchToMargaret();
 
     expect(await screen.findByText(`For Samuel: ${EMERGENCY}`)).toBeOnTheScreen();
     expect(screen.getByText(NOT_RECEIVED)).toBeOnTheScreen();
+  });
+
+  it('still sees the advice once that entry has arrived', async () => {
+    const phone = await reportPainOffline(carer);
+    await switchToMargaret();
+
+    await phone.setReception('good');
+
+    await untilOutboxIsEmpty(phone);
+    expect(screen.getByText(emergencyRule.advice)).toBeOnTheScreen();
+  });
+
+  it('sees that Samuel has emergency advice, in place of "all set"', async () => {
+    await patient.answer('Pain check', pain(1));
+    const phone = await openApp(server, carer);
+    await switchToMargaret();
+    await screen.findByText(ALL_SET);
+
+    await samuel.answer('Pain check', pain(9));
+    phone.returnToApp();
+
+    await screen.findByText(/^Samuel has been advised to call/);
+    expect(screen.queryByText(ALL_SET)).toBeNull();
   });
 });
 

@@ -1,37 +1,35 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { useShallow } from 'zustand/react/shallow';
 import { todayQuery } from '../../services/api/today';
-import { useOutbox, useProfile, useSpace } from '../../store/hooks';
-import type { OutboxEntry } from '../../store/outboxEntry';
-import { useKeptData } from '../../store/useServerData';
+import { useCache, useOutbox, useProfile, useSpace } from '../../store/hooks';
 import { bearsOnAdvice, isUrgent, standingAdvice, type ShownAdvice } from './shownAdvice';
 
-export interface AdviceOfToday {
+export interface AdvisedSpace {
+  space: SpaceSummary;
   advice: ShownAdvice[];
   /** For a carer: someone else's entry has emergency advice. */
   hasEmergencyAdvice: boolean;
-  /** The user's other spaces, each with the advice on its urgent entries that are unsent. */
-  elsewhere: { space: SpaceSummary; advice: ShownAdvice[] }[];
 }
 
-export function useTodayAdvice(): AdviceOfToday {
-  const { enrolmentId } = useSpace();
-  const { data: today, askedAt } = useKeptData(todayQuery(enrolmentId));
-  const otherSpaces = useProfile().spaces.filter((space) => space.enrolmentId !== enrolmentId);
+/** All advice in the open space, and what is urgent in the user's others. A space with none is left out. */
+export function useTodayAdvice(): AdvisedSpace[] {
+  const openSpace = useSpace();
+  const others = useProfile().spaces.filter((space) => space.enrolmentId !== openSpace.enrolmentId);
+  const spaces = [openSpace, ...others];
+  const copies = useCache(
+    useShallow((cache) => spaces.map((space) => cache.copies[todayQuery(space.enrolmentId).url]))
+  );
   const isStalled = useOutbox((outbox) => outbox.isStalled);
   const entries = useOutbox(useShallow((outbox) => outbox.entries.filter(bearsOnAdvice)));
-  const entriesIn = (id: string): OutboxEntry[] =>
-    entries.filter(({ record }) => record.enrolmentId === id);
 
-  return {
-    advice: standingAdvice(today?.advice ?? [], askedAt, {
-      entries: entriesIn(enrolmentId),
+  return spaces.flatMap((space, position) => {
+    const copy = copies[position];
+    const today = copy && todayQuery(space.enrolmentId).read(copy.reply);
+    const advice = standingAdvice(today?.advice ?? [], copy?.askedAt ?? 0, {
+      entries: entries.filter(({ record }) => record.enrolmentId === space.enrolmentId),
       isStalled,
-    }),
-    hasEmergencyAdvice: today?.hasEmergencyAdvice ?? false,
-    elsewhere: otherSpaces.map((space) => {
-      const own = standingAdvice([], 0, { entries: entriesIn(space.enrolmentId), isStalled });
-      return { space, advice: own.filter((advice) => advice.isUnsent && isUrgent(advice)) };
-    }),
-  };
+    }).filter((item) => space === openSpace || isUrgent(item));
+    const hasEmergencyAdvice = today?.hasEmergencyAdvice ?? false;
+    return advice.length > 0 || hasEmergencyAdvice ? { space, advice, hasEmergencyAdvice } : [];
+  });
 }

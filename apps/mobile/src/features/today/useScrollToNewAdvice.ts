@@ -2,15 +2,15 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { isUrgent, keyOf } from '../help/shownAdvice';
-import type { AdviceOfToday } from '../help/useTodayAdvice';
+import type { AdvisedSpace } from '../help/useTodayAdvice';
 
 /** Today stays where it was scrolled to, so urgent advice would otherwise arrive out of sight. */
-export function useScrollToNewAdvice({
-  advice,
-  hasEmergencyAdvice,
-}: AdviceOfToday): RefObject<ScrollView | null> {
+export function useScrollToNewAdvice(advised: AdvisedSpace[]): RefObject<ScrollView | null> {
   const scrollRef = useRef<ScrollView>(null);
-  const urgent = JSON.stringify([hasEmergencyAdvice, advice.filter(isUrgent).map(keyOf)]);
+  const urgent = JSON.stringify([
+    advised.filter(({ hasEmergencyAdvice }) => hasEmergencyAdvice).length,
+    advised.flatMap(({ advice }) => advice.filter(isUrgent).map(keyOf)),
+  ]);
   const shown = useRef(urgent);
 
   useFocusEffect(

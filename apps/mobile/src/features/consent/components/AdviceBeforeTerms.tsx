@@ -9,11 +9,11 @@ import { SpaceBadge } from '../../spaces/components/SpaceBadge';
 export function AdviceBeforeTerms(): ReactElement {
   const { enrolmentId } = useSpace();
   const advised = useTodayAdvice();
-  const hasAdvice = advised.advice.length > 0 || advised.hasEmergencyAdvice;
+  const hasAdvice = advised.some(({ space }) => space.enrolmentId === enrolmentId);
   return (
     <>
       {hasAdvice && <SpaceBadge enrolmentId={enrolmentId} />}
-      <TodayAdvice {...advised} />
+      <TodayAdvice advised={advised} />
       <ImportedWarnings />
     </>
   );

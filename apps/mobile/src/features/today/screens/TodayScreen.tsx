@@ -32,17 +32,13 @@ export function TodayScreen(): ReactElement {
   const scrollRef = useScrollToNewAdvice(advised);
   const hasImportedWarning = useOutOfRangeImport() !== undefined;
   const isReadingWaiting = useIsAnyWaiting();
-  const needsAttention =
-    advised.advice.length > 0 ||
-    advised.hasEmergencyAdvice ||
-    hasImportedWarning ||
-    isReadingWaiting;
+  const needsAttention = advised.length > 0 || hasImportedWarning || isReadingWaiting;
 
   if (latest?.archivesAt) {
     return (
       <Screen scrollRef={scrollRef} onRefresh={current.refresh}>
         <Greeting />
-        <TodayAdvice {...advised} />
+        <TodayAdvice advised={advised} />
         <DischargedCard archivesAt={latest.archivesAt} />
         <UnreadUpdate />
         <OwnRecordRows />
@@ -53,7 +49,7 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen scrollRef={scrollRef} onRefresh={current.refresh}>
       <Greeting />
-      <TodayAdvice {...advised} />
+      <TodayAdvice advised={advised} />
       <ImportedWarnings />
       <WaitingNotices />
       {day && latest ? (
