@@ -169,6 +169,12 @@ export function createCacheStore(
   return store;
 }
 
+/** For code outside a screen. Undefined where no copy that fits the contract is kept. */
+export function keptData<Data>(cache: CacheStore, { url, read }: Query<Data>): Data | undefined {
+  const copy = cache.getState().copies[url];
+  return copy && read(copy.reply);
+}
+
 function fitsOnDisk(copy: Copy): boolean {
   return new TextEncoder().encode(JSON.stringify(copy)).length <= LARGEST_STORED_BYTES;
 }

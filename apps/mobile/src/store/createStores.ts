@@ -1,6 +1,7 @@
 import { ApiClient } from '../services/api/client';
 import type { DeviceServices } from '../services/deviceServices';
 import { Vault } from '../services/storage/vault';
+import { addMissingWarnings } from './addMissingWarnings';
 import { createCacheStore, type CacheStore } from './cache';
 import { createConnectionStore, type ConnectionStore } from './connection';
 import { createDailyReminderStore, type DailyReminderStore } from './dailyReminder';
@@ -101,6 +102,13 @@ export function createStores(device: DeviceServices): Stores {
         lostSpaces.getState().clear(),
       ]);
     },
+  });
+
+  session.subscribe(({ profile }, before) => {
+    if (!profile || before.profile) return;
+    for (const { enrolmentId } of profile.spaces) {
+      addMissingWarnings({ cache, connection, outbox, session }, enrolmentId);
+    }
   });
 
   const interruptedWork = createInterruptedWork(session);

@@ -40,6 +40,8 @@ export interface Outbox {
   addAll: (additions: Addition[]) => Promise<void>;
   noteAnswers: (results: SyncResult[]) => void;
   sendAgain: (entry: OutboxEntry) => void;
+  /** Puts each in place of the entry with its client id. */
+  replace: (changed: OutboxEntry[]) => void;
   remove: (entries: OutboxEntry[]) => Promise<void>;
 }
 
@@ -62,17 +64,6 @@ export function createOutboxStore(
       if (userId === null) throw new Error('Nobody is signed in');
       await vault.write(added.map((entry) => [nameOf(entry), entry]));
       if (get().userId === userId) set({ entries: [...get().entries, ...added] });
-    }
-
-    /** A full disk must not stop the sending. An answer that it loses costs only a replay. */
-    function setAnswers(byClientId: Map<string, OutboxEntry['answer']>): void {
-      const entries = get().entries.map((entry) => {
-        const answer = byClientId.get(entry.record.clientId);
-        return answer === undefined ? entry : { ...entry, answer };
-      });
-      const changed = entries.filter(({ record }) => byClientId.has(record.clientId));
-      vault.writeIfRoom(changed.map((entry) => [nameOf(entry), entry]));
-      set({ entries });
     }
 
     /** Turning the phone's clock back must not date a change before the one that it follows. */
@@ -122,12 +113,27 @@ export function createOutboxStore(
 
       noteAnswers(results) {
         const { lastHeardAt } = connection.getState();
-        setAnswers(
-          new Map(results.map((result) => [result.clientId, answerOf(result, lastHeardAt)]))
+        const byClientId = new Map(results.map((result) => [result.clientId, result]));
+        get().replace(
+          get().entries.flatMap((entry) => {
+            const result = byClientId.get(entry.record.clientId);
+            return result ? { ...entry, answer: answerOf(result, lastHeardAt) } : [];
+          })
         );
       },
 
-      sendAgain: ({ record }) => setAnswers(new Map([[record.clientId, null]])),
+      sendAgain: (entry) => get().replace([{ ...entry, answer: null }]),
+
+      replace(changed) {
+        const byClientId = new Map(changed.map((entry) => [entry.record.clientId, entry]));
+        const entries = get().entries.map(
+          (entry) => byClientId.get(entry.record.clientId) ?? entry
+        );
+        const replaced = entries.filter(({ record }) => byClientId.has(record.clientId));
+        // A full disk must not stop the sending. An answer that it loses costs only a replay.
+        vault.writeIfRoom(replaced.map((entry) => [nameOf(entry), entry]));
+        set({ entries });
+      },
 
       remove(entries) {
         const removedIds = new Set(entries.map(({ record }) => record.clientId));

@@ -6,8 +6,8 @@ import { asRevisions, type Revision } from '@mendalong/shared/rules/measurementC
 import { withArrivals } from '@mendalong/shared/rules/withArrivals';
 import { calendarDateOf } from '../localization/localDates';
 import { progressQuery } from '../services/api/progress';
-import type { Query } from '../services/api/query';
 import { todayQuery } from '../services/api/today';
+import { keptData } from './cache';
 import type { Stores } from './createStores';
 import type { OutboxEntry } from './outboxEntry';
 import { ownRecords } from './useOwnRecords';
@@ -19,29 +19,28 @@ export function withWarnings(
   answered?: OpenedAssessment
 ): OutboxEntry[] {
   const { profile } = stores.session.getState();
-  const enrolmentId = added[0]?.record.enrolmentId;
-  if (!profile || !enrolmentId) return added;
+  const [first] = added;
+  if (!profile || !first) return added;
 
-  const { copies } = stores.cache.getState();
-  const kept = <Data>({ url, read }: Query<Data>): Data | undefined =>
-    copies[url] && read(copies[url].reply);
+  const { enrolmentId } = first.record;
+  const earlier = stores.outbox
+    .getState()
+    .entries.filter((entry) => entry.sequence < first.sequence);
   const { skewMs, now } = stores.connection.getState();
   const byServerClock = <Made extends SyncRecord>(record: Made): Made => ({
     ...record,
     changedAt: correctedTime(record, skewMs),
   });
 
-  const progress = kept(progressQuery(enrolmentId));
+  const progress = keptData(stores.cache, progressQuery(enrolmentId));
   const adviceByClientId = foreseeAdvice(
     added.map(({ record }) => byServerClock(record)),
     {
-      rules: kept(todayQuery(enrolmentId))?.rules ?? withBuiltInLimits([]),
+      rules: keptData(stores.cache, todayQuery(enrolmentId))?.rules ?? withBuiltInLimits([]),
       answered,
       measurements: withArrivals<Revision>(
         asRevisions(progress?.recent ?? [], progress?.deleted),
-        ownRecords(stores.outbox.getState().entries, 'measurement', enrolmentId, 0).map(
-          byServerClock
-        )
+        ownRecords(earlier, 'measurement', enrolmentId, 0).map(byServerClock)
       ),
       charts: progress?.readings ?? {},
       today: calendarDateOf(new Date(now())),

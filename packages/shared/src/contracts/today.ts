@@ -32,10 +32,11 @@ export const todaySchema = daySchema.extend({
   adherencePct: z.int().nullable(),
   /** With this patient's own thresholds. The phone judges them for advice alone. */
   rules: z.array(alertRuleSchema),
+  // The defaults are for a copy that an earlier release of the app stored.
   /** The patient sees all of it. A carer sees the advice on their own entries. */
-  advice: z.array(standingAdviceSchema),
+  advice: z.array(standingAdviceSchema).default([]),
   /** For a carer: someone else's entry has emergency advice. Its cause is not theirs to see. */
-  hasEmergencyAdvice: z.boolean(),
+  hasEmergencyAdvice: z.boolean().default(false),
 });
 export type Today = z.infer<typeof todaySchema>;
 
