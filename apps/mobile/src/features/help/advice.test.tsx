@@ -146,6 +146,34 @@ it.each([
   expect(callButtons()).toEqual(buttons);
 });
 
+describe('a typed pulse', () => {
+  async function savePulse(value) {
+    await follow();
+    await openLogEntry(server, patient, 'Heart rate');
+    await type(/^Heart rate \(/, value);
+    await press('Save entry');
+  }
+
+  it('gets a green "Saved" if it breaks no rule', async () => {
+    await savePulse('70');
+
+    expect(await screen.findByText('Saved: 70 bpm')).toBeOnTheScreen();
+  });
+
+  it('gets its advice in place of that if it is dangerous', async () => {
+    await savePulse('28');
+
+    await screen.findByText('Call the care team now');
+    expect(screen.queryByText(/^Saved/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('is offered the emergency number if it is too low to be stored', async () => {
+    await savePulse('22');
+
+    expect(await screen.findByRole('button', { name: 'Emergency? Call 911' })).toBeOnTheScreen();
+  });
+});
+
 describe('"I have called"', () => {
   it('leaves the call to the care team standing after one to the emergency number', async () => {
     await follow(callTodayRule, emergencyRule);

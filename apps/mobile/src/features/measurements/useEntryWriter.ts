@@ -2,6 +2,7 @@ import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ui/Toast';
 import { useOutbox, useSpace, useStores } from '../../store/hooks';
+import { hasAdviceAtOnce } from '../help/useAdviceOn';
 import { useAmounts } from './useAmounts';
 
 interface EntryWriter {
@@ -14,7 +15,7 @@ interface EntryWriter {
 
 export function useEntryWriter(): EntryWriter {
   const { t } = useTranslation();
-  const { device } = useStores();
+  const stores = useStores();
   const add = useOutbox((outbox) => outbox.add);
   const { enrolmentId } = useSpace();
   const amounts = useAmounts();
@@ -27,8 +28,11 @@ export function useEntryWriter(): EntryWriter {
   return {
     async save(measurement) {
       const clientId = await write(amounts.named(measurement), measurement, false);
-      device.haptics.tap();
-      showToast(t('entry.saved', { amount: amounts.ofMeasurement(measurement) }));
+      stores.device.haptics.tap();
+      // A green tick above the advice would say that all is well.
+      if (!hasAdviceAtOnce(stores, clientId)) {
+        showToast(t('entry.saved', { amount: amounts.ofMeasurement(measurement) }));
+      }
       return clientId;
     },
 

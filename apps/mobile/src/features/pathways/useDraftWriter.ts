@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { refusalCode } from '../../services/api/apiError';
 import type { ApiClient } from '../../services/api/client';
 import { draftQuery, saveDraft } from '../../services/api/drafts';
+import { keptData } from '../../store/cache';
 import { useStores } from '../../store/hooks';
 import type { Edit } from './edits';
 
@@ -25,8 +26,7 @@ export function useDraftWriter(shown: Draft): DraftWriter {
     const query = draftQuery(shown.id);
     cache.getState().markStale();
     await cache.getState().refresh(query);
-    const copy = cache.getState().copies[query.url];
-    return copy && query.read(copy.reply);
+    return keptData(cache, query);
   }
 
   const send: DraftWriter['send'] = async (request) => {

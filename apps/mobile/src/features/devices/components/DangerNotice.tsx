@@ -7,6 +7,7 @@ import { useFormat } from '../../../localization/useFormat';
 import type { HeldRecord } from '../../../store/deviceRecords';
 import { useProfile } from '../../../store/hooks';
 import { CallButton } from '../../help/components/CallButton';
+import { EmergencyButton } from '../../help/components/EmergencyButton';
 import { useAmounts } from '../../measurements/useAmounts';
 
 interface Props {
@@ -30,12 +31,7 @@ export function DangerNotice({ dangerous, children }: Props): ReactElement | nul
     <Notice tone="error" message={t('whose.danger', { count: dangerous.length, reading })}>
       {children}
       <ButtonRow>
-        <CallButton
-          small
-          tone="error"
-          label={t('help.callEmergency', { number: provider.emergencyPhone })}
-          phone={provider.emergencyPhone}
-        />
+        <EmergencyButton small phone={provider.emergencyPhone} />
         <CallButton
           small
           tone="error"

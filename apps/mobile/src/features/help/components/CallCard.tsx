@@ -9,6 +9,7 @@ import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import type { HelpPhones } from '../../../store/outboxEntry';
 import type { Tone } from '../../../theme/theme';
 import { CallButton } from './CallButton';
+import { EmergencyButton } from './EmergencyButton';
 
 const LOOKS: Record<Urgency, { tone: Tone; icon: IconName }> = {
   emergency: { tone: 'error', icon: 'warning' },
@@ -58,11 +59,7 @@ function MainCalls({ urgency, phones }: CallProps): ReactElement | null {
     case 'call_either':
       return (
         <>
-          <CallButton
-            tone="error"
-            label={t('help.callEmergency', { number: emergencyPhone })}
-            phone={emergencyPhone}
-          />
+          <EmergencyButton phone={emergencyPhone} />
           <CallButton tone="error" label={t('help.callCareTeam')} phone={careTeamPhone} />
         </>
       );
@@ -83,14 +80,7 @@ function OtherCall({ urgency, phones }: CallProps): ReactElement | null {
       return <CallButton variant="tinted" label={t('help.callCareTeam')} phone={careTeamPhone} />;
     case 'call_now':
     case 'call_today':
-      return (
-        <CallButton
-          variant="plain"
-          tone="error"
-          label={t('help.callEmergency', { number: emergencyPhone })}
-          phone={emergencyPhone}
-        />
-      );
+      return <EmergencyButton variant="plain" phone={emergencyPhone} />;
     case 'call_either':
       return null;
   }

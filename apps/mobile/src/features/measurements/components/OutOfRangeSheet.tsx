@@ -9,6 +9,7 @@ import { Text } from '../../../components/ui/Text';
 import { useProfile } from '../../../store/hooks';
 import { useAction } from '../../../store/useAction';
 import { CallButton } from '../../help/components/CallButton';
+import { EmergencyButton } from '../../help/components/EmergencyButton';
 import { useAmounts } from '../useAmounts';
 import { useEntryWriter } from '../useEntryWriter';
 import { ReadingAdvice } from './ReadingAdvice';
@@ -48,6 +49,7 @@ export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElemen
       <Button label={t('entry.measureAgain')} onPress={onClose} />
       <ActionButton variant="tinted" icon="send" label={t('entry.tellCareTeam')} action={tell} />
       <CallButton variant="tinted" label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+      <EmergencyButton variant="plain" phone={provider.emergencyPhone} />
     </Sheet>
   );
 }
