@@ -13,6 +13,14 @@ export type MeasurementType = z.infer<typeof measurementTypeSchema>;
 /** A device's number for one member of a household. */
 export const deviceUserSchema = z.int().min(0).max(254);
 
+/** A health store's samples. With no mean, it is one reading that a person took. */
+const samplesSchema = z.object({
+  count: z.int().min(1).max(1_000_000),
+  mean: z.number().positive().max(1000).optional(),
+  /** Of `value2`. */
+  mean2: z.number().positive().max(1000).optional(),
+});
+
 const measurementSchema = z.object({
   /** Stays the same through edits. An import derives it from the content, so a resend is no news. */
   id: idSchema,
@@ -33,6 +41,8 @@ const measurementSchema = z.object({
   source: z.enum(['manual', 'device', 'health_store']),
   deviceId: idSchema.nullable().default(null),
   deviceUser: deviceUserSchema.nullish(),
+  /** What an imported vital sign counts as in an average. A sensor's lowest and highest have none. */
+  standsFor: samplesSchema.nullish(),
 });
 export type Measurement = z.infer<typeof measurementSchema>;
 

@@ -16,8 +16,13 @@ const pointSchema = z.object({
   /** How many days it covers, from `date` on. */
   days: z.int(),
   count: z.int(),
+  /** How many values the mean is of, if not `count`. Zero where the mean is only that of extremes. */
+  samples: z.int().optional(),
   low: z.number(),
   high: z.number(),
+  /** For blood pressure, the other number of the reading that had the `low`, and of the `high`. */
+  lowWith: z.number().optional(),
+  highWith: z.number().optional(),
   mean: z.number(),
   last: z.number(),
 });
@@ -26,11 +31,23 @@ export type Point = z.infer<typeof pointSchema>;
 /** Oldest first. A day with no value has no point. */
 const pointsSchema = z.array(pointSchema);
 
+/** An assessment's scores that were all worked out in one way, which `scoringIdOf` names. */
+const scoreLineSchema = z.object({
+  assessmentId: idSchema,
+  scoringId: idSchema,
+  title: z.string(),
+  points: pointsSchema,
+});
+export type ScoreLine = z.infer<typeof scoreLineSchema>;
+
 export const progressSchema = z.object({
   today: dateSchema,
   /** The percentage of each day's tasks that were done. */
   completion: pointsSchema,
-  scores: z.array(z.object({ assessmentId: idSchema, title: z.string(), points: pointsSchema })),
+  /** One line for each assessment, in the latest scoring that it was answered under. */
+  scores: z.array(scoreLineSchema),
+  /** The lines from before a change of scoring. */
+  earlierScores: z.array(scoreLineSchema),
   /** In the stored units. Steps and sleep have one value a day: its total. */
   readings: z.partialRecord(readingFieldSchema, pointsSchema),
   /** Newest first. A phone with no signal shows and edits these. */
@@ -39,3 +56,4 @@ export const progressSchema = z.object({
   deleted: z.array(historyEntrySchema).optional(),
 });
 export type Progress = z.infer<typeof progressSchema>;
+export type Scores = Pick<Progress, 'scores' | 'earlierScores'>;

@@ -27,6 +27,11 @@ export function isHealthStoreImport(record: SyncRecord): boolean {
   return record.kind === 'measurement' && record.source === 'health_store' && !isByPerson(record);
 }
 
+/** A day's one entry for those of a sensor's samples that have none of their own. */
+export function sumsUpSamples({ standsFor }: Measurement): boolean {
+  return standsFor?.mean !== undefined;
+}
+
 /** A reading that names no user was saved for whichever user its device had. */
 export function isOfDeviceUser(entry: Measurement, deviceId: string, user: number): boolean {
   return entry.deviceId === deviceId && (entry.deviceUser ?? user) === user;

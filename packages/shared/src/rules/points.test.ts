@@ -1,6 +1,14 @@
 import { expect, it } from 'vitest';
 import { datesFromTo } from './calendar';
-import { combineUnfinished, evenPeriods, summaryOfValue, withValuesAdded } from './points';
+import {
+  combine,
+  combineUnfinished,
+  evenPeriods,
+  extremesOf,
+  hasMean,
+  summaryOfValue,
+  withValuesAdded,
+} from './points';
 
 function point(date, value, days = 1) {
   return { date, days, ...summaryOfValue(value) };
@@ -56,4 +64,40 @@ it('draws two years of daily points five days at a time', () => {
   const points = datesFromTo('2025-03-01', '2027-02-28').map((date) => point(date, 70));
 
   expect(evenPeriods(points, '2025-03-01', '2027-02-28')).toHaveLength(146);
+});
+
+it('weighs each day’s mean by its samples', () => {
+  const watchDay = { ...summaryOfValue(60), count: 3, samples: 99 };
+
+  expect(combine([watchDay, summaryOfValue(160)])).toMatchObject({ count: 4, mean: 61 });
+});
+
+it('has no mean if one of its days has none', () => {
+  const extremesOnly = { ...summaryOfValue(86.5), count: 2, samples: 0 };
+
+  expect(hasMean(combine([extremesOnly, summaryOfValue(65)]))).toBe(false);
+});
+
+function extremesOfPressures(...pressures) {
+  const summary = (value, other) => ({ ...summaryOfValue(value), lowWith: other, highWith: other });
+  const extremes = extremesOf(
+    combine(pressures.map(([top, bottom]) => summary(top, bottom))),
+    combine(pressures.map(([top, bottom]) => summary(bottom, top)))
+  );
+  return Object.fromEntries(extremes.map(({ name, values }) => [name, values.join('/')]));
+}
+
+it('names the reading with the highest bottom number, when it is not the highest', () => {
+  expect(extremesOfPressures([150, 70], [118, 75], [130, 95])).toEqual({
+    low: '118/75',
+    high: '150/70',
+    highDiastolic: '130/95',
+  });
+});
+
+it('ranks pressures with the same top number by their bottom one', () => {
+  expect(extremesOfPressures([140, 80], [140, 90], [140, 70])).toEqual({
+    low: '140/70',
+    high: '140/90',
+  });
 });

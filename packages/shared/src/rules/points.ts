@@ -21,14 +21,61 @@ export function summaryOfValue(value: number): Summary {
 export function combine(summaries: Summary[]): Summary | null {
   const latest = summaries.at(-1);
   if (!latest) return null;
-  const count = summaries.reduce((sum, summary) => sum + summary.count, 0);
+  const sumOf = (part: (summary: Summary) => number): number =>
+    summaries.reduce((sum, summary) => sum + part(summary), 0);
+  const { low, lowWith } = summaries.reduce(lowerOf);
+  const { high, highWith } = summaries.reduce(higherOf);
+  const count = sumOf((summary) => summary.count);
+  const samples = summaries.every(hasMean) ? sumOf(weightOf) : 0;
   return {
     count,
-    low: Math.min(...summaries.map(({ low }) => low)),
-    high: Math.max(...summaries.map(({ high }) => high)),
-    mean: summaries.reduce((sum, summary) => sum + summary.mean * summary.count, 0) / count,
+    samples: samples === count ? undefined : samples,
+    low,
+    lowWith,
+    high,
+    highWith,
+    mean: sumOf((summary) => summary.mean * weightOf(summary)) / sumOf(weightOf),
     last: latest.last,
   };
+}
+
+/** The mean of a sensor's lowest and highest is not that of its samples, and is never shown. */
+export function hasMean({ samples }: Summary): boolean {
+  return samples !== 0;
+}
+
+export function weightOf({ samples, count }: Summary): number {
+  return Math.max(samples ?? 0, count);
+}
+
+function lowerOf(one: Summary, other: Summary): Summary {
+  const lead = one.low - other.low || (one.lowWith ?? 0) - (other.lowWith ?? 0);
+  return lead > 0 ? other : one;
+}
+
+function higherOf(one: Summary, other: Summary): Summary {
+  const lead = one.high - other.high || (one.highWith ?? 0) - (other.highWith ?? 0);
+  return lead < 0 ? other : one;
+}
+
+export interface Extreme {
+  name: 'low' | 'high' | 'highDiastolic';
+  /** One reading as it was measured. Blood pressure has two numbers. */
+  values: number[];
+}
+
+/** Pressures are ranked by their top number. Another reading may have the highest bottom number. */
+export function extremesOf(main: Summary, diastolic?: Summary): Extreme[] {
+  const extreme = (name: Extreme['name'], ...values: (number | undefined)[]): Extreme => ({
+    name,
+    values: values.filter((value) => value !== undefined),
+  });
+  const extremes = [
+    extreme('low', main.low, main.lowWith),
+    extreme('high', main.high, main.highWith),
+  ];
+  if (!diastolic || diastolic.high === main.highWith) return extremes;
+  return [...extremes, extreme('highDiastolic', diastolic.highWith, diastolic.high)];
 }
 
 /** For a count that grows all day, and whose last day is not over: that is no low, and no part of the mean. */
@@ -60,13 +107,20 @@ export function pointCovering(points: Point[], date: string): Point | undefined 
 /** The points, with more values on one date. */
 export function withValuesAdded(points: Point[], date: string, values: number[]): Point[] {
   const covering = pointCovering(points, date);
-  const summary = combine([...(covering ? [covering] : []), ...values.map(summaryOfValue)]);
-  if (!summary) return points;
-  const revised = { date, days: 1, ...covering, ...summary };
+  return withSummary(
+    points,
+    date,
+    combine([...(covering ? [covering] : []), ...values.map(summaryOfValue)])
+  );
+}
+
+/** The points, with the one that covers a date replaced, added or removed. */
+export function withSummary(points: Point[], date: string, summary: Summary | null): Point[] {
+  const { date: first, days } = pointCovering(points, date) ?? { date, days: 1 };
   return [
-    ...points.filter((point) => point.date < revised.date),
-    revised,
-    ...points.filter((point) => point.date > revised.date),
+    ...points.filter((point) => point.date < first),
+    ...(summary ? [{ date: first, days, ...summary }] : []),
+    ...points.filter((point) => point.date > first),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { NIL, v5 as nameBasedUuid } from 'uuid';
 import type { AlertRule, Watch } from '../contracts/alertRules';
 import type { Question, Questionnaire } from '../contracts/questions';
 import { offeredOptions } from './choices';
@@ -23,6 +24,12 @@ export function isScoredAlike(
   second?: Questionnaire
 ): boolean {
   return JSON.stringify(scoringOf(watch, first)) === JSON.stringify(scoringOf(watch, second));
+}
+
+/** The same for every version of an assessment that works out its total in the same way. */
+export function scoringIdOf(assessmentId: string, questionnaire: Questionnaire): string {
+  const scoring = scoringOf({ kind: 'score', assessmentId }, questionnaire);
+  return nameBasedUuid(JSON.stringify([assessmentId, scoring]), NIL);
 }
 
 function scoringOf(watch: Watch, questionnaire?: Questionnaire): object | undefined {

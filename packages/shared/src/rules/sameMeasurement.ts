@@ -1,5 +1,6 @@
 import type { Imported, SavedMeasurement, VitalSign } from '../contracts/measurements';
 import { MINUTE_MS } from './calendar';
+import { sumsUpSamples } from './measurementChanges';
 import { timeMeasured } from './measurementLimits';
 import { roundTo } from './numbers';
 import { STORED_DECIMALS } from './units';
@@ -32,6 +33,7 @@ export function isSameMeasurement(arrival: SavedMeasurement, known: SavedMeasure
   if (!first || !second || type !== known.type || type === 'steps') return false;
   // A night grows as more sources report it, and a phone that has forgotten it gives it a new id.
   if (type === 'sleep') return overlap(first, second);
+  if ([arrival, known].some(sumsUpSamples)) return false;
   // Each route brings a reading once, so a third arrival is another reading, however alike.
   return !known.otherIds && first.source !== second.source && areAlike(type, first, second);
 }

@@ -54,6 +54,18 @@ it('Only the first page is read: the last of 1,200 heart rates opens one alert',
   );
 });
 
+it('charts a watch’s latest sample and the average of them all, and not its spike', async () => {
+  const pulses = [60, 113, ...Array(14).fill(62), 64];
+  pulses.forEach((pulse, index) => health.measure('heart_rate', secondsAgo(60 - index), pulse));
+  await connectBeforeLaunch();
+  phone.launch();
+
+  await press(/^Progress/);
+
+  const figures = /Latest 64 bpm, average 65 bpm, lowest 60 bpm, highest 113 bpm/;
+  expect(await screen.findByRole('img', { name: figures })).toBeOnTheScreen();
+});
+
 it('gives the advice for imported readings on Today, once', async () => {
   health.measure('heart_rate', secondsAgo(90), 135);
   health.measure('heart_rate', secondsAgo(60), 140);

@@ -57,6 +57,34 @@ describe('Progress', () => {
     expect(await summaryOf('Weight')).toContain('lowest 70 kg');
   });
 
+  it('gives pressures that were measured as the lowest and the highest', async () => {
+    const yesterdays = {
+      type: 'blood_pressure',
+      value: 150,
+      value2: 70,
+      start: '2027-02-28T12:00:00Z',
+    };
+    await log(patient, yesterdays, { type: 'blood_pressure', value: 118, value2: 95 });
+    await openApp(server, patient);
+
+    await press(/^Progress/);
+
+    expect(await summaryOf('Blood pressure')).toContain('lowest 118/95 mmHg, highest 150/70 mmHg');
+  });
+
+  it('gives no average of a watch’s extremes', async () => {
+    await log(
+      patient,
+      ...[60, 113].map((value) => ({ type: 'heart_rate', source: 'health_store', value }))
+    );
+    await openApp(server, patient);
+
+    await press(/^Progress/);
+
+    expect(await screen.findByText(/^There is no average/)).toBeOnTheScreen();
+    expect(screen.queryByText('Average')).toBeNull();
+  });
+
   it('counts a tick that is still waiting to be sent', async () => {
     const phone = await openApp(server, patient);
     await phone.untilStored('/progress');

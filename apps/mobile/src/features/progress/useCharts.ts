@@ -34,7 +34,8 @@ export interface Chart {
 }
 
 /** A chart for everything that has ever had a value. */
-export function useCharts({ today, completion, scores, readings }: Progress): Chart[] {
+export function useCharts(progress: Progress): Chart[] {
+  const { today, completion, scores, earlierScores, readings } = progress;
   const { t } = useTranslation();
   const format = useFormat();
   const amounts = useAmounts();
@@ -52,12 +53,12 @@ export function useCharts({ today, completion, scores, readings }: Progress): Ch
     describe: ([percent = 0]) => format.percent(Math.round(percent)),
   };
 
-  const scoreCharts = scores.map(({ assessmentId, title, points }): Chart => ({
-    key: assessmentId,
-    title,
-    unit: t('progress.scoreUnit'),
+  const scoreCharts = [...scores, ...earlierScores].map((line): Chart => ({
+    key: line.scoringId,
+    title: line.title,
+    unit: t(scores.includes(line) ? 'progress.scoreUnit' : 'progress.earlierScoreUnit'),
     icon: 'clipboard-outline',
-    lines: [points],
+    lines: [line.points],
     isUnfinished: false,
     axis: { includeZero: true },
     toAxis: (score) => roundTo(score, 1),

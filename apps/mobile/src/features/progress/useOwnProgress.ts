@@ -10,7 +10,7 @@ import { useOwnChanges } from '../measurements/ownChanges';
 import { afterMidnight } from '../today/dayProgress';
 import { withOwnMeasurements, withOwnScores, withOwnTicks } from './withOwnEntries';
 
-const NOTHING_YET = { completion: [], scores: [], readings: {}, recent: [] };
+const NOTHING_YET = { completion: [], scores: [], earlierScores: [], readings: {}, recent: [] };
 
 interface OwnProgress extends Pick<ServerData<Progress>, 'failure' | 'refresh'> {
   /** Until the server's copy is downloaded, only what was entered on this phone. */
@@ -42,7 +42,7 @@ export function useOwnProgress(): OwnProgress {
   const progress = {
     today,
     completion: withOwnTicks(stored.completion, days, ticks),
-    scores: withOwnScores(stored.scores, days, responses),
+    ...withOwnScores(stored, days, responses),
     ...measured,
   };
 

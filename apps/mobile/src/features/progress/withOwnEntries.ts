@@ -1,12 +1,14 @@
 import { readingFieldSchema, type ReadingField } from '@mendalong/shared/contracts/alertRules';
-import type { Point, Progress } from '@mendalong/shared/contracts/progress';
-import type { ResponseRecord } from '@mendalong/shared/contracts/responses';
+import type { Point, Progress, ScoreLine, Scores } from '@mendalong/shared/contracts/progress';
+import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import type { TaskRecord } from '@mendalong/shared/contracts/tasks';
 import type { Day } from '@mendalong/shared/contracts/today';
 import { isVitalSign, typeOfField } from '@mendalong/shared/rules/measurementLimits';
-import { pointCovering, withValuesAdded, withValuesReplaced } from '@mendalong/shared/rules/points';
+import { withValuesAdded, withValuesReplaced } from '@mendalong/shared/rules/points';
 import { readingsOf, type Reading } from '@mendalong/shared/rules/readings';
+import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
+import { withDayRevised } from '@mendalong/shared/rules/vitalPoints';
 import { calendarDateOf } from '../../localization/localDates';
 import { revisionsAfter, type OwnChange } from '../measurements/ownChanges';
 import { dayAt } from '../today/dayAt';
@@ -28,7 +30,8 @@ export function withOwnMeasurements(progress: Measured, changes: OwnChange[]): M
   for (const field of readingFieldSchema.options) {
     readings[field] = revisedPoints(field, readings[field] ?? [], {
       before: readingsOf(field, progress.recent),
-      after: readingsOf(field, recent),
+      // Of two with the same time, the one entered later is the latest.
+      after: readingsOf(field, [...recent].reverse()),
     });
   }
   return { readings, recent, deleted: revisions.filter(({ isDeleted }) => isDeleted) };
@@ -45,53 +48,77 @@ export function withOwnTicks(completion: Point[], days: Day[], records: TaskReco
   return points;
 }
 
-export function withOwnScores(
-  scores: Progress['scores'],
-  days: Day[],
-  records: ResponseRecord[]
-): Progress['scores'] {
+export function withOwnScores(stored: Scores, days: Day[], records: ResponseRecord[]): Scores {
   const asked = days.flatMap((day) => day.assessments);
-  const byId = new Map(scores.map((series) => [series.assessmentId, series]));
-  for (const { assessmentId, answers, changedAt } of records) {
-    const assessment = asked.find((candidate) => candidate.assessmentId === assessmentId);
+  let lines: Scores = { scores: stored.scores, earlierScores: stored.earlierScores };
+  for (const { assessmentId, versionId, answers, changedAt } of records) {
+    // Another version might score the same answers differently.
+    const assessment = asked.find(
+      (each) => each.assessmentId === assessmentId && each.versionId === versionId
+    );
     const score = assessment ? scoreOf(assessment, answers) : null;
     if (!assessment || score === null) continue;
     const date = dayAt(Date.parse(changedAt), days)?.date ?? calendarDateOf(new Date(changedAt));
-    const points = withValuesAdded(byId.get(assessmentId)?.points ?? [], date, [score]);
-    byId.set(assessmentId, { assessmentId, title: assessment.title, points });
+    lines = withScore(lines, assessment, date, score);
   }
-  return [...byId.values()];
+  return lines;
 }
 
-/** A day is worked out afresh if the phone holds all of its entries. Otherwise it is added to. */
-function revisedPoints(field: ReadingField, stored: Point[], { before, after }: Revised): Point[] {
-  const changed = missingFrom(before, after);
-  const dates = new Set([...missingFrom(after, before), ...changed].map(({ entry }) => entry.date));
-  const heldIds = new Set(before.map(({ entry }) => entry.id));
-  // A reading that has come again by another route is in the stored point already.
-  const added = changed.filter(({ entry }) => entry.source === 'manual' || !heldIds.has(entry.id));
+function withScore(
+  { scores, earlierScores }: Scores,
+  assessment: PendingAssessment,
+  date: string,
+  score: number
+): Scores {
+  const { assessmentId, title } = assessment;
+  const scoringId = scoringIdOf(assessmentId, assessment);
+  const addTo = (line: ScoreLine): ScoreLine =>
+    line.scoringId === scoringId
+      ? { ...line, title, points: withValuesAdded(line.points, date, [score]) }
+      : line;
+  if ([...scores, ...earlierScores].some((line) => line.scoringId === scoringId)) {
+    return { scores: scores.map(addTo), earlierScores: earlierScores.map(addTo) };
+  }
 
+  const newLine = addTo({ assessmentId, scoringId, title, points: [] });
+  return {
+    scores: [newLine, ...scores.filter((line) => line.assessmentId !== assessmentId)],
+    earlierScores: [
+      ...scores.filter((line) => line.assessmentId === assessmentId),
+      ...earlierScores,
+    ],
+  };
+}
+
+function revisedPoints(field: ReadingField, stored: Point[], { before, after }: Revised): Point[] {
+  const changed = [...missingFrom(after, before), ...missingFrom(before, after)];
   let points = stored;
-  for (const date of dates) {
-    if (!isVitalSign(typeOfField(field))) {
-      // Each of the day's readings holds its one total.
-      points = withValuesReplaced(points, date, valuesOn(date, after).slice(0, 1));
-    } else if (valuesOn(date, before).length === (pointCovering(stored, date)?.count ?? 0)) {
-      points = withValuesReplaced(points, date, valuesOn(date, after));
-    } else {
-      points = withValuesAdded(points, date, valuesOn(date, added));
-    }
+  for (const date of new Set(changed.map(({ entry }) => entry.date))) {
+    const day = { date, before: readingsOn(date, before), after: readingsOn(date, after) };
+    // Each of a day's readings of steps or sleep holds its one total.
+    const total = day.after.slice(0, 1).map(({ value }) => value);
+    points = isVitalSign(typeOfField(field))
+      ? withDayRevised(field, points, day)
+      : withValuesReplaced(points, date, total);
   }
   return points;
 }
 
 function missingFrom(others: Reading[], readings: Reading[]): Reading[] {
   const keyOf = ({ value, entry }: Reading): string =>
-    `${entry.id} ${Date.parse(entry.start)} ${entry.date} ${value}`;
+    [
+      entry.id,
+      Date.parse(entry.start),
+      entry.date,
+      value,
+      entry.value,
+      entry.value2,
+      entry.standsFor?.count,
+    ].join();
   const otherKeys = new Set(others.map(keyOf));
   return readings.filter((reading) => !otherKeys.has(keyOf(reading)));
 }
 
-function valuesOn(date: string, readings: Reading[]): number[] {
-  return readings.filter(({ entry }) => entry.date === date).map(({ value }) => value);
+function readingsOn(date: string, readings: Reading[]): Reading[] {
+  return readings.filter(({ entry }) => entry.date === date);
 }

@@ -55,3 +55,25 @@ it('takes an imported stretch off the day before when an unsent night replaces i
 
   expect(readings.sleep).toMatchObject([{ date: '2027-03-02', last: 9 }]);
 });
+
+it('revises a watch’s mean and latest on a day that the phone holds only part of', () => {
+  const rest = { ...imported, type: 'heart_rate', value: 62, standsFor: { count: 8, mean: 60 } };
+  const day = { date: '2027-03-01', days: 1, count: 3, samples: 10, low: 50, high: 120, mean: 65 };
+  const progress = { recent: [rest], readings: { heart_rate: [day] } };
+  const later = { value: 74, start: '2027-03-01T18:00:00Z', standsFor: { count: 18, mean: 70 } };
+
+  const { readings } = withOwnMeasurements(progress, [unsent(rest, later)]);
+
+  expect(readings.heart_rate).toMatchObject([{ low: 50, high: 120, mean: 71.5, last: 74 }]);
+});
+
+it('follows an unsent edit of only the bottom number in the highest pressure', () => {
+  const pressure = { ...imported, type: 'blood_pressure', value: 150, value2: 70 };
+  const stored = withOwnMeasurements({ recent: [], readings: {} }, [
+    { ...pressure, isDeleted: false },
+  ]);
+
+  const shown = withOwnMeasurements(stored, [unsent(pressure, { source: 'manual', value2: 80 })]);
+
+  expect(shown.readings.systolic).toMatchObject([{ high: 150, highWith: 80 }]);
+});

@@ -115,10 +115,10 @@ describe('sleep', () => {
 });
 
 describe('vital signs', () => {
-  it('makes 8 entries of a watch’s 8,640 samples in a day', async () => {
+  it('makes 9 entries of a watch’s 8,640 samples in a day', async () => {
     wearWatch(at(1, '00:00'), at(2, '00:00'));
 
-    expect(await importAt(at(2, '08:00'))).toHaveLength(8);
+    expect(await importAt(at(2, '08:00'))).toHaveLength(9);
   });
 
   it.each([31, 187])('keeps a single %i among thousands', async (extreme) => {
@@ -138,6 +138,37 @@ describe('vital signs', () => {
 
     expect(peak.value).toBe(170);
     expect(earlier.map(({ id }) => id)).not.toContain(peak.id);
+  });
+
+  it('has a watch’s latest sample as its latest entry', async () => {
+    wearWatch(at(1, '06:00'), at(1, '09:00'));
+    store.measure('heart_rate', at(1, '07:00:01'), 125);
+    store.measure('heart_rate', at(1, '09:00'), 66);
+
+    expect(valuesOf(await importAt(at(1, '09:05'))).at(-1)).toBe(66);
+  });
+
+  it('revises one entry when a later opening finds only ordinary samples', async () => {
+    wearWatch(at(1, '06:00'), at(1, '12:00'));
+    const earlier = await importAt(at(1, '08:00'));
+
+    const news = await importAt(at(1, '10:00'));
+
+    expect(news).toMatchObject([{ id: earlier.at(-1).id }]);
+  });
+
+  it('counts each sample once, though an earlier opening stored some of them', async () => {
+    const pulses = [62, 64, 66, 60, 63, 113, 61, 62, 64, 65];
+    pulses.forEach((pulse, minute) => store.measure('heart_rate', at(1, `07:0${minute}`), pulse));
+    await importAt(at(1, '07:02:30'));
+
+    await importAt(at(1, '08:00'));
+
+    const counted = known.flatMap(({ value, standsFor }) =>
+      Array(standsFor?.count ?? 1).fill(standsFor?.mean ?? value)
+    );
+    expect(counted).toHaveLength(10);
+    expect(counted.reduce((sum, pulse) => sum + pulse)).toBe(680);
   });
 
   it('lets no glitch outside the limits hide a real extreme', async () => {

@@ -81,6 +81,7 @@ async function newsOfType(
 
 function isNews(entry: Measurement, before: SavedMeasurement | undefined, today: string): boolean {
   if (!before || !isSameReading(entry, before)) return true;
+  if ((entry.standsFor?.count ?? 1) !== (before.standsFor?.count ?? 1)) return true;
   // The server can judge a day's steps as too few only if they arrive when that day is over.
   const wasStillCounting = calendarDateOf(new Date(before.changedAt)) <= entry.date;
   return entry.type === 'steps' && wasStillCounting && entry.date < today;

@@ -4,13 +4,15 @@ import type {
   VitalSign,
 } from '@mendalong/shared/contracts/measurements';
 import { addDays, datesFromTo, HOUR_MS } from '@mendalong/shared/rules/calendar';
+import { sumsUpSamples } from '@mendalong/shared/rules/measurementChanges';
 import { isOutOfRange, timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import { STORED_DECIMALS } from '@mendalong/shared/rules/units';
 import { calendarDateOf, startOfDay } from '../../localization/localDates';
 import { contentId } from '../crypto/contentId';
-import type { HealthStore, Period } from './healthStore';
-import { SampleSieve } from './sampleSieve';
+import type { HealthStore, Period, Sample } from './healthStore';
+import { Leftovers } from './leftovers';
+import { SampleSieve, type CountedSample } from './sampleSieve';
 import { mayGoOn, sleepsFrom } from './sleeps';
 
 const IMPORTED = {
@@ -86,29 +88,54 @@ async function readSleeps(
 async function readVitalSigns(
   store: HealthStore,
   type: VitalSign,
-  { enrolmentId, fromDate, now }: Reach
+  { enrolmentId, fromDate, now, known }: Reach
 ): Promise<Measurement[]> {
+  // One entry a day is revised by each import, so that opening the app adds no row.
+  const leftoversIdAt = (time: number): string =>
+    contentId(enrolmentId, type, calendarDateOf(new Date(time)));
+  // An extreme that has since been outdone still has its entry, and must not be counted twice.
+  const timesWithEntry = new Set(known.filter((entry) => !sumsUpSamples(entry)).map(timeMeasured));
   // They are sieved apart, so that a sensor's glitch cannot take the place of a real extreme.
   const withinLimits = new SampleSieve();
   const outOfRange = new SampleSieve();
+  const leftovers = new Leftovers();
+
+  function sift(sample: Sample): void {
+    for (const fallen of withinLimits.add(sample)) {
+      if (!timesWithEntry.has(fallen.time)) leftovers.add(fallen);
+    }
+  }
   await store.readSamples(type, { start: startOfDay(fromDate).getTime(), end: now }, (samples) => {
     // Zero is how some sources write that nothing was measured.
     for (const sample of samples.filter(({ value }) => value > 0)) {
-      const sieve = isOutOfRange({ type, ...sample }) ? outOfRange : withinLimits;
-      sieve.add(sample);
+      if (isOutOfRange({ type, ...sample })) outOfRange.add(sample);
+      else sift(sample);
     }
   });
 
-  return [...withinLimits.kept(), ...outOfRange.kept()].map(({ time, value, value2 }) => ({
+  return [
+    ...[...withinLimits.kept(), ...outOfRange.kept()].map((sample) =>
+      entryOf(type, sample, contentId(enrolmentId, type, sample.time, sample.value, sample.value2))
+    ),
+    ...leftovers
+      .latestOfEachDay()
+      .map((sample) => entryOf(type, sample, leftoversIdAt(sample.time))),
+  ].sort((first, second) => timeMeasured(first) - timeMeasured(second));
+}
+
+function entryOf(type: VitalSign, sample: CountedSample, id: string): Measurement {
+  const { time, value, value2, standsFor } = sample;
+  return {
     ...IMPORTED,
-    id: contentId(enrolmentId, type, time, value, value2),
+    id,
     type,
     // A store's unit conversion can turn 120 into 120.00000000000001, which is above 120.
     value: roundTo(value, STORED_DECIMALS),
     value2: value2 === null ? null : roundTo(value2, STORED_DECIMALS),
     start: new Date(time).toISOString(),
     date: calendarDateOf(new Date(time)),
-  }));
+    standsFor,
+  };
 }
 
 function wholeDays(first: string, last: string): Period {

@@ -1,8 +1,11 @@
+import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import type { Sample } from './healthStore';
 
 const HOURS_IN_A_QUARTER = 6;
 /** More than this in a quarter of a day come from a sensor, not from someone measuring. */
 const MOST_TAKEN_BY_HAND = 6;
+
+export type CountedSample = Sample & Pick<Measurement, 'standsFor'>;
 
 interface Quarter {
   count: number;
@@ -13,19 +16,24 @@ interface Quarter {
 export class SampleSieve {
   private readonly quarters = new Map<number, Quarter>();
 
-  add(sample: Sample): void {
+  /** Returns the samples that fall through: this one, or earlier ones that it has outdone. */
+  add(sample: Sample): Sample[] {
     const key = startOfQuarter(sample.time);
     const before = this.quarters.get(key) ?? { count: 0, kept: [] };
     const count = before.count + 1;
     const all = [...before.kept, sample];
-    this.quarters.set(key, { count, kept: count > MOST_TAKEN_BY_HAND ? extremesOf(all) : all });
+    const kept = count > MOST_TAKEN_BY_HAND ? extremesOf(all) : all;
+    this.quarters.set(key, { count, kept });
+    return all.filter((each) => !kept.includes(each));
   }
 
-  /** Oldest first. */
-  kept(): Sample[] {
-    return [...this.quarters.values()]
-      .flatMap(({ kept }) => kept)
-      .sort((first, second) => first.time - second.time);
+  /** An extreme stands for nothing: it gives no average without the rest of its day. */
+  kept(): CountedSample[] {
+    return [...this.quarters.values()].flatMap(({ count, kept }) =>
+      count > MOST_TAKEN_BY_HAND
+        ? kept
+        : kept.map((sample) => ({ ...sample, standsFor: { count: 1 } }))
+    );
   }
 }
 

@@ -11,7 +11,8 @@ import { PAGE_LIMIT, toPage } from '../../database/paging';
 
 const REVISION_COLUMNS = `id, type, value, value2, started_at as start, ended_at as "end", date,
   quality, source, device_id as "deviceId", device_user as "deviceUser", is_deleted as "isDeleted",
-  changed_at as "changedAt", other_ids as "otherIds", as_imported as "asImported"`;
+  changed_at as "changedAt", other_ids as "otherIds", as_imported as "asImported",
+  stands_for as "standsFor"`;
 
 /** The entries of one type from one date to another, both included. */
 export interface Stretch {
@@ -143,12 +144,13 @@ export class MeasurementsRepository {
     await tx.run(
       `insert into measurements (enrolment_id, id, type, value, value2, started_at,
                                  ended_at, date, quality, source, device_id, device_user, is_deleted,
-                                 changed_at, changed_by, is_replaced, other_ids, as_imported)
+                                 changed_at, changed_by, is_replaced, other_ids, as_imported,
+                                 stands_for)
        select $1, * from json_to_recordset($2) as revision (
          id uuid, type text, value double precision, value2 double precision, start timestamptz,
          "end" timestamptz, date date, quality integer, source text, "deviceId" uuid,
          "deviceUser" integer, "isDeleted" boolean, "changedAt" timestamptz, "changedBy" uuid,
-         "isReplaced" boolean, "otherIds" uuid[], "asImported" jsonb)
+         "isReplaced" boolean, "otherIds" uuid[], "asImported" jsonb, "standsFor" jsonb)
        on conflict (enrolment_id, id) do update set
          type = excluded.type, value = excluded.value, value2 = excluded.value2,
          started_at = excluded.started_at, ended_at = excluded.ended_at, date = excluded.date,
@@ -156,7 +158,7 @@ export class MeasurementsRepository {
          device_user = excluded.device_user, is_deleted = excluded.is_deleted,
          changed_at = excluded.changed_at, changed_by = excluded.changed_by,
          is_replaced = excluded.is_replaced, other_ids = excluded.other_ids,
-         as_imported = excluded.as_imported,
+         as_imported = excluded.as_imported, stands_for = excluded.stands_for,
          is_amended = measurements.is_amended
            or (measurements.value, measurements.value2, measurements.started_at,
                measurements.ended_at, measurements.quality) is distinct from

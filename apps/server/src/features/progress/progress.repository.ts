@@ -5,16 +5,24 @@ import {
   RECENT_DELETIONS,
   RECENT_ENTRIES_OF_A_TYPE,
   type Progress,
+  type Scores,
 } from '@mendalong/shared/contracts/progress';
+import type { Questionnaire } from '@mendalong/shared/contracts/questions';
 import { addDays } from '@mendalong/shared/rules/calendar';
+import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
+import { SENSOR_TYPES } from '@mendalong/shared/rules/vitalPoints';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import type { Space } from '../spaces/space';
+import { scoreLines, type Scoring, type VersionScores } from './scoreLines';
 
 const BEFORE_ANY_ENTRY = '1900-01-01';
 
 @Injectable()
 export class ProgressRepository {
+  /** A published version never changes, so each of its assessments is read once. */
+  private readonly scorings = new Map<string, Scoring>();
+
   of(db: Queryable, space: Space): Promise<Progress> {
     return this.groupedBefore(db, space, addDays(space.today, -DAILY_POINT_DAYS));
   }
@@ -24,66 +32,75 @@ export class ProgressRepository {
     return this.groupedBefore(db, space, BEFORE_ANY_ENTRY);
   }
 
-  private groupedBefore(
+  private async groupedBefore(
     db: Queryable,
     { enrolmentId, today, timeZone }: Space,
     date: string
   ): Promise<Progress> {
-    return db.one(
-      `with samples (kind, name, date, at, value) as (
-         select 'completion', '', due_date, due_date::timestamptz,
-                100 * (count(*) filter (where state = 'done'))::float / count(*)
+    const stored = await db.one<Omit<Progress, keyof Scores> & { scores: VersionScores[] }>(
+      `with entries (kind, name, date, at, changed_at, value, other, samples, mean, is_uncounted) as (
+         select 'completion', '', due_date, due_date::timestamptz, null::timestamptz,
+                100 * (count(*) filter (where state = 'done'))::float / count(*),
+                null::float, 1, null::float, false
          from task_instances
          where enrolment_id = $1 and not (is_withdrawn and state = 'due')
          group by due_date having bool_or(state <> 'due')
          union all
-         select 'score', assessment_id::text, (submitted_at at time zone $3)::date, submitted_at, score
+         select 'score', assessment_id || ' ' || version_id, (submitted_at at time zone $3)::date,
+                submitted_at, null, score, null, 1, null, false
          from assessment_responses where enrolment_id = $1 and score is not null
          union all
-         select 'reading', type, date, max(started_at), sum(value)
+         select 'reading', type, date, max(started_at), null, sum(value), null, 1, null, false
          from counted_measurements where enrolment_id = $1 and type in ('steps', 'sleep')
          group by type, date
          union all
          select 'reading', case type when 'blood_pressure' then 'systolic' else type end,
-                date, started_at, value
+                date, started_at, changed_at, value, value2,
+                coalesce((stands_for -> 'count')::integer, 1), (stands_for -> 'mean')::float,
+                source = 'health_store' and type = any($9) and stands_for is null
          from measurements where enrolment_id = $1 and not is_deleted and type not in ('steps', 'sleep')
          union all
-         select 'reading', 'diastolic', date, started_at, value2
+         select 'reading', 'diastolic', date, started_at, changed_at, value2, value,
+                coalesce((stands_for -> 'count')::integer, 1), (stands_for -> 'mean2')::float, false
          from measurements where enrolment_id = $1 and not is_deleted and type = 'blood_pressure'
        ),
        -- Days before $4 are grouped into periods of this length, counted back from $4.
        older as (
-         select greatest(1, ceil(($4::date - min(date)) / $5::float))::integer as days from samples
+         select greatest(1, ceil(($4::date - min(date)) / $5::float))::integer as days from entries
        ),
        points as (
          select kind, name,
                 case when date >= $4 then date
                   else $4 - older.days * ceil(($4 - date) / older.days::float)::integer end as first_date,
                 case when date >= $4 then 1 else older.days end as span,
-                count(*), min(value) as low, max(value) as high, round(avg(value)::numeric, 3) as mean,
-                (array_agg(value order by at desc))[1] as last
-         from samples cross join older
+                count(*), min(value) as low, max(value) as high, max(at) as latest_at,
+                (min(array[value, other]) filter (where other is not null))[2] as low_with,
+                (max(array[value, other]) filter (where other is not null))[2] as high_with,
+                -- Imports that say nothing of their samples may be only a sensor's extremes.
+                case when count(*) filter (where is_uncounted) > 1 and count(mean) = 0 then 0
+                     else nullif(sum(samples), count(*)) end as samples,
+                round(1000 * sum(samples * coalesce(mean, value)) / sum(samples)) / 1000 as mean,
+                -- The latest, with no sort. Both numbers of a pressure settle a tie in the same way.
+                (max(array[date_part('epoch', at), date_part('epoch', changed_at),
+                           greatest(value, other), least(value, other), value]))[5] as last
+         from entries cross join older
          group by kind, name, first_date, span
        ),
        series as (
-         select kind, name, max(first_date) as latest_date, json_agg(json_build_object(
-                  'date', first_date, 'days', span, 'count', count,
-                  'low', low, 'high', high, 'mean', mean, 'last', last
-                ) order by first_date) as points
-         from points group by kind, name
+         select kind, name, max(latest_at) as latest_at,
+                json_strip_nulls(json_agg(point order by first_date)) as points
+         from points, lateral (
+           select first_date as date, span as days, count, samples, low, high, mean, last,
+                  low_with as "lowWith", high_with as "highWith"
+         ) point
+         group by kind, name
        )
        select $2::date as today,
               coalesce((select points from series where kind = 'completion'), '[]') as completion,
               (select coalesce(json_agg(json_build_object(
-                 'assessmentId', name, 'points', points, 'title', (
-                   select assessment.title
-                   from assessment_responses response
-                   join assessments assessment
-                     on assessment.version_id = response.version_id and assessment.id = response.assessment_id
-                   where response.enrolment_id = $1 and response.assessment_id = series.name::uuid
-                   order by response.due_date desc limit 1
-                 )
-               ) order by latest_date desc, name), '[]') from series where kind = 'score') as scores,
+                 'assessmentId', split_part(name, ' ', 1), 'versionId', split_part(name, ' ', 2),
+                 'points', points
+               ) order by latest_at), '[]') from series where kind = 'score') as scores,
               (select coalesce(json_object_agg(name, points), '{}')
                from series where kind = 'reading') as readings,
               (select coalesce(json_agg(entry order by date desc, started_at desc, changed_at desc), '[]')
@@ -106,7 +123,32 @@ export class ProgressRepository {
         measurementTypeSchema.options,
         RECENT_ENTRIES_OF_A_TYPE,
         RECENT_DELETIONS,
+        SENSOR_TYPES,
       ]
     );
+    const scored = await Promise.all(
+      stored.scores.map(async (scores) => ({ ...(await this.scoringOf(db, scores)), ...scores }))
+    );
+    return { ...stored, ...scoreLines(scored) };
+  }
+
+  private async scoringOf(
+    db: Queryable,
+    { versionId, assessmentId }: VersionScores
+  ): Promise<Scoring> {
+    const key = `${versionId} ${assessmentId}`;
+    const known = this.scorings.get(key);
+    if (known) return known;
+
+    const assessment = await db.one<Questionnaire & { publishedAt: string }>(
+      `select title, questions, conversion, published_at as "publishedAt"
+       from assessments join pathway_versions version on version.id = version_id
+       where version_id = $1 and assessments.id = $2`,
+      [versionId, assessmentId]
+    );
+    const { title, publishedAt } = assessment;
+    const scoring = { scoringId: scoringIdOf(assessmentId, assessment), title, publishedAt };
+    this.scorings.set(key, scoring);
+    return scoring;
   }
 }

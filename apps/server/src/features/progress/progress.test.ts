@@ -18,6 +18,7 @@ it('has no points, rather than zeros, for a patient who has just joined', async 
     today: '2027-03-01',
     completion: [],
     scores: [],
+    earlierScores: [],
     readings: {},
     recent: [],
     deleted: [],
@@ -54,6 +55,79 @@ it('sums up a day’s pressures, systolic and diastolic apart', async () => {
   expect(progressSchema.parse(await progressOf(patient)).readings).toMatchObject({
     systolic: [{ count: 2, low: 120, mean: 140, high: 160, last: 120 }],
     diastolic: [{ count: 2, low: 80, mean: 90, high: 100, last: 80 }],
+  });
+});
+
+it('keeps the other number of the lowest and the highest pressure', async () => {
+  const patient = await joinedPatient();
+
+  await log(
+    patient,
+    { type: 'blood_pressure', value: 150, value2: 70 },
+    { type: 'blood_pressure', value: 118, value2: 95 }
+  );
+
+  expect((await progressOf(patient)).readings).toMatchObject({
+    systolic: [{ low: 118, lowWith: 95, high: 150, highWith: 70 }],
+    diastolic: [{ high: 95, highWith: 118 }],
+  });
+});
+
+it('takes the latest pressure from one reading, when two have the same time', async () => {
+  const patient = await joinedPatient();
+
+  await log(
+    patient,
+    { type: 'blood_pressure', value: 150, value2: 70 },
+    { type: 'blood_pressure', value: 118, value2: 95 }
+  );
+
+  expect((await progressOf(patient)).readings).toMatchObject({
+    systolic: [{ last: 150 }],
+    diastolic: [{ last: 70 }],
+  });
+});
+
+describe('a day’s pulses from a health store', () => {
+  const pulse = (value, standsFor) => ({
+    type: 'heart_rate',
+    source: 'health_store',
+    value,
+    standsFor,
+  });
+
+  async function pointOf(...entries) {
+    const patient = await joinedPatient();
+    await log(patient, ...entries);
+    return (await progressOf(patient)).readings.heart_rate[0];
+  }
+
+  it('have the mean of all the samples that they stand for', async () => {
+    const point = await pointOf(
+      pulse(60),
+      pulse(120),
+      pulse(64, { count: 50, mean: 64 }),
+      pulse(65)
+    );
+
+    expect(point).toMatchObject({ count: 4, samples: 53, low: 60, high: 120, mean: 65 });
+  });
+
+  it('have no mean when they may be only extremes', async () => {
+    expect(await pointOf(pulse(60), pulse(113))).toMatchObject({ samples: 0 });
+  });
+
+  it('have their own mean when a person took each', async () => {
+    const point = await pointOf(pulse(60, { count: 1 }), pulse(70, { count: 1 }));
+
+    expect(point).not.toHaveProperty('samples');
+    expect(point.mean).toBe(65);
+  });
+
+  it('keep their mean when a cuff measures the same pulse at that time', async () => {
+    const fromCuff = { type: 'heart_rate', source: 'device', value: 70 };
+
+    expect(await pointOf(pulse(70, { count: 9, mean: 60 }), fromCuff)).toMatchObject({ mean: 61 });
   });
 });
 

@@ -2,8 +2,9 @@ import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import {
   combine,
   combineUnfinished,
+  extremesOf,
+  hasMean,
   periodDays,
-  type Summary,
 } from '@mendalong/shared/rules/points';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +16,6 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../localization/useFormat';
 import type { Chart } from '../useCharts';
 import { TimeChart, type DateRange } from './TimeChart';
-
-const SMALL_FIGURES = ['mean', 'low', 'high'] as const;
 
 interface Props {
   chart: Chart;
@@ -33,7 +32,10 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
   const lines = chart.lines.map((line) => line.filter(({ date }) => date >= range.first));
   const points = lines.flat();
   const latest = points.at(-1);
-  if (!latest) {
+  const summarise = chart.isUnfinished ? combineUnfinished : combine;
+  const summaries = lines.flatMap((line) => summarise(line) ?? []);
+  const [main, diastolic] = summaries;
+  if (!latest || !main) {
     return (
       <Card>
         <Row
@@ -47,23 +49,22 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
     );
   }
 
-  const summarise = chart.isUnfinished ? combineUnfinished : combine;
-  const summaries = lines.flatMap((line) => summarise(line) ?? []);
   const lastLabel = t(chart.isUnfinished ? 'progress.figure.soFar' : 'progress.figure.last');
   const hasLastDate = !chart.isUnfinished && latest.days === 1;
-  const figure = (name: keyof Summary): string =>
-    chart.describe(summaries.map((summary) => summary[name]));
+  const last = chart.describe(summaries.map((summary) => summary.last));
+  const mean = { name: 'mean', values: summaries.map((summary) => summary.mean) } as const;
+  const figures = [...(hasMean(main) ? [mean] : []), ...extremesOf(main, diastolic)].map(
+    ({ name, values }) => ({ label: t(`progress.figure.${name}`), value: chart.describe(values) })
+  );
   const spoken = t('progress.summary', {
     title,
     from: format.date(range.first),
     to: format.date(range.last),
     lastLabel,
-    last: figure('last'),
-    mean: figure('mean'),
-    low: figure('low'),
-    high: figure('high'),
+    last,
+    figures: figures.map(({ label, value }) => `${label.toLowerCase()} ${value}`).join(', '),
   });
-  const hasSpread = points.some(({ days, low, high }) => days > 1 || low < high);
+  const hasSpread = points.filter(hasMean).some(({ days, low, high }) => days > 1 || low < high);
 
   return (
     <Card>
@@ -73,7 +74,7 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
           {hasLastDate ? `${lastLabel} · ${format.dayAndMonth(latest.date)}` : lastLabel}
         </Text>
         <Text role="none" variant="heading" ink="accent">
-          {figure('last')}
+          {last}
         </Text>
       </Spread>
       <TimeChart chart={{ ...chart, lines }} range={range} summary={spoken} />
@@ -82,12 +83,17 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
           {t('progress.spread', { count: periodDays(points) })}
         </Text>
       )}
-      {summaries.some(({ count }) => count > 1) && (
+      {main.count > 1 && (
         <Stack $gap="xxs">
-          {SMALL_FIGURES.map((name) => (
-            <Fact key={name} label={t(`progress.figure.${name}`)} value={figure(name)} />
+          {figures.map(({ label, value }) => (
+            <Fact key={label} label={label} value={value} />
           ))}
         </Stack>
+      )}
+      {!hasMean(main) && (
+        <Text variant="small" ink="secondary">
+          {t('progress.noMean')}
+        </Text>
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { evenPeriods, periodDays } from '@mendalong/shared/rules/points';
+import { evenPeriods, hasMean, periodDays } from '@mendalong/shared/rules/points';
 import { useState, type ReactElement } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
@@ -93,11 +93,12 @@ function rowsOf({ lines, toAxis }: Chart, { first, last }: DateRange): ChartRow[
   const rows = new Map<string, ChartRow>();
   for (const [index, points] of lines.entries()) {
     for (const { date, summary } of evenPeriods(points, first, last)) {
-      const hasSpread = summary !== null && summary.low < summary.high;
+      const isOnLine = summary !== null && hasMean(summary);
+      const hasSpread = summary !== null && (summary.low < summary.high || !isOnLine);
       rows.set(date, {
         ...rows.get(date),
         time: dateAtNoon(date),
-        [`mean${index}`]: summary && toAxis(summary.mean),
+        [`mean${index}`]: isOnLine ? toAxis(summary.mean) : null,
         [`low${index}`]: hasSpread ? toAxis(summary.low) : null,
         [`high${index}`]: hasSpread ? toAxis(summary.high) : null,
       });

@@ -1,5 +1,6 @@
 import type { Point } from '@mendalong/shared/contracts/progress';
 import { daysBetween } from '@mendalong/shared/rules/calendar';
+import { hasMean } from '@mendalong/shared/rules/points';
 import type { Box, Paper, Section } from './paper';
 import { caption, INKS, strong, type Paragraph } from './styles';
 
@@ -74,7 +75,7 @@ function drawPlot(paper: Paper, chart: Chart, format: Format, plot: Box): void {
   };
   for (const points of chart.lines) {
     drawLine(paper, points, scales);
-    if (points.length <= FEW_POINTS) labelPoints(paper, points, format, scales);
+    if (points.length <= FEW_POINTS) labelPoints(paper, points.filter(hasMean), format, scales);
   }
 }
 
@@ -133,14 +134,16 @@ function drawLine({ pdf, accent }: Paper, points: Point[], { leftOf, topOf }: Sc
   }
   pdf.lineWidth(weight / 2).stroke(INKS.secondary);
 
-  const corners = points.map(({ date, mean }) => `${leftOf(date)} ${topOf(mean)}`);
+  const means = points.filter(hasMean);
+  if (means.length === 0) return;
+  const corners = means.map(({ date, mean }) => `${leftOf(date)} ${topOf(mean)}`);
   pdf
     .path(`M ${corners.join(' L ')}`)
     .lineJoin('round')
     .lineWidth(weight)
     .stroke(accent);
 
-  for (const { date, mean } of points) pdf.circle(leftOf(date), topOf(mean), 1.5 * weight);
+  for (const { date, mean } of means) pdf.circle(leftOf(date), topOf(mean), 1.5 * weight);
   pdf.fill(INKS.text);
 }
 

@@ -2,7 +2,14 @@ import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
 import type { Point, Progress } from '@mendalong/shared/contracts/progress';
 import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
-import { combine, combineUnfinished, isStillGrowing } from '@mendalong/shared/rules/points';
+import {
+  combine,
+  combineUnfinished,
+  extremesOf,
+  hasMean,
+  isStillGrowing,
+  type Summary,
+} from '@mendalong/shared/rules/points';
 import { drawCharts, type Chart } from '../paper/charts';
 import type { Paper } from '../paper/paper';
 import type { Wording } from './wording';
@@ -12,10 +19,11 @@ interface Series extends Omit<Chart, 'figures'> {
   isUnfinished?: boolean;
 }
 
-export function writeScores(paper: Paper, wording: Wording, { scores }: Progress): void {
-  const charts = scores.map(({ title, points }) => ({
-    title,
-    lines: [points],
+export function writeScores(paper: Paper, wording: Wording, progress: Progress): void {
+  const { scores, earlierScores } = progress;
+  const charts = [...scores, ...earlierScores].map((line) => ({
+    title: scores.includes(line) ? line.title : wording.words.charts.earlierScoring(line.title),
+    lines: [line.points],
     includesZero: true,
   }));
   writeCharts(paper, wording, wording.words.charts.scores, charts);
@@ -44,14 +52,18 @@ function writeCharts(paper: Paper, wording: Wording, title: string, charts: Seri
   drawCharts(paper, {
     title,
     whenEmpty: wording.words.none,
-    footnote: charts.some(hasMeans) ? wording.words.charts.explained : undefined,
+    footnote: footnoteFor(charts, wording),
     format: wording,
     charts: charts.map((chart) => ({ ...chart, figures: figuresOf(chart, wording) })),
   });
 }
 
-function hasMeans({ lines }: Pick<Chart, 'lines'>): boolean {
-  return lines.flat().some(({ count }) => count > 1);
+function footnoteFor(charts: Series[], { words }: Wording): string {
+  const points = charts.flatMap(({ lines }) => lines.flat());
+  return [
+    ...(points.some(({ count }) => count > 1) ? [words.charts.explained] : []),
+    ...(points.every(hasMean) ? [] : [words.charts.noMean]),
+  ].join(' ');
 }
 
 function inReadersUnit(field: ReadingField, points: Point[], { shown }: Wording): Point[] {
@@ -64,16 +76,27 @@ function inReadersUnit(field: ReadingField, points: Point[], { shown }: Wording)
   }));
 }
 
-/** Latest 128/82 · Range 118–168 / 72–101 · 14 entries */
-function figuresOf({ lines, isUnfinished }: Series, { words, number }: Wording): string {
+/** Latest 72 · Range 58–104 · 14 entries */
+function figuresOf({ lines, isUnfinished }: Series, wording: Wording): string {
+  const { words, number } = wording;
   const summarise = isUnfinished ? combineUnfinished : combine;
   const summaries = lines.flatMap((points) => summarise(points) ?? []);
-  const count = summaries[0]?.count ?? 0;
+  const [main, diastolic] = summaries;
   const latest = summaries.map(({ last }) => number(last)).join('/');
-  const range = summaries.map(({ low, high }) => `${number(low)}–${number(high)}`).join(' / ');
   return [
     isUnfinished ? words.charts.soFar(latest) : words.charts.latest(latest),
-    ...(count > 1 ? [words.charts.range(range)] : []),
-    words.charts.count(count),
+    ...(main && main.count > 1 ? spreadOf(main, diastolic, wording) : []),
+    words.charts.count(main?.count ?? 0),
   ].join(' · ');
+}
+
+function spreadOf(
+  main: Summary,
+  diastolic: Summary | undefined,
+  { words, number }: Wording
+): string[] {
+  if (!diastolic) return [words.charts.range(`${number(main.low)}–${number(main.high)}`)];
+  return extremesOf(main, diastolic).map(
+    ({ name, values }) => `${words.charts.extremes[name]} ${values.map(number).join('/')}`
+  );
 }

@@ -131,6 +131,16 @@ describe('Episode summary', () => {
     expect(await summaryText()).toContain('Pain check Latest 2 · Range 2–6 · 2 entries');
   });
 
+  it('gives pressures that were measured as the lowest and the highest', async () => {
+    await log(
+      patient,
+      { type: 'blood_pressure', value: 150, value2: 70 },
+      { type: 'blood_pressure', value: 118, value2: 95 }
+    );
+
+    expect(await summaryText()).toContain('Lowest 118/95 · Highest 150/70');
+  });
+
   it('keeps today’s steps so far out of their range', async () => {
     await log(
       patient,

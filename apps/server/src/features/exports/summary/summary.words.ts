@@ -62,6 +62,10 @@ const en = {
     latest: (value: string): string => `Latest ${value}`,
     soFar: (value: string): string => `Today so far ${value}`,
     range: (range: string): string => `Range ${range}`,
+    extremes: { low: 'Lowest', high: 'Highest', highDiastolic: 'Highest diastolic' },
+    earlierScoring: (title: string): string => `${title} (before the scoring was changed)`,
+    noMean:
+      'A bar with no point has no mean, because that day may hold only a sensor’s lowest and highest.',
     count: (count: number): string => (count === 1 ? '1 entry' : `${count} entries`),
     explained:
       'Where a point stands for several entries, it is their mean, and its bar runs from the lowest to the highest.',
@@ -187,6 +191,10 @@ const es: SummaryWords = {
     latest: (value) => `Último valor: ${value}`,
     soFar: (value) => `Hoy, hasta ahora: ${value}`,
     range: (range) => `Rango: ${range}`,
+    extremes: { low: 'Mínimo:', high: 'Máximo:', highDiastolic: 'Diastólica más alta:' },
+    earlierScoring: (title) => `${title} (antes de que cambiara su cálculo)`,
+    noMean:
+      'Una barra sin punto no tiene media, porque ese día puede tener solo el mínimo y el máximo de un sensor.',
     count: (count) => (count === 1 ? '1 registro' : `${count} registros`),
     explained:
       'Si un punto representa varios registros, es su media, y su barra va del más bajo al más alto.',
