@@ -51,6 +51,8 @@ export async function downloadCopies(
     const { copies, failures } = cache.getState();
     if (copies[today.url] && failures[today.url] === undefined) await refresh(plan);
   }
+  // A new update pushes another off the first page, and onto the next if that is kept.
+  void cache.getState().refreshPages(memberUpdatesQuery(enrolmentId), 'app');
   await Promise.all([refreshDays(), ...others.map(refresh)]);
 
   const { copies } = cache.getState();
