@@ -56,6 +56,14 @@ describe('a low adherence alert', () => {
     expect(await alerts()).toMatchObject([CLOSED_BY_ITSELF]);
   });
 
+  it('closes itself when a postponement withdraws the misses', async () => {
+    await clinic.daysLater(2);
+
+    await clinic.nurse.changeStartDate(patient, '2027-03-20');
+
+    expect(await alerts()).toMatchObject([CLOSED_BY_ITSELF]);
+  });
+
   it('closes itself at midnight if it was already stale', async () => {
     await patient.skip('Ankle pumps');
     await server.sql(`update task_instances set state = 'done', changed_at = now()`);
