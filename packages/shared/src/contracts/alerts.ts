@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { alertCallSchema } from './alertCalls';
 import { alertEventSchema } from './alertHistory';
 import { alertRuleSchema } from './alertRules';
-import { idSchema, instantSchema, requiredNoteSchema } from './fields';
+import { dateSchema, idSchema, instantSchema, requiredNoteSchema } from './fields';
 
 const alertBreachSchema = z.object({
   id: idSchema,
@@ -15,6 +15,8 @@ const alertBreachSchema = z.object({
   /** The patient's threshold at that time. Null where it was not recorded. */
   threshold: z.number().nullable(),
   occurredAt: instantSchema,
+  /** The date that the reading counts on. Null for other breaches, and once an edit has moved it. */
+  date: dateSchema.nullable(),
   /** What has happened since to a measurement that the breach rests on. */
   entryChange: z.enum(['edited', 'deleted']).nullable(),
 });

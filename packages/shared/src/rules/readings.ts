@@ -1,4 +1,4 @@
-import type { ReadingField } from '../contracts/alertRules';
+import type { ReadingField, Watch } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
 import { mainFieldOf, timeMeasured } from './measurementLimits';
 import { roundTo } from './numbers';
@@ -16,6 +16,11 @@ export function readingsOf(field: ReadingField, entries: SavedMeasurement[]): Re
   return unsortedReadings(field, entries).sort(
     (first, second) => timeMeasured(first.entry) - timeMeasured(second.entry)
   );
+}
+
+/** Such a reading has a date, and no time of day. */
+export function watchesDayTotal(watch: Watch): boolean {
+  return 'field' in watch && (watch.field === 'steps' || watch.field === 'sleep');
 }
 
 function unsortedReadings(field: ReadingField, entries: SavedMeasurement[]): Reading[] {

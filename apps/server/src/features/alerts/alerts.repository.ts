@@ -14,7 +14,11 @@ const ALERTS_OF_ENROLMENT = `
          (select json_agg(json_build_object(
             'id', id, 'value', value, 'valueLabel', value_label, 'pressure', pressure,
             'threshold', breach.rule -> 'threshold', 'occurredAt', occurred_at,
-            'entryChange', entry_change
+            'entryChange', entry_change, 'date', (
+              select date from measurements
+              where enrolment_id = $1 and id = breach.entry_id
+                and (breach.entry_change is null or coalesce(ended_at, started_at) = breach.occurred_at)
+            )
           ) order by occurred_at desc)
           from alert_breaches breach where alert_id = alert.id) as breaches,
          (select coalesce(json_agg(report order by began_at, user_id), '[]')

@@ -1,8 +1,9 @@
-import type { Alert } from '@mendalong/shared/contracts/alerts';
+import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
 import {
   needsThresholdOnEachBreach,
   showsCurrentAdherence,
 } from '@mendalong/shared/rules/alertRecord';
+import { watchesDayTotal } from '@mendalong/shared/rules/readings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,6 +30,14 @@ export function AlertBreaches({ alert }: Props): ReactElement {
   const wording = useAlertWording();
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
   const showsThresholds = needsThresholdOnEachBreach(alert);
+
+  function timeOf({ date, occurredAt }: AlertBreach): string {
+    if (date === null) return format.dateTime(occurredAt);
+    return watchesDayTotal(rule.watch)
+      ? format.dayAndMonth(date)
+      : format.readingTime(date, occurredAt);
+  }
+
   return (
     <Stack $gap="xs">
       <Text variant="strong">{wording.heading(alert)}</Text>
@@ -50,7 +59,7 @@ export function AlertBreaches({ alert }: Props): ReactElement {
                 {wording.breach(rule, breach)}
               </Text>
               <Text variant="small" ink="secondary">
-                {format.dateTime(breach.occurredAt)}
+                {timeOf(breach)}
               </Text>
             </Spread>
             {showsThresholds && (

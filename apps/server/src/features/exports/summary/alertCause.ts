@@ -7,6 +7,7 @@ import {
 } from '@mendalong/shared/rules/alertRecord';
 import { labelIn } from '@mendalong/shared/rules/choices';
 import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
+import { watchesDayTotal } from '@mendalong/shared/rules/readings';
 import { body, caption, type Paragraph } from '../paper/styles';
 import type { Wording } from './wording';
 
@@ -79,7 +80,7 @@ function topicOf({ rule: { watch }, subject }: Alert, wording: Wording): string 
 
 function breachLine(alert: Alert, breach: AlertBreach, wording: Wording): string {
   const { rule } = alert;
-  const { threshold, occurredAt, entryChange } = breach;
+  const { threshold, entryChange } = breach;
   const words = wording.words.alerts;
   const parts = [`${words.value}: ${valueOf(rule.watch, breach, wording)}`];
   if (needsThresholdOnEachBreach(alert)) {
@@ -88,7 +89,12 @@ function breachLine(alert: Alert, breach: AlertBreach, wording: Wording): string
     );
   }
   const change = entryChange ? words.entryChanges[entryChange] : '';
-  return `${parts.join(' · ')} · ${wording.dateTime(occurredAt)} ${change}`;
+  return `${parts.join(' · ')} · ${timeOf(rule.watch, breach, wording)} ${change}`;
+}
+
+function timeOf(watch: Watch, { date, occurredAt }: AlertBreach, wording: Wording): string {
+  if (date === null) return wording.dateTime(occurredAt);
+  return watchesDayTotal(watch) ? wording.date(date) : wording.readingTime(date, occurredAt);
 }
 
 /** All the choices or the whole range, so that the worst is never hidden. */

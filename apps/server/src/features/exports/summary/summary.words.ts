@@ -11,6 +11,8 @@ const en = {
   misprintWarning:
     'Some words are in a script that may print as boxes or out of order. The app shows them as they were written.',
   none: 'None recorded.',
+  measuredElsewhere: (date: string, time: string): string =>
+    `${date} where measured (${time} at the clinic)`,
   someOf: (some: number, all: number): string => `${some} of ${all}`,
   overview: {
     patient: 'Patient',
@@ -139,6 +141,8 @@ const es: SummaryWords = {
   misprintWarning:
     'Algunas palabras usan una escritura que puede salir como recuadros o en desorden. La aplicación las muestra tal cual.',
   none: 'No hay registros.',
+  measuredElsewhere: (date: string, time: string): string =>
+    `${date} donde se midió (${time} en la clínica)`,
   someOf: (some, all) => `${some} de ${all}`,
   overview: {
     patient: 'Paciente',

@@ -16,6 +16,8 @@ export interface Wording {
   date: (calendarDate: string) => string;
   dates: (first: string, last: string) => string;
   dateTime: (instant: string) => string;
+  /** The same for a reading, which has the date of the place where it was made. */
+  readingTime: (calendarDate: string, instant: string) => string;
   /** Eastern Time */
   timeZone: string;
   number: (value: number) => string;
@@ -29,12 +31,10 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
   const locale = `${language}-${episode.provider.country}`;
   const day = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const dates = new Intl.DateTimeFormat(locale, { ...day, timeZone: 'UTC' });
-  const dateTimes = new Intl.DateTimeFormat(locale, {
-    ...day,
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: episode.timeZone,
-  });
+  const clock = { hour: 'numeric', minute: '2-digit', timeZone: episode.timeZone } as const;
+  const clinicDates = new Intl.DateTimeFormat(locale, { ...day, timeZone: episode.timeZone });
+  const dateTimes = new Intl.DateTimeFormat(locale, { ...day, ...clock });
+  const times = new Intl.DateTimeFormat(locale, clock);
   const zoneName = new Intl.DateTimeFormat(locale, {
     timeZone: episode.timeZone,
     timeZoneName: 'longGeneric',
@@ -52,6 +52,11 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
     date,
     dates: (first, last) => (first === last ? date(first) : `${date(first)} – ${date(last)}`),
     dateTime: (instant) => dateTimes.format(new Date(instant)),
+    readingTime(calendarDate, instant) {
+      const moment = new Date(instant);
+      if (clinicDates.format(moment) === date(calendarDate)) return dateTimes.format(moment);
+      return summaryWords[language].measuredElsewhere(date(calendarDate), times.format(moment));
+    },
     timeZone: zoneName?.value ?? episode.timeZone,
     number: (value) => numbers.format(value),
     percent: (percent) => (percent === null ? NO_VALUE : percents.format(percent / 100)),
