@@ -1,5 +1,5 @@
 alter table task_instances
-  -- Not in the plan at midday. If it is still due at midnight, it is withdrawn and not missed.
+  -- Added or put back after midday. If it is still due at midnight, it is withdrawn and not missed.
   add column is_added_late boolean not null default false,
   -- Withdrawn because the start date has moved across its day. It returns if the date moves back.
   add column is_for_other_date boolean not null default false;
@@ -8,25 +8,6 @@ alter table task_instances
 alter table task_instances add column former_start_dates date[];
 alter table assessment_responses add column former_start_dates date[];
 alter table content_releases add column former_start_dates date[];
-
--- From the day after each pause began, through the day on which it ended.
-alter table enrolments add column paused_days datemultirange not null default '{}';
-
--- A stored pause began with the last change of plan at the latest.
-update enrolments
-set paused_days = datemultirange(daterange(coalesce(plan_changed_on, planned_through) + 1, null))
-where is_paused;
-
--- The first of the last so many days, where paused days are not counted.
-create function first_of_unpaused(paused datemultirange, today date, days integer) returns date
-language sql immutable
-return case
-  when not paused && daterange(today - days, null) then today - days + 1
-  else (
-    select today - ago from generate_series(0, today - lower(paused) + days) as ago
-    where not paused @> (today - ago) order by ago offset days - 1 limit 1
-  )
-end;
 
 -- The tasks that people see, each in the shape of the shared contract.
 create or replace view visible_tasks as

@@ -1,7 +1,7 @@
 import type { AlertRule } from '../contracts/alertRules';
 import { isBreachedBy } from './breaches';
 
-/** Today and the 13 days before. The days of a pause are not counted among them. */
+/** Today and the 13 days before. */
 export const ADHERENCE_WINDOW_DAYS = 14;
 
 /** How long a resolved adherence alert is not raised again. */

@@ -21,7 +21,7 @@ export class AdherenceRepository {
   standings(
     db: Queryable,
     enrolmentIds: string[],
-    { today, days, quietSince }: { today: string; days: number; quietSince: Date }
+    { firstDate, quietSince }: { firstDate: string; quietSince: Date }
   ): Promise<Standing[]> {
     return db.rows(
       `select enrolment.id as "enrolmentId", counts.*,
@@ -39,13 +39,26 @@ export class AdherenceRepository {
          select count(*) filter (where state = 'done') as done,
                 count(*) filter (where state = 'skipped') as skipped,
                 count(*) filter (where state = 'missed') as missed
-         from task_instances
-         where enrolment_id = enrolment.id and due_date >= (
-           select first_of_unpaused(paused_days, $2, $4) from enrolments where id = enrolment.id
-         )
+         from task_instances where enrolment_id = enrolment.id and due_date >= $2
        ) counts`,
-      [enrolmentIds, today, quietSince, days]
+      [enrolmentIds, firstDate, quietSince]
     );
+  }
+
+  /** The plan is paused, or was resumed since `firstDate` with nothing skipped or missed after that. */
+  async isExcusedByPause(db: Queryable, enrolmentId: string, firstDate: string): Promise<boolean> {
+    const { isExcused } = await db.one<{ isExcused: boolean }>(
+      `select is_paused or exists (
+         select from episode_events resumption
+         where enrolment_id = $1 and event ->> 'kind' = 'resumed' and date >= $2 and not exists (
+           select from task_instances
+           where enrolment_id = $1 and due_date >= resumption.date and state in ('skipped', 'missed')
+         )
+       ) as "isExcused"
+       from enrolments where id = $1`,
+      [enrolmentId, firstDate]
+    );
+    return isExcused;
   }
 
   async save(tx: Queryable, { enrolmentId, percent }: Adherence): Promise<void> {

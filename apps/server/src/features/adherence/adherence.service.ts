@@ -7,7 +7,7 @@ import {
   hasRecovered,
 } from '@mendalong/shared/rules/adherence';
 import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/patientRules';
-import { DAY_MS } from '@mendalong/shared/rules/calendar';
+import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
 import { Clock } from '../../services/clock';
@@ -47,15 +47,15 @@ export class AdherenceService {
     const thresholds = new Map(
       patients.map((patient) => [patient.enrolmentId, patient.thresholds])
     );
+    const firstDate = addDays(today, 1 - ADHERENCE_WINDOW_DAYS);
     const standings = await this.adherence.standings(tx, [...thresholds.keys()], {
-      today,
-      days: ADHERENCE_WINDOW_DAYS,
+      firstDate,
       quietSince: this.clock.ago(ADHERENCE_QUIET_DAYS * DAY_MS),
     });
     for (const standing of standings) {
       const ownRules = rulesForPatient(rules, thresholds.get(standing.enrolmentId) ?? {});
       await this.closeIfRecovered(tx, standing, ownRules);
-      await this.alertIfLow(tx, standing, ownRules);
+      await this.alertIfLow(tx, standing, ownRules, firstDate);
     }
     return standings.map((standing) => ({
       enrolmentId: standing.enrolmentId,
@@ -75,13 +75,22 @@ export class AdherenceService {
     }
   }
 
-  private async alertIfLow(tx: Queryable, standing: Standing, rules: AlertRule[]): Promise<void> {
+  private async alertIfLow(
+    tx: Queryable,
+    standing: Standing,
+    rules: AlertRule[],
+    firstDate: string
+  ): Promise<void> {
     const value = adherencePercent(standing);
     if (value === null) return;
 
     const breaches = breachedAdherenceRules(rules, value)
       .filter((rule) => !standing.quietRuleIds.includes(rule.id))
       .map((rule) => ({ rule, value, valueLabel: null, subject: null }));
+    if (breaches.length === 0) return;
+    // Good days leave the window during a pause, so the figure can fall with no lapse at all.
+    if (await this.adherence.isExcusedByPause(tx, standing.enrolmentId, firstDate)) return;
+
     await this.alerting.raise(tx, standing.enrolmentId, breaches, {
       entryId: null,
       occurredAt: this.clock.now().toISOString(),

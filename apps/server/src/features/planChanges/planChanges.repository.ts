@@ -41,23 +41,14 @@ export class PlanChangesRepository {
   }
 
   async pause(tx: Queryable, enrolmentId: string): Promise<void> {
-    await tx.run(
-      `update enrolments
-       set is_paused = true,
-           paused_days = paused_days + datemultirange(daterange(planned_through + 1, null))
-       where id = $1`,
-      [enrolmentId]
-    );
+    await tx.run('update enrolments set is_paused = true where id = $1', [enrolmentId]);
   }
 
   /** Nothing was asked during the pause, so it does not count as silence. */
   async resume(tx: Queryable, enrolmentId: string, today: string): Promise<void> {
-    await tx.run(
-      `update enrolments
-       set is_paused = false, quiet_since = $2,
-           paused_days = paused_days - datemultirange(daterange(planned_through + 1, null))
-       where id = $1`,
-      [enrolmentId, today]
-    );
+    await tx.run('update enrolments set is_paused = false, quiet_since = $2 where id = $1', [
+      enrolmentId,
+      today,
+    ]);
   }
 }

@@ -64,7 +64,6 @@ export class CohortsService {
 
     await this.issuedWork.withdrawTasks(tx, idsOf(unplanned), cohort.today);
     await this.issuedWork.issueTasks(tx, cohort.pathway.versionId, tasks, { isAddedLate });
-    if (!isAddedLate) await this.issuedWork.noteMorningPlan(tx, idsOf(unplanned), cohort.today);
     await this.issuedWork.release(tx, releasesSoFar(cohort), cohort.today);
     await this.markPlanned(tx, cohort, []);
 
@@ -81,9 +80,7 @@ export class CohortsService {
     await this.enrolments.excuseSilence(tx, idsOf(unasked(cohort, tasks)), today);
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), today);
     await this.issuedWork.release(tx, newReleases(cohort), today);
-    // A pause holds adherence still, and must not raise its alert afresh.
-    const running = joined(cohort).filter(({ schedule }) => !schedule.isPaused);
-    const adherence = await this.adherence.judge(tx, running, pathway.alertRules, today);
+    const adherence = await this.adherence.judge(tx, joined(cohort), pathway.alertRules, today);
     await this.markPlanned(tx, cohort, adherence);
     await this.history.recordScheduled(tx, stagesEntered(cohort));
     await this.missingReadings.judge(tx, joined(cohort), pathway.alertRules, today);

@@ -29,8 +29,8 @@ export class IssuedWorkRepository {
   }
 
   /**
-   * A task that exists already comes back into the plan, in the new wording if it is still due. Only
-   * a new one takes `isAddedLate`.
+   * A task that exists already comes back into the plan, in the new wording if it is still due. It is
+   * not late if it has been in the plan since midday.
    */
   async issueTasks(
     tx: Queryable,
@@ -44,6 +44,7 @@ export class IssuedWorkRepository {
        select $1, $6, * from unnest($2::uuid[], $3::date[], $4::uuid[], $5::boolean[])
        on conflict (enrolment_id, due_date, template_id) do update
        set is_withdrawn = false,
+           is_added_late = task.is_added_late and excluded.is_added_late,
            is_only_turn = excluded.is_only_turn,
            version_id = case task.state when 'due' then excluded.version_id else task.version_id end`,
       [
@@ -57,19 +58,12 @@ export class IssuedWorkRepository {
     );
   }
 
+  /** A task that was out of the plan already will be late, if it comes back after midday. */
   async withdrawTasks(tx: Queryable, enrolmentIds: string[], date: string): Promise<void> {
     await tx.run(
-      'update task_instances set is_withdrawn = true where enrolment_id = any($1) and due_date = $2',
+      `update task_instances set is_added_late = is_added_late or is_withdrawn, is_withdrawn = true
+       where enrolment_id = any($1) and due_date = $2`,
       [enrolmentIds, date]
-    );
-  }
-
-  /** After a change in the morning: a task that it withdrew is late if it returns after midday. */
-  async noteMorningPlan(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
-    await tx.run(
-      `update task_instances set is_added_late = is_withdrawn
-       where enrolment_id = any($1) and due_date = $2 and is_added_late <> is_withdrawn`,
-      [enrolmentIds, today]
     );
   }
 

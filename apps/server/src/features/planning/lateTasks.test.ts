@@ -80,23 +80,23 @@ describe('a patient who joins after midday', () => {
   });
 });
 
-describe('a plan that is resumed at 16:40 on the day of its pause', () => {
-  async function pauseFrom(time) {
+describe('a plan that is resumed on the day of its pause', () => {
+  async function pauseBetween(start, end) {
     const { clinic, patient } = await patientWhoJoinsAt('10:30');
-    await travelTo(time);
+    await travelTo(start);
     await clinic.nurse.pause(patient);
-    await travelTo('16:40');
+    await travelTo(end);
     await clinic.nurse.resume(patient);
   }
 
-  it('misses nothing if it was paused in the morning', async () => {
-    await pauseFrom('11:00');
+  it.each(['11:00', '12:05'])('misses nothing after a pause from %s to 21:00', async (start) => {
+    await pauseBetween(start, '21:00');
 
     expect(await firstDayOnceOver()).toEqual([]);
   });
 
-  it('still misses the tasks that were due until the afternoon', async () => {
-    await pauseFrom('16:00');
+  it('misses its tasks as usual if the pause ended before midday', async () => {
+    await pauseBetween('11:00', '11:30');
 
     expect(await firstDayOnceOver()).toEqual(BOTH_MISSED);
   });

@@ -51,8 +51,7 @@ const en = {
   adherence: {
     title: 'Adherence by task',
     explained: 'Adherence is the share of tasks that were done, of those done, skipped or missed.',
-    recent: (percent: string, days: number): string =>
-      `In the last ${days} days, leaving out any pause, it is ${percent}.`,
+    recent: (percent: string, days: number): string => `In the last ${days} days it is ${percent}.`,
     task: 'Task',
     dates: 'Dates',
     counts: ['Done', 'Skipped', 'Missed', 'Adherence'],
@@ -182,8 +181,7 @@ const es: SummaryWords = {
     title: 'Adherencia por tarea',
     explained:
       'La adherencia es la proporción de tareas hechas entre las hechas, las omitidas y las no hechas.',
-    recent: (percent, days) =>
-      `En los últimos ${days} días, sin contar las pausas, es del ${percent}.`,
+    recent: (percent, days) => `En los últimos ${days} días es del ${percent}.`,
     task: 'Tarea',
     dates: 'Fechas',
     counts: ['Hechas', 'Omitidas', 'Sin hacer', 'Adherencia'],
