@@ -24,7 +24,7 @@ export interface Episode extends Space {
   };
   pathwayName: string;
   treatment: string;
-  /** After a discharge, whoever had the patient on that day. */
+  /** After a discharge, whoever had the patient on that day or, once they are purged, the provider. */
   assignedStaffName: string;
   stages: Stage[];
   history: EpisodeEntry[];
@@ -60,7 +60,9 @@ export class EpisodesRepository {
       [space.enrolmentId, space.versionId]
     );
     const discharge = history.find(({ event }) => event.kind === 'discharged');
-    const assignedStaffName = discharge?.assigneeName ?? details.assignedStaffName;
+    const assignedStaffName = discharge
+      ? (discharge.assigneeName ?? details.provider.name)
+      : details.assignedStaffName;
     return { ...space, ...details, assignedStaffName, history };
   }
 }

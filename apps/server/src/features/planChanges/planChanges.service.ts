@@ -49,6 +49,7 @@ export class PlanChangesService {
       await this.changes.setStartDate(tx, enrolmentId, startDate);
       await this.changes.setHold(tx, enrolmentId, null);
       await this.pastWork.carryOver(tx, space, startDate);
+      // Only now, because `setStartDate` looks in the history for an earlier change today.
       await this.history.record(tx, space, staff.id, {
         kind: 'start_date_changed',
         from: space.schedule.startDate,

@@ -8,6 +8,7 @@ const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'PR', 'CL', 'CO', 'PH'];
 const LINE_GAP = 1.5;
 const SECTION_GAP = 16;
 const HEADING_HEIGHT = 22;
+const NOTE_GAP = 6;
 
 interface Cover {
   title: string;
@@ -107,7 +108,11 @@ export class Paper {
   }
 
   note(text: string): void {
-    this.write([caption(text)], { ...this.rest(), top: this.pdf.y + 6 });
+    this.write([caption(text)], { ...this.rest(), top: this.pdf.y + NOTE_GAP });
+  }
+
+  heightOfNote(text: string): number {
+    return NOTE_GAP + this.heightOf([caption(text)], this.width);
   }
 
   rule({ left, top, width }: Box): void {

@@ -34,6 +34,10 @@ export function drawTable(paper: Paper, table: Table): void {
   const [first, ...others] = table.rows.map((row) => measure(paper, columns, row));
   if (!first) return paper.emptySection(table);
 
+  // The last row takes the footnote with it, which alone on a page would seem to belong to what follows.
+  const last = others.at(-1) ?? first;
+  if (table.footnote) last.height += paper.heightOfNote(table.footnote);
+
   paper.heading(table.title, header.height + first.height);
   drawHeader(paper, header);
   drawRow(paper, first);

@@ -122,3 +122,15 @@ it('still names a discharged patient’s nurse after she has left', async () => 
 
   expect(await summaryText(patient)).toContain('Care team Nora Lindqvist');
 });
+
+it('names no successor once the nurse of a discharged patient has been purged', async () => {
+  await clinic.addStaff({ role: 'admin', name: 'Ada Reyes' });
+  const leaver = await clinic.addStaff({ name: 'Priya Shah' });
+  await clinic.nurse.reassign(patient, leaver);
+  await leaver.discharge(patient);
+  await leaver.requestDeletion();
+
+  await clinic.daysLater(29);
+
+  expect(await summaryText()).toContain('Care team Alder Clinic');
+});
