@@ -44,12 +44,7 @@ export function breachedAdherenceRules(rules: AlertRule[], percent: number): Ale
 }
 
 /** The figure no longer breaks an alert's rule: neither as that stood then, nor as it stands now. */
-export function hasRecovered(
-  alertRule: AlertRule,
-  rules: AlertRule[],
-  percent: number | null
-): boolean {
-  if (percent === null) return true;
+export function hasRecovered(alertRule: AlertRule, rules: AlertRule[], percent: number): boolean {
   const ruleNow = rules.find(({ id }) => id === alertRule.id) ?? alertRule;
   return !isBreachedBy(alertRule, percent) && !isBreachedBy(ruleNow, percent);
 }

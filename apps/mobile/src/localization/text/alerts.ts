@@ -16,7 +16,7 @@ export const alerts = translated({
     },
     threshold: 'Threshold: {{comparison}}',
     noThreshold: 'Threshold not recorded',
-    adherenceNow: 'Now',
+    latestAdherence: 'Latest',
     event: {
       acknowledged: 'Acknowledged by {{name}}',
       reopened: 'Reopened: the rule was broken again',
@@ -55,7 +55,7 @@ export const alerts = translated({
     },
     threshold: 'Umbral: {{comparison}}',
     noThreshold: 'Umbral no registrado',
-    adherenceNow: 'Ahora',
+    latestAdherence: 'Último valor',
     event: {
       acknowledged: 'Vista por {{name}}',
       reopened: 'Reabierta: la regla volvió a activarse',

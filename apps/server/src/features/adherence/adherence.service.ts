@@ -34,7 +34,10 @@ export class AdherenceService {
     today: string
   ): Promise<void> {
     const [adherence] = await this.judge(tx, [patient], rules, today);
-    if (adherence) await this.adherence.save(tx, adherence);
+    if (!adherence) return;
+    await this.adherence.save(tx, adherence);
+    // An undo or a new date has taken back what raised them. Misses that only grow old close nothing.
+    if (adherence.percent === null) await this.close(tx, patient.enrolmentId, adherence.openAlerts);
   }
 
   /** Works out each patient's adherence, and opens or closes its alerts. The caller stores the figures. */
@@ -43,7 +46,7 @@ export class AdherenceService {
     patients: Patient[],
     rules: AlertRule[],
     today: string
-  ): Promise<Adherence[]> {
+  ): Promise<(Standing & Adherence)[]> {
     const thresholds = new Map(
       patients.map((patient) => [patient.enrolmentId, patient.thresholds])
     );
@@ -57,10 +60,7 @@ export class AdherenceService {
       await this.closeIfRecovered(tx, standing, ownRules);
       await this.alertIfLow(tx, standing, ownRules, firstDate);
     }
-    return standings.map((standing) => ({
-      enrolmentId: standing.enrolmentId,
-      percent: adherencePercent(standing),
-    }));
+    return standings.map((standing) => ({ ...standing, percent: adherencePercent(standing) }));
   }
 
   private async closeIfRecovered(
@@ -69,10 +69,13 @@ export class AdherenceService {
     rules: AlertRule[]
   ): Promise<void> {
     const percent = adherencePercent(standing);
+    if (percent === null) return;
     const recovered = standing.openAlerts.filter(({ rule }) => hasRecovered(rule, rules, percent));
-    for (const { id } of recovered) {
-      await this.alerting.closeAsRecovered(tx, standing.enrolmentId, id);
-    }
+    await this.close(tx, standing.enrolmentId, recovered);
+  }
+
+  private async close(tx: Queryable, enrolmentId: string, alerts: { id: string }[]): Promise<void> {
+    for (const { id } of alerts) await this.alerting.closeAsRecovered(tx, enrolmentId, id);
   }
 
   private async alertIfLow(

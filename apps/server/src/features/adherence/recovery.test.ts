@@ -73,6 +73,15 @@ describe('a low adherence alert', () => {
     expect(await alerts()).toMatchObject([CLOSED_BY_ITSELF]);
   });
 
+  it('stays open when its misses have only grown old', async () => {
+    await clinic.daysLater(1);
+    await clinic.nurse.pause(patient);
+
+    await clinic.daysLater(14);
+
+    expect(await alerts()).toMatchObject([{ state: 'open', currentAdherencePct: null }]);
+  });
+
   it('stays open while adherence is better but still low', async () => {
     await patient.skip('Ankle pumps');
 

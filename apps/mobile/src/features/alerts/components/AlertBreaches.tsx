@@ -47,7 +47,7 @@ export function AlertBreaches({ alert }: Props): ReactElement {
             {format.percent(alert.currentAdherencePct)}
           </Text>
           <Text variant="small" ink="secondary">
-            {t('alerts.adherenceNow')}
+            {t('alerts.latestAdherence')}
           </Text>
         </Spread>
       )}

@@ -22,7 +22,7 @@ export function causeOf(alert: Alert, wording: Wording): Paragraph[] {
     .map((breach) => breachLine(alert, breach, wording));
   if (breaches.length > MOST_BREACHES_LISTED) lines.push(allBreachesLine(alert, wording));
   if (showsCurrentAdherence(alert)) {
-    lines.push(`${wording.words.alerts.adherenceNow}: ${wording.percent(currentAdherencePct)}`);
+    lines.push(`${wording.words.alerts.latestAdherence}: ${wording.percent(currentAdherencePct)}`);
   }
 
   const heading = needsThresholdOnEachBreach(alert)

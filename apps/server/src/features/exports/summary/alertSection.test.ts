@@ -101,6 +101,6 @@ describe('an alert in the summary', () => {
     await clinic.nurse.acknowledge(patient, (await clinic.nurse.alertsOf(patient))[0]);
     await patient.complete('Ankle pumps');
 
-    expect(await summaryText()).toMatch(/Adherence Value: 0% · below 60% · .* Now: 100%/);
+    expect(await summaryText()).toMatch(/Adherence Value: 0% · below 60% · .* Latest: 100%/);
   });
 });
