@@ -5,8 +5,8 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pathwayWatching } from '@mendalong/server/dev/testing/readingRules';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressurePacket, weightPacket } from '../../../dev/standIns/packets';
-import { press, tick } from '../../../dev/testing/actions';
-import { expectHistory } from '../../../dev/testing/logEntry';
+import { press, tick, type } from '../../../dev/testing/actions';
+import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
 import { openApp } from '../../../dev/testing/phone';
 import { serverForTests } from '../../../dev/testing/serverForTests';
 
@@ -49,12 +49,30 @@ async function leaveUnanswered(phone, { name }) {
   phone.relaunch();
 }
 
-it('gives each parent their own readings of one cuff, and alerts only for the right one', async () => {
+async function shareCuffWithFather() {
   const father = await clinic.patient({ name: 'Walter Okafor', stageDay: 3 });
   const daughter = await clinic.carer(mother, { canCompleteTasks: true });
   const terms = { email: daughter.email, canCompleteTasks: true };
   await acceptAsCarer(daughter, await clinic.carerInvite(father, terms));
   await Promise.all([pair(mother, cuff), pair(father, cuff)]);
+  return { father, daughter };
+}
+
+it('asks before answering for the other parent gives up what was typed', async () => {
+  const { daughter } = await shareCuffWithFather();
+  const phone = await openLogEntry(server, daughter, 'Blood pressure');
+  phone.device.bluetooth.inRange = [{ ...cuff, memory: [hers] }];
+  await type(/^Top number/, '130');
+  await press(/^Take a reading/);
+  await press('No, leave it out');
+
+  await press('Answer for Margaret Okafor');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+it('gives each parent their own readings of one cuff, and alerts only for the right one', async () => {
+  const { father, daughter } = await shareCuffWithFather();
   await readCuff(daughter, hers, his);
   await screen.findByText('Which readings are Walter Okafor’s?');
   await tick(/195\/110/);

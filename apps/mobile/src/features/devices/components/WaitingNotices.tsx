@@ -44,6 +44,7 @@ function WaitingNotice({ pairing, records }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const chooseSpace = useSession((session) => session.chooseSpace);
+  const askBefore = useStore(useStores().unsavedInput, (input) => input.askBefore);
   const dangerous = useDangerousRecords(records, pairing);
   const { space, device } = pairing;
   const isHere = useSpace().enrolmentId === space.enrolmentId;
@@ -60,7 +61,7 @@ function WaitingNotice({ pairing, records }: Props): ReactElement | null {
     <Button
       small
       label={t('whose.openSpace', facts)}
-      onPress={() => chooseSpace(space.enrolmentId)}
+      onPress={() => askBefore(() => chooseSpace(space.enrolmentId))}
     />
   );
 
