@@ -1,6 +1,7 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { Roadblock } from '../../dev/testing/roadblock';
 import { serverForTests } from '../../dev/testing/serverForTests';
+import { openWard } from '../../dev/testing/ward';
 import { Logger } from '../services/logger';
 import { JobRunner } from './jobRunner';
 
@@ -64,6 +65,20 @@ it('logs a job whose payload does not fit', async () => {
   await server.messages();
   expect(logError).toHaveBeenCalledWith('Job failed', expect.anything(), { job: 'tell_notice' });
 });
+
+it.each(['phone', 'email'])(
+  'sends a queued notice that names no channel to the %s',
+  async (address) => {
+    const { nurse } = await openWard(server, '+12025550142');
+    const payload = { userId: nurse.id, notice: 'patientsHandedOver' };
+
+    await server.sql(`select graphile_worker.add_job('tell_notice', $1)`, [
+      JSON.stringify(payload),
+    ]);
+
+    expect(await server.messagesTo(nurse[address])).toHaveLength(1);
+  }
+);
 
 it.each([
   ['removes a job whose last attempt failed 8 days ago', 3, 8, 0],

@@ -9,6 +9,8 @@ import { EscalationsRepository } from './escalations.repository';
 import { RespondersRepository } from './responders.repository';
 
 const ESCALATE_EVERY_MS = 15 * MINUTE_MS;
+/** A phone that regains its signal may send many breaches, one after another. */
+const ARRIVING_TOGETHER_MS = MINUTE_MS;
 
 /** Decides who is told of a high alert. */
 @Injectable()
@@ -30,11 +32,11 @@ export class AlertDeliveryService {
   }
 
   /**
-   * For a further breach of an open alert. Whoever is on duty is called again, unless their last call
-   * is under 15 minutes old. It does not put an escalation off.
+   * For a further breach of an open alert, which may be worse than the first. Breaches that arrive
+   * together share one call. It does not put an escalation off.
    */
   async repeat(tx: Queryable, alertId: string): Promise<void> {
-    const since = this.clock.ago(ESCALATE_EVERY_MS);
+    const since = this.clock.ago(ARRIVING_TOGETHER_MS);
     if (await this.calls.wasOnDutyCalledSince(tx, alertId, since)) return;
     await this.callOnDuty(tx, alertId);
   }
