@@ -2,13 +2,13 @@ import type { Provider } from '@mendalong/shared/contracts/profile';
 import { Injectable } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
 import { Database } from '../../database/database';
+import { Refusal } from '../../errors/refusal';
 import { LiveService } from '../live/live.service';
 import { ProvidersRepository } from '../providers/providers.repository';
 import { MediaFiles } from '../uploads/mediaFiles';
 import { LOGO } from './logoFile';
 import { LogosRepository } from './logos.repository';
 
-/** Each change returns the provider as it then is. */
 @Injectable()
 export class LogosService {
   constructor(
@@ -19,9 +19,16 @@ export class LogosService {
     private readonly providers: ProvidersRepository
   ) {}
 
+  /** One that cannot be redrawn is removed, because anyone could still fetch its tags. */
   async redrawStored(providerId: string): Promise<void> {
     const fileName = await this.logos.fileOf(this.database, providerId);
-    if (fileName) await this.files.rewriteStored(LOGO, fileName);
+    if (!fileName) return;
+    try {
+      await this.files.rewriteStored(LOGO, fileName);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      await this.remove(providerId);
+    }
   }
 
   async set(providerId: string, upload: IncomingMessage): Promise<Provider> {

@@ -12,6 +12,7 @@ import { serverForTests } from '../../../dev/testing/serverForTests';
 const server = serverForTests();
 const TAGS_MIGRATION = new URL('../../../migrations/037_logo_tags.sql', import.meta.url);
 const png = await pngOf(500);
+const hugePng = await pngOf(5001, 5000);
 const photo = await photoWithPosition(400, 300);
 
 async function newAdmin() {
@@ -28,6 +29,14 @@ async function served(logoUrl) {
 async function servedAfterUpload(file) {
   const { logoUrl } = await bodyOf(uploadLogo(await newAdmin(), file));
   return served(logoUrl);
+}
+
+async function upgradeWithLogo(admin, storedFile) {
+  const { logoUrl } = await bodyOf(uploadLogo(admin, photo));
+  await writeFile(join(server.running.mediaDir, logoUrl), storedFile);
+  await server.sql(await readFile(TAGS_MIGRATION, 'utf8'));
+  await server.advance({ seconds: 1 });
+  return logoUrl;
 }
 
 it('deletes a logo that has been replaced', async () => {
@@ -56,13 +65,21 @@ it('turns a photo upright', async () => {
 });
 
 it('takes the tags off a logo that an earlier release stored', async () => {
-  const { logoUrl } = await bodyOf(uploadLogo(await newAdmin(), photo));
-  await writeFile(join(server.running.mediaDir, logoUrl), photo);
-
-  await server.sql(await readFile(TAGS_MIGRATION, 'utf8'));
-  await server.advance({ seconds: 1 });
+  const logoUrl = await upgradeWithLogo(await newAdmin(), photo);
 
   expect(await served(logoUrl)).not.toHaveProperty('exif');
+});
+
+it.each([
+  ['damaged', photo.subarray(0, -200)],
+  ['too large', hugePng],
+])('stops serving a stored logo that is %s', async (_fault, file) => {
+  const admin = await newAdmin();
+
+  const logoUrl = await upgradeWithLogo(admin, file);
+
+  expect((await server.visitor.get(logoUrl)).status).toBe(404);
+  expect((await admin.get('/profile')).body.provider.logoUrl).toBeNull();
 });
 
 it('removes the logo', async () => {
@@ -82,7 +99,7 @@ it.each([
   [DAMAGED, Buffer.from(png).fill(7, png.length - 30, png.length - 25)],
   [DAMAGED, photo.subarray(0, -200)],
   [DAMAGED, Buffer.from('ffd8ffe000104a46494600', 'hex')],
-  ['That picture is too large. The limit is 25 megapixels.', await pngOf(5001, 5000)],
+  ['That picture is too large. The limit is 25 megapixels.', hugePng],
   ['That file is too large. The limit is 2 MB.', Buffer.concat([png], 2_000_001)],
 ])('keeps nothing of a logo that is refused with "%s"', async (reason, file) => {
   const admin = await newAdmin();
