@@ -6,7 +6,7 @@ const DOUBLE_TAP_REACH = 44;
 interface PressEvent {
   timeStamp: number;
   /** From the corner of the screen, in a sheet too. */
-  nativeEvent: object & { pageX?: number; pageY?: number };
+  nativeEvent: { pageX?: number; pageY?: number };
 }
 
 interface Tap {
