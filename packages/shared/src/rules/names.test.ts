@@ -9,6 +9,8 @@ it.each([
   ['Edith Moss, MSN, FNP-BC', 'Edith'],
   ['Edith Moss, Ph.D.', 'Edith'],
   ['Edith Moss, Heart Failure Nurse', 'Edith'],
+  ['Edith Moss, Care Coordinator', 'Edith'],
+  ['EDITH MOSS, NP', 'EDITH'],
   ['De La Cruz, José', 'José'],
   ['DE LA CRUZ,JOSE LUIS', 'JOSE'],
   ['García López, Sra. Ana', 'Ana'],

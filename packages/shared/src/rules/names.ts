@@ -1,8 +1,9 @@
 import { cleanLine } from '../text/cleanLine';
 
 const TITLE = /^(mr|mrs|ms|miss|mx|dr|dra|prof|rev|sr|sra|srta)\.?\s+/i;
-const GENERATION_OR_DEGREE = /^(jr|sr|ii|iii|iv|esq|rn|md|ph\.?d|pharmd|bsc|msc)\.?$/i;
-const JOB = /\b(nurse|physio\w*|therapist|enfermer[ao]|fisioterapeuta)\b/i;
+const GENERATION_OR_DEGREE = /^(jr|sr|ii|iii|iv|esq|rn|np|pa|pt|dpt|md|ph\.?d|pharmd|bsc|msc)\.?$/i;
+const JOB =
+  /\b(nurse|physi[oc]\w*|therapist|surgeon|pharmacist|dietitian|coordinator|manager|assistant|enfermer[ao]|fisioterapeuta|coordinadora?)\b/i;
 const CAPITALS = /^[A-Z. /-]+$/;
 const SMALL_LETTERS = /[a-z]{3}/;
 
