@@ -66,3 +66,18 @@ it.each([
 
   expect(captionAt(captions, seconds)).toBe(text);
 });
+
+it('keeps the words that follow an empty line in a cue', () => {
+  const file = '1\n00:00:01,000 --> 00:00:02,000\nBend it,\n\nbut not past 90°';
+
+  expect(parseCaptions(file)).toMatchObject([{ text: 'Bend it,\nbut not past 90°' }]);
+});
+
+it.each([
+  ['the next cue’s name', 'lift\n'],
+  ['a note', 'NOTE Check this\nwith the physio\n\n'],
+])('does not take %s for the words of an empty cue', (_between, between) => {
+  const file = `WEBVTT\n\n00:01.000 --> 00:02.000\n\n${between}00:02.000 --> 00:03.000\nLift`;
+
+  expect(parseCaptions(file)).toMatchObject([{ text: 'Lift' }]);
+});

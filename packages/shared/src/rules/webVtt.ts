@@ -9,6 +9,7 @@ export interface Caption {
 const TIME = String.raw`\d{1,4}(?::\d{1,2}){0,2}(?:[.,]\d+)?`;
 const TIMES = new RegExp(String.raw`^\s*(${TIME})\s*-->\s*(${TIME})(?:\s|$)`);
 const CUE_NUMBER = /^\d+$/;
+const NOTE = /\n\nNOTE( .*)?(\n.+)*$/gm;
 
 /** Any that opens no tag of a caption file, as in `pain <mild or >7`. */
 const LESS_THAN = /<(?!\/?(?:[bciuv]|font|lang|ruby|rt)(?:[\s.][^<>]*)?>|\d+:[\d:.]+>)/gi;
@@ -25,14 +26,17 @@ export function writeWebVtt(captions: Caption[]): string {
 
 /** A WebVTT parser silently drops what SubRip, and people, write differently. This loses none of it. */
 export function toStrictWebVtt(file: string): string {
-  const lines = linesOf(file).map((line, position, all) => {
+  const lines = linesOf(file).join('\n').replace(NOTE, '').split('\n');
+  const strictLines = lines.flatMap((line, position) => {
     const [, start, end] = TIMES.exec(line) ?? [];
-    if (start && end) return timesLine(secondsOf(start), secondsOf(end));
-    const isCueNumber = CUE_NUMBER.test(line) && holdsTimes(all[position + 1] ?? '');
-    return isCueNumber ? '' : strictText(line);
+    if (start && end) return ['', timesLine(secondsOf(start), secondsOf(end))];
+    const namesNextCue =
+      holdsTimes(lines[position + 1] ?? '') &&
+      (CUE_NUMBER.test(line) || lines[position - 1] === '');
+    // An empty line among a cue's words would end the cue.
+    return line === '' || namesNextCue ? [] : strictText(line);
   });
-  // An empty line between a cue's times and its words would end the cue.
-  return ['WEBVTT', '', ...lines].join('\n').replace(/(-->.*)\n+/g, '$1\n');
+  return ['WEBVTT', '', ...strictLines].join('\n');
 }
 
 export function linesOf(file: string): string[] {
