@@ -85,6 +85,10 @@ describe('a carer of two, whose app opens in her father’s space', () => {
     );
   });
 
+  it('has viewed his updates, since Today shows the newest', async () => {
+    await waitFor(async () => expect(await viewsOf(father)).toContain('updates'));
+  });
+
   it('has viewed an article that she opens from the copy', async () => {
     await press(/Your first days/);
 

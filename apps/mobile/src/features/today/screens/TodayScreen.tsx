@@ -14,6 +14,7 @@ import { useTodayAdvice } from '../../help/useTodayAdvice';
 import { NewContent } from '../../library/components/NewContent';
 import { NewestUpdate } from '../../updates/components/NewestUpdate';
 import { UnreadUpdate } from '../../updates/components/UnreadUpdate';
+import { useViewOfUpdates } from '../../updates/useViewOfUpdates';
 import { AllSet } from '../components/AllSet';
 import { DischargedCard } from '../components/DischargedCard';
 import { Greeting } from '../components/Greeting';
@@ -27,6 +28,7 @@ import { useScrollToNewAdvice } from '../useScrollToNewAdvice';
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const current = useCurrentDay();
+  useViewOfUpdates();
   const { day, askedAt, latest } = current;
   const advised = useTodayAdvice();
   const scrollRef = useScrollToNewAdvice(advised);
