@@ -79,6 +79,15 @@ it('gives nothing for a reading that a device sends again', () => {
   expect(adviceOn(reading, { rules: [heavyRule], measurements: [reading] })).toEqual([]);
 });
 
+it('advises on a sensor’s later sample, though its entry is already held', () => {
+  const sensed = { source: 'health_store', standsFor: { count: 9, mean: 80 } };
+  const measurements = [weight(80, undefined, { ...sensed, start: '2027-03-10T07:00:00Z' })];
+
+  const advice = adviceOn(weight(95, undefined, sensed), { rules: [heavyRule], measurements });
+
+  expect(advice).toMatchObject([{ value: 95 }]);
+});
+
 it('gives nothing for an old reading from a health store', () => {
   const reading = weight(95, '2027-03-08', { source: 'health_store' });
 

@@ -11,7 +11,12 @@ import type { SyncRecord } from '../contracts/sync';
 import { hasWords } from './advice';
 import type { Breach } from './breaches';
 import { DAY_MS } from './calendar';
-import { isByPerson, isHealthStoreImport, type Revision } from './measurementChanges';
+import {
+  isByPerson,
+  isHealthStoreImport,
+  isLaterSample,
+  type Revision,
+} from './measurementChanges';
 import { mainFieldOf, timeMeasured } from './measurementLimits';
 import { outOfRangeBreach } from './outOfRange';
 import { pointCovering } from './points';
@@ -80,9 +85,9 @@ function findingsIn(record: SyncRecord, { answered }: Held): Finding[] {
 }
 
 function findingsInReadings(records: MeasurementRecord[], held: Held): Finding[] {
-  const heldIds = new Set(held.measurements.flatMap(idsOf));
+  const heldById = byAnyId(held.measurements);
   const news = withTwinsJoined(
-    records.filter((record) => isNews(record, heldIds)),
+    records.filter((record) => isNews(record, heldById.get(record.id))),
     held
   );
   if (news.length === 0) return [];
@@ -109,10 +114,15 @@ function findingsInReadings(records: MeasurementRecord[], held: Held): Finding[]
 }
 
 /** Devices and health stores send readings again, whose advice may have ended long ago. */
-function isNews(record: MeasurementRecord, heldIds: Set<string>): boolean {
+function isNews(record: MeasurementRecord, before: Revision | undefined): boolean {
   if (isByPerson(record)) return !record.isDeleted;
   const isOld = Date.parse(record.changedAt) - timeMeasured(record) > DAY_MS;
-  return !heldIds.has(record.id) && !(isOld && isHealthStoreImport(record));
+  if (isOld && isHealthStoreImport(record)) return false;
+  return !before || isLaterSample(record, before);
+}
+
+function byAnyId(entries: Revision[]): Map<string, Revision> {
+  return new Map(entries.flatMap((entry) => idsOf(entry).map((id) => [id, entry])));
 }
 
 /** A reading that comes by two routes is judged as the device gave it, under its first id. */
@@ -120,10 +130,9 @@ function withTwinsJoined(
   records: MeasurementRecord[],
   { measurements }: Held
 ): MeasurementRecord[] {
-  const joined = withArrivals(measurements, records).filter(({ otherIds }) => otherIds);
-  const byAnyId = new Map(joined.flatMap((entry) => idsOf(entry).map((id) => [id, entry])));
+  const joined = byAnyId(withArrivals(measurements, records).filter(({ otherIds }) => otherIds));
   return records.flatMap((record) => {
-    const { id, source, isDeleted } = byAnyId.get(record.id) ?? record;
+    const { id, source, isDeleted } = joined.get(record.id) ?? record;
     return source === record.source && !isDeleted ? { ...record, id } : [];
   });
 }

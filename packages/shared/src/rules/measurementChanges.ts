@@ -32,6 +32,11 @@ export function sumsUpSamples({ standsFor }: Measurement): boolean {
   return standsFor?.mean !== undefined;
 }
 
+/** Such an entry keeps its id as it moves on to the day's latest sample. */
+export function isLaterSample(entry: Measurement, before: Measurement): boolean {
+  return sumsUpSamples(entry) && timeMeasured(entry) > timeMeasured(before);
+}
+
 /** A reading that names no user was saved for whichever user its device had. */
 export function isOfDeviceUser(entry: Measurement, deviceId: string, user: number): boolean {
   return entry.deviceId === deviceId && (entry.deviceUser ?? user) === user;
@@ -59,6 +64,9 @@ export function isSameReading(first: Measurement, second: Measurement): boolean 
 
 /** A cuff that resends its memory makes a later change, which must not undo what a person did. */
 export function overrides(change: Revision, standing: Revision): boolean {
+  // Deleting one of a sensor's samples deletes no later one, whichever arrives first.
+  if (standing.isDeleted && isLaterSample(change, standing)) return true;
+  if (change.isDeleted && isLaterSample(standing, change)) return false;
   if (isByPerson(change) !== isByPerson(standing)) return isByPerson(change);
   // A device's own record is more exact than the copy in a health store.
   if (change.source !== standing.source && !isByPerson(change)) return change.source === 'device';

@@ -7,6 +7,12 @@ interface KnownBreach {
   entryId: string;
 }
 
+/** The entry that sums up a sensor's day keeps its id as it moves on to later samples. */
+const IS_OF_ANOTHER_SAMPLE = `exists (
+  select from measurements
+  where enrolment_id = $1 and id = breach.entry_id
+    and stands_for ? 'mean' and started_at <> breach.occurred_at)`;
+
 @Injectable()
 export class ReadingAlertsRepository {
   /** Breaches that staff have been shown, of entries that are unchanged since. */
@@ -15,7 +21,8 @@ export class ReadingAlertsRepository {
       `select alert.rule_id as "ruleId", breach.entry_id as "entryId"
        from alerts alert
        join alert_breaches breach on breach.alert_id = alert.id
-       where alert.enrolment_id = $1 and breach.entry_id = any($2) and breach.entry_change is null`,
+       where alert.enrolment_id = $1 and breach.entry_id = any($2) and breach.entry_change is null
+         and not ${IS_OF_ANOTHER_SAMPLE}`,
       [enrolmentId, entryIds]
     );
   }
@@ -31,6 +38,7 @@ export class ReadingAlertsRepository {
        from alerts alert, unnest($2::uuid[], $3::text[]) as correction (id, change)
        where alert.enrolment_id = $1 and breach.alert_id = alert.id
          and correction.id in (breach.entry_id, breach.baseline_entry_id)
+         and not ${IS_OF_ANOTHER_SAMPLE}
        returning breach.entry_id as "entryId"`,
       [
         enrolmentId,
