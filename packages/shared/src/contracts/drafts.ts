@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { alertRuleSchema, MOST_RULE_DAYS } from './alertRules';
 import { idSchema, lineSchema, problem, requiredLineSchema } from './fields';
-import { pathwayDefinitionSchema } from './pathways';
+import { MOST_CONTENT_ITEMS, pathwayDefinitionSchema } from './pathways';
 import { uploadedVideoSchema } from './uploads';
 
 export const pathwayNamingSchema = z.object({ name: requiredLineSchema, treatment: lineSchema });
@@ -90,7 +90,7 @@ export const publishRequestSchema = revisionSchema.extend({
   /** That a clinician has reviewed the content. Only a sample needs it. */
   isReviewed: z.boolean().default(false),
   /** Rewritten articles and videos whose meaning is the same. They stay read and understood. */
-  smallCorrectionIds: z.array(idSchema).default([]),
+  smallCorrectionIds: z.array(idSchema).max(MOST_CONTENT_ITEMS).default([]),
 });
 export type PublishRequest = z.infer<typeof publishRequestSchema>;
 

@@ -24,6 +24,7 @@ export const stageSchema = z.object({
 });
 export type Stage = z.infer<typeof stageSchema>;
 
+export const MOST_CONTENT_ITEMS = 200;
 export const MOST_STEPS = 30;
 
 export const contentItemSchema = z.object({
@@ -72,7 +73,7 @@ export type Assessment = z.infer<typeof assessmentSchema>;
 /** Everything in one version of a pathway. An item keeps its id from version to version. */
 export const pathwayDefinitionSchema = z.object({
   stages: listWithIds(stageSchema, 30, 'pathwayFull'),
-  contentItems: listWithIds(contentItemSchema, 200, 'pathwayFull'),
+  contentItems: listWithIds(contentItemSchema, MOST_CONTENT_ITEMS, 'pathwayFull'),
   taskTemplates: listWithIds(taskTemplateSchema, 200, 'pathwayFull'),
   assessments: listWithIds(assessmentSchema, 50, 'pathwayFull'),
   alertRules: listWithIds(alertRuleSchema, 100, 'pathwayFull'),
