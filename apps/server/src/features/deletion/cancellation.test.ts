@@ -35,7 +35,9 @@ describe('the cancellation link', () => {
   });
 
   it.each(['phone', 'email'])('that goes to both addresses works from the %s', async (address) => {
-    const { patient } = await leavingPatient({ channel: 'sms', phone: '+12025550142' });
+    const patient = await (await openClinic(server)).patient({ phone: '+12025550142' });
+    await server.sql('update users set proven_addresses = array[email, phone]');
+    await patient.requestDeletion();
 
     const reply = await pressKeep(await linkSentTo(patient, address));
 

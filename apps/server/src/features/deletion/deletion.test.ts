@@ -25,6 +25,15 @@ describe('a request', () => {
     expect(titlesOf(await server.messagesTo(patient.email))).toContain('Your data will be deleted');
   });
 
+  it('sends no cancellation link to an e-mail address that staff may have mistyped', async () => {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient({ channel: 'sms', phone: '+12025550142' });
+
+    await patient.requestDeletion();
+
+    expect(await server.messagesTo(patient.email)).toEqual([]);
+  });
+
   it('sends the cancellation link by e-mail when the text to a proven number fails', async () => {
     const clinic = await openClinic(server);
     const patient = await clinic.patient({ channel: 'sms', phone: '+12025550142' });

@@ -62,11 +62,23 @@ export class MessagingService {
     return true;
   }
 
-  /** For a link that acts in the user's name, which a stranger at a mistyped number must not get. */
+  /**
+   * For a link that acts in the user's name. A stranger may read an address that staff mistyped, so
+   * an unproven one gets the link only when no proven one can.
+   */
   async tellSecret(userId: string, channel: Channel, message: Message): Promise<void> {
-    const { email, isPhoneProven } = await this.recipients.get(this.database, userId);
-    if (channel === 'sms' && email && !isPhoneProven) return;
-    await this.tell(userId, channel, message);
+    const { email, isProven } = await this.recipients.get(this.database, userId);
+    const canReachProven = isProven.email || (isProven.sms && this.offersSms);
+    const lastResort = email ? 'email' : 'sms';
+    const isWanted = canReachProven ? isProven[channel] : channel === lastResort;
+    if (!isWanted) return;
+
+    try {
+      await this.tell(userId, channel, message);
+    } catch (error) {
+      if (channel === lastResort || isProven.email) throw error;
+      await this.tell(userId, lastResort, message);
+    }
   }
 
   async send(userId: string, channel: Channel, message: Message): Promise<void> {

@@ -1,3 +1,4 @@
+import type { Channel } from '@mendalong/shared/contracts/invites';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database';
@@ -5,7 +6,8 @@ import type { Queryable } from '../../database/database';
 export interface Recipient {
   email: string | null;
   phone: string | null;
-  isPhoneProven: boolean;
+  /** Whether they have shown each address to be theirs. Staff may have mistyped any other. */
+  isProven: Record<Channel, boolean>;
   language: Language;
   providerName: string;
 }
@@ -15,7 +17,10 @@ export class RecipientsRepository {
   get(db: Queryable, userId: string): Promise<Recipient> {
     return db.one(
       `select users.email, users.phone, users.language, providers.name as "providerName",
-              (users.phone = any(users.proven_addresses)) is true as "isPhoneProven"
+              json_build_object(
+                'email', (users.email = any(users.proven_addresses)) is true,
+                'sms', (users.phone = any(users.proven_addresses)) is true
+              ) as "isProven"
        from users join providers on providers.id = users.provider_id
        where users.id = $1`,
       [userId]
