@@ -153,3 +153,12 @@ describe('a change', () => {
     expect(await deedsOf(carer)).toEqual(['joinedCircle', 'markedRead']);
   });
 });
+
+it('logs an administrator who sees the patient among the deletion requests', async () => {
+  const admin = await clinic.addStaff({ role: 'admin' });
+  await patient.requestDeletion();
+
+  await admin.get('/deletion-requests');
+
+  expect(await reads()).toEqual([{ subject: 'worklist', isAutomatic: false }]);
+});

@@ -56,6 +56,15 @@ export class DeletionRepository {
     );
   }
 
+  async enrolmentIdsOf(db: Queryable, requests: DeletionRequest[]): Promise<string[]> {
+    const rows = await db.rows<{ id: string }>(
+      `select id from enrolments
+       where patient_id in (select user_id from deletion_requests where id = any($1))`,
+      [requests.map(({ id }) => id)]
+    );
+    return rows.map(({ id }) => id);
+  }
+
   async page(db: Queryable, providerId: string, offset: number): Promise<Page<DeletionRequest>> {
     const rows = await db.rows<DeletionRequest>(
       `select request.id, request.state, request.requested_at as "requestedAt",

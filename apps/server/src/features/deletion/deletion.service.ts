@@ -49,7 +49,12 @@ export class DeletionService {
     });
   }
 
-  pending(admin: SignedInUser, offset: number): Promise<Page<DeletionRequest>> {
-    return this.requests.page(this.database, admin.providerId, offset);
+  async pending(admin: SignedInUser, offset: number): Promise<Page<DeletionRequest>> {
+    const page = await this.requests.page(this.database, admin.providerId, offset);
+    await this.spaces.recordListing(
+      admin,
+      await this.requests.enrolmentIdsOf(this.database, page.items)
+    );
+    return page;
   }
 }
