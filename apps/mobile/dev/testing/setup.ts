@@ -6,7 +6,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
-// Beside a Buffer, this library takes Expo's TextDecoder for Node's. It loads as on a phone, with none.
+// Loaded with no Buffer, as on a phone. With one, it would take Expo's TextDecoder for Node's.
 const { Buffer: nodeBuffer } = globalThis;
 Object.assign(globalThis, { Buffer: undefined });
 jest.requireActual('@exodus/bytes/encoding-lite.js');

@@ -27,7 +27,7 @@ export class SampleSieve {
     return all.filter((each) => !kept.includes(each));
   }
 
-  /** An extreme stands for nothing: it gives no average without the rest of its day. */
+  /** Extremes get no `standsFor`, so that no average is worked out from them alone. */
   kept(): CountedSample[] {
     return [...this.quarters.values()].flatMap(({ count, kept }) =>
       count > MOST_TAKEN_BY_HAND

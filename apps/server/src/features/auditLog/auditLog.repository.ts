@@ -40,7 +40,7 @@ export class AuditLogRepository {
   }
 
   /**
-   * The latest begun first. A visit has the id of its first entry, so it keeps its place as the log
+   * Newest first. A visit has the id of its first entry, so it keeps its place as the log
    * grows. `lastVisitId` ended the page before, and is 0 for the first page.
    */
   async visits(
