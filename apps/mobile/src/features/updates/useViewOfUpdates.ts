@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
+import { pageAt } from '../../services/api/query';
 import { memberUpdatesQuery } from '../../services/api/updates';
-import type { Asker } from '../../store/cache';
+import { keptData, type Asker, type CacheStore } from '../../store/cache';
 import { useSpace, useStores } from '../../store/hooks';
 import { useRefreshInView } from '../../store/useServerData';
 
@@ -11,10 +12,16 @@ export function useViewOfUpdates(): void {
   useRefreshInView(
     useCallback(
       async (asker: Asker) => {
-        if (role !== 'carer') return;
-        await cache.getState().refreshPages(memberUpdatesQuery(enrolmentId), asker);
+        if (role === 'carer' && asker === 'person') await viewIfAny(cache, enrolmentId);
       },
       [cache, enrolmentId, role]
     )
   );
+}
+
+async function viewIfAny(cache: CacheStore, enrolmentId: string): Promise<void> {
+  const updates = memberUpdatesQuery(enrolmentId);
+  const hasAny = (): boolean => Boolean(keptData(cache, pageAt(updates, 0))?.items.length);
+  if (!hasAny()) await cache.getState().refreshPages(updates, 'app');
+  if (hasAny()) await cache.getState().refreshPages(updates, 'person');
 }

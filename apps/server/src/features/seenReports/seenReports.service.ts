@@ -19,7 +19,8 @@ export class SeenReportsService {
   ) {}
 
   async list(user: SignedInUser, enrolmentId: string): Promise<SeenReport[]> {
-    const space = await this.spaces.read(user, enrolmentId, 'entries');
+    // Logged like the rest of Today, since it shows a carer none of the patient's own entries.
+    const space = await this.spaces.read(user, enrolmentId, 'plan');
     const carerId = space.role === 'carer' ? user.id : null;
     return this.reports.latest(this.database, enrolmentId, carerId, this.clock.ago(SHOWN_FOR_MS));
   }
