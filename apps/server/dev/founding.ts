@@ -1,12 +1,9 @@
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
-import { PathwaysRepository } from '../src/features/pathways/pathways.repository';
-import { VersionsRepository } from '../src/features/pathways/versions.repository';
-import {
-  ProvidersRepository,
-  type NewProvider,
-} from '../src/features/providers/providers.repository';
-import { PasswordsService } from '../src/features/users/passwords.service';
-import { UsersRepository } from '../src/features/users/users.repository';
+import { PathwaysRepository } from '#features/pathways/pathways.repository';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import { ProvidersRepository, type NewProvider } from '#features/providers/providers.repository';
+import { PasswordsService } from '#features/users/passwords.service';
+import { UsersRepository } from '#features/users/users.repository';
 import type { DevServer } from './devServer';
 
 export interface NewStaffMember {

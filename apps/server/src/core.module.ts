@@ -1,13 +1,13 @@
 import { Module, type DynamicModule, type OnApplicationShutdown } from '@nestjs/common';
-import { Config } from './config/config';
-import { Database } from './database/database';
-import { JobRunner } from './jobs/jobRunner';
-import { JobsRepository } from './jobs/jobs.repository';
-import { RunnersRepository } from './jobs/runners.repository';
-import { Clock } from './services/clock';
-import { Logger } from './services/logger';
-import { PasswordHasher } from './services/passwordHasher';
-import { MailSender, PushSender, SmsSender } from './services/senders';
+import { Config } from '#config/config';
+import { Database } from '#database/database';
+import { JobRunner } from '#jobs/jobRunner';
+import { JobsRepository } from '#jobs/jobs.repository';
+import { RunnersRepository } from '#jobs/runners.repository';
+import { Clock } from '#services/clock';
+import { Logger } from '#services/logger';
+import { PasswordHasher } from '#services/passwordHasher';
+import { MailSender, PushSender, SmsSender } from '#services/senders';
 
 /** What an entry point hands in: real parts in production, stand-ins in development and tests. */
 export interface ServerParts {

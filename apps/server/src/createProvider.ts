@@ -1,16 +1,16 @@
 import { isUnusualEmergencyNumber } from '@mendalong/shared/rules/phoneNumbers';
 import { NestFactory } from '@nestjs/core';
-import { readConfig } from './config/config';
-import { SetupProblem } from './config/setupProblem';
+import { readConfig } from '#config/config';
+import { SetupProblem } from '#config/setupProblem';
+import { InvalidInput } from '#errors/refusal';
+import { FoundingModule } from '#features/founding/founding.module';
+import { FoundingService } from '#features/founding/founding.service';
+import { optionsProblem, readFounding, USAGE } from '#features/founding/foundingOptions';
+import { Logger } from '#services/logger';
+import { SmtpMailSender } from '#services/smtpMailSender';
+import { prepareRealParts } from '#startup/realParts';
+import { runProgram } from '#startup/runProgram';
 import { CoreModule } from './core.module';
-import { InvalidInput } from './errors/refusal';
-import { FoundingModule } from './features/founding/founding.module';
-import { FoundingService } from './features/founding/founding.service';
-import { optionsProblem, readFounding, USAGE } from './features/founding/foundingOptions';
-import { Logger } from './services/logger';
-import { SmtpMailSender } from './services/smtpMailSender';
-import { prepareRealParts } from './startup/realParts';
-import { runProgram } from './startup/runProgram';
 
 await runProgram(async () => {
   const args = process.argv.slice(2);

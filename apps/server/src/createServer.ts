@@ -2,15 +2,15 @@ import fastifyStatic from '@fastify/static';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { ErrorFilter } from '#errors/error.filter';
+import { InvalidInput } from '#errors/refusal';
+import { acceptLargeBodies } from '#http/bodies';
+import { addReplyHeaders, logRequests } from '#http/hooks';
+import { serveOpenApi } from '#http/openApi';
+import { addSecurityHeaders } from '#http/securityHeaders';
+import { createAdapter } from '#http/transport';
 import { AppModule } from './app.module';
 import { CoreModule, type ServerParts } from './core.module';
-import { ErrorFilter } from './errors/error.filter';
-import { InvalidInput } from './errors/refusal';
-import { acceptLargeBodies } from './http/bodies';
-import { addReplyHeaders, logRequests } from './http/hooks';
-import { serveOpenApi } from './http/openApi';
-import { addSecurityHeaders } from './http/securityHeaders';
-import { createAdapter } from './http/transport';
 
 export async function createServer(parts: ServerParts): Promise<NestFastifyApplication> {
   const app = await NestFactory.create<NestFastifyApplication>(

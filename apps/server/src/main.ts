@@ -1,10 +1,10 @@
-import { readConfig } from './config/config';
-import { SetupProblem } from './config/setupProblem';
+import { readConfig } from '#config/config';
+import { SetupProblem } from '#config/setupProblem';
+import { Logger } from '#services/logger';
+import { prepareRealParts } from '#startup/realParts';
+import { runProgram } from '#startup/runProgram';
+import { closeGracefully, stopSignal } from '#startup/shutdown';
 import { createServer } from './createServer';
-import { Logger } from './services/logger';
-import { prepareRealParts } from './startup/realParts';
-import { runProgram } from './startup/runProgram';
-import { closeGracefully, stopSignal } from './startup/shutdown';
 
 await runProgram(async () => {
   const config = readConfig(process.env);

@@ -1,11 +1,11 @@
 import { historyOf } from '@mendalong/server/dev/people/readings';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, gone, pickDate, pickTime, press, type } from '../../dev/testing/actions';
-import { requestDeletion, signIn } from '../../dev/testing/journeys';
-import { openLogEntry } from '../../dev/testing/logEntry';
-import { openApp, openInviteLink } from '../../dev/testing/phone';
-import { serverForTests } from '../../dev/testing/serverForTests';
+import { choose, gone, pickDate, pickTime, press, type } from '#dev/testing/actions.ts';
+import { requestDeletion, signIn } from '#dev/testing/journeys.ts';
+import { openLogEntry } from '#dev/testing/logEntry.ts';
+import { openApp, openInviteLink } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AvailabilityScreen } from '../features/availability/screens/AvailabilityScreen';
-import { EnrolPatientScreen } from '../features/enrol/screens/EnrolPatientScreen';
-import { CorrectDetailsScreen } from '../features/patient/screens/CorrectDetailsScreen';
-import { PatientDetailScreen } from '../features/patient/screens/PatientDetailScreen';
-import { StartDateScreen } from '../features/patient/screens/StartDateScreen';
-import { useProfile } from '../store/hooks';
+import { AvailabilityScreen } from '#features/availability/screens/AvailabilityScreen.tsx';
+import { EnrolPatientScreen } from '#features/enrol/screens/EnrolPatientScreen.tsx';
+import { CorrectDetailsScreen } from '#features/patient/screens/CorrectDetailsScreen.tsx';
+import { PatientDetailScreen } from '#features/patient/screens/PatientDetailScreen.tsx';
+import { StartDateScreen } from '#features/patient/screens/StartDateScreen.tsx';
+import { useProfile } from '#store/hooks.ts';
 import { accountScreens } from './accountScreens';
 import { underHeaderLayout } from './layouts';
 import { useStackOptions } from './options';

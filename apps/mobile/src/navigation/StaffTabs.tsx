@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountScreen } from '../features/account/screens/AccountScreen';
-import { ClinicScreen } from '../features/clinic/screens/ClinicScreen';
-import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
-import { useStaffNotifications } from '../features/notifications/useNotifications';
-import { useProfile } from '../store/hooks';
+import { AccountScreen } from '#features/account/screens/AccountScreen.tsx';
+import { ClinicScreen } from '#features/clinic/screens/ClinicScreen.tsx';
+import { DashboardScreen } from '#features/dashboard/screens/DashboardScreen.tsx';
+import { useStaffNotifications } from '#features/notifications/useNotifications.ts';
+import { useProfile } from '#store/hooks.ts';
 import { headerlessLayout } from './layouts';
 import { tab, useTabOptions } from './options';
 import type { StaffTabRoutes } from './routes';

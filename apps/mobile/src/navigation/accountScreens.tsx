@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { ChangePasswordScreen } from '../features/account/screens/ChangePasswordScreen';
-import { ProfileScreen } from '../features/account/screens/ProfileScreen';
-import { RecordViewersScreen } from '../features/audit/screens/RecordViewersScreen';
-import { AcceptedTermsScreen } from '../features/consent/screens/AcceptedTermsScreen';
-import { RequestDeletionScreen } from '../features/deletion/screens/RequestDeletionScreen';
-import { ExportRecordScreen } from '../features/exports/screens/ExportRecordScreen';
+import { ChangePasswordScreen } from '#features/account/screens/ChangePasswordScreen.tsx';
+import { ProfileScreen } from '#features/account/screens/ProfileScreen.tsx';
+import { RecordViewersScreen } from '#features/audit/screens/RecordViewersScreen.tsx';
+import { AcceptedTermsScreen } from '#features/consent/screens/AcceptedTermsScreen.tsx';
+import { RequestDeletionScreen } from '#features/deletion/screens/RequestDeletionScreen.tsx';
+import { ExportRecordScreen } from '#features/exports/screens/ExportRecordScreen.tsx';
 import { outsideSpaceLayout } from './layouts';
 import type { AccountRoutes } from './routes';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { SheetHost } from '../components/ui/SheetHost';
-import { NewTermsBanner } from '../features/consent/components/NewTermsBanner';
-import { ConnectionBanner } from '../features/outbox/components/ConnectionBanner';
-import { LostSpaceBanner } from '../features/spaces/components/LostSpaceBanner';
-import { SpaceBanner } from '../features/spaces/components/SpaceBanner';
-import { SpaceSwitcher } from '../features/spaces/components/SpaceSwitcher';
-import { SpaceContext } from '../store/hooks';
+import { SheetHost } from '#components/ui/SheetHost.tsx';
+import { NewTermsBanner } from '#features/consent/components/NewTermsBanner.tsx';
+import { ConnectionBanner } from '#features/outbox/components/ConnectionBanner.tsx';
+import { LostSpaceBanner } from '#features/spaces/components/LostSpaceBanner.tsx';
+import { SpaceBanner } from '#features/spaces/components/SpaceBanner.tsx';
+import { SpaceSwitcher } from '#features/spaces/components/SpaceSwitcher.tsx';
+import { SpaceContext } from '#store/hooks.ts';
 
 interface LayoutProps {
   children: ReactElement;

@@ -9,9 +9,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
-import { acceptTap } from '../components/ui/doubleTap';
-import { Icon, type IconName } from '../components/ui/Icon';
-import type { Theme } from '../theme/theme';
+import { acceptTap } from '#components/ui/doubleTap.ts';
+import { Icon, type IconName } from '#components/ui/Icon.tsx';
+import type { Theme } from '#theme/theme.ts';
 
 export function navigationTheme({ isDark, colors, tones }: Theme): NavigationTheme {
   return {

@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { AuditLogScreen } from '../features/audit/screens/AuditLogScreen';
-import { AuditSearchScreen } from '../features/audit/screens/AuditSearchScreen';
-import { DeletionRequestsScreen } from '../features/deletion/screens/DeletionRequestsScreen';
-import { InviteStaffScreen } from '../features/staff/screens/InviteStaffScreen';
-import { StaffListScreen } from '../features/staff/screens/StaffListScreen';
-import { StaffMemberScreen } from '../features/staff/screens/StaffMemberScreen';
+import { AuditLogScreen } from '#features/audit/screens/AuditLogScreen.tsx';
+import { AuditSearchScreen } from '#features/audit/screens/AuditSearchScreen.tsx';
+import { DeletionRequestsScreen } from '#features/deletion/screens/DeletionRequestsScreen.tsx';
+import { InviteStaffScreen } from '#features/staff/screens/InviteStaffScreen.tsx';
+import { StaffListScreen } from '#features/staff/screens/StaffListScreen.tsx';
+import { StaffMemberScreen } from '#features/staff/screens/StaffMemberScreen.tsx';
 import { underHeaderLayout } from './layouts';
 import type { StaffRoutes } from './routes';
 

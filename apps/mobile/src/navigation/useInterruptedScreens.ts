@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useStores } from '../store/hooks';
-import { onExpiry } from '../store/interruptedWork';
+import { useStores } from '#store/hooks.ts';
+import { onExpiry } from '#store/interruptedWork.ts';
 
 /** Leads back to a form that held unsaved typing when the sign-in expired. */
 export function useInterruptedScreens(): void {

@@ -2,10 +2,10 @@ import { measurementRecords } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain, painCheck, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { randomUUID } from 'node:crypto';
-import { newPhone } from '../../dev/testing/phone';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { planQuery, todayQuery } from '../services/api/today';
-import { Vault } from '../services/storage/vault';
+import { newPhone } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
+import { planQuery, todayQuery } from '#services/api/today.ts';
+import { Vault } from '#services/storage/vault.ts';
 
 const server = serverForTests();
 let patient;

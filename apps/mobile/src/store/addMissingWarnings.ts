@@ -1,7 +1,7 @@
 import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import { planSchema } from '@mendalong/shared/contracts/today';
 import type { OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
-import { planQuery, todayQuery } from '../services/api/today';
+import { planQuery, todayQuery } from '#services/api/today.ts';
 import { keptData } from './cache';
 import type { Stores } from './createStores';
 import { isUnsent, type OutboxEntry } from './outboxEntry';

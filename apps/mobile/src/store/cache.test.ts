@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { nodeCrypto } from '../../dev/standIns/nodeCrypto';
-import { StandInSecureStore, StandInStorage } from '../../dev/standIns/storage';
-import { StandInSystem } from '../../dev/standIns/system';
-import { pageAt } from '../services/api/query';
-import { Vault } from '../services/storage/vault';
+import { nodeCrypto } from '#dev/standIns/nodeCrypto.ts';
+import { StandInSecureStore, StandInStorage } from '#dev/standIns/storage.ts';
+import { StandInSystem } from '#dev/standIns/system.ts';
+import { pageAt } from '#services/api/query.ts';
+import { Vault } from '#services/storage/vault.ts';
 import { createCacheStore } from './cache';
 import { createConnectionStore } from './connection';
 

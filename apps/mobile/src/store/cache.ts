@@ -1,9 +1,9 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import type { ApiClient } from '../services/api/client';
-import { pageAt, type Query } from '../services/api/query';
-import type { Vault } from '../services/storage/vault';
+import type { ApiClient } from '#services/api/client.ts';
+import { pageAt, type Query } from '#services/api/query.ts';
+import type { Vault } from '#services/storage/vault.ts';
 import type { ConnectionStore } from './connection';
 import { SharedFetches } from './sharedFetches';
 

@@ -1,8 +1,8 @@
 import { steadySkew } from '@mendalong/shared/rules/clockSkew';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import type { DeviceServices } from '../services/deviceServices';
-import type { Vault } from '../services/storage/vault';
+import type { DeviceServices } from '#services/deviceServices.ts';
+import type { Vault } from '#services/storage/vault.ts';
 
 const CLOCK_NAME = 'serverClock';
 const clockSchema = z.object({ skewMs: z.number(), lastHeardAt: z.number() });

@@ -1,6 +1,6 @@
-import { ApiClient } from '../services/api/client';
-import type { DeviceServices } from '../services/deviceServices';
-import { Vault } from '../services/storage/vault';
+import { ApiClient } from '#services/api/client.ts';
+import type { DeviceServices } from '#services/deviceServices.ts';
+import { Vault } from '#services/storage/vault.ts';
 import { addMissingWarnings } from './addMissingWarnings';
 import { createCacheStore, type CacheStore } from './cache';
 import { createConnectionStore, type ConnectionStore } from './connection';

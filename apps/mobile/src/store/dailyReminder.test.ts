@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { StandInReminders } from '../../dev/standIns/reminders';
+import { StandInReminders } from '#dev/standIns/reminders.ts';
 import { createDailyReminderStore } from './dailyReminder';
 
 const NINE = '2027-03-02T14:00:00.000Z';

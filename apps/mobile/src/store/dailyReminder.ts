@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import type { DeviceServices } from '../services/deviceServices';
-import type { ReminderWording } from '../services/reminders/reminders';
-import type { Vault } from '../services/storage/vault';
+import type { DeviceServices } from '#services/deviceServices.ts';
+import type { ReminderWording } from '#services/reminders/reminders.ts';
+import type { Vault } from '#services/storage/vault.ts';
 
 const settingSchema = z.object({ isOn: z.boolean(), hour: z.int(), minute: z.int() });
 export type ReminderSetting = z.infer<typeof settingSchema>;

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { ApiError } from '../services/api/apiError';
+import { ApiError } from '#services/api/apiError.ts';
 
 export function describeFailure(error: unknown, t: TFunction): string {
   if (!(error instanceof ApiError)) return t('common.unexpected');

@@ -1,7 +1,7 @@
 import { outOfRangeReportSchema } from '@mendalong/shared/contracts/measurements';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import type { Vault } from '../services/storage/vault';
+import type { Vault } from '#services/storage/vault.ts';
 
 /** A record that a device sent, and that is nobody's yet. Every later release has to read it. */
 const heldRecordSchema = outOfRangeReportSchema.extend({

@@ -3,8 +3,8 @@ import { libraryOf } from '@mendalong/server/dev/people/reading';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addVideoPathway } from '@mendalong/server/dev/testing/videoPathway';
 import { waitFor } from '@testing-library/react-native';
-import { newPhone } from '../../dev/testing/phone';
-import { serverForTests } from '../../dev/testing/serverForTests';
+import { newPhone } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,9 +1,9 @@
 import type { VideoFile } from '@mendalong/shared/contracts/library';
 import { createStore, type StoreApi } from 'zustand';
-import type { ApiClient } from '../services/api/client';
-import { videoOnServer } from '../services/api/library';
-import type { DeviceServices } from '../services/deviceServices';
-import type { Transfer } from '../services/videoFiles/videoFiles';
+import type { ApiClient } from '#services/api/client.ts';
+import { videoOnServer } from '#services/api/library.ts';
+import type { DeviceServices } from '#services/deviceServices.ts';
+import type { Transfer } from '#services/videoFiles/videoFiles.ts';
 
 const PARTIAL = '.partial';
 

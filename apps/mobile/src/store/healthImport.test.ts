@@ -1,7 +1,7 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { newPhone } from '../../dev/testing/phone';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { attemptSending } from '../../dev/testing/stores';
+import { newPhone } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
+import { attemptSending } from '#dev/testing/stores.ts';
 import { isUnsent } from './outboxEntry';
 
 const server = serverForTests();

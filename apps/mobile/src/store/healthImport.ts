@@ -4,10 +4,10 @@ import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
 import { canMakeEntries } from '@mendalong/shared/rules/roles';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import type { DeviceServices } from '../services/deviceServices';
-import { findNews } from '../services/healthStore/findNews';
-import type { Availability } from '../services/healthStore/healthStore';
-import type { Vault } from '../services/storage/vault';
+import type { DeviceServices } from '#services/deviceServices.ts';
+import { findNews } from '#services/healthStore/findNews.ts';
+import type { Availability } from '#services/healthStore/healthStore.ts';
+import type { Vault } from '#services/storage/vault.ts';
 import { healthLedgerSchema, worthShowing, type HealthLedger } from './healthLedger';
 import type { OutboxStore } from './outbox';
 

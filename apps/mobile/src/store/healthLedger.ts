@@ -4,7 +4,7 @@ import {
 } from '@mendalong/shared/contracts/measurements';
 import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
 import { z } from 'zod';
-import { latestOfEachType } from '../services/healthStore/findNews';
+import { latestOfEachType } from '#services/healthStore/findNews.ts';
 
 /** What the phone remembers of its imports into one space. */
 export const healthLedgerSchema = z.object({

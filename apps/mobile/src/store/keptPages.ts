@@ -1,5 +1,5 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
-import { pageAt, type ListQuery } from '../services/api/query';
+import { pageAt, type ListQuery } from '#services/api/query.ts';
 import type { Cache, Copy } from './cache';
 
 /** The copies of a list's pages, from the first for as far as they are kept. */

@@ -1,7 +1,7 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import type { Vault } from '../services/storage/vault';
+import type { Vault } from '#services/storage/vault.ts';
 import type { OutboxEntry } from './outboxEntry';
 
 const NAME = 'lostSpaces';

@@ -1,9 +1,9 @@
 import type { Push } from '@mendalong/shared/contracts/pushes';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { createStore, type StoreApi } from 'zustand';
-import { notifications as text } from '../localization/texts';
-import type { DeviceServices } from '../services/deviceServices';
-import type { NotificationChannel, Tap } from '../services/notifications/notifications';
+import { notifications as text } from '#localization/texts.ts';
+import type { DeviceServices } from '#services/deviceServices.ts';
+import type { NotificationChannel, Tap } from '#services/notifications/notifications.ts';
 import type { SessionStore } from './session';
 
 interface NotificationState {

@@ -1,10 +1,10 @@
 import { historyOf, log, measurementRecords } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
-import { newPhone } from '../../dev/testing/phone';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { attemptSending } from '../../dev/testing/stores';
-import { todayQuery } from '../services/api/today';
+import { newPhone } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
+import { attemptSending } from '#dev/testing/stores.ts';
+import { todayQuery } from '#services/api/today.ts';
 import { isWaiting } from './outboxEntry';
 import { ownRecords } from './useOwnRecords';
 

@@ -1,8 +1,8 @@
 import { syncRecordSchema, type SyncResult } from '@mendalong/shared/contracts/sync';
 import type { OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
 import { createStore, type StoreApi } from 'zustand';
-import type { DeviceServices } from '../services/deviceServices';
-import type { Vault } from '../services/storage/vault';
+import type { DeviceServices } from '#services/deviceServices.ts';
+import type { Vault } from '#services/storage/vault.ts';
 import type { ConnectionStore } from './connection';
 import {
   isRefused,

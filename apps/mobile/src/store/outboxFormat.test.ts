@@ -1,8 +1,8 @@
-import { nodeCrypto } from '../../dev/standIns/nodeCrypto';
-import { StandInSecureStore, StandInStorage } from '../../dev/standIns/storage';
-import { StandInSystem } from '../../dev/standIns/system';
+import { nodeCrypto } from '#dev/standIns/nodeCrypto.ts';
+import { StandInSecureStore, StandInStorage } from '#dev/standIns/storage.ts';
+import { StandInSystem } from '#dev/standIns/system.ts';
+import { Vault } from '#services/storage/vault.ts';
 import releasedEntries from '../../dev/testing/outbox-0.1.0.json';
-import { Vault } from '../services/storage/vault';
 import { createConnectionStore } from './connection';
 import { createOutboxStore } from './outbox';
 

@@ -1,8 +1,8 @@
 import { SYNC_BATCH_SIZE } from '@mendalong/shared/contracts/sync';
-import type { ApiClient } from '../services/api/client';
-import { retryWaitMs } from '../services/api/retryWait';
-import { sendRecords } from '../services/api/sync';
-import type { DeviceServices } from '../services/deviceServices';
+import type { ApiClient } from '#services/api/client.ts';
+import { retryWaitMs } from '#services/api/retryWait.ts';
+import { sendRecords } from '#services/api/sync.ts';
+import type { DeviceServices } from '#services/deviceServices.ts';
 import type { ConnectionStore } from './connection';
 import type { OutboxStore } from './outbox';
 import { isWaiting, type OutboxEntry } from './outboxEntry';

@@ -1,5 +1,5 @@
-import { refusalCode } from '../services/api/apiError';
-import { logOut } from '../services/api/auth';
+import { refusalCode } from '#services/api/apiError.ts';
+import { logOut } from '#services/api/auth.ts';
 import type { Stores } from './createStores';
 
 /** Signing out never waits for a signal, so the token is put aside until the server has ended it. */

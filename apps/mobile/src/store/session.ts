@@ -6,10 +6,10 @@ import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { languageOf, languageSchema, type Language } from '@mendalong/shared/text/language';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import type { ApiClient } from '../services/api/client';
-import { fetchProfile } from '../services/api/profile';
-import type { DeviceServices } from '../services/deviceServices';
-import type { Vault } from '../services/storage/vault';
+import type { ApiClient } from '#services/api/client.ts';
+import { fetchProfile } from '#services/api/profile.ts';
+import type { DeviceServices } from '#services/deviceServices.ts';
+import type { Vault } from '#services/storage/vault.ts';
 
 const PROFILE_NAME = 'profile';
 const CHOSEN_SPACE_NAME = 'chosenSpace';

@@ -1,5 +1,5 @@
 import type { Push } from '@mendalong/shared/contracts/pushes';
-import { LiveConnection } from '../services/api/liveConnection';
+import { LiveConnection } from '#services/api/liveConnection.ts';
 import type { Stores } from './createStores';
 import { isStaffSession, type Session } from './session';
 

@@ -4,11 +4,11 @@ import { historyOf, measurementRecords } from '@mendalong/server/dev/people/read
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import fc from 'fast-check';
-import { newPhone, putPhonesAway } from '../../dev/testing/phone';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { attemptSending } from '../../dev/testing/stores';
-import { progressQuery } from '../services/api/progress';
-import { todayQuery } from '../services/api/today';
+import { newPhone, putPhonesAway } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
+import { attemptSending } from '#dev/testing/stores.ts';
+import { progressQuery } from '#services/api/progress.ts';
+import { todayQuery } from '#services/api/today.ts';
 import { downloadCopies } from './useOfflineCopies';
 
 const server = serverForTests();

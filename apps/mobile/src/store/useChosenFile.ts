@@ -1,7 +1,7 @@
 import { MEGABYTE } from '@mendalong/shared/contracts/uploads';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DocumentKind, PickedDocument } from '../services/documents/documents';
+import type { DocumentKind, PickedDocument } from '#services/documents/documents.ts';
 import { useStores } from './hooks';
 import { useAction, type Action } from './useAction';
 

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { devicesQuery } from '../services/api/devices';
-import { libraryQuery } from '../services/api/library';
-import { progressQuery } from '../services/api/progress';
-import { pageAt, type Query } from '../services/api/query';
-import { planQuery, todayQuery } from '../services/api/today';
-import { memberUpdatesQuery } from '../services/api/updates';
+import { devicesQuery } from '#services/api/devices.ts';
+import { libraryQuery } from '#services/api/library.ts';
+import { progressQuery } from '#services/api/progress.ts';
+import { pageAt, type Query } from '#services/api/query.ts';
+import { planQuery, todayQuery } from '#services/api/today.ts';
+import { memberUpdatesQuery } from '#services/api/updates.ts';
 import type { Stores } from './createStores';
 import { useSession, useStores } from './hooks';
 import { finishedEntries } from './outboxEntry';

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { pageAt, type ListQuery } from '../services/api/query';
+import { pageAt, type ListQuery } from '#services/api/query.ts';
 import type { Asker } from './cache';
 import { describeFailure } from './describeFailure';
 import { useCache, useStores } from './hooks';

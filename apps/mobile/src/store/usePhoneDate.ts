@@ -1,4 +1,4 @@
-import { calendarDateOf } from '../localization/localDates';
+import { calendarDateOf } from '#localization/localDates.ts';
 import { useConnection } from './hooks';
 
 /** Today on the phone's own calendar, which may not be the provider's. */

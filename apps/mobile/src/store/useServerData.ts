@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Query } from '../services/api/query';
+import type { Query } from '#services/api/query.ts';
 import type { Asker } from './cache';
 import { describeFailure } from './describeFailure';
 import { useCache, useStores } from './hooks';

@@ -1,6 +1,6 @@
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../services/api/apiError';
+import { ApiError } from '#services/api/apiError.ts';
 import { useAction, type Action } from './useAction';
 
 /** Checks a form, sends it, and puts any problem that the server finds under its field. */

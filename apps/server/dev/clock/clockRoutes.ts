@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { z } from 'zod';
-import { InvalidInput } from '../../src/errors/refusal';
+import { InvalidInput } from '#errors/refusal';
 import { devPage } from '../page';
 import type { MovableClock } from './movableClock';
 import { travelTo } from './travel';

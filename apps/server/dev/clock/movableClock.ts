@@ -1,5 +1,5 @@
-import type { Database } from '../../src/database/database';
-import { Clock } from '../../src/services/clock';
+import type { Database } from '#database/database';
+import { Clock } from '#services/clock';
 
 /** Ticks like a real clock, at an offset that the database keeps, so a restart does not turn it back. */
 export class MovableClock extends Clock {

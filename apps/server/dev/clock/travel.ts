@@ -1,7 +1,7 @@
 import type { INestApplication } from '@nestjs/common';
 import { setTimeout } from 'node:timers/promises';
-import { Database } from '../../src/database/database';
-import { JobRunner } from '../../src/jobs/jobRunner';
+import { Database } from '#database/database';
+import { JobRunner } from '#jobs/jobRunner';
 import type { MovableClock } from './movableClock';
 
 /** Moves the clock, and runs the jobs that would have come due on the way. */

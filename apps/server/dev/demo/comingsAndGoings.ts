@@ -1,4 +1,4 @@
-import { StaffService } from '../../src/features/staff/staff.service';
+import { StaffService } from '#features/staff/staff.service';
 import type { DevServer } from '../devServer';
 import { bodyOf } from '../people/client';
 import type { Member } from '../people/member';

@@ -2,8 +2,8 @@ import type { ContentItem, PathwayDefinition } from '@mendalong/shared/contracts
 import { randomUUID } from 'node:crypto';
 import { cp, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Config } from '../../src/config/config';
-import { UploadedVideosRepository } from '../../src/features/uploads/uploadedVideos.repository';
+import { Config } from '#config/config';
+import { UploadedVideosRepository } from '#features/uploads/uploadedVideos.repository';
 import type { DevServer } from '../devServer';
 
 /** Gives each exercise the clip and the captions that are named after it. */

@@ -1,4 +1,4 @@
-import type { PushSender, SmsSender } from '../../src/services/senders';
+import type { PushSender, SmsSender } from '#services/senders';
 import type { Inbox } from './inbox';
 
 export class FakeSmsSender implements SmsSender {

@@ -1,6 +1,6 @@
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import escapeHtml from 'escape-html';
-import { Database } from '../../src/database/database';
+import { Database } from '#database/database';
 import { devPage } from '../page';
 import type { Inbox, SentMessage } from './inbox';
 

@@ -2,7 +2,7 @@ import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { SMTPServer, type SMTPServerSession } from 'smtp-server';
-import type { TlsKeys } from '../../src/config/config';
+import type { TlsKeys } from '#config/config';
 import { portOf } from '../ports';
 import type { Inbox } from './inbox';
 

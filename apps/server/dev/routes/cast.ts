@@ -1,5 +1,5 @@
 import type { StaffInvited } from '@mendalong/shared/contracts/staff';
-import { hashSecret } from '../../src/access/secrets';
+import { hashSecret } from '#access/secrets';
 import { removeCarer, type CarerInvitation } from '../people/circle';
 import { bodyOf, type Client } from '../people/client';
 import type { Member } from '../people/member';

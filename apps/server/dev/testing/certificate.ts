@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import type { TlsKeys } from '../../src/config/config';
+import type { TlsKeys } from '#config/config';
 
 export interface Certificate extends TlsKeys {
   certFile: string;

@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
-import { Database } from '../../src/database/database';
-import { Logger } from '../../src/services/logger';
+import { Database } from '#database/database';
+import { Logger } from '#services/logger';
 import { SERVER_DIR } from './builtProgram';
 import type { Roadblock } from './roadblock';
 import { startServerProcess, type ServerProcess } from './serverProcess';

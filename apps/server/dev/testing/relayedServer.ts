@@ -1,7 +1,7 @@
 import type { INestApplication } from '@nestjs/common';
-import { Config } from '../../src/config/config';
-import { DEADLINES, type Deadlines } from '../../src/database/deadlines';
-import { Logger } from '../../src/services/logger';
+import { Config } from '#config/config';
+import { DEADLINES, type Deadlines } from '#database/deadlines';
+import { Logger } from '#services/logger';
 import { Relay } from './relay';
 import { startSecondServer } from './secondServer';
 import type { RunningServer } from './startTestServer';

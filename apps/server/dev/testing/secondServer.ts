@@ -1,12 +1,12 @@
 import type { INestApplication } from '@nestjs/common';
 import { onTestFinished } from 'vitest';
-import { Config } from '../../src/config/config';
-import type { ServerParts } from '../../src/core.module';
-import { createServer } from '../../src/createServer';
-import { Database } from '../../src/database/database';
-import { Logger } from '../../src/services/logger';
-import { PasswordHasher } from '../../src/services/passwordHasher';
-import { MailSender, PushSender, SmsSender } from '../../src/services/senders';
+import { Config } from '#config/config';
+import type { ServerParts } from '#core.module';
+import { createServer } from '#createServer';
+import { Database } from '#database/database';
+import { Logger } from '#services/logger';
+import { PasswordHasher } from '#services/passwordHasher';
+import { MailSender, PushSender, SmsSender } from '#services/senders';
 import type { DevServer } from '../devServer';
 import { Client } from '../people/client';
 

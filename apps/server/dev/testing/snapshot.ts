@@ -1,4 +1,4 @@
-import type { Database } from '../../src/database/database';
+import type { Database } from '#database/database';
 import { finishDueJobs } from '../clock/travel';
 import { emptyDatabase } from './emptyDatabase';
 import { asOneStatement, listTables } from './tables';

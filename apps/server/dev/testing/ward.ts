@@ -1,8 +1,8 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { SyncResult } from '@mendalong/shared/contracts/sync';
 import { expect } from 'vitest';
-import { AlertDeliveryService } from '../../src/features/alertDelivery/alertDelivery.service';
-import { AlertingService } from '../../src/features/alerting/alerting.service';
+import { AlertDeliveryService } from '#features/alertDelivery/alertDelivery.service';
+import { AlertingService } from '#features/alerting/alerting.service';
 import type { DevServer } from '../devServer';
 import { LiveClient } from '../people/liveClient';
 import type { Member } from '../people/member';

@@ -1,20 +1,20 @@
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
-import { Inbox } from '../../dev/inbox/inbox';
-import { listenForMail } from '../../dev/inbox/mailListener';
-import { bodyOf, Client } from '../../dev/people/client';
-import { redeem } from '../../dev/people/invitee';
-import { uploadLogo } from '../../dev/people/logos';
-import { PathwayAuthor } from '../../dev/people/pathwayAuthor';
-import { newAddress, PASSWORD } from '../../dev/testing/clinic';
+import { Inbox } from '#dev/inbox/inbox';
+import { listenForMail } from '#dev/inbox/mailListener';
+import { bodyOf, Client } from '#dev/people/client';
+import { redeem } from '#dev/people/invitee';
+import { uploadLogo } from '#dev/people/logos';
+import { PathwayAuthor } from '#dev/people/pathwayAuthor';
+import { newAddress, PASSWORD } from '#dev/testing/clinic';
 import {
   codeSentTo,
   createProvider,
   inviteNurse,
   joinAsStaff,
   runCreateProvider,
-} from '../../dev/testing/firstAdmin';
-import { Installation } from '../../dev/testing/installation';
-import { pngOf } from '../../dev/testing/pictures';
+} from '#dev/testing/firstAdmin';
+import { Installation } from '#dev/testing/installation';
+import { pngOf } from '#dev/testing/pictures';
 
 const FINGERPRINT = Array(32).fill('A7').join(':');
 

@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { request } from 'node:https';
 import { createServer } from 'node:net';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
-import { takeDatabaseDown } from '../../dev/databases';
-import { bodyOf, Client } from '../../dev/people/client';
-import { LiveClient } from '../../dev/people/liveClient';
-import { portOf } from '../../dev/ports';
-import { codeSentTo, createProvider, inviteNurse, joinAsStaff } from '../../dev/testing/firstAdmin';
-import { Installation } from '../../dev/testing/installation';
+import { takeDatabaseDown } from '#dev/databases';
+import { bodyOf, Client } from '#dev/people/client';
+import { LiveClient } from '#dev/people/liveClient';
+import { portOf } from '#dev/ports';
+import { codeSentTo, createProvider, inviteNurse, joinAsStaff } from '#dev/testing/firstAdmin';
+import { Installation } from '#dev/testing/installation';
 
 const NO_CERTIFICATE = { TLS_CERT_FILE: '', TLS_KEY_FILE: '' };
 

@@ -1,7 +1,7 @@
 import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { Refusal } from '../errors/refusal';
+import { Refusal } from '#errors/refusal';
 import { Access } from './access';
 import { consentNeeded, notAllowed, signInExpired } from './access.reasons';
 import { SessionsService } from './sessions.service';

@@ -1,6 +1,6 @@
 import { Global, Module, type OnModuleInit } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
-import { EVERY_HOUR, JobRunner } from '../jobs/jobRunner';
+import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import { AccessGuard } from './access.guard';
 import { SessionsRepository } from './sessions.repository';
 import { SessionsService } from './sessions.service';

@@ -1,7 +1,7 @@
 import { syncRecordSchema } from '@mendalong/shared/contracts/sync';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { ACCESS_MATRIX, CALLERS, firstAllowed } from '../../dev/routes/accessMatrix';
-import { openRouteTester } from '../../dev/routes/routeTester';
+import { ACCESS_MATRIX, CALLERS, firstAllowed } from '#dev/routes/accessMatrix';
+import { openRouteTester } from '#dev/routes/routeTester';
 
 const tester = openRouteTester();
 

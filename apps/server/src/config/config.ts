@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
-import { DEADLINES, type Deadlines } from '../database/deadlines';
+import { DEADLINES, type Deadlines } from '#database/deadlines';
 import { readEnvironment, type Environment } from './environment';
 import { SetupProblem } from './setupProblem';
 

@@ -1,6 +1,6 @@
 import pg from 'pg';
-import type { Config } from '../config/config';
-import type { Logger } from '../services/logger';
+import type { Config } from '#config/config';
+import type { Logger } from '#services/logger';
 import type { Deadlines } from './deadlines';
 
 const KEEP_ALIVE_SECONDS = 15;

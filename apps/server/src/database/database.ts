@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
-import type { Logger } from '../services/logger';
+import type { Logger } from '#services/logger';
 import { createPool, timedConnection } from './connections';
 import { DEADLINES, type Deadlines } from './deadlines';
 import { asDatabaseFailure, DatabaseUnavailable, LockUnavailable } from './failures';

@@ -1,9 +1,9 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { Relay } from '../../dev/testing/relay';
-import { Roadblock } from '../../dev/testing/roadblock';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { Config } from '../config/config';
-import { Logger } from '../services/logger';
+import { Config } from '#config/config';
+import { Relay } from '#dev/testing/relay';
+import { Roadblock } from '#dev/testing/roadblock';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { Logger } from '#services/logger';
 import { createJobQueuePool } from './connections';
 import { Database } from './database';
 import { DEADLINES } from './deadlines';

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
-import type { Config } from '../config/config';
+import type { Config } from '#config/config';
 import { timedConnection } from './connections';
 
 const RETRY_MS = 1000;

@@ -2,10 +2,10 @@ import { copyFile, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { dropDatabase } from '../../dev/databases';
-import { listTables } from '../../dev/testing/tables';
-import { createTestDatabase } from '../../dev/testing/testSettings';
-import { Logger } from '../services/logger';
+import { dropDatabase } from '#dev/databases';
+import { listTables } from '#dev/testing/tables';
+import { createTestDatabase } from '#dev/testing/testSettings';
+import { Logger } from '#services/logger';
 import { Database } from './database';
 import { migrate } from './migrate';
 

@@ -1,7 +1,7 @@
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
-import { SetupProblem } from '../config/setupProblem';
-import type { Logger } from '../services/logger';
+import { SetupProblem } from '#config/setupProblem';
+import type { Logger } from '#services/logger';
 import { createPool, unhurriedConnection } from './connections';
 import { DEADLINES } from './deadlines';
 

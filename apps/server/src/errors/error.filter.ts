@@ -1,8 +1,8 @@
 import { languageOf } from '@mendalong/shared/text/language';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailable, LockUnavailable } from '../database/failures';
-import { Logger } from '../services/logger';
+import { DatabaseUnavailable, LockUnavailable } from '#database/failures';
+import { Logger } from '#services/logger';
 import { describeInvalidInput, describeReason } from './errorReply';
 import {
   filePartRefused,

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { takeDatabaseDown } from '../../dev/databases';
-import { openClinic } from '../../dev/testing/clinic';
-import { serverForTests } from '../../dev/testing/serverForTests';
+import { takeDatabaseDown } from '#dev/databases';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

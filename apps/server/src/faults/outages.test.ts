@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { takeDatabaseDown } from '../../dev/databases';
-import { inviteCodeIn, redeem } from '../../dev/people/invitee';
-import { LiveClient } from '../../dev/people/liveClient';
-import { openClinic, PASSWORD } from '../../dev/testing/clinic';
-import { Roadblock } from '../../dev/testing/roadblock';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { pain } from '../../dev/testing/testPathway';
+import { takeDatabaseDown } from '#dev/databases';
+import { inviteCodeIn, redeem } from '#dev/people/invitee';
+import { LiveClient } from '#dev/people/liveClient';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { Roadblock } from '#dev/testing/roadblock';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

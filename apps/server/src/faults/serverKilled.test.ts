@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { Member } from '../../dev/people/member';
-import { openClinic } from '../../dev/testing/clinic';
-import { KillableServer } from '../../dev/testing/killableServer';
-import { Roadblock } from '../../dev/testing/roadblock';
-import { pain } from '../../dev/testing/testPathway';
+import { Member } from '#dev/people/member';
+import { openClinic } from '#dev/testing/clinic';
+import { KillableServer } from '#dev/testing/killableServer';
+import { Roadblock } from '#dev/testing/roadblock';
+import { pain } from '#dev/testing/testPathway';
 
 async function openWard() {
   const server = await KillableServer.start();

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { Client } from '../../dev/people/client';
-import { LiveClient } from '../../dev/people/liveClient';
-import { openClinic } from '../../dev/testing/clinic';
-import { startRelayedServer } from '../../dev/testing/relayedServer';
-import { Roadblock } from '../../dev/testing/roadblock';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { pain } from '../../dev/testing/testPathway';
-import { JobRunner } from '../jobs/jobRunner';
+import { Client } from '#dev/people/client';
+import { LiveClient } from '#dev/people/liveClient';
+import { openClinic } from '#dev/testing/clinic';
+import { startRelayedServer } from '#dev/testing/relayedServer';
+import { Roadblock } from '#dev/testing/roadblock';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
+import { JobRunner } from '#jobs/jobRunner';
 
 const server = serverForTests();
 

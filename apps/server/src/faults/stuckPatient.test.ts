@@ -1,17 +1,17 @@
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { describe, expect, it } from 'vitest';
-import { acceptAsCarer } from '../../dev/people/circle';
-import { bodyOf, Client } from '../../dev/people/client';
-import { feedOf, updateRequest } from '../../dev/people/correspondence';
-import { Member } from '../../dev/people/member';
-import { StaffMember } from '../../dev/people/staffMember';
-import { atOnce } from '../../dev/testing/atOnce';
-import { openClinic } from '../../dev/testing/clinic';
-import { addAuthor, ice } from '../../dev/testing/publishing';
-import { startRelayedServer } from '../../dev/testing/relayedServer';
-import { Roadblock } from '../../dev/testing/roadblock';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { pain } from '../../dev/testing/testPathway';
+import { acceptAsCarer } from '#dev/people/circle';
+import { bodyOf, Client } from '#dev/people/client';
+import { feedOf, updateRequest } from '#dev/people/correspondence';
+import { Member } from '#dev/people/member';
+import { StaffMember } from '#dev/people/staffMember';
+import { atOnce } from '#dev/testing/atOnce';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor, ice } from '#dev/testing/publishing';
+import { startRelayedServer } from '#dev/testing/relayedServer';
+import { Roadblock } from '#dev/testing/roadblock';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

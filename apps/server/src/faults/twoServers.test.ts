@@ -1,17 +1,17 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { feedOf, updateRequest } from '../../dev/people/correspondence';
-import { Client } from '../../dev/people/client';
-import { LiveClient } from '../../dev/people/liveClient';
-import { SERVER_DIR } from '../../dev/testing/builtProgram';
-import { openClinic } from '../../dev/testing/clinic';
-import { startSecondServer } from '../../dev/testing/secondServer';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { startServerProcess } from '../../dev/testing/serverProcess';
-import { startServerWith } from '../../dev/testing/startTestServer';
-import { pain } from '../../dev/testing/testPathway';
-import { TestServer } from '../../dev/testing/testServer';
-import { DeliveryRounds } from '../features/alertDelivery/deliveryRounds';
-import { PlanningJobsService } from '../features/planning/planningJobs.service';
+import { Client } from '#dev/people/client';
+import { feedOf, updateRequest } from '#dev/people/correspondence';
+import { LiveClient } from '#dev/people/liveClient';
+import { SERVER_DIR } from '#dev/testing/builtProgram';
+import { openClinic } from '#dev/testing/clinic';
+import { startSecondServer } from '#dev/testing/secondServer';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { startServerProcess } from '#dev/testing/serverProcess';
+import { startServerWith } from '#dev/testing/startTestServer';
+import { pain } from '#dev/testing/testPathway';
+import { TestServer } from '#dev/testing/testServer';
+import { DeliveryRounds } from '#features/alertDelivery/deliveryRounds';
+import { PlanningJobsService } from '#features/planning/planningJobs.service';
 
 const server = serverForTests();
 

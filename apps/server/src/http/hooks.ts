@@ -1,7 +1,7 @@
 import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
 import type { FastifyInstance } from 'fastify';
-import type { Clock } from '../services/clock';
-import type { Logger } from '../services/logger';
+import type { Clock } from '#services/clock';
+import type { Logger } from '#services/logger';
 
 export function addReplyHeaders(fastify: FastifyInstance, clock: Clock): void {
   fastify.addHook('onRequest', (_request, reply, done) => {

@@ -1,11 +1,11 @@
 import { errorReplySchema } from '@mendalong/shared/contracts/errors';
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { bodyOf } from '../../dev/people/client';
-import { ACCESS_MATRIX, firstAllowed } from '../../dev/routes/accessMatrix';
-import { exampleFor } from '../../dev/routes/examples';
-import { openRouteTester, toRequest } from '../../dev/routes/routeTester';
-import { Logger } from '../services/logger';
+import { bodyOf } from '#dev/people/client';
+import { ACCESS_MATRIX, firstAllowed } from '#dev/routes/accessMatrix';
+import { exampleFor } from '#dev/routes/examples';
+import { openRouteTester, toRequest } from '#dev/routes/routeTester';
+import { Logger } from '#services/logger';
 
 const tester = openRouteTester();
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { serverForTests } from '../../dev/testing/serverForTests';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

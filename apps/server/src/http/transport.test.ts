@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import { expect, it } from 'vitest';
 import { WebSocket } from 'ws';
-import { atOnce } from '../../dev/testing/atOnce';
-import { secondServerFor } from '../../dev/testing/secondServer';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { Config } from '../config/config';
-import { LIMITS } from '../features/rateLimits/limits';
+import { Config } from '#config/config';
+import { atOnce } from '#dev/testing/atOnce';
+import { secondServerFor } from '#dev/testing/secondServer';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { LIMITS } from '#features/rateLimits/limits';
 
 const server = serverForTests();
 

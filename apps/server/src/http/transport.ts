@@ -3,10 +3,10 @@ import { languageOf } from '@mendalong/shared/text/language';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { IncomingMessage } from 'node:http';
-import type { Config } from '../config/config';
-import { describeReason } from '../errors/errorReply';
-import { notFound, tlsNeeded } from '../errors/reasons';
-import type { Reason } from '../errors/refusal';
+import type { Config } from '#config/config';
+import { describeReason } from '#errors/errorReply';
+import { notFound, tlsNeeded } from '#errors/reasons';
+import type { Reason } from '#errors/refusal';
 
 /** Time for the largest video to arrive over a slow link. */
 const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;

@@ -1,8 +1,8 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { Roadblock } from '../../dev/testing/roadblock';
-import { serverForTests } from '../../dev/testing/serverForTests';
-import { openWard } from '../../dev/testing/ward';
-import { Logger } from '../services/logger';
+import { Roadblock } from '#dev/testing/roadblock';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { openWard } from '#dev/testing/ward';
+import { Logger } from '#services/logger';
 import { JobRunner } from './jobRunner';
 
 const server = serverForTests();

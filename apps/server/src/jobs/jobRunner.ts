@@ -14,10 +14,10 @@ import {
 } from 'graphile-worker';
 import { setTimeout } from 'node:timers/promises';
 import type pg from 'pg';
-import { Config } from '../config/config';
-import { createJobQueuePool } from '../database/connections';
-import { Database } from '../database/database';
-import { Logger } from '../services/logger';
+import { Config } from '#config/config';
+import { createJobQueuePool } from '#database/connections';
+import { Database } from '#database/database';
+import { Logger } from '#services/logger';
 import type { Job } from './job';
 import { JobsRepository } from './jobs.repository';
 import { oneAtATime } from './oneAtATime';

@@ -1,5 +1,5 @@
 import { afterEach, expect, it } from 'vitest';
-import { serverForTests } from '../../dev/testing/serverForTests';
+import { serverForTests } from '#dev/testing/serverForTests';
 import { RunnersRepository } from './runners.repository';
 
 const server = serverForTests();

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect, it, onTestFinished } from 'vitest';
-import { portOf } from '../../dev/ports';
+import { portOf } from '#dev/ports';
 import { GatewaySmsSender } from './gatewaySmsSender';
 
 async function gatewayAnswering(status) {

@@ -1,4 +1,4 @@
-import type { SmsGateway } from '../config/config';
+import type { SmsGateway } from '#config/config';
 import type { SmsSender } from './senders';
 
 const TIMEOUT_MS = 10_000;

@@ -1,5 +1,5 @@
 import { createTransport, type Transporter } from 'nodemailer';
-import type { Config } from '../config/config';
+import type { Config } from '#config/config';
 import type { Mail, MailSender } from './senders';
 
 export class SmtpMailSender implements MailSender {

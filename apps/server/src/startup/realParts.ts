@@ -1,16 +1,16 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import type { Config } from '../config/config';
-import { SetupProblem } from '../config/setupProblem';
-import type { ServerParts } from '../core.module';
-import { Database } from '../database/database';
-import { migrate } from '../database/migrate';
-import { LivePushSender } from '../features/live/livePushSender';
-import { SystemClock } from '../services/clock';
-import { GatewaySmsSender } from '../services/gatewaySmsSender';
-import type { Logger } from '../services/logger';
-import { FULL_COST, PasswordHasher } from '../services/passwordHasher';
-import { SmtpMailSender } from '../services/smtpMailSender';
+import type { Config } from '#config/config';
+import { SetupProblem } from '#config/setupProblem';
+import type { ServerParts } from '#core.module';
+import { Database } from '#database/database';
+import { migrate } from '#database/migrate';
+import { LivePushSender } from '#features/live/livePushSender';
+import { SystemClock } from '#services/clock';
+import { GatewaySmsSender } from '#services/gatewaySmsSender';
+import type { Logger } from '#services/logger';
+import { FULL_COST, PasswordHasher } from '#services/passwordHasher';
+import { SmtpMailSender } from '#services/smtpMailSender';
 
 // As seen from dist/, which is where this file runs.
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));

@@ -1,4 +1,4 @@
-import { SetupProblem } from '../config/setupProblem';
+import { SetupProblem } from '#config/setupProblem';
 
 export async function runProgram(program: () => Promise<void>): Promise<void> {
   try {

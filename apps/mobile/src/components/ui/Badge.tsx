@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import type { Tone } from '../../theme/theme';
+import type { Tone } from '#theme/theme.ts';
 import { LeadingIcon, type IconName } from './Icon';
 import { Inline } from './layout';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import type { Theme } from '../../theme/theme';
+import type { Theme } from '#theme/theme.ts';
 import { LeadingIcon, type IconName } from './Icon';
 import { inkColor, Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { show } from '../../../dev/testing/kit';
+import { show } from '#dev/testing/kit.tsx';
 import { Card } from './Card';
 
 it('gives a card the kind of shadow that Android draws too', () => {

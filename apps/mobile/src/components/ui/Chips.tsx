@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import type { Theme } from '../../theme/theme';
+import type { Theme } from '#theme/theme.ts';
 import type { Option } from './Choice';
 import { Icon } from './Icon';
 import { Inline, Wrap } from './layout';

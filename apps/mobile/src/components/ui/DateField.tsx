@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { calendarDateOf, dateAtNoon } from '../../localization/localDates';
+import { calendarDateOf, dateAtNoon } from '#localization/localDates.ts';
 import type { FieldProps } from './Field';
 import { MomentField } from './MomentField';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
-import type { Tone } from '../../theme/theme';
+import type { Tone } from '#theme/theme.ts';
 import { IconTile, type IconName } from './Icon';
 import { Centered } from './layout';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
-import type { Theme } from '../../theme/theme';
+import type { Theme } from '#theme/theme.ts';
 import { LeadingIcon } from './Icon';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';

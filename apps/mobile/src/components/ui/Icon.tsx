@@ -1,7 +1,7 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
 import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
-import type { Tone } from '../../theme/theme';
+import type { Tone } from '#theme/theme.ts';
 import { inkColor, type Ink } from './Text';
 import { useIsCramped } from './useIsCramped';
 

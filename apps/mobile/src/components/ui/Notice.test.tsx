@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { navigation, show } from '../../../dev/testing/kit';
+import { navigation, show } from '#dev/testing/kit.tsx';
 import { Notice } from './Notice';
 
 const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
-import type { Tone } from '../../theme/theme';
+import type { Tone } from '#theme/theme.ts';
 import { LeadingIcon, type IconName } from './Icon';
 import { Fill, Inline, Stack } from './layout';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
-import type { Tone } from '../../theme/theme';
+import type { Tone } from '#theme/theme.ts';
 import { Chevron, IconTile, type IconName } from './Icon';
 import { Fill, Inline } from './layout';
 import { Text } from './Text';

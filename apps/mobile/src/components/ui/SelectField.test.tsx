@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press } from '../../../dev/testing/actions';
-import { show } from '../../../dev/testing/kit';
+import { press } from '#dev/testing/actions.ts';
+import { show } from '#dev/testing/kit.tsx';
 import { SelectField } from './SelectField';
 
 it('takes a tap that began before its screen was drawn again', async () => {

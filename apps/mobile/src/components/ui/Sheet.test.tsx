@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { press } from '../../../dev/testing/actions';
-import { navigation, show } from '../../../dev/testing/kit';
+import { press } from '#dev/testing/actions.ts';
+import { navigation, show } from '#dev/testing/kit.tsx';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { press } from '../../../dev/testing/actions';
-import { show } from '../../../dev/testing/kit';
+import { press } from '#dev/testing/actions.ts';
+import { show } from '#dev/testing/kit.tsx';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { SheetHost, useOpenSheet } from './SheetHost';

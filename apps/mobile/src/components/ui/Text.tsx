@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TextProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import type { Theme, Tone } from '../../theme/theme';
+import type { Theme, Tone } from '#theme/theme.ts';
 
 type Variant = keyof Theme['type'];
 type PlainColor = 'text' | 'secondary' | 'caption' | 'onAccent' | 'onHero';

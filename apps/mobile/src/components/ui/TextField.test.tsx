@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { show } from '../../../dev/testing/kit';
+import { show } from '#dev/testing/kit.tsx';
 import { TextField } from './TextField';
 
 it('lets a field that stops growing scroll to its later lines', () => {

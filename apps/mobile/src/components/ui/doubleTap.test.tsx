@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { touchAt } from '../../../dev/testing/actions';
-import { show } from '../../../dev/testing/kit';
+import { touchAt } from '#dev/testing/actions.ts';
+import { show } from '#dev/testing/kit.tsx';
 import { Button } from './Button';
 import { SelectField } from './SelectField';
 import { Sheet } from './Sheet';

@@ -6,7 +6,7 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
-import { useFormat } from '../../localization/useFormat';
+import { useFormat } from '#localization/useFormat.ts';
 import { Chips, type ChipsProps } from './Chips';
 import { DateField, type DateFieldProps } from './DateField';
 import { Field, type FieldProps } from './Field';

@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import type { Theme } from '../../theme/theme';
+import type { Theme } from '#theme/theme.ts';
 
 interface Spaced {
   $gap?: keyof Theme['space'];

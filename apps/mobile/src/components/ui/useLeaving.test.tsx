@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { navigation, show } from '../../../dev/testing/kit';
+import { navigation, show } from '#dev/testing/kit.tsx';
 import { Button } from './Button';
 import { useLeaving } from './useLeaving';
 

@@ -1,7 +1,7 @@
-import type { Stores } from '../../store/createStores';
-import { isUnsent } from '../../store/outboxEntry';
-import { householdOf } from '../devices/household';
-import { waitingAnywhere } from '../devices/ownership';
+import { householdOf } from '#features/devices/household.ts';
+import { waitingAnywhere } from '#features/devices/ownership.ts';
+import type { Stores } from '#store/createStores.ts';
+import { isUnsent } from '#store/outboxEntry.ts';
 
 /** What leaving would lose: unsent entries, and a device's readings that wait for an answer. */
 export function countUnsent(stores: Stores): number {

@@ -1,9 +1,9 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
-import { press, tick } from '../../../dev/testing/actions';
-import { signOut } from '../../../dev/testing/journeys';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { press, tick } from '#dev/testing/actions.ts';
+import { signOut } from '#dev/testing/journeys.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

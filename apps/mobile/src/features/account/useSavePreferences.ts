@@ -1,7 +1,7 @@
 import type { Preferences } from '@mendalong/shared/contracts/account';
-import { savePreferences } from '../../services/api/account';
-import { useStores } from '../../store/hooks';
-import { useAction, type Action } from '../../store/useAction';
+import { savePreferences } from '#services/api/account.ts';
+import { useStores } from '#store/hooks.ts';
+import { useAction, type Action } from '#store/useAction.ts';
 
 export function useSavePreferences(preferences: Preferences, onSaved: () => void): Action {
   const { api, cache, session } = useStores();

@@ -2,9 +2,9 @@ import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain, painRule } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
-import { gone, press, pullToRefresh, type } from '../../../dev/testing/actions';
-import { newPhone, openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { gone, press, pullToRefresh, type } from '#dev/testing/actions.ts';
+import { newPhone, openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -3,8 +3,8 @@ import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
 import { isAboutChoices, needsThresholdOnEachBreach } from '@mendalong/shared/rules/alertRecord';
 import { labelIn } from '@mendalong/shared/rules/choices';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../localization/useFormat';
-import { useAmounts } from '../measurements/useAmounts';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import { useFormat } from '#localization/useFormat.ts';
 import { useRuleWording } from './useRuleWording';
 
 interface AlertWording {

@@ -2,8 +2,8 @@ import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import { labelIn } from '@mendalong/shared/rules/choices';
 import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../localization/useFormat';
-import { useAmounts } from '../measurements/useAmounts';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import { useFormat } from '#localization/useFormat.ts';
 
 interface RuleWording {
   /**

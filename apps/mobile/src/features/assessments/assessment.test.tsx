@@ -3,9 +3,9 @@ import { painCheck, painQuestion, testPathway } from '@mendalong/server/dev/test
 import { NONE_OF_THESE_ID } from '@mendalong/shared/contracts/questions';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, doubleTap, gone, press, tick, type } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, doubleTap, gone, press, tick, type } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

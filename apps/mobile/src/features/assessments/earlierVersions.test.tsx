@@ -2,9 +2,9 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addAuthor, ice } from '@mendalong/server/dev/testing/publishing';
 import { painCheck, painQuestion, painRule } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, press } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, press } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -3,9 +3,9 @@ import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { pain, painCheck, painQuestion } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, press } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, press } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 let clinic, patient, phone;

@@ -3,10 +3,10 @@ import { updateRequest } from '@mendalong/server/dev/people/correspondence';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
-import { gone, press, type } from '../../../dev/testing/actions';
-import { signIn } from '../../../dev/testing/journeys';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { gone, press, type } from '#dev/testing/actions.ts';
+import { signIn } from '#dev/testing/journeys.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,9 +1,9 @@
 import { acceptAsCarer, circleSeenBy, removeCarer } from '@mendalong/server/dev/people/circle';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { choose, gone, pickDate, press, tick, type } from '../../../dev/testing/actions';
-import { openApp, openInviteLink } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, gone, pickDate, press, tick, type } from '#dev/testing/actions.ts';
+import { openApp, openInviteLink } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,10 +1,10 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
-import { refusalCode } from '../../services/api/apiError';
-import { leaveCircle } from '../../services/api/circle';
-import type { Stores } from '../../store/createStores';
-import { isUnsent } from '../../store/outboxEntry';
-import { householdOf } from '../devices/household';
-import { waitingIn } from '../devices/ownership';
+import { householdOf } from '#features/devices/household.ts';
+import { waitingIn } from '#features/devices/ownership.ts';
+import { refusalCode } from '#services/api/apiError.ts';
+import { leaveCircle } from '#services/api/circle.ts';
+import type { Stores } from '#store/createStores.ts';
+import { isUnsent } from '#store/outboxEntry.ts';
 
 /** What leaving would lose: unsent entries, and a device's readings that wait for an answer. */
 export function countUnsentIn(stores: Stores, { enrolmentId }: SpaceSummary): number {

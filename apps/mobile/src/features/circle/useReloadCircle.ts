@@ -1,5 +1,5 @@
-import { circleQuery } from '../../services/api/circle';
-import { useSpace, useStores } from '../../store/hooks';
+import { circleQuery } from '#services/api/circle.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
 
 /** For use after a change, which a reply that is already on its way may lack. */
 export function useReloadCircle(): () => Promise<void> {

@@ -2,9 +2,9 @@ import { feedOf } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { choose, press, tick, type } from '../../../dev/testing/actions';
-import { newPhone, openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, press, tick, type } from '#dev/testing/actions.ts';
+import { newPhone, openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

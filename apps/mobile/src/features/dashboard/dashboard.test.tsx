@@ -2,9 +2,9 @@ import { sendReply, sendUpdate } from '@mendalong/server/dev/people/corresponden
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
-import { gone, press, select, tick, type } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { gone, press, select, tick, type } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,7 +1,7 @@
 import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
 import { useState } from 'react';
-import { useSearchWords } from '../../components/ui/useSearchWords';
-import { useProfile } from '../../store/hooks';
+import { useSearchWords } from '#components/ui/useSearchWords.ts';
+import { useProfile } from '#store/hooks.ts';
 
 export interface FilterControls {
   filter: DashboardFilter;

@@ -1,9 +1,9 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { press } from '../../../dev/testing/actions';
-import { requestDeletion } from '../../../dev/testing/journeys';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { press } from '#dev/testing/actions.ts';
+import { requestDeletion } from '#dev/testing/journeys.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

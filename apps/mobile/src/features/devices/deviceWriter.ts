@@ -3,10 +3,10 @@ import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/
 import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import type { HeldRecord } from '../../store/deviceRecords';
-import { useSpace, useStores } from '../../store/hooks';
-import type { Outbox, OutboxStore } from '../../store/outbox';
-import { useAmounts } from '../measurements/useAmounts';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
+import type { Outbox, OutboxStore } from '#store/outbox.ts';
 import { measurementOf } from './sentRecord';
 
 type Addition = Parameters<Outbox['add']>[0];

@@ -2,11 +2,11 @@ import { devicesOf, pair } from '@mendalong/server/dev/people/devices';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { fastHeartRule, pathwayWatching } from '@mendalong/server/dev/testing/readingRules';
 import { screen, waitFor } from '@testing-library/react-native';
-import { glucosePacket, pressurePacket, weightPacket } from '../../../dev/standIns/packets';
-import { press } from '../../../dev/testing/actions';
-import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { glucosePacket, pressurePacket, weightPacket } from '#dev/standIns/packets.ts';
+import { press } from '#dev/testing/actions.ts';
+import { expectHistory, openLogEntry } from '#dev/testing/logEntry.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,13 +1,13 @@
 import type { Device, DeviceRecord, PairedDevice } from '@mendalong/shared/contracts/devices';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { useStore } from 'zustand';
-import { devicesQuery } from '../../services/api/devices';
-import type { Cache } from '../../store/cache';
-import type { Stores } from '../../store/createStores';
-import type { DeviceLedger, HeldRecord } from '../../store/deviceRecords';
-import { useCache, useOutbox, useProfile, useStores } from '../../store/hooks';
-import type { OutboxEntry } from '../../store/outboxEntry';
-import { ownRecords } from '../../store/useOwnRecords';
+import { devicesQuery } from '#services/api/devices.ts';
+import type { Cache } from '#store/cache.ts';
+import type { Stores } from '#store/createStores.ts';
+import type { DeviceLedger, HeldRecord } from '#store/deviceRecords.ts';
+import { useCache, useOutbox, useProfile, useStores } from '#store/hooks.ts';
+import type { OutboxEntry } from '#store/outboxEntry.ts';
+import { ownRecords } from '#store/useOwnRecords.ts';
 
 /** A device, as one space has it. */
 export interface Pairing {

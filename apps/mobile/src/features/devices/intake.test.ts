@@ -1,8 +1,8 @@
 import { pair } from '@mendalong/server/dev/people/devices';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { glucosePacket, pressurePacket, weightPacket } from '../../../dev/standIns/packets';
-import { newDeviceReader } from '../../../dev/testing/deviceReader';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { glucosePacket, pressurePacket, weightPacket } from '#dev/standIns/packets.ts';
+import { newDeviceReader } from '#dev/testing/deviceReader.ts';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,7 +1,8 @@
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
-import type { Decoded, FailedMeasurement } from '../../services/bluetooth/reading';
-import type { Stores } from '../../store/createStores';
-import type { HeldRecord } from '../../store/deviceRecords';
+import type { Decoded, FailedMeasurement } from '#services/bluetooth/reading.ts';
+import type { Stores } from '#store/createStores.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
+import type { DeviceWriter, Result } from './deviceWriter';
 import type { Pairing } from './household';
 import {
   claimsOn,
@@ -23,7 +24,6 @@ import {
   trustedMoment,
   type SentRecord,
 } from './sentRecord';
-import type { DeviceWriter, Result } from './deviceWriter';
 
 export type { Result };
 

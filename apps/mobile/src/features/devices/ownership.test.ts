@@ -2,10 +2,10 @@ import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
 import { pair } from '@mendalong/server/dev/people/devices';
 import { historyOf } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { glucosePacket, pressurePacket } from '../../../dev/standIns/packets';
-import { newDeviceReader } from '../../../dev/testing/deviceReader';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { countUnsent, leavePhone } from '../account/leavePhone';
+import { glucosePacket, pressurePacket } from '#dev/standIns/packets.ts';
+import { newDeviceReader } from '#dev/testing/deviceReader.ts';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
+import { countUnsent, leavePhone } from '#features/account/leavePhone.ts';
 import { sharersOf } from './ownership';
 
 const server = serverForTests();

@@ -3,9 +3,9 @@ import type { OutOfRangeReport } from '@mendalong/shared/contracts/measurements'
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
 import { canMakeEntries } from '@mendalong/shared/rules/roles';
-import { calendarDateOf } from '../../localization/localDates';
-import { bleIdsOf } from '../../services/bluetooth/nearbyDevices';
-import type { DeviceLedger, HeldRecord } from '../../store/deviceRecords';
+import { calendarDateOf } from '#localization/localDates.ts';
+import { bleIdsOf } from '#services/bluetooth/nearbyDevices.ts';
+import type { DeviceLedger, HeldRecord } from '#store/deviceRecords.ts';
 import type { Household, Pairing } from './household';
 
 /** What has been decided about a device's records, as one space sees it. */

@@ -1,12 +1,12 @@
 import { MOST_REMEMBERED_RECORDS, type Device } from '@mendalong/shared/contracts/devices';
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
-import { bleIdsOf } from '../../services/bluetooth/nearbyDevices';
-import type { Stores } from '../../store/createStores';
-import type { DeviceLedger, HeldRecord } from '../../store/deviceRecords';
+import { bleIdsOf } from '#services/bluetooth/nearbyDevices.ts';
+import type { Stores } from '#store/createStores.ts';
+import type { DeviceLedger, HeldRecord } from '#store/deviceRecords.ts';
+import type { DeviceWriter, Result } from './deviceWriter';
 import { householdOf, type Household, type Pairing } from './household';
 import { claimsOn, heldFrom, isKept, ledgerOf, waitingAnywhere } from './ownership';
-import type { DeviceWriter, Result } from './deviceWriter';
 
 /** As many as a large meter's memory holds. */
 const MOST_LEDGER_IDS = 1000;

@@ -1,12 +1,12 @@
 import type { Device } from '@mendalong/shared/contracts/devices';
 import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
 import { HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
-import { calendarDateOf } from '../../localization/localDates';
-import { momentOf } from '../../services/bluetooth/deviceTime';
-import { bleIdsOf } from '../../services/bluetooth/nearbyDevices';
-import { measuredIn, type Decoded, type Stamp } from '../../services/bluetooth/reading';
-import { contentId } from '../../services/crypto/contentId';
-import type { HeldRecord } from '../../store/deviceRecords';
+import { calendarDateOf } from '#localization/localDates.ts';
+import { momentOf } from '#services/bluetooth/deviceTime.ts';
+import { bleIdsOf } from '#services/bluetooth/nearbyDevices.ts';
+import { measuredIn, type Decoded, type Stamp } from '#services/bluetooth/reading.ts';
+import { contentId } from '#services/crypto/contentId.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
 
 /** Allows for a clock that has drifted, and was not put back at the end of summer time. */
 const FASTEST_CLOCK_MS = 1.5 * HOUR_MS;

@@ -1,7 +1,7 @@
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
-import { todayQuery } from '../../services/api/today';
-import type { HeldRecord } from '../../store/deviceRecords';
-import { useKeptData } from '../../store/useServerData';
+import { todayQuery } from '#services/api/today.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
+import { useKeptData } from '#store/useServerData.ts';
 import type { Pairing } from './household';
 import { isAlarming } from './ownership';
 import { measurementOf } from './sentRecord';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { faultOf, type BluetoothFault } from '../../services/bluetooth/bluetooth';
-import { searchForDevices, type NearbyDevice } from '../../services/bluetooth/nearbyDevices';
-import { useStores } from '../../store/hooks';
+import { faultOf, type BluetoothFault } from '#services/bluetooth/bluetooth.ts';
+import { searchForDevices, type NearbyDevice } from '#services/bluetooth/nearbyDevices.ts';
+import { useStores } from '#store/hooks.ts';
 
 interface Search {
   nearby: NearbyDevice[];

@@ -1,10 +1,10 @@
 import type { Device } from '@mendalong/shared/contracts/devices';
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import { useState } from 'react';
-import type { Decoded } from '../../services/bluetooth/reading';
-import type { HeldRecord } from '../../store/deviceRecords';
-import { useSpace, useStores } from '../../store/hooks';
-import { useAction, type Action } from '../../store/useAction';
+import type { Decoded } from '#services/bluetooth/reading.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useAction, type Action } from '#store/useAction.ts';
 import { useDeviceWriter } from './deviceWriter';
 import { useHousehold } from './household';
 import { Intake, type Outcome } from './intake';

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useCache, useOutbox, useStores } from '../../store/hooks';
+import { useCache, useOutbox, useStores } from '#store/hooks.ts';
 import { householdOf } from './household';
 import { waitingAnywhere } from './ownership';
 

@@ -1,9 +1,9 @@
 import type { Device, PairedDevice } from '@mendalong/shared/contracts/devices';
-import { devicesQuery } from '../../services/api/devices';
-import { useSpace } from '../../store/hooks';
-import { useOwnRecords } from '../../store/useOwnRecords';
-import { useKeptData, type ServerData } from '../../store/useServerData';
-import { useOwnChanges, withOwnChanges } from '../measurements/ownChanges';
+import { useOwnChanges, withOwnChanges } from '#features/measurements/ownChanges.ts';
+import { devicesQuery } from '#services/api/devices.ts';
+import { useSpace } from '#store/hooks.ts';
+import { useOwnRecords } from '#store/useOwnRecords.ts';
+import { useKeptData, type ServerData } from '#store/useServerData.ts';
 import { withOwnPairings } from './household';
 
 /** The kept copy with the outbox laid over it, so that pairing and reading need no signal. */

@@ -2,11 +2,11 @@ import type { Device } from '@mendalong/shared/contracts/devices';
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import { isOfDeviceUser } from '@mendalong/shared/rules/measurementChanges';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { fetchWholeHistory } from '../../services/api/measurements';
-import { progressQuery } from '../../services/api/progress';
-import { useSpace, useStores } from '../../store/hooks';
-import { useKeptData } from '../../store/useServerData';
-import { useOwnChanges, withOwnChanges } from '../measurements/ownChanges';
+import { useOwnChanges, withOwnChanges } from '#features/measurements/ownChanges.ts';
+import { fetchWholeHistory } from '#services/api/measurements.ts';
+import { progressQuery } from '#services/api/progress.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useKeptData } from '#store/useServerData.ts';
 
 interface ReadingsOfUser {
   /** Newest first. Undefined until the server has been tried. */

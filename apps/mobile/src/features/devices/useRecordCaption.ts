@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../localization/useFormat';
-import type { HeldRecord } from '../../store/deviceRecords';
+import { useFormat } from '#localization/useFormat.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
 
 /** What helps somebody to recognise a record: Mar 1, 7:00 AM · User 2 */
 export function useRecordCaption(): (record: HeldRecord) => string {

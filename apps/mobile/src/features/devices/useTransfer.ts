@@ -1,9 +1,9 @@
 import type { Device } from '@mendalong/shared/contracts/devices';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { faultOf, type BluetoothFault } from '../../services/bluetooth/bluetooth';
-import { findDevice, type NearbyDevice } from '../../services/bluetooth/nearbyDevices';
-import { transferReadings } from '../../services/bluetooth/transfer';
-import { useConnection, useStores } from '../../store/hooks';
+import { faultOf, type BluetoothFault } from '#services/bluetooth/bluetooth.ts';
+import { findDevice, type NearbyDevice } from '#services/bluetooth/nearbyDevices.ts';
+import { transferReadings } from '#services/bluetooth/transfer.ts';
+import { useConnection, useStores } from '#store/hooks.ts';
 import type { IntakeState } from './useIntake';
 
 interface Transfer {

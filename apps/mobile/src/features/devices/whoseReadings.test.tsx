@@ -4,11 +4,11 @@ import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pathwayWatching } from '@mendalong/server/dev/testing/readingRules';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { pressurePacket, weightPacket } from '../../../dev/standIns/packets';
-import { press, tick, type } from '../../../dev/testing/actions';
-import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { pressurePacket, weightPacket } from '#dev/standIns/packets.ts';
+import { press, tick, type } from '#dev/testing/actions.ts';
+import { expectHistory, openLogEntry } from '#dev/testing/logEntry.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

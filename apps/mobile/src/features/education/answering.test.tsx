@@ -2,9 +2,9 @@ import { answerQuestion, sendMark } from '@mendalong/server/dev/people/reading';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
-import { press, type } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { press, type } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

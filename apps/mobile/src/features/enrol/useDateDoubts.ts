@@ -6,9 +6,9 @@ import {
   type AgeGroup,
 } from '@mendalong/shared/rules/unlikelyDates';
 import { useTranslation } from 'react-i18next';
-import type { Doubt } from '../../components/ui/useDoubleCheck';
-import { useFormat } from '../../localization/useFormat';
-import { usePhoneDate } from '../../store/usePhoneDate';
+import type { Doubt } from '#components/ui/useDoubleCheck.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { usePhoneDate } from '#store/usePhoneDate.ts';
 
 interface DateDoubts {
   aboutBirth: (dateOfBirth: string, group: AgeGroup) => Doubt | null;

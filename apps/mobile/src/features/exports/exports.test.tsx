@@ -1,10 +1,10 @@
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { pagesOf } from '@mendalong/server/dev/testing/pdfText';
 import { screen, waitFor } from '@testing-library/react-native';
-import { press } from '../../../dev/testing/actions';
-import { signIn } from '../../../dev/testing/journeys';
-import { newPhone, openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { press } from '#dev/testing/actions.ts';
+import { signIn } from '#dev/testing/journeys.ts';
+import { newPhone, openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

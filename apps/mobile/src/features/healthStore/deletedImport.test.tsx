@@ -1,10 +1,10 @@
 import { historyOf, revise } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { press } from '../../../dev/testing/actions';
-import { expectHistory } from '../../../dev/testing/logEntry';
-import { newPhone } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { press } from '#dev/testing/actions.ts';
+import { expectHistory } from '#dev/testing/logEntry.ts';
+import { newPhone } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -2,10 +2,10 @@ import { historyOf } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { fastHeartRule, pathwayWatching } from '@mendalong/server/dev/testing/readingRules';
 import { screen, waitFor } from '@testing-library/react-native';
-import { press } from '../../../dev/testing/actions';
-import { expectHistory } from '../../../dev/testing/logEntry';
-import { newPhone } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { press } from '#dev/testing/actions.ts';
+import { expectHistory } from '#dev/testing/logEntry.ts';
+import { newPhone } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 let clinic, patient, phone, health;

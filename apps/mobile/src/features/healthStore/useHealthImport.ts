@@ -2,10 +2,10 @@ import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ledgerOf, type HealthImport } from '../../store/healthImport';
-import type { HealthLedger } from '../../store/healthLedger';
-import { useSpace, useStores } from '../../store/hooks';
-import { useAmounts } from '../measurements/useAmounts';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import { ledgerOf, type HealthImport } from '#store/healthImport.ts';
+import type { HealthLedger } from '#store/healthLedger.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
 
 export function useHealthImport<Part>(select: (healthImport: HealthImport) => Part): Part {
   return useStore(useStores().healthImport, select);

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useStores } from '../../store/hooks';
+import { useStores } from '#store/hooks.ts';
 import { useRunImport } from './useHealthImport';
 
 /** Imports as the app opens, and on each return to it. */

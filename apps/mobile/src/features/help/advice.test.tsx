@@ -6,10 +6,10 @@ import { pathwayWatching } from '@mendalong/server/dev/testing/readingRules';
 import { pain, painRule } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, gone, press, type } from '../../../dev/testing/actions';
-import { openLogEntry } from '../../../dev/testing/logEntry';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, gone, press, type } from '#dev/testing/actions.ts';
+import { openLogEntry } from '#dev/testing/logEntry.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 let clinic, patient;

@@ -1,4 +1,4 @@
-import { finishedEntries } from '../../store/outboxEntry';
+import { finishedEntries } from '#store/outboxEntry.ts';
 import { adviceOnEntries, keyOf, standingAdvice } from './shownAdvice';
 
 const ASKED_AT = 1000;

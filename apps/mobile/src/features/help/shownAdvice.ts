@@ -6,8 +6,8 @@ import {
   urgencyOf,
 } from '@mendalong/shared/rules/advice';
 import { isByPerson } from '@mendalong/shared/rules/measurementChanges';
-import type { Outbox } from '../../store/outbox';
-import { isMissingFromCopy, isRefused, isUnsent, type OutboxEntry } from '../../store/outboxEntry';
+import type { Outbox } from '#store/outbox.ts';
+import { isMissingFromCopy, isRefused, isUnsent, type OutboxEntry } from '#store/outboxEntry.ts';
 
 export interface ShownAdvice extends StandingAdvice {
   /** The care team has not received its entry. */

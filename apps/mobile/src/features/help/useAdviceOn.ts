@@ -1,9 +1,9 @@
 import { hasWords } from '@mendalong/shared/rules/advice';
 import { useShallow } from 'zustand/react/shallow';
-import { todayQuery } from '../../services/api/today';
-import type { Stores } from '../../store/createStores';
-import { useOutbox, useSpace } from '../../store/hooks';
-import { useKeptData } from '../../store/useServerData';
+import { todayQuery } from '#services/api/today.ts';
+import type { Stores } from '#store/createStores.ts';
+import { useOutbox, useSpace } from '#store/hooks.ts';
+import { useKeptData } from '#store/useServerData.ts';
 import { adviceOnEntries, type ShownAdvice } from './shownAdvice';
 
 /** For a screen that shows the result of entries that were just made. */

@@ -1,7 +1,7 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { useShallow } from 'zustand/react/shallow';
-import { todayQuery } from '../../services/api/today';
-import { useCache, useOutbox, useProfile, useSpace } from '../../store/hooks';
+import { todayQuery } from '#services/api/today.ts';
+import { useCache, useOutbox, useProfile, useSpace } from '#store/hooks.ts';
 import { bearsOnAdvice, isUrgent, standingAdvice, type ShownAdvice } from './shownAdvice';
 
 export interface AdvisedSpace {

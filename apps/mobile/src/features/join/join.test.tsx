@@ -1,8 +1,8 @@
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { pickDate, press, type } from '../../../dev/testing/actions';
-import { openApp, openInviteLink } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { pickDate, press, type } from '#dev/testing/actions.ts';
+import { openApp, openInviteLink } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -3,9 +3,9 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { contentItem, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { gone, press, type } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { gone, press, type } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 const [firstDays] = testPathway.contentItems;

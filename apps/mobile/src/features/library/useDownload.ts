@@ -1,7 +1,7 @@
 import type { VideoFile } from '@mendalong/shared/contracts/library';
 import { useStore } from 'zustand';
-import { downloadName, type Download } from '../../store/downloads';
-import { useSpace, useStores } from '../../store/hooks';
+import { downloadName, type Download } from '#store/downloads.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
 
 export function useDownload(video: VideoFile | null): Download | undefined {
   const { enrolmentId } = useSpace();

@@ -1,7 +1,7 @@
 import type { ContentMarkRecord, LibraryItem } from '@mendalong/shared/contracts/library';
 import { useTranslation } from 'react-i18next';
-import { useSpace, useStores } from '../../store/hooks';
-import { useAction } from '../../store/useAction';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 
 type Mark = (mark: ContentMarkRecord['mark'], words?: string) => Promise<void>;
 

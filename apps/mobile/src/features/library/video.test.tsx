@@ -2,9 +2,9 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addVideoPathway } from '@mendalong/server/dev/testing/videoPathway';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Video from 'react-native-video';
-import { press } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { press } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,7 +1,7 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import type { Measurement, MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { FieldPath } from 'react-hook-form';
-import { dateAtNoon } from '../../localization/localDates';
+import { dateAtNoon } from '#localization/localDates.ts';
 
 /** Everything but sleep is typed as a number. */
 export type TypedType = Exclude<MeasurementType, 'sleep'>;

@@ -1,9 +1,9 @@
 import { log, revise } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { choose, pickTime, press, type } from '../../../dev/testing/actions';
-import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, pickTime, press, type } from '#dev/testing/actions.ts';
+import { expectHistory, openLogEntry } from '#dev/testing/logEntry.ts';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 let patient;

@@ -2,9 +2,9 @@ import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pathwayWatching, weightGainRule } from '@mendalong/server/dev/testing/readingRules';
 import { screen } from '@testing-library/react-native';
-import { choose, press, type } from '../../../dev/testing/actions';
-import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, press, type } from '#dev/testing/actions.ts';
+import { expectHistory, openLogEntry } from '#dev/testing/logEntry.ts';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 const yesterdaysWeight = { type: 'weight', value: 70, start: '2027-02-28T12:00:00Z' };

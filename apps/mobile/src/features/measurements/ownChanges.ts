@@ -4,8 +4,8 @@ import { correctedTime } from '@mendalong/shared/rules/clockSkew';
 import { asRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
 import { withArrivals } from '@mendalong/shared/rules/withArrivals';
 import { useMemo } from 'react';
-import { useConnection, useProfile, useSpace } from '../../store/hooks';
-import { useOwnRecords } from '../../store/useOwnRecords';
+import { useConnection, useProfile, useSpace } from '#store/hooks.ts';
+import { useOwnRecords } from '#store/useOwnRecords.ts';
 
 export interface ShownEntry extends HistoryEntry {
   /** Where the entry is shown as the outbox has it. */

@@ -14,7 +14,7 @@ import {
 import type { TypedNumber } from '@mendalong/shared/rules/numbers';
 import { readAmount, toShown, toStored, unitOf, type Unit } from '@mendalong/shared/rules/units';
 import type { Problem } from '@mendalong/shared/text/problems';
-import { calendarDateOf } from '../../localization/localDates';
+import { calendarDateOf } from '#localization/localDates.ts';
 import type { EntryField, EntryValues, TypedField, TypedType } from './entryValues';
 
 interface Context {

@@ -1,8 +1,8 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { pickTime, press, type } from '../../../dev/testing/actions';
-import { expectHistory, openLogEntry } from '../../../dev/testing/logEntry';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { pickTime, press, type } from '#dev/testing/actions.ts';
+import { expectHistory, openLogEntry } from '#dev/testing/logEntry.ts';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 let patient;

@@ -1,5 +1,5 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
-import type { IconName } from '../../components/ui/Icon';
+import type { IconName } from '#components/ui/Icon.tsx';
 
 export const TYPE_ICONS: Record<MeasurementType, IconName> = {
   steps: 'footsteps-outline',

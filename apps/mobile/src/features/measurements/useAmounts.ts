@@ -3,8 +3,8 @@ import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/
 import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { toShown, unitOf } from '@mendalong/shared/rules/units';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../localization/useFormat';
-import { useProfile } from '../../store/hooks';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile } from '#store/hooks.ts';
 
 interface Amounts {
   /** kg */

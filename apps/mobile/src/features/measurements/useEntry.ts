@@ -1,10 +1,10 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import { idsOf } from '@mendalong/shared/rules/sameMeasurement';
-import { historyQuery } from '../../services/api/measurements';
-import { progressQuery } from '../../services/api/progress';
-import { useSpace } from '../../store/hooks';
-import { usePagedData } from '../../store/usePagedData';
-import { useServerData } from '../../store/useServerData';
+import { historyQuery } from '#services/api/measurements.ts';
+import { progressQuery } from '#services/api/progress.ts';
+import { useSpace } from '#store/hooks.ts';
+import { usePagedData } from '#store/usePagedData.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { useOwnChanges, withOwnChanges, type ShownEntry } from './ownChanges';
 
 /** The entry as it was last changed, by anyone. Undefined once it is deleted. */

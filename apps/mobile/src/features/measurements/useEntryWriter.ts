@@ -1,8 +1,8 @@
 import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/ui/Toast';
-import { useOutbox, useSpace, useStores } from '../../store/hooks';
-import { hasAdviceAtOnce } from '../help/useAdviceOn';
+import { useToast } from '#components/ui/Toast.tsx';
+import { hasAdviceAtOnce } from '#features/help/useAdviceOn.ts';
+import { useOutbox, useSpace, useStores } from '#store/hooks.ts';
 import { useAmounts } from './useAmounts';
 
 interface EntryWriter {

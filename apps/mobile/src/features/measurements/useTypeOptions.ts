@@ -3,7 +3,7 @@ import {
   type MeasurementType,
 } from '@mendalong/shared/contracts/measurements';
 import { useTranslation } from 'react-i18next';
-import type { Option } from '../../components/ui/Choice';
+import type { Option } from '#components/ui/Choice.tsx';
 
 export function useTypeOptions(): Option<MeasurementType>[] {
   const { t } = useTranslation();

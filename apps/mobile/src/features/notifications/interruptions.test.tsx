@@ -3,9 +3,9 @@ import { sendUpdate } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { choose, press, type } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, press, type } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

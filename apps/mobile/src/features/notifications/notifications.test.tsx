@@ -4,10 +4,10 @@ import { answerQuestion, libraryOf, markRecord } from '@mendalong/server/dev/peo
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { press } from '../../../dev/testing/actions';
-import { signOut } from '../../../dev/testing/journeys';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { press } from '#dev/testing/actions.ts';
+import { signOut } from '#dev/testing/journeys.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -2,7 +2,7 @@ import type { PushTarget } from '@mendalong/shared/contracts/pushes';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useProfile, useSpace, useStores } from '../../store/hooks';
+import { useProfile, useSpace, useStores } from '#store/hooks.ts';
 
 const HOME = { screen: 'home' } as const;
 

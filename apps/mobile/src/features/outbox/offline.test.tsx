@@ -1,10 +1,10 @@
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, gone, press, tick } from '../../../dev/testing/actions';
-import { signIn } from '../../../dev/testing/journeys';
-import { newPhone, openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { downloadCopies } from '../../store/useOfflineCopies';
+import { choose, gone, press, tick } from '#dev/testing/actions.ts';
+import { signIn } from '#dev/testing/journeys.ts';
+import { newPhone, openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
+import { downloadCopies } from '#store/useOfflineCopies.ts';
 
 const server = serverForTests();
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../store/hooks';
-import type { OutboxEntry } from '../../store/outboxEntry';
+import { useSession } from '#store/hooks.ts';
+import type { OutboxEntry } from '#store/outboxEntry.ts';
 
 /** Adds whose they are to a count of entries, for someone who has several spaces. */
 export function useWithOwners(): (message: string, entries: OutboxEntry[]) => string {

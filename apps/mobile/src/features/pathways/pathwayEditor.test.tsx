@@ -4,9 +4,9 @@ import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { pain, painCheck, painQuestion } from '@mendalong/server/dev/testing/testPathway';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
-import { choose, press, select, tick, type } from '../../../dev/testing/actions';
-import { openPathways, saveToDraft } from '../../../dev/testing/pathwayEditor';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, press, select, tick, type } from '#dev/testing/actions.ts';
+import { openPathways, saveToDraft } from '#dev/testing/pathwayEditor.ts';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -9,9 +9,9 @@ import {
 } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, gone, press, tick, type } from '../../../dev/testing/actions';
-import { openPathways, saveToDraft } from '../../../dev/testing/pathwayEditor';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, gone, press, tick, type } from '#dev/testing/actions.ts';
+import { openPathways, saveToDraft } from '#dev/testing/pathwayEditor.ts';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

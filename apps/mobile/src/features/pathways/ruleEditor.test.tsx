@@ -10,9 +10,9 @@ import {
 } from '@mendalong/server/dev/testing/symptoms';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, gone, select, tick, type } from '../../../dev/testing/actions';
-import { openPathways, saveToDraft } from '../../../dev/testing/pathwayEditor';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, gone, select, tick, type } from '#dev/testing/actions.ts';
+import { openPathways, saveToDraft } from '#dev/testing/pathwayEditor.ts';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,10 +1,10 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { useState } from 'react';
-import { refusalCode } from '../../services/api/apiError';
-import type { ApiClient } from '../../services/api/client';
-import { draftQuery, saveDraft } from '../../services/api/drafts';
-import { keptData } from '../../store/cache';
-import { useStores } from '../../store/hooks';
+import { refusalCode } from '#services/api/apiError.ts';
+import type { ApiClient } from '#services/api/client.ts';
+import { draftQuery, saveDraft } from '#services/api/drafts.ts';
+import { keptData } from '#store/cache.ts';
+import { useStores } from '#store/hooks.ts';
 import type { Edit } from './edits';
 
 interface DraftWriter {

@@ -2,8 +2,8 @@ import type { PathwayPart } from '@mendalong/shared/contracts/drafts';
 import type { Assessment, TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../localization/useFormat';
-import { useRuleWording } from '../alerts/useRuleWording';
+import { useRuleWording } from '#features/alerts/useRuleWording.ts';
+import { useFormat } from '#localization/useFormat.ts';
 
 interface PathwayWording {
   /** For a rule, its sentence. */

@@ -2,8 +2,8 @@ import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { rulePart } from '@mendalong/shared/rules/pathwayParts';
 import type { ComponentProps } from 'react';
-import type { Row } from '../../components/ui/Row';
-import { SEVERITY_LOOKS } from '../alerts/severityLooks';
+import type { Row } from '#components/ui/Row.tsx';
+import { SEVERITY_LOOKS } from '#features/alerts/severityLooks.ts';
 import { usePathwayWording } from './usePathwayWording';
 
 /** A rule read back as a sentence, with the alert that it raises. */

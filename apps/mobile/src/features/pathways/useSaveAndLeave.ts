@@ -1,8 +1,8 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { NavigationAction } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/ui/Toast';
-import { useLeaving } from '../../components/ui/useLeaving';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useLeaving } from '#components/ui/useLeaving.ts';
 import type { Edit } from './edits';
 import { useDraftWriter } from './useDraftWriter';
 

@@ -1,9 +1,9 @@
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { pickDate, press, type } from '../../../dev/testing/actions';
-import { signIn } from '../../../dev/testing/journeys';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { pickDate, press, type } from '#dev/testing/actions.ts';
+import { signIn } from '#dev/testing/journeys.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

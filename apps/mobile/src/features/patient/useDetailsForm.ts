@@ -8,8 +8,8 @@ import {
 import { DETAIL_FIELDS, detailsAsShown } from '@mendalong/shared/rules/corrections';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useProfile } from '../../store/hooks';
-import { useKeptTyping } from '../../store/useKeptTyping';
+import { useProfile } from '#store/hooks.ts';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
 
 const formSchema = correctDetailsRequestSchema.safeExtend({ seen: personalDetailsSchema });
 

@@ -1,10 +1,10 @@
 import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
-import { choose, press, tick } from '../../../dev/testing/actions';
-import { openLogEntry } from '../../../dev/testing/logEntry';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { choose, press, tick } from '#dev/testing/actions.ts';
+import { openLogEntry } from '#dev/testing/logEntry.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 const yesterdaysWeight = { type: 'weight', value: 70, start: '2027-02-28T12:00:00Z' };

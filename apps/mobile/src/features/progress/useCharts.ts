@@ -9,11 +9,11 @@ import { roundTo } from '@mendalong/shared/rules/numbers';
 import { isStillGrowing, reachesToday } from '@mendalong/shared/rules/points';
 import { toShown, unitOf } from '@mendalong/shared/rules/units';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../components/ui/Icon';
-import { useFormat } from '../../localization/useFormat';
-import { useProfile } from '../../store/hooks';
-import { TYPE_ICONS } from '../measurements/typeIcons';
-import { useAmounts } from '../measurements/useAmounts';
+import type { IconName } from '#components/ui/Icon.tsx';
+import { TYPE_ICONS } from '#features/measurements/typeIcons.ts';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile } from '#store/hooks.ts';
 
 export interface Chart {
   key: string;

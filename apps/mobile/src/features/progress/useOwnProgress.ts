@@ -1,13 +1,13 @@
 import type { Progress } from '@mendalong/shared/contracts/progress';
 import { useMemo } from 'react';
-import { progressQuery } from '../../services/api/progress';
-import { planQuery, todayQuery } from '../../services/api/today';
-import { useConnection, useSpace } from '../../store/hooks';
-import { useOwnRecords } from '../../store/useOwnRecords';
-import { usePhoneDate } from '../../store/usePhoneDate';
-import { useKeptData, type ServerData } from '../../store/useServerData';
-import { useOwnChanges } from '../measurements/ownChanges';
-import { afterMidnight } from '../today/dayProgress';
+import { useOwnChanges } from '#features/measurements/ownChanges.ts';
+import { afterMidnight } from '#features/today/dayProgress.ts';
+import { progressQuery } from '#services/api/progress.ts';
+import { planQuery, todayQuery } from '#services/api/today.ts';
+import { useConnection, useSpace } from '#store/hooks.ts';
+import { useOwnRecords } from '#store/useOwnRecords.ts';
+import { usePhoneDate } from '#store/usePhoneDate.ts';
+import { useKeptData, type ServerData } from '#store/useServerData.ts';
 import { withOwnMeasurements, withOwnScores, withOwnTicks } from './withOwnEntries';
 
 const NOTHING_YET = { completion: [], scores: [], earlierScores: [], readings: {}, recent: [] };

@@ -9,10 +9,10 @@ import { readingsOf, type Reading } from '@mendalong/shared/rules/readings';
 import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { withDayRevised } from '@mendalong/shared/rules/vitalPoints';
-import { calendarDateOf } from '../../localization/localDates';
-import { revisionsAfter, type OwnChange } from '../measurements/ownChanges';
-import { dayAt } from '../today/dayAt';
-import { taskStates } from '../today/dayProgress';
+import { revisionsAfter, type OwnChange } from '#features/measurements/ownChanges.ts';
+import { dayAt } from '#features/today/dayAt.ts';
+import { taskStates } from '#features/today/dayProgress.ts';
+import { calendarDateOf } from '#localization/localDates.ts';
 
 // The server's charts, with what this phone has entered since laid over them.
 

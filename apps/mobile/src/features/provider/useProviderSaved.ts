@@ -1,7 +1,7 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/ui/Toast';
-import { useStores } from '../../store/hooks';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useStores } from '#store/hooks.ts';
 
 /** Takes the server's reply to a change, so that the whole app shows it at once. */
 export function useProviderSaved(): (provider: Provider) => void {

@@ -1,7 +1,7 @@
 import { reminderInstant } from '@mendalong/shared/rules/reminderTime';
 import { canMakeEntries } from '@mendalong/shared/rules/roles';
-import { reminders as text } from '../../localization/texts';
-import type { Stores } from '../../store/createStores';
+import { reminders as text } from '#localization/texts.ts';
+import type { Stores } from '#store/createStores.ts';
 import { unfinishedDays } from './unfinishedDays';
 
 /** Schedules one reminder for each unfinished day, in any space. Returns a function that stops it. */

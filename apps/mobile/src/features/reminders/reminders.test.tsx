@@ -1,11 +1,11 @@
 import { sendUpdate } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
-import { PICKER_LABELS } from '../../../dev/standIns/TypedDatePicker';
-import { press, tick, type } from '../../../dev/testing/actions';
-import { requestDeletion, signOut } from '../../../dev/testing/journeys';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { PICKER_LABELS } from '#dev/standIns/TypedDatePicker.tsx';
+import { press, tick, type } from '#dev/testing/actions.ts';
+import { requestDeletion, signOut } from '#dev/testing/journeys.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 let clinic, patient, phone;

@@ -1,8 +1,8 @@
 import type { Day } from '@mendalong/shared/contracts/today';
-import { planQuery, todayQuery } from '../../services/api/today';
-import type { Stores } from '../../store/createStores';
-import { ownRecords } from '../../store/useOwnRecords';
-import { isDayDone } from '../today/dayProgress';
+import { isDayDone } from '#features/today/dayProgress.ts';
+import { planQuery, todayQuery } from '#services/api/today.ts';
+import type { Stores } from '#store/createStores.ts';
+import { ownRecords } from '#store/useOwnRecords.ts';
 
 /** The days that the phone holds for a space and that still have something to do. */
 export function unfinishedDays({ cache, outbox }: Stores, enrolmentId: string): Day[] {

@@ -2,11 +2,11 @@ import type { LoginReply, SignedIn } from '@mendalong/shared/contracts/auth';
 import type { Branding } from '@mendalong/shared/contracts/profile';
 import { useRef, useState, type ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { refusalCode } from '../../services/api/apiError';
-import type { ApiClient } from '../../services/api/client';
-import { useStores } from '../../store/hooks';
-import type { Action } from '../../store/useAction';
-import { useSubmit } from '../../store/useSubmit';
+import { refusalCode } from '#services/api/apiError.ts';
+import type { ApiClient } from '#services/api/client.ts';
+import { useStores } from '#store/hooks.ts';
+import type { Action } from '#store/useAction.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { BirthDateSheet } from './components/BirthDateSheet';
 import { ProviderSheet } from './components/ProviderSheet';
 

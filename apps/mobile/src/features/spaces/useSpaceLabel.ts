@@ -1,9 +1,9 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../components/ui/Icon';
-import { useFormat } from '../../localization/useFormat';
-import { useSession } from '../../store/hooks';
-import { hasSeveralSpaces } from '../../store/session';
+import type { IconName } from '#components/ui/Icon.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useSession } from '#store/hooks.ts';
+import { hasSeveralSpaces } from '#store/session.ts';
 
 /** Says whose space this is. Null for a patient with only their own, who cannot be in doubt. */
 export function useSpaceLabel(

@@ -2,11 +2,11 @@ import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { isUnread } from '@mendalong/shared/rules/threads';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { pageAt } from '../../services/api/query';
-import { memberUpdatesQuery } from '../../services/api/updates';
-import { useCache, useOutbox, useSession } from '../../store/hooks';
-import { currentSpace, type Session } from '../../store/session';
-import { ownRecords } from '../../store/useOwnRecords';
+import { pageAt } from '#services/api/query.ts';
+import { memberUpdatesQuery } from '#services/api/updates.ts';
+import { useCache, useOutbox, useSession } from '#store/hooks.ts';
+import { currentSpace, type Session } from '#store/session.ts';
+import { ownRecords } from '#store/useOwnRecords.ts';
 
 /** The user's other spaces that hold an unread message, by the phone's offline copies. */
 export function useUnreadElsewhere(): SpaceSummary[] {

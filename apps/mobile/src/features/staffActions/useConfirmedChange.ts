@@ -1,7 +1,7 @@
-import { useToast } from '../../components/ui/Toast';
-import type { ApiClient } from '../../services/api/client';
-import { useCache, useStores } from '../../store/hooks';
-import { useAction, type Action } from '../../store/useAction';
+import { useToast } from '#components/ui/Toast.tsx';
+import type { ApiClient } from '#services/api/client.ts';
+import { useCache, useStores } from '#store/hooks.ts';
+import { useAction, type Action } from '#store/useAction.ts';
 
 interface Change {
   send: (api: ApiClient) => Promise<void>;

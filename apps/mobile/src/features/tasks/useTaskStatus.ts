@@ -1,9 +1,9 @@
 import type { Task, TaskState } from '@mendalong/shared/contracts/tasks';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../components/ui/Icon';
-import { useProfile } from '../../store/hooks';
-import type { Tone } from '../../theme/theme';
-import { CONTENT_ICONS } from '../library/contentIcons';
+import type { IconName } from '#components/ui/Icon.tsx';
+import { CONTENT_ICONS } from '#features/library/contentIcons.ts';
+import { useProfile } from '#store/hooks.ts';
+import type { Tone } from '#theme/theme.ts';
 
 interface Look {
   icon: IconName;

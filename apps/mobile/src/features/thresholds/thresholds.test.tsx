@@ -2,9 +2,9 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pathwayWatching, weightGainRule } from '@mendalong/server/dev/testing/readingRules';
 import { fever, symptomPathway, symptomPointsRule } from '@mendalong/server/dev/testing/symptoms';
 import { screen } from '@testing-library/react-native';
-import { press, tick, type } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { press, tick, type } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,7 +1,7 @@
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import type { Task, TaskRecord, TaskState } from '@mendalong/shared/contracts/tasks';
 import type { Day } from '@mendalong/shared/contracts/today';
-import { latestRecordFor } from '../tasks/latestRecordFor';
+import { latestRecordFor } from '#features/tasks/latestRecordFor.ts';
 
 export interface DayProps {
   day: Day;

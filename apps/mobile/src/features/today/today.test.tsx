@@ -1,10 +1,10 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
-import { choose, press, pullToRefresh, tick } from '../../../dev/testing/actions';
-import { openApp } from '../../../dev/testing/phone';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { TaskCardView } from '../tasks/components/TaskCard';
+import { choose, press, pullToRefresh, tick } from '#dev/testing/actions.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
+import { TaskCardView } from '#features/tasks/components/TaskCard.tsx';
 import { DoneCountView, TaskListView } from './components/TaskList';
 
 const server = serverForTests();

@@ -1,9 +1,9 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { Day, Plan, Today } from '@mendalong/shared/contracts/today';
 import { useEffect } from 'react';
-import { planQuery, todayQuery } from '../../services/api/today';
-import { useConnection, useSpace, useStores } from '../../store/hooks';
-import { useKeptData, useServerData } from '../../store/useServerData';
+import { planQuery, todayQuery } from '#services/api/today.ts';
+import { useConnection, useSpace, useStores } from '#store/hooks.ts';
+import { useKeptData, useServerData } from '#store/useServerData.ts';
 import { dayAt } from './dayAt';
 
 interface CurrentDay {

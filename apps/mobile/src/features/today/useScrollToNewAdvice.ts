@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
-import { isUrgent, keyOf } from '../help/shownAdvice';
-import type { AdvisedSpace } from '../help/useTodayAdvice';
+import { isUrgent, keyOf } from '#features/help/shownAdvice.ts';
+import type { AdvisedSpace } from '#features/help/useTodayAdvice.ts';
 
 /** Today stays where it was scrolled to, so urgent advice would otherwise arrive out of sight. */
 export function useScrollToNewAdvice(advised: AdvisedSpace[]): RefObject<ScrollView | null> {

@@ -2,9 +2,9 @@ import type { Update, UpdateReadRecord } from '@mendalong/shared/contracts/updat
 import { answerCount, isUnread } from '@mendalong/shared/rules/threads';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSpace, useStores } from '../../store/hooks';
-import { useAction } from '../../store/useAction';
-import { useOwnRecords } from '../../store/useOwnRecords';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
+import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { useRecentUpdates } from './useRecentUpdates';
 
 /** All that are in the outbox: one that the server's copy already includes does no harm. */

@@ -1,5 +1,5 @@
-import { patientDetailQuery } from '../../services/api/enrolments';
-import { useKeptData } from '../../store/useServerData';
+import { patientDetailQuery } from '#services/api/enrolments.ts';
+import { useKeptData } from '#store/useServerData.ts';
 
 /** Whether to offer staff a way to write to this patient. The server enforces the same. */
 export function useCanWriteTo(enrolmentId: string): boolean {

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useStores } from '../../store/hooks';
+import { useStores } from '#store/hooks.ts';
 
 /**
  * Gives a request its client id. Trying again after a lost reply reuses the id, so the server drops

@@ -1,7 +1,7 @@
 import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
 import { useTranslation } from 'react-i18next';
-import { pathwaysQuery } from '../../services/api/pathways';
-import { useKeptData } from '../../store/useServerData';
+import { pathwaysQuery } from '#services/api/pathways.ts';
+import { useKeptData } from '#store/useServerData.ts';
 
 /** Such as "All patients · Stage: First week · Silent 3+ days". */
 export function useFilterWords(filter: DashboardFilter): string {

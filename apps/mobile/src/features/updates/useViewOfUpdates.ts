@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { pageAt } from '../../services/api/query';
-import { memberUpdatesQuery } from '../../services/api/updates';
-import { keptData, type Asker, type CacheStore } from '../../store/cache';
-import { useSpace, useStores } from '../../store/hooks';
-import { useRefreshInView } from '../../store/useServerData';
+import { pageAt } from '#services/api/query.ts';
+import { memberUpdatesQuery } from '#services/api/updates.ts';
+import { keptData, type Asker, type CacheStore } from '#store/cache.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useRefreshInView } from '#store/useServerData.ts';
 
 /** For a screen that shows updates from the offline copy. The fetch logs a carer's view of them. */
 export function useViewOfUpdates(): void {

@@ -1,6 +1,6 @@
 import type { Update, UpdateReply } from '@mendalong/shared/contracts/updates';
-import { useProfile } from '../../store/hooks';
-import { useOwnRecords } from '../../store/useOwnRecords';
+import { useProfile } from '#store/hooks.ts';
+import { useOwnRecords } from '#store/useOwnRecords.ts';
 
 /** The update, with the replies written on this phone that the server's copy still lacks. */
 export function useWithOwnReplies(update: Update): Update {

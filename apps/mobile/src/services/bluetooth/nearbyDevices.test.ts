@@ -1,4 +1,4 @@
-import { StandInBluetooth } from '../../../dev/standIns/bluetooth';
+import { StandInBluetooth } from '#dev/standIns/bluetooth.ts';
 import { findDevice, searchForDevices } from './nearbyDevices';
 
 const { signal } = new AbortController();

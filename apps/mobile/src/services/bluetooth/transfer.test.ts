@@ -1,5 +1,5 @@
-import { StandInBluetooth } from '../../../dev/standIns/bluetooth';
-import { glucosePacket, heartRatePacket, weightPacket } from '../../../dev/standIns/packets';
+import { StandInBluetooth } from '#dev/standIns/bluetooth.ts';
+import { glucosePacket, heartRatePacket, weightPacket } from '#dev/standIns/packets.ts';
 import { transferReadings } from './transfer';
 
 const NOW = new Date(2027, 2, 1, 8, 30);

@@ -1,4 +1,4 @@
-import { StandInHealthStore } from '../../../dev/standIns/healthStore';
+import { StandInHealthStore } from '#dev/standIns/healthStore.ts';
 import { findNews } from './findNews';
 
 let store, known;

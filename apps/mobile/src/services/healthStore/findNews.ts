@@ -10,7 +10,7 @@ import {
   measurementFault,
   timeMeasured,
 } from '@mendalong/shared/rules/measurementLimits';
-import { calendarDateOf } from '../../localization/localDates';
+import { calendarDateOf } from '#localization/localDates.ts';
 import type { HealthStore } from './healthStore';
 import { readEntries } from './readEntries';
 

@@ -1,4 +1,4 @@
-import { calendarDateOf } from '../../localization/localDates';
+import { calendarDateOf } from '#localization/localDates.ts';
 import type { Sample } from './healthStore';
 import type { CountedSample } from './sampleSieve';
 

@@ -8,7 +8,7 @@ import { sumsUpSamples } from '@mendalong/shared/rules/measurementChanges';
 import { isOutOfRange, timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import { STORED_DECIMALS } from '@mendalong/shared/rules/units';
-import { calendarDateOf, startOfDay } from '../../localization/localDates';
+import { calendarDateOf, startOfDay } from '#localization/localDates.ts';
 import { contentId } from '../crypto/contentId';
 import type { HealthStore, Period, Sample } from './healthStore';
 import { Leftovers } from './leftovers';

@@ -11,9 +11,9 @@ import {
   type Preferences,
 } from '@mendalong/shared/contracts/account';
 import { Body, Controller, Delete, Post, Put } from '@nestjs/common';
-import { Allow, EVERYONE } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { RepliesWithNothing } from '../../http/replies';
+import { Allow, EVERYONE } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { RepliesWithNothing } from '#http/replies';
 import { AccountService } from './account.service';
 import { AddressChangesService } from './addressChanges.service';
 

@@ -1,11 +1,11 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
-import { MessagingModule } from '../messaging/messaging.module';
-import { NoticesModule } from '../notices/notices.module';
-import { RateLimitsModule } from '../rateLimits/rateLimits.module';
-import { SignInModule } from '../signIn/signIn.module';
-import { SpacesModule } from '../spaces/spaces.module';
-import { UsersModule } from '../users/users.module';
+import { MessagingModule } from '#features/messaging/messaging.module';
+import { NoticesModule } from '#features/notices/notices.module';
+import { RateLimitsModule } from '#features/rateLimits/rateLimits.module';
+import { SignInModule } from '#features/signIn/signIn.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { UsersModule } from '#features/users/users.module';
+import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import { AccountController } from './account.controller';
 import { AccountRepository } from './account.repository';
 import { AccountService } from './account.service';

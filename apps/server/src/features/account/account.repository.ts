@@ -1,6 +1,6 @@
 import type { Preferences } from '@mendalong/shared/contracts/account';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class AccountRepository {

@@ -1,15 +1,15 @@
 import type { PasswordChange, Preferences } from '@mendalong/shared/contracts/account';
 import { Injectable } from '@nestjs/common';
-import { SessionsService } from '../../access/sessions.service';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { InvalidInput, Refusal } from '../../errors/refusal';
-import { NoticesService } from '../notices/notices.service';
-import { AttemptsService } from '../signIn/attempts.service';
-import { accountLocked, lastTryFailed } from '../signIn/signIn.reasons';
-import { SpacesService } from '../spaces/spaces.service';
-import { PasswordsService } from '../users/passwords.service';
-import { UsersRepository } from '../users/users.repository';
+import { SessionsService } from '#access/sessions.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { InvalidInput, Refusal } from '#errors/refusal';
+import { NoticesService } from '#features/notices/notices.service';
+import { AttemptsService } from '#features/signIn/attempts.service';
+import { accountLocked, lastTryFailed } from '#features/signIn/signIn.reasons';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { PasswordsService } from '#features/users/passwords.service';
+import { UsersRepository } from '#features/users/users.repository';
 import { AccountRepository } from './account.repository';
 
 @Injectable()

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { Person, signIn } from '../../../dev/people/client';
-import { atOnce } from '../../../dev/testing/atOnce';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { Person, signIn } from '#dev/people/client';
+import { atOnce } from '#dev/testing/atOnce';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

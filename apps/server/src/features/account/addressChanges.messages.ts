@@ -1,4 +1,4 @@
-import type { Message } from '../messaging/messaging.service';
+import type { Message } from '#features/messaging/messaging.service';
 
 export function addressCodeMessage(code: string): Message {
   return {

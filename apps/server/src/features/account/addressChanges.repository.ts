@@ -1,7 +1,7 @@
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { refuseTakenContact } from '../users/users.repository';
+import type { Queryable } from '#database/database';
+import { refuseTakenContact } from '#features/users/users.repository';
 
 export interface NewAddress {
   channel: Channel;

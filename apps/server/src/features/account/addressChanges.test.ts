@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { latestCodeIn } from '../../../dev/people/codes';
-import { atOnce } from '../../../dev/testing/atOnce';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { secondServerFor } from '../../../dev/testing/secondServer';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { latestCodeIn } from '#dev/people/codes';
+import { atOnce } from '#dev/testing/atOnce';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { secondServerFor } from '#dev/testing/secondServer';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { AlertingModule } from '../alerting/alerting.module';
+import { AlertingModule } from '#features/alerting/alerting.module';
 import { AdherenceRepository } from './adherence.repository';
 import { AdherenceService } from './adherence.service';
 

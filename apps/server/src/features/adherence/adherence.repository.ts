@@ -1,7 +1,7 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { TaskCounts } from '@mendalong/shared/rules/adherence';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface Adherence {
   enrolmentId: string;

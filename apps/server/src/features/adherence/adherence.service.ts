@@ -9,9 +9,9 @@ import {
 import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/patientRules';
 import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { Clock } from '../../services/clock';
-import { AlertingService } from '../alerting/alerting.service';
+import type { Queryable } from '#database/database';
+import { AlertingService } from '#features/alerting/alerting.service';
+import { Clock } from '#services/clock';
 import { AdherenceRepository, type Adherence, type Standing } from './adherence.repository';
 
 interface Patient {

@@ -1,7 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { LiveModule } from '../live/live.module';
-import { RecordSavers } from '../sync/recordSavers';
-import { SyncModule } from '../sync/sync.module';
+import { LiveModule } from '#features/live/live.module';
+import { RecordSavers } from '#features/sync/recordSavers';
+import { SyncModule } from '#features/sync/sync.module';
 import { DismissalsRepository } from './dismissals.repository';
 import { DismissalsService } from './dismissals.service';
 

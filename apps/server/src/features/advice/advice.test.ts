@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { adviceOf, dismiss } from '../../../dev/people/advice';
-import { summaryOf } from '../../../dev/people/exports';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { log, revise } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { pagesOf } from '../../../dev/testing/pdfText';
-import { addAuthor } from '../../../dev/testing/publishing';
-import { fastHeartRule, noWeightRule, pathwayWatching } from '../../../dev/testing/readingRules';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain, painRule } from '../../../dev/testing/testPathway';
+import { adviceOf, dismiss } from '#dev/people/advice';
+import { summaryOf } from '#dev/people/exports';
+import { LiveClient } from '#dev/people/liveClient';
+import { log, revise } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { pagesOf } from '#dev/testing/pdfText';
+import { addAuthor } from '#dev/testing/publishing';
+import { fastHeartRule, noWeightRule, pathwayWatching } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain, painRule } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 let clinic, patient;

@@ -1,6 +1,6 @@
 import type { AdviceDismissalRecord } from '@mendalong/shared/contracts/advice';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class DismissalsRepository {

@@ -1,7 +1,7 @@
 import type { AdviceDismissalRecord } from '@mendalong/shared/contracts/advice';
 import { Injectable } from '@nestjs/common';
-import { LiveService } from '../live/live.service';
-import type { Delivery, RefusedRecord } from '../sync/recordSavers';
+import { LiveService } from '#features/live/live.service';
+import type { Delivery, RefusedRecord } from '#features/sync/recordSavers';
 import { DismissalsRepository } from './dismissals.repository';
 
 @Injectable()

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '../../jobs/job';
+import type { Job } from '#jobs/job';
 
 /** Starts the pushes at once. What is due, and when to try it again, is kept in the calls themselves. */
 export const pushAlertJob: Job<object> = {

@@ -1,5 +1,5 @@
 import type { CallReason } from '@mendalong/shared/contracts/alertCalls';
-import type { Message } from '../messaging/messaging.service';
+import type { Message } from '#features/messaging/messaging.service';
 
 const highAlert: Message = {
   en: { title: 'High alert', body: 'A patient needs your attention. Open Mendalong to see who.' },

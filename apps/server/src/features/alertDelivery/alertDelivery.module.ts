@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '../live/live.module';
-import { MessagingModule } from '../messaging/messaging.module';
+import { LiveModule } from '#features/live/live.module';
+import { MessagingModule } from '#features/messaging/messaging.module';
 import { AlertDeliveryService } from './alertDelivery.service';
 import { CallsRepository } from './calls.repository';
 import { CallsService } from './calls.service';

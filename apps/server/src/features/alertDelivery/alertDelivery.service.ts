@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { Database, type Queryable } from '../../database/database';
-import { JobsRepository } from '../../jobs/jobs.repository';
-import { Clock } from '../../services/clock';
+import { Database, type Queryable } from '#database/database';
+import { JobsRepository } from '#jobs/jobs.repository';
+import { Clock } from '#services/clock';
 import { pushAlertJob } from './alertDelivery.jobs';
 import { CallsService } from './calls.service';
 import { EscalationsRepository } from './escalations.repository';

@@ -1,8 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { openWard, showPushTo } from '../../../dev/testing/ward';
-import { JobRunner } from '../../jobs/jobRunner';
+import { LiveClient } from '#dev/people/liveClient';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { openWard, showPushTo } from '#dev/testing/ward';
+import { JobRunner } from '#jobs/jobRunner';
 import { DeliveryRounds } from './deliveryRounds';
 
 const server = serverForTests();

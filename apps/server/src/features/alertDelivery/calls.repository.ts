@@ -1,6 +1,6 @@
 import type { CallReason } from '@mendalong/shared/contracts/alertCalls';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface NewCall {
   alertId: string | null;

@@ -1,11 +1,11 @@
 import type { PushTarget } from '@mendalong/shared/contracts/pushes';
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { Database, type Queryable } from '../../database/database';
-import { Clock } from '../../services/clock';
-import { Logger } from '../../services/logger';
-import { LiveService } from '../live/live.service';
-import { MessagingService } from '../messaging/messaging.service';
+import { Database, type Queryable } from '#database/database';
+import { LiveService } from '#features/live/live.service';
+import { MessagingService } from '#features/messaging/messaging.service';
+import { Clock } from '#services/clock';
+import { Logger } from '#services/logger';
 import { callMessages } from './alertDelivery.messages';
 import { CallsRepository, type DueCall, type NewCall } from './calls.repository';
 

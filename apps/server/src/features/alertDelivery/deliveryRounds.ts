@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
-import { EVERY_MINUTE, JobRunner } from '../../jobs/jobRunner';
-import { Logger } from '../../services/logger';
+import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';
+import { Logger } from '#services/logger';
 import { pushAlertJob } from './alertDelivery.jobs';
 import { AlertDeliveryService } from './alertDelivery.service';
 import { CallsService } from './calls.service';

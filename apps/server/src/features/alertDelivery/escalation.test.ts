@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { showPushTo, wardWithAlert } from '../../../dev/testing/ward';
+import { LiveClient } from '#dev/people/liveClient';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { showPushTo, wardWithAlert } from '#dev/testing/ward';
 
 const server = serverForTests();
 

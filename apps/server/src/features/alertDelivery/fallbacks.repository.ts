@@ -1,7 +1,7 @@
 import type { CallReason } from '@mendalong/shared/contracts/alertCalls';
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 const TURNS_A_ROUND = 50;
 

@@ -1,10 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../../database/database';
-import { Clock } from '../../services/clock';
-import { Logger } from '../../services/logger';
-import { LiveService } from '../live/live.service';
-import { MessagingService, NoAddress } from '../messaging/messaging.service';
+import { Database } from '#database/database';
+import { LiveService } from '#features/live/live.service';
+import { MessagingService, NoAddress } from '#features/messaging/messaging.service';
+import { Clock } from '#services/clock';
+import { Logger } from '#services/logger';
 import { callMessages, severalAlertsMessage } from './alertDelivery.messages';
 import { FallbacksRepository, type Turn } from './fallbacks.repository';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { openWard, wardWithAlert } from '../../../dev/testing/ward';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { openWard, wardWithAlert } from '#dev/testing/ward';
 
 const server = serverForTests();
 

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { startSecondServer } from '../../../dev/testing/secondServer';
-import { titlesOf } from '../../../dev/testing/titles';
-import { openHighAlerts, openWard } from '../../../dev/testing/ward';
+import { startSecondServer } from '#dev/testing/secondServer';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { titlesOf } from '#dev/testing/titles';
+import { openHighAlerts, openWard } from '#dev/testing/ward';
 import { DeliveryRounds } from './deliveryRounds';
 
 const server = serverForTests();

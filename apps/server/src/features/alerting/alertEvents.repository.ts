@@ -1,6 +1,6 @@
 import type { AlertEvent } from '@mendalong/shared/contracts/alertHistory';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface StoredEvent {
   /** "I have called" is stored with the advice that it answers. */

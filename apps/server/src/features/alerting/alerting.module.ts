@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
-import { LiveModule } from '../live/live.module';
+import { AlertDeliveryModule } from '#features/alertDelivery/alertDelivery.module';
+import { LiveModule } from '#features/live/live.module';
 import { AlertEventsRepository } from './alertEvents.repository';
 import { AlertingRepository } from './alerting.repository';
 import { AlertingService } from './alerting.service';

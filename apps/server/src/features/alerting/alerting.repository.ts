@@ -2,7 +2,7 @@ import type { AlertRule, Severity } from '@mendalong/shared/contracts/alertRules
 import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface Cause {
   /** The response or measurement that breached the rule, if one did. */

@@ -2,10 +2,10 @@ import { hasWords } from '@mendalong/shared/rules/advice';
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { Clock } from '../../services/clock';
-import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
-import { LiveService } from '../live/live.service';
+import type { Queryable } from '#database/database';
+import { AlertDeliveryService } from '#features/alertDelivery/alertDelivery.service';
+import { LiveService } from '#features/live/live.service';
+import { Clock } from '#services/clock';
 import { AlertEventsRepository } from './alertEvents.repository';
 import { AlertingRepository, type Cause, type CausedBreach } from './alerting.repository';
 

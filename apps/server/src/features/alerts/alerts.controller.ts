@@ -15,10 +15,10 @@ import {
   type PageQuery,
 } from '@mendalong/shared/contracts/paging';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { AlertsService } from './alerts.service';
 
 @Controller('enrolments/:enrolmentId/alerts')

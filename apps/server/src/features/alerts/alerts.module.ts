@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { AlertingModule } from '../alerting/alerting.module';
-import { SpacesModule } from '../spaces/spaces.module';
+import { AlertingModule } from '#features/alerting/alerting.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { AlertsController } from './alerts.controller';
 import { AlertsRepository } from './alerts.repository';
 import { AlertsService } from './alerts.service';

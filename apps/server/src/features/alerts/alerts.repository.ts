@@ -1,9 +1,9 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
-import type { StoredEvent } from '../alerting/alertEvents.repository';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
+import type { StoredEvent } from '#features/alerting/alertEvents.repository';
 
 const ALERTS_OF_ENROLMENT = `
   select alert.id, alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",

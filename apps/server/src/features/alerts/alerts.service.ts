@@ -6,14 +6,14 @@ import type {
 } from '@mendalong/shared/contracts/alerts';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { AlertEventsRepository } from '../alerting/alertEvents.repository';
-import { AlertingService } from '../alerting/alerting.service';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { AlertEventsRepository } from '#features/alerting/alertEvents.repository';
+import { AlertingService } from '#features/alerting/alerting.service';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
 import { alreadyResolved, unseenBreach } from './alerts.reasons';
 import { AlertsRepository, type AlertStanding, type Handling } from './alerts.repository';
 

@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { adviceOf, dismiss } from '../../../dev/people/advice';
-import { log, revise } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain, painRule } from '../../../dev/testing/testPathway';
+import { adviceOf, dismiss } from '#dev/people/advice';
+import { log, revise } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain, painRule } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 let clinic, nurse, colleague, patient, painCheck;

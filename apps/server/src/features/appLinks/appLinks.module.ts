@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { JoinModule } from '../join/join.module';
+import { JoinModule } from '#features/join/join.module';
 import { InvitePageController } from './invitePage.controller';
 import { WellKnownController } from './wellKnown.controller';
 

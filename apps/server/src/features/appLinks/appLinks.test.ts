@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { redeem } from '../../../dev/people/invitee';
-import { atOnce } from '../../../dev/testing/atOnce';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { LIMITS } from '../rateLimits/limits';
+import { redeem } from '#dev/people/invitee';
+import { atOnce } from '#dev/testing/atOnce';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { LIMITS } from '#features/rateLimits/limits';
 
 const server = serverForTests();
 

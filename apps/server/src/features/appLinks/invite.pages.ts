@@ -1,9 +1,9 @@
 import type { Language } from '@mendalong/shared/text/language';
 import escapeHtml from 'escape-html';
-import { spacedCode } from '../../access/secrets';
-import type { Config } from '../../config/config';
-import type { Reason } from '../../errors/refusal';
-import type { BrandedPage } from '../../http/brandedPage';
+import { spacedCode } from '#access/secrets';
+import type { Config } from '#config/config';
+import type { Reason } from '#errors/refusal';
+import type { BrandedPage } from '#http/brandedPage';
 
 const inviteWording = {
   en: {

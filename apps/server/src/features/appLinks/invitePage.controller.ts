@@ -3,13 +3,13 @@ import type { Language } from '@mendalong/shared/text/language';
 import { Controller, Get, Param, Res } from '@nestjs/common';
 import { ApiProduces } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
-import { AllowPublic } from '../../access/access';
-import { Config } from '../../config/config';
-import { Refusal } from '../../errors/refusal';
-import { sendBrandedPage } from '../../http/brandedPage';
-import { RequestLanguage } from '../../http/parameters';
-import { InviteProofsService } from '../join/inviteProofs.service';
-import { CallerNetwork } from '../rateLimits/network';
+import { AllowPublic } from '#access/access';
+import { Config } from '#config/config';
+import { Refusal } from '#errors/refusal';
+import { InviteProofsService } from '#features/join/inviteProofs.service';
+import { CallerNetwork } from '#features/rateLimits/network';
+import { sendBrandedPage } from '#http/brandedPage';
+import { RequestLanguage } from '#http/parameters';
 import { invitePage, unusableInvitePage } from './invite.pages';
 
 @Controller('join')

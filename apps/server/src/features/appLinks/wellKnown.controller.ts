@@ -1,8 +1,8 @@
 import { Controller, Get } from '@nestjs/common';
-import { AllowPublic } from '../../access/access';
-import { Config } from '../../config/config';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
+import { AllowPublic } from '#access/access';
+import { Config } from '#config/config';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
 
 /** The files by which each phone learns that this server's invite links belong to the app. */
 @Controller('.well-known')

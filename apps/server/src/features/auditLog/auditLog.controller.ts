@@ -11,10 +11,10 @@ import {
 } from '@mendalong/shared/contracts/auditLog';
 import { pageSchema, type Page, type PageQuery } from '@mendalong/shared/contracts/paging';
 import { Controller, Get, Query } from '@nestjs/common';
-import { ADMINS, Allow } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { ADMINS, Allow } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { AuditLogService } from './auditLog.service';
 
 @Controller()

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { SpacesModule } from '../spaces/spaces.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { AuditLogController } from './auditLog.controller';
 import { AuditLogRepository } from './auditLog.repository';
 import { AuditLogService } from './auditLog.service';

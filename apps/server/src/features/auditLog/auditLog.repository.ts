@@ -1,10 +1,10 @@
 import type { AuditedPerson, AuditSearchQuery, Visit } from '@mendalong/shared/contracts/auditLog';
 import { PAGE_SIZE, type Page } from '@mendalong/shared/contracts/paging';
 import { Injectable } from '@nestjs/common';
-import { STAFF } from '../../access/access';
-import type { Actor } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
+import { STAFF } from '#access/access';
+import type { Actor } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
 
 /** Which entries each log holds, given the id of the person whose log it is. */
 const ENTRIES_OF = {

@@ -7,11 +7,11 @@ import type {
 } from '@mendalong/shared/contracts/auditLog';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { SpacesService } from '#features/spaces/spaces.service';
 import { AuditLogRepository } from './auditLog.repository';
 
 @Injectable()

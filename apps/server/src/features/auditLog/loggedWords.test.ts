@@ -1,9 +1,9 @@
 import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { markRead, sendUpdate, updateRequest } from '../../../dev/people/correspondence';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
+import { markRead, sendUpdate, updateRequest } from '#dev/people/correspondence';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -5,9 +5,9 @@ import {
   type AvailabilityRequest,
 } from '@mendalong/shared/contracts/availability';
 import { Body, Controller, Get, Post, Put } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { AvailabilityService } from './availability.service';
 
 @Controller('availability')

@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
-import { AlertDeliveryModule } from '../alertDelivery/alertDelivery.module';
-import { StaffModule } from '../staff/staff.module';
-import { NoticesModule } from '../notices/notices.module';
+import { AlertDeliveryModule } from '#features/alertDelivery/alertDelivery.module';
+import { NoticesModule } from '#features/notices/notices.module';
+import { StaffModule } from '#features/staff/staff.module';
 import { AvailabilityController } from './availability.controller';
 import { AvailabilityRepository } from './availability.repository';
 import { AvailabilityService } from './availability.service';

@@ -1,6 +1,6 @@
 import type { Availability, AvailabilityRequest } from '@mendalong/shared/contracts/availability';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class AvailabilityRepository {

@@ -1,11 +1,11 @@
 import type { Availability, AvailabilityRequest } from '@mendalong/shared/contracts/availability';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
-import { AlertDeliveryService } from '../alertDelivery/alertDelivery.service';
-import { RosterService } from '../staff/roster.service';
-import { NoticesService } from '../notices/notices.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { AlertDeliveryService } from '#features/alertDelivery/alertDelivery.service';
+import { NoticesService } from '#features/notices/notices.service';
+import { RosterService } from '#features/staff/roster.service';
 import { coverNotAvailable } from './availability.reasons';
 import { AvailabilityRepository } from './availability.repository';
 

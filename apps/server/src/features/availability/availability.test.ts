@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { atOnce } from '../../../dev/testing/atOnce';
-import { openClinic } from '../../../dev/testing/clinic';
-import { Roadblock } from '../../../dev/testing/roadblock';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { LiveClient } from '#dev/people/liveClient';
+import { atOnce } from '#dev/testing/atOnce';
+import { openClinic } from '#dev/testing/clinic';
+import { Roadblock } from '#dev/testing/roadblock';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

@@ -6,9 +6,9 @@ import {
 } from '@mendalong/shared/contracts/broadcasts';
 import { dashboardFilterSchema, type DashboardFilter } from '@mendalong/shared/contracts/dashboard';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies } from '#http/replies';
 import { BroadcastsService } from './broadcasts.service';
 
 @Controller('broadcasts')

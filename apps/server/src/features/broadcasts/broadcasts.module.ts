@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
-import { DashboardModule } from '../dashboard/dashboard.module';
-import { SpacesModule } from '../spaces/spaces.module';
-import { UpdatesModule } from '../updates/updates.module';
+import { DashboardModule } from '#features/dashboard/dashboard.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { UpdatesModule } from '#features/updates/updates.module';
 import { BroadcastsController } from './broadcasts.controller';
 import { BroadcastsRepository } from './broadcasts.repository';
 import { BroadcastsService } from './broadcasts.service';

@@ -1,6 +1,6 @@
 import type { Reach } from '@mendalong/shared/contracts/broadcasts';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class BroadcastsRepository {

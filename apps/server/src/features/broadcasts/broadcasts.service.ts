@@ -1,12 +1,12 @@
 import type { BroadcastRequest, Reach } from '@mendalong/shared/contracts/broadcasts';
 import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
-import { DashboardService } from '../dashboard/dashboard.service';
-import { SpacesService } from '../spaces/spaces.service';
-import { UpdatesService } from '../updates/updates.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { DashboardService } from '#features/dashboard/dashboard.service';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { UpdatesService } from '#features/updates/updates.service';
 import { listChanged, listTooLong } from './broadcasts.reasons';
 import { BroadcastsRepository } from './broadcasts.repository';
 

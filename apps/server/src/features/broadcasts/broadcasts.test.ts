@@ -1,9 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
-import { feedOf, sendReply, updateRequest } from '../../../dev/people/correspondence';
-import { redeem } from '../../../dev/people/invitee';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { firstWeek } from '../../../dev/testing/testPathway';
+import { feedOf, sendReply, updateRequest } from '#dev/people/correspondence';
+import { redeem } from '#dev/people/invitee';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { firstWeek } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 let clinic, newPatient, laterPatient;

@@ -9,10 +9,10 @@ import {
   type InvitedCarer,
 } from '@mendalong/shared/contracts/circle';
 import { Body, Controller, Delete, Get, Post, Put } from '@nestjs/common';
-import { Allow, EVERYONE, MEMBERS } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, EVERYONE, MEMBERS } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { CircleService } from './circle.service';
 import { DeparturesService } from './departures.service';
 

@@ -1,10 +1,10 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { JobRunner } from '../../jobs/jobRunner';
-import { InvitesModule } from '../invites/invites.module';
-import { LiveModule } from '../live/live.module';
-import { MessagingModule } from '../messaging/messaging.module';
-import { SpacesModule } from '../spaces/spaces.module';
-import { UsersModule } from '../users/users.module';
+import { InvitesModule } from '#features/invites/invites.module';
+import { LiveModule } from '#features/live/live.module';
+import { MessagingModule } from '#features/messaging/messaging.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { UsersModule } from '#features/users/users.module';
+import { JobRunner } from '#jobs/jobRunner';
 import { CircleController } from './circle.controller';
 import { CircleRepository } from './circle.repository';
 import { CircleService } from './circle.service';

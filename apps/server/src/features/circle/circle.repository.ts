@@ -1,7 +1,7 @@
 import type { CarerInviteRequest, CircleMember } from '@mendalong/shared/contracts/circle';
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 /** One person's place in one patient's circle. */
 export interface Place {

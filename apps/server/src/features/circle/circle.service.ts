@@ -6,18 +6,18 @@ import {
   type InvitedCarer,
 } from '@mendalong/shared/contracts/circle';
 import { Injectable } from '@nestjs/common';
-import { notAllowed } from '../../access/access.reasons';
-import type { Actor, SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { InvitesService } from '../invites/invites.service';
-import { LiveService } from '../live/live.service';
-import type { Space } from '../spaces/space';
-import { SpacesService } from '../spaces/spaces.service';
-import { ContactsService } from '../users/contacts.service';
-import { UsersRepository } from '../users/users.repository';
+import { notAllowed } from '#access/access.reasons';
+import type { Actor, SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { InvitesService } from '#features/invites/invites.service';
+import { LiveService } from '#features/live/live.service';
+import type { Space } from '#features/spaces/space';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { ContactsService } from '#features/users/contacts.service';
+import { UsersRepository } from '#features/users/users.repository';
+import { Clock } from '#services/clock';
 import {
   alreadyInSpace,
   alreadyInvited,

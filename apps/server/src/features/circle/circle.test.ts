@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { acceptAsCarer, circleSeenBy, inviteCarer, removeCarer } from '../../../dev/people/circle';
-import { atOnce } from '../../../dev/testing/atOnce';
-import { newAddress, openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
+import { acceptAsCarer, circleSeenBy, inviteCarer, removeCarer } from '#dev/people/circle';
+import { atOnce } from '#dev/testing/atOnce';
+import { newAddress, openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

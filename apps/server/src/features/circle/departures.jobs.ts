@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '../../jobs/job';
+import type { Job } from '#jobs/job';
 import { circleNewsSchema, type CircleNews } from './departures.messages';
 
 export interface CircleNotice {

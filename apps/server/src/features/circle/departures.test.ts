@@ -5,12 +5,12 @@ import {
   inviteCarer,
   leaveCircle,
   removeCarer,
-} from '../../../dev/people/circle';
-import { signIn } from '../../../dev/people/client';
-import { Member } from '../../../dev/people/member';
-import { atOnce } from '../../../dev/testing/atOnce';
-import { newAddress, openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+} from '#dev/people/circle';
+import { signIn } from '#dev/people/client';
+import { Member } from '#dev/people/member';
+import { atOnce } from '#dev/testing/atOnce';
+import { newAddress, openClinic, PASSWORD } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 let clinic, patient, grace;

@@ -1,8 +1,8 @@
 import { colleagueSchema, type Colleague } from '@mendalong/shared/contracts/colleagues';
 import { Controller, Get } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies } from '#http/replies';
 import { ColleaguesService } from './colleagues.service';
 
 @Controller('colleagues')

@@ -1,6 +1,6 @@
 import type { Colleague } from '@mendalong/shared/contracts/colleagues';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class ColleaguesRepository {

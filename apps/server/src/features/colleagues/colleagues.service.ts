@@ -1,7 +1,7 @@
 import type { Colleague } from '@mendalong/shared/contracts/colleagues';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
 import { ColleaguesRepository } from './colleagues.repository';
 
 @Injectable()

@@ -8,10 +8,10 @@ import {
 } from '@mendalong/shared/contracts/consent';
 import type { Language } from '@mendalong/shared/text/language';
 import { Body, Controller, Get, Post } from '@nestjs/common';
-import { Allow, AllowBeforeConsent, EVERYONE } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { RequestLanguage } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, AllowBeforeConsent, EVERYONE } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { RequestLanguage } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { ConsentService } from './consent.service';
 
 @Controller()

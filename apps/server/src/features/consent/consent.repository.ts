@@ -1,8 +1,8 @@
 import type { TermsWording } from '@mendalong/shared/contracts/consent';
 import type { Translated } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import type { Actor } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
+import type { Actor } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
 
 interface StoredTerms {
   version: number;

@@ -1,10 +1,10 @@
 import type { AcceptedTerms, Terms } from '@mendalong/shared/contracts/consent';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { Clock } from '#services/clock';
 import { termsChanged } from './consent.reasons';
 import { ConsentRepository } from './consent.repository';
 

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { redeem } from '../../../dev/people/invitee';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
+import { redeem } from '#dev/people/invitee';
+import { LiveClient } from '#dev/people/liveClient';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

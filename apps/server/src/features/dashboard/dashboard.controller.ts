@@ -10,9 +10,9 @@ import {
 } from '@mendalong/shared/contracts/dashboard';
 import { pageSchema, type Page } from '@mendalong/shared/contracts/paging';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies } from '#http/replies';
 import { DashboardService } from './dashboard.service';
 
 @Controller('dashboard')

@@ -9,9 +9,9 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import type { Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
+import type { SignedInUser } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
 
 /** Where, when and for whom the list is read. */
 export interface Viewpoint {

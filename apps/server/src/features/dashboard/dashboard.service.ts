@@ -10,11 +10,11 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Stage } from '@mendalong/shared/contracts/pathways';
 import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
-import { Clock } from '../../services/clock';
-import { VersionsRepository } from '../pathways/versions.repository';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
 import { DashboardRepository, type ListedPatient } from './dashboard.repository';
 
 @Injectable()

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { markRead, sendReply, sendUpdate } from '../../../dev/people/correspondence';
-import { openClinic } from '../../../dev/testing/clinic';
-import { addAuthor } from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain, testPathway } from '../../../dev/testing/testPathway';
+import { markRead, sendReply, sendUpdate } from '#dev/people/correspondence';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

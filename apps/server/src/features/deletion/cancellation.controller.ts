@@ -2,9 +2,9 @@ import type { Language } from '@mendalong/shared/text/language';
 import { Controller, Get, Param, Post, Res } from '@nestjs/common';
 import { ApiProduces } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
-import { AllowPublic } from '../../access/access';
-import { sendBrandedPage } from '../../http/brandedPage';
-import { RequestLanguage } from '../../http/parameters';
+import { AllowPublic } from '#access/access';
+import { sendBrandedPage } from '#http/brandedPage';
+import { RequestLanguage } from '#http/parameters';
 import { cancelledPage, deadLinkPage, questionPage } from './cancellation.pages';
 import { CancellationService } from './cancellation.service';
 

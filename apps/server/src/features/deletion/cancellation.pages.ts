@@ -1,5 +1,5 @@
 import type { Language } from '@mendalong/shared/text/language';
-import type { BrandedPage } from '../../http/brandedPage';
+import type { BrandedPage } from '#http/brandedPage';
 import { purgeDate } from './deletion.messages';
 import type { PendingRequest } from './deletion.repository';
 

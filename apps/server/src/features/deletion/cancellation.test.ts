@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { titlesOf } from '../../../dev/testing/titles';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { titlesOf } from '#dev/testing/titles';
 
 const server = serverForTests();
 

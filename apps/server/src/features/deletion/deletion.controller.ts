@@ -11,10 +11,10 @@ import {
   type PageQuery,
 } from '@mendalong/shared/contracts/paging';
 import { Controller, Delete, Get, Post, Query } from '@nestjs/common';
-import { ADMINS, Allow, AllowBeforeConsent } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { ADMINS, Allow, AllowBeforeConsent } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { CancellationService } from './cancellation.service';
 import { DeletionService } from './deletion.service';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '../../jobs/job';
+import type { Job } from '#jobs/job';
 
 export const sendCancellationLinkJob: Job<{ userId: string }> = {
   name: 'send_cancellation_link',

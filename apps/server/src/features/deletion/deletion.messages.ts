@@ -1,5 +1,5 @@
 import type { Language } from '@mendalong/shared/text/language';
-import type { Message } from '../messaging/messaging.service';
+import type { Message } from '#features/messaging/messaging.service';
 import type { PendingRequest } from './deletion.repository';
 
 export function purgeDate({ purgeAt, timeZone }: PendingRequest, language: Language): string {

@@ -4,9 +4,9 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Branding } from '@mendalong/shared/contracts/profile';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import type { Actor } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
+import type { Actor } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
 
 /** A patient's plans that were paused, or a nurse's patients and who has them now. */
 export interface Suspension {

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { Person, signIn } from '../../../dev/people/client';
-import { updateRequest } from '../../../dev/people/correspondence';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
-import { titlesOf } from '../../../dev/testing/titles';
+import { Person, signIn } from '#dev/people/client';
+import { updateRequest } from '#dev/people/correspondence';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
+import { titlesOf } from '#dev/testing/titles';
 
 const server = serverForTests();
 

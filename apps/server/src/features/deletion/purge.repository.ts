@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 import type { Leaver } from './mentions';
 
 /** Everything that people type into a patient's record, by table. */

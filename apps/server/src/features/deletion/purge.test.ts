@@ -1,18 +1,12 @@
 import { expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import {
-  answerReply,
-  feedOf,
-  markRead,
-  sendReply,
-  sendUpdate,
-} from '../../../dev/people/correspondence';
-import { devicesOf, pair } from '../../../dev/people/devices';
-import { log } from '../../../dev/people/readings';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { tablesHolding } from '../../../dev/testing/searchDatabase';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain, testPathway } from '../../../dev/testing/testPathway';
+import { bodyOf } from '#dev/people/client';
+import { answerReply, feedOf, markRead, sendReply, sendUpdate } from '#dev/people/correspondence';
+import { devicesOf, pair } from '#dev/people/devices';
+import { log } from '#dev/people/readings';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { tablesHolding } from '#dev/testing/searchDatabase';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -1,9 +1,9 @@
 import { pairedDevicesSchema, type PairedDevice } from '@mendalong/shared/contracts/devices';
 import { Controller, Get } from '@nestjs/common';
-import { Allow, EVERYONE } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { Allow, EVERYONE } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { DevicesService } from './devices.service';
 
 @Controller('enrolments/:enrolmentId/devices')

@@ -1,8 +1,8 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { MeasurementsModule } from '../measurements/measurements.module';
-import { SpacesModule } from '../spaces/spaces.module';
-import { RecordSavers } from '../sync/recordSavers';
-import { SyncModule } from '../sync/sync.module';
+import { MeasurementsModule } from '#features/measurements/measurements.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { RecordSavers } from '#features/sync/recordSavers';
+import { SyncModule } from '#features/sync/sync.module';
 import { DevicesController } from './devices.controller';
 import { DevicesRepository } from './devices.repository';
 import { DevicesService } from './devices.service';

@@ -1,7 +1,7 @@
 import type { DeviceRecord, PairedDevice } from '@mendalong/shared/contracts/devices';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import type { Withdrawal } from '../measurements/measurements.repository';
+import type { Queryable } from '#database/database';
+import type { Withdrawal } from '#features/measurements/measurements.repository';
 
 @Injectable()
 export class DevicesRepository {

@@ -1,10 +1,10 @@
 import type { DeviceRecord, PairedDevice } from '@mendalong/shared/contracts/devices';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { MeasurementsService } from '../measurements/measurements.service';
-import { SpacesService } from '../spaces/spaces.service';
-import type { Delivery, RefusedRecord } from '../sync/recordSavers';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { MeasurementsService } from '#features/measurements/measurements.service';
+import { SpacesService } from '#features/spaces/spaces.service';
+import type { Delivery, RefusedRecord } from '#features/sync/recordSavers';
 import { DevicesRepository } from './devices.repository';
 
 @Injectable()

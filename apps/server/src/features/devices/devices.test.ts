@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { devicesOf, pair, pairingRecord } from '../../../dev/people/devices';
-import { historyOf, log, measurementRecords } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { devicesOf, pair, pairingRecord } from '#dev/people/devices';
+import { historyOf, log, measurementRecords } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 const scale = { name: 'Bathroom scale', kind: 'weight', bleId: 'C4:11:22:33:44:55' };

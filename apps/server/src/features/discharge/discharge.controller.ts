@@ -1,8 +1,8 @@
 import { Controller, Post } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { RepliesWithNothing } from '#http/replies';
 import { DischargeService } from './discharge.service';
 
 @Controller('enrolments/:enrolmentId/discharge')

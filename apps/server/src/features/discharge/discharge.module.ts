@@ -1,9 +1,9 @@
 import { Module } from '@nestjs/common';
-import { HistoryModule } from '../history/history.module';
-import { InvitesModule } from '../invites/invites.module';
-import { PlanningModule } from '../planning/planning.module';
-import { PlanNoticesModule } from '../planNotices/planNotices.module';
-import { SpacesModule } from '../spaces/spaces.module';
+import { HistoryModule } from '#features/history/history.module';
+import { InvitesModule } from '#features/invites/invites.module';
+import { PlanningModule } from '#features/planning/planning.module';
+import { PlanNoticesModule } from '#features/planNotices/planNotices.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { DischargeController } from './discharge.controller';
 import { DischargeRepository } from './discharge.repository';
 import { DischargeService } from './discharge.service';

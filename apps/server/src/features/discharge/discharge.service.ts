@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { HistoryRepository } from '../history/history.repository';
-import { InvitesService } from '../invites/invites.service';
-import { IssuedWorkRepository } from '../planning/issuedWork.repository';
-import { PlanNoticesService } from '../planNotices/planNotices.service';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Refusal } from '#errors/refusal';
+import { HistoryRepository } from '#features/history/history.repository';
+import { InvitesService } from '#features/invites/invites.service';
+import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
+import { PlanNoticesService } from '#features/planNotices/planNotices.service';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
 import { alreadyDischarged, highAlertUnresolved } from './discharge.reasons';
 import { DischargeRepository } from './discharge.repository';
 

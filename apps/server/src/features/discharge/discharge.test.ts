@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../../dev/people/client';
-import { Member } from '../../../dev/people/member';
-import { measurementRecords } from '../../../dev/people/readings';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
+import { signIn } from '#dev/people/client';
+import { Member } from '#dev/people/member';
+import { measurementRecords } from '#dev/people/readings';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

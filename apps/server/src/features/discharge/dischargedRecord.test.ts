@@ -1,14 +1,14 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import { fhirBundleOf, summaryOf } from '../../../dev/people/exports';
-import { PathwayAuthor } from '../../../dev/people/pathwayAuthor';
-import { educationOf, libraryOf } from '../../../dev/people/reading';
-import { openClinic } from '../../../dev/testing/clinic';
-import { pagesOf } from '../../../dev/testing/pdfText';
-import { addAuthor } from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { painRule, testPathway } from '../../../dev/testing/testPathway';
-import { addVideoPathway } from '../../../dev/testing/videoPathway';
+import { bodyOf } from '#dev/people/client';
+import { fhirBundleOf, summaryOf } from '#dev/people/exports';
+import { PathwayAuthor } from '#dev/people/pathwayAuthor';
+import { educationOf, libraryOf } from '#dev/people/reading';
+import { openClinic } from '#dev/testing/clinic';
+import { pagesOf } from '#dev/testing/pdfText';
+import { addAuthor } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { painRule, testPathway } from '#dev/testing/testPathway';
+import { addVideoPathway } from '#dev/testing/videoPathway';
 
 const server = serverForTests();
 

@@ -20,11 +20,11 @@ import {
 } from '@mendalong/shared/contracts/drafts';
 import { MEGABYTE } from '@mendalong/shared/contracts/uploads';
 import { Body, Controller, Get, Post, Put } from '@nestjs/common';
-import { ADMINS, Allow } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { BodyLimit } from '../../http/bodies';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { ADMINS, Allow } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { BodyLimit } from '#http/bodies';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { DraftsService } from './drafts.service';
 
 @Controller('pathways')

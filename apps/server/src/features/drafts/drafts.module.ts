@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '../live/live.module';
-import { PathwaysModule } from '../pathways/pathways.module';
+import { LiveModule } from '#features/live/live.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
 import { DraftsController } from './drafts.controller';
 import { DraftsRepository } from './drafts.repository';
 import { DraftsService } from './drafts.service';

@@ -6,7 +6,7 @@ import type {
 import type { Stage } from '@mendalong/shared/contracts/pathways';
 import type { UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 import type { OwnThresholds } from './changes';
 
 export interface EditedPathway {

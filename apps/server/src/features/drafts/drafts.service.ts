@@ -11,17 +11,17 @@ import type {
 import { draftProblems, isNameTaken } from '@mendalong/shared/rules/draftProblems';
 import { Injectable } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { JobsRepository } from '../../jobs/jobs.repository';
-import { Clock } from '../../services/clock';
-import { LiveService } from '../live/live.service';
-import { spreadVersionJob } from '../pathways/pathways.jobs';
-import { PathwaysRepository } from '../pathways/pathways.repository';
-import { VersionsRepository } from '../pathways/versions.repository';
-import { starters } from '../starters/starters';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { LiveService } from '#features/live/live.service';
+import { spreadVersionJob } from '#features/pathways/pathways.jobs';
+import { PathwaysRepository } from '#features/pathways/pathways.repository';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import { starters } from '#features/starters/starters';
+import { JobsRepository } from '#jobs/jobs.repository';
+import { Clock } from '#services/clock';
 import { changesBetween } from './changes';
 import { sameEditionIds } from './contentEdits';
 import {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { mp4Of, PathwayAuthor, uploadVideo } from '../../../dev/people/pathwayAuthor';
-import { openClinic } from '../../../dev/testing/clinic';
-import { addAuthor } from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { mp4Of, PathwayAuthor, uploadVideo } from '#dev/people/pathwayAuthor';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
 import {
   contentItem,
   firstWeek,
@@ -11,7 +11,7 @@ import {
   painQuestion,
   taskTemplate,
   testPathway,
-} from '../../../dev/testing/testPathway';
+} from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -1,14 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { libraryOf } from '../../../dev/people/reading';
-import { openClinic } from '../../../dev/testing/clinic';
-import {
-  addAuthor,
-  ice,
-  oneTaskPathway,
-  pumps,
-  storedTasks,
-} from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { libraryOf } from '#dev/people/reading';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor, ice, oneTaskPathway, pumps, storedTasks } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
 import {
   contentItem,
   firstWeek,
@@ -18,8 +12,8 @@ import {
   painCheck,
   painQuestion,
   painRule,
-} from '../../../dev/testing/testPathway';
-import { titlesOf } from '../../../dev/testing/titles';
+} from '#dev/testing/testPathway';
+import { titlesOf } from '#dev/testing/titles';
 
 const server = serverForTests();
 

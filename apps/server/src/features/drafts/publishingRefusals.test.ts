@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import { addAuthor, ice, oneTaskPathway, pumps } from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { firstWeek, gettingReady, gettingStronger } from '../../../dev/testing/testPathway';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor, ice, oneTaskPathway, pumps } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { firstWeek, gettingReady, gettingStronger } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import { addAuthor, ice, oneTaskPathway, storedTasks } from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { titlesOf } from '../../../dev/testing/titles';
-import { VersionsRepository } from '../pathways/versions.repository';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor, ice, oneTaskPathway, storedTasks } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { titlesOf } from '#dev/testing/titles';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 
 const server = serverForTests();
 

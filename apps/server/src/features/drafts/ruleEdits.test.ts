@@ -1,11 +1,11 @@
 import { builtInLimitsFor } from '@mendalong/shared/rules/builtInLimits';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import { openClinic } from '../../../dev/testing/clinic';
-import { addAuthor, oneTaskPathway } from '../../../dev/testing/publishing';
-import { fastHeartRule } from '../../../dev/testing/readingRules';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { bodyOf } from '#dev/people/client';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor, oneTaskPathway } from '#dev/testing/publishing';
+import { fastHeartRule } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
 import {
   chestPain,
   fever,
@@ -15,8 +15,8 @@ import {
   symptomPointsRule,
   symptomRule,
   tiredness,
-} from '../../../dev/testing/symptoms';
-import { painCheck, painQuestion, painRule } from '../../../dev/testing/testPathway';
+} from '#dev/testing/symptoms';
+import { painCheck, painQuestion, painRule } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -9,10 +9,10 @@ import {
   type ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
 import { Body, Controller, Post } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { EnrolmentsService } from './enrolments.service';
 import { MatchesService } from './matches.service';
 

@@ -1,10 +1,10 @@
 import { Module } from '@nestjs/common';
-import { ColleaguesModule } from '../colleagues/colleagues.module';
-import { InvitesModule } from '../invites/invites.module';
-import { PathwaysModule } from '../pathways/pathways.module';
-import { PlanningModule } from '../planning/planning.module';
-import { SpacesModule } from '../spaces/spaces.module';
-import { UsersModule } from '../users/users.module';
+import { ColleaguesModule } from '#features/colleagues/colleagues.module';
+import { InvitesModule } from '#features/invites/invites.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
+import { PlanningModule } from '#features/planning/planning.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { UsersModule } from '#features/users/users.module';
 import { EnrolmentsController } from './enrolments.controller';
 import { EnrolmentsRepository } from './enrolments.repository';
 import { EnrolmentsService } from './enrolments.service';

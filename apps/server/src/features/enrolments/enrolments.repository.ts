@@ -1,7 +1,7 @@
 import type { EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
+import type { SignedInUser } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class EnrolmentsRepository {

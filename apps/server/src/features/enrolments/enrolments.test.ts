@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import { openClinic } from '../../../dev/testing/clinic';
-import { Roadblock } from '../../../dev/testing/roadblock';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { bodyOf } from '#dev/people/client';
+import { openClinic } from '#dev/testing/clinic';
+import { Roadblock } from '#dev/testing/roadblock';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

@@ -1,6 +1,6 @@
 import type { EnrolmentMatches, EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 type Episodes = EnrolmentMatches['episodes'];
 

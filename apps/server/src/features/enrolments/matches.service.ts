@@ -1,10 +1,10 @@
 import type { EnrolmentMatches, EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { SpacesService } from '../spaces/spaces.service';
-import { ContactsService } from '../users/contacts.service';
-import { UsersRepository } from '../users/users.repository';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { ContactsService } from '#features/users/contacts.service';
+import { UsersRepository } from '#features/users/users.repository';
 import { MatchesRepository } from './matches.repository';
 import { isSamePerson } from './returning';
 

@@ -1,6 +1,6 @@
 import type { EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
-import type { KnownUser } from '../users/users.repository';
+import type { KnownUser } from '#features/users/users.repository';
 
 const nameOrder = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
 

@@ -2,8 +2,8 @@ import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { Stage } from '@mendalong/shared/contracts/pathways';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import type { Space } from '../spaces/space';
+import type { Queryable } from '#database/database';
+import type { Space } from '#features/spaces/space';
 
 /** Who and what an export is about. */
 export interface Episode extends Space {

@@ -1,10 +1,10 @@
 import type { Language } from '@mendalong/shared/text/language';
 import { Controller, Get, StreamableFile } from '@nestjs/common';
 import { create as contentDisposition } from 'content-disposition';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam, RequestLanguage } from '../../http/parameters';
-import { RepliesWithFile } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam, RequestLanguage } from '#http/parameters';
+import { RepliesWithFile } from '#http/replies';
 import { ExportsService, type ExportedFile } from './exports.service';
 
 const PDF = 'application/pdf';

@@ -1,10 +1,10 @@
 import { Module } from '@nestjs/common';
-import { AlertsModule } from '../alerts/alerts.module';
-import { HistoryModule } from '../history/history.module';
-import { LibraryModule } from '../library/library.module';
-import { ProgressModule } from '../progress/progress.module';
-import { RateLimitsModule } from '../rateLimits/rateLimits.module';
-import { SpacesModule } from '../spaces/spaces.module';
+import { AlertsModule } from '#features/alerts/alerts.module';
+import { HistoryModule } from '#features/history/history.module';
+import { LibraryModule } from '#features/library/library.module';
+import { ProgressModule } from '#features/progress/progress.module';
+import { RateLimitsModule } from '#features/rateLimits/rateLimits.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { EpisodesRepository } from './episodes.repository';
 import { ExportsController } from './exports.controller';
 import { ExportsService } from './exports.service';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { LIMITS } from '../rateLimits/limits';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { LIMITS } from '#features/rateLimits/limits';
 
 const server = serverForTests();
 

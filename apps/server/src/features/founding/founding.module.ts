@@ -1,8 +1,8 @@
 import { Module } from '@nestjs/common';
-import { InvitesModule } from '../invites/invites.module';
-import { PlacesModule } from '../places/places.module';
-import { ProvidersModule } from '../providers/providers.module';
-import { UsersModule } from '../users/users.module';
+import { InvitesModule } from '#features/invites/invites.module';
+import { PlacesModule } from '#features/places/places.module';
+import { ProvidersModule } from '#features/providers/providers.module';
+import { UsersModule } from '#features/users/users.module';
 import { FoundingRepository } from './founding.repository';
 import { FoundingService } from './founding.service';
 

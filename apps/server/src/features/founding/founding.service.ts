@@ -1,15 +1,15 @@
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { setTimeout } from 'node:timers/promises';
-import { SetupProblem } from '../../config/setupProblem';
-import { Database, type Queryable } from '../../database/database';
-import { Clock } from '../../services/clock';
-import { InvitesService } from '../invites/invites.service';
-import { PlacesService } from '../places/places.service';
-import { ProvidersRepository } from '../providers/providers.repository';
-import { readProviderPhones } from '../providerSettings/providerPhones';
-import { refuseFutureBirthDate } from '../users/birthDates';
-import { UsersRepository } from '../users/users.repository';
+import { SetupProblem } from '#config/setupProblem';
+import { Database, type Queryable } from '#database/database';
+import { InvitesService } from '#features/invites/invites.service';
+import { PlacesService } from '#features/places/places.service';
+import { ProvidersRepository } from '#features/providers/providers.repository';
+import { readProviderPhones } from '#features/providerSettings/providerPhones';
+import { refuseFutureBirthDate } from '#features/users/birthDates';
+import { UsersRepository } from '#features/users/users.repository';
+import { Clock } from '#services/clock';
 import { FoundingRepository } from './founding.repository';
 import type { Founding } from './foundingOptions';
 

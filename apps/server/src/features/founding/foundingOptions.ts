@@ -12,9 +12,9 @@ import {
 import { languageSchema } from '@mendalong/shared/text/language';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { SetupProblem } from '../../config/setupProblem';
-import { describeInvalidInput } from '../../errors/errorReply';
-import { InvalidInput } from '../../errors/refusal';
+import { SetupProblem } from '#config/setupProblem';
+import { describeInvalidInput } from '#errors/errorReply';
+import { InvalidInput } from '#errors/refusal';
 
 export const USAGE = `Creates a provider, and e-mails its first administrator an invite.
 

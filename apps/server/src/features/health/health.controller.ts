@@ -1,7 +1,7 @@
 import { Controller, Get, Head } from '@nestjs/common';
 import { z } from 'zod';
-import { AllowPublic } from '../../access/access';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { AllowPublic } from '#access/access';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { HealthService } from './health.service';
 
 @Controller()

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { setTimeout } from 'node:timers/promises';
-import { Config } from '../../config/config';
-import { Database } from '../../database/database';
-import { unavailable } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { JobRunner } from '../../jobs/jobRunner';
+import { Config } from '#config/config';
+import { Database } from '#database/database';
+import { unavailable } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { JobRunner } from '#jobs/jobRunner';
 import { HealthRepository } from './health.repository';
 
 @Injectable()

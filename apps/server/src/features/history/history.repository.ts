@@ -4,7 +4,7 @@ import type {
   EpisodeEvent,
 } from '@mendalong/shared/contracts/episodeHistory';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface EnrolmentEvent extends DatedEvent {
   enrolmentId: string;

@@ -1,6 +1,6 @@
 import { firstNameOf } from '@mendalong/shared/rules/names';
-import { spacedCode } from '../../access/secrets';
-import type { Message } from '../messaging/messaging.service';
+import { spacedCode } from '#access/secrets';
+import type { Message } from '#features/messaging/messaging.service';
 
 /** A carer is told the patient's first name, so that they know whose invite it is. */
 export function inviteMessage(link: string, code: string, invitedBy: string | null): Message {

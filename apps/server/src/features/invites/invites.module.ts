@@ -1,7 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { JobRunner } from '../../jobs/jobRunner';
-import { MessagingModule } from '../messaging/messaging.module';
-import { RateLimitsModule } from '../rateLimits/rateLimits.module';
+import { MessagingModule } from '#features/messaging/messaging.module';
+import { RateLimitsModule } from '#features/rateLimits/rateLimits.module';
+import { JobRunner } from '#jobs/jobRunner';
 import { sendInviteJob } from './invites.jobs';
 import { InvitesRepository } from './invites.repository';
 import { InvitesService } from './invites.service';

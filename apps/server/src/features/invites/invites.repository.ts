@@ -1,7 +1,7 @@
 import type { Channel, InvitePurpose, InviteStatus } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import type { Envelope } from '../messaging/envelope';
+import type { Queryable } from '#database/database';
+import type { Envelope } from '#features/messaging/envelope';
 
 export interface InviteTarget {
   userId: string;

@@ -1,13 +1,13 @@
 import type { Channel, InviteStatus } from '@mendalong/shared/contracts/invites';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { hashSecret, newLongCode } from '../../access/secrets';
-import { Config } from '../../config/config';
-import { Database, type Queryable } from '../../database/database';
-import { JobsRepository } from '../../jobs/jobs.repository';
-import { Clock } from '../../services/clock';
-import { MessagingService } from '../messaging/messaging.service';
-import { RateLimitsService } from '../rateLimits/rateLimits.service';
+import { hashSecret, newLongCode } from '#access/secrets';
+import { Config } from '#config/config';
+import { Database, type Queryable } from '#database/database';
+import { MessagingService } from '#features/messaging/messaging.service';
+import { RateLimitsService } from '#features/rateLimits/rateLimits.service';
+import { JobsRepository } from '#jobs/jobs.repository';
+import { Clock } from '#services/clock';
 import { sendInviteJob } from './invites.jobs';
 import { inviteMessage } from './invites.messages';
 import {

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { circleSeenBy, inviteCarer } from '../../../dev/people/circle';
-import { redeem } from '../../../dev/people/invitee';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { circleSeenBy, inviteCarer } from '#dev/people/circle';
+import { redeem } from '#dev/people/invitee';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

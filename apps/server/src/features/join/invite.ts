@@ -1,8 +1,8 @@
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import type { Branding } from '@mendalong/shared/contracts/profile';
 import type { Language } from '@mendalong/shared/text/language';
-import type { Actor } from '../../access/signedInUser';
-import type { KnownUser } from '../users/users.repository';
+import type { Actor } from '#access/signedInUser';
+import type { KnownUser } from '#features/users/users.repository';
 
 export interface Account extends Actor, Pick<KnownUser, 'status'> {
   hasEpisodeToJoin: boolean;

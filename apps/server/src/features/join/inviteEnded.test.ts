@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { removeCarer } from '../../../dev/people/circle';
-import { inviteCodeIn } from '../../../dev/people/invitee';
-import { newAddress, openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { removeCarer } from '#dev/people/circle';
+import { inviteCodeIn } from '#dev/people/invitee';
+import { newAddress, openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

@@ -1,6 +1,6 @@
 import type { InvitePurpose } from '@mendalong/shared/contracts/invites';
 import type { Translated } from '@mendalong/shared/text/language';
-import type { Reason } from '../../errors/refusal';
+import type { Reason } from '#errors/refusal';
 
 export type InviteEnding = 'expired' | 'voided' | 'replaced' | 'cancelled';
 

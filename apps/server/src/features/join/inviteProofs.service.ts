@@ -1,11 +1,11 @@
 import type { InviteProof } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
-import { hashSecret } from '../../access/secrets';
-import { Database, type Queryable } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { PlanningService } from '../planning/planning.service';
-import { RateLimitsService } from '../rateLimits/rateLimits.service';
+import { hashSecret } from '#access/secrets';
+import { Database, type Queryable } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { PlanningService } from '#features/planning/planning.service';
+import { RateLimitsService } from '#features/rateLimits/rateLimits.service';
+import { Clock } from '#services/clock';
 import type { Invite } from './invite';
 import { inviteEnded, type InviteEnding } from './inviteEnded';
 import { codeUnknown, inviteUsed, networkPastLimit, wrongBirthDate } from './join.reasons';

@@ -14,10 +14,10 @@ import {
   type RedeemRequest,
 } from '@mendalong/shared/contracts/invites';
 import { Body, Controller, Post } from '@nestjs/common';
-import { AllowBeforeConsent, AllowPublic } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
-import { CallerNetwork } from '../rateLimits/network';
+import { AllowBeforeConsent, AllowPublic } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { CallerNetwork } from '#features/rateLimits/network';
+import { Replies } from '#http/replies';
 import { JoinService } from './join.service';
 
 @Controller('invites')

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { redeem } from '../../../dev/people/invitee';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { Roadblock } from '../../../dev/testing/roadblock';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { redeem } from '#dev/people/invitee';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { Roadblock } from '#dev/testing/roadblock';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

@@ -1,16 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { mp4Of, uploadVideo } from '../../../dev/people/pathwayAuthor';
-import {
-  answerQuestion,
-  educationOf,
-  libraryOf,
-  markRecord,
-  sendMark,
-} from '../../../dev/people/reading';
-import { openClinic } from '../../../dev/testing/clinic';
-import { addAuthor } from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { contentItem, gettingReady, testPathway } from '../../../dev/testing/testPathway';
+import { mp4Of, uploadVideo } from '#dev/people/pathwayAuthor';
+import { answerQuestion, educationOf, libraryOf, markRecord, sendMark } from '#dev/people/reading';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { contentItem, gettingReady, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -5,10 +5,10 @@ import {
   type Words,
 } from '@mendalong/shared/contracts/library';
 import { Body, Controller, Get, Post } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { EducationService } from './education.service';
 
 @Controller('enrolments/:enrolmentId/education')

@@ -1,13 +1,13 @@
 import type { EducationItem } from '@mendalong/shared/contracts/library';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { LiveService } from '../live/live.service';
-import { SpacesService } from '../spaces/spaces.service';
-import { UpdateNoticesService } from '../updateNotices/updateNotices.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { LiveService } from '#features/live/live.service';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { UpdateNoticesService } from '#features/updateNotices/updateNotices.service';
+import { Clock } from '#services/clock';
 import { EducationRepository } from './education.repository';
 import { alreadyAnswered } from './library.reasons';
 

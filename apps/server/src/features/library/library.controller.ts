@@ -1,9 +1,9 @@
 import { librarySchema, type LibraryItem } from '@mendalong/shared/contracts/library';
 import { spaceQuerySchema, type SpaceQuery } from '@mendalong/shared/contracts/spaces';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Allow, MEMBERS } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
+import { Allow, MEMBERS } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies } from '#http/replies';
 import { LibraryService } from './library.service';
 
 @Controller('library')

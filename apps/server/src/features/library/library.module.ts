@@ -1,9 +1,9 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { LiveModule } from '../live/live.module';
-import { SpacesModule } from '../spaces/spaces.module';
-import { RecordSavers } from '../sync/recordSavers';
-import { SyncModule } from '../sync/sync.module';
-import { UpdateNoticesModule } from '../updateNotices/updateNotices.module';
+import { LiveModule } from '#features/live/live.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { RecordSavers } from '#features/sync/recordSavers';
+import { SyncModule } from '#features/sync/sync.module';
+import { UpdateNoticesModule } from '#features/updateNotices/updateNotices.module';
 import { EducationController } from './education.controller';
 import { EducationRepository } from './education.repository';
 import { EducationService } from './education.service';

@@ -1,8 +1,8 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { SpacesService } from '#features/spaces/spaces.service';
 import { LibraryRepository } from './library.repository';
 
 @Injectable()

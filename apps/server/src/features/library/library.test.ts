@@ -1,15 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import {
-  answerQuestion,
-  educationOf,
-  libraryOf,
-  markRecord,
-  sendMark,
-} from '../../../dev/people/reading';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { gettingReady, testPathway } from '../../../dev/testing/testPathway';
-import { titlesOf } from '../../../dev/testing/titles';
+import { answerQuestion, educationOf, libraryOf, markRecord, sendMark } from '#dev/people/reading';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { gettingReady, testPathway } from '#dev/testing/testPathway';
+import { titlesOf } from '#dev/testing/titles';
 
 const server = serverForTests();
 const [firstDays, woundCare] = testPathway.contentItems;

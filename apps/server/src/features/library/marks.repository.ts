@@ -1,7 +1,7 @@
 import type { ContentMarkRecord } from '@mendalong/shared/contracts/library';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import type { Space } from '../spaces/space';
+import type { Queryable } from '#database/database';
+import type { Space } from '#features/spaces/space';
 
 interface WordingRead {
   edition: number;

@@ -1,15 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import {
-  answerQuestion,
-  educationOf,
-  libraryOf,
-  markRecord,
-  sendMark,
-} from '../../../dev/people/reading';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { testPathway } from '../../../dev/testing/testPathway';
-import { VersionsRepository } from '../pathways/versions.repository';
+import { answerQuestion, educationOf, libraryOf, markRecord, sendMark } from '#dev/people/reading';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { testPathway } from '#dev/testing/testPathway';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 
 const server = serverForTests();
 

@@ -1,8 +1,8 @@
 import { videoFileSchema } from '@mendalong/shared/contracts/library';
 import { Controller, Get, Param, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { Allow, EVERYONE } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
+import { Allow, EVERYONE } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { VideosService } from './videos.service';
 
 @Controller('videos')

@@ -1,7 +1,7 @@
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
+import type { SignedInUser } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class VideosRepository {

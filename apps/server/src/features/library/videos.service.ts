@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { Clock } from '#services/clock';
 import { VideosRepository } from './videos.repository';
 
 @Injectable()

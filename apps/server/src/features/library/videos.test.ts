@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { addVideoPathway } from '../../../dev/testing/videoPathway';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { addVideoPathway } from '#dev/testing/videoPathway';
 
 const server = serverForTests();
 

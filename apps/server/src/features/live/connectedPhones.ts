@@ -1,6 +1,6 @@
 import type { ServerFrame } from '@mendalong/shared/contracts/live';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
-import type { SignedInUser } from '../../access/signedInUser';
+import type { SignedInUser } from '#access/signedInUser';
 
 export interface ConnectedPhone {
   user: SignedInUser;

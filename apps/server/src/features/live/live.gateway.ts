@@ -3,11 +3,11 @@ import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@
 import { HttpAdapterHost } from '@nestjs/core';
 import type { FastifyAdapter } from '@nestjs/platform-fastify';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { SessionsService } from '../../access/sessions.service';
-import { Config } from '../../config/config';
-import { DatabaseListener } from '../../database/listener';
-import { isPlainUpgrade } from '../../http/transport';
-import { Logger } from '../../services/logger';
+import { SessionsService } from '#access/sessions.service';
+import { Config } from '#config/config';
+import { DatabaseListener } from '#database/listener';
+import { isPlainUpgrade } from '#http/transport';
+import { Logger } from '#services/logger';
 import { LiveService } from './live.service';
 import { LIVE_CHANNEL } from './liveEvents';
 import { PhoneSocket } from './phoneSocket';

@@ -1,5 +1,5 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
+import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import { LiveGateway } from './live.gateway';
 import { LiveRepository } from './live.repository';
 import { LiveService } from './live.service';

@@ -1,14 +1,14 @@
 import { NOT_SIGNED_IN } from '@mendalong/shared/contracts/live';
 import { describe, expect, it } from 'vitest';
-import { removeCarer } from '../../../dev/people/circle';
-import { sendUpdate } from '../../../dev/people/correspondence';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { libraryOf, markRecord } from '../../../dev/people/reading';
-import { log, revise } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
-import { MessagingService } from '../messaging/messaging.service';
+import { removeCarer } from '#dev/people/circle';
+import { sendUpdate } from '#dev/people/correspondence';
+import { LiveClient } from '#dev/people/liveClient';
+import { libraryOf, markRecord } from '#dev/people/reading';
+import { log, revise } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
+import { MessagingService } from '#features/messaging/messaging.service';
 import { LiveService } from './live.service';
 
 const server = serverForTests();

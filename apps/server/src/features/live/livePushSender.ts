@@ -1,6 +1,6 @@
-import type { Database } from '../../database/database';
-import type { Clock } from '../../services/clock';
-import type { PushSender } from '../../services/senders';
+import type { Database } from '#database/database';
+import type { Clock } from '#services/clock';
+import type { PushSender } from '#services/senders';
 import { LiveRepository } from './live.repository';
 
 /** Hands a push to every server process. Those that hold the user's connections pass it on. */

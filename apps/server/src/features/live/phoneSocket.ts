@@ -1,8 +1,8 @@
 import { NOT_SIGNED_IN, phoneFrameSchema, readJson } from '@mendalong/shared/contracts/live';
 import type { WebSocket } from 'ws';
-import type { SessionsService } from '../../access/sessions.service';
-import type { SignedInUser } from '../../access/signedInUser';
-import type { Logger } from '../../services/logger';
+import type { SessionsService } from '#access/sessions.service';
+import type { SignedInUser } from '#access/signedInUser';
+import type { Logger } from '#services/logger';
 import type { ConnectedPhone } from './connectedPhones';
 import type { LiveService } from './live.service';
 

@@ -1,11 +1,11 @@
 import { beforeEach, expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import { sendUpdate } from '../../../dev/people/correspondence';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { openClinic } from '../../../dev/testing/clinic';
-import { addAuthor, ice } from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain, painRule, testPathway } from '../../../dev/testing/testPathway';
+import { bodyOf } from '#dev/people/client';
+import { sendUpdate } from '#dev/people/correspondence';
+import { LiveClient } from '#dev/people/liveClient';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor, ice } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain, painRule, testPathway } from '#dev/testing/testPathway';
 import { LiveService } from './live.service';
 
 const server = serverForTests();

@@ -1,6 +1,6 @@
 import { LOGO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/providerSettings';
-import type { FileKind } from '../uploads/mediaFiles';
-import { picturesWithin } from '../uploads/pictures';
+import type { FileKind } from '#features/uploads/mediaFiles';
+import { picturesWithin } from '#features/uploads/pictures';
 
 /** In pixels. pdfkit unpacks a PNG for every episode summary, and a large one would hold the server up. */
 const LONGEST_SIDE = 600;

@@ -3,10 +3,10 @@ import { Controller, Delete, Get, Param, Post, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import type { IncomingMessage } from 'node:http';
 import { z } from 'zod';
-import { ADMINS, Allow, AllowPublic } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { TakesUpload, Upload } from '../../http/bodies';
-import { Replies } from '../../http/replies';
+import { ADMINS, Allow, AllowPublic } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { TakesUpload, Upload } from '#http/bodies';
+import { Replies } from '#http/replies';
 import { LogosService } from './logos.service';
 
 const fileNameSchema = z.string().regex(/^[\w-]+\.(png|jpg)$/);

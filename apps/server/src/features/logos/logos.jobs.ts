@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '../../jobs/job';
+import type { Job } from '#jobs/job';
 
 /** A migration adds this for each logo that was stored with its tags. */
 export const redrawLogoJob: Job<{ providerId: string }> = {

@@ -1,8 +1,8 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { JobRunner } from '../../jobs/jobRunner';
-import { LiveModule } from '../live/live.module';
-import { ProvidersModule } from '../providers/providers.module';
-import { UploadsModule } from '../uploads/uploads.module';
+import { LiveModule } from '#features/live/live.module';
+import { ProvidersModule } from '#features/providers/providers.module';
+import { UploadsModule } from '#features/uploads/uploads.module';
+import { JobRunner } from '#jobs/jobRunner';
 import { LogosController } from './logos.controller';
 import { redrawLogoJob } from './logos.jobs';
 import { LogosRepository } from './logos.repository';

@@ -1,11 +1,11 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import { Injectable } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
-import { Database } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
-import { LiveService } from '../live/live.service';
-import { ProvidersRepository } from '../providers/providers.repository';
-import { MediaFiles } from '../uploads/mediaFiles';
+import { Database } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { LiveService } from '#features/live/live.service';
+import { ProvidersRepository } from '#features/providers/providers.repository';
+import { MediaFiles } from '#features/uploads/mediaFiles';
 import { LOGO } from './logoFile';
 import { LogosRepository } from './logos.repository';
 

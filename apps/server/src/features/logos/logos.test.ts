@@ -2,12 +2,12 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import { uploadLogo } from '../../../dev/people/logos';
-import { openClinic } from '../../../dev/testing/clinic';
-import { filesIn } from '../../../dev/testing/filesIn';
-import { photoWithPosition, pngOf } from '../../../dev/testing/pictures';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { bodyOf } from '#dev/people/client';
+import { uploadLogo } from '#dev/people/logos';
+import { openClinic } from '#dev/testing/clinic';
+import { filesIn } from '#dev/testing/filesIn';
+import { photoWithPosition, pngOf } from '#dev/testing/pictures';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 const TAGS_MIGRATION = new URL('../../../migrations/037_logo_tags.sql', import.meta.url);

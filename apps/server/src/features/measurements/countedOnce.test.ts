@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { historyOf, log, progressOf, revise } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { pathwayWatching } from '../../../dev/testing/readingRules';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { historyOf, log, progressOf, revise } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { pathwayWatching } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 const shortSleepRule = {

@@ -6,10 +6,10 @@ import {
 } from '@mendalong/shared/contracts/measurements';
 import { pageSchema, type Page } from '@mendalong/shared/contracts/paging';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Allow, EVERYONE } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { Allow, EVERYONE } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { MeasurementsService } from './measurements.service';
 
 @Controller('enrolments/:enrolmentId/measurements')

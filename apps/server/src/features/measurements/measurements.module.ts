@@ -1,10 +1,10 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { AlertingModule } from '../alerting/alerting.module';
-import { LiveModule } from '../live/live.module';
-import { PathwaysModule } from '../pathways/pathways.module';
-import { SpacesModule } from '../spaces/spaces.module';
-import { RecordSavers } from '../sync/recordSavers';
-import { SyncModule } from '../sync/sync.module';
+import { AlertingModule } from '#features/alerting/alerting.module';
+import { LiveModule } from '#features/live/live.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { RecordSavers } from '#features/sync/recordSavers';
+import { SyncModule } from '#features/sync/sync.module';
 import { MeasurementsController } from './measurements.controller';
 import { MeasurementsRepository } from './measurements.repository';
 import { MeasurementsService } from './measurements.service';

@@ -1,5 +1,5 @@
 import { measurementProblems } from '@mendalong/shared/text/problems/measurements';
-import type { Reason } from '../../errors/refusal';
+import type { Reason } from '#errors/refusal';
 
 export const notThePatientsPhone: Reason = {
   status: 403,

@@ -6,8 +6,8 @@ import type {
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Revision } from '@mendalong/shared/rules/measurementChanges';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
 
 const REVISION_COLUMNS = `id, type, value, value2, started_at as start, ended_at as "end", date,
   quality, source, device_id as "deviceId", device_user as "deviceUser", is_deleted as "isDeleted",

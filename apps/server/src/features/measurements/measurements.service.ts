@@ -12,13 +12,13 @@ import {
 } from '@mendalong/shared/rules/measurementChanges';
 import { isVitalSign, timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
-import type { Reason } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import type { Space } from '../spaces/space';
-import { SpacesService } from '../spaces/spaces.service';
-import type { Delivery, RefusedRecord } from '../sync/recordSavers';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import type { Reason } from '#errors/refusal';
+import type { Space } from '#features/spaces/space';
+import { SpacesService } from '#features/spaces/spaces.service';
+import type { Delivery, RefusedRecord } from '#features/sync/recordSavers';
+import { Clock } from '#services/clock';
 import { measuredInFuture, notThePatientsPhone } from './measurements.reasons';
 import {
   MeasurementsRepository,

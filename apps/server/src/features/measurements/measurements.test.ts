@@ -1,9 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
-import { historyOf, log, measurementRecords, revise } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { fastHeartRule, pathwayWatching, weightGainRule } from '../../../dev/testing/readingRules';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { Queryable } from '../../database/database';
+import { Queryable } from '#database/database';
+import { historyOf, log, measurementRecords, revise } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { fastHeartRule, pathwayWatching, weightGainRule } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

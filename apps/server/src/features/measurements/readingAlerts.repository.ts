@@ -1,6 +1,6 @@
 import type { Revision } from '@mendalong/shared/rules/measurementChanges';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 interface KnownBreach {
   ruleId: string;

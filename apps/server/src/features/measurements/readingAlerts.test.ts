@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { historyOf, log, revise } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { fastHeartRule, pathwayWatching, weightGainRule } from '../../../dev/testing/readingRules';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { historyOf, log, revise } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { fastHeartRule, pathwayWatching, weightGainRule } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

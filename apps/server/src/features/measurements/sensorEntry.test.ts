@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { historyOf, log, revise } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { historyOf, log, revise } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

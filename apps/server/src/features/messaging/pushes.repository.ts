@@ -1,6 +1,6 @@
 import type { Push } from '@mendalong/shared/contracts/pushes';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class PushesRepository {

@@ -1,7 +1,7 @@
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface Recipient {
   email: string | null;

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { AlertingModule } from '../alerting/alerting.module';
+import { AlertingModule } from '#features/alerting/alerting.module';
 import { MissingReadingsRepository } from './missingReadings.repository';
 import { MissingReadingsService } from './missingReadings.service';
 

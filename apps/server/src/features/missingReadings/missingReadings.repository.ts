@@ -1,6 +1,6 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface Silence {
   enrolmentId: string;

@@ -1,10 +1,10 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { Clock } from '../../services/clock';
-import { AlertingService } from '../alerting/alerting.service';
-import { idsOf, type Enrolment } from '../planning/enrolment';
+import type { Queryable } from '#database/database';
+import { AlertingService } from '#features/alerting/alerting.service';
+import { idsOf, type Enrolment } from '#features/planning/enrolment';
+import { Clock } from '#services/clock';
 import { MissingReadingsRepository } from './missingReadings.repository';
 import { silenceBreach } from './silenceBreach';
 

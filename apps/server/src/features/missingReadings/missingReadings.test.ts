@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { log } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { noWeightRule, pathwayWatching } from '../../../dev/testing/readingRules';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { firstWeek } from '../../../dev/testing/testPathway';
+import { log } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { noWeightRule, pathwayWatching } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { firstWeek } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

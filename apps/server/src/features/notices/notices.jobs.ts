@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '../../jobs/job';
+import type { Job } from '#jobs/job';
 import { noticeSchema, type Notice } from './notices.messages';
 
 export interface AddressedNotice {

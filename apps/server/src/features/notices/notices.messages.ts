@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Message } from '../messaging/messaging.service';
+import type { Message } from '#features/messaging/messaging.service';
 
 export const noticeSchema = z.enum([
   'accountRestored',

@@ -1,6 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { JobRunner } from '../../jobs/jobRunner';
-import { MessagingModule } from '../messaging/messaging.module';
+import { MessagingModule } from '#features/messaging/messaging.module';
+import { JobRunner } from '#jobs/jobRunner';
 import { pushNoticeJob, tellNoticeJob } from './notices.jobs';
 import { NoticesRepository } from './notices.repository';
 import { NoticesService } from './notices.service';

@@ -1,8 +1,8 @@
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { JobsRepository } from '../../jobs/jobs.repository';
-import { MessagingService } from '../messaging/messaging.service';
+import type { Queryable } from '#database/database';
+import { MessagingService } from '#features/messaging/messaging.service';
+import { JobsRepository } from '#jobs/jobs.repository';
 import {
   pushNoticeJob,
   tellNoticeJob,

@@ -1,8 +1,8 @@
 import { pathwaySummarySchema, type PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { Controller, Get } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies } from '#http/replies';
 import { PathwaysService } from './pathways.service';
 
 @Controller('pathways')

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '../../jobs/job';
+import type { Job } from '#jobs/job';
 
 /** Replans the patients of a pathway that has just been published. */
 export const spreadVersionJob: Job<object> = {

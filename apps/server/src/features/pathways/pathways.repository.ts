@@ -1,6 +1,6 @@
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class PathwaysRepository {

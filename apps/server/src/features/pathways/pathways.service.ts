@@ -1,7 +1,7 @@
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
 import { PathwaysRepository } from './pathways.repository';
 
 @Injectable()

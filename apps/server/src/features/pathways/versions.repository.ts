@@ -2,7 +2,7 @@ import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { PathwayDefinition, Stage } from '@mendalong/shared/contracts/pathways';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class VersionsRepository {

@@ -3,10 +3,10 @@ import {
   type ReassignRequest,
 } from '@mendalong/shared/contracts/enrolments';
 import { Body, Controller, Put } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { RepliesWithNothing } from '#http/replies';
 import { AssignmentsService } from './assignments.service';
 
 @Controller('enrolments/:enrolmentId')

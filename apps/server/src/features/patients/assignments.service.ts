@@ -1,14 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { ColleaguesRepository } from '../colleagues/colleagues.repository';
-import { HistoryRepository } from '../history/history.repository';
-import { NoticesService } from '../notices/notices.service';
-import { SpacesService } from '../spaces/spaces.service';
-import { RosterService } from '../staff/roster.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { ColleaguesRepository } from '#features/colleagues/colleagues.repository';
+import { HistoryRepository } from '#features/history/history.repository';
+import { NoticesService } from '#features/notices/notices.service';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { RosterService } from '#features/staff/roster.service';
+import { Clock } from '#services/clock';
 import { AssignmentsRepository } from './assignments.repository';
 
 @Injectable()

@@ -7,16 +7,16 @@ import {
   type StoredDetails,
 } from '@mendalong/shared/rules/corrections';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { InvalidInput, Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { InvitesService } from '../invites/invites.service';
-import { LiveService } from '../live/live.service';
-import { MessagingService } from '../messaging/messaging.service';
-import { SpacesService } from '../spaces/spaces.service';
-import { refuseFutureBirthDate } from '../users/birthDates';
-import { ContactsService } from '../users/contacts.service';
-import { UsersRepository } from '../users/users.repository';
+import type { SignedInUser } from '#access/signedInUser';
+import { InvalidInput, Refusal } from '#errors/refusal';
+import { InvitesService } from '#features/invites/invites.service';
+import { LiveService } from '#features/live/live.service';
+import { MessagingService } from '#features/messaging/messaging.service';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { refuseFutureBirthDate } from '#features/users/birthDates';
+import { ContactsService } from '#features/users/contacts.service';
+import { UsersRepository } from '#features/users/users.repository';
+import { Clock } from '#services/clock';
 import { detailsChanged } from './corrections.reasons';
 import { CorrectionsRepository } from './corrections.repository';
 

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import { StaffMember } from '../../../dev/people/staffMember';
-import { openClinic } from '../../../dev/testing/clinic';
-import { secondServerFor } from '../../../dev/testing/secondServer';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { bodyOf } from '#dev/people/client';
+import { StaffMember } from '#dev/people/staffMember';
+import { openClinic } from '#dev/testing/clinic';
+import { secondServerFor } from '#dev/testing/secondServer';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

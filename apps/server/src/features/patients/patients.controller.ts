@@ -4,10 +4,10 @@ import {
   type EpisodeEntry,
 } from '@mendalong/shared/contracts/episodeHistory';
 import { Controller, Get } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { PatientsService } from './patients.service';
 
 @Controller('enrolments/:enrolmentId')

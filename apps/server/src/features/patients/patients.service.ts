@@ -6,14 +6,14 @@ import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
 import { passedOverTemplates } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { HistoryRepository } from '../history/history.repository';
-import { InvitesService } from '../invites/invites.service';
-import { VersionsRepository } from '../pathways/versions.repository';
-import { IssuedWorkRepository } from '../planning/issuedWork.repository';
-import type { Space } from '../spaces/space';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { HistoryRepository } from '#features/history/history.repository';
+import { InvitesService } from '#features/invites/invites.service';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
+import type { Space } from '#features/spaces/space';
+import { SpacesService } from '#features/spaces/spaces.service';
 import { PatientsRepository } from './patients.repository';
 
 @Injectable()

@@ -1,9 +1,9 @@
 import { placesSchema, type Places } from '@mendalong/shared/contracts/providerSettings';
 import type { Language } from '@mendalong/shared/text/language';
 import { Controller, Get } from '@nestjs/common';
-import { ADMINS, Allow } from '../../access/access';
-import { RequestLanguage } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { ADMINS, Allow } from '#access/access';
+import { RequestLanguage } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { PlacesService } from './places.service';
 
 @Controller()

@@ -2,9 +2,9 @@ import type { Place } from '@mendalong/shared/contracts/providerSettings';
 import { callingCodeOf, COUNTRIES } from '@mendalong/shared/rules/phoneNumbers';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../../database/database';
-import { InvalidInput } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
+import { Database } from '#database/database';
+import { InvalidInput } from '#errors/refusal';
+import { Clock } from '#services/clock';
 import { PlacesRepository } from './places.repository';
 
 @Injectable()

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { bodyOf } from '#dev/people/client';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

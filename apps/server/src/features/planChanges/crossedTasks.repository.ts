@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import type { Space } from '../spaces/space';
+import type { Queryable } from '#database/database';
+import type { Space } from '#features/spaces/space';
 
 export interface CrossedMiss {
   templateId: string;

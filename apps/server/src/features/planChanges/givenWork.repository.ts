@@ -1,7 +1,7 @@
 import type { GivenItem } from '@mendalong/shared/rules/planPreview';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import type { Space } from '../spaces/space';
+import type { Queryable } from '#database/database';
+import type { Space } from '#features/spaces/space';
 
 /** What a patient is not to be given twice for one start date. */
 @Injectable()

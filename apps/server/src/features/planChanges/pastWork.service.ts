@@ -1,10 +1,10 @@
 import { countsAfter, idsToRepeat } from '@mendalong/shared/rules/newStartDate';
 import type { GivenItem } from '@mendalong/shared/rules/planPreview';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { AdherenceService } from '../adherence/adherence.service';
-import { VersionsRepository } from '../pathways/versions.repository';
-import type { Space } from '../spaces/space';
+import type { Queryable } from '#database/database';
+import { AdherenceService } from '#features/adherence/adherence.service';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
 import { CrossedTasksRepository, type CrossedMiss } from './crossedTasks.repository';
 import { GivenWorkRepository } from './givenWork.repository';
 

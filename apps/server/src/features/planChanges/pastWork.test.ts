@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import { summaryOf } from '../../../dev/people/exports';
-import { openClinic } from '../../../dev/testing/clinic';
-import { pagesOf } from '../../../dev/testing/pdfText';
-import { noWeightRule } from '../../../dev/testing/readingRules';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import {
-  gettingReady,
-  pain,
-  painCheck,
-  taskTemplate,
-  testPathway,
-} from '../../../dev/testing/testPathway';
-import { titlesOf } from '../../../dev/testing/titles';
+import { bodyOf } from '#dev/people/client';
+import { summaryOf } from '#dev/people/exports';
+import { openClinic } from '#dev/testing/clinic';
+import { pagesOf } from '#dev/testing/pdfText';
+import { noWeightRule } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { gettingReady, pain, painCheck, taskTemplate, testPathway } from '#dev/testing/testPathway';
+import { titlesOf } from '#dev/testing/titles';
 
 const server = serverForTests();
 

@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { gettingStronger, taskTemplate, testPathway } from '../../../dev/testing/testPathway';
+import { LiveClient } from '#dev/people/liveClient';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { gettingStronger, taskTemplate, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -5,10 +5,10 @@ import {
   type StartDateRequest,
 } from '@mendalong/shared/contracts/planChanges';
 import { Body, Controller, Post } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { RepliesWithNothing } from '#http/replies';
 import { PlanChangesService } from './planChanges.service';
 
 @Controller('enrolments/:enrolmentId')

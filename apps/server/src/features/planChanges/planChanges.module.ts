@@ -1,10 +1,10 @@
 import { Module } from '@nestjs/common';
-import { AdherenceModule } from '../adherence/adherence.module';
-import { HistoryModule } from '../history/history.module';
-import { PathwaysModule } from '../pathways/pathways.module';
-import { PlanningModule } from '../planning/planning.module';
-import { PlanNoticesModule } from '../planNotices/planNotices.module';
-import { SpacesModule } from '../spaces/spaces.module';
+import { AdherenceModule } from '#features/adherence/adherence.module';
+import { HistoryModule } from '#features/history/history.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
+import { PlanningModule } from '#features/planning/planning.module';
+import { PlanNoticesModule } from '#features/planNotices/planNotices.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { CrossedTasksRepository } from './crossedTasks.repository';
 import { GivenWorkRepository } from './givenWork.repository';
 import { PastWorkService } from './pastWork.service';

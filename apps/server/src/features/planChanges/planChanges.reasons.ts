@@ -1,4 +1,4 @@
-import type { Reason } from '../../errors/refusal';
+import type { Reason } from '#errors/refusal';
 
 export const notUnderWay: Reason = {
   status: 409,

@@ -1,9 +1,9 @@
 import type { Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { violatedConstraint } from '../../database/failures';
-import { Refusal } from '../../errors/refusal';
-import { alreadyEnrolled } from '../enrolments/enrolments.reasons';
+import type { Queryable } from '#database/database';
+import { violatedConstraint } from '#database/failures';
+import { Refusal } from '#errors/refusal';
+import { alreadyEnrolled } from '#features/enrolments/enrolments.reasons';
 
 @Injectable()
 export class PlanChangesRepository {

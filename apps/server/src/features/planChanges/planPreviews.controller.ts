@@ -7,10 +7,10 @@ import {
   type StartDateRequest,
 } from '@mendalong/shared/contracts/planChanges';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { PlanPreviewsService } from './planPreviews.service';
 
 @Controller('enrolments/:enrolmentId')

@@ -1,11 +1,11 @@
 import type { Misses, PlanPreview } from '@mendalong/shared/contracts/planChanges';
 import { planOf, previewChange, type PatientPlan } from '@mendalong/shared/rules/planPreview';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { VersionsRepository } from '../pathways/versions.repository';
-import type { Space } from '../spaces/space';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
+import { SpacesService } from '#features/spaces/spaces.service';
 import type { CrossedMiss } from './crossedTasks.repository';
 import { GivenWorkRepository } from './givenWork.repository';
 import { PastWorkService } from './pastWork.service';

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { firstWeek, gettingReady, gettingStronger } from '../../../dev/testing/testPathway';
-import { titlesOf } from '../../../dev/testing/titles';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { firstWeek, gettingReady, gettingStronger } from '#dev/testing/testPathway';
+import { titlesOf } from '#dev/testing/titles';
 
 const server = serverForTests();
 

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { redeem } from '../../../dev/people/invitee';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { redeem } from '#dev/people/invitee';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 import {
   gettingReady,
   gettingStronger,
   pain,
   painCheck,
   testPathway,
-} from '../../../dev/testing/testPathway';
-import { titlesOf } from '../../../dev/testing/titles';
+} from '#dev/testing/testPathway';
+import { titlesOf } from '#dev/testing/titles';
 
 const server = serverForTests();
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '../../jobs/job';
+import type { Job } from '#jobs/job';
 
 const planNoticeSchema = z.object({ enrolmentId: z.uuid(), userId: z.uuid() });
 export type PlanNotice = z.infer<typeof planNoticeSchema>;

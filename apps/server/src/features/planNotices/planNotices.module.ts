@@ -1,9 +1,9 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { JobRunner } from '../../jobs/jobRunner';
-import { LiveModule } from '../live/live.module';
-import { MessagingModule } from '../messaging/messaging.module';
-import { NoticesModule } from '../notices/notices.module';
-import { SpacesModule } from '../spaces/spaces.module';
+import { LiveModule } from '#features/live/live.module';
+import { MessagingModule } from '#features/messaging/messaging.module';
+import { NoticesModule } from '#features/notices/notices.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { JobRunner } from '#jobs/jobRunner';
 import { PlanNoticesController } from './planNotices.controller';
 import { pushPlanNoticeJob, sendPlanNoticeJob } from './planNotices.jobs';
 import { PlanNoticesRepository } from './planNotices.repository';

@@ -2,7 +2,7 @@ import type { Channel } from '@mendalong/shared/contracts/invites';
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import type { EnrolmentStatus } from '@mendalong/shared/contracts/spaces';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 import type { PlanNotice } from './planNotices.jobs';
 
 export interface PlanStanding extends Pick<

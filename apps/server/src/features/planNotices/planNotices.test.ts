@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { removeCarer } from '../../../dev/people/circle';
-import { bodyOf } from '../../../dev/people/client';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { removeCarer } from '#dev/people/circle';
+import { bodyOf } from '#dev/people/client';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 const PLEASE_CALL = { title: 'A patient needs a call' };

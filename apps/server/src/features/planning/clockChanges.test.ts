@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { describe, expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { taskTemplate, testPathway } from '../../../dev/testing/testPathway';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { taskTemplate, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -1,7 +1,7 @@
 import type { ContentItem } from '@mendalong/shared/contracts/pathways';
 import type { PlannedTask } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface Release {
   enrolmentId: string;

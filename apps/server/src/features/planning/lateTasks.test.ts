@@ -1,15 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import {
-  addAuthor,
-  ice,
-  oneTaskPathway,
-  pumps,
-  storedTasks,
-} from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { gettingStronger } from '../../../dev/testing/testPathway';
-import { titlesOf } from '../../../dev/testing/titles';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor, ice, oneTaskPathway, pumps, storedTasks } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { gettingStronger } from '#dev/testing/testPathway';
+import { titlesOf } from '#dev/testing/titles';
 
 const server = serverForTests();
 

@@ -1,10 +1,10 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { EVERY_MINUTE, JobRunner } from '../../jobs/jobRunner';
-import { AdherenceModule } from '../adherence/adherence.module';
-import { HistoryModule } from '../history/history.module';
-import { MissingReadingsModule } from '../missingReadings/missingReadings.module';
-import { spreadVersionJob } from '../pathways/pathways.jobs';
-import { PathwaysModule } from '../pathways/pathways.module';
+import { AdherenceModule } from '#features/adherence/adherence.module';
+import { HistoryModule } from '#features/history/history.module';
+import { MissingReadingsModule } from '#features/missingReadings/missingReadings.module';
+import { spreadVersionJob } from '#features/pathways/pathways.jobs';
+import { PathwaysModule } from '#features/pathways/pathways.module';
+import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';
 import { CohortsService } from './cohorts.service';
 import { IssuedWorkRepository } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';

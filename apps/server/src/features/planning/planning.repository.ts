@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import type { Adherence } from '../adherence/adherence.repository';
+import type { Queryable } from '#database/database';
+import type { Adherence } from '#features/adherence/adherence.repository';
 import type { Enrolment } from './enrolment';
 
 @Injectable()

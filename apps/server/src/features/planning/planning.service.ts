@@ -1,10 +1,10 @@
 import { holdOn, stageOn } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { HistoryRepository } from '../history/history.repository';
+import type { Queryable } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { HistoryRepository } from '#features/history/history.repository';
+import { Clock } from '#services/clock';
 import { CohortsService } from './cohorts.service';
 import { isBehind, type Enrolment } from './enrolment';
 import { PlanningRepository } from './planning.repository';

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { Database, type Queryable } from '../../database/database';
-import { Clock } from '../../services/clock';
+import { Database, type Queryable } from '#database/database';
+import { Clock } from '#services/clock';
 import { CohortsService } from './cohorts.service';
 import { isBehind } from './enrolment';
 import { PlanningRepository } from './planning.repository';

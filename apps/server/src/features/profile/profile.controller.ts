@@ -1,8 +1,8 @@
 import { profileSchema, type Profile } from '@mendalong/shared/contracts/profile';
 import { Controller, Get } from '@nestjs/common';
-import { AllowBeforeConsent } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
+import { AllowBeforeConsent } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies } from '#http/replies';
 import { ProfileService } from './profile.service';
 
 @Controller('profile')

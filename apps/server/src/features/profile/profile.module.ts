@@ -1,8 +1,8 @@
 import { Module } from '@nestjs/common';
-import { MessagingModule } from '../messaging/messaging.module';
-import { ProvidersModule } from '../providers/providers.module';
-import { SpacesModule } from '../spaces/spaces.module';
-import { UsersModule } from '../users/users.module';
+import { MessagingModule } from '#features/messaging/messaging.module';
+import { ProvidersModule } from '#features/providers/providers.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { UsersModule } from '#features/users/users.module';
 import { ProfileController } from './profile.controller';
 import { ProfileService } from './profile.service';
 

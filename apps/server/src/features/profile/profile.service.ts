@@ -2,15 +2,15 @@ import type { SignedIn } from '@mendalong/shared/contracts/auth';
 import type { Profile } from '@mendalong/shared/contracts/profile';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import { signInExpired } from '../../access/access.reasons';
-import { SessionsService } from '../../access/sessions.service';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
-import { MessagingService } from '../messaging/messaging.service';
-import { ProvidersRepository } from '../providers/providers.repository';
-import { SpacesService } from '../spaces/spaces.service';
-import { UsersRepository } from '../users/users.repository';
+import { signInExpired } from '#access/access.reasons';
+import { SessionsService } from '#access/sessions.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { MessagingService } from '#features/messaging/messaging.service';
+import { ProvidersRepository } from '#features/providers/providers.repository';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { UsersRepository } from '#features/users/users.repository';
 
 @Injectable()
 export class ProfileService {

@@ -1,9 +1,9 @@
 import { progressSchema, type Progress } from '@mendalong/shared/contracts/progress';
 import { spaceQuerySchema, type SpaceQuery } from '@mendalong/shared/contracts/spaces';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Allow, EVERYONE } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
+import { Allow, EVERYONE } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies } from '#http/replies';
 import { ProgressService } from './progress.service';
 
 @Controller('progress')

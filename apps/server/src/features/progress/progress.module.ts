@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { SpacesModule } from '../spaces/spaces.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { ProgressController } from './progress.controller';
 import { ProgressRepository } from './progress.repository';
 import { ProgressService } from './progress.service';

@@ -12,8 +12,8 @@ import { addDays } from '@mendalong/shared/rules/calendar';
 import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
 import { SENSOR_TYPES } from '@mendalong/shared/rules/vitalPoints';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import type { Space } from '../spaces/space';
+import type { Queryable } from '#database/database';
+import type { Space } from '#features/spaces/space';
 import { scoreLines, type Scoring, type VersionScores } from './scoreLines';
 
 const BEFORE_ANY_ENTRY = '1900-01-01';

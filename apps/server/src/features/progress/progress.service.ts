@@ -1,8 +1,8 @@
 import type { Progress } from '@mendalong/shared/contracts/progress';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { SpacesService } from '#features/spaces/spaces.service';
 import { ProgressRepository } from './progress.repository';
 
 @Injectable()

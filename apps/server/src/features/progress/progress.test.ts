@@ -1,9 +1,9 @@
 import { progressSchema } from '@mendalong/shared/contracts/progress';
 import { describe, expect, it } from 'vitest';
-import { log, progressOf, revise } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
+import { log, progressOf, revise } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

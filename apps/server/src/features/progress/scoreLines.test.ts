@@ -1,11 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { summaryOf } from '../../../dev/people/exports';
-import { progressOf } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { pagesOf } from '../../../dev/testing/pdfText';
-import { addAuthor } from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain, painCheck, painQuestion } from '../../../dev/testing/testPathway';
+import { summaryOf } from '#dev/people/exports';
+import { progressOf } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { pagesOf } from '#dev/testing/pdfText';
+import { addAuthor } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain, painCheck, painQuestion } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

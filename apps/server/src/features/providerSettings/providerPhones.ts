@@ -1,7 +1,7 @@
 import type { ProviderDetails } from '@mendalong/shared/contracts/providerSettings';
 import { readShortNumber } from '@mendalong/shared/rules/phoneNumbers';
 import { phoneToStore } from '@mendalong/shared/rules/phoneToStore';
-import { InvalidInput } from '../../errors/refusal';
+import { InvalidInput } from '#errors/refusal';
 
 type Phones = Pick<ProviderDetails, 'careTeamPhone' | 'emergencyPhone'>;
 

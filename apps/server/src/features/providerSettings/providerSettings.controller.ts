@@ -10,9 +10,9 @@ import {
   type TimeZoneChange,
 } from '@mendalong/shared/contracts/providerSettings';
 import { Body, Controller, Put } from '@nestjs/common';
-import { ADMINS, Allow } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
+import { ADMINS, Allow } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies } from '#http/replies';
 import { ProviderSettingsService } from './providerSettings.service';
 
 @Controller('provider')

@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '../live/live.module';
-import { PlacesModule } from '../places/places.module';
-import { ProvidersModule } from '../providers/providers.module';
+import { LiveModule } from '#features/live/live.module';
+import { PlacesModule } from '#features/places/places.module';
+import { ProvidersModule } from '#features/providers/providers.module';
 import { ProviderSettingsController } from './providerSettings.controller';
 import { ProviderSettingsRepository } from './providerSettings.repository';
 import { ProviderSettingsService } from './providerSettings.service';

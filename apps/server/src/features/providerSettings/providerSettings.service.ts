@@ -1,11 +1,11 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import type { ProviderDetails } from '@mendalong/shared/contracts/providerSettings';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../../database/database';
-import { Clock } from '../../services/clock';
-import { LiveService } from '../live/live.service';
-import { PlacesService } from '../places/places.service';
-import { ProvidersRepository } from '../providers/providers.repository';
+import { Database } from '#database/database';
+import { LiveService } from '#features/live/live.service';
+import { PlacesService } from '#features/places/places.service';
+import { ProvidersRepository } from '#features/providers/providers.repository';
+import { Clock } from '#services/clock';
 import { readProviderPhones } from './providerPhones';
 import { ProviderSettingsRepository } from './providerSettings.repository';
 

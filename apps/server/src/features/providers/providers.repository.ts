@@ -1,6 +1,6 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 import { sampleTerms } from './sampleTerms';
 
 export type NewProvider = Omit<Provider, 'id' | 'logoUrl' | 'primaryColor'>;

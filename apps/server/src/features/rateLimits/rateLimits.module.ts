@@ -1,5 +1,5 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
+import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import { RateLimitsRepository } from './rateLimits.repository';
 import { RateLimitsService } from './rateLimits.service';
 

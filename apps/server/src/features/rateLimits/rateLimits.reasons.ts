@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import type { Language } from '@mendalong/shared/text/language';
-import type { Reason } from '../../errors/refusal';
+import type { Reason } from '#errors/refusal';
 
 export function tooManyRequests(waitMs: number): Reason {
   return {

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { hashSecret } from '../../access/secrets';
-import { Database, type Queryable } from '../../database/database';
-import { Refusal, type Reason } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
+import { hashSecret } from '#access/secrets';
+import { Database, type Queryable } from '#database/database';
+import { Refusal, type Reason } from '#errors/refusal';
+import { Clock } from '#services/clock';
 import { LIMITS, type LimitName } from './limits';
 import { tooManyRequests } from './rateLimits.reasons';
 import { RateLimitsRepository } from './rateLimits.repository';

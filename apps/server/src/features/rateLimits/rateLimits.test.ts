@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { inviteCarer } from '../../../dev/people/circle';
-import { atOnce } from '../../../dev/testing/atOnce';
-import { newAddress, openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { secondServerFor } from '../../../dev/testing/secondServer';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { inviteCarer } from '#dev/people/circle';
+import { atOnce } from '#dev/testing/atOnce';
+import { newAddress, openClinic, PASSWORD } from '#dev/testing/clinic';
+import { secondServerFor } from '#dev/testing/secondServer';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

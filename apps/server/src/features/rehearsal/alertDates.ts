@@ -14,7 +14,7 @@ import { isBreachedBy } from '@mendalong/shared/rules/breaches';
 import { addDays, datesFromTo, daysBetween } from '@mendalong/shared/rules/calendar';
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
-import { silenceBreach } from '../missingReadings/silenceBreach';
+import { silenceBreach } from '#features/missingReadings/silenceBreach';
 
 // Each function replays one patient's past through the rules that judge it live, and returns the
 // dates on which the rule would have been broken.

@@ -5,10 +5,10 @@ import {
   type RuleCondition,
 } from '@mendalong/shared/contracts/rehearsal';
 import { Controller, Get, Query } from '@nestjs/common';
-import { ADMINS, Allow } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { ADMINS, Allow } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { RehearsalService } from './rehearsal.service';
 
 @Controller('pathways/:pathwayId/rehearsal')

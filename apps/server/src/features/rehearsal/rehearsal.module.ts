@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { DraftsModule } from '../drafts/drafts.module';
+import { DraftsModule } from '#features/drafts/drafts.module';
 import { RehearsalController } from './rehearsal.controller';
 import { RehearsalRepository } from './rehearsal.repository';
 import { RehearsalService } from './rehearsal.service';

@@ -1,6 +1,6 @@
 import type { MeasurementType, SavedMeasurement } from '@mendalong/shared/contracts/measurements';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 import type { DatedAnswers, DayCounts, PastPatient } from './alertDates';
 
 /** Each patient's rows, by enrolment id. */

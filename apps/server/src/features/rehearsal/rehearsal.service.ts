@@ -12,11 +12,11 @@ import { typeOfField } from '@mendalong/shared/rules/measurementLimits';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { InvalidInput } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { DraftsService } from '../drafts/drafts.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { InvalidInput } from '#errors/refusal';
+import { DraftsService } from '#features/drafts/drafts.service';
+import { Clock } from '#services/clock';
 import {
   adherenceAlertDates,
   readingAlertDates,

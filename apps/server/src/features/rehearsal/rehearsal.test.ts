@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import { rehearse } from '../../../dev/people/pathwayAuthor';
-import { log } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { addAuthor } from '../../../dev/testing/publishing';
-import { noWeightRule, pathwayWatching, weightGainRule } from '../../../dev/testing/readingRules';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { rehearse } from '#dev/people/pathwayAuthor';
+import { log } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor } from '#dev/testing/publishing';
+import { noWeightRule, pathwayWatching, weightGainRule } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
 import {
   chestPain,
   fever,
@@ -12,8 +12,8 @@ import {
   symptomPathway,
   symptomRule,
   tiredness,
-} from '../../../dev/testing/symptoms';
-import { pain, painCheck, painQuestion, painRule } from '../../../dev/testing/testPathway';
+} from '#dev/testing/symptoms';
+import { pain, painCheck, painQuestion, painRule } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

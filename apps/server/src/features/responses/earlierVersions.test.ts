@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import { addAuthor } from '../../../dev/testing/publishing';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import {
-  pain,
-  painCheck,
-  painQuestion,
-  painRule,
-  testPathway,
-} from '../../../dev/testing/testPathway';
+import { openClinic } from '#dev/testing/clinic';
+import { addAuthor } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain, painCheck, painQuestion, painRule, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

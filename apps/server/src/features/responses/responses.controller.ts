@@ -9,10 +9,10 @@ import {
   type AssessmentResponse,
 } from '@mendalong/shared/contracts/responses';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { ResponsesService } from './responses.service';
 
 @Controller('enrolments/:enrolmentId/responses')

@@ -2,8 +2,8 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Questionnaire } from '@mendalong/shared/contracts/questions';
 import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
 
 export interface AskedAssessment extends Questionnaire {
   assessmentId: string;

@@ -1,9 +1,9 @@
 import { seenReportsSchema, type SeenReport } from '@mendalong/shared/contracts/seenReports';
 import { Controller, Get } from '@nestjs/common';
-import { Allow, MEMBERS } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { Allow, MEMBERS } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { SeenReportsService } from './seenReports.service';
 
 @Controller('enrolments/:enrolmentId/seen-reports')

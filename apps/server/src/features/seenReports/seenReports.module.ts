@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { SpacesModule } from '../spaces/spaces.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { SeenReportsController } from './seenReports.controller';
 import { SeenReportsRepository } from './seenReports.repository';
 import { SeenReportsService } from './seenReports.service';

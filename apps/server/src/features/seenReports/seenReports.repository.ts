@@ -1,6 +1,6 @@
 import type { SeenReport } from '@mendalong/shared/contracts/seenReports';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class SeenReportsRepository {

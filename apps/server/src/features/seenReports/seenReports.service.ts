@@ -1,10 +1,10 @@
 import type { SeenReport } from '@mendalong/shared/contracts/seenReports';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { Clock } from '../../services/clock';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
 import { SeenReportsRepository } from './seenReports.repository';
 
 const SHOWN_FOR_MS = 2 * DAY_MS;

@@ -1,7 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain, painRule, testPathway } from '../../../dev/testing/testPathway';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain, painRule, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 let clinic, patient;

@@ -1,6 +1,6 @@
 import type { Branding, Role } from '@mendalong/shared/contracts/profile';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface Account {
   id: string;

@@ -1,7 +1,7 @@
 import { normalisePhone } from '@mendalong/shared/rules/phoneNumbers';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../../database/database';
-import { ProvidersRepository } from '../providers/providers.repository';
+import { Database } from '#database/database';
+import { ProvidersRepository } from '#features/providers/providers.repository';
 import { AccountLookupRepository, type Account } from './accountLookup.repository';
 
 interface Match {

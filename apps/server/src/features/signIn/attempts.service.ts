@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { hashSecret } from '../../access/secrets';
-import { Database } from '../../database/database';
-import { Clock } from '../../services/clock';
+import { hashSecret } from '#access/secrets';
+import { Database } from '#database/database';
+import { Clock } from '#services/clock';
 import type { Account } from './accountLookup.repository';
 import { AttemptsRepository } from './attempts.repository';
 

@@ -1,6 +1,6 @@
 import { channelSchema } from '@mendalong/shared/contracts/invites';
 import { z } from 'zod';
-import type { Job } from '../../jobs/job';
+import type { Job } from '#jobs/job';
 
 const codeOrderSchema = z.object({
   userId: z.uuid(),

@@ -1,5 +1,5 @@
-import { spacedCode } from '../../access/secrets';
-import type { Message } from '../messaging/messaging.service';
+import { spacedCode } from '#access/secrets';
+import type { Message } from '#features/messaging/messaging.service';
 
 export function signInCodeMessage(code: string): Message {
   return {

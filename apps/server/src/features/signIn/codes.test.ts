@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { latestCodeIn } from '../../../dev/people/codes';
-import { atOnce } from '../../../dev/testing/atOnce';
-import { openClinic } from '../../../dev/testing/clinic';
-import { secondServerFor } from '../../../dev/testing/secondServer';
-import { askForSignInCode } from '../../../dev/testing/sentCodes';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { latestCodeIn } from '#dev/people/codes';
+import { atOnce } from '#dev/testing/atOnce';
+import { openClinic } from '#dev/testing/clinic';
+import { secondServerFor } from '#dev/testing/secondServer';
+import { askForSignInCode } from '#dev/testing/sentCodes';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

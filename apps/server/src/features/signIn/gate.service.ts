@@ -1,11 +1,11 @@
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { setTimeout } from 'node:timers/promises';
-import { hashSecret } from '../../access/secrets';
-import { Database } from '../../database/database';
-import { Refusal, type Reason } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { RateLimitsService } from '../rateLimits/rateLimits.service';
+import { hashSecret } from '#access/secrets';
+import { Database } from '#database/database';
+import { Refusal, type Reason } from '#errors/refusal';
+import { RateLimitsService } from '#features/rateLimits/rateLimits.service';
+import { Clock } from '#services/clock';
 import type { Account } from './accountLookup.repository';
 import { AccountLookupService } from './accountLookup.service';
 import { AttemptsService } from './attempts.service';

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { Database } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
-import { UsersRepository } from '../users/users.repository';
+import { Database } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { UsersRepository } from '#features/users/users.repository';
 import type { Account } from './accountLookup.repository';
 import type { CodePurpose } from './codes.jobs';
 import { CodesService } from './codes.service';

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { openClinic } from '../../../dev/testing/clinic';
-import { askForResetCode, askForSignInCode } from '../../../dev/testing/sentCodes';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { openClinic } from '#dev/testing/clinic';
+import { askForResetCode, askForSignInCode } from '#dev/testing/sentCodes';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

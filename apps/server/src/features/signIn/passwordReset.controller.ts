@@ -6,9 +6,9 @@ import {
   type ResetPasswordRequest,
 } from '@mendalong/shared/contracts/codes';
 import { Body, Controller, Post } from '@nestjs/common';
-import { AllowPublic } from '../../access/access';
-import { Replies, RepliesWithNothing } from '../../http/replies';
-import { CallerNetwork } from '../rateLimits/network';
+import { AllowPublic } from '#access/access';
+import { CallerNetwork } from '#features/rateLimits/network';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { CodesService } from './codes.service';
 import { PasswordResetService } from './passwordReset.service';
 

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { atOnce } from '../../../dev/testing/atOnce';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { askForResetCode } from '../../../dev/testing/sentCodes';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { atOnce } from '#dev/testing/atOnce';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { askForResetCode } from '#dev/testing/sentCodes';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

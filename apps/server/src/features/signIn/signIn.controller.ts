@@ -13,12 +13,12 @@ import {
   type VerifyCodeRequest,
 } from '@mendalong/shared/contracts/codes';
 import { Body, Controller, Get, Post } from '@nestjs/common';
-import { AllowBeforeConsent, AllowPublic } from '../../access/access';
-import { SessionsService } from '../../access/sessions.service';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies, RepliesWithNothing } from '../../http/replies';
-import { MessagingService } from '../messaging/messaging.service';
-import { CallerNetwork } from '../rateLimits/network';
+import { AllowBeforeConsent, AllowPublic } from '#access/access';
+import { SessionsService } from '#access/sessions.service';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { MessagingService } from '#features/messaging/messaging.service';
+import { CallerNetwork } from '#features/rateLimits/network';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { CodesService } from './codes.service';
 import { SignInService } from './signIn.service';
 

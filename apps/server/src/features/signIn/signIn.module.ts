@@ -1,11 +1,11 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
-import { MessagingModule } from '../messaging/messaging.module';
-import { NoticesModule } from '../notices/notices.module';
-import { ProfileModule } from '../profile/profile.module';
-import { ProvidersModule } from '../providers/providers.module';
-import { RateLimitsModule } from '../rateLimits/rateLimits.module';
-import { UsersModule } from '../users/users.module';
+import { MessagingModule } from '#features/messaging/messaging.module';
+import { NoticesModule } from '#features/notices/notices.module';
+import { ProfileModule } from '#features/profile/profile.module';
+import { ProvidersModule } from '#features/providers/providers.module';
+import { RateLimitsModule } from '#features/rateLimits/rateLimits.module';
+import { UsersModule } from '#features/users/users.module';
+import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import { AccountLookupRepository } from './accountLookup.repository';
 import { AccountLookupService } from './accountLookup.service';
 import { AttemptsRepository } from './attempts.repository';

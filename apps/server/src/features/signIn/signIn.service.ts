@@ -1,11 +1,11 @@
 import type { LoginReply, LoginRequest } from '@mendalong/shared/contracts/auth';
 import type { VerifyCodeRequest } from '@mendalong/shared/contracts/codes';
 import { Injectable } from '@nestjs/common';
-import { SessionsService } from '../../access/sessions.service';
-import { Database } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
-import { ProfileService } from '../profile/profile.service';
-import { PasswordsService } from '../users/passwords.service';
+import { SessionsService } from '#access/sessions.service';
+import { Database } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { ProfileService } from '#features/profile/profile.service';
+import { PasswordsService } from '#features/users/passwords.service';
 import { AccountLookupRepository, type Account } from './accountLookup.repository';
 import { CodesService } from './codes.service';
 import { GateService } from './gate.service';

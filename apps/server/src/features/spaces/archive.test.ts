@@ -1,9 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
-import { acceptAsCarer } from '../../../dev/people/circle';
-import { signIn } from '../../../dev/people/client';
-import { Member } from '../../../dev/people/member';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { acceptAsCarer } from '#dev/people/circle';
+import { signIn } from '#dev/people/client';
+import { Member } from '#dev/people/member';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 let patient, husband;

@@ -1,7 +1,7 @@
 import type { AuditSubject } from '@mendalong/shared/contracts/audit';
 import { Injectable } from '@nestjs/common';
-import type { Actor, SignedInUser } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
+import type { Actor, SignedInUser } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
 import { isDeed, subjectOf, type Change } from './change';
 
 @Injectable()

@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '../live/live.module';
-import { PlanningModule } from '../planning/planning.module';
+import { LiveModule } from '#features/live/live.module';
+import { PlanningModule } from '#features/planning/planning.module';
 import { AuditRepository } from './audit.repository';
 import { SpacesRepository } from './spaces.repository';
 import { SpacesService } from './spaces.service';

@@ -1,4 +1,4 @@
-import type { Reason } from '../../errors/refusal';
+import type { Reason } from '#errors/refusal';
 
 export const accessRevoked: Reason = {
   status: 403,

@@ -1,8 +1,8 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
-import type { Actor } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
+import type { Actor } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
 import type { Space } from './space';
 
 interface ListedSpace extends SpaceSummary {

@@ -1,7 +1,7 @@
 import { roleSchema } from '@mendalong/shared/contracts/profile';
 import { z } from 'zod';
-import type { Actor } from '../../access/signedInUser';
-import type { Job } from '../../jobs/job';
+import type { Actor } from '#access/signedInUser';
+import type { Job } from '#jobs/job';
 import type { HandOver } from './roster.repository';
 
 export interface UnfinishedHandOver extends Required<HandOver> {

@@ -19,10 +19,10 @@ import {
   type StaffSummary,
 } from '@mendalong/shared/contracts/staff';
 import { Body, Controller, Delete, Get, Post, Put, Query } from '@nestjs/common';
-import { ADMINS, Allow } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { ADMINS, Allow } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { StaffService } from './staff.service';
 
 @Controller('staff')

@@ -1,8 +1,8 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { StaffDetail, StaffRole, StaffSummary } from '@mendalong/shared/contracts/staff';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
 
 export type StaffAccount = Omit<StaffDetail, 'invite'>;
 

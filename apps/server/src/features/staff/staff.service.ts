@@ -8,17 +8,17 @@ import type {
   StaffSummary,
 } from '@mendalong/shared/contracts/staff';
 import { Injectable } from '@nestjs/common';
-import { SessionsService } from '../../access/sessions.service';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { ColleaguesRepository } from '../colleagues/colleagues.repository';
-import { InvitesService } from '../invites/invites.service';
-import { refuseFutureBirthDate } from '../users/birthDates';
-import { ContactsService } from '../users/contacts.service';
-import { UsersRepository } from '../users/users.repository';
+import { SessionsService } from '#access/sessions.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { ColleaguesRepository } from '#features/colleagues/colleagues.repository';
+import { InvitesService } from '#features/invites/invites.service';
+import { refuseFutureBirthDate } from '#features/users/birthDates';
+import { ContactsService } from '#features/users/contacts.service';
+import { UsersRepository } from '#features/users/users.repository';
+import { Clock } from '#services/clock';
 import { RosterService } from './roster.service';
 import { staffStatusChanged, successorUnavailable } from './staff.reasons';
 import { StaffRepository, type StaffAccount } from './staff.repository';

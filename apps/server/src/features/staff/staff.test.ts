@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { inviteCodeIn } from '../../../dev/people/invitee';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { openClinic, PASSWORD } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { pain } from '../../../dev/testing/testPathway';
+import { inviteCodeIn } from '#dev/people/invitee';
+import { LiveClient } from '#dev/people/liveClient';
+import { openClinic, PASSWORD } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -3,10 +3,10 @@ import { mostUrgentFirst } from '@mendalong/shared/rules/advice';
 import { hasChoices } from '@mendalong/shared/rules/choices';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { describe, expect, it } from 'vitest';
-import { log } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { tidyDefinition } from '../drafts/tidyDefinition';
+import { log } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { tidyDefinition } from '#features/drafts/tidyDefinition';
 import { starters } from './starters';
 
 const server = serverForTests();

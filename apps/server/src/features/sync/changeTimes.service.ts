@@ -1,8 +1,8 @@
 import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import { correctedTime, steadySkew } from '@mendalong/shared/rules/clockSkew';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../../database/database';
-import { Clock } from '../../services/clock';
+import { Database } from '#database/database';
+import { Clock } from '#services/clock';
 import { PhoneClocksRepository, type PhoneClock } from './phoneClocks.repository';
 
 @Injectable()

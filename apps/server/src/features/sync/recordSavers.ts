@@ -8,11 +8,11 @@ import { isByPerson } from '@mendalong/shared/rules/measurementChanges';
 import { timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import type { Queryable } from '../../database/database';
-import type { Reason } from '../../errors/refusal';
-import type { Space } from '../spaces/space';
-import { episodeEnded } from '../spaces/spaces.reasons';
+import type { SignedInUser } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
+import type { Reason } from '#errors/refusal';
+import type { Space } from '#features/spaces/space';
+import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { noTaskPermission } from './sync.reasons';
 
 /** Who sent a batch, into which locked space. */

@@ -6,10 +6,10 @@ import {
 } from '@mendalong/shared/contracts/sync';
 import type { Language } from '@mendalong/shared/text/language';
 import { Body, Controller, Post } from '@nestjs/common';
-import { Allow, MEMBERS } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { RequestLanguage } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { Allow, MEMBERS } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { RequestLanguage } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { SyncService } from './sync.service';
 
 @Controller('sync')

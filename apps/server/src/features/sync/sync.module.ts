@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { SpacesModule } from '../spaces/spaces.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { ChangeTimesService } from './changeTimes.service';
 import { PhoneClocksRepository } from './phoneClocks.repository';
 import { ReceiptsRepository } from './receipts.repository';

@@ -9,12 +9,12 @@ import {
 import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { isDataFault, LockUnavailable } from '../../database/failures';
-import { describeInvalidInput, describeReason } from '../../errors/errorReply';
-import { InvalidInput, Refusal, type Reason } from '../../errors/refusal';
-import { Logger } from '../../services/logger';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { isDataFault, LockUnavailable } from '#database/failures';
+import { describeInvalidInput, describeReason } from '#errors/errorReply';
+import { InvalidInput, Refusal, type Reason } from '#errors/refusal';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Logger } from '#services/logger';
 import { ChangeTimesService } from './changeTimes.service';
 import { ReceiptsRepository } from './receipts.repository';
 import { RecordSavers, type Delivery, type RefusedRecord } from './recordSavers';

@@ -6,10 +6,10 @@ import {
 } from '@mendalong/shared/contracts/paging';
 import { listedNoteSchema, type ListedNote } from '@mendalong/shared/contracts/taskNotes';
 import { Controller, Get, Post, Query } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { TaskNotesService } from './taskNotes.service';
 
 @Controller('enrolments/:enrolmentId/task-notes')

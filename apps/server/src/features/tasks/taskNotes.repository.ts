@@ -2,8 +2,8 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { ListedNote, TaskNote } from '@mendalong/shared/contracts/taskNotes';
 import type { TaskChange } from '@mendalong/shared/contracts/tasks';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
 
 export interface StoredNote {
   enrolmentId: string;

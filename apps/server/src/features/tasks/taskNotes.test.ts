@@ -2,10 +2,10 @@ import { PAGE_SIZE } from '@mendalong/shared/contracts/paging';
 import { withRecord } from '@mendalong/shared/rules/taskNotes';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { feedOf, replyRecord } from '../../../dev/people/correspondence';
-import { LiveClient } from '../../../dev/people/liveClient';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { feedOf, replyRecord } from '#dev/people/correspondence';
+import { LiveClient } from '#dev/people/liveClient';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

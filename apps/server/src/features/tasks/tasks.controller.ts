@@ -6,10 +6,10 @@ import {
 } from '@mendalong/shared/contracts/paging';
 import { taskSchema, type Task } from '@mendalong/shared/contracts/tasks';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies } from '#http/replies';
 import { TasksService } from './tasks.service';
 
 @Controller('enrolments/:enrolmentId/tasks')

@@ -2,9 +2,9 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import type { Task, TaskChange, TaskRecord } from '@mendalong/shared/contracts/tasks';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
-import type { Space } from '../spaces/space';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
+import type { Space } from '#features/spaces/space';
 
 type TemplateTraits = Pick<TaskTemplate, 'kind' | 'keepsDates'>;
 

@@ -11,9 +11,9 @@ import {
   type TermsVersion,
 } from '@mendalong/shared/contracts/providerSettings';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import { ADMINS, Allow } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { ADMINS, Allow } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { TermsService } from './terms.service';
 
 @Controller('provider/terms')

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { ConsentModule } from '../consent/consent.module';
+import { ConsentModule } from '#features/consent/consent.module';
 import { TermsController } from './terms.controller';
 import { TermsRepository } from './terms.repository';
 import { TermsService } from './terms.service';

@@ -1,8 +1,8 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { NewTerms, TermsVersion } from '@mendalong/shared/contracts/providerSettings';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
 
 @Injectable()
 export class TermsRepository {

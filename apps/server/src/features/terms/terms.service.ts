@@ -6,11 +6,11 @@ import {
 } from '@mendalong/shared/contracts/providerSettings';
 import { Injectable } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { Refusal } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { ConsentRepository } from '../consent/consent.repository';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { ConsentRepository } from '#features/consent/consent.repository';
+import { Clock } from '#services/clock';
 import { termsAlreadyReplaced, termsUnchanged } from './terms.reasons';
 import { TermsRepository } from './terms.repository';
 

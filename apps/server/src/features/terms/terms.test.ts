@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { bodyOf } from '../../../dev/people/client';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { sampleTerms } from '../providers/sampleTerms';
+import { bodyOf } from '#dev/people/client';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { sampleTerms } from '#features/providers/sampleTerms';
 
 const server = serverForTests();
 

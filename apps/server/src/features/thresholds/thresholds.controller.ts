@@ -5,10 +5,10 @@ import {
   type SetThresholdRequest,
 } from '@mendalong/shared/contracts/thresholds';
 import { Body, Controller, Get, Put } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { ThresholdsService } from './thresholds.service';
 
 @Controller('enrolments/:enrolmentId/thresholds')

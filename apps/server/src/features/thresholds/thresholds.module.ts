@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { PathwaysModule } from '../pathways/pathways.module';
-import { SpacesModule } from '../spaces/spaces.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { ThresholdsController } from './thresholds.controller';
 import { ThresholdsRepository } from './thresholds.repository';
 import { ThresholdsService } from './thresholds.service';

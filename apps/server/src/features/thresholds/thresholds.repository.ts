@@ -1,6 +1,6 @@
 import type { OwnThreshold } from '@mendalong/shared/rules/patientRules';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 @Injectable()
 export class ThresholdsRepository {

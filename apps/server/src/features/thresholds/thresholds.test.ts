@@ -1,10 +1,10 @@
 import { builtInLimitsFor } from '@mendalong/shared/rules/builtInLimits';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { log } from '../../../dev/people/readings';
-import { openClinic } from '../../../dev/testing/clinic';
-import { fastHeartRule, pathwayWatching } from '../../../dev/testing/readingRules';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { log } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { fastHeartRule, pathwayWatching } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
 import {
   chestPain,
   fever,
@@ -12,7 +12,7 @@ import {
   symptomPathway,
   symptomPointsRule,
   tiredness,
-} from '../../../dev/testing/symptoms';
+} from '#dev/testing/symptoms';
 
 const server = serverForTests();
 

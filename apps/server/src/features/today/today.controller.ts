@@ -1,9 +1,9 @@
 import { spaceQuerySchema, type SpaceQuery } from '@mendalong/shared/contracts/spaces';
 import { planSchema, todaySchema, type Plan, type Today } from '@mendalong/shared/contracts/today';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Allow, MEMBERS } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies } from '../../http/replies';
+import { Allow, MEMBERS } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies } from '#http/replies';
 import { TodayService } from './today.service';
 
 @Controller()

@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
-import { PathwaysModule } from '../pathways/pathways.module';
-import { PlanningModule } from '../planning/planning.module';
-import { SpacesModule } from '../spaces/spaces.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
+import { PlanningModule } from '#features/planning/planning.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
 import { TodayController } from './today.controller';
 import { TodayRepository } from './today.repository';
 import { TodayService } from './today.service';

@@ -4,9 +4,9 @@ import type { DaySpan } from '@mendalong/shared/contracts/today';
 import type { AnsweredTurns } from '@mendalong/shared/rules/assessmentTurns';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import type { AdvisedBreach } from '../advice/adviceFor';
-import type { Space } from '../spaces/space';
+import type { Queryable } from '#database/database';
+import type { AdvisedBreach } from '#features/advice/adviceFor';
+import type { Space } from '#features/spaces/space';
 
 interface TodayRow extends Pick<
   PathwayVersion,

@@ -8,13 +8,13 @@ import { journeySoFar } from '@mendalong/shared/rules/stageSpans';
 import { stageDayOn, stageOn, type Schedule } from '@mendalong/shared/rules/stages';
 import { asCarerSeesIt } from '@mendalong/shared/rules/taskNotes';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { adviceFor } from '../advice/adviceFor';
-import { VersionsRepository } from '../pathways/versions.repository';
-import { IssuedWorkRepository } from '../planning/issuedWork.repository';
-import type { Space } from '../spaces/space';
-import { SpacesService } from '../spaces/spaces.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { adviceFor } from '#features/advice/adviceFor';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
+import type { Space } from '#features/spaces/space';
+import { SpacesService } from '#features/spaces/spaces.service';
 import { TodayRepository } from './today.repository';
 
 @Injectable()

@@ -3,9 +3,9 @@ import {
   type NotificationSettings,
 } from '@mendalong/shared/contracts/updates';
 import { Body, Controller, Get, Put } from '@nestjs/common';
-import { Allow, MEMBERS } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, MEMBERS } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { UpdateNoticesService } from './updateNotices.service';
 
 @Controller('account/notifications')

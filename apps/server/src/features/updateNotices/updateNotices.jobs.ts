@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '../../jobs/job';
+import type { Job } from '#jobs/job';
 
 const noticeSchema = z.object({
   about: z.enum(['update', 'answer']),

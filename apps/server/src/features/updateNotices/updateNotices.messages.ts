@@ -1,4 +1,4 @@
-import type { Message } from '../messaging/messaging.service';
+import type { Message } from '#features/messaging/messaging.service';
 
 export const newUpdateMessage: Message = {
   en: { title: 'New update', body: 'The care team has written. Tap to read it.' },

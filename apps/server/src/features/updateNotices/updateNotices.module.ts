@@ -1,6 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { JobRunner } from '../../jobs/jobRunner';
-import { MessagingModule } from '../messaging/messaging.module';
+import { MessagingModule } from '#features/messaging/messaging.module';
+import { JobRunner } from '#jobs/jobRunner';
 import { NotificationSettingsController } from './notificationSettings.controller';
 import { pushLibraryAnswerJob, pushUpdateNoticeJob } from './updateNotices.jobs';
 import { UpdateNoticesRepository } from './updateNotices.repository';

@@ -1,7 +1,7 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { NotificationSettings } from '@mendalong/shared/contracts/updates';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 import type { LibraryAnswer } from './updateNotices.jobs';
 
 export interface Reader {

@@ -1,9 +1,9 @@
 import type { NotificationSettings } from '@mendalong/shared/contracts/updates';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
-import { JobsRepository } from '../../jobs/jobs.repository';
-import { MessagingService } from '../messaging/messaging.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { MessagingService } from '#features/messaging/messaging.service';
+import { JobsRepository } from '#jobs/jobs.repository';
 import {
   pushLibraryAnswerJob,
   pushUpdateNoticeJob,

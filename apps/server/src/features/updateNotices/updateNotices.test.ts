@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { removeCarer } from '../../../dev/people/circle';
-import { answerReply, sendReply, sendUpdate } from '../../../dev/people/correspondence';
-import { answerQuestion, libraryOf, markRecord } from '../../../dev/people/reading';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+import { removeCarer } from '#dev/people/circle';
+import { answerReply, sendReply, sendUpdate } from '#dev/people/correspondence';
+import { answerQuestion, libraryOf, markRecord } from '#dev/people/reading';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 let nurse, patient, carer;

@@ -3,10 +3,10 @@ import {
   type AnswerReplyRequest,
 } from '@mendalong/shared/contracts/updates';
 import { Body, Controller, Post } from '@nestjs/common';
-import { Allow, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { RepliesWithNothing } from '../../http/replies';
+import { Allow, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { RepliesWithNothing } from '#http/replies';
 import { UpdatesService } from './updates.service';
 
 @Controller('enrolments/:enrolmentId/task-notes/:noteId')

@@ -1,6 +1,6 @@
 import type { AnswerReplyRequest, ReplyRecord } from '@mendalong/shared/contracts/updates';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 
 /** A reply from the patient or a carer. */
 export interface StoredReply {

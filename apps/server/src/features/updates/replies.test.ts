@@ -6,9 +6,9 @@ import {
   replyRecord,
   sendReply,
   sendUpdate,
-} from '../../../dev/people/correspondence';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+} from '#dev/people/correspondence';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 

@@ -11,10 +11,10 @@ import {
   type Update,
 } from '@mendalong/shared/contracts/updates';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import { Allow, EVERYONE, STAFF } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { IdParam } from '../../http/parameters';
-import { Replies, RepliesWithNothing } from '../../http/replies';
+import { Allow, EVERYONE, STAFF } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { IdParam } from '#http/parameters';
+import { Replies, RepliesWithNothing } from '#http/replies';
 import { UpdatesService } from './updates.service';
 
 @Controller('enrolments/:enrolmentId/updates')

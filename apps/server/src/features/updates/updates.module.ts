@@ -1,10 +1,10 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { LiveModule } from '../live/live.module';
-import { SpacesModule } from '../spaces/spaces.module';
-import { RecordSavers, saveEach } from '../sync/recordSavers';
-import { SyncModule } from '../sync/sync.module';
-import { TasksModule } from '../tasks/tasks.module';
-import { UpdateNoticesModule } from '../updateNotices/updateNotices.module';
+import { LiveModule } from '#features/live/live.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { RecordSavers, saveEach } from '#features/sync/recordSavers';
+import { SyncModule } from '#features/sync/sync.module';
+import { TasksModule } from '#features/tasks/tasks.module';
+import { UpdateNoticesModule } from '#features/updateNotices/updateNotices.module';
 import { NoteAnswersController } from './noteAnswers.controller';
 import { RepliesController } from './replies.controller';
 import { RepliesRepository } from './replies.repository';

@@ -5,9 +5,9 @@ import type {
   UpdateReadRecord,
 } from '@mendalong/shared/contracts/updates';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { PAGE_LIMIT, toPage } from '../../database/paging';
-import type { Space } from '../spaces/space';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
+import type { Space } from '#features/spaces/space';
 
 export interface Sending extends SendUpdateRequest {
   /** One carer who reads it as well as the patient. */

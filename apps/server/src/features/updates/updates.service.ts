@@ -6,16 +6,16 @@ import type {
   UpdateReadRecord,
 } from '@mendalong/shared/contracts/updates';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database, type Queryable } from '../../database/database';
-import { notFound } from '../../errors/reasons';
-import { Refusal, type Reason } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
-import { episodeEnded } from '../spaces/spaces.reasons';
-import { SpacesService } from '../spaces/spaces.service';
-import type { Delivery } from '../sync/recordSavers';
-import { TaskNotesService } from '../tasks/taskNotes.service';
-import { UpdateNoticesService } from '../updateNotices/updateNotices.service';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal, type Reason } from '#errors/refusal';
+import { episodeEnded } from '#features/spaces/spaces.reasons';
+import { SpacesService } from '#features/spaces/spaces.service';
+import type { Delivery } from '#features/sync/recordSavers';
+import { TaskNotesService } from '#features/tasks/taskNotes.service';
+import { UpdateNoticesService } from '#features/updateNotices/updateNotices.service';
+import { Clock } from '#services/clock';
 import { UpdatesRepository, type Sending } from './updates.repository';
 
 @Injectable()

@@ -6,9 +6,9 @@ import {
   sendReply,
   sendUpdate,
   updateRequest,
-} from '../../../dev/people/correspondence';
-import { openClinic } from '../../../dev/testing/clinic';
-import { serverForTests } from '../../../dev/testing/serverForTests';
+} from '#dev/people/correspondence';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 let clinic, nurse, patient, updatesPath;

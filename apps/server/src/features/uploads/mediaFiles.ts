@@ -6,9 +6,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
-import { Config } from '../../config/config';
-import { Refusal, type Reason } from '../../errors/refusal';
-import { Clock } from '../../services/clock';
+import { Config } from '#config/config';
+import { Refusal, type Reason } from '#errors/refusal';
+import { Clock } from '#services/clock';
 import { fileTooLarge, uploadInterrupted } from './uploads.reasons';
 
 export interface FileKind {

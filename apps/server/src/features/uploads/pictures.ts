@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
-import { Refusal } from '../../errors/refusal';
+import { Refusal } from '#errors/refusal';
 import type { FileKind } from './mediaFiles';
 import { damagedPicture, notAPicture, tooManyPixels } from './uploads.reasons';
 

@@ -1,6 +1,6 @@
 import type { UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '#database/database';
 import type { StoredFile } from './mediaFiles';
 
 @Injectable()

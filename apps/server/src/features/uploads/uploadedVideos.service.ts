@@ -2,9 +2,9 @@ import { VIDEO_LIMIT_MEGABYTES, type UploadedVideo } from '@mendalong/shared/con
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
-import type { SignedInUser } from '../../access/signedInUser';
-import { Database } from '../../database/database';
-import { Clock } from '../../services/clock';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { Clock } from '#services/clock';
 import { MediaFiles, type FileKind } from './mediaFiles';
 import { UploadedVideosRepository } from './uploadedVideos.repository';
 import { notAVideo } from './uploads.reasons';

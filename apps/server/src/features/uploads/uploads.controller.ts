@@ -1,10 +1,10 @@
 import { uploadedVideoSchema, type UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import { Controller, Post } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
-import { ADMINS, Allow } from '../../access/access';
-import { CurrentUser, type SignedInUser } from '../../access/signedInUser';
-import { TakesUpload, Upload } from '../../http/bodies';
-import { Replies } from '../../http/replies';
+import { ADMINS, Allow } from '#access/access';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { TakesUpload, Upload } from '#http/bodies';
+import { Replies } from '#http/replies';
 import { UploadedVideosService } from './uploadedVideos.service';
 
 @Controller('uploads')

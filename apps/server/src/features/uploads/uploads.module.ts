@@ -1,5 +1,5 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { EVERY_HOUR, JobRunner } from '../../jobs/jobRunner';
+import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import { MediaFiles } from './mediaFiles';
 import { UploadedVideosRepository } from './uploadedVideos.repository';
 import { UploadedVideosService } from './uploadedVideos.service';

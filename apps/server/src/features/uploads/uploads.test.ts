@@ -9,11 +9,11 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
-import { mp4Of, PathwayAuthor, uploadVideo } from '../../../dev/people/pathwayAuthor';
-import { openClinic } from '../../../dev/testing/clinic';
-import { filesIn } from '../../../dev/testing/filesIn';
-import { serverForTests } from '../../../dev/testing/serverForTests';
-import { contentItem } from '../../../dev/testing/testPathway';
+import { mp4Of, PathwayAuthor, uploadVideo } from '#dev/people/pathwayAuthor';
+import { openClinic } from '#dev/testing/clinic';
+import { filesIn } from '#dev/testing/filesIn';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { contentItem } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -1,4 +1,4 @@
-import { InvalidInput } from '../../errors/refusal';
+import { InvalidInput } from '#errors/refusal';
 
 /** Not part of the contract, which has no clock. */
 export function refuseFutureBirthDate(dateOfBirth: string, now: Date): void {

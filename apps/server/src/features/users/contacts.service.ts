@@ -1,9 +1,9 @@
 import type { Invitee } from '@mendalong/shared/contracts/invitee';
 import { phoneToStore } from '@mendalong/shared/rules/phoneToStore';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { InvalidInput } from '../../errors/refusal';
-import { ProvidersRepository } from '../providers/providers.repository';
+import type { Queryable } from '#database/database';
+import { InvalidInput } from '#errors/refusal';
+import { ProvidersRepository } from '#features/providers/providers.repository';
 import type { Contact } from './users.repository';
 
 @Injectable()

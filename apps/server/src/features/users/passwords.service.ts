@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { Refusal } from '../../errors/refusal';
-import { PasswordHasher } from '../../services/passwordHasher';
+import { Refusal } from '#errors/refusal';
+import { PasswordHasher } from '#services/passwordHasher';
 import { isCommonPassword } from './commonPasswords';
 import { passwordCommon } from './users.reasons';
 

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { ProvidersModule } from '../providers/providers.module';
+import { ProvidersModule } from '#features/providers/providers.module';
 import { ContactsService } from './contacts.service';
 import { PasswordsService } from './passwords.service';
 import { UsersRepository } from './users.repository';

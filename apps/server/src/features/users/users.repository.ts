@@ -1,9 +1,9 @@
 import type { Role, User } from '@mendalong/shared/contracts/profile';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../database/database';
-import { violatedConstraint } from '../../database/failures';
-import { InvalidInput, Refusal } from '../../errors/refusal';
+import type { Queryable } from '#database/database';
+import { violatedConstraint } from '#database/failures';
+import { InvalidInput, Refusal } from '#errors/refusal';
 import { emailTaken, phoneTaken } from './users.reasons';
 
 export interface Contact {

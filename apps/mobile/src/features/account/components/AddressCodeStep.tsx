@@ -3,12 +3,12 @@ import { addressProofSchema } from '@mendalong/shared/contracts/account';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
-import { Text } from '../../../components/ui/Text';
-import { confirmAddress } from '../../../services/api/account';
-import { useStores } from '../../../store/hooks';
-import { useSubmit } from '../../../store/useSubmit';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { confirmAddress } from '#services/api/account.ts';
+import { useStores } from '#store/hooks.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 
 interface Props {
   address: string;

@@ -2,8 +2,8 @@ import type { User } from '@mendalong/shared/contracts/profile';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fact } from '../../../components/ui/Fact';
-import { useProfile } from '../../../store/hooks';
+import { Fact } from '#components/ui/Fact.tsx';
+import { useProfile } from '#store/hooks.ts';
 
 export function AddressFacts({ person }: { person: Pick<User, 'email' | 'phone'> }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormText } from '../../../components/ui/formFields';
+import { FormText } from '#components/ui/formFields.tsx';
 
 type Props<Values extends FieldValues> = Omit<ComponentProps<typeof FormText<Values>>, 'label'>;
 

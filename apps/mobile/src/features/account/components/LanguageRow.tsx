@@ -1,13 +1,13 @@
 import { languageSchema } from '@mendalong/shared/text/language';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Choice } from '../../../components/ui/Choice';
-import { Stack } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { useProfile } from '../../../store/hooks';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useProfile } from '#store/hooks.ts';
 import { useSavePreferences } from '../useSavePreferences';
 
 export function LanguageRow(): ReactElement {

@@ -3,12 +3,12 @@ import { nameChangeSchema } from '@mendalong/shared/contracts/account';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
-import { Sheet } from '../../../components/ui/Sheet';
-import { changeName } from '../../../services/api/account';
-import { useProfile, useStores } from '../../../store/hooks';
-import { useSubmit } from '../../../store/useSubmit';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { changeName } from '#services/api/account.ts';
+import { useProfile, useStores } from '#store/hooks.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 
 interface Props {
   onSaved: () => Promise<void>;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { useProfile } from '../../../store/hooks';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { useProfile } from '#store/hooks.ts';
 
 export function PrivacyRows(): ReactElement {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/ui/Avatar';
-import { Card } from '../../../components/ui/Card';
-import { Chevron } from '../../../components/ui/Icon';
-import { Fill, Inline } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { useProfile } from '../../../store/hooks';
+import { Avatar } from '#components/ui/Avatar.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Chevron } from '#components/ui/Icon.tsx';
+import { Fill, Inline } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
+import { useProfile } from '#store/hooks.ts';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { SignOutEverywhereSheet } from './SignOutEverywhereSheet';
 
 export function SecurityRows(): ReactElement {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { useStores } from '../../../store/hooks';
-import { retireToken } from '../../../store/retiredToken';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { useStores } from '#store/hooks.ts';
+import { retireToken } from '#store/retiredToken.ts';
+import { useAction } from '#store/useAction.ts';
 import { countUnsent, leavePhone } from '../leavePhone';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { endAllSessions } from '../../../services/api/account';
-import { useOutbox, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { endAllSessions } from '#services/api/account.ts';
+import { useOutbox, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 import { countUnsent, leavePhone } from '../leavePhone';
 
 export function SignOutEverywhereSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,13 +1,13 @@
 import { unitsSchema } from '@mendalong/shared/contracts/profile';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Chips } from '../../../components/ui/Chips';
-import { Field } from '../../../components/ui/Field';
-import { Row } from '../../../components/ui/Row';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { useProfile } from '../../../store/hooks';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Chips } from '#components/ui/Chips.tsx';
+import { Field } from '#components/ui/Field.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useProfile } from '#store/hooks.ts';
 import { useSavePreferences } from '../useSavePreferences';
 
 export function UnitsRow(): ReactElement {

@@ -2,12 +2,12 @@ import type { Channel } from '@mendalong/shared/contracts/invites';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { useToast } from '../../../components/ui/Toast';
-import { useProfile, useSession } from '../../../store/hooks';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useProfile, useSession } from '#store/hooks.ts';
 import { AddressSheet } from '../components/AddressSheet';
 import { NameSheet } from '../components/NameSheet';
 

@@ -1,13 +1,13 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Button } from '../../../components/ui/Button';
-import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { useOpenSheet } from '../../../components/ui/SheetHost';
-import { acknowledgeAlert } from '../../../services/api/alerts';
-import { useCache, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { ButtonRow } from '#components/ui/ButtonRow.tsx';
+import { useOpenSheet } from '#components/ui/SheetHost.tsx';
+import { acknowledgeAlert } from '#services/api/alerts.ts';
+import { useCache, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 import { ResolveSheet } from './ResolveSheet';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type { AlertCall } from '@mendalong/shared/contracts/alertCalls';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
+import { Button } from '#components/ui/Button.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
 import { CallSteps } from './CallSteps';
 
 /** An escalation tells every administrator, and that list would push the next alert out of sight. */

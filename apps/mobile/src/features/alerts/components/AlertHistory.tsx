@@ -2,9 +2,9 @@ import type { Alert } from '@mendalong/shared/contracts/alerts';
 import { firstSeen } from '@mendalong/shared/rules/alertRecord';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
+import { Button } from '#components/ui/Button.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
 import { AlertStep } from './AlertStep';
 
 /** A longer history would push the alert's buttons out of sight. */

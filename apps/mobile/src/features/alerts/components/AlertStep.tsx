@@ -3,10 +3,10 @@ import type { Alert } from '@mendalong/shared/contracts/alerts';
 import { firstSeen, timeBetween } from '@mendalong/shared/rules/alertRecord';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LeadingIcon, type IconName } from '../../../components/ui/Icon';
-import { Fill, Inline } from '../../../components/ui/layout';
-import { Text, type Ink } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { LeadingIcon, type IconName } from '#components/ui/Icon.tsx';
+import { Fill, Inline } from '#components/ui/layout.ts';
+import { Text, type Ink } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 const LOOKS: Record<AlertEvent['kind'], { name: IconName; ink: Ink }> = {
   acknowledged: { name: 'eye-outline', ink: 'secondary' },

@@ -5,12 +5,12 @@ import { chosenOptions, offeredOptions } from '@mendalong/shared/rules/choices';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../../components/ui/Choice';
-import { Field } from '../../../components/ui/Field';
-import { useBoundField } from '../../../components/ui/formFields';
-import { Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { useFormat } from '../../../localization/useFormat';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Field } from '#components/ui/Field.tsx';
+import { useBoundField } from '#components/ui/formFields.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 import { useRuleWording } from '../useRuleWording';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type { CallStep } from '@mendalong/shared/contracts/alertCalls';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, type IconName } from '../../../components/ui/Icon';
-import { Fill, Inline, Spread, Stack } from '../../../components/ui/layout';
-import { Text, type Ink } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { Icon, type IconName } from '#components/ui/Icon.tsx';
+import { Fill, Inline, Spread, Stack } from '#components/ui/layout.ts';
+import { Text, type Ink } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 const LOOKS: Record<CallStep['outcome'], { name: IconName; ink: Ink }> = {
   push_sent: { name: 'notifications-outline', ink: 'secondary' },

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { Pending } from '../../../components/ui/Pending';
-import { alertsQuery } from '../../../services/api/alerts';
-import { usePagedData } from '../../../store/usePagedData';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Pending } from '#components/ui/Pending.tsx';
+import { alertsQuery } from '#services/api/alerts.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { AlertCard } from './AlertCard';
 
 interface Props {

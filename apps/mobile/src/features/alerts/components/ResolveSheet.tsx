@@ -3,17 +3,17 @@ import { alertNoteRequestSchema, type Alert } from '@mendalong/shared/contracts/
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
-import { Notice } from '../../../components/ui/Notice';
-import { Sheet } from '../../../components/ui/Sheet';
-import { useToast } from '../../../components/ui/Toast';
-import { addAlertNote, alertsQuery, resolveAlert } from '../../../services/api/alerts';
-import { refusalCode } from '../../../services/api/apiError';
-import { useCache, useProfile, useStores } from '../../../store/hooks';
-import { useKeptTyping } from '../../../store/useKeptTyping';
-import { usePagedData } from '../../../store/usePagedData';
-import { useSubmit } from '../../../store/useSubmit';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { addAlertNote, alertsQuery, resolveAlert } from '#services/api/alerts.ts';
+import { refusalCode } from '#services/api/apiError.ts';
+import { useCache, useProfile, useStores } from '#store/hooks.ts';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
+import { usePagedData } from '#store/usePagedData.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { AlertBreaches } from './AlertBreaches';
 import { AlertStep } from './AlertStep';
 

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { alertsQuery } from '../../../services/api/alerts';
-import { usePagedData } from '../../../store/usePagedData';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { alertsQuery } from '#services/api/alerts.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { AlertCard } from '../components/AlertCard';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;

@@ -5,16 +5,16 @@ import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { Inline, Spread } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { useUnsentEntry } from '../../../store/hooks';
-import { Advice } from '../../help/components/Advice';
-import { useAdviceOn } from '../../help/useAdviceOn';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Inline, Spread } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { Advice } from '#features/help/components/Advice.tsx';
+import { useAdviceOn } from '#features/help/useAdviceOn.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { useUnsentEntry } from '#store/hooks.ts';
 
 interface Props {
   assessment: PendingAssessment;

@@ -3,12 +3,12 @@ import { isRequired } from '@mendalong/shared/rules/answers';
 import { offeredOptions, toggleChoice } from '@mendalong/shared/rules/choices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../../components/ui/Choice';
-import { Stack } from '../../../components/ui/layout';
-import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
-import { Text } from '../../../components/ui/Text';
-import { TextField } from '../../../components/ui/TextField';
-import { useFormat } from '../../../localization/useFormat';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { TextField } from '#components/ui/TextField.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 import { Scale } from './Scale';
 
 interface Props<Type extends Question['type'] = Question['type']> {

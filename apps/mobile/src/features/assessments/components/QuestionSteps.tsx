@@ -1,15 +1,15 @@
 import type { Answer, Answers, Question } from '@mendalong/shared/contracts/questions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { FailureNotice } from '../../../components/ui/FailureNotice';
-import { Grow, Stack, Wrap } from '../../../components/ui/layout';
-import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
-import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { useAction } from '../../../store/useAction';
+import { Button } from '#components/ui/Button.tsx';
+import { FailureNotice } from '#components/ui/FailureNotice.tsx';
+import { Grow, Stack, Wrap } from '#components/ui/layout.ts';
+import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
+import { ProgressBar } from '#components/ui/ProgressBar.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useAction } from '#store/useAction.ts';
 import { checkInput } from '../checkInput';
 import { QuestionInput } from './QuestionInput';
 

@@ -3,9 +3,9 @@ import { SCALE_STEPS } from '@mendalong/shared/rules/answers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Spread, Stack, Wrap } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
+import { Spread, Stack, Wrap } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
 
 interface Props {
   question: Extract<Question, { type: 'scale' }>;

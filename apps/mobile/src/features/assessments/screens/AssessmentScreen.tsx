@@ -3,9 +3,9 @@ import type { OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
 import { rulesJudging } from '@mendalong/shared/rules/rescoring';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
-import { GoneScreen } from '../../../components/ui/GoneScreen';
-import { useSpace, useStores } from '../../../store/hooks';
-import { useCurrentDay } from '../../today/useCurrentDay';
+import { GoneScreen } from '#components/ui/GoneScreen.tsx';
+import { useCurrentDay } from '#features/today/useCurrentDay.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
 import { AssessmentResult } from '../components/AssessmentResult';
 import { QuestionSteps } from '../components/QuestionSteps';
 

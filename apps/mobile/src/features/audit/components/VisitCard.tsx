@@ -2,10 +2,10 @@ import type { Visit } from '@mendalong/shared/contracts/auditLog';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 import { linesOf, type VisitLine } from '../visitLines';
 
 interface Props {

@@ -6,15 +6,15 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '../../../components/ui/Chips';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { LinkCard } from '../../../components/ui/LinkCard';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { SearchField } from '../../../components/ui/SearchField';
-import { useSearchWords } from '../../../components/ui/useSearchWords';
-import { useFormat } from '../../../localization/useFormat';
-import { auditedPeopleQuery } from '../../../services/api/auditLog';
-import { usePagedData } from '../../../store/usePagedData';
+import { Chips } from '#components/ui/Chips.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { LinkCard } from '#components/ui/LinkCard.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { SearchField } from '#components/ui/SearchField.tsx';
+import { useSearchWords } from '#components/ui/useSearchWords.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { auditedPeopleQuery } from '#services/api/auditLog.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 
 export function AuditSearchScreen(): ReactElement {
   const { t } = useTranslation();

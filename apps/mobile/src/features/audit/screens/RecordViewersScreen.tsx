@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { recordVisitsQuery } from '../../../services/api/auditLog';
-import { usePagedData } from '../../../store/usePagedData';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { recordVisitsQuery } from '#services/api/auditLog.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { VisitCard } from '../components/VisitCard';
 
 export function RecordViewersScreen(): ReactElement {

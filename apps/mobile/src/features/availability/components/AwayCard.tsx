@@ -1,9 +1,9 @@
 import type { Availability } from '@mendalong/shared/contracts/availability';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
 import { whereAlertsGo } from '../whereAlertsGo';
 import { ComeBackButton } from './ComeBackButton';
 import { CoverSheet } from './CoverSheet';

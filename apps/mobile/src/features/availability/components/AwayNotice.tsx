@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import { availabilityQuery } from '../../../services/api/availability';
-import { useServerData } from '../../../store/useServerData';
+import { Notice } from '#components/ui/Notice.tsx';
+import { availabilityQuery } from '#services/api/availability.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { whereAlertsGo } from '../whereAlertsGo';
 import { ComeBackButton } from './ComeBackButton';
 import { CoveringNotice } from './CoveringNotice';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { setAvailability } from '../../../services/api/availability';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { setAvailability } from '#services/api/availability.ts';
 
 export function ComeBackButton(): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import type { Availability } from '@mendalong/shared/contracts/availability';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Choice } from '../../../components/ui/Choice';
-import { Stack } from '../../../components/ui/layout';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { setAvailability } from '../../../services/api/availability';
-import { useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { setAvailability } from '#services/api/availability.ts';
+import { useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 
 interface Props {
   availability: Availability;

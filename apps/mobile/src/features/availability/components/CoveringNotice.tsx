@@ -1,8 +1,8 @@
 import type { Availability } from '@mendalong/shared/contracts/availability';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import { useProfile } from '../../../store/hooks';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useProfile } from '#store/hooks.ts';
 
 export function CoveringNotice({
   availability,

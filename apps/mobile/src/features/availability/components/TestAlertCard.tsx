@@ -2,16 +2,16 @@ import type { AlertCall } from '@mendalong/shared/contracts/alertCalls';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { Text } from '../../../components/ui/Text';
-import { sendTestAlert } from '../../../services/api/availability';
-import { useProfile, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
-import { CallSteps } from '../../alerts/components/CallSteps';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { CallSteps } from '#features/alerts/components/CallSteps.tsx';
+import { sendTestAlert } from '#services/api/availability.ts';
+import { useProfile, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 
 export function TestAlertCard({ lastTest }: { lastTest: AlertCall | null }): ReactElement {
   const { t } = useTranslation();

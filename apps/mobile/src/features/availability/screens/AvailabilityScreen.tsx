@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { PendingScreen, Screen } from '../../../components/ui/Screen';
-import { availabilityQuery } from '../../../services/api/availability';
-import { useServerData } from '../../../store/useServerData';
-import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
+import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { NotificationsOffNotice } from '#features/notifications/components/NotificationsOffNotice.tsx';
+import { availabilityQuery } from '#services/api/availability.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { AwayCard } from '../components/AwayCard';
 import { CoveringNotice } from '../components/CoveringNotice';
 import { TestAlertCard } from '../components/TestAlertCard';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
+import { Row } from '#components/ui/Row.tsx';
 
 export function CircleRow(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { CIRCLE_SIZE, type CircleMember } from '@mendalong/shared/contracts/circle';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
+import { Button } from '#components/ui/Button.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
 import { InviteCarerSheet } from './InviteCarerSheet';
 
 /** Says that the circle is full before anything has been typed. */

@@ -3,16 +3,16 @@ import { carerInviteRequestSchema, relationSchema } from '@mendalong/shared/cont
 import { useEffect, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormChips, FormSwitch, FormText } from '../../../components/ui/formFields';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { useToast } from '../../../components/ui/Toast';
-import { inviteCarer } from '../../../services/api/circle';
-import { useSpace, useStores } from '../../../store/hooks';
-import { useSubmit } from '../../../store/useSubmit';
-import { EmailField, PhoneField } from '../../enrol/components/ContactFields';
-import { ChannelField } from '../../enrol/components/InviteAddressFields';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormChips, FormSwitch, FormText } from '#components/ui/formFields.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { EmailField, PhoneField } from '#features/enrol/components/ContactFields.tsx';
+import { ChannelField } from '#features/enrol/components/InviteAddressFields.tsx';
+import { inviteCarer } from '#services/api/circle.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { useReloadCircle } from '../useReloadCircle';
 
 export function InviteCarerSheet({ onClose }: { onClose: () => void }): ReactElement {

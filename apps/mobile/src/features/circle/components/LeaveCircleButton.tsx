@@ -1,14 +1,14 @@
 import { firstNameOf } from '@mendalong/shared/rules/names';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { useToast } from '../../../components/ui/Toast';
-import { useSpace, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 import { countUnsentIn, leaveSpace } from '../leaveSpace';
 
 export function LeaveCircleButton(): ReactElement {

@@ -1,10 +1,10 @@
 import { CIRCLE_SIZE, type Circle, type CircleMember } from '@mendalong/shared/contracts/circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
+import { Card } from '#components/ui/Card.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
 import { MemberHeading } from './MemberHeading';
 
 interface Props {

@@ -2,11 +2,11 @@ import type { CircleMember } from '@mendalong/shared/contracts/circle';
 import { formatAddress } from '@mendalong/shared/rules/phoneNumbers';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/ui/Avatar';
-import { Badge } from '../../../components/ui/Badge';
-import { Fill, Inline, Stack, Wrap } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useProfile } from '../../../store/hooks';
+import { Avatar } from '#components/ui/Avatar.tsx';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Fill, Inline, Stack, Wrap } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useProfile } from '#store/hooks.ts';
 
 interface Props {
   member: CircleMember;

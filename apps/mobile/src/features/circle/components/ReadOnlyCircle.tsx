@@ -1,13 +1,13 @@
 import type { Circle } from '@mendalong/shared/contracts/circle';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Card } from '../../../components/ui/Card';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { Notice } from '../../../components/ui/Notice';
-import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
-import { PendingScreen, Screen } from '../../../components/ui/Screen';
-import type { ServerData } from '../../../store/useServerData';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { OutOfDateNotice } from '#components/ui/OutOfDateNotice.tsx';
+import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import type { ServerData } from '#store/useServerData.ts';
 import { MemberGroups } from './MemberGroups';
 import { MemberHeading } from './MemberHeading';
 

@@ -1,12 +1,12 @@
 import type { CircleMember } from '@mendalong/shared/contracts/circle';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { useToast } from '../../../components/ui/Toast';
-import { removeCarer } from '../../../services/api/circle';
-import { useSpace, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { Button } from '#components/ui/Button.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { removeCarer } from '#services/api/circle.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 import { useReloadCircle } from '../useReloadCircle';
 
 /** Revokes a member, or cancels the invite of someone who has not joined. */

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { patientCircleQuery } from '../../../services/api/circle';
-import { useServerData } from '../../../store/useServerData';
+import { patientCircleQuery } from '#services/api/circle.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { ReadOnlyCircle } from '../components/ReadOnlyCircle';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;

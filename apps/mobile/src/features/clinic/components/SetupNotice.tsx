@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { pathwaysQuery } from '../../../services/api/pathways';
-import { useServerData } from '../../../store/useServerData';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { pathwaysQuery } from '#services/api/pathways.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 /** Shows a new clinic's administrator where to begin: nobody can be enrolled without a pathway. */
 export function SetupNotice(): ReactElement | null {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fill, Inline } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { useProfile, useSession } from '../../../store/hooks';
-import { ProviderLogo } from '../../provider/components/ProviderLogo';
-import { SampleTermsNotice } from '../../terms/components/SampleTermsNotice';
+import { Fill, Inline } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { ProviderLogo } from '#features/provider/components/ProviderLogo.tsx';
+import { SampleTermsNotice } from '#features/terms/components/SampleTermsNotice.tsx';
+import { useProfile, useSession } from '#store/hooks.ts';
 
 export function ClinicScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useSpace } from '../../../store/hooks';
-import { ImportedWarnings } from '../../healthStore/components/ImportedWarnings';
-import { TodayAdvice } from '../../help/components/TodayAdvice';
-import { useTodayAdvice } from '../../help/useTodayAdvice';
-import { SpaceBadge } from '../../spaces/components/SpaceBadge';
+import { ImportedWarnings } from '#features/healthStore/components/ImportedWarnings.tsx';
+import { TodayAdvice } from '#features/help/components/TodayAdvice.tsx';
+import { useTodayAdvice } from '#features/help/useTodayAdvice.ts';
+import { SpaceBadge } from '#features/spaces/components/SpaceBadge.tsx';
+import { useSpace } from '#store/hooks.ts';
 
 /** Consent covers Today, so it repeats the advice that stands there. */
 export function AdviceBeforeTerms(): ReactElement {

@@ -2,12 +2,12 @@ import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/nativ
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Banner } from '../../../components/ui/Banner';
-import { useIsSheetOpen } from '../../../components/ui/SheetQueue';
-import { termsQuery } from '../../../services/api/consent';
-import { useConnection, useSession, useStores } from '../../../store/hooks';
-import { hasNewTerms, isStaffSession } from '../../../store/session';
-import { useServerData } from '../../../store/useServerData';
+import { Banner } from '#components/ui/Banner.tsx';
+import { useIsSheetOpen } from '#components/ui/SheetQueue.tsx';
+import { termsQuery } from '#services/api/consent.ts';
+import { useConnection, useSession, useStores } from '#store/hooks.ts';
+import { hasNewTerms, isStaffSession } from '#store/session.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 // The first three work without the terms, and nothing may come before the advice on the others.
 const SCREENS_WITHOUT_BANNER: (keyof ReactNavigation.RootParamList)[] = [

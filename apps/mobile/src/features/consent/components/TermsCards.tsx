@@ -1,9 +1,9 @@
 import type { TermsWording } from '@mendalong/shared/contracts/consent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
+import { Card } from '#components/ui/Card.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
 
 export function TermsCards({ wording }: { wording: TermsWording }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import { PendingScreen, Screen } from '../../../components/ui/Screen';
-import { useFormat } from '../../../localization/useFormat';
-import { acceptedTermsQuery } from '../../../services/api/consent';
-import { useServerData } from '../../../store/useServerData';
+import { Notice } from '#components/ui/Notice.tsx';
+import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { acceptedTermsQuery } from '#services/api/consent.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { TermsCards } from '../components/TermsCards';
 
 export function AcceptedTermsScreen(): ReactElement {

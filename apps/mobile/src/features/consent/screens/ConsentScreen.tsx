@@ -2,28 +2,22 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { FailureNotice } from '../../../components/ui/FailureNotice';
-import { Grow, Stack, Wrap } from '../../../components/ui/layout';
-import { Masthead } from '../../../components/ui/Masthead';
-import { Pending } from '../../../components/ui/Pending';
-import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { useIsCramped } from '../../../components/ui/useIsCramped';
-import { acceptTerms, termsQuery } from '../../../services/api/consent';
-import {
-  SpaceContext,
-  useConnection,
-  useProfile,
-  useSession,
-  useStores,
-} from '../../../store/hooks';
-import { currentSpace } from '../../../store/session';
-import { useAction } from '../../../store/useAction';
-import { useServerData } from '../../../store/useServerData';
-import { SignOutButton } from '../../account/components/SignOutButton';
-import { HelpButton } from '../../help/components/HelpButton';
-import { ProviderLogo } from '../../provider/components/ProviderLogo';
+import { Button } from '#components/ui/Button.tsx';
+import { FailureNotice } from '#components/ui/FailureNotice.tsx';
+import { Grow, Stack, Wrap } from '#components/ui/layout.ts';
+import { Masthead } from '#components/ui/Masthead.tsx';
+import { Pending } from '#components/ui/Pending.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useIsCramped } from '#components/ui/useIsCramped.ts';
+import { SignOutButton } from '#features/account/components/SignOutButton.tsx';
+import { HelpButton } from '#features/help/components/HelpButton.tsx';
+import { ProviderLogo } from '#features/provider/components/ProviderLogo.tsx';
+import { acceptTerms, termsQuery } from '#services/api/consent.ts';
+import { SpaceContext, useConnection, useProfile, useSession, useStores } from '#store/hooks.ts';
+import { currentSpace } from '#store/session.ts';
+import { useAction } from '#store/useAction.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { AdviceBeforeTerms } from '../components/AdviceBeforeTerms';
 import { TermsCards } from '../components/TermsCards';
 

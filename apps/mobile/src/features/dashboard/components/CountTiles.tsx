@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { Icon } from '../../../components/ui/Icon';
-import { Fill, Inline, Wrap } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { useFormat } from '../../../localization/useFormat';
-import { tileCountsQuery } from '../../../services/api/dashboard';
-import { useServerData } from '../../../store/useServerData';
-import type { Tone } from '../../../theme/theme';
+import { Icon } from '#components/ui/Icon.tsx';
+import { Fill, Inline, Wrap } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { tileCountsQuery } from '#services/api/dashboard.ts';
+import { useServerData } from '#store/useServerData.ts';
+import type { Tone } from '#theme/theme.ts';
 
 const TILES: { tile: DashboardTile; tone: Tone }[] = [
   { tile: 'alerts', tone: 'error' },

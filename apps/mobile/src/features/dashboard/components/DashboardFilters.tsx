@@ -3,11 +3,11 @@ import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import type { Option } from '../../../components/ui/Choice';
-import { Wrap } from '../../../components/ui/layout';
-import { SelectField } from '../../../components/ui/SelectField';
-import { pathwaysQuery } from '../../../services/api/pathways';
-import { useServerData } from '../../../store/useServerData';
+import type { Option } from '#components/ui/Choice.tsx';
+import { Wrap } from '#components/ui/layout.ts';
+import { SelectField } from '#components/ui/SelectField.tsx';
+import { pathwaysQuery } from '#services/api/pathways.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 const ALERT_FILTERS = dashboardFilterSchema.shape.alert.unwrap().options;
 

@@ -1,11 +1,11 @@
 import { dashboardScopeSchema } from '@mendalong/shared/contracts/dashboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '../../../components/ui/Chips';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Fill, Inline, Stack } from '../../../components/ui/layout';
-import { SearchField } from '../../../components/ui/SearchField';
-import { BroadcastButton } from '../../updates/components/BroadcastButton';
+import { Chips } from '#components/ui/Chips.tsx';
+import { IconButton } from '#components/ui/IconButton.tsx';
+import { Fill, Inline, Stack } from '#components/ui/layout.ts';
+import { SearchField } from '#components/ui/SearchField.tsx';
+import { BroadcastButton } from '#features/updates/components/BroadcastButton.tsx';
 import { showsTiles, type FilterControls } from '../useDashboardFilter';
 import { CountTiles } from './CountTiles';
 import { DashboardFilters } from './DashboardFilters';

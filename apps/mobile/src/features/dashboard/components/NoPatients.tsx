@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { useProfile } from '../../../store/hooks';
-import { SetupNotice } from '../../clinic/components/SetupNotice';
+import { Button } from '#components/ui/Button.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { SetupNotice } from '#features/clinic/components/SetupNotice.tsx';
+import { useProfile } from '#store/hooks.ts';
 import type { FilterControls } from '../useDashboardFilter';
 
 export function NoPatients({ controls }: { controls: FilterControls }): ReactElement {

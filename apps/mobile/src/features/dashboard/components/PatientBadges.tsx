@@ -2,10 +2,10 @@ import type { Severity } from '@mendalong/shared/contracts/alertRules';
 import type { DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Wrap } from '../../../components/ui/layout';
-import { useFormat } from '../../../localization/useFormat';
-import { SEVERITY_LOOKS } from '../../alerts/severityLooks';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Wrap } from '#components/ui/layout.ts';
+import { SEVERITY_LOOKS } from '#features/alerts/severityLooks.ts';
+import { useFormat } from '#localization/useFormat.ts';
 
 const MOST_SEVERE_FIRST: Severity[] = ['high', 'medium', 'low'];
 

@@ -4,11 +4,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { Card } from '../../../components/ui/Card';
-import { Spread } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { useFormat } from '../../../localization/useFormat';
+import { Card } from '#components/ui/Card.tsx';
+import { Spread } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 import { PatientBadges } from './PatientBadges';
 
 const WIDTH_FOR_TWO_COLUMNS = 390;

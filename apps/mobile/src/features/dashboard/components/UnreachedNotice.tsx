@@ -2,12 +2,12 @@ import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { dashboardQuery } from '../../../services/api/dashboard';
-import { useServerData } from '../../../store/useServerData';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { dashboardQuery } from '#services/api/dashboard.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 /** A long outage must not push the patients with alerts out of sight. */
 const SHOWN_AT_A_TIME = 2;

@@ -1,15 +1,15 @@
 import type { DeletionRequest } from '@mendalong/shared/contracts/deletion';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { Fact } from '../../../components/ui/Fact';
-import { Row } from '../../../components/ui/Row';
-import { useFormat } from '../../../localization/useFormat';
-import { cancelDeletion } from '../../../services/api/deletion';
-import { AddressFacts } from '../../account/components/AddressFacts';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { Fact } from '#components/ui/Fact.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { AddressFacts } from '#features/account/components/AddressFacts.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { cancelDeletion } from '#services/api/deletion.ts';
 
 export function DeletionRequestCard({ request }: { request: DeletionRequest }): ReactElement {
   const { t } = useTranslation();

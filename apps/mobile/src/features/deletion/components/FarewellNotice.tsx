@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import { useFormat } from '../../../localization/useFormat';
-import { useSession } from '../../../store/hooks';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useSession } from '#store/hooks.ts';
 
 /** Shown on Sign in to someone who has just asked for deletion. */
 export function FarewellNotice(): ReactElement | null {

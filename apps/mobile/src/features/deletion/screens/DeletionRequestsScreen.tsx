@@ -1,11 +1,11 @@
 import { DAYS_BEFORE_PURGE } from '@mendalong/shared/contracts/deletion';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { Text } from '../../../components/ui/Text';
-import { deletionRequestsQuery } from '../../../services/api/deletion';
-import { usePagedData } from '../../../store/usePagedData';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { deletionRequestsQuery } from '#services/api/deletion.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { DeletionRequestCard } from '../components/DeletionRequestCard';
 
 export function DeletionRequestsScreen(): ReactElement {

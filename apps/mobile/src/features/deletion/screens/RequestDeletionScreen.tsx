@@ -1,17 +1,17 @@
 import { DAYS_BEFORE_PURGE } from '@mendalong/shared/contracts/deletion';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { Stack } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
-import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { requestDeletion } from '../../../services/api/deletion';
-import { useProfile, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
-import { leavePhone } from '../../account/leavePhone';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { leavePhone } from '#features/account/leavePhone.ts';
+import { requestDeletion } from '#services/api/deletion.ts';
+import { useProfile, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 
 export function RequestDeletionScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { Notice } from '../../../components/ui/Notice';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import type { HeldRecord } from '../../../store/deviceRecords';
-import { useProfile } from '../../../store/hooks';
-import { CallButton } from '../../help/components/CallButton';
-import { EmergencyButton } from '../../help/components/EmergencyButton';
-import { useAmounts } from '../../measurements/useAmounts';
+import { ButtonRow } from '#components/ui/ButtonRow.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { CallButton } from '#features/help/components/CallButton.tsx';
+import { EmergencyButton } from '#features/help/components/EmergencyButton.tsx';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
+import { useProfile } from '#store/hooks.ts';
 
 interface Props {
   /** Oldest first. */

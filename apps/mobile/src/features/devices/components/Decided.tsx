@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
+import { Notice } from '#components/ui/Notice.tsx';
 import type { Outcome } from '../intake';
 import { Results } from './Results';
 import { ResultsAdvice } from './ResultsAdvice';

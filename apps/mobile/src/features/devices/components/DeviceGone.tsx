@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { Screen } from '../../../components/ui/Screen';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
 
 /** Somebody else in the circle may remove a device while one of its screens is open. */
 export function DeviceGone(): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Spinner } from '../../../components/ui/Pending';
-import type { NearbyDevice } from '../../../services/bluetooth/nearbyDevices';
-import type { Action } from '../../../store/useAction';
+import { Button } from '#components/ui/Button.tsx';
+import { Spinner } from '#components/ui/Pending.tsx';
+import type { NearbyDevice } from '#services/bluetooth/nearbyDevices.ts';
+import type { Action } from '#store/useAction.ts';
 import { useDeviceSearch } from '../useDeviceSearch';
 import { FaultHelp } from './FaultHelp';
 import { NearbyList } from './NearbyList';

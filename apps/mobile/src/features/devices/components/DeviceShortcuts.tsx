@@ -2,9 +2,9 @@ import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { TYPE_ICONS } from '../../measurements/typeIcons';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { TYPE_ICONS } from '#features/measurements/typeIcons.ts';
 import { usePairedDevices } from '../usePairedDevices';
 import { DevicesRow } from './DevicesRow';
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { Stack } from '../../../components/ui/layout';
-import { useAnnouncement } from '../../../components/ui/useAnnouncement';
-import type { BluetoothFault } from '../../../services/bluetooth/bluetooth';
-import { useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { useAnnouncement } from '#components/ui/useAnnouncement.ts';
+import type { BluetoothFault } from '#services/bluetooth/bluetooth.ts';
+import { useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 
 interface Props {
   fault: BluetoothFault;

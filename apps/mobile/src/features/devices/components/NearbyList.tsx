@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FailureNotice } from '../../../components/ui/FailureNotice';
-import { Stack } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { isSameDevice, type NearbyDevice } from '../../../services/bluetooth/nearbyDevices';
-import type { Action } from '../../../store/useAction';
-import { TYPE_ICONS } from '../../measurements/typeIcons';
+import { FailureNotice } from '#components/ui/FailureNotice.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { TYPE_ICONS } from '#features/measurements/typeIcons.ts';
+import { isSameDevice, type NearbyDevice } from '#services/bluetooth/nearbyDevices.ts';
+import type { Action } from '#store/useAction.ts';
 import { usePairedDevices } from '../usePairedDevices';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { useAnnouncement } from '../../../components/ui/useAnnouncement';
-import type { FailedMeasurement } from '../../../services/bluetooth/reading';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { useAnnouncement } from '#components/ui/useAnnouncement.ts';
+import type { FailedMeasurement } from '#services/bluetooth/reading.ts';
 
 const WORDING: Record<FailedMeasurement, 'failed' | 'noContact' | 'controlSolution'> = {
   'unknown-characteristic': 'failed',

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { useAnnouncement } from '../../../components/ui/useAnnouncement';
-import type { HeldRecord } from '../../../store/deviceRecords';
-import { useSpace } from '../../../store/hooks';
-import type { Action } from '../../../store/useAction';
-import { useAmounts } from '../../measurements/useAmounts';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useAnnouncement } from '#components/ui/useAnnouncement.ts';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
+import { useSpace } from '#store/hooks.ts';
+import type { Action } from '#store/useAction.ts';
 import { useRecordCaption } from '../useRecordCaption';
 import { DangerNotice } from './DangerNotice';
 

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { Text } from '../../../components/ui/Text';
-import type { HeldRecord } from '../../../store/deviceRecords';
-import { useSpace } from '../../../store/hooks';
-import { useAmounts } from '../../measurements/useAmounts';
+import { Button } from '#components/ui/Button.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
+import { useSpace } from '#store/hooks.ts';
 import { useRecordCaption } from '../useRecordCaption';
 import type { UserChange } from './ChangeUser';
 

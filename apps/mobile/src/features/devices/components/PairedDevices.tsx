@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { Pending } from '../../../components/ui/Pending';
-import { useCanMakeEntries } from '../../../store/hooks';
-import { useRefreshInView } from '../../../store/useServerData';
+import { Button } from '#components/ui/Button.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Pending } from '#components/ui/Pending.tsx';
+import { useCanMakeEntries } from '#store/hooks.ts';
+import { useRefreshInView } from '#store/useServerData.ts';
 import { usePairedDevices } from '../usePairedDevices';
 import { DeviceCard } from './DeviceCard';
 

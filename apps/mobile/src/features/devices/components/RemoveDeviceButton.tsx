@@ -1,10 +1,10 @@
 import type { Device } from '@mendalong/shared/contracts/devices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { IconButton } from '../../../components/ui/IconButton';
-import { useToast } from '../../../components/ui/Toast';
-import { useAction } from '../../../store/useAction';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { IconButton } from '#components/ui/IconButton.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useAction } from '#store/useAction.ts';
 import { useDeviceWriter } from '../deviceWriter';
 
 export function RemoveDeviceButton({ device }: { device: Device }): ReactElement {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { OutOfRangeSheet } from '../../measurements/components/OutOfRangeSheet';
-import { useAmounts } from '../../measurements/useAmounts';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { OutOfRangeSheet } from '#features/measurements/components/OutOfRangeSheet.tsx';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import { useFormat } from '#localization/useFormat.ts';
 import type { Result } from '../intake';
 import { SavedReading } from './SavedReading';
 

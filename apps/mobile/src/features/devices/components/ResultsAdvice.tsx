@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../components/ui/Text';
-import { ReadingAdvice } from '../../measurements/components/ReadingAdvice';
+import { Text } from '#components/ui/Text.tsx';
+import { ReadingAdvice } from '#features/measurements/components/ReadingAdvice.tsx';
 import type { Result } from '../intake';
 
 interface Props {

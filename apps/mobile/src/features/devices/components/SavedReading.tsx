@@ -1,15 +1,15 @@
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Card } from '../../../components/ui/Card';
-import { IconTile } from '../../../components/ui/Icon';
-import { Centered } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useAnnouncement } from '../../../components/ui/useAnnouncement';
-import { useFormat } from '../../../localization/useFormat';
-import { useUnsentEntry } from '../../../store/hooks';
-import { useAmounts } from '../../measurements/useAmounts';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { IconTile } from '#components/ui/Icon.tsx';
+import { Centered } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useAnnouncement } from '#components/ui/useAnnouncement.ts';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { useUnsentEntry } from '#store/hooks.ts';
 
 interface Props {
   measurement: Measurement;

@@ -1,11 +1,11 @@
 import type { Device } from '@mendalong/shared/contracts/devices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FailureNotice } from '../../../components/ui/FailureNotice';
-import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { Text } from '../../../components/ui/Text';
-import { useSpace } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { FailureNotice } from '#components/ui/FailureNotice.tsx';
+import { SwitchRow } from '#components/ui/SwitchRow.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useSpace } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 import { useDeviceWriter } from '../deviceWriter';
 import { useHousehold } from '../household';
 import { sharersOf } from '../ownership';

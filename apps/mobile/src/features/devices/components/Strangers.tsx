@@ -1,10 +1,10 @@
 import { MOST_OTHER_BLE_IDS, type Device } from '@mendalong/shared/contracts/devices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import type { NearbyDevice } from '../../../services/bluetooth/nearbyDevices';
-import { useAction } from '../../../store/useAction';
+import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import type { NearbyDevice } from '#services/bluetooth/nearbyDevices.ts';
+import { useAction } from '#store/useAction.ts';
 import { useDeviceWriter } from '../deviceWriter';
 import { NearbyList } from './NearbyList';
 

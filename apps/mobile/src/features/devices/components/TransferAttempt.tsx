@@ -1,11 +1,11 @@
 import type { Device } from '@mendalong/shared/contracts/devices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { Notice } from '../../../components/ui/Notice';
-import { Screen } from '../../../components/ui/Screen';
-import { TYPE_ICONS } from '../../measurements/typeIcons';
+import { Button } from '#components/ui/Button.tsx';
+import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { TYPE_ICONS } from '#features/measurements/typeIcons.ts';
 import { useIntake } from '../useIntake';
 import { useTransfer } from '../useTransfer';
 import { ChangeUser, type UserChange } from './ChangeUser';

@@ -1,10 +1,10 @@
 import type { Device } from '@mendalong/shared/contracts/devices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { useSpace } from '../../../store/hooks';
+import { Button } from '#components/ui/Button.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useSpace } from '#store/hooks.ts';
 import type { Outcome } from '../intake';
 import { useDangerousRecords } from '../useDangerousRecords';
 import type { UserChange } from './ChangeUser';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import type { IconName } from '../../../components/ui/Icon';
-import { Spinner } from '../../../components/ui/Pending';
-import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import type { IconName } from '#components/ui/Icon.tsx';
+import { Spinner } from '#components/ui/Pending.tsx';
+import { useAnnouncement } from '#components/ui/useAnnouncement.ts';
 
 interface Props {
   icon: IconName;

@@ -1,12 +1,12 @@
 import type { Device } from '@mendalong/shared/contracts/devices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { Spinner } from '../../../components/ui/Pending';
-import type { HeldRecord } from '../../../store/deviceRecords';
-import { useSpace } from '../../../store/hooks';
-import type { Action } from '../../../store/useAction';
-import { useAmounts } from '../../measurements/useAmounts';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { Spinner } from '#components/ui/Pending.tsx';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
+import { useSpace } from '#store/hooks.ts';
+import type { Action } from '#store/useAction.ts';
 import { useDangerousRecords } from '../useDangerousRecords';
 import { OneRecordQuestion } from './OneRecordQuestion';
 import { RecordChecklist } from './RecordChecklist';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui/Screen';
-import { HealthStoreCard } from '../../healthStore/components/HealthStoreCard';
-import { ImportedWarnings } from '../../healthStore/components/ImportedWarnings';
+import { Screen } from '#components/ui/Screen.tsx';
+import { HealthStoreCard } from '#features/healthStore/components/HealthStoreCard.tsx';
+import { ImportedWarnings } from '#features/healthStore/components/ImportedWarnings.tsx';
 import { PairedDevices } from '../components/PairedDevices';
 import { WaitingNotices } from '../components/WaitingNotices';
 import { usePairedDevices } from '../usePairedDevices';

@@ -7,21 +7,21 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Notice } from '../../../components/ui/Notice';
-import { Sheet } from '../../../components/ui/Sheet';
-import { useToast } from '../../../components/ui/Toast';
-import { refusalCode } from '../../../services/api/apiError';
-import { answerQuestion, educationQuery } from '../../../services/api/library';
-import { sendUpdate } from '../../../services/api/updates';
-import { useCache, useProfile, useStores } from '../../../store/hooks';
-import { useKeptTyping } from '../../../store/useKeptTyping';
-import { useKeptData } from '../../../store/useServerData';
-import { useSubmit } from '../../../store/useSubmit';
-import { QuestionAndAnswer } from '../../library/components/QuestionAndAnswer';
-import { useClientId } from '../../updates/useClientId';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { QuestionAndAnswer } from '#features/library/components/QuestionAndAnswer.tsx';
+import { useClientId } from '#features/updates/useClientId.ts';
+import { refusalCode } from '#services/api/apiError.ts';
+import { answerQuestion, educationQuery } from '#services/api/library.ts';
+import { sendUpdate } from '#services/api/updates.ts';
+import { useCache, useProfile, useStores } from '#store/hooks.ts';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
+import { useKeptData } from '#store/useServerData.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { Wording } from './Wording';
 
 export interface AskedAbout {

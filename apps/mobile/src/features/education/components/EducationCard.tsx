@@ -7,17 +7,17 @@ import type {
 import { isUnanswered } from '@mendalong/shared/rules/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import type { IconName } from '../../../components/ui/Icon';
-import { Wrap } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import type { Tone } from '../../../theme/theme';
-import { QuestionAndAnswer } from '../../library/components/QuestionAndAnswer';
-import { CONTENT_ICONS } from '../../library/contentIcons';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import type { IconName } from '#components/ui/Icon.tsx';
+import { Wrap } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { QuestionAndAnswer } from '#features/library/components/QuestionAndAnswer.tsx';
+import { CONTENT_ICONS } from '#features/library/contentIcons.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import type { Tone } from '#theme/theme.ts';
 
 const LOOKS: Record<ContentStatus, { icon: IconName; tone: Tone }> = {
   not_opened: { icon: 'eye-off-outline', tone: 'neutral' },

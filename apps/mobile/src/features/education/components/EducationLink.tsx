@@ -2,9 +2,9 @@ import { countUnderstood } from '@mendalong/shared/rules/library';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { educationQuery } from '../../../services/api/library';
-import { useServerData } from '../../../store/useServerData';
+import { Row } from '#components/ui/Row.tsx';
+import { educationQuery } from '#services/api/library.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 /** The row on Patient Detail. */
 export function EducationLink({ enrolmentId }: { enrolmentId: string }): ReactElement {

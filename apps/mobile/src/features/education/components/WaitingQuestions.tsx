@@ -2,9 +2,9 @@ import { isUnanswered } from '@mendalong/shared/rules/library';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkCard } from '../../../components/ui/LinkCard';
-import { educationQuery } from '../../../services/api/library';
-import { useServerData } from '../../../store/useServerData';
+import { LinkCard } from '#components/ui/LinkCard.tsx';
+import { educationQuery } from '#services/api/library.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 export function WaitingQuestions({ enrolmentId }: { enrolmentId: string }): ReactElement | null {
   const { t } = useTranslation();

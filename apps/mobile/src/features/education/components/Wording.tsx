@@ -1,7 +1,7 @@
 import type { ContentWording } from '@mendalong/shared/contracts/library';
 import type { ReactElement } from 'react';
-import { Article } from '../../library/components/Article';
-import { ExerciseSteps } from '../../tasks/components/ExerciseSteps';
+import { Article } from '#features/library/components/Article.tsx';
+import { ExerciseSteps } from '#features/tasks/components/ExerciseSteps.tsx';
 
 export function Wording({ wording }: { wording: ContentWording }): ReactElement {
   return (

@@ -2,8 +2,8 @@ import type { EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TYPICAL_BIRTH_DATE } from '../../../components/ui/DateField';
-import { FormDate, FormText } from '../../../components/ui/formFields';
+import { TYPICAL_BIRTH_DATE } from '#components/ui/DateField.tsx';
+import { FormDate, FormText } from '#components/ui/formFields.tsx';
 
 export function IdentityFields(): ReactElement {
   const { t } = useTranslation();

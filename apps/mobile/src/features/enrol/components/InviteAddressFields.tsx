@@ -3,8 +3,8 @@ import { channelSchema } from '@mendalong/shared/contracts/invites';
 import { useEffect, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips } from '../../../components/ui/formFields';
-import { useProfile } from '../../../store/hooks';
+import { FormChips } from '#components/ui/formFields.tsx';
+import { useProfile } from '#store/hooks.ts';
 import { ContactFields } from './ContactFields';
 
 /** Where to send an invite, inside the `FormProvider` of any form that invites someone. */

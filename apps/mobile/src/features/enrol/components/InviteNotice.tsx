@@ -1,9 +1,9 @@
 import type { InviteStatus } from '@mendalong/shared/contracts/invites';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import { useFormat } from '../../../localization/useFormat';
-import { useCache } from '../../../store/hooks';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useCache } from '#store/hooks.ts';
 
 const LOOK_AGAIN_MS = 2000;
 

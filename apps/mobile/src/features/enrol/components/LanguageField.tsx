@@ -2,7 +2,7 @@ import { languageSchema, type Language } from '@mendalong/shared/text/language';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips } from '../../../components/ui/formFields';
+import { FormChips } from '#components/ui/formFields.tsx';
 
 export function LanguageField({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { EnrolmentMatches } from '@mendalong/shared/contracts/enrolments';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { useFormat } from '../../../localization/useFormat';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 /** Each opens over the form, so going back returns to the question with nothing lost. */
 export function MatchingEpisodes({ episodes }: Pick<EnrolmentMatches, 'episodes'>): ReactElement {

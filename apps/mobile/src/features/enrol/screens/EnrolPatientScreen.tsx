@@ -1,12 +1,12 @@
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { Pending } from '../../../components/ui/Pending';
-import { PendingScreen, Screen } from '../../../components/ui/Screen';
-import { patientDetailQuery } from '../../../services/api/enrolments';
-import { pathwaysQuery } from '../../../services/api/pathways';
-import { useServerData } from '../../../store/useServerData';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { Pending } from '#components/ui/Pending.tsx';
+import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { patientDetailQuery } from '#services/api/enrolments.ts';
+import { pathwaysQuery } from '#services/api/pathways.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { EnrolForm } from '../components/EnrolForm';
 
 interface Props {

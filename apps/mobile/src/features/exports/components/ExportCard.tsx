@@ -2,14 +2,14 @@ import { exportFileName, type ExportKind } from '@mendalong/shared/text/exportFi
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { fetchExport } from '../../../services/api/exports';
-import { useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { fetchExport } from '#services/api/exports.ts';
+import { useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 
 // Few apps offer to take `application/fhir+json`.
 const MIME_TYPES = { summary: 'application/pdf', fhir: 'application/json' };

@@ -2,11 +2,11 @@ import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { useFormat } from '../../../localization/useFormat';
-import { useProfile, useSession } from '../../../store/hooks';
-import { currentSpace } from '../../../store/session';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile, useSession } from '#store/hooks.ts';
+import { currentSpace } from '#store/session.ts';
 
 /** The space in view, and any archived ones. Nothing for a carer: the record is not theirs to take. */
 export function OwnRecordRows(): ReactElement | null {

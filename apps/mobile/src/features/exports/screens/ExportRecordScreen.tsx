@@ -2,12 +2,12 @@ import { isOnStaff } from '@mendalong/shared/rules/roles';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { useOutbox, useProfile } from '../../../store/hooks';
-import { isUnsent } from '../../../store/outboxEntry';
+import { Stack } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useOutbox, useProfile } from '#store/hooks.ts';
+import { isUnsent } from '#store/outboxEntry.ts';
 import { ExportCard } from '../components/ExportCard';
 
 export type ExportRecordParams = { enrolmentId: string; patientName: string; pathwayName: string };

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useToast } from '../../../components/ui/Toast';
-import { useFormat } from '../../../localization/useFormat';
-import { canImportInto } from '../../../store/healthImport';
-import { useSpace, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { canImportInto } from '#store/healthImport.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 import {
   useHealthImport,
   useHealthLedger,

@@ -2,12 +2,12 @@ import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import { isVitalSign } from '@mendalong/shared/rules/measurementLimits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { useFormat } from '../../../localization/useFormat';
-import { useSpace } from '../../../store/hooks';
-import { OutOfRangeSheet } from '../../measurements/components/OutOfRangeSheet';
-import { useAmounts } from '../../measurements/useAmounts';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { OutOfRangeSheet } from '#features/measurements/components/OutOfRangeSheet.tsx';
+import { useAmounts } from '#features/measurements/useAmounts.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { useSpace } from '#store/hooks.ts';
 import { useHealthImport, useHealthStoreName, useOutOfRangeImport } from '../useHealthImport';
 
 /** Nobody watches an import, so the question that a typed reading outside the limits gets waits here. */

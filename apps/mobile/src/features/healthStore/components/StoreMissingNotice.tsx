@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import type { Availability } from '../../../services/healthStore/healthStore';
+import { Notice } from '#components/ui/Notice.tsx';
+import type { Availability } from '#services/healthStore/healthStore.ts';
 import { useHealthStoreName } from '../useHealthImport';
 import { ByHandButton, SettingsButton } from './helpButtons';
 

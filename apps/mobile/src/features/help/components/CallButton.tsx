@@ -1,9 +1,9 @@
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { useSession, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { useSession, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 
 interface Props extends Partial<
   Pick<ComponentProps<typeof ActionButton>, 'label' | 'tone' | 'variant' | 'small'>

@@ -2,12 +2,12 @@ import type { Urgency } from '@mendalong/shared/rules/advice';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { LeadingIcon, type IconName } from '../../../components/ui/Icon';
-import { Inline, Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useAnnouncement } from '../../../components/ui/useAnnouncement';
-import type { HelpPhones } from '../../../store/outboxEntry';
-import type { Tone } from '../../../theme/theme';
+import { LeadingIcon, type IconName } from '#components/ui/Icon.tsx';
+import { Inline, Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useAnnouncement } from '#components/ui/useAnnouncement.ts';
+import type { HelpPhones } from '#store/outboxEntry.ts';
+import type { Tone } from '#theme/theme.ts';
 import { CallButton } from './CallButton';
 import { EmergencyButton } from './EmergencyButton';
 

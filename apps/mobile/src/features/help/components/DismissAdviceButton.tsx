@@ -1,9 +1,9 @@
 import { needsCallToDismiss, urgencyOf } from '@mendalong/shared/rules/advice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { useOutbox, useSpace } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { useOutbox, useSpace } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 import { keyOf, type ShownAdvice } from '../shownAdvice';
 
 /** Dismisses what the headline asks for. A call to the emergency number is not one to the care team. */

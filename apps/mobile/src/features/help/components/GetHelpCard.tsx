@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
 import { HelpSheet } from './HelpSheet';
 
 export function GetHelpCard(): ReactElement {

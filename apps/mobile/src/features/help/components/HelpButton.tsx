@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Icon } from '../../../components/ui/Icon';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
+import { Icon } from '#components/ui/Icon.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
 import { HelpSheet } from './HelpSheet';
 
 /** Narrow enough for the top of Today, so that nobody who is worried has to scroll for a number. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { Sheet } from '../../../components/ui/Sheet';
-import { useProfile } from '../../../store/hooks';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { useProfile } from '#store/hooks.ts';
 import { useIsMonitored } from '../useIsMonitored';
 import { CallButton } from './CallButton';
 

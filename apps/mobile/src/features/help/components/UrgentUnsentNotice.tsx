@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../components/ui/Text';
-import { useOutbox } from '../../../store/hooks';
-import { isUnsent, type HelpPhones } from '../../../store/outboxEntry';
+import { Text } from '#components/ui/Text.tsx';
+import { useOutbox } from '#store/hooks.ts';
+import { isUnsent, type HelpPhones } from '#store/outboxEntry.ts';
 import { isUrgent } from '../shownAdvice';
 import { CallCard } from './CallCard';
 

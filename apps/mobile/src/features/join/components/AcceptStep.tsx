@@ -3,14 +3,14 @@ import type { Profile } from '@mendalong/shared/contracts/profile';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
-import { Text } from '../../../components/ui/Text';
-import { acceptInvite } from '../../../services/api/invites';
-import { useStores } from '../../../store/hooks';
-import type { ProvenInvite } from '../../../store/session';
-import { useAction } from '../../../store/useAction';
-import { SignOutButton } from '../../account/components/SignOutButton';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { SignOutButton } from '#features/account/components/SignOutButton.tsx';
+import { acceptInvite } from '#services/api/invites.ts';
+import { useStores } from '#store/hooks.ts';
+import type { ProvenInvite } from '#store/session.ts';
+import { useAction } from '#store/useAction.ts';
 
 interface Props {
   invite: InvitePreview;

@@ -3,14 +3,14 @@ import { inviteProofSchema } from '@mendalong/shared/contracts/invites';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
-import { TYPICAL_BIRTH_DATE } from '../../../components/ui/DateField';
-import { FormDate } from '../../../components/ui/formFields';
-import { Text } from '../../../components/ui/Text';
-import { verifyInvite } from '../../../services/api/invites';
-import { useSession, useStores } from '../../../store/hooks';
-import { useSubmit } from '../../../store/useSubmit';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { TYPICAL_BIRTH_DATE } from '#components/ui/DateField.tsx';
+import { FormDate } from '#components/ui/formFields.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { verifyInvite } from '#services/api/invites.ts';
+import { useSession, useStores } from '#store/hooks.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 
 interface Props {
   code: string;

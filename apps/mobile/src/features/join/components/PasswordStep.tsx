@@ -4,16 +4,16 @@ import { formatAddress } from '@mendalong/shared/rules/phoneNumbers';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { FormText } from '../../../components/ui/formFields';
-import { Text } from '../../../components/ui/Text';
-import { redeemInvite } from '../../../services/api/invites';
-import { useSession, useStores } from '../../../store/hooks';
-import type { ProvenInvite } from '../../../store/session';
-import { useSubmit } from '../../../store/useSubmit';
-import { NewPasswordField } from '../../signIn/components/NewPasswordField';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { NewPasswordField } from '#features/signIn/components/NewPasswordField.tsx';
+import { redeemInvite } from '#services/api/invites.ts';
+import { useSession, useStores } from '#store/hooks.ts';
+import type { ProvenInvite } from '#store/session.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 
 interface Props {
   purpose: InvitePurpose;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { Text } from '../../../components/ui/Text';
-import { useSession } from '../../../store/hooks';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useSession } from '#store/hooks.ts';
 
 export function SignInStep(): ReactElement {
   const { t } = useTranslation();

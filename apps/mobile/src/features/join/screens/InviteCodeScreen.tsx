@@ -3,13 +3,13 @@ import { inviteLookupSchema } from '@mendalong/shared/contracts/invites';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
-import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { previewInvite } from '../../../services/api/invites';
-import { useSession, useStores } from '../../../store/hooks';
-import { useSubmit } from '../../../store/useSubmit';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { previewInvite } from '#services/api/invites.ts';
+import { useSession, useStores } from '#store/hooks.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 
 export function InviteCodeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { show } from '../../../../dev/testing/kit';
+import { show } from '#dev/testing/kit.tsx';
 import { Article } from './Article';
 
 const wordsIn = (node) =>

@@ -1,8 +1,8 @@
 import type { MarkedToken, Token, Tokens } from 'marked';
 import { useMemo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Fill, Inline, Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
+import { Fill, Inline, Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
 import { readArticle } from '../readArticle';
 import { visibleTokens } from '../visibleTokens';
 import { ArticleTable } from './ArticleTable';

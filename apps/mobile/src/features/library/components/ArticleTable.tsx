@@ -1,10 +1,10 @@
 import type { Tokens } from 'marked';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { Stack, Wrap } from '../../../components/ui/layout';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { Text } from '../../../components/ui/Text';
+import { Card } from '#components/ui/Card.tsx';
+import { Stack, Wrap } from '#components/ui/layout.ts';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { Text } from '#components/ui/Text.tsx';
 import { Phrases } from './Phrases';
 
 /** Fits a word like "Paracetamol" at ordinary text size. */

@@ -3,13 +3,13 @@ import { wordsSchema, type LibraryItem } from '@mendalong/shared/contracts/libra
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
-import { Notice } from '../../../components/ui/Notice';
-import { Sheet } from '../../../components/ui/Sheet';
-import { useProfile } from '../../../store/hooks';
-import { useSubmit } from '../../../store/useSubmit';
-import { CallButton } from '../../help/components/CallButton';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { CallButton } from '#features/help/components/CallButton.tsx';
+import { useProfile } from '#store/hooks.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { useMark } from '../useMark';
 
 interface Props {

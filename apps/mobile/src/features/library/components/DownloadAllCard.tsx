@@ -2,12 +2,12 @@ import type { VideoFile } from '@mendalong/shared/contracts/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { downloadName } from '../../../store/downloads';
-import { useSpace, useStores } from '../../../store/hooks';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { downloadName } from '#store/downloads.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
 import { DownloadProgress } from './DownloadProgress';
 
 /** One press puts every released video on the phone, before the signal goes. */

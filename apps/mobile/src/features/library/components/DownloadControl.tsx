@@ -1,12 +1,12 @@
 import type { VideoFile } from '@mendalong/shared/contracts/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Badge } from '../../../components/ui/Badge';
-import { Spread } from '../../../components/ui/layout';
-import { useFormat } from '../../../localization/useFormat';
-import { useSpace, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Spread } from '#components/ui/layout.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 import { useDownload } from '../useDownload';
 import { DownloadProgress } from './DownloadProgress';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Spread, Stack } from '../../../components/ui/layout';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { Button } from '#components/ui/Button.tsx';
+import { Spread, Stack } from '#components/ui/layout.ts';
+import { ProgressBar } from '#components/ui/ProgressBar.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 interface Props {
   receivedBytes: number;

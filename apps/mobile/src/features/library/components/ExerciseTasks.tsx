@@ -1,15 +1,15 @@
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { useToast } from '../../../components/ui/Toast';
-import { useCanMakeEntries } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
-import { useTask } from '../../tasks/useTask';
-import { useTaskStatus } from '../../tasks/useTaskStatus';
-import { useCurrentDay } from '../../today/useCurrentDay';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useTask } from '#features/tasks/useTask.ts';
+import { useTaskStatus } from '#features/tasks/useTaskStatus.ts';
+import { useCurrentDay } from '#features/today/useCurrentDay.ts';
+import { useCanMakeEntries } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 
 /** Today's tasks that use this video. There may be none, or a morning and an evening one. */
 export function ExerciseTasks({ itemId }: { itemId: string }): ReactNode {

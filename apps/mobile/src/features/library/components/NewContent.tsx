@@ -2,10 +2,10 @@ import { unreadNewestFirst } from '@mendalong/shared/rules/library';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useSpace } from '../../../store/hooks';
+import { Button } from '#components/ui/Button.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useSpace } from '#store/hooks.ts';
 import { useLibrary } from '../useLibrary';
 import { LibraryRow } from './LibraryRow';
 

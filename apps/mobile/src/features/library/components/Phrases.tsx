@@ -3,9 +3,9 @@ import type { MarkedToken, Token, Tokens } from 'marked';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { acceptTap } from '../../../components/ui/doubleTap';
-import { useToast } from '../../../components/ui/Toast';
-import { useStores } from '../../../store/hooks';
+import { acceptTap } from '#components/ui/doubleTap.ts';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useStores } from '#store/hooks.ts';
 import { visibleTokens } from '../visibleTokens';
 
 /** The inside of a paragraph or a heading. It belongs in a `Text`, whose look it inherits. */

@@ -1,9 +1,9 @@
 import { captionAt, parseCaptions } from '@mendalong/shared/rules/captions';
 import { useMemo, useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Text } from '../../../components/ui/Text';
-import type { VideoSource } from '../../../services/videoPlayer/videoPlayer';
-import { useStores } from '../../../store/hooks';
+import { Text } from '#components/ui/Text.tsx';
+import type { VideoSource } from '#services/videoPlayer/videoPlayer.ts';
+import { useStores } from '#store/hooks.ts';
 import { Picture } from './VideoPoster';
 
 interface Props {

@@ -2,9 +2,9 @@ import type { ContentQuestion } from '@mendalong/shared/contracts/library';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 interface Props {
   question: ContentQuestion;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Icon } from '../../../components/ui/Icon';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
+import { Icon } from '#components/ui/Icon.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
 
 export function VideoPoster({ onPlay }: { onPlay: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ButtonAction } from '../../../components/ui/ActionButton';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { useFormat } from '../../../localization/useFormat';
-import { useSpace } from '../../../store/hooks';
+import type { ButtonAction } from '#components/ui/ActionButton.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useSpace } from '#store/hooks.ts';
 
 interface Props {
   date: string;

@@ -2,7 +2,7 @@ import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormText } from '../../../components/ui/formFields';
+import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { typedFieldsOf, type EntryValues, type TypedField } from '../entryValues';
 import { useAmounts } from '../useAmounts';
 import { FormMoment } from './FormMoment';

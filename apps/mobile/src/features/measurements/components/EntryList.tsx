@@ -2,9 +2,9 @@ import { replacedIds } from '@mendalong/shared/rules/replacedEntries';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import type { PagedData } from '../../../store/usePagedData';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import type { PagedData } from '#store/usePagedData.ts';
 import type { ShownEntry } from '../ownChanges';
 import { EntryRow } from './EntryRow';
 

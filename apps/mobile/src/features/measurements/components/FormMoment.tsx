@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { useBoundField } from '../../../components/ui/formFields';
-import { MomentField, type MomentFieldProps } from '../../../components/ui/MomentField';
-import { useConnection } from '../../../store/hooks';
+import { useBoundField } from '#components/ui/formFields.tsx';
+import { MomentField, type MomentFieldProps } from '#components/ui/MomentField.tsx';
+import { useConnection } from '#store/hooks.ts';
 import type { EntryValues, TypedType } from '../entryValues';
 
 interface Props extends Pick<MomentFieldProps, 'label' | 'mode'> {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { useUnsentEntry } from '../../../store/hooks';
-import { Advice } from '../../help/components/Advice';
-import { useAdviceOn } from '../../help/useAdviceOn';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Advice } from '#features/help/components/Advice.tsx';
+import { useAdviceOn } from '#features/help/useAdviceOn.ts';
+import { useUnsentEntry } from '#store/hooks.ts';
 
 interface Props {
   /** The outbox entries of the readings. */

@@ -1,6 +1,6 @@
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import type { ReactElement } from 'react';
-import { Sheet } from '../../../components/ui/Sheet';
+import { Sheet } from '#components/ui/Sheet.tsx';
 import { useAmounts } from '../useAmounts';
 import { ReadingAdvice } from './ReadingAdvice';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useBoundField } from '../../../components/ui/formFields';
-import { MomentField, type MomentFieldProps } from '../../../components/ui/MomentField';
-import { useConnection } from '../../../store/hooks';
+import { useBoundField } from '#components/ui/formFields.tsx';
+import { MomentField, type MomentFieldProps } from '#components/ui/MomentField.tsx';
+import { useConnection } from '#store/hooks.ts';
 import type { EntryValues } from '../entryValues';
 import { datedBedtime, usualBedtime, usualWakeTime } from '../sleepTimes';
 

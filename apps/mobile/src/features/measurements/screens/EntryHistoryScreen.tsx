@@ -1,12 +1,12 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { historyQuery } from '../../../services/api/measurements';
-import { progressQuery } from '../../../services/api/progress';
-import { pageAt } from '../../../services/api/query';
-import { useCanMakeEntries, useSpace } from '../../../store/hooks';
-import { usePagedData } from '../../../store/usePagedData';
-import { useKeptData } from '../../../store/useServerData';
+import { historyQuery } from '#services/api/measurements.ts';
+import { progressQuery } from '#services/api/progress.ts';
+import { pageAt } from '#services/api/query.ts';
+import { useCanMakeEntries, useSpace } from '#store/hooks.ts';
+import { usePagedData } from '#store/usePagedData.ts';
+import { useKeptData } from '#store/useServerData.ts';
 import { EntryList } from '../components/EntryList';
 import { useOwnChanges, withOwnChanges } from '../ownChanges';
 

@@ -2,9 +2,9 @@ import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '../../../components/ui/Chips';
-import { historyQuery } from '../../../services/api/measurements';
-import { usePagedData } from '../../../store/usePagedData';
+import { Chips } from '#components/ui/Chips.tsx';
+import { historyQuery } from '#services/api/measurements.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { EntryList } from '../components/EntryList';
 import { useTypeOptions } from '../useTypeOptions';
 

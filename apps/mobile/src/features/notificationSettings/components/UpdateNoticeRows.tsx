@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import { Pending } from '../../../components/ui/Pending';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Pending } from '#components/ui/Pending.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { SwitchRow } from '#components/ui/SwitchRow.tsx';
 import {
   notificationSettingsQuery,
   saveNotificationSettings,
-} from '../../../services/api/notificationSettings';
-import { useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
-import { useServerData } from '../../../store/useServerData';
+} from '#services/api/notificationSettings.ts';
+import { useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 export function UpdateNoticeRows(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { canMakeEntries } from '@mendalong/shared/rules/roles';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/ui/Screen';
-import { useProfile } from '../../../store/hooks';
-import { NotificationsOffNotice } from '../../notifications/components/NotificationsOffNotice';
-import { ReminderRows } from '../../reminders/components/ReminderRows';
+import { Screen } from '#components/ui/Screen.tsx';
+import { NotificationsOffNotice } from '#features/notifications/components/NotificationsOffNotice.tsx';
+import { ReminderRows } from '#features/reminders/components/ReminderRows.tsx';
+import { useProfile } from '#store/hooks.ts';
 import { UpdateNoticeRows } from '../components/UpdateNoticeRows';
 
 export function NotificationSettingsScreen(): ReactElement {

@@ -2,10 +2,10 @@ import { isOnStaff } from '@mendalong/shared/rules/roles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Notice } from '../../../components/ui/Notice';
-import { useProfile, useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useProfile, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 
 export function NotificationsOffNotice(): ReactElement | null {
   const { t } = useTranslation();

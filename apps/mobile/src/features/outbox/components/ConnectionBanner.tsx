@@ -2,9 +2,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { Banner } from '../../../components/ui/Banner';
-import { useConnection, useIsInSpace, useOutbox } from '../../../store/hooks';
-import { isRefused, isUnsent, isWaiting } from '../../../store/outboxEntry';
+import { Banner } from '#components/ui/Banner.tsx';
+import { useConnection, useIsInSpace, useOutbox } from '#store/hooks.ts';
+import { isRefused, isUnsent, isWaiting } from '#store/outboxEntry.ts';
 import { useWithOwners } from '../useWithOwners';
 
 export function ConnectionBanner(): ReactElement {

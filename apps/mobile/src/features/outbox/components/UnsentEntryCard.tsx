@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { Notice } from '../../../components/ui/Notice';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { useStores } from '../../../store/hooks';
-import type { OutboxEntry } from '../../../store/outboxEntry';
-import { useAction } from '../../../store/useAction';
-import { SpaceBadge } from '../../spaces/components/SpaceBadge';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { SpaceBadge } from '#features/spaces/components/SpaceBadge.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useStores } from '#store/hooks.ts';
+import type { OutboxEntry } from '#store/outboxEntry.ts';
+import { useAction } from '#store/useAction.ts';
 
 export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();

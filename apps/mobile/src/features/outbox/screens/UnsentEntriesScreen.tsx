@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { useToast } from '../../../components/ui/Toast';
-import { useOutbox, useStores } from '../../../store/hooks';
-import { isRefused, isUnsent, isWaiting } from '../../../store/outboxEntry';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useOutbox, useStores } from '#store/hooks.ts';
+import { isRefused, isUnsent, isWaiting } from '#store/outboxEntry.ts';
+import { useAction } from '#store/useAction.ts';
 import { UnsentEntryCard } from '../components/UnsentEntryCard';
 
 export function UnsentEntriesScreen(): ReactElement {

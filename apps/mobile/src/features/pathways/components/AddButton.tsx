@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/ui/Button';
-import { useStores } from '../../../store/hooks';
+import { Button } from '#components/ui/Button.tsx';
+import { useStores } from '#store/hooks.ts';
 
 interface Props {
   label: string;

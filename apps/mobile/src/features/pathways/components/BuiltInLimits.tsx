@@ -4,11 +4,11 @@ import { adviceIn } from '@mendalong/shared/rules/advice';
 import { builtInLimitsFor } from '@mendalong/shared/rules/builtInLimits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { useStores } from '../../../store/hooks';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useStores } from '#store/hooks.ts';
 import { useRuleRow } from '../useRuleRow';
 
 interface Props {

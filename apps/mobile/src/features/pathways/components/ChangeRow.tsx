@@ -1,10 +1,10 @@
 import type { PathwayChange, PathwayPart } from '@mendalong/shared/contracts/drafts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import type { Tone } from '../../../theme/theme';
+import { Stack } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import type { Tone } from '#theme/theme.ts';
 import { PART_ICONS } from '../partIcons';
 import { usePathwayWording } from '../usePathwayWording';
 import { RuleWarnings } from './RuleWarnings';

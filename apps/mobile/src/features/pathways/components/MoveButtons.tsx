@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Inline } from '../../../components/ui/layout';
+import { IconButton } from '#components/ui/IconButton.tsx';
+import { Inline } from '#components/ui/layout.ts';
 
 interface Props {
   name: string;

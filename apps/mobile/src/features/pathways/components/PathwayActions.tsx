@@ -2,14 +2,14 @@ import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { FailureNotice } from '../../../components/ui/FailureNotice';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { useToast } from '../../../components/ui/Toast';
-import { useLeaving } from '../../../components/ui/useLeaving';
-import { discardDraft, setRetired } from '../../../services/api/drafts';
-import { useAction } from '../../../store/useAction';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { FailureNotice } from '#components/ui/FailureNotice.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useLeaving } from '#components/ui/useLeaving.ts';
+import { discardDraft, setRetired } from '#services/api/drafts.ts';
+import { useAction } from '#store/useAction.ts';
 import { useDraftWriter } from '../useDraftWriter';
 
 export function PathwayActions({ draft }: { draft: Draft }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Wrap } from '../../../components/ui/layout';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Wrap } from '#components/ui/layout.ts';
 
 /** Points to problems that are named further in. */
 export function ProblemCount({ count }: { count: number }): ReactElement | null {

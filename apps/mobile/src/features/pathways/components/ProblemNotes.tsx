@@ -1,9 +1,9 @@
 import type { PathwayProblem } from '@mendalong/shared/contracts/drafts';
 import type { ReactElement } from 'react';
-import { Icon } from '../../../components/ui/Icon';
-import { Inline } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { Icon } from '#components/ui/Icon.tsx';
+import { Inline } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 const MOST_SUMS_NAMED = 12;
 

@@ -1,11 +1,11 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Choice } from '../../../components/ui/Choice';
-import { useToast } from '../../../components/ui/Toast';
-import { publishDraft } from '../../../services/api/drafts';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Choice } from '#components/ui/Choice.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { publishDraft } from '#services/api/drafts.ts';
+import { useAction } from '#store/useAction.ts';
 import { useDraftWriter } from '../useDraftWriter';
 
 interface Props {

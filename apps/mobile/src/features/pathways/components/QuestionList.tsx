@@ -4,7 +4,7 @@ import type { Question } from '@mendalong/shared/contracts/questions';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../localization/useFormat';
+import { useFormat } from '#localization/useFormat.ts';
 import { blankQuestion } from '../blanks';
 import { editAssessment, swapped } from '../edits';
 import { AddButton } from './AddButton';

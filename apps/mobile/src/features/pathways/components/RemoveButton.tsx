@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import type { Action } from '../../../store/useAction';
+import { Button } from '#components/ui/Button.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import type { Action } from '#store/useAction.ts';
 
 export type Removable =
   'stage' | 'task' | 'article' | 'video' | 'assessment' | 'question' | 'conversion' | 'rule';

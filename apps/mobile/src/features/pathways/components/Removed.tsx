@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
 
 /** For a screen whose item another administrator has taken out of the draft. */
 export function Removed(): ReactElement {

@@ -1,8 +1,8 @@
 import type { PathwayChange } from '@mendalong/shared/contracts/drafts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import { useRuleWording } from '../../alerts/useRuleWording';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useRuleWording } from '#features/alerts/useRuleWording.ts';
 
 /** What publishing does to a rule beyond what its sentence shows. Nothing for any other part. */
 export function RuleWarnings({ part }: { part: PathwayChange }): ReactElement {

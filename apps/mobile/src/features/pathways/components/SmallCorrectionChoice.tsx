@@ -1,8 +1,8 @@
 import type { Draft, PathwayChange } from '@mendalong/shared/contracts/drafts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../../components/ui/Choice';
-import { Text } from '../../../components/ui/Text';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Text } from '#components/ui/Text.tsx';
 import type { SmallCorrections } from '../useSmallCorrections';
 
 interface Props {

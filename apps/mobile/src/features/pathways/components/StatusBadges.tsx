@@ -1,8 +1,8 @@
 import type { DraftSummary } from '@mendalong/shared/contracts/drafts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Wrap } from '../../../components/ui/layout';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Wrap } from '#components/ui/layout.ts';
 
 export function StatusBadges({ pathway }: { pathway: DraftSummary }): ReactElement {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
-import { PendingScreen, Screen } from '../../../components/ui/Screen';
-import { draftQuery } from '../../../services/api/drafts';
-import { useServerData } from '../../../store/useServerData';
+import { Button } from '#components/ui/Button.tsx';
+import { OutOfDateNotice } from '#components/ui/OutOfDateNotice.tsx';
+import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { draftQuery } from '#services/api/drafts.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 interface Props {
   pathwayId: string;

@@ -2,7 +2,7 @@ import { adviceActionSchema } from '@mendalong/shared/contracts/alertRules';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormText } from '../../../components/ui/formFields';
+import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { needsAction, type TypedRule } from './typedRule';
 
 /** What a rule tells the patient, and asks them to do. */

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormChips, FormText } from '../../../components/ui/formFields';
+import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { editAssessment, isListed } from '../edits';
 import { lastDayOf } from '../stageEdits';
 import { FormDay } from './DayField';

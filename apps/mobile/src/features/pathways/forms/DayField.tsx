@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '../../../components/ui/Chips';
-import type { FieldProps } from '../../../components/ui/Field';
-import { useBoundField } from '../../../components/ui/formFields';
-import { Stack } from '../../../components/ui/layout';
-import { TextField, type TextFieldProps } from '../../../components/ui/TextField';
+import { Chips } from '#components/ui/Chips.tsx';
+import type { FieldProps } from '#components/ui/Field.tsx';
+import { useBoundField } from '#components/ui/formFields.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { TextField, type TextFieldProps } from '#components/ui/TextField.tsx';
 import type { TypedDay } from './typedValues';
 
 interface Props extends FieldProps, Pick<TextFieldProps, 'ref'> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Fill, Inline, Stack } from '../../../components/ui/layout';
-import { useIsCramped } from '../../../components/ui/useIsCramped';
+import { Fill, Inline, Stack } from '#components/ui/layout.ts';
+import { useIsCramped } from '#components/ui/useIsCramped.ts';
 
 interface Props {
   /** How many times as wide as the second the first is. */

@@ -2,7 +2,7 @@ import type { PathwayNaming } from '@mendalong/shared/contracts/drafts';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormText } from '../../../components/ui/formFields';
+import { FormText } from '#components/ui/formFields.tsx';
 
 export function NamingFields(): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { FEWEST_OPTIONS, MOST_OPTIONS } from '@mendalong/shared/contracts/questi
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormText } from '../../../components/ui/formFields';
-import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
+import { FormText } from '#components/ui/formFields.tsx';
+import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
 import { AddButton } from '../components/AddButton';
 import { FieldPair } from './FieldPair';
 import { RepeatedFields } from './RepeatedFields';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Fill, Inline, Stack } from '../../../components/ui/layout';
+import { Card } from '#components/ui/Card.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { IconButton } from '#components/ui/IconButton.tsx';
+import { Fill, Inline, Stack } from '#components/ui/layout.ts';
 import { MoveButtons } from '../components/MoveButtons';
 
 interface Props {

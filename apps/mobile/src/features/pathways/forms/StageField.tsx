@@ -2,7 +2,7 @@ import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSelect } from '../../../components/ui/formFields';
+import { FormSelect } from '#components/ui/formFields.tsx';
 
 export function StageField({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation();

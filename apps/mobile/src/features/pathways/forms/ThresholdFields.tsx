@@ -2,9 +2,9 @@ import { alertRuleSchema } from '@mendalong/shared/contracts/alertRules';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormText } from '../../../components/ui/formFields';
-import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
-import { useProfile } from '../../../store/hooks';
+import { FormChips, FormText } from '#components/ui/formFields.tsx';
+import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
+import { useProfile } from '#store/hooks.ts';
 import { typedThresholdUnit, type TypedRule } from './typedRule';
 
 /** The number that a rule compares with, and which way. */

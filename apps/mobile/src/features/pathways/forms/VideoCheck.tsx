@@ -2,12 +2,12 @@ import type { VideoFile } from '@mendalong/shared/contracts/library';
 import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { videoOnServer } from '../../../services/api/library';
-import type { VideoSource } from '../../../services/videoPlayer/videoPlayer';
-import { useStores } from '../../../store/hooks';
-import { Playback } from '../../library/components/Playback';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Playback } from '#features/library/components/Playback.tsx';
+import { videoOnServer } from '#services/api/library.ts';
+import type { VideoSource } from '#services/videoPlayer/videoPlayer.ts';
+import { useStores } from '#store/hooks.ts';
 import { captionsSoFar, type TypedVideo } from './typedContent';
 
 /** Plays an upload in the patient's own player, with the captions as they have been typed. */

@@ -1,13 +1,13 @@
 import { VIDEO_LIMIT_MEGABYTES, type UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { UploadButton } from '../../../components/ui/UploadButton';
-import { useFormat } from '../../../localization/useFormat';
-import type { UploadAction } from '../../../store/useUpload';
+import { Card } from '#components/ui/Card.tsx';
+import { IconButton } from '#components/ui/IconButton.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { UploadButton } from '#components/ui/UploadButton.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import type { UploadAction } from '#store/useUpload.ts';
 import { VideoCheck } from './VideoCheck';
 
 interface Props {

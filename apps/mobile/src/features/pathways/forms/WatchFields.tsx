@@ -4,7 +4,7 @@ import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import { useEffect, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSelect, FormText } from '../../../components/ui/formFields';
+import { FormSelect, FormText } from '#components/ui/formFields.tsx';
 import { WATCH_KINDS, type TypedRule } from './typedRule';
 
 /** What a rule watches. */

@@ -7,10 +7,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { useFormat } from '../../../localization/useFormat';
-import { useSession, useStores } from '../../../store/hooks';
-import { useChosenFile, type FileChoice } from '../../../store/useChosenFile';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useSession, useStores } from '#store/hooks.ts';
+import { useChosenFile, type FileChoice } from '#store/useChosenFile.ts';
 import { blankAssessment } from '../blanks';
 
 const QUESTIONNAIRE_FILE: FileChoice = {

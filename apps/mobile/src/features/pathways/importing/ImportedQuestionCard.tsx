@@ -4,10 +4,10 @@ import { offeredOptions } from '@mendalong/shared/rules/choices';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Fill, Inline, Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { Card } from '#components/ui/Card.tsx';
+import { Fill, Inline, Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 interface Props extends ImportedQuestion {
   number: number;

@@ -1,10 +1,10 @@
 import type { QuestionnaireImport } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { Text } from '../../../components/ui/Text';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Text } from '#components/ui/Text.tsx';
 
 type Props = Pick<QuestionnaireImport, 'leftOut'>;
 

@@ -1,10 +1,10 @@
 import { readPastedConversion } from '@mendalong/shared/questionnaireImport/pastedConversion';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Sheet } from '../../../components/ui/Sheet';
-import { TextField } from '../../../components/ui/TextField';
-import { useFormat } from '../../../localization/useFormat';
+import { Button } from '#components/ui/Button.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { TextField } from '#components/ui/TextField.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 /** Any more, and a pasted table would push the button out of sight. */
 const VISIBLE_LINES = 6;

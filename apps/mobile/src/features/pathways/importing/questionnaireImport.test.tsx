@@ -2,10 +2,10 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
-import { press, type } from '../../../../dev/testing/actions';
-import { openPathways, saveToDraft } from '../../../../dev/testing/pathwayEditor';
-import { openApp } from '../../../../dev/testing/phone';
-import { serverForTests } from '../../../../dev/testing/serverForTests';
+import { press, type } from '#dev/testing/actions.ts';
+import { openPathways, saveToDraft } from '#dev/testing/pathwayEditor.ts';
+import { openApp } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 

@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Fill, Inline } from '../../../components/ui/layout';
-import { useFormat } from '../../../localization/useFormat';
+import { Button } from '#components/ui/Button.tsx';
+import { Fill, Inline } from '#components/ui/layout.ts';
+import { useFormat } from '#localization/useFormat.ts';
 import { WithDraft } from '../components/WithDraft';
 import { DayField } from '../forms/DayField';
 import { toTypedDay, typedDaySchema } from '../forms/typedValues';

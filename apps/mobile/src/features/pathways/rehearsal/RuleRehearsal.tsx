@@ -3,12 +3,12 @@ import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { REHEARSAL_DAYS, type Rehearsal } from '@mendalong/shared/contracts/rehearsal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pending } from '../../../components/ui/Pending';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { useSettled } from '../../../components/ui/useSettled';
-import { rehearsalQuery } from '../../../services/api/drafts';
-import { useServerData } from '../../../store/useServerData';
+import { Pending } from '#components/ui/Pending.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { useSettled } from '#components/ui/useSettled.ts';
+import { rehearsalQuery } from '#services/api/drafts.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { useRuleRow } from '../useRuleRow';
 
 /** A rule read back as a sentence, with what it would have done to the nurses' last month. */

@@ -9,17 +9,17 @@ import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Choice } from '../../../components/ui/Choice';
-import { Field } from '../../../components/ui/Field';
-import { Stack } from '../../../components/ui/layout';
-import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { Screen } from '../../../components/ui/Screen';
-import { useLeaving } from '../../../components/ui/useLeaving';
-import { createPathway, duplicatePathway } from '../../../services/api/drafts';
-import { useStores } from '../../../store/hooks';
-import { useKeptTyping } from '../../../store/useKeptTyping';
-import { useSubmit } from '../../../store/useSubmit';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Field } from '#components/ui/Field.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { useLeaving } from '#components/ui/useLeaving.ts';
+import { createPathway, duplicatePathway } from '#services/api/drafts.ts';
+import { useStores } from '#store/hooks.ts';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { NamingFields } from '../forms/NamingFields';
 
 export function NewPathwayScreen({ route }: StaticScreenProps<{ copyOf?: Draft }>): ReactElement {

@@ -3,7 +3,7 @@ import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
+import { Notice } from '#components/ui/Notice.tsx';
 import { blankRule } from '../blanks';
 import { AddButton } from '../components/AddButton';
 import { BuiltInLimits } from '../components/BuiltInLimits';

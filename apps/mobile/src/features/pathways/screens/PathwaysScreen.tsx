@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { LinkCard } from '../../../components/ui/LinkCard';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { draftsQuery } from '../../../services/api/drafts';
-import { useServerData } from '../../../store/useServerData';
+import { Button } from '#components/ui/Button.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { LinkCard } from '#components/ui/LinkCard.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { draftsQuery } from '#services/api/drafts.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { StatusBadges } from '../components/StatusBadges';
 import { PART_ICONS } from '../partIcons';
 

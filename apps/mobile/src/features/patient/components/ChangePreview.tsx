@@ -1,17 +1,17 @@
 import type { Misses, PlanItem, PlanPreview } from '@mendalong/shared/contracts/planChanges';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fact } from '../../../components/ui/Fact';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Icon, type IconName } from '../../../components/ui/Icon';
-import { Inline, Stack } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { Pending } from '../../../components/ui/Pending';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import type { Query } from '../../../services/api/query';
-import { useServerData } from '../../../store/useServerData';
-import type { Tone } from '../../../theme/theme';
+import { Fact } from '#components/ui/Fact.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Icon, type IconName } from '#components/ui/Icon.tsx';
+import { Inline, Stack } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Pending } from '#components/ui/Pending.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import type { Query } from '#services/api/query.ts';
+import { useServerData } from '#store/useServerData.ts';
+import type { Tone } from '#theme/theme.ts';
 
 const ICONS: Record<PlanItem['kind'], IconName> = {
   task: 'checkbox-outline',

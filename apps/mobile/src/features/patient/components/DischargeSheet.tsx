@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { alertsQuery } from '../../../services/api/alerts';
-import { dischargePatient } from '../../../services/api/enrolments';
-import { usePagedData } from '../../../store/usePagedData';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { alertsQuery } from '#services/api/alerts.ts';
+import { dischargePatient } from '#services/api/enrolments.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import type { ActionSheetProps } from '../actionSheetProps';
 
 export function DischargeSheet({ patient, onClose }: ActionSheetProps): ReactElement {

@@ -7,15 +7,15 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Fact } from '../../../components/ui/Fact';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { episodeHistoryQuery } from '../../../services/api/enrolments';
-import { useServerData } from '../../../store/useServerData';
+import { Card } from '#components/ui/Card.tsx';
+import { Fact } from '#components/ui/Fact.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { episodeHistoryQuery } from '#services/api/enrolments.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 /** Until the history has loaded, this is only the row that opens it. */
 export function HistoryCard({ enrolmentId }: { enrolmentId: string }): ReactElement {

@@ -4,15 +4,15 @@ import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { Choice } from '../../../components/ui/Choice';
-import { Stack } from '../../../components/ui/layout';
-import { resendInvite } from '../../../services/api/enrolments';
-import { useProfile } from '../../../store/hooks';
-import { InviteNotice } from '../../enrol/components/InviteNotice';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { InviteNotice } from '#features/enrol/components/InviteNotice.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { resendInvite } from '#services/api/enrolments.ts';
+import { useProfile } from '#store/hooks.ts';
 
 interface Props {
   patient: PatientDetail;

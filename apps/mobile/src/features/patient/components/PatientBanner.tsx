@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/ui/Banner';
-import { useIsCramped } from '../../../components/ui/useIsCramped';
-import { useFormat } from '../../../localization/useFormat';
-import { patientDetailQuery } from '../../../services/api/enrolments';
-import { useKeptData } from '../../../store/useServerData';
+import { Banner } from '#components/ui/Banner.tsx';
+import { useIsCramped } from '#components/ui/useIsCramped.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { patientDetailQuery } from '#services/api/enrolments.ts';
+import { useKeptData } from '#store/useServerData.ts';
 
 /** Says whose record this is. Patient Detail, which is always beneath, has fetched that. */
 export function PatientBanner({ enrolmentId }: { enrolmentId: string }): ReactElement | null {

@@ -1,12 +1,12 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Fact } from '../../../components/ui/Fact';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { useFormat } from '../../../localization/useFormat';
-import { AddressFacts } from '../../account/components/AddressFacts';
+import { Card } from '#components/ui/Card.tsx';
+import { Fact } from '#components/ui/Fact.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { AddressFacts } from '#features/account/components/AddressFacts.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 /** What is looked up now and then, and so need not stand between the nurse and an alert. */
 export function PatientFacts({ patient }: { patient: PatientDetail }): ReactElement {

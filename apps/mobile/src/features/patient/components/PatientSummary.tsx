@@ -1,15 +1,15 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/ui/Avatar';
-import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { Card } from '../../../components/ui/Card';
-import { Fact } from '../../../components/ui/Fact';
-import { Fill, Inline, Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { CallButton } from '../../help/components/CallButton';
-import { SendUpdateButton } from '../../updates/components/SendUpdateButton';
+import { Avatar } from '#components/ui/Avatar.tsx';
+import { ButtonRow } from '#components/ui/ButtonRow.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Fact } from '#components/ui/Fact.tsx';
+import { Fill, Inline, Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { CallButton } from '#features/help/components/CallButton.tsx';
+import { SendUpdateButton } from '#features/updates/components/SendUpdateButton.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 import { PlanNotices } from './PlanNotices';
 import { UntoldNotice } from './UntoldNotice';
 

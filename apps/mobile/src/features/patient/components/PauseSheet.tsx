@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Notice } from '../../../components/ui/Notice';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { pausePlan } from '../../../services/api/planChanges';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { pausePlan } from '#services/api/planChanges.ts';
 import type { ActionSheetProps } from '../actionSheetProps';
 
 export function PauseSheet({ patient, onClose }: ActionSheetProps): ReactElement {

@@ -1,8 +1,8 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
-import { useFormat } from '../../../localization/useFormat';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 /** Each way in which the patient is off the ordinary schedule. */
 export function PlanNotices({ patient }: { patient: PatientDetail }): ReactElement {

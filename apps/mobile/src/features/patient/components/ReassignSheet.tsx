@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { reassignPatient } from '../../../services/api/enrolments';
-import { ColleagueChoices } from '../../staff/components/ColleagueChoices';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { ColleagueChoices } from '#features/staff/components/ColleagueChoices.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { reassignPatient } from '#services/api/enrolments.ts';
 import type { ActionSheetProps } from '../actionSheetProps';
 
 export function ReassignSheet({ patient, onClose }: ActionSheetProps): ReactElement {

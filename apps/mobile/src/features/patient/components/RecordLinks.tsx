@@ -2,9 +2,9 @@ import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { EducationLink } from '../../education/components/EducationLink';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { EducationLink } from '#features/education/components/EducationLink.tsx';
 
 export function RecordLinks({ patient }: { patient: PatientDetail }): ReactElement {
   const { enrolmentId, name: patientName, pathwayName } = patient;

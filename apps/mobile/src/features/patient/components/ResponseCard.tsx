@@ -4,11 +4,11 @@ import { chosenLabels } from '@mendalong/shared/rules/choices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '../../../components/ui/Badge';
-import { Card } from '../../../components/ui/Card';
-import { Spread } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Spread } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 export function ResponseCard({ response }: { response: AssessmentResponse }): ReactElement {
   const { t } = useTranslation();

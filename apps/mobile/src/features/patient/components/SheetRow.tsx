@@ -1,6 +1,6 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import { useState, type ComponentProps, type ComponentType, type ReactElement } from 'react';
-import { Row } from '../../../components/ui/Row';
+import { Row } from '#components/ui/Row.tsx';
 import type { ActionSheetProps } from '../actionSheetProps';
 
 interface Props extends Pick<ComponentProps<typeof Row>, 'icon' | 'tone' | 'title'> {

@@ -1,17 +1,17 @@
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Button } from '../../../components/ui/Button';
-import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { markNoteSeen } from '../../../services/api/taskNotes';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
-import { WrittenNote } from '../../tasks/components/WrittenNote';
-import { useCanWriteTo } from '../../updates/useCanWriteTo';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { ButtonRow } from '#components/ui/ButtonRow.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { WrittenNote } from '#features/tasks/components/WrittenNote.tsx';
+import { useCanWriteTo } from '#features/updates/useCanWriteTo.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { markNoteSeen } from '#services/api/taskNotes.ts';
 
 interface Props {
   enrolmentId: string;

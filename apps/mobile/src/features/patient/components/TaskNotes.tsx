@@ -1,11 +1,11 @@
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { useOpenSheet } from '../../../components/ui/SheetHost';
-import { answerNote } from '../../../services/api/taskNotes';
-import { AnswerSheet } from '../../updates/components/AnswerSheet';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { useOpenSheet } from '#components/ui/SheetHost.tsx';
+import { AnswerSheet } from '#features/updates/components/AnswerSheet.tsx';
+import { answerNote } from '#services/api/taskNotes.ts';
 import { TaskNoteCard } from './TaskNoteCard';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Notice } from '../../../components/ui/Notice';
-import { markPatientTold } from '../../../services/api/planChanges';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { markPatientTold } from '#services/api/planChanges.ts';
 
 export function UntoldNotice({ patient }: { patient: PatientDetail }): ReactElement | null {
   const { t } = useTranslation();

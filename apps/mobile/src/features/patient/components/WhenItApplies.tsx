@@ -1,7 +1,7 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
+import { Notice } from '#components/ui/Notice.tsx';
 
 /** When a previewed change reaches the patient. */
 export function WhenItApplies({ patient }: { patient: PatientDetail }): ReactElement {

@@ -9,26 +9,26 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { PendingScreen, Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { useToast } from '../../../components/ui/Toast';
-import { useDoubleCheck, type Doubt } from '../../../components/ui/useDoubleCheck';
-import { useLeaving } from '../../../components/ui/useLeaving';
-import { useFormat } from '../../../localization/useFormat';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
+import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useDoubleCheck, type Doubt } from '#components/ui/useDoubleCheck.tsx';
+import { useLeaving } from '#components/ui/useLeaving.ts';
+import { ContactFields } from '#features/enrol/components/ContactFields.tsx';
+import { IdentityFields } from '#features/enrol/components/IdentityFields.tsx';
+import { LanguageField } from '#features/enrol/components/LanguageField.tsx';
+import { useDateDoubts } from '#features/enrol/useDateDoubts.ts';
+import { useFormat } from '#localization/useFormat.ts';
 import {
   correctDetails,
   fetchPatientDetail,
   patientDetailQuery,
-} from '../../../services/api/enrolments';
-import { useProfile, useStores } from '../../../store/hooks';
-import { useServerData } from '../../../store/useServerData';
-import { useSubmit } from '../../../store/useSubmit';
-import { ContactFields } from '../../enrol/components/ContactFields';
-import { IdentityFields } from '../../enrol/components/IdentityFields';
-import { LanguageField } from '../../enrol/components/LanguageField';
-import { useDateDoubts } from '../../enrol/useDateDoubts';
+} from '#services/api/enrolments.ts';
+import { useProfile, useStores } from '#store/hooks.ts';
+import { useServerData } from '#store/useServerData.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { useDetailsForm } from '../useDetailsForm';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;

@@ -3,13 +3,13 @@ import { describeEntry } from '@mendalong/shared/text/episodeWords';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import type { IconName } from '../../../components/ui/Icon';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { Row } from '../../../components/ui/Row';
-import { useFormat } from '../../../localization/useFormat';
-import { episodeHistoryQuery } from '../../../services/api/enrolments';
-import { useServerData } from '../../../store/useServerData';
+import { Card } from '#components/ui/Card.tsx';
+import type { IconName } from '#components/ui/Icon.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { episodeHistoryQuery } from '#services/api/enrolments.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 const ICONS: Record<EpisodeEvent['kind'], IconName> = {
   recording_began: 'time-outline',

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { patientResponsesQuery } from '../../../services/api/enrolments';
-import { usePagedData } from '../../../store/usePagedData';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { patientResponsesQuery } from '#services/api/enrolments.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { ResponseCard } from '../components/ResponseCard';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;

@@ -2,15 +2,15 @@ import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { Row } from '../../../components/ui/Row';
-import { useFormat } from '../../../localization/useFormat';
-import { patientTasksQuery } from '../../../services/api/enrolments';
-import { usePagedData } from '../../../store/usePagedData';
-import { WrittenNote } from '../../tasks/components/WrittenNote';
-import { useTaskStatus } from '../../tasks/useTaskStatus';
+import { Card } from '#components/ui/Card.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { WrittenNote } from '#features/tasks/components/WrittenNote.tsx';
+import { useTaskStatus } from '#features/tasks/useTaskStatus.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { patientTasksQuery } from '#services/api/enrolments.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;
 

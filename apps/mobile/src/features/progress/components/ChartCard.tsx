@@ -8,12 +8,12 @@ import {
 } from '@mendalong/shared/rules/points';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Fact } from '../../../components/ui/Fact';
-import { Spread, Stack } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { Card } from '#components/ui/Card.tsx';
+import { Fact } from '#components/ui/Fact.tsx';
+import { Spread, Stack } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 import type { Chart } from '../useCharts';
 import { TimeChart, type DateRange } from './TimeChart';
 

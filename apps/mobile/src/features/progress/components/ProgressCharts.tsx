@@ -2,7 +2,7 @@ import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { Progress } from '@mendalong/shared/contracts/progress';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { useCharts } from '../useCharts';
 import { ChartsInRange } from './ChartsInRange';
 

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import { useTheme } from 'styled-components/native';
-import { calendarDateOf, dateAtNoon } from '../../../localization/localDates';
-import { useFormat } from '../../../localization/useFormat';
+import { calendarDateOf, dateAtNoon } from '#localization/localDates.ts';
+import { useFormat } from '#localization/useFormat.ts';
 import type { Chart } from '../useCharts';
 
 const HEIGHT = 180;

@@ -1,9 +1,9 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
-import { PendingScreen, Screen } from '../../../components/ui/Screen';
-import { patientProgressQuery } from '../../../services/api/progress';
-import { useServerData } from '../../../store/useServerData';
+import { OutOfDateNotice } from '#components/ui/OutOfDateNotice.tsx';
+import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { patientProgressQuery } from '#services/api/progress.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { ProgressCharts } from '../components/ProgressCharts';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled, { ThemeProvider } from 'styled-components/native';
-import { IconTile } from '../../../components/ui/Icon';
-import { Fill, Inline, Stack, Wrap } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useIsCramped } from '../../../components/ui/useIsCramped';
-import { buildTheme } from '../../../theme/theme';
+import { IconTile } from '#components/ui/Icon.tsx';
+import { Fill, Inline, Stack, Wrap } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useIsCramped } from '#components/ui/useIsCramped.ts';
+import { buildTheme } from '#theme/theme.ts';
 
 /** A small Today in light and in dark mode, drawn with the very themes that the colour would give. */
 export function ColorPreview({ color }: { color: string }): ReactElement {

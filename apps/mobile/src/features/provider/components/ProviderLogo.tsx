@@ -1,7 +1,7 @@
 import type { Branding } from '@mendalong/shared/contracts/profile';
 import type { ReactElement } from 'react';
-import { Logo } from '../../../components/ui/Logo';
-import { useStores } from '../../../store/hooks';
+import { Logo } from '#components/ui/Logo.tsx';
+import { useStores } from '#store/hooks.ts';
 
 interface Props {
   provider: Branding;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Icon } from '../../../components/ui/Icon';
-import { Wrap } from '../../../components/ui/layout';
-import { Touchable } from '../../../components/ui/Touchable';
-import { SUGGESTED_COLORS } from '../../../theme/suggestedColors';
+import { Icon } from '#components/ui/Icon.tsx';
+import { Wrap } from '#components/ui/layout.ts';
+import { Touchable } from '#components/ui/Touchable.tsx';
+import { SUGGESTED_COLORS } from '#theme/suggestedColors.ts';
 
 interface Props {
   value: string | undefined;

@@ -4,16 +4,16 @@ import { formatPhone, isUnusualEmergencyNumber } from '@mendalong/shared/rules/p
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { FormText } from '../../../components/ui/formFields';
-import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { Screen } from '../../../components/ui/Screen';
-import { useLeaving } from '../../../components/ui/useLeaving';
-import { saveDetails } from '../../../services/api/providerSettings';
-import { useProfile, useStores } from '../../../store/hooks';
-import { useKeptTyping } from '../../../store/useKeptTyping';
-import { useSubmit } from '../../../store/useSubmit';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { useLeaving } from '#components/ui/useLeaving.ts';
+import { saveDetails } from '#services/api/providerSettings.ts';
+import { useProfile, useStores } from '#store/hooks.ts';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { useProviderSaved } from '../useProviderSaved';
 
 export function ProviderDetailsScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveTimeZone, timeZonesQuery } from '../../../services/api/providerSettings';
-import { useProfile } from '../../../store/hooks';
+import { saveTimeZone, timeZonesQuery } from '#services/api/providerSettings.ts';
+import { useProfile } from '#store/hooks.ts';
 import { PlacePicker } from '../components/PlacePicker';
 
 export function ProviderTimeZoneScreen(): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { MomentField } from '../../../components/ui/MomentField';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { useToast } from '../../../components/ui/Toast';
-import type { ReminderSetting } from '../../../store/dailyReminder';
-import { useStores } from '../../../store/hooks';
+import { MomentField } from '#components/ui/MomentField.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { SwitchRow } from '#components/ui/SwitchRow.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import type { ReminderSetting } from '#store/dailyReminder.ts';
+import { useStores } from '#store/hooks.ts';
 
 export function ReminderRows(): ReactElement {
   const { t } = useTranslation();

@@ -3,10 +3,10 @@ import { inviteProofSchema } from '@mendalong/shared/contracts/invites';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { TYPICAL_BIRTH_DATE } from '../../../components/ui/DateField';
-import { FormDate } from '../../../components/ui/formFields';
-import { Sheet } from '../../../components/ui/Sheet';
+import { Button } from '#components/ui/Button.tsx';
+import { TYPICAL_BIRTH_DATE } from '#components/ui/DateField.tsx';
+import { FormDate } from '#components/ui/formFields.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
 
 const birthDateFormSchema = inviteProofSchema.pick({ dateOfBirth: true });
 

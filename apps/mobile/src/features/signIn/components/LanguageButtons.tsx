@@ -1,9 +1,9 @@
 import { languageSchema, type Language } from '@mendalong/shared/text/language';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Wrap } from '../../../components/ui/layout';
-import { useSession, useStores } from '../../../store/hooks';
+import { Button } from '#components/ui/Button.tsx';
+import { Wrap } from '#components/ui/layout.ts';
+import { useSession, useStores } from '#store/hooks.ts';
 
 /** Offers each other language under its own name, to someone who may not read this one. */
 export function LanguageButtons(): ReactElement {

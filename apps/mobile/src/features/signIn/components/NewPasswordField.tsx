@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormText } from '../../../components/ui/formFields';
+import { FormText } from '#components/ui/formFields.tsx';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;

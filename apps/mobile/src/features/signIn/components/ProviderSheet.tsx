@@ -1,8 +1,8 @@
 import type { Branding } from '@mendalong/shared/contracts/profile';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { Sheet } from '../../../components/ui/Sheet';
+import { Row } from '#components/ui/Row.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
 
 interface Props {
   providers: Branding[];

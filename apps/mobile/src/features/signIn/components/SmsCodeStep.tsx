@@ -3,11 +3,11 @@ import { verifyCodeRequestSchema } from '@mendalong/shared/contracts/codes';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
-import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { verifySmsCode } from '../../../services/api/auth';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { verifySmsCode } from '#services/api/auth.ts';
 import { useSignIn } from '../useSignIn';
 
 export function SmsCodeStep({ phone }: { phone: string }): ReactElement {

@@ -3,14 +3,14 @@ import { smsCodeRequestSchema, type SmsCodeRequest } from '@mendalong/shared/con
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
-import { IconTile } from '../../../components/ui/Icon';
-import { Masthead } from '../../../components/ui/Masthead';
-import { Screen } from '../../../components/ui/Screen';
-import { requestSmsCode } from '../../../services/api/auth';
-import { useStores } from '../../../store/hooks';
-import { useSubmit } from '../../../store/useSubmit';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { IconTile } from '#components/ui/Icon.tsx';
+import { Masthead } from '#components/ui/Masthead.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { requestSmsCode } from '#services/api/auth.ts';
+import { useStores } from '#store/hooks.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { NoCodeHelp } from '../components/NoCodeHelp';
 import { SmsCodeStep } from '../components/SmsCodeStep';
 

@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Banner } from '../../../components/ui/Banner';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { Row } from '../../../components/ui/Row';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { useSession, useStores } from '../../../store/hooks';
+import { Banner } from '#components/ui/Banner.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useSession, useStores } from '#store/hooks.ts';
 
 /** Tells a carer that a space has gone, until they have read that or are let back in. */
 export function LostSpaceBanner(): ReactElement | null {

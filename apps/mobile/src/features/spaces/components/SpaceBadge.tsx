@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Badge } from '../../../components/ui/Badge';
-import { Wrap } from '../../../components/ui/layout';
-import { useProfile } from '../../../store/hooks';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Wrap } from '#components/ui/layout.ts';
+import { useProfile } from '#store/hooks.ts';
 import { useSpaceLabel } from '../useSpaceLabel';
 
 /** Says whose something is, in a list that covers all of the user's spaces. */

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Banner } from '../../../components/ui/Banner';
-import { useIsInSpace, useSession } from '../../../store/hooks';
-import { currentSpace } from '../../../store/session';
+import { Banner } from '#components/ui/Banner.tsx';
+import { useIsInSpace, useSession } from '#store/hooks.ts';
+import { currentSpace } from '#store/session.ts';
 import { useSpaceLabel } from '../useSpaceLabel';
 
 type Props = Pick<ComponentProps<typeof Banner>, 'news' | 'onPress'>;

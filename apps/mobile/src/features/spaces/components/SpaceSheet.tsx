@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Choice } from '../../../components/ui/Choice';
-import { Stack, Wrap } from '../../../components/ui/layout';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { useProfile, useSession, useSpace } from '../../../store/hooks';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Stack, Wrap } from '#components/ui/layout.ts';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile, useSession, useSpace } from '#store/hooks.ts';
 import { useUnreadElsewhere } from '../useUnreadElsewhere';
 
 export function SpaceSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useSession } from '../../../store/hooks';
-import { hasSeveralSpaces } from '../../../store/session';
+import { useSession } from '#store/hooks.ts';
+import { hasSeveralSpaces } from '#store/session.ts';
 import { useUnreadNews } from '../useUnreadElsewhere';
 import { SpaceBanner } from './SpaceBanner';
 import { SpaceSheet } from './SpaceSheet';

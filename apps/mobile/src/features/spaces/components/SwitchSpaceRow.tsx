@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
+import { Row } from '#components/ui/Row.tsx';
 import { useUnreadNews } from '../useUnreadElsewhere';
 import { SpaceSheet } from './SpaceSheet';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../../components/ui/Choice';
-import { Stack } from '../../../components/ui/layout';
-import { Pending } from '../../../components/ui/Pending';
-import { colleaguesQuery } from '../../../services/api/colleagues';
-import { useServerData } from '../../../store/useServerData';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Pending } from '#components/ui/Pending.tsx';
+import { colleaguesQuery } from '#services/api/colleagues.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 interface Props {
   /** Names the group for screen readers. */

@@ -1,12 +1,12 @@
 import type { StaffSummary } from '@mendalong/shared/contracts/staff';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Field } from '../../../components/ui/Field';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { deactivateStaff } from '../../../services/api/staff';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Field } from '#components/ui/Field.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { deactivateStaff } from '#services/api/staff.ts';
 import { ColleagueChoices } from './ColleagueChoices';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { staffRoleSchema, type StaffRole } from '@mendalong/shared/contracts/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../../components/ui/Choice';
-import { Stack } from '../../../components/ui/layout';
+import { Choice } from '#components/ui/Choice.tsx';
+import { Stack } from '#components/ui/layout.ts';
 
 interface Props {
   value: StaffRole;

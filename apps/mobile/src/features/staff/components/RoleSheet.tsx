@@ -1,12 +1,12 @@
 import type { StaffSummary } from '@mendalong/shared/contracts/staff';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Notice } from '../../../components/ui/Notice';
-import { Sheet } from '../../../components/ui/Sheet';
-import { changeRole } from '../../../services/api/staff';
-import { useProfile } from '../../../store/hooks';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { changeRole } from '#services/api/staff.ts';
+import { useProfile } from '#store/hooks.ts';
 import { RoleChoices } from './RoleChoices';
 
 interface Props {

@@ -2,12 +2,12 @@ import type { StaffDetail } from '@mendalong/shared/contracts/staff';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { Row } from '../../../components/ui/Row';
-import { RowGroup } from '../../../components/ui/RowGroup';
-import { useLeaving } from '../../../components/ui/useLeaving';
-import { cancelStaffInvite } from '../../../services/api/staff';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { useLeaving } from '#components/ui/useLeaving.ts';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { cancelStaffInvite } from '#services/api/staff.ts';
 import { DeactivateSheet } from './DeactivateSheet';
 import { RoleSheet } from './RoleSheet';
 

@@ -1,12 +1,12 @@
 import type { StaffSummary } from '@mendalong/shared/contracts/staff';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/ui/Avatar';
-import { Badge } from '../../../components/ui/Badge';
-import { Fill, Inline, Stack, Wrap } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useProfile } from '../../../store/hooks';
-import type { Tone } from '../../../theme/theme';
+import { Avatar } from '#components/ui/Avatar.tsx';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Fill, Inline, Stack, Wrap } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useProfile } from '#store/hooks.ts';
+import type { Tone } from '#theme/theme.ts';
 
 const STATUS_TONES: Record<Exclude<StaffSummary['status'], 'active'>, Tone> = {
   invited: 'info',

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { Chevron } from '../../../components/ui/Icon';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { Touchable } from '../../../components/ui/Touchable';
-import { staffListQuery } from '../../../services/api/staff';
-import { usePagedData } from '../../../store/usePagedData';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { Chevron } from '#components/ui/Icon.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
+import { staffListQuery } from '#services/api/staff.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { StaffHeading } from '../components/StaffHeading';
 
 export function StaffListScreen(): ReactElement {

@@ -1,15 +1,15 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
-import { OutOfDateNotice } from '../../../components/ui/OutOfDateNotice';
-import { PendingScreen, Screen } from '../../../components/ui/Screen';
-import { reactivateStaff, resendStaffInvite, staffDetailQuery } from '../../../services/api/staff';
-import { useServerData } from '../../../store/useServerData';
-import { AddressFacts } from '../../account/components/AddressFacts';
-import { InviteNotice } from '../../enrol/components/InviteNotice';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { OutOfDateNotice } from '#components/ui/OutOfDateNotice.tsx';
+import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { AddressFacts } from '#features/account/components/AddressFacts.tsx';
+import { InviteNotice } from '#features/enrol/components/InviteNotice.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { reactivateStaff, resendStaffInvite, staffDetailQuery } from '#services/api/staff.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { StaffActions } from '../components/StaffActions';
 import { StaffHeading } from '../components/StaffHeading';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { Button } from '#components/ui/Button.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { CenteredPage } from '../components/CenteredPage';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {

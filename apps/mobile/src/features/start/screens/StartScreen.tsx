@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { Centered } from '../../../components/ui/layout';
-import { Logo } from '../../../components/ui/Logo';
-import { useSession } from '../../../store/hooks';
+import { Centered } from '#components/ui/layout.ts';
+import { Logo } from '#components/ui/Logo.tsx';
+import { useSession } from '#store/hooks.ts';
 import { CenteredPage } from '../components/CenteredPage';
 
 /** Continues the launch screen for the moment that it takes to read the phone's own storage. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Card } from '../../../components/ui/Card';
-import { LeadingIcon } from '../../../components/ui/Icon';
-import { Fill, Inline } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
+import { Card } from '#components/ui/Card.tsx';
+import { LeadingIcon } from '#components/ui/Icon.tsx';
+import { Fill, Inline } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
 
 interface Props {
   steps: string[];

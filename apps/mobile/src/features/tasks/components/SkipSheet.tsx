@@ -1,12 +1,12 @@
 import { taskOutcomeSchema, type TaskOutcome } from '@mendalong/shared/contracts/tasks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Chips } from '../../../components/ui/Chips';
-import { Sheet } from '../../../components/ui/Sheet';
-import { TextField } from '../../../components/ui/TextField';
-import { useFormat } from '../../../localization/useFormat';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Chips } from '#components/ui/Chips.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { TextField } from '#components/ui/TextField.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useAction } from '#store/useAction.ts';
 
 interface Props {
   /** The note on the screen beneath. Typing here changes it, so closing the sheet loses nothing. */

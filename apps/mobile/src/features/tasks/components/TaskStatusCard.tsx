@@ -1,10 +1,10 @@
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, type ButtonAction } from '../../../components/ui/ActionButton';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { useFormat } from '../../../localization/useFormat';
+import { ActionButton, type ButtonAction } from '#components/ui/ActionButton.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 import { useTaskStatus } from '../useTaskStatus';
 import { WrittenNote } from './WrittenNote';
 

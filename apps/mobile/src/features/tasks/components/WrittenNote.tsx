@@ -2,9 +2,9 @@ import type { TaskNote } from '@mendalong/shared/contracts/taskNotes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { useProfile } from '../../../store/hooks';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile } from '#store/hooks.ts';
 
 export function WrittenNote({ note }: { note: TaskNote }): ReactElement {
   const { t } = useTranslation();

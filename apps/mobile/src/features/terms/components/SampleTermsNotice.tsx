@@ -2,10 +2,10 @@ import { SAMPLE_TERMS_VERSION } from '@mendalong/shared/contracts/providerSettin
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
-import { termsQuery } from '../../../services/api/consent';
-import { useServerData } from '../../../store/useServerData';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { termsQuery } from '#services/api/consent.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 /** Shown to administrators until the provider has published terms of its own. */
 export function SampleTermsNotice(): ReactElement | null {

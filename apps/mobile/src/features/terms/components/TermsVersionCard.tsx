@@ -5,10 +5,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Wrap } from '../../../components/ui/layout';
-import { LinkCard } from '../../../components/ui/LinkCard';
-import { useFormat } from '../../../localization/useFormat';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Wrap } from '#components/ui/layout.ts';
+import { LinkCard } from '#components/ui/LinkCard.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 interface Props {
   terms: TermsVersion;

@@ -2,12 +2,12 @@ import { languageSchema } from '@mendalong/shared/text/language';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { PendingScreen, Screen } from '../../../components/ui/Screen';
-import { termsVersionsQuery } from '../../../services/api/providerSettings';
-import { usePagedData } from '../../../store/usePagedData';
-import { TermsCards } from '../../consent/components/TermsCards';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { TermsCards } from '#features/consent/components/TermsCards.tsx';
+import { termsVersionsQuery } from '#services/api/providerSettings.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 
 type Props = StaticScreenProps<{ version: number }>;
 

@@ -5,13 +5,13 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { Notice } from '../../../components/ui/Notice';
-import { Pending } from '../../../components/ui/Pending';
-import { Text } from '../../../components/ui/Text';
-import { termsVersionsQuery } from '../../../services/api/providerSettings';
-import { usePagedData } from '../../../store/usePagedData';
+import { Button } from '#components/ui/Button.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Pending } from '#components/ui/Pending.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { termsVersionsQuery } from '#services/api/providerSettings.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { TermsVersionCard } from '../components/TermsVersionCard';
 
 const versionOf = (terms: TermsVersion): string => String(terms.version);

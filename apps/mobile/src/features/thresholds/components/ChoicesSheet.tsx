@@ -5,12 +5,12 @@ import { alertingIds, breakingOptions } from '@mendalong/shared/rules/alertingCh
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
-import { useKeptTyping } from '../../../store/useKeptTyping';
-import { useSubmit } from '../../../store/useSubmit';
-import { AlertingChoices } from '../../alerts/components/AlertingChoices';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { AlertingChoices } from '#features/alerts/components/AlertingChoices.tsx';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 
 interface Props {
   enrolmentId: string;

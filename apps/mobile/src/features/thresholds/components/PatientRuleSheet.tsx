@@ -2,11 +2,11 @@ import type { PatientRule, SetThresholdRequest } from '@mendalong/shared/contrac
 import { hasChoices } from '@mendalong/shared/rules/choices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { useToast } from '../../../components/ui/Toast';
-import { setThreshold } from '../../../services/api/thresholds';
-import { useStores } from '../../../store/hooks';
-import { useAction } from '../../../store/useAction';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { setThreshold } from '#services/api/thresholds.ts';
+import { useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
 import { ownRuleOf } from '../ownRuleOf';
 import { ChoicesSheet } from './ChoicesSheet';
 import { ThresholdSheet } from './ThresholdSheet';

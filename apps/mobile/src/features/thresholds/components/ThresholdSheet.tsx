@@ -5,16 +5,16 @@ import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormText } from '../../../components/ui/formFields';
-import { Sheet } from '../../../components/ui/Sheet';
-import { SIGNED_KEYBOARD } from '../../../components/ui/signedKeyboard';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { useProfile } from '../../../store/hooks';
-import { useKeptTyping } from '../../../store/useKeptTyping';
-import { useSubmit } from '../../../store/useSubmit';
-import { useRuleWording } from '../../alerts/useRuleWording';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useRuleWording } from '#features/alerts/useRuleWording.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile } from '#store/hooks.ts';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 
 interface Props {
   enrolmentId: string;

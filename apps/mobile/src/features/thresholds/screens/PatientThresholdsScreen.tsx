@@ -2,10 +2,10 @@ import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { Text } from '../../../components/ui/Text';
-import { thresholdsQuery } from '../../../services/api/thresholds';
-import { useServerData } from '../../../store/useServerData';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { thresholdsQuery } from '#services/api/thresholds.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { PatientRuleCard } from '../components/PatientRuleCard';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;

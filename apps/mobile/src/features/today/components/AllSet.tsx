@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { useOwnRecords } from '../../../store/useOwnRecords';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { isDayDone, type DayProps } from '../dayProgress';
 
 export function AllSet({ day, askedAt }: DayProps): ReactElement | null {

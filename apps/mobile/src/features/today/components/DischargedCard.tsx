@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { Notice } from '../../../components/ui/Notice';
-import { useFormat } from '../../../localization/useFormat';
-import { useProfile, useSession, useSpace } from '../../../store/hooks';
-import { CallButton } from '../../help/components/CallButton';
+import { Card } from '#components/ui/Card.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { CallButton } from '#features/help/components/CallButton.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile, useSession, useSpace } from '#store/hooks.ts';
 
 export function DischargedCard({ archivesAt }: { archivesAt: string }): ReactElement {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import { firstNameOf, initialsOf } from '@mendalong/shared/rules/names';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/ui/Avatar';
-import { Fill, Inline } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { useIsCramped } from '../../../components/ui/useIsCramped';
-import { useConnection, useProfile } from '../../../store/hooks';
-import { HelpButton } from '../../help/components/HelpButton';
-import { ProviderLogo } from '../../provider/components/ProviderLogo';
+import { Avatar } from '#components/ui/Avatar.tsx';
+import { Fill, Inline } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
+import { useIsCramped } from '#components/ui/useIsCramped.ts';
+import { HelpButton } from '#features/help/components/HelpButton.tsx';
+import { ProviderLogo } from '#features/provider/components/ProviderLogo.tsx';
+import { useConnection, useProfile } from '#store/hooks.ts';
 
 export function Greeting(): ReactElement {
   const { t } = useTranslation();

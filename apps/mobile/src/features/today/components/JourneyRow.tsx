@@ -3,11 +3,11 @@ import { describeSpan } from '@mendalong/shared/text/episodeWords';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import type { IconName } from '../../../components/ui/Icon';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import type { Tone } from '../../../theme/theme';
+import type { IconName } from '#components/ui/Icon.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import type { Tone } from '#theme/theme.ts';
 
 const LOOKS: Record<Standing, { icon: IconName; tone: Tone }> = {
   beforeJoining: { icon: 'remove-outline', tone: 'neutral' },

@@ -5,11 +5,11 @@ import { withDays } from '@mendalong/shared/rules/stageSpans';
 import { plannedStartOf } from '@mendalong/shared/rules/stages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pending } from '../../../components/ui/Pending';
-import { Sheet } from '../../../components/ui/Sheet';
-import { planQuery } from '../../../services/api/today';
-import { useSpace } from '../../../store/hooks';
-import { useKeptData } from '../../../store/useServerData';
+import { Pending } from '#components/ui/Pending.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { planQuery } from '#services/api/today.ts';
+import { useSpace } from '#store/hooks.ts';
+import { useKeptData } from '#store/useServerData.ts';
 import { JourneyRow } from './JourneyRow';
 
 interface Props {

@@ -2,12 +2,12 @@ import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Stack } from '../../../components/ui/layout';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { useCanMakeEntries } from '../../../store/hooks';
-import { useOwnRecords } from '../../../store/useOwnRecords';
+import { Card } from '#components/ui/Card.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useCanMakeEntries } from '#store/hooks.ts';
+import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { unansweredAssessments, type DayProps } from '../dayProgress';
 
 export function PendingAssessments({ day, askedAt }: DayProps): ReactElement {

@@ -1,12 +1,12 @@
 import type { SeenReport } from '@mendalong/shared/contracts/seenReports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { useFormat } from '../../../localization/useFormat';
-import { seenReportsQuery } from '../../../services/api/seenReports';
-import { useSpace } from '../../../store/hooks';
-import { useServerData } from '../../../store/useServerData';
+import { Card } from '#components/ui/Card.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { seenReportsQuery } from '#services/api/seenReports.ts';
+import { useSpace } from '#store/hooks.ts';
+import { useServerData } from '#store/useServerData.ts';
 
 export function SeenReports(): ReactElement | null {
   const { data: reports = [] } = useServerData(seenReportsQuery(useSpace().enrolmentId));

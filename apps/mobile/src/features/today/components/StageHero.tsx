@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
-import { Icon } from '../../../components/ui/Icon';
-import { Inline, Spread, Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { useFormat } from '../../../localization/useFormat';
+import { Icon } from '#components/ui/Icon.tsx';
+import { Inline, Spread, Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 import { JourneySheet } from './JourneySheet';
 
 interface Props {

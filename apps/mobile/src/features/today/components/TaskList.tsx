@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Spread, Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useOwnRecords } from '../../../store/useOwnRecords';
-import { TaskCard } from '../../tasks/components/TaskCard';
+import { Spread, Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { TaskCard } from '#features/tasks/components/TaskCard.tsx';
+import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { taskStates, type DayProps } from '../dayProgress';
 
 /** The list itself does not watch the outbox, so a tick redraws only its card and the count. */

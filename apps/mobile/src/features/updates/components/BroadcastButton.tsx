@@ -1,7 +1,7 @@
 import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/ui/IconButton';
+import { IconButton } from '#components/ui/IconButton.tsx';
 import { BroadcastSheet } from './BroadcastSheet';
 
 export function BroadcastButton({ filter }: { filter: DashboardFilter }): ReactElement {

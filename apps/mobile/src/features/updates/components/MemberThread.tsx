@@ -1,12 +1,12 @@
 import type { Update } from '@mendalong/shared/contracts/updates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Centered } from '../../../components/ui/layout';
-import { Notice } from '../../../components/ui/Notice';
-import { Text } from '../../../components/ui/Text';
-import { useProfile, useSpace, useUnsentEntry } from '../../../store/hooks';
-import { CallButton } from '../../help/components/CallButton';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Centered } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { CallButton } from '#features/help/components/CallButton.tsx';
+import { useProfile, useSpace, useUnsentEntry } from '#store/hooks.ts';
 import { useMarkRead } from '../readState';
 import { useWithOwnReplies } from '../useWithOwnReplies';
 import { ReplyBubble } from './ReplyBubble';

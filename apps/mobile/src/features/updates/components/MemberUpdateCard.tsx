@@ -3,7 +3,7 @@ import { answerCount } from '@mendalong/shared/rules/threads';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
+import { Badge } from '#components/ui/Badge.tsx';
 import { useIsUnread } from '../readState';
 import { useWithOwnReplies } from '../useWithOwnReplies';
 import { UpdateCard } from './UpdateCard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
+import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
 import { useUnreadUpdates } from '../readState';
 import { useRecentUpdates } from '../useRecentUpdates';
 import { MemberUpdateCard } from './MemberUpdateCard';

@@ -1,7 +1,7 @@
 import type { Reach } from '@mendalong/shared/contracts/broadcasts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui/Notice';
+import { Notice } from '#components/ui/Notice.tsx';
 
 export function NotJoinedNotice({ patients, notJoined }: Reach): ReactElement | null {
   const { t } = useTranslation();

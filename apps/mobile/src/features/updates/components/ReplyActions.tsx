@@ -1,11 +1,11 @@
 import type { UpdateReply } from '@mendalong/shared/contracts/updates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { Button } from '../../../components/ui/Button';
-import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { markReplyAnswered } from '../../../services/api/updates';
-import { useConfirmedChange } from '../../staffActions/useConfirmedChange';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { ButtonRow } from '#components/ui/ButtonRow.tsx';
+import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { markReplyAnswered } from '#services/api/updates.ts';
 import { useCanWriteTo } from '../useCanWriteTo';
 
 interface Props {

@@ -2,11 +2,11 @@ import type { Update, UpdateReply } from '@mendalong/shared/contracts/updates';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Card } from '../../../components/ui/Card';
-import { Wrap } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
-import { useProfile } from '../../../store/hooks';
+import { Card } from '#components/ui/Card.tsx';
+import { Wrap } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile } from '#store/hooks.ts';
 import { useAuthorName } from '../useAuthorName';
 
 interface Props {

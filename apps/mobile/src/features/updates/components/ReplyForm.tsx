@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { FailureNotice } from '../../../components/ui/FailureNotice';
-import { FormText } from '../../../components/ui/formFields';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Fill, Inline } from '../../../components/ui/layout';
-import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { useIsCramped } from '../../../components/ui/useIsCramped';
-import { useSpace, useStores } from '../../../store/hooks';
-import { useSubmit } from '../../../store/useSubmit';
+import { Button } from '#components/ui/Button.tsx';
+import { FailureNotice } from '#components/ui/FailureNotice.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { IconButton } from '#components/ui/IconButton.tsx';
+import { Fill, Inline } from '#components/ui/layout.ts';
+import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
+import { useIsCramped } from '#components/ui/useIsCramped.ts';
+import { useSpace, useStores } from '#store/hooks.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 
 export function ReplyForm({ updateId }: { updateId: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { useOpenSheet } from '../../../components/ui/SheetHost';
+import { Button } from '#components/ui/Button.tsx';
+import { useOpenSheet } from '#components/ui/SheetHost.tsx';
 import { SendUpdateSheet } from './SendUpdateSheet';
 
 export function SendUpdateButton({ enrolmentId }: { enrolmentId: string }): ReactElement {

@@ -1,12 +1,12 @@
 import type { SendUpdateRequest } from '@mendalong/shared/contracts/updates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/ui/Row';
-import { useToast } from '../../../components/ui/Toast';
-import { patientDetailQuery } from '../../../services/api/enrolments';
-import { sendUpdate } from '../../../services/api/updates';
-import { useStores } from '../../../store/hooks';
-import { useServerData } from '../../../store/useServerData';
+import { Row } from '#components/ui/Row.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { patientDetailQuery } from '#services/api/enrolments.ts';
+import { sendUpdate } from '#services/api/updates.ts';
+import { useStores } from '#store/hooks.ts';
+import { useServerData } from '#store/useServerData.ts';
 import { NotJoinedNotice } from './NotJoinedNotice';
 import { UpdateFormSheet } from './UpdateFormSheet';
 

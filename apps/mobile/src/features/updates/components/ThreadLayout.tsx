@@ -1,11 +1,11 @@
 import type { Update } from '@mendalong/shared/contracts/updates';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { Stack, Wrap } from '../../../components/ui/layout';
-import { ScreenFrame, useContentPadding } from '../../../components/ui/ScreenFrame';
-import { Text } from '../../../components/ui/Text';
-import { usePullToRefresh } from '../../../components/ui/usePullToRefresh';
+import { Card } from '#components/ui/Card.tsx';
+import { Stack, Wrap } from '#components/ui/layout.ts';
+import { ScreenFrame, useContentPadding } from '#components/ui/ScreenFrame.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { usePullToRefresh } from '#components/ui/usePullToRefresh.tsx';
 import { UpdateHeading } from './UpdateHeading';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupLabel } from '../../../components/ui/GroupLabel';
-import { Stack } from '../../../components/ui/layout';
-import { staffUpdatesQuery } from '../../../services/api/updates';
-import { usePagedData } from '../../../store/usePagedData';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { staffUpdatesQuery } from '#services/api/updates.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { StaffUpdateCard } from './StaffUpdateCard';
 
 export function UnansweredReplies({ enrolmentId }: { enrolmentId: string }): ReactElement | null {

@@ -2,12 +2,12 @@ import type { Update, UpdateReply } from '@mendalong/shared/contracts/updates';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Badge } from '../../../components/ui/Badge';
-import { Card } from '../../../components/ui/Card';
-import { Chevron } from '../../../components/ui/Icon';
-import { Wrap } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { Chevron } from '#components/ui/Icon.tsx';
+import { Wrap } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
 import { useAuthorName } from '../useAuthorName';
 import { UpdateHeading } from './UpdateHeading';
 

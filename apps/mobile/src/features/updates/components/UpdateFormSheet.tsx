@@ -7,12 +7,12 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { FormChips, FormText } from '../../../components/ui/formFields';
-import { Sheet } from '../../../components/ui/Sheet';
-import { useCache } from '../../../store/hooks';
-import { useKeptTyping } from '../../../store/useKeptTyping';
-import { useSubmit } from '../../../store/useSubmit';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormChips, FormText } from '#components/ui/formFields.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { useCache } from '#store/hooks.ts';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
+import { useSubmit } from '#store/useSubmit.ts';
 import { useClientId } from '../useClientId';
 
 // The family reads an update only when staff choose so.

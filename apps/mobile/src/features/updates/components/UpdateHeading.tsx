@@ -1,10 +1,10 @@
 import type { Update } from '@mendalong/shared/contracts/updates';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/ui/Avatar';
-import { Fill, Inline } from '../../../components/ui/layout';
-import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../localization/useFormat';
+import { Avatar } from '#components/ui/Avatar.tsx';
+import { Fill, Inline } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 
 interface Props {
   update: Update;

@@ -1,7 +1,7 @@
 import type { Update } from '@mendalong/shared/contracts/updates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
+import { Badge } from '#components/ui/Badge.tsx';
 
 export function NeedsAnswerBadge(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { staffUpdatesQuery } from '../../../services/api/updates';
-import { usePagedData } from '../../../store/usePagedData';
+import { Button } from '#components/ui/Button.tsx';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { staffUpdatesQuery } from '#services/api/updates.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { SendUpdateSheet } from '../components/SendUpdateSheet';
 import { StaffUpdateCard } from '../components/StaffUpdateCard';
 import { useCanWriteTo } from '../useCanWriteTo';

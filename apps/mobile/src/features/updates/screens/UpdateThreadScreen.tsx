@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { memberUpdatesQuery } from '../../../services/api/updates';
-import { useSpace } from '../../../store/hooks';
-import { usePagedData } from '../../../store/usePagedData';
+import { memberUpdatesQuery } from '#services/api/updates.ts';
+import { useSpace } from '#store/hooks.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { MemberThread } from '../components/MemberThread';
 import { PendingThread } from '../components/PendingThread';
 

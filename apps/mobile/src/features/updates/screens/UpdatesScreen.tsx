@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { ListScreen } from '../../../components/ui/ListScreen';
-import { Text } from '../../../components/ui/Text';
-import { memberUpdatesQuery } from '../../../services/api/updates';
-import { useSpace } from '../../../store/hooks';
-import { usePagedData } from '../../../store/usePagedData';
+import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { memberUpdatesQuery } from '#services/api/updates.ts';
+import { useSpace } from '#store/hooks.ts';
+import { usePagedData } from '#store/usePagedData.ts';
 import { MemberUpdateCard } from '../components/MemberUpdateCard';
 
 export function UpdatesScreen(): ReactElement {

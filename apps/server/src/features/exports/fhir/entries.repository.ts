@@ -3,8 +3,8 @@ import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../../database/database';
-import type { Space } from '../../spaces/space';
+import type { Queryable } from '#database/database';
+import type { Space } from '#features/spaces/space';
 
 /** Null once their account has been purged. */
 export type Author = Task['completedBy'];

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { pagesOf } from '../../../../dev/testing/pdfText';
+import { pagesOf } from '#dev/testing/pdfText';
 import { Paper } from './paper';
 import { body } from './styles';
 import { drawTable } from './table';

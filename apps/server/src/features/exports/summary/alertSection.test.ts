@@ -1,17 +1,17 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { summaryOf } from '../../../../dev/people/exports';
-import { log } from '../../../../dev/people/readings';
-import { openClinic } from '../../../../dev/testing/clinic';
-import { pagesOf } from '../../../../dev/testing/pdfText';
-import { serverForTests } from '../../../../dev/testing/serverForTests';
+import { summaryOf } from '#dev/people/exports';
+import { log } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { pagesOf } from '#dev/testing/pdfText';
+import { serverForTests } from '#dev/testing/serverForTests';
 import {
   chestPain,
   fever,
   reportSymptoms,
   symptomPathway,
   symptomRule,
-} from '../../../../dev/testing/symptoms';
-import { pain, painRule } from '../../../../dev/testing/testPathway';
+} from '#dev/testing/symptoms';
+import { pain, painRule } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 

@@ -1,11 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { summaryOf } from '../../../../dev/people/exports';
-import { openClinic } from '../../../../dev/testing/clinic';
-import { pagesOf } from '../../../../dev/testing/pdfText';
-import { addAuthor } from '../../../../dev/testing/publishing';
-import { serverForTests } from '../../../../dev/testing/serverForTests';
-import { firstWeek, gettingReady, gettingStronger } from '../../../../dev/testing/testPathway';
-import { starters } from '../../starters/starters';
+import { summaryOf } from '#dev/people/exports';
+import { openClinic } from '#dev/testing/clinic';
+import { pagesOf } from '#dev/testing/pdfText';
+import { addAuthor } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { firstWeek, gettingReady, gettingStronger } from '#dev/testing/testPathway';
+import { starters } from '#features/starters/starters';
 
 const server = serverForTests();
 

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import { summaryOf } from '../../../../dev/people/exports';
-import { log } from '../../../../dev/people/readings';
-import { openClinic } from '../../../../dev/testing/clinic';
-import { pagesOf } from '../../../../dev/testing/pdfText';
-import { fastHeartRule, pathwayWatching } from '../../../../dev/testing/readingRules';
-import { serverForTests } from '../../../../dev/testing/serverForTests';
+import { summaryOf } from '#dev/people/exports';
+import { log } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { pagesOf } from '#dev/testing/pdfText';
+import { fastHeartRule, pathwayWatching } from '#dev/testing/readingRules';
+import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
 const manyStepsRule = { ...fastHeartRule, watch: { kind: 'reading', field: 'steps' } };

@@ -1,7 +1,7 @@
 import type { Units } from '@mendalong/shared/contracts/profile';
 import type { TaskCounts } from '@mendalong/shared/rules/adherence';
 import { Injectable } from '@nestjs/common';
-import type { Queryable } from '../../../database/database';
+import type { Queryable } from '#database/database';
 
 export interface Reader extends Units {
   name: string;

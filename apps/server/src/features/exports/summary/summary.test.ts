@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { summaryOf } from '../../../../dev/people/exports';
-import { uploadLogo } from '../../../../dev/people/logos';
-import { libraryOf, markRecord } from '../../../../dev/people/reading';
-import { log } from '../../../../dev/people/readings';
-import { openClinic } from '../../../../dev/testing/clinic';
-import { pagesOf } from '../../../../dev/testing/pdfText';
-import { addAuthor } from '../../../../dev/testing/publishing';
-import { serverForTests } from '../../../../dev/testing/serverForTests';
+import { summaryOf } from '#dev/people/exports';
+import { uploadLogo } from '#dev/people/logos';
+import { libraryOf, markRecord } from '#dev/people/reading';
+import { log } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { pagesOf } from '#dev/testing/pdfText';
+import { addAuthor } from '#dev/testing/publishing';
+import { serverForTests } from '#dev/testing/serverForTests';
 import {
   gettingStronger,
   pain,
@@ -18,7 +18,7 @@ import {
   painQuestion,
   painRule,
   testPathway,
-} from '../../../../dev/testing/testPathway';
+} from '#dev/testing/testPathway';
 
 const server = serverForTests();
 
