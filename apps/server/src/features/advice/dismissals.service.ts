@@ -1,7 +1,7 @@
 import type { AdviceDismissalRecord } from '@mendalong/shared/contracts/advice';
 import { Injectable } from '@nestjs/common';
 import { LiveService } from '#features/live/live.service';
-import type { Delivery, RefusedRecord } from '#features/sync/recordSavers';
+import type { Delivery, RefusedRecord } from '#features/spaces/syncedRecords';
 import { DismissalsRepository } from './dismissals.repository';
 
 @Injectable()

@@ -4,7 +4,7 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { MeasurementsService } from '#features/measurements/measurements.service';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery, RefusedRecord } from '#features/sync/recordSavers';
+import type { Delivery, RefusedRecord } from '#features/spaces/syncedRecords';
 import { DevicesRepository } from './devices.repository';
 
 @Injectable()

@@ -1,8 +1,6 @@
-import { Module, type OnModuleInit } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { LiveModule } from '#features/live/live.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
-import { RecordSavers } from '#features/sync/recordSavers';
-import { SyncModule } from '#features/sync/sync.module';
 import { UpdateNoticesModule } from '#features/updateNotices/updateNotices.module';
 import { EducationController } from './education.controller';
 import { EducationRepository } from './education.repository';
@@ -17,7 +15,7 @@ import { VideosRepository } from './videos.repository';
 import { VideosService } from './videos.service';
 
 @Module({
-  imports: [LiveModule, SpacesModule, SyncModule, UpdateNoticesModule],
+  imports: [LiveModule, SpacesModule, UpdateNoticesModule],
   controllers: [EducationController, LibraryController, VideosController],
   providers: [
     EducationRepository,
@@ -29,18 +27,6 @@ import { VideosService } from './videos.service';
     VideosRepository,
     VideosService,
   ],
-  exports: [EducationRepository],
+  exports: [MarksService, EducationRepository],
 })
-export class LibraryModule implements OnModuleInit {
-  constructor(
-    private readonly savers: RecordSavers,
-    private readonly marks: MarksService
-  ) {}
-
-  onModuleInit(): void {
-    this.savers.register('content_mark', {
-      needsTaskPermission: false,
-      save: (delivery, records) => this.marks.save(delivery, records),
-    });
-  }
-}
+export class LibraryModule {}

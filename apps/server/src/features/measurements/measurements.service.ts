@@ -17,7 +17,7 @@ import { Database, type Queryable } from '#database/database';
 import type { Reason } from '#errors/refusal';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery, RefusedRecord } from '#features/sync/recordSavers';
+import type { Delivery, RefusedRecord } from '#features/spaces/syncedRecords';
 import { Clock } from '#services/clock';
 import { measuredInFuture, notThePatientsPhone } from './measurements.reasons';
 import {

@@ -18,7 +18,7 @@ import { AlertingService } from '#features/alerting/alerting.service';
 import { LiveService } from '#features/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
-import type { Delivery } from '#features/sync/recordSavers';
+import type { Delivery } from '#features/spaces/syncedRecords';
 import { MeasurementsRepository, type Stretch } from './measurements.repository';
 import { ReadingAlertsRepository } from './readingAlerts.repository';
 

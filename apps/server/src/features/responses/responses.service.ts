@@ -14,7 +14,7 @@ import { AlertingService } from '#features/alerting/alerting.service';
 import { LiveService } from '#features/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
-import { saveEach, type Delivery, type RefusedRecord } from '#features/sync/recordSavers';
+import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { answersIncomplete, assessmentNotInPlan } from './responses.reasons';
 import { ResponsesRepository, type AskedAssessment } from './responses.repository';
 

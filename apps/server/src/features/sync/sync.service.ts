@@ -14,10 +14,11 @@ import { isDataFault, LockUnavailable } from '#database/failures';
 import { describeInvalidInput, describeReason } from '#errors/errorReply';
 import { InvalidInput, Refusal, type Reason } from '#errors/refusal';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { Logger } from '#services/logger';
 import { ChangeTimesService } from './changeTimes.service';
 import { ReceiptsRepository } from './receipts.repository';
-import { RecordSavers, type Delivery, type RefusedRecord } from './recordSavers';
+import { SaversService } from './savers.service';
 import { recordUnstorable } from './sync.reasons';
 
 @Injectable()
@@ -26,7 +27,7 @@ export class SyncService {
     private readonly logger: Logger,
     private readonly changeTimes: ChangeTimesService,
     private readonly receipts: ReceiptsRepository,
-    private readonly savers: RecordSavers,
+    private readonly savers: SaversService,
     private readonly spaces: SpacesService
   ) {}
 

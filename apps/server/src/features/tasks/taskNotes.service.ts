@@ -9,7 +9,7 @@ import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 import { LiveService } from '#features/live/live.service';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery } from '#features/sync/recordSavers';
+import type { Delivery } from '#features/spaces/syncedRecords';
 import { Clock } from '#services/clock';
 import { TaskNotesRepository, type StoredNote } from './taskNotes.repository';
 import { TasksRepository } from './tasks.repository';

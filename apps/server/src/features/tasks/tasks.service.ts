@@ -16,7 +16,7 @@ import { LiveService } from '#features/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
-import { saveEach, type Delivery, type RefusedRecord } from '#features/sync/recordSavers';
+import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { TaskNotesService } from './taskNotes.service';
 import { dayNotBegun, taskNotInPlan } from './tasks.reasons';
 import { TasksRepository } from './tasks.repository';

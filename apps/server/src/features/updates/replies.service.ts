@@ -7,7 +7,7 @@ import { Refusal, type Reason } from '#errors/refusal';
 import { LiveService } from '#features/live/live.service';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery } from '#features/sync/recordSavers';
+import type { Delivery } from '#features/spaces/syncedRecords';
 import { UpdateNoticesService } from '#features/updateNotices/updateNotices.service';
 import { Clock } from '#services/clock';
 import { RepliesRepository, type StoredReply } from './replies.repository';

@@ -12,7 +12,7 @@ import { notFound } from '#errors/reasons';
 import { Refusal, type Reason } from '#errors/refusal';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery } from '#features/sync/recordSavers';
+import type { Delivery } from '#features/spaces/syncedRecords';
 import { TaskNotesService } from '#features/tasks/taskNotes.service';
 import { UpdateNoticesService } from '#features/updateNotices/updateNotices.service';
 import { Clock } from '#services/clock';

@@ -1,0 +1,113 @@
+import {
+  isOfKind,
+  type RecordKind,
+  type RecordOfKind,
+  type SyncRecord,
+} from '@mendalong/shared/contracts/sync';
+import { isByPerson } from '@mendalong/shared/rules/measurementChanges';
+import { timeMeasured } from '@mendalong/shared/rules/measurementLimits';
+import { isReadMark } from '@mendalong/shared/rules/readMarks';
+import { Injectable } from '@nestjs/common';
+import type { Reason } from '#errors/refusal';
+import { DismissalsService } from '#features/advice/dismissals.service';
+import { DevicesService } from '#features/devices/devices.service';
+import { MarksService } from '#features/library/marks.service';
+import { MeasurementsService } from '#features/measurements/measurements.service';
+import { ReadingAlertsService } from '#features/measurements/readingAlerts.service';
+import { ResponsesService } from '#features/responses/responses.service';
+import type { Space } from '#features/spaces/space';
+import { episodeEnded } from '#features/spaces/spaces.reasons';
+import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { TasksService } from '#features/tasks/tasks.service';
+import { RepliesService } from '#features/updates/replies.service';
+import { UpdatesService } from '#features/updates/updates.service';
+import { noTaskPermission } from './sync.reasons';
+
+/** A carer needs "can complete tasks" to send any other kind. */
+const OPEN_TO_EVERY_CARER: RecordKind[] = [
+  'advice_dismissal',
+  'content_mark',
+  'reply',
+  'update_read',
+];
+
+/** Hands each record to the domain that stores its kind. */
+@Injectable()
+export class SaversService {
+  constructor(
+    private readonly devices: DevicesService,
+    private readonly dismissals: DismissalsService,
+    private readonly marks: MarksService,
+    private readonly measurements: MeasurementsService,
+    private readonly readingAlerts: ReadingAlertsService,
+    private readonly replies: RepliesService,
+    private readonly responses: ResponsesService,
+    private readonly tasks: TasksService,
+    private readonly updates: UpdatesService
+  ) {}
+
+  /** Takes only new records, in the phone's order and with corrected times. Returns those refused. */
+  async save(delivery: Delivery, records: SyncRecord[]): Promise<RefusedRecord[]> {
+    const refused: RefusedRecord[] = [];
+    const allowed: SyncRecord[] = [];
+    for (const record of records) {
+      const reason = whyNotAllowed(delivery.space, record);
+      if (reason) refused.push({ clientId: record.clientId, reason });
+      else allowed.push(record);
+    }
+    for (const kind of new Set(allowed.map((record) => record.kind))) {
+      refused.push(...(await this.saveKind(delivery, kind, allowed)));
+    }
+    return refused;
+  }
+
+  private async saveKind(
+    delivery: Delivery,
+    kind: RecordKind,
+    records: SyncRecord[]
+  ): Promise<RefusedRecord[]> {
+    switch (kind) {
+      case 'task':
+      case 'task_note':
+        return this.tasks.save(delivery, ofKind(kind, records));
+      case 'response':
+        return this.responses.save(delivery, ofKind(kind, records));
+      case 'advice_dismissal':
+        return this.dismissals.save(delivery, ofKind(kind, records));
+      case 'measurement':
+        return this.measurements.save(delivery, ofKind(kind, records));
+      case 'out_of_range':
+        await this.readingAlerts.reportOutOfRange(delivery, ofKind(kind, records));
+        return [];
+      case 'device':
+        return this.devices.save(delivery, ofKind(kind, records));
+      case 'content_mark':
+        return this.marks.save(delivery, ofKind(kind, records));
+      case 'reply':
+        return saveEach(ofKind(kind, records), (reply) => this.replies.save(delivery, reply));
+      case 'update_read':
+        return saveEach(ofKind(kind, records), (read) => this.updates.saveRead(delivery, read));
+    }
+  }
+}
+
+function ofKind<Kind extends RecordKind>(kind: Kind, records: SyncRecord[]): RecordOfKind<Kind>[] {
+  return records.filter((record) => isOfKind(record, kind));
+}
+
+/** A discharged space can still be read, and an entry made before then counts, however late. */
+function whyNotAllowed(space: Space, record: SyncRecord): Reason | null {
+  if (!OPEN_TO_EVERY_CARER.includes(record.kind) && !space.canCompleteTasks)
+    return noTaskPermission;
+  if (isReadMark(record) || record.kind === 'advice_dismissal') return null;
+  const isTooLate =
+    space.dischargedAt !== null && timeMade(record) > Date.parse(space.dischargedAt);
+  return isTooLate ? episodeEnded : null;
+}
+
+/** A watch or a cuff made its entry when it measured, however much later the phone collected it. */
+function timeMade(record: SyncRecord): number {
+  const changedMs = Date.parse(record.changedAt);
+  if (record.kind !== 'measurement' || isByPerson(record)) return changedMs;
+  return Math.min(changedMs, timeMeasured(record));
+}
