@@ -10,7 +10,7 @@ import { photoWithPosition, pngOf } from '#dev/testing/pictures';
 import { serverForTests } from '#dev/testing/serverForTests';
 
 const server = serverForTests();
-const TAGS_MIGRATION = new URL('../../../migrations/037_logo_tags.sql', import.meta.url);
+const TAGS_MIGRATION = new URL('../../../migrations/036_logo_tags.sql', import.meta.url);
 const png = await pngOf(500);
 const hugePng = await pngOf(5001, 5000);
 const photo = await photoWithPosition(400, 300);
