@@ -6,7 +6,7 @@ import { createServer } from '#createServer';
 import { Database } from '#database/database';
 import { DEADLINES } from '#database/deadlines';
 import { migrate } from '#database/migrate';
-import { LivePushSender } from '#features/live/livePushSender';
+import { LivePushSender } from '#features/notifications/live/livePushSender';
 import { Logger } from '#services/logger';
 import { PasswordHasher, type Argon2Cost } from '#services/passwordHasher';
 import { SmtpMailSender } from '#services/smtpMailSender';

@@ -1,9 +1,12 @@
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { PathwaysRepository } from '#features/pathways/pathways.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
-import { ProvidersRepository, type NewProvider } from '#features/providers/providers.repository';
-import { PasswordsService } from '#features/users/passwords.service';
-import { UsersRepository } from '#features/users/users.repository';
+import {
+  ProvidersRepository,
+  type NewProvider,
+} from '#features/people/providers/providers.repository';
+import { PasswordsService } from '#features/people/users/passwords.service';
+import { UsersRepository } from '#features/people/users/users.repository';
 import type { DevServer } from './devServer';
 
 export interface NewStaffMember {

@@ -1,8 +1,8 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
-import heartFailure from '../../src/features/starters/heartFailure.json' with { type: 'json' };
-import kneeReplacement from '../../src/features/starters/kneeReplacement.json' with { type: 'json' };
-import { starters } from '#features/starters/starters';
+import heartFailure from '../../src/features/pathways/starters/heartFailure.json' with { type: 'json' };
+import kneeReplacement from '../../src/features/pathways/starters/kneeReplacement.json' with { type: 'json' };
+import { starters } from '#features/pathways/starters/starters';
 import type { DevServer } from '../devServer';
 import { addPathway, addProvider, addStaffMember } from '../founding';
 import { DEMO_PASSWORD, demoAdmin, demoNurse } from './logins';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { cp, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Config } from '#config/config';
-import { UploadedVideosRepository } from '#features/uploads/uploadedVideos.repository';
+import { UploadedVideosRepository } from '#uploads/uploadedVideos.repository';
 import type { DevServer } from '../devServer';
 
 /** Gives each exercise the clip and the captions that are named after it. */

@@ -1,4 +1,4 @@
-import type { NewProvider } from '#features/providers/providers.repository';
+import type { NewProvider } from '#features/people/providers/providers.repository';
 import { finishDueJobs, travelTo } from '../clock/travel';
 import type { DevServer } from '../devServer';
 import {

@@ -1,8 +1,8 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { SyncResult } from '@mendalong/shared/contracts/sync';
 import { expect } from 'vitest';
-import { AlertDeliveryService } from '#features/alertDelivery/alertDelivery.service';
-import { AlertingService } from '#features/alerting/alerting.service';
+import { AlertingService } from '#features/monitoring/alerting.service';
+import { AlertDeliveryService } from '#features/monitoring/delivery/alertDelivery.service';
 import type { DevServer } from '../devServer';
 import { LiveClient } from '../people/liveClient';
 import type { Member } from '../people/member';

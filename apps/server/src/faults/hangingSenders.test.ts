@@ -3,7 +3,7 @@ import { hangChannel } from '#dev/testing/hangChannel';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { titlesOf } from '#dev/testing/titles';
 import { openHighAlerts, openWard } from '#dev/testing/ward';
-import { sendCodeJob } from '#features/signIn/codes.jobs';
+import { sendCodeJob } from '#features/accounts/signIn/codes.jobs';
 import { JobsRepository } from '#jobs/jobs.repository';
 
 const server = serverForTests();

@@ -10,7 +10,7 @@ import { startServerProcess } from '#dev/testing/serverProcess';
 import { startServerWith } from '#dev/testing/startTestServer';
 import { pain } from '#dev/testing/testPathway';
 import { TestServer } from '#dev/testing/testServer';
-import { DeliveryRounds } from '#features/alertDelivery/deliveryRounds';
+import { DeliveryRounds } from '#features/monitoring/delivery/deliveryRounds';
 import { PlanningJobsService } from '#features/planning/planningJobs.service';
 
 const server = serverForTests();

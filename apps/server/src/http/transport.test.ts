@@ -5,7 +5,7 @@ import { Config } from '#config/config';
 import { atOnce } from '#dev/testing/atOnce';
 import { secondServerFor } from '#dev/testing/secondServer';
 import { serverForTests } from '#dev/testing/serverForTests';
-import { LIMITS } from '#features/rateLimits/limits';
+import { LIMITS } from '#rateLimits/limits';
 
 const server = serverForTests();
 

@@ -5,7 +5,7 @@ import { SetupProblem } from '#config/setupProblem';
 import type { ServerParts } from '#core.module';
 import { Database } from '#database/database';
 import { migrate } from '#database/migrate';
-import { LivePushSender } from '#features/live/livePushSender';
+import { LivePushSender } from '#features/notifications/live/livePushSender';
 import { SystemClock } from '#services/clock';
 import { GatewaySmsSender } from '#services/gatewaySmsSender';
 import type { Logger } from '#services/logger';

@@ -1,9 +1,9 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { InvitesModule } from '#features/invites/invites.module';
-import { LiveModule } from '#features/live/live.module';
-import { MessagingModule } from '#features/messaging/messaging.module';
+import { LiveModule } from '#features/notifications/live/live.module';
+import { MessagingModule } from '#features/notifications/messaging/messaging.module';
+import { InvitesModule } from '#features/people/invites/invites.module';
+import { UsersModule } from '#features/people/users/users.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
-import { UsersModule } from '#features/users/users.module';
 import { JobRunner } from '#jobs/jobRunner';
 import { CircleController } from './circle.controller';
 import { CircleRepository } from './circle.repository';

@@ -11,12 +11,12 @@ import type { Actor, SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
-import { InvitesService } from '#features/invites/invites.service';
-import { LiveService } from '#features/live/live.service';
+import { LiveService } from '#features/notifications/live/live.service';
+import { InvitesService } from '#features/people/invites/invites.service';
+import { ContactsService } from '#features/people/users/contacts.service';
+import { UsersRepository } from '#features/people/users/users.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
-import { ContactsService } from '#features/users/contacts.service';
-import { UsersRepository } from '#features/users/users.repository';
 import { Clock } from '#services/clock';
 import {
   alreadyInSpace,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Message } from '#features/messaging/messaging.service';
+import type { Message } from '#features/notifications/messaging/messaging.service';
 
 /** `left` and `back` tell a patient about a carer. `noRoom` tells a carer about a patient. */
 export const circleNewsSchema = z.enum(['left', 'back', 'noRoom']);

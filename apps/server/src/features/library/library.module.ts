@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '#features/live/live.module';
+import { LiveModule } from '#features/notifications/live/live.module';
+import { UpdateNoticesModule } from '#features/notifications/updateNotices/updateNotices.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
-import { UpdateNoticesModule } from '#features/updateNotices/updateNotices.module';
 import { EducationController } from './education.controller';
 import { EducationRepository } from './education.repository';
 import { EducationService } from './education.service';

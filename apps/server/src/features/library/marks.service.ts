@@ -1,7 +1,7 @@
 import type { ContentMarkRecord } from '@mendalong/shared/contracts/library';
 import { Injectable } from '@nestjs/common';
 import type { Reason } from '#errors/refusal';
-import { LiveService } from '#features/live/live.service';
+import { LiveService } from '#features/notifications/live/live.service';
 import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { contentNotReleased, patientsOwnWord } from './library.reasons';
 import { MarksRepository } from './marks.repository';

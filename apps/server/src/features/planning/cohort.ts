@@ -2,7 +2,7 @@ import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { contentReleasedBy } from '@mendalong/shared/rules/contentRelease';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
-import type { Enrolment } from './enrolment';
+import type { Enrolment } from '#features/enrolments/enrolment';
 import type { Release } from './issuedWork.repository';
 
 /** Locked enrolments on one pathway, which therefore share a date, and the version to plan with. */

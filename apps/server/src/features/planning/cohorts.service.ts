@@ -3,14 +3,19 @@ import { stageOn } from '@mendalong/shared/rules/stages';
 import { planTasks, type PlannedTask } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { Adherence } from '#features/adherence/adherence.repository';
-import { AdherenceService } from '#features/adherence/adherence.service';
-import { HistoryRepository } from '#features/history/history.repository';
-import { MissingReadingsService } from '#features/missingReadings/missingReadings.service';
+import {
+  followsOldVersion,
+  hasUnplannedDays,
+  idsOf,
+  type Enrolment,
+} from '#features/enrolments/enrolment';
+import { HistoryRepository } from '#features/enrolments/history.repository';
+import type { Adherence } from '#features/monitoring/adherence/adherence.repository';
+import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
+import { MissingReadingsService } from '#features/monitoring/missingReadings/missingReadings.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { Clock } from '#services/clock';
 import { joined, newReleases, releasesSoFar, unasked, type Cohort } from './cohort';
-import { followsOldVersion, hasUnplannedDays, idsOf, type Enrolment } from './enrolment';
 import { IssuedWorkRepository } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';
 import { stagesChanged, stagesEntered } from './stageChanges';

@@ -1,7 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { AdherenceModule } from '#features/adherence/adherence.module';
-import { HistoryModule } from '#features/history/history.module';
-import { MissingReadingsModule } from '#features/missingReadings/missingReadings.module';
+import { HistoryModule } from '#features/enrolments/history.module';
+import { AdherenceModule } from '#features/monitoring/adherence/adherence.module';
+import { MissingReadingsModule } from '#features/monitoring/missingReadings/missingReadings.module';
 import { spreadVersionJob } from '#features/pathways/pathways.jobs';
 import { PathwaysModule } from '#features/pathways/pathways.module';
 import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';

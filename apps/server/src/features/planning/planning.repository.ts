@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { Adherence } from '#features/adherence/adherence.repository';
-import type { Enrolment } from './enrolment';
+import type { Enrolment } from '#features/enrolments/enrolment';
+import type { Adherence } from '#features/monitoring/adherence/adherence.repository';
 
 @Injectable()
 export class PlanningRepository {

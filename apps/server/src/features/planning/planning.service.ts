@@ -3,10 +3,10 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
-import { HistoryRepository } from '#features/history/history.repository';
+import { isBehind, type Enrolment } from '#features/enrolments/enrolment';
+import { HistoryRepository } from '#features/enrolments/history.repository';
 import { Clock } from '#services/clock';
 import { CohortsService } from './cohorts.service';
-import { isBehind, type Enrolment } from './enrolment';
 import { PlanningRepository } from './planning.repository';
 
 /** Plans one patient, inside the transaction of the request that needs it. */

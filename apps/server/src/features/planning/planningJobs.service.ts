@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '#database/database';
+import { isBehind } from '#features/enrolments/enrolment';
 import { Clock } from '#services/clock';
 import { CohortsService } from './cohorts.service';
-import { isBehind } from './enrolment';
 import { PlanningRepository } from './planning.repository';
 
 const COHORT_SIZE = 500;

@@ -2,7 +2,7 @@ import type { EpisodeEvent } from '@mendalong/shared/contracts/episodeHistory';
 import type { Stage } from '@mendalong/shared/contracts/pathways';
 import { stageSpans } from '@mendalong/shared/rules/stageSpans';
 import { plannedStartOf, stageOn } from '@mendalong/shared/rules/stages';
-import type { EnrolmentEvent } from '#features/history/history.repository';
+import type { EnrolmentEvent } from '#features/enrolments/history.repository';
 import { joined, type Cohort } from './cohort';
 
 /** After an outage there may be several for one patient, each with the date on which it began. */

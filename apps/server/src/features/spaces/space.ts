@@ -1,4 +1,4 @@
-import type { Enrolment } from '#features/planning/enrolment';
+import type { Enrolment } from '#features/enrolments/enrolment';
 
 /** An enrolment, with what the user who entered it may do there. */
 export interface Space extends Enrolment {

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '#features/live/live.module';
+import { LiveModule } from '#features/notifications/live/live.module';
 import { PlanningModule } from '#features/planning/planning.module';
 import { AuditRepository } from './audit.repository';
 import { SpacesRepository } from './spaces.repository';

@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
-import { AdviceModule } from '#features/advice/advice.module';
-import { DevicesModule } from '#features/devices/devices.module';
 import { LibraryModule } from '#features/library/library.module';
-import { MeasurementsModule } from '#features/measurements/measurements.module';
-import { ResponsesModule } from '#features/responses/responses.module';
+import { DevicesModule } from '#features/readings/devices/devices.module';
+import { MeasurementsModule } from '#features/readings/measurements/measurements.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
-import { TasksModule } from '#features/tasks/tasks.module';
+import { AdviceModule } from '#features/today/advice/advice.module';
+import { ResponsesModule } from '#features/today/responses/responses.module';
+import { TasksModule } from '#features/today/tasks/tasks.module';
 import { UpdatesModule } from '#features/updates/updates.module';
 import { ChangeTimesService } from './changeTimes.service';
 import { PhoneClocksRepository } from './phoneClocks.repository';

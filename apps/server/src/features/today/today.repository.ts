@@ -5,8 +5,8 @@ import type { AnsweredTurns } from '@mendalong/shared/rules/assessmentTurns';
 import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { AdvisedBreach } from '#features/advice/adviceFor';
 import type { Space } from '#features/spaces/space';
+import type { AdvisedBreach } from './advice/adviceFor';
 
 interface TodayRow extends Pick<
   PathwayVersion,

@@ -10,11 +10,11 @@ import { asCarerSeesIt } from '@mendalong/shared/rules/taskNotes';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
-import { adviceFor } from '#features/advice/adviceFor';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { adviceFor } from './advice/adviceFor';
 import { TodayRepository } from './today.repository';
 
 @Injectable()

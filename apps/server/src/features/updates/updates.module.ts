@@ -1,8 +1,8 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '#features/live/live.module';
+import { LiveModule } from '#features/notifications/live/live.module';
+import { UpdateNoticesModule } from '#features/notifications/updateNotices/updateNotices.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
-import { TasksModule } from '#features/tasks/tasks.module';
-import { UpdateNoticesModule } from '#features/updateNotices/updateNotices.module';
+import { TasksModule } from '#features/today/tasks/tasks.module';
 import { NoteAnswersController } from './noteAnswers.controller';
 import { RepliesController } from './replies.controller';
 import { RepliesRepository } from './replies.repository';

@@ -10,11 +10,11 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal, type Reason } from '#errors/refusal';
+import { UpdateNoticesService } from '#features/notifications/updateNotices/updateNotices.service';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
 import type { Delivery } from '#features/spaces/syncedRecords';
-import { TaskNotesService } from '#features/tasks/taskNotes.service';
-import { UpdateNoticesService } from '#features/updateNotices/updateNotices.service';
+import { TaskNotesService } from '#features/today/tasks/taskNotes.service';
 import { Clock } from '#services/clock';
 import { UpdatesRepository, type Sending } from './updates.repository';
 

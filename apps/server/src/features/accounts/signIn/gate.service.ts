@@ -1,0 +1,98 @@
+import { DAY_MS } from '@mendalong/shared/rules/calendar';
+import { Injectable } from '@nestjs/common';
+import { setTimeout } from 'node:timers/promises';
+import { hashSecret } from '#access/secrets';
+import { Database } from '#database/database';
+import { Refusal, type Reason } from '#errors/refusal';
+import { RateLimitsService } from '#rateLimits/rateLimits.service';
+import { Clock } from '#services/clock';
+import type { Account } from './accountLookup.repository';
+import { AccountLookupService } from './accountLookup.service';
+import { AttemptsService } from './attempts.service';
+import { FamiliarNetworksRepository } from './familiarNetworks.repository';
+import { accountLocked, lastTryFailed } from './signIn.reasons';
+
+const FAMILIAR_FOR_MS = 30 * DAY_MS;
+
+// Longer than a password check, so that timing does not show whether one was made.
+const REFUSAL_DELAY_MS = 250;
+
+interface Tries {
+  /** The accounts against which the password or code may be tried. */
+  accounts: Account[];
+  /** Before all of them are locked, this try included. */
+  triesLeft: number;
+}
+
+export interface Attempt extends Tries {
+  network: string;
+  /** Set while the network is past its limit. It is then the answer to any failure. */
+  networkRefusal?: Promise<Reason>;
+}
+
+/** Counts each sign-in, by password or by code, against its network and against its accounts. */
+@Injectable()
+export class GateService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly accounts: AccountLookupService,
+    private readonly attempts: AttemptsService,
+    private readonly limits: RateLimitsService,
+    private readonly networks: FamiliarNetworksRepository
+  ) {}
+
+  /** Counts the attempt as a failure first, so that guesses sent at once cannot outrun a limit. */
+  async begin(identifier: string, network: string): Promise<Attempt> {
+    const { spelling = identifier, accounts } = await this.accounts.match(identifier);
+    const pastLimit = await this.limits.count(this.database, 'failedSignInsByNetwork', network);
+    if (pastLimit) {
+      // One visitor guessing on a hospital's Wi-Fi must not keep its nurses from their alerts.
+      const networkRefusal = setTimeout(REFUSAL_DELAY_MS, pastLimit);
+      const regulars = await this.familiarWith(network, accounts);
+      return { ...(await this.countAgainst(regulars)), network, networkRefusal };
+    }
+
+    const tries =
+      accounts.length > 0
+        ? await this.countAgainst(accounts)
+        : { accounts, triesLeft: await this.attempts.take(spelling) };
+    if (tries.triesLeft === 0) throw new Refusal(accountLocked);
+    return { ...tries, network };
+  }
+
+  /** Refuses with `failure` if no account was proven, and otherwise takes the counts back. */
+  async finish(attempt: Attempt, proven: Account[], failure: Reason): Promise<void> {
+    const { network, accounts, triesLeft, networkRefusal } = attempt;
+    if (proven.length === 0) {
+      if (networkRefusal) throw new Refusal(await networkRefusal);
+      throw new Refusal(triesLeft === 1 ? lastTryFailed : failure);
+    }
+
+    await this.attempts.settle(accounts, proven);
+    await this.limits.giveBack(this.database, 'failedSignInsByNetwork', network);
+    const userIds = proven.map((account) => account.id);
+    await this.networks.remember(this.database, userIds, hashSecret(network), this.clock.now());
+  }
+
+  forgetOldNetworks(): Promise<void> {
+    return this.networks.deleteBefore(this.database, this.clock.ago(FAMILIAR_FOR_MS));
+  }
+
+  private async familiarWith(network: string, accounts: Account[]): Promise<Account[]> {
+    const userIds = accounts.map((account) => account.id);
+    const familiarIds = await this.networks.usersAmong(this.database, userIds, hashSecret(network));
+    return accounts.filter((account) => familiarIds.includes(account.id));
+  }
+
+  private async countAgainst(accounts: Account[]): Promise<Tries> {
+    const unlocked: Account[] = [];
+    let mostTriesLeft = 0;
+    for (const account of accounts) {
+      const triesLeft = await this.attempts.take(account.id);
+      if (triesLeft > 0) unlocked.push(account);
+      mostTriesLeft = Math.max(mostTriesLeft, triesLeft);
+    }
+    return { accounts: unlocked, triesLeft: mostTriesLeft };
+  }
+}

@@ -1,0 +1,77 @@
+import {
+  loginReplySchema,
+  loginRequestSchema,
+  type LoginReply,
+  type LoginRequest,
+} from '@mendalong/shared/contracts/auth';
+import {
+  signInOptionsSchema,
+  smsCodeRequestSchema,
+  verifyCodeRequestSchema,
+  type SignInOptions,
+  type SmsCodeRequest,
+  type VerifyCodeRequest,
+} from '@mendalong/shared/contracts/codes';
+import { Body, Controller, Get, Post } from '@nestjs/common';
+import { AllowBeforeConsent, AllowPublic } from '#access/access';
+import { SessionsService } from '#access/sessions.service';
+import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { MessagingService } from '#features/notifications/messaging/messaging.service';
+import { Replies, RepliesWithNothing } from '#http/replies';
+import { CallerNetwork } from '#rateLimits/network';
+import { CodesService } from './codes.service';
+import { SignInService } from './signIn.service';
+
+@Controller('auth')
+export class SignInController {
+  constructor(
+    private readonly codes: CodesService,
+    private readonly messaging: MessagingService,
+    private readonly signIn: SignInService,
+    private readonly sessions: SessionsService
+  ) {}
+
+  @Get('options')
+  @AllowPublic()
+  @Replies(signInOptionsSchema)
+  options(): SignInOptions {
+    return { offersSms: this.messaging.offersSms };
+  }
+
+  @Post('login')
+  @AllowPublic()
+  @Replies(loginReplySchema)
+  login(
+    @Body({ schema: loginRequestSchema }) request: LoginRequest,
+    @CallerNetwork() network: string
+  ): Promise<LoginReply> {
+    return this.signIn.withPassword(request, network);
+  }
+
+  @Post('sms-code')
+  @AllowPublic()
+  @RepliesWithNothing()
+  requestCode(
+    @Body({ schema: smsCodeRequestSchema }) { phone }: SmsCodeRequest,
+    @CallerNetwork() network: string
+  ): Promise<void> {
+    return this.codes.request(phone, 'sign_in', network);
+  }
+
+  @Post('verify-code')
+  @AllowPublic()
+  @Replies(loginReplySchema)
+  verifyCode(
+    @Body({ schema: verifyCodeRequestSchema }) request: VerifyCodeRequest,
+    @CallerNetwork() network: string
+  ): Promise<LoginReply> {
+    return this.signIn.withCode(request, network);
+  }
+
+  @Post('logout')
+  @AllowBeforeConsent()
+  @RepliesWithNothing()
+  logout(@CurrentUser() user: SignedInUser): Promise<void> {
+    return this.sessions.end(user);
+  }
+}

@@ -1,0 +1,51 @@
+import type { Provider } from '@mendalong/shared/contracts/profile';
+import { Injectable } from '@nestjs/common';
+import type { IncomingMessage } from 'node:http';
+import { Database } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { LiveService } from '#features/notifications/live/live.service';
+import { ProvidersRepository } from '#features/people/providers/providers.repository';
+import { MediaFiles } from '#uploads/mediaFiles';
+import { LOGO } from './logoFile';
+import { LogosRepository } from './logos.repository';
+
+@Injectable()
+export class LogosService {
+  constructor(
+    private readonly database: Database,
+    private readonly files: MediaFiles,
+    private readonly live: LiveService,
+    private readonly logos: LogosRepository,
+    private readonly providers: ProvidersRepository
+  ) {}
+
+  /** One that cannot be redrawn is removed, because anyone could still fetch its tags. */
+  async redrawStored(providerId: string): Promise<void> {
+    const fileName = await this.logos.fileOf(this.database, providerId);
+    if (!fileName) return;
+    try {
+      await this.files.rewriteStored(LOGO, fileName);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      await this.remove(providerId);
+    }
+  }
+
+  async set(providerId: string, upload: IncomingMessage): Promise<Provider> {
+    const replaced = await this.files.receive(upload, LOGO, ({ fileName }) =>
+      this.logos.set(this.database, providerId, fileName)
+    );
+    return this.finishChange(providerId, replaced);
+  }
+
+  async remove(providerId: string): Promise<Provider> {
+    const replaced = await this.logos.set(this.database, providerId, null);
+    return this.finishChange(providerId, replaced);
+  }
+
+  private async finishChange(providerId: string, replaced: string | null): Promise<Provider> {
+    if (replaced) await this.files.remove(LOGO, replaced);
+    await this.live.refreshAllMembers(this.database, providerId);
+    return this.providers.get(this.database, providerId);
+  }
+}

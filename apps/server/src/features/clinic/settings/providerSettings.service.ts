@@ -1,0 +1,51 @@
+import type { Provider } from '@mendalong/shared/contracts/profile';
+import type { ProviderDetails } from '@mendalong/shared/contracts/providerSettings';
+import { Injectable } from '@nestjs/common';
+import { Database } from '#database/database';
+import { LiveService } from '#features/notifications/live/live.service';
+import { ProvidersRepository } from '#features/people/providers/providers.repository';
+import { Clock } from '#services/clock';
+import { PlacesService } from '../places/places.service';
+import { readProviderPhones } from './providerPhones';
+import { ProviderSettingsRepository } from './providerSettings.repository';
+
+/** Each change returns the provider as it then is. */
+@Injectable()
+export class ProviderSettingsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly live: LiveService,
+    private readonly places: PlacesService,
+    private readonly providers: ProvidersRepository,
+    private readonly settings: ProviderSettingsRepository
+  ) {}
+
+  async setDetails(providerId: string, typed: ProviderDetails): Promise<Provider> {
+    const { country } = await this.providers.get(this.database, providerId);
+    const details = { ...typed, ...readProviderPhones(typed, country) };
+    await this.settings.setDetails(this.database, providerId, details);
+    return this.finishChange(providerId);
+  }
+
+  async setColor(providerId: string, color: string): Promise<Provider> {
+    await this.settings.setColor(this.database, providerId, color);
+    return this.finishChange(providerId);
+  }
+
+  async setCountry(providerId: string, country: string): Promise<Provider> {
+    await this.settings.setCountry(this.database, providerId, country);
+    return this.finishChange(providerId);
+  }
+
+  async setTimeZone(providerId: string, typed: string): Promise<Provider> {
+    const timeZone = await this.places.readTimeZone(typed);
+    await this.settings.setTimeZone(this.database, providerId, timeZone, this.clock.now());
+    return this.finishChange(providerId);
+  }
+
+  private async finishChange(providerId: string): Promise<Provider> {
+    await this.live.refreshAllMembers(this.database, providerId);
+    return this.providers.get(this.database, providerId);
+  }
+}

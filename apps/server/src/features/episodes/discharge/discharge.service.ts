@@ -1,0 +1,39 @@
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
+import { Refusal } from '#errors/refusal';
+import { HistoryRepository } from '#features/enrolments/history.repository';
+import { InvitesService } from '#features/people/invites/invites.service';
+import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
+import { PlanNoticesService } from '../planNotices/planNotices.service';
+import { alreadyDischarged, highAlertUnresolved } from './discharge.reasons';
+import { DischargeRepository } from './discharge.repository';
+
+@Injectable()
+export class DischargeService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly discharges: DischargeRepository,
+    private readonly history: HistoryRepository,
+    private readonly invites: InvitesService,
+    private readonly issuedWork: IssuedWorkRepository,
+    private readonly notices: PlanNoticesService,
+    private readonly spaces: SpacesService
+  ) {}
+
+  /** No job archives the space: the `space_members` view closes it 90 days after this. */
+  discharge(staff: SignedInUser, enrolmentId: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'discharged', async (tx, space) => {
+      if (space.status === 'discharged') throw new Refusal(alreadyDischarged);
+      if (await this.discharges.hasUnresolvedHighAlert(tx, enrolmentId)) {
+        throw new Refusal(highAlertUnresolved);
+      }
+      await this.issuedWork.withdrawTasks(tx, [enrolmentId], space.today);
+      await this.invites.revokeAllInto(tx, enrolmentId);
+      await this.discharges.markDischarged(tx, enrolmentId, this.clock.now());
+      await this.history.record(tx, space, staff.id, { kind: 'discharged' });
+      await this.notices.announce(tx, enrolmentId);
+    });
+  }
+}

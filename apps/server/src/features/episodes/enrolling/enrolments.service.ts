@@ -1,0 +1,113 @@
+import type {
+  Enrolled,
+  EnrolRequest,
+  ResendInviteRequest,
+} from '@mendalong/shared/contracts/enrolments';
+import { Injectable } from '@nestjs/common';
+import { signInExpired } from '#access/access.reasons';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { PathwaysRepository } from '#features/pathways/pathways.repository';
+import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
+import { InvitesService } from '#features/people/invites/invites.service';
+import { refuseFutureBirthDate } from '#features/people/users/birthDates';
+import { ContactsService } from '#features/people/users/contacts.service';
+import { UsersRepository } from '#features/people/users/users.repository';
+import { PlanningService } from '#features/planning/planning.service';
+import { awaitingDeletion } from '#features/spaces/spaces.reasons';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
+import { alreadyEnrolled, noAddress, noInviteNeeded } from './enrolments.reasons';
+import { EnrolmentsRepository } from './enrolments.repository';
+import { isSamePerson } from './returning';
+
+@Injectable()
+export class EnrolmentsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly colleagues: ColleaguesRepository,
+    private readonly contacts: ContactsService,
+    private readonly enrolments: EnrolmentsRepository,
+    private readonly invites: InvitesService,
+    private readonly pathways: PathwaysRepository,
+    private readonly planning: PlanningService,
+    private readonly spaces: SpacesService,
+    private readonly users: UsersRepository
+  ) {}
+
+  enrol(staff: SignedInUser, request: EnrolRequest): Promise<Enrolled> {
+    refuseFutureBirthDate(request.dateOfBirth, this.clock.now());
+    return this.database.transaction(async (tx) => {
+      const isOffered = await this.pathways.takesPatients(tx, staff.providerId, request.pathwayId);
+      if (!isOffered) throw new Refusal(notFound);
+      const isStillActive = await this.colleagues.lockActive(tx, staff.providerId, staff.id);
+      if (!isStillActive) throw new Refusal(signInExpired);
+
+      const userId = await this.accountFor(tx, staff.providerId, request);
+      if (request.recordNumber) {
+        await this.users.setRecordNumber(tx, userId, request.recordNumber);
+      }
+      const enrolmentId = await this.enrolments.insert(
+        tx,
+        staff,
+        userId,
+        request,
+        this.clock.now()
+      );
+      if (!enrolmentId) throw new Refusal(alreadyEnrolled);
+
+      await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolled');
+      await this.planning.planEnrolled(tx, enrolmentId, staff.id);
+      await this.invites.issue(tx, {
+        userId,
+        enrolmentId,
+        purpose: 'patient',
+        channel: request.channel,
+      });
+      return { enrolmentId };
+    });
+  }
+
+  resendInvite(
+    staff: SignedInUser,
+    enrolmentId: string,
+    request: ResendInviteRequest
+  ): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'sentInvite', async (tx, space) => {
+      const target = { userId: space.patientId, enrolmentId };
+      const earlier = await this.invites.latest(tx, target);
+      if (!earlier || space.status !== 'invited') throw new Refusal(noInviteNeeded);
+
+      const channel = request.channel ?? earlier.channel;
+      const { email, phone } = await this.users.get(tx, space.patientId);
+      if (!(channel === 'email' ? email : phone)) throw new Refusal(noAddress);
+      await this.invites.issue(tx, { ...target, purpose: 'patient', channel });
+    });
+  }
+
+  /** A returning patient keeps their account. Anyone else on a taken address is refused. */
+  private async accountFor(
+    tx: Queryable,
+    providerId: string,
+    request: EnrolRequest
+  ): Promise<string> {
+    const { name, dateOfBirth, language = 'en' } = request;
+    const contact = await this.contacts.read(tx, providerId, request);
+    const holders = await this.users.findByContact(tx, providerId, contact);
+
+    const returning = holders.find((holder) => isSamePerson(holder, request));
+    if (returning?.status === 'deleted') throw new Refusal(awaitingDeletion);
+    if (returning) {
+      await this.users.makePatient(tx, returning.id, request, contact);
+      return returning.id;
+    }
+    return this.users.insertInvited(
+      tx,
+      { providerId, role: 'patient', name, dateOfBirth, language, ...contact },
+      this.clock.now()
+    );
+  }
+}

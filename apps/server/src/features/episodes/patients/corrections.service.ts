@@ -1,0 +1,78 @@
+import type { CorrectDetailsRequest } from '@mendalong/shared/contracts/enrolments';
+import {
+  changedFields,
+  clashingFields,
+  detailsAsShown,
+  withFieldsFrom,
+  type StoredDetails,
+} from '@mendalong/shared/rules/corrections';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
+import { InvalidInput, Refusal } from '#errors/refusal';
+import { LiveService } from '#features/notifications/live/live.service';
+import { MessagingService } from '#features/notifications/messaging/messaging.service';
+import { InvitesService } from '#features/people/invites/invites.service';
+import { refuseFutureBirthDate } from '#features/people/users/birthDates';
+import { ContactsService } from '#features/people/users/contacts.service';
+import { UsersRepository } from '#features/people/users/users.repository';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
+import { detailsChanged } from './corrections.reasons';
+import { CorrectionsRepository } from './corrections.repository';
+
+@Injectable()
+export class CorrectionsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly contacts: ContactsService,
+    private readonly corrections: CorrectionsRepository,
+    private readonly invites: InvitesService,
+    private readonly live: LiveService,
+    private readonly messaging: MessagingService,
+    private readonly spaces: SpacesService,
+    private readonly users: UsersRepository
+  ) {}
+
+  correctDetails(
+    staff: SignedInUser,
+    enrolmentId: string,
+    { seen, ...typed }: CorrectDetailsRequest
+  ): Promise<void> {
+    refuseFutureBirthDate(typed.dateOfBirth, this.clock.now());
+    return this.spaces.change(staff, enrolmentId, 'details', async (tx, { patientId }) => {
+      const { country, ...stored } = await this.corrections.lockDetails(tx, patientId);
+      const contact = await this.contacts.read(tx, staff.providerId, typed);
+      const details = merge(seen ?? stored, { ...typed, ...contact }, stored, country);
+      this.refuseUnreachable(details);
+
+      await this.corrections.setDetails(tx, patientId, details);
+      await this.users.setRecordNumber(tx, patientId, details.recordNumber ?? '');
+      await this.live.refreshStaff(tx, staff.providerId);
+
+      // A code that went to the wrong address is in a stranger's hands.
+      if (details.email !== stored.email) await this.invites.revokeSentBy(tx, patientId, 'email');
+      if (details.phone !== stored.phone) await this.invites.revokeSentBy(tx, patientId, 'sms');
+    });
+  }
+
+  private refuseUnreachable({ email, phone }: StoredDetails): void {
+    if (email !== null) return;
+    // With no SMS gateway, e-mail is the only way to tell the patient that their plan has changed.
+    if (!this.messaging.offersSms) throw InvalidInput.at('email', 'required');
+    if (phone === null) throw InvalidInput.at('email', 'emailOrPhoneNeeded');
+  }
+}
+
+/** Lays what was changed in the form over what is stored now, so that no newer change is undone. */
+function merge(
+  seen: StoredDetails,
+  typed: StoredDetails,
+  stored: StoredDetails,
+  country: string
+): StoredDetails {
+  const before = detailsAsShown(seen, country);
+  const after = detailsAsShown(typed, country);
+  const clashes = clashingFields(before, after, detailsAsShown(stored, country));
+  if (clashes.length > 0) throw new Refusal(detailsChanged);
+  return withFieldsFrom(stored, typed, changedFields(before, after));
+}

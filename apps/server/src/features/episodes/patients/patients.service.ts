@@ -1,0 +1,72 @@
+import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
+import type { PassedOverTask } from '@mendalong/shared/contracts/tasks';
+import { addDays } from '@mendalong/shared/rules/calendar';
+import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
+import { passedOverTemplates } from '@mendalong/shared/rules/taskPlan';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import { HistoryRepository } from '#features/enrolments/history.repository';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import { InvitesService } from '#features/people/invites/invites.service';
+import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
+import type { Space } from '#features/spaces/space';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { PatientsRepository } from './patients.repository';
+
+@Injectable()
+export class PatientsService {
+  constructor(
+    private readonly database: Database,
+    private readonly history: HistoryRepository,
+    private readonly invites: InvitesService,
+    private readonly issuedWork: IssuedWorkRepository,
+    private readonly patients: PatientsRepository,
+    private readonly spaces: SpacesService,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  async detail(staff: SignedInUser, enrolmentId: string): Promise<PatientDetail> {
+    const space = await this.spaces.read(staff, enrolmentId, 'details');
+    const particulars = await this.patients.particulars(this.database, enrolmentId);
+    const { schedule } = space;
+    const date = particulars.dischargedOn ?? space.today;
+    const pathway = await this.versions.get(this.database, space.versionId);
+    return {
+      ...particulars,
+      enrolmentId,
+      status: space.status,
+      purgeAt: space.purgeAt,
+      startDate: schedule.startDate,
+      stageDay: stageDayOn(schedule.startDate, date),
+      stage: stageOn(pathway.stages, schedule, date),
+      stages: pathway.stages,
+      isHeld: schedule.hold !== null,
+      hasHoldRunOut: hasHoldRunOut(pathway.stages, schedule, date),
+      isPaused: schedule.isPaused,
+      adherencePct: space.adherencePct,
+      invite: await this.invites.latest(this.database, { userId: space.patientId, enrolmentId }),
+      passedOverTasks: await this.passedOverTasks(space, pathway),
+    };
+  }
+
+  async historyOf(staff: SignedInUser, enrolmentId: string): Promise<EpisodeEntry[]> {
+    await this.spaces.read(staff, enrolmentId, 'plan');
+    return this.history.of(this.database, enrolmentId);
+  }
+
+  private async passedOverTasks(space: Space, pathway: PathwayVersion): Promise<PassedOverTask[]> {
+    if (space.status !== 'active') return [];
+    const { enrolmentId, schedule, today } = space;
+    const issuedOnce = await this.issuedWork.issuedOnceBefore(
+      this.database,
+      [enrolmentId],
+      addDays(today, 1)
+    );
+    return passedOverTemplates(pathway, schedule, today, issuedOnce.get(enrolmentId) ?? []).map(
+      ({ id, title }) => ({ templateId: id, title })
+    );
+  }
+}

@@ -1,0 +1,60 @@
+import { countsAfter, idsToRepeat } from '@mendalong/shared/rules/newStartDate';
+import type { GivenItem } from '@mendalong/shared/rules/planPreview';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '#database/database';
+import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
+import { CrossedTasksRepository, type CrossedMiss } from './crossedTasks.repository';
+import { GivenWorkRepository } from './givenWork.repository';
+
+interface PastWork {
+  given: GivenItem[];
+  misses: CrossedMiss[];
+}
+
+/** What a new start date does to the work that lies behind the patient. */
+@Injectable()
+export class PastWorkService {
+  constructor(
+    private readonly adherence: AdherenceService,
+    private readonly crossedTasks: CrossedTasksRepository,
+    private readonly givenWork: GivenWorkRepository,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  /** As it would stand with this start date. Nothing is changed. */
+  async foresee(db: Queryable, space: Space, startDate: string): Promise<PastWork> {
+    const change = { from: space.schedule.startDate, to: startDate };
+    const repeatedIds = await this.repeatedIds(db, space, startDate);
+    const misses = await this.crossedTasks.misses(db, space, startDate);
+    const stored = await this.givenWork.list(db, space.enrolmentId);
+
+    const given = stored.map((item) => {
+      const miss = misses.find(
+        ({ templateId, date }) => templateId === item.id && date === item.date
+      );
+      const isDue = miss ? !miss.isReturning : item.isDue;
+      return { ...item, isDue, counts: countsAfter(item, change, repeatedIds) };
+    });
+    return { given, misses };
+  }
+
+  /** `space` still holds the old start date. */
+  async carryOver(tx: Queryable, space: Space, startDate: string): Promise<void> {
+    const { given, misses } = await this.foresee(tx, space, startDate);
+    await this.givenWork.recount(tx, space, given);
+    await this.crossedTasks.withdrawOrReturn(tx, space, startDate);
+    if (misses.length === 0) return;
+
+    const rules = await this.versions.rules(tx, space.versionId);
+    await this.adherence.recalculate(tx, space, rules, space.today);
+  }
+
+  /** An item that the patient has asked about stays in their Library, where its answer will appear. */
+  private async repeatedIds(db: Queryable, space: Space, startDate: string): Promise<string[]> {
+    const pathway = await this.versions.get(db, space.versionId);
+    const askedAbout = await this.givenWork.contentAwaitingAnswer(db, space.enrolmentId);
+    return idsToRepeat(pathway, startDate, space.today).filter((id) => !askedAbout.includes(id));
+  }
+}

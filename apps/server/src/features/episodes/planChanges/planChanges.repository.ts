@@ -1,0 +1,54 @@
+import type { Schedule } from '@mendalong/shared/rules/stages';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '#database/database';
+import { violatedConstraint } from '#database/failures';
+import { Refusal } from '#errors/refusal';
+import { alreadyEnrolled } from '../enrolling/enrolments.reasons';
+
+@Injectable()
+export class PlanChangesRepository {
+  async setHold(tx: Queryable, enrolmentId: string, hold: Schedule['hold']): Promise<void> {
+    await tx.run('update enrolments set held_stage_id = $2, held_since = $3 where id = $1', [
+      enrolmentId,
+      hold?.stageId,
+      hold?.since,
+    ]);
+  }
+
+  /**
+   * An earlier date expects no readings of the days that were spent waiting for the old one. No day
+   * was spent waiting for a date that was only set today.
+   */
+  async setStartDate(tx: Queryable, enrolmentId: string, startDate: string): Promise<void> {
+    try {
+      await tx.run(
+        `update enrolments
+         set start_date = $2, readings_excused_through = case
+           when exists (
+             select from episode_events
+             where enrolment_id = $1 and date = planned_through
+               and event ->> 'kind' = 'start_date_changed'
+           ) then readings_excused_through
+           else least(planned_through, (select through from excused_readings where enrolment_id = $1))
+         end
+         where id = $1`,
+        [enrolmentId, startDate]
+      );
+    } catch (error) {
+      if (violatedConstraint(error) === 'enrolments_not_twice') throw new Refusal(alreadyEnrolled);
+      throw error;
+    }
+  }
+
+  async pause(tx: Queryable, enrolmentId: string): Promise<void> {
+    await tx.run('update enrolments set is_paused = true where id = $1', [enrolmentId]);
+  }
+
+  /** Nothing was asked during the pause, so it does not count as silence. */
+  async resume(tx: Queryable, enrolmentId: string, today: string): Promise<void> {
+    await tx.run('update enrolments set is_paused = false, quiet_since = $2 where id = $1', [
+      enrolmentId,
+      today,
+    ]);
+  }
+}

@@ -1,0 +1,113 @@
+import { stageOn, type Schedule } from '@mendalong/shared/rules/stages';
+import { Injectable } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
+import type { SignedInUser } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { HistoryRepository } from '#features/enrolments/history.repository';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import { PlanningService } from '#features/planning/planning.service';
+import type { Space } from '#features/spaces/space';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { alreadyDischarged } from '../discharge/discharge.reasons';
+import { PlanNoticesService } from '../planNotices/planNotices.service';
+import { PastWorkService } from './pastWork.service';
+import { notUnderWay } from './planChanges.reasons';
+import { PlanChangesRepository } from './planChanges.repository';
+
+@Injectable()
+export class PlanChangesService {
+  constructor(
+    private readonly changes: PlanChangesRepository,
+    private readonly history: HistoryRepository,
+    private readonly notices: PlanNoticesService,
+    private readonly pastWork: PastWorkService,
+    private readonly planning: PlanningService,
+    private readonly spaces: SpacesService,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  /** Null returns the patient to the schedule. */
+  moveStage(staff: SignedInUser, enrolmentId: string, stageId: string | null): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
+      if (space.status !== 'active') throw new Refusal(notUnderWay);
+      const hold = await this.holdFor(tx, space, stageId);
+      if (isDeepStrictEqual(hold, space.schedule.hold)) return;
+
+      await this.changes.setHold(tx, enrolmentId, hold);
+      await this.recordMove(tx, staff, space, hold);
+      await this.applyNewSchedule(tx, space);
+    });
+  }
+
+  changeStartDate(staff: SignedInUser, enrolmentId: string, startDate: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
+      if (space.status === 'discharged') throw new Refusal(alreadyDischarged);
+      if (startDate === space.schedule.startDate) return;
+
+      await this.changes.setStartDate(tx, enrolmentId, startDate);
+      await this.changes.setHold(tx, enrolmentId, null);
+      await this.pastWork.carryOver(tx, space, startDate);
+      // Only now, because `setStartDate` looks in the history for an earlier change today.
+      await this.history.record(tx, space, staff.id, {
+        kind: 'start_date_changed',
+        from: space.schedule.startDate,
+        to: startDate,
+      });
+      await this.applyNewSchedule(tx, space);
+    });
+  }
+
+  pause(staff: SignedInUser, enrolmentId: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
+      if (space.status !== 'active') throw new Refusal(notUnderWay);
+      if (space.schedule.isPaused) return;
+      await this.changes.pause(tx, enrolmentId);
+      await this.history.record(tx, space, staff.id, { kind: 'paused', isForDeletion: false });
+      await this.takeEffect(tx, enrolmentId);
+    });
+  }
+
+  resume(staff: SignedInUser, enrolmentId: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
+      if (space.status !== 'active') throw new Refusal(notUnderWay);
+      if (!space.schedule.isPaused) return;
+      await this.changes.resume(tx, enrolmentId, space.today);
+      await this.history.record(tx, space, staff.id, { kind: 'resumed' });
+      await this.takeEffect(tx, enrolmentId);
+    });
+  }
+
+  /** The hold that a move to this stage would set today. */
+  async holdFor(db: Queryable, space: Space, stageId: string | null): Promise<Schedule['hold']> {
+    if (stageId === null) return null;
+    const { stages } = await this.versions.get(db, space.versionId);
+    if (!stages.some((stage) => stage.id === stageId)) throw new Refusal(notFound);
+    return { stageId, since: space.today };
+  }
+
+  private async recordMove(
+    tx: Queryable,
+    staff: SignedInUser,
+    space: Space,
+    hold: Schedule['hold']
+  ): Promise<void> {
+    const { stages } = await this.versions.get(tx, space.versionId);
+    await this.history.record(tx, space, staff.id, {
+      kind: hold ? 'stage_moved' : 'returned_to_schedule',
+      stage: stageOn(stages, { ...space.schedule, hold }, space.today),
+    });
+  }
+
+  /** During a pause a message could only say "paused" again. Resuming tells of the change. */
+  private async applyNewSchedule(tx: Queryable, space: Space): Promise<void> {
+    if (!space.schedule.isPaused) return this.takeEffect(tx, space.enrolmentId);
+    await this.planning.replan(tx, space.enrolmentId);
+  }
+
+  private async takeEffect(tx: Queryable, enrolmentId: string): Promise<void> {
+    await this.planning.replan(tx, enrolmentId);
+    await this.notices.announce(tx, enrolmentId);
+  }
+}

@@ -1,0 +1,96 @@
+import type { Channel } from '@mendalong/shared/contracts/invites';
+import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { LiveService } from '#features/notifications/live/live.service';
+import {
+  MessagingService,
+  type Message,
+} from '#features/notifications/messaging/messaging.service';
+import { NoticesService } from '#features/notifications/notices/notices.service';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { JobsRepository } from '#jobs/jobs.repository';
+import { pushPlanNoticeJob, sendPlanNoticeJob, type PlanNotice } from './planNotices.jobs';
+import { planChangedMessage, planEndedMessage, planPausedMessage } from './planNotices.messages';
+import { PlanNoticesRepository, type PlanStanding } from './planNotices.repository';
+
+/**
+ * A push makes a running app fetch the new plan. An offline phone still shows the old one, so a
+ * change is also told by SMS and e-mail. If neither can go to the patient, staff are asked to call.
+ */
+@Injectable()
+export class PlanNoticesService {
+  constructor(
+    private readonly database: Database,
+    private readonly jobs: JobsRepository,
+    private readonly live: LiveService,
+    private readonly messaging: MessagingService,
+    private readonly notices: PlanNoticesRepository,
+    private readonly spaces: SpacesService,
+    private readonly staffNotices: NoticesService
+  ) {}
+
+  async announce(tx: Queryable, enrolmentId: string): Promise<void> {
+    await this.notices.markOwed(tx, enrolmentId);
+    for (const userId of await this.notices.followerIds(tx, enrolmentId)) {
+      await this.jobs.add(tx, pushPlanNoticeJob, { enrolmentId, userId });
+      await this.jobs.add(tx, sendPlanNoticeJob, { enrolmentId, userId });
+    }
+  }
+
+  async push({ enrolmentId, userId }: PlanNotice): Promise<void> {
+    const standing = await this.notices.standing(this.database, { enrolmentId, userId });
+    if (!standing) return;
+    await this.messaging.push(userId, messageFor(standing), { screen: 'today', enrolmentId });
+  }
+
+  /** Worded at the last moment, so that a late retry never says "paused" of a resumed plan. */
+  async send({ enrolmentId, userId }: PlanNotice, channel: Channel): Promise<void> {
+    const standing = await this.notices.standing(this.database, { enrolmentId, userId });
+    if (!standing) return;
+    if (userId === standing.patientId) await this.tellPatient(enrolmentId, channel, standing);
+    else await this.messaging.tell(userId, channel, messageFor(standing));
+  }
+
+  /** For when staff have told the patient themselves. The message is still sent if it can be. */
+  markTold(staff: SignedInUser, enrolmentId: string): Promise<void> {
+    return this.spaces.change(staff, enrolmentId, 'markedTold', (tx) =>
+      this.settle(tx, enrolmentId)
+    );
+  }
+
+  private async tellPatient(
+    enrolmentId: string,
+    channel: Channel,
+    standing: PlanStanding
+  ): Promise<void> {
+    let wasSent = false;
+    try {
+      wasSent = await this.messaging.tell(standing.patientId, channel, messageFor(standing));
+    } finally {
+      if (wasSent) await this.settle(this.database, enrolmentId);
+      else await this.database.transaction((tx) => this.noteFailure(tx, enrolmentId, channel));
+    }
+  }
+
+  private async noteFailure(tx: Queryable, enrolmentId: string, channel: Channel): Promise<void> {
+    const hasJustFailed = await this.notices.markFailedOn(tx, enrolmentId, channel);
+    if (!hasJustFailed) return;
+    await this.live.refreshStaffOf(tx, enrolmentId);
+    await this.staffNotices.queueAboutPatient(tx, enrolmentId, 'patientUnreached');
+  }
+
+  private async settle(db: Queryable, enrolmentId: string): Promise<void> {
+    const hadFailed = await this.notices.markTold(db, enrolmentId);
+    if (hadFailed) await this.live.refreshStaffOf(db, enrolmentId);
+  }
+}
+
+function messageFor(standing: PlanStanding): Message {
+  const careTeamPhone = formatPhone(standing.careTeamPhone, standing.country);
+  if (standing.status === 'discharged') {
+    return planEndedMessage(careTeamPhone, formatPhone(standing.emergencyPhone, standing.country));
+  }
+  return standing.isPaused ? planPausedMessage(careTeamPhone) : planChangedMessage(careTeamPhone);
+}

@@ -1,0 +1,78 @@
+import { hasWords } from '@mendalong/shared/rules/advice';
+import type { Breach } from '@mendalong/shared/rules/breaches';
+import { DAY_MS } from '@mendalong/shared/rules/calendar';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '#database/database';
+import { LiveService } from '#features/notifications/live/live.service';
+import { Clock } from '#services/clock';
+import { AlertEventsRepository } from './alertEvents.repository';
+import { AlertingRepository, type Cause, type CausedBreach } from './alerting.repository';
+import { AlertDeliveryService } from './delivery/alertDelivery.service';
+
+/** Adherence can cross its threshold with every tick, and that should be one alert and not a heap. */
+const REOPEN_WITHIN_MS = DAY_MS;
+
+/** Turns breaches of rules into alerts. The caller holds the enrolment's lock. */
+@Injectable()
+export class AlertingService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly alerts: AlertingRepository,
+    private readonly delivery: AlertDeliveryService,
+    private readonly events: AlertEventsRepository,
+    private readonly live: LiveService
+  ) {}
+
+  raise(tx: Queryable, enrolmentId: string, breaches: Breach[], cause: Cause): Promise<void> {
+    const caused = breaches.map((breach) => ({ ...breach, ...cause }));
+    return this.raiseEach(tx, enrolmentId, caused);
+  }
+
+  /** For breaches with different causes. Its cost goes by the rules broken, not by the breaches. */
+  async raiseEach(tx: Queryable, enrolmentId: string, breaches: CausedBreach[]): Promise<void> {
+    if (breaches.length === 0) return;
+    const byRule = new Map(breaches.map((breach) => [breach.rule.id, breach]));
+    for (const [ruleId, breach] of byRule) {
+      const alertId = await this.alertFor(tx, enrolmentId, breach);
+      const ofRule = breaches.filter(({ rule }) => rule.id === ruleId);
+      await this.alerts.attachBreaches(tx, alertId, ofRule);
+    }
+    await this.recount(tx, enrolmentId);
+    // The author too, whose phone may have judged the entry by older rules or fewer readings.
+    if (breaches.some(hasWords)) await this.live.refreshMembers(tx, [enrolmentId]);
+  }
+
+  async closeAsRecovered(tx: Queryable, enrolmentId: string, alertId: string): Promise<void> {
+    await this.alerts.closeUnhandled(tx, alertId);
+    await this.events.add(tx, alertId, { kind: 'recovered' }, this.clock.now());
+    await this.recount(tx, enrolmentId);
+  }
+
+  /** Brings the dashboard's counts, and the screens that show them, in line with the alerts. */
+  async recount(tx: Queryable, enrolmentId: string): Promise<void> {
+    await this.alerts.recount(tx, enrolmentId);
+    await this.live.refreshStaffOf(tx, enrolmentId);
+  }
+
+  private async alertFor(tx: Queryable, enrolmentId: string, breach: Breach): Promise<string> {
+    const isHigh = breach.rule.severity === 'high';
+    const recoveredSince = this.clock.ago(REOPEN_WITHIN_MS);
+    const current = await this.alerts.findCurrent(tx, enrolmentId, breach.rule, recoveredSince);
+    if (!current) {
+      const alertId = await this.alerts.open(tx, enrolmentId, breach, this.clock.now());
+      if (isHigh) await this.delivery.begin(tx, alertId);
+      return alertId;
+    }
+
+    const { id, state, severity } = current;
+    if (isHigh && state === 'open' && severity === 'high') {
+      await this.delivery.repeat(tx, id);
+    } else if (isHigh || state === 'resolved') {
+      // It was acknowledged, or had closed itself, or its rule has become high since it opened.
+      await this.alerts.reopen(tx, id, breach.rule);
+      if (state !== 'open') await this.events.add(tx, id, { kind: 'reopened' }, this.clock.now());
+      if (isHigh) await this.delivery.begin(tx, id);
+    }
+    return id;
+  }
+}

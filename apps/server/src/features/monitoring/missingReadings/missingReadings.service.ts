@@ -1,0 +1,44 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '#database/database';
+import { idsOf, type Enrolment } from '#features/enrolments/enrolment';
+import { Clock } from '#services/clock';
+import { AlertingService } from '../alerting.service';
+import { MissingReadingsRepository } from './missingReadings.repository';
+import { silenceBreach } from './silenceBreach';
+
+@Injectable()
+export class MissingReadingsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly alerting: AlertingService,
+    private readonly readings: MissingReadingsRepository
+  ) {}
+
+  /** Judges the rules about days with no reading, for locked enrolments whose day has just begun. */
+  async judge(
+    tx: Queryable,
+    patients: Enrolment[],
+    rules: AlertRule[],
+    today: string
+  ): Promise<void> {
+    const paused = patients.filter(({ schedule }) => schedule.isPaused);
+    if (paused.length > 0) await this.readings.excuse(tx, idsOf(paused), today);
+
+    const thresholds = new Map(
+      patients.map((patient) => [patient.enrolmentId, patient.thresholds])
+    );
+    const cause = { entryId: null, occurredAt: this.clock.now().toISOString() };
+    for (const rule of rules) {
+      if (rule.watch.kind !== 'no_reading') continue;
+      const silences = await this.readings.silences(tx, idsOf(patients), rule.watch.type, rule.id);
+      for (const silence of silences) {
+        const breaches = rulesForPatient([rule], thresholds.get(silence.enrolmentId) ?? {}).flatMap(
+          (ownRule) => silenceBreach(ownRule, silence, today) ?? []
+        );
+        await this.alerting.raise(tx, silence.enrolmentId, breaches, cause);
+      }
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import type { Channel } from '@mendalong/shared/contracts/invites';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '#database/database';
+import { JobsRepository } from '#jobs/jobs.repository';
+import { MessagingService } from '../messaging/messaging.service';
+import {
+  pushNoticeJob,
+  tellNoticeJob,
+  type AddressedNotice,
+  type PatientNotice,
+} from './notices.jobs';
+import { noticeMessages, type Notice } from './notices.messages';
+import { NoticesRepository } from './notices.repository';
+
+/** Tells people what has happened to an account, once the transaction that did it has committed. */
+@Injectable()
+export class NoticesService {
+  constructor(
+    private readonly jobs: JobsRepository,
+    private readonly messaging: MessagingService,
+    private readonly notices: NoticesRepository
+  ) {}
+
+  queue(tx: Queryable, userId: string, notice: Notice): Promise<void> {
+    return this.jobs.add(tx, tellNoticeJob, { userId, notice });
+  }
+
+  /** A message may not name the patient, so a push opens their record. */
+  async queueWithPush(tx: Queryable, about: PatientNotice): Promise<void> {
+    await this.queue(tx, about.userId, about.notice);
+    await this.jobs.add(tx, pushNoticeJob, about);
+  }
+
+  /** To whoever is on duty. */
+  async queueAboutPatient(tx: Queryable, enrolmentId: string, notice: Notice): Promise<void> {
+    for (const userId of await this.notices.responderIds(tx, enrolmentId)) {
+      await this.queueWithPush(tx, { userId, enrolmentId, notice });
+    }
+  }
+
+  async tell({ userId, notice }: AddressedNotice, channel: Channel): Promise<void> {
+    await this.messaging.tell(userId, channel, noticeMessages[notice]);
+  }
+
+  async push({ userId, notice, enrolmentId }: PatientNotice): Promise<void> {
+    await this.messaging.push(userId, noticeMessages[notice], { screen: 'patient', enrolmentId });
+  }
+}

@@ -1,0 +1,77 @@
+import type { NotificationSettings } from '@mendalong/shared/contracts/updates';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { JobsRepository } from '#jobs/jobs.repository';
+import { MessagingService } from '../messaging/messaging.service';
+import {
+  pushLibraryAnswerJob,
+  pushUpdateNoticeJob,
+  type LibraryAnswer,
+  type UpdateNotice,
+} from './updateNotices.jobs';
+import { newAnswerMessage, newUpdateMessage } from './updateNotices.messages';
+import { UpdateNoticesRepository } from './updateNotices.repository';
+
+/** Tells patients and carers that the care team has written, unless they have asked it not to. */
+@Injectable()
+export class UpdateNoticesService {
+  constructor(
+    private readonly database: Database,
+    private readonly jobs: JobsRepository,
+    private readonly messaging: MessagingService,
+    private readonly notices: UpdateNoticesRepository
+  ) {}
+
+  async announceUpdates(tx: Queryable, updateIds: string[]): Promise<void> {
+    const readers = await this.notices.readersToTell(tx, updateIds);
+    const notices = readers.map(({ updateId, userId }): UpdateNotice => ({
+      about: 'update',
+      updateId,
+      userId,
+    }));
+    await this.jobs.addInBulk(tx, pushUpdateNoticeJob, notices);
+  }
+
+  announceAnswer(tx: Queryable, updateId: string, userId: string): Promise<void> {
+    return this.jobs.add(tx, pushUpdateNoticeJob, { about: 'answer', updateId, userId });
+  }
+
+  announceLibraryAnswer(tx: Queryable, answer: LibraryAnswer): Promise<void> {
+    return this.jobs.add(tx, pushLibraryAnswerJob, answer);
+  }
+
+  /** Checks again, because a carer may have been revoked while the job was waiting. */
+  async push({ about, updateId, userId }: UpdateNotice): Promise<void> {
+    const readers = await this.notices.readersToTell(this.database, [updateId]);
+    const reader = readers.find((candidate) => candidate.userId === userId);
+    if (!reader) return;
+
+    const message = about === 'update' ? newUpdateMessage : newAnswerMessage;
+    await this.messaging.push(userId, message, {
+      screen: 'update',
+      enrolmentId: reader.enrolmentId,
+      updateId,
+    });
+  }
+
+  async pushLibraryAnswer(answer: LibraryAnswer): Promise<void> {
+    const asked = await this.notices.askerToTell(this.database, answer);
+    if (!asked) return;
+    await this.messaging.push(asked.patientId, newAnswerMessage, {
+      ...answer,
+      screen: 'libraryItem',
+      kind: asked.kind,
+    });
+  }
+
+  settings(user: SignedInUser): Promise<NotificationSettings> {
+    return this.notices.settings(this.database, user.id);
+  }
+
+  changeSettings(user: SignedInUser, { isToldOfUpdates }: NotificationSettings): Promise<void> {
+    return isToldOfUpdates
+      ? this.notices.optIn(this.database, user.id)
+      : this.notices.optOut(this.database, user.id);
+  }
+}

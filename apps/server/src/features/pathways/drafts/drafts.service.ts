@@ -1,0 +1,191 @@
+import type {
+  CreatedPathway,
+  Draft,
+  DraftSummary,
+  DuplicateRequest,
+  NewPathwayRequest,
+  PathwayDocument,
+  PublishRequest,
+  SaveDraftRequest,
+} from '@mendalong/shared/contracts/drafts';
+import { draftProblems, isNameTaken } from '@mendalong/shared/rules/draftProblems';
+import { Injectable } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
+import { LiveService } from '#features/notifications/live/live.service';
+import { JobsRepository } from '#jobs/jobs.repository';
+import { Clock } from '#services/clock';
+import { spreadVersionJob } from '../pathways.jobs';
+import { PathwaysRepository } from '../pathways.repository';
+import { starters } from '../starters/starters';
+import { VersionsRepository } from '../versions.repository';
+import { changesBetween } from './changes';
+import { sameEditionIds } from './contentEdits';
+import {
+  draftChanged,
+  draftHasProblems,
+  nameTakenSinceRetiring,
+  nothingToPublish,
+  reviewNeeded,
+} from './drafts.reasons';
+import { DraftsRepository, type EditedPathway } from './drafts.repository';
+import { withFreshIds } from './freshIds';
+import { withRepurposedRulesRenewed } from './ruleEdits';
+import { asIfSaved, tidyDefinition } from './tidyDefinition';
+
+@Injectable()
+export class DraftsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly drafts: DraftsRepository,
+    private readonly jobs: JobsRepository,
+    private readonly live: LiveService,
+    private readonly pathways: PathwaysRepository,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  list(admin: SignedInUser): Promise<DraftSummary[]> {
+    return this.drafts.list(this.database, admin.providerId);
+  }
+
+  async get(admin: SignedInUser, pathwayId: string): Promise<Draft> {
+    return this.review(this.database, await this.find(this.database, admin, pathwayId));
+  }
+
+  async find(db: Queryable, admin: SignedInUser, pathwayId: string): Promise<EditedPathway> {
+    const pathway = await this.drafts.find(db, admin.providerId, pathwayId);
+    if (!pathway) throw new Refusal(notFound);
+    const published = pathway.published && asIfSaved(pathway.published);
+    return { ...pathway, document: asIfSaved(pathway.document), published };
+  }
+
+  create(admin: SignedInUser, { starter, ...request }: NewPathwayRequest): Promise<CreatedPathway> {
+    return this.begin(admin, { ...request, definition: starters[starter] }, starter !== 'blank');
+  }
+
+  async duplicate(
+    admin: SignedInUser,
+    pathwayId: string,
+    request: DuplicateRequest
+  ): Promise<CreatedPathway> {
+    const { document, isSample } = await this.find(this.database, admin, pathwayId);
+    return this.begin(admin, { ...document, ...request }, isSample);
+  }
+
+  save(
+    admin: SignedInUser,
+    pathwayId: string,
+    { revision, ...sent }: SaveDraftRequest
+  ): Promise<void> {
+    const document = { ...sent, definition: tidyDefinition(sent.definition) };
+    return this.edit(admin, pathwayId, revision, (tx, pathway) =>
+      isDeepStrictEqual(pathway.published, document)
+        ? this.drafts.remove(tx, pathwayId)
+        : this.drafts.save(tx, { ...pathway, document })
+    );
+  }
+
+  /** A pathway that was never published is nothing but its draft, and goes with it. */
+  discard(admin: SignedInUser, pathwayId: string, revision: number): Promise<void> {
+    return this.edit(admin, pathwayId, revision, async (tx) => {
+      await this.drafts.remove(tx, pathwayId);
+      await this.drafts.removeUnpublishedPathway(tx, pathwayId);
+    });
+  }
+
+  publish(admin: SignedInUser, pathwayId: string, request: PublishRequest): Promise<void> {
+    return this.edit(admin, pathwayId, request.revision, async (tx, pathway) => {
+      await this.drafts.lockNames(tx, admin.providerId);
+      const draft = await this.review(tx, pathway);
+      if (!draft.hasChanges) throw new Refusal(nothingToPublish);
+      if (draft.problems.length > 0) throw new Refusal(draftHasProblems);
+      if (draft.isSample && !request.isReviewed) throw new Refusal(reviewNeeded);
+
+      const before = pathway.published?.definition;
+      const definition = before
+        ? withRepurposedRulesRenewed(draft.definition, before)
+        : draft.definition;
+      const keptIds = sameEditionIds(definition, before, request.smallCorrectionIds);
+      // First, because the version keeps the name that the pathway has.
+      await this.drafts.rename(tx, pathwayId, draft);
+      await this.versions.publish(tx, pathwayId, definition, this.clock.now(), keptIds);
+      await this.drafts.remove(tx, pathwayId);
+      await this.jobs.add(tx, spreadVersionJob, {});
+      await this.live.refreshAllMembers(tx, admin.providerId, pathwayId);
+    });
+  }
+
+  setRetired(admin: SignedInUser, pathwayId: string, isRetired: boolean): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await this.drafts.lock(tx, admin.providerId, pathwayId);
+      const pathway = await this.find(tx, admin, pathwayId);
+      if (!pathway.published) throw new Refusal(notFound);
+
+      if (pathway.isRetired && !isRetired) {
+        await this.drafts.lockNames(tx, admin.providerId);
+        const { otherNames } = await this.drafts.surroundings(tx, pathwayId);
+        if (isNameTaken(pathway.published.name, otherNames)) {
+          throw new Refusal(nameTakenSinceRetiring);
+        }
+      }
+      await this.drafts.setRetired(tx, pathwayId, isRetired);
+    });
+  }
+
+  /** A second try may bring another name or starter. Those stand, unless the draft has been edited. */
+  private begin(
+    admin: SignedInUser,
+    { clientId, ...source }: PathwayDocument & DuplicateRequest,
+    isSample: boolean
+  ): Promise<CreatedPathway> {
+    const document = { ...source, definition: withFreshIds(source.definition) };
+    return this.database.transaction(async (tx) => {
+      const id = await this.pathways.insert(tx, admin.providerId, document, clientId);
+      if (await this.drafts.isUnedited(tx, id)) {
+        await this.drafts.save(tx, { id, document, isSample });
+      }
+      return { pathwayId: id };
+    });
+  }
+
+  /** Runs the work only if the administrator has seen the latest revision. */
+  private edit(
+    admin: SignedInUser,
+    pathwayId: string,
+    seenRevision: number,
+    work: (tx: Queryable, pathway: EditedPathway) => Promise<void>
+  ): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await this.drafts.lock(tx, admin.providerId, pathwayId);
+      const pathway = await this.find(tx, admin, pathwayId);
+      if (pathway.revision !== seenRevision) throw new Refusal(draftChanged);
+      await work(tx, pathway);
+      await this.drafts.countRevision(tx, pathwayId);
+    });
+  }
+
+  private async review(
+    db: Queryable,
+    { document, published, ...pathway }: EditedPathway
+  ): Promise<Draft> {
+    const { patients, heldStages, videos, otherNames, ownThresholds } =
+      await this.drafts.surroundings(db, pathway.id);
+    const mediaIds = videos.map((video) => video.mediaId);
+    const changes = changesBetween(published, document, ownThresholds);
+    return {
+      ...pathway,
+      ...document,
+      isPublished: published !== null,
+      hasChanges: changes.length > 0,
+      patients,
+      problems: draftProblems(document, { mediaIds, heldStages, otherNames }),
+      changes,
+      heldStageIds: heldStages.map((stage) => stage.id),
+      videos,
+    };
+  }
+}

@@ -1,0 +1,21 @@
+import { firstNameOf } from '@mendalong/shared/rules/names';
+import { spacedCode } from '#access/secrets';
+import type { Message } from '#features/notifications/messaging/messaging.service';
+
+/** A carer is told the patient's first name, so that they know whose invite it is. */
+export function inviteMessage(link: string, code: string, invitedBy: string | null): Message {
+  const name = invitedBy && firstNameOf(invitedBy);
+  const opening = name
+    ? { en: `${name} has invited you`, es: `${name} le invita` }
+    : { en: 'You are invited', es: 'Le invitamos' };
+  return {
+    en: {
+      title: 'Your invite to Mendalong',
+      body: `${opening.en} to the Mendalong app. Open this link on your phone within 7 days:\n${link}\n\nOr open the app and type this code: ${spacedCode(code)}`,
+    },
+    es: {
+      title: 'Su invitación a Mendalong',
+      body: `${opening.es} a la aplicación Mendalong. Abra este enlace en su teléfono antes de 7 días:\n${link}\n\nO abra la aplicación y escriba este código: ${spacedCode(code)}`,
+    },
+  };
+}

@@ -1,0 +1,122 @@
+import { isOnStaff } from '@mendalong/shared/rules/roles';
+import { Injectable } from '@nestjs/common';
+import { signInExpired } from '#access/access.reasons';
+import { SessionsService } from '#access/sessions.service';
+import type { Actor } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { HistoryRepository } from '#features/enrolments/history.repository';
+import { PlanChangesRepository } from '#features/episodes/planChanges/planChanges.repository';
+import { LiveService } from '#features/notifications/live/live.service';
+import { NoticesService } from '#features/notifications/notices/notices.service';
+import { UsersRepository } from '#features/people/users/users.repository';
+import { PlanningService } from '#features/planning/planning.service';
+import { RosterService } from '#features/staff/roster.service';
+import type { PendingRequest, Suspension } from './deletion.repository';
+import { SuspensionRepository, type Episode } from './suspension.repository';
+
+/** Stops an account and the care that hangs on it, in a way that can be undone exactly. */
+@Injectable()
+export class SuspensionService {
+  constructor(
+    private readonly history: HistoryRepository,
+    private readonly live: LiveService,
+    private readonly notices: NoticesService,
+    private readonly planChanges: PlanChangesRepository,
+    private readonly planning: PlanningService,
+    private readonly roster: RosterService,
+    private readonly sessions: SessionsService,
+    private readonly suspensions: SuspensionRepository,
+    private readonly users: UsersRepository
+  ) {}
+
+  suspend(tx: Queryable, user: Actor): Promise<Suspension> {
+    return isOnStaff(user.role) ? this.suspendStaff(tx, user) : this.suspendMember(tx, user);
+  }
+
+  restore(tx: Queryable, actor: Actor, request: PendingRequest): Promise<void> {
+    return isOnStaff(request.user.role)
+      ? this.restoreStaff(tx, actor, request)
+      : this.restoreMember(tx, actor, request);
+  }
+
+  private async suspendStaff(tx: Queryable, user: Actor): Promise<Suspension> {
+    await this.roster.lock(tx, user.providerId);
+    await this.roster.requireAnotherAdmin(tx, user.providerId, user.id);
+    await this.closeAccount(tx, user.id);
+    const successorId = await this.roster.defaultSuccessor(tx, user.providerId, user.id);
+    const enrolmentIds = await this.roster.handOver(tx, user, {
+      fromId: user.id,
+      toId: successorId,
+    });
+    return { enrolmentIds, successorId };
+  }
+
+  /** Patients who have been assigned elsewhere since then stay where they are. */
+  private async restoreStaff(
+    tx: Queryable,
+    actor: Actor,
+    { user, enrolmentIds, successorId }: PendingRequest
+  ): Promise<void> {
+    await this.roster.lock(tx, user.providerId);
+    await this.users.setStatus(tx, user.id, 'active');
+    if (!successorId) return;
+    await this.roster.handOver(tx, actor, { fromId: successorId, toId: user.id, enrolmentIds });
+  }
+
+  /** A plan that staff had paused already is not noted, so that a cancellation leaves it paused. */
+  private async suspendMember(tx: Queryable, user: Actor): Promise<Suspension> {
+    const episodes = await this.suspensions.lockRunningEpisodes(tx, user.id);
+    // First, because a closed account's carers are no longer members.
+    await this.refreshCarers(tx, user, episodes);
+    await this.closeAccount(tx, user.id);
+
+    const enrolmentIds = episodes
+      .filter(({ status, isPaused }) => status === 'active' && !isPaused)
+      .map((episode) => episode.enrolmentId);
+    for (const enrolmentId of enrolmentIds) {
+      const enrolment = await this.planning.lockUpToDate(tx, enrolmentId);
+      await this.planChanges.pause(tx, enrolmentId);
+      await this.history.record(tx, enrolment, user.id, { kind: 'paused', isForDeletion: true });
+      await this.planning.replan(tx, enrolmentId);
+    }
+    for (const { enrolmentId } of episodes) {
+      await this.notices.queueAboutPatient(tx, enrolmentId, 'patientLeaving');
+    }
+    return { enrolmentIds, successorId: null };
+  }
+
+  private async restoreMember(
+    tx: Queryable,
+    actor: Actor,
+    { user, enrolmentIds }: PendingRequest
+  ): Promise<void> {
+    const episodes = await this.suspensions.lockRunningEpisodes(tx, user.id);
+    await this.users.setStatus(tx, user.id, 'active');
+    await this.refreshCarers(tx, user, episodes);
+
+    for (const enrolmentId of enrolmentIds) {
+      const enrolment = await this.planning.lockUpToDate(tx, enrolmentId);
+      await this.planChanges.resume(tx, enrolmentId, enrolment.today);
+      await this.history.record(tx, enrolment, actor.id, { kind: 'resumed' });
+      await this.planning.replan(tx, enrolmentId);
+    }
+    for (const { enrolmentId } of episodes) {
+      await this.notices.queueAboutPatient(tx, enrolmentId, 'patientStaying');
+    }
+  }
+
+  private async refreshCarers(tx: Queryable, patient: Actor, episodes: Episode[]): Promise<void> {
+    for (const { enrolmentId } of episodes) {
+      await this.live.refreshOtherMembers(tx, enrolmentId, patient.id);
+    }
+  }
+
+  private async closeAccount(tx: Queryable, userId: string): Promise<void> {
+    // Another request, or a deactivation, may have got in since this one was let through.
+    const status = await this.users.lockStatus(tx, userId);
+    if (status !== 'active') throw new Refusal(signInExpired);
+    await this.users.setStatus(tx, userId, 'deleted');
+    await this.sessions.endAll(tx, userId);
+  }
+}

@@ -1,0 +1,64 @@
+import { exportFileName } from '@mendalong/shared/text/exportFileName';
+import type { Language } from '@mendalong/shared/text/language';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
+import { Config } from '#config/config';
+import { Database } from '#database/database';
+import { HistoryRepository } from '#features/enrolments/history.repository';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { RateLimitsService } from '#rateLimits/rateLimits.service';
+import { Clock } from '#services/clock';
+import { EpisodesRepository, type Episode } from './episodes.repository';
+import { bundleOf } from './fhir/bundle';
+import { EntriesRepository } from './fhir/entries.repository';
+import { SummaryService } from './summary/summary.service';
+
+export interface ExportedFile {
+  name: string;
+  bytes: Buffer;
+}
+
+/** An export is made in memory for one request, so the purge has no file to find. */
+@Injectable()
+export class ExportsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly config: Config,
+    private readonly entries: EntriesRepository,
+    private readonly episodes: EpisodesRepository,
+    private readonly history: HistoryRepository,
+    private readonly limits: RateLimitsService,
+    private readonly spaces: SpacesService,
+    private readonly summaries: SummaryService
+  ) {}
+
+  async summary(
+    user: SignedInUser,
+    enrolmentId: string,
+    language: Language
+  ): Promise<ExportedFile> {
+    const episode = await this.open(user, enrolmentId);
+    return {
+      name: exportFileName('summary', episode.patient.name, language),
+      bytes: await this.summaries.write(episode, user.id, language),
+    };
+  }
+
+  async bundle(user: SignedInUser, enrolmentId: string, language: Language): Promise<ExportedFile> {
+    const episode = await this.open(user, enrolmentId);
+    const entries = await this.entries.of(this.database, episode);
+    const bundle = bundleOf(episode, entries, this.config.publicUrl, this.clock.now());
+    return {
+      name: exportFileName('fhir', episode.patient.name, language),
+      bytes: Buffer.from(JSON.stringify(bundle)),
+    };
+  }
+
+  private async open(user: SignedInUser, enrolmentId: string): Promise<Episode> {
+    await this.limits.countOrRefuse(this.database, 'exportsByUser', user.id);
+    const space = await this.spaces.readForExport(user, enrolmentId);
+    const history = await this.history.of(this.database, enrolmentId);
+    return this.episodes.of(this.database, space, history);
+  }
+}

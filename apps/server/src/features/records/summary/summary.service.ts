@@ -1,0 +1,82 @@
+import type { Language } from '@mendalong/shared/text/language';
+import { Injectable } from '@nestjs/common';
+import { join } from 'node:path';
+import { Config } from '#config/config';
+import { Database } from '#database/database';
+import { EducationRepository } from '#features/library/education.repository';
+import { ProgressRepository } from '#features/readings/progress/progress.repository';
+import { AlertsRepository } from '#features/worklist/alerts/alerts.repository';
+import { Clock } from '#services/clock';
+import { Logger } from '#services/logger';
+import type { Episode } from '../episodes.repository';
+import { drawLetterhead, drawLogo } from '../paper/letterhead';
+import { Paper } from '../paper/paper';
+import { withoutNotes, writeAlerts } from './alertSection';
+import { writeReadings, writeScores } from './chartSections';
+import { writeEducation } from './educationSection';
+import { writeHistory } from './historySection';
+import { writeOverview } from './overviewSection';
+import { writeAdherence, writeStages } from './planSections';
+import { SummaryRepository } from './summary.repository';
+import { wordingFor } from './wording';
+
+@Injectable()
+export class SummaryService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly config: Config,
+    private readonly logger: Logger,
+    private readonly alerts: AlertsRepository,
+    private readonly education: EducationRepository,
+    private readonly progress: ProgressRepository,
+    private readonly summaries: SummaryRepository
+  ) {}
+
+  async write(episode: Episode, readerId: string, language: Language): Promise<Buffer> {
+    const { enrolmentId, patient, provider } = episode;
+    const reader = await this.summaries.reader(this.database, readerId);
+    const days = await this.summaries.settledByDay(this.database, enrolmentId);
+    const tasks = await this.summaries.settledTasks(this.database, enrolmentId);
+    const alerts = await this.alerts.oldestFirst(this.database, enrolmentId);
+    const progress = await this.progress.dayByDay(this.database, episode);
+    const education = await this.education.list(this.database, episode);
+
+    const wording = wordingFor(episode, language, reader);
+    const { words } = wording;
+    const now = this.clock.now();
+    const paper = new Paper({ title: words.title, language, now, provider });
+
+    await this.addLogo(paper, provider.logoFile);
+    drawLetterhead(paper, {
+      sender: provider.name,
+      title: words.title,
+      caption: words.madeBy(reader.name, wording.dateTime(now.toISOString()), wording.timeZone),
+    });
+    writeOverview(paper, wording, { episode, tasks, alerts, education });
+    writeStages(paper, wording, episode, days);
+    writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNotes) : alerts);
+    writeScores(paper, wording, progress);
+    writeReadings(paper, wording, progress);
+    writeAdherence(paper, wording, tasks);
+    writeEducation(paper, wording, education);
+    writeHistory(paper, wording, episode.history);
+
+    const identity = words.identity(patient.name, wording.date(patient.dateOfBirth));
+    return paper.finish({
+      identity: [identity, patient.recordNumber].filter(Boolean).join(' · '),
+      numbering: words.page,
+      misprintWarning: words.misprintWarning,
+    });
+  }
+
+  /** The provider's name and colour still head a summary whose logo has gone from the disk. */
+  private async addLogo(paper: Paper, logoFile: string | null): Promise<void> {
+    if (!logoFile) return;
+    try {
+      await drawLogo(paper, join(this.config.mediaDir, 'logos', logoFile));
+    } catch (error) {
+      this.logger.error('The logo was left out of an episode summary', error);
+    }
+  }
+}

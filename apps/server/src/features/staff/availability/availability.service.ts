@@ -1,0 +1,50 @@
+import type { Availability, AvailabilityRequest } from '@mendalong/shared/contracts/availability';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database, type Queryable } from '#database/database';
+import { Refusal } from '#errors/refusal';
+import { AlertDeliveryService } from '#features/monitoring/delivery/alertDelivery.service';
+import { NoticesService } from '#features/notifications/notices/notices.service';
+import { RosterService } from '../roster.service';
+import { coverNotAvailable } from './availability.reasons';
+import { AvailabilityRepository } from './availability.repository';
+
+@Injectable()
+export class AvailabilityService {
+  constructor(
+    private readonly database: Database,
+    private readonly availability: AvailabilityRepository,
+    private readonly delivery: AlertDeliveryService,
+    private readonly notices: NoticesService,
+    private readonly roster: RosterService
+  ) {}
+
+  get(staff: SignedInUser): Promise<Availability> {
+    return this.availability.get(this.database, staff.id);
+  }
+
+  set(staff: SignedInUser, request: AvailabilityRequest): Promise<void> {
+    const coverId = request.isAway ? request.coverId : null;
+    return this.database.transaction(async (tx) => {
+      await this.roster.lock(tx, staff.providerId);
+      if (coverId !== null) await this.requireAvailable(tx, staff, coverId);
+      await this.availability.set(tx, staff.id, { isAway: request.isAway, coverId });
+      await this.roster.announceDutyChange(tx, staff.providerId);
+      if (coverId !== null) await this.notices.queue(tx, coverId, 'coverBegun');
+    });
+  }
+
+  sendTestAlert(staff: SignedInUser): Promise<void> {
+    return this.delivery.sendTest(staff.id);
+  }
+
+  private async requireAvailable(
+    tx: Queryable,
+    staff: SignedInUser,
+    coverId: string
+  ): Promise<void> {
+    const { colleagues } = await this.availability.get(tx, staff.id);
+    const cover = colleagues.find((colleague) => colleague.id === coverId);
+    if (!cover || cover.isAway) throw new Refusal(coverNotAvailable);
+  }
+}

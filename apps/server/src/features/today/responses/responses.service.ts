@@ -1,0 +1,95 @@
+import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type { Page } from '@mendalong/shared/contracts/paging';
+import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
+import { answerProblem } from '@mendalong/shared/rules/answers';
+import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
+import { rulesJudging } from '@mendalong/shared/rules/rescoring';
+import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
+import { scoreOf } from '@mendalong/shared/rules/scoring';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import type { Reason } from '#errors/refusal';
+import { AlertingService } from '#features/monitoring/alerting.service';
+import { LiveService } from '#features/notifications/live/live.service';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { answersIncomplete, assessmentNotInPlan } from './responses.reasons';
+import { ResponsesRepository, type AskedAssessment } from './responses.repository';
+
+@Injectable()
+export class ResponsesService {
+  constructor(
+    private readonly database: Database,
+    private readonly alerting: AlertingService,
+    private readonly live: LiveService,
+    private readonly responses: ResponsesRepository,
+    private readonly spaces: SpacesService,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  async list(
+    staff: SignedInUser,
+    enrolmentId: string,
+    offset: number
+  ): Promise<Page<AssessmentResponse>> {
+    const space = await this.spaces.read(staff, enrolmentId, 'answers');
+    return this.responses.page(this.database, space.enrolmentId, offset);
+  }
+
+  async save(delivery: Delivery, records: ResponseRecord[]): Promise<RefusedRecord[]> {
+    const refused = await saveEach(records, (record) => this.saveOne(delivery, record));
+
+    const { tx, user, space } = delivery;
+    await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
+    return refused;
+  }
+
+  /** A second response to one turn, from a carer's phone say, is kept beside the first. */
+  private async saveOne(delivery: Delivery, record: ResponseRecord): Promise<Reason | null> {
+    const { tx, user, space } = delivery;
+    const assessment = await this.responses.findAssessment(tx, space.pathwayId, record);
+    if (!assessment) return assessmentNotInPlan;
+    if (
+      assessment.questions.some((question) => answerProblem(question, record.answers[question.id]))
+    ) {
+      return answersIncomplete;
+    }
+
+    // A phone whose date runs ahead must not close turns that have not come.
+    const dueDate = record.dueDate > space.today ? space.today : record.dueDate;
+    await this.responses.insert(
+      tx,
+      { ...record, dueDate },
+      scoreOf(assessment, record.answers),
+      user.id
+    );
+    const rules = await this.rulesFor(delivery, assessment, record.versionId);
+    await this.alerting.raise(
+      tx,
+      space.enrolmentId,
+      responseBreaches(rulesForPatient(rules, space.thresholds), assessment, record.answers),
+      {
+        entryId: record.clientId,
+        occurredAt: record.changedAt,
+        enteredBy: user.id,
+      }
+    );
+    return null;
+  }
+
+  /** An offline phone may have asked an earlier version's questions. */
+  private async rulesFor(
+    { tx, space }: Delivery,
+    assessment: AskedAssessment,
+    versionId: string
+  ): Promise<AlertRule[]> {
+    const rules = await this.versions.rules(tx, versionId);
+    if (versionId === space.versionId) return rules;
+
+    const { assessments, alertRules } = await this.versions.get(tx, space.versionId);
+    const latest = assessments.find(({ id }) => id === assessment.assessmentId);
+    return rulesJudging({ ...assessment, rules }, latest && { ...latest, rules: alertRules });
+  }
+}

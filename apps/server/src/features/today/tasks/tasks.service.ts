@@ -1,0 +1,72 @@
+import type { Page } from '@mendalong/shared/contracts/paging';
+import type {
+  Task,
+  TaskChange,
+  TaskNoteRecord,
+  TaskRecord,
+} from '@mendalong/shared/contracts/tasks';
+import { PLAN_DAYS } from '@mendalong/shared/contracts/today';
+import { addDays } from '@mendalong/shared/rules/calendar';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
+import { Database } from '#database/database';
+import type { Reason } from '#errors/refusal';
+import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
+import { LiveService } from '#features/notifications/live/live.service';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { TaskNotesService } from './taskNotes.service';
+import { dayNotBegun, taskNotInPlan } from './tasks.reasons';
+import { TasksRepository } from './tasks.repository';
+
+@Injectable()
+export class TasksService {
+  constructor(
+    private readonly database: Database,
+    private readonly adherence: AdherenceService,
+    private readonly live: LiveService,
+    private readonly notes: TaskNotesService,
+    private readonly spaces: SpacesService,
+    private readonly tasks: TasksRepository,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  async list(staff: SignedInUser, enrolmentId: string, offset: number): Promise<Page<Task>> {
+    const space = await this.spaces.read(staff, enrolmentId, 'tasks');
+    return this.tasks.page(this.database, space.enrolmentId, offset);
+  }
+
+  async save(
+    delivery: Delivery,
+    records: (TaskRecord | TaskNoteRecord)[]
+  ): Promise<RefusedRecord[]> {
+    const refused = await saveEach(records, (record) => this.saveOne(delivery, record));
+
+    const { tx, user, space } = delivery;
+    const rules = await this.versions.rules(tx, space.versionId);
+    await this.adherence.recalculate(tx, space, rules, space.plannedThrough);
+    await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
+    return refused;
+  }
+
+  private async saveOne(
+    delivery: Delivery,
+    record: TaskRecord | TaskNoteRecord
+  ): Promise<Reason | null> {
+    const { tx, user, space } = delivery;
+    if (record.dueDate > space.today) return dayNotBegun;
+    if (mayBeFromEarlierPlan(space, record)) await this.tasks.addAsWithdrawn(tx, space, record);
+    if (!(await this.tasks.exists(tx, record))) return taskNotInPlan;
+
+    if (record.kind === 'task') await this.tasks.applyIfLatest(tx, record, user.id, space.today);
+    await this.notes.keep(delivery, record);
+    return null;
+  }
+}
+
+/** An offline phone follows the plan that it downloaded, and staff need to see what was done. */
+function mayBeFromEarlierPlan({ planChangedOn }: Space, { dueDate }: TaskChange): boolean {
+  return planChangedOn !== null && dueDate <= addDays(planChangedOn, PLAN_DAYS);
+}

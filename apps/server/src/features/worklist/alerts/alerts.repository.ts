@@ -1,0 +1,111 @@
+import type { Alert } from '@mendalong/shared/contracts/alerts';
+import type { Page } from '@mendalong/shared/contracts/paging';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '#database/database';
+import { PAGE_LIMIT, toPage } from '#database/paging';
+import type { StoredEvent } from '#features/monitoring/alertEvents.repository';
+
+const ALERTS_OF_ENROLMENT = `
+  select alert.id, alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",
+         handler.name as "handledByName", alert.handled_at as "handledAt",
+         alert.has_whole_history as "hasWholeHistory",
+         (select adherence_pct from enrolments where id = $1) as "currentAdherencePct",
+         (select note from alert_events where alert_id = alert.id and kind = 'resolved') as note,
+         (select json_agg(json_build_object(
+            'id', id, 'value', value, 'valueLabel', value_label, 'pressure', pressure,
+            'threshold', breach.rule -> 'threshold', 'occurredAt', occurred_at,
+            'entryChange', entry_change, 'date', (
+              select date from measurements
+              where enrolment_id = $1 and id = breach.entry_id
+                and (breach.entry_change is null or coalesce(ended_at, started_at) = breach.occurred_at)
+            )
+          ) order by occurred_at desc)
+          from alert_breaches breach where alert_id = alert.id) as breaches,
+         (select coalesce(json_agg(report order by began_at, user_id), '[]')
+          from alert_call_reports where alert_id = alert.id) as calls,
+         (select coalesce(json_agg(json_build_object(
+            'kind', event.kind, 'name', users.name, 'at', event.occurred_at, 'note', event.note
+          ) order by event.occurred_at, event.id), '[]')
+          from (
+            select id, kind, user_id, occurred_at, note from alert_events where alert_id = alert.id
+            union all
+            select null, 'called', user_id, dismissed_at, null from advice_dismissals dismissal
+            where enrolment_id = $1 and rule_id = alert.rule_id and has_called and exists (
+              select from alert_breaches breach
+              where breach.alert_id = alert.id
+                and coalesce(breach.entry_id, breach.id) = dismissal.entry_id
+                and breach.value is not distinct from dismissal.value
+            )
+          ) event
+          left join users on users.id = event.user_id) as history
+  from alerts alert
+  left join users handler on handler.id = alert.handled_by
+  where alert.enrolment_id = $1`;
+
+export interface AlertStanding {
+  state: Alert['state'];
+  breachCount: number;
+  hasUnseenBreach: boolean;
+  /** Oldest first. */
+  events: StoredEvent[];
+}
+
+export interface Handling extends StoredEvent {
+  kind: 'acknowledged' | 'resolved';
+  staffId: string;
+}
+
+@Injectable()
+export class AlertsRepository {
+  /** Unresolved alerts come first, the most severe at the top. */
+  async page(db: Queryable, enrolmentId: string, offset: number): Promise<Page<Alert>> {
+    const rows = await db.rows<Alert>(
+      `${ALERTS_OF_ENROLMENT}
+       order by case when alert.state <> 'resolved'
+                  then array_position(array['high', 'medium', 'low'], alert.severity) end,
+                alert.created_at desc, alert.id
+       limit $2 offset $3`,
+      [enrolmentId, PAGE_LIMIT, offset]
+    );
+    return toPage(rows, offset);
+  }
+
+  oldestFirst(db: Queryable, enrolmentId: string): Promise<Alert[]> {
+    return db.rows(`${ALERTS_OF_ENROLMENT} order by alert.created_at, alert.id`, [enrolmentId]);
+  }
+
+  standing(
+    db: Queryable,
+    enrolmentId: string,
+    alertId: string
+  ): Promise<AlertStanding | undefined> {
+    return db.first(
+      `select state, (select count(*) from alert_breaches where alert_id = $2) as "breachCount",
+              exists (
+                select from alert_breaches where alert_id = $2 and seen_at is null
+              ) as "hasUnseenBreach",
+              array(
+                select json_build_object('kind', kind, 'staffId', user_id, 'note', note)
+                from alert_events where alert_id = $2 order by id
+              ) as events
+       from alerts where enrolment_id = $1 and id = $2`,
+      [enrolmentId, alertId]
+    );
+  }
+
+  /** Each breach keeps the name and time of whoever saw it first. */
+  async markHandled(
+    tx: Queryable,
+    alertId: string,
+    { kind, staffId }: Handling,
+    now: Date
+  ): Promise<void> {
+    await tx.run(
+      `with seen as (
+         update alert_breaches set seen_by = $3, seen_at = $4 where alert_id = $1 and seen_at is null
+       )
+       update alerts set state = $2, handled_by = $3, handled_at = $4 where id = $1 and state <> $2`,
+      [alertId, kind, staffId, now]
+    );
+  }
+}
