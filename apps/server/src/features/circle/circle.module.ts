@@ -1,8 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { LiveModule } from '#features/notifications/live/live.module';
-import { MessagingModule } from '#features/notifications/messaging/messaging.module';
-import { InvitesModule } from '#features/people/invites/invites.module';
-import { UsersModule } from '#features/people/users/users.module';
+import { NotificationsModule } from '#features/notifications/notifications.module';
+import { PeopleModule } from '#features/people/people.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { JobRunner } from '#jobs/jobRunner';
 import { CircleController } from './circle.controller';
@@ -12,7 +10,7 @@ import { sendCircleNoticeJob } from './departures.jobs';
 import { DeparturesService } from './departures.service';
 
 @Module({
-  imports: [InvitesModule, LiveModule, MessagingModule, SpacesModule, UsersModule],
+  imports: [NotificationsModule, PeopleModule, SpacesModule],
   controllers: [CircleController],
   providers: [CircleRepository, CircleService, DeparturesService],
   exports: [CircleService, DeparturesService],

@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '#features/notifications/live/live.module';
-import { UpdateNoticesModule } from '#features/notifications/updateNotices/updateNotices.module';
+import { NotificationsModule } from '#features/notifications/notifications.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { EducationController } from './education.controller';
 import { EducationRepository } from './education.repository';
@@ -15,7 +14,7 @@ import { VideosRepository } from './videos.repository';
 import { VideosService } from './videos.service';
 
 @Module({
-  imports: [LiveModule, SpacesModule, UpdateNoticesModule],
+  imports: [NotificationsModule, SpacesModule],
   controllers: [EducationController, LibraryController, VideosController],
   providers: [
     EducationRepository,
@@ -27,6 +26,6 @@ import { VideosService } from './videos.service';
     VideosRepository,
     VideosService,
   ],
-  exports: [MarksService, EducationRepository],
+  exports: [EducationRepository, MarksService],
 })
 export class LibraryModule {}

@@ -1,12 +1,28 @@
 import { Module } from '@nestjs/common';
+import { NotificationsModule } from '#features/notifications/notifications.module';
+import { DraftsController } from './drafts/drafts.controller';
+import { DraftsRepository } from './drafts/drafts.repository';
+import { DraftsService } from './drafts/drafts.service';
 import { PathwaysController } from './pathways.controller';
 import { PathwaysRepository } from './pathways.repository';
 import { PathwaysService } from './pathways.service';
+import { RehearsalController } from './rehearsal/rehearsal.controller';
+import { RehearsalRepository } from './rehearsal/rehearsal.repository';
+import { RehearsalService } from './rehearsal/rehearsal.service';
 import { VersionsRepository } from './versions.repository';
 
 @Module({
-  controllers: [PathwaysController],
-  providers: [PathwaysRepository, PathwaysService, VersionsRepository],
+  imports: [NotificationsModule],
+  controllers: [DraftsController, PathwaysController, RehearsalController],
+  providers: [
+    DraftsRepository,
+    DraftsService,
+    PathwaysRepository,
+    PathwaysService,
+    RehearsalRepository,
+    RehearsalService,
+    VersionsRepository,
+  ],
   exports: [PathwaysRepository, VersionsRepository],
 })
 export class PathwaysModule {}

@@ -1,7 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { HistoryModule } from '#features/enrolments/history.module';
-import { AdherenceModule } from '#features/monitoring/adherence/adherence.module';
-import { MissingReadingsModule } from '#features/monitoring/missingReadings/missingReadings.module';
+import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
+import { MonitoringModule } from '#features/monitoring/monitoring.module';
 import { spreadVersionJob } from '#features/pathways/pathways.jobs';
 import { PathwaysModule } from '#features/pathways/pathways.module';
 import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';
@@ -12,7 +11,7 @@ import { PlanningService } from './planning.service';
 import { PlanningJobsService } from './planningJobs.service';
 
 @Module({
-  imports: [AdherenceModule, HistoryModule, MissingReadingsModule, PathwaysModule],
+  imports: [EnrolmentsModule, MonitoringModule, PathwaysModule],
   providers: [
     CohortsService,
     IssuedWorkRepository,

@@ -1,13 +1,13 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { HistoryModule } from '#features/enrolments/history.module';
-import { AlertDeliveryModule } from '#features/monitoring/delivery/alertDelivery.module';
-import { LiveModule } from '#features/notifications/live/live.module';
-import { NoticesModule } from '#features/notifications/notices/notices.module';
-import { ColleaguesModule } from '#features/people/colleagues/colleagues.module';
-import { InvitesModule } from '#features/people/invites/invites.module';
-import { UsersModule } from '#features/people/users/users.module';
+import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
+import { MonitoringModule } from '#features/monitoring/monitoring.module';
+import { NotificationsModule } from '#features/notifications/notifications.module';
+import { PeopleModule } from '#features/people/people.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { JobRunner } from '#jobs/jobRunner';
+import { AvailabilityController } from './availability/availability.controller';
+import { AvailabilityRepository } from './availability/availability.repository';
+import { AvailabilityService } from './availability/availability.service';
 import { finishHandOverJob } from './roster.jobs';
 import { RosterRepository } from './roster.repository';
 import { RosterService } from './roster.service';
@@ -16,18 +16,16 @@ import { StaffRepository } from './staff.repository';
 import { StaffService } from './staff.service';
 
 @Module({
-  imports: [
-    AlertDeliveryModule,
-    ColleaguesModule,
-    HistoryModule,
-    InvitesModule,
-    LiveModule,
-    NoticesModule,
-    SpacesModule,
-    UsersModule,
+  imports: [EnrolmentsModule, MonitoringModule, NotificationsModule, PeopleModule, SpacesModule],
+  controllers: [AvailabilityController, StaffController],
+  providers: [
+    AvailabilityRepository,
+    AvailabilityService,
+    RosterRepository,
+    RosterService,
+    StaffRepository,
+    StaffService,
   ],
-  controllers: [StaffController],
-  providers: [RosterRepository, RosterService, StaffRepository, StaffService],
   exports: [RosterService],
 })
 export class StaffModule implements OnModuleInit {

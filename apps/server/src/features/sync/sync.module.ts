@@ -1,11 +1,8 @@
 import { Module } from '@nestjs/common';
 import { LibraryModule } from '#features/library/library.module';
-import { DevicesModule } from '#features/readings/devices/devices.module';
-import { MeasurementsModule } from '#features/readings/measurements/measurements.module';
+import { ReadingsModule } from '#features/readings/readings.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
-import { AdviceModule } from '#features/today/advice/advice.module';
-import { ResponsesModule } from '#features/today/responses/responses.module';
-import { TasksModule } from '#features/today/tasks/tasks.module';
+import { TodayModule } from '#features/today/today.module';
 import { UpdatesModule } from '#features/updates/updates.module';
 import { ChangeTimesService } from './changeTimes.service';
 import { PhoneClocksRepository } from './phoneClocks.repository';
@@ -15,16 +12,7 @@ import { SyncController } from './sync.controller';
 import { SyncService } from './sync.service';
 
 @Module({
-  imports: [
-    ResponsesModule,
-    TasksModule,
-    UpdatesModule,
-    MeasurementsModule,
-    LibraryModule,
-    AdviceModule,
-    DevicesModule,
-    SpacesModule,
-  ],
+  imports: [LibraryModule, ReadingsModule, SpacesModule, TodayModule, UpdatesModule],
   controllers: [SyncController],
   providers: [
     ChangeTimesService,
@@ -33,6 +21,5 @@ import { SyncService } from './sync.service';
     SaversService,
     SyncService,
   ],
-  exports: [SaversService],
 })
 export class SyncModule {}

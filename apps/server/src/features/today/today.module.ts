@@ -1,14 +1,50 @@
 import { Module } from '@nestjs/common';
+import { MonitoringModule } from '#features/monitoring/monitoring.module';
+import { NotificationsModule } from '#features/notifications/notifications.module';
 import { PathwaysModule } from '#features/pathways/pathways.module';
 import { PlanningModule } from '#features/planning/planning.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
+import { DismissalsRepository } from './advice/dismissals.repository';
+import { DismissalsService } from './advice/dismissals.service';
+import { SeenReportsController } from './advice/seenReports.controller';
+import { SeenReportsRepository } from './advice/seenReports.repository';
+import { SeenReportsService } from './advice/seenReports.service';
+import { ResponsesController } from './responses/responses.controller';
+import { ResponsesRepository } from './responses/responses.repository';
+import { ResponsesService } from './responses/responses.service';
+import { TaskNotesController } from './tasks/taskNotes.controller';
+import { TaskNotesRepository } from './tasks/taskNotes.repository';
+import { TaskNotesService } from './tasks/taskNotes.service';
+import { TasksController } from './tasks/tasks.controller';
+import { TasksRepository } from './tasks/tasks.repository';
+import { TasksService } from './tasks/tasks.service';
 import { TodayController } from './today.controller';
 import { TodayRepository } from './today.repository';
 import { TodayService } from './today.service';
 
 @Module({
-  imports: [PathwaysModule, PlanningModule, SpacesModule],
-  controllers: [TodayController],
-  providers: [TodayRepository, TodayService],
+  imports: [MonitoringModule, NotificationsModule, PathwaysModule, PlanningModule, SpacesModule],
+  controllers: [
+    ResponsesController,
+    SeenReportsController,
+    TaskNotesController,
+    TasksController,
+    TodayController,
+  ],
+  providers: [
+    DismissalsRepository,
+    DismissalsService,
+    ResponsesRepository,
+    ResponsesService,
+    SeenReportsRepository,
+    SeenReportsService,
+    TaskNotesRepository,
+    TaskNotesService,
+    TasksRepository,
+    TasksService,
+    TodayRepository,
+    TodayService,
+  ],
+  exports: [DismissalsService, ResponsesService, TaskNotesService, TasksService],
 })
 export class TodayModule {}

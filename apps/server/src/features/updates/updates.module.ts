@@ -1,8 +1,11 @@
 import { Module } from '@nestjs/common';
-import { LiveModule } from '#features/notifications/live/live.module';
-import { UpdateNoticesModule } from '#features/notifications/updateNotices/updateNotices.module';
+import { NotificationsModule } from '#features/notifications/notifications.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
-import { TasksModule } from '#features/today/tasks/tasks.module';
+import { TodayModule } from '#features/today/today.module';
+import { WorklistModule } from '#features/worklist/worklist.module';
+import { BroadcastsController } from './broadcasts/broadcasts.controller';
+import { BroadcastsRepository } from './broadcasts/broadcasts.repository';
+import { BroadcastsService } from './broadcasts/broadcasts.service';
 import { NoteAnswersController } from './noteAnswers.controller';
 import { RepliesController } from './replies.controller';
 import { RepliesRepository } from './replies.repository';
@@ -12,9 +15,16 @@ import { UpdatesRepository } from './updates.repository';
 import { UpdatesService } from './updates.service';
 
 @Module({
-  imports: [LiveModule, SpacesModule, TasksModule, UpdateNoticesModule],
-  controllers: [NoteAnswersController, RepliesController, UpdatesController],
-  providers: [RepliesRepository, RepliesService, UpdatesRepository, UpdatesService],
+  imports: [NotificationsModule, SpacesModule, TodayModule, WorklistModule],
+  controllers: [BroadcastsController, NoteAnswersController, RepliesController, UpdatesController],
+  providers: [
+    BroadcastsRepository,
+    BroadcastsService,
+    RepliesRepository,
+    RepliesService,
+    UpdatesRepository,
+    UpdatesService,
+  ],
   exports: [RepliesService, UpdatesService],
 })
 export class UpdatesModule {}

@@ -1,9 +1,9 @@
 import { Module } from '@nestjs/common';
-import { HistoryModule } from '#features/enrolments/history.module';
+import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
 import { LibraryModule } from '#features/library/library.module';
-import { ProgressModule } from '#features/readings/progress/progress.module';
+import { ReadingsModule } from '#features/readings/readings.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
-import { AlertsModule } from '#features/worklist/alerts/alerts.module';
+import { WorklistModule } from '#features/worklist/worklist.module';
 import { RateLimitsModule } from '#rateLimits/rateLimits.module';
 import { EpisodesRepository } from './episodes.repository';
 import { ExportsController } from './exports.controller';
@@ -14,12 +14,12 @@ import { SummaryService } from './summary/summary.service';
 
 @Module({
   imports: [
-    AlertsModule,
-    HistoryModule,
+    EnrolmentsModule,
     LibraryModule,
-    ProgressModule,
     RateLimitsModule,
+    ReadingsModule,
     SpacesModule,
+    WorklistModule,
   ],
   controllers: [ExportsController],
   providers: [
@@ -30,4 +30,4 @@ import { SummaryService } from './summary/summary.service';
     SummaryService,
   ],
 })
-export class ExportsModule {}
+export class RecordsModule {}

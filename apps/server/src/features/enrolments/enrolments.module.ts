@@ -5,4 +5,4 @@ import { HistoryRepository } from './history.repository';
   providers: [HistoryRepository],
   exports: [HistoryRepository],
 })
-export class HistoryModule {}
+export class EnrolmentsModule {}

@@ -1,0 +1,98 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
+import { MonitoringModule } from '#features/monitoring/monitoring.module';
+import { NotificationsModule } from '#features/notifications/notifications.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
+import { PeopleModule } from '#features/people/people.module';
+import { PlanningModule } from '#features/planning/planning.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { StaffModule } from '#features/staff/staff.module';
+import { JobRunner } from '#jobs/jobRunner';
+import { DischargeController } from './discharge/discharge.controller';
+import { DischargeRepository } from './discharge/discharge.repository';
+import { DischargeService } from './discharge/discharge.service';
+import { EnrolmentsController } from './enrolling/enrolments.controller';
+import { EnrolmentsRepository } from './enrolling/enrolments.repository';
+import { EnrolmentsService } from './enrolling/enrolments.service';
+import { MatchesRepository } from './enrolling/matches.repository';
+import { MatchesService } from './enrolling/matches.service';
+import { AssignmentsController } from './patients/assignments.controller';
+import { AssignmentsRepository } from './patients/assignments.repository';
+import { AssignmentsService } from './patients/assignments.service';
+import { CorrectionsController } from './patients/corrections.controller';
+import { CorrectionsRepository } from './patients/corrections.repository';
+import { CorrectionsService } from './patients/corrections.service';
+import { PatientsController } from './patients/patients.controller';
+import { PatientsRepository } from './patients/patients.repository';
+import { PatientsService } from './patients/patients.service';
+import { CrossedTasksRepository } from './planChanges/crossedTasks.repository';
+import { GivenWorkRepository } from './planChanges/givenWork.repository';
+import { PastWorkService } from './planChanges/pastWork.service';
+import { PlanChangesController } from './planChanges/planChanges.controller';
+import { PlanChangesRepository } from './planChanges/planChanges.repository';
+import { PlanChangesService } from './planChanges/planChanges.service';
+import { PlanPreviewsController } from './planChanges/planPreviews.controller';
+import { PlanPreviewsService } from './planChanges/planPreviews.service';
+import { PlanNoticesController } from './planNotices/planNotices.controller';
+import { pushPlanNoticeJob, sendPlanNoticeJob } from './planNotices/planNotices.jobs';
+import { PlanNoticesRepository } from './planNotices/planNotices.repository';
+import { PlanNoticesService } from './planNotices/planNotices.service';
+
+@Module({
+  imports: [
+    EnrolmentsModule,
+    MonitoringModule,
+    NotificationsModule,
+    PathwaysModule,
+    PeopleModule,
+    PlanningModule,
+    SpacesModule,
+    StaffModule,
+  ],
+  controllers: [
+    AssignmentsController,
+    CorrectionsController,
+    DischargeController,
+    EnrolmentsController,
+    PatientsController,
+    PlanChangesController,
+    PlanNoticesController,
+    PlanPreviewsController,
+  ],
+  providers: [
+    AssignmentsRepository,
+    AssignmentsService,
+    CorrectionsRepository,
+    CorrectionsService,
+    CrossedTasksRepository,
+    DischargeRepository,
+    DischargeService,
+    EnrolmentsRepository,
+    EnrolmentsService,
+    GivenWorkRepository,
+    MatchesRepository,
+    MatchesService,
+    PastWorkService,
+    PatientsRepository,
+    PatientsService,
+    PlanChangesRepository,
+    PlanChangesService,
+    PlanNoticesRepository,
+    PlanNoticesService,
+    PlanPreviewsService,
+  ],
+  exports: [PlanChangesRepository],
+})
+export class EpisodesModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly notices: PlanNoticesService
+  ) {}
+
+  onModuleInit(): void {
+    this.runner.handle(pushPlanNoticeJob, (notice) => this.notices.push(notice));
+    this.runner.handleOnEachChannel(sendPlanNoticeJob, (notice, channel) =>
+      this.notices.send(notice, channel)
+    );
+  }
+}

@@ -1,0 +1,46 @@
+import { Module } from '@nestjs/common';
+import { NotificationsModule } from '#features/notifications/notifications.module';
+import { AdherenceRepository } from './adherence/adherence.repository';
+import { AdherenceService } from './adherence/adherence.service';
+import { AlertEventsRepository } from './alertEvents.repository';
+import { AlertingRepository } from './alerting.repository';
+import { AlertingService } from './alerting.service';
+import { AlertDeliveryService } from './delivery/alertDelivery.service';
+import { CallsRepository } from './delivery/calls.repository';
+import { CallsService } from './delivery/calls.service';
+import { DeliveryRounds } from './delivery/deliveryRounds';
+import { EscalationsRepository } from './delivery/escalations.repository';
+import { FallbacksRepository } from './delivery/fallbacks.repository';
+import { FallbacksService } from './delivery/fallbacks.service';
+import { RespondersRepository } from './delivery/responders.repository';
+import { MissingReadingsRepository } from './missingReadings/missingReadings.repository';
+import { MissingReadingsService } from './missingReadings/missingReadings.service';
+
+@Module({
+  imports: [NotificationsModule],
+  providers: [
+    AdherenceRepository,
+    AdherenceService,
+    AlertDeliveryService,
+    AlertEventsRepository,
+    AlertingRepository,
+    AlertingService,
+    CallsRepository,
+    CallsService,
+    DeliveryRounds,
+    EscalationsRepository,
+    FallbacksRepository,
+    FallbacksService,
+    MissingReadingsRepository,
+    MissingReadingsService,
+    RespondersRepository,
+  ],
+  exports: [
+    AdherenceService,
+    AlertDeliveryService,
+    AlertEventsRepository,
+    AlertingService,
+    MissingReadingsService,
+  ],
+})
+export class MonitoringModule {}

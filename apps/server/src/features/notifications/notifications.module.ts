@@ -1,0 +1,50 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
+import { LiveRepository } from './live/live.repository';
+import { LiveService } from './live/live.service';
+import { MessagingService } from './messaging/messaging.service';
+import { PushesRepository } from './messaging/pushes.repository';
+import { RecipientsRepository } from './messaging/recipients.repository';
+import { pushNoticeJob, tellNoticeJob } from './notices/notices.jobs';
+import { NoticesRepository } from './notices/notices.repository';
+import { NoticesService } from './notices/notices.service';
+import { NotificationSettingsController } from './updateNotices/notificationSettings.controller';
+import { pushLibraryAnswerJob, pushUpdateNoticeJob } from './updateNotices/updateNotices.jobs';
+import { UpdateNoticesRepository } from './updateNotices/updateNotices.repository';
+import { UpdateNoticesService } from './updateNotices/updateNotices.service';
+
+@Module({
+  controllers: [NotificationSettingsController],
+  providers: [
+    LiveRepository,
+    LiveService,
+    MessagingService,
+    NoticesRepository,
+    NoticesService,
+    PushesRepository,
+    RecipientsRepository,
+    UpdateNoticesRepository,
+    UpdateNoticesService,
+  ],
+  exports: [LiveService, MessagingService, NoticesService, UpdateNoticesService],
+})
+export class NotificationsModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly live: LiveService,
+    private readonly notices: NoticesService,
+    private readonly updateNotices: UpdateNoticesService
+  ) {}
+
+  onModuleInit(): void {
+    this.runner.repeat('forget_old_pushes', EVERY_HOUR, () => this.live.forgetOldPushes());
+    this.runner.handleOnEachChannel(tellNoticeJob, (notice, channel) =>
+      this.notices.tell(notice, channel)
+    );
+    this.runner.handle(pushNoticeJob, (notice) => this.notices.push(notice));
+    this.runner.handle(pushUpdateNoticeJob, (notice) => this.updateNotices.push(notice));
+    this.runner.handle(pushLibraryAnswerJob, (answer) =>
+      this.updateNotices.pushLibraryAnswer(answer)
+    );
+  }
+}

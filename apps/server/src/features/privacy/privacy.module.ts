@@ -1,0 +1,62 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { CircleModule } from '#features/circle/circle.module';
+import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
+import { EpisodesModule } from '#features/episodes/episodes.module';
+import { NotificationsModule } from '#features/notifications/notifications.module';
+import { PeopleModule } from '#features/people/people.module';
+import { PlanningModule } from '#features/planning/planning.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { StaffModule } from '#features/staff/staff.module';
+import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
+import { AuditLogController } from './auditLog/auditLog.controller';
+import { AuditLogRepository } from './auditLog/auditLog.repository';
+import { AuditLogService } from './auditLog/auditLog.service';
+import { CancellationController } from './deletion/cancellation.controller';
+import { CancellationService } from './deletion/cancellation.service';
+import { DeletionController } from './deletion/deletion.controller';
+import { sendCancellationLinkJob } from './deletion/deletion.jobs';
+import { DeletionRepository } from './deletion/deletion.repository';
+import { DeletionService } from './deletion/deletion.service';
+import { PurgeRepository } from './deletion/purge.repository';
+import { PurgeService } from './deletion/purge.service';
+import { SuspensionRepository } from './deletion/suspension.repository';
+import { SuspensionService } from './deletion/suspension.service';
+
+@Module({
+  imports: [
+    CircleModule,
+    EnrolmentsModule,
+    EpisodesModule,
+    NotificationsModule,
+    PeopleModule,
+    PlanningModule,
+    SpacesModule,
+    StaffModule,
+  ],
+  controllers: [AuditLogController, CancellationController, DeletionController],
+  providers: [
+    AuditLogRepository,
+    AuditLogService,
+    CancellationService,
+    DeletionRepository,
+    DeletionService,
+    PurgeRepository,
+    PurgeService,
+    SuspensionRepository,
+    SuspensionService,
+  ],
+})
+export class PrivacyModule implements OnModuleInit {
+  constructor(
+    private readonly runner: JobRunner,
+    private readonly cancellations: CancellationService,
+    private readonly purges: PurgeService
+  ) {}
+
+  onModuleInit(): void {
+    this.runner.handleOnEachChannel(sendCancellationLinkJob, ({ userId }, channel) =>
+      this.cancellations.sendLink(userId, channel)
+    );
+    this.runner.repeat('purge_deleted_accounts', EVERY_HOUR, () => this.purges.purgeDue());
+  }
+}

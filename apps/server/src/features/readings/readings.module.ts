@@ -1,0 +1,33 @@
+import { Module } from '@nestjs/common';
+import { MonitoringModule } from '#features/monitoring/monitoring.module';
+import { NotificationsModule } from '#features/notifications/notifications.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
+import { SpacesModule } from '#features/spaces/spaces.module';
+import { DevicesController } from './devices/devices.controller';
+import { DevicesRepository } from './devices/devices.repository';
+import { DevicesService } from './devices/devices.service';
+import { MeasurementsController } from './measurements/measurements.controller';
+import { MeasurementsRepository } from './measurements/measurements.repository';
+import { MeasurementsService } from './measurements/measurements.service';
+import { ReadingAlertsRepository } from './measurements/readingAlerts.repository';
+import { ReadingAlertsService } from './measurements/readingAlerts.service';
+import { ProgressController } from './progress/progress.controller';
+import { ProgressRepository } from './progress/progress.repository';
+import { ProgressService } from './progress/progress.service';
+
+@Module({
+  imports: [MonitoringModule, NotificationsModule, PathwaysModule, SpacesModule],
+  controllers: [DevicesController, MeasurementsController, ProgressController],
+  providers: [
+    DevicesRepository,
+    DevicesService,
+    MeasurementsRepository,
+    MeasurementsService,
+    ProgressRepository,
+    ProgressService,
+    ReadingAlertsRepository,
+    ReadingAlertsService,
+  ],
+  exports: [DevicesService, MeasurementsService, ProgressRepository, ReadingAlertsService],
+})
+export class ReadingsModule {}
