@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountScreen } from '#features/account/screens/AccountScreen.tsx';
+import { AccountScreen } from '#features/accounts/settings/screens/AccountScreen.tsx';
 import { LibraryScreen } from '#features/library/screens/LibraryScreen.tsx';
 import { useMemberNotifications } from '#features/notifications/useNotifications.ts';
-import { ProgressScreen } from '#features/progress/screens/ProgressScreen.tsx';
+import { ProgressScreen } from '#features/readings/progress/screens/ProgressScreen.tsx';
 import { TodayScreen } from '#features/today/screens/TodayScreen.tsx';
 import { useUnreadUpdates } from '#features/updates/readState.ts';
 import { UpdatesScreen } from '#features/updates/screens/UpdatesScreen.tsx';

@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AvailabilityScreen } from '#features/availability/screens/AvailabilityScreen.tsx';
-import { EnrolPatientScreen } from '#features/enrol/screens/EnrolPatientScreen.tsx';
-import { CorrectDetailsScreen } from '#features/patient/screens/CorrectDetailsScreen.tsx';
-import { PatientDetailScreen } from '#features/patient/screens/PatientDetailScreen.tsx';
-import { StartDateScreen } from '#features/patient/screens/StartDateScreen.tsx';
+import { EnrolPatientScreen } from '#features/episodes/enrolling/screens/EnrolPatientScreen.tsx';
+import { CorrectDetailsScreen } from '#features/episodes/patient/screens/CorrectDetailsScreen.tsx';
+import { PatientDetailScreen } from '#features/episodes/patient/screens/PatientDetailScreen.tsx';
+import { StartDateScreen } from '#features/episodes/patient/screens/StartDateScreen.tsx';
+import { AvailabilityScreen } from '#features/staff/availability/screens/AvailabilityScreen.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { accountScreens } from './accountScreens';
 import { underHeaderLayout } from './layouts';

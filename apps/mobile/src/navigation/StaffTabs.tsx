@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountScreen } from '#features/account/screens/AccountScreen.tsx';
+import { AccountScreen } from '#features/accounts/settings/screens/AccountScreen.tsx';
 import { ClinicScreen } from '#features/clinic/screens/ClinicScreen.tsx';
-import { DashboardScreen } from '#features/dashboard/screens/DashboardScreen.tsx';
 import { useStaffNotifications } from '#features/notifications/useNotifications.ts';
+import { DashboardScreen } from '#features/worklist/dashboard/screens/DashboardScreen.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { headerlessLayout } from './layouts';
 import { tab, useTabOptions } from './options';

@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { ChangePasswordScreen } from '#features/account/screens/ChangePasswordScreen.tsx';
-import { ProfileScreen } from '#features/account/screens/ProfileScreen.tsx';
-import { RecordViewersScreen } from '#features/audit/screens/RecordViewersScreen.tsx';
-import { AcceptedTermsScreen } from '#features/consent/screens/AcceptedTermsScreen.tsx';
-import { RequestDeletionScreen } from '#features/deletion/screens/RequestDeletionScreen.tsx';
-import { ExportRecordScreen } from '#features/exports/screens/ExportRecordScreen.tsx';
+import { AcceptedTermsScreen } from '#features/accounts/consent/screens/AcceptedTermsScreen.tsx';
+import { ChangePasswordScreen } from '#features/accounts/settings/screens/ChangePasswordScreen.tsx';
+import { ProfileScreen } from '#features/accounts/settings/screens/ProfileScreen.tsx';
+import { RecordViewersScreen } from '#features/privacy/auditLog/screens/RecordViewersScreen.tsx';
+import { RequestDeletionScreen } from '#features/privacy/deletion/screens/RequestDeletionScreen.tsx';
+import { ExportRecordScreen } from '#features/records/screens/ExportRecordScreen.tsx';
 import { outsideSpaceLayout } from './layouts';
 import type { AccountRoutes } from './routes';
 

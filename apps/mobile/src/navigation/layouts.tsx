@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SheetHost } from '#components/ui/SheetHost.tsx';
-import { NewTermsBanner } from '#features/consent/components/NewTermsBanner.tsx';
-import { ConnectionBanner } from '#features/outbox/components/ConnectionBanner.tsx';
+import { NewTermsBanner } from '#features/accounts/consent/components/NewTermsBanner.tsx';
 import { LostSpaceBanner } from '#features/spaces/components/LostSpaceBanner.tsx';
 import { SpaceBanner } from '#features/spaces/components/SpaceBanner.tsx';
 import { SpaceSwitcher } from '#features/spaces/components/SpaceSwitcher.tsx';
+import { ConnectionBanner } from '#features/sync/components/ConnectionBanner.tsx';
 import { SpaceContext } from '#store/hooks.ts';
 
 interface LayoutProps {

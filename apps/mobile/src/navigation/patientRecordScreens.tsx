@@ -1,18 +1,18 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { AlertHistoryScreen } from '#features/alerts/screens/AlertHistoryScreen.tsx';
 import { PatientCircleScreen } from '#features/circle/screens/PatientCircleScreen.tsx';
-import { PatientEducationScreen } from '#features/education/screens/PatientEducationScreen.tsx';
-import { PatientReadingsScreen } from '#features/measurements/screens/PatientReadingsScreen.tsx';
-import { PatientBanner } from '#features/patient/components/PatientBanner.tsx';
-import { EpisodeHistoryScreen } from '#features/patient/screens/EpisodeHistoryScreen.tsx';
-import { PatientAnswersScreen } from '#features/patient/screens/PatientAnswersScreen.tsx';
-import { PatientTasksScreen } from '#features/patient/screens/PatientTasksScreen.tsx';
-import { PatientProgressScreen } from '#features/progress/screens/PatientProgressScreen.tsx';
-import { PatientThresholdsScreen } from '#features/thresholds/screens/PatientThresholdsScreen.tsx';
+import { PatientBanner } from '#features/episodes/patient/components/PatientBanner.tsx';
+import { EpisodeHistoryScreen } from '#features/episodes/patient/screens/EpisodeHistoryScreen.tsx';
+import { PatientAnswersScreen } from '#features/episodes/patient/screens/PatientAnswersScreen.tsx';
+import { PatientTasksScreen } from '#features/episodes/patient/screens/PatientTasksScreen.tsx';
+import { PatientEducationScreen } from '#features/library/education/screens/PatientEducationScreen.tsx';
+import { PatientReadingsScreen } from '#features/readings/measurements/screens/PatientReadingsScreen.tsx';
+import { PatientProgressScreen } from '#features/readings/progress/screens/PatientProgressScreen.tsx';
 import { PatientThreadScreen } from '#features/updates/screens/PatientThreadScreen.tsx';
 import { PatientUpdatesScreen } from '#features/updates/screens/PatientUpdatesScreen.tsx';
+import { AlertHistoryScreen } from '#features/worklist/alerts/screens/AlertHistoryScreen.tsx';
+import { PatientThresholdsScreen } from '#features/worklist/thresholds/screens/PatientThresholdsScreen.tsx';
 import { underHeaderLayout } from './layouts';
 import type { StaffRoutes } from './routes';
 

@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { AuditLogScreen } from '#features/audit/screens/AuditLogScreen.tsx';
-import { AuditSearchScreen } from '#features/audit/screens/AuditSearchScreen.tsx';
-import { DeletionRequestsScreen } from '#features/deletion/screens/DeletionRequestsScreen.tsx';
+import { AuditLogScreen } from '#features/privacy/auditLog/screens/AuditLogScreen.tsx';
+import { AuditSearchScreen } from '#features/privacy/auditLog/screens/AuditSearchScreen.tsx';
+import { DeletionRequestsScreen } from '#features/privacy/deletion/screens/DeletionRequestsScreen.tsx';
 import { InviteStaffScreen } from '#features/staff/screens/InviteStaffScreen.tsx';
 import { StaffListScreen } from '#features/staff/screens/StaffListScreen.tsx';
 import { StaffMemberScreen } from '#features/staff/screens/StaffMemberScreen.tsx';

@@ -1,14 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { ProviderColorScreen } from '#features/provider/screens/ProviderColorScreen.tsx';
-import { ProviderCountryScreen } from '#features/provider/screens/ProviderCountryScreen.tsx';
-import { ProviderDetailsScreen } from '#features/provider/screens/ProviderDetailsScreen.tsx';
-import { ProviderScreen } from '#features/provider/screens/ProviderScreen.tsx';
-import { ProviderTimeZoneScreen } from '#features/provider/screens/ProviderTimeZoneScreen.tsx';
-import { NewTermsScreen } from '#features/terms/screens/NewTermsScreen.tsx';
-import { TermsVersionScreen } from '#features/terms/screens/TermsVersionScreen.tsx';
-import { TermsVersionsScreen } from '#features/terms/screens/TermsVersionsScreen.tsx';
+import { ProviderColorScreen } from '#features/clinic/settings/screens/ProviderColorScreen.tsx';
+import { ProviderCountryScreen } from '#features/clinic/settings/screens/ProviderCountryScreen.tsx';
+import { ProviderDetailsScreen } from '#features/clinic/settings/screens/ProviderDetailsScreen.tsx';
+import { ProviderScreen } from '#features/clinic/settings/screens/ProviderScreen.tsx';
+import { ProviderTimeZoneScreen } from '#features/clinic/settings/screens/ProviderTimeZoneScreen.tsx';
+import { NewTermsScreen } from '#features/clinic/terms/screens/NewTermsScreen.tsx';
+import { TermsVersionScreen } from '#features/clinic/terms/screens/TermsVersionScreen.tsx';
+import { TermsVersionsScreen } from '#features/clinic/terms/screens/TermsVersionsScreen.tsx';
 import { underHeaderLayout } from './layouts';
 import type { StaffRoutes } from './routes';
 

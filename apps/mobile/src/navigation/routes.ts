@@ -1,8 +1,8 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { AuditLogParams } from '#features/audit/screens/AuditLogScreen.tsx';
-import type { ExportRecordParams } from '#features/exports/screens/ExportRecordScreen.tsx';
+import type { AuditLogParams } from '#features/privacy/auditLog/screens/AuditLogScreen.tsx';
+import type { ExportRecordParams } from '#features/records/screens/ExportRecordScreen.tsx';
 import type { PathwayRoutes } from './pathwayRoutes';
 
 type OfPatient = { enrolmentId: string };

@@ -2,7 +2,7 @@ import { nodeCrypto } from '#dev/standIns/nodeCrypto.ts';
 import { StandInSecureStore, StandInStorage } from '#dev/standIns/storage.ts';
 import { StandInSystem } from '#dev/standIns/system.ts';
 import { Vault } from '#services/storage/vault.ts';
-import releasedEntries from '../../dev/testing/outbox-0.1.0.json';
+import releasedEntries from '#dev/testing/outbox-0.1.0.json';
 import { createConnectionStore } from './connection';
 import { createOutboxStore } from './outbox';
 

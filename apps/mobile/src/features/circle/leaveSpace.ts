@@ -1,6 +1,6 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
-import { householdOf } from '#features/devices/household.ts';
-import { waitingIn } from '#features/devices/ownership.ts';
+import { householdOf } from '#features/readings/devices/household.ts';
+import { waitingIn } from '#features/readings/devices/ownership.ts';
 import { refusalCode } from '#services/api/apiError.ts';
 import { leaveCircle } from '#services/api/circle.ts';
 import type { Stores } from '#store/createStores.ts';

@@ -1,7 +1,7 @@
 import type { StandingAdvice } from '@mendalong/shared/contracts/advice';
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import { useTranslation } from 'react-i18next';
-import { useAmounts } from '#features/measurements/useAmounts.ts';
+import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
 
 /** Names the entry that advice is about, as in "Heart rate: 150 bpm · Mar 1, 10:00 AM". */

@@ -1,6 +1,6 @@
 import type { PathwayPart } from '@mendalong/shared/contracts/drafts';
+import { CONTENT_ICONS } from '#components/contentIcons.ts';
 import type { IconName } from '#components/ui/Icon.tsx';
-import { CONTENT_ICONS } from '#features/library/contentIcons.ts';
 
 export const PART_ICONS: Record<PathwayPart['kind'], IconName> = {
   pathway: 'map-outline',

@@ -2,7 +2,7 @@ import type { PathwayPart } from '@mendalong/shared/contracts/drafts';
 import type { Assessment, TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
 import { useTranslation } from 'react-i18next';
-import { useRuleWording } from '#features/alerts/useRuleWording.ts';
+import { useRuleWording } from '#features/worklist/alerts/useRuleWording.ts';
 import { useFormat } from '#localization/useFormat.ts';
 
 interface PathwayWording {

@@ -3,7 +3,7 @@ import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { rulePart } from '@mendalong/shared/rules/pathwayParts';
 import type { ComponentProps } from 'react';
 import type { Row } from '#components/ui/Row.tsx';
-import { SEVERITY_LOOKS } from '#features/alerts/severityLooks.ts';
+import { SEVERITY_LOOKS } from '#features/worklist/alerts/severityLooks.ts';
 import { usePathwayWording } from './usePathwayWording';
 
 /** A rule read back as a sentence, with the alert that it raises. */

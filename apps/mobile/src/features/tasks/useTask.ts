@@ -2,9 +2,9 @@ import type { Task, TaskOutcome } from '@mendalong/shared/contracts/tasks';
 import { withRecord } from '@mendalong/shared/rules/taskNotes';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { isFor } from '#store/day/latestRecordFor.ts';
 import { useOutbox, useProfile, useSpace, useStores } from '#store/hooks.ts';
 import { recordsMissingFromCopy } from '#store/useOwnRecords.ts';
-import { isFor } from './latestRecordFor';
 
 /** Each change resolves once it is on disk, with a sentence that says what was saved. */
 interface LiveTask {

@@ -1,7 +1,7 @@
 import type { Task, TaskState } from '@mendalong/shared/contracts/tasks';
 import { useTranslation } from 'react-i18next';
+import { CONTENT_ICONS } from '#components/contentIcons.ts';
 import type { IconName } from '#components/ui/Icon.tsx';
-import { CONTENT_ICONS } from '#features/library/contentIcons.ts';
 import { useProfile } from '#store/hooks.ts';
 import type { Tone } from '#theme/theme.ts';
 

@@ -1,4 +1,4 @@
-import { afterMidnight } from './dayProgress';
+import { afterMidnight } from '#store/day/dayProgress.ts';
 
 const task = (templateId, fields) => ({
   templateId,

@@ -6,7 +6,7 @@ import { Card } from '#components/ui/Card.tsx';
 import { FailureNotice } from '#components/ui/FailureNotice.tsx';
 import { SwitchRow } from '#components/ui/SwitchRow.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
-import { InviteNotice } from '#features/enrol/components/InviteNotice.tsx';
+import { InviteNotice } from '#features/people/components/InviteNotice.tsx';
 import { resendCarerInvite, setCarerRights } from '#services/api/circle.ts';
 import { useSpace, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';

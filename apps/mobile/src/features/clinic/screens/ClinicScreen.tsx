@@ -6,9 +6,9 @@ import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { ProviderLogo } from '#features/provider/components/ProviderLogo.tsx';
-import { SampleTermsNotice } from '#features/terms/components/SampleTermsNotice.tsx';
+import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
 import { useProfile, useSession } from '#store/hooks.ts';
+import { SampleTermsNotice } from '../terms/components/SampleTermsNotice';
 
 export function ClinicScreen(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Row } from '#components/ui/Row.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
 import { useTask } from '#features/tasks/useTask.ts';
 import { useTaskStatus } from '#features/tasks/useTaskStatus.ts';
-import { useCurrentDay } from '#features/today/useCurrentDay.ts';
+import { useCurrentDay } from '#store/day/useCurrentDay.ts';
 import { useCanMakeEntries } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { CONTENT_ICONS } from '#components/contentIcons.ts';
 import { Badge } from '#components/ui/Badge.tsx';
 import { Card } from '#components/ui/Card.tsx';
 import { Chevron, type IconName } from '#components/ui/Icon.tsx';
@@ -12,7 +13,6 @@ import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
 import type { Tone } from '#theme/theme.ts';
-import { CONTENT_ICONS } from '../contentIcons';
 import { useDownload } from '../useDownload';
 
 type Standing = 'new' | 'updated' | 'read' | 'seen' | 'understood' | 'asked' | 'answered';

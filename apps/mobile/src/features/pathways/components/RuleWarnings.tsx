@@ -2,7 +2,7 @@ import type { PathwayChange } from '@mendalong/shared/contracts/drafts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '#components/ui/Notice.tsx';
-import { useRuleWording } from '#features/alerts/useRuleWording.ts';
+import { useRuleWording } from '#features/worklist/alerts/useRuleWording.ts';
 
 /** What publishing does to a rule beyond what its sentence shows. Nothing for any other part. */
 export function RuleWarnings({ part }: { part: PathwayChange }): ReactElement {

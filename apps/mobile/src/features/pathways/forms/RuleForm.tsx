@@ -8,7 +8,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips } from '#components/ui/formFields.tsx';
-import { AlertingChoices } from '#features/alerts/components/AlertingChoices.tsx';
+import { AlertingChoices } from '#features/worklist/alerts/components/AlertingChoices.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { isListed, removeItem, saveItem, without } from '../edits';
 import { RuleRehearsal } from '../rehearsal/RuleRehearsal';

@@ -11,7 +11,7 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { QuestionSteps } from '#features/assessments/components/QuestionSteps.tsx';
+import { QuestionSteps } from '#features/today/assessments/components/QuestionSteps.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { useRuleRow } from '../useRuleRow';

@@ -5,7 +5,7 @@ import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Field } from '#components/ui/Field.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { useConfirmedChange } from '#hooks/useConfirmedChange.ts';
 import { deactivateStaff } from '#services/api/staff.ts';
 import { ColleagueChoices } from './ColleagueChoices';
 

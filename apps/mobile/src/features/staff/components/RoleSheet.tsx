@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
-import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { useConfirmedChange } from '#hooks/useConfirmedChange.ts';
 import { changeRole } from '#services/api/staff.ts';
 import { useProfile } from '#store/hooks.ts';
 import { RoleChoices } from './RoleChoices';

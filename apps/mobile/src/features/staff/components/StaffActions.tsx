@@ -6,7 +6,7 @@ import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { useLeaving } from '#components/ui/useLeaving.ts';
-import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { useConfirmedChange } from '#hooks/useConfirmedChange.ts';
 import { cancelStaffInvite } from '#services/api/staff.ts';
 import { DeactivateSheet } from './DeactivateSheet';
 import { RoleSheet } from './RoleSheet';

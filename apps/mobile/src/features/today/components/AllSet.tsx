@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/ui/Card.tsx';
 import { Row } from '#components/ui/Row.tsx';
+import { isDayDone, type DayProps } from '#store/day/dayProgress.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
-import { isDayDone, type DayProps } from '../dayProgress';
 
 export function AllSet({ day, askedAt }: DayProps): ReactElement | null {
   const tasks = useOwnRecords('task', askedAt);

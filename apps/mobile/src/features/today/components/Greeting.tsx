@@ -8,7 +8,7 @@ import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
 import { useIsCramped } from '#components/ui/useIsCramped.ts';
 import { HelpButton } from '#features/help/components/HelpButton.tsx';
-import { ProviderLogo } from '#features/provider/components/ProviderLogo.tsx';
+import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
 import { useConnection, useProfile } from '#store/hooks.ts';
 
 export function Greeting(): ReactElement {

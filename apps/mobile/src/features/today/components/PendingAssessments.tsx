@@ -6,9 +6,9 @@ import { Card } from '#components/ui/Card.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
+import { unansweredAssessments, type DayProps } from '#store/day/dayProgress.ts';
 import { useCanMakeEntries } from '#store/hooks.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
-import { unansweredAssessments, type DayProps } from '../dayProgress';
 
 export function PendingAssessments({ day, askedAt }: DayProps): ReactElement {
   const navigation = useNavigation();

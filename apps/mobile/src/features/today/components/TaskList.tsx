@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Spread, Stack } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { TaskCard } from '#features/tasks/components/TaskCard.tsx';
+import { taskStates, type DayProps } from '#store/day/dayProgress.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
-import { taskStates, type DayProps } from '../dayProgress';
 
 /** The list itself does not watch the outbox, so a tick redraws only its card and the count. */
 export function TaskList({ day, askedAt }: DayProps): ReactElement | null {

@@ -8,11 +8,11 @@ import { FormText } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
+import { useClientId } from '#hooks/useClientId.ts';
 import type { ApiClient } from '#services/api/client.ts';
 import { useStores } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { useSubmit } from '#store/useSubmit.ts';
-import { useClientId } from '../useClientId';
 
 interface Props {
   /** A reply to an update, or a note on a task. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Button } from '#components/ui/Button.tsx';
 import { ButtonRow } from '#components/ui/ButtonRow.tsx';
-import { useConfirmedChange } from '#features/staffActions/useConfirmedChange.ts';
+import { useConfirmedChange } from '#hooks/useConfirmedChange.ts';
 import { markReplyAnswered } from '#services/api/updates.ts';
 import { useCanWriteTo } from '../useCanWriteTo';
 

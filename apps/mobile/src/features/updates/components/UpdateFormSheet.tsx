@@ -10,10 +10,10 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
+import { useClientId } from '#hooks/useClientId.ts';
 import { useCache } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { useSubmit } from '#store/useSubmit.ts';
-import { useClientId } from '../useClientId';
 
 // The family reads an update only when staff choose so.
 const EMPTY_FORM: UpdateForm = { audience: 'patient', body: '' };

@@ -1,0 +1,69 @@
+import type { Provider } from '@mendalong/shared/contracts/profile';
+import { LOGO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/providerSettings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { Inline } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { UploadButton } from '#components/ui/UploadButton.tsx';
+import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
+import { LOGO_URL, removeLogo } from '#services/api/providerSettings.ts';
+import { useProfile, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
+import { useUpload } from '#store/useUpload.ts';
+import { useProviderSaved } from '../useProviderSaved';
+
+export function LogoCard(): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useStores();
+  const { provider } = useProfile();
+  const onSaved = useProviderSaved();
+  const [isAsking, setAsking] = useState(false);
+
+  const upload = useUpload<Provider>(
+    { url: LOGO_URL, kind: 'image', limitMegabytes: LOGO_LIMIT_MEGABYTES },
+    onSaved
+  );
+  const remove = useAction(async () => {
+    onSaved(await removeLogo(api));
+    setAsking(false);
+  });
+
+  const hasLogo = provider.logoUrl !== null;
+  return (
+    <Card>
+      <Inline $gap="md">
+        <ProviderLogo provider={provider} size={56} />
+        <Text variant="subheading">{provider.name}</Text>
+      </Inline>
+      <UploadButton
+        label={t(hasLogo ? 'provider.replaceLogo' : 'provider.uploadLogo')}
+        upload={upload}
+      />
+      <Text variant="small" ink="secondary">
+        {t('provider.logoHint', { limit: LOGO_LIMIT_MEGABYTES })}
+      </Text>
+      {hasLogo && (
+        <Button
+          small
+          variant="plain"
+          tone="error"
+          icon="trash-outline"
+          label={t('provider.removeLogo')}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      {isAsking && (
+        <ConfirmSheet
+          title={t('provider.removeLogoTitle')}
+          body={t('provider.removeLogoBody')}
+          confirmLabel={t('provider.remove')}
+          action={remove}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}

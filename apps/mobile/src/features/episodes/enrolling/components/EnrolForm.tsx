@@ -1,0 +1,119 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  enrolRequestSchema,
+  type EnrolmentMatches,
+  type PatientDetail,
+} from '@mendalong/shared/contracts/enrolments';
+import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
+import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import { StackActions } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormDate, FormSelect } from '#components/ui/formFields.tsx';
+import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { useToast } from '#components/ui/Toast.tsx';
+import { useDoubleCheck, type Doubt } from '#components/ui/useDoubleCheck.tsx';
+import { useLeaving } from '#components/ui/useLeaving.ts';
+import { InviteAddressFields } from '#features/people/components/InviteAddressFields.tsx';
+import { LanguageField } from '#features/people/components/LanguageField.tsx';
+import { useDateDoubts } from '#features/people/useDateDoubts.ts';
+import { refusalCode } from '#services/api/apiError.ts';
+import { enrolPatient, findMatches } from '#services/api/enrolments.ts';
+import { useProfile, useStores } from '#store/hooks.ts';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
+import { usePhoneDate } from '#store/usePhoneDate.ts';
+import { useSubmit } from '#store/useSubmit.ts';
+import { IdentityFields } from './IdentityFields';
+import { MatchingEpisodes } from './MatchingEpisodes';
+
+interface Props {
+  pathways: PathwaySummary[];
+  /** They keep their account only if they are enrolled with the details that it has. */
+  returning?: PatientDetail;
+}
+
+export function EnrolForm({ pathways, returning }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isLeaving, leave } = useLeaving();
+  const showToast = useToast();
+  const { api } = useStores();
+  const { user, provider } = useProfile();
+  const today = usePhoneDate();
+  const doubleCheck = useDoubleCheck(t('doubleCheck.enrol'));
+  const { aboutBirth, aboutStart } = useDateDoubts();
+  const [isTaken, setTaken] = useState(false);
+
+  const form = useForm({
+    resolver: zodResolver(enrolRequestSchema),
+    defaultValues: {
+      name: returning?.name ?? '',
+      dateOfBirth: returning?.dateOfBirth ?? '',
+      recordNumber: returning?.recordNumber ?? '',
+      language: returning?.language ?? user.language,
+      channel: 'email',
+      email: returning?.email ?? '',
+      phone: formatPhone(returning?.phone ?? '', provider.country),
+      pathwayId: pathways.length === 1 ? pathways[0]?.id : '',
+      startDate: today,
+    },
+  });
+  useKeptTyping(form, returning ? `new episode after ${returning.enrolmentId}` : 'new patient');
+  const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
+
+  function aboutMatches({ isReturning, episodes }: EnrolmentMatches): Doubt | null {
+    if (episodes.length === 0) return null;
+    return {
+      message: t(isReturning ? 'doubleCheck.onPathway' : 'doubleCheck.namesake'),
+      evidence: <MatchingEpisodes episodes={episodes} />,
+    };
+  }
+
+  const submit = useSubmit(form, async (request) => {
+    const matches = await findMatches(api, request);
+    const isBirthOnRecord = request.dateOfBirth === returning?.dateOfBirth;
+    const isMeant = await doubleCheck.ask([
+      aboutMatches(matches),
+      isBirthOnRecord ? null : aboutBirth(request.dateOfBirth, 'patient'),
+      aboutStart(request.startDate),
+    ]);
+    if (!isMeant) return;
+
+    // The language that the form opened on must not replace one that the patient chose.
+    const language = matches.isReturning && !dirtyFields.language ? undefined : request.language;
+    const enrolled = await enrolPatient(api, { ...request, language }).catch((error: unknown) => {
+      setTaken(refusalCode(error)?.endsWith('_taken') === true);
+      throw error;
+    });
+    showToast(t('enrol.enrolled', { name: request.name }));
+    leave(StackActions.replace('PatientDetail', enrolled));
+  });
+
+  return (
+    <FormProvider {...form}>
+      <IdentityFields />
+      <FormSelect
+        control={control}
+        name="pathwayId"
+        label={t('enrol.pathway')}
+        options={pathways.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      <FormDate
+        control={control}
+        name="startDate"
+        label={t('enrol.startDate')}
+        hint={t('enrol.startDateHint')}
+        opensAt={today}
+      />
+      <InviteAddressFields />
+      <LanguageField label={t('enrol.language')} />
+      {isTaken && !returning && <Notice tone="info" message={t('enrol.returningHelp')} />}
+      <ActionButton label={t('enrol.submit')} action={submit} />
+      {doubleCheck.sheet}
+      <LeaveGuard when={isDirty && !isLeaving} />
+    </FormProvider>
+  );
+}

@@ -1,7 +1,0 @@
-import type { ContentItem } from '@mendalong/shared/contracts/pathways';
-import type { IconName } from '#components/ui/Icon.tsx';
-
-export const CONTENT_ICONS: Record<ContentItem['kind'], IconName> = {
-  article: 'book-outline',
-  video: 'play-outline',
-};

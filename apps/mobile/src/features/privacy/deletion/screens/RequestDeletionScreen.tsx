@@ -1,0 +1,70 @@
+import { DAYS_BEFORE_PURGE } from '@mendalong/shared/contracts/deletion';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/ui/Button.tsx';
+import { Card } from '#components/ui/Card.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { Stack } from '#components/ui/layout.ts';
+import { Row } from '#components/ui/Row.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { leavePhone } from '#features/sync/leavePhone.ts';
+import { requestDeletion } from '#services/api/deletion.ts';
+import { useProfile, useStores } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
+
+export function RequestDeletionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const { user, provider } = useProfile();
+  const [isConfirming, setConfirming] = useState(false);
+  const audience = user.role === 'admin' ? 'staff' : user.role;
+
+  const request = useAction(async () => {
+    // So that a cancellation brings back the last entries too.
+    await stores.sender.sendNow();
+    const { purgeAt } = await requestDeletion(stores.api);
+    await leavePhone(stores);
+    stores.session.getState().noteDeletion(purgeAt);
+  });
+
+  return (
+    <Screen>
+      <Text variant="heading">{t('deletion.heading')}</Text>
+      <Stack>
+        <Card>
+          <Row icon="lock-closed-outline" tone="warning" title={t('deletion.now')} />
+          <Text ink="secondary">{t(`deletion.nowBody.${audience}`)}</Text>
+        </Card>
+        <Card>
+          <Row
+            icon="arrow-undo-outline"
+            title={t('deletion.meanwhile', { days: DAYS_BEFORE_PURGE })}
+          />
+          <Text ink="secondary">{t('deletion.meanwhileBody', { provider: provider.name })}</Text>
+        </Card>
+        <Card>
+          <Row icon="trash-outline" tone="error" title={t('deletion.later')} />
+          <Text ink="secondary">
+            {t(`deletion.laterBody.${audience}`, { provider: provider.name })}
+          </Text>
+        </Card>
+      </Stack>
+      <Button
+        tone="error"
+        label={t('account.requestDeletion')}
+        onPress={() => setConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('deletion.confirmTitle')}
+          body={t('deletion.confirmBody')}
+          confirmLabel={t('deletion.confirm')}
+          cancelLabel={t('deletion.keep')}
+          action={request}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '#components/ui/ButtonRow.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { CallButton } from '#features/help/components/CallButton.tsx';
+import { EmergencyButton } from '#features/help/components/EmergencyButton.tsx';
+import { useAmounts } from '#hooks/useAmounts.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import type { HeldRecord } from '#store/deviceRecords.ts';
+import { useProfile } from '#store/hooks.ts';
+
+interface Props {
+  /** Oldest first. */
+  dangerous: HeldRecord[];
+  children?: ReactNode;
+}
+
+/** No alert can open for a record that is nobody's yet, so the user has to know. */
+export function DangerNotice({ dangerous, children }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const amounts = useAmounts();
+  const { provider } = useProfile();
+  const latest = dangerous.at(-1);
+  if (!latest) return null;
+
+  const amount = amounts.ofReport(latest);
+  const reading = latest.isDated ? `${amount} (${format.dateTime(latest.measuredAt)})` : amount;
+  return (
+    <Notice tone="error" message={t('whose.danger', { count: dangerous.length, reading })}>
+      {children}
+      <ButtonRow>
+        <EmergencyButton small phone={provider.emergencyPhone} />
+        <CallButton
+          small
+          tone="error"
+          label={t('help.callCareTeam')}
+          phone={provider.careTeamPhone}
+        />
+      </ButtonRow>
+      <Text variant="small">{t('help.notADiagnosis')}</Text>
+    </Notice>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Device } from '@mendalong/shared/contracts/devices';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/ui/Button.tsx';
+import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { TYPE_ICONS } from '#features/readings/measurements/typeIcons.ts';
+import { useIntake } from '../useIntake';
+import { useTransfer } from '../useTransfer';
+import { ChangeUser, type UserChange } from './ChangeUser';
+import { FaultHelp } from './FaultHelp';
+import { ManualEntryButton } from './ManualEntryButton';
+import { Strangers } from './Strangers';
+import { TransferOutcome } from './TransferOutcome';
+import { Waiting } from './Waiting';
+import { WaitingNotices } from './WaitingNotices';
+import { WhoseQuestion } from './WhoseQuestion';
+
+interface Props {
+  device: Device;
+  onRetry: () => void;
+}
+
+export function TransferAttempt({ device, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const intake = useIntake(device);
+  const { step, strangers, fault } = useTransfer(device, intake);
+  const [userChange, setUserChange] = useState<UserChange>();
+  const { waiting, outcome, finish, answer } = intake;
+
+  if (userChange) {
+    const close = (): void => setUserChange(undefined);
+    return (
+      <ChangeUser {...userChange} device={device} changeUser={intake.changeUser} onClose={close} />
+    );
+  }
+  // The question never covers a saved reading's advice. There, a notice leads to it.
+  if (outcome?.hasSent && outcome.results.length === 0 && (waiting.length > 0 || answer.isBusy)) {
+    return (
+      <WhoseQuestion device={device} records={waiting} freshId={outcome.freshId} answer={answer} />
+    );
+  }
+
+  const hasSaved = outcome?.results.some(({ status }) => status === 'saved');
+  const isUnsaved = finish.failure !== undefined;
+  const hasStrangers = strangers.length > 0;
+
+  return (
+    <Screen footer={hasSaved && !fault ? undefined : <ManualEntryButton type={device.kind} />}>
+      {step === 'searching' && <WaitingNotices />}
+      {hasStrangers && <Strangers device={device} nearby={strangers} onChosen={onRetry} />}
+      {step !== 'over' && (
+        <Waiting
+          icon={TYPE_ICONS[device.kind]}
+          title={t(`transfer.${step}`, { name: device.name })}
+          body={t(step === 'searching' ? `transfer.howTo.${device.kind}` : 'transfer.stayClose')}
+        />
+      )}
+      {isUnsaved && (
+        <Notice tone="error" message={t('transfer.notSaved')}>
+          <Button small label={t('transfer.saveAgain')} onPress={finish.run} />
+          <LeaveGuard when />
+        </Notice>
+      )}
+      {outcome && (
+        <TransferOutcome
+          device={device}
+          outcome={outcome}
+          isComplete={fault === undefined}
+          onChangeUser={setUserChange}
+          onRetry={onRetry}
+        />
+      )}
+      {fault && hasStrangers && (
+        <Button variant="tinted" label={t('devices.searchAgain')} onPress={onRetry} />
+      )}
+      {fault && !hasStrangers && !isUnsaved && <FaultHelp fault={fault} onRetry={onRetry} />}
+    </Screen>
+  );
+}

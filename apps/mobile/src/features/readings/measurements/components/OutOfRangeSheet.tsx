@@ -1,0 +1,55 @@
+import type { OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { CallButton } from '#features/help/components/CallButton.tsx';
+import { EmergencyButton } from '#features/help/components/EmergencyButton.tsx';
+import { useAmounts } from '#hooks/useAmounts.ts';
+import { useProfile } from '#store/hooks.ts';
+import { useAction } from '#store/useAction.ts';
+import { useEntryWriter } from '../useEntryWriter';
+import { ReadingAdvice } from './ReadingAdvice';
+
+interface Props {
+  report: OutOfRangeReport;
+  onTold?: () => void;
+  onClose: () => void;
+}
+
+/** Such a number is most often a slip of the finger, and otherwise an emergency. */
+export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { provider } = useProfile();
+  const writer = useEntryWriter();
+  const [clientId, setClientId] = useState<string>();
+  const reading = useAmounts().named(report);
+
+  const tell = useAction(async () => {
+    setClientId(await writer.report(report));
+    onTold?.();
+  });
+
+  if (clientId !== undefined) {
+    return (
+      <Sheet title={reading} step="told" onClose={onClose}>
+        <ReadingAdvice clientIds={[clientId]} onDone={onClose} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={reading} onClose={onClose}>
+      <Notice tone="error" message={t('entry.outOfRange')} />
+      <Text variant="small" ink="secondary">
+        {t('help.notADiagnosis')}
+      </Text>
+      <Button label={t('entry.measureAgain')} onPress={onClose} />
+      <ActionButton variant="tinted" icon="send" label={t('entry.tellCareTeam')} action={tell} />
+      <CallButton variant="tinted" label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+      <EmergencyButton variant="plain" phone={provider.emergencyPhone} />
+    </Sheet>
+  );
+}

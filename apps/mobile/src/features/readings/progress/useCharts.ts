@@ -1,0 +1,91 @@
+import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
+import {
+  measurementTypeSchema,
+  type MeasurementType,
+} from '@mendalong/shared/contracts/measurements';
+import type { Point, Progress } from '@mendalong/shared/contracts/progress';
+import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
+import { roundTo } from '@mendalong/shared/rules/numbers';
+import { isStillGrowing, reachesToday } from '@mendalong/shared/rules/points';
+import { toShown, unitOf } from '@mendalong/shared/rules/units';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '#components/ui/Icon.tsx';
+import { useAmounts } from '#hooks/useAmounts.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile } from '#store/hooks.ts';
+import { TYPE_ICONS } from '../measurements/typeIcons';
+
+export interface Chart {
+  key: string;
+  title: string;
+  unit: string;
+  icon: IconName;
+  /** Where there are entries behind it to open. */
+  type?: MeasurementType;
+  /** Blood pressure has two. */
+  lines: Point[][];
+  /** The last point is today's count so far. */
+  isUnfinished: boolean;
+  /** A gain of 2 kg would vanish on an axis from zero. */
+  axis: { includeZero: boolean; max?: number };
+  toAxis: (stored: number) => number;
+  /** Takes a stored value from each line. */
+  describe: (values: number[]) => string;
+}
+
+/** A chart for everything that has ever had a value. */
+export function useCharts(progress: Progress): Chart[] {
+  const { today, completion, scores, earlierScores, readings } = progress;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const amounts = useAmounts();
+  const { user } = useProfile();
+
+  const completionChart: Chart = {
+    key: 'completion',
+    title: t('progress.completion'),
+    unit: t('progress.completionUnit'),
+    icon: 'checkbox-outline',
+    lines: [completion],
+    isUnfinished: reachesToday(completion, today),
+    axis: { includeZero: true, max: 100 },
+    toAxis: Math.round,
+    describe: ([percent = 0]) => format.percent(Math.round(percent)),
+  };
+
+  const scoreCharts = [...scores, ...earlierScores].map((line): Chart => ({
+    key: line.scoringId,
+    title: line.title,
+    unit: t(scores.includes(line) ? 'progress.scoreUnit' : 'progress.earlierScoreUnit'),
+    icon: 'clipboard-outline',
+    lines: [line.points],
+    isUnfinished: false,
+    axis: { includeZero: true },
+    toAxis: (score) => roundTo(score, 1),
+    describe: ([score = 0]) => format.number(roundTo(score, 1)),
+  }));
+
+  const readingCharts = measurementTypeSchema.options.map((type): Chart => {
+    const mainField = mainFieldOf(type);
+    const fields: ReadingField[] =
+      type === 'blood_pressure' ? ['systolic', 'diastolic'] : [mainField];
+    const unit = amounts.unit(mainField);
+    return {
+      key: type,
+      title: t(`readings.type.${type}`),
+      unit: isVitalSign(type) ? unit : t('progress.eachDay', { unit }),
+      icon: TYPE_ICONS[type],
+      type,
+      lines: fields.map((field) => readings[field] ?? []),
+      isUnfinished: isStillGrowing(type, readings, today),
+      axis: { includeZero: !isVitalSign(type) },
+      toAxis: (stored) => toShown(stored, unitOf(mainField, user)),
+      describe: ([value = 0, value2]) =>
+        amounts.ofMeasurement({ type, value, value2: value2 ?? null }),
+    };
+  });
+
+  return [completionChart, ...scoreCharts, ...readingCharts].filter(({ lines }) =>
+    lines.some((points) => points.length > 0)
+  );
+}

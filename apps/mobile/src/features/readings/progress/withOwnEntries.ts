@@ -1,0 +1,124 @@
+import { readingFieldSchema, type ReadingField } from '@mendalong/shared/contracts/alertRules';
+import type { Point, Progress, ScoreLine, Scores } from '@mendalong/shared/contracts/progress';
+import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
+import type { TaskRecord } from '@mendalong/shared/contracts/tasks';
+import type { Day } from '@mendalong/shared/contracts/today';
+import { isVitalSign, typeOfField } from '@mendalong/shared/rules/measurementLimits';
+import { withValuesAdded, withValuesReplaced } from '@mendalong/shared/rules/points';
+import { readingsOf, type Reading } from '@mendalong/shared/rules/readings';
+import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
+import { scoreOf } from '@mendalong/shared/rules/scoring';
+import { withDayRevised } from '@mendalong/shared/rules/vitalPoints';
+import { calendarDateOf } from '#localization/localDates.ts';
+import { dayAt } from '#store/day/dayAt.ts';
+import { taskStates } from '#store/day/dayProgress.ts';
+import { revisionsAfter, type OwnChange } from '../measurements/ownChanges';
+
+// The server's charts, with what this phone has entered since laid over them.
+
+type Measured = Pick<Progress, 'readings' | 'recent' | 'deleted'>;
+
+interface Revised {
+  before: Reading[];
+  after: Reading[];
+}
+
+export function withOwnMeasurements(progress: Measured, changes: OwnChange[]): Measured {
+  const revisions = revisionsAfter(progress.recent, changes, progress.deleted);
+  const recent = revisions.filter(({ isDeleted }) => !isDeleted);
+  const readings = { ...progress.readings };
+  for (const field of readingFieldSchema.options) {
+    readings[field] = revisedPoints(field, readings[field] ?? [], {
+      before: readingsOf(field, progress.recent),
+      // Of two with the same time, the one entered later is the latest.
+      after: readingsOf(field, [...recent].reverse()),
+    });
+  }
+  return { readings, recent, deleted: revisions.filter(({ isDeleted }) => isDeleted) };
+}
+
+export function withOwnTicks(completion: Point[], days: Day[], records: TaskRecord[]): Point[] {
+  let points = completion;
+  for (const day of days.filter(({ date }) => records.some(({ dueDate }) => dueDate === date))) {
+    const states = taskStates(day, records);
+    const done = states.filter((state) => state === 'done').length;
+    const isBegun = states.some((state) => state !== 'due');
+    points = withValuesReplaced(points, day.date, isBegun ? [(100 * done) / states.length] : []);
+  }
+  return points;
+}
+
+export function withOwnScores(stored: Scores, days: Day[], records: ResponseRecord[]): Scores {
+  const asked = days.flatMap((day) => day.assessments);
+  let lines: Scores = { scores: stored.scores, earlierScores: stored.earlierScores };
+  for (const { assessmentId, versionId, answers, changedAt } of records) {
+    // Another version might score the same answers differently.
+    const assessment = asked.find(
+      (each) => each.assessmentId === assessmentId && each.versionId === versionId
+    );
+    const score = assessment ? scoreOf(assessment, answers) : null;
+    if (!assessment || score === null) continue;
+    const date = dayAt(Date.parse(changedAt), days)?.date ?? calendarDateOf(new Date(changedAt));
+    lines = withScore(lines, assessment, date, score);
+  }
+  return lines;
+}
+
+function withScore(
+  { scores, earlierScores }: Scores,
+  assessment: PendingAssessment,
+  date: string,
+  score: number
+): Scores {
+  const { assessmentId, title } = assessment;
+  const scoringId = scoringIdOf(assessmentId, assessment);
+  const addTo = (line: ScoreLine): ScoreLine =>
+    line.scoringId === scoringId
+      ? { ...line, title, points: withValuesAdded(line.points, date, [score]) }
+      : line;
+  if ([...scores, ...earlierScores].some((line) => line.scoringId === scoringId)) {
+    return { scores: scores.map(addTo), earlierScores: earlierScores.map(addTo) };
+  }
+
+  const newLine = addTo({ assessmentId, scoringId, title, points: [] });
+  return {
+    scores: [newLine, ...scores.filter((line) => line.assessmentId !== assessmentId)],
+    earlierScores: [
+      ...scores.filter((line) => line.assessmentId === assessmentId),
+      ...earlierScores,
+    ],
+  };
+}
+
+function revisedPoints(field: ReadingField, stored: Point[], { before, after }: Revised): Point[] {
+  const changed = [...missingFrom(after, before), ...missingFrom(before, after)];
+  let points = stored;
+  for (const date of new Set(changed.map(({ entry }) => entry.date))) {
+    const day = { date, before: readingsOn(date, before), after: readingsOn(date, after) };
+    // Each of a day's readings of steps or sleep holds its one total.
+    const total = day.after.slice(0, 1).map(({ value }) => value);
+    points = isVitalSign(typeOfField(field))
+      ? withDayRevised(field, points, day)
+      : withValuesReplaced(points, date, total);
+  }
+  return points;
+}
+
+function missingFrom(others: Reading[], readings: Reading[]): Reading[] {
+  const keyOf = ({ value, entry }: Reading): string =>
+    [
+      entry.id,
+      Date.parse(entry.start),
+      entry.date,
+      value,
+      entry.value,
+      entry.value2,
+      entry.standsFor?.count,
+    ].join();
+  const otherKeys = new Set(others.map(keyOf));
+  return readings.filter((reading) => !otherKeys.has(keyOf(reading)));
+}
+
+function readingsOn(date: string, readings: Reading[]): Reading[] {
+  return readings.filter(({ entry }) => entry.date === date);
+}

@@ -1,0 +1,17 @@
+import { householdOf } from '#features/readings/devices/household.ts';
+import { waitingAnywhere } from '#features/readings/devices/ownership.ts';
+import type { Stores } from '#store/createStores.ts';
+import { isUnsent } from '#store/outboxEntry.ts';
+
+/** What leaving would lose: unsent entries, and a device's readings that wait for an answer. */
+export function countUnsent(stores: Stores): number {
+  const entries = stores.outbox.getState().entries.filter(isUnsent);
+  return entries.length + waitingAnywhere(householdOf(stores)).length;
+}
+
+/** Unlike a sign-in that expires, this leaves no entries waiting for the user's return. */
+export async function leavePhone({ deviceRecords, outbox, session }: Stores): Promise<void> {
+  await outbox.getState().remove(outbox.getState().entries);
+  await deviceRecords.getState().erase();
+  await session.getState().end();
+}

@@ -1,0 +1,67 @@
+import type { DashboardRow } from '@mendalong/shared/contracts/dashboard';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/ui/Button.tsx';
+import { Inline, Spread } from '#components/ui/layout.ts';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { NotificationsOffNotice } from '#features/notifications/components/NotificationsOffNotice.tsx';
+import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
+import { AwayNotice } from '#features/staff/availability/components/AwayNotice.tsx';
+import { dashboardQuery } from '#services/api/dashboard.ts';
+import { useCache, useProfile } from '#store/hooks.ts';
+import { usePagedData } from '#store/usePagedData.ts';
+import { ListControls } from '../components/ListControls';
+import { NoPatients } from '../components/NoPatients';
+import { PatientRow } from '../components/PatientRow';
+import { UnreachedNotice } from '../components/UnreachedNotice';
+import { useDashboardFilter } from '../useDashboardFilter';
+
+const keyOf = (patient: DashboardRow): string => patient.enrolmentId;
+
+export function DashboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { provider } = useProfile();
+  const markStale = useCache((cache) => cache.markStale);
+  const controls = useDashboardFilter();
+  const { filter } = controls;
+  const patients = usePagedData(dashboardQuery(filter));
+
+  const refreshWithTiles = (): Promise<void> => {
+    markStale();
+    return patients.refresh();
+  };
+
+  const header = (
+    <>
+      <Spread>
+        <Inline $gap="xs">
+          <ProviderLogo provider={provider} size={36} />
+          <Text variant="title">{t('dashboard.title')}</Text>
+        </Inline>
+        <Button
+          small
+          icon="add"
+          label={t('dashboard.enrol')}
+          onPress={() => navigation.navigate('EnrolPatient')}
+        />
+      </Spread>
+      <NotificationsOffNotice />
+      <AwayNotice />
+      <UnreachedNotice scope={filter.scope} />
+      <ListControls controls={controls} />
+    </>
+  );
+
+  return (
+    <ListScreen
+      source={{ ...patients, refresh: refreshWithTiles }}
+      keyOf={keyOf}
+      renderItem={(patient) => <PatientRow patient={patient} />}
+      header={header}
+      empty={<NoPatients controls={controls} />}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
+import type { SetThresholdRequest } from '@mendalong/shared/contracts/thresholds';
+import { readThreshold, thresholdUnit, toShown, type Unit } from '@mendalong/shared/rules/units';
+import type { TFunction } from 'i18next';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { FormText } from '#components/ui/formFields.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { useRuleWording } from '#features/worklist/alerts/useRuleWording.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { useProfile } from '#store/hooks.ts';
+import { useKeptTyping } from '#store/useKeptTyping.ts';
+import { useSubmit } from '#store/useSubmit.ts';
+
+interface Props {
+  enrolmentId: string;
+  /** As other patients have it. */
+  rule: AlertRule;
+  /** As it now stands for this patient. */
+  ownRule: AlertRule;
+  sentence: string;
+  onSave: (request: SetThresholdRequest) => Promise<void>;
+  onClose: () => void;
+  /** More buttons. */
+  children: ReactNode;
+}
+
+export function ThresholdSheet({
+  enrolmentId,
+  rule,
+  ownRule,
+  sentence,
+  onSave,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const wording = useRuleWording();
+  const unit = thresholdUnit(rule.watch, useProfile().user);
+
+  const current = ownRule.threshold;
+  const form = useForm({
+    defaultValues: { threshold: format.number(unit ? toShown(current, unit) : current) },
+  });
+  useKeptTyping(form, `threshold of ${rule.id} for ${enrolmentId}`);
+  const { isDirty } = form.formState;
+
+  const submit = useSubmit(form, async ({ threshold }) => {
+    const read = readThreshold(threshold, rule.watch.kind, unit);
+    if ('problem' in read) form.setError('threshold', { message: read.problem });
+    else await onSave({ threshold: read.value });
+  });
+
+  return (
+    <Sheet title={t('thresholds.sheetTitle')} holdsInput={isDirty} onClose={onClose}>
+      <Text variant="strong">{sentence}</Text>
+      <FormText
+        control={form.control}
+        name="threshold"
+        label={labelOf(rule.watch, unit, t)}
+        hint={t('thresholds.usual', { amount: wording.amount(rule, rule.threshold) })}
+        keyboardType={rule.threshold < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
+      />
+      <ActionButton label={t('thresholds.save')} disabled={!isDirty} action={submit} />
+      {children}
+    </Sheet>
+  );
+}
+
+function labelOf({ kind }: Watch, unit: Unit | null, t: TFunction): string {
+  if (unit) return t('thresholds.labelWithUnit', { unit: t(`readings.unit.${unit}`) });
+  if (kind === 'no_reading') return t('thresholds.labelWithUnit', { unit: t('thresholds.days') });
+  if (kind === 'adherence') return t('thresholds.labelWithUnit', { unit: '%' });
+  return t('thresholds.label');
+}

@@ -1,0 +1,37 @@
+import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
+import type { Task, TaskRecord, TaskState } from '@mendalong/shared/contracts/tasks';
+import type { Day } from '@mendalong/shared/contracts/today';
+import { latestRecordFor } from './latestRecordFor';
+
+export interface DayProps {
+  day: Day;
+  /** When the server was asked for `day`. The phone's later entries are laid over it. */
+  askedAt: number;
+}
+
+export function taskStates({ tasks }: Day, records: TaskRecord[]): TaskState[] {
+  return tasks.map((task) => (latestRecordFor(task, records) ?? task).state);
+}
+
+/** The day as the server keeps it once it is over: an unfinished task that came late is withdrawn. */
+export function afterMidnight(day: Day, records: TaskRecord[]): Day {
+  const isWithdrawn = (task: Task): boolean =>
+    task.isAddedLate === true && (latestRecordFor(task, records) ?? task).state === 'due';
+  return { ...day, tasks: day.tasks.filter((task) => !isWithdrawn(task)) };
+}
+
+export function unansweredAssessments(
+  { assessments }: Day,
+  records: ResponseRecord[]
+): PendingAssessment[] {
+  return assessments.filter(
+    ({ assessmentId, dueDate }) =>
+      !records.some((record) => record.assessmentId === assessmentId && record.dueDate >= dueDate)
+  );
+}
+
+export function isDayDone(day: Day, tasks: TaskRecord[], responses: ResponseRecord[]): boolean {
+  return (
+    !taskStates(day, tasks).includes('due') && unansweredAssessments(day, responses).length === 0
+  );
+}
