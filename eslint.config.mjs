@@ -3,7 +3,54 @@ import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescrip
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import typescript from 'typescript-eslint';
+
+// Each domain may import only those after it. A folder that is not listed may import none.
+const SERVER_DOMAINS = [
+  'privacy',
+  'sync',
+  'records',
+  'updates',
+  'worklist',
+  'accounts',
+  'circle',
+  'episodes',
+  'staff',
+  'today',
+  'library',
+  'readings',
+  'spaces',
+  'planning',
+  'clinic',
+  'pathways',
+  'monitoring',
+  'enrolments',
+  'people',
+  'notifications',
+];
+const APP_DOMAINS = [
+  'pathways',
+  'accounts',
+  'episodes',
+  'worklist',
+  'privacy',
+  'staff',
+  'clinic',
+  'circle',
+  'today',
+  'records',
+  'updates',
+  'library',
+  'tasks',
+  'sync',
+  'readings',
+  'spaces',
+  'help',
+  'people',
+  'notifications',
+];
 
 const TESTS = ['**/*.test.{ts,tsx}'];
 
@@ -12,22 +59,63 @@ function oneWay(root, target, from) {
   return { target: `${root}/${target}`, from: from.map((path) => `${root}/${path}`) };
 }
 
+function inOrder(root, domains) {
+  const folders = readdirSync(join(import.meta.dirname, root));
+  return folders.map((folder) => {
+    const position = domains.indexOf(folder);
+    const allowed = position === -1 ? [folder] : domains.slice(position);
+    return { target: `${root}/${folder}`, from: root, except: allowed };
+  });
+}
+
 const importDirections = [
+  ...inOrder('apps/server/src/features', SERVER_DOMAINS),
+  ...inOrder('apps/mobile/src/features', APP_DOMAINS),
+  oneWay('apps/server/src', '!(features|startup)/**/*', ['features']),
+  oneWay('apps/mobile/src', 'hooks', ['navigation', 'features']),
   oneWay('.', 'packages', ['apps']),
   oneWay('apps', 'mobile/src', ['mobile/dev', 'server']),
   oneWay('apps', 'mobile/dev', ['server/src']),
   oneWay('apps', 'server/src', ['server/dev']),
   oneWay('apps', 'server', ['mobile']),
   oneWay('apps/mobile/src', 'features', ['navigation']),
-  oneWay('apps/mobile/src', 'store', ['navigation', 'features', 'components', 'theme']),
-  oneWay('apps/mobile/src', 'services', ['navigation', 'features', 'components', 'theme', 'store']),
-  oneWay('apps/mobile/src', 'components', ['navigation', 'features', 'store', 'services/api']),
-  oneWay('apps/mobile/src', 'theme', ['navigation', 'features', 'components', 'store', 'services']),
-  oneWay('apps/mobile/src', 'localization', ['navigation', 'features', 'components', 'store']),
+  oneWay('apps/mobile/src', 'store', ['navigation', 'features', 'hooks', 'components', 'theme']),
+  oneWay('apps/mobile/src', 'services', [
+    'navigation',
+    'features',
+    'hooks',
+    'components',
+    'theme',
+    'store',
+  ]),
+  oneWay('apps/mobile/src', 'components', [
+    'navigation',
+    'features',
+    'hooks',
+    'store',
+    'services/api',
+  ]),
+  oneWay('apps/mobile/src', 'theme', [
+    'navigation',
+    'features',
+    'hooks',
+    'components',
+    'store',
+    'services',
+  ]),
+  oneWay('apps/mobile/src', 'localization', [
+    'navigation',
+    'features',
+    'hooks',
+    'components',
+    'store',
+  ]),
   oneWay('apps/server/src', '**/*.repository.ts', ['**/*.service.ts', '**/*.controller.ts']),
   oneWay('apps/server/src', '**/*.service.ts', ['**/*.controller.ts']),
   oneWay('apps/server/src', '**/*.controller.ts', ['**/*.repository.ts']),
 ];
+
+const farImports = { group: ['../../*'], message: 'Import it from the root, as "#folder/file".' };
 
 const missingFromHermes = [
   { property: 'toSorted' },
@@ -77,12 +165,16 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/*/src/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [farImports] }] },
+  },
+  {
     files: ['apps/mobile/src/**', 'packages/shared/src/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-globals': ['error', 'Buffer', 'crypto', 'document', 'Temporal', 'window'],
       'no-restricted-properties': ['error', ...missingFromHermes],
-      'no-restricted-imports': ['error', { patterns: ['node:*'] }],
+      'no-restricted-imports': ['error', { patterns: [farImports, { group: ['node:*'] }] }],
     },
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
