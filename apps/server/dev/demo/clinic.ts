@@ -4,7 +4,7 @@ import heartFailure from '../../src/features/pathways/starters/heartFailure.json
 import kneeReplacement from '../../src/features/pathways/starters/kneeReplacement.json' with { type: 'json' };
 import { starters } from '#features/pathways/starters/starters';
 import type { DevServer } from '../devServer';
-import { addPathway, addProvider, addStaffMember } from '../founding';
+import { addPathway, addProvider, addStaffMember } from '../clinicShortcuts';
 import { DEMO_PASSWORD, demoAdmin, demoNurse } from './logins';
 import { withClips } from './withClips';
 

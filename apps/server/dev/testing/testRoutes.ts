@@ -7,7 +7,7 @@ import {
   addStaffMember,
   type NewPathway,
   type NewStaffMember,
-} from '../founding';
+} from '../clinicShortcuts';
 import type { Inbox } from '../inbox/inbox';
 import { dropWaitingJobs, emptyDatabase } from './emptyDatabase';
 

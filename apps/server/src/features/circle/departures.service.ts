@@ -62,7 +62,7 @@ export class DeparturesService {
 
   async sendNotice({ userId, news, aboutId }: CircleNotice, channel: Channel): Promise<void> {
     const { name } = await this.users.get(this.database, aboutId);
-    await this.messaging.tell(userId, channel, circleMessage(news, firstNameOf(name)));
+    await this.messaging.sendIfReachable(userId, channel, circleMessage(news, firstNameOf(name)));
   }
 
   private async recordChanges(tx: Queryable, actor: Actor, places: CarersPlace[]): Promise<void> {

@@ -2,7 +2,7 @@ import type { ContentMarkRecord } from '@mendalong/shared/contracts/library';
 import { Injectable } from '@nestjs/common';
 import type { Reason } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
-import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { contentNotReleased, patientsOwnWord } from './library.reasons';
 import { MarksRepository } from './marks.repository';
 
@@ -13,12 +13,12 @@ export class MarksService {
     private readonly marks: MarksRepository
   ) {}
 
-  save(delivery: Delivery, records: ContentMarkRecord[]): Promise<RefusedRecord[]> {
-    return saveEach(records, (record) => this.saveOne(delivery, record));
+  save(context: SyncContext, records: ContentMarkRecord[]): Promise<RefusedRecord[]> {
+    return saveEach(records, (record) => this.saveOne(context, record));
   }
 
   private async saveOne(
-    { tx, user, space }: Delivery,
+    { tx, user, space }: SyncContext,
     record: ContentMarkRecord
   ): Promise<Reason | null> {
     const wording = await this.marks.findWordingRead(tx, space, record);

@@ -5,7 +5,7 @@ import { LiveService } from './live/live.service';
 import { MessagingService } from './messaging/messaging.service';
 import { PushesRepository } from './messaging/pushes.repository';
 import { RecipientsRepository } from './messaging/recipients.repository';
-import { pushNoticeJob, tellNoticeJob } from './notices/notices.jobs';
+import { pushNoticeJob, sendNoticeJob } from './notices/notices.jobs';
 import { NoticesRepository } from './notices/notices.repository';
 import { NoticesService } from './notices/notices.service';
 import { NotificationSettingsController } from './updateNotices/notificationSettings.controller';
@@ -38,8 +38,8 @@ export class NotificationsModule implements OnModuleInit {
 
   onModuleInit(): void {
     this.runner.repeat('forget_old_pushes', EVERY_HOUR, () => this.live.forgetOldPushes());
-    this.runner.handleOnEachChannel(tellNoticeJob, (notice, channel) =>
-      this.notices.tell(notice, channel)
+    this.runner.handleOnEachChannel(sendNoticeJob, (notice, channel) =>
+      this.notices.send(notice, channel)
     );
     this.runner.handle(pushNoticeJob, (notice) => this.notices.push(notice));
     this.runner.handle(pushUpdateNoticeJob, (notice) => this.updateNotices.push(notice));

@@ -1,7 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
 import { MonitoringModule } from '#features/monitoring/monitoring.module';
-import { spreadVersionJob } from '#features/pathways/pathways.jobs';
+import { replanAfterPublishJob } from '#features/pathways/pathways.jobs';
 import { PathwaysModule } from '#features/pathways/pathways.module';
 import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';
 import { CohortsService } from './cohorts.service';
@@ -31,6 +31,8 @@ export class PlanningModule implements OnModuleInit {
     // Every minute, because each provider has a midnight of its own.
     this.runner.repeat('begin_new_days', EVERY_MINUTE, () => this.jobs.beginNewDays());
     // Also every minute, for patients who were locked at the time, or whom a stopped server left.
-    this.runner.repeat(spreadVersionJob.name, EVERY_MINUTE, () => this.jobs.spreadNewVersions());
+    this.runner.repeat(replanAfterPublishJob.name, EVERY_MINUTE, () =>
+      this.jobs.replanAfterPublish()
+    );
   }
 }

@@ -25,7 +25,7 @@ export class PlanningJobsService {
   }
 
   /** Publishing touches no patient, so that it is as quick for 100,000 as for one. This follows it. */
-  async spreadNewVersions(): Promise<void> {
+  async replanAfterPublish(): Promise<void> {
     for (const versionId of await this.enrolments.oldVersionsInUse(this.database)) {
       await this.inCohorts((tx) => this.enrolments.lockFollowers(tx, versionId, COHORT_SIZE));
     }

@@ -5,7 +5,7 @@ import type { Reason } from '#errors/refusal';
 import type { Space } from './space';
 
 /** Who sent a batch, into which locked space. */
-export interface Delivery {
+export interface SyncContext {
   tx: Queryable;
   user: SignedInUser;
   space: Space;

@@ -15,7 +15,7 @@ import { MeasurementsService } from '#features/readings/measurements/measurement
 import { ReadingAlertsService } from '#features/readings/measurements/readingAlerts.service';
 import type { Space } from '#features/spaces/space';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
-import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { DismissalsService } from '#features/today/advice/dismissals.service';
 import { ResponsesService } from '#features/today/responses/responses.service';
 import { TasksService } from '#features/today/tasks/tasks.service';
@@ -47,46 +47,46 @@ export class SaversService {
   ) {}
 
   /** Takes only new records, in the phone's order and with corrected times. Returns those refused. */
-  async save(delivery: Delivery, records: SyncRecord[]): Promise<RefusedRecord[]> {
+  async save(context: SyncContext, records: SyncRecord[]): Promise<RefusedRecord[]> {
     const refused: RefusedRecord[] = [];
     const allowed: SyncRecord[] = [];
     for (const record of records) {
-      const reason = whyNotAllowed(delivery.space, record);
+      const reason = whyNotAllowed(context.space, record);
       if (reason) refused.push({ clientId: record.clientId, reason });
       else allowed.push(record);
     }
     for (const kind of new Set(allowed.map((record) => record.kind))) {
-      refused.push(...(await this.saveKind(delivery, kind, allowed)));
+      refused.push(...(await this.saveKind(context, kind, allowed)));
     }
     return refused;
   }
 
   private async saveKind(
-    delivery: Delivery,
+    context: SyncContext,
     kind: RecordKind,
     records: SyncRecord[]
   ): Promise<RefusedRecord[]> {
     switch (kind) {
       case 'task':
       case 'task_note':
-        return this.tasks.save(delivery, ofKind(kind, records));
+        return this.tasks.save(context, ofKind(kind, records));
       case 'response':
-        return this.responses.save(delivery, ofKind(kind, records));
+        return this.responses.save(context, ofKind(kind, records));
       case 'advice_dismissal':
-        return this.dismissals.save(delivery, ofKind(kind, records));
+        return this.dismissals.save(context, ofKind(kind, records));
       case 'measurement':
-        return this.measurements.save(delivery, ofKind(kind, records));
+        return this.measurements.save(context, ofKind(kind, records));
       case 'out_of_range':
-        await this.readingAlerts.reportOutOfRange(delivery, ofKind(kind, records));
+        await this.readingAlerts.reportOutOfRange(context, ofKind(kind, records));
         return [];
       case 'device':
-        return this.devices.save(delivery, ofKind(kind, records));
+        return this.devices.save(context, ofKind(kind, records));
       case 'content_mark':
-        return this.marks.save(delivery, ofKind(kind, records));
+        return this.marks.save(context, ofKind(kind, records));
       case 'reply':
-        return saveEach(ofKind(kind, records), (reply) => this.replies.save(delivery, reply));
+        return saveEach(ofKind(kind, records), (reply) => this.replies.save(context, reply));
       case 'update_read':
-        return saveEach(ofKind(kind, records), (read) => this.updates.saveRead(delivery, read));
+        return saveEach(ofKind(kind, records), (read) => this.updates.saveRead(context, read));
     }
   }
 }
@@ -97,8 +97,9 @@ function ofKind<Kind extends RecordKind>(kind: Kind, records: SyncRecord[]): Rec
 
 /** A discharged space can still be read, and an entry made before then counts, however late. */
 function whyNotAllowed(space: Space, record: SyncRecord): Reason | null {
-  if (!OPEN_TO_EVERY_CARER.includes(record.kind) && !space.canCompleteTasks)
+  if (!OPEN_TO_EVERY_CARER.includes(record.kind) && !space.canCompleteTasks) {
     return noTaskPermission;
+  }
   if (isReadMark(record) || record.kind === 'advice_dismissal') return null;
   const isTooLate =
     space.dischargedAt !== null && timeMade(record) > Date.parse(space.dischargedAt);

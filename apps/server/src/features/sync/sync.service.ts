@@ -14,7 +14,7 @@ import { isDataFault, LockUnavailable } from '#database/failures';
 import { describeInvalidInput, describeReason } from '#errors/errorReply';
 import { InvalidInput, Refusal, type Reason } from '#errors/refusal';
 import { SpacesService } from '#features/spaces/spaces.service';
-import { type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { Logger } from '#services/logger';
 import { ChangeTimesService } from './changeTimes.service';
 import { ReceiptsRepository } from './receipts.repository';
@@ -105,8 +105,8 @@ export class SyncService {
     return refused;
   }
 
-  private async saveUnseen(delivery: Delivery, records: SyncRecord[]): Promise<RefusedRecord[]> {
-    const { tx, space } = delivery;
+  private async saveUnseen(context: SyncContext, records: SyncRecord[]): Promise<RefusedRecord[]> {
+    const { tx, space } = context;
     const byId = new Map(records.map((record) => [record.clientId, record]));
     const unseenIds = await this.receipts.claim(tx, space.enrolmentId, [...byId.keys()]);
     const unseen = [...byId.values()].filter((record) => unseenIds.has(record.clientId));
@@ -117,7 +117,7 @@ export class SyncService {
       await this.receipts.markHeardFrom(tx, space.enrolmentId, space.today);
     }
 
-    const refused = await this.savers.save(delivery, unseen);
+    const refused = await this.savers.save(context, unseen);
     if (refused.length > 0) {
       await this.receipts.release(
         tx,

@@ -8,7 +8,7 @@ import { LiveService } from '#features/notifications/live/live.service';
 import { UpdateNoticesService } from '#features/notifications/updateNotices/updateNotices.service';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery } from '#features/spaces/syncedRecords';
+import type { SyncContext } from '#features/spaces/syncedRecords';
 import { Clock } from '#services/clock';
 import { RepliesRepository, type StoredReply } from './replies.repository';
 import { tooManyReplies } from './updates.reasons';
@@ -28,7 +28,7 @@ export class RepliesService {
     private readonly updates: UpdatesRepository
   ) {}
 
-  async save({ tx, user, space }: Delivery, record: ReplyRecord): Promise<Reason | null> {
+  async save({ tx, user, space }: SyncContext, record: ReplyRecord): Promise<Reason | null> {
     if (!(await this.updates.isVisible(tx, space, user.id, record.updateId))) return notFound;
     const earlier = await this.replies.countBy(tx, record.updateId, user.id);
     if (earlier >= MOST_REPLIES_PER_PERSON) return tooManyReplies;

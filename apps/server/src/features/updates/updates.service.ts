@@ -13,7 +13,7 @@ import { Refusal, type Reason } from '#errors/refusal';
 import { UpdateNoticesService } from '#features/notifications/updateNotices/updateNotices.service';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery } from '#features/spaces/syncedRecords';
+import type { SyncContext } from '#features/spaces/syncedRecords';
 import { TaskNotesService } from '#features/today/tasks/taskNotes.service';
 import { Clock } from '#services/clock';
 import { UpdatesRepository, type Sending } from './updates.repository';
@@ -69,7 +69,10 @@ export class UpdatesService {
     return added.map((update) => update.enrolmentId);
   }
 
-  async saveRead({ tx, user, space }: Delivery, record: UpdateReadRecord): Promise<Reason | null> {
+  async saveRead(
+    { tx, user, space }: SyncContext,
+    record: UpdateReadRecord
+  ): Promise<Reason | null> {
     if (!(await this.updates.isVisible(tx, space, user.id, record.updateId))) return notFound;
     await this.updates.markRead(tx, user.id, record);
     return null;

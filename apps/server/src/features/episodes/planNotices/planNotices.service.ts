@@ -50,7 +50,7 @@ export class PlanNoticesService {
     const standing = await this.notices.standing(this.database, { enrolmentId, userId });
     if (!standing) return;
     if (userId === standing.patientId) await this.tellPatient(enrolmentId, channel, standing);
-    else await this.messaging.tell(userId, channel, messageFor(standing));
+    else await this.messaging.sendIfReachable(userId, channel, messageFor(standing));
   }
 
   /** For when staff have told the patient themselves. The message is still sent if it can be. */
@@ -67,7 +67,11 @@ export class PlanNoticesService {
   ): Promise<void> {
     let wasSent = false;
     try {
-      wasSent = await this.messaging.tell(standing.patientId, channel, messageFor(standing));
+      wasSent = await this.messaging.sendIfReachable(
+        standing.patientId,
+        channel,
+        messageFor(standing)
+      );
     } finally {
       if (wasSent) await this.settle(this.database, enrolmentId);
       else await this.database.transaction((tx) => this.noteFailure(tx, enrolmentId, channel));

@@ -55,7 +55,7 @@ export class MessagingService {
    * For a message that goes on both channels, because a gateway also accepts texts that never arrive.
    * Returns false if the reader cannot be reached on this one.
    */
-  async tell(userId: string, channel: Channel, message: Message): Promise<boolean> {
+  async sendIfReachable(userId: string, channel: Channel, message: Message): Promise<boolean> {
     const envelope = envelopeFor(await this.recipients.get(this.database, userId), channel);
     if (!envelope.address || (channel === 'sms' && !this.offersSms)) return false;
     await this.sendTo(envelope, message);
@@ -66,7 +66,7 @@ export class MessagingService {
    * For a link that acts in the user's name. A stranger may read an address that staff mistyped, so
    * an unproven one gets the link only when no proven one can.
    */
-  async tellSecret(userId: string, channel: Channel, message: Message): Promise<void> {
+  async sendSecret(userId: string, channel: Channel, message: Message): Promise<void> {
     const { email, isProven } = await this.recipients.get(this.database, userId);
     const canReachProven = isProven.email || (isProven.sms && this.offersSms);
     const lastResort = email ? 'email' : 'sms';
@@ -74,10 +74,10 @@ export class MessagingService {
     if (!isWanted) return;
 
     try {
-      await this.tell(userId, channel, message);
+      await this.sendIfReachable(userId, channel, message);
     } catch (error) {
       if (channel === lastResort || isProven.email) throw error;
-      await this.tell(userId, lastResort, message);
+      await this.sendIfReachable(userId, lastResort, message);
     }
   }
 

@@ -13,7 +13,7 @@ export interface PatientNotice extends AddressedNotice {
 
 const addressedSchema = z.object({ userId: z.uuid(), notice: noticeSchema });
 
-export const tellNoticeJob: Job<AddressedNotice> = {
+export const sendNoticeJob: Job<AddressedNotice> = {
   name: 'tell_notice',
   payload: addressedSchema,
   maxAttempts: 10,

@@ -5,7 +5,7 @@ import { JobsRepository } from '#jobs/jobs.repository';
 import { MessagingService } from '../messaging/messaging.service';
 import {
   pushNoticeJob,
-  tellNoticeJob,
+  sendNoticeJob,
   type AddressedNotice,
   type PatientNotice,
 } from './notices.jobs';
@@ -22,7 +22,7 @@ export class NoticesService {
   ) {}
 
   queue(tx: Queryable, userId: string, notice: Notice): Promise<void> {
-    return this.jobs.add(tx, tellNoticeJob, { userId, notice });
+    return this.jobs.add(tx, sendNoticeJob, { userId, notice });
   }
 
   /** A message may not name the patient, so a push opens their record. */
@@ -38,8 +38,8 @@ export class NoticesService {
     }
   }
 
-  async tell({ userId, notice }: AddressedNotice, channel: Channel): Promise<void> {
-    await this.messaging.tell(userId, channel, noticeMessages[notice]);
+  async send({ userId, notice }: AddressedNotice, channel: Channel): Promise<void> {
+    await this.messaging.sendIfReachable(userId, channel, noticeMessages[notice]);
   }
 
   async push({ userId, notice, enrolmentId }: PatientNotice): Promise<void> {

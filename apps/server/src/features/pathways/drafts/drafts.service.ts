@@ -18,7 +18,7 @@ import { Refusal } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
-import { spreadVersionJob } from '../pathways.jobs';
+import { replanAfterPublishJob } from '../pathways.jobs';
 import { PathwaysRepository } from '../pathways.repository';
 import { starters } from '../starters/starters';
 import { VersionsRepository } from '../versions.repository';
@@ -114,7 +114,7 @@ export class DraftsService {
       await this.drafts.rename(tx, pathwayId, draft);
       await this.versions.publish(tx, pathwayId, definition, this.clock.now(), keptIds);
       await this.drafts.remove(tx, pathwayId);
-      await this.jobs.add(tx, spreadVersionJob, {});
+      await this.jobs.add(tx, replanAfterPublishJob, {});
       await this.live.refreshAllMembers(tx, admin.providerId, pathwayId);
     });
   }

@@ -34,7 +34,7 @@ export class CancellationService {
     const request = await this.requestFor(token);
     if (!request) return;
     const link = `${this.config.publicUrl}/keep-account/${token}`;
-    await this.messaging.tellSecret(userId, channel, cancellationLinkMessage(request, link));
+    await this.messaging.sendSecret(userId, channel, cancellationLinkMessage(request, link));
   }
 
   requestFor(token: string): Promise<PendingRequest | undefined> {

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery, RefusedRecord } from '#features/spaces/syncedRecords';
+import type { SyncContext, RefusedRecord } from '#features/spaces/syncedRecords';
 import { MeasurementsService } from '../measurements/measurements.service';
 import { DevicesRepository } from './devices.repository';
 
@@ -21,19 +21,19 @@ export class DevicesService {
     return this.devices.paired(this.database, space.enrolmentId);
   }
 
-  async save(delivery: Delivery, records: DeviceRecord[]): Promise<RefusedRecord[]> {
+  async save(context: SyncContext, records: DeviceRecord[]): Promise<RefusedRecord[]> {
     for (const record of records) {
-      await this.devices.putIfLatest(delivery.tx, record);
-      await this.withdrawAnyUser(delivery, record);
+      await this.devices.putIfLatest(context.tx, record);
+      await this.withdrawAnyUser(context, record);
     }
     return [];
   }
 
-  private async withdrawAnyUser(delivery: Delivery, record: DeviceRecord): Promise<void> {
+  private async withdrawAnyUser(context: SyncContext, record: DeviceRecord): Promise<void> {
     const { enrolmentId, device, withdrawnUser, changedAt } = record;
     if (withdrawnUser === undefined) return;
     const withdrawal = { deviceId: device.id, user: withdrawnUser, at: changedAt };
-    await this.devices.noteWithdrawal(delivery.tx, enrolmentId, withdrawal);
-    await this.measurements.withdraw(delivery, withdrawal);
+    await this.devices.noteWithdrawal(context.tx, enrolmentId, withdrawal);
+    await this.measurements.withdraw(context, withdrawal);
   }
 }

@@ -17,7 +17,7 @@ import { Database, type Queryable } from '#database/database';
 import type { Reason } from '#errors/refusal';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery, RefusedRecord } from '#features/spaces/syncedRecords';
+import type { SyncContext, RefusedRecord } from '#features/spaces/syncedRecords';
 import { Clock } from '#services/clock';
 import { measuredInFuture, notThePatientsPhone } from './measurements.reasons';
 import {
@@ -47,33 +47,33 @@ export class MeasurementsService {
     return this.measurements.page(this.database, space.enrolmentId, query);
   }
 
-  async save(delivery: Delivery, records: MeasurementRecord[]): Promise<RefusedRecord[]> {
+  async save(context: SyncContext, records: MeasurementRecord[]): Promise<RefusedRecord[]> {
     const now = this.clock.now();
     const refused: RefusedRecord[] = [];
     const arrivals: Revision[] = [];
     for (const record of records) {
-      const reason = whyRefused(record, delivery.space, now);
+      const reason = whyRefused(record, context.space, now);
       if (reason) refused.push({ clientId: record.clientId, reason });
-      else arrivals.push(measuredNoLaterThan(record, now, delivery.space.today));
+      else arrivals.push(measuredNoLaterThan(record, now, context.space.today));
     }
 
-    await this.apply(delivery, await this.withWithdrawnDeleted(delivery, arrivals));
+    await this.apply(context, await this.withWithdrawnDeleted(context, arrivals));
     return refused;
   }
 
   /** Deletes the user's readings, which marks their alerts as any deletion does. */
-  async withdraw(delivery: Delivery, withdrawal: Withdrawal): Promise<void> {
-    const { tx, space } = delivery;
+  async withdraw(context: SyncContext, withdrawal: Withdrawal): Promise<void> {
+    const { tx, space } = context;
     const readings = await this.measurements.fromDevice(tx, space.enrolmentId, withdrawal.deviceId);
     const deletions = readings
       .filter((reading) => isWithdrawn(reading, withdrawal))
       .map((reading) => ({ ...reading, isDeleted: true, changedAt: withdrawal.at }));
-    await this.apply(delivery, deletions);
+    await this.apply(context, deletions);
   }
 
   /** A reading may have been waiting on another phone when its user was withdrawn. */
   private async withWithdrawnDeleted(
-    { tx, space }: Delivery,
+    { tx, space }: SyncContext,
     arrivals: Revision[]
   ): Promise<Revision[]> {
     if (!arrivals.some(({ deviceUser }) => typeof deviceUser === 'number')) return arrivals;
@@ -85,15 +85,15 @@ export class MeasurementsService {
     );
   }
 
-  private async apply(delivery: Delivery, arrivals: Revision[]): Promise<void> {
-    const { tx, user, space } = delivery;
+  private async apply(context: SyncContext, arrivals: Revision[]): Promise<void> {
+    const { tx, user, space } = context;
     const signed = arrivals.map((arrival) => ({ ...arrival, changedBy: user.id }));
     const settlement = await this.settlementOf(tx, space, signed);
     await this.measurements.put(tx, space.enrolmentId, settlement.rows);
 
     const inDoubt = await this.alerts.markCorrected(tx, space, settlement.corrections);
     const toJudge = [...settlement.toJudge, ...inDoubt.filter(({ isDeleted }) => !isDeleted)];
-    await this.alerts.judge(delivery, toJudge);
+    await this.alerts.judge(context, toJudge);
   }
 
   private async settlementOf(

@@ -18,7 +18,7 @@ import { AlertingService } from '#features/monitoring/alerting.service';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
-import type { Delivery } from '#features/spaces/syncedRecords';
+import type { SyncContext } from '#features/spaces/syncedRecords';
 import { MeasurementsRepository, type Stretch } from './measurements.repository';
 import { ReadingAlertsRepository } from './readingAlerts.repository';
 
@@ -34,7 +34,7 @@ export class ReadingAlertsService {
   ) {}
 
   /** Judges entries that are new or edited, or that now count differently, once they are stored. */
-  async judge({ tx, user, space }: Delivery, changed: Revision[]): Promise<void> {
+  async judge({ tx, user, space }: SyncContext, changed: Revision[]): Promise<void> {
     if (changed.length === 0) return;
     const pathwayRules = await this.versions.rules(tx, space.versionId);
     const rules = rulesForPatient(withBuiltInLimits(pathwayRules), space.thresholds);
@@ -72,7 +72,7 @@ export class ReadingAlertsService {
     return this.measurements.withIds(tx, space.enrolmentId, entryIds);
   }
 
-  reportOutOfRange({ tx, user, space }: Delivery, records: OutOfRangeRecord[]): Promise<void> {
+  reportOutOfRange({ tx, user, space }: SyncContext, records: OutOfRangeRecord[]): Promise<void> {
     const reports = new Map(records.map((record) => [record.id, record]));
     const breaches = [...reports.values()].map((report) => ({
       ...outOfRangeBreach(report),

@@ -1,7 +1,7 @@
 import type { AdviceDismissalRecord } from '@mendalong/shared/contracts/advice';
 import { Injectable } from '@nestjs/common';
 import { LiveService } from '#features/notifications/live/live.service';
-import type { Delivery, RefusedRecord } from '#features/spaces/syncedRecords';
+import type { SyncContext, RefusedRecord } from '#features/spaces/syncedRecords';
 import { DismissalsRepository } from './dismissals.repository';
 
 @Injectable()
@@ -13,7 +13,7 @@ export class DismissalsService {
 
   /** None is refused, because its entry may still be on the way. `adviceFor` decides which count. */
   async save(
-    { tx, user, space }: Delivery,
+    { tx, user, space }: SyncContext,
     records: AdviceDismissalRecord[]
   ): Promise<RefusedRecord[]> {
     await this.dismissals.insert(tx, space.enrolmentId, records, user.id);

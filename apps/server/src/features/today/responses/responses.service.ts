@@ -14,7 +14,7 @@ import { AlertingService } from '#features/monitoring/alerting.service';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
-import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { answersIncomplete, assessmentNotInPlan } from './responses.reasons';
 import { ResponsesRepository, type AskedAssessment } from './responses.repository';
 
@@ -38,17 +38,17 @@ export class ResponsesService {
     return this.responses.page(this.database, space.enrolmentId, offset);
   }
 
-  async save(delivery: Delivery, records: ResponseRecord[]): Promise<RefusedRecord[]> {
-    const refused = await saveEach(records, (record) => this.saveOne(delivery, record));
+  async save(context: SyncContext, records: ResponseRecord[]): Promise<RefusedRecord[]> {
+    const refused = await saveEach(records, (record) => this.saveOne(context, record));
 
-    const { tx, user, space } = delivery;
+    const { tx, user, space } = context;
     await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
     return refused;
   }
 
   /** A second response to one turn, from a carer's phone say, is kept beside the first. */
-  private async saveOne(delivery: Delivery, record: ResponseRecord): Promise<Reason | null> {
-    const { tx, user, space } = delivery;
+  private async saveOne(context: SyncContext, record: ResponseRecord): Promise<Reason | null> {
+    const { tx, user, space } = context;
     const assessment = await this.responses.findAssessment(tx, space.pathwayId, record);
     if (!assessment) return assessmentNotInPlan;
     if (
@@ -65,7 +65,7 @@ export class ResponsesService {
       scoreOf(assessment, record.answers),
       user.id
     );
-    const rules = await this.rulesFor(delivery, assessment, record.versionId);
+    const rules = await this.rulesFor(context, assessment, record.versionId);
     await this.alerting.raise(
       tx,
       space.enrolmentId,
@@ -81,7 +81,7 @@ export class ResponsesService {
 
   /** An offline phone may have asked an earlier version's questions. */
   private async rulesFor(
-    { tx, space }: Delivery,
+    { tx, space }: SyncContext,
     assessment: AskedAssessment,
     versionId: string
   ): Promise<AlertRule[]> {

@@ -9,7 +9,7 @@ import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { Delivery } from '#features/spaces/syncedRecords';
+import type { SyncContext } from '#features/spaces/syncedRecords';
 import { Clock } from '#services/clock';
 import { TaskNotesRepository, type StoredNote } from './taskNotes.repository';
 import { TasksRepository } from './tasks.repository';
@@ -31,7 +31,7 @@ export class TaskNotesService {
   }
 
   /** Keeps the record's words, even if its tick has lost to a later change. */
-  async keep({ tx, user, space }: Delivery, record: TaskRecord | TaskNoteRecord): Promise<void> {
+  async keep({ tx, user, space }: SyncContext, record: TaskRecord | TaskNoteRecord): Promise<void> {
     const note = noteIn(record);
     if (!note) return;
 

@@ -16,7 +16,7 @@ import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
-import { saveEach, type Delivery, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { TaskNotesService } from './taskNotes.service';
 import { dayNotBegun, taskNotInPlan } from './tasks.reasons';
 import { TasksRepository } from './tasks.repository';
@@ -39,12 +39,12 @@ export class TasksService {
   }
 
   async save(
-    delivery: Delivery,
+    context: SyncContext,
     records: (TaskRecord | TaskNoteRecord)[]
   ): Promise<RefusedRecord[]> {
-    const refused = await saveEach(records, (record) => this.saveOne(delivery, record));
+    const refused = await saveEach(records, (record) => this.saveOne(context, record));
 
-    const { tx, user, space } = delivery;
+    const { tx, user, space } = context;
     const rules = await this.versions.rules(tx, space.versionId);
     await this.adherence.recalculate(tx, space, rules, space.plannedThrough);
     await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
@@ -52,16 +52,16 @@ export class TasksService {
   }
 
   private async saveOne(
-    delivery: Delivery,
+    context: SyncContext,
     record: TaskRecord | TaskNoteRecord
   ): Promise<Reason | null> {
-    const { tx, user, space } = delivery;
+    const { tx, user, space } = context;
     if (record.dueDate > space.today) return dayNotBegun;
     if (mayBeFromEarlierPlan(space, record)) await this.tasks.addAsWithdrawn(tx, space, record);
     if (!(await this.tasks.exists(tx, record))) return taskNotInPlan;
 
     if (record.kind === 'task') await this.tasks.applyIfLatest(tx, record, user.id, space.today);
-    await this.notes.keep(delivery, record);
+    await this.notes.keep(context, record);
     return null;
   }
 }

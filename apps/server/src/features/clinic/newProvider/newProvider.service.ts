@@ -10,18 +10,18 @@ import { UsersRepository } from '#features/people/users/users.repository';
 import { Clock } from '#services/clock';
 import { PlacesService } from '../places/places.service';
 import { readProviderPhones } from '../settings/providerPhones';
-import { FoundingRepository } from './founding.repository';
-import type { Founding } from './foundingOptions';
+import { NewProviderRepository } from './newProvider.repository';
+import type { CommandOptions } from './commandOptions';
 
 const DELIVERY_WAIT_MS = 2 * MINUTE_MS;
 const POLL_MS = 100;
 
 @Injectable()
-export class FoundingService {
+export class NewProviderService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly foundings: FoundingRepository,
+    private readonly newProviders: NewProviderRepository,
     private readonly invites: InvitesService,
     private readonly places: PlacesService,
     private readonly providers: ProvidersRepository,
@@ -29,13 +29,13 @@ export class FoundingService {
   ) {}
 
   /** Resolves once the mail server has taken the first administrator's invite. */
-  async createProvider(founding: Founding): Promise<void> {
+  async createProvider(options: CommandOptions): Promise<void> {
     const now = this.clock.now();
-    refuseFutureBirthDate(founding.dateOfBirth, now);
+    refuseFutureBirthDate(options.dateOfBirth, now);
     const provider = {
-      ...founding,
-      ...readProviderPhones(founding, founding.country),
-      timeZone: await this.places.readTimeZone(founding.timeZone),
+      ...options,
+      ...readProviderPhones(options, options.country),
+      timeZone: await this.places.readTimeZone(options.timeZone),
     };
 
     const adminId = await this.database.transaction(async (tx) => {
@@ -43,7 +43,7 @@ export class FoundingService {
       const providerId = await this.providers.insert(tx, provider, now);
       const userId = await this.users.insertInvited(
         tx,
-        { ...founding, providerId, role: 'admin', name: founding.adminName, phone: null },
+        { ...options, providerId, role: 'admin', name: options.adminName, phone: null },
         now
       );
       await this.invites.issue(tx, {
@@ -59,13 +59,13 @@ export class FoundingService {
 
   /** A provider that nobody has joined holds nothing but an invite, so it can be made afresh. */
   private async clearEarlierAttempt(tx: Queryable, name: string): Promise<void> {
-    const namesake = await this.foundings.lockNamesake(tx, name);
+    const namesake = await this.newProviders.lockNamesake(tx, name);
     if (namesake?.isOpen) {
       throw new SetupProblem(
         `${name} already exists, and its administrator has joined. They can invite others from the app.`
       );
     }
-    if (namesake) await this.foundings.deleteUnopened(tx, namesake.id);
+    if (namesake) await this.newProviders.deleteUnopened(tx, namesake.id);
   }
 
   /** The invite is a job like any other, which this process or a running server may take. */

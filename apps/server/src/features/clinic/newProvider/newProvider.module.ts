@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
 import { PeopleModule } from '#features/people/people.module';
 import { ClinicModule } from '../clinic.module';
-import { FoundingRepository } from './founding.repository';
-import { FoundingService } from './founding.service';
+import { NewProviderRepository } from './newProvider.repository';
+import { NewProviderService } from './newProvider.service';
 
 /** The root of the `create-provider` command. The server has no route that creates a provider. */
 @Module({
   imports: [ClinicModule, PeopleModule],
-  providers: [FoundingRepository, FoundingService],
+  providers: [NewProviderRepository, NewProviderService],
 })
-export class FoundingModule {}
+export class NewProviderModule {}

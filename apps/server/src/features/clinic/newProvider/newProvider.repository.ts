@@ -8,7 +8,7 @@ interface Namesake {
 }
 
 @Injectable()
-export class FoundingRepository {
+export class NewProviderRepository {
   /** Until the commit, anyone else who is creating a provider of this name waits. */
   async lockNamesake(tx: Queryable, name: string): Promise<Namesake | undefined> {
     await tx.run('select pg_advisory_xact_lock(hashtext(lower($1)))', [name]);

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readFounding } from './foundingOptions';
+import { readCommandOptions } from './commandOptions';
 
 it.each([
   [[], '--admin-email: Please fill this in.'],
@@ -8,5 +8,5 @@ it.each([
   [['--colour', 'red'], "Unknown option '--colour'"],
   [['--name', 'Alder', 'Clinic'], "Unexpected argument 'Clinic'"],
 ])('says what is wrong with the options %j', (args, advice) => {
-  expect(() => readFounding(args)).toThrow(advice);
+  expect(() => readCommandOptions(args)).toThrow(advice);
 });

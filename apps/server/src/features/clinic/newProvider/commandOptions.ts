@@ -28,7 +28,7 @@ Add --language es for an invite in Spanish.
 
 If the invite has expired, or held a mistake, run the command again with the same --name.`;
 
-const foundingSchema = z.object({
+const commandOptionsSchema = z.object({
   ...providerDetailsSchema.shape,
   ...timeZoneChangeSchema.shape,
   ...countryChangeSchema.shape,
@@ -37,7 +37,7 @@ const foundingSchema = z.object({
   dateOfBirth: requiredLineSchema.pipe(z.iso.date(problem('dateUnreadable'))).pipe(dateSchema),
   language: languageSchema.default('en'),
 });
-export type Founding = z.infer<typeof foundingSchema>;
+export type CommandOptions = z.infer<typeof commandOptionsSchema>;
 
 const OPTION_BY_FIELD: Record<string, string> = {
   name: 'name',
@@ -50,12 +50,12 @@ const OPTION_BY_FIELD: Record<string, string> = {
   email: 'admin-email',
   dateOfBirth: 'admin-birth-date',
   language: 'language',
-} satisfies Record<keyof Founding, string>;
+} satisfies Record<keyof CommandOptions, string>;
 
-export function readFounding(args: string[]): Founding {
+export function readCommandOptions(args: string[]): CommandOptions {
   const given = readOptions(args);
   const fields = Object.entries(OPTION_BY_FIELD).map(([field, option]) => [field, given[option]]);
-  const { data, error } = foundingSchema.safeParse(Object.fromEntries(fields));
+  const { data, error } = commandOptionsSchema.safeParse(Object.fromEntries(fields));
   if (error) throw optionsProblem(new InvalidInput(error.issues));
   return data;
 }
