@@ -1,7 +1,8 @@
+import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import type { INestApplication } from '@nestjs/common';
 import { setTimeout } from 'node:timers/promises';
 import { Database } from '#database/database';
-import { JobRunner } from '#jobs/jobRunner';
+import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import type { MovableClock } from './movableClock';
 
 /** Moves the clock, and runs the jobs that would have come due on the way. */
@@ -13,7 +14,8 @@ export async function travelTo(
   const database = app.get(Database);
   await finishDueJobs(database);
 
-  const skippedMs = Math.max(0, instant.getTime() - clock.now().getTime());
+  const departure = clock.now();
+  const skippedMs = Math.max(0, instant.getTime() - departure.getTime());
   await clock.set(instant);
   // The job queue goes by PostgreSQL's own clock, so waiting jobs are brought forward instead.
   await database.run(
@@ -21,8 +23,14 @@ export async function travelTo(
      from graphile_worker.jobs`,
     [skippedMs]
   );
-  const recurring = app.get(JobRunner).recurring.map((job) => job.task);
-  await runJobs(database, recurring);
+  const isNewHour = hourOf(instant) !== hourOf(departure);
+  const due = app.get(JobRunner).recurring.filter((job) => isNewHour || job.match !== EVERY_HOUR);
+  const names = due.map((job) => job.task);
+  await runJobs(database, names);
+}
+
+function hourOf(instant: Date): number {
+  return Math.floor(instant.getTime() / HOUR_MS);
 }
 
 /** Starts recurring jobs ahead of their time, and waits for them. */
