@@ -1,5 +1,6 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
+import type { TaskKey } from '@mendalong/shared/contracts/taskKey';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AuditLogParams } from '#features/privacy/auditLog/screens/AuditLogScreen.tsx';
 import type { ExportRecordParams } from '#features/records/screens/ExportRecordScreen.tsx';
@@ -39,7 +40,7 @@ export type MemberTabRoutes = {
 
 export type MemberRoutes = {
   MemberTabs: NavigatorScreenParams<MemberTabRoutes>;
-  TaskDetail: { templateId: string };
+  TaskDetail: TaskKey;
   Assessment: { assessmentId: string };
   LibraryItem: { itemId: string; kind: LibraryItem['kind'] };
   LogEntry: { type: MeasurementType };

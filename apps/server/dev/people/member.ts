@@ -3,7 +3,13 @@ import type { Change } from '@mendalong/shared/contracts/change';
 import type { Answers } from '@mendalong/shared/contracts/questions';
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import type { SyncReply, SyncResult } from '@mendalong/shared/contracts/sync';
-import type { Task, TaskNoteRecord, TaskRecord } from '@mendalong/shared/contracts/tasks';
+import { keyOfTask } from '@mendalong/shared/contracts/taskKey';
+import type {
+  Task,
+  TaskChange,
+  TaskNoteRecord,
+  TaskRecord,
+} from '@mendalong/shared/contracts/tasks';
 import type { Plan, Today } from '@mendalong/shared/contracts/today';
 import { randomUUID } from 'node:crypto';
 import { bodyOf, Person } from './client';
@@ -44,29 +50,17 @@ export class Member extends Person {
   }
 
   /** A tick, unless `fields` say otherwise. It is not sent yet. */
-  async taskRecord(
-    { templateId, versionId, dueDate }: Task,
-    fields: Partial<TaskRecord> = {}
-  ): Promise<TaskRecord> {
-    const change = await this.newChange();
-    return {
-      ...change,
-      kind: 'task',
-      templateId,
-      versionId,
-      dueDate,
-      state: 'done',
-      note: '',
-      ...fields,
-    };
+  async taskRecord(task: Task, fields: Partial<TaskRecord> = {}): Promise<TaskRecord> {
+    return { ...(await this.taskChange(task)), kind: 'task', state: 'done', note: '', ...fields };
   }
 
   /** A note that leaves the task as it is. It is not sent yet. */
-  async noteRecord(
-    { templateId, versionId, dueDate }: Task,
-    note: string
-  ): Promise<TaskNoteRecord> {
-    return { ...(await this.newChange()), kind: 'task_note', templateId, versionId, dueDate, note };
+  async noteRecord(task: Task, note: string): Promise<TaskNoteRecord> {
+    return { ...(await this.taskChange(task)), kind: 'task_note', note };
+  }
+
+  private async taskChange(task: Task): Promise<TaskChange> {
+    return { ...(await this.newChange()), ...keyOfTask(task), versionId: task.versionId };
   }
 
   async responseRecord(

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { changeSchema } from './change';
 import {
-  dateSchema,
   idSchema,
   instantSchema,
   noteSchema,
@@ -10,16 +9,15 @@ import {
   requiredNoteSchema,
 } from './fields';
 import { contentItemSchema } from './pathways';
+import { taskKeySchema } from './taskKey';
 import { taskNoteSchema } from './taskNotes';
 
 const taskStateSchema = z.enum(['due', 'done', 'skipped', 'missed']);
 export type TaskState = z.infer<typeof taskStateSchema>;
 
-export const taskSchema = z.object({
-  templateId: idSchema,
+export const taskSchema = taskKeySchema.extend({
   /** The version of the pathway that gave the task its wording. */
   versionId: idSchema,
-  dueDate: dateSchema,
   title: z.string(),
   instructions: z.string(),
   content: contentItemSchema
@@ -50,9 +48,9 @@ export const taskOutcomeSchema = z
 export type TaskOutcome = z.infer<typeof taskOutcomeSchema>;
 
 const taskChangeSchema = changeSchema.extend({
-  templateId: idSchema,
+  ...taskKeySchema.shape,
+  /** Gives the wording of a task that the server never issued, because the plan changed first. */
   versionId: idSchema,
-  dueDate: dateSchema,
 });
 export type TaskChange = z.infer<typeof taskChangeSchema>;
 

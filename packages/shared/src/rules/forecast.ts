@@ -27,17 +27,16 @@ export function forecastDays(
   return spans.map((span) => ({
     stageDay: stageDayOn(schedule.startDate, span.date),
     stage: stageOn(pathway.stages, schedule, span.date),
-    tasks: tasks.filter(({ date }) => date === span.date).map((task) => dueTask(pathway, task)),
+    tasks: tasks.filter((task) => task.dueDate === span.date).map((task) => dueTask(pathway, task)),
     assessments: pendingAssessments(pathway, schedule, span.date, history.answered),
     ...span,
   }));
 }
 
-function dueTask(pathway: PathwayVersion, { template, date }: PlannedTask): Task {
+function dueTask(pathway: PathwayVersion, { template, ...key }: PlannedTask): Task {
   return {
-    templateId: template.id,
+    ...key,
     versionId: pathway.versionId,
-    dueDate: date,
     title: template.title,
     instructions: template.instructions,
     content: linkedContent(pathway, template.contentItemId),

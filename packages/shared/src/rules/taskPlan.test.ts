@@ -23,8 +23,8 @@ function pathwayWith(fields) {
 }
 
 function daysOfMarch(fields, schedule = onSchedule) {
-  return planTasks(pathwayWith(fields), schedule, firstWeek, []).map(({ date }) =>
-    Number(date.slice(8))
+  return planTasks(pathwayWith(fields), schedule, firstWeek, []).map(({ dueDate }) =>
+    Number(dueDate.slice(8))
   );
 }
 

@@ -1,12 +1,12 @@
 import type { PathwayDefinition, Stage, TaskTemplate } from '../contracts/pathways';
+import type { TaskKey } from '../contracts/taskKey';
 import { isWeekday } from './calendar';
 import { reachedDay, runningDay, stageDayOn, type Schedule } from './stages';
 
 type TaskPathway = Pick<PathwayDefinition, 'stages' | 'taskTemplates'>;
 
-export interface PlannedTask {
+export interface PlannedTask extends TaskKey {
   template: TaskTemplate;
-  date: string;
 }
 
 /** `issuedOnceIds` are the one-off templates that the patient was given before these dates. */
@@ -20,7 +20,7 @@ export function planTasks(
   return taskTemplates.flatMap((template) => {
     const tasks = dates
       .filter((date) => fallsOn(stages, schedule, template, date))
-      .map((date) => ({ template, date }));
+      .map((dueDate) => ({ templateId: template.id, dueDate, template }));
     if (template.frequency !== 'once') return tasks;
     return issuedOnceIds.includes(template.id) ? [] : tasks.slice(0, 1);
   });

@@ -1,8 +1,8 @@
+import { isSameTask, keyOfTask } from '@mendalong/shared/contracts/taskKey';
 import type { Task, TaskOutcome } from '@mendalong/shared/contracts/tasks';
 import { withRecord } from '@mendalong/shared/rules/taskNotes';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { isFor } from '#store/day/latestRecordFor.ts';
 import { useOutbox, useProfile, useSpace, useStores } from '#store/hooks.ts';
 import { recordsMissingFromCopy } from '#store/useOwnRecords.ts';
 
@@ -23,25 +23,24 @@ export function useTask(fromServer: Task, askedAt: number): LiveTask {
     useShallow(({ entries }) =>
       recordsMissingFromCopy(entries, enrolmentId, askedAt)
         .filter((record) => record.kind === 'task' || record.kind === 'task_note')
-        .filter((record) => isFor(fromServer, record))
+        .filter((record) => isSameTask(fromServer, record))
     )
   );
-  const { templateId, versionId, dueDate } = fromServer;
-  const key = { enrolmentId, templateId, versionId, dueDate };
+  const target = { enrolmentId, ...keyOfTask(fromServer), versionId: fromServer.versionId };
 
   return {
     task: records.reduce((task, record) => withRecord(task, record, user), fromServer),
 
     async settle(outcome) {
       const title = t(`task.saved.${outcome.state}`, { title: fromServer.title });
-      await outbox.getState().add({ title, draft: { kind: 'task', ...key, ...outcome } });
+      await outbox.getState().add({ title, draft: { kind: 'task', ...target, ...outcome } });
       if (outcome.state === 'done') device.haptics.tap();
       return title;
     },
 
     async addNote(note) {
       const title = t('task.saved.note', { title: fromServer.title });
-      await outbox.getState().add({ title, draft: { kind: 'task_note', ...key, note } });
+      await outbox.getState().add({ title, draft: { kind: 'task_note', ...target, note } });
       return title;
     },
   };

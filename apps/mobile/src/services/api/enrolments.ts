@@ -9,6 +9,7 @@ import {
 } from '@mendalong/shared/contracts/enrolments';
 import { episodeHistorySchema } from '@mendalong/shared/contracts/episodeHistory';
 import { assessmentResponseSchema } from '@mendalong/shared/contracts/responses';
+import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import { taskSchema } from '@mendalong/shared/contracts/tasks';
 import type { ApiClient } from './client';
 import { defineList, defineQuery } from './query';
@@ -25,7 +26,7 @@ export const episodeHistoryQuery = defineQuery({
 
 export const patientTasksQuery = defineList({
   item: taskSchema,
-  keyOf: (task) => `${task.dueDate} ${task.templateId}`,
+  keyOf: taskKeyText,
   url: (enrolmentId: string) => `/enrolments/${enrolmentId}/tasks`,
 });
 

@@ -1,7 +1,7 @@
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
+import { isSameTask } from '@mendalong/shared/contracts/taskKey';
 import type { Task, TaskRecord, TaskState } from '@mendalong/shared/contracts/tasks';
 import type { Day } from '@mendalong/shared/contracts/today';
-import { latestRecordFor } from './latestRecordFor';
 
 export interface DayProps {
   day: Day;
@@ -9,14 +9,19 @@ export interface DayProps {
   askedAt: number;
 }
 
+function stateOf(task: Task, records: TaskRecord[]): TaskState {
+  const latest = records.filter((record) => isSameTask(task, record)).at(-1);
+  return (latest ?? task).state;
+}
+
 export function taskStates({ tasks }: Day, records: TaskRecord[]): TaskState[] {
-  return tasks.map((task) => (latestRecordFor(task, records) ?? task).state);
+  return tasks.map((task) => stateOf(task, records));
 }
 
 /** The day as the server keeps it once it is over: an unfinished task that came late is withdrawn. */
 export function afterMidnight(day: Day, records: TaskRecord[]): Day {
   const isWithdrawn = (task: Task): boolean =>
-    task.isAddedLate === true && (latestRecordFor(task, records) ?? task).state === 'due';
+    task.isAddedLate === true && stateOf(task, records) === 'due';
   return { ...day, tasks: day.tasks.filter((task) => !isWithdrawn(task)) };
 }
 

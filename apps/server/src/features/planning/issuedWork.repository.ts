@@ -50,8 +50,8 @@ export class IssuedWorkRepository {
       [
         versionId,
         tasks.map((task) => task.enrolmentId),
-        tasks.map((task) => task.date),
-        tasks.map((task) => task.template.id),
+        tasks.map((task) => task.dueDate),
+        tasks.map((task) => task.templateId),
         tasks.map((task) => task.template.frequency === 'once'),
         isAddedLate,
       ]

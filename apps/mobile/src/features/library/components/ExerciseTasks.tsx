@@ -1,3 +1,4 @@
+import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ export function ExerciseTasks({ itemId }: { itemId: string }): ReactNode {
   const { day, askedAt } = useCurrentDay();
   return day?.tasks
     .filter(({ content }) => content?.id === itemId)
-    .map((task) => <ExerciseTask key={task.templateId} task={task} askedAt={askedAt} />);
+    .map((task) => <ExerciseTask key={taskKeyText(task)} task={task} askedAt={askedAt} />);
 }
 
 function ExerciseTask(props: { task: Task; askedAt: number }): ReactElement {

@@ -1,4 +1,5 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
+import { isSameTask, taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -30,7 +31,7 @@ export function PreviewedDay({ draft, stageDay }: Props): ReactElement {
   const navigation = useNavigation();
   const open = useOpenPart(draft);
   const today = usePhoneDate();
-  const [doneIds, setDoneIds] = useState<string[]>([]);
+  const [ticked, setTicked] = useState<Task[]>([]);
   const [opened, setOpened] = useState<Task | null>(null);
 
   const day = previewDay(draft.definition, today, stageDay);
@@ -38,25 +39,26 @@ export function PreviewedDay({ draft, stageDay }: Props): ReactElement {
   const released = draft.definition.contentItems.filter(
     (item) => item.releaseDayOffset === stageDay
   );
-  const toggle = (id: string): void =>
-    setDoneIds(doneIds.includes(id) ? doneIds.filter((other) => other !== id) : [...doneIds, id]);
+  const done = day.tasks.filter((task) => ticked.some((other) => isSameTask(task, other)));
+  const toggle = (task: Task): void =>
+    setTicked(done.includes(task) ? done.filter((other) => other !== task) : [...done, task]);
 
   return (
     <>
       <StageHero day={day} stages={draft.definition.stages} />
-      {day.assessments.length === 0 && doneIds.length === day.tasks.length && <AllSetView />}
+      {day.assessments.length === 0 && done.length === day.tasks.length && <AllSetView />}
       <PendingAssessmentsView
         assessments={day.assessments}
         onOpen={(assessment) => navigation.navigate('AssessmentTrial', { draft, assessment })}
       />
       {day.tasks.length > 0 && (
-        <TaskListView count={<DoneCountView done={doneIds.length} total={day.tasks.length} />}>
+        <TaskListView count={<DoneCountView done={done.length} total={day.tasks.length} />}>
           {day.tasks.map((task) => (
             <TaskCardView
-              key={task.templateId}
-              task={doneIds.includes(task.templateId) ? { ...task, state: 'done' } : task}
+              key={taskKeyText(task)}
+              task={done.includes(task) ? { ...task, state: 'done' } : task}
               onOpen={() => setOpened(task)}
-              toggle={{ run: () => toggle(task.templateId) }}
+              toggle={{ run: () => toggle(task) }}
             />
           ))}
         </TaskListView>

@@ -1,3 +1,4 @@
+import { keyOfTask } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -29,7 +30,7 @@ export function TaskCard({ task: fromServer, askedAt }: Props): ReactElement {
   return (
     <TaskCardView
       task={task}
-      onOpen={() => navigation.navigate('TaskDetail', { templateId: task.templateId })}
+      onOpen={() => navigation.navigate('TaskDetail', keyOfTask(task))}
       toggle={canComplete ? toggle : undefined}
     />
   );

@@ -1,3 +1,4 @@
+import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Spread, Stack } from '#components/ui/layout.ts';
@@ -12,7 +13,7 @@ export function TaskList({ day, askedAt }: DayProps): ReactElement | null {
   return (
     <TaskListView count={<DoneCount day={day} askedAt={askedAt} />}>
       {day.tasks.map((task) => (
-        <TaskCard key={task.templateId} task={task} askedAt={askedAt} />
+        <TaskCard key={taskKeyText(task)} task={task} askedAt={askedAt} />
       ))}
     </TaskListView>
   );

@@ -1,3 +1,4 @@
+import { isSameTask, type TaskKey } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -13,14 +14,16 @@ import { useFormat } from '#localization/useFormat.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
 import { useCanMakeEntries } from '#store/hooks.ts';
 
-type Props = StaticScreenProps<{ templateId: string }>;
+type Props = StaticScreenProps<TaskKey>;
 
-/** Shows the template's task of the day that it now is, however long the screen has been open. */
+/** Left open past midnight, it moves on to the same task of the new day. */
 export function TaskDetailScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const canComplete = useCanMakeEntries();
   const { day, askedAt } = useCurrentDay();
-  const planned = day?.tasks.find(({ templateId }) => templateId === route.params.templateId);
+  const planned = day?.tasks.find((task) =>
+    isSameTask(task, { ...route.params, dueDate: day.date })
+  );
   // A note that is being typed still needs a task if this one leaves the plan.
   const [opened] = useState(planned);
   if (!opened) return <GoneScreen />;

@@ -1,10 +1,9 @@
+import type { TaskKey } from '@mendalong/shared/contracts/taskKey';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Space } from '#features/spaces/space';
 
-export interface CrossedMiss {
-  templateId: string;
-  date: string;
+export interface CrossedMiss extends TaskKey {
   /** An earlier change of date withdrew it. Otherwise this one does. */
   isReturning: boolean;
 }
@@ -28,7 +27,7 @@ export class CrossedTasksRepository {
   /** Oldest first. */
   misses(db: Queryable, space: Space, startDate: string): Promise<CrossedMiss[]> {
     return db.rows(
-      `select template_id as "templateId", due_date as date, is_for_other_date as "isReturning"
+      `select template_id as "templateId", due_date as "dueDate", is_for_other_date as "isReturning"
        from task_instances task where ${CROSSED} and state in ('due', 'missed')
        order by due_date`,
       [space.enrolmentId, space.schedule.startDate, startDate, space.today]

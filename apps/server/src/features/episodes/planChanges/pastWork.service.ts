@@ -1,3 +1,4 @@
+import { isSameTask } from '@mendalong/shared/contracts/taskKey';
 import { countsAfter, idsToRepeat } from '@mendalong/shared/rules/newStartDate';
 import type { GivenItem } from '@mendalong/shared/rules/planPreview';
 import { Injectable } from '@nestjs/common';
@@ -31,8 +32,8 @@ export class PastWorkService {
     const stored = await this.givenWork.list(db, space.enrolmentId);
 
     const given = stored.map((item) => {
-      const miss = misses.find(
-        ({ templateId, date }) => templateId === item.id && date === item.date
+      const miss = misses.find((task) =>
+        isSameTask(task, { templateId: item.id, dueDate: item.date })
       );
       const isDue = miss ? !miss.isReturning : item.isDue;
       return { ...item, isDue, counts: countsAfter(item, change, repeatedIds) };

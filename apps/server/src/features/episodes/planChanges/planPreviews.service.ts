@@ -77,5 +77,7 @@ export class PlanPreviewsService {
 
 function summaryOf(misses: CrossedMiss[]): Misses | undefined {
   const [first, last] = [misses.at(0), misses.at(-1)];
-  return first && last && { count: misses.length, firstDate: first.date, lastDate: last.date };
+  return (
+    first && last && { count: misses.length, firstDate: first.dueDate, lastDate: last.dueDate }
+  );
 }

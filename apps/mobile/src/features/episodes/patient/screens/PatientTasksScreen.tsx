@@ -1,3 +1,4 @@
+import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -20,7 +21,7 @@ export function PatientTasksScreen({ route }: Props): ReactElement {
   return (
     <ListScreen
       source={usePagedData(patientTasksQuery(route.params.enrolmentId))}
-      keyOf={(task) => `${task.dueDate} ${task.templateId}`}
+      keyOf={taskKeyText}
       groupOf={(task) => format.weekday(task.dueDate)}
       renderItem={(task) => <PastTask task={task} />}
       empty={
