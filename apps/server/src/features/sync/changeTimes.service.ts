@@ -3,7 +3,7 @@ import { correctedTime, steadySkew } from '@mendalong/shared/rules/clockSkew';
 import { Injectable } from '@nestjs/common';
 import { Database } from '#database/database';
 import { Clock } from '#services/clock';
-import { PhoneClocksRepository, type PhoneClock } from './phoneClocks.repository';
+import { PhoneClocksRepository, type PhoneClock } from '#access/phoneClocks.repository';
 
 @Injectable()
 export class ChangeTimesService {

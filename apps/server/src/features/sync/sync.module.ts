@@ -5,7 +5,7 @@ import { SpacesModule } from '#features/spaces/spaces.module';
 import { TodayModule } from '#features/today/today.module';
 import { UpdatesModule } from '#features/updates/updates.module';
 import { ChangeTimesService } from './changeTimes.service';
-import { PhoneClocksRepository } from './phoneClocks.repository';
+import { PhoneClocksRepository } from '#access/phoneClocks.repository';
 import { ReceiptsRepository } from './receipts.repository';
 import { SaversService } from './savers.service';
 import { SyncController } from './sync.controller';

@@ -16,7 +16,7 @@ import { TaskNotesController } from './tasks/taskNotes.controller';
 import { TaskNotesRepository } from './tasks/taskNotes.repository';
 import { TaskNotesService } from './tasks/taskNotes.service';
 import { TasksController } from './tasks/tasks.controller';
-import { TasksRepository } from './tasks/tasks.repository';
+import { TasksRepository } from '#features/planning/tasks.repository';
 import { TasksService } from './tasks/tasks.service';
 import { TodayController } from './today.controller';
 import { TodayRepository } from './today.repository';

@@ -19,8 +19,12 @@ import { PlanningService } from '#features/planning/planning.service';
 import { awaitingDeletion } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
-import { alreadyEnrolled, noAddress, noInviteNeeded } from './enrolments.reasons';
-import { EnrolmentsRepository } from './enrolments.repository';
+import {
+  alreadyEnrolled,
+  noAddress,
+  noInviteNeeded,
+} from '#features/enrolments/enrolments.reasons';
+import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
 import { isSamePerson } from './returning';
 
 @Injectable()

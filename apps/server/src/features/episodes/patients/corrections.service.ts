@@ -18,7 +18,7 @@ import { UsersRepository } from '#features/people/users/users.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
 import { detailsChanged } from './corrections.reasons';
-import { CorrectionsRepository } from './corrections.repository';
+import { CorrectionsRepository } from '#features/people/users/details.repository';
 
 @Injectable()
 export class CorrectionsService {

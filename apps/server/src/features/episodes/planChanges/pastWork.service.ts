@@ -6,8 +6,11 @@ import type { Queryable } from '#database/database';
 import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
-import { CrossedTasksRepository, type CrossedMiss } from './crossedTasks.repository';
-import { GivenWorkRepository } from './givenWork.repository';
+import {
+  CrossedTasksRepository,
+  type CrossedMiss,
+} from '#features/planning/crossedTasks.repository';
+import { GivenWorkRepository } from '#features/planning/givenWork.repository';
 
 interface PastWork {
   given: GivenItem[];

@@ -14,7 +14,7 @@ import { alreadyDischarged } from '../discharge/discharge.reasons';
 import { PlanNoticesService } from '../planNotices/planNotices.service';
 import { PastWorkService } from './pastWork.service';
 import { notUnderWay } from './planChanges.reasons';
-import { PlanChangesRepository } from './planChanges.repository';
+import { PlanChangesRepository } from '#features/enrolments/planChanges.repository';
 
 @Injectable()
 export class PlanChangesService {

@@ -6,8 +6,8 @@ import { Database } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { CrossedMiss } from './crossedTasks.repository';
-import { GivenWorkRepository } from './givenWork.repository';
+import type { CrossedMiss } from '#features/planning/crossedTasks.repository';
+import { GivenWorkRepository } from '#features/planning/givenWork.repository';
 import { PastWorkService } from './pastWork.service';
 import { PlanChangesService } from './planChanges.service';
 

@@ -6,7 +6,7 @@ import type { Actor } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { HistoryRepository } from '#features/enrolments/history.repository';
-import { PlanChangesRepository } from '#features/episodes/planChanges/planChanges.repository';
+import { PlanChangesRepository } from '#features/enrolments/planChanges.repository';
 import { LiveService } from '#features/notifications/live/live.service';
 import { NoticesService } from '#features/notifications/notices/notices.service';
 import { UsersRepository } from '#features/people/users/users.repository';

@@ -20,7 +20,7 @@ import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import type { SyncContext } from '#features/spaces/syncedRecords';
 import { MeasurementsRepository, type Stretch } from './measurements.repository';
-import { ReadingAlertsRepository } from './readingAlerts.repository';
+import { ReadingAlertsRepository } from '#features/monitoring/readingBreaches.repository';
 
 /** What measurements mean for alerts. The caller holds the enrolment's lock. */
 @Injectable()

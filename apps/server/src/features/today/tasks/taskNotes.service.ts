@@ -12,7 +12,7 @@ import { SpacesService } from '#features/spaces/spaces.service';
 import type { SyncContext } from '#features/spaces/syncedRecords';
 import { Clock } from '#services/clock';
 import { TaskNotesRepository, type StoredNote } from './taskNotes.repository';
-import { TasksRepository } from './tasks.repository';
+import { TasksRepository } from '#features/planning/tasks.repository';
 
 @Injectable()
 export class TaskNotesService {

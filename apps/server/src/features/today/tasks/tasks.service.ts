@@ -19,7 +19,7 @@ import { SpacesService } from '#features/spaces/spaces.service';
 import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { TaskNotesService } from './taskNotes.service';
 import { dayNotBegun, taskNotInPlan } from './tasks.reasons';
-import { TasksRepository } from './tasks.repository';
+import { TasksRepository } from '#features/planning/tasks.repository';
 
 @Injectable()
 export class TasksService {

@@ -1,7 +1,7 @@
 import type { StoredDetails } from '@mendalong/shared/rules/corrections';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import { refuseTakenContact } from '#features/people/users/users.repository';
+import { refuseTakenContact } from './users.repository';
 
 @Injectable()
 export class CorrectionsRepository {

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { violatedConstraint } from '#database/failures';
 import { Refusal } from '#errors/refusal';
-import { alreadyEnrolled } from '../enrolling/enrolments.reasons';
+import { alreadyEnrolled } from './enrolments.reasons';
 
 @Injectable()
 export class PlanChangesRepository {
