@@ -2,13 +2,19 @@ import { Global, Module, type OnModuleInit } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import { AccessGuard } from './access.guard';
+import { PhoneClocksRepository } from './phoneClocks.repository';
 import { SessionsRepository } from './sessions.repository';
 import { SessionsService } from './sessions.service';
 
 @Global()
 @Module({
-  providers: [SessionsRepository, SessionsService, { provide: APP_GUARD, useClass: AccessGuard }],
-  exports: [SessionsService],
+  providers: [
+    PhoneClocksRepository,
+    SessionsRepository,
+    SessionsService,
+    { provide: APP_GUARD, useClass: AccessGuard },
+  ],
+  exports: [PhoneClocksRepository, SessionsService],
 })
 export class AccessModule implements OnModuleInit {
   constructor(

@@ -1,5 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { CircleModule } from '#features/circle/circle.module';
+import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
 import { NotificationsModule } from '#features/notifications/notifications.module';
 import { PeopleModule } from '#features/people/people.module';
 import { PlanningModule } from '#features/planning/planning.module';
@@ -15,7 +16,6 @@ import { JoinService } from './join/join.service';
 import { ProfileController } from './profile/profile.controller';
 import { ProfileService } from './profile/profile.service';
 import { AccountController } from './settings/account.controller';
-import { AccountRepository } from './settings/account.repository';
 import { AccountService } from './settings/account.service';
 import { sendAddressCodeJob } from './settings/addressChanges.jobs';
 import { AddressChangesRepository } from './settings/addressChanges.repository';
@@ -38,6 +38,7 @@ import { SignInService } from './signIn/signIn.service';
 @Module({
   imports: [
     CircleModule,
+    EnrolmentsModule,
     NotificationsModule,
     PeopleModule,
     PlanningModule,
@@ -56,7 +57,6 @@ import { SignInService } from './signIn/signIn.service';
   providers: [
     AccountLookupRepository,
     AccountLookupService,
-    AccountRepository,
     AccountService,
     AddressChangesRepository,
     AddressChangesService,
@@ -74,6 +74,7 @@ import { SignInService } from './signIn/signIn.service';
     ProfileService,
     SignInService,
   ],
+  exports: [AttemptsRepository],
 })
 export class AccountsModule implements OnModuleInit {
   constructor(

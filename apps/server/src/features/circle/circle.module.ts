@@ -13,7 +13,7 @@ import { DeparturesService } from './departures.service';
   imports: [NotificationsModule, PeopleModule, SpacesModule],
   controllers: [CircleController],
   providers: [CircleRepository, CircleService, DeparturesService],
-  exports: [CircleService, DeparturesService],
+  exports: [CircleRepository, CircleService, DeparturesService],
 })
 export class CircleModule implements OnModuleInit {
   constructor(

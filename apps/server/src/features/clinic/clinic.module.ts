@@ -5,31 +5,19 @@ import { JobRunner } from '#jobs/jobRunner';
 import { UploadsModule } from '#uploads/uploads.module';
 import { LogosController } from './logos/logos.controller';
 import { redrawLogoJob } from './logos/logos.jobs';
-import { LogosRepository } from './logos/logos.repository';
 import { LogosService } from './logos/logos.service';
 import { PlacesController } from './places/places.controller';
 import { PlacesRepository } from './places/places.repository';
 import { PlacesService } from './places/places.service';
 import { ProviderSettingsController } from './settings/providerSettings.controller';
-import { ProviderSettingsRepository } from './settings/providerSettings.repository';
 import { ProviderSettingsService } from './settings/providerSettings.service';
 import { TermsController } from './terms/terms.controller';
-import { TermsRepository } from './terms/terms.repository';
 import { TermsService } from './terms/terms.service';
 
 @Module({
   imports: [NotificationsModule, PeopleModule, UploadsModule],
   controllers: [LogosController, PlacesController, ProviderSettingsController, TermsController],
-  providers: [
-    LogosRepository,
-    LogosService,
-    PlacesRepository,
-    PlacesService,
-    ProviderSettingsRepository,
-    ProviderSettingsService,
-    TermsRepository,
-    TermsService,
-  ],
+  providers: [LogosService, PlacesRepository, PlacesService, ProviderSettingsService, TermsService],
   exports: [PlacesService],
 })
 export class ClinicModule implements OnModuleInit {

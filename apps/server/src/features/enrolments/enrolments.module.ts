@@ -1,8 +1,11 @@
 import { Module } from '@nestjs/common';
+import { EnrolmentsRepository } from './enrolments.repository';
 import { HistoryRepository } from './history.repository';
+import { PlanChangesRepository } from './planChanges.repository';
+import { StandingsRepository } from './standings.repository';
 
 @Module({
-  providers: [HistoryRepository],
-  exports: [HistoryRepository],
+  providers: [EnrolmentsRepository, HistoryRepository, PlanChangesRepository, StandingsRepository],
+  exports: [EnrolmentsRepository, HistoryRepository, PlanChangesRepository, StandingsRepository],
 })
 export class EnrolmentsModule {}

@@ -3,6 +3,19 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 
+export interface HandOver {
+  fromId: string;
+  toId: string;
+  /** With none, every patient that `fromId` has. */
+  enrolmentIds?: string[];
+}
+
+export interface Reassignment {
+  movedIds: string[];
+  lockedIds: string[];
+}
+
+/** An enrolment from its beginning to its end, and who looks after it. */
 @Injectable()
 export class EnrolmentsRepository {
   /** Assigns the patient to whoever enrols them. Returns nothing if they are enrolled already. */
@@ -22,5 +35,56 @@ export class EnrolmentsRepository {
       [staff.providerId, staff.id, patientId, pathwayId, startDate, now]
     );
     return enrolment?.id;
+  }
+
+  async markJoined(db: Queryable, enrolmentId: string, now: Date): Promise<void> {
+    await db.run(
+      `update enrolments set status = 'active', joined_at = $2, quiet_since = planned_through
+       where id = $1 and status = 'invited'`,
+      [enrolmentId, now]
+    );
+  }
+
+  /** Returns false if the patient is theirs already. */
+  async assign(tx: Queryable, enrolmentId: string, staffId: string): Promise<boolean> {
+    const changed = await tx.run(
+      'update enrolments set assigned_staff_id = $2 where id = $1 and assigned_staff_id <> $2',
+      [enrolmentId, staffId]
+    );
+    return changed > 0;
+  }
+
+  /** Passes over the enrolments that are locked. */
+  handOver(tx: Queryable, { fromId, toId, enrolmentIds }: HandOver): Promise<Reassignment> {
+    return tx.one(
+      `with theirs as (
+         select id from enrolments
+         where assigned_staff_id = $1 and ($3::uuid[] is null or id = any($3))
+       ), unlocked as (
+         select id from enrolments where id in (select id from theirs) and assigned_staff_id = $1
+         for no key update skip locked
+       ), moved as (
+         update enrolments set assigned_staff_id = $2 where id in (select id from unlocked)
+         returning id
+       )
+       select array(select id from moved) as "movedIds",
+              array(select id from theirs except select id from moved) as "lockedIds"`,
+      [fromId, toId, enrolmentIds]
+    );
+  }
+
+  async markDischarged(tx: Queryable, enrolmentId: string, now: Date): Promise<void> {
+    await tx.run(
+      `update enrolments set status = 'discharged', discharged_at = $2, is_paused = false where id = $1`,
+      [enrolmentId, now]
+    );
+  }
+
+  async deleteAllOf(tx: Queryable, patientId: string): Promise<string[]> {
+    const enrolments = await tx.rows<{ id: string }>(
+      'delete from enrolments where patient_id = $1 returning id',
+      [patientId]
+    );
+    return enrolments.map((enrolment) => enrolment.id);
   }
 }

@@ -1,3 +1,4 @@
+import type { OwnThreshold } from '@mendalong/shared/rules/patientRules';
 import type { Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
@@ -5,6 +6,7 @@ import { violatedConstraint } from '#database/failures';
 import { Refusal } from '#errors/refusal';
 import { alreadyEnrolled } from './enrolments.reasons';
 
+/** What can be set for one patient: their schedule and their own thresholds. */
 @Injectable()
 export class PlanChangesRepository {
   async setHold(tx: Queryable, enrolmentId: string, hold: Schedule['hold']): Promise<void> {
@@ -50,5 +52,18 @@ export class PlanChangesRepository {
       enrolmentId,
       today,
     ]);
+  }
+
+  /** Null removes the patient's own threshold. */
+  async setThreshold(
+    tx: Queryable,
+    enrolmentId: string,
+    ruleId: string,
+    threshold: OwnThreshold | null
+  ): Promise<void> {
+    await tx.run(
+      'update enrolments set thresholds = jsonb_strip_nulls(thresholds || $2) where id = $1',
+      [enrolmentId, { [ruleId]: threshold }]
+    );
   }
 }

@@ -7,29 +7,24 @@ import { PeopleModule } from '#features/people/people.module';
 import { PlanningModule } from '#features/planning/planning.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { StaffModule } from '#features/staff/staff.module';
+import { TodayModule } from '#features/today/today.module';
 import { JobRunner } from '#jobs/jobRunner';
 import { DischargeController } from './discharge/discharge.controller';
 import { DischargeRepository } from './discharge/discharge.repository';
 import { DischargeService } from './discharge/discharge.service';
 import { EnrolmentsController } from './enrolling/enrolments.controller';
-import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
 import { EnrolmentsService } from './enrolling/enrolments.service';
 import { MatchesRepository } from './enrolling/matches.repository';
 import { MatchesService } from './enrolling/matches.service';
 import { AssignmentsController } from './patients/assignments.controller';
-import { AssignmentsRepository } from './patients/assignments.repository';
 import { AssignmentsService } from './patients/assignments.service';
 import { CorrectionsController } from './patients/corrections.controller';
-import { CorrectionsRepository } from '#features/people/users/details.repository';
 import { CorrectionsService } from './patients/corrections.service';
 import { PatientsController } from './patients/patients.controller';
 import { PatientsRepository } from './patients/patients.repository';
 import { PatientsService } from './patients/patients.service';
-import { CrossedTasksRepository } from '#features/planning/crossedTasks.repository';
-import { GivenWorkRepository } from '#features/planning/givenWork.repository';
 import { PastWorkService } from './planChanges/pastWork.service';
 import { PlanChangesController } from './planChanges/planChanges.controller';
-import { PlanChangesRepository } from '#features/enrolments/planChanges.repository';
 import { PlanChangesService } from './planChanges/planChanges.service';
 import { PlanPreviewsController } from './planChanges/planPreviews.controller';
 import { PlanPreviewsService } from './planChanges/planPreviews.service';
@@ -48,6 +43,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     PlanningModule,
     SpacesModule,
     StaffModule,
+    TodayModule,
   ],
   controllers: [
     AssignmentsController,
@@ -60,28 +56,21 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     PlanPreviewsController,
   ],
   providers: [
-    AssignmentsRepository,
     AssignmentsService,
-    CorrectionsRepository,
     CorrectionsService,
-    CrossedTasksRepository,
     DischargeRepository,
     DischargeService,
-    EnrolmentsRepository,
     EnrolmentsService,
-    GivenWorkRepository,
     MatchesRepository,
     MatchesService,
     PastWorkService,
     PatientsRepository,
     PatientsService,
-    PlanChangesRepository,
     PlanChangesService,
     PlanNoticesRepository,
     PlanNoticesService,
     PlanPreviewsService,
   ],
-  exports: [PlanChangesRepository],
 })
 export class EpisodesModule implements OnModuleInit {
   constructor(

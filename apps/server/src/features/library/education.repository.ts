@@ -78,17 +78,11 @@ export class EducationRepository {
   /** The item goes back to "opened": only the patient can say that the answer made it clear. */
   async closeIfAllAnswered(tx: Queryable, question: StoredQuestion): Promise<void> {
     await tx.run(
-      `with closed as (
-         update content_releases set needs_answer = false
-         where enrolment_id = $1 and content_item_id = $2 and not exists (
-           select from content_questions
-           where enrolment_id = $1 and content_item_id = $2 and answered_at is null
-         )
-         returning content_item_id
-       )
-       update content_standings set status = 'opened'
-       where enrolment_id = $1 and status = 'question'
-         and content_item_id in (select content_item_id from closed)`,
+      `update content_standings set status = 'opened'
+       where enrolment_id = $1 and content_item_id = $2 and status = 'question' and not exists (
+         select from content_questions
+         where enrolment_id = $1 and content_item_id = $2 and answered_at is null
+       )`,
       [question.enrolmentId, question.contentItemId]
     );
   }

@@ -6,6 +6,7 @@ import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { UpdateNoticesService } from '#features/notifications/updateNotices/updateNotices.service';
+import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
 import { EducationRepository } from './education.repository';
@@ -18,6 +19,7 @@ export class EducationService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly education: EducationRepository,
+    private readonly issuedWork: IssuedWorkRepository,
     private readonly live: LiveService,
     private readonly notices: UpdateNoticesService,
     private readonly spaces: SpacesService
@@ -42,6 +44,7 @@ export class EducationService {
       if (question.isAnswered) throw new Refusal(alreadyAnswered);
 
       await this.education.saveAnswer(tx, question, words, staff.id, this.clock.now());
+      await this.issuedWork.recountQuestions(tx, enrolmentId, question.contentItemId);
       await this.education.closeIfAllAnswered(tx, question);
       await this.education.markUnread(tx, question, space.patientId);
       await this.live.refreshStaff(tx, staff.providerId);

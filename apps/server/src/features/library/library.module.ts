@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { NotificationsModule } from '#features/notifications/notifications.module';
+import { PlanningModule } from '#features/planning/planning.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { EducationController } from './education.controller';
 import { EducationRepository } from './education.repository';
@@ -14,7 +15,7 @@ import { VideosRepository } from './videos.repository';
 import { VideosService } from './videos.service';
 
 @Module({
-  imports: [NotificationsModule, SpacesModule],
+  imports: [NotificationsModule, PlanningModule, SpacesModule],
   controllers: [EducationController, LibraryController, VideosController],
   providers: [
     EducationRepository,

@@ -71,12 +71,8 @@ export class MarksRepository {
 
   async addQuestion(tx: Queryable, { clientId, words, ...mark }: Mark): Promise<void> {
     await tx.run(
-      `with question as (
-         insert into content_questions (enrolment_id, content_item_id, edition, asked_at, id, words)
-         values ($1, $2, $3, $4, $5, $6)
-       )
-       update content_releases set needs_answer = true
-       where enrolment_id = $1 and content_item_id = $2`,
+      `insert into content_questions (enrolment_id, content_item_id, edition, asked_at, id, words)
+       values ($1, $2, $3, $4, $5, $6)`,
       [mark.enrolmentId, mark.contentItemId, mark.edition, mark.changedAt, clientId, words]
     );
   }

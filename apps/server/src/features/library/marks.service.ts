@@ -2,6 +2,7 @@ import type { ContentMarkRecord } from '@mendalong/shared/contracts/library';
 import { Injectable } from '@nestjs/common';
 import type { Reason } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
+import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { contentNotReleased, patientsOwnWord } from './library.reasons';
 import { MarksRepository } from './marks.repository';
@@ -9,6 +10,7 @@ import { MarksRepository } from './marks.repository';
 @Injectable()
 export class MarksService {
   constructor(
+    private readonly issuedWork: IssuedWorkRepository,
     private readonly live: LiveService,
     private readonly marks: MarksRepository
   ) {}
@@ -36,6 +38,7 @@ export class MarksService {
     // A question waits for staff whatever the patient marks afterwards.
     if (record.mark === 'question') {
       await this.marks.addQuestion(tx, mark);
+      await this.issuedWork.recountQuestions(tx, space.enrolmentId, mark.contentItemId);
       await this.live.refreshStaff(tx, space.providerId);
     }
     return null;

@@ -3,6 +3,7 @@ import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import type { StoredEvent } from './alertEvents.repository';
 
 export interface Cause {
   /** The response or measurement that breached the rule, if one did. */
@@ -22,6 +23,11 @@ interface CurrentAlert {
   id: string;
   state: Alert['state'];
   severity: Severity;
+}
+
+export interface Handling extends StoredEvent {
+  kind: 'acknowledged' | 'resolved';
+  staffId: string;
 }
 
 @Injectable()
@@ -79,21 +85,23 @@ export class AlertingRepository {
     );
   }
 
-  async closeUnhandled(tx: Queryable, alertId: string): Promise<void> {
-    await tx.run(`update alerts set state = 'resolved' where id = $1`, [alertId]);
+  /** Each breach keeps the name and time of whoever saw it first. */
+  async markHandled(
+    tx: Queryable,
+    alertId: string,
+    { kind, staffId }: Handling,
+    now: Date
+  ): Promise<void> {
+    await tx.run(
+      `with seen as (
+         update alert_breaches set seen_by = $3, seen_at = $4 where alert_id = $1 and seen_at is null
+       )
+       update alerts set state = $2, handled_by = $3, handled_at = $4 where id = $1 and state <> $2`,
+      [alertId, kind, staffId, now]
+    );
   }
 
-  async recount(tx: Queryable, enrolmentId: string): Promise<void> {
-    await tx.run(
-      `update enrolments set (high_alerts, medium_alerts, low_alerts, has_unacknowledged_high) = (
-         select count(*) filter (where severity = 'high'),
-                count(*) filter (where severity = 'medium'),
-                count(*) filter (where severity = 'low'),
-                count(*) filter (where severity = 'high' and state = 'open') > 0
-         from alerts where enrolment_id = $1 and state <> 'resolved'
-       )
-       where id = $1`,
-      [enrolmentId]
-    );
+  async closeUnhandled(tx: Queryable, alertId: string): Promise<void> {
+    await tx.run(`update alerts set state = 'resolved' where id = $1`, [alertId]);
   }
 }

@@ -3,10 +3,16 @@ import type { Breach } from '@mendalong/shared/rules/breaches';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { StandingsRepository } from '#features/enrolments/standings.repository';
 import { LiveService } from '#features/notifications/live/live.service';
 import { Clock } from '#services/clock';
 import { AlertEventsRepository } from './alertEvents.repository';
-import { AlertingRepository, type Cause, type CausedBreach } from './alerting.repository';
+import {
+  AlertingRepository,
+  type Cause,
+  type CausedBreach,
+  type Handling,
+} from './alerting.repository';
 import { AlertDeliveryService } from './delivery/alertDelivery.service';
 
 /** Adherence can cross its threshold with every tick, and that should be one alert and not a heap. */
@@ -20,7 +26,8 @@ export class AlertingService {
     private readonly alerts: AlertingRepository,
     private readonly delivery: AlertDeliveryService,
     private readonly events: AlertEventsRepository,
-    private readonly live: LiveService
+    private readonly live: LiveService,
+    private readonly standings: StandingsRepository
   ) {}
 
   raise(tx: Queryable, enrolmentId: string, breaches: Breach[], cause: Cause): Promise<void> {
@@ -42,6 +49,18 @@ export class AlertingService {
     if (breaches.some(hasWords)) await this.live.refreshMembers(tx, [enrolmentId]);
   }
 
+  async markHandled(
+    tx: Queryable,
+    enrolmentId: string,
+    alertId: string,
+    handling: Handling
+  ): Promise<void> {
+    const now = this.clock.now();
+    await this.alerts.markHandled(tx, alertId, handling, now);
+    await this.events.add(tx, alertId, handling, now);
+    await this.recount(tx, enrolmentId);
+  }
+
   async closeAsRecovered(tx: Queryable, enrolmentId: string, alertId: string): Promise<void> {
     await this.alerts.closeUnhandled(tx, alertId);
     await this.events.add(tx, alertId, { kind: 'recovered' }, this.clock.now());
@@ -50,7 +69,7 @@ export class AlertingService {
 
   /** Brings the dashboard's counts, and the screens that show them, in line with the alerts. */
   async recount(tx: Queryable, enrolmentId: string): Promise<void> {
-    await this.alerts.recount(tx, enrolmentId);
+    await this.standings.recountAlerts(tx, enrolmentId);
     await this.live.refreshStaffOf(tx, enrolmentId);
   }
 

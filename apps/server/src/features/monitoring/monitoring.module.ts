@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
 import { NotificationsModule } from '#features/notifications/notifications.module';
 import { AdherenceRepository } from './adherence/adherence.repository';
 import { AdherenceService } from './adherence/adherence.service';
@@ -15,9 +16,10 @@ import { FallbacksService } from './delivery/fallbacks.service';
 import { RespondersRepository } from './delivery/responders.repository';
 import { MissingReadingsRepository } from './missingReadings/missingReadings.repository';
 import { MissingReadingsService } from './missingReadings/missingReadings.service';
+import { ReadingBreachesRepository } from './readingBreaches.repository';
 
 @Module({
-  imports: [NotificationsModule],
+  imports: [EnrolmentsModule, NotificationsModule],
   providers: [
     AdherenceRepository,
     AdherenceService,
@@ -33,6 +35,7 @@ import { MissingReadingsService } from './missingReadings/missingReadings.servic
     FallbacksService,
     MissingReadingsRepository,
     MissingReadingsService,
+    ReadingBreachesRepository,
     RespondersRepository,
   ],
   exports: [
@@ -41,6 +44,7 @@ import { MissingReadingsService } from './missingReadings/missingReadings.servic
     AlertEventsRepository,
     AlertingService,
     MissingReadingsService,
+    ReadingBreachesRepository,
   ],
 })
 export class MonitoringModule {}

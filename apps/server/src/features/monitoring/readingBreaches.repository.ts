@@ -14,7 +14,7 @@ const IS_OF_ANOTHER_SAMPLE = `exists (
     and stands_for ? 'mean' and started_at <> breach.occurred_at)`;
 
 @Injectable()
-export class ReadingAlertsRepository {
+export class ReadingBreachesRepository {
   /** Breaches that staff have been shown, of entries that are unchanged since. */
   known(db: Queryable, enrolmentId: string, entryIds: (string | null)[]): Promise<KnownBreach[]> {
     return db.rows(

@@ -26,7 +26,7 @@ import { UpdateNoticesService } from './updateNotices/updateNotices.service';
     UpdateNoticesRepository,
     UpdateNoticesService,
   ],
-  exports: [LiveService, MessagingService, NoticesService, UpdateNoticesService],
+  exports: [LiveService, MessagingService, NoticesService, PushesRepository, UpdateNoticesService],
 })
 export class NotificationsModule implements OnModuleInit {
   constructor(

@@ -13,6 +13,7 @@ import { InvitesRepository } from './invites/invites.repository';
 import { InvitesService } from './invites/invites.service';
 import { ProvidersRepository } from './providers/providers.repository';
 import { ContactsService } from './users/contacts.service';
+import { DetailsRepository } from './users/details.repository';
 import { PasswordsService } from './users/passwords.service';
 import { UsersRepository } from './users/users.repository';
 
@@ -25,6 +26,7 @@ import { UsersRepository } from './users/users.repository';
     ConsentRepository,
     ConsentService,
     ContactsService,
+    DetailsRepository,
     InvitesRepository,
     InvitesService,
     PasswordsService,
@@ -35,6 +37,8 @@ import { UsersRepository } from './users/users.repository';
     ColleaguesRepository,
     ConsentRepository,
     ContactsService,
+    DetailsRepository,
+    InvitesRepository,
     InvitesService,
     PasswordsService,
     ProvidersRepository,

@@ -10,7 +10,7 @@ import {
   type Enrolment,
 } from '#features/enrolments/enrolment';
 import { HistoryRepository } from '#features/enrolments/history.repository';
-import type { Adherence } from '#features/monitoring/adherence/adherence.repository';
+import { StandingsRepository, type Adherence } from '#features/enrolments/standings.repository';
 import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
 import { MissingReadingsService } from '#features/monitoring/missingReadings/missingReadings.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
@@ -30,6 +30,7 @@ export class CohortsService {
     private readonly history: HistoryRepository,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly missingReadings: MissingReadingsService,
+    private readonly standings: StandingsRepository,
     private readonly versions: VersionsRepository
   ) {}
 
@@ -58,7 +59,7 @@ export class CohortsService {
     const outdated = enrolments.filter(followsOldVersion);
     if (outdated.length === 0) return;
     await this.planAfresh(tx, await this.cohortOf(tx, first, outdated));
-    await this.enrolments.markPlanChanged(tx, idsOf(outdated));
+    await this.standings.markPlanChanged(tx, idsOf(outdated));
   }
 
   async planAfresh(tx: Queryable, cohort: Cohort): Promise<void> {
@@ -82,7 +83,7 @@ export class CohortsService {
     await this.issuedWork.withdrawLateTasks(tx, idsOf(cohort.enrolments));
     const tasks = await this.tasksToIssue(tx, cohort);
     await this.issuedWork.issueTasks(tx, pathway.versionId, tasks, { isAddedLate: false });
-    await this.enrolments.excuseSilence(tx, idsOf(unasked(cohort, tasks)), today);
+    await this.standings.excuseSilence(tx, idsOf(unasked(cohort, tasks)), today);
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), today);
     await this.issuedWork.release(tx, newReleases(cohort), today);
     const adherence = await this.adherence.judge(tx, joined(cohort), pathway.alertRules, today);
@@ -110,7 +111,7 @@ export class CohortsService {
     adherence: Adherence[]
   ): Promise<void> {
     const stageIds = enrolments.map(({ schedule }) => stageOn(pathway.stages, schedule, today).id);
-    await this.enrolments.markPlanned(tx, idsOf(enrolments), stageIds, adherence, {
+    await this.standings.markPlanned(tx, idsOf(enrolments), stageIds, adherence, {
       today,
       versionId: pathway.versionId,
     });

@@ -1,7 +1,7 @@
 import type { TaskKey } from '@mendalong/shared/contracts/taskKey';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { Space } from '#features/spaces/space';
+import type { Enrolment } from '#features/enrolments/enrolment';
 
 export interface CrossedMiss extends TaskKey {
   /** An earlier change of date withdrew it. Otherwise this one does. */
@@ -25,24 +25,24 @@ const CROSSED = `
 @Injectable()
 export class CrossedTasksRepository {
   /** Oldest first. */
-  misses(db: Queryable, space: Space, startDate: string): Promise<CrossedMiss[]> {
+  misses(db: Queryable, enrolment: Enrolment, startDate: string): Promise<CrossedMiss[]> {
     return db.rows(
       `select template_id as "templateId", due_date as "dueDate", is_for_other_date as "isReturning"
        from task_instances task where ${CROSSED} and state in ('due', 'missed')
        order by due_date`,
-      [space.enrolmentId, space.schedule.startDate, startDate, space.today]
+      [enrolment.enrolmentId, enrolment.schedule.startDate, startDate, enrolment.today]
     );
   }
 
   /** A finished task stays on record. It is marked too, so that a late undo makes no miss of it. */
-  async withdrawOrReturn(tx: Queryable, space: Space, startDate: string): Promise<void> {
+  async withdrawOrReturn(tx: Queryable, enrolment: Enrolment, startDate: string): Promise<void> {
     await tx.run(
       `update task_instances task
        set is_for_other_date = not is_for_other_date,
            is_withdrawn = not is_for_other_date,
            state = case state when 'missed' then 'due' when 'due' then 'missed' else state end
        where ${CROSSED}`,
-      [space.enrolmentId, space.schedule.startDate, startDate, space.today]
+      [enrolment.enrolmentId, enrolment.schedule.startDate, startDate, enrolment.today]
     );
   }
 }

@@ -1,7 +1,7 @@
 import type { GivenItem } from '@mendalong/shared/rules/planPreview';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { Space } from '#features/spaces/space';
+import type { Enrolment } from '#features/enrolments/enrolment';
 
 /** What a patient is not to be given twice for one start date. */
 @Injectable()
@@ -47,14 +47,13 @@ export class GivenWorkRepository {
 
   /**
    * Notes what counted for the start date that the patient is leaving, and stores what counts from
-   * now on. Every tick, answer and read mark stays on record.
+   * now on. Every tick and read mark stays on record.
    */
   async recount(
     tx: Queryable,
-    { enrolmentId, schedule }: Space,
-    given: GivenItem[]
+    { enrolmentId, schedule }: Enrolment,
+    counted: GivenItem[]
   ): Promise<void> {
-    const counted = given.filter((item) => item.counts);
     await tx.run(
       `with counted as (
          select * from unnest($3::uuid[], $4::date[]) as item (id, date)
@@ -63,11 +62,6 @@ export class GivenWorkRepository {
          set former_start_dates = former_start_dates || case when is_only_turn then array[$2::date] end,
              is_only_turn = (template_id, due_date) in (table counted)
          where enrolment_id = $1 and (is_only_turn or (template_id, due_date) in (table counted))
-       ), responses as (
-         update assessment_responses
-         set former_start_dates = former_start_dates || case when closes_turn then array[$2::date] end,
-             closes_turn = (assessment_id, due_date) in (table counted)
-         where enrolment_id = $1
        )
        update content_releases
        set former_start_dates = former_start_dates || case when not is_withdrawn then array[$2::date] end,

@@ -104,4 +104,16 @@ export class IssuedWorkRepository {
       ]
     );
   }
+
+  /** Stores whether any question about the item is still unanswered. */
+  async recountQuestions(tx: Queryable, enrolmentId: string, itemId: string): Promise<void> {
+    await tx.run(
+      `update content_releases set needs_answer = exists (
+         select from content_questions
+         where enrolment_id = $1 and content_item_id = $2 and answered_at is null
+       )
+       where enrolment_id = $1 and content_item_id = $2`,
+      [enrolmentId, itemId]
+    );
+  }
 }

@@ -5,21 +5,33 @@ import { replanAfterPublishJob } from '#features/pathways/pathways.jobs';
 import { PathwaysModule } from '#features/pathways/pathways.module';
 import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';
 import { CohortsService } from './cohorts.service';
+import { CrossedTasksRepository } from './crossedTasks.repository';
+import { GivenWorkRepository } from './givenWork.repository';
 import { IssuedWorkRepository } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';
 import { PlanningService } from './planning.service';
 import { PlanningJobsService } from './planningJobs.service';
+import { TasksRepository } from './tasks.repository';
 
 @Module({
   imports: [EnrolmentsModule, MonitoringModule, PathwaysModule],
   providers: [
     CohortsService,
+    CrossedTasksRepository,
+    GivenWorkRepository,
     IssuedWorkRepository,
     PlanningJobsService,
     PlanningRepository,
     PlanningService,
+    TasksRepository,
   ],
-  exports: [IssuedWorkRepository, PlanningService],
+  exports: [
+    CrossedTasksRepository,
+    GivenWorkRepository,
+    IssuedWorkRepository,
+    PlanningService,
+    TasksRepository,
+  ],
 })
 export class PlanningModule implements OnModuleInit {
   constructor(

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Enrolment } from '#features/enrolments/enrolment';
-import type { Adherence } from '#features/monitoring/adherence/adherence.repository';
 
 @Injectable()
 export class PlanningRepository {
@@ -94,53 +93,5 @@ export class PlanningRepository {
       'select from pathways where id = (select pathway_id from enrolments where id = $1) for share',
       [enrolmentId]
     );
-  }
-
-  /** It stores any new adherence too, as each write of an enrolment also writes its many indexes. */
-  async markPlanned(
-    tx: Queryable,
-    enrolmentIds: string[],
-    stageIds: string[],
-    adherence: Adherence[],
-    { today, versionId }: Pick<Enrolment, 'today' | 'versionId'>
-  ): Promise<void> {
-    await tx.run(
-      `update enrolments
-       set planned_through = $3, planned_version_id = $4, current_stage_id = planned.stage_id,
-           adherence_pct = case when judged.id is null then adherence_pct else judged.percent end
-       from unnest($1::uuid[], $2::uuid[]) as planned (id, stage_id)
-       left join unnest($5::uuid[], $6::integer[]) as judged (id, percent) on judged.id = planned.id
-       where enrolments.id = planned.id`,
-      [
-        enrolmentIds,
-        stageIds,
-        today,
-        versionId,
-        adherence.map(({ enrolmentId }) => enrolmentId),
-        adherence.map(({ percent }) => percent),
-      ]
-    );
-  }
-
-  /**
-   * A free day ends no silence that has let a task go by. As with readings, days before the first
-   * stage do not count, so a long postponement does end it.
-   */
-  async excuseSilence(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
-    await tx.run(
-      `update enrolments set quiet_since = $2
-       where id = any($1) and not exists (
-         select from task_instances
-         where enrolment_id = enrolments.id and not is_withdrawn and due_date > quiet_since
-           and due_date > (select through from excused_readings where enrolment_id = enrolments.id)
-       )`,
-      [enrolmentIds, today]
-    );
-  }
-
-  async markPlanChanged(tx: Queryable, enrolmentIds: string[]): Promise<void> {
-    await tx.run('update enrolments set plan_changed_on = planned_through where id = any($1)', [
-      enrolmentIds,
-    ]);
   }
 }

@@ -5,6 +5,7 @@ import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 import { isBehind, type Enrolment } from '#features/enrolments/enrolment';
 import { HistoryRepository } from '#features/enrolments/history.repository';
+import { StandingsRepository } from '#features/enrolments/standings.repository';
 import { Clock } from '#services/clock';
 import { CohortsService } from './cohorts.service';
 import { PlanningRepository } from './planning.repository';
@@ -16,7 +17,8 @@ export class PlanningService {
     private readonly clock: Clock,
     private readonly cohorts: CohortsService,
     private readonly enrolments: PlanningRepository,
-    private readonly history: HistoryRepository
+    private readonly history: HistoryRepository,
+    private readonly standings: StandingsRepository
   ) {}
 
   lock(tx: Queryable, enrolmentId: string): Promise<void> {
@@ -63,7 +65,7 @@ export class PlanningService {
     }
 
     await this.cohorts.planAfresh(tx, cohort);
-    await this.enrolments.markPlanChanged(tx, [enrolmentId]);
+    await this.standings.markPlanChanged(tx, [enrolmentId]);
   }
 
   private async get(tx: Queryable, enrolmentId: string): Promise<Enrolment> {

@@ -4,7 +4,7 @@ import type { Task, TaskChange, TaskRecord } from '@mendalong/shared/contracts/t
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
-import type { Space } from '#features/spaces/space';
+import type { Enrolment } from '#features/enrolments/enrolment';
 
 type TemplateTraits = Pick<TaskTemplate, 'kind' | 'keepsDates'>;
 
@@ -46,7 +46,7 @@ export class TasksRepository {
    * Adds nothing if the task exists, or its template was never on the patient's pathway. A one-off
    * that was done for a start date since put back is still asked for when its days come.
    */
-  async addAsWithdrawn(tx: Queryable, space: Space, record: TaskChange): Promise<void> {
+  async addAsWithdrawn(tx: Queryable, enrolment: Enrolment, record: TaskChange): Promise<void> {
     await tx.run(
       `insert into task_instances (enrolment_id, due_date, template_id, version_id, is_only_turn, is_withdrawn)
        select enrolment.id, $2, template.id, template.version_id,
@@ -56,7 +56,13 @@ export class TasksRepository {
        join pathway_versions version on version.id = template.version_id
        where template.id = $3 and version.id = $4 and version.pathway_id = $5
        on conflict do nothing`,
-      [space.enrolmentId, record.dueDate, record.templateId, record.versionId, space.pathwayId]
+      [
+        enrolment.enrolmentId,
+        record.dueDate,
+        record.templateId,
+        record.versionId,
+        enrolment.pathwayId,
+      ]
     );
   }
 

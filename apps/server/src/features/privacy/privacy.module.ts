@@ -1,7 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
+import { AccountsModule } from '#features/accounts/accounts.module';
 import { CircleModule } from '#features/circle/circle.module';
 import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
-import { EpisodesModule } from '#features/episodes/episodes.module';
 import { NotificationsModule } from '#features/notifications/notifications.module';
 import { PeopleModule } from '#features/people/people.module';
 import { PlanningModule } from '#features/planning/planning.module';
@@ -24,9 +24,9 @@ import { SuspensionService } from './deletion/suspension.service';
 
 @Module({
   imports: [
+    AccountsModule,
     CircleModule,
     EnrolmentsModule,
-    EpisodesModule,
     NotificationsModule,
     PeopleModule,
     PlanningModule,

@@ -9,7 +9,6 @@ import { DevicesService } from './devices/devices.service';
 import { MeasurementsController } from './measurements/measurements.controller';
 import { MeasurementsRepository } from './measurements/measurements.repository';
 import { MeasurementsService } from './measurements/measurements.service';
-import { ReadingAlertsRepository } from '#features/monitoring/readingBreaches.repository';
 import { ReadingAlertsService } from './measurements/readingAlerts.service';
 import { ProgressController } from './progress/progress.controller';
 import { ProgressRepository } from './progress/progress.repository';
@@ -25,7 +24,6 @@ import { ProgressService } from './progress/progress.service';
     MeasurementsService,
     ProgressRepository,
     ProgressService,
-    ReadingAlertsRepository,
     ReadingAlertsService,
   ],
   exports: [DevicesService, MeasurementsService, ProgressRepository, ReadingAlertsService],

@@ -1,8 +1,8 @@
 import { roleSchema } from '@mendalong/shared/contracts/profile';
 import { z } from 'zod';
 import type { Actor } from '#access/signedInUser';
+import type { HandOver } from '#features/enrolments/enrolments.repository';
 import type { Job } from '#jobs/job';
-import type { HandOver } from './roster.repository';
 
 export interface UnfinishedHandOver extends Required<HandOver> {
   actor: Actor;

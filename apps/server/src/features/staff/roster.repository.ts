@@ -1,18 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
-export interface HandOver {
-  fromId: string;
-  toId: string;
-  /** With none, every patient that `fromId` has. */
-  enrolmentIds?: string[];
-}
-
-export interface Reassignment {
-  movedIds: string[];
-  lockedIds: string[];
-}
-
 @Injectable()
 export class RosterRepository {
   async lock(tx: Queryable, providerId: string): Promise<void> {
@@ -36,24 +24,5 @@ export class RosterRepository {
       [staffId]
     );
     return cover?.id;
-  }
-
-  /** Passes over the enrolments that are locked. */
-  reassign(tx: Queryable, { fromId, toId, enrolmentIds }: HandOver): Promise<Reassignment> {
-    return tx.one(
-      `with theirs as (
-         select id from enrolments
-         where assigned_staff_id = $1 and ($3::uuid[] is null or id = any($3))
-       ), unlocked as (
-         select id from enrolments where id in (select id from theirs) and assigned_staff_id = $1
-         for no key update skip locked
-       ), moved as (
-         update enrolments set assigned_staff_id = $2 where id in (select id from unlocked)
-         returning id
-       )
-       select array(select id from moved) as "movedIds",
-              array(select id from theirs except select id from moved) as "lockedIds"`,
-      [fromId, toId, enrolmentIds]
-    );
   }
 }

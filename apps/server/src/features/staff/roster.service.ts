@@ -3,6 +3,11 @@ import type { Actor } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { LockUnavailable } from '#database/failures';
 import { Refusal } from '#errors/refusal';
+import {
+  EnrolmentsRepository,
+  type HandOver,
+  type Reassignment,
+} from '#features/enrolments/enrolments.repository';
 import { HistoryRepository } from '#features/enrolments/history.repository';
 import { AlertDeliveryService } from '#features/monitoring/delivery/alertDelivery.service';
 import { LiveService } from '#features/notifications/live/live.service';
@@ -12,7 +17,7 @@ import { SpacesService } from '#features/spaces/spaces.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
 import { finishHandOverJob, type UnfinishedHandOver } from './roster.jobs';
-import { RosterRepository, type HandOver, type Reassignment } from './roster.repository';
+import { RosterRepository } from './roster.repository';
 import { lastAdmin } from './staff.reasons';
 
 /** Whoever leaves, a provider keeps an administrator and every patient keeps a member of staff. */
@@ -23,6 +28,7 @@ export class RosterService {
     private readonly clock: Clock,
     private readonly colleagues: ColleaguesRepository,
     private readonly delivery: AlertDeliveryService,
+    private readonly enrolments: EnrolmentsRepository,
     private readonly history: HistoryRepository,
     private readonly jobs: JobsRepository,
     private readonly live: LiveService,
@@ -98,7 +104,7 @@ export class RosterService {
     actor: Actor,
     handOver: HandOver
   ): Promise<Reassignment> {
-    const reassignment = await this.roster.reassign(tx, handOver);
+    const reassignment = await this.enrolments.handOver(tx, handOver);
     await this.history.recordHandOvers(tx, reassignment.movedIds, actor.id, this.clock.now());
     await this.announceDutyChange(tx, actor.providerId);
     await this.spaces.recordChangeToMany(tx, actor, reassignment.movedIds, 'assignment');

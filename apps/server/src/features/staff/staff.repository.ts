@@ -1,5 +1,5 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
-import type { StaffDetail, StaffRole, StaffSummary } from '@mendalong/shared/contracts/staff';
+import type { StaffDetail, StaffSummary } from '@mendalong/shared/contracts/staff';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
@@ -28,23 +28,6 @@ export class StaffRepository {
       `select ${SUMMARY_COLUMNS}, email, phone from users
        where provider_id = $1 and id = $2 and role in ('staff', 'admin')`,
       [providerId, staffId]
-    );
-  }
-
-  async setRole(tx: Queryable, staffId: string, role: StaffRole): Promise<void> {
-    await tx.run('update users set role = $2 where id = $1', [staffId, role]);
-  }
-
-  async releaseFromCover(tx: Queryable, staffId: string): Promise<void> {
-    await tx.run('update users set cover_id = null where cover_id = $1', [staffId]);
-  }
-
-  /** False if they joined in the meantime. */
-  async deleteInvited(tx: Queryable, staffId: string): Promise<boolean> {
-    // Joining locks the invite before the account, so this does too.
-    await tx.run('select from invites where user_id = $1 for update', [staffId]);
-    return (
-      (await tx.run(`delete from users where id = $1 and status = 'invited'`, [staffId])) === 1
     );
   }
 }

@@ -79,14 +79,15 @@ export class StaffService {
   /** Removes the unused account too, so that a mistyped invite can be made again. */
   cancelInvite(admin: SignedInUser, staffId: string): Promise<void> {
     return this.change(admin, staffId, async (tx) => {
-      if (!(await this.staff.deleteInvited(tx, staffId))) throw new Refusal(staffStatusChanged);
+      if (!(await this.colleagues.deleteInvited(tx, staffId)))
+        throw new Refusal(staffStatusChanged);
     });
   }
 
   setRole(admin: SignedInUser, staffId: string, role: StaffRole): Promise<void> {
     return this.change(admin, staffId, async (tx) => {
       if (role !== 'admin') await this.roster.requireAnotherAdmin(tx, admin.providerId, staffId);
-      await this.staff.setRole(tx, staffId, role);
+      await this.colleagues.setRole(tx, staffId, role);
     });
   }
 
@@ -97,7 +98,7 @@ export class StaffService {
       await this.roster.requireAnotherAdmin(tx, providerId, staffId);
       await this.users.setStatus(tx, staffId, 'deactivated');
       await this.sessions.endAll(tx, staffId);
-      await this.staff.releaseFromCover(tx, staffId);
+      await this.colleagues.releaseFromCover(tx, staffId);
 
       const toId = successorId ?? (await this.roster.defaultSuccessor(tx, providerId, staffId));
       const canTakeOver = await this.colleagues.lockActive(tx, providerId, toId);

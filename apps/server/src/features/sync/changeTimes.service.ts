@@ -1,9 +1,9 @@
 import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import { correctedTime, steadySkew } from '@mendalong/shared/rules/clockSkew';
 import { Injectable } from '@nestjs/common';
+import { PhoneClocksRepository, type PhoneClock } from '#access/phoneClocks.repository';
 import { Database } from '#database/database';
 import { Clock } from '#services/clock';
-import { PhoneClocksRepository, type PhoneClock } from '#access/phoneClocks.repository';
 
 @Injectable()
 export class ChangeTimesService {

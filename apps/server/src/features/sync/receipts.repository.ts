@@ -20,8 +20,4 @@ export class ReceiptsRepository {
       clientIds,
     ]);
   }
-
-  async markHeardFrom(tx: Queryable, enrolmentId: string, today: string): Promise<void> {
-    await tx.run('update enrolments set quiet_since = $2 where id = $1', [enrolmentId, today]);
-  }
 }

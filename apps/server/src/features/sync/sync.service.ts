@@ -13,8 +13,9 @@ import type { SignedInUser } from '#access/signedInUser';
 import { isDataFault, LockUnavailable } from '#database/failures';
 import { describeInvalidInput, describeReason } from '#errors/errorReply';
 import { InvalidInput, Refusal, type Reason } from '#errors/refusal';
+import { StandingsRepository } from '#features/enrolments/standings.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
-import { type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
+import type { SyncContext, RefusedRecord } from '#features/spaces/syncedRecords';
 import { Logger } from '#services/logger';
 import { ChangeTimesService } from './changeTimes.service';
 import { ReceiptsRepository } from './receipts.repository';
@@ -28,7 +29,8 @@ export class SyncService {
     private readonly changeTimes: ChangeTimesService,
     private readonly receipts: ReceiptsRepository,
     private readonly savers: SaversService,
-    private readonly spaces: SpacesService
+    private readonly spaces: SpacesService,
+    private readonly standings: StandingsRepository
   ) {}
 
   async receive(user: SignedInUser, request: SyncRequest, language: Language): Promise<SyncReply> {
@@ -114,7 +116,7 @@ export class SyncService {
     // That a carer has read something says nothing of how the patient is.
     const isHeardFrom = unseen.some((record) => space.role === 'patient' || !isReadMark(record));
     if (isHeardFrom && space.quietSince !== space.today) {
-      await this.receipts.markHeardFrom(tx, space.enrolmentId, space.today);
+      await this.standings.markHeardFrom(tx, space.enrolmentId, space.today);
     }
 
     const refused = await this.savers.save(context, unseen);

@@ -16,7 +16,6 @@ import { TaskNotesController } from './tasks/taskNotes.controller';
 import { TaskNotesRepository } from './tasks/taskNotes.repository';
 import { TaskNotesService } from './tasks/taskNotes.service';
 import { TasksController } from './tasks/tasks.controller';
-import { TasksRepository } from '#features/planning/tasks.repository';
 import { TasksService } from './tasks/tasks.service';
 import { TodayController } from './today.controller';
 import { TodayRepository } from './today.repository';
@@ -40,11 +39,16 @@ import { TodayService } from './today.service';
     SeenReportsService,
     TaskNotesRepository,
     TaskNotesService,
-    TasksRepository,
     TasksService,
     TodayRepository,
     TodayService,
   ],
-  exports: [DismissalsService, ResponsesService, TaskNotesService, TasksService],
+  exports: [
+    DismissalsService,
+    ResponsesRepository,
+    ResponsesService,
+    TaskNotesService,
+    TasksService,
+  ],
 })
 export class TodayModule {}

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
 import { MonitoringModule } from '#features/monitoring/monitoring.module';
 import { PathwaysModule } from '#features/pathways/pathways.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
@@ -9,18 +10,16 @@ import { DashboardController } from './dashboard/dashboard.controller';
 import { DashboardRepository } from './dashboard/dashboard.repository';
 import { DashboardService } from './dashboard/dashboard.service';
 import { ThresholdsController } from './thresholds/thresholds.controller';
-import { ThresholdsRepository } from './thresholds/thresholds.repository';
 import { ThresholdsService } from './thresholds/thresholds.service';
 
 @Module({
-  imports: [MonitoringModule, PathwaysModule, SpacesModule],
+  imports: [EnrolmentsModule, MonitoringModule, PathwaysModule, SpacesModule],
   controllers: [AlertsController, DashboardController, ThresholdsController],
   providers: [
     AlertsRepository,
     AlertsService,
     DashboardRepository,
     DashboardService,
-    ThresholdsRepository,
     ThresholdsService,
   ],
   exports: [AlertsRepository, DashboardService],

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { hashSecret } from '#access/secrets';
 import { Database, type Queryable } from '#database/database';
 import { Refusal } from '#errors/refusal';
+import { InvitesRepository } from '#features/people/invites/invites.repository';
 import { PlanningService } from '#features/planning/planning.service';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
@@ -19,6 +20,7 @@ export class InviteProofsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly invites: InvitesRepository,
     private readonly joins: JoinRepository,
     private readonly limits: RateLimitsService,
     private readonly planning: PlanningService
@@ -42,7 +44,7 @@ export class InviteProofsService {
       if (dateOfBirth === provingBirthDate) return null;
 
       const isVoid = wrongBirthDates + 1 >= WRONG_BIRTH_DATES_ALLOWED;
-      await this.joins.countWrongBirthDate(tx, invite.id, isVoid ? 'revoked' : 'sent');
+      await this.invites.countWrongBirthDate(tx, invite.id, isVoid ? 'revoked' : 'sent');
       return isVoid ? inviteEnded('voided', invite.purpose) : wrongBirthDate;
     });
     if (reason) throw new Refusal(reason);

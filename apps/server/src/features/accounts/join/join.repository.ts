@@ -47,27 +47,4 @@ export class JoinRepository {
   async lock(tx: Queryable, inviteId: string): Promise<void> {
     await tx.run('select from invites where id = $1 for update', [inviteId]);
   }
-
-  async countWrongBirthDate(
-    db: Queryable,
-    inviteId: string,
-    state: Invite['state']
-  ): Promise<void> {
-    await db.run(
-      'update invites set wrong_birth_dates = wrong_birth_dates + 1, state = $2 where id = $1',
-      [inviteId, state]
-    );
-  }
-
-  async markAccepted(db: Queryable, inviteId: string): Promise<void> {
-    await db.run(`update invites set state = 'accepted' where id = $1`, [inviteId]);
-  }
-
-  async activateEnrolment(db: Queryable, enrolmentId: string, now: Date): Promise<void> {
-    await db.run(
-      `update enrolments set status = 'active', joined_at = $2, quiet_since = planned_through
-       where id = $1 and status = 'invited'`,
-      [enrolmentId, now]
-    );
-  }
 }

@@ -14,7 +14,9 @@ import type { Actor, SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { Refusal, type Reason } from '#errors/refusal';
 import { CircleService } from '#features/circle/circle.service';
+import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
 import { LiveService } from '#features/notifications/live/live.service';
+import { InvitesRepository } from '#features/people/invites/invites.repository';
 import { PasswordsService } from '#features/people/users/passwords.service';
 import { UsersRepository } from '#features/people/users/users.repository';
 import { PlanningService } from '#features/planning/planning.service';
@@ -29,7 +31,6 @@ import {
   inviteForSomeoneElse,
   ownInviteWaiting,
 } from './join.reasons';
-import { JoinRepository } from './join.repository';
 
 @Injectable()
 export class JoinService {
@@ -37,7 +38,8 @@ export class JoinService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly circle: CircleService,
-    private readonly joins: JoinRepository,
+    private readonly enrolments: EnrolmentsRepository,
+    private readonly invites: InvitesRepository,
     private readonly live: LiveService,
     private readonly planning: PlanningService,
     private readonly profiles: ProfileService,
@@ -110,7 +112,7 @@ export class JoinService {
   }
 
   private async grant(tx: Queryable, invite: Invite, user: Actor): Promise<void> {
-    await this.joins.markAccepted(tx, invite.id);
+    await this.invites.markAccepted(tx, invite.id);
     if (invite.purpose === 'carer') await this.circle.admit(tx, user, invite);
     else if (invite.enrolmentId) await this.beginEpisode(tx, user, invite.enrolmentId);
   }
@@ -118,7 +120,7 @@ export class JoinService {
   private async beginEpisode(tx: Queryable, patient: Actor, enrolmentId: string): Promise<void> {
     // Brought up to today while still only invited, so that nothing is missed before joining.
     await this.planning.lockUpToDate(tx, enrolmentId);
-    await this.joins.activateEnrolment(tx, enrolmentId, this.clock.now());
+    await this.enrolments.markJoined(tx, enrolmentId, this.clock.now());
     await this.planning.planJoined(tx, enrolmentId);
     await this.spaces.recordChangeToMany(tx, patient, [enrolmentId], 'joined');
     await this.live.refreshStaff(tx, patient.providerId);

@@ -9,6 +9,7 @@ import { Database } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { MessagingService } from '#features/notifications/messaging/messaging.service';
 import { ProvidersRepository } from '#features/people/providers/providers.repository';
+import { DetailsRepository } from '#features/people/users/details.repository';
 import { UsersRepository } from '#features/people/users/users.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 
@@ -16,6 +17,7 @@ import { SpacesService } from '#features/spaces/spaces.service';
 export class ProfileService {
   constructor(
     private readonly database: Database,
+    private readonly details: DetailsRepository,
     private readonly messaging: MessagingService,
     private readonly providers: ProvidersRepository,
     private readonly sessions: SessionsService,
@@ -38,7 +40,9 @@ export class ProfileService {
   async welcome(token: string, chosenLanguage: Language | undefined): Promise<SignedIn> {
     const user = await this.sessions.userFor(token);
     if (!user) throw new Refusal(signInExpired);
-    if (chosenLanguage) await this.users.setLanguage(this.database, user.id, chosenLanguage);
+    if (chosenLanguage) {
+      await this.details.setPreferences(this.database, user.id, { language: chosenLanguage });
+    }
     return { outcome: 'signed_in', token, profile: await this.get(user) };
   }
 }

@@ -5,19 +5,19 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { InvalidInput, Refusal } from '#errors/refusal';
 import { NoticesService } from '#features/notifications/notices/notices.service';
+import { DetailsRepository } from '#features/people/users/details.repository';
 import { PasswordsService } from '#features/people/users/passwords.service';
 import { UsersRepository } from '#features/people/users/users.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { AttemptsService } from '../signIn/attempts.service';
 import { accountLocked, lastTryFailed } from '../signIn/signIn.reasons';
-import { AccountRepository } from './account.repository';
 
 @Injectable()
 export class AccountService {
   constructor(
     private readonly database: Database,
-    private readonly accounts: AccountRepository,
     private readonly attempts: AttemptsService,
+    private readonly details: DetailsRepository,
     private readonly notices: NoticesService,
     private readonly passwords: PasswordsService,
     private readonly sessions: SessionsService,
@@ -26,12 +26,12 @@ export class AccountService {
   ) {}
 
   setPreferences(user: SignedInUser, preferences: Preferences): Promise<void> {
-    return this.accounts.setPreferences(this.database, user.id, preferences);
+    return this.details.setPreferences(this.database, user.id, preferences);
   }
 
   setName(user: SignedInUser, name: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      await this.accounts.setName(tx, user.id, name);
+      await this.details.setName(tx, user.id, name);
       await this.spaces.recordForPatient(tx, user, user.id, 'details');
     });
   }
@@ -54,7 +54,7 @@ export class AccountService {
   async requirePassword(user: SignedInUser, password: string): Promise<void> {
     const triesLeft = await this.attempts.take(user.id);
     if (triesLeft === 0) throw new Refusal(accountLocked);
-    const passwordHash = await this.accounts.passwordHash(this.database, user.id);
+    const passwordHash = await this.users.passwordHash(this.database, user.id);
     const isRight = await this.passwords.isRight(passwordHash, password);
     if (!isRight && triesLeft === 1) throw new Refusal(lastTryFailed);
     if (!isRight) throw InvalidInput.at('currentPassword', 'passwordWrong');

@@ -1,7 +1,6 @@
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import { refuseTakenContact } from '#features/people/users/users.repository';
 
 export interface NewAddress {
   channel: Channel;
@@ -51,18 +50,8 @@ export class AddressChangesRepository {
     );
   }
 
-  async apply(tx: Queryable, userId: string, { channel, address }: NewAddress): Promise<void> {
-    await tx
-      .run(
-        `with finished as (delete from address_changes where user_id = $1)
-         update users
-         set email = case $2 when 'email' then $3 else email end,
-             phone = case $2 when 'sms' then $3 else phone end,
-             proven_addresses = array_append(proven_addresses, $3)
-         where id = $1`,
-        [userId, channel, address]
-      )
-      .catch(refuseTakenContact);
+  async finish(tx: Queryable, userId: string): Promise<void> {
+    await tx.run('delete from address_changes where user_id = $1', [userId]);
   }
 
   async deleteExpired(db: Queryable, now: Date): Promise<void> {

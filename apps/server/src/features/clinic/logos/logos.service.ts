@@ -7,7 +7,6 @@ import { LiveService } from '#features/notifications/live/live.service';
 import { ProvidersRepository } from '#features/people/providers/providers.repository';
 import { MediaFiles } from '#uploads/mediaFiles';
 import { LOGO } from './logoFile';
-import { LogosRepository } from './logos.repository';
 
 @Injectable()
 export class LogosService {
@@ -15,13 +14,12 @@ export class LogosService {
     private readonly database: Database,
     private readonly files: MediaFiles,
     private readonly live: LiveService,
-    private readonly logos: LogosRepository,
     private readonly providers: ProvidersRepository
   ) {}
 
   /** One that cannot be redrawn is removed, because anyone could still fetch its tags. */
   async redrawStored(providerId: string): Promise<void> {
-    const fileName = await this.logos.fileOf(this.database, providerId);
+    const fileName = await this.providers.logoFile(this.database, providerId);
     if (!fileName) return;
     try {
       await this.files.rewriteStored(LOGO, fileName);
@@ -33,13 +31,13 @@ export class LogosService {
 
   async set(providerId: string, upload: IncomingMessage): Promise<Provider> {
     const replaced = await this.files.receive(upload, LOGO, ({ fileName }) =>
-      this.logos.set(this.database, providerId, fileName)
+      this.providers.setLogoFile(this.database, providerId, fileName)
     );
     return this.finishChange(providerId, replaced);
   }
 
   async remove(providerId: string): Promise<Provider> {
-    const replaced = await this.logos.set(this.database, providerId, null);
+    const replaced = await this.providers.setLogoFile(this.database, providerId, null);
     return this.finishChange(providerId, replaced);
   }
 

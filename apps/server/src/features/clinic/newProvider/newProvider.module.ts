@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
 import { PeopleModule } from '#features/people/people.module';
 import { ClinicModule } from '../clinic.module';
-import { NewProviderRepository } from './newProvider.repository';
 import { NewProviderService } from './newProvider.service';
 
 /** The root of the `create-provider` command. The server has no route that creates a provider. */
 @Module({
   imports: [ClinicModule, PeopleModule],
-  providers: [NewProviderRepository, NewProviderService],
+  providers: [NewProviderService],
 })
 export class NewProviderModule {}

@@ -10,7 +10,6 @@ import { UsersRepository } from '#features/people/users/users.repository';
 import { Clock } from '#services/clock';
 import { PlacesService } from '../places/places.service';
 import { readProviderPhones } from '../settings/providerPhones';
-import { NewProviderRepository } from './newProvider.repository';
 import type { CommandOptions } from './commandOptions';
 
 const DELIVERY_WAIT_MS = 2 * MINUTE_MS;
@@ -21,7 +20,6 @@ export class NewProviderService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly newProviders: NewProviderRepository,
     private readonly invites: InvitesService,
     private readonly places: PlacesService,
     private readonly providers: ProvidersRepository,
@@ -59,13 +57,13 @@ export class NewProviderService {
 
   /** A provider that nobody has joined holds nothing but an invite, so it can be made afresh. */
   private async clearEarlierAttempt(tx: Queryable, name: string): Promise<void> {
-    const namesake = await this.newProviders.lockNamesake(tx, name);
+    const namesake = await this.providers.lockNamesake(tx, name);
     if (namesake?.isOpen) {
       throw new SetupProblem(
         `${name} already exists, and its administrator has joined. They can invite others from the app.`
       );
     }
-    if (namesake) await this.newProviders.deleteUnopened(tx, namesake.id);
+    if (namesake) await this.providers.deleteUnopened(tx, namesake.id);
   }
 
   /** The invite is a job like any other, which this process or a running server may take. */

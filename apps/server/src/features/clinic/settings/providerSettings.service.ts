@@ -7,7 +7,6 @@ import { ProvidersRepository } from '#features/people/providers/providers.reposi
 import { Clock } from '#services/clock';
 import { PlacesService } from '../places/places.service';
 import { readProviderPhones } from './providerPhones';
-import { ProviderSettingsRepository } from './providerSettings.repository';
 
 /** Each change returns the provider as it then is. */
 @Injectable()
@@ -17,30 +16,29 @@ export class ProviderSettingsService {
     private readonly clock: Clock,
     private readonly live: LiveService,
     private readonly places: PlacesService,
-    private readonly providers: ProvidersRepository,
-    private readonly settings: ProviderSettingsRepository
+    private readonly providers: ProvidersRepository
   ) {}
 
   async setDetails(providerId: string, typed: ProviderDetails): Promise<Provider> {
     const { country } = await this.providers.get(this.database, providerId);
     const details = { ...typed, ...readProviderPhones(typed, country) };
-    await this.settings.setDetails(this.database, providerId, details);
+    await this.providers.setDetails(this.database, providerId, details);
     return this.finishChange(providerId);
   }
 
   async setColor(providerId: string, color: string): Promise<Provider> {
-    await this.settings.setColor(this.database, providerId, color);
+    await this.providers.setColor(this.database, providerId, color);
     return this.finishChange(providerId);
   }
 
   async setCountry(providerId: string, country: string): Promise<Provider> {
-    await this.settings.setCountry(this.database, providerId, country);
+    await this.providers.setCountry(this.database, providerId, country);
     return this.finishChange(providerId);
   }
 
   async setTimeZone(providerId: string, typed: string): Promise<Provider> {
     const timeZone = await this.places.readTimeZone(typed);
-    await this.settings.setTimeZone(this.database, providerId, timeZone, this.clock.now());
+    await this.providers.setTimeZone(this.database, providerId, timeZone, this.clock.now());
     return this.finishChange(providerId);
   }
 

@@ -12,19 +12,17 @@ import { Refusal } from '#errors/refusal';
 import { ConsentRepository } from '#features/people/consent/consent.repository';
 import { Clock } from '#services/clock';
 import { termsAlreadyReplaced, termsUnchanged } from './terms.reasons';
-import { TermsRepository } from './terms.repository';
 
 @Injectable()
 export class TermsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly consents: ConsentRepository,
-    private readonly terms: TermsRepository
+    private readonly consents: ConsentRepository
   ) {}
 
   versions(admin: SignedInUser, offset: number): Promise<Page<TermsVersion>> {
-    return this.terms.page(this.database, admin.providerId, offset);
+    return this.consents.pageOfTerms(this.database, admin.providerId, offset);
   }
 
   /** Everyone else has to accept the new version. Its author does so by publishing it. */
@@ -37,7 +35,12 @@ export class TermsService {
         throw new Refusal(termsUnchanged);
       }
 
-      const version = await this.terms.publish(tx, admin.providerId, newTerms, this.clock.now());
+      const version = await this.consents.publishTerms(
+        tx,
+        admin.providerId,
+        newTerms,
+        this.clock.now()
+      );
       if (!version) throw new Refusal(termsAlreadyReplaced);
       await this.consents.record(tx, admin.id, version, this.clock.now());
     });

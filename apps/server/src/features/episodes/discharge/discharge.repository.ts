@@ -10,11 +10,4 @@ export class DischargeRepository {
     );
     return alert !== undefined;
   }
-
-  async markDischarged(tx: Queryable, enrolmentId: string, now: Date): Promise<void> {
-    await tx.run(
-      `update enrolments set status = 'discharged', discharged_at = $2, is_paused = false where id = $1`,
-      [enrolmentId, now]
-    );
-  }
 }

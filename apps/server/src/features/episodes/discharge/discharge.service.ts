@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Refusal } from '#errors/refusal';
+import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
 import { HistoryRepository } from '#features/enrolments/history.repository';
 import { InvitesService } from '#features/people/invites/invites.service';
 import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
@@ -15,6 +16,7 @@ export class DischargeService {
   constructor(
     private readonly clock: Clock,
     private readonly discharges: DischargeRepository,
+    private readonly enrolments: EnrolmentsRepository,
     private readonly history: HistoryRepository,
     private readonly invites: InvitesService,
     private readonly issuedWork: IssuedWorkRepository,
@@ -31,7 +33,7 @@ export class DischargeService {
       }
       await this.issuedWork.withdrawTasks(tx, [enrolmentId], space.today);
       await this.invites.revokeAllInto(tx, enrolmentId);
-      await this.discharges.markDischarged(tx, enrolmentId, this.clock.now());
+      await this.enrolments.markDischarged(tx, enrolmentId, this.clock.now());
       await this.history.record(tx, space, staff.id, { kind: 'discharged' });
       await this.notices.announce(tx, enrolmentId);
     });

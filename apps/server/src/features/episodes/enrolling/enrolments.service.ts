@@ -9,22 +9,23 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
-import { PathwaysRepository } from '#features/pathways/pathways.repository';
-import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
-import { InvitesService } from '#features/people/invites/invites.service';
-import { refuseFutureBirthDate } from '#features/people/users/birthDates';
-import { ContactsService } from '#features/people/users/contacts.service';
-import { UsersRepository } from '#features/people/users/users.repository';
-import { PlanningService } from '#features/planning/planning.service';
-import { awaitingDeletion } from '#features/spaces/spaces.reasons';
-import { SpacesService } from '#features/spaces/spaces.service';
-import { Clock } from '#services/clock';
 import {
   alreadyEnrolled,
   noAddress,
   noInviteNeeded,
 } from '#features/enrolments/enrolments.reasons';
 import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
+import { PathwaysRepository } from '#features/pathways/pathways.repository';
+import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
+import { InvitesService } from '#features/people/invites/invites.service';
+import { refuseFutureBirthDate } from '#features/people/users/birthDates';
+import { ContactsService } from '#features/people/users/contacts.service';
+import { DetailsRepository } from '#features/people/users/details.repository';
+import { UsersRepository } from '#features/people/users/users.repository';
+import { PlanningService } from '#features/planning/planning.service';
+import { awaitingDeletion } from '#features/spaces/spaces.reasons';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
 import { isSamePerson } from './returning';
 
 @Injectable()
@@ -34,6 +35,7 @@ export class EnrolmentsService {
     private readonly clock: Clock,
     private readonly colleagues: ColleaguesRepository,
     private readonly contacts: ContactsService,
+    private readonly details: DetailsRepository,
     private readonly enrolments: EnrolmentsRepository,
     private readonly invites: InvitesService,
     private readonly pathways: PathwaysRepository,
@@ -52,7 +54,7 @@ export class EnrolmentsService {
 
       const userId = await this.accountFor(tx, staff.providerId, request);
       if (request.recordNumber) {
-        await this.users.setRecordNumber(tx, userId, request.recordNumber);
+        await this.details.setRecordNumber(tx, userId, request.recordNumber);
       }
       const enrolmentId = await this.enrolments.insert(
         tx,

@@ -3,21 +3,21 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
+import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
 import { HistoryRepository } from '#features/enrolments/history.repository';
 import { NoticesService } from '#features/notifications/notices/notices.service';
 import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { RosterService } from '#features/staff/roster.service';
 import { Clock } from '#services/clock';
-import { AssignmentsRepository } from './assignments.repository';
 
 @Injectable()
 export class AssignmentsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly assignments: AssignmentsRepository,
     private readonly colleagues: ColleaguesRepository,
+    private readonly enrolments: EnrolmentsRepository,
     private readonly history: HistoryRepository,
     private readonly notices: NoticesService,
     private readonly roster: RosterService,
@@ -30,7 +30,7 @@ export class AssignmentsService {
       if (!isActive) throw new Refusal(notFound);
 
       await this.spaces.lockForChange(tx, staff, enrolmentId, 'assignment');
-      const hasMoved = await this.assignments.assign(tx, enrolmentId, colleagueId);
+      const hasMoved = await this.enrolments.assign(tx, enrolmentId, colleagueId);
       if (!hasMoved) return;
 
       await this.history.recordHandOvers(tx, [enrolmentId], staff.id, this.clock.now());

@@ -14,23 +14,21 @@ import { MessagingService } from '#features/notifications/messaging/messaging.se
 import { InvitesService } from '#features/people/invites/invites.service';
 import { refuseFutureBirthDate } from '#features/people/users/birthDates';
 import { ContactsService } from '#features/people/users/contacts.service';
-import { UsersRepository } from '#features/people/users/users.repository';
+import { DetailsRepository } from '#features/people/users/details.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
 import { detailsChanged } from './corrections.reasons';
-import { CorrectionsRepository } from '#features/people/users/details.repository';
 
 @Injectable()
 export class CorrectionsService {
   constructor(
     private readonly clock: Clock,
     private readonly contacts: ContactsService,
-    private readonly corrections: CorrectionsRepository,
+    private readonly details: DetailsRepository,
     private readonly invites: InvitesService,
     private readonly live: LiveService,
     private readonly messaging: MessagingService,
-    private readonly spaces: SpacesService,
-    private readonly users: UsersRepository
+    private readonly spaces: SpacesService
   ) {}
 
   correctDetails(
@@ -40,13 +38,13 @@ export class CorrectionsService {
   ): Promise<void> {
     refuseFutureBirthDate(typed.dateOfBirth, this.clock.now());
     return this.spaces.change(staff, enrolmentId, 'details', async (tx, { patientId }) => {
-      const { country, ...stored } = await this.corrections.lockDetails(tx, patientId);
+      const { country, ...stored } = await this.details.lock(tx, patientId);
       const contact = await this.contacts.read(tx, staff.providerId, typed);
       const details = merge(seen ?? stored, { ...typed, ...contact }, stored, country);
       this.refuseUnreachable(details);
 
-      await this.corrections.setDetails(tx, patientId, details);
-      await this.users.setRecordNumber(tx, patientId, details.recordNumber ?? '');
+      await this.details.correct(tx, patientId, details);
+      await this.details.setRecordNumber(tx, patientId, details.recordNumber ?? '');
       await this.live.refreshStaff(tx, staff.providerId);
 
       // A code that went to the wrong address is in a stranger's hands.

@@ -5,12 +5,13 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
-import type { Space } from '#features/spaces/space';
 import {
   CrossedTasksRepository,
   type CrossedMiss,
 } from '#features/planning/crossedTasks.repository';
 import { GivenWorkRepository } from '#features/planning/givenWork.repository';
+import type { Space } from '#features/spaces/space';
+import { ResponsesRepository } from '#features/today/responses/responses.repository';
 
 interface PastWork {
   given: GivenItem[];
@@ -24,6 +25,7 @@ export class PastWorkService {
     private readonly adherence: AdherenceService,
     private readonly crossedTasks: CrossedTasksRepository,
     private readonly givenWork: GivenWorkRepository,
+    private readonly responses: ResponsesRepository,
     private readonly versions: VersionsRepository
   ) {}
 
@@ -47,7 +49,9 @@ export class PastWorkService {
   /** `space` still holds the old start date. */
   async carryOver(tx: Queryable, space: Space, startDate: string): Promise<void> {
     const { given, misses } = await this.foresee(tx, space, startDate);
-    await this.givenWork.recount(tx, space, given);
+    const counted = given.filter((item) => item.counts);
+    await this.givenWork.recount(tx, space, counted);
+    await this.responses.recount(tx, space, counted);
     await this.crossedTasks.withdrawOrReturn(tx, space, startDate);
     if (misses.length === 0) return;
 

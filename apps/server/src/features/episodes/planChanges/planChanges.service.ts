@@ -6,6 +6,7 @@ import type { Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 import { HistoryRepository } from '#features/enrolments/history.repository';
+import { PlanChangesRepository } from '#features/enrolments/planChanges.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { PlanningService } from '#features/planning/planning.service';
 import type { Space } from '#features/spaces/space';
@@ -14,7 +15,6 @@ import { alreadyDischarged } from '../discharge/discharge.reasons';
 import { PlanNoticesService } from '../planNotices/planNotices.service';
 import { PastWorkService } from './pastWork.service';
 import { notUnderWay } from './planChanges.reasons';
-import { PlanChangesRepository } from '#features/enrolments/planChanges.repository';
 
 @Injectable()
 export class PlanChangesService {

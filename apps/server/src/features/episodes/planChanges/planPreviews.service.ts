@@ -4,10 +4,10 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
-import type { Space } from '#features/spaces/space';
-import { SpacesService } from '#features/spaces/spaces.service';
 import type { CrossedMiss } from '#features/planning/crossedTasks.repository';
 import { GivenWorkRepository } from '#features/planning/givenWork.repository';
+import type { Space } from '#features/spaces/space';
+import { SpacesService } from '#features/spaces/spaces.service';
 import { PastWorkService } from './pastWork.service';
 import { PlanChangesService } from './planChanges.service';
 

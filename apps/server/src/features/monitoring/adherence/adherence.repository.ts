@@ -3,11 +3,6 @@ import type { TaskCounts } from '@mendalong/shared/rules/adherence';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
-export interface Adherence {
-  enrolmentId: string;
-  percent: number | null;
-}
-
 export interface Standing extends TaskCounts {
   enrolmentId: string;
   /** Rules whose alert is unresolved, or was resolved by staff too recently to be raised again. */
@@ -59,12 +54,5 @@ export class AdherenceRepository {
       [enrolmentId, firstDate]
     );
     return isExcused;
-  }
-
-  async save(tx: Queryable, { enrolmentId, percent }: Adherence): Promise<void> {
-    await tx.run(
-      'update enrolments set adherence_pct = $2 where id = $1 and adherence_pct is distinct from $2',
-      [enrolmentId, percent]
-    );
   }
 }

@@ -6,13 +6,14 @@ import {
   breachedAdherenceRules,
   hasRecovered,
 } from '@mendalong/shared/rules/adherence';
-import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/patientRules';
 import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
+import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/patientRules';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { StandingsRepository, type Adherence } from '#features/enrolments/standings.repository';
 import { Clock } from '#services/clock';
 import { AlertingService } from '../alerting.service';
-import { AdherenceRepository, type Adherence, type Standing } from './adherence.repository';
+import { AdherenceRepository, type Standing } from './adherence.repository';
 
 interface Patient {
   enrolmentId: string;
@@ -24,7 +25,8 @@ export class AdherenceService {
   constructor(
     private readonly clock: Clock,
     private readonly adherence: AdherenceRepository,
-    private readonly alerting: AlertingService
+    private readonly alerting: AlertingService,
+    private readonly standings: StandingsRepository
   ) {}
 
   async recalculate(
@@ -35,7 +37,7 @@ export class AdherenceService {
   ): Promise<void> {
     const [adherence] = await this.judge(tx, [patient], rules, today);
     if (!adherence) return;
-    await this.adherence.save(tx, adherence);
+    await this.standings.setAdherence(tx, adherence);
     // An undo or a new date has taken back what raised them. Misses that only grow old close nothing.
     if (adherence.percent === null) await this.close(tx, patient.enrolmentId, adherence.openAlerts);
   }

@@ -93,12 +93,12 @@ export class CallsRepository {
     );
   }
 
-  /** Its push goes too, or a phone that connects later would show every test. */
-  async deleteTest(tx: Queryable, userId: string): Promise<void> {
-    await tx.run(
-      `with test as (delete from alert_calls where user_id = $1 and reason = 'test' returning push_id)
-       delete from pushes where id in (select push_id from test)`,
+  /** Returns the id of its push, if one was sent. */
+  async deleteTest(tx: Queryable, userId: string): Promise<string | null> {
+    const test = await tx.first<{ pushId: string | null }>(
+      `delete from alert_calls where user_id = $1 and reason = 'test' returning push_id as "pushId"`,
       [userId]
     );
+    return test?.pushId ?? null;
   }
 }

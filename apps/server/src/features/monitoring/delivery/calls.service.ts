@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '#database/database';
 import { LiveService } from '#features/notifications/live/live.service';
 import { MessagingService } from '#features/notifications/messaging/messaging.service';
+import { PushesRepository } from '#features/notifications/messaging/pushes.repository';
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
 import { callMessages } from './alertDelivery.messages';
@@ -23,7 +24,8 @@ export class CallsService {
     private readonly logger: Logger,
     private readonly calls: CallsRepository,
     private readonly live: LiveService,
-    private readonly messaging: MessagingService
+    private readonly messaging: MessagingService,
+    private readonly pushes: PushesRepository
   ) {}
 
   place(tx: Queryable, call: NewCall): Promise<void> {
@@ -41,7 +43,9 @@ export class CallsService {
 
   /** Only the latest test goes on, so pressing the button again and again sends one SMS at most. */
   async replaceTest(tx: Queryable, userId: string): Promise<void> {
-    await this.calls.deleteTest(tx, userId);
+    const pushId = await this.calls.deleteTest(tx, userId);
+    // Otherwise a phone that connects later would show every test.
+    if (pushId) await this.pushes.withdraw(tx, pushId);
     await this.place(tx, { alertId: null, userId, reason: 'test' });
   }
 

@@ -12,13 +12,6 @@ export interface Silence {
 
 @Injectable()
 export class MissingReadingsRepository {
-  async excuse(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
-    await tx.run('update enrolments set readings_excused_through = $2 where id = any($1)', [
-      enrolmentIds,
-      today,
-    ]);
-  }
-
   silences(
     db: Queryable,
     enrolmentIds: string[],

@@ -3,6 +3,7 @@ import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { idsOf, type Enrolment } from '#features/enrolments/enrolment';
+import { StandingsRepository } from '#features/enrolments/standings.repository';
 import { Clock } from '#services/clock';
 import { AlertingService } from '../alerting.service';
 import { MissingReadingsRepository } from './missingReadings.repository';
@@ -13,7 +14,8 @@ export class MissingReadingsService {
   constructor(
     private readonly clock: Clock,
     private readonly alerting: AlertingService,
-    private readonly readings: MissingReadingsRepository
+    private readonly readings: MissingReadingsRepository,
+    private readonly standings: StandingsRepository
   ) {}
 
   /** Judges the rules about days with no reading, for locked enrolments whose day has just begun. */
@@ -24,7 +26,7 @@ export class MissingReadingsService {
     today: string
   ): Promise<void> {
     const paused = patients.filter(({ schedule }) => schedule.isPaused);
-    if (paused.length > 0) await this.readings.excuse(tx, idsOf(paused), today);
+    if (paused.length > 0) await this.standings.excuseReadings(tx, idsOf(paused), today);
 
     const thresholds = new Map(
       patients.map((patient) => [patient.enrolmentId, patient.thresholds])

@@ -19,4 +19,8 @@ export class PushesRepository {
   async discardUnsent(db: Queryable, pushId: string): Promise<void> {
     await db.run('delete from pushes where id = $1 and sent_at is null', [pushId]);
   }
+
+  async withdraw(tx: Queryable, pushId: string): Promise<void> {
+    await tx.run('delete from pushes where id = $1', [pushId]);
+  }
 }

@@ -1,4 +1,6 @@
+import type { AvailabilityRequest } from '@mendalong/shared/contracts/availability';
 import type { Colleague } from '@mendalong/shared/contracts/colleagues';
+import type { StaffRole } from '@mendalong/shared/contracts/staff';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
@@ -22,5 +24,34 @@ export class ColleaguesRepository {
       [providerId, userId]
     );
     return colleague !== undefined;
+  }
+
+  async setRole(tx: Queryable, staffId: string, role: StaffRole): Promise<void> {
+    await tx.run('update users set role = $2 where id = $1', [staffId, role]);
+  }
+
+  async setAvailability(
+    db: Queryable,
+    staffId: string,
+    { isAway, coverId }: AvailabilityRequest
+  ): Promise<void> {
+    await db.run('update users set is_away = $2, cover_id = $3 where id = $1', [
+      staffId,
+      isAway,
+      coverId,
+    ]);
+  }
+
+  async releaseFromCover(tx: Queryable, staffId: string): Promise<void> {
+    await tx.run('update users set cover_id = null where cover_id = $1', [staffId]);
+  }
+
+  /** False if they joined in the meantime. */
+  async deleteInvited(tx: Queryable, staffId: string): Promise<boolean> {
+    // Joining locks the invite before the account, so this does too.
+    await tx.run('select from invites where user_id = $1 for update', [staffId]);
+    return (
+      (await tx.run(`delete from users where id = $1 and status = 'invited'`, [staffId])) === 1
+    );
   }
 }

@@ -125,4 +125,23 @@ export class InvitesRepository {
   ): Promise<void> {
     await db.run('update invites set delivery = $2 where id = $1', [inviteId, delivery]);
   }
+
+  async countWrongBirthDate(
+    db: Queryable,
+    inviteId: string,
+    state: 'sent' | 'revoked'
+  ): Promise<void> {
+    await db.run(
+      'update invites set wrong_birth_dates = wrong_birth_dates + 1, state = $2 where id = $1',
+      [inviteId, state]
+    );
+  }
+
+  async markAccepted(db: Queryable, inviteId: string): Promise<void> {
+    await db.run(`update invites set state = 'accepted' where id = $1`, [inviteId]);
+  }
+
+  async deleteForCarer(tx: Queryable, memberId: string): Promise<void> {
+    await tx.run('delete from invites where member_id = $1', [memberId]);
+  }
 }

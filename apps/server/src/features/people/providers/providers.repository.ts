@@ -1,9 +1,16 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
+import type { ProviderDetails } from '@mendalong/shared/contracts/providerSettings';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { sampleTerms } from './sampleTerms';
 
 export type NewProvider = Omit<Provider, 'id' | 'logoUrl' | 'primaryColor'>;
+
+interface Namesake {
+  id: string;
+  /** Whether anyone has ever joined it. */
+  isOpen: boolean;
+}
 
 @Injectable()
 export class ProvidersRepository {
@@ -44,5 +51,79 @@ export class ProvidersRepository {
       ]
     );
     return id;
+  }
+
+  /** Until the commit, anyone else who is creating a provider of this name waits. */
+  async lockNamesake(tx: Queryable, name: string): Promise<Namesake | undefined> {
+    await tx.run('select pg_advisory_xact_lock(hashtext(lower($1)))', [name]);
+    return tx.first(
+      `select id, exists (
+                select from users where provider_id = providers.id and status <> 'invited'
+              ) as "isOpen"
+       from providers where lower(name) = lower($1)
+       order by "isOpen" limit 1`,
+      [name]
+    );
+  }
+
+  /** Fails on a foreign key if the administrator has joined meanwhile. */
+  async deleteUnopened(tx: Queryable, providerId: string): Promise<void> {
+    await tx.run(`delete from users where provider_id = $1 and status = 'invited'`, [providerId]);
+    await tx.run('delete from terms where provider_id = $1', [providerId]);
+    await tx.run('delete from providers where id = $1', [providerId]);
+  }
+
+  async setDetails(db: Queryable, providerId: string, details: ProviderDetails): Promise<void> {
+    const { name, careTeamPhone, emergencyPhone, monitoringHours } = details;
+    await db.run(
+      `update providers set name = $2, care_team_phone = $3, emergency_phone = $4, monitoring_hours = $5
+       where id = $1`,
+      [providerId, name, careTeamPhone, emergencyPhone, monitoringHours]
+    );
+  }
+
+  async setColor(db: Queryable, providerId: string, color: string): Promise<void> {
+    await db.run('update providers set primary_color = $2 where id = $1', [providerId, color]);
+  }
+
+  async setCountry(db: Queryable, providerId: string, country: string): Promise<void> {
+    await db.run('update providers set country = $2 where id = $1', [providerId, country]);
+  }
+
+  /** Holds today's date until it has ended in both zones. */
+  async setTimeZone(db: Queryable, providerId: string, timeZone: string, now: Date): Promise<void> {
+    await db.run(
+      `update providers
+       set time_zone = $2,
+           (held_date, held_until) = (
+             select today, greatest(day_end(providers, today), (today + 1)::timestamp at time zone $2)
+             from today_at(providers, $3) as today
+           )
+       where id = $1`,
+      [providerId, timeZone, now]
+    );
+  }
+
+  async logoFile(db: Queryable, providerId: string): Promise<string | null> {
+    const { file } = await db.one<{ file: string | null }>(
+      'select logo_file as file from providers where id = $1',
+      [providerId]
+    );
+    return file;
+  }
+
+  /** Returns the file that it replaced. */
+  async setLogoFile(
+    db: Queryable,
+    providerId: string,
+    file: string | null
+  ): Promise<string | null> {
+    const { replaced } = await db.one<{ replaced: string | null }>(
+      `update providers set logo_file = $2
+       from (select logo_file as replaced from providers where id = $1 for no key update) earlier
+       where id = $1 returning replaced`,
+      [providerId, file]
+    );
+    return replaced;
   }
 }

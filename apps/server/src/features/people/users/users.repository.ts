@@ -3,7 +3,7 @@ import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { violatedConstraint } from '#database/failures';
-import { InvalidInput, Refusal } from '#errors/refusal';
+import { Refusal } from '#errors/refusal';
 import { emailTaken, phoneTaken } from './users.reasons';
 
 export interface Contact {
@@ -97,25 +97,16 @@ export class UsersRepository {
     await tx.run('update users set status = $2 where id = $1', [userId, status]);
   }
 
+  async passwordHash(db: Queryable, userId: string): Promise<string> {
+    const { hash } = await db.one<{ hash: string }>(
+      'select password_hash as hash from users where id = $1',
+      [userId]
+    );
+    return hash;
+  }
+
   async setPassword(db: Queryable, userId: string, passwordHash: string): Promise<void> {
     await db.run('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
-  }
-
-  async setLanguage(db: Queryable, userId: string, language: User['language']): Promise<void> {
-    await db.run('update users set language = $2 where id = $1', [userId, language]);
-  }
-
-  /** An empty number removes the one that the patient had. */
-  async setRecordNumber(tx: Queryable, patientId: string, recordNumber: string): Promise<void> {
-    try {
-      await tx.run(`update users set record_number = nullif($2, '') where id = $1`, [
-        patientId,
-        recordNumber,
-      ]);
-    } catch (error) {
-      if (violatedConstraint(error) !== 'users_record_number_key') throw error;
-      throw InvalidInput.at('recordNumber', 'recordNumberTaken');
-    }
   }
 
   /** An address or a language that staff left out stays as it was. */
@@ -134,6 +125,10 @@ export class UsersRepository {
         [userId, dateOfBirth, contact.email, contact.phone, language]
       )
       .catch(refuseTakenContact);
+  }
+
+  async delete(tx: Queryable, userId: string): Promise<void> {
+    await tx.run('delete from users where id = $1', [userId]);
   }
 }
 

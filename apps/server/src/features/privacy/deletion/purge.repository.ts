@@ -16,26 +16,15 @@ const FREE_TEXT = [
 @Injectable()
 export class PurgeRepository {
   /** An invite to a care circle holds a name and an address, and no account until it is accepted. */
-  async deleteCircleInvitesTo(tx: Queryable, userId: string): Promise<void> {
-    await tx.run(
-      `with places as (
-         delete from care_circle_members member
-         using users, enrolments enrolment
-         where users.id = $1 and member.state = 'pending' and member.address in (users.email, users.phone)
-           and enrolment.id = member.enrolment_id and enrolment.provider_id = users.provider_id
-         returning member.id
-       )
-       delete from invites where member_id in (select id from places)`,
+  lockPlacesOfferedTo(tx: Queryable, userId: string): Promise<{ memberId: string }[]> {
+    return tx.rows(
+      `select member.id as "memberId" from users
+       join care_circle_members member on member.address in (users.email, users.phone)
+       join enrolments enrolment on enrolment.id = member.enrolment_id
+       where users.id = $1 and member.state = 'pending' and enrolment.provider_id = users.provider_id
+       for update of member`,
       [userId]
     );
-  }
-
-  async deleteEnrolments(tx: Queryable, patientId: string): Promise<string[]> {
-    const enrolments = await tx.rows<{ id: string }>(
-      'delete from enrolments where patient_id = $1 returning id',
-      [patientId]
-    );
-    return enrolments.map((enrolment) => enrolment.id);
   }
 
   leaver(db: Queryable, userId: string): Promise<Leaver> {
@@ -62,18 +51,6 @@ export class PurgeRepository {
         [enrolmentIds, pattern]
       );
     }
-  }
-
-  /** Failed sign-ins are counted under a hash of the account's id or of an address. */
-  async deleteUser(tx: Queryable, userId: string): Promise<void> {
-    await tx.run(
-      `with purged as (delete from users where id = $1 returning id::text, email, phone)
-       delete from sign_in_attempts
-       where key_hash in (
-         select sha256(convert_to(unnest(array[id, email, phone]), 'UTF8')) from purged
-       )`,
-      [userId]
-    );
   }
 
   /** Until the transaction ends. The audit log's trigger refuses this to everything else. */

@@ -1,8 +1,14 @@
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
+import { hashSecret } from '#access/secrets';
 import type { Actor } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
+import { AttemptsRepository } from '#features/accounts/signIn/attempts.repository';
+import { CircleRepository } from '#features/circle/circle.repository';
+import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
+import { InvitesRepository } from '#features/people/invites/invites.repository';
 import { ProvidersRepository } from '#features/people/providers/providers.repository';
+import { UsersRepository } from '#features/people/users/users.repository';
 import { RosterService } from '#features/staff/roster.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
@@ -17,12 +23,17 @@ export class PurgeService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly attempts: AttemptsRepository,
+    private readonly circle: CircleRepository,
+    private readonly enrolments: EnrolmentsRepository,
+    private readonly invites: InvitesRepository,
     private readonly jobs: JobsRepository,
     private readonly logger: Logger,
     private readonly providers: ProvidersRepository,
     private readonly purges: PurgeRepository,
     private readonly requests: DeletionRepository,
-    private readonly roster: RosterService
+    private readonly roster: RosterService,
+    private readonly users: UsersRepository
   ) {}
 
   /** One that fails holds no other back, and is tried again on the next run. */
@@ -43,10 +54,10 @@ export class PurgeService {
     await this.purges.allowAnonymising(tx);
     await this.requests.markDone(tx, requestId, this.clock.now());
     if (isOnStaff(user.role)) await this.handOverLatecomers(tx, user);
-    await this.purges.deleteCircleInvitesTo(tx, user.id);
-    const enrolmentIds = await this.purges.deleteEnrolments(tx, user.id);
+    await this.deleteCircleInvitesTo(tx, user.id);
+    const enrolmentIds = await this.enrolments.deleteAllOf(tx, user.id);
     await this.blankMentions(tx, user);
-    await this.purges.deleteUser(tx, user.id);
+    await this.deleteAccount(tx, user.id);
     await this.jobs.removeNaming(tx, [user.id, ...enrolmentIds]);
   }
 
@@ -57,9 +68,25 @@ export class PurgeService {
     await this.roster.handOver(tx, user, { fromId: user.id, toId });
   }
 
+  private async deleteCircleInvitesTo(tx: Queryable, userId: string): Promise<void> {
+    for (const { memberId } of await this.purges.lockPlacesOfferedTo(tx, userId)) {
+      await this.invites.deleteForCarer(tx, memberId);
+      await this.circle.delete(tx, memberId);
+    }
+  }
+
   private async blankMentions(tx: Queryable, user: Actor): Promise<void> {
     const { country } = await this.providers.get(tx, user.providerId);
     const pattern = mentionPattern(await this.purges.leaver(tx, user.id), country);
     await this.purges.blankMentions(tx, user.id, pattern);
+  }
+
+  /** Failed sign-ins are counted under a hash of the account's id or of an address. */
+  private async deleteAccount(tx: Queryable, userId: string): Promise<void> {
+    const { email, phone } = await this.users.get(tx, userId);
+    await this.users.delete(tx, userId);
+    for (const key of [userId, email, phone]) {
+      if (key) await this.attempts.clear(tx, hashSecret(key));
+    }
   }
 }

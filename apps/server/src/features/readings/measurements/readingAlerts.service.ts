@@ -15,19 +15,19 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { CausedBreach } from '#features/monitoring/alerting.repository';
 import { AlertingService } from '#features/monitoring/alerting.service';
+import { ReadingBreachesRepository } from '#features/monitoring/readingBreaches.repository';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import type { SyncContext } from '#features/spaces/syncedRecords';
 import { MeasurementsRepository, type Stretch } from './measurements.repository';
-import { ReadingAlertsRepository } from '#features/monitoring/readingBreaches.repository';
 
 /** What measurements mean for alerts. The caller holds the enrolment's lock. */
 @Injectable()
 export class ReadingAlertsService {
   constructor(
     private readonly alerting: AlertingService,
-    private readonly breaches: ReadingAlertsRepository,
+    private readonly breaches: ReadingBreachesRepository,
     private readonly live: LiveService,
     private readonly measurements: MeasurementsRepository,
     private readonly versions: VersionsRepository

@@ -1,4 +1,4 @@
-import type { Availability, AvailabilityRequest } from '@mendalong/shared/contracts/availability';
+import type { Availability } from '@mendalong/shared/contracts/availability';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
@@ -18,17 +18,5 @@ export class AvailabilityRepository {
        from users staff where staff.id = $1`,
       [staffId]
     );
-  }
-
-  async set(
-    db: Queryable,
-    staffId: string,
-    { isAway, coverId }: AvailabilityRequest
-  ): Promise<void> {
-    await db.run('update users set is_away = $2, cover_id = $3 where id = $1', [
-      staffId,
-      isAway,
-      coverId,
-    ]);
   }
 }

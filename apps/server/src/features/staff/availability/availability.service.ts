@@ -5,6 +5,7 @@ import { Database, type Queryable } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { AlertDeliveryService } from '#features/monitoring/delivery/alertDelivery.service';
 import { NoticesService } from '#features/notifications/notices/notices.service';
+import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
 import { RosterService } from '../roster.service';
 import { coverNotAvailable } from './availability.reasons';
 import { AvailabilityRepository } from './availability.repository';
@@ -14,6 +15,7 @@ export class AvailabilityService {
   constructor(
     private readonly database: Database,
     private readonly availability: AvailabilityRepository,
+    private readonly colleagues: ColleaguesRepository,
     private readonly delivery: AlertDeliveryService,
     private readonly notices: NoticesService,
     private readonly roster: RosterService
@@ -28,7 +30,7 @@ export class AvailabilityService {
     return this.database.transaction(async (tx) => {
       await this.roster.lock(tx, staff.providerId);
       if (coverId !== null) await this.requireAvailable(tx, staff, coverId);
-      await this.availability.set(tx, staff.id, { isAway: request.isAway, coverId });
+      await this.colleagues.setAvailability(tx, staff.id, { isAway: request.isAway, coverId });
       await this.roster.announceDutyChange(tx, staff.providerId);
       if (coverId !== null) await this.notices.queue(tx, coverId, 'coverBegun');
     });

@@ -1,9 +1,11 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Questionnaire } from '@mendalong/shared/contracts/questions';
 import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
+import type { GivenItem } from '@mendalong/shared/rules/planPreview';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
+import type { Enrolment } from '#features/enrolments/enrolment';
 
 export interface AskedAssessment extends Questionnaire {
   assessmentId: string;
@@ -70,6 +72,26 @@ export class ResponsesRepository {
         score,
         record.changedAt,
         userId,
+      ]
+    );
+  }
+
+  /** Notes which answers counted for the start date that the patient is leaving, and which count now. */
+  async recount(
+    tx: Queryable,
+    { enrolmentId, schedule }: Enrolment,
+    counted: GivenItem[]
+  ): Promise<void> {
+    await tx.run(
+      `update assessment_responses
+       set former_start_dates = former_start_dates || case when closes_turn then array[$2::date] end,
+           closes_turn = (assessment_id, due_date) in (select * from unnest($3::uuid[], $4::date[]))
+       where enrolment_id = $1`,
+      [
+        enrolmentId,
+        schedule.startDate,
+        counted.map(({ id }) => id),
+        counted.map(({ date }) => date),
       ]
     );
   }

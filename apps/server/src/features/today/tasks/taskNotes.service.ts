@@ -8,11 +8,11 @@ import { Database, type Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
+import { TasksRepository } from '#features/planning/tasks.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import type { SyncContext } from '#features/spaces/syncedRecords';
 import { Clock } from '#services/clock';
 import { TaskNotesRepository, type StoredNote } from './taskNotes.repository';
-import { TasksRepository } from '#features/planning/tasks.repository';
 
 @Injectable()
 export class TaskNotesService {

@@ -14,12 +14,12 @@ import type { Reason } from '#errors/refusal';
 import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
+import { TasksRepository } from '#features/planning/tasks.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { TaskNotesService } from './taskNotes.service';
 import { dayNotBegun, taskNotInPlan } from './tasks.reasons';
-import { TasksRepository } from '#features/planning/tasks.repository';
 
 @Injectable()
 export class TasksService {

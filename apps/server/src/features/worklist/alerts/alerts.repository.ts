@@ -50,11 +50,6 @@ export interface AlertStanding {
   events: StoredEvent[];
 }
 
-export interface Handling extends StoredEvent {
-  kind: 'acknowledged' | 'resolved';
-  staffId: string;
-}
-
 @Injectable()
 export class AlertsRepository {
   /** Unresolved alerts come first, the most severe at the top. */
@@ -90,22 +85,6 @@ export class AlertsRepository {
               ) as events
        from alerts where enrolment_id = $1 and id = $2`,
       [enrolmentId, alertId]
-    );
-  }
-
-  /** Each breach keeps the name and time of whoever saw it first. */
-  async markHandled(
-    tx: Queryable,
-    alertId: string,
-    { kind, staffId }: Handling,
-    now: Date
-  ): Promise<void> {
-    await tx.run(
-      `with seen as (
-         update alert_breaches set seen_by = $3, seen_at = $4 where alert_id = $1 and seen_at is null
-       )
-       update alerts set state = $2, handled_by = $3, handled_at = $4 where id = $1 and state <> $2`,
-      [alertId, kind, staffId, now]
     );
   }
 }

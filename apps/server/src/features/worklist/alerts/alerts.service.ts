@@ -15,7 +15,7 @@ import { AlertingService } from '#features/monitoring/alerting.service';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
 import { alreadyResolved, unseenBreach } from './alerts.reasons';
-import { AlertsRepository, type AlertStanding, type Handling } from './alerts.repository';
+import { AlertsRepository, type AlertStanding } from './alerts.repository';
 
 /** A step that is sent again, after a lost reply, succeeds and adds nothing to the history. */
 @Injectable()
@@ -44,7 +44,10 @@ export class AlertsService {
       const alert = await this.requireAlert(tx, enrolmentId, alertId);
       requireUnresolvedAndSeen(alert, seenBreaches);
       if (hasAcknowledged(staff, alert)) return;
-      await this.handle(tx, enrolmentId, alertId, { kind: 'acknowledged', staffId: staff.id });
+      await this.alerting.markHandled(tx, enrolmentId, alertId, {
+        kind: 'acknowledged',
+        staffId: staff.id,
+      });
     });
   }
 
@@ -58,7 +61,11 @@ export class AlertsService {
       const alert = await this.requireAlert(tx, enrolmentId, alertId);
       if (alert.state === 'resolved' && hasWritten(staff, note, alert)) return;
       requireUnresolvedAndSeen(alert, seenBreaches);
-      await this.handle(tx, enrolmentId, alertId, { kind: 'resolved', staffId: staff.id, note });
+      await this.alerting.markHandled(tx, enrolmentId, alertId, {
+        kind: 'resolved',
+        staffId: staff.id,
+        note,
+      });
     });
   }
 
@@ -78,18 +85,6 @@ export class AlertsService {
         this.clock.now()
       );
     });
-  }
-
-  private async handle(
-    tx: Queryable,
-    enrolmentId: string,
-    alertId: string,
-    handling: Handling
-  ): Promise<void> {
-    const now = this.clock.now();
-    await this.alerts.markHandled(tx, alertId, handling, now);
-    await this.events.add(tx, alertId, handling, now);
-    await this.alerting.recount(tx, enrolmentId);
   }
 
   private async requireAlert(

@@ -12,10 +12,10 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { InvalidInput, Refusal } from '#errors/refusal';
+import { PlanChangesRepository } from '#features/enrolments/planChanges.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
-import { ThresholdsRepository } from './thresholds.repository';
 
 type Subject = Pick<PatientRule, 'subject' | 'assessmentTitle' | 'stageName'>;
 
@@ -23,8 +23,8 @@ type Subject = Pick<PatientRule, 'subject' | 'assessmentTitle' | 'stageName'>;
 export class ThresholdsService {
   constructor(
     private readonly database: Database,
+    private readonly planChanges: PlanChangesRepository,
     private readonly spaces: SpacesService,
-    private readonly thresholds: ThresholdsRepository,
     private readonly versions: VersionsRepository
   ) {}
 
@@ -52,7 +52,7 @@ export class ThresholdsService {
       const own = requestedThreshold(pathway, rule, request);
       const problem = own === null ? null : ruleProblem(pathway, withOwnThreshold(rule, own));
       if (problem) throw InvalidInput.at(request.optionIds ? 'optionIds' : 'threshold', problem);
-      await this.thresholds.set(tx, enrolmentId, ruleId, own);
+      await this.planChanges.setThreshold(tx, enrolmentId, ruleId, own);
     });
   }
 }
