@@ -79,8 +79,9 @@ export class StaffService {
   /** Removes the unused account too, so that a mistyped invite can be made again. */
   cancelInvite(admin: SignedInUser, staffId: string): Promise<void> {
     return this.change(admin, staffId, async (tx) => {
-      if (!(await this.colleagues.deleteInvited(tx, staffId)))
+      if (!(await this.colleagues.deleteInvited(tx, staffId))) {
         throw new Refusal(staffStatusChanged);
+      }
     });
   }
 
