@@ -51,7 +51,8 @@ export async function createDevServer({
     ...settings,
     databaseDeadlines: DEADLINES,
     port: 0,
-    smtpUrl: mail.url,
+    // The listener takes 100 ms to greet each new connection, so they are kept open.
+    smtpUrl: `${mail.url}?pool=true&maxConnections=100`,
     mailFrom: 'care@mendalong.test',
   };
   const database = Database.connect(config.databaseUrl, logger, config.databaseDeadlines);

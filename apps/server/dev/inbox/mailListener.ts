@@ -17,7 +17,8 @@ export async function listenForMail(inbox: Inbox, tls?: TlsKeys): Promise<MailLi
     ...tls,
     disabledCommands: tls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    closeTimeout: 1000,
+    // Idle connections would otherwise hold up each stop for this long.
+    closeTimeout: 1,
     onData: (stream, session, done) => {
       deliver(inbox, stream, session).then(() => done(), done);
     },

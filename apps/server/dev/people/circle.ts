@@ -15,20 +15,22 @@ export type CarerInvitation = Invitation & InvitedCarer;
 export class Carer extends Member {
   readonly memberId: string;
 
-  constructor({ apiUrl, signedIn }: Person, { enrolmentId, memberId }: CarerInvitation) {
+  constructor(
+    { apiUrl, signedIn }: Pick<Person, 'apiUrl' | 'signedIn'>,
+    { enrolmentId, memberId }: Enrolled & InvitedCarer
+  ) {
     super(apiUrl, signedIn, enrolmentId);
     this.memberId = memberId;
   }
 }
 
 /** A daughter who may only follow, invited by e-mail, unless `options` say otherwise. */
+export function carerRequest(options: CarerOptions): CarerOptions {
+  return { name: 'Grace Okafor', relation: 'child', channel: 'email', ...options };
+}
+
 export function inviteCarer(patient: Member, options: CarerOptions): Promise<Reply<InvitedCarer>> {
-  return patient.post(`/enrolments/${patient.enrolmentId}/circle`, {
-    name: 'Grace Okafor',
-    relation: 'child',
-    channel: 'email',
-    ...options,
-  });
+  return patient.post(`/enrolments/${patient.enrolmentId}/circle`, carerRequest(options));
 }
 
 /** For someone who has an account already, and is signed in to it. */

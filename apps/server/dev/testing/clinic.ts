@@ -1,12 +1,20 @@
+import type { SignedIn } from '@mendalong/shared/contracts/auth';
+import type { InvitedCarer } from '@mendalong/shared/contracts/circle';
 import type { Enrolled, EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { randomUUID } from 'node:crypto';
-import { Carer, inviteCarer, type CarerInvitation, type CarerOptions } from '../people/circle';
+import {
+  Carer,
+  carerRequest,
+  inviteCarer,
+  type CarerInvitation,
+  type CarerOptions,
+} from '../people/circle';
 import { bodyOf, signIn } from '../people/client';
-import { inviteCodeIn, redeem, type Invitation } from '../people/invitee';
-import type { Member } from '../people/member';
+import { inviteCodeIn, type Invitation } from '../people/invitee';
+import { Member } from '../people/member';
 import { StaffMember } from '../people/staffMember';
 import { testPathway } from './testPathway';
 import type { TestServer } from './testServer';
@@ -29,24 +37,36 @@ interface ClinicOptions extends Partial<Provider> {
   pathway?: PathwayDefinition;
 }
 
+export interface OpenedClinic {
+  providerId: string;
+  pathwayId: string;
+  nurse: SignedIn;
+}
+
+export type JoinedPatient = Enrolled & { signedIn: SignedIn };
+export type JoinedCarer = JoinedPatient & InvitedCarer;
+
 /** A provider with one nurse and one published pathway. */
 export async function openClinic(
   server: TestServer,
   { pathway = testPathway, ...provider }: ClinicOptions = {}
 ): Promise<Clinic> {
-  const providerId = await bodyOf<string>(
-    server.visitor.post('/test/providers', {
-      name: 'Alder Clinic',
-      timeZone: 'America/New_York',
-      country: 'US',
-      careTeamPhone: '+12025550100',
-      emergencyPhone: '911',
-      monitoringHours: 'Monday to Friday, 8 am to 6 pm',
-      ...provider,
+  const { providerId, pathwayId, nurse } = await bodyOf<OpenedClinic>(
+    server.visitor.post('/test/clinics', {
+      provider: {
+        name: 'Alder Clinic',
+        timeZone: 'America/New_York',
+        country: 'US',
+        careTeamPhone: '+12025550100',
+        emergencyPhone: '911',
+        monitoringHours: 'Monday to Friday, 8 am to 6 pm',
+        ...provider,
+      },
+      pathway: newPathway('Knee replacement', pathway),
+      nurse: newStaffMember({}),
     })
   );
-  const pathwayId = await addPathway(server, providerId, 'Knee replacement', pathway);
-  return new Clinic(server, providerId, pathwayId, await addStaff(server, providerId, {}));
+  return new Clinic(server, providerId, pathwayId, new StaffMember(server.url, nurse));
 }
 
 export class Clinic {
@@ -57,12 +77,15 @@ export class Clinic {
     public nurse: StaffMember
   ) {}
 
-  addStaff(options: StaffOptions): Promise<StaffMember> {
-    return addStaff(this.server, this.providerId, options);
+  async addStaff(options: StaffOptions): Promise<StaffMember> {
+    const member = { ...newStaffMember(options), providerId: this.providerId };
+    const signedIn = await bodyOf<SignedIn>(this.server.visitor.post('/test/staff', member));
+    return new StaffMember(this.server.url, signedIn);
   }
 
   addPathway(name: string, definition: PathwayDefinition): Promise<string> {
-    return addPathway(this.server, this.providerId, name, definition);
+    const pathway = { ...newPathway(name, definition), providerId: this.providerId };
+    return bodyOf(this.server.visitor.post('/test/pathways', pathway));
   }
 
   /** An administrator replaces the terms that everyone has accepted. */
@@ -117,8 +140,14 @@ export class Clinic {
 
   /** A patient who has joined and consented. */
   async patient(options: PatientOptions = {}): Promise<Member> {
-    const patient = await redeem(this.server.url, await this.invite(options));
-    return patient.consent();
+    const { signedIn, enrolmentId } = await bodyOf<JoinedPatient>(
+      this.server.visitor.post('/test/patients', {
+        inviterToken: this.nurse.signedIn.token,
+        request: await this.enrolRequest(options),
+        password: PASSWORD,
+      })
+    );
+    return new Member(this.server.url, signedIn, enrolmentId);
   }
 
   /** Someone whom the patient has invited into their circle, and who has not joined it. */
@@ -137,8 +166,15 @@ export class Clinic {
 
   /** A carer who has joined and consented. They may only follow, unless `options` say otherwise. */
   async carer(patient: Member, options: CarerOptions = {}): Promise<Carer> {
-    const invitation = await this.carerInvite(patient, options);
-    return new Carer(await redeem(this.server.url, invitation), invitation).consent();
+    const { signedIn, ...place } = await bodyOf<JoinedCarer>(
+      this.server.visitor.post('/test/carers', {
+        inviterToken: patient.signedIn.token,
+        enrolmentId: patient.enrolmentId,
+        request: carerRequest({ email: newAddress(), ...options }),
+        password: PASSWORD,
+      })
+    );
+    return new Carer({ apiUrl: this.server.url, signedIn }, place);
   }
 }
 
@@ -146,29 +182,17 @@ export function newAddress(): string {
   return `${randomUUID().slice(0, 8)}@example.test`;
 }
 
-function addPathway(
-  server: TestServer,
-  providerId: string,
-  name: string,
-  definition: PathwayDefinition
-): Promise<string> {
-  return bodyOf(
-    server.visitor.post('/test/pathways', { providerId, name, treatment: name, definition })
-  );
+function newPathway(name: string, definition: PathwayDefinition): object {
+  return { name, treatment: name, definition };
 }
 
-async function addStaff(
-  server: TestServer,
-  providerId: string,
-  options: StaffOptions
-): Promise<StaffMember> {
-  const member = {
+function newStaffMember(options: StaffOptions): object {
+  return {
     role: 'staff',
     name: 'Nora Lindqvist',
     email: newAddress(),
     phone: null,
+    password: PASSWORD,
     ...options,
   };
-  await bodyOf(server.visitor.post('/test/staff', { ...member, providerId, password: PASSWORD }));
-  return new StaffMember(server.url, await signIn(server.url, member.email, PASSWORD)).consent();
 }

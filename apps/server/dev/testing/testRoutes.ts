@@ -1,15 +1,17 @@
 import type { NewProvider } from '#features/people/providers/providers.repository';
 import { finishDueJobs, travelTo } from '../clock/travel';
 import type { DevServer } from '../devServer';
-import {
-  addPathway,
-  addProvider,
-  addStaffMember,
-  type NewPathway,
-  type NewStaffMember,
-} from '../clinicShortcuts';
+import { addPathway, addProvider, type NewPathway, type NewStaffMember } from '../clinicShortcuts';
 import type { Inbox } from '../inbox/inbox';
+import type { OpenedClinic } from './clinic';
 import { dropWaitingJobs, emptyDatabase } from './emptyDatabase';
+import { joinCarer, joinPatient, joinStaff, type NewCarer, type NewPatient } from './joinedPeople';
+
+interface NewClinic {
+  provider: NewProvider;
+  pathway: Omit<NewPathway, 'providerId'>;
+  nurse: Omit<NewStaffMember, 'providerId'>;
+}
 
 /** Lets a test in another process, such as one that renders the app, arrange and inspect the server. */
 export function addTestRoutes(server: DevServer): void {
@@ -17,8 +19,10 @@ export function addTestRoutes(server: DevServer): void {
   const fastify = app.getHttpAdapter().getInstance();
 
   fastify.post('/test/reset', () => reset(server));
-  fastify.post<{ Body: NewProvider }>('/test/providers', ({ body }) => addProvider(server, body));
-  fastify.post<{ Body: NewStaffMember }>('/test/staff', ({ body }) => addStaffMember(server, body));
+  fastify.post<{ Body: NewClinic }>('/test/clinics', ({ body }) => addClinic(server, body));
+  fastify.post<{ Body: NewStaffMember }>('/test/staff', ({ body }) => joinStaff(server, body));
+  fastify.post<{ Body: NewPatient }>('/test/patients', ({ body }) => joinPatient(server, body));
+  fastify.post<{ Body: NewCarer }>('/test/carers', ({ body }) => joinCarer(server, body));
   fastify.post<{ Body: NewPathway }>('/test/pathways', ({ body }) => addPathway(server, body));
 
   fastify.post<{ Body: { instant: string } }>('/test/clock', ({ body }) =>
@@ -40,6 +44,12 @@ export function addTestRoutes(server: DevServer): void {
   fastify.post<{ Body: { sql: string; values: unknown[] } }>('/test/sql', ({ body }) =>
     database.rows(body.sql, body.values)
   );
+}
+
+async function addClinic(server: DevServer, clinic: NewClinic): Promise<OpenedClinic> {
+  const providerId = await addProvider(server, clinic.provider);
+  const pathwayId = await addPathway(server, { ...clinic.pathway, providerId });
+  return { providerId, pathwayId, nurse: await joinStaff(server, { ...clinic.nurse, providerId }) };
 }
 
 async function reset({ database, inbox }: DevServer): Promise<void> {
