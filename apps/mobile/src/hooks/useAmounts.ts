@@ -1,7 +1,7 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
+import { toShown, unitOf } from '@mendalong/shared/readings/units';
 import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
-import { toShown, unitOf } from '@mendalong/shared/rules/units';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '#localization/useFormat.ts';
 import { useProfile } from '#store/hooks.ts';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { toStored } from '../readings/units';
 import { readingBreaches } from './readingBreaches';
 import { readingsOf } from './readings';
-import { toStored } from './units';
 
 const weightGain = {
   watch: { kind: 'rise', field: 'weight', days: 3 },

@@ -1,11 +1,11 @@
 import type { AlertRule } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
+import { STORED_DECIMALS } from '../readings/units';
 import { isBreachedBy, type Breach } from './breaches';
 import { isBuiltInLimit, isIgnoredByBuiltInLimits } from './builtInLimits';
 import { addDays } from './calendar';
 import { roundTo } from './numbers';
 import { readingsOf, type Reading } from './readings';
-import { STORED_DECIMALS } from './units';
 
 /** A reading, or its rise over the `baseline` entry. */
 interface Watched extends Reading {

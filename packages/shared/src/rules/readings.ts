@@ -1,9 +1,9 @@
 import type { ReadingField, Watch } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
+import { STORED_DECIMALS } from '../readings/units';
 import { mainFieldOf, timeMeasured } from './measurementLimits';
 import { roundTo } from './numbers';
 import { replacedIds } from './replacedEntries';
-import { STORED_DECIMALS } from './units';
 
 /** A number that rules judge and charts draw. For steps and sleep, it is the day's total. */
 export interface Reading {

@@ -1,9 +1,9 @@
 import type { Imported, SavedMeasurement, VitalSign } from '../contracts/measurements';
+import { STORED_DECIMALS } from '../readings/units';
 import { MINUTE_MS } from './calendar';
 import { sumsUpSamples } from './measurementChanges';
 import { timeMeasured } from './measurementLimits';
 import { roundTo } from './numbers';
-import { STORED_DECIMALS } from './units';
 
 /** How far a device's clock may be from that of the app which writes to the health store. */
 export const CLOCK_GAP_MS = 5 * MINUTE_MS;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { toStored } from './units';
+import { toStored } from '../readings/units';
 import { withArrivals } from './withArrivals';
 
 function reading(source, time, fields = {}) {

@@ -1,4 +1,4 @@
-import { readingWords } from '@mendalong/shared/text/readingWords';
+import { readingWords } from '@mendalong/shared/readings/readingWords';
 import { translated } from '../translated';
 
 export const readings = translated({

@@ -1,5 +1,5 @@
+import { toStored } from '@mendalong/shared/readings/units';
 import { isOutOfRange, isWithinLimits } from '@mendalong/shared/rules/measurementLimits';
-import { toStored } from '@mendalong/shared/rules/units';
 import { addMinutes } from './deviceTime';
 import { hasBit, PacketReader } from './packetReader';
 import { PROFILES, shortUuid } from './profiles';

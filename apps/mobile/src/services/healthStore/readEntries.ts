@@ -3,11 +3,11 @@ import type {
   MeasurementType,
   VitalSign,
 } from '@mendalong/shared/contracts/measurements';
+import { STORED_DECIMALS } from '@mendalong/shared/readings/units';
 import { addDays, datesFromTo, HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { sumsUpSamples } from '@mendalong/shared/rules/measurementChanges';
 import { isOutOfRange, timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { roundTo } from '@mendalong/shared/rules/numbers';
-import { STORED_DECIMALS } from '@mendalong/shared/rules/units';
 import { calendarDateOf, startOfDay } from '#localization/localDates.ts';
 import { contentId } from '../crypto/contentId';
 import type { HealthStore, Period, Sample } from './healthStore';

@@ -8,18 +8,18 @@ import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements'
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { Units } from '@mendalong/shared/contracts/profile';
 import type { Question } from '@mendalong/shared/contracts/questions';
-import { breakingOptions } from '@mendalong/shared/rules/alertingChoices';
-import { chosenOptions, hasChoices } from '@mendalong/shared/rules/choices';
-import type { TypedNumber } from '@mendalong/shared/rules/numbers';
-import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
-import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import {
   readThreshold,
   thresholdUnit,
   toShown,
   unitOf,
   type Unit,
-} from '@mendalong/shared/rules/units';
+} from '@mendalong/shared/readings/units';
+import { breakingOptions } from '@mendalong/shared/rules/alertingChoices';
+import { chosenOptions, hasChoices } from '@mendalong/shared/rules/choices';
+import type { TypedNumber } from '@mendalong/shared/rules/numbers';
+import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
+import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import { z } from 'zod';
 import { isListed } from '../edits';
 

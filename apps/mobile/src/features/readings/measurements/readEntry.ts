@@ -4,6 +4,7 @@ import type {
   OutOfRangeReport,
 } from '@mendalong/shared/contracts/measurements';
 import type { Units } from '@mendalong/shared/contracts/profile';
+import { readAmount, toShown, toStored, unitOf, type Unit } from '@mendalong/shared/readings/units';
 import { HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import {
   isOutOfRange,
@@ -12,7 +13,6 @@ import {
   timeMeasured,
 } from '@mendalong/shared/rules/measurementLimits';
 import type { TypedNumber } from '@mendalong/shared/rules/numbers';
-import { readAmount, toShown, toStored, unitOf, type Unit } from '@mendalong/shared/rules/units';
 import type { Problem } from '@mendalong/shared/text/problems';
 import { calendarDateOf } from '#localization/localDates.ts';
 import type { EntryField, EntryValues, TypedField, TypedType } from './entryValues';

@@ -4,10 +4,10 @@ import {
   type MeasurementType,
 } from '@mendalong/shared/contracts/measurements';
 import type { Point, Progress } from '@mendalong/shared/contracts/progress';
+import { toShown, unitOf } from '@mendalong/shared/readings/units';
 import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import { isStillGrowing, reachesToday } from '@mendalong/shared/rules/points';
-import { toShown, unitOf } from '@mendalong/shared/rules/units';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '#components/ui/Icon.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';

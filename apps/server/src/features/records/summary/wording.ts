@@ -1,8 +1,8 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import type { Units } from '@mendalong/shared/contracts/profile';
-import { toShown, unitOf } from '@mendalong/shared/rules/units';
+import { readingWords } from '@mendalong/shared/readings/readingWords';
+import { toShown, unitOf } from '@mendalong/shared/readings/units';
 import type { Language } from '@mendalong/shared/text/language';
-import { readingWords } from '@mendalong/shared/text/readingWords';
 import type { Episode } from '../episodes.repository';
 import { summaryWords, type SummaryWords } from './summary.words';
 

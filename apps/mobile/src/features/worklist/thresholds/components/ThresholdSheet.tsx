@@ -1,6 +1,6 @@
 import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
 import type { SetThresholdRequest } from '@mendalong/shared/contracts/thresholds';
-import { readThreshold, thresholdUnit, toShown, type Unit } from '@mendalong/shared/rules/units';
+import { readThreshold, thresholdUnit, toShown, type Unit } from '@mendalong/shared/readings/units';
 import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

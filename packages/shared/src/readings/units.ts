@@ -6,7 +6,7 @@ import {
   readWholeNumber,
   roundTo,
   type TypedNumber,
-} from './numbers';
+} from '../rules/numbers';
 
 /** `size` is one of the unit, in the stored unit. `decimals` is how finely it is shown. */
 const UNITS = {
