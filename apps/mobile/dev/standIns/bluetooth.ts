@@ -1,4 +1,4 @@
-import type { VitalSign } from '@mendalong/shared/contracts/measurements';
+import type { DeviceKind } from '@mendalong/shared/contracts/devices';
 import {
   BluetoothError,
   type Bluetooth,
@@ -16,7 +16,7 @@ const NO_RECORDS = Uint8Array.of(6, 0, 1, 6);
 export interface StandInDevice {
   bleId: string;
   name: string | null;
-  kind: VitalSign;
+  kind: DeviceKind;
   /** Its measurement packets, oldest first. Like many real devices, it sends them all every time. */
   memory: Uint8Array[];
   /** What it holds after its owner has used it, which they do before each connection. */

@@ -1,13 +1,11 @@
 import {
-  measurementTypeSchema,
-  type MeasurementType,
-  type VitalSign,
-} from '@mendalong/shared/contracts/measurements';
-import type {
-  Availability,
-  HealthStore,
-  Period,
-  Sample,
+  HEALTH_STORE_TYPES,
+  type Availability,
+  type HealthStore,
+  type HealthStoreType,
+  type Period,
+  type Sample,
+  type SampledType,
 } from '../../src/services/healthStore/healthStore';
 
 const PAGE_SIZE = 1000;
@@ -17,11 +15,11 @@ export class StandInHealthStore implements HealthStore {
   daysOfHistory: number | null = null;
   state: Availability = 'available';
   /** What the user allows, at the prompt or later in Settings. */
-  allowed: MeasurementType[] = [...measurementTypeSchema.options];
+  allowed: HealthStoreType[] = [...HEALTH_STORE_TYPES];
   hasOpenedSettings = false;
   private readonly walks: { time: number; steps: number }[] = [];
   private readonly sleeps: Period[] = [];
-  private readonly samples: (Sample & { type: VitalSign })[] = [];
+  private readonly samples: (Sample & { type: SampledType })[] = [];
 
   walk(time: number, steps: number): void {
     this.walks.push({ time, steps });
@@ -31,7 +29,7 @@ export class StandInHealthStore implements HealthStore {
     this.sleeps.push({ start, end });
   }
 
-  measure(type: VitalSign, time: number, value: number, value2: number | null = null): void {
+  measure(type: SampledType, time: number, value: number, value2: number | null = null): void {
     this.samples.push({ type, time, value, value2 });
   }
 
@@ -43,7 +41,7 @@ export class StandInHealthStore implements HealthStore {
     return Promise.resolve();
   }
 
-  readableTypes(): Promise<MeasurementType[]> {
+  readableTypes(): Promise<HealthStoreType[]> {
     return Promise.resolve(this.allowed);
   }
 
@@ -56,7 +54,11 @@ export class StandInHealthStore implements HealthStore {
     return Promise.resolve(this.sleeps.filter(({ start }) => isIn(period, start)));
   }
 
-  readSamples(type: VitalSign, period: Period, onPage: (samples: Sample[]) => void): Promise<void> {
+  readSamples(
+    type: SampledType,
+    period: Period,
+    onPage: (samples: Sample[]) => void
+  ): Promise<void> {
     const found = this.samples.filter(
       (sample) => sample.type === type && isIn(period, sample.time)
     );

@@ -1,7 +1,7 @@
-import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
+import type { ReadingField, Watch } from '@mendalong/shared/contracts/alertRules';
 import type { Measurement, OutOfRangeReport } from '@mendalong/shared/contracts/measurements';
-import { toShown, unitOf } from '@mendalong/shared/readings/units';
-import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
+import { mainFieldOf } from '@mendalong/shared/readings/catalogue';
+import { showThreshold, unitOf } from '@mendalong/shared/readings/units';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '#localization/useFormat.ts';
 import { useProfile } from '#store/hooks.ts';
@@ -9,10 +9,10 @@ import { useProfile } from '#store/hooks.ts';
 interface Amounts {
   /** kg */
   unit: (field: ReadingField) => string;
-  /** 71.4 */
-  number: (field: ReadingField, stored: number) => string;
+  /** 71.4. With the `kind` of a rule, a rise is converted as a difference. */
+  number: (field: ReadingField, stored: number, kind?: Watch['kind']) => string;
   /** 71.4 kg */
-  withUnit: (field: ReadingField, stored: number) => string;
+  withUnit: (field: ReadingField, stored: number, kind?: Watch['kind']) => string;
   /** 128/82 mmHg */
   ofMeasurement: (measurement: Pick<Measurement, 'type' | 'value' | 'value2'>) => string;
   ofReport: (report: Omit<OutOfRangeReport, 'id' | 'measuredAt'>) => string;
@@ -28,8 +28,8 @@ export function useAmounts(): Amounts {
 
   const unit: Amounts['unit'] = (field) => t(`readings.unit.${unitOf(field, user)}`);
 
-  const number: Amounts['number'] = (field, stored) =>
-    format.number(toShown(stored, unitOf(field, user)));
+  const number: Amounts['number'] = (field, stored, kind = 'reading') =>
+    format.number(showThreshold(stored, kind, unitOf(field, user)));
 
   function duration(storedHours: number): string {
     const allMinutes = Math.round(storedHours * 60);
@@ -38,10 +38,10 @@ export function useAmounts(): Amounts {
     return t(minutes === 0 ? 'readings.hours' : 'readings.hoursAndMinutes', { hours, minutes });
   }
 
-  const withUnit: Amounts['withUnit'] = (field, stored) => {
+  const withUnit: Amounts['withUnit'] = (field, stored, kind) => {
     if (field === 'sleep') return duration(stored);
     if (field === 'steps' && stored === 1) return t('readings.oneStep');
-    return `${number(field, stored)} ${unit(field)}`;
+    return `${number(field, stored, kind)} ${unit(field)}`;
   };
 
   const ofMeasurement: Amounts['ofMeasurement'] = ({ type, value, value2 }) =>

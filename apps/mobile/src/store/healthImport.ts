@@ -1,4 +1,4 @@
-import type { Measurement, MeasurementType } from '@mendalong/shared/contracts/measurements';
+import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
 import { canMakeEntries } from '@mendalong/shared/rules/roles';
@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { DeviceServices } from '#services/deviceServices.ts';
 import { findNews } from '#services/healthStore/findNews.ts';
-import type { Availability } from '#services/healthStore/healthStore.ts';
+import type { Availability, HealthStoreType } from '#services/healthStore/healthStore.ts';
 import type { Vault } from '#services/storage/vault.ts';
 import { healthLedgerSchema, worthShowing, type HealthLedger } from './healthLedger';
 import type { OutboxStore } from './outbox';
@@ -24,7 +24,7 @@ export interface HealthImport {
   ledgers: HealthLedger[];
   /** Null until the phone has been asked. */
   availability: Availability | null;
-  readableTypes: MeasurementType[] | null;
+  readableTypes: HealthStoreType[] | null;
   hasFailed: boolean;
   load: (userId: string) => Promise<void>;
   clear: () => Promise<void>;

@@ -13,6 +13,7 @@ const MIGRATIONS = join(import.meta.dirname, '../../migrations');
 const MIGRATIONS_IN_FIRST_RELEASE = 16;
 const FIRST_RELEASE_ROWS = join(import.meta.dirname, '../../dev/testing/database-0.1.0.sql');
 const MOVED_COLUMNS = {
+  users: ['weight_unit', 'glucose_unit'],
   alerts: ['note', 'seen_through'],
   task_instances: ['note'],
   content_releases: ['status', 'status_changed_at'],
@@ -91,6 +92,16 @@ it('begins a stored episode’s history with its plan, and guesses no event', as
         joinedOn: date,
       },
     },
+  ]);
+});
+
+it('keeps the units that each user chose', async () => {
+  const database = await upgradeAfter(
+    `update users set weight_unit = 'lb', glucose_unit = 'mmol/L'`
+  );
+
+  expect(await database.rows('select distinct units from users')).toEqual([
+    { units: { weightUnit: 'lb', glucoseUnit: 'mmol/L' } },
   ]);
 });
 

@@ -6,7 +6,7 @@ import { emailSchema, problem, requiredLineSchema } from './fields';
 import { unitsSchema } from './profile';
 
 /** What is left out stays as it is. */
-export const preferencesSchema = unitsSchema.extend({ language: languageSchema }).partial();
+export const preferencesSchema = z.object({ language: languageSchema.optional() }).and(unitsSchema);
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const nameChangeSchema = z.object({ name: requiredLineSchema });

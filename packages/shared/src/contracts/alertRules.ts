@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { READING_FIELDS } from '../readings/catalogue';
 import { idSchema, noteSchema } from './fields';
 import { measurementTypeSchema } from './measurements';
 import { optionIdsSchema } from './questions';
@@ -6,16 +7,8 @@ import { optionIdsSchema } from './questions';
 export const severitySchema = z.enum(['low', 'medium', 'high']);
 export type Severity = z.infer<typeof severitySchema>;
 
-/** A number that a rule can watch, in its stored unit: steps, hours, bpm, mmHg, kg or mg/dL. */
-export const readingFieldSchema = z.enum([
-  'steps',
-  'sleep',
-  'heart_rate',
-  'systolic',
-  'diastolic',
-  'weight',
-  'glucose',
-]);
+/** A number that a rule can watch, in its stored unit. */
+export const readingFieldSchema = z.enum(READING_FIELDS.map(({ field }) => field));
 export type ReadingField = z.infer<typeof readingFieldSchema>;
 
 /** How long a rule may look back for a rise, or wait for a reading. */

@@ -1,15 +1,26 @@
 import { z } from 'zod';
 import { changeSchema } from './change';
 import { idSchema, instantSchema, requiredLineSchema } from './fields';
-import { deviceUserSchema, historyEntrySchema, vitalSignSchema } from './measurements';
+import { deviceUserSchema, historyEntrySchema, type VitalSign } from './measurements';
 
 export const MOST_OTHER_BLE_IDS = 10;
 export const MOST_REMEMBERED_RECORDS = 250;
 
+/** The Bluetooth profiles that the app can read. */
+const deviceKindSchema = z.enum(['heart_rate', 'blood_pressure', 'weight', 'glucose']);
+export type DeviceKind = z.infer<typeof deviceKindSchema>;
+
+export const READING_OF_DEVICE: Record<DeviceKind, VitalSign> = {
+  heart_rate: 'heart_rate',
+  blood_pressure: 'blood_pressure',
+  weight: 'weight',
+  glucose: 'glucose',
+};
+
 const deviceSchema = z.object({
   id: idSchema,
   name: requiredLineSchema,
-  kind: vitalSignSchema,
+  kind: deviceKindSchema,
   /** What the phone that paired it calls it. */
   bleId: requiredLineSchema,
   /** Each iPhone has an id of its own for the same device. */

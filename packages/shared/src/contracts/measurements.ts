@@ -1,13 +1,14 @@
 import { z } from 'zod';
+import { READING_KINDS, VITAL_SIGNS } from '../readings/catalogue';
 import { measurementFault } from '../rules/measurementLimits';
 import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema, problem } from './fields';
 import { pageQuerySchema } from './paging';
 
-export const vitalSignSchema = z.enum(['heart_rate', 'blood_pressure', 'weight', 'glucose']);
+export const vitalSignSchema = z.enum(VITAL_SIGNS.map(({ type }) => type));
 export type VitalSign = z.infer<typeof vitalSignSchema>;
 
-export const measurementTypeSchema = z.enum(['steps', 'sleep', ...vitalSignSchema.options]);
+export const measurementTypeSchema = z.enum(READING_KINDS.map(({ type }) => type));
 export type MeasurementType = z.infer<typeof measurementTypeSchema>;
 
 /** A device's number for one member of a household. */
@@ -25,7 +26,7 @@ const measurementSchema = z.object({
   /** Stays the same through edits. An import derives it from the content, so a resend is no news. */
   id: idSchema,
   type: measurementTypeSchema,
-  /** Steps, hours asleep, bpm, systolic mmHg, kg or mg/dL. */
+  /** In the stored unit. Of blood pressure, the systolic. */
   value: z.number(),
   /** Diastolic mmHg. */
   value2: z.number().nullable().default(null),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { UNIT_CHOICES, type Unit } from '../readings/units';
 import { languageSchema } from '../text/language';
+import type { ReadingField } from './alertRules';
 import { idSchema } from './fields';
 import { spaceSummarySchema } from './spaces';
 
@@ -25,13 +27,13 @@ export const providerSchema = brandingSchema.extend({
 });
 export type Provider = z.infer<typeof providerSchema>;
 
-export const unitsSchema = z.object({
-  weightUnit: z.enum(['kg', 'lb']),
-  glucoseUnit: z.enum(['mg/dL', 'mmol/L']),
-});
-export type Units = z.infer<typeof unitsSchema>;
+/** Such as `weightUnit`. The server sends one for each field that has a choice of units. */
+export type Units = Partial<Record<`${ReadingField}Unit`, Unit>>;
+export const unitsSchema: z.ZodType<Units, Units> = z.object(
+  Object.fromEntries(UNIT_CHOICES.map(({ setting, units }) => [setting, z.enum(units).optional()]))
+);
 
-const userSchema = unitsSchema.extend({
+const personSchema = z.object({
   id: idSchema,
   role: roleSchema,
   name: z.string(),
@@ -39,6 +41,7 @@ const userSchema = unitsSchema.extend({
   phone: z.string().nullable(),
   language: languageSchema,
 });
+const userSchema = personSchema.and(unitsSchema);
 export type User = z.infer<typeof userSchema>;
 
 export const profileSchema = z.object({

@@ -1,4 +1,11 @@
-const symbols = { mmHg: 'mmHg', kg: 'kg', lb: 'lb', 'mg/dL': 'mg/dL', 'mmol/L': 'mmol/L' };
+const symbols = {
+  mmHg: 'mmHg',
+  kg: 'kg',
+  lb: 'lb',
+  'mg/dL': 'mg/dL',
+  'mmol/L': 'mmol/L',
+  '°F': '°F',
+};
 
 /** What readings are called, on screen and on paper alike. */
 export const readingWords = {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { readAmount, readThreshold, toShown } from './units';
+import { isBreachedBy } from '../rules/breaches';
+import { readAmount, readThreshold, showThreshold, toShown, toStored } from './units';
 
 describe('units', () => {
   it('stores pounds as kilograms', () => {
@@ -17,6 +18,30 @@ describe('units', () => {
     ['6,000', 'steps', 6000],
   ])('Decimal commas: shows "%s" %s again as %d', (typed, unit, shown) => {
     expect(toShown(readAmount(typed, unit).value, unit)).toBe(shown);
+  });
+});
+
+describe('a unit with an offset', () => {
+  it('stores 100.4 °F as 38 °C', () => {
+    expect(readAmount('100.4', '°F')).toEqual({ value: 38 });
+  });
+
+  it('shows 38 °C as 100.4 °F', () => {
+    expect(showThreshold(38, 'reading', '°F')).toBe(100.4);
+  });
+
+  it('stores a rise of 1.8 °F as one of 1 °C', () => {
+    expect(readThreshold('1.8', 'rise', '°F')).toEqual({ value: 1 });
+  });
+
+  it('shows a rise of 1 °C as one of 1.8 °F', () => {
+    expect(showThreshold(1, 'rise', '°F')).toBe(1.8);
+  });
+
+  it('does not put a rise of just 2 °F above 2 °F', () => {
+    const rule = { operator: 'gt', threshold: readThreshold('2', 'rise', '°F').value };
+
+    expect(isBreachedBy(rule, toStored(101.4, '°F') - toStored(99.4, '°F'))).toBe(false);
   });
 });
 

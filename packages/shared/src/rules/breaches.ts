@@ -1,4 +1,5 @@
 import type { AlertRule } from '../contracts/alertRules';
+import { roundTo } from './numbers';
 
 export interface Breach {
   rule: AlertRule;
@@ -13,12 +14,14 @@ export interface Breach {
 export type Comparison = Pick<AlertRule, 'operator' | 'threshold'>;
 
 export function isBreachedBy({ operator, threshold }: Comparison, value: number): boolean {
+  // Converted values are rounded when stored, which must not put a rise of 2 °F above 2 °F.
+  const excess = roundTo(value - threshold, 8);
   switch (operator) {
     case 'gt':
-      return value > threshold;
+      return excess > 0;
     case 'lt':
-      return value < threshold;
+      return excess < 0;
     case 'eq':
-      return value === threshold;
+      return excess === 0;
   }
 }

@@ -1,19 +1,28 @@
-import type { AlertRule, ReadingField } from '../contracts/alertRules';
+import type { AlertRule, Watch } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
+import { VITAL_SIGNS } from '../readings/catalogue';
 import { dangerousReadingAdvice } from '../text/dangerousReadingAdvice';
+import type { Comparison } from './breaches';
 import { DAY_MS } from './calendar';
 import { timeMeasured } from './measurementLimits';
 
-/** The pulse figures are the outer bands of NEWS2. The others are model-chosen. */
-const BUILT_IN_LIMITS = [
-  limit('00000000-0000-4000-8000-000000000201', 'heart_rate', 'lt', 41),
-  limit('00000000-0000-4000-8000-000000000202', 'heart_rate', 'gt', 130),
-  limit('00000000-0000-4000-8000-000000000203', 'systolic', 'lt', 80),
-  limit('00000000-0000-4000-8000-000000000204', 'systolic', 'gt', 180),
-  limit('00000000-0000-4000-8000-000000000205', 'diastolic', 'gt', 120),
-  limit('00000000-0000-4000-8000-000000000206', 'glucose', 'lt', 54),
-  limit('00000000-0000-4000-8000-000000000207', 'glucose', 'gt', 400),
-];
+const BUILT_IN_LIMITS = VITAL_SIGNS.flatMap(({ builtInLimits }) =>
+  builtInLimits.map(({ rule, field, ...comparison }) =>
+    builtInRule(rule, { kind: 'reading', field }, comparison)
+  )
+);
+
+/** Takes the rule's number in the catalogue of readings. */
+export function builtInRule(number: number, watch: Watch, comparison: Comparison): AlertRule {
+  return {
+    id: `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`,
+    watch,
+    ...comparison,
+    severity: 'high',
+    advice: dangerousReadingAdvice.en,
+    action: 'call_now',
+  };
+}
 
 /** A built-in limit guards each side of a reading that none of the pathway's high rules guards. */
 export function builtInLimitsFor(pathwayRules: AlertRule[]): AlertRule[] {
@@ -39,21 +48,4 @@ export function isIgnoredByBuiltInLimits(entry: SavedMeasurement): boolean {
 /** Null for a rule that does not judge a single reading. */
 function sideOf({ watch, operator }: AlertRule): string | null {
   return watch.kind === 'reading' ? `${watch.field} ${operator}` : null;
-}
-
-function limit(
-  id: string,
-  field: ReadingField,
-  operator: 'gt' | 'lt',
-  threshold: number
-): AlertRule {
-  return {
-    id,
-    watch: { kind: 'reading', field },
-    operator,
-    threshold,
-    severity: 'high',
-    advice: dangerousReadingAdvice.en,
-    action: 'call_now',
-  };
 }

@@ -8,6 +8,7 @@ import {
 import type { Progress } from '../contracts/progress';
 import type { PendingAssessment } from '../contracts/responses';
 import type { SyncRecord } from '../contracts/sync';
+import { mainFieldOf } from '../readings/catalogue';
 import { hasWords } from './advice';
 import type { Breach } from './breaches';
 import { DAY_MS } from './calendar';
@@ -17,7 +18,7 @@ import {
   isLaterSample,
   type Revision,
 } from './measurementChanges';
-import { mainFieldOf, timeMeasured } from './measurementLimits';
+import { timeMeasured } from './measurementLimits';
 import { outOfRangeBreach } from './outOfRange';
 import { pointCovering } from './points';
 import { readingBreaches } from './readingBreaches';

@@ -1,18 +1,8 @@
 import type { ReadingField } from '../contracts/alertRules';
-import type { Measurement, MeasurementType, VitalSign } from '../contracts/measurements';
+import type { Measurement } from '../contracts/measurements';
+import { fieldOf, isVitalSign, mainFieldOf } from '../readings/catalogue';
 import type { Problem } from '../text/problems';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './calendar';
-
-/** In the stored units. Both ends are allowed. */
-export const LIMITS: Record<ReadingField, { min: number; max: number; problem: Problem }> = {
-  steps: { min: 0, max: 100_000, problem: 'stepsOutOfRange' },
-  sleep: { min: 0, max: 16, problem: 'sleepTooLong' },
-  heart_rate: { min: 25, max: 250, problem: 'heartRateOutOfRange' },
-  systolic: { min: 60, max: 260, problem: 'systolicOutOfRange' },
-  diastolic: { min: 30, max: 160, problem: 'diastolicOutOfRange' },
-  weight: { min: 2, max: 400, problem: 'weightOutOfRange' },
-  glucose: { min: 10, max: 900, problem: 'glucoseOutOfRange' },
-};
 
 /** No clock on Earth is further than this from Greenwich. */
 const WIDEST_ZONE_MS = 14 * HOUR_MS;
@@ -24,26 +14,14 @@ export interface MeasurementFault {
 
 type Amounts = Pick<Measurement, 'type' | 'value' | 'value2'>;
 
-export function isVitalSign(type: MeasurementType): type is VitalSign {
-  return type !== 'steps' && type !== 'sleep';
-}
-
-/** What a measurement's `value` holds. */
-export function mainFieldOf(type: MeasurementType): ReadingField {
-  return type === 'blood_pressure' ? 'systolic' : type;
-}
-
-export function typeOfField(field: ReadingField): MeasurementType {
-  return field === 'systolic' || field === 'diastolic' ? 'blood_pressure' : field;
-}
-
 /** In milliseconds. Sleep is measured on waking. */
 export function timeMeasured({ start, end }: Pick<Measurement, 'start' | 'end'>): number {
   return Date.parse(end ?? start);
 }
 
 export function isWithinLimits(field: ReadingField, value: number): boolean {
-  return value >= LIMITS[field].min && value <= LIMITS[field].max;
+  const { min, max } = fieldOf(field);
+  return value >= min && value <= max;
 }
 
 /** Whether this is a vital sign to report to the care team, rather than to store. */
@@ -75,7 +53,7 @@ function sleepFault({ value, start, end, source }: Measurement): MeasurementFaul
   if (end === null) return null;
   const inBedMs = Date.parse(end) - Date.parse(start);
   if (inBedMs <= 0) return { part: 'end', problem: 'wakeNotAfterBedtime' };
-  if (source === 'manual' && !isWithinLimits('sleep', inBedMs / HOUR_MS)) {
+  if (!isWithinLimits('sleep', source === 'manual' ? inBedMs / HOUR_MS : value)) {
     return { part: 'end', problem: 'sleepTooLong' };
   }
   // The minute allows for hours that were rounded.
@@ -84,9 +62,9 @@ function sleepFault({ value, start, end, source }: Measurement): MeasurementFaul
 
 function limitFault({ type, value, value2 }: Amounts): MeasurementFault | null {
   const field = mainFieldOf(type);
-  if (!isWithinLimits(field, value)) return { part: 'value', problem: LIMITS[field].problem };
+  if (!isWithinLimits(field, value)) return { part: 'value', problem: `${field}OutOfRange` };
   if (value2 !== null && !isWithinLimits('diastolic', value2)) {
-    return { part: 'value2', problem: LIMITS.diastolic.problem };
+    return { part: 'value2', problem: 'diastolicOutOfRange' };
   }
   return null;
 }

@@ -1,5 +1,6 @@
 import type { MeasurementType } from '../contracts/measurements';
 import type { Point, Progress } from '../contracts/progress';
+import { isVitalSign } from '../readings/catalogue';
 import { addDays, daysBetween } from './calendar';
 
 /** A phone's chart has no room for more, and is slow to draw them. */
@@ -85,13 +86,14 @@ export function combineUnfinished(summaries: Summary[]): Summary | null {
   return all && finished ? { ...all, low: finished.low, mean: finished.mean } : all;
 }
 
-/** Of the readings, only steps grow all day. */
+/** A day's total grows until midnight, but a night's sleep is over when it is logged. */
 export function isStillGrowing(
   type: MeasurementType,
   readings: Progress['readings'],
   today: string
 ): boolean {
-  return type === 'steps' && reachesToday(readings.steps ?? [], today);
+  if (isVitalSign(type) || type === 'sleep') return false;
+  return reachesToday(readings[type] ?? [], today);
 }
 
 export function reachesToday(points: Point[], today: string): boolean {

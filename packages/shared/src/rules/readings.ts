@@ -1,11 +1,12 @@
 import type { ReadingField, Watch } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
+import { isVitalSign, typeOfField } from '../readings/catalogue';
 import { STORED_DECIMALS } from '../readings/units';
-import { mainFieldOf, timeMeasured } from './measurementLimits';
+import { timeMeasured } from './measurementLimits';
 import { roundTo } from './numbers';
 import { replacedIds } from './replacedEntries';
 
-/** A number that rules judge and charts draw. For steps and sleep, it is the day's total. */
+/** A number that rules judge and charts draw. Unless it is a vital sign, it is the day's total. */
 export interface Reading {
   value: number;
   entry: SavedMeasurement;
@@ -20,7 +21,7 @@ export function readingsOf(field: ReadingField, entries: SavedMeasurement[]): Re
 
 /** Such a reading has a date, and no time of day. */
 export function watchesDayTotal(watch: Watch): boolean {
-  return 'field' in watch && (watch.field === 'steps' || watch.field === 'sleep');
+  return 'field' in watch && !isVitalSign(typeOfField(watch.field));
 }
 
 function unsortedReadings(field: ReadingField, entries: SavedMeasurement[]): Reading[] {
@@ -29,9 +30,10 @@ function unsortedReadings(field: ReadingField, entries: SavedMeasurement[]): Rea
       entry.value2 === null ? [] : { value: entry.value2, entry }
     );
   }
-  const ofField = entries.filter((entry) => mainFieldOf(entry.type) === field);
-  if (field === 'steps' || field === 'sleep') return dayTotals(ofField);
-  return ofField.map((entry) => ({ value: entry.value, entry }));
+  const type = typeOfField(field);
+  const ofType = entries.filter((entry) => entry.type === type);
+  if (!isVitalSign(type)) return dayTotals(ofType);
+  return ofType.map((entry) => ({ value: entry.value, entry }));
 }
 
 function dayTotals(entries: SavedMeasurement[]): Reading[] {

@@ -1,4 +1,5 @@
 import type { SavedMeasurement } from '../contracts/measurements';
+import { isOnePerDay } from '../readings/catalogue';
 import { timeMeasured } from './measurementLimits';
 
 /**
@@ -6,9 +7,9 @@ import { timeMeasured } from './measurementLimits';
  * they count on. A person's own counts before an imported one, and then the latest.
  */
 export function replacedIds(entries: SavedMeasurement[]): Set<string> {
-  const steps = entries.filter(({ type }) => type === 'steps').sort(byPrecedence);
+  const totals = entries.filter(({ type }) => isOnePerDay(type)).sort(byPrecedence);
   const sleeps = entries.filter(({ type }) => type === 'sleep').sort(byPrecedence);
-  return new Set([...replacedSteps(steps), ...replacedSleeps(sleeps)].map(({ id }) => id));
+  return new Set([...replacedTotals(totals), ...replacedSleeps(sleeps)].map(({ id }) => id));
 }
 
 function byPrecedence(first: SavedMeasurement, second: SavedMeasurement): number {
@@ -19,12 +20,13 @@ function byPrecedence(first: SavedMeasurement, second: SavedMeasurement): number
   );
 }
 
-function replacedSteps(inPrecedence: SavedMeasurement[]): SavedMeasurement[] {
+function replacedTotals(inPrecedence: SavedMeasurement[]): SavedMeasurement[] {
   const replaced: SavedMeasurement[] = [];
-  const takenDates = new Set<string>();
+  const takenDays = new Set<string>();
   for (const entry of inPrecedence) {
-    if (takenDates.has(entry.date)) replaced.push(entry);
-    takenDates.add(entry.date);
+    const day = `${entry.type} ${entry.date}`;
+    if (takenDays.has(day)) replaced.push(entry);
+    takenDays.add(day);
   }
   return replaced;
 }

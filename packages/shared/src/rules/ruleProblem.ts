@@ -2,10 +2,10 @@ import type { AlertRule, ReadingField } from '../contracts/alertRules';
 import { ruleDaysSchema } from '../contracts/drafts';
 import type { PathwayDefinition } from '../contracts/pathways';
 import type { Question } from '../contracts/questions';
+import { fieldOf } from '../readings/catalogue';
 import type { Problem } from '../text/problems';
 import { isBreachedBy } from './breaches';
 import { offeredOptions } from './choices';
-import { LIMITS } from './measurementLimits';
 import { watchedBy } from './pathwayParts';
 import { answerScale, scoreScale, type Scale } from './scales';
 
@@ -33,7 +33,7 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
       return 'ruleBuiltIn';
     case 'reading':
       // A value outside the limits is never stored, and so is never judged.
-      return reachProblem(rule, LIMITS[rule.watch.field]);
+      return reachProblem(rule, fieldOf(rule.watch.field));
     case 'rise':
       return riseProblem(rule, rule.watch.field);
   }
@@ -46,8 +46,8 @@ function choicesProblem(optionIds: string[], question: Question): Problem | null
 }
 
 function riseProblem(rule: AlertRule, field: ReadingField): Problem | null {
-  const widest = LIMITS[field].max - LIMITS[field].min;
-  return Math.abs(rule.threshold) < widest ? null : 'ruleOutOfReach';
+  const { min, max } = fieldOf(field);
+  return Math.abs(rule.threshold) < max - min ? null : 'ruleOutOfReach';
 }
 
 function reachProblem(rule: AlertRule, scale: Scale): Problem | null {

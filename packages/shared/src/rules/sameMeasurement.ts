@@ -1,4 +1,5 @@
 import type { Imported, SavedMeasurement, VitalSign } from '../contracts/measurements';
+import { isVitalSign, vitalSignOf } from '../readings/catalogue';
 import { STORED_DECIMALS } from '../readings/units';
 import { MINUTE_MS } from './calendar';
 import { sumsUpSamples } from './measurementChanges';
@@ -7,14 +8,6 @@ import { roundTo } from './numbers';
 
 /** How far a device's clock may be from that of the app which writes to the health store. */
 export const CLOCK_GAP_MS = 5 * MINUTE_MS;
-
-/** One step on a device's display. Rounding moves a value by less. For glucose it is 0.1 mmol/L. */
-const DISPLAY_STEPS: Record<VitalSign, number> = {
-  heart_rate: 1,
-  blood_pressure: 1,
-  weight: 0.1,
-  glucose: 1.8,
-};
 
 /** What the device or the health store said. Null for an entry that a person made. */
 export function importOf(entry: SavedMeasurement): Imported | null {
@@ -30,10 +23,10 @@ export function idsOf({ id, otherIds }: SavedMeasurement): string[] {
 export function isSameMeasurement(arrival: SavedMeasurement, known: SavedMeasurement): boolean {
   const [first, second] = [importOf(known), importOf(arrival)];
   const { type } = arrival;
-  if (!first || !second || type !== known.type || type === 'steps') return false;
+  if (!first || !second || type !== known.type) return false;
   // A night grows as more sources report it, and a phone that has forgotten it gives it a new id.
   if (type === 'sleep') return overlap(first, second);
-  if ([arrival, known].some(sumsUpSamples)) return false;
+  if (!isVitalSign(type) || [arrival, known].some(sumsUpSamples)) return false;
   // Each route brings a reading once, so a third arrival is another reading, however alike.
   return !known.otherIds && first.source !== second.source && areAlike(type, first, second);
 }
@@ -45,11 +38,10 @@ function overlap(first: Imported, second: Imported): boolean {
 }
 
 function areAlike(type: VitalSign, first: Imported, second: Imported): boolean {
+  const { displayStep } = vitalSignOf(type);
   const differences = [first.value - second.value, (first.value2 ?? 0) - (second.value2 ?? 0)];
   return (
     Math.abs(timeMeasured(first) - timeMeasured(second)) <= CLOCK_GAP_MS &&
-    differences.every(
-      (difference) => roundTo(Math.abs(difference), STORED_DECIMALS) < DISPLAY_STEPS[type]
-    )
+    differences.every((difference) => roundTo(Math.abs(difference), STORED_DECIMALS) < displayStep)
   );
 }

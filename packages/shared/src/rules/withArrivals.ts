@@ -1,6 +1,7 @@
+import { isVitalSign } from '../readings/catalogue';
 import { DAY_MS } from './calendar';
 import { isByPerson, overrides, standingRevisions, type Revision } from './measurementChanges';
-import { isVitalSign, timeMeasured } from './measurementLimits';
+import { timeMeasured } from './measurementLimits';
 import { CLOCK_GAP_MS, idsOf, importOf, isSameMeasurement } from './sameMeasurement';
 
 /**

@@ -1,3 +1,6 @@
+import type { ReadingField } from '../contracts/alertRules';
+import { READING_FIELDS } from '../readings/catalogue';
+import { describeLimits } from '../readings/describeLimits';
 import type { Language, Translated } from './language';
 import { accountProblems } from './problems/account';
 import { commonProblems } from './problems/common';
@@ -17,9 +20,11 @@ const problems = {
 const problemsByName = new Map<string, Translated>(Object.entries(problems));
 
 /** What is wrong with an input. Schemas give these names as their messages. */
-export type Problem = keyof typeof problems;
+export type Problem = keyof typeof problems | `${ReadingField}OutOfRange`;
 
 /** zod's own messages are written for programmers, so people get a general sentence instead. */
 export function describeProblem(message: string, language: Language): string {
+  const reading = READING_FIELDS.find(({ field }) => message === `${field}OutOfRange`);
+  if (reading) return describeLimits(reading.field, language);
   return (problemsByName.get(message) ?? problems.invalid)[language];
 }

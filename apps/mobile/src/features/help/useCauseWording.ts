@@ -26,7 +26,7 @@ export function useCauseWording(): (advice: StandingAdvice) => string {
       case 'rise':
         return t(`advice.cause.${watch.kind}`, {
           type: nameOf(watch.field),
-          amount: amounts.withUnit(watch.field, value ?? 0),
+          amount: amounts.withUnit(watch.field, value ?? 0, watch.kind),
         });
       case 'no_reading':
       case 'out_of_range':

@@ -1,11 +1,10 @@
-import type { Device } from '@mendalong/shared/contracts/devices';
-import type { VitalSign } from '@mendalong/shared/contracts/measurements';
+import type { Device, DeviceKind } from '@mendalong/shared/contracts/devices';
 import { BluetoothError, type Advertisement, type Bluetooth } from './bluetooth';
 import { PROFILES, shortUuid } from './profiles';
 import { whenAborted } from './whenAborted';
 
 /** Heart rate is last, because cuffs and scales may offer it as well. */
-const KINDS: VitalSign[] = ['blood_pressure', 'glucose', 'weight', 'heart_rate'];
+const KINDS: DeviceKind[] = ['blood_pressure', 'glucose', 'weight', 'heart_rate'];
 
 const SEARCH_MS = 20_000;
 /** Most cuffs keep their radio off until they have finished measuring. */
@@ -14,7 +13,7 @@ const MEASURING_MS = 120_000;
 export interface NearbyDevice {
   bleId: string;
   name: string | null;
-  kind: VitalSign;
+  kind: DeviceKind;
 }
 
 interface Search {
@@ -61,7 +60,7 @@ export async function findDevice(
 
 function scanFor(
   bluetooth: Bluetooth,
-  kinds: VitalSign[],
+  kinds: DeviceKind[],
   forMs: number,
   { onNearby, signal }: Search
 ): Promise<void> {

@@ -1,4 +1,4 @@
-import type { VitalSign } from '@mendalong/shared/contracts/measurements';
+import type { DeviceKind } from '@mendalong/shared/contracts/devices';
 
 interface Profile {
   service: string;
@@ -6,7 +6,7 @@ interface Profile {
 }
 
 /** The Bluetooth SIG's assigned numbers. */
-export const PROFILES: Record<VitalSign, Profile> = {
+export const PROFILES: Record<DeviceKind, Profile> = {
   blood_pressure: { service: '1810', measurement: '2a35' },
   glucose: { service: '1808', measurement: '2a18' },
   heart_rate: { service: '180d', measurement: '2a37' },

@@ -1,8 +1,4 @@
-import type {
-  Measurement,
-  MeasurementType,
-  SavedMeasurement,
-} from '@mendalong/shared/contracts/measurements';
+import type { Measurement, SavedMeasurement } from '@mendalong/shared/contracts/measurements';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { isSameReading } from '@mendalong/shared/rules/measurementChanges';
 import {
@@ -11,7 +7,7 @@ import {
   timeMeasured,
 } from '@mendalong/shared/rules/measurementLimits';
 import { calendarDateOf } from '#localization/localDates.ts';
-import type { HealthStore } from './healthStore';
+import type { HealthStore, HealthStoreType } from './healthStore';
 import { readEntries } from './readEntries';
 
 /** A watch may hand its data over days late. Heart rate is too bulky to read a week of each time. */
@@ -20,7 +16,7 @@ const DAYS_READ_AGAIN = { heartRate: 2, others: 7 };
 interface Search {
   enrolmentId: string;
   firstDate: string;
-  types: MeasurementType[];
+  types: HealthStoreType[];
   /** As the last search returned it. `changedAt` is when an entry was found. */
   known: SavedMeasurement[];
   now: number;
@@ -60,7 +56,7 @@ export function latestOfEachType<Entry extends Measurement>(entries: Entry[]): E
 
 async function newsOfType(
   store: HealthStore,
-  type: MeasurementType,
+  type: HealthStoreType,
   search: Search
 ): Promise<Measurement[]> {
   const { enrolmentId, firstDate, now } = search;

@@ -1,4 +1,14 @@
-import type { MeasurementType, VitalSign } from '@mendalong/shared/contracts/measurements';
+/** What the app reads from a store. Each is named after the kind of reading that it gives. */
+export const HEALTH_STORE_TYPES = [
+  'steps',
+  'sleep',
+  'heart_rate',
+  'blood_pressure',
+  'weight',
+  'glucose',
+] as const;
+export type HealthStoreType = (typeof HEALTH_STORE_TYPES)[number];
+export type SampledType = Exclude<HealthStoreType, 'steps' | 'sleep'>;
 
 /** In milliseconds. */
 export interface Period {
@@ -6,7 +16,7 @@ export interface Period {
   end: number;
 }
 
-/** In bpm, mmHg, kg or mg/dL. */
+/** In the stored unit. */
 export interface Sample {
   time: number;
   value: number;
@@ -25,13 +35,17 @@ export interface HealthStore {
   /** Shows the phone's own prompt, if the phone is still willing to. */
   askAccess(): Promise<void>;
   /** iOS hides a refusal: it lists the type, and then has nothing of it. */
-  readableTypes(): Promise<MeasurementType[]>;
+  readableTypes(): Promise<HealthStoreType[]>;
   /** The store's own total, in which a walk that a phone and a watch both saw counts once. */
   stepsDuring(period: Period): Promise<number>;
   /** As each source recorded them, so they may overlap. Time awake in bed is left out. */
   timesAsleep(period: Period): Promise<Period[]>;
   /** A page at a time, in no set order: a watch can leave more samples than memory holds. */
-  readSamples(type: VitalSign, period: Period, onPage: (samples: Sample[]) => void): Promise<void>;
+  readSamples(
+    type: SampledType,
+    period: Period,
+    onPage: (samples: Sample[]) => void
+  ): Promise<void>;
   /** Opens the place where access is granted, or where the store is installed or updated. */
   openSettings(): Promise<void>;
 }

@@ -1,4 +1,3 @@
-import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
 import { Linking } from 'react-native';
 import {
   aggregateRecord,
@@ -14,7 +13,13 @@ import {
   type RecordResult,
   type RecordType,
 } from 'react-native-health-connect';
-import type { Availability, HealthStore, Period, Sample } from './healthStore';
+import {
+  HEALTH_STORE_TYPES,
+  type Availability,
+  type HealthStore,
+  type Period,
+  type Sample,
+} from './healthStore';
 
 const PLAY_STORE_PAGE = 'market://details?id=com.google.android.apps.healthdata';
 
@@ -51,7 +56,7 @@ export const nativeHealthStore: HealthStore = {
 
   async readableTypes() {
     const granted = await getGrantedPermissions();
-    return measurementTypeSchema.options.filter((type) =>
+    return HEALTH_STORE_TYPES.filter((type) =>
       granted.some(({ recordType }) => recordType === RECORD_TYPES[type])
     );
   },

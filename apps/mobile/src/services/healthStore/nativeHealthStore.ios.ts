@@ -10,9 +10,8 @@ import {
   requestAuthorization,
   type FilterForSamples,
 } from '@kingstinct/react-native-healthkit';
-import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
 import { Linking } from 'react-native';
-import type { HealthStore, Period, Sample } from './healthStore';
+import { HEALTH_STORE_TYPES, type HealthStore, type Period, type Sample } from './healthStore';
 
 const PAGE_SIZE = 1000;
 
@@ -48,7 +47,7 @@ export const nativeHealthStore: HealthStore = {
 
   // Querying a type that the user has not been asked about can crash the app.
   async readableTypes() {
-    const types = measurementTypeSchema.options;
+    const types = HEALTH_STORE_TYPES;
     const statuses = await Promise.all(
       types.map((type) => getRequestStatusForAuthorization({ toRead: IDENTIFIERS[type] }))
     );

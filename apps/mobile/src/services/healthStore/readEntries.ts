@@ -1,8 +1,4 @@
-import type {
-  Measurement,
-  MeasurementType,
-  VitalSign,
-} from '@mendalong/shared/contracts/measurements';
+import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import { STORED_DECIMALS } from '@mendalong/shared/readings/units';
 import { addDays, datesFromTo, HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { sumsUpSamples } from '@mendalong/shared/rules/measurementChanges';
@@ -10,7 +6,7 @@ import { isOutOfRange, timeMeasured } from '@mendalong/shared/rules/measurementL
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import { calendarDateOf, startOfDay } from '#localization/localDates.ts';
 import { contentId } from '../crypto/contentId';
-import type { HealthStore, Period, Sample } from './healthStore';
+import type { HealthStore, HealthStoreType, Period, Sample, SampledType } from './healthStore';
 import { Leftovers } from './leftovers';
 import { SampleSieve, type CountedSample } from './sampleSieve';
 import { mayGoOn, sleepsFrom } from './sleeps';
@@ -34,7 +30,7 @@ interface Reach {
 /** What the store holds of one type, as entries. They have not been checked against the limits. */
 export function readEntries(
   store: HealthStore,
-  type: MeasurementType,
+  type: HealthStoreType,
   reach: Reach
 ): Promise<Measurement[]> {
   if (type === 'steps') return readSteps(store, reach);
@@ -87,7 +83,7 @@ async function readSleeps(
 
 async function readVitalSigns(
   store: HealthStore,
-  type: VitalSign,
+  type: SampledType,
   { enrolmentId, fromDate, now, known }: Reach
 ): Promise<Measurement[]> {
   // One entry a day is revised by each import, so that opening the app adds no row.
@@ -123,7 +119,7 @@ async function readVitalSigns(
   ].sort((first, second) => timeMeasured(first) - timeMeasured(second));
 }
 
-function entryOf(type: VitalSign, sample: CountedSample, id: string): Measurement {
+function entryOf(type: SampledType, sample: CountedSample, id: string): Measurement {
   const { time, value, value2, standsFor } = sample;
   return {
     ...IMPORTED,

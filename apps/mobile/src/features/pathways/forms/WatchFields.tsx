@@ -1,15 +1,16 @@
 import { readingFieldSchema } from '@mendalong/shared/contracts/alertRules';
-import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import { useEffect, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSelect, FormText } from '#components/ui/formFields.tsx';
+import { useTypeOptions } from '#features/readings/measurements/useTypeOptions.ts';
 import { WATCH_KINDS, type TypedRule } from './typedRule';
 
 /** What a rule watches. */
 export function WatchFields({ assessments }: { assessments: Assessment[] }): ReactElement {
   const { t } = useTranslation();
+  const typeOptions = useTypeOptions();
   const { control, setValue } = useFormContext<TypedRule>();
   const { kind, assessmentId, questionId } = useWatch({ control, name: 'watch' });
   const questions = assessments.find(({ id }) => id === assessmentId)?.questions ?? [];
@@ -72,10 +73,7 @@ export function WatchFields({ assessments }: { assessments: Assessment[] }): Rea
           control={control}
           name="watch.type"
           label={t('pathwayForms.reading')}
-          options={measurementTypeSchema.options.map((value) => ({
-            value,
-            label: t(`readings.type.${value}`),
-          }))}
+          options={typeOptions}
         />
       )}
     </>

@@ -10,8 +10,8 @@ import type { Units } from '@mendalong/shared/contracts/profile';
 import type { Question } from '@mendalong/shared/contracts/questions';
 import {
   readThreshold,
+  showThreshold,
   thresholdUnit,
-  toShown,
   unitOf,
   type Unit,
 } from '@mendalong/shared/readings/units';
@@ -77,8 +77,7 @@ export function toTypedRule(
 ): TypedRule {
   const { watch } = rule;
   const { assessment, question } = watchedBy(definition, watch);
-  const unit = thresholdUnit(watch, units);
-  const threshold = unit ? toShown(rule.threshold, unit) : rule.threshold;
+  const threshold = showThreshold(rule.threshold, watch.kind, thresholdUnit(watch, units));
   const hasThreshold =
     isListed(definition.alertRules, rule) && !rule.optionIds && !hasChoices(question);
   return {
@@ -107,7 +106,7 @@ export function typedRuleSchema(
     const isUntouched =
       unit !== null &&
       unit === thresholdUnit(opened.watch, units) &&
-      threshold === String(toShown(opened.threshold, unit));
+      threshold === String(showThreshold(opened.threshold, watch.kind, unit));
     return isUntouched ? { value: opened.threshold } : readThreshold(threshold, watch.kind, unit);
   }
 

@@ -23,7 +23,7 @@ const usedScale = { ...scale, memory: [weightPacket(71.4, { at: JUST_NOW })] };
 async function patientWith(...devices) {
   const clinic = await openClinic(server, { pathway: pathwayWatching(pressureRule) });
   const patient = await clinic.patient({ stageDay: 3 });
-  await server.sql(`update users set weight_unit = 'kg'`);
+  await server.sql(`update users set units = '{"weightUnit": "kg"}'`);
   for (const device of devices) await pair(patient, device);
   return { clinic, patient };
 }

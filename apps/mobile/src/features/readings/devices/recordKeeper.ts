@@ -1,4 +1,8 @@
-import { MOST_REMEMBERED_RECORDS, type Device } from '@mendalong/shared/contracts/devices';
+import {
+  MOST_REMEMBERED_RECORDS,
+  READING_OF_DEVICE,
+  type Device,
+} from '@mendalong/shared/contracts/devices';
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { bleIdsOf } from '#services/bluetooth/nearbyDevices.ts';
@@ -65,7 +69,7 @@ export class RecordKeeper {
       withdrawn.map(({ id, value, value2, start }) => ({
         ...origin,
         id,
-        type: device.kind,
+        type: READING_OF_DEVICE[device.kind],
         value,
         value2,
         meterSays: null,

@@ -1,4 +1,4 @@
-import type { Device } from '@mendalong/shared/contracts/devices';
+import { READING_OF_DEVICE, type Device } from '@mendalong/shared/contracts/devices';
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
 import { isOfDeviceUser } from '@mendalong/shared/rules/measurementChanges';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -26,7 +26,7 @@ export function useReadingsOfUser(device: Device, user: number): ReadingsOfUser 
   const [isPartial, setPartial] = useState(false);
 
   const refresh = (): Promise<void> =>
-    fetchWholeHistory(api, enrolmentId, device.kind)
+    fetchWholeHistory(api, enrolmentId, READING_OF_DEVICE[device.kind])
       .catch(() => null)
       .then((history) => {
         const entries = withOwnChanges(history ?? progress.data?.recent ?? [], changes);

@@ -12,7 +12,7 @@ const yesterdaysWeight = { type: 'weight', value: 70, start: '2027-02-28T12:00:0
 async function joinedPatient() {
   const clinic = await openClinic(server, { pathway: pathwayWatching(weightGainRule) });
   const patient = await clinic.patient();
-  await server.sql(`update users set weight_unit = 'kg'`);
+  await server.sql(`update users set units = '{"weightUnit": "kg"}'`);
   return { clinic, patient };
 }
 
@@ -33,7 +33,7 @@ describe('Log Entry', () => {
 
   it('Decimal commas: takes a glucose of 5,6 in the patient’s mmol/L', async () => {
     const { patient } = await joinedPatient();
-    await server.sql(`update users set glucose_unit = 'mmol/L'`);
+    await server.sql(`update users set units = '{"glucoseUnit": "mmol/L"}'`);
     await openLogEntry(server, patient, 'Glucose');
 
     await save('Glucose (mmol/L)', '5,6');

@@ -4,18 +4,18 @@ import type {
   OutOfRangeReport,
 } from '@mendalong/shared/contracts/measurements';
 import type { Units } from '@mendalong/shared/contracts/profile';
+import { isOnePerDay, isVitalSign, mainFieldOf } from '@mendalong/shared/readings/catalogue';
 import { readAmount, toShown, toStored, unitOf, type Unit } from '@mendalong/shared/readings/units';
 import { HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import {
   isOutOfRange,
-  isVitalSign,
   measurementFault,
   timeMeasured,
 } from '@mendalong/shared/rules/measurementLimits';
 import type { TypedNumber } from '@mendalong/shared/rules/numbers';
 import type { Problem } from '@mendalong/shared/text/problems';
 import { calendarDateOf } from '#localization/localDates.ts';
-import type { EntryField, EntryValues, TypedField, TypedType } from './entryValues';
+import type { EntryField, EntryValues } from './entryValues';
 
 interface Context {
   id: string;
@@ -85,11 +85,11 @@ function hoursAsleep(inBedMs: number, original?: Measurement): number {
 }
 
 function readAmounts(
-  type: TypedType,
+  type: MeasurementType,
   values: EntryValues,
   { id, units, nowMs, original }: Context
 ): ReadEntry {
-  const field: TypedField = type === 'blood_pressure' ? 'systolic' : type;
+  const field = mainFieldOf(type);
   const main = readTyped(values[field], unitOf(field, units), original?.value);
   if ('problem' in main) return { field, ...main };
   const diastolic =
@@ -97,7 +97,7 @@ function readAmounts(
   if ('problem' in diastolic) return { field: 'diastolic', ...diastolic };
 
   const moment = new Date(values.measuredAt[type] ?? nowMs);
-  if (type === 'steps') moment.setHours(0, 0, 0, 0);
+  if (isOnePerDay(type)) moment.setHours(0, 0, 0, 0);
   const start = moment.toISOString();
   const amounts = { value: main.value, value2: diastolic.value };
   const measurement = { ...BY_HAND, ...amounts, id, type, start, date: dateOf(moment, original) };
@@ -119,8 +119,8 @@ function dateOf(measured: Date, original?: Measurement): string {
 }
 
 /** A number that was only rounded for the form keeps its stored value. */
-function readTyped(typed: string, unit: Unit, stored?: number): TypedNumber {
-  if (typed.trim() === '') return { problem: 'required' };
+function readTyped(typed: string | undefined, unit: Unit, stored?: number): TypedNumber {
+  if (!typed?.trim()) return { problem: 'required' };
   const read = readAmount(typed, unit);
   if ('problem' in read || stored === undefined) return read;
   return read.value === toStored(toShown(stored, unit), unit) ? { value: stored } : read;

@@ -13,7 +13,7 @@ let clinic, patient;
 beforeEach(async () => {
   clinic = await openClinic(server);
   patient = await clinic.patient();
-  await server.sql(`update users set weight_unit = 'kg'`);
+  await server.sql(`update users set units = '{"weightUnit": "kg"}'`);
 });
 
 /** What a screen reader says of a chart. */

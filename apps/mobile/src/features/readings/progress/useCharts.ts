@@ -1,11 +1,7 @@
-import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
-import {
-  measurementTypeSchema,
-  type MeasurementType,
-} from '@mendalong/shared/contracts/measurements';
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { Point, Progress } from '@mendalong/shared/contracts/progress';
+import { isVitalSign, mainFieldOf, READING_KINDS } from '@mendalong/shared/readings/catalogue';
 import { toShown, unitOf } from '@mendalong/shared/readings/units';
-import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import { isStillGrowing, reachesToday } from '@mendalong/shared/rules/points';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +9,6 @@ import type { IconName } from '#components/ui/Icon.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import { useProfile } from '#store/hooks.ts';
-import { TYPE_ICONS } from '../measurements/typeIcons';
 
 export interface Chart {
   key: string;
@@ -65,18 +60,16 @@ export function useCharts(progress: Progress): Chart[] {
     describe: ([score = 0]) => format.number(roundTo(score, 1)),
   }));
 
-  const readingCharts = measurementTypeSchema.options.map((type): Chart => {
+  const readingCharts = READING_KINDS.map(({ type, icon, fields }): Chart => {
     const mainField = mainFieldOf(type);
-    const fields: ReadingField[] =
-      type === 'blood_pressure' ? ['systolic', 'diastolic'] : [mainField];
     const unit = amounts.unit(mainField);
     return {
       key: type,
       title: t(`readings.type.${type}`),
       unit: isVitalSign(type) ? unit : t('progress.eachDay', { unit }),
-      icon: TYPE_ICONS[type],
+      icon,
       type,
-      lines: fields.map((field) => readings[field] ?? []),
+      lines: fields.map(({ field }) => readings[field] ?? []),
       isUnfinished: isStillGrowing(type, readings, today),
       axis: { includeZero: !isVitalSign(type) },
       toAxis: (stored) => toShown(stored, unitOf(mainField, user)),

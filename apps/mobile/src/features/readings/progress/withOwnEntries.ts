@@ -3,7 +3,7 @@ import type { Point, Progress, ScoreLine, Scores } from '@mendalong/shared/contr
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import type { TaskRecord } from '@mendalong/shared/contracts/tasks';
 import type { Day } from '@mendalong/shared/contracts/today';
-import { isVitalSign, typeOfField } from '@mendalong/shared/rules/measurementLimits';
+import { isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
 import { withValuesAdded, withValuesReplaced } from '@mendalong/shared/rules/points';
 import { readingsOf, type Reading } from '@mendalong/shared/rules/readings';
 import { scoringIdOf } from '@mendalong/shared/rules/rescoring';

@@ -1,6 +1,6 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import { mainFieldOf } from '@mendalong/shared/readings/catalogue';
 import { labelIn } from '@mendalong/shared/rules/choices';
-import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { useTranslation } from 'react-i18next';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';

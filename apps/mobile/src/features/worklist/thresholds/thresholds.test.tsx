@@ -17,7 +17,7 @@ async function openThresholds({ nurse }) {
 it('stores a threshold that a nurse types in pounds as kilograms', async () => {
   const clinic = await openClinic(server, { pathway: pathwayWatching(weightGainRule) });
   const patient = await clinic.patient();
-  await server.sql(`update users set weight_unit = 'lb'`);
+  await server.sql(`update users set units = '{"weightUnit": "lb"}'`);
   await openThresholds(clinic);
   await press('Weight rises by more than 4.4 lb within 3 days');
 

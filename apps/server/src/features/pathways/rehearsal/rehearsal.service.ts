@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import {
@@ -5,13 +6,12 @@ import {
   type Rehearsal,
   type RuleCondition,
 } from '@mendalong/shared/contracts/rehearsal';
+import { typeOfField } from '@mendalong/shared/readings/catalogue';
 import { ADHERENCE_WINDOW_DAYS } from '@mendalong/shared/rules/adherence';
 import { addDays } from '@mendalong/shared/rules/calendar';
-import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
-import { typeOfField } from '@mendalong/shared/rules/measurementLimits';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
+import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import { Injectable } from '@nestjs/common';
-import { randomUUID } from 'node:crypto';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { InvalidInput } from '#errors/refusal';

@@ -73,12 +73,10 @@ export class DetailsRepository {
   }
 
   async setPreferences(db: Queryable, userId: string, preferences: Preferences): Promise<void> {
+    const { language, ...units } = preferences;
     await db.run(
-      `update users
-       set language = coalesce($2, language), weight_unit = coalesce($3, weight_unit),
-           glucose_unit = coalesce($4, glucose_unit)
-       where id = $1`,
-      [userId, preferences.language, preferences.weightUnit, preferences.glucoseUnit]
+      'update users set language = coalesce($2, language), units = units || $3 where id = $1',
+      [userId, language, units]
     );
   }
 }

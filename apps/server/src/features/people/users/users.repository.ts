@@ -1,4 +1,5 @@
-import type { Role, User } from '@mendalong/shared/contracts/profile';
+import type { Role, Units, User } from '@mendalong/shared/contracts/profile';
+import { UNIT_CHOICES } from '@mendalong/shared/readings/units';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
@@ -27,15 +28,17 @@ export interface KnownUser {
   dateOfBirth: string | null;
 }
 
+const STORED_UNITS = Object.fromEntries(UNIT_CHOICES.map((row) => [row.setting, row.units[0]]));
+const US_UNITS = Object.fromEntries(UNIT_CHOICES.map((row) => [row.setting, row.usUnit]));
+
 @Injectable()
 export class UsersRepository {
-  get(db: Queryable, userId: string): Promise<User> {
-    return db.one(
-      `select id, role, name, email, phone, language,
-              weight_unit as "weightUnit", glucose_unit as "glucoseUnit"
-       from users where id = $1`,
+  async get(db: Queryable, userId: string): Promise<User> {
+    const { units, ...user } = await db.one<User & { units: Units }>(
+      'select id, role, name, email, phone, language, units from users where id = $1',
       [userId]
     );
+    return { ...user, ...STORED_UNITS, ...units };
   }
 
   /** Two accounts, where the e-mail address is one person's and the phone number another's. */
@@ -51,8 +54,8 @@ export class UsersRepository {
   async insertInvited(db: Queryable, user: NewUser, now: Date): Promise<string> {
     const { id } = await db
       .one<{ id: string }>(
-        `insert into users (provider_id, role, name, email, phone, date_of_birth, language, created_at, weight_unit)
-         select id, $2, $3, $4, $5, $6, $7, $8, case country when 'US' then 'lb' else 'kg' end
+        `insert into users (provider_id, role, name, email, phone, date_of_birth, language, created_at, units)
+         select id, $2, $3, $4, $5, $6, $7, $8, case country when 'US' then $9::jsonb else '{}' end
          from providers where id = $1
          returning id`,
         [
@@ -64,6 +67,7 @@ export class UsersRepository {
           user.dateOfBirth,
           user.language,
           now,
+          US_UNITS,
         ]
       )
       .catch(refuseTakenContact);

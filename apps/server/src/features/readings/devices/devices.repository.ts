@@ -1,4 +1,8 @@
-import type { DeviceRecord, PairedDevice } from '@mendalong/shared/contracts/devices';
+import {
+  READING_OF_DEVICE,
+  type DeviceRecord,
+  type PairedDevice,
+} from '@mendalong/shared/contracts/devices';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Withdrawal } from '../measurements/measurements.repository';
@@ -17,14 +21,14 @@ export class DevicesRepository {
          (select entry from measurement_history
           where enrolment_id = $1 and id = (
             select id from measurements
-            where enrolment_id = $1 and type = devices.kind and device_id = devices.id
+            where enrolment_id = $1 and type = $2::jsonb ->> devices.kind and device_id = devices.id
               and not is_deleted
             order by date desc, started_at desc limit 1
           )) as "lastReading"
        from devices
        where enrolment_id = $1 and not is_removed
        order by paired_at, id`,
-      [enrolmentId]
+      [enrolmentId, READING_OF_DEVICE]
     );
   }
 

@@ -4,20 +4,21 @@ import type {
   MeasurementRecord,
 } from '@mendalong/shared/contracts/measurements';
 import type { Page } from '@mendalong/shared/contracts/paging';
+import { isVitalSign } from '@mendalong/shared/readings/catalogue';
 import { DAY_MS, HOUR_MS } from '@mendalong/shared/rules/calendar';
 import {
   isHealthStoreImport,
   isOfDeviceUser,
   type Revision,
 } from '@mendalong/shared/rules/measurementChanges';
-import { isVitalSign, timeMeasured } from '@mendalong/shared/rules/measurementLimits';
+import { timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import type { Reason } from '#errors/refusal';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
-import type { SyncContext, RefusedRecord } from '#features/spaces/syncedRecords';
+import type { RefusedRecord, SyncContext } from '#features/spaces/syncedRecords';
 import { Clock } from '#services/clock';
 import { measuredInFuture, notThePatientsPhone } from './measurements.reasons';
 import {

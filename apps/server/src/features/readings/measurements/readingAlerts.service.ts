@@ -4,10 +4,11 @@ import type {
   OutOfRangeRecord,
   SavedMeasurement,
 } from '@mendalong/shared/contracts/measurements';
+import { isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
 import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
-import { isVitalSign, timeMeasured, typeOfField } from '@mendalong/shared/rules/measurementLimits';
+import { timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { outOfRangeBreach } from '@mendalong/shared/rules/outOfRange';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';

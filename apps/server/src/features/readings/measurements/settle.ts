@@ -2,13 +2,13 @@ import {
   measurementTypeSchema,
   type MeasurementType,
 } from '@mendalong/shared/contracts/measurements';
+import { isVitalSign } from '@mendalong/shared/readings/catalogue';
 import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
 import {
   isByPerson,
   isSameReading,
   type Revision,
 } from '@mendalong/shared/rules/measurementChanges';
-import { isVitalSign } from '@mendalong/shared/rules/measurementLimits';
 import { replacedIds } from '@mendalong/shared/rules/replacedEntries';
 import { CLOCK_GAP_MS } from '@mendalong/shared/rules/sameMeasurement';
 import { withArrivals } from '@mendalong/shared/rules/withArrivals';

@@ -8,6 +8,7 @@ import {
   type Scores,
 } from '@mendalong/shared/contracts/progress';
 import type { Questionnaire } from '@mendalong/shared/contracts/questions';
+import { isVitalSign } from '@mendalong/shared/readings/catalogue';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
 import { SENSOR_TYPES } from '@mendalong/shared/rules/vitalPoints';
@@ -51,14 +52,14 @@ export class ProgressRepository {
          from assessment_responses where enrolment_id = $1 and score is not null
          union all
          select 'reading', type, date, max(started_at), null, sum(value), null, 1, null, false
-         from counted_measurements where enrolment_id = $1 and type in ('steps', 'sleep')
+         from counted_measurements where enrolment_id = $1 and type = any($10)
          group by type, date
          union all
          select 'reading', case type when 'blood_pressure' then 'systolic' else type end,
                 date, started_at, changed_at, value, value2,
                 coalesce((stands_for -> 'count')::integer, 1), (stands_for -> 'mean')::float,
                 source = 'health_store' and type = any($9) and stands_for is null
-         from measurements where enrolment_id = $1 and not is_deleted and type not in ('steps', 'sleep')
+         from measurements where enrolment_id = $1 and not is_deleted and type <> all($10)
          union all
          select 'reading', 'diastolic', date, started_at, changed_at, value2, value,
                 coalesce((stands_for -> 'count')::integer, 1), (stands_for -> 'mean2')::float, false
@@ -124,6 +125,7 @@ export class ProgressRepository {
         RECENT_ENTRIES_OF_A_TYPE,
         RECENT_DELETIONS,
         SENSOR_TYPES,
+        measurementTypeSchema.options.filter((type) => !isVitalSign(type)),
       ]
     );
     const scored = await Promise.all(

@@ -1,4 +1,5 @@
-import type { CodeableConcept, Observation } from '@medplum/fhirtypes';
+import type { CodeableConcept, Observation, Quantity } from '@medplum/fhirtypes';
+import { isOnePerDay, kindOf } from '@mendalong/shared/readings/catalogue';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import type { Episode } from '../episodes.repository';
 import { loinc, personOf, referenceTo, ucum } from './elements';
@@ -48,61 +49,39 @@ function observed(episode: Episode, author: Author, finding: Finding): Observati
 }
 
 function findingOf(entry: MeasurementEntry): Finding {
-  // A value converted from pounds or mmol/L is stored with more decimals than were measured.
-  const value = roundTo(entry.value, 2);
-  const vitalSign = { category: categoryOf('vital-signs'), effectiveDateTime: entry.start };
-
-  switch (entry.type) {
-    case 'steps':
-      return {
-        category: categoryOf('activity'),
-        code: loinc('41950-7', 'Steps in a day'),
-        effectiveDateTime: entry.date,
-        valueQuantity: ucum(value, 'steps/day', '/d'),
-      };
-    case 'sleep':
-      return {
-        category: categoryOf('activity'),
-        code: loinc('93832-4', 'Sleep duration'),
-        effectivePeriod: { start: entry.start, end: entry.end ?? undefined },
-        valueQuantity: ucum(value, 'hours', 'h'),
-        component: entry.quality
-          ? [{ code: { text: 'Sleep quality, from 1 to 5' }, valueInteger: entry.quality }]
-          : undefined,
-      };
-    case 'heart_rate':
-      return {
-        ...vitalSign,
-        code: loinc('8867-4', 'Heart rate'),
-        valueQuantity: ucum(value, 'beats/minute', '/min'),
-      };
-    case 'blood_pressure':
-      return {
-        ...vitalSign,
-        code: loinc('85354-9', 'Blood pressure'),
-        component: [
-          { code: loinc('8480-6', 'Systolic blood pressure'), ...pressureOf(entry.value) },
-          { code: loinc('8462-4', 'Diastolic blood pressure'), ...pressureOf(entry.value2) },
-        ],
-      };
-    case 'weight':
-      return {
-        ...vitalSign,
-        code: loinc('29463-7', 'Body weight'),
-        valueQuantity: ucum(value, 'kg', 'kg'),
-      };
-    case 'glucose':
-      return {
-        category: categoryOf('laboratory'),
-        code: loinc('41653-7', 'Glucose by meter'),
-        effectiveDateTime: entry.start,
-        valueQuantity: ucum(value, 'mg/dL', 'mg/dL'),
-      };
-  }
+  const { fhir } = kindOf(entry.type);
+  const [code, name] = fhir.loinc;
+  return {
+    category: categoryOf('category' in fhir ? fhir.category : 'vital-signs'),
+    code: loinc(code, name),
+    ...timeOf(entry),
+    ...valuesOf(entry),
+  };
 }
 
-function pressureOf(value: number | null): Pick<Observation, 'valueQuantity'> {
-  return value === null ? {} : { valueQuantity: ucum(roundTo(value, 2), 'mmHg', 'mm[Hg]') };
+function timeOf({ type, date, start, end }: MeasurementEntry): Partial<Finding> {
+  if (end) return { effectivePeriod: { start, end } };
+  return { effectiveDateTime: isOnePerDay(type) ? date : start };
+}
+
+function valuesOf({ type, value, value2, quality }: MeasurementEntry): Partial<Finding> {
+  const [unit, code] = kindOf(type).fhir.ucum;
+  // A value converted from pounds or mmol/L is stored with more decimals than were measured.
+  const quantity = (amount: number): Quantity => ucum(roundTo(amount, 2), unit, code);
+  if (value2 !== null) {
+    return {
+      component: [
+        { code: loinc('8480-6', 'Systolic blood pressure'), valueQuantity: quantity(value) },
+        { code: loinc('8462-4', 'Diastolic blood pressure'), valueQuantity: quantity(value2) },
+      ],
+    };
+  }
+  return {
+    valueQuantity: quantity(value),
+    component: quality
+      ? [{ code: { text: 'Sleep quality, from 1 to 5' }, valueInteger: quality }]
+      : undefined,
+  };
 }
 
 function categoryOf(code: string): CodeableConcept[] {

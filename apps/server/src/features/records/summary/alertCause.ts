@@ -1,12 +1,12 @@
 import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
 import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
+import { mainFieldOf } from '@mendalong/shared/readings/catalogue';
 import {
   isAboutChoices,
   needsThresholdOnEachBreach,
   showsCurrentAdherence,
 } from '@mendalong/shared/rules/alertRecord';
 import { labelIn } from '@mendalong/shared/rules/choices';
-import { mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
 import { watchesDayTotal } from '@mendalong/shared/rules/readings';
 import { body, caption, type Paragraph } from '../paper/styles';
 import type { Wording } from './wording';

@@ -1,7 +1,7 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
 import type { Point, Progress } from '@mendalong/shared/contracts/progress';
-import { isVitalSign, mainFieldOf } from '@mendalong/shared/rules/measurementLimits';
+import { fieldsOfType, isVitalSign, mainFieldOf } from '@mendalong/shared/readings/catalogue';
 import {
   combine,
   combineUnfinished,
@@ -33,13 +33,12 @@ export function writeReadings(paper: Paper, wording: Wording, { today, readings 
   const charts = measurementTypeSchema.options
     .filter((type) => readings[mainFieldOf(type)])
     .map((type) => {
-      const mainField = mainFieldOf(type);
-      const fields: ReadingField[] =
-        type === 'blood_pressure' ? [mainField, 'diastolic'] : [mainField];
-      const unit = type === 'steps' ? wording.words.charts.perDay : wording.unit(mainField);
+      const unit = type === 'steps' ? wording.words.charts.perDay : wording.unit(mainFieldOf(type));
       return {
         title: `${wording.readings.type[type]} (${unit})`,
-        lines: fields.map((field) => inReadersUnit(field, readings[field] ?? [], wording)),
+        lines: fieldsOfType(type).map((field) =>
+          inReadersUnit(field, readings[field] ?? [], wording)
+        ),
         // A gain of 2 kg would vanish on an axis from zero.
         includesZero: !isVitalSign(type),
         isUnfinished: isStillGrowing(type, readings, today),

@@ -3,8 +3,9 @@ import type { TaskCounts } from '@mendalong/shared/rules/adherence';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
-export interface Reader extends Units {
+export interface Reader {
   name: string;
+  units: Units;
 }
 
 export interface TaskTally extends TaskCounts {
@@ -20,10 +21,7 @@ export interface DayTally extends TaskCounts {
 @Injectable()
 export class SummaryRepository {
   reader(db: Queryable, userId: string): Promise<Reader> {
-    return db.one(
-      'select name, weight_unit as "weightUnit", glucose_unit as "glucoseUnit" from users where id = $1',
-      [userId]
-    );
+    return db.one('select name, units from users where id = $1', [userId]);
   }
 
   settledByDay(db: Queryable, enrolmentId: string): Promise<DayTally[]> {

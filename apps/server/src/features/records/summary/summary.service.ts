@@ -1,6 +1,6 @@
+import { join } from 'node:path';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
-import { join } from 'node:path';
 import { Config } from '#config/config';
 import { Database } from '#database/database';
 import { EducationRepository } from '#features/library/education.repository';
@@ -42,7 +42,7 @@ export class SummaryService {
     const progress = await this.progress.dayByDay(this.database, episode);
     const education = await this.education.list(this.database, episode);
 
-    const wording = wordingFor(episode, language, reader);
+    const wording = wordingFor(episode, language, reader.units);
     const { words } = wording;
     const now = this.clock.now();
     const paper = new Paper({ title: words.title, language, now, provider });

@@ -1,7 +1,7 @@
-import { NONE_OF_THESE_ID } from '@mendalong/shared/contracts/questions';
 import { randomUUID } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { NONE_OF_THESE_ID } from '@mendalong/shared/contracts/questions';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { summaryOf } from '#dev/people/exports';
 import { uploadLogo } from '#dev/people/logos';
@@ -234,7 +234,9 @@ describe('Episode summary', () => {
 
   it('is in the reader’s units, not the patient’s', async () => {
     await log(patient, { type: 'weight', value: 71.4 });
-    await server.sql(`update users set weight_unit = 'lb' where id = $1`, [clinic.nurse.id]);
+    await server.sql(`update users set units = '{"weightUnit": "lb"}' where id = $1`, [
+      clinic.nurse.id,
+    ]);
 
     expect(await summaryText()).toContain('Weight (lb) Latest 157.4');
   });

@@ -1,4 +1,6 @@
-import { unitsSchema } from '@mendalong/shared/contracts/profile';
+import type { Units } from '@mendalong/shared/contracts/profile';
+import { typeOfField } from '@mendalong/shared/readings/catalogue';
+import { UNIT_CHOICES, unitOf, type Unit } from '@mendalong/shared/readings/units';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
@@ -19,7 +21,7 @@ export function UnitsRow(): ReactElement {
       <Row
         icon="scale-outline"
         title={t('account.units')}
-        caption={`${user.weightUnit} · ${user.glucoseUnit}`}
+        caption={UNIT_CHOICES.map(({ field }) => unitOf(field, user)).join(' · ')}
         onPress={() => setOpen(true)}
       />
       {isOpen && <UnitsSheet onClose={() => setOpen(false)} />}
@@ -30,31 +32,23 @@ export function UnitsRow(): ReactElement {
 function UnitsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { user } = useProfile();
-  const [weightUnit, setWeightUnit] = useState(user.weightUnit);
-  const [glucoseUnit, setGlucoseUnit] = useState(user.glucoseUnit);
-  const save = useSavePreferences({ weightUnit, glucoseUnit }, onClose);
+  const [changed, setChanged] = useState<Units>({});
+  const save = useSavePreferences(changed, onClose);
+  const nameOf = (unit: Unit): string =>
+    unit === 'kg' || unit === 'lb' ? t(`account.weightUnits.${unit}`) : unit;
   return (
     <Sheet title={t('account.units')} onClose={onClose}>
       <Text ink="secondary">{t('account.unitsHint')}</Text>
-      <Field label={t('account.weight')}>
-        <Chips
-          label={t('account.weight')}
-          options={unitsSchema.shape.weightUnit.options.map((value) => ({
-            value,
-            label: t(`account.weightUnits.${value}`),
-          }))}
-          value={weightUnit}
-          onChange={setWeightUnit}
-        />
-      </Field>
-      <Field label={t('account.glucose')}>
-        <Chips
-          label={t('account.glucose')}
-          options={unitsSchema.shape.glucoseUnit.options.map((value) => ({ value, label: value }))}
-          value={glucoseUnit}
-          onChange={setGlucoseUnit}
-        />
-      </Field>
+      {UNIT_CHOICES.map(({ field, setting, units }) => (
+        <Field key={field} label={t(`readings.type.${typeOfField(field)}`)}>
+          <Chips
+            label={t(`readings.type.${typeOfField(field)}`)}
+            options={units.map((value) => ({ value, label: nameOf(value) }))}
+            value={changed[setting] ?? unitOf(field, user)}
+            onChange={(unit) => setChanged({ ...changed, [setting]: unit })}
+          />
+        </Field>
+      ))}
       <ActionButton label={t('common.save')} action={save} />
     </Sheet>
   );

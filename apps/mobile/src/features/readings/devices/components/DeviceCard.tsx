@@ -1,4 +1,5 @@
-import type { PairedDevice } from '@mendalong/shared/contracts/devices';
+import { READING_OF_DEVICE, type PairedDevice } from '@mendalong/shared/contracts/devices';
+import { kindOf } from '@mendalong/shared/readings/catalogue';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { Card } from '#components/ui/Card.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { TYPE_ICONS } from '#features/readings/measurements/typeIcons.ts';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import { useCanMakeEntries } from '#store/hooks.ts';
@@ -23,7 +23,7 @@ export function DeviceCard({ device, lastReading }: PairedDevice): ReactElement 
   return (
     <Card>
       <Row
-        icon={TYPE_ICONS[device.kind]}
+        icon={kindOf(READING_OF_DEVICE[device.kind]).icon}
         title={device.name}
         caption={t(`devices.kind.${device.kind}`)}
         trailing={canMakeEntries && <RemoveDeviceButton device={device} />}

@@ -1,10 +1,11 @@
+import { READING_OF_DEVICE } from '@mendalong/shared/contracts/devices';
+import { kindOf } from '@mendalong/shared/readings/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice } from '#components/ui/FailureNotice.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
-import { TYPE_ICONS } from '#features/readings/measurements/typeIcons.ts';
 import { isSameDevice, type NearbyDevice } from '#services/bluetooth/nearbyDevices.ts';
 import type { Action } from '#store/useAction.ts';
 import { usePairedDevices } from '../usePairedDevices';
@@ -28,7 +29,7 @@ export function NearbyList({ label, nearby, choose }: Props): ReactElement {
           return (
             <Row
               key={found.bleId}
-              icon={TYPE_ICONS[found.kind]}
+              icon={kindOf(READING_OF_DEVICE[found.kind]).icon}
               tone={isPaired ? 'neutral' : 'accent'}
               title={found.name ?? kind}
               caption={isPaired ? t('devices.alreadyAdded') : kind}

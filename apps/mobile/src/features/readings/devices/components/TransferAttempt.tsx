@@ -1,11 +1,11 @@
-import type { Device } from '@mendalong/shared/contracts/devices';
+import { READING_OF_DEVICE, type Device } from '@mendalong/shared/contracts/devices';
+import { kindOf } from '@mendalong/shared/readings/catalogue';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
-import { TYPE_ICONS } from '#features/readings/measurements/typeIcons.ts';
 import { useIntake } from '../useIntake';
 import { useTransfer } from '../useTransfer';
 import { ChangeUser, type UserChange } from './ChangeUser';
@@ -46,13 +46,14 @@ export function TransferAttempt({ device, onRetry }: Props): ReactElement {
   const isUnsaved = finish.failure !== undefined;
   const hasStrangers = strangers.length > 0;
 
+  const type = READING_OF_DEVICE[device.kind];
   return (
-    <Screen footer={hasSaved && !fault ? undefined : <ManualEntryButton type={device.kind} />}>
+    <Screen footer={hasSaved && !fault ? undefined : <ManualEntryButton type={type} />}>
       {step === 'searching' && <WaitingNotices />}
       {hasStrangers && <Strangers device={device} nearby={strangers} onChosen={onRetry} />}
       {step !== 'over' && (
         <Waiting
-          icon={TYPE_ICONS[device.kind]}
+          icon={kindOf(type).icon}
           title={t(`transfer.${step}`, { name: device.name })}
           body={t(step === 'searching' ? `transfer.howTo.${device.kind}` : 'transfer.stayClose')}
         />

@@ -1,8 +1,4 @@
-import {
-  measurementTypeSchema,
-  type MeasurementType,
-  type SavedMeasurement,
-} from '@mendalong/shared/contracts/measurements';
+import type { SavedMeasurement } from '@mendalong/shared/contracts/measurements';
 import { isOutOfRange } from '@mendalong/shared/rules/measurementLimits';
 import { idsOf } from '@mendalong/shared/rules/sameMeasurement';
 import { useState, type ReactElement } from 'react';
@@ -15,6 +11,7 @@ import { useOwnProgress } from '#features/readings/progress/useOwnProgress.ts';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import { latestOfEachType } from '#services/healthStore/findNews.ts';
+import { HEALTH_STORE_TYPES, type HealthStoreType } from '#services/healthStore/healthStore.ts';
 import { useStores } from '#store/hooks.ts';
 import { useHealthImport, useHealthLedger, useHealthStoreName } from '../useHealthImport';
 import { ByHandButton, SettingsButton } from './helpButtons';
@@ -40,7 +37,7 @@ export function ImportedSoFar(): ReactElement | null {
 
   const latest = latestOfEachType(ledger.known.filter((entry) => !isOutOfRange(entry)));
 
-  function describe(type: MeasurementType): string {
+  function describe(type: HealthStoreType): string {
     if (readableTypes && !readableTypes.includes(type)) return t('healthStore.notAllowed');
     const found = latest.find((candidate) => candidate.type === type);
     if (!found) return t('healthStore.noneFound');
@@ -54,7 +51,7 @@ export function ImportedSoFar(): ReactElement | null {
 
   return (
     <>
-      {measurementTypeSchema.options.map((type) => (
+      {HEALTH_STORE_TYPES.map((type) => (
         <Fact key={type} label={t(`readings.type.${type}`)} value={describe(type)} />
       ))}
       {wantsHelp ? (

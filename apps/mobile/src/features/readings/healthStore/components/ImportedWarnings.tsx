@@ -1,5 +1,5 @@
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
-import { isVitalSign } from '@mendalong/shared/rules/measurementLimits';
+import { isVitalSign } from '@mendalong/shared/readings/catalogue';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';

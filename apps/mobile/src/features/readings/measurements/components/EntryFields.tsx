@@ -1,10 +1,18 @@
+import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
+import {
+  fieldOf,
+  fieldsOfType,
+  isOnePerDay,
+  mainFieldOf,
+} from '@mendalong/shared/readings/catalogue';
+import { isWholeUnit } from '@mendalong/shared/readings/units';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';
-import { typedFieldsOf, type EntryValues, type TypedField } from '../entryValues';
+import type { EntryValues } from '../entryValues';
 import { FormMoment } from './FormMoment';
 import { SleepTimes } from './SleepTimes';
 
@@ -33,22 +41,25 @@ export function EntryFields({ type, control }: Props): ReactElement {
     );
   }
 
-  const mode = type === 'steps' ? 'date' : 'dateAndTime';
-  const hints: Partial<Record<TypedField, string>> = {
-    steps: t('entry.stepsHint'),
-    weight: t('entry.unitHint'),
-    glucose: t('entry.unitHint'),
-  };
+  function labelOf(field: ReadingField): string {
+    const hasOwnLabel = field === 'steps' || field === 'systolic' || field === 'diastolic';
+    const parts = { type: t(`readings.type.${type}`), unit: amounts.unit(field) };
+    return t(`entry.label.${hasOwnLabel ? field : 'other'}`, parts);
+  }
+
+  const mode = isOnePerDay(type) ? 'date' : 'dateAndTime';
+  const { units } = fieldOf(mainFieldOf(type));
+  const unitHint = units.length > 1 ? t('entry.unitHint') : undefined;
   return (
     <>
-      {typedFieldsOf(type).map((field) => (
+      {fieldsOfType(type).map((field) => (
         <FormText
           key={field}
           control={control}
           name={field}
-          label={t(`entry.label.${field}`, { unit: amounts.unit(field) })}
-          hint={hints[field]}
-          inputMode={field === 'weight' || field === 'glucose' ? 'decimal' : 'numeric'}
+          label={labelOf(field)}
+          hint={isOnePerDay(type) ? t('entry.totalHint') : unitHint}
+          inputMode={units.every(isWholeUnit) ? 'numeric' : 'decimal'}
           maxLength={12}
         />
       ))}

@@ -1,4 +1,4 @@
-import { isVitalSign } from '@mendalong/shared/rules/measurementLimits';
+import { isOnePerDay, kindOf } from '@mendalong/shared/readings/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/ui/Badge.tsx';
@@ -10,7 +10,6 @@ import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import { useUnsentEntry } from '#store/hooks.ts';
 import type { ShownEntry } from '../ownChanges';
-import { TYPE_ICONS } from '../typeIcons';
 
 interface Props {
   entry: ShownEntry;
@@ -23,9 +22,9 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
   const format = useFormat();
   const amounts = useAmounts();
   const isUnsent = useUnsentEntry(entry.clientId ?? '') !== undefined;
-  const { type, start, end, quality, source, carerName, deviceName } = entry;
+  const { type, date, start, end, quality, source, carerName, deviceName } = entry;
 
-  const when = isVitalSign(type) ? format.readingTime(entry.date, start) : format.date(entry.date);
+  const when = end || isOnePerDay(type) ? format.date(date) : format.readingTime(date, start);
   const caption = `${t(`readings.type.${type}`)} · ${when}`;
 
   function night(wakeTime: string): string {
@@ -42,7 +41,7 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
   return (
     <Card>
       <Row
-        icon={TYPE_ICONS[type]}
+        icon={kindOf(type).icon}
         title={amounts.ofMeasurement(entry)}
         caption={caption}
         onPress={onPress}

@@ -1,13 +1,14 @@
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useBoundField } from '#components/ui/formFields.tsx';
 import { MomentField, type MomentFieldProps } from '#components/ui/MomentField.tsx';
 import { useConnection } from '#store/hooks.ts';
-import type { EntryValues, TypedType } from '../entryValues';
+import type { EntryValues } from '../entryValues';
 
 interface Props extends Pick<MomentFieldProps, 'label' | 'mode'> {
   control: Control<EntryValues>;
-  name: `measuredAt.${TypedType}`;
+  name: `measuredAt.${MeasurementType}`;
 }
 
 /** Follows the clock until a moment is picked. */

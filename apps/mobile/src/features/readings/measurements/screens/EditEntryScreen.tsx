@@ -1,4 +1,5 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
+import { kindOf } from '@mendalong/shared/readings/catalogue';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { EntryForm } from '../components/EntryForm';
-import { TYPE_ICONS } from '../typeIcons';
 import { useEntry } from '../useEntry';
 
 type Props = StaticScreenProps<{ type: MeasurementType; entryId: string }>;
@@ -27,7 +27,7 @@ export function EditEntryScreen({ route }: Props): ReactElement {
       {!stored && <Notice tone="warning" message={t('entry.wasDeleted')} />}
       <Card $gap="md">
         <Row
-          icon={TYPE_ICONS[entry.type]}
+          icon={kindOf(entry.type).icon}
           title={t(`readings.type.${entry.type}`)}
           caption={t(`entry.source.${entry.source}`)}
         />

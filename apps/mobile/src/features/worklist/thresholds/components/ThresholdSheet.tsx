@@ -1,6 +1,11 @@
 import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
 import type { SetThresholdRequest } from '@mendalong/shared/contracts/thresholds';
-import { readThreshold, thresholdUnit, toShown, type Unit } from '@mendalong/shared/readings/units';
+import {
+  readThreshold,
+  showThreshold,
+  thresholdUnit,
+  type Unit,
+} from '@mendalong/shared/readings/units';
 import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -45,7 +50,7 @@ export function ThresholdSheet({
 
   const current = ownRule.threshold;
   const form = useForm({
-    defaultValues: { threshold: format.number(unit ? toShown(current, unit) : current) },
+    defaultValues: { threshold: format.number(showThreshold(current, rule.watch.kind, unit)) },
   });
   useKeptTyping(form, `threshold of ${rule.id} for ${enrolmentId}`);
   const { isDirty } = form.formState;
