@@ -38,7 +38,9 @@ export async function storedTasks(server: TestServer): Promise<StoredTask[]> {
   // Asking for the messages waits for the jobs that are due.
   await server.messages();
   return server.sql(
-    `select due_date as date, task ->> 'title' as title, task ->> 'state' as state
-     from visible_tasks order by date, title`
+    `select due_date as date, document ->> 'title' as title, state
+     from task_instances task
+     join task_templates template on (template.version_id, template.id) = (task.version_id, template_id)
+     where not (is_withdrawn and state = 'due') order by date, title`
   );
 }

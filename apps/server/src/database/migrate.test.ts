@@ -5,6 +5,8 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { dropDatabase } from '#dev/databases';
 import { listTables } from '#dev/testing/tables';
 import { createTestDatabase } from '#dev/testing/testSettings';
+import { starters } from '#features/pathways/starters/starters';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 import { Logger } from '#services/logger';
 import { Database } from './database';
 import { migrate } from './migrate';
@@ -12,11 +14,32 @@ import { migrate } from './migrate';
 const MIGRATIONS = join(import.meta.dirname, '../../migrations');
 const MIGRATIONS_IN_FIRST_RELEASE = 16;
 const FIRST_RELEASE_ROWS = join(import.meta.dirname, '../../dev/testing/database-0.1.0.sql');
+const FIRST_RELEASE_PUBLISH = join(import.meta.dirname, '../../dev/testing/publish-0.1.0.sql');
 const MOVED_COLUMNS = {
   users: ['weight_unit', 'glucose_unit'],
   alerts: ['note', 'seen_through'],
   task_instances: ['note'],
   content_releases: ['status', 'status_changed_at'],
+  stages: ['name'],
+  content_items: [
+    'kind',
+    'title',
+    'body',
+    'release_day_offset',
+    'steps',
+    'repetitions',
+    'captions',
+  ],
+  task_templates: [
+    'title',
+    'instructions',
+    'content_item_id',
+    'frequency',
+    'day_from',
+    'day_to',
+    'keeps_dates',
+  ],
+  assessments: ['title', 'questions', 'conversion', 'due_day_offset', 'repeat'],
 };
 const logger = new Logger('silent');
 
@@ -75,6 +98,27 @@ it('keeps every row of a database that the first release left', async () => {
 
   expect(await rowsByTable(database, tables)).toEqual(before);
 });
+
+it.each(['kneeReplacement', 'heartFailure'])(
+  'reads a released %s pathway as it was',
+  async (starter) => {
+    const { databaseUrl, database } = await firstReleaseDatabase();
+    const { id } = await database.one(await readFile(FIRST_RELEASE_PUBLISH, 'utf8'), [
+      starters[starter],
+    ]);
+    const before = await database.one('select * from pathway_definitions where "versionId" = $1', [
+      id,
+    ]);
+
+    await migrate(databaseUrl, MIGRATIONS, logger);
+
+    expect(await new VersionsRepository().get(database, id)).toEqual({
+      ...before,
+      pathwayId: expect.any(String),
+      publishedAt: expect.any(String),
+    });
+  }
+);
 
 it('begins a stored episode’s history with its plan, and guesses no event', async () => {
   const { databaseUrl, database } = await firstReleaseDatabase();
@@ -136,7 +180,7 @@ describe('an article that was rewritten before the upgrade', () => {
     insert into content_reads select enrolment_id, content_item_id, patient_id from content_releases, enrolments;`;
   const standings = (database) =>
     database.rows(
-      `select standing.edition, body, status, changed_at as time
+      `select standing.edition, document ->> 'body' as body, status, changed_at as time
        from content_standings standing join content_items using (version_id) order by 1`
     );
 

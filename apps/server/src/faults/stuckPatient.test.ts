@@ -59,7 +59,9 @@ async function wardWithStuckPatient() {
 /** Read from the database, because any request for a patient would bring them up to date. */
 async function patientsWithTask(title, date) {
   const rows = await server.sql<{ id: string }>(
-    `select enrolment_id as id from visible_tasks where task ->> 'title' = $1 and due_date = $2`,
+    `select enrolment_id as id from task_instances task
+     join task_templates template on (template.version_id, template.id) = (task.version_id, template_id)
+     where document ->> 'title' = $1 and due_date = $2 and not is_withdrawn`,
     [title, date]
   );
   return rows.map(({ id }) => id);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema, noteSchema } from './fields';
-import { contentItemSchema, stageSchema } from './pathways';
+import { contentItemSchema, contentWordsSchema, stageSchema } from './pathways';
 
 /** Goes up when a publication changes what an item says, unless that is only a small correction. */
 const editionSchema = z.int32().positive();
@@ -26,9 +26,7 @@ export const videoFileSchema = z.object({
 });
 export type VideoFile = z.infer<typeof videoFileSchema>;
 
-const contentWordingSchema = contentItemSchema
-  .pick({ title: true, body: true, steps: true, repetitions: true })
-  .extend({ edition: editionSchema });
+const contentWordingSchema = contentWordsSchema.extend({ edition: editionSchema });
 export type ContentWording = z.infer<typeof contentWordingSchema>;
 
 const releasedItemSchema = contentItemSchema.pick({ id: true, kind: true }).extend({
@@ -38,7 +36,7 @@ const releasedItemSchema = contentItemSchema.pick({ id: true, kind: true }).exte
 });
 
 /** The marks and questions are the reader's own, so a carer sees none of the patient's. */
-const libraryItemSchema = releasedItemSchema.extend({
+export const libraryItemSchema = releasedItemSchema.extend({
   stage: stageSchema,
   video: videoFileSchema.nullable(),
   captions: contentItemSchema.shape.captions,
@@ -58,14 +56,14 @@ export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
 const markSchema = contentStatusSchema.exclude(['not_opened']);
 
-const earlierEditionSchema = contentWordingSchema.extend({
+export const earlierEditionSchema = contentWordingSchema.extend({
   status: markSchema,
   statusChangedAt: instantSchema,
 });
 export type EarlierEdition = z.infer<typeof earlierEditionSchema>;
 
 /** A released item as staff see it: whether the patient holds the information. */
-const educationItemSchema = releasedItemSchema.extend({
+export const educationItemSchema = releasedItemSchema.extend({
   status: contentStatusSchema,
   statusChangedAt: instantSchema.nullable(),
   /** False for an item that was removed or withdrawn. It has the wording that the patient last read. */

@@ -27,18 +27,23 @@ export type Stage = z.infer<typeof stageSchema>;
 export const MOST_CONTENT_ITEMS = 200;
 export const MOST_STEPS = 30;
 
-export const contentItemSchema = z.object({
-  id: idSchema,
-  stageId: idSchema,
-  kind: z.enum(['article', 'video']),
+/** What an article or video says. A change to any of this makes a new edition. */
+export const contentWordsSchema = z.object({
   title: requiredLineSchema,
   /** Markdown. */
   body: longTextSchema,
-  releaseDayOffset: stageDaySchema,
-  /** The uploaded video file. The fields from here on are empty for an article. */
-  mediaId: idSchema.nullable(),
+  /** Empty for an article, as the repetitions are. */
   steps: z.array(requiredNoteSchema).max(MOST_STEPS),
   repetitions: lineSchema,
+});
+
+export const contentItemSchema = contentWordsSchema.extend({
+  id: idSchema,
+  stageId: idSchema,
+  kind: z.enum(['article', 'video']),
+  releaseDayOffset: stageDaySchema,
+  /** The uploaded video file. An article has none, and no captions. */
+  mediaId: idSchema.nullable(),
   /** WebVTT. */
   captions: longTextSchema,
 });
@@ -47,12 +52,13 @@ export type ContentItem = z.infer<typeof contentItemSchema>;
 export const taskKindSchema = z.enum(['medicine', 'exercise', 'other']);
 export type TaskKind = z.infer<typeof taskKindSchema>;
 
-export const taskTemplateSchema = z.object({
+/** The fields of a template that each of its tasks shows. */
+export const taskWordsSchema = z.object({ title: requiredLineSchema, instructions: noteSchema });
+
+export const taskTemplateSchema = taskWordsSchema.extend({
   id: idSchema,
   stageId: idSchema,
-  title: requiredLineSchema,
   kind: taskKindSchema.optional(),
-  instructions: noteSchema,
   contentItemId: idSchema.nullable(),
   frequency: z.enum(['once', 'daily', 'weekdays']),
   dayFrom: stageDaySchema,

@@ -8,21 +8,26 @@ import {
   problem,
   requiredNoteSchema,
 } from './fields';
-import { contentItemSchema } from './pathways';
+import { contentItemSchema, taskWordsSchema } from './pathways';
 import { taskKeySchema } from './taskKey';
 import { taskNoteSchema } from './taskNotes';
 
 const taskStateSchema = z.enum(['due', 'done', 'skipped', 'missed']);
 export type TaskState = z.infer<typeof taskStateSchema>;
 
+export const linkedContentSchema = contentItemSchema.pick({
+  id: true,
+  kind: true,
+  title: true,
+  steps: true,
+  repetitions: true,
+});
+
 export const taskSchema = taskKeySchema.extend({
   /** The version of the pathway that gave the task its wording. */
   versionId: idSchema,
-  title: z.string(),
-  instructions: z.string(),
-  content: contentItemSchema
-    .pick({ id: true, kind: true, title: true, steps: true, repetitions: true })
-    .nullable(),
+  ...taskWordsSchema.shape,
+  content: linkedContentSchema.nullable(),
   state: taskStateSchema,
   /** Added after midday, so it is withdrawn and not missed if it is still due at midnight. */
   isAddedLate: z.boolean().optional(),

@@ -1,5 +1,6 @@
+import { fieldsIn } from '../contracts/fieldsIn';
 import type { Assessment, PathwayDefinition, Stage } from '../contracts/pathways';
-import type { PendingAssessment } from '../contracts/responses';
+import { pendingAssessmentSchema, type PendingAssessment } from '../contracts/responses';
 import { addDays } from './calendar';
 import { reachedDay, runningDay, type Schedule } from './stages';
 
@@ -16,12 +17,10 @@ export function pendingAssessments(
 ): PendingAssessment[] {
   if (schedule.isPaused) return [];
   return pathway.assessments.flatMap((assessment) => {
-    const { id, title, questions, conversion } = assessment;
     const dueDate = currentTurn(pathway.stages, schedule, assessment, date);
-    if (dueDate === null || isAnswered(assessment, dueDate, answered[id])) return [];
-    return [
-      { assessmentId: id, versionId: pathway.versionId, dueDate, title, questions, conversion },
-    ];
+    if (dueDate === null || isAnswered(assessment, dueDate, answered[assessment.id])) return [];
+    const turn = { assessmentId: assessment.id, versionId: pathway.versionId, dueDate };
+    return [fieldsIn(pendingAssessmentSchema, { ...assessment, ...turn })];
   });
 }
 

@@ -1,13 +1,12 @@
-import type { PathwayDefinition } from '../contracts/pathways';
+import { fieldsIn } from '../contracts/fieldsIn';
+import { taskKeySchema } from '../contracts/taskKey';
 import type { Task } from '../contracts/tasks';
 import type { Day, DaySpan } from '../contracts/today';
 import { pendingAssessments, type AnsweredTurns } from './assessmentTurns';
+import { buildTask } from './buildTask';
 import { stageDayOn, stageOn, type Schedule } from './stages';
 import { planTasks, type PlannedTask } from './taskPlan';
-
-export interface PathwayVersion extends PathwayDefinition {
-  versionId: string;
-}
+import type { PathwayVersion } from './versions';
 
 /** What the patient has already been given or has answered. */
 export interface History {
@@ -33,24 +32,13 @@ export function forecastDays(
   }));
 }
 
-function dueTask(pathway: PathwayVersion, { template, ...key }: PlannedTask): Task {
-  return {
-    ...key,
+function dueTask(pathway: PathwayVersion, task: PlannedTask): Task {
+  return buildTask(pathway, {
+    ...fieldsIn(taskKeySchema, task),
     versionId: pathway.versionId,
-    title: template.title,
-    instructions: template.instructions,
-    content: linkedContent(pathway, template.contentItemId),
     state: 'due',
-    note: '',
     notes: [],
     completedBy: null,
     completedAt: null,
-  };
-}
-
-function linkedContent(pathway: PathwayVersion, contentItemId: string | null): Task['content'] {
-  const item = pathway.contentItems.find((candidate) => candidate.id === contentItemId);
-  if (!item) return null;
-  const { id, kind, title, steps, repetitions } = item;
-  return { id, kind, title, steps, repetitions };
+  });
 }

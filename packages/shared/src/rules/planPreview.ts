@@ -4,7 +4,8 @@ import { PLAN_DAYS } from '../contracts/today';
 import { pendingAssessments } from './assessmentTurns';
 import { addDays, datesFromTo, daysBetween } from './calendar';
 import { contentReleasedBy } from './contentRelease';
-import type { History, PathwayVersion } from './forecast';
+import type { History } from './forecast';
+import type { PathwayVersion } from './versions';
 import { stageDayOn, stageOn, type Schedule } from './stages';
 import { passedOverTemplates, planTasks } from './taskPlan';
 

@@ -53,7 +53,7 @@ export function withRecord(
 }
 
 /** The task with these notes in place of its own, and with the `note` that follows from them. */
-function withNotes(task: Task, notes: TaskNote[]): Task {
+export function withNotes(task: Omit<Task, 'note'>, notes: TaskNote[]): Task {
   const isSkipped = task.state === 'skipped';
   const latest = notes.filter(({ state }) => (state === 'skipped') === isSkipped).at(-1);
   return { ...task, notes, note: latest?.words ?? '' };

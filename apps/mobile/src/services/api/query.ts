@@ -1,4 +1,5 @@
 import { PAGE_SIZE, pageSchema, type Page } from '@mendalong/shared/contracts/paging';
+import { shapeOf } from '@mendalong/shared/contracts/stored';
 import axios from 'axios';
 import type { z } from 'zod';
 
@@ -27,10 +28,15 @@ export function defineQuery<Data, Args extends unknown[]>({
   // Each reply is parsed once, so that its rows keep their identity from render to render.
   const parsed = new WeakMap<object, Data | undefined>();
   const read = (reply: object): Data | undefined => {
-    if (!parsed.has(reply)) parsed.set(reply, schema.safeParse(reply).data);
+    if (!parsed.has(reply)) parsed.set(reply, readReply(schema, reply));
     return parsed.get(reply);
   };
   return (...args) => ({ url: url(...args), keepOffline, read });
+}
+
+/** Only its shape has to fit, because a reply may hold what was stored under an earlier limit. */
+function readReply<Data>(schema: z.ZodType<Data>, reply: object): Data | undefined {
+  return schema.safeParse(reply).data ?? shapeOf(schema).safeParse(reply).data;
 }
 
 export interface ListQuery<Item> extends Query<Page<Item>> {

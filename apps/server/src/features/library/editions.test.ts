@@ -5,6 +5,7 @@ import { openClinic } from '#dev/testing/clinic';
 import { addAuthor } from '#dev/testing/publishing';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { contentItem, gettingReady, testPathway } from '#dev/testing/testPathway';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 
 const server = serverForTests();
 
@@ -25,6 +26,14 @@ const correct = (item) =>
   author.editAndPublish({ contentItems: [item] }, { smallCorrectionIds: [item.id] });
 const asStaffSeeIt = () => educationOf(clinic.nurse, patient);
 const dashboardCount = async () => (await clinic.nurse.dashboard())[0].education;
+
+async function storeUncleaned(item) {
+  const { app, database, clock } = server.running;
+  const definition = { ...testPathway, contentItems: [item] };
+  await app
+    .get(VersionsRepository)
+    .publish(database, clinic.pathwayId, definition, clock.now(), [item.id]);
+}
 
 async function readAndUnderstand(edition) {
   await sendMark(patient, edition, 'opened');
@@ -63,7 +72,7 @@ describe('an understood item', () => {
   });
 
   it('stays understood when a publish only cleans the spaces in its stored title', async () => {
-    await server.sql(`update content_items set title = 'Your  wound'`);
+    await storeUncleaned({ ...wound, title: 'Your  wound' });
 
     await publish({
       ...wound,

@@ -1,7 +1,22 @@
-import type { EducationItem } from '@mendalong/shared/contracts/library';
+import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
+import {
+  earlierEditionSchema,
+  educationItemSchema,
+  type EarlierEdition,
+  type EducationItem,
+} from '@mendalong/shared/contracts/library';
+import type { ContentItem } from '@mendalong/shared/contracts/pathways';
+import { itemOf } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
+
+interface EducationRow extends Omit<EducationItem, keyof ContentItem | 'earlierEditions'> {
+  id: string;
+  versionId: string;
+  earlier: (Omit<EarlierEdition, keyof ContentItem> & { versionId: string })[];
+}
 
 interface StoredQuestion {
   enrolmentId: string;
@@ -14,9 +29,11 @@ interface StoredQuestion {
 
 @Injectable()
 export class EducationRepository {
-  list(db: Queryable, space: Space): Promise<EducationItem[]> {
-    return db.rows(
-      `select item.id, item.kind, item.edition, item.title, item.body, item.steps, item.repetitions,
+  constructor(private readonly versions: VersionsRepository) {}
+
+  async list(db: Queryable, space: Space): Promise<EducationItem[]> {
+    const rows = await db.rows<EducationRow>(
+      `select item.id, item.version_id as "versionId", item.edition,
               education.released_on as "releasedOn", education.status,
               education.changed_at as "statusChangedAt", asked.questions,
               education.is_in_library as "isInLibrary",
@@ -29,23 +46,28 @@ export class EducationRepository {
               ) as "openedByCarers",
               array(
                 select json_build_object(
-                  'edition', earlier.edition, 'title', title, 'body', body, 'steps', steps,
-                  'repetitions', repetitions, 'status', status, 'statusChangedAt', changed_at
+                  'edition', edition, 'versionId', version_id, 'status', status, 'statusChangedAt', changed_at
                 )
-                from content_standings standing
-                join content_items earlier on earlier.version_id = standing.version_id and earlier.id = item.id
-                where enrolment_id = $1 and content_item_id = item.id and standing.edition < item.edition
-                order by standing.edition desc
-              ) as "earlierEditions"
+                from content_standings
+                where enrolment_id = $1 and content_item_id = item.id and edition < item.edition
+                order by edition desc
+              ) as earlier
        from education_of($1, $2) education
        join content_items item
          on item.version_id = education.version_id and item.id = education.content_item_id
        cross join questions_about($1, item.id) asked
        order by education.needs_answer desc, education.is_in_library desc,
                 array_position(array['not_opened', 'opened', 'understood'], education.status),
-                item.release_day_offset desc, item.position`,
+                item.document -> 'releaseDayOffset' desc, item.position`,
       [space.enrolmentId, space.versionId, space.patientId]
     );
+    return this.versions.buildEach(db, rows, async ({ contentItems }, row) => {
+      const earlierEditions = await this.versions.buildEach(db, row.earlier, (version, standing) =>
+        fieldsIn(earlierEditionSchema, { ...itemOf(version.contentItems, row.id), ...standing })
+      );
+      const item = itemOf(contentItems, row.id);
+      return fieldsIn(educationItemSchema, { ...item, ...row, earlierEditions });
+    });
   }
 
   findQuestion(

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { NotificationsModule } from '#features/notifications/notifications.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
 import { PlanningModule } from '#features/planning/planning.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { EducationController } from './education.controller';
@@ -15,7 +16,7 @@ import { VideosRepository } from './videos.repository';
 import { VideosService } from './videos.service';
 
 @Module({
-  imports: [NotificationsModule, PlanningModule, SpacesModule],
+  imports: [NotificationsModule, PathwaysModule, PlanningModule, SpacesModule],
   controllers: [EducationController, LibraryController, VideosController],
   providers: [
     EducationRepository,

@@ -1,18 +1,22 @@
-import type { LibraryItem } from '@mendalong/shared/contracts/library';
+import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
+import { libraryItemSchema, type LibraryItem } from '@mendalong/shared/contracts/library';
+import type { ContentItem } from '@mendalong/shared/contracts/pathways';
+import { itemOf } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
+
+type Release = Omit<LibraryItem, keyof ContentItem | 'stage'> & { id: string };
 
 @Injectable()
 export class LibraryRepository {
+  constructor(private readonly versions: VersionsRepository) {}
+
   /** In the published wording, so a correction reaches everyone and a removed item goes. */
-  list(db: Queryable, space: Space, readerId: string): Promise<LibraryItem[]> {
-    return db.rows(
-      `select item.id, item.kind, item.title, item.body, item.steps, item.repetitions, item.captions,
-              item.edition,
-              json_build_object(
-                'id', stage.id, 'name', stage.name, 'startDayOffset', stage.start_day_offset
-              ) as stage,
+  async list(db: Queryable, space: Space, readerId: string): Promise<LibraryItem[]> {
+    const releases = await db.rows<Release>(
+      `select item.id, item.edition,
               (select json_build_object('fileName', file_name, 'bytes', bytes)
                from media where id = item.media_id) as video,
               release.released_on as "releasedOn",
@@ -31,8 +35,14 @@ export class LibraryRepository {
        ) standing on $4 = 'patient'
        cross join questions_about($1, item.id) asked
        where release.enrolment_id = $1 and not release.is_withdrawn
-       order by stage.start_day_offset, item.release_day_offset, item.position`,
+       order by stage.start_day_offset, item.document -> 'releaseDayOffset', item.position`,
       [space.enrolmentId, space.versionId, readerId, space.role]
     );
+    const { contentItems, stages } = await this.versions.get(db, space.versionId);
+    return releases.map((release) => {
+      const item = itemOf(contentItems, release.id);
+      const stage = itemOf(stages, item.stageId);
+      return fieldsIn(libraryItemSchema, { ...item, ...release, stage });
+    });
   }
 }

@@ -1,18 +1,21 @@
-import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
+import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
+import { pathwaySummarySchema, type PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { VersionsRepository } from './versions.repository';
 
 @Injectable()
 export class PathwaysRepository {
-  listPublished(db: Queryable, providerId: string): Promise<PathwaySummary[]> {
-    return db.rows(
-      `select pathway.id, pathway.name, pathway.treatment, pathway.is_retired as "isRetired",
-              definition.stages
-       from pathways pathway
-       join pathway_definitions definition on definition."versionId" = pathway.version_id
-       where pathway.provider_id = $1
-       order by pathway.name`,
+  constructor(private readonly versions: VersionsRepository) {}
+
+  async listPublished(db: Queryable, providerId: string): Promise<PathwaySummary[]> {
+    const rows = await db.rows<Omit<PathwaySummary, 'stages'> & { versionId: string }>(
+      `select id, name, treatment, is_retired as "isRetired", version_id as "versionId"
+       from pathways where provider_id = $1 and version_id is not null order by name`,
       [providerId]
+    );
+    return this.versions.buildEach(db, rows, ({ stages }, pathway) =>
+      fieldsIn(pathwaySummarySchema, { ...pathway, stages })
     );
   }
 

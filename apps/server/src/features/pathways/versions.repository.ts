@@ -1,29 +1,51 @@
-import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
-import type { PathwayDefinition, Stage } from '@mendalong/shared/contracts/pathways';
-import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import {
+  pathwayDefinitionSchema,
+  type PathwayDefinition,
+} from '@mendalong/shared/contracts/pathways';
+import { readStored } from '@mendalong/shared/contracts/stored';
+import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import type { Queryable } from '#database/database';
 
+/** In characters of JSON. A starter pathway has about 30,000. */
+const CACHE_SIZE = 30_000_000;
+
+export interface PublishedVersion extends PathwayVersion {
+  pathwayId: string;
+  publishedAt: string;
+}
+
+/** A published version never changes, so callers share one parsed copy. They must not change it. */
 @Injectable()
 export class VersionsRepository {
-  get(db: Queryable, versionId: string): Promise<PathwayVersion> {
-    return db.one('select * from pathway_definitions where "versionId" = $1', [versionId]);
+  private readonly parsed = new LRUCache<string, PublishedVersion>({ maxSize: CACHE_SIZE });
+
+  async get(db: Queryable, versionId: string): Promise<PublishedVersion> {
+    const version = await this.find(db, versionId);
+    if (!version) throw new Error(`There is no version ${versionId}.`);
+    return version;
   }
 
-  async stagesByVersion(db: Queryable, versionIds: string[]): Promise<Map<string, Stage[]>> {
-    const versions = await db.rows<Pick<PathwayVersion, 'versionId' | 'stages'>>(
-      'select "versionId", stages from pathway_definitions where "versionId" = any($1)',
-      [versionIds]
-    );
-    return new Map(versions.map(({ versionId, stages }) => [versionId, stages]));
+  /** For an id that a phone sent, which may be unknown or another pathway's. */
+  async findOnPathway(
+    db: Queryable,
+    pathwayId: string,
+    versionId: string
+  ): Promise<PublishedVersion | undefined> {
+    const version = await this.find(db, versionId);
+    return version?.pathwayId === pathwayId ? version : undefined;
   }
 
-  async rules(db: Queryable, versionId: string): Promise<AlertRule[]> {
-    const { alertRules } = await db.one<Pick<PathwayDefinition, 'alertRules'>>(
-      'select "alertRules" from pathway_definitions where "versionId" = $1',
-      [versionId]
-    );
-    return alertRules;
+  /** Builds a result from each row and the version that it names. */
+  async buildEach<Row extends { versionId: string }, Result>(
+    db: Queryable,
+    rows: Row[],
+    build: (version: PublishedVersion, row: Row) => Result | Promise<Result>
+  ): Promise<Result[]> {
+    const results: Result[] = [];
+    for (const row of rows) results.push(await build(await this.get(db, row.versionId), row));
+    return results;
   }
 
   /**
@@ -43,53 +65,60 @@ export class VersionsRepository {
       [pathwayId, now]
     );
     await tx.run(
-      `insert into stages (version_id, id, name, start_day_offset)
-       select $1, * from json_to_recordset($2) as item (id uuid, name text, "startDayOffset" integer)`,
-      [id, JSON.stringify(definition.stages)]
-    );
-    await tx.run(
-      `insert into content_items (version_id, id, stage_id, position, kind, title, body,
-                                  release_day_offset, media_id, steps, repetitions, captions, edition)
-       select $1, item.*, case when item.id = any($4) then latest.edition else latest.edition + 1 end
-       from json_to_recordset($2) as item (
-         id uuid, "stageId" uuid, position integer, kind text, title text, body text,
-         "releaseDayOffset" integer, "mediaId" uuid, steps text[], repetitions text, captions text)
+      `with items as (
+         select list, (document ->> 'id')::uuid as id, (document ->> 'stageId')::uuid as stage_id,
+                ordinal - 1 as position, document
+         from jsonb_each($2) as lists (list, documents),
+              jsonb_array_elements(documents) with ordinality as item (document, ordinal)
+       ), new_stages as (
+         insert into stages (version_id, id, start_day_offset, document)
+         select $1, id, (document ->> 'startDayOffset')::integer, document from items where list = 'stages'
+       ), new_tasks as (
+         insert into task_templates (version_id, id, stage_id, position, document)
+         select $1, id, stage_id, position, document from items where list = 'taskTemplates'
+       ), new_assessments as (
+         insert into assessments (version_id, id, stage_id, position, document)
+         select $1, id, stage_id, position, document from items where list = 'assessments'
+       ), new_rules as (
+         insert into alert_rules (version_id, id, position, document)
+         select $1, id, position, document from items where list = 'alertRules'
+       )
+       insert into content_items (version_id, id, stage_id, position, document, media_id, edition)
+       select $1, id, stage_id, position, document, (document ->> 'mediaId')::uuid,
+              case when id = any($4) then latest.edition else latest.edition + 1 end
+       from items item
        cross join lateral (
          select coalesce(max(edition), 0) as edition from content_items
          where id = item.id and version_id in (select id from pathway_versions where pathway_id = $3)
-       ) latest`,
-      [id, withPositions(definition.contentItems), pathwayId, sameEditionIds]
-    );
-    await tx.run(
-      `insert into task_templates (version_id, id, stage_id, position, title, instructions,
-                                   content_item_id, frequency, day_from, day_to, keeps_dates, kind)
-       select $1, * from json_to_recordset($2) as item (
-         id uuid, "stageId" uuid, position integer, title text, instructions text,
-         "contentItemId" uuid, frequency text, "dayFrom" integer, "dayTo" integer, "keepsDates" boolean,
-         kind text)`,
-      [id, withPositions(definition.taskTemplates)]
-    );
-    await tx.run(
-      `insert into assessments (version_id, id, stage_id, position, title, questions, conversion,
-                                due_day_offset, repeat)
-       select $1, * from json_to_recordset($2) as item (
-         id uuid, "stageId" uuid, position integer, title text, questions jsonb, conversion jsonb,
-         "dueDayOffset" integer, repeat jsonb)`,
-      [id, withPositions(definition.assessments)]
-    );
-    await tx.run(
-      `insert into alert_rules (version_id, id, position, watch, operator, threshold, severity, advice,
-         action, option_ids)
-       select $1, * from json_to_recordset($2) as item (
-         id uuid, position integer, watch jsonb, operator text, threshold double precision,
-         severity text, advice text, action text, "optionIds" uuid[])`,
-      [id, withPositions(definition.alertRules)]
+       ) latest
+       where list = 'contentItems'`,
+      [id, definition, pathwayId, sameEditionIds]
     );
     await tx.run('update pathways set version_id = $2 where id = $1', [pathwayId, id]);
     return id;
   }
-}
 
-function withPositions(items: object[]): string {
-  return JSON.stringify(items.map((item, position) => ({ ...item, position })));
+  private async find(db: Queryable, versionId: string): Promise<PublishedVersion | undefined> {
+    const known = this.parsed.get(versionId);
+    if (known) return known;
+
+    const row = await db.first<{ pathwayId: string; publishedAt: string; json: string }>(
+      `select pathway_id as "pathwayId", published_at as "publishedAt", json_build_object(
+         'stages', array(select document from stages where version_id = $1 order by start_day_offset),
+         'contentItems', array(select document from content_items where version_id = $1 order by position),
+         'taskTemplates', array(select document from task_templates where version_id = $1 order by position),
+         'assessments', array(select document from assessments where version_id = $1 order by position),
+         'alertRules', array(select document from alert_rules where version_id = $1 order by position)
+       )::text as json
+       from pathway_versions where id = $1`,
+      [versionId]
+    );
+    if (!row) return undefined;
+
+    const { json, ...facts } = row;
+    const definition = readStored(pathwayDefinitionSchema, JSON.parse(json));
+    const version = { ...definition, ...facts, versionId };
+    this.parsed.set(versionId, version, { size: json.length });
+    return version;
+  }
 }

@@ -1,7 +1,7 @@
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { contentReleasedBy } from '@mendalong/shared/rules/contentRelease';
-import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import type { Enrolment } from '#features/enrolments/enrolment';
 import type { Release } from './issuedWork.repository';
 

@@ -15,7 +15,7 @@ const CROSSED = `
   and (is_for_other_date or not is_withdrawn and not exists (
     select from task_templates
     where (version_id, id) = (task.version_id, task.template_id)
-      and task.due_date - $3 + 1 between day_from and day_to
+      and task.due_date - $3 + 1 between (document -> 'dayFrom')::integer and (document -> 'dayTo')::integer
   ))`;
 
 /**

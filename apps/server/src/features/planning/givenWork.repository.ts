@@ -15,15 +15,17 @@ export class GivenWorkRepository {
       `select 'task' as kind, template.id, due_date as date, is_only_turn as counts,
               state = 'due' as "isDue",
               to_json(coalesce(
-                former_start_dates, array(select due_date - day_from + 1 where not is_only_turn)
+                former_start_dates,
+                array(select due_date - (document -> 'dayFrom')::integer + 1 where not is_only_turn)
               )) as "formerStartDates"
        from task_instances task
        join task_templates template on (template.version_id, template.id) = (task.version_id, template_id)
-       where enrolment_id = $1 and (is_only_turn or frequency = 'once')
+       where enrolment_id = $1 and (is_only_turn or document ->> 'frequency' = 'once')
        union all
        select 'assessment', assessment.id, due_date, closes_turn, false,
               to_json(coalesce(
-                former_start_dates, array(select due_date - due_day_offset + 1 where not closes_turn)
+                former_start_dates,
+                array(select due_date - (document -> 'dueDayOffset')::integer + 1 where not closes_turn)
               ))
        from assessment_responses response
        join assessments assessment on (assessment.version_id, assessment.id) = (response.version_id, assessment_id)

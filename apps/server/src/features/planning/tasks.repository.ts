@@ -1,45 +1,39 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import type { Task, TaskChange, TaskRecord } from '@mendalong/shared/contracts/tasks';
+import { buildTask, type TaskInstance } from '@mendalong/shared/rules/buildTask';
+import { stageDayOn } from '@mendalong/shared/rules/stages';
+import { itemOf } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { Enrolment } from '#features/enrolments/enrolment';
-
-type TemplateTraits = Pick<TaskTemplate, 'kind' | 'keepsDates'>;
+import { VersionsRepository } from '#features/pathways/versions.repository';
 
 @Injectable()
 export class TasksRepository {
+  constructor(private readonly versions: VersionsRepository) {}
+
   async page(db: Queryable, enrolmentId: string, offset: number): Promise<Page<Task>> {
-    const rows = await db.rows<{ task: Task }>(
-      `select task from visible_tasks where enrolment_id = $1
+    const rows = await db.rows<{ instance: TaskInstance }>(
+      `select instance from visible_tasks where enrolment_id = $1
        order by due_date desc, position limit $2 offset $3`,
       [enrolmentId, PAGE_LIMIT, offset]
     );
-    return toPage(
-      rows.map((row) => row.task),
-      offset
-    );
+    const instances = rows.map((row) => row.instance);
+    return toPage(await this.versions.buildEach(db, instances, buildTask), offset);
   }
 
-  async exists(db: Queryable, record: TaskChange): Promise<boolean> {
-    const task = await db.first(
-      `select state from task_instances
+  /** Undefined if the patient has no such task. */
+  async templateOf(db: Queryable, record: TaskChange): Promise<TaskTemplate | undefined> {
+    const task = await db.first<{ versionId: string }>(
+      `select version_id as "versionId" from task_instances
        where enrolment_id = $1 and due_date = $2 and template_id = $3`,
       [record.enrolmentId, record.dueDate, record.templateId]
     );
-    return task !== undefined;
-  }
-
-  async templateOf(db: Queryable, record: TaskChange): Promise<TemplateTraits> {
-    const { template } = await db.one<{ template: TemplateTraits }>(
-      `select json_strip_nulls(json_build_object('kind', kind, 'keepsDates', keeps_dates)) as template
-       from task_instances task
-       join task_templates template on template.version_id = task.version_id and template.id = task.template_id
-       where enrolment_id = $1 and due_date = $2 and template_id = $3`,
-      [record.enrolmentId, record.dueDate, record.templateId]
-    );
-    return template;
+    if (!task) return undefined;
+    const { taskTemplates } = await this.versions.get(db, task.versionId);
+    return itemOf(taskTemplates, record.templateId);
   }
 
   /**
@@ -47,22 +41,16 @@ export class TasksRepository {
    * that was done for a start date since put back is still asked for when its days come.
    */
   async addAsWithdrawn(tx: Queryable, enrolment: Enrolment, record: TaskChange): Promise<void> {
+    const version = await this.versions.findOnPathway(tx, enrolment.pathwayId, record.versionId);
+    const template = version?.taskTemplates.find(({ id }) => id === record.templateId);
+    if (!template) return;
+
+    const stageDay = stageDayOn(enrolment.schedule.startDate, record.dueDate);
+    const isOnlyTurn = template.frequency === 'once' && stageDay >= template.dayFrom;
     await tx.run(
       `insert into task_instances (enrolment_id, due_date, template_id, version_id, is_only_turn, is_withdrawn)
-       select enrolment.id, $2, template.id, template.version_id,
-              template.frequency = 'once' and $2::date - enrolment.start_date + 1 >= template.day_from, true
-       from task_templates template
-       join enrolments enrolment on enrolment.id = $1
-       join pathway_versions version on version.id = template.version_id
-       where template.id = $3 and version.id = $4 and version.pathway_id = $5
-       on conflict do nothing`,
-      [
-        enrolment.enrolmentId,
-        record.dueDate,
-        record.templateId,
-        record.versionId,
-        enrolment.pathwayId,
-      ]
+       values ($1, $2, $3, $4, $5, true) on conflict do nothing`,
+      [enrolment.enrolmentId, record.dueDate, record.templateId, record.versionId, isOnlyTurn]
     );
   }
 

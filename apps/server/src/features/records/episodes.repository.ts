@@ -3,6 +3,7 @@ import type { Stage } from '@mendalong/shared/contracts/pathways';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 
 /** Who and what an export is about. */
@@ -35,8 +36,10 @@ export interface Episode extends Space {
 
 @Injectable()
 export class EpisodesRepository {
+  constructor(private readonly versions: VersionsRepository) {}
+
   async of(db: Queryable, space: Space, history: EpisodeEntry[]): Promise<Episode> {
-    const details = await db.one<Omit<Episode, keyof Space | 'history'>>(
+    const details = await db.one<Omit<Episode, keyof Space | 'stages' | 'history'>>(
       `select json_build_object(
                 'name', patient.name, 'dateOfBirth', patient.date_of_birth,
                 'recordNumber', patient.record_number,
@@ -47,7 +50,6 @@ export class EpisodesRepository {
                 'country', country, 'careTeamPhone', care_team_phone
               ) as provider,
               version.name as "pathwayName", version.treatment, staff.name as "assignedStaffName",
-              (select stages from pathway_definitions where "versionId" = $2) as stages,
               (enrolment.created_at at time zone time_zone)::date as "enrolledOn",
               (enrolment.joined_at at time zone time_zone)::date as "joinedOn",
               (enrolment.discharged_at at time zone time_zone)::date as "dischargedOn"
@@ -63,6 +65,7 @@ export class EpisodesRepository {
     const assignedStaffName = discharge
       ? (discharge.assigneeName ?? details.provider.name)
       : details.assignedStaffName;
-    return { ...space, ...details, assignedStaffName, history };
+    const { stages } = await this.versions.get(db, space.versionId);
+    return { ...space, ...details, assignedStaffName, stages, history };
   }
 }

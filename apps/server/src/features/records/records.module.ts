@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
 import { LibraryModule } from '#features/library/library.module';
+import { PathwaysModule } from '#features/pathways/pathways.module';
 import { ReadingsModule } from '#features/readings/readings.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { WorklistModule } from '#features/worklist/worklist.module';
@@ -16,6 +17,7 @@ import { SummaryService } from './summary/summary.service';
   imports: [
     EnrolmentsModule,
     LibraryModule,
+    PathwaysModule,
     RateLimitsModule,
     ReadingsModule,
     SpacesModule,

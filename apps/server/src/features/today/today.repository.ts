@@ -1,21 +1,17 @@
 import type { DatedEvent } from '@mendalong/shared/contracts/episodeHistory';
-import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { DaySpan } from '@mendalong/shared/contracts/today';
 import type { AnsweredTurns } from '@mendalong/shared/rules/assessmentTurns';
-import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import type { TaskInstance } from '@mendalong/shared/rules/buildTask';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Space } from '#features/spaces/space';
 import type { AdvisedBreach } from './advice/adviceFor';
 
-interface TodayRow extends Pick<
-  PathwayVersion,
-  'versionId' | 'stages' | 'assessments' | 'alertRules'
-> {
+interface TodayRow {
   span: DaySpan;
   answered: AnsweredTurns;
   breaches: AdvisedBreach[];
-  tasks: Task[];
+  instances: TaskInstance[];
   archivesAt: string | null;
 }
 
@@ -23,14 +19,12 @@ interface TodayRow extends Pick<
 export class TodayRepository {
   today(db: Queryable, space: Space): Promise<TodayRow> {
     return db.one(
-      `select "versionId", stages, assessments, "alertRules",
-              (select day_span(providers, $3) from providers where id = $4) as span,
+      `select (select day_span(providers, $3) from providers where id = $4) as span,
               (select answered from answered_turns($1, $2)),
               (select breaches from advised_breaches($1)),
               (select archived_at from space_members where enrolment_id = $1 and role = 'patient') as "archivesAt",
-              (select coalesce(json_agg(task order by position), '[]')
-               from visible_tasks where enrolment_id = $1 and due_date = $3) as tasks
-       from pathway_definitions where "versionId" = $2`,
+              (select coalesce(json_agg(instance order by position), '[]')
+               from visible_tasks where enrolment_id = $1 and due_date = $3) as instances`,
       [space.enrolmentId, space.versionId, space.today, space.providerId]
     );
   }

@@ -1,5 +1,6 @@
 import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/today';
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
+import { buildTask } from '@mendalong/shared/rules/buildTask';
 import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
@@ -29,10 +30,12 @@ export class TodayService {
 
   async today(user: SignedInUser, enrolmentId?: string): Promise<Today> {
     const space = await this.spaces.read(user, enrolmentId, 'plan');
-    const { span, tasks, answered, breaches, archivesAt, ...pathway } = await this.days.today(
+    const pathway = await this.versions.get(this.database, space.versionId);
+    const { span, instances, answered, breaches, archivesAt } = await this.days.today(
       this.database,
       space
     );
+    const tasks = await this.versions.buildEach(this.database, instances, buildTask);
     const schedule = scheduleOf(space);
     return {
       enrolmentId: space.enrolmentId,

@@ -2,7 +2,7 @@ import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { PassedOverTask } from '@mendalong/shared/contracts/tasks';
 import { addDays } from '@mendalong/shared/rules/calendar';
-import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
 import { passedOverTemplates } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';

@@ -55,8 +55,8 @@ export class PastWorkService {
     await this.crossedTasks.withdrawOrReturn(tx, space, startDate);
     if (misses.length === 0) return;
 
-    const rules = await this.versions.rules(tx, space.versionId);
-    await this.adherence.recalculate(tx, space, rules, space.today);
+    const { alertRules } = await this.versions.get(tx, space.versionId);
+    await this.adherence.recalculate(tx, space, alertRules, space.today);
   }
 
   /** An item that the patient has asked about stays in their Library, where its answer will appear. */

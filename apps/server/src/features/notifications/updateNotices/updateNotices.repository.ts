@@ -36,7 +36,7 @@ export class UpdateNoticesRepository {
     { enrolmentId, itemId }: LibraryAnswer
   ): Promise<{ patientId: string; kind: LibraryItem['kind'] } | undefined> {
     return db.first(
-      `select "patientId", item.kind
+      `select "patientId", item.document ->> 'kind' as kind
        from enrolment_states
        join content_items item on item.version_id = "versionId" and item.id = $2
        where "enrolmentId" = $1

@@ -1,4 +1,9 @@
-import type { ContentItem, PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
+import {
+  contentWordsSchema,
+  type ContentItem,
+  type PathwayDefinition,
+} from '@mendalong/shared/contracts/pathways';
 import { isDeepStrictEqual } from 'node:util';
 
 /** The published articles and videos that say something else in the draft. */
@@ -22,6 +27,6 @@ export function sameEditionIds(
   return publishedIds.filter((id) => !rewritten.includes(id) || smallCorrectionIds.includes(id));
 }
 
-function whatItSays({ title, body, mediaId, steps, repetitions, captions }: ContentItem): object {
-  return { title, body, mediaId, steps, repetitions, captions };
+function whatItSays({ mediaId, captions, ...item }: ContentItem): object {
+  return { ...fieldsIn(contentWordsSchema, item), mediaId, captions };
 }

@@ -7,7 +7,6 @@ import {
   publishRequestSchema,
   retirementSchema,
   revisionSchema,
-  saveDraftRequestSchema,
   type CreatedPathway,
   type Draft,
   type DraftSummary,
@@ -26,6 +25,7 @@ import { BodyLimit } from '#http/bodies';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { DraftsService } from './drafts.service';
+import { savableDraftSchema } from './savableDraft';
 
 @Controller('pathways')
 export class DraftsController {
@@ -73,7 +73,7 @@ export class DraftsController {
   save(
     @CurrentUser() admin: SignedInUser,
     @IdParam('pathwayId') pathwayId: string,
-    @Body({ schema: saveDraftRequestSchema }) request: SaveDraftRequest
+    @Body({ schema: savableDraftSchema }) request: SaveDraftRequest
   ): Promise<void> {
     return this.drafts.save(admin, pathwayId, request);
   }

@@ -1,12 +1,16 @@
-import type {
-  DraftSummary,
-  PathwayDocument,
-  PathwayNaming,
+import {
+  pathwayDocumentSchema,
+  type DraftSummary,
+  type PathwayDocument,
+  type PathwayNaming,
 } from '@mendalong/shared/contracts/drafts';
-import type { Stage } from '@mendalong/shared/contracts/pathways';
+import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
+import { pathwayDefinitionSchema } from '@mendalong/shared/contracts/pathways';
+import { readStored } from '@mendalong/shared/contracts/stored';
 import type { UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { VersionsRepository } from '../versions.repository';
 import type { OwnThresholds } from './changes';
 
 export interface EditedPathway {
@@ -19,9 +23,14 @@ export interface EditedPathway {
   published: PathwayDocument | null;
 }
 
+interface PathwayRow extends PathwayNaming, Omit<EditedPathway, 'document' | 'published'> {
+  versionId: string | null;
+  draft: unknown;
+}
+
 export interface Surroundings {
   patients: number;
-  heldStages: Stage[];
+  heldStageIds: string[];
   videos: UploadedVideo[];
   otherNames: string[];
   ownThresholds: OwnThresholds;
@@ -29,6 +38,8 @@ export interface Surroundings {
 
 @Injectable()
 export class DraftsRepository {
+  constructor(private readonly versions: VersionsRepository) {}
+
   list(db: Queryable, providerId: string): Promise<DraftSummary[]> {
     return db.rows(
       `select pathway.id,
@@ -48,24 +59,28 @@ export class DraftsRepository {
     );
   }
 
-  find(db: Queryable, providerId: string, pathwayId: string): Promise<EditedPathway | undefined> {
-    return db.first(
-      `select pathway.id, pathway.revision, pathway.is_retired as "isRetired",
-              coalesce(draft.is_sample, false) as "isSample",
-              coalesce(draft.document, published.document) as document,
-              published.document as published
-       from pathways pathway
-       left join pathway_drafts draft on draft.pathway_id = pathway.id
-       left join lateral (
-         select jsonb_build_object(
-           'name', pathway.name, 'treatment', pathway.treatment,
-           'definition', to_jsonb(definition) - 'versionId'
-         ) as document
-         from pathway_definitions definition where "versionId" = pathway.version_id
-       ) published on true
-       where pathway.provider_id = $1 and pathway.id = $2`,
-      [providerId, pathwayId]
+  async find(db: Queryable, providerId: string, id: string): Promise<EditedPathway | undefined> {
+    const row = await db.first<PathwayRow>(
+      `select id, revision, is_retired as "isRetired", coalesce(is_sample, false) as "isSample",
+              name, treatment, version_id as "versionId", document as draft
+       from pathways left join pathway_drafts on pathway_id = id
+       where provider_id = $1 and id = $2`,
+      [providerId, id]
     );
+    if (!row) return undefined;
+
+    const { name, treatment, versionId, draft, ...pathway } = row;
+    const version = versionId ? await this.versions.get(db, versionId) : null;
+    const published = version && {
+      name,
+      treatment,
+      definition: fieldsIn(pathwayDefinitionSchema, version),
+    };
+    return {
+      ...pathway,
+      published,
+      document: readStored(pathwayDocumentSchema, draft ?? published),
+    };
   }
 
   surroundings(db: Queryable, pathwayId: string): Promise<Surroundings> {
@@ -73,13 +88,9 @@ export class DraftsRepository {
       `select
          (select count(*) from enrolments where pathway_id = $1 and status <> 'discharged') as patients,
          array(
-           select json_build_object('id', id, 'name', name, 'startDayOffset', start_day_offset)
-           from stages
-           where version_id = pathway.version_id and id in (
-             select held_stage_id from enrolments
-             where pathway_id = $1 and held_stage_id is not null and status <> 'discharged'
-           )
-         ) as "heldStages",
+           select distinct held_stage_id from enrolments
+           where pathway_id = $1 and held_stage_id is not null and status <> 'discharged'
+         ) as "heldStageIds",
          array(
            select json_build_object('mediaId', id, 'fileName', file_name, 'bytes', bytes)
            from media where provider_id = pathway.provider_id

@@ -22,6 +22,7 @@ import { replanAfterPublishJob } from '../pathways.jobs';
 import { PathwaysRepository } from '../pathways.repository';
 import { starters } from '../starters/starters';
 import { VersionsRepository } from '../versions.repository';
+import { brokenLimits } from './brokenLimits';
 import { changesBetween } from './changes';
 import { sameEditionIds } from './contentEdits';
 import {
@@ -34,7 +35,7 @@ import {
 import { DraftsRepository, type EditedPathway } from './drafts.repository';
 import { withFreshIds } from './freshIds';
 import { withRepurposedRulesRenewed } from './ruleEdits';
-import { asIfSaved, tidyDefinition } from './tidyDefinition';
+import { tidyDefinition } from './tidyDefinition';
 
 @Injectable()
 export class DraftsService {
@@ -59,8 +60,7 @@ export class DraftsService {
   async find(db: Queryable, admin: SignedInUser, pathwayId: string): Promise<EditedPathway> {
     const pathway = await this.drafts.find(db, admin.providerId, pathwayId);
     if (!pathway) throw new Refusal(notFound);
-    const published = pathway.published && asIfSaved(pathway.published);
-    return { ...pathway, document: asIfSaved(pathway.document), published };
+    return pathway;
   }
 
   create(admin: SignedInUser, { starter, ...request }: NewPathwayRequest): Promise<CreatedPathway> {
@@ -172,8 +172,10 @@ export class DraftsService {
     db: Queryable,
     { document, published, ...pathway }: EditedPathway
   ): Promise<Draft> {
-    const { patients, heldStages, videos, otherNames, ownThresholds } =
+    const { patients, heldStageIds, videos, otherNames, ownThresholds } =
       await this.drafts.surroundings(db, pathway.id);
+    const heldStages =
+      published?.definition.stages.filter(({ id }) => heldStageIds.includes(id)) ?? [];
     const mediaIds = videos.map((video) => video.mediaId);
     const changes = changesBetween(published, document, ownThresholds);
     return {
@@ -182,9 +184,12 @@ export class DraftsService {
       isPublished: published !== null,
       hasChanges: changes.length > 0,
       patients,
-      problems: draftProblems(document, { mediaIds, heldStages, otherNames }),
+      problems: [
+        ...brokenLimits(document),
+        ...draftProblems(document, { mediaIds, heldStages, otherNames }),
+      ],
       changes,
-      heldStageIds: heldStages.map((stage) => stage.id),
+      heldStageIds,
       videos,
     };
   }

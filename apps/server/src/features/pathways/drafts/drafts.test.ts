@@ -106,7 +106,7 @@ describe('a draft', () => {
 
   it.each([
     ['The same item is listed twice.', { stages: [firstWeek, firstWeek] }],
-    ['a day from 1 to 3,650', { stages: [{ ...firstWeek, startDayOffset: 4000 }] }],
+    ['a character that cannot be saved', { stages: [{ ...firstWeek, name: 'First\ud800' }] }],
     [
       'up to 30 stages, 200 tasks',
       { taskTemplates: Array.from({ length: 201 }, () => taskTemplate('Walk')) },

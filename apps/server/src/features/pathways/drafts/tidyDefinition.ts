@@ -1,4 +1,3 @@
-import { pathwayDocumentSchema, type PathwayDocument } from '@mendalong/shared/contracts/drafts';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { nearestComparison } from '@mendalong/shared/rules/alertingChoices';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
@@ -14,9 +13,4 @@ export function tidyDefinition(definition: PathwayDefinition): PathwayDefinition
     return { ...rule, ...nearestComparison(question, rule.optionIds) };
   });
   return { ...definition, stages, alertRules };
-}
-
-/** A save cleans every line. A stored line is cleaned alike, or that would pass for an edit. */
-export function asIfSaved(stored: PathwayDocument): PathwayDocument {
-  return pathwayDocumentSchema.safeParse(stored).data ?? stored;
 }

@@ -37,7 +37,7 @@ export class ReadingAlertsService {
   /** Judges entries that are new or edited, or that now count differently, once they are stored. */
   async judge({ tx, user, space }: SyncContext, changed: Revision[]): Promise<void> {
     if (changed.length === 0) return;
-    const pathwayRules = await this.versions.rules(tx, space.versionId);
+    const { alertRules: pathwayRules } = await this.versions.get(tx, space.versionId);
     const rules = rulesForPatient(withBuiltInLimits(pathwayRules), space.thresholds);
     const stretches = stretchesAround(changed, rules);
     const around = await this.measurements.within(tx, space.enrolmentId, stretches);

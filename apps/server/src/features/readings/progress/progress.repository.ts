@@ -1,4 +1,5 @@
 import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
+import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import {
   DAILY_POINT_DAYS,
   OLDER_POINTS,
@@ -7,13 +8,14 @@ import {
   type Progress,
   type Scores,
 } from '@mendalong/shared/contracts/progress';
-import type { Questionnaire } from '@mendalong/shared/contracts/questions';
 import { isVitalSign } from '@mendalong/shared/readings/catalogue';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
+import { itemOf } from '@mendalong/shared/rules/versions';
 import { SENSOR_TYPES } from '@mendalong/shared/rules/vitalPoints';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import { scoreLines, type Scoring, type VersionScores } from './scoreLines';
 
@@ -21,8 +23,10 @@ const BEFORE_ANY_ENTRY = '1900-01-01';
 
 @Injectable()
 export class ProgressRepository {
-  /** A published version never changes, so each of its assessments is read once. */
-  private readonly scorings = new Map<string, Scoring>();
+  /** A scoring id is a hash of the questions, so it is worked out once. */
+  private readonly scoringIds = new WeakMap<Assessment, string>();
+
+  constructor(private readonly versions: VersionsRepository) {}
 
   of(db: Queryable, space: Space): Promise<Progress> {
     return this.groupedBefore(db, space, addDays(space.today, -DAILY_POINT_DAYS));
@@ -138,19 +142,10 @@ export class ProgressRepository {
     db: Queryable,
     { versionId, assessmentId }: VersionScores
   ): Promise<Scoring> {
-    const key = `${versionId} ${assessmentId}`;
-    const known = this.scorings.get(key);
-    if (known) return known;
-
-    const assessment = await db.one<Questionnaire & { publishedAt: string }>(
-      `select title, questions, conversion, published_at as "publishedAt"
-       from assessments join pathway_versions version on version.id = version_id
-       where version_id = $1 and assessments.id = $2`,
-      [versionId, assessmentId]
-    );
-    const { title, publishedAt } = assessment;
-    const scoring = { scoringId: scoringIdOf(assessmentId, assessment), title, publishedAt };
-    this.scorings.set(key, scoring);
-    return scoring;
+    const { assessments, publishedAt } = await this.versions.get(db, versionId);
+    const assessment = itemOf(assessments, assessmentId);
+    const scoringId = this.scoringIds.get(assessment) ?? scoringIdOf(assessmentId, assessment);
+    this.scoringIds.set(assessment, scoringId);
+    return { scoringId, title: assessment.title, publishedAt };
   }
 }

@@ -1,9 +1,13 @@
 import type { ContentWording } from '@mendalong/shared/contracts/library';
 import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
+import type { Questionnaire } from '@mendalong/shared/contracts/questions';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { buildTask, type TaskInstance } from '@mendalong/shared/rules/buildTask';
+import { itemOf } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 
 /** Null once their account has been purged. */
@@ -56,6 +60,8 @@ export interface Entries {
  */
 @Injectable()
 export class EntriesRepository {
+  constructor(private readonly versions: VersionsRepository) {}
+
   async of(db: Queryable, space: Space): Promise<Entries> {
     return {
       tasks: await this.tasks(db, space),
@@ -66,27 +72,33 @@ export class EntriesRepository {
     };
   }
 
-  private tasks(db: Queryable, { enrolmentId }: Space): Promise<TaskEntry[]> {
-    return db.rows(
-      `select md5(concat('task', enrolment_id, task ->> 'dueDate', task ->> 'templateId'))::uuid as id, task
+  private async tasks(db: Queryable, { enrolmentId }: Space): Promise<TaskEntry[]> {
+    const rows = await db.rows<{ id: string; versionId: string; instance: TaskInstance }>(
+      `select md5(concat('task', enrolment_id, instance ->> 'dueDate', instance ->> 'templateId'))::uuid as id,
+              instance ->> 'versionId' as "versionId", instance
        from visible_tasks where enrolment_id = $1 order by due_date, position`,
       [enrolmentId]
     );
+    return this.versions.buildEach(db, rows, (version, { id, instance }) => ({
+      id,
+      task: buildTask(version, instance),
+    }));
   }
 
-  private responses(db: Queryable, { enrolmentId }: Space): Promise<ResponseEntry[]> {
-    return db.rows(
-      `select md5(concat('response', enrolment_id, response.id))::uuid as id,
-              md5(concat('score', enrolment_id, response.id))::uuid as "scoreId",
-              assessment.id as "assessmentId", assessment.version_id as "versionId",
-              title, questions, answers, score, submitted_at as "submittedAt",
+  private async responses(db: Queryable, { enrolmentId }: Space): Promise<ResponseEntry[]> {
+    const rows = await db.rows<Omit<ResponseEntry, keyof Questionnaire>>(
+      `select md5(concat('response', enrolment_id, id))::uuid as id,
+              md5(concat('score', enrolment_id, id))::uuid as "scoreId",
+              assessment_id as "assessmentId", version_id as "versionId",
+              answers, score, submitted_at as "submittedAt",
               (select json_build_object('id', id, 'name', name) from users where id = submitted_by) as author
-       from assessment_responses response
-       join assessments assessment
-         on assessment.version_id = response.version_id and assessment.id = response.assessment_id
-       where enrolment_id = $1 order by submitted_at`,
+       from assessment_responses where enrolment_id = $1 order by submitted_at`,
       [enrolmentId]
     );
+    return this.versions.buildEach(db, rows, ({ assessments }, response) => ({
+      ...itemOf(assessments, response.assessmentId),
+      ...response,
+    }));
   }
 
   private measurements(db: Queryable, { enrolmentId }: Space): Promise<MeasurementEntry[]> {
@@ -102,21 +114,28 @@ export class EntriesRepository {
     );
   }
 
-  private understood(db: Queryable, { enrolmentId }: Space): Promise<UnderstoodEntry[]> {
-    return db.rows(
-      `select md5(concat('understood', enrolment_id, item.id, item.edition))::uuid as id,
-              title, body, steps, repetitions, changed_at as "understoodAt"
-       from content_standings standing
-       join content_items item on item.version_id = standing.version_id and item.id = content_item_id
-       where enrolment_id = $1 and status = 'understood' order by changed_at`,
+  private async understood(db: Queryable, { enrolmentId }: Space): Promise<UnderstoodEntry[]> {
+    const rows = await db.rows<{
+      id: string;
+      versionId: string;
+      itemId: string;
+      understoodAt: string;
+    }>(
+      `select md5(concat('understood', enrolment_id, content_item_id, edition))::uuid as id,
+              version_id as "versionId", content_item_id as "itemId", changed_at as "understoodAt"
+       from content_standings where enrolment_id = $1 and status = 'understood' order by changed_at`,
       [enrolmentId]
     );
+    return this.versions.buildEach(db, rows, ({ contentItems }, standing) => ({
+      ...itemOf(contentItems, standing.itemId),
+      ...standing,
+    }));
   }
 
   private messages(db: Queryable, { enrolmentId, patientId }: Space): Promise<MessageEntry[]> {
     return db.rows(
       `with questions as (
-         select question.*, item.title
+         select question.*, item.document ->> 'title' as title
          from content_questions question
          join content_standings standing using (enrolment_id, content_item_id, edition)
          join content_items item on item.version_id = standing.version_id and item.id = content_item_id
@@ -135,7 +154,7 @@ export class EntriesRepository {
          select 'answer' || id, 'question' || id, title, answer, answered_at, true, answered_by
          from questions where answered_at is not null
          union all
-         select 'note' || note.id, null, title, words, written_at, false, written_by
+         select 'note' || note.id, null, template.document ->> 'title', words, written_at, false, written_by
          from task_notes note
          join task_instances task using (enrolment_id, due_date, template_id)
          join task_templates template on template.version_id = task.version_id and template.id = template_id

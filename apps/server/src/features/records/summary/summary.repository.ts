@@ -38,7 +38,7 @@ export class SummaryRepository {
   /** A task that was reworded has a row for each wording. */
   settledTasks(db: Queryable, enrolmentId: string): Promise<TaskTally[]> {
     return db.rows(
-      `select title, min(due_date) as "firstDate", max(due_date) as "lastDate",
+      `select document ->> 'title' as title, min(due_date) as "firstDate", max(due_date) as "lastDate",
               count(*) filter (where state = 'done') as done,
               count(*) filter (where state = 'skipped') as skipped,
               count(*) filter (where state = 'missed') as missed

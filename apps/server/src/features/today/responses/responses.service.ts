@@ -1,11 +1,14 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { Page } from '@mendalong/shared/contracts/paging';
+import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import { answerProblem } from '@mendalong/shared/rules/answers';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { rulesJudging } from '@mendalong/shared/rules/rescoring';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
+import { stageDayOn, type Schedule } from '@mendalong/shared/rules/stages';
+import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
@@ -16,7 +19,7 @@ import { VersionsRepository } from '#features/pathways/versions.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { answersIncomplete, assessmentNotInPlan } from './responses.reasons';
-import { ResponsesRepository, type AskedAssessment } from './responses.repository';
+import { ResponsesRepository } from './responses.repository';
 
 @Injectable()
 export class ResponsesService {
@@ -49,8 +52,9 @@ export class ResponsesService {
   /** A second response to one turn, from a carer's phone say, is kept beside the first. */
   private async saveOne(context: SyncContext, record: ResponseRecord): Promise<Reason | null> {
     const { tx, user, space } = context;
-    const assessment = await this.responses.findAssessment(tx, space.pathwayId, record);
-    if (!assessment) return assessmentNotInPlan;
+    const version = await this.versions.findOnPathway(tx, space.pathwayId, record.versionId);
+    const assessment = version?.assessments.find(({ id }) => id === record.assessmentId);
+    if (!version || !assessment) return assessmentNotInPlan;
     if (
       assessment.questions.some((question) => answerProblem(question, record.answers[question.id]))
     ) {
@@ -59,17 +63,15 @@ export class ResponsesService {
 
     // A phone whose date runs ahead must not close turns that have not come.
     const dueDate = record.dueDate > space.today ? space.today : record.dueDate;
-    await this.responses.insert(
-      tx,
-      { ...record, dueDate },
-      scoreOf(assessment, record.answers),
-      user.id
-    );
-    const rules = await this.rulesFor(context, assessment, record.versionId);
+    const score = scoreOf(assessment, record.answers);
+    const closesTurn = hasTurnCome(space.schedule, assessment, dueDate);
+    await this.responses.insert(tx, { ...record, dueDate, score, closesTurn }, user.id);
+    const rules = await this.rulesFor(context, assessment, version);
+    const answered = { ...assessment, assessmentId: assessment.id };
     await this.alerting.raise(
       tx,
       space.enrolmentId,
-      responseBreaches(rulesForPatient(rules, space.thresholds), assessment, record.answers),
+      responseBreaches(rulesForPatient(rules, space.thresholds), answered, record.answers),
       {
         entryId: record.clientId,
         occurredAt: record.changedAt,
@@ -82,14 +84,18 @@ export class ResponsesService {
   /** An offline phone may have asked an earlier version's questions. */
   private async rulesFor(
     { tx, space }: SyncContext,
-    assessment: AskedAssessment,
-    versionId: string
+    assessment: Assessment,
+    { versionId, alertRules: rules }: PathwayVersion
   ): Promise<AlertRule[]> {
-    const rules = await this.versions.rules(tx, versionId);
     if (versionId === space.versionId) return rules;
 
     const { assessments, alertRules } = await this.versions.get(tx, space.versionId);
-    const latest = assessments.find(({ id }) => id === assessment.assessmentId);
+    const latest = assessments.find(({ id }) => id === assessment.id);
     return rulesJudging({ ...assessment, rules }, latest && { ...latest, rules: alertRules });
   }
+}
+
+/** An answer given offline, for a start date since put back, leaves its turn still to come. */
+function hasTurnCome(schedule: Schedule, { dueDayOffset }: Assessment, dueDate: string): boolean {
+  return schedule.hold !== null || stageDayOn(schedule.startDate, dueDate) >= dueDayOffset;
 }

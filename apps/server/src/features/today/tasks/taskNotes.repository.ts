@@ -23,7 +23,8 @@ export class TaskNotesRepository {
     const rows = await db.rows<ListedNote>(
       `select note.id, note.state, note.words, note.written_at as "writtenAt",
               (select json_build_object('id', id, 'name', name) from users where id = note.written_by) as author,
-              template.title as "taskTitle", due_date as "dueDate", note.needs_answer as "needsAnswer",
+              template.document ->> 'title' as "taskTitle", due_date as "dueDate",
+              note.needs_answer as "needsAnswer",
               (select name from users where id = note.seen_by) as "seenByName", note.seen_at as "seenAt"
        from task_notes note
        join task_instances task using (enrolment_id, due_date, template_id)

@@ -1,4 +1,5 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
+import type { TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
 import type { TaskNoteRecord, TaskRecord } from '@mendalong/shared/contracts/tasks';
 import { kindOf, noteIn, waitsForStaff } from '@mendalong/shared/rules/taskNotes';
@@ -8,7 +9,6 @@ import { Database, type Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
-import { TasksRepository } from '#features/planning/tasks.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import type { SyncContext } from '#features/spaces/syncedRecords';
 import { Clock } from '#services/clock';
@@ -21,8 +21,7 @@ export class TaskNotesService {
     private readonly clock: Clock,
     private readonly live: LiveService,
     private readonly notes: TaskNotesRepository,
-    private readonly spaces: SpacesService,
-    private readonly tasks: TasksRepository
+    private readonly spaces: SpacesService
   ) {}
 
   async list(staff: SignedInUser, enrolmentId: string, offset: number): Promise<Page<ListedNote>> {
@@ -31,11 +30,15 @@ export class TaskNotesService {
   }
 
   /** Keeps the record's words, even if its tick has lost to a later change. */
-  async keep({ tx, user, space }: SyncContext, record: TaskRecord | TaskNoteRecord): Promise<void> {
+  async keep(
+    { tx, user, space }: SyncContext,
+    record: TaskRecord | TaskNoteRecord,
+    template: TaskTemplate
+  ): Promise<void> {
     const note = noteIn(record);
     if (!note) return;
 
-    const needsAnswer = waitsForStaff(note, kindOf(await this.tasks.templateOf(tx, record)));
+    const needsAnswer = waitsForStaff(note, kindOf(template));
     await this.notes.add(tx, record, { ...note, authorId: user.id, needsAnswer });
     if (needsAnswer) await this.live.refreshStaff(tx, space.providerId);
   }

@@ -45,8 +45,8 @@ export class TasksService {
     const refused = await saveEach(records, (record) => this.saveOne(context, record));
 
     const { tx, user, space } = context;
-    const rules = await this.versions.rules(tx, space.versionId);
-    await this.adherence.recalculate(tx, space, rules, space.plannedThrough);
+    const { alertRules } = await this.versions.get(tx, space.versionId);
+    await this.adherence.recalculate(tx, space, alertRules, space.plannedThrough);
     await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
     return refused;
   }
@@ -58,10 +58,11 @@ export class TasksService {
     const { tx, user, space } = context;
     if (record.dueDate > space.today) return dayNotBegun;
     if (mayBeFromEarlierPlan(space, record)) await this.tasks.addAsWithdrawn(tx, space, record);
-    if (!(await this.tasks.exists(tx, record))) return taskNotInPlan;
+    const template = await this.tasks.templateOf(tx, record);
+    if (!template) return taskNotInPlan;
 
     if (record.kind === 'task') await this.tasks.applyIfLatest(tx, record, user.id, space.today);
-    await this.notes.keep(context, record);
+    await this.notes.keep(context, record, template);
     return null;
   }
 }

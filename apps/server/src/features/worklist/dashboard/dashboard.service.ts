@@ -33,14 +33,12 @@ export class DashboardService {
     await this.spaces.recordListing(staff, page.items);
 
     const patients = await this.dashboard.patients(this.database, page.items, viewpoint.today);
-    const versionIds = patients.map((patient) => patient.versionId);
-    const stages = await this.versions.stagesByVersion(this.database, versionIds);
-    return {
-      ...page,
-      items: patients.map(({ versionId, ...patient }) =>
-        toRow(patient, stages.get(versionId) ?? [], viewpoint.today)
-      ),
-    };
+    const items: DashboardRow[] = [];
+    for (const { versionId, ...patient } of patients) {
+      const { stages } = await this.versions.get(this.database, versionId);
+      items.push(toRow(patient, stages, viewpoint.today));
+    }
+    return { ...page, items };
   }
 
   async tileCounts(staff: SignedInUser, filter: DashboardFilter): Promise<TileCounts> {

@@ -3,7 +3,7 @@ import type { PatientRule, SetThresholdRequest } from '@mendalong/shared/contrac
 import { breakingChoices, nearestComparison } from '@mendalong/shared/rules/alertingChoices';
 import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { hasChoices } from '@mendalong/shared/rules/choices';
-import type { PathwayVersion } from '@mendalong/shared/rules/forecast';
+import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { withOwnThreshold, type OwnThreshold } from '@mendalong/shared/rules/patientRules';
 import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';

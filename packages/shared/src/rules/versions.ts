@@ -1,0 +1,12 @@
+import type { PathwayDefinition } from '../contracts/pathways';
+
+export interface PathwayVersion extends PathwayDefinition {
+  versionId: string;
+}
+
+/** For an id that is known to be in the version, such as one that a foreign key holds there. */
+export function itemOf<Item extends { id: string }>(items: Item[], id: string): Item {
+  const item = items.find((candidate) => candidate.id === id);
+  if (!item) throw new Error(`The version has no item ${id}.`);
+  return item;
+}
