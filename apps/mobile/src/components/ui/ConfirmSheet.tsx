@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, type ButtonAction } from './ActionButton';
 import { Button } from './Button';
@@ -14,6 +14,8 @@ interface Props {
   tone?: 'accent';
   action: ButtonAction;
   onClose: () => void;
+  /** Warnings, shown under the body. */
+  children?: ReactNode;
 }
 
 /** Asks before something that cannot be undone. */
@@ -25,11 +27,13 @@ export function ConfirmSheet({
   tone,
   action,
   onClose,
+  children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet title={title} onClose={onClose}>
       <Text ink="secondary">{body}</Text>
+      {children}
       <ActionButton tone={tone ?? 'error'} label={confirmLabel} action={action} />
       <Button variant="tinted" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
     </Sheet>

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardQuestion } from './DiscardQuestion';
+import { Sheet } from './Sheet';
 import { useHoldInput } from './unsavedInput';
 
 /** Asks before a screen is left with unsaved input. `useLeaving` gets a saved form past it. */
@@ -17,14 +18,10 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
     setHeldBack(null);
     navigation.dispatch(heldBack);
   };
+  const stay = (): void => setHeldBack(null);
   return (
-    <ConfirmSheet
-      title={t('common.discardTitle')}
-      body={t('common.discardBody')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.keepEditing')}
-      action={{ run: leave }}
-      onClose={() => setHeldBack(null)}
-    />
+    <Sheet title={t('common.discardTitle')} onClose={stay}>
+      <DiscardQuestion leave={leave} stay={stay} />
+    </Sheet>
   );
 }

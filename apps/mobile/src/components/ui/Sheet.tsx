@@ -1,10 +1,9 @@
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button } from './Button';
+import { DiscardQuestion } from './DiscardQuestion';
 import { Stack } from './layout';
 import { SheetFrame } from './SheetFrame';
-import { Text } from './Text';
 import { UnsavedInputContext, useHoldInput } from './unsavedInput';
 
 interface Props {
@@ -40,13 +39,10 @@ export function Sheet({ title, onClose, holdsInput = false, step, children }: Pr
       onDismiss={holdsInput || question ? () => Keyboard.dismiss() : onClose}
     >
       {question && (
-        <>
-          <Text ink="secondary">
-            {t(interruption ? 'common.interruptBody' : 'common.discardBody')}
-          </Text>
-          <Button tone="error" label={t('common.discard')} onPress={question.leave} />
-          <Button variant="tinted" label={t('common.keepEditing')} onPress={question.stay} />
-        </>
+        <DiscardQuestion
+          {...question}
+          body={interruption ? t('common.interruptBody') : undefined}
+        />
       )}
       <Stack $gap="md" style={question && { display: 'none' }}>
         {children}

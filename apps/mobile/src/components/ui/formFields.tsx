@@ -43,6 +43,13 @@ export function FormText<Values extends FieldValues>({
   return <TextField {...props} ref={ref} value={value} onChange={onChange} error={error} />;
 }
 
+/** The keyboard must not "correct" a name. */
+export function FormName<Values extends FieldValues>(
+  props: Bound<Values, TextFieldProps>
+): ReactElement {
+  return <FormText autoCapitalize="words" autoCorrect={false} {...props} />;
+}
+
 export function FormDate<Values extends FieldValues>({
   control,
   name,

@@ -5,7 +5,7 @@ import type { Period } from './healthStore';
 const LONGEST_BREAK_MS = 2 * HOUR_MS;
 const NIGHT = { fromHour: 21, untilHour: 5 };
 
-export interface Sleep extends Period {
+interface Sleep extends Period {
   asleepMs: number;
 }
 

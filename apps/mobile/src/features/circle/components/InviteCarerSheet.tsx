@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
-import { FormChips, FormSwitch, FormText } from '#components/ui/formFields.tsx';
+import { FormChips, FormName, FormSwitch } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
@@ -42,14 +42,7 @@ export function InviteCarerSheet({ onClose }: { onClose: () => void }): ReactEle
 
   return (
     <Sheet title={t('circle.invite')} holdsInput={form.formState.isDirty} onClose={onClose}>
-      <FormText
-        control={control}
-        name="name"
-        label={t('circle.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <FormName control={control} name="name" label={t('circle.name')} autoComplete="off" />
       <FormChips
         control={control}
         name="relation"

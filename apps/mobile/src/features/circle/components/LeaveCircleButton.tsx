@@ -2,10 +2,8 @@ import { firstNameOf } from '@mendalong/shared/rules/names';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
-import { Button } from '#components/ui/Button.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
-import { Sheet } from '#components/ui/Sheet.tsx';
-import { Text } from '#components/ui/Text.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
 import { useSpace, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
@@ -39,21 +37,23 @@ export function LeaveCircleButton(): ReactElement {
         action={sendThenAsk}
       />
       {question && (
-        <Sheet title={t('circle.leave.title', { name })} onClose={close}>
-          <Text ink="secondary">{t('circle.leave.body', { name })}</Text>
+        <ConfirmSheet
+          title={t('circle.leave.title', { name })}
+          body={t('circle.leave.body', { name })}
+          confirmLabel={t(
+            question.unsentCount > 0 ? 'circle.leave.anyway' : 'circle.leave.confirm'
+          )}
+          cancelLabel={t('circle.leave.stay')}
+          action={leave}
+          onClose={close}
+        >
           {question.unsentCount > 0 && (
             <Notice
               tone="warning"
               message={t('circle.leave.unsent', { count: question.unsentCount })}
             />
           )}
-          <ActionButton
-            tone="error"
-            label={t(question.unsentCount > 0 ? 'circle.leave.anyway' : 'circle.leave.confirm')}
-            action={leave}
-          />
-          <Button variant="tinted" label={t('circle.leave.stay')} onPress={close} />
-        </Sheet>
+        </ConfirmSheet>
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Field } from '#components/ui/Field.tsx';
-import { FormDate, FormText } from '#components/ui/formFields.tsx';
+import { FormDate, FormName } from '#components/ui/formFields.tsx';
 import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
@@ -57,14 +57,7 @@ export function InviteStaffScreen(): ReactElement {
 
   return (
     <Screen>
-      <FormText
-        control={control}
-        name="name"
-        label={t('enrol.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <FormName control={control} name="name" label={t('enrol.name')} autoComplete="off" />
       <FormDate
         control={control}
         name="dateOfBirth"

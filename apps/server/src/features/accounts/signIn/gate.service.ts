@@ -24,7 +24,7 @@ interface Tries {
   triesLeft: number;
 }
 
-export interface Attempt extends Tries {
+interface Attempt extends Tries {
   network: string;
   /** Set while the network is past its limit. It is then the answer to any failure. */
   networkRefusal?: Promise<Reason>;

@@ -14,7 +14,7 @@ import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 
 /** Where, when and for whom the list is read. */
-export interface Viewpoint {
+interface Viewpoint {
   providerId: string;
   today: string;
   /** The reader, and the colleagues whom they stand in for. */

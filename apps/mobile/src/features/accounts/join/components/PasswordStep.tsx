@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Button } from '#components/ui/Button.tsx';
 import { Card } from '#components/ui/Card.tsx';
-import { FormText } from '#components/ui/formFields.tsx';
+import { FormName } from '#components/ui/formFields.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { NewPasswordField } from '#features/accounts/signIn/components/NewPasswordField.tsx';
 import { redeemInvite } from '#services/api/invites.ts';
@@ -41,13 +41,11 @@ export function PasswordStep({ purpose, proven }: Props): ReactElement {
       <Text variant="subheading">{t('join.passwordHeading')}</Text>
       <Text ink="secondary">{t('join.signsInWith', { address: formatAddress(address) })}</Text>
       {purpose === 'carer' && (
-        <FormText
+        <FormName
           control={form.control}
           name="name"
           label={t('join.ownName')}
-          autoCapitalize="words"
           autoComplete="name"
-          autoCorrect={false}
         />
       )}
       <NewPasswordField

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
-import { FormText } from '#components/ui/formFields.tsx';
+import { FormName } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { changeName } from '#services/api/account.ts';
 import { useProfile, useStores } from '#store/hooks.ts';
@@ -31,13 +31,11 @@ export function NameSheet({ onSaved, onClose }: Props): ReactElement {
 
   return (
     <Sheet title={t('profile.name')} holdsInput={form.formState.isDirty} onClose={onClose}>
-      <FormText
+      <FormName
         control={form.control}
         name="name"
         label={t('enrol.name')}
-        autoCapitalize="words"
         autoComplete="name"
-        autoCorrect={false}
         onSubmitEditing={() => submit.run()}
       />
       <ActionButton label={t('common.save')} action={submit} />

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
-import { FormText } from '#components/ui/formFields.tsx';
+import { FormName, FormText } from '#components/ui/formFields.tsx';
 import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { useLeaving } from '#components/ui/useLeaving.ts';
@@ -48,13 +48,11 @@ export function ProviderDetailsScreen(): ReactElement {
 
   return (
     <Screen>
-      <FormText
+      <FormName
         control={control}
         name="name"
         label={t('provider.name')}
         hint={t('provider.nameHint')}
-        autoCapitalize="words"
-        autoCorrect={false}
       />
       <FormText
         control={control}

@@ -3,20 +3,14 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TYPICAL_BIRTH_DATE } from '#components/ui/DateField.tsx';
-import { FormDate, FormText } from '#components/ui/formFields.tsx';
+import { FormDate, FormName, FormText } from '#components/ui/formFields.tsx';
 
 export function IdentityFields(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<Pick<EnrolRequest, 'name' | 'dateOfBirth' | 'recordNumber'>>();
   return (
     <>
-      <FormText
-        control={control}
-        name="name"
-        label={t('enrol.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <FormName control={control} name="name" label={t('enrol.name')} />
       <FormDate
         control={control}
         name="dateOfBirth"

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '#components/ui/ActionButton.tsx';
-import { Button } from '#components/ui/Button.tsx';
+import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
-import { Sheet } from '#components/ui/Sheet.tsx';
-import { Text } from '#components/ui/Text.tsx';
 import { useConfirmedChange } from '#hooks/useConfirmedChange.ts';
 import { alertsQuery } from '#services/api/alerts.ts';
 import { dischargePatient } from '#services/api/enrolments.ts';
@@ -23,16 +20,17 @@ export function DischargeSheet({ patient, onClose }: ActionSheetProps): ReactEle
   });
 
   return (
-    <Sheet title={t('discharge.question', { name })} onClose={onClose}>
-      <Text ink="secondary">
-        {t(patient.status === 'invited' ? 'discharge.helpNotJoined' : 'discharge.help')}
-      </Text>
+    <ConfirmSheet
+      title={t('discharge.question', { name })}
+      body={t(patient.status === 'invited' ? 'discharge.helpNotJoined' : 'discharge.help')}
+      confirmLabel={t('discharge.confirm')}
+      action={discharge}
+      onClose={onClose}
+    >
       {unresolved > 0 && (
         <Notice tone="warning" message={t('discharge.unresolved', { count: unresolved })} />
       )}
       {patient.needsAnswer && <Notice tone="warning" message={t('discharge.needsAnswer')} />}
-      <ActionButton tone="error" label={t('discharge.confirm')} action={discharge} />
-      <Button variant="tinted" label={t('common.cancel')} onPress={onClose} />
-    </Sheet>
+    </ConfirmSheet>
   );
 }
