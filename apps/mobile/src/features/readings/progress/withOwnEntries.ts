@@ -4,6 +4,7 @@ import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contra
 import type { TaskRecord } from '@mendalong/shared/contracts/tasks';
 import type { Day } from '@mendalong/shared/contracts/today';
 import { isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
+import { completionPercent } from '@mendalong/shared/rules/completion';
 import { withValuesAdded, withValuesReplaced } from '@mendalong/shared/rules/points';
 import { readingsOf, type Reading } from '@mendalong/shared/rules/readings';
 import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
@@ -42,8 +43,9 @@ export function withOwnTicks(completion: Point[], days: Day[], records: TaskReco
   for (const day of days.filter(({ date }) => records.some(({ dueDate }) => dueDate === date))) {
     const states = taskStates(day, records);
     const done = states.filter((state) => state === 'done').length;
-    const isBegun = states.some((state) => state !== 'due');
-    points = withValuesReplaced(points, day.date, isBegun ? [(100 * done) / states.length] : []);
+    const due = states.filter((state) => state === 'due').length;
+    const percent = completionPercent({ total: states.length, done, due });
+    points = withValuesReplaced(points, day.date, percent === null ? [] : [percent]);
   }
   return points;
 }

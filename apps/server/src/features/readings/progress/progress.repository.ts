@@ -10,6 +10,7 @@ import {
 } from '@mendalong/shared/contracts/progress';
 import { isVitalSign } from '@mendalong/shared/readings/catalogue';
 import { addDays } from '@mendalong/shared/rules/calendar';
+import { completionPoints, type CountedPeriod } from '@mendalong/shared/rules/completion';
 import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
 import { itemOf } from '@mendalong/shared/rules/versions';
 import { SENSOR_TYPES } from '@mendalong/shared/rules/vitalPoints';
@@ -20,6 +21,11 @@ import type { Space } from '#features/spaces/space';
 import { scoreLines, type Scoring, type VersionScores } from './scoreLines';
 
 const BEFORE_ANY_ENTRY = '1900-01-01';
+
+interface StoredProgress extends Omit<Progress, 'completion' | keyof Scores> {
+  completion: CountedPeriod[];
+  scores: VersionScores[];
+}
 
 @Injectable()
 export class ProgressRepository {
@@ -42,14 +48,15 @@ export class ProgressRepository {
     { enrolmentId, today, timeZone }: Space,
     date: string
   ): Promise<Progress> {
-    const stored = await db.one<Omit<Progress, keyof Scores> & { scores: VersionScores[] }>(
+    const stored = await db.one<StoredProgress>(
       `with entries (kind, name, date, at, changed_at, value, other, samples, mean, is_uncounted) as (
-         select 'completion', '', due_date, due_date::timestamptz, null::timestamptz,
-                100 * (count(*) filter (where state = 'done'))::float / count(*),
-                null::float, 1, null::float, false
+         -- For a day's tasks, value, other and samples count those done, those due and all.
+         select 'tasks', '', due_date, due_date::timestamptz, null::timestamptz,
+                count(*) filter (where state = 'done')::float,
+                count(*) filter (where state = 'due')::float, count(*)::integer, null::float, false
          from task_instances
          where enrolment_id = $1 and not (is_withdrawn and state = 'due')
-         group by due_date having bool_or(state <> 'due')
+         group by due_date
          union all
          select 'score', assessment_id || ' ' || version_id, (submitted_at at time zone $3)::date,
                 submitted_at, null, score, null, 1, null, false
@@ -73,11 +80,20 @@ export class ProgressRepository {
        older as (
          select greatest(1, ceil(($4::date - min(date)) / $5::float))::integer as days from entries
        ),
-       points as (
-         select kind, name,
+       grouped as not materialized (
+         select entries.*,
                 case when date >= $4 then date
                   else $4 - older.days * ceil(($4 - date) / older.days::float)::integer end as first_date,
-                case when date >= $4 then 1 else older.days end as span,
+                case when date >= $4 then 1 else older.days end as span
+         from entries cross join older
+       ),
+       task_periods as (
+         select first_date as date, span as days,
+                json_agg(json_build_object('done', value, 'due', other, 'total', samples) order by date) as counts
+         from grouped where kind = 'tasks' group by first_date, span
+       ),
+       points as (
+         select kind, name, first_date, span,
                 count(*), min(value) as low, max(value) as high, max(at) as latest_at,
                 (min(array[value, other]) filter (where other is not null))[2] as low_with,
                 (max(array[value, other]) filter (where other is not null))[2] as high_with,
@@ -88,7 +104,7 @@ export class ProgressRepository {
                 -- The latest, with no sort. Both numbers of a pressure settle a tie in the same way.
                 (max(array[date_part('epoch', at), date_part('epoch', changed_at),
                            greatest(value, other), least(value, other), value]))[5] as last
-         from entries cross join older
+         from grouped where kind <> 'tasks'
          group by kind, name, first_date, span
        ),
        series as (
@@ -101,7 +117,7 @@ export class ProgressRepository {
          group by kind, name
        )
        select $2::date as today,
-              coalesce((select points from series where kind = 'completion'), '[]') as completion,
+              (select coalesce(json_agg(task_periods order by date), '[]') from task_periods) as completion,
               (select coalesce(json_agg(json_build_object(
                  'assessmentId', split_part(name, ' ', 1), 'versionId', split_part(name, ' ', 2),
                  'points', points
@@ -135,7 +151,7 @@ export class ProgressRepository {
     const scored = await Promise.all(
       stored.scores.map(async (scores) => ({ ...(await this.scoringOf(db, scores)), ...scores }))
     );
-    return { ...stored, ...scoreLines(scored) };
+    return { ...stored, completion: completionPoints(stored.completion), ...scoreLines(scored) };
   }
 
   private async scoringOf(
