@@ -1,11 +1,8 @@
 import type { EpisodeEntry, StageSpan } from '../contracts/episodeHistory';
-import type { Language, Translated } from './language';
+import type { Translated } from './language';
+import type { Reader } from './reader';
 
-/** An episode's history reads the same on screen and on paper. Each writes dates its own way. */
-interface Reader {
-  language: Language;
-  date: (calendarDate: string) => string;
-}
+type DateReader = Pick<Reader, 'language' | 'date'>;
 
 const en = {
   recordingBegan: 'Changes are recorded from this day on',
@@ -49,7 +46,7 @@ const es: typeof en = {
 
 const episodeWords: Translated<typeof en> = { en, es };
 
-export function describeEntry({ event, assigneeName }: EpisodeEntry, reader: Reader): string {
+export function describeEntry({ event, assigneeName }: EpisodeEntry, reader: DateReader): string {
   const words = episodeWords[reader.language];
   switch (event.kind) {
     case 'recording_began':
@@ -79,11 +76,11 @@ export function describeEntry({ event, assigneeName }: EpisodeEntry, reader: Rea
   }
 }
 
-export function describeSpan({ from, to }: StageSpan, { language, date }: Reader): string {
+export function describeSpan({ from, to }: StageSpan, { language, date }: DateReader): string {
   if (to === null) return episodeWords[language].since(date(from));
   return from === to ? date(from) : `${date(from)} – ${date(to)}`;
 }
 
-export function describeRecordedFrom(firstDate: string, { language, date }: Reader): string {
+export function describeRecordedFrom(firstDate: string, { language, date }: DateReader): string {
   return episodeWords[language].recordedFrom(date(firstDate));
 }

@@ -1,8 +1,9 @@
 import type { PathwayPart } from '@mendalong/shared/contracts/drafts';
 import type { Assessment, TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
+import { describeRule } from '@mendalong/shared/text/ruleWords';
 import { useTranslation } from 'react-i18next';
-import { useRuleWording } from '#features/worklist/alerts/useRuleWording.ts';
+import { useReader } from '#hooks/useReader.ts';
 import { useFormat } from '#localization/useFormat.ts';
 
 interface PathwayWording {
@@ -18,7 +19,7 @@ interface PathwayWording {
 export function usePathwayWording(): PathwayWording {
   const { t } = useTranslation();
   const { stageDay } = useFormat();
-  const { sentence } = useRuleWording();
+  const reader = useReader();
 
   const days: PathwayWording['days'] = (first, last) => {
     if (first === last) return stageDay(first);
@@ -31,7 +32,7 @@ export function usePathwayWording(): PathwayWording {
     days,
     title({ title, rule, choices }) {
       const name = title ?? t('pathways.removedSubject');
-      return rule ? sentence(rule, name, choices) : name;
+      return rule ? describeRule({ rule, subject: name, choices }, reader) : name;
     },
     kind({ kind, rule, askedIn }) {
       if (!rule) return t(`pathways.kind.${kind}`);

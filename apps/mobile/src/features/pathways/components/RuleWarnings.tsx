@@ -1,18 +1,19 @@
 import type { PathwayChange } from '@mendalong/shared/contracts/drafts';
+import { anyOf } from '@mendalong/shared/text/ruleWords';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '#components/ui/Notice.tsx';
-import { useRuleWording } from '#features/worklist/alerts/useRuleWording.ts';
+import { useFormat } from '#localization/useFormat.ts';
 
 /** What publishing does to a rule beyond what its sentence shows. Nothing for any other part. */
 export function RuleWarnings({ part }: { part: PathwayChange }): ReactElement {
   const { t } = useTranslation();
-  const { anyOf } = useRuleWording();
+  const { language } = useFormat();
   const { isRescored, unwatchedChoices = [], droppedThresholds = 0, restoredThresholds = 0 } = part;
   const warnings: string[] = [];
 
   if (unwatchedChoices.length > 0) {
-    warnings.push(t('publishing.unwatchedChoices', { choices: anyOf(unwatchedChoices) }));
+    warnings.push(t('publishing.unwatchedChoices', { choices: anyOf(unwatchedChoices, language) }));
   } else if (isRescored) {
     warnings.push(t(part.choices ? 'publishing.choicesChanged' : 'publishing.rescored'));
   }

@@ -86,7 +86,7 @@ describe('an alert in the summary', () => {
     await patient.sync(await patient.responseRecord(painCheck, pain(5)));
 
     expect(await summaryText()).toMatch(
-      /your pain\?” Value: 5 · above 4 · .* Value: 9 · above 7 · /
+      /your pain\? Value: 5 · Threshold: above 4 · .* Value: 9 · Threshold: above 7 · /
     );
   });
 
@@ -101,6 +101,8 @@ describe('an alert in the summary', () => {
     await clinic.nurse.acknowledge(patient, (await clinic.nurse.alertsOf(patient))[0]);
     await patient.complete('Ankle pumps');
 
-    expect(await summaryText()).toMatch(/Adherence Value: 0% · below 60% · .* Latest: 100%/);
+    expect(await summaryText()).toMatch(
+      /Adherence, 14 days Value: 0% · Threshold: below 60% · .* Latest: 100%/
+    );
   });
 });

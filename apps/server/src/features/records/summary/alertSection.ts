@@ -1,6 +1,6 @@
 import type { AlertEvent } from '@mendalong/shared/contracts/alertHistory';
 import type { Alert } from '@mendalong/shared/contracts/alerts';
-import { firstSeen, timeBetween } from '@mendalong/shared/rules/alertRecord';
+import { describeStep, describeStepTime } from '@mendalong/shared/text/alertWords';
 import type { Paper } from '../paper/paper';
 import { body, caption, strong, urgent, type Paragraph } from '../paper/styles';
 import { drawTable } from '../paper/table';
@@ -14,12 +14,12 @@ export function writeAlerts(paper: Paper, wording: Wording, alerts: Alert[]): vo
     whenEmpty: none,
     columns: [
       { label: words.raised, share: 14 },
-      { label: words.severity, share: 10 },
+      { label: words.severityColumn, share: 10 },
       { label: words.cause, share: 38 },
       { label: words.handling, share: 38 },
     ],
     rows: alerts.map((alert) => {
-      const severity = words.severities[alert.rule.severity];
+      const severity = words.severity[alert.rule.severity];
       return [
         [body(wording.dateTime(alert.createdAt))],
         [alert.rule.severity === 'high' ? urgent(severity) : body(severity)],
@@ -45,12 +45,9 @@ function handlingOf(alert: Alert, wording: Wording): Paragraph[] {
 }
 
 function stepOf(event: AlertEvent, alert: Alert, wording: Wording): Paragraph[] {
-  const { kind, name, at, note } = event;
-  const words = wording.words.alerts;
-  const purged = kind === 'called' ? words.formerCarer : words.formerStaff;
-  const when = [wording.dateTime(at)];
-  if (event === firstSeen(alert)) when.push(words.firstSeen(timeBetween(alert.createdAt, at)));
-
-  const step = [body(words.events[kind](name ?? purged)), caption(when.join(' · '))];
-  return note === null ? step : [...step, body(`“${note}”`)];
+  const step = [
+    body(describeStep(event, wording)),
+    caption(describeStepTime(alert, event, wording)),
+  ];
+  return event.note === null ? step : [...step, body(`“${event.note}”`)];
 }

@@ -165,7 +165,7 @@ describe('Episode summary', () => {
 
     const text = await summaryText();
 
-    expect(text).toContain('“How bad is your pain?”: above 7 Value: 9 · Mar 1, 2027');
+    expect(text).toContain('“How bad is your pain?” is above 7 Value: 9 · Mar 1, 2027');
     expect(text).toMatch(
       /Resolved by Nora Lindqvist Mar 1, 2027, .* “Phoned, and changed the dose\.”/
     );

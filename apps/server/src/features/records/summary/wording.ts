@@ -1,27 +1,21 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import type { Units } from '@mendalong/shared/contracts/profile';
 import { readingWords } from '@mendalong/shared/readings/readingWords';
-import { toShown, unitOf } from '@mendalong/shared/readings/units';
+import { showThreshold, toShown, unitOf } from '@mendalong/shared/readings/units';
 import type { Language } from '@mendalong/shared/text/language';
+import type { Reader } from '@mendalong/shared/text/reader';
 import type { Episode } from '../episodes.repository';
 import { summaryWords, type SummaryWords } from './summary.words';
 
 export const NO_VALUE = '—';
 
 /** The reader's language and units, with the dates and numbers of the provider's country. */
-export interface Wording {
-  language: Language;
+export interface Wording extends Reader {
   words: SummaryWords;
   readings: (typeof readingWords)[Language];
-  date: (calendarDate: string) => string;
   dates: (first: string, last: string) => string;
-  dateTime: (instant: string) => string;
-  /** The same for a reading, which has the date of the place where it was made. */
-  readingTime: (calendarDate: string, instant: string) => string;
   /** Eastern Time */
   timeZone: string;
-  number: (value: number) => string;
-  percent: (percent: number | null) => string;
   /** A stored value, in the reader's unit. */
   shown: (field: ReadingField, stored: number) => number;
   unit: (field: ReadingField) => string;
@@ -44,6 +38,7 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
   const numbers = new Intl.NumberFormat(locale);
   const percents = new Intl.NumberFormat(locale, { style: 'percent' });
   const date: Wording['date'] = (calendarDate) => dates.format(new Date(calendarDate));
+  const unit: Wording['unit'] = (field) => readingWords[language].unit[unitOf(field, units)];
 
   return {
     language,
@@ -61,6 +56,8 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
     number: (value) => numbers.format(value),
     percent: (percent) => (percent === null ? NO_VALUE : percents.format(percent / 100)),
     shown: (field, stored) => toShown(stored, unitOf(field, units)),
-    unit: (field) => readingWords[language].unit[unitOf(field, units)],
+    unit,
+    withUnit: (field, stored, kind = 'reading') =>
+      `${numbers.format(showThreshold(stored, kind, unitOf(field, units)))} ${unit(field)}`,
   };
 }

@@ -1,9 +1,14 @@
-import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
+import type { Alert } from '@mendalong/shared/contracts/alerts';
 import {
   needsThresholdOnEachBreach,
   showsCurrentAdherence,
 } from '@mendalong/shared/rules/alertRecord';
-import { watchesDayTotal } from '@mendalong/shared/rules/readings';
+import {
+  describeAlert,
+  describeBreach,
+  describeBreachTime,
+  describeThreshold,
+} from '@mendalong/shared/text/alertWords';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,9 +16,8 @@ import { Badge } from '#components/ui/Badge.tsx';
 import { Button } from '#components/ui/Button.tsx';
 import { Spread, Stack, Wrap } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
-import { useFormat } from '#localization/useFormat.ts';
+import { useReader } from '#hooks/useReader.ts';
 import { SEVERITY_LOOKS } from '../severityLooks';
-import { useAlertWording } from '../useAlertWording';
 
 /** A watch can break one rule a thousand times in an afternoon. */
 const SHOWN_AT_A_TIME = 20;
@@ -26,25 +30,17 @@ interface Props {
 export function AlertBreaches({ alert }: Props): ReactElement {
   const { rule, breaches } = alert;
   const { t } = useTranslation();
-  const format = useFormat();
-  const wording = useAlertWording();
+  const reader = useReader();
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
   const showsThresholds = needsThresholdOnEachBreach(alert);
 
-  function timeOf({ date, occurredAt }: AlertBreach): string {
-    if (date === null) return format.dateTime(occurredAt);
-    return watchesDayTotal(rule.watch)
-      ? format.dayAndMonth(date)
-      : format.readingTime(date, occurredAt);
-  }
-
   return (
     <Stack $gap="xs">
-      <Text variant="strong">{wording.heading(alert)}</Text>
+      <Text variant="strong">{describeAlert(alert, reader)}</Text>
       {showsCurrentAdherence(alert) && (
         <Spread accessible $gap="xxs">
           <Text variant="subheading" role="none">
-            {format.percent(alert.currentAdherencePct)}
+            {reader.percent(alert.currentAdherencePct)}
           </Text>
           <Text variant="small" ink="secondary">
             {t('alerts.latestAdherence')}
@@ -56,15 +52,15 @@ export function AlertBreaches({ alert }: Props): ReactElement {
           <View accessible>
             <Spread $gap="xxs">
               <Text variant="subheading" role="none" ink={SEVERITY_LOOKS[rule.severity].tone}>
-                {wording.breach(rule, breach)}
+                {describeBreach(rule, breach, reader)}
               </Text>
               <Text variant="small" ink="secondary">
-                {timeOf(breach)}
+                {describeBreachTime(rule, breach, reader)}
               </Text>
             </Spread>
             {showsThresholds && (
               <Text variant="small" ink="secondary">
-                {wording.threshold(rule, breach)}
+                {describeThreshold(rule, breach, reader)}
               </Text>
             )}
           </View>
@@ -73,7 +69,7 @@ export function AlertBreaches({ alert }: Props): ReactElement {
               <Badge
                 tone="warning"
                 icon="create-outline"
-                label={t(`rules.entryChange.${breach.entryChange}`)}
+                label={t(`alerts.entryChange.${breach.entryChange}`)}
               />
             </Wrap>
           )}

@@ -1,12 +1,11 @@
 import type { AlertEvent } from '@mendalong/shared/contracts/alertHistory';
 import type { Alert } from '@mendalong/shared/contracts/alerts';
-import { firstSeen, timeBetween } from '@mendalong/shared/rules/alertRecord';
+import { describeStep, describeStepTime } from '@mendalong/shared/text/alertWords';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LeadingIcon, type IconName } from '#components/ui/Icon.tsx';
 import { Fill, Inline } from '#components/ui/layout.ts';
 import { Text, type Ink } from '#components/ui/Text.tsx';
-import { useFormat } from '#localization/useFormat.ts';
+import { useReader } from '#hooks/useReader.ts';
 
 const LOOKS: Record<AlertEvent['kind'], { name: IconName; ink: Ink }> = {
   acknowledged: { name: 'eye-outline', ink: 'secondary' },
@@ -18,23 +17,16 @@ const LOOKS: Record<AlertEvent['kind'], { name: IconName; ink: Ink }> = {
 };
 
 export function AlertStep({ alert, event }: { alert: Alert; event: AlertEvent }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { kind, at, note } = event;
-  const name = event.name ?? t(kind === 'called' ? 'alerts.formerCarer' : 'alerts.formerStaff');
-  const time = format.dateTime(at);
-
+  const reader = useReader();
   return (
     <Inline accessible $gap="xs" style={{ alignItems: 'flex-start' }}>
-      <LeadingIcon {...LOOKS[kind]} size={20} />
+      <LeadingIcon {...LOOKS[event.kind]} size={20} />
       <Fill>
-        <Text variant="label">{t(`alerts.event.${kind}`, { name })}</Text>
+        <Text variant="label">{describeStep(event, reader)}</Text>
         <Text variant="small" ink="secondary">
-          {event === firstSeen(alert)
-            ? t('alerts.firstSeen', { time, wait: timeBetween(alert.createdAt, at) })
-            : time}
+          {describeStepTime(alert, event, reader)}
         </Text>
-        {note !== null && <Text>{note}</Text>}
+        {event.note !== null && <Text>{event.note}</Text>}
       </Fill>
     </Inline>
   );

@@ -2,6 +2,7 @@ import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { Option, Question } from '@mendalong/shared/contracts/questions';
 import { breakingOptions, silencedChoices } from '@mendalong/shared/rules/alertingChoices';
 import { chosenOptions, offeredOptions } from '@mendalong/shared/rules/choices';
+import { anyOf } from '@mendalong/shared/text/ruleWords';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { useBoundField } from '#components/ui/formFields.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
 import { useFormat } from '#localization/useFormat.ts';
-import { useRuleWording } from '../useRuleWording';
 
 interface Props {
   question: Question;
@@ -32,7 +32,6 @@ export function AlertingChoices({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const { anyOf } = useRuleWording();
   const { control } = useFormContext<{ optionIds: string[] }>();
   const { onChange, error } = useBoundField({ control, name: 'optionIds' });
   const optionIds = useWatch({ control, name: 'optionIds' });
@@ -73,7 +72,10 @@ export function AlertingChoices({
         </Stack>
       </Field>
       {silenced.length > 0 && (
-        <Notice tone="warning" message={t('rules.silenced', { choices: anyOf(silenced) })} />
+        <Notice
+          tone="warning"
+          message={t('rules.silenced', { choices: anyOf(silenced, language) })}
+        />
       )}
     </>
   );

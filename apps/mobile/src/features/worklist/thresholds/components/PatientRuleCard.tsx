@@ -1,6 +1,7 @@
 import type { PatientRule } from '@mendalong/shared/contracts/thresholds';
 import { silencedChoices } from '@mendalong/shared/rules/alertingChoices';
 import { hasChoices } from '@mendalong/shared/rules/choices';
+import { anyOf, describeAmount, describeRule } from '@mendalong/shared/text/ruleWords';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/ui/Badge.tsx';
@@ -9,7 +10,7 @@ import { LinkCard } from '#components/ui/LinkCard.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { useOpenSheet } from '#components/ui/SheetHost.tsx';
 import { SEVERITY_LOOKS } from '#features/worklist/alerts/severityLooks.ts';
-import { useRuleWording } from '#features/worklist/alerts/useRuleWording.ts';
+import { useReader } from '#hooks/useReader.ts';
 import { ownRuleOf } from '../ownRuleOf';
 import { PatientRuleSheet } from './PatientRuleSheet';
 
@@ -21,7 +22,7 @@ interface Props {
 
 export function PatientRuleCard({ enrolmentId, patientRule, others }: Props): ReactElement {
   const { t } = useTranslation();
-  const wording = useRuleWording();
+  const reader = useReader();
   const openSheet = useOpenSheet();
 
   const { rule, subject, stageName, assessmentTitle, ownThreshold, ownOptionIds } = patientRule;
@@ -29,11 +30,12 @@ export function PatientRuleCard({ enrolmentId, patientRule, others }: Props): Re
   const isOwn = ownThreshold !== null || ownOptionIds !== null;
   const question = hasChoices(patientRule.question) ? patientRule.question : undefined;
   const silenced = question ? silencedChoices(rule, ownRule, question) : [];
-  const sentence = wording.sentence(ownRule, subject, question && patientRule.choices);
+  const choices = question && patientRule.choices;
+  const sentence = describeRule({ rule: ownRule, subject, choices }, reader);
   const place = [stageName, assessmentTitle].filter(Boolean).join(' · ');
   const ownLabel = question
     ? t('thresholds.ownChoices')
-    : t('thresholds.own', { amount: wording.amount(rule, rule.threshold) });
+    : t('thresholds.own', { amount: describeAmount(rule.watch, rule.threshold, reader) });
 
   const sheet = { enrolmentId, patientRule, others, sentence, isOwn };
 
@@ -50,7 +52,7 @@ export function PatientRuleCard({ enrolmentId, patientRule, others }: Props): Re
       {silenced.length > 0 && (
         <Notice
           tone="warning"
-          message={t('thresholds.silenced', { choices: wording.anyOf(silenced) })}
+          message={t('thresholds.silenced', { choices: anyOf(silenced, reader.language) })}
         />
       )}
     </LinkCard>

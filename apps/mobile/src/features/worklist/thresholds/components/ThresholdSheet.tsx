@@ -6,6 +6,7 @@ import {
   thresholdUnit,
   type Unit,
 } from '@mendalong/shared/readings/units';
+import { describeAmount } from '@mendalong/shared/text/ruleWords';
 import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,7 +16,7 @@ import { FormText } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
 import { Text } from '#components/ui/Text.tsx';
-import { useRuleWording } from '#features/worklist/alerts/useRuleWording.ts';
+import { useReader } from '#hooks/useReader.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import { useProfile } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
@@ -45,7 +46,7 @@ export function ThresholdSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const wording = useRuleWording();
+  const reader = useReader();
   const unit = thresholdUnit(rule.watch, useProfile().user);
 
   const current = ownRule.threshold;
@@ -68,7 +69,7 @@ export function ThresholdSheet({
         control={form.control}
         name="threshold"
         label={labelOf(rule.watch, unit, t)}
-        hint={t('thresholds.usual', { amount: wording.amount(rule, rule.threshold) })}
+        hint={t('thresholds.usual', { amount: describeAmount(rule.watch, rule.threshold, reader) })}
         keyboardType={rule.threshold < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
       />
       <ActionButton label={t('thresholds.save')} disabled={!isDirty} action={submit} />

@@ -1,0 +1,9 @@
+import type { Reader } from '@mendalong/shared/text/reader';
+import { useFormat } from '#localization/useFormat.ts';
+import { useAmounts } from './useAmounts';
+
+/** The phone's formats, for the words that the app shares with the PDF. */
+export function useReader(): Reader {
+  const format = useFormat();
+  return { ...format, date: format.dayAndMonth, withUnit: useAmounts().withUnit };
+}

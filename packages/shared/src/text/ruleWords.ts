@@ -1,0 +1,138 @@
+import type { AlertRule, Watch } from '../contracts/alertRules';
+import { mainFieldOf } from '../readings/catalogue';
+import { readingWords } from '../readings/readingWords';
+import { ADHERENCE_WINDOW_DAYS } from '../rules/adherence';
+import { labelIn } from '../rules/choices';
+import type { Language, Translated } from './language';
+import type { Reader } from './reader';
+
+const en = {
+  operator: { gt: 'above', lt: 'below', eq: 'exactly' },
+  riseBy: { gt: 'more than', lt: 'less than', eq: 'exactly' },
+  is: (topic: string, comparison: string): string => `${topic} is ${comparison}`,
+  score: (assessment: string): string => `The score for “${assessment}”`,
+  answer: (question: string): string => `The answer to “${question}”`,
+  points: (question: string): string => `The sum of the points for “${question}”`,
+  anyOf: (choices: string[]): string => choices.map((choice) => `“${choice}”`).join(' or '),
+  removedChoice: 'a choice that has been removed',
+  adherence: `Adherence, ${ADHERENCE_WINDOW_DAYS} days`,
+  adherenceIs: (comparison: string): string => `Adherence is ${comparison}`,
+  rise: (field: string, days: string): string => `${field}: rise within ${days}`,
+  rises: (field: string, by: string, days: string): string =>
+    `${field} rises by ${by} within ${days}`,
+  nothingLogged: (type: string): string => `${type}: nothing logged`,
+  lasting: (topic: string, days: string): string => `${topic} for ${days}`,
+  outOfRange: (type: string): string => `${type}: a reading outside the limits was reported`,
+  days: (count: number): string => (count === 1 ? '1 day' : `${count} days`),
+};
+
+const es: typeof en = {
+  operator: { gt: 'mayor que', lt: 'menor que', eq: 'exactamente' },
+  riseBy: { gt: 'más de', lt: 'menos de', eq: 'exactamente' },
+  is: (topic, comparison) => `${topic} es ${comparison}`,
+  score: (assessment) => `La puntuación de «${assessment}»`,
+  answer: (question) => `La respuesta a «${question}»`,
+  points: (question) => `La suma de los puntos de «${question}»`,
+  anyOf: (choices) => choices.map((choice) => `«${choice}»`).join(' o '),
+  removedChoice: 'una opción que se ha quitado',
+  adherence: `Adherencia, ${ADHERENCE_WINDOW_DAYS} días`,
+  adherenceIs: (comparison) => `La adherencia es ${comparison}`,
+  rise: (field, days) => `${field}: subida en ${days}`,
+  rises: (field, by, days) => `${field} sube ${by} en ${days}`,
+  nothingLogged: (type) => `${type}: sin registros`,
+  lasting: (topic, days) => `${topic} durante ${days}`,
+  outOfRange: (type) => `${type}: se avisó de una medición fuera de los límites`,
+  days: (count) => (count === 1 ? '1 día' : `${count} días`),
+};
+
+const ruleWords: Translated<typeof en> = { en, es };
+
+interface NamedRule {
+  rule: AlertRule;
+  /** The question or the assessment that the rule watches, if it watches one. */
+  subject: string | null;
+  /** Only a question with choices has these. They are empty where the rule adds up their points. */
+  choices?: string[];
+}
+
+/** Heart rate is above 130 bpm */
+export function describeRule({ rule, subject, choices }: NamedRule, reader: Reader): string {
+  const words = ruleWords[reader.language];
+  const { watch, operator } = rule;
+  const topic = describeTopic({ rule, subject }, reader);
+  const threshold = describeAmount(watch, rule.threshold, reader);
+  const comparison = describeComparison(rule, reader);
+
+  switch (watch.kind) {
+    case 'answer':
+      if (choices?.length) return words.is(words.answer(topic), anyOf(choices, reader.language));
+      if (rule.optionIds) return words.is(words.answer(topic), words.removedChoice);
+      return words.is(choices ? words.points(topic) : words.answer(topic), comparison);
+    case 'score':
+    case 'reading':
+      return words.is(topic, comparison);
+    case 'adherence':
+      return words.adherenceIs(comparison);
+    case 'rise': {
+      const field = readingWords[reader.language].field[watch.field];
+      return words.rises(field, `${words.riseBy[operator]} ${threshold}`, words.days(watch.days));
+    }
+    case 'no_reading':
+      return words.lasting(topic, threshold);
+    case 'out_of_range':
+      return words.outOfRange(topic);
+  }
+}
+
+/** What the rule watches, without its threshold. */
+export function describeTopic({ rule: { watch }, subject }: NamedRule, reader: Reader): string {
+  const words = ruleWords[reader.language];
+  const { field, type } = readingWords[reader.language];
+
+  switch (watch.kind) {
+    case 'answer':
+      return subject ?? '';
+    case 'score':
+      return words.score(subject ?? '');
+    case 'adherence':
+      return words.adherence;
+    case 'reading':
+      return field[watch.field];
+    case 'rise':
+      return words.rise(field[watch.field], words.days(watch.days));
+    case 'no_reading':
+      return words.nothingLogged(type[watch.type]);
+    case 'out_of_range':
+      return type[watch.type];
+  }
+}
+
+/** "above 130 bpm", or "3 days" for a rule on missing readings. */
+export function describeComparison(rule: AlertRule, reader: Reader): string {
+  const amount = describeAmount(rule.watch, rule.threshold, reader);
+  if (rule.watch.kind === 'no_reading') return amount;
+  return `${ruleWords[reader.language].operator[rule.operator]} ${amount}`;
+}
+
+/** A stored threshold or value, in the reader's unit. */
+export function describeAmount(watch: Watch, value: number, reader: Reader): string {
+  switch (watch.kind) {
+    case 'score':
+    case 'answer':
+      return reader.number(value);
+    case 'adherence':
+      return reader.percent(value);
+    case 'reading':
+    case 'rise':
+      return reader.withUnit(watch.field, value, watch.kind);
+    case 'no_reading':
+      return ruleWords[reader.language].days(value);
+    case 'out_of_range':
+      return reader.withUnit(mainFieldOf(watch.type), value);
+  }
+}
+
+/** “Fever” or “Chest pain” */
+export function anyOf(choices: string[], language: Language): string {
+  return ruleWords[language].anyOf(choices.map((choice) => labelIn(language, choice)));
+}
