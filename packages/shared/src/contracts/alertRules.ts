@@ -33,7 +33,6 @@ export type Watch = z.infer<typeof watchSchema>;
 
 /** What the advice asks the patient to do, the most urgent first. */
 export const adviceActionSchema = z.enum(['emergency', 'call_now', 'call_today', 'self_care']);
-export type AdviceAction = z.infer<typeof adviceActionSchema>;
 
 export const HIGHEST_THRESHOLD = 1_000_000;
 

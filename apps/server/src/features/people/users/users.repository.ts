@@ -12,7 +12,7 @@ export interface Contact {
   phone: string | null;
 }
 
-export interface NewUser extends Contact {
+interface NewUser extends Contact {
   providerId: string;
   role: Role;
   name: string;
