@@ -15,8 +15,8 @@ export function writeAlerts(paper: Paper, wording: Wording, alerts: Alert[]): vo
     columns: [
       { label: words.raised, share: 14 },
       { label: words.severityColumn, share: 10 },
-      { label: words.cause, share: 38 },
-      { label: words.handling, share: 38 },
+      { label: words.cause, share: 41 },
+      { label: words.handling, share: 35 },
     ],
     rows: alerts.map((alert) => {
       const severity = words.severity[alert.rule.severity];
