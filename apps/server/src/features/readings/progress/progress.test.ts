@@ -33,6 +33,24 @@ it('gives the share of a day’s tasks that were done', async () => {
   expect((await progressOf(patient)).completion).toMatchObject([{ date: '2027-03-01', mean: 50 }]);
 });
 
+it('groups the shares of days that are long past', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await patient.complete('Ankle pumps');
+
+  await clinic.daysLater(134);
+
+  const { body } = await clinic.nurse.get('/progress', { enrolmentId: patient.enrolmentId });
+  expect(body.completion[0]).toMatchObject({
+    date: '2027-03-01',
+    days: 2,
+    count: 2,
+    high: 50,
+    mean: 25,
+    last: 0,
+  });
+});
+
 it('gives each assessment’s scores under its title', async () => {
   const patient = await joinedPatient();
 
