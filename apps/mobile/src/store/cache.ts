@@ -52,9 +52,9 @@ export function createCacheStore(
   async function fetchReply({ url, fetchFrom = url }: Query<unknown>): Promise<Copy['reply']> {
     // A pull or a return to the app has both askers at once. Waiting for the second saves a request.
     if (!opened.has(url)) await Promise.resolve();
-    if (!opened.has(url)) return api.getAutomatically(fetchFrom);
+    if (!opened.has(url)) return api.getAutomatically(fetchFrom, copySchema.shape.reply);
 
-    const reply = await api.get<Copy['reply']>(fetchFrom);
+    const reply = await api.get(fetchFrom, copySchema.shape.reply);
     opened.delete(url);
     return reply;
   }

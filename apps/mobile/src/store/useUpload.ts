@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import type { ZodType } from 'zod';
 import { useStores } from './hooks';
 import type { Action } from './useAction';
 import { useChosenFile, type FileChoice } from './useChosenFile';
@@ -12,6 +13,7 @@ export interface UploadAction extends Action {
 /** Lets the user choose a file, and sends it. Leaving the screen cancels it. */
 export function useUpload<Reply>(
   target: FileChoice & { url: string },
+  schema: ZodType<Reply>,
   onUploaded: (reply: Reply) => void
 ): UploadAction {
   const { api } = useStores();
@@ -25,7 +27,7 @@ export function useUpload<Reply>(
     const watch = { signal, onProgress: setFraction };
     setFraction(0);
     try {
-      onUploaded(await file.withBody((body) => api.upload<Reply>(target.url, body, watch)));
+      onUploaded(await file.withBody((body) => api.upload(target.url, body, schema, watch)));
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {

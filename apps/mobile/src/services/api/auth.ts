@@ -1,4 +1,8 @@
-import type { LoginReply, LoginRequest } from '@mendalong/shared/contracts/auth';
+import {
+  loginReplySchema,
+  type LoginReply,
+  type LoginRequest,
+} from '@mendalong/shared/contracts/auth';
 import {
   signInOptionsSchema,
   type ResetCodeRequest,
@@ -15,7 +19,7 @@ export const signInOptionsQuery = defineQuery({
 });
 
 export function logIn(api: ApiClient, request: LoginRequest): Promise<LoginReply> {
-  return api.post('/auth/login', request);
+  return api.post('/auth/login', request, loginReplySchema);
 }
 
 export function requestSmsCode(api: ApiClient, request: SmsCodeRequest): Promise<void> {
@@ -23,7 +27,7 @@ export function requestSmsCode(api: ApiClient, request: SmsCodeRequest): Promise
 }
 
 export function verifySmsCode(api: ApiClient, request: VerifyCodeRequest): Promise<LoginReply> {
-  return api.post('/auth/verify-code', request);
+  return api.post('/auth/verify-code', request, loginReplySchema);
 }
 
 export function requestResetCode(api: ApiClient, request: ResetCodeRequest): Promise<void> {
@@ -31,7 +35,7 @@ export function requestResetCode(api: ApiClient, request: ResetCodeRequest): Pro
 }
 
 export function resetPassword(api: ApiClient, request: ResetPasswordRequest): Promise<LoginReply> {
-  return api.post('/auth/reset-password', request);
+  return api.post('/auth/reset-password', request, loginReplySchema);
 }
 
 export function logOut(api: ApiClient, token: string): Promise<void> {

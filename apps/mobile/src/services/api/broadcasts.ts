@@ -13,5 +13,5 @@ export const reachQuery = defineQuery({
 });
 
 export function sendBroadcast(api: ApiClient, request: BroadcastRequest): Promise<Reach> {
-  return api.post('/broadcasts', request);
+  return api.post('/broadcasts', request, reachSchema);
 }

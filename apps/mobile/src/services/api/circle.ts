@@ -1,5 +1,6 @@
 import {
   circleSchema,
+  invitedCarerSchema,
   type CarerInviteRequest,
   type CarerRights,
   type InvitedCarer,
@@ -19,7 +20,7 @@ export function inviteCarer(
   enrolmentId: string,
   request: CarerInviteRequest
 ): Promise<InvitedCarer> {
-  return api.post(circleUrl(enrolmentId), request);
+  return api.post(circleUrl(enrolmentId), request, invitedCarerSchema);
 }
 
 export function resendCarerInvite(

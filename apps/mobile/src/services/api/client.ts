@@ -4,6 +4,7 @@ import { UPLOAD_CONTENT_TYPE } from '@mendalong/shared/contracts/uploads';
 import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
 import type { Language } from '@mendalong/shared/text/language';
 import axios, { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import type { ZodType } from 'zod';
 import { ApiError } from './apiError';
 
 const TIMEOUT_MS = 15_000;
@@ -23,6 +24,7 @@ interface Caller {
   onFailure(error: ApiError, token: string | null): void;
 }
 
+/** A call that uses its reply gives the reply's contract, and fails if the two do not fit. */
 export class ApiClient {
   private readonly http: AxiosInstance;
 
@@ -33,31 +35,40 @@ export class ApiClient {
     this.http = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
   }
 
-  get<Reply>(url: string): Promise<Reply> {
-    return this.request({ method: 'GET', url });
+  get<Reply>(url: string, schema: ZodType<Reply>): Promise<Reply> {
+    return this.request({ method: 'GET', url }, schema);
   }
 
   /** For what the app fetches by itself, which the audit log does not count as viewed. */
-  getAutomatically<Reply>(url: string): Promise<Reply> {
-    return this.request({ method: 'GET', url, headers: { [AUTOMATIC_HEADER]: 'true' } });
+  getAutomatically<Reply>(url: string, schema: ZodType<Reply>): Promise<Reply> {
+    return this.request({ method: 'GET', url, headers: { [AUTOMATIC_HEADER]: 'true' } }, schema);
   }
 
-  post<Reply = void>(url: string, data: object = {}): Promise<Reply> {
-    return this.request({ method: 'POST', url, data });
+  post<Reply = void>(
+    url: string,
+    data: object = {},
+    schema?: ZodType<Reply>
+  ): Promise<NoInfer<Reply>> {
+    return this.request({ method: 'POST', url, data }, schema);
   }
 
   /** For a sign-in that this phone has already left. */
   postAs(token: string, url: string): Promise<void> {
-    return this.request({ method: 'POST', url, data: {} }, token);
+    return this.request({ method: 'POST', url, data: {} }, undefined, token);
   }
 
-  put<Reply = void>(url: string, data: object): Promise<Reply> {
-    return this.request({ method: 'PUT', url, data });
+  put<Reply = void>(url: string, data: object, schema?: ZodType<Reply>): Promise<NoInfer<Reply>> {
+    return this.request({ method: 'PUT', url, data }, schema);
   }
 
   /** `body` comes from a picked document. */
-  upload<Reply>(url: string, body: object, { signal, onProgress }: UploadWatch): Promise<Reply> {
-    return this.request({
+  upload<Reply>(
+    url: string,
+    body: object,
+    schema: ZodType<Reply>,
+    { signal, onProgress }: UploadWatch
+  ): Promise<Reply> {
+    const config: AxiosRequestConfig = {
       method: 'POST',
       url,
       data: body,
@@ -69,11 +80,12 @@ export class ApiClient {
       timeout: UPLOAD_TIMEOUT_MS,
       signal,
       onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-    });
+    };
+    return this.request(config, schema);
   }
 
-  delete<Reply = void>(url: string): Promise<Reply> {
-    return this.request({ method: 'DELETE', url });
+  delete<Reply = void>(url: string, schema?: ZodType<Reply>): Promise<NoInfer<Reply>> {
+    return this.request({ method: 'DELETE', url }, schema);
   }
 
   download(url: string): Promise<ArrayBuffer> {
@@ -98,6 +110,7 @@ export class ApiClient {
 
   private async request<Reply>(
     config: AxiosRequestConfig,
+    schema?: ZodType<Reply>,
     token = this.caller.identity().token
   ): Promise<Reply> {
     const { language } = this.caller.identity();
@@ -112,7 +125,7 @@ export class ApiClient {
     const serverTime: unknown = response?.headers[SERVER_TIME_HEADER];
     if (response && typeof serverTime === 'string') {
       this.caller.onAnswer(serverTime);
-      if (response.status < 400) return response.data;
+      if (response.status < 400) return schema ? schema.parse(response.data) : response.data;
     }
     const error = new ApiError(errorReplySchema.safeParse(response?.data).data ?? null);
     this.caller.onFailure(error, token);

@@ -1,4 +1,8 @@
-import { deletionRequestSchema, type DeletionReceipt } from '@mendalong/shared/contracts/deletion';
+import {
+  deletionReceiptSchema,
+  deletionRequestSchema,
+  type DeletionReceipt,
+} from '@mendalong/shared/contracts/deletion';
 import type { ApiClient } from './client';
 import { defineList } from './query';
 
@@ -9,7 +13,7 @@ export const deletionRequestsQuery = defineList({
 });
 
 export function requestDeletion(api: ApiClient): Promise<DeletionReceipt> {
-  return api.post('/account/deletion');
+  return api.post('/account/deletion', {}, deletionReceiptSchema);
 }
 
 export function cancelDeletion(api: ApiClient, requestId: string): Promise<void> {

@@ -1,4 +1,5 @@
 import {
+  createdPathwaySchema,
   draftSchema,
   draftSummarySchema,
   type CreatedPathway,
@@ -40,7 +41,7 @@ export const videoUpload = {
 } as const;
 
 export function createPathway(api: ApiClient, request: NewPathwayRequest): Promise<CreatedPathway> {
-  return api.post('/pathways', request);
+  return api.post('/pathways', request, createdPathwaySchema);
 }
 
 export function duplicatePathway(
@@ -48,7 +49,7 @@ export function duplicatePathway(
   { id }: Draft,
   request: DuplicateRequest
 ): Promise<CreatedPathway> {
-  return api.post(`/pathways/${id}/duplicate`, request);
+  return api.post(`/pathways/${id}/duplicate`, request, createdPathwaySchema);
 }
 
 export function saveDraft(

@@ -1,4 +1,6 @@
 import {
+  enrolledSchema,
+  enrolmentMatchesSchema,
   patientDetailSchema,
   type CorrectDetailsRequest,
   type Enrolled,
@@ -37,15 +39,15 @@ export const patientResponsesQuery = defineList({
 });
 
 export function fetchPatientDetail(api: ApiClient, enrolmentId: string): Promise<PatientDetail> {
-  return api.get(patientDetailQuery(enrolmentId).url);
+  return api.get(patientDetailQuery(enrolmentId).url, patientDetailSchema);
 }
 
 export function findMatches(api: ApiClient, request: EnrolRequest): Promise<EnrolmentMatches> {
-  return api.post('/enrolments/matches', request);
+  return api.post('/enrolments/matches', request, enrolmentMatchesSchema);
 }
 
 export function enrolPatient(api: ApiClient, request: EnrolRequest): Promise<Enrolled> {
-  return api.post('/enrolments', request);
+  return api.post('/enrolments', request, enrolledSchema);
 }
 
 export function resendInvite(

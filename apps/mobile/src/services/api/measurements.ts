@@ -3,7 +3,7 @@ import {
   type HistoryEntry,
   type MeasurementType,
 } from '@mendalong/shared/contracts/measurements';
-import type { Page } from '@mendalong/shared/contracts/paging';
+import { pageSchema, type Page } from '@mendalong/shared/contracts/paging';
 import type { ApiClient } from './client';
 import { defineList, withParams } from './query';
 
@@ -20,10 +20,11 @@ export async function fetchWholeHistory(
   type: MeasurementType
 ): Promise<HistoryEntry[]> {
   const { url } = historyQuery(enrolmentId, type);
+  const schema = pageSchema(historyEntrySchema);
   const entries: HistoryEntry[] = [];
   let offset: number | null = 0;
   while (offset !== null) {
-    const page: Page<HistoryEntry> = await api.get(withParams(url, { offset }));
+    const page: Page<HistoryEntry> = await api.get(withParams(url, { offset }), schema);
     entries.push(...page.items);
     offset = page.nextOffset;
   }

@@ -1,4 +1,4 @@
-import type { Provider } from '@mendalong/shared/contracts/profile';
+import { providerSchema, type Provider } from '@mendalong/shared/contracts/profile';
 import {
   placesSchema,
   termsVersionSchema,
@@ -21,23 +21,23 @@ export const termsVersionsQuery = defineList({
 });
 
 export function saveDetails(api: ApiClient, details: ProviderDetails): Promise<Provider> {
-  return api.put('/provider/details', details);
+  return api.put('/provider/details', details, providerSchema);
 }
 
 export function saveColor(api: ApiClient, primaryColor: string): Promise<Provider> {
-  return api.put('/provider/color', { primaryColor });
+  return api.put('/provider/color', { primaryColor }, providerSchema);
 }
 
 export function saveTimeZone(api: ApiClient, timeZone: string): Promise<Provider> {
-  return api.put('/provider/time-zone', { timeZone });
+  return api.put('/provider/time-zone', { timeZone }, providerSchema);
 }
 
 export function saveCountry(api: ApiClient, country: string): Promise<Provider> {
-  return api.put('/provider/country', { country });
+  return api.put('/provider/country', { country }, providerSchema);
 }
 
 export function removeLogo(api: ApiClient): Promise<Provider> {
-  return api.delete(LOGO_URL);
+  return api.delete(LOGO_URL, providerSchema);
 }
 
 export function publishTerms(api: ApiClient, terms: NewTerms): Promise<void> {

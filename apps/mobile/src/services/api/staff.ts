@@ -1,5 +1,6 @@
 import {
   staffDetailSchema,
+  staffInvitedSchema,
   staffSummarySchema,
   type Deactivation,
   type StaffInvite,
@@ -21,7 +22,7 @@ export const staffDetailQuery = defineQuery({
 });
 
 export function inviteStaff(api: ApiClient, invite: StaffInvite): Promise<StaffInvited> {
-  return api.post('/staff', invite);
+  return api.post('/staff', invite, staffInvitedSchema);
 }
 
 export function resendStaffInvite(api: ApiClient, staffId: string): Promise<void> {

@@ -1,6 +1,10 @@
-import type { SyncReply, SyncRequest } from '@mendalong/shared/contracts/sync';
+import {
+  syncReplySchema,
+  type SyncReply,
+  type SyncRequest,
+} from '@mendalong/shared/contracts/sync';
 import type { ApiClient } from './client';
 
 export function sendRecords(api: ApiClient, request: SyncRequest): Promise<SyncReply> {
-  return api.post('/sync', request);
+  return api.post('/sync', request, syncReplySchema);
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { MOST_STEPS, type ContentItem } from '@mendalong/shared/contracts/pathways';
-import type { UploadedVideo } from '@mendalong/shared/contracts/uploads';
+import { uploadedVideoSchema } from '@mendalong/shared/contracts/uploads';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement } from 'react';
 import { useController, useFieldArray, useForm } from 'react-hook-form';
@@ -33,7 +33,7 @@ export function VideoForm({ route }: Props): ReactElement {
   const stepName = (position: number): string => t('pathwayForms.step', { number: position + 1 });
 
   const { field: file } = useController({ control, name: 'file' });
-  const upload = useUpload<UploadedVideo>(videoUpload, file.onChange);
+  const upload = useUpload(videoUpload, uploadedVideoSchema, file.onChange);
 
   return (
     <DraftForm

@@ -1,4 +1,4 @@
-import type { Provider } from '@mendalong/shared/contracts/profile';
+import { providerSchema } from '@mendalong/shared/contracts/profile';
 import { LOGO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/providerSettings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,8 +22,9 @@ export function LogoCard(): ReactElement {
   const onSaved = useProviderSaved();
   const [isAsking, setAsking] = useState(false);
 
-  const upload = useUpload<Provider>(
+  const upload = useUpload(
     { url: LOGO_URL, kind: 'image', limitMegabytes: LOGO_LIMIT_MEGABYTES },
+    providerSchema,
     onSaved
   );
   const remove = useAction(async () => {
