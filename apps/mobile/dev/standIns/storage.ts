@@ -13,8 +13,8 @@ export class StandInStorage implements Storage {
     return Promise.resolve(Object.keys(this.items));
   }
 
-  read(keys: string[]): Promise<string[]> {
-    return Promise.resolve(keys.flatMap((key) => this.items[key] ?? []));
+  read(keys: string[]): Promise<[string, string | null][]> {
+    return Promise.resolve(keys.map((key) => [key, this.items[key] ?? null]));
   }
 
   write(items: [string, string][]): Promise<void> {

@@ -8,8 +8,10 @@ import {
   isRefused,
   isWaiting,
   outboxEntrySchema,
+  salvage,
   type Draft,
   type OutboxEntry,
+  type UnreadableEntry,
 } from './outboxEntry';
 
 interface Addition {
@@ -27,6 +29,8 @@ export interface Outbox {
   userId: string | null;
   /** Oldest first. */
   entries: OutboxEntry[];
+  /** These cannot be sent. They stay on disk until the user gives them up. */
+  unreadable: UnreadableEntry[];
   /** Removed entries whose refusal or advice a screen that is still open may be showing. */
   departed: OutboxEntry[];
   /** The last attempt to send failed. */
@@ -43,6 +47,7 @@ export interface Outbox {
   /** Puts each in place of the entry with its client id. */
   replace: (changed: OutboxEntry[]) => void;
   remove: (entries: OutboxEntry[]) => Promise<void>;
+  removeUnreadable: (entries: UnreadableEntry[]) => Promise<void>;
 }
 
 export type OutboxStore = StoreApi<Outbox>;
@@ -86,17 +91,19 @@ export function createOutboxStore(
     return {
       userId: null,
       entries: [],
+      unreadable: [],
       departed: [],
       isStalled: false,
 
       async load(userId) {
-        const entries = await vault.readAll(`outbox/${userId}/`, outboxEntrySchema);
-        entries.sort((first, second) => first.sequence - second.sequence);
+        const { values, unreadable } = await vault.openAll(`outbox/${userId}/`, outboxEntrySchema);
+        const entries = values.sort((first, second) => first.sequence - second.sequence);
         lastSequence = entries.at(-1)?.sequence ?? 0;
-        set({ userId, entries });
+        set({ userId, entries, unreadable: unreadable.map(salvage) });
       },
 
-      unload: () => set({ userId: null, entries: [], departed: [], isStalled: false }),
+      unload: () =>
+        set({ userId: null, entries: [], unreadable: [], departed: [], isStalled: false }),
 
       readEveryOutbox: () => vault.readAll('outbox/', outboxEntrySchema),
 
@@ -145,6 +152,11 @@ export function createOutboxStore(
           ],
         });
         return vault.remove(entries.map(nameOf));
+      },
+
+      removeUnreadable(entries) {
+        set({ unreadable: get().unreadable.filter((entry) => !entries.includes(entry)) });
+        return vault.remove(entries.map(({ name }) => name));
       },
     };
   });

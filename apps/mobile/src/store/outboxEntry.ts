@@ -1,4 +1,5 @@
 import { standingAdviceSchema } from '@mendalong/shared/contracts/advice';
+import { instantSchema } from '@mendalong/shared/contracts/fields';
 import { providerSchema } from '@mendalong/shared/contracts/profile';
 import {
   syncRecordSchema,
@@ -35,6 +36,30 @@ export const outboxEntrySchema = z.object({
     .catch(undefined),
 });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+const textIfAny = z.string().optional().catch(undefined);
+
+const remainsSchema = z
+  .object({
+    title: textIfAny,
+    record: z
+      .object({
+        enrolmentId: textIfAny,
+        changedAt: instantSchema.optional().catch(undefined),
+        note: textIfAny,
+        body: textIfAny,
+        words: textIfAny,
+      })
+      .catch({}),
+  })
+  .catch({ record: {} });
+
+/** Whatever is known of an entry that cannot be decrypted or parsed. `name` is its key on disk. */
+export type UnreadableEntry = z.infer<typeof remainsSchema> & { name: string };
+
+export function salvage({ name, json }: { name: string; json: unknown }): UnreadableEntry {
+  return { name, ...remainsSchema.parse(json) };
+}
 
 /** A record before the outbox has given it its id and time. */
 export type Draft = {

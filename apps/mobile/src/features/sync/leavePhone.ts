@@ -5,13 +5,15 @@ import { isUnsent } from '#store/outboxEntry.ts';
 
 /** What leaving would lose: unsent entries, and a device's readings that wait for an answer. */
 export function countUnsent(stores: Stores): number {
-  const entries = stores.outbox.getState().entries.filter(isUnsent);
-  return entries.length + waitingAnywhere(householdOf(stores)).length;
+  const { entries, unreadable } = stores.outbox.getState();
+  const readings = waitingAnywhere(householdOf(stores));
+  return entries.filter(isUnsent).length + unreadable.length + readings.length;
 }
 
 /** Unlike a sign-in that expires, this leaves no entries waiting for the user's return. */
 export async function leavePhone({ deviceRecords, outbox, session }: Stores): Promise<void> {
   await outbox.getState().remove(outbox.getState().entries);
+  await outbox.getState().removeUnreadable(outbox.getState().unreadable);
   await deviceRecords.getState().erase();
   await session.getState().end();
 }

@@ -10,6 +10,13 @@ export const outbox = translated({
     waiting_other: '{{count, number}} entries waiting to be sent',
     refused_one: '1 entry was not accepted',
     refused_other: '{{count, number}} entries were not accepted',
+    unreadable_one: '1 entry cannot be read',
+    unreadable_other: '{{count, number}} entries cannot be read',
+    unknownEntry: 'An entry made on this phone',
+    isUnreadable:
+      'The app cannot read this entry, so it cannot send it. Enter it again, or call your care team if it was urgent.',
+    discardUnreadableBody:
+      'Your care team may not have received it, and it will be deleted from this phone.',
     allFor: 'for {{name}}',
     someFor: '{{total, number}} for {{name}}',
     you: 'you',
@@ -33,6 +40,13 @@ export const outbox = translated({
     waiting_other: '{{count, number}} registros pendientes de enviar',
     refused_one: '1 registro no fue aceptado',
     refused_other: '{{count, number}} registros no fueron aceptados',
+    unreadable_one: '1 registro no se puede leer',
+    unreadable_other: '{{count, number}} registros no se pueden leer',
+    unknownEntry: 'Un registro hecho en este teléfono',
+    isUnreadable:
+      'La aplicación no puede leer este registro, así que no puede enviarlo. Regístrelo de nuevo o, si era urgente, llame a su equipo de atención.',
+    discardUnreadableBody:
+      'Puede que su equipo de atención no lo haya recibido, y se borrará de este teléfono.',
     allFor: 'de {{name}}',
     someFor: '{{total, number}} de {{name}}',
     you: 'usted',

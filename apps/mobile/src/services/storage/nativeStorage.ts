@@ -5,9 +5,7 @@ export const nativeStorage: Storage = {
   keys: () => AsyncStorage.getAllKeys(),
 
   async read(keys) {
-    if (keys.length === 0) return [];
-    const items = await AsyncStorage.multiGet(keys);
-    return items.flatMap(([, value]) => value ?? []);
+    return keys.length > 0 ? AsyncStorage.multiGet(keys) : [];
   },
 
   // The library rejects an empty list.

@@ -4,6 +4,12 @@ import type { DeviceServices } from '../deviceServices';
 
 const INSTALLED_MARKER = 'installed';
 
+interface Opened<Value> {
+  values: Value[];
+  /** `json` has another shape than was asked for, or is undefined if it could not be decrypted. */
+  unreadable: { name: string; json: unknown }[];
+}
+
 /** JSON on disk, encrypted with a key that stays in the secure store. */
 export class Vault {
   private cipher?: Cipher;
@@ -46,13 +52,24 @@ export class Vault {
   }
 
   /** A value that cannot be opened, or has another shape, is passed over and left on disk. */
-  readAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
+  async readAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
+    return (await this.openAll(prefix, schema)).values;
+  }
+
+  /** For what must not be passed over. */
+  openAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Opened<Value>> {
     return this.inTurn(async (cipher) => {
       const stored = await this.device.storage.read(await this.namesUnder(prefix));
-      const opened = await Promise.allSettled(
-        stored.map(async (sealed) => schema.parse(JSON.parse(await cipher.open(sealed))))
+      const items = await Promise.all(
+        stored.map(async ([name, sealed]) => ({ name, json: await jsonIn(cipher, sealed ?? '') }))
       );
-      return opened.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
+      const opened: Opened<Value> = { values: [], unreadable: [] };
+      for (const item of items) {
+        const parsed = schema.safeParse(item.json);
+        if (parsed.success) opened.values.push(parsed.data);
+        else opened.unreadable.push(item);
+      }
+      return opened;
     });
   }
 
@@ -75,5 +92,13 @@ export class Vault {
     const result = this.lastWork.then(() => work(cipher));
     this.lastWork = result.catch(() => undefined);
     return result;
+  }
+}
+
+async function jsonIn(cipher: Cipher, sealed: string): Promise<unknown> {
+  try {
+    return JSON.parse(await cipher.open(sealed));
+  } catch {
+    return undefined;
   }
 }

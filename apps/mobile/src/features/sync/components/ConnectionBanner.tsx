@@ -13,6 +13,7 @@ export function ConnectionBanner(): ReactElement {
   const isOffline = useConnection((connection) => connection.isOffline);
   const isStalled = useOutbox((outbox) => outbox.isStalled);
   const unsent = useOutbox(useShallow(({ entries }) => entries.filter(isUnsent)));
+  const unreadableCount = useOutbox(({ unreadable }) => unreadable.length);
   const waiting = unsent.filter(isWaiting);
   const refused = unsent.filter(isRefused);
   const withOwners = useWithOwners();
@@ -41,6 +42,14 @@ export function ConnectionBanner(): ReactElement {
           tone="error"
           icon="alert-circle-outline"
           message={withOwners(t('outbox.refused', { count: refused.length }), refused)}
+          onPress={showEntries}
+        />
+      )}
+      {unreadableCount > 0 && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message={t('outbox.unreadable', { count: unreadableCount })}
           onPress={showEntries}
         />
       )}

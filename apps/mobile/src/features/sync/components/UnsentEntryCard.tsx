@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { Card } from '#components/ui/Card.tsx';
-import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
@@ -10,14 +9,12 @@ import { SpaceBadge } from '#features/spaces/components/SpaceBadge.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useStores } from '#store/hooks.ts';
 import type { OutboxEntry } from '#store/outboxEntry.ts';
-import { useAction } from '#store/useAction.ts';
+import { DiscardButton } from './DiscardButton';
 
 export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { outbox } = useStores();
-  const [isDiscarding, setDiscarding] = useState(false);
-  const discard = useAction(() => outbox.getState().remove([entry]));
 
   return (
     <Card>
@@ -32,27 +29,15 @@ export function UnsentEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
             label={t('outbox.sendAgain')}
             onPress={() => outbox.getState().sendAgain(entry)}
           />
-          <Button
-            small
-            variant="plain"
-            tone="error"
-            label={t('outbox.discard')}
-            onPress={() => setDiscarding(true)}
+          <DiscardButton
+            warning={t('outbox.discardBody')}
+            onDiscard={() => outbox.getState().remove([entry])}
           />
         </>
       ) : (
         <Text variant="small" ink="secondary">
           {t('outbox.isWaiting')}
         </Text>
-      )}
-      {isDiscarding && (
-        <ConfirmSheet
-          title={t('outbox.discardTitle')}
-          body={t('outbox.discardBody')}
-          confirmLabel={t('outbox.confirmDiscard')}
-          action={discard}
-          onClose={() => setDiscarding(false)}
-        />
       )}
     </Card>
   );

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { useOutbox } from '#store/hooks.ts';
+import { isRefused, isUnsent, isWaiting } from '#store/outboxEntry.ts';
+import { UnreadableEntryCard } from './UnreadableEntryCard';
+import { UnsentEntryCard } from './UnsentEntryCard';
+
+interface Props {
+  onRefresh: () => Promise<void>;
+  /** Stands over the first entry. */
+  label?: string;
+  header?: ReactNode;
+  footer: ReactNode;
+  empty?: ReactElement;
+}
+
+/** The entries that need the user come before those that only wait. */
+export function UnsentList({ onRefresh, label, ...frame }: Props): ReactElement {
+  const unreadable = useOutbox((outbox) => outbox.unreadable);
+  const unsent = useOutbox(useShallow(({ entries }) => entries.filter(isUnsent)));
+  const data = [...unreadable, ...unsent.filter(isRefused), ...unsent.filter(isWaiting)];
+
+  return (
+    <ListScreen
+      {...frame}
+      source={{ data, failure: undefined, refresh: onRefresh }}
+      keyOf={(entry) => ('name' in entry ? entry.name : entry.record.clientId)}
+      groupOf={label ? () => label : undefined}
+      renderItem={(entry) =>
+        'name' in entry ? <UnreadableEntryCard entry={entry} /> : <UnsentEntryCard entry={entry} />
+      }
+    />
+  );
+}
