@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { version } from './package.json';
 import { App } from './src/App';
 import { nativeBluetooth } from './src/services/bluetooth/nativeBluetooth';
 import { nativeCrypto } from './src/services/crypto/nativeCrypto';
@@ -22,6 +23,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
 const device = {
   apiUrl,
+  appVersion: version,
   bluetooth: nativeBluetooth,
   crypto: nativeCrypto,
   DatePicker: NativeDatePicker,

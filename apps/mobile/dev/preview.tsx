@@ -1,6 +1,7 @@
 // Lets the icon font load in a browser.
 import 'expo-font';
 import { registerRootComponent } from 'expo';
+import { version } from '../package.json';
 import { App } from '../src/App';
 import { nativeCrypto } from '../src/services/crypto/nativeCrypto';
 import type { DeviceServices } from '../src/services/deviceServices';
@@ -40,6 +41,7 @@ Object.assign(globalThis, { bluetooth, healthStore });
 // Each browser tab is a phone of its own, so a nurse and a patient can be open side by side.
 const device: DeviceServices = {
   apiUrl,
+  appVersion: sessionStorage.getItem('appVersion') ?? version,
   bluetooth,
   crypto: nativeCrypto,
   DatePicker: TypedDatePicker,

@@ -1,3 +1,4 @@
+import { UPDATE_NEEDED_HEADER } from '@mendalong/shared/contracts/appVersion';
 import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { fileURLToPath } from 'node:url';
@@ -72,7 +73,7 @@ export async function createDevServer({
   app.enableCors({
     origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: [SERVER_TIME_HEADER],
+    exposedHeaders: [SERVER_TIME_HEADER, UPDATE_NEEDED_HEADER],
   });
 
   const server = { app, database, clock, inbox };

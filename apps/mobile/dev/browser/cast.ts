@@ -27,6 +27,7 @@ export const cast = {
   invitee,
   newcomer,
   formerCarer,
+  oldAppUser,
   offlinePatient,
   meterOwner,
   patient,
@@ -47,6 +48,14 @@ async function invitee(preview: Preview, clinic: Clinic): Promise<Page> {
 
 async function newcomer(preview: Preview, clinic: Clinic): Promise<Page> {
   return preview.signIn(await redeem(preview.server.url, await clinic.invite()));
+}
+
+async function oldAppUser(preview: Preview, clinic: Clinic): Promise<Page> {
+  const page = await preview.signIn(await clinic.patient());
+  await page.getByRole('checkbox', { name: 'Ankle pumps' }).waitFor();
+  await page.evaluate(() => sessionStorage.setItem('appVersion', '0.1.9'));
+  await page.reload();
+  return page;
 }
 
 async function formerCarer(preview: Preview, clinic: Clinic): Promise<Page> {

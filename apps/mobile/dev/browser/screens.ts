@@ -41,6 +41,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   InviteCode: { who: 'visitor', taps: ['I have an invite code'], title: 'Join' },
   Join: { who: 'invitee', taps: [], title: 'Join' },
   Consent: { who: 'newcomer', taps: [], title: 'Consent' },
+  UpdateNeeded: { who: 'oldAppUser', taps: [], title: 'UpdateNeeded' },
   NoSpace: { who: 'formerCarer', taps: [], title: 'NoSpace' },
   UnsentEntries: { who: 'offlinePatient', taps: ['1 entry waiting'], title: 'Unsent entries' },
 

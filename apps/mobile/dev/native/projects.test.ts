@@ -1,8 +1,10 @@
+import { isTooOld } from '@mendalong/shared/contracts/appVersion';
 import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { version } from '../../package.json';
 
 const APP_DIR = resolve(import.meta.dirname, '../..');
 
@@ -24,6 +26,19 @@ it('has only well-formed XML in both projects', async () => {
   const parsed = Promise.all([...androidXml, ...iosXml].map((path) => XML.readXMLAsync({ path })));
 
   await expect(parsed).resolves.not.toContain(null);
+});
+
+describe('the version that the app sends', () => {
+  it.each([
+    ['android/app/build.gradle', /versionName "(.*)"/g],
+    ['ios/Mendalong.xcodeproj/project.pbxproj', /MARKETING_VERSION = (.*);/g],
+  ])('is the one in %s', (file, pattern) => {
+    expect(new Set(matchesIn(file, pattern))).toEqual(new Set([version]));
+  });
+
+  it('is one that the server takes', () => {
+    expect(isTooOld(version)).toBe(false);
+  });
 });
 
 describe('the iOS project', () => {

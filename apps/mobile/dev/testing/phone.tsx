@@ -4,6 +4,7 @@ import { profileSchema, type Profile } from '@mendalong/shared/contracts/profile
 import { act, render, waitFor, type RenderResult } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
 import { WebSocket } from 'ws';
+import { version } from '../../package.json';
 import { App } from '../../src/App';
 import { Vault } from '../../src/services/storage/vault';
 import { NativeVideoPlayer } from '../../src/services/videoPlayer/NativeVideoPlayer';
@@ -29,6 +30,7 @@ const phonesInUse: Phone[] = [];
 export class Phone {
   readonly device = {
     apiUrl: '',
+    appVersion: version,
     bluetooth: new StandInBluetooth(),
     crypto: nodeCrypto,
     DatePicker: TypedDatePicker,

@@ -1,6 +1,7 @@
 export { account } from './text/account';
 export { advice } from './text/advice';
 export { alerts } from './text/alerts';
+export { appUpdate } from './text/appUpdate';
 export { assessment } from './text/assessment';
 export { audit } from './text/audit';
 export { availability } from './text/availability';

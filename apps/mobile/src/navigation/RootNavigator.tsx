@@ -7,6 +7,7 @@ import { StatusBar } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { InterruptionSheet } from '#components/ui/InterruptionSheet.tsx';
+import { UpdateNeededScreen } from '#features/accounts/appUpdate/screens/UpdateNeededScreen.tsx';
 import { ConsentScreen } from '#features/accounts/consent/screens/ConsentScreen.tsx';
 import { InviteCodeScreen } from '#features/accounts/join/screens/InviteCodeScreen.tsx';
 import { JoinScreen } from '#features/accounts/join/screens/JoinScreen.tsx';
@@ -15,7 +16,7 @@ import { ResetPasswordScreen } from '#features/accounts/signIn/screens/ResetPass
 import { SignInScreen } from '#features/accounts/signIn/screens/SignInScreen.tsx';
 import { SmsSignInScreen } from '#features/accounts/signIn/screens/SmsSignInScreen.tsx';
 import { StartScreen } from '#features/accounts/start/screens/StartScreen.tsx';
-import { ProfileContext, useSession, useStores } from '#store/hooks.ts';
+import { ProfileContext, useConnection, useSession, useStores } from '#store/hooks.ts';
 import { currentSpace, type Session } from '#store/session.ts';
 import { accountScreens } from './accountScreens';
 import { headerlessLayout, underHeaderLayout } from './layouts';
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
   const inviteCode = useSession((session) => session.inviteCode);
   const area = useSession(areaFor);
   const space = useSession(currentSpace);
+  const needsUpdate = useConnection((connection) => connection.needsUpdate);
   const timesGivenUp = useStore(useStores().unsavedInput, (input) => input.timesGivenUp);
   const hasConsentScreen = area !== 'join' && profile?.needsConsent === true;
   const hasNoAccountTab = hasConsentScreen || (area === 'member' && !space);
@@ -89,6 +91,13 @@ export function RootNavigator(): ReactElement {
           <Stack.Group navigationKey={space?.enrolmentId ?? area}>
             {hasConsentScreen && (
               <Stack.Screen name="Consent" component={ConsentScreen} layout={headerlessLayout} />
+            )}
+            {needsUpdate && (
+              <Stack.Screen
+                name="UpdateNeeded"
+                component={UpdateNeededScreen}
+                layout={headerlessLayout}
+              />
             )}
             {(area === 'signIn' || area === 'member') && (
               <Stack.Screen

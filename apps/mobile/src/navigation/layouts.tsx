@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SheetHost } from '#components/ui/SheetHost.tsx';
+import { UpdatePrompt } from '#features/accounts/appUpdate/components/UpdatePrompt.tsx';
 import { NewTermsBanner } from '#features/accounts/consent/components/NewTermsBanner.tsx';
 import { LostSpaceBanner } from '#features/spaces/components/LostSpaceBanner.tsx';
 import { SpaceBanner } from '#features/spaces/components/SpaceBanner.tsx';
@@ -33,6 +34,7 @@ export function headerlessLayout({ children }: LayoutProps): ReactElement {
     <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
       <ConnectionBanner />
       <NewTermsBanner isOverTabs={false} />
+      <UpdatePrompt />
       <LostSpaceBanner />
       <SpaceSwitcher />
       {children}

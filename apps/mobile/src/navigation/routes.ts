@@ -15,6 +15,7 @@ export type EntranceRoutes = {
   InviteCode: undefined;
   Join: undefined;
   Consent: undefined;
+  UpdateNeeded: undefined;
   NoSpace: undefined;
   Member: undefined;
   Staff: undefined;

@@ -18,6 +18,7 @@ import type { VideoPlayer } from './videoPlayer/videoPlayer';
 /** Everything that the app needs from the phone. The entry point hands it in. */
 export interface DeviceServices {
   apiUrl: string;
+  appVersion: string;
   bluetooth: Bluetooth;
   crypto: Crypto;
   DatePicker: DatePicker;

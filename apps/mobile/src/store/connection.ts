@@ -9,6 +9,8 @@ const clockSchema = z.object({ skewMs: z.number(), lastHeardAt: z.number() });
 
 export interface Connection {
   isOffline: boolean;
+  /** The server's last reply said that this version of the app is too old. */
+  needsUpdate: boolean;
   /** How far the server's clock is ahead of the phone's. */
   skewMs: number;
   /** The server's time in its last reply. No change to the phone's clock can move it. */
@@ -22,7 +24,7 @@ export interface Connection {
   load: () => Promise<void>;
   clear: () => Promise<void>;
   setOffline: (isOffline: boolean) => void;
-  noteAnswer: (serverTime: string) => void;
+  noteAnswer: (serverTime: string, needsUpdate: boolean) => void;
 }
 
 export type ConnectionStore = StoreApi<Connection>;
@@ -32,6 +34,7 @@ export function createConnectionStore({ system }: DeviceServices, vault: Vault):
 
   return createStore((set, get) => ({
     isOffline: false,
+    needsUpdate: false,
     skewMs: 0,
     lastHeardAt: 0,
     lastTick: system.now(),
@@ -54,11 +57,11 @@ export function createConnectionStore({ system }: DeviceServices, vault: Vault):
 
     setOffline: (isOffline) => set({ isOffline }),
 
-    noteAnswer(serverTime) {
+    noteAnswer(serverTime, needsUpdate) {
       const lastHeardAt = Date.parse(serverTime);
       const skewMs = steadySkew(get().skewMs, lastHeardAt - system.now());
       if (isKeptOnDisk) vault.writeIfRoom([[CLOCK_NAME, { skewMs, lastHeardAt }]]);
-      set({ isOffline: false, skewMs, lastHeardAt, lastTick: system.now() + skewMs });
+      set({ isOffline: false, needsUpdate, skewMs, lastHeardAt, lastTick: system.now() + skewMs });
     },
   }));
 }

@@ -40,9 +40,9 @@ export function createStores(device: DeviceServices): Stores {
   const vault = new Vault(device);
   const connection = createConnectionStore(device, vault);
 
-  const api: ApiClient = new ApiClient(device.apiUrl, {
+  const api: ApiClient = new ApiClient(device, {
     identity: () => session.getState(),
-    onAnswer: (serverTime) => connection.getState().noteAnswer(serverTime),
+    onAnswer: connection.getState().noteAnswer,
     onFailure: ({ reply }, token) => {
       if (reply === null) connection.getState().setOffline(true);
       if (token === null || token !== session.getState().token) return;

@@ -1,3 +1,4 @@
+import { signInOptionsQuery } from '#services/api/auth.ts';
 import type { Stores } from './createStores';
 import { isRefused } from './outboxEntry';
 import { endRetiredToken } from './retiredToken';
@@ -27,6 +28,8 @@ export function keepInTouch(stores: Stores): () => void {
     connection.getState().tick();
     // A weak signal comes back without the phone noticing that it ever went.
     if (connection.getState().isOffline) void session.getState().refreshProfile();
+    // Any reply says whether the server takes this version again, and this one needs no sign-in.
+    if (connection.getState().needsUpdate) void cache.getState().refresh(signInOptionsQuery());
   }, TICK_MS);
 
   const undoings = [
@@ -48,6 +51,7 @@ export function keepInTouch(stores: Stores): () => void {
     }),
     connection.subscribe((state, before) => {
       if (before.isOffline && !state.isOffline) catchUp();
+      else if (before.needsUpdate && !state.needsUpdate) catchUp();
     }),
   ];
   return () => undoings.forEach((undo) => undo());

@@ -22,8 +22,8 @@ export function stayLive({
       }
     },
     onRestored: fetchAgain,
-    // The refusal of this request ends the sign-in in the usual way.
-    onNotSignedIn: () => void session.getState().refreshProfile(),
+    // The refusal of this request ends the sign-in, or asks for an update, in the usual way.
+    onTurnedAway: () => void session.getState().refreshProfile(),
   });
 
   function fetchAgain(): void {

@@ -1,9 +1,10 @@
+import { APP_VERSION_HEADER, isTooOld } from '@mendalong/shared/contracts/appVersion';
 import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { Refusal } from '#errors/refusal';
-import { Access } from './access';
-import { consentNeeded, notAllowed, signInExpired } from './access.reasons';
+import { Access, AllowOldApps } from './access';
+import { consentNeeded, notAllowed, signInExpired, updateNeeded } from './access.reasons';
 import { SessionsService } from './sessions.service';
 import type { SignedInRequest, SignedInUser } from './signedInUser';
 
@@ -18,9 +19,14 @@ export class AccessGuard implements CanActivate {
     const rule = this.reflector.get(Access, context.getHandler());
     // A route that forgot to declare its access is closed to everyone.
     if (!rule) throw new Refusal(notAllowed);
-    if (rule === 'public') return true;
 
     const request = context.switchToHttp().getRequest<SignedInRequest>();
+    const isOldApp = isTooOld(request.headers[APP_VERSION_HEADER]);
+    if (isOldApp && !this.reflector.get(AllowOldApps, context.getHandler())) {
+      throw new Refusal(updateNeeded);
+    }
+    if (rule === 'public') return true;
+
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const user = token ? await this.sessions.userFor(token) : undefined;
     if (!user) throw new Refusal(signInExpired);

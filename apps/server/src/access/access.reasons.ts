@@ -20,3 +20,10 @@ export const consentNeeded: Reason = {
   en: 'Please read and accept the terms first.',
   es: 'Primero lea y acepte las condiciones.',
 };
+
+export const updateNeeded: Reason = {
+  status: 426,
+  code: 'update_needed',
+  en: 'This version of the app is too old. Please update it.',
+  es: 'Esta versión de la aplicación es demasiado antigua. Actualícela.',
+};

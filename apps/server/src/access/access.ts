@@ -12,6 +12,9 @@ type AccessRule = 'public' | { roles: Role[]; needsConsent: boolean };
 
 export const Access = Reflector.createDecorator<AccessRule>();
 
+/** For the few routes that still serve an app that is too old. */
+export const AllowOldApps = Reflector.createDecorator<void, true>({ transform: () => true });
+
 export function AllowPublic(): MethodDecorator {
   return Access('public');
 }

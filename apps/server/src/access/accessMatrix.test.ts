@@ -1,7 +1,9 @@
+import { APP_VERSION_HEADER } from '@mendalong/shared/contracts/appVersion';
 import { syncRecordSchema } from '@mendalong/shared/contracts/sync';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { ACCESS_MATRIX, CALLERS, firstAllowed } from '#dev/routes/accessMatrix';
-import { openRouteTester } from '#dev/routes/routeTester';
+import { exampleFor } from '#dev/routes/examples';
+import { openRouteTester, toRequest } from '#dev/routes/routeTester';
 
 const tester = openRouteTester();
 
@@ -57,6 +59,18 @@ describe('Access matrix', () => {
     }
 
     expect(outcomes).toEqual(expected);
+  });
+
+  it('lets an app that is too old only sync, sign out and find its update', async () => {
+    const served = [];
+    for (const row of ACCESS_MATRIX) {
+      const request = toRequest(row.route, exampleFor(row.route, tester.cast));
+      const headers = { ...request.headers, [APP_VERSION_HEADER]: '0.1.9' };
+      const reply = await tester.call(firstAllowed(row), row.route, { ...request, headers });
+      if (outcomeOf(row.route, reply) === 'ok') served.push(row.route);
+    }
+
+    expect(served).toEqual(['GET /auth/options', 'POST /auth/logout', 'POST /sync']);
   });
 
   it.for(['visitor', 'revoked', 'neighbour', 'farPatient', 'farAdmin'])(

@@ -1,12 +1,18 @@
+import {
+  APP_VERSION_HEADER,
+  isTooOld,
+  UPDATE_NEEDED_HEADER,
+} from '@mendalong/shared/contracts/appVersion';
 import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
 import type { FastifyInstance } from 'fastify';
 import type { Clock } from '#services/clock';
 import type { Logger } from '#services/logger';
 
 export function addReplyHeaders(fastify: FastifyInstance, clock: Clock): void {
-  fastify.addHook('onRequest', (_request, reply, done) => {
+  fastify.addHook('onRequest', (request, reply, done) => {
     // A phone's HTTP cache is not encrypted.
     reply.header('cache-control', 'no-store');
+    if (isTooOld(request.headers[APP_VERSION_HEADER])) reply.header(UPDATE_NEEDED_HEADER, 'true');
     done();
   });
   // Stamped last, so that it is later than everything that the request saved or read.

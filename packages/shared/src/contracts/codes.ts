@@ -13,7 +13,12 @@ export const longCodeSchema = typedCodeSchema.regex(/^[A-Z0-9]{8}$/, problem('lo
 /** The answer to a `birth_date_needed` refusal. */
 const birthDateAnswerSchema = dateSchema.optional();
 
-export const signInOptionsSchema = z.object({ offersSms: z.boolean() });
+export const signInOptionsSchema = z.object({
+  offersSms: z.boolean(),
+  /** Where an app that is too old gets its update. */
+  appStoreUrl: z.string().optional(),
+  playStoreUrl: z.string().optional(),
+});
 export type SignInOptions = z.infer<typeof signInOptionsSchema>;
 
 export const smsCodeRequestSchema = z.object({ phone: requiredLineSchema });

@@ -9,9 +9,12 @@ export const HEARTBEAT_MS = 25_000;
 /** The WebSocket close code for a token that is not, or is no longer, signed in. */
 export const NOT_SIGNED_IN = 4401;
 
+/** The close code for an app that has to be updated. */
+export const APP_TOO_OLD = 4426;
+
 export const phoneFrameSchema = z.discriminatedUnion('kind', [
   // The token travels in the first frame, because proxies log addresses.
-  z.object({ kind: z.literal('hello'), token: z.string() }),
+  z.object({ kind: z.literal('hello'), token: z.string(), appVersion: z.string().optional() }),
   z.object({ kind: z.literal('shown'), pushId: idSchema }),
 ]);
 export type PhoneFrame = z.infer<typeof phoneFrameSchema>;

@@ -1,3 +1,4 @@
+import { APP_VERSION_HEADER, UPDATE_NEEDED_HEADER } from '@mendalong/shared/contracts/appVersion';
 import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import { errorReplySchema } from '@mendalong/shared/contracts/errors';
 import { UPLOAD_CONTENT_TYPE } from '@mendalong/shared/contracts/uploads';
@@ -5,6 +6,7 @@ import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
 import type { Language } from '@mendalong/shared/text/language';
 import axios, { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
+import type { DeviceServices } from '../deviceServices';
 import { ApiError } from './apiError';
 
 const TIMEOUT_MS = 15_000;
@@ -19,7 +21,7 @@ interface UploadWatch {
 
 interface Caller {
   identity(): { token: string | null; language: Language };
-  onAnswer(serverTime: string): void;
+  onAnswer(serverTime: string, needsUpdate: boolean): void;
   /** `token` is the one that the failed request carried, which may no longer be the current one. */
   onFailure(error: ApiError, token: string | null): void;
 }
@@ -29,10 +31,10 @@ export class ApiClient {
   private readonly http: AxiosInstance;
 
   constructor(
-    baseURL: string,
+    private readonly device: Pick<DeviceServices, 'apiUrl' | 'appVersion'>,
     private readonly caller: Caller
   ) {
-    this.http = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
+    this.http = axios.create({ baseURL: device.apiUrl, timeout: TIMEOUT_MS, validateStatus: null });
   }
 
   get<Reply>(url: string, schema: ZodType<Reply>): Promise<Reply> {
@@ -114,7 +116,11 @@ export class ApiClient {
     token = this.caller.identity().token
   ): Promise<Reply> {
     const { language } = this.caller.identity();
-    const headers = { 'Accept-Language': language, Authorization: token && `Bearer ${token}` };
+    const headers = {
+      'Accept-Language': language,
+      Authorization: token && `Bearer ${token}`,
+      [APP_VERSION_HEADER]: this.device.appVersion,
+    };
     const response = await this.http
       .request<Reply>({ ...config, headers: { ...config.headers, ...headers } })
       .catch((error: unknown) => {
@@ -124,7 +130,7 @@ export class ApiClient {
 
     const serverTime: unknown = response?.headers[SERVER_TIME_HEADER];
     if (response && typeof serverTime === 'string') {
-      this.caller.onAnswer(serverTime);
+      this.caller.onAnswer(serverTime, response.headers[UPDATE_NEEDED_HEADER] === 'true');
       if (response.status < 400) return schema ? schema.parse(response.data) : response.data;
     }
     const error = new ApiError(errorReplySchema.safeParse(response?.data).data ?? null);

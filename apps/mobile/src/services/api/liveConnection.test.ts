@@ -13,7 +13,7 @@ function connect() {
   const onRestored = jest.fn();
   const live = new LiveConnection(
     { apiUrl: 'https://care.example.test', sockets: { open } },
-    { onFrame: jest.fn(), onRestored, onNotSignedIn: jest.fn() }
+    { onFrame: jest.fn(), onRestored, onTurnedAway: jest.fn() }
   );
   live.setToken('secret');
   opened[0].onopen();

@@ -1,4 +1,5 @@
 import {
+  APP_TOO_OLD,
   HEARTBEAT_MS,
   LIVE_PATH,
   NOT_SIGNED_IN,
@@ -18,7 +19,7 @@ interface Listener {
   onFrame(frame: ServerFrame): void;
   /** A lost connection is back. Any signal that was sent in between has been missed. */
   onRestored(): void;
-  onNotSignedIn(): void;
+  onTurnedAway(): void;
 }
 
 /** Keeps one WebSocket to the server open for as long as it has a token. */
@@ -31,7 +32,7 @@ export class LiveConnection {
   private nextTry?: ReturnType<typeof setTimeout>;
 
   constructor(
-    private readonly device: Pick<DeviceServices, 'apiUrl' | 'sockets'>,
+    private readonly device: Pick<DeviceServices, 'apiUrl' | 'appVersion' | 'sockets'>,
     private readonly listener: Listener
   ) {}
 
@@ -58,7 +59,7 @@ export class LiveConnection {
 
     socket.onopen = () => {
       this.isOpen = true;
-      this.send({ kind: 'hello', token });
+      this.send({ kind: 'hello', token, appVersion: this.device.appVersion });
     };
     socket.onmessage = ({ data }) => this.receive(String(data));
     // A close follows every error.
@@ -67,7 +68,7 @@ export class LiveConnection {
       this.isOpen = false;
       this.reconnectAfter(retryWaitMs(this.failuresInARow, LONGEST_RETRY_MS));
       this.failuresInARow += 1;
-      if (code === NOT_SIGNED_IN) this.listener.onNotSignedIn();
+      if (code === NOT_SIGNED_IN || code === APP_TOO_OLD) this.listener.onTurnedAway();
     };
   }
 

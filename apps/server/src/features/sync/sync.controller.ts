@@ -6,7 +6,7 @@ import {
 } from '@mendalong/shared/contracts/sync';
 import type { Language } from '@mendalong/shared/text/language';
 import { Body, Controller, Post } from '@nestjs/common';
-import { Allow, MEMBERS } from '#access/access';
+import { Allow, AllowOldApps, MEMBERS } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { RequestLanguage } from '#http/parameters';
 import { Replies } from '#http/replies';
@@ -18,6 +18,7 @@ export class SyncController {
 
   @Post()
   @Allow(MEMBERS)
+  @AllowOldApps()
   @Replies(syncReplySchema)
   receive(
     @CurrentUser() user: SignedInUser,

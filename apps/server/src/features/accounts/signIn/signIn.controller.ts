@@ -13,9 +13,10 @@ import {
   type VerifyCodeRequest,
 } from '@mendalong/shared/contracts/codes';
 import { Body, Controller, Get, Post } from '@nestjs/common';
-import { AllowBeforeConsent, AllowPublic } from '#access/access';
+import { AllowBeforeConsent, AllowOldApps, AllowPublic } from '#access/access';
 import { SessionsService } from '#access/sessions.service';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { Config } from '#config/config';
 import { MessagingService } from '#features/notifications/messaging/messaging.service';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { CallerNetwork } from '#rateLimits/network';
@@ -26,6 +27,7 @@ import { SignInService } from './signIn.service';
 export class SignInController {
   constructor(
     private readonly codes: CodesService,
+    private readonly config: Config,
     private readonly messaging: MessagingService,
     private readonly signIn: SignInService,
     private readonly sessions: SessionsService
@@ -33,9 +35,14 @@ export class SignInController {
 
   @Get('options')
   @AllowPublic()
+  @AllowOldApps()
   @Replies(signInOptionsSchema)
   options(): SignInOptions {
-    return { offersSms: this.messaging.offersSms };
+    return {
+      offersSms: this.messaging.offersSms,
+      appStoreUrl: this.config.iosApp?.storeUrl,
+      playStoreUrl: this.config.androidApp?.storeUrl,
+    };
   }
 
   @Post('login')
@@ -70,6 +77,7 @@ export class SignInController {
 
   @Post('logout')
   @AllowBeforeConsent()
+  @AllowOldApps()
   @RepliesWithNothing()
   logout(@CurrentUser() user: SignedInUser): Promise<void> {
     return this.sessions.end(user);

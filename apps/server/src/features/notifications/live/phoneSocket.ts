@@ -1,4 +1,10 @@
-import { NOT_SIGNED_IN, phoneFrameSchema, readJson } from '@mendalong/shared/contracts/live';
+import { isTooOld } from '@mendalong/shared/contracts/appVersion';
+import {
+  APP_TOO_OLD,
+  NOT_SIGNED_IN,
+  phoneFrameSchema,
+  readJson,
+} from '@mendalong/shared/contracts/live';
 import type { WebSocket } from 'ws';
 import type { SessionsService } from '#access/sessions.service';
 import type { SignedInUser } from '#access/signedInUser';
@@ -38,7 +44,7 @@ export class PhoneSocket {
   private async receive(text: string): Promise<void> {
     const frame = readJson(phoneFrameSchema, text);
     if (frame?.kind === 'hello' && !this.hasSaidHello) {
-      await this.admit(frame.token);
+      await this.admit(frame.token, frame.appVersion);
     } else if (frame?.kind === 'shown' && this.user) {
       await this.live.noteShown(this.user, frame.pushId);
     } else {
@@ -46,8 +52,10 @@ export class PhoneSocket {
     }
   }
 
-  private async admit(token: string): Promise<void> {
+  private async admit(token: string, appVersion?: string): Promise<void> {
     this.hasSaidHello = true;
+    // Such an app cannot open an alert, so it must not confirm the push and call off the SMS.
+    if (isTooOld(appVersion)) return this.socket.close(APP_TOO_OLD);
     this.user = await this.sessions.userFor(token);
     if (!this.user) return this.socket.close(NOT_SIGNED_IN);
     // The phone may have hung up while its token was being looked up.

@@ -9,11 +9,12 @@ import { useConnection, useSession, useStores } from '#store/hooks.ts';
 import { hasNewTerms, isStaffSession } from '#store/session.ts';
 import { useServerData } from '#store/useServerData.ts';
 
-// The first three work without the terms, and nothing may come before the advice on the others.
+// The first four work without the terms, and nothing may come before the advice on the others.
 const SCREENS_WITHOUT_BANNER: (keyof ReactNavigation.RootParamList)[] = [
   'Consent',
   'Join',
   'RequestDeletion',
+  'UpdateNeeded',
   'Assessment',
   'TakeReading',
   'WaitingReadings',

@@ -10,6 +10,7 @@ import { Pending } from '#components/ui/Pending.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useIsCramped } from '#components/ui/useIsCramped.ts';
+import { CoveredAdvice } from '#features/accounts/components/CoveredAdvice.tsx';
 import { SignOutButton } from '#features/accounts/settings/components/SignOutButton.tsx';
 import { HelpButton } from '#features/help/components/HelpButton.tsx';
 import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
@@ -19,7 +20,6 @@ import { SpaceContext, useConnection, useProfile, useSession, useStores } from '
 import { currentSpace } from '#store/session.ts';
 import { useAction } from '#store/useAction.ts';
 import { useServerData } from '#store/useServerData.ts';
-import { AdviceBeforeTerms } from '../components/AdviceBeforeTerms';
 
 export function ConsentScreen(): ReactElement {
   const { t } = useTranslation();
@@ -75,7 +75,7 @@ export function ConsentScreen(): ReactElement {
   return (
     <SpaceContext value={space}>
       <Screen onRefresh={terms.refresh} footer={footer}>
-        {space && <AdviceBeforeTerms />}
+        {space && <CoveredAdvice />}
         <Masthead
           logo={<ProviderLogo provider={provider} size={56} />}
           title={t(hasAcceptedEarlierTerms ? 'consent.changedTitle' : 'consent.title')}
