@@ -1,13 +1,10 @@
 import type { SyncRecord } from '@mendalong/shared/contracts/sync';
-import { planSchema } from '@mendalong/shared/contracts/today';
 import type { OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
 import { planQuery, todayQuery } from '#services/api/today.ts';
 import { keptData } from './cache';
 import type { Stores } from './createStores';
 import { isUnsent, type OutboxEntry } from './outboxEntry';
 import { withWarnings } from './withWarnings';
-
-const releasedPlanSchema = planSchema.pick({ days: true });
 
 /** Release 0.1.0 stored no advice, so the entries that it left unsent are judged as the app starts. */
 export function addMissingWarnings(
@@ -43,8 +40,7 @@ function answeredBy(
 ): OpenedAssessment | undefined {
   const today = keptData(cache, todayQuery(record.enrolmentId));
   if (!today || record.kind !== 'response') return undefined;
-  const plan = cache.getState().copies[planQuery(record.enrolmentId).url];
-  const daysAhead = releasedPlanSchema.safeParse(plan?.reply).data?.days ?? [];
+  const daysAhead = keptData(cache, planQuery(record.enrolmentId))?.days ?? [];
   const assessment = [today, ...daysAhead]
     .flatMap((day) => day.assessments)
     .find(({ assessmentId }) => assessmentId === record.assessmentId);

@@ -9,7 +9,7 @@ const editionSchema = z.int32().positive();
 const contentQuestionSchema = z.object({
   /** The client id of the record that asked it. */
   id: idSchema,
-  edition: editionSchema,
+  edition: editionSchema.optional(),
   /** Empty when the patient would rather talk than type. */
   words: z.string(),
   askedAt: instantSchema,
@@ -40,10 +40,12 @@ export const libraryItemSchema = releasedItemSchema.extend({
   stage: stageSchema,
   video: videoFileSchema.nullable(),
   captions: contentItemSchema.shape.captions,
+  /** Unknown only in a copy that release 0.1.0 of the app stored. */
+  edition: editionSchema.optional(),
   /** False again with a new edition, or an answer to a question, until the reader has seen that. */
   isRead: z.boolean(),
   /** The reader last opened an earlier edition. */
-  isUpdated: z.boolean(),
+  isUpdated: z.boolean().default(false),
   isUnderstood: z.boolean(),
 });
 export type LibraryItem = z.infer<typeof libraryItemSchema>;

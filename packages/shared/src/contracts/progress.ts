@@ -34,7 +34,8 @@ const pointsSchema = z.array(pointSchema);
 /** An assessment's scores that were all worked out in one way, which `scoringIdOf` names. */
 const scoreLineSchema = z.object({
   assessmentId: idSchema,
-  scoringId: idSchema,
+  /** Unknown only in a copy that release 0.1.0 of the app stored. */
+  scoringId: idSchema.optional(),
   title: z.string(),
   points: pointsSchema,
 });
@@ -47,7 +48,7 @@ export const progressSchema = z.object({
   /** One line for each assessment, in the latest scoring that it was answered under. */
   scores: z.array(scoreLineSchema),
   /** The lines from before a change of scoring. */
-  earlierScores: z.array(scoreLineSchema),
+  earlierScores: z.array(scoreLineSchema).default([]),
   /** In the stored units. Steps and sleep have one value a day: its total. */
   readings: z.partialRecord(readingFieldSchema, pointsSchema),
   /** Newest first. A phone with no signal shows and edits these. */

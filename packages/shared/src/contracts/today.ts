@@ -46,9 +46,10 @@ export const PLAN_DAYS = 7;
 export const planSchema = z.object({
   /** The days after today, and their rules. */
   days: z.array(daySchema),
-  rules: todaySchema.shape.rules,
-  journey: journeySoFarSchema,
+  // A copy that release 0.1.0 of the app stored has only the days.
+  rules: todaySchema.shape.rules.optional(),
+  journey: journeySoFarSchema.optional(),
   /** Staff hold the patient in their stage, so those ahead have no dates. */
-  isHeld: z.boolean(),
+  isHeld: z.boolean().default(false),
 });
 export type Plan = z.infer<typeof planSchema>;

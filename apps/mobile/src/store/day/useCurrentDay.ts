@@ -45,7 +45,7 @@ export function useCurrentDay(): CurrentDay {
   return {
     day,
     askedAt: copy.askedAt,
-    rules: copy.data?.rules ?? [],
+    rules: copy.data?.rules ?? today.data?.rules ?? [],
     latest: today.data,
     failure: today.failure,
     refresh,

@@ -49,7 +49,7 @@ export function useCharts(progress: Progress): Chart[] {
   };
 
   const scoreCharts = [...scores, ...earlierScores].map((line): Chart => ({
-    key: line.scoringId,
+    key: line.scoringId ?? line.assessmentId,
     title: line.title,
     unit: t(scores.includes(line) ? 'progress.scoreUnit' : 'progress.earlierScoreUnit'),
     icon: 'clipboard-outline',

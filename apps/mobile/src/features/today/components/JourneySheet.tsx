@@ -1,5 +1,6 @@
+import type { JourneySoFar } from '@mendalong/shared/contracts/episodeHistory';
 import type { Stage } from '@mendalong/shared/contracts/pathways';
-import type { Day, Plan } from '@mendalong/shared/contracts/today';
+import type { Day } from '@mendalong/shared/contracts/today';
 import { journeyOf, type JourneyStage } from '@mendalong/shared/rules/journey';
 import { withDays } from '@mendalong/shared/rules/stageSpans';
 import { plannedStartOf } from '@mendalong/shared/rules/stages';
@@ -26,8 +27,8 @@ export function JourneySheet({ day, stages, startDate, onClose }: Props): ReactE
 
   return (
     <Sheet title={t('today.journey')} onClose={onClose}>
-      {plan ? (
-        journeyOn(day, stages, plan).map((step) => (
+      {plan?.journey ? (
+        journeyOn(day, stages, plan.days, plan.journey).map((step) => (
           <JourneyRow
             key={step.stage.id}
             step={step}
@@ -42,7 +43,7 @@ export function JourneySheet({ day, stages, startDate, onClose }: Props): ReactE
 }
 
 /** With no signal, days of the plan may have gone by since it was downloaded. */
-function journeyOn(day: Day, stages: Stage[], { days, journey }: Plan): JourneyStage[] {
+function journeyOn(day: Day, stages: Stage[], days: Day[], journey: JourneySoFar): JourneyStage[] {
   const daysSince = [...days.filter(({ date }) => date < day.date), day];
   return journeyOf(stages, { ...journey, spans: withDays(journey.spans, daysSince) });
 }
