@@ -1,6 +1,7 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
 import { press, tick } from '#dev/testing/actions.ts';
+import { signOut } from '#dev/testing/journeys.ts';
 import { newPhone } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 import { Vault } from '#services/storage/vault.ts';
@@ -50,17 +51,14 @@ describe('an entry that cannot be decrypted', () => {
   });
 
   describe('on signing out', () => {
-    beforeEach(async () => {
-      await press(/^Account/);
-      await press('Sign out');
-    });
+    beforeEach(signOut);
 
     it('counts in the warning', async () => {
-      expect(await screen.findByText('1 entry has not been sent')).toBeOnTheScreen();
+      expect(await screen.findByText('1 entry has not reached your care team')).toBeOnTheScreen();
     });
 
     it('is deleted once the user has agreed', async () => {
-      await press('Sign out anyway');
+      await press('Delete and sign out');
 
       await waitFor(() => expect(phone.storedNames()).not.toContain('damaged'));
     });

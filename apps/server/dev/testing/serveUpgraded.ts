@@ -1,0 +1,4 @@
+import { startUpgradedServer } from './releasedDatabase';
+import { serveForParent } from './serveForParent';
+
+serveForParent(await startUpgradedServer());
