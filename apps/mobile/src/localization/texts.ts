@@ -6,7 +6,7 @@ export { assessment } from './text/assessment';
 export { audit } from './text/audit';
 export { availability } from './text/availability';
 export { bluetooth } from './text/bluetooth';
-export { calls } from './text/calls';
+export { calls } from './text/dispatches';
 export { circle } from './text/circle';
 export { clinic } from './text/clinic';
 export { common } from './text/common';

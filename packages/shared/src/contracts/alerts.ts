@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { alertCallSchema } from './alertCalls';
+import { alertCallSchema } from './dispatches';
 import { alertEventSchema } from './alertHistory';
 import { alertRuleSchema } from './alertRules';
 import { dateSchema, idSchema, instantSchema, requiredNoteSchema } from './fields';

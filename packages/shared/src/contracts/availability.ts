@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { alertCallSchema } from './alertCalls';
+import { alertCallSchema } from './dispatches';
 import { idSchema } from './fields';
 
 export const availabilityRequestSchema = z.object({

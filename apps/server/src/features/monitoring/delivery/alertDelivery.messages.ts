@@ -1,4 +1,4 @@
-import type { CallReason } from '@mendalong/shared/contracts/alertCalls';
+import type { CallReason } from '@mendalong/shared/contracts/dispatches';
 import type { Message } from '#features/notifications/messaging/messaging.service';
 
 const highAlert: Message = {

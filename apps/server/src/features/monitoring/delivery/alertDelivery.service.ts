@@ -4,7 +4,7 @@ import { Database, type Queryable } from '#database/database';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
 import { pushAlertJob } from './alertDelivery.jobs';
-import { CallsService } from './calls.service';
+import { CallsService } from './dispatches.service';
 import { EscalationsRepository } from './escalations.repository';
 import { RespondersRepository } from './responders.repository';
 

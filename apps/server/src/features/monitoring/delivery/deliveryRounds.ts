@@ -3,7 +3,7 @@ import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';
 import { Logger } from '#services/logger';
 import { pushAlertJob } from './alertDelivery.jobs';
 import { AlertDeliveryService } from './alertDelivery.service';
-import { CallsService } from './calls.service';
+import { CallsService } from './dispatches.service';
 import { FallbacksService } from './fallbacks.service';
 
 const BETWEEN_ROUNDS_MS = 2000;

@@ -1,4 +1,4 @@
-import type { CallReason } from '@mendalong/shared/contracts/alertCalls';
+import type { CallReason } from '@mendalong/shared/contracts/dispatches';
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';

@@ -1,4 +1,4 @@
-import type { AlertCall } from '@mendalong/shared/contracts/alertCalls';
+import type { AlertCall } from '@mendalong/shared/contracts/dispatches';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { GroupLabel } from '#components/ui/GroupLabel.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { CallSteps } from '#features/notifications/components/CallSteps.tsx';
+import { CallSteps } from '#features/notifications/components/DispatchSteps.tsx';
 import { sendTestAlert } from '#services/api/availability.ts';
 import { useProfile, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';

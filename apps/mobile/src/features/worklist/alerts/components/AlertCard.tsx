@@ -8,7 +8,7 @@ import { Wrap } from '#components/ui/layout.ts';
 import { SEVERITY_LOOKS } from '../severityLooks';
 import { AlertActions } from './AlertActions';
 import { AlertBreaches } from './AlertBreaches';
-import { AlertCalls } from './AlertCalls';
+import { AlertCalls } from './AlertDispatches';
 import { AlertHistory } from './AlertHistory';
 
 interface Props {

@@ -8,7 +8,7 @@ import { PushesRepository } from '#features/notifications/messaging/pushes.repos
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
 import { callMessages } from './alertDelivery.messages';
-import { CallsRepository, type DueCall, type NewCall } from './calls.repository';
+import { CallsRepository, type DueCall, type NewCall } from './dispatches.repository';
 
 const PUSH_EVERY_MS = 10_000;
 const PUSH_FOR_MS = MINUTE_MS;

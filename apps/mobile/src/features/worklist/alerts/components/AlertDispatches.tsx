@@ -5,7 +5,7 @@ import { Button } from '#components/ui/Button.tsx';
 import { GroupLabel } from '#components/ui/GroupLabel.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
-import { CallSteps } from '#features/notifications/components/CallSteps.tsx';
+import { CallSteps } from '#features/notifications/components/DispatchSteps.tsx';
 
 /** An escalation tells every administrator, and that list would push the next alert out of sight. */
 export function AlertCalls({ calls }: { calls: AlertCall[] }): ReactElement | null {
