@@ -331,7 +331,7 @@ describe('a high alert from before the upgrade', () => {
       fallback
     );
 
-    const { report } = await database.one('select report from alert_call_reports');
+    const { report } = await database.one('select report from dispatch_reports');
     expect(report.steps.map(({ outcome }) => outcome)).toEqual(['push_sent', ...outcomes]);
     expect(
       await database.rows(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { alertCallSchema } from './dispatches';
+import { dispatchSchema } from './dispatches';
 import { alertEventSchema } from './alertHistory';
 import { alertRuleSchema } from './alertRules';
 import { dateSchema, idSchema, instantSchema, requiredNoteSchema } from './fields';
@@ -33,7 +33,8 @@ export const alertSchema = z.object({
   /** Newest first. */
   breaches: z.array(alertBreachSchema),
   /** Who was told, oldest first. Only a high alert has any. */
-  calls: z.array(alertCallSchema),
+  /** Who was told of the alert, and how. These are dispatches, not phone calls. */
+  calls: z.array(dispatchSchema),
   /** Oldest first. */
   history: z.array(alertEventSchema),
   /** False for an alert that may have been acknowledged before each step was recorded. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { alertCallSchema } from './dispatches';
+import { dispatchSchema } from './dispatches';
 import { idSchema } from './fields';
 
 export const availabilityRequestSchema = z.object({
@@ -11,6 +11,6 @@ export type AvailabilityRequest = z.infer<typeof availabilityRequestSchema>;
 
 export const availabilitySchema = availabilityRequestSchema.extend({
   colleagues: z.array(availabilityRequestSchema.extend({ id: idSchema, name: z.string() })),
-  lastTest: alertCallSchema.nullable(),
+  lastTest: dispatchSchema.nullable(),
 });
 export type Availability = z.infer<typeof availabilitySchema>;

@@ -1,6 +1,6 @@
 import { translated } from '../translated';
 
-export const calls = translated({
+export const dispatches = translated({
   en: {
     title: 'Who was told',
     showOthers: 'Show {{total}} more',

@@ -7,8 +7,8 @@ import { AlertEventsRepository } from './alertEvents.repository';
 import { AlertingRepository } from './alerting.repository';
 import { AlertingService } from './alerting.service';
 import { AlertDeliveryService } from './delivery/alertDelivery.service';
-import { CallsRepository } from './delivery/dispatches.repository';
-import { CallsService } from './delivery/dispatches.service';
+import { DispatchesRepository } from './delivery/dispatches.repository';
+import { DispatchesService } from './delivery/dispatches.service';
 import { DeliveryRounds } from './delivery/deliveryRounds';
 import { EscalationsRepository } from './delivery/escalations.repository';
 import { FallbacksRepository } from './delivery/fallbacks.repository';
@@ -27,9 +27,9 @@ import { ReadingBreachesRepository } from './readingBreaches.repository';
     AlertEventsRepository,
     AlertingRepository,
     AlertingService,
-    CallsRepository,
-    CallsService,
     DeliveryRounds,
+    DispatchesRepository,
+    DispatchesService,
     EscalationsRepository,
     FallbacksRepository,
     FallbacksService,

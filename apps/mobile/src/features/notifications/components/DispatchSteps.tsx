@@ -1,4 +1,4 @@
-import type { CallStep } from '@mendalong/shared/contracts/alertCalls';
+import type { DispatchStep } from '@mendalong/shared/contracts/dispatches';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '#components/ui/Icon.tsx';
@@ -6,7 +6,7 @@ import { Fill, Inline, Spread, Stack } from '#components/ui/layout.ts';
 import { Text, type Ink } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 
-const LOOKS: Record<CallStep['outcome'], { name: IconName; ink: Ink }> = {
+const LOOKS: Record<DispatchStep['outcome'], { name: IconName; ink: Ink }> = {
   push_sent: { name: 'notifications-outline', ink: 'secondary' },
   push_shown: { name: 'checkmark-done-outline', ink: 'success' },
   push_failed: { name: 'alert-circle-outline', ink: 'error' },
@@ -16,7 +16,7 @@ const LOOKS: Record<CallStep['outcome'], { name: IconName; ink: Ink }> = {
 };
 
 /** How and when one person was told. */
-export function CallSteps({ steps }: { steps: CallStep[] }): ReactElement {
+export function DispatchSteps({ steps }: { steps: DispatchStep[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -27,7 +27,7 @@ export function CallSteps({ steps }: { steps: CallStep[] }): ReactElement {
           <Fill>
             <Spread $gap="xxs">
               <Text variant="small" ink={LOOKS[outcome].ink}>
-                {t(`calls.outcome.${outcome}`)}
+                {t(`dispatches.outcome.${outcome}`)}
               </Text>
               <Text variant="small" ink="secondary">
                 {format.dateTime(at)}

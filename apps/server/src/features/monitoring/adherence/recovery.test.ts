@@ -143,7 +143,7 @@ describe('a pathway’s own high adherence alert', () => {
     severity: 'high',
     advice: '',
   };
-  const timesTold = async () => (await server.sql('select from alert_calls')).length;
+  const timesTold = async () => (await server.sql('select from dispatches')).length;
 
   beforeEach(async () => {
     clinic = await openClinic(server, { pathway: { ...testPathway, alertRules: [rule] } });

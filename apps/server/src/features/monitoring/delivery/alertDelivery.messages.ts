@@ -1,4 +1,4 @@
-import type { CallReason } from '@mendalong/shared/contracts/dispatches';
+import type { DispatchReason } from '@mendalong/shared/contracts/dispatches';
 import type { Message } from '#features/notifications/messaging/messaging.service';
 
 const highAlert: Message = {
@@ -36,7 +36,7 @@ const testAlert: Message = {
   es: { title: 'Alerta de prueba', body: 'Esta es la alerta de prueba que pidió. Todo va bien.' },
 };
 
-export const callMessages: Record<CallReason, Message> = {
+export const dispatchMessages: Record<DispatchReason, Message> = {
   assigned: highAlert,
   cover: colleaguesAlert,
   stand_in: colleaguesAlert,

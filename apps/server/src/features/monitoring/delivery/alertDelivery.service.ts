@@ -4,7 +4,7 @@ import { Database, type Queryable } from '#database/database';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
 import { pushAlertJob } from './alertDelivery.jobs';
-import { CallsService } from './dispatches.service';
+import { DispatchesService } from './dispatches.service';
 import { EscalationsRepository } from './escalations.repository';
 import { RespondersRepository } from './responders.repository';
 
@@ -18,7 +18,7 @@ export class AlertDeliveryService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly calls: CallsService,
+    private readonly dispatches: DispatchesService,
     private readonly escalations: EscalationsRepository,
     private readonly jobs: JobsRepository,
     private readonly responders: RespondersRepository
@@ -27,31 +27,31 @@ export class AlertDeliveryService {
   /** In the alert's own transaction: there is never a high alert that nobody will be told of. */
   async begin(tx: Queryable, alertId: string): Promise<void> {
     await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_EVERY_MS));
-    await this.calls.endEarlier(tx, alertId);
-    await this.callOnDuty(tx, alertId);
+    await this.dispatches.endEarlier(tx, alertId);
+    await this.dispatchToOnDuty(tx, alertId);
   }
 
   /**
    * For a further breach of an open alert, which may be worse than the first. Breaches that arrive
-   * together share one call. It does not put an escalation off.
+   * together share one dispatch. It does not put an escalation off.
    */
   async repeat(tx: Queryable, alertId: string): Promise<void> {
     const since = this.clock.ago(ARRIVING_TOGETHER_MS);
-    if (await this.calls.wasOnDutyCalledSince(tx, alertId, since)) return;
-    await this.callOnDuty(tx, alertId);
+    if (await this.dispatches.wasOnDutyToldSince(tx, alertId, since)) return;
+    await this.dispatchToOnDuty(tx, alertId);
   }
 
   /** Follows any change to who is on duty. It does not put an escalation off. */
   async handOver(tx: Queryable, providerId: string): Promise<void> {
     for (const alertId of await this.responders.alertsThatChangedHands(tx, providerId)) {
-      await this.callOnDuty(tx, alertId);
+      await this.dispatchToOnDuty(tx, alertId);
     }
   }
 
   /** Takes the path of a real alert, short of escalation. */
   sendTest(userId: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      await this.calls.replaceTest(tx, userId);
+      await this.dispatches.replaceTest(tx, userId);
       await this.jobs.add(tx, pushAlertJob, {});
     });
   }
@@ -64,9 +64,9 @@ export class AlertDeliveryService {
     });
   }
 
-  private async callOnDuty(tx: Queryable, alertId: string): Promise<void> {
+  private async dispatchToOnDuty(tx: Queryable, alertId: string): Promise<void> {
     for (const responder of await this.responders.onDuty(tx, alertId)) {
-      await this.calls.place(tx, { alertId, ...responder });
+      await this.dispatches.begin(tx, { alertId, ...responder });
     }
     await this.jobs.add(tx, pushAlertJob, {});
   }
@@ -76,7 +76,7 @@ export class AlertDeliveryService {
     const userIds = new Set(await this.responders.adminIds(tx, alertId));
     for (const { userId } of await this.responders.onDuty(tx, alertId)) userIds.add(userId);
     for (const userId of userIds) {
-      await this.calls.place(tx, { alertId, userId, reason: 'escalation' });
+      await this.dispatches.begin(tx, { alertId, userId, reason: 'escalation' });
     }
     await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_EVERY_MS));
   }

@@ -12,7 +12,7 @@ const NURSE_PHONE = '+12025550142';
 async function outcomesOf(alert) {
   await server.messages();
   const { calls } = await alert();
-  return calls.flatMap((call) => call.steps.map((step) => step.outcome));
+  return calls.flatMap((dispatch) => dispatch.steps.map((step) => step.outcome));
 }
 
 /** The server goes on taking requests, but sends nothing more. */

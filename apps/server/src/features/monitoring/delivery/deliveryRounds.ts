@@ -3,7 +3,7 @@ import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';
 import { Logger } from '#services/logger';
 import { pushAlertJob } from './alertDelivery.jobs';
 import { AlertDeliveryService } from './alertDelivery.service';
-import { CallsService } from './dispatches.service';
+import { DispatchesService } from './dispatches.service';
 import { FallbacksService } from './fallbacks.service';
 
 const BETWEEN_ROUNDS_MS = 2000;
@@ -21,7 +21,7 @@ export class DeliveryRounds implements OnModuleInit, OnModuleDestroy {
   constructor(
     private readonly logger: Logger,
     private readonly runner: JobRunner,
-    private readonly calls: CallsService,
+    private readonly dispatches: DispatchesService,
     private readonly delivery: AlertDeliveryService,
     private readonly fallbacks: FallbacksService
   ) {}
@@ -45,7 +45,7 @@ export class DeliveryRounds implements OnModuleInit, OnModuleDestroy {
 
   /** The same for pushes alone. Every alert adds a job for this, so it must wait for no sender. */
   private async pushAllDue(): Promise<void> {
-    this.track(this.pushes, this.calls.pushAllDue());
+    this.track(this.pushes, this.dispatches.pushAllDue());
     await Promise.all(this.pushes);
   }
 

@@ -1,94 +1,94 @@
-import type { CallReason } from '@mendalong/shared/contracts/alertCalls';
+import type { DispatchReason } from '@mendalong/shared/contracts/dispatches';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
-export interface NewCall {
+export interface NewDispatch {
   alertId: string | null;
   userId: string;
-  reason: CallReason;
+  reason: DispatchReason;
 }
 
-interface NeededCall {
+interface NeededDispatch {
   isNeeded: true;
   id: string;
   userId: string;
   providerId: string;
   /** Null for a test. */
   enrolmentId: string | null;
-  reason: CallReason;
+  reason: DispatchReason;
 }
 
-export type DueCall = NeededCall | { isNeeded: false; id: string };
+export type DueDispatch = NeededDispatch | { isNeeded: false; id: string };
 
 @Injectable()
-export class CallsRepository {
-  async insert(tx: Queryable, call: NewCall, now: Date, fallbackAt: Date): Promise<void> {
+export class DispatchesRepository {
+  async insert(tx: Queryable, dispatch: NewDispatch, now: Date, fallbackAt: Date): Promise<void> {
     await tx.run(
-      `with call as (
-         insert into alert_calls (alert_id, user_id, reason, began_at, push_due_at)
+      `with dispatch as (
+         insert into dispatches (alert_id, user_id, reason, began_at, push_due_at)
          values ($1, $2, $3, $4, $4)
          on conflict (user_id) where reason = 'test' do nothing
          returning id
        )
-       insert into alert_messages (call_id, channel, due_at)
-       select id, channel, $5 from call, unnest(array['sms', 'email']) as channel`,
-      [call.alertId, call.userId, call.reason, now, fallbackAt]
+       insert into alert_messages (dispatch_id, channel, due_at)
+       select id, channel, $5 from dispatch, unnest(array['sms', 'email']) as channel`,
+      [dispatch.alertId, dispatch.userId, dispatch.reason, now, fallbackAt]
     );
   }
 
-  async wasOnDutyCalledSince(db: Queryable, alertId: string, since: Date): Promise<boolean> {
-    const call = await db.first(
-      `select from alert_calls where alert_id = $1 and reason <> 'escalation' and began_at > $2`,
+  async wasOnDutyToldSince(db: Queryable, alertId: string, since: Date): Promise<boolean> {
+    const dispatch = await db.first(
+      `select from dispatches where alert_id = $1 and reason <> 'escalation' and began_at > $2`,
       [alertId, since]
     );
-    return call !== undefined;
+    return dispatch !== undefined;
   }
 
   /** A new alert goes ahead of the escalations of old ones. */
-  claimPushes(db: Queryable, now: Date, nextTry: Date, limit: number): Promise<DueCall[]> {
+  claimPushes(db: Queryable, now: Date, nextTry: Date, limit: number): Promise<DueDispatch[]> {
     return db.rows(
       `with due as (
-         select id from alert_calls where push_due_at <= $1
+         select id from dispatches where push_due_at <= $1
          order by reason = 'escalation', push_due_at limit $3 for update skip locked
        )
-       update alert_calls call set push_due_at = $2
-       from due join alert_call_needs need using (id)
-       where call.id = due.id returning need.*`,
+       update dispatches dispatch set push_due_at = $2
+       from due join dispatch_needs need using (id)
+       where dispatch.id = due.id returning need.*`,
       [now, nextTry, limit]
     );
   }
 
-  async notePushSent(db: Queryable, callId: string, pushId: string, now: Date): Promise<void> {
+  async notePushSent(db: Queryable, dispatchId: string, pushId: string, now: Date): Promise<void> {
     await db.run(
-      `update alert_calls
+      `update dispatches
        set push_outcome = 'push_sent', push_id = $2, push_at = $3, push_due_at = null
        where id = $1`,
-      [callId, pushId, now]
+      [dispatchId, pushId, now]
     );
   }
 
-  /** Gives up on a call that began before `tooOld`. */
-  async notePushFailed(db: Queryable, callId: string, now: Date, tooOld: Date): Promise<void> {
+  /** Gives up on a dispatch that began before `tooOld`. */
+  async notePushFailed(db: Queryable, dispatchId: string, now: Date, tooOld: Date): Promise<void> {
     await db.run(
-      `update alert_calls
+      `update dispatches
        set push_outcome = 'push_failed', push_at = $2,
            push_due_at = case when began_at > $3 then push_due_at end
        where id = $1 and push_due_at is not null`,
-      [callId, now, tooOld]
+      [dispatchId, now, tooOld]
     );
   }
 
-  async endPush(db: Queryable, callId: string): Promise<void> {
-    await db.run('update alert_calls set push_due_at = null where id = $1', [callId]);
+  async endPush(db: Queryable, dispatchId: string): Promise<void> {
+    await db.run('update dispatches set push_due_at = null where id = $1', [dispatchId]);
   }
 
   async endAllFor(tx: Queryable, alertId: string): Promise<void> {
     await tx.run(
       `with pushes_ended as (
-         update alert_calls set push_due_at = null where alert_id = $1 and push_due_at is not null
+         update dispatches set push_due_at = null where alert_id = $1 and push_due_at is not null
        )
        update alert_messages set due_at = null
-       where due_at is not null and call_id in (select id from alert_calls where alert_id = $1)`,
+       where due_at is not null and dispatch_id in (select id from dispatches where alert_id = $1)`,
       [alertId]
     );
   }
@@ -96,7 +96,7 @@ export class CallsRepository {
   /** Returns the id of its push, if one was sent. */
   async deleteTest(tx: Queryable, userId: string): Promise<string | null> {
     const test = await tx.first<{ pushId: string | null }>(
-      `delete from alert_calls where user_id = $1 and reason = 'test' returning push_id as "pushId"`,
+      `delete from dispatches where user_id = $1 and reason = 'test' returning push_id as "pushId"`,
       [userId]
     );
     return test?.pushId ?? null;

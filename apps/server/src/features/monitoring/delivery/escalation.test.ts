@@ -170,7 +170,7 @@ describe('Alert escalation', () => {
     expect(phone.pushes).toMatchObject([{ title: 'High alert not acknowledged' }]);
   });
 
-  it('leaves only each person’s first and latest call on the alert', async () => {
+  it('leaves only each person’s first and latest dispatch on the alert', async () => {
     const { alert } = await wardWithAlert(server);
 
     await letEscalate(4);

@@ -1,20 +1,20 @@
-import type { CallReason } from '@mendalong/shared/contracts/dispatches';
+import type { DispatchReason } from '@mendalong/shared/contracts/dispatches';
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
 const TURNS_A_ROUND = 50;
 
-/** The right to send one person one message on one channel, for all the calls that wait for it. */
+/** The right to send one person one message on one channel, for all the dispatches that wait for it. */
 export interface Turn {
   userId: string;
   providerId: string;
   channel: Channel;
-  callIds: string[];
+  dispatchIds: string[];
   /** Zero where only a test is waiting. */
   alertCount: number;
-  /** That of the latest call, with a real alert ahead of a test. */
-  reason: CallReason;
+  /** That of the latest dispatch, with a real alert ahead of a test. */
+  reason: DispatchReason;
   nextAt: string;
 }
 
@@ -23,9 +23,9 @@ export class FallbacksRepository {
   async endUnneeded(db: Queryable, now: Date): Promise<void> {
     await db.run(
       `update alert_messages set due_at = null
-       where (call_id, channel) in (
-         select message.call_id, message.channel
-         from alert_messages message join alert_call_needs need on need.id = message.call_id
+       where (dispatch_id, channel) in (
+         select message.dispatch_id, message.channel
+         from alert_messages message join dispatch_needs need on need.id = message.dispatch_id
          where message.due_at <= $1 and not need."isNeeded"
          for update of message skip locked
        )`,
@@ -38,11 +38,11 @@ export class FallbacksRepository {
     return db.rows(
       `with waiting as (
          select need."userId", need."providerId", message.channel,
-                array_agg(call.id) as "callIds", count(distinct call.alert_id) as "alertCount",
-                (array_agg(call.reason order by call.reason = 'test', call.began_at desc))[1] as reason
+                array_agg(dispatch.id) as "dispatchIds", count(distinct dispatch.alert_id) as "alertCount",
+                (array_agg(dispatch.reason order by dispatch.reason = 'test', dispatch.began_at desc))[1] as reason
          from alert_messages message
-         join alert_calls call on call.id = message.call_id
-         join alert_call_needs need on need.id = call.id
+         join dispatches dispatch on dispatch.id = message.dispatch_id
+         join dispatch_needs need on need.id = dispatch.id
          left join alert_message_turns turn using (user_id, channel)
          where message.due_at <= $1 and need."isNeeded" and (turn.next_at > $1) is not true
          group by need."userId", need."providerId", message.channel
@@ -70,8 +70,8 @@ export class FallbacksRepository {
   async noteSent(db: Queryable, turn: Turn, now: Date): Promise<void> {
     await db.run(
       `update alert_messages set sent_at = $3, due_at = null
-       where call_id = any($1) and channel = $2 and sent_at is null`,
-      [turn.callIds, turn.channel, now]
+       where dispatch_id = any($1) and channel = $2 and sent_at is null`,
+      [turn.dispatchIds, turn.channel, now]
     );
   }
 
@@ -79,8 +79,8 @@ export class FallbacksRepository {
   async noteFailed(db: Queryable, turn: Turn, now: Date, tooOld: Date): Promise<void> {
     await db.run(
       `update alert_messages set failed_at = $3, due_at = case when due_at > $4 then due_at end
-       where call_id = any($1) and channel = $2 and due_at is not null`,
-      [turn.callIds, turn.channel, now, tooOld]
+       where dispatch_id = any($1) and channel = $2 and due_at is not null`,
+      [turn.dispatchIds, turn.channel, now, tooOld]
     );
   }
 }

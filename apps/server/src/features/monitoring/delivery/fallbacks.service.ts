@@ -5,15 +5,15 @@ import { LiveService } from '#features/notifications/live/live.service';
 import { MessagingService, NoAddress } from '#features/notifications/messaging/messaging.service';
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
-import { callMessages, severalAlertsMessage } from './alertDelivery.messages';
+import { dispatchMessages, severalAlertsMessage } from './alertDelivery.messages';
 import { FallbacksRepository, type Turn } from './fallbacks.repository';
 
 const BETWEEN_TURNS_MS = 2 * MINUTE_MS;
 const RETRY_AFTER_MS = 30_000;
-/** By then an escalation has made a newer call to everyone who still has to be told. */
+/** By then an escalation has begun a newer dispatch to everyone who still has to be told. */
 const RETRY_FOR_MS = HOUR_MS;
 
-/** Sends the SMS and the e-mail that follow a push. The calls that wait for one person share them. */
+/** Sends the SMS and the e-mail that follow a push. The dispatches that wait for one person share them. */
 @Injectable()
 export class FallbacksService {
   constructor(
@@ -36,7 +36,7 @@ export class FallbacksService {
 
   private async take(turn: Turn): Promise<void> {
     const { userId, channel, alertCount, reason } = turn;
-    const message = alertCount > 1 ? severalAlertsMessage(alertCount) : callMessages[reason];
+    const message = alertCount > 1 ? severalAlertsMessage(alertCount) : dispatchMessages[reason];
     await this.messaging.send(userId, channel, message).then(
       () => this.noteSent(turn),
       (error: unknown) => this.noteFailed(turn, error)

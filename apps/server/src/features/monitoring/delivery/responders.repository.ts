@@ -19,7 +19,7 @@ export class RespondersRepository {
     );
   }
 
-  /** Unacknowledged high alerts whose latest call was not to whoever is on duty now. */
+  /** Unacknowledged high alerts whose latest dispatch was not to whoever is on duty now. */
   async alertsThatChangedHands(db: Queryable, providerId: string): Promise<string[]> {
     const alerts = await db.rows<{ id: string }>(
       `select alert.id
@@ -30,7 +30,7 @@ export class RespondersRepository {
          and alert.state = 'open' and alert.severity = 'high'
          -- On both sides, null means that the administrators stand in.
          and duty.user_id is distinct from (
-           select case when reason <> 'stand_in' then user_id end from alert_calls
+           select case when reason <> 'stand_in' then user_id end from dispatches
            where alert_id = alert.id and reason <> 'escalation'
            order by began_at desc limit 1
          )`,

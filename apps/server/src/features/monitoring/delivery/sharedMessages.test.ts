@@ -42,7 +42,7 @@ describe('Alerts that wait for one person', () => {
     expect(await mailTo(nurse)).toEqual(['60 high alerts']);
   });
 
-  it('count once each, however many calls they have made', async () => {
+  it('count once each, however many dispatches they have had', async () => {
     const { nurse } = await wardWithAlerts(2);
     await server.setChannelsDown(['email']);
     await server.advance({ minutes: 15 });

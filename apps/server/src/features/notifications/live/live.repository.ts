@@ -68,12 +68,12 @@ export class LiveRepository {
       `select id, user_id as "userId", title, body, target from pushes
        where user_id = any($1) and sent_at > $2 and shown_at is null
          and (
-           select bool_or(alert.state = 'open' and later.id is null) from alert_calls call
-           join alerts alert on alert.id = call.alert_id
-           left join alert_calls later
-             on later.alert_id = call.alert_id and later.user_id = call.user_id
-             and later.began_at > call.began_at and later.push_id <> call.push_id
-           where call.push_id = pushes.id
+           select bool_or(alert.state = 'open' and later.id is null) from dispatches dispatch
+           join alerts alert on alert.id = dispatch.alert_id
+           left join dispatches later
+             on later.alert_id = dispatch.alert_id and later.user_id = dispatch.user_id
+             and later.began_at > dispatch.began_at and later.push_id <> dispatch.push_id
+           where dispatch.push_id = pushes.id
          ) is not false
        order by sent_at`,
       [userIds, sentSince]

@@ -14,6 +14,7 @@ export interface PatientNotice extends AddressedNotice {
 const addressedSchema = z.object({ userId: z.uuid(), notice: noticeSchema });
 
 export const sendNoticeJob: Job<AddressedNotice> = {
+  // Waiting jobs are stored under this name, and the queue has no way to rename them.
   name: 'tell_notice',
   payload: addressedSchema,
   maxAttempts: 10,

@@ -76,7 +76,7 @@ it('leaves nothing of a patient in any table', async () => {
   expect(await tablesHolding(server, traces)).toEqual(
     expect.arrayContaining([
       'alert_breaches',
-      'alert_calls',
+      'dispatches',
       'assessment_responses',
       'audit_log',
       'care_circle_members',

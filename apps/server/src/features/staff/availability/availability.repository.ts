@@ -13,7 +13,7 @@ export class AvailabilityRepository {
                from users
                where provider_id = staff.provider_id and role in ('staff', 'admin')
                  and status = 'active' and id <> staff.id) as colleagues,
-              (select report from alert_call_reports
+              (select report from dispatch_reports
                where user_id = staff.id and alert_id is null) as "lastTest"
        from users staff where staff.id = $1`,
       [staffId]

@@ -22,7 +22,7 @@ const ALERTS_OF_ENROLMENT = `
           ) order by occurred_at desc)
           from alert_breaches breach where alert_id = alert.id) as breaches,
          (select coalesce(json_agg(report order by began_at, user_id), '[]')
-          from alert_call_reports where alert_id = alert.id) as calls,
+          from dispatch_reports where alert_id = alert.id) as calls,
          (select coalesce(json_agg(json_build_object(
             'kind', event.kind, 'name', users.name, 'at', event.occurred_at, 'note', event.note
           ) order by event.occurred_at, event.id), '[]')

@@ -1,4 +1,4 @@
-import type { AlertCall } from '@mendalong/shared/contracts/dispatches';
+import type { Dispatch } from '@mendalong/shared/contracts/dispatches';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +8,12 @@ import { GroupLabel } from '#components/ui/GroupLabel.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { CallSteps } from '#features/notifications/components/DispatchSteps.tsx';
+import { DispatchSteps } from '#features/notifications/components/DispatchSteps.tsx';
 import { sendTestAlert } from '#services/api/availability.ts';
 import { useProfile, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 
-export function TestAlertCard({ lastTest }: { lastTest: AlertCall | null }): ReactElement {
+export function TestAlertCard({ lastTest }: { lastTest: Dispatch | null }): ReactElement {
   const { t } = useTranslation();
   const { api, cache } = useStores();
   const sendTest = useAction(() => sendTestAlert(api).then(cache.getState().markStale));
@@ -36,7 +36,7 @@ export function TestAlertCard({ lastTest }: { lastTest: AlertCall | null }): Rea
         <Stack $gap="xs" aria-live="polite">
           <GroupLabel>{t('availability.lastTest')}</GroupLabel>
           {lastTest.steps.length > 0 ? (
-            <CallSteps steps={lastTest.steps} />
+            <DispatchSteps steps={lastTest.steps} />
           ) : (
             <Text variant="small" ink="secondary">
               {t('availability.sending')}

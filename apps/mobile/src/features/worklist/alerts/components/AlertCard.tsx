@@ -8,7 +8,7 @@ import { Wrap } from '#components/ui/layout.ts';
 import { SEVERITY_LOOKS } from '../severityLooks';
 import { AlertActions } from './AlertActions';
 import { AlertBreaches } from './AlertBreaches';
-import { AlertCalls } from './AlertDispatches';
+import { AlertDispatches } from './AlertDispatches';
 import { AlertHistory } from './AlertHistory';
 
 interface Props {
@@ -32,7 +32,7 @@ export function AlertCard({ enrolmentId, alert }: Props): ReactElement {
       <AlertBreaches alert={alert} />
       <AlertHistory alert={alert} />
       {alert.state !== 'resolved' && <AlertActions enrolmentId={enrolmentId} alert={alert} />}
-      <AlertCalls calls={alert.calls} />
+      <AlertDispatches dispatches={alert.calls} />
     </Card>
   );
 }
