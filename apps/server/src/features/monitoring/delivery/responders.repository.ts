@@ -13,7 +13,7 @@ export class RespondersRepository {
       `select duty.user_id as "userId", duty.reason
        from alerts alert
        join enrolments enrolment on enrolment.id = alert.enrolment_id
-       cross join responders_for(enrolment.assigned_staff_id) duty
+       join staff_on_duty duty using (assigned_staff_id)
        where alert.id = $1`,
       [alertId]
     );
@@ -25,11 +25,13 @@ export class RespondersRepository {
       `select alert.id
        from enrolments enrolment
        join alerts alert on alert.enrolment_id = enrolment.id
-       left join staff_on_duty duty using (assigned_staff_id)
        where enrolment.provider_id = $1 and enrolment.has_alerts and enrolment.has_unacknowledged_high
          and alert.state = 'open' and alert.severity = 'high'
          -- On both sides, null means that the administrators stand in.
-         and duty.user_id is distinct from (
+         and (
+           select user_id from staff_on_duty
+           where assigned_staff_id = enrolment.assigned_staff_id and reason <> 'stand_in'
+         ) is distinct from (
            select case when reason <> 'stand_in' then user_id end from dispatches
            where alert_id = alert.id and reason <> 'escalation'
            order by began_at desc limit 1

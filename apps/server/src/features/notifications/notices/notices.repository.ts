@@ -5,8 +5,8 @@ import type { Queryable } from '#database/database';
 export class NoticesRepository {
   async responderIds(db: Queryable, enrolmentId: string): Promise<string[]> {
     const responders = await db.rows<{ id: string }>(
-      `select responder.user_id as id
-       from enrolments enrolment, responders_for(enrolment.assigned_staff_id) responder
+      `select duty.user_id as id
+       from enrolments enrolment join staff_on_duty duty using (assigned_staff_id)
        where enrolment.id = $1`,
       [enrolmentId]
     );

@@ -85,22 +85,15 @@ function matchingValues(viewpoint: Viewpoint, filter: DashboardFilter): unknown[
 
 @Injectable()
 export class DashboardRepository {
-  /**
-   * An admin stands in for whoever is away with no cover at work. This is `responders_for` read from
-   * the other end: calling that for each absent colleague would slow every refresh.
-   */
   viewpoint(db: Queryable, staff: SignedInUser, now: Date): Promise<Viewpoint> {
     return db.one(
-      `select id as "providerId", today_at(providers, $4) as today,
+      `select id as "providerId", today_at(providers, $3) as today,
               $2::uuid || array(
-                select absent.id from users absent
-                left join users cover
-                  on cover.id = absent.cover_id and cover.status = 'active' and not cover.is_away
-                where absent.provider_id = $1 and absent.role in ('staff', 'admin') and absent.is_away
-                  and (cover.id = $2 or (cover.id is null and $3 = 'admin'))
+                select assigned_staff_id from staff_on_duty
+                where provider_id = $1 and is_assigned_away and user_id = $2
               ) as "staffIds"
        from providers where id = $1`,
-      [staff.providerId, staff.id, staff.role, now]
+      [staff.providerId, staff.id, now]
     );
   }
 
