@@ -2,17 +2,18 @@ import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import type { INestApplication } from '@nestjs/common';
 import { setTimeout } from 'node:timers/promises';
 import { Database } from '#database/database';
+import { DeliveryRounds } from '#features/monitoring/delivery/deliveryRounds';
 import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import type { MovableClock } from './movableClock';
 
-/** Moves the clock, and runs the jobs that would have come due on the way. */
+/** Moves the clock, and does the work that would have come due on the way. */
 export async function travelTo(
   app: INestApplication,
   clock: MovableClock,
   instant: Date
 ): Promise<void> {
   const database = app.get(Database);
-  await finishDueJobs(database);
+  await finishDueWork(app);
 
   const departure = clock.now();
   const skippedMs = Math.max(0, instant.getTime() - departure.getTime());
@@ -27,6 +28,7 @@ export async function travelTo(
   const due = app.get(JobRunner).recurring.filter((job) => isNewHour || job.match !== EVERY_HOUR);
   const names = due.map((job) => job.task);
   await runJobs(database, names);
+  await app.get(DeliveryRounds).deliverAllDue();
 }
 
 function hourOf(instant: Date): number {
@@ -40,6 +42,12 @@ export async function runJobs(database: Database, names: string[]): Promise<void
     [names]
   );
   await finishDueJobs(database);
+}
+
+/** Waits for the jobs that are due, and for the alerts that are due to be sent. */
+export async function finishDueWork(app: INestApplication): Promise<void> {
+  await finishDueJobs(app.get(Database));
+  await app.get(DeliveryRounds).deliverAllDue();
 }
 
 export async function finishDueJobs(database: Database): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Enrolled } from '@mendalong/shared/contracts/enrolments';
 import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
-import { finishDueJobs, travelTo } from '../clock/travel';
+import { finishDueJobs, finishDueWork, travelTo } from '../clock/travel';
 import { createDevServer, type DevServer, type DevSettings } from '../devServer';
 import { bodyOf, signIn } from '../people/client';
 import { inviteCodeIn, redeem } from '../people/invitee';
@@ -29,7 +29,7 @@ export async function seedDemoClinicOnce(settings: DevSettings): Promise<void> {
     if (await server.database.first('select id from providers limit 1')) return;
     console.log('Seeding the demo clinic…');
     await liveHistory(server, await foundDemoClinic(server, settings.mediaDir));
-    await finishDueJobs(server.database);
+    await finishDueWork(server.app);
     // No phone was connected, and the past should not ring on the first one that signs in.
     await server.database.run('update pushes set shown_at = sent_at');
     // So that a code from the inbox signs in with no date of birth to look up.

@@ -30,7 +30,7 @@ class RouteTester extends TestServer {
     await writeFile(join(this.running.mediaDir, 'logos', LOGO_FILE_NAME), LOGO);
     this.cast = await assembleCast(this);
     this.openApi = await bodyOf(this.visitor.get('/openapi.json'));
-    this.restore = await takeSnapshot(this.running.database);
+    this.restore = await takeSnapshot(this.running);
   }
 
   /** Whatever the request changed is then undone. */

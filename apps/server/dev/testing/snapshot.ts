@@ -1,11 +1,11 @@
-import type { Database } from '#database/database';
-import { finishDueJobs } from '../clock/travel';
+import { finishDueWork } from '../clock/travel';
+import type { DevServer } from '../devServer';
 import { emptyDatabase } from './emptyDatabase';
 import { asOneStatement, listTables } from './tables';
 
 /** Copies every table. Returns a function that puts the copies back, as often as it is called. */
-export async function takeSnapshot(database: Database): Promise<() => Promise<void>> {
-  await finishDueJobs(database);
+export async function takeSnapshot({ app, database }: DevServer): Promise<() => Promise<void>> {
+  await finishDueWork(app);
   const tables = await listTables(database);
   await database.run('create schema snapshot');
   for (const { name } of tables) {
@@ -17,7 +17,7 @@ export async function takeSnapshot(database: Database): Promise<() => Promise<vo
       `insert into ${name} (${columns}) overriding system value select ${columns} from snapshot.${name}`
   );
   return async () => {
-    await finishDueJobs(database);
+    await finishDueWork(app);
     await emptyDatabase(database, asOneStatement(insertions));
   };
 }

@@ -1,5 +1,5 @@
 import type { NewProvider } from '#features/people/providers/providers.repository';
-import { finishDueJobs, travelTo } from '../clock/travel';
+import { finishDueWork, travelTo } from '../clock/travel';
 import type { DevServer } from '../devServer';
 import { addPathway, addProvider, type NewPathway, type NewStaffMember } from '../clinicShortcuts';
 import type { Inbox } from '../inbox/inbox';
@@ -33,11 +33,11 @@ export function addTestRoutes(server: DevServer): void {
   );
 
   fastify.get('/test/messages', async () => {
-    await finishDueJobs(database);
+    await finishDueWork(app);
     return inbox.messages;
   });
   fastify.post<{ Body: Inbox['channelsDown'] }>('/test/channels-down', async ({ body }) => {
-    await finishDueJobs(database);
+    await finishDueWork(app);
     inbox.channelsDown = body;
   });
 
@@ -52,10 +52,10 @@ async function addClinic(server: DevServer, clinic: NewClinic): Promise<OpenedCl
   return { providerId, pathwayId, nurse: await joinStaff(server, { ...clinic.nurse, providerId }) };
 }
 
-async function reset({ database, inbox }: DevServer): Promise<void> {
+async function reset({ app, database, inbox }: DevServer): Promise<void> {
   // The last test may have left a job that no worker will ever take.
   await dropWaitingJobs(database);
-  await finishDueJobs(database);
+  await finishDueWork(app);
   await emptyDatabase(database);
   inbox.messages = [];
   inbox.channelsDown = [];

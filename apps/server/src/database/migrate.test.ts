@@ -364,3 +364,18 @@ describe('a high alert from before the upgrade', () => {
     expect(escalations.map(({ due }) => due)).toEqual(dueTimes);
   });
 });
+
+it.each([
+  ['waiting', 'null, null'],
+  ['held by a killed server', `'killed', now()`],
+])('removes a job for an alert’s push that was %s', async (_state, lock) => {
+  const database = await upgradeAfter(
+    `do $$ begin
+       perform graphile_worker.add_job('push_alert');
+       update graphile_worker._private_jobs set (locked_by, locked_at) = (${lock});
+     end $$`
+  );
+
+  const pushJobs = `select from graphile_worker.jobs where task_identifier = 'push_alert'`;
+  expect(await database.rows(pushJobs)).toEqual([]);
+});

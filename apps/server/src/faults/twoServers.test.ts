@@ -72,6 +72,7 @@ it('Two servers: a high answer to each, at once, makes one alert and one push', 
   const answers = [await highAnswerOf(patient), await highAnswerOf(patient)];
 
   await onBoth((app, index) => syncTo(app, answers[index]));
+  await onBoth((app) => app.get(DeliveryRounds).deliverAllDue());
 
   expect(await nurse.alertsOf(patient)).toMatchObject([{ breaches: [{ value: 9 }, { value: 9 }] }]);
   expect(await server.messagesTo(nurse.id)).toHaveLength(1);

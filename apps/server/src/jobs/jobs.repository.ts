@@ -16,7 +16,7 @@ export class JobsRepository {
     ]);
   }
 
-  /** As `add`, but these wait behind every other job, so that thousands never hold up a high alert. */
+  /** As `add`, but these wait behind every other job, so that thousands never hold up a sign-in code. */
   async addInBulk<Payload>(tx: Queryable, job: Job<Payload>, payloads: Payload[]): Promise<void> {
     const jobs = payloads.map((payload) => ({ payload, flags: idsIn(payload) }));
     await tx.run(

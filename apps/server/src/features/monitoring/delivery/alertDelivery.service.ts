@@ -1,9 +1,7 @@
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '#database/database';
-import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
-import { pushAlertJob } from './alertDelivery.jobs';
 import { DispatchesService } from './dispatches.service';
 import { EscalationsRepository } from './escalations.repository';
 import { RespondersRepository } from './responders.repository';
@@ -20,7 +18,6 @@ export class AlertDeliveryService {
     private readonly clock: Clock,
     private readonly dispatches: DispatchesService,
     private readonly escalations: EscalationsRepository,
-    private readonly jobs: JobsRepository,
     private readonly responders: RespondersRepository
   ) {}
 
@@ -50,10 +47,7 @@ export class AlertDeliveryService {
 
   /** Takes the path of a real alert, short of escalation. */
   sendTest(userId: string): Promise<void> {
-    return this.database.transaction(async (tx) => {
-      await this.dispatches.replaceTest(tx, userId);
-      await this.jobs.add(tx, pushAlertJob, {});
-    });
+    return this.database.transaction((tx) => this.dispatches.replaceTest(tx, userId));
   }
 
   escalateDue(): Promise<void> {
@@ -68,7 +62,6 @@ export class AlertDeliveryService {
     for (const responder of await this.responders.onDuty(tx, alertId)) {
       await this.dispatches.begin(tx, { alertId, ...responder });
     }
-    await this.jobs.add(tx, pushAlertJob, {});
   }
 
   /** Whoever is on duty is told again too: their phone may have shown the push to an empty room. */

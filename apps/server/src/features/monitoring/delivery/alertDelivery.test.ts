@@ -15,10 +15,14 @@ async function outcomesOf(alert) {
   return calls.flatMap((dispatch) => dispatch.steps.map((step) => step.outcome));
 }
 
-/** The server goes on taking requests, but sends nothing more. */
+/** The server goes on taking requests, but sends no more alerts. */
 async function stopSending() {
-  await server.running.app.get(JobRunner).onModuleDestroy();
   await server.running.app.get(DeliveryRounds).onModuleDestroy();
+}
+
+async function stopJobs() {
+  await server.running.app.get(JobRunner).onModuleDestroy();
+  onTestFinished(() => server.restart());
 }
 
 describe('High alert delivery', () => {
@@ -45,10 +49,31 @@ describe('High alert delivery', () => {
     expect(await phone.firstPush()).toMatchObject({ title: 'High alert' });
   });
 
+  it('pushes although no job runs, as when the queue is long', async () => {
+    const { nurse, reportPain } = await openWard(server, NURSE_PHONE);
+    const phone = await LiveClient.connect(nurse);
+    await stopJobs();
+
+    await reportPain();
+
+    expect(await phone.firstPush()).toMatchObject({ title: 'High alert' });
+  });
+
+  it('escalates although no job runs', async () => {
+    const { nurse, reportPain } = await openWard(server, NURSE_PHONE);
+    await reportPain();
+    await server.advance({ minutes: 14 });
+    await stopJobs();
+
+    await server.setClock(server.running.clock.after(60_000).toISOString());
+
+    const pushes = () => server.running.inbox.messages.filter(({ to }) => to === nurse.id);
+    await expect.poll(pushes, { timeout: 20_000 }).toHaveLength(2);
+  });
+
   it('falls back although no job runs, as when a killed process left it locked', async () => {
     const { nurse, reportPain } = await openWard(server, NURSE_PHONE);
-    await server.running.app.get(JobRunner).onModuleDestroy();
-    onTestFinished(() => server.restart());
+    await stopJobs();
     await reportPain();
 
     await server.setClock(server.running.clock.after(45_000).toISOString());

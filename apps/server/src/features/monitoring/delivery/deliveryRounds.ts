@@ -1,67 +1,69 @@
-import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
-import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';
+import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import { setTimeout } from 'node:timers/promises';
 import { Logger } from '#services/logger';
-import { pushAlertJob } from './alertDelivery.jobs';
 import { AlertDeliveryService } from './alertDelivery.service';
 import { DispatchesService } from './dispatches.service';
 import { FallbacksService } from './fallbacks.service';
 
-const BETWEEN_ROUNDS_MS = 2000;
+const BETWEEN_LOOKS_MS = 100;
+/** So that an outage of the database does not flood the log. */
+const AFTER_FAILED_LOOK_MS = 2000;
 
 /**
- * A round delivers whatever is due. Jobs start rounds, and so does a timer in every process: a job
- * can wait behind a long queue, and one that a killed process held stays locked for a while.
+ * Every process keeps looking for anything that is due, and then starts a round, which delivers it.
+ * This is not a job, because a job can wait behind a long queue, or stay locked by a killed process.
  */
 @Injectable()
-export class DeliveryRounds implements OnModuleInit, OnModuleDestroy {
-  private readonly rounds = new Set<Promise<void>>();
-  private readonly pushes = new Set<Promise<void>>();
-  private timer?: NodeJS.Timeout;
+export class DeliveryRounds implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly underWay = new Set<Promise<void>>();
+  private readonly stopping = new AbortController();
+  private looking?: Promise<void>;
 
   constructor(
     private readonly logger: Logger,
-    private readonly runner: JobRunner,
-    private readonly dispatches: DispatchesService,
     private readonly delivery: AlertDeliveryService,
+    private readonly dispatches: DispatchesService,
     private readonly fallbacks: FallbacksService
   ) {}
 
-  onModuleInit(): void {
-    this.runner.handle(pushAlertJob, () => this.pushAllDue());
-    this.runner.repeat('deliver_due_alerts', EVERY_MINUTE, () => this.deliverAllDue());
-    this.timer = setInterval(() => this.startRound(), BETWEEN_ROUNDS_MS);
+  onApplicationBootstrap(): void {
+    this.looking = this.keepLooking();
   }
 
   async onModuleDestroy(): Promise<void> {
-    clearInterval(this.timer);
-    await Promise.all(this.rounds);
+    this.stopping.abort();
+    await this.looking;
+    await Promise.all(this.underWay);
   }
 
-  /** Waits for earlier rounds too, which may have claimed some of what is due. */
+  /**
+   * Rounds overlap, and so do their two halves, so that a slow sender holds up nothing else. This one
+   * ends with the others, which may have claimed some of what is due.
+   */
   async deliverAllDue(): Promise<void> {
-    this.startRound();
-    await Promise.all(this.rounds);
+    this.track(this.delivery.escalateDue().finally(() => this.dispatches.pushAllDue()));
+    this.track(this.fallbacks.sendDue());
+    while (this.underWay.size > 0) await Promise.all(this.underWay);
   }
 
-  /** The same for pushes alone. Every alert adds a job for this, so it must wait for no sender. */
-  private async pushAllDue(): Promise<void> {
-    this.track(this.pushes, this.dispatches.pushAllDue());
-    await Promise.all(this.pushes);
+  private async keepLooking(): Promise<void> {
+    const { signal } = this.stopping;
+    let pauseMs = BETWEEN_LOOKS_MS;
+    while (await setTimeout(pauseMs, true, { signal }).catch(() => false)) {
+      try {
+        if (await this.dispatches.isAnythingDue()) void this.deliverAllDue();
+        pauseMs = BETWEEN_LOOKS_MS;
+      } catch (error) {
+        this.logger.error('Alert delivery failed', error);
+        pauseMs = AFTER_FAILED_LOOK_MS;
+      }
+    }
   }
 
-  /** Rounds overlap, and so do their two halves, so that a slow sender holds up nothing else. */
-  private startRound(): void {
-    this.track(
-      this.rounds,
-      this.delivery.escalateDue().finally(() => this.pushAllDue())
-    );
-    this.track(this.rounds, this.fallbacks.sendDue());
-  }
-
-  private track(underWay: Set<Promise<void>>, work: Promise<void>): void {
+  private track(work: Promise<void>): void {
     const tracked: Promise<void> = work
       .catch((error: unknown) => this.logger.error('Alert delivery failed', error))
-      .finally(() => underWay.delete(tracked));
-    underWay.add(tracked);
+      .finally(() => this.underWay.delete(tracked));
+    this.underWay.add(tracked);
   }
 }

@@ -44,6 +44,23 @@ export class DispatchesRepository {
     return dispatch !== undefined;
   }
 
+  /** A push, an escalation, or an SMS or e-mail whose reader's turn has come. */
+  async isAnythingDue(db: Queryable, now: Date): Promise<boolean> {
+    const due = await db.first(
+      `select where $1 >= least(
+         (select min(push_due_at) from dispatches),
+         (select min(due_at) from alert_escalations),
+         (select min(greatest(message.due_at, turn.next_at))
+          from alert_messages message
+          join dispatches dispatch on dispatch.id = message.dispatch_id
+          left join alert_message_turns turn using (user_id, channel)
+          where message.due_at <= $1)
+       )`,
+      [now]
+    );
+    return due !== undefined;
+  }
+
   /** A new alert goes ahead of the escalations of old ones. */
   claimPushes(db: Queryable, now: Date, nextTry: Date, limit: number): Promise<DueDispatch[]> {
     return db.rows(

@@ -54,6 +54,10 @@ export class DispatchesService {
     await this.begin(tx, { alertId: null, userId, reason: 'test' });
   }
 
+  isAnythingDue(): Promise<boolean> {
+    return this.dispatches.isAnythingDue(this.database, this.clock.now());
+  }
+
   /** Claiming a dispatch sets its next try, so one whose process dies comes due again by itself. */
   async pushAllDue(): Promise<void> {
     const { database, clock } = this;
