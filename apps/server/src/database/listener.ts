@@ -6,8 +6,8 @@ import { timedConnection } from './connections';
 const RETRY_MS = 1000;
 
 interface Subscriber {
-  /** Each time that listening starts. Whatever was said before then has been missed. */
-  onListening(): void;
+  /** Makes up for what was missed, each time that listening starts. A failure starts it again. */
+  onListening(): Promise<void>;
   onMessage(payload: string): void;
   onLost(error: unknown): void;
 }
@@ -57,7 +57,7 @@ export class DatabaseListener {
     try {
       await client.connect();
       await client.query(`listen ${pg.escapeIdentifier(this.channel)}`);
-      this.subscriber.onListening();
+      await this.subscriber.onListening();
       const signal = AbortSignal.any([this.stopping.signal, lost.signal]);
       while (true) {
         await setTimeout(databaseDeadlines.probeMs, undefined, { signal });

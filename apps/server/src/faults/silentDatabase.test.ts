@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { Database } from '#database/database';
 import { Client } from '#dev/people/client';
 import { LiveClient } from '#dev/people/liveClient';
 import { openClinic } from '#dev/testing/clinic';
@@ -19,6 +20,9 @@ async function silenceServer() {
   const patient = await clinic.patient();
   const phone = await LiveClient.connect(clinic.nurse, silenced.url);
   await server.messages();
+  // A busy server has several connections in its pool, and each fails once before it is dropped.
+  const database = silenced.app.get(Database);
+  await Promise.all([1, 2, 3, 4].map(() => database.run('select 1')));
   silenced.relay.fallSilent();
   return { ...silenced, nurse: new Client(silenced.url, clinic.nurse.headers), patient, phone };
 }

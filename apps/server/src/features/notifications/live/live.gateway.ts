@@ -34,7 +34,7 @@ export class LiveGateway implements OnApplicationBootstrap, OnModuleDestroy {
     private readonly sessions: SessionsService
   ) {
     this.listener = new DatabaseListener(config, LIVE_CHANNEL, {
-      onListening: () => this.logFailureOf(live.catchUp()),
+      onListening: () => live.catchUp(),
       onMessage: (announcement) => this.logFailureOf(live.passOn(announcement)),
       onLost: (error) => logger.error('Database listener lost', error),
     });
