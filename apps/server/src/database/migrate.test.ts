@@ -1,8 +1,8 @@
-import { copyFile, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { dropDatabase } from '#dev/databases';
+import { restoreRelease } from '#dev/testing/releasedDatabase';
 import { listTables } from '#dev/testing/tables';
 import { createTestDatabase } from '#dev/testing/testSettings';
 import { starters } from '#features/pathways/starters/starters';
@@ -13,7 +13,6 @@ import { migrate } from './migrate';
 
 const MIGRATIONS = join(import.meta.dirname, '../../migrations');
 const MIGRATIONS_IN_FIRST_RELEASE = 16;
-const FIRST_RELEASE_ROWS = join(import.meta.dirname, '../../dev/testing/database-0.1.0.sql');
 const FIRST_RELEASE_PUBLISH = join(import.meta.dirname, '../../dev/testing/publish-0.1.0.sql');
 const MOVED_COLUMNS = {
   users: ['weight_unit', 'glucose_unit'],
@@ -43,14 +42,6 @@ const MOVED_COLUMNS = {
 };
 const logger = new Logger('silent');
 
-async function firstReleaseMigrations() {
-  const folder = await mkdtemp(join(tmpdir(), 'mendalong-migrations-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  const files = (await readdir(MIGRATIONS)).sort().slice(0, MIGRATIONS_IN_FIRST_RELEASE);
-  for (const file of files) await copyFile(join(MIGRATIONS, file), join(folder, file));
-  return folder;
-}
-
 async function firstReleaseDatabase() {
   const databaseUrl = await createTestDatabase();
   const database = Database.connect(databaseUrl, logger);
@@ -58,8 +49,7 @@ async function firstReleaseDatabase() {
     await database.close();
     await dropDatabase(databaseUrl);
   });
-  await migrate(databaseUrl, await firstReleaseMigrations(), logger);
-  await database.run(await readFile(FIRST_RELEASE_ROWS, 'utf8'));
+  await restoreRelease(databaseUrl, MIGRATIONS_IN_FIRST_RELEASE, 'database-0.1.0.sql');
   return { databaseUrl, database };
 }
 
