@@ -33,7 +33,10 @@ function projectFor(platform, folders) {
 
 module.exports = {
   // Android repeats the acceptance checks, and the tests of code that differs between the phones.
-  projects: [projectFor('ios', ['src']), projectFor('android', ['src/acceptance', 'src/services'])],
+  projects: [
+    projectFor('ios', ['src', 'dev/testing']),
+    projectFor('android', ['src/acceptance', 'src/services']),
+  ],
   globalSetup: '<rootDir>/dev/testing/startServers.ts',
   globalTeardown: '<rootDir>/dev/testing/stopServers.ts',
   testTimeout: 90_000,

@@ -1,3 +1,4 @@
+import type { InitialState } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,7 +20,13 @@ import { keepInTouch } from '#store/keepInTouch.ts';
 import { stayLive } from '#store/stayLive.ts';
 import { BrandTheme } from '#theme/BrandTheme.tsx';
 
-export function App({ device }: { device: DeviceServices }): ReactElement {
+interface Props {
+  device: DeviceServices;
+  /** The screens to open on, in place of the home screen. */
+  initialState?: InitialState;
+}
+
+export function App({ device, initialState }: Props): ReactElement {
   const [stores] = useState(() => createStores(device));
   const language = useStore(stores.session, (session) => session.language);
   const thisYear = useStore(stores.connection, ({ lastTick }) => new Date(lastTick).getFullYear());
@@ -48,7 +55,7 @@ export function App({ device }: { device: DeviceServices }): ReactElement {
                   <ToastProvider>
                     <SheetQueue>
                       <UnsavedInputContext value={unsavedInput}>
-                        <RootNavigator />
+                        <RootNavigator initialState={initialState} />
                       </UnsavedInputContext>
                     </SheetQueue>
                   </ToastProvider>

@@ -61,8 +61,10 @@ export function pullToRefresh(): void {
   act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 }
 
-/** Resolves to null once the text has left the screen. */
-export function gone(text: Name): Promise<null> {
+/** Waits for the text to appear, takes the step, and resolves to null once the text has left. */
+export async function gone(text: Name, { after: step }: { after: () => unknown }): Promise<null> {
+  await screen.findByText(text);
+  await step();
   return waitFor(() => {
     if (screen.queryByText(text)) throw new Error(`"${text}" is still on screen`);
     return null;

@@ -3,8 +3,8 @@ import type { Member } from '@mendalong/server/dev/people/member';
 import { historyOf } from '@mendalong/server/dev/people/readings';
 import type { TestServer } from '@mendalong/server/dev/testing/testServer';
 import { waitFor } from '@testing-library/react-native';
-import { choose, press } from './actions';
-import { openApp, type Phone } from './phone';
+import { choose } from './actions';
+import { openAppAt, type Phone } from './phone';
 
 /** Opens Log Entry at a type, on a phone that holds its offline copies. */
 export async function openLogEntry(
@@ -12,11 +12,12 @@ export async function openLogEntry(
   member: Person,
   type: string
 ): Promise<Phone> {
-  const phone = await openApp(server, member);
+  const phone = await openAppAt(server, member, [
+    'Progress',
+    { name: 'LogEntry', params: { type: 'steps' } },
+  ]);
   await phone.untilStored('/today');
   await phone.untilStored('/progress');
-  await press(/^Progress/);
-  await press('Log an entry');
   await choose(type);
   return phone;
 }

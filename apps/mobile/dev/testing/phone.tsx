@@ -1,6 +1,7 @@
 import type { Person } from '@mendalong/server/dev/people/client';
 import type { TestServer } from '@mendalong/server/dev/testing/testServer';
 import { profileSchema, type Profile } from '@mendalong/shared/contracts/profile';
+import type { InitialState } from '@react-navigation/native';
 import { act, render, waitFor, type RenderResult } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
 import { WebSocket } from 'ws';
@@ -22,6 +23,7 @@ import { StandInSecureStore, StandInStorage } from '../standIns/storage';
 import { StandInSystem } from '../standIns/system';
 import { TypedDatePicker } from '../standIns/TypedDatePicker';
 import { StandInVideoFiles } from '../standIns/videoFiles';
+import { navigationStateOf, type ScreenStack } from './screenStack';
 import { Signal, type Reception } from './signal';
 
 const phonesInUse: Phone[] = [];
@@ -52,8 +54,8 @@ export class Phone {
 
   constructor(readonly signal: Signal) {}
 
-  launch(): void {
-    this.app = render(<App device={this.device} />);
+  launch(initialState?: InitialState): void {
+    this.app = render(<App device={this.device} initialState={initialState} />);
   }
 
   kill(): void {
@@ -139,6 +141,17 @@ export async function newPhone(server: TestServer, signedInAs?: Person): Promise
 export async function openApp(server: TestServer, signedInAs?: Person): Promise<Phone> {
   const phone = await newPhone(server, signedInAs);
   phone.launch();
+  return phone;
+}
+
+/** Skips the presses that lead to a screen. Some other test should take them. */
+export async function openAppAt(
+  server: TestServer,
+  person: Person,
+  stack: ScreenStack
+): Promise<Phone> {
+  const phone = await newPhone(server, person);
+  phone.launch(navigationStateOf(person.signedIn.profile.user.role, stack));
   return phone;
 }
 

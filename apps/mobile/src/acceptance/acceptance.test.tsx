@@ -120,10 +120,8 @@ it('Offline sync: 6,000 steps logged in airplane mode are one measurement after 
   await phone.setReception('none');
   await type('Number of steps', '6,000');
   await press('Save entry');
-  await screen.findByText('Not sent yet');
 
-  await phone.setReception('good');
-  await gone('Not sent yet');
+  await gone('Not sent yet', { after: () => phone.setReception('good') });
 
   expect(await historyOf(patient, patient)).toMatchObject([
     { type: 'steps', value: 6000, date: '2027-03-01' },

@@ -1,5 +1,5 @@
 import { isOnStaff } from '@mendalong/shared/rules/roles';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ function areaFor({ inviteCode, profile }: Session): Area {
   return isOnStaff(profile.user.role) ? 'staff' : 'member';
 }
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const stackOptions = useStackOptions();
@@ -54,7 +54,11 @@ export function RootNavigator(): ReactElement {
   return (
     <ProfileContext value={profile}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      <NavigationContainer key={timesGivenUp} theme={navigationTheme(theme)}>
+      <NavigationContainer
+        key={timesGivenUp}
+        initialState={timesGivenUp === 0 ? initialState : undefined}
+        theme={navigationTheme(theme)}
+      >
         <Stack.Navigator screenOptions={{ ...stackOptions, headerShown: false }}>
           {inviteCode !== null && (
             <Stack.Screen name="Join" layout={headerlessLayout}>

@@ -2,7 +2,7 @@ import { acceptAsCarer, circleSeenBy, removeCarer } from '@mendalong/server/dev/
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { choose, gone, pickDate, press, tick, type } from '#dev/testing/actions.ts';
-import { openApp, openInviteLink } from '#dev/testing/phone.tsx';
+import { openApp, openAppAt, openInviteLink } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -19,9 +19,7 @@ async function inviteFromFather({ clinic, daughter }) {
 }
 
 async function openCircle(patient) {
-  await openApp(server, patient);
-  await press('Account');
-  await press(/Care Circle/);
+  await openAppAt(server, patient, ['Account', 'CareCircle']);
 }
 
 async function giveBirthDate({ dateOfBirth }) {
@@ -157,12 +155,12 @@ describe('a revoked carer', () => {
     const phone = await openApp(server, daughter);
     await screen.findByText('Ankle pumps');
     await removeCarer(mother, daughter);
-    await screen.findByText(/no longer see Margaret/);
+    const rejoin = async () => {
+      await acceptAsCarer(daughter, await clinic.carerInvite(mother, { email: daughter.email }));
+      phone.returnToApp();
+    };
 
-    await acceptAsCarer(daughter, await clinic.carerInvite(mother, { email: daughter.email }));
-    phone.returnToApp();
-
-    expect(await gone(/no longer see Margaret/)).toBeNull();
+    expect(await gone(/no longer see Margaret/, { after: rejoin })).toBeNull();
   });
 
   it('is shown an entry that came too late, even after a restart', async () => {

@@ -2,7 +2,7 @@ import { circleSeenBy } from '@mendalong/server/dev/people/circle';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { gone, press, tick } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -73,12 +73,9 @@ describe('a carer who leaves', () => {
 
 it('lets the patient remove a carer whose account is closed', async () => {
   await daughter.requestDeletion();
-  await openApp(server, mother);
-  await openCircle();
+  await openAppAt(server, mother, ['Account', 'CareCircle']);
   await screen.findByText('Account closed');
 
   await press('Remove from circle');
-  await press('Yes, remove');
-
-  expect(await gone('Account closed')).toBeNull();
+  expect(await gone('Account closed', { after: () => press('Yes, remove') })).toBeNull();
 });

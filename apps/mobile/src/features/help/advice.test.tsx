@@ -70,11 +70,9 @@ const callButtons = () =>
 it('keeps the advice on Today, in place of "all set", once the answer has arrived', async () => {
   await follow(emergencyRule);
   const phone = await reportPainOffline(patient);
-  await screen.findByText(NOT_RECEIVED);
 
-  await phone.setReception('good');
+  await gone(NOT_RECEIVED, { after: () => phone.setReception('good') });
 
-  await gone(NOT_RECEIVED);
   await untilOutboxIsEmpty(phone);
   expect(screen.getByText(emergencyRule.advice)).toBeOnTheScreen();
   expect(screen.queryByText(ALL_SET)).toBeNull();

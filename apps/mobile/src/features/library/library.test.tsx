@@ -4,7 +4,7 @@ import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { contentItem, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { gone, press, type } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -21,13 +21,12 @@ async function openArticle(body) {
 
 it('narrows the Library to what is searched for', async () => {
   const clinic = await openClinic(server);
-  await openApp(server, await clinic.patient({ stageDay: 5 }));
-  await press('Library');
+  await openAppAt(server, await clinic.patient({ stageDay: 5 }), ['Library']);
 
-  await type('Search the library', 'WÓUND');
+  await gone('Your first days', { after: () => type('Search the library', 'WÓUND') });
 
   expect(await screen.findByText('Caring for your wound')).toBeOnTheScreen();
-  expect(await gone('Your first days')).toBeNull();
+  expect(screen.queryByText('Your first days')).toBeNull();
 });
 
 it('shows headings, lists and emphasis without their Markdown', async () => {
@@ -91,9 +90,8 @@ it('lets staff answer a question from Patient Detail', async () => {
   await screen.findByText('May I shower?');
   await press('Answer');
   await type(/^Answer for the patient/, 'From day 3.');
-  await press('Send answer');
+  await gone('Has a question', { after: () => press('Send answer') });
 
-  await gone('Has a question');
   const [{ questions }] = await libraryOf(patient);
   expect(questions[0].answer.words).toBe('From day 3.');
 });

@@ -5,7 +5,7 @@ import { pain, painCheck, painQuestion } from '@mendalong/server/dev/testing/tes
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
 import { choose, press, select, tick, type } from '#dev/testing/actions.ts';
-import { openPathways, saveToDraft } from '#dev/testing/pathwayEditor.ts';
+import { openFirstWeek, openPathway, saveToDraft } from '#dev/testing/pathwayEditor.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -17,11 +17,8 @@ beforeEach(async () => {
   author = await addAuthor(clinic);
 });
 
-const openKnee = (...path) => openPathways(server, author, /Knee replacement/, ...path);
-const openFirstWeek = (...path) => openKnee(/First week/, ...path);
-
 it('saves the kind of a task', async () => {
-  await openFirstWeek(/Ankle pumps/);
+  await openFirstWeek(server, author, /Ankle pumps/);
   await choose('Exercise');
 
   const { taskTemplates } = await saveToDraft(author);
@@ -30,7 +27,7 @@ it('saves the kind of a task', async () => {
 });
 
 it('names a last day before the first under its field', async () => {
-  await openFirstWeek(/Ankle pumps/);
+  await openFirstWeek(server, author, /Ankle pumps/);
 
   await type('First day', '9');
   await press('Save to draft');
@@ -39,7 +36,7 @@ it('names a last day before the first under its field', async () => {
 });
 
 it('tells an administrator of another’s change, and then keeps the work of both', async () => {
-  const phone = await openFirstWeek(/Ankle pumps/);
+  const phone = await openFirstWeek(server, author, /Ankle pumps/);
   await type('Title', 'Foot circles');
   await author.edit({ alertRules: [] });
   phone.returnToApp();
@@ -52,7 +49,7 @@ it('tells an administrator of another’s change, and then keeps the work of bot
 });
 
 it('asks before a form is left while its save is still under way', async () => {
-  const phone = await openFirstWeek(/Ankle pumps/);
+  const phone = await openFirstWeek(server, author, /Ankle pumps/);
   await type('Title', 'Foot circles');
   await phone.setReception('stalled');
   await press('Save to draft');
@@ -63,7 +60,7 @@ it('asks before a form is left while its save is still under way', async () => {
 });
 
 it('reorders tasks', async () => {
-  await openFirstWeek('Reorder: Tasks');
+  await openFirstWeek(server, author, 'Reorder: Tasks');
 
   await press('Move down: Ankle pumps');
 
@@ -71,7 +68,7 @@ it('reorders tasks', async () => {
 });
 
 it('repeats a new daily assessment until its stage ends, unless told otherwise', async () => {
-  await openFirstWeek('Add an assessment');
+  await openFirstWeek(server, author, 'Add an assessment');
   await type('Title', 'Wound check');
   await choose('Every day');
 
@@ -81,7 +78,7 @@ it('repeats a new daily assessment until its stage ends, unless told otherwise',
 });
 
 it('saves a question’s choices with points and a weight, as they were typed', async () => {
-  await openFirstWeek(/Pain check/, 'Add a question');
+  await openFirstWeek(server, author, /Pain check/, 'Add a question');
   await type('What do you want to ask?', 'Did you sleep?');
   await type('Choice 1', 'Yes');
   await type('Choice 2', 'No');
@@ -100,7 +97,7 @@ it('saves a question’s choices with points and a weight, as they were typed', 
 });
 
 it('names the sums that a half-done conversion table lacks', async () => {
-  await openFirstWeek(/Pain check/, /Conversion table/);
+  await openFirstWeek(server, author, /Pain check/, /Conversion table/);
   for (const sum of [0, 1, 2, 3, 4, 5, 6, 7, 8]) await type(`Score for a sum of ${sum}`, '50');
 
   await saveToDraft(author);
@@ -113,7 +110,7 @@ it('keeps a conversion table whose form is saved while no question counts', asyn
   await author.edit({
     assessments: [{ ...painCheck, questions: [{ ...painQuestion, weight: 0 }], conversion }],
   });
-  await openFirstWeek(/Pain check/, /Conversion table/);
+  await openFirstWeek(server, author, /Pain check/, /Conversion table/);
 
   const { assessments } = await saveToDraft(author);
 
@@ -122,7 +119,7 @@ it('keeps a conversion table whose form is saved while no question counts', asyn
 
 it('reads a rule back, with the alerts that it would have raised', async () => {
   await (await clinic.patient()).answer('Pain check', pain(6));
-  await openKnee(/Alert rules/, 'Add a rule');
+  await openPathway(server, author, /Alert rules/, 'Add a rule');
 
   await select('Assessment', 'Pain check');
   await select('Question', painQuestion.text);
@@ -137,7 +134,7 @@ it('previews a day of the draft, and sends none of its ticks', async () => {
   await author.edit({
     taskTemplates: [{ ...definition.taskTemplates[3], title: 'Walk to the shop' }],
   });
-  const phone = await openKnee(/Preview a day/);
+  const phone = await openPathway(server, author, /Preview a day/);
 
   await type('Preview day', '12');
   await tick('Walk to the shop');
@@ -148,7 +145,7 @@ it('previews a day of the draft, and sends none of its ticks', async () => {
 
 describe('a video', () => {
   it('is uploaded, and saved with captions from a SubRip file', async () => {
-    const { device } = await openFirstWeek('Add a video or exercise');
+    const { device } = await openFirstWeek(server, author, 'Add a video or exercise');
     await type('Title', 'Heel slides');
     device.documents.nextFile = new Blob([mp4Of(250_000)]);
     await press('Upload a video');
@@ -166,7 +163,7 @@ describe('a video', () => {
   });
 
   it('over the limit is refused before any of it is sent', async () => {
-    const phone = await openFirstWeek('Add a video or exercise');
+    const phone = await openFirstWeek(server, author, 'Add a video or exercise');
     phone.device.documents.nextFile = { size: 100_000_001 };
 
     await press('Upload a video');
@@ -176,7 +173,7 @@ describe('a video', () => {
   });
 
   it('whose upload has stalled can be stopped, without the app taking itself for offline', async () => {
-    const phone = await openFirstWeek('Add a video or exercise');
+    const phone = await openFirstWeek(server, author, 'Add a video or exercise');
     phone.device.documents.nextFile = new Blob([mp4Of(1000)]);
     await phone.setReception('stalled');
     await press('Upload a video');

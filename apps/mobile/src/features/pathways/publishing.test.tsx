@@ -10,7 +10,8 @@ import {
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { choose, gone, press, tick, type } from '#dev/testing/actions.ts';
-import { openPathways, saveToDraft } from '#dev/testing/pathwayEditor.ts';
+import { openPathway, saveToDraft } from '#dev/testing/pathwayEditor.ts';
+import { openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -22,11 +23,10 @@ beforeEach(async () => {
   author = await addAuthor(clinic);
 });
 
-const openKnee = (...path) => openPathways(server, author, /Knee replacement/, ...path);
-
 describe('Publishing a pathway', () => {
   it('that was written on the phone gives a patient its first task', async () => {
-    await openPathways(server, author, 'New pathway');
+    await openAppAt(server, author.admin, ['Clinic', 'Pathways']);
+    await press('New pathway');
     await type('Name', 'Hip replacement');
     await press('Create draft');
     await press('Add a stage');
@@ -55,7 +55,7 @@ describe('Publishing a pathway', () => {
     await clinic.patient();
     await author.edit({ alertRules: [] });
 
-    await openKnee('Review and publish');
+    await openPathway(server, author, 'Review and publish');
 
     expect(await screen.findByText(/changes the plan of 1 patient/)).toBeVisible();
     expect(screen.getByText('Pain check · High alert · removed')).toBeVisible();
@@ -64,7 +64,7 @@ describe('Publishing a pathway', () => {
   it('first says what a changed rule was until now', async () => {
     await author.edit({ alertRules: [{ ...painRule, severity: 'low' }] });
 
-    await openKnee('Review and publish');
+    await openPathway(server, author, 'Review and publish');
 
     expect(await screen.findByText(/^Until now: .* is above 7 .* High alert$/)).toBeVisible();
   });
@@ -74,7 +74,7 @@ describe('Publishing a pathway', () => {
       assessments: [{ ...painCheck, questions: [{ ...painQuestion, id: randomUUID() }] }],
     });
 
-    await openKnee('Review and publish');
+    await openPathway(server, author, 'Review and publish');
 
     expect(
       await screen.findByText('The question that this rule watches has been removed.')
@@ -83,7 +83,8 @@ describe('Publishing a pathway', () => {
   });
 
   it('from a sample takes the word of a clinical review', async () => {
-    await openPathways(server, author, 'New pathway');
+    await openAppAt(server, author.admin, ['Clinic', 'Pathways']);
+    await press('New pathway');
     await choose(/Heart failure at home/);
     await press('Create draft');
     await press('Review and publish');
@@ -101,7 +102,7 @@ describe('A rewritten article that is ticked as a small correction', () => {
 
   beforeEach(async () => {
     await rewrite('Keep your dressing dry.');
-    await openKnee('Review and publish');
+    await openPathway(server, author, 'Review and publish');
     await tick(/Only a small correction/);
   });
 
@@ -123,14 +124,13 @@ describe('A rewritten article that is ticked as a small correction', () => {
 });
 
 it('makes one copy when Duplicate is tried again after a lost reply', async () => {
-  const phone = await openKnee('Duplicate');
+  const phone = await openPathway(server, author, 'Duplicate');
   await phone.setReception('oneWay');
   await press('Create draft');
   await screen.findByText(/^We cannot reach the server/);
   await phone.setReception('good');
 
-  await press('Create draft');
+  await gone('Create draft', { after: () => press('Create draft') });
 
-  await gone('Create draft');
   expect((await author.admin.get('/pathways/drafts')).body).toHaveLength(2);
 });

@@ -10,8 +10,8 @@ import {
 } from '@mendalong/server/dev/testing/symptoms';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, gone, select, tick, type } from '#dev/testing/actions.ts';
-import { openPathways, saveToDraft } from '#dev/testing/pathwayEditor.ts';
+import { choose, select, tick, type } from '#dev/testing/actions.ts';
+import { openPathway, saveToDraft } from '#dev/testing/pathwayEditor.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -22,10 +22,8 @@ beforeEach(async () => {
   author = await addAuthor(await openClinic(server, { pathway: symptomPathway(symptomRule) }));
 });
 
-const openKnee = (...path) => openPathways(server, author, /Knee replacement/, ...path);
-
 it('saves a rule with the choices that alert, and what the patient should do', async () => {
-  await openKnee(/Alert rules/, 'Add a rule');
+  await openPathway(server, author, /Alert rules/, 'Add a rule');
   await select('Assessment', 'Symptom check');
   await select('Question', 'Do you have any of these?');
   await tick('Chest pain');
@@ -38,20 +36,20 @@ it('saves a rule with the choices that alert, and what the patient should do', a
 });
 
 it('replaces a built-in limit with a rule that begins as its copy', async () => {
-  await openKnee(/Alert rules/, /below 41 bpm/);
+  await openPathway(server, author, /Alert rules/, /below 41 bpm/);
   await type('Threshold (bpm)', '45');
 
   await saveToDraft(author);
 
-  expect(await gone(/below 41 bpm/)).toBeNull();
-  expect(screen.getByText(/below 45 bpm/)).toBeVisible();
+  expect(await screen.findByText(/below 45 bpm/)).toBeVisible();
+  expect(screen.queryByText(/below 41 bpm/)).toBeNull();
 });
 
 it('names, before publishing, a new choice on which no rule alerts', async () => {
   const fainting = { id: randomUUID(), label: 'Fainting', points: 1 };
   await author.edit({ assessments: [symptomCheck(tiredness, fever, chestPain, fainting)] });
 
-  await openKnee(/Review and publish/);
+  await openPathway(server, author, /Review and publish/);
 
   expect(await screen.findByText(/No rule alerts on the new choice “Fainting”/)).toBeVisible();
 });

@@ -1,21 +1,19 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { choose, pickDate, press, type } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 
-async function openClinicTab(clinic) {
+async function openStaffList(clinic) {
   const admin = await clinic.addStaff({ role: 'admin', name: 'Samuel Adeyemi' });
-  await openApp(server, admin);
-  await press('Clinic');
+  await openAppAt(server, admin, ['Clinic', 'StaffList']);
   return admin;
 }
 
 it('invites a member of staff, and shows how the invite stands', async () => {
-  await openClinicTab(await openClinic(server));
-  await press('Staff');
+  await openStaffList(await openClinic(server));
   await press('Invite staff');
 
   await type('Full name', 'Priya Nair');
@@ -27,8 +25,7 @@ it('invites a member of staff, and shows how the invite stands', async () => {
 });
 
 it('asks before inviting a member of staff who would be a child', async () => {
-  await openClinicTab(await openClinic(server));
-  await press('Staff');
+  await openStaffList(await openClinic(server));
   await press('Invite staff');
   await type('Full name', 'Priya Nair');
   await pickDate('Date of birth', '2019-02-11');
@@ -43,8 +40,7 @@ it('hands a deactivated nurse’s patients to the chosen colleague', async () =>
   const clinic = await openClinic(server);
   const patient = await clinic.invite();
   await clinic.addStaff({ name: 'Priya Nair' });
-  const admin = await openClinicTab(clinic);
-  await press('Staff');
+  const admin = await openStaffList(clinic);
   await press('Nora Lindqvist');
 
   await press('Deactivate');
@@ -58,8 +54,7 @@ it('hands a deactivated nurse’s patients to the chosen colleague', async () =>
 it('takes the Clinic tab from an administrator who makes themselves staff', async () => {
   const clinic = await openClinic(server);
   await clinic.addStaff({ role: 'admin' });
-  await openClinicTab(clinic);
-  await press('Staff');
+  await openStaffList(clinic);
   await press('Samuel Adeyemi (you)');
 
   await press('Change role');

@@ -145,8 +145,7 @@ describe('the outbox', () => {
     await goOffline();
     await press(/^Your first days/);
 
-    await press('I understand');
-    await gone('I understand');
+    await gone('I understand', { after: () => press('I understand') });
 
     expect(screen.getByText('Offline · 1 entry waiting')).toBeOnTheScreen();
   });
@@ -166,8 +165,7 @@ describe('the outbox', () => {
     const { phone } = await goOffline({ reception: 'oneWay' });
     await tickAndWait();
 
-    phone.signal.set('good');
-    await gone(/1 entry waiting/);
+    await gone(/1 entry waiting/, { after: () => phone.signal.set('good') });
 
     expect(
       phone.signal.requests.filter((request) => request === 'POST /sync').length

@@ -65,8 +65,7 @@ it('still shows a note after an untick and a tick with no signal', async () => {
   phone.returnToApp();
   await screen.findByText('Completed');
   await phone.setReception('none');
-  await tick('Ankle pumps');
-  await gone('Completed');
+  await gone('Completed', { after: () => tick('Ankle pumps') });
 
   await tick('Ankle pumps');
 

@@ -8,7 +8,8 @@ import {
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, gone, press, select, tick, type } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openApp, openAppAt } from '#dev/testing/phone.tsx';
+import { recordOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -72,8 +73,7 @@ describe('a patient', () => {
 
 describe('a nurse', () => {
   it('sends an update once, though its first reply is lost', async () => {
-    const phone = await openApp(server, nurse);
-    await press(/Margaret Okafor/);
+    const phone = await openAppAt(server, nurse, recordOf(patient));
     await press('Send an update');
     await choose('Patient and care circle');
     await type('Message', 'Visiting is from 4 pm.');
@@ -90,15 +90,13 @@ describe('a nurse', () => {
 
   it('answers a reply from Patient Detail', async () => {
     await sendReply(patient, await sendUpdate(nurse, patient), 'May I shower?');
-    await openApp(server, nurse);
-    await press(/Margaret Okafor/);
+    await openAppAt(server, nurse, recordOf(patient));
 
     await press(/May I shower/);
     await press('Answer');
     await type('Your answer', 'Yes, from tomorrow.');
-    await press('Send answer');
+    await gone('No answer needed', { after: () => press('Send answer') });
 
-    await gone('No answer needed');
     const [{ replies }] = await feedOf(patient, patient);
     expect(replies.at(-1).body).toBe('Yes, from tomorrow.');
   });

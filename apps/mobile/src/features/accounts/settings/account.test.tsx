@@ -3,15 +3,14 @@ import { latestCodeIn } from '@mendalong/server/dev/people/codes';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { choose, press, type } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 
 async function openAccount() {
   const patient = await (await openClinic(server)).patient();
-  const phone = await openApp(server, patient);
-  await press('Account');
+  const phone = await openAppAt(server, patient, ['Account']);
   return { patient, phone };
 }
 

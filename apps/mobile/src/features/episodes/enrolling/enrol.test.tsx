@@ -1,7 +1,7 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, pickDate, press, type } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -10,8 +10,7 @@ const ADA = { name: 'Ada Byron', dateOfBirth: '1950-12-10' };
 
 async function beginEnrolling() {
   const clinic = await openClinic(server);
-  const phone = await openApp(server, clinic.nurse);
-  await press('Enrol');
+  const phone = await openAppAt(server, clinic.nurse, ['Dashboard', 'EnrolPatient']);
   await type('Full name', ADA.name);
   await pickDate('Date of birth', ADA.dateOfBirth);
   return { clinic, phone };

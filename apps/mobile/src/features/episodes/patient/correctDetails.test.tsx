@@ -2,7 +2,8 @@ import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { pickDate, press, type } from '#dev/testing/actions.ts';
 import { signIn } from '#dev/testing/journeys.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openAppAt } from '#dev/testing/phone.tsx';
+import { recordOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -11,9 +12,7 @@ async function openForm() {
   const clinic = await openClinic(server);
   const colleague = await clinic.addStaff({ name: 'Priya Nair' });
   const patient = await clinic.patient({ recordNumber: 'A-1', phone: '202 555 0143' });
-  const phone = await openApp(server, clinic.nurse);
-  await press('Margaret Okafor');
-  await press('Correct details');
+  const phone = await openAppAt(server, clinic.nurse, recordOf(patient, 'CorrectDetails'));
 
   const stored = () => colleague.detailOf(patient);
   const colleagueSaves = async (change) =>

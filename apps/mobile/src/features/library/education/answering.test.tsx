@@ -3,7 +3,8 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
 import { press, type } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openAppAt } from '#dev/testing/phone.tsx';
+import { recordOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -14,9 +15,7 @@ it('sends a nurse’s words as an update when a colleague has answered the quest
   const colleague = await clinic.addStaff({ name: 'Sam Reyes' });
   const [article] = testPathway.contentItems;
   const { clientId: id } = await sendMark(patient, article, 'question', 'May I shower?');
-  await openApp(server, clinic.nurse);
-  await press('Margaret Okafor');
-  await press('Information');
+  await openAppAt(server, clinic.nurse, recordOf(patient, 'PatientEducation'));
   await press('Answer');
   await type('Answer for the patient (optional)', 'Pat it dry afterwards.');
   await answerQuestion(colleague, patient, { id }, 'From day 3.');

@@ -3,7 +3,7 @@ import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
 import { press, type } from '#dev/testing/actions.ts';
-import { openPathways, saveToDraft } from '#dev/testing/pathwayEditor.ts';
+import { openFirstWeek, saveToDraft } from '#dev/testing/pathwayEditor.ts';
 import { openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
@@ -33,7 +33,7 @@ let clinic, author, phone;
 beforeEach(async () => {
   clinic = await openClinic(server);
   author = await addAuthor(clinic);
-  phone = await openPathways(server, author, /Knee replacement/, /First week/);
+  phone = await openFirstWeek(server, author);
 });
 
 async function importFile(content) {

@@ -7,7 +7,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressurePacket, weightPacket } from '#dev/standIns/packets.ts';
 import { press, tick, type } from '#dev/testing/actions.ts';
 import { expectHistory, openLogEntry } from '#dev/testing/logEntry.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -28,10 +28,8 @@ beforeEach(async () => {
 });
 
 async function openDevices(user, memory) {
-  const phone = await openApp(server, user);
+  const phone = await openAppAt(server, user, ['Account', 'Devices']);
   phone.device.bluetooth.inRange = [{ ...cuff, memory }];
-  await press(/^Account/);
-  await press(/^Devices/);
   return phone;
 }
 

@@ -5,6 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { press } from '#dev/testing/actions.ts';
 import { expectHistory } from '#dev/testing/logEntry.ts';
 import { newPhone } from '#dev/testing/phone.tsx';
+import { navigationStateOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -24,15 +25,13 @@ async function connectBeforeLaunch() {
   await healthImport.getState().connect(patient.enrolmentId);
 }
 
-async function openDevices() {
-  phone.launch();
-  await press(/^Account/);
-  await press(/^Devices/);
+function openDevices() {
+  phone.launch(navigationStateOf('patient', ['Account', 'Devices']));
 }
 
 it('Steps counted twice: connecting sends 4,200, and a return to the app makes it 6,000', async () => {
   health.walk(secondsAgo(60), 4200);
-  await openDevices();
+  openDevices();
   await press('Connect to Apple Health');
   await screen.findByText(/^4,200 steps/);
 
@@ -97,14 +96,14 @@ it('imports nothing, only to have it refused, on the first opening after a disch
   phone.setClock(await patient.serverTime());
   health.measure('heart_rate', secondsAgo(60), 70);
 
-  await openDevices();
+  openDevices();
   await phone.untilStored('/plan');
 
   expect(phone.storedNames()).not.toContain('outbox');
 });
 
 it('leads to Settings when nothing comes back, as after a refusal on iOS', async () => {
-  await openDevices();
+  openDevices();
   await press('Connect to Apple Health');
   await screen.findByText(/^Nothing was found in Apple Health/);
 
@@ -115,7 +114,7 @@ it('leads to Settings when nothing comes back, as after a refusal on iOS', async
 
 it('keeps manual entry one tap away after a refusal', async () => {
   health.allowed = [];
-  await openDevices();
+  openDevices();
   await press('Connect to Apple Health');
 
   await press('Log an entry by hand');
@@ -126,7 +125,7 @@ it('keeps manual entry one tap away after a refusal', async () => {
 it('imports on coming back from Settings with access granted', async () => {
   Object.assign(health, { name: 'healthConnect', allowed: [] });
   health.measure('weight', secondsAgo(60), 70);
-  await openDevices();
+  openDevices();
   await press('Connect to Health Connect');
   await screen.findByText('Mendalong is not allowed to read from Health Connect.');
 
@@ -139,7 +138,7 @@ it('imports on coming back from Settings with access granted', async () => {
 it('says when Health Connect has to be installed', async () => {
   Object.assign(health, { name: 'healthConnect', state: 'needsUpdate' });
 
-  await openDevices();
+  openDevices();
 
   expect(await screen.findByText('Open Google Play')).toBeOnTheScreen();
 });

@@ -2,7 +2,8 @@ import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { press } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openAppAt } from '#dev/testing/phone.tsx';
+import { recordOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -11,9 +12,9 @@ describe('a nurse in New York sees the date on which a pulse was taken in Tokyo'
   beforeEach(async () => {
     const clinic = await openClinic(server);
     const when = { start: '2027-02-28T22:00:00Z', date: '2027-03-01' };
-    await log(await clinic.patient(), { type: 'heart_rate', value: 140, ...when });
-    await openApp(server, clinic.nurse);
-    await press('Margaret Okafor');
+    const patient = await clinic.patient();
+    await log(patient, { type: 'heart_rate', value: 140, ...when });
+    await openAppAt(server, clinic.nurse, recordOf(patient));
   });
 
   it('on its alert', async () => {

@@ -27,9 +27,7 @@ it('lets a nurse who is still marked as away come back from the dashboard', asyn
   await nurse.put('/availability', { isAway: true, coverId: null });
   await openApp(server, nurse);
 
-  await press('I am back');
-
-  expect(await gone(/You are marked as away/)).toBeNull();
+  expect(await gone(/You are marked as away/, { after: () => press('I am back') })).toBeNull();
 });
 
 it('names both the number and the e-mail address that alerts go to', async () => {

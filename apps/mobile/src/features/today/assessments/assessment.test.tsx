@@ -3,7 +3,7 @@ import { painCheck, painQuestion, testPathway } from '@mendalong/server/dev/test
 import { NONE_OF_THESE_ID } from '@mendalong/shared/contracts/questions';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, doubleTap, gone, press, tick, type } from '#dev/testing/actions.ts';
+import { choose, doubleTap, press, tick, type } from '#dev/testing/actions.ts';
 import { openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
@@ -67,7 +67,8 @@ it('takes an answered assessment off Today', async () => {
   await answerPain('2');
   await press('Back to Today');
 
-  expect(await gone('Pain check')).toBeNull();
+  await screen.findByText('Ankle pumps');
+  expect(screen.queryByText('Pain check')).toBeNull();
 });
 
 it('shows the highest possible score beside the patient’s', async () => {

@@ -3,15 +3,14 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain, painRule } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
 import { gone, press, pullToRefresh, type } from '#dev/testing/actions.ts';
-import { newPhone, openApp } from '#dev/testing/phone.tsx';
+import { newPhone, openAppAt } from '#dev/testing/phone.tsx';
+import { recordOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 
-async function openDetail(clinic) {
-  const phone = await openApp(server, clinic.nurse);
-  await press('Margaret Okafor');
-  return phone;
+function openDetail({ nurse }, patient) {
+  return openAppAt(server, nurse, recordOf(patient));
 }
 
 async function openPainAlert() {
@@ -19,7 +18,7 @@ async function openPainAlert() {
   const patient = await clinic.patient();
   const painCheck = await patient.assessment('Pain check');
   await patient.answer('Pain check', pain(9));
-  const phone = await openDetail(clinic);
+  const phone = await openDetail(clinic, patient);
   return { clinic, patient, painCheck, phone };
 }
 
@@ -111,9 +110,10 @@ it('takes the threshold out of the heading once it has changed, and gives each v
 
 it('shows both numbers of a blood pressure', async () => {
   const clinic = await openClinic(server);
-  await log(await clinic.patient(), { type: 'blood_pressure', value: 190, value2: 110 });
+  const patient = await clinic.patient();
+  await log(patient, { type: 'blood_pressure', value: 190, value2: 110 });
 
-  await openDetail(clinic);
+  await openDetail(clinic, patient);
 
   expect(await screen.findByText('190/110 mmHg')).toBeOnTheScreen();
 });
@@ -138,12 +138,10 @@ it('shows a new alert on pulling down, where the live connection cannot get thro
 
 it('stops saying that there are no alerts once it cannot check', async () => {
   const clinic = await openClinic(server);
-  await clinic.patient();
-  const phone = await openDetail(clinic);
+  const patient = await clinic.patient();
+  const phone = await openDetail(clinic, patient);
   await screen.findByText('No open alerts.');
   await phone.setReception('none');
 
-  pullToRefresh();
-
-  expect(await gone('No open alerts.')).toBeNull();
+  expect(await gone('No open alerts.', { after: pullToRefresh })).toBeNull();
 });

@@ -8,7 +8,8 @@ import {
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { press } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openAppAt } from '#dev/testing/phone.tsx';
+import { recordOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -29,8 +30,7 @@ async function openPatientInSeverePain() {
   const clinic = await openClinic(server, { pathway });
   const patient = await clinic.patient();
   await patient.answer('Pain check', { [question.id]: severe.id });
-  await openApp(server, clinic.nurse);
-  await press('Margaret Okafor');
+  await openAppAt(server, clinic.nurse, recordOf(patient));
 }
 
 it('shows in an alert what the patient chose, and not its points', async () => {

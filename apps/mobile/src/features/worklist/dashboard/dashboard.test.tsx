@@ -40,10 +40,10 @@ it('filters by pathway', async () => {
   await openDashboardWithAda(clinic);
 
   await press('Filters');
-  await select('Pathway', 'Hip');
+  await gone('Ada Byron', { after: () => select('Pathway', 'Hip') });
 
-  expect(await gone('Ada Byron')).toBeNull();
   expect(await screen.findByText('Ben Ito')).toBeOnTheScreen();
+  expect(screen.queryByText('Ada Byron')).toBeNull();
 });
 
 it('filters by stage', async () => {
@@ -52,10 +52,10 @@ it('filters by stage', async () => {
   await openDashboardWithAda(clinic);
 
   await press('Filters');
-  await select('Stage', 'Getting stronger');
+  await gone('Ada Byron', { after: () => select('Stage', 'Getting stronger') });
 
-  expect(await gone('Ada Byron')).toBeNull();
   expect(await screen.findByText('Ben Ito')).toBeOnTheScreen();
+  expect(screen.queryByText('Ada Byron')).toBeNull();
 });
 
 it('filters by alert', async () => {
@@ -65,10 +65,10 @@ it('filters by alert', async () => {
   await openDashboardWithAda(clinic);
 
   await press('Filters');
-  await select('Alerts', 'High');
+  await gone('Ada Byron', { after: () => select('Alerts', 'High') });
 
-  expect(await gone('Ada Byron')).toBeNull();
   expect(await screen.findByText('Ben Ito')).toBeOnTheScreen();
+  expect(screen.queryByText('Ada Byron')).toBeNull();
 });
 
 it('filters to the patients who wait for an answer, from their tile', async () => {
@@ -77,10 +77,10 @@ it('filters to the patients who wait for an answer, from their tile', async () =
   await sendReply(ben, await sendUpdate(clinic.nurse, ben));
   await openDashboardWithAda(clinic);
 
-  await tick('Unanswered: 1');
+  await gone('Ada Byron', { after: () => tick('Unanswered: 1') });
 
-  expect(await gone('Ada Byron')).toBeNull();
   expect(await screen.findByText('Ben Ito')).toBeOnTheScreen();
+  expect(screen.queryByText('Ada Byron')).toBeNull();
 });
 
 it('leads from a search of my patients to a colleague’s patient', async () => {
