@@ -33,13 +33,14 @@ export class DatabaseListener {
   }
 
   private async keepListening(): Promise<void> {
-    while (!this.stopping.signal.aborted) {
+    const { signal } = this.stopping;
+    while (!signal.aborted) {
       try {
         await this.listenUntilLost();
       } catch (error) {
-        if (this.stopping.signal.aborted) return;
+        if (signal.aborted) return;
         this.subscriber.onLost(error);
-        await setTimeout(RETRY_MS);
+        await setTimeout(RETRY_MS, undefined, { signal }).catch(() => undefined);
       }
     }
   }
