@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { bodyOf, type Person } from './client';
 import type { Member } from './member';
 
-type DeviceFields = Pick<Device, 'name' | 'kind' | 'bleId'> & Partial<Device>;
+export type DeviceFields = Pick<Device, 'name' | 'kind' | 'bleId'> & Partial<Device>;
 
 /** A device that is paired now. The record is not sent yet. */
 export async function pairingRecord(member: Member, fields: DeviceFields): Promise<DeviceRecord> {

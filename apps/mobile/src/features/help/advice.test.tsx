@@ -1,5 +1,4 @@
 import { adviceOf } from '@mendalong/server/dev/people/advice';
-import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addAuthor, ice } from '@mendalong/server/dev/testing/publishing';
 import { pathwayWatching } from '@mendalong/server/dev/testing/readingRules';
@@ -8,6 +7,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { choose, gone, press, type } from '#dev/testing/actions.ts';
 import { openLogEntry } from '#dev/testing/logEntry.ts';
+import { reportPainOffline, untilOutboxIsEmpty } from '#dev/testing/offlineReport.ts';
 import { openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
@@ -31,16 +31,6 @@ async function follow(...rules) {
   patient = await clinic.patient();
 }
 
-async function reportPainOffline(member, level = '9') {
-  const phone = await openApp(server, member);
-  await press(/^Pain check/);
-  await phone.setReception('none');
-  await choose(level);
-  await press('Submit');
-  await press('Back to Today');
-  return phone;
-}
-
 async function openLiveApp() {
   const phone = await openApp(server, patient);
   await waitFor(() => expect(phone.signal.requests).toContain('GET /live'));
@@ -55,21 +45,12 @@ async function openTodayAfterReporting() {
   return (await clinic.nurse.alertsOf(patient))[0];
 }
 
-/** A saved entry leaves the outbox on a later refresh. */
-function untilOutboxIsEmpty(phone) {
-  const refreshAndCheck = () => {
-    phone.returnToApp();
-    expect(phone.storedNames()).not.toContain('outbox/');
-  };
-  return waitFor(refreshAndCheck, { interval: 500 });
-}
-
 const callButtons = () =>
   screen.getAllByRole('button', { name: /Call / }).map(({ props }) => props.accessibilityLabel);
 
 it('keeps the advice on Today, in place of "all set", once the answer has arrived', async () => {
   await follow(emergencyRule);
-  const phone = await reportPainOffline(patient);
+  const phone = await reportPainOffline(server, patient);
 
   await gone(NOT_RECEIVED, { after: () => phone.setReception('good') });
 
@@ -81,7 +62,7 @@ it('keeps the advice on Today, in place of "all set", once the answer has arrive
 it('says "all set" after an unsent answer that breaks no rule', async () => {
   await follow(emergencyRule);
 
-  await reportPainOffline(patient, '3');
+  await reportPainOffline(server, patient, '3');
 
   expect(await screen.findByText(ALL_SET)).toBeOnTheScreen();
 });
@@ -184,7 +165,7 @@ describe('"I have called"', () => {
 
   it('works with no signal, and reaches the server later', async () => {
     await follow(emergencyRule);
-    const phone = await reportPainOffline(patient);
+    const phone = await reportPainOffline(server, patient);
     await press('I have called');
     await screen.findByText(ALL_SET);
 
@@ -204,73 +185,10 @@ describe('"I have called"', () => {
   });
 });
 
-describe('a carer', () => {
-  it('sees that the patient has emergency advice, and not its cause', async () => {
-    await follow(emergencyRule);
-    await patient.answer('Pain check', pain(9));
-
-    await openApp(server, await clinic.carer(patient));
-
-    await screen.findByText(/^Margaret has been advised to call/);
-    expect(screen.queryByText(emergencyRule.advice)).toBeNull();
-    expect(screen.queryByText(ALL_SET)).toBeNull();
-  });
-});
-
-describe('a carer of two, in Margaret’s space', () => {
-  let samuel, carer;
-
-  beforeEach(async () => {
-    await follow(emergencyRule);
-    samuel = await clinic.patient({ name: 'Samuel Okafor' });
-    carer = await acceptAsCarer(
-      await clinic.carer(patient),
-      await clinic.carerInvite(samuel, { canCompleteTasks: true })
-    );
-  });
-
-  async function switchToMargaret() {
-    await press(/^Caring for Samuel/);
-    await choose(/^Margaret Okafor/);
-  }
-
-  it('is warned of her urgent unsent entry for Samuel', async () => {
-    await reportPainOffline(carer);
-
-    await switchToMargaret();
-
-    expect(await screen.findByText(`For Samuel: ${EMERGENCY}`)).toBeOnTheScreen();
-    expect(screen.getByText(NOT_RECEIVED)).toBeOnTheScreen();
-  });
-
-  it('still sees the advice once that entry has arrived', async () => {
-    const phone = await reportPainOffline(carer);
-    await switchToMargaret();
-
-    await phone.setReception('good');
-
-    await untilOutboxIsEmpty(phone);
-    expect(screen.getByText(emergencyRule.advice)).toBeOnTheScreen();
-  });
-
-  it('sees that Samuel has emergency advice, in place of "all set"', async () => {
-    await patient.answer('Pain check', pain(1));
-    const phone = await openApp(server, carer);
-    await switchToMargaret();
-    await screen.findByText(ALL_SET);
-
-    await samuel.answer('Pain check', pain(9));
-    phone.returnToApp();
-
-    await screen.findByText(/^Samuel has been advised to call/);
-    expect(screen.queryByText(ALL_SET)).toBeNull();
-  });
-});
-
 describe('Sign in, after the sign-in has expired and the app has restarted', () => {
   async function restartSignedOutWithPain(level) {
     await follow(emergencyRule);
-    const phone = await reportPainOffline(patient, level);
+    const phone = await reportPainOffline(server, patient, level);
     await patient.post('/auth/logout');
     await phone.setReception('good');
     await screen.findByText(/^Your sign-in has ended/);

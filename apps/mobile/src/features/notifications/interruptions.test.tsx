@@ -4,8 +4,7 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { choose, press, type } from '#dev/testing/actions.ts';
-import { openApp, openAppAt } from '#dev/testing/phone.tsx';
-import { recordOf } from '#dev/testing/screenStack.ts';
+import { openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -90,7 +89,8 @@ describe('when a notification would close a nurse’s typed update', () => {
   const openModals = () => screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible);
 
   beforeEach(async () => {
-    phone = await openAppAt(server, clinic.nurse, recordOf(patient));
+    phone = await openApp(server, clinic.nurse);
+    await press(/Margaret Okafor/);
     await press('Send an update');
     await type('Message', 'Keep the leg raised.');
   });

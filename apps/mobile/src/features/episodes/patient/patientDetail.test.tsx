@@ -46,7 +46,8 @@ describe('a note on a task', () => {
   it('is shown with no all-clear above it', async () => {
     await screen.findByText('My calf hurts.');
 
-    expect(screen.queryByText('Alerts')).toBeNull();
+    // The heading is there for as long as the alerts are loading.
+    await waitFor(() => expect(screen.queryByText('Alerts')).toBeNull());
   });
 
   it('gives way to the all-clear once it is marked as seen', async () => {

@@ -1,54 +1,34 @@
-import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
-import { pair } from '@mendalong/server/dev/people/devices';
-import { historyOf } from '@mendalong/server/dev/people/readings';
-import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { glucosePacket, pressurePacket } from '#dev/standIns/packets.ts';
+import { glucosePacket } from '#dev/standIns/packets.ts';
 import { newDeviceReader } from '#dev/testing/deviceReader.ts';
+import {
+  BEFORE_PAIRING,
+  cuff,
+  fresh,
+  hers,
+  his,
+  meter,
+  motherWith,
+  NEVER_SET,
+  parentsWith,
+  pressure,
+  THIS_MORNING,
+  YESTERDAY,
+} from '#dev/testing/household.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 import { countUnsent, leavePhone } from '#features/sync/leavePhone.ts';
 import { sharersOf } from './ownership';
 
 const server = serverForTests();
 
-const BEFORE_PAIRING = new Date(2027, 1, 23, 8);
-const PAIRED_AT = '2027-02-25T12:00:00Z';
-const YESTERDAY = new Date(2027, 1, 28, 8);
-const THIS_MORNING = new Date(2027, 2, 1, 8);
-const JUST_NOW = new Date(2027, 2, 1, 10);
-const NEVER_SET = new Date(2015, 0, 1);
-
-const cuff = { name: 'Cuff', kind: 'blood_pressure', bleId: 'cuff', pairedAt: PAIRED_AT };
-const meter = { name: 'Meter', kind: 'glucose', bleId: 'meter', pairedAt: PAIRED_AT };
-
-const pressure = (systolic, at, user) => pressurePacket(systolic, 80, { at, user });
-const hers = pressure(122, YESTERDAY);
-const his = pressure(190, THIS_MORNING);
-const fresh = pressure(125, JUST_NOW);
-
-let mother, father, daughter, reader;
-
-/** The reader is her own phone. */
-async function motherWith(device) {
-  mother = await (await openClinic(server)).patient({ stageDay: 10 });
-  await pair(mother, device);
-  reader = await newDeviceReader(server, mother);
-}
-
-/** The reader is their daughter's phone. */
-async function parentsWith(mothersDevice, fathersDevice) {
-  const clinic = await openClinic(server);
-  mother = await clinic.patient({ stageDay: 10 });
-  father = await clinic.patient({ stageDay: 40 });
-  daughter = await clinic.carer(mother, { canCompleteTasks: true });
-  const terms = { email: daughter.email, canCompleteTasks: true };
-  await acceptAsCarer(daughter, await clinic.carerInvite(father, terms));
-  await pair(mother, mothersDevice);
-  await pair(father, fathersDevice);
-  reader = await newDeviceReader(server, daughter);
-}
-
 describe('a device in two patients’ spaces', () => {
-  beforeEach(() => parentsWith({ ...cuff, isShared: false }, cuff));
+  let mother, father, daughter, reader;
+  beforeEach(async () => {
+    ({ mother, father, daughter, reader } = await parentsWith(
+      server,
+      { ...cuff, isShared: false },
+      cuff
+    ));
+  });
 
   it('saves nothing unasked, not even a fresh reading', async () => {
     await reader.transfer(mother, fresh);
@@ -142,8 +122,9 @@ describe('a device in two patients’ spaces', () => {
 describe('a meter in two patients’ spaces', () => {
   const tests = [glucosePacket('high', 7, YESTERDAY), glucosePacket(99, 8, THIS_MORNING)];
 
+  let mother, father, reader;
   beforeEach(async () => {
-    await parentsWith(meter, meter);
+    ({ mother, father, reader } = await parentsWith(server, meter, meter));
     await reader.transfer(mother, ...tests);
   });
 
@@ -168,7 +149,7 @@ describe('a meter in two patients’ spaces', () => {
 });
 
 it('asks nothing of a carer whose parents each have a cuff of their own', async () => {
-  await parentsWith(cuff, { ...cuff, bleId: 'another' });
+  const { mother, reader } = await parentsWith(server, cuff, { ...cuff, bleId: 'another' });
 
   await reader.transfer(mother, fresh);
 
@@ -185,7 +166,7 @@ it('does not take a device in two episodes of one patient for shared', () => {
 });
 
 it('asks before it reports a "high" of unknown age that a newly added meter holds', async () => {
-  await motherWith(meter);
+  const { mother, reader } = await motherWith(server, meter);
 
   await reader.transfer(mother, glucosePacket('high', 3, NEVER_SET));
 
@@ -194,7 +175,10 @@ it('asks before it reports a "high" of unknown age that a newly added meter hold
 });
 
 describe('a device in one space', () => {
-  beforeEach(() => motherWith(cuff));
+  let mother, reader;
+  beforeEach(async () => {
+    ({ mother, reader } = await motherWith(server, cuff));
+  });
 
   it('saves a fresh reading with no question', async () => {
     await reader.transfer(mother, fresh);
@@ -264,8 +248,9 @@ describe('a device in one space', () => {
 });
 
 describe('a record that waits for an answer', () => {
+  let mother, reader;
   beforeEach(async () => {
-    await motherWith(cuff);
+    ({ mother, reader } = await motherWith(server, cuff));
     await reader.transfer(mother, hers);
   });
 
@@ -287,79 +272,5 @@ describe('a record that waits for an answer', () => {
     await leavePhone(reader.stores);
 
     expect(reader.phone.storedNames()).not.toContain('deviceRecords');
-  });
-});
-
-describe('a device with user numbers', () => {
-  const household = [pressure(122, YESTERDAY, 1), pressure(190, THIS_MORNING, 2)];
-
-  it('asks even about a fresh reading until the patient’s number is known', async () => {
-    await motherWith(cuff);
-
-    await reader.transfer(mother, pressure(125, JUST_NOW, 1));
-
-    expect(reader.waiting(mother)).toEqual([125]);
-  });
-
-  it('learns the number from the answer, and then saves only that user’s readings', async () => {
-    await motherWith(cuff);
-    await reader.transfer(mother, ...household);
-    await reader.answer(mother, 122);
-
-    await reader.transfer(mother, pressure(125, JUST_NOW, 1), pressure(170, JUST_NOW, 2));
-
-    expect(reader.saved(mother)).toEqual([122, 125]);
-  });
-
-  it('learns no number from readings of two users', async () => {
-    await motherWith(cuff);
-    await reader.transfer(mother, ...household);
-
-    await reader.answer(mother, 122, 190);
-
-    expect(reader.pairing(mother).device.userNumber).toBeNull();
-  });
-
-  it('never gives a guest’s reading as the patient’s', async () => {
-    await motherWith({ ...cuff, userNumber: 1 });
-
-    await reader.transfer(mother, pressure(125, JUST_NOW, 255));
-
-    expect([...reader.saved(mother), ...reader.waiting(mother)]).toEqual([]);
-  });
-
-  it('offers each user’s records in the space that has their number', async () => {
-    await parentsWith(cuff, { ...cuff, userNumber: 2 });
-
-    await reader.transfer(mother, ...household);
-
-    expect([reader.waiting(mother), reader.waiting(father)]).toEqual([[122], [190]]);
-  });
-
-  it('offers a record that its own user declined to the other patient', async () => {
-    await parentsWith({ ...cuff, userNumber: 1 }, { ...cuff, userNumber: 2 });
-    await reader.transfer(mother, pressure(190, JUST_NOW, 1));
-
-    await reader.answer(mother);
-
-    expect(reader.waiting(father)).toEqual([190]);
-  });
-
-  describe('whose user is changed', () => {
-    beforeEach(async () => {
-      await parentsWith({ ...cuff, userNumber: 2 }, cuff);
-      await reader.transfer(mother, ...household);
-      await reader.answer(mother, 190);
-      await reader.sync();
-      await reader.intake(mother).changeUser(1, await historyOf(mother, mother));
-    });
-
-    it('asks about the new user’s records without another transfer', () => {
-      expect(reader.waiting(mother)).toEqual([122]);
-    });
-
-    it('offers the withdrawn readings to the other patient', () => {
-      expect(reader.waiting(father)).toEqual([190]);
-    });
   });
 });

@@ -1,0 +1,99 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { fhirBundleOf } from '#dev/people/exports';
+import { log, revise } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+
+const server = serverForTests();
+
+const night = { start: '2027-03-01T03:00:00.000Z', end: '2027-03-01T10:30:00.000Z', quality: 4 };
+
+let clinic;
+let patient;
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  patient = await clinic.patient();
+});
+
+async function exported(resourceType) {
+  const { entry } = await fhirBundleOf(clinic.nurse, patient);
+  return entry.map(({ resource }) => resource).filter((one) => one.resourceType === resourceType);
+}
+
+const loinc = (code) => ({ coding: [{ system: 'http://loinc.org', code }] });
+const ucum = (value, code) => ({ value, system: 'http://unitsofmeasure.org', code });
+
+describe('FHIR export of readings', () => {
+  it.each([
+    ['steps', { value: 6000 }, '41950-7', '/d', 'activity'],
+    ['sleep', { value: 7.5, ...night }, '93832-4', 'h', 'activity'],
+    ['heart_rate', { value: 72 }, '8867-4', '/min', 'vital-signs'],
+    ['weight', { value: 71.4 }, '29463-7', 'kg', 'vital-signs'],
+    ['glucose', { value: 101 }, '41653-7', 'mg/dL', 'laboratory'],
+  ])('codes %s with LOINC and UCUM', async (type, fields, code, unit, category) => {
+    await log(patient, { type, ...fields });
+
+    expect(await exported('Observation')).toMatchObject([
+      {
+        status: 'final',
+        category: [{ coding: [{ code: category }] }],
+        code: loinc(code),
+        valueQuantity: ucum(fields.value, unit),
+      },
+    ]);
+  });
+
+  it('codes blood pressure as a panel of two components', async () => {
+    await log(patient, { type: 'blood_pressure', value: 128, value2: 82 });
+
+    expect(await exported('Observation')).toMatchObject([
+      {
+        code: loinc('85354-9'),
+        component: [
+          { code: loinc('8480-6'), valueQuantity: ucum(128, 'mm[Hg]') },
+          { code: loinc('8462-4'), valueQuantity: ucum(82, 'mm[Hg]') },
+        ],
+      },
+    ]);
+  });
+
+  it('calls an edited reading amended', async () => {
+    const [weight] = await log(patient, { type: 'weight', value: 171.4 });
+    await revise(patient, weight, { value: 71.4 });
+
+    expect(await exported('Observation')).toMatchObject([{ status: 'amended' }]);
+  });
+
+  it('calls a reading final that was only saved again', async () => {
+    const [weight] = await log(patient, { type: 'weight', value: 71.4 });
+    await revise(patient, weight);
+
+    expect(await exported('Observation')).toMatchObject([{ status: 'final' }]);
+  });
+
+  it('leaves out a deleted reading', async () => {
+    const [weight] = await log(patient, { type: 'weight', value: 171.4 });
+    await revise(patient, weight, { isDeleted: true });
+
+    expect(await exported('Observation')).toEqual([]);
+  });
+
+  it('has a weighing once, though it came by Bluetooth and from a health store', async () => {
+    await log(patient, { type: 'weight', value: 71.4, source: 'health_store' });
+    await log(patient, { type: 'weight', value: 71.35, source: 'device' });
+
+    expect(await exported('Observation')).toMatchObject([{ valueQuantity: { value: 71.35 } }]);
+  });
+
+  it('has one step total a day, so that the receiver cannot add two', async () => {
+    await log(
+      patient,
+      { type: 'steps', value: 6000 },
+      { type: 'steps', value: 4200, source: 'health_store' }
+    );
+
+    expect(await exported('Observation')).toMatchObject([
+      { effectiveDateTime: '2027-03-01', valueQuantity: { value: 6000 } },
+    ]);
+  });
+});
