@@ -3,7 +3,7 @@ import type { DevSettings } from '../devServer';
 import { startServerWith, type RunningServer } from './startTestServer';
 import { TestServer } from './testServer';
 
-class InProcessServer extends TestServer {
+export class InProcessServer extends TestServer {
   running!: RunningServer;
 
   async start(settings: DevSettings): Promise<void> {

@@ -1,60 +1,27 @@
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { describe, expect, it } from 'vitest';
 import { acceptAsCarer } from '#dev/people/circle';
-import { bodyOf, Client } from '#dev/people/client';
+import { bodyOf } from '#dev/people/client';
 import { feedOf, updateRequest } from '#dev/people/correspondence';
 import { Member } from '#dev/people/member';
 import { StaffMember } from '#dev/people/staffMember';
 import { atOnce } from '#dev/testing/atOnce';
-import { openClinic } from '#dev/testing/clinic';
 import { addAuthor, ice } from '#dev/testing/publishing';
 import { startRelayedServer } from '#dev/testing/relayedServer';
 import { Roadblock } from '#dev/testing/roadblock';
 import { serverForTests } from '#dev/testing/serverForTests';
-import { pain } from '#dev/testing/testPathway';
+import {
+  openWardOfTwo,
+  silenceDuringSync,
+  syncTo,
+  wardWithStuckPatient,
+} from '#dev/testing/stuckPatient';
 
 const server = serverForTests();
 
 /** Twice the size of a server's pool. */
 const MANY = 20;
 const MIDNIGHT = '2027-03-02T05:00:00Z';
-
-async function openWard() {
-  const clinic = await openClinic(server);
-  const stuck = await clinic.patient();
-  const answer = await stuck.answerRecord('Pain check', pain(9));
-  return { clinic, nurse: clinic.nurse, stuck, answer, other: await clinic.patient() };
-}
-
-function syncTo({ url }, member, ...records) {
-  return new Client(url, member.headers).post('/sync', { sentAt: records[0].changedAt, records });
-}
-
-/** A server falls silent halfway through saving a high answer. By default its locks never lapse. */
-async function silenceDuringSync({ stuck, answer }, idleTransactionMs = HOUR_MS) {
-  await server.messages();
-  const silenced = await startRelayedServer(server.running, { idleTransactionMs });
-  const roadblock = await Roadblock.raise(
-    server.running.databaseUrl,
-    'lock alert_breaches in share mode'
-  );
-  const reply = syncTo(silenced, stuck.withHeaders({ connection: 'close' }), answer);
-  await roadblock.reached();
-  silenced.relay.fallSilent();
-  await roadblock.lift();
-
-  const freeLocks = async () => {
-    await silenced.relay.hangUp();
-    await reply;
-    await server.sql('select from enrolments for no key update');
-  };
-  return { freeLocks };
-}
-
-async function wardWithStuckPatient() {
-  const ward = await openWard();
-  return { ...ward, ...(await silenceDuringSync(ward)) };
-}
 
 /** Read from the database, because any request for a patient would bring them up to date. */
 async function patientsWithTask(title, date) {
@@ -69,8 +36,8 @@ async function patientsWithTask(title, date) {
 
 describe('A patient whom a silenced server has locked', () => {
   it('has their entry saved once by another server, when PostgreSQL ends the transaction', async () => {
-    const { nurse, stuck, answer } = await openWard();
-    await silenceDuringSync({ stuck, answer }, 1000);
+    const { nurse, stuck, answer } = await openWardOfTwo(server);
+    await silenceDuringSync(server, { stuck, answer }, 1000);
 
     await stuck.sync(answer);
 
@@ -78,7 +45,7 @@ describe('A patient whom a silenced server has locked', () => {
   });
 
   it('is told to try again until then, and has nothing refused', async () => {
-    const { stuck, answer } = await wardWithStuckPatient();
+    const { stuck, answer } = await wardWithStuckPatient(server);
     const healthy = await startRelayedServer(server.running, { lockMs: 100 });
 
     const reply = await syncTo(healthy, stuck, answer);
@@ -87,7 +54,7 @@ describe('A patient whom a silenced server has locked', () => {
   });
 
   it('holds up no other patient, however many retries and staff actions are waiting', async () => {
-    const { nurse, stuck, other, answer, freeLocks } = await wardWithStuckPatient();
+    const { nurse, stuck, other, answer, freeLocks } = await wardWithStuckPatient(server);
     const healthy = await startRelayedServer(server.running, {
       lockMs: HOUR_MS,
       statementMs: HOUR_MS,
@@ -106,7 +73,7 @@ describe('A patient whom a silenced server has locked', () => {
   });
 
   it('holds up no entry for their carer’s other parent in the same batch', async () => {
-    const { clinic, stuck, other, answer } = await openWard();
+    const { clinic, stuck, other, answer } = await openWardOfTwo(server);
     const carer = await clinic.carer(stuck, { canCompleteTasks: true });
     const invitation = await clinic.carerInvite(other, {
       email: String(carer.email),
@@ -116,7 +83,7 @@ describe('A patient whom a silenced server has locked', () => {
     const ticks = await Promise.all(
       places.map(async (place) => place.taskRecord(await place.task('Ankle pumps')))
     );
-    await silenceDuringSync({ stuck, answer });
+    await silenceDuringSync(server, { stuck, answer });
     const healthy = await startRelayedServer(server.running, { lockMs: 100 });
 
     await syncTo(healthy, carer, ...ticks);
@@ -125,19 +92,19 @@ describe('A patient whom a silenced server has locked', () => {
   });
 
   it('still has their page opened by staff', async () => {
-    const { nurse, stuck } = await wardWithStuckPatient();
+    const { nurse, stuck } = await wardWithStuckPatient(server);
 
     expect(await nurse.detailOf(stuck)).toMatchObject({ status: 'active' });
   });
 
   it('is still on the dashboard', async () => {
-    const { nurse } = await wardWithStuckPatient();
+    const { nurse } = await wardWithStuckPatient(server);
 
     expect(await nurse.dashboard()).toHaveLength(2);
   });
 
   it('still gets an update that is sent to a list', async () => {
-    const { nurse, stuck } = await wardWithStuckPatient();
+    const { nurse, stuck } = await wardWithStuckPatient(server);
 
     await nurse.post('/broadcasts', { ...updateRequest(), filter: {}, patients: 2 });
 
@@ -145,7 +112,7 @@ describe('A patient whom a silenced server has locked', () => {
   });
 
   it('is passed over at midnight', async () => {
-    const { other } = await wardWithStuckPatient();
+    const { other } = await wardWithStuckPatient(server);
 
     await server.travelTo(MIDNIGHT);
 
@@ -153,7 +120,7 @@ describe('A patient whom a silenced server has locked', () => {
   });
 
   it('is given the new day by a later run', async () => {
-    const { stuck, freeLocks } = await wardWithStuckPatient();
+    const { stuck, freeLocks } = await wardWithStuckPatient(server);
     await server.travelTo(MIDNIGHT);
     await freeLocks();
 
@@ -165,7 +132,7 @@ describe('A patient whom a silenced server has locked', () => {
 
 describe('A publication while a silenced server has a patient locked', () => {
   async function publishNewTask() {
-    const ward = await wardWithStuckPatient();
+    const ward = await wardWithStuckPatient(server);
     const author = await addAuthor(ward.clinic);
     await author.editAndPublish({ taskTemplates: [ice] });
     await server.messages();
@@ -173,7 +140,7 @@ describe('A publication while a silenced server has a patient locked', () => {
   }
 
   it('goes ahead, though that patient’s row holds a share of the pathway’s', async () => {
-    const author = await addAuthor((await openWard()).clinic);
+    const author = await addAuthor((await openWardOfTwo(server)).clinic);
     await author.edit({ taskTemplates: [ice] });
     // A row that is written twice, as in a sync that alerts, locks the keys that it refers to.
     await Roadblock.raise(
@@ -202,7 +169,7 @@ describe('A publication while a silenced server has a patient locked', () => {
 
 describe('A hand-over while a silenced server has a patient locked', () => {
   async function deactivateNurse() {
-    const ward = await wardWithStuckPatient();
+    const ward = await wardWithStuckPatient(server);
     const admin = await ward.clinic.addStaff({ role: 'admin' });
     const successor = await ward.clinic.addStaff({});
     await bodyOf(admin.post(`/staff/${ward.nurse.id}/deactivation`, { successorId: successor.id }));
@@ -235,75 +202,5 @@ describe('A hand-over while a silenced server has a patient locked', () => {
     await server.advance({ minutes: 1 });
 
     expect(await admin.dashboard({ scope: 'mine' })).toHaveLength(2);
-  });
-});
-
-describe('Alert delivery while a silenced server has a patient locked', () => {
-  async function wardWithEarlierAlert() {
-    const ward = await openWard();
-    await ward.stuck.answer('Pain check', pain(8));
-    return { ...ward, admin: await ward.clinic.addStaff({ role: 'admin' }) };
-  }
-
-  it('pushes another patient’s alert to the same nurse', async () => {
-    const { nurse, other } = await wardWithStuckPatient();
-
-    await other.answer('Pain check', pain(9));
-
-    expect(await server.messagesTo(nurse.id)).toMatchObject([{ title: 'High alert' }]);
-  });
-
-  it('e-mails the nurse about that patient’s earlier alert', async () => {
-    const ward = await wardWithEarlierAlert();
-    await silenceDuringSync(ward);
-
-    await server.advance({ minutes: 1 });
-
-    expect(await server.messagesTo(ward.nurse.email)).toMatchObject([{ title: 'High alert' }]);
-  });
-
-  it('escalates that patient’s earlier alert', async () => {
-    const ward = await wardWithEarlierAlert();
-    await silenceDuringSync(ward);
-
-    await server.advance({ minutes: 15 });
-
-    expect(await server.messagesTo(ward.admin.id)).toHaveLength(1);
-  });
-
-  it('passes that patient’s earlier alert on when the nurse goes away', async () => {
-    const ward = await wardWithEarlierAlert();
-    await silenceDuringSync(ward);
-
-    await ward.nurse.put('/availability', { isAway: true, coverId: null });
-
-    expect(await server.messagesTo(ward.admin.id)).toHaveLength(1);
-  });
-
-  it('escalates another patient’s alert past one that the server was reopening', async () => {
-    const ward = await wardWithEarlierAlert();
-    const [earlier] = await ward.nurse.alertsOf(ward.stuck);
-    await ward.nurse.acknowledge(ward.stuck, earlier);
-    await ward.other.answer('Pain check', pain(9));
-    await silenceDuringSync(ward);
-
-    await server.advance({ minutes: 15 });
-
-    expect(await server.messagesTo(ward.admin.id)).toHaveLength(1);
-  });
-
-  it('escalates another patient’s alert past a record that was being purged', async () => {
-    const { admin, stuck, other } = await wardWithEarlierAlert();
-    await other.answer('Pain check', pain(9));
-    await server.messages();
-    // Unlike a sync's lock, a deletion's also blocks every new row that refers to the patient.
-    await Roadblock.raise(
-      server.running.databaseUrl,
-      `set local mendalong.purging = 'on'; delete from enrolments where id = '${stuck.enrolmentId}'`
-    );
-
-    await server.advance({ minutes: 15 });
-
-    expect(await server.messagesTo(admin.id)).toHaveLength(1);
   });
 });

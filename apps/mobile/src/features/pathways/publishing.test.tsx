@@ -7,7 +7,7 @@ import {
   painRule,
   testPathway,
 } from '@mendalong/server/dev/testing/testPathway';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { choose, gone, press, tick, type } from '#dev/testing/actions.ts';
 import { openPathway, saveToDraft } from '#dev/testing/pathwayEditor.ts';
@@ -125,12 +125,14 @@ describe('A rewritten article that is ticked as a small correction', () => {
 
 it('makes one copy when Duplicate is tried again after a lost reply', async () => {
   const phone = await openPathway(server, author, 'Duplicate');
-  await phone.setReception('oneWay');
+  const drafts = async () => (await author.admin.get('/pathways/drafts')).body;
+  phone.signal.lostRequest = `POST ${author.path}/duplicate`;
   await press('Create draft');
   await screen.findByText(/^We cannot reach the server/);
-  await phone.setReception('good');
+  await waitFor(async () => expect(await drafts()).toHaveLength(2));
+  phone.signal.lostRequest = undefined;
 
   await gone('Create draft', { after: () => press('Create draft') });
 
-  expect((await author.admin.get('/pathways/drafts')).body).toHaveLength(2);
+  expect(await drafts()).toHaveLength(2);
 });

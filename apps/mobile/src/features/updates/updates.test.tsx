@@ -78,10 +78,11 @@ describe('a nurse', () => {
     await choose('Patient and care circle');
     await type('Message', 'Visiting is from 4 pm.');
 
-    await phone.setReception('oneWay');
+    phone.signal.lostRequest = `POST /enrolments/${patient.enrolmentId}/updates`;
     await press('Send update');
     await screen.findByText(/^We cannot reach the server/);
-    await phone.setReception('good');
+    await waitFor(async () => expect(await feedOf(patient, patient)).toHaveLength(1));
+    phone.signal.lostRequest = undefined;
     await press('Send update');
 
     await screen.findByText('Update sent');

@@ -3,7 +3,7 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen } from '@testing-library/react-native';
 import { choose, press, tick } from '#dev/testing/actions.ts';
 import { openLogEntry } from '#dev/testing/logEntry.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
@@ -24,9 +24,7 @@ async function summaryOf(title) {
 
 describe('Progress', () => {
   it('says "No entries yet." to a new patient', async () => {
-    await openApp(server, patient);
-
-    await press(/^Progress/);
+    await openAppAt(server, patient, ['Progress']);
 
     expect(await screen.findByText('No entries yet.')).toBeOnTheScreen();
   });
@@ -34,8 +32,7 @@ describe('Progress', () => {
   it('starts each chart of all days at its own first value', async () => {
     const lastYear = { type: 'weight', value: 70, start: '2026-01-10T12:00:00Z' };
     await log(patient, lastYear, { type: 'heart_rate', value: 70, start: '2027-02-10T12:00:00Z' });
-    await openApp(server, patient);
-    await press(/^Progress/);
+    await openAppAt(server, patient, ['Progress']);
 
     await choose('All days');
 
@@ -65,9 +62,8 @@ describe('Progress', () => {
       start: '2027-02-28T12:00:00Z',
     };
     await log(patient, yesterdays, { type: 'blood_pressure', value: 118, value2: 95 });
-    await openApp(server, patient);
 
-    await press(/^Progress/);
+    await openAppAt(server, patient, ['Progress']);
 
     expect(await summaryOf('Blood pressure')).toContain('lowest 118/95 mmHg, highest 150/70 mmHg');
   });
@@ -77,9 +73,8 @@ describe('Progress', () => {
       patient,
       ...[60, 113].map((value) => ({ type: 'heart_rate', source: 'health_store', value }))
     );
-    await openApp(server, patient);
 
-    await press(/^Progress/);
+    await openAppAt(server, patient, ['Progress']);
 
     expect(await screen.findByText(/^There is no average/)).toBeOnTheScreen();
     expect(screen.queryByText('Average')).toBeNull();
@@ -99,9 +94,8 @@ describe('Progress', () => {
 
   it('offers no Log Entry to a carer without task permission', async () => {
     await log(patient, yesterdaysWeight);
-    await openApp(server, await clinic.carer(patient));
 
-    await press(/^Progress/);
+    await openAppAt(server, await clinic.carer(patient), ['Progress']);
     await summaryOf('Weight');
 
     expect(screen.queryByText('Log an entry')).toBeNull();

@@ -3,22 +3,21 @@ import { pathwayWatching, weightGainRule } from '@mendalong/server/dev/testing/r
 import { fever, symptomPathway, symptomPointsRule } from '@mendalong/server/dev/testing/symptoms';
 import { screen } from '@testing-library/react-native';
 import { press, tick, type } from '#dev/testing/actions.ts';
-import { openApp } from '#dev/testing/phone.tsx';
+import { openAppAt } from '#dev/testing/phone.tsx';
+import { recordOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
 
-async function openThresholds({ nurse }) {
-  await openApp(server, nurse);
-  await press(/Margaret Okafor/);
-  await press('Alert thresholds');
+function openThresholds({ nurse }, patient) {
+  return openAppAt(server, nurse, recordOf(patient, 'PatientThresholds'));
 }
 
 it('stores a threshold that a nurse types in pounds as kilograms', async () => {
   const clinic = await openClinic(server, { pathway: pathwayWatching(weightGainRule) });
   const patient = await clinic.patient();
   await server.sql(`update users set units = '{"weightUnit": "lb"}'`);
-  await openThresholds(clinic);
+  await openThresholds(clinic, patient);
   await press('Weight rises by more than 4.4 lb within 3 days');
 
   await type('Threshold (lb)', '3');
@@ -37,7 +36,7 @@ describe('a rule about a question with choices', () => {
   });
 
   async function untickChestPain() {
-    await openThresholds(clinic);
+    await openThresholds(clinic, patient);
     await press(/Do you have any of these/);
     await tick('Chest pain');
   }
@@ -62,7 +61,7 @@ describe('a rule about a question with choices', () => {
   it('says which choices a stored number has turned off', async () => {
     await server.sql('update enrolments set thresholds = $1', [{ [symptomPointsRule.id]: 1 }]);
 
-    await openThresholds(clinic);
+    await openThresholds(clinic, patient);
 
     expect(
       await screen.findByText(/“Fever” or “Chest pain” alone does not raise/)

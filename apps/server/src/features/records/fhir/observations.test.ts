@@ -3,6 +3,7 @@ import { fhirBundleOf } from '#dev/people/exports';
 import { log, revise } from '#dev/people/readings';
 import { openClinic } from '#dev/testing/clinic';
 import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -23,7 +24,7 @@ async function exported(resourceType) {
 const loinc = (code) => ({ coding: [{ system: 'http://loinc.org', code }] });
 const ucum = (value, code) => ({ value, system: 'http://unitsofmeasure.org', code });
 
-describe('FHIR export of readings', () => {
+describe('FHIR export of observations', () => {
   it.each([
     ['steps', { value: 6000 }, '41950-7', '/d', 'activity'],
     ['sleep', { value: 7.5, ...night }, '93832-4', 'h', 'activity'],
@@ -94,6 +95,19 @@ describe('FHIR export of readings', () => {
 
     expect(await exported('Observation')).toMatchObject([
       { effectiveDateTime: '2027-03-01', valueQuantity: { value: 6000 } },
+    ]);
+  });
+
+  it('gives a score as an observation derived from its response', async () => {
+    await patient.answer('Pain check', pain(4));
+
+    const [response] = await exported('QuestionnaireResponse');
+
+    expect(await exported('Observation')).toMatchObject([
+      {
+        valueQuantity: ucum(4, '{score}'),
+        derivedFrom: [{ reference: `QuestionnaireResponse/${response.id}` }],
+      },
     ]);
   });
 });
