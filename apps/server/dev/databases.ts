@@ -23,6 +23,13 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
+/** Nothing may be connected to the original. */
+export async function copyDatabase(originalUrl: string, copyUrl: string): Promise<void> {
+  const original = pg.escapeIdentifier(databaseName(originalUrl));
+  const copy = pg.escapeIdentifier(databaseName(copyUrl));
+  await administer(copyUrl, `create database ${copy} template ${original}`);
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(databaseName(databaseUrl));
   await administer(databaseUrl, `drop database if exists ${name} with (force)`);

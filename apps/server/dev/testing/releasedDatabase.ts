@@ -7,7 +7,7 @@ import { Logger } from '#services/logger';
 import { startServerWith, type RunningServer } from './startTestServer';
 import { createTestSettings } from './testSettings';
 
-const MIGRATIONS = join(import.meta.dirname, '../../migrations');
+export const MIGRATIONS = join(import.meta.dirname, '../../migrations');
 
 /** Takes an empty database as far as `lastMigration`, and fills it from a file in this folder. */
 export async function restoreRelease(

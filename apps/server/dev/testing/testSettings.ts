@@ -10,9 +10,13 @@ import {
 } from '../databases';
 import type { DevSettings } from '../devServer';
 
-export async function createTestDatabase(): Promise<string> {
+export function newTestDatabaseUrl(): string {
   const name = `mendalong_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = siblingDatabaseUrl(devDatabaseUrl(), name);
+  return siblingDatabaseUrl(devDatabaseUrl(), name);
+}
+
+export async function createTestDatabase(): Promise<string> {
+  const databaseUrl = newTestDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   return databaseUrl;
 }

@@ -58,12 +58,13 @@ describe('a patient whose app is too old', () => {
     phone.signal.forbiddenWords = 'POST /sync';
     await tick('Ankle pumps');
     becomeTooOld();
-    await screen.findByText(/^Saved on this phone/);
+    const retry = () => {
+      phone.signal.forbiddenWords = undefined;
+      pullToRefresh();
+    };
 
-    phone.signal.forbiddenWords = undefined;
-    pullToRefresh();
+    await gone(/^Saved on this phone/, { after: retry });
 
-    await gone(/^Saved on this phone/);
     expect(await patient.task('Ankle pumps')).toMatchObject({ state: 'done' });
   });
 
