@@ -10,6 +10,8 @@ const server = serverForTests();
 async function filledColumns() {
   const filled = {};
   for (const { name } of await listTables(server.running.database)) {
+    // A heartbeat fills this one at any moment.
+    if (name === 'job_runners') continue;
     filled[name] = await server.sql(
       `select array(select jsonb_object_keys(jsonb_strip_nulls(to_jsonb(stored)))) as columns
        from ${name} stored order by 1`
