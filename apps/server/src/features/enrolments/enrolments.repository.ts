@@ -1,4 +1,5 @@
 import type { EnrolRequest } from '@mendalong/shared/contracts/enrolments';
+import type { EnrolmentStatus } from '@mendalong/shared/contracts/spaces';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
@@ -13,6 +14,12 @@ export interface HandOver {
 export interface Reassignment {
   movedIds: string[];
   lockedIds: string[];
+}
+
+export interface Episode {
+  enrolmentId: string;
+  status: EnrolmentStatus;
+  isPaused: boolean;
 }
 
 /** An enrolment from its beginning to its end, and who looks after it. */
@@ -77,6 +84,15 @@ export class EnrolmentsRepository {
     await tx.run(
       `update enrolments set status = 'discharged', discharged_at = $2, is_paused = false where id = $1`,
       [enrolmentId, now]
+    );
+  }
+
+  lockRunningEpisodes(tx: Queryable, patientId: string): Promise<Episode[]> {
+    return tx.rows(
+      `select id as "enrolmentId", status, is_paused as "isPaused" from enrolments
+       where patient_id = $1 and status <> 'discharged'
+       order by id for no key update nowait`,
+      [patientId]
     );
   }
 

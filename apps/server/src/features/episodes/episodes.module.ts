@@ -10,7 +10,6 @@ import { StaffModule } from '#features/staff/staff.module';
 import { TodayModule } from '#features/today/today.module';
 import { JobRunner } from '#jobs/jobRunner';
 import { DischargeController } from './discharge/discharge.controller';
-import { DischargeRepository } from './discharge/discharge.repository';
 import { DischargeService } from './discharge/discharge.service';
 import { EnrolmentsController } from './enrolling/enrolments.controller';
 import { EnrolmentsService } from './enrolling/enrolments.service';
@@ -58,7 +57,6 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
   providers: [
     AssignmentsService,
     CorrectionsService,
-    DischargeRepository,
     DischargeService,
     EnrolmentsService,
     MatchesRepository,

@@ -1,9 +1,9 @@
+import type { AlertEvent } from '@mendalong/shared/contracts/alertHistory';
 import type { AlertRule, Severity } from '@mendalong/shared/contracts/alertRules';
 import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { StoredEvent } from './alertEvents.repository';
 
 export interface Cause {
   /** The response or measurement that breached the rule, if one did. */
@@ -23,6 +23,13 @@ interface CurrentAlert {
   id: string;
   state: Alert['state'];
   severity: Severity;
+}
+
+export interface StoredEvent {
+  /** "I have called" is stored with the advice that it answers. */
+  kind: Exclude<AlertEvent['kind'], 'called'>;
+  staffId?: string | null;
+  note?: string | null;
 }
 
 export interface Handling extends StoredEvent {
@@ -50,6 +57,14 @@ export class AlertingRepository {
        order by state = 'resolved', created_at desc limit 1`,
       [enrolmentId, rule.id, rule, recoveredSince]
     );
+  }
+
+  async hasUnresolvedHigh(db: Queryable, enrolmentId: string): Promise<boolean> {
+    const alert = await db.first(
+      `select id from alerts where enrolment_id = $1 and state <> 'resolved' and severity = 'high'`,
+      [enrolmentId]
+    );
+    return alert !== undefined;
   }
 
   async open(tx: Queryable, enrolmentId: string, breach: Breach, now: Date): Promise<string> {
@@ -103,5 +118,13 @@ export class AlertingRepository {
 
   async closeUnhandled(tx: Queryable, alertId: string): Promise<void> {
     await tx.run(`update alerts set state = 'resolved' where id = $1`, [alertId]);
+  }
+
+  async addEvent(tx: Queryable, alertId: string, event: StoredEvent, now: Date): Promise<void> {
+    await tx.run(
+      `insert into alert_events (enrolment_id, alert_id, kind, user_id, note, occurred_at)
+       select enrolment_id, id, $2, $3, $4, $5 from alerts where id = $1`,
+      [alertId, event.kind, event.staffId, event.note, now]
+    );
   }
 }

@@ -6,7 +6,6 @@ import type { Queryable } from '#database/database';
 import { StandingsRepository } from '#features/enrolments/standings.repository';
 import { LiveService } from '#features/notifications/live/live.service';
 import { Clock } from '#services/clock';
-import { AlertEventsRepository } from './alertEvents.repository';
 import {
   AlertingRepository,
   type Cause,
@@ -25,7 +24,6 @@ export class AlertingService {
     private readonly clock: Clock,
     private readonly alerts: AlertingRepository,
     private readonly delivery: AlertDeliveryService,
-    private readonly events: AlertEventsRepository,
     private readonly live: LiveService,
     private readonly standings: StandingsRepository
   ) {}
@@ -57,13 +55,17 @@ export class AlertingService {
   ): Promise<void> {
     const now = this.clock.now();
     await this.alerts.markHandled(tx, alertId, handling, now);
-    await this.events.add(tx, alertId, handling, now);
+    await this.alerts.addEvent(tx, alertId, handling, now);
     await this.recount(tx, enrolmentId);
+  }
+
+  addNote(tx: Queryable, alertId: string, staffId: string, note: string): Promise<void> {
+    return this.alerts.addEvent(tx, alertId, { kind: 'noted', staffId, note }, this.clock.now());
   }
 
   async closeAsRecovered(tx: Queryable, enrolmentId: string, alertId: string): Promise<void> {
     await this.alerts.closeUnhandled(tx, alertId);
-    await this.events.add(tx, alertId, { kind: 'recovered' }, this.clock.now());
+    await this.alerts.addEvent(tx, alertId, { kind: 'recovered' }, this.clock.now());
     await this.recount(tx, enrolmentId);
   }
 
@@ -89,7 +91,9 @@ export class AlertingService {
     } else if (isHigh || state === 'resolved') {
       // It was acknowledged, or had closed itself, or its rule has become high since it opened.
       await this.alerts.reopen(tx, id, breach.rule);
-      if (state !== 'open') await this.events.add(tx, id, { kind: 'reopened' }, this.clock.now());
+      if (state !== 'open') {
+        await this.alerts.addEvent(tx, id, { kind: 'reopened' }, this.clock.now());
+      }
       if (isHigh) await this.delivery.begin(tx, id);
     }
     return id;

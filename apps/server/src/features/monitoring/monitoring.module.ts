@@ -3,13 +3,12 @@ import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
 import { NotificationsModule } from '#features/notifications/notifications.module';
 import { AdherenceRepository } from './adherence/adherence.repository';
 import { AdherenceService } from './adherence/adherence.service';
-import { AlertEventsRepository } from './alertEvents.repository';
 import { AlertingRepository } from './alerting.repository';
 import { AlertingService } from './alerting.service';
 import { AlertDeliveryService } from './delivery/alertDelivery.service';
+import { DeliveryRounds } from './delivery/deliveryRounds';
 import { DispatchesRepository } from './delivery/dispatches.repository';
 import { DispatchesService } from './delivery/dispatches.service';
-import { DeliveryRounds } from './delivery/deliveryRounds';
 import { EscalationsRepository } from './delivery/escalations.repository';
 import { FallbacksRepository } from './delivery/fallbacks.repository';
 import { FallbacksService } from './delivery/fallbacks.service';
@@ -24,7 +23,6 @@ import { ReadingBreachesRepository } from './readingBreaches.repository';
     AdherenceRepository,
     AdherenceService,
     AlertDeliveryService,
-    AlertEventsRepository,
     AlertingRepository,
     AlertingService,
     DeliveryRounds,
@@ -41,7 +39,7 @@ import { ReadingBreachesRepository } from './readingBreaches.repository';
   exports: [
     AdherenceService,
     AlertDeliveryService,
-    AlertEventsRepository,
+    AlertingRepository,
     AlertingService,
     MissingReadingsService,
     ReadingBreachesRepository,

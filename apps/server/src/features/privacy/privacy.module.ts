@@ -19,7 +19,6 @@ import { DeletionRepository } from './deletion/deletion.repository';
 import { DeletionService } from './deletion/deletion.service';
 import { PurgeRepository } from './deletion/purge.repository';
 import { PurgeService } from './deletion/purge.service';
-import { SuspensionRepository } from './deletion/suspension.repository';
 import { SuspensionService } from './deletion/suspension.service';
 
 @Module({
@@ -42,7 +41,6 @@ import { SuspensionService } from './deletion/suspension.service';
     DeletionService,
     PurgeRepository,
     PurgeService,
-    SuspensionRepository,
     SuspensionService,
   ],
 })

@@ -17,7 +17,6 @@ import { SpacesService } from '#features/spaces/spaces.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
 import { finishHandOverJob, type UnfinishedHandOver } from './roster.jobs';
-import { RosterRepository } from './roster.repository';
 import { lastAdmin } from './staff.reasons';
 
 /** Whoever leaves, a provider keeps an administrator and every patient keeps a member of staff. */
@@ -33,17 +32,16 @@ export class RosterService {
     private readonly jobs: JobsRepository,
     private readonly live: LiveService,
     private readonly notices: NoticesService,
-    private readonly roster: RosterRepository,
     private readonly spaces: SpacesService
   ) {}
 
   /** Changes to one provider's staff take turns, so that two admins cannot remove each other. */
   lock(tx: Queryable, providerId: string): Promise<void> {
-    return this.roster.lock(tx, providerId);
+    return this.colleagues.lockRoster(tx, providerId);
   }
 
   activeAdminIds(db: Queryable, providerId: string): Promise<string[]> {
-    return this.roster.activeAdminIds(db, providerId);
+    return this.colleagues.activeAdminIds(db, providerId);
   }
 
   /** Returns that other administrator's id. */
@@ -55,7 +53,7 @@ export class RosterService {
 
   /** The leaver's cover, or else an administrator. */
   async defaultSuccessor(tx: Queryable, providerId: string, leaverId: string): Promise<string> {
-    const coverId = await this.roster.activeCoverId(tx, leaverId);
+    const coverId = await this.colleagues.activeCoverId(tx, leaverId);
     return coverId ?? this.requireAnotherAdmin(tx, providerId, leaverId);
   }
 

@@ -9,7 +9,6 @@ import { AvailabilityController } from './availability/availability.controller';
 import { AvailabilityRepository } from './availability/availability.repository';
 import { AvailabilityService } from './availability/availability.service';
 import { finishHandOverJob } from './roster.jobs';
-import { RosterRepository } from './roster.repository';
 import { RosterService } from './roster.service';
 import { StaffController } from './staff.controller';
 import { StaffRepository } from './staff.repository';
@@ -21,7 +20,6 @@ import { StaffService } from './staff.service';
   providers: [
     AvailabilityRepository,
     AvailabilityService,
-    RosterRepository,
     RosterService,
     StaffRepository,
     StaffService,

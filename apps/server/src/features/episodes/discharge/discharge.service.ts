@@ -3,19 +3,19 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Refusal } from '#errors/refusal';
 import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
 import { HistoryRepository } from '#features/enrolments/history.repository';
+import { AlertingRepository } from '#features/monitoring/alerting.repository';
 import { InvitesService } from '#features/people/invites/invites.service';
 import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
 import { PlanNoticesService } from '../planNotices/planNotices.service';
 import { alreadyDischarged, highAlertUnresolved } from './discharge.reasons';
-import { DischargeRepository } from './discharge.repository';
 
 @Injectable()
 export class DischargeService {
   constructor(
     private readonly clock: Clock,
-    private readonly discharges: DischargeRepository,
+    private readonly alerts: AlertingRepository,
     private readonly enrolments: EnrolmentsRepository,
     private readonly history: HistoryRepository,
     private readonly invites: InvitesService,
@@ -28,7 +28,7 @@ export class DischargeService {
   discharge(staff: SignedInUser, enrolmentId: string): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'discharged', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(alreadyDischarged);
-      if (await this.discharges.hasUnresolvedHighAlert(tx, enrolmentId)) {
+      if (await this.alerts.hasUnresolvedHigh(tx, enrolmentId)) {
         throw new Refusal(highAlertUnresolved);
       }
       await this.issuedWork.withdrawTasks(tx, [enrolmentId], space.today);

@@ -1,30 +1,37 @@
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '#database/database';
+import { PushesRepository } from '#features/notifications/messaging/pushes.repository';
 import { Clock } from '#services/clock';
-import { DispatchesService } from './dispatches.service';
+import { DispatchesRepository, type NewDispatch } from './dispatches.repository';
 import { EscalationsRepository } from './escalations.repository';
 import { RespondersRepository } from './responders.repository';
 
+const FALL_BACK_AFTER_MS = 45_000;
 const ESCALATE_EVERY_MS = 15 * MINUTE_MS;
 /** A phone that regains its signal may send many breaches, one after another. */
 const ARRIVING_TOGETHER_MS = MINUTE_MS;
 
-/** Decides who is told of a high alert. */
+/**
+ * Decides who is told of a high alert. A dispatch tells one person: by push, and then by SMS and
+ * e-mail unless their phone has shown it.
+ */
 @Injectable()
 export class AlertDeliveryService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly dispatches: DispatchesService,
+    private readonly dispatches: DispatchesRepository,
     private readonly escalations: EscalationsRepository,
+    private readonly pushes: PushesRepository,
     private readonly responders: RespondersRepository
   ) {}
 
   /** In the alert's own transaction: there is never a high alert that nobody will be told of. */
   async begin(tx: Queryable, alertId: string): Promise<void> {
     await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_EVERY_MS));
-    await this.dispatches.endEarlier(tx, alertId);
+    // A reopened alert starts afresh.
+    await this.dispatches.endAllFor(tx, alertId);
     await this.dispatchToOnDuty(tx, alertId);
   }
 
@@ -47,7 +54,12 @@ export class AlertDeliveryService {
 
   /** Takes the path of a real alert, short of escalation. */
   sendTest(userId: string): Promise<void> {
-    return this.database.transaction((tx) => this.dispatches.replaceTest(tx, userId));
+    return this.database.transaction(async (tx) => {
+      // Only the latest test goes on, so pressing again and again sends one SMS and leaves one push.
+      const pushId = await this.dispatches.deleteTest(tx, userId);
+      if (pushId) await this.pushes.withdraw(tx, pushId);
+      await this.dispatch(tx, { alertId: null, userId, reason: 'test' });
+    });
   }
 
   escalateDue(): Promise<void> {
@@ -60,7 +72,7 @@ export class AlertDeliveryService {
 
   private async dispatchToOnDuty(tx: Queryable, alertId: string): Promise<void> {
     for (const responder of await this.responders.onDuty(tx, alertId)) {
-      await this.dispatches.begin(tx, { alertId, ...responder });
+      await this.dispatch(tx, { alertId, ...responder });
     }
   }
 
@@ -69,8 +81,13 @@ export class AlertDeliveryService {
     const userIds = new Set(await this.responders.adminIds(tx, alertId));
     for (const { userId } of await this.responders.onDuty(tx, alertId)) userIds.add(userId);
     for (const userId of userIds) {
-      await this.dispatches.begin(tx, { alertId, userId, reason: 'escalation' });
+      await this.dispatch(tx, { alertId, userId, reason: 'escalation' });
     }
     await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_EVERY_MS));
+  }
+
+  private dispatch(tx: Queryable, dispatch: NewDispatch): Promise<void> {
+    const fallbackAt = this.clock.after(FALL_BACK_AFTER_MS);
+    return this.dispatches.insert(tx, dispatch, this.clock.now(), fallbackAt);
   }
 }

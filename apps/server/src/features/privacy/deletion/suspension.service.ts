@@ -5,6 +5,7 @@ import { SessionsService } from '#access/sessions.service';
 import type { Actor } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 import { Refusal } from '#errors/refusal';
+import { EnrolmentsRepository, type Episode } from '#features/enrolments/enrolments.repository';
 import { HistoryRepository } from '#features/enrolments/history.repository';
 import { PlanChangesRepository } from '#features/enrolments/planChanges.repository';
 import { LiveService } from '#features/notifications/live/live.service';
@@ -13,12 +14,12 @@ import { UsersRepository } from '#features/people/users/users.repository';
 import { PlanningService } from '#features/planning/planning.service';
 import { RosterService } from '#features/staff/roster.service';
 import type { PendingRequest, Suspension } from './deletion.repository';
-import { SuspensionRepository, type Episode } from './suspension.repository';
 
 /** Stops an account and the care that hangs on it, in a way that can be undone exactly. */
 @Injectable()
 export class SuspensionService {
   constructor(
+    private readonly enrolments: EnrolmentsRepository,
     private readonly history: HistoryRepository,
     private readonly live: LiveService,
     private readonly notices: NoticesService,
@@ -26,7 +27,6 @@ export class SuspensionService {
     private readonly planning: PlanningService,
     private readonly roster: RosterService,
     private readonly sessions: SessionsService,
-    private readonly suspensions: SuspensionRepository,
     private readonly users: UsersRepository
   ) {}
 
@@ -66,7 +66,7 @@ export class SuspensionService {
 
   /** A plan that staff had paused already is not noted, so that a cancellation leaves it paused. */
   private async suspendMember(tx: Queryable, user: Actor): Promise<Suspension> {
-    const episodes = await this.suspensions.lockRunningEpisodes(tx, user.id);
+    const episodes = await this.enrolments.lockRunningEpisodes(tx, user.id);
     // First, because a closed account's carers are no longer members.
     await this.refreshCarers(tx, user, episodes);
     await this.closeAccount(tx, user.id);
@@ -91,7 +91,7 @@ export class SuspensionService {
     actor: Actor,
     { user, enrolmentIds }: PendingRequest
   ): Promise<void> {
-    const episodes = await this.suspensions.lockRunningEpisodes(tx, user.id);
+    const episodes = await this.enrolments.lockRunningEpisodes(tx, user.id);
     await this.users.setStatus(tx, user.id, 'active');
     await this.refreshCarers(tx, user, episodes);
 

@@ -3,7 +3,7 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
-import type { StoredEvent } from '#features/monitoring/alertEvents.repository';
+import type { StoredEvent } from '#features/monitoring/alerting.repository';
 
 const ALERTS_OF_ENROLMENT = `
   select alert.id, alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",

@@ -10,10 +10,8 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
-import { AlertEventsRepository } from '#features/monitoring/alertEvents.repository';
 import { AlertingService } from '#features/monitoring/alerting.service';
 import { SpacesService } from '#features/spaces/spaces.service';
-import { Clock } from '#services/clock';
 import { alreadyResolved, unseenBreach } from './alerts.reasons';
 import { AlertsRepository, type AlertStanding } from './alerts.repository';
 
@@ -22,10 +20,8 @@ import { AlertsRepository, type AlertStanding } from './alerts.repository';
 export class AlertsService {
   constructor(
     private readonly database: Database,
-    private readonly clock: Clock,
     private readonly alerting: AlertingService,
     private readonly alerts: AlertsRepository,
-    private readonly events: AlertEventsRepository,
     private readonly spaces: SpacesService
   ) {}
 
@@ -78,12 +74,7 @@ export class AlertsService {
   ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
       if (hasWritten(staff, note, await this.requireAlert(tx, enrolmentId, alertId))) return;
-      await this.events.add(
-        tx,
-        alertId,
-        { kind: 'noted', staffId: staff.id, note },
-        this.clock.now()
-      );
+      await this.alerting.addNote(tx, alertId, staff.id, note);
     });
   }
 
