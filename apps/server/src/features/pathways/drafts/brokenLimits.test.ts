@@ -1,3 +1,5 @@
+import { draftSchema } from '@mendalong/shared/contracts/drafts';
+import { shapeOf } from '@mendalong/shared/contracts/stored';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { openClinic } from '#dev/testing/clinic';
 import { addAuthor, ice, oneTaskPathway, pumps } from '#dev/testing/publishing';
@@ -57,8 +59,43 @@ describe('the review of a draft', () => {
       { id: painCheck.id, questionId: painQuestion.id, problem: 'noteTooLong' },
     ],
   ])('names the %s that breaks a limit', async (_part, lists, problem) => {
-    const author = await addAuthor(await openClinic(server, { pathway: oneTaskPathway }));
+    const pathway = { ...oneTaskPathway, ...lists };
+    const author = await addAuthor(await openClinic(server, { pathway }));
 
-    expect((await author.edit(lists)).problems).toMatchObject([problem]);
+    expect((await author.draft()).problems).toMatchObject([problem]);
+  });
+});
+
+describe('a save that brings a new value past a limit', () => {
+  let author, draft;
+  beforeEach(async () => {
+    author = await addAuthor(await openClinic(server, { pathway: oneTaskPathway }));
+    draft = await author.draft();
+  });
+
+  const saveWith = (lists) =>
+    author.save({ ...draft, definition: { ...draft.definition, ...lists } });
+
+  it('is refused, with the field that is at fault', async () => {
+    const reply = await saveWith({ taskTemplates: [{ ...pumps, instructions: TOO_LONG }] });
+
+    expect(reply.body.fields).toMatchObject([{ path: 'definition.taskTemplates.0.instructions' }]);
+  });
+
+  it('is refused for a stage that begins after day 3,650', async () => {
+    expect((await saveWith({ stages: [{ ...firstWeek, startDayOffset: 4000 }] })).status).toBe(400);
+  });
+
+  it('cannot leave a pathway with no name in the list', async () => {
+    expect((await author.save({ ...draft, name: ' ' })).status).toBe(400);
+  });
+
+  it('cannot leave a draft whose sums are too large for the app to read', async () => {
+    const questions = [{ ...painQuestion, weight: 1e308 }];
+    await saveWith({
+      assessments: [{ ...painCheck, questions, conversion: [{ raw: 0, score: 0 }] }],
+    });
+
+    expect(shapeOf(draftSchema).safeParse(await author.draft()).error).toBeUndefined();
   });
 });

@@ -12,6 +12,9 @@ import {
   taskPart,
   wholePart,
 } from '@mendalong/shared/rules/pathwayParts';
+import { isDeepStrictEqual } from 'node:util';
+import type { z } from 'zod';
+import { InvalidInput } from '#errors/refusal';
 
 /** Each limit of the contract that the draft breaks, with the item that breaks it. */
 export function brokenLimits(document: PathwayDocument): PathwayProblem[] {
@@ -23,8 +26,8 @@ export function brokenLimits(document: PathwayDocument): PathwayProblem[] {
     assessments: definition.assessments.map(assessmentPart),
     alertRules: definition.alertRules.map((rule) => rulePart(definition, rule)),
   };
-  const issues = pathwayDocumentSchema.safeParse(document).error?.issues ?? [];
-  return issues.map(({ path, message }) => {
+
+  return issuesIn(document).map(({ path, message }) => {
     // For example: definition, assessments, 0, questions, 2, text.
     const [, list, position, field, questionPosition] = path;
     const part = parts[String(list)]?.[Number(position)] ?? wholePart(document.name);
@@ -33,4 +36,21 @@ export function brokenLimits(document: PathwayDocument): PathwayProblem[] {
     const question = definition.assessments[Number(position)]?.questions[Number(questionPosition)];
     return { ...part, problem: message, questionId: question?.id };
   });
+}
+
+/**
+ * Refuses every value that breaks a limit, unless it is stored already. So after a limit has been
+ * tightened, the items that break it can be put right one save at a time.
+ */
+export function refuseNewlyBrokenLimits(sent: PathwayDocument, stored: PathwayDocument): void {
+  const storedIssues = issuesIn(stored);
+  const newIssues = issuesIn(sent).filter(
+    ({ message, input }) =>
+      !storedIssues.some((old) => old.message === message && isDeepStrictEqual(old.input, input))
+  );
+  if (newIssues.length > 0) throw new InvalidInput(newIssues);
+}
+
+function issuesIn(document: PathwayDocument): z.core.$ZodIssue[] {
+  return pathwayDocumentSchema.safeParse(document, { reportInput: true }).error?.issues ?? [];
 }

@@ -7,6 +7,7 @@ import {
   publishRequestSchema,
   retirementSchema,
   revisionSchema,
+  saveDraftRequestSchema,
   type CreatedPathway,
   type Draft,
   type DraftSummary,
@@ -17,6 +18,7 @@ import {
   type Revision,
   type SaveDraftRequest,
 } from '@mendalong/shared/contracts/drafts';
+import { shapeOf } from '@mendalong/shared/contracts/stored';
 import { MEGABYTE } from '@mendalong/shared/contracts/uploads';
 import { Body, Controller, Get, Post, Put } from '@nestjs/common';
 import { ADMINS, Allow } from '#access/access';
@@ -25,7 +27,6 @@ import { BodyLimit } from '#http/bodies';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { DraftsService } from './drafts.service';
-import { savableDraftSchema } from './savableDraft';
 
 @Controller('pathways')
 export class DraftsController {
@@ -66,6 +67,7 @@ export class DraftsController {
     return this.drafts.get(admin, pathwayId);
   }
 
+  /** The service checks the limits, because that needs the stored draft. */
   @Put(':pathwayId/draft')
   @Allow(ADMINS)
   @BodyLimit(5 * MEGABYTE)
@@ -73,7 +75,7 @@ export class DraftsController {
   save(
     @CurrentUser() admin: SignedInUser,
     @IdParam('pathwayId') pathwayId: string,
-    @Body({ schema: savableDraftSchema }) request: SaveDraftRequest
+    @Body({ schema: shapeOf(saveDraftRequestSchema) }) request: SaveDraftRequest
   ): Promise<void> {
     return this.drafts.save(admin, pathwayId, request);
   }

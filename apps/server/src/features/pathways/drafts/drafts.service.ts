@@ -22,7 +22,7 @@ import { replanAfterPublishJob } from '../pathways.jobs';
 import { PathwaysRepository } from '../pathways.repository';
 import { starters } from '../starters/starters';
 import { VersionsRepository } from '../versions.repository';
-import { brokenLimits } from './brokenLimits';
+import { brokenLimits, refuseNewlyBrokenLimits } from './brokenLimits';
 import { changesBetween } from './changes';
 import { sameEditionIds } from './contentEdits';
 import {
@@ -81,12 +81,12 @@ export class DraftsService {
     pathwayId: string,
     { revision, ...sent }: SaveDraftRequest
   ): Promise<void> {
-    const document = { ...sent, definition: tidyDefinition(sent.definition) };
-    return this.edit(admin, pathwayId, revision, (tx, pathway) =>
-      isDeepStrictEqual(pathway.published, document)
-        ? this.drafts.remove(tx, pathwayId)
-        : this.drafts.save(tx, { ...pathway, document })
-    );
+    return this.edit(admin, pathwayId, revision, async (tx, pathway) => {
+      refuseNewlyBrokenLimits(sent, pathway.document);
+      const document = { ...sent, definition: tidyDefinition(sent.definition) };
+      if (isDeepStrictEqual(pathway.published, document)) await this.drafts.remove(tx, pathwayId);
+      else await this.drafts.save(tx, { ...pathway, document });
+    });
   }
 
   /** A pathway that was never published is nothing but its draft, and goes with it. */
