@@ -118,6 +118,10 @@ export class Database extends Queryable {
     }, longStatementMs + graceMs);
   }
 
+  async ping(): Promise<void> {
+    await this.run('select 1');
+  }
+
   close(): Promise<void> {
     return this.pool.end();
   }

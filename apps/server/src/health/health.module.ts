@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { HealthController } from './health.controller';
-import { HealthRepository } from './health.repository';
 import { HealthService } from './health.service';
 
-@Module({ controllers: [HealthController], providers: [HealthRepository, HealthService] })
+@Module({ controllers: [HealthController], providers: [HealthService] })
 export class HealthModule {}

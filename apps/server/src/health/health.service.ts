@@ -5,21 +5,19 @@ import { Database } from '#database/database';
 import { unavailable } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 import { JobRunner } from '#jobs/jobRunner';
-import { HealthRepository } from './health.repository';
 
 @Injectable()
 export class HealthService {
   constructor(
     private readonly config: Config,
     private readonly database: Database,
-    private readonly health: HealthRepository,
     private readonly jobRunner: JobRunner
   ) {}
 
   /** A server whose jobs have stopped still answers requests, but no alert reaches anyone. */
   async requireHealthy(): Promise<void> {
     const hasAnswered = await Promise.race([
-      this.health.ping(this.database).then(() => true),
+      this.database.ping().then(() => true),
       setTimeout(this.config.databaseDeadlines.probeMs, false, { ref: false }),
     ]);
     if (!hasAnswered) throw new Refusal(unavailable);

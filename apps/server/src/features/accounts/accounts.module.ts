@@ -29,7 +29,6 @@ import { CodesRepository } from './signIn/codes.repository';
 import { CodesService } from './signIn/codes.service';
 import { FamiliarNetworksRepository } from './signIn/familiarNetworks.repository';
 import { GateService } from './signIn/gate.service';
-import { OwnershipService } from './signIn/ownership.service';
 import { PasswordResetController } from './signIn/passwordReset.controller';
 import { PasswordResetService } from './signIn/passwordReset.service';
 import { SignInController } from './signIn/signIn.controller';
@@ -69,7 +68,6 @@ import { SignInService } from './signIn/signIn.service';
     InviteProofsService,
     JoinRepository,
     JoinService,
-    OwnershipService,
     PasswordResetService,
     ProfileService,
     SignInService,

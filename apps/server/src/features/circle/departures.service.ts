@@ -33,7 +33,11 @@ export class DeparturesService {
       if (role !== 'carer') throw new Refusal(notAllowed);
       await this.circle.revokeCarer(tx, enrolmentId, carer.id);
       await this.live.refreshOtherMembers(tx, enrolmentId, carer.id);
-      await this.queueNotice(tx, { userId: patientId, news: 'left', aboutId: carer.id });
+      await this.jobs.add(tx, sendCircleNoticeJob, {
+        userId: patientId,
+        news: 'left',
+        aboutId: carer.id,
+      });
     });
   }
 
@@ -53,7 +57,11 @@ export class DeparturesService {
         regained.push(place);
       } else {
         await this.circle.revoke(tx, place.memberId);
-        await this.queueNotice(tx, { userId: carerId, news: 'noRoom', aboutId: place.patientId });
+        await this.jobs.add(tx, sendCircleNoticeJob, {
+          userId: carerId,
+          news: 'noRoom',
+          aboutId: place.patientId,
+        });
       }
     }
     await this.recordChanges(tx, actor, places);
@@ -82,11 +90,7 @@ export class DeparturesService {
   ): Promise<void> {
     const patientIds = places.filter((place) => place.isRunning).map((place) => place.patientId);
     for (const userId of new Set(patientIds)) {
-      await this.queueNotice(tx, { userId, news, aboutId: carerId });
+      await this.jobs.add(tx, sendCircleNoticeJob, { userId, news, aboutId: carerId });
     }
-  }
-
-  private queueNotice(tx: Queryable, notice: CircleNotice): Promise<void> {
-    return this.jobs.add(tx, sendCircleNoticeJob, notice);
   }
 }

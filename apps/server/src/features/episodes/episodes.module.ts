@@ -14,7 +14,6 @@ import { DischargeService } from './discharge/discharge.service';
 import { EnrolmentsController } from './enrolling/enrolments.controller';
 import { EnrolmentsService } from './enrolling/enrolments.service';
 import { MatchesRepository } from './enrolling/matches.repository';
-import { MatchesService } from './enrolling/matches.service';
 import { AssignmentsController } from './patients/assignments.controller';
 import { AssignmentsService } from './patients/assignments.service';
 import { CorrectionsController } from './patients/corrections.controller';
@@ -60,7 +59,6 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     DischargeService,
     EnrolmentsService,
     MatchesRepository,
-    MatchesService,
     PastWorkService,
     PatientsRepository,
     PatientsService,

@@ -12,8 +12,6 @@ import { LibraryService } from './library.service';
 import { MarksRepository } from './marks.repository';
 import { MarksService } from './marks.service';
 import { VideosController } from './videos.controller';
-import { VideosRepository } from './videos.repository';
-import { VideosService } from './videos.service';
 
 @Module({
   imports: [NotificationsModule, PathwaysModule, PlanningModule, SpacesModule],
@@ -25,8 +23,6 @@ import { VideosService } from './videos.service';
     LibraryService,
     MarksRepository,
     MarksService,
-    VideosRepository,
-    VideosService,
   ],
   exports: [EducationRepository, MarksService],
 })

@@ -2,13 +2,17 @@ import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
+import { notFound } from '#errors/reasons';
+import { Refusal } from '#errors/refusal';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
 import { LibraryRepository } from './library.repository';
 
 @Injectable()
 export class LibraryService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly library: LibraryRepository,
     private readonly spaces: SpacesService
   ) {}
@@ -18,5 +22,11 @@ export class LibraryService {
     const items = await this.library.list(this.database, space, user.id);
     if (space.role === 'patient') return items;
     return items.map((item) => ({ ...item, questions: [] }));
+  }
+
+  /** A video that is not released yet gets the same answer as one that does not exist. */
+  async requireMayWatch(user: SignedInUser, fileName: string): Promise<void> {
+    const mayWatch = await this.library.mayWatch(this.database, user, fileName, this.clock.now());
+    if (!mayWatch) throw new Refusal(notFound);
   }
 }

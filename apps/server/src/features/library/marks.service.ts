@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { Reason } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
-import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
+import type { SyncContext } from '#features/spaces/syncedRecords';
 import { contentNotReleased, patientsOwnWord } from './library.reasons';
 import { MarksRepository } from './marks.repository';
 
@@ -15,14 +15,7 @@ export class MarksService {
     private readonly marks: MarksRepository
   ) {}
 
-  save(context: SyncContext, records: ContentMarkRecord[]): Promise<RefusedRecord[]> {
-    return saveEach(records, (record) => this.saveOne(context, record));
-  }
-
-  private async saveOne(
-    { tx, user, space }: SyncContext,
-    record: ContentMarkRecord
-  ): Promise<Reason | null> {
+  async save({ tx, user, space }: SyncContext, record: ContentMarkRecord): Promise<Reason | null> {
     const wording = await this.marks.findWordingRead(tx, space, record);
     if (!wording) return contentNotReleased;
     const mark = { ...record, ...wording };

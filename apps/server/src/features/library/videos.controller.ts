@@ -3,11 +3,11 @@ import { Controller, Get, Param, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { Allow, EVERYONE } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
-import { VideosService } from './videos.service';
+import { LibraryService } from './library.service';
 
 @Controller('videos')
 export class VideosController {
-  constructor(private readonly videos: VideosService) {}
+  constructor(private readonly library: LibraryService) {}
 
   /** iOS streams only from an address that has the file's extension, and that honours Range. */
   @Get(':fileName')
@@ -17,7 +17,7 @@ export class VideosController {
     @Param('fileName', { schema: videoFileSchema.shape.fileName }) fileName: string,
     @Res() reply: FastifyReply
   ): Promise<void> {
-    await this.videos.requireMayWatch(user, fileName);
+    await this.library.requireMayWatch(user, fileName);
     // By default the file would be marked public, and a proxy could hand it to anyone.
     await reply.sendFile(`videos/${fileName}`, { cacheControl: false });
   }

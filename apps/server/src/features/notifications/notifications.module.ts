@@ -6,7 +6,6 @@ import { MessagingService } from './messaging/messaging.service';
 import { PushesRepository } from './messaging/pushes.repository';
 import { RecipientsRepository } from './messaging/recipients.repository';
 import { pushNoticeJob, sendNoticeJob } from './notices/notices.jobs';
-import { NoticesRepository } from './notices/notices.repository';
 import { NoticesService } from './notices/notices.service';
 import { NotificationSettingsController } from './updateNotices/notificationSettings.controller';
 import { pushLibraryAnswerJob, pushUpdateNoticeJob } from './updateNotices/updateNotices.jobs';
@@ -19,7 +18,6 @@ import { UpdateNoticesService } from './updateNotices/updateNotices.service';
     LiveRepository,
     LiveService,
     MessagingService,
-    NoticesRepository,
     NoticesService,
     PushesRepository,
     RecipientsRepository,

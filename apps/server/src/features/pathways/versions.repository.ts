@@ -11,7 +11,7 @@ import type { Queryable } from '#database/database';
 /** In characters of JSON. A starter pathway has about 30,000. */
 const CACHE_SIZE = 30_000_000;
 
-export interface PublishedVersion extends PathwayVersion {
+interface PublishedVersion extends PathwayVersion {
   pathwayId: string;
   publishedAt: string;
 }

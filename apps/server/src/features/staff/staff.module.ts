@@ -6,7 +6,6 @@ import { PeopleModule } from '#features/people/people.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { JobRunner } from '#jobs/jobRunner';
 import { AvailabilityController } from './availability/availability.controller';
-import { AvailabilityRepository } from './availability/availability.repository';
 import { AvailabilityService } from './availability/availability.service';
 import { finishHandOverJob } from './roster.jobs';
 import { RosterService } from './roster.service';
@@ -17,13 +16,7 @@ import { StaffService } from './staff.service';
 @Module({
   imports: [EnrolmentsModule, MonitoringModule, NotificationsModule, PeopleModule, SpacesModule],
   controllers: [AvailabilityController, StaffController],
-  providers: [
-    AvailabilityRepository,
-    AvailabilityService,
-    RosterService,
-    StaffRepository,
-    StaffService,
-  ],
+  providers: [AvailabilityService, RosterService, StaffRepository, StaffService],
   exports: [RosterService],
 })
 export class StaffModule implements OnModuleInit {

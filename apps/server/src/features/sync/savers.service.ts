@@ -16,7 +16,7 @@ import { ReadingAlertsService } from '#features/readings/measurements/readingAle
 import type { Space } from '#features/spaces/space';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
-import { DismissalsService } from '#features/today/advice/dismissals.service';
+import { AdviceService } from '#features/today/advice/advice.service';
 import { ResponsesService } from '#features/today/responses/responses.service';
 import { TasksService } from '#features/today/tasks/tasks.service';
 import { RepliesService } from '#features/updates/replies.service';
@@ -35,8 +35,8 @@ const OPEN_TO_EVERY_CARER: RecordKind[] = [
 @Injectable()
 export class SaversService {
   constructor(
+    private readonly advice: AdviceService,
     private readonly devices: DevicesService,
-    private readonly dismissals: DismissalsService,
     private readonly marks: MarksService,
     private readonly measurements: MeasurementsService,
     private readonly readingAlerts: ReadingAlertsService,
@@ -73,7 +73,7 @@ export class SaversService {
       case 'response':
         return this.responses.save(context, ofKind(kind, records));
       case 'advice_dismissal':
-        return this.dismissals.save(context, ofKind(kind, records));
+        return this.advice.saveDismissals(context, ofKind(kind, records));
       case 'measurement':
         return this.measurements.save(context, ofKind(kind, records));
       case 'out_of_range':
@@ -82,7 +82,7 @@ export class SaversService {
       case 'device':
         return this.devices.save(context, ofKind(kind, records));
       case 'content_mark':
-        return this.marks.save(context, ofKind(kind, records));
+        return saveEach(ofKind(kind, records), (mark) => this.marks.save(context, mark));
       case 'reply':
         return saveEach(ofKind(kind, records), (reply) => this.replies.save(context, reply));
       case 'update_read':

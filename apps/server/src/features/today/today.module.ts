@@ -4,11 +4,9 @@ import { NotificationsModule } from '#features/notifications/notifications.modul
 import { PathwaysModule } from '#features/pathways/pathways.module';
 import { PlanningModule } from '#features/planning/planning.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
-import { DismissalsRepository } from './advice/dismissals.repository';
-import { DismissalsService } from './advice/dismissals.service';
+import { AdviceRepository } from './advice/advice.repository';
+import { AdviceService } from './advice/advice.service';
 import { SeenReportsController } from './advice/seenReports.controller';
-import { SeenReportsRepository } from './advice/seenReports.repository';
-import { SeenReportsService } from './advice/seenReports.service';
 import { ResponsesController } from './responses/responses.controller';
 import { ResponsesRepository } from './responses/responses.repository';
 import { ResponsesService } from './responses/responses.service';
@@ -31,24 +29,16 @@ import { TodayService } from './today.service';
     TodayController,
   ],
   providers: [
-    DismissalsRepository,
-    DismissalsService,
+    AdviceRepository,
+    AdviceService,
     ResponsesRepository,
     ResponsesService,
-    SeenReportsRepository,
-    SeenReportsService,
     TaskNotesRepository,
     TaskNotesService,
     TasksService,
     TodayRepository,
     TodayService,
   ],
-  exports: [
-    DismissalsService,
-    ResponsesRepository,
-    ResponsesService,
-    TaskNotesService,
-    TasksService,
-  ],
+  exports: [AdviceService, ResponsesRepository, ResponsesService, TaskNotesService, TasksService],
 })
 export class TodayModule {}

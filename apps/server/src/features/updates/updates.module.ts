@@ -4,7 +4,6 @@ import { SpacesModule } from '#features/spaces/spaces.module';
 import { TodayModule } from '#features/today/today.module';
 import { WorklistModule } from '#features/worklist/worklist.module';
 import { BroadcastsController } from './broadcasts/broadcasts.controller';
-import { BroadcastsRepository } from './broadcasts/broadcasts.repository';
 import { BroadcastsService } from './broadcasts/broadcasts.service';
 import { NoteAnswersController } from './noteAnswers.controller';
 import { RepliesController } from './replies.controller';
@@ -18,7 +17,6 @@ import { UpdatesService } from './updates.service';
   imports: [NotificationsModule, SpacesModule, TodayModule, WorklistModule],
   controllers: [BroadcastsController, NoteAnswersController, RepliesController, UpdatesController],
   providers: [
-    BroadcastsRepository,
     BroadcastsService,
     RepliesRepository,
     RepliesService,

@@ -1,3 +1,4 @@
+import type { Reach } from '@mendalong/shared/contracts/broadcasts';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type {
   SendUpdateRequest,
@@ -99,6 +100,15 @@ export class UpdatesRepository {
        on conflict (update_id, user_id) do update
        set seen_answers = greatest(update_reads.seen_answers, excluded.seen_answers)`,
       [record.updateId, readerId, record.seenAnswers]
+    );
+  }
+
+  countBroadcast(db: Queryable, authorId: string, clientId: string): Promise<Reach> {
+    return db.one(
+      `select count(*) as patients, count(*) filter (where enrolment.status = 'invited') as "notJoined"
+       from updates join enrolments enrolment on enrolment.id = updates.enrolment_id
+       where updates.client_id = $1 and updates.author_id = $2`,
+      [clientId, authorId]
     );
   }
 }

@@ -13,7 +13,7 @@ import { AccountLookupService } from './accountLookup.service';
 import { sendCodeJob, type CodeOrder, type CodePurpose } from './codes.jobs';
 import { resetCodeMessage, signInCodeMessage } from './codes.messages';
 import { CodesRepository, type StoredCode } from './codes.repository';
-import { notAnAddress, wrongCode } from './signIn.reasons';
+import { birthDateNeeded, birthDateWrong, notAnAddress, wrongCode } from './signIn.reasons';
 
 const LIFETIMES_MS: Record<CodePurpose, number> = {
   sign_in: 10 * MINUTE_MS,
@@ -81,6 +81,24 @@ export class CodesService {
 
   forgetExpired(): Promise<void> {
     return this.codes.deleteExpired(this.database, this.clock.now());
+  }
+
+  /**
+   * Staff may mistype an address, and a stranger then gets its codes. So the first code that is sent
+   * to an address needs the date of birth too, as an invite does.
+   */
+  async requireOwner(
+    account: Account,
+    purpose: CodePurpose,
+    { code, dateOfBirth }: { code: string; dateOfBirth?: string }
+  ): Promise<void> {
+    if (account.isAddressProven) return;
+    if (dateOfBirth === undefined) throw new Refusal(birthDateNeeded);
+    if (dateOfBirth !== account.dateOfBirth) {
+      await this.spend(this.database, account, purpose, code);
+      throw new Refusal(birthDateWrong);
+    }
+    await this.users.markAddressProven(this.database, account.id, account.address);
   }
 }
 

@@ -12,7 +12,6 @@ import { ProfileService } from '../profile/profile.service';
 import { AccountLookupService } from './accountLookup.service';
 import { AttemptsService } from './attempts.service';
 import { CodesService } from './codes.service';
-import { OwnershipService } from './ownership.service';
 import { askWhichProvider, chosenAccount } from './providerChoice';
 import { wrongCode } from './signIn.reasons';
 
@@ -29,7 +28,6 @@ export class PasswordResetService {
     private readonly codes: CodesService,
     private readonly limits: RateLimitsService,
     private readonly notices: NoticesService,
-    private readonly ownership: OwnershipService,
     private readonly profiles: ProfileService,
     private readonly passwords: PasswordsService,
     private readonly sessions: SessionsService,
@@ -46,7 +44,7 @@ export class PasswordResetService {
 
     const account = chosenAccount(proven, providerId);
     if (!account) return askWhichProvider(proven);
-    await this.ownership.requireOwner(account, 'password_reset', request);
+    await this.codes.requireOwner(account, 'password_reset', request);
     const passwordHash = await this.passwords.hashNew(password);
     const token = await this.database.transaction(async (tx) => {
       await this.codes.spend(tx, account, 'password_reset', code);

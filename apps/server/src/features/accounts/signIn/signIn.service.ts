@@ -9,7 +9,6 @@ import { ProfileService } from '../profile/profile.service';
 import { AccountLookupRepository, type Account } from './accountLookup.repository';
 import { CodesService } from './codes.service';
 import { GateService } from './gate.service';
-import { OwnershipService } from './ownership.service';
 import { askWhichProvider, chosenAccount } from './providerChoice';
 import { wrongCode, wrongCredentials } from './signIn.reasons';
 
@@ -20,7 +19,6 @@ export class SignInService {
     private readonly accounts: AccountLookupRepository,
     private readonly codes: CodesService,
     private readonly gate: GateService,
-    private readonly ownership: OwnershipService,
     private readonly profiles: ProfileService,
     private readonly passwords: PasswordsService,
     private readonly sessions: SessionsService
@@ -57,7 +55,7 @@ export class SignInService {
 
     const account = chosenAccount(proven, providerId);
     if (!account) return askWhichProvider(proven);
-    await this.ownership.requireOwner(account, 'sign_in', request);
+    await this.codes.requireOwner(account, 'sign_in', request);
     const token = await this.database.transaction(async (tx) => {
       await this.codes.spend(tx, account, 'sign_in', code);
       return this.sessions.start(tx, account);

@@ -1,12 +1,22 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
+import { LOGO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/providerSettings';
 import { Injectable } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
 import { Database } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { ProvidersRepository } from '#features/people/providers/providers.repository';
-import { MediaFiles } from '#uploads/mediaFiles';
-import { LOGO } from './logoFile';
+import { MediaFiles, type FileKind } from '#uploads/mediaFiles';
+import { picturesWithin } from '#uploads/pictures';
+
+/** In pixels. pdfkit unpacks a PNG for every episode summary, and a large one would hold the server up. */
+const LONGEST_SIDE = 600;
+
+const LOGO: FileKind = {
+  folder: 'logos',
+  limitMegabytes: LOGO_LIMIT_MEGABYTES,
+  ...picturesWithin(LONGEST_SIDE),
+};
 
 @Injectable()
 export class LogosService {

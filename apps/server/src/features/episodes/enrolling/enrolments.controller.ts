@@ -14,14 +14,10 @@ import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { EnrolmentsService } from './enrolments.service';
-import { MatchesService } from './matches.service';
 
 @Controller('enrolments')
 export class EnrolmentsController {
-  constructor(
-    private readonly enrolments: EnrolmentsService,
-    private readonly matches: MatchesService
-  ) {}
+  constructor(private readonly enrolments: EnrolmentsService) {}
 
   @Post()
   @Allow(STAFF)
@@ -40,7 +36,7 @@ export class EnrolmentsController {
     @CurrentUser() staff: SignedInUser,
     @Body({ schema: enrolRequestSchema }) request: EnrolRequest
   ): Promise<EnrolmentMatches> {
-    return this.matches.find(staff, request);
+    return this.enrolments.findMatches(staff, request);
   }
 
   @Post(':enrolmentId/invite')

@@ -1,8 +1,10 @@
 import type {
   Enrolled,
+  EnrolmentMatches,
   EnrolRequest,
   ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
 import { signInExpired } from '#access/access.reasons';
 import type { SignedInUser } from '#access/signedInUser';
@@ -21,12 +23,14 @@ import { InvitesService } from '#features/people/invites/invites.service';
 import { refuseFutureBirthDate } from '#features/people/users/birthDates';
 import { ContactsService } from '#features/people/users/contacts.service';
 import { DetailsRepository } from '#features/people/users/details.repository';
-import { UsersRepository } from '#features/people/users/users.repository';
+import { UsersRepository, type KnownUser } from '#features/people/users/users.repository';
 import { PlanningService } from '#features/planning/planning.service';
 import { awaitingDeletion } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
-import { isSamePerson } from './returning';
+import { MatchesRepository } from './matches.repository';
+
+const nameOrder = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
 
 @Injectable()
 export class EnrolmentsService {
@@ -38,6 +42,7 @@ export class EnrolmentsService {
     private readonly details: DetailsRepository,
     private readonly enrolments: EnrolmentsRepository,
     private readonly invites: InvitesService,
+    private readonly matches: MatchesRepository,
     private readonly pathways: PathwaysRepository,
     private readonly planning: PlanningService,
     private readonly spaces: SpacesService,
@@ -94,6 +99,22 @@ export class EnrolmentsService {
     });
   }
 
+  /** Lists who may be on record already. Staff decide, as two patients can share a name and birthday. */
+  async findMatches(staff: SignedInUser, request: EnrolRequest): Promise<EnrolmentMatches> {
+    const contact = await this.contacts.read(this.database, staff.providerId, request);
+    const holders = await this.users.findByContact(this.database, staff.providerId, contact);
+    const returning = holders.find((holder) => isSamePerson(holder, request));
+
+    const episodes = returning
+      ? await this.matches.currentOnPathway(this.database, returning.id, request.pathwayId)
+      : await this.matches.latestOfNamesakes(this.database, staff.providerId, request);
+    await this.spaces.recordListing(
+      staff,
+      episodes.map(({ enrolmentId }) => enrolmentId)
+    );
+    return { isReturning: returning !== undefined, episodes };
+  }
+
   /** A returning patient keeps their account. Anyone else on a taken address is refused. */
   private async accountFor(
     tx: Queryable,
@@ -116,4 +137,12 @@ export class EnrolmentsService {
       this.clock.now()
     );
   }
+}
+
+/** For the holder of a request's address. A carer has no date of birth, so their name decides. */
+function isSamePerson(user: KnownUser, { name, dateOfBirth }: EnrolRequest): boolean {
+  if (isOnStaff(user.role)) return false;
+  return (
+    nameOrder.compare(user.name, name) === 0 && (user.dateOfBirth ?? dateOfBirth) === dateOfBirth
+  );
 }

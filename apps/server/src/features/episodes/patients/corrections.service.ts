@@ -11,7 +11,7 @@ import type { SignedInUser } from '#access/signedInUser';
 import { InvalidInput, Refusal } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { MessagingService } from '#features/notifications/messaging/messaging.service';
-import { InvitesService } from '#features/people/invites/invites.service';
+import { InvitesRepository } from '#features/people/invites/invites.repository';
 import { refuseFutureBirthDate } from '#features/people/users/birthDates';
 import { ContactsService } from '#features/people/users/contacts.service';
 import { DetailsRepository } from '#features/people/users/details.repository';
@@ -25,7 +25,7 @@ export class CorrectionsService {
     private readonly clock: Clock,
     private readonly contacts: ContactsService,
     private readonly details: DetailsRepository,
-    private readonly invites: InvitesService,
+    private readonly invites: InvitesRepository,
     private readonly live: LiveService,
     private readonly messaging: MessagingService,
     private readonly spaces: SpacesService

@@ -3,6 +3,16 @@ import type { TaskCounts } from '@mendalong/shared/rules/adherence';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
+/** Selects `TaskCounts` from `task_instances`. */
+export const TASK_COUNTS = `
+  count(*) filter (where state = 'done') as done,
+  count(*) filter (where state = 'skipped') as skipped,
+  count(*) filter (where state = 'missed') as missed`;
+
+export interface DayCounts extends TaskCounts {
+  date: string;
+}
+
 export interface Standing extends TaskCounts {
   enrolmentId: string;
   /** Rules whose alert is unresolved, or was resolved by staff too recently to be raised again. */
@@ -31,9 +41,7 @@ export class AdherenceRepository {
               ) as "openAlerts"
        from unnest($1::uuid[]) as enrolment (id)
        cross join lateral (
-         select count(*) filter (where state = 'done') as done,
-                count(*) filter (where state = 'skipped') as skipped,
-                count(*) filter (where state = 'missed') as missed
+         select ${TASK_COUNTS}
          from task_instances where enrolment_id = enrolment.id and due_date >= $2
        ) counts`,
       [enrolmentIds, firstDate, quietSince]

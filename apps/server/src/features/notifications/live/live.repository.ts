@@ -1,7 +1,7 @@
 import type { Push } from '@mendalong/shared/contracts/pushes';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import { LIVE_CHANNEL } from './liveEvents';
+import { LIVE_CHANNEL, type LiveEvent } from './liveEvents';
 
 @Injectable()
 export class LiveRepository {
@@ -22,8 +22,8 @@ export class LiveRepository {
     );
   }
 
-  async announceChange(db: Queryable, providerId: string): Promise<void> {
-    await db.run('select pg_notify($1, $2)', [LIVE_CHANNEL, { kind: 'changed', providerId }]);
+  async announce(db: Queryable, event: LiveEvent): Promise<void> {
+    await db.run('select pg_notify($1, $2)', [LIVE_CHANNEL, event]);
   }
 
   async announceChangeTo(db: Queryable, enrolmentId: string): Promise<void> {
@@ -44,11 +44,6 @@ export class LiveRepository {
        from space_members where enrolment_id = any($2) and user_id is distinct from $3`,
       [LIVE_CHANNEL, enrolmentIds, exceptId]
     );
-  }
-
-  async announceToAllMembers(db: Queryable, providerId: string, pathwayId?: string): Promise<void> {
-    const event = { kind: 'changedForAllMembers', providerId, pathwayId };
-    await db.run('select pg_notify($1, $2)', [LIVE_CHANNEL, event]);
   }
 
   /** Those of the users who are a patient on this pathway, or the carer of one. */

@@ -41,7 +41,7 @@ export class LiveService {
 
   /** Has the provider's staff fetch their screens again, silently, once `db` has committed. */
   refreshStaff(db: Queryable, providerId: string): Promise<void> {
-    return this.live.announceChange(db, providerId);
+    return this.live.announce(db, { kind: 'changed', providerId });
   }
 
   /** The same, for the provider that has this enrolment. */
@@ -61,7 +61,7 @@ export class LiveService {
 
   /** The same, in all spaces of a provider or of one pathway. Its cost goes by the open apps alone. */
   refreshAllMembers(db: Queryable, providerId: string, pathwayId?: string): Promise<void> {
-    return this.live.announceToAllMembers(db, providerId, pathwayId);
+    return this.live.announce(db, { kind: 'changedForAllMembers', providerId, pathwayId });
   }
 
   async welcome(phone: ConnectedPhone): Promise<void> {

@@ -15,3 +15,4 @@ export const liveEventSchema = z.discriminatedUnion('kind', [
     pathwayId: idSchema.optional(),
   }),
 ]);
+export type LiveEvent = z.infer<typeof liveEventSchema>;

@@ -5,10 +5,9 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { MailSender, PushSender, SmsSender } from '#services/senders';
-import { envelopeFor, type Envelope } from './envelope';
 import { smsNotOffered } from './messaging.reasons';
 import { PushesRepository } from './pushes.repository';
-import { RecipientsRepository } from './recipients.repository';
+import { RecipientsRepository, type Envelope, type Recipient } from './recipients.repository';
 
 /** Others may read it on a lock screen or in a shared inbox, so it holds no health details. */
 export type Message = Translated<{ title: string; body: string }>;
@@ -115,4 +114,11 @@ export class MessagingService {
       throw new NoAddress(`The user cannot be reached by ${channel}`);
     }
   }
+}
+
+function envelopeFor(
+  { email, phone, language, providerName }: Recipient,
+  channel: Channel
+): Envelope {
+  return { channel, address: channel === 'email' ? email : phone, language, providerName };
 }

@@ -12,6 +12,14 @@ export interface Recipient {
   providerName: string;
 }
 
+export interface Envelope {
+  channel: Channel;
+  /** Null where the reader has none on that channel, and so cannot be reached. */
+  address: string | null;
+  language: Language;
+  providerName: string;
+}
+
 @Injectable()
 export class RecipientsRepository {
   get(db: Queryable, userId: string): Promise<Recipient> {
@@ -25,5 +33,15 @@ export class RecipientsRepository {
        where users.id = $1`,
       [userId]
     );
+  }
+
+  async onDutyFor(db: Queryable, enrolmentId: string): Promise<string[]> {
+    const responders = await db.rows<{ id: string }>(
+      `select duty.user_id as id
+       from enrolments enrolment join staff_on_duty duty using (assigned_staff_id)
+       where enrolment.id = $1`,
+      [enrolmentId]
+    );
+    return responders.map((responder) => responder.id);
   }
 }

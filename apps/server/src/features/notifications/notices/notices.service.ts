@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { MessagingService } from '../messaging/messaging.service';
+import { RecipientsRepository } from '../messaging/recipients.repository';
 import {
   pushNoticeJob,
   sendNoticeJob,
@@ -10,7 +11,6 @@ import {
   type PatientNotice,
 } from './notices.jobs';
 import { noticeMessages, type Notice } from './notices.messages';
-import { NoticesRepository } from './notices.repository';
 
 /** Tells people what has happened to an account, once the transaction that did it has committed. */
 @Injectable()
@@ -18,7 +18,7 @@ export class NoticesService {
   constructor(
     private readonly jobs: JobsRepository,
     private readonly messaging: MessagingService,
-    private readonly notices: NoticesRepository
+    private readonly recipients: RecipientsRepository
   ) {}
 
   queue(tx: Queryable, userId: string, notice: Notice): Promise<void> {
@@ -33,7 +33,7 @@ export class NoticesService {
 
   /** To whoever is on duty. */
   async queueAboutPatient(tx: Queryable, enrolmentId: string, notice: Notice): Promise<void> {
-    for (const userId of await this.notices.responderIds(tx, enrolmentId)) {
+    for (const userId of await this.recipients.onDutyFor(tx, enrolmentId)) {
       await this.queueWithPush(tx, { userId, enrolmentId, notice });
     }
   }

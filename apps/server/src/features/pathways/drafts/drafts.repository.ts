@@ -28,7 +28,7 @@ interface PathwayRow extends PathwayNaming, Omit<EditedPathway, 'document' | 'pu
   draft: unknown;
 }
 
-export interface Surroundings {
+interface Surroundings {
   patients: number;
   heldStageIds: string[];
   videos: UploadedVideo[];

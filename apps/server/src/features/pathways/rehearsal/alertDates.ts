@@ -7,13 +7,13 @@ import {
   ADHERENCE_WINDOW_DAYS,
   adherencePercent,
   totalOf,
-  type TaskCounts,
 } from '@mendalong/shared/rules/adherence';
 import { answerProblem } from '@mendalong/shared/rules/answers';
 import { isBreachedBy } from '@mendalong/shared/rules/breaches';
 import { addDays, datesFromTo, daysBetween } from '@mendalong/shared/rules/calendar';
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
+import type { DayCounts } from '#features/monitoring/adherence/adherence.repository';
 import { silenceBreach } from '#features/monitoring/missingReadings/silenceBreach';
 
 // Each function replays one patient's past through the rules that judge it live, and returns the
@@ -31,10 +31,6 @@ export interface PastPatient {
 export interface DatedAnswers {
   date: string;
   answers: Answers;
-}
-
-export interface DayCounts extends TaskCounts {
-  date: string;
 }
 
 /** Uses the draft's points and weights. An answer that no longer fits its question counts as none. */

@@ -1,7 +1,8 @@
 import type { MeasurementType, SavedMeasurement } from '@mendalong/shared/contracts/measurements';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { DatedAnswers, DayCounts, PastPatient } from './alertDates';
+import { TASK_COUNTS, type DayCounts } from '#features/monitoring/adherence/adherence.repository';
+import type { DatedAnswers, PastPatient } from './alertDates';
 
 /** Each patient's rows, by enrolment id. */
 type Histories<Row> = Map<string, Row[]>;
@@ -88,9 +89,7 @@ export class RehearsalRepository {
       `select id, json_agg(day) as rows
        from (
          select enrolment_id as id, due_date as date,
-                count(*) filter (where state = 'done') as done,
-                count(*) filter (where state = 'skipped') as skipped,
-                count(*) filter (where state = 'missed') as missed
+                ${TASK_COUNTS}
          from task_instances where enrolment_id = any($1) and due_date >= $2
          group by enrolment_id, due_date
        ) as day

@@ -1,7 +1,7 @@
 import type { Channel, InvitePurpose, InviteStatus } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { Envelope } from '#features/notifications/messaging/envelope';
+import type { Envelope } from '#features/notifications/messaging/recipients.repository';
 
 export interface InviteTarget {
   userId: string;
@@ -66,7 +66,7 @@ export class InvitesRepository {
     );
   }
 
-  async revokeUnusedSentBy(db: Queryable, userId: string, channel: Channel): Promise<void> {
+  async revokeSentBy(db: Queryable, userId: string, channel: Channel): Promise<void> {
     await db.run(
       `update invites set state = 'revoked' where user_id = $1 and channel = $2 and state = 'sent'`,
       [userId, channel]

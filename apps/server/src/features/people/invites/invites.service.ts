@@ -60,10 +60,6 @@ export class InvitesService {
     return this.invites.revokeUnusedInto(tx, enrolmentId);
   }
 
-  revokeSentBy(tx: Queryable, userId: string, channel: Channel): Promise<void> {
-    return this.invites.revokeUnusedSentBy(tx, userId, channel);
-  }
-
   async latest(db: Queryable, target: InviteTarget): Promise<InviteStatus | null> {
     return (await this.invites.latest(db, target, this.clock.now())) ?? null;
   }

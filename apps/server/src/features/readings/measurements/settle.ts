@@ -2,7 +2,7 @@ import {
   measurementTypeSchema,
   type MeasurementType,
 } from '@mendalong/shared/contracts/measurements';
-import { isVitalSign } from '@mendalong/shared/readings/catalogue';
+import { isOnePerDay, isVitalSign } from '@mendalong/shared/readings/catalogue';
 import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
 import {
   isByPerson,
@@ -92,7 +92,7 @@ function reachOf(type: MeasurementType): { days: number; ms: number } {
 
 function isNews(change: Revision, before: Revision | undefined): boolean {
   // An imported total may be the same as when it last came, but its day may have ended since.
-  if (change.type === 'steps' && !isByPerson(change)) return true;
+  if (isOnePerDay(change.type) && !isByPerson(change)) return true;
   // The built-in limits ignore a pulse from a health store, but not the same one from a device.
   if (change.source === 'device' && before?.source === 'health_store') return true;
   return !before || before.isDeleted !== change.isDeleted || !isSameReading(before, change);

@@ -5,21 +5,22 @@ import {
   type TaskCounts,
 } from '@mendalong/shared/rules/adherence';
 import { journeyOf, type JourneyStage } from '@mendalong/shared/rules/journey';
-import { journeySoFar, recordedFrom, spanOn } from '@mendalong/shared/rules/stageSpans';
 import { plannedStartOf } from '@mendalong/shared/rules/stages';
+import { journeySoFar, recordedFrom, spanOn } from '@mendalong/shared/rules/stageSpans';
 import { describeRecordedFrom, describeSpan } from '@mendalong/shared/text/episodeWords';
+import type { DayCounts } from '#features/monitoring/adherence/adherence.repository';
 import type { Episode } from '../episodes.repository';
 import type { Paper } from '../paper/paper';
 import { body, caption, strong, type Paragraph } from '../paper/styles';
 import { drawTable, type Column } from '../paper/table';
-import type { DayTally, TaskTally } from './summary.repository';
+import type { TaskTally } from './summary.repository';
 import type { Wording } from './wording';
 
 export function writeStages(
   paper: Paper,
   wording: Wording,
   episode: Episode,
-  days: DayTally[]
+  days: DayCounts[]
 ): void {
   const { stages: words, none } = wording.words;
   const soFar = journeySoFar(episode.history);

@@ -2,6 +2,7 @@ import type { Units } from '@mendalong/shared/contracts/profile';
 import type { TaskCounts } from '@mendalong/shared/rules/adherence';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { TASK_COUNTS, type DayCounts } from '#features/monitoring/adherence/adherence.repository';
 
 export interface Reader {
   name: string;
@@ -14,22 +15,16 @@ export interface TaskTally extends TaskCounts {
   lastDate: string;
 }
 
-export interface DayTally extends TaskCounts {
-  date: string;
-}
-
 @Injectable()
 export class SummaryRepository {
   reader(db: Queryable, userId: string): Promise<Reader> {
     return db.one('select name, units from users where id = $1', [userId]);
   }
 
-  settledByDay(db: Queryable, enrolmentId: string): Promise<DayTally[]> {
+  settledByDay(db: Queryable, enrolmentId: string): Promise<DayCounts[]> {
     return db.rows(
       `select due_date as date,
-              count(*) filter (where state = 'done') as done,
-              count(*) filter (where state = 'skipped') as skipped,
-              count(*) filter (where state = 'missed') as missed
+              ${TASK_COUNTS}
        from task_instances where enrolment_id = $1 group by due_date`,
       [enrolmentId]
     );
@@ -39,9 +34,7 @@ export class SummaryRepository {
   settledTasks(db: Queryable, enrolmentId: string): Promise<TaskTally[]> {
     return db.rows(
       `select document ->> 'title' as title, min(due_date) as "firstDate", max(due_date) as "lastDate",
-              count(*) filter (where state = 'done') as done,
-              count(*) filter (where state = 'skipped') as skipped,
-              count(*) filter (where state = 'missed') as missed
+              ${TASK_COUNTS}
        from task_instances task
        join task_templates template on template.version_id = task.version_id and template.id = task.template_id
        where enrolment_id = $1 and state <> 'due'

@@ -7,12 +7,16 @@ import {
 import { Body, Controller, Get, Post, Put } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { AlertDeliveryService } from '#features/monitoring/delivery/alertDelivery.service';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { AvailabilityService } from './availability.service';
 
 @Controller('availability')
 export class AvailabilityController {
-  constructor(private readonly availability: AvailabilityService) {}
+  constructor(
+    private readonly availability: AvailabilityService,
+    private readonly delivery: AlertDeliveryService
+  ) {}
 
   @Get()
   @Allow(STAFF)
@@ -35,6 +39,6 @@ export class AvailabilityController {
   @Allow(STAFF)
   @RepliesWithNothing()
   sendTestAlert(@CurrentUser() staff: SignedInUser): Promise<void> {
-    return this.availability.sendTestAlert(staff);
+    return this.delivery.sendTest(staff.id);
   }
 }

@@ -3,26 +3,24 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { Refusal } from '#errors/refusal';
-import { AlertDeliveryService } from '#features/monitoring/delivery/alertDelivery.service';
 import { NoticesService } from '#features/notifications/notices/notices.service';
 import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
 import { RosterService } from '../roster.service';
+import { StaffRepository } from '../staff.repository';
 import { coverNotAvailable } from './availability.reasons';
-import { AvailabilityRepository } from './availability.repository';
 
 @Injectable()
 export class AvailabilityService {
   constructor(
     private readonly database: Database,
-    private readonly availability: AvailabilityRepository,
+    private readonly staff: StaffRepository,
     private readonly colleagues: ColleaguesRepository,
-    private readonly delivery: AlertDeliveryService,
     private readonly notices: NoticesService,
     private readonly roster: RosterService
   ) {}
 
   get(staff: SignedInUser): Promise<Availability> {
-    return this.availability.get(this.database, staff.id);
+    return this.staff.availability(this.database, staff.id);
   }
 
   set(staff: SignedInUser, request: AvailabilityRequest): Promise<void> {
@@ -36,16 +34,12 @@ export class AvailabilityService {
     });
   }
 
-  sendTestAlert(staff: SignedInUser): Promise<void> {
-    return this.delivery.sendTest(staff.id);
-  }
-
   private async requireAvailable(
     tx: Queryable,
     staff: SignedInUser,
     coverId: string
   ): Promise<void> {
-    const { colleagues } = await this.availability.get(tx, staff.id);
+    const { colleagues } = await this.staff.availability(tx, staff.id);
     const cover = colleagues.find((colleague) => colleague.id === coverId);
     if (!cover || cover.isAway) throw new Refusal(coverNotAvailable);
   }

@@ -4,11 +4,11 @@ import { Allow, MEMBERS } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam } from '#http/parameters';
 import { Replies } from '#http/replies';
-import { SeenReportsService } from './seenReports.service';
+import { AdviceService } from './advice.service';
 
 @Controller('enrolments/:enrolmentId/seen-reports')
 export class SeenReportsController {
-  constructor(private readonly reports: SeenReportsService) {}
+  constructor(private readonly advice: AdviceService) {}
 
   @Get()
   @Allow(MEMBERS)
@@ -17,6 +17,6 @@ export class SeenReportsController {
     @CurrentUser() user: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string
   ): Promise<SeenReport[]> {
-    return this.reports.list(user, enrolmentId);
+    return this.advice.seenReports(user, enrolmentId);
   }
 }

@@ -6,9 +6,9 @@ import { Database } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { DashboardService } from '#features/worklist/dashboard/dashboard.service';
+import { UpdatesRepository } from '../updates.repository';
 import { UpdatesService } from '../updates.service';
 import { listChanged, listTooLong } from './broadcasts.reasons';
-import { BroadcastsRepository } from './broadcasts.repository';
 
 /** One transaction has to end well within the app's 15-second timeout. */
 const MOST_PATIENTS = 10_000;
@@ -18,7 +18,7 @@ const MOST_PATIENTS = 10_000;
 export class BroadcastsService {
   constructor(
     private readonly database: Database,
-    private readonly broadcasts: BroadcastsRepository,
+    private readonly sent: UpdatesRepository,
     private readonly dashboard: DashboardService,
     private readonly spaces: SpacesService,
     private readonly updates: UpdatesService
@@ -32,7 +32,7 @@ export class BroadcastsService {
     if (request.patients > MOST_PATIENTS) throw new Refusal(listTooLong);
 
     return this.database.transaction(async (tx) => {
-      const alreadySent = await this.broadcasts.countSent(tx, staff.id, request.clientId);
+      const alreadySent = await this.sent.countBroadcast(tx, staff.id, request.clientId);
       if (alreadySent.patients > 0) return alreadySent;
 
       const enrolmentIds = await this.dashboard.reachableIds(
@@ -45,7 +45,7 @@ export class BroadcastsService {
 
       const reachedIds = await this.updates.post(tx, staff, enrolmentIds, request);
       await this.spaces.recordChangeToMany(tx, staff, reachedIds, 'sentUpdate');
-      return this.broadcasts.countSent(tx, staff.id, request.clientId);
+      return this.sent.countBroadcast(tx, staff.id, request.clientId);
     });
   }
 }
