@@ -62,6 +62,15 @@ export class Queryable {
     return row;
   }
 
+  /** The `id` of each row. */
+  async ids(sql: string, values: unknown[] = []): Promise<string[]> {
+    return (await this.rows<{ id: string }>(sql, values)).map((row) => row.id);
+  }
+
+  async exists(sql: string, values: unknown[]): Promise<boolean> {
+    return (await this.first(sql, values)) !== undefined;
+  }
+
   /** Returns how many rows the statement changed. */
   async run(sql: string, values: unknown[] = []): Promise<number> {
     const result = await this.query(sql, values, statementName(sql));

@@ -76,12 +76,11 @@ export class CircleRepository {
     );
   }
 
-  async isInSpace(db: Queryable, enrolmentId: string, userId: string): Promise<boolean> {
-    const member = await db.first(
-      'select role from space_members where enrolment_id = $1 and user_id = $2',
-      [enrolmentId, userId]
-    );
-    return member !== undefined;
+  isInSpace(db: Queryable, enrolmentId: string, userId: string): Promise<boolean> {
+    return db.exists('select role from space_members where enrolment_id = $1 and user_id = $2', [
+      enrolmentId,
+      userId,
+    ]);
   }
 
   /** Returns nothing if the circle already has someone at that address. */

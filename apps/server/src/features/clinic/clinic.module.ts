@@ -5,7 +5,6 @@ import { JobRunner } from '#jobs/jobRunner';
 import { UploadsModule } from '#uploads/uploads.module';
 import { LogosController } from './logos/logos.controller';
 import { redrawLogoJob } from './logos/logos.jobs';
-import { LogosService } from './logos/logos.service';
 import { PlacesController } from './places/places.controller';
 import { PlacesRepository } from './places/places.repository';
 import { PlacesService } from './places/places.service';
@@ -17,16 +16,16 @@ import { TermsService } from './terms/terms.service';
 @Module({
   imports: [NotificationsModule, PeopleModule, UploadsModule],
   controllers: [LogosController, PlacesController, ProviderSettingsController, TermsController],
-  providers: [LogosService, PlacesRepository, PlacesService, ProviderSettingsService, TermsService],
+  providers: [PlacesRepository, PlacesService, ProviderSettingsService, TermsService],
   exports: [PlacesService],
 })
 export class ClinicModule implements OnModuleInit {
   constructor(
     private readonly runner: JobRunner,
-    private readonly logos: LogosService
+    private readonly settings: ProviderSettingsService
   ) {}
 
   onModuleInit(): void {
-    this.runner.handle(redrawLogoJob, ({ providerId }) => this.logos.redrawStored(providerId));
+    this.runner.handle(redrawLogoJob, ({ providerId }) => this.settings.redrawLogo(providerId));
   }
 }

@@ -49,8 +49,8 @@ export class LibraryRepository {
   }
 
   /** Staff may watch any of their provider's videos; others, those released in a space of theirs. */
-  async mayWatch(db: Queryable, user: SignedInUser, fileName: string, now: Date): Promise<boolean> {
-    const media = await db.first(
+  mayWatch(db: Queryable, user: SignedInUser, fileName: string, now: Date): Promise<boolean> {
+    return db.exists(
       `select id from media
        where file_name = $1 and provider_id = $2 and ($3 or exists (
          select from space_members member
@@ -63,6 +63,5 @@ export class LibraryRepository {
        ))`,
       [fileName, user.providerId, isOnStaff(user.role), user.id, now]
     );
-    return media !== undefined;
   }
 }

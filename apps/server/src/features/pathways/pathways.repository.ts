@@ -19,13 +19,12 @@ export class PathwaysRepository {
     );
   }
 
-  async takesPatients(db: Queryable, providerId: string, pathwayId: string): Promise<boolean> {
-    const pathway = await db.first(
+  takesPatients(db: Queryable, providerId: string, pathwayId: string): Promise<boolean> {
+    return db.exists(
       `select id from pathways
        where provider_id = $1 and id = $2 and version_id is not null and not is_retired`,
       [providerId, pathwayId]
     );
-    return pathway !== undefined;
   }
 
   /** Returns the id of the new pathway, or of the one that this `clientId` has already made. */

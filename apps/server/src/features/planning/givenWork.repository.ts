@@ -39,12 +39,11 @@ export class GivenWorkRepository {
     );
   }
 
-  async contentAwaitingAnswer(db: Queryable, enrolmentId: string): Promise<string[]> {
-    const rows = await db.rows<{ id: string }>(
+  contentAwaitingAnswer(db: Queryable, enrolmentId: string): Promise<string[]> {
+    return db.ids(
       'select content_item_id as id from content_releases where enrolment_id = $1 and needs_answer',
       [enrolmentId]
     );
-    return rows.map((row) => row.id);
   }
 
   /**

@@ -46,24 +46,18 @@ export class PlanningRepository {
   }
 
   /** A row that is skipped is brought up to date by whoever holds it, or else by the next run. */
-  async lockBehind(
-    tx: Queryable,
-    pathwayId: string,
-    today: string,
-    limit: number
-  ): Promise<string[]> {
-    const rows = await tx.rows<{ id: string }>(
+  lockBehind(tx: Queryable, pathwayId: string, today: string, limit: number): Promise<string[]> {
+    return tx.ids(
       `select id from enrolments
        where pathway_id = $1 and status <> 'discharged' and planned_through < $2
        order by planned_through limit $3
        for no key update skip locked`,
       [pathwayId, today, limit]
     );
-    return rows.map((row) => row.id);
   }
 
-  async oldVersionsInUse(db: Queryable): Promise<string[]> {
-    const rows = await db.rows<{ id: string }>(
+  oldVersionsInUse(db: Queryable): Promise<string[]> {
+    return db.ids(
       `select version.id
        from pathway_versions version
        join pathways pathway on pathway.id = version.pathway_id and pathway.version_id <> version.id
@@ -74,17 +68,15 @@ export class PlanningRepository {
          order by planned_version_id limit 1
        )`
     );
-    return rows.map((row) => row.id);
   }
 
   /** A row that is skipped is left to its own next request, or to the next run. */
-  async lockFollowers(tx: Queryable, versionId: string, limit: number): Promise<string[]> {
-    const rows = await tx.rows<{ id: string }>(
+  lockFollowers(tx: Queryable, versionId: string, limit: number): Promise<string[]> {
+    return tx.ids(
       `select id from enrolments where planned_version_id = $1 and status <> 'discharged'
        limit $2 for no key update skip locked`,
       [versionId, limit]
     );
-    return rows.map((row) => row.id);
   }
 
   /** Waits for a publication that is under way, and holds the next one back until the commit. */

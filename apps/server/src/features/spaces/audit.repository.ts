@@ -63,10 +63,7 @@ export class AuditRepository {
     );
   }
 
-  async enrolmentIdsOf(db: Queryable, patientId: string): Promise<string[]> {
-    const rows = await db.rows<{ id: string }>('select id from enrolments where patient_id = $1', [
-      patientId,
-    ]);
-    return rows.map(({ id }) => id);
+  enrolmentIdsOf(db: Queryable, patientId: string): Promise<string[]> {
+    return db.ids('select id from enrolments where patient_id = $1', [patientId]);
   }
 }

@@ -46,12 +46,11 @@ export class SpacesRepository {
     );
   }
 
-  async wasRevoked(db: Queryable, userId: string, enrolmentId: string): Promise<boolean> {
-    const place = await db.first(
+  wasRevoked(db: Queryable, userId: string, enrolmentId: string): Promise<boolean> {
+    return db.exists(
       `select id from care_circle_members where enrolment_id = $1 and user_id = $2 and state = 'revoked'`,
       [enrolmentId, userId]
     );
-    return place !== undefined;
   }
 
   /** Running episodes come first, and the user's own before those that they help with. */

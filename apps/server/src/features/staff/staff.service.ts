@@ -57,12 +57,7 @@ export class StaffService {
         { ...request, ...contact, providerId },
         this.clock.now()
       );
-      await this.invites.issue(tx, {
-        userId,
-        enrolmentId: null,
-        purpose: 'staff',
-        channel: request.channel,
-      });
+      await this.invites.issue(tx, { userId, enrolmentId: null, channel: request.channel });
       return { staffId: userId };
     });
   }
@@ -72,7 +67,7 @@ export class StaffService {
       const target = { userId: staffId, enrolmentId: null };
       const earlier = await this.invites.latest(tx, target);
       if (!earlier || member.status !== 'invited') throw new Refusal(staffStatusChanged);
-      await this.invites.issue(tx, { ...target, purpose: 'staff', channel: earlier.channel });
+      await this.invites.issue(tx, { ...target, channel: earlier.channel });
     });
   }
 

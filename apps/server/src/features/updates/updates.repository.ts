@@ -62,18 +62,12 @@ export class UpdatesRepository {
     return toPage(rows, offset);
   }
 
-  async isVisible(
-    db: Queryable,
-    space: Space,
-    readerId: string,
-    updateId: string
-  ): Promise<boolean> {
-    const update = await db.first(
+  isVisible(db: Queryable, space: Space, readerId: string, updateId: string): Promise<boolean> {
+    return db.exists(
       `select id from updates
        where id = $1 and enrolment_id = $2 and ($3 <> 'carer' or audience = 'circle' or carer_id = $4)`,
       [updateId, space.enrolmentId, space.role, readerId]
     );
-    return update !== undefined;
   }
 
   /** Returns the updates that are new. A repeated request makes none. */

@@ -30,11 +30,10 @@ export class AccountLookupRepository {
   }
 
   /** Keeps the password from changing until the commit. False if it has changed already. */
-  async holdPassword(tx: Queryable, { id, passwordHash }: Account): Promise<boolean> {
-    const held = await tx.first(
-      'select id from users where id = $1 and password_hash = $2 for share',
-      [id, passwordHash]
-    );
-    return held !== undefined;
+  holdPassword(tx: Queryable, { id, passwordHash }: Account): Promise<boolean> {
+    return tx.exists('select id from users where id = $1 and password_hash = $2 for share', [
+      id,
+      passwordHash,
+    ]);
   }
 }

@@ -17,13 +17,12 @@ export class CodesRepository {
     );
   }
 
-  async isLive(db: Queryable, code: StoredCode, now: Date): Promise<boolean> {
-    const live = await db.first(
+  isLive(db: Queryable, code: StoredCode, now: Date): Promise<boolean> {
+    return db.exists(
       `select purpose from one_time_codes
        where address_hash = $1 and purpose = $2 and code_hash = $3 and expires_at > $4`,
       [code.addressHash, code.purpose, code.codeHash, now]
     );
-    return live !== undefined;
   }
 
   async delete(db: Queryable, code: StoredCode): Promise<boolean> {

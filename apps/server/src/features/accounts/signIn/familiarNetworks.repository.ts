@@ -3,12 +3,11 @@ import type { Queryable } from '#database/database';
 
 @Injectable()
 export class FamiliarNetworksRepository {
-  async usersAmong(db: Queryable, userIds: string[], networkHash: Buffer): Promise<string[]> {
-    const rows = await db.rows<{ id: string }>(
+  usersAmong(db: Queryable, userIds: string[], networkHash: Buffer): Promise<string[]> {
+    return db.ids(
       'select user_id as id from familiar_networks where user_id = any($1) and network_hash = $2',
       [userIds, networkHash]
     );
-    return rows.map((row) => row.id);
   }
 
   async remember(db: Queryable, userIds: string[], networkHash: Buffer, now: Date): Promise<void> {

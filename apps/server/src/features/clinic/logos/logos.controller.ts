@@ -7,27 +7,27 @@ import { ADMINS, Allow, AllowPublic } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { TakesUpload, Upload } from '#http/bodies';
 import { Replies } from '#http/replies';
-import { LogosService } from './logos.service';
+import { ProviderSettingsService } from '../settings/providerSettings.service';
 
 const fileNameSchema = z.string().regex(/^[\w-]+\.(png|jpg)$/);
 
 @Controller()
 export class LogosController {
-  constructor(private readonly logos: LogosService) {}
+  constructor(private readonly settings: ProviderSettingsService) {}
 
   @Post('provider/logo')
   @Allow(ADMINS)
   @TakesUpload()
   @Replies(providerSchema)
   set(@CurrentUser() admin: SignedInUser, @Upload() upload: IncomingMessage): Promise<Provider> {
-    return this.logos.set(admin.providerId, upload);
+    return this.settings.setLogo(admin.providerId, upload);
   }
 
   @Delete('provider/logo')
   @Allow(ADMINS)
   @Replies(providerSchema)
   remove(@CurrentUser() admin: SignedInUser): Promise<Provider> {
-    return this.logos.remove(admin.providerId);
+    return this.settings.removeLogo(admin.providerId);
   }
 
   /** Public, because Join shows the logo before anyone has signed in. A new logo gets a new name. */

@@ -44,12 +44,7 @@ export class NewProviderService {
         { ...options, providerId, role: 'admin', name: options.adminName, phone: null },
         now
       );
-      await this.invites.issue(tx, {
-        userId,
-        enrolmentId: null,
-        purpose: 'staff',
-        channel: 'email',
-      });
+      await this.invites.issue(tx, { userId, enrolmentId: null, channel: 'email' });
       return userId;
     });
     await this.requireDelivery(adminId);

@@ -1,12 +1,28 @@
 import type { Provider } from '@mendalong/shared/contracts/profile';
-import type { ProviderDetails } from '@mendalong/shared/contracts/providerSettings';
+import {
+  LOGO_LIMIT_MEGABYTES,
+  type ProviderDetails,
+} from '@mendalong/shared/contracts/providerSettings';
 import { Injectable } from '@nestjs/common';
+import type { IncomingMessage } from 'node:http';
 import { Database } from '#database/database';
+import { Refusal } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { ProvidersRepository } from '#features/people/providers/providers.repository';
 import { Clock } from '#services/clock';
+import { MediaFiles, type FileKind } from '#uploads/mediaFiles';
+import { picturesWithin } from '#uploads/pictures';
 import { PlacesService } from '../places/places.service';
 import { readProviderPhones } from './providerPhones';
+
+/** In pixels. pdfkit unpacks a PNG for every episode summary, and a large one would hold the server up. */
+const LONGEST_SIDE = 600;
+
+const LOGO: FileKind = {
+  folder: 'logos',
+  limitMegabytes: LOGO_LIMIT_MEGABYTES,
+  ...picturesWithin(LONGEST_SIDE),
+};
 
 /** Each change returns the provider as it then is. */
 @Injectable()
@@ -14,6 +30,7 @@ export class ProviderSettingsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly files: MediaFiles,
     private readonly live: LiveService,
     private readonly places: PlacesService,
     private readonly providers: ProvidersRepository
@@ -39,6 +56,32 @@ export class ProviderSettingsService {
   async setTimeZone(providerId: string, typed: string): Promise<Provider> {
     const timeZone = await this.places.readTimeZone(typed);
     await this.providers.setTimeZone(this.database, providerId, timeZone, this.clock.now());
+    return this.finishChange(providerId);
+  }
+
+  /** One that cannot be redrawn is removed, because anyone could still fetch its tags. */
+  async redrawLogo(providerId: string): Promise<void> {
+    const fileName = await this.providers.logoFile(this.database, providerId);
+    if (!fileName) return;
+    try {
+      await this.files.rewriteStored(LOGO, fileName);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      await this.removeLogo(providerId);
+    }
+  }
+
+  async setLogo(providerId: string, upload: IncomingMessage): Promise<Provider> {
+    const replaced = await this.files.receive(upload, LOGO, ({ fileName }) =>
+      this.providers.setLogoFile(this.database, providerId, fileName)
+    );
+    if (replaced) await this.files.remove(LOGO, replaced);
+    return this.finishChange(providerId);
+  }
+
+  async removeLogo(providerId: string): Promise<Provider> {
+    const replaced = await this.providers.setLogoFile(this.database, providerId, null);
+    if (replaced) await this.files.remove(LOGO, replaced);
     return this.finishChange(providerId);
   }
 

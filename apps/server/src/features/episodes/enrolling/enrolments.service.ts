@@ -72,12 +72,7 @@ export class EnrolmentsService {
 
       await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolled');
       await this.planning.planEnrolled(tx, enrolmentId, staff.id);
-      await this.invites.issue(tx, {
-        userId,
-        enrolmentId,
-        purpose: 'patient',
-        channel: request.channel,
-      });
+      await this.invites.issue(tx, { userId, enrolmentId, channel: request.channel });
       return { enrolmentId };
     });
   }
@@ -95,7 +90,7 @@ export class EnrolmentsService {
       const channel = request.channel ?? earlier.channel;
       const { email, phone } = await this.users.get(tx, space.patientId);
       if (!(channel === 'email' ? email : phone)) throw new Refusal(noAddress);
-      await this.invites.issue(tx, { ...target, purpose: 'patient', channel });
+      await this.invites.issue(tx, { ...target, channel });
     });
   }
 

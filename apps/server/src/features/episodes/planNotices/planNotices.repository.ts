@@ -17,15 +17,14 @@ export interface PlanStanding extends Pick<
 @Injectable()
 export class PlanNoticesRepository {
   /** The patient, once joined, and the carers who complete tasks. After a discharge, every carer. */
-  async followerIds(db: Queryable, enrolmentId: string): Promise<string[]> {
-    const rows = await db.rows<{ id: string }>(
+  followerIds(db: Queryable, enrolmentId: string): Promise<string[]> {
+    return db.ids(
       `select users.id from space_members member
        join users on users.id = member.user_id
        where member.enrolment_id = $1 and users.status = 'active'
          and (member.can_complete_tasks or member.archived_at is not null)`,
       [enrolmentId]
     );
-    return rows.map((row) => row.id);
   }
 
   /** Returns nothing once the reader has lost their place in the space, or closed their account. */

@@ -36,17 +36,16 @@ export class DispatchesRepository {
     );
   }
 
-  async wasOnDutyToldSince(db: Queryable, alertId: string, since: Date): Promise<boolean> {
-    const dispatch = await db.first(
+  wasOnDutyToldSince(db: Queryable, alertId: string, since: Date): Promise<boolean> {
+    return db.exists(
       `select from dispatches where alert_id = $1 and reason <> 'escalation' and began_at > $2`,
       [alertId, since]
     );
-    return dispatch !== undefined;
   }
 
   /** A push, an escalation, or an SMS or e-mail whose reader's turn has come. */
-  async isAnythingDue(db: Queryable, now: Date): Promise<boolean> {
-    const due = await db.first(
+  isAnythingDue(db: Queryable, now: Date): Promise<boolean> {
+    return db.exists(
       `select where $1 >= least(
          (select min(push_due_at) from dispatches),
          (select min(due_at) from alert_escalations),
@@ -58,7 +57,6 @@ export class DispatchesRepository {
        )`,
       [now]
     );
-    return due !== undefined;
   }
 
   /** A new alert goes ahead of the escalations of old ones. */

@@ -12,8 +12,8 @@ export class EscalationsRepository {
   }
 
   /** Removes every escalation that is due, and returns the alerts that are still open. */
-  async takeDue(tx: Queryable, now: Date): Promise<string[]> {
-    const alerts = await tx.rows<{ id: string }>(
+  takeDue(tx: Queryable, now: Date): Promise<string[]> {
+    return tx.ids(
       `with due as (
          delete from alert_escalations
          where alert_id in (
@@ -25,6 +25,5 @@ export class EscalationsRepository {
        where alert.state = 'open'`,
       [now]
     );
-    return alerts.map((alert) => alert.id);
   }
 }

@@ -20,8 +20,8 @@ export class RespondersRepository {
   }
 
   /** Unacknowledged high alerts whose latest dispatch was not to whoever is on duty now. */
-  async alertsThatChangedHands(db: Queryable, providerId: string): Promise<string[]> {
-    const alerts = await db.rows<{ id: string }>(
+  alertsThatChangedHands(db: Queryable, providerId: string): Promise<string[]> {
+    return db.ids(
       `select alert.id
        from enrolments enrolment
        join alerts alert on alert.enrolment_id = enrolment.id
@@ -38,18 +38,16 @@ export class RespondersRepository {
          )`,
       [providerId]
     );
-    return alerts.map((alert) => alert.id);
   }
 
   /** Away or not: there is nobody after them. */
-  async adminIds(db: Queryable, alertId: string): Promise<string[]> {
-    const admins = await db.rows<{ id: string }>(
+  adminIds(db: Queryable, alertId: string): Promise<string[]> {
+    return db.ids(
       `select admin.id from alerts alert
        join enrolments enrolment on enrolment.id = alert.enrolment_id
        join users admin on admin.provider_id = enrolment.provider_id
        where alert.id = $1 and admin.role = 'admin' and admin.status = 'active'`,
       [alertId]
     );
-    return admins.map((admin) => admin.id);
   }
 }

@@ -47,14 +47,13 @@ export class LiveRepository {
   }
 
   /** Those of the users who are a patient on this pathway, or the carer of one. */
-  async followersAmong(db: Queryable, userIds: string[], pathwayId: string): Promise<string[]> {
-    const followers = await db.rows<{ id: string }>(
+  followersAmong(db: Queryable, userIds: string[], pathwayId: string): Promise<string[]> {
+    return db.ids(
       `select member.user_id as id from space_members member
        join enrolments enrolment on enrolment.id = member.enrolment_id
        where member.user_id = any($1) and enrolment.pathway_id = $2`,
       [userIds, pathwayId]
     );
-    return followers.map(({ id }) => id);
   }
 
   /** Leaves out a push whose alert has since been acknowledged, or pushed to them again. */

@@ -35,13 +35,12 @@ export class RecipientsRepository {
     );
   }
 
-  async onDutyFor(db: Queryable, enrolmentId: string): Promise<string[]> {
-    const responders = await db.rows<{ id: string }>(
+  onDutyFor(db: Queryable, enrolmentId: string): Promise<string[]> {
+    return db.ids(
       `select duty.user_id as id
        from enrolments enrolment join staff_on_duty duty using (assigned_staff_id)
        where enrolment.id = $1`,
       [enrolmentId]
     );
-    return responders.map((responder) => responder.id);
   }
 }

@@ -121,11 +121,8 @@ export class DraftsRepository {
     await tx.run('update pathways set revision = revision + 1 where id = $1', [pathwayId]);
   }
 
-  async isUnedited(db: Queryable, pathwayId: string): Promise<boolean> {
-    const pathway = await db.first('select from pathways where id = $1 and revision = 1', [
-      pathwayId,
-    ]);
-    return pathway !== undefined;
+  isUnedited(db: Queryable, pathwayId: string): Promise<boolean> {
+    return db.exists('select from pathways where id = $1 and revision = 1', [pathwayId]);
   }
 
   async save(

@@ -75,35 +75,26 @@ export class RehearsalService {
   ): Promise<string[][]> {
     const [first] = patients;
     if (!first) return [];
+    const { database } = this;
     const { watch } = rule;
     const ids = patients.map((patient) => patient.enrolmentId);
     const daysEarlier = (days: number): string => addDays(first.firstDate, -days);
 
     const { assessment } = watchedBy(definition, watch);
     if (assessment) {
-      const responses = await this.past.responses(
-        this.database,
-        ids,
-        first.firstDate,
-        assessment.id
-      );
+      const responses = await this.past.responses(database, ids, first.firstDate, assessment.id);
       return [...responses.values()].map((own) => responseAlertDates(rule, assessment, own));
     }
     if (watch.kind === 'reading' || watch.kind === 'rise') {
       const since = daysEarlier(watch.kind === 'rise' ? watch.days : 0);
-      const entries = await this.past.measurements(
-        this.database,
-        ids,
-        since,
-        typeOfField(watch.field)
-      );
+      const entries = await this.past.measurements(database, ids, since, typeOfField(watch.field));
       return patients.map((patient) =>
         readingAlertDates(rule, patient, entries.get(patient.enrolmentId) ?? [])
       );
     }
     if (watch.kind === 'no_reading') {
       const dates = await this.past.readingDates(
-        this.database,
+        database,
         ids,
         daysEarlier(rule.threshold),
         watch.type
@@ -112,7 +103,7 @@ export class RehearsalService {
         silenceAlertDates(rule, patient, dates.get(patient.enrolmentId) ?? [])
       );
     }
-    const days = await this.past.taskCounts(this.database, ids, daysEarlier(ADHERENCE_WINDOW_DAYS));
+    const days = await this.past.taskCounts(database, ids, daysEarlier(ADHERENCE_WINDOW_DAYS));
     return patients.map((patient) =>
       adherenceAlertDates(rule, patient, days.get(patient.enrolmentId) ?? [])
     );

@@ -10,7 +10,6 @@ export interface InviteTarget {
 }
 
 export interface NewInvite extends InviteTarget {
-  purpose: InvitePurpose;
   channel: Channel;
 }
 
@@ -28,10 +27,11 @@ interface InviteEnvelope extends Envelope {
 @Injectable()
 export class InvitesRepository {
   async insert(db: Queryable, invite: NewInvite, expiresAt: Date): Promise<string> {
+    const purpose: InvitePurpose = invite.enrolmentId ? 'patient' : 'staff';
     const { id } = await db.one<{ id: string }>(
       `insert into invites (user_id, enrolment_id, purpose, channel, expires_at)
        values ($1, $2, $3, $4, $5) returning id`,
-      [invite.userId, invite.enrolmentId, invite.purpose, invite.channel, expiresAt]
+      [invite.userId, invite.enrolmentId, purpose, invite.channel, expiresAt]
     );
     return id;
   }

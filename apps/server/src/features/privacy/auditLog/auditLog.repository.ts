@@ -31,12 +31,11 @@ export class AuditLogRepository {
     return toPage(rows, offset);
   }
 
-  async isAtProvider(db: Queryable, providerId: string, userId: string): Promise<boolean> {
-    const user = await db.first('select id from users where provider_id = $1 and id = $2', [
+  isAtProvider(db: Queryable, providerId: string, userId: string): Promise<boolean> {
+    return db.exists('select id from users where provider_id = $1 and id = $2', [
       providerId,
       userId,
     ]);
-    return user !== undefined;
   }
 
   /**

@@ -56,13 +56,12 @@ export class DeletionRepository {
     );
   }
 
-  async enrolmentIdsOf(db: Queryable, requests: DeletionRequest[]): Promise<string[]> {
-    const rows = await db.rows<{ id: string }>(
+  enrolmentIdsOf(db: Queryable, requests: DeletionRequest[]): Promise<string[]> {
+    return db.ids(
       `select id from enrolments
        where patient_id in (select user_id from deletion_requests where id = any($1))`,
       [requests.map(({ id }) => id)]
     );
-    return rows.map(({ id }) => id);
   }
 
   async page(db: Queryable, providerId: string, offset: number): Promise<Page<DeletionRequest>> {
@@ -89,12 +88,11 @@ export class DeletionRepository {
     return tx.first(`${PENDING_REQUESTS} and request.id = $1 for update of request`, [requestId]);
   }
 
-  async dueIds(db: Queryable, now: Date): Promise<string[]> {
-    const due = await db.rows<{ id: string }>(
+  dueIds(db: Queryable, now: Date): Promise<string[]> {
+    return db.ids(
       `select id from deletion_requests where state = 'pending' and purge_at <= $1 order by purge_at`,
       [now]
     );
-    return due.map((request) => request.id);
   }
 
   async setToken(db: Queryable, userId: string, channel: Channel, hash: Buffer): Promise<void> {
