@@ -28,6 +28,17 @@ import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { DraftsService } from './drafts.service';
 
+/**
+ * The API's description states every limit, but only the shape is checked here. The service checks
+ * the limits, because that needs the stored draft. `~standard` is the part of a schema that Nest uses.
+ */
+const draftBodySchema = {
+  '~standard': {
+    ...saveDraftRequestSchema['~standard'],
+    validate: shapeOf(saveDraftRequestSchema)['~standard'].validate,
+  },
+};
+
 @Controller('pathways')
 export class DraftsController {
   constructor(private readonly drafts: DraftsService) {}
@@ -67,7 +78,6 @@ export class DraftsController {
     return this.drafts.get(admin, pathwayId);
   }
 
-  /** The service checks the limits, because that needs the stored draft. */
   @Put(':pathwayId/draft')
   @Allow(ADMINS)
   @BodyLimit(5 * MEGABYTE)
@@ -75,7 +85,7 @@ export class DraftsController {
   save(
     @CurrentUser() admin: SignedInUser,
     @IdParam('pathwayId') pathwayId: string,
-    @Body({ schema: shapeOf(saveDraftRequestSchema) }) request: SaveDraftRequest
+    @Body({ schema: draftBodySchema }) request: SaveDraftRequest
   ): Promise<void> {
     return this.drafts.save(admin, pathwayId, request);
   }
