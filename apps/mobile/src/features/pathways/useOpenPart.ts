@@ -16,8 +16,9 @@ export function useOpenPart(draft: Draft): (id: string | null) => (() => void) |
     }
     const hasId = (item: { id: string }): boolean => item.id === id;
 
-    const stage = stages.find(hasId);
-    if (stage) return () => navigation.navigate('PathwayStage', { pathwayId, stageId: stage.id });
+    if (stages.some(hasId)) {
+      return () => navigation.navigate('PathwayStage', { pathwayId, stageId: id });
+    }
 
     const task = taskTemplates.find(hasId);
     if (task) return () => navigation.navigate('TaskTemplateForm', { draft, task });
@@ -26,10 +27,8 @@ export function useOpenPart(draft: Draft): (id: string | null) => (() => void) |
     if (item?.kind === 'article') return () => navigation.navigate('ArticleForm', { draft, item });
     if (item) return () => navigation.navigate('VideoForm', { draft, item });
 
-    const assessment = assessments.find(hasId);
-    if (assessment) {
-      return () =>
-        navigation.navigate('PathwayAssessment', { pathwayId, assessmentId: assessment.id });
+    if (assessments.some(hasId)) {
+      return () => navigation.navigate('PathwayAssessment', { pathwayId, assessmentId: id });
     }
 
     const rule = alertRules.find(hasId);

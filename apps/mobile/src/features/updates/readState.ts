@@ -2,10 +2,12 @@ import type { Update, UpdateReadRecord } from '@mendalong/shared/contracts/updat
 import { answerCount, isUnread } from '@mendalong/shared/rules/threads';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { pageAt } from '#services/api/query.ts';
+import { memberUpdatesQuery } from '#services/api/updates.ts';
 import { useSpace, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
-import { useRecentUpdates } from './useRecentUpdates';
+import { useKeptData } from '#store/useServerData.ts';
 
 /** All that are in the outbox: one that the server's copy already includes does no harm. */
 function useOwnReads(): UpdateReadRecord[] {
@@ -14,6 +16,12 @@ function useOwnReads(): UpdateReadRecord[] {
 
 export function useIsUnread(update: Update): boolean {
   return isUnread(update, useOwnReads());
+}
+
+/** The first page of the feed, which is kept fresh as one of the phone's offline copies. */
+export function useRecentUpdates(): Update[] {
+  const { enrolmentId } = useSpace();
+  return useKeptData(pageAt(memberUpdatesQuery(enrolmentId), 0)).data?.items ?? [];
 }
 
 export function useUnreadUpdates(): Update[] {

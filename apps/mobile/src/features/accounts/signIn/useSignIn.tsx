@@ -2,19 +2,22 @@ import type { LoginReply, SignedIn } from '@mendalong/shared/contracts/auth';
 import type { Branding } from '@mendalong/shared/contracts/profile';
 import { useRef, useState, type ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Row } from '#components/ui/Row.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
 import { refusalCode } from '#services/api/apiError.ts';
 import type { ApiClient } from '#services/api/client.ts';
 import { useStores } from '#store/hooks.ts';
 import type { Action } from '#store/useAction.ts';
 import { useSubmit } from '#store/useSubmit.ts';
 import { BirthDateSheet } from './components/BirthDateSheet';
-import { ProviderSheet } from './components/ProviderSheet';
 
 interface Answers {
   providerId?: string;
   dateOfBirth?: string;
 }
 
+/** The server asks for the provider when the details fit an account at more than one. */
 type Question =
   { about: 'provider'; providers: Branding[] } | { about: 'birthDate'; providerId?: string };
 
@@ -30,6 +33,7 @@ export function useSignIn<Typed extends FieldValues, Request extends Answers>(
   send: (api: ApiClient, request: Request) => Promise<LoginReply>,
   onSignedIn?: () => void
 ): SignIn {
+  const { t } = useTranslation();
   const { api, session } = useStores();
   const [question, setQuestion] = useState<Question | null>(null);
   const nextAnswers = useRef<Answers>({});
@@ -66,11 +70,16 @@ export function useSignIn<Typed extends FieldValues, Request extends Answers>(
   const questionSheet = (
     <>
       {question?.about === 'provider' && (
-        <ProviderSheet
-          providers={question.providers}
-          onChoose={(providerId) => submitWith({ providerId })}
-          onClose={close}
-        />
+        <Sheet title={t('signIn.chooseProvider')} onClose={close}>
+          {question.providers.map(({ id, name }) => (
+            <Row
+              key={id}
+              icon="business-outline"
+              title={name}
+              onPress={() => submitWith({ providerId: id })}
+            />
+          ))}
+        </Sheet>
       )}
       {question?.about === 'birthDate' && (
         <BirthDateSheet

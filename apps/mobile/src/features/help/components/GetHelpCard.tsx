@@ -1,23 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/ui/Card.tsx';
-import { Row } from '#components/ui/Row.tsx';
+import { SheetRow } from '#components/ui/SheetRow.tsx';
 import { HelpSheet } from './HelpSheet';
 
 export function GetHelpCard(): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
 
   return (
     <Card>
-      <Row
+      <SheetRow
         icon="call-outline"
         tone="error"
         title={t('help.title')}
         caption={t('help.summary')}
-        onPress={() => setOpen(true)}
+        sheet={(close) => <HelpSheet onClose={close} />}
       />
-      {isOpen && <HelpSheet onClose={() => setOpen(false)} />}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 
 /** What publishing does to a rule beyond what its sentence shows. Nothing for any other part. */
-export function RuleWarnings({ part }: { part: PathwayChange }): ReactElement {
+export function RuleWarnings({ part }: { part: PathwayChange }): ReactElement[] {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { isRescored, unwatchedChoices = [], droppedThresholds = 0, restoredThresholds = 0 } = part;
@@ -24,11 +24,5 @@ export function RuleWarnings({ part }: { part: PathwayChange }): ReactElement {
     warnings.push(t('publishing.restoredThresholds', { count: restoredThresholds }));
   }
 
-  return (
-    <>
-      {warnings.map((warning) => (
-        <Notice key={warning} tone="warning" message={warning} />
-      ))}
-    </>
-  );
+  return warnings.map((warning) => <Notice key={warning} tone="warning" message={warning} />);
 }

@@ -63,12 +63,7 @@ export function TaskTemplateForm({ route }: Props): ReactElement {
       itemId={task.id}
       form={form}
       edit={(checked) => saveItem('taskTemplates', checked)}
-      removal={
-        isSaved && {
-          kind: 'task',
-          edit: removeItem('taskTemplates', task.id),
-        }
-      }
+      removal={isSaved && { kind: 'task', edit: removeItem('taskTemplates', task.id) }}
     >
       <FormText control={control} name="title" label={t('pathwayForms.title')} />
       {/* Until a kind is picked, the chips show the one that follows from "Keeps its dates". */}

@@ -4,6 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
+import { thresholdLabel } from '#features/worklist/thresholds/components/ThresholdSheet.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { typedThresholdUnit, type TypedRule } from './typedRule';
 
@@ -14,14 +15,10 @@ export function ThresholdFields(): ReactElement {
   const { control } = useFormContext<TypedRule>();
   const watch = useWatch({ control, name: 'watch' });
 
-  function thresholdLabel(): string {
-    if (watch.kind === 'no_reading') return t('pathwayForms.daysWithout');
-    if (watch.kind === 'adherence') return t('thresholds.labelWithUnit', { unit: '%' });
-    const unit = typedThresholdUnit(watch, user);
-    return unit
-      ? t('thresholds.labelWithUnit', { unit: t(`readings.unit.${unit}`) })
-      : t('thresholds.label');
-  }
+  const label =
+    watch.kind === 'no_reading'
+      ? t('pathwayForms.daysWithout')
+      : thresholdLabel(watch.kind, typedThresholdUnit(watch, user), t);
 
   return (
     <>
@@ -36,12 +33,7 @@ export function ThresholdFields(): ReactElement {
           }))}
         />
       )}
-      <FormText
-        control={control}
-        name="threshold"
-        label={thresholdLabel()}
-        keyboardType={SIGNED_KEYBOARD}
-      />
+      <FormText control={control} name="threshold" label={label} keyboardType={SIGNED_KEYBOARD} />
     </>
   );
 }

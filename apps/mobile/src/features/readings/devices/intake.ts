@@ -25,8 +25,6 @@ import {
   type SentRecord,
 } from './sentRecord';
 
-export type { Result };
-
 export interface Outcome {
   /** Oldest first. */
   results: Result[];

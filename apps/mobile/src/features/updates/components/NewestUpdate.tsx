@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
-import { useUnreadUpdates } from '../readState';
-import { useRecentUpdates } from '../useRecentUpdates';
+import { useRecentUpdates, useUnreadUpdates } from '../readState';
 import { MemberUpdateCard } from './MemberUpdateCard';
 
 export function NewestUpdate(): ReactElement | null {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Choice } from '#components/ui/Choice.tsx';
 import { Stack } from '#components/ui/layout.ts';
-import { Row } from '#components/ui/Row.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
+import { SheetRow } from '#components/ui/SheetRow.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { useSavePreferences } from '../useSavePreferences';
@@ -13,17 +13,13 @@ import { useSavePreferences } from '../useSavePreferences';
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation();
   const { user } = useProfile();
-  const [isOpen, setOpen] = useState(false);
   return (
-    <>
-      <Row
-        icon="language-outline"
-        title={t('account.language')}
-        caption={t(`enrol.languages.${user.language}`)}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <LanguageSheet onClose={() => setOpen(false)} />}
-    </>
+    <SheetRow
+      icon="language-outline"
+      title={t('account.language')}
+      caption={t(`enrol.languages.${user.language}`)}
+      sheet={(close) => <LanguageSheet onClose={close} />}
+    />
   );
 }
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Chips } from '#components/ui/Chips.tsx';
 import { Field } from '#components/ui/Field.tsx';
-import { Row } from '#components/ui/Row.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
+import { SheetRow } from '#components/ui/SheetRow.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { useSavePreferences } from '../useSavePreferences';
@@ -15,17 +15,13 @@ import { useSavePreferences } from '../useSavePreferences';
 export function UnitsRow(): ReactElement {
   const { t } = useTranslation();
   const { user } = useProfile();
-  const [isOpen, setOpen] = useState(false);
   return (
-    <>
-      <Row
-        icon="scale-outline"
-        title={t('account.units')}
-        caption={UNIT_CHOICES.map(({ field }) => unitOf(field, user)).join(' · ')}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <UnitsSheet onClose={() => setOpen(false)} />}
-    </>
+    <SheetRow
+      icon="scale-outline"
+      title={t('account.units')}
+      caption={UNIT_CHOICES.map(({ field }) => unitOf(field, user)).join(' · ')}
+      sheet={(close) => <UnitsSheet onClose={close} />}
+    />
   );
 }
 
@@ -35,7 +31,7 @@ function UnitsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [changed, setChanged] = useState<Units>({});
   const save = useSavePreferences(changed, onClose);
   const nameOf = (unit: Unit): string =>
-    unit === 'kg' || unit === 'lb' ? t(`account.weightUnits.${unit}`) : unit;
+    unit === 'kg' || unit === 'lb' ? t(`account.weightUnits.${unit}`) : t(`readings.unit.${unit}`);
   return (
     <Sheet title={t('account.units')} onClose={onClose}>
       <Text ink="secondary">{t('account.unitsHint')}</Text>

@@ -6,9 +6,6 @@ import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { InviteCodeRow } from '#features/accounts/join/components/InviteCodeRow.tsx';
-import { CircleRow } from '#features/circle/components/CircleRow.tsx';
-import { NotificationSettingsRow } from '#features/notifications/components/NotificationSettingsRow.tsx';
 import { NotificationsOffNotice } from '#features/notifications/components/NotificationsOffNotice.tsx';
 import { DevicesRow } from '#features/readings/devices/components/DevicesRow.tsx';
 import { OwnRecordRows } from '#features/records/components/OwnRecordRows.tsx';
@@ -38,10 +35,23 @@ export function AccountScreen(): ReactElement {
       <NotificationsOffNotice />
       <RowGroup label={t(isStaff ? 'account.work' : 'account.care')}>
         <Row icon="business-outline" title={provider.name} caption={provider.monitoringHours} />
-        {isInSpace && <CircleRow />}
+        {isInSpace && (
+          <Row
+            icon="people-outline"
+            title={t('circle.title')}
+            caption={t('circle.rowCaption')}
+            onPress={() => navigation.navigate('CareCircle')}
+          />
+        )}
         {isInSpace && <DevicesRow />}
         {canSwitch && <SwitchSpaceRow />}
-        {!isStaff && <InviteCodeRow />}
+        {!isStaff && (
+          <Row
+            icon="mail-open-outline"
+            title={t('signIn.haveCode')}
+            onPress={() => navigation.navigate('InviteCode')}
+          />
+        )}
         {isStaff && (
           <Row
             icon="notifications-outline"
@@ -52,7 +62,14 @@ export function AccountScreen(): ReactElement {
         )}
       </RowGroup>
       <RowGroup label={t('account.settings')}>
-        {isInSpace && <NotificationSettingsRow />}
+        {isInSpace && (
+          <Row
+            icon="notifications-outline"
+            title={t('notificationSettings.title')}
+            caption={t('notificationSettings.summary')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
         <LanguageRow />
         <UnitsRow />
       </RowGroup>

@@ -1,10 +1,9 @@
 import { providerSchema } from '@mendalong/shared/contracts/profile';
 import { LOGO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/providerSettings';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '#components/ui/Button.tsx';
 import { Card } from '#components/ui/Card.tsx';
-import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { ConfirmButton } from '#components/ui/ConfirmButton.tsx';
 import { Inline } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { UploadButton } from '#components/ui/UploadButton.tsx';
@@ -20,17 +19,13 @@ export function LogoCard(): ReactElement {
   const { api } = useStores();
   const { provider } = useProfile();
   const onSaved = useProviderSaved();
-  const [isAsking, setAsking] = useState(false);
 
   const upload = useUpload(
     { url: LOGO_URL, kind: 'image', limitMegabytes: LOGO_LIMIT_MEGABYTES },
     providerSchema,
     onSaved
   );
-  const remove = useAction(async () => {
-    onSaved(await removeLogo(api));
-    setAsking(false);
-  });
+  const remove = useAction(() => removeLogo(api).then(onSaved));
 
   const hasLogo = provider.logoUrl !== null;
   return (
@@ -47,22 +42,16 @@ export function LogoCard(): ReactElement {
         {t('provider.logoHint', { limit: LOGO_LIMIT_MEGABYTES })}
       </Text>
       {hasLogo && (
-        <Button
+        <ConfirmButton
           small
-          variant="plain"
-          tone="error"
           icon="trash-outline"
           label={t('provider.removeLogo')}
-          onPress={() => setAsking(true)}
-        />
-      )}
-      {isAsking && (
-        <ConfirmSheet
-          title={t('provider.removeLogoTitle')}
-          body={t('provider.removeLogoBody')}
-          confirmLabel={t('provider.remove')}
-          action={remove}
-          onClose={() => setAsking(false)}
+          question={{
+            title: t('provider.removeLogoTitle'),
+            body: t('provider.removeLogoBody'),
+            confirmLabel: t('provider.remove'),
+            action: remove,
+          }}
         />
       )}
     </Card>

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { SheetRow } from '#components/ui/SheetRow.tsx';
 import { DischargeSheet } from './DischargeSheet';
 import { MoveStageSheet } from './MoveStageSheet';
 import { PauseSheet } from './PauseSheet';
 import { ReassignSheet } from './ReassignSheet';
 import { ResumeSheet } from './ResumeSheet';
-import { SheetRow } from './SheetRow';
 
 export function PatientActions({ patient }: { patient: PatientDetail }): ReactElement {
   const { enrolmentId } = patient;
@@ -24,8 +24,7 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
         <SheetRow
           icon="git-branch-outline"
           title={t('planChange.moveStage')}
-          sheet={MoveStageSheet}
-          patient={patient}
+          sheet={(close) => <MoveStageSheet patient={patient} onClose={close} />}
         />
       )}
       {isEnrolled && (
@@ -39,24 +38,21 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
         <SheetRow
           icon="pause-outline"
           title={t('planChange.pause')}
-          sheet={PauseSheet}
-          patient={patient}
+          sheet={(close) => <PauseSheet patient={patient} onClose={close} />}
         />
       )}
       {patient.isPaused && (
         <SheetRow
           icon="play-outline"
           title={t('planChange.resume')}
-          sheet={ResumeSheet}
-          patient={patient}
+          sheet={(close) => <ResumeSheet patient={patient} onClose={close} />}
         />
       )}
       {isEnrolled && (
         <SheetRow
           icon="swap-horizontal-outline"
           title={t('patient.reassign')}
-          sheet={ReassignSheet}
-          patient={patient}
+          sheet={(close) => <ReassignSheet patient={patient} onClose={close} />}
         />
       )}
       <Row
@@ -76,8 +72,7 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
           icon="exit-outline"
           tone="error"
           title={t('discharge.action')}
-          sheet={DischargeSheet}
-          patient={patient}
+          sheet={(close) => <DischargeSheet patient={patient} onClose={close} />}
         />
       )}
     </RowGroup>

@@ -24,13 +24,10 @@ import { useKeptData } from '#store/useServerData.ts';
 import { useSubmit } from '#store/useSubmit.ts';
 import { Wording } from './Wording';
 
-export interface AskedAbout {
+interface Props {
+  enrolmentId: string;
   item: EducationItem;
   question: ContentQuestion;
-}
-
-interface Props extends AskedAbout {
-  enrolmentId: string;
   onClose: () => void;
 }
 

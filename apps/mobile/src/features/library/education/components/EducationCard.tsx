@@ -14,10 +14,14 @@ import { Card } from '#components/ui/Card.tsx';
 import type { IconName } from '#components/ui/Icon.tsx';
 import { Wrap } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
+import { useOpenSheet } from '#components/ui/SheetHost.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { QuestionAndAnswer } from '#features/library/components/QuestionAndAnswer.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import type { Tone } from '#theme/theme.ts';
+import { AnswerQuestionSheet } from './AnswerQuestionSheet';
+import { Wording } from './Wording';
 
 const LOOKS: Record<ContentStatus, { icon: IconName; tone: Tone }> = {
   not_opened: { icon: 'eye-off-outline', tone: 'neutral' },
@@ -27,23 +31,37 @@ const LOOKS: Record<ContentStatus, { icon: IconName; tone: Tone }> = {
 };
 
 interface Props {
+  enrolmentId: string;
   item: EducationItem;
-  onAnswer: (question: ContentQuestion) => void;
-  onRead: (wording: ContentWording) => void;
 }
 
-export function EducationCard({ item, onAnswer, onRead }: Props): ReactElement {
+export function EducationCard({ enrolmentId, item }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const openSheet = useOpenSheet();
   // A question waits for staff even after the patient has marked the item as understood.
   const status = item.questions.some(isUnanswered) ? 'question' : item.status;
+
+  function read(wording: ContentWording): void {
+    openSheet((close) => (
+      <Sheet title={wording.title} onClose={close}>
+        <Wording wording={wording} />
+      </Sheet>
+    ));
+  }
+
+  function answer(question: ContentQuestion): void {
+    const asked = { enrolmentId, item, question };
+    openSheet((close) => <AnswerQuestionSheet {...asked} onClose={close} />);
+  }
+
   return (
     <Card>
       <Row
         icon={CONTENT_ICONS[item.kind]}
         title={item.title}
         caption={t('education.released', { date: format.date(item.releasedOn) })}
-        onPress={() => onRead(item)}
+        onPress={() => read(item)}
       >
         {!item.isInLibrary && (
           <Text variant="small" ink="secondary">
@@ -71,13 +89,13 @@ export function EducationCard({ item, onAnswer, onRead }: Props): ReactElement {
           tone="neutral"
           title={t(`education.earlier.${earlier.status}`)}
           caption={format.dateTime(earlier.statusChangedAt)}
-          onPress={() => onRead(earlier)}
+          onPress={() => read(earlier)}
         />
       ))}
       {item.questions.map((question) => (
         <QuestionAndAnswer key={question.id} question={question}>
           {isUnanswered(question) && (
-            <Button small label={t('education.answer')} onPress={() => onAnswer(question)} />
+            <Button small label={t('education.answer')} onPress={() => answer(question)} />
           )}
         </QuestionAndAnswer>
       ))}

@@ -1,19 +1,15 @@
-import type { ContentWording } from '@mendalong/shared/contracts/library';
 import { countUnderstood } from '@mendalong/shared/rules/library';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/ui/Card.tsx';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { ListScreen } from '#components/ui/ListScreen.tsx';
 import { ProgressBar } from '#components/ui/ProgressBar.tsx';
-import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { educationQuery } from '#services/api/library.ts';
 import { useServerData } from '#store/useServerData.ts';
-import { AnswerQuestionSheet, type AskedAbout } from '../components/AnswerQuestionSheet';
 import { EducationCard } from '../components/EducationCard';
-import { Wording } from '../components/Wording';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;
 
@@ -21,8 +17,6 @@ export function PatientEducationScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const { enrolmentId } = route.params;
   const education = useServerData(educationQuery(enrolmentId));
-  const [answering, setAnswering] = useState<AskedAbout | null>(null);
-  const [reading, setReading] = useState<ContentWording | null>(null);
 
   const { understood, total } = countUnderstood(education.data ?? []);
   const summary = t('education.understoodOf', { understood, total });
@@ -35,38 +29,18 @@ export function PatientEducationScreen({ route }: Props): ReactElement {
   );
 
   return (
-    <>
-      <ListScreen
-        source={education}
-        header={header}
-        keyOf={(item) => item.id}
-        renderItem={(item) => (
-          <EducationCard
-            item={item}
-            onAnswer={(question) => setAnswering({ item, question })}
-            onRead={setReading}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon="book-outline"
-            title={t('education.emptyTitle')}
-            body={t('education.emptyBody')}
-          />
-        }
-      />
-      {answering && (
-        <AnswerQuestionSheet
-          enrolmentId={enrolmentId}
-          {...answering}
-          onClose={() => setAnswering(null)}
+    <ListScreen
+      source={education}
+      header={header}
+      keyOf={(item) => item.id}
+      renderItem={(item) => <EducationCard enrolmentId={enrolmentId} item={item} />}
+      empty={
+        <EmptyState
+          icon="book-outline"
+          title={t('education.emptyTitle')}
+          body={t('education.emptyBody')}
         />
-      )}
-      {reading && (
-        <Sheet title={reading.title} onClose={() => setReading(null)}>
-          <Wording wording={reading} />
-        </Sheet>
-      )}
-    </>
+      }
+    />
   );
 }

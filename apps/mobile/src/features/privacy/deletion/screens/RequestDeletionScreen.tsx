@@ -1,9 +1,8 @@
 import { DAYS_BEFORE_PURGE } from '@mendalong/shared/contracts/deletion';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '#components/ui/Button.tsx';
 import { Card } from '#components/ui/Card.tsx';
-import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
+import { ConfirmButton } from '#components/ui/ConfirmButton.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
@@ -17,7 +16,6 @@ export function RequestDeletionScreen(): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
   const { user, provider } = useProfile();
-  const [isConfirming, setConfirming] = useState(false);
   const audience = user.role === 'admin' ? 'staff' : user.role;
 
   const request = useAction(async () => {
@@ -50,21 +48,17 @@ export function RequestDeletionScreen(): ReactElement {
           </Text>
         </Card>
       </Stack>
-      <Button
-        tone="error"
+      <ConfirmButton
+        variant="filled"
         label={t('account.requestDeletion')}
-        onPress={() => setConfirming(true)}
+        question={{
+          title: t('deletion.confirmTitle'),
+          body: t('deletion.confirmBody'),
+          confirmLabel: t('deletion.confirm'),
+          cancelLabel: t('deletion.keep'),
+          action: request,
+        }}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('deletion.confirmTitle')}
-          body={t('deletion.confirmBody')}
-          confirmLabel={t('deletion.confirm')}
-          cancelLabel={t('deletion.keep')}
-          action={request}
-          onClose={() => setConfirming(false)}
-        />
-      )}
     </Screen>
   );
 }

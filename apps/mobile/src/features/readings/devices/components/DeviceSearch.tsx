@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { Spinner } from '#components/ui/Pending.tsx';
-import type { NearbyDevice } from '#services/bluetooth/nearbyDevices.ts';
+import { faultOf, type BluetoothFault } from '#services/bluetooth/bluetooth.ts';
+import { searchForDevices, type NearbyDevice } from '#services/bluetooth/nearbyDevices.ts';
+import { useStores } from '#store/hooks.ts';
 import type { Action } from '#store/useAction.ts';
-import { useDeviceSearch } from '../useDeviceSearch';
 import { FaultHelp } from './FaultHelp';
 import { NearbyList } from './NearbyList';
 import { Waiting } from './Waiting';
@@ -14,11 +15,25 @@ interface Props {
   onRetry: () => void;
 }
 
+/** Searches once, from when it mounts. */
 export function DeviceSearch({ choose, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
-  const { nearby, isOver, fault } = useDeviceSearch();
+  const { bluetooth } = useStores().device;
+  const [nearby, setNearby] = useState<NearbyDevice[]>([]);
+  const [isOver, setOver] = useState(false);
+  const [fault, setFault] = useState<BluetoothFault>();
+
+  useEffect(() => {
+    const search = new AbortController();
+    const onNearby = (found: NearbyDevice): void => setNearby((before) => [...before, found]);
+    searchForDevices(bluetooth, { onNearby, signal: search.signal })
+      .catch((error) => setFault(faultOf(error)))
+      .finally(() => setOver(true));
+    return () => search.abort();
+  }, [bluetooth]);
 
   if (fault) return <FaultHelp fault={fault} onRetry={onRetry} />;
+  if (isOver && nearby.length === 0) return <FaultHelp fault="notFound" onRetry={onRetry} />;
   if (nearby.length === 0) {
     return (
       <Waiting icon="bluetooth" title={t('devices.searching')} body={t('devices.howToPair')} />

@@ -6,7 +6,7 @@ import { Text } from '#components/ui/Text.tsx';
 import { OutOfRangeSheet } from '#features/readings/measurements/components/OutOfRangeSheet.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
-import type { Result } from '../intake';
+import type { Result } from '../deviceWriter';
 import { SavedReading } from './SavedReading';
 
 export function Results({ results }: { results: Result[] }): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Card } from '#components/ui/Card.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
@@ -15,8 +16,8 @@ import {
   useHealthStoreName,
   useRunImport,
 } from '../useHealthImport';
+import { ByHandButton, SettingsButton } from './helpButtons';
 import { ImportedSoFar } from './ImportedSoFar';
-import { StoreMissingNotice } from './StoreMissingNotice';
 
 export function HealthStoreCard(): ReactElement | null {
   const { t } = useTranslation();
@@ -45,7 +46,10 @@ export function HealthStoreCard(): ReactElement | null {
     return (
       <Card>
         <Row icon="heart-outline" title={store} />
-        <StoreMissingNotice availability={availability} />
+        <Notice tone="info" message={t(`healthStore.${availability}`, { store })}>
+          {availability === 'needsUpdate' && <SettingsButton label={t('healthStore.update')} />}
+          <ByHandButton />
+        </Notice>
       </Card>
     );
   }

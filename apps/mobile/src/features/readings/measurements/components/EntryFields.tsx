@@ -8,12 +8,13 @@ import {
 } from '@mendalong/shared/readings/catalogue';
 import { isWholeUnit } from '@mendalong/shared/readings/units';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormText } from '#components/ui/formFields.tsx';
+import { FormChips, FormText, useBoundField } from '#components/ui/formFields.tsx';
+import { MomentField, type MomentFieldProps } from '#components/ui/MomentField.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';
+import { useConnection } from '#store/hooks.ts';
 import type { EntryValues } from '../entryValues';
-import { FormMoment } from './FormMoment';
 import { SleepTimes } from './SleepTimes';
 
 const QUALITIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
@@ -71,4 +72,17 @@ export function EntryFields({ type, control }: Props): ReactElement {
       />
     </>
   );
+}
+
+interface MomentProps extends Pick<MomentFieldProps, 'label' | 'mode'> {
+  control: Control<EntryValues>;
+  name: `measuredAt.${MeasurementType}`;
+}
+
+/** Follows the clock until a moment is picked. */
+function FormMoment({ control, name, ...field }: MomentProps): ReactElement {
+  const now = useConnection(({ lastTick }) => lastTick);
+  const { onChange, error } = useBoundField({ control, name });
+  const value = useWatch({ control, name }) ?? new Date(now);
+  return <MomentField {...field} value={value} onChange={onChange} error={error} />;
 }

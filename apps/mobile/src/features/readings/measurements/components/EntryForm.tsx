@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { ConfirmButton } from '#components/ui/ConfirmButton.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
 import { hasAdviceAtOnce } from '#features/help/useAdviceOn.ts';
@@ -18,7 +19,6 @@ import { useAction } from '#store/useAction.ts';
 import { blankValues, fieldsOf, valuesOf, type EntryValues } from '../entryValues';
 import { readEntry } from '../readEntry';
 import { useEntryWriter } from '../useEntryWriter';
-import { DeleteEntryButton } from './DeleteEntryButton';
 import { EarlyDateSheet } from './EarlyDateSheet';
 import { EntryFields } from './EntryFields';
 import { OutOfRangeSheet } from './OutOfRangeSheet';
@@ -103,7 +103,18 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
         disabled={original !== undefined && !isDirty}
         action={save}
       />
-      {original && <DeleteEntryButton entry={original} action={remove} />}
+      {original && (
+        <ConfirmButton
+          icon="trash-outline"
+          label={t('entry.delete')}
+          question={{
+            title: t('entry.deleteTitle'),
+            body: t('entry.deleteBody', { amount: amounts.ofMeasurement(original) }),
+            confirmLabel: t('entry.confirmDelete'),
+            action: { ...remove, run: () => remove.run(original) },
+          }}
+        />
+      )}
       {earlyEntry && (
         <EarlyDateSheet
           date={earlyEntry.date}

@@ -24,7 +24,8 @@ export function EntryRow({ entry, isReplaced, onPress }: Props): ReactElement {
   const isUnsent = useUnsentEntry(entry.clientId ?? '') !== undefined;
   const { type, date, start, end, quality, source, carerName, deviceName } = entry;
 
-  const when = end || isOnePerDay(type) ? format.date(date) : format.readingTime(date, start);
+  const showsDateOnly = type === 'sleep' || isOnePerDay(type);
+  const when = showsDateOnly ? format.date(date) : format.readingTime(date, start);
   const caption = `${t(`readings.type.${type}`)} · ${when}`;
 
   function night(wakeTime: string): string {

@@ -1,8 +1,7 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { Question } from '@mendalong/shared/contracts/questions';
-import type { SetThresholdRequest } from '@mendalong/shared/contracts/thresholds';
 import { alertingIds, breakingOptions } from '@mendalong/shared/rules/alertingChoices';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
@@ -11,20 +10,12 @@ import { Text } from '#components/ui/Text.tsx';
 import { AlertingChoices } from '#features/worklist/alerts/components/AlertingChoices.tsx';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { useSubmit } from '#store/useSubmit.ts';
+import type { RuleSheetProps } from './ThresholdSheet';
 
-interface Props {
-  enrolmentId: string;
-  /** As other patients have it. */
-  rule: AlertRule;
-  /** As it now stands for this patient. */
-  ownRule: AlertRule;
+interface Props extends RuleSheetProps {
   question: Question;
   /** The rest of this patient's rules. */
   otherRules: AlertRule[];
-  onSave: (request: SetThresholdRequest) => Promise<void>;
-  onClose: () => void;
-  /** More buttons. */
-  children: ReactNode;
 }
 
 export function ChoicesSheet({

@@ -22,13 +22,12 @@ import { useProfile } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { useSubmit } from '#store/useSubmit.ts';
 
-interface Props {
+export interface RuleSheetProps {
   enrolmentId: string;
-  /** As other patients have it. */
+  /** The rule without this patient's own threshold. */
   rule: AlertRule;
-  /** As it now stands for this patient. */
+  /** The rule as it applies to this patient. */
   ownRule: AlertRule;
-  sentence: string;
   onSave: (request: SetThresholdRequest) => Promise<void>;
   onClose: () => void;
   /** More buttons. */
@@ -43,7 +42,7 @@ export function ThresholdSheet({
   onSave,
   onClose,
   children,
-}: Props): ReactElement {
+}: RuleSheetProps & { sentence: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const reader = useReader();
@@ -68,7 +67,7 @@ export function ThresholdSheet({
       <FormText
         control={form.control}
         name="threshold"
-        label={labelOf(rule.watch, unit, t)}
+        label={thresholdLabel(rule.watch.kind, unit, t)}
         hint={t('thresholds.usual', { amount: describeAmount(rule.watch, rule.threshold, reader) })}
         keyboardType={rule.threshold < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
       />
@@ -78,7 +77,7 @@ export function ThresholdSheet({
   );
 }
 
-function labelOf({ kind }: Watch, unit: Unit | null, t: TFunction): string {
+export function thresholdLabel(kind: Watch['kind'], unit: Unit | null, t: TFunction): string {
   if (unit) return t('thresholds.labelWithUnit', { unit: t(`readings.unit.${unit}`) });
   if (kind === 'no_reading') return t('thresholds.labelWithUnit', { unit: t('thresholds.days') });
   if (kind === 'adherence') return t('thresholds.labelWithUnit', { unit: '%' });
