@@ -15,7 +15,7 @@ import { PendingAssessmentsView } from '#features/today/components/PendingAssess
 import { StageHero } from '#features/today/components/StageHero.tsx';
 import { DoneCountView, TaskListView } from '#features/today/components/TaskList.tsx';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
-import { Removed } from '../components/Removed';
+import { Removed } from '../components/RemovedFromDraft';
 import { PART_ICONS } from '../partIcons';
 import { useOpenPart } from '../useOpenPart';
 import { previewDay } from './previewDay';

@@ -10,7 +10,7 @@ import { useAction } from '#store/useAction.ts';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { QuestionList } from '../components/QuestionList';
 import { RemoveButton } from '../components/RemoveButton';
-import { Removed } from '../components/Removed';
+import { Removed } from '../components/RemovedFromDraft';
 import { WithDraft } from '../components/WithDraft';
 import { removeItem } from '../edits';
 import { PART_ICONS } from '../partIcons';

@@ -8,7 +8,7 @@ import { Row } from '#components/ui/Row.tsx';
 import { useAction } from '#store/useAction.ts';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { RemoveButton } from '../components/RemoveButton';
-import { Removed } from '../components/Removed';
+import { Removed } from '../components/RemovedFromDraft';
 import { StageItems } from '../components/StageItems';
 import { WithDraft } from '../components/WithDraft';
 import { PART_ICONS } from '../partIcons';

@@ -15,7 +15,7 @@ import {
   YESTERDAY,
 } from '#dev/testing/household.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
-import { countUnsent, leavePhone } from '#features/sync/leavePhone.ts';
+import { countUnsent, leavePhone } from '#features/sync/eraseAndSignOut.ts';
 import { sharersOf } from './ownership';
 
 const server = serverForTests();

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
-import { countUnsent, leavePhone } from '#features/sync/leavePhone.ts';
+import { countUnsent, leavePhone } from '#features/sync/eraseAndSignOut.ts';
 import { useStores } from '#store/hooks.ts';
 import { retireToken } from '#store/retiredToken.ts';
 import { useAction } from '#store/useAction.ts';

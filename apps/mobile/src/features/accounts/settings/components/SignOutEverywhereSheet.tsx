@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
-import { countUnsent, leavePhone } from '#features/sync/leavePhone.ts';
+import { countUnsent, leavePhone } from '#features/sync/eraseAndSignOut.ts';
 import { endAllSessions } from '#services/api/account.ts';
 import { useOutbox, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';

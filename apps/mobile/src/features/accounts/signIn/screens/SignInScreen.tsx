@@ -15,7 +15,7 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { UrgentUnsentNotice } from '#features/help/components/UrgentUnsentNotice.tsx';
-import { FarewellNotice } from '#features/privacy/deletion/components/FarewellNotice.tsx';
+import { FarewellNotice } from '#features/privacy/deletion/components/DeletionRequestedNotice.tsx';
 import { logIn, signInOptionsQuery } from '#services/api/auth.ts';
 import { useSession } from '#store/hooks.ts';
 import { useServerData } from '#store/useServerData.ts';

@@ -7,7 +7,7 @@ import { Stack } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { leavePhone } from '#features/sync/leavePhone.ts';
+import { leavePhone } from '#features/sync/eraseAndSignOut.ts';
 import { requestDeletion } from '#services/api/deletion.ts';
 import { useProfile, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';

@@ -8,7 +8,7 @@ import { useStores } from '#store/hooks.ts';
 import type { Action } from '#store/useAction.ts';
 import { FaultHelp } from './FaultHelp';
 import { NearbyList } from './NearbyList';
-import { Waiting } from './Waiting';
+import { Waiting } from './BluetoothProgress';
 
 interface Props {
   choose: Action<[NearbyDevice]>;

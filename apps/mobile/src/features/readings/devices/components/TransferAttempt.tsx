@@ -11,9 +11,9 @@ import { useTransfer } from '../useTransfer';
 import { ChangeUser, type UserChange } from './ChangeUser';
 import { FaultHelp } from './FaultHelp';
 import { ManualEntryButton } from './ManualEntryButton';
-import { Strangers } from './Strangers';
+import { Strangers } from './SimilarDevices';
 import { TransferOutcome } from './TransferOutcome';
-import { Waiting } from './Waiting';
+import { Waiting } from './BluetoothProgress';
 import { WaitingNotices } from './WaitingNotices';
 import { WhoseQuestion } from './WhoseQuestion';
 

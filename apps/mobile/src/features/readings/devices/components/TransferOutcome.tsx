@@ -9,7 +9,7 @@ import type { Outcome } from '../intake';
 import { useDangerousRecords } from '../useDangerousRecords';
 import type { UserChange } from './ChangeUser';
 import { DangerNotice } from './DangerNotice';
-import { Decided } from './Decided';
+import { Decided } from './IntakeSummary';
 import { NoReading } from './NoReading';
 import { OtherUsers } from './OtherUsers';
 
