@@ -35,7 +35,7 @@ export async function leaveSpace(
   const spaces = profile.spaces.filter((space) => space.enrolmentId !== enrolmentId);
   await takeProfile({ ...profile, spaces });
 
-  // They know that the space has gone. Its banner stays only to list entries that were not saved.
+  // A carer who chose to leave needs the banner only if it lists entries that were lost.
   const { untold, dismiss } = lostSpaces.getState();
   const lost = untold.find((space) => space.patientName === patientName);
   if (lost?.unsent.length === 0) dismiss(lost);

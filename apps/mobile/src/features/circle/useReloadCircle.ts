@@ -1,7 +1,7 @@
 import { circleQuery } from '#services/api/circle.ts';
 import { useSpace, useStores } from '#store/hooks.ts';
 
-/** For use after a change, which a reply that is already on its way may lack. */
+/** Fetches the circle after a change. A request that was already under way may have missed it. */
 export function useReloadCircle(): () => Promise<void> {
   const { cache } = useStores();
   const { enrolmentId } = useSpace();

@@ -14,7 +14,7 @@ export interface ShownAdvice extends StandingAdvice {
   isUnsent: boolean;
 }
 
-/** Of one space. */
+/** The part of the outbox that belongs to one space. */
 type OwnEntries = Pick<Outbox, 'entries' | 'isStalled'>;
 
 /** The server's advice as of `askedAt`, with this phone's entries and dismissals laid over it. */
@@ -23,16 +23,16 @@ export function standingAdvice(
   askedAt: number,
   { entries, isStalled }: OwnEntries
 ): ShownAdvice[] {
-  const laid = entries.filter((entry) => isUnsent(entry) || isMissingFromCopy(entry, askedAt));
+  const notInCopy = entries.filter((entry) => isUnsent(entry) || isMissingFromCopy(entry, askedAt));
   const dismissals = entries
     .map(({ record }) => record)
     .filter((record) => record.kind === 'advice_dismissal');
-  return withOwnAdvice(served, { entries: laid, isStalled }).filter(
+  return withOwnAdvice(served, { entries: notInCopy, isStalled }).filter(
     (advice) => !dismissals.some((dismissal) => hasKey(advice, dismissal))
   );
 }
 
-/** The advice on these entries alone, whatever has become of it since. */
+/** The advice on these entries only, including any that has since been dismissed. */
 export function adviceOnEntries(
   served: StandingAdvice[],
   clientIds: string[],
@@ -47,7 +47,7 @@ export function adviceOnEntries(
   return withOwnAdvice(confirmed, { ...own, entries });
 }
 
-/** Lets a screen follow the advice without being drawn again for every tick. */
+/** Whether an entry can change the advice. Screens watch only these, so a tick redraws nothing. */
 export function bearsOnAdvice(entry: OutboxEntry): boolean {
   return (
     Boolean(entry.warning ?? typedReadingId(entry)) || entry.record.kind === 'advice_dismissal'
@@ -62,7 +62,7 @@ export function keyOf({ entryId, rule, value }: StandingAdvice): AdviceKey {
   return { entryId, ruleId: rule.id, value };
 }
 
-/** One for each rule, the most urgent first. A rule with no words never leads one that has them. */
+/** The latest advice of each rule, most urgent first. Rules with no advice text come last. */
 function withOwnAdvice(served: StandingAdvice[], own: OwnEntries): ShownAdvice[] {
   const latest = mostUrgentFirst(
     latestOfEachRule([
@@ -87,7 +87,7 @@ function ownAdvice({ entries, isStalled }: OwnEntries): ShownAdvice[] {
             isUnsent: isUnsent(entry),
           }));
       })
-      // The server judges a reading that arrives together with its correction only as corrected.
+      // If a reading and its correction are sent together, the server judges only the correction.
       .filter((advice) => !(advice.isCorrected && advice.isUnsent))
   );
 }

@@ -16,7 +16,7 @@ export function useAdviceOn(clientIds: string[]): ShownAdvice[] {
   return adviceOnEntries(served, clientIds, { entries, isStalled });
 }
 
-/** Whether an entry that has just been added needs such a screen. */
+/** Whether a new entry has advice to show. Advice with no text is shown only when offline. */
 export function hasAdviceAtOnce({ connection, outbox }: Stores, clientId: string): boolean {
   const entry = outbox.getState().entries.find(({ record }) => record.clientId === clientId);
   if (!entry?.warning) return false;

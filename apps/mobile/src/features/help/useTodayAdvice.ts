@@ -11,7 +11,7 @@ export interface AdvisedSpace {
   hasEmergencyAdvice: boolean;
 }
 
-/** All advice in the open space, and what is urgent in the user's others. A space with none is left out. */
+/** All advice in the open space, and urgent advice in the others. Omits a space with none. */
 export function useTodayAdvice(): AdvisedSpace[] {
   const openSpace = useSpace();
   const others = useProfile().spaces.filter((space) => space.enrolmentId !== openSpace.enrolmentId);

@@ -2,11 +2,11 @@ import { isSafeLink } from '@mendalong/shared/rules/library';
 import { Lexer, Tokenizer, type Token, type Tokens } from 'marked';
 import { pastedToMarkdown } from './pastedText';
 
-/** Not `# of tablets`, where the sign means "number". */
+/** Matches a heading, but not `# of tablets`, where the sign means "number". */
 const HEADING = /^ {0,3}(#(?! +\p{Ll})|#{2,6}) +(.+)/u;
-/** Not `> 2 kg`. */
+/** Matches a quotation, but not `> 2 kg`. */
 const QUOTATION = /^> +[*¡¿]*\p{Lu}.*(?:\n>.*)*/u;
-/** Not a lone `-` or `=` under a line. */
+/** Matches a heading's underline, but not a lone `-` or `=` under a line. */
 const UNDERLINE = /[-=]{3}\s*$/;
 /** The bars at the ends of a table's row, and those inside a cell. */
 const NOT_BETWEEN_CELLS = /^ *\||\\\||\| *$/g;
@@ -48,7 +48,7 @@ class ClinicalTokenizer extends Tokenizer {
     return UNDERLINE.test(raw) ? super.lheading(source) : undefined;
   }
 
-  /** Keeps its signs, since `> Two pillows` looks just like a quotation. */
+  /** Keeps the `>`, because `> Two pillows` may mean "more than two pillows". */
   override blockquote(source: string): Tokens.Blockquote | undefined {
     const [raw] = QUOTATION.exec(source) ?? [];
     return raw ? { type: 'blockquote', raw, text: raw, tokens: this.lexer.inline(raw) } : undefined;

@@ -49,7 +49,7 @@ export function useMemberNotifications(): void {
     notifications.setState({ tap: null });
     if (space && space.enrolmentId !== enrolmentId) {
       askBefore(() => {
-        // That space gets a navigator of its own, which finds the tap waiting.
+        // Switching spaces mounts a new navigator, so the tap is put back for it to handle.
         session.getState().chooseSpace(space.enrolmentId);
         notifications.setState({ tap });
       });

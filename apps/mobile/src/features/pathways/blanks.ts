@@ -61,7 +61,7 @@ export function blankQuestion(id: string): Question {
   return { id, type: 'single', text: '', required: true, weight: 1, options: [] };
 }
 
-/** Its threshold is never shown: a clinician has to choose one. */
+/** The form leaves this threshold empty, so that a clinician has to choose one. */
 export function blankRule(id: string): AlertRule {
   return {
     id,

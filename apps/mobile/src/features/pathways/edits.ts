@@ -66,7 +66,7 @@ export function swapItems(list: ListName, oneId: string, otherId: string): Edit 
   }));
 }
 
-/** Changes some fields of the assessment as it now stands, so that its other parts are left alone. */
+/** Changes only some fields of the latest assessment, so that other edits to it are kept. */
 export function editAssessment(
   opened: Assessment,
   change: (assessment: Assessment) => Partial<Assessment>

@@ -37,7 +37,7 @@ export function removeStage(stageId: string): Edit {
   }));
 }
 
-/** Stages go by their first days, so two neighbours trade days. Each keeps its length and its items. */
+/** Swaps two neighbouring stages by moving their days. Each keeps its length and its items. */
 export function swapStages(earlierId: string, laterId: string): Edit {
   return editDefinition((definition) => {
     const position = definition.stages.findIndex(({ id }) => id === earlierId);

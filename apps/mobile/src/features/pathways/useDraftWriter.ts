@@ -14,8 +14,8 @@ interface DraftWriter {
 }
 
 /**
- * Changes are made on the revision that the administrator has seen. Once they have been told of a
- * later one, trying again puts their change on top of that, so neither person's work is lost.
+ * Saves on the revision that the administrator has seen. If a colleague has saved since, it is
+ * refused once. Trying again applies the change to the new revision, so nobody's work is lost.
  */
 export function useDraftWriter(shown: Draft): DraftWriter {
   const { api, cache } = useStores();

@@ -1,7 +1,7 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { useNavigation } from '@react-navigation/native';
 
-/** Finds the way to the screen that edits an item. There is none to an item that has been removed. */
+/** Gives a function that opens an item's editor, or undefined if the item has been removed. */
 export function useOpenPart(draft: Draft): (id: string | null) => (() => void) | undefined {
   const navigation = useNavigation();
   const { stages, taskTemplates, contentItems, assessments, alertRules } = draft.definition;
@@ -9,7 +9,7 @@ export function useOpenPart(draft: Draft): (id: string | null) => (() => void) |
 
   return (id) => {
     if (id === null) {
-      // With no stages, that is what is wrong with the pathway as a whole, and not its name.
+      // Null means the pathway itself. If it has no stages, the name form cannot fix its problem.
       return stages.length > 0
         ? () => navigation.navigate('PathwayNameForm', { draft })
         : undefined;

@@ -6,7 +6,7 @@ export interface SmallCorrections {
   toggle: (draft: Draft, id: string) => void;
 }
 
-/** The ticks lapse with a later revision, in which a colleague may have changed much more. */
+/** The ticks are cleared by a new revision, because a colleague may have changed much more. */
 export function useSmallCorrections(): SmallCorrections {
   const [ticked, setTicked] = useState<{ revision: number; ids: string[] }>();
 

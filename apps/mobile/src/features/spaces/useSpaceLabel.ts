@@ -5,7 +5,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { useSession } from '#store/hooks.ts';
 import { hasSeveralSpaces } from '#store/session.ts';
 
-/** Says whose space this is. Null for a patient with only their own, who cannot be in doubt. */
+/** Says whose space this is. Null for a patient who has only one space. */
 export function useSpaceLabel(
   space: SpaceSummary | undefined
 ): { icon: IconName; text: string } | null {

@@ -27,7 +27,7 @@ export function useUnreadElsewhere(): SpaceSummary[] {
   );
 }
 
-/** The same in words, for whatever opens the switcher. */
+/** A sentence about unread messages in other spaces, if there are any. */
 export function useUnreadNews(): string | undefined {
   const { t } = useTranslation();
   const [space, ...more] = useUnreadElsewhere();

@@ -3,15 +3,15 @@ import { waitingAnywhere } from '#features/readings/devices/ownership.ts';
 import type { Stores } from '#store/createStores.ts';
 import { isUnsent } from '#store/outboxEntry.ts';
 
-/** What leaving would lose: unsent entries, and a device's readings that wait for an answer. */
+/** What signing out would lose: unsent entries, and a device's readings that need an answer. */
 export function countUnsent(stores: Stores): number {
   const { entries, unreadable } = stores.outbox.getState();
   const readings = waitingAnywhere(householdOf(stores));
   return entries.filter(isUnsent).length + unreadable.length + readings.length;
 }
 
-/** Unlike a sign-in that expires, this leaves no entries waiting for the user's return. */
-export async function leavePhone({ deviceRecords, outbox, session }: Stores): Promise<void> {
+/** Also erases unsent entries. A sign-in that merely expires keeps them. */
+export async function eraseAndSignOut({ deviceRecords, outbox, session }: Stores): Promise<void> {
   await outbox.getState().remove(outbox.getState().entries);
   await outbox.getState().removeUnreadable(outbox.getState().unreadable);
   await deviceRecords.getState().erase();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '#store/hooks.ts';
 import type { OutboxEntry } from '#store/outboxEntry.ts';
 
-/** Adds whose they are to a count of entries, for someone who has several spaces. */
+/** For someone with several spaces, adds the patients' names to a message about entries. */
 export function useWithOwners(): (message: string, entries: OutboxEntry[]) => string {
   const { t } = useTranslation();
   const spaces = useSession(({ profile }) => profile?.spaces) ?? [];

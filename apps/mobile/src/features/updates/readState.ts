@@ -9,7 +9,7 @@ import { useAction } from '#store/useAction.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { useKeptData } from '#store/useServerData.ts';
 
-/** All that are in the outbox: one that the server's copy already includes does no harm. */
+/** Every read mark in the outbox. Applying one that the server already has does no harm. */
 function useOwnReads(): UpdateReadRecord[] {
   return useOwnRecords('update_read', 0);
 }

@@ -5,8 +5,8 @@ import { ImportedWarnings } from '#features/readings/healthStore/components/Impo
 import { SpaceBadge } from '#features/spaces/components/SpaceBadge.tsx';
 import { useSpace } from '#store/hooks.ts';
 
-/** A screen that covers Today repeats the advice that stands there. */
-export function CoveredAdvice(): ReactElement {
+/** Repeats Today's advice on a screen that keeps the user from reaching Today. */
+export function AdviceFromToday(): ReactElement {
   const { enrolmentId } = useSpace();
   const advised = useTodayAdvice();
   const hasAdvice = advised.some(({ space }) => space.enrolmentId === enrolmentId);

@@ -8,7 +8,7 @@ export function useSavePreferences(preferences: Preferences, onSaved: () => void
   return useAction(async () => {
     await savePreferences(api, preferences);
     await session.getState().refreshProfile();
-    // Some of what is kept was worded by the server, in the old language.
+    // Some cached replies hold text in the old language.
     cache.getState().markStale();
     onSaved();
   });

@@ -23,7 +23,7 @@ type Question =
 
 interface SignIn {
   submit: Action;
-  /** There while the server has a further question. Answering it sends the form again. */
+  /** Asks for the provider or date of birth if the server needs it, and then submits again. */
   questionSheet: ReactElement;
 }
 

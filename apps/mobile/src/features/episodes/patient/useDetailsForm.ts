@@ -14,8 +14,9 @@ import { useKeptTyping } from '#store/useKeptTyping.ts';
 const formSchema = correctDetailsRequestSchema.safeExtend({ seen: personalDetailsSchema });
 
 /**
- * Untouched fields follow other people's changes. `seen` holds what each field showed before it was
- * edited, and is part of the form so that it outlasts an expired sign-in with the typing.
+ * A field that has not been edited updates when someone else changes it. `seen` holds each field's
+ * value from before it was edited. It is in the form so that it is restored, with the typing, after
+ * a sign-in expires.
  */
 export function useDetailsForm(
   patient: PatientDetail

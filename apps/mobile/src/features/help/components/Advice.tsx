@@ -11,9 +11,9 @@ import { useIsMonitored } from '../useIsMonitored';
 import { CallCard } from './CallCard';
 
 interface Props {
-  /** The first owns the headline and the main button. */
+  /** The first item decides the headline and the main button. */
   advice: ShownAdvice[];
-  /** Where the advice is not for the patient whose space is open. */
+  /** Given when the advice is for a space other than the open one. */
   patientName?: string;
   children?: ReactNode;
 }
@@ -42,7 +42,7 @@ export function Advice({ advice, patientName, children }: Props): ReactElement |
   );
 }
 
-/** Rules that give the same advice share one sentence, and sentences about one entry share its line. */
+/** Shows each distinct sentence once. Sentences in a row with the same cause name it once. */
 function Sentences({ advice }: Pick<Props, 'advice'>): ReactElement[] {
   const { t } = useTranslation();
   const { language } = useProfile().user;

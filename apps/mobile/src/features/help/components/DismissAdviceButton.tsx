@@ -6,7 +6,10 @@ import { useOutbox, useSpace } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 import { keyOf, type ShownAdvice } from '../shownAdvice';
 
-/** Dismisses what the headline asks for. A call to the emergency number is not one to the care team. */
+/**
+ * Dismisses only the advice with the headline's urgency. Someone who has called the emergency
+ * number may still need to call the care team.
+ */
 export function DismissAdviceButton({ advice }: { advice: ShownAdvice[] }): ReactElement {
   const { t } = useTranslation();
   const { enrolmentId } = useSpace();

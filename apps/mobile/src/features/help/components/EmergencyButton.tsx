@@ -4,7 +4,7 @@ import { CallButton } from './CallButton';
 
 type Props = Pick<ComponentProps<typeof CallButton>, 'phone' | 'variant' | 'small'>;
 
-/** For where only the patient can tell whether it is an emergency. */
+/** Offers the emergency number when only the patient can judge whether it is an emergency. */
 export function EmergencyButton(props: Props): ReactElement {
   const { t } = useTranslation();
   const label = t('help.callEmergency', { number: props.phone });

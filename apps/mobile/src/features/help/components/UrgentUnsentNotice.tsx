@@ -6,7 +6,7 @@ import { isUnsent, type HelpPhones } from '#store/outboxEntry.ts';
 import { isUrgent } from '../shownAdvice';
 import { CallCard } from './CallCard';
 
-/** For Sign in. Anyone may be holding the phone, so it says neither whose entry it is nor what. */
+/** Shown while signed out. Anyone may be holding the phone, so it names no person or entry. */
 export function UrgentUnsentNotice(): ReactElement | null {
   const { t } = useTranslation();
   const readEveryOutbox = useOutbox((outbox) => outbox.readEveryOutbox);

@@ -81,10 +81,13 @@ function List({ list }: { list: Tokens.List }): ReactElement {
   );
 }
 
-/** Numbers stay as typed, as does a sign that may be a plus, a footnote's star or a lone dash. */
+/**
+ * Keeps the typed mark, since `+`, a single `*` or a lone `-` may have a meaning. Other stars and
+ * dashes become bullets, and a list typed as 1. 1. 1. is numbered in order.
+ */
 function markOf(item: Tokens.ListItem, { items }: Tokens.List): string {
-  const isLeftToCount = items.every((other) => typedMarkOf(other) === '1.');
-  if (isLeftToCount) return `${items.indexOf(item) + 1}.`;
+  const areAllOnes = items.every((other) => typedMarkOf(other) === '1.');
+  if (areAllOnes) return `${items.indexOf(item) + 1}.`;
 
   const typed = typedMarkOf(item);
   const isBullet = typed === '-' || (typed === '*' && items.length > 1);

@@ -41,7 +41,7 @@ function LabelledCards({ table }: Props): ReactElement {
   );
 }
 
-/** The cells are all as wide, so every row wraps alike where they do not fit across. */
+/** Every cell has the same width, so all rows wrap at the same column on a narrow screen. */
 function Grid({ table }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const cellStyle = { flexBasis: NARROWEST_CELL * fontScale, flexGrow: 1, flexShrink: 1 };

@@ -12,7 +12,10 @@ interface Props {
   onError: () => void;
 }
 
-/** The app draws the captions: given a caption file, the iOS player shows nothing of a silent video. */
+/**
+ * The app draws the captions itself, because the iOS player shows no picture when a silent video is
+ * given a caption file.
+ */
 export function Playback({ source, webVtt, onError }: Props): ReactElement {
   const { VideoPlayer } = useStores().device;
   const captions = useMemo(() => parseCaptions(webVtt), [webVtt]);

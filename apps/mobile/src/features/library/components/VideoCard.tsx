@@ -33,7 +33,7 @@ export function VideoCard({ item, video }: { item: LibraryItem; video: VideoFile
   useFocusEffect(useCallback(() => () => setSource(null), []));
 
   function play(): void {
-    // Playing from a task shows neither an answer nor updated text, so those stay on Today.
+    // An item with a new answer or new text stays unread, because playing shows neither.
     if (!hasComeBack(item)) markOpened();
     setFailed(false);
     if (isDownloaded) setSource({ uri: device.videoFiles.uriOf(downloadName(enrolmentId, video)) });

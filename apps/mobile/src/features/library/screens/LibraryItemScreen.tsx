@@ -43,7 +43,7 @@ interface OpenItemProps {
 function OpenItem({ latest, onRefresh }: OpenItemProps): ReactElement {
   const { t } = useTranslation();
   const { role, status } = useSpace();
-  // A mark belongs to the text that was read, so a new edition waits until the reader asks for it.
+  // "Understood" must refer to the text that was read, so a new edition is shown only on request.
   const [opened, setOpened] = useState(latest);
   const isOutdated = opened.edition !== latest.edition;
   const item = isOutdated ? { ...opened, questions: latest.questions } : latest;

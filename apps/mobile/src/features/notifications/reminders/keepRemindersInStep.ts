@@ -21,8 +21,8 @@ export function keepRemindersInStep(stores: Stores): () => void {
     schedule([...new Set(instants)], text[language].notification);
   };
 
-  const undoings = [cache, dailyReminder, notifications, outbox, session].map((store) =>
+  const unsubscribers = [cache, dailyReminder, notifications, outbox, session].map((store) =>
     store.subscribe(reschedule)
   );
-  return () => undoings.forEach((undo) => undo());
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -22,7 +22,7 @@ export function unfinishedDays({ cache, outbox }: Stores, enrolmentId: string): 
   const planCopy = copies[planQuery(enrolmentId).url];
   const plan = planCopy && planQuery(enrolmentId).read(planCopy.reply);
   const laterDays = plan ? unfinished(plan.days, planCopy.askedAt) : [];
-  // A plan that is older than Today may still hold today, as it was forecast.
+  // An older plan may still hold a forecast of today, which Today replaces.
   return [
     ...unfinished([today], todayCopy.askedAt),
     ...laterDays.filter((day) => day.date > today.date),

@@ -25,7 +25,7 @@ export function PathwayActions({ draft }: { draft: Draft }): ReactElement {
     await writer.send(async (api, seen) => {
       await discardDraft(api, seen);
       setAsking(null);
-      // Before the draft is fetched again and found to be gone.
+      // Leave first, or the screen would fetch the deleted draft and show an error.
       if (ending === 'delete') leave();
     });
     showToast(t(`pathways.${ending}.done`));

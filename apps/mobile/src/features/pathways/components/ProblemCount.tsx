@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/ui/Badge.tsx';
 import { Wrap } from '#components/ui/layout.ts';
 
-/** Points to problems that are named further in. */
+/** Counts the problems that are listed on the screen which its row opens. */
 export function ProblemCount({ count }: { count: number }): ReactElement | null {
   const { t } = useTranslation();
   if (count === 0) return null;

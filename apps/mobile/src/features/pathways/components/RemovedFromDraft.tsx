@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 
 /** For a screen whose item another administrator has taken out of the draft. */
-export function Removed(): ReactElement {
+export function RemovedFromDraft(): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '#components/ui/Notice.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 
-/** What publishing does to a rule beyond what its sentence shows. Nothing for any other part. */
+/** Warns of side effects that publishing has on a rule. Other parts have no warnings. */
 export function RuleWarnings({ part }: { part: PathwayChange }): ReactElement[] {
   const { t } = useTranslation();
   const { language } = useFormat();

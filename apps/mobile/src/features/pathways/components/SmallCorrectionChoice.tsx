@@ -11,7 +11,7 @@ interface Props {
   corrections: SmallCorrections;
 }
 
-/** For a rewritten article or video. Nothing for any other part. */
+/** Shown only for an article or video that has been rewritten. */
 export function SmallCorrectionChoice({ draft, part, corrections }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { id, isRewritten } = part;

@@ -15,7 +15,9 @@ interface Props {
   footer?: (draft: Draft) => ReactNode;
 }
 
-/** A screen that shows the draft as it now stands. A form is handed the revision it opened on instead. */
+/**
+ * A screen that shows the latest draft. Forms do not use it: they keep the revision they opened.
+ */
 export function WithDraft({ pathwayId, children, footer }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -60,7 +60,7 @@ export function ConversionForm({ route }: Props): ReactElement {
     <DraftForm
       draft={draft}
       form={form}
-      // While the questions rule a table out, no row is shown, and saving must not empty it.
+      // If the questions allow no table, no rows are shown, and saving must keep the stored one.
       edit={(checked) => editAssessment(assessment, () => (rows.length > 0 ? checked : {}))}
       removal={
         assessment.conversion.length > 0 && {

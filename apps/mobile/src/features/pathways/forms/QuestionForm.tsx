@@ -36,7 +36,7 @@ export function QuestionForm({ route }: Props): ReactElement {
   const isScored = useWatch({ control, name: 'isScored' });
   function changeScoring(counts: boolean): void {
     form.setValue('isScored', counts, { shouldDirty: true });
-    // A mistyped weight must not block saving from out of sight.
+    // Reset the weight, or an invalid one in the hidden field would block saving.
     form.setValue('weight', '1', { shouldDirty: true, shouldValidate: true });
   }
 

@@ -33,8 +33,11 @@ export function RuleForm({ route }: Props): ReactElement {
   const { control } = form;
   const watch = useWatch({ control, name: 'watch' });
   const typed = useWatch({ control });
-  // The rehearsal stays on screen while the advice below it still lacks its action.
-  const soFar = useMemo(() => schema.safeParse({ ...typed, advice: '' }).data, [schema, typed]);
+  // The advice is ignored, so that advice with no action chosen yet does not hide the rehearsal.
+  const typedSoFar = useMemo(
+    () => schema.safeParse({ ...typed, advice: '' }).data,
+    [schema, typed]
+  );
   const question = questionWithChoices(definition, watch);
   const otherRules = without(definition.alertRules, rule.id);
   const isSameQuestion = question === watchedBy(definition, rule.watch).question;
@@ -72,7 +75,7 @@ export function RuleForm({ route }: Props): ReactElement {
           label: t(`alerts.severity.${value}`),
         }))}
       />
-      {soFar && <RuleRehearsal draft={draft} rule={soFar} />}
+      {typedSoFar && <RuleRehearsal draft={draft} rule={typedSoFar} />}
       {takesAdvice(watch) && <AdviceFields />}
     </DraftForm>
   );

@@ -61,7 +61,7 @@ export function questionWithChoices(
   return hasChoices(question) ? question : undefined;
 }
 
-/** Advice answers an entry, and these two rules are broken by making none. */
+/** Advice is shown after an entry, and these two rules are broken by a lack of entries. */
 export function takesAdvice({ kind }: TypedRule['watch']): boolean {
   return kind !== 'no_reading' && kind !== 'adherence';
 }
@@ -112,7 +112,7 @@ export function typedRuleSchema(
 
   function choicesOf(typed: TypedRule, question: Question): Partial<AlertRule> {
     const optionIds = chosenOptions(question, typed.optionIds).map(({ id }) => id);
-    // A rule that compares points goes on doing so until its ticks are changed.
+    // A rule that compares points keeps doing so, unless the ticked choices were changed.
     const keepsPoints =
       !opened.optionIds &&
       question === watchedBy(definition, opened.watch).question &&

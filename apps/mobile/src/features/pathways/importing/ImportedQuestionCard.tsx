@@ -26,7 +26,7 @@ export function ImportedQuestionCard({ number, question, caveats }: Props): Reac
         )}
         <Text variant="strong">{`${number}. ${question.text}`}</Text>
         <Text variant="caption" ink="secondary">
-          {kindOf(question, t)}
+          {describeType(question, t)}
         </Text>
       </Stack>
       {'options' in question && (
@@ -58,7 +58,7 @@ export function ImportedQuestionCard({ number, question, caveats }: Props): Reac
   );
 }
 
-function kindOf(question: Question, t: TFunction): string {
+function describeType(question: Question, t: TFunction): string {
   const parts: string[] = [t(`pathwayForms.questionTypes.${question.type}`)];
   if (question.type === 'scale') parts.push(question.lowLabel, question.highLabel);
   if (question.type === 'number') {

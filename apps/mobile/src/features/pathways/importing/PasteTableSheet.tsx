@@ -6,7 +6,7 @@ import { Sheet } from '#components/ui/Sheet.tsx';
 import { TextField } from '#components/ui/TextField.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 
-/** Any more, and a pasted table would push the button out of sight. */
+/** With more lines, a pasted table would push the button out of sight. */
 const VISIBLE_LINES = 6;
 
 interface Props {

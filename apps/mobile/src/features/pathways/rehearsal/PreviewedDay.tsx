@@ -15,7 +15,7 @@ import { PendingAssessmentsView } from '#features/today/components/PendingAssess
 import { StageHero } from '#features/today/components/StageHero.tsx';
 import { DoneCountView, TaskListView } from '#features/today/components/TaskList.tsx';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
-import { Removed } from '../components/RemovedFromDraft';
+import { RemovedFromDraft } from '../components/RemovedFromDraft';
 import { PART_ICONS } from '../partIcons';
 import { useOpenPart } from '../useOpenPart';
 import { previewDay } from './previewDay';
@@ -35,7 +35,7 @@ export function PreviewedDay({ draft, stageDay }: Props): ReactElement {
   const [opened, setOpened] = useState<Task | null>(null);
 
   const day = previewDay(draft.definition, today, stageDay);
-  if (!day) return <Removed />;
+  if (!day) return <RemovedFromDraft />;
   const released = draft.definition.contentItems.filter(
     (item) => item.releaseDayOffset === stageDay
   );

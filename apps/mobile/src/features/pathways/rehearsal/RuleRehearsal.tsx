@@ -11,7 +11,7 @@ import { rehearsalQuery } from '#services/api/drafts.ts';
 import { useServerData } from '#store/useServerData.ts';
 import { useRuleRow } from '../useRuleRow';
 
-/** A rule read back as a sentence, with what it would have done to the nurses' last month. */
+/** Shows a rule as a sentence, with how many alerts it would have raised in the last month. */
 export function RuleRehearsal({ draft, rule }: { draft: Draft; rule: AlertRule }): ReactElement {
   const ruleRow = useRuleRow(draft.definition);
   const source = useServerData(rehearsalQuery(draft.id, useSettled(rule)));

@@ -10,7 +10,7 @@ import { useAction } from '#store/useAction.ts';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { QuestionList } from '../components/QuestionList';
 import { RemoveButton } from '../components/RemoveButton';
-import { Removed } from '../components/RemovedFromDraft';
+import { RemovedFromDraft } from '../components/RemovedFromDraft';
 import { WithDraft } from '../components/WithDraft';
 import { removeItem } from '../edits';
 import { PART_ICONS } from '../partIcons';
@@ -40,7 +40,7 @@ function AssessmentOverview({ draft, assessmentId }: OverviewProps): ReactElemen
   const remove = useAction(() => saveAndLeave(removeItem('assessments', assessmentId)));
 
   const assessment = draft.definition.assessments.find(({ id }) => id === assessmentId);
-  if (!assessment) return <Removed />;
+  if (!assessment) return <RemovedFromDraft />;
   const problems = draft.problems.filter(
     ({ id, questionId }) => id === assessmentId && !questionId
   );

@@ -25,7 +25,7 @@ type Props = StaticScreenProps<{ pathwayId: string }>;
 export function PathwayPublishScreen({ route }: Props): ReactElement {
   const { leave } = useLeaving();
   const corrections = useSmallCorrections();
-  // Fixed under large text, the controls would leave little room for what they ask about.
+  // With large text the controls scroll with the page, as a fixed footer would cover most of it.
   const isCramped = useIsCramped();
   const controls = (draft: Draft): ReactNode =>
     draft.hasChanges && (

@@ -8,7 +8,7 @@ import { Row } from '#components/ui/Row.tsx';
 import { useAction } from '#store/useAction.ts';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { RemoveButton } from '../components/RemoveButton';
-import { Removed } from '../components/RemovedFromDraft';
+import { RemovedFromDraft } from '../components/RemovedFromDraft';
 import { StageItems } from '../components/StageItems';
 import { WithDraft } from '../components/WithDraft';
 import { PART_ICONS } from '../partIcons';
@@ -34,7 +34,7 @@ function StageOverview({ draft, stageId }: { draft: Draft; stageId: string }): R
   const remove = useAction(() => saveAndLeave(removeStage(stageId)));
 
   const stage = draft.definition.stages.find(({ id }) => id === stageId);
-  if (!stage) return <Removed />;
+  if (!stage) return <RemovedFromDraft />;
   return (
     <>
       <Card>

@@ -7,7 +7,7 @@ import { useCache } from '#store/hooks.ts';
 
 const LOOK_AGAIN_MS = 2000;
 
-/** Says how an unused invite stands, and keeps looking while it is still being sent. */
+/** Shows an unused invite's status, and refreshes it while the invite is still being sent. */
 export function InviteNotice({ invite }: { invite: InviteStatus }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();

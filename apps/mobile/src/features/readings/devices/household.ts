@@ -9,7 +9,7 @@ import { useCache, useOutbox, useProfile, useStores } from '#store/hooks.ts';
 import type { OutboxEntry } from '#store/outboxEntry.ts';
 import { ownRecords } from '#store/useOwnRecords.ts';
 
-/** A device, as one space has it. */
+/** A device together with the space that it was added to. */
 export interface Pairing {
   space: SpaceSummary;
   device: Device;

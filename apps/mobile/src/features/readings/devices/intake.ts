@@ -40,7 +40,7 @@ export interface Outcome {
   declinedCount: number;
   /** The records that were left out for their user number. */
   ofOthers: HeldRecord[];
-  /** Those of them that are new, and that no other space will ask about. */
+  /** The records in `ofOthers` that are new, and that no other space will ask about. */
   ofNobody: HeldRecord[];
   /** The device's last record has been saved for another patient. */
   isLastTaken: boolean;
@@ -50,7 +50,7 @@ export interface Outcome {
 export class Intake {
   private readonly keeper: RecordKeeper;
   private readonly sent: SentRecord[] = [];
-  /** Those that this phone had not held before. */
+  /** The records of this transfer that the phone did not already hold. */
   private readonly arrivals: HeldRecord[] = [];
   private results: Result[] = [];
   private failure: FailedMeasurement | null = null;
@@ -89,8 +89,8 @@ export class Intake {
     if (isRemoved) return this.outcome();
 
     const waiting = waitingIn(pairing, household);
-    const news = waiting.filter((record) => this.arrivals.includes(record));
-    const kept = plainlyThePatients(news, this.freshIdAmong(news), pairing, household);
+    const newRecords = waiting.filter((record) => this.arrivals.includes(record));
+    const kept = plainlyThePatients(newRecords, this.freshIdAmong(newRecords), pairing, household);
     const misdatedIds = this.misdatedIds().filter((id) => !hasRecord(waiting, id));
     const lastSequence = this.nextStart(waiting.filter((record) => !kept.includes(record)));
     const hasMovedOn = lastSequence !== pairing.device.lastSequence;
@@ -114,7 +114,7 @@ export class Intake {
     );
     const freshId = this.freshIdAmong(kept);
     const keptFromMemory = kept.filter(({ id }) => id !== freshId);
-    // The patient's own phone cannot see the other space, so the pairing has to tell it.
+    // Stored on the device, because the patient's own phone cannot see a carer's other spaces.
     const isShared =
       sharersOf(pairing, household).length > 0 || sharingShownBy(device, keptFromMemory, declined);
 
@@ -181,7 +181,9 @@ export class Intake {
     return others.length === 0 ? fresh?.id : undefined;
   }
 
-  /** Its number shows that it was made since the last transfer, whatever the meter's clock says. */
+  /**
+   * A meter's "high" or "low" whose sequence number shows that it is new, whatever its clock says.
+   */
   private isNewMeterAlarm({ meterSays, sequence }: SentRecord): boolean {
     const { lastSequence } = this.opened.device;
     if (meterSays === null || sequence === null || lastSequence === null) return false;
@@ -199,7 +201,7 @@ export class Intake {
       .map(({ id }) => id);
   }
 
-  /** A meter starts again at its first unanswered record, so that another phone can get it too. */
+  /** The next transfer starts at the first unanswered record, so another phone can get it too. */
   private nextStart(unanswered: HeldRecord[]): number | null {
     const record = this.sent.find(({ id }) => hasRecord(unanswered, id)) ?? this.sent.at(-1);
     return record?.sequence ?? this.keeper.current().pairing.device.lastSequence;

@@ -15,7 +15,7 @@ import {
   YESTERDAY,
 } from '#dev/testing/household.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
-import { countUnsent, leavePhone } from '#features/sync/eraseAndSignOut.ts';
+import { countUnsent, eraseAndSignOut } from '#features/sync/eraseAndSignOut.ts';
 import { sharersOf } from './ownership';
 
 const server = serverForTests();
@@ -269,7 +269,7 @@ describe('a record that waits for an answer', () => {
   });
 
   it('leaves the phone on signing out', async () => {
-    await leavePhone(reader.stores);
+    await eraseAndSignOut(reader.stores);
 
     expect(reader.phone.storedNames()).not.toContain('deviceRecords');
   });

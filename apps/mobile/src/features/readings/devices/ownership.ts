@@ -18,7 +18,7 @@ interface Claims {
 
 type Episode = Pick<SpaceSummary, 'enrolmentId' | 'patientId'>;
 
-/** The pairings say what other phones decided. This phone's own ledgers reach further back. */
+/** Combines the recent decisions that pairings carry with this phone's own longer ledgers. */
 export function claimsOn({ space, device }: Pairing, household: Household): Claims {
   const ledgers = [...household.ledgers, ...household.pairings.map(ledgerOf)].filter(({ bleIds }) =>
     isKnownAs(device, bleIds)
@@ -77,7 +77,7 @@ export function undecidedIn(pairing: Pairing, household: Household): HeldRecord[
 export function waitingIn(pairing: Pairing, household: Household): HeldRecord[] {
   if (!canMakeEntries(pairing.space)) return [];
   const { declinedElsewhere } = claimsOn(pairing, household);
-  // People forget to switch the user, so a record that its own user declined may be anybody's.
+  // People forget to switch the device's user, so a record declined elsewhere is offered here.
   return undecidedIn(pairing, household).filter(
     ({ id, user }) => mayBeThePatient(user, pairing, household) || declinedElsewhere.has(id)
   );
@@ -87,7 +87,7 @@ export function waitingAnywhere(household: Household): HeldRecord[] {
   return [...new Set(household.pairings.flatMap((pairing) => waitingIn(pairing, household)))];
 }
 
-/** Until the patient's number is known, it may be any that no other patient has. */
+/** Until the patient's user number is known, it may be any that no other patient has. */
 export function mayBeThePatient(
   user: number | null,
   pairing: Pairing,
@@ -98,9 +98,9 @@ export function mayBeThePatient(
   return sharersOf(pairing, household).every(({ device }) => device.userNumber !== user);
 }
 
-/** Those of a transfer's new records that are the patient's without anybody being asked. */
+/** The new records that can be saved for the patient without asking whose they are. */
 export function plainlyThePatients(
-  news: HeldRecord[],
+  newRecords: HeldRecord[],
   freshId: string | undefined,
   pairing: Pairing,
   household: Household
@@ -109,18 +109,18 @@ export function plainlyThePatients(
   if (device.isShared || sharersOf(pairing, household).length > 0) return [];
   const wasReadBefore = device.lastRecordIds.length > 0 || device.lastSequence !== null;
 
-  return news.filter((record) => {
+  return newRecords.filter((record) => {
     if (record.user !== device.userNumber) return false;
-    // On a device that is in use, an alarming result does not wait for a question about its time.
+    // If the device was read before, an alarming result is saved even though it has no date.
     if (!record.isDated) return wasReadBefore && isAlarming(record);
     if (device.isShared === false && isSincePairing(record, device)) return true;
-    return news.length === 1 && record.id === freshId;
+    return newRecords.length === 1 && record.id === freshId;
   });
 }
 
 /**
- * What an answer shows about who uses the device. Somebody else's reading from before it was added
- * shows nothing yet, because the device may have been handed down.
+ * Whether an answer shows that the device is shared. Someone else's reading from before it was
+ * paired does not, because the device may have been handed down.
  */
 export function sharingShownBy(
   device: Device,

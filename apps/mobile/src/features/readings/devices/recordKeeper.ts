@@ -36,31 +36,31 @@ export class RecordKeeper {
     return { pairing: pairing ?? this.opened, household, isRemoved: !pairing };
   }
 
-  /** Puts on disk those that are nobody's and are not there yet, and returns them. */
+  /** Stores the records that are neither saved for a patient nor already held, and returns them. */
   async hold(records: HeldRecord[]): Promise<HeldRecord[]> {
     const { pairing, household } = this.current();
     const claims = claimsOn(pairing, household);
     const byId = new Map(records.map((record) => [record.id, record]));
     for (const { id } of heldFrom(pairing.device, household)) byId.delete(id);
-    const news = [...byId.values()].filter(({ id }) => !isKept(claims, id));
-    await this.stores.deviceRecords.getState().hold(news);
-    return news;
+    const newRecords = [...byId.values()].filter(({ id }) => !isKept(claims, id));
+    await this.stores.deviceRecords.getState().hold(newRecords);
+    return newRecords;
   }
 
-  /** A declined record stays held, for the other spaces. */
+  /** Saves the kept records. Declined ones stay held, so that other spaces can still take them. */
   async settle(device: Device, kept: HeldRecord[], declinedIds: string[]): Promise<Result[]> {
     const decided = { keptIds: kept.map(({ id }) => id), declinedIds };
-    const results = await this.writer.saveRecords(remembering(device, decided), kept);
+    const results = await this.writer.saveRecords(withDecisions(device, decided), kept);
     this.addToLedger(decided);
     this.stores.deviceRecords.getState().release(kept);
     return results;
   }
 
-  /** The readings are held again as declined ones, since the device may never resend them. */
+  /** Withdrawn readings are held again, as declined, since the device may never resend them. */
   async changeUser(userNumber: number, withdrawn: Measurement[]): Promise<void> {
     const { device } = this.current().pairing;
     const decided = { keptIds: [], declinedIds: withdrawn.map(({ id }) => id) };
-    await this.writer.changeUser(remembering(device, decided), userNumber, withdrawn);
+    await this.writer.changeUser(withDecisions(device, decided), userNumber, withdrawn);
     this.addToLedger(decided);
 
     const receivedAt = this.stores.connection.getState().now();
@@ -105,7 +105,7 @@ export class RecordKeeper {
 }
 
 /** The device carries the latest decisions to the circle's other phones. */
-function remembering(device: Device, decided: Decided): Device {
+function withDecisions(device: Device, decided: Decided): Device {
   const before = { keptIds: device.lastRecordIds, declinedIds: device.declinedRecordIds ?? [] };
   const { keptIds, declinedIds } = merged(before, decided, MOST_REMEMBERED_RECORDS);
   return { ...device, lastRecordIds: keptIds, declinedRecordIds: declinedIds };

@@ -8,7 +8,7 @@ import { measuredIn, type Decoded, type Stamp } from '#services/bluetooth/readin
 import { contentId } from '#services/crypto/contentId.ts';
 import type { HeldRecord } from '#store/deviceRecords.ts';
 
-/** Allows for a clock that has drifted, and was not put back at the end of summer time. */
+/** How far ahead a device's clock may be: some drift, and an hour of leftover summer time. */
 const FASTEST_CLOCK_MS = 1.5 * HOUR_MS;
 /** A cuff may give only the minute in which it began to inflate. */
 const JUST_NOW_MS = 3 * MINUTE_MS;
@@ -28,7 +28,7 @@ export function sentRecordOf(decoded: Decoded, receivedAt: number): SentRecord |
   const { type, value, value2, meterSays, time, user, sequence } = content;
   // With no time or sequence, only the hour of arrival tells today's 70 kg from yesterday's.
   const arrival = time === null && sequence === null ? Math.floor(receivedAt / HOUR_MS) : null;
-  // The device is no part of the id, so a record is the same through a carer's pairing of it.
+  // The id leaves out the device, so a record has the same id through a carer's pairing.
   const id = contentId('device', type, value, value2, meterSays, time, user, sequence, arrival);
   return { ...content, id, receivedAt };
 }

@@ -6,7 +6,7 @@ import type { Pairing } from './household';
 import { isAlarming } from './ownership';
 import { measurementOf } from './sentRecord';
 
-/** Those that would have opened a high alert, had they been saved for this patient when taken. */
+/** The records that would have raised a high alert if they had been saved for this patient. */
 export function useDangerousRecords(records: HeldRecord[], pairing: Pairing): HeldRecord[] {
   const rules = useKeptData(todayQuery(pairing.space.enrolmentId)).data?.rules ?? [];
 

@@ -13,7 +13,7 @@ import { waitingIn } from './ownership';
 export interface IntakeState {
   /** The records to ask about, oldest first. */
   waiting: HeldRecord[];
-  /** There once one of the actions has ended, and what it did is on disk. */
+  /** Undefined until an action has finished and its changes are on disk. */
   outcome: Outcome | undefined;
   receive: (decoded: Decoded) => Promise<void>;
   finish: Action;

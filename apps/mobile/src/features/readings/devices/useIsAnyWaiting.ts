@@ -3,7 +3,7 @@ import { useCache, useOutbox, useStores } from '#store/hooks.ts';
 import { householdOf } from './household';
 import { waitingAnywhere } from './ownership';
 
-/** Unlike `useHousehold`, it draws its screen again only when the answer changes. */
+/** Whether any record needs an answer. Its screen is redrawn only when that changes. */
 export function useIsAnyWaiting(): boolean {
   const stores = useStores();
   const isAnyWaiting = (): boolean =>

@@ -8,8 +8,8 @@ import type { IntakeState } from './useIntake';
 
 interface Transfer {
   step: 'searching' | 'receiving' | 'over';
-  /** Devices of the same kind that turned up in its place. */
-  strangers: NearbyDevice[];
+  /** Other devices of the same kind that were found while searching for this one. */
+  similar: NearbyDevice[];
   fault: BluetoothFault | undefined;
 }
 
@@ -18,11 +18,11 @@ export function useTransfer(device: Device, intake: IntakeState): Transfer {
   const { bluetooth } = useStores().device;
   const now = useConnection((connection) => connection.now);
   const [step, setStep] = useState<Transfer['step']>('searching');
-  const [strangers, setStrangers] = useState<NearbyDevice[]>([]);
+  const [similar, setSimilar] = useState<NearbyDevice[]>([]);
   const [fault, setFault] = useState<BluetoothFault>();
 
   function receiveFrom(bleId: string, signal: AbortSignal): Promise<void> {
-    setStrangers([]);
+    setSimilar([]);
     setStep('receiving');
     return transferReadings(bluetooth, {
       ...device,
@@ -34,7 +34,7 @@ export function useTransfer(device: Device, intake: IntakeState): Transfer {
   }
 
   const start = useEffectEvent((signal: AbortSignal) => {
-    const onNearby = (found: NearbyDevice): void => setStrangers((before) => [...before, found]);
+    const onNearby = (found: NearbyDevice): void => setSimilar((before) => [...before, found]);
     findDevice(bluetooth, device, { onNearby, signal })
       .then((bleId) => receiveFrom(bleId, signal))
       .catch((error) => setFault(faultOf(error)))
@@ -50,5 +50,5 @@ export function useTransfer(device: Device, intake: IntakeState): Transfer {
     return () => transfer.abort();
   }, []);
 
-  return { step, strangers, fault };
+  return { step, similar, fault };
 }

@@ -7,7 +7,7 @@ export function useImportOnReturn(): void {
   const { device, healthImport, session } = useStores();
   const runImport = useRunImport();
   const onArrival = useEffectEvent(async () => {
-    // After a discharge that the phone has not heard of, every imported value would be refused.
+    // Check for a discharge first, because the server would then refuse every imported value.
     if (healthImport.getState().connectedIds.length > 0) await session.getState().refreshProfile();
     await runImport();
   });

@@ -20,7 +20,7 @@ export interface EntryValues extends Partial<Record<ReadingField, string>> {
 
 export type EntryField = FieldPath<EntryValues>;
 
-export function fieldsOf(type: MeasurementType): EntryField[] {
+export function formFieldsOf(type: MeasurementType): EntryField[] {
   return type === 'sleep'
     ? ['bedtime', 'wakeTime', 'quality']
     : [...fieldsOfType(type), `measuredAt.${type}`];
@@ -44,7 +44,7 @@ export function valuesOf(
   if (type === 'sleep') {
     return { ...values, bedtime: new Date(start), wakeTime: new Date(end ?? start), quality };
   }
-  // After a journey, the midnight that began a day's steps may fall on another date.
+  // In another time zone, the midnight at which a day's total began may fall on another date.
   values.measuredAt[type] = isOnePerDay(type) ? dateAtNoon(date) : new Date(start);
   if (type === 'blood_pressure') {
     const diastolic = value2 === null ? '' : show('diastolic', value2);

@@ -8,7 +8,7 @@ import { useConnection, useProfile, useSpace } from '#store/hooks.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
 
 export interface ShownEntry extends HistoryEntry {
-  /** Where the entry is shown as the outbox has it. */
+  /** Set when the entry comes from the outbox rather than from the server. */
   clientId?: string;
 }
 
@@ -32,7 +32,7 @@ export function useOwnChanges(askedAt: number): OwnChange[] {
   );
 }
 
-/** Newest first. An import of one of the `deleted` changes nothing. */
+/** Newest first. Importing an entry in `deleted` again does not bring it back. */
 export function withOwnChanges(
   entries: HistoryEntry[],
   changes: OwnChange[],
@@ -41,7 +41,7 @@ export function withOwnChanges(
   return revisionsAfter(entries, changes, deleted).filter(({ isDeleted }) => !isDeleted);
 }
 
-/** The same, with the deleted entries too. */
+/** Like `withOwnChanges`, but it includes the deleted entries. */
 export function revisionsAfter(
   entries: HistoryEntry[],
   changes: OwnChange[],

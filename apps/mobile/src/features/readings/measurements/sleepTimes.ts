@@ -2,7 +2,7 @@ const USUAL_BEDTIME_HOUR = 22;
 const USUAL_WAKE_HOUR = 7;
 const EVENING_HOUR = 18;
 
-/** Where the wheels open. It is never saved unless it is chosen. */
+/** The time at which the picker opens. It is saved only if it is chosen. */
 export function usualWakeTime(now: Date): Date {
   return new Date(now.getFullYear(), now.getMonth(), now.getDate(), USUAL_WAKE_HOUR);
 }

@@ -15,7 +15,7 @@ export interface Chart {
   title: string;
   unit: string;
   icon: IconName;
-  /** Where there are entries behind it to open. */
+  /** Set for a chart of readings, whose entries can be opened. */
   type?: MeasurementType;
   /** Blood pressure has two. */
   lines: Point[][];

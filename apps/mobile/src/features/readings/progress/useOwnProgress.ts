@@ -22,23 +22,23 @@ interface OwnProgress extends Pick<ServerData<Progress>, 'failure' | 'refresh'> 
 export function useOwnProgress(): OwnProgress {
   const { enrolmentId } = useSpace();
   const { data, askedAt, failure, refresh } = useKeptData(progressQuery(enrolmentId));
-  const firstDay = useKeptData(todayQuery(enrolmentId)).data;
+  const storedToday = useKeptData(todayQuery(enrolmentId)).data;
   const plan = useKeptData(planQuery(enrolmentId)).data;
   const isOffline = useConnection((connection) => connection.isOffline);
-  const isFirstDayOver = useConnection(
-    ({ lastTick }) => firstDay !== undefined && lastTick >= Date.parse(firstDay.endsAt)
+  const isStoredTodayOver = useConnection(
+    ({ lastTick }) => storedToday !== undefined && lastTick >= Date.parse(storedToday.endsAt)
   );
   const today = usePhoneDate();
   const changes = useOwnChanges(askedAt);
   const responses = useOwnRecords('response', askedAt);
-  // Ticks are laid over the plan, which may be older than the charts. Applying one twice does no harm.
+  // Every tick is applied, since the plan may be older than the charts. A repeat does no harm.
   const ticks = useOwnRecords('task', 0);
 
   const stored = data ?? NOTHING_YET;
   // An import can leave thousands of measurements waiting, so this is not redone for a tick.
   const measured = useMemo(() => withOwnMeasurements(stored, changes), [stored, changes]);
   const days = [...(plan?.days ?? [])];
-  if (firstDay) days.push(isFirstDayOver ? afterMidnight(firstDay, ticks) : firstDay);
+  if (storedToday) days.push(isStoredTodayOver ? afterMidnight(storedToday, ticks) : storedToday);
   const progress = {
     today,
     completion: withOwnTicks(stored.completion, days, ticks),
@@ -47,7 +47,7 @@ export function useOwnProgress(): OwnProgress {
   };
 
   const isDownloaded = data !== undefined;
-  // The banner already says that there is no signal, and the copy is made for that.
+  // Being offline is not shown as a failure: the copy is there, and the banner already says so.
   return {
     progress,
     isDownloaded,

@@ -97,7 +97,7 @@ function revisedPoints(field: ReadingField, stored: Point[], { before, after }: 
   let points = stored;
   for (const date of new Set(changed.map(({ entry }) => entry.date))) {
     const day = { date, before: readingsOn(date, before), after: readingsOn(date, after) };
-    // Each of a day's readings of steps or sleep holds its one total.
+    // For steps or sleep, every reading of a day holds the day's total, so one is enough.
     const total = day.after.slice(0, 1).map(({ value }) => value);
     points = isVitalSign(typeOfField(field))
       ? withDayRevised(field, points, day)

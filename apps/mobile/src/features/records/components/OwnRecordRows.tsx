@@ -8,7 +8,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { useProfile, useSession } from '#store/hooks.ts';
 import { currentSpace } from '#store/session.ts';
 
-/** The space in view, and any archived ones. Nothing for a carer: the record is not theirs to take. */
+/** Lets a patient export the open space and any archived ones. Carers cannot export. */
 export function OwnRecordRows(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();

@@ -6,7 +6,7 @@ import { useSpaceLabel } from '../useSpaceLabel';
 
 type Props = Pick<ComponentProps<typeof Banner>, 'news' | 'onPress'>;
 
-/** Says whose space this is, to anyone who could be in doubt. */
+/** Says whose space this is, to a carer or to someone with several spaces. */
 export function SpaceBanner(props: Props): ReactElement | null {
   const isInSpace = useIsInSpace();
   const label = useSpaceLabel(useSession(currentSpace));

@@ -5,7 +5,7 @@ import { useUnreadNews } from '../useUnreadElsewhere';
 import { SpaceBanner } from './SpaceBanner';
 import { SpaceSheet } from './SpaceSheet';
 
-/** For the tabs alone: switching from a deeper screen would drop what was being typed there. */
+/** Shown only on the tabs, because switching from a deeper screen would lose what was typed. */
 export function SpaceSwitcher(): ReactElement {
   const hasOthers = useSession(hasSeveralSpaces);
   const news = useUnreadNews();

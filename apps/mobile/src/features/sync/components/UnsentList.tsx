@@ -8,14 +8,14 @@ import { UnsentEntryCard } from './UnsentEntryCard';
 
 interface Props {
   onRefresh: () => Promise<void>;
-  /** Stands over the first entry. */
+  /** A heading above the first entry. */
   label?: string;
   header?: ReactNode;
   footer: ReactNode;
   empty?: ReactElement;
 }
 
-/** The entries that need the user come before those that only wait. */
+/** Lists unreadable and refused entries first, because the user has to act on them. */
 export function UnsentList({ onRefresh, label, ...frame }: Props): ReactElement {
   const unreadable = useOutbox((outbox) => outbox.unreadable);
   const unsent = useOutbox(useShallow(({ entries }) => entries.filter(isUnsent)));

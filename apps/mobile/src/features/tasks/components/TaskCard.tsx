@@ -39,7 +39,7 @@ export function TaskCard({ task: fromServer, askedAt }: Props): ReactElement {
 interface ViewProps {
   task: Task;
   onOpen: () => void;
-  /** With none, there is no checkbox. */
+  /** Left out to hide the checkbox. */
   toggle?: ButtonAction;
 }
 

@@ -27,13 +27,13 @@ interface Props {
   askedAt: number;
   /** False once the task has left today's plan. */
   isPlanned: boolean;
-  /** What there is to do. */
+  /** The task's instructions. */
   children: ReactNode;
 }
 
 /**
- * The task may change while a note is typed, so the field stays through every state and only the
- * buttons follow. They stay in view, however long the instructions are.
+ * The note field stays in every state, because the task may change while a note is being typed. The
+ * buttons are in the footer, so long instructions cannot push them out of view.
  */
 export function TaskForm({ task: fromServer, askedAt, isPlanned, children }: Props): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { WrittenNote } from './WrittenNote';
 
 interface Props {
   task: Task;
-  /** With none, there is no button. */
+  /** Left out to hide the Undo button. */
   undo?: ButtonAction;
 }
 

@@ -12,7 +12,7 @@ export function checkInput(question: Question, input: Answer | undefined): Check
 
   const typed = readDecimal(input);
   if ('problem' in typed) return typed;
-  // Only the form insists: the server would have to refuse the whole response, and its alerts too.
+  // The server does not check this, because refusing the response would also lose its alerts.
   if (question.isWhole && !Number.isInteger(typed.value)) return { problem: 'notAWholeNumber' };
   return checkAnswer(question, typed.value);
 }

@@ -21,7 +21,7 @@ export function SeenReports(): ReactElement | null {
   );
 }
 
-/** It names the entry's time, so that nobody takes it to cover a later one that is still unseen. */
+/** Names the entry's time, so that nobody thinks that a later entry has been seen too. */
 function SeenReportRow({ report }: { report: SeenReport }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();

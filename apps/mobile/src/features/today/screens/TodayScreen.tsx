@@ -14,7 +14,7 @@ import { useOutOfRangeImport } from '#features/readings/healthStore/useHealthImp
 import { OwnRecordRows } from '#features/records/components/OwnRecordRows.tsx';
 import { NewestUpdate } from '#features/updates/components/NewestUpdate.tsx';
 import { UnreadUpdate } from '#features/updates/components/UnreadUpdate.tsx';
-import { useViewOfUpdates } from '#features/updates/useLogViewOfUpdates.ts';
+import { useLogViewOfUpdates } from '#features/updates/useLogViewOfUpdates.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
 import { AllSet } from '../components/AllSet';
 import { DischargedCard } from '../components/DischargedCard';
@@ -28,7 +28,7 @@ import { useScrollToNewAdvice } from '../useScrollToNewAdvice';
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const current = useCurrentDay();
-  useViewOfUpdates();
+  useLogViewOfUpdates();
   const { day, askedAt, latest } = current;
   const advised = useTodayAdvice();
   const scrollRef = useScrollToNewAdvice(advised);

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { PendingScreen } from '#components/ui/Screen.tsx';
 import type { PagedData } from '#store/usePagedData.ts';
 
-/** Waits for an update that the loaded pages lack. An old notification may name one far down. */
+/** Loads more pages until the update is found, since an old notification may open an old one. */
 export function PendingThread({ feed }: { feed: PagedData<Update> }): ReactElement {
   const loadMore = useEffectEvent(() => void feed.loadMore?.());
   useEffect(() => loadMore(), [feed.data]);

@@ -9,7 +9,7 @@ export interface FilterControls {
   typed: string;
   setTyped: (text: string) => void;
   change: (change: DashboardFilter) => void;
-  /** Keeps the choice of whose patients are listed. */
+  /** Clears every filter except the scope. */
   clear: () => void;
 }
 
@@ -33,7 +33,7 @@ export function useDashboardFilter(): FilterControls {
   };
 }
 
-/** During a search the tiles make way, so that its results are in view above the keyboard. */
+/** The tiles are hidden during a search, so that its results fit above the keyboard. */
 export function showsTiles({ scope, search }: DashboardFilter): boolean {
   return scope !== 'discharged' && search === undefined;
 }

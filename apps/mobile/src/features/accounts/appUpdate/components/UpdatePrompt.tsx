@@ -4,7 +4,10 @@ import { useStore } from 'zustand';
 import { useIsSheetOpen } from '#components/ui/SheetQueue.tsx';
 import { useConnection, useStores } from '#store/hooks.ts';
 
-/** Opens UpdateNeeded once nothing is under way. It is on no deeper screen, so those can finish. */
+/**
+ * Opens UpdateNeeded once no sheet is open and nothing is being typed. Only top-level screens
+ * include it, so work on a deeper screen can be finished first.
+ */
 export function UpdatePrompt(): null {
   const navigation = useNavigation();
   const needsUpdate = useConnection((connection) => connection.needsUpdate);

@@ -6,7 +6,7 @@ import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { Grow, Wrap } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
-import { CoveredAdvice } from '#features/accounts/components/AdviceFromToday.tsx';
+import { AdviceFromToday } from '#features/accounts/components/AdviceFromToday.tsx';
 import { SignOutButton } from '#features/accounts/settings/components/SignOutButton.tsx';
 import { HelpButton } from '#features/help/components/HelpButton.tsx';
 import { UrgentUnsentNotice } from '#features/help/components/UrgentUnsentNotice.tsx';
@@ -35,7 +35,7 @@ export function UpdateNeededScreen(): ReactElement {
 
   const header = (
     <>
-      {space && <CoveredAdvice />}
+      {space && <AdviceFromToday />}
       {!isSignedIn && <UrgentUnsentNotice />}
       <EmptyState
         icon="cloud-download-outline"

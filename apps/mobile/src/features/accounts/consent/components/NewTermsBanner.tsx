@@ -9,7 +9,7 @@ import { useConnection, useSession, useStores } from '#store/hooks.ts';
 import { hasNewTerms, isStaffSession } from '#store/session.ts';
 import { useServerData } from '#store/useServerData.ts';
 
-// The first four work without the terms, and nothing may come before the advice on the others.
+// The first four do not need the terms. The last three show advice, which must come first.
 const SCREENS_WITHOUT_BANNER: (keyof ReactNavigation.RootParamList)[] = [
   'Consent',
   'Join',
@@ -21,7 +21,9 @@ const SCREENS_WITHOUT_BANNER: (keyof ReactNavigation.RootParamList)[] = [
 ];
 
 interface Props {
-  /** A patient or carer has finished what they were doing only once they are back on the tabs. */
+  /**
+   * Whether the screen is open over the tabs. Consent does not interrupt a patient or carer there.
+   */
   isOverTabs: boolean;
 }
 
@@ -55,7 +57,7 @@ function DueBanner({ isOverTabs }: Props): ReactElement {
   );
 }
 
-/** Never while the terms cannot be fetched, or Consent would stand between a patient and Today. */
+/** False while the terms cannot be fetched, because Consent would then block Today. */
 function useIsTimeToAsk(): boolean {
   const terms = useServerData(termsQuery());
   const isOffline = useConnection((connection) => connection.isOffline);

@@ -10,7 +10,7 @@ import { Pending } from '#components/ui/Pending.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useIsCramped } from '#components/ui/useIsCramped.ts';
-import { CoveredAdvice } from '#features/accounts/components/AdviceFromToday.tsx';
+import { AdviceFromToday } from '#features/accounts/components/AdviceFromToday.tsx';
 import { SignOutButton } from '#features/accounts/settings/components/SignOutButton.tsx';
 import { HelpButton } from '#features/help/components/HelpButton.tsx';
 import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
@@ -75,7 +75,7 @@ export function ConsentScreen(): ReactElement {
   return (
     <SpaceContext value={space}>
       <Screen onRefresh={terms.refresh} footer={footer}>
-        {space && <CoveredAdvice />}
+        {space && <AdviceFromToday />}
         <Masthead
           logo={<ProviderLogo provider={provider} size={56} />}
           title={t(hasAcceptedEarlierTerms ? 'consent.changedTitle' : 'consent.title')}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
-import { countUnsent, leavePhone } from '#features/sync/eraseAndSignOut.ts';
+import { countUnsent, eraseAndSignOut } from '#features/sync/eraseAndSignOut.ts';
 import { useStores } from '#store/hooks.ts';
 import { retireToken } from '#store/retiredToken.ts';
 import { useAction } from '#store/useAction.ts';
@@ -18,7 +18,7 @@ export function SignOutButton({ variant = 'tinted' }: Props): ReactElement {
 
   async function signOut(): Promise<void> {
     await retireToken(stores);
-    await leavePhone(stores);
+    await eraseAndSignOut(stores);
   }
 
   const sendThenSignOut = useAction(async () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
-import { countUnsent, leavePhone } from '#features/sync/eraseAndSignOut.ts';
+import { countUnsent, eraseAndSignOut } from '#features/sync/eraseAndSignOut.ts';
 import { endAllSessions } from '#services/api/account.ts';
 import { useOutbox, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
@@ -14,7 +14,7 @@ export function SignOutEverywhereSheet({ onClose }: { onClose: () => void }): Re
   const signOut = useAction(async () => {
     await stores.sender.sendNow();
     await endAllSessions(stores.api);
-    await leavePhone(stores);
+    await eraseAndSignOut(stores);
   });
 
   const body = t('account.signOutEverywhereBody');

@@ -14,7 +14,7 @@ export function LanguageButtons(): ReactElement {
 
   function choose(language: Language): void {
     session.getState().chooseLanguage(language);
-    // Why an invite has ended was worded by the server, in the old language.
+    // The server's reason for refusing an invite has to be fetched again in the new language.
     cache.getState().markStale();
   }
 

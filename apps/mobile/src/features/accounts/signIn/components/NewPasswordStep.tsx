@@ -13,7 +13,7 @@ import { NewPasswordField } from './NewPasswordField';
 
 interface Props {
   identifier: string;
-  /** Known for someone who is signed in, so that they are not asked which. */
+  /** Given for a signed-in user, so that they are not asked to choose their provider. */
   providerId?: string;
   /** Says where the code went. */
   intro: string;

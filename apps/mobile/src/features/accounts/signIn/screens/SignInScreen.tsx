@@ -15,7 +15,7 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { UrgentUnsentNotice } from '#features/help/components/UrgentUnsentNotice.tsx';
-import { FarewellNotice } from '#features/privacy/deletion/components/DeletionRequestedNotice.tsx';
+import { DeletionRequestedNotice } from '#features/privacy/deletion/components/DeletionRequestedNotice.tsx';
 import { logIn, signInOptionsQuery } from '#services/api/auth.ts';
 import { useSession } from '#store/hooks.ts';
 import { useServerData } from '#store/useServerData.ts';
@@ -44,7 +44,7 @@ export function SignInScreen(): ReactElement {
         title={t('signIn.welcome')}
         subtitle={t('signIn.tagline')}
       />
-      <FarewellNotice />
+      <DeletionRequestedNotice />
       {hasExpired && <Notice tone="info" message={t('signIn.expired')} />}
       {invite && <Notice tone="info" message={t('signIn.inviteWaiting')} />}
       <FormText

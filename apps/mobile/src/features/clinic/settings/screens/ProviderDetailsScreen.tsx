@@ -35,7 +35,7 @@ export function ProviderDetailsScreen(): ReactElement {
   });
   useKeptTyping(form, 'provider details');
   const { control } = form;
-  // The question's own button submits again, and that is the answer.
+  // An unusual emergency number is queried first. Confirming it submits again, and saves.
   const submit = useSubmit(form, async (details) => {
     if (!numberInQuestion && isUnusualEmergencyNumber(details.emergencyPhone)) {
       setNumberInQuestion(details.emergencyPhone);

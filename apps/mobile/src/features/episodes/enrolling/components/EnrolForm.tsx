@@ -31,7 +31,7 @@ import { MatchingEpisodes } from './MatchingEpisodes';
 
 interface Props {
   pathways: PathwaySummary[];
-  /** They keep their account only if they are enrolled with the details that it has. */
+  /** A patient who is being enrolled again. The same details let them keep their account. */
   returning?: PatientDetail;
 }
 

@@ -6,7 +6,7 @@ import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 
-/** Each opens over the form, so going back returns to the question with nothing lost. */
+/** An episode opens over the form, so going back returns to the form with nothing lost. */
 export function MatchingEpisodes({ episodes }: Pick<EnrolmentMatches, 'episodes'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

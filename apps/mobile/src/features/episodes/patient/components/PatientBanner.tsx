@@ -6,7 +6,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { patientDetailQuery } from '#services/api/enrolments.ts';
 import { useKeptData } from '#store/useServerData.ts';
 
-/** Says whose record this is. Patient Detail, which is always beneath, has fetched that. */
+/** Says whose record this is, from the data that Patient Detail has already fetched. */
 export function PatientBanner({ enrolmentId }: { enrolmentId: string }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();

@@ -8,7 +8,7 @@ import { Stack } from '#components/ui/layout.ts';
 import { AddressFacts } from '#features/people/components/AddressFacts.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 
-/** What is looked up now and then, and so need not stand between the nurse and an alert. */
+/** Details that are rarely needed, and so are shown below the alerts. */
 export function PatientFacts({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();

@@ -43,7 +43,7 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
     education.flatMap(({ questions }) => questions).find(({ id }) => id === question.id) ??
     question;
   const [wasTooLate, setTooLate] = useState(false);
-  // After a lost reply it is answered in the nurse's own name, and trying again succeeds.
+  // The nurse's own answer does not count: its reply was lost, and sending it again succeeds.
   const isAnswered =
     wasTooLate || (current.answer !== null && current.answer.staffName !== user.name);
 

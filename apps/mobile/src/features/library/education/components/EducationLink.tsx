@@ -6,7 +6,6 @@ import { Row } from '#components/ui/Row.tsx';
 import { educationQuery } from '#services/api/library.ts';
 import { useServerData } from '#store/useServerData.ts';
 
-/** The row on Patient Detail. */
 export function EducationLink({ enrolmentId }: { enrolmentId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

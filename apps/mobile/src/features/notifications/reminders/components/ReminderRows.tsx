@@ -13,7 +13,7 @@ export function ReminderRows(): ReactElement {
   const showToast = useToast();
   const { setting, choose } = useStore(useStores().dailyReminder);
 
-  // The picker needs a date too, and on this one no clock changed.
+  // The picker needs a date too. On this one, no country changed its clocks.
   const time = new Date(2001, 0, 15, setting.hour, setting.minute);
   const change = (changes: Partial<ReminderSetting>): void => {
     choose({ ...setting, ...changes }).catch(() => showToast(t('common.unexpected'), 'error'));

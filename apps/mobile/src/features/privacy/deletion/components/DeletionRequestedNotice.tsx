@@ -5,7 +5,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { useSession } from '#store/hooks.ts';
 
 /** Shown on Sign in to someone who has just asked for deletion. */
-export function FarewellNotice(): ReactElement | null {
+export function DeletionRequestedNotice(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const purgeAt = useSession((session) => session.purgeAt);

@@ -7,7 +7,7 @@ import { Stack } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { leavePhone } from '#features/sync/eraseAndSignOut.ts';
+import { eraseAndSignOut } from '#features/sync/eraseAndSignOut.ts';
 import { requestDeletion } from '#services/api/deletion.ts';
 import { useProfile, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
@@ -19,10 +19,10 @@ export function RequestDeletionScreen(): ReactElement {
   const audience = user.role === 'admin' ? 'staff' : user.role;
 
   const request = useAction(async () => {
-    // So that a cancellation brings back the last entries too.
+    // Send waiting entries first, so that they are in the record if the deletion is cancelled.
     await stores.sender.sendNow();
     const { purgeAt } = await requestDeletion(stores.api);
-    await leavePhone(stores);
+    await eraseAndSignOut(stores);
     stores.session.getState().noteDeletion(purgeAt);
   });
 

@@ -11,7 +11,7 @@ interface Props {
   body: string;
 }
 
-export function Waiting(props: Props): ReactElement {
+export function BluetoothProgress(props: Props): ReactElement {
   useAnnouncement(`${props.title}. ${props.body}`);
   return (
     <EmptyState {...props}>

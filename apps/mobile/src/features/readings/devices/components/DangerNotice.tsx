@@ -16,7 +16,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** No alert can open for a record that is nobody's yet, so the user has to know. */
+/** Warns of a dangerous reading that is not saved for any patient, and so has raised no alert. */
 export function DangerNotice({ dangerous, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();

@@ -8,7 +8,7 @@ import { useStores } from '#store/hooks.ts';
 import type { Action } from '#store/useAction.ts';
 import { FaultHelp } from './FaultHelp';
 import { NearbyList } from './NearbyList';
-import { Waiting } from './BluetoothProgress';
+import { BluetoothProgress } from './BluetoothProgress';
 
 interface Props {
   choose: Action<[NearbyDevice]>;
@@ -36,7 +36,11 @@ export function DeviceSearch({ choose, onRetry }: Props): ReactElement {
   if (isOver && nearby.length === 0) return <FaultHelp fault="notFound" onRetry={onRetry} />;
   if (nearby.length === 0) {
     return (
-      <Waiting icon="bluetooth" title={t('devices.searching')} body={t('devices.howToPair')} />
+      <BluetoothProgress
+        icon="bluetooth"
+        title={t('devices.searching')}
+        body={t('devices.howToPair')}
+      />
     );
   }
   return (

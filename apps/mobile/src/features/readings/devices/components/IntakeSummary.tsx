@@ -9,7 +9,7 @@ import { Results } from './Results';
 import { WaitingNotices } from './WaitingNotices';
 
 /** What was saved, with its advice, what was left out, and what still needs an answer. */
-export function Decided({ outcome }: { outcome: Outcome }): ReactElement {
+export function IntakeSummary({ outcome }: { outcome: Outcome }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { results, declinedCount } = outcome;

@@ -41,7 +41,7 @@ export function RecordChecklist({ records, freshId, dangerous, answer }: Props):
 
   const tickOnly = (chosen: HeldRecord[]): void => setTicks(chosen.map(idOf));
 
-  // It counts what is left out too, since that may be scrolled out of sight.
+  // The label also counts the unticked records, since they may be scrolled out of sight.
   function saveLabel(): string {
     const kept = keptIds.length;
     if (kept === 0) return t('whose.none');

@@ -10,7 +10,7 @@ import { useDeviceWriter } from '../deviceWriter';
 import { useHousehold } from '../household';
 import { sharersOf } from '../ownership';
 
-/** No phone can see that a spouse has the device on theirs, so people can say so here. */
+/** The app cannot detect that a spouse uses the device with another phone, so it asks. */
 export function SharingRow({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
   const writer = useDeviceWriter();

@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** A device that was paired on another phone may have another id on this one. */
-export function Strangers({ device, nearby, onChosen }: Props): ReactElement {
+export function SimilarDevices({ device, nearby, onChosen }: Props): ReactElement {
   const { t } = useTranslation();
   const writer = useDeviceWriter();
 

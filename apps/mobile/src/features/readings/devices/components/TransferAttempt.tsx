@@ -11,9 +11,9 @@ import { useTransfer } from '../useTransfer';
 import { ChangeUser, type UserChange } from './ChangeUser';
 import { FaultHelp } from './FaultHelp';
 import { ManualEntryButton } from './ManualEntryButton';
-import { Strangers } from './SimilarDevices';
+import { SimilarDevices } from './SimilarDevices';
 import { TransferOutcome } from './TransferOutcome';
-import { Waiting } from './BluetoothProgress';
+import { BluetoothProgress } from './BluetoothProgress';
 import { WaitingNotices } from './WaitingNotices';
 import { WhoseQuestion } from './WhoseQuestion';
 
@@ -25,7 +25,7 @@ interface Props {
 export function TransferAttempt({ device, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const intake = useIntake(device);
-  const { step, strangers, fault } = useTransfer(device, intake);
+  const { step, similar, fault } = useTransfer(device, intake);
   const [userChange, setUserChange] = useState<UserChange>();
   const { waiting, outcome, finish, answer } = intake;
 
@@ -35,7 +35,7 @@ export function TransferAttempt({ device, onRetry }: Props): ReactElement {
       <ChangeUser {...userChange} device={device} changeUser={intake.changeUser} onClose={close} />
     );
   }
-  // The question never covers a saved reading's advice. There, a notice leads to it.
+  // If anything was saved, its advice is shown instead, with a notice that opens the question.
   if (outcome?.hasSent && outcome.results.length === 0 && (waiting.length > 0 || answer.isBusy)) {
     return (
       <WhoseQuestion device={device} records={waiting} freshId={outcome.freshId} answer={answer} />
@@ -44,15 +44,15 @@ export function TransferAttempt({ device, onRetry }: Props): ReactElement {
 
   const hasSaved = outcome?.results.some(({ status }) => status === 'saved');
   const isUnsaved = finish.failure !== undefined;
-  const hasStrangers = strangers.length > 0;
+  const hasSimilar = similar.length > 0;
 
   const type = READING_OF_DEVICE[device.kind];
   return (
     <Screen footer={hasSaved && !fault ? undefined : <ManualEntryButton type={type} />}>
       {step === 'searching' && <WaitingNotices />}
-      {hasStrangers && <Strangers device={device} nearby={strangers} onChosen={onRetry} />}
+      {hasSimilar && <SimilarDevices device={device} nearby={similar} onChosen={onRetry} />}
       {step !== 'over' && (
-        <Waiting
+        <BluetoothProgress
           icon={kindOf(type).icon}
           title={t(`transfer.${step}`, { name: device.name })}
           body={t(step === 'searching' ? `transfer.howTo.${device.kind}` : 'transfer.stayClose')}
@@ -73,10 +73,10 @@ export function TransferAttempt({ device, onRetry }: Props): ReactElement {
           onRetry={onRetry}
         />
       )}
-      {fault && hasStrangers && (
+      {fault && hasSimilar && (
         <Button variant="tinted" label={t('devices.searchAgain')} onPress={onRetry} />
       )}
-      {fault && !hasStrangers && !isUnsaved && <FaultHelp fault={fault} onRetry={onRetry} />}
+      {fault && !hasSimilar && !isUnsaved && <FaultHelp fault={fault} onRetry={onRetry} />}
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import type { Outcome } from '../intake';
 import { useDangerousRecords } from '../useDangerousRecords';
 import type { UserChange } from './ChangeUser';
 import { DangerNotice } from './DangerNotice';
-import { Decided } from './IntakeSummary';
+import { IntakeSummary } from './IntakeSummary';
 import { NoReading } from './NoReading';
 import { OtherUsers } from './OtherUsers';
 
@@ -38,7 +38,7 @@ export function TransferOutcome({
   return (
     <Stack>
       {(failure !== null || (isEmpty && isComplete)) && <NoReading failure={failure} />}
-      <Decided outcome={outcome} />
+      <IntakeSummary outcome={outcome} />
       <DangerNotice dangerous={dangerous} />
       {outcome.isLastTaken && results.length === 0 && (
         <Notice tone="info" message={t('whose.lastIsTaken')} />

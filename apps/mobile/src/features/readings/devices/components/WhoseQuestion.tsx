@@ -25,7 +25,10 @@ interface Doubt {
   body: string;
 }
 
-/** Asks which records are the patient's, and again before leaving out a dangerous one or a whole list. */
+/**
+ * Asks which records are the patient's. Leaving out a dangerous one, or a whole list, has to be
+ * confirmed.
+ */
 export function WhoseQuestion({ device, records, freshId, answer }: Props): ReactElement {
   const { t } = useTranslation();
   const amounts = useAmounts();
@@ -53,7 +56,7 @@ export function WhoseQuestion({ device, records, freshId, answer }: Props): Reac
 
   const [first] = records;
   const question = { dangerous, answer: { ...answer, run: answerOrDoubt } };
-  // The records stop waiting a moment before the answer's outcome is there.
+  // After an answer, the list empties a moment before the outcome arrives.
   if (!first) return <Spinner />;
   return (
     <>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
-import { Decided } from '../components/IntakeSummary';
+import { IntakeSummary } from '../components/IntakeSummary';
 import { DeviceGone } from '../components/DeviceGone';
 import { WhoseQuestion } from '../components/WhoseQuestion';
 import { useIntake } from '../useIntake';
@@ -31,7 +31,7 @@ function WaitingReadings({ device }: { device: Device }): ReactElement {
   return (
     <Screen>
       {outcome ? (
-        <Decided outcome={outcome} />
+        <IntakeSummary outcome={outcome} />
       ) : (
         <Notice tone="info" message={t('whose.noneWaiting')} />
       )}

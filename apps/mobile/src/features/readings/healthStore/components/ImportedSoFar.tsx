@@ -16,7 +16,7 @@ import { useStores } from '#store/hooks.ts';
 import { useHealthImport, useHealthLedger, useHealthStoreName } from '../useHealthImport';
 import { ByHandButton, SettingsButton } from './helpButtons';
 
-/** The latest import of each type as the record has it or, where there is none, what to do about it. */
+/** Shows the latest imported entry of each type, or how to allow access if there are none. */
 export function ImportedSoFar(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();

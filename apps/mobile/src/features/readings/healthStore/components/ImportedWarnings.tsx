@@ -10,7 +10,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { useSpace } from '#store/hooks.ts';
 import { useHealthImport, useHealthStoreName, useOutOfRangeImport } from '../useHealthImport';
 
-/** Nobody watches an import, so the question that a typed reading outside the limits gets waits here. */
+/** Imports run in the background, so a reading outside the limits stays here until it is seen. */
 export function ImportedWarnings(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();

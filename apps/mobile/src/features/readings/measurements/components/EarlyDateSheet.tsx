@@ -11,7 +11,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Asks about a date before the episode, which is more often a slip of the year's wheel than meant. */
+/** Confirms a date before the episode began, which is usually a wrongly picked year. */
 export function EarlyDateSheet({ date, save, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();

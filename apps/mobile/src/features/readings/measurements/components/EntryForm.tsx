@@ -16,7 +16,7 @@ import { useAmounts } from '#hooks/useAmounts.ts';
 import { calendarDateOf } from '#localization/localDates.ts';
 import { useConnection, useProfile, useSpace, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
-import { blankValues, fieldsOf, valuesOf, type EntryValues } from '../entryValues';
+import { blankValues, formFieldsOf, valuesOf, type EntryValues } from '../entryValues';
 import { readEntry } from '../readEntry';
 import { useEntryWriter } from '../useEntryWriter';
 import { EarlyDateSheet } from './EarlyDateSheet';
@@ -44,13 +44,13 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
   const [advised, setAdvised] = useState<AdvisedEntry>();
   const [report, setReport] = useState<OutOfRangeReport>();
   const [earlyEntry, setEarlyEntry] = useState<Measurement>();
-  // A field that has not been touched follows the entry as others change it.
+  // A field that has not been edited updates when someone else changes the entry.
   const form = useForm({
     values: original ? valuesOf(original, amounts.number) : blankValues(),
     resetOptions: { keepDirtyValues: true },
   });
   const { isDirty } = form.formState;
-  const clear = (): void => fieldsOf(type).forEach((field) => form.resetField(field));
+  const clear = (): void => formFieldsOf(type).forEach((field) => form.resetField(field));
 
   async function saveValues(values: EntryValues): Promise<void> {
     const id = original?.id ?? device.crypto.newId();
@@ -63,11 +63,11 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
     }
 
     const { measurement } = read;
-    if (isDoubtful(measurement.date)) setEarlyEntry(measurement);
+    if (isPickedTooEarly(measurement.date)) setEarlyEntry(measurement);
     else await saveEntry(measurement);
   }
 
-  function isDoubtful(date: string): boolean {
+  function isPickedTooEarly(date: string): boolean {
     // Someone who joins early may well make entries before the plan's first day.
     const wasPicked = date !== (original?.date ?? calendarDateOf(new Date(now())));
     return wasPicked && date < firstDate;
@@ -124,7 +124,7 @@ export function EntryForm({ type, original, onFinished }: Props): ReactElement {
       )}
       {advised && <ReadingAdviceSheet {...advised} onClose={closeAdvice} />}
       {report && (
-        <OutOfRangeSheet report={report} onTold={clear} onClose={() => setReport(undefined)} />
+        <OutOfRangeSheet report={report} onReported={clear} onClose={() => setReport(undefined)} />
       )}
       <LeaveGuard when={isDirty && !save.isBusy && !confirm.isBusy && !remove.isBusy} />
     </Stack>

@@ -16,26 +16,26 @@ import { ReadingAdvice } from './ReadingAdvice';
 
 interface Props {
   report: OutOfRangeReport;
-  onTold?: () => void;
+  onReported?: () => void;
   onClose: () => void;
 }
 
-/** Such a number is most often a slip of the finger, and otherwise an emergency. */
-export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElement {
+/** A number outside the limits is usually a typing mistake, but may be an emergency. */
+export function OutOfRangeSheet({ report, onReported, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { provider } = useProfile();
   const writer = useEntryWriter();
   const [clientId, setClientId] = useState<string>();
   const reading = useAmounts().named(report);
 
-  const tell = useAction(async () => {
+  const sendReport = useAction(async () => {
     setClientId(await writer.report(report));
-    onTold?.();
+    onReported?.();
   });
 
   if (clientId !== undefined) {
     return (
-      <Sheet title={reading} step="told" onClose={onClose}>
+      <Sheet title={reading} step="reported" onClose={onClose}>
         <ReadingAdvice clientIds={[clientId]} onDone={onClose} />
       </Sheet>
     );
@@ -47,7 +47,12 @@ export function OutOfRangeSheet({ report, onTold, onClose }: Props): ReactElemen
         {t('help.notADiagnosis')}
       </Text>
       <Button label={t('entry.measureAgain')} onPress={onClose} />
-      <ActionButton variant="tinted" icon="send" label={t('entry.tellCareTeam')} action={tell} />
+      <ActionButton
+        variant="tinted"
+        icon="send"
+        label={t('entry.tellCareTeam')}
+        action={sendReport}
+      />
       <CallButton variant="tinted" label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
       <EmergencyButton variant="plain" phone={provider.emergencyPhone} />
     </Sheet>

@@ -14,7 +14,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Any advice on readings that were just taken, and the way out. */
+/** Any advice on readings that were just taken, and a Done button. */
 export function ReadingAdvice({ clientIds, onDone, children }: Props): ReactElement {
   const { t } = useTranslation();
   const advice = useAdviceOn(clientIds);

@@ -29,7 +29,9 @@ export function SleepTimes({ control }: { control: Control<EntryValues> }): Reac
   );
 }
 
-/** A date that is picked first waits here, so that the form never holds a time that nobody gave. */
+/**
+ * A date picked before its time is kept out of the form, so that a suggested time is never saved.
+ */
 function useSleepTime(
   control: Control<EntryValues>,
   name: 'bedtime' | 'wakeTime',

@@ -17,7 +17,7 @@ export function EditEntryScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stored = useEntry(route.params.type, route.params.entryId);
-  // What is being typed outlasts someone else's deleting the entry.
+  // If someone else deletes the entry, the form stays open so that no typing is lost.
   const [opened] = useState(stored);
   if (!opened) return <GoneScreen />;
 

@@ -20,7 +20,7 @@ export function EntryHistoryScreen({ route }: Props): ReactElement {
   const firstPage = useKeptData(pageAt(query, 0));
   const progress = useKeptData(progressQuery(enrolmentId));
 
-  // Pages from an earlier visit lack entries that have since left the outbox. The offline copy never does.
+  // If a refresh fails, a newer offline copy is used, since old pages lack recently sent entries.
   const usesOfflineCopy = history.failure !== undefined && firstPage.askedAt < progress.askedAt;
   const stored = usesOfflineCopy ? progress.data?.recent : history.data;
   const changes = useOwnChanges(Math.min(firstPage.askedAt, progress.askedAt));

@@ -7,7 +7,7 @@ import { whereAlertsGo } from '../whereAlertsGo';
 import { ComeBackButton } from './ComeBackButton';
 import { CoveringNotice } from './CoveringNotice';
 
-/** For someone who has forgotten to say that they are back, or who covers for a colleague. */
+/** Reminds staff that they are marked as away, or that they are covering for a colleague. */
 export function AwayNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { data: availability } = useServerData(availabilityQuery());

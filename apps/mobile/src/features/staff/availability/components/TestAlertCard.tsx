@@ -22,7 +22,7 @@ export function TestAlertCard({ lastTest }: { lastTest: Dispatch | null }): Reac
     <Card>
       <Text variant="subheading">{t('availability.reachTitle')}</Text>
       <Text ink="secondary">{t('availability.reachInApp')}</Text>
-      <Fallback />
+      <FallbackAddresses />
       <Text ink="secondary">{t('availability.reachShared')}</Text>
       <Text ink="secondary">{t('availability.reachAgain')}</Text>
       <ActionButton
@@ -48,7 +48,7 @@ export function TestAlertCard({ lastTest }: { lastTest: Dispatch | null }): Reac
   );
 }
 
-function Fallback(): ReactElement {
+function FallbackAddresses(): ReactElement {
   const { t } = useTranslation();
   const { user, provider, offersSms } = useProfile();
   const { email } = user;

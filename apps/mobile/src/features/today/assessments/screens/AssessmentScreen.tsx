@@ -17,11 +17,11 @@ export function AssessmentScreen({ route }: Props): ReactElement {
     ({ assessmentId }) => assessmentId === route.params.assessmentId
   );
   const latest = turn && { ...turn, rules };
-  // Answers belong to the questions that were shown, so those do not follow the plan.
+  // The questions stay as they were on opening, even if the plan changes while they are answered.
   const [opened] = useState(latest);
   if (!opened) return <GoneScreen />;
 
-  // There is no turn once someone else has answered it.
+  // `turn` is undefined once someone else has answered the assessment.
   const dueDate = turn?.dueDate ?? day?.date ?? opened.dueDate;
   return <Answering assessment={{ ...opened, dueDate, rules: rulesJudging(opened, latest) }} />;
 }

@@ -7,7 +7,7 @@ import { Stack } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { DispatchSteps } from '#features/notifications/components/DispatchSteps.tsx';
 
-/** An escalation tells every administrator, and that list would push the next alert out of sight. */
+/** Shows one person at first, since a list of every administrator would hide the next alert. */
 export function AlertDispatches({ dispatches }: { dispatches: Dispatch[] }): ReactElement | null {
   const { t } = useTranslation();
   const attempted = dispatches.filter((dispatch) => dispatch.steps.length > 0);

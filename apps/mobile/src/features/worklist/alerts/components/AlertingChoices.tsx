@@ -15,15 +15,15 @@ import { useFormat } from '#localization/useFormat.ts';
 
 interface Props {
   question: Question;
-  /** The rule that the ticks began as. Absent where the rule did not watch this question. */
+  /** The rule as the form opened it. Left out if it did not watch this question. */
   opened?: AlertRule;
-  /** The pathway's own rule, where `opened` is one patient's. */
+  /** The pathway's rule, when `opened` is one patient's version of it. */
   usual?: AlertRule;
   /** The choices on which another rule alerts. */
   coveredIds: string[];
 }
 
-/** A form's `optionIds`, as ticks. It spells out what unticking would turn off. */
+/** Checkboxes for a form's `optionIds`, with a warning about choices that would stop alerting. */
 export function AlertingChoices({
   question,
   opened,

@@ -31,10 +31,10 @@ export function ResolveSheet({ enrolmentId, asOpened, onClose }: Props): ReactEl
   const markStale = useCache((cache) => cache.markStale);
   const alerts = usePagedData(alertsQuery(enrolmentId));
   const alert = alerts.data?.find(({ id }) => id === asOpened.id) ?? asOpened;
-  // A breach that slips in while the nurse is typing counts as seen only once they were told of it.
+  // A breach that arrives during typing counts as seen only after the server has warned of it.
   const [wasWarned, setWarned] = useState(false);
   const [wasTooLate, setTooLate] = useState(false);
-  // After a lost reply it is resolved in the nurse's own name, and trying again succeeds.
+  // The nurse's own resolving does not count: its reply was lost, and sending it again succeeds.
   const isClosed = wasTooLate || (alert.state === 'resolved' && alert.handledByName !== user.name);
   const closing = alert.history
     .filter(({ kind }) => kind === 'resolved' || kind === 'recovered')

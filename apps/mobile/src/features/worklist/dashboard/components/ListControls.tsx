@@ -15,7 +15,7 @@ export function ListControls({ controls }: { controls: FilterControls }): ReactE
   const { t } = useTranslation();
   const [showsDropdowns, setShowsDropdowns] = useState(false);
 
-  // A filter that stayed on out of sight would hide patients from the nurse.
+  // Closing clears the filters, because a hidden filter would hide patients from the nurse.
   const closeDropdowns = (): void => {
     change({ pathwayId: undefined, stageId: undefined, alert: undefined });
     setShowsDropdowns(false);
