@@ -25,6 +25,16 @@ it('speaks Spanish as soon as it is chosen', async () => {
   expect(await screen.findByText(/^Aceptó esta versión el 1 mar 2027/)).toBeOnTheScreen();
 });
 
+it('changes the unit of one reading and keeps the other', async () => {
+  await openAccount();
+
+  await press('Units');
+  await choose('mmol/L');
+  await press('Save');
+
+  expect(await screen.findByText('lb · mmol/L')).toBeOnTheScreen();
+});
+
 it('keeps the new password in its field when the current one is mistyped', async () => {
   const { patient } = await openAccount();
   await press('Change password');
