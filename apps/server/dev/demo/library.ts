@@ -14,7 +14,7 @@ const QUESTIONS: Record<string, Record<string, string>> = {
   'Carmen Ortega': { 'The day before surgery': '' },
 };
 
-/** Leaves out the silent patients, whose silence a read mark would end. */
+/** Skips the silent patients, because a read mark would count as hearing from them. */
 export async function readLibraries(
   nurse: StaffMember,
   members: Map<DemoPatient, Member>
@@ -54,7 +54,7 @@ function marksFor(item: LibraryItem, patient: DemoPatient): ContentMarkRecord['m
   return roll < 0.75 * patient.diligence ? ['opened', 'understood'] : ['opened'];
 }
 
-/** `fraction` runs through the clinic's daytime. */
+/** A time during the clinic's day. `fraction` is 0 for the earliest, and 1 for the latest. */
 function sometimeOn(date: string, fraction: number): string {
   return new Date(Date.parse(date) + (14 + 9 * fraction) * HOUR_MS).toISOString();
 }

@@ -85,7 +85,7 @@ export class Person extends Client {
     return this;
   }
 
-  /** As it is now, rather than at signing in. */
+  /** Fetches the account as it is now, not as it was at sign-in. */
   async account(): Promise<User> {
     const { user } = await bodyOf(this.get<Profile>('/profile'));
     return user;

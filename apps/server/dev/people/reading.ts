@@ -19,7 +19,7 @@ export function libraryOf(member: Member): Promise<LibraryItem[]> {
   return bodyOf(member.get('/library', { enrolmentId: member.enrolmentId }));
 }
 
-/** It is not sent yet. */
+/** A mark on an article or video. It is not sent yet. */
 export async function markRecord(
   member: Member,
   item: MarkedItem,

@@ -143,7 +143,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       403   ok    403        ok       GET /countries
 `;
 
-export interface AccessRow {
+interface AccessRow {
   route: string;
   /** By caller. */
   outcomes: Record<string, string | undefined>;

@@ -25,7 +25,7 @@ class RouteTester extends TestServer {
     this.running = await startTestServer();
     this.url = this.running.url;
     await this.reset();
-    // No provider's own, or replacing that provider's logo would remove the file.
+    // This logo belongs to no provider. Otherwise replacing that provider's logo would remove the file.
     await mkdir(join(this.running.mediaDir, 'logos'));
     await writeFile(join(this.running.mediaDir, 'logos', LOGO_FILE_NAME), LOGO);
     this.cast = await assembleCast(this);

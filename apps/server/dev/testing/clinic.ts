@@ -156,7 +156,7 @@ export class Clinic {
     const { memberId } = await bodyOf(inviteCarer(patient, request));
     const address = request.channel === 'sms' ? request.phone : request.email;
     const code = inviteCodeIn(await this.server.messages(), address);
-    // Not asked of the nurse, whose reading it would show in the audit log.
+    // Read from the database, because asking as the nurse would add to the audit log.
     const [{ dateOfBirth } = { dateOfBirth: '' }] = await this.server.sql<{ dateOfBirth: string }>(
       'select date_of_birth as "dateOfBirth" from users where id = $1',
       [patient.id]

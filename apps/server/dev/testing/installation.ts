@@ -10,7 +10,7 @@ import { BuiltProgram, SERVER_DIR } from './builtProgram';
 import { makeCertificate, type Certificate } from './certificate';
 import { createTestDatabase } from './testSettings';
 
-export type BuiltServer = BuiltProgram & { url: string };
+type BuiltServer = BuiltProgram & { url: string };
 
 /**
  * What a clinic has before its first start: the build, an empty database, a certificate and a mail

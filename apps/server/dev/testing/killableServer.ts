@@ -38,7 +38,10 @@ export class KillableServer extends TestServer {
     this.url = this.successor.url;
   }
 
-  /** A dead process's jobs are freed after a silence by PostgreSQL's clock, which tests cannot move. */
+  /**
+   * Skips the wait before a dead process's jobs are freed. It goes by PostgreSQL's clock, which
+   * tests cannot move.
+   */
   private async skipSilence(): Promise<void> {
     const database = Database.connect(this.databaseUrl, new Logger('silent'));
     await database.run(`update job_runners set seen_at = seen_at - interval '1 minute'`);

@@ -38,7 +38,7 @@ export class AccessGuard implements CanActivate {
   }
 }
 
-/** New terms stop someone reading, but never hold back what they have entered or typed. */
+/** Reading needs the current terms. A change needs any version, so new terms never block an entry. */
 function hasConsentFor(method: string, user: SignedInUser): boolean {
   const isReading = method === 'GET' || method === 'HEAD';
   return user.hasConsented || (user.hasAcceptedEarlierTerms && !isReading);

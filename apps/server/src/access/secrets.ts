@@ -8,7 +8,7 @@ function newCode(alphabet: string, length: number): string {
   return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 }
 
-/** Quick to type, and safe only where the tries are few. */
+/** Quick to type, but easy to guess. Use it only where the number of tries is limited. */
 export function newShortCode(): string {
   return newCode('0123456789', 6);
 }

@@ -34,7 +34,7 @@ export class SessionsService {
     const user = await this.sessions.findLive(this.database, hashSecret(token), this.clock.now());
     if (!user || isOnStaff(user.role)) return user;
 
-    // At most once an hour, so that reading seldom costs a write.
+    // The session is extended at most once an hour, so that most requests write nothing.
     const expiresAt = this.clock.after(MEMBER_IDLE_LIMIT_MS);
     if (expiresAt.getTime() - Date.parse(user.expiresAt) > HOUR_MS) {
       await this.sessions.extend(this.database, user.sessionId, expiresAt);

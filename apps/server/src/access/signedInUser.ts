@@ -10,11 +10,11 @@ export interface Actor {
 }
 
 export interface SignedInUser extends Actor {
-  /** To the terms that are in force. */
+  /** Whether they have accepted the current terms. */
   hasConsented: boolean;
   hasAcceptedEarlierTerms: boolean;
   sessionId: string;
-  /** Their phone says that it made this request by itself. */
+  /** The app says that it made this request in the background, and not because the user asked. */
   isAutomatic?: boolean;
 }
 

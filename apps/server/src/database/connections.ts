@@ -15,8 +15,8 @@ const SESSION_SETTINGS = [
   'tcp_user_timeout=30s',
 ];
 
-/** Statements take as long as they need, but each end still notices if the other vanishes. */
-export function unhurriedConnection(databaseUrl: string, deadlines: Deadlines): pg.ClientConfig {
+/** Sets no deadline for statements. Each end still notices if the other goes away. */
+export function untimedConnection(databaseUrl: string, deadlines: Deadlines): pg.ClientConfig {
   return {
     connectionString: databaseUrl,
     connectionTimeoutMillis: deadlines.connectMs,
@@ -29,7 +29,7 @@ export function unhurriedConnection(databaseUrl: string, deadlines: Deadlines): 
 
 export function timedConnection(databaseUrl: string, deadlines: Deadlines): pg.ClientConfig {
   return {
-    ...unhurriedConnection(databaseUrl, deadlines),
+    ...untimedConnection(databaseUrl, deadlines),
     lock_timeout: deadlines.lockMs,
     statement_timeout: deadlines.statementMs,
     query_timeout: deadlines.statementMs + deadlines.graceMs,
@@ -46,8 +46,8 @@ export function createPool(settings: pg.PoolConfig, logger: Logger): pg.Pool {
 }
 
 /**
- * graphile-worker gives a connection back even if its statement was never answered, and every later
- * statement on it would wait behind that one. By then it is past its lifetime, so the pool drops it.
+ * graphile-worker reuses a connection even if its last statement was never answered, and later
+ * statements would wait behind that one. A short lifetime makes the pool drop such a connection.
  */
 export function createJobQueuePool(config: Config, size: number, logger: Logger): pg.Pool {
   const settings = timedConnection(config.databaseUrl, config.databaseDeadlines);

@@ -27,8 +27,8 @@ function statementName(sql: string): string {
 }
 
 /**
- * Empties pg's own array. V8 soon takes that array to be long-lived, and rows left in it would wait
- * for a full collection, which under load costs over 100 MB.
+ * Takes the rows out of pg's own array. V8 treats that array as long-lived, so rows left in it are
+ * freed only by a full garbage collection. Under load that costs over 100 MB.
  */
 function takeRows<Row extends object>(result: pg.QueryResult<Row>): Row[] {
   return result.rows.splice(0);
@@ -145,7 +145,7 @@ export class Database extends Queryable {
       await connection.run('commit');
       return result;
     } catch (error) {
-      // On a silent link a rollback would only wait again. Closing the connection rolls back too.
+      // If the database is not answering, a rollback would hang too. Closing the connection rolls back.
       shouldDestroy = error instanceof DatabaseUnavailable || !(await tryRollback(connection));
       throw error;
     } finally {

@@ -2,12 +2,12 @@
 export interface Deadlines {
   /** For a connection, whether from the pool or new. */
   connectMs: number;
-  /** Under `idleTransactionMs`, or a dead server's waiting transactions would each take a turn. */
+  /** Keep it below `idleTransactionMs`, or a dead server's waiters would each hold the lock in turn. */
   lockMs: number;
   statementMs: number;
   /** For each statement of a `longTransaction`. */
   longStatementMs: number;
-  /** After a statement's deadline, for PostgreSQL to say that it gave up. Then the link is dead. */
+  /** Extra time for PostgreSQL to report a timeout. After it, the connection counts as dead. */
   graceMs: number;
   /** Between a transaction's statements. A dead server's locks last this long. */
   idleTransactionMs: number;

@@ -2,11 +2,11 @@ import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import { SetupProblem } from '#config/setupProblem';
 import type { Logger } from '#services/logger';
-import { createPool, unhurriedConnection } from './connections';
+import { createPool, untimedConnection } from './connections';
 import { DEADLINES } from './deadlines';
 
 export async function migrate(databaseUrl: string, dir: string, logger: Logger): Promise<void> {
-  const pool = createPool(unhurriedConnection(databaseUrl, DEADLINES), logger);
+  const pool = createPool(untimedConnection(databaseUrl, DEADLINES), logger);
   const dbClient = await pool.connect().catch((error: unknown) => {
     throw SetupProblem.causedBy(error, 'The database cannot be reached. Check DATABASE_URL.');
   });

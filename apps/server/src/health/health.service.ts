@@ -14,7 +14,7 @@ export class HealthService {
     private readonly jobRunner: JobRunner
   ) {}
 
-  /** A server whose jobs have stopped still answers requests, but no alert reaches anyone. */
+  /** Checks the jobs too. Without them requests still work, but no invite or sign-in code is sent. */
   async requireHealthy(): Promise<void> {
     const hasAnswered = await Promise.race([
       this.database.ping().then(() => true),

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 
 const setSecurityHeaders = helmet({
-  // The few pages that the server has run no script.
+  // The server's few web pages need no scripts.
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {

@@ -31,7 +31,7 @@ export const EVERY_HOUR = '0 * * * *';
 const POOLS = ['general', ...channelSchema.options] as const;
 type Pool = (typeof POOLS)[number];
 
-const WORKERS_A_POOL = 5;
+const WORKERS_PER_POOL = 5;
 // Each pool keeps one of these to listen on.
 const QUEUE_CONNECTIONS = 6;
 const HEARTBEAT_MS = 5000;
@@ -89,7 +89,7 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
 
   /** The work must look for whatever is due by the clock, so that it catches up after an outage. */
   repeat(name: string, crontab: string, work: () => Promise<void>): void {
-    // A long run would otherwise take one more worker at each turn, until sign-in codes had none.
+    // Otherwise a long run would take one more worker each time it came due, until none was free.
     const run = oneAtATime(work);
     this.tasks.general[name] = () => this.attempt(name, run);
     this.recurring.push({ task: name, match: crontab, options: { maxAttempts: 1, jobKey: name } });
@@ -118,10 +118,10 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
     await this.connections.end();
   }
 
-  /** Workers give up if the database goes away in mid-job. Their jobs are freed like a dead process's. */
+  /** Restarts workers that stopped when the database went away, and unlocks abandoned jobs. */
   async tend(): Promise<void> {
     for (const pool of POOLS) await this.keepAlive(pool);
-    await this.runners.freeJobsOfSilent(this.database, DEAD_AFTER_MS);
+    await this.runners.freeJobsOfDeadRunners(this.database, DEAD_AFTER_MS);
     // The queue can only unlock all of a pool's jobs at once, so this waits until none is running.
     for (const { poolId, areIdle } of Object.values(this.workers)) {
       if (areIdle) await this.runners.freeLostJobs(this.database, poolId, DEAD_AFTER_MS);
@@ -156,7 +156,7 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
     return Workers.start({
       taskList: this.tasks[pool],
       parsedCronItems: pool === 'general' ? parseCronItems(this.recurring) : [],
-      concurrency: WORKERS_A_POOL,
+      concurrency: WORKERS_PER_POOL,
       pgPool: this.connections,
       logger: new WorkerLogger(() => (level: string, _message, meta) => {
         if (level === 'error' && !meta?.failure) this.logger.error('Job runner fault', meta?.error);

@@ -32,7 +32,7 @@ export class JobsRepository {
   }
 
   /** Removes every waiting or failed job whose payload holds one of the ids. */
-  async removeNaming(tx: Queryable, ids: string[]): Promise<void> {
+  async removeAbout(tx: Queryable, ids: string[]): Promise<void> {
     await tx.run(
       'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where flags ?| $1))',
       [ids]

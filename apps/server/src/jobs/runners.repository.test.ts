@@ -15,7 +15,7 @@ async function lockJobForAMinute(poolId) {
 }
 
 async function holderAfterSweep() {
-  await runners.freeJobsOfSilent(server.running.database, 30_000);
+  await runners.freeJobsOfDeadRunners(server.running.database, 30_000);
   const [job] = await server.sql(
     `select locked_by from graphile_worker.jobs where task_identifier = 'slow'`
   );

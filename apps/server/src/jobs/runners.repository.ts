@@ -12,7 +12,7 @@ export class RunnersRepository {
   }
 
   /** Left to itself, graphile-worker keeps a dead process's jobs locked for four hours. */
-  async freeJobsOfSilent(db: Queryable, silenceMs: number): Promise<void> {
+  async freeJobsOfDeadRunners(db: Queryable, silenceMs: number): Promise<void> {
     await db.run(
       `with silent as (
          delete from job_runners where seen_at < now() - $1::integer * interval '1 ms'
@@ -29,8 +29,8 @@ export class RunnersRepository {
   }
 
   /**
-   * A connection that drops as a job is taken leaves it locked for workers that never hear of it.
-   * A recent lock may be on a job that is about to start, so any such lock puts this off.
+   * If the connection drops just as a job is taken, the job stays locked and no worker runs it. This
+   * unlocks such jobs, but not while the pool has a recent lock, whose job may be about to start.
    */
   async freeLostJobs(db: Queryable, poolId: string, lostAfterMs: number): Promise<void> {
     await db.run(

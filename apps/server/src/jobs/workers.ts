@@ -7,7 +7,7 @@ const STALLED_AFTER_MS = 2 * MINUTE_MS;
 
 /** One run of graphile-worker, from its start until it is stopped or gives up. */
 export class Workers {
-  /** The name in which they lock jobs. */
+  /** The id that the queue records on each job that these workers lock. */
   poolId = '';
   hasStopped = false;
   private jobsUnderWay = 0;

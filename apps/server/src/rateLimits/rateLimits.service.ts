@@ -34,7 +34,7 @@ export class RateLimitsService {
     if (reason) throw new Refusal(reason);
   }
 
-  /** For limits on failures. A try is counted before it is judged, so a burst cannot outrun them. */
+  /** Takes back a try that succeeded. Tries are counted first, so a burst cannot pass the limit. */
   giveBack(db: Queryable, name: LimitName, key: string): Promise<void> {
     return this.counts.giveBack(db, keyHashOf(name, key));
   }

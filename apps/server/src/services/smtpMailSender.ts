@@ -6,7 +6,7 @@ export class SmtpMailSender implements MailSender {
   private readonly transport: Transporter;
 
   constructor(private readonly config: Config) {
-    // By default a silent mail server would hold a worker for ten minutes, and alerts behind it.
+    // By default a mail server that stops answering would hold each send for ten minutes.
     this.transport = createTransport({
       url: config.smtpUrl,
       dnsTimeout: 5000,

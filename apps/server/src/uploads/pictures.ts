@@ -4,10 +4,10 @@ import { Refusal } from '#errors/refusal';
 import type { FileKind } from './mediaFiles';
 import { damagedPicture, notAPicture, tooManyPixels } from './uploads.reasons';
 
-/** A phone's camera gives 12 or 24. */
+/** A phone's camera gives 12 or 24 megapixels. */
 const LIMIT_MEGAPIXELS = 25;
 
-/** An unpacked photo can take 100 MB. */
+/** One picture at a time, because an unpacked photo can take 100 MB. */
 const inTurn = pLimit(1);
 
 /** The part that every kind of uploaded picture shares. */
@@ -20,9 +20,9 @@ export function picturesWithin(longestSide: number): Omit<FileKind, 'folder' | '
   };
 }
 
-/** The same picture in the same format: upright, no larger than asked, and with none of its tags. */
+/** The same picture in the same format: upright, no larger than asked, and without its metadata. */
 async function redraw(file: Buffer, longestSide: number): Promise<Buffer> {
-  // sharp takes 20 MB, which a process that never meets a picture is spared.
+  // Loaded only when it is needed, because sharp takes 20 MB.
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
 

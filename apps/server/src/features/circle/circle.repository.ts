@@ -100,7 +100,7 @@ export class CircleRepository {
     return member?.id;
   }
 
-  /** The new place stands in for any from which the same person was revoked. */
+  /** Also deletes any earlier place in this circle from which the person was revoked. */
   async activate(tx: Queryable, { enrolmentId, memberId }: Place, userId: string): Promise<void> {
     await tx.run(
       `delete from care_circle_members where enrolment_id = $1 and user_id = $2 and state = 'revoked'`,

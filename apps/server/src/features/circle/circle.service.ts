@@ -95,12 +95,12 @@ export class CircleService {
     });
   }
 
-  /** One step for cancelling and revoking, since the invite may be accepted a moment before it. */
+  /** Cancels an invite or, if it has been accepted by now, revokes the carer. */
   remove(patient: SignedInUser, place: Place): Promise<void> {
     return this.changeAsPatient(patient, place.enrolmentId, async (tx) => {
       const { state } = await this.requireHeld(tx, place);
       if (state === 'active') {
-        // First, while the carer is still a member.
+        // Before revoking, so that the carer's own phone refreshes too.
         await this.live.refreshOtherMembers(tx, place.enrolmentId, patient.id);
         await this.circle.revoke(tx, place.memberId);
       } else {

@@ -41,11 +41,11 @@ export class DeparturesService {
     });
   }
 
-  /** The places stay in the table for a cancellation, but do not count while the account is closed. */
+  /** The carer's places are kept in case the deletion is cancelled. Until then they do not count. */
   async noteAccountClosed(tx: Queryable, carer: Actor): Promise<void> {
     const places = await this.circle.lockPlacesOf(tx, carer.id);
     await this.recordChanges(tx, carer, places);
-    await this.tellPatients(tx, places, 'left', carer.id);
+    await this.notifyPatients(tx, places, 'left', carer.id);
   }
 
   /** Call it once the account is active again, so that each circle's count includes the carer. */
@@ -65,7 +65,7 @@ export class DeparturesService {
       }
     }
     await this.recordChanges(tx, actor, places);
-    await this.tellPatients(tx, regained, 'back', carerId);
+    await this.notifyPatients(tx, regained, 'back', carerId);
   }
 
   async sendNotice({ userId, news, aboutId }: CircleNotice, channel: Channel): Promise<void> {
@@ -82,7 +82,7 @@ export class DeparturesService {
   }
 
   /** A patient who has the carer in two episodes is told once. */
-  private async tellPatients(
+  private async notifyPatients(
     tx: Queryable,
     places: CarersPlace[],
     news: CircleNews,

@@ -61,7 +61,7 @@ export class EnrolmentsRepository {
     return changed > 0;
   }
 
-  /** Passes over the enrolments that are locked. */
+  /** Skips the enrolments that are locked, and lists them in `lockedIds`. */
   handOver(tx: Queryable, { fromId, toId, enrolmentIds }: HandOver): Promise<Reassignment> {
     return tx.one(
       `with theirs as (

@@ -37,7 +37,7 @@ export class HistoryRepository {
     );
   }
 
-  /** What someone has just done. */
+  /** Adds an event that a person caused. */
   async record(
     tx: Queryable,
     { enrolmentId, today }: { enrolmentId: string; today: string },
@@ -51,7 +51,7 @@ export class HistoryRepository {
     );
   }
 
-  /** What the schedule or a publication brought about. With nothing to add, it sends no statement. */
+  /** Adds events that the calendar or a publication caused. */
   async recordScheduled(tx: Queryable, events: EnrolmentEvent[]): Promise<void> {
     if (events.length === 0) return;
     await tx.run(
@@ -61,7 +61,7 @@ export class HistoryRepository {
     );
   }
 
-  /** A discharged patient has someone to answer for them, but their history has ended. */
+  /** Skips discharged patients. They are reassigned too, but their history has ended. */
   async recordHandOvers(
     tx: Queryable,
     enrolmentIds: string[],

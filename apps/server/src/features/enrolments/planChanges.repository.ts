@@ -18,8 +18,8 @@ export class PlanChangesRepository {
   }
 
   /**
-   * An earlier date expects no readings of the days that were spent waiting for the old one. No day
-   * was spent waiting for a date that was only set today.
+   * Also excuses the days spent waiting for the old date, so that moving it earlier raises no alert
+   * about missing readings. If the old date was only set today, there are no such days.
    */
   async setStartDate(tx: Queryable, enrolmentId: string, startDate: string): Promise<void> {
     try {

@@ -10,7 +10,7 @@ export interface Adherence {
 /** Where each patient stands: their stage, adherence, alerts and silence, stored for the dashboard. */
 @Injectable()
 export class StandingsRepository {
-  /** It stores any new adherence too, as each write of an enrolment also writes its many indexes. */
+  /** Stores any new adherence in the same update, because each update also writes many indexes. */
   async markPlanned(
     tx: Queryable,
     enrolmentIds: string[],
@@ -71,7 +71,7 @@ export class StandingsRepository {
    * A day with no tasks restarts the count of silent days, unless a task was already missed. As with
    * readings, days before the first stage do not count, so a long postponement always restarts it.
    */
-  async excuseSilence(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
+  async restartSilentDays(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
     await tx.run(
       `update enrolments set quiet_since = $2
        where id = any($1) and not exists (

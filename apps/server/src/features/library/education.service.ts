@@ -12,7 +12,7 @@ import { Clock } from '#services/clock';
 import { EducationRepository } from './education.repository';
 import { alreadyAnswered } from './library.reasons';
 
-/** The staff's side of the library: does the patient hold the information? */
+/** Shows staff what a patient has read and understood, and lets them answer questions about it. */
 @Injectable()
 export class EducationService {
   constructor(

@@ -7,7 +7,7 @@ export const contentNotReleased: Reason = {
   es: 'Este artículo o vídeo no está en la biblioteca.',
 };
 
-export const patientsOwnWord: Reason = {
+export const onlyPatientMayMark: Reason = {
   status: 403,
   code: 'patients_own_word',
   en: 'Only the patient can say whether they understand.',

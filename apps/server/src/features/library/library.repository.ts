@@ -15,7 +15,7 @@ type Release = Omit<LibraryItem, keyof ContentItem | 'stage'> & { id: string };
 export class LibraryRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
-  /** In the published wording, so a correction reaches everyone and a removed item goes. */
+  /** Uses the patient's current version, so corrections show and removed items do not. */
   async list(db: Queryable, space: Space, readerId: string): Promise<LibraryItem[]> {
     const releases = await db.rows<Release>(
       `select item.id, item.edition,

@@ -13,8 +13,9 @@ type Mark = ContentMarkRecord & WordingRead;
 @Injectable()
 export class MarksRepository {
   /**
-   * The latest wording of the mark's edition that its phone can have held, or else the earliest.
-   * Undefined if the patient was never given the item, or it has no such edition.
+   * Finds the version that the patient read: the latest one published before their phone last heard
+   * from the server, or else the earliest. Undefined if they never got the item, or it has no such
+   * edition.
    */
   findWordingRead(
     db: Queryable,
@@ -53,7 +54,7 @@ export class MarksRepository {
     );
   }
 
-  /** What the patient says beats a mere opening, even a later one on another phone. */
+  /** "Understood" or a question replaces "opened", even if another phone opened the item later. */
   async setStatusIfLatest(tx: Queryable, { mark: status, ...mark }: Mark): Promise<void> {
     await tx.run(
       `insert into content_standings as standing

@@ -4,7 +4,7 @@ import type { Reason } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import type { SyncContext } from '#features/spaces/syncedRecords';
-import { contentNotReleased, patientsOwnWord } from './library.reasons';
+import { contentNotReleased, onlyPatientMayMark } from './library.reasons';
 import { MarksRepository } from './marks.repository';
 
 @Injectable()
@@ -26,7 +26,7 @@ export class MarksService {
       return null;
     }
 
-    if (space.role !== 'patient') return patientsOwnWord;
+    if (space.role !== 'patient') return onlyPatientMayMark;
     await this.marks.setStatusIfLatest(tx, mark);
     // A question waits for staff whatever the patient marks afterwards.
     if (record.mark === 'question') {

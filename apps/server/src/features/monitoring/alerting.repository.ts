@@ -39,7 +39,7 @@ export interface Handling extends StoredEvent {
 
 @Injectable()
 export class AlertingRepository {
-  /** The rule's unresolved alert, or one of this very rule that has closed itself since that time. */
+  /** The rule's unresolved alert, or else one with an identical rule that closed itself recently. */
   findCurrent(
     db: Queryable,
     enrolmentId: string,
@@ -76,7 +76,7 @@ export class AlertingRepository {
     return id;
   }
 
-  /** An alert keeps the rule that it was made with, unless that would understate it. */
+  /** A high alert keeps its original rule. Any other takes the current one, which may be high. */
   async reopen(tx: Queryable, alertId: string, rule: AlertRule): Promise<void> {
     await tx.run(
       `update alerts

@@ -14,7 +14,7 @@ import {
 } from './alerting.repository';
 import { AlertDeliveryService } from './delivery/alertDelivery.service';
 
-/** Adherence can cross its threshold with every tick, and that should be one alert and not a heap. */
+/** Adherence can cross its threshold with every tick. Reopening its alert avoids a new one each time. */
 const REOPEN_WITHIN_MS = DAY_MS;
 
 /** Turns breaches of rules into alerts. The caller holds the enrolment's lock. */
@@ -33,7 +33,7 @@ export class AlertingService {
     return this.raiseEach(tx, enrolmentId, caused);
   }
 
-  /** For breaches with different causes. Its cost goes by the rules broken, not by the breaches. */
+  /** For breaches with different causes. It queries once a rule, not once a breach. */
   async raiseEach(tx: Queryable, enrolmentId: string, breaches: CausedBreach[]): Promise<void> {
     if (breaches.length === 0) return;
     const byRule = new Map(breaches.map((breach) => [breach.rule.id, breach]));
@@ -43,7 +43,7 @@ export class AlertingService {
       await this.alerts.attachBreaches(tx, alertId, ofRule);
     }
     await this.recount(tx, enrolmentId);
-    // The author too, whose phone may have judged the entry by older rules or fewer readings.
+    // The author's phone refreshes too, because it may have used older rules or fewer readings.
     if (breaches.some(hasWords)) await this.live.refreshMembers(tx, [enrolmentId]);
   }
 

@@ -7,7 +7,7 @@ interface KnownBreach {
   entryId: string;
 }
 
-/** The entry that sums up a sensor's day keeps its id as it moves on to later samples. */
+/** True of a breach by an earlier sample. A sensor's daily summary keeps one id all day. */
 const IS_OF_ANOTHER_SAMPLE = `exists (
   select from measurements
   where enrolment_id = $1 and id = breach.entry_id
@@ -15,7 +15,7 @@ const IS_OF_ANOTHER_SAMPLE = `exists (
 
 @Injectable()
 export class ReadingBreachesRepository {
-  /** Breaches that staff have been shown, of entries that are unchanged since. */
+  /** The breaches already recorded for these entries, unless the entry has changed since. */
   known(db: Queryable, enrolmentId: string, entryIds: (string | null)[]): Promise<KnownBreach[]> {
     return db.rows(
       `select alert.rule_id as "ruleId", breach.entry_id as "entryId"

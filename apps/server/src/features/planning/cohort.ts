@@ -5,7 +5,7 @@ import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import type { Enrolment } from '#features/enrolments/enrolment';
 import type { Release } from './issuedWork.repository';
 
-/** Locked enrolments on one pathway, which therefore share a date, and the version to plan with. */
+/** Locked enrolments on one pathway, with their provider's date and the version to plan them with. */
 export interface Cohort {
   pathway: PathwayVersion;
   today: string;
@@ -18,12 +18,12 @@ export function joined({ enrolments }: Cohort): Enrolment[] {
   return enrolments.filter((enrolment) => enrolment.status === 'active');
 }
 
-/** Those with none of these new tasks, and no assessment come due since they were last heard from. */
-export function unasked(cohort: Cohort, tasks: { enrolmentId: string }[]): Enrolment[] {
+/** The patients with no new task, and no assessment that came due since they were last heard from. */
+export function askedNothing(cohort: Cohort, tasks: { enrolmentId: string }[]): Enrolment[] {
   const busyIds = new Set(tasks.map((task) => task.enrolmentId));
   return joined(cohort).filter(({ enrolmentId, schedule, quietSince }) => {
     if (busyIds.has(enrolmentId) || quietSince === null) return false;
-    // The turn with which a silence began may have lapsed by today.
+    // An assessment that was due on the first silent day may have lapsed by today, so look at both.
     const turns = [addDays(quietSince, 1), cohort.today].flatMap((date) =>
       pendingAssessments(cohort.pathway, schedule, date, {})
     );

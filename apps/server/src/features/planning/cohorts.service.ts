@@ -15,7 +15,7 @@ import { AdherenceService } from '#features/monitoring/adherence/adherence.servi
 import { MissingReadingsService } from '#features/monitoring/missingReadings/missingReadings.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { Clock } from '#services/clock';
-import { joined, newReleases, releasesSoFar, unasked, type Cohort } from './cohort';
+import { askedNothing, joined, newReleases, releasesSoFar, type Cohort } from './cohort';
 import { IssuedWorkRepository } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';
 import { stagesChanged, stagesEntered } from './stageChanges';
@@ -79,11 +79,11 @@ export class CohortsService {
 
   private async catchUp(tx: Queryable, cohort: Cohort): Promise<void> {
     const { pathway, today } = cohort;
-    // First, so that a one-off task which came late is given again while it has days left.
+    // Withdrawn first, so that a one-off task that was added late can be issued again today.
     await this.issuedWork.withdrawLateTasks(tx, idsOf(cohort.enrolments));
     const tasks = await this.tasksToIssue(tx, cohort);
     await this.issuedWork.issueTasks(tx, pathway.versionId, tasks, { isAddedLate: false });
-    await this.standings.excuseSilence(tx, idsOf(unasked(cohort, tasks)), today);
+    await this.standings.restartSilentDays(tx, idsOf(askedNothing(cohort, tasks)), today);
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), today);
     await this.issuedWork.release(tx, newReleases(cohort), today);
     const adherence = await this.adherence.judge(tx, joined(cohort), pathway.alertRules, today);

@@ -19,8 +19,8 @@ const CROSSED = `
   ))`;
 
 /**
- * Past tasks on the days between the old start date and a new one. They followed an operation that
- * had not happened, or prepared for one that was over.
+ * Past tasks that fall between the old start date and the new one. They were on the wrong side of
+ * the operation: recovery before it had happened, or preparation after it.
  */
 @Injectable()
 export class CrossedTasksRepository {
@@ -34,7 +34,7 @@ export class CrossedTasksRepository {
     );
   }
 
-  /** A finished task stays on record. It is marked too, so that a late undo makes no miss of it. */
+  /** A finished task stays visible. It is flagged too, so that a later undo is not a miss. */
   async withdrawOrReturn(tx: Queryable, enrolment: Enrolment, startDate: string): Promise<void> {
     await tx.run(
       `update task_instances task

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Enrolment } from '#features/enrolments/enrolment';
 
-/** What a patient is not to be given twice for one start date. */
+/** The one-off tasks, answers and content that a patient gets only once for a start date. */
 @Injectable()
 export class GivenWorkRepository {
   /**

@@ -29,8 +29,8 @@ export class IssuedWorkRepository {
   }
 
   /**
-   * A task that exists already comes back into the plan, in the new wording if it is still due. It is
-   * not late if it has been in the plan since midday.
+   * A task that exists already is put back in the plan, with the new wording if it is still due. It
+   * does not count as added late if it was in the plan before midday.
    */
   async issueTasks(
     tx: Queryable,
@@ -58,7 +58,7 @@ export class IssuedWorkRepository {
     );
   }
 
-  /** A task that was out of the plan already will be late, if it comes back after midday. */
+  /** A task that is withdrawn twice is flagged, so that it counts as late if it returns after midday. */
   async withdrawTasks(tx: Queryable, enrolmentIds: string[], date: string): Promise<void> {
     await tx.run(
       `update task_instances set is_added_late = is_added_late or is_withdrawn, is_withdrawn = true
@@ -67,7 +67,7 @@ export class IssuedWorkRepository {
     );
   }
 
-  /** A finished one stays on record. It is withdrawn too, so that a late undo makes no miss of it. */
+  /** A finished task stays visible. It is flagged too, so that a later undo is not a miss. */
   async withdrawLateTasks(tx: Queryable, enrolmentIds: string[]): Promise<void> {
     await tx.run(
       `update task_instances task set is_withdrawn = true
@@ -78,7 +78,7 @@ export class IssuedWorkRepository {
     );
   }
 
-  /** Days before the last planned one were closed on an earlier night. */
+  /** Starts at the last planned day, because earlier days were handled on earlier nights. */
   async markMissed(tx: Queryable, enrolmentIds: string[], today: string): Promise<void> {
     await tx.run(
       `update task_instances task set state = 'missed'

@@ -42,7 +42,7 @@ export class PlanningModule implements OnModuleInit {
   onModuleInit(): void {
     // Every minute, because each provider has a midnight of its own.
     this.runner.repeat('begin_new_days', EVERY_MINUTE, () => this.jobs.beginNewDays());
-    // Also every minute, for patients who were locked at the time, or whom a stopped server left.
+    // Publishing queues this job. It also runs every minute, for patients whom that run did not reach.
     this.runner.repeat(replanAfterPublishJob.name, EVERY_MINUTE, () =>
       this.jobs.replanAfterPublish()
     );

@@ -61,7 +61,7 @@ export class PlanningRepository {
       `select version.id
        from pathway_versions version
        join pathways pathway on pathway.id = version.pathway_id and pathway.version_id <> version.id
-       -- The order keeps this in the index. Asked only for a match, PostgreSQL reads every enrolment.
+       -- With "order by" PostgreSQL uses the index. With "exists" it would read every enrolment.
        where version.id = (
          select planned_version_id from enrolments
          where planned_version_id >= version.id and status <> 'discharged'

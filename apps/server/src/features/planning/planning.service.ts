@@ -25,7 +25,7 @@ export class PlanningService {
     return this.enrolments.lock(tx, enrolmentId);
   }
 
-  /** Locks the enrolment, and does the jobs' work for it if that is still to come. */
+  /** Locks the enrolment, and plans it now if the midnight or publishing job has not yet. */
   async lockUpToDate(tx: Queryable, enrolmentId: string): Promise<Enrolment> {
     await this.lock(tx, enrolmentId);
     const enrolment = await this.get(tx, enrolmentId);
@@ -52,7 +52,7 @@ export class PlanningService {
     await this.cohorts.planAfresh(tx, cohort);
   }
 
-  /** For a change of plan, which an offline phone will not know of for a while. */
+  /** Plans today again. It notes the date, so that offline ticks on the old plan are accepted. */
   async replan(tx: Queryable, enrolmentId: string): Promise<void> {
     await this.enrolments.holdBackPublishing(tx, enrolmentId);
     const enrolment = await this.get(tx, enrolmentId);

@@ -24,7 +24,7 @@ export class PlanningJobsService {
     }
   }
 
-  /** Publishing touches no patient, so that it is as quick for 100,000 as for one. This follows it. */
+  /** Moves patients to a new version. Publishing leaves this to a job, so that it stays quick. */
   async replanAfterPublish(): Promise<void> {
     for (const versionId of await this.enrolments.oldVersionsInUse(this.database)) {
       await this.inCohorts((tx) => this.enrolments.lockFollowers(tx, versionId, COHORT_SIZE));

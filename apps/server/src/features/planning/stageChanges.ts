@@ -19,7 +19,7 @@ export function stagesEntered(cohort: Cohort): EnrolmentEvent[] {
   });
 }
 
-/** For those whom a new start date or version leaves in another stage than their history says. */
+/** An event for each patient whose stage, or its name, no longer matches their history. */
 export function stagesChanged(cohort: Cohort, latest: EnrolmentEvent[]): EnrolmentEvent[] {
   const { pathway, today } = cohort;
   const recorded = new Map(latest.map((entry) => [entry.enrolmentId, stageSpans([entry]).at(-1)]));

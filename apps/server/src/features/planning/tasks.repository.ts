@@ -37,8 +37,9 @@ export class TasksRepository {
   }
 
   /**
-   * Adds nothing if the task exists, or its template was never on the patient's pathway. A one-off
-   * that was done for a start date since put back is still asked for when its days come.
+   * Stores a task that a phone ticked on an older plan, unless it exists or is not from this
+   * pathway. A one-off task that was done before its days, as after a postponement, is asked for
+   * again.
    */
   async addAsWithdrawn(tx: Queryable, enrolment: Enrolment, record: TaskChange): Promise<void> {
     const version = await this.versions.findOnPathway(tx, enrolment.pathwayId, record.versionId);
@@ -54,7 +55,7 @@ export class TasksRepository {
     );
   }
 
-  /** Being missed is no change by a person, so any tick beats it. A past day's undo is a miss. */
+  /** The latest change wins, and any tick replaces "missed". An undo on a past day is a miss. */
   async applyIfLatest(
     tx: Queryable,
     record: TaskRecord,

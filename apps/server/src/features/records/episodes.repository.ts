@@ -25,7 +25,7 @@ export interface Episode extends Space {
   };
   pathwayName: string;
   treatment: string;
-  /** After a discharge, whoever had the patient on that day or, once they are purged, the provider. */
+  /** After a discharge, whoever had the patient that day, or the provider if they were purged. */
   assignedStaffName: string;
   stages: Stage[];
   history: EpisodeEntry[];

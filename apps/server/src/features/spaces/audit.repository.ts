@@ -21,8 +21,8 @@ export class AuditRepository {
   }
 
   /**
-   * Leaves out the records of which the log already has this reader reading this part after `since`.
-   * An automatic read never stands in for a view.
+   * Skips each record for which this reader's read of this subject has been logged after `since`. A
+   * person's own view is still logged after an automatic read.
    */
   async appendFirstReads(
     db: Queryable,

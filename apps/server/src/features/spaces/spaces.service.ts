@@ -21,7 +21,7 @@ type SpaceLists = Pick<Profile, 'spaces' | 'archivedSpaces'>;
 
 const SHIFT_MS = 12 * HOUR_MS;
 
-/** What was raised or asked before a deletion request still needs someone to close it. */
+/** Staff may still change these after a deletion request, to close open alerts and questions. */
 const OPEN_UNTIL_PURGE: AuditSubject[] = ['alerts', 'assignment', 'education', 'replies', 'tasks'];
 
 /**
@@ -63,7 +63,7 @@ export class SpacesService {
     return this.upToDate(space);
   }
 
-  /** A copy leaves our keeping, so a carer gets none, and even the patient's own is logged. */
+  /** An export leaves the system, so a carer may not take one, and even the patient's own is logged. */
   async readForExport(user: SignedInUser, enrolmentId: string): Promise<Space> {
     const own = await this.spaces.findOwn(this.database, user.id, enrolmentId, this.clock.now());
     const space = own ?? (await this.enter(this.database, user, enrolmentId));

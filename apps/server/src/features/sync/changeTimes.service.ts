@@ -31,7 +31,7 @@ export class ChangeTimesService {
   }
 }
 
-/** A clock that is put forward between two batches must not date the second before the first. */
+/** Keeps a phone's changes in order, even if its clock was put forward between two batches. */
 function leastSkewKeepingOrder(known: PhoneClock, { changedAt }: SyncRecord): number {
   const { latestPhoneTime, latestCorrectedTime } = known;
   if (latestPhoneTime === null || latestCorrectedTime === null) return -Infinity;

@@ -113,7 +113,7 @@ export class SyncService {
     const unseenIds = await this.receipts.claim(tx, space.enrolmentId, [...byId.keys()]);
     const unseen = [...byId.values()].filter((record) => unseenIds.has(record.clientId));
 
-    // That a carer has read something says nothing of how the patient is.
+    // A carer who only reads something does not count as hearing from the patient.
     const isHeardFrom = unseen.some((record) => space.role === 'patient' || !isReadMark(record));
     if (isHeardFrom && space.quietSince !== space.today) {
       await this.standings.markHeardFrom(tx, space.enrolmentId, space.today);

@@ -62,7 +62,7 @@ export class RepliesRepository {
     return added > 0;
   }
 
-  /** Covers the same person's earlier replies. One that came later may not have been seen. */
+  /** Also marks the same person's earlier replies, but not later ones, which staff may not have seen. */
   async markAnswered(tx: Queryable, reply: StoredReply): Promise<void> {
     await tx.run(
       `update update_replies set needs_answer = false

@@ -14,7 +14,7 @@ import { RepliesRepository, type StoredReply } from './replies.repository';
 import { tooManyReplies } from './updates.reasons';
 import { UpdatesRepository } from './updates.repository';
 
-/** A thread travels whole with its update, so that it can be read offline. */
+/** An update is sent with all of its replies, to be read offline, so their number needs a limit. */
 const MOST_REPLIES_PER_PERSON = 100;
 
 @Injectable()

@@ -20,7 +20,7 @@ export class InvitePageController {
     private readonly proofs: InviteProofsService
   ) {}
 
-  /** What an invite link shows on a phone without the app. It uses nothing up. */
+  /** What an invite link shows on a phone without the app. Opening it does not use the invite up. */
   @Get(':code')
   @AllowPublic()
   async show(

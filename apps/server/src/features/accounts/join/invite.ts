@@ -20,19 +20,19 @@ interface AnyInvite {
   inviteeName: string;
   channel: Channel;
   address: string;
-  /** The patient's, for them and their carers. Staff give their own. */
+  /** Patients and carers must give the patient's date of birth. Staff give their own. */
   provingBirthDate: string | null;
   wrongBirthDates: number;
 }
 
-/** To an account that staff made, for a patient or a colleague. */
+/** An invite to an account that staff made, for a patient or a colleague. */
 interface AccountInvite extends AnyInvite {
   purpose: 'patient' | 'staff';
   enrolmentId: string | null;
   account: Account;
 }
 
-/** To a place in a care circle. It gives no power over any account that exists. */
+/** An invite to a care circle. It never gives access to an existing account. */
 export interface CarerInvite extends AnyInvite {
   purpose: 'carer';
   enrolmentId: string;

@@ -14,7 +14,7 @@ import { JoinRepository } from './join.repository';
 
 const WRONG_BIRTH_DATES_ALLOWED = 3;
 
-/** Judges the two things that prove an invite: its code and the date of birth. */
+/** Checks an invite's code, and the date of birth that must come with it. */
 @Injectable()
 export class InviteProofsService {
   constructor(
@@ -28,7 +28,7 @@ export class InviteProofsService {
 
   async lookUp(code: string, network: string): Promise<Invite> {
     const pastLimit = await this.limits.count(this.database, 'guessedCodesByNetwork', network);
-    // A right code is refused too. Otherwise the refusal would only tell a guesser to try the next.
+    // Past the limit even a right code is refused, or guessing could simply go on.
     if (pastLimit) throw new Refusal(networkPastLimit);
     const invite = await this.joins.findByCode(this.database, hashSecret(code));
     if (invite) await this.limits.giveBack(this.database, 'guessedCodesByNetwork', network);
@@ -70,7 +70,7 @@ export class InviteProofsService {
   }
 }
 
-/** Null while the invite works. A discharge or a deletion request is told only as "cancelled". */
+/** Null while the invite works. A discharge or a deletion is private, and shows as "cancelled". */
 function endingOf(invite: Invite, now: Date): InviteEnding | null {
   if (!invite.isStillWanted) return 'cancelled';
   if (invite.state === 'sent') return new Date(invite.expiresAt) <= now ? 'expired' : null;

@@ -7,7 +7,7 @@ export const codeUnknown: Reason = {
   es: 'No reconocemos ese código. Revíselo e inténtelo de nuevo.',
 };
 
-/** The wrong codes may all be a stranger's, on a hospital's Wi-Fi. */
+/** It blames the network and not the user, who may share a hospital's Wi-Fi with whoever guessed. */
 export const networkPastLimit: Reason = {
   status: 429,
   code: 'too_many_requests',

@@ -77,7 +77,7 @@ export class JoinService {
       await this.grant(tx, invite, user);
       return this.sessions.start(tx, user);
     });
-    return this.profiles.welcome(token, request.language);
+    return this.profiles.signedInReply(token, request.language);
   }
 
   /** For someone who has an account, and has signed in to it. */
@@ -127,7 +127,7 @@ export class JoinService {
   }
 }
 
-/** A carer may use any account of theirs: one parent may know her e-mail, the other her phone. */
+/** A carer may accept with any account, as patients may know them by different addresses. */
 function mayAccept(user: Actor, invite: Invite): boolean {
   if (invite.purpose !== 'carer') return user.id === invite.account.id;
   return user.providerId === invite.provider.id && !isOnStaff(user.role);

@@ -37,7 +37,7 @@ export class ProfileService {
   }
 
   /** The reply to every way of signing in. */
-  async welcome(token: string, chosenLanguage: Language | undefined): Promise<SignedIn> {
+  async signedInReply(token: string, chosenLanguage: Language | undefined): Promise<SignedIn> {
     const user = await this.sessions.userFor(token);
     if (!user) throw new Refusal(signInExpired);
     if (chosenLanguage) {

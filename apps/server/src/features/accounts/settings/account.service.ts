@@ -50,7 +50,7 @@ export class AccountService {
     return this.sessions.endAll(this.database, user.id);
   }
 
-  /** Shares the sign-in lock, so that a borrowed phone is no place to guess the password. */
+  /** A wrong password counts towards the sign-in lock, to stop guessing on a borrowed phone. */
   async requirePassword(user: SignedInUser, password: string): Promise<void> {
     const triesLeft = await this.attempts.take(user.id);
     if (triesLeft === 0) throw new Refusal(accountLocked);

@@ -22,7 +22,7 @@ import { AddressChangesRepository, type NewAddress } from './addressChanges.repo
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const TRIES_ALLOWED = 5;
 
-/** An address opens the account, so a mistyped one must never be saved: a code proves it first. */
+/** An address can be used to sign in, so a new one is saved only once a code has proved it. */
 @Injectable()
 export class AddressChangesService {
   constructor(

@@ -5,7 +5,7 @@ import { ProvidersRepository } from '#features/people/providers/providers.reposi
 import { AccountLookupRepository, type Account } from './accountLookup.repository';
 
 interface Match {
-  /** What was typed, in a stored spelling. Undefined if it is neither an address nor a number. */
+  /** What was typed, in the form that is stored. Undefined if it is neither an address nor a number. */
   spelling: string | undefined;
   accounts: Account[];
 }
@@ -24,7 +24,7 @@ export class AccountLookupService {
     return { spelling: spellings[0], accounts };
   }
 
-  /** The provider is not known yet, so a national number is read by every provider's country. */
+  /** The provider is not known yet, so a national number is tried with every provider's country code. */
   private async storedSpellings(identifier: string): Promise<string[]> {
     if (identifier.includes('@')) return [identifier.toLowerCase()];
     const countries = await this.providers.countriesInUse(this.database);

@@ -30,7 +30,7 @@ export class AttemptsService {
     });
   }
 
-  /** Signing in at one provider is no failure at another, where the same address has an account. */
+  /** Clears the proven accounts' failures. Accounts at other providers get their try back. */
   async settle(tried: Account[], proven: Account[]): Promise<void> {
     for (const account of tried) {
       if (proven.includes(account)) await this.clear(account.id);

@@ -20,7 +20,7 @@ const REFUSAL_DELAY_MS = 250;
 interface Tries {
   /** The accounts against which the password or code may be tried. */
   accounts: Account[];
-  /** Before all of them are locked, this try included. */
+  /** How many tries remain before all of them are locked, counting this one. */
   triesLeft: number;
 }
 
@@ -47,7 +47,8 @@ export class GateService {
     const { spelling = identifier, accounts } = await this.accounts.match(identifier);
     const pastLimit = await this.limits.count(this.database, 'failedSignInsByNetwork', network);
     if (pastLimit) {
-      // One visitor guessing on a hospital's Wi-Fi must not keep its nurses from their alerts.
+      // Accounts that have signed in from this network before may still try. Otherwise one visitor
+      // guessing on a hospital's Wi-Fi would lock its nurses out.
       const networkRefusal = setTimeout(REFUSAL_DELAY_MS, pastLimit);
       const regulars = await this.familiarWith(network, accounts);
       return { ...(await this.countAgainst(regulars)), network, networkRefusal };

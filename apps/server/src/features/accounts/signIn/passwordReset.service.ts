@@ -54,6 +54,6 @@ export class PasswordResetService {
       return this.sessions.start(tx, account);
     });
     await this.attempts.clear(account.id);
-    return this.profiles.welcome(token, request.language);
+    return this.profiles.signedInReply(token, request.language);
   }
 }

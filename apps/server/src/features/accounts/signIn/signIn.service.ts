@@ -40,11 +40,11 @@ export class SignInService {
     const account = chosenAccount(proven, providerId);
     if (!account) return askWhichProvider(proven);
     const token = await this.database.transaction(async (tx) => {
-      // A reset signs every phone out, also one that was just then giving the old password.
+      // A reset may have changed the password since it was checked above. Then no session may start.
       if (!(await this.accounts.holdPassword(tx, account))) throw new Refusal(wrongCredentials);
       return this.sessions.start(tx, account);
     });
-    return this.profiles.welcome(token, request.language);
+    return this.profiles.signedInReply(token, request.language);
   }
 
   async withCode(request: VerifyCodeRequest, network: string): Promise<LoginReply> {
@@ -60,6 +60,6 @@ export class SignInService {
       await this.codes.spend(tx, account, 'sign_in', code);
       return this.sessions.start(tx, account);
     });
-    return this.profiles.welcome(token, request.language);
+    return this.profiles.signedInReply(token, request.language);
   }
 }

@@ -3,7 +3,7 @@ import type { Queryable } from '#database/database';
 
 @Injectable()
 export class PlacesRepository {
-  /** Those named for a place, whose clocks change with the seasons as that place's do. */
+  /** Only zones that are named after a place, because those follow its daylight saving time. */
   async timeZones(db: Queryable): Promise<string[]> {
     const rows = await db.rows<{ name: string }>(
       `select name from pg_timezone_names

@@ -13,7 +13,7 @@ export function readProviderPhones(typed: Phones, country: string): Phones {
     readShortNumber(typed.emergencyPhone) ?? phoneToStore(typed.emergencyPhone, country);
   if (!emergencyPhone) throw InvalidInput.at('emergencyPhone', 'emergencyPhoneInvalid');
 
-  // The stored spelling has no room for one, and patients would reach a switchboard unawares.
+  // A stored number cannot hold an extension. Dropping one would send patients to a switchboard.
   for (const field of ['careTeamPhone', 'emergencyPhone'] as const) {
     if (/[a-z#,;~]/i.test(typed[field])) throw InvalidInput.at(field, 'phoneHasExtension');
   }

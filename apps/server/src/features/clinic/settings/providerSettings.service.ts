@@ -59,7 +59,7 @@ export class ProviderSettingsService {
     return this.finishChange(providerId);
   }
 
-  /** One that cannot be redrawn is removed, because anyone could still fetch its tags. */
+  /** Strips a stored logo's metadata. If that fails the logo is removed, because anyone can fetch it. */
   async redrawLogo(providerId: string): Promise<void> {
     const fileName = await this.providers.logoFile(this.database, providerId);
     if (!fileName) return;

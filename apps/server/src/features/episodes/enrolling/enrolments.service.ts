@@ -134,7 +134,7 @@ export class EnrolmentsService {
   }
 }
 
-/** For the holder of a request's address. A carer has no date of birth, so their name decides. */
+/** Whether this account is the patient's. A carer's has no date of birth, so the name decides. */
 function isSamePerson(user: KnownUser, { name, dateOfBirth }: EnrolRequest): boolean {
   if (isOnStaff(user.role)) return false;
   return (

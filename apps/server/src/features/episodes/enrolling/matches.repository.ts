@@ -4,7 +4,7 @@ import type { Queryable } from '#database/database';
 
 type Episodes = EnrolmentMatches['episodes'];
 
-/** pg_trgm's own default. It allows for a typing slip, a middle name and any order of words. */
+/** pg_trgm's default threshold. It allows for a typo, a middle name and any order of words. */
 const SIMILAR_NAME = 0.3;
 
 const EPISODES = `

@@ -47,7 +47,7 @@ export class CorrectionsService {
       await this.details.setRecordNumber(tx, patientId, details.recordNumber ?? '');
       await this.live.refreshStaff(tx, staff.providerId);
 
-      // A code that went to the wrong address is in a stranger's hands.
+      // The old address may be a stranger's, so any invite that went there is revoked.
       if (details.email !== stored.email) await this.invites.revokeSentBy(tx, patientId, 'email');
       if (details.phone !== stored.phone) await this.invites.revokeSentBy(tx, patientId, 'sms');
     });

@@ -18,7 +18,7 @@ interface PastWork {
   misses: CrossedMiss[];
 }
 
-/** What a new start date does to the work that lies behind the patient. */
+/** Works out what a new start date does to the patient's past tasks, answers and content. */
 @Injectable()
 export class PastWorkService {
   constructor(
@@ -29,7 +29,7 @@ export class PastWorkService {
     private readonly versions: VersionsRepository
   ) {}
 
-  /** As it would stand with this start date. Nothing is changed. */
+  /** The past work as it would be with this start date. It writes nothing. */
   async foresee(db: Queryable, space: Space, startDate: string): Promise<PastWork> {
     const change = { from: space.schedule.startDate, to: startDate };
     const repeatedIds = await this.repeatedIds(db, space, startDate);

@@ -100,7 +100,7 @@ export class PlanChangesService {
     });
   }
 
-  /** During a pause a message could only say "paused" again. Resuming tells of the change. */
+  /** A paused patient gets no message, as it could only say "paused" again. They get one on resuming. */
   private async applyNewSchedule(tx: Queryable, space: Space): Promise<void> {
     if (!space.schedule.isPaused) return this.takeEffect(tx, space.enrolmentId);
     await this.planning.replan(tx, space.enrolmentId);

@@ -42,7 +42,7 @@ export class PlanNoticesRepository {
     );
   }
 
-  /** A patient who has not joined is owed nothing: they have seen no plan. */
+  /** Notes that the patient must be told of a change, unless they have not joined yet. */
   async markOwed(tx: Queryable, enrolmentId: string): Promise<void> {
     await tx.run(
       `insert into owed_plan_notices (enrolment_id)
@@ -52,7 +52,7 @@ export class PlanNoticesRepository {
     );
   }
 
-  /** A notice has failed once both channels have. Returns true only for the call that makes it so. */
+  /** Returns true only at the moment when the second of the two channels fails. */
   async markFailedOn(tx: Queryable, enrolmentId: string, channel: Channel): Promise<boolean> {
     const owed = await tx.first<{ hasFailed: boolean }>(
       `update owed_plan_notices

@@ -16,8 +16,8 @@ import { planChangedMessage, planEndedMessage, planPausedMessage } from './planN
 import { PlanNoticesRepository, type PlanStanding } from './planNotices.repository';
 
 /**
- * A push makes a running app fetch the new plan. An offline phone still shows the old one, so a
- * change is also told by SMS and e-mail. If neither can go to the patient, staff are asked to call.
+ * A push makes a running app fetch the new plan. An offline phone still shows the old one, so an SMS
+ * and an e-mail go too. If neither reaches the patient, staff are asked to call.
  */
 @Injectable()
 export class PlanNoticesService {
@@ -49,18 +49,18 @@ export class PlanNoticesService {
   async send({ enrolmentId, userId }: PlanNotice, channel: Channel): Promise<void> {
     const standing = await this.notices.standing(this.database, { enrolmentId, userId });
     if (!standing) return;
-    if (userId === standing.patientId) await this.tellPatient(enrolmentId, channel, standing);
+    if (userId === standing.patientId) await this.sendToPatient(enrolmentId, channel, standing);
     else await this.messaging.sendIfReachable(userId, channel, messageFor(standing));
   }
 
   /** For when staff have told the patient themselves. The message is still sent if it can be. */
   markTold(staff: SignedInUser, enrolmentId: string): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'markedTold', (tx) =>
-      this.settle(tx, enrolmentId)
+      this.clearOwedNotice(tx, enrolmentId)
     );
   }
 
-  private async tellPatient(
+  private async sendToPatient(
     enrolmentId: string,
     channel: Channel,
     standing: PlanStanding
@@ -73,7 +73,7 @@ export class PlanNoticesService {
         messageFor(standing)
       );
     } finally {
-      if (wasSent) await this.settle(this.database, enrolmentId);
+      if (wasSent) await this.clearOwedNotice(this.database, enrolmentId);
       else await this.database.transaction((tx) => this.noteFailure(tx, enrolmentId, channel));
     }
   }
@@ -85,7 +85,7 @@ export class PlanNoticesService {
     await this.staffNotices.queueAboutPatient(tx, enrolmentId, 'patientUnreached');
   }
 
-  private async settle(db: Queryable, enrolmentId: string): Promise<void> {
+  private async clearOwedNotice(db: Queryable, enrolmentId: string): Promise<void> {
     const hadFailed = await this.notices.markTold(db, enrolmentId);
     if (hadFailed) await this.live.refreshStaffOf(db, enrolmentId);
   }

@@ -38,7 +38,8 @@ export class AdherenceService {
     const [adherence] = await this.judge(tx, [patient], rules, today);
     if (!adherence) return;
     await this.standings.setAdherence(tx, adherence);
-    // An undo or a new date has taken back what raised them. Misses that only grow old close nothing.
+    // An undo or a new start date has left no settled task, so the alerts have lost their cause.
+    // This is not in `judge`, because misses that merely age out of the window must close nothing.
     if (adherence.percent === null) await this.close(tx, patient.enrolmentId, adherence.openAlerts);
   }
 
@@ -93,7 +94,7 @@ export class AdherenceService {
       .filter((rule) => !standing.quietRuleIds.includes(rule.id))
       .map((rule) => ({ rule, value, valueLabel: null, subject: null }));
     if (breaches.length === 0) return;
-    // Good days leave the window during a pause, so the figure can fall with no lapse at all.
+    // During a pause, good days age out of the window, so adherence can fall though nothing was missed.
     if (await this.adherence.isExcusedByPause(tx, standing.enrolmentId, firstDate)) return;
 
     await this.alerting.raise(tx, standing.enrolmentId, breaches, {

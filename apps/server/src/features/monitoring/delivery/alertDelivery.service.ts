@@ -27,7 +27,7 @@ export class AlertDeliveryService {
     private readonly responders: RespondersRepository
   ) {}
 
-  /** In the alert's own transaction: there is never a high alert that nobody will be told of. */
+  /** Runs in the alert's transaction, so that no high alert is stored without a dispatch. */
   async begin(tx: Queryable, alertId: string): Promise<void> {
     await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_EVERY_MS));
     // A reopened alert starts afresh.
@@ -45,14 +45,14 @@ export class AlertDeliveryService {
     await this.dispatchToOnDuty(tx, alertId);
   }
 
-  /** Follows any change to who is on duty. It does not put an escalation off. */
+  /** Sends each open high alert to whoever is now on duty for it. No escalation is delayed. */
   async handOver(tx: Queryable, providerId: string): Promise<void> {
     for (const alertId of await this.responders.alertsThatChangedHands(tx, providerId)) {
       await this.dispatchToOnDuty(tx, alertId);
     }
   }
 
-  /** Takes the path of a real alert, short of escalation. */
+  /** A test is delivered like a real alert, but never escalates. */
   sendTest(userId: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       // Only the latest test goes on, so pressing again and again sends one SMS and leaves one push.

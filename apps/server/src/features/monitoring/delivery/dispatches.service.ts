@@ -11,7 +11,7 @@ import { DispatchesRepository, type DueDispatch } from './dispatches.repository'
 
 const PUSH_EVERY_MS = 10_000;
 const PUSH_FOR_MS = MINUTE_MS;
-const PUSHES_A_BATCH = 50;
+const PUSHES_PER_BATCH = 50;
 
 /** Sends the push with which each dispatch begins. */
 @Injectable()
@@ -29,15 +29,15 @@ export class DispatchesService {
     return this.dispatches.isAnythingDue(this.database, this.clock.now());
   }
 
-  /** Claiming a dispatch sets its next try, so one whose process dies comes due again by itself. */
+  /** Claiming a dispatch also sets the time of its next try, so it is retried if this process dies. */
   async pushAllDue(): Promise<void> {
     const { database, clock } = this;
     let batch: DueDispatch[];
     do {
       const nextTry = clock.after(PUSH_EVERY_MS);
-      batch = await this.dispatches.claimPushes(database, clock.now(), nextTry, PUSHES_A_BATCH);
+      batch = await this.dispatches.claimPushes(database, clock.now(), nextTry, PUSHES_PER_BATCH);
       await Promise.all(batch.map((dispatch) => this.push(dispatch)));
-    } while (batch.length === PUSHES_A_BATCH);
+    } while (batch.length === PUSHES_PER_BATCH);
   }
 
   private async push(dispatch: DueDispatch): Promise<void> {

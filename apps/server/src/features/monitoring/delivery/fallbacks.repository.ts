@@ -3,9 +3,9 @@ import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
-const TURNS_A_ROUND = 50;
+const TURNS_PER_ROUND = 50;
 
-/** The right to send one person one message on one channel, for all the dispatches that wait for it. */
+/** One SMS or e-mail that is about to go to one person. It covers all of their waiting dispatches. */
 export interface Turn {
   userId: string;
   providerId: string;
@@ -13,7 +13,7 @@ export interface Turn {
   dispatchIds: string[];
   /** Zero where only a test is waiting. */
   alertCount: number;
-  /** That of the latest dispatch, with a real alert ahead of a test. */
+  /** The reason of the latest dispatch. A real alert's reason wins over a test's. */
   reason: DispatchReason;
   nextAt: string;
 }
@@ -33,7 +33,7 @@ export class FallbacksRepository {
     );
   }
 
-  /** Of several processes that find the same turn due, only the one that moves it on gets it. */
+  /** If several processes find the same turn due, only the one that updates `next_at` gets it. */
   claimTurns(db: Queryable, now: Date, nextAt: Date): Promise<Turn[]> {
     return db.rows(
       `with waiting as (
@@ -54,7 +54,7 @@ export class FallbacksRepository {
          returning user_id as "userId", channel, next_at as "nextAt"
        )
        select * from waiting join claimed using ("userId", channel)`,
-      [now, nextAt, TURNS_A_ROUND]
+      [now, nextAt, TURNS_PER_ROUND]
     );
   }
 

@@ -44,7 +44,7 @@ export class FallbacksService {
     await this.live.refreshStaff(this.database, turn.providerId);
   }
 
-  /** A test gives its turn back, so that it never delays a real alert. */
+  /** After a test the next message may go at once, so that a test never delays a real alert. */
   private async noteSent(turn: Turn): Promise<void> {
     const { database, clock } = this;
     await this.fallbacks.noteSent(database, turn, clock.now());

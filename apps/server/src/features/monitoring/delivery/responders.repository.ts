@@ -40,7 +40,7 @@ export class RespondersRepository {
     );
   }
 
-  /** Away or not: there is nobody after them. */
+  /** Includes those who are away, because there is nobody else to escalate to. */
   adminIds(db: Queryable, alertId: string): Promise<string[]> {
     return db.ids(
       `select admin.id from alerts alert

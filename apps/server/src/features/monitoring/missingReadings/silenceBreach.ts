@@ -3,7 +3,7 @@ import type { Breach } from '@mendalong/shared/rules/breaches';
 import { daysBetween } from '@mendalong/shared/rules/calendar';
 import type { Silence } from './missingReadings.repository';
 
-/** A silence that goes on is raised again after as many days, rather than every morning. */
+/** While readings stay missing, the rule is breached again every `threshold` days, not every morning. */
 export function silenceBreach(
   rule: AlertRule,
   { since, noticedOn }: Silence,

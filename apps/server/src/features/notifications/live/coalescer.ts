@@ -1,4 +1,4 @@
-/** Acts on a key at once, and then once more for all that was asked during the quiet time. */
+/** Acts on a key at once. Any more requests within `quietMs` lead to one call at its end. */
 export class Coalescer {
   private readonly quiet = new Set<string>();
   private readonly askedAgain = new Set<string>();

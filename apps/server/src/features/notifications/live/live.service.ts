@@ -39,7 +39,7 @@ export class LiveService {
     private readonly live: LiveRepository
   ) {}
 
-  /** Has the provider's staff fetch their screens again, silently, once `db` has committed. */
+  /** Makes the open apps of the provider's staff fetch their data again, once `db` has committed. */
   refreshStaff(db: Queryable, providerId: string): Promise<void> {
     return this.live.announce(db, { kind: 'changed', providerId });
   }
@@ -59,7 +59,7 @@ export class LiveService {
     return this.live.announceToMembers(db, enrolmentIds, null);
   }
 
-  /** The same, in all spaces of a provider or of one pathway. Its cost goes by the open apps alone. */
+  /** The same, in every space of a provider or a pathway. Its cost depends only on the open apps. */
   refreshAllMembers(db: Queryable, providerId: string, pathwayId?: string): Promise<void> {
     return this.live.announce(db, { kind: 'changedForAllMembers', providerId, pathwayId });
   }
@@ -89,7 +89,7 @@ export class LiveService {
     }
   }
 
-  /** Makes up for announcements that this process could not hear. */
+  /** Sends what this process missed while it was not listening to the database. */
   async catchUp(): Promise<void> {
     for (const push of await this.unshownPushes(this.phones.all())) await this.sendPush(push);
     await this.send(this.phones.all(), { kind: 'changed' });

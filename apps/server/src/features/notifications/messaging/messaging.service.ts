@@ -39,7 +39,8 @@ export class MessagingService {
   async push(userId: string, message: Message, target: PushTarget): Promise<string> {
     const { language } = await this.recipients.get(this.database, userId);
     const { title, body } = message[language];
-    // A sender takes words alone, so the target waits in a row that those words find.
+    // `PushSender` takes only the text. So the target is stored first, and the sender finds it by
+    // that text.
     const pushId = await this.pushes.prepare(this.database, { userId, title, body, target });
     try {
       await this.pushSender.send(userId, title, body);

@@ -31,7 +31,7 @@ export class NoticesService {
     await this.jobs.add(tx, pushNoticeJob, about);
   }
 
-  /** To whoever is on duty. */
+  /** Notifies whoever is on duty for the patient. */
   async queueAboutPatient(tx: Queryable, enrolmentId: string, notice: Notice): Promise<void> {
     for (const userId of await this.recipients.onDutyFor(tx, enrolmentId)) {
       await this.queueWithPush(tx, { userId, enrolmentId, notice });

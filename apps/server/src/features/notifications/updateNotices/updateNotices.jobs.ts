@@ -8,7 +8,7 @@ const noticeSchema = z.object({
 });
 export type UpdateNotice = z.infer<typeof noticeSchema>;
 
-/** One job a reader, so that retrying a failure tells nobody else twice. */
+/** Each reader has their own job, so that a retry sends nobody else a second push. */
 export const pushUpdateNoticeJob: Job<UpdateNotice> = {
   name: 'push_update_notice',
   payload: noticeSchema,

@@ -13,7 +13,7 @@ export interface Reader {
 @Injectable()
 export class UpdateNoticesRepository {
   /** Those who may read each update and want to be told of it. */
-  readersToTell(db: Queryable, updateIds: string[]): Promise<Reader[]> {
+  readersToNotify(db: Queryable, updateIds: string[]): Promise<Reader[]> {
     return db.rows(
       `select updates.enrolment_id as "enrolmentId", updates.id as "updateId", reader.id as "userId"
        from updates
@@ -31,7 +31,7 @@ export class UpdateNoticesRepository {
   }
 
   /** Returns nothing if the patient does not want to be told, or the item has left the pathway. */
-  askerToTell(
+  askerToNotify(
     db: Queryable,
     { enrolmentId, itemId }: LibraryAnswer
   ): Promise<{ patientId: string; kind: LibraryItem['kind'] } | undefined> {

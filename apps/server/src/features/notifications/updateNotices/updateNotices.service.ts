@@ -24,7 +24,7 @@ export class UpdateNoticesService {
   ) {}
 
   async announceUpdates(tx: Queryable, updateIds: string[]): Promise<void> {
-    const readers = await this.notices.readersToTell(tx, updateIds);
+    const readers = await this.notices.readersToNotify(tx, updateIds);
     const notices = readers.map(({ updateId, userId }): UpdateNotice => ({
       about: 'update',
       updateId,
@@ -43,7 +43,7 @@ export class UpdateNoticesService {
 
   /** Checks again, because a carer may have been revoked while the job was waiting. */
   async push({ about, updateId, userId }: UpdateNotice): Promise<void> {
-    const readers = await this.notices.readersToTell(this.database, [updateId]);
+    const readers = await this.notices.readersToNotify(this.database, [updateId]);
     const reader = readers.find((candidate) => candidate.userId === userId);
     if (!reader) return;
 
@@ -56,7 +56,7 @@ export class UpdateNoticesService {
   }
 
   async pushLibraryAnswer(answer: LibraryAnswer): Promise<void> {
-    const asked = await this.notices.askerToTell(this.database, answer);
+    const asked = await this.notices.askerToNotify(this.database, answer);
     if (!asked) return;
     await this.messaging.push(asked.patientId, newAnswerMessage, {
       ...answer,

@@ -6,7 +6,7 @@ import {
 } from '@mendalong/shared/contracts/pathways';
 import { isDeepStrictEqual } from 'node:util';
 
-/** The published articles and videos that say something else in the draft. */
+/** The published articles and videos whose words, video or captions differ in the draft. */
 export function rewrittenIds(draft: PathwayDefinition, published?: PathwayDefinition): string[] {
   return draft.contentItems
     .filter((item) => {

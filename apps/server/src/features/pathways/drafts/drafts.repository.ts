@@ -117,7 +117,7 @@ export class DraftsRepository {
     ]);
   }
 
-  async countRevision(tx: Queryable, pathwayId: string): Promise<void> {
+  async advanceRevision(tx: Queryable, pathwayId: string): Promise<void> {
     await tx.run('update pathways set revision = revision + 1 where id = $1', [pathwayId]);
   }
 

@@ -64,7 +64,11 @@ export class DraftsService {
   }
 
   create(admin: SignedInUser, { starter, ...request }: NewPathwayRequest): Promise<CreatedPathway> {
-    return this.begin(admin, { ...request, definition: starters[starter] }, starter !== 'blank');
+    return this.createFrom(
+      admin,
+      { ...request, definition: starters[starter] },
+      starter !== 'blank'
+    );
   }
 
   async duplicate(
@@ -73,7 +77,7 @@ export class DraftsService {
     request: DuplicateRequest
   ): Promise<CreatedPathway> {
     const { document, isSample } = await this.find(this.database, admin, pathwayId);
-    return this.begin(admin, { ...document, ...request }, isSample);
+    return this.createFrom(admin, { ...document, ...request }, isSample);
   }
 
   save(
@@ -89,7 +93,7 @@ export class DraftsService {
     });
   }
 
-  /** A pathway that was never published is nothing but its draft, and goes with it. */
+  /** A pathway that was never published is deleted along with its draft. */
   discard(admin: SignedInUser, pathwayId: string, revision: number): Promise<void> {
     return this.edit(admin, pathwayId, revision, async (tx) => {
       await this.drafts.remove(tx, pathwayId);
@@ -110,7 +114,7 @@ export class DraftsService {
         ? withRepurposedRulesRenewed(draft.definition, before)
         : draft.definition;
       const keptIds = sameEditionIds(definition, before, request.smallCorrectionIds);
-      // First, because the version keeps the name that the pathway has.
+      // Renamed first, because the new version copies the pathway's name.
       await this.drafts.rename(tx, pathwayId, draft);
       await this.versions.publish(tx, pathwayId, definition, this.clock.now(), keptIds);
       await this.drafts.remove(tx, pathwayId);
@@ -136,8 +140,8 @@ export class DraftsService {
     });
   }
 
-  /** A second try may bring another name or starter. Those stand, unless the draft has been edited. */
-  private begin(
+  /** A retry with the same `clientId` replaces the draft, unless it has been edited since. */
+  private createFrom(
     admin: SignedInUser,
     { clientId, ...source }: PathwayDocument & DuplicateRequest,
     isSample: boolean
@@ -164,7 +168,7 @@ export class DraftsService {
       const pathway = await this.find(tx, admin, pathwayId);
       if (pathway.revision !== seenRevision) throw new Refusal(draftChanged);
       await work(tx, pathway);
-      await this.drafts.countRevision(tx, pathwayId);
+      await this.drafts.advanceRevision(tx, pathwayId);
     });
   }
 

@@ -5,8 +5,8 @@ import { randomUUID } from 'node:crypto';
 type Renaming = (id: string) => string;
 
 /**
- * A copy whose items are its own, so that a filter by stage, say, never mixes two pathways.
- * Questions and options are only ever named inside their assessment, and keep their ids.
+ * A copy in which every item has a new id, so that a filter by stage never mixes two pathways.
+ * Questions and options keep theirs, because they are only looked up within their assessment.
  */
 export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
   const freshIds = new Map<string, string>();

@@ -44,9 +44,9 @@ export function editOf(
 }
 
 /**
- * A repurposed rule is a new rule. Under its old id, the "above 8" that staff set for one patient
- * would go on applying to an answer that now ends at 3, and that patient would never raise an alert.
- * And the choices that staff picked for one patient would leave out one that alerts from now on.
+ * Gives each repurposed rule a new id, which drops the thresholds that staff set for single
+ * patients. Otherwise one patient's "above 8" would apply to an answer that now ends at 3, and never
+ * alert. Likewise, the choices picked for one patient would leave out one that now alerts.
  */
 export function withRepurposedRulesRenewed(
   draft: PathwayDefinition,

@@ -26,7 +26,7 @@ import {
 } from './alertDates';
 import { RehearsalRepository } from './rehearsal.repository';
 
-/** Enough to tell a noisy rule from a quiet one, while the administrator waits. */
+/** Enough patients to show whether a rule is noisy, and few enough to answer within one request. */
 const SAMPLE_SIZE = 1000;
 
 /** Bounds the history that is in memory at once, and lets other requests in between. */

@@ -15,7 +15,7 @@ export class ColleaguesRepository {
     );
   }
 
-  /** The lock keeps them from being deactivated before the transaction has handed them work. */
+  /** False if they are not active. The lock stops them being deactivated before the commit. */
   async lockActive(tx: Queryable, providerId: string, userId: string): Promise<boolean> {
     const colleague = await tx.first(
       `select id from users

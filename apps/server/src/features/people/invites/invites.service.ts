@@ -40,7 +40,7 @@ export class InvitesService {
     await this.jobs.add(tx, sendInviteJob, { inviteId });
   }
 
-  /** Counted within the patient's own space, so that they cannot use up anyone else's invites. */
+  /** The rate limits are counted for each patient, so that one cannot use up another's invites. */
   async issueToCarer(tx: Queryable, invite: NewCarerInvite): Promise<void> {
     const { enrolmentId, memberId, channel, address } = invite;
     this.messaging.requireOffered(channel);
@@ -55,7 +55,7 @@ export class InvitesService {
     return this.invites.revokeUnusedForCarer(tx, memberId);
   }
 
-  /** The patient's unused codes, and their carers'. */
+  /** Revokes the patient's unused invites, and their carers'. */
   revokeAllInto(tx: Queryable, enrolmentId: string): Promise<void> {
     return this.invites.revokeUnusedInto(tx, enrolmentId);
   }

@@ -1,6 +1,6 @@
 import { InvalidInput } from '#errors/refusal';
 
-/** Not part of the contract, which has no clock. */
+/** The contract cannot check this, because it has no clock. */
 export function refuseFutureBirthDate(dateOfBirth: string, now: Date): void {
   if (new Date(dateOfBirth) > now) throw InvalidInput.at('dateOfBirth', 'dateImplausible');
 }

@@ -10,7 +10,7 @@ import { refuseTakenContact } from './users.repository';
 /** A person's name, addresses, record number and preferences. */
 @Injectable()
 export class DetailsRepository {
-  /** The enrolment's lock holds back neither the patient nor staff on another of their episodes. */
+  /** Locks the user too, as the patient or staff in another episode may be changing the details. */
   lock(tx: Queryable, patientId: string): Promise<StoredDetails & { country: string }> {
     return tx.one(
       `select name, date_of_birth as "dateOfBirth", record_number as "recordNumber", language,

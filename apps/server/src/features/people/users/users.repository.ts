@@ -41,7 +41,7 @@ export class UsersRepository {
     return { ...user, ...STORED_UNITS, ...units };
   }
 
-  /** Two accounts, where the e-mail address is one person's and the phone number another's. */
+  /** May return two accounts, if the e-mail address is one person's and the phone number another's. */
   findByContact(db: Queryable, providerId: string, contact: Contact): Promise<KnownUser[]> {
     return db.rows(
       `select id, role, status, name, date_of_birth as "dateOfBirth"

@@ -39,8 +39,9 @@ export class AuditLogRepository {
   }
 
   /**
-   * Newest first. A visit has the id of its first entry, so it keeps its place as the log
-   * grows. `lastVisitId` ended the page before, and is 0 for the first page.
+   * A visit is what one person did in one patient's record on one day. The newest come first. Each
+   * has the id of its first entry, so it keeps its place as the log grows. `lastVisitId` is the last
+   * of the previous page, or 0 for the first page.
    */
   async visits(
     db: Queryable,

@@ -22,7 +22,7 @@ export function mentionPattern(leaver: Leaver, country: string): string {
   return `(?<![[:alnum:]])(${patterns.join('|')})(?![[:alnum:]])`;
 }
 
-/** Anyone can rename themselves "Chest Pain". A real change of name keeps a word of the old one. */
+/** A new name counts only if it keeps a word of the old, or "Chest Pain" could erase symptoms. */
 function namesOf({ name, originalName }: Leaver): string[] {
   const originalWords = wordsOf(originalName.toLowerCase());
   const keepsAWord = wordsOf(name.toLowerCase()).some((word) => originalWords.includes(word));

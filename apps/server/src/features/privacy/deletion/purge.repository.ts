@@ -53,7 +53,7 @@ export class PurgeRepository {
     }
   }
 
-  /** Until the transaction ends. The audit log's trigger refuses this to everything else. */
+  /** Lets this transaction anonymise the audit log, whose trigger refuses every other change. */
   async allowAnonymising(tx: Queryable): Promise<void> {
     await tx.run(`select set_config('mendalong.purging', 'on', true)`);
   }

@@ -53,16 +53,16 @@ export class PurgeService {
 
     await this.purges.allowAnonymising(tx);
     await this.requests.markDone(tx, requestId, this.clock.now());
-    if (isOnStaff(user.role)) await this.handOverLatecomers(tx, user);
+    if (isOnStaff(user.role)) await this.handOverRemainingPatients(tx, user);
     await this.deleteCircleInvitesTo(tx, user.id);
     const enrolmentIds = await this.enrolments.deleteAllOf(tx, user.id);
     await this.blankMentions(tx, user);
     await this.deleteAccount(tx, user.id);
-    await this.jobs.removeNaming(tx, [user.id, ...enrolmentIds]);
+    await this.jobs.removeAbout(tx, [user.id, ...enrolmentIds]);
   }
 
-  /** A patient whom they enrolled in the very moment of leaving is still assigned to them. */
-  private async handOverLatecomers(tx: Queryable, user: Actor): Promise<void> {
+  /** A patient whom they enrolled just as their account was closed may still be assigned to them. */
+  private async handOverRemainingPatients(tx: Queryable, user: Actor): Promise<void> {
     await this.roster.lock(tx, user.providerId);
     const toId = await this.roster.defaultSuccessor(tx, user.providerId, user.id);
     await this.roster.handOver(tx, user, { fromId: user.id, toId });

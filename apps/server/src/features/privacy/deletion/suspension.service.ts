@@ -15,7 +15,7 @@ import { PlanningService } from '#features/planning/planning.service';
 import { RosterService } from '#features/staff/roster.service';
 import type { PendingRequest, Suspension } from './deletion.repository';
 
-/** Stops an account and the care that hangs on it, in a way that can be undone exactly. */
+/** Closes an account, and pauses its plans or hands over its patients. `restore` undoes all of that. */
 @Injectable()
 export class SuspensionService {
   constructor(
@@ -67,7 +67,7 @@ export class SuspensionService {
   /** A plan that staff had paused already is not noted, so that a cancellation leaves it paused. */
   private async suspendMember(tx: Queryable, user: Actor): Promise<Suspension> {
     const episodes = await this.enrolments.lockRunningEpisodes(tx, user.id);
-    // First, because a closed account's carers are no longer members.
+    // Before closing the account, because its carers then stop being members.
     await this.refreshCarers(tx, user, episodes);
     await this.closeAccount(tx, user.id);
 
@@ -113,7 +113,7 @@ export class SuspensionService {
   }
 
   private async closeAccount(tx: Queryable, userId: string): Promise<void> {
-    // Another request, or a deactivation, may have got in since this one was let through.
+    // Another request, or a deactivation, may have closed the account since the guard checked it.
     const status = await this.users.lockStatus(tx, userId);
     if (status !== 'active') throw new Refusal(signInExpired);
     await this.users.setStatus(tx, userId, 'deleted');

@@ -131,6 +131,7 @@ function isFromTheFuture(record: MeasurementRecord, now: Date): boolean {
 function measuredNoLaterThan(record: MeasurementRecord, now: Date, today: string): Revision {
   const aheadMs = timeMeasured(record) - now.getTime();
   if (!isVitalSign(record.type) || aheadMs <= 0) return record;
-  // A clock that is a little fast still knows a traveller's date better than the provider does.
+  // If the clock is only a little fast, keep the phone's date: a traveller's differs from the
+  // provider's.
   return { ...record, start: now.toISOString(), date: aheadMs < HOUR_MS ? record.date : today };
 }

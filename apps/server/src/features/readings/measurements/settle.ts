@@ -19,9 +19,9 @@ export interface Settlement {
   rows: MeasurementRow[];
   /** Stored entries that a person has edited or deleted. */
   corrections: Revision[];
-  /** Entries that say something new, and one from each other day whose total has changed. */
+  /** New and changed entries, and one entry from each other day whose total changed. */
   toJudge: Revision[];
-  /** Steps and sleeps that were changed, and were stored on a day that no arrival names. */
+  /** The stored form of each changed entry that has left its day's total for another day. */
   elsewhere: Revision[];
 }
 
@@ -61,7 +61,7 @@ export function settle(stored: SignedRevision[], arrivals: SignedRevision[]): Se
   };
 }
 
-/** Where a stored entry may be the same measurement as one of these, or count in its place. */
+/** The ranges of time in which a stored entry may duplicate one of these, or replace it. */
 export function neighbourhoods(entries: Revision[]): Neighbourhood[] {
   const withNeighbours = entries.filter(
     ({ type, source }) => !isVitalSign(type) || source !== 'manual'
@@ -102,7 +102,7 @@ function isLive({ isDeleted }: Revision): boolean {
   return !isDeleted;
 }
 
-/** The day's totals that the steps and sleeps among these belong to. */
+/** The daily totals to which these entries belong. A vital sign belongs to none. */
 function daysOf(entries: Revision[]): Set<string> {
   return new Set(entries.filter(({ type }) => !isVitalSign(type)).map(dayOf));
 }

@@ -38,7 +38,7 @@ export class ProgressRepository {
     return this.groupedBefore(db, space, addDays(space.today, -DAILY_POINT_DAYS));
   }
 
-  /** A point a day however long ago, for a record that has to date each value. */
+  /** One point for each day, with no grouping of older days. The PDF needs the date of every value. */
   dayByDay(db: Queryable, space: Space): Promise<Progress> {
     return this.groupedBefore(db, space, BEFORE_ANY_ENTRY);
   }
@@ -50,7 +50,7 @@ export class ProgressRepository {
   ): Promise<Progress> {
     const stored = await db.one<StoredProgress>(
       `with entries (kind, name, date, at, changed_at, value, other, samples, mean, is_uncounted) as (
-         -- For a day's tasks, value, other and samples count those done, those due and all.
+         -- For tasks, "value" counts those done, "other" those still due, and "samples" all of them.
          select 'tasks', '', due_date, due_date::timestamptz, null::timestamptz,
                 count(*) filter (where state = 'done')::float,
                 count(*) filter (where state = 'due')::float, count(*)::integer, null::float, false

@@ -15,7 +15,7 @@ export interface Scoring {
   publishedAt: string;
 }
 
-/** Versions that score alike share a line. Takes them with the one last answered at the end. */
+/** Versions that score in the same way share a line. The one answered most recently must come last. */
 export function scoreLines(versions: (VersionScores & Scoring)[]): Scores {
   const oldestFirst = versions.toSorted((one, other) =>
     one.publishedAt.localeCompare(other.publishedAt)

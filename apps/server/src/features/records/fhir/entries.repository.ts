@@ -55,7 +55,7 @@ export interface Entries {
 }
 
 /**
- * A task has no id, and one that a phone chose is unique only within its episode. So each exported
+ * A task has no id, and an id that a phone chose is unique only within its episode. So each exported
  * id is a hash of the row's key: the same in every export, and never shared by two patients.
  */
 @Injectable()

@@ -71,7 +71,7 @@ export class Paper {
     return this.pdf.y + height <= this.pdf.page.maxY();
   }
 
-  /** Turns the page unless this much fits. What would fit on no page runs on from here. */
+  /** Starts a new page unless this height fits. Anything taller than a page needs a quarter of one. */
   makeRoomFor(height: number): void {
     const fitsOnAPage = MARGINS.top + height <= this.pdf.page.maxY();
     if (!this.hasRoomFor(fitsOnAPage ? height : this.pdf.page.height / 4)) this.pdf.addPage();

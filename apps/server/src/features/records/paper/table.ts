@@ -34,7 +34,7 @@ export function drawTable(paper: Paper, table: Table): void {
   const [first, ...others] = table.rows.map((row) => measure(paper, columns, row));
   if (!first) return paper.emptySection(table);
 
-  // The last row takes the footnote with it, which alone on a page would seem to belong to what follows.
+  // Keep the footnote with the last row. Alone on a page, it would seem to belong to the next section.
   const last = others.at(-1) ?? first;
   if (table.footnote) last.height += paper.heightOfNote(table.footnote);
 

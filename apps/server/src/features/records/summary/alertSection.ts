@@ -30,7 +30,7 @@ export function writeAlerts(paper: Paper, wording: Wording, alerts: Alert[]): vo
   });
 }
 
-/** A nurse writes a note for colleagues, and a patient sees it nowhere else. */
+/** Staff write these notes for colleagues, so the patient's own copy leaves them out. */
 export function withoutNotes(alert: Alert): Alert {
   const steps = alert.history.filter(({ kind }) => kind !== 'noted');
   return { ...alert, note: null, history: steps.map((step) => ({ ...step, note: null })) };

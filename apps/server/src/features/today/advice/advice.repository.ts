@@ -22,8 +22,8 @@ export class AdviceRepository {
   }
 
   /**
-   * The latest of each kind, and for a carer only of their own entries. Low adherence and a missing
-   * reading are nothing that was reported.
+   * The latest answers and the latest reading that staff have seen. A carer gets only their own.
+   * Alerts about adherence or a missing reading are left out, because nobody reported those.
    */
   seenReports(
     db: Queryable,

@@ -61,7 +61,7 @@ export class ResponsesService {
       return answersIncomplete;
     }
 
-    // A phone whose date runs ahead must not close turns that have not come.
+    // A phone whose date is ahead must not answer an assessment that is not due yet.
     const dueDate = record.dueDate > space.today ? space.today : record.dueDate;
     const score = scoreOf(assessment, record.answers);
     const closesTurn = hasTurnCome(space.schedule, assessment, dueDate);
@@ -95,7 +95,7 @@ export class ResponsesService {
   }
 }
 
-/** An answer given offline, for a start date since put back, leaves its turn still to come. */
+/** False if the start date was postponed after an offline answer. The assessment is then asked again. */
 function hasTurnCome(schedule: Schedule, { dueDayOffset }: Assessment, dueDate: string): boolean {
   return schedule.hold !== null || stageDayOn(schedule.startDate, dueDate) >= dueDayOffset;
 }

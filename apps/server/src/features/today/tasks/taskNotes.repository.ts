@@ -18,7 +18,7 @@ interface NewNote extends Omit<TaskNote, 'author'> {
 
 @Injectable()
 export class TaskNotesRepository {
-  /** Those that wait come first, however old they are. */
+  /** Notes that need an answer come first, however old they are. */
   async page(db: Queryable, enrolmentId: string, offset: number): Promise<Page<ListedNote>> {
     const rows = await db.rows<ListedNote>(
       `select note.id, note.state, note.words, note.written_at as "writtenAt",

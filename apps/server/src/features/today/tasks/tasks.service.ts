@@ -67,7 +67,7 @@ export class TasksService {
   }
 }
 
-/** An offline phone follows the plan that it downloaded, and staff need to see what was done. */
+/** Whether an offline phone may still have been following the plan from before its last change. */
 function mayBeFromEarlierPlan({ planChangedOn }: Space, { dueDate }: TaskChange): boolean {
   return planChangedOn !== null && dueDate <= addDays(planChangedOn, PLAN_DAYS);
 }

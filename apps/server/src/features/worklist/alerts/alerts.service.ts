@@ -94,7 +94,7 @@ function requireUnresolvedAndSeen(alert: AlertStanding, seenBreaches: number): v
   if (alert.breachCount !== seenBreaches) throw new Refusal(unseenBreach);
 }
 
-/** As the alert now stands: a new breach or a reopening calls for a new acknowledgement. */
+/** Only since the last breach or reopening, because each of those needs a new acknowledgement. */
 function hasAcknowledged(staff: SignedInUser, { events, hasUnseenBreach }: AlertStanding): boolean {
   if (hasUnseenBreach) return false;
   const sinceReopening = events.slice(events.findLastIndex(({ kind }) => kind === 'reopened') + 1);
