@@ -96,11 +96,7 @@ export class EnrolmentsRepository {
     );
   }
 
-  async deleteAllOf(tx: Queryable, patientId: string): Promise<string[]> {
-    const enrolments = await tx.rows<{ id: string }>(
-      'delete from enrolments where patient_id = $1 returning id',
-      [patientId]
-    );
-    return enrolments.map((enrolment) => enrolment.id);
+  deleteAllOf(tx: Queryable, patientId: string): Promise<string[]> {
+    return tx.ids('delete from enrolments where patient_id = $1 returning id', [patientId]);
   }
 }

@@ -59,12 +59,11 @@ export class AlertingRepository {
     );
   }
 
-  async hasUnresolvedHigh(db: Queryable, enrolmentId: string): Promise<boolean> {
-    const alert = await db.first(
+  hasUnresolvedHigh(db: Queryable, enrolmentId: string): Promise<boolean> {
+    return db.exists(
       `select id from alerts where enrolment_id = $1 and state <> 'resolved' and severity = 'high'`,
       [enrolmentId]
     );
-    return alert !== undefined;
   }
 
   async open(tx: Queryable, enrolmentId: string, breach: Breach, now: Date): Promise<string> {

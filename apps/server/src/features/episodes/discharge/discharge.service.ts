@@ -4,7 +4,7 @@ import { Refusal } from '#errors/refusal';
 import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
 import { HistoryRepository } from '#features/enrolments/history.repository';
 import { AlertingRepository } from '#features/monitoring/alerting.repository';
-import { InvitesService } from '#features/people/invites/invites.service';
+import { InvitesRepository } from '#features/people/invites/invites.repository';
 import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
@@ -18,7 +18,7 @@ export class DischargeService {
     private readonly alerts: AlertingRepository,
     private readonly enrolments: EnrolmentsRepository,
     private readonly history: HistoryRepository,
-    private readonly invites: InvitesService,
+    private readonly invites: InvitesRepository,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly notices: PlanNoticesService,
     private readonly spaces: SpacesService

@@ -16,14 +16,13 @@ export class ColleaguesRepository {
   }
 
   /** False if they are not active. The lock stops them being deactivated before the commit. */
-  async lockActive(tx: Queryable, providerId: string, userId: string): Promise<boolean> {
-    const colleague = await tx.first(
+  lockActive(tx: Queryable, providerId: string, userId: string): Promise<boolean> {
+    return tx.exists(
       `select id from users
        where provider_id = $1 and id = $2 and role in ('staff', 'admin') and status = 'active'
        for share`,
       [providerId, userId]
     );
-    return colleague !== undefined;
   }
 
   async lockRoster(tx: Queryable, providerId: string): Promise<void> {
@@ -31,13 +30,12 @@ export class ColleaguesRepository {
   }
 
   /** Those at work come first, then the longest-serving. */
-  async activeAdminIds(db: Queryable, providerId: string): Promise<string[]> {
-    const admins = await db.rows<{ id: string }>(
+  activeAdminIds(db: Queryable, providerId: string): Promise<string[]> {
+    return db.ids(
       `select id from users where provider_id = $1 and role = 'admin' and status = 'active'
        order by is_away, created_at, id`,
       [providerId]
     );
-    return admins.map((admin) => admin.id);
   }
 
   async activeCoverId(db: Queryable, staffId: string): Promise<string | undefined> {

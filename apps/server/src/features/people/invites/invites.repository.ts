@@ -59,7 +59,8 @@ export class InvitesRepository {
     ]);
   }
 
-  async revokeUnusedInto(db: Queryable, enrolmentId: string): Promise<void> {
+  /** Revokes the patient's unused invites, and their carers'. */
+  async revokeAllInto(db: Queryable, enrolmentId: string): Promise<void> {
     await db.run(
       `update invites set state = 'revoked' where enrolment_id = $1 and state = 'sent'`,
       [enrolmentId]

@@ -55,11 +55,6 @@ export class InvitesService {
     return this.invites.revokeUnusedForCarer(tx, memberId);
   }
 
-  /** Revokes the patient's unused invites, and their carers'. */
-  revokeAllInto(tx: Queryable, enrolmentId: string): Promise<void> {
-    return this.invites.revokeUnusedInto(tx, enrolmentId);
-  }
-
   async latest(db: Queryable, target: InviteTarget): Promise<InviteStatus | null> {
     return (await this.invites.latest(db, target, this.clock.now())) ?? null;
   }
