@@ -101,7 +101,7 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
           <Stack.Screen
             name="NotificationSettings"
             component={NotificationSettingsScreen}
-            options={{ title: t('notificationSettings.title') }}
+            options={{ title: t('notifications.title') }}
           />
           <Stack.Screen
             name="CareCircle"

@@ -8,12 +8,11 @@ import { StartDateScreen } from '#features/episodes/patient/screens/StartDateScr
 import { AvailabilityScreen } from '#features/staff/availability/screens/AvailabilityScreen.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { accountScreens } from './accountScreens';
+import { clinicScreens } from './clinicScreens';
 import { underHeaderLayout } from './layouts';
 import { useStackOptions } from './options';
 import { pathwayScreens } from './pathwayScreens';
 import { patientRecordScreens } from './patientRecordScreens';
-import { peopleScreens } from './peopleScreens';
-import { providerScreens } from './providerScreens';
 import type { StaffRoutes } from './routes';
 import { StaffTabs } from './StaffTabs';
 
@@ -54,8 +53,7 @@ export function StaffNavigator(): ReactElement {
       </Stack.Group>
       {patientRecordScreens(t)}
       {user.role === 'admin' && pathwayScreens(t)}
-      {user.role === 'admin' && peopleScreens(t)}
-      {user.role === 'admin' && providerScreens(t)}
+      {user.role === 'admin' && clinicScreens(t)}
       {accountScreens(t)}
     </Stack.Navigator>
   );

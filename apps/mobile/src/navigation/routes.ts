@@ -63,12 +63,7 @@ export type StaffTabRoutes = {
   Account: undefined;
 };
 
-export type StaffRoutes = PathwayRoutes & {
-  StaffTabs: NavigatorScreenParams<StaffTabRoutes>;
-  EnrolPatient: { earlierEnrolmentId: string } | undefined;
-  PatientDetail: OfPatient;
-  StartDate: OfPatient;
-  CorrectDetails: OfPatient;
+export type PatientRecordRoutes = {
   EpisodeHistory: OfPatient;
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
@@ -80,6 +75,16 @@ export type StaffRoutes = PathwayRoutes & {
   PatientUpdates: OfPatient;
   PatientThread: OfPatient & { updateId: string };
   AlertHistory: OfPatient;
+};
+
+export type StaffRoutes = PathwayRoutes & PatientRecordRoutes & OtherStaffRoutes;
+
+type OtherStaffRoutes = {
+  StaffTabs: NavigatorScreenParams<StaffTabRoutes>;
+  EnrolPatient: { earlierEnrolmentId: string } | undefined;
+  PatientDetail: OfPatient;
+  StartDate: OfPatient;
+  CorrectDetails: OfPatient;
   Availability: undefined;
   StaffList: undefined;
   StaffMember: { staffId: string };

@@ -100,11 +100,6 @@ export function createCacheStore(
     if (hasJoinedAutomaticFetch) await fetch();
   }
 
-  function offsetAfter({ url, read }: Query<Page<unknown>>): number | null | undefined {
-    const copy = store.getState().copies[url];
-    return copy && read(copy.reply)?.nextOffset;
-  }
-
   // One page at a time, or a long list would hold up every other request.
   async function fetchPages(
     list: Query<Page<unknown>>,
@@ -112,11 +107,11 @@ export function createCacheStore(
     offset: number
   ): Promise<void> {
     const page = pageAt(list, place, offset);
-    const formerNextOffset = offsetAfter(page);
+    const formerNextOffset = keptData(store, page)?.nextOffset;
     await joinFetch(page);
 
     const { copies, failures } = store.getState();
-    const nextOffset = offsetAfter(page);
+    const nextOffset = keptData(store, page)?.nextOffset;
     if (!nextOffset || failures[page.url] !== undefined) return;
     const { url } = pageAt(list, place + 1);
     if (nextOffset !== formerNextOffset) fetches.markStale((name) => name === url);

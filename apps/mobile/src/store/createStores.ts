@@ -111,9 +111,6 @@ export function createStores(device: DeviceServices): Stores {
     }
   });
 
-  const interruptedWork = createInterruptedWork(session);
-  const notifications = createNotificationStore(device, session);
-
   return {
     device,
     api,
@@ -123,9 +120,9 @@ export function createStores(device: DeviceServices): Stores {
     deviceRecords,
     downloads,
     healthImport,
-    interruptedWork,
+    interruptedWork: createInterruptedWork(session),
     lostSpaces,
-    notifications,
+    notifications: createNotificationStore(device, session),
     outbox,
     sender,
     session,

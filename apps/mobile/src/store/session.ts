@@ -6,8 +6,8 @@ import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { languageOf, languageSchema, type Language } from '@mendalong/shared/text/language';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
+import { fetchProfile } from '#services/api/account.ts';
 import type { ApiClient } from '#services/api/client.ts';
-import { fetchProfile } from '#services/api/profile.ts';
 import type { DeviceServices } from '#services/deviceServices.ts';
 import type { Vault } from '#services/storage/vault.ts';
 

@@ -83,7 +83,7 @@ export const educationSchema = z.array(educationItemSchema);
 export const wordsSchema = z.object({ words: noteSchema.default('') });
 export type Words = z.infer<typeof wordsSchema>;
 
-const contentMarkRecordSchema = changeSchema.extend({
+export const contentMarkRecordSchema = changeSchema.extend({
   ...wordsSchema.shape,
   kind: z.literal('content_mark'),
   contentItemId: idSchema,
@@ -92,5 +92,3 @@ const contentMarkRecordSchema = changeSchema.extend({
   mark: markSchema,
 });
 export type ContentMarkRecord = z.infer<typeof contentMarkRecordSchema>;
-
-export const libraryRecordSchemas = [contentMarkRecordSchema] as const;

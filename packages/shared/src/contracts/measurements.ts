@@ -5,7 +5,7 @@ import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema, problem } from './fields';
 import { pageQuerySchema } from './paging';
 
-export const vitalSignSchema = z.enum(VITAL_SIGNS.map(({ type }) => type));
+const vitalSignSchema = z.enum(VITAL_SIGNS.map(({ type }) => type));
 export type VitalSign = z.infer<typeof vitalSignSchema>;
 
 export const measurementTypeSchema = z.enum(READING_KINDS.map(({ type }) => type));
@@ -78,7 +78,7 @@ export const historyQuerySchema = pageQuerySchema.extend({
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
 /** Adds, edits or deletes. It always holds the whole measurement, so any order of arrival works. */
-const measurementRecordSchema = measurementSchema
+export const measurementRecordSchema = measurementSchema
   .extend({
     ...changeSchema.shape,
     kind: z.literal('measurement'),
@@ -103,12 +103,10 @@ export const outOfRangeReportSchema = z.object({
 });
 export type OutOfRangeReport = z.infer<typeof outOfRangeReportSchema>;
 
-const outOfRangeRecordSchema = outOfRangeReportSchema
+export const outOfRangeRecordSchema = outOfRangeReportSchema
   .extend({ ...changeSchema.shape, kind: z.literal('out_of_range') })
   .refine(({ value, meterSays }) => (value === null) !== (meterSays === null), {
     path: ['value'],
     ...problem('invalid'),
   });
 export type OutOfRangeRecord = z.infer<typeof outOfRangeRecordSchema>;
-
-export const measurementRecordSchemas = [measurementRecordSchema, outOfRangeRecordSchema] as const;

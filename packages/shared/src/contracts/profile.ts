@@ -33,15 +33,16 @@ export const unitsSchema: z.ZodType<Units, Units> = z.object(
   Object.fromEntries(UNIT_CHOICES.map(({ setting, units }) => [setting, z.enum(units).optional()]))
 );
 
-const personSchema = z.object({
-  id: idSchema,
-  role: roleSchema,
-  name: z.string(),
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
-  language: languageSchema,
-});
-const userSchema = personSchema.and(unitsSchema);
+const userSchema = z
+  .object({
+    id: idSchema,
+    role: roleSchema,
+    name: z.string(),
+    email: z.string().nullable(),
+    phone: z.string().nullable(),
+    language: languageSchema,
+  })
+  .and(unitsSchema);
 export type User = z.infer<typeof userSchema>;
 
 export const profileSchema = z.object({

@@ -2,22 +2,25 @@ import { z } from 'zod';
 import { adviceDismissalRecordSchema } from './advice';
 import { deviceRecordSchema } from './devices';
 import { instantSchema, problem } from './fields';
-import { libraryRecordSchemas } from './library';
-import { measurementRecordSchemas } from './measurements';
+import { contentMarkRecordSchema } from './library';
+import { measurementRecordSchema, outOfRangeRecordSchema } from './measurements';
 import { responseRecordSchema } from './responses';
-import { taskRecordSchemas } from './tasks';
-import { updateRecordSchemas } from './updates';
+import { taskNoteRecordSchema, taskRecordSchema } from './tasks';
+import { replyRecordSchema, updateReadRecordSchema } from './updates';
 
 export const SYNC_BATCH_SIZE = 100;
 
 export const syncRecordSchema = z.discriminatedUnion('kind', [
-  ...taskRecordSchemas,
+  taskRecordSchema,
+  taskNoteRecordSchema,
   responseRecordSchema,
-  ...measurementRecordSchemas,
+  measurementRecordSchema,
+  outOfRangeRecordSchema,
   adviceDismissalRecordSchema,
   deviceRecordSchema,
-  ...libraryRecordSchemas,
-  ...updateRecordSchemas,
+  contentMarkRecordSchema,
+  replyRecordSchema,
+  updateReadRecordSchema,
 ]);
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 export type RecordKind = SyncRecord['kind'];

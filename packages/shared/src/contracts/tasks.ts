@@ -59,20 +59,18 @@ const taskChangeSchema = changeSchema.extend({
 });
 export type TaskChange = z.infer<typeof taskChangeSchema>;
 
-const taskRecordSchema = taskOutcomeSchema.safeExtend({
+export const taskRecordSchema = taskOutcomeSchema.safeExtend({
   ...taskChangeSchema.shape,
   kind: z.literal('task'),
 });
 export type TaskRecord = z.infer<typeof taskRecordSchema>;
 
 /** Leaves the task as it is, and in the name of whoever settled it. */
-const taskNoteRecordSchema = taskChangeSchema.extend({
+export const taskNoteRecordSchema = taskChangeSchema.extend({
   kind: z.literal('task_note'),
   note: requiredNoteSchema,
 });
 export type TaskNoteRecord = z.infer<typeof taskNoteRecordSchema>;
-
-export const taskRecordSchemas = [taskRecordSchema, taskNoteRecordSchema] as const;
 
 /** A one-off task that a late join or a stage move left no day for. */
 export const passedOverTaskSchema = taskSchema.pick({ templateId: true, title: true });

@@ -48,21 +48,19 @@ export const answerReplyRequestSchema = messageFormSchema.extend({ clientId: idS
 export type AnswerReplyRequest = z.infer<typeof answerReplyRequestSchema>;
 
 /** A reply is never edited, so its client id becomes its id. */
-const replyRecordSchema = changeSchema.extend({
+export const replyRecordSchema = changeSchema.extend({
   ...messageFormSchema.shape,
   kind: z.literal('reply'),
   updateId: idSchema,
 });
 export type ReplyRecord = z.infer<typeof replyRecordSchema>;
 
-const updateReadRecordSchema = changeSchema.extend({
+export const updateReadRecordSchema = changeSchema.extend({
   kind: z.literal('update_read'),
   updateId: idSchema,
   seenAnswers: z.int32().min(0),
 });
 export type UpdateReadRecord = z.infer<typeof updateReadRecordSchema>;
-
-export const updateRecordSchemas = [replyRecordSchema, updateReadRecordSchema] as const;
 
 export const notificationSettingsSchema = z.object({ isToldOfUpdates: z.boolean() });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;

@@ -1,6 +1,5 @@
 import { expect, it } from 'vitest';
-import { builtInLimitsFor } from '../rules/builtInLimits';
-import { outOfRangeBreach } from '../rules/outOfRange';
+import { builtInLimitsFor, outOfRangeBreach } from '../rules/builtInLimits';
 import { describeProblem } from '../text/problems';
 import { VITAL_SIGNS } from './catalogue';
 

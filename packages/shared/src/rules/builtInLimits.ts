@@ -1,8 +1,8 @@
 import type { AlertRule, Watch } from '../contracts/alertRules';
-import type { SavedMeasurement } from '../contracts/measurements';
-import { VITAL_SIGNS } from '../readings/catalogue';
+import type { OutOfRangeReport, SavedMeasurement } from '../contracts/measurements';
+import { VITAL_SIGNS, vitalSignOf } from '../readings/catalogue';
 import { dangerousReadingAdvice } from '../text/dangerousReadingAdvice';
-import type { Comparison } from './breaches';
+import type { Breach, Comparison } from './breaches';
 import { DAY_MS } from './calendar';
 import { timeMeasured } from './measurementLimits';
 
@@ -13,7 +13,7 @@ const BUILT_IN_LIMITS = VITAL_SIGNS.flatMap(({ builtInLimits }) =>
 );
 
 /** Takes the rule's number in the catalogue of readings. */
-export function builtInRule(number: number, watch: Watch, comparison: Comparison): AlertRule {
+function builtInRule(number: number, watch: Watch, comparison: Comparison): AlertRule {
   return {
     id: `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`,
     watch,
@@ -48,4 +48,17 @@ export function isIgnoredByBuiltInLimits(entry: SavedMeasurement): boolean {
 /** Null for a rule that does not judge a single reading. */
 function sideOf({ watch, operator }: AlertRule): string | null {
   return watch.kind === 'reading' ? `${watch.field} ${operator}` : null;
+}
+
+/** A rule for each vital sign, so that a report of glucose never hides under one of weight. */
+export function outOfRangeBreach({ type, value, value2, meterSays }: OutOfRangeReport): Breach {
+  const number = vitalSignOf(type).outOfRangeRule;
+  const isPressure = type === 'blood_pressure' && value !== null && value2 !== null;
+  return {
+    // The report itself is the breach, so the comparison is never made.
+    rule: builtInRule(number, { kind: 'out_of_range', type }, { operator: 'gt', threshold: 0 }),
+    value,
+    valueLabel: isPressure ? `${Math.round(value)}/${Math.round(value2)} mmHg` : meterSays,
+    subject: null,
+  };
 }

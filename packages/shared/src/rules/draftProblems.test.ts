@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { breachedAdherenceRules } from './adherence';
-import { builtInLimitsFor } from './builtInLimits';
+import { builtInLimitsFor, outOfRangeBreach } from './builtInLimits';
 import { draftProblems } from './draftProblems';
-import { outOfRangeBreach } from './outOfRange';
 
 const stage = { id: 'week', name: 'First week', startDayOffset: 1 };
 const article = {

@@ -24,7 +24,7 @@ import { hasCues } from './webVtt';
 const BUILT_IN_ID_START = '00000000-0000-4000-8000-';
 
 /** What the draft itself cannot tell. */
-export interface ClinicFacts {
+interface ClinicFacts {
   /** The provider's own uploads. */
   mediaIds: string[];
   /** The published stages that staff hold patients in. */

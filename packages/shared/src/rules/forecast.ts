@@ -1,5 +1,4 @@
-import { fieldsIn } from '../contracts/fieldsIn';
-import { taskKeySchema } from '../contracts/taskKey';
+import { keyOfTask } from '../contracts/taskKey';
 import type { Task } from '../contracts/tasks';
 import type { Day, DaySpan } from '../contracts/today';
 import { pendingAssessments, type AnsweredTurns } from './assessmentTurns';
@@ -34,7 +33,7 @@ export function forecastDays(
 
 function dueTask(pathway: PathwayVersion, task: PlannedTask): Task {
   return buildTask(pathway, {
-    ...fieldsIn(taskKeySchema, task),
+    ...keyOfTask(task),
     versionId: pathway.versionId,
     state: 'due',
     notes: [],

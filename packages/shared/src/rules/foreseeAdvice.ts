@@ -11,6 +11,7 @@ import type { SyncRecord } from '../contracts/sync';
 import { mainFieldOf } from '../readings/catalogue';
 import { hasWords } from './advice';
 import type { Breach } from './breaches';
+import { outOfRangeBreach } from './builtInLimits';
 import { DAY_MS } from './calendar';
 import {
   isByPerson,
@@ -19,7 +20,6 @@ import {
   type Revision,
 } from './measurementChanges';
 import { timeMeasured } from './measurementLimits';
-import { outOfRangeBreach } from './outOfRange';
 import { pointCovering } from './points';
 import { readingBreaches } from './readingBreaches';
 import { responseBreaches } from './responseBreaches';

@@ -10,11 +10,16 @@ import { searchIn } from './search';
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)\S/i;
 
 export function searchLibrary(items: LibraryItem[], search: string): LibraryItem[] {
-  return searchIn(items, search, (item) => [item.title, item.body, ...item.steps, kindOf(item)]);
+  return searchIn(items, search, (item) => [
+    item.title,
+    item.body,
+    ...item.steps,
+    searchTagsOf(item),
+  ]);
 }
 
 /** "Heel slides" never says that it is an exercise. These words do, in both of the app's languages. */
-function kindOf({ kind, steps }: LibraryItem): string {
+function searchTagsOf({ kind, steps }: LibraryItem): string {
   if (kind === 'article') return '';
   return steps.length > 0 ? 'video exercise ejercicio' : 'video';
 }

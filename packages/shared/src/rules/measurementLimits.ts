@@ -7,7 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './calendar';
 /** No clock on Earth is further than this from Greenwich. */
 const WIDEST_ZONE_MS = 14 * HOUR_MS;
 
-export interface MeasurementFault {
+interface MeasurementFault {
   part: keyof Measurement;
   problem: Problem;
 }

@@ -50,8 +50,8 @@ export function previewChange(
 ): PlanPreview {
   const oldWork = comingWork(pathway, before, today, PLAN_DAYS);
   const newWork = comingWork(pathway, after, today, daysToPreview(before, after, today));
-  const oldItems = [...oldWork, ...library(pathway, before, today)];
-  const newItems = [...newWork, ...library(pathway, after, today)];
+  const oldItems = [...oldWork, ...libraryItems(pathway, before, today)];
+  const newItems = [...newWork, ...libraryItems(pathway, after, today)];
   const allNewWork = comingWork(pathway, after, today, LONGEST_PREVIEW_DAYS);
   const alreadyPassedOver = passedOver(pathway, before, today);
 
@@ -103,7 +103,7 @@ function comingWork(
   return [...items.values()];
 }
 
-function library(pathway: PathwayVersion, plan: PatientPlan, today: string): PlanItem[] {
+function libraryItems(pathway: PathwayVersion, plan: PatientPlan, today: string): PlanItem[] {
   const due = contentReleasedBy(pathway, plan.schedule, today);
   return pathway.contentItems
     .filter((item) => due.includes(item) || plan.releasedIds.includes(item.id))

@@ -59,7 +59,7 @@ function higherOf(one: Summary, other: Summary): Summary {
   return lead < 0 ? other : one;
 }
 
-export interface Extreme {
+interface Extreme {
   name: 'low' | 'high' | 'highDiastolic';
   /** One reading as it was measured. Blood pressure has two numbers. */
   values: number[];

@@ -1,4 +1,4 @@
-import { MOST_CONVERSION_ROWS, type Question } from '../contracts/questions';
+import { MOST_CONVERSION_ROWS, type Question, type Questionnaire } from '../contracts/questions';
 import { SCALE_STEPS } from './answers';
 import { offeredOptions } from './choices';
 import { roundTo } from './numbers';
@@ -8,7 +8,7 @@ import { SCORE_DECIMALS } from './scoring';
 type Possible = number[] | null;
 
 /** Every value that an answer to the question can have. */
-export function possibleValues(question: Question): Possible {
+function possibleValues(question: Question): Possible {
   switch (question.type) {
     case 'number':
       return null;
@@ -43,4 +43,49 @@ function distinct(values: number[]): Possible {
   // Unrounded, 0.1 + 0.2 and 0.3 would count as two.
   const unique = [...new Set(values.map((value) => roundTo(value, 10)))];
   return unique.length > MOST_CONVERSION_ROWS ? null : unique.sort((low, high) => low - high);
+}
+
+interface Range {
+  min: number;
+  max: number;
+}
+
+/** Every value that can occur or, where they are too many to list, the range that they lie in. */
+export type Scale = number[] | Range;
+
+export function answerScale(question: Question): Scale {
+  return possibleValues(question) ?? rangeOf(question);
+}
+
+export function scoreScale({ questions, conversion }: Questionnaire): Scale {
+  const sums = possibleSums(questions);
+  if (conversion.length === 0) return sums ?? rangeOfSum(questions);
+  // A table keeps its rows when a question is removed, though no answers may lead to them any more.
+  return conversion.filter(({ raw }) => !sums || sums.includes(raw)).map(({ score }) => score);
+}
+
+/** Null where there is no score, or nothing limits it. */
+export function highestScore(questionnaire: Questionnaire): number | null {
+  const scale = scoreScale(questionnaire);
+  const highest = Array.isArray(scale) ? Math.max(...scale) : scale.max;
+  return Number.isFinite(highest) ? highest : null;
+}
+
+function rangeOf(question: Question): Range {
+  if (question.type === 'number') {
+    return { min: question.min ?? -Infinity, max: question.max ?? Infinity };
+  }
+  const values = possibleValues(question) ?? [-Infinity, Infinity];
+  return { min: Math.min(...values), max: Math.max(...values) };
+}
+
+function rangeOfSum(questions: Question[]): Range {
+  const sum = { min: 0, max: 0 };
+  for (const question of questions.filter(({ weight }) => weight !== 0)) {
+    const { min, max } = rangeOf(question);
+    const ends = [min * question.weight, max * question.weight];
+    sum.min += Math.min(...ends);
+    sum.max += Math.max(...ends);
+  }
+  return sum;
 }

@@ -2,7 +2,7 @@ import { FEWEST_OPTIONS, type Question, type Questionnaire } from '../contracts/
 import type { Problem } from '../text/problems';
 import { possibleSums } from './possibleScores';
 
-export interface QuestionnaireProblem {
+interface QuestionnaireProblem {
   problem: Problem;
   questionId?: string;
   /** Present, though it may be empty, on every problem of the conversion table. */

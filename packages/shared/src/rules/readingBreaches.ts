@@ -12,7 +12,7 @@ interface Watched extends Reading {
   baseline: SavedMeasurement | null;
 }
 
-export type ReadingBreach = Breach & Watched;
+type ReadingBreach = Breach & Watched;
 
 interface Judged {
   /** The patient's entries around the changed ones, which are among them. None is deleted. */

@@ -1,6 +1,6 @@
 import type { DaySpan } from '../contracts/today';
 
-export interface ClockTime {
+interface ClockTime {
   hour: number;
   minute: number;
 }

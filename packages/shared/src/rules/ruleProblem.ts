@@ -7,7 +7,7 @@ import type { Problem } from '../text/problems';
 import { isBreachedBy } from './breaches';
 import { offeredOptions } from './choices';
 import { watchedBy } from './pathwayParts';
-import { answerScale, scoreScale, type Scale } from './scales';
+import { answerScale, scoreScale, type Scale } from './possibleScores';
 
 const PERCENTAGES = Array.from({ length: 101 }, (_unused, percent) => percent);
 

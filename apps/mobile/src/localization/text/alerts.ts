@@ -20,6 +20,14 @@ export const alerts = translated({
       'This alert was closed while you were writing. You can still add your note to it.',
     addNote: 'Add my note',
     noteAdded: 'Note added',
+    alertingChoices: 'Choices that raise this alert',
+    addsUpPoints:
+      'This rule adds up the points of what is chosen, so it cannot be shown as ticks. It stays as it is, unless you tick choices to replace it.',
+    covered: 'Another rule alerts on this',
+    worth_one: '1 point',
+    worth_other: '{{count, number}} points',
+    silenced: '{{choices}} will no longer raise this alert, or show its advice.',
+    showEarlier: 'Show earlier ({{total, number}} more)',
   },
   es: {
     ...alertWords.es.labels,
@@ -38,5 +46,13 @@ export const alerts = translated({
     closedMeanwhile: 'Esta alerta se cerró mientras usted escribía. Aún puede añadirle su nota.',
     addNote: 'Añadir mi nota',
     noteAdded: 'Nota añadida',
+    alertingChoices: 'Opciones que dan esta alerta',
+    addsUpPoints:
+      'Esta regla suma los puntos de lo que se elige, así que no se puede mostrar con casillas. Sigue igual, salvo que marque opciones para sustituirla.',
+    covered: 'Otra regla alerta con esta opción',
+    worth_one: '1 punto',
+    worth_other: '{{count, number}} puntos',
+    silenced: '{{choices}} ya no dará esta alerta ni mostrará su consejo.',
+    showEarlier: 'Ver anteriores ({{total, number}} más)',
   },
 });

@@ -6,6 +6,10 @@ export const notifications = translated({
     offForStaff: 'Notifications are off, so this phone cannot show you a high alert.',
     offForMembers: 'Notifications are off, so this phone cannot show you reminders or new updates.',
     turnOn: 'Turn on in Settings',
+    title: 'Notifications',
+    summary: 'Daily reminder and updates',
+    tellMe: 'Tell me when the care team writes',
+    tellMeCaption: 'While Mendalong is running. Everything also waits for you in Updates.',
   },
   es: {
     channel: { alerts: 'Alertas de pacientes', updates: 'Mensajes de su equipo' },
@@ -14,5 +18,9 @@ export const notifications = translated({
     offForMembers:
       'Las notificaciones están desactivadas: este teléfono no puede mostrarle recordatorios ni mensajes.',
     turnOn: 'Activar en Ajustes',
+    title: 'Notificaciones',
+    summary: 'Recordatorio diario y mensajes',
+    tellMe: 'Avisarme cuando el equipo escriba',
+    tellMeCaption: 'Mientras Mendalong esté abierta. Además, todo le espera en Mensajes.',
   },
 });

@@ -5,7 +5,13 @@ import type {
   PasswordChange,
   Preferences,
 } from '@mendalong/shared/contracts/account';
+import { profileSchema, type Profile } from '@mendalong/shared/contracts/profile';
+import {
+  notificationSettingsSchema,
+  type NotificationSettings,
+} from '@mendalong/shared/contracts/updates';
 import type { ApiClient } from './client';
+import { defineQuery } from './query';
 
 export function savePreferences(api: ApiClient, preferences: Preferences): Promise<void> {
   return api.put('/account/preferences', preferences);
@@ -29,4 +35,23 @@ export function changePassword(api: ApiClient, change: PasswordChange): Promise<
 
 export function endAllSessions(api: ApiClient): Promise<void> {
   return api.delete('/account/sessions');
+}
+
+const NOTIFICATIONS_URL = '/account/notifications';
+
+export const notificationSettingsQuery = defineQuery({
+  schema: notificationSettingsSchema,
+  url: () => NOTIFICATIONS_URL,
+  keepOffline: true,
+});
+
+export function saveNotificationSettings(
+  api: ApiClient,
+  settings: NotificationSettings
+): Promise<void> {
+  return api.put(NOTIFICATIONS_URL, settings);
+}
+
+export function fetchProfile(api: ApiClient): Promise<Profile> {
+  return api.get('/profile', profileSchema);
 }

@@ -13,6 +13,7 @@ import { episodeHistorySchema } from '@mendalong/shared/contracts/episodeHistory
 import { assessmentResponseSchema } from '@mendalong/shared/contracts/responses';
 import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import { taskSchema } from '@mendalong/shared/contracts/tasks';
+import type { ExportKind } from '@mendalong/shared/text/exportFileName';
 import type { ApiClient } from './client';
 import { defineList, defineQuery } from './query';
 
@@ -76,4 +77,12 @@ export function reassignPatient(
 
 export function dischargePatient(api: ApiClient, enrolmentId: string): Promise<void> {
   return api.post(`/enrolments/${enrolmentId}/discharge`);
+}
+
+export function fetchExport(
+  api: ApiClient,
+  enrolmentId: string,
+  kind: ExportKind
+): Promise<ArrayBuffer> {
+  return api.download(`/enrolments/${enrolmentId}/${kind}`);
 }

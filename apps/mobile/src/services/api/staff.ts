@@ -1,3 +1,4 @@
+import { colleagueSchema } from '@mendalong/shared/contracts/colleagues';
 import {
   staffDetailSchema,
   staffInvitedSchema,
@@ -48,3 +49,8 @@ export function deactivateStaff(
 export function reactivateStaff(api: ApiClient, staffId: string): Promise<void> {
   return api.delete(`/staff/${staffId}/deactivation`);
 }
+
+export const colleaguesQuery = defineQuery({
+  schema: colleagueSchema.array(),
+  url: () => '/colleagues',
+});

@@ -1,11 +1,17 @@
 import {
+  reachSchema,
+  type BroadcastRequest,
+  type Reach,
+} from '@mendalong/shared/contracts/broadcasts';
+import type { DashboardFilter } from '@mendalong/shared/contracts/dashboard';
+import {
   updateSchema,
   type Update,
   type AnswerReplyRequest,
   type SendUpdateRequest,
 } from '@mendalong/shared/contracts/updates';
 import type { ApiClient } from './client';
-import { defineList } from './query';
+import { defineList, defineQuery, withParams } from './query';
 
 const feed = {
   item: updateSchema,
@@ -40,4 +46,13 @@ export function markReplyAnswered(
   replyId: string
 ): Promise<void> {
   return api.post(`/enrolments/${enrolmentId}/replies/${replyId}/mark-answered`);
+}
+
+export const reachQuery = defineQuery({
+  schema: reachSchema,
+  url: (filter: DashboardFilter) => withParams('/broadcasts/reach', filter),
+});
+
+export function sendBroadcast(api: ApiClient, request: BroadcastRequest): Promise<Reach> {
+  return api.post('/broadcasts', request, reachSchema);
 }

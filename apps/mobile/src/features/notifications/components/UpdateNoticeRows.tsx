@@ -4,10 +4,7 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Pending } from '#components/ui/Pending.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { SwitchRow } from '#components/ui/SwitchRow.tsx';
-import {
-  notificationSettingsQuery,
-  saveNotificationSettings,
-} from '#services/api/notificationSettings.ts';
+import { notificationSettingsQuery, saveNotificationSettings } from '#services/api/account.ts';
 import { useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 import { useServerData } from '#store/useServerData.ts';
@@ -27,8 +24,8 @@ export function UpdateNoticeRows(): ReactElement {
     <RowGroup label={t('updates.title')}>
       {settings.data ? (
         <SwitchRow
-          title={t('notificationSettings.tellMe')}
-          caption={t(change.isBusy ? 'common.saving' : 'notificationSettings.tellMeCaption')}
+          title={t('notifications.tellMe')}
+          caption={t(change.isBusy ? 'common.saving' : 'notifications.tellMeCaption')}
           value={settings.data.isToldOfUpdates}
           onChange={change.run}
         />

@@ -7,7 +7,7 @@ import { Card } from '#components/ui/Card.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
-import { fetchExport } from '#services/api/exports.ts';
+import { fetchExport } from '#services/api/enrolments.ts';
 import { useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Choice } from '#components/ui/Choice.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Pending } from '#components/ui/Pending.tsx';
-import { colleaguesQuery } from '#services/api/colleagues.ts';
+import { colleaguesQuery } from '#services/api/staff.ts';
 import { useServerData } from '#store/useServerData.ts';
 
 interface Props {

@@ -9,7 +9,7 @@ import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
 import { refusalCode } from '#services/api/apiError.ts';
-import { reachQuery, sendBroadcast } from '#services/api/broadcasts.ts';
+import { reachQuery, sendBroadcast } from '#services/api/updates.ts';
 import { useStores } from '#store/hooks.ts';
 import { useServerData } from '#store/useServerData.ts';
 import { useFilterWords } from '../useFilterWords';

@@ -5,11 +5,10 @@ import type {
   SavedMeasurement,
 } from '@mendalong/shared/contracts/measurements';
 import { isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
-import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
+import { outOfRangeBreach, withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
 import { timeMeasured } from '@mendalong/shared/rules/measurementLimits';
-import { outOfRangeBreach } from '@mendalong/shared/rules/outOfRange';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
 import { Injectable } from '@nestjs/common';

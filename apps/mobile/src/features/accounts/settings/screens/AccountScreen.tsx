@@ -65,8 +65,8 @@ export function AccountScreen(): ReactElement {
         {isInSpace && (
           <Row
             icon="notifications-outline"
-            title={t('notificationSettings.title')}
-            caption={t('notificationSettings.summary')}
+            title={t('notifications.title')}
+            caption={t('notifications.summary')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
         )}

@@ -1,6 +1,6 @@
 import type { Answers } from '@mendalong/shared/contracts/questions';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
-import { highestScore } from '@mendalong/shared/rules/scales';
+import { highestScore } from '@mendalong/shared/rules/possibleScores';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';

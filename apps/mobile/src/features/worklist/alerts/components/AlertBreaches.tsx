@@ -79,7 +79,7 @@ export function AlertBreaches({ alert }: Props): ReactElement {
         <Button
           small
           variant="plain"
-          label={t('rules.showEarlier', { total: breaches.length - shown })}
+          label={t('alerts.showEarlier', { total: breaches.length - shown })}
           onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
         />
       )}

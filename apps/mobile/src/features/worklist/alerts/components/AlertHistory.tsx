@@ -30,7 +30,7 @@ export function AlertHistory({ alert }: { alert: Alert }): ReactElement | null {
         <Button
           small
           variant="plain"
-          label={t('rules.showEarlier', { total: hidden.length })}
+          label={t('alerts.showEarlier', { total: hidden.length })}
           onPress={() => setShowsAll(true)}
         />
       )}

@@ -44,8 +44,8 @@ export function AlertingChoices({
     usual && hasTicks ? silencedChoices(usual, { ...usual, optionIds }, question) : [];
 
   function captionOf({ id, points }: Option): string | undefined {
-    if (addsUpPoints) return t('rules.worth', { count: points });
-    return coveredIds.includes(id) ? t('rules.covered') : undefined;
+    if (addsUpPoints) return t('alerts.worth', { count: points });
+    return coveredIds.includes(id) ? t('alerts.covered') : undefined;
   }
 
   function toggle(tappedId: string): void {
@@ -56,8 +56,8 @@ export function AlertingChoices({
 
   return (
     <>
-      {addsUpPoints && <Notice tone="info" message={t('rules.addsUpPoints')} />}
-      <Field label={t('rules.alertingChoices')} error={error}>
+      {addsUpPoints && <Notice tone="info" message={t('alerts.addsUpPoints')} />}
+      <Field label={t('alerts.alertingChoices')} error={error}>
         <Stack $gap="xs">
           {options.map((option) => (
             <Choice
@@ -74,7 +74,7 @@ export function AlertingChoices({
       {silenced.length > 0 && (
         <Notice
           tone="warning"
-          message={t('rules.silenced', { choices: anyOf(silenced, language) })}
+          message={t('alerts.silenced', { choices: anyOf(silenced, language) })}
         />
       )}
     </>

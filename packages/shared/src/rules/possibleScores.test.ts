@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { highestScore } from './scales';
+import { highestScore } from './possibleScores';
 
 const scale = { type: 'scale', weight: 2 };
 const number = { type: 'number', weight: 1, min: 0, max: 120 };

@@ -9,13 +9,19 @@ import { ProviderTimeZoneScreen } from '#features/clinic/settings/screens/Provid
 import { NewTermsScreen } from '#features/clinic/terms/screens/NewTermsScreen.tsx';
 import { TermsVersionScreen } from '#features/clinic/terms/screens/TermsVersionScreen.tsx';
 import { TermsVersionsScreen } from '#features/clinic/terms/screens/TermsVersionsScreen.tsx';
+import { AuditLogScreen } from '#features/privacy/auditLog/screens/AuditLogScreen.tsx';
+import { AuditSearchScreen } from '#features/privacy/auditLog/screens/AuditSearchScreen.tsx';
+import { DeletionRequestsScreen } from '#features/privacy/deletion/screens/DeletionRequestsScreen.tsx';
+import { InviteStaffScreen } from '#features/staff/screens/InviteStaffScreen.tsx';
+import { StaffListScreen } from '#features/staff/screens/StaffListScreen.tsx';
+import { StaffMemberScreen } from '#features/staff/screens/StaffMemberScreen.tsx';
 import { underHeaderLayout } from './layouts';
 import type { StaffRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StaffRoutes>();
 
-/** An administrator's screens for the provider's own settings and terms. */
-export function providerScreens(t: TFunction): ReactElement {
+/** An administrator's screens for the provider's settings, terms, staff and privacy. */
+export function clinicScreens(t: TFunction): ReactElement {
   return (
     <Stack.Group screenLayout={underHeaderLayout}>
       <Stack.Screen
@@ -59,6 +65,36 @@ export function providerScreens(t: TFunction): ReactElement {
         name="NewTerms"
         component={NewTermsScreen}
         options={{ title: t('terms.newVersion') }}
+      />
+      <Stack.Screen
+        name="StaffList"
+        component={StaffListScreen}
+        options={{ title: t('clinic.staff') }}
+      />
+      <Stack.Screen
+        name="StaffMember"
+        component={StaffMemberScreen}
+        options={{ title: t('staff.member') }}
+      />
+      <Stack.Screen
+        name="InviteStaff"
+        component={InviteStaffScreen}
+        options={{ title: t('staff.invite') }}
+      />
+      <Stack.Screen
+        name="DeletionRequests"
+        component={DeletionRequestsScreen}
+        options={{ title: t('clinic.deletions') }}
+      />
+      <Stack.Screen
+        name="AuditSearch"
+        component={AuditSearchScreen}
+        options={{ title: t('clinic.audit') }}
+      />
+      <Stack.Screen
+        name="AuditLog"
+        component={AuditLogScreen}
+        options={({ route }) => ({ title: route.params.name })}
       />
     </Stack.Group>
   );
