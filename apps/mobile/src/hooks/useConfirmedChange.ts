@@ -9,7 +9,7 @@ interface Change {
   onDone?: () => void;
 }
 
-/** Shows as done only once the server agrees. A refusal refreshes the record too: it may be why. */
+/** Shows success only once the server agrees. A refusal also refreshes, as stale data may be its cause. */
 export function useConfirmedChange({ send, doneMessage, onDone }: Change): Action {
   const { api } = useStores();
   const showToast = useToast();

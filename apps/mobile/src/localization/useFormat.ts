@@ -17,7 +17,7 @@ interface Format {
   weekday: (calendarDate: string) => string;
   /** Mar 1, 9:30 AM */
   dateTime: (instant: string | Date) => string;
-  /** The same for a reading, which has the date of the place where it was made. */
+  /** Like `dateTime`, but keeps a reading's own date if it was made in another time zone. */
   readingTime: (calendarDate: string, instant: string) => string;
   time: (instant: string | Date) => string;
   number: (value: number) => string;
@@ -27,7 +27,7 @@ interface Format {
   percent: (percent: number | null) => string;
   /** "Day 3", or "3 days to go" before the start. */
   stageDay: (day: number) => string;
-  /** The sentence for a problem that a shared rule or schema has named, then the input at fault. */
+  /** Words a problem that a shared rule or schema has named. `detail` is the input at fault. */
   problem: (name: string, detail?: string) => string;
 }
 

@@ -24,7 +24,7 @@ export function underHeaderLayout({ children }: LayoutProps): ReactElement {
   );
 }
 
-/** Under "Caring for Margaret", a carer could take "Delete my data" to mean Margaret's. */
+/** Hides the "Caring for Margaret" banner, under which "Delete my data" could seem to mean hers. */
 export function outsideSpaceLayout(props: LayoutProps): ReactElement {
   return <SpaceContext value={null}>{underHeaderLayout(props)}</SpaceContext>;
 }

@@ -55,7 +55,7 @@ export function useTabOptions(): BottomTabNavigationOptions {
   };
 }
 
-/** The tab bar comes up in the place of the button that closes a screen. */
+/** Ignores the second tap of a double tap, which lands here when a button closes the screen above. */
 function TabButton({ onPress, ...props }: BottomTabBarButtonProps): ReactElement {
   return <PlatformPressable {...props} onPress={(event) => acceptTap(event) && onPress?.(event)} />;
 }

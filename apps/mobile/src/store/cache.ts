@@ -14,7 +14,7 @@ const LARGEST_STORED_BYTES = 1_400_000;
 const copySchema = z.object({
   url: z.string(),
   reply: z.union([z.array(z.unknown()), z.looseObject({})]),
-  /** The connection's `lastHeardAt` as the request left. Anything saved later may be missing. */
+  /** The connection's `lastHeardAt` when the request was sent. Anything saved later may be missing. */
   askedAt: z.number(),
 });
 export type Copy = z.infer<typeof copySchema>;
@@ -46,11 +46,11 @@ export function createCacheStore(
   vault: Vault
 ): CacheStore {
   const fetches = new SharedFetches();
-  // The addresses that the person has opened, until the server has answered and so logged the view.
+  // Addresses that the person has opened, and whose view the server has not yet logged.
   const opened = new Set<string>();
 
   async function fetchReply({ url, fetchFrom = url }: Query<unknown>): Promise<Copy['reply']> {
-    // A pull or a return to the app has both askers at once. Waiting for the second saves a request.
+    // On a pull or a return, the app and the person both ask. A short wait makes that one request.
     if (!opened.has(url)) await Promise.resolve();
     if (!opened.has(url)) return api.getAutomatically(fetchFrom, copySchema.shape.reply);
 
@@ -141,7 +141,7 @@ export function createCacheStore(
     },
 
     forgetSpace(enrolmentId) {
-      // Every address inside a space names it.
+      // Every address inside a space contains its enrolment id.
       const isInside = (url: string): boolean => url.includes(enrolmentId);
       const outside = <Value>(byUrl: Record<string, Value>): Record<string, Value> =>
         Object.fromEntries(Object.entries(byUrl).filter(([url]) => !isInside(url)));

@@ -85,7 +85,7 @@ export function createStores(device: DeviceServices): Stores {
         healthImport.getState().disconnect(enrolmentId),
         outbox.getState().remove(entries),
       ]);
-      // A held record is nobody's, so it stays for as long as any space could want it.
+      // A held device record belongs to no space yet, so it stays until the last space has gone.
       if (session.getState().profile?.spaces.length === 0) await deviceRecords.getState().erase();
     },
     async close() {

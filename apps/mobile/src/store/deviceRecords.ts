@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { Vault } from '#services/storage/vault.ts';
 
-/** A record that a device sent, and that is nobody's yet. Every later release has to read it. */
+/** A device's record that has not yet been assigned to a patient. Every later release has to read it. */
 const heldRecordSchema = outOfRangeReportSchema.extend({
-  /** They name the device in every space. */
+  /** The device's Bluetooth ids, which identify it across spaces. */
   bleIds: z.array(z.string()),
   user: z.int().nullable(),
   /** False where the device's clock is wrong, and `measuredAt` is only when the record arrived. */
@@ -77,7 +77,7 @@ export function createDeviceRecordsStore(vault: Vault): DeviceRecordsStore {
 
       release(records) {
         set({ held: get().held.filter((record) => !records.includes(record)) });
-        // One that stays on disk does no harm, because what became of it is remembered.
+        // If the removal fails, the ledger still says whether the record was kept or declined.
         vault.remove(records.map(recordName)).catch(() => undefined);
       },
 

@@ -26,12 +26,12 @@ interface Downloads {
 
 export type DownloadsStore = StoreApi<Downloads>;
 
-/** It begins with the space, so that one space's videos can go when access to it ends. */
+/** The name begins with the enrolment id, so that a space's videos can go when access to it ends. */
 export function downloadName(enrolmentId: string, { fileName }: VideoFile): string {
   return `${enrolmentId}-${fileName}`;
 }
 
-/** The folder is the only record: a file gets its proper name once all of it has arrived. */
+/** Nothing is stored but the files: each gets its proper name only once all of it has arrived. */
 export function createDownloadsStore(
   { crypto, videoFiles }: DeviceServices,
   api: ApiClient

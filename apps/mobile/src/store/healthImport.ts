@@ -22,7 +22,7 @@ export interface HealthImport {
   /** The spaces that the user connected on this phone. The choice outlasts a sign-in. */
   connectedIds: string[];
   ledgers: HealthLedger[];
-  /** Null until the phone has been asked. */
+  /** Null until the health store has been checked. */
   availability: Availability | null;
   readableTypes: HealthStoreType[] | null;
   hasFailed: boolean;
@@ -60,7 +60,7 @@ export function createHealthImportStore(
   vault: Vault,
   outbox: OutboxStore
 ): HealthImportStore {
-  // Runs take turns, or two would find the same news.
+  // Imports run one at a time, or two of them would add the same entries.
   let lastRun = Promise.resolve();
 
   return createStore((set, get) => {

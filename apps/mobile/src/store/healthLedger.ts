@@ -16,7 +16,7 @@ export const healthLedgerSchema = z.object({
 });
 export type HealthLedger = z.infer<typeof healthLedgerSchema>;
 
-/** A reading outside the limits is never sent by itself, so nobody else knows of it. */
+/** The latest out-of-range reading of each type. Imports do not send these, so the patient is told. */
 export function worthShowing(entries: SavedMeasurement[]): SavedMeasurement[] {
   return latestOfEachType(entries.filter(isOutOfRange));
 }

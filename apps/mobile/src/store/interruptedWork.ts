@@ -6,7 +6,7 @@ import type { SessionStore } from './session';
  * dropped as soon as anyone else signs in.
  */
 export interface InterruptedWork {
-  /** Those that were open over the tabs, the lowest first. */
+  /** The screens that were open over the tabs, the lowest first. */
   screens: Route<string>[];
   /** Each unsaved form's values, by the name that it gave to `useKeptTyping`. */
   typing: Map<string, object>;
@@ -25,7 +25,7 @@ export function createInterruptedWork(session: SessionStore): InterruptedWork {
   return work;
 }
 
-/** Tells the listener while the screens are still there. Returns a function that stops it. */
+/** Calls the listener as the sign-in expires, before the screens close. Returns a function to stop it. */
 export function onExpiry(session: SessionStore, listener: () => void): () => void {
   return session.subscribe(({ hasExpired }, before) => {
     if (hasExpired && !before.hasExpired) listener();

@@ -5,7 +5,7 @@ import { endRetiredToken } from './retiredToken';
 
 const TICK_MS = 30_000;
 
-/** Ties the stores to the phone's signal, clock and links. Returns a function that undoes it. */
+/** Connects the stores to the phone's network, clock and links. Returns a function that undoes it. */
 export function keepInTouch(stores: Stores): () => void {
   const { device, cache, connection, downloads, outbox, sender, session, unsavedInput } = stores;
 
@@ -26,9 +26,9 @@ export function keepInTouch(stores: Stores): () => void {
 
   const ticker = setInterval(() => {
     connection.getState().tick();
-    // A weak signal comes back without the phone noticing that it ever went.
+    // The phone may not report that a weak signal is back, so a request checks for it.
     if (connection.getState().isOffline) void session.getState().refreshProfile();
-    // Any reply says whether the server takes this version again, and this one needs no sign-in.
+    // Checks whether the server accepts this version again, with a request that needs no sign-in.
     if (connection.getState().needsUpdate) void cache.getState().refresh(signInOptionsQuery());
   }, TICK_MS);
 

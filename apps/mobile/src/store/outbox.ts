@@ -17,7 +17,7 @@ import {
 interface Addition {
   title: string;
   draft: Draft;
-  /** For a response that goes through `add`. Today may no longer hold its questions. */
+  /** The assessment that a response answers, which Today may no longer hold. Only `add` uses it. */
   answered?: OpenedAssessment;
 }
 
@@ -31,7 +31,7 @@ export interface Outbox {
   entries: OutboxEntry[];
   /** These cannot be sent. They stay on disk until the user gives them up. */
   unreadable: UnreadableEntry[];
-  /** Removed entries whose refusal or advice a screen that is still open may be showing. */
+  /** Removed entries that had a refusal or advice, kept because an open screen may still show it. */
   departed: OutboxEntry[];
   /** The last attempt to send failed. */
   isStalled: boolean;
@@ -137,7 +137,7 @@ export function createOutboxStore(
           (entry) => byClientId.get(entry.record.clientId) ?? entry
         );
         const replaced = entries.filter(({ record }) => byClientId.has(record.clientId));
-        // A full disk must not stop the sending. An answer that it loses costs only a replay.
+        // A full disk must not stop the sending. If an answer is lost, the entry is only sent again.
         vault.writeIfRoom(replaced.map((entry) => [nameOf(entry), entry]));
         set({ entries });
       },

@@ -74,12 +74,12 @@ export function isRefused({ answer }: OutboxEntry): boolean {
   return answer?.status === 'refused';
 }
 
-/** Whether the entry has to be laid over a copy of the server's data that was asked for at that time. */
+/** Whether a copy of the server's data that was requested at `askedAt` may lack this entry. */
 export function isMissingFromCopy({ answer }: OutboxEntry, askedAt: number): boolean {
   return answer === null || (answer.status === 'saved' && answer.at > askedAt);
 }
 
-/** Something that the user entered, and that the care team lacks. */
+/** Whether this is something that the user entered and the care team has not received. */
 export function isUnsent(entry: OutboxEntry): boolean {
   const { record } = entry;
   if (isReadMark(record) || isImportAfterDischarge(entry)) return false;
@@ -102,7 +102,7 @@ export function finishedEntries(entries: OutboxEntry[], askedAt: number): Outbox
     );
 }
 
-/** An offline phone goes on importing. Nobody asked for these, and the health store still has them. */
+/** An offline phone goes on importing after a discharge. The user is not told of those refusals. */
 function isImportAfterDischarge({ record, answer }: OutboxEntry): boolean {
   return (
     isHealthStoreImport(record) && answer?.status === 'refused' && answer.code === 'episode_ended'

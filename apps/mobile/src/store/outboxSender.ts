@@ -95,7 +95,7 @@ export class OutboxSender {
     // A weak signal may carry a small batch within the timeout, where a full one never arrives.
     this.batchSize = Math.ceil(batch.length / 2);
 
-    // If the server is heard from between two failures, the signal may not be what is at fault.
+    // If the server replied to anything between two failures, the entry itself may be at fault.
     const { lastHeardAt } = this.connection.getState();
     const isWithinReach = lastHeardAt > (this.heardByLastFailure ?? lastHeardAt);
     this.heardByLastFailure = lastHeardAt;

@@ -2,7 +2,7 @@ import { refusalCode } from '#services/api/apiError.ts';
 import { logOut } from '#services/api/auth.ts';
 import type { Stores } from './createStores';
 
-/** Signing out never waits for a signal, so the token is put aside until the server has ended it. */
+/** Signing out does not wait for a signal. The token is kept aside until the server has ended it. */
 export async function retireToken(stores: Stores): Promise<void> {
   const { token } = stores.session.getState();
   if (token === null) return;

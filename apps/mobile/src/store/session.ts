@@ -30,9 +30,9 @@ export interface Session {
   isRestored: boolean;
   token: string | null;
   profile: Profile | null;
-  /** The account's. With nobody signed in it is the last one in use, and at first the phone's. */
+  /** The account's language. When signed out, it is the last one used, and at first the phone's. */
   language: Language;
-  /** Chosen before signing in or joining. The next account to be entered takes it. */
+  /** A language chosen before signing in or joining. It is saved to the next account that signs in. */
   chosenLanguage: Language | undefined;
   hasExpired: boolean;
   /** When the data of whoever has just asked for deletion on this phone will be erased. */
@@ -98,7 +98,7 @@ export function createSessionStore(
   vault: Vault,
   belongings: Belongings
 ): SessionStore {
-  // A slow reply must not undo a newer profile: a space that it lacked would be wiped.
+  // A slow reply must not replace a newer profile, or a space that it lacks would be wiped.
   let profilesAsked = 0;
   let newestTaken = 0;
 
@@ -166,7 +166,7 @@ export function createSessionStore(
       const { token, profile: before } = get();
       if (!before) return;
       newestTaken = turn;
-      // Taking it would redraw every screen, on each return to the app.
+      // Setting an unchanged profile would redraw every screen on each return to the app.
       if (JSON.stringify(profile) === JSON.stringify(before)) return;
       set({ profile, language: profile.user.language });
 
@@ -207,7 +207,7 @@ export function createSessionStore(
       } else if (PROFILE_MAY_HAVE_CHANGED.includes(code)) {
         void get().refreshProfile();
       } else if (hasNewTerms(get()) && isStaffSession(get())) {
-        // A refused form may have to read the record again, which takes the new terms.
+        // A refused form may need to reload the record, and staff must accept the new terms for that.
         set({ consentTiming: 'now' });
       }
     },

@@ -1,4 +1,4 @@
-/** It must keep nothing once `signal` is aborted. */
+/** The work must store nothing once `signal` is aborted. */
 type FetchWork = (signal: AbortSignal) => Promise<void>;
 
 interface Fetch {
@@ -12,7 +12,7 @@ interface Fetch {
 export class SharedFetches {
   private readonly byName = new Map<string, Fetch>();
 
-  /** Joins the fetch under way. A stale one finishes first, and its waiters share the next. */
+  /** Joins the fetch under way. If that one is stale, it waits for it to end and then joins a new one. */
   async join(name: string, work: FetchWork): Promise<void> {
     const earlier = this.byName.get(name);
     if (earlier?.isStale) {

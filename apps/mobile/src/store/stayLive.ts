@@ -32,7 +32,7 @@ export function stayLive({
     if (!isStaffSession(session.getState())) void session.getState().refreshProfile();
   }
 
-  // A confirmation calls off the SMS, so a push that did not appear gets none.
+  // Confirming a push cancels its SMS, so only a push that really appeared is confirmed.
   async function showAndConfirm(push: Push): Promise<void> {
     if (await notifications.getState().show(push)) live.send({ kind: 'shown', pushId: push.id });
   }

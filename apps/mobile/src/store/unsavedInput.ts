@@ -2,13 +2,13 @@ import { createStore, type StoreApi } from 'zustand';
 
 /** Guards what has been typed, on any screen or sheet, from a tapped notification or link. */
 interface UnsavedInput {
-  /** How many screens and sheets hold some, covered ones too. */
+  /** How many screens and sheets have unsaved input, including covered ones. */
   holders: number;
   /** Set while the user is being asked whether to give it up. */
   question: { leave: () => void; stay: () => void } | null;
-  /** Goes up each time that they do. The app then starts again from its home screen. */
+  /** Goes up each time that the user discards the input. The app then returns to its home screen. */
   timesGivenUp: number;
-  /** Returns a function that lets go. */
+  /** Registers unsaved input. Returns a function that unregisters it. */
   hold: () => () => void;
   /** Takes a step that closes the open screens, but asks first if any input would be lost. */
   askBefore: (step: () => void) => void;

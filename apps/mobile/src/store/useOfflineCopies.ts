@@ -21,7 +21,7 @@ function otherQueries(enrolmentId: string): Query<unknown>[] {
   ];
 }
 
-/** In every space, because a carer of two may switch between them where there is no signal. */
+/** Downloads copies for every space, because a carer of two may switch between them with no signal. */
 export function useOfflineCopies(): void {
   const stores = useStores();
   const enrolmentIds = useSession(
@@ -35,7 +35,7 @@ export function useOfflineCopies(): void {
   );
 }
 
-/** Also lets a saved entry leave the outbox, once all of the copies include it. */
+/** Refreshes a space's offline copies, then removes the outbox entries that all of them include. */
 export async function downloadCopies(
   { cache, outbox }: Stores,
   enrolmentId: string
@@ -45,7 +45,7 @@ export async function downloadCopies(
   const plan = planQuery(enrolmentId);
   const others = otherQueries(enrolmentId);
 
-  // The plan starts tomorrow. Beside yesterday's Today, a new one would leave today out.
+  // The plan starts tomorrow, so a new plan with yesterday's Today would leave today out.
   async function refreshDays(): Promise<void> {
     await refresh(today);
     const { copies, failures } = cache.getState();

@@ -8,7 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useOutbox, useSpace } from './hooks';
 import { isMissingFromCopy, type OutboxEntry } from './outboxEntry';
 
-/** This phone's changes in a space that a copy asked for at `askedAt` lacks, oldest first. */
+/** This phone's records in a space that a copy requested at `askedAt` may lack, oldest first. */
 export function recordsMissingFromCopy(
   entries: OutboxEntry[],
   enrolmentId: string,
@@ -21,7 +21,7 @@ export function recordsMissingFromCopy(
     .map((entry) => entry.record);
 }
 
-/** Those of one kind. */
+/** Like `recordsMissingFromCopy`, for one kind of record. */
 export function ownRecords<Kind extends RecordKind>(
   entries: OutboxEntry[],
   kind: Kind,
@@ -32,7 +32,7 @@ export function ownRecords<Kind extends RecordKind>(
   return records.filter((record) => isOfKind(record, kind));
 }
 
-/** A screen lays these over the server's data, which is why it never waits for the network. */
+/** A screen applies these to the server's data, so it never has to wait for the network. */
 export function useOwnRecords<Kind extends RecordKind>(
   kind: Kind,
   askedAt: number

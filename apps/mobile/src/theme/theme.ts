@@ -102,7 +102,7 @@ function darkAccent(brand: Colord): Theme['tones']['accent'] {
   return { ink: ink.toHex(), tint: tint.toHex() };
 }
 
-/** Judged as drawn, that is, after rounding to a hex colour. */
+/** Measures the contrast after rounding to hex colours, which is what the screen draws. */
 function isReadable(ink: Colord, grounds: (Colord | string)[]): boolean {
   return grounds.every(
     (ground) => colord(ink.toHex()).contrast(colord(ground).toHex()) >= READABLE_CONTRAST

@@ -5,9 +5,9 @@ import { idSchema, instantSchema } from './fields';
 
 /** A rule's advice, for the latest entry that broke the rule. It stays on Today until it is dismissed. */
 export const standingAdviceSchema = z.object({
-  /** As it stood when the entry broke it. */
+  /** The rule as it stood when the entry broke it. */
   rule: alertRuleSchema,
-  /** The response or the reading. Where nothing was entered, as for a missing reading, the breach. */
+  /** The id of the response or reading. If nothing was entered, it is the id of the breach. */
   entryId: idSchema,
   value: z.number().nullable(),
   occurredAt: instantSchema,
@@ -20,7 +20,7 @@ export const standingAdviceSchema = z.object({
 });
 export type StandingAdvice = z.infer<typeof standingAdviceSchema>;
 
-/** A phone with no signal can name advice by these. Editing the reading makes its advice new. */
+/** Identifies advice with no id from the server. An edited reading has a new value, and so new advice. */
 const adviceKeySchema = standingAdviceSchema
   .pick({ entryId: true, value: true })
   .extend({ ruleId: idSchema });

@@ -6,18 +6,18 @@ import { dateSchema, idSchema, instantSchema, requiredNoteSchema } from './field
 
 const alertBreachSchema = z.object({
   id: idSchema,
-  /** Null where a meter said only `high` or `low`, which is then the label. */
+  /** Null if a meter gave only `high` or `low`. That word is then in `valueLabel`. */
   value: z.number().nullable(),
   /** The chosen answers in words, where the value is only their points. */
   valueLabel: z.string().nullable(),
-  /** Both numbers, where the value is one side of a blood pressure or its rise. */
+  /** The whole blood pressure reading, if the rule watches one of its two numbers. */
   pressure: z.object({ systolic: z.number(), diastolic: z.number() }).nullable(),
   /** The patient's threshold at that time. Null where it was not recorded. */
   threshold: z.number().nullable(),
   occurredAt: instantSchema,
   /** The date that the reading counts on. Null for other breaches, and once an edit has moved it. */
   date: dateSchema.nullable(),
-  /** What has happened since to a measurement that the breach rests on. */
+  /** Whether a measurement that caused the breach has since been edited or deleted. */
   entryChange: z.enum(['edited', 'deleted']).nullable(),
 });
 export type AlertBreach = z.infer<typeof alertBreachSchema>;
@@ -32,8 +32,7 @@ export const alertSchema = z.object({
   createdAt: instantSchema,
   /** Newest first. */
   breaches: z.array(alertBreachSchema),
-  /** Who was told, oldest first. Only a high alert has any. */
-  /** Who was told of the alert, and how. These are dispatches, not phone calls. */
+  /** Dispatches, not phone calls: who was notified and how, oldest first. Only a high alert has any. */
   calls: z.array(dispatchSchema),
   /** Oldest first. */
   history: z.array(alertEventSchema),
@@ -44,7 +43,7 @@ export const alertSchema = z.object({
   /** Who put it in its present state, and when. Null while it is open, or if it closed itself. */
   handledByName: z.string().nullable(),
   handledAt: instantSchema.nullable(),
-  /** What it was resolved with. */
+  /** The note that staff wrote when they resolved it. */
   note: z.string().nullable(),
 });
 export type Alert = z.infer<typeof alertSchema>;

@@ -30,7 +30,7 @@ export const auditSubjectSchema = z.enum([
 ]);
 export type AuditSubject = z.infer<typeof auditSubjectSchema>;
 
-/** What was done, where "changed this part" would not say it. */
+/** Actions that the log describes by name, and not only as a change to a part of the record. */
 export const auditDeedSchema = z.enum([
   'acknowledgedAlert',
   'answeredMessage',

@@ -16,7 +16,7 @@ const auditActivitySchema = z.object({
   action: z.enum(['read', 'change']),
   subject: auditSubjectSchema,
   deed: auditDeedSchema.nullable(),
-  /** Whether their phone did it by itself. Null from before the log told the two apart. */
+  /** Whether their phone did it by itself. Null for entries logged before this was recorded. */
   isAutomatic: z.boolean().nullable(),
   /** Each minute in which it happened, earliest first. */
   times: z.array(instantSchema),
@@ -47,7 +47,7 @@ export const recordVisitSchema = visitSchema.extend({
 });
 export type RecordVisit = z.infer<typeof recordVisitSchema>;
 
-/** A log grows while it is read, so its `nextOffset` names a visit and does not count rows. */
+/** In a log, `offset` is a visit's id and not a count of rows, because the log grows while it is read. */
 export const logPageQuerySchema = z.object({ offset: z.coerce.number().int().min(0).default(0) });
 
 export const auditSearchSchema = z.object({

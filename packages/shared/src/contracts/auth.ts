@@ -16,7 +16,7 @@ export const loginRequestSchema = z.object({
   password: passwordSchema,
   /** The answer to a `choose_provider` reply. */
   providerId: idSchema.optional(),
-  /** One that was chosen before signing in. It becomes the account's. */
+  /** A language that was chosen before signing in. It is saved to the account. */
   language: languageSchema.optional(),
 });
 export type LoginRequest = z.infer<typeof loginRequestSchema>;

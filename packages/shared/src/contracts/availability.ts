@@ -4,7 +4,7 @@ import { idSchema } from './fields';
 
 export const availabilityRequestSchema = z.object({
   isAway: z.boolean(),
-  /** With none, the admins stand in. */
+  /** The colleague who covers. If there is none, the admins do. */
   coverId: idSchema.nullable(),
 });
 export type AvailabilityRequest = z.infer<typeof availabilityRequestSchema>;

@@ -37,7 +37,7 @@ export type CircleMember = z.infer<typeof circleMemberSchema>;
 
 export const circleSchema = z.object({
   members: z.array(circleMemberSchema),
-  /** Carers who have closed their account and may still reopen it. Other carers get none. */
+  /** Carers who have closed their account and may still reopen it. Empty in a reply to a carer. */
   closedAccounts: z.array(circleMemberSchema).default([]),
 });
 export type Circle = z.infer<typeof circleSchema>;

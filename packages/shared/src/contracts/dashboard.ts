@@ -4,7 +4,7 @@ import { dateSchema, idSchema, lineSchema } from './fields';
 import { pageQuerySchema } from './paging';
 import { enrolmentStatusSchema } from './spaces';
 
-/** A patient from whose space nothing has arrived for this many days is silent. */
+/** A patient counts as silent after this many days with nothing received from them or their carers. */
 export const SILENT_AFTER_DAYS = 3;
 
 /**
@@ -22,7 +22,7 @@ export const dashboardFilterSchema = z.object({
   scope: dashboardScopeSchema.optional(),
   /** Parts of a name or a record number, in any order. */
   search: lineSchema.optional(),
-  /** `unreached`, which has no count, is those whose invite or change of plan could not be sent. */
+  /** `unreached` lists patients whose invite or change of plan could not be sent. It has no count. */
   tile: z.enum([...dashboardTileSchema.options, 'unreached']).optional(),
   pathwayId: idSchema.optional(),
   stageId: idSchema.optional(),

@@ -21,7 +21,7 @@ const deviceSchema = z.object({
   id: idSchema,
   name: requiredLineSchema,
   kind: deviceKindSchema,
-  /** What the phone that paired it calls it. */
+  /** The device's Bluetooth id on the phone that paired it. */
   bleId: requiredLineSchema,
   /** Each iPhone has an id of its own for the same device. */
   otherBleIds: z.array(requiredLineSchema).max(MOST_OTHER_BLE_IDS),
@@ -30,7 +30,7 @@ const deviceSchema = z.object({
   userNumber: deviceUserSchema.nullable(),
   /** Whether other people use it too. Unknown until somebody's answer has shown it. */
   isShared: z.boolean().nullish(),
-  /** The latest records that were the patient's, which are no news if it sends them again. */
+  /** The latest records saved for the patient, so that they are ignored if the device sends them again. */
   lastRecordIds: z.array(idSchema).max(MOST_REMEMBERED_RECORDS),
   /** The latest records that somebody said were not the patient's. */
   declinedRecordIds: z.array(idSchema).max(MOST_REMEMBERED_RECORDS).optional(),

@@ -49,7 +49,7 @@ const pathwayChangeSchema = pathwayPartSchema.extend({
   isRescored: z.boolean().optional(),
   /** How many patients lose a threshold that staff set for them. */
   droppedThresholds: z.int().optional(),
-  /** How many get theirs back, with a built-in limit that applies again. */
+  /** How many patients get their own threshold back, because a built-in limit applies again. */
   restoredThresholds: z.int().optional(),
   /** New choices of its question, on which no rule alerts. */
   unwatchedChoices: z.array(z.string()).optional(),
@@ -87,7 +87,7 @@ export const saveDraftRequestSchema = pathwayDocumentSchema.extend(revisionSchem
 export type SaveDraftRequest = z.infer<typeof saveDraftRequestSchema>;
 
 export const publishRequestSchema = revisionSchema.extend({
-  /** That a clinician has reviewed the content. Only a sample needs it. */
+  /** Confirms that a clinician has reviewed the content. Only a sample pathway needs this. */
   isReviewed: z.boolean().default(false),
   /** Rewritten articles and videos whose meaning is the same. They stay read and understood. */
   smallCorrectionIds: z.array(idSchema).max(MOST_CONTENT_ITEMS).default([]),

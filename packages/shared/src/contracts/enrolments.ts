@@ -29,7 +29,7 @@ export type EnrolRequest = z.infer<typeof enrolRequestSchema>;
 export const enrolledSchema = z.object({ enrolmentId: idSchema });
 export type Enrolled = z.infer<typeof enrolledSchema>;
 
-/** What an enrolment may be repeating, for staff to check before they make it. */
+/** Existing patients and episodes that a new enrolment may duplicate, for staff to check first. */
 export const enrolmentMatchesSchema = z.object({
   /** The name, date of birth and an address fit an account, which the patient will keep. */
   isReturning: z.boolean(),

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { dateSchema, idSchema } from './fields';
 import { stageSchema } from './pathways';
 
-/** The stage is a copy, with the name that it had at the time. */
+/** `stage` is a copy, so it keeps the name that the stage had at the time. */
 const inStageSchema = z.object({ stage: stageSchema });
 
-/** The episode is older than its history. Of its earlier days, only this plan is known. */
+/** The first event of an episode that began before histories were kept. It holds the plan at that time. */
 const recordingBeganSchema = z.object({
   kind: z.literal('recording_began'),
   stages: z.array(stageSchema),
@@ -38,9 +38,9 @@ const episodeEntrySchema = z.object({
   id: z.int(),
   event: episodeEventSchema,
   date: dateSchema,
-  /** Null where the schedule brought it about, or that person has been purged. */
+  /** Null if the schedule caused the event, or if the person who did has been purged. */
   actorName: z.string().nullable(),
-  /** Whom the patient was assigned to after it. Null in the same cases. */
+  /** Who the patient was assigned to after the event. Null in the same cases as `actorName`. */
   assigneeName: z.string().nullable(),
 });
 export type EpisodeEntry = z.infer<typeof episodeEntrySchema>;

@@ -24,7 +24,7 @@ export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 export const inviteProofSchema = inviteLookupSchema.extend({ dateOfBirth: dateSchema });
 export type InviteProof = z.infer<typeof inviteProofSchema>;
 
-/** Told only to someone who has both the code and the date of birth. */
+/** Sent only to someone who has given both the code and the date of birth. */
 export const inviteDetailsSchema = z.object({
   name: z.string(),
   /** Where the invite was sent, which is what its owner signs in with. */

@@ -64,7 +64,7 @@ export const earlierEditionSchema = contentWordingSchema.extend({
 });
 export type EarlierEdition = z.infer<typeof earlierEditionSchema>;
 
-/** A released item as staff see it: whether the patient holds the information. */
+/** A released item as staff see it, with whether the patient has opened and understood it. */
 export const educationItemSchema = releasedItemSchema.extend({
   status: contentStatusSchema,
   statusChangedAt: instantSchema.nullable(),
@@ -79,7 +79,7 @@ export type EducationItem = z.infer<typeof educationItemSchema>;
 /** Waiting questions come first, then what has not been opened. */
 export const educationSchema = z.array(educationItemSchema);
 
-/** What is typed with a question, or with its answer. Either may be made by phone instead. */
+/** The text of a question or of its answer. It may be empty, because either can be given by phone. */
 export const wordsSchema = z.object({ words: noteSchema.default('') });
 export type Words = z.infer<typeof wordsSchema>;
 

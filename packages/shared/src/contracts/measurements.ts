@@ -14,19 +14,19 @@ export type MeasurementType = z.infer<typeof measurementTypeSchema>;
 /** A device's number for one member of a household. */
 export const deviceUserSchema = z.int().min(0).max(254);
 
-/** A health store's samples. With no mean, it is one reading that a person took. */
+/** How many health store samples an entry stands for. With no `mean`, it is one reading taken by hand. */
 const samplesSchema = z.object({
   count: z.int().min(1).max(1_000_000),
   mean: z.number().positive().max(1000).optional(),
-  /** Of `value2`. */
+  /** The mean of `value2`. */
   mean2: z.number().positive().max(1000).optional(),
 });
 
 const measurementSchema = z.object({
-  /** Stays the same through edits. An import derives it from the content, so a resend is no news. */
+  /** Stays the same through edits. An import derives it from the content, so a repeat is stored once. */
   id: idSchema,
   type: measurementTypeSchema,
-  /** In the stored unit. Of blood pressure, the systolic. */
+  /** In the stored unit. For blood pressure, it is the systolic number. */
   value: z.number(),
   /** Diastolic mmHg. */
   value2: z.number().nullable().default(null),
@@ -36,13 +36,13 @@ const measurementSchema = z.object({
   end: instantSchema.nullable().default(null),
   /** The day that it counts on, by the phone's own calendar. For sleep, the waking day. */
   date: dateSchema,
-  /** Of sleep. */
+  /** How well the patient slept. */
   quality: z.int().min(1).max(5).nullable().default(null),
   /** An imported entry becomes `manual` when a person edits it. */
   source: z.enum(['manual', 'device', 'health_store']),
   deviceId: idSchema.nullable().default(null),
   deviceUser: deviceUserSchema.nullish(),
-  /** What an imported vital sign counts as in an average. A sensor's lowest and highest have none. */
+  /** The samples that an imported vital sign counts as in an average. Not set on a sensor's extremes. */
   standsFor: samplesSchema.nullish(),
 });
 export type Measurement = z.infer<typeof measurementSchema>;
@@ -92,7 +92,7 @@ export type MeasurementRecord = z.infer<typeof measurementRecordSchema>;
 
 /** A vital sign outside the limits. It opens a high alert, and is never stored as a measurement. */
 export const outOfRangeReportSchema = z.object({
-  /** As for a measurement: a report that is sent again alerts once. */
+  /** A report that is sent again has the same id, and so alerts only once. */
   id: idSchema,
   type: vitalSignSchema,
   /** In the stored unit. Null where the meter gave only `meterSays`. */

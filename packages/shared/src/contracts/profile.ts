@@ -27,7 +27,7 @@ export const providerSchema = brandingSchema.extend({
 });
 export type Provider = z.infer<typeof providerSchema>;
 
-/** Such as `weightUnit`. The server sends one for each field that has a choice of units. */
+/** A user's chosen units, such as `weightUnit`. The server sends one for each field that has a choice. */
 export type Units = Partial<Record<`${ReadingField}Unit`, Unit>>;
 export const unitsSchema: z.ZodType<Units, Units> = z.object(
   Object.fromEntries(UNIT_CHOICES.map(({ setting, units }) => [setting, z.enum(units).optional()]))

@@ -3,7 +3,7 @@ import { readingFieldSchema } from './alertRules';
 import { dateSchema, idSchema } from './fields';
 import { historyEntrySchema } from './measurements';
 
-/** This far back there is a point a day. It is also as far as a rule can look for a rise. */
+/** Charts have one point a day for this many days back, which is as far as a rule looks for a rise. */
 export const DAILY_POINT_DAYS = 90;
 /** Earlier days are grouped into at most this many points. */
 export const OLDER_POINTS = 40;
@@ -16,7 +16,7 @@ const pointSchema = z.object({
   /** How many days it covers, from `date` on. */
   days: z.int(),
   count: z.int(),
-  /** How many values the mean is of, if not `count`. Zero where the mean is only that of extremes. */
+  /** How many values the mean covers, if not `count`. Zero if only a sensor's extremes are known. */
   samples: z.int().optional(),
   low: z.number(),
   high: z.number(),

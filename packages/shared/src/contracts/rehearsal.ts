@@ -11,7 +11,7 @@ const ruleConditionSchema = alertRuleSchema.pick({
 });
 export type RuleCondition = z.infer<typeof ruleConditionSchema>;
 
-/** In an address, the fields of the watch stand beside the operator and the threshold. */
+/** A query string is flat, so the fields of `watch` are sent beside the operator and the threshold. */
 export const rehearsalQuerySchema = z
   .object({
     operator: alertRuleSchema.shape.operator,
@@ -38,7 +38,7 @@ export function toRehearsalQuery({ watch, operator, threshold, optionIds }: Rule
 }
 
 export const rehearsalSchema = z.object({
-  /** Had staff resolved each alert on the day that it opened. */
+  /** How many alerts the rule would have raised, if staff had resolved each on the day that it opened. */
   alerts: z.int(),
   alertedPatients: z.int(),
   /** Fewer than `patients` on a large pathway, where the rule is tried on a sample. */

@@ -4,7 +4,7 @@ import { replaceWordSymbols } from '../text/wordSymbols';
 
 const LIMITS = ['min_length', 'max_length', 'greater_than', 'less_than'];
 
-/** A limit that was tightened later must not lock away what is stored. Throws on a wrong shape. */
+/** Parses data that may have been stored before a limit was tightened. Throws only on a wrong shape. */
 export function readStored<Value>(schema: z.ZodType<Value>, stored: unknown): Value {
   return schema.safeParse(stored).data ?? shapeOf(schema).parse(stored);
 }
@@ -12,7 +12,7 @@ export function readStored<Value>(schema: z.ZodType<Value>, stored: unknown): Va
 /** A copy of the schema with its types, formats, defaults and cleaning, and none of its limits. */
 export function shapeOf<Value>(schema: z.ZodType<Value>): z.ZodType<Value>;
 export function shapeOf(schema: z.ZodType): z.ZodType {
-  // zod leaves out each function that is not named here, and so every refinement.
+  // Of our own functions, zod copies only those named here. That is how refinements are dropped.
   const functions = { cleanLine, replaceWordSymbols };
   const serialized = z.serialize(schema, { functions, strict: false });
   removeLimits(serialized);

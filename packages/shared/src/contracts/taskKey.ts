@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { dateSchema, idSchema } from './fields';
 
 /**
- * Names one task within an enrolment. Phones tick days that have no row yet, so it is no id from the
- * server. It leaves out the pathway's version, because a task stays the same through a publication.
+ * Identifies one task within an enrolment. It cannot be an id from the server, because phones tick
+ * days that have no row yet. It has no pathway version, so a task stays the same after a Publish.
  */
 export const taskKeySchema = z.object({ templateId: idSchema, dueDate: dateSchema });
 export type TaskKey = z.infer<typeof taskKeySchema>;
@@ -12,7 +12,7 @@ export function keyOfTask({ templateId, dueDate }: TaskKey): TaskKey {
   return { templateId, dueDate };
 }
 
-/** For a map, or the rows of a list. */
+/** The key as one string, for use in a map or a list. */
 export function taskKeyText(task: TaskKey): string {
   return Object.values(keyOfTask(task)).join('/');
 }

@@ -4,7 +4,7 @@ import { dateSchema, idSchema, instantSchema, personSchema } from './fields';
 /** A note on a task, or the reason for a skip. It is never edited, so its client id is its id. */
 export const taskNoteSchema = z.object({
   id: idSchema,
-  /** What its author made of the task. Null for a note that was sent by itself. */
+  /** Whether its author did or skipped the task. Null for a note that was sent by itself. */
   state: z.enum(['done', 'skipped']).nullable(),
   words: z.string(),
   author: personSchema.nullable(),

@@ -31,7 +31,7 @@ export const taskSchema = taskKeySchema.extend({
   state: taskStateSchema,
   /** Added after midday, so it is withdrawn and not missed if it is still due at midnight. */
   isAddedLate: z.boolean().optional(),
-  /** Of `notes`, the latest reason for a skipped task, or the latest note on any other. */
+  /** The words of the latest of `notes`. For a skipped task, that is the latest reason for the skip. */
   note: z.string(),
   /** Oldest first. No later change removes one, and a carer gets only their own. */
   notes: z.array(taskNoteSchema).default([]),
@@ -65,7 +65,7 @@ export const taskRecordSchema = taskOutcomeSchema.safeExtend({
 });
 export type TaskRecord = z.infer<typeof taskRecordSchema>;
 
-/** Leaves the task as it is, and in the name of whoever settled it. */
+/** Adds a note, and changes neither the task's state nor who completed it. */
 export const taskNoteRecordSchema = taskChangeSchema.extend({
   kind: z.literal('task_note'),
   note: requiredNoteSchema,

@@ -30,7 +30,7 @@ export const todaySchema = daySchema.extend({
   /** After a discharge nobody is monitoring, and the space can be read until this instant. */
   archivesAt: instantSchema.nullable(),
   adherencePct: z.int().nullable(),
-  /** With this patient's own thresholds. The phone judges them for advice alone. */
+  /** These include the patient's own thresholds. The phone uses them only to show advice. */
   rules: z.array(alertRuleSchema),
   // The defaults are for a copy that an earlier release of the app stored.
   /** The patient sees all of it. A carer sees the advice on their own entries. */
@@ -49,7 +49,7 @@ export const planSchema = z.object({
   // A copy that release 0.1.0 of the app stored has only the days.
   rules: todaySchema.shape.rules.optional(),
   journey: journeySoFarSchema.optional(),
-  /** Staff hold the patient in their stage, so those ahead have no dates. */
+  /** Whether staff hold the patient in their stage. If so, the later stages have no dates. */
   isHeld: z.boolean().default(false),
 });
 export type Plan = z.infer<typeof planSchema>;

@@ -13,7 +13,7 @@ export interface Choice {
   points: number | null;
 }
 
-/** Null where the file only says where they could be looked up. */
+/** Null if the file does not list the choices, and only refers to them. */
 export function choicesOf(item: Item, contained: ContainedResource[]): Choice[] | null {
   const defined = contained.flatMap(({ url, concept }) => inSystem(url, flattened(concept)));
   if (item.answerValueSet !== undefined) {
@@ -48,7 +48,7 @@ function choicesInValueSet(valueSet: ContainedResource, defined: Coding[]): Choi
   return isListedInFull ? listed.map((coding) => choiceOf(coding, defined)) : null;
 }
 
-/** A code's words and points may be given where it is used, or only where it is defined. */
+/** A code's label and points may be given where it is used, or only where it is defined. */
 function choiceOf(coding: Coding, definitions: Coding[]): Choice {
   const mentions = [
     coding,

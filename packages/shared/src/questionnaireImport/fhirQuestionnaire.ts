@@ -104,7 +104,7 @@ export interface Extensible {
   extension: Extension[];
 }
 
-/** By the last part of its address, which is the same in FHIR itself and in the guides built on it. */
+/** Matches the last part of the extension's URL, which is the same in FHIR and in guides built on it. */
 export function extensionNamed(element: Extensible, ...names: string[]): Extension | undefined {
   return element.extension.find(({ url }) => names.some((name) => url.endsWith(`/${name}`)));
 }

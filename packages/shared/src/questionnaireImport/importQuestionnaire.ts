@@ -56,7 +56,7 @@ export function importQuestionnaire(
     }
   }
 
-  // An instruction inside a question shares that question's fate, and needs no line of its own.
+  // An instruction inside a question is imported or left out with it, so it is not listed.
   for (const { item, parents } of items) {
     const isLone = item.type === 'display' && !shown.includes(item) && !parents.some(isQuestion);
     if (isLone) leftOut.push({ text: nameOf(item), obstacle: 'loneInstruction' });

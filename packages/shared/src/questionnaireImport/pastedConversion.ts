@@ -7,7 +7,7 @@ type Conversion = Questionnaire['conversion'];
 
 interface Refused {
   problem: Problem;
-  /** The one that cannot be read. */
+  /** The line that cannot be read. */
   line?: string;
 }
 
@@ -56,7 +56,7 @@ function hasStandardErrorsLast(lines: string[]): boolean {
   return ENDS_IN_STANDARD_ERROR.test(headings);
 }
 
-/** None for a line with words in it, which is a title or a header. */
+/** Empty for a line with words in it, which is a title or a header. */
 function numbersIn(line: string, separators: RegExp): number[] {
   const cells = line.split(separators).filter(Boolean).map(readFineDecimal);
   const numbers = cells.flatMap((cell) => ('value' in cell ? cell.value : []));

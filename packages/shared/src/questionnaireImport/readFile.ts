@@ -10,7 +10,7 @@ export interface FileProblem {
 
 const resourceSchema = z.object({ resourceType: z.string() });
 
-/** What is left of bytes that were not UTF-8. Imported, they would garble a question's words. */
+/** These characters appear when a file that is not UTF-8 is decoded. They would garble the questions. */
 const UNDECODED = /[\0\ufffd]/;
 
 export function readQuestionnaireFile(text: string): FhirQuestionnaire | FileProblem {

@@ -4,28 +4,28 @@ import type { Unit } from './units';
 
 /** One number of a reading. Its figures are in the stored unit. */
 interface Field {
-  /** The same as the kind's `type`, where it is the only one. */
+  /** A kind with only one field gives it the name of its `type`. */
   field: string;
   /** The stored unit, and then any other that a user may choose. */
   units: readonly [Unit, ...Unit[]];
   /** What a new user starts with in the United States. */
   usUnit?: Unit;
-  /** What can be stored. Both ends are allowed. */
+  /** The lowest and highest values that can be stored. */
   min: number;
   max: number;
 }
 
 interface Kind {
   type: string;
-  /** A vital sign counts by itself. Of the others, a day has one total. */
+  /** Each entry of a vital sign counts. Other kinds have one total a day: the latest entry, or the sum. */
   counted: 'each' | 'latest_of_day' | 'added_up';
-  /** A measurement's `value`. Only blood pressure has a second, its `value2`. */
+  /** The first is a measurement's `value`. Only blood pressure has a second, which is its `value2`. */
   fields: readonly [Field, ...Field[]];
-  /** Of a vital sign: each raises a high alert. Alerts store a rule's number, so it never changes. */
+  /** Each raises a high alert. `rule` is part of an id that alerts store, so it must never change. */
   builtInLimits?: { rule: number; field: string; operator: 'gt' | 'lt'; threshold: number }[];
-  /** Of a vital sign: the number of the rule that a report outside the limits breaks. */
+  /** The number of the built-in rule that alerts when a value outside the limits is reported. */
   outOfRangeRule?: number;
-  /** Of a vital sign: one step on a device's display. Rounding moves a value by less. */
+  /** The smallest step on a device's display. Imports that differ by less may be the same reading. */
   displayStep?: number;
   /** The category is `vital-signs` unless it is given. */
   fhir: {
@@ -37,7 +37,10 @@ interface Kind {
   icon: string;
 }
 
-/** The built-in limits of the pulse are the outer bands of NEWS2. The others are model-chosen. */
+/**
+ * Vital signs need `builtInLimits`, `outOfRangeRule` and `displayStep`, and other kinds have none.
+ * The built-in limits of the pulse are the outer bands of NEWS2. The others are model-chosen.
+ */
 export const READING_KINDS = [
   {
     type: 'steps',
@@ -132,7 +135,7 @@ export function isVitalSign(type: MeasurementType): type is VitalSign {
   return kindOf(type).counted === 'each';
 }
 
-/** Such an entry is the whole day's total, and has no time of day. */
+/** Whether one entry is the whole day's total, as for steps. Such an entry has no time of day. */
 export function isOnePerDay(type: MeasurementType): boolean {
   return kindOf(type).counted === 'latest_of_day';
 }

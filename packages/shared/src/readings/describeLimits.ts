@@ -21,7 +21,7 @@ const WORDS = {
   },
 };
 
-/** That is outside 10 to 900 mg/dL (0.6 to 49.9 mmol/L). */
+/** For example: "That is outside 10 to 900 mg/dL (0.6 to 49.9 mmol/L)." */
 export function describeLimits(field: ReadingField, language: Language): string {
   const words = WORDS[language];
   const { min, max, units } = fieldOf(field);

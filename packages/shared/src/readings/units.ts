@@ -9,10 +9,7 @@ import {
 } from '../rules/numbers';
 import { fieldOf, READING_FIELDS } from './catalogue';
 
-/**
- * `size` is one of the unit, in the stored unit. `offset` is what it shows for a stored zero.
- * `decimals` is how finely it is shown.
- */
+/** A shown value is `stored / size + offset`, rounded to `decimals`. */
 const UNITS = {
   steps: { size: 1, offset: 0, decimals: 0 },
   hours: { size: 1, offset: 0, decimals: 2 },
@@ -26,7 +23,7 @@ const UNITS = {
 };
 export type Unit = keyof typeof UNITS;
 
-/** Holds a hundredth of a pound exactly, so that a gain of just 5 lb is never "above 5 lb". */
+/** Enough to store a hundredth of a pound exactly, so that a gain of 5 lb is never "above 5 lb". */
 export const STORED_DECIMALS = 10;
 
 /** The fields whose unit each user chooses, with the name of that setting. */
@@ -38,7 +35,7 @@ export function unitOf(field: ReadingField, units: Units): Unit {
   return units[`${field}Unit`] ?? fieldOf(field).units[0];
 }
 
-/** Whether it is typed with no decimals. Glucose may have them in either unit. */
+/** Whether only whole numbers can be typed. mg/dL is shown whole, but may be typed with decimals. */
 export function isWholeUnit(unit: Unit): boolean {
   return UNITS[unit].decimals === 0 && unit !== 'mg/dL';
 }
@@ -58,7 +55,7 @@ export function toShown(stored: number, unit: Unit, decimals = UNITS[unit].decim
   return roundTo(stored / size + offset, decimals);
 }
 
-/** A rule's threshold, or a value that broke it. A rise is a difference, and so has no offset. */
+/** Converts a threshold, or a value that broke it. A rise is a difference, so it takes no offset. */
 export function showThreshold(stored: number, kind: Watch['kind'], unit: Unit | null): number {
   if (!unit) return stored;
   const { size, decimals } = UNITS[unit];

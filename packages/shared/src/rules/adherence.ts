@@ -34,7 +34,7 @@ export function adherencePercent({ done, skipped, missed }: TaskCounts): number 
   return settled === 0 ? null : Math.round((100 * done) / settled);
 }
 
-/** The built-in rule steps back when one of the pathway's own is breached: one dip, one alert. */
+/** The built-in rule applies only if none of the pathway's own is broken, so one dip raises one alert. */
 export function breachedAdherenceRules(rules: AlertRule[], percent: number): AlertRule[] {
   const own = rules.filter(
     (rule) => rule.watch.kind === 'adherence' && isBreachedBy(rule, percent)
@@ -43,7 +43,7 @@ export function breachedAdherenceRules(rules: AlertRule[], percent: number): Ale
   return isBreachedBy(BUILT_IN_RULE, percent) ? [BUILT_IN_RULE] : [];
 }
 
-/** The figure no longer breaks an alert's rule: neither as that stood then, nor as it stands now. */
+/** Whether adherence now passes the rule, both as it was when the alert opened and as it is today. */
 export function hasRecovered(alertRule: AlertRule, rules: AlertRule[], percent: number): boolean {
   const ruleNow = rules.find(({ id }) => id === alertRule.id) ?? alertRule;
   return !isBreachedBy(alertRule, percent) && !isBreachedBy(ruleNow, percent);

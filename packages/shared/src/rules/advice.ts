@@ -8,7 +8,7 @@ import { isBuiltInLimit } from './builtInLimits';
 const URGENCIES = ['emergency', 'call_either', 'call_now', 'call_today', 'self_care'] as const;
 export type Urgency = (typeof URGENCIES)[number];
 
-/** A high rule with no action may be about an emergency, so it must not lead with the care team. */
+/** A high rule with no action may be about an emergency, so its advice offers both numbers to call. */
 export function urgencyOf({ action, severity }: AlertRule): Urgency {
   return action ?? (severity === 'high' ? 'call_either' : 'self_care');
 }
@@ -18,7 +18,7 @@ export function mostUrgentFirst<Item extends { rule: AlertRule }>(items: Item[])
   return [...items].sort((first, second) => rankOf(first) - rankOf(second));
 }
 
-/** By the time of entry, so that a cuff with a slow clock cannot hide behind dismissed advice. */
+/** "Latest" is by the time of entry, because a cuff with a slow clock makes a new reading look old. */
 export function latestOfEachRule<Item extends StandingAdvice>(items: Item[]): Item[] {
   const oldestFirst = [...items].sort(
     (first, second) =>
@@ -28,7 +28,7 @@ export function latestOfEachRule<Item extends StandingAdvice>(items: Item[]): It
   return [...new Map(oldestFirst.map((item) => [item.rule.id, item])).values()];
 }
 
-/** A rule without them is for staff alone. */
+/** A rule with no advice is only for staff. */
 export function hasWords({ rule }: { rule: AlertRule }): boolean {
   return rule.advice !== '';
 }

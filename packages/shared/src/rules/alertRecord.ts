@@ -4,7 +4,7 @@ import type { Alert } from '../contracts/alerts';
 import { isBreachedBy } from './breaches';
 import { MINUTE_MS } from './calendar';
 
-/** The points of a choice mean nothing to a reader, who is given the choice in words. */
+/** Such an alert is described by the chosen answers, because their points mean nothing to a reader. */
 export function isAboutChoices({ rule, breaches }: Alert): boolean {
   return rule.watch.kind === 'answer' && Boolean(rule.optionIds ?? breaches[0]?.valueLabel);
 }
@@ -15,8 +15,8 @@ export function showsCurrentAdherence({ rule, state }: Alert): boolean {
 }
 
 /**
- * The heading states the alert's threshold only while that is true of every figure under it.
- * Otherwise each breach states its own.
+ * Whether the alert's threshold fails to fit one of the figures shown under it, as after a change of
+ * threshold. The heading then leaves it out, and each breach states its own.
  */
 export function needsThresholdOnEachBreach(alert: Alert): boolean {
   const { rule, breaches, currentAdherencePct } = alert;
@@ -32,7 +32,7 @@ function isTrueOf(rule: AlertRule, value: number | null): boolean {
   return rule.watch.kind === 'no_reading' ? value >= rule.threshold : isBreachedBy(rule, value);
 }
 
-/** The first step that staff took. There is none to name if an earlier one may have gone unrecorded. */
+/** The first step that staff took. Undefined if an earlier one may have gone unrecorded. */
 export function firstSeen({ history, hasWholeHistory }: Alert): AlertEvent | undefined {
   if (!hasWholeHistory) return undefined;
   return history.find(({ kind }) => ['acknowledged', 'resolved', 'noted'].includes(kind));

@@ -6,7 +6,7 @@ import { chosenOptions, hasChoices, isNoneOfThese, offeredOptions } from './choi
 // A rule about a question with choices either names them or compares their points. These
 // functions translate between the two.
 
-/** The choices that break the rule. None where only their points together can say when it is broken. */
+/** The choices that break the rule. Empty if that depends on which others are chosen with them. */
 export function breakingOptions(rule: AlertRule, question: Question | undefined): Option[] {
   if (!hasChoices(question)) return [];
   const breaking = optionsBreakingAlone(rule, question);
@@ -56,8 +56,8 @@ export function silencedChoices(rule: AlertRule, changed: AlertRule, question: Q
 }
 
 /**
- * For a client that reads only a rule's operator and threshold. The comparison takes in the points
- * of every picked choice, and of as few others as it can.
+ * An operator and threshold for a client that does not read `optionIds`. They match the points of
+ * every picked choice, and of as few others as possible.
  */
 export function nearestComparison(question: Question, optionIds: string[]): Comparison {
   const picked = chosenOptions(question, optionIds);

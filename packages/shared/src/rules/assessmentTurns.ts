@@ -30,7 +30,7 @@ function isAnswered({ repeat }: Assessment, dueDate: string, lastAnswered?: stri
   return repeat === null || lastAnswered >= dueDate;
 }
 
-/** The last turn of a repeating assessment lapses when another would have come. */
+/** The due date of the turn that is open on `date`. A last turn ends when another would have begun. */
 function currentTurn(
   stages: Stage[],
   schedule: Schedule,

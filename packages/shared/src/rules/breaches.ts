@@ -3,7 +3,7 @@ import { roundTo } from './numbers';
 
 export interface Breach {
   rule: AlertRule;
-  /** Null where a meter said only `high` or `low`, which is then the label. */
+  /** Null if a meter gave only `high` or `low`. That word is then in `valueLabel`. */
   value: number | null;
   /** The chosen answers in words, where the value is only their points. */
   valueLabel: string | null;
@@ -14,7 +14,7 @@ export interface Breach {
 export type Comparison = Pick<AlertRule, 'operator' | 'threshold'>;
 
 export function isBreachedBy({ operator, threshold }: Comparison, value: number): boolean {
-  // Converted values are rounded when stored, which must not put a rise of 2 °F above 2 °F.
+  // Rounding hides conversion errors, so that a rise of exactly 2 °F is not "above 2 °F".
   const excess = roundTo(value - threshold, 8);
   switch (operator) {
     case 'gt':

@@ -12,7 +12,7 @@ const BUILT_IN_LIMITS = VITAL_SIGNS.flatMap(({ builtInLimits }) =>
   )
 );
 
-/** Takes the rule's number in the catalogue of readings. */
+/** `number` is the rule's number in the catalogue of readings. */
 function builtInRule(number: number, watch: Watch, comparison: Comparison): AlertRule {
   return {
     id: `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`,
@@ -24,7 +24,7 @@ function builtInRule(number: number, watch: Watch, comparison: Comparison): Aler
   };
 }
 
-/** A built-in limit guards each side of a reading that none of the pathway's high rules guards. */
+/** A built-in limit applies unless a high rule of the pathway has the same field and operator. */
 export function builtInLimitsFor(pathwayRules: AlertRule[]): AlertRule[] {
   const guardedSides = pathwayRules.filter(({ severity }) => severity === 'high').map(sideOf);
   return BUILT_IN_LIMITS.filter((builtIn) => !guardedSides.includes(sideOf(builtIn)));
@@ -50,7 +50,7 @@ function sideOf({ watch, operator }: AlertRule): string | null {
   return watch.kind === 'reading' ? `${watch.field} ${operator}` : null;
 }
 
-/** A rule for each vital sign, so that a report of glucose never hides under one of weight. */
+/** Each vital sign has its own rule, so that a glucose report does not join an open weight alert. */
 export function outOfRangeBreach({ type, value, value2, meterSays }: OutOfRangeReport): Breach {
   const number = vitalSignOf(type).outOfRangeRule;
   const isPressure = type === 'blood_pressure' && value !== null && value2 !== null;

@@ -7,17 +7,17 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 const TRANSIT_ALLOWANCE_MS = 20_000;
 
 /**
- * How far the server's clock is ahead of a phone's. The known figure stands until a measurement
- * clearly contradicts it. Otherwise a tick sent over a slow link would be dated after the undo
- * that followed it over a fast one.
+ * How far the server's clock is ahead of a phone's. The known figure is kept until a new measurement
+ * differs by more than network delay can explain. Otherwise a tick sent over a slow link would be
+ * dated after the undo that followed it over a fast one.
  */
 export function steadySkew(knownMs: number, measuredMs: number): number {
   return Math.abs(measuredMs - knownMs) > TRANSIT_ALLOWANCE_MS ? measuredMs : knownMs;
 }
 
 /**
- * A change's time by the server's clock. The phone's clock may have been put right since, so that
- * `skewMs` no longer explains it. Even then, an edit counts as later than the entry that it edits.
+ * A change's time by the server's clock. It is never before the last reply that the phone had
+ * received, so an edit stays later than the entry it edits, even if the phone's clock was reset.
  */
 export function correctedTime(
   { changedAt, lastHeardAt }: Change,

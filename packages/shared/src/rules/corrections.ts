@@ -11,7 +11,7 @@ export type StoredDetails = Pick<PatientDetail, DetailField>;
 
 export const DETAIL_FIELDS = personalDetailsSchema.keyof().options;
 
-/** As a form shows them, which is also the spelling that they are compared in. */
+/** The details as a form shows them. Changes are compared in this spelling too. */
 export function detailsAsShown(details: StoredDetails, country: string): PersonalDetails {
   const phone = details.phone ?? '';
   return {

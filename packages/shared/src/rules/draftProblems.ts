@@ -23,7 +23,7 @@ import { hasCues } from './webVtt';
 /** The id of every built-in rule begins like this, and no random id does. */
 const BUILT_IN_ID_START = '00000000-0000-4000-8000-';
 
-/** What the draft itself cannot tell. */
+/** What the checks need to know besides the draft. */
 interface ClinicFacts {
   /** The provider's own uploads. */
   mediaIds: string[];
@@ -65,7 +65,7 @@ function hasStage({ stages }: PathwayDefinition, stageId: string): boolean {
   return stages.some((stage) => stage.id === stageId);
 }
 
-/** This usually means that its days were counted from the stage's first, not from the start date. */
+/** An item is usually before its stage because its days were counted from the stage's first day. */
 function isBeforeStage({ stages }: PathwayDefinition, stageId: string, lastDay: number): boolean {
   return stages.some((stage) => stage.id === stageId && lastDay < stage.startDayOffset);
 }

@@ -26,7 +26,7 @@ import { responseBreaches } from './responseBreaches';
 import { idsOf } from './sameMeasurement';
 import { withArrivals } from './withArrivals';
 
-/** With the rules that the phone held as it was opened, since a new version may arrive meanwhile. */
+/** An assessment with the rules that applied when it was opened. A new version may arrive meanwhile. */
 export interface OpenedAssessment extends PendingAssessment {
   rules: AlertRule[];
 }
@@ -34,7 +34,7 @@ export interface OpenedAssessment extends PendingAssessment {
 /** What a phone knows of a space as it makes an entry. */
 interface Held {
   rules: AlertRule[];
-  /** Where the entry is a response. */
+  /** The assessment that was answered, if the entry is a response. */
   answered?: OpenedAssessment;
   /** The latest few of each type. */
   measurements: Revision[];
@@ -47,8 +47,8 @@ interface Finding extends Breach, Pick<StandingAdvice, 'entryId' | 'occurredAt'>
 }
 
 /**
- * The advice that the server will give on these records, by client id. A high rule with no words is
- * among it, so that the phone can say when such an entry does not get through.
+ * The advice that the server will give on these records, by client id. It includes high rules with no
+ * advice text, so that the phone can warn when such an entry has not been sent.
  */
 export function foreseeAdvice(records: SyncRecord[], held: Held): Map<string, StandingAdvice[]> {
   const findings = [
@@ -70,7 +70,7 @@ export function foreseeAdvice(records: SyncRecord[], held: Held): Map<string, St
   return byClientId;
 }
 
-/** For the kinds of record that are judged alone. */
+/** Judges responses and out-of-range reports, which depend on no other entry. */
 function findingsIn(record: SyncRecord, { answered }: Held): Finding[] {
   if (record.kind === 'out_of_range') {
     return [
@@ -114,7 +114,7 @@ function findingsInReadings(records: MeasurementRecord[], held: Held): Finding[]
   });
 }
 
-/** Devices and health stores send readings again, whose advice may have ended long ago. */
+/** Devices and health stores resend old readings, and those must not bring their advice back. */
 function isNews(record: MeasurementRecord, before: Revision | undefined): boolean {
   if (isByPerson(record)) return !record.isDeleted;
   const isOld = Date.parse(record.changedAt) - timeMeasured(record) > DAY_MS;
@@ -126,7 +126,7 @@ function byAnyId(entries: Revision[]): Map<string, Revision> {
   return new Map(entries.flatMap((entry) => idsOf(entry).map((id) => [id, entry])));
 }
 
-/** A reading that comes by two routes is judged as the device gave it, under its first id. */
+/** A reading from both a device and a health store is judged once: the device's value, the first id. */
 function withTwinsJoined(
   records: MeasurementRecord[],
   { measurements }: Held
@@ -138,7 +138,7 @@ function withTwinsJoined(
   });
 }
 
-/** A rise may start before the held readings of a type do. The charts have the lowest of each such day. */
+/** The phone holds only the latest readings, so a rise from an earlier day uses that day's chart low. */
 function lowsOfEarlierDays(
   ofOneType: Revision[],
   { measurements, charts }: Held

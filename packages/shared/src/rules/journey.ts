@@ -4,7 +4,7 @@ import type { Stage } from '../contracts/pathways';
 export type Standing = 'beforeJoining' | 'skipped' | 'paused' | 'completed' | 'current' | 'ahead';
 
 export interface JourneyStage {
-  /** One that is behind the patient has the name that it had then. */
+  /** A stage that the patient has left keeps the name that it had then. */
   stage: Stage;
   standing: Standing;
   spans: StageSpan[];

@@ -18,7 +18,7 @@ export function searchLibrary(items: LibraryItem[], search: string): LibraryItem
   ]);
 }
 
-/** "Heel slides" never says that it is an exercise. These words do, in both of the app's languages. */
+/** Lets a search for "exercise" or "ejercicio" find a video that is only titled "Heel slides". */
 function searchTagsOf({ kind, steps }: LibraryItem): string {
   if (kind === 'article') return '';
   return steps.length > 0 ? 'video exercise ejercicio' : 'video';
@@ -51,7 +51,7 @@ export function hasComeBack({ isRead, isUpdated, questions }: LibraryItem): bool
   return !isRead && (isUpdated || !questions.every(isUnanswered));
 }
 
-/** What has come back, then the latest releases. Of one day's, the furthest along the pathway leads. */
+/** Items that are unread again come first, then the newest. Of one day's, the last in the pathway leads. */
 export function unreadNewestFirst(items: LibraryItem[]): LibraryItem[] {
   const unread = items
     .filter((item) => !item.isRead)
@@ -60,7 +60,7 @@ export function unreadNewestFirst(items: LibraryItem[]): LibraryItem[] {
   return [...unread.filter(hasComeBack), ...unread.filter((item) => !hasComeBack(item))];
 }
 
-/** An item that has left the library counts only if it was understood: the patient can do no more. */
+/** A removed item counts only if it was understood, because the patient can no longer open it. */
 export function countUnderstood(items: EducationItem[]): { understood: number; total: number } {
   const understood = items.filter(({ status }) => status === 'understood').length;
   const toDo = items.filter(({ status, isInLibrary }) => isInLibrary && status !== 'understood');

@@ -17,7 +17,7 @@ export function asRevisions<Entry extends SavedMeasurement>(
   ];
 }
 
-/** An import only ever adds. Editing or deleting an imported entry is a person's doing. */
+/** Whether a person made the change. An import only adds, so every edit and deletion is a person's. */
 export function isByPerson({ source, isDeleted }: Revision): boolean {
   return source === 'manual' || isDeleted;
 }
@@ -27,22 +27,22 @@ export function isHealthStoreImport(record: SyncRecord): boolean {
   return record.kind === 'measurement' && record.source === 'health_store' && !isByPerson(record);
 }
 
-/** A day's one entry for those of a sensor's samples that have none of their own. */
+/** Whether this is the day's one entry that averages the sensor's samples with no entry of their own. */
 export function sumsUpSamples({ standsFor }: Measurement): boolean {
   return standsFor?.mean !== undefined;
 }
 
-/** Such an entry keeps its id as it moves on to the day's latest sample. */
+/** Whether a day's averaging entry now has a later sample. It keeps its id when that happens. */
 export function isLaterSample(entry: Measurement, before: Measurement): boolean {
   return sumsUpSamples(entry) && timeMeasured(entry) > timeMeasured(before);
 }
 
-/** A reading that names no user was saved for whichever user its device had. */
+/** A reading from this device that has no user number is taken to be this user's. */
 export function isOfDeviceUser(entry: Measurement, deviceId: string, user: number): boolean {
   return entry.deviceId === deviceId && (entry.deviceUser ?? user) === user;
 }
 
-/** The revision that stands for each measurement, whatever order they come in. */
+/** The winning revision of each measurement, whatever order they come in. */
 export function standingRevisions<Entry extends Revision>(revisions: Entry[]): Entry[] {
   const byId = new Map<string, Entry>();
   for (const revision of revisions) {
@@ -52,7 +52,7 @@ export function standingRevisions<Entry extends Revision>(revisions: Entry[]): E
   return [...byId.values()];
 }
 
-/** Whether the two say the same of the patient, as far as any rule can tell. */
+/** Whether the two have the same type, values and time, which is all that a rule looks at. */
 export function isSameReading(first: Measurement, second: Measurement): boolean {
   return (
     first.type === second.type &&
@@ -62,7 +62,7 @@ export function isSameReading(first: Measurement, second: Measurement): boolean 
   );
 }
 
-/** A cuff that resends its memory makes a later change, which must not undo what a person did. */
+/** Whether `change` replaces `standing`. A resent import must not undo a person's edit or deletion. */
 export function overrides(change: Revision, standing: Revision): boolean {
   // Deleting one of a sensor's samples deletes no later one, whichever arrives first.
   if (standing.isDeleted && isLaterSample(change, standing)) return true;

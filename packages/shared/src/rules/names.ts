@@ -7,9 +7,9 @@ const JOB =
 const CAPITALS = /^[A-Z. /-]+$/;
 const SMALL_LETTERS = /[a-z]{3}/;
 
-/** Tells the end of "Edith Moss, FNP-BC" from the end of "De La Cruz, José". */
+/** Whether a part after a comma is a suffix ("Edith Moss, FNP-BC") or a name ("De La Cruz, José"). */
 function isSuffix(part: string, beforeComma: string): boolean {
-  // Capitals say nothing where a chart has the whole name in them.
+  // Capitals mark an abbreviation only if the rest of the name is not in capitals too.
   const isAbbreviation = CAPITALS.test(part) && SMALL_LETTERS.test(beforeComma);
   return isAbbreviation || GENERATION_OR_DEGREE.test(part) || JOB.test(part);
 }

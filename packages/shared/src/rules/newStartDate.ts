@@ -3,7 +3,7 @@ import { daysBetween } from './calendar';
 import type { GivenItem } from './planPreview';
 import { stageDayOn } from './stages';
 
-/** What the patient is to be given for a new start date, even if they had it for the old one. */
+/** The items that a new start date gives the patient again, even if they had them for the old one. */
 export function idsToRepeat(
   { taskTemplates, assessments, contentItems }: PathwayDefinition,
   startDate: string,
@@ -26,9 +26,9 @@ export function idsToRepeat(
 }
 
 /**
- * Whether an item counts as given once the start date has changed. A date that is put back gets all
- * that counted for it. One that is nearer to a former date than to the current one, as when a slip
- * is corrected to the date that was meant, is treated as a change from that former date.
+ * Whether an item still counts as given after the start date changes. Going back to an earlier start
+ * date restores all that counted for it. A new date that is nearer to an earlier one than to the
+ * current one, as when a typing slip is corrected, is treated as a change from that earlier date.
  */
 export function countsAfter(
   { id, counts, formerStartDates }: GivenItem,

@@ -7,7 +7,7 @@ import {
 } from 'libphonenumber-js';
 import { cleanLine, withoutSpacesOrDashes } from '../text/cleanLine';
 
-/** Those whose national spelling of a number can be read. */
+/** The countries whose phone numbers can be read without a calling code. */
 export const COUNTRIES = getCountries();
 
 const USUAL_EMERGENCY_NUMBERS = ['911', '112', '999', '000'];
@@ -31,7 +31,7 @@ export function readShortNumber(typed: string): string | null {
   return /^\d{2,6}$/.test(digits) ? digits : null;
 }
 
-/** Many such numbers are real, like France's 15, so this calls for a question and not a refusal. */
+/** Many unusual numbers are real, like France's 15, so the form asks about them and does not refuse. */
 export function isUnusualEmergencyNumber(typed: string): boolean {
   const number = readShortNumber(typed);
   return number !== null && !USUAL_EMERGENCY_NUMBERS.includes(number);

@@ -3,7 +3,7 @@ import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
 import mobileExamples from 'libphonenumber-js/mobile/examples';
 import { normalisePhone } from './phoneNumbers';
 
-/** Null unless the number is complete. Signing in asks less, so that any stored number is found. */
+/** Null unless the number is complete. Sign-in skips this check, so that it finds any stored number. */
 export function phoneToStore(typed: string, country: string): string | null {
   const number = normalisePhone(typed, country);
   return number && isComplete(number) ? number : null;

@@ -18,7 +18,7 @@ export function summaryOfValue(value: number): Summary {
   return { count: 1, low: value, high: value, mean: value, last: value };
 }
 
-/** Takes them oldest first. */
+/** `summaries` must be oldest first. */
 export function combine(summaries: Summary[]): Summary | null {
   const latest = summaries.at(-1);
   if (!latest) return null;
@@ -40,7 +40,7 @@ export function combine(summaries: Summary[]): Summary | null {
   };
 }
 
-/** The mean of a sensor's lowest and highest is not that of its samples, and is never shown. */
+/** False where only a sensor's extremes are known. Their mean would mislead, so it is never shown. */
 export function hasMean({ samples }: Summary): boolean {
   return samples !== 0;
 }
@@ -79,7 +79,7 @@ export function extremesOf(main: Summary, diastolic?: Summary): Extreme[] {
   return [...extremes, extreme('highDiastolic', diastolic.highWith, diastolic.high)];
 }
 
-/** For a count that grows all day, and whose last day is not over: that is no low, and no part of the mean. */
+/** Like `combine`, but the last day is still being counted, so it is left out of the low and the mean. */
 export function combineUnfinished(summaries: Summary[]): Summary | null {
   const all = combine(summaries);
   const finished = combine(summaries.slice(0, -1));
@@ -100,7 +100,7 @@ export function reachesToday(points: Point[], today: string): boolean {
   return points.some(({ date }) => date >= today);
 }
 
-/** Takes them oldest first, as do the functions below. */
+/** Here and in the functions below, `points` must be oldest first. */
 export function pointCovering(points: Point[], date: string): Point | undefined {
   const latest = points.filter((point) => point.date <= date).at(-1);
   return latest && daysBetween(latest.date, date) < latest.days ? latest : undefined;

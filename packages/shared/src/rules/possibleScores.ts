@@ -60,7 +60,7 @@ export function answerScale(question: Question): Scale {
 export function scoreScale({ questions, conversion }: Questionnaire): Scale {
   const sums = possibleSums(questions);
   if (conversion.length === 0) return sums ?? rangeOfSum(questions);
-  // A table keeps its rows when a question is removed, though no answers may lead to them any more.
+  // After a question is removed, the table may have rows for sums that can no longer occur.
   return conversion.filter(({ raw }) => !sums || sums.includes(raw)).map(({ score }) => score);
 }
 

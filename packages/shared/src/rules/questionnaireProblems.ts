@@ -30,7 +30,7 @@ function questionProblem(question: Question): Problem | null {
   }
 }
 
-/** A sum with no row would have no score, and so would slip past every rule about the score. */
+/** A sum with no row in the table would have no score, so no rule about the score could alert on it. */
 function conversionProblems({ questions, conversion }: Questionnaire): QuestionnaireProblem[] {
   if (conversion.length === 0) return [];
   const possible = possibleSums(questions);

@@ -15,15 +15,15 @@ interface Watched extends Reading {
 type ReadingBreach = Breach & Watched;
 
 interface Judged {
-  /** The patient's entries around the changed ones, which are among them. None is deleted. */
+  /** The changed entries and the patient's others around them. None is deleted. */
   entries: SavedMeasurement[];
   changedIds: Set<string>;
   today: string;
 }
 
 /**
- * The breaches that new or edited entries bring to light. A late entry can show that a reading
- * which arrived before it was a rise, so it counts as the baseline too.
+ * The breaches that new or edited entries cause. A changed entry also counts as the baseline of a
+ * rise, because an entry that arrives late can show that a reading already stored was a rise.
  */
 export function readingBreaches(
   rules: AlertRule[],
@@ -48,14 +48,14 @@ function watchedReadings({ watch }: AlertRule, entries: SavedMeasurement[]): Wat
   return readingsOf(watch.field, entries).map((reading) => ({ baseline: null, ...reading }));
 }
 
-/** A health store's steps at breakfast say nothing about whether the day will fall short. */
+/** Today's imported steps are still growing, so they cannot yet be judged as too few. */
 function isStillCounting({ type, source, date }: SavedMeasurement, today: string): boolean {
   return type === 'steps' && source !== 'manual' && date >= today;
 }
 
 /**
- * Each reading less the lowest one before it. Days are calendar days, so that Monday at 7:00 and
- * Thursday at 7:30 are within three.
+ * Each reading minus the lowest one before it. Days are calendar days, so Monday at 7:00 and Thursday
+ * at 7:30 are within three days.
  */
 function risesWithin(days: number, readings: Reading[]): Watched[] {
   const lowestByDate = new Map<string, Reading>();

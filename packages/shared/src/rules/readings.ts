@@ -19,7 +19,7 @@ export function readingsOf(field: ReadingField, entries: SavedMeasurement[]): Re
   );
 }
 
-/** Such a reading has a date, and no time of day. */
+/** A day's total has a date, and no time of day. */
 export function watchesDayTotal(watch: Watch): boolean {
   return 'field' in watch && !isVitalSign(typeOfField(watch.field));
 }

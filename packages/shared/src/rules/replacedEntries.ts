@@ -3,8 +3,8 @@ import { isOnePerDay } from '../readings/catalogue';
 import { timeMeasured } from './measurementLimits';
 
 /**
- * Two accounts of one day's steps are never added, nor are sleeps that overlap, whichever dates
- * they count on. A person's own counts before an imported one, and then the latest.
+ * The entries that do not count, because another has the same day's total or an overlapping sleep. A
+ * manual entry wins over an imported one. Otherwise the latest change wins.
  */
 export function replacedIds(entries: SavedMeasurement[]): Set<string> {
   const totals = entries.filter(({ type }) => isOnePerDay(type)).sort(byPrecedence);

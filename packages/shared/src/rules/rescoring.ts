@@ -9,8 +9,9 @@ interface RuledQuestionnaire extends Questionnaire {
 }
 
 /**
- * A response is judged by the rules of the version that asked it. The latest version's apply too,
- * unless they watch something that is scored differently now: "above 2" of 3 says nothing of 3 of 10.
+ * A response is judged by the rules of the version that asked it, and by the latest version's too. A
+ * newer rule is left out if its scoring has changed: a threshold out of 10 does not fit a score out
+ * of 3.
  */
 export function rulesJudging(asked: RuledQuestionnaire, latest?: RuledQuestionnaire): AlertRule[] {
   const fitting = latest?.rules.filter(({ watch }) => isScoredAlike(watch, asked, latest)) ?? [];

@@ -7,7 +7,7 @@ import { scoreOf } from './scoring';
 
 type AnsweredAssessment = Questionnaire & { assessmentId: string };
 
-/** Where two versions of one rule are broken, the one that is listed later stands for both. */
+/** If two versions of one rule are broken, only the breach of the later one in `rules` is returned. */
 export function responseBreaches(
   rules: AlertRule[],
   assessment: AnsweredAssessment,

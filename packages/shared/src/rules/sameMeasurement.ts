@@ -24,10 +24,10 @@ export function isSameMeasurement(arrival: SavedMeasurement, known: SavedMeasure
   const [first, second] = [importOf(known), importOf(arrival)];
   const { type } = arrival;
   if (!first || !second || type !== known.type) return false;
-  // A night grows as more sources report it, and a phone that has forgotten it gives it a new id.
+  // A night gets longer as more sources report it, and may come back under a new id.
   if (type === 'sleep') return overlap(first, second);
   if (!isVitalSign(type) || [arrival, known].some(sumsUpSamples)) return false;
-  // Each route brings a reading once, so a third arrival is another reading, however alike.
+  // A device and a health store each bring a reading once, so a third is another reading.
   return !known.otherIds && first.source !== second.source && areAlike(type, first, second);
 }
 

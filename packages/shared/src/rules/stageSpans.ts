@@ -29,7 +29,7 @@ export function journeySoFar(history: DatedEvent[]): JourneySoFar {
   return { firstStageId: firstDay?.stage.id ?? null, spans: stageSpans(history) };
 }
 
-/** Carries the spans on through later days, as a phone with no signal has to. */
+/** Extends the spans with later days, for a phone that has no signal. */
 export function withDays(spans: StageSpan[], days: DayInStage[]): StageSpan[] {
   return days.reduce(withDay, spans);
 }

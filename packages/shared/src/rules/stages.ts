@@ -26,7 +26,7 @@ export function stageOn(stages: Stage[], schedule: Schedule, date: string): Stag
   return stage;
 }
 
-/** A held stage counts its own days, from its first day on the date of the move. */
+/** The held stage and its current day. The date of the move counts as that stage's first day. */
 export function holdOn(
   stages: Stage[],
   { hold }: Schedule,
@@ -44,7 +44,7 @@ export function hasHoldRunOut(stages: Stage[], schedule: Schedule, date: string)
   return next !== undefined && held.day >= next.startDayOffset;
 }
 
-/** The day that a stage's routine work goes by. Null while the patient is held in another. */
+/** The day number that schedules a stage's routine work. Null while the patient is held in another. */
 export function runningDay(
   stages: Stage[],
   schedule: Schedule,
@@ -56,7 +56,7 @@ export function runningDay(
   return held.stage.id === stageId ? held.day : null;
 }
 
-/** Like `runningDay`, but stages behind a held one still count: what they hand over is kept. */
+/** Like `runningDay`, but stages before a held one still have a day, so their content stays released. */
 export function reachedDay(
   stages: Stage[],
   schedule: Schedule,

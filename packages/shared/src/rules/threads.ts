@@ -4,7 +4,7 @@ export function answerCount({ replies }: Update): number {
   return replies.filter((reply) => reply.answersId !== null).length;
 }
 
-/** Until it is opened, and again after each answer. `reads` are those that the server may lack. */
+/** An update is unread until opened, and again after each answer. `reads` may not have been synced yet. */
 export function isUnread(update: Update, reads: UpdateReadRecord[]): boolean {
   const marks = [update, ...reads.filter((read) => read.updateId === update.id)];
   return !marks.some(

@@ -1,7 +1,7 @@
 import { daysBetween } from './calendar';
 
-// These dates are possible, so they are asked about and not refused. Most come from a year wheel
-// that was left where it opened.
+// These dates are possible, so forms ask about them and do not refuse them. Most come from a date
+// picker whose year was never changed.
 
 const LIKELY_AGES = {
   patient: { youngest: 16, oldest: 100 },

@@ -44,7 +44,7 @@ function summaryOfReading(field: ReadingField, { value, entry }: Reading): Summa
   };
 }
 
-/** The lowest and highest stay, since nothing says what the rest had. */
+/** Takes `part` out of the count and the mean. The low and high stay, since the others are unknown. */
 function without(whole: Summary, part: Summary | null): Summary | null {
   if (!part) return whole;
   const count = whole.count - part.count;

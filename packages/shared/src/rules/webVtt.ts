@@ -11,7 +11,7 @@ const TIMES = new RegExp(String.raw`^\s*(${TIME})\s*-->\s*(${TIME})(?:\s|$)`);
 const CUE_NUMBER = /^\d+$/;
 const NOTE = /\n\nNOTE( .*)?(\n.+)*$/gm;
 
-/** Any that opens no tag of a caption file, as in `pain <mild or >7`. */
+/** A `<` that does not open a caption tag, as in `pain <mild or >7`. */
 const LESS_THAN = /<(?!\/?(?:[bciuv]|font|lang|ruby|rt)(?:[\s.][^<>]*)?>|\d+:[\d:.]+>)/gi;
 const NUMBERED_CHARACTER = /&#(x[\da-f]{1,5}|\d{1,6});/gi;
 
@@ -24,7 +24,7 @@ export function writeWebVtt(captions: Caption[]): string {
   return ['WEBVTT', ...cues].join('\n\n');
 }
 
-/** A WebVTT parser silently drops what SubRip, and people, write differently. This loses none of it. */
+/** Rewrites SubRip and hand-written captions as strict WebVTT, or the parser would drop some silently. */
 export function toStrictWebVtt(file: string): string {
   const lines = linesOf(file).join('\n').replace(NOTE, '').split('\n');
   const strictLines = lines.flatMap((line, position) => {

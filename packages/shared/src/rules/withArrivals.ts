@@ -19,7 +19,7 @@ export function withArrivals<Entry extends Revision>(stored: Entry[], arrivals: 
   return entries.all();
 }
 
-/** Taken oldest first, each of two alike readings finds its own twin. */
+/** Imported vital signs go oldest first, so that two similar readings each pair with their own copy. */
 function inPairingOrder<Entry extends Revision>(arrivals: Entry[]): Entry[] {
   const isImportedReading = (entry: Entry): boolean =>
     isVitalSign(entry.type) && !isByPerson(entry);

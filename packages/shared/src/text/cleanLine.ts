@@ -4,7 +4,7 @@
  */
 const INVISIBLE = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
 
-/** A joiner shapes an emoji or a Persian word. After a keyboard's plain characters it only hides. */
+/** Joiners are needed inside an emoji or a Persian word. After an ASCII character they do nothing. */
 const STRAY_JOINERS = /(^|[ -~])(?:\u200c|\u200d)+/g;
 
 /** The line as it looks: no invisible marks, and one ordinary space between its words. */

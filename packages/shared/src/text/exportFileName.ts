@@ -7,10 +7,10 @@ const ENDINGS: Record<ExportKind, Translated> = {
   fhir: { en: 'episode.fhir.json', es: 'episodio.fhir.json' },
 };
 
-/** At four bytes each, these leave room for the ending in the 255 that a file's name may have. */
+/** A file's name may have 255 bytes. At up to four bytes a letter, this leaves room for the ending. */
 const MOST_LETTERS = 50;
 
-/** Only the name's letters and digits are kept, in any script: the rest may mean something to a disk. */
+/** Keeps only the name's letters and digits, in any script. Other characters may be unsafe in a path. */
 export function exportFileName(kind: ExportKind, patientName: string, language: Language): string {
   const shortened = [...patientName].slice(0, MOST_LETTERS).join('');
   const words = shortened.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];

@@ -1,7 +1,7 @@
 import type { ReadingField, Watch } from '../contracts/alertRules';
 import type { Language } from './language';
 
-/** A record has the same words on screen and on paper. Each writes numbers and dates its own way. */
+/** Formats numbers and dates for the shared wording. The app and the PDF each have their own. */
 export interface Reader {
   language: Language;
   number: (value: number) => string;
@@ -10,6 +10,6 @@ export interface Reader {
   withUnit: (field: ReadingField, stored: number, kind?: Watch['kind']) => string;
   date: (calendarDate: string) => string;
   dateTime: (instant: string) => string;
-  /** The same for a reading, which has the date of the place where it was made. */
+  /** Like `dateTime`, but keeps a reading's own date if it was made in another time zone. */
   readingTime: (calendarDate: string, instant: string) => string;
 }

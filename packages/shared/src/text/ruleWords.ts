@@ -55,7 +55,7 @@ interface NamedRule {
   choices?: string[];
 }
 
-/** Heart rate is above 130 bpm */
+/** For example: "Heart rate is above 130 bpm". */
 export function describeRule({ rule, subject, choices }: NamedRule, reader: Reader): string {
   const words = ruleWords[reader.language];
   const { watch, operator } = rule;
@@ -132,7 +132,7 @@ export function describeAmount(watch: Watch, value: number, reader: Reader): str
   }
 }
 
-/** “Fever” or “Chest pain” */
+/** For example: “Fever” or “Chest pain”. */
 export function anyOf(choices: string[], language: Language): string {
   return ruleWords[language].anyOf(choices.map((choice) => labelIn(language, choice)));
 }

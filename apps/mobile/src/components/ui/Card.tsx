@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { Stack } from './layout';
 
-/** Written as CSS, a shadow would be turned into styles that only iOS draws. */
+/** The shadow is not in the CSS, because styled-components turns it into styles that only iOS draws. */
 function Shadowed({ style, ...props }: ViewProps): ReactElement {
   return <View style={[{ boxShadow: '0 2px 8px rgba(15, 23, 42, 0.04)' }, style]} {...props} />;
 }

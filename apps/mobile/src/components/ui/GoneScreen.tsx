@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
-/** For a screen whose subject went in the moment between the tap and its opening. */
+/** Shown when the item that a screen is about was removed between the tap and the screen opening. */
 export function GoneScreen(): ReactElement {
   const { t } = useTranslation();
   return (

@@ -18,7 +18,7 @@ export function Icon({ name, ink = 'secondary', size = 22 }: IconProps): ReactEl
   return <Ionicons aria-hidden name={name} size={size} color={inkColor(useTheme(), ink)} />;
 }
 
-/** Stands before some words, and gives them its width once the text is large. */
+/** An icon before some words. It is hidden when the text is large, to leave them room. */
 export function LeadingIcon(props: IconProps): ReactElement | null {
   return useIsCramped() ? null : <Icon {...props} />;
 }

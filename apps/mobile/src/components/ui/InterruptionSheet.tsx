@@ -5,8 +5,8 @@ import { Sheet } from './Sheet';
 import { UnsavedInputContext } from './unsavedInput';
 
 /**
- * Asks before a notification or link discards input. A sheet that is already open asks in its place,
- * because iOS can freeze when one modal opens while another fades.
+ * Asks before a notification or link discards input. If a sheet is already open, that sheet shows the
+ * question, because iOS can freeze when one modal opens while another fades.
  */
 export function InterruptionSheet(): ReactElement | null {
   const { t } = useTranslation();

@@ -25,7 +25,7 @@ interface Props<Item> {
   footer?: ReactNode;
 }
 
-// Not the container's `gap`: a list that finds no row at its scroll position goes blank.
+// Rows are not spaced with `gap`, because the list goes blank if it is scrolled to a gap.
 const RowSpacing = styled.View`
   height: ${({ theme }) => theme.space.sm}px;
 `;

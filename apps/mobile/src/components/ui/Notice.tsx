@@ -26,7 +26,7 @@ export function Notice(props: Props): ReactElement {
   return <NoticeView {...props} />;
 }
 
-/** Needs no screen around it, so a toast draws the same strip. */
+/** A notice that is not announced, and so works outside a screen. Toasts use it. */
 export function NoticeView({ tone, message, children }: Props): ReactElement {
   return (
     <Strip $tone={tone}>

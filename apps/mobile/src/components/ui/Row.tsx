@@ -16,7 +16,7 @@ interface Props {
   children?: ReactNode;
   /** A value or a badge at the far end. */
   trailing?: ReactNode;
-  /** Adds a chevron. */
+  /** With this, the row ends in a chevron. */
   onPress?: () => void;
 }
 

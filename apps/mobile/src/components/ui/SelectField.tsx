@@ -21,7 +21,7 @@ interface ListActions {
   close: () => void;
 }
 
-/** The picker takes its rows as components. Made anew at each render, they would lose a tap under way. */
+/** Passes actions to the picker's rows. Row components made in each render would lose a tap under way. */
 const ListContext = createContext<ListActions | null>(null);
 
 export function SelectField<Value extends string>({

@@ -16,7 +16,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [shown, setShown] = useState<ReactElement | null>(null);
 
   const open: OpenSheet = useCallback((sheet) => {
-    // A slow reply to a sheet that was given up must not close the next one.
+    // A slow reply for a sheet that was already closed must not close the next one.
     const opened = sheet(() => setShown((current) => (current === opened ? null : current)));
     setShown((current) => current ?? opened);
   }, []);
@@ -30,8 +30,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 }
 
 /**
- * For a sheet with typing, which has to stay when a refresh removes the card or button that opened it.
- * Its props are fixed as it opens, so it reads for itself whatever should be live.
+ * Opens a sheet that stays open, with what was typed, if a refresh removes the button that opened it.
+ * Its props are fixed when it opens, so it has to read any live data itself.
  */
 export function useOpenSheet(): OpenSheet {
   const open = useContext(OpenSheetContext);

@@ -21,7 +21,7 @@ export function SheetQueue({ children }: { children: ReactNode }): ReactElement 
   return <QueueContext value={queue}>{children}</QueueContext>;
 }
 
-/** A sheet gives its turn up while its screen is covered, or iOS would leave it over the new one. */
+/** Whether this sheet may show. It leaves the queue while its screen is covered, or iOS keeps it on top. */
 export function useSheetTurn(): boolean {
   const id = useId();
   const [sheetIds, setSheetIds] = useQueue();

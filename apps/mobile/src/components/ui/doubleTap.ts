@@ -1,6 +1,6 @@
 /** Long enough for a slow hand. */
 export const DOUBLE_TAP_MS = 900;
-/** The size of the smallest target, so that the middle of the next control is never this near. */
+/** Two taps this close are on the same spot. It is the size of the smallest touch target. */
 const DOUBLE_TAP_REACH = 44;
 
 interface PressEvent {

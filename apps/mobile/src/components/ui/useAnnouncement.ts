@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader say what has appeared by itself, but never from under another screen. */
+/** Makes a screen reader announce the message, but only while this screen is in view. */
 export function useAnnouncement(message: string | undefined): void {
   useFocusEffect(
     useCallback(() => {

@@ -7,13 +7,13 @@ import {
 import { useCallback, useState } from 'react';
 
 interface Leaving {
-  /** Turns the screen's `LeaveGuard` off, which can thus stay on while a save may still fail. */
+  /** True once `leave` is called. Turn `LeaveGuard` off with it, so that a failed save is still guarded. */
   isLeaving: boolean;
   /** Goes back, or on to `next`, as soon as this screen is the one in view. */
   leave: (next?: NavigationAction) => void;
 }
 
-/** Leaves a screen once the server has answered. By then, `goBack` might close another one. */
+/** Leaves a screen after the server answers. A plain `goBack` could close one that has opened since. */
 export function useLeaving(): Leaving {
   const navigation = useNavigation();
   const [action, setAction] = useState<NavigationAction>();

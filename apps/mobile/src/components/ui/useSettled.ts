@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const PAUSE_MS = 250;
 
-/** The value as it last stood still for a moment, so that typing sends one request and not ten. */
+/** The value once it has stopped changing for a moment, so that typing sends one request and not ten. */
 export function useSettled<Value>(value: Value): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {

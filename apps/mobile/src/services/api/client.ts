@@ -26,7 +26,7 @@ interface Caller {
   onFailure(error: ApiError, token: string | null): void;
 }
 
-/** A call that uses its reply gives the reply's contract, and fails if the two do not fit. */
+/** A call that uses its reply passes the reply's schema, and fails if the reply has another shape. */
 export class ApiClient {
   private readonly http: AxiosInstance;
 
@@ -54,7 +54,7 @@ export class ApiClient {
     return this.request({ method: 'POST', url, data }, schema);
   }
 
-  /** For a sign-in that this phone has already left. */
+  /** Posts with the token of a sign-in that this phone has already left. */
   postAs(token: string, url: string): Promise<void> {
     return this.request({ method: 'POST', url, data: {} }, undefined, token);
   }

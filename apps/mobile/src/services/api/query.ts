@@ -40,7 +40,7 @@ function readReply<Data>(schema: z.ZodType<Data>, reply: object): Data | undefin
 }
 
 export interface ListQuery<Item> extends Query<Page<Item>> {
-  /** Tells a row that has come on two pages. */
+  /** Identifies a row, so that one which arrives on two pages is shown once. */
   keyOf: (item: Item) => string | number;
 }
 

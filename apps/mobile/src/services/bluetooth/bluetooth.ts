@@ -55,7 +55,7 @@ export interface Link {
   write(characteristic: string, bytes: Uint8Array): Promise<void>;
 }
 
-/** The radio, which knows nothing of what packets mean. It rejects with a `BluetoothError`. */
+/** Scans and connects, but does not decode packets. It rejects with a `BluetoothError`. */
 export interface Bluetooth {
   /** Asks for permission if need be. Resolves when the time is up, or on being aborted. */
   scan(request: ScanRequest): Promise<void>;

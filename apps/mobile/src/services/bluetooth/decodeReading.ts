@@ -114,7 +114,7 @@ function decodeGlucose(packet: PacketReader): Decoded {
   return checked({ type: 'glucose', value, ...stamp });
 }
 
-/** The only way to a `reading`, so that none is ever a failed measurement or outside the limits. */
+/** Every reading passes through here, so none is a failed measurement or outside the limits. */
 function checked(fields: Pick<Reading, 'type' | 'value'> & Partial<Reading>): Decoded {
   const reading = {
     value2: null,

@@ -50,7 +50,7 @@ function manager(): BleManager {
   return createdManager;
 }
 
-/** It keeps the phone awake: one that locked while a cuff inflated would suspend the app. */
+/** Keeps the screen on, because a phone that locked while a cuff inflated would suspend the app. */
 export const nativeBluetooth: Bluetooth = {
   async scan(request) {
     if (!(await requestAndroidPermissions())) throw new BluetoothError('denied');

@@ -26,7 +26,7 @@ export function bleIdsOf({ bleId, otherBleIds }: Device): string[] {
   return [bleId, ...otherBleIds];
 }
 
-/** Never by name: a neighbour's cuff of the same model has the same one. */
+/** Compares ids and never names, because a neighbour's cuff of the same model has the same name. */
 export function isSameDevice(device: Device, { bleId }: NearbyDevice): boolean {
   return bleIdsOf(device).includes(bleId);
 }

@@ -14,7 +14,7 @@ export function hasBit(flags: number, bit: number): boolean {
   return (flags & (1 << bit)) !== 0;
 }
 
-/** Reads a packet's little-endian fields in order. Past the end they are zero, and it is cut short. */
+/** Reads a packet's little-endian fields in order. Past the end it gives zero, and `isCutShort` is true. */
 export class PacketReader {
   private position = 0;
 

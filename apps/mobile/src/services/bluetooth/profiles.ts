@@ -16,7 +16,7 @@ export const PROFILES: Record<DeviceKind, Profile> = {
 export const DATE_TIME = '2a08';
 export const RECORD_ACCESS = '2a52';
 
-/** An assigned number as it is written above, however it came. Any other UUID keeps its length. */
+/** Shortens a standard UUID to its four digits, as written above. Any other UUID keeps its length. */
 export function shortUuid(uuid: string): string {
   return uuid.toLowerCase().replace(/^0000(.{4})(-0000-1000-8000-00805f9b34fb)?$/, '$1');
 }

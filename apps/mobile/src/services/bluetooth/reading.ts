@@ -19,7 +19,7 @@ export interface Reading extends Stamp {
   pulse: number | null;
 }
 
-/** Why a packet says nothing about the patient. */
+/** Why a packet holds no usable reading. */
 export type FailedMeasurement =
   | 'unknown-characteristic'
   | 'too-short'

@@ -57,7 +57,7 @@ export async function transferReadings(
   }
 }
 
-/** These send unasked, oldest first, and mark the end only by hanging up or going quiet. */
+/** Cuffs and scales send their readings unasked, oldest first, and then hang up or go quiet. */
 async function readCuffOrScale({ kind, link, packets, now, onDecoded }: Transfer): Promise<void> {
   // Some have no other way to set their clock. The rest refuse the write, which does no harm.
   await link.write(DATE_TIME, encodeTime(new Date(now()))).catch(() => undefined);

@@ -30,11 +30,11 @@ export interface HealthStore {
   name: 'appleHealth' | 'healthConnect';
   /** How many days before today it lets an app read. Null where there is no limit. */
   daysOfHistory: number | null;
-  /** Of the rest, only `openSettings` may be called unless this says `available`. */
+  /** Unless this gives `available`, `openSettings` is the only other method that may be called. */
   availability(): Promise<Availability>;
   /** Shows the phone's own prompt, if the phone is still willing to. */
   askAccess(): Promise<void>;
-  /** iOS hides a refusal: it lists the type, and then has nothing of it. */
+  /** iOS does not reveal a refusal: it lists the type here, and then returns no samples of it. */
   readableTypes(): Promise<HealthStoreType[]>;
   /** The store's own total, in which a walk that a phone and a watch both saw counts once. */
   stepsDuring(period: Period): Promise<number>;

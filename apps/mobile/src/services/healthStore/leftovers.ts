@@ -24,7 +24,7 @@ export class Leftovers {
     });
   }
 
-  /** Each day's latest, standing for them all. */
+  /** Each day's latest sample, with the count and mean of all that day's samples. */
   latestOfEachDay(): CountedSample[] {
     return [...this.days.values()].map(({ latest, count, sum, sum2 }) => ({
       ...latest,

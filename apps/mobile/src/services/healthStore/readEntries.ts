@@ -51,7 +51,7 @@ async function readSteps(
       const start = startOfDay(date).toISOString();
       entries.push({ ...IMPORTED, id, type: 'steps', value, start, date });
     } else if ((await store.stepsDuring(wholeDays(date, today))) === 0) {
-      // Health Connect rations calls, so a run of empty days up to today costs only this one.
+      // Health Connect limits calls, so stop once no day from here to today has any steps.
       break;
     }
   }
@@ -89,9 +89,9 @@ async function readVitalSigns(
   // One entry a day is revised by each import, so that opening the app adds no row.
   const leftoversIdAt = (time: number): string =>
     contentId(enrolmentId, type, calendarDateOf(new Date(time)));
-  // An extreme that has since been outdone still has its entry, and must not be counted twice.
+  // A sample that was an extreme in an earlier import has an entry, and must not count twice.
   const timesWithEntry = new Set(known.filter((entry) => !sumsUpSamples(entry)).map(timeMeasured));
-  // They are sieved apart, so that a sensor's glitch cannot take the place of a real extreme.
+  // Out-of-range samples have their own sieve, so that a glitch cannot displace a real extreme.
   const withinLimits = new SampleSieve();
   const outOfRange = new SampleSieve();
   const leftovers = new Leftovers();

@@ -12,11 +12,11 @@ interface Quarter {
   kept: Sample[];
 }
 
-/** Keeps every reading that a person took, and of a sensor's only each quarter day's extremes. */
+/** Keeps every reading taken by hand. Of a sensor's, it keeps the extremes of each quarter of a day. */
 export class SampleSieve {
   private readonly quarters = new Map<number, Quarter>();
 
-  /** Returns the samples that fall through: this one, or earlier ones that it has outdone. */
+  /** Returns the samples that are no longer kept: this one, or earlier ones that it has displaced. */
   add(sample: Sample): Sample[] {
     const key = startOfQuarter(sample.time);
     const before = this.quarters.get(key) ?? { count: 0, kept: [] };

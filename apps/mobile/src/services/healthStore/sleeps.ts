@@ -25,7 +25,7 @@ export function sleepsFrom(timesAsleep: Period[]): Sleep[] {
   return sleeps;
 }
 
-/** Someone who looks at their phone at 3:00 has not yet had a short night. */
+/** Whether the sleep may resume. Someone who looks at their phone at 3:00 has not had a short night. */
 export function mayGoOn(sleep: Sleep, now: number): boolean {
   const hour = new Date(now).getHours();
   const isNight = hour >= NIGHT.fromHour || hour < NIGHT.untilHour;

@@ -46,17 +46,17 @@ export class Vault {
     });
   }
 
-  /** For what the server can give again, so that the app carries on when the disk is full. */
+  /** Ignores a failed write, so that the app works with a full disk. Only for data that is safe to lose. */
   writeIfRoom(items: [name: string, value: unknown][]): void {
     this.write(items).catch(() => undefined);
   }
 
-  /** A value that cannot be opened, or has another shape, is passed over and left on disk. */
+  /** Skips a value that cannot be decrypted or has another shape, and leaves it on disk. */
   async readAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]> {
     return (await this.openAll(prefix, schema)).values;
   }
 
-  /** For what must not be passed over. */
+  /** Like `readAll`, but also returns the values that cannot be read. */
   openAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Opened<Value>> {
     return this.inTurn(async (cipher) => {
       const stored = await this.device.storage.read(await this.namesUnder(prefix));

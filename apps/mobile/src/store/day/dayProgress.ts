@@ -18,7 +18,7 @@ export function taskStates({ tasks }: Day, records: TaskRecord[]): TaskState[] {
   return tasks.map((task) => stateOf(task, records));
 }
 
-/** The day as the server keeps it once it is over: an unfinished task that came late is withdrawn. */
+/** The day as the server keeps it after midnight, when a task added late and still due is withdrawn. */
 export function afterMidnight(day: Day, records: TaskRecord[]): Day {
   const isWithdrawn = (task: Task): boolean =>
     task.isAddedLate === true && stateOf(task, records) === 'due';
