@@ -1,6 +1,7 @@
 import { APP_VERSION_HEADER, UPDATE_NEEDED_HEADER } from '@mendalong/shared/contracts/appVersion';
 import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import { errorReplySchema } from '@mendalong/shared/contracts/errors';
+import { readStored } from '@mendalong/shared/contracts/stored';
 import { UPLOAD_CONTENT_TYPE } from '@mendalong/shared/contracts/uploads';
 import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
 import type { Language } from '@mendalong/shared/text/language';
@@ -131,7 +132,7 @@ export class ApiClient {
     const serverTime: unknown = response?.headers[SERVER_TIME_HEADER];
     if (response && typeof serverTime === 'string') {
       this.caller.onAnswer(serverTime, response.headers[UPDATE_NEEDED_HEADER] === 'true');
-      if (response.status < 400) return schema ? schema.parse(response.data) : response.data;
+      if (response.status < 400) return schema ? readStored(schema, response.data) : response.data;
     }
     const error = new ApiError(errorReplySchema.safeParse(response?.data).data ?? null);
     this.caller.onFailure(error, token);
