@@ -1,30 +1,22 @@
-import { languageOf, type Language } from '@mendalong/shared/text/language';
+import { languageOf } from '@mendalong/shared/text/language';
 import { describeProblem } from '@mendalong/shared/text/problems';
+import type { Reader } from '@mendalong/shared/text/reader';
 import type { TFunction } from 'i18next';
 import { createContext, useContext } from 'react';
 import { calendarDateOf, dateAtNoon } from './localDates';
 
-interface Format {
+/** `date` gives "Apr 17, 1952", and `dateTime` gives "Mar 1, 9:30 AM". */
+interface Format extends Omit<Reader, 'withUnit'> {
   locale: string;
-  language: Language;
-  /** Apr 17, 1952 */
-  date: (calendarDate: string) => string;
-  /** The same, for the day on which an instant falls. */
+  /** Like `date`, for the day on which an instant falls. */
   dateOf: (instant: string) => string;
-  /** Mar 1. This and the next two add the year to a date in any year but the present one. */
+  /** Mar 1. This, `weekday` and `dateTime` add the year if it is not the present one. */
   dayAndMonth: (calendarDate: string) => string;
   /** Monday, March 1 */
   weekday: (calendarDate: string) => string;
-  /** Mar 1, 9:30 AM */
-  dateTime: (instant: string | Date) => string;
-  /** Like `dateTime`, but keeps a reading's own date if it was made in another time zone. */
-  readingTime: (calendarDate: string, instant: string) => string;
   time: (instant: string | Date) => string;
-  number: (value: number) => string;
   /** 42 kB, or 3.5 MB */
   fileSize: (bytes: number) => string;
-  /** A dash for null. */
-  percent: (percent: number | null) => string;
   /** "Day 3", or "3 days to go" before the start. */
   stageDay: (day: number) => string;
   /** Words a problem that a shared rule or schema has named. `detail` is the input at fault. */

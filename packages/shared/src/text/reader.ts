@@ -5,6 +5,7 @@ import type { Language } from './language';
 export interface Reader {
   language: Language;
   number: (value: number) => string;
+  /** A dash for null. */
   percent: (percent: number | null) => string;
   /** A stored value in the reader's unit: 71.4 kg. A rise is converted as a difference. */
   withUnit: (field: ReadingField, stored: number, kind?: Watch['kind']) => string;

@@ -40,3 +40,10 @@ export function isDayDone(day: Day, tasks: TaskRecord[], responses: ResponseReco
     !taskStates(day, tasks).includes('due') && unansweredAssessments(day, responses).length === 0
   );
 }
+
+/** The provider's day in which an instant falls. A traveller's phone may be on another date. */
+export function dayAt(instantMs: number, days: Day[]): Day | undefined {
+  return days.find(
+    ({ startsAt, endsAt }) => Date.parse(startsAt) <= instantMs && instantMs < Date.parse(endsAt)
+  );
+}

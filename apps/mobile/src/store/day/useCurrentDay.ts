@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { planQuery, todayQuery } from '#services/api/today.ts';
 import { useConnection, useSpace, useStores } from '../hooks';
 import { useKeptData, useServerData } from '../useServerData';
-import { dayAt } from './dayAt';
+import { dayAt } from './dayProgress';
 
 interface CurrentDay {
   /** Undefined when the phone holds no plan for the day that it now is. */

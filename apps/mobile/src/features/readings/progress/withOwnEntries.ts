@@ -11,8 +11,7 @@ import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { withDayRevised } from '@mendalong/shared/rules/vitalPoints';
 import { calendarDateOf } from '#localization/localDates.ts';
-import { dayAt } from '#store/day/dayAt.ts';
-import { taskStates } from '#store/day/dayProgress.ts';
+import { dayAt, taskStates } from '#store/day/dayProgress.ts';
 import { revisionsAfter, type OwnChange } from '../measurements/ownChanges';
 
 // The server's charts, with what this phone has entered since laid over them.
