@@ -16,8 +16,8 @@ import { RootNavigator } from '#navigation/RootNavigator.tsx';
 import type { DeviceServices } from '#services/deviceServices.ts';
 import { createStores } from '#store/createStores.ts';
 import { StoresContext } from '#store/hooks.ts';
-import { keepInTouch } from '#store/keepInTouch.ts';
-import { stayLive } from '#store/stayLive.ts';
+import { keepInTouch } from '#store/listenToPhone.ts';
+import { stayLive } from '#store/listenToServer.ts';
 import { BrandTheme } from '#theme/BrandTheme.tsx';
 
 interface Props {
