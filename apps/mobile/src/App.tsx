@@ -16,8 +16,8 @@ import { RootNavigator } from '#navigation/RootNavigator.tsx';
 import type { DeviceServices } from '#services/deviceServices.ts';
 import { createStores } from '#store/createStores.ts';
 import { StoresContext } from '#store/hooks.ts';
-import { keepInTouch } from '#store/listenToPhone.ts';
-import { stayLive } from '#store/listenToServer.ts';
+import { listenToPhone } from '#store/listenToPhone.ts';
+import { listenToServer } from '#store/listenToServer.ts';
 import { BrandTheme } from '#theme/BrandTheme.tsx';
 
 interface Props {
@@ -36,8 +36,8 @@ export function App({ device, initialState }: Props): ReactElement {
     useShallow(({ hold, question }) => ({ hold, question }))
   );
 
-  useEffect(() => keepInTouch(stores), [stores]);
-  useEffect(() => stayLive(stores), [stores]);
+  useEffect(() => listenToPhone(stores), [stores]);
+  useEffect(() => listenToServer(stores), [stores]);
   useEffect(() => keepRemindersInStep(stores), [stores]);
 
   return (

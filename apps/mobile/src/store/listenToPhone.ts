@@ -6,7 +6,7 @@ import { endRetiredToken } from './retiredToken';
 const TICK_MS = 30_000;
 
 /** Connects the stores to the phone's network, clock and links. Returns a function that undoes it. */
-export function keepInTouch(stores: Stores): () => void {
+export function listenToPhone(stores: Stores): () => void {
   const { device, cache, connection, downloads, outbox, sender, session, unsavedInput } = stores;
 
   const catchUp = (): void => {

@@ -4,7 +4,7 @@ import type { Stores } from './createStores';
 import { isStaffSession, type Session } from './session';
 
 /** Ties the stores to the live connection and to notifications. Returns a function that undoes it. */
-export function stayLive({
+export function listenToServer({
   device,
   cache,
   connection,

@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
-import { kindOf, waitsForStaff, withRecord } from './taskNotes';
+import { taskKindOf, waitsForStaff, withRecord } from './taskNotes';
 
 it.each([
   [{ kind: 'exercise', keepsDates: true }, 'exercise'],
   [{ keepsDates: true }, 'medicine'],
   [{ keepsDates: false }, 'other'],
 ])('takes the template %j to be of the kind %s', (template, kind) => {
-  expect(kindOf(template)).toBe(kind);
+  expect(taskKindOf(template)).toBe(kind);
 });
 
 it.each([

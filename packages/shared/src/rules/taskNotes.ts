@@ -4,7 +4,10 @@ import type { Task, TaskNoteRecord, TaskRecord } from '../contracts/tasks';
 import { skipReasons } from '../text/skipReasons';
 
 /** A template with no kind that keeps its dates is a course of medicine. */
-export function kindOf({ kind, keepsDates }: Pick<TaskTemplate, 'kind' | 'keepsDates'>): TaskKind {
+export function taskKindOf({
+  kind,
+  keepsDates,
+}: Pick<TaskTemplate, 'kind' | 'keepsDates'>): TaskKind {
   return kind ?? (keepsDates ? 'medicine' : 'other');
 }
 

@@ -6,7 +6,7 @@ import {
   taskTemplateSchema,
   type TaskTemplate,
 } from '@mendalong/shared/contracts/pathways';
-import { kindOf } from '@mendalong/shared/rules/taskNotes';
+import { taskKindOf } from '@mendalong/shared/rules/taskNotes';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -74,7 +74,7 @@ export function TaskTemplateForm({ route }: Props): ReactElement {
             value,
             label: t(`pathwayForms.taskKinds.${value}`),
           }))}
-          value={kindOf({ kind, keepsDates })}
+          value={taskKindOf({ kind, keepsDates })}
           onChange={(picked) => form.setValue('kind', picked, { shouldDirty: true })}
         />
       </Field>

@@ -2,7 +2,7 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
 import type { TaskNoteRecord, TaskRecord } from '@mendalong/shared/contracts/tasks';
-import { kindOf, noteIn, waitsForStaff } from '@mendalong/shared/rules/taskNotes';
+import { taskKindOf, noteIn, waitsForStaff } from '@mendalong/shared/rules/taskNotes';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
@@ -38,7 +38,7 @@ export class TaskNotesService {
     const note = noteIn(record);
     if (!note) return;
 
-    const needsAnswer = waitsForStaff(note, kindOf(template));
+    const needsAnswer = waitsForStaff(note, taskKindOf(template));
     await this.notes.add(tx, record, { ...note, authorId: user.id, needsAnswer });
     if (needsAnswer) await this.live.refreshStaff(tx, space.providerId);
   }
