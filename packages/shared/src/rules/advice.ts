@@ -29,7 +29,7 @@ export function latestOfEachRule<Item extends StandingAdvice>(items: Item[]): It
 }
 
 /** A rule with no advice is only for staff. */
-export function hasWords({ rule }: { rule: AlertRule }): boolean {
+export function hasAdvice({ rule }: { rule: AlertRule }): boolean {
   return rule.advice !== '';
 }
 

@@ -9,7 +9,7 @@ import type { Progress } from '../contracts/progress';
 import type { PendingAssessment } from '../contracts/responses';
 import type { SyncRecord } from '../contracts/sync';
 import { mainFieldOf } from '../readings/catalogue';
-import { hasWords } from './advice';
+import { hasAdvice } from './advice';
 import type { Breach } from './breaches';
 import { outOfRangeBreach } from './builtInLimits';
 import { DAY_MS } from './calendar';
@@ -57,7 +57,7 @@ export function foreseeAdvice(records: SyncRecord[], held: Held): Map<string, St
       records.filter((record) => record.kind === 'measurement'),
       held
     ),
-  ].filter((finding) => hasWords(finding) || finding.rule.severity === 'high');
+  ].filter((finding) => hasAdvice(finding) || finding.rule.severity === 'high');
 
   const byClientId = new Map<string, StandingAdvice[]>();
   for (const { record, rule, entryId, value, occurredAt } of findings) {

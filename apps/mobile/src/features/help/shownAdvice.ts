@@ -1,6 +1,6 @@
 import type { AdviceKey, StandingAdvice } from '@mendalong/shared/contracts/advice';
 import {
-  hasWords,
+  hasAdvice,
   latestOfEachRule,
   mostUrgentFirst,
   urgencyOf,
@@ -70,7 +70,7 @@ function withOwnAdvice(served: StandingAdvice[], own: OwnEntries): ShownAdvice[]
       ...ownAdvice(own).filter((advice) => !isAmong(advice, served)),
     ])
   );
-  return [...latest.filter(hasWords), ...latest.filter((advice) => !hasWords(advice))];
+  return [...latest.filter(hasAdvice), ...latest.filter((advice) => !hasAdvice(advice))];
 }
 
 function ownAdvice({ entries, isStalled }: OwnEntries): ShownAdvice[] {
@@ -80,7 +80,7 @@ function ownAdvice({ entries, isStalled }: OwnEntries): ShownAdvice[] {
       .flatMap((entry) => {
         const isHeldUp = isRefused(entry) || (isUnsent(entry) && isStalled);
         return (entry.warning?.advice ?? [])
-          .filter((advice) => hasWords(advice) || isHeldUp)
+          .filter((advice) => hasAdvice(advice) || isHeldUp)
           .map((advice) => ({
             ...advice,
             isCorrected: (lastChanges.get(advice.entryId) ?? 0) > entry.sequence,

@@ -1,4 +1,4 @@
-import { hasWords } from '@mendalong/shared/rules/advice';
+import { hasAdvice } from '@mendalong/shared/rules/advice';
 import { useShallow } from 'zustand/react/shallow';
 import { todayQuery } from '#services/api/today.ts';
 import type { Stores } from '#store/createStores.ts';
@@ -20,5 +20,5 @@ export function useAdviceOn(clientIds: string[]): ShownAdvice[] {
 export function hasAdviceAtOnce({ connection, outbox }: Stores, clientId: string): boolean {
   const entry = outbox.getState().entries.find(({ record }) => record.clientId === clientId);
   if (!entry?.warning) return false;
-  return entry.warning.advice.some(hasWords) || connection.getState().isOffline;
+  return entry.warning.advice.some(hasAdvice) || connection.getState().isOffline;
 }

@@ -1,4 +1,4 @@
-import { hasWords } from '@mendalong/shared/rules/advice';
+import { hasAdvice } from '@mendalong/shared/rules/advice';
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
@@ -44,7 +44,7 @@ export class AlertingService {
     }
     await this.recount(tx, enrolmentId);
     // The author's phone refreshes too, because it may have used older rules or fewer readings.
-    if (breaches.some(hasWords)) await this.live.refreshMembers(tx, [enrolmentId]);
+    if (breaches.some(hasAdvice)) await this.live.refreshMembers(tx, [enrolmentId]);
   }
 
   async markHandled(

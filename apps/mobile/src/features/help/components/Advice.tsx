@@ -1,4 +1,4 @@
-import { adviceIn, hasWords, urgencyOf } from '@mendalong/shared/rules/advice';
+import { adviceIn, hasAdvice, urgencyOf } from '@mendalong/shared/rules/advice';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -48,7 +48,7 @@ function Sentences({ advice }: Pick<Props, 'advice'>): ReactElement[] {
   const { language } = useProfile().user;
   const causeOf = useCauseWording();
   const sentenceOf = (item: ShownAdvice): string =>
-    hasWords(item) ? adviceIn(language, item.rule) : t('advice.teamNeedsToKnow');
+    hasAdvice(item) ? adviceIn(language, item.rule) : t('advice.teamNeedsToKnow');
 
   const paragraphs = [...new Set(advice.map(sentenceOf))].map((sentence) => {
     const alike = advice.filter((item) => sentenceOf(item) === sentence);

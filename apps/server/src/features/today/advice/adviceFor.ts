@@ -1,7 +1,7 @@
 import type { StandingAdvice } from '@mendalong/shared/contracts/advice';
 import type { Today } from '@mendalong/shared/contracts/today';
 import {
-  hasWords,
+  hasAdvice,
   latestOfEachRule,
   mostUrgentFirst,
   needsCallToDismiss,
@@ -45,7 +45,7 @@ function standing(breaches: AdvisedBreach[], dismisserIds: string[]): AdvisedBre
     (dismissal.hasCalled || !needsCallToDismiss(dismissal));
 
   return mostUrgentFirst(latestOfEachRule(breaches))
-    .filter(hasWords)
+    .filter(hasAdvice)
     .filter(({ dismissals }) => !dismissals.some(counts));
 }
 
