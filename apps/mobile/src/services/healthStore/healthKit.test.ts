@@ -1,5 +1,5 @@
 import * as library from '@kingstinct/react-native-healthkit';
-import { nativeHealthStore as store } from './nativeHealthStore';
+import { nativeHealthStore as store } from './nativeHealthStore.ios';
 
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
