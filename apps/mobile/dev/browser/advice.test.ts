@@ -3,6 +3,7 @@ import { painRule, testPathway } from '@mendalong/server/dev/testing/testPathway
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { previewForTests } from './previewForTests';
+import { tap } from './tap';
 
 const preview = previewForTests();
 
@@ -19,9 +20,9 @@ async function reportEmergencyInLargeText() {
   const clinic = await openClinic(preview.server, { pathway: { ...testPathway, alertRules } });
   const page = await preview.signIn(await clinic.patient());
   await page.setViewportSize(LARGE_TEXT);
-  await page.getByRole('button', { name: /^Pain check/ }).click();
-  await page.getByRole('radio', { name: '9' }).click();
-  await page.getByRole('button', { name: 'Submit' }).click();
+  await tap(page.getByRole('button', { name: /^Pain check/ }));
+  await tap(page.getByRole('radio', { name: '9' }));
+  await tap(page.getByRole('button', { name: 'Submit' }));
   return page;
 }
 
@@ -41,7 +42,7 @@ it('shows the emergency button without scrolling, on a check-in’s result in la
 it('scrolls Today back up to new emergency advice', async () => {
   const page = await reportEmergencyInLargeText();
 
-  await page.getByRole('button', { name: 'Back to Today' }).click();
+  await tap(page.getByRole('button', { name: 'Back to Today' }));
 
   await page.getByRole('button', { name: 'I have called' }).waitFor();
   await expect.poll(() => isEmergencyButtonInView(page), { timeout: 15_000 }).toBe(true);
