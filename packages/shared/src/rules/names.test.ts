@@ -5,6 +5,7 @@ it.each([
   ['Edith Moss', 'Edith'],
   ['Mrs. Edith Moss', 'Edith'],
   ['Moss, Edith', 'Edith'],
+  ['Moss, EDITH', 'EDITH'],
   ['Edith Moss, RN', 'Edith'],
   ['Edith Moss, MSN, FNP-BC', 'Edith'],
   ['Edith Moss, Ph.D.', 'Edith'],

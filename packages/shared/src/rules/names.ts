@@ -9,8 +9,9 @@ const SMALL_LETTERS = /[a-z]{3}/;
 
 /** Whether a part after a comma is a suffix ("Edith Moss, FNP-BC") or a name ("De La Cruz, José"). */
 function isSuffix(part: string, beforeComma: string): boolean {
-  // Capitals mark an abbreviation only if the rest of the name is not in capitals too.
-  const isAbbreviation = CAPITALS.test(part) && SMALL_LETTERS.test(beforeComma);
+  // Capitals mark an abbreviation only after a full name that is not in capitals too.
+  const isAbbreviation =
+    CAPITALS.test(part) && beforeComma.includes(' ') && SMALL_LETTERS.test(beforeComma);
   return isAbbreviation || GENERATION_OR_DEGREE.test(part) || JOB.test(part);
 }
 
