@@ -77,7 +77,8 @@ export class ProgressRepository {
          from measurements where enrolment_id = $1 and not is_deleted and type = 'blood_pressure'
        ),
        -- Days before $4 are grouped into periods of this length, counted back from $4.
-       older as (
+       -- Unless it is materialized, PostgreSQL may work it out again for every day.
+       older as materialized (
          select greatest(1, ceil(($4::date - min(date)) / $5::float))::integer as days from entries
        ),
        grouped as not materialized (

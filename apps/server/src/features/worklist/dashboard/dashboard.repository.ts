@@ -153,24 +153,23 @@ export class DashboardRepository {
       `select enrolment.id as "enrolmentId", patient.name, patient.record_number as "recordNumber",
               enrolment.status, patient.status = 'deleted' as "hasAskedForDeletion", state.schedule,
               (enrolment.discharged_at at time zone state."timeZone")::date as "dischargedOn",
-              state."versionId", version.name as "pathwayName",
+              state."versionId",
+              (select name from pathway_versions where id = state."versionId") as "pathwayName",
               enrolment.adherence_pct as "adherencePct",
               json_build_object('high', high_alerts, 'medium', medium_alerts, 'low', low_alerts) as "openAlerts",
               has_unacknowledged_high as "hasUnacknowledgedHigh",
               exists (select from awaited_answers where enrolment_id = enrolment.id) as "needsAnswer",
               case when enrolment.status = 'active' and not is_paused and $2::date - quiet_since >= $3
                 then $2::date - quiet_since end as "silentDays",
-              to_json(education) as education
+              -- As a join, PostgreSQL may count this for every patient before it picks the listed ones.
+              (select json_build_object(
+                 'released', count(*), 'understood', count(*) filter (where item.status = 'understood'))
+               from education_of(enrolment.id, state."versionId") item
+               where item.is_in_library or item.status = 'understood') as education
        from unnest($1::uuid[]) with ordinality as listed (id, position)
        join enrolments enrolment on enrolment.id = listed.id
        join enrolment_states state on state."enrolmentId" = listed.id
        join users patient on patient.id = enrolment.patient_id
-       join pathway_versions version on version.id = state."versionId"
-       cross join lateral (
-         select count(*) as released, count(*) filter (where status = 'understood') as understood
-         from education_of(enrolment.id, version.id)
-         where is_in_library or status = 'understood'
-       ) education
        order by listed.position`,
       [enrolmentIds, today, SILENT_AFTER_DAYS]
     );
