@@ -3,7 +3,7 @@ import { describeProblem } from '@mendalong/shared/text/problems';
 import type { Reader } from '@mendalong/shared/text/reader';
 import type { TFunction } from 'i18next';
 import { createContext, useContext } from 'react';
-import { calendarDateOf, dateAtNoon } from './localDates';
+import { calendarDateOf, clockMoment, dateAtNoon } from './localDates';
 
 /** `date` gives "Apr 17, 1952", and `dateTime` gives "Mar 1, 9:30 AM". */
 interface Format extends Omit<Reader, 'withUnit'> {
@@ -15,6 +15,8 @@ interface Format extends Omit<Reader, 'withUnit'> {
   /** Monday, March 1 */
   weekday: (calendarDate: string) => string;
   time: (instant: string | Date) => string;
+  /** A time of day such as `20:00`, as "8:00 PM". */
+  clockTime: (time: string) => string;
   /** 42 kB, or 3.5 MB */
   fileSize: (bytes: number) => string;
   /** "Day 3", or "3 days to go" before the start. */
@@ -64,6 +66,7 @@ export function createFormat(locale: string, t: TFunction, thisYear: number): Fo
       return t('common.measuredElsewhere', { date, time: times.format(moment) });
     },
     time: (instant) => times.format(new Date(instant)),
+    clockTime: (time) => times.format(clockMoment(time)),
     number: (value) => numbers.format(value),
     fileSize: (bytes) =>
       bytes < 1_000_000

@@ -60,7 +60,8 @@ export class Member extends Person {
   }
 
   private async taskChange(task: Task): Promise<TaskChange> {
-    return { ...(await this.newChange()), ...keyOfTask(task), versionId: task.versionId };
+    const { versionId, revision } = task;
+    return { ...(await this.newChange()), ...keyOfTask(task), versionId, revision };
   }
 
   async responseRecord(

@@ -2,6 +2,7 @@ import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { DashboardFilter, DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import type { Enrolled, PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
+import type { Decision } from '@mendalong/shared/contracts/ownChanges';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
@@ -57,6 +58,10 @@ export class StaffMember extends Person {
 
   changeStartDate({ enrolmentId }: Enrolled, startDate: string): Promise<Reply> {
     return this.post(`/enrolments/${enrolmentId}/start-date`, { startDate });
+  }
+
+  decide({ enrolmentId }: Enrolled, decision: Decision): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/plan/changes`, { decision });
   }
 
   pause({ enrolmentId }: Enrolled): Promise<Reply> {

@@ -10,7 +10,7 @@ const TABLES_BY_OWNER = {
   uploads: 'media',
   accounts: 'address_changes familiar_networks one_time_codes sign_in_attempts',
   circle: 'care_circle_members',
-  enrolments: 'enrolments episode_events',
+  enrolments: 'enrolments episode_events own_changes',
   episodes: 'owed_plan_notices',
   library: 'content_questions content_reads content_standings',
   monitoring: `alerts alert_breaches dispatches alert_escalations alert_events alert_messages

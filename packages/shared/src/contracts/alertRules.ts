@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { READING_FIELDS } from '../readings/catalogue';
 import { idSchema, noteSchema } from './fields';
 import { measurementTypeSchema } from './measurements';
+import { onlyForSchema } from './patientOptions';
 import { optionIdsSchema } from './questions';
 
 export const severitySchema = z.enum(['low', 'medium', 'high']);
@@ -14,6 +15,10 @@ export type ReadingField = z.infer<typeof readingFieldSchema>;
 /** How long a rule may look back for a rise, or wait for a reading. */
 export const MOST_RULE_DAYS = 90;
 
+export const MOST_IN_A_ROW = 10;
+
+const directionSchema = z.enum(['up', 'down']);
+
 const watchSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('score'), assessmentId: idSchema }),
   z.object({ kind: z.literal('answer'), assessmentId: idSchema, questionId: idSchema }),
@@ -22,7 +27,15 @@ const watchSchema = z.discriminatedUnion('kind', [
     kind: z.literal('rise'),
     field: readingFieldSchema,
     days: z.int().min(1).max(MOST_RULE_DAYS),
+    /** Left out, it is `up`. */
+    direction: directionSchema.optional(),
   }),
+  // How far a reading is above the patient's target or, with `down`, below it.
+  z.object({ kind: z.literal('target'), field: readingFieldSchema, direction: directionSchema }),
+  // How many of the task's instances in a row were skipped or missed.
+  z.object({ kind: z.literal('task'), templateId: idSchema }),
+  // The days from the first unanswered turn since the last response.
+  z.object({ kind: z.literal('unanswered'), assessmentId: idSchema }),
   // The threshold is the number of days with no reading that raises the alert.
   z.object({ kind: z.literal('no_reading'), type: measurementTypeSchema }),
   z.object({ kind: z.literal('adherence') }),
@@ -39,10 +52,15 @@ export const HIGHEST_THRESHOLD = 1_000_000;
 export const alertRuleSchema = z.object({
   id: idSchema,
   watch: watchSchema,
-  operator: z.enum(['gt', 'lt', 'eq']),
+  operator: z.enum(['gt', 'gte', 'lt', 'lte', 'eq']),
   threshold: z.number().min(-HIGHEST_THRESHOLD).max(HIGHEST_THRESHOLD),
   /** For a question with choices: any of these breaks the rule, whatever their points are. */
   optionIds: optionIdsSchema.optional(),
+  /** The alert opens only at this many breaches running. Left out, it is 1. */
+  inARow: z.int().min(1).max(MOST_IN_A_ROW).optional(),
+  /** The patient's target, in their own copy of a rule that watches it. A pathway's rule has none. */
+  target: z.number().optional(),
+  onlyFor: onlyForSchema.optional(),
   severity: severitySchema,
   /** Shown to the patient. Empty where the rule is for staff alone. */
   advice: noteSchema,

@@ -22,6 +22,9 @@ export const dateSchema = z.iso
   .date(problem('dateRequired'))
   .refine(isPlausibleYear, problem('dateImplausible'));
 
+/** A time of day in the provider's zone, such as `08:00`. */
+export const timeSchema = z.iso.time({ precision: -1, ...problem('timeRequired') });
+
 // No place is 15 hours from UTC, and PostgreSQL refuses such offsets from 16 hours on.
 const IMPOSSIBLE_OFFSET = /[+-](1[5-9]|2\d):\d\d$/;
 

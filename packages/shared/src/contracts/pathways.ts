@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { alertRuleSchema } from './alertRules';
+import { alertRuleSchema, readingFieldSchema } from './alertRules';
 import {
   idSchema,
   lineSchema,
@@ -10,7 +10,10 @@ import {
   requiredNoteSchema,
   textSchema,
 } from './fields';
-import { questionnaireSchema } from './questions';
+import { measurementTypeSchema } from './measurements';
+import { MOST_PATIENT_OPTIONS, onlyForSchema, patientOptionSchema } from './patientOptions';
+import { amountSchema, questionnaireSchema } from './questions';
+import { offsetsSchema, taskTimingSchema } from './taskTiming';
 
 /** The start date is day 1, so preparation uses 0 and below. */
 export const stageDaySchema = z.int(problem('dayOutOfRange')).min(-364).max(3650);
@@ -46,25 +49,34 @@ export const contentItemSchema = contentWordsSchema.extend({
   mediaId: idSchema.nullable(),
   /** WebVTT. */
   captions: longTextSchema,
+  onlyFor: onlyForSchema.optional(),
 });
 export type ContentItem = z.infer<typeof contentItemSchema>;
 
-export const taskKindSchema = z.enum(['medicine', 'exercise', 'other']);
+export const taskKindSchema = z.enum(['medicine', 'exercise', 'reading', 'other']);
 export type TaskKind = z.infer<typeof taskKindSchema>;
 
 /** The fields of a template that each of its tasks shows. */
-export const taskWordsSchema = z.object({ title: requiredLineSchema, instructions: noteSchema });
+export const taskWordsSchema = z.object({
+  title: requiredLineSchema,
+  instructions: noteSchema,
+  kind: taskKindSchema.optional(),
+  /** What a task of the kind `reading` asks for. */
+  reading: measurementTypeSchema.optional(),
+});
 
 export const taskTemplateSchema = taskWordsSchema.extend({
   id: idSchema,
   stageId: idSchema,
-  kind: taskKindSchema.optional(),
   contentItemId: idSchema.nullable(),
-  frequency: z.enum(['once', 'daily', 'weekdays']),
+  ...taskTimingSchema.shape,
+  /** For `once`, in place of its days and times. Each is a task of its own. */
+  offsets: offsetsSchema.optional(),
   dayFrom: stageDaySchema,
   dayTo: stageDaySchema,
   /** A course of medicine, say, neither shifts nor stops when staff move the stage. */
   keepsDates: z.boolean(),
+  onlyFor: onlyForSchema.optional(),
 });
 export type TaskTemplate = z.infer<typeof taskTemplateSchema>;
 
@@ -73,8 +85,19 @@ export const assessmentSchema = questionnaireSchema.extend({
   stageId: idSchema,
   dueDayOffset: stageDaySchema,
   repeat: z.object({ every: z.enum(['day', 'week']), lastDay: stageDaySchema }).nullable(),
+  onlyFor: onlyForSchema.optional(),
 });
 export type Assessment = z.infer<typeof assessmentSchema>;
+
+/** A number that staff set for each patient, such as a dry weight. A field has at most one. */
+export const targetSchema = z.object({
+  id: idSchema,
+  label: requiredLineSchema,
+  field: readingFieldSchema,
+  /** In the stored unit. */
+  defaultValue: amountSchema.nullable(),
+});
+export type Target = z.infer<typeof targetSchema>;
 
 /** Everything in one version of a pathway. An item keeps its id from version to version. */
 export const pathwayDefinitionSchema = z.object({
@@ -83,6 +106,8 @@ export const pathwayDefinitionSchema = z.object({
   taskTemplates: listWithIds(taskTemplateSchema, 200, 'pathwayFull'),
   assessments: listWithIds(assessmentSchema, 50, 'pathwayFull'),
   alertRules: listWithIds(alertRuleSchema, 100, 'pathwayFull'),
+  options: listWithIds(patientOptionSchema, MOST_PATIENT_OPTIONS, 'tooManyOptions').optional(),
+  targets: listWithIds(targetSchema, 20, 'itemRepeated').optional(),
 });
 export type PathwayDefinition = z.infer<typeof pathwayDefinitionSchema>;
 

@@ -8,6 +8,7 @@ import {
   problem,
   requiredNoteSchema,
 } from './fields';
+import { planRevisionSchema } from './ownChanges';
 import { contentItemSchema, taskWordsSchema } from './pathways';
 import { taskKeySchema } from './taskKey';
 import { taskNoteSchema } from './taskNotes';
@@ -26,7 +27,13 @@ export const linkedContentSchema = contentItemSchema.pick({
 export const taskSchema = taskKeySchema.extend({
   /** The version of the pathway that gave the task its wording. */
   versionId: idSchema,
+  /** The patient's own changes up to this one are part of the wording. Left out, there were none. */
+  revision: planRevisionSchema.optional(),
   ...taskWordsSchema.shape,
+  /** Null for a task that has no time of day. */
+  dueAt: instantSchema.nullable().default(null),
+  /** It counts from the procedure's time, which is not set or has moved it into the past. */
+  needsCall: z.boolean().optional(),
   content: linkedContentSchema.nullable(),
   state: taskStateSchema,
   /** Added after midday, so it is withdrawn and not missed if it is still due at midnight. */
@@ -56,6 +63,8 @@ const taskChangeSchema = changeSchema.extend({
   ...taskKeySchema.shape,
   /** Gives the wording of a task that the server never issued, because the plan changed first. */
   versionId: idSchema,
+  /** The task's `revision`, as the phone showed it. */
+  revision: planRevisionSchema.optional(),
 });
 export type TaskChange = z.infer<typeof taskChangeSchema>;
 

@@ -42,7 +42,7 @@ export function isWholeUnit(unit: Unit): boolean {
 
 /** Null where the threshold is points, days or a percentage, which are the same for everyone. */
 export function thresholdUnit(watch: Watch, units: Units): Unit | null {
-  return watch.kind === 'reading' || watch.kind === 'rise' ? unitOf(watch.field, units) : null;
+  return 'field' in watch ? unitOf(watch.field, units) : null;
 }
 
 export function toStored(shown: number, unit: Unit): number {
@@ -55,11 +55,11 @@ export function toShown(stored: number, unit: Unit, decimals = UNITS[unit].decim
   return roundTo(stored / size + offset, decimals);
 }
 
-/** Converts a threshold, or a value that broke it. A rise is a difference, so it takes no offset. */
+/** Converts a threshold, or a value that broke it. A difference takes no offset. */
 export function showThreshold(stored: number, kind: Watch['kind'], unit: Unit | null): number {
   if (!unit) return stored;
   const { size, decimals } = UNITS[unit];
-  return kind === 'rise' ? roundTo(stored / size, decimals) : toShown(stored, unit);
+  return isDifference(kind) ? roundTo(stored / size, decimals) : toShown(stored, unit);
 }
 
 /** Reads what was typed in a unit, and gives it in the stored one. */
@@ -71,11 +71,15 @@ export function readAmount(typed: string, unit: Unit): TypedNumber {
 /** Reads a threshold that was typed in its `thresholdUnit`. */
 export function readThreshold(typed: string, kind: Watch['kind'], unit: Unit | null): TypedNumber {
   if (!unit) return kind === 'score' ? readFineDecimal(typed) : readDecimal(typed);
-  if (kind !== 'rise') return readAmount(typed, unit);
+  if (!isDifference(kind)) return readAmount(typed, unit);
   const read = readNumber(typed, unit);
   return 'problem' in read
     ? read
     : { value: roundTo(read.value * UNITS[unit].size, STORED_DECIMALS) };
+}
+
+function isDifference(kind: Watch['kind']): boolean {
+  return kind === 'rise' || kind === 'target';
 }
 
 function readNumber(typed: string, unit: Unit): TypedNumber {

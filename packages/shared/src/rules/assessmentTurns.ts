@@ -2,6 +2,7 @@ import { fieldsIn } from '../contracts/fieldsIn';
 import type { Assessment, PathwayDefinition, Stage } from '../contracts/pathways';
 import { pendingAssessmentSchema, type PendingAssessment } from '../contracts/responses';
 import { addDays } from './calendar';
+import { isForPatient } from './patientOptions';
 import { reachedDay, runningDay, type Schedule } from './stages';
 
 const DAYS_BETWEEN_TURNS = { day: 1, week: 7 };
@@ -17,6 +18,7 @@ export function pendingAssessments(
 ): PendingAssessment[] {
   if (schedule.isPaused) return [];
   return pathway.assessments.flatMap((assessment) => {
+    if (!isForPatient(assessment, schedule)) return [];
     const dueDate = currentTurn(pathway.stages, schedule, assessment, date);
     if (dueDate === null || isAnswered(assessment, dueDate, answered[assessment.id])) return [];
     const turn = { assessmentId: assessment.id, versionId: pathway.versionId, dueDate };

@@ -19,8 +19,12 @@ export function isBreachedBy({ operator, threshold }: Comparison, value: number)
   switch (operator) {
     case 'gt':
       return excess > 0;
+    case 'gte':
+      return excess >= 0;
     case 'lt':
       return excess < 0;
+    case 'lte':
+      return excess <= 0;
     case 'eq':
       return excess === 0;
   }

@@ -19,7 +19,7 @@ export function datesFromTo(first: string, last: string): string[] {
   );
 }
 
-export function isWeekday(date: string): boolean {
-  const weekday = new Date(date).getUTCDay();
-  return weekday >= 1 && weekday <= 5;
+/** Monday is 1, and Sunday is 7. */
+export function dayOfWeek(date: string): number {
+  return new Date(date).getUTCDay() || 7;
 }

@@ -1,4 +1,5 @@
 import type { ContentItem, PathwayDefinition } from '../contracts/pathways';
+import { isForPatient } from './patientOptions';
 import { reachedDay, type Schedule } from './stages';
 
 /** A pause releases nothing: the patient may not have had the operation that the content follows. */
@@ -10,6 +11,6 @@ export function contentReleasedBy(
   if (schedule.isPaused) return [];
   return contentItems.filter((item) => {
     const day = reachedDay(stages, schedule, item.stageId, date);
-    return day !== null && item.releaseDayOffset <= day;
+    return day !== null && item.releaseDayOffset <= day && isForPatient(item, schedule);
   });
 }

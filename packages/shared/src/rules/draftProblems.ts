@@ -18,6 +18,7 @@ import {
 } from './pathwayParts';
 import { questionnaireProblems } from './questionnaireProblems';
 import { ruleProblem } from './ruleProblem';
+import { taskProblem } from './taskProblem';
 import { hasCues } from './webVtt';
 
 /** The id of every built-in rule begins like this, and no random id does. */
@@ -42,7 +43,9 @@ export function draftProblems(document: PathwayDocument, facts: ClinicFacts): Pa
     ...named(wholePart(document.name), wholeProblem(document, facts)),
     ...lostStages.flatMap((stage) => named(stagePart(stage), 'heldStageRemoved')),
     ...stages.flatMap((stage) => named(stagePart(stage), stageProblem(stages, stage))),
-    ...taskTemplates.flatMap((task) => named(taskPart(task), taskProblem(definition, task))),
+    ...taskTemplates.flatMap((task) =>
+      named(taskPart(task), taskProblem(task) ?? placeProblem(definition, task))
+    ),
     ...contentItems.flatMap((item) =>
       named(contentPart(item), contentProblem(definition, item, facts))
     ),
@@ -80,7 +83,7 @@ function stageProblem(stages: Stage[], stage: Stage): Problem | null {
   return onSameDay.length > 1 ? 'stagesShareDay' : null;
 }
 
-function taskProblem(definition: PathwayDefinition, task: TaskTemplate): Problem | null {
+function placeProblem(definition: PathwayDefinition, task: TaskTemplate): Problem | null {
   if (!hasStage(definition, task.stageId)) return 'stageRemoved';
   if (task.dayTo < task.dayFrom) return 'lastDayBeforeFirst';
   if (isBeforeStage(definition, task.stageId, task.dayTo)) return 'daysBeforeStage';

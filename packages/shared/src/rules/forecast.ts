@@ -3,13 +3,16 @@ import type { Task } from '../contracts/tasks';
 import type { Day, DaySpan } from '../contracts/today';
 import { pendingAssessments, type AnsweredTurns } from './assessmentTurns';
 import { buildTask } from './buildTask';
+import { revisionOf } from './ownChanges';
+import type { GivenTask, PlannedTask } from './plannedTask';
 import { stageDayOn, stageOn, type Schedule } from './stages';
-import { planTasks, type PlannedTask } from './taskPlan';
+import { planTasks } from './taskPlan';
 import type { PathwayVersion } from './versions';
+import type { Zone } from './zone';
 
 /** What the patient has already been given or has answered. */
 export interface History {
-  issuedOnceIds: string[];
+  givenTasks: GivenTask[];
   answered: AnsweredTurns;
 }
 
@@ -18,23 +21,29 @@ export function forecastDays(
   pathway: PathwayVersion,
   schedule: Schedule,
   spans: DaySpan[],
-  history: History
+  history: History,
+  zone: Zone
 ): Day[] {
   const dates = spans.map((span) => span.date);
-  const tasks = planTasks(pathway, schedule, dates, history.issuedOnceIds);
+  const tasks = planTasks(pathway, schedule, dates, history.givenTasks, zone);
   return spans.map((span) => ({
     stageDay: stageDayOn(schedule.startDate, span.date),
     stage: stageOn(pathway.stages, schedule, span.date),
-    tasks: tasks.filter((task) => task.dueDate === span.date).map((task) => dueTask(pathway, task)),
+    tasks: tasks
+      .filter((task) => task.dueDate === span.date)
+      .map((task) => dueTask(pathway, schedule, task)),
     assessments: pendingAssessments(pathway, schedule, span.date, history.answered),
     ...span,
   }));
 }
 
-function dueTask(pathway: PathwayVersion, task: PlannedTask): Task {
-  return buildTask(pathway, {
+function dueTask(pathway: PathwayVersion, schedule: Schedule, task: PlannedTask): Task {
+  return buildTask(pathway, schedule, {
     ...keyOfTask(task),
     versionId: pathway.versionId,
+    revision: revisionOf(schedule),
+    dueAt: task.dueAt,
+    needsCall: task.needsCall,
     state: 'due',
     notes: [],
     completedBy: null,

@@ -50,8 +50,8 @@ export function watchedBy(
   { assessments }: PathwayDefinition,
   watch: Watch
 ): { assessment?: Assessment; question?: Question } {
-  if (watch.kind !== 'score' && watch.kind !== 'answer') return {};
+  if (!('assessmentId' in watch)) return {};
   const assessment = assessments.find(({ id }) => id === watch.assessmentId);
-  if (watch.kind === 'score') return { assessment };
+  if (watch.kind !== 'answer') return { assessment };
   return { assessment, question: assessment?.questions.find(({ id }) => id === watch.questionId) };
 }

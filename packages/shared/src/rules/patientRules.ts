@@ -1,5 +1,10 @@
 import type { AlertRule } from '../contracts/alertRules';
+import type { PathwayDefinition } from '../contracts/pathways';
 import type { Comparison } from './breaches';
+import { withBuiltInLimits } from './builtInLimits';
+import { mayBeForPatient } from './patientOptions';
+import type { Schedule } from './stages';
+import { targetFor } from './targets';
 
 /** What staff set for one patient: a number or, for a question with choices, those that alert. */
 export type OwnThreshold = number | (Comparison & { optionIds: string[] });
@@ -7,8 +12,30 @@ export type OwnThreshold = number | (Comparison & { optionIds: string[] });
 /** By rule id. */
 export type PatientThresholds = Record<string, OwnThreshold>;
 
-export function rulesForPatient(rules: AlertRule[], thresholds: PatientThresholds): AlertRule[] {
-  return rules.map((rule) => withOwnThreshold(rule, thresholds[rule.id]));
+export type RulePathway = Pick<PathwayDefinition, 'alertRules' | 'targets'>;
+
+export interface RuledPatient {
+  schedule: Schedule;
+  thresholds: PatientThresholds;
+}
+
+/**
+ * Every rule that judges this patient: the pathway's that fit their options, and the built-in limits,
+ * each with their own threshold and target. A rule whose target nobody has set is left out.
+ */
+export function rulesForPatient(pathway: RulePathway, patient: RuledPatient): AlertRule[] {
+  const { schedule, thresholds } = patient;
+  return rulesInForce(pathway, schedule).flatMap((inForce) => {
+    const rule = withOwnThreshold(inForce, thresholds[inForce.id]);
+    if (rule.watch.kind !== 'target') return [rule];
+    const target = targetFor(pathway, schedule, rule.watch.field);
+    return target === null ? [] : [{ ...rule, target }];
+  });
+}
+
+/** The rules that apply to this patient, as everyone has them. */
+export function rulesInForce({ alertRules }: RulePathway, schedule: Schedule): AlertRule[] {
+  return withBuiltInLimits(alertRules.filter((rule) => mayBeForPatient(rule, schedule)));
 }
 
 export function withOwnThreshold(rule: AlertRule, own: OwnThreshold | undefined): AlertRule {

@@ -34,9 +34,14 @@ const pathway = {
   ],
 };
 
+function given(...ids) {
+  const dueDate = addDays(TODAY, -1);
+  return ids.map((templateId) => ({ templateId, dueDate, slot: 0, isSettled: true }));
+}
+
 function planOnDay(day, fields = {}) {
   const schedule = { startDate: addDays(TODAY, 1 - day), hold: null, isPaused: false };
-  return { schedule, issuedOnceIds: ['pack'], answered: {}, releasedIds: [], ...fields };
+  return { schedule, givenTasks: given('pack'), answered: {}, releasedIds: [], ...fields };
 }
 
 const idsOf = (items) => items.map(({ id }) => id);
@@ -65,7 +70,7 @@ function previewDelay(before, days) {
   const after = {
     ...before,
     schedule: { ...before.schedule, startDate },
-    issuedOnceIds: before.issuedOnceIds.filter(isKept),
+    givenTasks: before.givenTasks.filter(({ templateId }) => isKept(templateId)),
     releasedIds: before.releasedIds.filter(isKept),
   };
   return previewChange(pathway, before, after, TODAY);
@@ -91,13 +96,13 @@ it('Change of start date: work that is only put off is not said to stop', () => 
 });
 
 it('Change of start date: a small correction does not repeat a one-off after the start', () => {
-  const before = planOnDay(12, { issuedOnceIds: ['pack', 'dressing'] });
+  const before = planOnDay(12, { givenTasks: given('pack', 'dressing') });
 
   expect(idsOf(previewDelay(before, 1).starts)).not.toContain('dressing');
 });
 
 it('Change of start date: an earlier date names the preparation that it leaves no day for', () => {
-  const before = planOnDay(-5, { issuedOnceIds: [] });
+  const before = planOnDay(-5, { givenTasks: [] });
 
   expect(previewDelay(before, -6).passedOver).toMatchObject([{ title: 'pack' }]);
 });

@@ -1,13 +1,16 @@
 import type { PlanItem, PlanPreview } from '../contracts/planChanges';
 import type { TaskTemplate } from '../contracts/pathways';
+import { isSameTask } from '../contracts/taskKey';
 import { PLAN_DAYS } from '../contracts/today';
 import { pendingAssessments } from './assessmentTurns';
 import { addDays, datesFromTo, daysBetween } from './calendar';
 import { contentReleasedBy } from './contentRelease';
 import type { History } from './forecast';
+import { isForPatient } from './patientOptions';
 import type { PathwayVersion } from './versions';
 import { stageDayOn, stageOn, type Schedule } from './stages';
 import { passedOverTemplates, planTasks } from './taskPlan';
+import type { Zone } from './zone';
 
 const LONGEST_PREVIEW_DAYS = 365;
 
@@ -21,12 +24,16 @@ export interface PatientPlan extends History {
 export interface GivenItem extends Pick<PlanItem, 'id' | 'kind'> {
   /** When it was due, or released. */
   date: string;
+  /** It is 0 for all but a task. */
+  slot: number;
   /** False once a new start date asks for it again. */
   counts: boolean;
   /** The earlier start dates that it counted for. */
   formerStartDates: string[];
   /** A task that is neither settled nor missed, which a change may withdraw. */
   isDue: boolean;
+  /** A task that was done or skipped. */
+  isSettled: boolean;
 }
 
 /** `given` is oldest first. */
@@ -35,7 +42,12 @@ export function planOf(schedule: Schedule, given: GivenItem[]): PatientPlan {
     given.filter((item) => item.kind === kind && item.counts && !item.isDue);
   return {
     schedule,
-    issuedOnceIds: counted('task').map(({ id }) => id),
+    givenTasks: counted('task').map(({ id, date, slot, isSettled }) => ({
+      templateId: id,
+      dueDate: date,
+      slot,
+      isSettled,
+    })),
     answered: Object.fromEntries(counted('assessment').map(({ id, date }) => [id, date])),
     releasedIds: counted('content').map(({ id }) => id),
   };
@@ -46,13 +58,14 @@ export function previewChange(
   pathway: PathwayVersion,
   before: PatientPlan,
   after: PatientPlan,
-  today: string
+  today: string,
+  zone: Zone
 ): PlanPreview {
-  const oldWork = comingWork(pathway, before, today, PLAN_DAYS);
-  const newWork = comingWork(pathway, after, today, daysToPreview(before, after, today));
+  const oldWork = comingWork(pathway, before, today, PLAN_DAYS, zone);
+  const newWork = comingWork(pathway, after, today, daysToPreview(before, after, today), zone);
   const oldItems = [...oldWork, ...libraryItems(pathway, before, today)];
   const newItems = [...newWork, ...libraryItems(pathway, after, today)];
-  const allNewWork = comingWork(pathway, after, today, LONGEST_PREVIEW_DAYS);
+  const allNewWork = comingWork(pathway, after, today, LONGEST_PREVIEW_DAYS, zone);
   const alreadyPassedOver = passedOver(pathway, before, today);
 
   return {
@@ -67,7 +80,7 @@ export function previewChange(
       .filter((item) => item.date !== dateIn(oldItems, item))
       .sort((first, second) => daysBetween(second.date, first.date)),
     passedOver: passedOver(pathway, after, today)
-      .filter((template) => !alreadyPassedOver.includes(template))
+      .filter((template) => !alreadyPassedOver.some(({ id }) => id === template.id))
       .map(({ id, title }) => ({ templateId: id, title })),
   };
 }
@@ -81,13 +94,19 @@ function daysToPreview(before: PatientPlan, after: PatientPlan, today: string): 
 /** Each task and assessment once, on its first day. */
 function comingWork(
   pathway: PathwayVersion,
-  { schedule, issuedOnceIds, answered }: PatientPlan,
+  { schedule, givenTasks, answered }: PatientPlan,
   today: string,
-  days: number
+  days: number,
+  zone: Zone
 ): PlanItem[] {
   const items = new Map<string, PlanItem>();
-  for (const date of datesFromTo(today, addDays(today, days))) {
-    for (const { template } of planTasks(pathway, schedule, [date], issuedOnceIds)) {
+  const dates = datesFromTo(today, addDays(today, days));
+  // A one-off task that was settled today is not coming, though it stays in today's plan.
+  const tasks = planTasks(pathway, schedule, dates, givenTasks, zone).filter(
+    (task) => !givenTasks.some((given) => isSameTask(given, task))
+  );
+  for (const date of dates) {
+    for (const { template } of tasks.filter(({ dueDate }) => dueDate === date)) {
       const { id, title } = template;
       if (!items.has(id)) items.set(id, { id, kind: 'task', title, date });
     }
@@ -106,12 +125,13 @@ function comingWork(
 function libraryItems(pathway: PathwayVersion, plan: PatientPlan, today: string): PlanItem[] {
   const due = contentReleasedBy(pathway, plan.schedule, today);
   return pathway.contentItems
+    .filter((item) => isForPatient(item, plan.schedule))
     .filter((item) => due.includes(item) || plan.releasedIds.includes(item.id))
     .map(({ id, title }) => ({ id, kind: 'content', title, date: today }));
 }
 
 function passedOver(pathway: PathwayVersion, plan: PatientPlan, today: string): TaskTemplate[] {
-  return passedOverTemplates(pathway, plan.schedule, today, plan.issuedOnceIds);
+  return passedOverTemplates(pathway, plan.schedule, today, plan.givenTasks);
 }
 
 function dateIn(items: PlanItem[], { id }: PlanItem): string | undefined {

@@ -35,7 +35,19 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
       // A value outside the limits is never stored, and so is never judged.
       return reachProblem(rule, fieldOf(rule.watch.field));
     case 'rise':
-      return riseProblem(rule, rule.watch.field);
+      return differenceProblem(rule, rule.watch.field);
+    case 'target': {
+      const { field } = rule.watch;
+      const isAsked = definition.targets?.some((target) => target.field === field);
+      return isAsked ? differenceProblem(rule, field) : 'ruleTargetRemoved';
+    }
+    case 'task': {
+      const { templateId } = rule.watch;
+      const isListed = definition.taskTemplates.some(({ id }) => id === templateId);
+      return isListed ? null : 'ruleTaskRemoved';
+    }
+    case 'unanswered':
+      return assessment ? null : 'ruleAssessmentRemoved';
   }
 }
 
@@ -45,7 +57,7 @@ function choicesProblem(optionIds: string[], question: Question): Problem | null
   return optionIds.every((id) => offeredIds.includes(id)) ? null : 'ruleChoiceRemoved';
 }
 
-function riseProblem(rule: AlertRule, field: ReadingField): Problem | null {
+function differenceProblem(rule: AlertRule, field: ReadingField): Problem | null {
   const { min, max } = fieldOf(field);
   return Math.abs(rule.threshold) < max - min ? null : 'ruleOutOfReach';
 }

@@ -1,12 +1,17 @@
+import type { OwnChange } from '../contracts/ownChanges';
 import type { Stage } from '../contracts/pathways';
 import { addDays, daysBetween } from './calendar';
 
 /** Where one patient stands on their pathway. */
 export interface Schedule {
   startDate: string;
+  /** The procedure's time, on the start date. */
+  startTime?: string | null;
   /** Set while staff hold the patient in a stage that they moved them to. */
   hold: { stageId: string; since: string } | null;
   isPaused: boolean;
+  /** What staff have decided for this patient alone, oldest first. */
+  ownChanges?: OwnChange[];
 }
 
 export function stageDayOn(startDate: string, date: string): number {

@@ -1,63 +1,88 @@
-import type { PathwayDefinition, Stage, TaskTemplate } from '../contracts/pathways';
-import type { TaskKey } from '../contracts/taskKey';
-import { isWeekday } from './calendar';
-import { reachedDay, runningDay, stageDayOn, type Schedule } from './stages';
+import type { TaskTemplate } from '../contracts/pathways';
+import { addDays } from './calendar';
+import {
+  amendedOn,
+  isStoppedOn,
+  ownDatesOf,
+  templatesFor,
+  type TaskPathway,
+} from './patientTemplates';
+import type { GivenTask, PlannedTask } from './plannedTask';
+import { countsFromProcedure, planFromProcedure } from './procedureTasks';
+import { reachedDay, stageDayOn, type Schedule } from './stages';
+import { fallsOn, templateDay } from './taskDays';
+import type { Zone } from './zone';
 
-type TaskPathway = Pick<PathwayDefinition, 'stages' | 'taskTemplates'>;
-
-export interface PlannedTask extends TaskKey {
-  template: TaskTemplate;
-}
-
-/** `issuedOnceIds` are the one-off templates that the patient was given before these dates. */
+/** Every task that is due on these dates, which follow one another. */
 export function planTasks(
-  { stages, taskTemplates }: TaskPathway,
+  pathway: TaskPathway,
   schedule: Schedule,
   dates: string[],
-  issuedOnceIds: string[]
+  given: GivenTask[],
+  zone: Zone
 ): PlannedTask[] {
-  if (schedule.isPaused) return [];
-  return taskTemplates.flatMap((template) => {
-    const tasks = dates
-      .filter((date) => fallsOn(stages, schedule, template, date))
-      .map((dueDate) => ({ templateId: template.id, dueDate, template }));
-    if (template.frequency !== 'once') return tasks;
-    return issuedOnceIds.includes(template.id) ? [] : tasks.slice(0, 1);
+  const [firstDate] = dates;
+  if (schedule.isPaused || !firstDate) return [];
+  const givenBefore = given.filter(({ dueDate }) => dueDate < firstDate);
+
+  return templatesFor(pathway, schedule).flatMap((template) => {
+    const { frequency } = template;
+    if (frequency === 'as_needed') return [];
+    if (countsFromProcedure(template)) {
+      return planFromProcedure(template, schedule, dates, given, zone);
+    }
+    if (frequency === 'once' && wasGiven(template, schedule, givenBefore)) return [];
+    return dates
+      .filter((date) => fallsOn(pathway.stages, schedule, template, date))
+      .slice(0, frequency === 'once' ? 1 : undefined)
+      .flatMap((date) => atItsTimes(amendedOn(template, schedule, date), date, zone));
   });
 }
 
 /** One-off tasks that were never issued, and that the plan as it stands has no day left for. */
 export function passedOverTemplates(
-  { stages, taskTemplates }: TaskPathway,
+  pathway: TaskPathway,
   schedule: Schedule,
   today: string,
-  issuedOnceIds: string[]
+  given: GivenTask[]
 ): TaskTemplate[] {
-  return taskTemplates.filter((template) => {
-    if (template.frequency !== 'once' || issuedOnceIds.includes(template.id)) return false;
+  const { stages } = pathway;
+  return templatesFor(pathway, schedule).filter((template) => {
+    if (template.frequency !== 'once' || wasGiven(template, schedule, given)) return false;
+    if (isStoppedOn(template.id, schedule, addDays(schedule.startDate, template.dayFrom - 1))) {
+      return false;
+    }
+    if (countsFromProcedure(template)) {
+      return stageDayOn(schedule.startDate, today) > Math.max(template.dayTo, 1);
+    }
     const day = templateDay(stages, schedule, template, today);
     if (day !== null) return day > template.dayTo;
     return reachedDay(stages, schedule, template.stageId, today) !== null;
   });
 }
 
-function fallsOn(
-  stages: Stage[],
-  schedule: Schedule,
-  template: TaskTemplate,
-  date: string
-): boolean {
-  const day = templateDay(stages, schedule, template, date);
-  if (day === null || day < template.dayFrom || day > template.dayTo) return false;
-  return template.frequency !== 'weekdays' || isWeekday(date);
+/** The slots that the template's tasks can have. */
+export function slotsOf(template: TaskTemplate): number[] {
+  if (template.frequency === 'as_needed') return [];
+  const slotted = countsFromProcedure(template) ? template.offsets : template.times;
+  return slotted?.length ? slotted.map(({ slot }) => slot) : [0];
 }
 
-function templateDay(
-  stages: Stage[],
-  schedule: Schedule,
-  template: TaskTemplate,
-  date: string
-): number | null {
-  if (template.keepsDates) return stageDayOn(schedule.startDate, date);
-  return runningDay(stages, schedule, template.stageId, date);
+/** New dates that staff set for the patient ask for a one-off task again. */
+function wasGiven({ id }: TaskTemplate, schedule: Schedule, given: GivenTask[]): boolean {
+  const countsFrom = ownDatesOf(id, schedule)?.from ?? '';
+  return given.some(({ templateId, dueDate }) => templateId === id && dueDate >= countsFrom);
+}
+
+function atItsTimes(template: TaskTemplate, dueDate: string, zone: Zone): PlannedTask[] {
+  const { id: templateId, times = [] } = template;
+  const task = { templateId, dueDate, template, needsCall: false };
+  if (times.length === 0) return [{ ...task, slot: 0, dueAt: null }];
+  return [...times]
+    .sort((first, second) => first.at.localeCompare(second.at))
+    .map(({ slot, at }) => ({
+      ...task,
+      slot,
+      dueAt: new Date(zone.instantAt(dueDate, at)).toISOString(),
+    }));
 }

@@ -8,6 +8,7 @@ import { measurementProblems } from './problems/measurements';
 import { pathwayProblems } from './problems/pathways';
 import { providerProblems } from './problems/provider';
 import { questionnaireImportProblems } from './problems/questionnaireImport';
+import { taskProblems } from './problems/tasks';
 
 const problems = {
   ...commonProblems,
@@ -16,6 +17,7 @@ const problems = {
   ...pathwayProblems,
   ...providerProblems,
   ...questionnaireImportProblems,
+  ...taskProblems,
 };
 const problemsByName = new Map<string, Translated>(Object.entries(problems));
 

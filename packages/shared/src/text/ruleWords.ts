@@ -7,8 +7,8 @@ import type { Language, Translated } from './language';
 import type { Reader } from './reader';
 
 const en = {
-  operator: { gt: 'above', lt: 'below', eq: 'exactly' },
-  riseBy: { gt: 'more than', lt: 'less than', eq: 'exactly' },
+  operator: { gt: 'above', gte: 'at least', lt: 'below', lte: 'at most', eq: 'exactly' },
+  riseBy: { gt: 'more than', gte: 'at least', lt: 'less than', lte: 'at most', eq: 'exactly' },
   is: (topic: string, comparison: string): string => `${topic} is ${comparison}`,
   score: (assessment: string): string => `The score for “${assessment}”`,
   answer: (question: string): string => `The answer to “${question}”`,
@@ -20,6 +20,13 @@ const en = {
   rise: (field: string, days: string): string => `${field}: rise within ${days}`,
   rises: (field: string, by: string, days: string): string =>
     `${field} rises by ${by} within ${days}`,
+  fromTarget: {
+    up: (field: string): string => `${field}: distance above the target`,
+    down: (field: string): string => `${field}: distance below the target`,
+  },
+  notDone: (task: string): string => `“${task}” skipped or missed`,
+  unanswered: (assessment: string): string => `“${assessment}” unanswered`,
+  inARow: (count: number): string => (count === 1 ? 'once' : `${count} times in a row`),
   nothingLogged: (type: string): string => `${type}: nothing logged`,
   lasting: (topic: string, days: string): string => `${topic} for ${days}`,
   outOfRange: (type: string): string => `${type}: a reading outside the limits was reported`,
@@ -27,8 +34,14 @@ const en = {
 };
 
 const es: typeof en = {
-  operator: { gt: 'mayor que', lt: 'menor que', eq: 'exactamente' },
-  riseBy: { gt: 'más de', lt: 'menos de', eq: 'exactamente' },
+  operator: {
+    gt: 'mayor que',
+    gte: 'al menos',
+    lt: 'menor que',
+    lte: 'como máximo',
+    eq: 'exactamente',
+  },
+  riseBy: { gt: 'más de', gte: 'al menos', lt: 'menos de', lte: 'como máximo', eq: 'exactamente' },
   is: (topic, comparison) => `${topic} es ${comparison}`,
   score: (assessment) => `La puntuación de «${assessment}»`,
   answer: (question) => `La respuesta a «${question}»`,
@@ -39,6 +52,13 @@ const es: typeof en = {
   adherenceIs: (comparison) => `La adherencia es ${comparison}`,
   rise: (field, days) => `${field}: subida en ${days}`,
   rises: (field, by, days) => `${field} sube ${by} en ${days}`,
+  fromTarget: {
+    up: (field) => `${field}: distancia por encima del objetivo`,
+    down: (field) => `${field}: distancia por debajo del objetivo`,
+  },
+  notDone: (task) => `«${task}» omitida o sin hacer`,
+  unanswered: (assessment) => `«${assessment}» sin responder`,
+  inARow: (count) => (count === 1 ? 'una vez' : `${count} veces seguidas`),
   nothingLogged: (type) => `${type}: sin registros`,
   lasting: (topic, days) => `${topic} durante ${days}`,
   outOfRange: (type) => `${type}: se avisó de una medición fuera de los límites`,
@@ -70,6 +90,7 @@ export function describeRule({ rule, subject, choices }: NamedRule, reader: Read
       return words.is(choices ? words.points(topic) : words.answer(topic), comparison);
     case 'score':
     case 'reading':
+    case 'target':
       return words.is(topic, comparison);
     case 'adherence':
       return words.adherenceIs(comparison);
@@ -77,6 +98,10 @@ export function describeRule({ rule, subject, choices }: NamedRule, reader: Read
       const field = readingWords[reader.language].field[watch.field];
       return words.rises(field, `${words.riseBy[operator]} ${threshold}`, words.days(watch.days));
     }
+    case 'task':
+      return `${topic} ${words.riseBy[operator]} ${threshold}`;
+    case 'unanswered':
+      return words.lasting(topic, `${words.riseBy[operator]} ${threshold}`);
     case 'no_reading':
       return words.lasting(topic, threshold);
     case 'out_of_range':
@@ -100,6 +125,12 @@ export function describeTopic({ rule: { watch }, subject }: NamedRule, reader: R
       return field[watch.field];
     case 'rise':
       return words.rise(field[watch.field], words.days(watch.days));
+    case 'target':
+      return words.fromTarget[watch.direction](field[watch.field]);
+    case 'task':
+      return words.notDone(subject ?? '');
+    case 'unanswered':
+      return words.unanswered(subject ?? '');
     case 'no_reading':
       return words.nothingLogged(type[watch.type]);
     case 'out_of_range':
@@ -124,7 +155,11 @@ export function describeAmount(watch: Watch, value: number, reader: Reader): str
       return reader.percent(value);
     case 'reading':
     case 'rise':
+    case 'target':
       return reader.withUnit(watch.field, value, watch.kind);
+    case 'task':
+      return ruleWords[reader.language].inARow(value);
+    case 'unanswered':
     case 'no_reading':
       return ruleWords[reader.language].days(value);
     case 'out_of_range':

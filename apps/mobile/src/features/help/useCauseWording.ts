@@ -19,8 +19,10 @@ export function useCauseWording(): (advice: StandingAdvice) => string {
     switch (watch.kind) {
       case 'score':
       case 'answer':
+      case 'unanswered':
         return t('advice.cause.answers');
       case 'adherence':
+      case 'task':
         return t('advice.cause.tasks');
       case 'reading':
       case 'rise':
@@ -28,6 +30,8 @@ export function useCauseWording(): (advice: StandingAdvice) => string {
           type: nameOf(watch.field),
           amount: amounts.withUnit(watch.field, value ?? 0, watch.kind),
         });
+      case 'target':
+        return nameOf(watch.field);
       case 'no_reading':
       case 'out_of_range':
         return t(`advice.cause.${watch.kind}`, { type: t(`readings.type.${watch.type}`) });

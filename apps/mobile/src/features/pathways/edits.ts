@@ -49,20 +49,22 @@ export function editDefinition(
 
 export function saveItem<List extends ListName>(
   list: List,
-  item: PathwayDefinition[List][number]
+  item: NonNullable<PathwayDefinition[List]>[number]
 ): Edit {
   return editDefinition((definition) => ({
-    [list]: including<Identified>(definition[list], item),
+    [list]: including<Identified>(definition[list] ?? [], item),
   }));
 }
 
 export function removeItem(list: ListName, id: string): Edit {
-  return editDefinition((definition) => ({ [list]: without<Identified>(definition[list], id) }));
+  return editDefinition((definition) => ({
+    [list]: without<Identified>(definition[list] ?? [], id),
+  }));
 }
 
 export function swapItems(list: ListName, oneId: string, otherId: string): Edit {
   return editDefinition((definition) => ({
-    [list]: swapped<Identified>(definition[list], oneId, otherId),
+    [list]: swapped<Identified>(definition[list] ?? [], oneId, otherId),
   }));
 }
 

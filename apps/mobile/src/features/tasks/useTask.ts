@@ -26,7 +26,8 @@ export function useTask(fromServer: Task, askedAt: number): LiveTask {
         .filter((record) => isSameTask(fromServer, record))
     )
   );
-  const target = { enrolmentId, ...keyOfTask(fromServer), versionId: fromServer.versionId };
+  const { versionId, revision } = fromServer;
+  const target = { enrolmentId, ...keyOfTask(fromServer), versionId, revision };
 
   return {
     task: records.reduce((task, record) => withRecord(task, record, user), fromServer),

@@ -1,11 +1,24 @@
 import { Module } from '@nestjs/common';
 import { EnrolmentsRepository } from './enrolments.repository';
 import { HistoryRepository } from './history.repository';
+import { OwnChangesRepository } from './ownChanges.repository';
 import { PlanChangesRepository } from './planChanges.repository';
 import { StandingsRepository } from './standings.repository';
 
 @Module({
-  providers: [EnrolmentsRepository, HistoryRepository, PlanChangesRepository, StandingsRepository],
-  exports: [EnrolmentsRepository, HistoryRepository, PlanChangesRepository, StandingsRepository],
+  providers: [
+    EnrolmentsRepository,
+    HistoryRepository,
+    OwnChangesRepository,
+    PlanChangesRepository,
+    StandingsRepository,
+  ],
+  exports: [
+    EnrolmentsRepository,
+    HistoryRepository,
+    OwnChangesRepository,
+    PlanChangesRepository,
+    StandingsRepository,
+  ],
 })
 export class EnrolmentsModule {}

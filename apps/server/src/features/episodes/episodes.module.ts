@@ -14,6 +14,8 @@ import { DischargeService } from './discharge/discharge.service';
 import { EnrolmentsController } from './enrolling/enrolments.controller';
 import { EnrolmentsService } from './enrolling/enrolments.service';
 import { MatchesRepository } from './enrolling/matches.repository';
+import { OwnChangesController } from './ownChanges/ownChanges.controller';
+import { OwnChangesService } from './ownChanges/ownChanges.service';
 import { AssignmentsController } from './patients/assignments.controller';
 import { AssignmentsService } from './patients/assignments.service';
 import { CorrectionsController } from './patients/corrections.controller';
@@ -48,6 +50,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     CorrectionsController,
     DischargeController,
     EnrolmentsController,
+    OwnChangesController,
     PatientsController,
     PlanChangesController,
     PlanNoticesController,
@@ -59,6 +62,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     DischargeService,
     EnrolmentsService,
     MatchesRepository,
+    OwnChangesService,
     PastWorkService,
     PatientsRepository,
     PatientsService,

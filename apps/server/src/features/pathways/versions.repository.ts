@@ -60,9 +60,11 @@ export class VersionsRepository {
     sameEditionIds: string[] = []
   ): Promise<string> {
     const { id } = await tx.one<{ id: string }>(
-      `insert into pathway_versions (pathway_id, name, treatment, published_at)
-       select id, name, treatment, $2 from pathways where id = $1 returning id`,
-      [pathwayId, now]
+      `insert into pathway_versions (pathway_id, name, treatment, published_at, document)
+       select id, name, treatment, $2,
+              $3::jsonb - '{stages,contentItems,taskTemplates,assessments,alertRules}'::text[]
+       from pathways where id = $1 returning id`,
+      [pathwayId, now, definition]
     );
     await tx.run(
       `with items as (
@@ -103,13 +105,13 @@ export class VersionsRepository {
     if (known) return known;
 
     const row = await db.first<{ pathwayId: string; publishedAt: string; json: string }>(
-      `select pathway_id as "pathwayId", published_at as "publishedAt", json_build_object(
+      `select pathway_id as "pathwayId", published_at as "publishedAt", (pathway_versions.document || jsonb_build_object(
          'stages', array(select document from stages where version_id = $1 order by start_day_offset),
          'contentItems', array(select document from content_items where version_id = $1 order by position),
          'taskTemplates', array(select document from task_templates where version_id = $1 order by position),
          'assessments', array(select document from assessments where version_id = $1 order by position),
          'alertRules', array(select document from alert_rules where version_id = $1 order by position)
-       )::text as json
+       ))::text as json
        from pathway_versions where id = $1`,
       [versionId]
     );

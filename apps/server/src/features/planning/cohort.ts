@@ -1,6 +1,7 @@
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { contentReleasedBy } from '@mendalong/shared/rules/contentRelease';
+import { isForPatient } from '@mendalong/shared/rules/patientOptions';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import type { Enrolment } from '#features/enrolments/enrolment';
 import type { Release } from './issuedWork.repository';
@@ -44,4 +45,13 @@ export function newReleases(cohort: Cohort): Release[] {
       .filter((item) => !earlier.includes(item))
       .map((item) => ({ enrolmentId, item }));
   });
+}
+
+/** Content that a patient's options leave out. It may have been released before they were changed. */
+export function contentForOthers(cohort: Cohort): Release[] {
+  return joined(cohort).flatMap(({ enrolmentId, schedule }) =>
+    cohort.pathway.contentItems
+      .filter((item) => !isForPatient(item, schedule))
+      .map((item) => ({ enrolmentId, item }))
+  );
 }

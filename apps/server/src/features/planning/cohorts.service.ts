@@ -1,6 +1,4 @@
-import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { stageOn } from '@mendalong/shared/rules/stages';
-import { planTasks, type PlannedTask } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import {
@@ -15,7 +13,15 @@ import { AdherenceService } from '#features/monitoring/adherence/adherence.servi
 import { MissingReadingsService } from '#features/monitoring/missingReadings/missingReadings.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { Clock } from '#services/clock';
-import { askedNothing, joined, newReleases, releasesSoFar, type Cohort } from './cohort';
+import {
+  askedNothing,
+  contentForOthers,
+  joined,
+  newReleases,
+  releasesSoFar,
+  type Cohort,
+} from './cohort';
+import { DueTasksService } from './dueTasks.service';
 import { IssuedWorkRepository } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';
 import { stagesChanged, stagesEntered } from './stageChanges';
@@ -26,6 +32,7 @@ export class CohortsService {
   constructor(
     private readonly clock: Clock,
     private readonly adherence: AdherenceService,
+    private readonly dueTasks: DueTasksService,
     private readonly enrolments: PlanningRepository,
     private readonly history: HistoryRepository,
     private readonly issuedWork: IssuedWorkRepository,
@@ -63,14 +70,13 @@ export class CohortsService {
   }
 
   async planAfresh(tx: Queryable, cohort: Cohort): Promise<void> {
-    const plannedThrough = addDays(cohort.today, -1);
-    const unplanned = cohort.enrolments.map((enrolment) => ({ ...enrolment, plannedThrough }));
-    const tasks = await this.tasksToIssue(tx, { ...cohort, enrolments: unplanned });
+    const tasks = await this.dueTasks.afterChange(tx, cohort);
     const isAddedLate = await this.enrolments.isAfterMidday(tx, cohort, this.clock.now());
 
-    await this.issuedWork.withdrawTasks(tx, idsOf(unplanned), cohort.today);
-    await this.issuedWork.issueTasks(tx, cohort.pathway.versionId, tasks, { isAddedLate });
+    await this.issuedWork.withdrawTasks(tx, idsOf(cohort.enrolments), cohort.today);
+    await this.issuedWork.issueTasks(tx, tasks, { isAddedLate });
     await this.issuedWork.release(tx, releasesSoFar(cohort), cohort.today);
+    await this.issuedWork.withdrawContent(tx, contentForOthers(cohort));
     await this.markPlanned(tx, cohort, []);
 
     const latest = await this.history.latestAboutStage(tx, idsOf(joined(cohort)));
@@ -80,29 +86,16 @@ export class CohortsService {
   private async catchUp(tx: Queryable, cohort: Cohort): Promise<void> {
     const { pathway, today } = cohort;
     // Withdrawn first, so that a one-off task that was added late can be issued again today.
-    await this.issuedWork.withdrawLateTasks(tx, idsOf(cohort.enrolments));
-    const tasks = await this.tasksToIssue(tx, cohort);
-    await this.issuedWork.issueTasks(tx, pathway.versionId, tasks, { isAddedLate: false });
+    await this.issuedWork.withdrawExcused(tx, idsOf(cohort.enrolments));
+    const tasks = await this.dueTasks.ofNewDays(tx, cohort);
+    await this.issuedWork.issueTasks(tx, tasks, { isAddedLate: false });
     await this.standings.restartSilentDays(tx, idsOf(askedNothing(cohort, tasks)), today);
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), today);
     await this.issuedWork.release(tx, newReleases(cohort), today);
-    const adherence = await this.adherence.judge(tx, joined(cohort), pathway.alertRules, today);
+    const adherence = await this.adherence.judge(tx, joined(cohort), pathway, today);
     await this.markPlanned(tx, cohort, adherence);
     await this.history.recordScheduled(tx, stagesEntered(cohort));
-    await this.missingReadings.judge(tx, joined(cohort), pathway.alertRules, today);
-  }
-
-  private async tasksToIssue(
-    tx: Queryable,
-    cohort: Cohort
-  ): Promise<(PlannedTask & { enrolmentId: string })[]> {
-    const { pathway, today } = cohort;
-    const issuedOnce = await this.issuedWork.issuedOnceBefore(tx, idsOf(cohort.enrolments), today);
-    return joined(cohort).flatMap(({ enrolmentId, schedule, plannedThrough }) => {
-      const dates = datesFromTo(addDays(plannedThrough, 1), today);
-      const planned = planTasks(pathway, schedule, dates, issuedOnce.get(enrolmentId) ?? []);
-      return planned.map((task) => ({ enrolmentId, ...task }));
-    });
+    await this.missingReadings.judge(tx, joined(cohort), pathway, today);
   }
 
   private async markPlanned(

@@ -1,4 +1,5 @@
 import type { TaskKey } from '@mendalong/shared/contracts/taskKey';
+import { idsOnCalendar } from '@mendalong/shared/rules/patientTemplates';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Enrolment } from '#features/enrolments/enrolment';
@@ -8,10 +9,11 @@ export interface CrossedMiss extends TaskKey {
   isReturning: boolean;
 }
 
-// A task that the new date would have asked for on the same day is left as it is.
+// A task that the new date would have asked for on the same day is left as it is, and so is one that
+// staff gave dates of its own.
 const CROSSED = `
   enrolment_id = $1 and due_date >= least($2::date, $3::date) and due_date < greatest($2, $3)
-  and due_date < $4
+  and due_date < $4 and template_id <> all($5)
   and (is_for_other_date or not is_withdrawn and not exists (
     select from task_templates
     where (version_id, id) = (task.version_id, task.template_id)
@@ -27,10 +29,11 @@ export class CrossedTasksRepository {
   /** Oldest first. */
   misses(db: Queryable, enrolment: Enrolment, startDate: string): Promise<CrossedMiss[]> {
     return db.rows(
-      `select template_id as "templateId", due_date as "dueDate", is_for_other_date as "isReturning"
+      `select template_id as "templateId", due_date as "dueDate", slot,
+              is_for_other_date as "isReturning"
        from task_instances task where ${CROSSED} and state in ('due', 'missed')
        order by due_date`,
-      [enrolment.enrolmentId, enrolment.schedule.startDate, startDate, enrolment.today]
+      parametersFor(enrolment, startDate)
     );
   }
 
@@ -42,7 +45,11 @@ export class CrossedTasksRepository {
            is_withdrawn = not is_for_other_date,
            state = case state when 'missed' then 'due' when 'due' then 'missed' else state end
        where ${CROSSED}`,
-      [enrolment.enrolmentId, enrolment.schedule.startDate, startDate, enrolment.today]
+      parametersFor(enrolment, startDate)
     );
   }
+}
+
+function parametersFor({ enrolmentId, schedule, today }: Enrolment, startDate: string): unknown[] {
+  return [enrolmentId, schedule.startDate, startDate, today, idsOnCalendar(schedule)];
 }

@@ -12,17 +12,18 @@ export class GivenWorkRepository {
    */
   list(db: Queryable, enrolmentId: string): Promise<GivenItem[]> {
     return db.rows(
-      `select 'task' as kind, template.id, due_date as date, is_only_turn as counts,
-              state = 'due' as "isDue",
+      `select 'task' as kind, template_id as id, due_date as date, slot, is_only_turn as counts,
+              state = 'due' as "isDue", state in ('done', 'skipped') as "isSettled",
               to_json(coalesce(
                 former_start_dates,
                 array(select due_date - (document -> 'dayFrom')::integer + 1 where not is_only_turn)
               )) as "formerStartDates"
        from task_instances task
-       join task_templates template on (template.version_id, template.id) = (task.version_id, template_id)
+       left join task_templates template
+         on (template.version_id, template.id) = (task.version_id, template_id)
        where enrolment_id = $1 and (is_only_turn or document ->> 'frequency' = 'once')
        union all
-       select 'assessment', assessment.id, due_date, closes_turn, false,
+       select 'assessment', assessment.id, due_date, 0, closes_turn, false, false,
               to_json(coalesce(
                 former_start_dates,
                 array(select due_date - (document -> 'dueDayOffset')::integer + 1 where not closes_turn)
@@ -31,7 +32,7 @@ export class GivenWorkRepository {
        join assessments assessment on (assessment.version_id, assessment.id) = (response.version_id, assessment_id)
        where enrolment_id = $1
        union all
-       select 'content', content_item_id, released_on, not is_withdrawn, false,
+       select 'content', content_item_id, released_on, 0, not is_withdrawn, false, false,
               to_json(coalesce(former_start_dates, '{}'))
        from content_releases where enrolment_id = $1
        order by date`,

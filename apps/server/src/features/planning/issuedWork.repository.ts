@@ -1,59 +1,89 @@
 import type { ContentItem } from '@mendalong/shared/contracts/pathways';
-import type { PlannedTask } from '@mendalong/shared/rules/taskPlan';
+import type { GivenTask, PlannedTask } from '@mendalong/shared/rules/plannedTask';
+import type { IssuedTask } from '@mendalong/shared/rules/restOfToday';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
-export interface Release {
+interface OfEnrolment {
   enrolmentId: string;
+}
+
+export interface TaskToIssue extends PlannedTask, OfEnrolment {
+  versionId: string;
+  revision: number;
+}
+
+export interface Release extends OfEnrolment {
   item: ContentItem;
 }
 
 /** The tasks and content that planning hands to patients, many enrolments to a statement. */
 @Injectable()
 export class IssuedWorkRepository {
-  /** The ids of the one-off templates already given, by enrolment. */
-  async issuedOnceBefore(
+  /** The one-off tasks that each patient has been asked for, by enrolment. */
+  givenTasks(db: Queryable, enrolmentIds: string[]): Promise<Map<string, GivenTask[]>> {
+    return byEnrolment(
+      db.rows<GivenTask & OfEnrolment>(
+        `select enrolment_id as "enrolmentId", template_id as "templateId", due_date as "dueDate", slot,
+                state in ('done', 'skipped') as "isSettled"
+         from task_instances
+         where enrolment_id = any($1) and is_only_turn
+           and not (state = 'due' and (is_withdrawn or needs_call))`,
+        [enrolmentIds]
+      )
+    );
+  }
+
+  /** The tasks that each patient sees on a date, by enrolment. */
+  issuedOn(
     db: Queryable,
     enrolmentIds: string[],
     date: string
-  ): Promise<Map<string, string[]>> {
-    const rows = await db.rows<{ enrolmentId: string; templateIds: string[] }>(
-      `select enrolment_id as "enrolmentId", array_agg(template_id) as "templateIds"
-       from task_instances
-       where enrolment_id = any($1) and is_only_turn and due_date < $2
-         and not (is_withdrawn and state = 'due')
-       group by enrolment_id`,
-      [enrolmentIds, date]
+  ): Promise<Map<string, IssuedTask[]>> {
+    return byEnrolment(
+      db.rows<IssuedTask & OfEnrolment>(
+        `select enrolment_id as "enrolmentId", template_id as "templateId", due_date as "dueDate", slot,
+                version_id as "versionId", state, due_at as "dueAt", needs_call as "needsCall"
+         from task_instances
+         where enrolment_id = any($1) and due_date = $2 and not (state = 'due' and is_withdrawn)`,
+        [enrolmentIds, date]
+      )
     );
-    return new Map(rows.map((row) => [row.enrolmentId, row.templateIds]));
   }
 
   /**
-   * A task that exists already is put back in the plan, with the new wording if it is still due. It
-   * does not count as added late if it was in the plan before midday.
+   * A task that exists already is put back in the plan, with the new wording and time if it is still
+   * due. It does not count as added late if it was in the plan before midday.
    */
   async issueTasks(
     tx: Queryable,
-    versionId: string,
-    tasks: (PlannedTask & { enrolmentId: string })[],
+    tasks: TaskToIssue[],
     { isAddedLate }: { isAddedLate: boolean }
   ): Promise<void> {
     await tx.run(
-      `insert into task_instances as task (version_id, is_added_late, enrolment_id, due_date,
-                                           template_id, is_only_turn)
-       select $1, $6, * from unnest($2::uuid[], $3::date[], $4::uuid[], $5::boolean[])
-       on conflict (enrolment_id, due_date, template_id) do update
-       set is_withdrawn = false,
-           is_added_late = task.is_added_late and excluded.is_added_late,
-           is_only_turn = excluded.is_only_turn,
-           version_id = case task.state when 'due' then excluded.version_id else task.version_id end`,
+      `insert into task_instances as task (is_added_late, enrolment_id, due_date, template_id, slot,
+                                           version_id, revision, due_at, needs_call, is_only_turn)
+       select $1, * from unnest($2::uuid[], $3::date[], $4::uuid[], $5::integer[], $6::uuid[],
+                                $7::integer[], $8::timestamptz[], $9::boolean[], $10::boolean[])
+       on conflict (enrolment_id, due_date, template_id, slot) do update
+         set is_withdrawn = false,
+             is_added_late = task.is_added_late and excluded.is_added_late,
+             is_only_turn = excluded.is_only_turn,
+             version_id = case task.state when 'due' then excluded.version_id else task.version_id end,
+             revision = case task.state when 'due' then excluded.revision else task.revision end,
+             due_at = case task.state when 'due' then excluded.due_at else task.due_at end,
+             needs_call = case task.state when 'due' then excluded.needs_call else task.needs_call end`,
       [
-        versionId,
+        isAddedLate,
         tasks.map((task) => task.enrolmentId),
         tasks.map((task) => task.dueDate),
         tasks.map((task) => task.templateId),
+        tasks.map((task) => task.slot),
+        tasks.map((task) => task.versionId),
+        tasks.map((task) => task.revision),
+        tasks.map((task) => task.dueAt),
+        tasks.map((task) => task.needsCall),
         tasks.map((task) => task.template.frequency === 'once'),
-        isAddedLate,
       ]
     );
   }
@@ -67,13 +97,16 @@ export class IssuedWorkRepository {
     );
   }
 
-  /** A finished task stays visible. It is flagged too, so that a later undo is not a miss. */
-  async withdrawLateTasks(tx: Queryable, enrolmentIds: string[]): Promise<void> {
+  /**
+   * Withdraws the past tasks that must not count as missed: those added late, and those that said to
+   * call. A finished task stays visible. It is flagged too, so that a later undo is not a miss.
+   */
+  async withdrawExcused(tx: Queryable, enrolmentIds: string[]): Promise<void> {
     await tx.run(
       `update task_instances task set is_withdrawn = true
        from enrolments enrolment
        where enrolment.id = any($1) and task.enrolment_id = enrolment.id
-         and task.due_date = enrolment.planned_through and task.is_added_late`,
+         and task.due_date = enrolment.planned_through and (task.is_added_late or task.needs_call)`,
       [enrolmentIds]
     );
   }
@@ -105,6 +138,15 @@ export class IssuedWorkRepository {
     );
   }
 
+  async withdrawContent(tx: Queryable, releases: Release[]): Promise<void> {
+    if (releases.length === 0) return;
+    await tx.run(
+      `update content_releases set is_withdrawn = true
+       where (enrolment_id, content_item_id) in (select * from unnest($1::uuid[], $2::uuid[]))`,
+      [releases.map((release) => release.enrolmentId), releases.map((release) => release.item.id)]
+    );
+  }
+
   /** Stores whether any question about the item is still unanswered. */
   async recountQuestions(tx: Queryable, enrolmentId: string, itemId: string): Promise<void> {
     await tx.run(
@@ -116,4 +158,14 @@ export class IssuedWorkRepository {
       [enrolmentId, itemId]
     );
   }
+}
+
+async function byEnrolment<Row extends OfEnrolment>(
+  rows: Promise<Row[]>
+): Promise<Map<string, Row[]>> {
+  const grouped = new Map<string, Row[]>();
+  for (const row of await rows) {
+    grouped.set(row.enrolmentId, [...(grouped.get(row.enrolmentId) ?? []), row]);
+  }
+  return grouped;
 }

@@ -6,6 +6,7 @@ import { PathwaysModule } from '#features/pathways/pathways.module';
 import { EVERY_MINUTE, JobRunner } from '#jobs/jobRunner';
 import { CohortsService } from './cohorts.service';
 import { CrossedTasksRepository } from './crossedTasks.repository';
+import { DueTasksService } from './dueTasks.service';
 import { GivenWorkRepository } from './givenWork.repository';
 import { IssuedWorkRepository } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';
@@ -18,6 +19,7 @@ import { TasksRepository } from './tasks.repository';
   providers: [
     CohortsService,
     CrossedTasksRepository,
+    DueTasksService,
     GivenWorkRepository,
     IssuedWorkRepository,
     PlanningJobsService,

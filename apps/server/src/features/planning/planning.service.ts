@@ -68,6 +68,11 @@ export class PlanningService {
     await this.standings.markPlanChanged(tx, [enrolmentId]);
   }
 
+  /** Plans today again after a tick or an undo, which may have freed a task to follow the latest plan. */
+  async refit(tx: Queryable, enrolment: Enrolment): Promise<void> {
+    await this.cohorts.planAfresh(tx, await this.cohorts.cohortOf(tx, enrolment, [enrolment]));
+  }
+
   private async get(tx: Queryable, enrolmentId: string): Promise<Enrolment> {
     const [enrolment] = await this.enrolments.list(tx, [enrolmentId], this.clock.now());
     if (!enrolment) throw new Error('The enrolment is gone');

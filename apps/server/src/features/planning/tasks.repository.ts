@@ -1,57 +1,72 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import type { Task, TaskChange, TaskRecord } from '@mendalong/shared/contracts/tasks';
-import { buildTask, type TaskInstance } from '@mendalong/shared/rules/buildTask';
+import { buildTask, templateAsIssued, type TaskInstance } from '@mendalong/shared/rules/buildTask';
+import { revisionOf } from '@mendalong/shared/rules/ownChanges';
 import { stageDayOn } from '@mendalong/shared/rules/stages';
-import { itemOf } from '@mendalong/shared/rules/versions';
+import { slotsOf } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { Enrolment } from '#features/enrolments/enrolment';
 import { VersionsRepository } from '#features/pathways/versions.repository';
+import { zoneNamed } from '#services/zones';
+
+const IS_TASK = 'enrolment_id = $1 and due_date = $2 and template_id = $3 and slot = $4';
 
 @Injectable()
 export class TasksRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
-  async page(db: Queryable, enrolmentId: string, offset: number): Promise<Page<Task>> {
+  async page(db: Queryable, enrolment: Enrolment, offset: number): Promise<Page<Task>> {
     const rows = await db.rows<{ instance: TaskInstance }>(
       `select instance from visible_tasks where enrolment_id = $1
-       order by due_date desc, position limit $2 offset $3`,
-      [enrolmentId, PAGE_LIMIT, offset]
+       order by due_date desc, position, due_at, slot limit $2 offset $3`,
+      [enrolment.enrolmentId, PAGE_LIMIT, offset]
     );
     const instances = rows.map((row) => row.instance);
-    return toPage(await this.versions.buildEach(db, instances, buildTask), offset);
+    return toPage(await this.build(db, enrolment, instances), offset);
+  }
+
+  build(db: Queryable, { schedule }: Enrolment, instances: TaskInstance[]): Promise<Task[]> {
+    return this.versions.buildEach(db, instances, (version, instance) =>
+      buildTask(version, schedule, instance)
+    );
   }
 
   /** Undefined if the patient has no such task. */
-  async templateOf(db: Queryable, record: TaskChange): Promise<TaskTemplate | undefined> {
-    const task = await db.first<{ versionId: string }>(
-      `select version_id as "versionId" from task_instances
-       where enrolment_id = $1 and due_date = $2 and template_id = $3`,
-      [record.enrolmentId, record.dueDate, record.templateId]
+  async templateOf(
+    db: Queryable,
+    { schedule }: Enrolment,
+    record: TaskChange
+  ): Promise<TaskTemplate | undefined> {
+    const task = await db.first<{ versionId: string; revision: number }>(
+      `select version_id as "versionId", revision from task_instances where ${IS_TASK}`,
+      keyOf(record)
     );
     if (!task) return undefined;
-    const { taskTemplates } = await this.versions.get(db, task.versionId);
-    return itemOf(taskTemplates, record.templateId);
+    const version = await this.versions.get(db, task.versionId);
+    return templateAsIssued(version, schedule, { ...record, ...task });
   }
 
   /**
-   * Stores a task that a phone ticked on an older plan, unless it exists or is not from this
-   * pathway. A one-off task that was done before its days, as after a postponement, is asked for
-   * again.
+   * Stores a task that a phone ticked on an older plan, unless it exists or was never in a plan of
+   * this patient's. A one-off task that was done before its days, as after a postponement, is asked
+   * for again.
    */
   async addAsWithdrawn(tx: Queryable, enrolment: Enrolment, record: TaskChange): Promise<void> {
-    const version = await this.versions.findOnPathway(tx, enrolment.pathwayId, record.versionId);
-    const template = version?.taskTemplates.find(({ id }) => id === record.templateId);
+    const template = await this.templateAsShown(tx, enrolment, record);
     if (!template) return;
-
     const stageDay = stageDayOn(enrolment.schedule.startDate, record.dueDate);
     const isOnlyTurn = template.frequency === 'once' && stageDay >= template.dayFrom;
+    const time = template.times?.find(({ slot }) => slot === record.slot);
+    const dueAt =
+      time && new Date(zoneNamed(enrolment.timeZone).instantAt(record.dueDate, time.at));
     await tx.run(
-      `insert into task_instances (enrolment_id, due_date, template_id, version_id, is_only_turn, is_withdrawn)
-       values ($1, $2, $3, $4, $5, true) on conflict do nothing`,
-      [enrolment.enrolmentId, record.dueDate, record.templateId, record.versionId, isOnlyTurn]
+      `insert into task_instances (enrolment_id, due_date, template_id, slot, version_id, revision,
+                                   due_at, is_only_turn, is_withdrawn)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, true) on conflict do nothing`,
+      [...keyOf(record), record.versionId, record.revision ?? 0, dueAt, isOnlyTurn]
     );
   }
 
@@ -61,23 +76,45 @@ export class TasksRepository {
     record: TaskRecord,
     userId: string,
     today: string
-  ): Promise<void> {
+  ): Promise<boolean> {
     const isUndo = record.state === 'due';
-    await tx.run(
+    const changed = await tx.run(
       `update task_instances
-       set state = case when $4 = 'due' and due_date < $7 and not is_withdrawn then 'missed' else $4 end,
-           completed_by = $5, changed_at = $6
-       where enrolment_id = $1 and due_date = $2 and template_id = $3
-         and (changed_at is null or changed_at <= $6)`,
-      [
-        record.enrolmentId,
-        record.dueDate,
-        record.templateId,
-        record.state,
-        isUndo ? null : userId,
-        record.changedAt,
-        today,
-      ]
+       set state = case when $5 = 'due' and due_date < $8 and not is_withdrawn then 'missed' else $5 end,
+           completed_by = $6, changed_at = $7
+       where ${IS_TASK} and (changed_at is null or changed_at <= $7)`,
+      [...keyOf(record), record.state, isUndo ? null : userId, record.changedAt, today]
     );
+    return changed > 0;
   }
+
+  /** A phone with no signal still shows the dose from before a change, and that is what was taken. */
+  async keepWordingShown(tx: Queryable, enrolment: Enrolment, record: TaskRecord): Promise<void> {
+    const { state, revision, versionId } = record;
+    if (state === 'due' || revision === undefined || revision >= revisionOf(enrolment.schedule)) {
+      return;
+    }
+    if (!(await this.templateAsShown(tx, enrolment, record))) return;
+    await tx.run(`update task_instances set version_id = $5, revision = $6 where ${IS_TASK}`, [
+      ...keyOf(record),
+      versionId,
+      revision,
+    ]);
+  }
+
+  /** Undefined if the version and the revision that the phone names gave no such task. */
+  private async templateAsShown(
+    db: Queryable,
+    { pathwayId, schedule }: Enrolment,
+    record: TaskChange
+  ): Promise<TaskTemplate | undefined> {
+    const version = await this.versions.findOnPathway(db, pathwayId, record.versionId);
+    if (!version || (record.revision ?? 0) > revisionOf(schedule)) return undefined;
+    const template = templateAsIssued(version, schedule, record);
+    return template && slotsOf(template).includes(record.slot) ? template : undefined;
+  }
+}
+
+function keyOf({ enrolmentId, dueDate, templateId, slot }: TaskChange): unknown[] {
+  return [enrolmentId, dueDate, templateId, slot];
 }

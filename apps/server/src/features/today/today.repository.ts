@@ -23,7 +23,7 @@ export class TodayRepository {
               (select answered from answered_turns($1, $2)),
               (select breaches from advised_breaches($1)),
               (select archived_at from space_members where enrolment_id = $1 and role = 'patient') as "archivesAt",
-              (select coalesce(json_agg(instance order by position), '[]')
+              (select coalesce(json_agg(instance order by position, due_at, slot), '[]')
                from visible_tasks where enrolment_id = $1 and due_date = $3) as instances`,
       [space.enrolmentId, space.versionId, space.today, space.providerId]
     );

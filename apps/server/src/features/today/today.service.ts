@@ -1,7 +1,5 @@
 import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/today';
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
-import { buildTask } from '@mendalong/shared/rules/buildTask';
-import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
@@ -13,8 +11,10 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
+import { TasksRepository } from '#features/planning/tasks.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { zoneNamed } from '#services/zones';
 import { adviceFor } from './advice/adviceFor';
 import { TodayRepository } from './today.repository';
 
@@ -25,6 +25,7 @@ export class TodayService {
     private readonly days: TodayRepository,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly spaces: SpacesService,
+    private readonly tasks: TasksRepository,
     private readonly versions: VersionsRepository
   ) {}
 
@@ -35,7 +36,7 @@ export class TodayService {
       this.database,
       space
     );
-    const tasks = await this.versions.buildEach(this.database, instances, buildTask);
+    const tasks = await this.tasks.build(this.database, space, instances);
     const schedule = scheduleOf(space);
     return {
       enrolmentId: space.enrolmentId,
@@ -45,7 +46,7 @@ export class TodayService {
       isPaused: space.schedule.isPaused,
       archivesAt,
       adherencePct: space.adherencePct,
-      rules: rulesForPatient(withBuiltInLimits(pathway.alertRules), space.thresholds),
+      rules: rulesForPatient(pathway, space),
       tasks: space.role === 'carer' ? tasks.map((task) => asCarerSeesIt(task, user.id)) : tasks,
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
       ...adviceFor(user.id, space.patientId, breaches),
@@ -60,15 +61,11 @@ export class TodayService {
 
     const pathway = await this.versions.get(this.database, space.versionId);
     const { spans, answered, events } = await this.days.ahead(this.database, space, dates);
-    const issuedOnce = await this.issuedWork.issuedOnceBefore(
-      this.database,
-      [space.enrolmentId],
-      tomorrow
-    );
-    const history = { answered, issuedOnceIds: issuedOnce.get(space.enrolmentId) ?? [] };
+    const given = await this.issuedWork.givenTasks(this.database, [space.enrolmentId]);
+    const history = { answered, givenTasks: given.get(space.enrolmentId) ?? [] };
     return {
-      days: forecastDays(pathway, scheduleOf(space), spans, history),
-      rules: rulesForPatient(withBuiltInLimits(pathway.alertRules), space.thresholds),
+      days: forecastDays(pathway, scheduleOf(space), spans, history, zoneNamed(space.timeZone)),
+      rules: rulesForPatient(pathway, space),
       journey: journeySoFar(events),
       isHeld: space.schedule.hold !== null,
     };

@@ -19,6 +19,10 @@ export const pathwayProblems = {
     en: 'A pathway holds up to 30 stages, 200 tasks, 200 articles and videos, 50 assessments and 100 rules.',
     es: 'Un programa admite hasta 30 etapas, 200 tareas, 200 artículos y vídeos, 50 cuestionarios y 100 reglas.',
   },
+  tooManyOptions: {
+    en: 'A pathway holds up to 30 options.',
+    es: 'Un programa admite hasta 30 opciones.',
+  },
   questionnaireFull: {
     en: 'An assessment holds up to 100 questions, with up to 30 answers each.',
     es: 'Un cuestionario admite hasta 100 preguntas, con hasta 30 respuestas cada una.',
@@ -112,6 +116,14 @@ export const pathwayProblems = {
   conversionWithoutScore: {
     en: 'A conversion table needs a question that counts towards the score.',
     es: 'Una tabla de conversión necesita una pregunta que cuente para la puntuación.',
+  },
+  ruleTaskRemoved: {
+    en: 'The task that it watches has been removed.',
+    es: 'La tarea que vigila se ha quitado.',
+  },
+  ruleTargetRemoved: {
+    en: 'The pathway asks for no target for this reading. Add one, or change the rule.',
+    es: 'El programa no pide un objetivo para esta medición. Añada uno o cambie la regla.',
   },
   ruleAssessmentRemoved: {
     en: 'The assessment that this rule watches has been removed.',

@@ -85,7 +85,7 @@ export function toTypedRule(
     threshold: hasThreshold ? String(threshold) : '',
     optionIds: breakingOptions(rule, question).map(({ id }) => id),
     watch: {
-      kind: watch.kind === 'out_of_range' ? 'reading' : watch.kind,
+      kind: WATCH_KINDS.find((kind) => kind === watch.kind) ?? 'reading',
       assessmentId: assessment?.id ?? '',
       questionId: question?.id ?? '',
       field: 'field' in watch ? watch.field : 'weight',

@@ -1,7 +1,6 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { PassedOverTask } from '@mendalong/shared/contracts/tasks';
-import { addDays } from '@mendalong/shared/rules/calendar';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
 import { passedOverTemplates } from '@mendalong/shared/rules/taskPlan';
@@ -60,12 +59,8 @@ export class PatientsService {
   private async passedOverTasks(space: Space, pathway: PathwayVersion): Promise<PassedOverTask[]> {
     if (space.status !== 'active') return [];
     const { enrolmentId, schedule, today } = space;
-    const issuedOnce = await this.issuedWork.issuedOnceBefore(
-      this.database,
-      [enrolmentId],
-      addDays(today, 1)
-    );
-    return passedOverTemplates(pathway, schedule, today, issuedOnce.get(enrolmentId) ?? []).map(
+    const given = await this.issuedWork.givenTasks(this.database, [enrolmentId]);
+    return passedOverTemplates(pathway, schedule, today, given.get(enrolmentId) ?? []).map(
       ({ id, title }) => ({ templateId: id, title })
     );
   }

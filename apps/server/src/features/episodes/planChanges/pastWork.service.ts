@@ -1,5 +1,6 @@
 import { isSameTask } from '@mendalong/shared/contracts/taskKey';
 import { countsAfter, idsToRepeat } from '@mendalong/shared/rules/newStartDate';
+import { idsOnCalendar } from '@mendalong/shared/rules/patientTemplates';
 import type { GivenItem } from '@mendalong/shared/rules/planPreview';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
@@ -38,7 +39,7 @@ export class PastWorkService {
 
     const given = stored.map((item) => {
       const miss = misses.find((task) =>
-        isSameTask(task, { templateId: item.id, dueDate: item.date })
+        isSameTask(task, { templateId: item.id, dueDate: item.date, slot: item.slot })
       );
       const isDue = miss ? !miss.isReturning : item.isDue;
       return { ...item, isDue, counts: countsAfter(item, change, repeatedIds) };
@@ -55,14 +56,18 @@ export class PastWorkService {
     await this.crossedTasks.withdrawOrReturn(tx, space, startDate);
     if (misses.length === 0) return;
 
-    const { alertRules } = await this.versions.get(tx, space.versionId);
-    await this.adherence.recalculate(tx, space, alertRules, space.today);
+    const pathway = await this.versions.get(tx, space.versionId);
+    await this.adherence.recalculate(tx, space, pathway, space.today);
   }
 
-  /** An item that the patient has asked about stays in their Library, where its answer will appear. */
+  /**
+   * An item that the patient has asked about stays in their Library, where its answer will appear. A
+   * task that staff gave dates of its own does not move.
+   */
   private async repeatedIds(db: Queryable, space: Space, startDate: string): Promise<string[]> {
     const pathway = await this.versions.get(db, space.versionId);
     const askedAbout = await this.givenWork.contentAwaitingAnswer(db, space.enrolmentId);
-    return idsToRepeat(pathway, startDate, space.today).filter((id) => !askedAbout.includes(id));
+    const kept = [...askedAbout, ...idsOnCalendar(space.schedule)];
+    return idsToRepeat(pathway, startDate, space.today).filter((id) => !kept.includes(id));
   }
 }

@@ -101,7 +101,7 @@ export class PlanChangesService {
   }
 
   /** A paused patient gets no message, as it could only say "paused" again. They get one on resuming. */
-  private async applyNewSchedule(tx: Queryable, space: Space): Promise<void> {
+  async applyNewSchedule(tx: Queryable, space: Space): Promise<void> {
     if (!space.schedule.isPaused) return this.takeEffect(tx, space.enrolmentId);
     await this.planning.replan(tx, space.enrolmentId);
   }

@@ -8,6 +8,7 @@ import type { CrossedMiss } from '#features/planning/crossedTasks.repository';
 import { GivenWorkRepository } from '#features/planning/givenWork.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { zoneNamed } from '#services/zones';
 import { PastWorkService } from './pastWork.service';
 import { PlanChangesService } from './planChanges.service';
 
@@ -71,7 +72,7 @@ export class PlanPreviewsService {
     after: PatientPlan
   ): Promise<PlanPreview> {
     const pathway = await this.versions.get(this.database, space.versionId);
-    return previewChange(pathway, before, after, space.today);
+    return previewChange(pathway, before, after, space.today, zoneNamed(space.timeZone));
   }
 }
 

@@ -7,7 +7,11 @@ import {
   hasRecovered,
 } from '@mendalong/shared/rules/adherence';
 import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
-import { rulesForPatient, type PatientThresholds } from '@mendalong/shared/rules/patientRules';
+import {
+  rulesForPatient,
+  type RuledPatient,
+  type RulePathway,
+} from '@mendalong/shared/rules/patientRules';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { StandingsRepository, type Adherence } from '#features/enrolments/standings.repository';
@@ -15,9 +19,8 @@ import { Clock } from '#services/clock';
 import { AlertingService } from '../alerting.service';
 import { AdherenceRepository, type Standing } from './adherence.repository';
 
-interface Patient {
+interface Patient extends RuledPatient {
   enrolmentId: string;
-  thresholds: PatientThresholds;
 }
 
 @Injectable()
@@ -32,10 +35,10 @@ export class AdherenceService {
   async recalculate(
     tx: Queryable,
     patient: Patient,
-    rules: AlertRule[],
+    pathway: RulePathway,
     today: string
   ): Promise<void> {
-    const [adherence] = await this.judge(tx, [patient], rules, today);
+    const [adherence] = await this.judge(tx, [patient], pathway, today);
     if (!adherence) return;
     await this.standings.setAdherence(tx, adherence);
     // An undo or a new start date has left no settled task, so the alerts have lost their cause.
@@ -47,19 +50,19 @@ export class AdherenceService {
   async judge(
     tx: Queryable,
     patients: Patient[],
-    rules: AlertRule[],
+    pathway: RulePathway,
     today: string
   ): Promise<(Standing & Adherence)[]> {
-    const thresholds = new Map(
-      patients.map((patient) => [patient.enrolmentId, patient.thresholds])
+    const rules = new Map(
+      patients.map((patient) => [patient.enrolmentId, rulesForPatient(pathway, patient)])
     );
     const firstDate = addDays(today, 1 - ADHERENCE_WINDOW_DAYS);
-    const standings = await this.adherence.standings(tx, [...thresholds.keys()], {
+    const standings = await this.adherence.standings(tx, [...rules.keys()], {
       firstDate,
       quietSince: this.clock.ago(ADHERENCE_QUIET_DAYS * DAY_MS),
     });
     for (const standing of standings) {
-      const ownRules = rulesForPatient(rules, thresholds.get(standing.enrolmentId) ?? {});
+      const ownRules = rules.get(standing.enrolmentId) ?? [];
       await this.closeIfRecovered(tx, standing, ownRules);
       await this.alertIfLow(tx, standing, ownRules, firstDate);
     }

@@ -1,5 +1,4 @@
-import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
-import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
+import { rulesForPatient, type RulePathway } from '@mendalong/shared/rules/patientRules';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { idsOf, type Enrolment } from '#features/enrolments/enrolment';
@@ -22,24 +21,23 @@ export class MissingReadingsService {
   async judge(
     tx: Queryable,
     patients: Enrolment[],
-    rules: AlertRule[],
+    pathway: RulePathway,
     today: string
   ): Promise<void> {
     const paused = patients.filter(({ schedule }) => schedule.isPaused);
     if (paused.length > 0) await this.standings.excuseReadings(tx, idsOf(paused), today);
 
-    const thresholds = new Map(
-      patients.map((patient) => [patient.enrolmentId, patient.thresholds])
+    const ownRules = new Map(
+      patients.map((patient) => [patient.enrolmentId, rulesForPatient(pathway, patient)])
     );
     const cause = { entryId: null, occurredAt: this.clock.now().toISOString() };
-    for (const rule of rules) {
+    for (const rule of pathway.alertRules) {
       if (rule.watch.kind !== 'no_reading') continue;
       const silences = await this.readings.silences(tx, idsOf(patients), rule.watch.type, rule.id);
       for (const silence of silences) {
-        const breaches = rulesForPatient([rule], thresholds.get(silence.enrolmentId) ?? {}).flatMap(
-          (ownRule) => silenceBreach(ownRule, silence, today) ?? []
-        );
-        await this.alerting.raise(tx, silence.enrolmentId, breaches, cause);
+        const ownRule = ownRules.get(silence.enrolmentId)?.find(({ id }) => id === rule.id);
+        const breach = ownRule && silenceBreach(ownRule, silence, today);
+        if (breach) await this.alerting.raise(tx, silence.enrolmentId, [breach], cause);
       }
     }
   }

@@ -6,7 +6,7 @@ type Renaming = (id: string) => string;
 
 /**
  * A copy in which every item has a new id, so that a filter by stage never mixes two pathways.
- * Questions and options keep theirs, because they are only looked up within their assessment.
+ * Questions, choices, options and targets keep theirs, because no list mixes those of two pathways.
  */
 export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
   const freshIds = new Map<string, string>();
@@ -22,6 +22,7 @@ export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
   });
 
   return {
+    ...definition,
     stages: definition.stages.map((stage) => ({ ...stage, id: fresh(stage.id) })),
     contentItems: definition.contentItems.map(inFreshStage),
     taskTemplates: definition.taskTemplates.map((task) => ({
@@ -38,5 +39,6 @@ export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
 }
 
 function renamedWatch(watch: Watch, fresh: Renaming): Watch {
+  if (watch.kind === 'task') return { ...watch, templateId: fresh(watch.templateId) };
   return 'assessmentId' in watch ? { ...watch, assessmentId: fresh(watch.assessmentId) } : watch;
 }

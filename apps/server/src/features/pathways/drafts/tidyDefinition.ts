@@ -1,8 +1,12 @@
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { nearestComparison } from '@mendalong/shared/rules/alertingChoices';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
+import { countsFromProcedure, possibleDays } from '@mendalong/shared/rules/procedureTasks';
 
-/** Puts the stages in order, and gives each rule that names choices its nearest comparison. */
+/**
+ * Puts the stages in order, gives a task that counts from the procedure the days that it can fall on,
+ * and gives each rule that names choices its nearest comparison.
+ */
 export function tidyDefinition(definition: PathwayDefinition): PathwayDefinition {
   const stages = definition.stages.toSorted(
     (earlier, later) => earlier.startDayOffset - later.startDayOffset
@@ -12,5 +16,8 @@ export function tidyDefinition(definition: PathwayDefinition): PathwayDefinition
     if (!question || !rule.optionIds) return rule;
     return { ...rule, ...nearestComparison(question, rule.optionIds) };
   });
-  return { ...definition, stages, alertRules };
+  const taskTemplates = definition.taskTemplates.map((task) =>
+    countsFromProcedure(task) ? { ...task, ...possibleDays(task.offsets ?? []) } : task
+  );
+  return { ...definition, stages, taskTemplates, alertRules };
 }

@@ -5,7 +5,7 @@ import type {
   SavedMeasurement,
 } from '@mendalong/shared/contracts/measurements';
 import { isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
-import { outOfRangeBreach, withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
+import { outOfRangeBreach } from '@mendalong/shared/rules/builtInLimits';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
 import { timeMeasured } from '@mendalong/shared/rules/measurementLimits';
@@ -36,8 +36,7 @@ export class ReadingAlertsService {
   /** Judges entries that are new or edited, or that now count differently, once they are stored. */
   async judge({ tx, user, space }: SyncContext, changed: Revision[]): Promise<void> {
     if (changed.length === 0) return;
-    const { alertRules: pathwayRules } = await this.versions.get(tx, space.versionId);
-    const rules = rulesForPatient(withBuiltInLimits(pathwayRules), space.thresholds);
+    const rules = rulesForPatient(await this.versions.get(tx, space.versionId), space);
     const stretches = stretchesAround(changed, rules);
     const around = await this.measurements.within(tx, space.enrolmentId, stretches);
 

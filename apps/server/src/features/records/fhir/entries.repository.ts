@@ -72,16 +72,17 @@ export class EntriesRepository {
     };
   }
 
-  private async tasks(db: Queryable, { enrolmentId }: Space): Promise<TaskEntry[]> {
+  private async tasks(db: Queryable, { enrolmentId, schedule }: Space): Promise<TaskEntry[]> {
     const rows = await db.rows<{ id: string; versionId: string; instance: TaskInstance }>(
-      `select md5(concat('task', enrolment_id, instance ->> 'dueDate', instance ->> 'templateId'))::uuid as id,
+      `select md5(concat('task', enrolment_id, instance ->> 'dueDate', instance ->> 'templateId',
+                         '/' || nullif(slot, 0)))::uuid as id,
               instance ->> 'versionId' as "versionId", instance
-       from visible_tasks where enrolment_id = $1 order by due_date, position`,
+       from visible_tasks where enrolment_id = $1 order by due_date, position, due_at, slot`,
       [enrolmentId]
     );
     return this.versions.buildEach(db, rows, (version, { id, instance }) => ({
       id,
-      task: buildTask(version, instance),
+      task: buildTask(version, schedule, instance),
     }));
   }
 
@@ -154,10 +155,9 @@ export class EntriesRepository {
          select 'answer' || id, 'question' || id, title, answer, answered_at, true, answered_by
          from questions where answered_at is not null
          union all
-         select 'note' || note.id, null, template.document ->> 'title', words, written_at, false, written_by
+         select 'note' || note.id, null, task.title, words, written_at, false, written_by
          from task_notes note
-         join task_instances task using (enrolment_id, due_date, template_id)
-         join task_templates template on template.version_id = task.version_id and template.id = template_id
+         join titled_tasks task using (enrolment_id, due_date, template_id, slot)
          where enrolment_id = $1
        )
        select md5($1::text || key)::uuid as id, md5($1::text || answers_key)::uuid as "answersId",

@@ -33,10 +33,9 @@ export class SummaryRepository {
   /** A task that was reworded has a row for each wording. */
   settledTasks(db: Queryable, enrolmentId: string): Promise<TaskTally[]> {
     return db.rows(
-      `select document ->> 'title' as title, min(due_date) as "firstDate", max(due_date) as "lastDate",
+      `select title, min(due_date) as "firstDate", max(due_date) as "lastDate",
               ${TASK_COUNTS}
-       from task_instances task
-       join task_templates template on template.version_id = task.version_id and template.id = task.template_id
+       from titled_tasks
        where enrolment_id = $1 and state <> 'due'
        group by template_id, title
        order by min(due_date), min(position)`,

@@ -66,12 +66,12 @@ export class ResponsesService {
     const score = scoreOf(assessment, record.answers);
     const closesTurn = hasTurnCome(space.schedule, assessment, dueDate);
     await this.responses.insert(tx, { ...record, dueDate, score, closesTurn }, user.id);
-    const rules = await this.rulesFor(context, assessment, version);
+    const alertRules = await this.rulesFor(context, assessment, version);
     const answered = { ...assessment, assessmentId: assessment.id };
     await this.alerting.raise(
       tx,
       space.enrolmentId,
-      responseBreaches(rulesForPatient(rules, space.thresholds), answered, record.answers),
+      responseBreaches(rulesForPatient({ alertRules }, space), answered, record.answers),
       {
         entryId: record.clientId,
         occurredAt: record.changedAt,

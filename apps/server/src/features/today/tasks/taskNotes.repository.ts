@@ -23,12 +23,11 @@ export class TaskNotesRepository {
     const rows = await db.rows<ListedNote>(
       `select note.id, note.state, note.words, note.written_at as "writtenAt",
               (select json_build_object('id', id, 'name', name) from users where id = note.written_by) as author,
-              template.document ->> 'title' as "taskTitle", due_date as "dueDate",
+              task.title as "taskTitle", due_date as "dueDate",
               note.needs_answer as "needsAnswer",
               (select name from users where id = note.seen_by) as "seenByName", note.seen_at as "seenAt"
        from task_notes note
-       join task_instances task using (enrolment_id, due_date, template_id)
-       join task_templates template on template.version_id = task.version_id and template.id = template_id
+       join titled_tasks task using (enrolment_id, due_date, template_id, slot)
        where enrolment_id = $1
        order by note.needs_answer desc, note.written_at desc, note.sequence desc limit $2 offset $3`,
       [enrolmentId, PAGE_LIMIT, offset]
@@ -47,12 +46,13 @@ export class TaskNotesRepository {
   async add(tx: Queryable, task: TaskChange, note: NewNote): Promise<void> {
     await tx.run(
       `insert into task_notes
-         (enrolment_id, due_date, template_id, id, state, words, written_by, written_at, needs_answer)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+         (enrolment_id, due_date, template_id, slot, id, state, words, written_by, written_at, needs_answer)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
       [
         task.enrolmentId,
         task.dueDate,
         task.templateId,
+        task.slot,
         note.id,
         note.state,
         note.words,

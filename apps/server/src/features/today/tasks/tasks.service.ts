@@ -7,6 +7,8 @@ import type {
 } from '@mendalong/shared/contracts/tasks';
 import { PLAN_DAYS } from '@mendalong/shared/contracts/today';
 import { addDays } from '@mendalong/shared/rules/calendar';
+import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
+import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
@@ -14,6 +16,7 @@ import type { Reason } from '#errors/refusal';
 import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
+import { PlanningService } from '#features/planning/planning.service';
 import { TasksRepository } from '#features/planning/tasks.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
@@ -28,6 +31,7 @@ export class TasksService {
     private readonly adherence: AdherenceService,
     private readonly live: LiveService,
     private readonly notes: TaskNotesService,
+    private readonly planning: PlanningService,
     private readonly spaces: SpacesService,
     private readonly tasks: TasksRepository,
     private readonly versions: VersionsRepository
@@ -35,7 +39,7 @@ export class TasksService {
 
   async list(staff: SignedInUser, enrolmentId: string, offset: number): Promise<Page<Task>> {
     const space = await this.spaces.read(staff, enrolmentId, 'tasks');
-    return this.tasks.page(this.database, space.enrolmentId, offset);
+    return this.tasks.page(this.database, space, offset);
   }
 
   async save(
@@ -45,8 +49,11 @@ export class TasksService {
     const refused = await saveEach(records, (record) => this.saveOne(context, record));
 
     const { tx, user, space } = context;
-    const { alertRules } = await this.versions.get(tx, space.versionId);
-    await this.adherence.recalculate(tx, space, alertRules, space.plannedThrough);
+    const pathway = await this.versions.get(tx, space.versionId);
+    if (records.some((record) => altersToday(space, pathway, record))) {
+      await this.planning.refit(tx, space);
+    }
+    await this.adherence.recalculate(tx, space, pathway, space.plannedThrough);
     await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
     return refused;
   }
@@ -58,10 +65,15 @@ export class TasksService {
     const { tx, user, space } = context;
     if (record.dueDate > space.today) return dayNotBegun;
     if (mayBeFromEarlierPlan(space, record)) await this.tasks.addAsWithdrawn(tx, space, record);
-    const template = await this.tasks.templateOf(tx, record);
+    const template = await this.tasks.templateOf(tx, space, record);
     if (!template) return taskNotInPlan;
 
-    if (record.kind === 'task') await this.tasks.applyIfLatest(tx, record, user.id, space.today);
+    if (
+      record.kind === 'task' &&
+      (await this.tasks.applyIfLatest(tx, record, user.id, space.today))
+    ) {
+      await this.tasks.keepWordingShown(tx, space, record);
+    }
     await this.notes.keep(context, record, template);
     return null;
   }
@@ -70,4 +82,19 @@ export class TasksService {
 /** Whether an offline phone may still have been following the plan from before its last change. */
 function mayBeFromEarlierPlan({ planChangedOn }: Space, { dueDate }: TaskChange): boolean {
   return planChangedOn !== null && dueDate <= addDays(planChangedOn, PLAN_DAYS);
+}
+
+/**
+ * A task that was settled before today's change of plan kept its old time and dose, so its undo must
+ * bring the new ones. And a step of preparation that was ticked on an old plan is not asked for again.
+ */
+function altersToday(
+  space: Space,
+  { taskTemplates }: PathwayVersion,
+  record: TaskRecord | TaskNoteRecord
+): boolean {
+  if (record.kind !== 'task' || space.status !== 'active') return false;
+  if (record.state === 'due' && space.planChangedOn === space.today) return true;
+  const template = taskTemplates.find(({ id }) => id === record.templateId);
+  return template !== undefined && countsFromProcedure(template) && record.dueDate < space.today;
 }

@@ -1,11 +1,14 @@
 import type { AlertRule, Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PatientRule, SetThresholdRequest } from '@mendalong/shared/contracts/thresholds';
 import { breakingChoices, nearestComparison } from '@mendalong/shared/rules/alertingChoices';
-import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { hasChoices } from '@mendalong/shared/rules/choices';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
-import { withOwnThreshold, type OwnThreshold } from '@mendalong/shared/rules/patientRules';
+import {
+  rulesInForce,
+  withOwnThreshold,
+  type OwnThreshold,
+} from '@mendalong/shared/rules/patientRules';
 import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
@@ -31,7 +34,7 @@ export class ThresholdsService {
   async list(staff: SignedInUser, enrolmentId: string): Promise<PatientRule[]> {
     const space = await this.spaces.read(staff, enrolmentId, 'thresholds');
     const pathway = await this.versions.get(this.database, space.versionId);
-    return withBuiltInLimits(pathway.alertRules).map((rule) =>
+    return rulesInForce(pathway, space.schedule).map((rule) =>
       describeRule(pathway, rule, space.thresholds[rule.id])
     );
   }
@@ -46,7 +49,7 @@ export class ThresholdsService {
     return this.spaces.change(staff, enrolmentId, 'thresholds', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(episodeEnded);
       const pathway = await this.versions.get(tx, space.versionId);
-      const rule = withBuiltInLimits(pathway.alertRules).find(({ id }) => id === ruleId);
+      const rule = rulesInForce(pathway, space.schedule).find(({ id }) => id === ruleId);
       if (!rule) throw new Refusal(notFound);
 
       const own = requestedThreshold(pathway, rule, request);

@@ -1,0 +1,30 @@
+import type { Decision } from '@mendalong/shared/contracts/ownChanges';
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '#database/database';
+import type { Enrolment } from './enrolment';
+
+interface NewChange {
+  id: string;
+  decision: Decision;
+  staffId: string;
+}
+
+/** What staff decide for one patient. It is read with the enrolment, as `schedule.ownChanges`. */
+@Injectable()
+export class OwnChangesRepository {
+  async add(
+    tx: Queryable,
+    { enrolmentId, versionId }: Enrolment,
+    { id, decision, staffId }: NewChange,
+    now: Date
+  ): Promise<void> {
+    await tx.run(
+      `with counted as (
+         update enrolments set revision = revision + 1 where id = $1 returning revision
+       )
+       insert into own_changes (enrolment_id, revision, id, version_id, decision, made_at, made_by)
+       select $1, revision, $2, $3, $4, $5, $6 from counted`,
+      [enrolmentId, id, versionId, decision, now, staffId]
+    );
+  }
+}

@@ -1,0 +1,54 @@
+import {
+  MOST_OWN_CHANGES,
+  type Decision,
+  type OwnChangeRequest,
+} from '@mendalong/shared/contracts/ownChanges';
+import { decisionFault } from '@mendalong/shared/rules/decisionFault';
+import { revisionOf } from '@mendalong/shared/rules/ownChanges';
+import { Injectable } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
+import type { SignedInUser } from '#access/signedInUser';
+import type { Queryable } from '#database/database';
+import { InvalidInput, Refusal } from '#errors/refusal';
+import { OwnChangesRepository } from '#features/enrolments/ownChanges.repository';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
+import { episodeEnded } from '#features/spaces/spaces.reasons';
+import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
+import { PlanChangesService } from '../planChanges/planChanges.service';
+import { planChangedMeanwhile, tooManyChanges } from './ownChanges.reasons';
+
+/** The one way in which staff tailor a patient's plan: tasks, options, targets and appointments. */
+@Injectable()
+export class OwnChangesService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly changes: OwnChangesRepository,
+    private readonly planChanges: PlanChangesService,
+    private readonly spaces: SpacesService,
+    private readonly versions: VersionsRepository
+  ) {}
+
+  make(staff: SignedInUser, enrolmentId: string, request: OwnChangeRequest): Promise<void> {
+    const { clientId: id = randomUUID(), seenRevision, decision } = request;
+    return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
+      const { schedule } = space;
+      if (schedule.ownChanges?.some((change) => change.id === id)) return;
+      if (seenRevision !== undefined && seenRevision !== revisionOf(schedule)) {
+        throw new Refusal(planChangedMeanwhile);
+      }
+      await this.check(tx, space, decision);
+      await this.changes.add(tx, space, { id, decision, staffId: staff.id }, this.clock.now());
+      await this.planChanges.applyNewSchedule(tx, space);
+    });
+  }
+
+  private async check(db: Queryable, space: Space, decision: Decision): Promise<void> {
+    if (space.status === 'discharged') throw new Refusal(episodeEnded);
+    if (revisionOf(space.schedule) >= MOST_OWN_CHANGES) throw new Refusal(tooManyChanges);
+    const pathway = await this.versions.get(db, space.versionId);
+    const fault = decisionFault(pathway, space.schedule, space.today, decision);
+    if (fault) throw InvalidInput.at(fault.field, fault.problem);
+  }
+}

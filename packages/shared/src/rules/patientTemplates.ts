@@ -1,0 +1,109 @@
+import type { OwnChangeOf } from '../contracts/ownChanges';
+import { taskWordsSchema, type PathwayDefinition, type TaskTemplate } from '../contracts/pathways';
+import { fieldsIn } from '../contracts/fieldsIn';
+import { taskTimingSchema } from '../contracts/taskTiming';
+import { standingChanges } from './ownChanges';
+import { isForPatient } from './patientOptions';
+import { stageDayOn, type Schedule } from './stages';
+import { taskKindOf } from './taskNotes';
+
+export type TaskPathway = Pick<PathwayDefinition, 'stages' | 'taskTemplates'>;
+
+interface Span {
+  from: string;
+  until: string | null;
+}
+
+/** The pathway's tasks that fit the patient's options, and then their own, with any dates that staff set. */
+export function templatesFor(pathway: TaskPathway, schedule: Schedule): TaskTemplate[] {
+  return [
+    ...pathway.taskTemplates.filter((template) => isForPatient(template, schedule)),
+    ...ownTemplates(schedule),
+  ].map((template) => {
+    const dates = ownDatesOf(template.id, schedule);
+    if (!dates) return template;
+    return { ...template, kind: taskKindOf(template), ...onCalendar(dates, schedule) };
+  });
+}
+
+/** A template as it reads on a date. It is found even where the patient's options leave it out. */
+export function findTemplate(
+  pathway: TaskPathway,
+  schedule: Schedule,
+  templateId: string,
+  date: string
+): TaskTemplate | undefined {
+  const hasId = ({ id }: TaskTemplate): boolean => id === templateId;
+  const template = pathway.taskTemplates.find(hasId) ?? ownTemplates(schedule).find(hasId);
+  return template && amendedOn(template, schedule, date);
+}
+
+/** With the instructions and times that staff have set for that date. The later change wins. */
+export function amendedOn(template: TaskTemplate, schedule: Schedule, date: string): TaskTemplate {
+  return standingChanges(schedule, 'amend_task')
+    .filter((change) => change.templateId === template.id && covers(change, date))
+    .reduce(
+      (amended, { instructions = amended.instructions, times = amended.times }) => ({
+        ...amended,
+        instructions,
+        times,
+      }),
+      template
+    );
+}
+
+export function isStoppedOn(templateId: string, schedule: Schedule, date: string): boolean {
+  return standingChanges(schedule, 'stop_task').some(
+    (change) => change.templateId === templateId && covers(change, date)
+  );
+}
+
+/** The first and last day that staff gave one of the patient's tasks, if they did. */
+export function ownDatesOf(templateId: string, schedule: Schedule): Span | undefined {
+  return standingChanges(schedule, 'redate_task')
+    .filter((change) => change.templateId === templateId)
+    .at(-1);
+}
+
+/** The tasks that go by the calendar, and so stay where they are when the start date changes. */
+export function idsOnCalendar(schedule: Schedule): string[] {
+  return [
+    ...(schedule.ownChanges ?? [])
+      .filter(({ action }) => action === 'add_task')
+      .map(({ id }) => id),
+    ...standingChanges(schedule, 'redate_task').map(({ templateId }) => templateId),
+  ];
+}
+
+function ownTemplates(schedule: Schedule): TaskTemplate[] {
+  return standingChanges(schedule, 'add_task').map((change) => ownTemplate(change, schedule));
+}
+
+function ownTemplate(change: OwnChangeOf<'add_task'>, schedule: Schedule): TaskTemplate {
+  return {
+    ...fieldsIn(taskWordsSchema, change),
+    ...fieldsIn(taskTimingSchema, change),
+    ...onCalendar(change, schedule),
+    id: change.id,
+    // With no kind, a task that keeps its dates would count as a medicine.
+    kind: change.kind ?? 'other',
+    // It belongs to no stage, and needs none because it keeps its dates.
+    stageId: '',
+    contentItemId: null,
+  };
+}
+
+function onCalendar(
+  { from, until }: Span,
+  { startDate }: Schedule
+): Pick<TaskTemplate, 'dayFrom' | 'dayTo' | 'keepsDates'> {
+  return {
+    dayFrom: stageDayOn(startDate, from),
+    dayTo: until === null ? Infinity : stageDayOn(startDate, until),
+    keepsDates: true,
+  };
+}
+
+function covers({ from, until }: Span, date: string): boolean {
+  return from <= date && (until === null || date <= until);
+}

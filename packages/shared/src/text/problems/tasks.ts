@@ -1,0 +1,62 @@
+export const taskProblems = {
+  timeRequired: {
+    en: 'Choose a time of day.',
+    es: 'Elija una hora del día.',
+  },
+  tooManyTimes: {
+    en: 'A task can have up to 16 times.',
+    es: 'Una tarea admite hasta 16 horas.',
+  },
+  timeRepeated: {
+    en: 'The same time is listed twice.',
+    es: 'La misma hora aparece dos veces.',
+  },
+  offsetOutOfRange: {
+    en: 'Enter whole minutes, up to two weeks before or after the procedure.',
+    es: 'Escriba minutos enteros, hasta dos semanas antes o después del procedimiento.',
+  },
+  gapOutOfRange: {
+    en: 'Enter a gap of between one minute and one week.',
+    es: 'Escriba un intervalo de entre un minuto y una semana.',
+  },
+  usesOutOfRange: {
+    en: 'Enter a whole number, from 1 to 48.',
+    es: 'Escriba un número entero, de 1 a 48.',
+  },
+  cycleOutOfRange: {
+    en: 'Enter a whole number of days, up to 365.',
+    es: 'Escriba un número entero de días, hasta 365.',
+  },
+  cycleWithoutDays: {
+    en: 'The cycle has no days on which the task falls.',
+    es: 'El ciclo no tiene días en los que toque la tarea.',
+  },
+  noDaysChosen: {
+    en: 'Choose at least one day of the week.',
+    es: 'Elija al menos un día de la semana.',
+  },
+  timesWhenAsNeeded: {
+    en: 'A task that is done as needed has no times.',
+    es: 'Una tarea que se hace según se necesite no tiene horas.',
+  },
+  readingNotNamed: {
+    en: 'Choose which reading the task asks for.',
+    es: 'Elija qué medición pide la tarea.',
+  },
+  dateInPast: {
+    en: 'Choose today or a later date.',
+    es: 'Elija hoy o una fecha posterior.',
+  },
+  nothingChanged: {
+    en: 'Change the instructions or the times.',
+    es: 'Cambie las instrucciones o las horas.',
+  },
+  countsFromProcedure: {
+    en: 'This task counts from the procedure’s time. Change that time instead.',
+    es: 'Esta tarea se cuenta desde la hora del procedimiento. Cambie esa hora.',
+  },
+  notInPlan: {
+    en: 'That is not part of this patient’s plan.',
+    es: 'Eso no forma parte del plan de este paciente.',
+  },
+};
