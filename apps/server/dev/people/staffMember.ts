@@ -2,6 +2,7 @@ import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { DashboardFilter, DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import type { Enrolled, PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
+import type { ListedChange } from '@mendalong/shared/contracts/listedChanges';
 import type { Decision } from '@mendalong/shared/contracts/ownChanges';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
@@ -16,6 +17,10 @@ export class StaffMember extends Person {
 
   detailOf({ enrolmentId }: Enrolled): Promise<PatientDetail> {
     return bodyOf(this.get(`/enrolments/${enrolmentId}`));
+  }
+
+  changesOf({ enrolmentId }: Enrolled): Promise<ListedChange[]> {
+    return bodyOf(this.get(`/enrolments/${enrolmentId}/plan/changes`));
   }
 
   historyOf({ enrolmentId }: Enrolled): Promise<EpisodeEntry[]> {

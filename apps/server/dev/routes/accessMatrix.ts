@@ -77,6 +77,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/history
+401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/plan/changes
 401     403     403   403     403       ok    ok    403        404      PUT /enrolments/{enrolmentId}/details
 401     403     403   403     403       ok    ok    403        404      PUT /enrolments/{enrolmentId}/assignment
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/invite

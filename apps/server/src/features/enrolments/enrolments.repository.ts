@@ -46,7 +46,8 @@ export class EnrolmentsRepository {
 
   async markJoined(db: Queryable, enrolmentId: string, now: Date): Promise<void> {
     await db.run(
-      `update enrolments set status = 'active', joined_at = $2, quiet_since = planned_through
+      `update enrolments set status = 'active', joined_at = $2, quiet_since = planned_through,
+         joined_revision = revision
        where id = $1 and status = 'invited'`,
       [enrolmentId, now]
     );

@@ -7,6 +7,8 @@ import { SpacesModule } from '#features/spaces/spaces.module';
 import { AdviceRepository } from './advice/advice.repository';
 import { AdviceService } from './advice/advice.service';
 import { SeenReportsController } from './advice/seenReports.controller';
+import { ChangesRepository } from './changes/changes.repository';
+import { ChangesService } from './changes/changes.service';
 import { ResponsesController } from './responses/responses.controller';
 import { ResponsesRepository } from './responses/responses.repository';
 import { ResponsesService } from './responses/responses.service';
@@ -31,6 +33,8 @@ import { TodayService } from './today.service';
   providers: [
     AdviceRepository,
     AdviceService,
+    ChangesRepository,
+    ChangesService,
     ResponsesRepository,
     ResponsesService,
     TaskNotesRepository,
@@ -39,6 +43,13 @@ import { TodayService } from './today.service';
     TodayRepository,
     TodayService,
   ],
-  exports: [AdviceService, ResponsesRepository, ResponsesService, TaskNotesService, TasksService],
+  exports: [
+    AdviceService,
+    ChangesService,
+    ResponsesRepository,
+    ResponsesService,
+    TaskNotesService,
+    TasksService,
+  ],
 })
 export class TodayModule {}

@@ -3,6 +3,7 @@ import {
   episodeHistorySchema,
   type EpisodeEntry,
 } from '@mendalong/shared/contracts/episodeHistory';
+import { listedChangesSchema, type ListedChange } from '@mendalong/shared/contracts/listedChanges';
 import { Controller, Get } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
@@ -32,5 +33,15 @@ export class PatientsController {
     @IdParam('enrolmentId') enrolmentId: string
   ): Promise<EpisodeEntry[]> {
     return this.patients.historyOf(staff, enrolmentId);
+  }
+
+  @Get('plan/changes')
+  @Allow(STAFF)
+  @Replies(listedChangesSchema)
+  changes(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string
+  ): Promise<ListedChange[]> {
+    return this.patients.changesOf(staff, enrolmentId);
   }
 }

@@ -1,5 +1,6 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
+import type { ListedChange } from '@mendalong/shared/contracts/listedChanges';
 import type { PassedOverTask } from '@mendalong/shared/contracts/tasks';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
@@ -13,12 +14,14 @@ import { InvitesService } from '#features/people/invites/invites.service';
 import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { ChangesService } from '#features/today/changes/changes.service';
 import { PatientsRepository } from './patients.repository';
 
 @Injectable()
 export class PatientsService {
   constructor(
     private readonly database: Database,
+    private readonly changes: ChangesService,
     private readonly history: HistoryRepository,
     private readonly invites: InvitesService,
     private readonly issuedWork: IssuedWorkRepository,
@@ -54,6 +57,10 @@ export class PatientsService {
   async historyOf(staff: SignedInUser, enrolmentId: string): Promise<EpisodeEntry[]> {
     await this.spaces.read(staff, enrolmentId, 'plan');
     return this.history.of(this.database, enrolmentId);
+  }
+
+  async changesOf(staff: SignedInUser, enrolmentId: string): Promise<ListedChange[]> {
+    return this.changes.list(this.database, await this.spaces.read(staff, enrolmentId, 'plan'));
   }
 
   private async passedOverTasks(space: Space, pathway: PathwayVersion): Promise<PassedOverTask[]> {
