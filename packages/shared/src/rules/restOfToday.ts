@@ -25,9 +25,10 @@ export function restOfToday<Planned extends PlannedTask>(
   return planned.flatMap((task) => {
     if (task.dueAt === null || isAhead(task.dueAt)) return [task];
     const before = issued.find((other) => isSameTask(task, other));
-    const wasAsked =
-      before && (before.state !== 'due' || !(before.needsCall || isAhead(before.dueAt)));
-    if (wasAsked) return [task];
-    return countsFromProcedure(task.template) ? [{ ...task, needsCall: true }] : [];
+    if (before && before.state !== 'due') return [task];
+    if (!countsFromProcedure(task.template)) return before && !isAhead(before.dueAt) ? [task] : [];
+    const isUnmoved =
+      before?.needsCall === false && Date.parse(before.dueAt ?? '') === Date.parse(task.dueAt);
+    return [{ ...task, needsCall: !isUnmoved }];
   });
 }

@@ -55,3 +55,17 @@ it('counts a one-off task of a stage left early as passed over', () => {
 
   expect(passedOverTemplates(pathway, movedOn, '2027-03-01', [])).toHaveLength(1);
 });
+
+it('asks for a task on the chosen days of the week', () => {
+  expect(daysOfMarch({ frequency: 'chosen_days', daysOfWeek: [1, 3, 7] })).toEqual([1, 3, 7]);
+});
+
+it('counts a cycle from the task’s first day', () => {
+  const cycle = { daysOn: 2, daysOff: 1 };
+
+  expect(daysOfMarch({ frequency: 'cycle', cycle, dayFrom: 2 })).toEqual([2, 3, 5, 6]);
+});
+
+it('never makes a task that is done as needed due', () => {
+  expect(daysOfMarch({ frequency: 'as_needed' })).toEqual([]);
+});

@@ -85,8 +85,9 @@ function mayBeFromEarlierPlan({ planChangedOn }: Space, { dueDate }: TaskChange)
 }
 
 /**
- * A task that was settled before today's change of plan kept its old time and dose, so its undo must
- * bring the new ones. And a step of preparation that was ticked on an old plan is not asked for again.
+ * After a change of plan, today's tasks depend on which are settled: an undone dose takes its new time,
+ * and a dose that was taken holds new times back until tomorrow. A step of preparation that was ticked
+ * on an earlier day is not asked for again.
  */
 function altersToday(
   space: Space,
@@ -94,7 +95,10 @@ function altersToday(
   record: TaskRecord | TaskNoteRecord
 ): boolean {
   if (record.kind !== 'task' || space.status !== 'active') return false;
-  if (record.state === 'due' && space.planChangedOn === space.today) return true;
+  const isFromEarlierVersion = record.versionId !== space.versionId;
+  if (space.planChangedOn === space.today && (record.state === 'due' || isFromEarlierVersion)) {
+    return true;
+  }
   const template = taskTemplates.find(({ id }) => id === record.templateId);
   return template !== undefined && countsFromProcedure(template) && record.dueDate < space.today;
 }
