@@ -80,6 +80,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PatientReadings: { who: 'nurse', taps: [...record, 'Readings'] },
   PatientEducation: { who: 'nurse', taps: [...record, 'Information'] },
   EpisodeHistory: { who: 'nurse', taps: [...record, 'Episode history'] },
+  PatientPlan: { who: 'nurse', taps: [...record, 'Plan'] },
   PatientTasks: { who: 'nurse', taps: [...record, 'Tasks'] },
   PatientAnswers: { who: 'nurse', taps: [...record, 'Answers'] },
   PatientUpdates: { who: 'nurse', taps: [...record, 'Updates'] },

@@ -28,6 +28,7 @@ export { outbox } from './text/outbox';
 export { pathwayForms } from './text/pathwayForms';
 export { pathways } from './text/pathways';
 export { patient } from './text/patient';
+export { patientPlan } from './text/patientPlan';
 export { planChange } from './text/planChange';
 export { profile } from './text/profile';
 export { progress } from './text/progress';

@@ -6,6 +6,7 @@ import { PatientBanner } from '#features/episodes/patient/components/PatientBann
 import { EpisodeHistoryScreen } from '#features/episodes/patient/screens/EpisodeHistoryScreen.tsx';
 import { PatientAnswersScreen } from '#features/episodes/patient/screens/PatientAnswersScreen.tsx';
 import { PatientTasksScreen } from '#features/episodes/patient/screens/PatientTasksScreen.tsx';
+import { PatientPlanScreen } from '#features/episodes/plan/screens/PatientPlanScreen.tsx';
 import { PatientEducationScreen } from '#features/library/education/screens/PatientEducationScreen.tsx';
 import { PatientReadingsScreen } from '#features/readings/measurements/screens/PatientReadingsScreen.tsx';
 import { PatientProgressScreen } from '#features/readings/progress/screens/PatientProgressScreen.tsx';
@@ -26,6 +27,11 @@ export function patientRecordScreens(t: TFunction): ReactElement {
         name="EpisodeHistory"
         component={EpisodeHistoryScreen}
         options={{ title: t('patient.history') }}
+      />
+      <Stack.Screen
+        name="PatientPlan"
+        component={PatientPlanScreen}
+        options={{ title: t('patientPlan.title') }}
       />
       <Stack.Screen
         name="PatientTasks"

@@ -65,6 +65,7 @@ export type StaffTabRoutes = {
 
 export type PatientRecordRoutes = {
   EpisodeHistory: OfPatient;
+  PatientPlan: OfPatient;
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
   PatientCircle: OfPatient;

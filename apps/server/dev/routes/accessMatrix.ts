@@ -102,6 +102,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/start-date/preview
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/start-date
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/pause
+401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/plan
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/plan/changes
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/resume/preview
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/resume

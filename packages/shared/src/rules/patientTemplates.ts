@@ -104,6 +104,6 @@ function onCalendar(
   };
 }
 
-function covers({ from, until }: Span, date: string): boolean {
+export function covers({ from, until }: Span, date: string): boolean {
   return from <= date && (until === null || date <= until);
 }

@@ -11,6 +11,10 @@ export function targetFor(
 ): number | null {
   const asked = targets.find((target) => target.field === field);
   if (!asked) return null;
+  return ownTargetOf(schedule, field) ?? asked.defaultValue;
+}
+
+export function ownTargetOf(schedule: Schedule, field: ReadingField): number | null {
   const own = standingChanges(schedule, 'set_target').filter((change) => change.field === field);
-  return own.at(-1)?.value ?? asked.defaultValue;
+  return own.at(-1)?.value ?? null;
 }

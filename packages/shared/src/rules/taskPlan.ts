@@ -69,7 +69,7 @@ export function slotsOf(template: TaskTemplate): number[] {
 }
 
 /** New dates that staff set for the patient ask for a one-off task again. */
-function wasGiven({ id }: TaskTemplate, schedule: Schedule, given: GivenTask[]): boolean {
+export function wasGiven({ id }: TaskTemplate, schedule: Schedule, given: GivenTask[]): boolean {
   const countsFrom = ownDatesOf(id, schedule)?.from ?? '';
   return given.some(({ templateId, dueDate }) => templateId === id && dueDate >= countsFrom);
 }

@@ -16,6 +16,8 @@ import { EnrolmentsService } from './enrolling/enrolments.service';
 import { MatchesRepository } from './enrolling/matches.repository';
 import { OwnChangesController } from './ownChanges/ownChanges.controller';
 import { OwnChangesService } from './ownChanges/ownChanges.service';
+import { TailoredPlansController } from './ownChanges/tailoredPlans.controller';
+import { TailoredPlansService } from './ownChanges/tailoredPlans.service';
 import { AssignmentsController } from './patients/assignments.controller';
 import { AssignmentsService } from './patients/assignments.service';
 import { CorrectionsController } from './patients/corrections.controller';
@@ -55,6 +57,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     PlanChangesController,
     PlanNoticesController,
     PlanPreviewsController,
+    TailoredPlansController,
   ],
   providers: [
     AssignmentsService,
@@ -70,6 +73,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     PlanNoticesRepository,
     PlanNoticesService,
     PlanPreviewsService,
+    TailoredPlansService,
   ],
 })
 export class EpisodesModule implements OnModuleInit {

@@ -13,6 +13,11 @@ export function RecordLinks({ patient }: { patient: PatientDetail }): ReactEleme
   return (
     <RowGroup label={t('patient.record')}>
       <Row
+        icon="create-outline"
+        title={t('patientPlan.title')}
+        onPress={() => navigation.navigate('PatientPlan', { enrolmentId })}
+      />
+      <Row
         icon="stats-chart-outline"
         title={t('progress.charts')}
         onPress={() => navigation.navigate('PatientProgress', { enrolmentId })}

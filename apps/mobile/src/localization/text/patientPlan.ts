@@ -1,0 +1,3 @@
+import { translated } from '../translated';
+
+export const patientPlan = translated({ en: { title: 'Plan' }, es: { title: 'Plan' } });
