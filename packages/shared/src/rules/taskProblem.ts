@@ -14,7 +14,7 @@ export function taskProblem(task: AnyTask): Problem | null {
   return hasRepeats(times) ? 'timeRepeated' : null;
 }
 
-function hasRepeats(times: Times): boolean {
+export function hasRepeats(times: Times): boolean {
   const slots = new Set(times.map(({ slot }) => slot));
   const clockTimes = new Set(times.map(({ at }) => at));
   return Math.min(slots.size, clockTimes.size) < times.length;

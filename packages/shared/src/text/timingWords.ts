@@ -112,7 +112,7 @@ function describeOffsets(offsets: number[], language: Language): string {
 }
 
 /** "5 h" or "1 h 30 min". English and Spanish have the same symbols. */
-function describeMinutes(signed: number): string {
+export function describeMinutes(signed: number): string {
   const hours = Math.floor(Math.abs(signed) / 60);
   const minutes = Math.abs(signed) % 60;
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');

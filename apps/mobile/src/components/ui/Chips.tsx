@@ -21,26 +21,76 @@ export interface ChipsProps<Value> {
 export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Value>): ReactElement {
   return (
     <Group $gap="xs" role="radiogroup" aria-label={label}>
-      {options.map((option) => {
-        const isChosen = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isChosen}
-            style={{ flexGrow: 1, maxWidth: '100%' }}
-            onPress={() => onChange(option.value)}
-          >
-            <Chip $gap="xxs" $isChosen={isChosen}>
-              {isChosen && <Icon name="checkmark" ink="onAccent" size={TICK_SIZE} />}
-              <Text variant="label" ink={isChosen ? 'onAccent' : 'secondary'}>
-                {option.label}
-              </Text>
-            </Chip>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <ChipButton
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isChosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </Group>
+  );
+}
+
+interface MultiChipsProps<Value> extends Pick<ChipsProps<Value>, 'label' | 'options'> {
+  value: Value[];
+  /** The chosen values, in the order of the options. */
+  onChange: (values: Value[]) => void;
+}
+
+/** Any number of choices among a few short ones. */
+export function MultiChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: MultiChipsProps<Value>): ReactElement {
+  function toggle(pressed: Value): void {
+    const all = options.map((option) => option.value);
+    onChange(
+      all.filter((each) => (each === pressed ? !value.includes(each) : value.includes(each)))
+    );
+  }
+
+  return (
+    <Group $gap="xs" role="group" aria-label={label}>
+      {options.map((option) => (
+        <ChipButton
+          key={option.label}
+          role="checkbox"
+          label={option.label}
+          isChosen={value.includes(option.value)}
+          onPress={() => toggle(option.value)}
+        />
+      ))}
+    </Group>
+  );
+}
+
+interface ChipButtonProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+function ChipButton({ role, label, isChosen, onPress }: ChipButtonProps): ReactElement {
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isChosen}
+      style={{ flexGrow: 1, maxWidth: '100%' }}
+      onPress={onPress}
+    >
+      <Chip $gap="xxs" $isChosen={isChosen}>
+        {isChosen && <Icon name="checkmark" ink="onAccent" size={TICK_SIZE} />}
+        <Text variant="label" ink={isChosen ? 'onAccent' : 'secondary'}>
+          {label}
+        </Text>
+      </Chip>
+    </Touchable>
   );
 }
 

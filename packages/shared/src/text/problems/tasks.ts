@@ -11,6 +11,14 @@ export const taskProblems = {
     en: 'The same time is listed twice.',
     es: 'La misma hora aparece dos veces.',
   },
+  repeatsOutOfRange: {
+    en: 'Enter a whole number, from 2 to 16.',
+    es: 'Escriba un número entero, de 2 a 16.',
+  },
+  repeatsPassMidnight: {
+    en: 'That goes past midnight. Repeat it fewer times, and add the later ones by hand.',
+    es: 'Eso pasa de la medianoche. Repítala menos veces y añada las siguientes a mano.',
+  },
   offsetOutOfRange: {
     en: 'Enter whole minutes, up to two weeks before or after the procedure.',
     es: 'Escriba minutos enteros, hasta dos semanas antes o después del procedimiento.',

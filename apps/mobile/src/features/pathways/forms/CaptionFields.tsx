@@ -7,7 +7,7 @@ import { FormText, useBoundField } from '#components/ui/formFields.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useChosenFile } from '#store/useChosenFile.ts';
 import { AddButton } from '../components/AddButton';
-import { FieldPair } from './FieldPair';
+import { FieldPair } from '#components/ui/FieldPair.tsx';
 import { RepeatedFields } from './RepeatedFields';
 import { toTypedCue, type TypedVideo } from './typedContent';
 

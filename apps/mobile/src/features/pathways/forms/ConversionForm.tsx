@@ -20,7 +20,7 @@ import { ProblemNotes } from '../components/ProblemNotes';
 import { editAssessment } from '../edits';
 import { PasteTableSheet } from '../importing/PasteTableSheet';
 import { DraftForm } from './DraftForm';
-import { optionalTypedNumber } from './typedValues';
+import { optionalTypedNumber } from '#components/ui/typedNumbers.ts';
 
 /** A long table can be saved half done. The draft's problems then name the sums that are left. */
 const typedConversionSchema = z.object({

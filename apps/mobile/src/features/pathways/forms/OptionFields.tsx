@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormText } from '#components/ui/formFields.tsx';
 import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
 import { AddButton } from '../components/AddButton';
-import { FieldPair } from './FieldPair';
+import { FieldPair } from '#components/ui/FieldPair.tsx';
 import { RepeatedFields } from './RepeatedFields';
 import type { TypedQuestion } from './typedQuestion';
 

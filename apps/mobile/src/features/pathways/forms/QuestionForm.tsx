@@ -13,7 +13,7 @@ import { Text } from '#components/ui/Text.tsx';
 import { useStores } from '#store/hooks.ts';
 import { editAssessment, including, isListed, without } from '../edits';
 import { DraftForm } from './DraftForm';
-import { FieldPair } from './FieldPair';
+import { FieldPair } from '#components/ui/FieldPair.tsx';
 import { OptionFields } from './OptionFields';
 import { toTypedQuestion, typedQuestionSchema, type TypedQuestion } from './typedQuestion';
 

@@ -5,7 +5,8 @@ import { parseCaptions } from '@mendalong/shared/rules/captions';
 import { readFineDecimal, roundTo } from '@mendalong/shared/rules/numbers';
 import { writeWebVtt, type Caption } from '@mendalong/shared/rules/webVtt';
 import { z } from 'zod';
-import { toTypedDay, typedDaySchema, typedNumber } from './typedValues';
+import { typedNumber } from '#components/ui/typedNumbers.ts';
+import { toTypedDay, typedDaySchema } from './typedValues';
 
 export const typedArticleSchema = contentItemSchema.extend({ releaseDayOffset: typedDaySchema });
 

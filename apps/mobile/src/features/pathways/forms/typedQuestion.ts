@@ -8,7 +8,7 @@ import {
 import { optionSchema, type Question } from '@mendalong/shared/contracts/questions';
 import { readDecimal, readFineDecimal } from '@mendalong/shared/rules/numbers';
 import { z } from 'zod';
-import { optionalTypedNumber, typedNumber } from './typedValues';
+import { optionalTypedNumber, typedNumber } from '#components/ui/typedNumbers.ts';
 
 const commonSchema = z.object({
   id: idSchema,

@@ -1,33 +1,6 @@
 import { stageDaySchema } from '@mendalong/shared/contracts/pathways';
-import { amountSchema } from '@mendalong/shared/contracts/questions';
-import { readWholeNumber, type TypedNumber } from '@mendalong/shared/rules/numbers';
+import { readWholeNumber } from '@mendalong/shared/rules/numbers';
 import { z } from 'zod';
-
-// A form holds numbers as they are typed, and these schemas read them.
-
-type Reader = (typed: string) => TypedNumber;
-
-function valueOrIssue(read: TypedNumber, context: z.RefinementCtx): number {
-  if ('value' in read) return read.value;
-  context.addIssue(read.problem);
-  return z.NEVER;
-}
-
-export function typedNumber(read: Reader): z.ZodType<number, string> {
-  return z
-    .string()
-    .transform((typed, context) => valueOrIssue(read(typed), context))
-    .pipe(amountSchema);
-}
-
-/** Null where the field is left empty. */
-export function optionalTypedNumber(read: Reader): z.ZodType<number | null, string> {
-  return z
-    .string()
-    .trim()
-    .transform((typed, context) => (typed === '' ? null : valueOrIssue(read(typed), context)))
-    .pipe(amountSchema.nullable());
-}
 
 /** A day as patients see it: "Day 3", or "3 days to go" rather than day -2. */
 export const typedDaySchema = z

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Fill, Inline, Stack } from '#components/ui/layout.ts';
-import { useIsCramped } from '#components/ui/useIsCramped.ts';
+import { Fill, Inline, Stack } from './layout';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   /** How many times as wide as the second the first is. */
