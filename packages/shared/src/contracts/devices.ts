@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { changeSchema } from './change';
 import { idSchema, instantSchema, requiredLineSchema } from './fields';
-import { deviceUserSchema, historyEntrySchema, type VitalSign } from './measurements';
+import { deviceUserSchema, historyEntrySchema, type ReportableSign } from './measurements';
 
 export const MOST_OTHER_BLE_IDS = 10;
 export const MOST_REMEMBERED_RECORDS = 250;
@@ -10,7 +10,7 @@ export const MOST_REMEMBERED_RECORDS = 250;
 const deviceKindSchema = z.enum(['heart_rate', 'blood_pressure', 'weight', 'glucose']);
 export type DeviceKind = z.infer<typeof deviceKindSchema>;
 
-export const READING_OF_DEVICE: Record<DeviceKind, VitalSign> = {
+export const READING_OF_DEVICE: Record<DeviceKind, ReportableSign> = {
   heart_rate: 'heart_rate',
   blood_pressure: 'blood_pressure',
   weight: 'weight',

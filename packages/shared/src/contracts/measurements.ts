@@ -1,12 +1,14 @@
 import { z } from 'zod';
-import { READING_KINDS, VITAL_SIGNS } from '../readings/catalogue';
+import { READING_KINDS, REPORTABLE_SIGNS, type VITAL_SIGNS } from '../readings/catalogue';
 import { measurementFault } from '../rules/measurementLimits';
 import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema, problem } from './fields';
 import { pageQuerySchema } from './paging';
 
-const vitalSignSchema = z.enum(VITAL_SIGNS.map(({ type }) => type));
-export type VitalSign = z.infer<typeof vitalSignSchema>;
+export type VitalSign = (typeof VITAL_SIGNS)[number]['type'];
+
+const reportableSignSchema = z.enum(REPORTABLE_SIGNS.map(({ type }) => type));
+export type ReportableSign = z.infer<typeof reportableSignSchema>;
 
 export const measurementTypeSchema = z.enum(READING_KINDS.map(({ type }) => type));
 export type MeasurementType = z.infer<typeof measurementTypeSchema>;
@@ -94,7 +96,7 @@ export type MeasurementRecord = z.infer<typeof measurementRecordSchema>;
 export const outOfRangeReportSchema = z.object({
   /** A report that is sent again has the same id, and so alerts only once. */
   id: idSchema,
-  type: vitalSignSchema,
+  type: reportableSignSchema,
   /** In the stored unit. Null where the meter gave only `meterSays`. */
   value: z.number().nullable().default(null),
   value2: z.number().nullable().default(null),

@@ -30,7 +30,7 @@ export const todaySchema = daySchema.extend({
   /** After a discharge nobody is monitoring, and the space can be read until this instant. */
   archivesAt: instantSchema.nullable(),
   adherencePct: z.int().nullable(),
-  /** These include the patient's own thresholds. The phone uses them only to show advice. */
+  /** For showing advice, with the patient's own thresholds. A built-in limit is here only if it has one. */
   rules: z.array(alertRuleSchema),
   // The defaults are for a copy that an earlier release of the app stored.
   /** The patient sees all of it. A carer sees the advice on their own entries. */

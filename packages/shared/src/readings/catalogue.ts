@@ -1,5 +1,5 @@
 import type { ReadingField } from '../contracts/alertRules';
-import type { MeasurementType, VitalSign } from '../contracts/measurements';
+import type { MeasurementType, ReportableSign, VitalSign } from '../contracts/measurements';
 import type { Unit } from './units';
 
 /** One number of a reading. Its figures are in the stored unit. */
@@ -23,14 +23,19 @@ interface Kind {
   fields: readonly [Field, ...Field[]];
   /** Each raises a high alert. `rule` is part of an id that alerts store, so it must never change. */
   builtInLimits?: { rule: number; field: string; operator: 'gt' | 'lt'; threshold: number }[];
-  /** The number of the built-in rule that alerts when a value outside the limits is reported. */
+  /** The built-in rule that alerts when a value outside the limits is reported, if one can be. */
   outOfRangeRule?: number;
   /** The smallest step on a device's display. Imports that differ by less may be the same reading. */
   displayStep?: number;
   /** The category is `vital-signs` unless it is given. */
   fhir: {
     category?: string;
-    loinc: [code: string, name: string];
+    name: string;
+    /** From LOINC, unless `system` names another list. */
+    codes: string[];
+    system?: string;
+    /** The LOINC code of a day's sum, where `codes` describe only one entry. */
+    dayTotal?: { name: string; code: string };
     ucum: [name: string, code: string];
   };
   /** One of the Ionicons. */
@@ -38,22 +43,32 @@ interface Kind {
 }
 
 /**
- * Vital signs need `builtInLimits`, `outOfRangeRule` and `displayStep`, and other kinds have none.
- * The built-in limits of the pulse are the outer bands of NEWS2. The others are model-chosen.
+ * Vital signs need `builtInLimits` and `displayStep`, and other kinds have neither. The built-in
+ * limits of the pulse and the temperature are the outer bands of NEWS2. The others are model-chosen.
  */
 export const READING_KINDS = [
   {
     type: 'steps',
     counted: 'latest_of_day',
     fields: [{ field: 'steps', units: ['steps'], min: 0, max: 100_000 }],
-    fhir: { category: 'activity', loinc: ['41950-7', 'Steps in a day'], ucum: ['steps/day', '/d'] },
+    fhir: {
+      category: 'activity',
+      name: 'Steps in a day',
+      codes: ['41950-7'],
+      ucum: ['steps/day', '/d'],
+    },
     icon: 'footsteps-outline',
   },
   {
     type: 'sleep',
     counted: 'added_up',
     fields: [{ field: 'sleep', units: ['hours'], min: 0, max: 16 }],
-    fhir: { category: 'activity', loinc: ['93832-4', 'Sleep duration'], ucum: ['hours', 'h'] },
+    fhir: {
+      category: 'activity',
+      name: 'Sleep duration',
+      codes: ['93832-4'],
+      ucum: ['hours', 'h'],
+    },
     icon: 'moon-outline',
   },
   {
@@ -66,7 +81,7 @@ export const READING_KINDS = [
     ],
     outOfRangeRule: 101,
     displayStep: 1,
-    fhir: { loinc: ['8867-4', 'Heart rate'], ucum: ['beats/minute', '/min'] },
+    fhir: { name: 'Heart rate', codes: ['8867-4'], ucum: ['beats/minute', '/min'] },
     icon: 'heart-outline',
   },
   {
@@ -83,7 +98,7 @@ export const READING_KINDS = [
     ],
     outOfRangeRule: 102,
     displayStep: 1,
-    fhir: { loinc: ['85354-9', 'Blood pressure'], ucum: ['mmHg', 'mm[Hg]'] },
+    fhir: { name: 'Blood pressure', codes: ['85354-9'], ucum: ['mmHg', 'mm[Hg]'] },
     icon: 'pulse-outline',
   },
   {
@@ -93,7 +108,7 @@ export const READING_KINDS = [
     builtInLimits: [],
     outOfRangeRule: 103,
     displayStep: 0.1,
-    fhir: { loinc: ['29463-7', 'Body weight'], ucum: ['kg', 'kg'] },
+    fhir: { name: 'Body weight', codes: ['29463-7'], ucum: ['kg', 'kg'] },
     icon: 'scale-outline',
   },
   {
@@ -108,14 +123,87 @@ export const READING_KINDS = [
     displayStep: 1.8, // 0.1 mmol/L
     fhir: {
       category: 'laboratory',
-      loinc: ['41653-7', 'Glucose by meter'],
+      name: 'Glucose by meter',
+      codes: ['41653-7'],
       ucum: ['mg/dL', 'mg/dL'],
     },
     icon: 'water-outline',
   },
+  {
+    type: 'temperature',
+    counted: 'each',
+    fields: [{ field: 'temperature', units: ['°C', '°F'], usUnit: '°F', min: 30, max: 45 }],
+    builtInLimits: [
+      { rule: 208, field: 'temperature', operator: 'lt', threshold: 35.1 },
+      { rule: 209, field: 'temperature', operator: 'gt', threshold: 39 },
+    ],
+    outOfRangeRule: 105,
+    displayStep: 0.1,
+    fhir: { name: 'Body temperature', codes: ['8310-5'], ucum: ['°C', 'Cel'] },
+    icon: 'thermometer-outline',
+  },
+  {
+    type: 'oxygen',
+    counted: 'each',
+    fields: [{ field: 'oxygen', units: ['%'], min: 50, max: 100 }],
+    builtInLimits: [{ rule: 210, field: 'oxygen', operator: 'lt', threshold: 88 }],
+    outOfRangeRule: 106,
+    displayStep: 1,
+    fhir: {
+      name: 'Oxygen saturation by pulse oximetry',
+      codes: ['2708-6', '59408-5'],
+      ucum: ['%', '%'],
+    },
+    icon: 'fitness-outline',
+  },
+  {
+    type: 'joint_range',
+    counted: 'each',
+    fields: [{ field: 'joint_range', units: ['degrees'], min: -30, max: 200 }],
+    builtInLimits: [],
+    displayStep: 1,
+    // Each of LOINC's codes names one joint and one movement, which an entry does not.
+    fhir: {
+      category: 'exam',
+      name: 'Range of joint movement',
+      codes: ['364564000'],
+      system: 'http://snomed.info/sct',
+      ucum: ['degrees', 'deg'],
+    },
+    icon: 'body-outline',
+  },
+  {
+    type: 'fluid_in',
+    counted: 'added_up',
+    fields: [{ field: 'fluid_in', units: ['mL'], min: 0, max: 10_000 }],
+    fhir: {
+      category: 'exam',
+      name: 'Fluid intake',
+      codes: ['9103-3'],
+      dayTotal: { name: 'Fluid intake in a day', code: '9108-2' },
+      ucum: ['mL', 'mL'],
+    },
+    icon: 'cafe-outline',
+  },
+  {
+    type: 'fluid_out',
+    counted: 'added_up',
+    fields: [{ field: 'fluid_out', units: ['mL'], min: 0, max: 10_000 }],
+    fhir: {
+      category: 'exam',
+      name: 'Fluid output',
+      codes: ['9257-7'],
+      dayTotal: { name: 'Fluid output in a day', code: '9262-7' },
+      ucum: ['mL', 'mL'],
+    },
+    icon: 'beaker-outline',
+  },
 ] as const satisfies readonly Kind[];
 
 export const VITAL_SIGNS = READING_KINDS.filter((kind) => kind.counted === 'each');
+
+/** The vital signs whose value outside the limits may be an emergency, and not only a mistake. */
+export const REPORTABLE_SIGNS = VITAL_SIGNS.filter((kind) => 'outOfRangeRule' in kind);
 
 export const READING_FIELDS = READING_KINDS.flatMap(({ fields }) => [...fields]);
 
@@ -127,12 +215,20 @@ export function vitalSignOf(type: VitalSign): (typeof VITAL_SIGNS)[number] {
   return listed(VITAL_SIGNS.find((kind) => kind.type === type));
 }
 
+export function outOfRangeRuleOf(type: ReportableSign): number {
+  return listed(REPORTABLE_SIGNS.find((kind) => kind.type === type)).outOfRangeRule;
+}
+
 export function fieldOf(name: ReadingField): Field {
   return listed(READING_FIELDS.find(({ field }) => field === name));
 }
 
 export function isVitalSign(type: MeasurementType): type is VitalSign {
   return kindOf(type).counted === 'each';
+}
+
+export function isReportable(type: MeasurementType): type is ReportableSign {
+  return REPORTABLE_SIGNS.some((kind) => kind.type === type);
 }
 
 /** Whether one entry is the whole day's total, as for steps. Such an entry has no time of day. */

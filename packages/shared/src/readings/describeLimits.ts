@@ -1,6 +1,6 @@
 import type { ReadingField } from '../contracts/alertRules';
 import type { Language } from '../text/language';
-import { fieldOf, isVitalSign, typeOfField } from './catalogue';
+import { fieldOf, isReportable, typeOfField } from './catalogue';
 import { readingWords } from './readingWords';
 import { toShown, type Unit } from './units';
 
@@ -36,5 +36,5 @@ export function describeLimits(field: ReadingField, language: Language): string 
 
   const opening = field === 'systolic' || field === 'diastolic' ? words[field] : words.other;
   const sentence = `${opening} ${units.map(rangeIn).join(' ')}.`;
-  return isVitalSign(typeOfField(field)) ? `${sentence} ${words.advice}` : sentence;
+  return isReportable(typeOfField(field)) ? `${sentence} ${words.advice}` : sentence;
 }

@@ -19,7 +19,11 @@ const UNITS = {
   lb: { size: 0.45359237, offset: 0, decimals: 1 },
   'mg/dL': { size: 1, offset: 0, decimals: 0 },
   'mmol/L': { size: 18.016, offset: 0, decimals: 1 },
+  '°C': { size: 1, offset: 0, decimals: 2 },
   '°F': { size: 5 / 9, offset: 32, decimals: 1 },
+  '%': { size: 1, offset: 0, decimals: 0 },
+  degrees: { size: 1, offset: 0, decimals: 1 },
+  mL: { size: 1, offset: 0, decimals: 0 },
 };
 export type Unit = keyof typeof UNITS;
 

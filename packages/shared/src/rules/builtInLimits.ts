@@ -1,6 +1,6 @@
 import type { AlertRule, Watch } from '../contracts/alertRules';
 import type { OutOfRangeReport, SavedMeasurement } from '../contracts/measurements';
-import { VITAL_SIGNS, vitalSignOf } from '../readings/catalogue';
+import { outOfRangeRuleOf, VITAL_SIGNS } from '../readings/catalogue';
 import { dangerousReadingAdvice } from '../text/dangerousReadingAdvice';
 import type { Breach, Comparison } from './breaches';
 import { DAY_MS } from './calendar';
@@ -52,7 +52,7 @@ function sideOf({ watch, operator }: AlertRule): string | null {
 
 /** Each vital sign has its own rule, so that a glucose report does not join an open weight alert. */
 export function outOfRangeBreach({ type, value, value2, meterSays }: OutOfRangeReport): Breach {
-  const number = vitalSignOf(type).outOfRangeRule;
+  const number = outOfRangeRuleOf(type);
   const isPressure = type === 'blood_pressure' && value !== null && value2 !== null;
   return {
     // The report itself is the breach, so the comparison is never made.

@@ -1,6 +1,6 @@
 import type { ReadingField } from '../contracts/alertRules';
 import type { Measurement } from '../contracts/measurements';
-import { fieldOf, isVitalSign, mainFieldOf } from '../readings/catalogue';
+import { fieldOf, isReportable, mainFieldOf } from '../readings/catalogue';
 import type { Problem } from '../text/problems';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './calendar';
 
@@ -26,7 +26,7 @@ export function isWithinLimits(field: ReadingField, value: number): boolean {
 
 /** Whether this is a vital sign to report to the care team, rather than to store. */
 export function isOutOfRange(amounts: Amounts): boolean {
-  return isVitalSign(amounts.type) && limitFault(amounts) !== null;
+  return isReportable(amounts.type) && limitFault(amounts) !== null;
 }
 
 /** The one check that both the form and the server make. */

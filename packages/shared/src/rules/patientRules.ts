@@ -1,7 +1,7 @@
 import type { AlertRule } from '../contracts/alertRules';
 import type { PathwayDefinition } from '../contracts/pathways';
 import type { Comparison } from './breaches';
-import { withBuiltInLimits } from './builtInLimits';
+import { isBuiltInLimit, withBuiltInLimits } from './builtInLimits';
 import { mayBeForPatient } from './patientOptions';
 import type { Schedule } from './stages';
 import { targetFor } from './targets';
@@ -31,6 +31,16 @@ export function rulesForPatient(pathway: RulePathway, patient: RuledPatient): Al
     const target = targetFor(pathway, schedule, rule.watch.field);
     return target === null ? [] : [{ ...rule, target }];
   });
+}
+
+/**
+ * What the phone cannot know by itself. It adds the other built-in limits, so an app is never sent
+ * one on a kind of reading that it does not know, unless staff have moved that limit.
+ */
+export function rulesForPhone(pathway: RulePathway, patient: RuledPatient): AlertRule[] {
+  return rulesForPatient(pathway, patient).filter(
+    (rule) => !isBuiltInLimit(rule) || rule.id in patient.thresholds
+  );
 }
 
 /** The rules that apply to this patient, as everyone has them. */

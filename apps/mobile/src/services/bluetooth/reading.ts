@@ -1,4 +1,4 @@
-import type { VitalSign } from '@mendalong/shared/contracts/measurements';
+import type { ReportableSign } from '@mendalong/shared/contracts/measurements';
 
 /** When and for whom the device says that it measured. */
 export interface Stamp {
@@ -11,7 +11,7 @@ export interface Stamp {
 }
 
 export interface Reading extends Stamp {
-  type: VitalSign;
+  type: ReportableSign;
   /** Systolic mmHg, bpm, kg or mg/dL. */
   value: number;
   /** Diastolic mmHg. */

@@ -2,7 +2,7 @@ import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/to
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
 import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
-import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
+import { rulesForPhone } from '@mendalong/shared/rules/patientRules';
 import { journeySoFar } from '@mendalong/shared/rules/stageSpans';
 import { stageDayOn, stageOn, type Schedule } from '@mendalong/shared/rules/stages';
 import { asCarerSeesIt } from '@mendalong/shared/rules/taskNotes';
@@ -46,7 +46,7 @@ export class TodayService {
       isPaused: space.schedule.isPaused,
       archivesAt,
       adherencePct: space.adherencePct,
-      rules: rulesForPatient(pathway, space),
+      rules: rulesForPhone(pathway, space),
       tasks: space.role === 'carer' ? tasks.map((task) => asCarerSeesIt(task, user.id)) : tasks,
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
       ...adviceFor(user.id, space.patientId, breaches),
@@ -65,7 +65,7 @@ export class TodayService {
     const history = { answered, givenTasks: given.get(space.enrolmentId) ?? [] };
     return {
       days: forecastDays(pathway, scheduleOf(space), spans, history, zoneNamed(space.timeZone)),
-      rules: rulesForPatient(pathway, space),
+      rules: rulesForPhone(pathway, space),
       journey: journeySoFar(events),
       isHeld: space.schedule.hold !== null,
     };

@@ -4,7 +4,7 @@ import type {
   OutOfRangeReport,
 } from '@mendalong/shared/contracts/measurements';
 import type { Units } from '@mendalong/shared/contracts/profile';
-import { isOnePerDay, isVitalSign, mainFieldOf } from '@mendalong/shared/readings/catalogue';
+import { isOnePerDay, isReportable, mainFieldOf } from '@mendalong/shared/readings/catalogue';
 import { readAmount, toShown, toStored, unitOf, type Unit } from '@mendalong/shared/readings/units';
 import { HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import {
@@ -108,7 +108,7 @@ function readAmounts(
     field: fault.part === 'value2' ? 'diastolic' : field,
     problem: fault.problem,
   };
-  if (!isVitalSign(type) || !isOutOfRange(measurement)) return refused;
+  if (!isReportable(type) || !isOutOfRange(measurement)) return refused;
   return { ...refused, report: { ...amounts, type, meterSays: null, measuredAt: start } };
 }
 

@@ -2,6 +2,8 @@ import type { CodeableConcept, Quantity, ResourceType } from '@medplum/fhirtypes
 import type { Episode } from '../episodes.repository';
 import type { Author } from './entries.repository';
 
+export const LOINC = 'http://loinc.org';
+
 export function urnOf(id: string): string {
   return `urn:uuid:${id}`;
 }
@@ -21,7 +23,7 @@ export function personOf(
 }
 
 export function loinc(code: string, text: string): CodeableConcept {
-  return { coding: [{ system: 'http://loinc.org', code }], text };
+  return { coding: [{ system: LOINC, code }], text };
 }
 
 export function ucum(value: number, unit: string, code: string): Quantity {

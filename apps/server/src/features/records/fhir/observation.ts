@@ -2,7 +2,7 @@ import type { CodeableConcept, Observation, Quantity } from '@medplum/fhirtypes'
 import { isOnePerDay, kindOf } from '@mendalong/shared/readings/catalogue';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import type { Episode } from '../episodes.repository';
-import { loinc, personOf, referenceTo, ucum } from './elements';
+import { LOINC, loinc, personOf, referenceTo, ucum } from './elements';
 import type { Author, MeasurementEntry, ResponseEntry } from './entries.repository';
 
 type Finding = Omit<Observation, 'resourceType' | 'status'>;
@@ -50,10 +50,10 @@ function observed(episode: Episode, author: Author, finding: Finding): Observati
 
 function findingOf(entry: MeasurementEntry): Finding {
   const { fhir } = kindOf(entry.type);
-  const [code, name] = fhir.loinc;
+  const system = 'system' in fhir ? fhir.system : LOINC;
   return {
     category: categoryOf('category' in fhir ? fhir.category : 'vital-signs'),
-    code: loinc(code, name),
+    code: { coding: fhir.codes.map((code) => ({ system, code })), text: fhir.name },
     ...timeOf(entry),
     ...valuesOf(entry),
   };

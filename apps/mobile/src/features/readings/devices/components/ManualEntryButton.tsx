@@ -1,11 +1,11 @@
-import type { VitalSign } from '@mendalong/shared/contracts/measurements';
+import type { ReportableSign } from '@mendalong/shared/contracts/measurements';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 
 /** It replaces the screen, so that the device cannot send the reading that is being typed. */
-export function ManualEntryButton({ type }: { type: VitalSign }): ReactElement {
+export function ManualEntryButton({ type }: { type: ReportableSign }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

@@ -1,5 +1,5 @@
 import type { Measurement } from '@mendalong/shared/contracts/measurements';
-import { isVitalSign } from '@mendalong/shared/readings/catalogue';
+import { isReportable } from '@mendalong/shared/readings/catalogue';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
@@ -22,7 +22,7 @@ export function ImportedWarnings(): ReactElement | null {
   const [opened, setOpened] = useState<Measurement>();
 
   const shown = opened ?? latest;
-  if (!shown || !isVitalSign(shown.type)) return null;
+  if (!shown || !isReportable(shown.type)) return null;
   const { id, type, value, value2, start } = shown;
 
   const close = (): void => {
