@@ -44,6 +44,7 @@ export { signIn } from './text/signIn';
 export { spaces } from './text/spaces';
 export { staff } from './text/staff';
 export { task } from './text/task';
+export { dose, taskTimes } from './text/taskTimes';
 export { taskTiming } from './text/taskTiming';
 export { terms } from './text/terms';
 export { thresholds } from './text/thresholds';

@@ -15,7 +15,18 @@ const daySpanSchema = z.object({
 });
 export type DaySpan = z.infer<typeof daySpanSchema>;
 
+/** The evening's times, from `from` on, can be ticked after midnight until `until`. */
+const nightSchema = z.object({
+  from: instantSchema,
+  until: instantSchema,
+  /** Staff have stopped these by the new day, so their times are left out. */
+  stoppedTemplateIds: z.array(idSchema),
+});
+export type Night = z.infer<typeof nightSchema>;
+
 const daySchema = daySpanSchema.extend({
+  /** A copy that an earlier release of the app stored has none. */
+  nightBefore: nightSchema.optional(),
   stageDay: z.int(),
   stage: stageSchema,
   tasks: z.array(taskSchema),
@@ -37,6 +48,8 @@ export const todaySchema = daySchema.extend({
   advice: z.array(standingAdviceSchema).default([]),
   /** For a carer: someone else's entry has emergency advice. Its cause is not theirs to see. */
   hasEmergencyAdvice: z.boolean().default(false),
+  /** Until `nightBefore.until`, the times of yesterday's evening, settled or not. */
+  lastNight: z.array(taskSchema).default([]),
 });
 export type Today = z.infer<typeof todaySchema>;
 

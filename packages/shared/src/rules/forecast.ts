@@ -3,6 +3,7 @@ import type { Task } from '../contracts/tasks';
 import type { Day, DaySpan } from '../contracts/today';
 import { pendingAssessments, type AnsweredTurns } from './assessmentTurns';
 import { buildTask } from './buildTask';
+import { nightBefore } from './lastNight';
 import { revisionOf } from './ownChanges';
 import type { GivenTask, PlannedTask } from './plannedTask';
 import { stageDayOn, stageOn, type Schedule } from './stages';
@@ -33,6 +34,7 @@ export function forecastDays(
       .filter((task) => task.dueDate === span.date)
       .map((task) => dueTask(pathway, schedule, task)),
     assessments: pendingAssessments(pathway, schedule, span.date, history.answered),
+    nightBefore: nightBefore(span.date, schedule, zone),
     ...span,
   }));
 }

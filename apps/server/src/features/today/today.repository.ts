@@ -12,20 +12,26 @@ interface TodayRow {
   answered: AnsweredTurns;
   breaches: AdvisedBreach[];
   instances: TaskInstance[];
+  lastNight: TaskInstance[];
   archivesAt: string | null;
 }
 
 @Injectable()
 export class TodayRepository {
-  today(db: Queryable, space: Space): Promise<TodayRow> {
+  /** Last night's tasks are those from `eveningFrom` on. With null, none are looked for. */
+  today(db: Queryable, space: Space, eveningFrom: string | null): Promise<TodayRow> {
     return db.one(
       `select (select day_span(providers, $3) from providers where id = $4) as span,
               (select answered from answered_turns($1, $2)),
               (select breaches from advised_breaches($1)),
               (select archived_at from space_members where enrolment_id = $1 and role = 'patient') as "archivesAt",
               (select coalesce(json_agg(instance order by position, due_at, slot), '[]')
-               from visible_tasks where enrolment_id = $1 and due_date = $3) as instances`,
-      [space.enrolmentId, space.versionId, space.today, space.providerId]
+               from visible_tasks where enrolment_id = $1 and due_date = $3) as instances,
+              (select coalesce(json_agg(instance order by position, due_at, slot), '[]')
+               from described_tasks
+               where $5::timestamptz is not null and enrolment_id = $1 and due_date = $3::date - 1
+                 and due_at >= $5 and (state <> 'due' or is_added_late)) as "lastNight"`,
+      [space.enrolmentId, space.versionId, space.today, space.providerId, eveningFrom]
     );
   }
 

@@ -1,7 +1,10 @@
+import type { Task } from '@mendalong/shared/contracts/tasks';
 import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/today';
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
+import type { TaskInstance } from '@mendalong/shared/rules/buildTask';
 import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
+import { nightBefore, stillPlanned, tasksOfNight } from '@mendalong/shared/rules/lastNight';
 import { rulesForPhone } from '@mendalong/shared/rules/patientRules';
 import { journeySoFar } from '@mendalong/shared/rules/stageSpans';
 import { stageDayOn, stageOn, type Schedule } from '@mendalong/shared/rules/stages';
@@ -14,6 +17,7 @@ import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import { TasksRepository } from '#features/planning/tasks.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
 import { zoneNamed } from '#services/zones';
 import { adviceFor } from './advice/adviceFor';
 import { TodayRepository } from './today.repository';
@@ -21,6 +25,7 @@ import { TodayRepository } from './today.repository';
 @Injectable()
 export class TodayService {
   constructor(
+    private readonly clock: Clock,
     private readonly database: Database,
     private readonly days: TodayRepository,
     private readonly issuedWork: IssuedWorkRepository,
@@ -32,12 +37,16 @@ export class TodayService {
   async today(user: SignedInUser, enrolmentId?: string): Promise<Today> {
     const space = await this.spaces.read(user, enrolmentId, 'plan');
     const pathway = await this.versions.get(this.database, space.versionId);
-    const { span, instances, answered, breaches, archivesAt } = await this.days.today(
-      this.database,
-      space
-    );
-    const tasks = await this.tasks.build(this.database, space, instances);
     const schedule = scheduleOf(space);
+    const zone = zoneNamed(space.timeZone);
+    const night = nightBefore(space.today, schedule, zone);
+    const isNight = this.clock.now().getTime() < Date.parse(night.until);
+    const { span, instances, lastNight, answered, breaches, archivesAt } = await this.days.today(
+      this.database,
+      space,
+      isNight ? night.from : null
+    );
+    const evening = await this.tasksFor(user, space, lastNight);
     return {
       enrolmentId: space.enrolmentId,
       stageDay: stageDayOn(schedule.startDate, space.today),
@@ -47,7 +56,9 @@ export class TodayService {
       archivesAt,
       adherencePct: space.adherencePct,
       rules: rulesForPhone(pathway, space),
-      tasks: space.role === 'carer' ? tasks.map((task) => asCarerSeesIt(task, user.id)) : tasks,
+      tasks: await this.tasksFor(user, space, instances),
+      nightBefore: night,
+      lastNight: stillPlanned(tasksOfNight(evening, night), pathway, schedule, zone),
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
       ...adviceFor(user.id, space.patientId, breaches),
       ...span,
@@ -69,6 +80,15 @@ export class TodayService {
       journey: journeySoFar(events),
       isHeld: space.schedule.hold !== null,
     };
+  }
+
+  private async tasksFor(
+    user: SignedInUser,
+    space: Space,
+    instances: TaskInstance[]
+  ): Promise<Task[]> {
+    const tasks = await this.tasks.build(this.database, space, instances);
+    return space.role === 'carer' ? tasks.map((task) => asCarerSeesIt(task, user.id)) : tasks;
   }
 }
 

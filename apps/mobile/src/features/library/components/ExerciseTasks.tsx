@@ -1,42 +1,62 @@
-import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { groupByTemplate, nearestTime } from '@mendalong/shared/rules/taskTimes';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Card } from '#components/ui/Card.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
-import { useTask } from '#features/tasks/useTask.ts';
+import { useTaskName } from '#features/tasks/taskWords.ts';
+import { useOfferOf } from '#features/tasks/useOfferOf.ts';
+import { useLiveTasks, useTaskChanges } from '#features/tasks/useTask.ts';
 import { useTaskStatus } from '#features/tasks/useTaskStatus.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
-import { useCanMakeEntries } from '#store/hooks.ts';
+import { useLastNight } from '#store/day/useLastNight.ts';
+import { useCanMakeEntries, useConnection } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 
-/** Today's tasks that use this video. There may be none, or a morning and an evening one. */
+/** Today's tasks that use this video. One with several times shows the nearest that is unsettled. */
 export function ExerciseTasks({ itemId }: { itemId: string }): ReactNode {
   const { day, askedAt } = useCurrentDay();
-  return day?.tasks
-    .filter(({ content }) => content?.id === itemId)
-    .map((task) => <ExerciseTask key={taskKeyText(task)} task={task} askedAt={askedAt} />);
+  const lastNight = useLastNight(day);
+  const now = useConnection(({ lastTick }) => lastTick);
+  const usesVideo = ({ content }: Task): boolean => content?.id === itemId;
+  const leftOver = useLiveTasks(lastNight.tasks.filter(usesVideo), lastNight.askedAt).filter(isDue);
+  const todays = useLiveTasks(day?.tasks.filter(usesVideo) ?? [], askedAt);
+
+  return groupByTemplate([...leftOver, ...todays]).map((times) => {
+    const task = nearestTime(times.filter(isDue), now) ?? nearestTime(times, now) ?? times[0];
+    return <ExerciseTask key={task.templateId} task={task} isLastNight={leftOver.includes(task)} />;
+  });
 }
 
-function ExerciseTask(props: { task: Task; askedAt: number }): ReactElement {
+function isDue({ state }: Task): boolean {
+  return state === 'due';
+}
+
+function ExerciseTask({ task, isLastNight }: { task: Task; isLastNight: boolean }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const canComplete = useCanMakeEntries();
-  const { task, settle } = useTask(props.task, props.askedAt);
-  const { icon, tone, label } = useTaskStatus(task);
-  const markDone = useAction(async () => showToast(await settle({ state: 'done', note: '' })));
+  const name = useTaskName()(task);
+  const { settle } = useTaskChanges();
+  const offer = useOfferOf([task])(task);
+  const { icon, tone, label } = useTaskStatus(task, offer);
+  const markDone = useAction(async () =>
+    showToast(await settle(task, { state: 'done', note: '' }))
+  );
 
   return (
     <Card>
       <Row
         icon={icon}
         tone={tone}
-        title={t('video.today', { title: task.title })}
+        title={
+          isLastNight ? t('taskTimes.ofLastNight', { name }) : t('video.today', { title: name })
+        }
         caption={label}
       />
-      {canComplete && task.state !== 'done' && (
+      {canComplete && task.state !== 'done' && offer === 'open' && (
         <ActionButton icon="checkmark" label={t('video.markDone')} action={markDone} />
       )}
     </Card>

@@ -1,6 +1,7 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
-import { isSameTask, taskKeyText } from '@mendalong/shared/contracts/taskKey';
+import { isSameTask } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { groupByTemplate } from '@mendalong/shared/rules/taskTimes';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,9 @@ export function PreviewedDay({ draft, stageDay }: Props): ReactElement {
   );
   const done = day.tasks.filter((task) => ticked.some((other) => isSameTask(task, other)));
   const toggle = (task: Task): void =>
-    setTicked(done.includes(task) ? done.filter((other) => other !== task) : [...done, task]);
+    setTicked(
+      task.state === 'done' ? done.filter((other) => !isSameTask(other, task)) : [...done, task]
+    );
 
   return (
     <>
@@ -53,12 +56,12 @@ export function PreviewedDay({ draft, stageDay }: Props): ReactElement {
       />
       {day.tasks.length > 0 && (
         <TaskListView count={<DoneCountView done={done.length} total={day.tasks.length} />}>
-          {day.tasks.map((task) => (
+          {groupByTemplate(day.tasks).map((times) => (
             <TaskCardView
-              key={taskKeyText(task)}
-              task={done.includes(task) ? { ...task, state: 'done' } : task}
-              onOpen={() => setOpened(task)}
-              toggle={{ run: () => toggle(task) }}
+              key={times[0].templateId}
+              tasks={times.map((task) => (done.includes(task) ? { ...task, state: 'done' } : task))}
+              onOpen={() => setOpened(times[0])}
+              onToggle={toggle}
             />
           ))}
         </TaskListView>

@@ -16,15 +16,18 @@ import { useToast } from '#components/ui/Toast.tsx';
 import { useLeaving } from '#components/ui/useLeaving.ts';
 import { useCanMakeEntries } from '#store/hooks.ts';
 import { useSubmit } from '#store/useSubmit.ts';
-import { useTask } from '../useTask';
+import { wordsFor } from '../taskWords';
+import { useTaskChanges } from '../useTask';
 import { SkipSheet } from './SkipSheet';
 import { TaskStatusCard } from './TaskStatusCard';
 
 const noteFormSchema = z.object({ note: noteSchema });
 
 interface Props {
+  /** With this phone's changes laid over it. */
   task: Task;
-  askedAt: number;
+  /** False for a task that is not to be done now. It can only be recorded as already done. */
+  isOffered: boolean;
   /** False once the task has left today's plan. */
   isPlanned: boolean;
   /** The task's instructions. */
@@ -35,12 +38,12 @@ interface Props {
  * The note field stays in every state, because the task may change while a note is being typed. The
  * buttons are in the footer, so long instructions cannot push them out of view.
  */
-export function TaskForm({ task: fromServer, askedAt, isPlanned, children }: Props): ReactElement {
+export function TaskForm({ task, isOffered, isPlanned, children }: Props): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const { isLeaving, leave } = useLeaving();
   const canWrite = useCanMakeEntries();
-  const { task, settle, addNote } = useTask(fromServer, askedAt);
+  const { settle, addNote } = useTaskChanges();
   const [isSkipping, setSkipping] = useState(false);
   const form = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { note: '' } });
   const words = useWatch({ control: form.control, name: 'note' });
@@ -53,9 +56,9 @@ export function TaskForm({ task: fromServer, askedAt, isPlanned, children }: Pro
     form.reset();
     leave();
   }
-  const done = useSubmit(form, ({ note }) => finish(settle({ state: 'done', note })));
-  const undo = useSubmit(form, ({ note }) => finish(settle({ state: 'due', note })));
-  const sendNote = useSubmit(form, ({ note }) => finish(addNote(note)));
+  const done = useSubmit(form, ({ note }) => finish(settle(task, { state: 'done', note })));
+  const undo = useSubmit(form, ({ note }) => finish(settle(task, { state: 'due', note })));
+  const sendNote = useSubmit(form, ({ note }) => finish(addNote(task, note)));
 
   const settleButtons = (
     <>
@@ -63,7 +66,13 @@ export function TaskForm({ task: fromServer, askedAt, isPlanned, children }: Pro
       <Wrap>
         <Button variant="tinted" label={t('task.skip')} onPress={() => setSkipping(true)} />
         <Grow>
-          <Button icon="checkmark" label={t('task.done')} isBusy={done.isBusy} onPress={done.run} />
+          <Button
+            icon="checkmark"
+            variant={isOffered ? 'filled' : 'tinted'}
+            label={t(`${wordsFor(task)}.${isOffered ? 'done' : 'alreadyDone'}`)}
+            isBusy={done.isBusy}
+            onPress={done.run}
+          />
         </Grow>
       </Wrap>
     </>
@@ -89,7 +98,7 @@ export function TaskForm({ task: fromServer, askedAt, isPlanned, children }: Pro
         <SkipSheet
           words={words}
           onChangeWords={(typed) => form.setValue('note', typed)}
-          onSkip={(outcome) => finish(settle(outcome))}
+          onSkip={(outcome) => finish(settle(task, outcome))}
           onClose={() => setSkipping(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
+import { groupByTemplate } from '@mendalong/shared/rules/taskTimes';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Spread, Stack } from '#components/ui/layout.ts';
@@ -12,8 +12,8 @@ export function TaskList({ day, askedAt }: DayProps): ReactElement | null {
   if (day.tasks.length === 0) return null;
   return (
     <TaskListView count={<DoneCount day={day} askedAt={askedAt} />}>
-      {day.tasks.map((task) => (
-        <TaskCard key={taskKeyText(task)} task={task} askedAt={askedAt} />
+      {groupByTemplate(day.tasks).map((times) => (
+        <TaskCard key={times[0].templateId} tasks={times} askedAt={askedAt} />
       ))}
     </TaskListView>
   );

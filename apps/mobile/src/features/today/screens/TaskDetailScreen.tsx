@@ -1,62 +1,141 @@
-import { isSameTask, type TaskKey } from '@mendalong/shared/contracts/taskKey';
+import { isSameTask, keyOfTask, type TaskKey } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
-import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { Day } from '@mendalong/shared/contracts/today';
+import { groupByTemplate, knownTimeOf } from '@mendalong/shared/rules/taskTimes';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chips } from '#components/ui/Chips.tsx';
 import { GoneScreen } from '#components/ui/GoneScreen.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { TaskContent } from '#features/library/components/TaskContent.tsx';
 import { ExerciseSteps } from '#features/tasks/components/ExerciseSteps.tsx';
+import { OfferNotice } from '#features/tasks/components/OfferNotice.tsx';
 import { TaskForm } from '#features/tasks/components/TaskForm.tsx';
+import { useTimeLabel } from '#features/tasks/taskWords.ts';
+import { useOfferOf } from '#features/tasks/useOfferOf.ts';
+import { useLiveTask } from '#features/tasks/useTask.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
+import { useLastNight } from '#store/day/useLastNight.ts';
 import { useCanMakeEntries } from '#store/hooks.ts';
 
 type Props = StaticScreenProps<TaskKey>;
 
-/** Left open past midnight, it moves on to the same task of the new day. */
+/**
+ * Left open past midnight, a task with no time moves on to the same task of the new day. One with a
+ * time never does, or tonight's dose would use up tomorrow's.
+ */
 export function TaskDetailScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
-  const canComplete = useCanMakeEntries();
-  const { day, askedAt } = useCurrentDay();
-  const planned = day?.tasks.find((task) =>
-    isSameTask(task, { ...route.params, dueDate: day.date })
-  );
+  const navigation = useNavigation();
+  const today = useCurrentDay();
+  const { day } = today;
+  const lastNight = useLastNight(day);
+  const shown = [...lastNight.tasks, ...(day?.tasks ?? [])];
+  const named = shown.find((task) => isSameTask(task, route.params));
+  const untimedToday = day && untimedTaskOn(day, route.params);
   // A note that is being typed still needs a task if this one leaves the plan.
-  const [opened] = useState(planned);
+  const [opened, setOpened] = useState(named ?? untimedToday);
   if (!opened) return <GoneScreen />;
 
+  const planned = named ?? (opened.dueAt === null ? untimedToday : undefined);
   const task = planned ?? opened;
+  const isOfEarlierDay = day !== undefined && task.dueDate < day.date;
+  const isLastNight = isOfEarlierDay && planned !== undefined;
+  const [times = []] = groupByTemplate(
+    shown.filter((other) => other.templateId === task.templateId && other.dueDate === task.dueDate)
+  );
+
+  function choose(time: Task): void {
+    setOpened(time);
+    navigation.navigate('TaskDetail', keyOfTask(time));
+  }
+
+  function whyNotPlanned(): string {
+    if (!day) return t('today.notDownloaded');
+    return isOfEarlierDay && task.dueAt ? t('taskTimes.dayOver') : t('task.notPlanned');
+  }
+
   return (
-    <TaskForm task={task} askedAt={askedAt} isPlanned={planned !== undefined}>
-      <Instructions task={task} isPlanned={planned !== undefined} />
-      {!planned && (
-        <Notice tone="warning" message={t(day ? 'task.notPlanned' : 'today.notDownloaded')} />
-      )}
+    <Detail
+      task={task}
+      askedAt={isLastNight ? lastNight.askedAt : today.askedAt}
+      isPlanned={planned !== undefined}
+      isLastNight={isLastNight}
+      times={planned && times.length > 1 && <Times task={task} times={times} onChoose={choose} />}
+    >
+      {!planned && <Notice tone="warning" message={whyNotPlanned()} />}
       {task.dueDate !== opened.dueDate && <Notice tone="info" message={t('task.newDay')} />}
-      {planned?.state === 'due' && !canComplete && (
-        <Notice tone="info" message={t('task.readOnly')} />
-      )}
+    </Detail>
+  );
+}
+
+function untimedTaskOn({ date, tasks }: Day, key: TaskKey): Task | undefined {
+  return tasks.find((task) => task.dueAt === null && isSameTask(task, { ...key, dueDate: date }));
+}
+
+interface DetailProps {
+  task: Task;
+  askedAt: number;
+  isPlanned: boolean;
+  isLastNight: boolean;
+  /** The way to the task's other times. */
+  times: ReactNode;
+  children: ReactNode;
+}
+
+function Detail(props: DetailProps): ReactElement {
+  const { isPlanned, isLastNight, times, children } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const canComplete = useCanMakeEntries();
+  const task = useLiveTask(props.task, props.askedAt);
+  const offer = useOfferOf([task])(task);
+  const isDue = isPlanned && task.state === 'due';
+  const time = knownTimeOf(task);
+  const date = isLastNight ? t('taskTimes.lastNight') : format.weekday(task.dueDate);
+
+  return (
+    <TaskForm task={task} isOffered={offer === 'open'} isPlanned={isPlanned}>
+      <Stack $gap="xxs">
+        <Text variant="small" ink="secondary">
+          {time ? `${date} · ${format.time(time)}` : date}
+        </Text>
+        <Text variant="title">{task.title}</Text>
+      </Stack>
+      {times}
+      {isDue && <OfferNotice offer={offer} />}
+      {/* A medicine that was stopped, or a step that needs a call, must not say what to do. */}
+      {isPlanned && offer !== 'call' && <Instructions task={task} />}
+      {children}
+      {isDue && !canComplete && <Notice tone="info" message={t('task.readOnly')} />}
     </TaskForm>
   );
 }
 
-/** A task that has left the plan, such as a medicine that was stopped, must not say what to do. */
-function Instructions({ task, isPlanned }: { task: Task; isPlanned: boolean }): ReactElement {
-  const format = useFormat();
-  const { dueDate, title, instructions } = task;
-  const content = isPlanned ? task.content : null;
+function Times(props: { task: Task; times: Task[]; onChoose: (time: Task) => void }): ReactElement {
+  const { t } = useTranslation();
+  const labelOf = useTimeLabel();
+  return (
+    <Chips
+      label={t('taskTimes.choose')}
+      options={props.times.map((time, position) => ({
+        value: time,
+        label: labelOf(time, position),
+      }))}
+      value={props.task}
+      onChange={props.onChoose}
+    />
+  );
+}
+
+function Instructions({ task: { instructions, content } }: { task: Task }): ReactElement {
   return (
     <>
-      <Stack $gap="xxs">
-        <Text variant="small" ink="secondary">
-          {format.weekday(dueDate)}
-        </Text>
-        <Text variant="title">{title}</Text>
-        {isPlanned && instructions !== '' && <Text>{instructions}</Text>}
-      </Stack>
+      {instructions !== '' && <Text>{instructions}</Text>}
       {content && <TaskContent itemId={content.id} />}
       {content && <ExerciseSteps steps={content.steps} repetitions={content.repetitions} />}
     </>

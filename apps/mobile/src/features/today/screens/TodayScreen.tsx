@@ -19,6 +19,7 @@ import { useCurrentDay } from '#store/day/useCurrentDay.ts';
 import { AllSet } from '../components/AllSet';
 import { DischargedCard } from '../components/DischargedCard';
 import { Greeting } from '../components/Greeting';
+import { LastNight } from '../components/LastNight';
 import { PendingAssessments } from '../components/PendingAssessments';
 import { SeenReports } from '../components/SeenReports';
 import { StageHero } from '../components/StageHero';
@@ -61,6 +62,7 @@ export function TodayScreen(): ReactElement {
           <UnreadUpdate />
           {!latest.isPaused && !needsAttention && <AllSet day={day} askedAt={askedAt} />}
           <SeenReports />
+          <LastNight day={day} />
           <PendingAssessments day={day} askedAt={askedAt} />
           <TaskList day={day} askedAt={askedAt} />
         </>

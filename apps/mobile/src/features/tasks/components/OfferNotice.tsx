@@ -1,0 +1,31 @@
+import type { Offer } from '@mendalong/shared/rules/taskOffer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '#components/ui/Notice.tsx';
+import { CallButton } from '#features/help/components/CallButton.tsx';
+import { useProfile } from '#store/hooks.ts';
+
+/** Why a task is not to be done now. */
+export function OfferNotice({ offer }: { offer: Offer }): ReactElement | null {
+  const { t } = useTranslation();
+  switch (offer) {
+    case 'open':
+      return null;
+    case 'early':
+      return <Notice tone="info" message={t('dose.early')} />;
+    case 'late':
+      return <Notice tone="warning" message={t('dose.late')} />;
+    case 'call':
+      return <CallAboutTask />;
+  }
+}
+
+export function CallAboutTask(): ReactElement {
+  const { t } = useTranslation();
+  const { provider } = useProfile();
+  return (
+    <Notice tone="warning" message={t('taskTimes.call')}>
+      <CallButton label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+    </Notice>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Task } from '../contracts/tasks';
+
+type Timed = Pick<Task, 'dueAt' | 'needsCall'>;
+
+/** One day's tasks of one template, earliest first. */
+export type TaskTimes<Item = Task> = [Item, ...Item[]];
+
+/** Null for a task with no time, and for one that needs a call, whose time cannot be trusted. */
+export function knownTimeOf({ dueAt, needsCall }: Timed): string | null {
+  return needsCall ? null : dueAt;
+}
+
+/**
+ * One day's tasks as Today lists them: what needs a call, then what has times, and then the rest in
+ * the pathway's order. A tick moves nothing.
+ */
+export function groupByTemplate(tasks: Task[]): TaskTimes[] {
+  const groups = new Map<string, TaskTimes>();
+  for (const task of [...tasks].sort((first, second) => placeOf(first) - placeOf(second))) {
+    const earlier = groups.get(task.templateId);
+    groups.set(task.templateId, earlier ? [...earlier, task] : [task]);
+  }
+  return [...groups.values()];
+}
+
+/** Of two that are equally near, the earlier. */
+export function nearestTime<Item extends Timed>(tasks: Item[], nowMs: number): Item | undefined {
+  const distanceOf = ({ dueAt }: Item): number =>
+    dueAt === null ? Number.MAX_SAFE_INTEGER : Math.abs(Date.parse(dueAt) - nowMs);
+  return [...tasks].sort((first, second) => distanceOf(first) - distanceOf(second))[0];
+}
+
+function placeOf({ dueAt, needsCall }: Timed): number {
+  if (needsCall) return 0;
+  return dueAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(dueAt);
+}
