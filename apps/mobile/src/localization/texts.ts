@@ -2,6 +2,7 @@ export { account } from './text/account';
 export { advice } from './text/advice';
 export { alerts } from './text/alerts';
 export { appUpdate } from './text/appUpdate';
+export { asNeeded } from './text/asNeeded';
 export { assessment } from './text/assessment';
 export { audit } from './text/audit';
 export { availability } from './text/availability';

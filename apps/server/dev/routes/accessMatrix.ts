@@ -82,6 +82,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        404      PUT /enrolments/{enrolmentId}/assignment
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/invite
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/tasks
+401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/task-uses
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/task-notes
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/task-notes/{noteId}/seen
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/task-notes/{noteId}/answer

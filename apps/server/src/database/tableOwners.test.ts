@@ -24,7 +24,7 @@ const TABLES_BY_OWNER = {
   readings: 'devices measurements',
   spaces: 'audit_log',
   sync: 'sync_receipts',
-  today: 'advice_dismissals change_confirmations assessment_responses task_notes',
+  today: 'advice_dismissals change_confirmations assessment_responses task_notes task_uses',
   updates: 'updates update_reads update_replies',
 };
 const owners = new Map(

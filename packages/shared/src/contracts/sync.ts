@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { adviceDismissalRecordSchema } from './advice';
+import { taskUseRecordSchema } from './asNeeded';
 import { deviceRecordSchema } from './devices';
 import { instantSchema, problem } from './fields';
 import { contentMarkRecordSchema } from './library';
@@ -13,6 +14,7 @@ export const SYNC_BATCH_SIZE = 100;
 export const syncRecordSchema = z.discriminatedUnion('kind', [
   taskRecordSchema,
   taskNoteRecordSchema,
+  taskUseRecordSchema,
   responseRecordSchema,
   measurementRecordSchema,
   outOfRangeRecordSchema,

@@ -8,6 +8,7 @@ import {
   problem,
   requiredNoteSchema,
 } from './fields';
+import { savedMeasurementSchema } from './measurements';
 import { planRevisionSchema } from './ownChanges';
 import { contentItemSchema, taskWordsSchema } from './pathways';
 import { taskKeySchema } from './taskKey';
@@ -44,6 +45,8 @@ export const taskSchema = taskKeySchema.extend({
   notes: z.array(taskNoteSchema).default([]),
   completedBy: personSchema.nullable(),
   completedAt: instantSchema.nullable(),
+  /** The reading that completed it. */
+  measurement: savedMeasurementSchema.nullish(),
 });
 export type Task = z.infer<typeof taskSchema>;
 

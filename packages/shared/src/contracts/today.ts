@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { standingAdviceSchema } from './advice';
 import { alertRuleSchema } from './alertRules';
+import { asNeededTaskSchema, taskUseSchema } from './asNeeded';
 import { journeySoFarSchema } from './episodeHistory';
 import { dateSchema, idSchema, instantSchema } from './fields';
 import { stageSchema } from './pathways';
@@ -30,6 +31,7 @@ const daySchema = daySpanSchema.extend({
   stageDay: z.int(),
   stage: stageSchema,
   tasks: z.array(taskSchema),
+  asNeeded: z.array(asNeededTaskSchema).default([]),
   assessments: z.array(pendingAssessmentSchema),
 });
 export type Day = z.infer<typeof daySchema>;
@@ -48,6 +50,8 @@ export const todaySchema = daySchema.extend({
   advice: z.array(standingAdviceSchema).default([]),
   /** For a carer: someone else's entry has emergency advice. Its cause is not theirs to see. */
   hasEmergencyAdvice: z.boolean().default(false),
+  /** The last week's uses of as-needed tasks, latest first. No limit looks further back. */
+  uses: z.array(taskUseSchema).default([]),
   /** Until `nightBefore.until`, the times of yesterday's evening, settled or not. */
   lastNight: z.array(taskSchema).default([]),
 });

@@ -17,10 +17,17 @@ export function buildTask(
 ): Task {
   const template = templateAsIssued(version, schedule, instance);
   if (!template) throw new Error(`The plan has no task ${instance.templateId}.`);
+  return withNotes({ ...instance, ...wordingOf(version, template) }, instance.notes);
+}
+
+/** What a template gives each of its tasks to show. */
+export function wordingOf(
+  version: PathwayVersion,
+  template: TaskTemplate
+): Pick<Task, keyof typeof taskWordsSchema.shape | 'content'> {
   const linked = version.contentItems.find(({ id }) => id === template.contentItemId);
   const content = linked ? fieldsIn(linkedContentSchema, linked) : null;
-  const words = { ...fieldsIn(taskWordsSchema, template), kind: taskKindOf(template) };
-  return withNotes({ ...instance, ...words, content }, instance.notes);
+  return { ...fieldsIn(taskWordsSchema, template), kind: taskKindOf(template), content };
 }
 
 /** The template as it read when the task was issued, whatever staff have changed since. */

@@ -1,6 +1,7 @@
 import { keyOfTask } from '../contracts/taskKey';
 import type { Task } from '../contracts/tasks';
 import type { Day, DaySpan } from '../contracts/today';
+import { asNeededOn } from './asNeeded';
 import { pendingAssessments, type AnsweredTurns } from './assessmentTurns';
 import { buildTask } from './buildTask';
 import { nightBefore } from './lastNight';
@@ -33,6 +34,7 @@ export function forecastDays(
     tasks: tasks
       .filter((task) => task.dueDate === span.date)
       .map((task) => dueTask(pathway, schedule, task)),
+    asNeeded: asNeededOn(pathway, schedule, span.date),
     assessments: pendingAssessments(pathway, schedule, span.date, history.answered),
     nightBefore: nightBefore(span.date, schedule, zone),
     ...span,

@@ -51,6 +51,7 @@ export function withRecord(
     state: record.state,
     completedBy: isSettled ? author : null,
     completedAt: isSettled ? record.changedAt : null,
+    measurement: null,
   };
   return withNotes({ ...task, ...outcome }, notes);
 }

@@ -22,8 +22,9 @@ import {
   type Cohort,
 } from './cohort';
 import { DueTasksService } from './dueTasks.service';
-import { IssuedWorkRepository } from './issuedWork.repository';
+import { IssuedWorkRepository, type TaskToIssue } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';
+import { ReadingTasksService } from './readingTasks.service';
 import { stagesChanged, stagesEntered } from './stageChanges';
 
 /** Turns the shared rules' plan into stored tasks, content and stages, for many patients at once. */
@@ -37,6 +38,7 @@ export class CohortsService {
     private readonly history: HistoryRepository,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly missingReadings: MissingReadingsService,
+    private readonly readingTasks: ReadingTasksService,
     private readonly standings: StandingsRepository,
     private readonly versions: VersionsRepository
   ) {}
@@ -77,7 +79,7 @@ export class CohortsService {
     await this.issuedWork.issueTasks(tx, tasks, { isAddedLate });
     await this.issuedWork.release(tx, releasesSoFar(cohort), cohort.today);
     await this.issuedWork.withdrawContent(tx, contentForOthers(cohort));
-    await this.markPlanned(tx, cohort, []);
+    await this.markPlanned(tx, cohort, await this.countEarlierReadings(tx, cohort, tasks));
 
     const latest = await this.history.latestAboutStage(tx, idsOf(joined(cohort)));
     await this.history.recordScheduled(tx, stagesChanged(cohort, latest));
@@ -89,6 +91,7 @@ export class CohortsService {
     await this.issuedWork.withdrawExcused(tx, idsOf(cohort.enrolments));
     const tasks = await this.dueTasks.ofNewDays(tx, cohort);
     await this.issuedWork.issueTasks(tx, tasks, { isAddedLate: false });
+    await this.readingTasks.completeIssued(tx, tasks, today);
     await this.standings.restartSilentDays(tx, idsOf(askedNothing(cohort, tasks)), today);
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), today);
     await this.issuedWork.release(tx, newReleases(cohort), today);
@@ -96,6 +99,17 @@ export class CohortsService {
     await this.markPlanned(tx, cohort, adherence);
     await this.history.recordScheduled(tx, stagesEntered(cohort));
     await this.missingReadings.judge(tx, joined(cohort), pathway, today);
+  }
+
+  /** Returns the new adherence of each patient who had already made a reading that is now asked for. */
+  private async countEarlierReadings(
+    tx: Queryable,
+    { pathway, today, enrolments }: Cohort,
+    tasks: TaskToIssue[]
+  ): Promise<Adherence[]> {
+    const ids = await this.readingTasks.completeIssued(tx, tasks, today);
+    const changed = enrolments.filter(({ enrolmentId }) => ids.includes(enrolmentId));
+    return changed.length === 0 ? [] : this.adherence.judge(tx, changed, pathway, today);
   }
 
   private async markPlanned(

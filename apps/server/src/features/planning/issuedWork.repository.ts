@@ -1,5 +1,6 @@
 import type { ContentItem } from '@mendalong/shared/contracts/pathways';
 import type { GivenTask, PlannedTask } from '@mendalong/shared/rules/plannedTask';
+import { readingAskedBy } from '@mendalong/shared/rules/readingTasks';
 import type { IssuedTask } from '@mendalong/shared/rules/restOfToday';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
@@ -62,16 +63,17 @@ export class IssuedWorkRepository {
   ): Promise<void> {
     await tx.run(
       `insert into task_instances as task (is_added_late, enrolment_id, due_date, template_id, slot,
-                                           version_id, revision, due_at, needs_call, is_only_turn)
+                                           version_id, revision, due_at, needs_call, is_only_turn, reading)
        select $1, * from unnest($2::uuid[], $3::date[], $4::uuid[], $5::integer[], $6::uuid[],
-                                $7::integer[], $8::timestamptz[], $9::boolean[], $10::boolean[])
+                                $7::integer[], $8::timestamptz[], $9::boolean[], $10::boolean[], $11::text[])
        on conflict (enrolment_id, due_date, template_id, slot) do update
          set is_withdrawn = false,
              is_added_late = task.is_added_late and excluded.is_added_late,
              is_only_turn = excluded.is_only_turn,
              version_id = case task.state when 'due' then excluded.version_id else task.version_id end,
              revision = case task.state when 'due' then excluded.revision else task.revision end,
-             due_at = case task.state when 'due' then excluded.due_at else task.due_at end,
+             reading = case task.state when 'due' then excluded.reading else task.reading end,
+           due_at = case task.state when 'due' then excluded.due_at else task.due_at end,
              needs_call = case task.state when 'due' then excluded.needs_call else task.needs_call end`,
       [
         isAddedLate,
@@ -84,6 +86,7 @@ export class IssuedWorkRepository {
         tasks.map((task) => task.dueAt),
         tasks.map((task) => task.needsCall),
         tasks.map((task) => task.template.frequency === 'once'),
+        tasks.map((task) => readingAskedBy(task.template)),
       ]
     );
   }

@@ -12,6 +12,8 @@ import { IssuedWorkRepository } from './issuedWork.repository';
 import { PlanningRepository } from './planning.repository';
 import { PlanningService } from './planning.service';
 import { PlanningJobsService } from './planningJobs.service';
+import { ReadingTasksRepository } from './readingTasks.repository';
+import { ReadingTasksService } from './readingTasks.service';
 import { TasksRepository } from './tasks.repository';
 
 @Module({
@@ -25,6 +27,8 @@ import { TasksRepository } from './tasks.repository';
     PlanningJobsService,
     PlanningRepository,
     PlanningService,
+    ReadingTasksRepository,
+    ReadingTasksService,
     TasksRepository,
   ],
   exports: [
@@ -32,6 +36,7 @@ import { TasksRepository } from './tasks.repository';
     GivenWorkRepository,
     IssuedWorkRepository,
     PlanningService,
+    ReadingTasksService,
     TasksRepository,
   ],
 })

@@ -55,7 +55,7 @@ export class TasksRepository {
    * for again.
    */
   async addAsWithdrawn(tx: Queryable, enrolment: Enrolment, record: TaskChange): Promise<void> {
-    const template = await this.templateAsShown(tx, enrolment, record);
+    const template = await this.templateWithSlot(tx, enrolment, record);
     if (!template) return;
     const stageDay = stageDayOn(enrolment.schedule.startDate, record.dueDate);
     const isOnlyTurn = template.frequency === 'once' && stageDay >= template.dayFrom;
@@ -81,7 +81,7 @@ export class TasksRepository {
     const changed = await tx.run(
       `update task_instances
        set state = case when $5 = 'due' and due_date < $8 and not is_withdrawn then 'missed' else $5 end,
-           completed_by = $6, changed_at = $7
+           completed_by = $6, changed_at = $7, measurement_id = null
        where ${IS_TASK} and (changed_at is null or changed_at <= $7)`,
       [...keyOf(record), record.state, isUndo ? null : userId, record.changedAt, today]
     );
@@ -94,7 +94,7 @@ export class TasksRepository {
     if (state === 'due' || revision === undefined || revision >= revisionOf(enrolment.schedule)) {
       return;
     }
-    if (!(await this.templateAsShown(tx, enrolment, record))) return;
+    if (!(await this.templateWithSlot(tx, enrolment, record))) return;
     await tx.run(`update task_instances set version_id = $5, revision = $6 where ${IS_TASK}`, [
       ...keyOf(record),
       versionId,
@@ -103,14 +103,22 @@ export class TasksRepository {
   }
 
   /** Undefined if the version and the revision that the phone names gave no such task. */
-  private async templateAsShown(
+  async templateAsShown(
     db: Queryable,
     { pathwayId, schedule }: Enrolment,
+    shown: Pick<TaskChange, 'templateId' | 'dueDate' | 'versionId' | 'revision'>
+  ): Promise<TaskTemplate | undefined> {
+    const version = await this.versions.findOnPathway(db, pathwayId, shown.versionId);
+    if (!version || (shown.revision ?? 0) > revisionOf(schedule)) return undefined;
+    return templateAsIssued(version, schedule, shown);
+  }
+
+  private async templateWithSlot(
+    db: Queryable,
+    enrolment: Enrolment,
     record: TaskChange
   ): Promise<TaskTemplate | undefined> {
-    const version = await this.versions.findOnPathway(db, pathwayId, record.versionId);
-    if (!version || (record.revision ?? 0) > revisionOf(schedule)) return undefined;
-    const template = templateAsIssued(version, schedule, record);
+    const template = await this.templateAsShown(db, enrolment, record);
     return template && slotsOf(template).includes(record.slot) ? template : undefined;
   }
 }

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { MonitoringModule } from '#features/monitoring/monitoring.module';
 import { NotificationsModule } from '#features/notifications/notifications.module';
 import { PathwaysModule } from '#features/pathways/pathways.module';
+import { PlanningModule } from '#features/planning/planning.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { DevicesController } from './devices/devices.controller';
 import { DevicesRepository } from './devices/devices.repository';
@@ -15,7 +16,7 @@ import { ProgressRepository } from './progress/progress.repository';
 import { ProgressService } from './progress/progress.service';
 
 @Module({
-  imports: [MonitoringModule, NotificationsModule, PathwaysModule, SpacesModule],
+  imports: [MonitoringModule, NotificationsModule, PathwaysModule, PlanningModule, SpacesModule],
   controllers: [DevicesController, MeasurementsController, ProgressController],
   providers: [
     DevicesRepository,

@@ -4,6 +4,7 @@ import { LibraryModule } from '#features/library/library.module';
 import { PathwaysModule } from '#features/pathways/pathways.module';
 import { ReadingsModule } from '#features/readings/readings.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
+import { TodayModule } from '#features/today/today.module';
 import { WorklistModule } from '#features/worklist/worklist.module';
 import { RateLimitsModule } from '#rateLimits/rateLimits.module';
 import { EpisodesRepository } from './episodes.repository';
@@ -21,6 +22,7 @@ import { SummaryService } from './summary/summary.service';
     RateLimitsModule,
     ReadingsModule,
     SpacesModule,
+    TodayModule,
     WorklistModule,
   ],
   controllers: [ExportsController],

@@ -1,5 +1,6 @@
 import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import { correctedTime, steadySkew } from '@mendalong/shared/rules/clockSkew';
+import { redatedUse } from '@mendalong/shared/rules/taskUses';
 import { Injectable } from '@nestjs/common';
 import { PhoneClocksRepository, type PhoneClock } from '#access/phoneClocks.repository';
 import { Database } from '#database/database';
@@ -27,8 +28,12 @@ export class ChangeTimesService {
     if (latest) {
       await this.phoneClocks.noteChange(this.database, sessionId, latest.changedAt, timeOf(latest));
     }
-    return records.map((record) => ({ ...record, changedAt: timeOf(record) }));
+    return records.map((record) => redated(record, timeOf(record)));
   }
+}
+
+function redated(record: SyncRecord, changedAt: string): SyncRecord {
+  return record.kind === 'task_use' ? redatedUse(record, changedAt) : { ...record, changedAt };
 }
 
 /** Keeps a phone's changes in order, even if its clock was put forward between two batches. */

@@ -19,6 +19,7 @@ import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces
 import { AdviceService } from '#features/today/advice/advice.service';
 import { ResponsesService } from '#features/today/responses/responses.service';
 import { TasksService } from '#features/today/tasks/tasks.service';
+import { TaskUsesService } from '#features/today/tasks/taskUses.service';
 import { RepliesService } from '#features/updates/replies.service';
 import { UpdatesService } from '#features/updates/updates.service';
 import { noTaskPermission } from './sync.reasons';
@@ -43,7 +44,8 @@ export class SaversService {
     private readonly replies: RepliesService,
     private readonly responses: ResponsesService,
     private readonly tasks: TasksService,
-    private readonly updates: UpdatesService
+    private readonly updates: UpdatesService,
+    private readonly uses: TaskUsesService
   ) {}
 
   /** Takes only new records, in the phone's order and with corrected times. Returns those refused. */
@@ -70,6 +72,8 @@ export class SaversService {
       case 'task':
       case 'task_note':
         return this.tasks.save(context, ofKind(kind, records));
+      case 'task_use':
+        return this.uses.save(context, ofKind(kind, records));
       case 'response':
         return this.responses.save(context, ofKind(kind, records));
       case 'advice_dismissal':

@@ -17,6 +17,9 @@ import { TaskNotesRepository } from './tasks/taskNotes.repository';
 import { TaskNotesService } from './tasks/taskNotes.service';
 import { TasksController } from './tasks/tasks.controller';
 import { TasksService } from './tasks/tasks.service';
+import { TaskUsesController } from './tasks/taskUses.controller';
+import { TaskUsesRepository } from './tasks/taskUses.repository';
+import { TaskUsesService } from './tasks/taskUses.service';
 import { TodayController } from './today.controller';
 import { TodayRepository } from './today.repository';
 import { TodayService } from './today.service';
@@ -28,6 +31,7 @@ import { TodayService } from './today.service';
     SeenReportsController,
     TaskNotesController,
     TasksController,
+    TaskUsesController,
     TodayController,
   ],
   providers: [
@@ -40,6 +44,8 @@ import { TodayService } from './today.service';
     TaskNotesRepository,
     TaskNotesService,
     TasksService,
+    TaskUsesRepository,
+    TaskUsesService,
     TodayRepository,
     TodayService,
   ],
@@ -50,6 +56,8 @@ import { TodayService } from './today.service';
     ResponsesService,
     TaskNotesService,
     TasksService,
+    TaskUsesRepository,
+    TaskUsesService,
   ],
 })
 export class TodayModule {}

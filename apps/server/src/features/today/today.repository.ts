@@ -1,3 +1,4 @@
+import type { TaskUse } from '@mendalong/shared/contracts/asNeeded';
 import type { DatedEvent } from '@mendalong/shared/contracts/episodeHistory';
 import type { DaySpan } from '@mendalong/shared/contracts/today';
 import type { AnsweredTurns } from '@mendalong/shared/rules/assessmentTurns';
@@ -13,13 +14,19 @@ interface TodayRow {
   breaches: AdvisedBreach[];
   instances: TaskInstance[];
   lastNight: TaskInstance[];
+  uses: TaskUse[];
   archivesAt: string | null;
 }
 
 @Injectable()
 export class TodayRepository {
   /** Last night's tasks are those from `eveningFrom` on. With null, none are looked for. */
-  today(db: Queryable, space: Space, eveningFrom: string | null): Promise<TodayRow> {
+  today(
+    db: Queryable,
+    space: Space,
+    eveningFrom: string | null,
+    usedSince: Date
+  ): Promise<TodayRow> {
     return db.one(
       `select (select day_span(providers, $3) from providers where id = $4) as span,
               (select answered from answered_turns($1, $2)),
@@ -30,8 +37,10 @@ export class TodayRepository {
               (select coalesce(json_agg(instance order by position, due_at, slot), '[]')
                from described_tasks
                where $5::timestamptz is not null and enrolment_id = $1 and due_date = $3::date - 1
-                 and due_at >= $5 and (state <> 'due' or is_added_late)) as "lastNight"`,
-      [space.enrolmentId, space.versionId, space.today, space.providerId, eveningFrom]
+                 and due_at >= $5 and (state <> 'due' or is_added_late)) as "lastNight",
+              array(select use from standing_uses where enrolment_id = $1 and used_at > $6
+                    order by used_at desc, id desc) as uses`,
+      [space.enrolmentId, space.versionId, space.today, space.providerId, eveningFrom, usedSince]
     );
   }
 

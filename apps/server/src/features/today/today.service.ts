@@ -1,8 +1,10 @@
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { LONGEST_GAP_MINUTES } from '@mendalong/shared/contracts/taskTiming';
 import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/today';
+import { asNeededOn } from '@mendalong/shared/rules/asNeeded';
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
 import type { TaskInstance } from '@mendalong/shared/rules/buildTask';
-import { addDays, datesFromTo } from '@mendalong/shared/rules/calendar';
+import { addDays, datesFromTo, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
 import { nightBefore, stillPlanned, tasksOfNight } from '@mendalong/shared/rules/lastNight';
 import { rulesForPhone } from '@mendalong/shared/rules/patientRules';
@@ -41,11 +43,13 @@ export class TodayService {
     const zone = zoneNamed(space.timeZone);
     const night = nightBefore(space.today, schedule, zone);
     const isNight = this.clock.now().getTime() < Date.parse(night.until);
-    const { span, instances, lastNight, answered, breaches, archivesAt } = await this.days.today(
-      this.database,
-      space,
-      isNight ? night.from : null
-    );
+    const { span, instances, lastNight, uses, answered, breaches, archivesAt } =
+      await this.days.today(
+        this.database,
+        space,
+        isNight ? night.from : null,
+        this.clock.ago(LONGEST_GAP_MINUTES * MINUTE_MS)
+      );
     const evening = await this.tasksFor(user, space, lastNight);
     return {
       enrolmentId: space.enrolmentId,
@@ -59,6 +63,8 @@ export class TodayService {
       tasks: await this.tasksFor(user, space, instances),
       nightBefore: night,
       lastNight: stillPlanned(tasksOfNight(evening, night), pathway, schedule, zone),
+      asNeeded: asNeededOn(pathway, schedule, space.today),
+      uses,
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
       ...adviceFor(user.id, space.patientId, breaches),
       ...span,

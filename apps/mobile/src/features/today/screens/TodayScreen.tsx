@@ -17,6 +17,7 @@ import { UnreadUpdate } from '#features/updates/components/UnreadUpdate.tsx';
 import { useLogViewOfUpdates } from '#features/updates/useLogViewOfUpdates.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
 import { AllSet } from '../components/AllSet';
+import { AsNeededList } from '../components/AsNeededList';
 import { DischargedCard } from '../components/DischargedCard';
 import { Greeting } from '../components/Greeting';
 import { LastNight } from '../components/LastNight';
@@ -65,6 +66,7 @@ export function TodayScreen(): ReactElement {
           <LastNight day={day} />
           <PendingAssessments day={day} askedAt={askedAt} />
           <TaskList day={day} askedAt={askedAt} />
+          <AsNeededList tasks={day.asNeeded} />
         </>
       ) : (
         <Pending source={current} title={t('today.notDownloaded')} />

@@ -140,31 +140,40 @@ export class MeasurementsRepository {
     );
   }
 
-  async put(tx: Queryable, enrolmentId: string, rows: MeasurementRow[]): Promise<void> {
-    await tx.run(
-      `insert into measurements (enrolment_id, id, type, value, value2, started_at,
-                                 ended_at, date, quality, source, device_id, device_user, is_deleted,
-                                 changed_at, changed_by, is_replaced, other_ids, as_imported,
-                                 stands_for)
-       select $1, * from json_to_recordset($2) as revision (
-         id uuid, type text, value double precision, value2 double precision, start timestamptz,
-         "end" timestamptz, date date, quality integer, source text, "deviceId" uuid,
-         "deviceUser" integer, "isDeleted" boolean, "changedAt" timestamptz, "changedBy" uuid,
-         "isReplaced" boolean, "otherIds" uuid[], "asImported" jsonb, "standsFor" jsonb)
-       on conflict (enrolment_id, id) do update set
-         type = excluded.type, value = excluded.value, value2 = excluded.value2,
-         started_at = excluded.started_at, ended_at = excluded.ended_at, date = excluded.date,
-         quality = excluded.quality, source = excluded.source, device_id = excluded.device_id,
-         device_user = excluded.device_user, is_deleted = excluded.is_deleted,
-         changed_at = excluded.changed_at, changed_by = excluded.changed_by,
-         is_replaced = excluded.is_replaced, other_ids = excluded.other_ids,
-         as_imported = excluded.as_imported, stands_for = excluded.stands_for,
-         is_amended = measurements.is_amended
-           or (measurements.value, measurements.value2, measurements.started_at,
-               measurements.ended_at, measurements.quality) is distinct from
-              (excluded.value, excluded.value2, excluded.started_at,
-               excluded.ended_at, excluded.quality)`,
+  /** Returns the dates of the reading tasks that the rows bear on, which saves asking for them. */
+  async put(tx: Queryable, enrolmentId: string, rows: MeasurementRow[]): Promise<string[]> {
+    const days = await tx.rows<{ date: string }>(
+      `with saved as (
+         insert into measurements (enrolment_id, id, type, value, value2, started_at,
+                                   ended_at, date, quality, source, device_id, device_user, is_deleted,
+                                   changed_at, changed_by, is_replaced, other_ids, as_imported,
+                                   stands_for)
+         select $1, * from json_to_recordset($2) as revision (
+           id uuid, type text, value double precision, value2 double precision, start timestamptz,
+           "end" timestamptz, date date, quality integer, source text, "deviceId" uuid,
+           "deviceUser" integer, "isDeleted" boolean, "changedAt" timestamptz, "changedBy" uuid,
+           "isReplaced" boolean, "otherIds" uuid[], "asImported" jsonb, "standsFor" jsonb)
+         on conflict (enrolment_id, id) do update set
+           type = excluded.type, value = excluded.value, value2 = excluded.value2,
+           started_at = excluded.started_at, ended_at = excluded.ended_at, date = excluded.date,
+           quality = excluded.quality, source = excluded.source, device_id = excluded.device_id,
+           device_user = excluded.device_user, is_deleted = excluded.is_deleted,
+           changed_at = excluded.changed_at, changed_by = excluded.changed_by,
+           is_replaced = excluded.is_replaced, other_ids = excluded.other_ids,
+           as_imported = excluded.as_imported, stands_for = excluded.stands_for,
+           is_amended = measurements.is_amended
+             or (measurements.value, measurements.value2, measurements.started_at,
+                 measurements.ended_at, measurements.quality) is distinct from
+                (excluded.value, excluded.value2, excluded.started_at,
+                 excluded.ended_at, excluded.quality)
+         returning id, type, date
+       )
+       select distinct due_date as date from task_instances
+       where enrolment_id = $1 and reading is not null
+         and ((due_date, reading) in (select date, type from saved)
+              or measurement_id in (select id from saved))`,
       [enrolmentId, JSON.stringify(rows)]
     );
+    return days.map(({ date }) => date);
   }
 }

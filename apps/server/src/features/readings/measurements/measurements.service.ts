@@ -16,6 +16,8 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import type { Reason } from '#errors/refusal';
+import { LiveService } from '#features/notifications/live/live.service';
+import { ReadingTasksService } from '#features/planning/readingTasks.service';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
 import type { RefusedRecord, SyncContext } from '#features/spaces/syncedRecords';
@@ -35,7 +37,9 @@ export class MeasurementsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly alerts: ReadingAlertsService,
+    private readonly live: LiveService,
     private readonly measurements: MeasurementsRepository,
+    private readonly readingTasks: ReadingTasksService,
     private readonly spaces: SpacesService
   ) {}
 
@@ -90,7 +94,11 @@ export class MeasurementsService {
     const { tx, user, space } = context;
     const signed = arrivals.map((arrival) => ({ ...arrival, changedBy: user.id }));
     const settlement = await this.settlementOf(tx, space, signed);
-    await this.measurements.put(tx, space.enrolmentId, settlement.rows);
+    const taskDates = await this.measurements.put(tx, space.enrolmentId, settlement.rows);
+    if (taskDates.length > 0) {
+      await this.readingTasks.followReadings(tx, space, taskDates);
+      await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
+    }
 
     const inDoubt = await this.alerts.markCorrected(tx, space, settlement.corrections);
     const toJudge = [...settlement.toJudge, ...inDoubt.filter(({ isDeleted }) => !isDeleted)];

@@ -1,6 +1,6 @@
 import type { Bundle } from '@medplum/fhirtypes';
 import type { Episode } from '../episodes.repository';
-import { carePlanOf, taskOf } from './carePlan';
+import { asNeededTaskOf, carePlanOf, taskOf } from './carePlan';
 import { communicationOf, instructionOf } from './communication';
 import type { Entries } from './entries.repository';
 import { observationOf, scoreObservationsOf } from './observation';
@@ -13,6 +13,7 @@ export function bundleOf(episode: Episode, entries: Entries, publicUrl: string, 
     patientOf(episode),
     carePlanOf(episode),
     ...entries.tasks.map((task) => taskOf(episode, task)),
+    ...entries.uses.map((use) => asNeededTaskOf(episode, use)),
     ...entries.responses.map((response) => questionnaireResponseOf(episode, response)),
     ...entries.responses.flatMap((response) => scoreObservationsOf(episode, response)),
     ...entries.measurements.map((measurement) => observationOf(episode, measurement)),

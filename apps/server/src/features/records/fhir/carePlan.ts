@@ -1,4 +1,5 @@
 import type { CarePlan, Task } from '@medplum/fhirtypes';
+import type { ListedUse } from '@mendalong/shared/contracts/asNeeded';
 import type { Episode } from '../episodes.repository';
 import { personOf, referenceTo, unlessEmpty } from './elements';
 import type { TaskEntry } from './entries.repository';
@@ -51,6 +52,23 @@ export function taskOf(episode: Episode, { id, task }: TaskEntry): Task {
     executionPeriod: task.completedAt ? { end: task.completedAt } : undefined,
     restriction: { period: { start: task.dueDate, end: task.dueDate } },
     note: hasNote && !isSkipped ? [{ text: task.note }] : undefined,
+  };
+}
+
+/** One use of an as-needed task. Nobody asked for it on that date, so it has no `restriction`. */
+export function asNeededTaskOf(episode: Episode, use: ListedUse): Task {
+  return {
+    resourceType: 'Task',
+    id: use.id,
+    basedOn: [referenceTo('CarePlan', episode.enrolmentId)],
+    status: 'completed',
+    businessStatus: { text: use.isTooSoon ? 'as needed, too soon' : 'as needed' },
+    intent: 'plan',
+    code: { text: use.task.title },
+    description: unlessEmpty(use.task.instructions),
+    for: referenceTo('Patient', episode.patientId),
+    owner: personOf(episode, use.author),
+    executionPeriod: { end: use.usedAt },
   };
 }
 

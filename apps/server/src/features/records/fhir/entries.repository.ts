@@ -1,3 +1,4 @@
+import type { ListedUse } from '@mendalong/shared/contracts/asNeeded';
 import type { ContentWording } from '@mendalong/shared/contracts/library';
 import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
 import type { Questionnaire } from '@mendalong/shared/contracts/questions';
@@ -9,6 +10,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
+import { TaskUsesRepository } from '#features/today/tasks/taskUses.repository';
 
 /** Null once their account has been purged. */
 export type Author = Task['completedBy'];
@@ -48,6 +50,7 @@ export interface UnderstoodEntry extends Omit<ContentWording, 'edition'> {
 
 export interface Entries {
   tasks: TaskEntry[];
+  uses: ListedUse[];
   responses: ResponseEntry[];
   measurements: MeasurementEntry[];
   messages: MessageEntry[];
@@ -60,11 +63,15 @@ export interface Entries {
  */
 @Injectable()
 export class EntriesRepository {
-  constructor(private readonly versions: VersionsRepository) {}
+  constructor(
+    private readonly taskUses: TaskUsesRepository,
+    private readonly versions: VersionsRepository
+  ) {}
 
   async of(db: Queryable, space: Space): Promise<Entries> {
     return {
       tasks: await this.tasks(db, space),
+      uses: await this.uses(db, space),
       responses: await this.responses(db, space),
       measurements: await this.measurements(db, space),
       messages: await this.messages(db, space),
@@ -84,6 +91,19 @@ export class EntriesRepository {
       id,
       task: buildTask(version, schedule, instance),
     }));
+  }
+
+  private async uses(db: Queryable, space: Space): Promise<ListedUse[]> {
+    const rows = await db.rows<{ id: string; exportedId: string }>(
+      `select id, md5(concat('use', enrolment_id, id))::uuid as "exportedId"
+       from task_uses where enrolment_id = $1`,
+      [space.enrolmentId]
+    );
+    const exportedIds = new Map(rows.map(({ id, exportedId }) => [id, exportedId]));
+    return (await this.taskUses.all(db, space)).flatMap((use) => {
+      const id = exportedIds.get(use.id);
+      return id ? { ...use, id } : [];
+    });
   }
 
   private async responses(db: Queryable, { enrolmentId }: Space): Promise<ResponseEntry[]> {

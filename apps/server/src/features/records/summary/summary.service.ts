@@ -5,6 +5,7 @@ import { Config } from '#config/config';
 import { Database } from '#database/database';
 import { EducationRepository } from '#features/library/education.repository';
 import { ProgressRepository } from '#features/readings/progress/progress.repository';
+import { TaskUsesRepository } from '#features/today/tasks/taskUses.repository';
 import { AlertsRepository } from '#features/worklist/alerts/alerts.repository';
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
@@ -12,6 +13,7 @@ import type { Episode } from '../episodes.repository';
 import { drawLetterhead, drawLogo } from '../paper/letterhead';
 import { Paper } from '../paper/paper';
 import { withoutNotes, writeAlerts } from './alertSection';
+import { writeAsNeeded } from './asNeededSection';
 import { writeReadings, writeScores } from './chartSections';
 import { writeEducation } from './educationSection';
 import { writeHistory } from './historySection';
@@ -30,7 +32,8 @@ export class SummaryService {
     private readonly alerts: AlertsRepository,
     private readonly education: EducationRepository,
     private readonly progress: ProgressRepository,
-    private readonly summaries: SummaryRepository
+    private readonly summaries: SummaryRepository,
+    private readonly uses: TaskUsesRepository
   ) {}
 
   async write(episode: Episode, readerId: string, language: Language): Promise<Buffer> {
@@ -38,6 +41,7 @@ export class SummaryService {
     const reader = await this.summaries.reader(this.database, readerId);
     const days = await this.summaries.settledByDay(this.database, enrolmentId);
     const tasks = await this.summaries.settledTasks(this.database, enrolmentId);
+    const uses = await this.uses.all(this.database, episode);
     const alerts = await this.alerts.oldestFirst(this.database, enrolmentId);
     const progress = await this.progress.dayByDay(this.database, episode);
     const education = await this.education.list(this.database, episode);
@@ -59,6 +63,7 @@ export class SummaryService {
     writeScores(paper, wording, progress);
     writeReadings(paper, wording, progress);
     writeAdherence(paper, wording, tasks);
+    writeAsNeeded(paper, wording, uses);
     writeEducation(paper, wording, education);
     writeHistory(paper, wording, episode.history);
 

@@ -57,6 +57,14 @@ const en = {
     dates: 'Dates',
     counts: ['Done', 'Skipped', 'Missed', 'Adherence'],
   },
+  asNeeded: {
+    title: 'Taken or done as needed',
+    explained: 'These are not part of adherence. "Too soon" is sooner than the care plan allowed.',
+    date: 'Date',
+    times: 'Times',
+    count: 'Total',
+    tooSoon: (time: string): string => `${time} (too soon)`,
+  },
   charts: {
     scores: 'Assessment scores',
     readings: 'Readings',
@@ -161,6 +169,15 @@ const es: SummaryWords = {
     task: 'Tarea',
     dates: 'Fechas',
     counts: ['Hechas', 'Omitidas', 'Sin hacer', 'Adherencia'],
+  },
+  asNeeded: {
+    title: 'Tomado o hecho según necesidad',
+    explained:
+      'No cuenta para la adherencia. «Antes de tiempo» es antes de lo que permitía el plan de atención.',
+    date: 'Fecha',
+    times: 'Horas',
+    count: 'Total',
+    tooSoon: (time) => `${time} (antes de tiempo)`,
   },
   charts: {
     scores: 'Puntuaciones de los cuestionarios',

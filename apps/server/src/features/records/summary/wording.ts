@@ -14,6 +14,7 @@ export interface Wording extends Reader {
   words: SummaryWords;
   readings: (typeof readingWords)[Language];
   dates: (first: string, last: string) => string;
+  time: (instant: string) => string;
   /** Eastern Time */
   timeZone: string;
   /** A stored value, in the reader's unit. */
@@ -47,6 +48,7 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
     date,
     dates: (first, last) => (first === last ? date(first) : `${date(first)} – ${date(last)}`),
     dateTime: (instant) => dateTimes.format(new Date(instant)),
+    time: (instant) => times.format(new Date(instant)),
     readingTime(calendarDate, instant) {
       const moment = new Date(instant);
       if (clinicDates.format(moment) === date(calendarDate)) return dateTimes.format(moment);

@@ -16,20 +16,29 @@ interface NewNote extends Omit<TaskNote, 'author'> {
   needsAnswer: boolean;
 }
 
+/** To staff, a use of an as-needed task that came too soon is one more note, with the use's id. */
 @Injectable()
 export class TaskNotesRepository {
   /** Notes that need an answer come first, however old they are. */
   async page(db: Queryable, enrolmentId: string, offset: number): Promise<Page<ListedNote>> {
     const rows = await db.rows<ListedNote>(
-      `select note.id, note.state, note.words, note.written_at as "writtenAt",
-              (select json_build_object('id', id, 'name', name) from users where id = note.written_by) as author,
-              task.title as "taskTitle", due_date as "dueDate",
-              note.needs_answer as "needsAnswer",
-              (select name from users where id = note.seen_by) as "seenByName", note.seen_at as "seenAt"
-       from task_notes note
-       join titled_tasks task using (enrolment_id, due_date, template_id, slot)
-       where enrolment_id = $1
-       order by note.needs_answer desc, note.written_at desc, note.sequence desc limit $2 offset $3`,
+      `with notes as (
+         select note.id, note.state, words, written_at, written_by, task.title, due_date, sequence,
+                false as is_use, needs_answer, seen_by, seen_at
+         from task_notes note
+         join titled_tasks task using (enrolment_id, due_date, template_id, slot)
+         where enrolment_id = $1
+         union all
+         select id, null, '', used_at, changed_by, title, date, 0, true, needs_answer, seen_by, seen_at
+         from standing_uses where enrolment_id = $1 and is_too_soon
+       )
+       select id, state, words, written_at as "writtenAt",
+              (select json_build_object('id', id, 'name', name) from users where id = written_by) as author,
+              title as "taskTitle", due_date as "dueDate", is_use as "isUseTooSoon",
+              needs_answer as "needsAnswer",
+              (select name from users where id = seen_by) as "seenByName", seen_at as "seenAt"
+       from notes
+       order by needs_answer desc, written_at desc, sequence desc, id limit $2 offset $3`,
       [enrolmentId, PAGE_LIMIT, offset]
     );
     return toPage(rows, offset);
@@ -38,7 +47,9 @@ export class TaskNotesRepository {
   find(db: Queryable, enrolmentId: string, noteId: string): Promise<StoredNote | undefined> {
     return db.first(
       `select enrolment_id as "enrolmentId", id, written_by as "authorId"
-       from task_notes where enrolment_id = $1 and id = $2`,
+       from task_notes where enrolment_id = $1 and id = $2
+       union all
+       select enrolment_id, id, changed_by from task_uses where enrolment_id = $1 and id = $2`,
       [enrolmentId, noteId]
     );
   }
@@ -66,7 +77,11 @@ export class TaskNotesRepository {
   /** The note keeps the name of the first who saw it. */
   async markSeen(tx: Queryable, note: StoredNote, staffId: string, now: Date): Promise<void> {
     await tx.run(
-      `update task_notes set needs_answer = false, seen_by = $3, seen_at = $4
+      `with seen_use as (
+         update task_uses set seen_by = $3, seen_at = $4
+         where enrolment_id = $1 and id = $2 and seen_at is null
+       )
+       update task_notes set needs_answer = false, seen_by = $3, seen_at = $4
        where enrolment_id = $1 and id = $2 and seen_at is null`,
       [note.enrolmentId, note.id, staffId, now]
     );

@@ -8,6 +8,7 @@ import type {
 import { PLAN_DAYS } from '@mendalong/shared/contracts/today';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
+import { readingAskedBy } from '@mendalong/shared/rules/readingTasks';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
@@ -17,6 +18,7 @@ import { AdherenceService } from '#features/monitoring/adherence/adherence.servi
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { PlanningService } from '#features/planning/planning.service';
+import { ReadingTasksService } from '#features/planning/readingTasks.service';
 import { TasksRepository } from '#features/planning/tasks.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
@@ -32,6 +34,7 @@ export class TasksService {
     private readonly live: LiveService,
     private readonly notes: TaskNotesService,
     private readonly planning: PlanningService,
+    private readonly readingTasks: ReadingTasksService,
     private readonly spaces: SpacesService,
     private readonly tasks: TasksRepository,
     private readonly versions: VersionsRepository
@@ -73,6 +76,8 @@ export class TasksService {
       (await this.tasks.applyIfLatest(tx, record, user.id, space.today))
     ) {
       await this.tasks.keepWordingShown(tx, space, record);
+      // An undone skip leaves the task open to a reading, and a skip frees the reading that it had.
+      if (readingAskedBy(template)) await this.readingTasks.pairAfresh(tx, [record], space.today);
     }
     await this.notes.keep(context, record, template);
     return null;

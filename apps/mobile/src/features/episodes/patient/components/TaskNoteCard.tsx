@@ -1,10 +1,12 @@
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Button } from '#components/ui/Button.tsx';
 import { ButtonRow } from '#components/ui/ButtonRow.tsx';
 import { Card } from '#components/ui/Card.tsx';
+import type { IconName } from '#components/ui/Icon.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { useOpenSheet } from '#components/ui/SheetHost.tsx';
 import { Text } from '#components/ui/Text.tsx';
@@ -29,12 +31,14 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
     send: (api) => markNoteSeen(api, enrolmentId, note.id),
     doneMessage: t('task.markedSeen'),
   });
+  const authorName = note.author?.name ?? t('updates.formerMember');
+  const words = note.isUseTooSoon ? t('asNeeded.staff.tooSoonNote') : note.words;
   const reader = note.seenByName ?? t('updates.careTeam');
 
   function answer(): void {
     openSheet((close) => (
       <AnswerSheet
-        message={{ ...note, authorName: note.author?.name ?? t('updates.formerMember') }}
+        message={{ id: note.id, authorName, words }}
         send={(api, request) => answerNote(api, enrolmentId, note.id, request)}
         onClose={close}
       />
@@ -44,12 +48,21 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
   return (
     <Card>
       <Row
-        icon={note.state === 'skipped' ? 'play-skip-forward-outline' : 'chatbox-outline'}
+        icon={iconOf(note)}
         tone={note.needsAnswer ? 'warning' : 'neutral'}
         title={note.taskTitle}
         caption={format.weekday(note.dueDate)}
       />
-      <WrittenNote note={note} />
+      {note.isUseTooSoon ? (
+        <View accessible>
+          <Text variant="small" ink="secondary">
+            {t('asNeeded.staff.recorded', { when: format.time(note.writtenAt), name: authorName })}
+          </Text>
+          <Text>{words}</Text>
+        </View>
+      ) : (
+        <WrittenNote note={note} />
+      )}
       {note.seenAt !== null && (
         <Text variant="small" ink="secondary">
           {t('task.seenBy', { name: reader })} · {format.dateTime(note.seenAt)}
@@ -63,4 +76,9 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
       )}
     </Card>
   );
+}
+
+function iconOf({ isUseTooSoon, state }: ListedNote): IconName {
+  if (isUseTooSoon) return 'timer-outline';
+  return state === 'skipped' ? 'play-skip-forward-outline' : 'chatbox-outline';
 }
