@@ -4,7 +4,6 @@ import { Vault } from '#services/storage/vault.ts';
 import { addMissingWarnings } from './addMissingWarnings';
 import { createCacheStore, type CacheStore } from './cache';
 import { createConnectionStore, type ConnectionStore } from './connection';
-import { createDailyReminderStore, type DailyReminderStore } from './dailyReminder';
 import { createDeviceRecordsStore, type DeviceRecordsStore } from './deviceRecords';
 import { createDownloadsStore, type DownloadsStore } from './downloads';
 import { createHealthImportStore, type HealthImportStore } from './healthImport';
@@ -14,6 +13,7 @@ import { createNotificationStore, type NotificationStore } from './notifications
 import { createOutboxStore, type OutboxStore } from './outbox';
 import { isUnsent } from './outboxEntry';
 import { OutboxSender } from './outboxSender';
+import { createReminderStore, type ReminderStore } from './reminders';
 import { createSessionStore, type SessionStore } from './session';
 import { createUnsavedInputStore, type UnsavedInputStore } from './unsavedInput';
 import { withWarnings } from './withWarnings';
@@ -23,7 +23,6 @@ export interface Stores {
   api: ApiClient;
   cache: CacheStore;
   connection: ConnectionStore;
-  dailyReminder: DailyReminderStore;
   deviceRecords: DeviceRecordsStore;
   downloads: DownloadsStore;
   healthImport: HealthImportStore;
@@ -31,6 +30,7 @@ export interface Stores {
   lostSpaces: LostSpacesStore;
   notifications: NotificationStore;
   outbox: OutboxStore;
+  reminders: ReminderStore;
   sender: OutboxSender;
   session: SessionStore;
   unsavedInput: UnsavedInputStore;
@@ -52,7 +52,7 @@ export function createStores(device: DeviceServices): Stores {
 
   const cache = createCacheStore(connection, api, vault);
   const deviceRecords = createDeviceRecordsStore(vault);
-  const dailyReminder = createDailyReminderStore(device, vault);
+  const reminders = createReminderStore(device, vault);
   const downloads = createDownloadsStore(device, api);
   const outbox: OutboxStore = createOutboxStore(device, connection, vault, (added, answered) =>
     withWarnings({ cache, connection, outbox, session }, added, answered)
@@ -66,7 +66,7 @@ export function createStores(device: DeviceServices): Stores {
       await Promise.all([
         connection.getState().load(),
         cache.getState().load(),
-        dailyReminder.getState().load(userId),
+        reminders.getState().load(userId),
         deviceRecords.getState().load(userId),
         downloads.getState().load(),
         healthImport.getState().load(userId),
@@ -94,7 +94,7 @@ export function createStores(device: DeviceServices): Stores {
       await Promise.all([
         cache.getState().clear(),
         connection.getState().clear(),
-        dailyReminder.getState().clear(),
+        reminders.getState().clear(),
         device.notifications.clear(),
         device.share.clear(),
         downloads.getState().clear(),
@@ -116,7 +116,6 @@ export function createStores(device: DeviceServices): Stores {
     api,
     cache,
     connection,
-    dailyReminder,
     deviceRecords,
     downloads,
     healthImport,
@@ -124,6 +123,7 @@ export function createStores(device: DeviceServices): Stores {
     lostSpaces,
     notifications: createNotificationStore(device, session),
     outbox,
+    reminders,
     sender,
     session,
     unsavedInput: createUnsavedInputStore(),

@@ -108,6 +108,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/resume/preview
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/resume
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/mark-told
+401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/appointments
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/discharge
 
 401     403     403   403     403       403   ok    403        ok       GET /staff

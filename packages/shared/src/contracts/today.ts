@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { standingAdviceSchema } from './advice';
 import { alertRuleSchema } from './alertRules';
+import { appointmentSchema } from './appointments';
 import { asNeededTaskSchema, taskUseSchema } from './asNeeded';
 import { journeySoFarSchema } from './episodeHistory';
 import { dateSchema, idSchema, instantSchema } from './fields';
@@ -54,6 +55,8 @@ export const todaySchema = daySchema.extend({
   uses: z.array(taskUseSchema).default([]),
   /** Until `nightBefore.until`, the times of yesterday's evening, settled or not. */
   lastNight: z.array(taskSchema).default([]),
+  /** All that are still to come, earliest first, so that the next one is right with no signal. */
+  appointments: z.array(appointmentSchema).default([]),
 });
 export type Today = z.infer<typeof todaySchema>;
 

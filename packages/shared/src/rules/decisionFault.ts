@@ -9,7 +9,7 @@ import type { Schedule } from './stages';
 import { taskProblem } from './taskProblem';
 
 /** Which field of a decision is wrong, and why. */
-interface Fault {
+export interface Fault {
   field: string;
   problem: Problem;
 }

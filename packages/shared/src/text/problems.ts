@@ -1,4 +1,5 @@
 import type { ReadingField } from '../contracts/alertRules';
+import { appointmentProblems } from './problems/appointments';
 import { READING_FIELDS } from '../readings/catalogue';
 import { describeLimits } from '../readings/describeLimits';
 import type { Language, Translated } from './language';
@@ -18,6 +19,7 @@ const problems = {
   ...providerProblems,
   ...questionnaireImportProblems,
   ...taskProblems,
+  ...appointmentProblems,
 };
 const problemsByName = new Map<string, Translated>(Object.entries(problems));
 

@@ -35,6 +35,6 @@ export function useLastNight(day: Day | undefined): LastNight {
 }
 
 /** The server counts it as missed from midnight, but a tick still beats that. */
-function asStillDue(task: Task): Task {
+export function asStillDue(task: Task): Task {
   return task.state === 'missed' ? { ...task, state: 'due' } : task;
 }

@@ -9,6 +9,8 @@ import { SpacesModule } from '#features/spaces/spaces.module';
 import { StaffModule } from '#features/staff/staff.module';
 import { TodayModule } from '#features/today/today.module';
 import { JobRunner } from '#jobs/jobRunner';
+import { AppointmentsController } from './appointments/appointments.controller';
+import { AppointmentsService } from './appointments/appointments.service';
 import { DischargeController } from './discharge/discharge.controller';
 import { DischargeService } from './discharge/discharge.service';
 import { EnrolmentsController } from './enrolling/enrolments.controller';
@@ -48,6 +50,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     TodayModule,
   ],
   controllers: [
+    AppointmentsController,
     AssignmentsController,
     CorrectionsController,
     DischargeController,
@@ -60,6 +63,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     TailoredPlansController,
   ],
   providers: [
+    AppointmentsService,
     AssignmentsService,
     CorrectionsService,
     DischargeService,

@@ -1,6 +1,8 @@
+import type { Appointment } from '@mendalong/shared/contracts/appointments';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { LONGEST_GAP_MINUTES } from '@mendalong/shared/contracts/taskTiming';
 import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/today';
+import { appointmentsOf, isStillToCome } from '@mendalong/shared/rules/appointments';
 import { asNeededOn } from '@mendalong/shared/rules/asNeeded';
 import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
 import type { TaskInstance } from '@mendalong/shared/rules/buildTask';
@@ -66,6 +68,7 @@ export class TodayService {
       asNeeded: asNeededOn(pathway, schedule, space.today),
       uses,
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
+      appointments: comingAppointments(space, this.clock.now()),
       ...adviceFor(user.id, space.patientId, breaches),
       ...span,
     };
@@ -96,6 +99,12 @@ export class TodayService {
     const tasks = await this.tasks.build(this.database, space, instances);
     return space.role === 'carer' ? tasks.map((task) => asCarerSeesIt(task, user.id)) : tasks;
   }
+}
+
+function comingAppointments({ schedule, status, timeZone }: Space, now: Date): Appointment[] {
+  if (status === 'discharged') return [];
+  const appointments = appointmentsOf(schedule, zoneNamed(timeZone));
+  return appointments.filter((appointment) => isStillToCome(appointment, now.getTime()));
 }
 
 /** After a discharge, as during a pause, nothing is asked of the patient. */

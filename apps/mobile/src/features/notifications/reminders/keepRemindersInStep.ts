@@ -1,28 +1,51 @@
-import { reminderInstant } from '@mendalong/shared/rules/reminderTime';
-import { canMakeEntries } from '@mendalong/shared/rules/roles';
+import type { Language } from '@mendalong/shared/text/language';
+import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { reminders as text } from '#localization/texts.ts';
+import type { Reminder } from '#services/reminders/reminders.ts';
 import type { Stores } from '#store/createStores.ts';
-import { unfinishedDays } from './unfinishedDays';
+import { heldPlans } from './heldPlans';
+import { reminderQueue, type Ring } from './reminderQueue';
 
-/** Schedules one reminder for each unfinished day, in any space. Returns a function that stops it. */
+/** Keeps the phone's reminders true to the plans that it holds. Returns a function that stops it. */
 export function keepRemindersInStep(stores: Stores): () => void {
-  const { device, cache, dailyReminder, notifications, outbox, session } = stores;
+  const { device, cache, connection, notifications, outbox, reminders, session } = stores;
 
-  const reschedule = (): void => {
-    const { profile, language } = session.getState();
-    const { setting, schedule } = dailyReminder.getState();
-    if (!profile) return;
-
-    const spaces = setting.isOn ? profile.spaces.filter(canMakeEntries) : [];
-    const instants = spaces
-      .flatMap((space) => unfinishedDays(stores, space.enrolmentId))
-      .map((day) => reminderInstant(day, setting))
-      .filter((instant) => instant > device.system.now());
-    schedule([...new Set(instants)], text[language].notification);
+  const listWanted = (): Reminder[] => {
+    const queue = reminderQueue(heldPlans(stores), reminders.getState().setting, {
+      now: device.system.now(),
+      skewMs: connection.getState().skewMs,
+      limit: device.reminders.limit,
+    });
+    return queue.map((ring) => worded(ring, session.getState().language));
   };
 
-  const unsubscribers = [cache, dailyReminder, notifications, outbox, session].map((store) =>
-    store.subscribe(reschedule)
-  );
+  const reschedule = (): void => {
+    const { profile } = session.getState();
+    if (profile && !isOnStaff(profile.user.role)) void reminders.getState().schedule(listWanted);
+  };
+
+  const unsubscribers = [
+    ...[cache, notifications, outbox, session].map((store) => store.subscribe(reschedule)),
+    reminders.subscribe(({ setting }, before) => {
+      if (setting !== before.setting) reschedule();
+    }),
+    connection.subscribe(({ skewMs }, before) => {
+      if (skewMs !== before.skewMs) reschedule();
+    }),
+    // The exact-alarm permission or the time zone may have changed meanwhile.
+    device.system.onReturnToApp(reschedule),
+  ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
+/** The words come from the kind alone, so a locked screen shows nothing about anyone's health. */
+function worded({ kind, at }: Ring, language: Language): Reminder {
+  const { notification, channel } = text[language];
+  const channelId = kind === 'due' || kind === 'again' ? 'timed' : 'reminders';
+  return {
+    id: `${kind}-${at}`,
+    at,
+    ...notification[kind],
+    channel: { id: channelId, name: channel[channelId] },
+  };
 }

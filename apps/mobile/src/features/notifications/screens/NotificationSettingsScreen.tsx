@@ -4,6 +4,7 @@ import { Screen } from '#components/ui/Screen.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { NotificationsOffNotice } from '../components/NotificationsOffNotice';
 import { UpdateNoticeRows } from '../components/UpdateNoticeRows';
+import { LateRemindersNotice } from '../reminders/components/LateRemindersNotice';
 import { ReminderRows } from '../reminders/components/ReminderRows';
 
 export function NotificationSettingsScreen(): ReactElement {
@@ -11,6 +12,7 @@ export function NotificationSettingsScreen(): ReactElement {
   return (
     <Screen>
       <NotificationsOffNotice />
+      <LateRemindersNotice />
       {spaces.some(canMakeEntries) && <ReminderRows />}
       <UpdateNoticeRows />
     </Screen>

@@ -7,6 +7,7 @@ import { GetHelpCard } from '#features/help/components/GetHelpCard.tsx';
 import { TodayAdvice } from '#features/help/components/TodayAdvice.tsx';
 import { useTodayAdvice } from '#features/help/useTodayAdvice.ts';
 import { NewContent } from '#features/library/components/NewContent.tsx';
+import { LateRemindersNotice } from '#features/notifications/reminders/components/LateRemindersNotice.tsx';
 import { WaitingNotices } from '#features/readings/devices/components/WaitingNotices.tsx';
 import { useIsAnyWaiting } from '#features/readings/devices/useIsAnyWaiting.ts';
 import { ImportedWarnings } from '#features/readings/healthStore/components/ImportedWarnings.tsx';
@@ -56,6 +57,7 @@ export function TodayScreen(): ReactElement {
       <TodayAdvice advised={advised} />
       <ImportedWarnings />
       <WaitingNotices />
+      <LateRemindersNotice canDismiss />
       {day && latest ? (
         <>
           <StageHero day={day} stages={latest.stages} isPaused={latest.isPaused} />

@@ -3,6 +3,7 @@ import {
   type Decision,
   type OwnChangeRequest,
 } from '@mendalong/shared/contracts/ownChanges';
+import { appointmentFault, isAboutAppointment } from '@mendalong/shared/rules/appointments';
 import { decisionFault } from '@mendalong/shared/rules/decisionFault';
 import { revisionOf } from '@mendalong/shared/rules/ownChanges';
 import { Injectable } from '@nestjs/common';
@@ -16,7 +17,9 @@ import type { Space } from '#features/spaces/space';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
+import { zoneNamed } from '#services/zones';
 import { PlanChangesService } from '../planChanges/planChanges.service';
+import { PlanNoticesService } from '../planNotices/planNotices.service';
 import { planChangedMeanwhile, tooManyChanges } from './ownChanges.reasons';
 
 /** The one way in which staff tailor a patient's plan: tasks, options, targets and appointments. */
@@ -25,6 +28,7 @@ export class OwnChangesService {
   constructor(
     private readonly clock: Clock,
     private readonly changes: OwnChangesRepository,
+    private readonly notices: PlanNoticesService,
     private readonly planChanges: PlanChangesService,
     private readonly spaces: SpacesService,
     private readonly versions: VersionsRepository
@@ -40,7 +44,9 @@ export class OwnChangesService {
       }
       await this.check(tx, space, decision);
       await this.changes.add(tx, space, { id, decision, staffId: staff.id }, this.clock.now());
-      await this.planChanges.applyNewSchedule(tx, space);
+      // An appointment changes no task, and the patient has to hear of it during a pause too.
+      if (isAboutAppointment(decision)) await this.notices.announce(tx, enrolmentId, 'appointment');
+      else await this.planChanges.applyNewSchedule(tx, space);
     });
   }
 
@@ -48,7 +54,10 @@ export class OwnChangesService {
     if (space.status === 'discharged') throw new Refusal(episodeEnded);
     if (revisionOf(space.schedule) >= MOST_OWN_CHANGES) throw new Refusal(tooManyChanges);
     const pathway = await this.versions.get(db, space.versionId);
-    const fault = decisionFault(pathway, space.schedule, space.today, decision);
+    const { schedule, today, timeZone } = space;
+    const fault =
+      decisionFault(pathway, schedule, today, decision) ??
+      appointmentFault(schedule, decision, zoneNamed(timeZone), this.clock.now().getTime());
     if (fault) throw InvalidInput.at(fault.field, fault.problem);
   }
 }

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import type { Job } from '#jobs/job';
 
-const planNoticeSchema = z.object({ enrolmentId: z.uuid(), userId: z.uuid() });
+const planNoticeSchema = z.object({
+  enrolmentId: z.uuid(),
+  userId: z.uuid(),
+  topic: z.literal('appointment').optional(),
+});
 export type PlanNotice = z.infer<typeof planNoticeSchema>;
 
 export const pushPlanNoticeJob: Job<PlanNotice> = {

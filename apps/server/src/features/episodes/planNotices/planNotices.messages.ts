@@ -13,6 +13,19 @@ export function planChangedMessage(careTeamPhone: string): Message {
   };
 }
 
+export function appointmentMessage(careTeamPhone: string): Message {
+  return {
+    en: {
+      title: 'The appointments in Mendalong have changed',
+      body: `Your care team has added, changed or cancelled an appointment in Mendalong. Open the app with an internet connection to see what stands now. Questions? Call ${careTeamPhone}.`,
+    },
+    es: {
+      title: 'Las citas de Mendalong han cambiado',
+      body: `Su equipo de atención ha añadido, cambiado o cancelado una cita en Mendalong. Abra la aplicación con conexión a internet para ver cómo quedan. ¿Dudas? Llame al ${careTeamPhone}.`,
+    },
+  };
+}
+
 export function planPausedMessage(careTeamPhone: string): Message {
   return {
     en: {

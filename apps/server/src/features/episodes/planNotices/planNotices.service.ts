@@ -12,7 +12,12 @@ import { NoticesService } from '#features/notifications/notices/notices.service'
 import { SpacesService } from '#features/spaces/spaces.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { pushPlanNoticeJob, sendPlanNoticeJob, type PlanNotice } from './planNotices.jobs';
-import { planChangedMessage, planEndedMessage, planPausedMessage } from './planNotices.messages';
+import {
+  appointmentMessage,
+  planChangedMessage,
+  planEndedMessage,
+  planPausedMessage,
+} from './planNotices.messages';
 import { PlanNoticesRepository, type PlanStanding } from './planNotices.repository';
 
 /**
@@ -31,26 +36,31 @@ export class PlanNoticesService {
     private readonly staffNotices: NoticesService
   ) {}
 
-  async announce(tx: Queryable, enrolmentId: string): Promise<void> {
+  async announce(tx: Queryable, enrolmentId: string, topic?: PlanNotice['topic']): Promise<void> {
     await this.notices.markOwed(tx, enrolmentId);
     for (const userId of await this.notices.followerIds(tx, enrolmentId)) {
-      await this.jobs.add(tx, pushPlanNoticeJob, { enrolmentId, userId });
-      await this.jobs.add(tx, sendPlanNoticeJob, { enrolmentId, userId });
+      await this.jobs.add(tx, pushPlanNoticeJob, { enrolmentId, userId, topic });
+      await this.jobs.add(tx, sendPlanNoticeJob, { enrolmentId, userId, topic });
     }
   }
 
-  async push({ enrolmentId, userId }: PlanNotice): Promise<void> {
+  async push({ enrolmentId, userId, topic }: PlanNotice): Promise<void> {
     const standing = await this.notices.standing(this.database, { enrolmentId, userId });
     if (!standing) return;
-    await this.messaging.push(userId, messageFor(standing), { screen: 'today', enrolmentId });
+    await this.messaging.push(userId, messageFor(standing, topic), {
+      screen: 'today',
+      enrolmentId,
+    });
   }
 
   /** Worded at the last moment, so that a late retry never says "paused" of a resumed plan. */
-  async send({ enrolmentId, userId }: PlanNotice, channel: Channel): Promise<void> {
+  async send({ enrolmentId, userId, topic }: PlanNotice, channel: Channel): Promise<void> {
     const standing = await this.notices.standing(this.database, { enrolmentId, userId });
     if (!standing) return;
-    if (userId === standing.patientId) await this.sendToPatient(enrolmentId, channel, standing);
-    else await this.messaging.sendIfReachable(userId, channel, messageFor(standing));
+    const message = messageFor(standing, topic);
+    if (userId === standing.patientId) {
+      await this.sendToPatient({ enrolmentId, userId }, channel, message);
+    } else await this.messaging.sendIfReachable(userId, channel, message);
   }
 
   /** For when staff have told the patient themselves. The message is still sent if it can be. */
@@ -61,17 +71,13 @@ export class PlanNoticesService {
   }
 
   private async sendToPatient(
-    enrolmentId: string,
+    { enrolmentId, userId }: PlanNotice,
     channel: Channel,
-    standing: PlanStanding
+    message: Message
   ): Promise<void> {
     let wasSent = false;
     try {
-      wasSent = await this.messaging.sendIfReachable(
-        standing.patientId,
-        channel,
-        messageFor(standing)
-      );
+      wasSent = await this.messaging.sendIfReachable(userId, channel, message);
     } finally {
       if (wasSent) await this.clearOwedNotice(this.database, enrolmentId);
       else await this.database.transaction((tx) => this.noteFailure(tx, enrolmentId, channel));
@@ -91,10 +97,11 @@ export class PlanNoticesService {
   }
 }
 
-function messageFor(standing: PlanStanding): Message {
+function messageFor(standing: PlanStanding, topic: PlanNotice['topic']): Message {
   const careTeamPhone = formatPhone(standing.careTeamPhone, standing.country);
   if (standing.status === 'discharged') {
     return planEndedMessage(careTeamPhone, formatPhone(standing.emergencyPhone, standing.country));
   }
+  if (topic === 'appointment') return appointmentMessage(careTeamPhone);
   return standing.isPaused ? planPausedMessage(careTeamPhone) : planChangedMessage(careTeamPhone);
 }

@@ -1,5 +1,8 @@
 import type { Bundle } from '@medplum/fhirtypes';
+import { appointmentsOf } from '@mendalong/shared/rules/appointments';
+import { zoneNamed } from '#services/zones';
 import type { Episode } from '../episodes.repository';
+import { appointmentOf } from './appointment';
 import { asNeededTaskOf, carePlanOf, taskOf } from './carePlan';
 import { communicationOf, instructionOf } from './communication';
 import type { Entries } from './entries.repository';
@@ -9,6 +12,7 @@ import { questionnaireResponseOf } from './questionnaireResponse';
 
 /** `publicUrl` only says whose resources these are. Nothing is served at their addresses. */
 export function bundleOf(episode: Episode, entries: Entries, publicUrl: string, now: Date): Bundle {
+  const appointments = appointmentsOf(episode.schedule, zoneNamed(episode.timeZone));
   const resources = [
     patientOf(episode),
     carePlanOf(episode),
@@ -17,6 +21,7 @@ export function bundleOf(episode: Episode, entries: Entries, publicUrl: string, 
     ...entries.responses.map((response) => questionnaireResponseOf(episode, response)),
     ...entries.responses.flatMap((response) => scoreObservationsOf(episode, response)),
     ...entries.measurements.map((measurement) => observationOf(episode, measurement)),
+    ...appointments.map((appointment) => appointmentOf(episode, appointment)),
     ...entries.messages.map((message) => communicationOf(episode, message)),
     ...entries.understood.map((wording) => instructionOf(episode, wording)),
   ];

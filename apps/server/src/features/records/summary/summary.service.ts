@@ -13,6 +13,7 @@ import type { Episode } from '../episodes.repository';
 import { drawLetterhead, drawLogo } from '../paper/letterhead';
 import { Paper } from '../paper/paper';
 import { withoutNotes, writeAlerts } from './alertSection';
+import { writeAppointments } from './appointmentSection';
 import { writeAsNeeded } from './asNeededSection';
 import { writeReadings, writeScores } from './chartSections';
 import { writeEducation } from './educationSection';
@@ -64,6 +65,7 @@ export class SummaryService {
     writeReadings(paper, wording, progress);
     writeAdherence(paper, wording, tasks);
     writeAsNeeded(paper, wording, uses);
+    writeAppointments(paper, wording, episode);
     writeEducation(paper, wording, education);
     writeHistory(paper, wording, episode.history);
 

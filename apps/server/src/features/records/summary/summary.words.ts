@@ -91,6 +91,14 @@ const en = {
     value: 'Value',
     inAll: (count: number): string => `${count} times in all`,
   },
+  appointments: {
+    title: 'Appointments',
+    explained: 'These are the appointments that were given. Attendance is not recorded.',
+    when: 'When',
+    appointment: 'Appointment',
+    place: 'Place',
+    cancelled: 'Cancelled',
+  },
   education: {
     title: 'Education',
     explained:
@@ -204,6 +212,14 @@ const es: SummaryWords = {
     states: { open: 'Abierta', acknowledged: 'Vista, sin resolver', resolved: 'Resuelta' },
     value: 'Valor',
     inAll: (count) => `${count} veces en total`,
+  },
+  appointments: {
+    title: 'Citas',
+    explained: 'Son las citas que se dieron. No se registra la asistencia.',
+    when: 'Cuándo',
+    appointment: 'Cita',
+    place: 'Lugar',
+    cancelled: 'Cancelada',
   },
   education: {
     title: 'Educación',

@@ -1,0 +1,49 @@
+import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
+import type { Day } from '@mendalong/shared/contracts/today';
+import { canMakeEntries } from '@mendalong/shared/rules/roles';
+import { planQuery, todayQuery } from '#services/api/today.ts';
+import type { Stores } from '#store/createStores.ts';
+import { taskStates, unansweredAssessments } from '#store/day/dayProgress.ts';
+import { asStillDue } from '#store/day/useLastNight.ts';
+import { ownRecords } from '#store/useOwnRecords.ts';
+import type { HeldDay, HeldPlan } from './reminderQueue';
+
+/** The phone's copies with the outbox laid over them, for each space in which the user may tick. */
+export function heldPlans(stores: Stores): HeldPlan[] {
+  const spaces = stores.session.getState().profile?.spaces ?? [];
+  return spaces.filter(canMakeEntries).flatMap((space) => heldPlan(stores, space) ?? []);
+}
+
+function heldPlan({ cache, outbox }: Stores, { enrolmentId, role }: SpaceSummary): HeldPlan | null {
+  const { copies } = cache.getState();
+  const { entries } = outbox.getState();
+
+  const whatIsLeft = (day: Day, askedAt: number): HeldDay => {
+    const states = taskStates(day, ownRecords(entries, 'task', enrolmentId, askedAt));
+    const responses = ownRecords(entries, 'response', enrolmentId, askedAt);
+    return {
+      ...day,
+      dueTasks: day.tasks.filter((_task, position) => states[position] === 'due'),
+      hasCheckIn: unansweredAssessments(day, responses).length > 0,
+    };
+  };
+
+  const todayCopy = copies[todayQuery(enrolmentId).url];
+  const today = todayCopy && todayQuery(enrolmentId).read(todayCopy.reply);
+  if (!today || today.archivesAt) return null;
+  const { appointments } = today;
+  if (today.isPaused) return { role, appointments, days: [] };
+
+  const planCopy = copies[planQuery(enrolmentId).url];
+  const plan = planCopy && planQuery(enrolmentId).read(planCopy.reply);
+  const laterDays = plan ? plan.days.map((day) => whatIsLeft(day, planCopy.askedAt)) : [];
+  // A dose from just before midnight rings again just after it.
+  const lastNight = { ...today, tasks: today.lastNight.map(asStillDue), assessments: [] };
+  const days = [
+    whatIsLeft(lastNight, todayCopy.askedAt),
+    whatIsLeft(today, todayCopy.askedAt),
+    // An older plan may still hold a forecast of today, which Today replaces.
+    ...laterDays.filter((day) => day.date > today.date),
+  ];
+  return { role, appointments, days };
+}
