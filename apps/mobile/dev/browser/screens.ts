@@ -30,6 +30,7 @@ const record = ['Patients', 'Margaret Okafor'];
 const staff = ['Clinic', 'Staff'];
 const provider = ['Clinic', 'Provider'];
 const pathway = ['Clinic', 'Pathways', 'Knee replacement'];
+const options = [...pathway, 'Options and targets'];
 const stage = [...pathway, 'First week'];
 const assessment = [...stage, 'Pain check'];
 
@@ -115,6 +116,9 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PathwayNameForm: { who: 'admin', taps: [...pathway, 'Rename'] },
   PathwayRules: { who: 'admin', taps: [...pathway, 'Alert rules'] },
   RuleForm: { who: 'admin', taps: [...pathway, 'Alert rules', 'your pain'], title: 'Alert rule' },
+  PathwayOptions: { who: 'admin', taps: options },
+  PatientOptionForm: { who: 'admin', taps: [...options, 'Add an option'], title: 'Option' },
+  TargetForm: { who: 'admin', taps: [...options, 'Add a target'], title: 'Target' },
   PathwayPreview: { who: 'admin', taps: [...pathway, 'Preview a day'] },
   PathwayPublish: { who: 'admin', taps: [...pathway, 'Review and publish'] },
   PathwayStage: { who: 'admin', taps: stage, title: 'Stage' },

@@ -27,6 +27,7 @@ export { library } from './text/library';
 export { notifications } from './text/notifications';
 export { outbox } from './text/outbox';
 export { pathwayForms } from './text/pathwayForms';
+export { pathwayOptions } from './text/pathwayOptions';
 export { pathways } from './text/pathways';
 export { patient } from './text/patient';
 export { patientPlan } from './text/patientPlan';

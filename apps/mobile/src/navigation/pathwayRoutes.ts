@@ -4,8 +4,10 @@ import type {
   Assessment,
   ContentItem,
   Stage,
+  Target,
   TaskTemplate,
 } from '@mendalong/shared/contracts/pathways';
+import type { PatientOption } from '@mendalong/shared/contracts/patientOptions';
 import type { Question, Questionnaire } from '@mendalong/shared/contracts/questions';
 import type { QuestionnaireImport } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
 
@@ -19,11 +21,14 @@ export type PathwayRoutes = {
   PathwayStage: OfPathway & { stageId: string };
   PathwayAssessment: OfPathway & { assessmentId: string };
   PathwayRules: OfPathway;
+  PathwayOptions: OfPathway;
   PathwayPreview: OfPathway;
   PathwayPublish: OfPathway;
   PathwayNameForm: { draft: Draft };
   StageForm: { draft: Draft; stage: Stage };
   TaskTemplateForm: { draft: Draft; task: TaskTemplate };
+  PatientOptionForm: { draft: Draft; option: PatientOption };
+  TargetForm: { draft: Draft; target: Target };
   ArticleForm: { draft: Draft; item: ContentItem };
   VideoForm: { draft: Draft; item: ContentItem };
   AssessmentForm: { draft: Draft; assessment: Assessment };

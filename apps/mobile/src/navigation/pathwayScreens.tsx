@@ -11,6 +11,9 @@ import { StageForm } from '#features/pathways/forms/StageForm.tsx';
 import { TaskTemplateForm } from '#features/pathways/forms/TaskTemplateForm.tsx';
 import { VideoForm } from '#features/pathways/forms/VideoForm.tsx';
 import { ImportReviewScreen } from '#features/pathways/importing/ImportReviewScreen.tsx';
+import { PathwayOptionsScreen } from '#features/pathways/options/PathwayOptionsScreen.tsx';
+import { PatientOptionForm } from '#features/pathways/options/PatientOptionForm.tsx';
+import { TargetForm } from '#features/pathways/options/TargetForm.tsx';
 import { AssessmentTrialScreen } from '#features/pathways/rehearsal/AssessmentTrialScreen.tsx';
 import { PathwayPreviewScreen } from '#features/pathways/rehearsal/PathwayPreviewScreen.tsx';
 import { NewPathwayScreen } from '#features/pathways/screens/NewPathwayScreen.tsx';
@@ -58,6 +61,21 @@ export function pathwayScreens(t: TFunction): ReactElement {
         name="PathwayRules"
         component={PathwayRulesScreen}
         options={{ title: t('pathways.rules') }}
+      />
+      <Stack.Screen
+        name="PathwayOptions"
+        component={PathwayOptionsScreen}
+        options={{ title: t('pathwayOptions.title') }}
+      />
+      <Stack.Screen
+        name="PatientOptionForm"
+        component={PatientOptionForm}
+        options={{ title: t('pathways.kind.option') }}
+      />
+      <Stack.Screen
+        name="TargetForm"
+        component={TargetForm}
+        options={{ title: t('pathways.kind.target') }}
       />
       <Stack.Screen
         name="PathwayPublish"

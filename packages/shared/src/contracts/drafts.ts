@@ -16,7 +16,17 @@ export type PathwayDocument = z.infer<typeof pathwayDocumentSchema>;
 export const ruleDaysSchema = z.int(problem('daysOutOfRange')).min(1).max(MOST_RULE_DAYS);
 
 const pathwayPartSchema = z.object({
-  kind: z.enum(['pathway', 'stage', 'article', 'video', 'task', 'assessment', 'rule']),
+  kind: z.enum([
+    'pathway',
+    'stage',
+    'article',
+    'video',
+    'task',
+    'assessment',
+    'rule',
+    'option',
+    'target',
+  ]),
   /** Null for the pathway as a whole. */
   id: idSchema.nullable(),
   /** For a rule, the question or the assessment that it watches, if that exists. */
@@ -36,6 +46,8 @@ const pathwayProblemSchema = pathwayPartSchema.extend({
   questionId: idSchema.optional(),
   /** The sums that a conversion table lacks, or repeats. */
   sums: z.array(z.number()).optional(),
+  /** The first day that has too many tasks. */
+  day: z.int().optional(),
 });
 export type PathwayProblem = z.infer<typeof pathwayProblemSchema>;
 

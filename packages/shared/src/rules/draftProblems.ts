@@ -8,14 +8,24 @@ import type {
   TaskTemplate,
 } from '../contracts/pathways';
 import type { Problem } from '../text/problems';
+import { firstCrowdedDay } from './crowdedDay';
+import {
+  onlyForProblem,
+  optionProblem,
+  reachesSamePatients,
+  targetProblem,
+} from './optionProblems';
 import {
   assessmentPart,
   contentPart,
+  optionPart,
   rulePart,
   stagePart,
+  targetPart,
   taskPart,
   wholePart,
 } from './pathwayParts';
+import { countsFromProcedure } from './procedureTasks';
 import { questionnaireProblems } from './questionnaireProblems';
 import { ruleProblem } from './ruleProblem';
 import { taskProblem } from './taskProblem';
@@ -38,13 +48,18 @@ interface ClinicFacts {
 export function draftProblems(document: PathwayDocument, facts: ClinicFacts): PathwayProblem[] {
   const { definition } = document;
   const { stages, contentItems, taskTemplates, assessments, alertRules } = definition;
+  const { options = [], targets = [] } = definition;
   const lostStages = facts.heldStages.filter((held) => !hasStage(definition, held.id));
   return [
     ...named(wholePart(document.name), wholeProblem(document, facts)),
     ...lostStages.flatMap((stage) => named(stagePart(stage), 'heldStageRemoved')),
     ...stages.flatMap((stage) => named(stagePart(stage), stageProblem(stages, stage))),
+    ...crowdingProblems(definition),
     ...taskTemplates.flatMap((task) =>
-      named(taskPart(task), taskProblem(task) ?? placeProblem(definition, task))
+      named(
+        taskPart(task),
+        taskProblem(task) ?? offsetsProblem(task) ?? placeProblem(definition, task)
+      )
     ),
     ...contentItems.flatMap((item) =>
       named(contentPart(item), contentProblem(definition, item, facts))
@@ -53,6 +68,9 @@ export function draftProblems(document: PathwayDocument, facts: ClinicFacts): Pa
     ...alertRules.flatMap((rule) =>
       named(rulePart(definition, rule), ownRuleProblem(definition, rule))
     ),
+    ...onlyForProblems(definition),
+    ...options.flatMap((option) => named(optionPart(option), optionProblem(definition, option))),
+    ...targets.flatMap((target) => named(targetPart(target), targetProblem(definition, target))),
   ];
 }
 
@@ -83,6 +101,34 @@ function stageProblem(stages: Stage[], stage: Stage): Problem | null {
   return onSameDay.length > 1 ? 'stagesShareDay' : null;
 }
 
+/** Named on the stage that the day falls in. */
+function crowdingProblems({ stages, taskTemplates }: PathwayDefinition): PathwayProblem[] {
+  const day = firstCrowdedDay(taskTemplates);
+  if (day === null) return [];
+  const stage = stages.filter(({ startDayOffset }) => startDayOffset <= day).at(-1) ?? stages[0];
+  return stage ? [{ ...stagePart(stage), problem: 'dayTooCrowded', day }] : [];
+}
+
+function onlyForProblems(definition: PathwayDefinition): PathwayProblem[] {
+  const { taskTemplates, contentItems, assessments, alertRules } = definition;
+  return [
+    ...taskTemplates.flatMap((task) => named(taskPart(task), onlyForProblem(definition, task))),
+    ...contentItems.flatMap((item) => named(contentPart(item), onlyForProblem(definition, item))),
+    ...assessments.flatMap((item) => named(assessmentPart(item), onlyForProblem(definition, item))),
+    ...alertRules.flatMap((rule) =>
+      named(rulePart(definition, rule), onlyForProblem(definition, rule))
+    ),
+  ];
+}
+
+function offsetsProblem(task: TaskTemplate): Problem | null {
+  if (!countsFromProcedure(task)) return null;
+  const { offsets = [] } = task;
+  const slots = new Set(offsets.map(({ slot }) => slot));
+  const moments = new Set(offsets.map(({ minutes }) => minutes));
+  return Math.min(slots.size, moments.size) < offsets.length ? 'offsetRepeated' : null;
+}
+
 function placeProblem(definition: PathwayDefinition, task: TaskTemplate): Problem | null {
   if (!hasStage(definition, task.stageId)) return 'stageRemoved';
   if (task.dayTo < task.dayFrom) return 'lastDayBeforeFirst';
@@ -91,6 +137,7 @@ function placeProblem(definition: PathwayDefinition, task: TaskTemplate): Proble
 
   const linked = definition.contentItems.find((item) => item.id === task.contentItemId);
   if (!linked) return 'linkedContentRemoved';
+  if (!reachesSamePatients(task.onlyFor, linked.onlyFor)) return 'linkedContentForOthers';
   return linked.releaseDayOffset > task.dayFrom ? 'linkedContentComesLater' : null;
 }
 

@@ -5,8 +5,10 @@ import type {
   ContentItem,
   PathwayDefinition,
   Stage,
+  Target,
   TaskTemplate,
 } from '../contracts/pathways';
+import type { PatientOption } from '../contracts/patientOptions';
 import type { Question } from '../contracts/questions';
 import { breakingChoices } from './alertingChoices';
 import { hasChoices } from './choices';
@@ -31,6 +33,14 @@ export function taskPart({ id, title }: TaskTemplate): PathwayPart {
 
 export function assessmentPart({ id, title }: Assessment): PathwayPart {
   return { kind: 'assessment', id, title };
+}
+
+export function optionPart({ id, label }: PatientOption): PathwayPart {
+  return { kind: 'option', id, title: label };
+}
+
+export function targetPart({ id, label }: Target): PathwayPart {
+  return { kind: 'target', id, title: label };
 }
 
 export function rulePart(definition: PathwayDefinition, rule: AlertRule): PathwayPart {

@@ -10,7 +10,10 @@ const MINUTES_IN_A_DAY = 24 * 60;
 
 type Placed = Pick<PlannedTask, 'dueDate' | 'dueAt' | 'needsCall'>;
 
-export function countsFromProcedure({ frequency, offsets = [] }: TaskTemplate): boolean {
+export function countsFromProcedure({
+  frequency,
+  offsets = [],
+}: Pick<TaskTemplate, 'frequency' | 'offsets'>): boolean {
   return frequency === 'once' && offsets.length > 0;
 }
 

@@ -26,7 +26,7 @@ export function templateDay(
   return runningDay(stages, schedule, template.stageId, date);
 }
 
-function fitsFrequency(template: TaskTemplate, day: number, date: string): boolean {
+export function fitsFrequency(template: TaskTemplate, day: number, date: string): boolean {
   const { frequency, daysOfWeek = [], cycle, dayFrom } = template;
   switch (frequency) {
     case 'weekdays':

@@ -6,6 +6,7 @@ import type { Language, Translated } from './language';
 import { accountProblems } from './problems/account';
 import { commonProblems } from './problems/common';
 import { measurementProblems } from './problems/measurements';
+import { optionProblems } from './problems/options';
 import { pathwayProblems } from './problems/pathways';
 import { providerProblems } from './problems/provider';
 import { questionnaireImportProblems } from './problems/questionnaireImport';
@@ -15,6 +16,7 @@ const problems = {
   ...commonProblems,
   ...accountProblems,
   ...measurementProblems,
+  ...optionProblems,
   ...pathwayProblems,
   ...providerProblems,
   ...questionnaireImportProblems,

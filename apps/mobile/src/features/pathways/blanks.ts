@@ -4,8 +4,10 @@ import type {
   ContentItem,
   PathwayDefinition,
   Stage,
+  Target,
   TaskTemplate,
 } from '@mendalong/shared/contracts/pathways';
+import type { PatientOption } from '@mendalong/shared/contracts/patientOptions';
 import type { Question } from '@mendalong/shared/contracts/questions';
 import { lastDayOf } from './stageEdits';
 
@@ -28,6 +30,14 @@ export function blankTask(id: string, definition: PathwayDefinition, stage: Stag
     dayTo: lastDayOf(definition, stage),
     keepsDates: false,
   };
+}
+
+export function blankOption(id: string): PatientOption {
+  return { id, label: '' };
+}
+
+export function blankTarget(id: string): Target {
+  return { id, label: '', field: 'weight', defaultValue: null };
 }
 
 export function blankContent(id: string, kind: ContentItem['kind'], stage: Stage): ContentItem {

@@ -9,4 +9,6 @@ export const PART_ICONS: Record<PathwayPart['kind'], IconName> = {
   ...CONTENT_ICONS,
   assessment: 'clipboard-outline',
   rule: 'notifications-outline',
+  option: 'options-outline',
+  target: 'locate-outline',
 };

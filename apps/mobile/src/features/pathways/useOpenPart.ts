@@ -31,6 +31,12 @@ export function useOpenPart(draft: Draft): (id: string | null) => (() => void) |
       return () => navigation.navigate('PathwayAssessment', { pathwayId, assessmentId: id });
     }
 
+    const option = draft.definition.options?.find(hasId);
+    if (option) return () => navigation.navigate('PatientOptionForm', { draft, option });
+
+    const target = draft.definition.targets?.find(hasId);
+    if (target) return () => navigation.navigate('TargetForm', { draft, target });
+
     const rule = alertRules.find(hasId);
     return rule && (() => navigation.navigate('RuleForm', { draft, rule }));
   };

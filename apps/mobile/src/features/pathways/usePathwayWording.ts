@@ -1,7 +1,10 @@
 import type { PathwayPart } from '@mendalong/shared/contracts/drafts';
 import type { Assessment, TaskTemplate } from '@mendalong/shared/contracts/pathways';
+import type { TaskTiming } from '@mendalong/shared/contracts/taskTiming';
 import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
+import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
 import { describeRule } from '@mendalong/shared/text/ruleWords';
+import { describeTiming } from '@mendalong/shared/text/timingWords';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '#hooks/useReader.ts';
 import { useFormat } from '#localization/useFormat.ts';
@@ -12,13 +15,15 @@ interface PathwayWording {
   /** For a rule, the alert that it raises and what the patient is asked to do. */
   kind: (part: PathwayPart) => string;
   days: (first: number, last: number) => string;
-  taskTiming: (task: TaskTemplate) => string;
+  /** For example: "Every day at 8:00 and 20:00, days 1 to 42". */
+  taskTiming: (task: TaskTiming & Pick<TaskTemplate, 'offsets' | 'dayFrom' | 'dayTo'>) => string;
   assessmentTiming: (assessment: Assessment) => string;
 }
 
 export function usePathwayWording(): PathwayWording {
   const { t } = useTranslation();
-  const { stageDay } = useFormat();
+  const format = useFormat();
+  const { stageDay } = format;
   const reader = useReader();
 
   const days: PathwayWording['days'] = (first, last) => {
@@ -41,8 +46,13 @@ export function usePathwayWording(): PathwayWording {
       const origin = isBuiltInLimit(rule) ? t('pathways.builtIn') : askedIn;
       return [origin, raises, action].filter(Boolean).join(' · ');
     },
-    taskTiming: ({ frequency, dayFrom, dayTo }) =>
-      `${t(`pathwayForms.frequencies.${frequency}`)} · ${days(dayFrom, dayTo)}`,
+    taskTiming(task) {
+      const timing = describeTiming(task, format);
+      const { dayFrom: first, dayTo: last } = task;
+      if (countsFromProcedure(task)) return timing;
+      if (first >= 1 && last > first) return t('taskTiming.onDays', { timing, first, last });
+      return `${timing}, ${days(first, last).toLowerCase()}`;
+    },
     assessmentTiming({ dueDayOffset, repeat }) {
       const howOften = t(`pathwayForms.repeats.${repeat?.every ?? 'never'}`);
       return `${howOften} · ${days(dueDayOffset, repeat?.lastDay ?? dueDayOffset)}`;

@@ -20,8 +20,20 @@ export const taskProblems = {
     es: 'Eso pasa de la medianoche. Repítala menos veces y añada las siguientes a mano.',
   },
   offsetOutOfRange: {
-    en: 'Enter whole minutes, up to two weeks before or after the procedure.',
-    es: 'Escriba minutos enteros, hasta dos semanas antes o después del procedimiento.',
+    en: 'Enter up to two weeks before or after the procedure, in whole minutes.',
+    es: 'Escriba hasta dos semanas antes o después del procedimiento, en minutos enteros.',
+  },
+  offsetRequired: {
+    en: 'Enter the hours or the minutes.',
+    es: 'Escriba las horas o los minutos.',
+  },
+  offsetRepeated: {
+    en: 'The same time before or after the procedure is listed twice.',
+    es: 'El mismo momento antes o después del procedimiento aparece dos veces.',
+  },
+  dayTooCrowded: {
+    en: 'A day can hold up to 100 tasks, counting each time of day. The first day with more is:',
+    es: 'Un día admite hasta 100 tareas, contando cada hora. El primer día con más es:',
   },
   gapOutOfRange: {
     en: 'Enter a gap of between one minute and one week.',

@@ -4,7 +4,16 @@ import { ConfirmButton } from '#components/ui/ConfirmButton.tsx';
 import type { Action } from '#store/useAction.ts';
 
 export type Removable =
-  'stage' | 'task' | 'article' | 'video' | 'assessment' | 'question' | 'conversion' | 'rule';
+  | 'stage'
+  | 'task'
+  | 'article'
+  | 'video'
+  | 'assessment'
+  | 'question'
+  | 'conversion'
+  | 'rule'
+  | 'option'
+  | 'target';
 
 export function RemoveButton({ kind, action }: { kind: Removable; action: Action }): ReactElement {
   const { t } = useTranslation();

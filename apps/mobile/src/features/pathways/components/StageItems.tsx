@@ -1,5 +1,5 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
-import type { Stage } from '@mendalong/shared/contracts/pathways';
+import type { Stage, TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { blankAssessment, blankContent, blankTask } from '../blanks';
 import { swapItems } from '../edits';
 import { ImportButton } from '../importing/ImportButton';
+import { OnlyForCaption } from '../options/OnlyForCaption';
 import { PART_ICONS } from '../partIcons';
 import { itemsOfStage } from '../stageEdits';
 import { useOpenPart } from '../useOpenPart';
@@ -25,7 +26,7 @@ export function StageItems({ draft, stage }: { draft: Draft; stage: Stage }): Re
   const { taskTemplates, contentItems, assessments } = itemsOfStage(draft.definition, stage.id);
 
   function rowOf(
-    { id, title }: { id: string; title: string },
+    { id, title, onlyFor }: Pick<TaskTemplate, 'id' | 'title' | 'onlyFor'>,
     icon: IconName,
     caption: string
   ): EditorRow {
@@ -35,6 +36,7 @@ export function StageItems({ draft, stage }: { draft: Draft; stage: Stage }): Re
       title,
       icon,
       caption,
+      children: <OnlyForCaption definition={draft.definition} onlyFor={onlyFor} />,
       onPress: open(id),
       below: <ProblemNotes problems={problems} />,
     };

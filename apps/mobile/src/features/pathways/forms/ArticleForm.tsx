@@ -10,6 +10,7 @@ import { FormText } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Article } from '#features/library/components/Article.tsx';
 import { isListed, removeItem, saveItem } from '../edits';
+import { OnlyForField } from '../options/OnlyForField';
 import { FormDay } from './DayField';
 import { DraftForm } from './DraftForm';
 import { StageField } from './StageField';
@@ -57,6 +58,7 @@ export function ArticleForm({ route }: Props): ReactElement {
       />
       <FormDay name="releaseDayOffset" label={t('pathwayForms.releaseDay')} />
       <StageField draft={draft} />
+      <OnlyForField definition={draft.definition} />
       {preview && (
         <Sheet title={preview.title || t('pathways.kind.article')} onClose={() => setPreview(null)}>
           <Article markdown={preview.body} />

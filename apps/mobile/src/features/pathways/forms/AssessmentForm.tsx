@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { editAssessment, isListed } from '../edits';
+import { OnlyForField } from '../options/OnlyForField';
 import { lastDayOf } from '../stageEdits';
 import { FormDay } from './DayField';
 import { DraftForm } from './DraftForm';
@@ -18,7 +19,7 @@ import { suggestedLastDay, toTypedDay, typedDaySchema } from './typedValues';
 const REPEATS = ['never', 'day', 'week'] as const;
 
 const commonSchema = assessmentSchema
-  .pick({ title: true, stageId: true })
+  .pick({ title: true, stageId: true, onlyFor: true })
   .extend({ dueDayOffset: typedDaySchema });
 
 const typedAssessmentSchema = z
@@ -31,8 +32,9 @@ const typedAssessmentSchema = z
         ...problem('lastDayBeforeFirst'),
       }),
   ])
-  .transform(({ title, stageId, dueDayOffset, ...repeat }) => ({
+  .transform(({ title, onlyFor, stageId, dueDayOffset, ...repeat }) => ({
     title,
+    onlyFor,
     stageId,
     dueDayOffset,
     repeat: repeat.every === 'never' ? null : repeat,
@@ -51,6 +53,7 @@ export function AssessmentForm({ route }: Props): ReactElement {
     resolver: zodResolver(typedAssessmentSchema),
     defaultValues: {
       title,
+      onlyFor: assessment.onlyFor,
       stageId,
       dueDayOffset: toTypedDay(dueDayOffset),
       every: repeat?.every ?? 'never',
@@ -84,6 +87,7 @@ export function AssessmentForm({ route }: Props): ReactElement {
       />
       {isRepeated && <FormDay name="lastDay" label={t('pathwayForms.lastDay')} />}
       <StageField draft={draft} />
+      <OnlyForField definition={draft.definition} />
     </DraftForm>
   );
 }

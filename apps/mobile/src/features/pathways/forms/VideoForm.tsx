@@ -11,6 +11,7 @@ import { videoUpload } from '#services/api/drafts.ts';
 import { useUpload } from '#store/useUpload.ts';
 import { AddButton } from '../components/AddButton';
 import { isListed, removeItem, saveItem } from '../edits';
+import { OnlyForField } from '../options/OnlyForField';
 import { CaptionFields } from './CaptionFields';
 import { FormDay } from './DayField';
 import { DraftForm } from './DraftForm';
@@ -80,6 +81,7 @@ export function VideoForm({ route }: Props): ReactElement {
       <CaptionFields />
       <FormDay name="releaseDayOffset" label={t('pathwayForms.releaseDay')} />
       <StageField draft={draft} />
+      <OnlyForField definition={draft.definition} />
     </DraftForm>
   );
 }

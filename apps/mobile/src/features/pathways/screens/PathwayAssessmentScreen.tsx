@@ -13,6 +13,7 @@ import { RemoveButton } from '../components/RemoveButton';
 import { RemovedFromDraft } from '../components/RemovedFromDraft';
 import { WithDraft } from '../components/WithDraft';
 import { removeItem } from '../edits';
+import { OnlyForCaption } from '../options/OnlyForCaption';
 import { PART_ICONS } from '../partIcons';
 import { usePathwayWording } from '../usePathwayWording';
 import { useSaveAndLeave } from '../useSaveAndLeave';
@@ -52,7 +53,9 @@ function AssessmentOverview({ draft, assessmentId }: OverviewProps): ReactElemen
           title={assessment.title}
           caption={wording.assessmentTiming(assessment)}
           onPress={() => navigation.navigate('AssessmentForm', { draft, assessment })}
-        />
+        >
+          <OnlyForCaption definition={draft.definition} onlyFor={assessment.onlyFor} />
+        </Row>
         <ProblemNotes problems={problems.filter(({ sums }) => !sums)} />
       </Card>
       <QuestionList draft={draft} assessment={assessment} />

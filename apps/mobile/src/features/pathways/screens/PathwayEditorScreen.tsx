@@ -64,6 +64,19 @@ function Overview({ draft }: { draft: Draft }): ReactElement {
           />
           <ProblemCount count={draft.problems.filter(({ kind }) => kind === 'rule').length} />
         </Stack>
+        <Stack $gap="xxs">
+          <Row
+            icon={PART_ICONS.option}
+            title={t('pathwayOptions.title')}
+            caption={t('pathwayOptions.caption')}
+            onPress={() => navigation.navigate('PathwayOptions', { pathwayId })}
+          />
+          <ProblemCount
+            count={
+              draft.problems.filter(({ kind }) => kind === 'option' || kind === 'target').length
+            }
+          />
+        </Stack>
         {definition.stages.length > 0 && (
           <Row
             icon="eye-outline"

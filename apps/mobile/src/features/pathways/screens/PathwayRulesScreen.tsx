@@ -11,6 +11,7 @@ import { EditorList, type EditorRow } from '../components/EditorList';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { WithDraft } from '../components/WithDraft';
 import { swapItems } from '../edits';
+import { OnlyForCaption } from '../options/OnlyForCaption';
 import { useRuleRow } from '../useRuleRow';
 
 type Props = StaticScreenProps<{ pathwayId: string }>;
@@ -32,6 +33,7 @@ function RuleList({ draft }: { draft: Draft }): ReactElement {
   const rowOf = (rule: AlertRule): EditorRow => ({
     ...ruleRow(rule),
     id: rule.id,
+    children: <OnlyForCaption definition={draft.definition} onlyFor={rule.onlyFor} />,
     below: <ProblemNotes problems={draft.problems.filter(({ id }) => id === rule.id)} />,
     onPress: () => open(rule),
   });

@@ -7,8 +7,10 @@ import {
 import {
   assessmentPart,
   contentPart,
+  optionPart,
   rulePart,
   stagePart,
+  targetPart,
   taskPart,
   wholePart,
 } from '@mendalong/shared/rules/pathwayParts';
@@ -25,6 +27,8 @@ export function brokenLimits(document: PathwayDocument): PathwayProblem[] {
     taskTemplates: definition.taskTemplates.map(taskPart),
     assessments: definition.assessments.map(assessmentPart),
     alertRules: definition.alertRules.map((rule) => rulePart(definition, rule)),
+    options: (definition.options ?? []).map(optionPart),
+    targets: (definition.targets ?? []).map(targetPart),
   };
 
   return issuesIn(document).map(({ path, message }) => {

@@ -8,8 +8,10 @@ import { builtInLimitsFor } from '@mendalong/shared/rules/builtInLimits';
 import {
   assessmentPart,
   contentPart,
+  optionPart,
   rulePart,
   stagePart,
+  targetPart,
   taskPart,
   wholePart,
 } from '@mendalong/shared/rules/pathwayParts';
@@ -85,6 +87,8 @@ function entriesOf({ name, treatment, definition }: PathwayDocument): Entry[] {
   return [
     { key: 'naming', part: wholePart(name), content: { name, treatment } },
     ...listed('stages', definition.stages, stagePart),
+    ...listed('options', definition.options ?? [], optionPart),
+    ...listed('targets', definition.targets ?? [], targetPart),
     ...listed('taskTemplates', definition.taskTemplates, taskPart),
     ...listed('contentItems', definition.contentItems, contentPart),
     ...listed('assessments', definition.assessments, assessmentPart),

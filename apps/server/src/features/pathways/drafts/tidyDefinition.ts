@@ -19,5 +19,9 @@ export function tidyDefinition(definition: PathwayDefinition): PathwayDefinition
   const taskTemplates = definition.taskTemplates.map((task) =>
     countsFromProcedure(task) ? { ...task, ...possibleDays(task.offsets ?? []) } : task
   );
-  return { ...definition, stages, taskTemplates, alertRules };
+  const tidy = { ...definition, stages, taskTemplates, alertRules };
+  // An empty list would make the draft differ from a published pathway that never had the list.
+  if (tidy.options?.length === 0) delete tidy.options;
+  if (tidy.targets?.length === 0) delete tidy.targets;
+  return tidy;
 }

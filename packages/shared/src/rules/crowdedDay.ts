@@ -1,0 +1,56 @@
+import type { TaskTemplate } from '../contracts/pathways';
+import { addDays } from './calendar';
+import { countsFromProcedure, possibleDays } from './procedureTasks';
+import { fitsFrequency } from './taskDays';
+import { slotsOf } from './taskPlan';
+
+export const MOST_TASKS_IN_A_DAY = 100;
+
+/** A day can fall on any day of the week, depending on the patient's start date. */
+const ANY_WEEK = [0, 1, 2, 3, 4, 5, 6].map((days) => addDays('2001-01-01', days));
+
+/**
+ * The first day that can hold more tasks than the limit, counting each time of day and the tasks of
+ * every option. Null for a pathway with no task at several times, which its own size already limits.
+ */
+export function firstCrowdedDay(templates: TaskTemplate[]): number | null {
+  const counts = templates.map((template) => slotsOf(template).length);
+  const total = counts.reduce((sum, count) => sum + count, 0);
+  if (total <= MOST_TASKS_IN_A_DAY || counts.every((count) => count <= 1)) return null;
+
+  const crowded = ANY_WEEK.flatMap((date) => crowdedDays(templates, date));
+  return crowded.length > 0 ? Math.min(...crowded) : null;
+}
+
+/** The days that are over the limit if they fall on the same day of the week as `date`. */
+function crowdedDays(templates: TaskTemplate[], date: string): number[] {
+  const counts = new Map<number, number>();
+  const add = (day: number, count: number): void => {
+    counts.set(day, (counts.get(day) ?? 0) + count);
+  };
+
+  for (const template of templates) {
+    if (countsFromProcedure(template)) {
+      template.offsets
+        ?.flatMap((offset) => daysBetween(possibleDays([offset])))
+        .forEach((day) => add(day, 1));
+    } else {
+      const count = slotsOf(template).length;
+      daysOf(template, date).forEach((day) => add(day, count));
+    }
+  }
+  return [...counts].filter(([, count]) => count > MOST_TASKS_IN_A_DAY).map(([day]) => day);
+}
+
+function daysOf(template: TaskTemplate, date: string): number[] {
+  const { frequency, dayFrom } = template;
+  if (frequency === 'once') return [dayFrom];
+  if (frequency === 'cycle') {
+    return daysBetween(template).filter((day) => fitsFrequency(template, day, date));
+  }
+  return fitsFrequency(template, dayFrom, date) ? daysBetween(template) : [];
+}
+
+function daysBetween({ dayFrom, dayTo }: Pick<TaskTemplate, 'dayFrom' | 'dayTo'>): number[] {
+  return Array.from({ length: dayTo - dayFrom + 1 }, (_unused, index) => dayFrom + index);
+}
