@@ -26,6 +26,7 @@ export { join } from './text/join';
 export { library } from './text/library';
 export { notifications } from './text/notifications';
 export { outbox } from './text/outbox';
+export { ownPlan } from './text/ownPlan';
 export { pathwayForms } from './text/pathwayForms';
 export { pathwayOptions } from './text/pathwayOptions';
 export { pathways } from './text/pathways';

@@ -83,6 +83,10 @@ export class Member extends Person {
     return this.responseRecord(await this.assessment(title), answers);
   }
 
+  async confirmChanges(revision: number): Promise<SyncResult[]> {
+    return this.sync({ ...(await this.newChange()), kind: 'change_confirmation', revision });
+  }
+
   async sync(...records: object[]): Promise<SyncResult[]> {
     const request = { sentAt: await this.serverTime(), records };
     const { results } = await bodyOf(this.post<SyncReply>('/sync', request));

@@ -61,8 +61,12 @@ export class StaffMember extends Person {
     return this.post(`/enrolments/${enrolmentId}/stage`, { stageId });
   }
 
-  changeStartDate({ enrolmentId }: Enrolled, startDate: string): Promise<Reply> {
-    return this.post(`/enrolments/${enrolmentId}/start-date`, { startDate });
+  changeStartDate(
+    { enrolmentId }: Enrolled,
+    startDate: string,
+    startTime?: string
+  ): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/start-date`, { startDate, startTime });
   }
 
   decide({ enrolmentId }: Enrolled, decision: Decision): Promise<Reply> {

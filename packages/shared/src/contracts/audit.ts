@@ -37,6 +37,7 @@ export const auditDeedSchema = z.enum([
   'answeredQuestion',
   'cancelledDeletion',
   'closedReply',
+  'confirmedChanges',
   'discharged',
   'enrolled',
   'joined',

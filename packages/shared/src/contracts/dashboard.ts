@@ -27,6 +27,8 @@ export const dashboardFilterSchema = z.object({
   pathwayId: idSchema.optional(),
   stageId: idSchema.optional(),
   alert: z.enum(['any', ...severitySchema.options, 'none']).optional(),
+  /** `gaps` lists patients whose plan lacks something that staff must supply. */
+  plan: z.enum(['gaps']).optional(),
 });
 export type DashboardFilter = z.infer<typeof dashboardFilterSchema>;
 
@@ -49,6 +51,7 @@ export const dashboardRowSchema = z.object({
   stageDay: z.int(),
   isPaused: z.boolean(),
   hasHoldRunOut: z.boolean(),
+  hasPlanGaps: z.boolean(),
   adherencePct: z.int().nullable(),
   /** Alerts that are open or acknowledged. */
   openAlerts: z.record(severitySchema, z.int()),

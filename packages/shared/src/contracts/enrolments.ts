@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { languageSchema } from '../text/language';
+import { readingFieldSchema } from './alertRules';
 import { inviteeSchema } from './invitee';
 import {
   dateSchema,
@@ -9,9 +10,13 @@ import {
   lineSchema,
   problem,
   requiredLineSchema,
+  timeSchema,
 } from './fields';
 import { channelSchema, inviteStatusSchema } from './invites';
 import { stageSchema } from './pathways';
+import { optionAnswersSchema } from './patientOptions';
+import { planGapSchema } from './planGaps';
+import { amountSchema } from './questions';
 import { enrolmentStatusSchema } from './spaces';
 import { passedOverTaskSchema } from './tasks';
 
@@ -23,6 +28,11 @@ export const enrolRequestSchema = inviteeSchema.safeExtend({
   language: languageSchema.optional(),
   pathwayId: idSchema,
   startDate: dateSchema,
+  /** The procedure's time, on the start date. */
+  startTime: timeSchema.optional(),
+  options: optionAnswersSchema.optional(),
+  /** In the stored unit. A target that is left out has the pathway's default. */
+  targets: z.partialRecord(readingFieldSchema, amountSchema).optional(),
 });
 export type EnrolRequest = z.infer<typeof enrolRequestSchema>;
 
@@ -65,6 +75,9 @@ export const patientDetailSchema = z.object({
   assignedStaffId: idSchema,
   assignedStaffName: z.string(),
   startDate: dateSchema,
+  startTime: timeSchema.nullable(),
+  /** Some of the pathway's tasks count from the procedure's time. */
+  countsFromProcedure: z.boolean(),
   stageDay: z.int(),
   stage: stageSchema,
   stages: z.array(stageSchema),
@@ -79,6 +92,9 @@ export const patientDetailSchema = z.object({
   adherencePct: z.int().nullable(),
   invite: inviteStatusSchema.nullable(),
   passedOverTasks: z.array(passedOverTaskSchema),
+  gaps: z.array(planGapSchema),
+  /** When staff made the latest change that the patient has yet to confirm. */
+  unconfirmedChangeAt: instantSchema.nullable(),
 });
 export type PatientDetail = z.infer<typeof patientDetailSchema>;
 

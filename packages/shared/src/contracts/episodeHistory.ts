@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { dateSchema, idSchema } from './fields';
+import { dateSchema, idSchema, timeSchema } from './fields';
+import { planRevisionSchema } from './ownChanges';
 import { stageSchema } from './pathways';
 
 /** `stage` is a copy, so it keeps the name that the stage had at the time. */
@@ -20,13 +21,30 @@ export type RecordingBegan = z.infer<typeof recordingBeganSchema>;
 
 const episodeEventSchema = z.discriminatedUnion('kind', [
   recordingBeganSchema,
-  z.object({ kind: z.literal('enrolled'), startDate: dateSchema }),
+  z.object({
+    kind: z.literal('enrolled'),
+    startDate: dateSchema,
+    startTime: timeSchema.optional(),
+  }),
   inStageSchema.extend({ kind: z.literal('joined') }),
   inStageSchema.extend({ kind: z.literal('stage_entered') }),
   inStageSchema.extend({ kind: z.literal('stage_renamed'), formerName: z.string() }),
   inStageSchema.extend({ kind: z.literal('stage_moved') }),
   inStageSchema.extend({ kind: z.literal('returned_to_schedule') }),
-  z.object({ kind: z.literal('start_date_changed'), from: dateSchema, to: dateSchema }),
+  z.object({
+    kind: z.literal('start_date_changed'),
+    from: dateSchema,
+    to: dateSchema,
+    fromTime: timeSchema.optional(),
+    toTime: timeSchema.optional(),
+  }),
+  z.object({
+    kind: z.literal('start_time_changed'),
+    fromTime: timeSchema.optional(),
+    toTime: timeSchema.optional(),
+  }),
+  // It names one of the patient's own changes, which are listed apart.
+  z.object({ kind: z.literal('plan_changed'), revision: planRevisionSchema }),
   z.object({ kind: z.literal('paused'), isForDeletion: z.boolean() }),
   z.object({ kind: z.literal('resumed') }),
   z.object({ kind: z.literal('handed_over') }),

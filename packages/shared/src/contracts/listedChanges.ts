@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema } from './fields';
 import { decisionSchema, planRevisionSchema } from './ownChanges';
 
@@ -43,3 +44,10 @@ export type ListedChange = z.infer<typeof listedChangeSchema>;
 
 /** Oldest first. */
 export const listedChangesSchema = z.array(listedChangeSchema);
+
+/** The reader has seen every change up to this revision. It counts for nobody else. */
+export const changeConfirmationRecordSchema = changeSchema.extend({
+  kind: z.literal('change_confirmation'),
+  revision: planRevisionSchema,
+});
+export type ChangeConfirmationRecord = z.infer<typeof changeConfirmationRecordSchema>;

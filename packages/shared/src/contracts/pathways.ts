@@ -118,5 +118,8 @@ export const pathwaySummarySchema = z.object({
   /** A retired pathway keeps its patients and takes no new ones. */
   isRetired: z.boolean(),
   stages: z.array(stageSchema),
+  ...pathwayDefinitionSchema.pick({ options: true, targets: true }).shape,
+  /** Some of its tasks count from the procedure's time, so enrolling asks for that. */
+  countsFromProcedure: z.boolean().optional(),
 });
 export type PathwaySummary = z.infer<typeof pathwaySummarySchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { dateSchema, idSchema } from './fields';
+import { dateSchema, idSchema, instantSchema, timeSchema } from './fields';
+import { slotSchema } from './taskKey';
 import { passedOverTaskSchema } from './tasks';
 
 /** Null returns the patient to the schedule. */
@@ -10,7 +11,11 @@ export type MoveStageRequest = z.infer<typeof moveStageRequestSchema>;
 export const movePreviewQuerySchema = z.object({ stageId: idSchema.optional() });
 export type MovePreviewQuery = z.infer<typeof movePreviewQuerySchema>;
 
-export const startDateRequestSchema = z.object({ startDate: dateSchema });
+export const startDateRequestSchema = z.object({
+  startDate: dateSchema,
+  /** The procedure's time. Left out, the start has no time. */
+  startTime: timeSchema.optional(),
+});
 export type StartDateRequest = z.infer<typeof startDateRequestSchema>;
 
 const planItemSchema = z.object({
@@ -25,6 +30,15 @@ export type PlanItem = z.infer<typeof planItemSchema>;
 const missesSchema = z.object({ count: z.int(), firstDate: dateSchema, lastDate: dateSchema });
 export type Misses = z.infer<typeof missesSchema>;
 
+const movedTaskSchema = z.object({
+  templateId: idSchema,
+  slot: slotSchema,
+  title: z.string(),
+  /** Null if the procedure had no time. */
+  from: instantSchema.nullable(),
+  to: instantSchema,
+});
+
 /** What a change would do, for staff to read before they confirm it. */
 export const planPreviewSchema = z.object({
   today: dateSchema,
@@ -38,5 +52,9 @@ export const planPreviewSchema = z.object({
   withdrawnMisses: missesSchema.optional(),
   /** Missed tasks that an earlier change of date took off the record, and this one puts back. */
   returningMisses: missesSchema.optional(),
+  /** The tasks that count from the procedure's time and get a new time, the soonest first. */
+  moves: z.array(movedTaskSchema).optional(),
+  /** The titles of those whose new time has passed, so that they would ask the patient to call. */
+  leftInPast: z.array(z.string()).optional(),
 });
 export type PlanPreview = z.infer<typeof planPreviewSchema>;

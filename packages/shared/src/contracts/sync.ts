@@ -4,6 +4,7 @@ import { taskUseRecordSchema } from './asNeeded';
 import { deviceRecordSchema } from './devices';
 import { instantSchema, problem } from './fields';
 import { contentMarkRecordSchema } from './library';
+import { changeConfirmationRecordSchema } from './listedChanges';
 import { measurementRecordSchema, outOfRangeRecordSchema } from './measurements';
 import { responseRecordSchema } from './responses';
 import { taskNoteRecordSchema, taskRecordSchema } from './tasks';
@@ -19,6 +20,7 @@ export const syncRecordSchema = z.discriminatedUnion('kind', [
   measurementRecordSchema,
   outOfRangeRecordSchema,
   adviceDismissalRecordSchema,
+  changeConfirmationRecordSchema,
   deviceRecordSchema,
   contentMarkRecordSchema,
   replyRecordSchema,

@@ -4,7 +4,8 @@ import { alertRuleSchema } from './alertRules';
 import { appointmentSchema } from './appointments';
 import { asNeededTaskSchema, taskUseSchema } from './asNeeded';
 import { journeySoFarSchema } from './episodeHistory';
-import { dateSchema, idSchema, instantSchema } from './fields';
+import { dateSchema, idSchema, instantSchema, timeSchema } from './fields';
+import { toldChangeSchema } from './listedChanges';
 import { stageSchema } from './pathways';
 import { pendingAssessmentSchema } from './responses';
 import { taskSchema } from './tasks';
@@ -57,6 +58,10 @@ export const todaySchema = daySchema.extend({
   lastNight: z.array(taskSchema).default([]),
   /** All that are still to come, earliest first, so that the next one is right with no signal. */
   appointments: z.array(appointmentSchema).default([]),
+  /** The procedure's time, on day 1. */
+  startTime: timeSchema.nullable().default(null),
+  /** What the care team has changed and this reader has yet to confirm, oldest first. */
+  changes: z.array(toldChangeSchema).default([]),
 });
 export type Today = z.infer<typeof todaySchema>;
 

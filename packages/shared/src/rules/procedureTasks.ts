@@ -23,6 +23,16 @@ export function possibleDays(offsets: Offsets): Pick<TaskTemplate, 'dayFrom' | '
   return { dayFrom: Math.floor(Math.min(...days)), dayTo: Math.ceil(Math.max(...days)) };
 }
 
+/** When an offset falls. Null while the procedure has no time. */
+export function dueAtOf(
+  { minutes }: Offsets[number],
+  { startDate, startTime }: Schedule,
+  zone: Zone
+): string | null {
+  if (!startTime) return null;
+  return new Date(zone.instantAt(startDate, startTime) + minutes * MINUTE_MS).toISOString();
+}
+
 /** The instances, on these dates, of a task that counts from the procedure's time. */
 export function planFromProcedure(
   template: TaskTemplate,
@@ -43,15 +53,13 @@ export function planFromProcedure(
 
 function place(
   offset: Offsets[number],
-  { startDate, startTime }: Schedule,
+  schedule: Schedule,
   dates: string[],
   given: GivenTask[],
   zone: Zone
 ): Placed[] {
-  const instant = startTime
-    ? zone.instantAt(startDate, startTime) + offset.minutes * MINUTE_MS
-    : null;
-  const dueAt = instant === null ? null : new Date(instant).toISOString();
+  const { startDate } = schedule;
+  const dueAt = dueAtOf(offset, schedule, zone);
 
   // What is settled stays on its date, even if a new time would give it another.
   const settled = given.find(({ isSettled }) => isSettled);
@@ -65,11 +73,11 @@ function place(
       .filter((date) => date >= first && date <= last)
       .map((dueDate) => ({ dueDate, dueAt, needsCall: true }));
 
-  if (instant === null) {
+  if (dueAt === null) {
     const { dayFrom, dayTo } = possibleDays([offset]);
     return callOn(addDays(startDate, dayFrom - 1), addDays(startDate, Math.max(dayTo, 1) - 1));
   }
-  const dueDate = zone.dateAt(instant);
+  const dueDate = zone.dateAt(Date.parse(dueAt));
   if (dates.includes(dueDate)) return [{ dueDate, dueAt, needsCall: false }];
   // Its date has gone by. If the patient was never asked, they must call before the procedure.
   const wasAsked = given.some((task) => dates.every((date) => task.dueDate < date));

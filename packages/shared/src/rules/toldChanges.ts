@@ -1,3 +1,4 @@
+import type { EpisodeEvent } from '../contracts/episodeHistory';
 import type { ToldChange } from '../contracts/listedChanges';
 import { decisionSchema, type Decision, type OwnChange } from '../contracts/ownChanges';
 import type { PathwayDefinition } from '../contracts/pathways';
@@ -48,6 +49,15 @@ export function concernsMembers({ decision, starts, stops }: ToldChange): boolea
 export function asMembersSeeIt<Told extends ToldChange>(change: Told): Told {
   if (change.decision.action !== 'answer_options') return change;
   return { ...change, decision: { action: 'answer_options', answers: {} }, answers: [] };
+}
+
+/** The change that an event of the history names, if it names one. */
+export function changeNamedBy<Told extends ToldChange>(
+  event: EpisodeEvent,
+  changes: Told[]
+): Told | undefined {
+  if (event.kind !== 'plan_changed') return undefined;
+  return changes.find(({ revision }) => revision === event.revision);
 }
 
 function decisionOf(change: OwnChange): Decision {

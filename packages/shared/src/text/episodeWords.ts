@@ -1,6 +1,7 @@
 import type { EpisodeEntry, StageSpan } from '../contracts/episodeHistory';
 import type { Translated } from './language';
 import type { Reader } from './reader';
+import { describeTimes, type TimeReader } from './timingWords';
 
 type DateReader = Pick<Reader, 'language' | 'date'>;
 
@@ -13,6 +14,10 @@ const en = {
   moved: (stage: string): string => `Moved to “${stage}”`,
   returned: (stage: string): string => `Returned to the schedule, in “${stage}”`,
   newStartDate: (from: string, to: string): string => `Start date changed from ${from} to ${to}`,
+  timeSet: (time: string): string => `Procedure time set to ${time}`,
+  timeChanged: (from: string, to: string): string => `Procedure time changed from ${from} to ${to}`,
+  timeRemoved: (time: string): string => `Procedure time of ${time} removed`,
+  planChanged: 'Plan changed for this patient',
   paused: 'Plan paused',
   pausedForDeletion: 'Plan paused by a deletion request',
   resumed: 'Plan resumed',
@@ -33,6 +38,10 @@ const es: typeof en = {
   moved: (stage) => `Cambio de etapa a «${stage}»`,
   returned: (stage) => `Volvió al calendario, en «${stage}»`,
   newStartDate: (from, to) => `La fecha de inicio pasó del ${from} al ${to}`,
+  timeSet: (time) => `Hora del procedimiento fijada: ${time}`,
+  timeChanged: (from, to) => `La hora del procedimiento pasó de ${from} a ${to}`,
+  timeRemoved: (time) => `Se quitó la hora del procedimiento (${time})`,
+  planChanged: 'Plan modificado para este paciente',
   paused: 'Plan puesto en pausa',
   pausedForDeletion: 'Plan puesto en pausa por una solicitud de eliminación',
   resumed: 'Plan reanudado',
@@ -46,13 +55,16 @@ const es: typeof en = {
 
 const episodeWords: Translated<typeof en> = { en, es };
 
-export function describeEntry({ event, assigneeName }: EpisodeEntry, reader: DateReader): string {
+export function describeEntry(
+  { event, assigneeName }: EpisodeEntry,
+  reader: DateReader & TimeReader
+): string {
   const words = episodeWords[reader.language];
   switch (event.kind) {
     case 'recording_began':
       return words.recordingBegan;
     case 'enrolled':
-      return words.enrolled(reader.date(event.startDate));
+      return words.enrolled(describeStart(event.startDate, event.startTime, reader));
     case 'joined':
       return words.joined(event.stage.name);
     case 'stage_entered':
@@ -64,7 +76,19 @@ export function describeEntry({ event, assigneeName }: EpisodeEntry, reader: Dat
     case 'returned_to_schedule':
       return words.returned(event.stage.name);
     case 'start_date_changed':
-      return words.newStartDate(reader.date(event.from), reader.date(event.to));
+      return words.newStartDate(
+        describeStart(event.from, event.fromTime, reader),
+        describeStart(event.to, event.toTime, reader)
+      );
+    case 'start_time_changed': {
+      const [from = '', to = ''] = [event.fromTime, event.toTime].map(
+        (time) => time && reader.clockTime(time)
+      );
+      if (from === '') return words.timeSet(to);
+      return to === '' ? words.timeRemoved(from) : words.timeChanged(from, to);
+    }
+    case 'plan_changed':
+      return words.planChanged;
     case 'paused':
       return event.isForDeletion ? words.pausedForDeletion : words.paused;
     case 'resumed':
@@ -74,6 +98,16 @@ export function describeEntry({ event, assigneeName }: EpisodeEntry, reader: Dat
     case 'discharged':
       return words.discharged;
   }
+}
+
+/** "Mar 3", or "Mar 3 at 9:00 AM". */
+export function describeStart(
+  date: string,
+  time: string | null | undefined,
+  reader: DateReader & TimeReader
+): string {
+  if (!time) return reader.date(date);
+  return `${reader.date(date)} ${describeTimes([{ slot: 0, at: time }], reader)}`;
 }
 
 export function describeSpan({ from, to }: StageSpan, { language, date }: DateReader): string {

@@ -1,6 +1,6 @@
 import type { Confirmation, ListedChange, ToldChange } from '../contracts/listedChanges';
 import type { Decision } from '../contracts/ownChanges';
-import type { Translated } from './language';
+import type { Language, Translated } from './language';
 import type { Reader } from './reader';
 import { describeTimes, describeTiming, type TimeReader } from './timingWords';
 
@@ -134,6 +134,12 @@ export function describeConfirmations(
   ];
 }
 
+export function describeAnswer(answer: boolean | null, language: Language): string {
+  const words = changeWords[language];
+  if (answer === null) return words.unanswered;
+  return answer ? words.yes : words.no;
+}
+
 function describeDates(
   { from, until }: { from: string; until: string | null },
   { language, date }: ChangeReader
@@ -160,13 +166,11 @@ function describeAnswers(
   { language }: ChangeReader
 ): string {
   const words = changeWords[language];
-  const wordFor = (answer: boolean | null): string => {
-    if (answer === null) return words.unanswered;
-    return answer ? words.yes : words.no;
-  };
   const listOf = (titles: string[]): string => titles.map(words.quoted).join(', ');
   const described = sentences([
-    ...answers.map(({ label, answer }) => `${words.quoted(label)}: ${wordFor(answer)}`),
+    ...answers.map(
+      ({ label, answer }) => `${words.quoted(label)}: ${describeAnswer(answer, language)}`
+    ),
     starts.length > 0 ? words.starts(listOf(starts)) : '',
     stops.length > 0 ? words.stops(listOf(stops)) : '',
   ]);

@@ -10,6 +10,7 @@ import {
   type ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
 import { episodeHistorySchema } from '@mendalong/shared/contracts/episodeHistory';
+import { listedChangesSchema } from '@mendalong/shared/contracts/listedChanges';
 import { assessmentResponseSchema } from '@mendalong/shared/contracts/responses';
 import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import { taskSchema } from '@mendalong/shared/contracts/tasks';
@@ -25,6 +26,11 @@ export const patientDetailQuery = defineQuery({
 export const episodeHistoryQuery = defineQuery({
   schema: episodeHistorySchema,
   url: (enrolmentId: string) => `/enrolments/${enrolmentId}/history`,
+});
+
+export const ownChangesQuery = defineQuery({
+  schema: listedChangesSchema,
+  url: (enrolmentId: string) => `/enrolments/${enrolmentId}/plan/changes`,
 });
 
 export const patientTasksQuery = defineList({

@@ -1,4 +1,4 @@
-import { planPreviewSchema } from '@mendalong/shared/contracts/planChanges';
+import { planPreviewSchema, type StartDateRequest } from '@mendalong/shared/contracts/planChanges';
 import type { ApiClient } from './client';
 import { defineQuery, withParams } from './query';
 
@@ -10,8 +10,8 @@ export const movePreviewQuery = defineQuery({
 
 export const startDatePreviewQuery = defineQuery({
   schema: planPreviewSchema,
-  url: (enrolmentId: string, startDate: string) =>
-    withParams(`/enrolments/${enrolmentId}/start-date/preview`, { startDate }),
+  url: (enrolmentId: string, start: StartDateRequest) =>
+    withParams(`/enrolments/${enrolmentId}/start-date/preview`, start),
 });
 
 export const resumePreviewQuery = defineQuery({
@@ -30,9 +30,9 @@ export function moveStage(
 export function changeStartDate(
   api: ApiClient,
   enrolmentId: string,
-  startDate: string
+  start: StartDateRequest
 ): Promise<void> {
-  return api.post(`/enrolments/${enrolmentId}/start-date`, { startDate });
+  return api.post(`/enrolments/${enrolmentId}/start-date`, start);
 }
 
 export function pausePlan(api: ApiClient, enrolmentId: string): Promise<void> {

@@ -106,10 +106,12 @@ export class CircleRepository {
       `delete from care_circle_members where enrolment_id = $1 and user_id = $2 and state = 'revoked'`,
       [enrolmentId, userId]
     );
-    await tx.run(`update care_circle_members set state = 'active', user_id = $2 where id = $1`, [
-      memberId,
-      userId,
-    ]);
+    await tx.run(
+      `update care_circle_members set state = 'active', user_id = $2,
+         joined_revision = (select revision from enrolments where id = enrolment_id)
+       where id = $1`,
+      [memberId, userId]
+    );
   }
 
   async setCanCompleteTasks(tx: Queryable, memberId: string, isAllowed: boolean): Promise<void> {

@@ -30,16 +30,16 @@ export class EnrolmentsRepository {
     tx: Queryable,
     staff: SignedInUser,
     patientId: string,
-    { pathwayId, startDate }: EnrolRequest,
+    { pathwayId, startDate, startTime }: EnrolRequest,
     now: Date
   ): Promise<string | undefined> {
     const enrolment = await tx.first<{ id: string }>(
       `insert into enrolments (provider_id, assigned_staff_id, patient_id, pathway_id, start_date,
-                               created_at, planned_through)
-       select id, $2, $3, $4, $5, $6, today_at(providers, $6)
+                               created_at, planned_through, start_time)
+       select id, $2, $3, $4, $5, $6, today_at(providers, $6), $7
        from providers where id = $1
        on conflict do nothing returning id`,
-      [staff.providerId, staff.id, patientId, pathwayId, startDate, now]
+      [staff.providerId, staff.id, patientId, pathwayId, startDate, now, startTime]
     );
     return enrolment?.id;
   }

@@ -42,6 +42,10 @@ export class PlanChangesRepository {
     }
   }
 
+  async setStartTime(tx: Queryable, enrolmentId: string, startTime?: string): Promise<void> {
+    await tx.run('update enrolments set start_time = $2 where id = $1', [enrolmentId, startTime]);
+  }
+
   async pause(tx: Queryable, enrolmentId: string): Promise<void> {
     await tx.run('update enrolments set is_paused = true where id = $1', [enrolmentId]);
   }

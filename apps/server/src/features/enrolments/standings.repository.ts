@@ -7,31 +7,38 @@ export interface Adherence {
   percent: number | null;
 }
 
+export interface Standing {
+  enrolmentId: string;
+  stageId: string;
+  hasPlanGaps: boolean;
+}
+
 /** Where each patient stands: their stage, adherence, alerts and silence, stored for the dashboard. */
 @Injectable()
 export class StandingsRepository {
   /** Stores any new adherence in the same update, because each update also writes many indexes. */
   async markPlanned(
     tx: Queryable,
-    enrolmentIds: string[],
-    stageIds: string[],
+    standings: Standing[],
     adherence: Adherence[],
     { today, versionId }: Pick<Enrolment, 'today' | 'versionId'>
   ): Promise<void> {
     await tx.run(
       `update enrolments
        set planned_through = $3, planned_version_id = $4, current_stage_id = planned.stage_id,
+           has_plan_gaps = planned.has_gaps,
            adherence_pct = case when judged.id is null then adherence_pct else judged.percent end
-       from unnest($1::uuid[], $2::uuid[]) as planned (id, stage_id)
+       from unnest($1::uuid[], $2::uuid[], $7::boolean[]) as planned (id, stage_id, has_gaps)
        left join unnest($5::uuid[], $6::integer[]) as judged (id, percent) on judged.id = planned.id
        where enrolments.id = planned.id`,
       [
-        enrolmentIds,
-        stageIds,
+        standings.map(({ enrolmentId }) => enrolmentId),
+        standings.map(({ stageId }) => stageId),
         today,
         versionId,
         adherence.map(({ enrolmentId }) => enrolmentId),
         adherence.map(({ percent }) => percent),
+        standings.map(({ hasPlanGaps }) => hasPlanGaps),
       ]
     );
   }

@@ -1,5 +1,6 @@
 import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
 import { pathwaySummarySchema, type PathwaySummary } from '@mendalong/shared/contracts/pathways';
+import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { VersionsRepository } from './versions.repository';
@@ -14,8 +15,12 @@ export class PathwaysRepository {
        from pathways where provider_id = $1 and version_id is not null order by name`,
       [providerId]
     );
-    return this.versions.buildEach(db, rows, ({ stages }, pathway) =>
-      fieldsIn(pathwaySummarySchema, { ...pathway, stages })
+    return this.versions.buildEach(db, rows, (version, pathway) =>
+      fieldsIn(pathwaySummarySchema, {
+        ...version,
+        ...pathway,
+        countsFromProcedure: version.taskTemplates.some(countsFromProcedure),
+      })
     );
   }
 

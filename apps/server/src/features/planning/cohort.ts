@@ -2,9 +2,12 @@ import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { contentReleasedBy } from '@mendalong/shared/rules/contentRelease';
 import { isForPatient } from '@mendalong/shared/rules/patientOptions';
+import { planGaps } from '@mendalong/shared/rules/planGaps';
+import { stageOn } from '@mendalong/shared/rules/stages';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import type { Enrolment } from '#features/enrolments/enrolment';
-import type { Release } from './issuedWork.repository';
+import type { Standing } from '#features/enrolments/standings.repository';
+import type { Release, TaskToIssue } from './issuedWork.repository';
 
 /** Locked enrolments on one pathway, with their provider's date and the version to plan them with. */
 export interface Cohort {
@@ -29,6 +32,24 @@ export function askedNothing(cohort: Cohort, tasks: { enrolmentId: string }[]): 
       pendingAssessments(cohort.pathway, schedule, date, {})
     );
     return turns.every(({ dueDate }) => dueDate <= quietSince);
+  });
+}
+
+/** What the dashboard keeps about each patient, once they have been given these tasks. */
+export function standingsOf(
+  { pathway, today, enrolments }: Cohort,
+  tasks: TaskToIssue[]
+): Standing[] {
+  const calls = tasks.filter(({ needsCall }) => needsCall);
+  return enrolments.map(({ enrolmentId, schedule }) => {
+    const callIds = calls
+      .filter((task) => task.enrolmentId === enrolmentId)
+      .map(({ templateId }) => templateId);
+    return {
+      enrolmentId,
+      stageId: stageOn(pathway.stages, schedule, today).id,
+      hasPlanGaps: planGaps(pathway, schedule, today, callIds).length > 0,
+    };
   });
 }
 

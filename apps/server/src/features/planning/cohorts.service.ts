@@ -1,4 +1,3 @@
-import { stageOn } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import {
@@ -19,6 +18,7 @@ import {
   joined,
   newReleases,
   releasesSoFar,
+  standingsOf,
   type Cohort,
 } from './cohort';
 import { DueTasksService } from './dueTasks.service';
@@ -79,7 +79,7 @@ export class CohortsService {
     await this.issuedWork.issueTasks(tx, tasks, { isAddedLate });
     await this.issuedWork.release(tx, releasesSoFar(cohort), cohort.today);
     await this.issuedWork.withdrawContent(tx, contentForOthers(cohort));
-    await this.markPlanned(tx, cohort, await this.countEarlierReadings(tx, cohort, tasks));
+    await this.markPlanned(tx, cohort, tasks, await this.countEarlierReadings(tx, cohort, tasks));
 
     const latest = await this.history.latestAboutStage(tx, idsOf(joined(cohort)));
     await this.history.recordScheduled(tx, stagesChanged(cohort, latest));
@@ -96,7 +96,7 @@ export class CohortsService {
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), today);
     await this.issuedWork.release(tx, newReleases(cohort), today);
     const adherence = await this.adherence.judge(tx, joined(cohort), pathway, today);
-    await this.markPlanned(tx, cohort, adherence);
+    await this.markPlanned(tx, cohort, tasks, adherence);
     await this.history.recordScheduled(tx, stagesEntered(cohort));
     await this.missingReadings.judge(tx, joined(cohort), pathway, today);
   }
@@ -114,13 +114,13 @@ export class CohortsService {
 
   private async markPlanned(
     tx: Queryable,
-    { pathway, today, enrolments }: Cohort,
+    cohort: Cohort,
+    tasks: TaskToIssue[],
     adherence: Adherence[]
   ): Promise<void> {
-    const stageIds = enrolments.map(({ schedule }) => stageOn(pathway.stages, schedule, today).id);
-    await this.standings.markPlanned(tx, idsOf(enrolments), stageIds, adherence, {
-      today,
-      versionId: pathway.versionId,
+    await this.standings.markPlanned(tx, standingsOf(cohort, tasks), adherence, {
+      today: cohort.today,
+      versionId: cohort.pathway.versionId,
     });
   }
 }

@@ -38,8 +38,12 @@ export class PlanningService {
   /** Begins a new enrolment's history, and puts the patient in a stage. */
   async planEnrolled(tx: Queryable, enrolmentId: string, staffId: string): Promise<void> {
     const enrolment = await this.get(tx, enrolmentId);
-    const { startDate } = enrolment.schedule;
-    await this.history.record(tx, enrolment, staffId, { kind: 'enrolled', startDate });
+    const { startDate, startTime } = enrolment.schedule;
+    await this.history.record(tx, enrolment, staffId, {
+      kind: 'enrolled',
+      startDate,
+      startTime: startTime ?? undefined,
+    });
     await this.cohorts.planAfresh(tx, await this.cohorts.cohortOf(tx, enrolment, [enrolment]));
   }
 

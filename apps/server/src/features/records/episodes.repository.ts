@@ -1,5 +1,9 @@
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
-import type { Stage } from '@mendalong/shared/contracts/pathways';
+import type { ListedChange, ToldChange } from '@mendalong/shared/contracts/listedChanges';
+import type { PathwayDefinition, Stage, Target } from '@mendalong/shared/contracts/pathways';
+import { optionAnswersOf } from '@mendalong/shared/rules/patientOptions';
+import { targetFor } from '@mendalong/shared/rules/targets';
+import { asMembersSeeIt } from '@mendalong/shared/rules/toldChanges';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
@@ -29,17 +33,28 @@ export interface Episode extends Space {
   assignedStaffName: string;
   stages: Stage[];
   history: EpisodeEntry[];
+  changes: ListedChange[];
+  /** They are written for staff, so the patient's own copy has none. */
+  options: ToldChange['answers'];
+  targets: (Target & { value: number | null })[];
   enrolledOn: string;
   joinedOn: string | null;
   dischargedOn: string | null;
 }
 
+type OwnPlan = Pick<Episode, 'changes' | 'options' | 'targets'>;
+
 @Injectable()
 export class EpisodesRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
-  async of(db: Queryable, space: Space, history: EpisodeEntry[]): Promise<Episode> {
-    const details = await db.one<Omit<Episode, keyof Space | 'stages' | 'history'>>(
+  async of(
+    db: Queryable,
+    space: Space,
+    history: EpisodeEntry[],
+    changes: ListedChange[]
+  ): Promise<Episode> {
+    const details = await db.one<Omit<Episode, keyof Space | 'stages' | 'history' | keyof OwnPlan>>(
       `select json_build_object(
                 'name', patient.name, 'dateOfBirth', patient.date_of_birth,
                 'recordNumber', patient.record_number,
@@ -65,7 +80,32 @@ export class EpisodesRepository {
     const assignedStaffName = discharge
       ? (discharge.assigneeName ?? details.provider.name)
       : details.assignedStaffName;
-    const { stages } = await this.versions.get(db, space.versionId);
-    return { ...space, ...details, assignedStaffName, stages, history };
+    const pathway = await this.versions.get(db, space.versionId);
+    return {
+      ...space,
+      ...details,
+      ...ownPlanOf(space, pathway, changes),
+      assignedStaffName,
+      stages: pathway.stages,
+      history,
+    };
   }
+}
+
+function ownPlanOf(
+  { role, schedule }: Space,
+  pathway: PathwayDefinition,
+  changes: ListedChange[]
+): OwnPlan {
+  const targets = (pathway.targets ?? []).map((target) => ({
+    ...target,
+    value: targetFor(pathway, schedule, target.field),
+  }));
+  if (role !== 'staff') return { changes: changes.map(asMembersSeeIt), options: [], targets };
+  const answers = optionAnswersOf(schedule);
+  const options = (pathway.options ?? []).map(({ id, label }) => ({
+    label,
+    answer: answers[id] ?? null,
+  }));
+  return { changes, options, targets };
 }

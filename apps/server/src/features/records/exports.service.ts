@@ -6,6 +6,7 @@ import { Config } from '#config/config';
 import { Database } from '#database/database';
 import { HistoryRepository } from '#features/enrolments/history.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { ChangesService } from '#features/today/changes/changes.service';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
 import { EpisodesRepository, type Episode } from './episodes.repository';
@@ -25,6 +26,7 @@ export class ExportsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly config: Config,
+    private readonly changes: ChangesService,
     private readonly entries: EntriesRepository,
     private readonly episodes: EpisodesRepository,
     private readonly history: HistoryRepository,
@@ -59,6 +61,7 @@ export class ExportsService {
     await this.limits.countOrRefuse(this.database, 'exportsByUser', user.id);
     const space = await this.spaces.readForExport(user, enrolmentId);
     const history = await this.history.of(this.database, enrolmentId);
-    return this.episodes.of(this.database, space, history);
+    const changes = await this.changes.list(this.database, space);
+    return this.episodes.of(this.database, space, history, changes);
   }
 }

@@ -9,6 +9,7 @@ const SUBJECT_OF: Record<AuditDeed, AuditSubject> = {
   answeredQuestion: 'education',
   cancelledDeletion: 'deletion',
   closedReply: 'replies',
+  confirmedChanges: 'plan',
   discharged: 'discharge',
   enrolled: 'enrolment',
   joined: 'enrolment',

@@ -17,6 +17,7 @@ import type { Space } from '#features/spaces/space';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
 import { AdviceService } from '#features/today/advice/advice.service';
+import { ChangesService } from '#features/today/changes/changes.service';
 import { ResponsesService } from '#features/today/responses/responses.service';
 import { TasksService } from '#features/today/tasks/tasks.service';
 import { TaskUsesService } from '#features/today/tasks/taskUses.service';
@@ -27,6 +28,7 @@ import { noTaskPermission } from './sync.reasons';
 /** A carer needs "can complete tasks" to send any other kind. */
 const OPEN_TO_EVERY_CARER: RecordKind[] = [
   'advice_dismissal',
+  'change_confirmation',
   'content_mark',
   'reply',
   'update_read',
@@ -37,6 +39,7 @@ const OPEN_TO_EVERY_CARER: RecordKind[] = [
 export class SaversService {
   constructor(
     private readonly advice: AdviceService,
+    private readonly changes: ChangesService,
     private readonly devices: DevicesService,
     private readonly marks: MarksService,
     private readonly measurements: MeasurementsService,
@@ -78,6 +81,9 @@ export class SaversService {
         return this.responses.save(context, ofKind(kind, records));
       case 'advice_dismissal':
         return this.advice.saveDismissals(context, ofKind(kind, records));
+      case 'change_confirmation':
+        await this.changes.saveConfirmations(context, ofKind(kind, records));
+        return [];
       case 'measurement':
         return this.measurements.save(context, ofKind(kind, records));
       case 'out_of_range':

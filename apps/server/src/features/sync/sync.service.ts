@@ -1,3 +1,4 @@
+import type { AuditDeed } from '@mendalong/shared/contracts/audit';
 import type { ErrorReply } from '@mendalong/shared/contracts/errors';
 import {
   syncRecordSchema,
@@ -80,7 +81,7 @@ export class SyncService {
     enrolmentId: string,
     records: SyncRecord[]
   ): Promise<RefusedRecord[]> {
-    const deed = records.every(isReadMark) ? 'markedRead' : 'sentEntries';
+    const deed = deedOf(records);
     try {
       return await this.spaces.change(user, enrolmentId, deed, (tx, space) =>
         this.saveUnseen({ tx, user, space }, records)
@@ -114,7 +115,7 @@ export class SyncService {
     const unseen = [...byId.values()].filter((record) => unseenIds.has(record.clientId));
 
     // A carer who only reads something does not count as hearing from the patient.
-    const isHeardFrom = unseen.some((record) => space.role === 'patient' || !isReadMark(record));
+    const isHeardFrom = unseen.some((record) => space.role === 'patient' || !isOnlyReading(record));
     if (isHeardFrom && space.quietSince !== space.today) {
       await this.standings.markHeardFrom(tx, space.enrolmentId, space.today);
     }
@@ -138,4 +139,13 @@ function refuseAll(records: SyncRecord[], reason: Reason): RefusedRecord[] {
 function resultOf(clientId: string, refusal: ErrorReply | undefined): SyncResult {
   if (!refusal) return { clientId, status: 'saved' };
   return { clientId, status: 'refused', code: refusal.code, reason: refusal.reason };
+}
+
+function isOnlyReading(record: SyncRecord): boolean {
+  return isReadMark(record) || record.kind === 'change_confirmation';
+}
+
+function deedOf(records: SyncRecord[]): AuditDeed {
+  if (records.every(isReadMark)) return 'markedRead';
+  return records.every(isOnlyReading) ? 'confirmedChanges' : 'sentEntries';
 }

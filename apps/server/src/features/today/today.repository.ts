@@ -3,10 +3,12 @@ import type { DatedEvent } from '@mendalong/shared/contracts/episodeHistory';
 import type { DaySpan } from '@mendalong/shared/contracts/today';
 import type { AnsweredTurns } from '@mendalong/shared/rules/assessmentTurns';
 import type { TaskInstance } from '@mendalong/shared/rules/buildTask';
+import { revisionOf } from '@mendalong/shared/rules/ownChanges';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Space } from '#features/spaces/space';
 import type { AdvisedBreach } from './advice/adviceFor';
+import type { MadeOnVersion } from './changes/changes.repository';
 
 interface TodayRow {
   span: DaySpan;
@@ -16,6 +18,7 @@ interface TodayRow {
   lastNight: TaskInstance[];
   uses: TaskUse[];
   archivesAt: string | null;
+  unconfirmed: MadeOnVersion[];
 }
 
 @Injectable()
@@ -24,6 +27,7 @@ export class TodayRepository {
   today(
     db: Queryable,
     space: Space,
+    readerId: string,
     eveningFrom: string | null,
     usedSince: Date
   ): Promise<TodayRow> {
@@ -32,6 +36,12 @@ export class TodayRepository {
               (select answered from answered_turns($1, $2)),
               (select breaches from advised_breaches($1)),
               (select archived_at from space_members where enrolment_id = $1 and role = 'patient') as "archivesAt",
+              array(
+                select json_build_object('revision', revision, 'versionId', version_id,
+                  'madeAt', made_at, 'date', (made_at at time zone $8)::date)
+                from unconfirmed_changes where enrolment_id = $1 and user_id = $7 and revision <= $9
+                order by revision
+              ) as unconfirmed,
               (select coalesce(json_agg(instance order by position, due_at, slot), '[]')
                from visible_tasks where enrolment_id = $1 and due_date = $3) as instances,
               (select coalesce(json_agg(instance order by position, due_at, slot), '[]')
@@ -40,7 +50,17 @@ export class TodayRepository {
                  and due_at >= $5 and (state <> 'due' or is_added_late)) as "lastNight",
               array(select use from standing_uses where enrolment_id = $1 and used_at > $6
                     order by used_at desc, id desc) as uses`,
-      [space.enrolmentId, space.versionId, space.today, space.providerId, eveningFrom, usedSince]
+      [
+        space.enrolmentId,
+        space.versionId,
+        space.today,
+        space.providerId,
+        eveningFrom,
+        usedSince,
+        readerId,
+        space.timeZone,
+        revisionOf(space.schedule),
+      ]
     );
   }
 

@@ -24,6 +24,7 @@ import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
 import { zoneNamed } from '#services/zones';
 import { adviceFor } from './advice/adviceFor';
+import { ChangesService } from './changes/changes.service';
 import { TodayRepository } from './today.repository';
 
 @Injectable()
@@ -31,6 +32,7 @@ export class TodayService {
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
+    private readonly changes: ChangesService,
     private readonly days: TodayRepository,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly spaces: SpacesService,
@@ -45,10 +47,11 @@ export class TodayService {
     const zone = zoneNamed(space.timeZone);
     const night = nightBefore(space.today, schedule, zone);
     const isNight = this.clock.now().getTime() < Date.parse(night.until);
-    const { span, instances, lastNight, uses, answered, breaches, archivesAt } =
+    const { span, instances, lastNight, uses, answered, breaches, archivesAt, unconfirmed } =
       await this.days.today(
         this.database,
         space,
+        user.id,
         isNight ? night.from : null,
         this.clock.ago(LONGEST_GAP_MINUTES * MINUTE_MS)
       );
@@ -60,6 +63,8 @@ export class TodayService {
       stages: pathway.stages,
       isPaused: space.schedule.isPaused,
       archivesAt,
+      startTime: schedule.startTime ?? null,
+      changes: await this.changes.tellMember(this.database, space, unconfirmed),
       adherencePct: space.adherencePct,
       rules: rulesForPhone(pathway, space),
       tasks: await this.tasksFor(user, space, instances),

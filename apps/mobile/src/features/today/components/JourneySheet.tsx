@@ -4,10 +4,13 @@ import type { Day } from '@mendalong/shared/contracts/today';
 import { journeyOf, type JourneyStage } from '@mendalong/shared/rules/journey';
 import { withDays } from '@mendalong/shared/rules/stageSpans';
 import { plannedStartOf } from '@mendalong/shared/rules/stages';
+import { describeStart } from '@mendalong/shared/text/episodeWords';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pending } from '#components/ui/Pending.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useReader } from '#hooks/useReader.ts';
 import { planQuery } from '#services/api/today.ts';
 import { useSpace } from '#store/hooks.ts';
 import { useKeptData } from '#store/useServerData.ts';
@@ -17,16 +20,23 @@ interface Props {
   day: Day;
   stages: Stage[];
   startDate: string;
+  startTime: string | null;
   onClose: () => void;
 }
 
-export function JourneySheet({ day, stages, startDate, onClose }: Props): ReactElement {
+export function JourneySheet({ day, stages, startDate, startTime, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const reader = useReader();
   const source = useKeptData(planQuery(useSpace().enrolmentId));
   const plan = source.data;
 
   return (
     <Sheet title={t('today.journey')} onClose={onClose}>
+      {startTime !== null && (
+        <Text variant="strong">
+          {t('ownPlan.procedureAt', { when: describeStart(startDate, startTime, reader) })}
+        </Text>
+      )}
       {plan?.journey ? (
         journeyOn(day, stages, plan.days, plan.journey).map((step) => (
           <JourneyRow

@@ -16,11 +16,17 @@ import { JourneySheet } from './JourneySheet';
 interface Props {
   day: Day;
   stages: Stage[];
+  startTime?: string | null;
   /** A paused plan shows no day and no stage: its operation may have been put off. */
   isPaused?: boolean;
 }
 
-export function StageHero({ day, stages, isPaused = false }: Props): ReactElement {
+export function StageHero({
+  day,
+  stages,
+  startTime = null,
+  isPaused = false,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [isJourneyOpen, setJourneyOpen] = useState(false);
@@ -58,6 +64,11 @@ export function StageHero({ day, stages, isPaused = false }: Props): ReactElemen
               {day.date < startDate && (
                 <Text ink="onHero">{t('today.until', { date: format.weekday(startDate) })}</Text>
               )}
+              {startTime !== null && day.date <= startDate && (
+                <Text ink="onHero">
+                  {t('ownPlan.procedureAt', { when: format.clockTime(startTime) })}
+                </Text>
+              )}
               <Text variant="subheading" ink="onHero">
                 {day.stage.name}
               </Text>
@@ -86,6 +97,7 @@ export function StageHero({ day, stages, isPaused = false }: Props): ReactElemen
           day={day}
           stages={stages}
           startDate={startDate}
+          startTime={startTime}
           onClose={() => setJourneyOpen(false)}
         />
       )}

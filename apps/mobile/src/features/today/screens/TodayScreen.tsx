@@ -19,6 +19,7 @@ import { useLogViewOfUpdates } from '#features/updates/useLogViewOfUpdates.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
 import { AllSet } from '../components/AllSet';
 import { AsNeededList } from '../components/AsNeededList';
+import { CareTeamChanges } from '../components/CareTeamChanges';
 import { DischargedCard } from '../components/DischargedCard';
 import { Greeting } from '../components/Greeting';
 import { LastNight } from '../components/LastNight';
@@ -27,6 +28,7 @@ import { SeenReports } from '../components/SeenReports';
 import { StageHero } from '../components/StageHero';
 import { TaskList } from '../components/TaskList';
 import { useScrollToNewAdvice } from '../useScrollToNewAdvice';
+import { useUnconfirmedChanges } from '../useUnconfirmedChanges';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +39,9 @@ export function TodayScreen(): ReactElement {
   const scrollRef = useScrollToNewAdvice(advised);
   const hasImportedWarning = useOutOfRangeImport() !== undefined;
   const isReadingWaiting = useIsAnyWaiting();
-  const needsAttention = advised.length > 0 || hasImportedWarning || isReadingWaiting;
+  const changes = useUnconfirmedChanges();
+  const needsAttention =
+    advised.length > 0 || changes.length > 0 || hasImportedWarning || isReadingWaiting;
 
   if (latest?.archivesAt) {
     return (
@@ -58,9 +62,15 @@ export function TodayScreen(): ReactElement {
       <ImportedWarnings />
       <WaitingNotices />
       <LateRemindersNotice canDismiss />
+      <CareTeamChanges changes={changes} />
       {day && latest ? (
         <>
-          <StageHero day={day} stages={latest.stages} isPaused={latest.isPaused} />
+          <StageHero
+            day={day}
+            stages={latest.stages}
+            startTime={latest.startTime}
+            isPaused={latest.isPaused}
+          />
           {latest.isPaused && <Notice tone="info" message={t('today.paused')} />}
           <UnreadUpdate />
           {!latest.isPaused && !needsAttention && <AllSet day={day} askedAt={askedAt} />}

@@ -4,20 +4,24 @@ import type {
   EnrolRequest,
   ResendInviteRequest,
 } from '@mendalong/shared/contracts/enrolments';
+import { decisionFault } from '@mendalong/shared/rules/decisionFault';
 import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
 import { signInExpired } from '#access/access.reasons';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
-import { Refusal } from '#errors/refusal';
+import { InvalidInput, Refusal } from '#errors/refusal';
 import {
   alreadyEnrolled,
   noAddress,
   noInviteNeeded,
 } from '#features/enrolments/enrolments.reasons';
 import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
+import { OwnChangesRepository } from '#features/enrolments/ownChanges.repository';
 import { PathwaysRepository } from '#features/pathways/pathways.repository';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
 import { InvitesService } from '#features/people/invites/invites.service';
 import { refuseFutureBirthDate } from '#features/people/users/birthDates';
@@ -25,9 +29,11 @@ import { ContactsService } from '#features/people/users/contacts.service';
 import { DetailsRepository } from '#features/people/users/details.repository';
 import { UsersRepository, type KnownUser } from '#features/people/users/users.repository';
 import { PlanningService } from '#features/planning/planning.service';
+import type { Space } from '#features/spaces/space';
 import { awaitingDeletion } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
+import { firstDecisions } from './firstDecisions';
 import { MatchesRepository } from './matches.repository';
 
 const nameOrder = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
@@ -43,10 +49,12 @@ export class EnrolmentsService {
     private readonly enrolments: EnrolmentsRepository,
     private readonly invites: InvitesService,
     private readonly matches: MatchesRepository,
+    private readonly ownChanges: OwnChangesRepository,
     private readonly pathways: PathwaysRepository,
     private readonly planning: PlanningService,
     private readonly spaces: SpacesService,
-    private readonly users: UsersRepository
+    private readonly users: UsersRepository,
+    private readonly versions: VersionsRepository
   ) {}
 
   enrol(staff: SignedInUser, request: EnrolRequest): Promise<Enrolled> {
@@ -70,8 +78,9 @@ export class EnrolmentsService {
       );
       if (!enrolmentId) throw new Refusal(alreadyEnrolled);
 
-      await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolled');
+      const space = await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolled');
       await this.planning.planEnrolled(tx, enrolmentId, staff.id);
+      await this.tailor(tx, staff, space, request);
       await this.invites.issue(tx, { userId, enrolmentId, channel: request.channel });
       return { enrolmentId };
     });
@@ -108,6 +117,24 @@ export class EnrolmentsService {
       episodes.map(({ enrolmentId }) => enrolmentId)
     );
     return { isReturning: returning !== undefined, episodes };
+  }
+
+  private async tailor(
+    tx: Queryable,
+    staff: SignedInUser,
+    space: Space,
+    request: EnrolRequest
+  ): Promise<void> {
+    const decisions = firstDecisions(request);
+    if (decisions.length === 0) return;
+    const pathway = await this.versions.get(tx, space.versionId);
+    for (const { path, decision } of decisions) {
+      const fault = decisionFault(pathway, space.schedule, space.today, decision);
+      if (fault) throw InvalidInput.at(path, fault.problem);
+      const change = { id: randomUUID(), decision, staffId: staff.id };
+      await this.ownChanges.add(tx, space, change, this.clock.now());
+    }
+    await this.planning.replan(tx, space.enrolmentId);
   }
 
   /** A returning patient keeps their account. Anyone else on a taken address is refused. */

@@ -1,7 +1,10 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { ListedChange } from '@mendalong/shared/contracts/listedChanges';
+import type { PlanGap } from '@mendalong/shared/contracts/planGaps';
 import type { PassedOverTask } from '@mendalong/shared/contracts/tasks';
+import { planGaps } from '@mendalong/shared/rules/planGaps';
+import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
 import { passedOverTemplates } from '@mendalong/shared/rules/taskPlan';
@@ -42,6 +45,8 @@ export class PatientsService {
       status: space.status,
       purgeAt: space.purgeAt,
       startDate: schedule.startDate,
+      startTime: schedule.startTime ?? null,
+      countsFromProcedure: pathway.taskTemplates.some(countsFromProcedure),
       stageDay: stageDayOn(schedule.startDate, date),
       stage: stageOn(pathway.stages, schedule, date),
       stages: pathway.stages,
@@ -51,6 +56,8 @@ export class PatientsService {
       adherencePct: space.adherencePct,
       invite: await this.invites.latest(this.database, { userId: space.patientId, enrolmentId }),
       passedOverTasks: await this.passedOverTasks(space, pathway),
+      gaps: await this.gaps(space, pathway),
+      unconfirmedChangeAt: await this.unconfirmedChangeAt(space),
     };
   }
 
@@ -61,6 +68,22 @@ export class PatientsService {
 
   async changesOf(staff: SignedInUser, enrolmentId: string): Promise<ListedChange[]> {
     return this.changes.list(this.database, await this.spaces.read(staff, enrolmentId, 'plan'));
+  }
+
+  private async gaps(space: Space, pathway: PathwayVersion): Promise<PlanGap[]> {
+    if (space.status === 'discharged') return [];
+    const { enrolmentId, schedule, today } = space;
+    const issued = await this.issuedWork.issuedOn(this.database, [enrolmentId], today);
+    const callIds = (issued.get(enrolmentId) ?? [])
+      .filter(({ needsCall, state }) => needsCall && state === 'due')
+      .map(({ templateId }) => templateId);
+    return planGaps(pathway, schedule, today, callIds);
+  }
+
+  private async unconfirmedChangeAt(space: Space): Promise<string | null> {
+    if (space.status !== 'active') return null;
+    const changes = await this.changes.list(this.database, space);
+    return changes.findLast(({ isUnconfirmed }) => isUnconfirmed)?.madeAt ?? null;
   }
 
   private async passedOverTasks(space: Space, pathway: PathwayVersion): Promise<PassedOverTask[]> {

@@ -32,9 +32,9 @@ export class PlanChangesController {
   changeStartDate(
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
-    @Body({ schema: startDateRequestSchema }) { startDate }: StartDateRequest
+    @Body({ schema: startDateRequestSchema }) start: StartDateRequest
   ): Promise<void> {
-    return this.changes.changeStartDate(staff, enrolmentId, startDate);
+    return this.changes.changeStartDate(staff, enrolmentId, start);
   }
 
   @Post('pause')

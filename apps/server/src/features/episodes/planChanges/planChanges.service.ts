@@ -1,3 +1,4 @@
+import type { StartDateRequest } from '@mendalong/shared/contracts/planChanges';
 import { stageOn, type Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
@@ -41,20 +42,32 @@ export class PlanChangesService {
     });
   }
 
-  changeStartDate(staff: SignedInUser, enrolmentId: string, startDate: string): Promise<void> {
+  /** A new time on the same date keeps a hold, and asks for nothing again. */
+  changeStartDate(
+    staff: SignedInUser,
+    enrolmentId: string,
+    start: StartDateRequest
+  ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(alreadyDischarged);
-      if (startDate === space.schedule.startDate) return;
+      const dates = { from: space.schedule.startDate, to: start.startDate };
+      const times = { fromTime: space.schedule.startTime ?? undefined, toTime: start.startTime };
+      if (dates.from === dates.to && times.fromTime === times.toTime) return;
 
-      await this.changes.setStartDate(tx, enrolmentId, startDate);
-      await this.changes.setHold(tx, enrolmentId, null);
-      await this.pastWork.carryOver(tx, space, startDate);
-      // Only now, because `setStartDate` looks in the history for an earlier change today.
-      await this.history.record(tx, space, staff.id, {
-        kind: 'start_date_changed',
-        from: space.schedule.startDate,
-        to: startDate,
-      });
+      await this.changes.setStartTime(tx, enrolmentId, start.startTime);
+      if (dates.from === dates.to) {
+        await this.history.record(tx, space, staff.id, { kind: 'start_time_changed', ...times });
+      } else {
+        await this.changes.setStartDate(tx, enrolmentId, start.startDate);
+        await this.changes.setHold(tx, enrolmentId, null);
+        await this.pastWork.carryOver(tx, space, start.startDate);
+        // Only now, because `setStartDate` looks in the history for an earlier change today.
+        await this.history.record(tx, space, staff.id, {
+          kind: 'start_date_changed',
+          ...dates,
+          ...times,
+        });
+      }
       await this.applyNewSchedule(tx, space);
     });
   }

@@ -34,9 +34,9 @@ export class PlanPreviewsController {
   ofStartDate(
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
-    @Query({ schema: startDateRequestSchema }) { startDate }: StartDateRequest
+    @Query({ schema: startDateRequestSchema }) start: StartDateRequest
   ): Promise<PlanPreview> {
-    return this.previews.ofStartDate(staff, enrolmentId, startDate);
+    return this.previews.ofStartDate(staff, enrolmentId, start);
   }
 
   @Get('resume/preview')

@@ -1,13 +1,20 @@
-import type { Misses, PlanPreview } from '@mendalong/shared/contracts/planChanges';
+import type {
+  Misses,
+  PlanPreview,
+  StartDateRequest,
+} from '@mendalong/shared/contracts/planChanges';
 import { planOf, previewChange, type PatientPlan } from '@mendalong/shared/rules/planPreview';
+import { previewProcedureTasks } from '@mendalong/shared/rules/procedurePreview';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { CrossedMiss } from '#features/planning/crossedTasks.repository';
 import { GivenWorkRepository } from '#features/planning/givenWork.repository';
+import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
 import { zoneNamed } from '#services/zones';
 import { PastWorkService } from './pastWork.service';
 import { PlanChangesService } from './planChanges.service';
@@ -17,8 +24,10 @@ import { PlanChangesService } from './planChanges.service';
 export class PlanPreviewsService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly changes: PlanChangesService,
     private readonly givenWork: GivenWorkRepository,
+    private readonly issuedWork: IssuedWorkRepository,
     private readonly pastWork: PastWorkService,
     private readonly spaces: SpacesService,
     private readonly versions: VersionsRepository
@@ -38,17 +47,20 @@ export class PlanPreviewsService {
   async ofStartDate(
     staff: SignedInUser,
     enrolmentId: string,
-    startDate: string
+    { startDate, startTime }: StartDateRequest
   ): Promise<PlanPreview> {
     const space = await this.spaces.read(staff, enrolmentId, 'plan');
     const plan = await this.runningPlan(space);
-    if (startDate === plan.schedule.startDate) return this.compare(space, plan, plan);
+    const schedule = { ...plan.schedule, startDate, startTime };
+    if (startDate === plan.schedule.startDate) {
+      return this.compareStarts(space, plan, { ...plan, schedule });
+    }
 
     const { given, misses } = await this.pastWork.foresee(this.database, space, startDate);
     // A new date also ends a hold, or the patient would stay in a stage of the old plan.
-    const after = planOf({ ...plan.schedule, startDate, hold: null }, given);
+    const after = planOf({ ...schedule, hold: null }, given);
     return {
-      ...(await this.compare(space, plan, after)),
+      ...(await this.compareStarts(space, plan, after)),
       withdrawnMisses: summaryOf(misses.filter((miss) => !miss.isReturning)),
       returningMisses: summaryOf(misses.filter((miss) => miss.isReturning)),
     };
@@ -64,6 +76,25 @@ export class PlanPreviewsService {
   private async runningPlan(space: Space): Promise<PatientPlan> {
     const given = await this.givenWork.list(this.database, space.enrolmentId);
     return planOf({ ...space.schedule, isPaused: false }, given);
+  }
+
+  private async compareStarts(
+    space: Space,
+    before: PatientPlan,
+    after: PatientPlan
+  ): Promise<PlanPreview> {
+    const { enrolmentId, today } = space;
+    const pathway = await this.versions.get(this.database, space.versionId);
+    const issued = await this.issuedWork.issuedOn(this.database, [enrolmentId], today);
+    return {
+      ...(await this.compare(space, before, after)),
+      ...previewProcedureTasks(pathway, before.schedule, after, {
+        today,
+        nowMs: this.clock.now().getTime(),
+        zone: zoneNamed(space.timeZone),
+        issued: issued.get(enrolmentId) ?? [],
+      }),
+    };
   }
 
   private async compare(

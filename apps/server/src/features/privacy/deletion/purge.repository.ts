@@ -13,6 +13,9 @@ const FREE_TEXT = [
   { table: 'updates', column: 'body' },
 ];
 
+/** The typed fields of a decision about one patient's plan. */
+const DECISION_TEXTS = ['title', 'instructions', 'place', 'note'];
+
 @Injectable()
 export class PurgeRepository {
   /** An invite to a care circle holds a name and an address, and no account until it is accepted. */
@@ -49,6 +52,14 @@ export class PurgeRepository {
         `update ${table} set ${column} = regexp_replace(${column}, $2, '[…]', 'g')
          where enrolment_id = any($1) and ${column} ~ $2`,
         [enrolmentIds, pattern]
+      );
+    }
+    for (const field of DECISION_TEXTS) {
+      await tx.run(
+        `update own_changes set decision = decision
+           || jsonb_build_object($3::text, regexp_replace(decision ->> $3, $2, '[…]', 'g'))
+         where enrolment_id = any($1) and decision ->> $3 ~ $2`,
+        [enrolmentIds, pattern, field]
       );
     }
   }

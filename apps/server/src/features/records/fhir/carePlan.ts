@@ -3,6 +3,7 @@ import type { ListedUse } from '@mendalong/shared/contracts/asNeeded';
 import type { Episode } from '../episodes.repository';
 import { personOf, referenceTo, unlessEmpty } from './elements';
 import type { TaskEntry } from './entries.repository';
+import { changeNotesOf, goalsOf } from './ownPlan';
 
 const TASK_STATUSES: Record<TaskEntry['task']['state'], Task['status']> = {
   due: 'requested',
@@ -13,9 +14,11 @@ const TASK_STATUSES: Record<TaskEntry['task']['state'], Task['status']> = {
 
 export function carePlanOf(episode: Episode): CarePlan {
   const { enrolledOn, dischargedOn, schedule } = episode;
+  const goals = goalsOf(episode);
   return {
     resourceType: 'CarePlan',
     id: episode.enrolmentId,
+    contained: unlessEmpty(goals),
     status: carePlanStatus(episode),
     intent: 'plan',
     title: episode.pathwayName,
@@ -29,7 +32,8 @@ export function carePlanOf(episode: Episode): CarePlan {
     created: enrolledOn,
     author: { display: episode.provider.name },
     contributor: [{ display: episode.assignedStaffName }],
-    note: [{ text: `Day 1 of the pathway is ${schedule.startDate}.` }],
+    goal: unlessEmpty(goals.map(({ id }) => ({ reference: `#${id}` }))),
+    note: [{ text: startNoteOf(episode) }, ...changeNotesOf(episode)],
   };
 }
 
@@ -70,6 +74,12 @@ export function asNeededTaskOf(episode: Episode, use: ListedUse): Task {
     owner: personOf(episode, use.author),
     executionPeriod: { end: use.usedAt },
   };
+}
+
+function startNoteOf({ schedule, timeZone }: Episode): string {
+  const day = `Day 1 of the pathway is ${schedule.startDate}.`;
+  if (!schedule.startTime) return day;
+  return `${day} The procedure's time is ${schedule.startTime} (${timeZone}).`;
 }
 
 function carePlanStatus({ status, schedule, joinedOn }: Episode): CarePlan['status'] {

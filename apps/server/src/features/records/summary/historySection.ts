@@ -1,11 +1,15 @@
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
+import type { ListedChange } from '@mendalong/shared/contracts/listedChanges';
+import { changeNamedBy } from '@mendalong/shared/rules/toldChanges';
 import { describeEntry } from '@mendalong/shared/text/episodeWords';
+import { describeChange, describeConfirmations } from '@mendalong/shared/text/ownChangeWords';
+import type { Episode } from '../episodes.repository';
 import type { Paper } from '../paper/paper';
-import { body } from '../paper/styles';
+import { body, caption, type Paragraph } from '../paper/styles';
 import { drawTable } from '../paper/table';
 import { NO_VALUE, type Wording } from './wording';
 
-export function writeHistory(paper: Paper, wording: Wording, history: EpisodeEntry[]): void {
+export function writeHistory(paper: Paper, wording: Wording, { history, changes }: Episode): void {
   const { history: words, none } = wording.words;
   drawTable(paper, {
     title: words.title,
@@ -17,8 +21,17 @@ export function writeHistory(paper: Paper, wording: Wording, history: EpisodeEnt
     ],
     rows: history.map((entry) => [
       [body(wording.date(entry.date))],
-      [body(describeEntry(entry, wording))],
+      whatHappened(entry, changes, wording),
       [body(entry.actorName ?? NO_VALUE)],
     ]),
   });
+}
+
+function whatHappened(entry: EpisodeEntry, changes: ListedChange[], wording: Wording): Paragraph[] {
+  const change = changeNamedBy(entry.event, changes);
+  if (!change) return [body(describeEntry(entry, wording))];
+  return [
+    body(describeChange(change, wording)),
+    ...describeConfirmations(change, wording).map(caption),
+  ];
 }

@@ -3,6 +3,7 @@ import type { EducationItem } from '@mendalong/shared/contracts/library';
 import { adherencePercent, totalOf } from '@mendalong/shared/rules/adherence';
 import { countUnderstood } from '@mendalong/shared/rules/library';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import { describeStart } from '@mendalong/shared/text/episodeWords';
 import type { Episode } from '../episodes.repository';
 import { drawFacts, drawFigures } from '../paper/facts';
 import type { Paper } from '../paper/paper';
@@ -22,7 +23,7 @@ export function writeOverview(
   { episode, tasks, alerts, education }: Overview
 ): void {
   const { overview: words, someOf, source } = wording.words;
-  const { patient, provider, joinedOn } = episode;
+  const { patient, provider, joinedOn, schedule } = episode;
   const careTeamPhone = formatPhone(provider.careTeamPhone, provider.country);
   const unresolved = alerts.filter(({ state }) => state !== 'resolved');
   const { understood, total } = countUnderstood(education);
@@ -38,7 +39,10 @@ export function writeOverview(
     { label: words.careTeam, value: `${episode.assignedStaffName} · ${careTeamPhone}` },
   ]);
   drawFacts(paper, [
-    { label: words.startDate, value: wording.date(episode.schedule.startDate) },
+    {
+      label: words.startDate,
+      value: describeStart(schedule.startDate, schedule.startTime, wording),
+    },
     { label: words.joined, value: joinedOn ? wording.date(joinedOn) : NO_VALUE },
     { label: words.status, value: statusOf(episode, wording) },
   ]);

@@ -19,6 +19,7 @@ import { writeReadings, writeScores } from './chartSections';
 import { writeEducation } from './educationSection';
 import { writeHistory } from './historySection';
 import { writeOverview } from './overviewSection';
+import { writeOwnPlan } from './ownPlanSection';
 import { writeAdherence, writeStages } from './planSections';
 import { SummaryRepository } from './summary.repository';
 import { wordingFor } from './wording';
@@ -59,6 +60,7 @@ export class SummaryService {
       caption: words.madeBy(reader.name, wording.dateTime(now.toISOString()), wording.timeZone),
     });
     writeOverview(paper, wording, { episode, tasks, alerts, education });
+    writeOwnPlan(paper, wording, episode);
     writeStages(paper, wording, episode, days);
     writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNotes) : alerts);
     writeScores(paper, wording, progress);
@@ -67,7 +69,7 @@ export class SummaryService {
     writeAsNeeded(paper, wording, uses);
     writeAppointments(paper, wording, episode);
     writeEducation(paper, wording, education);
-    writeHistory(paper, wording, episode.history);
+    writeHistory(paper, wording, episode);
 
     const identity = words.identity(patient.name, wording.date(patient.dateOfBirth));
     return paper.finish({

@@ -48,6 +48,7 @@ const en = {
     atDischarge: 'Stage at discharge',
     held: (date: string): string => `Moved here by staff on ${date}`,
   },
+  ownPlan: { title: 'Options and targets', targets: 'Targets', item: 'What', value: 'Set to' },
   history: { title: 'Episode history', date: 'Date', event: 'What happened', by: 'By' },
   adherence: {
     title: 'Adherence by task',
@@ -168,6 +169,7 @@ const es: SummaryWords = {
     atDischarge: 'Etapa en el momento del alta',
     held: (date) => `Asignada por el equipo el ${date}`,
   },
+  ownPlan: { title: 'Opciones y objetivos', targets: 'Objetivos', item: 'Qué', value: 'Valor' },
   history: { title: 'Historial del episodio', date: 'Fecha', event: 'Qué ocurrió', by: 'Quién' },
   adherence: {
     title: 'Adherencia por tarea',

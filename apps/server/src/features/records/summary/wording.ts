@@ -4,13 +4,14 @@ import { readingWords } from '@mendalong/shared/readings/readingWords';
 import { showThreshold, toShown, unitOf } from '@mendalong/shared/readings/units';
 import type { Language } from '@mendalong/shared/text/language';
 import type { Reader } from '@mendalong/shared/text/reader';
+import type { TimeReader } from '@mendalong/shared/text/timingWords';
 import type { Episode } from '../episodes.repository';
 import { summaryWords, type SummaryWords } from './summary.words';
 
 export const NO_VALUE = '—';
 
 /** The reader's language and units, with the dates and numbers of the provider's country. */
-export interface Wording extends Reader {
+export interface Wording extends Reader, TimeReader {
   words: SummaryWords;
   readings: (typeof readingWords)[Language];
   dates: (first: string, last: string) => string;
@@ -30,6 +31,7 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
   const clinicDates = new Intl.DateTimeFormat(locale, { ...day, timeZone: episode.timeZone });
   const dateTimes = new Intl.DateTimeFormat(locale, { ...day, ...clock });
   const times = new Intl.DateTimeFormat(locale, clock);
+  const clockTimes = new Intl.DateTimeFormat(locale, { ...clock, timeZone: 'UTC' });
   const zoneName = new Intl.DateTimeFormat(locale, {
     timeZone: episode.timeZone,
     timeZoneName: 'longGeneric',
@@ -49,6 +51,7 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
     dates: (first, last) => (first === last ? date(first) : `${date(first)} – ${date(last)}`),
     dateTime: (instant) => dateTimes.format(new Date(instant)),
     time: (instant) => times.format(new Date(instant)),
+    clockTime: (time) => clockTimes.format(new Date(`1970-01-01T${time}Z`)),
     readingTime(calendarDate, instant) {
       const moment = new Date(instant);
       if (clinicDates.format(moment) === date(calendarDate)) return dateTimes.format(moment);

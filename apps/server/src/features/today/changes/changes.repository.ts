@@ -1,12 +1,16 @@
-import type { ListedChange } from '@mendalong/shared/contracts/listedChanges';
+import type {
+  ChangeConfirmationRecord,
+  ListedChange,
+} from '@mendalong/shared/contracts/listedChanges';
+import type { MadeChange } from '@mendalong/shared/rules/toldChanges';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Enrolment } from '#features/enrolments/enrolment';
 
-type ChangeRow = Pick<
-  ListedChange,
-  'revision' | 'madeAt' | 'date' | 'madeByName' | 'confirmations' | 'isUnconfirmed'
-> & { versionId: string };
+export type MadeOnVersion = MadeChange & { versionId: string };
+
+type ChangeRow = MadeOnVersion &
+  Pick<ListedChange, 'madeByName' | 'confirmations' | 'isUnconfirmed'>;
 
 @Injectable()
 export class ChangesRepository {
@@ -33,6 +37,20 @@ export class ChangesRepository {
          ) as "isUnconfirmed"
        from own_changes change where enrolment_id = $1 and revision <= $4 order by revision`,
       [enrolmentId, patientId, timeZone, lastRevision]
+    );
+  }
+
+  /** A change keeps the time at which the reader first confirmed it. */
+  async confirm(
+    tx: Queryable,
+    readerId: string,
+    { enrolmentId, revision, changedAt }: ChangeConfirmationRecord
+  ): Promise<void> {
+    await tx.run(
+      `insert into change_confirmations (enrolment_id, revision, user_id, confirmed_at)
+       select enrolment_id, revision, user_id, greatest(made_at, $4) from unconfirmed_changes
+       where enrolment_id = $1 and user_id = $2 and revision <= $3`,
+      [enrolmentId, readerId, revision, changedAt]
     );
   }
 }

@@ -1,17 +1,24 @@
-import type { ListedChange } from '@mendalong/shared/contracts/listedChanges';
+import type {
+  ChangeConfirmationRecord,
+  ListedChange,
+  ToldChange,
+} from '@mendalong/shared/contracts/listedChanges';
 import { revisionOf } from '@mendalong/shared/rules/ownChanges';
-import { concernsMembers, tellChange } from '@mendalong/shared/rules/toldChanges';
+import { asMembersSeeIt, concernsMembers, tellChange } from '@mendalong/shared/rules/toldChanges';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Enrolment } from '#features/enrolments/enrolment';
+import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
-import { ChangesRepository } from './changes.repository';
+import type { SyncContext } from '#features/spaces/syncedRecords';
+import { ChangesRepository, type MadeOnVersion } from './changes.repository';
 
 /** Tells what staff have changed in one patient's plan, and who has confirmed it. */
 @Injectable()
 export class ChangesService {
   constructor(
     private readonly changes: ChangesRepository,
+    private readonly live: LiveService,
     private readonly versions: VersionsRepository
   ) {}
 
@@ -27,5 +34,26 @@ export class ChangesService {
         ? { ...told, madeByName, confirmations, isUnconfirmed }
         : { ...told, madeByName, confirmations: [], isUnconfirmed: false };
     });
+  }
+
+  /** For Today. After a discharge there is no plan to follow, and so nothing to confirm. */
+  async tellMember(
+    db: Queryable,
+    enrolment: Enrolment,
+    changes: MadeOnVersion[]
+  ): Promise<ToldChange[]> {
+    if (enrolment.status === 'discharged') return [];
+    const told = await this.versions.buildEach(db, changes, (pathway, change) =>
+      tellChange(pathway, enrolment.schedule, change)
+    );
+    return told.filter(concernsMembers).map(asMembersSeeIt);
+  }
+
+  async saveConfirmations(
+    { tx, user, space }: SyncContext,
+    records: ChangeConfirmationRecord[]
+  ): Promise<void> {
+    for (const record of records) await this.changes.confirm(tx, user.id, record);
+    await this.live.refreshStaffOf(tx, space.enrolmentId);
   }
 }

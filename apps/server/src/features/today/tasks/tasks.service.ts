@@ -92,7 +92,7 @@ function mayBeFromEarlierPlan({ planChangedOn }: Space, { dueDate }: TaskChange)
 /**
  * After a change of plan, today's tasks depend on which are settled: an undone dose takes its new time,
  * and a dose that was taken holds new times back until tomorrow. A step of preparation that was ticked
- * on an earlier day is not asked for again.
+ * on an earlier day is not asked for again, and one that said to call no longer flags the plan to staff.
  */
 function altersToday(
   space: Space,
@@ -105,5 +105,5 @@ function altersToday(
     return true;
   }
   const template = taskTemplates.find(({ id }) => id === record.templateId);
-  return template !== undefined && countsFromProcedure(template) && record.dueDate < space.today;
+  return template !== undefined && countsFromProcedure(template);
 }

@@ -47,6 +47,7 @@ const MATCHING = `
     and ($4 is null or search_text like all (search_patterns($4[2:])))
     and ($5::uuid is null or pathway_id = $5)
     and ($6::uuid is null or current_stage_id = $6)
+    and ($10::text is null or has_plan_gaps and enrolment.status <> 'discharged')
     and case $7::text
           when 'high' then has_alerts and high_alerts > 0
           when 'medium' then has_alerts and medium_alerts > 0
@@ -80,6 +81,7 @@ function matchingValues(viewpoint: Viewpoint, filter: DashboardFilter): unknown[
     filter.alert,
     filter.tile,
     addDays(viewpoint.today, -SILENT_AFTER_DAYS),
+    filter.plan,
   ];
 }
 
@@ -103,7 +105,7 @@ export class DashboardRepository {
       `select enrolment.id ${MATCHING}
        order by has_unacknowledged_high desc, high_alerts desc, medium_alerts desc, low_alerts desc,
                 discharged_at desc, adherence_pct, enrolment.id
-       limit $10 offset $11`,
+       limit $11 offset $12`,
       [...matchingValues(viewpoint, query), PAGE_LIMIT, query.offset]
     );
     return toPage(
@@ -120,7 +122,7 @@ export class DashboardRepository {
     limit: number
   ): Promise<string[]> {
     const rows = await db.rowsPlannedAfresh<{ id: string }>(
-      `select id from (select enrolment.id ${REACHABLE} limit $10) as reachable order by id`,
+      `select id from (select enrolment.id ${REACHABLE} limit $11) as reachable order by id`,
       [...matchingValues(viewpoint, filter), limit]
     );
     return rows.map((row) => row.id);
@@ -158,6 +160,7 @@ export class DashboardRepository {
               enrolment.adherence_pct as "adherencePct",
               json_build_object('high', high_alerts, 'medium', medium_alerts, 'low', low_alerts) as "openAlerts",
               has_unacknowledged_high as "hasUnacknowledgedHigh",
+              has_plan_gaps and enrolment.status <> 'discharged' as "hasPlanGaps",
               exists (select from awaited_answers where enrolment_id = enrolment.id) as "needsAnswer",
               case when enrolment.status = 'active' and not is_paused and $2::date - quiet_since >= $3
                 then $2::date - quiet_since end as "silentDays",

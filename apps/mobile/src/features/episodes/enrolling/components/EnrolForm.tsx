@@ -1,9 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  enrolRequestSchema,
-  type EnrolmentMatches,
-  type PatientDetail,
-} from '@mendalong/shared/contracts/enrolments';
+import type { EnrolmentMatches, PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { StackActions } from '@react-navigation/native';
@@ -26,8 +22,10 @@ import { useProfile, useStores } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
 import { useSubmit } from '#store/useSubmit.ts';
+import { enrolFormSchema, NO_TARGETS } from '../typedEnrolment';
 import { IdentityFields } from './IdentityFields';
 import { MatchingEpisodes } from './MatchingEpisodes';
+import { PathwayFields } from './PathwayFields';
 
 interface Props {
   pathways: PathwaySummary[];
@@ -47,7 +45,7 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
   const [isTaken, setTaken] = useState(false);
 
   const form = useForm({
-    resolver: zodResolver(enrolRequestSchema),
+    resolver: zodResolver(enrolFormSchema(pathways, user)),
     defaultValues: {
       name: returning?.name ?? '',
       dateOfBirth: returning?.dateOfBirth ?? '',
@@ -58,6 +56,9 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
       phone: formatPhone(returning?.phone ?? '', provider.country),
       pathwayId: pathways.length === 1 ? pathways[0]?.id : '',
       startDate: today,
+      typedTime: '',
+      options: {},
+      typedTargets: NO_TARGETS,
     },
   });
   useKeptTyping(form, returning ? `new episode after ${returning.enrolmentId}` : 'new patient');
@@ -108,6 +109,7 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
         hint={t('enrol.startDateHint')}
         opensAt={today}
       />
+      <PathwayFields pathways={pathways} />
       <InviteAddressFields />
       <LanguageField label={t('enrol.language')} />
       {isTaken && !returning && <Notice tone="info" message={t('enrol.returningHelp')} />}

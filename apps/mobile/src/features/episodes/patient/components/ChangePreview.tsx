@@ -12,6 +12,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import type { Query } from '#services/api/query.ts';
 import { useServerData } from '#store/useServerData.ts';
 import type { Tone } from '#theme/theme.ts';
+import { MovedTasks } from './MovedTasks';
 
 const ICONS: Record<PlanItem['kind'], IconName> = {
   task: 'checkbox-outline',
@@ -39,6 +40,7 @@ export function ChangePreview({ query, children }: Props): ReactElement {
   return (
     <>
       <Fact label={t('planChange.today')} value={`${stageName} · ${format.stageDay(stageDay)}`} />
+      <MovedTasks preview={preview.data} />
       <Items heading={t('planChange.stops')} tone="error" items={stoppedWork} />
       {hiddenContent.length > 0 && (
         <Items heading={t('planChange.leavesLibrary')} tone="error" items={hiddenContent} />

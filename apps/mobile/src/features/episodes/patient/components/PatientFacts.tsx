@@ -17,6 +17,9 @@ export function PatientFacts({ patient }: { patient: PatientDetail }): ReactElem
       <GroupLabel>{t('patient.details')}</GroupLabel>
       <Card>
         <Fact label={t('patient.startDate')} value={format.date(patient.startDate)} />
+        {patient.startTime !== null && (
+          <Fact label={t('ownPlan.procedureTime')} value={format.clockTime(patient.startTime)} />
+        )}
         <Fact label={t('patient.assignedTo')} value={patient.assignedStaffName} />
         <AddressFacts person={patient} />
       </Card>

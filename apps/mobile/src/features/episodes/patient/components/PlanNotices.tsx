@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '#components/ui/Notice.tsx';
 import { useFormat } from '#localization/useFormat.ts';
+import { GapNotices } from './GapNotices';
 
 /** Each way in which the patient is off the ordinary schedule. */
 export function PlanNotices({ patient }: { patient: PatientDetail }): ReactElement {
@@ -30,6 +31,13 @@ export function PlanNotices({ patient }: { patient: PatientDetail }): ReactEleme
         <Notice tone="info" message={t('patient.held')} />
       )}
       {titles !== '' && <Notice tone="warning" message={t('patient.passedOver', { titles })} />}
+      <GapNotices patient={patient} />
+      {patient.unconfirmedChangeAt !== null && (
+        <Notice
+          tone="info"
+          message={t('ownPlan.unconfirmed', { when: format.dateTime(patient.unconfirmedChangeAt) })}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type { StartDateRequest } from '@mendalong/shared/contracts/planChanges';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
 import { useDoubleCheck } from '#components/ui/useDoubleCheck.tsx';
 import { useLeaving } from '#components/ui/useLeaving.ts';
+import { ProcedureTimeField } from '#features/episodes/enrolling/components/ProcedureTimeField.tsx';
 import { useDateDoubts } from '#features/people/useDateDoubts.ts';
 import { useConfirmedChange } from '#hooks/useConfirmedChange.ts';
 import { patientDetailQuery } from '#services/api/enrolments.ts';
@@ -31,16 +33,20 @@ function StartDateForm({ patient }: { patient: PatientDetail }): ReactElement {
   const { leave } = useLeaving();
   const doubleCheck = useDoubleCheck(t('doubleCheck.keepDate'));
   const { aboutStart } = useDateDoubts();
-  const [picked, setPicked] = useState<string>();
-  const startDate = picked ?? patient.startDate;
+  const [picked, setPicked] = useState<Partial<StartDateRequest>>({});
+  const stored = { startDate: patient.startDate, startTime: patient.startTime ?? undefined };
+  const start = { ...stored, ...picked };
+  const { startDate, startTime } = start;
+  const isNewDate = startDate !== stored.startDate;
   const change = useConfirmedChange({
-    send: (api) => changeStartDate(api, patient.enrolmentId, startDate),
+    send: (api) => changeStartDate(api, patient.enrolmentId, start),
     doneMessage: t('planChange.changed'),
     onDone: leave,
   });
 
   async function confirm(): Promise<void> {
-    if (await doubleCheck.ask([aboutStart(startDate, patient.startDate)])) change.run();
+    const doubt = isNewDate ? aboutStart(startDate, stored.startDate) : null;
+    if (await doubleCheck.ask([doubt])) change.run();
   }
 
   return (
@@ -52,14 +58,22 @@ function StartDateForm({ patient }: { patient: PatientDetail }): ReactElement {
           hint={t('planChange.startDateHelp')}
           value={startDate}
           opensAt={patient.startDate}
-          onChange={setPicked}
+          onChange={(date) => setPicked({ ...picked, startDate: date })}
         />
-        {startDate !== patient.startDate && (
-          <ChangePreview query={startDatePreviewQuery(patient.enrolmentId, startDate)}>
-            {patient.isHeld && <Notice tone="warning" message={t('planChange.endsHold')} />}
+        {(patient.countsFromProcedure || stored.startTime !== undefined) && (
+          <ProcedureTimeField
+            value={startTime}
+            onChange={(time) => setPicked({ ...picked, startTime: time })}
+          />
+        )}
+        {(isNewDate || startTime !== stored.startTime) && (
+          <ChangePreview query={startDatePreviewQuery(patient.enrolmentId, start)}>
+            {isNewDate && patient.isHeld && (
+              <Notice tone="warning" message={t('planChange.endsHold')} />
+            )}
             <WhenItApplies patient={patient} />
             <ActionButton
-              label={t('planChange.confirmStartDate')}
+              label={t(isNewDate ? 'planChange.confirmStartDate' : 'ownPlan.confirmTime')}
               action={{ ...change, run: () => void confirm() }}
             />
           </ChangePreview>

@@ -46,6 +46,12 @@ export function DashboardFilters({ filter, onChange }: Props): ReactElement {
         value={filter.alert}
         onChange={(alert) => onChange({ alert })}
       />
+      <Filter
+        label={t('ownPlan.filter')}
+        options={[{ value: 'gaps', label: t('ownPlan.gapsFilter') }]}
+        value={filter.plan}
+        onChange={(plan) => onChange({ plan })}
+      />
     </Wrap>
   );
 }

@@ -17,7 +17,7 @@ export function ListControls({ controls }: { controls: FilterControls }): ReactE
 
   // Closing clears the filters, because a hidden filter would hide patients from the nurse.
   const closeDropdowns = (): void => {
-    change({ pathwayId: undefined, stageId: undefined, alert: undefined });
+    change({ pathwayId: undefined, stageId: undefined, alert: undefined, plan: undefined });
     setShowsDropdowns(false);
   };
 

@@ -33,6 +33,9 @@ export function PatientBadges({ patient }: { patient: DashboardRow }): ReactElem
       {silentDays !== null && (
         <Badge tone="warning" icon="time" label={t('dashboard.silent', { days: silentDays })} />
       )}
+      {patient.hasPlanGaps && (
+        <Badge tone="warning" icon="clipboard-outline" label={t('ownPlan.gapsBadge')} />
+      )}
       {patient.hasHoldRunOut && (
         <Badge tone="warning" icon="hourglass-outline" label={t('dashboard.holdRunOut')} />
       )}
