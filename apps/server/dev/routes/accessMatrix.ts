@@ -104,6 +104,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/start-date
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/pause
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/plan
+401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/plan/changes/preview
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/plan/changes
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/resume/preview
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/resume
@@ -129,6 +130,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       403   ok    403        ok       POST /pathways
 401     403     403   403     403       403   ok    403        404      POST /pathways/{pathwayId}/duplicate
 401     403     403   403     403       403   ok    403        404      GET /pathways/{pathwayId}/draft
+401     403     403   403     403       403   ok    403        404      GET /pathways/{pathwayId}/draft/tailored-patients
 401     403     403   403     403       403   ok    403        404      PUT /pathways/{pathwayId}/draft
 401     403     403   403     403       403   ok    403        404      POST /pathways/{pathwayId}/discard
 401     403     403   403     403       403   ok    403        404      POST /pathways/{pathwayId}/publish

@@ -153,6 +153,9 @@ function staffExamples(cast: Cast): Examples {
     'POST /enrolments/{enrolmentId}/stage': { body: move },
     'GET /enrolments/{enrolmentId}/start-date/preview': { query: newStart },
     'POST /enrolments/{enrolmentId}/start-date': { body: newStart },
+    'POST /enrolments/{enrolmentId}/plan/changes/preview': {
+      body: { decision: { action: 'answer_options', answers: {} } },
+    },
     'POST /enrolments/{enrolmentId}/plan/changes': {
       body: { decision: { action: 'answer_options', answers: {} } },
     },

@@ -63,8 +63,15 @@ export const decisionSchema = z.discriminatedUnion('action', [
 ]);
 export type Decision = z.infer<typeof decisionSchema>;
 
+/** How much of a task is asked for, and how often. */
+export const regimenSchema = taskTimingSchema.extend({ instructions: noteSchema });
+export type Regimen = z.infer<typeof regimenSchema>;
+
+/** To a change of a pathway's instructions or times, the server adds the regimen that it was made on. */
+export type CheckedDecision = Decision & { madeFor?: Regimen };
+
 /** A decision as it is stored. Changes are only ever added, so the past keeps its wording. */
-export type OwnChange = Decision & { id: string; revision: number };
+export type OwnChange = CheckedDecision & { id: string; revision: number };
 export type OwnChangeOf<Action extends OwnChange['action']> = Extract<
   OwnChange,
   { action: Action }

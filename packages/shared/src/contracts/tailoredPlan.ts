@@ -28,6 +28,8 @@ export const tailoredTaskSchema = z.object({
   offsets: offsetsSchema.optional(),
   /** Staff added it for this patient. */
   isOwn: z.boolean(),
+  /** The pathway has changed how often it falls, and a change by staff keeps the patient on the old way. */
+  keepsOldRegimen: z.boolean(),
   standing: taskStandingSchema,
   /** Null while the patient is held in another stage. */
   firstDate: dateSchema.nullable(),

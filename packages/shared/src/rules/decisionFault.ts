@@ -3,7 +3,7 @@ import type { PathwayDefinition } from '../contracts/pathways';
 import type { Problem } from '../text/problems';
 import { isWithinLimits } from './measurementLimits';
 import { standingChanges } from './ownChanges';
-import { templatesFor } from './patientTemplates';
+import { amendedOn, templatesFor } from './patientTemplates';
 import { countsFromProcedure } from './procedureTasks';
 import type { Schedule } from './stages';
 import { taskProblem } from './taskProblem';
@@ -84,7 +84,8 @@ function taskFault(
   }
   const { instructions, times } = decision;
   if (!times) return faultAt('instructions', instructions === undefined ? 'nothingChanged' : null);
-  return faultAt('times', isCounted ? 'countsFromProcedure' : taskProblem({ ...template, times }));
+  if (isCounted) return { field: 'times', problem: 'countsFromProcedure' };
+  return faultAt('times', taskProblem({ ...amendedOn(template, schedule, decision.from), times }));
 }
 
 function faultAt(field: string, problem: Problem | null): Fault | null {

@@ -1,4 +1,4 @@
-import type { Decision, OwnChange, OwnChangeOf } from '../contracts/ownChanges';
+import type { CheckedDecision, OwnChange, OwnChangeOf } from '../contracts/ownChanges';
 import type { Schedule } from './stages';
 
 export function revisionOf({ ownChanges = [] }: Schedule): number {
@@ -19,7 +19,7 @@ export function standingChanges<Action extends OwnChange['action']>(
   );
 }
 
-export function withDecision(schedule: Schedule, id: string, decision: Decision): Schedule {
+export function withDecision(schedule: Schedule, id: string, decision: CheckedDecision): Schedule {
   const change = { ...decision, id, revision: revisionOf(schedule) + 1 };
   return { ...schedule, ownChanges: [...(schedule.ownChanges ?? []), change] };
 }

@@ -1,9 +1,10 @@
-import type { OwnChangeOf } from '../contracts/ownChanges';
+import type { CheckedDecision, Decision, OwnChangeOf, Regimen } from '../contracts/ownChanges';
 import { taskWordsSchema, type PathwayDefinition, type TaskTemplate } from '../contracts/pathways';
 import { fieldsIn } from '../contracts/fieldsIn';
 import { taskTimingSchema } from '../contracts/taskTiming';
 import { standingChanges } from './ownChanges';
 import { isForPatient } from './patientOptions';
+import { isOutdated, regimenOf, withRegimen } from './regimens';
 import { stageDayOn, type Schedule } from './stages';
 import { taskKindOf } from './taskNotes';
 
@@ -40,16 +41,49 @@ export function findTemplate(
 
 /** With the instructions and times that staff have set for that date. The later change wins. */
 export function amendedOn(template: TaskTemplate, schedule: Schedule, date: string): TaskTemplate {
-  return standingChanges(schedule, 'amend_task')
-    .filter((change) => change.templateId === template.id && covers(change, date))
-    .reduce(
-      (amended, { instructions = amended.instructions, times = amended.times }) => ({
-        ...amended,
-        instructions,
-        times,
-      }),
-      template
-    );
+  const kept = keptRegimenOn(template, schedule, date);
+  return amendmentsOn(template.id, schedule, date).reduce(
+    (amended, { instructions = amended.instructions, times = amended.times }) => ({
+      ...amended,
+      instructions,
+      times,
+    }),
+    kept ? withRegimen(template, kept) : template
+  );
+}
+
+/** The pathway's earlier regimen, where a change was made on it and so keeps the patient on it. */
+export function keptRegimenOn(
+  template: TaskTemplate,
+  schedule: Schedule,
+  date: string
+): Regimen | undefined {
+  return amendmentsOn(template.id, schedule, date)
+    .map(({ madeFor }) => madeFor)
+    .find((madeFor) => madeFor && isOutdated(madeFor, template));
+}
+
+/** Notes which regimen a change of instructions or times is made on. No publish alters an own task. */
+export function withMadeFor(
+  pathway: TaskPathway,
+  schedule: Schedule,
+  decision: Decision
+): CheckedDecision {
+  if (decision.action !== 'amend_task') return decision;
+  const template = pathway.taskTemplates.find(({ id }) => id === decision.templateId);
+  if (!template || template.offsets?.length) return decision;
+  const madeFor = keptRegimenOn(template, schedule, decision.from) ?? regimenOf(template);
+  return { ...decision, madeFor };
+}
+
+function amendmentsOn(
+  templateId: string,
+  schedule: Schedule,
+  date: string
+): OwnChangeOf<'amend_task'>[] {
+  return standingChanges(schedule, 'amend_task').filter(
+    (change) => change.templateId === templateId && covers(change, date)
+  );
 }
 
 export function isStoppedOn(templateId: string, schedule: Schedule, date: string): boolean {

@@ -1,5 +1,7 @@
 import { fieldsIn } from '../contracts/fieldsIn';
+import { decisionSchema } from '../contracts/ownChanges';
 import { taskWordsSchema, type TaskTemplate } from '../contracts/pathways';
+import { readStored } from '../contracts/stored';
 import {
   taskStandingSchema,
   type TailoredTask,
@@ -9,7 +11,13 @@ import { taskTimingSchema } from '../contracts/taskTiming';
 import { addDays } from './calendar';
 import { standingChanges } from './ownChanges';
 import { isForPatient, mayBeForPatient } from './patientOptions';
-import { amendedOn, covers, templatesFor, type TaskPathway } from './patientTemplates';
+import {
+  amendedOn,
+  covers,
+  keptRegimenOn,
+  templatesFor,
+  type TaskPathway,
+} from './patientTemplates';
 import type { GivenTask } from './plannedTask';
 import { countsFromProcedure } from './procedureTasks';
 import { stageDayOn, type Schedule } from './stages';
@@ -43,7 +51,8 @@ export function tailoredTasks(
         ...fieldsIn(taskTimingSchema, amended),
         offsets: template.offsets,
         isOwn: !pathway.taskTemplates.some(({ id }) => id === template.id),
-        standing: standingOf(template, schedule, dates, today, givenBefore),
+        keepsOldRegimen: keptRegimenOn(template, schedule, readOn) !== undefined,
+        standing: standingOf(amended, schedule, dates, today, givenBefore),
         ...dates,
         changes: changesOn(template.id, schedule, today),
       };
@@ -52,11 +61,7 @@ export function tailoredTasks(
 }
 
 /** The changes to a task that apply today or later. New dates apply for good, even once they are over. */
-export function changesOn(
-  templateId: string,
-  schedule: Schedule,
-  today: string
-): TailoredTask['changes'] {
+function changesOn(templateId: string, schedule: Schedule, today: string): TailoredTask['changes'] {
   const added = standingChanges(schedule, 'add_task').filter(({ id }) => id === templateId);
   const changed = (['stop_task', 'amend_task', 'redate_task'] as const)
     .flatMap((action) => standingChanges(schedule, action))
@@ -64,7 +69,7 @@ export function changesOn(
     .filter(({ action, until }) => action === 'redate_task' || until === null || until >= today);
   return [...added, ...changed]
     .sort((first, second) => first.revision - second.revision)
-    .map((change) => ({ id: change.id, decision: change }));
+    .map((change) => ({ id: change.id, decision: readStored(decisionSchema, change) }));
 }
 
 function datesOf(

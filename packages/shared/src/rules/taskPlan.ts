@@ -1,4 +1,4 @@
-import type { TaskTemplate } from '../contracts/pathways';
+import type { Stage, TaskTemplate } from '../contracts/pathways';
 import { addDays } from './calendar';
 import {
   amendedOn,
@@ -21,22 +21,39 @@ export function planTasks(
   given: GivenTask[],
   zone: Zone
 ): PlannedTask[] {
-  const [firstDate] = dates;
-  if (schedule.isPaused || !firstDate) return [];
-  const givenBefore = given.filter(({ dueDate }) => dueDate < firstDate);
+  if (schedule.isPaused) return [];
+  return templatesFor(pathway, schedule).flatMap((template) =>
+    planTemplate(pathway.stages, schedule, template, dates, given, zone)
+  );
+}
 
-  return templatesFor(pathway, schedule).flatMap((template) => {
-    const { frequency } = template;
-    if (frequency === 'as_needed') return [];
-    if (countsFromProcedure(template)) {
-      return planFromProcedure(template, schedule, dates, given, zone);
-    }
-    if (frequency === 'once' && wasGiven(template, schedule, givenBefore)) return [];
-    return dates
-      .filter((date) => fallsOn(pathway.stages, schedule, template, date))
-      .slice(0, frequency === 'once' ? 1 : undefined)
-      .flatMap((date) => atItsTimes(amendedOn(template, schedule, date), date, zone));
-  });
+/** The tasks that one of the patient's templates gives on these dates. */
+export function planTemplate(
+  stages: Stage[],
+  schedule: Schedule,
+  template: TaskTemplate,
+  dates: string[],
+  given: GivenTask[],
+  zone: Zone
+): PlannedTask[] {
+  const [firstDate] = dates;
+  if (!firstDate) return [];
+  if (countsFromProcedure(template)) {
+    return planFromProcedure(template, schedule, dates, given, zone);
+  }
+
+  const givenBefore = given.filter(({ dueDate }) => dueDate < firstDate);
+  let hasHadTurn = wasGiven(template, schedule, givenBefore);
+  const tasks: PlannedTask[] = [];
+  for (const date of dates) {
+    // The frequency is read for each date, because a patient may be kept on an earlier one.
+    const amended = amendedOn(template, schedule, date);
+    if (amended.frequency === 'as_needed' || !fallsOn(stages, schedule, amended, date)) continue;
+    if (amended.frequency === 'once' && hasHadTurn) continue;
+    hasHadTurn = true;
+    tasks.push(...atItsTimes(amended, date, zone));
+  }
+  return tasks;
 }
 
 /** One-off tasks that were never issued, and that the plan as it stands has no day left for. */

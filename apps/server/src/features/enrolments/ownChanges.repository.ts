@@ -1,4 +1,4 @@
-import type { Decision } from '@mendalong/shared/contracts/ownChanges';
+import type { CheckedDecision } from '@mendalong/shared/contracts/ownChanges';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Enrolment } from './enrolment';
@@ -6,7 +6,7 @@ import { HistoryRepository } from './history.repository';
 
 interface NewChange {
   id: string;
-  decision: Decision;
+  decision: CheckedDecision;
   staffId: string;
 }
 

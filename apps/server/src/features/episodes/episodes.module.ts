@@ -16,8 +16,12 @@ import { DischargeService } from './discharge/discharge.service';
 import { EnrolmentsController } from './enrolling/enrolments.controller';
 import { EnrolmentsService } from './enrolling/enrolments.service';
 import { MatchesRepository } from './enrolling/matches.repository';
+import { DecisionPreviewsService } from './ownChanges/decisionPreviews.service';
 import { OwnChangesController } from './ownChanges/ownChanges.controller';
 import { OwnChangesService } from './ownChanges/ownChanges.service';
+import { TailoredPatientsController } from './ownChanges/tailoredPatients.controller';
+import { TailoredPatientsRepository } from './ownChanges/tailoredPatients.repository';
+import { TailoredPatientsService } from './ownChanges/tailoredPatients.service';
 import { TailoredPlansController } from './ownChanges/tailoredPlans.controller';
 import { TailoredPlansService } from './ownChanges/tailoredPlans.service';
 import { AssignmentsController } from './patients/assignments.controller';
@@ -60,12 +64,14 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     PlanChangesController,
     PlanNoticesController,
     PlanPreviewsController,
+    TailoredPatientsController,
     TailoredPlansController,
   ],
   providers: [
     AppointmentsService,
     AssignmentsService,
     CorrectionsService,
+    DecisionPreviewsService,
     DischargeService,
     EnrolmentsService,
     MatchesRepository,
@@ -77,6 +83,8 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     PlanNoticesRepository,
     PlanNoticesService,
     PlanPreviewsService,
+    TailoredPatientsRepository,
+    TailoredPatientsService,
     TailoredPlansService,
   ],
 })

@@ -23,6 +23,6 @@ import { VersionsRepository } from './versions.repository';
     RehearsalService,
     VersionsRepository,
   ],
-  exports: [PathwaysRepository, VersionsRepository],
+  exports: [DraftsService, PathwaysRepository, VersionsRepository],
 })
 export class PathwaysModule {}

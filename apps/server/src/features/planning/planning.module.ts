@@ -33,6 +33,7 @@ import { TasksRepository } from './tasks.repository';
   ],
   exports: [
     CrossedTasksRepository,
+    DueTasksService,
     GivenWorkRepository,
     IssuedWorkRepository,
     PlanningService,

@@ -1,11 +1,13 @@
 import {
   MOST_OWN_CHANGES,
+  type CheckedDecision,
   type Decision,
   type OwnChangeRequest,
 } from '@mendalong/shared/contracts/ownChanges';
 import { appointmentFault, isAboutAppointment } from '@mendalong/shared/rules/appointments';
 import { decisionFault } from '@mendalong/shared/rules/decisionFault';
 import { revisionOf } from '@mendalong/shared/rules/ownChanges';
+import { withMadeFor } from '@mendalong/shared/rules/patientTemplates';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import type { SignedInUser } from '#access/signedInUser';
@@ -42,15 +44,21 @@ export class OwnChangesService {
       if (seenRevision !== undefined && seenRevision !== revisionOf(schedule)) {
         throw new Refusal(planChangedMeanwhile);
       }
-      await this.check(tx, space, decision);
-      await this.changes.add(tx, space, { id, decision, staffId: staff.id }, this.clock.now());
+      const change = { id, decision: await this.check(tx, space, id, decision), staffId: staff.id };
+      await this.changes.add(tx, space, change, this.clock.now());
       // An appointment changes no task, and the patient has to hear of it during a pause too.
       if (isAboutAppointment(decision)) await this.notices.announce(tx, enrolmentId, 'appointment');
       else await this.planChanges.applyNewSchedule(tx, space);
     });
   }
 
-  private async check(db: Queryable, space: Space, decision: Decision): Promise<void> {
+  /** Refuses a decision that cannot be made, and gives any other as it is to be stored. */
+  async check(
+    db: Queryable,
+    space: Space,
+    id: string,
+    decision: Decision
+  ): Promise<CheckedDecision> {
     if (space.status === 'discharged') throw new Refusal(episodeEnded);
     if (revisionOf(space.schedule) >= MOST_OWN_CHANGES) throw new Refusal(tooManyChanges);
     const pathway = await this.versions.get(db, space.versionId);
@@ -59,5 +67,10 @@ export class OwnChangesService {
       decisionFault(pathway, schedule, today, decision) ??
       appointmentFault(schedule, decision, zoneNamed(timeZone), this.clock.now().getTime());
     if (fault) throw InvalidInput.at(fault.field, fault.problem);
+    // The id of a change that adds a task becomes that task's id.
+    if (pathway.taskTemplates.some((task) => task.id === id)) {
+      throw InvalidInput.at('clientId', 'invalid');
+    }
+    return withMadeFor(pathway, schedule, decision);
   }
 }

@@ -73,7 +73,7 @@ export class PlanPreviewsService {
   }
 
   /** A paused plan asks for nothing, so a change to it is shown as it will be once it is resumed. */
-  private async runningPlan(space: Space): Promise<PatientPlan> {
+  async runningPlan(space: Space): Promise<PatientPlan> {
     const given = await this.givenWork.list(this.database, space.enrolmentId);
     return planOf({ ...space.schedule, isPaused: false }, given);
   }
