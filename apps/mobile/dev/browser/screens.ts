@@ -82,6 +82,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PatientEducation: { who: 'nurse', taps: [...record, 'Information'] },
   EpisodeHistory: { who: 'nurse', taps: [...record, 'Episode history'] },
   PatientPlan: { who: 'nurse', taps: [...record, 'Plan'] },
+  PlanChange: { who: 'nurse', taps: [...record, 'Plan', 'Add a task'] },
   PatientTasks: { who: 'nurse', taps: [...record, 'Tasks'] },
   PatientAnswers: { who: 'nurse', taps: [...record, 'Answers'] },
   PatientUpdates: { who: 'nurse', taps: [...record, 'Updates'] },

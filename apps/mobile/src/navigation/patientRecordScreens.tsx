@@ -7,6 +7,7 @@ import { EpisodeHistoryScreen } from '#features/episodes/patient/screens/Episode
 import { PatientAnswersScreen } from '#features/episodes/patient/screens/PatientAnswersScreen.tsx';
 import { PatientTasksScreen } from '#features/episodes/patient/screens/PatientTasksScreen.tsx';
 import { PatientPlanScreen } from '#features/episodes/plan/screens/PatientPlanScreen.tsx';
+import { PlanChangeScreen } from '#features/episodes/plan/screens/PlanChangeScreen.tsx';
 import { PatientEducationScreen } from '#features/library/education/screens/PatientEducationScreen.tsx';
 import { PatientReadingsScreen } from '#features/readings/measurements/screens/PatientReadingsScreen.tsx';
 import { PatientProgressScreen } from '#features/readings/progress/screens/PatientProgressScreen.tsx';
@@ -32,6 +33,11 @@ export function patientRecordScreens(t: TFunction): ReactElement {
         name="PatientPlan"
         component={PatientPlanScreen}
         options={{ title: t('patientPlan.title') }}
+      />
+      <Stack.Screen
+        name="PlanChange"
+        component={PlanChangeScreen}
+        options={({ route }) => ({ title: t(`patientPlan.forms.${route.params.form}`) })}
       />
       <Stack.Screen
         name="PatientTasks"

@@ -66,6 +66,11 @@ export type StaffTabRoutes = {
 export type PatientRecordRoutes = {
   EpisodeHistory: OfPatient;
   PatientPlan: OfPatient;
+  PlanChange: OfPatient & {
+    form: 'add' | 'amend' | 'hold' | 'stop' | 'redate' | 'undo' | 'options' | 'target';
+    /** The task, the change or the target that the form is about. */
+    itemId?: string;
+  };
   PatientTasks: OfPatient;
   PatientAnswers: OfPatient;
   PatientCircle: OfPatient;

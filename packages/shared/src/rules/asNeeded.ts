@@ -15,11 +15,10 @@ export function asNeededOn(
 ): AsNeededTask[] {
   if (schedule.isPaused) return [];
   return templatesFor(pathway, schedule)
+    .map((template) => amendedOn(template, schedule, date))
     .filter(({ frequency }) => frequency === 'as_needed')
     .filter((template) => fallsOn(pathway.stages, schedule, template, date))
-    .map((template) =>
-      asNeededTask(pathway, revisionOf(schedule), amendedOn(template, schedule, date))
-    );
+    .map((template) => asNeededTask(pathway, revisionOf(schedule), template));
 }
 
 export function asNeededTask(

@@ -19,7 +19,7 @@ interface Status extends Look {
   label: string;
 }
 
-const KIND_ICONS: Record<TaskKind, IconName> = {
+export const KIND_ICONS: Record<TaskKind, IconName> = {
   medicine: 'medkit-outline',
   exercise: 'walk-outline',
   reading: 'pulse-outline',

@@ -14,6 +14,7 @@ import { ChangeRow } from '../components/ChangeRow';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { PublishControls } from '../components/PublishControls';
 import { SmallCorrectionChoice } from '../components/SmallCorrectionChoice';
+import { TailoredPatients } from '../components/TailoredPatients';
 import { WithDraft } from '../components/WithDraft';
 import { PART_ICONS } from '../partIcons';
 import { useOpenPart } from '../useOpenPart';
@@ -95,6 +96,7 @@ function Review({ draft, corrections }: ReviewProps): ReactElement {
             : t('publishing.firstTime')
         }
       />
+      {draft.patients > 0 && <TailoredPatients pathwayId={draft.id} />}
       <RowGroup label={t('publishing.changes')}>
         {changes.map((part, position) => (
           <Stack key={position} $gap="xs">

@@ -7,6 +7,7 @@ import { Chips } from '#components/ui/Chips.tsx';
 import { Field } from '#components/ui/Field.tsx';
 import { FormText } from '#components/ui/formFields.tsx';
 import { Text } from '#components/ui/Text.tsx';
+import { useAnswerChoices } from '#features/episodes/useAnswerChoices.ts';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import type { TypedEnrolment } from '../typedEnrolment';
 import { ProcedureTimeField } from './ProcedureTimeField';
@@ -14,6 +15,7 @@ import { ProcedureTimeField } from './ProcedureTimeField';
 /** What the chosen pathway asks about each patient. All of it can be left for later. */
 export function PathwayFields({ pathways }: { pathways: PathwaySummary[] }): ReactElement | null {
   const { t } = useTranslation();
+  const choices = useAnswerChoices();
   const amounts = useAmounts();
   const { control } = useFormContext<TypedEnrolment>();
   const pathwayId = useWatch({ control, name: 'pathwayId' });
@@ -23,11 +25,6 @@ export function PathwayFields({ pathways }: { pathways: PathwaySummary[] }): Rea
   if (!pathway) return null;
 
   const { options = [], targets = [] } = pathway;
-  const choices = [
-    { value: true, label: t('ownPlan.yes') },
-    { value: false, label: t('ownPlan.no') },
-    { value: null, label: t('ownPlan.unanswered') },
-  ];
   return (
     <>
       {pathway.countsFromProcedure && (

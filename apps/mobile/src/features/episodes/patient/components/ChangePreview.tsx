@@ -41,15 +41,15 @@ export function ChangePreview({ query, children }: Props): ReactElement {
     <>
       <Fact label={t('planChange.today')} value={`${stageName} · ${format.stageDay(stageDay)}`} />
       <MovedTasks preview={preview.data} />
-      <Items heading={t('planChange.stops')} tone="error" items={stoppedWork} />
+      <PlanItems heading={t('planChange.stops')} tone="error" items={stoppedWork} />
       {hiddenContent.length > 0 && (
-        <Items heading={t('planChange.leavesLibrary')} tone="error" items={hiddenContent} />
+        <PlanItems heading={t('planChange.leavesLibrary')} tone="error" items={hiddenContent} />
       )}
       {starts.length === 0 && (
-        <Items heading={t('planChange.startsToday')} tone="success" items={[]} />
+        <PlanItems heading={t('planChange.startsToday')} tone="success" items={[]} />
       )}
       {startDates.map((date) => (
-        <Items
+        <PlanItems
           key={date}
           heading={
             date === today
@@ -82,13 +82,13 @@ function MissesNotice({ kind, misses }: MissesProps): ReactElement | null {
   return <Notice tone="info" message={t(`planChange.${kind}`, { count, dates })} />;
 }
 
-interface ItemsProps {
+interface PlanItemsProps {
   heading: string;
   tone: Tone;
   items: PlanItem[];
 }
 
-function Items({ heading, tone, items }: ItemsProps): ReactElement {
+export function PlanItems({ heading, tone, items }: PlanItemsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack $gap="xxs">

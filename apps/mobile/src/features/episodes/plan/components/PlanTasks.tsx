@@ -1,19 +1,100 @@
-import type { TailoredPlan } from '@mendalong/shared/contracts/tailoredPlan';
-import { describeTiming } from '@mendalong/shared/text/timingWords';
-import type { ReactElement } from 'react';
+import type { TailoredTask, TaskStanding } from '@mendalong/shared/contracts/tailoredPlan';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '#components/ui/Badge.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Stack, Wrap } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
-import { useFormat } from '#localization/useFormat.ts';
+import { useOpenSheet } from '#components/ui/SheetHost.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { KIND_ICONS } from '#features/tasks/useTaskStatus.ts';
+import type { PlanProps, PlanTaskProps } from '../planProps';
+import { useTaskWording } from '../useTaskWording';
+import { TaskActionsSheet } from './TaskActionsSheet';
 
-export function PlanTasks({ plan }: { plan: TailoredPlan }): ReactElement {
+const CURRENT: TaskStanding[] = ['running', 'on_hold'];
+const NEEDING_ATTENTION: TaskStanding[] = ['on_hold', 'stopped', 'awaits_answer'];
+
+export function PlanTasks({ enrolmentId, plan }: PlanProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const navigation = useNavigation();
+  const [showsOthers, setShowsOthers] = useState(false);
+  const current = plan.tasks.filter(({ standing }) => CURRENT.includes(standing));
+  const coming = plan.tasks.filter(({ standing }) => standing === 'coming');
+  const others = plan.tasks.filter((task) => !current.includes(task) && !coming.includes(task));
+  const rowOf = (task: TailoredTask): ReactElement => (
+    <TaskRow key={task.templateId} enrolmentId={enrolmentId} plan={plan} task={task} />
+  );
+
   return (
-    <RowGroup label={t('patient.tasks')}>
-      {plan.tasks.map((task) => (
-        <Row key={task.templateId} title={task.title} caption={describeTiming(task, format)} />
-      ))}
-    </RowGroup>
+    <Stack>
+      <GroupLabel>{t('patientPlan.runningTasks')}</GroupLabel>
+      {current.length === 0 && <Text ink="secondary">{t('patientPlan.noneRunning')}</Text>}
+      {current.length > 0 && <RowGroup>{current.map(rowOf)}</RowGroup>}
+      {plan.canChange && (
+        <Button
+          icon="add"
+          label={t('patientPlan.forms.add')}
+          onPress={() => navigation.navigate('PlanChange', { enrolmentId, form: 'add' })}
+        />
+      )}
+      {coming.length > 0 && (
+        <RowGroup label={t('patientPlan.comingTasks')}>{coming.map(rowOf)}</RowGroup>
+      )}
+      {others.length > 0 && (
+        <Button
+          small
+          variant="plain"
+          icon={showsOthers ? 'chevron-up' : 'chevron-down'}
+          label={t('patientPlan.otherTasks', { number: others.length })}
+          onPress={() => setShowsOthers(!showsOthers)}
+        />
+      )}
+      {others.length > 0 && showsOthers && <RowGroup>{others.map(rowOf)}</RowGroup>}
+    </Stack>
+  );
+}
+
+function TaskRow(props: PlanTaskProps): ReactElement {
+  const { plan, task } = props;
+  const { t } = useTranslation();
+  const wording = useTaskWording();
+  const openSheet = useOpenSheet();
+  const { standing, isOwn, changes, keepsOldRegimen } = task;
+  const saysStanding = standing !== 'running' && standing !== 'coming';
+  const openActions = (): void =>
+    openSheet((close) => <TaskActionsSheet {...props} onClose={close} />);
+
+  return (
+    <Row
+      icon={KIND_ICONS[task.kind]}
+      tone={standing === 'running' ? 'accent' : 'neutral'}
+      title={task.title}
+      caption={wording.schedule(task)}
+      onPress={plan.canChange ? openActions : undefined}
+    >
+      {task.instructions !== '' && (
+        <Text variant="small" ink="secondary" numberOfLines={plan.canChange ? 2 : undefined}>
+          {task.instructions}
+        </Text>
+      )}
+      {(saysStanding || changes.length > 0) && (
+        <Wrap $gap="xxs" style={{ marginTop: 4 }}>
+          {saysStanding && (
+            <Badge
+              tone={NEEDING_ATTENTION.includes(standing) ? 'warning' : 'neutral'}
+              label={t(`patientPlan.standings.${standing}`)}
+            />
+          )}
+          {changes.length > 0 && (
+            <Badge tone="info" label={t(isOwn ? 'patientPlan.added' : 'patientPlan.changed')} />
+          )}
+          {keepsOldRegimen && <Badge tone="warning" label={t('patientPlan.oldRegimen')} />}
+        </Wrap>
+      )}
+    </Row>
   );
 }
