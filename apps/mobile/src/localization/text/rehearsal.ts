@@ -7,6 +7,10 @@ export const rehearsal = translated({
     day: 'Preview day',
     dayBefore: 'Day before',
     dayAfter: 'Day after',
+    samplePatient: 'Sample patient',
+    procedureTime: 'Time of the procedure',
+    procedureAt: 'Procedure at {{time}}',
+    noOptions: '“No” to every option',
     released: 'New in the Library',
     assumption:
       'For a patient whose day 1 is today, and who has done everything before this day. Nothing that you tick or answer here is saved.',
@@ -37,6 +41,10 @@ export const rehearsal = translated({
     day: 'Día de la vista previa',
     dayBefore: 'Anterior',
     dayAfter: 'Siguiente',
+    samplePatient: 'Paciente de ejemplo',
+    procedureTime: 'Hora del procedimiento',
+    procedureAt: 'Procedimiento: {{time}}',
+    noOptions: '«No» a todas las opciones',
     released: 'Nuevo en la biblioteca',
     assumption:
       'Para un paciente cuyo día 1 es hoy y que ha hecho todo lo anterior a este día. No se guarda nada de lo que marque o responda aquí.',

@@ -14,6 +14,7 @@ import { Text } from '#components/ui/Text.tsx';
 import { QuestionSteps } from '#features/today/assessments/components/QuestionSteps.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { ProblemNotes } from '../components/ProblemNotes';
+import { OnlyForCaption } from '../options/OnlyForCaption';
 import { useRuleRow } from '../useRuleRow';
 
 type Props = StaticScreenProps<{
@@ -60,7 +61,9 @@ export function AssessmentTrialScreen({ route }: Props): ReactElement {
       <Text ink="secondary">{t('rehearsal.wouldRaise', { count: breaches.length })}</Text>
       {breaches.map(({ rule }) => (
         <Card key={rule.id}>
-          <Row {...ruleRow(rule)} />
+          <Row {...ruleRow(rule)}>
+            <OnlyForCaption definition={draft.definition} onlyFor={rule.onlyFor} />
+          </Row>
           {rule.advice !== '' && (
             <Notice tone="neutral" message={t('rehearsal.advice', { advice: rule.advice })} />
           )}

@@ -7,7 +7,9 @@ import { useFormat } from '#localization/useFormat.ts';
 import { WithDraft } from '../components/WithDraft';
 import { DayField } from '../forms/DayField';
 import { toTypedDay, typedDaySchema } from '../forms/typedValues';
+import { PLAIN_PATIENT } from './previewDay';
 import { PreviewedDay } from './PreviewedDay';
+import { SamplePatientFields } from './SamplePatientFields';
 
 type Props = StaticScreenProps<{ pathwayId: string }>;
 
@@ -15,6 +17,7 @@ export function PathwayPreviewScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [typedDay, setTypedDay] = useState(toTypedDay(1));
+  const [patient, setPatient] = useState(PLAIN_PATIENT);
   const stageDay = typedDaySchema.safeParse(typedDay).data;
   const step = (days: number): void => setTypedDay(toTypedDay((stageDay ?? 1) + days));
 
@@ -51,8 +54,13 @@ export function PathwayPreviewScreen({ route }: Props): ReactElement {
             onChange={setTypedDay}
             error={stageDay === undefined ? format.problem('dayOutOfRange') : undefined}
           />
+          <SamplePatientFields
+            definition={draft.definition}
+            value={patient}
+            onChange={setPatient}
+          />
           {stageDay !== undefined && (
-            <PreviewedDay key={stageDay} draft={draft} stageDay={stageDay} />
+            <PreviewedDay key={stageDay} draft={draft} stageDay={stageDay} patient={patient} />
           )}
         </>
       )}

@@ -1,6 +1,7 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { isSameTask } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { isForPatient } from '@mendalong/shared/rules/patientOptions';
 import { groupByTemplate } from '@mendalong/shared/rules/taskTimes';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -9,9 +10,11 @@ import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
+import { AsNeededCardView } from '#features/tasks/asNeeded/AsNeededCardView.tsx';
 import { ExerciseSteps } from '#features/tasks/components/ExerciseSteps.tsx';
 import { TaskCardView } from '#features/tasks/components/TaskCard.tsx';
 import { AllSetView } from '#features/today/components/AllSet.tsx';
+import { AsNeededListView } from '#features/today/components/AsNeededList.tsx';
 import { PendingAssessmentsView } from '#features/today/components/PendingAssessments.tsx';
 import { StageHero } from '#features/today/components/StageHero.tsx';
 import { DoneCountView, TaskListView } from '#features/today/components/TaskList.tsx';
@@ -19,15 +22,16 @@ import { usePhoneDate } from '#store/usePhoneDate.ts';
 import { RemovedFromDraft } from '../components/RemovedFromDraft';
 import { PART_ICONS } from '../partIcons';
 import { useOpenPart } from '../useOpenPart';
-import { previewDay } from './previewDay';
+import { previewDay, sampleSchedule, type SamplePatient } from './previewDay';
 
 interface Props {
   draft: Draft;
   stageDay: number;
+  patient: SamplePatient;
 }
 
 /** The patient's own Today components, with ticks that stay on this screen. */
-export function PreviewedDay({ draft, stageDay }: Props): ReactElement {
+export function PreviewedDay({ draft, stageDay, patient }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = useOpenPart(draft);
@@ -35,10 +39,11 @@ export function PreviewedDay({ draft, stageDay }: Props): ReactElement {
   const [ticked, setTicked] = useState<Task[]>([]);
   const [opened, setOpened] = useState<Task | null>(null);
 
-  const day = previewDay(draft.definition, today, stageDay);
+  const schedule = sampleSchedule(draft.definition, today, patient);
+  const day = previewDay(draft.definition, schedule, stageDay);
   if (!day) return <RemovedFromDraft />;
   const released = draft.definition.contentItems.filter(
-    (item) => item.releaseDayOffset === stageDay
+    (item) => item.releaseDayOffset === stageDay && isForPatient(item, schedule)
   );
   const done = day.tasks.filter((task) => ticked.some((other) => isSameTask(task, other)));
   const toggle = (task: Task): void =>
@@ -65,6 +70,13 @@ export function PreviewedDay({ draft, stageDay }: Props): ReactElement {
             />
           ))}
         </TaskListView>
+      )}
+      {day.asNeeded.length > 0 && (
+        <AsNeededListView>
+          {day.asNeeded.map((task) => (
+            <AsNeededCardView key={task.templateId} task={task} />
+          ))}
+        </AsNeededListView>
       )}
       {released.length > 0 && (
         <RowGroup label={t('rehearsal.released')}>
