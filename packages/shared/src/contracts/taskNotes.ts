@@ -16,6 +16,8 @@ export type TaskNote = z.infer<typeof taskNoteSchema>;
 export const listedNoteSchema = taskNoteSchema.extend({
   taskTitle: z.string(),
   dueDate: dateSchema,
+  /** Which of the task's times it is about. Null for a task with no known time. */
+  dueAt: instantSchema.nullable().default(null),
   /** It stands for a use of an as-needed task that came too soon, at `writtenAt`, and has no words. */
   isUseTooSoon: z.boolean().default(false),
   /** True until a member of staff has answered it, or marked it as seen. */

@@ -11,6 +11,7 @@ export const taskTimes = translated({
     call: 'Call your care team before you do this. Its time is not set, or has changed.',
     dayOver: 'This was for an earlier day. Go back to see today’s times.',
     dueAt: 'Due {{time}}',
+    markedAt: 'Marked {{time}}',
     needsCall: 'Asked to call the care team',
   },
   es: {
@@ -23,6 +24,7 @@ export const taskTimes = translated({
     call: 'Llame a su equipo de atención antes de hacerlo. Su hora no está fijada o ha cambiado.',
     dayOver: 'Esto era para un día anterior. Vuelva atrás para ver las horas de hoy.',
     dueAt: 'Hora prevista: {{time}}',
+    markedAt: 'Marcada: {{time}}',
     needsCall: 'Se le pide que llame al equipo',
   },
 });

@@ -1,5 +1,6 @@
 import type { CarePlan, Task } from '@medplum/fhirtypes';
 import type { ListedUse } from '@mendalong/shared/contracts/asNeeded';
+import { knownTimeOf } from '@mendalong/shared/rules/taskTimes';
 import type { Episode } from '../episodes.repository';
 import { personOf, referenceTo, unlessEmpty } from './elements';
 import type { TaskEntry } from './entries.repository';
@@ -41,11 +42,13 @@ export function taskOf(episode: Episode, { id, task }: TaskEntry): Task {
   const patient = referenceTo('Patient', episode.patientId);
   const hasNote = task.note !== '';
   const isSkipped = task.state === 'skipped';
+  const waitsForCall = task.state === 'due' && task.needsCall === true;
+  const due = knownTimeOf(task) ?? task.dueDate;
   return {
     resourceType: 'Task',
     id,
     basedOn: [referenceTo('CarePlan', episode.enrolmentId)],
-    status: TASK_STATUSES[task.state],
+    status: waitsForCall ? 'on-hold' : TASK_STATUSES[task.state],
     statusReason: isSkipped ? { text: task.note } : undefined,
     businessStatus: { text: task.state },
     intent: 'plan',
@@ -54,7 +57,8 @@ export function taskOf(episode: Episode, { id, task }: TaskEntry): Task {
     for: patient,
     owner: task.completedAt ? personOf(episode, task.completedBy) : patient,
     executionPeriod: task.completedAt ? { end: task.completedAt } : undefined,
-    restriction: { period: { start: task.dueDate, end: task.dueDate } },
+    restriction: { period: { start: due, end: due } },
+    input: [{ type: { text: 'Kind of task' }, valueCode: task.kind }],
     note: hasNote && !isSkipped ? [{ text: task.note }] : undefined,
   };
 }

@@ -15,6 +15,7 @@ export function communicationOf(episode: Episode, message: MessageEntry): Commun
     status: 'completed',
     subject: patient,
     topic: message.topic ? { text: message.topic } : undefined,
+    about: message.taskId ? [referenceTo('Task', message.taskId)] : undefined,
     sent: message.sentAt,
     sender: personOf(episode, message.author),
     recipient: [message.isFromStaff ? patient : { display: episode.provider.name }],

@@ -37,6 +37,8 @@ export interface MessageEntry {
   answersId: string | null;
   /** The article or video that a question is about, or the task that a note is on. */
   topic: string | null;
+  /** The task that a note is on. */
+  taskId: string | null;
   body: string;
   sentAt: string;
   isFromStaff: boolean;
@@ -55,6 +57,12 @@ export interface Entries {
   measurements: MeasurementEntry[];
   messages: MessageEntry[];
   understood: UnderstoodEntry[];
+}
+
+/** Slot 0 is left out, so a task keeps the id that it had in exports from before tasks had times. */
+function taskIdSql(templateId: string): string {
+  return `md5(concat('task', enrolment_id, to_char(due_date, 'YYYY-MM-DD'), ${templateId},
+                     '/' || nullif(slot, 0)))::uuid`;
 }
 
 /**
@@ -81,9 +89,7 @@ export class EntriesRepository {
 
   private async tasks(db: Queryable, { enrolmentId, schedule }: Space): Promise<TaskEntry[]> {
     const rows = await db.rows<{ id: string; versionId: string; instance: TaskInstance }>(
-      `select md5(concat('task', enrolment_id, instance ->> 'dueDate', instance ->> 'templateId',
-                         '/' || nullif(slot, 0)))::uuid as id,
-              instance ->> 'versionId' as "versionId", instance
+      `select ${taskIdSql("instance ->> 'templateId'")} as id, instance ->> 'versionId' as "versionId", instance
        from visible_tasks where enrolment_id = $1 order by due_date, position, due_at, slot`,
       [enrolmentId]
     );
@@ -179,11 +185,17 @@ export class EntriesRepository {
          from task_notes note
          join titled_tasks task using (enrolment_id, due_date, template_id, slot)
          where enrolment_id = $1
+       ),
+       noted_tasks (key, id) as (
+         select 'note' || note.id, ${taskIdSql('template_id')}
+         from task_notes note
+         join task_instances task using (enrolment_id, due_date, template_id, slot)
+         where enrolment_id = $1 and not (task.is_withdrawn and task.state = 'due')
        )
        select md5($1::text || key)::uuid as id, md5($1::text || answers_key)::uuid as "answersId",
-              topic, body, sent_at as "sentAt", is_from_staff as "isFromStaff",
+              topic, noted_tasks.id as "taskId", body, sent_at as "sentAt", is_from_staff as "isFromStaff",
               (select json_build_object('id', id, 'name', name) from users where id = author_id) as author
-       from messages order by sent_at`,
+       from messages left join noted_tasks using (key) order by sent_at`,
       [enrolmentId, patientId]
     );
   }

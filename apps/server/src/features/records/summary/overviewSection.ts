@@ -7,7 +7,7 @@ import { describeStart } from '@mendalong/shared/text/episodeWords';
 import type { Episode } from '../episodes.repository';
 import { drawFacts, drawFigures } from '../paper/facts';
 import type { Paper } from '../paper/paper';
-import type { TaskTally } from './summary.repository';
+import type { TaskTally } from './taskTallies';
 import { NO_VALUE, type Wording } from './wording';
 
 interface Overview {

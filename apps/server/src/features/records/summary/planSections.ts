@@ -8,12 +8,13 @@ import { journeyOf, type JourneyStage } from '@mendalong/shared/rules/journey';
 import { plannedStartOf } from '@mendalong/shared/rules/stages';
 import { journeySoFar, recordedFrom, spanOn } from '@mendalong/shared/rules/stageSpans';
 import { describeRecordedFrom, describeSpan } from '@mendalong/shared/text/episodeWords';
+import { describeTiming } from '@mendalong/shared/text/timingWords';
 import type { DayCounts } from '#features/monitoring/adherence/adherence.repository';
 import type { Episode } from '../episodes.repository';
 import type { Paper } from '../paper/paper';
 import { body, caption, strong, type Paragraph } from '../paper/styles';
 import { drawTable, type Column } from '../paper/table';
-import type { TaskTally } from './summary.repository';
+import { needsInstructions, type TaskTally } from './taskTallies';
 import type { Wording } from './wording';
 
 export function writeStages(
@@ -56,12 +57,22 @@ export function writeAdherence(paper: Paper, wording: Wording, tasks: TaskTally[
       ...countColumns(wording),
     ],
     rows: tasks.map((task) => [
-      [body(task.title)],
+      taskCell(task, tasks, wording),
       [body(wording.dates(task.firstDate, task.lastDate))],
       ...countCells(task, wording),
       [body(wording.percent(adherencePercent(task)))],
     ]),
   });
+}
+
+function taskCell(tally: TaskTally, all: TaskTally[], wording: Wording): Paragraph[] {
+  const { template } = tally;
+  const isTimed = Boolean(template.times?.length || template.offsets?.length);
+  return [
+    body(template.title),
+    ...(isTimed ? [caption(describeTiming(template, wording))] : []),
+    ...(needsInstructions(tally, all) ? [caption(template.instructions)] : []),
+  ];
 }
 
 function stagesFootnote({ status, adherencePct, history }: Episode, wording: Wording): string {

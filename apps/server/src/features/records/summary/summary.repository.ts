@@ -1,22 +1,34 @@
 import type { Units } from '@mendalong/shared/contracts/profile';
+import type { TaskNote } from '@mendalong/shared/contracts/taskNotes';
+import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { TaskCounts } from '@mendalong/shared/rules/adherence';
+import { templateAsIssued } from '@mendalong/shared/rules/buildTask';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { TASK_COUNTS, type DayCounts } from '#features/monitoring/adherence/adherence.repository';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
+import { tallyByWording, type TaskTally } from './taskTallies';
 
 export interface Reader {
   name: string;
   units: Units;
 }
 
-export interface TaskTally extends TaskCounts {
-  title: string;
-  firstDate: string;
-  lastDate: string;
+type SettledRow = TaskCounts & Pick<Task, 'templateId' | 'dueDate' | 'versionId' | 'revision'>;
+
+export interface PrintedNote
+  extends
+    Pick<Task, 'title' | 'dueDate' | 'dueAt' | 'note'>,
+    Pick<TaskNote, 'state' | 'writtenAt'> {
+  /** Null once their account has been purged. */
+  authorName: string | null;
 }
 
 @Injectable()
 export class SummaryRepository {
+  constructor(private readonly versions: VersionsRepository) {}
+
   reader(db: Queryable, userId: string): Promise<Reader> {
     return db.one('select name, units from users where id = $1', [userId]);
   }
@@ -30,15 +42,34 @@ export class SummaryRepository {
     );
   }
 
-  /** A task that was reworded has a row for each wording. */
-  settledTasks(db: Queryable, enrolmentId: string): Promise<TaskTally[]> {
-    return db.rows(
-      `select title, min(due_date) as "firstDate", max(due_date) as "lastDate",
+  async settledTasks(db: Queryable, { enrolmentId, schedule }: Space): Promise<TaskTally[]> {
+    const rows = await db.rows<SettledRow>(
+      `select template_id as "templateId", due_date as "dueDate", version_id as "versionId", revision,
               ${TASK_COUNTS}
        from titled_tasks
        where enrolment_id = $1 and state <> 'due'
-       group by template_id, title
-       order by min(due_date), min(position)`,
+       group by due_date, template_id, version_id, revision
+       order by due_date, min(position), min(due_at)`,
+      [enrolmentId]
+    );
+    const days = await this.versions.buildEach(db, rows, (version, row) => {
+      const template = templateAsIssued(version, schedule, row);
+      if (!template) throw new Error(`The plan has no task ${row.templateId}.`);
+      const published = version.taskTemplates.find(({ id }) => id === template.id);
+      const hasOwnInstructions = template.instructions !== published?.instructions;
+      return { ...row, template, hasOwnInstructions };
+    });
+    return tallyByWording(days);
+  }
+
+  taskNotes(db: Queryable, enrolmentId: string): Promise<PrintedNote[]> {
+    return db.rows(
+      `select task.title, due_date as "dueDate", case when not needs_call then due_at end as "dueAt",
+              note.state, words as note, written_at as "writtenAt",
+              (select name from users where id = written_by) as "authorName"
+       from task_notes note
+       join titled_tasks task using (enrolment_id, due_date, template_id, slot)
+       where enrolment_id = $1 order by written_at, sequence`,
       [enrolmentId]
     );
   }

@@ -22,6 +22,7 @@ import { writeOverview } from './overviewSection';
 import { writeOwnPlan } from './ownPlanSection';
 import { writeAdherence, writeStages } from './planSections';
 import { SummaryRepository } from './summary.repository';
+import { writeTaskNotes } from './taskNoteSection';
 import { wordingFor } from './wording';
 
 @Injectable()
@@ -42,9 +43,10 @@ export class SummaryService {
     const { enrolmentId, patient, provider } = episode;
     const reader = await this.summaries.reader(this.database, readerId);
     const days = await this.summaries.settledByDay(this.database, enrolmentId);
-    const tasks = await this.summaries.settledTasks(this.database, enrolmentId);
+    const tasks = await this.summaries.settledTasks(this.database, episode);
     const uses = await this.uses.all(this.database, episode);
     const alerts = await this.alerts.oldestFirst(this.database, enrolmentId);
+    const notes = await this.summaries.taskNotes(this.database, enrolmentId);
     const progress = await this.progress.dayByDay(this.database, episode);
     const education = await this.education.list(this.database, episode);
 
@@ -67,6 +69,7 @@ export class SummaryService {
     writeReadings(paper, wording, progress);
     writeAdherence(paper, wording, tasks);
     writeAsNeeded(paper, wording, uses);
+    writeTaskNotes(paper, wording, notes);
     writeAppointments(paper, wording, episode);
     writeEducation(paper, wording, education);
     writeHistory(paper, wording, episode);

@@ -50,6 +50,13 @@ const en = {
   },
   ownPlan: { title: 'Options and targets', targets: 'Targets', item: 'What', value: 'Set to' },
   history: { title: 'Episode history', date: 'Date', event: 'What happened', by: 'By' },
+  taskNotes: {
+    title: 'Notes on tasks',
+    written: 'Written',
+    note: 'Note',
+    due: (when: string): string => `Due ${when}`,
+    states: { done: 'Marked as done', skipped: 'Marked as skipped' },
+  },
   adherence: {
     title: 'Adherence by task',
     explained: 'Adherence is the share of tasks that were done, of those done, skipped or missed.',
@@ -171,6 +178,13 @@ const es: SummaryWords = {
   },
   ownPlan: { title: 'Opciones y objetivos', targets: 'Objetivos', item: 'Qué', value: 'Valor' },
   history: { title: 'Historial del episodio', date: 'Fecha', event: 'Qué ocurrió', by: 'Quién' },
+  taskNotes: {
+    title: 'Notas de las tareas',
+    written: 'Escrita',
+    note: 'Nota',
+    due: (when) => `Prevista: ${when}`,
+    states: { done: 'Marcada como hecha', skipped: 'Marcada como omitida' },
+  },
   adherence: {
     title: 'Adherencia por tarea',
     explained:

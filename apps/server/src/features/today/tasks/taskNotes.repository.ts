@@ -24,17 +24,18 @@ export class TaskNotesRepository {
     const rows = await db.rows<ListedNote>(
       `with notes as (
          select note.id, note.state, words, written_at, written_by, task.title, due_date, sequence,
+                case when not needs_call then due_at end as due_at,
                 false as is_use, needs_answer, seen_by, seen_at
          from task_notes note
          join titled_tasks task using (enrolment_id, due_date, template_id, slot)
          where enrolment_id = $1
          union all
-         select id, null, '', used_at, changed_by, title, date, 0, true, needs_answer, seen_by, seen_at
+         select id, null, '', used_at, changed_by, title, date, 0, null, true, needs_answer, seen_by, seen_at
          from standing_uses where enrolment_id = $1 and is_too_soon
        )
        select id, state, words, written_at as "writtenAt",
               (select json_build_object('id', id, 'name', name) from users where id = written_by) as author,
-              title as "taskTitle", due_date as "dueDate", is_use as "isUseTooSoon",
+              title as "taskTitle", due_date as "dueDate", due_at as "dueAt", is_use as "isUseTooSoon",
               needs_answer as "needsAnswer",
               (select name from users where id = seen_by) as "seenByName", seen_at as "seenAt"
        from notes

@@ -33,6 +33,7 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
   });
   const authorName = note.author?.name ?? t('updates.formerMember');
   const words = note.isUseTooSoon ? t('asNeeded.staff.tooSoonNote') : note.words;
+  const day = format.weekday(note.dueDate);
   const reader = note.seenByName ?? t('updates.careTeam');
 
   function answer(): void {
@@ -51,7 +52,9 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
         icon={iconOf(note)}
         tone={note.needsAnswer ? 'warning' : 'neutral'}
         title={note.taskTitle}
-        caption={format.weekday(note.dueDate)}
+        caption={
+          note.dueAt ? `${day} · ${t('taskTimes.dueAt', { time: format.time(note.dueAt) })}` : day
+        }
       />
       {note.isUseTooSoon ? (
         <View accessible>

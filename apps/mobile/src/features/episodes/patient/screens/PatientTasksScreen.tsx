@@ -1,6 +1,7 @@
 import type { ListedUse } from '@mendalong/shared/contracts/asNeeded';
 import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { knownTimeOf } from '@mendalong/shared/rules/taskTimes';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,10 +68,29 @@ export function PatientTasksScreen({ route }: Props): ReactElement {
 }
 
 function PastTask({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
   const { icon, tone, label } = useTaskStatus(task);
+  const dueAt = knownTimeOf(task);
+  const times = [
+    dueAt && t('taskTimes.dueAt', { time: format.time(dueAt) }),
+    task.completedAt && t('taskTimes.markedAt', { time: format.dateTime(task.completedAt) }),
+  ].filter(Boolean);
+  const waitsForCall = task.state === 'due' && task.needsCall;
   return (
     <Card>
-      <Row icon={icon} tone={tone} title={task.title} caption={label} />
+      <Row
+        icon={icon}
+        tone={tone}
+        title={task.title}
+        caption={waitsForCall ? t('taskTimes.needsCall') : label}
+      >
+        {times.length > 0 && (
+          <Text variant="small" ink="secondary">
+            {times.join(' · ')}
+          </Text>
+        )}
+      </Row>
       {task.notes.map((note) => (
         <WrittenNote key={note.id} note={note} />
       ))}
