@@ -19,6 +19,12 @@ it('lists what needs a call, then what has times, and then the rest in their ord
   expect(order).toEqual(['drink', 'aspirin', 'iron', 'walk', 'pumps']);
 });
 
+it('lists a medicine before an exercise that begins earlier', () => {
+  const tasks = [task('pumps', at('07:00')), task('aspirin', at('21:00'), { kind: 'medicine' })];
+
+  expect(groupByTemplate(tasks).map(([first]) => first.templateId)).toEqual(['aspirin', 'pumps']);
+});
+
 it('puts a template’s times together, earliest first', () => {
   const [evening, morning] = [task('aspirin', at('20:00')), task('aspirin', at('08:00'))];
 

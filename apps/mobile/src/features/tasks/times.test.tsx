@@ -2,7 +2,7 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { aspirinAt, march, pathwayOf, timesAt } from '@mendalong/server/dev/testing/doses';
 import { contentItem, taskTemplate } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, press, tick } from '#dev/testing/actions.ts';
+import { choose, press, select, tick } from '#dev/testing/actions.ts';
 import { openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
@@ -64,7 +64,7 @@ describe('with doses at 11:00, 15:00 and 19:00, first opened at 19:34', () => {
 
   it('skips the time that is chosen on the task’s screen', async () => {
     await press('0 of 3 taken');
-    await choose(new RegExp(clock('11:00')));
+    await select('Time', new RegExp(clock('11:00')));
 
     await press('Skip');
     await choose('Too tired');
@@ -127,6 +127,28 @@ describe('a bedtime dose at 23:30', () => {
     await screen.findByText(/^This was for an earlier day/);
     expect(screen.queryByRole('button', { name: /taken$/i })).toBeNull();
   });
+});
+
+it('does not say that all is set while the last dose of a course is left from last night', async () => {
+  await join({ ...aspirinAt('23:30'), dayTo: 1 });
+
+  await openAt(march(2, '00:20'));
+
+  await screen.findByText('Last night');
+  expect(screen.queryByText("You're all set for today.")).toBeNull();
+});
+
+it('does not offer last night’s dose, with no signal, once the medicine is stopped', async () => {
+  const aspirin = aspirinAt('23:30');
+  await join(aspirin);
+  const stop = { action: 'stop_task', templateId: aspirin.id, from: '2027-03-02', until: null };
+  await clinic.nurse.decide(patient, stop);
+  await openAt(march(1, '22:00'));
+
+  await offlineAt(march(2, '00:20'));
+
+  await screen.findByText('Day 2');
+  expect(screen.queryByRole('checkbox')).toBeNull();
 });
 
 it('delivers a week of ticks made with no signal, each to its own day and time', async () => {

@@ -1,3 +1,4 @@
+import { isSameTask } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { offerOf, type Offer } from '@mendalong/shared/rules/taskOffer';
 import { useShallow } from 'zustand/react/shallow';
@@ -19,5 +20,5 @@ export function useOfferOf(tasks: Task[]): (task: Task) => Offer {
   const offers = useConnection(
     useShallow(({ lastTick }) => tasks.map((task) => offerOf(task, known, lastTick)))
   );
-  return (task) => offers[tasks.indexOf(task)] ?? 'open';
+  return (task) => offers[tasks.findIndex((other) => isSameTask(other, task))] ?? 'open';
 }

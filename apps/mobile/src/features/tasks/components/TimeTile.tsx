@@ -10,7 +10,7 @@ import { Touchable } from '#components/ui/Touchable.tsx';
 import type { Tone } from '#theme/theme.ts';
 import { useTaskStatus } from '../useTaskStatus';
 
-/** Below this width at ordinary text size, "10:00 a. m." does not fit beside a box in half a card. */
+/** Below this width at ordinary text size, "10:00 AM" does not fit beside a box in half a card. */
 const NARROWEST_FOR_TWO = 320;
 
 interface Props {
@@ -40,11 +40,11 @@ export function TimeTile({ task, offer, time, name, onOpen, onToggle }: Props): 
       role={onToggle ? 'checkbox' : 'button'}
       aria-label={`${name}, ${label}`}
       aria-checked={onToggle && isDone}
-      style={{ width: width / fontScale < NARROWEST_FOR_TWO ? '100%' : '48.3%' }}
+      style={{ width: width / fontScale < NARROWEST_FOR_TWO ? '100%' : '48%' }}
       onPress={onToggle ?? onOpen}
     >
       <Face $gap="xxs" $tone={tone}>
-        <Icon name={onToggle ? box : icon} ink={tone} size={26} />
+        <Icon name={onToggle ? box : icon} ink={tone} size={24} />
         <Fill>
           <Text variant="strong">{time}</Text>
           <Text variant="small" ink={tone}>
@@ -65,6 +65,7 @@ const Face = styled(Inline)<{ $tone: Tone }>`
   flex-grow: 1;
   min-height: ${({ theme }) => theme.size.row}px;
   padding: ${({ theme }) => theme.space.xs}px;
+  padding-right: 0;
   border-radius: ${({ theme }) => theme.radius.control}px;
   border: 1px solid
     ${({ theme, $tone }) => ($tone === 'accent' ? theme.tones.accent.ink : theme.tones[$tone].tint)};

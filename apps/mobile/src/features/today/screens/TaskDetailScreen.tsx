@@ -1,14 +1,19 @@
-import { isSameTask, keyOfTask, type TaskKey } from '@mendalong/shared/contracts/taskKey';
+import {
+  isSameTask,
+  keyOfTask,
+  taskKeyText,
+  type TaskKey,
+} from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { Day } from '@mendalong/shared/contracts/today';
 import { groupByTemplate, knownTimeOf } from '@mendalong/shared/rules/taskTimes';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '#components/ui/Chips.tsx';
 import { GoneScreen } from '#components/ui/GoneScreen.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
+import { SelectField } from '#components/ui/SelectField.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { TaskContent } from '#features/library/components/TaskContent.tsx';
 import { ExerciseSteps } from '#features/tasks/components/ExerciseSteps.tsx';
@@ -117,17 +122,18 @@ function Detail(props: DetailProps): ReactElement {
 }
 
 function Times(props: { task: Task; times: Task[]; onChoose: (time: Task) => void }): ReactElement {
+  const { task, times, onChoose } = props;
   const { t } = useTranslation();
   const labelOf = useTimeLabel();
   return (
-    <Chips
+    <SelectField
       label={t('taskTimes.choose')}
-      options={props.times.map((time, position) => ({
-        value: time,
+      options={times.map((time, position) => ({
+        value: taskKeyText(time),
         label: labelOf(time, position),
       }))}
-      value={props.task}
-      onChange={props.onChoose}
+      value={taskKeyText(task)}
+      onChange={(key) => onChoose(times.find((time) => taskKeyText(time) === key) ?? task)}
     />
   );
 }
