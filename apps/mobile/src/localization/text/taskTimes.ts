@@ -4,7 +4,7 @@ export const taskTimes = translated({
   en: {
     name: '{{title}}, {{time}}',
     step: 'Step {{number}}',
-    choose: 'Time',
+    choose: 'Which one',
     lastNight: 'Last night',
     ofLastNight: '{{name}}, last night',
     offer: { early: 'Later', late: 'Time passed', call: 'Call first' },
@@ -17,7 +17,7 @@ export const taskTimes = translated({
   es: {
     name: '{{title}}, {{time}}',
     step: 'Paso {{number}}',
-    choose: 'Hora',
+    choose: 'Cuál',
     lastNight: 'Anoche',
     ofLastNight: '{{name}}, anoche',
     offer: { early: 'Más tarde', late: 'Ya pasó', call: 'Llame antes' },
