@@ -60,5 +60,10 @@ it('lets only its owner write a table, except where the purge blanks a name in a
       domain: 'privacy',
       table: '${table}',
     },
+    {
+      file: 'features/privacy/deletion/purge.repository.ts',
+      domain: 'privacy',
+      table: 'own_changes',
+    },
   ]);
 });

@@ -53,7 +53,7 @@ it('gives the new dose and times', () => {
   const change = { instructions: 'Take two', times: [{ slot: 0, at: '08:00' }], until: null };
 
   expect(said([{ ...hold, action: 'amend_task', ...change }])).toBe(
-    'Change “Water tablet” from 3/3. Now at 08:00. Instructions: “Take two”'
+    'Change “Water tablet” from 3/3. Due at 08:00. Instructions: “Take two”'
   );
 });
 
