@@ -6,7 +6,7 @@ import { useFormat } from '#localization/useFormat.ts';
 interface TaskWording {
   /** "Mar 1 to Mar 3", "Mar 1" or "From Mar 1". */
   dates: (first: string, last: string | null) => string;
-  /** "Every day at 8:00 AM · Mar 1 to Mar 3" */
+  /** "Every day at 8:00 AM", with its dates on a second line. */
   schedule: (task: TailoredTask) => string;
 }
 
@@ -23,7 +23,7 @@ export function useTaskWording(): TaskWording {
   const schedule: TaskWording['schedule'] = (task) => {
     const timing = describeTiming(task, format);
     if (task.firstDate === null || task.offsets?.length) return timing;
-    return `${timing} · ${dates(task.firstDate, task.lastDate)}`;
+    return `${timing}\n${dates(task.firstDate, task.lastDate)}`;
   };
   return { dates, schedule };
 }

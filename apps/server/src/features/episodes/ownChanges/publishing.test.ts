@@ -168,6 +168,18 @@ describe('the publish review', () => {
     expect((await tailoredPatientsOf(author)).total).toBe(0);
   });
 
+  it('names fifty patients, and counts them all', async () => {
+    const { clinic, author } = await tailoredBy(ownTimes);
+    for (let added = 0; added < 50; added++) {
+      await clinic.nurse.decide(await clinic.patient({ name: `Patient ${added}` }), ownTimes);
+    }
+    await author.edit(tabletWith(onceADay));
+
+    const { total, patients } = await tailoredPatientsOf(author);
+
+    expect([total, patients.length]).toEqual([51, 50]);
+  });
+
   it('logs that the administrator saw each name', async () => {
     const { patient, author } = await tailoredBy(ownTimes);
     await author.edit(tabletWith(onceADay));

@@ -2,6 +2,7 @@ import type { TailoredTask, TaskStanding } from '@mendalong/shared/contracts/tai
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
 import { Badge } from '#components/ui/Badge.tsx';
 import { Button } from '#components/ui/Button.tsx';
 import { GroupLabel } from '#components/ui/GroupLabel.tsx';
@@ -30,17 +31,19 @@ export function PlanTasks({ enrolmentId, plan }: PlanProps): ReactElement {
   );
 
   return (
-    <Stack>
-      <GroupLabel>{t('patientPlan.runningTasks')}</GroupLabel>
-      {current.length === 0 && <Text ink="secondary">{t('patientPlan.noneRunning')}</Text>}
-      {current.length > 0 && <RowGroup>{current.map(rowOf)}</RowGroup>}
-      {plan.canChange && (
-        <Button
-          icon="add"
-          label={t('patientPlan.forms.add')}
-          onPress={() => navigation.navigate('PlanChange', { enrolmentId, form: 'add' })}
-        />
-      )}
+    <>
+      <Stack $gap="xs">
+        <GroupLabel>{t('patientPlan.runningTasks')}</GroupLabel>
+        {current.length === 0 && <Text ink="secondary">{t('patientPlan.noneRunning')}</Text>}
+        {current.length > 0 && <RowGroup>{current.map(rowOf)}</RowGroup>}
+        {plan.canChange && (
+          <Button
+            icon="add"
+            label={t('patientPlan.forms.add')}
+            onPress={() => navigation.navigate('PlanChange', { enrolmentId, form: 'add' })}
+          />
+        )}
+      </Stack>
       {coming.length > 0 && (
         <RowGroup label={t('patientPlan.comingTasks')}>{coming.map(rowOf)}</RowGroup>
       )}
@@ -54,7 +57,7 @@ export function PlanTasks({ enrolmentId, plan }: PlanProps): ReactElement {
         />
       )}
       {others.length > 0 && showsOthers && <RowGroup>{others.map(rowOf)}</RowGroup>}
-    </Stack>
+    </>
   );
 }
 
@@ -62,6 +65,7 @@ function TaskRow(props: PlanTaskProps): ReactElement {
   const { plan, task } = props;
   const { t } = useTranslation();
   const wording = useTaskWording();
+  const { space } = useTheme();
   const openSheet = useOpenSheet();
   const { standing, isOwn, changes, keepsOldRegimen } = task;
   const saysStanding = standing !== 'running' && standing !== 'coming';
@@ -82,7 +86,7 @@ function TaskRow(props: PlanTaskProps): ReactElement {
         </Text>
       )}
       {(saysStanding || changes.length > 0) && (
-        <Wrap $gap="xxs" style={{ marginTop: 4 }}>
+        <Wrap $gap="xxs" style={{ marginTop: space.xxs }}>
           {saysStanding && (
             <Badge
               tone={NEEDING_ATTENTION.includes(standing) ? 'warning' : 'neutral'}
