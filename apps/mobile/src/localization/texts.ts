@@ -39,6 +39,7 @@ export { provider } from './text/provider';
 export { publishing } from './text/publishing';
 export { questionnaireImport } from './text/questionnaireImport';
 export { readings } from './text/readings';
+export { readingTask } from './text/readingTask';
 export { records } from './text/records';
 export { rehearsal } from './text/rehearsal';
 export { reminders } from './text/reminders';

@@ -37,7 +37,7 @@ export function headerlessLayout({ children }: LayoutProps): ReactElement {
       <UpdatePrompt />
       <LostSpaceBanner />
       <SpaceSwitcher />
-      {children}
+      <SheetHost>{children}</SheetHost>
     </SafeAreaView>
   );
 }

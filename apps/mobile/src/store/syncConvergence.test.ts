@@ -1,7 +1,9 @@
 import { signIn } from '@mendalong/server/dev/people/client';
 import { Member } from '@mendalong/server/dev/people/member';
 import { historyOf, measurementRecords } from '@mendalong/server/dev/people/readings';
+import { taskUseRecord } from '@mendalong/server/dev/people/taskUses';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { taskTemplate, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import fc from 'fast-check';
 import { newPhone, putPhonesAway } from '#dev/testing/phone.tsx';
@@ -103,34 +105,50 @@ function stateOf({ cache, outbox }, { url }) {
   return { outbox: outbox.getState().entries, copy: cache.getState().copies[url].reply };
 }
 
-it('Sync convergence: both phones and the server end with each task’s last change', async () => {
-  const patient = await (await openClinic(server)).patient();
-  const records = (await patient.today()).tasks.map((task) => ({ ...task, kind: 'task' }));
-  const untouched = { state: 'due' };
-  const change = fc.oneof(
-    fc.constant(untouched),
-    fc.record({ state: fc.constantFrom('done', 'skipped'), note: fc.nat().map(String) })
-  );
+async function patientWith(...taskTemplates) {
+  const clinic = await openClinic(server, { pathway: { ...testPathway, taskTemplates } });
+  return clinic.patient();
+}
 
-  const converges = fc.asyncProperty(stories(change), async (story) => {
-    await server.sql('delete from task_notes');
-    await server.sql(
-      `update task_instances set state = 'due', completed_by = null, changed_at = null`
+const times = [
+  { slot: 3, at: '11:00' },
+  { slot: 0, at: '20:00' },
+];
+
+it.each([
+  ['task’s', testPathway.taskTemplates],
+  ['slot’s', [taskTemplate('Take your tablet', { kind: 'medicine', times })]],
+])(
+  'Sync convergence: both phones and the server end with each %s last change',
+  async (_name, templates) => {
+    const patient = await patientWith(...templates);
+    const records = (await patient.today()).tasks.map((task) => ({ ...task, kind: 'task' }));
+    const untouched = { state: 'due' };
+    const change = fc.oneof(
+      fc.constant(untouched),
+      fc.record({ state: fc.constantFrom('done', 'skipped'), note: fc.nat().map(String) })
     );
 
-    const phones = await play(story, patient, records);
+    const converges = fc.asyncProperty(stories(change), async (story) => {
+      await server.sql('delete from task_notes');
+      await server.sql(
+        `update task_instances set state = 'due', completed_by = null, changed_at = null`
+      );
 
-    const tasks = [0, 1].map((record) => lastChangeTo(record, story) ?? untouched);
-    expect(await patient.today()).toMatchObject({ tasks });
-    for (const phone of phones) {
-      expect(stateOf(phone, todayQuery(patient.enrolmentId))).toMatchObject({
-        outbox: [],
-        copy: { tasks },
-      });
-    }
-  });
-  await fc.assert(converges, SEEDED);
-});
+      const phones = await play(story, patient, records);
+
+      const tasks = [0, 1].map((record) => lastChangeTo(record, story) ?? untouched);
+      expect(await patient.today()).toMatchObject({ tasks });
+      for (const phone of phones) {
+        expect(stateOf(phone, todayQuery(patient.enrolmentId))).toMatchObject({
+          outbox: [],
+          copy: { tasks },
+        });
+      }
+    });
+    await fc.assert(converges, SEEDED);
+  }
+);
 
 it('Sync convergence: both phones and the server end with each measurement’s last change', async () => {
   const patient = await (await openClinic(server)).patient();
@@ -157,5 +175,39 @@ it('Sync convergence: both phones and the server end with each measurement’s l
       });
     }
   });
+  await fc.assert(converges, SEEDED);
+});
+
+it('Sync convergence: both phones and the server end with each as-needed use’s last change', async () => {
+  const limits = { leastGapMinutes: 240 };
+  const patient = await patientWith(
+    taskTemplate('Pain relief', { frequency: 'as_needed', limits })
+  );
+  const records = [await taskUseRecord(patient), await taskUseRecord(patient)];
+
+  const converges = fc.asyncProperty(
+    stories(fc.record({ isUndone: fc.boolean() })),
+    async (story) => {
+      await server.sql('delete from task_uses');
+
+      const phones = await play(story, patient, records);
+
+      const ids = records
+        .filter((_use, record) => lastChangeTo(record, story)?.isUndone === false)
+        .map(({ id }) => id);
+      const { uses } = await patient.today();
+      expect(uses.map(({ id }) => id).sort()).toEqual(ids.sort());
+      // Of two uses that are minutes apart, the later one is too soon.
+      expect(await server.sql('select id from task_uses where needs_answer')).toEqual(
+        uses.slice(0, -1).map(({ id }) => ({ id }))
+      );
+      for (const phone of phones) {
+        expect(stateOf(phone, todayQuery(patient.enrolmentId))).toMatchObject({
+          outbox: [],
+          copy: { uses },
+        });
+      }
+    }
+  );
   await fc.assert(converges, SEEDED);
 });

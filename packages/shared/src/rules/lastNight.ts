@@ -3,6 +3,7 @@ import type { Night } from '../contracts/today';
 import { addDays } from './calendar';
 import { standingChanges } from './ownChanges';
 import { isStoppedOn, type TaskPathway } from './patientTemplates';
+import { readingAskedBy } from './readingTasks';
 import type { Schedule } from './stages';
 import { planTasks } from './taskPlan';
 import { knownTimeOf } from './taskTimes';
@@ -24,6 +25,8 @@ export function nightBefore(date: string, schedule: Schedule, zone: Zone): Night
 /** Those of the day before's tasks that belong to the night, whether or not they are settled. */
 export function tasksOfNight(dayBefore: Task[], { from, stoppedTemplateIds }: Night): Task[] {
   return dayBefore.filter((task) => {
+    // A reading that is made now counts for today, and could not complete last night's task.
+    if (readingAskedBy(task)) return false;
     const time = knownTimeOf(task);
     const isInEvening = time !== null && Date.parse(time) >= Date.parse(from);
     return isInEvening && !stoppedTemplateIds.includes(task.templateId);

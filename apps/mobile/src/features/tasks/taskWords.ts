@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '#localization/useFormat.ts';
 
 /** Where a task's words are: a medicine is "taken", and anything else is "done". */
-export function wordsFor({ kind }: Task): 'dose' | 'task' {
+export function wordsFor({ kind }: Pick<Task, 'kind'>): 'dose' | 'task' {
   return kind === 'medicine' ? 'dose' : 'task';
 }
 

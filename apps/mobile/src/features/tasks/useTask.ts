@@ -1,10 +1,10 @@
 import { isSameTask, keyOfTask } from '@mendalong/shared/contracts/taskKey';
 import type { Task, TaskChange, TaskOutcome } from '@mendalong/shared/contracts/tasks';
-import { withRecord } from '@mendalong/shared/rules/taskNotes';
+import { readingAskedBy } from '@mendalong/shared/rules/readingTasks';
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
-import { useOutbox, useProfile, useSpace, useStores } from '#store/hooks.ts';
-import { recordsMissingFromCopy } from '#store/useOwnRecords.ts';
+import { tasksAfter } from '#store/day/dayProgress.ts';
+import { useRecordsOn } from '#store/day/useRecordsOn.ts';
+import { useProfile, useSpace, useStores } from '#store/hooks.ts';
 import { useTaskName, wordsFor } from './taskWords';
 
 /** Each change resolves once it is on disk, with a sentence that says what was saved. */
@@ -13,26 +13,21 @@ interface TaskChanges {
   addNote: (task: Task, note: string) => Promise<string>;
 }
 
-/** The tasks with this phone's changes laid over them. */
-export function useLiveTasks(fromServer: Task[], askedAt: number): Task[] {
+/**
+ * The tasks with this phone's changes laid over them. `ofDay` is all of their day's tasks, since
+ * another of them may be the one that a reading completes.
+ */
+export function useLiveTasks(fromServer: Task[], askedAt: number, ofDay: Task[] = []): Task[] {
   const { user } = useProfile();
-  const { enrolmentId } = useSpace();
-  const records = useOutbox(
-    useShallow(({ entries }) =>
-      recordsMissingFromCopy(entries, enrolmentId, askedAt)
-        .filter((record) => record.kind === 'task' || record.kind === 'task_note')
-        .filter((record) => fromServer.some((task) => isSameTask(task, record)))
-    )
+  const rivals = ofDay.filter(
+    (other) => readingAskedBy(other) && !fromServer.some((task) => isSameTask(task, other))
   );
-  return fromServer.map((stored) =>
-    records
-      .filter((record) => isSameTask(stored, record))
-      .reduce((task, record) => withRecord(task, record, user), stored)
-  );
+  const tasks = [...fromServer, ...rivals];
+  return tasksAfter(tasks, useRecordsOn(tasks, askedAt), user).slice(0, fromServer.length);
 }
 
-export function useLiveTask(fromServer: Task, askedAt: number): Task {
-  const [task = fromServer] = useLiveTasks([fromServer], askedAt);
+export function useLiveTask(fromServer: Task, askedAt: number, ofDay: Task[]): Task {
+  const [task = fromServer] = useLiveTasks([fromServer], askedAt, ofDay);
   return task;
 }
 

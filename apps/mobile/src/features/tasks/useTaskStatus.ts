@@ -4,6 +4,7 @@ import type { Offer } from '@mendalong/shared/rules/taskOffer';
 import { useTranslation } from 'react-i18next';
 import { CONTENT_ICONS } from '#components/contentIcons.ts';
 import type { IconName } from '#components/ui/Icon.tsx';
+import { useAmounts } from '#hooks/useAmounts.ts';
 import { useProfile } from '#store/hooks.ts';
 import type { Tone } from '#theme/theme.ts';
 import { wordsFor } from './taskWords';
@@ -46,7 +47,8 @@ export function iconOfKind({ kind = 'other', content }: Pick<Task, 'kind' | 'con
 export function useTaskStatus(task: Task, offer: Offer = 'open'): Status {
   const { t } = useTranslation();
   const { user } = useProfile();
-  const { state, completedBy } = task;
+  const amounts = useAmounts();
+  const { state, completedBy, measurement } = task;
 
   if (state === 'due' && offer !== 'open') {
     const word = t(`taskTimes.offer.${offer}`);
@@ -59,5 +61,7 @@ export function useTaskStatus(task: Task, offer: Offer = 'open'): Status {
   const word = t(`${wordsFor(task)}.state.${state}`);
   const isSomeoneElse = completedBy !== null && completedBy.id !== user.id;
   const label = isSomeoneElse ? t('task.stateBy', { state: word, name: completedBy.name }) : word;
-  return { ...SETTLED_LOOKS[state], word, label };
+  if (!measurement) return { ...SETTLED_LOOKS[state], word, label };
+  const amount = amounts.ofMeasurement(measurement);
+  return { ...SETTLED_LOOKS[state], word: amount, label: `${label} · ${amount}` };
 }

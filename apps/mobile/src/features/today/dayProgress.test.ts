@@ -4,9 +4,16 @@ const task = (templateId, fields) => ({
   templateId,
   dueDate: '2027-03-01',
   state: 'due',
+  notes: [],
   ...fields,
 });
-const change = (templateId, state) => ({ templateId, dueDate: '2027-03-01', state });
+const change = (templateId, state) => ({
+  kind: 'task',
+  templateId,
+  dueDate: '2027-03-01',
+  state,
+  note: '',
+});
 
 describe('a day that is over', () => {
   it.each([

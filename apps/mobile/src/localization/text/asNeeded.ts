@@ -3,7 +3,7 @@ import { translated } from '../translated';
 export const asNeeded = translated({
   en: {
     heading: 'Only if you need it',
-    taken: {
+    dose: {
       now: 'Taken now',
       earlier: 'Taken earlier',
       when: 'When was it taken?',
@@ -12,7 +12,7 @@ export const asNeeded = translated({
       warning:
         'If it has not been taken yet, wait or call your care team. If it has, record it, and your care team will see that it was too soon.',
     },
-    done: {
+    task: {
       now: 'Done now',
       earlier: 'Done earlier',
       when: 'When was it done?',
@@ -51,7 +51,7 @@ export const asNeeded = translated({
   },
   es: {
     heading: 'Solo si lo necesita',
-    taken: {
+    dose: {
       now: 'Tomado ahora',
       earlier: 'Tomado antes',
       when: '¿Cuándo se tomó?',
@@ -60,7 +60,7 @@ export const asNeeded = translated({
       warning:
         'Si aún no se ha tomado, espere o llame a su equipo de atención. Si ya se tomó, anótelo, y su equipo verá que fue antes de tiempo.',
     },
-    done: {
+    task: {
       now: 'Hecho ahora',
       earlier: 'Hecho antes',
       when: '¿Cuándo se hizo?',

@@ -1,7 +1,11 @@
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
+import type { RecordOfKind, SyncRecord } from '@mendalong/shared/contracts/sync';
 import { isSameTask } from '@mendalong/shared/contracts/taskKey';
-import type { Task, TaskRecord, TaskState } from '@mendalong/shared/contracts/tasks';
+import type { Task, TaskState } from '@mendalong/shared/contracts/tasks';
 import type { Day } from '@mendalong/shared/contracts/today';
+import { correctedTime } from '@mendalong/shared/rules/clockSkew';
+import { readingAskedBy, withReadings } from '@mendalong/shared/rules/readingTasks';
+import { withRecord } from '@mendalong/shared/rules/taskNotes';
 
 export interface DayProps {
   day: Day;
@@ -9,20 +13,51 @@ export interface DayProps {
   askedAt: number;
 }
 
-function stateOf(task: Task, records: TaskRecord[]): TaskState {
-  const latest = records.filter((record) => isSameTask(task, record)).at(-1);
-  return (latest ?? task).state;
+type RecordOnTask = RecordOfKind<'task' | 'task_note' | 'measurement'>;
+
+/** The records that may bear on these tasks: their ticks and notes, and readings of their types. */
+export function recordsOn(tasks: Task[], records: SyncRecord[]): RecordOnTask[] {
+  const askedTypes = tasks.map(readingAskedBy);
+  return records.filter((record): record is RecordOnTask => {
+    if (record.kind === 'measurement') return askedTypes.includes(record.type);
+    const isOnTask = record.kind === 'task' || record.kind === 'task_note';
+    return isOnTask && tasks.some((task) => isSameTask(task, record));
+  });
 }
 
-export function taskStates({ tasks }: Day, records: TaskRecord[]): TaskState[] {
-  return tasks.map((task) => stateOf(task, records));
+/**
+ * The tasks as they will be once the server has these records, which `author` made. It needs all
+ * of a day's reading tasks, since one reading completes only one of them.
+ */
+export function tasksAfter(
+  tasks: Task[],
+  records: SyncRecord[],
+  author: Task['completedBy'] = null
+): Task[] {
+  const relevant = recordsOn(tasks, records);
+  const ticked = tasks.map((stored) =>
+    relevant
+      .filter((record) => record.kind !== 'measurement')
+      .filter((record) => isSameTask(stored, record))
+      .reduce((task, record) => withRecord(task, record, author), stored)
+  );
+  // A phone with a slow clock must not lose its edit to the copy that it was made on.
+  const changes = relevant
+    .filter((record) => record.kind === 'measurement')
+    .map((record) => ({ ...record, changedAt: correctedTime(record, 0) }));
+  return withReadings(ticked, changes, author);
+}
+
+export function taskStates({ tasks }: Day, records: SyncRecord[]): TaskState[] {
+  return tasksAfter(tasks, records).map(({ state }) => state);
 }
 
 /** The day as the server keeps it after midnight, when a task added late and still due is withdrawn. */
-export function afterMidnight(day: Day, records: TaskRecord[]): Day {
-  const isWithdrawn = (task: Task): boolean =>
-    task.isAddedLate === true && stateOf(task, records) === 'due';
-  return { ...day, tasks: day.tasks.filter((task) => !isWithdrawn(task)) };
+export function afterMidnight(day: Day, records: SyncRecord[]): Day {
+  const states = taskStates(day, records);
+  const isKept = (task: Task, position: number): boolean =>
+    !task.isAddedLate || states[position] !== 'due';
+  return { ...day, tasks: day.tasks.filter(isKept) };
 }
 
 export function unansweredAssessments(
@@ -35,9 +70,9 @@ export function unansweredAssessments(
   );
 }
 
-export function isDayDone(day: Day, tasks: TaskRecord[], responses: ResponseRecord[]): boolean {
+export function isDayDone(day: Day, records: SyncRecord[], responses: ResponseRecord[]): boolean {
   return (
-    !taskStates(day, tasks).includes('due') && unansweredAssessments(day, responses).length === 0
+    !taskStates(day, records).includes('due') && unansweredAssessments(day, responses).length === 0
   );
 }
 

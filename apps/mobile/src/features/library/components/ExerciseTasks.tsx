@@ -1,4 +1,5 @@
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { readingAskedBy } from '@mendalong/shared/rules/readingTasks';
 import { groupByTemplate, nearestTime } from '@mendalong/shared/rules/taskTimes';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,8 @@ export function ExerciseTasks({ itemId }: { itemId: string }): ReactNode {
   const { day, askedAt } = useCurrentDay();
   const lastNight = useLastNight(day);
   const now = useConnection(({ lastTick }) => lastTick);
-  const usesVideo = ({ content }: Task): boolean => content?.id === itemId;
+  // A reading task is completed by its number, so it is not offered for a tick here.
+  const usesVideo = (task: Task): boolean => task.content?.id === itemId && !readingAskedBy(task);
   const leftOver = useLiveTasks(lastNight.tasks.filter(usesVideo), lastNight.askedAt).filter(isDue);
   const todays = useLiveTasks(day?.tasks.filter(usesVideo) ?? [], askedAt);
 

@@ -5,7 +5,7 @@ import { planQuery, todayQuery } from '#services/api/today.ts';
 import type { Stores } from '#store/createStores.ts';
 import { taskStates, unansweredAssessments } from '#store/day/dayProgress.ts';
 import { asStillDue } from '#store/day/useLastNight.ts';
-import { ownRecords } from '#store/useOwnRecords.ts';
+import { ownRecords, recordsMissingFromCopy } from '#store/useOwnRecords.ts';
 import type { HeldDay, HeldPlan } from './reminderQueue';
 
 /** The phone's copies with the outbox laid over them, for each space in which the user may tick. */
@@ -19,7 +19,7 @@ function heldPlan({ cache, outbox }: Stores, { enrolmentId, role }: SpaceSummary
   const { entries } = outbox.getState();
 
   const whatIsLeft = (day: Day, askedAt: number): HeldDay => {
-    const states = taskStates(day, ownRecords(entries, 'task', enrolmentId, askedAt));
+    const states = taskStates(day, recordsMissingFromCopy(entries, enrolmentId, askedAt));
     const responses = ownRecords(entries, 'response', enrolmentId, askedAt);
     return {
       ...day,

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { progressQuery } from '#services/api/progress.ts';
 import { planQuery, todayQuery } from '#services/api/today.ts';
 import { afterMidnight } from '#store/day/dayProgress.ts';
+import { useRecordsOn } from '#store/day/useRecordsOn.ts';
 import { useConnection, useSpace } from '#store/hooks.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
@@ -31,13 +32,14 @@ export function useOwnProgress(): OwnProgress {
   const today = usePhoneDate();
   const changes = useOwnChanges(askedAt);
   const responses = useOwnRecords('response', askedAt);
+  const days = [...(plan?.days ?? [])];
+  const heldTasks = [...days, ...(storedToday ? [storedToday] : [])].flatMap((day) => day.tasks);
   // Every tick is applied, since the plan may be older than the charts. A repeat does no harm.
-  const ticks = useOwnRecords('task', 0);
+  const ticks = useRecordsOn(heldTasks, 0);
 
   const stored = data ?? NOTHING_YET;
   // An import can leave thousands of measurements waiting, so this is not redone for a tick.
   const measured = useMemo(() => withOwnMeasurements(stored, changes), [stored, changes]);
-  const days = [...(plan?.days ?? [])];
   if (storedToday) days.push(isStoredTodayOver ? afterMidnight(storedToday, ticks) : storedToday);
   const progress = {
     today,

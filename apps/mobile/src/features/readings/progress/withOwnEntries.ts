@@ -1,7 +1,7 @@
 import { readingFieldSchema, type ReadingField } from '@mendalong/shared/contracts/alertRules';
 import type { Point, Progress, ScoreLine, Scores } from '@mendalong/shared/contracts/progress';
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
-import type { TaskRecord } from '@mendalong/shared/contracts/tasks';
+import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import type { Day } from '@mendalong/shared/contracts/today';
 import { isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
 import { completionPercent } from '@mendalong/shared/rules/completion';
@@ -11,7 +11,7 @@ import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { withDayRevised } from '@mendalong/shared/rules/vitalPoints';
 import { calendarDateOf } from '#localization/localDates.ts';
-import { dayAt, taskStates } from '#store/day/dayProgress.ts';
+import { dayAt, recordsOn, taskStates } from '#store/day/dayProgress.ts';
 import { revisionsAfter, type OwnChange } from '../measurements/ownChanges';
 
 // The server's charts, with what this phone has entered since laid over them.
@@ -37,9 +37,9 @@ export function withOwnMeasurements(progress: Measured, changes: OwnChange[]): M
   return { readings, recent, deleted: revisions.filter(({ isDeleted }) => isDeleted) };
 }
 
-export function withOwnTicks(completion: Point[], days: Day[], records: TaskRecord[]): Point[] {
+export function withOwnTicks(completion: Point[], days: Day[], records: SyncRecord[]): Point[] {
   let points = completion;
-  for (const day of days.filter(({ date }) => records.some(({ dueDate }) => dueDate === date))) {
+  for (const day of days.filter((held) => hasRecordOn(held, records))) {
     const states = taskStates(day, records);
     const done = states.filter((state) => state === 'done').length;
     const due = states.filter((state) => state === 'due').length;
@@ -47,6 +47,12 @@ export function withOwnTicks(completion: Point[], days: Day[], records: TaskReco
     points = withValuesReplaced(points, day.date, percent === null ? [] : [percent]);
   }
   return points;
+}
+
+function hasRecordOn({ date, tasks }: Day, records: SyncRecord[]): boolean {
+  return recordsOn(tasks, records).some(
+    (record) => record.kind !== 'measurement' || record.date === date
+  );
 }
 
 export function withOwnScores(stored: Scores, days: Day[], records: ResponseRecord[]): Scores {

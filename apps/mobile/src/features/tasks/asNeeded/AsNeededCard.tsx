@@ -12,9 +12,9 @@ import { FailureNotice } from '#components/ui/FailureNotice.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { useCanMakeEntries, useConnection } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
+import { wordsFor } from '../taskWords';
 import { AsNeededCardView } from './AsNeededCardView';
 import { EarlierUseSheet } from './EarlierUseSheet';
-import { pastWordOf } from './pastWord';
 import { useAsNeededWords } from './useAsNeededWords';
 import { useTaskUses } from './useTaskUses';
 
@@ -31,7 +31,7 @@ export function AsNeededCard({ task }: { task: AsNeededTask }): ReactElement {
   const [question, setQuestion] = useState<Question>();
   const close = (): void => setQuestion(undefined);
   const confirm = useAction((change: () => Promise<void>) => change().then(close));
-  const pastWord = pastWordOf(task);
+  const wording = wordsFor(task);
 
   const recordNow = useAction(async () => {
     const isRepeat = uses.some(({ usedAt }) => now() - Date.parse(usedAt) < MINUTE_MS);
@@ -68,15 +68,15 @@ export function AsNeededCard({ task }: { task: AsNeededTask }): ReactElement {
               small
               icon="checkmark"
               variant={wait ? 'tinted' : 'filled'}
-              label={t(`asNeeded.${pastWord}.now`)}
-              spokenLabel={`${t(`asNeeded.${pastWord}.now`)}: ${task.title}`}
+              label={t(`asNeeded.${wording}.now`)}
+              spokenLabel={`${t(`asNeeded.${wording}.now`)}: ${task.title}`}
               onPress={recordNow.run}
             />
             <Button
               small
               variant="tinted"
-              label={t(`asNeeded.${pastWord}.earlier`)}
-              spokenLabel={`${t(`asNeeded.${pastWord}.earlier`)}: ${task.title}`}
+              label={t(`asNeeded.${wording}.earlier`)}
+              spokenLabel={`${t(`asNeeded.${wording}.earlier`)}: ${task.title}`}
               onPress={() => setQuestion({ about: 'earlier' })}
             />
           </ButtonRow>
@@ -85,7 +85,7 @@ export function AsNeededCard({ task }: { task: AsNeededTask }): ReactElement {
       {(question?.about === 'tooSoon' || question?.about === 'again') && (
         <ConfirmSheet
           title={t(`asNeeded.${question.about}Title`)}
-          body={wait ? `${wait}. ${t(`asNeeded.${pastWord}.warning`)}` : t('asNeeded.againBody')}
+          body={wait ? `${wait}. ${t(`asNeeded.${wording}.warning`)}` : t('asNeeded.againBody')}
           confirmLabel={t('asNeeded.recordAnyway')}
           tone={wait ? undefined : 'accent'}
           action={{ ...confirm, run: () => confirm.run(record) }}

@@ -11,7 +11,8 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
-import { pastWordOf } from './pastWord';
+import { wordsFor } from '../taskWords';
+import { iconOfKind } from '../useTaskStatus';
 import { useAsNeededWords } from './useAsNeededWords';
 
 const USES_SHOWN = 4;
@@ -48,7 +49,7 @@ export function AsNeededCardView({
   return (
     <Card>
       <Row
-        icon={task.kind === 'medicine' ? 'medkit-outline' : 'hand-left-outline'}
+        icon={iconOfKind(task)}
         tone="accent"
         title={task.title}
         caption={describeTiming({ frequency: 'as_needed', limits: task.limits }, format)}
@@ -58,7 +59,7 @@ export function AsNeededCardView({
       {children}
       {shown.length > 0 && (
         <Stack $gap="xxs">
-          <GroupLabel>{t(`asNeeded.${pastWordOf(task)}.recent`)}</GroupLabel>
+          <GroupLabel>{t(`asNeeded.${wordsFor(task)}.recent`)}</GroupLabel>
           {shown.map((use) => (
             <Row
               key={use.id}

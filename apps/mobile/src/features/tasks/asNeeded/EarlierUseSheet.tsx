@@ -10,7 +10,7 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { useConnection } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
-import { pastWordOf } from './pastWord';
+import { wordsFor } from '../taskWords';
 import type { TaskUses } from './useTaskUses';
 
 interface Props extends Pick<TaskUses, 'uses' | 'record'> {
@@ -41,7 +41,7 @@ export function EarlierUseSheet({ task, uses, record, onClose }: Props): ReactEl
     <Sheet title={task.title} onClose={onClose}>
       <MomentField
         mode="dateAndTime"
-        label={t(`asNeeded.${pastWordOf(task)}.when`)}
+        label={t(`asNeeded.${wordsFor(task)}.when`)}
         value={moment}
         emptyHalf={hasTime ? undefined : 'time'}
         error={hasTried && problem ? t(`asNeeded.${problem}`) : undefined}

@@ -6,7 +6,7 @@ import { todayQuery } from '#services/api/today.ts';
 import { useConnection, useProfile, useSpace, useStores } from '#store/hooks.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { useKeptData } from '#store/useServerData.ts';
-import { pastWordOf } from './pastWord';
+import { wordsFor } from '../taskWords';
 
 /** Each change resolves once it is on disk. */
 export interface TaskUses {
@@ -39,7 +39,7 @@ export function useTaskUses(task: AsNeededTask): TaskUses {
       // A record's times are by the phone's own clock, which the server corrects.
       const usedAt = usedAtMs === undefined ? undefined : new Date(usedAtMs - skewMs).toISOString();
       await outbox.getState().add({
-        title: t(`asNeeded.${pastWordOf(task)}.entry`, { title: task.title }),
+        title: t(`asNeeded.${wordsFor(task)}.entry`, { title: task.title }),
         draft: { ...target, id: device.crypto.newId(), usedAt, isUndone: false },
       });
       device.haptics.tap();

@@ -1,5 +1,6 @@
 import { keyOfTask, taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { readingAskedBy } from '@mendalong/shared/rules/readingTasks';
 import type { Offer } from '@mendalong/shared/rules/taskOffer';
 import { knownTimeOf, nearestTime } from '@mendalong/shared/rules/taskTimes';
 import { useNavigation } from '@react-navigation/native';
@@ -12,6 +13,7 @@ import { FailureNotice } from '#components/ui/FailureNotice.tsx';
 import { Chevron } from '#components/ui/Icon.tsx';
 import { Inline, Stack } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
+import { useOpenSheet } from '#components/ui/SheetHost.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useCanMakeEntries, useStores } from '#store/hooks.ts';
@@ -21,20 +23,24 @@ import { useOfferOf } from '../useOfferOf';
 import { useLiveTasks, useTaskChanges } from '../useTask';
 import { iconOfKind, useTaskStatus } from '../useTaskStatus';
 import { CallAboutTask } from './OfferNotice';
+import { ReadingSheet } from './ReadingSheet';
 import { TimeGrid, TimeTile } from './TimeTile';
 
 interface Props {
   /** One day's tasks of one template. */
   tasks: Task[];
+  /** All of that day's tasks. */
+  ofDay?: Task[];
   askedAt: number;
   isLastNight?: boolean;
 }
 
-export function TaskCard({ tasks: fromServer, askedAt, isLastNight }: Props): ReactElement {
+export function TaskCard({ tasks: fromServer, ofDay, askedAt, isLastNight }: Props): ReactElement {
   const navigation = useNavigation();
   const { connection } = useStores();
+  const openSheet = useOpenSheet();
   const canComplete = useCanMakeEntries();
-  const tasks = useLiveTasks(fromServer, askedAt);
+  const tasks = useLiveTasks(fromServer, askedAt, ofDay);
   const offerOf = useOfferOf(tasks);
   const { settle } = useTaskChanges();
   const toggle = useAction((task: Task) =>
@@ -45,7 +51,16 @@ export function TaskCard({ tasks: fromServer, askedAt, isLastNight }: Props): Re
     const unsettled = tasks.filter(({ state }) => state === 'due');
     const now = connection.getState().now();
     const task = chosen ?? nearestTime(unsettled, now) ?? nearestTime(tasks, now);
-    if (task) navigation.navigate('TaskDetail', keyOfTask(task));
+    if (!task) return;
+    const showDetail = (): void => navigation.navigate('TaskDetail', keyOfTask(task));
+    const type = readingAskedBy(task);
+    if (type && canComplete && task.state === 'due' && offerOf(task) === 'open') {
+      openSheet((close) => (
+        <ReadingSheet task={task} type={type} onMore={showDetail} onClose={close} />
+      ));
+    } else {
+      showDetail();
+    }
   }
 
   return (
@@ -62,7 +77,7 @@ export function TaskCard({ tasks: fromServer, askedAt, isLastNight }: Props): Re
   );
 }
 
-interface ViewProps extends Omit<Props, 'askedAt'> {
+interface ViewProps extends Omit<Props, 'ofDay' | 'askedAt'> {
   /** Left out where no clock runs. Every time is then offered. */
   offerOf?: (task: Task) => Offer;
   /** It is given no task when the heading of several times is pressed. */
@@ -89,6 +104,8 @@ export function TaskCardView(props: ViewProps): ReactElement | null {
 
   /** What is not offered has no checkbox. It is recorded on its own screen, which says why. */
   function toggleOf(task: Task): (() => void) | undefined {
+    // A reading task is completed by its number, and freed when that reading is deleted.
+    if (readingAskedBy(task)) return undefined;
     const canToggle = task.state === 'done' || offerOf(task) === 'open';
     return onToggle && canToggle ? () => onToggle(task) : undefined;
   }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { noteSchema } from '@mendalong/shared/contracts/fields';
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { readingAskedBy } from '@mendalong/shared/rules/readingTasks';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +13,14 @@ import { FormText } from '#components/ui/formFields.tsx';
 import { Grow, Wrap } from '#components/ui/layout.ts';
 import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
+import { useOpenSheet } from '#components/ui/SheetHost.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
 import { useLeaving } from '#components/ui/useLeaving.ts';
 import { useCanMakeEntries } from '#store/hooks.ts';
 import { useSubmit } from '#store/useSubmit.ts';
 import { wordsFor } from '../taskWords';
 import { useTaskChanges } from '../useTask';
+import { ReadingSheet } from './ReadingSheet';
 import { SkipSheet } from './SkipSheet';
 import { TaskStatusCard } from './TaskStatusCard';
 
@@ -40,6 +43,7 @@ interface Props {
  */
 export function TaskForm({ task, isOffered, isPlanned, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const openSheet = useOpenSheet();
   const showToast = useToast();
   const { isLeaving, leave } = useLeaving();
   const canWrite = useCanMakeEntries();
@@ -60,19 +64,30 @@ export function TaskForm({ task, isOffered, isPlanned, children }: Props): React
   const undo = useSubmit(form, ({ note }) => finish(settle(task, { state: 'due', note })));
   const sendNote = useSubmit(form, ({ note }) => finish(addNote(task, note)));
 
+  const type = readingAskedBy(task);
   const settleButtons = (
     <>
       <FailureNotice failure={done.failure} />
       <Wrap>
         <Button variant="tinted" label={t('task.skip')} onPress={() => setSkipping(true)} />
         <Grow>
-          <Button
-            icon="checkmark"
-            variant={isOffered ? 'filled' : 'tinted'}
-            label={t(`${wordsFor(task)}.${isOffered ? 'done' : 'alreadyDone'}`)}
-            isBusy={done.isBusy}
-            onPress={done.run}
-          />
+          {type ? (
+            <Button
+              icon="add"
+              label={t('readingTask.enter')}
+              onPress={() =>
+                openSheet((close) => <ReadingSheet task={task} type={type} onClose={close} />)
+              }
+            />
+          ) : (
+            <Button
+              icon="checkmark"
+              variant={isOffered ? 'filled' : 'tinted'}
+              label={t(`${wordsFor(task)}.${isOffered ? 'done' : 'alreadyDone'}`)}
+              isBusy={done.isBusy}
+              onPress={done.run}
+            />
+          )}
         </Grow>
       </Wrap>
     </>

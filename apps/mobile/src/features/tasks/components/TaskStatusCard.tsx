@@ -1,7 +1,9 @@
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, type ButtonAction } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
 import { Card } from '#components/ui/Card.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { useFormat } from '#localization/useFormat.ts';
@@ -10,7 +12,7 @@ import { WrittenNote } from './WrittenNote';
 
 interface Props {
   task: Task;
-  /** Left out to hide the Undo button. */
+  /** Left out to hide the Undo button, or the way to the reading that completed the task. */
   undo?: ButtonAction;
 }
 
@@ -19,6 +21,8 @@ export function TaskStatusCard({ task, undo }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { icon, tone, label } = useTaskStatus(task);
+  const navigation = useNavigation();
+  const { measurement } = task;
   const isSettled = task.state !== 'due';
   if (!isSettled && task.notes.length === 0) return null;
 
@@ -35,7 +39,17 @@ export function TaskStatusCard({ task, undo }: Props): ReactElement | null {
       {task.notes.map((note) => (
         <WrittenNote key={note.id} note={note} />
       ))}
-      {isSettled && undo && (
+      {measurement && undo && (
+        <Button
+          variant="tinted"
+          icon="create-outline"
+          label={t('readingTask.change')}
+          onPress={() =>
+            navigation.navigate('EditEntry', { type: measurement.type, entryId: measurement.id })
+          }
+        />
+      )}
+      {isSettled && !measurement && undo && (
         <ActionButton variant="tinted" icon="arrow-undo" label={t('task.undo')} action={undo} />
       )}
     </Card>

@@ -5,17 +5,18 @@ import { Row } from '#components/ui/Row.tsx';
 import { useLiveTasks } from '#features/tasks/useTask.ts';
 import { isDayDone, type DayProps } from '#store/day/dayProgress.ts';
 import { useLastNight } from '#store/day/useLastNight.ts';
+import { useRecordsOn } from '#store/day/useRecordsOn.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
 
 export function AllSet({ day, askedAt }: DayProps): ReactElement | null {
-  const tasks = useOwnRecords('task', askedAt);
+  const records = useRecordsOn(day.tasks, askedAt);
   const responses = useOwnRecords('response', askedAt);
   const lastNight = useLastNight(day);
   const isNightDone = useLiveTasks(lastNight.tasks, lastNight.askedAt).every(
     ({ state }) => state !== 'due'
   );
 
-  return isNightDone && isDayDone(day, tasks, responses) ? <AllSetView /> : null;
+  return isNightDone && isDayDone(day, records, responses) ? <AllSetView /> : null;
 }
 
 export function AllSetView(): ReactElement {

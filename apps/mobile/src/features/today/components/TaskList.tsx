@@ -5,7 +5,7 @@ import { Spread, Stack } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { TaskCard } from '#features/tasks/components/TaskCard.tsx';
 import { taskStates, type DayProps } from '#store/day/dayProgress.ts';
-import { useOwnRecords } from '#store/useOwnRecords.ts';
+import { useRecordsOn } from '#store/day/useRecordsOn.ts';
 
 /** The list itself does not watch the outbox, so a tick redraws only its card and the count. */
 export function TaskList({ day, askedAt }: DayProps): ReactElement | null {
@@ -13,7 +13,7 @@ export function TaskList({ day, askedAt }: DayProps): ReactElement | null {
   return (
     <TaskListView count={<DoneCount day={day} askedAt={askedAt} />}>
       {groupByTemplate(day.tasks).map((times) => (
-        <TaskCard key={times[0].templateId} tasks={times} askedAt={askedAt} />
+        <TaskCard key={times[0].templateId} tasks={times} ofDay={day.tasks} askedAt={askedAt} />
       ))}
     </TaskListView>
   );
@@ -38,7 +38,7 @@ export function TaskListView({ count, children }: Props): ReactElement {
 }
 
 function DoneCount({ day, askedAt }: DayProps): ReactElement {
-  const states = taskStates(day, useOwnRecords('task', askedAt));
+  const states = taskStates(day, useRecordsOn(day.tasks, askedAt));
   const done = states.filter((state) => state === 'done').length;
   return <DoneCountView done={done} total={states.length} />;
 }

@@ -67,6 +67,7 @@ export function TaskDetailScreen({ route }: Props): ReactElement {
   return (
     <Detail
       task={task}
+      ofDay={day?.tasks ?? []}
       askedAt={isLastNight ? lastNight.askedAt : today.askedAt}
       isPlanned={planned !== undefined}
       isLastNight={isLastNight}
@@ -84,6 +85,7 @@ function untimedTaskOn({ date, tasks }: Day, key: TaskKey): Task | undefined {
 
 interface DetailProps {
   task: Task;
+  ofDay: Task[];
   askedAt: number;
   isPlanned: boolean;
   isLastNight: boolean;
@@ -97,7 +99,7 @@ function Detail(props: DetailProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const canComplete = useCanMakeEntries();
-  const task = useLiveTask(props.task, props.askedAt);
+  const task = useLiveTask(props.task, props.askedAt, props.ofDay);
   const offer = useOfferOf([task])(task);
   const isDue = isPlanned && task.state === 'due';
   const time = knownTimeOf(task);

@@ -22,9 +22,11 @@ const QUALITIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) 
 interface Props {
   type: MeasurementType;
   control: Control<EntryValues>;
+  /** For a reading that is being made now: the keypad opens by itself, and no time is asked for. */
+  isOnTheSpot?: boolean;
 }
 
-export function EntryFields({ type, control }: Props): ReactElement {
+export function EntryFields({ type, control, isOnTheSpot = false }: Props): ReactElement {
   const { t } = useTranslation();
   const amounts = useAmounts();
 
@@ -53,7 +55,7 @@ export function EntryFields({ type, control }: Props): ReactElement {
   const unitHint = units.length > 1 ? t('entry.unitHint') : undefined;
   return (
     <>
-      {fieldsOfType(type).map((field) => (
+      {fieldsOfType(type).map((field, position) => (
         <FormText
           key={field}
           control={control}
@@ -62,14 +64,17 @@ export function EntryFields({ type, control }: Props): ReactElement {
           hint={isOnePerDay(type) ? t('entry.totalHint') : unitHint}
           inputMode={units.every(isWholeUnit) ? 'numeric' : 'decimal'}
           maxLength={12}
+          autoFocus={isOnTheSpot && position === 0}
         />
       ))}
-      <FormMoment
-        control={control}
-        name={`measuredAt.${type}`}
-        mode={mode}
-        label={t(`entry.${mode}`)}
-      />
+      {!isOnTheSpot && (
+        <FormMoment
+          control={control}
+          name={`measuredAt.${type}`}
+          mode={mode}
+          label={t(`entry.${mode}`)}
+        />
+      )}
     </>
   );
 }
