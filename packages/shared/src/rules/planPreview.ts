@@ -2,6 +2,7 @@ import type { PlanItem, PlanPreview } from '../contracts/planChanges';
 import type { TaskTemplate } from '../contracts/pathways';
 import { isSameTask } from '../contracts/taskKey';
 import { PLAN_DAYS } from '../contracts/today';
+import { asNeededOn } from './asNeeded';
 import { pendingAssessments } from './assessmentTurns';
 import { addDays, datesFromTo, daysBetween } from './calendar';
 import { contentReleasedBy } from './contentRelease';
@@ -108,6 +109,9 @@ function comingWork(
   for (const date of dates) {
     for (const { template } of tasks.filter(({ dueDate }) => dueDate === date)) {
       const { id, title } = template;
+      if (!items.has(id)) items.set(id, { id, kind: 'task', title, date });
+    }
+    for (const { templateId: id, title } of asNeededOn(pathway, schedule, date)) {
       if (!items.has(id)) items.set(id, { id, kind: 'task', title, date });
     }
     for (const { assessmentId: id, title } of pendingAssessments(

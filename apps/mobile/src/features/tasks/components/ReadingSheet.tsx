@@ -1,6 +1,6 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { Task } from '@mendalong/shared/contracts/tasks';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Button } from '#components/ui/Button.tsx';
@@ -10,6 +10,7 @@ import { Text } from '#components/ui/Text.tsx';
 import { EntryFields } from '#features/readings/measurements/components/EntryFields.tsx';
 import { useEntryForm } from '#features/readings/measurements/useEntryForm.tsx';
 import { useFormat } from '#localization/useFormat.ts';
+import { SpaceContext, useSpace } from '#store/hooks.ts';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
 
 interface Props {
@@ -21,7 +22,17 @@ interface Props {
 }
 
 /** Takes a reading task's number. It saves an ordinary reading, which then completes the task. */
-export function ReadingSheet({ task, type, onMore, onClose }: Props): ReactElement {
+export function ReadingSheet(props: Props): ReactElement {
+  // A notification can take a carer to another patient while the sheet is open.
+  const [space] = useState(useSpace());
+  return (
+    <SpaceContext value={space}>
+      <ReadingForm {...props} />
+    </SpaceContext>
+  );
+}
+
+function ReadingForm({ task, type, onMore, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const phoneDate = usePhoneDate();

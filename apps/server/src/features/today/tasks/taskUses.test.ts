@@ -5,7 +5,7 @@ import { recordUse, taskUseRecord, usesOf } from '#dev/people/taskUses';
 import { openClinic } from '#dev/testing/clinic';
 import { pagesOf } from '#dev/testing/pdfText';
 import { serverForTests } from '#dev/testing/serverForTests';
-import { taskTemplate, testPathway } from '#dev/testing/testPathway';
+import { gettingStronger, taskTemplate, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -51,6 +51,14 @@ describe('an as-needed task', () => {
     await clinic.nurse.pause(patient);
 
     expect((await patient.today()).asNeeded).toEqual([]);
+  });
+
+  it('is named in the preview of a stage move that stops it', async () => {
+    const path = `/enrolments/${patient.enrolmentId}/stage/preview`;
+
+    const { body } = await clinic.nurse.get(path, { stageId: gettingStronger.id });
+
+    expect(body.stops).toContainEqual(expect.objectContaining({ title: 'Pain relief' }));
   });
 
   it('is not on offer once staff have stopped it', async () => {
