@@ -1,16 +1,27 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema, timeSchema } from './fields';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  lineSchema,
+  noteSchema,
+  requiredLineSchema,
+  timeSchema,
+} from './fields';
 
-/** Nothing records whether the patient came. */
-export const appointmentSchema = z.object({
-  id: idSchema,
-  title: z.string(),
+export const appointmentDetailsSchema = z.object({
+  title: requiredLineSchema,
   /** The date and the time are those of the provider's zone. */
   date: dateSchema,
   time: timeSchema,
+  place: lineSchema,
+  note: noteSchema,
+});
+
+/** Nothing records whether the patient came. */
+export const appointmentSchema = appointmentDetailsSchema.extend({
+  id: idSchema,
   startsAt: instantSchema,
-  place: z.string(),
-  note: z.string(),
   isCancelled: z.boolean(),
 });
 export type Appointment = z.infer<typeof appointmentSchema>;

@@ -1,13 +1,7 @@
 import { z } from 'zod';
 import { readingFieldSchema } from './alertRules';
-import {
-  dateSchema,
-  idSchema,
-  lineSchema,
-  noteSchema,
-  requiredLineSchema,
-  timeSchema,
-} from './fields';
+import { appointmentDetailsSchema } from './appointments';
+import { dateSchema, idSchema, noteSchema } from './fields';
 import { taskWordsSchema } from './pathways';
 import { optionAnswersSchema } from './patientOptions';
 import { amountSchema } from './questions';
@@ -53,11 +47,7 @@ export const decisionSchema = z.discriminatedUnion('action', [
   z.object({
     action: z.literal('set_appointment'),
     appointmentId: idSchema,
-    title: requiredLineSchema,
-    date: dateSchema,
-    time: timeSchema,
-    place: lineSchema,
-    note: noteSchema,
+    ...appointmentDetailsSchema.shape,
   }),
   z.object({ action: z.literal('cancel_appointment'), appointmentId: idSchema }),
 ]);

@@ -4,7 +4,8 @@ export const circle = translated({
   en: {
     title: 'Care Circle',
     rowCaption: 'Family and friends who follow along',
-    introduction: 'Up to {{size}} people can see your tasks, library, progress and family updates.',
+    introduction:
+      'Up to {{size}} people can see your tasks, appointments, library, progress and family updates.',
     managedByPatient: 'The patient decides who is in this circle, and what each person may do.',
     joined: 'Members: {{joined}} of {{size}}',
     waiting: 'Invited',
@@ -69,7 +70,7 @@ export const circle = translated({
     title: 'Círculo de cuidado',
     rowCaption: 'Familiares y amigos',
     introduction:
-      'Hasta {{size}} personas pueden ver sus tareas, su biblioteca, su progreso y los mensajes para la familia.',
+      'Hasta {{size}} personas pueden ver sus tareas, sus citas, su biblioteca, su progreso y los mensajes para la familia.',
     managedByPatient:
       'El paciente decide quién está en este círculo y qué puede hacer cada persona.',
     joined: 'Miembros: {{joined}} de {{size}}',

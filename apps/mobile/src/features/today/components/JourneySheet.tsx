@@ -14,6 +14,7 @@ import { useReader } from '#hooks/useReader.ts';
 import { planQuery } from '#services/api/today.ts';
 import { useSpace } from '#store/hooks.ts';
 import { useKeptData } from '#store/useServerData.ts';
+import { JourneyAppointments } from '../appointments/components/JourneyAppointments';
 import { JourneyRow } from './JourneyRow';
 
 interface Props {
@@ -48,6 +49,7 @@ export function JourneySheet({ day, stages, startDate, startTime, onClose }: Pro
       ) : (
         <Pending source={source} />
       )}
+      <JourneyAppointments />
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ import { NewestUpdate } from '#features/updates/components/NewestUpdate.tsx';
 import { UnreadUpdate } from '#features/updates/components/UnreadUpdate.tsx';
 import { useLogViewOfUpdates } from '#features/updates/useLogViewOfUpdates.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
+import { NextAppointment } from '../appointments/components/NextAppointment';
 import { AllSet } from '../components/AllSet';
 import { AsNeededList } from '../components/AsNeededList';
 import { CareTeamChanges } from '../components/CareTeamChanges';
@@ -83,6 +84,7 @@ export function TodayScreen(): ReactElement {
       ) : (
         <Pending source={current} title={t('today.notDownloaded')} />
       )}
+      <NextAppointment />
       <NewestUpdate />
       <NewContent />
       <GetHelpCard />

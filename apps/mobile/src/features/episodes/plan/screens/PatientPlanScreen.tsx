@@ -8,6 +8,7 @@ import { patientDetailQuery } from '#services/api/enrolments.ts';
 import { tailoredPlanQuery } from '#services/api/tailoredPlan.ts';
 import { useCache } from '#store/hooks.ts';
 import { useKeptData, useServerData } from '#store/useServerData.ts';
+import { PlanAppointments } from '../appointments/PlanAppointments';
 import { LatestChanges } from '../components/LatestChanges';
 import { PlanOptions } from '../components/PlanOptions';
 import { PlanTargets } from '../components/PlanTargets';
@@ -42,6 +43,7 @@ export function PatientPlanScreen({ route }: Props): ReactElement {
       <PlanTasks enrolmentId={enrolmentId} plan={plan} />
       {!isUnanswered && options}
       <PlanTargets enrolmentId={enrolmentId} plan={plan} />
+      <PlanAppointments enrolmentId={enrolmentId} plan={plan} />
       <LatestChanges enrolmentId={enrolmentId} />
     </Screen>
   );
