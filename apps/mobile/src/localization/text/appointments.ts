@@ -4,7 +4,7 @@ export const appointments = translated({
   en: {
     title: 'Appointments',
     next: 'Next appointment',
-    seeAll: 'See all {{total}} appointments',
+    seeAll: 'See all appointments ({{total}})',
     today: 'Today',
     tomorrow: 'Tomorrow',
     cancelled: 'Cancelled',
@@ -34,7 +34,7 @@ export const appointments = translated({
   es: {
     title: 'Citas',
     next: 'Próxima cita',
-    seeAll: 'Ver las {{total}} citas',
+    seeAll: 'Ver todas las citas ({{total}})',
     today: 'Hoy',
     tomorrow: 'Mañana',
     cancelled: 'Cancelada',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupLabel } from '#components/ui/GroupLabel.tsx';
 import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
 import { useComingAppointments } from '../useComingAppointments';
 import { AppointmentCard } from './AppointmentCard';
 
@@ -11,8 +11,8 @@ export function JourneyAppointments(): ReactElement | null {
 
   if (appointments.length === 0) return null;
   return (
-    <Stack $gap="xs">
-      <GroupLabel>{t('appointments.title')}</GroupLabel>
+    <Stack>
+      <Text variant="subheading">{t('appointments.title')}</Text>
       {appointments.map((appointment) => (
         <AppointmentCard key={appointment.id} appointment={appointment} />
       ))}
