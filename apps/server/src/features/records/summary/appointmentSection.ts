@@ -17,8 +17,8 @@ export function writeAppointments(paper: Paper, wording: Wording, episode: Episo
     whenEmpty: none,
     footnote: words.explained,
     columns: [
-      { label: words.when, share: 25 },
-      { label: words.appointment, share: 48 },
+      { label: words.when, share: 29 },
+      { label: words.appointment, share: 44 },
       { label: words.place, share: 27 },
     ],
     rows: appointments.map(({ startsAt, isCancelled, title, note, place }) => [
