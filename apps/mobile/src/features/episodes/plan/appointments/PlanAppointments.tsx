@@ -1,7 +1,7 @@
 import type { Appointment } from '@mendalong/shared/contracts/appointments';
 import type { TailoredPlan } from '@mendalong/shared/contracts/tailoredPlan';
 import { isStillToCome } from '@mendalong/shared/rules/appointments';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { ButtonRow } from '#components/ui/ButtonRow.tsx';
@@ -29,11 +29,6 @@ export function PlanAppointments({ enrolmentId, plan }: Props): ReactElement {
   const openSheet = useOpenSheet();
   const source = useServerData(appointmentsQuery(enrolmentId));
   const now = useConnection(({ lastTick }) => lastTick);
-
-  // A pull on the screen fetches the plan alone, which may show that someone has changed it.
-  const { refresh } = source;
-  useEffect(() => void refresh('app'), [refresh, plan.revision]);
-
   if (!source.data) return <Pending source={source} />;
 
   const coming = source.data.filter((appointment) => isStillToCome(appointment, now));

@@ -53,8 +53,9 @@ function StatusBadge({ appointment }: { appointment: Appointment }): ReactElemen
 
   if (appointment.isCancelled) return <Badge tone="error" label={t('appointments.cancelled')} />;
   if (date === phoneDate) return <Badge tone="info" label={t('appointments.today')} />;
-  if (date === addDays(phoneDate, 1))
+  if (date === addDays(phoneDate, 1)) {
     return <Badge tone="info" label={t('appointments.tomorrow')} />;
+  }
   return null;
 }
 
