@@ -58,7 +58,7 @@ export function AsNeededCardView({
       {wait !== undefined && <Notice tone="warning" message={wait} />}
       {children}
       {shown.length > 0 && (
-        <Stack $gap="xxs">
+        <Stack $gap="xs">
           <GroupLabel>{t(`asNeeded.${wordsFor(task)}.recent`)}</GroupLabel>
           {shown.map((use) => (
             <Row

@@ -52,10 +52,11 @@ function ReadingForm({ task, type, onMore, onClose }: Props): ReactElement {
       )}
       <EntryFields type={type} control={control} isOnTheSpot />
       <ActionButton label={t('entry.save')} action={save} />
-      {onMore && !isDirty && (
+      {onMore && (
         <Button
           small
           variant="plain"
+          disabled={isDirty}
           label={t(task.content ? 'readingTask.moreWithContent' : 'readingTask.more')}
           onPress={() => {
             onClose();
