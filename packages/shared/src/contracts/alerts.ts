@@ -14,10 +14,12 @@ const alertBreachSchema = z.object({
   pressure: z.object({ systolic: z.number(), diastolic: z.number() }).nullable(),
   /** The patient's threshold at that time. Null where it was not recorded. */
   threshold: z.number().nullable(),
+  /** The patient's target at that time, if the rule watches it. `value` is then the distance from it. */
+  target: z.number().nullish(),
   occurredAt: instantSchema,
   /** The date that the reading counts on. Null for other breaches, and once an edit has moved it. */
   date: dateSchema.nullable(),
-  /** Whether a measurement that caused the breach has since been edited or deleted. */
+  /** Whether a measurement or a task that caused the breach has since been edited or deleted. */
   entryChange: z.enum(['edited', 'deleted']).nullable(),
 });
 export type AlertBreach = z.infer<typeof alertBreachSchema>;
@@ -26,7 +28,7 @@ export const alertSchema = z.object({
   id: idSchema,
   /** The rule as it stood when the alert opened. */
   rule: alertRuleSchema,
-  /** The question or the assessment that the rule watches, in its words at that time. */
+  /** The question, assessment, task or target that the rule watches, in its words at that time. */
   subject: z.string().nullable(),
   state: z.enum(['open', 'acknowledged', 'resolved']),
   createdAt: instantSchema,

@@ -8,6 +8,7 @@ const ruleConditionSchema = alertRuleSchema.pick({
   operator: true,
   threshold: true,
   optionIds: true,
+  inARow: true,
 });
 export type RuleCondition = z.infer<typeof ruleConditionSchema>;
 
@@ -18,14 +19,18 @@ export const rehearsalQuerySchema = z
     threshold: z.coerce.number(),
     /** With commas between them. */
     optionIds: z.string().optional(),
+    inARow: z.coerce.number().optional(),
     kind: z.string(),
+    templateId: z.string().optional(),
+    direction: z.string().optional(),
     assessmentId: z.string().optional(),
     questionId: z.string().optional(),
     field: z.string().optional(),
     days: z.coerce.number().optional(),
     type: z.string().optional(),
   })
-  .transform(({ operator, threshold, optionIds, ...watch }): unknown => ({
+  .transform(({ operator, threshold, optionIds, inARow, ...watch }): unknown => ({
+    inARow,
     operator,
     threshold,
     optionIds: optionIds?.split(','),
@@ -33,8 +38,9 @@ export const rehearsalQuerySchema = z
   }))
   .pipe(ruleConditionSchema);
 
-export function toRehearsalQuery({ watch, operator, threshold, optionIds }: RuleCondition): object {
-  return { ...watch, operator, threshold, optionIds: optionIds?.join(',') };
+export function toRehearsalQuery(condition: RuleCondition): object {
+  const { watch, operator, threshold, optionIds, inARow } = condition;
+  return { ...watch, operator, threshold, inARow, optionIds: optionIds?.join(',') };
 }
 
 export const rehearsalSchema = z.object({

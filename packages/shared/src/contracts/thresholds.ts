@@ -6,7 +6,7 @@ import { optionIdsSchema, questionSchema } from './questions';
 const patientRuleSchema = z.object({
   /** As the pathway has it, or one of the built-in limits. */
   rule: alertRuleSchema,
-  /** The question or the assessment that the rule watches. */
+  /** The question, assessment, task or target that the rule watches. */
   subject: z.string().nullable(),
   question: questionSchema.nullable(),
   /** The assessment that holds the question, since several may ask the same one. */

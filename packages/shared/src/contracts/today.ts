@@ -47,6 +47,8 @@ export const todaySchema = daySchema.extend({
   adherencePct: z.int().nullable(),
   /** For showing advice, with the patient's own thresholds. A built-in limit is here only if it has one. */
   rules: z.array(alertRuleSchema),
+  /** By the id of a rule with `inARow`: how many of the latest responses broke it. For the patient alone. */
+  responseRuns: z.record(idSchema, z.int()).optional(),
   // The defaults are for a copy that an earlier release of the app stored.
   /** The patient sees all of it. A carer sees the advice on their own entries. */
   advice: z.array(standingAdviceSchema).default([]),

@@ -1,6 +1,6 @@
 import { HIGHEST_THRESHOLD, type AlertRule } from '../contracts/alertRules';
 import type { Option, Question } from '../contracts/questions';
-import { isBreachedBy, type Comparison } from './breaches';
+import { isBreachedBy, sideOf, type Comparison } from './breaches';
 import { chosenOptions, hasChoices, isNoneOfThese, offeredOptions } from './choices';
 
 // A rule about a question with choices either names them or compares their points. These
@@ -16,7 +16,7 @@ export function breakingOptions(rule: AlertRule, question: Question | undefined)
     .filter((option) => !breaking.includes(option))
     .reduce((sum, { points }) => sum + points, 0);
   const dependsOnCombination =
-    rule.operator !== 'gt' ||
+    sideOf(rule) !== 'high' ||
     question.options.some(({ points }) => points < 0) ||
     isBreachedBy(rule, pointsOfTheRest);
   return dependsOnCombination ? [] : breaking;

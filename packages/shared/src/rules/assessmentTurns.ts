@@ -5,10 +5,13 @@ import { addDays } from './calendar';
 import { isForPatient } from './patientOptions';
 import { reachedDay, runningDay, type Schedule } from './stages';
 
-const DAYS_BETWEEN_TURNS = { day: 1, week: 7 };
+export const DAYS_BETWEEN_TURNS = { day: 1, week: 7 };
 
 /** The due date of the latest answered turn, by assessment id. */
 export type AnsweredTurns = Record<string, string>;
+
+/** When an assessment is asked, and of whom. */
+export type AssessmentTiming = Pick<Assessment, 'stageId' | 'dueDayOffset' | 'repeat' | 'onlyFor'>;
 
 export function pendingAssessments(
   pathway: Pick<PathwayDefinition, 'stages' | 'assessments'> & { versionId: string },
@@ -16,18 +19,35 @@ export function pendingAssessments(
   date: string,
   answered: AnsweredTurns
 ): PendingAssessment[] {
-  if (schedule.isPaused) return [];
   return pathway.assessments.flatMap((assessment) => {
-    if (!isForPatient(assessment, schedule)) return [];
-    const dueDate = currentTurn(pathway.stages, schedule, assessment, date);
-    if (dueDate === null || isAnswered(assessment, dueDate, answered[assessment.id])) return [];
+    const dueDate = pendingTurn(
+      pathway.stages,
+      schedule,
+      assessment,
+      date,
+      answered[assessment.id]
+    );
+    if (dueDate === null) return [];
     const turn = { assessmentId: assessment.id, versionId: pathway.versionId, dueDate };
     return [fieldsIn(pendingAssessmentSchema, { ...assessment, ...turn })];
   });
 }
 
+/** The due date of the turn that waits for an answer on `date`. Null if none does. */
+export function pendingTurn(
+  stages: Stage[],
+  schedule: Schedule,
+  assessment: AssessmentTiming,
+  date: string,
+  lastAnswered: string | undefined
+): string | null {
+  if (schedule.isPaused || !isForPatient(assessment, schedule)) return null;
+  const dueDate = currentTurn(stages, schedule, assessment, date);
+  return dueDate === null || isAnswered(assessment, dueDate, lastAnswered) ? null : dueDate;
+}
+
 /** A stage move changes a one-off's due date, but must not ask for it a second time. */
-function isAnswered({ repeat }: Assessment, dueDate: string, lastAnswered?: string): boolean {
+function isAnswered({ repeat }: AssessmentTiming, dueDate: string, lastAnswered?: string): boolean {
   if (lastAnswered === undefined) return false;
   return repeat === null || lastAnswered >= dueDate;
 }
@@ -36,7 +56,7 @@ function isAnswered({ repeat }: Assessment, dueDate: string, lastAnswered?: stri
 function currentTurn(
   stages: Stage[],
   schedule: Schedule,
-  { stageId, dueDayOffset, repeat }: Assessment,
+  { stageId, dueDayOffset, repeat }: AssessmentTiming,
   date: string
 ): string | null {
   const day = repeat

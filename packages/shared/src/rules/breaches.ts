@@ -7,7 +7,7 @@ export interface Breach {
   value: number | null;
   /** The chosen answers in words, where the value is only their points. */
   valueLabel: string | null;
-  /** The question or the assessment that the rule watches. */
+  /** The question, assessment, task or target that the rule watches. */
   subject: string | null;
 }
 
@@ -28,4 +28,10 @@ export function isBreachedBy({ operator, threshold }: Comparison, value: number)
     case 'eq':
       return excess === 0;
   }
+}
+
+/** Which values a comparison catches. Null for "exactly". */
+export function sideOf({ operator }: Comparison): 'high' | 'low' | null {
+  if (operator === 'eq') return null;
+  return operator === 'gt' || operator === 'gte' ? 'high' : 'low';
 }

@@ -2,9 +2,10 @@ import type { AlertRule, Watch } from '../contracts/alertRules';
 import type { OutOfRangeReport, SavedMeasurement } from '../contracts/measurements';
 import { outOfRangeRuleOf, VITAL_SIGNS } from '../readings/catalogue';
 import { dangerousReadingAdvice } from '../text/dangerousReadingAdvice';
-import type { Breach, Comparison } from './breaches';
+import { sideOf, type Breach, type Comparison } from './breaches';
 import { DAY_MS } from './calendar';
 import { timeMeasured } from './measurementLimits';
+import { needsRun } from './runs';
 
 const BUILT_IN_LIMITS = VITAL_SIGNS.flatMap(({ builtInLimits }) =>
   builtInLimits.map(({ rule, field, ...comparison }) =>
@@ -24,10 +25,12 @@ function builtInRule(number: number, watch: Watch, comparison: Comparison): Aler
   };
 }
 
-/** A built-in limit applies unless a high rule of the pathway has the same field and operator. */
+/** A built-in limit applies unless a high rule of the pathway guards the same side of its field. */
 export function builtInLimitsFor(pathwayRules: AlertRule[]): AlertRule[] {
-  const guardedSides = pathwayRules.filter(({ severity }) => severity === 'high').map(sideOf);
-  return BUILT_IN_LIMITS.filter((builtIn) => !guardedSides.includes(sideOf(builtIn)));
+  const guardedSides = pathwayRules
+    .filter(({ severity }) => severity === 'high')
+    .map(sideGuardedBy);
+  return BUILT_IN_LIMITS.filter((builtIn) => !guardedSides.includes(sideGuardedBy(builtIn)));
 }
 
 export function withBuiltInLimits(pathwayRules: AlertRule[]): AlertRule[] {
@@ -46,8 +49,9 @@ export function isIgnoredByBuiltInLimits(entry: SavedMeasurement): boolean {
 }
 
 /** Null for a rule that does not judge a single reading. */
-function sideOf({ watch, operator }: AlertRule): string | null {
-  return watch.kind === 'reading' ? `${watch.field} ${operator}` : null;
+function sideGuardedBy(rule: AlertRule): string | null {
+  const { watch } = rule;
+  return watch.kind === 'reading' && !needsRun(rule) ? `${watch.field} ${sideOf(rule)}` : null;
 }
 
 /** Each vital sign has its own rule, so that a glucose report does not join an open weight alert. */

@@ -6,9 +6,10 @@ import {
   type SavedMeasurement,
 } from '../contracts/measurements';
 import type { Progress } from '../contracts/progress';
-import type { PendingAssessment } from '../contracts/responses';
+import type { PendingAssessment, ResponseRecord } from '../contracts/responses';
 import type { SyncRecord } from '../contracts/sync';
-import { mainFieldOf } from '../readings/catalogue';
+import type { Today } from '../contracts/today';
+import { isVitalSign, mainFieldOf } from '../readings/catalogue';
 import { hasAdvice } from './advice';
 import type { Breach } from './breaches';
 import { outOfRangeBreach } from './builtInLimits';
@@ -22,7 +23,7 @@ import {
 import { timeMeasured } from './measurementLimits';
 import { pointCovering } from './points';
 import { readingBreaches } from './readingBreaches';
-import { responseBreaches } from './responseBreaches';
+import { responseBreaches, responsesInARow } from './responseBreaches';
 import { idsOf } from './sameMeasurement';
 import { withArrivals } from './withArrivals';
 
@@ -36,6 +37,8 @@ interface Held {
   rules: AlertRule[];
   /** The assessment that was answered, if the entry is a response. */
   answered?: OpenedAssessment;
+  /** The server's count of responses in a row that broke each rule, and this phone's responses since. */
+  responses?: { runs: Today['responseRuns']; since: ResponseRecord[] };
   /** The latest few of each type. */
   measurements: Revision[];
   charts: Progress['readings'];
@@ -70,8 +73,8 @@ export function foreseeAdvice(records: SyncRecord[], held: Held): Map<string, St
   return byClientId;
 }
 
-/** Judges responses and out-of-range reports, which depend on no other entry. */
-function findingsIn(record: SyncRecord, { answered }: Held): Finding[] {
+/** Judges responses and out-of-range reports. */
+function findingsIn(record: SyncRecord, { answered, responses }: Held): Finding[] {
   if (record.kind === 'out_of_range') {
     return [
       { ...outOfRangeBreach(record), record, entryId: record.id, occurredAt: record.measuredAt },
@@ -79,10 +82,22 @@ function findingsIn(record: SyncRecord, { answered }: Held): Finding[] {
   }
   if (record.kind !== 'response' || !answered) return [];
   const cause = { record, entryId: record.clientId, occurredAt: record.changedAt };
-  return responseBreaches(answered.rules, answered, record.answers).map((breach) => ({
-    ...breach,
-    ...cause,
-  }));
+  return responseBreaches(answered.rules, answered, record.answers)
+    .filter(({ rule }) => runBefore(rule, answered, responses) + 1 >= (rule.inARow ?? 1))
+    .map((breach) => ({ ...breach, ...cause }));
+}
+
+/** How many responses in a row had broken the rule before the one that is being made. */
+function runBefore(
+  rule: AlertRule,
+  answered: OpenedAssessment,
+  responses: Held['responses']
+): number {
+  const own = (responses?.since ?? [])
+    .filter(({ assessmentId }) => assessmentId === answered.assessmentId)
+    .map(({ answers }) => responseBreaches([rule], answered, answers));
+  const ownRun = responsesInARow(rule, own);
+  return ownRun < own.length ? ownRun : ownRun + (responses?.runs?.[rule.id] ?? 0);
 }
 
 function findingsInReadings(records: MeasurementRecord[], held: Held): Finding[] {
@@ -95,20 +110,20 @@ function findingsInReadings(records: MeasurementRecord[], held: Held): Finding[]
 
   const newsById = new Map(news.map((record) => [record.id, record]));
   const others = held.measurements.filter(({ id, isDeleted }) => !isDeleted && !newsById.has(id));
-  const lows = measurementTypeSchema.options.flatMap((type) =>
-    lowsOfEarlierDays(
+  const extremes = measurementTypeSchema.options.flatMap((type) =>
+    extremesOfEarlierDays(
       news.filter((record) => record.type === type),
       held
     )
   );
   const breaches = readingBreaches(held.rules, {
-    entries: [...lows, ...others, ...news],
+    entries: [...extremes, ...others, ...news],
     changedIds: new Set(newsById.keys()),
     today: held.today,
   });
   return breaches.flatMap(({ entry, baseline, ...breach }) => {
     const record = newsById.get(entry.id) ?? (baseline && newsById.get(baseline.id));
-    if (!record || lows.includes(entry)) return [];
+    if (!record || extremes.includes(entry)) return [];
     const occurredAt = new Date(timeMeasured(entry)).toISOString();
     return { ...breach, record, entryId: entry.id, occurredAt };
   });
@@ -138,8 +153,8 @@ function withTwinsJoined(
   });
 }
 
-/** The phone holds only the latest readings, so a rise from an earlier day uses that day's chart low. */
-function lowsOfEarlierDays(
+/** The phone holds only the latest readings, so a rise or a fall from an earlier day uses its chart. */
+function extremesOfEarlierDays(
   ofOneType: Revision[],
   { measurements, charts }: Held
 ): SavedMeasurement[] {
@@ -152,14 +167,17 @@ function lowsOfEarlierDays(
   );
   return (charts[mainFieldOf(sample.type)] ?? [])
     .filter(({ date, days }) => days === 1 && !heldDates.has(date))
-    .map(({ date, low }) => ({
-      ...sample,
-      id: date,
-      value: low,
-      value2:
-        sample.value2 === null ? null : (pointCovering(charts.diastolic ?? [], date)?.low ?? null),
-      start: `${date}T12:00:00Z`,
-      end: null,
-      date,
-    }));
+    .flatMap(({ date, low, high }) => {
+      const diastolic =
+        sample.value2 === null ? undefined : pointCovering(charts.diastolic ?? [], date);
+      const onDay = { ...sample, start: `${date}T12:00:00Z`, end: null, date };
+      const lowest = { ...onDay, id: `${date} low`, value: low, value2: diastolic?.low ?? null };
+      const highest = {
+        ...onDay,
+        id: `${date} high`,
+        value: high,
+        value2: diastolic?.high ?? null,
+      };
+      return isVitalSign(sample.type) ? [lowest, highest] : [lowest];
+    });
 }

@@ -45,14 +45,33 @@ export function targetPart({ id, label }: Target): PathwayPart {
 
 export function rulePart(definition: PathwayDefinition, rule: AlertRule): PathwayPart {
   const { assessment, question } = watchedBy(definition, rule.watch);
-  const part = { kind: 'rule', id: rule.id, rule } as const;
-  if (rule.watch.kind !== 'answer') return { ...part, title: assessment?.title ?? null };
+  const part = {
+    kind: 'rule',
+    id: rule.id,
+    rule,
+    title: subjectOf(definition, rule.watch),
+  } as const;
+  if (rule.watch.kind !== 'answer') return part;
   return {
     ...part,
-    title: question?.text ?? null,
     askedIn: assessment?.title,
     choices: hasChoices(question) ? breakingChoices(rule, question) : undefined,
   };
+}
+
+/** The name of the question, assessment, task or target that a rule watches. Null if there is none. */
+export function subjectOf(definition: PathwayDefinition, watch: Watch): string | null {
+  const { assessment, question } = watchedBy(definition, watch);
+  switch (watch.kind) {
+    case 'answer':
+      return question?.text ?? null;
+    case 'task':
+      return definition.taskTemplates.find(({ id }) => id === watch.templateId)?.title ?? null;
+    case 'target':
+      return definition.targets?.find(({ field }) => field === watch.field)?.label ?? null;
+    default:
+      return assessment?.title ?? null;
+  }
 }
 
 /** Each is undefined where the rule names none, or names one that has been removed. */

@@ -1,56 +1,133 @@
-import type { AlertRule } from '../contracts/alertRules';
+import type { AlertRule, Watch } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
 import { STORED_DECIMALS } from '../readings/units';
-import { isBreachedBy, type Breach } from './breaches';
+import { isBreachedBy, sideOf, type Breach } from './breaches';
 import { isBuiltInLimit, isIgnoredByBuiltInLimits } from './builtInLimits';
 import { addDays } from './calendar';
+import { timeMeasured } from './measurementLimits';
 import { roundTo } from './numbers';
-import { readingsOf, type Reading } from './readings';
+import { isPartOfRunningTotal, readingsOf, watchesDayTotal, type Reading } from './readings';
+import { alertingPartOf, needsRun, runsIn } from './runs';
 
-/** A reading, or its rise over the `baseline` entry. */
-interface Watched extends Reading {
+/** A reading, its distance from the target, or its rise or fall from the `baseline` entry. */
+interface Watched {
+  /** Null where a rise has no earlier reading to be counted from. */
+  value: number | null;
+  entry: SavedMeasurement;
   baseline: SavedMeasurement | null;
 }
 
-type ReadingBreach = Breach & Watched;
+export type ReadingBreach = Breach & Watched;
 
 interface Judged {
   /** The changed entries and the patient's others around them. None is deleted. */
   entries: SavedMeasurement[];
   changedIds: Set<string>;
+  /** Edited and deleted entries, as they were before. */
+  former?: SavedMeasurement[];
   today: string;
 }
 
 /**
- * The breaches that new or edited entries cause. A changed entry also counts as the baseline of a
- * rise, because an entry that arrives late can show that a reading already stored was a rise.
+ * The breaches that changed entries cause. A changed entry also counts as the baseline of a rise,
+ * because an entry that arrives late can show that a reading already stored was a rise.
  */
-export function readingBreaches(
-  rules: AlertRule[],
-  { entries, changedIds, today }: Judged
-): ReadingBreach[] {
+export function readingBreaches(rules: AlertRule[], judged: Judged): ReadingBreach[] {
   return rules.flatMap((rule) =>
-    watchedReadings(rule, entries)
-      .filter(
-        ({ entry, baseline }) =>
-          changedIds.has(entry.id) || (baseline && changedIds.has(baseline.id))
-      )
-      .filter(({ entry }) => rule.operator === 'gt' || !isStillCounting(entry, today))
-      .filter(({ value }) => isBreachedBy(rule, value))
+    alertingReadings(rule, judged)
       .filter(({ entry }) => !(isBuiltInLimit(rule) && isIgnoredByBuiltInLimits(entry)))
       .map((watched) => ({ ...watched, rule, valueLabel: null, subject: null }))
   );
 }
 
-function watchedReadings({ watch }: AlertRule, entries: SavedMeasurement[]): Watched[] {
-  if (watch.kind === 'rise') return risesWithin(watch.days, readingsOf(watch.field, entries));
-  if (watch.kind !== 'reading') return [];
-  return readingsOf(watch.field, entries).map((reading) => ({ baseline: null, ...reading }));
+function alertingReadings(rule: AlertRule, judged: Judged): Watched[] {
+  const { entries, changedIds, former = [], today } = judged;
+  const isChanged = ({ entry, baseline }: Watched): boolean =>
+    changedIds.has(entry.id) || (baseline !== null && changedIds.has(baseline.id));
+  const isBreach = (watched: Watched): boolean => breaksRuleBy(today, rule, watched);
+  // Taking a good reading from between two bad ones makes a run of them.
+  const followsFormer = ({ entry }: Watched, before: Watched | undefined): boolean =>
+    needsRun(rule) && former.some((gone) => before && isBetween(gone, before.entry, entry));
+
+  return runsIn(watchedReadings(rule, entries, changedIds), isBreach).flatMap((run) =>
+    alertingPartOf(
+      run,
+      rule,
+      (watched, position) => isChanged(watched) || followsFormer(watched, run[position - 1])
+    )
+  );
 }
 
-/** Today's imported steps are still growing, so they cannot yet be judged as too few. */
-function isStillCounting({ type, source, date }: SavedMeasurement, today: string): boolean {
-  return type === 'steps' && source !== 'manual' && date >= today;
+export function breaksRule(rule: AlertRule, { value }: Watched): boolean {
+  return value !== null && isBreachedBy(rule, value);
+}
+
+/** As `breaksRule`, but a total that waits for the end of its day breaks nothing until then. */
+export function breaksRuleBy(today: string, rule: AlertRule, watched: Watched): boolean {
+  const { entry } = watched;
+  const isStillGrowing = isPartOfRunningTotal(entry) && entry.date >= today;
+  return breaksRule(rule, watched) && !(isStillGrowing && waitsForEndOfDay(rule));
+}
+
+/** A total that is still growing can be too much already, but cannot yet be too little. */
+export function waitsForEndOfDay(rule: AlertRule): boolean {
+  const growingSide = isDownwards(rule.watch) ? 'low' : 'high';
+  return watchesDayTotal(rule.watch) && sideOf(rule) !== growingSide;
+}
+
+/** The reading that lies this far from a target. */
+export function readingAt(distance: number, watch: Watch, target: number): number {
+  return roundTo(isDownwards(watch) ? target - distance : target + distance, STORED_DECIMALS);
+}
+
+function isDownwards(watch: Watch): boolean {
+  return 'direction' in watch && watch.direction === 'down';
+}
+
+/** What the rule compares with its threshold, oldest first. A day's total is listed once. */
+export function watchedReadings(
+  { watch, target }: AlertRule,
+  entries: SavedMeasurement[],
+  changedIds = new Set<string>()
+): Watched[] {
+  if (!('field' in watch)) return [];
+  const all = readingsOf(watch.field, entries);
+  const readings = watchesDayTotal(watch) ? oneForEachDay(all, changedIds) : all;
+  // A fall is a rise of the negated readings.
+  const sign = isDownwards(watch) ? -1 : 1;
+
+  switch (watch.kind) {
+    case 'reading':
+      return readings.map((reading) => ({ ...reading, baseline: null }));
+    case 'rise':
+      return risesWithin(
+        watch.days,
+        readings.map(({ value, entry }) => ({ value: sign * value, entry }))
+      );
+    case 'target':
+      if (target === undefined) return [];
+      return readings.map(({ value, entry }) => ({
+        value: roundTo(sign * (value - target), STORED_DECIMALS),
+        entry,
+        baseline: null,
+      }));
+  }
+}
+
+/** The day's last changed entry stands for its total, or else its last entry does. */
+function oneForEachDay(readings: Reading[], changedIds: Set<string>): Reading[] {
+  const changed = readings.filter(({ entry }) => changedIds.has(entry.id));
+  const byDate = new Map([...readings, ...changed].map((reading) => [reading.entry.date, reading]));
+  return [...byDate.values()];
+}
+
+function isBetween(
+  entry: SavedMeasurement,
+  first: SavedMeasurement,
+  last: SavedMeasurement
+): boolean {
+  const time = timeMeasured(entry);
+  return entry.type === first.type && timeMeasured(first) <= time && time <= timeMeasured(last);
 }
 
 /**
@@ -66,10 +143,8 @@ function risesWithin(days: number, readings: Reading[]): Watched[] {
     const [lowest] = [...lowestByDate.values()]
       .filter((earlier) => earlier.entry.date >= firstDate)
       .sort((first, second) => first.value - second.value);
-    if (lowest) {
-      const rise = roundTo(value - lowest.value, STORED_DECIMALS);
-      rises.push({ value: rise, entry, baseline: lowest.entry });
-    }
+    const rise = lowest ? roundTo(value - lowest.value, STORED_DECIMALS) : null;
+    rises.push({ value: rise, entry, baseline: lowest?.entry ?? null });
 
     const lowestThatDay = lowestByDate.get(entry.date);
     if (!lowestThatDay || value < lowestThatDay.value) lowestByDate.set(entry.date, reading);

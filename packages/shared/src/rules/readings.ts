@@ -1,6 +1,6 @@
 import type { ReadingField, Watch } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
-import { isVitalSign, typeOfField } from '../readings/catalogue';
+import { isOnePerDay, isVitalSign, typeOfField } from '../readings/catalogue';
 import { STORED_DECIMALS } from '../readings/units';
 import { timeMeasured } from './measurementLimits';
 import { roundTo } from './numbers';
@@ -22,6 +22,13 @@ export function readingsOf(field: ReadingField, entries: SavedMeasurement[]): Re
 /** A day's total has a date, and no time of day. */
 export function watchesDayTotal(watch: Watch): boolean {
   return 'field' in watch && !isVitalSign(typeOfField(watch.field));
+}
+
+/** Whether the total that this entry belongs to goes on growing until its day ends. */
+export function isPartOfRunningTotal({ type, source }: SavedMeasurement): boolean {
+  // A typed count of steps is meant as the day's last word, and a night's sleep is over on waking.
+  if (isOnePerDay(type)) return source !== 'manual';
+  return !isVitalSign(type) && type !== 'sleep';
 }
 
 function unsortedReadings(field: ReadingField, entries: SavedMeasurement[]): Reading[] {

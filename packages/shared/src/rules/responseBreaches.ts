@@ -3,11 +3,15 @@ import type { Answer, Answers, Question, Questionnaire } from '../contracts/ques
 import { answerValue } from './answers';
 import { isBreachedBy, type Breach } from './breaches';
 import { chosenLabels } from './choices';
+import { openRunIn } from './runs';
 import { scoreOf } from './scoring';
 
 type AnsweredAssessment = Questionnaire & { assessmentId: string };
 
-/** If two versions of one rule are broken, only the breach of the later one in `rules` is returned. */
+/**
+ * What one response breaks, whatever came before it. If two versions of one rule are broken, only the
+ * breach of the later one in `rules` is returned.
+ */
 export function responseBreaches(
   rules: AlertRule[],
   assessment: AnsweredAssessment,
@@ -23,6 +27,12 @@ export function responseBreaches(
     return (question && answerBreach(rule, question, answers[question.id])) ?? [];
   });
   return [...new Map(breaches.map((breach) => [breach.rule.id, breach])).values()];
+}
+
+/** Takes the breaches of each response, oldest first. Counts the latest that all broke the rule. */
+export function responsesInARow(rule: AlertRule, responses: Breach[][]): number {
+  return openRunIn(responses, (breaches) => breaches.some((each) => each.rule.id === rule.id))
+    .length;
 }
 
 function scoreBreach(rule: AlertRule, assessment: Questionnaire, answers: Answers): Breach | null {

@@ -1,13 +1,16 @@
-import type { AlertRule, ReadingField } from '../contracts/alertRules';
+import { MOST_RULE_DAYS, type AlertRule, type ReadingField } from '../contracts/alertRules';
 import { ruleDaysSchema } from '../contracts/drafts';
-import type { PathwayDefinition } from '../contracts/pathways';
+import type { Assessment, PathwayDefinition, TaskTemplate } from '../contracts/pathways';
 import type { Question } from '../contracts/questions';
 import { fieldOf } from '../readings/catalogue';
 import type { Problem } from '../text/problems';
+import { DAYS_BETWEEN_TURNS } from './assessmentTurns';
 import { isBreachedBy } from './breaches';
 import { offeredOptions } from './choices';
 import { watchedBy } from './pathwayParts';
 import { answerScale, scoreScale, type Scale } from './possibleScores';
+import { needsRun, takesRun } from './runs';
+import { slotsOf } from './taskPlan';
 
 const PERCENTAGES = Array.from({ length: 101 }, (_unused, percent) => percent);
 
@@ -15,6 +18,8 @@ const PERCENTAGES = Array.from({ length: 101 }, (_unused, percent) => percent);
 export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Problem | null {
   const { assessment, question } = watchedBy(definition, rule.watch);
   if (rule.optionIds && rule.watch.kind !== 'answer') return 'ruleChoiceRemoved';
+  if (needsRun(rule) && !takesRun(rule.watch)) return 'ruleTakesNoRun';
+  if (rule.target !== undefined) return 'ruleHoldsTarget';
   switch (rule.watch.kind) {
     case 'answer':
       if (!assessment) return 'ruleAssessmentRemoved';
@@ -43,12 +48,35 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
     }
     case 'task': {
       const { templateId } = rule.watch;
-      const isListed = definition.taskTemplates.some(({ id }) => id === templateId);
-      return isListed ? null : 'ruleTaskRemoved';
+      const template = definition.taskTemplates.find(({ id }) => id === templateId);
+      if (!template) return 'ruleTaskRemoved';
+      if (template.frequency === 'as_needed') return 'ruleTaskAsNeeded';
+      return countProblem(rule, mostTurnsOf(template));
     }
     case 'unanswered':
-      return assessment ? null : 'ruleAssessmentRemoved';
+      return assessment ? countProblem(rule, mostDaysAsked(assessment)) : 'ruleAssessmentRemoved';
   }
+}
+
+/** For a rule that counts what did not happen. A patient who keeps to the plan has a count of 0. */
+function countProblem(rule: AlertRule, highestCount: number): Problem | null {
+  const { threshold } = rule;
+  if (!Number.isInteger(threshold) || threshold < 0 || threshold > MOST_RULE_DAYS) {
+    return 'ruleCountOutOfRange';
+  }
+  if (isBreachedBy(rule, 0)) return 'ruleBrokenByNothingMissed';
+  return reachProblem(rule, { min: 0, max: highestCount });
+}
+
+function mostTurnsOf(template: TaskTemplate): number {
+  const days = template.frequency === 'once' ? 1 : template.dayTo - template.dayFrom + 1;
+  return days * slotsOf(template).length;
+}
+
+/** A one-off waits until it is answered, and a repeating one until its last turn is over. */
+function mostDaysAsked({ dueDayOffset, repeat }: Assessment): number {
+  if (!repeat) return Infinity;
+  return repeat.lastDay - dueDayOffset + DAYS_BETWEEN_TURNS[repeat.every];
 }
 
 function choicesProblem(optionIds: string[], question: Question): Problem | null {
@@ -68,5 +96,9 @@ function reachProblem(rule: AlertRule, scale: Scale): Problem | null {
     : [scale.min, rule.threshold, scale.max].filter(
         (value) => value >= scale.min && value <= scale.max
       );
-  return candidates.some((value) => isBreachedBy(rule, value)) ? null : 'ruleOutOfReach';
+  const breaking = candidates.filter((value) => isBreachedBy(rule, value));
+  if (breaking.length === 0) return 'ruleOutOfReach';
+  // "Above -1" is a way to hear of every entry, and pathways rely on it. "At least 0" is a slip.
+  const includesThreshold = rule.operator === 'gte' || rule.operator === 'lte';
+  return includesThreshold && breaking.length === candidates.length ? 'ruleAlwaysBroken' : null;
 }

@@ -9,6 +9,7 @@ import {
   timeBetween,
 } from '../rules/alertRecord';
 import { labelIn } from '../rules/choices';
+import { readingAt } from '../rules/readingBreaches';
 import { watchesDayTotal } from '../rules/readings';
 import type { Translated } from './language';
 import type { Reader } from './reader';
@@ -22,6 +23,11 @@ const en = {
     partHistory: 'Any earlier steps were not recorded.',
   },
   up: (amount: string): string => `Up ${amount}`,
+  down: (amount: string): string => `Down ${amount}`,
+  aboveTarget: (by: string, target: string): string => `${by} above the target of ${target}`,
+  belowTarget: (by: string, target: string): string => `${by} below the target of ${target}`,
+  taskChanged: 'Ticked or undone since',
+  totalChanged: 'Day’s total changed since',
   threshold: (comparison: string): string => `Threshold: ${comparison}`,
   noThreshold: 'Threshold not recorded',
   step: {
@@ -45,6 +51,11 @@ const es: typeof en = {
     partHistory: 'Si hubo pasos anteriores, no se registraron.',
   },
   up: (amount) => `Subió ${amount}`,
+  down: (amount) => `Bajó ${amount}`,
+  aboveTarget: (by, target) => `${by} por encima del objetivo de ${target}`,
+  belowTarget: (by, target) => `${by} por debajo del objetivo de ${target}`,
+  taskChanged: 'Marcada o deshecha después',
+  totalChanged: 'El total del día cambió después',
   threshold: (comparison) => `Umbral: ${comparison}`,
   noThreshold: 'Umbral no registrado',
   step: {
@@ -70,7 +81,7 @@ export function describeAlert(alert: Alert, reader: Reader): string {
 
 /** What broke the rule on one occasion. */
 export function describeBreach({ watch }: AlertRule, breach: AlertBreach, reader: Reader): string {
-  const { value, valueLabel, pressure } = breach;
+  const { value, valueLabel, pressure, target } = breach;
   const { language, number, withUnit } = reader;
   const { meterSays } = readingWords[language];
   if (value === null) return valueLabel === 'low' ? meterSays.low : meterSays.high;
@@ -80,10 +91,32 @@ export function describeBreach({ watch }: AlertRule, breach: AlertBreach, reader
   const bothNumbers =
     pressure &&
     `${number(Math.round(pressure.systolic))}/${withUnit('diastolic', pressure.diastolic)}`;
+  if (watch.kind === 'target' && typeof target === 'number') {
+    const reading = readingAt(value, watch, target);
+    const { aboveTarget, belowTarget } = alertWords[language];
+    const fromTarget = (reading < target ? belowTarget : aboveTarget)(
+      describeAmount(watch, Math.abs(value), reader),
+      withUnit(watch.field, target)
+    );
+    return `${bothNumbers ?? withUnit(watch.field, reading)}, ${fromTarget}`;
+  }
   if (watch.kind !== 'rise') return bothNumbers ?? amount;
 
-  const rise = alertWords[language].up(amount);
-  return bothNumbers ? `${rise} (${bothNumbers})` : rise;
+  const change = alertWords[language][watch.direction ?? 'up'](amount);
+  return bothNumbers ? `${change} (${bothNumbers})` : change;
+}
+
+/** What has happened since to the entries that a breach rests on. Null if nothing has. */
+export function describeEntryChange(
+  { watch }: AlertRule,
+  { entryChange }: AlertBreach,
+  reader: Reader
+): string | null {
+  const words = alertWords[reader.language];
+  if (entryChange === null) return null;
+  if (watch.kind === 'task') return words.taskChanged;
+  if (watchesDayTotal(watch) && entryChange === 'edited') return words.totalChanged;
+  return words.labels.entryChange[entryChange];
 }
 
 /** What the threshold was on that occasion. */

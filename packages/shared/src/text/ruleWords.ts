@@ -20,6 +20,15 @@ const en = {
   rise: (field: string, days: string): string => `${field}: rise within ${days}`,
   rises: (field: string, by: string, days: string): string =>
     `${field} rises by ${by} within ${days}`,
+  fall: (field: string, days: string): string => `${field}: fall within ${days}`,
+  falls: (field: string, by: string, days: string): string =>
+    `${field} falls by ${by} within ${days}`,
+  isFromTarget: {
+    up: (field: string, by: string, target: string): string =>
+      `${field} is ${by} above “${target}”`,
+    down: (field: string, by: string, target: string): string =>
+      `${field} is ${by} below “${target}”`,
+  },
   fromTarget: {
     up: (field: string): string => `${field}: distance above the target`,
     down: (field: string): string => `${field}: distance below the target`,
@@ -52,6 +61,12 @@ const es: typeof en = {
   adherenceIs: (comparison) => `La adherencia es ${comparison}`,
   rise: (field, days) => `${field}: subida en ${days}`,
   rises: (field, by, days) => `${field} sube ${by} en ${days}`,
+  fall: (field, days) => `${field}: bajada en ${days}`,
+  falls: (field, by, days) => `${field} baja ${by} en ${days}`,
+  isFromTarget: {
+    up: (field, by, target) => `${field} está ${by} por encima de «${target}»`,
+    down: (field, by, target) => `${field} está ${by} por debajo de «${target}»`,
+  },
   fromTarget: {
     up: (field) => `${field}: distancia por encima del objetivo`,
     down: (field) => `${field}: distancia por debajo del objetivo`,
@@ -69,18 +84,25 @@ const ruleWords: Translated<typeof en> = { en, es };
 
 interface NamedRule {
   rule: AlertRule;
-  /** The question or the assessment that the rule watches, if it watches one. */
+  /** The question, assessment, task or target that the rule watches, if it watches one. */
   subject: string | null;
   /** Only a question with choices has these. They are empty where the rule adds up their points. */
   choices?: string[];
 }
 
 /** For example: "Heart rate is above 130 bpm". */
-export function describeRule({ rule, subject, choices }: NamedRule, reader: Reader): string {
+export function describeRule(named: NamedRule, reader: Reader): string {
+  const { inARow = 1 } = named.rule;
+  const condition = describeCondition(named, reader);
+  return inARow > 1 ? `${condition}, ${ruleWords[reader.language].inARow(inARow)}` : condition;
+}
+
+function describeCondition({ rule, subject, choices }: NamedRule, reader: Reader): string {
   const words = ruleWords[reader.language];
-  const { watch, operator } = rule;
+  const { field } = readingWords[reader.language];
+  const { watch } = rule;
   const topic = describeTopic({ rule, subject }, reader);
-  const threshold = describeAmount(watch, rule.threshold, reader);
+
   const comparison = describeComparison(rule, reader);
 
   switch (watch.kind) {
@@ -90,20 +112,20 @@ export function describeRule({ rule, subject, choices }: NamedRule, reader: Read
       return words.is(choices ? words.points(topic) : words.answer(topic), comparison);
     case 'score':
     case 'reading':
-    case 'target':
       return words.is(topic, comparison);
+    case 'target':
+      return words.isFromTarget[watch.direction](field[watch.field], comparison, subject ?? '');
     case 'adherence':
       return words.adherenceIs(comparison);
     case 'rise': {
-      const field = readingWords[reader.language].field[watch.field];
-      return words.rises(field, `${words.riseBy[operator]} ${threshold}`, words.days(watch.days));
+      const changes = watch.direction === 'down' ? words.falls : words.rises;
+      return changes(field[watch.field], describeExtent(rule, reader), words.days(watch.days));
     }
     case 'task':
-      return `${topic} ${words.riseBy[operator]} ${threshold}`;
+      return `${topic} ${comparison}`;
     case 'unanswered':
-      return words.lasting(topic, `${words.riseBy[operator]} ${threshold}`);
     case 'no_reading':
-      return words.lasting(topic, threshold);
+      return words.lasting(topic, comparison);
     case 'out_of_range':
       return words.outOfRange(topic);
   }
@@ -123,8 +145,10 @@ export function describeTopic({ rule: { watch }, subject }: NamedRule, reader: R
       return words.adherence;
     case 'reading':
       return field[watch.field];
-    case 'rise':
-      return words.rise(field[watch.field], words.days(watch.days));
+    case 'rise': {
+      const change = watch.direction === 'down' ? words.fall : words.rise;
+      return change(field[watch.field], words.days(watch.days));
+    }
     case 'target':
       return words.fromTarget[watch.direction](field[watch.field]);
     case 'task':
@@ -142,7 +166,14 @@ export function describeTopic({ rule: { watch }, subject }: NamedRule, reader: R
 export function describeComparison(rule: AlertRule, reader: Reader): string {
   const amount = describeAmount(rule.watch, rule.threshold, reader);
   if (rule.watch.kind === 'no_reading') return amount;
+  if (['target', 'task', 'unanswered'].includes(rule.watch.kind))
+    return describeExtent(rule, reader);
   return `${ruleWords[reader.language].operator[rule.operator]} ${amount}`;
+}
+
+/** "more than 2 kg", for a difference or a count. */
+function describeExtent({ watch, operator, threshold }: AlertRule, reader: Reader): string {
+  return `${ruleWords[reader.language].riseBy[operator]} ${describeAmount(watch, threshold, reader)}`;
 }
 
 /** A stored threshold or value, in the reader's unit. */

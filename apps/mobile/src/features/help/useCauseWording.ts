@@ -1,5 +1,6 @@
 import type { StandingAdvice } from '@mendalong/shared/contracts/advice';
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
+import { readingAt } from '@mendalong/shared/rules/readingBreaches';
 import { useTranslation } from 'react-i18next';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
@@ -15,23 +16,30 @@ export function useCauseWording(): (advice: StandingAdvice) => string {
     return isPressure ? t(`advice.cause.${field}`) : t(`readings.type.${field}`);
   }
 
-  function entryOf({ rule: { watch }, value }: StandingAdvice): string {
+  function entryOf({ rule: { watch, target = 0 }, value }: StandingAdvice): string {
     switch (watch.kind) {
       case 'score':
       case 'answer':
-      case 'unanswered':
         return t('advice.cause.answers');
       case 'adherence':
-      case 'task':
         return t('advice.cause.tasks');
+      case 'task':
+      case 'unanswered':
+        return t(`advice.cause.${watch.kind}`);
       case 'reading':
-      case 'rise':
-        return t(`advice.cause.${watch.kind}`, {
+      case 'rise': {
+        const isFall = watch.kind === 'rise' && watch.direction === 'down';
+        return t(`advice.cause.${isFall ? 'fall' : watch.kind}`, {
           type: nameOf(watch.field),
           amount: amounts.withUnit(watch.field, value ?? 0, watch.kind),
         });
+      }
       case 'target':
-        return nameOf(watch.field);
+        return t('advice.cause.target', {
+          type: nameOf(watch.field),
+          amount: amounts.withUnit(watch.field, readingAt(value ?? 0, watch, target)),
+          target: amounts.withUnit(watch.field, target),
+        });
       case 'no_reading':
       case 'out_of_range':
         return t(`advice.cause.${watch.kind}`, { type: t(`readings.type.${watch.type}`) });

@@ -2,6 +2,7 @@ import type { AlertEvent } from '@mendalong/shared/contracts/alertHistory';
 import type { AlertRule, Severity } from '@mendalong/shared/contracts/alertRules';
 import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
 import type { Breach } from '@mendalong/shared/rules/breaches';
+import type { TaskTurn } from '@mendalong/shared/rules/missedTasks';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
@@ -11,6 +12,8 @@ export interface Cause {
   /** The earlier measurement that a rise was counted from. */
   baselineEntryId?: string;
   pressure?: AlertBreach['pressure'];
+  /** The instances of a task that were skipped or missed in a row. */
+  taskTurns?: TaskTurn[];
   occurredAt: string;
   /** Who made the entry, and when. */
   enteredBy?: string;
@@ -90,11 +93,11 @@ export class AlertingRepository {
     const dated = breaches.map((breach) => ({ enteredAt: breach.occurredAt, ...breach }));
     await tx.run(
       `insert into alert_breaches (alert_id, entry_id, baseline_entry_id, value, value_label, occurred_at,
-                                   rule, entered_by, entered_at, pressure)
+                                   rule, entered_by, entered_at, pressure, task_turns)
        select $1, * from json_to_recordset($2) as breach (
          "entryId" uuid, "baselineEntryId" uuid, value double precision, "valueLabel" text,
          "occurredAt" timestamptz, rule jsonb, "enteredBy" uuid, "enteredAt" timestamptz,
-         pressure jsonb)`,
+         pressure jsonb, "taskTurns" jsonb)`,
       [alertId, JSON.stringify(dated)]
     );
   }

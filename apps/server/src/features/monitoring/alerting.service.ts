@@ -13,6 +13,7 @@ import {
   type Handling,
 } from './alerting.repository';
 import { AlertDeliveryService } from './delivery/alertDelivery.service';
+import { ReadingBreachesRepository } from './readingBreaches.repository';
 
 /** Adherence can cross its threshold with every tick. Reopening its alert avoids a new one each time. */
 const REOPEN_WITHIN_MS = DAY_MS;
@@ -23,6 +24,7 @@ export class AlertingService {
   constructor(
     private readonly clock: Clock,
     private readonly alerts: AlertingRepository,
+    private readonly breaches: ReadingBreachesRepository,
     private readonly delivery: AlertDeliveryService,
     private readonly live: LiveService,
     private readonly standings: StandingsRepository
@@ -45,6 +47,20 @@ export class AlertingService {
     await this.recount(tx, enrolmentId);
     // The author's phone refreshes too, because it may have used older rules or fewer readings.
     if (breaches.some(hasAdvice)) await this.live.refreshMembers(tx, [enrolmentId]);
+  }
+
+  /** As `raiseEach`, for entries that may have broken the same rule before. */
+  async raiseOnce(tx: Queryable, enrolmentId: string, breaches: CausedBreach[]): Promise<void> {
+    if (breaches.length === 0) return;
+    const entryIds = breaches.map(({ entryId }) => entryId);
+    const known = await this.breaches.known(tx, enrolmentId, entryIds);
+    const unknown = breaches.filter(
+      (breach) =>
+        !known.some(
+          ({ ruleId, entryId }) => ruleId === breach.rule.id && entryId === breach.entryId
+        )
+    );
+    await this.raiseEach(tx, enrolmentId, unknown);
   }
 
   async markHandled(

@@ -7,6 +7,12 @@ interface KnownBreach {
   entryId: string;
 }
 
+/** A day whose total has changed. */
+export interface ChangedTotal extends Pick<Revision, 'type' | 'date'> {
+  /** A person edited or deleted one of its entries. Otherwise one arrived after the day was over. */
+  isCorrected: boolean;
+}
+
 /** True of a breach by an earlier sample. A sensor's daily summary keeps one id all day. */
 const IS_OF_ANOTHER_SAMPLE = `exists (
   select from measurements
@@ -25,6 +31,28 @@ export class ReadingBreachesRepository {
          and not ${IS_OF_ANOTHER_SAMPLE}`,
       [enrolmentId, entryIds]
     );
+  }
+
+  /**
+   * A total's breach names one entry of its day, and rests on them all. A late entry marks only a
+   * breach that nobody entered: one that midnight found in what had arrived by then.
+   */
+  async markTotalsChanged(
+    tx: Queryable,
+    enrolmentId: string,
+    days: ChangedTotal[]
+  ): Promise<boolean> {
+    const marked = await tx.run(
+      `update alert_breaches breach set entry_change = 'edited'
+       from alerts alert, measurements entry,
+            json_to_recordset($2) as day (type text, date date, "isCorrected" boolean)
+       where alert.enrolment_id = $1 and breach.alert_id = alert.id and breach.entry_change is null
+         and entry.enrolment_id = $1 and entry.id = breach.entry_id
+         and (entry.type, entry.date) = (day.type, day.date)
+         and (day."isCorrected" or breach.entered_by is null)`,
+      [enrolmentId, JSON.stringify(days)]
+    );
+    return marked > 0;
   }
 
   /** Returns the ids of the entries whose breaches were marked. */

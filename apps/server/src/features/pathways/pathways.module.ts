@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { MonitoringModule } from '#features/monitoring/monitoring.module';
 import { NotificationsModule } from '#features/notifications/notifications.module';
 import { DraftsController } from './drafts/drafts.controller';
 import { DraftsRepository } from './drafts/drafts.repository';
@@ -12,7 +13,7 @@ import { RehearsalService } from './rehearsal/rehearsal.service';
 import { VersionsRepository } from './versions.repository';
 
 @Module({
-  imports: [NotificationsModule],
+  imports: [MonitoringModule, NotificationsModule],
   controllers: [DraftsController, PathwaysController, RehearsalController],
   providers: [
     DraftsRepository,

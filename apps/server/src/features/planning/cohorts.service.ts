@@ -9,7 +9,7 @@ import {
 import { HistoryRepository } from '#features/enrolments/history.repository';
 import { StandingsRepository, type Adherence } from '#features/enrolments/standings.repository';
 import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
-import { MissingReadingsService } from '#features/monitoring/missingReadings/missingReadings.service';
+import { MidnightRulesService } from '#features/monitoring/midnightRules.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { Clock } from '#services/clock';
 import {
@@ -37,7 +37,7 @@ export class CohortsService {
     private readonly enrolments: PlanningRepository,
     private readonly history: HistoryRepository,
     private readonly issuedWork: IssuedWorkRepository,
-    private readonly missingReadings: MissingReadingsService,
+    private readonly midnightRules: MidnightRulesService,
     private readonly readingTasks: ReadingTasksService,
     private readonly standings: StandingsRepository,
     private readonly versions: VersionsRepository
@@ -98,7 +98,7 @@ export class CohortsService {
     const adherence = await this.adherence.judge(tx, joined(cohort), pathway, today);
     await this.markPlanned(tx, cohort, tasks, adherence);
     await this.history.recordScheduled(tx, stagesEntered(cohort));
-    await this.missingReadings.judge(tx, joined(cohort), pathway, today);
+    await this.midnightRules.judge(tx, joined(cohort), pathway, today);
   }
 
   /** Returns the new adherence of each patient who had already made a reading that is now asked for. */

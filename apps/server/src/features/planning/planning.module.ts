@@ -50,6 +50,7 @@ export class PlanningModule implements OnModuleInit {
   onModuleInit(): void {
     // Every minute, because each provider has a midnight of its own.
     this.runner.repeat('begin_new_days', EVERY_MINUTE, () => this.jobs.beginNewDays());
+    this.runner.repeat('judge_last_night', EVERY_MINUTE, () => this.jobs.judgeLastNight());
     // Publishing queues this job. It also runs every minute, for patients whom that run did not reach.
     this.runner.repeat(replanAfterPublishJob.name, EVERY_MINUTE, () =>
       this.jobs.replanAfterPublish()

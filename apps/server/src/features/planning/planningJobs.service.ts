@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '#database/database';
 import { isBehind } from '#features/enrolments/enrolment';
+import { MissedTasksService } from '#features/monitoring/lapses/missedTasks.service';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 import { Clock } from '#services/clock';
 import { CohortsService } from './cohorts.service';
 import { PlanningRepository } from './planning.repository';
@@ -14,7 +16,9 @@ export class PlanningJobsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly cohorts: CohortsService,
-    private readonly enrolments: PlanningRepository
+    private readonly enrolments: PlanningRepository,
+    private readonly missedTasks: MissedTasksService,
+    private readonly versions: VersionsRepository
   ) {}
 
   async beginNewDays(): Promise<void> {
@@ -29,6 +33,32 @@ export class PlanningJobsService {
     for (const versionId of await this.enrolments.oldVersionsInUse(this.database)) {
       await this.inCohorts((tx) => this.enrolments.lockFollowers(tx, versionId, COHORT_SIZE));
     }
+  }
+
+  /** Judges the misses that midnight had to leave, because they could still be ticked as last night's. */
+  async judgeLastNight(): Promise<void> {
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = await this.database.longTransaction((tx) => this.judgeNextRechecks(tx));
+    }
+  }
+
+  /** False once there are none. */
+  private async judgeNextRechecks(tx: Queryable): Promise<boolean> {
+    const rechecks = await this.missedTasks.takeRechecks(tx, COHORT_SIZE);
+    if (rechecks.length === 0) return false;
+
+    const sinceById = new Map(rechecks.map(({ enrolmentId, since }) => [enrolmentId, since]));
+    const locked = await this.enrolments.list(tx, [...sinceById.keys()], this.clock.now());
+    const patients = locked.flatMap((patient) => {
+      const since = sinceById.get(patient.enrolmentId);
+      return since && patient.status === 'active' ? { ...patient, since } : [];
+    });
+    for (const versionId of new Set(patients.map((patient) => patient.versionId))) {
+      const followers = patients.filter((patient) => patient.versionId === versionId);
+      await this.missedTasks.judge(tx, followers, await this.versions.get(tx, versionId));
+    }
+    return true;
   }
 
   private async inCohorts(lockNext: (tx: Queryable) => Promise<string[]>): Promise<void> {

@@ -9,6 +9,7 @@ import { AdviceService } from './advice/advice.service';
 import { SeenReportsController } from './advice/seenReports.controller';
 import { ChangesRepository } from './changes/changes.repository';
 import { ChangesService } from './changes/changes.service';
+import { ResponseAlertsService } from './responses/responseAlerts.service';
 import { ResponsesController } from './responses/responses.controller';
 import { ResponsesRepository } from './responses/responses.repository';
 import { ResponsesService } from './responses/responses.service';
@@ -39,6 +40,7 @@ import { TodayService } from './today.service';
     AdviceService,
     ChangesRepository,
     ChangesService,
+    ResponseAlertsService,
     ResponsesRepository,
     ResponsesService,
     TaskNotesRepository,

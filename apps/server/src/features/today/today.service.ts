@@ -25,6 +25,7 @@ import { Clock } from '#services/clock';
 import { zoneNamed } from '#services/zones';
 import { adviceFor } from './advice/adviceFor';
 import { ChangesService } from './changes/changes.service';
+import { ResponseAlertsService } from './responses/responseAlerts.service';
 import { TodayRepository } from './today.repository';
 
 @Injectable()
@@ -35,6 +36,7 @@ export class TodayService {
     private readonly changes: ChangesService,
     private readonly days: TodayRepository,
     private readonly issuedWork: IssuedWorkRepository,
+    private readonly responseAlerts: ResponseAlertsService,
     private readonly spaces: SpacesService,
     private readonly tasks: TasksRepository,
     private readonly versions: VersionsRepository
@@ -75,6 +77,7 @@ export class TodayService {
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
       appointments: comingAppointments(space, this.clock.now()),
       ...adviceFor(user.id, space.patientId, breaches),
+      responseRuns: await this.responseAlerts.openRuns(this.database, space),
       ...span,
     };
   }

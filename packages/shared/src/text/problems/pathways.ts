@@ -153,6 +153,34 @@ export const pathwayProblems = {
     en: 'No possible value breaks this rule, so it would never raise an alert.',
     es: 'Ningún valor posible activa esta regla, así que nunca daría una alerta.',
   },
+  ruleAlwaysBroken: {
+    en: 'Every possible value breaks this rule, so it would always raise an alert.',
+    es: 'Cualquier valor posible activa esta regla, así que siempre daría una alerta.',
+  },
+  ruleBrokenByNothingMissed: {
+    en: 'This is also true of a patient who has missed nothing. Use “At least” and a number from 1.',
+    es: 'Esto también se cumple si el paciente no ha fallado nunca. Use «Al menos» y un número a partir de 1.',
+  },
+  ruleCountOutOfRange: {
+    en: 'Enter a whole number, from 1 to 90.',
+    es: 'Escriba un número entero, de 1 a 90.',
+  },
+  ruleTaskAsNeeded: {
+    en: 'The task that it watches is done as needed, so it is never missed.',
+    es: 'La tarea que vigila se hace cuando se necesita, así que nunca queda sin hacer.',
+  },
+  ruleTakesNoRun: {
+    en: 'Only a rule on a reading, a score or an answer can wait for several in a row.',
+    es: 'Solo una regla sobre una medición, una puntuación o una respuesta puede esperar a varias seguidas.',
+  },
+  runOutOfRange: {
+    en: 'Enter a whole number, from 1 to 10.',
+    es: 'Escriba un número entero, de 1 a 10.',
+  },
+  ruleHoldsTarget: {
+    en: 'A rule cannot hold a target of its own, since staff set one for each patient. Open the rule and save it again.',
+    es: 'Una regla no puede llevar su propio objetivo, porque el equipo fija uno para cada paciente. Abra la regla y guárdela de nuevo.',
+  },
   ruleBuiltIn: {
     en: 'This alert is built in, and cannot be part of a pathway.',
     es: 'Esta alerta viene incorporada y no puede formar parte de un programa.',

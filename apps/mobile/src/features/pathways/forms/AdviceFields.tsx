@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormText } from '#components/ui/formFields.tsx';
-import { needsAction, type TypedRule } from './typedRule';
+import { countsLapse, needsAction, type TypedRule } from './typedRule';
 
 /** What a rule tells the patient, and asks them to do. */
 export function AdviceFields(): ReactElement {
@@ -17,7 +17,7 @@ export function AdviceFields(): ReactElement {
         control={control}
         name="advice"
         label={t('pathwayForms.advice')}
-        hint={t('pathwayForms.adviceHint')}
+        hint={t(countsLapse(watch) ? 'ruleForm.lapseAdviceHint' : 'pathwayForms.adviceHint')}
         multiline
       />
       {needsAction({ watch, advice }) && (

@@ -3,6 +3,7 @@ import { severitySchema, type AlertRule } from '@mendalong/shared/contracts/aler
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { alertingIds } from '@mendalong/shared/rules/alertingChoices';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
+import { takesRun } from '@mendalong/shared/rules/runs';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -14,6 +15,7 @@ import { isListed, removeItem, saveItem, without } from '../edits';
 import { RuleRehearsal } from '../rehearsal/RuleRehearsal';
 import { AdviceFields } from './AdviceFields';
 import { DraftForm } from './DraftForm';
+import { RunField } from './RunField';
 import { ThresholdFields } from './ThresholdFields';
 import { questionWithChoices, takesAdvice, toTypedRule, typedRuleSchema } from './typedRule';
 import { WatchFields } from './WatchFields';
@@ -55,7 +57,7 @@ export function RuleForm({ route }: Props): ReactElement {
         }
       }
     >
-      <WatchFields assessments={definition.assessments} />
+      <WatchFields definition={definition} />
       {question ? (
         <AlertingChoices
           question={question}
@@ -65,6 +67,7 @@ export function RuleForm({ route }: Props): ReactElement {
       ) : (
         <ThresholdFields />
       )}
+      {takesRun(watch) && <RunField />}
       <FormChips
         control={control}
         name="severity"

@@ -6,15 +6,20 @@ import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
 import { thresholdLabel } from '#features/worklist/thresholds/components/ThresholdSheet.tsx';
 import { useProfile } from '#store/hooks.ts';
-import { typedThresholdUnit, type TypedRule } from './typedRule';
+import { countsLapse, typedThresholdUnit, type TypedRule } from './typedRule';
 
 /** The number that a rule compares with, and which way. */
 export function ThresholdFields(): ReactElement {
   const { t } = useTranslation();
   const { user } = useProfile();
   const { control } = useFormContext<TypedRule>();
-  const watch = useWatch({ control, name: 'watch' });
+  const [watch, operator] = useWatch({ control, name: ['watch', 'operator'] });
 
+  // A count, or a distance in a chosen direction, reads as "more than" and not as "above".
+  const isExtent = countsLapse(watch) || watch.kind === 'target';
+  const operators = alertRuleSchema.shape.operator.options.filter(
+    (value) => !isExtent || value === 'gt' || value === 'gte' || value === operator
+  );
   const label =
     watch.kind === 'no_reading'
       ? t('pathwayForms.daysWithout')
@@ -27,9 +32,9 @@ export function ThresholdFields(): ReactElement {
           control={control}
           name="operator"
           label={t('pathwayForms.operator')}
-          options={alertRuleSchema.shape.operator.options.map((value) => ({
+          options={operators.map((value) => ({
             value,
-            label: t(`pathwayForms.operators.${value}`),
+            label: t(isExtent ? `ruleForm.extents.${value}` : `pathwayForms.operators.${value}`),
           }))}
         />
       )}

@@ -1,18 +1,23 @@
 import { readingFieldSchema } from '@mendalong/shared/contracts/alertRules';
-import type { Assessment } from '@mendalong/shared/contracts/pathways';
+import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { useEffect, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSelect, FormText } from '#components/ui/formFields.tsx';
+import { FormChips, FormSelect, FormText } from '#components/ui/formFields.tsx';
 import { useTypeOptions } from '#features/readings/measurements/useTypeOptions.ts';
-import { WATCH_KINDS, type TypedRule } from './typedRule';
+import { usePathwayWording } from '../usePathwayWording';
+import { WATCH_KINDS, watchesAssessment, type TypedRule } from './typedRule';
 
 /** What a rule watches. */
-export function WatchFields({ assessments }: { assessments: Assessment[] }): ReactElement {
+export function WatchFields({ definition }: { definition: PathwayDefinition }): ReactElement {
+  const { assessments, taskTemplates, targets = [] } = definition;
   const { t } = useTranslation();
   const typeOptions = useTypeOptions();
   const { control, setValue } = useFormContext<TypedRule>();
-  const { kind, assessmentId, questionId } = useWatch({ control, name: 'watch' });
+  const watch = useWatch({ control, name: 'watch' });
+  const { kind, assessmentId, questionId } = watch;
+  const dueTasks = taskTemplates.filter(({ frequency }) => frequency !== 'as_needed');
+  const { taskTiming } = usePathwayWording();
   const questions = assessments.find(({ id }) => id === assessmentId)?.questions ?? [];
   const question = questions.find(({ id }) => id === questionId);
 
@@ -32,7 +37,20 @@ export function WatchFields({ assessments }: { assessments: Assessment[] }): Rea
           label: t(`pathwayForms.watchKinds.${value}`),
         }))}
       />
-      {(kind === 'answer' || kind === 'score') && (
+      {kind === 'task' && (
+        <FormSelect
+          control={control}
+          name="watch.templateId"
+          label={t('pathways.kind.task')}
+          hint={dueTasks.length === 0 ? t('ruleForm.needsTask') : undefined}
+          options={dueTasks.map((task) => ({
+            value: task.id,
+            label: task.title,
+            caption: taskTiming(task),
+          }))}
+        />
+      )}
+      {watchesAssessment(watch) && (
         <FormSelect
           control={control}
           name="watch.assessmentId"
@@ -58,6 +76,26 @@ export function WatchFields({ assessments }: { assessments: Assessment[] }): Rea
             value,
             label: t(`readings.field.${value}`),
           }))}
+        />
+      )}
+      {kind === 'target' && (
+        <FormSelect
+          control={control}
+          name="watch.field"
+          label={t('ruleForm.target')}
+          hint={targets.length === 0 ? t('ruleForm.needsTarget') : undefined}
+          options={targets.map(({ field, label }) => ({ value: field, label }))}
+        />
+      )}
+      {(kind === 'rise' || kind === 'target') && (
+        <FormChips
+          control={control}
+          name="watch.direction"
+          label={t('ruleForm.direction')}
+          options={[
+            { value: 'up', label: t(`ruleForm.directions.${kind}.up`) },
+            { value: 'down', label: t(`ruleForm.directions.${kind}.down`) },
+          ]}
         />
       )}
       {kind === 'rise' && (

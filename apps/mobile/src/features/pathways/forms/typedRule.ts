@@ -20,6 +20,8 @@ import { chosenOptions, hasChoices } from '@mendalong/shared/rules/choices';
 import type { TypedNumber } from '@mendalong/shared/rules/numbers';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
+import { takesRun } from '@mendalong/shared/rules/runs';
+import type { Problem } from '@mendalong/shared/text/problems';
 import { z } from 'zod';
 import { isListed } from '../edits';
 
@@ -28,13 +30,17 @@ export const WATCH_KINDS = [
   'score',
   'reading',
   'rise',
+  'target',
   'no_reading',
+  'task',
+  'unanswered',
   'adherence',
 ] as const;
 
 /** The fields of every kind of watch, of which the form shows those for the chosen kind. */
-const fieldsSchema = alertRuleSchema.omit({ watch: true }).extend({
+const fieldsSchema = alertRuleSchema.omit({ watch: true, target: true }).extend({
   threshold: z.string(),
+  inARow: z.string(),
   optionIds: z.array(z.string()),
   watch: z.object({
     kind: z.enum(WATCH_KINDS),
@@ -42,13 +48,24 @@ const fieldsSchema = alertRuleSchema.omit({ watch: true }).extend({
     questionId: z.string(),
     field: readingFieldSchema,
     days: z.string(),
+    direction: z.enum(['up', 'down']),
+    templateId: z.string(),
     type: measurementTypeSchema,
   }),
 });
 export type TypedRule = z.input<typeof fieldsSchema>;
 
 export function typedThresholdUnit({ kind, field }: TypedRule['watch'], units: Units): Unit | null {
-  return kind === 'reading' || kind === 'rise' ? unitOf(field, units) : null;
+  return kind === 'reading' || kind === 'rise' || kind === 'target' ? unitOf(field, units) : null;
+}
+
+export function watchesAssessment({ kind }: TypedRule['watch']): boolean {
+  return kind === 'answer' || kind === 'score' || kind === 'unanswered';
+}
+
+/** These rules count what did not happen. */
+export function countsLapse({ kind }: TypedRule['watch']): boolean {
+  return kind === 'task' || kind === 'unanswered';
 }
 
 /** The watched question, if it has choices. They are then ticked, and no threshold is typed. */
@@ -61,7 +78,7 @@ export function questionWithChoices(
   return hasChoices(question) ? question : undefined;
 }
 
-/** Advice is shown after an entry, and these two rules are broken by a lack of entries. */
+/** These two rules are for staff alone. */
 export function takesAdvice({ kind }: TypedRule['watch']): boolean {
   return kind !== 'no_reading' && kind !== 'adherence';
 }
@@ -84,6 +101,7 @@ export function toTypedRule(
     ...rule,
     threshold: hasThreshold ? String(threshold) : '',
     optionIds: breakingOptions(rule, question).map(({ id }) => id),
+    inARow: String(rule.inARow ?? 1),
     watch: {
       kind: WATCH_KINDS.find((kind) => kind === watch.kind) ?? 'reading',
       assessmentId: assessment?.id ?? '',
@@ -91,6 +109,10 @@ export function toTypedRule(
       field: 'field' in watch ? watch.field : 'weight',
       days: 'days' in watch ? String(watch.days) : '',
       type: 'type' in watch ? watch.type : 'weight',
+      direction: ('direction' in watch && watch.direction) || 'up',
+      templateId:
+        definition.taskTemplates.find(({ id }) => watch.kind === 'task' && id === watch.templateId)
+          ?.id ?? '',
     },
   };
 }
@@ -129,7 +151,8 @@ export function typedRuleSchema(
       }
       const rule = {
         ...typed,
-        watch: { ...typed.watch, days: Number(typed.watch.days) },
+        watch: watchOf(typed.watch),
+        inARow: inARowOf(typed, context),
         action: needsAction(typed) ? typed.action : undefined,
       };
       const question = questionWithChoices(definition, typed.watch);
@@ -145,19 +168,50 @@ export function typedRuleSchema(
     .pipe(alertRuleSchema)
     .transform((rule, context) => {
       const problem = ruleProblem(definition, rule);
-      const field = hasChoices(watchedBy(definition, rule.watch).question)
-        ? 'optionIds'
-        : 'threshold';
-      if (problem) context.addIssue({ code: 'custom', path: [field], message: problem });
+      if (problem) {
+        context.addIssue({
+          code: 'custom',
+          path: fieldWith(problem, definition, rule),
+          message: problem,
+        });
+      }
       return rule;
     });
 }
 
-function checkWatch(
-  { kind, assessmentId, questionId, days }: TypedRule['watch'],
-  context: z.RefinementCtx
-): void {
-  if ((kind === 'answer' || kind === 'score') && assessmentId === '') {
+/** The field under which a problem is shown. */
+function fieldWith(
+  problem: Problem,
+  definition: PathwayDefinition,
+  { watch }: AlertRule
+): string[] {
+  if (problem === 'ruleTargetRemoved') return ['watch', 'field'];
+  if (problem === 'ruleTaskAsNeeded') return ['watch', 'templateId'];
+  return [hasChoices(watchedBy(definition, watch).question) ? 'optionIds' : 'threshold'];
+}
+
+/** A rise is stored with no direction, so that saving an old rule again does not change it. */
+function watchOf({ direction, days, ...watch }: TypedRule['watch']): object {
+  const isPlainRise = watch.kind === 'rise' && direction === 'up';
+  return { ...watch, days: Number(days), ...(!isPlainRise && { direction }) };
+}
+
+/** Undefined where one breach is enough. */
+function inARowOf({ watch, inARow }: TypedRule, context: z.RefinementCtx): number | undefined {
+  const count = inARow.trim() === '' ? 1 : Number(inARow);
+  if (!takesRun(watch) || count === 1) return undefined;
+  if (!alertRuleSchema.shape.inARow.safeParse(count).success) {
+    context.addIssue({ code: 'custom', path: ['inARow'], message: 'runOutOfRange' });
+  }
+  return count;
+}
+
+function checkWatch(watch: TypedRule['watch'], context: z.RefinementCtx): void {
+  const { kind, assessmentId, questionId, templateId, days } = watch;
+  if (kind === 'task' && templateId === '') {
+    context.addIssue({ code: 'custom', path: ['watch', 'templateId'], message: 'choiceRequired' });
+  }
+  if (watchesAssessment(watch) && assessmentId === '') {
     context.addIssue({
       code: 'custom',
       path: ['watch', 'assessmentId'],

@@ -1,6 +1,7 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { NOTICED_ON } from '../lapses/noticedOn';
 
 export interface Silence {
   enrolmentId: string;
@@ -25,9 +26,7 @@ export class MissingReadingsRepository {
                  where enrolment_id = enrolment.id and type = $2 and not is_deleted),
                 (select through from excused_readings where enrolment_id = enrolment.id)
               ) as since,
-              (select (max(greatest(
-                         breach.occurred_at, case alert.state when 'resolved' then alert.handled_at end
-                       )) at time zone provider.time_zone)::date
+              (select max(${NOTICED_ON})
                from alerts alert
                join alert_breaches breach on breach.alert_id = alert.id
                where alert.enrolment_id = enrolment.id and alert.rule_id = $3) as "noticedOn"

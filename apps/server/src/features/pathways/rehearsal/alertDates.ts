@@ -11,9 +11,18 @@ import {
 import { answerProblem } from '@mendalong/shared/rules/answers';
 import { isBreachedBy } from '@mendalong/shared/rules/breaches';
 import { addDays, datesFromTo, daysBetween } from '@mendalong/shared/rules/calendar';
-import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
+import { alertingTaskRuns, type NoticedRun } from '@mendalong/shared/rules/missedTasks';
+import { breaksRuleBy, watchedReadings } from '@mendalong/shared/rules/readingBreaches';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
+import { runsIn } from '@mendalong/shared/rules/runs';
+import type { Schedule } from '@mendalong/shared/rules/stages';
+import {
+  alertingUnansweredDays,
+  type AnswerHistory,
+  type AskedVersion,
+} from '@mendalong/shared/rules/unansweredDays';
 import type { DayCounts } from '#features/monitoring/adherence/adherence.repository';
+import type { StoredTurn } from '#features/monitoring/lapses/missedTasks.repository';
 import { silenceBreach } from '#features/monitoring/missingReadings/silenceBreach';
 
 // Each function replays one patient's past through the rules that judge it live, and returns the
@@ -26,6 +35,7 @@ export interface PastPatient {
   lastDate: string;
   /** The last day on which no reading was expected of them. */
   excusedThrough: string;
+  schedule: Schedule;
 }
 
 export interface DatedAnswers {
@@ -46,8 +56,11 @@ export function responseAlertDates(
         asked.questions.some((question) => question.id === id && !answerProblem(question, answer))
       )
     );
-  return responses
-    .filter(({ answers }) => responseBreaches([rule], asked, fitting(answers)).length > 0)
+  return runsIn(
+    responses,
+    ({ answers }) => responseBreaches([rule], asked, fitting(answers)).length > 0
+  )
+    .flatMap((run) => fromAlertOn(run, rule))
     .map(({ date }) => date);
 }
 
@@ -56,10 +69,54 @@ export function readingAlertDates(
   { firstDate, lastDate }: PastPatient,
   entries: SavedMeasurement[]
 ): string[] {
-  const changedIds = new Set(entries.map(({ id }) => id));
-  return readingBreaches([rule], { entries, changedIds, today: lastDate })
+  return runsIn(watchedReadings(rule, entries), (watched) => breaksRuleBy(lastDate, rule, watched))
+    .flatMap((run) => fromAlertOn(run, rule))
     .map(({ entry }) => entry.date)
     .filter((date) => date >= firstDate);
+}
+
+/** The items of a run from the one that opens its alert. */
+function fromAlertOn<Item>(run: Item[], { inARow = 1 }: AlertRule): Item[] {
+  return run.slice(inARow - 1);
+}
+
+/** Judges each day's tasks on the morning after it. */
+export function taskAlertDates(
+  rule: AlertRule,
+  patient: PastPatient,
+  stored: StoredTurn[]
+): string[] {
+  const noticed: NoticedRun[] = [];
+  for (const date of datesFromTo(patient.firstDate, patient.lastDate)) {
+    const turns = stored
+      .filter(({ dueDate }) => dueDate < date)
+      .map((turn) => ({ ...turn, isUndone: turn.state !== 'done' }));
+    const runs = alertingTaskRuns(rule, { turns, since: addDays(date, -1), noticed }, date);
+    noticed.push(...runs.map((run) => ({ turns: run, noticedOn: date })));
+  }
+  return noticed.map(({ noticedOn }) => noticedOn);
+}
+
+/** Goes by the days on which the published versions asked the assessment. */
+export function unansweredAlertDates(
+  rule: AlertRule,
+  patient: PastPatient,
+  versions: AskedVersion[],
+  history: AnswerHistory
+): string[] {
+  const alerted: string[] = [];
+  for (const date of datesFromTo(patient.firstDate, patient.lastDate)) {
+    const last = alerted.at(-1) ?? null;
+    const judged = {
+      versions,
+      history,
+      since: addDays(date, -1),
+      breachedOn: last,
+      noticedOn: last,
+    };
+    if (alertingUnansweredDays(rule, judged, date) !== null) alerted.push(date);
+  }
+  return alerted;
 }
 
 export function silenceAlertDates(

@@ -19,7 +19,8 @@ export class RehearsalRepository {
       `select enrolment.id as "enrolmentId", enrolment.total,
               today - $3::integer + 1 as "firstDate",
               least(today, (discharged_at at time zone time_zone)::date) as "lastDate",
-              (select through from excused_readings where enrolment_id = enrolment.id) as "excusedThrough"
+              (select through from excused_readings where enrolment_id = enrolment.id) as "excusedThrough",
+              (select schedule from enrolment_states where "enrolmentId" = enrolment.id)
        from pathways pathway
        join providers provider on provider.id = pathway.provider_id
        cross join lateral today_at(provider, $2) as today
@@ -43,7 +44,7 @@ export class RehearsalRepository {
   ): Promise<Histories<DatedAnswers>> {
     return byEnrolment(
       db,
-      `select enrolment_id as id, json_agg(json_build_object('date', date, 'answers', answers)) as rows
+      `select enrolment_id as id, json_agg(json_build_object('date', date, 'answers', answers) order by submitted_at) as rows
        from assessment_responses
        join enrolment_states on "enrolmentId" = enrolment_id
        cross join lateral cast(submitted_at at time zone "timeZone" as date) as date

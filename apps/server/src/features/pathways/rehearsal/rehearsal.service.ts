@@ -11,10 +11,13 @@ import { ADHERENCE_WINDOW_DAYS } from '@mendalong/shared/rules/adherence';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
+import { targetFor } from '@mendalong/shared/rules/targets';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { InvalidInput } from '#errors/refusal';
+import { MissedTasksRepository } from '#features/monitoring/lapses/missedTasks.repository';
+import { UnansweredRepository } from '#features/monitoring/lapses/unanswered.repository';
 import { Clock } from '#services/clock';
 import { DraftsService } from '../drafts/drafts.service';
 import {
@@ -22,6 +25,8 @@ import {
   readingAlertDates,
   responseAlertDates,
   silenceAlertDates,
+  taskAlertDates,
+  unansweredAlertDates,
   type PastPatient,
 } from './alertDates';
 import { RehearsalRepository } from './rehearsal.repository';
@@ -38,7 +43,9 @@ export class RehearsalService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly drafts: DraftsService,
-    private readonly past: RehearsalRepository
+    private readonly missedTasks: MissedTasksRepository,
+    private readonly past: RehearsalRepository,
+    private readonly unanswered: UnansweredRepository
   ) {}
 
   async rehearse(
@@ -56,7 +63,7 @@ export class RehearsalService {
     const counts: number[] = [];
     for (let start = 0; start < sample.length; start += PATIENTS_AT_A_TIME) {
       const patients = sample.slice(start, start + PATIENTS_AT_A_TIME);
-      const datesByPatient = await this.alertDates(definition, rule, patients);
+      const datesByPatient = await this.alertDates(pathwayId, definition, rule, patients);
       // Further breaches on the same day attach to the alert that is open.
       counts.push(...datesByPatient.map((dates) => new Set(dates).size));
     }
@@ -69,6 +76,7 @@ export class RehearsalService {
   }
 
   private async alertDates(
+    pathwayId: string,
     definition: PathwayDefinition,
     rule: AlertRule,
     patients: PastPatient[]
@@ -80,17 +88,43 @@ export class RehearsalService {
     const ids = patients.map((patient) => patient.enrolmentId);
     const daysEarlier = (days: number): string => addDays(first.firstDate, -days);
 
+    if (watch.kind === 'unanswered') {
+      const { assessmentId } = watch;
+      const versions = await this.unanswered.versionsAsking(database, pathwayId, assessmentId);
+      const scope = { ruleId: rule.id, assessmentId, since: first.firstDate };
+      const histories = await this.unanswered.histories(database, ids, scope);
+      return patients.map((patient) => {
+        const history = histories.get(patient.enrolmentId);
+        return history
+          ? unansweredAlertDates(rule, patient, versions, { ...history, ...patient })
+          : [];
+      });
+    }
+    if (watch.kind === 'task') {
+      const checks = ids.map((enrolmentId) => ({ enrolmentId, since: daysEarlier(1) }));
+      const histories = await this.missedTasks.histories(
+        database,
+        checks,
+        watch.templateId,
+        rule.id
+      );
+      return patients.map((patient) =>
+        taskAlertDates(rule, patient, histories.get(patient.enrolmentId)?.turns ?? [])
+      );
+    }
     const { assessment } = watchedBy(definition, watch);
     if (assessment) {
       const responses = await this.past.responses(database, ids, first.firstDate, assessment.id);
       return [...responses.values()].map((own) => responseAlertDates(rule, assessment, own));
     }
-    if (watch.kind === 'reading' || watch.kind === 'rise') {
+    if ('field' in watch) {
       const since = daysEarlier(watch.kind === 'rise' ? watch.days : 0);
       const entries = await this.past.measurements(database, ids, since, typeOfField(watch.field));
-      return patients.map((patient) =>
-        readingAlertDates(rule, patient, entries.get(patient.enrolmentId) ?? [])
-      );
+      return patients.map((patient) => {
+        const target = targetFor(definition, patient.schedule, watch.field) ?? undefined;
+        const own = entries.get(patient.enrolmentId) ?? [];
+        return readingAlertDates({ ...rule, target }, patient, own);
+      });
     }
     if (watch.kind === 'no_reading') {
       const dates = await this.past.readingDates(

@@ -125,6 +125,23 @@ export class MeasurementsRepository {
     );
   }
 
+  /** The stretch, made long enough to hold `dates` more days with entries at each end. */
+  widened(db: Queryable, enrolmentId: string, stretch: Stretch, dates: number): Promise<Stretch> {
+    return db.one(
+      `with dates as not materialized (
+         select distinct date from measurements where enrolment_id = $1 and type = $2 and not is_deleted
+       )
+       select $2 as type,
+              least($3::date, (select min(date) from (
+                select date from dates where date < $3 order by date desc limit $5
+              ) earlier)) as first,
+              greatest($4::date, (select max(date) from (
+                select date from dates where date > $4 order by date limit $5
+              ) later)) as last`,
+      [enrolmentId, stretch.type, stretch.first, stretch.last, dates]
+    );
+  }
+
   async within(db: Queryable, enrolmentId: string, stretches: Stretch[]): Promise<Revision[]> {
     if (stretches.length === 0) return [];
     return db.rows(

@@ -102,7 +102,7 @@ export class MeasurementsService {
 
     const inDoubt = await this.alerts.markCorrected(tx, space, settlement.corrections);
     const toJudge = [...settlement.toJudge, ...inDoubt.filter(({ isDeleted }) => !isDeleted)];
-    await this.alerts.judge(context, toJudge);
+    await this.alerts.judge(context, { ...settlement, toJudge });
   }
 
   private async settlementOf(

@@ -8,19 +8,24 @@ import { isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
 import { outOfRangeBreach } from '@mendalong/shared/rules/builtInLimits';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
-import { timeMeasured } from '@mendalong/shared/rules/measurementLimits';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
+import { isPartOfRunningTotal } from '@mendalong/shared/rules/readings';
+import { needsRun } from '@mendalong/shared/rules/runs';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { CausedBreach } from '#features/monitoring/alerting.repository';
 import { AlertingService } from '#features/monitoring/alerting.service';
-import { ReadingBreachesRepository } from '#features/monitoring/readingBreaches.repository';
+import {
+  ReadingBreachesRepository,
+  type ChangedTotal,
+} from '#features/monitoring/readingBreaches.repository';
+import { withReadingAsCause } from '#features/monitoring/readingCause';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import type { SyncContext } from '#features/spaces/syncedRecords';
 import { MeasurementsRepository, type Stretch } from './measurements.repository';
+import type { Settlement } from './settle';
 
 /** What measurements mean for alerts. The caller holds the enrolment's lock. */
 @Injectable()
@@ -34,29 +39,31 @@ export class ReadingAlertsService {
   ) {}
 
   /** Judges entries that are new or edited, or that now count differently, once they are stored. */
-  async judge({ tx, user, space }: SyncContext, changed: Revision[]): Promise<void> {
-    if (changed.length === 0) return;
-    const rules = rulesForPatient(await this.versions.get(tx, space.versionId), space);
-    const stretches = stretchesAround(changed, rules);
-    const around = await this.measurements.within(tx, space.enrolmentId, stretches);
+  async judge({ tx, user, space }: SyncContext, settlement: Settlement): Promise<void> {
+    const { toJudge, former } = settlement;
+    if (toJudge.length === 0 && former.length === 0) return;
+    const pathway = await this.versions.get(tx, space.versionId);
+    const rules = rulesForPatient(pathway, space);
 
+    const totals = changedTotals(settlement, rules, space.today);
+    if (
+      totals.length > 0 &&
+      (await this.breaches.markTotalsChanged(tx, space.enrolmentId, totals))
+    ) {
+      await this.live.refreshStaff(tx, space.providerId);
+    }
+
+    const around = await this.entriesAround(tx, space, [...toJudge, ...former], rules);
     const breaches = readingBreaches(rules, {
-      entries: standingRevisions([...around, ...changed]),
-      changedIds: new Set(changed.map(({ id }) => id)),
+      entries: standingRevisions([...around, ...toJudge]),
+      changedIds: new Set(toJudge.map(({ id }) => id)),
+      former,
       today: space.today,
     });
-    await this.raiseOnce(
+    await this.alerting.raiseOnce(
       tx,
-      space,
-      breaches.map(({ entry, baseline, ...breach }) => ({
-        ...breach,
-        entryId: entry.id,
-        baselineEntryId: baseline?.id,
-        pressure: entry.value2 === null ? null : { systolic: entry.value, diastolic: entry.value2 },
-        occurredAt: new Date(timeMeasured(entry)).toISOString(),
-        enteredBy: user.id,
-        enteredAt: laterOf(entry.changedAt, (baseline ?? entry).changedAt),
-      }))
+      space.enrolmentId,
+      breaches.map((breach) => ({ ...withReadingAsCause(breach, pathway), enteredBy: user.id }))
     );
   }
 
@@ -80,50 +87,70 @@ export class ReadingAlertsService {
       enteredBy: user.id,
       enteredAt: report.changedAt,
     }));
-    return this.raiseOnce(tx, space, breaches);
+    return this.alerting.raiseOnce(tx, space.enrolmentId, breaches);
   }
 
-  private async raiseOnce(tx: Queryable, space: Space, breaches: CausedBreach[]): Promise<void> {
-    if (breaches.length === 0) return;
-    const entryIds = breaches.map(({ entryId }) => entryId);
-    const known = await this.breaches.known(tx, space.enrolmentId, entryIds);
-    const unknown = breaches.filter(
-      (breach) =>
-        !known.some(
-          ({ ruleId, entryId }) => ruleId === breach.rule.id && entryId === breach.entryId
-        )
-    );
-    await this.alerting.raiseEach(tx, space.enrolmentId, unknown);
+  /** The other entries that the rules need: the rest of a total or of a run, and both ends of a rise. */
+  private async entriesAround(
+    tx: Queryable,
+    { enrolmentId }: Space,
+    changed: SavedMeasurement[],
+    rules: AlertRule[]
+  ): Promise<Revision[]> {
+    const stretches: Stretch[] = [];
+    for (const span of spansOf(changed)) {
+      const { type } = span;
+      const watching = rulesOn(type, rules);
+      const reaches = watching.flatMap((rule) => daysLookedAround(rule, type) ?? []);
+      if (reaches.length === 0) continue;
+      const days = Math.max(...reaches);
+
+      // A run has no limit in days. Each of its readings may be a rise, with a baseline of its own.
+      const others = Math.max(...watching.map(({ inARow = 1 }) => inARow - 1));
+      const affected = { ...span, last: addDays(span.last, days) };
+      const judged =
+        others > 0 ? await this.measurements.widened(tx, enrolmentId, affected, others) : affected;
+      stretches.push({ ...judged, first: addDays(judged.first, -days) });
+    }
+    return this.measurements.within(tx, enrolmentId, stretches);
   }
 }
 
-/** The other entries that the rules need: the rest of a day's total, and both ends of a rise. */
-function stretchesAround(changed: SavedMeasurement[], rules: AlertRule[]): Stretch[] {
-  const stretches = new Map<MeasurementType, Stretch>();
-  const oldestFirst = changed.toSorted((first, second) => first.date.localeCompare(second.date));
+/** From the first to the last of the entries of each type. */
+function spansOf(entries: SavedMeasurement[]): Stretch[] {
+  const spans = new Map<MeasurementType, Stretch>();
+  const oldestFirst = entries.toSorted((first, second) => first.date.localeCompare(second.date));
   for (const { type, date } of oldestFirst) {
-    const reaches = rules.flatMap((rule) => daysLookedAround(rule, type) ?? []);
-    if (reaches.length === 0) continue;
-    const days = Math.max(...reaches);
-    const first = stretches.get(type)?.first ?? addDays(date, -days);
-    stretches.set(type, { type, first, last: addDays(date, days) });
+    spans.set(type, { type, first: spans.get(type)?.first ?? date, last: date });
   }
-  return [...stretches.values()];
+  return [...spans.values()];
 }
 
-/** Null where the rule needs no other entry of this type. */
-function daysLookedAround({ watch }: AlertRule, type: MeasurementType): number | null {
-  if (!('field' in watch) || typeOfField(watch.field) !== type) return null;
+function rulesOn(type: MeasurementType, rules: AlertRule[]): AlertRule[] {
+  return rules.filter(({ watch }) => 'field' in watch && typeOfField(watch.field) === type);
+}
+
+/** Null where the rule needs no other entry. */
+function daysLookedAround(rule: AlertRule, type: MeasurementType): number | null {
   // A sleep may be replaced by one that counts on the date before or after its own.
   const margin = type === 'sleep' ? 1 : 0;
-  if (watch.kind === 'rise') return watch.days + margin;
-  return isVitalSign(type) ? null : margin;
+  if (rule.watch.kind === 'rise') return rule.watch.days + margin;
+  return isVitalSign(type) && !needsRun(rule) ? null : margin;
+}
+
+/** The watched running totals that a correction has changed, or an entry after their day was over. */
+function changedTotals(
+  { altered, former, corrections }: Settlement,
+  rules: AlertRule[],
+  today: string
+): ChangedTotal[] {
+  const correctedIds = new Set(corrections.map(({ id }) => id));
+  return [...altered, ...former]
+    .filter((entry) => isPartOfRunningTotal(entry) && rulesOn(entry.type, rules).length > 0)
+    .map(({ id, type, date }) => ({ type, date, isCorrected: correctedIds.has(id) }))
+    .filter(({ date, isCorrected }) => isCorrected || date < today);
 }
 
 function earlierOf(first: string, second: string): string {
   return Date.parse(first) < Date.parse(second) ? first : second;
-}
-
-function laterOf(first: string, second: string): string {
-  return Date.parse(first) > Date.parse(second) ? first : second;
 }

@@ -21,6 +21,10 @@ export interface Settlement {
   corrections: Revision[];
   /** New and changed entries, and one entry from each other day whose total changed. */
   toJudge: Revision[];
+  /** The entries that are new, or whose reading is not what it was. */
+  altered: Revision[];
+  /** Those of them that were stored already, as they were. */
+  former: Revision[];
   /** The stored form of each changed entry that has left its day's total for another day. */
   elsewhere: Revision[];
 }
@@ -31,6 +35,7 @@ export function settle(stored: SignedRevision[], arrivals: SignedRevision[]): Se
   const before = new Map(stored.map((entry) => [entry.id, entry]));
   const changes = standing.filter((entry) => entry !== before.get(entry.id));
   const news = changes.filter((change) => isNews(change, before.get(change.id)));
+  const altered = changes.filter((change) => differs(change, before.get(change.id)));
   const earlierFormsOf = (entries: Revision[]): Revision[] =>
     entries.flatMap(({ id }) => before.get(id) ?? []);
 
@@ -55,6 +60,8 @@ export function settle(stored: SignedRevision[], arrivals: SignedRevision[]): Se
     })),
     corrections: news.filter((change) => before.has(change.id) && isByPerson(change)),
     toJudge: [...countedNews, ...[...otherDays].flatMap((day) => oneOfEachDay.get(day) ?? [])],
+    altered,
+    former: earlierFormsOf(altered).filter(isLive),
     elsewhere: earlierFormsOf(changes).filter(
       (entry) => !isVitalSign(entry.type) && !arrivalDays.has(dayOf(entry))
     ),
@@ -95,6 +102,10 @@ function isNews(change: Revision, before: Revision | undefined): boolean {
   if (isOnePerDay(change.type) && !isByPerson(change)) return true;
   // The built-in limits ignore a pulse from a health store, but not the same one from a device.
   if (change.source === 'device' && before?.source === 'health_store') return true;
+  return differs(change, before);
+}
+
+function differs(change: Revision, before: Revision | undefined): boolean {
   return !before || before.isDeleted !== change.isDeleted || !isSameReading(before, change);
 }
 

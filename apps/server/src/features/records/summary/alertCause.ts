@@ -8,6 +8,7 @@ import {
   describeAlert,
   describeBreach,
   describeBreachTime,
+  describeEntryChange,
   describeThreshold,
 } from '@mendalong/shared/text/alertWords';
 import { body, caption, type Paragraph } from '../paper/styles';
@@ -35,7 +36,8 @@ function breachLine(alert: Alert, breach: AlertBreach, wording: Wording): string
   const parts = [`${words.value}: ${describeBreach(rule, breach, wording)}`];
   if (needsThresholdOnEachBreach(alert)) parts.push(describeThreshold(rule, breach, wording));
   parts.push(describeBreachTime(rule, breach, wording));
-  if (breach.entryChange) parts.push(words.entryChange[breach.entryChange]);
+  const change = describeEntryChange(rule, breach, wording);
+  if (change) parts.push(change);
   return parts.join(' · ');
 }
 

@@ -23,7 +23,7 @@ export class AdviceRepository {
 
   /**
    * The latest answers and the latest reading that staff have seen. A carer gets only their own.
-   * Alerts about adherence or a missing reading are left out, because nobody reported those.
+   * Alerts about what did not happen are left out, because nobody reported those.
    */
   seenReports(
     db: Queryable,
@@ -42,7 +42,7 @@ export class AdviceRepository {
        left join users staff on staff.id = breach.seen_by
        where alert.enrolment_id = $1 and alert.state <> 'open' and breach.seen_at > $2
          and ($3::uuid is null or breach.entered_by = $3)
-         and alert.rule #>> '{watch,kind}' not in ('adherence', 'no_reading')
+         and alert.rule #>> '{watch,kind}' not in ('adherence', 'no_reading', 'task', 'unanswered')
        order by kind, breach.occurred_at desc, breach.seen_at`,
       [enrolmentId, seenSince, carerId]
     );

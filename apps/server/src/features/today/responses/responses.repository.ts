@@ -20,6 +20,15 @@ interface ResponseRow extends Omit<AssessmentResponse, keyof Assessment> {
   assessmentId: string;
 }
 
+export interface MadeResponse extends Pick<
+  ResponseRecord,
+  'versionId' | 'assessmentId' | 'answers'
+> {
+  id: string;
+  submittedAt: string;
+  submittedBy: string | null;
+}
+
 interface NewResponse extends ResponseRecord {
   score: number | null;
   closesTurn: boolean;
@@ -47,6 +56,28 @@ export class ResponsesRepository {
       fieldsIn(assessmentResponseSchema, { ...itemOf(assessments, row.assessmentId), ...row })
     );
     return toPage(responses, offset);
+  }
+
+  /** Oldest first: an assessment's responses at an instant, and up to `reach` on each side of it. */
+  around(
+    db: Queryable,
+    enrolmentId: string,
+    { assessmentId, at, reach }: { assessmentId: string; at: string; reach: number }
+  ): Promise<MadeResponse[]> {
+    return db.rows(
+      `with responses as not materialized (
+         select id, version_id as "versionId", assessment_id as "assessmentId", answers,
+                submitted_at as "submittedAt", submitted_by as "submittedBy"
+         from assessment_responses where enrolment_id = $1 and assessment_id = $2
+       )
+       (select * from responses where "submittedAt" < $3 order by "submittedAt" desc, id desc limit $4)
+       union all
+       (select * from responses where "submittedAt" = $3)
+       union all
+       (select * from responses where "submittedAt" > $3 order by "submittedAt", id limit $4)
+       order by "submittedAt", id`,
+      [enrolmentId, assessmentId, at, reach]
+    );
   }
 
   async insert(tx: Queryable, record: NewResponse, userId: string): Promise<void> {

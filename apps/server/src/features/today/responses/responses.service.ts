@@ -1,23 +1,18 @@
-import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import { answerProblem } from '@mendalong/shared/rules/answers';
-import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
-import { rulesJudging } from '@mendalong/shared/rules/rescoring';
-import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
 import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { stageDayOn, type Schedule } from '@mendalong/shared/rules/stages';
-import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import type { Reason } from '#errors/refusal';
-import { AlertingService } from '#features/monitoring/alerting.service';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { ResponseAlertsService } from './responseAlerts.service';
 import { answersIncomplete, assessmentNotInPlan } from './responses.reasons';
 import { ResponsesRepository } from './responses.repository';
 
@@ -25,7 +20,7 @@ import { ResponsesRepository } from './responses.repository';
 export class ResponsesService {
   constructor(
     private readonly database: Database,
-    private readonly alerting: AlertingService,
+    private readonly alerts: ResponseAlertsService,
     private readonly live: LiveService,
     private readonly responses: ResponsesRepository,
     private readonly spaces: SpacesService,
@@ -66,32 +61,8 @@ export class ResponsesService {
     const score = scoreOf(assessment, record.answers);
     const closesTurn = hasTurnCome(space.schedule, assessment, dueDate);
     await this.responses.insert(tx, { ...record, dueDate, score, closesTurn }, user.id);
-    const alertRules = await this.rulesFor(context, assessment, version);
-    const answered = { ...assessment, assessmentId: assessment.id };
-    await this.alerting.raise(
-      tx,
-      space.enrolmentId,
-      responseBreaches(rulesForPatient({ alertRules }, space), answered, record.answers),
-      {
-        entryId: record.clientId,
-        occurredAt: record.changedAt,
-        enteredBy: user.id,
-      }
-    );
+    await this.alerts.judge(context, record);
     return null;
-  }
-
-  /** An offline phone may have asked an earlier version's questions. */
-  private async rulesFor(
-    { tx, space }: SyncContext,
-    assessment: Assessment,
-    { versionId, alertRules: rules }: PathwayVersion
-  ): Promise<AlertRule[]> {
-    if (versionId === space.versionId) return rules;
-
-    const { assessments, alertRules } = await this.versions.get(tx, space.versionId);
-    const latest = assessments.find(({ id }) => id === assessment.id);
-    return rulesJudging({ ...assessment, rules }, latest && { ...latest, rules: alertRules });
   }
 }
 

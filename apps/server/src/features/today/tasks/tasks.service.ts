@@ -15,6 +15,7 @@ import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import type { Reason } from '#errors/refusal';
 import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
+import { MissedTasksService } from '#features/monitoring/lapses/missedTasks.service';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { PlanningService } from '#features/planning/planning.service';
@@ -32,6 +33,7 @@ export class TasksService {
     private readonly database: Database,
     private readonly adherence: AdherenceService,
     private readonly live: LiveService,
+    private readonly missedTasks: MissedTasksService,
     private readonly notes: TaskNotesService,
     private readonly planning: PlanningService,
     private readonly readingTasks: ReadingTasksService,
@@ -57,6 +59,10 @@ export class TasksService {
       await this.planning.refit(tx, space);
     }
     await this.adherence.recalculate(tx, space, pathway, space.plannedThrough);
+    await this.missedTasks.judgeChanges(tx, space, pathway, {
+      records: records.filter((record) => record.kind === 'task'),
+      userId: user.id,
+    });
     await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
     return refused;
   }

@@ -13,7 +13,8 @@ const ALERTS_OF_ENROLMENT = `
          (select note from alert_events where alert_id = alert.id and kind = 'resolved') as note,
          (select json_agg(json_build_object(
             'id', id, 'value', value, 'valueLabel', value_label, 'pressure', pressure,
-            'threshold', breach.rule -> 'threshold', 'occurredAt', occurred_at,
+            'threshold', breach.rule -> 'threshold', 'target', breach.rule -> 'target',
+            'occurredAt', occurred_at,
             'entryChange', entry_change, 'date', (
               select date from measurements
               where enrolment_id = $1 and id = breach.entry_id

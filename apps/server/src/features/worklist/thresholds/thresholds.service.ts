@@ -3,7 +3,7 @@ import type { PatientRule, SetThresholdRequest } from '@mendalong/shared/contrac
 import { breakingChoices, nearestComparison } from '@mendalong/shared/rules/alertingChoices';
 import { hasChoices } from '@mendalong/shared/rules/choices';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
-import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
+import { subjectOf, watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import {
   rulesInForce,
   withOwnThreshold,
@@ -20,7 +20,7 @@ import { VersionsRepository } from '#features/pathways/versions.repository';
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
 
-type Subject = Pick<PatientRule, 'subject' | 'assessmentTitle' | 'stageName'>;
+type Place = Pick<PatientRule, 'assessmentTitle' | 'stageName'>;
 
 @Injectable()
 export class ThresholdsService {
@@ -81,7 +81,8 @@ function describeRule(pathway: PathwayVersion, rule: AlertRule, own?: OwnThresho
   const { question } = watchedBy(pathway, rule.watch);
   return {
     rule,
-    ...subjectOf(rule.watch, pathway),
+    subject: subjectOf(pathway, rule.watch),
+    ...placeOf(rule.watch, pathway),
     question: question ?? null,
     ownThreshold: typeof own === 'number' ? own : null,
     ownOptionIds: typeof own === 'object' ? own.optionIds : null,
@@ -89,11 +90,10 @@ function describeRule(pathway: PathwayVersion, rule: AlertRule, own?: OwnThresho
   };
 }
 
-function subjectOf(watch: Watch, pathway: PathwayVersion): Subject {
+function placeOf(watch: Watch, pathway: PathwayVersion): Place {
   const { assessment, question } = watchedBy(pathway, watch);
-  if (!assessment) return { subject: null, assessmentTitle: null, stageName: null };
+  if (!assessment) return { assessmentTitle: null, stageName: null };
   return {
-    subject: question?.text ?? assessment.title,
     assessmentTitle: question ? assessment.title : null,
     stageName: pathway.stages.find(({ id }) => id === assessment.stageId)?.name ?? null,
   };

@@ -7,6 +7,7 @@ import {
   describeAlert,
   describeBreach,
   describeBreachTime,
+  describeEntryChange,
   describeThreshold,
 } from '@mendalong/shared/text/alertWords';
 import { useState, type ReactElement } from 'react';
@@ -64,15 +65,7 @@ export function AlertBreaches({ alert }: Props): ReactElement {
               </Text>
             )}
           </View>
-          {breach.entryChange !== null && (
-            <Wrap>
-              <Badge
-                tone="warning"
-                icon="create-outline"
-                label={t(`alerts.entryChange.${breach.entryChange}`)}
-              />
-            </Wrap>
-          )}
+          <EntryChange label={describeEntryChange(rule, breach, reader)} />
         </Stack>
       ))}
       {breaches.length > shown && (
@@ -84,5 +77,14 @@ export function AlertBreaches({ alert }: Props): ReactElement {
         />
       )}
     </Stack>
+  );
+}
+
+function EntryChange({ label }: { label: string | null }): ReactElement | null {
+  if (label === null) return null;
+  return (
+    <Wrap>
+      <Badge tone="warning" icon="create-outline" label={label} />
+    </Wrap>
   );
 }

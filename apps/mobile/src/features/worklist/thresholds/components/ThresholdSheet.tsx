@@ -79,7 +79,10 @@ export function ThresholdSheet({
 
 export function thresholdLabel(kind: Watch['kind'], unit: Unit | null, t: TFunction): string {
   if (unit) return t('thresholds.labelWithUnit', { unit: t(`readings.unit.${unit}`) });
-  if (kind === 'no_reading') return t('thresholds.labelWithUnit', { unit: t('thresholds.days') });
+  if (kind === 'no_reading' || kind === 'unanswered') {
+    return t('thresholds.labelWithUnit', { unit: t('thresholds.days') });
+  }
+  if (kind === 'task') return t('thresholds.labelWithUnit', { unit: t('thresholds.inARow') });
   if (kind === 'adherence') return t('thresholds.labelWithUnit', { unit: '%' });
   return t('thresholds.label');
 }

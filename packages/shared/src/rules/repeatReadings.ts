@@ -1,0 +1,28 @@
+import type { AlertRule } from '../contracts/alertRules';
+import type { SavedMeasurement } from '../contracts/measurements';
+import { HOUR_MS } from './calendar';
+import { timeMeasured } from './measurementLimits';
+import { breaksRule, watchedReadings } from './readingBreaches';
+import { watchesDayTotal } from './readings';
+import { needsRun, openRunIn } from './runs';
+
+/** After this, measuring again would no longer be a check on the same reading. */
+const ASKED_FOR_MS = 12 * HOUR_MS;
+
+/**
+ * The readings that the patient is asked to take again: each is the latest of its kind, and breaks a
+ * rule that needs more in a row. A day's total cannot be measured again.
+ */
+export function readingsToRepeat(
+  rules: AlertRule[],
+  entries: SavedMeasurement[],
+  nowMs: number
+): SavedMeasurement[] {
+  const latest = rules
+    .filter((rule) => needsRun(rule) && !watchesDayTotal(rule.watch))
+    .flatMap((rule) => {
+      const run = openRunIn(watchedReadings(rule, entries), (each) => breaksRule(rule, each));
+      return run.length < (rule.inARow ?? 1) ? run.slice(-1).map(({ entry }) => entry) : [];
+    });
+  return [...new Set(latest)].filter((entry) => nowMs - timeMeasured(entry) < ASKED_FOR_MS);
+}
