@@ -44,6 +44,7 @@ export { readingTask } from './text/readingTask';
 export { records } from './text/records';
 export { rehearsal } from './text/rehearsal';
 export { reminders } from './text/reminders';
+export { ruleForm } from './text/ruleForm';
 export { seenReports } from './text/seenReports';
 export { signIn } from './text/signIn';
 export { spaces } from './text/spaces';

@@ -2,13 +2,12 @@ import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import { withBuiltInLimits } from '@mendalong/shared/rules/builtInLimits';
 import { correctedTime } from '@mendalong/shared/rules/clockSkew';
 import { foreseeAdvice, type OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
-import { asRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
-import { withArrivals } from '@mendalong/shared/rules/withArrivals';
 import { calendarDateOf } from '#localization/localDates.ts';
 import { progressQuery } from '#services/api/progress.ts';
 import { todayQuery } from '#services/api/today.ts';
 import { keptData } from './cache';
 import type { Stores } from './createStores';
+import { heldMeasurements } from './heldMeasurements';
 import type { OutboxEntry } from './outboxEntry';
 import { ownRecords } from './useOwnRecords';
 
@@ -33,14 +32,21 @@ export function withWarnings(
   });
 
   const progress = keptData(stores.cache, progressQuery(enrolmentId));
+  const today = keptData(stores.cache, todayQuery(enrolmentId));
+  const todayAskedAt = stores.cache.getState().copies[todayQuery(enrolmentId).url]?.askedAt ?? 0;
   const adviceByClientId = foreseeAdvice(
     added.map(({ record }) => byServerClock(record)),
     {
-      rules: keptData(stores.cache, todayQuery(enrolmentId))?.rules ?? withBuiltInLimits([]),
+      rules: today?.rules ?? withBuiltInLimits([]),
       answered,
-      measurements: withArrivals<Revision>(
-        asRevisions(progress?.recent ?? [], progress?.deleted),
-        ownRecords(earlier, 'measurement', enrolmentId, 0).map(byServerClock)
+      responses: {
+        runs: today?.responseRuns,
+        since: ownRecords(earlier, 'response', enrolmentId, todayAskedAt),
+      },
+      measurements: heldMeasurements(
+        progress,
+        ownRecords(earlier, 'measurement', enrolmentId, 0),
+        skewMs
       ),
       charts: progress?.readings ?? {},
       today: calendarDateOf(new Date(now())),

@@ -89,3 +89,9 @@ describe('a built-in limit', () => {
     expect(isHighAlert({ type: 'glucose', value: 40, start: '2027-03-08T12:00:00Z' })).toBe(true);
   });
 });
+
+it('lets a high rule of "at least" stand in for the built-in upper limit', () => {
+  expect(isHighAlert({ type: 'heart_rate', value: 135 }, [pulseRule('gte', 140, 'high')])).toBe(
+    false
+  );
+});

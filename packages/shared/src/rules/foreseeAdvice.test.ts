@@ -41,7 +41,7 @@ it('counts a rise from a held reading', () => {
 });
 
 it('counts a rise from a day that only the charts hold', () => {
-  const charts = { weight: [{ date: '2027-03-05', days: 1, low: 70 }] };
+  const charts = { weight: [{ date: '2027-03-05', days: 1, low: 70, high: 70 }] };
 
   expect(adviceOn(weight(73), { rules: [gainRule], charts })).toMatchObject([{ value: 3 }]);
 });
@@ -118,4 +118,31 @@ it('advises on a scale’s reading under the id that the health store gave it fi
   expect(adviceOn(reading, { rules: [heavyRule], measurements })).toMatchObject([
     { entryId: 'first' },
   ]);
+});
+
+it('counts a fall from a day that only the charts hold', () => {
+  const lossRule = { ...gainRule, watch: { ...gainRule.watch, direction: 'down' } };
+  const charts = { weight: [{ date: '2027-03-05', days: 1, low: 70, high: 71 }] };
+
+  expect(adviceOn(weight(68), { rules: [lossRule], charts })).toMatchObject([{ value: 3 }]);
+});
+
+it.each([
+  ['holds advice back on a first bad answer', 0, [], 0],
+  ['advises on one that follows the server’s run', 1, [], 1],
+  ['advises on one that follows a bad answer on this phone', 0, [9], 1],
+  ['holds it back once a good answer on this phone has ended the run', 1, [2], 0],
+])('%s, where a rule needs two in a row', (_idea, run, levels, count) => {
+  const watch = { kind: 'answer', assessmentId: 'check', questionId: 'pain' };
+  const rules = [{ ...gainRule, id: 'sore', watch, threshold: 7, inARow: 2 }];
+  const answered = { assessmentId: 'check', questions: [{ id: 'pain', type: 'scale' }], rules };
+  const response = (pain) => ({
+    kind: 'response',
+    clientId: 'new',
+    assessmentId: 'check',
+    answers: { pain },
+  });
+  const responses = { runs: { sore: run }, since: levels.map(response) };
+
+  expect(adviceOn(response(8), { answered, responses })).toHaveLength(count);
 });

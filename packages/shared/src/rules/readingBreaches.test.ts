@@ -113,3 +113,10 @@ describe('a day’s total', () => {
     ).toBe(7);
   });
 });
+
+it('Weight loss rule: counts a fall from the highest weight within its days', () => {
+  const loss = { ...weightGain, watch: { ...weightGain.watch, direction: 'down' } };
+  const weights = [entry('weight', 70, '01T07:00'), entry('weight', 71, '02T07:00')];
+
+  expect(breachingValues(loss, ...weights, entry('weight', 68.5, '03T07:00'))).toEqual([2.5]);
+});

@@ -1,6 +1,7 @@
 import type { AlertRule } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
 import { HOUR_MS } from './calendar';
+import type { Revision } from './measurementChanges';
 import { timeMeasured } from './measurementLimits';
 import { breaksRule, watchedReadings } from './readingBreaches';
 import { watchesDayTotal } from './readings';
@@ -15,9 +16,10 @@ const ASKED_FOR_MS = 12 * HOUR_MS;
  */
 export function readingsToRepeat(
   rules: AlertRule[],
-  entries: SavedMeasurement[],
+  revisions: Revision[],
   nowMs: number
 ): SavedMeasurement[] {
+  const entries = revisions.filter(({ isDeleted }) => !isDeleted);
   const latest = rules
     .filter((rule) => needsRun(rule) && !watchesDayTotal(rule.watch))
     .flatMap((rule) => {

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { describeBreach } from './alertWords';
 import { describeRule } from './ruleWords';
 
 const formats = {
@@ -22,6 +23,10 @@ it.each([
   ['Weight is above 2 kg', 'en', { kind: 'reading', field: 'weight' }],
   ['Weight rises by more than 2 kg within 1 day', 'en', rise],
   ['Weight: nothing logged for 2 days', 'en', noReading],
+  ['Weight falls by more than 2 kg within 1 day', 'en', { ...rise, direction: 'down' }],
+  ['Weight is more than 2 kg below “Pain”', 'en', { ...rise, kind: 'target', direction: 'down' }],
+  ['“Pain” skipped or missed more than 2 times in a row', 'en', { kind: 'task' }],
+  ['“Pain” unanswered for more than 2 days', 'en', { kind: 'unanswered' }],
   ['La adherencia es mayor que 2%', 'es', { kind: 'adherence' }],
   ['El peso sube más de 2 kg en 1 día', 'es', rise],
   ['Peso: sin registros durante 2 días', 'es', noReading],
@@ -45,4 +50,18 @@ it('says so when a rule adds up the points of choices', () => {
   const written = sentence('en', { kind: 'answer' }, { choices: [] });
 
   expect(written).toBe('The sum of the points for “Pain” is above 2');
+});
+
+it('says how many breaches in a row a rule needs', () => {
+  const written = sentence('en', { kind: 'reading', field: 'weight' }, { inARow: 3 });
+
+  expect(written).toBe('Weight is above 2 kg, 3 times in a row');
+});
+
+it('gives a distance with its reading and the target of that time', () => {
+  const rule = { watch: { kind: 'target', field: 'weight', direction: 'down' } };
+
+  const written = describeBreach(rule, { value: 2, target: 70 }, { language: 'en', ...formats });
+
+  expect(written).toBe('68 kg, 2 kg below the target of 70 kg');
 });

@@ -166,8 +166,9 @@ export function describeTopic({ rule: { watch }, subject }: NamedRule, reader: R
 export function describeComparison(rule: AlertRule, reader: Reader): string {
   const amount = describeAmount(rule.watch, rule.threshold, reader);
   if (rule.watch.kind === 'no_reading') return amount;
-  if (['target', 'task', 'unanswered'].includes(rule.watch.kind))
+  if (['target', 'task', 'unanswered'].includes(rule.watch.kind)) {
     return describeExtent(rule, reader);
+  }
   return `${ruleWords[reader.language].operator[rule.operator]} ${amount}`;
 }
 

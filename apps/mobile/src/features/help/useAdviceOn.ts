@@ -5,6 +5,7 @@ import type { Stores } from '#store/createStores.ts';
 import { useOutbox, useSpace } from '#store/hooks.ts';
 import { useKeptData } from '#store/useServerData.ts';
 import { adviceOnEntries, type ShownAdvice } from './shownAdvice';
+import { isToBeRepeated } from './useReadingsToRepeat';
 
 /** For a screen that shows the result of entries that were just made. */
 export function useAdviceOn(clientIds: string[]): ShownAdvice[] {
@@ -16,8 +17,13 @@ export function useAdviceOn(clientIds: string[]): ShownAdvice[] {
   return adviceOnEntries(served, clientIds, { entries, isStalled });
 }
 
-/** Whether a new entry has advice to show. Advice with no text is shown only when offline. */
-export function hasAdviceAtOnce({ connection, outbox }: Stores, clientId: string): boolean {
+/**
+ * Whether a new entry has advice to show, or is to be measured again. Advice with no text is shown
+ * only when offline.
+ */
+export function hasAdviceAtOnce(stores: Stores, clientId: string): boolean {
+  if (isToBeRepeated(stores, clientId)) return true;
+  const { connection, outbox } = stores;
   const entry = outbox.getState().entries.find(({ record }) => record.clientId === clientId);
   if (!entry?.warning) return false;
   return entry.warning.advice.some(hasAdvice) || connection.getState().isOffline;

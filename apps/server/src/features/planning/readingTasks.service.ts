@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import type { Enrolment } from '#features/enrolments/enrolment';
 import { AdherenceService } from '#features/monitoring/adherence/adherence.service';
+import { MissedTasksService } from '#features/monitoring/lapses/missedTasks.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { TaskToIssue } from './issuedWork.repository';
 import { ReadingTasksRepository, type PatientDay } from './readingTasks.repository';
@@ -12,6 +13,7 @@ import { ReadingTasksRepository, type PatientDay } from './readingTasks.reposito
 export class ReadingTasksService {
   constructor(
     private readonly adherence: AdherenceService,
+    private readonly missedTasks: MissedTasksService,
     private readonly readingTasks: ReadingTasksRepository,
     private readonly versions: VersionsRepository
   ) {}
@@ -23,6 +25,7 @@ export class ReadingTasksService {
     if ((await this.pairAfresh(tx, days, today)).length === 0) return;
     const pathway = await this.versions.get(tx, versionId);
     await this.adherence.recalculate(tx, enrolment, pathway, plannedThrough);
+    await this.missedTasks.markOvertaken(tx, enrolmentId, pathway);
   }
 
   /** A reading may have been made before its task was issued. Returns the enrolments that changed. */

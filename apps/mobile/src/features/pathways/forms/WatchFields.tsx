@@ -1,5 +1,5 @@
 import { readingFieldSchema } from '@mendalong/shared/contracts/alertRules';
-import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import type { PathwayDefinition, TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import { useEffect, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,10 @@ export function WatchFields({ definition }: { definition: PathwayDefinition }): 
   const watch = useWatch({ control, name: 'watch' });
   const { kind, assessmentId, questionId } = watch;
   const dueTasks = taskTemplates.filter(({ frequency }) => frequency !== 'as_needed');
-  const { taskTiming } = usePathwayWording();
+  const { days } = usePathwayWording();
+  // The steps of a taper share a title.
+  const nameOf = ({ title, dayFrom, dayTo }: TaskTemplate): string =>
+    `${title} · ${days(dayFrom, dayTo)}`;
   const questions = assessments.find(({ id }) => id === assessmentId)?.questions ?? [];
   const question = questions.find(({ id }) => id === questionId);
 
@@ -45,8 +48,7 @@ export function WatchFields({ definition }: { definition: PathwayDefinition }): 
           hint={dueTasks.length === 0 ? t('ruleForm.needsTask') : undefined}
           options={dueTasks.map((task) => ({
             value: task.id,
-            label: task.title,
-            caption: taskTiming(task),
+            label: nameOf(task),
           }))}
         />
       )}

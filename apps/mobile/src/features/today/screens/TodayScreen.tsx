@@ -4,7 +4,9 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Pending } from '#components/ui/Pending.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { GetHelpCard } from '#features/help/components/GetHelpCard.tsx';
+import { MeasureAgainCards } from '#features/help/components/MeasureAgain.tsx';
 import { TodayAdvice } from '#features/help/components/TodayAdvice.tsx';
+import { useReadingsToRepeat } from '#features/help/useReadingsToRepeat.ts';
 import { useTodayAdvice } from '#features/help/useTodayAdvice.ts';
 import { NewContent } from '#features/library/components/NewContent.tsx';
 import { LateRemindersNotice } from '#features/notifications/reminders/components/LateRemindersNotice.tsx';
@@ -41,8 +43,11 @@ export function TodayScreen(): ReactElement {
   const hasImportedWarning = useOutOfRangeImport() !== undefined;
   const isReadingWaiting = useIsAnyWaiting();
   const changes = useUnconfirmedChanges();
+  const toRepeat = useReadingsToRepeat(advised.flatMap(({ advice }) => advice));
   const needsAttention =
-    advised.length > 0 || changes.length > 0 || hasImportedWarning || isReadingWaiting;
+    [advised, changes, toRepeat].some((list) => list.length > 0) ||
+    hasImportedWarning ||
+    isReadingWaiting;
 
   if (latest?.archivesAt) {
     return (
@@ -62,6 +67,7 @@ export function TodayScreen(): ReactElement {
       <TodayAdvice advised={advised} />
       <ImportedWarnings />
       <WaitingNotices />
+      <MeasureAgainCards readings={toRepeat} />
       <LateRemindersNotice canDismiss />
       <CareTeamChanges changes={changes} />
       {day && latest ? (

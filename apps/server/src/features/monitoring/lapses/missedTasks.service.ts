@@ -1,6 +1,7 @@
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { TaskRecord } from '@mendalong/shared/contracts/tasks';
 import { addDays } from '@mendalong/shared/rules/calendar';
+import { nightBefore } from '@mendalong/shared/rules/lastNight';
 import { alertingTaskRuns } from '@mendalong/shared/rules/missedTasks';
 import { subjectOf } from '@mendalong/shared/rules/pathwayParts';
 import { Injectable } from '@nestjs/common';
@@ -12,9 +13,6 @@ import { zoneNamed } from '#services/zones';
 import { AlertingService } from '../alerting.service';
 import { watchedUnder } from '../watchers';
 import { MissedTasksRepository, type StoredTurn, type TaskCheck } from './missedTasks.repository';
-
-const EVENING_BEGINS = '17:00';
-const NIGHT_ENDS = '04:00';
 
 interface CheckedPatient extends Enrolment, TaskCheck {
   /** Whoever skipped the task, if that is why it is judged. */
@@ -31,7 +29,18 @@ export class MissedTasksService {
     private readonly tasks: MissedTasksRepository
   ) {}
 
-  /** A late tick marks the breaches that counted its task, and closes nothing. */
+  /** A late tick or reading marks the breaches that counted its task, and closes nothing. */
+  async markOvertaken(
+    tx: Queryable,
+    enrolmentId: string,
+    pathway: PathwayDefinition
+  ): Promise<void> {
+    if (watchesTasks(pathway) && (await this.tasks.markOvertaken(tx, enrolmentId))) {
+      await this.live.refreshStaffOf(tx, enrolmentId);
+    }
+  }
+
+  /** After one patient's ticks, skips and undos are stored. */
   async judgeChanges(
     tx: Queryable,
     patient: Enrolment,
@@ -45,9 +54,7 @@ export class MissedTasksService {
     );
     if (watched.length === 0) return;
 
-    if (await this.tasks.markOvertaken(tx, patient.enrolmentId)) {
-      await this.live.refreshStaffOf(tx, patient.enrolmentId);
-    }
+    await this.markOvertaken(tx, patient.enrolmentId, pathway);
     const undone = watched.filter(({ state }) => state !== 'done');
     const [since] = undone.map(({ dueDate }) => dueDate).sort();
     if (since) await this.judge(tx, [{ ...patient, since, enteredBy: userId }], pathway);
@@ -60,16 +67,17 @@ export class MissedTasksService {
     pathway: PathwayDefinition
   ): Promise<void> {
     const [first] = patients;
-    if (!first || !pathway.alertRules.some(({ watch }) => watch.kind === 'task')) return;
+    if (!first || !watchesTasks(pathway)) return;
 
-    const { today } = first;
+    const { today, schedule, timeZone } = first;
     const now = this.clock.now();
-    const night = lastNightOf(first);
+    const night = nightBefore(today, schedule, zoneNamed(timeZone));
+    const nightEndsAt = new Date(night.until);
     const canStillBeTicked = ({ state, dueAt }: StoredTurn): boolean =>
       state === 'missed' &&
-      now < night.endsAt &&
+      now < nightEndsAt &&
       dueAt !== null &&
-      new Date(dueAt) >= night.beginsAt;
+      Date.parse(dueAt) >= Date.parse(night.from);
     const isUndone = (turn: StoredTurn): boolean =>
       ['skipped', 'missed'].includes(turn.state) && !canStillBeTicked(turn);
 
@@ -99,7 +107,7 @@ export class MissedTasksService {
         await this.alerting.raiseEach(tx, enrolmentId, breaches);
       }
     }
-    await this.tasks.addRechecks(tx, [...waitingIds], night.date, night.endsAt);
+    await this.tasks.addRechecks(tx, [...waitingIds], addDays(today, -1), nightEndsAt);
   }
 
   /** The patients whose last evening can no longer be ticked. Their enrolments are now locked. */
@@ -108,16 +116,6 @@ export class MissedTasksService {
   }
 }
 
-function lastNightOf({ today, timeZone }: Enrolment): {
-  date: string;
-  beginsAt: Date;
-  endsAt: Date;
-} {
-  const zone = zoneNamed(timeZone);
-  const date = addDays(today, -1);
-  return {
-    date,
-    beginsAt: new Date(zone.instantAt(date, EVENING_BEGINS)),
-    endsAt: new Date(zone.instantAt(today, NIGHT_ENDS)),
-  };
+function watchesTasks({ alertRules }: PathwayDefinition): boolean {
+  return alertRules.some(({ watch }) => watch.kind === 'task');
 }

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { rehearse } from '#dev/people/pathwayAuthor';
 import { log } from '#dev/people/readings';
 import { openClinic } from '#dev/testing/clinic';
-import { addAuthor } from '#dev/testing/publishing';
+import { addAuthor, oneTaskPathway, pumps } from '#dev/testing/publishing';
 import { noWeightRule, pathwayWatching, weightGainRule } from '#dev/testing/readingRules';
 import { serverForTests } from '#dev/testing/serverForTests';
 import {
@@ -122,4 +123,44 @@ it('refuses a rule that could not be published', async () => {
   });
 
   expect(reply.status).toBe(400);
+});
+
+it('counts a run from the response that would have opened its alert', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  for (const level of [8, 2, 8, 9]) {
+    await patient.answer('Pain check', pain(level));
+    await server.advance({ days: 1 });
+  }
+
+  expect((await rehearse(await addAuthor(clinic), { ...painRule, inARow: 2 })).alerts).toBe(1);
+});
+
+it('measures past readings from the target that the draft asks for', async () => {
+  const clinic = await openClinic(server);
+  await log(await clinic.patient(), { type: 'weight', value: 67 });
+  const author = await addAuthor(clinic);
+  await author.edit({
+    targets: [{ id: randomUUID(), label: 'Dry weight', field: 'weight', defaultValue: 70 }],
+  });
+  const watch = { kind: 'target', field: 'weight', direction: 'down' };
+
+  expect((await rehearse(author, { watch, operator: 'gte', threshold: 2 })).alerts).toBe(1);
+});
+
+it.each([
+  ['a missed task', { kind: 'task', templateId: pumps.id }],
+  ['an unanswered assessment', { kind: 'unanswered', assessmentId: painCheck.id }],
+])('counts %s on its third and sixth days', async (_idea, watch) => {
+  const clinic = await openClinic(server, { pathway: oneTaskPathway });
+  await clinic.patient();
+  await server.advance({ days: 7 });
+
+  const rehearsal = await rehearse(await addAuthor(clinic), {
+    watch,
+    operator: 'gte',
+    threshold: 3,
+  });
+
+  expect(rehearsal.alerts).toBe(2);
 });

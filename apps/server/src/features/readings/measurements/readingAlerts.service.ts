@@ -53,7 +53,13 @@ export class ReadingAlertsService {
       await this.live.refreshStaff(tx, space.providerId);
     }
 
-    const around = await this.entriesAround(tx, space, [...toJudge, ...former], rules);
+    // Each phone works out for itself whether a reading has still to be repeated.
+    const changed = [...toJudge, ...former];
+    if (changed.some(({ type }) => rulesOn(type, rules).some(needsRun))) {
+      await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
+    }
+
+    const around = await this.entriesAround(tx, space, changed, rules);
     const breaches = readingBreaches(rules, {
       entries: standingRevisions([...around, ...toJudge]),
       changedIds: new Set(toJudge.map(({ id }) => id)),

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Advice } from '#features/help/components/Advice.tsx';
+import { MeasureAgain } from '#features/help/components/MeasureAgain.tsx';
+import { isUrgent } from '#features/help/shownAdvice.ts';
 import { useAdviceOn } from '#features/help/useAdviceOn.ts';
+import { useReadingsToRepeat } from '#features/help/useReadingsToRepeat.ts';
 import { useUnsentEntry } from '#store/hooks.ts';
 
 interface Props {
@@ -18,11 +21,14 @@ interface Props {
 export function ReadingAdvice({ clientIds, onDone, children }: Props): ReactElement {
   const { t } = useTranslation();
   const advice = useAdviceOn(clientIds);
+  const toRepeat = useReadingsToRepeat(advice);
   const unsent = useUnsentEntry(...clientIds);
   const hasAdvice = advice.length > 0;
   return (
     <>
       <Advice advice={advice} />
+      {!advice.some(isUrgent) &&
+        toRepeat.map((reading) => <MeasureAgain key={reading.id} reading={reading} />)}
       {children}
       {hasAdvice && !unsent && <Notice tone="success" message={t('entry.reportSent')} />}
       {unsent?.answer?.status === 'refused' && (
