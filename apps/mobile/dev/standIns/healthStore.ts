@@ -16,6 +16,8 @@ export class StandInHealthStore implements HealthStore {
   state: Availability = 'available';
   /** What the user allows, at the prompt or later in Settings. */
   allowed: HealthStoreType[] = [...HEALTH_STORE_TYPES];
+  /** What an earlier release of the app did not ask for. */
+  notYetAsked: HealthStoreType[] = [];
   hasOpenedSettings = false;
   private readonly walks: { time: number; steps: number }[] = [];
   private readonly sleeps: Period[] = [];
@@ -38,11 +40,12 @@ export class StandInHealthStore implements HealthStore {
   }
 
   askAccess(): Promise<void> {
+    this.notYetAsked = [];
     return Promise.resolve();
   }
 
   readableTypes(): Promise<HealthStoreType[]> {
-    return Promise.resolve(this.allowed);
+    return Promise.resolve(this.allowed.filter((type) => !this.notYetAsked.includes(type)));
   }
 
   stepsDuring(period: Period): Promise<number> {

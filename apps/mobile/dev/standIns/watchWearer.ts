@@ -12,6 +12,8 @@ export function watchWearersHealthStore(now: number): StandInHealthStore {
     const midnight = firstMidnight + day * DAY_MS;
     store.sleep(midnight - (50 + (day % 4) * 15) * MINUTE_MS, midnight + 6.25 * HOUR_MS);
     store.walk(Math.min(now, midnight + 11 * HOUR_MS), 1400 + day * 135 + (day % 3) * 212);
+    store.measure('oxygen', midnight + 3 * HOUR_MS, 87 + (day % 5));
+    store.measure('oxygen', midnight + 7 * HOUR_MS, 96 + (day % 3));
   }
   for (let time = firstMidnight; time < now; time += 5 * MINUTE_MS) {
     store.measure('heart_rate', time, Math.round(74 + 13 * Math.sin(time / (3.7 * HOUR_MS))));

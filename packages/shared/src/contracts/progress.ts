@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { readingFieldSchema } from './alertRules';
 import { dateSchema, idSchema } from './fields';
-import { historyEntrySchema } from './measurements';
+import { historyEntrySchema, measurementTypeSchema } from './measurements';
 
 /** Charts have one point a day for this many days back, which is as far as a rule looks for a rise. */
 export const DAILY_POINT_DAYS = 90;
@@ -41,6 +41,16 @@ const scoreLineSchema = z.object({
 });
 export type ScoreLine = z.infer<typeof scoreLineSchema>;
 
+const patientTargetSchema = z.object({
+  label: z.string(),
+  field: readingFieldSchema,
+  /** In the stored unit. */
+  value: z.number(),
+  /** The date from which it has had this value. Null if the pathway has always had it. */
+  since: dateSchema.nullable(),
+});
+export type PatientTarget = z.infer<typeof patientTargetSchema>;
+
 export const progressSchema = z.object({
   today: dateSchema,
   /** The percentage of each day's tasks that were done. */
@@ -49,12 +59,16 @@ export const progressSchema = z.object({
   scores: z.array(scoreLineSchema),
   /** The lines from before a change of scoring. */
   earlierScores: z.array(scoreLineSchema).default([]),
-  /** In the stored units. Steps and sleep have one value a day: its total. */
+  /** In the stored units. Steps, sleep and fluids have one value a day: its total. */
   readings: z.partialRecord(readingFieldSchema, pointsSchema),
   /** Newest first. A phone with no signal shows and edits these. */
   recent: z.array(historyEntrySchema),
   /** The latest deletions, so that a phone can tell which of its imports will change nothing. */
   deleted: z.array(historyEntrySchema).optional(),
+  /** The kinds of reading that this patient's plan asks for or watches. */
+  typesInUse: z.array(measurementTypeSchema).default([]),
+  /** Only those that have a value. */
+  targets: z.array(patientTargetSchema).default([]),
 });
 export type Progress = z.infer<typeof progressSchema>;
 export type Scores = Pick<Progress, 'scores' | 'earlierScores'>;

@@ -236,6 +236,10 @@ export function isOnePerDay(type: MeasurementType): boolean {
   return kindOf(type).counted === 'latest_of_day';
 }
 
+export function isAddedUp(type: MeasurementType): boolean {
+  return kindOf(type).counted === 'added_up';
+}
+
 export function fieldsOfType(type: MeasurementType): ReadingField[] {
   return kindOf(type).fields.map(({ field }) => field);
 }

@@ -16,6 +16,9 @@ describe('units', () => {
     ['157,3', 'lb', 157.3],
     ['5,6', 'mmol/L', 5.6],
     ['6,000', 'steps', 6000],
+    ['37,5', '°C', 37.5],
+    ['1,200', 'mL', 1200],
+    ['-5', 'degrees', -5],
   ])('Decimal commas: shows "%s" %s again as %d', (typed, unit, shown) => {
     expect(toShown(readAmount(typed, unit).value, unit)).toBe(shown);
   });
@@ -24,6 +27,15 @@ describe('units', () => {
 describe('a unit with an offset', () => {
   it('stores 100.4 °F as 38 °C', () => {
     expect(readAmount('100.4', '°F')).toEqual({ value: 38 });
+  });
+
+  it.each([
+    ['100.4', false],
+    ['100.5', true],
+  ])('Fahrenheit is stored as Celsius: %s °F is above 38 °C: %s', (typed, isAbove) => {
+    const { value } = readAmount(typed, '°F');
+
+    expect(isBreachedBy({ operator: 'gt', threshold: 38 }, value)).toBe(isAbove);
   });
 
   it('shows 38 °C as 100.4 °F', () => {

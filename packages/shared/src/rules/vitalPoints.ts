@@ -6,7 +6,7 @@ import { combine, hasMean, pointCovering, weightOf, withSummary, type Summary } 
 import type { Reading } from './readings';
 
 /** What a worn sensor measures all day. */
-export const SENSOR_TYPES: MeasurementType[] = ['heart_rate', 'glucose'];
+export const SENSOR_TYPES: MeasurementType[] = ['heart_rate', 'glucose', 'temperature', 'oxygen'];
 
 /** A day's latest readings, oldest first, as its point counted them and as they are now. */
 interface RevisedDay {

@@ -5,7 +5,7 @@ export const healthStore = translated({
     name: { appleHealth: 'Apple Health', healthConnect: 'Health Connect' },
     notConnected: 'Not connected',
     offer:
-      'Send your care team the steps, sleep, heart rate, blood pressure, weight and glucose in {{store}}, with no typing. Only the days of your care are read.',
+      'Send your care team the steps, sleep, heart rate, blood pressure, weight, glucose, temperature and oxygen in {{store}}, with no typing. Only the days of your care are read.',
     ownPhoneOnly: 'Connect only if this is your own phone.',
     connect: 'Connect to {{store}}',
     checkedAt: 'Last checked {{time}}',
@@ -15,6 +15,7 @@ export const healthStore = translated({
     noneFound: 'None found',
     deleted: 'Deleted',
     notAllowed: 'Not allowed',
+    allowMore: 'Allow more kinds of reading',
     missing: 'Is something missing?',
     eachKind: 'Each kind of reading has to be allowed by itself.',
     denied: 'Mendalong is not allowed to read from {{store}}.',
@@ -37,7 +38,7 @@ export const healthStore = translated({
     name: { appleHealth: 'Salud de Apple', healthConnect: 'Health Connect' },
     notConnected: 'Sin conectar',
     offer:
-      'Envíe a su equipo los pasos, el sueño, el pulso, la presión arterial, el peso y la glucosa de {{store}}, sin escribir nada. Solo se leen los días de su atención.',
+      'Envíe a su equipo los pasos, el sueño, el pulso, la presión arterial, el peso, la glucosa, la temperatura y el oxígeno de {{store}}, sin escribir nada. Solo se leen los días de su atención.',
     ownPhoneOnly: 'Conecte solo si este teléfono es suyo.',
     connect: 'Conectar con {{store}}',
     checkedAt: 'Última consulta: {{time}}',
@@ -47,6 +48,7 @@ export const healthStore = translated({
     noneFound: 'Sin datos',
     deleted: 'Eliminado',
     notAllowed: 'Sin permiso',
+    allowMore: 'Permitir más tipos de medición',
     missing: '¿Falta algo?',
     eachKind: 'Cada tipo de medición necesita su propio permiso.',
     denied: 'Mendalong no tiene permiso para leer datos de {{store}}.',

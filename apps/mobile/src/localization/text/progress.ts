@@ -25,6 +25,9 @@ export const progress = translated({
     spread_other:
       'The line is the average of each {{count}} days. Small dots are the lowest and highest.',
     noMean: 'There is no average, because some days may hold only a sensor’s lowest and highest.',
+    target: 'Target',
+    since: '{{label}}, since {{date}}',
+    noneYet: 'Nothing logged yet',
     noneInRange: 'Nothing in these days',
     emptyTitle: 'No entries yet.',
     emptyBody: 'Charts appear here as tasks are done and steps, sleep or readings are logged.',
@@ -55,6 +58,9 @@ export const progress = translated({
       'La línea es el promedio de cada {{count}} días. Los puntos pequeños son el mínimo y el máximo.',
     noMean:
       'No hay promedio, porque algunos días pueden tener solo el mínimo y el máximo de un sensor.',
+    target: 'Meta',
+    since: '{{label}}, desde el {{date}}',
+    noneYet: 'Aún sin registros',
     noneInRange: 'Nada en estos días',
     emptyTitle: 'Aún no hay registros.',
     emptyBody: 'Las gráficas aparecen al hacer tareas y al anotar pasos, sueño o mediciones.',

@@ -68,7 +68,14 @@ async function newsOfType(
   const fromDate = bounds.reduce((latest, date) => (date > latest ? date : latest), firstDate);
   if (fromDate > today) return [];
 
-  const entries = await readEntries(store, type, { enrolmentId, fromDate, now, known });
+  const canReadSleep = search.types.includes('sleep');
+  const entries = await readEntries(store, type, {
+    enrolmentId,
+    fromDate,
+    now,
+    known,
+    canReadSleep,
+  });
   const knownById = new Map(known.map((entry) => [entry.id, entry]));
   return lastOfEachId(entries)
     .filter((entry) => measurementFault(entry) === null || isOutOfRange(entry))

@@ -25,7 +25,7 @@ it('asks only to read', async () => {
   await store.askAccess();
 
   const [permissions] = library.requestPermission.mock.lastCall;
-  expect(permissions.map(({ accessType }) => accessType)).toEqual(Array(6).fill('read'));
+  expect(permissions.map(({ accessType }) => accessType)).toEqual(Array(8).fill('read'));
 });
 
 it('lists only the types that were granted', async () => {
@@ -70,6 +70,8 @@ it.each([
     { systolic: { inMillimetersOfMercury: 128 }, diastolic: { inMillimetersOfMercury: 82 } },
     { value: 128, value2: 82 },
   ],
+  ['temperature', { temperature: { inCelsius: 37, inFahrenheit: 98.6 } }, { value: 37 }],
+  ['oxygen', { percentage: 97 }, { value: 97 }],
 ])('reads %s in the stored unit', async (type, record, sample) => {
   library.readRecords.mockResolvedValue({ records: [{ time, ...record }] });
 
@@ -99,4 +101,15 @@ describe('a sleep session', () => {
   it('counts whole when it has no stages', async () => {
     expect(await hoursAsleep([])).toEqual([4]);
   });
+});
+
+it.each([
+  ['on the wrist', { measurementLocation: 9 }],
+  ['by a ring', { measurementLocation: 0, metadata: { device: { type: 4 } } }],
+])('leaves out a temperature that was taken %s', async (_where, origin) => {
+  library.readRecords.mockResolvedValue({
+    records: [{ time, temperature: { inCelsius: 33.8 }, ...origin }],
+  });
+
+  expect(await samplesOf('temperature')).toEqual([]);
 });

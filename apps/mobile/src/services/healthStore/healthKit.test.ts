@@ -37,7 +37,7 @@ it('asks only to read, and for no correlation', async () => {
   await store.askAccess();
 
   expect(library.requestAuthorization).toHaveBeenCalledWith({
-    toRead: Array(7).fill(expect.stringMatching(/^HK(Quantity|Category)/)),
+    toRead: Array(9).fill(expect.stringMatching(/^HK(Quantity|Category)/)),
   });
 });
 
@@ -69,6 +69,7 @@ it.each([
   ['heart_rate', 'count/min'],
   ['weight', 'kg'],
   ['glucose', 'mg/dL'],
+  ['temperature', 'degC'],
 ])('asks for %s in %s', async (type, unit) => {
   holdPages();
 
@@ -99,4 +100,22 @@ it('pairs each top number with the bottom number of the same moment', async () =
     { value: 122, value2: 80 },
     { value: 168, value2: 101 },
   ]);
+});
+
+it('Oxygen of 97% arrives as 0.97: reads it as 97', async () => {
+  holdPages({ samples: [{ startDate: at(12), quantity: 0.97 }] });
+
+  expect(await samplesOf('oxygen')).toMatchObject([{ value: 97 }]);
+});
+
+it('leaves out a temperature that was taken on a finger', async () => {
+  const taken = (quantity, location) => ({
+    startDate: at(12),
+    quantity,
+    metadata: { HKBodyTemperatureSensorLocation: location },
+  });
+  const { finger, mouth } = library.BodyTemperatureSensorLocation;
+  holdPages({ samples: [taken(33.8, finger), taken(37.2, mouth)] });
+
+  expect(await samplesOf('temperature')).toMatchObject([{ value: 37.2 }]);
 });

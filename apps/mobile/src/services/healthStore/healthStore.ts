@@ -6,6 +6,8 @@ export const HEALTH_STORE_TYPES = [
   'blood_pressure',
   'weight',
   'glucose',
+  'temperature',
+  'oxygen',
 ] as const;
 export type HealthStoreType = (typeof HEALTH_STORE_TYPES)[number];
 export type SampledType = Exclude<HealthStoreType, 'steps' | 'sleep'>;
@@ -40,7 +42,10 @@ export interface HealthStore {
   stepsDuring(period: Period): Promise<number>;
   /** As each source recorded them, so they may overlap. Time awake in bed is left out. */
   timesAsleep(period: Period): Promise<Period[]>;
-  /** A page at a time, in no set order: a watch can leave more samples than memory holds. */
+  /**
+   * A page at a time, in no set order: a watch can leave more samples than memory holds. Oxygen is a
+   * whole percentage. The temperature of the skin, which is degrees below the body's, is left out.
+   */
   readSamples(
     type: SampledType,
     period: Period,

@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 import {
   aggregateRecord,
+  DeviceType,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
@@ -9,6 +10,7 @@ import {
   requestPermission,
   SdkAvailabilityStatus,
   SleepStageType,
+  TemperatureMeasurementLocation,
   type ReadRecordsOptions,
   type RecordResult,
   type RecordType,
@@ -30,17 +32,31 @@ const RECORD_TYPES = {
   blood_pressure: 'BloodPressure',
   weight: 'Weight',
   glucose: 'BloodGlucose',
+  temperature: 'BodyTemperature',
+  oxygen: 'OxygenSaturation',
 } as const;
 
 /** The library's constants leave this stage out. */
 const AWAKE_IN_BED = 7;
 const NOT_ASLEEP: number[] = [SleepStageType.AWAKE, SleepStageType.OUT_OF_BED, AWAKE_IN_BED];
 
+/** The library's constants leave these two out as well. */
+const WRIST = 9;
+const WATCH = 1;
+const ON_THE_SKIN: number[] = [
+  TemperatureMeasurementLocation.FINGER,
+  TemperatureMeasurementLocation.TOE,
+  WRIST,
+];
+const WORN_DEVICES: number[] = [WATCH, DeviceType.TYPE_RING, DeviceType.TYPE_FITNESS_BAND];
+
 type VitalRecord =
   | RecordResult<'HeartRate'>
   | RecordResult<'BloodPressure'>
   | RecordResult<'Weight'>
-  | RecordResult<'BloodGlucose'>;
+  | RecordResult<'BloodGlucose'>
+  | RecordResult<'BodyTemperature'>
+  | RecordResult<'OxygenSaturation'>;
 
 export const nativeHealthStore: HealthStore = {
   name: 'healthConnect',
@@ -85,6 +101,10 @@ export const nativeHealthStore: HealthStore = {
         return readPages(RECORD_TYPES.weight, period, take);
       case 'glucose':
         return readPages(RECORD_TYPES.glucose, period, take);
+      case 'temperature':
+        return readPages(RECORD_TYPES.temperature, period, take);
+      case 'oxygen':
+        return readPages(RECORD_TYPES.oxygen, period, take);
     }
   },
 
@@ -142,8 +162,19 @@ function samplesIn(record: VitalRecord): Sample[] {
   }
   if ('weight' in record) return [sampleAt(record.time, record.weight.inKilograms)];
   if ('level' in record) return [sampleAt(record.time, record.level.inMilligramsPerDeciliter)];
+  if ('percentage' in record) return [sampleAt(record.time, Math.round(record.percentage))];
+  if ('temperature' in record) {
+    return isOfSkin(record) ? [] : [sampleAt(record.time, record.temperature.inCelsius)];
+  }
   const { time, systolic, diastolic } = record;
   return [sampleAt(time, systolic.inMillimetersOfMercury, diastolic.inMillimetersOfMercury)];
+}
+
+function isOfSkin({ measurementLocation, metadata }: RecordResult<'BodyTemperature'>): boolean {
+  return (
+    ON_THE_SKIN.some((location) => location === measurementLocation) ||
+    WORN_DEVICES.some((device) => device === metadata?.device?.type)
+  );
 }
 
 function sampleAt(instant: string, value: number, value2: number | null = null): Sample {

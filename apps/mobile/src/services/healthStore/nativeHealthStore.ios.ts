@@ -1,5 +1,6 @@
 import {
   AuthorizationRequestStatus,
+  BodyTemperatureSensorLocation,
   CategoryValueSleepAnalysis,
   getRequestStatusForAuthorization,
   isHealthDataAvailableAsync,
@@ -9,6 +10,7 @@ import {
   queryStatisticsForQuantity,
   requestAuthorization,
   type FilterForSamples,
+  type QuantitySample,
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 import { HEALTH_STORE_TYPES, type HealthStore, type Period, type Sample } from './healthStore';
@@ -26,12 +28,22 @@ const IDENTIFIERS = {
   ],
   weight: ['HKQuantityTypeIdentifierBodyMass'],
   glucose: ['HKQuantityTypeIdentifierBloodGlucose'],
+  temperature: ['HKQuantityTypeIdentifierBodyTemperature'],
+  oxygen: ['HKQuantityTypeIdentifierOxygenSaturation'],
 } as const;
 
 /** With no unit, HealthKit answers in whichever the user prefers. */
-const UNITS = { heart_rate: 'count/min', weight: 'kg', glucose: 'mg/dL' } as const;
+const UNITS = {
+  heart_rate: 'count/min',
+  weight: 'kg',
+  glucose: 'mg/dL',
+  temperature: 'degC',
+  oxygen: '%',
+} as const;
 
 const NOT_ASLEEP = [CategoryValueSleepAnalysis.inBed, CategoryValueSleepAnalysis.awake];
+
+const ON_THE_SKIN = [BodyTemperatureSensorLocation.finger, BodyTemperatureSensorLocation.toe];
 
 export const nativeHealthStore: HealthStore = {
   name: 'appleHealth',
@@ -85,11 +97,14 @@ export const nativeHealthStore: HealthStore = {
     // Deleted samples count towards a page, so one that has only those is not the last.
     while (page.samples.length + page.deletedSamples.length > 0) {
       onPage(
-        page.samples.map(({ startDate, quantity }) => ({
-          time: startDate.getTime(),
-          value: quantity,
-          value2: null,
-        }))
+        page.samples
+          .filter((sample) => !isOfSkin(sample))
+          .map(({ startDate, quantity }) => ({
+            time: startDate.getTime(),
+            // HealthKit's percentages run from 0 to 1.
+            value: type === 'oxygen' ? Math.round(quantity * 100) : quantity,
+            value2: null,
+          }))
       );
       page = await queryQuantitySamplesWithAnchor(identifier, { ...query, anchor: page.newAnchor });
     }
@@ -97,6 +112,10 @@ export const nativeHealthStore: HealthStore = {
 
   openSettings: () => Linking.openSettings(),
 };
+
+function isOfSkin({ metadata }: QuantitySample): boolean {
+  return ON_THE_SKIN.some((location) => location === metadata?.HKBodyTemperatureSensorLocation);
+}
 
 /** Without the strict start, a walk across midnight would count on both days. */
 function startingIn({ start, end }: Period): FilterForSamples {

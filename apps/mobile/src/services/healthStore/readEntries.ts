@@ -25,6 +25,7 @@ interface Reach {
   now: number;
   /** What earlier imports found of this type. */
   known: Measurement[];
+  canReadSleep: boolean;
 }
 
 /** What the store holds of one type, as entries. They have not been checked against the limits. */
@@ -58,13 +59,9 @@ async function readSteps(
   return entries;
 }
 
-async function readSleeps(
-  store: HealthStore,
-  { enrolmentId, fromDate, now, known }: Reach
-): Promise<Measurement[]> {
-  // The sleep that ends on the first day began on the day before.
-  const period = { start: startOfDay(addDays(fromDate, -1)).getTime(), end: now };
-  return sleepsFrom(await store.timesAsleep(period))
+async function readSleeps(store: HealthStore, reach: Reach): Promise<Measurement[]> {
+  const { enrolmentId, fromDate, now, known } = reach;
+  return sleepsFrom(await timesAsleep(store, reach))
     .filter((sleep) => sleep.end <= now && !mayGoOn(sleep, now))
     .map((sleep): Measurement => ({
       ...IMPORTED,
@@ -81,11 +78,22 @@ async function readSleeps(
     .filter(({ date }) => date >= fromDate);
 }
 
+function timesAsleep(store: HealthStore, { fromDate, now }: Reach): Promise<Period[]> {
+  // The sleep that ends on the first day began on the day before.
+  return store.timesAsleep({ start: startOfDay(addDays(fromDate, -1)).getTime(), end: now });
+}
+
 async function readVitalSigns(
   store: HealthStore,
   type: SampledType,
-  { enrolmentId, fromDate, now, known }: Reach
+  reach: Reach
 ): Promise<Measurement[]> {
+  const { enrolmentId, fromDate, now, known, canReadSleep } = reach;
+  // A watch reads low on an arm that is slept on, and limits on oxygen are meant for someone awake.
+  const leftOut = type === 'oxygen' && canReadSleep ? await timesAsleep(store, reach) : [];
+  const isWanted = ({ time, value }: Sample): boolean =>
+    // Zero is how some sources write that nothing was measured.
+    value > 0 && !leftOut.some(({ start, end }) => start <= time && time < end);
   // One entry a day is revised by each import, so that opening the app adds no row.
   const leftoversIdAt = (time: number): string =>
     contentId(enrolmentId, type, calendarDateOf(new Date(time)));
@@ -102,8 +110,7 @@ async function readVitalSigns(
     }
   }
   await store.readSamples(type, { start: startOfDay(fromDate).getTime(), end: now }, (samples) => {
-    // Zero is how some sources write that nothing was measured.
-    for (const sample of samples.filter(({ value }) => value > 0)) {
+    for (const sample of samples.filter(isWanted)) {
       if (isOutOfRange({ type, ...sample })) outOfRange.add(sample);
       else sift(sample);
     }

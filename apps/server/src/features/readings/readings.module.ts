@@ -14,6 +14,7 @@ import { ReadingAlertsService } from './measurements/readingAlerts.service';
 import { ProgressController } from './progress/progress.controller';
 import { ProgressRepository } from './progress/progress.repository';
 import { ProgressService } from './progress/progress.service';
+import { TargetsRepository } from './progress/targets.repository';
 
 @Module({
   imports: [MonitoringModule, NotificationsModule, PathwaysModule, PlanningModule, SpacesModule],
@@ -24,6 +25,7 @@ import { ProgressService } from './progress/progress.service';
     MeasurementsRepository,
     MeasurementsService,
     ProgressRepository,
+    TargetsRepository,
     ProgressService,
     ReadingAlertsService,
   ],

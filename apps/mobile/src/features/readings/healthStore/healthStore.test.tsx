@@ -142,3 +142,14 @@ it('says when Health Connect has to be installed', async () => {
 
   expect(await screen.findByText('Open Google Play')).toBeOnTheScreen();
 });
+
+it('asks a patient who connected with an earlier release to allow the newer kinds', async () => {
+  await connectBeforeLaunch();
+  health.notYetAsked = ['temperature', 'oxygen'];
+  health.measure('oxygen', secondsAgo(60), 97);
+  openDevices();
+
+  await press('Allow more kinds of reading');
+
+  await expectHistory(patient, [{ type: 'oxygen', value: 97 }]);
+});

@@ -5,6 +5,7 @@ import type {
 } from '@mendalong/shared/contracts/measurements';
 import type { Units } from '@mendalong/shared/contracts/profile';
 import { isOnePerDay, isReportable, mainFieldOf } from '@mendalong/shared/readings/catalogue';
+import { otherUnitThatFits } from '@mendalong/shared/readings/otherUnit';
 import { readAmount, toShown, toStored, unitOf, type Unit } from '@mendalong/shared/readings/units';
 import { HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import {
@@ -32,6 +33,13 @@ interface Refused {
   report?: Omit<OutOfRangeReport, 'id'>;
 }
 
+/** A number that is impossible in the user's unit, and possible in the other. */
+export interface UnitDoubt {
+  typed: string;
+  chosen: Unit;
+  meant: Unit;
+}
+
 type ReadEntry = { measurement: Measurement } | Refused;
 
 const BY_HAND = {
@@ -50,6 +58,18 @@ export function readEntry(type: MeasurementType, values: EntryValues, context: C
     field: type === 'sleep' ? 'wakeTime' : `measuredAt.${type}`,
     problem: 'measuredInFuture',
   };
+}
+
+export function unitDoubtOf(
+  type: MeasurementType,
+  values: EntryValues,
+  units: Units
+): UnitDoubt | null {
+  const field = mainFieldOf(type);
+  const typed = values[field]?.trim() ?? '';
+  const chosen = unitOf(field, units);
+  const meant = otherUnitThatFits(typed, field, chosen);
+  return meant && { typed, chosen, meant };
 }
 
 function readSleep(

@@ -3,6 +3,8 @@ import type {
   MeasurementType,
   OutOfRangeReport,
 } from '@mendalong/shared/contracts/measurements';
+import type { Units } from '@mendalong/shared/contracts/profile';
+import { mainFieldOf } from '@mendalong/shared/readings/catalogue';
 import { useState, type ReactElement } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -14,8 +16,9 @@ import { useAction, type Action } from '#store/useAction.ts';
 import { EarlyDateSheet } from './components/EarlyDateSheet';
 import { OutOfRangeSheet } from './components/OutOfRangeSheet';
 import { ReadingAdviceSheet, type AdvisedEntry } from './components/ReadingAdviceSheet';
+import { UnitSheet } from './components/UnitSheet';
 import { blankValues, formFieldsOf, valuesOf, type EntryValues } from './entryValues';
-import { readEntry } from './readEntry';
+import { readEntry, unitDoubtOf, type UnitDoubt } from './readEntry';
 import { useEntryWriter } from './useEntryWriter';
 
 export interface EntryFormOptions {
@@ -47,6 +50,7 @@ export function useEntryForm({ type, original, onFinished }: EntryFormOptions): 
   const [advised, setAdvised] = useState<AdvisedEntry>();
   const [report, setReport] = useState<OutOfRangeReport>();
   const [earlyEntry, setEarlyEntry] = useState<Measurement>();
+  const [doubt, setDoubt] = useState<UnitDoubt>();
   // A field that has not been edited updates when someone else changes the entry.
   const form = useForm({
     values: original ? valuesOf(original, amounts.number) : blankValues(),
@@ -55,10 +59,9 @@ export function useEntryForm({ type, original, onFinished }: EntryFormOptions): 
   const { isDirty } = form.formState;
   const clear = (): void => formFieldsOf(type).forEach((field) => form.resetField(field));
 
-  async function saveValues(values: EntryValues): Promise<void> {
+  async function saveValues(values: EntryValues, units: Units): Promise<void> {
     const id = original?.id ?? device.crypto.newId();
-    const read = readEntry(type, values, { id, units: user, nowMs: now(), original });
-    Keyboard.dismiss();
+    const read = readEntry(type, values, { id, units, nowMs: now(), original });
     if ('problem' in read) {
       form.setError(read.field, { message: read.problem });
       setReport(read.report && { ...read.report, id: device.crypto.newId() });
@@ -86,7 +89,16 @@ export function useEntryForm({ type, original, onFinished }: EntryFormOptions): 
 
   const save = useAction(() => {
     form.clearErrors();
-    return form.handleSubmit(saveValues)();
+    Keyboard.dismiss();
+    return form.handleSubmit(async (values) => {
+      const found = unitDoubtOf(type, values, user);
+      if (found) setDoubt(found);
+      else await saveValues(values, user);
+    })();
+  });
+  const saveAsMeant = useAction(async ({ meant }: UnitDoubt) => {
+    await saveValues(form.getValues(), { [`${mainFieldOf(type)}Unit`]: meant });
+    setDoubt(undefined);
   });
   const confirm = useAction(saveEntry);
   const closeAdvice = (): void => {
@@ -101,6 +113,15 @@ export function useEntryForm({ type, original, onFinished }: EntryFormOptions): 
         <OutOfRangeSheet report={report} onReported={clear} onClose={() => setReport(undefined)} />
       );
     }
+    if (doubt) {
+      return (
+        <UnitSheet
+          doubt={doubt}
+          save={{ ...saveAsMeant, run: () => saveAsMeant.run(doubt) }}
+          onClose={() => setDoubt(undefined)}
+        />
+      );
+    }
     if (!earlyEntry) return null;
     return (
       <EarlyDateSheet
@@ -111,6 +132,6 @@ export function useEntryForm({ type, original, onFinished }: EntryFormOptions): 
     );
   }
 
-  const isSaving = save.isBusy || confirm.isBusy;
+  const isSaving = save.isBusy || saveAsMeant.isBusy || confirm.isBusy;
   return { control: form.control, isDirty, isSaving, save, followUp: followUp() };
 }

@@ -1,6 +1,8 @@
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
-import type { Point, Progress } from '@mendalong/shared/contracts/progress';
-import { isVitalSign, mainFieldOf, READING_KINDS } from '@mendalong/shared/readings/catalogue';
+import type { PatientTarget, Point, Progress } from '@mendalong/shared/contracts/progress';
+import { isVitalSign, kindOf, mainFieldOf } from '@mendalong/shared/readings/catalogue';
+import { targetsOfType } from '@mendalong/shared/readings/chartTargets';
+import { inUseFirst } from '@mendalong/shared/readings/readingsInUse';
 import { toShown, unitOf } from '@mendalong/shared/readings/units';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import { isStillGrowing, reachesToday } from '@mendalong/shared/rules/points';
@@ -17,6 +19,9 @@ export interface Chart {
   icon: IconName;
   /** Set for a chart of readings, whose entries can be opened. */
   type?: MeasurementType;
+  /** The patient's plan asks for this kind of reading, or watches it. */
+  isInUse?: boolean;
+  targets?: PatientTarget[];
   /** Blood pressure has two. */
   lines: Point[][];
   /** The last point is today's count so far. */
@@ -28,9 +33,9 @@ export interface Chart {
   describe: (values: number[]) => string;
 }
 
-/** A chart for everything that has ever had a value. */
+/** A chart for everything that has ever had a value, and for each kind of reading in use. */
 export function useCharts(progress: Progress): Chart[] {
-  const { today, completion, scores, earlierScores, readings } = progress;
+  const { today, completion, scores, earlierScores, readings, typesInUse } = progress;
   const { t } = useTranslation();
   const format = useFormat();
   const amounts = useAmounts();
@@ -60,7 +65,8 @@ export function useCharts(progress: Progress): Chart[] {
     describe: ([score = 0]) => format.number(roundTo(score, 1)),
   }));
 
-  const readingCharts = READING_KINDS.map(({ type, icon, fields }): Chart => {
+  const readingCharts = inUseFirst(typesInUse).map((type): Chart => {
+    const { icon, fields } = kindOf(type);
     const mainField = mainFieldOf(type);
     const unit = amounts.unit(mainField);
     return {
@@ -69,6 +75,8 @@ export function useCharts(progress: Progress): Chart[] {
       unit: isVitalSign(type) ? unit : t('progress.eachDay', { unit }),
       icon,
       type,
+      isInUse: typesInUse.includes(type),
+      targets: targetsOfType(type, progress),
       lines: fields.map(({ field }) => readings[field] ?? []),
       isUnfinished: isStillGrowing(type, readings, today),
       axis: { includeZero: !isVitalSign(type) },
@@ -78,7 +86,11 @@ export function useCharts(progress: Progress): Chart[] {
     };
   });
 
-  return [completionChart, ...scoreCharts, ...readingCharts].filter(({ lines }) =>
-    lines.some((points) => points.length > 0)
+  return [completionChart, ...scoreCharts, ...readingCharts].filter(
+    (chart) => chart.isInUse || hasValues(chart)
   );
+}
+
+export function hasValues({ lines }: Chart): boolean {
+  return lines.some((points) => points.length > 0);
 }

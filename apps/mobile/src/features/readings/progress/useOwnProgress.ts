@@ -11,7 +11,15 @@ import { useKeptData, type ServerData } from '#store/useServerData.ts';
 import { useOwnChanges } from '../measurements/ownChanges';
 import { withOwnMeasurements, withOwnScores, withOwnTicks } from './withOwnEntries';
 
-const NOTHING_YET = { completion: [], scores: [], earlierScores: [], readings: {}, recent: [] };
+const NOTHING_YET = {
+  completion: [],
+  scores: [],
+  earlierScores: [],
+  readings: {},
+  recent: [],
+  typesInUse: [],
+  targets: [],
+};
 
 interface OwnProgress extends Pick<ServerData<Progress>, 'failure' | 'refresh'> {
   /** Until the server's copy is downloaded, only what was entered on this phone. */
@@ -46,6 +54,8 @@ export function useOwnProgress(): OwnProgress {
     completion: withOwnTicks(stored.completion, days, ticks),
     ...withOwnScores(stored, days, responses),
     ...measured,
+    typesInUse: stored.typesInUse,
+    targets: stored.targets,
   };
 
   const isDownloaded = data !== undefined;

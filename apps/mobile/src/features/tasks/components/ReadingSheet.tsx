@@ -7,6 +7,7 @@ import { Button } from '#components/ui/Button.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
+import { EntryFacts } from '#features/readings/measurements/components/EntryFacts.tsx';
 import { EntryFields } from '#features/readings/measurements/components/EntryFields.tsx';
 import { useEntryForm } from '#features/readings/measurements/useEntryForm.tsx';
 import { useFormat } from '#localization/useFormat.ts';
@@ -50,6 +51,7 @@ function ReadingForm({ task, type, onMore, onClose }: Props): ReactElement {
           message={t('readingTask.otherDate', { date: format.weekday(phoneDate) })}
         />
       )}
+      <EntryFacts type={type} />
       <EntryFields type={type} control={control} isOnTheSpot />
       <ActionButton label={t('entry.save')} action={save} />
       {onMore && (

@@ -24,6 +24,7 @@ import { Body, Controller, Get, Post, Put } from '@nestjs/common';
 import { ADMINS, Allow } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { BodyLimit } from '#http/bodies';
+import { isLimitUnknownToFirstApp, MayBeFirstApp } from '#http/firstApp';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { DraftsService } from './drafts.service';
@@ -74,8 +75,15 @@ export class DraftsController {
   @Get(':pathwayId/draft')
   @Allow(ADMINS)
   @Replies(draftSchema)
-  get(@CurrentUser() admin: SignedInUser, @IdParam('pathwayId') pathwayId: string): Promise<Draft> {
-    return this.drafts.get(admin, pathwayId);
+  async get(
+    @CurrentUser() admin: SignedInUser,
+    @IdParam('pathwayId') pathwayId: string,
+    @MayBeFirstApp() mayBeFirstApp: boolean
+  ): Promise<Draft> {
+    const draft = await this.drafts.get(admin, pathwayId);
+    if (!mayBeFirstApp) return draft;
+    const changes = draft.changes.filter(({ rule }) => !rule || !isLimitUnknownToFirstApp(rule));
+    return { ...draft, changes };
   }
 
   @Put(':pathwayId/draft')

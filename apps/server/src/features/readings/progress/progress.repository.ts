@@ -8,7 +8,8 @@ import {
   type Progress,
   type Scores,
 } from '@mendalong/shared/contracts/progress';
-import { isVitalSign } from '@mendalong/shared/readings/catalogue';
+import { isAddedUp, isVitalSign } from '@mendalong/shared/readings/catalogue';
+import { readingsInUse } from '@mendalong/shared/readings/readingsInUse';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { completionPoints, type CountedPeriod } from '@mendalong/shared/rules/completion';
 import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
@@ -19,10 +20,14 @@ import type { Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import { scoreLines, type Scoring, type VersionScores } from './scoreLines';
+import { TargetsRepository } from './targets.repository';
 
 const BEFORE_ANY_ENTRY = '1900-01-01';
 
-interface StoredProgress extends Omit<Progress, 'completion' | keyof Scores> {
+interface StoredProgress extends Omit<
+  Progress,
+  'completion' | 'typesInUse' | 'targets' | keyof Scores
+> {
   completion: CountedPeriod[];
   scores: VersionScores[];
 }
@@ -32,7 +37,10 @@ export class ProgressRepository {
   /** A scoring id is a hash of the questions, so it is worked out once. */
   private readonly scoringIds = new WeakMap<Assessment, string>();
 
-  constructor(private readonly versions: VersionsRepository) {}
+  constructor(
+    private readonly targets: TargetsRepository,
+    private readonly versions: VersionsRepository
+  ) {}
 
   of(db: Queryable, space: Space): Promise<Progress> {
     return this.groupedBefore(db, space, addDays(space.today, -DAILY_POINT_DAYS));
@@ -43,11 +51,8 @@ export class ProgressRepository {
     return this.groupedBefore(db, space, BEFORE_ANY_ENTRY);
   }
 
-  private async groupedBefore(
-    db: Queryable,
-    { enrolmentId, today, timeZone }: Space,
-    date: string
-  ): Promise<Progress> {
+  private async groupedBefore(db: Queryable, space: Space, date: string): Promise<Progress> {
+    const { enrolmentId, today, timeZone } = space;
     const stored = await db.one<StoredProgress>(
       `with entries (kind, name, date, at, changed_at, value, other, samples, mean, is_uncounted) as (
          -- For tasks, "value" counts those done, "other" those still due, and "samples" all of them.
@@ -126,11 +131,19 @@ export class ProgressRepository {
               (select coalesce(json_object_agg(name, points), '{}')
                from series where kind = 'reading') as readings,
               (select coalesce(json_agg(entry order by date desc, started_at desc, changed_at desc), '[]')
-               from unnest($6::text[]) as wanted (type)
-               cross join lateral (
-                 select * from measurement_history
-                 where enrolment_id = $1 and type = wanted.type
-                 order by date desc, started_at desc limit $7
+               from (
+                 select latest.* from unnest($6::text[]) as wanted (type), lateral (
+                   select * from measurement_history
+                   where enrolment_id = $1 and type = wanted.type
+                   order by date desc, started_at desc limit $7
+                 ) latest
+                 union all
+                 -- A phone adds up a day's entries itself, so it needs whole days of these.
+                 select latest.* from unnest($11::text[]) as wanted (type), lateral (
+                   select * from measurement_history
+                   where enrolment_id = $1 and type = wanted.type
+                   order by date desc fetch first ($7) rows with ties
+                 ) latest
                ) latest) as recent,
               (select coalesce(json_agg(entry), '[]') from (
                  select entry from measurement_entries
@@ -142,17 +155,25 @@ export class ProgressRepository {
         timeZone,
         date,
         OLDER_POINTS,
-        measurementTypeSchema.options,
+        measurementTypeSchema.options.filter((type) => !isAddedUp(type)),
         RECENT_ENTRIES_OF_A_TYPE,
         RECENT_DELETIONS,
         SENSOR_TYPES,
         measurementTypeSchema.options.filter((type) => !isVitalSign(type)),
+        measurementTypeSchema.options.filter(isAddedUp),
       ]
     );
     const scored = await Promise.all(
       stored.scores.map(async (scores) => ({ ...(await this.scoringOf(db, scores)), ...scores }))
     );
-    return { ...stored, completion: completionPoints(stored.completion), ...scoreLines(scored) };
+    const pathway = await this.versions.get(db, space.versionId);
+    return {
+      ...stored,
+      completion: completionPoints(stored.completion),
+      ...scoreLines(scored),
+      typesInUse: readingsInUse(pathway, space.schedule),
+      targets: await this.targets.of(db, space, pathway),
+    };
   }
 
   private async scoringOf(

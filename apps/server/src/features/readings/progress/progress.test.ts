@@ -22,6 +22,8 @@ it('has no points, rather than zeros, for a patient who has just joined', async 
     readings: {},
     recent: [],
     deleted: [],
+    typesInUse: [],
+    targets: [],
   });
 });
 

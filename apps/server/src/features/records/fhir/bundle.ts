@@ -5,6 +5,7 @@ import type { Episode } from '../episodes.repository';
 import { appointmentOf } from './appointment';
 import { asNeededTaskOf, carePlanOf, taskOf } from './carePlan';
 import { communicationOf, instructionOf } from './communication';
+import { dayTotalsOf } from './dayTotals';
 import type { Entries } from './entries.repository';
 import { observationOf, scoreObservationsOf } from './observation';
 import { patientOf } from './patient';
@@ -22,6 +23,7 @@ export function bundleOf(episode: Episode, entries: Entries, publicUrl: string, 
     ...entries.responses.flatMap((response) => scoreObservationsOf(episode, response)),
     ...entries.measurements.map((measurement) => observationOf(episode, measurement)),
     ...appointments.map((appointment) => appointmentOf(episode, appointment)),
+    ...dayTotalsOf(episode, entries.measurements),
     ...entries.messages.map((message) => communicationOf(episode, message)),
     ...entries.understood.map((wording) => instructionOf(episode, wording)),
   ];

@@ -84,7 +84,7 @@ function valuesOf({ type, value, value2, quality }: MeasurementEntry): Partial<F
   };
 }
 
-function categoryOf(code: string): CodeableConcept[] {
+export function categoryOf(code: string): CodeableConcept[] {
   const system = 'http://terminology.hl7.org/CodeSystem/observation-category';
   return [{ coding: [{ system, code }] }];
 }

@@ -26,11 +26,23 @@ const ucum = (value, code) => ({ value, system: 'http://unitsofmeasure.org', cod
 
 describe('FHIR export of observations', () => {
   it.each([
+    ['oxygen', 97, '%', [{ code: '2708-6' }, { code: '59408-5' }]],
+    ['joint_range', -5, 'deg', [{ system: 'http://snomed.info/sct', code: '364564000' }]],
+  ])('codes %s of %d %s', async (type, value, unit, coding) => {
+    await log(patient, { type, value });
+
+    expect(await exported('Observation')).toMatchObject([
+      { code: { coding }, valueQuantity: ucum(value, unit) },
+    ]);
+  });
+
+  it.each([
     ['steps', { value: 6000 }, '41950-7', '/d', 'activity'],
     ['sleep', { value: 7.5, ...night }, '93832-4', 'h', 'activity'],
     ['heart_rate', { value: 72 }, '8867-4', '/min', 'vital-signs'],
     ['weight', { value: 71.4 }, '29463-7', 'kg', 'vital-signs'],
     ['glucose', { value: 101 }, '41653-7', 'mg/dL', 'laboratory'],
+    ['temperature', { value: 37.5 }, '8310-5', 'Cel', 'vital-signs'],
   ])('codes %s with LOINC and UCUM', async (type, fields, code, unit, category) => {
     await log(patient, { type, ...fields });
 

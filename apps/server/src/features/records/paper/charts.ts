@@ -12,6 +12,13 @@ const PLOT = { above: 15, height: 70, below: 22, inset: 8 };
 const FEW_POINTS = 6;
 const MANY_POINTS = 60;
 
+export interface TargetLine {
+  label: string;
+  value: number;
+  /** Null if it applied to every point. */
+  since: string | null;
+}
+
 export interface Chart {
   title: string;
   /** What the picture shows, in words. */
@@ -19,6 +26,7 @@ export interface Chart {
   /** Each is oldest first, with a point a day. Blood pressure has two. */
   lines: Point[][];
   includesZero: boolean;
+  targets?: TargetLine[];
 }
 
 interface Format {
@@ -64,8 +72,8 @@ export function drawCharts(paper: Paper, section: Charts): void {
   if (section.footnote) paper.note(section.footnote);
 }
 
-function wordsOf({ title, figures }: Chart): Paragraph[] {
-  return [strong(title), caption(figures)];
+function wordsOf({ title, figures, targets = [] }: Chart): Paragraph[] {
+  return [strong(title), caption(figures), ...targets.map(({ label }) => caption(`– – ${label}`))];
 }
 
 function drawPlot(paper: Paper, chart: Chart, format: Format, plot: Box): void {
@@ -73,6 +81,7 @@ function drawPlot(paper: Paper, chart: Chart, format: Format, plot: Box): void {
     topOf: drawValueAxis(paper, chart, format, plot),
     leftOf: drawTimeAxis(paper, chart, format, plot),
   };
+  for (const target of chart.targets ?? []) drawTarget(paper, target, plot, scales);
   for (const points of chart.lines) {
     drawLine(paper, points, scales);
     if (points.length <= FEW_POINTS) labelPoints(paper, points.filter(hasMean), format, scales);
@@ -80,7 +89,10 @@ function drawPlot(paper: Paper, chart: Chart, format: Format, plot: Box): void {
 }
 
 function drawValueAxis(paper: Paper, chart: Chart, format: Format, plot: Box): Scales['topOf'] {
-  const values = chart.lines.flat().flatMap(({ low, high }) => [low, high]);
+  const values = [
+    ...chart.lines.flat().flatMap(({ low, high }) => [low, high]),
+    ...(chart.targets ?? []).map(({ value }) => value),
+  ];
   const ticks = ticksAround(chart.includesZero ? [0, ...values] : values);
   const [lowest, highest] = [Math.min(...ticks), Math.max(...ticks)];
   const topOf = (value: number): number =>
@@ -99,10 +111,10 @@ function drawValueAxis(paper: Paper, chart: Chart, format: Format, plot: Box): S
 }
 
 function drawTimeAxis(paper: Paper, chart: Chart, format: Format, plot: Box): Scales['leftOf'] {
-  const [first = '', ...later] = chart.lines
-    .flat()
-    .map(({ date }) => date)
-    .sort();
+  const [first = '', ...later] = [
+    ...chart.lines.flat().map(({ date }) => date),
+    ...(chart.targets ?? []).flatMap(({ since }) => since ?? []),
+  ].sort();
   const last = later.at(-1) ?? first;
   const labels = { ...plot, top: plot.top + PLOT.height + 4 };
 
@@ -125,6 +137,18 @@ function ticksAround(values: number[]): number[] {
   const first = Math.floor(low / step);
   const steps = Math.max(1, Math.ceil(high / step) - first);
   return Array.from({ length: steps + 1 }, (_unused, index) => (first + index) * step);
+}
+
+/** The line begins where the target did, so that earlier points are not held against it. */
+function drawTarget({ pdf }: Paper, { value, since }: TargetLine, plot: Box, scales: Scales): void {
+  const top = scales.topOf(value);
+  pdf
+    .moveTo(since ? scales.leftOf(since) : plot.left, top)
+    .lineTo(plot.left + plot.width, top)
+    .lineWidth(1)
+    .dash(3, { space: 2 })
+    .stroke(INKS.text)
+    .undash();
 }
 
 function drawLine({ pdf, accent }: Paper, points: Point[], { leftOf, topOf }: Scales): void {

@@ -1,7 +1,9 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
-import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { Point, Progress } from '@mendalong/shared/contracts/progress';
 import { fieldsOfType, isVitalSign, mainFieldOf } from '@mendalong/shared/readings/catalogue';
+import { targetsOfType } from '@mendalong/shared/readings/chartTargets';
+import { inUseFirst } from '@mendalong/shared/readings/readingsInUse';
 import {
   combine,
   combineUnfinished,
@@ -10,13 +12,15 @@ import {
   isStillGrowing,
   type Summary,
 } from '@mendalong/shared/rules/points';
-import { drawCharts, type Chart } from '../paper/charts';
+import { drawCharts, type Chart, type TargetLine } from '../paper/charts';
 import type { Paper } from '../paper/paper';
 import type { Wording } from './wording';
 
 interface Series extends Omit<Chart, 'figures'> {
   /** The last point is today's count so far. */
   isUnfinished?: boolean;
+  /** Each value is a day's total, however many entries made it. */
+  isOfDays?: boolean;
 }
 
 export function writeScores(paper: Paper, wording: Wording, progress: Progress): void {
@@ -29,22 +33,41 @@ export function writeScores(paper: Paper, wording: Wording, progress: Progress):
   writeCharts(paper, wording, wording.words.charts.scores, charts);
 }
 
-export function writeReadings(paper: Paper, wording: Wording, { today, readings }: Progress): void {
-  const charts = measurementTypeSchema.options
+export function writeReadings(paper: Paper, wording: Wording, progress: Progress): void {
+  const { today, readings, typesInUse } = progress;
+  const charts = inUseFirst(typesInUse)
     .filter((type) => readings[mainFieldOf(type)])
     .map((type) => {
-      const unit = type === 'steps' ? wording.words.charts.perDay : wording.unit(mainFieldOf(type));
       return {
-        title: `${wording.readings.type[type]} (${unit})`,
+        title: `${wording.readings.type[type]} (${axisUnitOf(type, wording)})`,
         lines: fieldsOfType(type).map((field) =>
           inReadersUnit(field, readings[field] ?? [], wording)
         ),
         // A gain of 2 kg would vanish on an axis from zero.
         includesZero: !isVitalSign(type),
         isUnfinished: isStillGrowing(type, readings, today),
+        isOfDays: !isVitalSign(type),
+        targets: targetLinesOf(type, progress, wording),
       };
     });
   writeCharts(paper, wording, wording.words.charts.readings, charts);
+}
+
+function axisUnitOf(type: MeasurementType, { unit, words }: Wording): string {
+  if (type === 'steps') return words.charts.perDay;
+  const name = unit(mainFieldOf(type));
+  return isVitalSign(type) ? name : `${name} ${words.charts.perDay}`;
+}
+
+function targetLinesOf(type: MeasurementType, progress: Progress, wording: Wording): TargetLine[] {
+  return targetsOfType(type, progress).map(({ label, field, value, since }) => {
+    const named = `${label}: ${wording.withUnit(field, value)}`;
+    return {
+      value: wording.shown(field, value),
+      since,
+      label: since ? wording.words.charts.since(named, wording.date(since)) : named,
+    };
+  });
 }
 
 function writeCharts(paper: Paper, wording: Wording, title: string, charts: Series[]): void {
@@ -76,7 +99,7 @@ function inReadersUnit(field: ReadingField, points: Point[], { shown }: Wording)
 }
 
 /** Latest 72 · Range 58–104 · 14 entries */
-function figuresOf({ lines, isUnfinished }: Series, wording: Wording): string {
+function figuresOf({ lines, isUnfinished, isOfDays }: Series, wording: Wording): string {
   const { words, number } = wording;
   const summarise = isUnfinished ? combineUnfinished : combine;
   const summaries = lines.flatMap((points) => summarise(points) ?? []);
@@ -85,7 +108,7 @@ function figuresOf({ lines, isUnfinished }: Series, wording: Wording): string {
   return [
     isUnfinished ? words.charts.soFar(latest) : words.charts.latest(latest),
     ...(main && main.count > 1 ? spreadOf(main, diastolic, wording) : []),
-    words.charts.count(main?.count ?? 0),
+    (isOfDays ? words.charts.days : words.charts.count)(main?.count ?? 0),
   ].join(' · ');
 }
 

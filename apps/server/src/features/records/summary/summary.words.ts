@@ -85,6 +85,8 @@ const en = {
     noMean:
       'A bar with no point has no mean, because that day may hold only a sensor’s lowest and highest.',
     count: (count: number): string => (count === 1 ? '1 entry' : `${count} entries`),
+    days: (count: number): string => (count === 1 ? '1 day' : `${count} days`),
+    since: (target: string, date: string): string => `${target}, since ${date}`,
     explained:
       'Where a point stands for several entries, it is their mean, and its bar runs from the lowest to the highest.',
   },
@@ -215,6 +217,8 @@ const es: SummaryWords = {
     noMean:
       'Una barra sin punto no tiene media, porque ese día puede tener solo el mínimo y el máximo de un sensor.',
     count: (count) => (count === 1 ? '1 registro' : `${count} registros`),
+    days: (count) => (count === 1 ? '1 día' : `${count} días`),
+    since: (target, date) => `${target}, desde el ${date}`,
     explained:
       'Si un punto representa varios registros, es su media, y su barra va del más bajo al más alto.',
   },

@@ -7,6 +7,7 @@ import {
 import { Body, Controller, Get, Put } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { isLimitUnknownToFirstApp, MayBeFirstApp } from '#http/firstApp';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { ThresholdsService } from './thresholds.service';
@@ -18,11 +19,16 @@ export class ThresholdsController {
   @Get()
   @Allow(STAFF)
   @Replies(patientRulesSchema)
-  list(
+  async list(
     @CurrentUser() staff: SignedInUser,
-    @IdParam('enrolmentId') enrolmentId: string
+    @IdParam('enrolmentId') enrolmentId: string,
+    @MayBeFirstApp() mayBeFirstApp: boolean
   ): Promise<PatientRule[]> {
-    return this.thresholds.list(staff, enrolmentId);
+    const rules = await this.thresholds.list(staff, enrolmentId);
+    if (!mayBeFirstApp) return rules;
+    return rules.filter(
+      ({ rule, ownThreshold }) => ownThreshold !== null || !isLimitUnknownToFirstApp(rule)
+    );
   }
 
   @Put(':ruleId')

@@ -7,6 +7,7 @@ import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
 import { useFormat } from '#localization/useFormat.ts';
+import { HEALTH_STORE_TYPES } from '#services/healthStore/healthStore.ts';
 import { canImportInto } from '#store/healthImport.ts';
 import { useSpace, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
@@ -16,7 +17,7 @@ import {
   useHealthStoreName,
   useRunImport,
 } from '../useHealthImport';
-import { ByHandButton, SettingsButton } from './helpButtons';
+import { AllowMoreButton, ByHandButton, SettingsButton } from './helpButtons';
 import { ImportedSoFar } from './ImportedSoFar';
 
 export function HealthStoreCard(): ReactElement | null {
@@ -30,6 +31,7 @@ export function HealthStoreCard(): ReactElement | null {
   const runImport = useRunImport();
   const availability = useHealthImport((state) => state.availability ?? 'available');
   const isConnected = useHealthImport((state) => state.connectedIds.includes(space.enrolmentId));
+  const readableTypes = useHealthImport((state) => state.readableTypes ?? HEALTH_STORE_TYPES);
 
   const checkNow = useAction(runImport);
   const connect = useAction(async () => {
@@ -74,6 +76,7 @@ export function HealthStoreCard(): ReactElement | null {
     <Card>
       <Row icon="heart" title={store} caption={caption} />
       <ImportedSoFar />
+      {readableTypes.length < HEALTH_STORE_TYPES.length && <AllowMoreButton />}
       <ActionButton small variant="tinted" label={t('healthStore.checkNow')} action={checkNow} />
       <ActionButton
         small

@@ -5,11 +5,24 @@ import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Button } from '#components/ui/Button.tsx';
 import { useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
+import { useRunImport } from '../useHealthImport';
 
 export function SettingsButton({ label }: { label: string }): ReactElement {
   const { healthStore } = useStores().device;
   const openSettings = useAction(() => healthStore.openSettings());
   return <ActionButton small label={label} action={openSettings} />;
+}
+
+/** An iPhone's Settings list a kind of reading only once the app has asked for it. */
+export function AllowMoreButton(): ReactElement {
+  const { t } = useTranslation();
+  const { healthStore } = useStores().device;
+  const runImport = useRunImport();
+  const ask = useAction(async () => {
+    await healthStore.askAccess();
+    await runImport();
+  });
+  return <ActionButton small label={t('healthStore.allowMore')} action={ask} />;
 }
 
 export function ByHandButton(): ReactElement {

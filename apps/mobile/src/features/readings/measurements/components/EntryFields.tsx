@@ -3,6 +3,7 @@ import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import {
   fieldOf,
   fieldsOfType,
+  isAddedUp,
   isOnePerDay,
   mainFieldOf,
 } from '@mendalong/shared/readings/catalogue';
@@ -12,6 +13,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormText, useBoundField } from '#components/ui/formFields.tsx';
 import { MomentField, type MomentFieldProps } from '#components/ui/MomentField.tsx';
+import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useConnection } from '#store/hooks.ts';
 import type { EntryValues } from '../entryValues';
@@ -51,8 +53,15 @@ export function EntryFields({ type, control, isOnTheSpot = false }: Props): Reac
   }
 
   const mode = isOnePerDay(type) ? 'date' : 'dateAndTime';
-  const { units } = fieldOf(mainFieldOf(type));
-  const unitHint = units.length > 1 ? t('entry.unitHint') : undefined;
+  const { units, min } = fieldOf(mainFieldOf(type));
+  const unsignedMode = units.every(isWholeUnit) ? 'numeric' : 'decimal';
+
+  function hint(): string | undefined {
+    if (isOnePerDay(type)) return t('entry.totalHint');
+    if (isAddedUp(type)) return t('entry.addedHint');
+    return units.length > 1 ? t('entry.unitHint') : undefined;
+  }
+
   return (
     <>
       {fieldsOfType(type).map((field, position) => (
@@ -61,8 +70,8 @@ export function EntryFields({ type, control, isOnTheSpot = false }: Props): Reac
           control={control}
           name={field}
           label={labelOf(field)}
-          hint={isOnePerDay(type) ? t('entry.totalHint') : unitHint}
-          inputMode={units.every(isWholeUnit) ? 'numeric' : 'decimal'}
+          hint={hint()}
+          {...(min < 0 ? { keyboardType: SIGNED_KEYBOARD } : { inputMode: unsignedMode })}
           maxLength={12}
           autoFocus={isOnTheSpot && position === 0}
         />

@@ -9,6 +9,7 @@ import { useAmounts } from '#hooks/useAmounts.ts';
 import { useAction } from '#store/useAction.ts';
 import { useEntryForm, type EntryFormOptions } from '../useEntryForm';
 import { useEntryWriter } from '../useEntryWriter';
+import { EntryFacts } from './EntryFacts';
 import { EntryFields } from './EntryFields';
 
 export function EntryForm({ type, original, onFinished }: EntryFormOptions): ReactElement {
@@ -27,6 +28,7 @@ export function EntryForm({ type, original, onFinished }: EntryFormOptions): Rea
 
   return (
     <Stack $gap="md">
+      {!original && <EntryFacts type={type} />}
       <EntryFields key={type} type={type} control={control} />
       <ActionButton
         label={t(original ? 'entry.saveChanges' : 'entry.save')}

@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { Card } from '#components/ui/Card.tsx';
-import { Chips } from '#components/ui/Chips.tsx';
 import { GroupLabel } from '#components/ui/GroupLabel.tsx';
 import { Spread } from '#components/ui/layout.ts';
 import { DeviceShortcuts } from '#features/readings/devices/components/DeviceShortcuts.tsx';
@@ -13,14 +12,13 @@ import { useOwnProgress } from '#features/readings/progress/useOwnProgress.ts';
 import { useRefreshInView } from '#store/useServerData.ts';
 import { EntryForm } from '../components/EntryForm';
 import { EntryList } from '../components/EntryList';
-import { useTypeOptions } from '../useTypeOptions';
+import { KindChips } from '../components/KindChips';
 
 type Props = StaticScreenProps<{ type: MeasurementType }>;
 
 export function LogEntryScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const typeOptions = useTypeOptions();
   const [type, setType] = useState(route.params.type);
   const { progress, isDownloaded, failure, refresh } = useOwnProgress();
   useRefreshInView(refresh);
@@ -33,7 +31,7 @@ export function LogEntryScreen({ route }: Props): ReactElement {
   const header = (
     <>
       <Card $gap="md">
-        <Chips label={t('entry.what')} options={typeOptions} value={type} onChange={setType} />
+        <KindChips progress={progress} value={type} onChange={setType} />
         <EntryForm type={type} />
       </Card>
       <DeviceShortcuts type={type} />

@@ -15,6 +15,8 @@ import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import type { Chart } from '../useCharts';
+import { EmptyChartCard } from './EmptyChartCard';
+import { TargetFacts } from './TargetFacts';
 import { TimeChart, type DateRange } from './TimeChart';
 
 interface Props {
@@ -35,19 +37,7 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
   const summarise = chart.isUnfinished ? combineUnfinished : combine;
   const summaries = lines.flatMap((line) => summarise(line) ?? []);
   const [main, diastolic] = summaries;
-  if (!latest || !main) {
-    return (
-      <Card>
-        <Row
-          icon={icon}
-          tone="neutral"
-          title={title}
-          caption={t('progress.noneInRange')}
-          onPress={open}
-        />
-      </Card>
-    );
-  }
+  if (!latest || !main) return <EmptyChartCard chart={chart} onOpenEntries={onOpenEntries} />;
 
   const lastLabel = t(chart.isUnfinished ? 'progress.figure.soFar' : 'progress.figure.last');
   const hasLastDate = !chart.isUnfinished && latest.days === 1;
@@ -77,6 +67,7 @@ export function ChartCard({ chart, range, onOpenEntries }: Props): ReactElement 
           {last}
         </Text>
       </Spread>
+      <TargetFacts chart={chart} />
       <TimeChart chart={{ ...chart, lines }} range={range} summary={spoken} />
       {hasSpread && (
         <Text variant="small" ink="secondary">

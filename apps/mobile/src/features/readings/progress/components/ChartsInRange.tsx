@@ -22,8 +22,9 @@ export function ChartsInRange({ charts, today, onOpenEntries }: Props): ReactEle
 
   const cards = useMemo(() => {
     const ranged = charts.map((chart) => ({ chart, range: rangeOf(days, chart, today) }));
-    const emptyLast = [...ranged.filter(hasPoints), ...ranged.filter((card) => !hasPoints(card))];
-    return emptyLast.map(({ chart, range }) => (
+    const inUse = ranged.filter(({ chart }) => chart.isInUse);
+    const emptyLast = new Set([...inUse, ...ranged.filter(hasPoints), ...ranged]);
+    return [...emptyLast].map(({ chart, range }) => (
       <ChartCard key={chart.key} chart={chart} range={range} onOpenEntries={onOpenEntries} />
     ));
   }, [charts, days, today, onOpenEntries]);

@@ -1,5 +1,6 @@
 import { evenPeriods, hasMean, periodDays } from '@mendalong/shared/rules/points';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import { useTheme } from 'styled-components/native';
@@ -31,6 +32,7 @@ interface Props {
 }
 
 export function TimeChart({ chart, range, summary }: Props): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
   const { colors, tones, type } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -50,6 +52,16 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
   });
   const needsYear = periodDays(chart.lines.flat()) > 1;
   const formatDate = needsYear ? format.date : format.dayAndMonth;
+  // The pathway's own name for a target may be too long for the drawing, so the card gives that.
+  const targetLines = chart.targets?.map(({ value, since }) => ({
+    y: chart.toAxis(value),
+    label:
+      since && since > range.first
+        ? t('progress.since', { label: t('progress.target'), date: formatDate(since) })
+        : t('progress.target'),
+    color: colors.text,
+    strokeDasharray: [5, 4],
+  }));
 
   return (
     <View
@@ -65,7 +77,8 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
           series={series.filter(({ yKey }) => rows.some((row) => row[yKey] !== null))}
           width={width}
           height={HEIGHT}
-          yDomain={{ ...chart.axis, nice: true }}
+          yDomain={{ ...chart.axis, ...boundsWithTargets(chart), nice: true }}
+          referenceLines={targetLines}
           formatXLabel={(time) => formatDate(calendarDateOf(new Date(time)))}
           formatYLabel={format.number}
           labelMinGap={16}
@@ -87,6 +100,16 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
       </View>
     </View>
   );
+}
+
+/** The library fits the axis to the points alone, and leaves out a line that falls outside it. */
+function boundsWithTargets({ lines, targets = [], toAxis }: Chart): { min?: number; max?: number } {
+  if (targets.length === 0) return {};
+  const values = [
+    ...lines.flat().flatMap(({ low, high }) => [low, high]),
+    ...targets.map(({ value }) => value),
+  ].map(toAxis);
+  return { min: Math.min(...values), max: Math.max(...values) };
 }
 
 function rowsOf({ lines, toAxis }: Chart, { first, last }: DateRange): ChartRow[] {

@@ -27,7 +27,11 @@ export function ProgressScreen(): ReactElement {
       onRefresh={refresh}
       footer={
         canMakeEntries && (
-          <Button icon="add" label={t('entry.title')} onPress={() => openEntries('steps')} />
+          <Button
+            icon="add"
+            label={t('entry.title')}
+            onPress={() => openEntries(progress.typesInUse[0] ?? 'steps')}
+          />
         )
       }
     >
