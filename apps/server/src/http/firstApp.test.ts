@@ -26,7 +26,8 @@ it.each([
 );
 
 it('names no newer kind of reading in a new draft, for an app that sends no version', async () => {
-  const author = await PathwayAuthor.create((await openClinic(server)).admin);
+  const clinic = await openClinic(server);
+  const author = await PathwayAuthor.create(await clinic.addStaff({ role: 'admin' }));
 
   expect(JSON.stringify(await author.draft())).not.toMatch(NEWER_KINDS);
 });

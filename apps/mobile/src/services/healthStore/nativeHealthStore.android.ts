@@ -173,7 +173,7 @@ function samplesIn(record: VitalRecord): Sample[] {
 function isOfSkin({ measurementLocation, metadata }: RecordResult<'BodyTemperature'>): boolean {
   return (
     ON_THE_SKIN.some((location) => location === measurementLocation) ||
-    WORN_DEVICES.some((device) => device === metadata?.device?.type)
+    WORN_DEVICES.includes(metadata?.device?.type ?? DeviceType.TYPE_UNKNOWN)
   );
 }
 

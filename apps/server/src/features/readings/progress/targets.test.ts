@@ -43,7 +43,7 @@ it('dates a target by the day on which staff set it', async () => {
 
 it('dates a changed default by the day on which it was published', async () => {
   const { clinic, patient } = await joinedPatient();
-  const author = new PathwayAuthor(clinic.admin, clinic.pathwayId);
+  const author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
   await server.sql(`update pathway_versions set published_at = '2027-02-01'`);
 
   await author.editAndPublish({ targets: [{ ...stepGoal, defaultValue: 4000 }] });

@@ -145,9 +145,9 @@ function drawTarget({ pdf }: Paper, { value, since }: TargetLine, plot: Box, sca
   pdf
     .moveTo(since ? scales.leftOf(since) : plot.left, top)
     .lineTo(plot.left + plot.width, top)
-    .lineWidth(1)
+    .lineWidth(0.6)
     .dash(3, { space: 2 })
-    .stroke(INKS.text)
+    .stroke(INKS.secondary)
     .undash();
 }
 

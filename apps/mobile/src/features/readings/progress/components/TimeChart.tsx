@@ -2,7 +2,11 @@ import { evenPeriods, hasMean, periodDays } from '@mendalong/shared/rules/points
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
+import {
+  LineChart,
+  type LineChartReferenceLineConfig,
+  type LineChartSeries,
+} from 'react-native-chart-kit/v2';
 import { useTheme } from 'styled-components/native';
 import { calendarDateOf, dateAtNoon } from '#localization/localDates.ts';
 import { useFormat } from '#localization/useFormat.ts';
@@ -11,6 +15,8 @@ import type { Chart } from '../useCharts';
 const HEIGHT = 180;
 const NARROWEST = 240;
 const MOST_PERIODS_WITH_LARGE_DOTS = 14;
+/** How much of the axis is kept above a target, for its label. */
+const LABEL_SHARE = 0.15;
 /** Beyond this, the axis labels would leave no room for the line. */
 const LARGEST_FONT_SCALE = 1.4;
 // Text in a drawing does not inherit the system font.
@@ -53,12 +59,13 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
   const needsYear = periodDays(chart.lines.flat()) > 1;
   const formatDate = needsYear ? format.date : format.dayAndMonth;
   // The pathway's own name for a target may be too long for the drawing, so the card gives that.
-  const targetLines = chart.targets?.map(({ value, since }) => ({
+  const targetLines = chart.targets?.map(({ value, since }): LineChartReferenceLineConfig => ({
     y: chart.toAxis(value),
     label:
       since && since > range.first
         ? t('progress.since', { label: t('progress.target'), date: formatDate(since) })
         : t('progress.target'),
+    labelPlacement: 'above',
     color: colors.text,
     strokeDasharray: [5, 4],
   }));
@@ -103,13 +110,20 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
 }
 
 /** The library fits the axis to the points alone, and leaves out a line that falls outside it. */
-function boundsWithTargets({ lines, targets = [], toAxis }: Chart): { min?: number; max?: number } {
+function boundsWithTargets({ lines, targets = [], axis, toAxis }: Chart): {
+  min?: number;
+  max?: number;
+} {
   if (targets.length === 0) return {};
+  const goals = targets.map(({ value }) => toAxis(value));
   const values = [
-    ...lines.flat().flatMap(({ low, high }) => [low, high]),
-    ...targets.map(({ value }) => value),
-  ].map(toAxis);
-  return { min: Math.min(...values), max: Math.max(...values) };
+    ...goals,
+    ...lines.flat().flatMap(({ low, high }) => [toAxis(low), toAxis(high)]),
+  ];
+  const lowest = Math.min(...values, axis.includeZero ? 0 : Infinity);
+  const highest = Math.max(...values);
+  const labelRoom = (highest - lowest) * LABEL_SHARE;
+  return { min: lowest, max: Math.max(highest, ...goals.map((goal) => goal + labelRoom)) };
 }
 
 function rowsOf({ lines, toAxis }: Chart, { first, last }: DateRange): ChartRow[] {
