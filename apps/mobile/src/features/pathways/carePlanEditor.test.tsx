@@ -1,6 +1,6 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addAuthor } from '@mendalong/server/dev/testing/publishing';
-import { painCheck, taskTemplate } from '@mendalong/server/dev/testing/testPathway';
+import { painCheck, painRule, taskTemplate } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { choose, pickTime, press, tick, type } from '#dev/testing/actions.ts';
@@ -56,6 +56,17 @@ it('adds an option', async () => {
   await type('What staff answer yes or no to', 'Left eye');
 
   expect((await saveToDraft(author)).options).toMatchObject([{ label: 'Left eye' }]);
+});
+
+it('keeps a rule to the patients without an option', async () => {
+  await author.edit({ options: [stoma], alertRules: [{ ...painRule, advice: '' }] });
+  await openPathway(server, author, /Alert rules/, /your pain/, /Only for some patients/);
+  await tick('Has a stoma');
+  await choose('None of these');
+
+  const { alertRules } = await saveToDraft(author);
+
+  expect(alertRules[0].onlyFor).toEqual({ match: 'none', optionIds: [stoma.id] });
 });
 
 it('gives an assessment to everyone again when its last option is unticked', async () => {

@@ -12,6 +12,7 @@ import { FormChips } from '#components/ui/formFields.tsx';
 import { AlertingChoices } from '#features/worklist/alerts/components/AlertingChoices.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { isListed, removeItem, saveItem, without } from '../edits';
+import { OnlyForField } from '../options/OnlyForField';
 import { RuleRehearsal } from '../rehearsal/RuleRehearsal';
 import { AdviceFields } from './AdviceFields';
 import { DraftForm } from './DraftForm';
@@ -80,6 +81,7 @@ export function RuleForm({ route }: Props): ReactElement {
       />
       {typedSoFar && <RuleRehearsal draft={draft} rule={typedSoFar} />}
       {takesAdvice(watch) && <AdviceFields />}
+      <OnlyForField definition={definition} />
     </DraftForm>
   );
 }
