@@ -50,5 +50,7 @@ function calmAnswer(question: Question, pain: number): Answer {
       return [NONE_OF_THESE_ID];
     case 'number':
       return 5 * (10 - pain);
+    case 'text':
+      return '';
   }
 }

@@ -3,7 +3,7 @@ import { READING_FIELDS } from '../readings/catalogue';
 import { idSchema, noteSchema } from './fields';
 import { measurementTypeSchema } from './measurements';
 import { onlyForSchema } from './patientOptions';
-import { optionIdsSchema } from './questions';
+import { operatorSchema, optionIdsSchema } from './questions';
 
 export const severitySchema = z.enum(['low', 'medium', 'high']);
 export type Severity = z.infer<typeof severitySchema>;
@@ -20,7 +20,8 @@ export const MOST_IN_A_ROW = 10;
 const directionSchema = z.enum(['up', 'down']);
 
 const watchSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('score'), assessmentId: idSchema }),
+  // With no `scaleId`, it is the total.
+  z.object({ kind: z.literal('score'), assessmentId: idSchema, scaleId: idSchema.optional() }),
   z.object({ kind: z.literal('answer'), assessmentId: idSchema, questionId: idSchema }),
   z.object({ kind: z.literal('reading'), field: readingFieldSchema }),
   z.object({
@@ -52,7 +53,7 @@ export const HIGHEST_THRESHOLD = 1_000_000;
 export const alertRuleSchema = z.object({
   id: idSchema,
   watch: watchSchema,
-  operator: z.enum(['gt', 'gte', 'lt', 'lte', 'eq']),
+  operator: operatorSchema,
   threshold: z.number().min(-HIGHEST_THRESHOLD).max(HIGHEST_THRESHOLD),
   /** For a question with choices: any of these breaks the rule, whatever their points are. */
   optionIds: optionIdsSchema.optional(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from '../text/language';
 import { alertRuleSchema, readingFieldSchema } from './alertRules';
 import {
   idSchema,
@@ -14,6 +15,7 @@ import { measurementTypeSchema } from './measurements';
 import { MOST_PATIENT_OPTIONS, onlyForSchema, patientOptionSchema } from './patientOptions';
 import { amountSchema, questionnaireSchema } from './questions';
 import { offsetsSchema, taskTimingSchema } from './taskTiming';
+import { translationsSchema } from './translations';
 
 /** The start date is day 1, so preparation uses 0 and below. */
 export const stageDaySchema = z.int(problem('dayOutOfRange')).min(-364).max(3650);
@@ -30,6 +32,11 @@ export type Stage = z.infer<typeof stageSchema>;
 export const MOST_CONTENT_ITEMS = 200;
 export const MOST_STEPS = 30;
 
+export const MOST_PICTURES = 6;
+
+const pictureSchema = z.object({ mediaId: idSchema, description: requiredLineSchema });
+export type Picture = z.infer<typeof pictureSchema>;
+
 /** What an article or video says. A change to any of this makes a new edition. */
 export const contentWordsSchema = z.object({
   title: requiredLineSchema,
@@ -38,6 +45,7 @@ export const contentWordsSchema = z.object({
   /** Empty for an article, as the repetitions are. */
   steps: z.array(requiredNoteSchema).max(MOST_STEPS),
   repetitions: lineSchema,
+  pictures: z.array(pictureSchema).max(MOST_PICTURES).optional(),
 });
 
 export const contentItemSchema = contentWordsSchema.extend({
@@ -80,11 +88,26 @@ export const taskTemplateSchema = taskWordsSchema.extend({
 });
 export type TaskTemplate = z.infer<typeof taskTemplateSchema>;
 
+export const MOST_TIME_POINTS = 12;
+
+/** Its days count from the start date, both included. A stage move does not shift them. */
+export const timePointSchema = z.object({
+  id: idSchema,
+  name: requiredLineSchema,
+  opensDay: stageDaySchema,
+  closesDay: stageDaySchema,
+});
+export type TimePoint = z.infer<typeof timePointSchema>;
+
 export const assessmentSchema = questionnaireSchema.extend({
   id: idSchema,
   stageId: idSchema,
   dueDayOffset: stageDaySchema,
   repeat: z.object({ every: z.enum(['day', 'week']), lastDay: stageDaySchema }).nullable(),
+  /** With any, it is asked once in each, in place of `dueDayOffset` and `repeat`. */
+  timePoints: listWithIds(timePointSchema, MOST_TIME_POINTS, 'tooManyTimePoints').optional(),
+  /** The patient opens it whenever something is wrong, and it is never due. */
+  isAnyTime: z.boolean().optional(),
   onlyFor: onlyForSchema.optional(),
 });
 export type Assessment = z.infer<typeof assessmentSchema>;
@@ -108,6 +131,10 @@ export const pathwayDefinitionSchema = z.object({
   alertRules: listWithIds(alertRuleSchema, 100, 'pathwayFull'),
   options: listWithIds(patientOptionSchema, MOST_PATIENT_OPTIONS, 'tooManyOptions').optional(),
   targets: listWithIds(targetSchema, 20, 'itemRepeated').optional(),
+  /** What the pathway is written in. Left out, it is English. */
+  language: languageSchema.optional(),
+  /** Into the other language. */
+  translations: translationsSchema.optional(),
 });
 export type PathwayDefinition = z.infer<typeof pathwayDefinitionSchema>;
 

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema } from './fields';
-import { answersSchema, questionnaireSchema } from './questions';
+import { answersSchema, questionnaireSchema, scaleScoresSchema } from './questions';
 
 const turnSchema = z.object({ assessmentId: idSchema, versionId: idSchema, dueDate: dateSchema });
 
-export const pendingAssessmentSchema = questionnaireSchema.extend(turnSchema.shape);
+export const pendingAssessmentSchema = questionnaireSchema.extend({
+  ...turnSchema.shape,
+  timePoint: z.object({ name: z.string(), closesOn: dateSchema }).optional(),
+});
 export type PendingAssessment = z.infer<typeof pendingAssessmentSchema>;
 
 /** A response is never edited, so its client id becomes its id. */
@@ -19,8 +22,9 @@ export type ResponseRecord = z.infer<typeof responseRecordSchema>;
 export const assessmentResponseSchema = questionnaireSchema.omit({ conversion: true }).extend({
   id: idSchema,
   answers: answersSchema,
-  /** Null where no question counts towards a score. */
+  /** Null where no question counts towards a score, or the answer to one that does has a fault. */
   score: z.number().nullable(),
+  scaleScores: scaleScoresSchema.default({}),
   submittedAt: instantSchema,
   submittedByName: z.string().nullable(),
 });

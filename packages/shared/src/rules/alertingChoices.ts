@@ -1,7 +1,7 @@
 import { HIGHEST_THRESHOLD, type AlertRule } from '../contracts/alertRules';
 import type { Option, Question } from '../contracts/questions';
 import { isBreachedBy, sideOf, type Comparison } from './breaches';
-import { chosenOptions, hasChoices, isNoneOfThese, offeredOptions } from './choices';
+import { chosenOptions, hasChoices, isNoneOfThese, offeredOptions, pointsOf } from './choices';
 
 // A rule about a question with choices either names them or compares their points. These
 // functions translate between the two.
@@ -12,12 +12,12 @@ export function breakingOptions(rule: AlertRule, question: Question | undefined)
   const breaking = optionsBreakingAlone(rule, question);
   if (rule.optionIds || question.type === 'single') return breaking;
 
-  const pointsOfTheRest = question.options
-    .filter((option) => !breaking.includes(option))
-    .reduce((sum, { points }) => sum + points, 0);
+  const pointsOfTheRest = pointsOf(
+    question.options.filter((option) => !breaking.includes(option))
+  ).reduce((sum, points) => sum + points, 0);
   const dependsOnCombination =
     sideOf(rule) !== 'high' ||
-    question.options.some(({ points }) => points < 0) ||
+    pointsOf(question.options).some((points) => points < 0) ||
     isBreachedBy(rule, pointsOfTheRest);
   return dependsOnCombination ? [] : breaking;
 }
@@ -29,7 +29,9 @@ export function breakingChoices(rule: AlertRule, question: Question | undefined)
 /** The choices that break the rule when nothing else is chosen. */
 export function optionsBreakingAlone(rule: AlertRule, question: Question): Option[] {
   if (rule.optionIds) return chosenOptions(question, rule.optionIds);
-  return offeredOptions(question).filter(({ points }) => isBreachedBy(rule, points));
+  return offeredOptions(question).filter(
+    ({ points }) => points !== null && isBreachedBy(rule, points)
+  );
 }
 
 /** The ids of the choices that are enough to break any of the rules about this question. */
@@ -61,7 +63,7 @@ export function silencedChoices(rule: AlertRule, changed: AlertRule, question: Q
  */
 export function nearestComparison(question: Question, optionIds: string[]): Comparison {
   const picked = chosenOptions(question, optionIds);
-  if (picked.length === 0) return { operator: 'gt', threshold: HIGHEST_THRESHOLD };
+  if (pointsOf(picked).length === 0) return { operator: 'gt', threshold: HIGHEST_THRESHOLD };
 
   const lowest = Math.min(...pointsOf(picked));
   const highest = Math.max(...pointsOf(picked));
@@ -78,8 +80,4 @@ export function nearestComparison(question: Question, optionIds: string[]): Comp
     return { operator: 'lt', threshold: Math.min(...higher) };
   }
   return { operator: 'gt', threshold: Math.max(lowest - 1, ...lower, -HIGHEST_THRESHOLD) };
-}
-
-function pointsOf(options: Option[]): number[] {
-  return options.map(({ points }) => points);
 }

@@ -4,14 +4,18 @@ import { pendingAssessmentSchema, type PendingAssessment } from '../contracts/re
 import { addDays } from './calendar';
 import { isForPatient } from './patientOptions';
 import { reachedDay, runningDay, type Schedule } from './stages';
+import { hasTimePoints, timePointOn } from './timePoints';
 
 export const DAYS_BETWEEN_TURNS = { day: 1, week: 7 };
 
-/** The due date of the latest answered turn, by assessment id. */
+/** The due date of the latest answered turn, by assessment id. At a time point, it is the date of the answer. */
 export type AnsweredTurns = Record<string, string>;
 
 /** When an assessment is asked, and of whom. */
-export type AssessmentTiming = Pick<Assessment, 'stageId' | 'dueDayOffset' | 'repeat' | 'onlyFor'>;
+export type AssessmentTiming = Pick<
+  Assessment,
+  'stageId' | 'dueDayOffset' | 'repeat' | 'timePoints' | 'isAnyTime' | 'onlyFor'
+>;
 
 export function pendingAssessments(
   pathway: Pick<PathwayDefinition, 'stages' | 'assessments'> & { versionId: string },
@@ -29,7 +33,12 @@ export function pendingAssessments(
     );
     if (dueDate === null) return [];
     const turn = { assessmentId: assessment.id, versionId: pathway.versionId, dueDate };
-    return [fieldsIn(pendingAssessmentSchema, { ...assessment, ...turn })];
+    const point = timePointOn(assessment, schedule.startDate, date);
+    const timePoint = point && {
+      name: point.name,
+      closesOn: addDays(schedule.startDate, point.closesDay - 1),
+    };
+    return [fieldsIn(pendingAssessmentSchema, { ...assessment, ...turn, timePoint })];
   });
 }
 
@@ -41,24 +50,30 @@ export function pendingTurn(
   date: string,
   lastAnswered: string | undefined
 ): string | null {
-  if (schedule.isPaused || !isForPatient(assessment, schedule)) return null;
+  if (schedule.isPaused || assessment.isAnyTime || !isForPatient(assessment, schedule)) return null;
   const dueDate = currentTurn(stages, schedule, assessment, date);
   return dueDate === null || isAnswered(assessment, dueDate, lastAnswered) ? null : dueDate;
 }
 
 /** A stage move changes a one-off's due date, but must not ask for it a second time. */
-function isAnswered({ repeat }: AssessmentTiming, dueDate: string, lastAnswered?: string): boolean {
+function isAnswered(assessment: AssessmentTiming, dueDate: string, lastAnswered?: string): boolean {
   if (lastAnswered === undefined) return false;
-  return repeat === null || lastAnswered >= dueDate;
+  const isOneOff = assessment.repeat === null && !hasTimePoints(assessment);
+  return isOneOff || lastAnswered >= dueDate;
 }
 
 /** The due date of the turn that is open on `date`. A last turn ends when another would have begun. */
 function currentTurn(
   stages: Stage[],
   schedule: Schedule,
-  { stageId, dueDayOffset, repeat }: AssessmentTiming,
+  assessment: AssessmentTiming,
   date: string
 ): string | null {
+  if (hasTimePoints(assessment)) {
+    const point = timePointOn(assessment, schedule.startDate, date);
+    return point ? addDays(schedule.startDate, point.opensDay - 1) : null;
+  }
+  const { stageId, dueDayOffset, repeat } = assessment;
   const day = repeat
     ? runningDay(stages, schedule, stageId, date)
     : reachedDay(stages, schedule, stageId, date);

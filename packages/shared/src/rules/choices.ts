@@ -13,8 +13,8 @@ export function hasChoices(question?: Question | null): question is ChoiceQuesti
 }
 
 /** Also true where the pathway's author wrote it, or "None of the above", as a choice of their own. */
-export function isNoneOfThese({ label }: Option): boolean {
-  return WORDS_FOR_NONE.test(label);
+export function isNoneOfThese({ label, isNone }: Option): boolean {
+  return isNone ?? WORDS_FOR_NONE.test(label);
 }
 
 /** The server names "None of these" in English. Every other choice stays in its author's words. */
@@ -59,4 +59,9 @@ export function chosenLabels(
 ): string | null {
   const labels = chosenOptions(question, answer, language).map((option) => option.label);
   return labels.length === 0 ? null : labels.join('; ');
+}
+
+/** Leaves out the choices that are worth nothing. */
+export function pointsOf(options: Option[]): number[] {
+  return options.flatMap(({ points }) => points ?? []);
 }

@@ -2,6 +2,7 @@ import type { PathwayDefinition } from '../contracts/pathways';
 import { daysBetween } from './calendar';
 import type { GivenItem } from './planPreview';
 import { stageDayOn } from './stages';
+import { hasTimePoints } from './timePoints';
 
 /** The items that a new start date gives the patient again, even if they had them for the old one. */
 export function idsToRepeat(
@@ -17,9 +18,9 @@ export function idsToRepeat(
     .filter(({ frequency }) => frequency === 'once')
     .filter(({ dayFrom, dayTo }) => (isPreparing ? dayTo : dayFrom) >= day);
   // An assessment waits until it is answered, so one from preparation has days left until the start.
-  const oneOffAssessments = assessments.filter(
-    ({ repeat, dueDayOffset }) => repeat === null && (isPreparing || dueDayOffset >= day)
-  );
+  const oneOffAssessments = assessments
+    .filter((assessment) => assessment.repeat === null && !hasTimePoints(assessment))
+    .filter(({ dueDayOffset }) => isPreparing || dueDayOffset >= day);
   // Hidden until then: advice for the night before an operation, or the day after, is wrong now.
   const content = contentItems.filter(({ releaseDayOffset }) => releaseDayOffset > day);
   return [...tasks, ...oneOffAssessments, ...content].map(({ id }) => id);

@@ -1,6 +1,6 @@
 import { MOST_CONVERSION_ROWS, type Question, type Questionnaire } from '../contracts/questions';
 import { SCALE_STEPS } from './answers';
-import { offeredOptions } from './choices';
+import { offeredOptions, pointsOf } from './choices';
 import { roundTo } from './numbers';
 import { SCORE_DECIMALS } from './scoring';
 
@@ -12,13 +12,15 @@ function possibleValues(question: Question): Possible {
   switch (question.type) {
     case 'number':
       return null;
+    case 'text':
+      return [];
     case 'scale':
       return SCALE_STEPS;
     case 'single':
-      return distinct(question.options.map((option) => option.points));
+      return distinct(pointsOf(question.options));
     case 'multi':
-      return offeredOptions(question).reduce<Possible>(
-        (totals, { points }) =>
+      return pointsOf(offeredOptions(question)).reduce<Possible>(
+        (totals, points) =>
           totals && distinct([...totals, points, ...totals.map((total) => total + points)]),
         []
       );

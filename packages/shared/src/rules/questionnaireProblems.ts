@@ -26,6 +26,7 @@ function questionProblem(question: Question): Problem | null {
     case 'number':
       return (question.min ?? -Infinity) > (question.max ?? Infinity) ? 'rangeBackwards' : null;
     case 'scale':
+    case 'text':
       return null;
   }
 }

@@ -52,6 +52,7 @@ function pointsOf(question: Question): object {
   const { type } = question;
   switch (type) {
     case 'scale':
+    case 'text':
       return { type };
     case 'number':
       return { type, unit: question.unit, min: question.min, max: question.max };

@@ -3,8 +3,9 @@ import type { Answer, Answers, Question, Questionnaire } from '../contracts/ques
 import { answerValue } from './answers';
 import { isBreachedBy, type Breach } from './breaches';
 import { chosenLabels } from './choices';
+import { askedAnswers } from './conditions';
 import { openRunIn } from './runs';
-import { scoreOf } from './scoring';
+import { scaleScoresOf, scoreOf, scoreTitleOf } from './scoring';
 
 type AnsweredAssessment = Questionnaire & { assessmentId: string };
 
@@ -15,13 +16,14 @@ type AnsweredAssessment = Questionnaire & { assessmentId: string };
 export function responseBreaches(
   rules: AlertRule[],
   assessment: AnsweredAssessment,
-  answers: Answers
+  given: Answers
 ): Breach[] {
+  const answers = askedAnswers(assessment.questions, given);
   const breaches = rules.flatMap((rule) => {
     const { watch } = rule;
     if (watch.kind !== 'score' && watch.kind !== 'answer') return [];
     if (watch.assessmentId !== assessment.assessmentId) return [];
-    if (watch.kind === 'score') return scoreBreach(rule, assessment, answers) ?? [];
+    if (watch.kind === 'score') return scoreBreach(rule, watch.scaleId, assessment, answers) ?? [];
 
     const question = assessment.questions.find(({ id }) => id === watch.questionId);
     return (question && answerBreach(rule, question, answers[question.id])) ?? [];
@@ -35,21 +37,28 @@ export function responsesInARow(rule: AlertRule, responses: Breach[][]): number 
     .length;
 }
 
-function scoreBreach(rule: AlertRule, assessment: Questionnaire, answers: Answers): Breach | null {
-  const value = scoreOf(assessment, answers);
-  if (value === null || !isBreachedBy(rule, value)) return null;
-  return { rule, value, valueLabel: null, subject: assessment.title };
+function scoreBreach(
+  rule: AlertRule,
+  scaleId: string | undefined,
+  assessment: Questionnaire,
+  answers: Answers
+): Breach | null {
+  const value = scaleId
+    ? scaleScoresOf(assessment, answers)[scaleId]
+    : scoreOf(assessment, answers);
+  if (typeof value !== 'number' || !isBreachedBy(rule, value)) return null;
+  return { rule, value, valueLabel: null, subject: scoreTitleOf(assessment, scaleId) };
 }
 
 /** A question that was left unanswered breaks no rule. */
 function answerBreach(rule: AlertRule, question: Question, answer?: Answer): Breach | null {
   const value = answerValue(question, answer);
-  if (value === null) return null;
 
   // Two rules may share a question, so each alert names only the choices that raised it.
   const watchedIds = rule.optionIds?.filter((id) => [answer].flat().includes(id));
-  const isBroken = watchedIds ? watchedIds.length > 0 : isBreachedBy(rule, value);
+  const isBroken = watchedIds ? watchedIds.length > 0 : value !== null && isBreachedBy(rule, value);
   if (!isBroken) return null;
   const valueLabel = chosenLabels(question, watchedIds ?? answer);
-  return { rule, value, valueLabel, subject: question.text };
+  // A choice that is worth nothing can still be one that alerts.
+  return { rule, value: value ?? 0, valueLabel, subject: question.text };
 }

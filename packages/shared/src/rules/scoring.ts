@@ -1,23 +1,82 @@
-import type { Answers, Questionnaire } from '../contracts/questions';
-import { answerValue } from './answers';
+import type {
+  Answers,
+  Question,
+  Questionnaire,
+  ScaleScores,
+  Subscale,
+} from '../contracts/questions';
+import { answerProblem, answerValue, countsTowardsTotal } from './answers';
+import { askedQuestions } from './conditions';
 import { roundTo } from './numbers';
 
 /** Unrounded, 0.1 × 3 would count as more than a threshold of 0.3. */
 export const SCORE_DECIMALS = 6;
+export const SCALE_DECIMALS = 2;
 
-/** Null where nothing counts towards a score, or the conversion table has no row for the sum. */
+/** What a question or a scale gives the scales that it is a member of. One that was not asked has none. */
+type Member = number | 'blank' | 'faulty';
+
+/**
+ * The total. Null where nothing counts towards it, an answer that counts has a fault, or the
+ * conversion table has no row for the sum.
+ */
 export function scoreOf({ questions, conversion }: Questionnaire, answers: Answers): number | null {
-  const scored = questions.filter((question) => question.weight !== 0);
-  if (scored.length === 0) return null;
+  if (!questions.some(countsTowardsTotal)) return null;
 
   let sum = 0;
-  for (const question of scored) {
-    const value = answerValue(question, answers[question.id]);
-    if (value === null) return null;
-    sum += question.weight * value;
+  for (const question of askedQuestions(questions, answers).filter(countsTowardsTotal)) {
+    const member = memberOf(question, answers);
+    if (member === 'faulty') return null;
+    if (member !== 'blank') sum += question.weight * member;
   }
+  return conversion.length === 0 ? roundTo(sum, SCORE_DECIMALS) : converted(sum, conversion);
+}
 
-  const raw = roundTo(sum, SCORE_DECIMALS);
-  if (conversion.length === 0) return raw;
-  return conversion.find((row) => row.raw === raw)?.score ?? null;
+/** A scale that is a member of another gives it its unrounded score. */
+export function scaleScoresOf(
+  { questions, scales = [] }: Questionnaire,
+  answers: Answers
+): ScaleScores {
+  const members = new Map(
+    askedQuestions(questions, answers).map((question) => [question.id, memberOf(question, answers)])
+  );
+  const scores: ScaleScores = {};
+  for (const scale of scales) {
+    const score = scaleScore(
+      scale,
+      scale.memberIds.flatMap((id) => members.get(id) ?? [])
+    );
+    members.set(scale.id, score);
+    if (typeof score === 'number') scores[scale.id] = roundTo(score, SCALE_DECIMALS);
+  }
+  return scores;
+}
+
+/** Names the total by its questionnaire, and a scale by both: "Knee survey: Pain". */
+export function scoreTitleOf({ title, scales }: Questionnaire, scaleId?: string): string {
+  const scale = scales?.find(({ id }) => id === scaleId);
+  return scale ? `${title}: ${scale.name}` : title;
+}
+
+function memberOf(question: Question, answers: Answers): Member {
+  const answer = answers[question.id];
+  return answerProblem(question, answer) ? 'faulty' : (answerValue(question, answer) ?? 'blank');
+}
+
+function scaleScore(scale: Subscale, members: Member[]): Member {
+  if (members.includes('faulty')) return 'faulty';
+  const values = members.filter((member) => typeof member === 'number');
+  if (values.length === 0 || values.length < (scale.fewestAnswered ?? members.length))
+    return 'blank';
+
+  const sum = values.reduce((total, value) => total + value, 0);
+  const raw = scale.method === 'sum' ? sum : sum / values.length;
+  if (scale.conversion?.length) return converted(raw, scale.conversion) ?? 'blank';
+  const { times, plus } = scale.transform ?? { times: 1, plus: 0 };
+  return times * raw + plus;
+}
+
+function converted(raw: number, conversion: Questionnaire['conversion']): number | null {
+  const rounded = roundTo(raw, SCORE_DECIMALS);
+  return conversion.find((row) => row.raw === rounded)?.score ?? null;
 }

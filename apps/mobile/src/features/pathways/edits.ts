@@ -4,7 +4,7 @@ import type { Assessment, PathwayDefinition } from '@mendalong/shared/contracts/
 /** A change to a draft. It is a function so that it can be made again on a later revision. */
 export type Edit = (pathway: PathwayDocument) => PathwayDocument;
 
-type ListName = keyof PathwayDefinition;
+type ListName = Exclude<keyof PathwayDefinition, 'language' | 'translations'>;
 
 interface Identified {
   id: string;

@@ -73,6 +73,7 @@ export const pathwayForms = translated({
     questionTypes: {
       single: 'One choice',
       multi: 'Several choices',
+      text: 'Free text',
       scale: '0 to 10',
       number: 'A number',
     },
@@ -206,6 +207,7 @@ export const pathwayForms = translated({
     questionTypes: {
       single: 'Una opción',
       multi: 'Varias opciones',
+      text: 'Texto libre',
       scale: 'De 0 a 10',
       number: 'Un número',
     },

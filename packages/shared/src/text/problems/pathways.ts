@@ -23,6 +23,14 @@ export const pathwayProblems = {
     en: 'A pathway holds up to 30 options.',
     es: 'Un programa admite hasta 30 opciones.',
   },
+  tooManyScales: {
+    en: 'An assessment holds up to 20 scales.',
+    es: 'Un cuestionario admite hasta 20 escalas.',
+  },
+  tooManyTimePoints: {
+    en: 'An assessment holds up to 12 time points.',
+    es: 'Un cuestionario admite hasta 12 momentos.',
+  },
   questionnaireFull: {
     en: 'An assessment holds up to 100 questions, with up to 30 answers each.',
     es: 'Un cuestionario admite hasta 100 preguntas, con hasta 30 respuestas cada una.',

@@ -25,6 +25,7 @@ const fieldsSchema = z.discriminatedUnion('type', [
   commonSchema.extend({ type: z.literal('single'), options: optionsSchema }),
   commonSchema.extend({ type: z.literal('multi'), options: optionsSchema }),
   commonSchema.extend({ type: z.literal('scale'), lowLabel: lineSchema, highLabel: lineSchema }),
+  commonSchema.extend({ type: z.literal('text') }),
   commonSchema
     .extend({
       type: z.literal('number'),

@@ -21,7 +21,7 @@ export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
     stageId: fresh(item.stageId),
   });
 
-  return {
+  const copy = {
     ...definition,
     stages: definition.stages.map((stage) => ({ ...stage, id: fresh(stage.id) })),
     contentItems: definition.contentItems.map(inFreshStage),
@@ -36,6 +36,11 @@ export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
       watch: renamedWatch(rule.watch, fresh),
     })),
   };
+  const translations = definition.translations?.map((translation) => ({
+    ...translation,
+    key: translation.key.replace(/^[^/]+/, (id) => freshIds.get(id) ?? id),
+  }));
+  return { ...copy, translations };
 }
 
 function renamedWatch(watch: Watch, fresh: Renaming): Watch {

@@ -3,7 +3,7 @@ import type {
   QuestionnaireResponse,
   QuestionnaireResponseItemAnswer,
 } from '@medplum/fhirtypes';
-import type { Answer, Option, Question } from '@mendalong/shared/contracts/questions';
+import type { Answer, Question } from '@mendalong/shared/contracts/questions';
 import { chosenOptions } from '@mendalong/shared/rules/choices';
 import type { Episode } from '../episodes.repository';
 import { personOf, referenceTo, unlessEmpty, urnOf } from './elements';
@@ -43,7 +43,10 @@ function answersTo(
     return chosenOptions(question, answer).map((option) => ({
       valueCoding: {
         // A receiver may add up every point that it is given.
-        extension: question.weight === 0 ? undefined : [ordinalValueOf(option)],
+        extension:
+          question.weight === 0 || option.points === null
+            ? undefined
+            : [ordinalValueOf(option.points)],
         system: urnOf(question.id),
         code: option.id,
         display: option.label,
@@ -56,6 +59,6 @@ function answersTo(
   return [{ valueDecimal: answer }];
 }
 
-function ordinalValueOf({ points }: Option): Extension {
+function ordinalValueOf(points: number): Extension {
   return { url: `${EXTENSIONS}/ordinalValue`, valueDecimal: points };
 }

@@ -1,6 +1,7 @@
 import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
+import type { ScaleScores } from '@mendalong/shared/contracts/questions';
 import {
   assessmentResponseSchema,
   type AssessmentResponse,
@@ -31,6 +32,7 @@ export interface MadeResponse extends Pick<
 
 interface NewResponse extends ResponseRecord {
   score: number | null;
+  scaleScores: ScaleScores;
   closesTurn: boolean;
 }
 
@@ -45,6 +47,7 @@ export class ResponsesRepository {
   ): Promise<Page<AssessmentResponse>> {
     const rows = await db.rows<ResponseRow>(
       `select response.id, version_id as "versionId", assessment_id as "assessmentId", answers, score,
+              coalesce(scale_scores, '{}') as "scaleScores",
               submitted_at as "submittedAt", submitter.name as "submittedByName"
        from assessment_responses response
        left join users submitter on submitter.id = response.submitted_by
@@ -83,8 +86,9 @@ export class ResponsesRepository {
   async insert(tx: Queryable, record: NewResponse, userId: string): Promise<void> {
     await tx.run(
       `insert into assessment_responses (enrolment_id, id, version_id, assessment_id, due_date,
-                                         answers, score, submitted_at, submitted_by, closes_turn)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+                                         answers, score, submitted_at, submitted_by, closes_turn,
+                                         scale_scores)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, nullif($11::jsonb, '{}'))`,
       [
         record.enrolmentId,
         record.clientId,
@@ -96,6 +100,7 @@ export class ResponsesRepository {
         record.changedAt,
         userId,
         record.closesTurn,
+        record.scaleScores,
       ]
     );
   }

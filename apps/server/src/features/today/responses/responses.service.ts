@@ -1,19 +1,22 @@
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
-import { answerProblem } from '@mendalong/shared/rules/answers';
-import { scoreOf } from '@mendalong/shared/rules/scoring';
+import { askedAnswers } from '@mendalong/shared/rules/conditions';
+import { scaleScoresOf, scoreOf } from '@mendalong/shared/rules/scoring';
 import { stageDayOn, type Schedule } from '@mendalong/shared/rules/stages';
+import { hasTimePoints } from '@mendalong/shared/rules/timePoints';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import type { Reason } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
+import { zoneNamed } from '#services/zones';
 import { ResponseAlertsService } from './responseAlerts.service';
-import { answersIncomplete, assessmentNotInPlan } from './responses.reasons';
+import { assessmentNotInPlan } from './responses.reasons';
 import { ResponsesRepository } from './responses.repository';
 
 @Injectable()
@@ -50,20 +53,33 @@ export class ResponsesService {
     const version = await this.versions.findOnPathway(tx, space.pathwayId, record.versionId);
     const assessment = version?.assessments.find(({ id }) => id === record.assessmentId);
     if (!version || !assessment) return assessmentNotInPlan;
-    if (
-      assessment.questions.some((question) => answerProblem(question, record.answers[question.id]))
-    ) {
-      return answersIncomplete;
-    }
 
-    // A phone whose date is ahead must not answer an assessment that is not due yet.
-    const dueDate = record.dueDate > space.today ? space.today : record.dueDate;
-    const score = scoreOf(assessment, record.answers);
-    const closesTurn = hasTurnCome(space.schedule, assessment, dueDate);
-    await this.responses.insert(tx, { ...record, dueDate, score, closesTurn }, user.id);
-    await this.alerts.judge(context, record);
+    // A fault in an answer withholds the scores that depend on it, and nothing else.
+    const answers = askedAnswers(assessment.questions, record.answers);
+    const response = {
+      ...record,
+      ...turnAnswered(space, assessment, record),
+      answers,
+      score: scoreOf(assessment, answers),
+      scaleScores: scaleScoresOf(assessment, answers),
+    };
+    await this.responses.insert(tx, response, user.id);
+    await this.alerts.judge(context, { ...record, answers });
     return null;
   }
+}
+
+function turnAnswered(
+  { schedule, timeZone, today }: Space,
+  assessment: Assessment,
+  record: ResponseRecord
+): { dueDate: string; closesTurn: boolean } {
+  if (hasTimePoints(assessment) || assessment.isAnyTime) {
+    return { dueDate: zoneNamed(timeZone).dateAt(Date.parse(record.changedAt)), closesTurn: true };
+  }
+  // A phone whose date is ahead must not answer an assessment that is not due yet.
+  const dueDate = record.dueDate > today ? today : record.dueDate;
+  return { dueDate, closesTurn: hasTurnCome(schedule, assessment, dueDate) };
 }
 
 /** False if the start date was postponed after an offline answer. The assessment is then asked again. */

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { problem, textSchema } from './fields';
+
+export const MOST_TRANSLATIONS = 10_000;
+
+const wordsSchema = textSchema.max(20_000, problem('articleTooLong'));
+
+/** One text of a pathway in its second language. */
+export const translationSchema = z.object({
+  /** Names the text by the ids of what holds it, and its field: `<assessment>/<question>/text`. */
+  key: z.string().max(200),
+  text: wordsSchema,
+  /** The original as it was when it was translated. */
+  original: wordsSchema,
+});
+export type Translation = z.infer<typeof translationSchema>;
+
+export const translationsSchema = z.array(translationSchema).max(MOST_TRANSLATIONS);

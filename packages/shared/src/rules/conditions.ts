@@ -1,0 +1,28 @@
+import type { Answers, Condition, Question } from '../contracts/questions';
+import { answerValue } from './answers';
+import { isBreachedBy } from './breaches';
+
+/** The questions that these answers lead to, in order. A hidden question hides its own followers. */
+export function askedQuestions(questions: Question[], answers: Answers): Question[] {
+  const asked: Question[] = [];
+  for (const question of questions) {
+    if (!question.showIf || isMet(question.showIf, asked, answers)) asked.push(question);
+  }
+  return asked;
+}
+
+/** Drops the answers to questions that were not asked, such as one that a changed answer has hidden. */
+export function askedAnswers(questions: Question[], answers: Answers): Answers {
+  const askedIds = askedQuestions(questions, answers).map(({ id }) => id);
+  return Object.fromEntries(Object.entries(answers).filter(([id]) => askedIds.includes(id)));
+}
+
+function isMet(condition: Condition, asked: Question[], answers: Answers): boolean {
+  const earlier = asked.find(({ id }) => id === condition.questionId);
+  if (!earlier) return false;
+  const answer = answers[earlier.id];
+  if ('optionIds' in condition)
+    return condition.optionIds.some((id) => [answer].flat().includes(id));
+  const value = answerValue(earlier, answer);
+  return value !== null && isBreachedBy(condition, value);
+}
