@@ -21,8 +21,9 @@ function isMet(condition: Condition, asked: Question[], answers: Answers): boole
   const earlier = asked.find(({ id }) => id === condition.questionId);
   if (!earlier) return false;
   const answer = answers[earlier.id];
-  if ('optionIds' in condition)
+  if ('optionIds' in condition) {
     return condition.optionIds.some((id) => [answer].flat().includes(id));
+  }
   const value = answerValue(earlier, answer);
   return value !== null && isBreachedBy(condition, value);
 }

@@ -66,8 +66,9 @@ function memberOf(question: Question, answers: Answers): Member {
 function scaleScore(scale: Subscale, members: Member[]): Member {
   if (members.includes('faulty')) return 'faulty';
   const values = members.filter((member) => typeof member === 'number');
-  if (values.length === 0 || values.length < (scale.fewestAnswered ?? members.length))
+  if (values.length === 0 || values.length < (scale.fewestAnswered ?? members.length)) {
     return 'blank';
+  }
 
   const sum = values.reduce((total, value) => total + value, 0);
   const raw = scale.method === 'sum' ? sum : sum / values.length;
