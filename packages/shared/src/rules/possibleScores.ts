@@ -66,13 +66,6 @@ export function scoreScale({ questions, conversion }: Questionnaire): Scale {
   return conversion.filter(({ raw }) => !sums || sums.includes(raw)).map(({ score }) => score);
 }
 
-/** Null where there is no score, or nothing limits it. */
-export function highestScore(questionnaire: Questionnaire): number | null {
-  const scale = scoreScale(questionnaire);
-  const highest = Array.isArray(scale) ? Math.max(...scale) : scale.max;
-  return Number.isFinite(highest) ? highest : null;
-}
-
 function rangeOf(question: Question): Range {
   if (question.type === 'number') {
     return { min: question.min ?? -Infinity, max: question.max ?? Infinity };

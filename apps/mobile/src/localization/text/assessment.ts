@@ -16,6 +16,11 @@ export const assessment = translated({
     saved: 'Your answers are saved on this phone, and will be sent when there is a connection.',
     score: 'Your score',
     outOf: 'out of {{highest}}',
+    between: 'from {{lowest}} to {{highest}}',
+    higherIsBetter: 'Higher is better.',
+    lowerIsBetter: 'Lower is better.',
+    tooFewAnswered: 'Too few questions were answered to give a score.',
+    readInHours: 'Your care team reads this {{hours}}. It is not for emergencies.',
     backToToday: 'Back to Today',
   },
   es: {
@@ -33,6 +38,11 @@ export const assessment = translated({
     saved: 'Sus respuestas están guardadas en este teléfono y se enviarán cuando haya conexión.',
     score: 'Su puntuación',
     outOf: 'de {{highest}}',
+    between: 'entre {{lowest}} y {{highest}}',
+    higherIsBetter: 'Cuanto más alta, mejor.',
+    lowerIsBetter: 'Cuanto más baja, mejor.',
+    tooFewAnswered: 'No hay suficientes respuestas para dar una puntuación.',
+    readInHours: 'No es para emergencias. Horario en que su equipo lo lee: {{hours}}.',
     backToToday: 'Volver a Hoy',
   },
 });

@@ -9,6 +9,7 @@ import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { TextField } from '#components/ui/TextField.tsx';
 import { useFormat } from '#localization/useFormat.ts';
+import { useProfile } from '#store/hooks.ts';
 import { Scale } from './Scale';
 
 interface Props<Type extends Question['type'] = Question['type']> {
@@ -19,6 +20,7 @@ interface Props<Type extends Question['type'] = Question['type']> {
 
 export function QuestionInput({ question, input, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const { provider } = useProfile();
   // A second tap takes back the answer to an optional question.
   const pick = (picked: Answer | undefined): void =>
     onChange(picked === input && !isRequired(question) ? undefined : picked);
@@ -40,6 +42,15 @@ export function QuestionInput({ question, input, onChange }: Props): ReactElemen
       {question.type === 'scale' && <Scale question={question} input={input} onChange={pick} />}
       {question.type === 'number' && (
         <NumberInput question={question} input={input} onChange={onChange} />
+      )}
+      {question.type === 'text' && (
+        <TextField
+          label={t('assessment.yourAnswer')}
+          hint={t('assessment.readInHours', { hours: provider.monitoringHours })}
+          multiline
+          value={typeof input === 'string' ? input : ''}
+          onChange={onChange}
+        />
       )}
     </Stack>
   );

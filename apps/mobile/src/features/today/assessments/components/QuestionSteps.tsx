@@ -1,4 +1,5 @@
-import type { Answer, Answers, Question } from '@mendalong/shared/contracts/questions';
+import type { Answers, Question } from '@mendalong/shared/contracts/questions';
+import { askedQuestions } from '@mendalong/shared/rules/conditions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
@@ -10,10 +11,8 @@ import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useAction } from '#store/useAction.ts';
-import { checkInput } from '../checkInput';
+import { answersOf, checkInput, type Inputs } from '../checkInput';
 import { QuestionInput } from './QuestionInput';
-
-type Inputs = Record<string, Answer | undefined>;
 
 interface Props {
   questions: Question[];
@@ -26,15 +25,18 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
   const [position, setPosition] = useState(0);
   const [inputs, setInputs] = useState<Inputs>({});
   const [hasTriedNext, setTriedNext] = useState(false);
-  const submit = useAction(async () => onSubmit(answersOf(questions, inputs)));
+  const answers = answersOf(questions, inputs);
+  const submit = useAction(async () => onSubmit(answers));
 
-  const question = questions[position];
+  // A condition names an earlier question, so an answer changes only the questions after it.
+  const asked = askedQuestions(questions, answers);
+  const question = asked[position];
   if (!question) throw new Error('A published assessment has at least one question');
-  const isLast = position === questions.length - 1;
+  const isLast = position === asked.length - 1;
   const checked = checkInput(question, inputs[question.id]);
   const problem =
     hasTriedNext && 'problem' in checked ? format.problem(checked.problem) : submit.failure;
-  const progress = t('assessment.position', { position: position + 1, total: questions.length });
+  const progress = t('assessment.position', { position: position + 1, total: asked.length });
 
   const goTo = (next: number): void => {
     setTriedNext(false);
@@ -71,7 +73,7 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
         <Text variant="label" ink="secondary">
           {progress}
         </Text>
-        <ProgressBar label={progress} fraction={(position + 1) / questions.length} />
+        <ProgressBar label={progress} fraction={(position + 1) / asked.length} />
       </Stack>
       <QuestionInput
         question={question}
@@ -81,13 +83,4 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
       <LeaveGuard when={Object.keys(inputs).length > 0} />
     </Screen>
   );
-}
-
-function answersOf(questions: Question[], inputs: Inputs): Answers {
-  const answers: Answers = {};
-  for (const question of questions) {
-    const checked = checkInput(question, inputs[question.id]);
-    if ('answer' in checked && checked.answer !== undefined) answers[question.id] = checked.answer;
-  }
-  return answers;
 }
