@@ -24,7 +24,7 @@ export class SessionsRepository {
     now: Date
   ): Promise<(SignedInUser & { expiresAt: string }) | undefined> {
     return db.first(
-      `select users.id, users.provider_id as "providerId", users.role,
+      `select users.id, users.provider_id as "providerId", users.role, users.language,
               sessions.id as "sessionId", sessions.expires_at as "expiresAt",
               exists (
                 select from consents where user_id = users.id and version = providers.terms_version

@@ -1,4 +1,5 @@
 import type { Role } from '@mendalong/shared/contracts/profile';
+import type { Language } from '@mendalong/shared/text/language';
 import { createParamDecorator } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 
@@ -10,6 +11,7 @@ export interface Actor {
 }
 
 export interface SignedInUser extends Actor {
+  language: Language;
   /** Whether they have accepted the current terms. */
   hasConsented: boolean;
   hasAcceptedEarlierTerms: boolean;

@@ -40,7 +40,7 @@ export class LibraryRepository {
        order by stage.start_day_offset, item.document -> 'releaseDayOffset', item.position`,
       [space.enrolmentId, space.versionId, readerId, space.role]
     );
-    const { contentItems, stages } = await this.versions.get(db, space.versionId);
+    const { contentItems, stages } = await this.versions.getFor(db, space);
     return releases.map((release) => {
       const item = itemOf(contentItems, release.id);
       const stage = itemOf(stages, item.stageId);

@@ -2,6 +2,7 @@ import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
 import { pathwaySummarySchema, type PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
 import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 import { VersionsRepository } from './versions.repository';
 
@@ -9,15 +10,20 @@ import { VersionsRepository } from './versions.repository';
 export class PathwaysRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
-  async listPublished(db: Queryable, providerId: string): Promise<PathwaySummary[]> {
-    const rows = await db.rows<Omit<PathwaySummary, 'stages'> & { versionId: string }>(
-      `select id, name, treatment, is_retired as "isRetired", version_id as "versionId"
+  async listPublished(
+    db: Queryable,
+    { providerId, language }: SignedInUser
+  ): Promise<PathwaySummary[]> {
+    const rows = await db.rows<
+      Pick<PathwaySummary, 'id' | 'treatment' | 'isRetired'> & { versionId: string }
+    >(
+      `select id, treatment, is_retired as "isRetired", version_id as "versionId"
        from pathways where provider_id = $1 and version_id is not null order by name`,
       [providerId]
     );
-    return this.versions.buildEach(db, rows, (version, pathway) =>
+    return this.versions.buildEach(db, rows, async (version, pathway) =>
       fieldsIn(pathwaySummarySchema, {
-        ...version,
+        ...(await this.versions.getFor(db, { versionId: version.versionId, language })),
         ...pathway,
         countsFromProcedure: version.taskTemplates.some(countsFromProcedure),
       })

@@ -12,6 +12,6 @@ export class PathwaysService {
   ) {}
 
   listPublished(staff: SignedInUser): Promise<PathwaySummary[]> {
-    return this.pathways.listPublished(this.database, staff.providerId);
+    return this.pathways.listPublished(this.database, staff);
   }
 }

@@ -3,7 +3,12 @@ import {
   type PathwayDefinition,
 } from '@mendalong/shared/contracts/pathways';
 import { readStored } from '@mendalong/shared/contracts/stored';
+import type { Translation } from '@mendalong/shared/contracts/translations';
+import { NAME_KEY, rewordPathway } from '@mendalong/shared/rules/pathwayTexts';
+import { phrasebookOf, type Phrasebook } from '@mendalong/shared/rules/phrasebook';
+import { isUpToDate, originalLanguageOf, textsOf } from '@mendalong/shared/rules/translations';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
+import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '#database/database';
@@ -13,18 +18,71 @@ const CACHE_SIZE = 30_000_000;
 
 interface PublishedVersion extends PathwayVersion {
   pathwayId: string;
+  name: string;
   publishedAt: string;
+}
+
+/** Someone who reads a pathway, and the version that their patient follows. */
+export interface Reader {
+  versionId: string;
+  language: Language;
 }
 
 /** A published version never changes, so callers share one parsed copy. They must not change it. */
 @Injectable()
 export class VersionsRepository {
   private readonly parsed = new LRUCache<string, PublishedVersion>({ maxSize: CACHE_SIZE });
+  private readonly phrasebooks = new LRUCache<string, Phrasebook>({ maxSize: CACHE_SIZE });
 
+  /** In the original words, as everything is stored and judged. */
   async get(db: Queryable, versionId: string): Promise<PublishedVersion> {
     const version = await this.find(db, versionId);
     if (!version) throw new Error(`There is no version ${versionId}.`);
     return version;
+  }
+
+  /** In the reader's language. An earlier version also gets the translations published since. */
+  async getFor(
+    db: Queryable,
+    reader: Reader,
+    versionId = reader.versionId
+  ): Promise<PublishedVersion> {
+    const version = await this.get(db, versionId);
+    if (originalLanguageOf(version) === reader.language) return version;
+    const cacheKey = `${versionId} ${keyOf(reader)}`;
+    const known = this.parsed.get(cacheKey);
+    if (known) return known;
+
+    const translate = await this.phrasebookFor(db, reader);
+    const translated = {
+      ...version,
+      ...rewordPathway(version, (key, original) => translate(original, key)),
+      name: translate(version.name, NAME_KEY),
+    };
+    this.parsed.set(cacheKey, translated, { size: JSON.stringify(translated).length });
+    return translated;
+  }
+
+  /** Every translation up to the reader's version, for words that were stored at any time since. */
+  async phrasebookFor(db: Queryable, reader: Reader): Promise<Phrasebook> {
+    const known = this.phrasebooks.get(keyOf(reader));
+    if (known) return known;
+
+    const version = await this.get(db, reader.versionId);
+    const published = await db.rows<Translation>(
+      `select distinct on (key, original) key, original, text
+       from pathway_versions version,
+            jsonb_to_recordset(document -> 'translations') as (key text, original text, text text)
+       where pathway_id = $1 and coalesce(document ->> 'language', 'en') <> $2
+         and published_at <= (select published_at from pathway_versions where id = $3)
+       order by key, original, published_at desc`,
+      [version.pathwayId, reader.language, reader.versionId]
+    );
+    // The reader's version comes first, so that a translation which it has dropped stays dropped.
+    const translations = [...phrasesOf(version, reader.language), ...published];
+    const phrasebook = phrasebookOf(translations);
+    this.phrasebooks.set(keyOf(reader), phrasebook, { size: JSON.stringify(translations).length });
+    return phrasebook;
   }
 
   /** For an id that a phone sent, which may be unknown or another pathway's. */
@@ -46,6 +104,18 @@ export class VersionsRepository {
     const results: Result[] = [];
     for (const row of rows) results.push(await build(await this.get(db, row.versionId), row));
     return results;
+  }
+
+  /** As `buildEach`, in the reader's language. */
+  buildEachFor<Row extends { versionId: string }, Result>(
+    db: Queryable,
+    reader: Reader,
+    rows: Row[],
+    build: (version: PublishedVersion, row: Row) => Result | Promise<Result>
+  ): Promise<Result[]> {
+    return this.buildEach(db, rows, async ({ versionId }, row) =>
+      build(await this.getFor(db, reader, versionId), row)
+    );
   }
 
   /**
@@ -104,8 +174,8 @@ export class VersionsRepository {
     const known = this.parsed.get(versionId);
     if (known) return known;
 
-    const row = await db.first<{ pathwayId: string; publishedAt: string; json: string }>(
-      `select pathway_id as "pathwayId", published_at as "publishedAt", (pathway_versions.document || jsonb_build_object(
+    const row = await db.first<Omit<PublishedVersion, keyof PathwayVersion> & { json: string }>(
+      `select pathway_id as "pathwayId", name, published_at as "publishedAt", (pathway_versions.document || jsonb_build_object(
          'stages', array(select document from stages where version_id = $1 order by start_day_offset),
          'contentItems', array(select document from content_items where version_id = $1 order by position),
          'taskTemplates', array(select document from task_templates where version_id = $1 order by position),
@@ -123,4 +193,18 @@ export class VersionsRepository {
     this.parsed.set(versionId, version, { size: json.length });
     return version;
   }
+}
+
+function keyOf({ versionId, language }: Reader): string {
+  return `${versionId} ${language}`;
+}
+
+/** Each text of a version, with the words that a reader of that language gets for it. */
+function phrasesOf(version: PublishedVersion, language: Language): Translation[] {
+  if (originalLanguageOf(version) === language) return [];
+  return textsOf(version.name, version).map(({ key, original, translation }) => ({
+    key,
+    original,
+    text: isUpToDate(translation, original) ? translation.text : original,
+  }));
 }

@@ -9,7 +9,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { Enrolment } from '#features/enrolments/enrolment';
-import { VersionsRepository } from '#features/pathways/versions.repository';
+import { VersionsRepository, type Reader } from '#features/pathways/versions.repository';
 import { zoneNamed } from '#services/zones';
 
 const IS_TASK = 'enrolment_id = $1 and due_date = $2 and template_id = $3 and slot = $4';
@@ -18,7 +18,7 @@ const IS_TASK = 'enrolment_id = $1 and due_date = $2 and template_id = $3 and sl
 export class TasksRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
-  async page(db: Queryable, enrolment: Enrolment, offset: number): Promise<Page<Task>> {
+  async page(db: Queryable, enrolment: Enrolment & Reader, offset: number): Promise<Page<Task>> {
     const rows = await db.rows<{ instance: TaskInstance }>(
       `select instance from visible_tasks where enrolment_id = $1
        order by due_date desc, position, due_at, slot limit $2 offset $3`,
@@ -28,9 +28,9 @@ export class TasksRepository {
     return toPage(await this.build(db, enrolment, instances), offset);
   }
 
-  build(db: Queryable, { schedule }: Enrolment, instances: TaskInstance[]): Promise<Task[]> {
-    return this.versions.buildEach(db, instances, (version, instance) =>
-      buildTask(version, schedule, instance)
+  build(db: Queryable, reader: Enrolment & Reader, instances: TaskInstance[]): Promise<Task[]> {
+    return this.versions.buildEachFor(db, reader, instances, (version, instance) =>
+      buildTask(version, reader.schedule, instance)
     );
   }
 

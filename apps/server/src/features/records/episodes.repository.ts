@@ -54,7 +54,9 @@ export class EpisodesRepository {
     history: EpisodeEntry[],
     changes: ListedChange[]
   ): Promise<Episode> {
-    const details = await db.one<Omit<Episode, keyof Space | 'stages' | 'history' | keyof OwnPlan>>(
+    const details = await db.one<
+      Omit<Episode, keyof Space | 'pathwayName' | 'stages' | 'history' | keyof OwnPlan>
+    >(
       `select json_build_object(
                 'name', patient.name, 'dateOfBirth', patient.date_of_birth,
                 'recordNumber', patient.record_number,
@@ -64,7 +66,7 @@ export class EpisodesRepository {
                 'name', provider.name, 'logoFile', logo_file, 'primaryColor', primary_color,
                 'country', country, 'careTeamPhone', care_team_phone
               ) as provider,
-              version.name as "pathwayName", version.treatment, staff.name as "assignedStaffName",
+              version.treatment, staff.name as "assignedStaffName",
               (enrolment.created_at at time zone time_zone)::date as "enrolledOn",
               (enrolment.joined_at at time zone time_zone)::date as "joinedOn",
               (enrolment.discharged_at at time zone time_zone)::date as "dischargedOn"
@@ -80,12 +82,13 @@ export class EpisodesRepository {
     const assignedStaffName = discharge
       ? (discharge.assigneeName ?? details.provider.name)
       : details.assignedStaffName;
-    const pathway = await this.versions.get(db, space.versionId);
+    const pathway = await this.versions.getFor(db, space);
     return {
       ...space,
       ...details,
       ...ownPlanOf(space, pathway, changes),
       assignedStaffName,
+      pathwayName: pathway.name,
       stages: pathway.stages,
       history,
     };

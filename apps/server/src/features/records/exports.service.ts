@@ -40,7 +40,7 @@ export class ExportsService {
     enrolmentId: string,
     language: Language
   ): Promise<ExportedFile> {
-    const episode = await this.open(user, enrolmentId);
+    const episode = await this.open(user, enrolmentId, language);
     return {
       name: exportFileName('summary', episode.patient.name, language),
       bytes: await this.summaries.write(episode, user.id, language),
@@ -48,7 +48,7 @@ export class ExportsService {
   }
 
   async bundle(user: SignedInUser, enrolmentId: string, language: Language): Promise<ExportedFile> {
-    const episode = await this.open(user, enrolmentId);
+    const episode = await this.open(user, enrolmentId, language);
     const entries = await this.entries.of(this.database, episode);
     const bundle = bundleOf(episode, entries, this.config.publicUrl, this.clock.now());
     return {
@@ -57,9 +57,13 @@ export class ExportsService {
     };
   }
 
-  private async open(user: SignedInUser, enrolmentId: string): Promise<Episode> {
+  private async open(
+    user: SignedInUser,
+    enrolmentId: string,
+    language: Language
+  ): Promise<Episode> {
     await this.limits.countOrRefuse(this.database, 'exportsByUser', user.id);
-    const space = await this.spaces.readForExport(user, enrolmentId);
+    const space = await this.spaces.readForExport(user, enrolmentId, language);
     const history = await this.history.of(this.database, enrolmentId);
     const changes = await this.changes.list(this.database, space);
     return this.episodes.of(this.database, space, history, changes);

@@ -5,7 +5,8 @@ import type { Actor } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 import type { Space } from './space';
 
-interface ListedSpace extends SpaceSummary {
+interface ListedSpace extends Omit<SpaceSummary, 'pathwayName'> {
+  versionId: string;
   isArchived: boolean;
 }
 
@@ -16,6 +17,7 @@ export class SpacesRepository {
       `select enrolment.*, today_at(provider, $5) as today,
               coalesce(member.role, 'staff') as role,
               coalesce(member.can_complete_tasks, false) as "canCompleteTasks",
+              (select language from users where id = $3) as language,
               (select purge_at from deletion_requests where user_id = enrolment."patientId") as "purgeAt"
        from enrolment_states enrolment
        join providers provider on provider.id = enrolment."providerId"
@@ -37,7 +39,8 @@ export class SpacesRepository {
   ): Promise<Space | undefined> {
     return db.first(
       `select enrolment.*, today_at(provider, $3) as today,
-              member.role, member.can_complete_tasks as "canCompleteTasks", null as "purgeAt"
+              member.role, member.can_complete_tasks as "canCompleteTasks", null as "purgeAt",
+              (select language from users where id = $2) as language
        from enrolment_states enrolment
        join providers provider on provider.id = enrolment."providerId"
        join space_members member on member.enrolment_id = $1 and member.user_id = $2
@@ -57,9 +60,9 @@ export class SpacesRepository {
   listFor(db: Queryable, userId: string, now: Date): Promise<ListedSpace[]> {
     return db.rows(
       `select enrolment.id as "enrolmentId", patient.id as "patientId", patient.name as "patientName",
-              version.name as "pathwayName", enrolment.start_date as "startDate", enrolment.status,
+              state."versionId", enrolment.start_date as "startDate", enrolment.status,
               least(enrolment.held_since, enrolment.start_date + (
-                select least(min(start_day_offset), 1) - 1 from stages where version_id = version.id
+                select least(min(start_day_offset), 1) - 1 from stages where version_id = state."versionId"
               )) as "firstDate",
               member.role, member.can_complete_tasks as "canCompleteTasks",
               coalesce(member.archived_at <= $2, false) as "isArchived"
@@ -67,7 +70,6 @@ export class SpacesRepository {
        join enrolments enrolment on enrolment.id = member.enrolment_id
        join users patient on patient.id = enrolment.patient_id
        join enrolment_states state on state."enrolmentId" = enrolment.id
-       join pathway_versions version on version.id = state."versionId"
        where member.user_id = $1
        order by enrolment.status = 'discharged', member.role = 'carer', enrolment.created_at desc`,
       [userId, now]

@@ -1,6 +1,7 @@
 import type { AuditSubject } from '@mendalong/shared/contracts/audit';
 import type { Profile } from '@mendalong/shared/contracts/profile';
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
+import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import { notAllowed } from '#access/access.reasons';
 import type { Actor, SignedInUser } from '#access/signedInUser';
@@ -9,6 +10,7 @@ import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 import { isBehind } from '#features/enrolments/enrolment';
 import { LiveService } from '#features/notifications/live/live.service';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 import { PlanningService } from '#features/planning/planning.service';
 import { Clock } from '#services/clock';
 import { AuditRepository } from './audit.repository';
@@ -36,13 +38,19 @@ export class SpacesService {
     private readonly audit: AuditRepository,
     private readonly live: LiveService,
     private readonly planning: PlanningService,
-    private readonly spaces: SpacesRepository
+    private readonly spaces: SpacesRepository,
+    private readonly versions: VersionsRepository
   ) {}
 
   async listFor(user: SignedInUser): Promise<SpaceLists> {
     const listed = await this.spaces.listFor(this.database, user.id, this.clock.now());
     const lists: SpaceLists = { spaces: [], archivedSpaces: [] };
-    for (const { isArchived, ...space } of listed) {
+    for (const { isArchived, versionId, ...summary } of listed) {
+      const { name } = await this.versions.getFor(this.database, {
+        versionId,
+        language: user.language,
+      });
+      const space = { ...summary, pathwayName: name };
       if (!isArchived) lists.spaces.push(space);
       else if (space.role === 'patient') lists.archivedSpaces.push(space);
     }
@@ -64,12 +72,12 @@ export class SpacesService {
   }
 
   /** An export leaves the system, so a carer may not take one, and even the patient's own is logged. */
-  async readForExport(user: SignedInUser, enrolmentId: string): Promise<Space> {
+  async readForExport(user: SignedInUser, enrolmentId: string, language: Language): Promise<Space> {
     const own = await this.spaces.findOwn(this.database, user.id, enrolmentId, this.clock.now());
     const space = own ?? (await this.enter(this.database, user, enrolmentId));
     if (space.role === 'carer') throw new Refusal(notAllowed);
     await this.audit.appendViews(this.database, user, [enrolmentId], 'export', this.clock.now());
-    return this.upToDate(space);
+    return this.upToDate({ ...space, language });
   }
 
   /** The list refreshes all day, so each patient in it is logged once for a reader's shift. */

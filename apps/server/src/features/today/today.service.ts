@@ -44,7 +44,7 @@ export class TodayService {
 
   async today(user: SignedInUser, enrolmentId?: string): Promise<Today> {
     const space = await this.spaces.read(user, enrolmentId, 'plan');
-    const pathway = await this.versions.get(this.database, space.versionId);
+    const pathway = await this.versions.getFor(this.database, space);
     const schedule = scheduleOf(space);
     const zone = zoneNamed(space.timeZone);
     const night = nightBefore(space.today, schedule, zone);
@@ -87,7 +87,7 @@ export class TodayService {
     const tomorrow = addDays(space.today, 1);
     const dates = datesFromTo(tomorrow, addDays(space.today, PLAN_DAYS));
 
-    const pathway = await this.versions.get(this.database, space.versionId);
+    const pathway = await this.versions.getFor(this.database, space);
     const { spans, answered, events } = await this.days.ahead(this.database, space, dates);
     const given = await this.issuedWork.givenTasks(this.database, [space.enrolmentId]);
     const history = { answered, givenTasks: given.get(space.enrolmentId) ?? [] };

@@ -43,6 +43,7 @@ export class ProfileService {
     if (chosenLanguage) {
       await this.details.setPreferences(this.database, user.id, { language: chosenLanguage });
     }
-    return { outcome: 'signed_in', token, profile: await this.get(user) };
+    const profile = await this.get({ ...user, language: chosenLanguage ?? user.language });
+    return { outcome: 'signed_in', token, profile };
   }
 }

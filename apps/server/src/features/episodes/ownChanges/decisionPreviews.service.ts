@@ -38,7 +38,7 @@ export class DecisionPreviewsService {
     const { today } = space;
     const id = randomUUID();
     const checked = await this.changes.check(this.database, space, id, decision);
-    const pathway = await this.versions.get(this.database, space.versionId);
+    const pathway = await this.versions.getFor(this.database, space);
     const before = await this.previews.runningPlan(space);
     const schedule = withDecision(before.schedule, id, checked);
     const after = { ...before, schedule };

@@ -24,7 +24,7 @@ export class TailoredPlansService {
   async read(staff: SignedInUser, enrolmentId: string): Promise<TailoredPlan> {
     const space = await this.spaces.read(staff, enrolmentId, 'plan');
     const { schedule, today } = space;
-    const pathway = await this.versions.get(this.database, space.versionId);
+    const pathway = await this.versions.getFor(this.database, space);
     const { givenTasks } = planOf(schedule, await this.givenWork.list(this.database, enrolmentId));
     const { options = [], targets = [] } = pathway;
     const answers = optionAnswersOf(schedule);

@@ -10,7 +10,6 @@ type Particulars = Pick<
   | 'language'
   | 'email'
   | 'phone'
-  | 'pathwayName'
   | 'assignedStaffId'
   | 'assignedStaffName'
   | 'dischargedOn'
@@ -23,7 +22,7 @@ export class PatientsRepository {
   particulars(db: Queryable, enrolmentId: string): Promise<Particulars> {
     return db.one(
       `select patient.name, patient.date_of_birth as "dateOfBirth", patient.email, patient.phone,
-              patient.record_number as "recordNumber", patient.language, version.name as "pathwayName",
+              patient.record_number as "recordNumber", patient.language,
               staff.id as "assignedStaffId", staff.name as "assignedStaffName",
               (enrolment.discharged_at at time zone provider.time_zone)::date as "dischargedOn",
               exists (select from awaited_answers where enrolment_id = $1) as "needsAnswer",
@@ -32,8 +31,6 @@ export class PatientsRepository {
        from enrolments enrolment
        join users patient on patient.id = enrolment.patient_id
        join users staff on staff.id = enrolment.assigned_staff_id
-       join enrolment_states state on state."enrolmentId" = enrolment.id
-       join pathway_versions version on version.id = state."versionId"
        join providers provider on provider.id = enrolment.provider_id
        where enrolment.id = $1`,
       [enrolmentId]

@@ -38,10 +38,11 @@ export class PatientsService {
     const particulars = await this.patients.particulars(this.database, enrolmentId);
     const { schedule } = space;
     const date = particulars.dischargedOn ?? space.today;
-    const pathway = await this.versions.get(this.database, space.versionId);
+    const pathway = await this.versions.getFor(this.database, space);
     return {
       ...particulars,
       enrolmentId,
+      pathwayName: pathway.name,
       status: space.status,
       purgeAt: space.purgeAt,
       startDate: schedule.startDate,

@@ -84,7 +84,7 @@ export class PlanPreviewsService {
     after: PatientPlan
   ): Promise<PlanPreview> {
     const { enrolmentId, today } = space;
-    const pathway = await this.versions.get(this.database, space.versionId);
+    const pathway = await this.versions.getFor(this.database, space);
     const issued = await this.issuedWork.issuedOn(this.database, [enrolmentId], today);
     return {
       ...(await this.compare(space, before, after)),
@@ -102,7 +102,7 @@ export class PlanPreviewsService {
     before: PatientPlan,
     after: PatientPlan
   ): Promise<PlanPreview> {
-    const pathway = await this.versions.get(this.database, space.versionId);
+    const pathway = await this.versions.getFor(this.database, space);
     return previewChange(pathway, before, after, space.today, zoneNamed(space.timeZone));
   }
 }

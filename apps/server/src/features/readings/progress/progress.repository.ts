@@ -164,9 +164,12 @@ export class ProgressRepository {
       ]
     );
     const scored = await Promise.all(
-      stored.scores.map(async (scores) => ({ ...(await this.scoringOf(db, scores)), ...scores }))
+      stored.scores.map(async (scores) => ({
+        ...(await this.scoringOf(db, space, scores)),
+        ...scores,
+      }))
     );
-    const pathway = await this.versions.get(db, space.versionId);
+    const pathway = await this.versions.getFor(db, space);
     return {
       ...stored,
       completion: completionPoints(stored.completion),
@@ -178,12 +181,14 @@ export class ProgressRepository {
 
   private async scoringOf(
     db: Queryable,
+    space: Space,
     { versionId, assessmentId }: VersionScores
   ): Promise<Scoring> {
     const { assessments, publishedAt } = await this.versions.get(db, versionId);
     const assessment = itemOf(assessments, assessmentId);
     const scoringId = this.scoringIds.get(assessment) ?? scoringIdOf(assessmentId, assessment);
     this.scoringIds.set(assessment, scoringId);
-    return { scoringId, title: assessment.title, publishedAt };
+    const worded = await this.versions.getFor(db, space, versionId);
+    return { scoringId, title: itemOf(worded.assessments, assessmentId).title, publishedAt };
   }
 }

@@ -87,13 +87,14 @@ export class EntriesRepository {
     };
   }
 
-  private async tasks(db: Queryable, { enrolmentId, schedule }: Space): Promise<TaskEntry[]> {
+  private async tasks(db: Queryable, space: Space): Promise<TaskEntry[]> {
+    const { enrolmentId, schedule } = space;
     const rows = await db.rows<{ id: string; versionId: string; instance: TaskInstance }>(
       `select ${taskIdSql("instance ->> 'templateId'")} as id, instance ->> 'versionId' as "versionId", instance
        from visible_tasks where enrolment_id = $1 order by due_date, position, due_at, slot`,
       [enrolmentId]
     );
-    return this.versions.buildEach(db, rows, (version, { id, instance }) => ({
+    return this.versions.buildEachFor(db, space, rows, (version, { id, instance }) => ({
       id,
       task: buildTask(version, schedule, instance),
     }));
@@ -112,7 +113,7 @@ export class EntriesRepository {
     });
   }
 
-  private async responses(db: Queryable, { enrolmentId }: Space): Promise<ResponseEntry[]> {
+  private async responses(db: Queryable, space: Space): Promise<ResponseEntry[]> {
     const rows = await db.rows<Omit<ResponseEntry, keyof Questionnaire>>(
       `select md5(concat('response', enrolment_id, id))::uuid as id,
               md5(concat('score', enrolment_id, id))::uuid as "scoreId",
@@ -120,9 +121,9 @@ export class EntriesRepository {
               answers, score, submitted_at as "submittedAt",
               (select json_build_object('id', id, 'name', name) from users where id = submitted_by) as author
        from assessment_responses where enrolment_id = $1 order by submitted_at`,
-      [enrolmentId]
+      [space.enrolmentId]
     );
-    return this.versions.buildEach(db, rows, ({ assessments }, response) => ({
+    return this.versions.buildEachFor(db, space, rows, ({ assessments }, response) => ({
       ...itemOf(assessments, response.assessmentId),
       ...response,
     }));

@@ -42,7 +42,8 @@ export class SummaryRepository {
     );
   }
 
-  async settledTasks(db: Queryable, { enrolmentId, schedule }: Space): Promise<TaskTally[]> {
+  async settledTasks(db: Queryable, space: Space): Promise<TaskTally[]> {
+    const { enrolmentId, schedule } = space;
     const rows = await db.rows<SettledRow>(
       `select template_id as "templateId", due_date as "dueDate", version_id as "versionId", revision,
               ${TASK_COUNTS}
@@ -52,7 +53,7 @@ export class SummaryRepository {
        order by due_date, min(position), min(due_at)`,
       [enrolmentId]
     );
-    const days = await this.versions.buildEach(db, rows, (version, row) => {
+    const days = await this.versions.buildEachFor(db, space, rows, (version, row) => {
       const template = templateAsIssued(version, schedule, row);
       if (!template) throw new Error(`The plan has no task ${row.templateId}.`);
       const published = version.taskTemplates.find(({ id }) => id === template.id);

@@ -7,9 +7,9 @@ import { revisionOf } from '@mendalong/shared/rules/ownChanges';
 import { asMembersSeeIt, concernsMembers, tellChange } from '@mendalong/shared/rules/toldChanges';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import type { Enrolment } from '#features/enrolments/enrolment';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
 import type { SyncContext } from '#features/spaces/syncedRecords';
 import { ChangesRepository, type MadeOnVersion } from './changes.repository';
 
@@ -23,12 +23,12 @@ export class ChangesService {
   ) {}
 
   /** As staff see them, oldest first. */
-  async list(db: Queryable, enrolment: Enrolment): Promise<ListedChange[]> {
-    const revision = revisionOf(enrolment.schedule);
+  async list(db: Queryable, space: Space): Promise<ListedChange[]> {
+    const revision = revisionOf(space.schedule);
     if (revision === 0) return [];
-    const rows = await this.changes.list(db, enrolment, revision);
-    return this.versions.buildEach(db, rows, (pathway, row) => {
-      const told = tellChange(pathway, enrolment.schedule, row);
+    const rows = await this.changes.list(db, space, revision);
+    return this.versions.buildEachFor(db, space, rows, (pathway, row) => {
+      const told = tellChange(pathway, space.schedule, row);
       const { madeByName, confirmations, isUnconfirmed } = row;
       return concernsMembers(told)
         ? { ...told, madeByName, confirmations, isUnconfirmed }
@@ -37,14 +37,10 @@ export class ChangesService {
   }
 
   /** For Today. After a discharge there is no plan to follow, and so nothing to confirm. */
-  async tellMember(
-    db: Queryable,
-    enrolment: Enrolment,
-    changes: MadeOnVersion[]
-  ): Promise<ToldChange[]> {
-    if (enrolment.status === 'discharged') return [];
-    const told = await this.versions.buildEach(db, changes, (pathway, change) =>
-      tellChange(pathway, enrolment.schedule, change)
+  async tellMember(db: Queryable, space: Space, changes: MadeOnVersion[]): Promise<ToldChange[]> {
+    if (space.status === 'discharged') return [];
+    const told = await this.versions.buildEachFor(db, space, changes, (pathway, change) =>
+      tellChange(pathway, space.schedule, change)
     );
     return told.filter(concernsMembers).map(asMembersSeeIt);
   }

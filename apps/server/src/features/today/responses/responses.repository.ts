@@ -14,6 +14,7 @@ import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { Enrolment } from '#features/enrolments/enrolment';
 import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
 
 interface ResponseRow extends Omit<AssessmentResponse, keyof Assessment> {
   id: string;
@@ -40,11 +41,7 @@ interface NewResponse extends ResponseRecord {
 export class ResponsesRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
-  async page(
-    db: Queryable,
-    enrolmentId: string,
-    offset: number
-  ): Promise<Page<AssessmentResponse>> {
+  async page(db: Queryable, space: Space, offset: number): Promise<Page<AssessmentResponse>> {
     const rows = await db.rows<ResponseRow>(
       `select response.id, version_id as "versionId", assessment_id as "assessmentId", answers, score,
               coalesce(scale_scores, '{}') as "scaleScores",
@@ -53,9 +50,9 @@ export class ResponsesRepository {
        left join users submitter on submitter.id = response.submitted_by
        where response.enrolment_id = $1
        order by response.submitted_at desc, response.id limit $2 offset $3`,
-      [enrolmentId, PAGE_LIMIT, offset]
+      [space.enrolmentId, PAGE_LIMIT, offset]
     );
-    const responses = await this.versions.buildEach(db, rows, ({ assessments }, row) =>
+    const responses = await this.versions.buildEachFor(db, space, rows, ({ assessments }, row) =>
       fieldsIn(assessmentResponseSchema, { ...itemOf(assessments, row.assessmentId), ...row })
     );
     return toPage(responses, offset);

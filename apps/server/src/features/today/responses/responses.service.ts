@@ -36,7 +36,7 @@ export class ResponsesService {
     offset: number
   ): Promise<Page<AssessmentResponse>> {
     const space = await this.spaces.read(staff, enrolmentId, 'answers');
-    return this.responses.page(this.database, space.enrolmentId, offset);
+    return this.responses.page(this.database, space, offset);
   }
 
   async save(context: SyncContext, records: ResponseRecord[]): Promise<RefusedRecord[]> {

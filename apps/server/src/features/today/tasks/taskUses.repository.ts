@@ -8,6 +8,7 @@ import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { Enrolment } from '#features/enrolments/enrolment';
 import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
 
 const USE_COLUMNS = 'use, date, version_id as "versionId", revision, is_too_soon as "isTooSoon"';
 
@@ -22,23 +23,23 @@ export class TaskUsesRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
   /** Latest first. */
-  async page(db: Queryable, enrolment: Enrolment, offset: number): Promise<Page<ListedUse>> {
+  async page(db: Queryable, space: Space, offset: number): Promise<Page<ListedUse>> {
     const rows = await db.rows<UseRow>(
       `select ${USE_COLUMNS} from standing_uses where enrolment_id = $1
        order by used_at desc, id desc limit $2 offset $3`,
-      [enrolment.enrolmentId, PAGE_LIMIT, offset]
+      [space.enrolmentId, PAGE_LIMIT, offset]
     );
-    return toPage(await this.build(db, enrolment, rows), offset);
+    return toPage(await this.build(db, space, rows), offset);
   }
 
   /** Oldest first: the uses of one task or, with no `templateId`, of them all. */
-  async all(db: Queryable, enrolment: Enrolment, templateId?: string): Promise<ListedUse[]> {
+  async all(db: Queryable, space: Space, templateId?: string): Promise<ListedUse[]> {
     const rows = await db.rows<UseRow>(
       `select ${USE_COLUMNS} from standing_uses
        where enrolment_id = $1 and ($2::uuid is null or template_id = $2) order by used_at, id`,
-      [enrolment.enrolmentId, templateId]
+      [space.enrolmentId, templateId]
     );
-    return this.build(db, enrolment, rows);
+    return this.build(db, space, rows);
   }
 
   /** The latest change wins. A use never moves to another task. */
@@ -88,11 +89,20 @@ export class TaskUsesRepository {
     return changed > 0;
   }
 
-  private build(db: Queryable, { schedule }: Enrolment, rows: UseRow[]): Promise<ListedUse[]> {
-    return this.versions.buildEach(db, rows, (version, { use, date, revision, isTooSoon }) => {
-      const template = templateAsIssued(version, schedule, { ...use, dueDate: date, revision });
-      if (!template) throw new Error(`The plan has no task ${use.templateId}.`);
-      return { ...use, date, isTooSoon, task: asNeededTask(version, revision, template) };
-    });
+  private build(db: Queryable, space: Space, rows: UseRow[]): Promise<ListedUse[]> {
+    return this.versions.buildEachFor(
+      db,
+      space,
+      rows,
+      (version, { use, date, revision, isTooSoon }) => {
+        const template = templateAsIssued(version, space.schedule, {
+          ...use,
+          dueDate: date,
+          revision,
+        });
+        if (!template) throw new Error(`The plan has no task ${use.templateId}.`);
+        return { ...use, date, isTooSoon, task: asNeededTask(version, revision, template) };
+      }
+    );
   }
 }

@@ -23,7 +23,7 @@ interface Viewpoint {
 
 export interface ListedPatient extends Omit<
   DashboardRow,
-  'stageName' | 'stageDay' | 'isPaused' | 'hasHoldRunOut'
+  'pathwayName' | 'stageName' | 'stageDay' | 'isPaused' | 'hasHoldRunOut'
 > {
   versionId: string;
   schedule: Schedule;
@@ -156,7 +156,6 @@ export class DashboardRepository {
               enrolment.status, patient.status = 'deleted' as "hasAskedForDeletion", state.schedule,
               (enrolment.discharged_at at time zone state."timeZone")::date as "dischargedOn",
               state."versionId",
-              (select name from pathway_versions where id = state."versionId") as "pathwayName",
               enrolment.adherence_pct as "adherencePct",
               json_build_object('high', high_alerts, 'medium', medium_alerts, 'low', low_alerts) as "openAlerts",
               has_unacknowledged_high as "hasUnacknowledgedHigh",

@@ -35,8 +35,11 @@ export class DashboardService {
     const patients = await this.dashboard.patients(this.database, page.items, viewpoint.today);
     const items: DashboardRow[] = [];
     for (const { versionId, ...patient } of patients) {
-      const { stages } = await this.versions.get(this.database, versionId);
-      items.push(toRow(patient, stages, viewpoint.today));
+      const version = await this.versions.getFor(this.database, {
+        versionId,
+        language: staff.language,
+      });
+      items.push(toRow(patient, version, viewpoint.today));
     }
     return { ...page, items };
   }
@@ -72,12 +75,13 @@ export class DashboardService {
 
 function toRow(
   { schedule, ...patient }: Omit<ListedPatient, 'versionId'>,
-  stages: Stage[],
+  { name, stages }: { name: string; stages: Stage[] },
   today: string
 ): DashboardRow {
   const date = patient.dischargedOn ?? today;
   const isActive = patient.status === 'active';
   return {
+    pathwayName: name,
     stageName: stageOn(stages, schedule, date).name,
     stageDay: stageDayOn(schedule.startDate, date),
     isPaused: isActive && schedule.isPaused,

@@ -33,7 +33,7 @@ export class ThresholdsService {
 
   async list(staff: SignedInUser, enrolmentId: string): Promise<PatientRule[]> {
     const space = await this.spaces.read(staff, enrolmentId, 'thresholds');
-    const pathway = await this.versions.get(this.database, space.versionId);
+    const pathway = await this.versions.getFor(this.database, space);
     return rulesInForce(pathway, space.schedule).map((rule) =>
       describeRule(pathway, rule, space.thresholds[rule.id])
     );
