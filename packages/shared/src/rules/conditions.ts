@@ -1,4 +1,4 @@
-import type { Answers, Condition, Question } from '../contracts/questions';
+import type { Answer, Answers, Condition, Question } from '../contracts/questions';
 import { answerValue } from './answers';
 import { isBreachedBy } from './breaches';
 
@@ -19,8 +19,11 @@ export function askedAnswers(questions: Question[], answers: Answers): Answers {
 
 function isMet(condition: Condition, asked: Question[], answers: Answers): boolean {
   const earlier = asked.find(({ id }) => id === condition.questionId);
-  if (!earlier) return false;
-  const answer = answers[earlier.id];
+  return earlier !== undefined && leadsOn(condition, earlier, answers[earlier.id]);
+}
+
+/** Whether this answer to the earlier question is one that the condition names. */
+export function leadsOn(condition: Condition, earlier: Question, answer?: Answer): boolean {
   if ('optionIds' in condition) {
     return condition.optionIds.some((id) => [answer].flat().includes(id));
   }

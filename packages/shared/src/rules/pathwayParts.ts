@@ -9,9 +9,10 @@ import type {
   TaskTemplate,
 } from '../contracts/pathways';
 import type { PatientOption } from '../contracts/patientOptions';
-import type { Question } from '../contracts/questions';
+import type { Question, Subscale } from '../contracts/questions';
 import { breakingChoices } from './alertingChoices';
 import { hasChoices } from './choices';
+import { scoreTitleOf } from './scoring';
 
 // How each item of a pathway is named in a problem or in a list of changes.
 
@@ -59,12 +60,14 @@ export function rulePart(definition: PathwayDefinition, rule: AlertRule): Pathwa
   };
 }
 
-/** The name of the question, assessment, task or target that a rule watches. Null if there is none. */
+/** The name of the question, assessment, scale, task or target that a rule watches. Null if there is none. */
 export function subjectOf(definition: PathwayDefinition, watch: Watch): string | null {
   const { assessment, question } = watchedBy(definition, watch);
   switch (watch.kind) {
     case 'answer':
       return question?.text ?? null;
+    case 'score':
+      return assessment ? scoreTitleOf(assessment, watch.scaleId) : null;
     case 'task':
       return definition.taskTemplates.find(({ id }) => id === watch.templateId)?.title ?? null;
     case 'target':
@@ -78,9 +81,12 @@ export function subjectOf(definition: PathwayDefinition, watch: Watch): string |
 export function watchedBy(
   { assessments }: PathwayDefinition,
   watch: Watch
-): { assessment?: Assessment; question?: Question } {
+): { assessment?: Assessment; question?: Question; scale?: Subscale } {
   if (!('assessmentId' in watch)) return {};
   const assessment = assessments.find(({ id }) => id === watch.assessmentId);
+  if (watch.kind === 'score') {
+    return { assessment, scale: assessment?.scales?.find(({ id }) => id === watch.scaleId) };
+  }
   if (watch.kind !== 'answer') return { assessment };
   return { assessment, question: assessment?.questions.find(({ id }) => id === watch.questionId) };
 }

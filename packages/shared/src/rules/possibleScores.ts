@@ -1,86 +1,176 @@
-import { MOST_CONVERSION_ROWS, type Question, type Questionnaire } from '../contracts/questions';
-import { SCALE_STEPS } from './answers';
+import type { Answer, Question, Questionnaire, Subscale } from '../contracts/questions';
+import { answerValue, countsTowardsTotal, isRequired, SCALE_STEPS } from './answers';
 import { offeredOptions, pointsOf } from './choices';
-import { roundTo } from './numbers';
-import { SCORE_DECIMALS } from './scoring';
+import { leadsOn } from './conditions';
+import { SCALE_DECIMALS, SCORE_DECIMALS } from './scoring';
+import {
+  anyOf,
+  rangeOf,
+  rounded,
+  sumOf,
+  transformed,
+  valueSetOf,
+  type ScoreRange,
+  type ValueSet,
+} from './valueSets';
 
-// Each list is in rising order. Null stands for more values than a conversion table has rows.
-type Possible = number[] | null;
+/** What a question or a scale can give the scales that it is a member of. */
+interface Member {
+  values: ValueSet;
+  canBeBlank: boolean;
+  canBeHidden: boolean;
+}
 
 /** Every value that an answer to the question can have. */
-function possibleValues(question: Question): Possible {
+export function possibleAnswers(question: Question): ValueSet {
   switch (question.type) {
     case 'number':
-      return null;
+      return { min: question.min ?? -Infinity, max: question.max ?? Infinity };
     case 'text':
       return [];
     case 'scale':
       return SCALE_STEPS;
     case 'single':
-      return distinct(pointsOf(question.options));
+      return valueSetOf(pointsOf(question.options));
     case 'multi':
-      return pointsOf(offeredOptions(question)).reduce<Possible>(
-        (totals, points) =>
-          totals && distinct([...totals, points, ...totals.map((total) => total + points)]),
+      return pointsOf(offeredOptions(question)).reduce<ValueSet>(
+        (totals, points) => anyOf([totals, [points], transformed(totals, 1, points)]),
         []
       );
   }
 }
 
-/** Every sum of weight × value that the answers can come to, rounded as a response's is. */
-export function possibleSums(questions: Question[]): Possible {
-  const scored = questions.filter((question) => question.weight !== 0);
-  if (scored.length === 0) return [];
+/** The total's sums, rounded as a response's is. Null for more than a conversion table has rows. */
+export function possibleSums(questions: Question[]): number[] | null {
+  const sums = totalSums(questions);
+  return Array.isArray(sums) ? sums : null;
+}
 
-  let sums: Possible = [0];
-  for (const question of scored) {
-    const values = possibleValues(question);
-    if (!sums || !values) return null;
-    sums = distinct(sums.flatMap((sum) => values.map((value) => sum + question.weight * value)));
+/** The same for the sums or means of a scale, before its table or its transform. */
+export function possibleRawScores(questionnaire: Questionnaire, scale: Subscale): number[] | null {
+  const raw = rounded(rawScores(scale, membersOf(questionnaire, scale)), SCORE_DECIMALS);
+  return Array.isArray(raw) ? raw : null;
+}
+
+/** The ends of a scale's sum or mean, before its table or its transform. */
+export function rawRange(questionnaire: Questionnaire, scale: Subscale): ScoreRange | null {
+  return rangeOf(rawScores(scale, membersOf(questionnaire, scale).map(withEndsOnly)));
+}
+
+/** Those of the scale or, with no `scaleId`, of the total. Empty where there is no such score. */
+export function possibleScores(questionnaire: Questionnaire, scaleId?: string): ValueSet {
+  const { questions, conversion, scales = [] } = questionnaire;
+  if (scaleId === undefined) return converted(totalSums(questions), conversion);
+  const scale = scales.find(({ id }) => id === scaleId);
+  return scale ? rounded(scaleScores(scale, membersOf(questionnaire, scale)), SCALE_DECIMALS) : [];
+}
+
+function totalSums(questions: Question[]): ValueSet {
+  if (!questions.some(countsTowardsTotal)) return [];
+  const alwaysAsked = questions.filter(({ showIf }) => !showIf);
+  return rounded(sumOf(alwaysAsked.map((each) => sumsFrom(each, questions))), SCORE_DECIMALS);
+}
+
+/** What a question adds to the total, together with the questions that its answer leads on to. */
+function sumsFrom(question: Question, questions: Question[]): ValueSet {
+  const followers = questions
+    .slice(questions.indexOf(question) + 1)
+    .filter(({ showIf }) => showIf?.questionId === question.id)
+    .map((follower) => ({ showIf: follower.showIf, sums: sumsFrom(follower, questions) }));
+
+  const answers = everyAnswerTo(question);
+  if (!answers) {
+    // The answers are too many to try, so each follower may be asked or not.
+    const eitherWay = followers.map(({ sums }) => anyOf([sums, [0]]));
+    return sumOf([ownSums(question), ...eitherWay]);
   }
-  return sums && distinct(sums.map((sum) => roundTo(sum, SCORE_DECIMALS)));
+  return anyOf(
+    answers.map((answer) => {
+      const asked = followers.filter(({ showIf }) => showIf && leadsOn(showIf, question, answer));
+      const own = question.weight * (answerValue(question, answer) ?? 0);
+      return sumOf([[own], ...asked.map(({ sums }) => sums)]);
+    })
+  );
 }
 
-function distinct(values: number[]): Possible {
-  // Unrounded, 0.1 + 0.2 and 0.3 would count as two.
-  const unique = [...new Set(values.map((value) => roundTo(value, 10)))];
-  return unique.length > MOST_CONVERSION_ROWS ? null : unique.sort((low, high) => low - high);
+/** Null for a type whose answers cannot be listed. Undefined stands for no answer. */
+function everyAnswerTo(question: Question): (Answer | undefined)[] | null {
+  const blank = isRequired(question) ? [] : [undefined];
+  if (question.type === 'single') return [...question.options.map(({ id }) => id), ...blank];
+  return question.type === 'scale' ? [...SCALE_STEPS, ...blank] : null;
 }
 
-interface Range {
-  min: number;
-  max: number;
+function ownSums(question: Question): ValueSet {
+  if (!countsTowardsTotal(question)) return [0];
+  const weighted = transformed(possibleAnswers(question), question.weight);
+  return canBeBlank(question) ? anyOf([weighted, [0]]) : weighted;
 }
 
-/** Every value that can occur or, where they are too many to list, the range that they lie in. */
-export type Scale = number[] | Range;
-
-export function answerScale(question: Question): Scale {
-  return possibleValues(question) ?? rangeOf(question);
+function canBeBlank(question: Question): boolean {
+  return !isRequired(question) || offeredOptions(question).some(({ points }) => points === null);
 }
 
-export function scoreScale({ questions, conversion }: Questionnaire): Scale {
-  const sums = possibleSums(questions);
-  if (conversion.length === 0) return sums ?? rangeOfSum(questions);
+/** Only the scales before this one can be members. One that is not listed yet comes last. */
+function membersOf({ questions, scales = [] }: Questionnaire, scale: Subscale): Member[] {
+  const known = new Map<string, Member>(
+    questions.map((question) => [
+      question.id,
+      {
+        values: possibleAnswers(question),
+        canBeBlank: canBeBlank(question),
+        canBeHidden: question.showIf !== undefined,
+      },
+    ])
+  );
+  const knownMembers = ({ memberIds }: Subscale): Member[] =>
+    memberIds.flatMap((id) => known.get(id) ?? []);
+
+  for (const earlier of scales) {
+    if (earlier.id === scale.id) break;
+    if (!scales.concat(scale).some(({ memberIds }) => memberIds.includes(earlier.id))) continue;
+    const members = knownMembers(earlier);
+    known.set(earlier.id, {
+      values: scaleScores(earlier, members),
+      canBeBlank: members.some((member) => member.canBeBlank || member.canBeHidden),
+      canBeHidden: false,
+    });
+  }
+  return knownMembers(scale);
+}
+
+function scaleScores(scale: Subscale, members: Member[]): ValueSet {
+  if (scale.conversion?.length) {
+    return converted(rounded(rawScores(scale, members), SCORE_DECIMALS), scale.conversion);
+  }
+  const { times, plus } = scale.transform ?? { times: 1, plus: 0 };
+  return transformed(rawScores(scale, members.map(withEndsOnly)), times, plus);
+}
+
+/** Listing every sum of a long scale is slow, and only a conversion table needs them. */
+function withEndsOnly(member: Member): Member {
+  return { ...member, values: rangeOf(member.values) ?? [] };
+}
+
+function rawScores({ method, fewestAnswered }: Subscale, members: Member[]): ValueSet {
+  // At each position, the sums that are possible with that many members answered.
+  let sumsByCount: ValueSet[] = [[0]];
+  for (const member of members) {
+    const canBeLeftOut = member.canBeHidden || (member.canBeBlank && fewestAnswered !== undefined);
+    const without = canBeLeftOut ? sumsByCount : [];
+    const withIt = [[], ...sumsByCount.map((sums) => sumOf([sums, member.values]))];
+    sumsByCount = withIt.map((sums, count) => anyOf([sums, without[count] ?? []]));
+  }
+  return anyOf(
+    sumsByCount.map((sums, count) => {
+      if (count < (fewestAnswered ?? 1)) return [];
+      return method === 'sum' ? sums : transformed(sums, 1 / count);
+    })
+  );
+}
+
+function converted(sums: ValueSet, conversion: Questionnaire['conversion']): ValueSet {
+  if (conversion.length === 0) return sums;
   // After a question is removed, the table may have rows for sums that can no longer occur.
-  return conversion.filter(({ raw }) => !sums || sums.includes(raw)).map(({ score }) => score);
-}
-
-function rangeOf(question: Question): Range {
-  if (question.type === 'number') {
-    return { min: question.min ?? -Infinity, max: question.max ?? Infinity };
-  }
-  const values = possibleValues(question) ?? [-Infinity, Infinity];
-  return { min: Math.min(...values), max: Math.max(...values) };
-}
-
-function rangeOfSum(questions: Question[]): Range {
-  const sum = { min: 0, max: 0 };
-  for (const question of questions.filter(({ weight }) => weight !== 0)) {
-    const { min, max } = rangeOf(question);
-    const ends = [min * question.weight, max * question.weight];
-    sum.min += Math.min(...ends);
-    sum.max += Math.max(...ends);
-  }
-  return sum;
+  const rows = conversion.filter(({ raw }) => !Array.isArray(sums) || sums.includes(raw));
+  return valueSetOf(rows.map(({ score }) => score));
 }

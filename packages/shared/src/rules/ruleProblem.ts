@@ -4,19 +4,21 @@ import type { Assessment, PathwayDefinition, TaskTemplate } from '../contracts/p
 import type { Question } from '../contracts/questions';
 import { fieldOf } from '../readings/catalogue';
 import type { Problem } from '../text/problems';
+import { countsTowardsTotal } from './answers';
 import { DAYS_BETWEEN_TURNS } from './assessmentTurns';
 import { isBreachedBy } from './breaches';
 import { offeredOptions } from './choices';
 import { watchedBy } from './pathwayParts';
-import { answerScale, scoreScale, type Scale } from './possibleScores';
+import { possibleAnswers, possibleScores } from './possibleScores';
 import { needsRun, takesRun } from './runs';
 import { slotsOf } from './taskPlan';
+import { valuesToTry, type ValueSet } from './valueSets';
 
 const PERCENTAGES = Array.from({ length: 101 }, (_unused, percent) => percent);
 
 /** A rule that can never be broken is a problem too: staff would trust an alarm that cannot ring. */
 export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Problem | null {
-  const { assessment, question } = watchedBy(definition, rule.watch);
+  const { assessment, question, scale } = watchedBy(definition, rule.watch);
   if (rule.optionIds && rule.watch.kind !== 'answer') return 'ruleChoiceRemoved';
   if (needsRun(rule) && !takesRun(rule.watch)) return 'ruleTakesNoRun';
   if (rule.target !== undefined) return 'ruleHoldsTarget';
@@ -24,12 +26,14 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
     case 'answer':
       if (!assessment) return 'ruleAssessmentRemoved';
       if (!question) return 'ruleQuestionRemoved';
+      if (question.type === 'text') return 'ruleOnFreeText';
       if (rule.optionIds) return choicesProblem(rule.optionIds, question);
-      return reachProblem(rule, answerScale(question));
+      return reachProblem(rule, possibleAnswers(question));
     case 'score':
       if (!assessment) return 'ruleAssessmentRemoved';
-      if (assessment.questions.every(({ weight }) => weight === 0)) return 'ruleWithoutScore';
-      return reachProblem(rule, scoreScale(assessment));
+      if (rule.watch.scaleId && !scale) return 'ruleScaleRemoved';
+      if (!scale && !assessment.questions.some(countsTowardsTotal)) return 'ruleWithoutScore';
+      return reachProblem(rule, possibleScores(assessment, scale?.id));
     case 'adherence':
       return reachProblem(rule, PERCENTAGES);
     case 'no_reading':
@@ -54,7 +58,9 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
       return countProblem(rule, mostTurnsOf(template));
     }
     case 'unanswered':
-      return assessment ? countProblem(rule, mostDaysAsked(assessment)) : 'ruleAssessmentRemoved';
+      if (!assessment) return 'ruleAssessmentRemoved';
+      if (assessment.isAnyTime) return 'ruleAssessmentNeverDue';
+      return countProblem(rule, mostDaysAsked(assessment));
   }
 }
 
@@ -73,8 +79,10 @@ function mostTurnsOf(template: TaskTemplate): number {
   return days * slotsOf(template).length;
 }
 
-/** A one-off waits until it is answered, and a repeating one until its last turn is over. */
-function mostDaysAsked({ dueDayOffset, repeat }: Assessment): number {
+/** A one-off waits until it is answered, and any other until its last turn is over. */
+function mostDaysAsked({ dueDayOffset, repeat, timePoints = [] }: Assessment): number {
+  const days = timePoints.flatMap(({ opensDay, closesDay }) => [opensDay, closesDay]);
+  if (days.length > 0) return Math.max(...days) - Math.min(...days) + 1;
   if (!repeat) return Infinity;
   return repeat.lastDay - dueDayOffset + DAYS_BETWEEN_TURNS[repeat.every];
 }
@@ -90,12 +98,8 @@ function differenceProblem(rule: AlertRule, field: ReadingField): Problem | null
   return Math.abs(rule.threshold) < max - min ? null : 'ruleOutOfReach';
 }
 
-function reachProblem(rule: AlertRule, scale: Scale): Problem | null {
-  const candidates = Array.isArray(scale)
-    ? scale
-    : [scale.min, rule.threshold, scale.max].filter(
-        (value) => value >= scale.min && value <= scale.max
-      );
+function reachProblem(rule: AlertRule, possible: ValueSet): Problem | null {
+  const candidates = valuesToTry(possible, rule.threshold);
   const breaking = candidates.filter((value) => isBreachedBy(rule, value));
   if (breaking.length === 0) return 'ruleOutOfReach';
   // "Above -1" is a way to hear of every entry, and pathways rely on it. "At least 0" is a slip.

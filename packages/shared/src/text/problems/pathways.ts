@@ -141,6 +141,18 @@ export const pathwayProblems = {
     en: 'The question that this rule watches has been removed.',
     es: 'La pregunta que vigila esta regla se ha quitado.',
   },
+  ruleScaleRemoved: {
+    en: 'The scale that this rule watches has been removed.',
+    es: 'La escala que vigila esta regla se ha quitado.',
+  },
+  ruleOnFreeText: {
+    en: 'A rule cannot watch free text. Staff read it as they read a note.',
+    es: 'Una regla no puede vigilar texto libre. El equipo lo lee como una nota.',
+  },
+  ruleAssessmentNeverDue: {
+    en: 'That assessment is opened at any time, so it is never left unanswered.',
+    es: 'Ese cuestionario se abre en cualquier momento, así que nunca queda sin responder.',
+  },
   ruleChoiceRemoved: {
     en: 'A choice that this rule watches has been removed. Pick its choices again.',
     es: 'Se ha quitado una opción que vigila esta regla. Vuelva a elegir sus opciones.',
@@ -154,8 +166,8 @@ export const pathwayProblems = {
     es: 'Esta pregunta tiene opciones, así que no admite un número. Elija las que dan la alerta.',
   },
   ruleWithoutScore: {
-    en: 'That assessment has no score, because none of its questions counts towards one.',
-    es: 'Ese cuestionario no tiene puntuación, porque ninguna pregunta cuenta para ella.',
+    en: 'That assessment has no total, because none of its questions counts towards one.',
+    es: 'Ese cuestionario no tiene total, porque ninguna pregunta cuenta para él.',
   },
   ruleOutOfReach: {
     en: 'No possible value breaks this rule, so it would never raise an alert.',
