@@ -28,7 +28,7 @@ describe('the range of the total', () => {
 
 describe('the range of a scale', () => {
   const memberIds = ['stairs', 'night', 'walking'];
-  const questions = memberIds.map((id) => ({ ...number, id, min: 1, max: 5 }));
+  const questions = memberIds.map((id) => ({ ...number, id, weight: 0, min: 1, max: 5 }));
   const rangeOfLast = (...scales) =>
     scoreRangeOf({ questions, scales, conversion: [] }, scales.at(-1).id);
 
