@@ -11,6 +11,7 @@ import type { Member } from '../people/member';
 import { mp4Of, PathwayAuthor, uploadVideo } from '../people/pathwayAuthor';
 import { markRecord } from '../people/reading';
 import { measurementRecords } from '../people/readings';
+import { taskUseRecord } from '../people/taskUses';
 import type { Clinic } from '../testing/clinic';
 import {
   contentItem,
@@ -41,7 +42,7 @@ export async function liveEpisode(clinic: Clinic, admin: Client, phone: string):
   const pathwayId = await clinic.addPathway('Knee exercises', {
     stages: [firstWeek, gettingStronger],
     contentItems: [video],
-    taskTemplates: [taskTemplate('Ankle pumps')],
+    taskTemplates: [taskTemplate('Ankle pumps'), taskTemplate('Ice', { frequency: 'as_needed' })],
     assessments: [painCheck],
     // A high alert would stand in the way of a discharge.
     alertRules: [{ ...painRule, severity: 'medium' }],
@@ -100,6 +101,8 @@ async function unsentRecords(
       meterSays: null,
       measuredAt: report.changedAt,
     },
+    await taskUseRecord(patient),
+    { ...(await patient.newChange()), kind: 'change_confirmation', revision: 0 },
     await dismissalRecord(patient, { entryId: randomUUID(), rule: painRule, value: 9 }),
   ];
 }
