@@ -49,6 +49,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   Today: { who: 'patient', taps: ['Today'] },
   TaskDetail: { who: 'patient', taps: ['Today', 'Bend your knee'], title: 'Task' },
   Assessment: { who: 'patient', taps: ['Today', 'Pain check'] },
+  SomethingWrong: { who: 'patient', taps: ['Today', 'Something’s wrong'] },
   Library: { who: 'patient', taps: ['Library'] },
   LibraryItem: { who: 'patient', taps: ['Library', 'Heel slides'], title: 'Video' },
   Progress: { who: 'patient', taps: ['Progress'] },

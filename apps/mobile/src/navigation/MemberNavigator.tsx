@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CareCircleScreen } from '#features/circle/screens/CareCircleScreen.tsx';
+import { SomethingWrongScreen } from '#features/help/screens/SomethingWrongScreen.tsx';
 import { LibraryItemScreen } from '#features/library/screens/LibraryItemScreen.tsx';
 import { NotificationSettingsScreen } from '#features/notifications/screens/NotificationSettingsScreen.tsx';
 import { AddDeviceScreen } from '#features/readings/devices/screens/AddDeviceScreen.tsx';
@@ -46,6 +47,11 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="Assessment"
             component={AssessmentScreen}
             options={{ title: t('today.assessments') }}
+          />
+          <Stack.Screen
+            name="SomethingWrong"
+            component={SomethingWrongScreen}
+            options={{ title: t('help.somethingWrong') }}
           />
           <Stack.Screen
             name="LibraryItem"

@@ -43,6 +43,7 @@ export type MemberRoutes = {
   MemberTabs: NavigatorScreenParams<MemberTabRoutes>;
   TaskDetail: TaskKey;
   Assessment: { assessmentId: string };
+  SomethingWrong: undefined;
   LibraryItem: { itemId: string; kind: LibraryItem['kind'] };
   LogEntry: { type: MeasurementType };
   EditEntry: { type: MeasurementType; entryId: string };

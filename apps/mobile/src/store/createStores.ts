@@ -15,6 +15,7 @@ import { isUnsent } from './outboxEntry';
 import { OutboxSender } from './outboxSender';
 import { createReminderStore, type ReminderStore } from './reminders';
 import { createSessionStore, type SessionStore } from './session';
+import { createStartedAssessmentsStore, type StartedAssessmentsStore } from './startedAssessments';
 import { createUnsavedInputStore, type UnsavedInputStore } from './unsavedInput';
 import { withWarnings } from './withWarnings';
 
@@ -33,6 +34,7 @@ export interface Stores {
   reminders: ReminderStore;
   sender: OutboxSender;
   session: SessionStore;
+  startedAssessments: StartedAssessmentsStore;
   unsavedInput: UnsavedInputStore;
 }
 
@@ -59,6 +61,7 @@ export function createStores(device: DeviceServices): Stores {
   );
   const healthImport = createHealthImportStore(device, vault, outbox);
   const lostSpaces = createLostSpacesStore(vault);
+  const startedAssessments = createStartedAssessmentsStore(vault);
   const sender = new OutboxSender(device, api, connection, outbox);
 
   const session: SessionStore = createSessionStore(device, api, vault, {
@@ -72,6 +75,7 @@ export function createStores(device: DeviceServices): Stores {
         healthImport.getState().load(userId),
         lostSpaces.getState().load(),
         outbox.getState().load(userId),
+        startedAssessments.getState().load(userId),
       ]);
     },
     async forgetSpace(space) {
@@ -84,6 +88,7 @@ export function createStores(device: DeviceServices): Stores {
         cache.getState().forgetSpace(enrolmentId),
         healthImport.getState().disconnect(enrolmentId),
         outbox.getState().remove(entries),
+        startedAssessments.getState().forgetSpace(enrolmentId),
       ]);
       // A held device record belongs to no space yet, so it stays until the last space has gone.
       if (session.getState().profile?.spaces.length === 0) await deviceRecords.getState().erase();
@@ -91,6 +96,7 @@ export function createStores(device: DeviceServices): Stores {
     async close() {
       deviceRecords.getState().unload();
       outbox.getState().unload();
+      startedAssessments.getState().unload();
       await Promise.all([
         cache.getState().clear(),
         connection.getState().clear(),
@@ -126,6 +132,7 @@ export function createStores(device: DeviceServices): Stores {
     reminders,
     sender,
     session,
+    startedAssessments,
     unsavedInput: createUnsavedInputStore(),
   };
 }

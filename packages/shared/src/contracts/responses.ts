@@ -8,8 +8,19 @@ const turnSchema = z.object({ assessmentId: idSchema, versionId: idSchema, dueDa
 export const pendingAssessmentSchema = questionnaireSchema.extend({
   ...turnSchema.shape,
   timePoint: z.object({ name: z.string(), closesOn: dateSchema }).optional(),
+  isAnyTime: z.boolean().optional(),
 });
 export type PendingAssessment = z.infer<typeof pendingAssessmentSchema>;
+
+/** A time point with one patient's dates, and the title of the assessment that it asks. */
+export const datedTimePointSchema = z.object({
+  assessmentId: idSchema,
+  title: z.string(),
+  name: z.string(),
+  opensOn: dateSchema,
+  closesOn: dateSchema,
+});
+export type DatedTimePoint = z.infer<typeof datedTimePointSchema>;
 
 /** A response is never edited, so its client id becomes its id. */
 export const responseRecordSchema = changeSchema.extend({

@@ -7,7 +7,7 @@ import { journeySoFarSchema } from './episodeHistory';
 import { dateSchema, idSchema, instantSchema, timeSchema } from './fields';
 import { toldChangeSchema } from './listedChanges';
 import { stageSchema } from './pathways';
-import { pendingAssessmentSchema } from './responses';
+import { datedTimePointSchema, pendingAssessmentSchema } from './responses';
 import { taskSchema } from './tasks';
 
 /** A day in the provider's time zone. The phone only compares instants, and needs no zone data. */
@@ -64,6 +64,8 @@ export const todaySchema = daySchema.extend({
   startTime: timeSchema.nullable().default(null),
   /** What the care team has changed and this reader has yet to confirm, oldest first. */
   changes: z.array(toldChangeSchema).default([]),
+  /** The assessment for whenever something is wrong. It is never due, and its `dueDate` is today. */
+  anyTime: pendingAssessmentSchema.nullable().default(null),
 });
 export type Today = z.infer<typeof todaySchema>;
 
@@ -78,5 +80,7 @@ export const planSchema = z.object({
   journey: journeySoFarSchema.optional(),
   /** Whether staff hold the patient in their stage. If so, the later stages have no dates. */
   isHeld: z.boolean().default(false),
+  /** Those that open after today, earliest first. */
+  timePoints: z.array(datedTimePointSchema).default([]),
 });
 export type Plan = z.infer<typeof planSchema>;

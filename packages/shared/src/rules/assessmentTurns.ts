@@ -1,6 +1,10 @@
 import { fieldsIn } from '../contracts/fieldsIn';
 import type { Assessment, PathwayDefinition, Stage } from '../contracts/pathways';
-import { pendingAssessmentSchema, type PendingAssessment } from '../contracts/responses';
+import {
+  pendingAssessmentSchema,
+  type DatedTimePoint,
+  type PendingAssessment,
+} from '../contracts/responses';
 import { addDays } from './calendar';
 import { isForPatient } from './patientOptions';
 import { reachedDay, runningDay, type Schedule } from './stages';
@@ -40,6 +44,39 @@ export function pendingAssessments(
     };
     return [fieldsIn(pendingAssessmentSchema, { ...assessment, ...turn, timePoint })];
   });
+}
+
+/** The assessment that this patient can open whenever something is wrong, even during a pause. */
+export function anyTimeAssessment(
+  { assessments, versionId }: Pick<PathwayDefinition, 'assessments'> & { versionId: string },
+  schedule: Schedule,
+  date: string
+): PendingAssessment | null {
+  const assessment = assessments.find((each) => each.isAnyTime && isForPatient(each, schedule));
+  if (!assessment) return null;
+  const turn = { assessmentId: assessment.id, versionId, dueDate: date };
+  return fieldsIn(pendingAssessmentSchema, { ...assessment, ...turn });
+}
+
+/** This patient's time points that open after `date`, earliest first. */
+export function timePointsAhead(
+  { assessments }: Pick<PathwayDefinition, 'assessments'>,
+  schedule: Schedule,
+  date: string
+): DatedTimePoint[] {
+  return assessments
+    .filter((assessment) => !assessment.isAnyTime && isForPatient(assessment, schedule))
+    .flatMap(({ id, title, timePoints = [] }) =>
+      timePoints.map(({ name, opensDay, closesDay }) => ({
+        assessmentId: id,
+        title,
+        name,
+        opensOn: addDays(schedule.startDate, opensDay - 1),
+        closesOn: addDays(schedule.startDate, closesDay - 1),
+      }))
+    )
+    .filter(({ opensOn }) => opensOn > date)
+    .sort((first, second) => first.opensOn.localeCompare(second.opensOn));
 }
 
 /** The due date of the turn that waits for an answer on `date`. Null if none does. */

@@ -11,9 +11,11 @@ export function countUnsent(stores: Stores): number {
 }
 
 /** Also erases unsent entries. A sign-in that merely expires keeps them. */
-export async function eraseAndSignOut({ deviceRecords, outbox, session }: Stores): Promise<void> {
+export async function eraseAndSignOut(stores: Stores): Promise<void> {
+  const { deviceRecords, outbox, session, startedAssessments } = stores;
   await outbox.getState().remove(outbox.getState().entries);
   await outbox.getState().removeUnreadable(outbox.getState().unreadable);
   await deviceRecords.getState().erase();
+  await startedAssessments.getState().erase();
   await session.getState().end();
 }

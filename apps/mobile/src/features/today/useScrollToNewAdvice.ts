@@ -3,13 +3,18 @@ import { useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { isUrgent, keyOf } from '#features/help/shownAdvice.ts';
 import type { AdvisedSpace } from '#features/help/useTodayAdvice.ts';
+import type { StartedAssessment } from '#store/startedAssessments.ts';
 
 /** Today stays where it was scrolled to, so urgent advice would otherwise arrive out of sight. */
-export function useScrollToNewAdvice(advised: AdvisedSpace[]): RefObject<ScrollView | null> {
+export function useScrollToNewAdvice(
+  advised: AdvisedSpace[],
+  unsent: StartedAssessment[]
+): RefObject<ScrollView | null> {
   const scrollRef = useRef<ScrollView>(null);
   const urgent = JSON.stringify([
     advised.filter(({ hasEmergencyAdvice }) => hasEmergencyAdvice).length,
     advised.flatMap(({ advice }) => advice.filter(isUrgent).map(keyOf)),
+    unsent.map(({ savedAt }) => savedAt),
   ]);
   const shown = useRef(urgent);
 

@@ -4,7 +4,11 @@ import { LONGEST_GAP_MINUTES } from '@mendalong/shared/contracts/taskTiming';
 import { PLAN_DAYS, type Plan, type Today } from '@mendalong/shared/contracts/today';
 import { appointmentsOf, isStillToCome } from '@mendalong/shared/rules/appointments';
 import { asNeededOn } from '@mendalong/shared/rules/asNeeded';
-import { pendingAssessments } from '@mendalong/shared/rules/assessmentTurns';
+import {
+  anyTimeAssessment,
+  pendingAssessments,
+  timePointsAhead,
+} from '@mendalong/shared/rules/assessmentTurns';
 import type { TaskInstance } from '@mendalong/shared/rules/buildTask';
 import { addDays, datesFromTo, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
@@ -57,6 +61,7 @@ export class TodayService {
         isNight ? night.from : null,
         this.clock.ago(LONGEST_GAP_MINUTES * MINUTE_MS)
       );
+    const isDischarged = space.status === 'discharged';
     const evening = await this.tasksFor(user, space, lastNight);
     return {
       enrolmentId: space.enrolmentId,
@@ -75,6 +80,7 @@ export class TodayService {
       asNeeded: asNeededOn(pathway, schedule, space.today),
       uses,
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
+      anyTime: isDischarged ? null : anyTimeAssessment(pathway, schedule, space.today),
       appointments: comingAppointments(space, this.clock.now()),
       ...adviceFor(user.id, space.patientId, breaches),
       responseRuns: await this.responseAlerts.openRuns(this.database, space),
@@ -96,6 +102,8 @@ export class TodayService {
       rules: rulesForPhone(pathway, space),
       journey: journeySoFar(events),
       isHeld: space.schedule.hold !== null,
+      timePoints:
+        space.status === 'discharged' ? [] : timePointsAhead(pathway, space.schedule, space.today),
     };
   }
 

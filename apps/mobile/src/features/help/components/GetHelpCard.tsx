@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/ui/Card.tsx';
@@ -6,6 +7,7 @@ import { HelpSheet } from './HelpSheet';
 
 export function GetHelpCard(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   return (
     <Card>
@@ -14,7 +16,12 @@ export function GetHelpCard(): ReactElement {
         tone="error"
         title={t('help.title')}
         caption={t('help.summary')}
-        sheet={(close) => <HelpSheet onClose={close} />}
+        sheet={(close) => (
+          <HelpSheet
+            onClose={close}
+            onSomethingWrong={() => navigation.navigate('SomethingWrong')}
+          />
+        )}
       />
     </Card>
   );

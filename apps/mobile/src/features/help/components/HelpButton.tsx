@@ -7,7 +7,7 @@ import { Touchable } from '#components/ui/Touchable.tsx';
 import { HelpSheet } from './HelpSheet';
 
 /** Narrow enough for the top of Today, so that nobody who is worried has to scroll for a number. */
-export function HelpButton(): ReactElement {
+export function HelpButton({ onSomethingWrong }: { onSomethingWrong?: () => void }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
 
@@ -21,7 +21,7 @@ export function HelpButton(): ReactElement {
           </Text>
         </Face>
       </Touchable>
-      {isOpen && <HelpSheet onClose={() => setOpen(false)} />}
+      {isOpen && <HelpSheet onSomethingWrong={onSomethingWrong} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -29,7 +29,7 @@ export function Greeting(): ReactElement {
           {firstNameOf(user.name)}
         </Text>
       </Fill>
-      <HelpButton />
+      <HelpButton onSomethingWrong={() => navigation.navigate('SomethingWrong')} />
       {!isCramped && (
         <Touchable
           aria-label={`${initialsOf(user.name)}, ${t('account.profile')}`}

@@ -15,6 +15,7 @@ import { planQuery } from '#services/api/today.ts';
 import { useSpace } from '#store/hooks.ts';
 import { useKeptData } from '#store/useServerData.ts';
 import { JourneyAppointments } from '../appointments/components/JourneyAppointments';
+import { JourneyTimePoints } from '../assessments/components/JourneyTimePoints';
 import { JourneyRow } from './JourneyRow';
 
 interface Props {
@@ -50,6 +51,7 @@ export function JourneySheet({ day, stages, startDate, startTime, onClose }: Pro
         <Pending source={source} />
       )}
       <JourneyAppointments />
+      <JourneyTimePoints points={plan?.timePoints ?? []} today={day.date} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '#components/ui/Notice.tsx';
@@ -5,6 +6,7 @@ import { Pending } from '#components/ui/Pending.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { GetHelpCard } from '#features/help/components/GetHelpCard.tsx';
 import { MeasureAgainCards } from '#features/help/components/MeasureAgain.tsx';
+import { SomethingWrongCard } from '#features/help/components/SomethingWrongCard.tsx';
 import { TodayAdvice } from '#features/help/components/TodayAdvice.tsx';
 import { useReadingsToRepeat } from '#features/help/useReadingsToRepeat.ts';
 import { useTodayAdvice } from '#features/help/useTodayAdvice.ts';
@@ -19,7 +21,10 @@ import { NewestUpdate } from '#features/updates/components/NewestUpdate.tsx';
 import { UnreadUpdate } from '#features/updates/components/UnreadUpdate.tsx';
 import { useLogViewOfUpdates } from '#features/updates/useLogViewOfUpdates.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
+import { useStartedAssessments } from '#store/useStartedAssessments.ts';
 import { NextAppointment } from '../appointments/components/NextAppointment';
+import { UnsentAnswers } from '../assessments/components/UnsentAnswers';
+import { unsentAdvice } from '../assessments/unsentAdvice';
 import { AllSet } from '../components/AllSet';
 import { AsNeededList } from '../components/AsNeededList';
 import { CareTeamChanges } from '../components/CareTeamChanges';
@@ -35,25 +40,34 @@ import { useUnconfirmedChanges } from '../useUnconfirmedChanges';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const current = useCurrentDay();
   useLogViewOfUpdates();
   const { day, askedAt, latest } = current;
   const advised = useTodayAdvice();
-  const scrollRef = useScrollToNewAdvice(advised);
+  const unsent = useStartedAssessments().filter((started) => unsentAdvice(started).length > 0);
+  const scrollRef = useScrollToNewAdvice(advised, unsent);
   const hasImportedWarning = useOutOfRangeImport() !== undefined;
   const isReadingWaiting = useIsAnyWaiting();
   const changes = useUnconfirmedChanges();
   const toRepeat = useReadingsToRepeat(advised.flatMap(({ advice }) => advice));
   const needsAttention =
-    [advised, changes, toRepeat].some((list) => list.length > 0) ||
+    [advised, unsent, changes, toRepeat].some((list) => list.length > 0) ||
     hasImportedWarning ||
     isReadingWaiting;
+  const unsentCards = unsent.map((started) => (
+    <UnsentAnswers key={started.assessment.assessmentId} started={started} />
+  ));
+  const somethingWrong = (
+    <SomethingWrongCard onPress={() => navigation.navigate('SomethingWrong')} />
+  );
 
   if (latest?.archivesAt) {
     return (
       <Screen scrollRef={scrollRef} onRefresh={current.refresh}>
         <Greeting />
         <TodayAdvice advised={advised} />
+        {unsentCards}
         <DischargedCard archivesAt={latest.archivesAt} />
         <UnreadUpdate />
         <OwnRecordRows />
@@ -65,6 +79,7 @@ export function TodayScreen(): ReactElement {
     <Screen scrollRef={scrollRef} onRefresh={current.refresh}>
       <Greeting />
       <TodayAdvice advised={advised} />
+      {unsentCards}
       <ImportedWarnings />
       <WaitingNotices />
       <MeasureAgainCards readings={toRepeat} />
@@ -79,6 +94,7 @@ export function TodayScreen(): ReactElement {
             isPaused={latest.isPaused}
           />
           {latest.isPaused && <Notice tone="info" message={t('today.paused')} />}
+          {somethingWrong}
           <UnreadUpdate />
           {!latest.isPaused && !needsAttention && <AllSet day={day} askedAt={askedAt} />}
           <SeenReports />
@@ -88,7 +104,10 @@ export function TodayScreen(): ReactElement {
           <AsNeededList tasks={day.asNeeded} />
         </>
       ) : (
-        <Pending source={current} title={t('today.notDownloaded')} />
+        <>
+          <Pending source={current} title={t('today.notDownloaded')} />
+          {somethingWrong}
+        </>
       )}
       <NextAppointment />
       <NewestUpdate />

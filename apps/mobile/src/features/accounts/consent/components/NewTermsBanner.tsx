@@ -9,13 +9,14 @@ import { useConnection, useSession, useStores } from '#store/hooks.ts';
 import { hasNewTerms, isStaffSession } from '#store/session.ts';
 import { useServerData } from '#store/useServerData.ts';
 
-// The first four do not need the terms. The last three show advice, which must come first.
+// The first four do not need the terms. The others show advice, which must come first.
 const SCREENS_WITHOUT_BANNER: (keyof ReactNavigation.RootParamList)[] = [
   'Consent',
   'Join',
   'RequestDeletion',
   'UpdateNeeded',
   'Assessment',
+  'SomethingWrong',
   'TakeReading',
   'WaitingReadings',
 ];

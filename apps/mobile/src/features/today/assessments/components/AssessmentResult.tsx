@@ -1,6 +1,6 @@
 import type { Answers } from '@mendalong/shared/contracts/questions';
 import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
@@ -8,6 +8,7 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { Advice } from '#features/help/components/Advice.tsx';
+import { CareTeamCard } from '#features/help/components/CareTeamCard.tsx';
 import { useAdviceOn } from '#features/help/useAdviceOn.ts';
 import { useUnsentEntry } from '#store/hooks.ts';
 import { Scores } from './Scores';
@@ -30,7 +31,7 @@ export function AssessmentResult({ assessment, answers, clientId }: Props): Reac
         <Button
           variant="tinted"
           label={t('assessment.backToToday')}
-          onPress={() => navigation.goBack()}
+          onPress={() => navigation.dispatch(StackActions.popToTop())}
         />
       }
     >
@@ -41,6 +42,12 @@ export function AssessmentResult({ assessment, answers, clientId }: Props): Reac
       {unsent?.answer === null && <Notice tone="info" message={t('assessment.saved')} />}
       {unsent?.answer?.status === 'refused' && (
         <Notice tone="error" message={unsent.answer.reason} />
+      )}
+      {assessment.isAnyTime && advice.length === 0 && (
+        <>
+          <Text>{t('assessment.stillWorried')}</Text>
+          <CareTeamCard />
+        </>
       )}
     </Screen>
   );

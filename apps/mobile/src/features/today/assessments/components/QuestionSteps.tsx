@@ -1,6 +1,6 @@
 import type { Answers, Question } from '@mendalong/shared/contracts/questions';
 import { askedQuestions } from '@mendalong/shared/rules/conditions';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { FailureNotice } from '#components/ui/FailureNotice.tsx';
@@ -14,16 +14,33 @@ import { useAction } from '#store/useAction.ts';
 import { answersOf, checkInput, type Inputs } from '../checkInput';
 import { QuestionInput } from './QuestionInput';
 
+/** How far someone has got. */
+export interface Place {
+  inputs: Inputs;
+  /** Among the questions that are asked. */
+  position: number;
+}
+
 interface Props {
   questions: Question[];
+  startAt?: Place;
+  /** For keeping the answers. Without it, leaving the screen asks before they are lost. */
+  onChange?: (place: Place) => void;
+  /** Shown above every question. */
+  children?: ReactNode;
   onSubmit: (answers: Answers) => Promise<void> | void;
 }
 
-export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
+export function QuestionSteps({
+  questions,
+  startAt = { inputs: {}, position: 0 },
+  onChange,
+  onSubmit,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [position, setPosition] = useState(0);
-  const [inputs, setInputs] = useState<Inputs>({});
+  const [{ inputs, position }, setPlace] = useState<Place>(startAt);
   const [hasTriedNext, setTriedNext] = useState(false);
   const answers = answersOf(questions, inputs);
   const submit = useAction(async () => onSubmit(answers));
@@ -38,9 +55,13 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
     hasTriedNext && 'problem' in checked ? format.problem(checked.problem) : submit.failure;
   const progress = t('assessment.position', { position: position + 1, total: asked.length });
 
+  const change = (place: Place): void => {
+    setPlace(place);
+    onChange?.(place);
+  };
   const goTo = (next: number): void => {
     setTriedNext(false);
-    setPosition(next);
+    change({ inputs, position: next });
   };
   const goOn = (): void => {
     if ('problem' in checked) setTriedNext(true);
@@ -69,6 +90,7 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
   return (
     // The key starts each question at the top of the page.
     <Screen key={question.id} footer={footer}>
+      {children}
       <Stack $gap="xs">
         <Text variant="label" ink="secondary">
           {progress}
@@ -78,9 +100,9 @@ export function QuestionSteps({ questions, onSubmit }: Props): ReactElement {
       <QuestionInput
         question={question}
         input={inputs[question.id]}
-        onChange={(input) => setInputs({ ...inputs, [question.id]: input })}
+        onChange={(input) => change({ inputs: { ...inputs, [question.id]: input }, position })}
       />
-      <LeaveGuard when={Object.keys(inputs).length > 0} />
+      <LeaveGuard when={!onChange && Object.keys(inputs).length > 0} />
     </Screen>
   );
 }
