@@ -65,5 +65,10 @@ it('lets only its owner write a table, except where the purge blanks a name in a
       domain: 'privacy',
       table: 'own_changes',
     },
+    {
+      file: 'features/privacy/deletion/purge.repository.ts',
+      domain: 'privacy',
+      table: 'assessment_responses',
+    },
   ]);
 });

@@ -25,18 +25,25 @@ const pointSchema = z.object({
   highWith: z.number().optional(),
   mean: z.number(),
   last: z.number(),
+  /** The name of the time point that this one score counts for. Such a point is never grouped. */
+  timePoint: z.string().optional(),
 });
 export type Point = z.infer<typeof pointSchema>;
 
 /** Oldest first. A day with no value has no point. */
 const pointsSchema = z.array(pointSchema);
 
-/** An assessment's scores that were all worked out in one way, which `scoringIdOf` names. */
+/** An assessment's totals, or one scale's scores, that were all worked out in one way, which `scoringIdOf` names. */
 const scoreLineSchema = z.object({
   assessmentId: idSchema,
   /** Unknown only in a copy that release 0.1.0 of the app stored. */
   scoringId: idSchema.optional(),
+  /** Left out for the total. */
+  scaleId: idSchema.optional(),
   title: z.string(),
+  isHigherBetter: z.boolean().optional(),
+  /** A scale's lowest and highest score, if it has both. */
+  range: z.object({ min: z.number(), max: z.number() }).optional(),
   points: pointsSchema,
 });
 export type ScoreLine = z.infer<typeof scoreLineSchema>;
@@ -55,7 +62,7 @@ export const progressSchema = z.object({
   today: dateSchema,
   /** The percentage of each day's tasks that were done. */
   completion: pointsSchema,
-  /** One line for each assessment, in the latest scoring that it was answered under. */
+  /** One line for each total and each scale, in the latest scoring that it was answered under. */
   scores: z.array(scoreLineSchema),
   /** The lines from before a change of scoring. */
   earlierScores: z.array(scoreLineSchema).default([]),

@@ -30,12 +30,22 @@ export const responseRecordSchema = changeSchema.extend({
 });
 export type ResponseRecord = z.infer<typeof responseRecordSchema>;
 
+/** Where a response to an assessment with time points falls. */
+const placementSchema = z.object({
+  /** Null if it was made outside every window. */
+  timePoint: z.object({ id: idSchema, name: z.string() }).nullable(),
+  /** An earlier response was made in the same window. Only that one counts for the time point. */
+  isRepeat: z.boolean(),
+});
+export type Placement = z.infer<typeof placementSchema>;
+
 export const assessmentResponseSchema = questionnaireSchema.omit({ conversion: true }).extend({
   id: idSchema,
   answers: answersSchema,
   /** Null where no question counts towards a score, or the answer to one that does has a fault. */
   score: z.number().nullable(),
   scaleScores: scaleScoresSchema.default({}),
+  placement: placementSchema.optional(),
   submittedAt: instantSchema,
   submittedByName: z.string().nullable(),
 });

@@ -12,6 +12,14 @@ export const taskNoteSchema = z.object({
 });
 export type TaskNote = z.infer<typeof taskNoteSchema>;
 
+/** Free text in a response, with the question that it answers. */
+const writtenAnswerSchema = z.object({
+  questionId: idSchema,
+  question: z.string(),
+  words: z.string(),
+});
+export type WrittenAnswer = z.infer<typeof writtenAnswerSchema>;
+
 /** A note as it is listed for staff. */
 export const listedNoteSchema = taskNoteSchema.extend({
   taskTitle: z.string(),
@@ -20,6 +28,8 @@ export const listedNoteSchema = taskNoteSchema.extend({
   dueAt: instantSchema.nullable().default(null),
   /** It stands for a use of an as-needed task that came too soon, at `writtenAt`, and has no words. */
   isUseTooSoon: z.boolean().default(false),
+  /** With any, it stands for a response. `taskTitle` is then the assessment's, and `words` has them all. */
+  writtenAnswers: z.array(writtenAnswerSchema).default([]),
   /** True until a member of staff has answered it, or marked it as seen. */
   needsAnswer: z.boolean(),
   seenByName: z.string().nullable(),

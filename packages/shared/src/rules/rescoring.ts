@@ -1,6 +1,7 @@
 import { NIL, v5 as nameBasedUuid } from 'uuid';
 import type { AlertRule, Watch } from '../contracts/alertRules';
 import type { Question, Questionnaire } from '../contracts/questions';
+import { countsTowardsTotal } from './answers';
 import { offeredOptions } from './choices';
 
 /** An assessment as one version of a pathway has it, with that version's rules. */
@@ -27,9 +28,13 @@ export function isScoredAlike(
   return JSON.stringify(scoringOf(watch, first)) === JSON.stringify(scoringOf(watch, second));
 }
 
-/** The same for every version of an assessment that works out its total in the same way. */
-export function scoringIdOf(assessmentId: string, questionnaire: Questionnaire): string {
-  const scoring = scoringOf({ kind: 'score', assessmentId }, questionnaire);
+/** The same for every version of an assessment that works out its total, or that scale, in the same way. */
+export function scoringIdOf(
+  assessmentId: string,
+  questionnaire: Questionnaire,
+  scaleId?: string
+): string {
+  const scoring = scoringOf({ kind: 'score', assessmentId, scaleId }, questionnaire);
   return nameBasedUuid(JSON.stringify([assessmentId, scoring]), NIL);
 }
 
@@ -37,15 +42,60 @@ function scoringOf(watch: Watch, questionnaire?: Questionnaire): object | undefi
   if (!questionnaire) return undefined;
   const { questions, conversion } = questionnaire;
   if (watch.kind === 'answer') {
+    // A condition decides whether the question is asked, and not what its answer is worth.
     const question = questions.find(({ id }) => id === watch.questionId);
     return question && pointsOf(question);
   }
+  if (watch.kind === 'score' && watch.scaleId) return scoringOfScale(questionnaire, watch.scaleId);
 
-  const scored = questions.filter(({ weight }) => weight !== 0);
+  const scored = questions.filter(countsTowardsTotal);
   return {
     questions: inAnyOrder(scored.map((each) => [each.id, each.weight, pointsOf(each)])),
-    conversion: inAnyOrder(conversion.map(({ raw, score }) => [raw, score])),
+    conversion: rowsOf(conversion),
+    conditions: conditionsLeadingTo(scored, questions),
   };
+}
+
+/** The scale, the scales that it is made of, and all of their questions. */
+function scoringOfScale({ questions, scales = [] }: Questionnaire, scaleId: string): object {
+  const usedIds = new Set([scaleId]);
+  const definitions = [];
+  for (const scale of [...scales].reverse()) {
+    if (!usedIds.has(scale.id)) continue;
+    const { id, memberIds, method, fewestAnswered, conversion } = scale;
+    const { times, plus } = scale.transform ?? { times: 1, plus: 0 };
+    const lastStep = conversion?.length ? rowsOf(conversion) : [times, plus];
+    definitions.push([id, inAnyOrder(memberIds), method, fewestAnswered, lastStep]);
+    for (const memberId of memberIds) usedIds.add(memberId);
+  }
+
+  const members = questions.filter(({ id }) => usedIds.has(id));
+  return {
+    scales: inAnyOrder(definitions),
+    questions: inAnyOrder(members.map((each) => [each.id, pointsOf(each)])),
+    conditions: conditionsLeadingTo(members, questions),
+  };
+}
+
+/** Undefined where there is none, so that the ids which phones have stored stay as they are. */
+function conditionsLeadingTo(scored: Question[], questions: Question[]): string[] | undefined {
+  const usedIds = new Set(scored.map(({ id }) => id));
+  const conditions = [];
+  for (const { id, showIf } of [...questions].reverse()) {
+    if (!showIf || !usedIds.has(id)) continue;
+    const earlier = questions.find((question) => question.id === showIf.questionId);
+    const test =
+      'optionIds' in showIf
+        ? inAnyOrder(showIf.optionIds)
+        : [showIf.operator, showIf.threshold, earlier && pointsOf(earlier)];
+    conditions.push([id, showIf.questionId, test]);
+    usedIds.add(showIf.questionId);
+  }
+  return conditions.length === 0 ? undefined : inAnyOrder(conditions);
+}
+
+function rowsOf(conversion: Questionnaire['conversion']): string[] {
+  return inAnyOrder(conversion.map(({ raw, score }) => [raw, score]));
 }
 
 function pointsOf(question: Question): object {

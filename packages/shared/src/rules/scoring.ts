@@ -13,8 +13,13 @@ import { roundTo } from './numbers';
 export const SCORE_DECIMALS = 6;
 export const SCALE_DECIMALS = 2;
 
+/** Too few answers, a fault in one, or no row in the conversion table. */
+export type NoScore = 'blank' | 'faulty' | 'unlisted';
+
 /** What a question or a scale gives the scales that it is a member of. One that was not asked has none. */
-type Member = number | 'blank' | 'faulty';
+type Member = number | NoScore;
+
+type Scored = Pick<Questionnaire, 'questions' | 'scales'>;
 
 /**
  * The total. Null where nothing counts towards it, an answer that counts has a fault, or the
@@ -27,35 +32,51 @@ export function scoreOf({ questions, conversion }: Questionnaire, answers: Answe
   for (const question of askedQuestions(questions, answers).filter(countsTowardsTotal)) {
     const member = memberOf(question, answers);
     if (member === 'faulty') return null;
-    if (member !== 'blank') sum += question.weight * member;
+    if (typeof member === 'number') sum += question.weight * member;
   }
   return conversion.length === 0 ? roundTo(sum, SCORE_DECIMALS) : converted(sum, conversion);
 }
 
-/** A scale that is a member of another gives it its unrounded score. */
-export function scaleScoresOf(
-  { questions, scales = [] }: Questionnaire,
-  answers: Answers
-): ScaleScores {
-  const members = new Map(
-    askedQuestions(questions, answers).map((question) => [question.id, memberOf(question, answers)])
-  );
+export function scaleScoresOf(questionnaire: Questionnaire, answers: Answers): ScaleScores {
+  const members = membersOf(questionnaire, answers);
   const scores: ScaleScores = {};
-  for (const scale of scales) {
-    const score = scaleScore(
-      scale,
-      scale.memberIds.flatMap((id) => members.get(id) ?? [])
-    );
-    members.set(scale.id, score);
-    if (typeof score === 'number') scores[scale.id] = roundTo(score, SCALE_DECIMALS);
+  for (const { id } of questionnaire.scales ?? []) {
+    const score = members.get(id);
+    if (typeof score === 'number') scores[id] = roundTo(score, SCALE_DECIMALS);
   }
   return scores;
 }
 
+/** Of a total or a scale that has no score. */
+export function whyNoScore(questionnaire: Scored, answers: Answers, scaleId?: string): NoScore {
+  const members = membersOf(questionnaire, answers);
+  if (scaleId) {
+    const member = members.get(scaleId);
+    return typeof member === 'string' ? member : 'blank';
+  }
+  const counted = questionnaire.questions.filter(countsTowardsTotal);
+  return counted.some(({ id }) => members.get(id) === 'faulty') ? 'faulty' : 'unlisted';
+}
+
 /** Names the total by its questionnaire, and a scale by both: "Knee survey: Pain". */
-export function scoreTitleOf({ title, scales }: Questionnaire, scaleId?: string): string {
+export function scoreTitleOf(
+  { title, scales }: Pick<Questionnaire, 'title' | 'scales'>,
+  scaleId?: string
+): string {
   const scale = scales?.find(({ id }) => id === scaleId);
   return scale ? `${title}: ${scale.name}` : title;
+}
+
+/** By question or scale id. A scale that is a member of another gives it its unrounded score. */
+function membersOf({ questions, scales = [] }: Scored, answers: Answers): Map<string, Member> {
+  const members = new Map(
+    askedQuestions(questions, answers).map((question) => [question.id, memberOf(question, answers)])
+  );
+  for (const scale of scales) {
+    const own = scale.memberIds.flatMap((id) => members.get(id) ?? []);
+    members.set(scale.id, scaleScore(scale, own));
+  }
+  return members;
 }
 
 function memberOf(question: Question, answers: Answers): Member {
@@ -72,7 +93,7 @@ function scaleScore(scale: Subscale, members: Member[]): Member {
 
   const sum = values.reduce((total, value) => total + value, 0);
   const raw = scale.method === 'sum' ? sum : sum / values.length;
-  if (scale.conversion?.length) return converted(raw, scale.conversion) ?? 'blank';
+  if (scale.conversion?.length) return converted(raw, scale.conversion) ?? 'unlisted';
   const { times, plus } = scale.transform ?? { times: 1, plus: 0 };
   return times * raw + plus;
 }

@@ -11,6 +11,10 @@ export const progress = translated({
     completionUnit: '% of each day’s tasks',
     scoreUnit: 'Score',
     earlierScoreUnit: 'Score, before the scoring was changed',
+    scoreRange: '{{min}} to {{max}}',
+    timePointsSummary: 'Chart of {{title}}. Each of its scores is listed below.',
+    changeSince: '{{change}} since “{{name}}”',
+    allTimePoints: 'All of these are shown, whichever period you choose.',
     eachDay: '{{unit}} a day',
     figure: {
       last: 'Latest',
@@ -42,6 +46,10 @@ export const progress = translated({
     completionUnit: '% de las tareas de cada día',
     scoreUnit: 'Puntuación',
     earlierScoreUnit: 'Puntuación, antes de que cambiara su cálculo',
+    scoreRange: 'De {{min}} a {{max}}',
+    timePointsSummary: 'Gráfica de {{title}}. Cada puntuación aparece a continuación.',
+    changeSince: '{{change}} desde «{{name}}»',
+    allTimePoints: 'Se muestran todas, sea cual sea el periodo elegido.',
     eachDay: '{{unit}} al día',
     figure: {
       last: 'Último',

@@ -14,6 +14,7 @@ import { ReadingAlertsService } from './measurements/readingAlerts.service';
 import { ProgressController } from './progress/progress.controller';
 import { ProgressRepository } from './progress/progress.repository';
 import { ProgressService } from './progress/progress.service';
+import { ScoresRepository } from './progress/scores.repository';
 import { TargetsRepository } from './progress/targets.repository';
 
 @Module({
@@ -25,6 +26,7 @@ import { TargetsRepository } from './progress/targets.repository';
     MeasurementsRepository,
     MeasurementsService,
     ProgressRepository,
+    ScoresRepository,
     TargetsRepository,
     ProgressService,
     ReadingAlertsService,

@@ -6,6 +6,9 @@ import { inUseFirst } from '@mendalong/shared/readings/readingsInUse';
 import { toShown, unitOf } from '@mendalong/shared/readings/units';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import { isStillGrowing, reachesToday } from '@mendalong/shared/rules/points';
+import { timePointScoresOf, type TimePointScore } from '@mendalong/shared/rules/scoreSeries';
+import { SCALE_DECIMALS } from '@mendalong/shared/rules/scoring';
+import { describeDirection } from '@mendalong/shared/text/responseWords';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '#components/ui/Icon.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';
@@ -24,10 +27,12 @@ export interface Chart {
   targets?: PatientTarget[];
   /** Blood pressure has two. */
   lines: Point[][];
+  /** Where there are any, they are all shown, whichever days are chosen. */
+  timePoints?: TimePointScore[];
   /** The last point is today's count so far. */
   isUnfinished: boolean;
   /** A gain of 2 kg would vanish on an axis from zero. */
-  axis: { includeZero: boolean; max?: number };
+  axis: { includeZero: boolean; min?: number; max?: number };
   toAxis: (stored: number) => number;
   /** Takes a stored value from each line. */
   describe: (values: number[]) => string;
@@ -53,17 +58,29 @@ export function useCharts(progress: Progress): Chart[] {
     describe: ([percent = 0]) => format.percent(Math.round(percent)),
   };
 
-  const scoreCharts = [...scores, ...earlierScores].map((line): Chart => ({
-    key: line.scoringId ?? line.assessmentId,
-    title: line.title,
-    unit: t(scores.includes(line) ? 'progress.scoreUnit' : 'progress.earlierScoreUnit'),
-    icon: 'clipboard-outline',
-    lines: [line.points],
-    isUnfinished: false,
-    axis: { includeZero: true },
-    toAxis: (score) => roundTo(score, 1),
-    describe: ([score = 0]) => format.number(roundTo(score, 1)),
-  }));
+  const scoreCharts = [...scores, ...earlierScores].map((line): Chart => {
+    const unit = t(scores.includes(line) ? 'progress.scoreUnit' : 'progress.earlierScoreUnit');
+    const range =
+      line.range &&
+      t('progress.scoreRange', {
+        min: format.number(line.range.min),
+        max: format.number(line.range.max),
+      });
+    const direction = describeDirection(line.isHigherBetter, format.language);
+    const decimals = line.scaleId ? SCALE_DECIMALS : 1;
+    return {
+      key: line.scoringId ?? line.assessmentId,
+      title: line.title,
+      unit: [unit, range, direction].filter(Boolean).join(' · '),
+      icon: 'clipboard-outline',
+      lines: [line.points],
+      timePoints: timePointScoresOf(line),
+      isUnfinished: false,
+      axis: { includeZero: !line.range, ...line.range },
+      toAxis: (score) => roundTo(score, decimals),
+      describe: ([score = 0]) => format.number(roundTo(score, decimals)),
+    };
+  });
 
   const readingCharts = inUseFirst(typesInUse).map((type): Chart => {
     const { icon, fields } = kindOf(type);

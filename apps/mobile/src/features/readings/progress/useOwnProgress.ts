@@ -9,7 +9,8 @@ import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
 import { useKeptData, type ServerData } from '#store/useServerData.ts';
 import { useOwnChanges } from '../measurements/ownChanges';
-import { withOwnMeasurements, withOwnScores, withOwnTicks } from './withOwnEntries';
+import { withOwnMeasurements, withOwnTicks } from './withOwnEntries';
+import { withOwnScores } from './withOwnScores';
 
 const NOTHING_YET = {
   completion: [],

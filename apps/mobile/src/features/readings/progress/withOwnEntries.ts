@@ -1,17 +1,13 @@
 import { readingFieldSchema, type ReadingField } from '@mendalong/shared/contracts/alertRules';
-import type { Point, Progress, ScoreLine, Scores } from '@mendalong/shared/contracts/progress';
-import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
+import type { Point, Progress } from '@mendalong/shared/contracts/progress';
 import type { SyncRecord } from '@mendalong/shared/contracts/sync';
 import type { Day } from '@mendalong/shared/contracts/today';
 import { isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
 import { completionPercent } from '@mendalong/shared/rules/completion';
-import { withValuesAdded, withValuesReplaced } from '@mendalong/shared/rules/points';
+import { withValuesReplaced } from '@mendalong/shared/rules/points';
 import { readingsOf, type Reading } from '@mendalong/shared/rules/readings';
-import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
-import { scoreOf } from '@mendalong/shared/rules/scoring';
 import { withDayRevised } from '@mendalong/shared/rules/vitalPoints';
-import { calendarDateOf } from '#localization/localDates.ts';
-import { dayAt, recordsOn, taskStates } from '#store/day/dayProgress.ts';
+import { recordsOn, taskStates } from '#store/day/dayProgress.ts';
 import { revisionsAfter, type OwnChange } from '../measurements/ownChanges';
 
 // The server's charts, with what this phone has entered since laid over them.
@@ -53,48 +49,6 @@ function hasRecordOn({ date, tasks }: Day, records: SyncRecord[]): boolean {
   return recordsOn(tasks, records).some(
     (record) => record.kind !== 'measurement' || record.date === date
   );
-}
-
-export function withOwnScores(stored: Scores, days: Day[], records: ResponseRecord[]): Scores {
-  const asked = days.flatMap((day) => day.assessments);
-  let lines: Scores = { scores: stored.scores, earlierScores: stored.earlierScores };
-  for (const { assessmentId, versionId, answers, changedAt } of records) {
-    // Another version might score the same answers differently.
-    const assessment = asked.find(
-      (each) => each.assessmentId === assessmentId && each.versionId === versionId
-    );
-    const score = assessment ? scoreOf(assessment, answers) : null;
-    if (!assessment || score === null) continue;
-    const date = dayAt(Date.parse(changedAt), days)?.date ?? calendarDateOf(new Date(changedAt));
-    lines = withScore(lines, assessment, date, score);
-  }
-  return lines;
-}
-
-function withScore(
-  { scores, earlierScores }: Scores,
-  assessment: PendingAssessment,
-  date: string,
-  score: number
-): Scores {
-  const { assessmentId, title } = assessment;
-  const scoringId = scoringIdOf(assessmentId, assessment);
-  const addTo = (line: ScoreLine): ScoreLine =>
-    line.scoringId === scoringId
-      ? { ...line, title, points: withValuesAdded(line.points, date, [score]) }
-      : line;
-  if ([...scores, ...earlierScores].some((line) => line.scoringId === scoringId)) {
-    return { scores: scores.map(addTo), earlierScores: earlierScores.map(addTo) };
-  }
-
-  const newLine = addTo({ assessmentId, scoringId, title, points: [] });
-  return {
-    scores: [newLine, ...scores.filter((line) => line.assessmentId !== assessmentId)],
-    earlierScores: [
-      ...scores.filter((line) => line.assessmentId === assessmentId),
-      ...earlierScores,
-    ],
-  };
 }
 
 function revisedPoints(field: ReadingField, stored: Point[], { before, after }: Revised): Point[] {

@@ -62,6 +62,23 @@ export class PurgeRepository {
         [enrolmentIds, pattern, field]
       );
     }
+    await this.blankAnswers(tx, enrolmentIds, pattern);
+  }
+
+  /** An answer that is a string is either typed text or the id of a choice. */
+  private async blankAnswers(
+    tx: Queryable,
+    enrolmentIds: string[],
+    pattern: string
+  ): Promise<void> {
+    const mentions = `from jsonb_each(answers) as answer, lateral (select answer.value #>> '{}' as words) typed
+      where jsonb_typeof(answer.value) = 'string' and words !~ '^[0-9a-f-]{36}$' and words ~ $2`;
+    await tx.run(
+      `update assessment_responses set answers = answers
+         || (select jsonb_object_agg(answer.key, regexp_replace(words, $2, '[…]', 'g')) ${mentions})
+       where enrolment_id = any($1) and exists (select ${mentions})`,
+      [enrolmentIds, pattern]
+    );
   }
 
   /** Lets this transaction anonymise the audit log, whose trigger refuses every other change. */

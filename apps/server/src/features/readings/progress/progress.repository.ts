@@ -1,5 +1,4 @@
 import { measurementTypeSchema } from '@mendalong/shared/contracts/measurements';
-import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import {
   DAILY_POINT_DAYS,
   OLDER_POINTS,
@@ -12,14 +11,12 @@ import { isAddedUp, isVitalSign } from '@mendalong/shared/readings/catalogue';
 import { readingsInUse } from '@mendalong/shared/readings/readingsInUse';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { completionPoints, type CountedPeriod } from '@mendalong/shared/rules/completion';
-import { scoringIdOf } from '@mendalong/shared/rules/rescoring';
-import { itemOf } from '@mendalong/shared/rules/versions';
 import { SENSOR_TYPES } from '@mendalong/shared/rules/vitalPoints';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
-import { scoreLines, type Scoring, type VersionScores } from './scoreLines';
+import { ScoresRepository, type VersionScores } from './scores.repository';
 import { TargetsRepository } from './targets.repository';
 
 const BEFORE_ANY_ENTRY = '1900-01-01';
@@ -34,10 +31,8 @@ interface StoredProgress extends Omit<
 
 @Injectable()
 export class ProgressRepository {
-  /** A scoring id is a hash of the questions, so it is worked out once. */
-  private readonly scoringIds = new WeakMap<Assessment, string>();
-
   constructor(
+    private readonly scores: ScoresRepository,
     private readonly targets: TargetsRepository,
     private readonly versions: VersionsRepository
   ) {}
@@ -66,6 +61,11 @@ export class ProgressRepository {
          select 'score', assessment_id || ' ' || version_id, (submitted_at at time zone $3)::date,
                 submitted_at, null, score, null, 1, null, false
          from assessment_responses where enrolment_id = $1 and score is not null
+         union all
+         select 'score', concat_ws(' ', assessment_id, version_id, scale.key),
+                (submitted_at at time zone $3)::date, submitted_at, null, scale.value::float, null, 1, null, false
+         from assessment_responses, jsonb_each(scale_scores) scale
+         where enrolment_id = $1 and scale_scores is not null
          union all
          select 'reading', type, date, max(started_at), null, sum(value), null, 1, null, false
          from counted_measurements where enrolment_id = $1 and type = any($10)
@@ -126,7 +126,7 @@ export class ProgressRepository {
               (select coalesce(json_agg(task_periods order by date), '[]') from task_periods) as completion,
               (select coalesce(json_agg(json_build_object(
                  'assessmentId', split_part(name, ' ', 1), 'versionId', split_part(name, ' ', 2),
-                 'points', points
+                 'scaleId', nullif(split_part(name, ' ', 3), ''), 'points', points
                ) order by latest_at), '[]') from series where kind = 'score') as scores,
               (select coalesce(json_object_agg(name, points), '{}')
                from series where kind = 'reading') as readings,
@@ -163,32 +163,13 @@ export class ProgressRepository {
         measurementTypeSchema.options.filter(isAddedUp),
       ]
     );
-    const scored = await Promise.all(
-      stored.scores.map(async (scores) => ({
-        ...(await this.scoringOf(db, space, scores)),
-        ...scores,
-      }))
-    );
     const pathway = await this.versions.getFor(db, space);
     return {
       ...stored,
       completion: completionPoints(stored.completion),
-      ...scoreLines(scored),
+      ...(await this.scores.linesOf(db, space, stored.scores)),
       typesInUse: readingsInUse(pathway, space.schedule),
       targets: await this.targets.of(db, space, pathway),
     };
-  }
-
-  private async scoringOf(
-    db: Queryable,
-    space: Space,
-    { versionId, assessmentId }: VersionScores
-  ): Promise<Scoring> {
-    const { assessments, publishedAt } = await this.versions.get(db, versionId);
-    const assessment = itemOf(assessments, assessmentId);
-    const scoringId = this.scoringIds.get(assessment) ?? scoringIdOf(assessmentId, assessment);
-    this.scoringIds.set(assessment, scoringId);
-    const worded = await this.versions.getFor(db, space, versionId);
-    return { scoringId, title: itemOf(worded.assessments, assessmentId).title, publishedAt };
   }
 }

@@ -1,45 +1,49 @@
 import type { Point, ScoreLine, Scores } from '@mendalong/shared/contracts/progress';
 import { combine } from '@mendalong/shared/rules/points';
+import { isOfSameScore, type ScoreHeading } from '@mendalong/shared/rules/scoreSeries';
 
-/** The scores of one assessment under one version of its pathway. */
-export interface VersionScores {
-  assessmentId: string;
-  versionId: string;
+/** A total's or a scale's scores under one version, with how that version scores and names it. */
+interface VersionLine {
+  heading: ScoreHeading;
+  /** Among the assessment's scores, where the total comes first. */
+  position: number;
+  publishedAt: string;
   points: Point[];
 }
 
-/** How that version scores and names the assessment. */
-export interface Scoring {
-  scoringId: string;
-  title: string;
-  publishedAt: string;
-}
-
 /** Versions that score in the same way share a line. The one answered most recently must come last. */
-export function scoreLines(versions: (VersionScores & Scoring)[]): Scores {
+export function scoreLines(versions: VersionLine[]): Scores {
   const oldestFirst = versions.toSorted((one, other) =>
     one.publishedAt.localeCompare(other.publishedAt)
   );
-  const titles = new Map(oldestFirst.map(({ scoringId, title }) => [scoringId, title]));
-  const latestScorings = new Map(oldestFirst.map((each) => [each.assessmentId, each.scoringId]));
+  const headings = new Map(oldestFirst.map(({ heading }) => [heading.scoringId, heading]));
 
   const lines = new Map<string, ScoreLine>();
-  for (const { assessmentId, scoringId, title, points } of versions.toReversed()) {
-    const later = lines.get(scoringId);
-    lines.set(scoringId, {
-      assessmentId,
-      scoringId,
-      title: titles.get(scoringId) ?? title,
+  for (const { heading, points } of byAssessment(versions.toReversed())) {
+    const later = lines.get(heading.scoringId);
+    lines.set(heading.scoringId, {
+      ...(headings.get(heading.scoringId) ?? heading),
       points: later ? joined(points, later.points) : points,
     });
   }
 
   const isLatest = (line: ScoreLine): boolean =>
-    latestScorings.get(line.assessmentId) === line.scoringId;
+    oldestFirst.findLast(({ heading }) => isOfSameScore(heading, line))?.heading.scoringId ===
+    line.scoringId;
   return {
     scores: [...lines.values()].filter(isLatest),
     earlierScores: [...lines.values()].filter((line) => !isLatest(line)),
   };
+}
+
+/** Keeps an assessment's scales together, and in their author's order. */
+function byAssessment(versions: VersionLine[]): VersionLine[] {
+  const assessmentIds = new Set(versions.map(({ heading }) => heading.assessmentId));
+  return [...assessmentIds].flatMap((assessmentId) =>
+    versions
+      .filter(({ heading }) => heading.assessmentId === assessmentId)
+      .sort((one, other) => one.position - other.position)
+  );
 }
 
 function joined(earlier: Point[], later: Point[]): Point[] {

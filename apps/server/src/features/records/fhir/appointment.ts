@@ -1,8 +1,7 @@
 import type { Appointment as FhirAppointment, AppointmentParticipant } from '@medplum/fhirtypes';
 import type { Appointment } from '@mendalong/shared/contracts/appointments';
-import { createHash } from 'node:crypto';
 import type { Episode } from '../episodes.repository';
-import { referenceTo, unlessEmpty } from './elements';
+import { hashedId, referenceTo, unlessEmpty } from './elements';
 
 /** A past one stays `booked`, because nothing records whether the patient came. */
 export function appointmentOf(episode: Episode, appointment: Appointment): FhirAppointment {
@@ -27,6 +26,5 @@ export function appointmentOf(episode: Episode, appointment: Appointment): FhirA
 
 /** An id that a phone chose is unique only within its episode, so it is hashed like the entries'. */
 function exportedId({ enrolmentId }: Episode, { id }: Appointment): string {
-  const hash = createHash('md5').update(`appointment${enrolmentId}${id}`).digest('hex');
-  return hash.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  return hashedId(`appointment${enrolmentId}${id}`);
 }

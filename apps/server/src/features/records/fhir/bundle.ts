@@ -7,9 +7,10 @@ import { asNeededTaskOf, carePlanOf, taskOf } from './carePlan';
 import { communicationOf, instructionOf } from './communication';
 import { dayTotalsOf } from './dayTotals';
 import type { Entries } from './entries.repository';
-import { observationOf, scoreObservationsOf } from './observation';
+import { observationOf } from './observation';
 import { patientOf } from './patient';
 import { questionnaireResponseOf } from './questionnaireResponse';
+import { scoreObservationsOf } from './scoreObservations';
 
 /** `publicUrl` only says whose resources these are. Nothing is served at their addresses. */
 export function bundleOf(episode: Episode, entries: Entries, publicUrl: string, now: Date): Bundle {

@@ -1,4 +1,5 @@
 import type { CodeableConcept, Quantity, ResourceType } from '@medplum/fhirtypes';
+import { createHash } from 'node:crypto';
 import type { Episode } from '../episodes.repository';
 import type { Author } from './entries.repository';
 
@@ -6,6 +7,12 @@ export const LOINC = 'http://loinc.org';
 
 export function urnOf(id: string): string {
   return `urn:uuid:${id}`;
+}
+
+/** The same in every export, as `md5(key)::uuid` is in SQL. */
+export function hashedId(key: string): string {
+  const hash = createHash('md5').update(key).digest('hex');
+  return hash.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }
 
 export function referenceTo(type: ResourceType, id: string): { reference: string } {

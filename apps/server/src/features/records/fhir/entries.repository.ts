@@ -1,8 +1,6 @@
 import type { ListedUse } from '@mendalong/shared/contracts/asNeeded';
 import type { ContentWording } from '@mendalong/shared/contracts/library';
 import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
-import type { Questionnaire } from '@mendalong/shared/contracts/questions';
-import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { buildTask, type TaskInstance } from '@mendalong/shared/rules/buildTask';
 import { itemOf } from '@mendalong/shared/rules/versions';
@@ -10,6 +8,10 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
+import {
+  ResponsesRepository,
+  type StoredResponse,
+} from '#features/today/responses/responses.repository';
 import { TaskUsesRepository } from '#features/today/tasks/taskUses.repository';
 
 /** Null once their account has been purged. */
@@ -18,13 +20,6 @@ export type Author = Task['completedBy'];
 export interface TaskEntry {
   id: string;
   task: Task;
-}
-
-export interface ResponseEntry extends Omit<AssessmentResponse, 'submittedByName'> {
-  scoreId: string;
-  assessmentId: string;
-  versionId: string;
-  author: Author;
 }
 
 export interface MeasurementEntry extends Omit<HistoryEntry, 'carerName' | 'deviceId'> {
@@ -53,7 +48,7 @@ export interface UnderstoodEntry extends Omit<ContentWording, 'edition'> {
 export interface Entries {
   tasks: TaskEntry[];
   uses: ListedUse[];
-  responses: ResponseEntry[];
+  responses: StoredResponse[];
   measurements: MeasurementEntry[];
   messages: MessageEntry[];
   understood: UnderstoodEntry[];
@@ -72,6 +67,7 @@ function taskIdSql(templateId: string): string {
 @Injectable()
 export class EntriesRepository {
   constructor(
+    private readonly responses: ResponsesRepository,
     private readonly taskUses: TaskUsesRepository,
     private readonly versions: VersionsRepository
   ) {}
@@ -80,7 +76,7 @@ export class EntriesRepository {
     return {
       tasks: await this.tasks(db, space),
       uses: await this.uses(db, space),
-      responses: await this.responses(db, space),
+      responses: await this.responses.all(db, space),
       measurements: await this.measurements(db, space),
       messages: await this.messages(db, space),
       understood: await this.understood(db, space),
@@ -111,22 +107,6 @@ export class EntriesRepository {
       const id = exportedIds.get(use.id);
       return id ? { ...use, id } : [];
     });
-  }
-
-  private async responses(db: Queryable, space: Space): Promise<ResponseEntry[]> {
-    const rows = await db.rows<Omit<ResponseEntry, keyof Questionnaire>>(
-      `select md5(concat('response', enrolment_id, id))::uuid as id,
-              md5(concat('score', enrolment_id, id))::uuid as "scoreId",
-              assessment_id as "assessmentId", version_id as "versionId",
-              answers, score, submitted_at as "submittedAt",
-              (select json_build_object('id', id, 'name', name) from users where id = submitted_by) as author
-       from assessment_responses where enrolment_id = $1 order by submitted_at`,
-      [space.enrolmentId]
-    );
-    return this.versions.buildEachFor(db, space, rows, ({ assessments }, response) => ({
-      ...itemOf(assessments, response.assessmentId),
-      ...response,
-    }));
   }
 
   private measurements(db: Queryable, { enrolmentId }: Space): Promise<MeasurementEntry[]> {

@@ -3,7 +3,7 @@ import { isOnePerDay, kindOf } from '@mendalong/shared/readings/catalogue';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import type { Episode } from '../episodes.repository';
 import { LOINC, loinc, personOf, referenceTo, ucum } from './elements';
-import type { Author, MeasurementEntry, ResponseEntry } from './entries.repository';
+import type { Author, MeasurementEntry } from './entries.repository';
 
 type Finding = Omit<Observation, 'resourceType' | 'status'>;
 
@@ -23,21 +23,7 @@ export function observationOf(episode: Episode, entry: MeasurementEntry): Observ
   return entry.isAmended ? { ...observation, status: 'amended' } : observation;
 }
 
-/** None where the assessment has no score. */
-export function scoreObservationsOf(episode: Episode, response: ResponseEntry): Observation[] {
-  if (response.score === null) return [];
-  const finding = {
-    id: response.scoreId,
-    category: categoryOf('survey'),
-    code: { text: response.title },
-    effectiveDateTime: response.submittedAt,
-    valueQuantity: ucum(response.score, 'score', '{score}'),
-    derivedFrom: [referenceTo('QuestionnaireResponse', response.id)],
-  };
-  return [observed(episode, response.author, finding)];
-}
-
-function observed(episode: Episode, author: Author, finding: Finding): Observation {
+export function observed(episode: Episode, author: Author, finding: Finding): Observation {
   return {
     resourceType: 'Observation',
     ...finding,

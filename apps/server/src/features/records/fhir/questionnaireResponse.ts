@@ -5,9 +5,12 @@ import type {
 } from '@medplum/fhirtypes';
 import type { Answer, Question } from '@mendalong/shared/contracts/questions';
 import { chosenOptions } from '@mendalong/shared/rules/choices';
+import { askedQuestions } from '@mendalong/shared/rules/conditions';
+import { countedPointOf } from '@mendalong/shared/rules/placement';
+import { straysIn } from '@mendalong/shared/text/responseWords';
+import type { StoredResponse } from '#features/today/responses/responses.repository';
 import type { Episode } from '../episodes.repository';
-import { personOf, referenceTo, unlessEmpty, urnOf } from './elements';
-import type { ResponseEntry } from './entries.repository';
+import { hashedId, personOf, referenceTo, unlessEmpty, urnOf } from './elements';
 
 const EXTENSIONS = 'http://hl7.org/fhir/StructureDefinition';
 
@@ -16,10 +19,25 @@ interface TitledResponse extends QuestionnaireResponse {
   _questionnaire: { extension: Extension[] };
 }
 
-export function questionnaireResponseOf(episode: Episode, response: ResponseEntry): TitledResponse {
+export function responseIdOf({ enrolmentId }: Episode, { id }: StoredResponse): string {
+  return hashedId(`response${enrolmentId}${id}`);
+}
+
+export function questionnaireResponseOf(
+  episode: Episode,
+  response: StoredResponse
+): TitledResponse {
+  const timePoint = countedPointOf(response.placement);
   return {
     resourceType: 'QuestionnaireResponse',
-    id: response.id,
+    id: responseIdOf(episode, response),
+    meta: timePoint
+      ? {
+          tag: [
+            { system: urnOf(response.assessmentId), code: timePoint.id, display: timePoint.name },
+          ],
+        }
+      : undefined,
     basedOn: [referenceTo('CarePlan', episode.enrolmentId)],
     questionnaire: `${urnOf(response.assessmentId)}|${response.versionId}`,
     _questionnaire: { extension: [{ url: `${EXTENSIONS}/display`, valueString: response.title }] },
@@ -27,7 +45,7 @@ export function questionnaireResponseOf(episode: Episode, response: ResponseEntr
     subject: referenceTo('Patient', episode.patientId),
     authored: response.submittedAt,
     author: personOf(episode, response.author),
-    item: response.questions.map((question) => ({
+    item: askedQuestions(response.questions, response.answers).map((question) => ({
       linkId: question.id,
       text: [question.introduction, question.text].filter(Boolean).join('\n'),
       answer: unlessEmpty(answersTo(question, response.answers[question.id])),
@@ -35,28 +53,35 @@ export function questionnaireResponseOf(episode: Episode, response: ResponseEntr
   };
 }
 
+/** An answer that does not fit its question goes out as it came, in a type that can hold it. */
 function answersTo(
   question: Question,
   answer: Answer | undefined
 ): QuestionnaireResponseItemAnswer[] {
-  if (typeof answer !== 'number') {
-    return chosenOptions(question, answer).map((option) => ({
-      valueCoding: {
-        // A receiver may add up every point that it is given.
-        extension:
-          question.weight === 0 || option.points === null
-            ? undefined
-            : [ordinalValueOf(option.points)],
-        system: urnOf(question.id),
-        code: option.id,
-        display: option.label,
-      },
-    }));
+  if (typeof answer === 'number') return [numberIn(question, answer)];
+  const choices = chosenOptions(question, answer).map((option) => ({
+    valueCoding: {
+      // A receiver may add up every point that it is given.
+      extension:
+        question.weight === 0 || option.points === null
+          ? undefined
+          : [ordinalValueOf(option.points)],
+      system: urnOf(question.id),
+      code: option.id,
+      display: option.label,
+    },
+  }));
+  return [...choices, ...straysIn(question, answer).map((valueString) => ({ valueString }))];
+}
+
+function numberIn(question: Question, answer: number): QuestionnaireResponseItemAnswer {
+  if (question.type === 'number' && question.unit !== '') {
+    return { valueQuantity: { value: answer, unit: question.unit } };
   }
-  if (question.type !== 'number') return [{ valueInteger: answer }];
-  if (question.unit !== '') return [{ valueQuantity: { value: answer, unit: question.unit } }];
-  if (question.isWhole && Number.isInteger(answer)) return [{ valueInteger: answer }];
-  return [{ valueDecimal: answer }];
+  const takesWhole = question.type !== 'number' || question.isWhole;
+  return takesWhole && Number.isInteger(answer)
+    ? { valueInteger: answer }
+    : { valueDecimal: answer };
 }
 
 function ordinalValueOf(points: number): Extension {

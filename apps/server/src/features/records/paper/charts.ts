@@ -26,6 +26,8 @@ export interface Chart {
   /** Each is oldest first, with a point a day. Blood pressure has two. */
   lines: Point[][];
   includesZero: boolean;
+  /** The axis reaches both ends of this. */
+  range?: { min: number; max: number };
   targets?: TargetLine[];
 }
 
@@ -93,6 +95,7 @@ function drawValueAxis(paper: Paper, chart: Chart, format: Format, plot: Box): S
     ...chart.lines.flat().flatMap(({ low, high }) => [low, high]),
     ...(chart.targets ?? []).map(({ value }) => value),
   ];
+  if (chart.range) values.push(chart.range.min, chart.range.max);
   const ticks = ticksAround(chart.includesZero ? [0, ...values] : values);
   const [lowest, highest] = [Math.min(...ticks), Math.max(...ticks)];
   const topOf = (value: number): number =>

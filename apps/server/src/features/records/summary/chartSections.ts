@@ -1,6 +1,6 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
-import type { Point, Progress } from '@mendalong/shared/contracts/progress';
+import type { Point, Progress, ScoreLine } from '@mendalong/shared/contracts/progress';
 import { fieldsOfType, isVitalSign, mainFieldOf } from '@mendalong/shared/readings/catalogue';
 import { targetsOfType } from '@mendalong/shared/readings/chartTargets';
 import { inUseFirst } from '@mendalong/shared/readings/readingsInUse';
@@ -12,6 +12,7 @@ import {
   isStillGrowing,
   type Summary,
 } from '@mendalong/shared/rules/points';
+import { describeDirection } from '@mendalong/shared/text/responseWords';
 import { drawCharts, type Chart, type TargetLine } from '../paper/charts';
 import type { Paper } from '../paper/paper';
 import type { Wording } from './wording';
@@ -21,16 +22,22 @@ interface Series extends Omit<Chart, 'figures'> {
   isUnfinished?: boolean;
   /** Each value is a day's total, however many entries made it. */
   isOfDays?: boolean;
+  isHigherBetter?: boolean;
 }
 
 export function writeScores(paper: Paper, wording: Wording, progress: Progress): void {
-  const { scores, earlierScores } = progress;
-  const charts = [...scores, ...earlierScores].map((line) => ({
-    title: scores.includes(line) ? line.title : wording.words.charts.earlierScoring(line.title),
+  const charts = [...progress.scores, ...progress.earlierScores].map((line) => ({
+    title: scoreLineTitle(line, progress, wording),
     lines: [line.points],
     includesZero: true,
+    range: line.range,
+    isHigherBetter: line.isHigherBetter,
   }));
   writeCharts(paper, wording, wording.words.charts.scores, charts);
+}
+
+export function scoreLineTitle(line: ScoreLine, { scores }: Progress, { words }: Wording): string {
+  return scores.includes(line) ? line.title : words.charts.earlierScoring(line.title);
 }
 
 export function writeReadings(paper: Paper, wording: Wording, progress: Progress): void {
@@ -99,7 +106,10 @@ function inReadersUnit(field: ReadingField, points: Point[], { shown }: Wording)
 }
 
 /** Latest 72 · Range 58–104 · 14 entries */
-function figuresOf({ lines, isUnfinished, isOfDays }: Series, wording: Wording): string {
+function figuresOf(
+  { lines, isUnfinished, isOfDays, isHigherBetter }: Series,
+  wording: Wording
+): string {
   const { words, number } = wording;
   const summarise = isUnfinished ? combineUnfinished : combine;
   const summaries = lines.flatMap((points) => summarise(points) ?? []);
@@ -109,7 +119,10 @@ function figuresOf({ lines, isUnfinished, isOfDays }: Series, wording: Wording):
     isUnfinished ? words.charts.soFar(latest) : words.charts.latest(latest),
     ...(main && main.count > 1 ? spreadOf(main, diastolic, wording) : []),
     (isOfDays ? words.charts.days : words.charts.count)(main?.count ?? 0),
-  ].join(' · ');
+    describeDirection(isHigherBetter, wording.language),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function spreadOf(

@@ -1,10 +1,11 @@
-import { join } from 'node:path';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
+import { join } from 'node:path';
 import { Config } from '#config/config';
 import { Database } from '#database/database';
 import { EducationRepository } from '#features/library/education.repository';
 import { ProgressRepository } from '#features/readings/progress/progress.repository';
+import { ResponsesRepository } from '#features/today/responses/responses.repository';
 import { TaskUsesRepository } from '#features/today/tasks/taskUses.repository';
 import { AlertsRepository } from '#features/worklist/alerts/alerts.repository';
 import { Clock } from '#services/clock';
@@ -21,6 +22,7 @@ import { writeHistory } from './historySection';
 import { writeOverview } from './overviewSection';
 import { writeOwnPlan } from './ownPlanSection';
 import { writeAdherence, writeStages } from './planSections';
+import { writeTimePoints, writeUncounted, writeWrittenAnswers } from './responseSections';
 import { SummaryRepository } from './summary.repository';
 import { writeTaskNotes } from './taskNoteSection';
 import { wordingFor } from './wording';
@@ -35,6 +37,7 @@ export class SummaryService {
     private readonly alerts: AlertsRepository,
     private readonly education: EducationRepository,
     private readonly progress: ProgressRepository,
+    private readonly responses: ResponsesRepository,
     private readonly summaries: SummaryRepository,
     private readonly uses: TaskUsesRepository
   ) {}
@@ -47,6 +50,7 @@ export class SummaryService {
     const uses = await this.uses.all(this.database, episode);
     const alerts = await this.alerts.oldestFirst(this.database, enrolmentId);
     const notes = await this.summaries.taskNotes(this.database, enrolmentId);
+    const responses = await this.responses.all(this.database, episode);
     const progress = await this.progress.dayByDay(this.database, episode);
     const education = await this.education.list(this.database, episode);
 
@@ -66,6 +70,9 @@ export class SummaryService {
     writeStages(paper, wording, episode, days);
     writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNotes) : alerts);
     writeScores(paper, wording, progress);
+    writeTimePoints(paper, wording, progress);
+    writeUncounted(paper, wording, responses);
+    writeWrittenAnswers(paper, wording, responses);
     writeReadings(paper, wording, progress);
     writeAdherence(paper, wording, tasks);
     writeAsNeeded(paper, wording, uses);

@@ -73,6 +73,18 @@ const en = {
     count: 'Total',
     tooSoon: (time: string): string => `${time} (too soon)`,
   },
+  timePoints: {
+    title: 'Scores at time points',
+    explained:
+      'Each time point has the first answer made in its window. A change is from the first time point that has a score.',
+    assessment: 'Assessment',
+    timePoint: 'Time point',
+    answered: 'Answered',
+    score: 'Score',
+    change: 'Change',
+  },
+  uncounted: { title: 'Answers with a score withheld or left out', column: 'Why' },
+  writtenAnswers: { title: 'Written answers', column: 'Question and answer' },
   charts: {
     scores: 'Assessment scores',
     readings: 'Readings',
@@ -205,6 +217,18 @@ const es: SummaryWords = {
     count: 'Total',
     tooSoon: (time) => `${time} (antes de tiempo)`,
   },
+  timePoints: {
+    title: 'Puntuaciones en cada momento',
+    explained:
+      'Cada momento tiene la primera respuesta dada dentro de su plazo. El cambio es desde el primer momento con puntuación.',
+    assessment: 'Cuestionario',
+    timePoint: 'Momento',
+    answered: 'Respondido',
+    score: 'Puntuación',
+    change: 'Cambio',
+  },
+  uncounted: { title: 'Respuestas sin puntuación o que no cuentan', column: 'Motivo' },
+  writtenAnswers: { title: 'Respuestas escritas', column: 'Pregunta y respuesta' },
   charts: {
     scores: 'Puntuaciones de los cuestionarios',
     readings: 'Mediciones',

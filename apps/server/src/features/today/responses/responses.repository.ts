@@ -7,6 +7,7 @@ import {
   type AssessmentResponse,
   type ResponseRecord,
 } from '@mendalong/shared/contracts/responses';
+import { placementOf, type ResponseDates } from '@mendalong/shared/rules/placement';
 import type { GivenItem } from '@mendalong/shared/rules/planPreview';
 import { itemOf } from '@mendalong/shared/rules/versions';
 import { Injectable } from '@nestjs/common';
@@ -16,10 +17,21 @@ import type { Enrolment } from '#features/enrolments/enrolment';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 
-interface ResponseRow extends Omit<AssessmentResponse, keyof Assessment> {
-  id: string;
+const RESPONSE_COLUMNS = `id, version_id as "versionId", assessment_id as "assessmentId", answers, score,
+  coalesce(scale_scores, '{}') as "scaleScores", submitted_at as "submittedAt",
+  due_date as date, previous_date as "previousDate",
+  (select json_build_object('id', id, 'name', name) from users where id = submitted_by) as author`;
+
+export interface StoredResponse extends AssessmentResponse {
   versionId: string;
   assessmentId: string;
+  /** Null once their account has been purged. */
+  author: { id: string; name: string } | null;
+}
+
+interface ResponseRow
+  extends ResponseDates, Omit<StoredResponse, keyof Assessment | 'placement' | 'submittedByName'> {
+  id: string;
 }
 
 export interface MadeResponse extends Pick<
@@ -35,27 +47,38 @@ interface NewResponse extends ResponseRecord {
   score: number | null;
   scaleScores: ScaleScores;
   closesTurn: boolean;
+  hasText: boolean;
 }
 
 @Injectable()
 export class ResponsesRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
-  async page(db: Queryable, space: Space, offset: number): Promise<Page<AssessmentResponse>> {
+  /** Latest first. */
+  async page(
+    db: Queryable,
+    enrolment: Enrolment,
+    offset: number
+  ): Promise<Page<AssessmentResponse>> {
     const rows = await db.rows<ResponseRow>(
-      `select response.id, version_id as "versionId", assessment_id as "assessmentId", answers, score,
-              coalesce(scale_scores, '{}') as "scaleScores",
-              submitted_at as "submittedAt", submitter.name as "submittedByName"
-       from assessment_responses response
-       left join users submitter on submitter.id = response.submitted_by
-       where response.enrolment_id = $1
-       order by response.submitted_at desc, response.id limit $2 offset $3`,
-      [space.enrolmentId, PAGE_LIMIT, offset]
+      `select ${RESPONSE_COLUMNS} from dated_responses where enrolment_id = $1
+       order by submitted_at desc, id limit $2 offset $3`,
+      [enrolment.enrolmentId, PAGE_LIMIT, offset]
     );
-    const responses = await this.versions.buildEachFor(db, space, rows, ({ assessments }, row) =>
-      fieldsIn(assessmentResponseSchema, { ...itemOf(assessments, row.assessmentId), ...row })
+    const responses = await this.build(db, enrolment, rows);
+    return toPage(
+      responses.map((response) => fieldsIn(assessmentResponseSchema, response)),
+      offset
     );
-    return toPage(responses, offset);
+  }
+
+  /** Oldest first. */
+  async all(db: Queryable, enrolment: Enrolment): Promise<StoredResponse[]> {
+    const rows = await db.rows<ResponseRow>(
+      `select ${RESPONSE_COLUMNS} from dated_responses where enrolment_id = $1 order by submitted_at, id`,
+      [enrolment.enrolmentId]
+    );
+    return this.build(db, enrolment, rows);
   }
 
   /** Oldest first: an assessment's responses at an instant, and up to `reach` on each side of it. */
@@ -84,8 +107,8 @@ export class ResponsesRepository {
     await tx.run(
       `insert into assessment_responses (enrolment_id, id, version_id, assessment_id, due_date,
                                          answers, score, submitted_at, submitted_by, closes_turn,
-                                         scale_scores)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, nullif($11::jsonb, '{}'))`,
+                                         scale_scores, has_text, needs_answer)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, nullif($11::jsonb, '{}'), $12, $12)`,
       [
         record.enrolmentId,
         record.clientId,
@@ -98,6 +121,7 @@ export class ResponsesRepository {
         userId,
         record.closesTurn,
         record.scaleScores,
+        record.hasText,
       ]
     );
   }
@@ -120,5 +144,17 @@ export class ResponsesRepository {
         counted.map(({ date }) => date),
       ]
     );
+  }
+
+  private build(
+    db: Queryable,
+    { schedule }: Enrolment,
+    rows: ResponseRow[]
+  ): Promise<StoredResponse[]> {
+    return this.versions.buildEach(db, rows, ({ assessments }, row) => {
+      const assessment = itemOf(assessments, row.assessmentId);
+      const placement = placementOf(assessment, schedule.startDate, row);
+      return { ...assessment, ...row, placement, submittedByName: row.author?.name ?? null };
+    });
   }
 }

@@ -2,6 +2,7 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import { askedAnswers } from '@mendalong/shared/rules/conditions';
+import { writtenAnswersOf } from '@mendalong/shared/rules/responseResults';
 import { scaleScoresOf, scoreOf } from '@mendalong/shared/rules/scoring';
 import { stageDayOn, type Schedule } from '@mendalong/shared/rules/stages';
 import { hasTimePoints } from '@mendalong/shared/rules/timePoints';
@@ -62,8 +63,10 @@ export class ResponsesService {
       answers,
       score: scoreOf(assessment, answers),
       scaleScores: scaleScoresOf(assessment, answers),
+      hasText: writtenAnswersOf({ ...assessment, answers }).length > 0,
     };
     await this.responses.insert(tx, response, user.id);
+    if (response.hasText) await this.live.refreshStaff(tx, space.providerId);
     await this.alerts.judge(context, { ...record, answers });
     return null;
   }

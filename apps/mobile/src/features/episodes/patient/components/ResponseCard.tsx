@@ -1,6 +1,11 @@
-import type { Question } from '@mendalong/shared/contracts/questions';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
-import { chosenLabels } from '@mendalong/shared/rules/choices';
+import { askedQuestions } from '@mendalong/shared/rules/conditions';
+import { countedPointOf } from '@mendalong/shared/rules/placement';
+import {
+  describeFault,
+  describeGivenAnswer,
+  describeUncounted,
+} from '@mendalong/shared/text/responseWords';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,31 +14,23 @@ import { Card } from '#components/ui/Card.tsx';
 import { Spread } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
+import { ResponseResults } from './ResponseResults';
 
 export function ResponseCard({ response }: { response: AssessmentResponse }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-
-  function answerTo(question: Question): string {
-    const answer = response.answers[question.id];
-    if (typeof answer !== 'number') {
-      return chosenLabels(question, answer, format.language) ?? t('patient.notAnswered');
-    }
-    return question.type === 'number'
-      ? `${format.number(answer)} ${question.unit}`
-      : `${answer} / 10`;
-  }
+  const { title, questions, answers, score, placement } = response;
+  const uncounted = describeUncounted(placement, format.language);
 
   return (
     <Card>
       <View>
         <Spread $gap="xxs">
-          <Text variant="subheading">{response.title}</Text>
-          {response.score !== null && (
-            <Badge
-              tone="accent"
-              label={t('patient.score', { score: format.number(response.score) })}
-            />
+          <Text variant="subheading">
+            {[title, countedPointOf(placement)?.name].filter(Boolean).join(' · ')}
+          </Text>
+          {score !== null && (
+            <Badge tone="accent" label={t('patient.score', { score: format.number(score) })} />
           )}
         </Spread>
         <Text variant="small" ink="secondary">
@@ -41,15 +38,30 @@ export function ResponseCard({ response }: { response: AssessmentResponse }): Re
             .filter(Boolean)
             .join(' · ')}
         </Text>
-      </View>
-      {response.questions.map((question) => (
-        <View key={question.id} accessible>
-          <Text variant="small" ink="secondary">
-            {question.text}
+        {uncounted && (
+          <Text variant="small" ink="warning">
+            {uncounted}
           </Text>
-          <Text variant="strong">{answerTo(question)}</Text>
-        </View>
-      ))}
+        )}
+      </View>
+      <ResponseResults response={response} />
+      {askedQuestions(questions, answers).map((question) => {
+        const answer = answers[question.id];
+        const fault = describeFault(question, answer, format.language);
+        return (
+          <View key={question.id} accessible>
+            <Text variant="small" ink="secondary">
+              {question.text}
+            </Text>
+            <Text variant="strong">{describeGivenAnswer(question, answer, format)}</Text>
+            {fault && (
+              <Text variant="small" ink="warning">
+                {fault}
+              </Text>
+            )}
+          </View>
+        );
+      })}
     </Card>
   );
 }

@@ -33,8 +33,13 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
   });
   const authorName = note.author?.name ?? t('updates.formerMember');
   const words = note.isUseTooSoon ? t('asNeeded.staff.tooSoonNote') : note.words;
-  const day = format.weekday(note.dueDate);
   const reader = note.seenByName ?? t('updates.careTeam');
+
+  function caption(): string {
+    if (note.writtenAnswers.length > 0) return `${authorName} · ${format.dateTime(note.writtenAt)}`;
+    const day = format.weekday(note.dueDate);
+    return note.dueAt ? `${day} · ${t('taskTimes.dueAt', { time: format.time(note.dueAt) })}` : day;
+  }
 
   function answer(): void {
     openSheet((close) => (
@@ -52,20 +57,9 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
         icon={iconOf(note)}
         tone={note.needsAnswer ? 'warning' : 'neutral'}
         title={note.taskTitle}
-        caption={
-          note.dueAt ? `${day} · ${t('taskTimes.dueAt', { time: format.time(note.dueAt) })}` : day
-        }
+        caption={caption()}
       />
-      {note.isUseTooSoon ? (
-        <View accessible>
-          <Text variant="small" ink="secondary">
-            {t('asNeeded.staff.recorded', { when: format.time(note.writtenAt), name: authorName })}
-          </Text>
-          <Text>{words}</Text>
-        </View>
-      ) : (
-        <WrittenNote note={note} />
-      )}
+      <NoteWords note={note} authorName={authorName} />
       {note.seenAt !== null && (
         <Text variant="small" ink="secondary">
           {t('task.seenBy', { name: reader })} · {format.dateTime(note.seenAt)}
@@ -81,7 +75,37 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
   );
 }
 
-function iconOf({ isUseTooSoon, state }: ListedNote): IconName {
+function NoteWords({ note, authorName }: { note: ListedNote; authorName: string }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  if (note.isUseTooSoon) {
+    return (
+      <View accessible>
+        <Text variant="small" ink="secondary">
+          {t('asNeeded.staff.recorded', { when: format.time(note.writtenAt), name: authorName })}
+        </Text>
+        <Text>{t('asNeeded.staff.tooSoonNote')}</Text>
+      </View>
+    );
+  }
+  if (note.writtenAnswers.length === 0) return <WrittenNote note={note} />;
+  return (
+    <>
+      {note.writtenAnswers.map(({ questionId, question, words }) => (
+        <View key={questionId} accessible>
+          <Text variant="small" ink="secondary">
+            {question}
+          </Text>
+          <Text>{words}</Text>
+        </View>
+      ))}
+    </>
+  );
+}
+
+function iconOf({ isUseTooSoon, writtenAnswers, state }: ListedNote): IconName {
+  if (writtenAnswers.length > 0) return 'clipboard-outline';
   if (isUseTooSoon) return 'timer-outline';
   return state === 'skipped' ? 'play-skip-forward-outline' : 'chatbox-outline';
 }

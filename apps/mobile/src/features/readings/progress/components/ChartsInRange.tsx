@@ -7,6 +7,7 @@ import { Stack } from '#components/ui/layout.ts';
 import type { Chart } from '../useCharts';
 import { ChartCard } from './ChartCard';
 import type { DateRange } from './TimeChart';
+import { TimePointsCard } from './TimePointsCard';
 
 type Days = 7 | 30 | 'all';
 
@@ -24,9 +25,13 @@ export function ChartsInRange({ charts, today, onOpenEntries }: Props): ReactEle
     const ranged = charts.map((chart) => ({ chart, range: rangeOf(days, chart, today) }));
     const inUse = ranged.filter(({ chart }) => chart.isInUse);
     const emptyLast = new Set([...inUse, ...ranged.filter(hasPoints), ...ranged]);
-    return [...emptyLast].map(({ chart, range }) => (
-      <ChartCard key={chart.key} chart={chart} range={range} onOpenEntries={onOpenEntries} />
-    ));
+    return [...emptyLast].map(({ chart, range }) =>
+      chart.timePoints?.length ? (
+        <TimePointsCard key={chart.key} chart={chart} timePoints={chart.timePoints} />
+      ) : (
+        <ChartCard key={chart.key} chart={chart} range={range} onOpenEntries={onOpenEntries} />
+      )
+    );
   }, [charts, days, today, onOpenEntries]);
   // Drawing them all at once would freeze the screen, so React does it between frames.
   const drawnCards = useDeferredValue(cards, []);
@@ -49,6 +54,7 @@ export function ChartsInRange({ charts, today, onOpenEntries }: Props): ReactEle
 }
 
 function hasPoints({ chart, range }: { chart: Chart; range: DateRange }): boolean {
+  if (chart.timePoints?.length) return true;
   return chart.lines.flat().some(({ date }) => date >= range.first);
 }
 

@@ -1,34 +1,21 @@
 import { evenPeriods, hasMean, periodDays } from '@mendalong/shared/rules/points';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions, View } from 'react-native';
-import {
-  LineChart,
-  type LineChartReferenceLineConfig,
-  type LineChartSeries,
-} from 'react-native-chart-kit/v2';
+import type { LineChartReferenceLineConfig, LineChartSeries } from 'react-native-chart-kit/v2';
 import { useTheme } from 'styled-components/native';
 import { calendarDateOf, dateAtNoon } from '#localization/localDates.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import type { Chart } from '../useCharts';
+import { LineDrawing, type ChartRow } from './LineDrawing';
 
-const HEIGHT = 180;
-const NARROWEST = 240;
 const MOST_PERIODS_WITH_LARGE_DOTS = 14;
 /** How much of the axis is kept above a target, for its label. */
 const LABEL_SHARE = 0.15;
-/** Beyond this, the axis labels would leave no room for the line. */
-const LARGEST_FONT_SCALE = 1.4;
-// Text in a drawing does not inherit the system font.
-const FONT_FAMILY = Platform.OS === 'ios' ? 'System' : 'sans-serif';
 
 export interface DateRange {
   first: string;
   last: string;
 }
-
-/** A period's time, and for each line its mean, low and high. Null is a gap. */
-type ChartRow = Record<string, Date | number | null>;
 
 interface Props {
   chart: Chart;
@@ -40,9 +27,7 @@ interface Props {
 export function TimeChart({ chart, range, summary }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { colors, tones, type } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(NARROWEST);
+  const { colors, tones } = useTheme();
 
   const rows = rowsOf(chart, range);
   const radius = rows.length > MOST_PERIODS_WITH_LARGE_DOTS ? 3 : 4.5;
@@ -71,41 +56,15 @@ export function TimeChart({ chart, range, summary }: Props): ReactElement {
   }));
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || NARROWEST)}
-    >
-      <View aria-hidden>
-        <LineChart
-          data={rows}
-          xKey="time"
-          series={series.filter(({ yKey }) => rows.some((row) => row[yKey] !== null))}
-          width={width}
-          height={HEIGHT}
-          yDomain={{ ...chart.axis, ...boundsWithTargets(chart), nice: true }}
-          referenceLines={targetLines}
-          formatXLabel={(time) => formatDate(calendarDateOf(new Date(time)))}
-          formatYLabel={format.number}
-          labelMinGap={16}
-          showHorizontalGridLines
-          legend={false}
-          theme={{
-            background: colors.card,
-            plotBackground: colors.card,
-            grid: colors.divider,
-            axis: colors.divider,
-            text: colors.text,
-            mutedText: colors.secondary,
-            typography: {
-              fontFamily: FONT_FAMILY,
-              axisLabelSize: type.caption.size * Math.min(fontScale, LARGEST_FONT_SCALE),
-            },
-          }}
-        />
-      </View>
-    </View>
+    <LineDrawing
+      summary={summary}
+      data={rows}
+      xKey="time"
+      series={series.filter(({ yKey }) => rows.some((row) => row[yKey] !== null))}
+      yDomain={{ ...chart.axis, ...boundsWithTargets(chart), nice: true }}
+      referenceLines={targetLines}
+      formatXLabel={(time) => formatDate(calendarDateOf(new Date(time)))}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
+import { kneeAnswers, kneeSurvey } from '@mendalong/server/dev/testing/scoredSurvey';
 import { pain, painCheck, painQuestion } from '@mendalong/server/dev/testing/testPathway';
-import { withOwnScores } from './withOwnEntries';
+import { withOwnScores } from './withOwnScores';
 
 it('charts an unsent score on the provider’s date, when the phone is a day behind', () => {
   const dayInTokyo = {
@@ -67,5 +68,43 @@ describe('an unsent score, after a publication', () => {
     const days = [dayAsking('new', { weight: 10 })];
 
     expect(withOwnScores(stored, days, [response('old', 2)])).toEqual(stored);
+  });
+});
+
+describe('an unsent response at a time point', () => {
+  const day = {
+    date: '2027-03-01',
+    startsAt: '2027-03-01T00:00:00Z',
+    endsAt: '2027-03-02T00:00:00Z',
+    assessments: [
+      {
+        ...kneeSurvey,
+        assessmentId: kneeSurvey.id,
+        dueDate: '2027-02-25',
+        timePoint: { name: '6 weeks', closesOn: '2027-03-01' },
+      },
+    ],
+  };
+  const response = (level, changedAt = '2027-03-01T12:00:00Z') => ({
+    assessmentId: kneeSurvey.id,
+    answers: kneeAnswers(level),
+    changedAt,
+  });
+  const scoresAfter = (...responses) =>
+    withOwnScores({ scores: [], earlierScores: [] }, [day], responses).scores;
+
+  it('adds a named point to each scale', () => {
+    expect(scoresAfter(response(2))).toMatchObject([
+      { title: 'Knee survey: Pain', points: [{ timePoint: '6 weeks', last: 80 }] },
+      { title: 'Knee survey: Stiffness', points: [{ timePoint: '6 weeks', last: 2 }] },
+    ]);
+  });
+
+  it('adds nothing if it is the second in its window', () => {
+    expect(scoresAfter(response(2), response(9))).toEqual(scoresAfter(response(2)));
+  });
+
+  it('adds nothing if it was made after the window closed', () => {
+    expect(scoresAfter(response(2, '2027-03-03T12:00:00Z'))).toEqual([]);
   });
 });
