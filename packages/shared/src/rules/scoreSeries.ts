@@ -2,9 +2,10 @@ import type { Point, ScoreLine } from '../contracts/progress';
 import type { Questionnaire } from '../contracts/questions';
 import { roundTo } from './numbers';
 import { summaryOfValue } from './points';
-import { scoreRange } from './possibleScores';
+import { possibleScores } from './possibleScores';
 import { scoringIdOf } from './rescoring';
 import { SCALE_DECIMALS, scoreTitleOf } from './scoring';
+import { rangeOf } from './valueSets';
 
 /** All that a line says of itself. */
 export interface ScoreHeading extends Omit<ScoreLine, 'points'> {
@@ -38,7 +39,7 @@ export function scoreHeadingsOf(
     scoringId: scoringIdOf(assessmentId, questionnaire, id),
     title: scoreTitleOf(questionnaire, id),
     isHigherBetter,
-    range: scoreRange(questionnaire, id) ?? undefined,
+    range: rangeOfScale(questionnaire, id),
   }));
   return [total, ...ofScales];
 }
@@ -62,4 +63,10 @@ export function timePointScoresOf({ points }: Pick<ScoreLine, 'points'>): TimePo
     return { name: timePoint, date, score: last, change };
   });
   return scores.length === points.length ? scores : [];
+}
+
+/** A number with no limit leaves its scale with no end to draw. */
+function rangeOfScale(questionnaire: Questionnaire, scaleId: string): ScoreLine['range'] {
+  const range = rangeOf(possibleScores(questionnaire, scaleId));
+  return range && Number.isFinite(range.max - range.min) ? range : undefined;
 }

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { bodyOf } from '#dev/people/client';
-import { addAuthor } from '#dev/people/pathwayAuthor';
 import { openClinic } from '#dev/testing/clinic';
+import { addAuthor } from '#dev/testing/publishing';
 import { kneeAnswers, kneeSurvey, surveyPathway } from '#dev/testing/scoredSurvey';
 import { serverForTests } from '#dev/testing/serverForTests';
 

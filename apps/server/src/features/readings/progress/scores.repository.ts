@@ -37,8 +37,9 @@ export class ScoresRepository {
 
   /** The scores that were answered most recently must come last. */
   async linesOf(db: Queryable, space: Space, stored: VersionScores[]): Promise<Scores> {
-    const asked = await this.versions.buildEach(
+    const asked = await this.versions.buildEachFor(
       db,
+      space,
       stored,
       ({ assessments, publishedAt }, scores) => ({
         scores,

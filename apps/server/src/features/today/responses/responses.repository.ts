@@ -55,17 +55,13 @@ export class ResponsesRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
   /** Latest first. */
-  async page(
-    db: Queryable,
-    enrolment: Enrolment,
-    offset: number
-  ): Promise<Page<AssessmentResponse>> {
+  async page(db: Queryable, space: Space, offset: number): Promise<Page<AssessmentResponse>> {
     const rows = await db.rows<ResponseRow>(
       `select ${RESPONSE_COLUMNS} from dated_responses where enrolment_id = $1
        order by submitted_at desc, id limit $2 offset $3`,
-      [enrolment.enrolmentId, PAGE_LIMIT, offset]
+      [space.enrolmentId, PAGE_LIMIT, offset]
     );
-    const responses = await this.build(db, enrolment, rows);
+    const responses = await this.build(db, space, rows);
     return toPage(
       responses.map((response) => fieldsIn(assessmentResponseSchema, response)),
       offset
@@ -73,12 +69,12 @@ export class ResponsesRepository {
   }
 
   /** Oldest first. */
-  async all(db: Queryable, enrolment: Enrolment): Promise<StoredResponse[]> {
+  async all(db: Queryable, space: Space): Promise<StoredResponse[]> {
     const rows = await db.rows<ResponseRow>(
       `select ${RESPONSE_COLUMNS} from dated_responses where enrolment_id = $1 order by submitted_at, id`,
-      [enrolment.enrolmentId]
+      [space.enrolmentId]
     );
-    return this.build(db, enrolment, rows);
+    return this.build(db, space, rows);
   }
 
   /** Oldest first: an assessment's responses at an instant, and up to `reach` on each side of it. */
@@ -146,14 +142,10 @@ export class ResponsesRepository {
     );
   }
 
-  private build(
-    db: Queryable,
-    { schedule }: Enrolment,
-    rows: ResponseRow[]
-  ): Promise<StoredResponse[]> {
-    return this.versions.buildEach(db, rows, ({ assessments }, row) => {
+  private build(db: Queryable, space: Space, rows: ResponseRow[]): Promise<StoredResponse[]> {
+    return this.versions.buildEachFor(db, space, rows, ({ assessments }, row) => {
       const assessment = itemOf(assessments, row.assessmentId);
-      const placement = placementOf(assessment, schedule.startDate, row);
+      const placement = placementOf(assessment, space.schedule.startDate, row);
       return { ...assessment, ...row, placement, submittedByName: row.author?.name ?? null };
     });
   }

@@ -67,9 +67,7 @@ it('waits no longer once it is answered', async () => {
   const [{ id }] = await clinic.nurse.notesOf(patient);
 
   const path = `/enrolments/${patient.enrolmentId}/task-notes/${id}/answer`;
-  await bodyOf(
-    clinic.nurse.post(path, { id: randomUUID(), clientId: randomUUID(), body: 'Try ice.' })
-  );
+  await bodyOf(clinic.nurse.post(path, { clientId: randomUUID(), body: 'Try ice.' }));
 
   expect(await waitingPatients()).toEqual([]);
 });
