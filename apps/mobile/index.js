@@ -16,7 +16,7 @@ import { nativeShare } from './src/services/share/nativeShare';
 import { nativeSockets } from './src/services/sockets/nativeSockets';
 import { nativeStorage } from './src/services/storage/nativeStorage';
 import { nativeSystem } from './src/services/system/nativeSystem';
-import { nativeVideoFiles } from './src/services/videoFiles/nativeVideoFiles';
+import { nativeMediaFiles } from './src/services/mediaFiles/nativeMediaFiles';
 import { NativeVideoPlayer } from './src/services/videoPlayer/NativeVideoPlayer';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -38,7 +38,7 @@ const device = {
   sockets: nativeSockets,
   storage: nativeStorage,
   system: nativeSystem,
-  videoFiles: nativeVideoFiles,
+  mediaFiles: nativeMediaFiles,
   VideoPlayer: NativeVideoPlayer,
 };
 

@@ -19,7 +19,7 @@ import { StandInReminders } from './standIns/reminders';
 import { browserShare } from './standIns/share';
 import { StandInSecureStore, StandInStorage } from './standIns/storage';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
-import { StandInVideoFiles } from './standIns/videoFiles';
+import { StandInMediaFiles } from './standIns/mediaFiles';
 import { watchWearersHealthStore } from './standIns/watchWearer';
 
 // Browser tests point each tab at a server of their own.
@@ -55,7 +55,7 @@ const device: DeviceServices = {
   share: browserShare,
   sockets: nativeSockets,
   storage: new StandInStorage(sessionStorage),
-  videoFiles: new StandInVideoFiles(),
+  mediaFiles: new StandInMediaFiles(),
   VideoPlayer: BrowserVideoPlayer,
   system: {
     ...nativeSystem,

@@ -22,7 +22,7 @@ import { StandInShare } from '../standIns/share';
 import { StandInSecureStore, StandInStorage } from '../standIns/storage';
 import { StandInSystem } from '../standIns/system';
 import { TypedDatePicker } from '../standIns/TypedDatePicker';
-import { StandInVideoFiles } from '../standIns/videoFiles';
+import { StandInMediaFiles } from '../standIns/mediaFiles';
 import { navigationStateOf, type ScreenStack } from './screenStack';
 import { Signal, type Reception } from './signal';
 
@@ -46,7 +46,7 @@ export class Phone {
     share: new StandInShare(),
     sockets: { open: (url: string) => new WebSocket(url) },
     storage: new StandInStorage(),
-    videoFiles: new StandInVideoFiles(),
+    mediaFiles: new StandInMediaFiles(),
     VideoPlayer: NativeVideoPlayer,
     system: new StandInSystem(),
   };

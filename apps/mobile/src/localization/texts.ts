@@ -33,6 +33,7 @@ export { pathwayOptions } from './text/pathwayOptions';
 export { pathways } from './text/pathways';
 export { patient } from './text/patient';
 export { patientPlan } from './text/patientPlan';
+export { pictures } from './text/pictures';
 export { planChange } from './text/planChange';
 export { profile } from './text/profile';
 export { progress } from './text/progress';

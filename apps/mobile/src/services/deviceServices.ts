@@ -12,7 +12,7 @@ import type { Share } from './share/share';
 import type { Sockets } from './sockets/sockets';
 import type { Storage } from './storage/storage';
 import type { System } from './system/system';
-import type { VideoFiles } from './videoFiles/videoFiles';
+import type { MediaFiles } from './mediaFiles/mediaFiles';
 import type { VideoPlayer } from './videoPlayer/videoPlayer';
 
 /** Everything that the app needs from the phone. The entry point hands it in. */
@@ -33,6 +33,6 @@ export interface DeviceServices {
   sockets: Sockets;
   storage: Storage;
   system: System;
-  videoFiles: VideoFiles;
+  mediaFiles: MediaFiles;
   VideoPlayer: VideoPlayer;
 }

@@ -18,15 +18,15 @@ async function phoneOf(member) {
   const phone = await newPhone(server, member);
   const { downloads, session } = await phone.openStores();
   const [{ video }] = await libraryOf(member);
-  const { start, remove, keepOnlyVideos } = downloads.getState();
+  const { start, remove, followLibrary } = downloads.getState();
   return {
     phone,
     session,
     download: (fields = {}) => start(member.enrolmentId, { ...video, ...fields }),
     remove: () => remove(member.enrolmentId, video),
-    keepOnly: (videos) => keepOnlyVideos(member.enrolmentId, videos),
+    follow: (items) => followLibrary(member.enrolmentId, items),
     status: () => Object.values(downloads.getState().byName)[0]?.status,
-    files: phone.device.videoFiles.files,
+    files: phone.device.mediaFiles.files,
   };
 }
 
@@ -83,10 +83,10 @@ it.each(['end', 'expire'])('clears the videos at the session’s %s', async (end
 });
 
 it('drops a video that has left the library', async () => {
-  const { download, keepOnly, files } = await patientsPhone();
+  const { download, follow, files } = await patientsPhone();
   await download();
 
-  await keepOnly([{ fileName: 'replacement.mp4', bytes: 1 }]);
+  await follow([{ video: { fileName: 'replacement.mp4', bytes: 1 } }]);
 
   expect(files.size).toBe(0);
 });

@@ -1,9 +1,11 @@
-import type { VideoFile } from '@mendalong/shared/contracts/library';
+import type { LibraryItem } from '@mendalong/shared/contracts/library';
+import type { MediaFile } from '@mendalong/shared/contracts/uploads';
+import { picturesIn, videosIn } from '@mendalong/shared/rules/library';
 import { createStore, type StoreApi } from 'zustand';
 import type { ApiClient } from '#services/api/client.ts';
-import { videoOnServer } from '#services/api/library.ts';
+import { pictureOnServer, videoOnServer } from '#services/api/library.ts';
 import type { DeviceServices } from '#services/deviceServices.ts';
-import type { Transfer } from '#services/videoFiles/videoFiles.ts';
+import type { FileSource, Transfer } from '#services/mediaFiles/mediaFiles.ts';
 
 const PARTIAL = '.partial';
 
@@ -15,28 +17,30 @@ interface Downloads {
   byName: Record<string, Download | undefined>;
   load: () => Promise<void>;
   /** Resolves when the download has ended, however it did. */
-  start: (enrolmentId: string, video: VideoFile) => Promise<void>;
+  start: (enrolmentId: string, video: MediaFile) => Promise<void>;
   /** Cancels it first, if it is running. */
-  remove: (enrolmentId: string, video: VideoFile) => Promise<void>;
-  /** Removes a space's other videos, such as one that the provider has replaced. */
-  keepOnlyVideos: (enrolmentId: string, videos: VideoFile[]) => Promise<void>;
+  remove: (enrolmentId: string, video: MediaFile) => Promise<void>;
+  /** Removes the files that have left a space's library, and fetches its missing pictures. */
+  followLibrary: (enrolmentId: string, items: LibraryItem[]) => Promise<void>;
   keepOnlySpaces: (enrolmentIds: string[]) => Promise<void>;
   clear: () => Promise<void>;
 }
 
 export type DownloadsStore = StoreApi<Downloads>;
 
-/** The name begins with the enrolment id, so that a space's videos can go when access to it ends. */
-export function downloadName(enrolmentId: string, { fileName }: VideoFile): string {
+/** The name begins with the enrolment id, so that a space's files can go when access to it ends. */
+export function downloadName(enrolmentId: string, { fileName }: MediaFile): string {
   return `${enrolmentId}-${fileName}`;
 }
 
 /** Nothing is stored but the files: each gets its proper name only once all of it has arrived. */
 export function createDownloadsStore(
-  { crypto, videoFiles }: DeviceServices,
+  { crypto, mediaFiles }: DeviceServices,
   api: ApiClient
 ): DownloadsStore {
   const running = new Map<string, { cancel: () => void; ended: Promise<void> }>();
+  const waitingPictures = new Map<string, MediaFile>();
+  let isFetchingPictures = false;
 
   return createStore((set, get) => {
     function note(name: string, download: Download | undefined): void {
@@ -50,16 +54,41 @@ export function createDownloadsStore(
       bytes: number
     ): Promise<void> {
       try {
-        if ((await transfer.finished) !== bytes) throw new Error('The video is not whole');
-        await videoFiles.rename(partialName, name);
+        if ((await transfer.finished) !== bytes) throw new Error('The file is not whole');
+        await mediaFiles.rename(partialName, name);
         note(name, { status: 'saved' });
       } catch {
         // If the part cannot be removed now, the next `load` sweeps it up.
-        await videoFiles.remove(partialName).catch(() => undefined);
+        await mediaFiles.remove(partialName).catch(() => undefined);
         note(name, { status: 'failed' });
       } finally {
         running.delete(name);
       }
+    }
+
+    async function fetchFile(name: string, source: FileSource, bytes: number): Promise<void> {
+      if (running.has(name) || get().byName[name]?.status === 'saved') return;
+
+      // A cancelled transfer may write for a moment longer, so no two share a file.
+      const partialName = crypto.newId() + PARTIAL;
+      const transfer = mediaFiles.download(source, partialName, (receivedBytes) => {
+        if (running.has(name)) note(name, { status: 'running', receivedBytes });
+      });
+      const ended = keepIfWhole(transfer, partialName, name, bytes);
+      running.set(name, { cancel: transfer.cancel, ended });
+      note(name, { status: 'running', receivedBytes: 0 });
+      await ended;
+    }
+
+    /** One at a time, so that a weak signal finishes some, and has room for the patient's entries. */
+    async function fetchWaitingPictures(): Promise<void> {
+      if (isFetchingPictures) return;
+      isFetchingPictures = true;
+      for (const [name, picture] of waitingPictures) {
+        waitingPictures.delete(name);
+        await fetchFile(name, pictureOnServer(api, picture), picture.bytes);
+      }
+      isFetchingPictures = false;
     }
 
     async function removeNamed(name: string): Promise<void> {
@@ -67,10 +96,13 @@ export function createDownloadsStore(
       download?.cancel();
       await download?.ended;
       note(name, undefined);
-      await videoFiles.remove(name);
+      await mediaFiles.remove(name);
     }
 
     async function keepOnly(isWanted: (name: string) => boolean): Promise<void> {
+      for (const name of waitingPictures.keys()) {
+        if (!isWanted(name)) waitingPictures.delete(name);
+      }
       const { byName } = get();
       const unwanted = Object.keys(byName).filter((name) => byName[name] && !isWanted(name));
       await Promise.all(unwanted.map(removeNamed));
@@ -80,36 +112,27 @@ export function createDownloadsStore(
       byName: {},
 
       async load() {
-        for (const name of await videoFiles.open()) {
-          if (name.endsWith(PARTIAL)) await videoFiles.remove(name);
+        for (const name of await mediaFiles.open()) {
+          if (name.endsWith(PARTIAL)) await mediaFiles.remove(name);
           else note(name, { status: 'saved' });
         }
       },
 
-      async start(enrolmentId, video) {
-        const name = downloadName(enrolmentId, video);
-        if (running.has(name) || get().byName[name]?.status === 'saved') return;
-
-        // A cancelled transfer may write for a moment longer, so no two share a file.
-        const partialName = crypto.newId() + PARTIAL;
-        const transfer = videoFiles.download(
-          videoOnServer(api, video),
-          partialName,
-          (receivedBytes) => {
-            if (running.has(name)) note(name, { status: 'running', receivedBytes });
-          }
-        );
-        const ended = keepIfWhole(transfer, partialName, name, video.bytes);
-        running.set(name, { cancel: transfer.cancel, ended });
-        note(name, { status: 'running', receivedBytes: 0 });
-        await ended;
-      },
+      start: (enrolmentId, video) =>
+        fetchFile(downloadName(enrolmentId, video), videoOnServer(api, video), video.bytes),
 
       remove: (enrolmentId, video) => removeNamed(downloadName(enrolmentId, video)),
 
-      keepOnlyVideos(enrolmentId, videos) {
-        const wanted = videos.map((video) => downloadName(enrolmentId, video));
-        return keepOnly((name) => !name.startsWith(enrolmentId) || wanted.includes(name));
+      async followLibrary(enrolmentId, items) {
+        const pictures = picturesIn(items);
+        const wanted = [...videosIn(items), ...pictures].map((file) =>
+          downloadName(enrolmentId, file)
+        );
+        for (const picture of pictures) {
+          waitingPictures.set(downloadName(enrolmentId, picture), picture);
+        }
+        await keepOnly((name) => !name.startsWith(enrolmentId) || wanted.includes(name));
+        await fetchWaitingPictures();
       },
 
       keepOnlySpaces: (enrolmentIds) =>

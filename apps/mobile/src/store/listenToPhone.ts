@@ -1,4 +1,6 @@
 import { signInOptionsQuery } from '#services/api/auth.ts';
+import { libraryQuery } from '#services/api/library.ts';
+import { keptData } from './cache';
 import type { Stores } from './createStores';
 import { isRefused } from './outboxEntry';
 import { endRetiredToken } from './retiredToken';
@@ -42,6 +44,14 @@ export function listenToPhone(stores: Stores): () => void {
     session.subscribe(({ profile }) => {
       const enrolmentIds = profile?.spaces.map((space) => space.enrolmentId);
       if (enrolmentIds) void downloads.getState().keepOnlySpaces(enrolmentIds);
+    }),
+    cache.subscribe(({ copies }, before) => {
+      for (const { enrolmentId } of session.getState().profile?.spaces ?? []) {
+        const library = libraryQuery(enrolmentId);
+        const isNewCopy = copies[library.url] !== before.copies[library.url];
+        const items = isNewCopy && keptData(cache, library);
+        if (items) void downloads.getState().followLibrary(enrolmentId, items);
+      }
     }),
     outbox.subscribe(({ entries }, before) => {
       // A carer's permission, or their place in the circle, may have been taken away.

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { cp, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Config } from '#config/config';
-import { UploadedVideosRepository } from '#uploads/uploadedVideos.repository';
+import { MediaRepository } from '#uploads/media.repository';
 import type { DevServer } from '../devServer';
 
 /** Gives each exercise the clip and the captions that are named after it. */
@@ -35,7 +35,7 @@ async function storeClip(
   const file = { fileName: `${randomUUID()}.mp4`, bytes: (await stat(source)).size };
   await cp(source, join(app.get(Config).mediaDir, 'videos', file.fileName));
 
-  const videos = app.get(UploadedVideosRepository);
-  const { mediaId } = await videos.insert(database, providerId, file, clock.now());
+  const media = app.get(MediaRepository);
+  const { mediaId } = await media.insertVideo(database, providerId, file, clock.now());
   return mediaId;
 }

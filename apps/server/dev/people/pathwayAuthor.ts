@@ -10,7 +10,11 @@ import {
   type Rehearsal,
   type RuleCondition,
 } from '@mendalong/shared/contracts/rehearsal';
-import { UPLOAD_CONTENT_TYPE, type UploadedVideo } from '@mendalong/shared/contracts/uploads';
+import {
+  UPLOAD_CONTENT_TYPE,
+  type UploadedPicture,
+  type UploadedVideo,
+} from '@mendalong/shared/contracts/uploads';
 import type { Readable } from 'node:stream';
 import { bodyOf, type Client, type Reply } from './client';
 
@@ -73,6 +77,10 @@ export function rehearse(
 
 export function uploadVideo(admin: Client, file: Buffer | Readable): Promise<Reply<UploadedVideo>> {
   return admin.withHeaders({ 'content-type': UPLOAD_CONTENT_TYPE }).post('/uploads/videos', file);
+}
+
+export function uploadPicture(admin: Client, file: Buffer): Promise<Reply<UploadedPicture>> {
+  return admin.withHeaders({ 'content-type': UPLOAD_CONTENT_TYPE }).post('/uploads/pictures', file);
 }
 
 /** Begins as an MP4 file does, and holds no picture. */

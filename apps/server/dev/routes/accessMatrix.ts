@@ -48,6 +48,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     ok      ok    403     404       403   403   404        403      GET /plan
 401     ok      ok    403     404       403   403   404        403      GET /library
 401     ok      ok    404     404       ok    ok    404        404      GET /videos/{fileName}
+401     ok      ok    404     404       ok    ok    404        404      GET /pictures/{fileName}
 401     ok      ok    403     404       ok    ok    404        404      GET /progress
 401     ok      some  none    none      403   403   none       403      POST /sync
 401     ok      ok    403     404       403   403   404        403      GET /enrolments/{enrolmentId}/seen-reports
@@ -137,6 +138,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       403   ok    403        404      PUT /pathways/{pathwayId}/retirement
 401     403     403   403     403       403   ok    403        404      GET /pathways/{pathwayId}/rehearsal
 401     403     403   403     403       403   ok    403        ok       POST /uploads/videos
+401     403     403   403     403       403   ok    403        ok       POST /uploads/pictures
 
 401     403     403   403     403       403   ok    403        ok       PUT /provider/details
 401     403     403   403     403       403   ok    403        ok       PUT /provider/color

@@ -13,6 +13,7 @@ import { markRecord } from '../people/reading';
 import { measurementRecords } from '../people/readings';
 import { taskUseRecord } from '../people/taskUses';
 import type { Clinic } from '../testing/clinic';
+import { addPicture } from '../testing/picturePathway';
 import {
   contentItem,
   firstWeek,
@@ -28,6 +29,7 @@ export interface Episode {
   patient: Member;
   draft: Draft;
   videoFileName: string;
+  pictureFileName: string;
   alertId: string;
   questionId: string;
   noteId: string;
@@ -39,10 +41,11 @@ export interface Episode {
 export async function liveEpisode(clinic: Clinic, admin: Client, phone: string): Promise<Episode> {
   const { mediaId, fileName } = await bodyOf(uploadVideo(admin, mp4Of(1000)));
   const video = contentItem('Heel slides', { kind: 'video', mediaId, steps: ['Slide your heel.'] });
+  const picture = await addPicture(admin, 'A closed wound');
   const pathwayId = await clinic.addPathway('Knee exercises', {
     stages: [firstWeek, gettingStronger],
-    contentItems: [video],
     taskTemplates: [taskTemplate('Ankle pumps'), taskTemplate('Ice', { frequency: 'as_needed' })],
+    contentItems: [video, contentItem('Your wound', { pictures: [picture] })],
     assessments: [painCheck],
     // A high alert would stand in the way of a discharge.
     alertRules: [{ ...painRule, severity: 'medium' }],
@@ -61,6 +64,7 @@ export async function liveEpisode(clinic: Clinic, admin: Client, phone: string):
     patient,
     draft: await new PathwayAuthor(admin, pathwayId).edit({}, { treatment: 'Knee surgery' }),
     videoFileName: fileName,
+    pictureFileName: picture.fileName,
     alertId: alert.id,
     questionId: question.clientId,
     noteId: note.clientId,

@@ -97,7 +97,7 @@ function accountExamples(): Examples {
   };
 }
 
-function spaceExamples({ patient, unsentRecords, videoFileName }: Cast): Examples {
+function spaceExamples({ patient, unsentRecords, videoFileName, pictureFileName }: Cast): Examples {
   const query = { enrolmentId: patient.enrolmentId };
   const { name, channel, email, phone } = NEWCOMER;
   return {
@@ -106,6 +106,7 @@ function spaceExamples({ patient, unsentRecords, videoFileName }: Cast): Example
     'GET /library': { query },
     'GET /progress': { query },
     'GET /videos/{fileName}': { path: { fileName: videoFileName } },
+    'GET /pictures/{fileName}': { path: { fileName: pictureFileName } },
     'POST /sync': { body: { sentAt: unsentRecords[0]?.changedAt, records: unsentRecords } },
     'POST /enrolments/{enrolmentId}/circle': {
       body: { name, channel, email, phone, relation: 'friend', canCompleteTasks: false },
@@ -187,6 +188,7 @@ function adminExamples(cast: Cast): Examples {
       query: { kind: 'rise', field: 'weight', days: '3', operator: 'gt', threshold: '2' },
     },
     'POST /uploads/videos': { body: mp4Of(1000) },
+    'POST /uploads/pictures': { body: LOGO },
     'PUT /provider/details': {
       body: {
         name: 'Alder Hospital',

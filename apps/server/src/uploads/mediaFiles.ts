@@ -17,9 +17,11 @@ export interface FileKind {
   limitMegabytes: number;
   /** Judged by the file's content, whatever it was called. */
   extensions: string[];
-  wrongType: Reason;
+  wrongType: (extension: string | undefined) => Reason;
   /** Gives what to store in place of the file as it came, or refuses it. */
   rewrite?: (path: string) => Promise<Buffer>;
+  /** For a `rewrite` that changes the format. */
+  storedExtension?: string;
 }
 
 export interface StoredFile {
@@ -53,16 +55,20 @@ export class MediaFiles {
   }
 
   /** Treats a stored file as a new upload would be treated. It keeps its name, and is never half written. */
-  async rewriteStored({ folder, rewrite }: FileKind, fileName: string): Promise<void> {
-    if (!rewrite) return;
-    const path = join(this.config.mediaDir, folder, fileName);
+  async rewriteStored(kind: FileKind, fileName: string): Promise<void> {
+    if (!kind.rewrite) return;
+    const path = this.pathOf(kind, fileName);
     const arriving = await this.newArrivingPath();
-    await writeFile(arriving, await rewrite(path), { flush: true });
+    await writeFile(arriving, await kind.rewrite(path), { flush: true });
     await rename(arriving, path);
   }
 
-  remove({ folder }: FileKind, fileName: string): Promise<void> {
-    return rm(join(this.config.mediaDir, folder, fileName), { force: true });
+  pathOf({ folder }: FileKind, fileName: string): string {
+    return join(this.config.mediaDir, folder, fileName);
+  }
+
+  remove(kind: FileKind, fileName: string): Promise<void> {
+    return rm(this.pathOf(kind, fileName), { force: true });
   }
 
   /** Clears away what a server left that was killed in the middle of an upload. */
@@ -79,10 +85,13 @@ export class MediaFiles {
     try {
       await writeFile(arriving, chunksOf(upload, kind), { flush: true });
       const type = await fileTypeFromFile(arriving);
-      if (!type || !kind.extensions.includes(type.ext)) throw new Refusal(kind.wrongType);
+      if (!type || !kind.extensions.includes(type.ext)) {
+        throw new Refusal(kind.wrongType(type?.ext));
+      }
       if (kind.rewrite) await writeFile(arriving, await kind.rewrite(arriving), { flush: true });
 
-      const file = { fileName: `${randomUUID()}.${type.ext}`, bytes: (await stat(arriving)).size };
+      const fileName = `${randomUUID()}.${kind.storedExtension ?? type.ext}`;
+      const file = { fileName, bytes: (await stat(arriving)).size };
       await rename(arriving, join(await this.folder(kind.folder), file.fileName));
       return file;
     } catch (error) {

@@ -1,8 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
+import type { Sharp } from 'sharp';
 import { Refusal } from '#errors/refusal';
 import type { FileKind } from './mediaFiles';
-import { damagedPicture, notAPicture, tooManyPixels } from './uploads.reasons';
+import { damagedPicture, heicPicture, notAPicture, tooManyPixels } from './uploads.reasons';
+
+/** In pixels. */
+export interface PictureSize {
+  width: number;
+  height: number;
+}
+
+type PictureKind = Omit<FileKind, 'folder' | 'limitMegabytes'>;
 
 /** A phone's camera gives 12 or 24 megapixels. */
 const LIMIT_MEGAPIXELS = 25;
@@ -10,32 +19,58 @@ const LIMIT_MEGAPIXELS = 25;
 /** One picture at a time, because an unpacked photo can take 100 MB. */
 const inTurn = pLimit(1);
 
-/** The part that every kind of uploaded picture shares. */
-export function picturesWithin(longestSide: number): Omit<FileKind, 'folder' | 'limitMegabytes'> {
+const PNG_OR_JPEG: PictureKind = {
+  // What a PDF can hold. sharp would also take an SVG, which can hold a script.
+  extensions: ['png', 'jpg'],
+  wrongType: (extension) => (extension === 'heic' ? heicPicture : notAPicture),
+};
+
+/** Pictures that keep their format, so that a logo stays see-through. */
+export function picturesWithin(longestSide: number): PictureKind {
+  const inOwnFormat = (picture: Sharp): Sharp => picture.jpeg({ quality: 85, force: false });
   return {
-    // What a PDF can hold. sharp would also take an SVG, which can hold a script.
-    extensions: ['png', 'jpg'],
-    wrongType: notAPicture,
-    rewrite: (path) => inTurn(async () => redraw(await readFile(path), longestSide)),
+    ...PNG_OR_JPEG,
+    rewrite: (path) => inTurn(() => redraw(path, longestSide, inOwnFormat)),
   };
 }
 
-/** The same picture in the same format: upright, no larger than asked, and without its metadata. */
-async function redraw(file: Buffer, longestSide: number): Promise<Buffer> {
-  // Loaded only when it is needed, because sharp takes 20 MB.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
+/** Pictures that become JPEGs on white, because a photograph is ten times larger as a PNG. */
+export function jpegsWithin(longestSide: number): PictureKind {
+  const asJpeg = (picture: Sharp): Sharp =>
+    picture.flatten({ background: 'white' }).jpeg({ quality: 80 });
+  return {
+    ...PNG_OR_JPEG,
+    rewrite: (path) => inTurn(() => redraw(path, longestSide, asJpeg)),
+    storedExtension: 'jpg',
+  };
+}
 
-  const picture = sharp(file, { failOn: 'error', limitInputPixels: false });
+export async function sizeOfPicture(path: string): Promise<PictureSize> {
+  const { width, height } = await (await openPicture(path)).metadata();
+  return { width, height };
+}
+
+/** The same picture: upright, no larger than asked, and without its metadata. */
+async function redraw(
+  path: string,
+  longestSide: number,
+  encode: (picture: Sharp) => Sharp
+): Promise<Buffer> {
+  const picture = await openPicture(path);
   const { width, height } = await picture.metadata().catch(refuseAsDamaged);
   if (width * height > LIMIT_MEGAPIXELS * 1e6) throw new Refusal(tooManyPixels(LIMIT_MEGAPIXELS));
 
-  return picture
+  const fitted = picture
     .autoOrient()
-    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 85, force: false })
-    .toBuffer()
-    .catch(refuseAsDamaged);
+    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true });
+  return encode(fitted).toBuffer().catch(refuseAsDamaged);
+}
+
+async function openPicture(path: string): Promise<Sharp> {
+  // Loaded only when it is needed, because sharp takes 20 MB.
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  return sharp(await readFile(path), { failOn: 'error', limitInputPixels: false });
 }
 
 function refuseAsDamaged(): never {

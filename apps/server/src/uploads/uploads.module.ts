@@ -1,22 +1,22 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
+import { MediaRepository } from './media.repository';
+import { MediaService } from './media.service';
 import { MediaFiles } from './mediaFiles';
-import { UploadedVideosRepository } from './uploadedVideos.repository';
-import { UploadedVideosService } from './uploadedVideos.service';
 import { UploadsController } from './uploads.controller';
 
 @Module({
   controllers: [UploadsController],
-  providers: [MediaFiles, UploadedVideosRepository, UploadedVideosService],
+  providers: [MediaFiles, MediaRepository, MediaService],
   exports: [MediaFiles],
 })
 export class UploadsModule implements OnModuleInit {
   constructor(
     private readonly runner: JobRunner,
-    private readonly videos: UploadedVideosService
+    private readonly media: MediaService
   ) {}
 
   onModuleInit(): void {
-    this.runner.repeat('remove_unused_uploads', EVERY_HOUR, () => this.videos.removeUnused());
+    this.runner.repeat('remove_unused_uploads', EVERY_HOUR, () => this.media.removeUnused());
   }
 }

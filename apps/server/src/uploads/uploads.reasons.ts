@@ -30,6 +30,12 @@ export const notAPicture: Reason = {
   es: 'Ese archivo no es una imagen PNG o JPEG.',
 };
 
+export const heicPicture: Reason = {
+  ...notAPicture,
+  en: 'That picture is in the HEIC format. Save it as a JPEG or PNG, and choose that.',
+  es: 'Esa imagen está en formato HEIC. Guárdela como JPEG o PNG, y elija ese archivo.',
+};
+
 export const damagedPicture: Reason = {
   status: 415,
   code: 'damaged_picture',

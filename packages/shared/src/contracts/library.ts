@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema, noteSchema } from './fields';
 import { contentItemSchema, contentWordsSchema, stageSchema } from './pathways';
+import { mediaFileSchema } from './uploads';
 
 /** Goes up when a publication changes what an item says, unless that is only a small correction. */
 const editionSchema = z.int32().positive();
@@ -19,13 +20,6 @@ const contentQuestionSchema = z.object({
 });
 export type ContentQuestion = z.infer<typeof contentQuestionSchema>;
 
-/** Served at `/videos/<fileName>`. A new upload gets a new name. */
-export const videoFileSchema = z.object({
-  fileName: z.string().regex(/^[\w-]+\.\w+$/),
-  bytes: z.int(),
-});
-export type VideoFile = z.infer<typeof videoFileSchema>;
-
 const contentWordingSchema = contentWordsSchema.extend({ edition: editionSchema });
 export type ContentWording = z.infer<typeof contentWordingSchema>;
 
@@ -38,7 +32,7 @@ const releasedItemSchema = contentItemSchema.pick({ id: true, kind: true }).exte
 /** The marks and questions are the reader's own, so a carer sees none of the patient's. */
 export const libraryItemSchema = releasedItemSchema.extend({
   stage: stageSchema,
-  video: videoFileSchema.nullable(),
+  video: mediaFileSchema.nullable(),
   captions: contentItemSchema.shape.captions,
   /** Unknown only in a copy that release 0.1.0 of the app stored. */
   edition: editionSchema.optional(),

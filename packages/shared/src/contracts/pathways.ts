@@ -16,6 +16,7 @@ import { MOST_PATIENT_OPTIONS, onlyForSchema, patientOptionSchema } from './pati
 import { amountSchema, questionnaireSchema } from './questions';
 import { offsetsSchema, taskTimingSchema } from './taskTiming';
 import { translationsSchema } from './translations';
+import { uploadedPictureSchema } from './uploads';
 
 /** The start date is day 1, so preparation uses 0 and below. */
 export const stageDaySchema = z.int(problem('dayOutOfRange')).min(-364).max(3650);
@@ -34,7 +35,8 @@ export const MOST_STEPS = 30;
 
 export const MOST_PICTURES = 6;
 
-const pictureSchema = z.object({ mediaId: idSchema, description: requiredLineSchema });
+/** The reply to its upload, which never changes, and what it shows. */
+const pictureSchema = uploadedPictureSchema.extend({ description: requiredLineSchema });
 export type Picture = z.infer<typeof pictureSchema>;
 
 /** What an article or video says. A change to any of this makes a new edition. */

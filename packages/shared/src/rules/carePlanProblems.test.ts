@@ -41,7 +41,7 @@ function problemsOf(lists) {
   };
   return draftProblems(
     { name: 'Eyes', definition },
-    { mediaIds: [], heldStages: [], otherNames: [] }
+    { mediaIds: [], pictures: [], heldStages: [], otherNames: [] }
   );
 }
 

@@ -60,7 +60,7 @@ function problemsOf(lists, facts = {}) {
   };
   return draftProblems(
     { name: 'Knee', definition },
-    { mediaIds: [], heldStages: [], otherNames: [], ...facts }
+    { mediaIds: [], pictures: [], heldStages: [], otherNames: [], ...facts }
   );
 }
 

@@ -4,9 +4,11 @@ import type {
   Assessment,
   ContentItem,
   PathwayDefinition,
+  Picture,
   Stage,
   TaskTemplate,
 } from '../contracts/pathways';
+import type { UploadedPicture } from '../contracts/uploads';
 import type { Problem } from '../text/problems';
 import { firstCrowdedDay } from './crowdedDay';
 import {
@@ -36,8 +38,10 @@ const BUILT_IN_ID_START = '00000000-0000-4000-8000-';
 
 /** What the checks need to know besides the draft. */
 interface ClinicFacts {
-  /** The provider's own uploads. */
+  /** Those of the provider's own videos. */
   mediaIds: string[];
+  /** The provider's own. */
+  pictures: UploadedPicture[];
   /** The published stages that staff hold patients in. */
   heldStages: Stage[];
   /** The other pathways that staff can enrol a patient on. */
@@ -144,14 +148,27 @@ function placeProblem(definition: PathwayDefinition, task: TaskTemplate): Proble
 function contentProblem(
   definition: PathwayDefinition,
   item: ContentItem,
-  { mediaIds }: ClinicFacts
+  { mediaIds, pictures }: ClinicFacts
 ): Problem | null {
   if (!hasStage(definition, item.stageId)) return 'stageRemoved';
   if (isBeforeStage(definition, item.stageId, item.releaseDayOffset)) return 'daysBeforeStage';
   if (item.mediaId !== null && !mediaIds.includes(item.mediaId)) return 'videoFileUnknown';
+  if (item.pictures?.some((picture) => !isAmong(pictures, picture))) return 'pictureFileUnknown';
   if (item.kind === 'article') return item.body === '' ? 'articleEmpty' : null;
   if (item.mediaId === null && item.steps.length === 0) return 'videoEmpty';
   return item.captions === '' || hasCues(item.captions) ? null : 'captionsUnreadable';
+}
+
+/** Every field must match, because phones fetch a picture by its name and check its length. */
+function isAmong(uploads: UploadedPicture[], picture: Picture): boolean {
+  return uploads.some(
+    ({ mediaId, fileName, bytes, width, height }) =>
+      mediaId === picture.mediaId &&
+      fileName === picture.fileName &&
+      bytes === picture.bytes &&
+      width === picture.width &&
+      height === picture.height
+  );
 }
 
 function assessmentProblems(

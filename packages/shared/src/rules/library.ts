@@ -3,8 +3,9 @@ import type {
   ContentQuestion,
   EducationItem,
   LibraryItem,
-  VideoFile,
 } from '../contracts/library';
+import type { Picture } from '../contracts/pathways';
+import type { MediaFile } from '../contracts/uploads';
 import { searchIn } from './search';
 
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)\S/i;
@@ -14,6 +15,7 @@ export function searchLibrary(items: LibraryItem[], search: string): LibraryItem
     item.title,
     item.body,
     ...item.steps,
+    ...picturesIn([item]).map(({ description }) => description),
     searchTagsOf(item),
   ]);
 }
@@ -37,9 +39,13 @@ export function isSafeLink(url: string): boolean {
 }
 
 /** Each file once, though several items may share it. */
-export function videosIn(items: LibraryItem[]): VideoFile[] {
+export function videosIn(items: LibraryItem[]): MediaFile[] {
   const videos = items.flatMap((item) => item.video ?? []);
   return [...new Map(videos.map((video) => [video.fileName, video])).values()];
+}
+
+export function picturesIn(items: LibraryItem[]): Picture[] {
+  return items.flatMap((item) => item.pictures ?? []);
 }
 
 export function isUnanswered({ answer }: ContentQuestion): boolean {

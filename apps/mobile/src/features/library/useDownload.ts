@@ -1,9 +1,9 @@
-import type { VideoFile } from '@mendalong/shared/contracts/library';
+import type { MediaFile } from '@mendalong/shared/contracts/uploads';
 import { useStore } from 'zustand';
 import { downloadName, type Download } from '#store/downloads.ts';
 import { useSpace, useStores } from '#store/hooks.ts';
 
-export function useDownload(video: VideoFile | null): Download | undefined {
+export function useDownload(video: MediaFile | null): Download | undefined {
   const { enrolmentId } = useSpace();
   return useStore(useStores().downloads, ({ byName }) =>
     video ? byName[downloadName(enrolmentId, video)] : undefined

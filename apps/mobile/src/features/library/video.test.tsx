@@ -58,8 +58,8 @@ it("plays a task's downloaded video after a cold start with no signal", async ()
 
   await press('Bend your knee');
 
-  const [name] = await phone.device.videoFiles.open();
-  expect((await play()).props.source).toEqual({ uri: phone.device.videoFiles.uriOf(name) });
+  const [name] = await phone.device.mediaFiles.open();
+  expect((await play()).props.source).toEqual({ uri: phone.device.mediaFiles.uriOf(name) });
 });
 
 it('shows the written steps of a task whose video is not downloaded', async () => {

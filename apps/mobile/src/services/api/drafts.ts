@@ -14,7 +14,10 @@ import {
   toRehearsalQuery,
   type RuleCondition,
 } from '@mendalong/shared/contracts/rehearsal';
-import { VIDEO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/uploads';
+import {
+  PICTURE_LIMIT_MEGABYTES,
+  VIDEO_LIMIT_MEGABYTES,
+} from '@mendalong/shared/contracts/uploads';
 import type { ApiClient } from './client';
 import { defineQuery, withParams } from './query';
 
@@ -38,6 +41,12 @@ export const videoUpload = {
   url: '/uploads/videos',
   kind: 'video',
   limitMegabytes: VIDEO_LIMIT_MEGABYTES,
+} as const;
+
+export const pictureUpload = {
+  url: '/uploads/pictures',
+  kind: 'image',
+  limitMegabytes: PICTURE_LIMIT_MEGABYTES,
 } as const;
 
 export function createPathway(api: ApiClient, request: NewPathwayRequest): Promise<CreatedPathway> {

@@ -1,9 +1,6 @@
-import {
-  educationSchema,
-  librarySchema,
-  type VideoFile,
-  type Words,
-} from '@mendalong/shared/contracts/library';
+import { educationSchema, librarySchema, type Words } from '@mendalong/shared/contracts/library';
+import type { MediaFile } from '@mendalong/shared/contracts/uploads';
+import type { FileSource } from '../mediaFiles/mediaFiles';
 import type { VideoSource } from '../videoPlayer/videoPlayer';
 import type { ApiClient } from './client';
 import { defineQuery, withParams } from './query';
@@ -28,6 +25,10 @@ export function answerQuestion(
   return api.post(`/enrolments/${enrolmentId}/education/questions/${questionId}/answer`, answer);
 }
 
-export function videoOnServer(api: ApiClient, { fileName }: VideoFile): VideoSource {
+export function videoOnServer(api: ApiClient, { fileName }: MediaFile): VideoSource {
   return api.addressOf(`/videos/${fileName}`);
+}
+
+export function pictureOnServer(api: ApiClient, { fileName }: MediaFile): FileSource {
+  return api.addressOf(`/pictures/${fileName}`);
 }

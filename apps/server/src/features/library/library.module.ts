@@ -11,11 +11,11 @@ import { LibraryRepository } from './library.repository';
 import { LibraryService } from './library.service';
 import { MarksRepository } from './marks.repository';
 import { MarksService } from './marks.service';
-import { VideosController } from './videos.controller';
+import { MediaController } from './media.controller';
 
 @Module({
   imports: [NotificationsModule, PathwaysModule, PlanningModule, SpacesModule],
-  controllers: [EducationController, LibraryController, VideosController],
+  controllers: [EducationController, LibraryController, MediaController],
   providers: [
     EducationRepository,
     EducationService,

@@ -48,14 +48,15 @@ export class LibraryRepository {
     });
   }
 
-  /** Staff may watch any of their provider's videos; others, those released in a space of theirs. */
-  mayWatch(db: Queryable, user: SignedInUser, fileName: string, now: Date): Promise<boolean> {
+  /** Staff may see any of their provider's files; others, those released in a space of theirs. */
+  maySee(db: Queryable, user: SignedInUser, fileName: string, now: Date): Promise<boolean> {
     return db.exists(
       `select id from media
        where file_name = $1 and provider_id = $2 and ($3 or exists (
          select from space_members member
          join enrolment_states state on state."enrolmentId" = member.enrolment_id
-         join content_items item on item.version_id = state."versionId" and item.media_id = media.id
+         join content_items item on item.version_id = state."versionId"
+          and media_ids_in(item.document) ? media.id::text
          join content_releases release
            on release.enrolment_id = member.enrolment_id and release.content_item_id = item.id
           and not release.is_withdrawn

@@ -24,9 +24,9 @@ export class LibraryService {
     return items.map((item) => ({ ...item, questions: [] }));
   }
 
-  /** A video that is not released yet gets the same answer as one that does not exist. */
-  async requireMayWatch(user: SignedInUser, fileName: string): Promise<void> {
-    const mayWatch = await this.library.mayWatch(this.database, user, fileName, this.clock.now());
-    if (!mayWatch) throw new Refusal(notFound);
+  /** A file that is not released yet gets the same answer as one that does not exist. */
+  async requireMaySee(user: SignedInUser, fileName: string): Promise<void> {
+    const maySee = await this.library.maySee(this.database, user, fileName, this.clock.now());
+    if (!maySee) throw new Refusal(notFound);
   }
 }

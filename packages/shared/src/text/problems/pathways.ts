@@ -81,6 +81,10 @@ export const pathwayProblems = {
     en: 'Its video file is not among this clinic’s uploads. Upload it again.',
     es: 'Su archivo de vídeo no está entre los de esta clínica. Súbalo de nuevo.',
   },
+  pictureFileUnknown: {
+    en: 'One of its pictures is not among this clinic’s uploads. Remove it, and add it again.',
+    es: 'Una de sus imágenes no está entre las de esta clínica. Quítela y añádala de nuevo.',
+  },
   captionsUnreadable: {
     en: 'These captions cannot be read. Use a WebVTT (.vtt) or SubRip (.srt) file.',
     es: 'No se pueden leer estos subtítulos. Use un archivo WebVTT (.vtt) o SubRip (.srt).',

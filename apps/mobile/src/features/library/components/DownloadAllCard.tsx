@@ -1,4 +1,4 @@
-import type { VideoFile } from '@mendalong/shared/contracts/library';
+import type { MediaFile } from '@mendalong/shared/contracts/uploads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -11,7 +11,7 @@ import { useSpace, useStores } from '#store/hooks.ts';
 import { DownloadProgress } from './DownloadProgress';
 
 /** One press puts every released video on the phone, before the signal goes. */
-export function DownloadAllCard({ videos }: { videos: VideoFile[] }): ReactElement | null {
+export function DownloadAllCard({ videos }: { videos: MediaFile[] }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { enrolmentId } = useSpace();

@@ -1,4 +1,4 @@
-import type { VideoFile } from '@mendalong/shared/contracts/library';
+import type { MediaFile } from '@mendalong/shared/contracts/uploads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
@@ -10,7 +10,7 @@ import { useAction } from '#store/useAction.ts';
 import { useDownload } from '../useDownload';
 import { DownloadProgress } from './DownloadProgress';
 
-export function DownloadControl({ video }: { video: VideoFile }): ReactElement {
+export function DownloadControl({ video }: { video: MediaFile }): ReactElement {
   const { t } = useTranslation();
   const { downloads } = useStores();
   const { enrolmentId } = useSpace();

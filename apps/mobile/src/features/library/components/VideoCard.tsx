@@ -1,4 +1,5 @@
-import type { LibraryItem, VideoFile } from '@mendalong/shared/contracts/library';
+import type { LibraryItem } from '@mendalong/shared/contracts/library';
+import type { MediaFile } from '@mendalong/shared/contracts/uploads';
 import { hasComeBack } from '@mendalong/shared/rules/library';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -18,7 +19,7 @@ import { Playback } from './Playback';
 import { VideoPoster } from './VideoPoster';
 
 /** Uses no data until Play is pressed, and none at all once the video is downloaded. */
-export function VideoCard({ item, video }: { item: LibraryItem; video: VideoFile }): ReactElement {
+export function VideoCard({ item, video }: { item: LibraryItem; video: MediaFile }): ReactElement {
   const { t } = useTranslation();
   const { api, device } = useStores();
   const { enrolmentId } = useSpace();
@@ -36,7 +37,7 @@ export function VideoCard({ item, video }: { item: LibraryItem; video: VideoFile
     // An item with a new answer or new text stays unread, because playing shows neither.
     if (!hasComeBack(item)) markOpened();
     setFailed(false);
-    if (isDownloaded) setSource({ uri: device.videoFiles.uriOf(downloadName(enrolmentId, video)) });
+    if (isDownloaded) setSource({ uri: device.mediaFiles.uriOf(downloadName(enrolmentId, video)) });
     else setSource(videoOnServer(api, video));
   }
 

@@ -14,6 +14,7 @@ import { useRefreshInView } from '#store/useServerData.ts';
 import { Article } from '../components/Article';
 import { ExerciseTasks } from '../components/ExerciseTasks';
 import { QuestionAndAnswer } from '../components/QuestionAndAnswer';
+import { SavedPictures } from '../components/SavedPictures';
 import { Understanding } from '../components/Understanding';
 import { VideoCard } from '../components/VideoCard';
 import { useLibrary } from '../useLibrary';
@@ -73,6 +74,7 @@ function OpenItem({ latest, onRefresh }: OpenItemProps): ReactElement {
         ))}
       {item.video && <VideoCard item={item} video={item.video} />}
       {item.body !== '' && <Article markdown={item.body} />}
+      {item.pictures && <SavedPictures pictures={item.pictures} />}
       <ExerciseSteps steps={item.steps} repetitions={item.repetitions} />
       {item.kind === 'video' && <ExerciseTasks itemId={item.id} />}
       {role === 'patient' && status === 'active' && (

@@ -1,12 +1,12 @@
 import { latestStageFirst, searchLibrary, videosIn } from '@mendalong/shared/rules/library';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { ListScreen } from '#components/ui/ListScreen.tsx';
 import { SearchField } from '#components/ui/SearchField.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { useConnection, useSpace, useStores } from '#store/hooks.ts';
+import { useConnection } from '#store/hooks.ts';
 import { useRefreshInView } from '#store/useServerData.ts';
 import { DownloadAllCard } from '../components/DownloadAllCard';
 import { LibraryRow } from '../components/LibraryRow';
@@ -14,16 +14,10 @@ import { useLibrary } from '../useLibrary';
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { downloads } = useStores();
-  const { enrolmentId } = useSpace();
   const { data: items, failure, refresh } = useLibrary();
   const isOffline = useConnection((connection) => connection.isOffline);
   const [search, setSearch] = useState('');
   useRefreshInView(refresh);
-
-  useEffect(() => {
-    if (items) void downloads.getState().keepOnlyVideos(enrolmentId, videosIn(items));
-  }, [downloads, enrolmentId, items]);
 
   const header = (
     <>

@@ -1,20 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { ContentItem } from '@mendalong/shared/contracts/pathways';
+import { uploadedPictureSchema } from '@mendalong/shared/contracts/uploads';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { FormText } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Article } from '#features/library/components/Article.tsx';
+import { PicturesInSheet } from '#features/library/components/PicturesInSheet.tsx';
+import { pictureUpload } from '#services/api/drafts.ts';
+import { useUpload } from '#store/useUpload.ts';
 import { isListed, removeItem, saveItem } from '../edits';
 import { OnlyForField } from '../options/OnlyForField';
 import { FormDay } from './DayField';
 import { DraftForm } from './DraftForm';
+import { PictureFields } from './PictureFields';
 import { StageField } from './StageField';
-import { toTypedArticle, typedArticleSchema } from './typedContent';
+import { toTypedArticle, typedArticleSchema, type TypedArticle } from './typedContent';
 
 type Props = StaticScreenProps<{ draft: Draft; item: ContentItem }>;
 
@@ -25,7 +30,11 @@ export function ArticleForm({ route }: Props): ReactElement {
     resolver: zodResolver(typedArticleSchema),
     defaultValues: toTypedArticle(item),
   });
-  const [preview, setPreview] = useState<Pick<ContentItem, 'title' | 'body'> | null>(null);
+  const [preview, setPreview] = useState<TypedArticle | null>(null);
+  const pictures = useFieldArray({ control: form.control, name: 'pictures' });
+  const upload = useUpload(pictureUpload, uploadedPictureSchema, (uploaded) =>
+    pictures.append({ ...uploaded, description: '' })
+  );
 
   return (
     <DraftForm
@@ -39,6 +48,7 @@ export function ArticleForm({ route }: Props): ReactElement {
           edit: removeItem('contentItems', item.id),
         }
       }
+      isUploading={upload.isBusy}
     >
       <FormText control={form.control} name="title" label={t('pathwayForms.title')} />
       <FormText
@@ -49,6 +59,7 @@ export function ArticleForm({ route }: Props): ReactElement {
         multiline
         numberOfLines={12}
       />
+      <PictureFields pictures={pictures} upload={upload} />
       <Button
         small
         variant="tinted"
@@ -62,6 +73,7 @@ export function ArticleForm({ route }: Props): ReactElement {
       {preview && (
         <Sheet title={preview.title || t('pathways.kind.article')} onClose={() => setPreview(null)}>
           <Article markdown={preview.body} />
+          <PicturesInSheet pictures={preview.pictures ?? []} />
         </Sheet>
       )}
     </DraftForm>

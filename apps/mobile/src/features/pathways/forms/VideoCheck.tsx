@@ -1,4 +1,4 @@
-import type { VideoFile } from '@mendalong/shared/contracts/library';
+import type { MediaFile } from '@mendalong/shared/contracts/uploads';
 import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { useStores } from '#store/hooks.ts';
 import { captionsSoFar, type TypedVideo } from './typedContent';
 
 /** Plays an upload in the patient's own player, with the captions as they have been typed. */
-export function VideoCheck({ file }: { file: VideoFile }): ReactElement {
+export function VideoCheck({ file }: { file: MediaFile }): ReactElement {
   const { t } = useTranslation();
   const { api } = useStores();
   const { getValues } = useFormContext<TypedVideo>();

@@ -9,6 +9,7 @@ import { typedNumber } from '#components/ui/typedNumbers.ts';
 import { toTypedDay, typedDaySchema } from './typedValues';
 
 export const typedArticleSchema = contentItemSchema.extend({ releaseDayOffset: typedDaySchema });
+export type TypedArticle = z.input<typeof typedArticleSchema>;
 
 const secondSchema = typedNumber(readFineDecimal).pipe(
   z.number(problem('captionSecondOutOfRange')).min(0).max(7200)
@@ -33,8 +34,12 @@ export const typedVideoSchema = typedArticleSchema
   .pipe(contentItemSchema);
 export type TypedVideo = z.input<typeof typedVideoSchema>;
 
-export function toTypedArticle(item: ContentItem): z.input<typeof typedArticleSchema> {
-  return { ...item, releaseDayOffset: toTypedDay(item.releaseDayOffset) };
+export function toTypedArticle(item: ContentItem): TypedArticle {
+  return {
+    ...item,
+    pictures: item.pictures ?? [],
+    releaseDayOffset: toTypedDay(item.releaseDayOffset),
+  };
 }
 
 export function toTypedVideo(item: ContentItem, videos: UploadedVideo[]): TypedVideo {

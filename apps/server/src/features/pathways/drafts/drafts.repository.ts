@@ -7,7 +7,7 @@ import {
 import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
 import { pathwayDefinitionSchema } from '@mendalong/shared/contracts/pathways';
 import { readStored } from '@mendalong/shared/contracts/stored';
-import type { UploadedVideo } from '@mendalong/shared/contracts/uploads';
+import type { UploadedPicture, UploadedVideo } from '@mendalong/shared/contracts/uploads';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { VersionsRepository } from '../versions.repository';
@@ -32,6 +32,7 @@ interface Surroundings {
   patients: number;
   heldStageIds: string[];
   videos: UploadedVideo[];
+  pictures: UploadedPicture[];
   otherNames: string[];
   ownThresholds: OwnThresholds;
 }
@@ -93,8 +94,14 @@ export class DraftsRepository {
          ) as "heldStageIds",
          array(
            select json_build_object('mediaId', id, 'fileName', file_name, 'bytes', bytes)
-           from media where provider_id = pathway.provider_id
+           from media where provider_id = pathway.provider_id and kind = 'video'
          ) as videos,
+         array(
+           select json_build_object(
+             'mediaId', id, 'fileName', file_name, 'bytes', bytes, 'width', width, 'height', height
+           )
+           from media where provider_id = pathway.provider_id and kind = 'picture'
+         ) as pictures,
          array(
            select name from pathways
            where provider_id = pathway.provider_id and id <> $1 and version_id is not null and not is_retired

@@ -176,7 +176,7 @@ export class DraftsService {
     db: Queryable,
     { document, published, ...pathway }: EditedPathway
   ): Promise<Draft> {
-    const { patients, heldStageIds, videos, otherNames, ownThresholds } =
+    const { patients, heldStageIds, videos, pictures, otherNames, ownThresholds } =
       await this.drafts.surroundings(db, pathway.id);
     const heldStages =
       published?.definition.stages.filter(({ id }) => heldStageIds.includes(id)) ?? [];
@@ -190,7 +190,7 @@ export class DraftsService {
       patients,
       problems: [
         ...brokenLimits(document),
-        ...draftProblems(document, { mediaIds, heldStages, otherNames }),
+        ...draftProblems(document, { mediaIds, pictures, heldStages, otherNames }),
       ],
       changes,
       heldStageIds,

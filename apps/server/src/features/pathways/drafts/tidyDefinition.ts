@@ -1,4 +1,4 @@
-import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import type { ContentItem, PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { nearestComparison } from '@mendalong/shared/rules/alertingChoices';
 import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { countsFromProcedure, possibleDays } from '@mendalong/shared/rules/procedureTasks';
@@ -19,9 +19,15 @@ export function tidyDefinition(definition: PathwayDefinition): PathwayDefinition
   const taskTemplates = definition.taskTemplates.map((task) =>
     countsFromProcedure(task) ? { ...task, ...possibleDays(task.offsets ?? []) } : task
   );
-  const tidy = { ...definition, stages, taskTemplates, alertRules };
+  const contentItems = definition.contentItems.map(withoutEmptyPictures);
+  const tidy = { ...definition, stages, contentItems, taskTemplates, alertRules };
   // An empty list would make the draft differ from a published pathway that never had the list.
   if (tidy.options?.length === 0) delete tidy.options;
   if (tidy.targets?.length === 0) delete tidy.targets;
   return tidy;
+}
+
+/** An empty list would make a new edition of an article that never had pictures. */
+function withoutEmptyPictures({ pictures, ...item }: ContentItem): ContentItem {
+  return pictures?.length ? { ...item, pictures } : item;
 }

@@ -1,5 +1,5 @@
 import { downloadFile, stopDownload } from '@dr.pogodin/react-native-fs';
-import { nativeVideoFiles } from './nativeVideoFiles';
+import { nativeMediaFiles } from './nativeMediaFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
@@ -11,7 +11,7 @@ const neverSettles = new Promise(() => undefined);
 
 function startDownload(promise) {
   jest.mocked(downloadFile).mockReturnValue({ jobId: 7, promise });
-  return nativeVideoFiles.download({ uri: 'https://care.test/videos/a.mp4' }, 'a', jest.fn());
+  return nativeMediaFiles.download({ uri: 'https://care.test/videos/a.mp4' }, 'a', jest.fn());
 }
 
 it('fails on a refusal, which the library reports as a success', async () => {

@@ -8,15 +8,16 @@ import {
   stopDownload,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import type { VideoFiles } from './videoFiles';
+import type { MediaFiles } from './mediaFiles';
 
+// It holds pictures too. Under another name, the videos that phones already have would be lost.
 const FOLDER = `${DocumentDirectoryPath}/videos`;
 const LONGEST_SILENCE_MS = 30_000;
 const PROGRESS_EVERY_MS = 250;
 
 const pathOf = (name: string): string => `${FOLDER}/${name}`;
 
-export const nativeVideoFiles: VideoFiles = {
+export const nativeMediaFiles: MediaFiles = {
   async open() {
     await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
     return readdir(FOLDER);

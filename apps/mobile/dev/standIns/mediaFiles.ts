@@ -1,10 +1,9 @@
 import axios from 'axios';
 import { fromByteArray } from 'base64-js';
-import type { Transfer, VideoFiles } from '../../src/services/videoFiles/videoFiles';
-import type { VideoSource } from '../../src/services/videoPlayer/videoPlayer';
+import type { FileSource, MediaFiles, Transfer } from '../../src/services/mediaFiles/mediaFiles';
 
 /** A folder in memory. As on Android, a failed download leaves its file behind. */
-export class StandInVideoFiles implements VideoFiles {
+export class StandInMediaFiles implements MediaFiles {
   readonly files = new Map<string, Uint8Array>();
 
   open(): Promise<string[]> {
@@ -12,10 +11,11 @@ export class StandInVideoFiles implements VideoFiles {
   }
 
   uriOf(name: string): string {
-    return `data:video/mp4;base64,${fromByteArray(this.read(name))}`;
+    const type = name.endsWith('.jpg') ? 'image/jpeg' : 'video/mp4';
+    return `data:${type};base64,${fromByteArray(this.read(name))}`;
   }
 
-  download(from: VideoSource, name: string, onProgress: (bytes: number) => void): Transfer {
+  download(from: FileSource, name: string, onProgress: (bytes: number) => void): Transfer {
     const cancellation = new AbortController();
     this.files.set(name, new Uint8Array());
     const finished = axios
