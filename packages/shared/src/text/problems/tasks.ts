@@ -1,8 +1,4 @@
 export const taskProblems = {
-  timeRequired: {
-    en: 'Choose a time of day.',
-    es: 'Elija una hora del día.',
-  },
   tooManyTimes: {
     en: 'A task can have up to 16 times.',
     es: 'Una tarea admite hasta 16 horas.',

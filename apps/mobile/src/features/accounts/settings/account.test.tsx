@@ -32,7 +32,7 @@ it('changes the unit of one reading and keeps the other', async () => {
   await choose('mmol/L');
   await press('Save');
 
-  expect(await screen.findByText('lb · mmol/L')).toBeOnTheScreen();
+  expect(await screen.findByText('lb · mmol/L · °F')).toBeOnTheScreen();
 });
 
 it('keeps the new password in its field when the current one is mistyped', async () => {
