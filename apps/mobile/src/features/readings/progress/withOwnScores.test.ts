@@ -20,6 +20,19 @@ it('charts an unsent score on the provider’s date, when the phone is a day beh
   ).toMatchObject([{ points: [{ date: '2027-03-02', last: 4 }] }]);
 });
 
+it('charts an unsent score of the any-time assessment', () => {
+  const today = { assessments: [], anyTime: { ...painCheck, assessmentId: painCheck.id } };
+  const response = {
+    assessmentId: painCheck.id,
+    answers: pain(4),
+    changedAt: '2027-03-01T12:00:00Z',
+  };
+
+  expect(
+    withOwnScores({ scores: [], earlierScores: [] }, [today], [response]).scores
+  ).toMatchObject([{ points: [{ last: 4 }] }]);
+});
+
 describe('an unsent score, after a publication', () => {
   const dayAsking = (versionId, question) => ({
     date: '2027-03-01',

@@ -1,6 +1,6 @@
 import type { Point, ScoreLine, Scores } from '@mendalong/shared/contracts/progress';
 import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contracts/responses';
-import type { Day } from '@mendalong/shared/contracts/today';
+import type { Day, Today } from '@mendalong/shared/contracts/today';
 import { withValuesAdded } from '@mendalong/shared/rules/points';
 import {
   isOfSameScore,
@@ -12,11 +12,19 @@ import { scaleScoresOf, scoreOf } from '@mendalong/shared/rules/scoring';
 import { calendarDateOf } from '#localization/localDates.ts';
 import { dayAt } from '#store/day/dayProgress.ts';
 
+/** Today also has the assessment that can be answered at any time. */
+type AskingDay = Day & Partial<Pick<Today, 'anyTime'>>;
 type AddScore = (points: Point[]) => Point[];
 
 /** The server's lines, with the responses that this phone has made since laid over them. */
-export function withOwnScores(stored: Scores, days: Day[], records: ResponseRecord[]): Scores {
-  const asked = days.flatMap((day) => day.assessments);
+export function withOwnScores(
+  stored: Scores,
+  days: AskingDay[],
+  records: ResponseRecord[]
+): Scores {
+  const asked = days.flatMap(({ assessments, anyTime }) =>
+    anyTime ? [...assessments, anyTime] : assessments
+  );
   let lines: Scores = { scores: stored.scores, earlierScores: stored.earlierScores };
 
   for (const record of records) {

@@ -30,7 +30,8 @@ export function writeTimePoints(paper: Paper, wording: Wording, progress: Progre
   };
   const rows = [...progress.scores, ...progress.earlierScores].flatMap((line) =>
     timePointScoresOf(line).map(({ name, date, score, change }, position) => [
-      position === 0 ? nameCell(line) : [],
+      // A row may be the first on its page, so each names its score.
+      position === 0 ? nameCell(line) : [caption(line.title)],
       [body(name)],
       [body(wording.date(date))],
       [body(wording.number(score))],
