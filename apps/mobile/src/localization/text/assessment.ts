@@ -16,7 +16,7 @@ export const assessment = translated({
     saved: 'Your answers are saved on this phone, and will be sent when there is a connection.',
     score: 'Your score',
     outOf: 'out of {{highest}}',
-    between: 'from {{lowest}} to {{highest}}',
+    between: 'on a scale of {{lowest}} to {{highest}}',
     higherIsBetter: 'Higher is better.',
     lowerIsBetter: 'Lower is better.',
     tooFewAnswered: 'Too few questions were answered to give a score.',
@@ -33,6 +33,7 @@ export const assessment = translated({
     answerAgain: 'Answer again',
     discard: 'Discard these answers',
     stillWorried: 'If you are still worried, or you feel worse, call.',
+    backToQuestions: 'Back to the questions',
     backToToday: 'Back to Today',
   },
   es: {
@@ -50,7 +51,7 @@ export const assessment = translated({
     saved: 'Sus respuestas están guardadas en este teléfono y se enviarán cuando haya conexión.',
     score: 'Su puntuación',
     outOf: 'de {{highest}}',
-    between: 'entre {{lowest}} y {{highest}}',
+    between: 'en una escala de {{lowest}} a {{highest}}',
     higherIsBetter: 'Cuanto más alta, mejor.',
     lowerIsBetter: 'Cuanto más baja, mejor.',
     tooFewAnswered: 'No hay suficientes respuestas para dar una puntuación.',
@@ -67,6 +68,7 @@ export const assessment = translated({
     answerAgain: 'Responder de nuevo',
     discard: 'Descartar estas respuestas',
     stillWorried: 'Si le sigue preocupando, o se siente peor, llame.',
+    backToQuestions: 'Volver a las preguntas',
     backToToday: 'Volver a Hoy',
   },
 });

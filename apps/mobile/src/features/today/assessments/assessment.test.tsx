@@ -71,13 +71,13 @@ it('takes an answered assessment off Today', async () => {
   expect(screen.queryByText('Pain check')).toBeNull();
 });
 
-it('shows the highest possible score beside the patient’s', async () => {
+it('shows the range of possible scores beside the patient’s', async () => {
   await openQuestion({ type: 'single', options });
 
   await choose('Stairs');
   await press('Submit');
 
-  expect(await screen.findByText('out of 30')).toBeOnTheScreen();
+  expect(await screen.findByText('on a scale of 20 to 30')).toBeOnTheScreen();
 });
 
 it('will not move on from a required question', async () => {
@@ -114,7 +114,7 @@ it('keeps the result in view when Submit is tapped twice', async () => {
 
   await doubleTap('Submit', 'Back to Today');
 
-  expect(screen.getByText('out of 30')).toBeOnTheScreen();
+  expect(screen.getByText('on a scale of 20 to 30')).toBeOnTheScreen();
 });
 
 it('opens no other tab when "Back to Today" is tapped twice', async () => {

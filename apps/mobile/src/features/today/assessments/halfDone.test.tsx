@@ -143,6 +143,14 @@ describe('a dangerous answer that is not submitted', () => {
     expect(await screen.findByText(emergencyRule.advice)).toBeOnTheScreen();
   });
 
+  it('leads back to the next question once its advice is read', async () => {
+    await press('Next');
+
+    await press('Back to the questions');
+
+    expect(await screen.findByText('Question 3 of 3')).toBeOnTheScreen();
+  });
+
   it('can be sent from Today, and then alerts', async () => {
     await restartApp();
 

@@ -9,7 +9,9 @@ const server = serverForTests();
 
 /** They start on 1 March, and it is now 2 March, when the first window opens. */
 async function atFirstPoint(alertRules) {
-  const clinic = await openClinic(server, { pathway: pathwayAsking(checkAtPoints, alertRules) });
+  const clinic = await openClinic(server, {
+    pathway: { ...pathwayAsking(checkAtPoints, alertRules), taskTemplates: [] },
+  });
   const patient = await clinic.patient();
   await clinic.daysLater(1);
   return { clinic, patient };

@@ -3,7 +3,9 @@ import type { OpenedAssessment } from '@mendalong/shared/rules/foreseeAdvice';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Button } from '#components/ui/Button.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
 import { Advice } from '#features/help/components/Advice.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useConnection, useSpace, useStores } from '#store/hooks.ts';
@@ -33,6 +35,10 @@ export function Answering({ opened, turn, resumed, onSubmit }: Props): ReactElem
     onSubmit(answersOf(opened.questions, started?.inputs ?? {}))
   );
 
+  // Emergency advice takes the whole screen, once. Today has shown any that was there on resuming.
+  const emergency = started ? emergencySoFar(started) : [];
+  const [readRuleIds, setReadRuleIds] = useState(emergency.map(({ rule }) => rule.id));
+
   // Answers on a screen that was left open for hours are gone through again from the first.
   const [toCheck, setToCheck] = useState<StartedAssessment>();
   const isLeftOpen = useConnection(
@@ -50,6 +56,18 @@ export function Answering({ opened, turn, resumed, onSubmit }: Props): ReactElem
     startedAssessments.getState().keep(changed);
   }
 
+  if (emergency.some(({ rule }) => !readRuleIds.includes(rule.id))) {
+    const goOn = (): void => setReadRuleIds(emergency.map(({ rule }) => rule.id));
+    return (
+      <Screen
+        footer={<Button variant="tinted" label={t('assessment.backToQuestions')} onPress={goOn} />}
+      >
+        <Advice advice={emergency}>
+          <ActionButton variant="tinted" label={t('assessment.sendNow')} action={sendNow} />
+        </Advice>
+      </Screen>
+    );
+  }
   return (
     <QuestionSteps
       key={toCheck?.savedAt}
@@ -58,11 +76,6 @@ export function Answering({ opened, turn, resumed, onSubmit }: Props): ReactElem
       onChange={keep}
       onSubmit={onSubmit}
     >
-      {started && (
-        <Advice advice={emergencySoFar(started)}>
-          <ActionButton variant="tinted" label={t('assessment.sendNow')} action={sendNow} />
-        </Advice>
-      )}
       {toCheck && (
         <Notice
           tone="warning"

@@ -23,7 +23,7 @@ export function Scores({ questionnaire, answers }: Props): ReactElement | null {
 
   const scaleScores = scaleScoresOf(questionnaire, answers);
   return (
-    <Card $gap="md">
+    <Card $gap="xl">
       {hasTotal && (
         <Score
           name={t('assessment.score')}
