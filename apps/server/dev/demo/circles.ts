@@ -23,7 +23,7 @@ export async function gatherCircles(server: DevServer, patients: Member[]): Prom
   await daughter.consent();
   const fromFather = await invite(server, father, { ...demoCarer, canCompleteTasks: true });
   const atFathers = await acceptAsCarer(daughter, fromFather);
-  const [task] = (await atFathers.today()).tasks;
+  const task = (await atFathers.today()).tasks.find(({ dueAt }) => dueAt === null);
   if (task) await atFathers.complete(task.title);
 
   await invite(server, mother, {

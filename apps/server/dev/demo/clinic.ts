@@ -1,19 +1,17 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
-import heartFailure from '../../src/features/pathways/starters/heartFailure.json' with { type: 'json' };
-import kneeReplacement from '../../src/features/pathways/starters/kneeReplacement.json' with { type: 'json' };
-import { starters } from '#features/pathways/starters/starters';
+import { colonoscopy } from '#features/pathways/starters/colonoscopy/pathway';
+import { heartFailure } from '#features/pathways/starters/heartFailure/pathway';
+import { kneeReplacement } from '#features/pathways/starters/kneeReplacement/pathway';
 import type { DevServer } from '../devServer';
 import { addPathway, addProvider, addStaffMember } from '../clinicShortcuts';
 import { DEMO_PASSWORD, demoAdmin, demoNurse } from './logins';
+import type { DemoPathway } from './patients';
 import { withClips } from './withClips';
 
 export const DEMO_TIME_ZONE = 'America/New_York';
 
-export interface DemoPathwayIds {
-  knee: string;
-  heart: string;
-}
+export type DemoPathwayIds = Record<DemoPathway, string>;
 
 export async function foundDemoClinic(
   server: DevServer,
@@ -45,13 +43,10 @@ export async function foundDemoClinic(
     password: DEMO_PASSWORD,
   });
 
-  const definition = await withClips(server, providerId, starters.kneeReplacement);
+  const definition = await withClips(server, providerId, kneeReplacement.definition);
   return {
-    knee: await addPathway(server, { ...kneeReplacement, providerId, definition }),
-    heart: await addPathway(server, {
-      ...heartFailure,
-      providerId,
-      definition: starters.heartFailure,
-    }),
+    kneeReplacement: await addPathway(server, { ...kneeReplacement, providerId, definition }),
+    heartFailure: await addPathway(server, { ...heartFailure, providerId }),
+    colonoscopy: await addPathway(server, { ...colonoscopy, providerId }),
   };
 }

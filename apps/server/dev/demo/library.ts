@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Member } from '../people/member';
 import { libraryOf } from '../people/reading';
 import type { StaffMember } from '../people/staffMember';
-import { chance } from './liveOneDay';
+import { chance } from './chance';
 import type { DemoPatient } from './patients';
 
 /** By patient, then by the title of the item. */

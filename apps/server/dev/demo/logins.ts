@@ -15,5 +15,8 @@ export const demoAdmin = {
 /** Every other patient signs in the same way, as `firstname.lastname@example.test`. */
 export const demoPatient = { name: 'Margaret Okafor', email: 'margaret.okafor@example.test' };
 
+/** She reads Spanish. */
+export const demoSpanishPatient = { name: 'Rosa Jiménez', email: 'rosa.jimenez@example.test' };
+
 /** The daughter of Margaret Okafor and Walter Brandt, and in both of their care circles. */
 export const demoCarer = { name: 'Grace Okafor', email: 'grace.okafor@example.test' };

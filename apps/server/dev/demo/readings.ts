@@ -2,16 +2,18 @@ import { DAY_MS, HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import type { Member } from '../people/member';
 import { log, type MeasurementFields } from '../people/readings';
-import { chance } from './liveOneDay';
+import { chance } from './chance';
 import type { DemoPatient } from './patients';
 
 /** At up to six entries a day, a patient's history fits in one batch. */
 const HISTORY_DAYS = 16;
 const LEAST_DILIGENCE = 0.85;
 
-/** The days up to yesterday, for the patients who keep up with their plan. */
+/** The days up to yesterday, for the knee patients who keep up with their plan. */
 export async function logPastReadings(members: Map<DemoPatient, Member>): Promise<void> {
-  const keen = [...members].filter(([{ diligence }]) => diligence >= LEAST_DILIGENCE);
+  const keen = [...members].filter(
+    ([{ pathway, diligence }]) => pathway === 'kneeReplacement' && diligence >= LEAST_DILIGENCE
+  );
   await Promise.all(
     keen.map(async ([patient, member]) => {
       const { startsAt } = await member.today();

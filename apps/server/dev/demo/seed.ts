@@ -1,25 +1,28 @@
-import type { Enrolled } from '@mendalong/shared/contracts/enrolments';
-import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
-import { finishDueJobs, finishDueWork, travelTo } from '../clock/travel';
+import { addDays } from '@mendalong/shared/rules/calendar';
+import { starters } from '#features/pathways/starters/starters';
+import { zoneNamed } from '#services/zones';
+import { finishDueWork, travelTo } from '../clock/travel';
 import { createDevServer, type DevServer, type DevSettings } from '../devServer';
-import { bodyOf, signIn } from '../people/client';
-import { inviteCodeIn, redeem } from '../people/invitee';
+import { signIn } from '../people/client';
 import type { Member } from '../people/member';
 import { StaffMember } from '../people/staffMember';
 import { gatherCircles } from './circles';
 import { DEMO_TIME_ZONE, foundDemoClinic, type DemoPathwayIds } from './clinic';
 import { addComingsAndGoings } from './comingsAndGoings';
-import { heartPatients, liveHeartDay, type HeartPatient } from './heartFailure';
+import { enrol } from './enrol';
 import { readLibraries } from './library';
 import { liveOneDay } from './liveOneDay';
 import { DEMO_PASSWORD, demoNurse } from './logins';
-import { demoPatients, emailOf, type DemoPatient } from './patients';
+import { demoPatients, type DemoPatient } from './patients';
 import { changePlans } from './planChanges';
 import { logPastReadings } from './readings';
+import { tailorPlans } from './tailoring';
 import { exchangeUpdates } from './updates';
 
 const LONGEST_HISTORY_DAYS = 21;
-const FIRST_STAGE_DAY = -13;
+/** Each day has two stops: the nurse works in the morning, and the phones sync after the last task. */
+const MORNING = '09:30';
+const EVENING = '21:15';
 
 /** The clinic's past is lived day by day through the API, so it obeys every rule of the product. */
 export async function seedDemoClinicOnce(settings: DevSettings): Promise<void> {
@@ -43,79 +46,48 @@ export async function seedDemoClinicOnce(settings: DevSettings): Promise<void> {
 
 async function liveHistory(server: DevServer, pathwayIds: DemoPathwayIds): Promise<void> {
   const apiUrl = await server.app.getUrl();
+  const zone = zoneNamed(DEMO_TIME_ZONE);
+  const seededAt = Date.now();
+  const today = zone.dateAt(seededAt);
   const members = new Map<DemoPatient, Member>();
-  const heartMembers = new Map<HeartPatient, Member>();
+  const stopAt = (instant: number): Promise<void> =>
+    travelTo(server.app, server.clock, new Date(instant));
 
   for (let daysAgo = LONGEST_HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
-    await travelTo(server.app, server.clock, new Date(Date.now() - daysAgo * DAY_MS));
-    const nurse = new StaffMember(apiUrl, await signIn(apiUrl, demoNurse.email, DEMO_PASSWORD));
-    await nurse.consent();
-
-    for (const patient of demoPatients.filter(
-      (candidate) => enrolledDaysAgo(candidate) === daysAgo
-    )) {
-      const member = await enrol(server, nurse, pathwayIds.knee, patient);
+    const date = addDays(today, -daysAgo);
+    await stopAt(Math.min(zone.instantAt(date, MORNING), seededAt));
+    const nurse = await signInNurse(apiUrl);
+    for (const patient of demoPatients.filter((each) => enrolledDaysAgo(each) === daysAgo)) {
+      const member = await enrol(server, nurse, patient, {
+        pathwayId: pathwayIds[patient.pathway],
+        startDate: addDays(today, 1 - patient.stageDay),
+      });
       if (member) members.set(patient, member);
     }
-    for (const patient of heartPatients.filter(({ stageDay }) => stageDay - 1 === daysAgo)) {
-      const member = await enrol(server, nurse, pathwayIds.heart, patient);
-      if (member) heartMembers.set(patient, member);
-    }
-    await liveHeartDay(heartMembers, daysAgo);
-    await Promise.all(
-      [...members].map(async ([patient, member]) => {
-        if (daysAgo < (patient.silentDays ?? 0)) return;
-        if (daysAgo > 0) {
-          await liveOneDay(member, patient);
-        } else if (patient.painToday !== undefined) {
-          await liveOneDay(member, patient, patient.painToday);
-        }
-      })
-    );
+    await tailorPlans(nurse, [...members.values()], date, daysAgo);
     await exchangeUpdates(nurse, [...members.values()], daysAgo);
-    if (daysAgo > 1) await markNotesSeen(nurse);
-    if (daysAgo === 0) await readLibraries(nurse, members);
+    if (daysAgo > 0) await markNotesSeen(nurse);
+
+    await stopAt(daysAgo > 0 ? zone.instantAt(date, EVENING) : Date.now());
+    const heardFrom = [...members].filter(([{ silentDays = 0 }]) => daysAgo >= silentDays);
+    await Promise.all(heardFrom.map(([patient, member]) => liveOneDay(member, patient)));
   }
+  const nurse = await signInNurse(apiUrl);
+  await readLibraries(nurse, members);
   await logPastReadings(members);
   await gatherCircles(server, [...members.values()]);
   await addComingsAndGoings(server, [...members.values()]);
-  await changePlans(apiUrl, [...members.values()]);
+  await changePlans(nurse, [...members.values()]);
 }
 
-function enrolledDaysAgo({ stageDay }: DemoPatient): number {
-  return Math.min(stageDay - FIRST_STAGE_DAY, LONGEST_HISTORY_DAYS);
+async function signInNurse(apiUrl: string): Promise<StaffMember> {
+  return new StaffMember(apiUrl, await signIn(apiUrl, demoNurse.email, DEMO_PASSWORD)).consent();
 }
 
-async function enrol(
-  server: DevServer,
-  nurse: StaffMember,
-  pathwayId: string,
-  patient: DemoPatient
-): Promise<Member | null> {
-  const position = [...demoPatients, ...heartPatients].indexOf(patient);
-  const today = new Date().toLocaleDateString('sv', { timeZone: DEMO_TIME_ZONE });
-  const request = {
-    name: patient.name,
-    dateOfBirth: addDays('1952-04-17', position * 131),
-    recordNumber: `RH-${204817 + position * 1373}`,
-    channel: 'sms',
-    email: emailOf(patient),
-    phone: `+120255501${20 + position}`,
-    pathwayId,
-    startDate: addDays(today, 1 - patient.stageDay),
-  };
-  const { enrolmentId } = await bodyOf(nurse.post<Enrolled>('/enrolments', request));
-  if (patient.diligence === 0) return null;
-
-  await finishDueJobs(server.database);
-  const code = inviteCodeIn(server.inbox.messages, request.phone);
-  const member = await redeem(nurse.apiUrl, {
-    ...request,
-    enrolmentId,
-    code,
-    password: DEMO_PASSWORD,
-  });
-  return member.consent();
+/** On the pathway's first day, where the history reaches that far. */
+function enrolledDaysAgo({ pathway, stageDay }: DemoPatient): number {
+  const firstDay = starters[pathway].stages[0]?.startDayOffset ?? 1;
+  return Math.min(stageDay - firstDay, LONGEST_HISTORY_DAYS);
 }
 
 async function markNotesSeen(nurse: StaffMember): Promise<void> {

@@ -2,7 +2,7 @@ import type { UpdateForm } from '@mendalong/shared/contracts/updates';
 import { answerReply, feedOf, markRead, sendReply, sendUpdate } from '../people/correspondence';
 import type { Member } from '../people/member';
 import type { StaffMember } from '../people/staffMember';
-import { demoPatient } from './logins';
+import { demoPatient, demoSpanishPatient } from './logins';
 
 interface DemoThread extends UpdateForm {
   patientName: string;
@@ -47,18 +47,18 @@ const demoThreads: DemoThread[] = [
     body: 'Walter can go home this afternoon. Someone should stay with him for the first two nights.',
   },
   {
-    patientName: 'Rosa Jiménez',
+    patientName: demoSpanishPatient.name,
     daysAgo: 1,
     audience: 'circle',
-    body: 'Welcome home, Rosa. Keep the leg raised between your exercises.',
-    reply: 'Thank you. One corner of the dressing has come loose. Should I change it myself?',
+    body: 'Bienvenida a casa, Rosa. Mantenga la pierna en alto entre los ejercicios.',
+    reply: 'Gracias. Se ha despegado una esquina del apósito. ¿Lo cambio yo?',
   },
   {
     patientName: 'Henry Whitlock',
     daysAgo: 2,
     audience: 'patient',
     body: 'We have not seen many exercises ticked this week, Henry. Is anything getting in the way?',
-    reply: 'The heel slides hurt, so I have been putting them off. Is there an easier way?',
+    reply: 'The leg raises hurt, so I have been putting them off. Is there an easier way?',
   },
 ];
 

@@ -6,23 +6,34 @@ import { Config } from '#config/config';
 import { MediaRepository } from '#uploads/media.repository';
 import type { DevServer } from '../devServer';
 
-/** Gives each exercise the clip and the captions that are named after it. */
+/** Gives each exercise the clip that is named after it, and its captions in both languages. */
 export async function withClips(
   server: DevServer,
   providerId: string,
   definition: PathwayDefinition
 ): Promise<PathwayDefinition> {
-  const items = definition.contentItems.map(async (item): Promise<ContentItem> => {
-    if (item.kind !== 'video') return item;
+  const contentItems: ContentItem[] = [];
+  const translations = [...(definition.translations ?? [])];
+  for (const item of definition.contentItems) {
+    if (item.kind !== 'video') {
+      contentItems.push(item);
+      continue;
+    }
     const clip = item.title.toLowerCase().replaceAll(' ', '-');
-    return {
-      ...item,
-      mediaId: await storeClip(server, providerId, clip),
-      // Trimmed as the API would, or the first edit would list every video as changed.
-      captions: (await readFile(new URL(`clips/${clip}.vtt`, import.meta.url), 'utf8')).trim(),
-    };
-  });
-  return { ...definition, contentItems: await Promise.all(items) };
+    const captions = await readCaptions(`${clip}.vtt`);
+    contentItems.push({ ...item, mediaId: await storeClip(server, providerId, clip), captions });
+    translations.push({
+      key: `${item.id}/captions`,
+      original: captions,
+      text: await readCaptions(`${clip}.es.vtt`),
+    });
+  }
+  return { ...definition, contentItems, translations };
+}
+
+/** Trimmed as the API would, or the first edit would list every video as changed. */
+async function readCaptions(fileName: string): Promise<string> {
+  return (await readFile(new URL(`clips/${fileName}`, import.meta.url), 'utf8')).trim();
 }
 
 /** Leaves the clip as an upload would, and returns its media id. */

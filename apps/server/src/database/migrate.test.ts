@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { firstReleaseForTests } from '#dev/testing/firstRelease';
+import { releasedStarters } from '#dev/testing/releasedStarters';
 import { listTables } from '#dev/testing/tables';
-import { starters } from '#features/pathways/starters/starters';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 
 const FIRST_RELEASE_PUBLISH = join(import.meta.dirname, '../../dev/testing/publish-0.1.0.sql');
@@ -70,7 +70,7 @@ it.each(['kneeReplacement', 'heartFailure'])(
   async (starter) => {
     const { database, upgrade } = await firstRelease.open();
     const { id } = await database.one(await readFile(FIRST_RELEASE_PUBLISH, 'utf8'), [
-      starters[starter],
+      releasedStarters[starter],
     ]);
     const before = await database.one('select * from pathway_definitions where "versionId" = $1', [
       id,
@@ -80,6 +80,7 @@ it.each(['kneeReplacement', 'heartFailure'])(
 
     expect(await new VersionsRepository().get(database, id)).toEqual({
       ...before,
+      name: 'Knee',
       pathwayId: expect.any(String),
       publishedAt: expect.any(String),
     });

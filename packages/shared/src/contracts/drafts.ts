@@ -106,7 +106,7 @@ export const publishRequestSchema = revisionSchema.extend({
 });
 export type PublishRequest = z.infer<typeof publishRequestSchema>;
 
-export const starterSchema = z.enum(['blank', 'kneeReplacement', 'heartFailure']);
+export const starterSchema = z.enum(['blank', 'kneeReplacement', 'heartFailure', 'colonoscopy']);
 export type Starter = z.infer<typeof starterSchema>;
 
 export const duplicateRequestSchema = pathwayNamingSchema.extend({

@@ -16,21 +16,28 @@ export const pathways = translated({
       kneeReplacement: {
         name: 'Knee replacement',
         treatment: 'Total knee replacement',
-        about: 'Model-written sample: two weeks before surgery to twelve after.',
+        about:
+          'Model-written and model-translated sample: two weeks before surgery to twelve after.',
       },
       heartFailure: {
         name: 'Heart failure at home',
         treatment: 'Heart failure, after a hospital stay',
-        about: 'Model-written sample: 90 days of weights and symptom checks.',
+        about: 'Model-written and model-translated sample: 90 days of weights and symptom checks.',
+      },
+      colonoscopy: {
+        name: 'Colonoscopy preparation',
+        treatment: 'Colonoscopy',
+        about:
+          'Model-written and model-translated sample: ten days before the test to three after.',
       },
     },
     draft: 'Draft',
     published: 'Published',
     retired: 'Retired',
     hasChanges: 'Unpublished changes',
-    sample: 'Model-written sample',
+    sample: 'Model-written and translated',
     sampleNotice:
-      'A language model wrote this sample. Your clinicians must review its content, days and alert rules before you publish it.',
+      'A language model wrote this sample and translated it into Spanish. Your clinicians must review its content, days, alert rules and Spanish before you publish it.',
     patients_one: '1 patient',
     patients_other: '{{count, number}} patients',
     problems_one: '1 problem',
@@ -157,21 +164,27 @@ export const pathways = translated({
         name: 'Prótesis de rodilla',
         treatment: 'Artroplastia total de rodilla',
         about:
-          'Ejemplo en inglés escrito por un modelo: de dos semanas antes de la cirugía a doce después.',
+          'Ejemplo escrito y traducido por un modelo: de dos semanas antes de la cirugía a doce después.',
       },
       heartFailure: {
         name: 'Insuficiencia cardíaca en casa',
         treatment: 'Insuficiencia cardíaca, tras un ingreso',
-        about: 'Ejemplo en inglés escrito por un modelo: 90 días de peso y control de síntomas.',
+        about: 'Ejemplo escrito y traducido por un modelo: 90 días de peso y control de síntomas.',
+      },
+      colonoscopy: {
+        name: 'Preparación para la colonoscopia',
+        treatment: 'Colonoscopia',
+        about:
+          'Ejemplo escrito y traducido por un modelo: de diez días antes de la prueba a tres después.',
       },
     },
     draft: 'Borrador',
     published: 'Publicado',
     retired: 'Retirado',
     hasChanges: 'Cambios sin publicar',
-    sample: 'Ejemplo escrito por un modelo',
+    sample: 'Escrito y traducido por un modelo',
     sampleNotice:
-      'Este ejemplo lo escribió un modelo de lenguaje. Sus clínicos deben revisar el contenido, los días y las reglas de alerta antes de publicarlo.',
+      'Este ejemplo lo escribió y lo tradujo al español un modelo de lenguaje. Sus clínicos deben revisar el contenido, los días, las reglas de alerta y la traducción antes de publicarlo.',
     patients_one: '1 paciente',
     patients_other: '{{count, number}} pacientes',
     problems_one: '1 problema',

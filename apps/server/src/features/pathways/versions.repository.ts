@@ -13,7 +13,7 @@ import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '#database/database';
 
-/** In characters of JSON. A starter pathway has about 30,000. */
+/** In characters of JSON. A starter pathway has up to about 90,000. */
 const CACHE_SIZE = 30_000_000;
 
 interface PublishedVersion extends PathwayVersion {

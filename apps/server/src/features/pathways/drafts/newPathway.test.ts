@@ -26,7 +26,7 @@ describe('a new pathway', () => {
     expect(await offeredNames()).toEqual(['Knee replacement']);
   });
 
-  it.each(['kneeReplacement', 'heartFailure'])(
+  it.each(['kneeReplacement', 'heartFailure', 'colonoscopy'])(
     'opens from the %s starter as a sample with no problems',
     async (starter) => {
       const sample = await PathwayAuthor.create(admin, { starter });
@@ -52,9 +52,7 @@ describe('a new pathway', () => {
 
     const patient = await clinic.patient({ pathwayId: sample.pathwayId });
 
-    expect((await patient.task('Weigh yourself')).content.title).toBe(
-      'Why your morning weight matters'
-    );
+    expect((await patient.task('Take your prescribed medicines')).kind).toBe('medicine');
   });
 
   it('can be a copy, whose items are its own and still refer to each other', async () => {

@@ -1,14 +1,13 @@
 import type { Starter } from '@mendalong/shared/contracts/drafts';
-import {
-  pathwayDefinitionSchema,
-  type PathwayDefinition,
-} from '@mendalong/shared/contracts/pathways';
-import heartFailure from './heartFailure.json' with { type: 'json' };
-import kneeReplacement from './kneeReplacement.json' with { type: 'json' };
+import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
+import { colonoscopy } from './colonoscopy/pathway';
+import { heartFailure } from './heartFailure/pathway';
+import { kneeReplacement } from './kneeReplacement/pathway';
 
-/** What a new pathway can begin as. The two samples are model-written, and name no drug or dose. */
+/** What a new pathway can begin as. The samples are model-written and model-translated, and name no drug or dose. */
 export const starters: Record<Starter, PathwayDefinition> = {
   blank: { stages: [], contentItems: [], taskTemplates: [], assessments: [], alertRules: [] },
-  kneeReplacement: pathwayDefinitionSchema.parse(kneeReplacement.definition),
-  heartFailure: pathwayDefinitionSchema.parse(heartFailure.definition),
+  kneeReplacement: kneeReplacement.definition,
+  heartFailure: heartFailure.definition,
+  colonoscopy: colonoscopy.definition,
 };

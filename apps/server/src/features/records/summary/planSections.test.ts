@@ -3,9 +3,9 @@ import { summaryOf } from '#dev/people/exports';
 import { openClinic } from '#dev/testing/clinic';
 import { pagesOf } from '#dev/testing/pdfText';
 import { addAuthor } from '#dev/testing/publishing';
+import { releasedStarters } from '#dev/testing/releasedStarters';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { firstWeek, gettingReady, gettingStronger } from '#dev/testing/testPathway';
-import { starters } from '#features/pathways/starters/starters';
 
 const server = serverForTests();
 
@@ -27,7 +27,7 @@ async function completeToday(titles = /./) {
 
 describe('the Stages table', () => {
   it('counts a task under the stage that the patient was in on its day', async () => {
-    clinic = await openClinic(server, { pathway: starters.heartFailure });
+    clinic = await openClinic(server, { pathway: releasedStarters.heartFailure });
     patient = await clinic.patient();
     for (let day = 1; day <= 16; day += 1) {
       if (day > 1) await server.advance({ days: 1 });

@@ -1,0 +1,43 @@
+import { inBothLanguages } from '../bothLanguages';
+import { idOf, option, stage } from '../parts';
+import { assessments } from './assessments';
+import { content } from './content';
+import { rules } from './rules';
+import { tasks } from './tasks';
+
+export const kneeReplacement = inBothLanguages((say) => ({
+  name: say('Knee replacement', 'Prótesis de rodilla'),
+  treatment: 'Total knee replacement',
+  definition: {
+    stages: [
+      stage('ready', -13, say('Getting ready', 'Preparación')),
+      stage('surgery', 1, say('Surgery and first days', 'Cirugía y primeros días')),
+      stage('healing', 4, say('Healing at home', 'Recuperación en casa')),
+      stage('strength', 15, say('Building strength', 'Ganar fuerza')),
+      stage('dailyLife', 43, say('Back to daily life', 'Vuelta a la vida diaria')),
+    ],
+    options: [
+      option('staples', 'Has staples or stitches to be taken out'),
+      option('stairs', 'Has stairs at home'),
+      option('measuresBend', 'Can measure their knee bend'),
+    ],
+    targets: [
+      {
+        id: idOf('target', 'bend'),
+        label: say('Knee bend goal', 'Meta de flexión de la rodilla'),
+        field: 'joint_range',
+        defaultValue: 90,
+      },
+      {
+        id: idOf('target', 'steps'),
+        label: say('Daily steps goal', 'Meta de pasos al día'),
+        field: 'steps',
+        defaultValue: null,
+      },
+    ],
+    contentItems: content(say),
+    taskTemplates: tasks(say),
+    assessments: assessments(say),
+    alertRules: rules(say),
+  },
+}));
