@@ -133,6 +133,8 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   AssessmentForm: { who: 'admin', taps: [...assessment, 'Pain check'], title: 'Assessment' },
   QuestionForm: { who: 'admin', taps: [...assessment, 'Add a question'], title: 'Question' },
   ConversionForm: { who: 'admin', taps: [...assessment, 'Conversion table'] },
+  TotalForm: { who: 'admin', taps: [...assessment, 'Total'] },
+  ScaleForm: { who: 'admin', taps: [...assessment, 'Add a scale'], title: 'Scale' },
   AssessmentTrial: { who: 'admin', taps: [...assessment, 'Try it out'] },
 };
 

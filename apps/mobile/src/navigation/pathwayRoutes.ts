@@ -8,7 +8,7 @@ import type {
   TaskTemplate,
 } from '@mendalong/shared/contracts/pathways';
 import type { PatientOption } from '@mendalong/shared/contracts/patientOptions';
-import type { Question, Questionnaire } from '@mendalong/shared/contracts/questions';
+import type { Question, Questionnaire, Subscale } from '@mendalong/shared/contracts/questions';
 import type { QuestionnaireImport } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
 
 type OfPathway = { pathwayId: string };
@@ -35,6 +35,8 @@ export type PathwayRoutes = {
   ImportReview: { draft: Draft; assessment: Assessment; result: QuestionnaireImport };
   QuestionForm: { draft: Draft; assessment: Assessment; question: Question };
   ConversionForm: { draft: Draft; assessment: Assessment };
+  TotalForm: { draft: Draft; assessment: Assessment };
+  ScaleForm: { draft: Draft; assessment: Assessment; scale: Subscale };
   RuleForm: { draft: Draft; rule: AlertRule };
   AssessmentTrial: { draft: Draft; assessment: Questionnaire & { assessmentId: string } };
 };

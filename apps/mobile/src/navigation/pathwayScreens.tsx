@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { ArticleForm } from '#features/pathways/forms/ArticleForm.tsx';
 import { AssessmentForm } from '#features/pathways/forms/AssessmentForm.tsx';
-import { ConversionForm } from '#features/pathways/forms/ConversionForm.tsx';
 import { PathwayNameForm } from '#features/pathways/forms/PathwayNameForm.tsx';
 import { QuestionForm } from '#features/pathways/forms/QuestionForm.tsx';
 import { RuleForm } from '#features/pathways/forms/RuleForm.tsx';
@@ -16,6 +15,9 @@ import { PatientOptionForm } from '#features/pathways/options/PatientOptionForm.
 import { TargetForm } from '#features/pathways/options/TargetForm.tsx';
 import { AssessmentTrialScreen } from '#features/pathways/rehearsal/AssessmentTrialScreen.tsx';
 import { PathwayPreviewScreen } from '#features/pathways/rehearsal/PathwayPreviewScreen.tsx';
+import { ConversionForm } from '#features/pathways/scores/ConversionForm.tsx';
+import { ScaleForm } from '#features/pathways/scores/ScaleForm.tsx';
+import { TotalForm } from '#features/pathways/scores/TotalForm.tsx';
 import { NewPathwayScreen } from '#features/pathways/screens/NewPathwayScreen.tsx';
 import { PathwayAssessmentScreen } from '#features/pathways/screens/PathwayAssessmentScreen.tsx';
 import { PathwayEditorScreen } from '#features/pathways/screens/PathwayEditorScreen.tsx';
@@ -131,6 +133,16 @@ export function pathwayScreens(t: TFunction): ReactElement {
         name="ConversionForm"
         component={ConversionForm}
         options={{ title: t('pathways.conversion') }}
+      />
+      <Stack.Screen
+        name="TotalForm"
+        component={TotalForm}
+        options={{ title: t('scoreForms.total') }}
+      />
+      <Stack.Screen
+        name="ScaleForm"
+        component={ScaleForm}
+        options={{ title: t('scoreForms.scale') }}
       />
       <Stack.Screen
         name="RuleForm"

@@ -44,6 +44,7 @@ const pathwayProblemSchema = pathwayPartSchema.extend({
   /** A name that `describeProblem` puts into words. */
   problem: z.string(),
   questionId: idSchema.optional(),
+  scaleId: idSchema.optional(),
   /** The sums that a conversion table lacks, or repeats. */
   sums: z.array(z.number()).optional(),
   /** The first day that has too many tasks. */

@@ -6,7 +6,8 @@ import { rulePart } from './pathwayParts';
 import { isForPatient } from './patientOptions';
 import { rulesForPatient, type PatientThresholds } from './patientRules';
 import { previewChange } from './planPreview';
-import { reachedDay, type Schedule } from './stages';
+import { reachedDay, stageDayOn, type Schedule } from './stages';
+import { hasDueDay } from './timePoints';
 import { effectsOnTask, type Comparison } from './taskEffects';
 import type { PathwayVersion } from './versions';
 
@@ -56,14 +57,27 @@ function laterItemsOnlyIn(
   other: Schedule,
   today: string
 ): PlanItem[] {
+  const nextTimePoints = assessments.flatMap((item) => {
+    const next = item.timePoints?.find(
+      ({ opensDay }) => opensDay > stageDayOn(schedule.startDate, today)
+    );
+    return next ? [{ item, kind: 'assessment' as const, day: next.opensDay }] : [];
+  });
   return [
     ...contentItems.map((item) => ({ item, kind: 'content' as const, day: item.releaseDayOffset })),
-    ...assessments.map((item) => ({ item, kind: 'assessment' as const, day: item.dueDayOffset })),
+    ...assessments
+      .filter(hasDueDay)
+      .map((item) => ({ item, kind: 'assessment' as const, day: item.dueDayOffset })),
+    ...nextTimePoints,
   ]
     .filter(({ item }) => isForPatient(item, schedule) && !isForPatient(item, other))
     .sort((first, second) => first.day - second.day)
-    .flatMap(({ item: { id, title, stageId }, kind, day }) => {
-      const dayToday = reachedDay(stages, schedule, stageId, today);
+    .flatMap(({ item, kind, day }) => {
+      const { id, title, stageId } = item;
+      const keepsDates = nextTimePoints.some((point) => point.item === item);
+      const dayToday = keepsDates
+        ? stageDayOn(schedule.startDate, today)
+        : reachedDay(stages, schedule, stageId, today);
       if (dayToday === null || day <= dayToday) return [];
       return [{ id, kind, title, date: addDays(today, day - dayToday) }];
     });

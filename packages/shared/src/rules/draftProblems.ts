@@ -12,6 +12,7 @@ import type { UploadedPicture } from '../contracts/uploads';
 import type { Problem } from '../text/problems';
 import { firstCrowdedDay } from './crowdedDay';
 import {
+  areKeptApart,
   onlyForProblem,
   optionProblem,
   reachesSamePatients,
@@ -31,6 +32,7 @@ import { countsFromProcedure } from './procedureTasks';
 import { questionnaireProblems } from './questionnaireProblems';
 import { ruleProblem } from './ruleProblem';
 import { taskProblem } from './taskProblem';
+import { hasTimePoints, windowProblem } from './timePoints';
 import { hasCues } from './webVtt';
 
 /** The id of every built-in rule begins like this, and no random id does. */
@@ -182,14 +184,27 @@ function assessmentProblems(
   ];
 }
 
-function timingProblem(
-  definition: PathwayDefinition,
-  { stageId, dueDayOffset, repeat }: Assessment
-): Problem | null {
+function timingProblem(definition: PathwayDefinition, assessment: Assessment): Problem | null {
+  const { stageId, dueDayOffset, repeat, timePoints = [] } = assessment;
   if (!hasStage(definition, stageId)) return 'stageRemoved';
+  if (assessment.isAnyTime) return anyTimeProblem(definition, assessment);
+  if (hasTimePoints(assessment)) {
+    return timePoints.map((point) => windowProblem(timePoints, point)).find(Boolean) ?? null;
+  }
   const lastDay = repeat?.lastDay ?? dueDayOffset;
   if (lastDay < dueDayOffset) return 'lastDayBeforeFirst';
   return isBeforeStage(definition, stageId, lastDay) ? 'daysBeforeStage' : null;
+}
+
+function anyTimeProblem(
+  { assessments }: PathwayDefinition,
+  assessment: Assessment
+): Problem | null {
+  if (hasTimePoints(assessment)) return 'anyTimeWithTimePoints';
+  const others = assessments.filter(({ id, isAnyTime }) => isAnyTime && id !== assessment.id);
+  return others.every(({ onlyFor }) => areKeptApart(onlyFor, assessment.onlyFor))
+    ? null
+    : 'anyTimeTwice';
 }
 
 function ownRuleProblem(definition: PathwayDefinition, rule: AlertRule): Problem | null {

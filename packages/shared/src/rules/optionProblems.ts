@@ -44,6 +44,13 @@ export function reachesSamePatients(
   return fewer.optionIds.every((id) => more.optionIds.includes(id));
 }
 
+/** Whether no patient can get both items, whatever staff answer. */
+export function areKeptApart(one: OnlyFor | undefined, other: OnlyFor | undefined): boolean {
+  if (!one || !other || one.match === other.match) return false;
+  const [wanted, barred] = one.match === 'any' ? [one, other] : [other, one];
+  return wanted.optionIds.every((id) => barred.optionIds.includes(id));
+}
+
 export function targetProblem(
   { targets = [] }: PathwayDefinition,
   { id, field, defaultValue }: Target

@@ -78,6 +78,8 @@ function sumsFrom(question: Question, questions: Question[]): ValueSet {
     .filter(({ showIf }) => showIf?.questionId === question.id)
     .map((follower) => ({ showIf: follower.showIf, sums: sumsFrom(follower, questions) }));
 
+  if (followers.length === 0) return ownSums(question);
+
   const answers = everyAnswerTo(question);
   if (!answers) {
     // The answers are too many to try, so each follower may be asked or not.

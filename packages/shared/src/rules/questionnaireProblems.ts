@@ -1,21 +1,42 @@
-import { FEWEST_OPTIONS, type Question, type Questionnaire } from '../contracts/questions';
+import {
+  FEWEST_OPTIONS,
+  type Question,
+  type Questionnaire,
+  type Subscale,
+} from '../contracts/questions';
 import type { Problem } from '../text/problems';
-import { possibleSums } from './possibleScores';
+import { conditionProblem } from './conditionProblem';
+import { possibleRawScores, possibleSums } from './possibleScores';
+import { scaleProblem } from './scaleProblem';
 
 interface QuestionnaireProblem {
   problem: Problem;
   questionId?: string;
-  /** Present, though it may be empty, on every problem of the conversion table. */
+  scaleId?: string;
+  /** Present, though it may be empty, on every problem of a conversion table's rows. */
   sums?: number[];
 }
 
 export function questionnaireProblems(questionnaire: Questionnaire): QuestionnaireProblem[] {
-  if (questionnaire.questions.length === 0) return [{ problem: 'noQuestions' }];
-  const inQuestions = questionnaire.questions.flatMap((question) => {
-    const problem = questionProblem(question);
+  const { questions, conversion, scales = [] } = questionnaire;
+  if (questions.length === 0) return [{ problem: 'noQuestions' }];
+  const inQuestions = questions.flatMap((question) => {
+    const problem = questionProblem(question) ?? conditionProblem(questions, question);
     return problem ? [{ problem, questionId: question.id }] : [];
   });
-  return [...inQuestions, ...conversionProblems(questionnaire)];
+  const inTotal =
+    conversion.length > 0 ? conversionProblems(conversion, possibleSums(questions)) : [];
+  const inScales = scales.flatMap((scale) =>
+    scaleProblems(questionnaire, scale).map((problem) => ({ ...problem, scaleId: scale.id }))
+  );
+  return [...inQuestions, ...inTotal, ...inScales];
+}
+
+function scaleProblems(questionnaire: Questionnaire, scale: Subscale): QuestionnaireProblem[] {
+  const problem = scaleProblem(questionnaire, scale);
+  if (problem) return [{ problem }];
+  if (!scale.conversion?.length) return [];
+  return conversionProblems(scale.conversion, possibleRawScores(questionnaire, scale));
 }
 
 function questionProblem(question: Question): Problem | null {
@@ -32,9 +53,10 @@ function questionProblem(question: Question): Problem | null {
 }
 
 /** A sum with no row in the table would have no score, so no rule about the score could alert on it. */
-function conversionProblems({ questions, conversion }: Questionnaire): QuestionnaireProblem[] {
-  if (conversion.length === 0) return [];
-  const possible = possibleSums(questions);
+function conversionProblems(
+  conversion: Questionnaire['conversion'],
+  possible: number[] | null
+): QuestionnaireProblem[] {
   if (possible === null) return [{ problem: 'conversionOpenEnded', sums: [] }];
   if (possible.length === 0) return [{ problem: 'conversionWithoutScore', sums: [] }];
 

@@ -1,4 +1,5 @@
 import type { Assessment, TimePoint } from '../contracts/pathways';
+import type { Problem } from '../text/problems';
 import { stageDayOn } from './stages';
 
 export function hasTimePoints({ timePoints = [] }: Pick<Assessment, 'timePoints'>): boolean {
@@ -13,4 +14,19 @@ export function timePointOn(
 ): TimePoint | undefined {
   const day = stageDayOn(startDate, date);
   return timePoints.find(({ opensDay, closesDay }) => opensDay <= day && day <= closesDay);
+}
+
+/** False for an assessment at time points or for any time, whose `dueDayOffset` and `repeat` mean nothing. */
+export function hasDueDay(assessment: Pick<Assessment, 'timePoints' | 'isAnyTime'>): boolean {
+  return !assessment.isAnyTime && !hasTimePoints(assessment);
+}
+
+/** What is wrong with the window of one of the points. */
+export function windowProblem(points: TimePoint[], point: TimePoint): Problem | null {
+  if (point.closesDay < point.opensDay) return 'windowBackwards';
+  const opensInAnother = points.some(
+    ({ id, opensDay, closesDay }) =>
+      id !== point.id && opensDay <= point.opensDay && point.opensDay <= closesDay
+  );
+  return opensInAnother ? 'windowsOverlap' : null;
 }

@@ -10,6 +10,7 @@ import { optionProblems } from './problems/options';
 import { pathwayProblems } from './problems/pathways';
 import { providerProblems } from './problems/provider';
 import { questionnaireImportProblems } from './problems/questionnaireImport';
+import { questionnaireProblems } from './problems/questionnaires';
 import { taskProblems } from './problems/tasks';
 
 const problems = {
@@ -18,6 +19,7 @@ const problems = {
   ...measurementProblems,
   ...optionProblems,
   ...pathwayProblems,
+  ...questionnaireProblems,
   ...providerProblems,
   ...questionnaireImportProblems,
   ...taskProblems,

@@ -2,6 +2,7 @@ import type { AlertRule, Watch } from '../contracts/alertRules';
 import { mainFieldOf } from '../readings/catalogue';
 import { readingWords } from '../readings/readingWords';
 import { ADHERENCE_WINDOW_DAYS } from '../rules/adherence';
+import type { Comparison } from '../rules/breaches';
 import { labelIn } from '../rules/choices';
 import type { Language, Translated } from './language';
 import type { Reader } from './reader';
@@ -197,6 +198,14 @@ export function describeAmount(watch: Watch, value: number, reader: Reader): str
     case 'out_of_range':
       return reader.withUnit(mainFieldOf(watch.type), value);
   }
+}
+
+/** For example: "at least 7". */
+export function describeNumberComparison(
+  { operator, threshold }: Comparison,
+  reader: Reader
+): string {
+  return `${ruleWords[reader.language].operator[operator]} ${reader.number(threshold)}`;
 }
 
 /** For example: “Fever” or “Chest pain”. */

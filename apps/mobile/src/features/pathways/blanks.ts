@@ -8,7 +8,8 @@ import type {
   TaskTemplate,
 } from '@mendalong/shared/contracts/pathways';
 import type { PatientOption } from '@mendalong/shared/contracts/patientOptions';
-import type { Question } from '@mendalong/shared/contracts/questions';
+import type { Question, Subscale } from '@mendalong/shared/contracts/questions';
+import { hasTotal } from './scores/scoreEdits';
 import { lastDayOf } from './stageEdits';
 
 // What each form opens with for a new item.
@@ -67,8 +68,14 @@ export function blankAssessment(id: string, stage: Stage): Assessment {
   };
 }
 
-export function blankQuestion(id: string): Question {
-  return { id, type: 'single', text: '', required: true, weight: 1, options: [] };
+/** It does not bring back a total that was turned off in favour of scales. */
+export function blankQuestion(id: string, assessment: Assessment): Question {
+  const weight = assessment.scales?.length && !hasTotal(assessment) ? 0 : 1;
+  return { id, type: 'single', text: '', required: true, weight, options: [] };
+}
+
+export function blankScale(id: string): Subscale {
+  return { id, name: '', memberIds: [], method: 'mean' };
 }
 
 /** The form leaves this threshold empty, so that a clinician has to choose one. */

@@ -1,4 +1,5 @@
 import type { PathwayDefinition, Stage } from '@mendalong/shared/contracts/pathways';
+import { hasDueDay } from '@mendalong/shared/rules/timePoints';
 import { editDefinition, including, without, type Edit } from './edits';
 
 type StageItems = Pick<PathwayDefinition, 'taskTemplates' | 'contentItems' | 'assessments'>;
@@ -17,7 +18,9 @@ export function lastDayOf(definition: PathwayDefinition, stage: Stage): number {
     stage.startDayOffset,
     ...taskTemplates.map((task) => task.dayTo),
     ...contentItems.map((item) => item.releaseDayOffset),
-    ...assessments.map((assessment) => assessment.repeat?.lastDay ?? assessment.dueDayOffset)
+    ...assessments
+      .filter(hasDueDay)
+      .map(({ repeat, dueDayOffset }) => repeat?.lastDay ?? dueDayOffset)
   );
 }
 

@@ -1,9 +1,11 @@
 import type { PathwayPart } from '@mendalong/shared/contracts/drafts';
 import type { Assessment, TaskTemplate } from '@mendalong/shared/contracts/pathways';
+import type { Condition, Question } from '@mendalong/shared/contracts/questions';
 import type { TaskTiming } from '@mendalong/shared/contracts/taskTiming';
 import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
+import { chosenOptions } from '@mendalong/shared/rules/choices';
 import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
-import { describeRule } from '@mendalong/shared/text/ruleWords';
+import { anyOf, describeNumberComparison, describeRule } from '@mendalong/shared/text/ruleWords';
 import { describeTiming } from '@mendalong/shared/text/timingWords';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '#hooks/useReader.ts';
@@ -18,6 +20,8 @@ interface PathwayWording {
   /** For example: "Every day at 8:00 and 20:00, days 1 to 42". */
   taskTiming: (task: TaskTiming & Pick<TaskTemplate, 'offsets' | 'dayFrom' | 'dayTo'>) => string;
   assessmentTiming: (assessment: Assessment) => string;
+  /** For example: "Asked only if the answer to “Any pain?” is “Yes”." */
+  condition: (questions: Question[], showIf: Condition) => string;
 }
 
 export function usePathwayWording(): PathwayWording {
@@ -53,9 +57,24 @@ export function usePathwayWording(): PathwayWording {
       if (first >= 1 && last > first) return t('taskTiming.onDays', { timing, first, last });
       return `${timing}, ${days(first, last).toLowerCase()}`;
     },
-    assessmentTiming({ dueDayOffset, repeat }) {
-      const howOften = t(`pathwayForms.repeats.${repeat?.every ?? 'never'}`);
+    assessmentTiming({ dueDayOffset, repeat, timePoints = [], isAnyTime }) {
+      if (isAnyTime) return t('assessmentForms.timings.anyTime');
+      if (timePoints.length > 0) {
+        return timePoints
+          .map(({ name, opensDay, closesDay }) => `${name} · ${days(opensDay, closesDay)}`)
+          .join('\n');
+      }
+      const howOften = t(`assessmentForms.timings.${repeat?.every ?? 'never'}`);
       return `${howOften} · ${days(dueDayOffset, repeat?.lastDay ?? dueDayOffset)}`;
+    },
+    condition(questions, showIf) {
+      const removed = t('pathways.removedSubject');
+      const named = questions.find(({ id }) => id === showIf.questionId);
+      const sentence = (answer: string): string =>
+        t('assessmentForms.condition', { question: named?.text ?? removed, answer });
+      if (!('optionIds' in showIf)) return sentence(describeNumberComparison(showIf, reader));
+      const labels = named ? chosenOptions(named, showIf.optionIds).map(({ label }) => label) : [];
+      return sentence(anyOf(labels, reader.language) || removed);
     },
   };
 }

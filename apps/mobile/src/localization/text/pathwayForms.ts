@@ -35,7 +35,6 @@ export const pathwayForms = translated({
       cycle: 'In a cycle',
       as_needed: 'As needed',
     },
-    repeats: { never: 'Once', day: 'Every day', week: 'Every week' },
     onceExplained:
       'It falls on its first day. A patient who joins later still gets it, up to its last day.',
     keepsDates: 'Keeps its dates',
@@ -89,10 +88,10 @@ export const pathwayForms = translated({
     min: 'Lowest (optional)',
     max: 'Highest (optional)',
     isWhole: 'Whole numbers only',
-    scored: 'Counts towards the score',
+    scored: 'Counts towards the total',
     scoredHint: 'A question that counts must be answered.',
     weight: 'Weight',
-    weightHint: 'The score adds up each answer’s points or number, times its weight.',
+    weightHint: 'The total adds up each answer’s points or number, times its weight.',
     required: 'Must be answered',
     conversionExplained:
       'Some questionnaires turn the sum of the answers into a published score. Give the score for each sum that can occur, or leave them all empty to use the sum itself.',
@@ -169,7 +168,6 @@ export const pathwayForms = translated({
       cycle: 'Por ciclos',
       as_needed: 'Según se necesite',
     },
-    repeats: { never: 'Una vez', day: 'Cada día', week: 'Cada semana' },
     onceExplained:
       'Toca en su primer día. Quien se una más tarde la recibe igualmente, hasta su último día.',
     keepsDates: 'Mantiene sus fechas',
@@ -223,10 +221,10 @@ export const pathwayForms = translated({
     min: 'Mínimo (opcional)',
     max: 'Máximo (opcional)',
     isWhole: 'Solo números enteros',
-    scored: 'Cuenta para la puntuación',
+    scored: 'Cuenta para el total',
     scoredHint: 'Una pregunta que cuenta es obligatoria.',
     weight: 'Peso',
-    weightHint: 'La puntuación suma los puntos o el número de cada respuesta, por su peso.',
+    weightHint: 'El total suma los puntos o el número de cada respuesta, por su peso.',
     required: 'Es obligatoria',
     conversionExplained:
       'Algunos cuestionarios convierten la suma de las respuestas en una puntuación publicada. Indique la puntuación de cada suma posible, o déjelas todas vacías para usar la suma.',

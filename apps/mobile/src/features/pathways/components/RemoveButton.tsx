@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '#components/ui/ConfirmButton.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Text } from '#components/ui/Text.tsx';
 import type { Action } from '#store/useAction.ts';
 
 export type Removable =
@@ -11,11 +13,19 @@ export type Removable =
   | 'assessment'
   | 'question'
   | 'conversion'
+  | 'scale'
   | 'rule'
   | 'option'
   | 'target';
 
-export function RemoveButton({ kind, action }: { kind: Removable; action: Action }): ReactElement {
+interface Props {
+  kind: Removable;
+  action: Action;
+  /** The names of what relies on the item. */
+  dependents?: string[];
+}
+
+export function RemoveButton({ kind, action, dependents = [] }: Props): ReactElement {
   const { t } = useTranslation();
   const label = t(`pathways.remove.${kind}`);
   return (
@@ -27,6 +37,15 @@ export function RemoveButton({ kind, action }: { kind: Removable; action: Action
         body: t(kind === 'stage' ? 'pathways.removeStageBody' : 'pathways.removeBody'),
         confirmLabel: t('pathways.confirmRemove'),
         action,
+        children: dependents.length > 0 && (
+          <Notice tone="warning" message={t('assessmentForms.dependents')}>
+            {dependents.map((name, position) => (
+              <Text key={position} variant="label">
+                {name}
+              </Text>
+            ))}
+          </Notice>
+        ),
       }}
     />
   );

@@ -40,8 +40,19 @@ export function DayField({ value, onChange, ...field }: Props): ReactElement {
 type DayName =
   'startDayOffset' | 'releaseDayOffset' | 'dueDayOffset' | 'dayFrom' | 'dayTo' | 'lastDay';
 
-export function FormDay({ name, label }: { name: DayName; label: string }): ReactElement {
-  const { control } = useFormContext<Record<DayName, TypedDay>>();
+type WindowEnd = 'opensDay' | 'closesDay';
+
+interface DayFields extends Record<DayName, TypedDay> {
+  timePoints: Record<WindowEnd, TypedDay>[];
+}
+
+interface FormDayProps {
+  name: DayName | `timePoints.${number}.${WindowEnd}`;
+  label: string;
+}
+
+export function FormDay({ name, label }: FormDayProps): ReactElement {
+  const { control } = useFormContext<DayFields>();
   const value = useWatch({ control, name });
   const { onChange, error, ref } = useBoundField({ control, name });
   return <DayField ref={ref} label={label} value={value} onChange={onChange} error={error} />;

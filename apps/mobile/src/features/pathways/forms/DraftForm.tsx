@@ -24,7 +24,7 @@ interface Props<Typed extends FieldValues, Checked> {
   /** Where saving leads, if not back. */
   next?: NavigationAction;
   /** False for an item that has not been saved yet. */
-  removal?: false | { kind: Removable; edit: Edit };
+  removal?: false | { kind: Removable; edit: Edit; dependents?: string[] };
   isUploading?: boolean;
   children: ReactNode;
 }
@@ -58,6 +58,7 @@ export function DraftForm<Typed extends FieldValues, Checked>({
       {removal && (
         <RemoveButton
           kind={removal.kind}
+          dependents={removal.dependents}
           action={{ ...remove, run: () => remove.run(removal.edit) }}
         />
       )}

@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import type { Question } from '@mendalong/shared/contracts/questions';
+import { hasChoices } from '@mendalong/shared/rules/choices';
+import { questionsBefore } from '@mendalong/shared/rules/conditionProblem';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -12,12 +14,14 @@ import { SwitchRow } from '#components/ui/SwitchRow.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useStores } from '#store/hooks.ts';
 import { editAssessment, including, isListed, without } from '../edits';
+import { useDependents } from '../useDependents';
+import { ConditionFields } from './ConditionFields';
 import { DraftForm } from './DraftForm';
 import { FieldPair } from '#components/ui/FieldPair.tsx';
 import { OptionFields } from './OptionFields';
 import { toTypedQuestion, typedQuestionSchema, type TypedQuestion } from './typedQuestion';
 
-const TYPES = ['single', 'multi', 'scale', 'number'] as const;
+const TYPES = ['single', 'multi', 'scale', 'number', 'text'] as const;
 
 type Props = StaticScreenProps<{ draft: Draft; assessment: Assessment; question: Question }>;
 
@@ -25,9 +29,11 @@ export function QuestionForm({ route }: Props): ReactElement {
   const { draft, assessment, question } = route.params;
   const { t } = useTranslation();
   const { device } = useStores();
-  const [defaultValues] = useState(() => toTypedQuestion(question, () => device.crypto.newId()));
+  const [defaultValues] = useState(() =>
+    toTypedQuestion(assessment.questions, question, () => device.crypto.newId())
+  );
   const form = useForm<TypedQuestion, unknown, Question>({
-    resolver: zodResolver(typedQuestionSchema),
+    resolver: zodResolver(typedQuestionSchema(assessment.questions, question.id)),
     defaultValues,
   });
   const { control } = form;
@@ -40,6 +46,8 @@ export function QuestionForm({ route }: Props): ReactElement {
     form.setValue('weight', '1', { shouldDirty: true, shouldValidate: true });
   }
 
+  const previous = questionsBefore(assessment.questions, question.id).at(-1);
+  const dependents = useDependents(draft.definition, assessment, question.id);
   const removal = editAssessment(assessment, ({ questions }) => ({
     questions: without(questions, question.id),
   }));
@@ -52,7 +60,9 @@ export function QuestionForm({ route }: Props): ReactElement {
           questions: including(questions, checked),
         }))
       }
-      removal={isListed(assessment.questions, question) && { kind: 'question', edit: removal }}
+      removal={
+        isListed(assessment.questions, question) && { kind: 'question', edit: removal, dependents }
+      }
     >
       <FormText control={control} name="text" label={t('pathwayForms.questionText')} multiline />
       <FormText
@@ -68,7 +78,9 @@ export function QuestionForm({ route }: Props): ReactElement {
         label={t('pathwayForms.questionType')}
         options={TYPES.map((value) => ({ value, label: t(`pathwayForms.questionTypes.${value}`) }))}
       />
-      {(type === 'single' || type === 'multi') && <OptionFields />}
+      {(type === 'single' || type === 'multi') && (
+        <OptionFields previous={hasChoices(previous) ? previous.options : []} />
+      )}
       {type === 'multi' && <Text ink="secondary">{t('pathwayForms.noneIsOffered')}</Text>}
       {type === 'scale' && (
         <FieldPair>
@@ -101,13 +113,17 @@ export function QuestionForm({ route }: Props): ReactElement {
           <FormSwitch control={control} name="isWhole" title={t('pathwayForms.isWhole')} />
         </>
       )}
-      <SwitchRow
-        title={t('pathwayForms.scored')}
-        caption={t('pathwayForms.scoredHint')}
-        value={isScored}
-        onChange={changeScoring}
-      />
-      {isScored ? (
+      {type === 'text' ? (
+        <Text ink="secondary">{t('assessmentForms.freeTextHint')}</Text>
+      ) : (
+        <SwitchRow
+          title={t('pathwayForms.scored')}
+          caption={t('pathwayForms.scoredHint')}
+          value={isScored}
+          onChange={changeScoring}
+        />
+      )}
+      {isScored && type !== 'text' ? (
         <FormText
           control={control}
           name="weight"
@@ -118,6 +134,7 @@ export function QuestionForm({ route }: Props): ReactElement {
       ) : (
         <FormSwitch control={control} name="required" title={t('pathwayForms.required')} />
       )}
+      <ConditionFields questions={assessment.questions} question={question} />
     </DraftForm>
   );
 }

@@ -5,6 +5,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormSelect, FormText } from '#components/ui/formFields.tsx';
 import { useTypeOptions } from '#features/readings/measurements/useTypeOptions.ts';
+import { WatchedScoreField } from '../scores/WatchedScoreField';
 import { usePathwayWording } from '../usePathwayWording';
 import { WATCH_KINDS, watchesAssessment, type TypedRule } from './typedRule';
 
@@ -21,7 +22,9 @@ export function WatchFields({ definition }: { definition: PathwayDefinition }): 
   // The steps of a taper share a title.
   const nameOf = ({ title, dayFrom, dayTo }: TaskTemplate): string =>
     `${title} · ${days(dayFrom, dayTo)}`;
-  const questions = assessments.find(({ id }) => id === assessmentId)?.questions ?? [];
+  const watchable = assessments.filter(({ isAnyTime }) => kind !== 'unanswered' || !isAnyTime);
+  const assessment = watchable.find(({ id }) => id === assessmentId);
+  const questions = assessment?.questions.filter(({ type }) => type !== 'text') ?? [];
   const question = questions.find(({ id }) => id === questionId);
 
   const isOfAnotherAssessment = questionId !== '' && !question;
@@ -57,10 +60,11 @@ export function WatchFields({ definition }: { definition: PathwayDefinition }): 
           control={control}
           name="watch.assessmentId"
           label={t('pathways.kind.assessment')}
-          hint={assessments.length === 0 ? t('pathwayForms.needsAssessment') : undefined}
-          options={assessments.map(({ id, title }) => ({ value: id, label: title }))}
+          hint={watchable.length === 0 ? t('pathwayForms.needsAssessment') : undefined}
+          options={watchable.map(({ id, title }) => ({ value: id, label: title }))}
         />
       )}
+      {kind === 'score' && assessment && <WatchedScoreField assessment={assessment} />}
       {kind === 'answer' && assessmentId !== '' && (
         <FormSelect
           control={control}

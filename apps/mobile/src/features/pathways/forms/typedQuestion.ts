@@ -5,10 +5,11 @@ import {
   problem,
   requiredNoteSchema,
 } from '@mendalong/shared/contracts/fields';
-import { optionSchema, type Question } from '@mendalong/shared/contracts/questions';
+import { optionSchema, type Option, type Question } from '@mendalong/shared/contracts/questions';
 import { readDecimal, readFineDecimal } from '@mendalong/shared/rules/numbers';
 import { z } from 'zod';
 import { optionalTypedNumber, typedNumber } from '#components/ui/typedNumbers.ts';
+import { toTypedCondition, typedConditionSchema, type TypedCondition } from './typedCondition';
 
 const commonSchema = z.object({
   id: idSchema,
@@ -19,13 +20,16 @@ const commonSchema = z.object({
   weight: typedNumber(readFineDecimal),
 });
 
-const optionsSchema = z.array(optionSchema.extend({ points: typedNumber(readFineDecimal) }));
+/** A choice whose points are left empty is worth nothing. */
+const optionsSchema = z.array(
+  optionSchema.extend({ points: optionalTypedNumber(readFineDecimal) })
+);
 
 const fieldsSchema = z.discriminatedUnion('type', [
   commonSchema.extend({ type: z.literal('single'), options: optionsSchema }),
   commonSchema.extend({ type: z.literal('multi'), options: optionsSchema }),
   commonSchema.extend({ type: z.literal('scale'), lowLabel: lineSchema, highLabel: lineSchema }),
-  commonSchema.extend({ type: z.literal('text') }),
+  commonSchema.extend({ type: z.literal('text'), weight: z.string().transform(() => 0) }),
   commonSchema
     .extend({
       type: z.literal('number'),
@@ -40,14 +44,32 @@ const fieldsSchema = z.discriminatedUnion('type', [
     }),
 ]);
 
-export const typedQuestionSchema = fieldsSchema.transform(({ isScored, ...question }) => ({
-  ...question,
-  weight: isScored ? question.weight : 0,
-}));
-export type TypedQuestion = z.input<typeof typedQuestionSchema>;
+export type TypedQuestion = z.input<typeof fieldsSchema> & { showIf: TypedCondition };
+
+/** For the question with this id, among these. */
+export function typedQuestionSchema(
+  questions: Question[],
+  id: string
+): z.ZodType<Question, TypedQuestion> {
+  return z
+    .object({ showIf: typedConditionSchema(questions, id) })
+    .and(fieldsSchema)
+    .transform(({ isScored, ...question }) => ({
+      ...question,
+      weight: isScored ? question.weight : 0,
+    }));
+}
+
+export function toTypedOption(option: Option): z.input<typeof optionsSchema>[number] {
+  return { ...option, points: String(option.points ?? '') };
+}
 
 /** Holds the fields of every type, so that trying another type loses nothing that was typed. */
-export function toTypedQuestion(question: Question, newId: () => string): TypedQuestion {
+export function toTypedQuestion(
+  questions: Question[],
+  question: Question,
+  newId: () => string
+): TypedQuestion {
   const all = {
     options: [],
     lowLabel: '',
@@ -67,7 +89,8 @@ export function toTypedQuestion(question: Question, newId: () => string): TypedQ
     min: String(all.min ?? ''),
     max: String(all.max ?? ''),
     isWhole: question.type === 'number' && question.isWhole === true,
-    options: options.map((option) => ({ ...option, points: String(option.points) })),
+    options: options.map(toTypedOption),
+    showIf: toTypedCondition(questions, question.showIf),
   };
   return typed;
 }

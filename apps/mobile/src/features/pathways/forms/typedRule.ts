@@ -37,6 +37,9 @@ export const WATCH_KINDS = [
   'adherence',
 ] as const;
 
+/** In place of a scale's id, where a rule on a score watches the total. */
+export const THE_TOTAL = 'total';
+
 /** The fields of every kind of watch, of which the form shows those for the chosen kind. */
 const fieldsSchema = alertRuleSchema.omit({ watch: true, target: true }).extend({
   threshold: z.string(),
@@ -46,6 +49,7 @@ const fieldsSchema = alertRuleSchema.omit({ watch: true, target: true }).extend(
     kind: z.enum(WATCH_KINDS),
     assessmentId: z.string(),
     questionId: z.string(),
+    scaleId: z.string(),
     field: readingFieldSchema,
     days: z.string(),
     direction: z.enum(['up', 'down']),
@@ -93,7 +97,7 @@ export function toTypedRule(
   units: Units
 ): TypedRule {
   const { watch } = rule;
-  const { assessment, question } = watchedBy(definition, watch);
+  const { assessment, question, scale } = watchedBy(definition, watch);
   const threshold = showThreshold(rule.threshold, watch.kind, thresholdUnit(watch, units));
   const hasThreshold =
     isListed(definition.alertRules, rule) && !rule.optionIds && !hasChoices(question);
@@ -106,6 +110,7 @@ export function toTypedRule(
       kind: WATCH_KINDS.find((kind) => kind === watch.kind) ?? 'reading',
       assessmentId: assessment?.id ?? '',
       questionId: question?.id ?? '',
+      scaleId: watch.kind === 'score' && watch.scaleId ? (scale?.id ?? '') : THE_TOTAL,
       field: 'field' in watch ? watch.field : 'weight',
       days: 'days' in watch ? String(watch.days) : '',
       type: 'type' in watch ? watch.type : 'weight',
@@ -186,14 +191,21 @@ function fieldWith(
   { watch }: AlertRule
 ): string[] {
   if (problem === 'ruleTargetRemoved') return ['watch', 'field'];
+  if (problem === 'ruleAssessmentNeverDue') return ['watch', 'assessmentId'];
+  if (problem === 'ruleOnFreeText') return ['watch', 'questionId'];
   if (problem === 'ruleTaskAsNeeded') return ['watch', 'templateId'];
   return [hasChoices(watchedBy(definition, watch).question) ? 'optionIds' : 'threshold'];
 }
 
 /** A rise is stored with no direction, so that saving an old rule again does not change it. */
-function watchOf({ direction, days, ...watch }: TypedRule['watch']): object {
+function watchOf({ direction, days, scaleId, ...watch }: TypedRule['watch']): object {
   const isPlainRise = watch.kind === 'rise' && direction === 'up';
-  return { ...watch, days: Number(days), ...(!isPlainRise && { direction }) };
+  return {
+    ...watch,
+    days: Number(days),
+    ...(!isPlainRise && { direction }),
+    ...(scaleId !== THE_TOTAL && { scaleId }),
+  };
 }
 
 /** Undefined where one breach is enough. */
@@ -220,6 +232,9 @@ function checkWatch(watch: TypedRule['watch'], context: z.RefinementCtx): void {
   }
   if (kind === 'answer' && questionId === '') {
     context.addIssue({ code: 'custom', path: ['watch', 'questionId'], message: 'choiceRequired' });
+  }
+  if (kind === 'score' && assessmentId !== '' && watch.scaleId === '') {
+    context.addIssue({ code: 'custom', path: ['watch', 'scaleId'], message: 'choiceRequired' });
   }
   if (kind === 'rise' && !ruleDaysSchema.safeParse(Number(days)).success) {
     context.addIssue({ code: 'custom', path: ['watch', 'days'], message: 'daysOutOfRange' });

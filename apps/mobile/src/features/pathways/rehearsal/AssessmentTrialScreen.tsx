@@ -1,7 +1,6 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { Answers, Questionnaire } from '@mendalong/shared/contracts/questions';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
-import { scoreOf } from '@mendalong/shared/rules/scoring';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { Row } from '#components/ui/Row.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { QuestionSteps } from '#features/today/assessments/components/QuestionSteps.tsx';
-import { useFormat } from '#localization/useFormat.ts';
+import { Scores } from '#features/today/assessments/components/Scores.tsx';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { OnlyForCaption } from '../options/OnlyForCaption';
 import { useRuleRow } from '../useRuleRow';
@@ -26,7 +25,6 @@ type Props = StaticScreenProps<{
 export function AssessmentTrialScreen({ route }: Props): ReactElement {
   const { draft, assessment } = route.params;
   const { t } = useTranslation();
-  const format = useFormat();
   const ruleRow = useRuleRow(draft.definition);
   const [answers, setAnswers] = useState<Answers | null>(null);
 
@@ -41,7 +39,6 @@ export function AssessmentTrialScreen({ route }: Props): ReactElement {
     return <QuestionSteps questions={assessment.questions} onSubmit={setAnswers} />;
   }
 
-  const score = scoreOf(assessment, answers);
   const breaches = responseBreaches(draft.definition.alertRules, assessment, answers);
   return (
     <Screen
@@ -53,12 +50,8 @@ export function AssessmentTrialScreen({ route }: Props): ReactElement {
         />
       }
     >
-      <Text variant="title">
-        {score === null
-          ? t('rehearsal.noScore')
-          : t('rehearsal.score', { score: format.number(score) })}
-      </Text>
-      <Text ink="secondary">{t('rehearsal.wouldRaise', { count: breaches.length })}</Text>
+      <Scores questionnaire={assessment} answers={answers} />
+      <Text variant="strong">{t('rehearsal.wouldRaise', { count: breaches.length })}</Text>
       {breaches.map(({ rule }) => (
         <Card key={rule.id}>
           <Row {...ruleRow(rule)}>

@@ -45,6 +45,9 @@ export function PreviewedDay({ draft, stageDay, patient }: Props): ReactElement 
   const released = draft.definition.contentItems.filter(
     (item) => item.releaseDayOffset === stageDay && isForPatient(item, schedule)
   );
+  const anyTime = draft.definition.assessments.find(
+    (item) => item.isAnyTime && isForPatient(item, schedule)
+  );
   const done = day.tasks.filter((task) => ticked.some((other) => isSameTask(task, other)));
   const toggle = (task: Task): void =>
     setTicked(
@@ -77,6 +80,20 @@ export function PreviewedDay({ draft, stageDay, patient }: Props): ReactElement 
             <AsNeededCardView key={task.templateId} task={task} />
           ))}
         </AsNeededListView>
+      )}
+      {anyTime && (
+        <RowGroup label={t('assessmentForms.timings.anyTime')}>
+          <Row
+            icon={PART_ICONS.assessment}
+            title={anyTime.title}
+            onPress={() =>
+              navigation.navigate('AssessmentTrial', {
+                draft,
+                assessment: { ...anyTime, assessmentId: anyTime.id },
+              })
+            }
+          />
+        </RowGroup>
       )}
       {released.length > 0 && (
         <RowGroup label={t('rehearsal.released')}>

@@ -22,6 +22,15 @@ describe('a previewed day', () => {
     ]);
   });
 
+  it('has a time point on every day of its window, whatever day the assessment had before', () => {
+    const timePoints = [{ id: painCheck.id, name: 'Two weeks', opensDay: 14, closesDay: 15 }];
+    const pathway = { ...testPathway, assessments: [{ ...painCheck, timePoints }] };
+
+    expect(
+      [1, 14, 15, 16].map((day) => previewDay(pathway, monday, day).assessments.length)
+    ).toEqual([0, 1, 1, 0]);
+  });
+
   it('puts each time from the procedure on the day that the sample time gives', () => {
     const offsets = [
       { slot: 0, minutes: -12 * 60 },

@@ -4,6 +4,7 @@ import { addDays } from '@mendalong/shared/rules/calendar';
 import { forecastDays } from '@mendalong/shared/rules/forecast';
 import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
 import type { Schedule } from '@mendalong/shared/rules/stages';
+import { hasDueDay } from '@mendalong/shared/rules/timePoints';
 import { phoneZone } from '#localization/localDates.ts';
 
 /** What the administrator can change about the patient of a preview. */
@@ -38,7 +39,10 @@ export function previewDay(
 ): Day | undefined {
   if (definition.stages.length === 0) return undefined;
   const date = addDays(schedule.startDate, stageDay - 1);
-  const asked = definition.assessments.filter(({ dueDayOffset }) => dueDayOffset < stageDay);
+  // A time point is left unanswered, so that every day of its window shows it.
+  const asked = definition.assessments
+    .filter(hasDueDay)
+    .filter(({ dueDayOffset }) => dueDayOffset < stageDay);
   const history = {
     givenTasks: definition.taskTemplates
       .filter((task) => task.dayFrom < stageDay && !countsFromProcedure(task))

@@ -3,7 +3,6 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/ui/Card.tsx';
-import { Stack } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { useAction } from '#store/useAction.ts';
@@ -15,6 +14,7 @@ import { WithDraft } from '../components/WithDraft';
 import { removeItem } from '../edits';
 import { OnlyForCaption } from '../options/OnlyForCaption';
 import { PART_ICONS } from '../partIcons';
+import { ScoreList } from '../scores/ScoreList';
 import { usePathwayWording } from '../usePathwayWording';
 import { useSaveAndLeave } from '../useSaveAndLeave';
 
@@ -43,7 +43,7 @@ function AssessmentOverview({ draft, assessmentId }: OverviewProps): ReactElemen
   const assessment = draft.definition.assessments.find(({ id }) => id === assessmentId);
   if (!assessment) return <RemovedFromDraft />;
   const problems = draft.problems.filter(
-    ({ id, questionId }) => id === assessmentId && !questionId
+    ({ id, questionId, scaleId, sums }) => id === assessmentId && !questionId && !scaleId && !sums
   );
   return (
     <>
@@ -56,34 +56,27 @@ function AssessmentOverview({ draft, assessmentId }: OverviewProps): ReactElemen
         >
           <OnlyForCaption definition={draft.definition} onlyFor={assessment.onlyFor} />
         </Row>
-        <ProblemNotes problems={problems.filter(({ sums }) => !sums)} />
+        <ProblemNotes problems={problems} />
       </Card>
       <QuestionList draft={draft} assessment={assessment} />
       {assessment.questions.length > 0 && (
-        <RowGroup>
-          <Stack $gap="xxs">
+        <>
+          <ScoreList draft={draft} assessment={assessment} />
+          <RowGroup>
             <Row
-              icon="swap-horizontal"
-              tone="neutral"
-              title={t('pathways.conversion')}
-              caption={t('pathways.conversionRows', { count: assessment.conversion.length })}
-              onPress={() => navigation.navigate('ConversionForm', { draft, assessment })}
+              icon="eye-outline"
+              tone="info"
+              title={t('rehearsal.tryAssessment')}
+              caption={t('rehearsal.tryAssessmentCaption')}
+              onPress={() =>
+                navigation.navigate('AssessmentTrial', {
+                  draft,
+                  assessment: { ...assessment, assessmentId },
+                })
+              }
             />
-            <ProblemNotes problems={problems.filter(({ sums }) => sums)} />
-          </Stack>
-          <Row
-            icon="eye-outline"
-            tone="info"
-            title={t('rehearsal.tryAssessment')}
-            caption={t('rehearsal.tryAssessmentCaption')}
-            onPress={() =>
-              navigation.navigate('AssessmentTrial', {
-                draft,
-                assessment: { ...assessment, assessmentId },
-              })
-            }
-          />
-        </RowGroup>
+          </RowGroup>
+        </>
       )}
       <RemoveButton kind="assessment" action={remove} />
     </>

@@ -1,4 +1,4 @@
-import type { Draft } from '@mendalong/shared/contracts/drafts';
+import type { Draft, PathwayProblem } from '@mendalong/shared/contracts/drafts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -80,7 +80,7 @@ function Review({ draft, corrections }: ReviewProps): ReactElement {
                 icon={PART_ICONS[problem.kind]}
                 tone="error"
                 title={wording.title(problem)}
-                caption={problem.askedIn}
+                caption={problem.askedIn ?? placeInAssessment(draft, problem)}
                 onPress={open(problem.id)}
               />
               <ProblemNotes problems={[problem]} />
@@ -107,4 +107,11 @@ function Review({ draft, corrections }: ReviewProps): ReactElement {
       </RowGroup>
     </>
   );
+}
+
+/** The question or the scale that has the problem. */
+function placeInAssessment({ definition }: Draft, problem: PathwayProblem): string | undefined {
+  const assessment = definition.assessments.find(({ id }) => id === problem.id);
+  const question = assessment?.questions.find(({ id }) => id === problem.questionId);
+  return question?.text ?? assessment?.scales?.find(({ id }) => id === problem.scaleId)?.name;
 }
