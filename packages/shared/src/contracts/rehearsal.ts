@@ -25,6 +25,7 @@ export const rehearsalQuerySchema = z
     direction: z.string().optional(),
     assessmentId: z.string().optional(),
     questionId: z.string().optional(),
+    scaleId: z.string().optional(),
     field: z.string().optional(),
     days: z.coerce.number().optional(),
     type: z.string().optional(),
