@@ -25,6 +25,7 @@ export { entry } from './text/entry';
 export { healthStore } from './text/healthStore';
 export { help } from './text/help';
 export { join } from './text/join';
+export { languages } from './text/languages';
 export { library } from './text/library';
 export { notifications } from './text/notifications';
 export { outbox } from './text/outbox';

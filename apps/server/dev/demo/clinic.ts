@@ -24,6 +24,7 @@ export async function foundDemoClinic(
     careTeamPhone: '+12025550100',
     emergencyPhone: '911',
     monitoringHours: 'Monday to Friday, 8 am to 6 pm',
+    spanishHours: 'De lunes a viernes, de 8:00 a 18:00',
   });
   await cp(new URL('riverside.png', import.meta.url), join(mediaDir, 'logos', 'riverside.png'));
   await server.database.run(`update providers set logo_file = 'riverside.png' where id = $1`, [

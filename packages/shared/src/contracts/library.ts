@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from '../text/language';
 import { changeSchema } from './change';
 import { dateSchema, idSchema, instantSchema, noteSchema } from './fields';
 import { contentItemSchema, contentWordsSchema, stageSchema } from './pathways';
@@ -21,7 +22,15 @@ const contentQuestionSchema = z.object({
 export type ContentQuestion = z.infer<typeof contentQuestionSchema>;
 
 const contentWordingSchema = contentWordsSchema.extend({ edition: editionSchema });
-export type ContentWording = z.infer<typeof contentWordingSchema>;
+
+/** In the reader's language, with `asRead` where the patient had other words on their screen. */
+const staffWordingSchema = contentWordingSchema.extend({
+  asRead: contentWordsSchema.optional(),
+});
+export type ContentWording = z.infer<typeof staffWordingSchema>;
+
+/** Which words were on a screen. A mark sends back what its item came with. */
+const shownAsSchema = z.object({ versionId: idSchema, language: languageSchema });
 
 const releasedItemSchema = contentItemSchema.pick({ id: true, kind: true }).extend({
   ...contentWordingSchema.shape,
@@ -41,6 +50,7 @@ export const libraryItemSchema = releasedItemSchema.extend({
   /** The reader last opened an earlier edition. */
   isUpdated: z.boolean().default(false),
   isUnderstood: z.boolean(),
+  shownAs: shownAsSchema.optional(),
 });
 export type LibraryItem = z.infer<typeof libraryItemSchema>;
 
@@ -52,7 +62,7 @@ export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
 const markSchema = contentStatusSchema.exclude(['not_opened']);
 
-export const earlierEditionSchema = contentWordingSchema.extend({
+export const earlierEditionSchema = staffWordingSchema.extend({
   status: markSchema,
   statusChangedAt: instantSchema,
 });
@@ -60,6 +70,7 @@ export type EarlierEdition = z.infer<typeof earlierEditionSchema>;
 
 /** A released item as staff see it, with whether the patient has opened and understood it. */
 export const educationItemSchema = releasedItemSchema.extend({
+  asRead: staffWordingSchema.shape.asRead,
   status: contentStatusSchema,
   statusChangedAt: instantSchema.nullable(),
   /** False for an item that was removed or withdrawn. It has the wording that the patient last read. */
@@ -83,6 +94,8 @@ export const contentMarkRecordSchema = changeSchema.extend({
   contentItemId: idSchema,
   /** The edition that was on the screen. Without it, the one that was published at `lastHeardAt`. */
   edition: editionSchema.optional(),
+  /** Without it, the item was in the language that the account has when the mark arrives. */
+  shownAs: shownAsSchema.optional(),
   mark: markSchema,
 });
 export type ContentMarkRecord = z.infer<typeof contentMarkRecordSchema>;

@@ -150,5 +150,9 @@ export const pathwaySummarySchema = z.object({
   ...pathwayDefinitionSchema.pick({ options: true, targets: true }).shape,
   /** Some of its tasks count from the procedure's time, so enrolling asks for that. */
   countsFromProcedure: z.boolean().optional(),
+  /** How many of its texts a reader of its second language gets in the first. */
+  secondLanguage: z
+    .object({ language: languageSchema, texts: z.int(), untranslated: z.int() })
+    .optional(),
 });
 export type PathwaySummary = z.infer<typeof pathwaySummarySchema>;

@@ -23,7 +23,9 @@ export const providerSchema = brandingSchema.extend({
   country: z.string(),
   careTeamPhone: z.string(),
   emergencyPhone: z.string(),
+  /** For everyone who has no `spanishHours` to read. */
   monitoringHours: z.string(),
+  spanishHours: z.string().optional(),
 });
 export type Provider = z.infer<typeof providerSchema>;
 

@@ -15,6 +15,8 @@ export const providerDetailsSchema = z.object({
   careTeamPhone: requiredLineSchema,
   emergencyPhone: requiredLineSchema,
   monitoringHours: requiredLineSchema,
+  /** Left out, it stays as long as `monitoringHours` does, so that the two never disagree. */
+  spanishHours: lineSchema.optional(),
 });
 export type ProviderDetails = z.infer<typeof providerDetailsSchema>;
 

@@ -6,6 +6,8 @@ const NONE_OF_THESE: Translated = { en: 'None of these', es: 'Ninguna de estas o
 const WORDS_FOR_NONE =
   /^(none( of (these|them|the above))?|ningun[oa]( de (est[oa]s( opciones)?|l[oa]s anteriores))?)\.?$/i;
 
+export const CHOICE_SEPARATOR = '; ';
+
 type ChoiceQuestion = Extract<Question, { options: Option[] }>;
 
 export function hasChoices(question?: Question | null): question is ChoiceQuestion {
@@ -58,7 +60,7 @@ export function chosenLabels(
   language?: Language
 ): string | null {
   const labels = chosenOptions(question, answer, language).map((option) => option.label);
-  return labels.length === 0 ? null : labels.join('; ');
+  return labels.length === 0 ? null : labels.join(CHOICE_SEPARATOR);
 }
 
 /** Leaves out the choices that are worth nothing. */

@@ -9,6 +9,9 @@ import { answerProblem, answerValue, countsTowardsTotal } from './answers';
 import { askedQuestions } from './conditions';
 import { roundTo } from './numbers';
 
+/** Between an assessment's title and the name of one of its scales. */
+export const SCALE_SEPARATOR = ': ';
+
 /** Unrounded, 0.1 × 3 would count as more than a threshold of 0.3. */
 export const SCORE_DECIMALS = 6;
 export const SCALE_DECIMALS = 2;
@@ -64,7 +67,7 @@ export function scoreTitleOf(
   scaleId?: string
 ): string {
   const scale = scales?.find(({ id }) => id === scaleId);
-  return scale ? `${title}: ${scale.name}` : title;
+  return scale ? title + SCALE_SEPARATOR + scale.name : title;
 }
 
 /** By question or scale id. A scale that is a member of another gives it its unrounded score. */

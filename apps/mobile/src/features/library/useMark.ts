@@ -5,14 +5,22 @@ import { useAction } from '#store/useAction.ts';
 
 type Mark = (mark: ContentMarkRecord['mark'], words?: string) => Promise<void>;
 
-export function useMark({ id, edition, title }: LibraryItem): Mark {
+export function useMark({ id, edition, shownAs, title }: LibraryItem): Mark {
   const { t } = useTranslation();
   const { outbox } = useStores();
   const { enrolmentId } = useSpace();
   return async (mark, words = '') => {
     await outbox.getState().add({
       title: t(`library.saved.${mark}`, { title }),
-      draft: { kind: 'content_mark', enrolmentId, contentItemId: id, edition, mark, words },
+      draft: {
+        kind: 'content_mark',
+        enrolmentId,
+        contentItemId: id,
+        edition,
+        shownAs,
+        mark,
+        words,
+      },
     });
   };
 }

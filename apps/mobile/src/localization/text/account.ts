@@ -9,7 +9,7 @@ export const account = translated({
     work: 'At work',
     settings: 'Settings',
     language: 'Language',
-    languageHint: 'For the app and its messages. What the care team writes is not translated.',
+    languageHint: 'For the app and the care plan. What people type to you is not translated.',
     units: 'Units',
     unitsHint: 'Earlier readings are converted, so nothing needs typing again.',
     weightUnits: { kg: 'Kilograms (kg)', lb: 'Pounds (lb)' },
@@ -46,7 +46,8 @@ export const account = translated({
     work: 'En el trabajo',
     settings: 'Ajustes',
     language: 'Idioma',
-    languageHint: 'Para la aplicación y sus mensajes. Lo que escribe el equipo no se traduce.',
+    languageHint:
+      'Para la aplicación y el plan de cuidados. Lo que otros le escriban no se traduce.',
     units: 'Unidades',
     unitsHint: 'Las mediciones anteriores se convierten; no hay que escribirlas de nuevo.',
     weightUnits: { kg: 'Kilogramos (kg)', lb: 'Libras (lb)' },

@@ -5,17 +5,25 @@ import {
   type EarlierEdition,
   type EducationItem,
 } from '@mendalong/shared/contracts/library';
-import type { ContentItem } from '@mendalong/shared/contracts/pathways';
+import { contentWordsSchema, type ContentItem } from '@mendalong/shared/contracts/pathways';
 import { itemOf } from '@mendalong/shared/rules/versions';
+import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 
+interface Reading {
+  versionId: string;
+  language: Language | null;
+}
+
 interface EducationRow extends Omit<EducationItem, keyof ContentItem | 'earlierEditions'> {
   id: string;
   versionId: string;
-  earlier: (Omit<EarlierEdition, keyof ContentItem> & { versionId: string })[];
+  /** Null until the patient has opened this edition. */
+  reading: Reading | null;
+  earlier: (Omit<EarlierEdition, keyof ContentItem> & Reading)[];
 }
 
 interface StoredQuestion {
@@ -44,9 +52,13 @@ export class EducationRepository {
                   and reader.edition = item.edition and carer.id <> $3
                 order by carer.name
               ) as "openedByCarers",
+              (select json_build_object('versionId', version_id, 'language', language)
+               from content_standings
+               where enrolment_id = $1 and content_item_id = item.id and edition = item.edition) as reading,
               array(
                 select json_build_object(
-                  'edition', edition, 'versionId', version_id, 'status', status, 'statusChangedAt', changed_at
+                  'edition', edition, 'versionId', version_id, 'status', status, 'statusChangedAt', changed_at,
+                  'language', language
                 )
                 from content_standings
                 where enrolment_id = $1 and content_item_id = item.id and edition < item.edition
@@ -61,11 +73,21 @@ export class EducationRepository {
                 item.document -> 'releaseDayOffset' desc, item.position`,
       [space.enrolmentId, space.versionId, space.patientId]
     );
-    return this.versions.buildEach(db, rows, async ({ contentItems }, row) => {
-      const earlierEditions = await this.versions.buildEach(db, row.earlier, (version, standing) =>
-        fieldsIn(earlierEditionSchema, { ...itemOf(version.contentItems, row.id), ...standing })
+    return this.versions.buildEachFor(db, space, rows, async (version, row) => {
+      const earlierEditions = await this.versions.buildEachFor(
+        db,
+        space,
+        row.earlier,
+        async (earlier, standing) => {
+          const wording = await this.withWordsRead(
+            db,
+            itemOf(earlier.contentItems, row.id),
+            standing
+          );
+          return fieldsIn(earlierEditionSchema, { ...wording, ...standing });
+        }
       );
-      const item = itemOf(contentItems, row.id);
+      const item = await this.withWordsRead(db, itemOf(version.contentItems, row.id), row.reading);
       return fieldsIn(educationItemSchema, { ...item, ...row, earlierEditions });
     });
   }
@@ -115,5 +137,17 @@ export class EducationRepository {
       'delete from content_reads where enrolment_id = $1 and content_item_id = $2 and user_id = $3',
       [question.enrolmentId, question.contentItemId, patientId]
     );
+  }
+
+  private async withWordsRead(
+    db: Queryable,
+    item: ContentItem,
+    reading: Reading | null
+  ): Promise<ContentItem & Pick<EducationItem, 'asRead'>> {
+    if (!reading) return item;
+    const { contentItems } = await this.versions.getAsRead(db, reading);
+    const asRead = fieldsIn(contentWordsSchema, itemOf(contentItems, item.id));
+    const isSame = JSON.stringify(asRead) === JSON.stringify(fieldsIn(contentWordsSchema, item));
+    return isSame ? item : { ...item, asRead };
   }
 }

@@ -9,7 +9,7 @@ import type { Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 
-type Release = Omit<LibraryItem, keyof ContentItem | 'stage'> & { id: string };
+type Release = Omit<LibraryItem, keyof ContentItem | 'stage' | 'shownAs'> & { id: string };
 
 @Injectable()
 export class LibraryRepository {
@@ -41,10 +41,11 @@ export class LibraryRepository {
       [space.enrolmentId, space.versionId, readerId, space.role]
     );
     const { contentItems, stages } = await this.versions.getFor(db, space);
+    const shownAs = { versionId: space.versionId, language: space.language };
     return releases.map((release) => {
       const item = itemOf(contentItems, release.id);
       const stage = itemOf(stages, item.stageId);
-      return fieldsIn(libraryItemSchema, { ...item, ...release, stage });
+      return fieldsIn(libraryItemSchema, { ...item, ...release, stage, shownAs });
     });
   }
 

@@ -18,7 +18,7 @@ export class MarksService {
   async save({ tx, user, space }: SyncContext, record: ContentMarkRecord): Promise<Reason | null> {
     const wording = await this.marks.findWordingRead(tx, space, record);
     if (!wording) return contentNotReleased;
-    const mark = { ...record, ...wording };
+    const mark = { ...record, ...wording, language: (record.shownAs ?? space).language };
 
     if (record.mark === 'opened') {
       await this.marks.addReader(tx, mark, user.id);

@@ -1,6 +1,11 @@
 import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
-import { pathwaySummarySchema, type PathwaySummary } from '@mendalong/shared/contracts/pathways';
+import {
+  pathwaySummarySchema,
+  type PathwayDefinition,
+  type PathwaySummary,
+} from '@mendalong/shared/contracts/pathways';
 import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
+import { isUpToDate, secondLanguageOf, textsOf } from '@mendalong/shared/rules/translations';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
@@ -26,6 +31,7 @@ export class PathwaysRepository {
         ...(await this.versions.getFor(db, { versionId: version.versionId, language })),
         ...pathway,
         countsFromProcedure: version.taskTemplates.some(countsFromProcedure),
+        secondLanguage: secondLanguageIn(version.name, version),
       })
     );
   }
@@ -52,4 +58,19 @@ export class PathwaysRepository {
     );
     return id;
   }
+}
+
+function secondLanguageIn(
+  name: string,
+  definition: PathwayDefinition
+): PathwaySummary['secondLanguage'] {
+  const texts = textsOf(name, definition);
+  const untranslated = texts.filter(
+    ({ translation, original }) => !isUpToDate(translation, original)
+  );
+  return {
+    language: secondLanguageOf(definition),
+    texts: texts.length,
+    untranslated: untranslated.length,
+  };
 }

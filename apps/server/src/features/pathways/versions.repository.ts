@@ -63,6 +63,14 @@ export class VersionsRepository {
     return translated;
   }
 
+  /** As it stood on a screen at the time, with no later translation. Null is its own language. */
+  getAsRead(
+    db: Queryable,
+    { versionId, language }: { versionId: string; language: Language | null }
+  ): Promise<PublishedVersion> {
+    return language ? this.getFor(db, { versionId, language }) : this.get(db, versionId);
+  }
+
   /** Every translation up to the reader's version, for words that were stored at any time since. */
   async phrasebookFor(db: Queryable, reader: Reader): Promise<Phrasebook> {
     const known = this.phrasebooks.get(keyOf(reader));

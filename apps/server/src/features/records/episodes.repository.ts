@@ -2,6 +2,7 @@ import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { ListedChange, ToldChange } from '@mendalong/shared/contracts/listedChanges';
 import type { PathwayDefinition, Stage, Target } from '@mendalong/shared/contracts/pathways';
 import { optionAnswersOf } from '@mendalong/shared/rules/patientOptions';
+import { translateHistory } from '@mendalong/shared/rules/storedWords';
 import { targetFor } from '@mendalong/shared/rules/targets';
 import { asMembersSeeIt } from '@mendalong/shared/rules/toldChanges';
 import type { Language } from '@mendalong/shared/text/language';
@@ -90,7 +91,7 @@ export class EpisodesRepository {
       assignedStaffName,
       pathwayName: pathway.name,
       stages: pathway.stages,
-      history,
+      history: translateHistory(history, await this.versions.phrasebookFor(db, space)),
     };
   }
 }

@@ -7,7 +7,7 @@ import { SpacesRepository } from './spaces.repository';
 import { SpacesService } from './spaces.service';
 
 @Module({
-  imports: [PathwaysModule, NotificationsModule, PlanningModule],
+  imports: [NotificationsModule, PathwaysModule, PlanningModule],
   providers: [AuditRepository, SpacesRepository, SpacesService],
   exports: [SpacesService],
 })

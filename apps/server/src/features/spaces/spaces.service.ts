@@ -1,6 +1,7 @@
 import type { AuditSubject } from '@mendalong/shared/contracts/audit';
 import type { Profile } from '@mendalong/shared/contracts/profile';
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
+import { translateOwnChange } from '@mendalong/shared/rules/storedWords';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import { notAllowed } from '#access/access.reasons';
@@ -68,7 +69,7 @@ export class SpacesService {
 
     const space = await this.enter(this.database, user, id);
     if (space.role !== 'patient') await this.recordReads(user, [id], subject);
-    return this.upToDate(space);
+    return this.inReadersWords(await this.upToDate(space));
   }
 
   /** An export leaves the system, so a carer may not take one, and even the patient's own is logged. */
@@ -77,7 +78,7 @@ export class SpacesService {
     const space = own ?? (await this.enter(this.database, user, enrolmentId));
     if (space.role === 'carer') throw new Refusal(notAllowed);
     await this.audit.appendViews(this.database, user, [enrolmentId], 'export', this.clock.now());
-    return this.upToDate({ ...space, language });
+    return this.inReadersWords(await this.upToDate({ ...space, language }));
   }
 
   /** The list refreshes all day, so each patient in it is logged once for a reader's shift. */
@@ -172,6 +173,15 @@ export class SpacesService {
         this.planning.lockUpToDate(tx, space.enrolmentId)
       )),
     };
+  }
+
+  /** A space that is entered for a change keeps the original words, because they may be stored. */
+  private async inReadersWords(space: Space): Promise<Space> {
+    const { schedule } = space;
+    if (!schedule.ownChanges?.length) return space;
+    const phrasebook = await this.versions.phrasebookFor(this.database, space);
+    const ownChanges = schedule.ownChanges.map((change) => translateOwnChange(change, phrasebook));
+    return { ...space, schedule: { ...schedule, ownChanges } };
   }
 
   private async enter(db: Queryable, user: Actor, enrolmentId: string): Promise<Space> {

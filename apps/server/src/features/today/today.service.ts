@@ -16,6 +16,7 @@ import { nightBefore, stillPlanned, tasksOfNight } from '@mendalong/shared/rules
 import { rulesForPhone } from '@mendalong/shared/rules/patientRules';
 import { journeySoFar } from '@mendalong/shared/rules/stageSpans';
 import { stageDayOn, stageOn, type Schedule } from '@mendalong/shared/rules/stages';
+import { translateAdvice, translateHistory } from '@mendalong/shared/rules/storedWords';
 import { asCarerSeesIt } from '@mendalong/shared/rules/taskNotes';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
@@ -62,6 +63,8 @@ export class TodayService {
         this.clock.ago(LONGEST_GAP_MINUTES * MINUTE_MS)
       );
     const isDischarged = space.status === 'discharged';
+    const phrasebook = await this.versions.phrasebookFor(this.database, space);
+    const advised = breaches.map((breach) => translateAdvice(breach, phrasebook));
     const evening = await this.tasksFor(user, space, lastNight);
     return {
       enrolmentId: space.enrolmentId,
@@ -82,7 +85,7 @@ export class TodayService {
       assessments: pendingAssessments(pathway, schedule, space.today, answered),
       anyTime: isDischarged ? null : anyTimeAssessment(pathway, schedule, space.today),
       appointments: comingAppointments(space, this.clock.now()),
-      ...adviceFor(user.id, space.patientId, breaches),
+      ...adviceFor(user.id, space.patientId, advised),
       responseRuns: await this.responseAlerts.openRuns(this.database, space),
       ...span,
     };
@@ -95,12 +98,13 @@ export class TodayService {
 
     const pathway = await this.versions.getFor(this.database, space);
     const { spans, answered, events } = await this.days.ahead(this.database, space, dates);
+    const phrasebook = await this.versions.phrasebookFor(this.database, space);
     const given = await this.issuedWork.givenTasks(this.database, [space.enrolmentId]);
     const history = { answered, givenTasks: given.get(space.enrolmentId) ?? [] };
     return {
       days: forecastDays(pathway, scheduleOf(space), spans, history, zoneNamed(space.timeZone)),
       rules: rulesForPhone(pathway, space),
-      journey: journeySoFar(events),
+      journey: journeySoFar(translateHistory(events, phrasebook)),
       isHeld: space.schedule.hold !== null,
       timePoints:
         space.status === 'discharged' ? [] : timePointsAhead(pathway, space.schedule, space.today),

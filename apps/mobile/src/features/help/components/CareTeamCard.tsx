@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/ui/Card.tsx';
 import { Row } from '#components/ui/Row.tsx';
+import { useMonitoringHours } from '#hooks/useMonitoringHours.ts';
 import { useProfile } from '#store/hooks.ts';
 import { useIsMonitored } from '../useIsMonitored';
 import { CallButton } from './CallButton';
@@ -9,6 +10,7 @@ import { CallButton } from './CallButton';
 export function CareTeamCard(): ReactElement {
   const { t } = useTranslation();
   const { provider } = useProfile();
+  const hours = useMonitoringHours();
   const isMonitored = useIsMonitored();
   return (
     <Card>
@@ -17,7 +19,7 @@ export function CareTeamCard(): ReactElement {
         title={t('help.careTeam')}
         caption={
           isMonitored
-            ? t('help.hours', { hours: provider.monitoringHours })
+            ? t('help.hours', { hours })
             : t('discharge.notMonitored')
         }
       />

@@ -8,6 +8,7 @@ import { FormText } from '#components/ui/formFields.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { CallButton } from '#features/help/components/CallButton.tsx';
+import { useMonitoringHours } from '#hooks/useMonitoringHours.ts';
 import { useProfile } from '#store/hooks.ts';
 import { useSubmit } from '#store/useSubmit.ts';
 import { useMark } from '../useMark';
@@ -19,7 +20,8 @@ interface Props {
 
 export function AskSheet({ item, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { monitoringHours, careTeamPhone } = useProfile().provider;
+  const { careTeamPhone } = useProfile().provider;
+  const hours = useMonitoringHours();
   const mark = useMark(item);
   const form = useForm({ resolver: zodResolver(wordsSchema), defaultValues: { words: '' } });
   const submit = useSubmit(form, async ({ words }) => {
@@ -37,7 +39,7 @@ export function AskSheet({ item, onClose }: Props): ReactElement {
         multiline
       />
       <ActionButton label={t('library.askConfirm')} action={submit} />
-      <Notice tone="neutral" message={t('library.askNotUrgent', { hours: monitoringHours })}>
+      <Notice tone="neutral" message={t('library.askNotUrgent', { hours })}>
         <CallButton small variant="tinted" phone={careTeamPhone} />
       </Notice>
     </Sheet>

@@ -8,6 +8,7 @@ import { FormText } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
+import { PatientLanguageNotice } from '#features/people/components/PatientLanguageNotice.tsx';
 import { useClientId } from '#hooks/useClientId.ts';
 import type { ApiClient } from '#services/api/client.ts';
 import { useStores } from '#store/hooks.ts';
@@ -15,13 +16,14 @@ import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { useSubmit } from '#store/useSubmit.ts';
 
 interface Props {
+  enrolmentId: string;
   /** A reply to an update, or a note on a task. */
   message: { id: string; authorName: string; words: string };
   send: (api: ApiClient, request: AnswerReplyRequest) => Promise<void>;
   onClose: () => void;
 }
 
-export function AnswerSheet({ message, send, onClose }: Props): ReactElement {
+export function AnswerSheet({ enrolmentId, message, send, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { api, cache } = useStores();
   const showToast = useToast();
@@ -43,6 +45,7 @@ export function AnswerSheet({ message, send, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <Text ink="secondary">{message.words}</Text>
+      <PatientLanguageNotice enrolmentId={enrolmentId} />
       <FormText
         control={form.control}
         name="body"

@@ -6,6 +6,7 @@ import { Centered } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { CallButton } from '#features/help/components/CallButton.tsx';
+import { useMonitoringHours } from '#hooks/useMonitoringHours.ts';
 import { useProfile, useSpace, useUnsentEntry } from '#store/hooks.ts';
 import { useMarkRead } from '../readState';
 import { useWithOwnReplies } from '../useWithOwnReplies';
@@ -58,6 +59,7 @@ function SentBadge({ replyId }: { replyId: string }): ReactElement {
 function WhoReadsReplies(): ReactElement {
   const { t } = useTranslation();
   const { provider } = useProfile();
+  const hours = useMonitoringHours();
   const { role, patientName } = useSpace();
   return (
     <Centered $gap="xxs">
@@ -67,7 +69,7 @@ function WhoReadsReplies(): ReactElement {
         </Text>
       )}
       <Text variant="small" ink="secondary" centered>
-        {t('updates.replyHours', { hours: provider.monitoringHours })}
+        {t('updates.replyHours', { hours })}
       </Text>
       <CallButton
         small

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
+import { PatientLanguageNotice } from '#features/people/components/PatientLanguageNotice.tsx';
 import { useClientId } from '#hooks/useClientId.ts';
 import { useCache } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
@@ -61,7 +62,14 @@ export function UpdateFormSheet({
           { value: 'circle', label: t('updates.wholeCircle') },
         ]}
       />
-      <FormText control={form.control} name="body" label={t('updates.message')} multiline />
+      {enrolmentId && <PatientLanguageNotice enrolmentId={enrolmentId} />}
+      <FormText
+        control={form.control}
+        name="body"
+        label={t('updates.message')}
+        hint={enrolmentId ? undefined : t('languages.sentAsTyped')}
+        multiline
+      />
       <ActionButton label={sendLabel} disabled={!canSend} action={submit} />
     </Sheet>
   );

@@ -26,6 +26,7 @@ export function PatientThreadScreen({ route }: Props): ReactElement {
   function answer(reply: UpdateReply): void {
     openSheet((close) => (
       <AnswerSheet
+        enrolmentId={enrolmentId}
         message={{ id: reply.id, authorName: authorName(reply), words: reply.body }}
         send={(api, request) => answerReply(api, enrolmentId, reply.id, request)}
         onClose={close}

@@ -24,7 +24,7 @@ export const USAGE = `Creates a provider, and e-mails its first administrator an
     --hours "Monday to Friday, 8 am to 6 pm" \\
     --admin-name "Sam Adeyemi" --admin-email sam@example.org --admin-birth-date 1980-05-23
 
-Add --language es for an invite in Spanish.
+Add --language es for an invite in Spanish, and --spanish-hours for the hours in Spanish.
 
 If the invite has expired, or held a mistake, run the command again with the same --name.`;
 
@@ -46,6 +46,7 @@ const OPTION_BY_FIELD: Record<string, string> = {
   careTeamPhone: 'care-team-phone',
   emergencyPhone: 'emergency-phone',
   monitoringHours: 'hours',
+  spanishHours: 'spanish-hours',
   adminName: 'admin-name',
   email: 'admin-email',
   dateOfBirth: 'admin-birth-date',

@@ -109,9 +109,17 @@ export class EnrolmentsService {
     const holders = await this.users.findByContact(this.database, staff.providerId, contact);
     const returning = holders.find((holder) => isSamePerson(holder, request));
 
-    const episodes = returning
+    const found = returning
       ? await this.matches.currentOnPathway(this.database, returning.id, request.pathwayId)
       : await this.matches.latestOfNamesakes(this.database, staff.providerId, request);
+    const episodes: EnrolmentMatches['episodes'] = [];
+    for (const { versionId, ...episode } of found) {
+      const { name } = await this.versions.getFor(this.database, {
+        versionId,
+        language: staff.language,
+      });
+      episodes.push({ ...episode, pathwayName: name });
+    }
     await this.spaces.recordListing(
       staff,
       episodes.map(({ enrolmentId }) => enrolmentId)

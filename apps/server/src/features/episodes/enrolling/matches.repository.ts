@@ -2,18 +2,18 @@ import type { EnrolmentMatches, EnrolRequest } from '@mendalong/shared/contracts
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 
-type Episodes = EnrolmentMatches['episodes'];
+type Episode = EnrolmentMatches['episodes'][number];
+type Episodes = (Omit<Episode, 'pathwayName'> & { versionId: string })[];
 
 /** pg_trgm's default threshold. It allows for a typo, a middle name and any order of words. */
 const SIMILAR_NAME = 0.3;
 
 const EPISODES = `
   enrolment.id as "enrolmentId", patient.name, patient.record_number as "recordNumber",
-  version.name as "pathwayName", enrolment.start_date as "startDate"
+  state."versionId", enrolment.start_date as "startDate"
   from enrolments enrolment
   join users patient on patient.id = enrolment.patient_id
-  join enrolment_states state on state."enrolmentId" = enrolment.id
-  join pathway_versions version on version.id = state."versionId"`;
+  join enrolment_states state on state."enrolmentId" = enrolment.id`;
 
 @Injectable()
 export class MatchesRepository {

@@ -5,6 +5,7 @@ import type { PlanGap } from '@mendalong/shared/contracts/planGaps';
 import type { PassedOverTask } from '@mendalong/shared/contracts/tasks';
 import { planGaps } from '@mendalong/shared/rules/planGaps';
 import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
+import { translateHistory } from '@mendalong/shared/rules/storedWords';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
 import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
 import { passedOverTemplates } from '@mendalong/shared/rules/taskPlan';
@@ -63,8 +64,9 @@ export class PatientsService {
   }
 
   async historyOf(staff: SignedInUser, enrolmentId: string): Promise<EpisodeEntry[]> {
-    await this.spaces.read(staff, enrolmentId, 'plan');
-    return this.history.of(this.database, enrolmentId);
+    const space = await this.spaces.read(staff, enrolmentId, 'plan');
+    const history = await this.history.of(this.database, enrolmentId);
+    return translateHistory(history, await this.versions.phrasebookFor(this.database, space));
   }
 
   async changesOf(staff: SignedInUser, enrolmentId: string): Promise<ListedChange[]> {

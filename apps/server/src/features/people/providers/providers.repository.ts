@@ -17,7 +17,8 @@ export class ProvidersRepository {
   get(db: Queryable, providerId: string): Promise<Provider> {
     return db.one(
       `select branding.*, time_zone as "timeZone", country, care_team_phone as "careTeamPhone",
-              emergency_phone as "emergencyPhone", monitoring_hours as "monitoringHours"
+              emergency_phone as "emergencyPhone", monitoring_hours as "monitoringHours",
+              coalesce(spanish_hours, '') as "spanishHours"
        from providers join provider_brandings branding using (id)
        where id = $1`,
       [providerId]
@@ -32,8 +33,9 @@ export class ProvidersRepository {
   async insert(db: Queryable, provider: NewProvider, now: Date): Promise<string> {
     const { id } = await db.one<{ id: string }>(
       `with provider as (
-         insert into providers (name, time_zone, country, care_team_phone, emergency_phone, monitoring_hours)
-         values ($1, $2, $3, $4, $5, $6)
+         insert into providers (name, time_zone, country, care_team_phone, emergency_phone, monitoring_hours,
+                                spanish_hours)
+         values ($1, $2, $3, $4, $5, $6, $9)
          returning id, terms_version
        )
        insert into terms (provider_id, version, wording, published_at)
@@ -48,6 +50,7 @@ export class ProvidersRepository {
         provider.monitoringHours,
         sampleTerms,
         now,
+        provider.spanishHours,
       ]
     );
     return id;
@@ -74,11 +77,12 @@ export class ProvidersRepository {
   }
 
   async setDetails(db: Queryable, providerId: string, details: ProviderDetails): Promise<void> {
-    const { name, careTeamPhone, emergencyPhone, monitoringHours } = details;
+    const { name, careTeamPhone, emergencyPhone, monitoringHours, spanishHours } = details;
     await db.run(
-      `update providers set name = $2, care_team_phone = $3, emergency_phone = $4, monitoring_hours = $5
+      `update providers set name = $2, care_team_phone = $3, emergency_phone = $4, monitoring_hours = $5,
+              spanish_hours = coalesce($6, case when monitoring_hours = $5 then spanish_hours end)
        where id = $1`,
-      [providerId, name, careTeamPhone, emergencyPhone, monitoringHours]
+      [providerId, name, careTeamPhone, emergencyPhone, monitoringHours, spanishHours]
     );
   }
 

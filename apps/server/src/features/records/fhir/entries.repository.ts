@@ -4,6 +4,7 @@ import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { buildTask, type TaskInstance } from '@mendalong/shared/rules/buildTask';
 import { itemOf } from '@mendalong/shared/rules/versions';
+import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
@@ -126,22 +127,24 @@ export class EntriesRepository {
     const rows = await db.rows<{
       id: string;
       versionId: string;
+      language: Language | null;
       itemId: string;
       understoodAt: string;
     }>(
       `select md5(concat('understood', enrolment_id, content_item_id, edition))::uuid as id,
-              version_id as "versionId", content_item_id as "itemId", changed_at as "understoodAt"
+              version_id as "versionId", language, content_item_id as "itemId",
+              changed_at as "understoodAt"
        from content_standings where enrolment_id = $1 and status = 'understood' order by changed_at`,
       [enrolmentId]
     );
-    return this.versions.buildEach(db, rows, ({ contentItems }, standing) => ({
-      ...itemOf(contentItems, standing.itemId),
-      ...standing,
-    }));
+    return this.versions.buildEach(db, rows, async (_version, standing) => {
+      const { contentItems } = await this.versions.getAsRead(db, standing);
+      return { ...itemOf(contentItems, standing.itemId), ...standing };
+    });
   }
 
-  private messages(db: Queryable, { enrolmentId, patientId }: Space): Promise<MessageEntry[]> {
-    return db.rows(
+  private async messages(db: Queryable, space: Space): Promise<MessageEntry[]> {
+    const messages = await db.rows<MessageEntry & { topicId: string }>(
       `with questions as (
          select question.*, item.document ->> 'title' as title
          from content_questions question
@@ -149,20 +152,22 @@ export class EntriesRepository {
          join content_items item on item.version_id = standing.version_id and item.id = content_item_id
          where question.enrolment_id = $1
        ),
-       messages (key, answers_key, topic, body, sent_at, is_from_staff, author_id) as (
-         select id::text, null, null, body, created_at, true, author_id
+       messages (key, answers_key, topic, body, sent_at, is_from_staff, author_id, topic_id) as (
+         select id::text, null, null, body, created_at, true, author_id, null::uuid
          from updates where enrolment_id = $1
          union all
          select 'reply' || id, coalesce('reply' || answers_id, update_id::text), null, body, written_at,
-                answers_id is not null, author_id
+                answers_id is not null, author_id, null
          from update_replies where enrolment_id = $1
          union all
-         select 'question' || id, null, title, words, asked_at, false, $2::uuid from questions
+         select 'question' || id, null, title, words, asked_at, false, $2::uuid, content_item_id
+         from questions
          union all
-         select 'answer' || id, 'question' || id, title, answer, answered_at, true, answered_by
+         select 'answer' || id, 'question' || id, title, answer, answered_at, true, answered_by,
+                content_item_id
          from questions where answered_at is not null
          union all
-         select 'note' || note.id, null, task.title, words, written_at, false, written_by
+         select 'note' || note.id, null, task.title, words, written_at, false, written_by, template_id
          from task_notes note
          join titled_tasks task using (enrolment_id, due_date, template_id, slot)
          where enrolment_id = $1
@@ -174,10 +179,16 @@ export class EntriesRepository {
          where enrolment_id = $1 and not (task.is_withdrawn and task.state = 'due')
        )
        select md5($1::text || key)::uuid as id, md5($1::text || answers_key)::uuid as "answersId",
-              topic, noted_tasks.id as "taskId", body, sent_at as "sentAt", is_from_staff as "isFromStaff",
+              topic, topic_id as "topicId", noted_tasks.id as "taskId", body,
+              sent_at as "sentAt", is_from_staff as "isFromStaff",
               (select json_build_object('id', id, 'name', name) from users where id = author_id) as author
        from messages left join noted_tasks using (key) order by sent_at`,
-      [enrolmentId, patientId]
+      [space.enrolmentId, space.patientId]
     );
+    const phrasebook = await this.versions.phrasebookFor(db, space);
+    return messages.map(({ topicId, ...message }) => ({
+      ...message,
+      topic: message.topic && phrasebook(message.topic, topicId),
+    }));
   }
 }

@@ -63,15 +63,18 @@ export class SummaryRepository {
     return tallyByWording(days);
   }
 
-  taskNotes(db: Queryable, enrolmentId: string): Promise<PrintedNote[]> {
-    return db.rows(
-      `select task.title, due_date as "dueDate", case when not needs_call then due_at end as "dueAt",
+  async taskNotes(db: Queryable, space: Space): Promise<PrintedNote[]> {
+    const notes = await db.rows<PrintedNote & { templateId: string }>(
+      `select task.title, template_id as "templateId",
+              due_date as "dueDate", case when not needs_call then due_at end as "dueAt",
               note.state, words as note, written_at as "writtenAt",
               (select name from users where id = written_by) as "authorName"
        from task_notes note
        join titled_tasks task using (enrolment_id, due_date, template_id, slot)
        where enrolment_id = $1 order by written_at, sequence`,
-      [enrolmentId]
+      [space.enrolmentId]
     );
+    const phrasebook = await this.versions.phrasebookFor(db, space);
+    return notes.map((note) => ({ ...note, title: phrasebook(note.title, note.templateId) }));
   }
 }

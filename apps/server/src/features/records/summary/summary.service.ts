@@ -48,8 +48,8 @@ export class SummaryService {
     const days = await this.summaries.settledByDay(this.database, enrolmentId);
     const tasks = await this.summaries.settledTasks(this.database, episode);
     const uses = await this.uses.all(this.database, episode);
-    const alerts = await this.alerts.oldestFirst(this.database, enrolmentId);
-    const notes = await this.summaries.taskNotes(this.database, enrolmentId);
+    const alerts = await this.alerts.oldestFirst(this.database, episode);
+    const notes = await this.summaries.taskNotes(this.database, episode);
     const responses = await this.responses.all(this.database, episode);
     const progress = await this.progress.dayByDay(this.database, episode);
     const education = await this.education.list(this.database, episode);

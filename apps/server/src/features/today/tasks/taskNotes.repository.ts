@@ -8,6 +8,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
 
 export interface StoredNote {
   enrolmentId: string;
@@ -33,36 +34,42 @@ export class TaskNotesRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
   /** Notes that need an answer come first, however old they are. */
-  async page(db: Queryable, enrolmentId: string, offset: number): Promise<Page<ListedNote>> {
-    const rows = await db.rows<NoteRow>(
+  async page(db: Queryable, space: Space, offset: number): Promise<Page<ListedNote>> {
+    const rows = await db.rows<NoteRow & { itemId: string }>(
       `with notes as (
          select note.id, note.state, words, written_at, written_by, task.title, due_date, sequence,
                 case when not needs_call then due_at end as due_at,
-                false as is_use, needs_answer, seen_by, seen_at, null::json as response
+                false as is_use, needs_answer, seen_by, seen_at, null::json as response, template_id as item_id
          from task_notes note
          join titled_tasks task using (enrolment_id, due_date, template_id, slot)
          where enrolment_id = $1
          union all
          select id, null, '', used_at, changed_by, title, date, 0, null, true, needs_answer, seen_by, seen_at,
-                null
+                null, template_id
          from standing_uses where enrolment_id = $1 and is_too_soon
          union all
          select id, null, '', submitted_at, submitted_by, '', due_date, 0, null, false, needs_answer,
                 seen_by, seen_at,
-                json_build_object('versionId', version_id, 'assessmentId', assessment_id, 'answers', answers)
+                json_build_object('versionId', version_id, 'assessmentId', assessment_id, 'answers', answers),
+                assessment_id
          from assessment_responses where enrolment_id = $1 and has_text
        )
        select id, state, words, written_at as "writtenAt",
               (select json_build_object('id', id, 'name', name) from users where id = written_by) as author,
               title as "taskTitle", due_date as "dueDate", due_at as "dueAt", is_use as "isUseTooSoon",
               needs_answer as "needsAnswer",
-              (select name from users where id = seen_by) as "seenByName", seen_at as "seenAt", response
+              (select name from users where id = seen_by) as "seenByName", seen_at as "seenAt", response,
+              item_id as "itemId"
        from notes
        order by needs_answer desc, written_at desc, sequence desc, id limit $2 offset $3`,
-      [enrolmentId, PAGE_LIMIT, offset]
+      [space.enrolmentId, PAGE_LIMIT, offset]
     );
+    const phrasebook = await this.versions.phrasebookFor(db, space);
     const notes: ListedNote[] = [];
-    for (const row of rows) notes.push(await this.build(db, row));
+    for (const { itemId, ...row } of rows) {
+      const taskTitle = phrasebook(row.taskTitle, itemId);
+      notes.push(await this.build(db, space, { ...row, taskTitle }));
+    }
     return toPage(notes, offset);
   }
 
@@ -116,9 +123,9 @@ export class TaskNotesRepository {
     );
   }
 
-  private async build(db: Queryable, { response, ...note }: NoteRow): Promise<ListedNote> {
+  private async build(db: Queryable, space: Space, { response, ...note }: NoteRow): Promise<ListedNote> {
     if (!response) return { ...note, writtenAnswers: [] };
-    const { assessments } = await this.versions.get(db, response.versionId);
+    const { assessments } = await this.versions.getFor(db, space, response.versionId);
     const { title, questions } = itemOf(assessments, response.assessmentId);
     const writtenAnswers = writtenAnswersOf({ questions, answers: response.answers });
     const words = writtenAnswers.map((answer) => answer.words).join('\n\n');

@@ -25,8 +25,8 @@ export class TaskNotesService {
   ) {}
 
   async list(staff: SignedInUser, enrolmentId: string, offset: number): Promise<Page<ListedNote>> {
-    await this.spaces.read(staff, enrolmentId, 'tasks');
-    return this.notes.page(this.database, enrolmentId, offset);
+    const space = await this.spaces.read(staff, enrolmentId, 'tasks');
+    return this.notes.page(this.database, space, offset);
   }
 
   /** Keeps the record's words, even if its tick has lost to a later change. */

@@ -1,9 +1,12 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { Page } from '@mendalong/shared/contracts/paging';
+import { translateAlert } from '@mendalong/shared/rules/storedWords';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { StoredEvent } from '#features/monitoring/alerting.repository';
+import { VersionsRepository } from '#features/pathways/versions.repository';
+import type { Space } from '#features/spaces/space';
 
 const ALERTS_OF_ENROLMENT = `
   select alert.id, alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",
@@ -53,21 +56,27 @@ export interface AlertStanding {
 
 @Injectable()
 export class AlertsRepository {
+  constructor(private readonly versions: VersionsRepository) {}
+
   /** Unresolved alerts come first, the most severe at the top. */
-  async page(db: Queryable, enrolmentId: string, offset: number): Promise<Page<Alert>> {
+  async page(db: Queryable, space: Space, offset: number): Promise<Page<Alert>> {
     const rows = await db.rows<Alert>(
       `${ALERTS_OF_ENROLMENT}
        order by case when alert.state <> 'resolved'
                   then array_position(array['high', 'medium', 'low'], alert.severity) end,
                 alert.created_at desc, alert.id
        limit $2 offset $3`,
-      [enrolmentId, PAGE_LIMIT, offset]
+      [space.enrolmentId, PAGE_LIMIT, offset]
     );
-    return toPage(rows, offset);
+    return toPage(await this.translate(db, space, rows), offset);
   }
 
-  oldestFirst(db: Queryable, enrolmentId: string): Promise<Alert[]> {
-    return db.rows(`${ALERTS_OF_ENROLMENT} order by alert.created_at, alert.id`, [enrolmentId]);
+  async oldestFirst(db: Queryable, space: Space): Promise<Alert[]> {
+    const rows = await db.rows<Alert>(
+      `${ALERTS_OF_ENROLMENT} order by alert.created_at, alert.id`,
+      [space.enrolmentId]
+    );
+    return this.translate(db, space, rows);
   }
 
   standing(
@@ -87,5 +96,10 @@ export class AlertsRepository {
        from alerts where enrolment_id = $1 and id = $2`,
       [enrolmentId, alertId]
     );
+  }
+
+  private async translate(db: Queryable, space: Space, alerts: Alert[]): Promise<Alert[]> {
+    const phrasebook = await this.versions.phrasebookFor(db, space);
+    return alerts.map((alert) => translateAlert(alert, phrasebook));
   }
 }

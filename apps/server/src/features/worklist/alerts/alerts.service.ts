@@ -27,7 +27,7 @@ export class AlertsService {
 
   async list(staff: SignedInUser, enrolmentId: string, offset: number): Promise<Page<Alert>> {
     const space = await this.spaces.read(staff, enrolmentId, 'alerts');
-    return this.alerts.page(this.database, space.enrolmentId, offset);
+    return this.alerts.page(this.database, space, offset);
   }
 
   acknowledge(

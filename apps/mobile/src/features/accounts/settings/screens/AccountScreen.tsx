@@ -10,6 +10,7 @@ import { NotificationsOffNotice } from '#features/notifications/components/Notif
 import { DevicesRow } from '#features/readings/devices/components/DevicesRow.tsx';
 import { OwnRecordRows } from '#features/records/components/OwnRecordRows.tsx';
 import { SwitchSpaceRow } from '#features/spaces/components/SwitchSpaceRow.tsx';
+import { useMonitoringHours } from '#hooks/useMonitoringHours.ts';
 import { useIsInSpace, useProfile, useSession } from '#store/hooks.ts';
 import { hasSeveralSpaces } from '#store/session.ts';
 import { LanguageRow } from '../components/LanguageRow';
@@ -23,6 +24,7 @@ export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, provider } = useProfile();
+  const hours = useMonitoringHours();
   const refreshProfile = useSession((session) => session.refreshProfile);
   const isInSpace = useIsInSpace();
   const canSwitch = useSession(hasSeveralSpaces);
@@ -34,7 +36,7 @@ export function AccountScreen(): ReactElement {
       <ProfileCard />
       <NotificationsOffNotice />
       <RowGroup label={t(isStaff ? 'account.work' : 'account.care')}>
-        <Row icon="business-outline" title={provider.name} caption={provider.monitoringHours} />
+        <Row icon="business-outline" title={provider.name} caption={hours} />
         {isInSpace && (
           <Row
             icon="people-outline"

@@ -31,6 +31,7 @@ export function ProviderDetailsScreen(): ReactElement {
       careTeamPhone: formatPhone(provider.careTeamPhone, provider.country),
       emergencyPhone: formatPhone(provider.emergencyPhone, provider.country),
       monitoringHours: provider.monitoringHours,
+      spanishHours: provider.spanishHours ?? '',
     },
   });
   useKeptTyping(form, 'provider details');
@@ -73,6 +74,12 @@ export function ProviderDetailsScreen(): ReactElement {
         name="monitoringHours"
         label={t('provider.hours')}
         hint={t('provider.hoursHint')}
+      />
+      <FormText
+        control={control}
+        name="spanishHours"
+        label={t('languages.spanishHours')}
+        hint={t('languages.spanishHoursHint')}
       />
       <ActionButton label={t('common.save')} action={submit} />
       {numberInQuestion && (

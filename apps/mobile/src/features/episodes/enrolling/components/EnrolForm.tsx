@@ -25,6 +25,7 @@ import { useSubmit } from '#store/useSubmit.ts';
 import { enrolFormSchema, NO_TARGETS } from '../typedEnrolment';
 import { IdentityFields } from './IdentityFields';
 import { MatchingEpisodes } from './MatchingEpisodes';
+import { MissingLanguageNotice } from './MissingLanguageNotice';
 import { PathwayFields } from './PathwayFields';
 
 interface Props {
@@ -112,6 +113,7 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
       <PathwayFields pathways={pathways} />
       <InviteAddressFields />
       <LanguageField label={t('enrol.language')} />
+      <MissingLanguageNotice pathways={pathways} />
       {isTaken && !returning && <Notice tone="info" message={t('enrol.returningHelp')} />}
       <ActionButton label={t('enrol.submit')} action={submit} />
       {doubleCheck.sheet}

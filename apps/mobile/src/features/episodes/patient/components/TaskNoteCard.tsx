@@ -44,6 +44,7 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
   function answer(): void {
     openSheet((close) => (
       <AnswerSheet
+        enrolmentId={enrolmentId}
         message={{ id: note.id, authorName, words }}
         send={(api, request) => answerNote(api, enrolmentId, note.id, request)}
         onClose={close}

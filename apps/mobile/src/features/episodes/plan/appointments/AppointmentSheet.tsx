@@ -12,6 +12,7 @@ import { FormDate, FormText, useBoundField } from '#components/ui/formFields.tsx
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { TimeField } from '#components/ui/TimeField.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
+import { PatientLanguageNotice } from '#features/people/components/PatientLanguageNotice.tsx';
 import { useStores } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { useSubmit } from '#store/useSubmit.ts';
@@ -63,6 +64,7 @@ export function AppointmentSheet({
       holdsInput={isDirty}
       onClose={onClose}
     >
+      <PatientLanguageNotice enrolmentId={enrolmentId} />
       <FormText control={control} name="title" label={t('appointments.what')} />
       <FormDate control={control} name="date" label={t('appointments.date')} opensAt={today} />
       <TimeField

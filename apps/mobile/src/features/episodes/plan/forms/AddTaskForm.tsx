@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '#components/ui/formFields.tsx';
+import { PatientLanguageNotice } from '#features/people/components/PatientLanguageNotice.tsx';
 import { KindFields } from '#features/tasks/timing/KindFields.tsx';
 import { TimingFields } from '#features/tasks/timing/TimingFields.tsx';
 import {
@@ -54,6 +55,7 @@ export function AddTaskForm({ enrolmentId, plan }: PlanProps): ReactElement {
         ...spanOf(span),
       })}
     >
+      <PatientLanguageNotice enrolmentId={enrolmentId} />
       <FormText control={form.control} name="title" label={t('patientPlan.taskTitle')} />
       <FormText
         control={form.control}

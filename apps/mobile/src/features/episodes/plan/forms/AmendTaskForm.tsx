@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText, useBoundField } from '#components/ui/formFields.tsx';
+import { PatientLanguageNotice } from '#features/people/components/PatientLanguageNotice.tsx';
 import { TimesField } from '#features/tasks/timing/TimesField.tsx';
 import { typedTimesSchema } from '#features/tasks/timing/typedTiming.ts';
 import type { PlanTaskProps } from '../planProps';
@@ -43,6 +44,7 @@ export function AmendTaskForm({ enrolmentId, plan, task }: PlanTaskProps): React
       })}
     >
       <TaskHeading task={task} />
+      <PatientLanguageNotice enrolmentId={enrolmentId} />
       <FormText
         control={control}
         name="instructions"

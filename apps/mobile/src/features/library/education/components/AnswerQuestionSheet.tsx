@@ -14,6 +14,7 @@ import { Notice } from '#components/ui/Notice.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
 import { QuestionAndAnswer } from '#features/library/components/QuestionAndAnswer.tsx';
+import { PatientLanguageNotice } from '#features/people/components/PatientLanguageNotice.tsx';
 import { useClientId } from '#hooks/useClientId.ts';
 import { refusalCode } from '#services/api/apiError.ts';
 import { answerQuestion, educationQuery } from '#services/api/library.ts';
@@ -22,7 +23,7 @@ import { useCache, useProfile, useStores } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { useKeptData } from '#store/useServerData.ts';
 import { useSubmit } from '#store/useSubmit.ts';
-import { Wording } from './Wording';
+import { WordingAsRead } from './WordingAsRead';
 
 interface Props {
   enrolmentId: string;
@@ -75,10 +76,12 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
     (isAnswered ? sendAsUpdate(words) : answer(words)).finally(markStale)
   );
   const earlier = item.earlierEditions.find(({ edition }) => edition === question.edition);
+  const wording = earlier ?? item;
 
   return (
     <Sheet title={item.title} holdsInput={form.formState.isDirty} onClose={onClose}>
       <QuestionAndAnswer question={current} />
+      <PatientLanguageNotice enrolmentId={enrolmentId} />
       {item.isInLibrary ? (
         <FormText
           control={form.control}
@@ -101,9 +104,9 @@ export function AnswerQuestionSheet({ enrolmentId, item, question, onClose }: Pr
           action={submit}
         />
       )}
-      <GroupLabel>{t('education.whatTheySee')}</GroupLabel>
+      {!wording.asRead && <GroupLabel>{t('education.whatTheySee')}</GroupLabel>}
       {earlier && <Notice tone="info" message={t('education.askedAboutEarlier')} />}
-      <Wording wording={earlier ?? item} />
+      <WordingAsRead wording={wording} />
     </Sheet>
   );
 }

@@ -21,7 +21,7 @@ import { QuestionAndAnswer } from '#features/library/components/QuestionAndAnswe
 import { useFormat } from '#localization/useFormat.ts';
 import type { Tone } from '#theme/theme.ts';
 import { AnswerQuestionSheet } from './AnswerQuestionSheet';
-import { Wording } from './Wording';
+import { WordingAsRead } from './WordingAsRead';
 
 const LOOKS: Record<ContentStatus, { icon: IconName; tone: Tone }> = {
   not_opened: { icon: 'eye-off-outline', tone: 'neutral' },
@@ -45,7 +45,7 @@ export function EducationCard({ enrolmentId, item }: Props): ReactElement {
   function read(wording: ContentWording): void {
     openSheet((close) => (
       <Sheet title={wording.title} onClose={close}>
-        <Wording wording={wording} />
+        <WordingAsRead wording={wording} />
       </Sheet>
     ));
   }

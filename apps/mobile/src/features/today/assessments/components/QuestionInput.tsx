@@ -8,8 +8,8 @@ import { Stack } from '#components/ui/layout.ts';
 import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { TextField } from '#components/ui/TextField.tsx';
+import { useMonitoringHours } from '#hooks/useMonitoringHours.ts';
 import { useFormat } from '#localization/useFormat.ts';
-import { useProfile } from '#store/hooks.ts';
 import { Scale } from './Scale';
 
 interface Props<Type extends Question['type'] = Question['type']> {
@@ -20,7 +20,7 @@ interface Props<Type extends Question['type'] = Question['type']> {
 
 export function QuestionInput({ question, input, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { provider } = useProfile();
+  const hours = useMonitoringHours();
   // A second tap takes back the answer to an optional question.
   const pick = (picked: Answer | undefined): void =>
     onChange(picked === input && !isRequired(question) ? undefined : picked);
@@ -46,7 +46,7 @@ export function QuestionInput({ question, input, onChange }: Props): ReactElemen
       {question.type === 'text' && (
         <TextField
           label={t('assessment.yourAnswer')}
-          hint={t('assessment.readInHours', { hours: provider.monitoringHours })}
+          hint={t('assessment.readInHours', { hours })}
           multiline
           value={typeof input === 'string' ? input : ''}
           onChange={onChange}
