@@ -7,7 +7,6 @@ import { progressOf } from '#dev/people/readings';
 import { openClinic } from '#dev/testing/clinic';
 import { liveWholeDay, originalsIn, spanish, withSpanish } from '#dev/testing/languages';
 import { pagesOf } from '#dev/testing/pdfText';
-import { addAuthor } from '#dev/testing/publishing';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { chestPain, fever, reportSymptoms, symptomCheck, symptomRule } from '#dev/testing/symptoms';
 import { tabletChange, tabletPathway, timesAt, waterTablet } from '#dev/testing/tailoring';
@@ -19,6 +18,7 @@ import {
   painRule,
   testPathway,
 } from '#dev/testing/testPathway';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 
 const server = serverForTests();
 
@@ -42,7 +42,10 @@ async function follow(pathway, language = 'es') {
 
 async function publish(definition) {
   await server.advance({ minutes: 1 });
-  await (await addAuthor(clinic)).editAndPublish(definition);
+  const { app, database, clock } = server.running;
+  await app
+    .get(VersionsRepository)
+    .publish(database, clinic.pathwayId, definition, clock.now(), [wound.id]);
 }
 
 const readIn = (person, language) => person.put('/account/preferences', { language });
@@ -163,7 +166,7 @@ describe('standing advice', () => {
   it('loses a translation that the provider has taken back', async () => {
     await reportPain(bilingual);
 
-    await publish({ translations: [] });
+    await publish(english);
 
     expect(await adviceTexts()).toEqual([painRule.advice]);
   });
