@@ -1,3 +1,4 @@
+import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { spanish, withSpanish } from '@mendalong/server/dev/testing/languages';
 import { painRule, testPathway } from '@mendalong/server/dev/testing/testPathway';
@@ -26,9 +27,11 @@ it('gives advice in Spanish with no signal', async () => {
 it('stores every space again in a newly chosen language', async () => {
   const clinic = await openClinic(server, { pathway: bilingual });
   const patient = await clinic.patient();
-  const pathwayId = await clinic.addPathway('Hip', withSpanish(testPathway, 'Hip'));
-  const other = await clinic.patient({ pathwayId, email: patient.email });
-  const phone = await openApp(server, other);
+  const other = await clinic.patient({ name: 'Walter Okafor' });
+  const carer = await clinic.carer(patient);
+  await acceptAsCarer(carer, await clinic.carerInvite(other, { email: carer.email }));
+  const phone = await openApp(server, carer);
+  await phone.untilStored(`/library?enrolmentId=${other.enrolmentId}`);
   await press('Account');
   await press('Language');
 

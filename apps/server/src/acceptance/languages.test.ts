@@ -23,6 +23,8 @@ import { VersionsRepository } from '#features/pathways/versions.repository';
 const server = serverForTests();
 
 const NAME = 'Knee replacement';
+/** It is written for staff and has no translation. The test clinic's is the same as the name. */
+const TREATMENT = NAME;
 const wound = contentItem('Your wound', { body: 'Keep it dry.' });
 const english = {
   ...testPathway,
@@ -223,16 +225,16 @@ describe('staff', () => {
       const inSpanish = await fhirBundleOf(askingIn('es'), patient);
       const inEnglish = await fhirBundleOf(askingIn('en'), patient);
 
-      expect(originalsIn(inSpanish, NAME, bilingual)).toEqual([]);
+      expect(originalsIn(inSpanish, NAME, bilingual)).toEqual([TREATMENT]);
       expect(JSON.stringify(inEnglish)).not.toContain('(ES)');
     });
 
-    it('get a summary with no English', async () => {
+    it('get a summary with no English but the treatment', async () => {
       const text = pagesOf(await summaryOf(askingIn('es'), patient)).join(' ');
 
       const originals = bilingual.translations.map(({ original }) => original);
-      expect(text).toContain(spanish('Ankle pumps'));
-      expect(originals.filter((original) => text.includes(original))).toEqual([]);
+      expect(text).toContain(spanish(NAME));
+      expect(originals.filter((original) => text.includes(original))).toEqual([TREATMENT]);
     });
 
     it('store a stage move under the original name', async () => {

@@ -37,16 +37,15 @@ export class ScoresRepository {
 
   /** The scores that were answered most recently must come last. */
   async linesOf(db: Queryable, space: Space, stored: VersionScores[]): Promise<Scores> {
-    const asked = await this.versions.buildEachFor(
-      db,
-      space,
-      stored,
-      ({ assessments, publishedAt }, scores) => ({
+    const asked = await this.versions.buildEach(db, stored, async (version, scores) => {
+      const translated = await this.versions.getFor(db, space, scores.versionId);
+      return {
         scores,
-        publishedAt,
-        assessment: itemOf(assessments, scores.assessmentId),
-      })
-    );
+        publishedAt: version.publishedAt,
+        original: itemOf(version.assessments, scores.assessmentId),
+        assessment: itemOf(translated.assessments, scores.assessmentId),
+      };
+    });
     const idsAtTimePoints = asked
       .map(({ assessment }) => assessment)
       .filter(hasTimePoints)
@@ -54,14 +53,17 @@ export class ScoresRepository {
     const responses = await this.responsesTo(db, space, idsAtTimePoints);
 
     return scoreLines(
-      asked.flatMap(({ scores, publishedAt, assessment }) => {
+      asked.flatMap(({ scores, publishedAt, original, assessment }) => {
         const headings = this.headingsOf(assessment);
         const position = headings.findIndex(({ scaleId = null }) => scaleId === scores.scaleId);
+        // A translated unit must not count as another way of scoring.
+        const scoringId = this.headingsOf(original)[position]?.scoringId;
         const heading = headings[position];
         const points = hasTimePoints(assessment)
           ? countedPoints(assessment, space.schedule.startDate, scores, responses)
           : scores.points;
-        return heading && points.length > 0 ? { heading, position, publishedAt, points } : [];
+        if (!heading || !scoringId || points.length === 0) return [];
+        return { heading: { ...heading, scoringId }, position, publishedAt, points };
       })
     );
   }

@@ -40,10 +40,10 @@ export function PatientSummary({ patient }: { patient: PatientDetail }): ReactEl
           value={`${patient.stage.name} · ${format.stageDay(patient.stageDay)}`}
         />
         <Fact label={t('patient.adherence')} value={format.percent(patient.adherencePct)} />
-        <Fact label={t('languages.ofPatient')} value={t(`enrol.languages.${patient.language}`)} />
       </Stack>
       <PlanNotices patient={patient} />
       <UntoldNotice patient={patient} />
+      <Fact label={t('languages.ofPatient')} value={t(`enrol.languages.${patient.language}`)} />
       <ButtonRow>
         {patient.phone !== null && (
           <CallButton small variant="tinted" label={t('patient.call')} phone={patient.phone} />
