@@ -36,14 +36,14 @@ export async function liveWholeDay(member: Member): Promise<unknown[]> {
     const answers = assessment.questions.map((each) => [each.id, worstAnswer(each)] as const);
     await member.sync(await member.responseRecord(assessment, Object.fromEntries(answers)));
   }
-  return Promise.all([
-    morning,
+  const evening = await Promise.all([
     member.today(),
     member.plan(),
     libraryOf(member),
     progressOf(member),
     bodyOf(member.get('/profile')),
   ]);
+  return [morning, ...evening];
 }
 
 /** The pathway's original texts that are anywhere in the replies, unless a translation reads the same. */
