@@ -105,6 +105,7 @@ async function unsentRecords(
       meterSays: null,
       measuredAt: report.changedAt,
     },
+    { ...(await patient.newChange()), kind: 'message', body: 'My calf is swollen.' },
     await taskUseRecord(patient),
     { ...(await patient.newChange()), kind: 'change_confirmation', revision: 0 },
     await dismissalRecord(patient, { entryId: randomUUID(), rule: painRule, value: 9 }),

@@ -8,7 +8,7 @@ import { changeConfirmationRecordSchema } from './listedChanges';
 import { measurementRecordSchema, outOfRangeRecordSchema } from './measurements';
 import { responseRecordSchema } from './responses';
 import { taskNoteRecordSchema, taskRecordSchema } from './tasks';
-import { replyRecordSchema, updateReadRecordSchema } from './updates';
+import { messageRecordSchema, replyRecordSchema, updateReadRecordSchema } from './updates';
 
 export const SYNC_BATCH_SIZE = 100;
 
@@ -23,6 +23,7 @@ export const syncRecordSchema = z.discriminatedUnion('kind', [
   changeConfirmationRecordSchema,
   deviceRecordSchema,
   contentMarkRecordSchema,
+  messageRecordSchema,
   replyRecordSchema,
   updateReadRecordSchema,
 ]);

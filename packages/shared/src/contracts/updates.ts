@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { changeSchema } from './change';
-import { idSchema, instantSchema, personSchema, problem, requiredNoteSchema } from './fields';
+import {
+  idSchema,
+  instantSchema,
+  noteSchema,
+  personSchema,
+  problem,
+  requiredNoteSchema,
+} from './fields';
+import { photoIdsSchema, photoSchema } from './photos';
 
 /** `circle` is the patient and their carers. */
 const audienceSchema = z.enum(['patient', 'circle'], problem('choiceRequired'));
@@ -11,7 +19,9 @@ const updateReplySchema = z.object({
   author: personSchema.nullable(),
   /** The reply that staff are answering. */
   answersId: idSchema.nullable(),
+  /** Empty where only photos were sent. */
   body: z.string(),
+  photos: z.array(photoSchema).optional(),
   writtenAt: instantSchema,
   needsAnswer: z.boolean(),
 });
@@ -24,6 +34,8 @@ export const updateSchema = z.object({
   audience: audienceSchema,
   /** The carer whose note on a task this answers. They read it as well as the patient. */
   carerName: z.string().nullable().default(null),
+  /** The patient or a carer began the thread. It has no body, and their message is its first reply. */
+  isFromMember: z.boolean().default(false),
   body: z.string(),
   createdAt: instantSchema,
   /** Empty unless the reader is on the staff. */
@@ -47,13 +59,24 @@ export type SendUpdateRequest = z.infer<typeof sendUpdateRequestSchema>;
 export const answerReplyRequestSchema = messageFormSchema.extend({ clientId: idSchema });
 export type AnswerReplyRequest = z.infer<typeof answerReplyRequestSchema>;
 
+/** What a patient or carer writes needs words, a photo or both. */
+const writingSchema = changeSchema
+  .extend({ body: noteSchema.default(''), photoIds: photoIdsSchema.optional() })
+  .refine(({ body, photoIds = [] }) => body !== '' || photoIds.length > 0, {
+    path: ['body'],
+    ...problem('required'),
+  });
+
 /** A reply is never edited, so its client id becomes its id. */
-export const replyRecordSchema = changeSchema.extend({
-  ...messageFormSchema.shape,
+export const replyRecordSchema = writingSchema.safeExtend({
   kind: z.literal('reply'),
   updateId: idSchema,
 });
 export type ReplyRecord = z.infer<typeof replyRecordSchema>;
+
+/** Begins a thread. Its client id becomes the id of the thread, and of the thread's first reply. */
+export const messageRecordSchema = writingSchema.safeExtend({ kind: z.literal('message') });
+export type MessageRecord = z.infer<typeof messageRecordSchema>;
 
 export const updateReadRecordSchema = changeSchema.extend({
   kind: z.literal('update_read'),

@@ -30,6 +30,7 @@ const OPEN_TO_EVERY_CARER: RecordKind[] = [
   'advice_dismissal',
   'change_confirmation',
   'content_mark',
+  'message',
   'reply',
   'update_read',
 ];
@@ -93,6 +94,8 @@ export class SaversService {
         return this.devices.save(context, ofKind(kind, records));
       case 'content_mark':
         return saveEach(ofKind(kind, records), (mark) => this.marks.save(context, mark));
+      case 'message':
+        return saveEach(ofKind(kind, records), (message) => this.replies.begin(context, message));
       case 'reply':
         return saveEach(ofKind(kind, records), (reply) => this.replies.save(context, reply));
       case 'update_read':

@@ -31,8 +31,12 @@ export class RepliesRepository {
 
   async add(tx: Queryable, authorId: string, record: ReplyRecord): Promise<void> {
     await tx.run(
-      `insert into update_replies (enrolment_id, id, update_id, author_id, body, written_at, needs_answer)
-       values ($1, $2, $3, $4, $5, $6, true)`,
+      `with reply as (
+         insert into update_replies (enrolment_id, id, update_id, author_id, body, written_at, needs_answer)
+         values ($1, $2, $3, $4, $5, $6, true)
+       )
+       insert into photos (enrolment_id, reply_id, id, position)
+       select $1, $2, * from unnest($7::uuid[]) with ordinality`,
       [
         record.enrolmentId,
         record.clientId,
@@ -40,6 +44,7 @@ export class RepliesRepository {
         authorId,
         record.body,
         record.changedAt,
+        record.photoIds ?? [],
       ]
     );
   }

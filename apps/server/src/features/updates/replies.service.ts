@@ -1,4 +1,8 @@
-import type { AnswerReplyRequest, ReplyRecord } from '@mendalong/shared/contracts/updates';
+import type {
+  AnswerReplyRequest,
+  MessageRecord,
+  ReplyRecord,
+} from '@mendalong/shared/contracts/updates';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
@@ -27,6 +31,12 @@ export class RepliesService {
     private readonly spaces: SpacesService,
     private readonly updates: UpdatesRepository
   ) {}
+
+  async begin(context: SyncContext, record: MessageRecord): Promise<Reason | null> {
+    const { tx, user, space } = context;
+    await this.updates.addFromMember(tx, record, space.role === 'carer' ? user.id : null);
+    return this.save(context, { ...record, kind: 'reply', updateId: record.clientId });
+  }
 
   async save({ tx, user, space }: SyncContext, record: ReplyRecord): Promise<Reason | null> {
     if (!(await this.updates.isVisible(tx, space, user.id, record.updateId))) return notFound;

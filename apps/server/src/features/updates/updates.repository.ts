@@ -1,6 +1,7 @@
 import type { Reach } from '@mendalong/shared/contracts/broadcasts';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type {
+  MessageRecord,
   SendUpdateRequest,
   Update,
   UpdateReadRecord,
@@ -26,7 +27,8 @@ export class UpdatesRepository {
   async page(db: Queryable, space: Space, readerId: string, offset: number): Promise<Page<Update>> {
     const rows = await db.rows<Update>(
       `select updates.id, sender.name as "authorName", updates.audience, updates.body,
-              updates.created_at as "createdAt", thread.replies,
+              updates.is_from_member as "isFromMember", updates.created_at as "createdAt",
+              thread.replies,
               (select name from users where id = updates.carer_id) as "carerName",
               (select seen_answers from update_reads
                where update_id = updates.id and user_id = $2) as "seenAnswers",
@@ -43,6 +45,11 @@ export class UpdatesRepository {
                   'author', (select json_build_object('id', id, 'name', name) from users where id = reply.author_id),
                   'answersId', reply.answers_id,
                   'body', reply.body,
+                  'photos', array(
+                    select json_build_object('id', id, 'size', case when arrived_at is not null
+                      then json_build_object('width', width, 'height', height) end)
+                    from photos where enrolment_id = $1 and reply_id = reply.id order by position
+                  ),
                   'writtenAt', reply.written_at,
                   'needsAnswer', reply.needs_answer
                 ) order by reply.sequence), '[]') as replies
@@ -84,6 +91,19 @@ export class UpdatesRepository {
        on conflict (client_id, enrolment_id) do nothing
        returning id, enrolment_id as "enrolmentId"`,
       [enrolmentIds, clientId, authorId, audience, body, now, carerId]
+    );
+  }
+
+  /** A carer's thread is read by them and the patient, and by no other carer. */
+  async addFromMember(
+    tx: Queryable,
+    { clientId, enrolmentId, changedAt }: MessageRecord,
+    carerId: string | null
+  ): Promise<void> {
+    await tx.run(
+      `insert into updates (id, client_id, enrolment_id, audience, body, created_at, carer_id, is_from_member)
+       values ($1, $1, $2, 'patient', '', $3, $4, true)`,
+      [clientId, enrolmentId, changedAt, carerId]
     );
   }
 
