@@ -1,19 +1,28 @@
+import { lineSchema, noteSchema } from '../contracts/fields';
 import { FEWEST_OPTIONS, questionSchema, type Question } from '../contracts/questions';
-import type { Language } from '../text/language';
-import { choicesOf, type Choice } from './choices';
+import { choicesOf, valueSetOf, type Choice } from './choices';
 import {
   extensionNamed,
   numberNamed,
   type ContainedResource,
   type Item,
 } from './fhirQuestionnaire';
+import { importCondition, type EarlierQuestion } from './importCondition';
+import {
+  formulaOf,
+  hasConditionFormula,
+  isFromZeroToTen,
+  isHidden,
+  isNamedAsTotal,
+  isNumber,
+  unitOf,
+} from './itemKinds';
 import type { PlacedItem } from './placedItems';
+import { itemWording, type Languages, type Wording } from './wording';
 
 export type Obstacle =
-  | 'conditional'
   | 'calculated'
   | 'notAsked'
-  | 'freeText'
   | 'outsideChoices'
   | 'otherType'
   | 'unknownModifier'
@@ -21,150 +30,156 @@ export type Obstacle =
   | 'loneInstruction';
 
 /** How an imported question differs from what the administrator may expect. */
-type Caveat = 'noPoints' | 'somePoints' | 'noOwnAnswer' | 'askedOnce' | 'madeRequired';
+type Caveat = 'noCondition' | 'widerCondition' | 'longIntroduction' | 'noOwnAnswer' | 'askedOnce';
 
-export interface ImportedQuestion {
-  question: Question;
+export interface ImportedQuestion extends EarlierQuestion {
+  /** The same question in the pathway's second language. A text that the file lacks is empty. */
+  translated: Question;
+  /** Its 1 and 0 are there for alert rules, and are not the file's points. */
+  isYesOrNo: boolean;
   caveats: Caveat[];
 }
 
-export interface ImportContext {
+interface ImportContext {
   contained: ContainedResource[];
-  /** For "Yes" and "No", which a file does not spell out. */
-  language: Language;
+  languages: Languages;
+  earlier: EarlierQuestion[];
   newId: () => string;
 }
 
-const YES_AND_NO = {
-  en: [
-    { label: 'Yes', points: 1 },
-    { label: 'No', points: 0 },
-  ],
-  es: [
-    { label: 'Sí', points: 1 },
-    { label: 'No', points: 0 },
-  ],
-};
+/** What a question is made from, in either language. */
+interface Parts {
+  id: string;
+  item: Item;
+  introduction: Wording[];
+  choices: (Choice & { id: string })[] | undefined;
+  languages: Languages;
+}
 
-const NUMBER_TYPES = ['integer', 'decimal', 'quantity'];
+type Side = 'original' | 'translation';
 
 export function importItem(
   placed: PlacedItem,
-  context: ImportContext
+  { contained, languages, earlier, newId }: ImportContext
 ): ImportedQuestion | { obstacle: Obstacle } {
-  const choices = choicesOf(placed.item, context.contained);
-  const obstacle = behaviourObstacle(placed) ?? answerObstacle(placed.item, choices);
+  const { item, parents } = placed;
+  const choices = choicesOf(item, contained, languages);
+  const obstacle = behaviourObstacle(placed) ?? answerObstacle(item, choices);
   if (obstacle) return { obstacle };
 
-  const { data: question } = questionSchema.safeParse(questionOf(placed, choices, context));
-  if (!question) return { obstacle: 'outsideLimits' };
-  return { question, caveats: caveatsOf(placed, choices, question) };
+  const parts = {
+    id: newId(),
+    item,
+    introduction: introductionOf(placed)
+      .map((part) => itemWording(part, languages))
+      .filter(({ original }) => original !== ''),
+    choices: choices?.map((choice) => ({ ...choice, id: newId() })),
+    languages,
+  };
+  const { showIf, isWhole } = importCondition([...parents, item], earlier);
+  // Someone whom the question was not meant for must be able to pass over it.
+  const required = item.required && isWhole;
+  const read = questionSchema.safeParse({ ...questionOf(parts, 'original'), showIf, required });
+  if (!read.success) return { obstacle: 'outsideLimits' };
+
+  const caveats: Caveat[] = [];
+  if (!isWhole) caveats.push(showIf ? 'widerCondition' : 'noCondition');
+  if (parts.introduction.length > 0 && !read.data.introduction) caveats.push('longIntroduction');
+  if (item.type === 'open-choice' || item.answerConstraint !== 'optionsOnly') {
+    caveats.push('noOwnAnswer');
+  }
+  if (parents.some(({ repeats }) => repeats) || (item.repeats && read.data.type !== 'multi')) {
+    caveats.push('askedOnce');
+  }
+  return {
+    linkId: item.linkId,
+    question: read.data,
+    translated: questionOf(parts, 'translation'),
+    codes: choices?.map(({ code }) => code) ?? [],
+    isYesOrNo: item.type === 'boolean',
+    caveats,
+  };
 }
 
 /** What is true of a group is true of every question in it. */
 function behaviourObstacle({ item, parents }: PlacedItem): Obstacle | null {
   const family = [...parents, item];
-  if (family.some(isConditional)) return 'conditional';
-  if (extensionNamed(item, 'sdc-questionnaire-calculatedExpression', 'cqf-expression')) {
-    return 'calculated';
-  }
+  if (formulaOf(item) !== undefined || isNamedAsTotal(item)) return 'calculated';
   if (family.some((member) => member.readOnly || isHidden(member))) return 'notAsked';
   return family.some((member) => member.modifierExtension.length > 0) ? 'unknownModifier' : null;
 }
 
-function answerObstacle({ type, answerValueSet }: Item, choices: Choice[] | null): Obstacle | null {
+function answerObstacle(item: Item, choices: Choice[] | null): Obstacle | null {
   if (choices) return choices.length < FEWEST_OPTIONS ? 'outsideLimits' : null;
-  if (answerValueSet || type === 'choice' || type === 'open-choice') return 'outsideChoices';
-  if (type === 'string' || type === 'text') return 'freeText';
-  return type === 'boolean' || NUMBER_TYPES.includes(type) ? null : 'otherType';
+  if (valueSetOf(item) || ['choice', 'open-choice', 'coding'].includes(item.type)) {
+    return 'outsideChoices';
+  }
+  return isNumber(item) || item.type === 'string' || item.type === 'text' ? null : 'otherType';
 }
 
-function questionOf(
-  placed: PlacedItem,
-  choices: Choice[] | null,
-  context: ImportContext
-): Question {
-  const { item } = placed;
+function questionOf({ id, item, introduction, choices, languages }: Parts, side: Side): Question {
+  const lines = introduction.map((part) => part[side]);
   const common = {
-    id: context.newId(),
-    introduction:
-      introductionOf(placed)
-        .map(({ text }) => text)
-        .join('\n') || undefined,
-    text: item.text,
+    id,
+    introduction: (lines.every(Boolean) && asNote(lines.join('\n'))) || undefined,
+    text: asNote(itemWording(item, languages)[side]),
     required: item.required,
-    // Only the file's own points make a score, and only if every choice has some.
-    weight: choices?.every(({ points }) => points !== null) ? 1 : 0,
+    // Nothing is scored until the administrator has confirmed it.
+    weight: 0,
   };
 
-  const listed = item.type === 'boolean' ? YES_AND_NO[context.language] : choices;
-  if (listed) {
-    const options = listed.map(({ label, points }) => ({
-      id: context.newId(),
-      label,
-      points: points ?? 0,
+  if (choices) {
+    const options = choices.map((choice) => ({
+      id: choice.id,
+      label: asLine(choice.label[side]),
+      points: choice.points,
     }));
-    return { ...common, type: choices && item.repeats ? 'multi' : 'single', options };
+    const takesSeveral = item.repeats && item.type !== 'boolean';
+    return { ...common, type: takesSeveral ? 'multi' : 'single', options };
   }
+  if (!isNumber(item)) return { ...common, type: 'text' };
 
   if (isScale(item)) {
-    const [lowLabel, highLabel] = [endLabel(item, 'lower'), endLabel(item, 'upper')];
-    return {
-      ...common,
-      type: 'scale',
-      lowLabel: lowLabel?.text ?? '',
-      highLabel: highLabel?.text ?? '',
+    const labelAt = (end: 'lower' | 'upper'): string => {
+      const label = endLabel(item, end);
+      return label ? asLine(itemWording(label, languages)[side]) : '';
     };
+    return { ...common, type: 'scale', lowLabel: labelAt('lower'), highLabel: labelAt('upper') };
   }
 
-  const unit = extensionNamed(item, 'questionnaire-unit', 'questionnaire-unitOption')?.valueCoding;
   return {
     ...common,
     type: 'number',
-    unit: unit?.display ?? unit?.code ?? '',
+    // In braces, a unit is a note for programs, such as "{score}".
+    unit: side === 'original' ? unitOf(item).replace(/^\{.*\}$/, '') : '',
     min: numberNamed(item, 'minValue'),
     max: numberNamed(item, 'maxValue'),
     isWhole: item.type === 'integer' || undefined,
   };
 }
 
+/** Empty if it is too long. */
+export function asLine(text: string): string {
+  return lineSchema.safeParse(text).data ?? '';
+}
+
+function asNote(text: string): string {
+  return noteSchema.safeParse(text.replace(/\s*\n\s*/g, '\n')).data ?? '';
+}
+
 /** Questions are asked one at a time, so each repeats its lead-in, and its own help. */
 export function introductionOf({ item, leadIn }: PlacedItem): Item[] {
   const ends = isScale(item) ? [endLabel(item, 'lower'), endLabel(item, 'upper')] : [];
   const help = item.item.filter((child) => child.type === 'display' && !ends.includes(child));
-  return [...leadIn, ...help].filter(
-    (part) => part.text && !isConditional(part) && !isHidden(part)
-  );
+  return [...leadIn, ...help].filter((part) => !isConditionalInstruction(part) && !isHidden(part));
 }
 
-function caveatsOf(
-  { item, parents }: PlacedItem,
-  choices: Choice[] | null,
-  question: Question
-): Caveat[] {
-  const caveats: Caveat[] = [];
-  const hasPoints = choices?.some(({ points }) => points !== null);
-  const isRepeated = parents.some(({ repeats }) => repeats) || (item.repeats && !choices);
-
-  if (question.weight === 0) caveats.push(hasPoints ? 'somePoints' : 'noPoints');
-  else if (!item.required) caveats.push('madeRequired');
-  if (item.type === 'open-choice') caveats.push('noOwnAnswer');
-  if (isRepeated) caveats.push('askedOnce');
-  return caveats;
-}
-
-function isConditional(item: Item): boolean {
-  const expression = extensionNamed(item, 'sdc-questionnaire-enableWhenExpression');
-  return item.enableWhen.length > 0 || expression !== undefined;
-}
-
-function isHidden(item: Item): boolean {
-  return extensionNamed(item, 'questionnaire-hidden')?.valueBoolean === true;
+function isConditionalInstruction(item: Item): boolean {
+  return item.type === 'display' && (item.enableWhen.length > 0 || hasConditionFormula(item));
 }
 
 function isScale(item: Item): boolean {
-  const [min, max] = [numberNamed(item, 'minValue'), numberNamed(item, 'maxValue')];
-  return item.type === 'integer' && item.answerOption.length === 0 && min === 0 && max === 10;
+  return item.type === 'integer' && item.answerOption.length === 0 && isFromZeroToTen(item);
 }
 
 function endLabel(scale: Item, end: 'lower' | 'upper'): Item | undefined {

@@ -27,7 +27,3 @@ export function placedItems(items: Item[], parents: Item[] = [], above: Item[] =
   }
   return placed;
 }
-
-export function isQuestion({ type }: Item): boolean {
-  return type !== 'group' && type !== 'display';
-}

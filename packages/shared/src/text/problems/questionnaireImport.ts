@@ -16,8 +16,8 @@ export const questionnaireImportProblems = {
     es: 'Este archivo no es un cuestionario. Contiene otro tipo de registro FHIR:',
   },
   fileMalformed: {
-    en: 'This questionnaire does not follow FHIR R4. Ask whoever made it to check this part:',
-    es: 'Este cuestionario no sigue FHIR R4. Pida a quien lo creó que revise esta parte:',
+    en: 'This questionnaire does not follow FHIR. Ask whoever made it to check this part:',
+    es: 'Este cuestionario no sigue FHIR. Pida a quien lo creó que revise esta parte:',
   },
   fileHasNoQuestions: {
     en: 'This file’s questionnaire has no questions.',
