@@ -140,7 +140,7 @@ export default defineConfig(
   },
   {
     files: ['{apps,packages}/*/{src,dev}/**/*.{ts,tsx}'],
-    ignores: [...TESTS, 'apps/mobile/dev/testing/**'],
+    ignores: [...TESTS, 'apps/mobile/dev/testing/**', 'packages/shared/dev/testing/**'],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
     plugins: { 'import-x': importX },

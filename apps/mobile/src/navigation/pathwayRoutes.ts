@@ -9,6 +9,7 @@ import type {
 } from '@mendalong/shared/contracts/pathways';
 import type { PatientOption } from '@mendalong/shared/contracts/patientOptions';
 import type { Question, Questionnaire, Subscale } from '@mendalong/shared/contracts/questions';
+import type { Translation } from '@mendalong/shared/contracts/translations';
 import type { QuestionnaireImport } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
 
 type OfPathway = { pathwayId: string };
@@ -31,8 +32,8 @@ export type PathwayRoutes = {
   TargetForm: { draft: Draft; target: Target };
   ArticleForm: { draft: Draft; item: ContentItem };
   VideoForm: { draft: Draft; item: ContentItem };
-  AssessmentForm: { draft: Draft; assessment: Assessment };
-  ImportReview: { draft: Draft; assessment: Assessment; result: QuestionnaireImport };
+  AssessmentForm: { draft: Draft; assessment: Assessment; translations?: Translation[] };
+  ImportReview: { draft: Draft; result: QuestionnaireImport };
   QuestionForm: { draft: Draft; assessment: Assessment; question: Question };
   ConversionForm: { draft: Draft; assessment: Assessment };
   TotalForm: { draft: Draft; assessment: Assessment };

@@ -31,7 +31,7 @@ const YES_AND_NO = [
   { words: { en: 'No', es: 'No' }, code: 'false', points: 0 },
 ];
 
-export function valueSetOf(item: Item): string | undefined {
+export function valueSetAddressOf(item: Item): string | undefined {
   return item.answerValueSet ?? item.options?.reference;
 }
 
@@ -57,7 +57,7 @@ export function choicesOf(
     });
   }
 
-  const [address] = valueSetOf(item)?.split('|') ?? [];
+  const [address] = valueSetAddressOf(item)?.split('|') ?? [];
   if (address === undefined) return null;
   const valueSet = contained.find(({ resourceType, id, url }) =>
     [url, `#${id}`, `${resourceType}/${id}`].includes(address)

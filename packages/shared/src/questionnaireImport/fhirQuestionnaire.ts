@@ -14,7 +14,7 @@ const numberValueSchema = z.object({
   valueInteger: z.number().optional(),
 });
 
-const extensionSchema = z.object({
+const simpleExtensionSchema = z.object({
   url: z.string().default(''),
   ...numberValueSchema.shape,
   valueBoolean: z.boolean().optional(),
@@ -26,13 +26,12 @@ const extensionSchema = z.object({
   valueExpression: z
     .object({ name: z.string().optional(), expression: z.string().default('') })
     .optional(),
-  get extension(): z.ZodDefault<z.ZodArray<typeof extensionSchema>> {
-    return z.array(extensionSchema).default([]);
-  },
 });
-type Extension = z.infer<typeof extensionSchema>;
 
-const extensionsSchema = z.array(extensionSchema).default([]);
+/** A translation is an extension that holds two more: its language and its words. */
+const extensionsSchema = z
+  .array(simpleExtensionSchema.extend({ extension: z.array(simpleExtensionSchema).default([]) }))
+  .default([]);
 
 /** FHIR keeps the translations and the markup of a field `text` beside it, in `_text`. */
 const companionSchema = z.object({ extension: extensionsSchema }).optional();
@@ -147,8 +146,10 @@ export const fhirQuestionnaireSchema = z.object({
 export type FhirQuestionnaire = z.infer<typeof fhirQuestionnaireSchema>;
 
 export interface Extensible {
-  extension: Extension[];
+  extension?: Extension[];
 }
+
+type Extension = z.infer<typeof simpleExtensionSchema> & Extensible;
 
 /** Matches the last part of the extension's URL, which is the same in FHIR and in guides built on it. */
 export function extensionsNamed(element: Extensible | undefined, ...names: string[]): Extension[] {

@@ -1,6 +1,6 @@
 import { lineSchema, noteSchema } from '../contracts/fields';
 import { FEWEST_OPTIONS, questionSchema, type Question } from '../contracts/questions';
-import { choicesOf, valueSetOf, type Choice } from './choices';
+import { choicesOf, valueSetAddressOf, type Choice } from './choices';
 import {
   extensionNamed,
   numberNamed,
@@ -111,7 +111,7 @@ function behaviourObstacle({ item, parents }: PlacedItem): Obstacle | null {
 
 function answerObstacle(item: Item, choices: Choice[] | null): Obstacle | null {
   if (choices) return choices.length < FEWEST_OPTIONS ? 'outsideLimits' : null;
-  if (valueSetOf(item) || ['choice', 'open-choice', 'coding'].includes(item.type)) {
+  if (valueSetAddressOf(item) || ['choice', 'open-choice', 'coding'].includes(item.type)) {
     return 'outsideChoices';
   }
   return isNumber(item) || item.type === 'string' || item.type === 'text' ? null : 'otherType';

@@ -15,15 +15,16 @@ const QUOTED = /'[^']*'/g;
 const VARIABLE = /%(\w+)/g;
 const LINK_ID_TEST = /linkId\s*(?:=|\.(startsWith|endsWith|contains|matches)\()\s*'([^']*)'/g;
 const READS_POINTS = /\b(weight|ordinal)\(\)|ordinalValue|itemWeight/;
+const PICKS_ITEMS = /linkId|\[|where\((?!\s*url)/;
 const ADDS = /\+|\bsum\(\)/;
 const OTHER_ARITHMETIC = /[-*/<>&]|!=|\b(div|mod)\b|\b[1-9]/;
 const FUNCTION_CALL = /\w+(?=\()/g;
 const FUNCTIONS_OF_A_SUM = new Set(
-  `sum weight ordinal where select repeat descendants extension ofType first iif exists empty
+  `sum answers weight ordinal where select repeat descendants extension ofType first iif exists empty
    toInteger toDecimal startsWith endsWith contains matches`.split(/\s+/)
 );
 
-/** Null if it names no question, as when it only points to a library outside the file. */
+/** Null if its questions cannot be told, as when it only points to a library outside the file. */
 export function readScoreFormula(
   score: Item,
   items: PlacedItem[],
@@ -49,7 +50,8 @@ export function readScoreFormula(
   }
 
   const whole = [...formulas].join(' ');
-  if (linkIds.size === 0 && !READS_POINTS.test(whole)) return null;
+  const readsEveryAnswer = READS_POINTS.test(whole) && !PICKS_ITEMS.test(whole);
+  if (linkIds.size === 0 && !readsEveryAnswer) return null;
   return { linkIds: [...linkIds], isPlainSum: isPlainSum(whole) };
 }
 

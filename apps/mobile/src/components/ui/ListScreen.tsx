@@ -26,7 +26,7 @@ interface Props<Item> {
 }
 
 // Rows are not spaced with `gap`, because the list goes blank if it is scrolled to a gap.
-const RowSpacing = styled.View`
+export const RowSpacing = styled.View`
   height: ${({ theme }) => theme.space.sm}px;
 `;
 

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
+import type { Translation } from '@mendalong/shared/contracts/translations';
 import { StackActions, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { FormChips, FormText } from '#components/ui/formFields.tsx';
 import { useStores } from '#store/hooks.ts';
 import { editAssessment, isListed } from '../edits';
+import { withTranslations } from '../importing/withTranslations';
 import { OnlyForField } from '../options/OnlyForField';
 import { FormDay } from './DayField';
 import { DraftForm } from './DraftForm';
@@ -20,11 +22,15 @@ import {
   type TypedAssessment,
 } from './typedAssessment';
 
-type Props = StaticScreenProps<{ draft: Draft; assessment: Assessment }>;
+type Props = StaticScreenProps<{
+  draft: Draft;
+  assessment: Assessment;
+  translations?: Translation[];
+}>;
 
 /** The title and the timing. For an assessment that is not in the draft yet, saving adds it whole. */
 export function AssessmentForm({ route }: Props): ReactElement {
-  const { draft, assessment } = route.params;
+  const { draft, assessment, translations } = route.params;
   const { t } = useTranslation();
   const { device } = useStores();
   const [defaultValues] = useState(() =>
@@ -46,7 +52,12 @@ export function AssessmentForm({ route }: Props): ReactElement {
     <DraftForm
       draft={draft}
       form={form}
-      edit={(checked) => editAssessment(assessment, () => checked)}
+      edit={(checked) =>
+        withTranslations(
+          editAssessment(assessment, () => checked),
+          translations
+        )
+      }
       next={isListed(draft.definition.assessments, assessment) ? undefined : openQuestions}
     >
       <FormText control={control} name="title" label={t('pathwayForms.title')} />

@@ -4,12 +4,20 @@ import {
   importQuestionnaire,
   QUESTIONNAIRE_LIMIT_MEGABYTES,
 } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
+import {
+  questionnairesIn,
+  type FileProblem,
+  type FoundQuestionnaire,
+} from '@mendalong/shared/questionnaireImport/readFile';
+import { originalLanguageOf } from '@mendalong/shared/rules/translations';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
+import { Row } from '#components/ui/Row.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
 import { useFormat } from '#localization/useFormat.ts';
-import { useSession, useStores } from '#store/hooks.ts';
+import { useStores } from '#store/hooks.ts';
 import { useChosenFile, type FileChoice } from '#store/useChosenFile.ts';
 import { blankAssessment } from '../blanks';
 
@@ -23,32 +31,51 @@ export function ImportButton({ draft, stage }: { draft: Draft; stage: Stage }): 
   const navigation = useNavigation();
   const { device } = useStores();
   const format = useFormat();
-  const language = useSession((session) => session.language);
-  const [refusal, setRefusal] = useState<string>();
+  const [refusal, setRefusal] = useState<FileProblem>();
+  const [candidates, setCandidates] = useState<FoundQuestionnaire[]>();
   const newId = (): string => device.crypto.newId();
 
+  function review(found: FoundQuestionnaire): void {
+    setCandidates(undefined);
+    const result = importQuestionnaire(found, {
+      blank: blankAssessment(newId(), stage),
+      language: originalLanguageOf(draft.definition),
+      newId,
+    });
+    if ('problem' in result) setRefusal(result);
+    else navigation.navigate('ImportReview', { draft, result });
+  }
+
   const choice = useChosenFile(QUESTIONNAIRE_FILE, async (file) => {
-    const result = importQuestionnaire(await file.readText(), { language, newId });
-    if ('problem' in result) {
-      setRefusal(format.problem(result.problem, result.detail));
-      return;
-    }
+    const found = questionnairesIn(await file.readText());
+    if ('problem' in found) return setRefusal(found);
     setRefusal(undefined);
-    const assessment = {
-      ...blankAssessment(newId(), stage),
-      title: result.title,
-      questions: result.imported.map(({ question }) => question),
-    };
-    navigation.navigate('ImportReview', { draft, assessment, result });
+    const [first, another] = found;
+    if (first && !another) review(first);
+    else setCandidates(found);
   });
+  const failure = choice.failure ?? (refusal && format.problem(refusal.problem, refusal.detail));
 
   return (
-    <ActionButton
-      small
-      variant="tinted"
-      icon="document-attach-outline"
-      label={t('questionnaireImport.choose')}
-      action={{ ...choice, failure: choice.failure ?? refusal }}
-    />
+    <>
+      <ActionButton
+        small
+        variant="tinted"
+        icon="document-attach-outline"
+        label={t('questionnaireImport.choose')}
+        action={{ ...choice, failure }}
+      />
+      {candidates && (
+        <Sheet title={t('questionnaireImport.which')} onClose={() => setCandidates(undefined)}>
+          {candidates.map((found, position) => (
+            <Row
+              key={position}
+              title={found.title || t('questionnaireImport.numbered', { number: position + 1 })}
+              onPress={() => review(found)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
   );
 }

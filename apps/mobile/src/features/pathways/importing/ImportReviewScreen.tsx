@@ -1,87 +1,128 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import type { QuestionnaireImport } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
-import { possibleSums } from '@mendalong/shared/rules/possibleScores';
+import { canCount, withTotal } from '@mendalong/shared/questionnaireImport/proposeTotal';
+import { countsTowardsTotal } from '@mendalong/shared/rules/answers';
+import { scoreRangeOf } from '@mendalong/shared/rules/scoreRanges';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { Button } from '#components/ui/Button.tsx';
 import { GroupLabel } from '#components/ui/GroupLabel.tsx';
-import { Stack } from '#components/ui/layout.ts';
-import { Notice } from '#components/ui/Notice.tsx';
+import { Spread, Stack } from '#components/ui/layout.ts';
+import { RowSpacing } from '#components/ui/ListScreen.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
+import { ScreenFrame, useContentPadding } from '#components/ui/ScreenFrame.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { useFormat } from '#localization/useFormat.ts';
+import { useTheme } from 'styled-components/native';
 import { ImportedQuestionCard } from './ImportedQuestionCard';
-import { LeftOutItems } from './LeftOutItems';
+import { ImportSummary } from './ImportSummary';
+import { TotalChoice } from './TotalChoice';
 
-type Props = StaticScreenProps<{
-  draft: Draft;
-  assessment: Assessment;
-  result: QuestionnaireImport;
-}>;
+type Props = StaticScreenProps<{ draft: Draft; result: QuestionnaireImport }>;
 
 export function ImportReviewScreen({ route }: Props): ReactElement {
-  const { draft, assessment, result } = route.params;
-  const { title, copyright, imported, leftOut } = result;
+  const { draft, result } = route.params;
+  const { imported, translations, copyright, total } = result;
+  const { questions } = result.assessment;
   const { t } = useTranslation();
+  const { space } = useTheme();
   const navigation = useNavigation();
-  const isUsable = imported.length > 0;
+  const contentPadding = useContentPadding();
+  const [hasTotal, setHasTotal] = useState(total.questionIds.length > 0);
+  const [tickedIds, setTickedIds] = useState(total.questionIds);
 
-  const footer = isUsable ? (
-    <Button
-      label={t('questionnaireImport.proceed', { count: imported.length })}
-      onPress={() =>
-        navigation.dispatch(StackActions.replace('AssessmentForm', { draft, assessment }))
-      }
-    />
-  ) : (
-    <Button variant="tinted" label={t('common.back')} onPress={() => navigation.goBack()} />
+  const countableIds = questions.filter(canCount).map(({ id }) => id);
+  const countedIds = hasTotal ? tickedIds : [];
+  const assessment = { ...result.assessment, questions: withTotal(questions, countedIds) };
+  const areAllTicked = tickedIds.length === countableIds.length;
+
+  function toggle(id: string): void {
+    setTickedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  }
+
+  const summary = (
+    <ImportSummary result={result}>
+      {countableIds.length > 0 && <TotalChoice hasTotal={hasTotal} onChange={setHasTotal} />}
+    </ImportSummary>
+  );
+  if (imported.length === 0) {
+    const back = (
+      <Button variant="tinted" label={t('common.back')} onPress={() => navigation.goBack()} />
+    );
+    return <Screen footer={back}>{summary}</Screen>;
+  }
+
+  const header = (
+    <Stack $gap="lg">
+      {summary}
+      <Spread>
+        <GroupLabel>{t('questionnaireImport.imported', { total: imported.length })}</GroupLabel>
+        {hasTotal && (
+          <Button
+            small
+            variant="tinted"
+            label={t(areAllTicked ? 'questionnaireImport.tickNone' : 'questionnaireImport.tickAll')}
+            onPress={() => setTickedIds(areAllTicked ? [] : countableIds)}
+          />
+        )}
+      </Spread>
+    </Stack>
+  );
+  const footer = (
+    <>
+      {hasTotal && <TotalRange assessment={assessment} />}
+      <Button
+        label={t(`questionnaireImport.${countedIds.length > 0 ? 'confirmTotal' : 'withoutTotal'}`)}
+        onPress={() =>
+          navigation.dispatch(
+            StackActions.replace('AssessmentForm', { draft, assessment, translations })
+          )
+        }
+      />
+    </>
   );
 
   return (
-    <Screen footer={footer}>
-      {title !== '' && <Text variant="heading">{title}</Text>}
-      {isUsable ? (
-        <Scoring assessment={assessment} />
-      ) : (
-        <Notice tone="error" message={t('questionnaireImport.nothingUsable')} />
-      )}
-      {leftOut.length > 0 && <LeftOutItems leftOut={leftOut} />}
-      {isUsable && (
-        <Stack>
-          <GroupLabel>{t('questionnaireImport.imported', { total: imported.length })}</GroupLabel>
-          {imported.map((item, position) => (
-            <ImportedQuestionCard key={item.question.id} number={position + 1} {...item} />
-          ))}
-        </Stack>
-      )}
-      {copyright !== '' && (
-        <Text variant="small" ink="secondary">
-          {copyright}
-        </Text>
-      )}
-    </Screen>
+    <ScreenFrame footer={footer}>
+      <FlatList
+        focusable
+        data={imported}
+        keyExtractor={({ question }) => question.id}
+        renderItem={({ item: { question, caveats } }) => (
+          <ImportedQuestionCard
+            question={question}
+            questions={questions}
+            caveats={caveats}
+            isCounted={countedIds.includes(question.id)}
+            onToggle={hasTotal && canCount(question) ? () => toggle(question.id) : undefined}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={{ paddingBottom: space.sm }}
+        ItemSeparatorComponent={RowSpacing}
+        ListFooterComponent={
+          <Text variant="small" ink="secondary">
+            {copyright}
+          </Text>
+        }
+        ListFooterComponentStyle={{ paddingTop: space.sm }}
+        contentContainerStyle={contentPadding}
+      />
+    </ScreenFrame>
   );
 }
 
-function Scoring({ assessment: { questions } }: { assessment: Assessment }): ReactElement {
+function TotalRange({ assessment }: { assessment: Assessment }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const count = questions.filter(({ weight }) => weight !== 0).length;
-  const sums = (possibleSums(questions) ?? []).map(format.number);
-
-  const sentences: string[] = [t('questionnaireImport.scored', { count })];
-  if (sums.length > 0) {
-    sentences.push(
-      t('questionnaireImport.range', { lowest: sums[0], highest: sums.at(-1) }),
-      t('questionnaireImport.tableLater')
-    );
-  }
+  const count = assessment.questions.filter(countsTowardsTotal).length;
+  const range = count > 0 ? scoreRangeOf(assessment) : null;
+  const sentences: string[] = [t('questionnaireImport.counted', { count })];
+  if (range) sentences.push(t('questionnaireImport.range', { min: range.min, max: range.max }));
   return (
-    <Stack>
-      <Text ink="secondary">{t('questionnaireImport.notSaved')}</Text>
-      <Notice tone="info" message={sentences.join(' ')} />
-    </Stack>
+    <Text variant="label" centered aria-live="polite">
+      {sentences.join(' ')}
+    </Text>
   );
 }

@@ -1,10 +1,12 @@
 import type { QuestionnaireImport } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupLabel } from '#components/ui/GroupLabel.tsx';
-import { Stack } from '#components/ui/layout.ts';
+import { Fold } from '#components/ui/Fold.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Text } from '#components/ui/Text.tsx';
+
+/** A longer list would push the questions far down the screen. */
+const MOST_SHOWN_AT_ONCE = 5;
 
 type Props = Pick<QuestionnaireImport, 'leftOut'>;
 
@@ -13,8 +15,11 @@ export function LeftOutItems({ leftOut }: Props): ReactElement {
   const { t } = useTranslation();
   const obstacles = [...new Set(leftOut.map((item) => item.obstacle))];
   return (
-    <Stack $gap="xs">
-      <GroupLabel>{t('questionnaireImport.leftOut', { total: leftOut.length })}</GroupLabel>
+    <Fold
+      title={t('questionnaireImport.leftOut', { total: leftOut.length })}
+      caption={t('questionnaireImport.leftOutHint')}
+      startsOpen={leftOut.length <= MOST_SHOWN_AT_ONCE}
+    >
       {obstacles.map((obstacle) => (
         <Notice
           key={obstacle}
@@ -30,6 +35,6 @@ export function LeftOutItems({ leftOut }: Props): ReactElement {
             ))}
         </Notice>
       ))}
-    </Stack>
+    </Fold>
   );
 }

@@ -2,7 +2,7 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addAuthor } from '@mendalong/server/dev/testing/publishing';
 import { screen } from '@testing-library/react-native';
 import { Blob } from 'node:buffer';
-import { press, type } from '#dev/testing/actions.ts';
+import { choose, press, tick, type } from '#dev/testing/actions.ts';
 import { openFirstWeek, saveToDraft } from '#dev/testing/pathwayEditor.ts';
 import { openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
@@ -13,6 +13,17 @@ const answerOption = ['Never', 'Often'].map((valueString, valueDecimal) => ({
   valueString,
   extension: [{ url: 'http://hl7.org/fhir/StructureDefinition/ordinalValue', valueDecimal }],
 }));
+const inSpanish = {
+  extension: [
+    {
+      url: 'http://hl7.org/fhir/StructureDefinition/translation',
+      extension: [
+        { url: 'lang', valueCode: 'es' },
+        { url: 'content', valueString: '¿Le despertó la preocupación?' },
+      ],
+    },
+  ],
+};
 const nights = {
   resourceType: 'Questionnaire',
   title: 'Your nights',
@@ -22,7 +33,8 @@ const nights = {
       text: 'In the last week:',
       item: [
         { type: 'choice', text: 'Did pain wake you?', answerOption },
-        { type: 'text', text: 'Anything else?' },
+        { type: 'choice', text: 'Did worry wake you?', _text: inSpanish, answerOption },
+        { type: 'date', text: 'Since when?' },
       ],
     },
   ],
@@ -45,14 +57,14 @@ describe('Questionnaire import', () => {
   it('lists what is left out, before anything is saved', async () => {
     await importFile(nights);
 
-    expect(await screen.findByText('• Anything else?')).toBeVisible();
-    expect(screen.getByText('Its answer is free text.')).toBeVisible();
+    expect(await screen.findByText('• Since when?')).toBeVisible();
+    expect(screen.getByText('Its answer is not a choice, a number or text.')).toBeVisible();
     expect((await author.draft()).definition.assessments).toHaveLength(1);
   });
 
   it('reaches the patient with the words of its group, once published', async () => {
     await importFile(nights);
-    await press('Continue with 1 question');
+    await press('Confirm this total');
     await saveToDraft(author);
     phone.kill();
     await author.publish();
@@ -62,6 +74,57 @@ describe('Questionnaire import', () => {
 
     expect(await screen.findByText('In the last week:')).toBeVisible();
     expect(screen.getByText('Did pain wake you?')).toBeVisible();
+  });
+
+  it('shows the range of the total as questions are ticked', async () => {
+    await importFile(nights);
+    await screen.findByText('2 questions count. The total runs from 0 to 2.');
+
+    await tick(/Did pain wake you/);
+
+    expect(screen.getByText('1 question counts. The total runs from 0 to 1.')).toBeVisible();
+  });
+
+  it('scores only the questions that were confirmed', async () => {
+    await importFile(nights);
+    await tick(/Did pain wake you/);
+    await press('Confirm this total');
+
+    const { assessments } = await saveToDraft(author);
+
+    expect(assessments[1].questions).toMatchObject([{ weight: 0 }, { weight: 1 }]);
+  });
+
+  it('scores nothing once no total is chosen', async () => {
+    await importFile(nights);
+    await choose(/No total/);
+    await press('Continue with no total');
+
+    const { assessments } = await saveToDraft(author);
+
+    expect(assessments[1].questions).toMatchObject([{ weight: 0 }, { weight: 0 }]);
+  });
+
+  it('saves the file’s translations with the questions', async () => {
+    await importFile(nights);
+    await press('Confirm this total');
+
+    const { translations } = await saveToDraft(author);
+
+    expect(translations).toMatchObject([
+      { original: 'Did worry wake you?', text: '¿Le despertó la preocupación?' },
+    ]);
+  });
+
+  it('asks which questionnaire to take from a file with several', async () => {
+    await importFile([
+      nights,
+      { ...nights, title: 'Your days', item: [{ type: 'text', text: 'How was today?' }] },
+    ]);
+
+    await press('Your days');
+
+    expect(await screen.findByText('1. How was today?')).toBeVisible();
   });
 
   it('says so when the file is not a questionnaire', async () => {
