@@ -122,7 +122,7 @@ function TotalRange({ assessment }: { assessment: Assessment }): ReactElement {
   if (range) sentences.push(t('questionnaireImport.range', { min: range.min, max: range.max }));
   return (
     <Text variant="label" centered aria-live="polite">
-      {sentences.join(' ')}
+      {sentences.join('\n')}
     </Text>
   );
 }

@@ -17,7 +17,6 @@ export function LeftOutItems({ leftOut }: Props): ReactElement {
   return (
     <Fold
       title={t('questionnaireImport.leftOut', { total: leftOut.length })}
-      caption={t('questionnaireImport.leftOutHint')}
       startsOpen={leftOut.length <= MOST_SHOWN_AT_ONCE}
     >
       {obstacles.map((obstacle) => (
