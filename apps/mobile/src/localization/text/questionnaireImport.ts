@@ -14,7 +14,7 @@ export const questionnaireImport = translated({
     translations_other: '{{count}} texts come with their translations.',
     total: 'Total score',
     addUp: 'Add up the ticked questions',
-    addUpHint: 'Each of them must then be answered.',
+    addUpHint: 'Each of them must then be answered. A conversion table can be added after saving.',
     noTotal: 'No total',
     noTotalHint: 'You can set up scales after saving.',
     proposals: {
@@ -82,7 +82,8 @@ export const questionnaireImport = translated({
     translations_other: '{{count}} textos vienen con su traducción.',
     total: 'Puntuación total',
     addUp: 'Sumar las preguntas marcadas',
-    addUpHint: 'Todas ellas serán obligatorias.',
+    addUpHint:
+      'Todas ellas serán obligatorias. Puede añadir una tabla de conversión después de guardar.',
     noTotal: 'Sin total',
     noTotalHint: 'Puede definir escalas después de guardar.',
     proposals: {
