@@ -12,6 +12,8 @@ import type { Page } from 'playwright-core';
 import type { Preview } from './preview';
 import { tap } from './tap';
 
+const TRANSLATIONS = 'Key,Original,Translation\nname,Knee replacement,Prótesis de rodilla';
+
 const QUESTIONNAIRE = {
   resourceType: 'Questionnaire',
   title: 'Your nights',
@@ -106,10 +108,15 @@ async function admin(preview: Preview, clinic: Clinic): Promise<Page> {
   const samuel = await clinic.addStaff({ role: 'admin', name: 'Samuel Adeyemi' });
   await new PathwayAuthor(samuel, clinic.pathwayId).edit({}, { treatment: 'A new knee' });
   const page = await preview.signIn(samuel);
-  const buffer = Buffer.from(JSON.stringify(QUESTIONNAIRE));
-  page.on('filechooser', (chooser) =>
-    chooser.setFiles({ name: 'nights.json', mimeType: 'application/json', buffer })
-  );
+  page.on('filechooser', async (chooser) => {
+    const isTranslating = await page.getByText('Read a translated file').isVisible();
+    const content = isTranslating ? TRANSLATIONS : JSON.stringify(QUESTIONNAIRE);
+    await chooser.setFiles({
+      name: 'chosen',
+      mimeType: 'text/plain',
+      buffer: Buffer.from(content),
+    });
+  });
   return page;
 }
 

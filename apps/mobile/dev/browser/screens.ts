@@ -31,6 +31,7 @@ const staff = ['Clinic', 'Staff'];
 const provider = ['Clinic', 'Provider'];
 const pathway = ['Clinic', 'Pathways', 'Knee replacement'];
 const options = [...pathway, 'Options and targets'];
+const languages = [...pathway, 'Languages'];
 const stage = [...pathway, 'First week'];
 const assessment = [...stage, 'Pain check'];
 
@@ -121,6 +122,13 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PathwayOptions: { who: 'admin', taps: options },
   PatientOptionForm: { who: 'admin', taps: [...options, 'Add an option'], title: 'Option' },
   TargetForm: { who: 'admin', taps: [...options, 'Add a target'], title: 'Target' },
+  PathwayLanguages: { who: 'admin', taps: languages },
+  TranslationForm: { who: 'admin', taps: [...languages, 'Getting ready'], title: 'Translation' },
+  TranslationReview: {
+    who: 'admin',
+    taps: [...languages, 'Read a translated file'],
+    title: 'Review the translations',
+  },
   PathwayPreview: { who: 'admin', taps: [...pathway, 'Preview a day'] },
   PathwayPublish: { who: 'admin', taps: [...pathway, 'Review and publish'] },
   PathwayStage: { who: 'admin', taps: stage, title: 'Stage' },

@@ -60,6 +60,7 @@ export { terms } from './text/terms';
 export { thresholds } from './text/thresholds';
 export { today } from './text/today';
 export { transfer } from './text/transfer';
+export { translating } from './text/translating';
 export { updates } from './text/updates';
 export { upload } from './text/upload';
 export { video } from './text/video';

@@ -11,6 +11,8 @@ import type { PatientOption } from '@mendalong/shared/contracts/patientOptions';
 import type { Question, Questionnaire, Subscale } from '@mendalong/shared/contracts/questions';
 import type { Translation } from '@mendalong/shared/contracts/translations';
 import type { QuestionnaireImport } from '@mendalong/shared/questionnaireImport/importQuestionnaire';
+import type { PathwayText } from '@mendalong/shared/rules/translations';
+import type { FileRow } from '@mendalong/shared/translationFile/table';
 
 type OfPathway = { pathwayId: string };
 
@@ -23,6 +25,9 @@ export type PathwayRoutes = {
   PathwayAssessment: OfPathway & { assessmentId: string };
   PathwayRules: OfPathway;
   PathwayOptions: OfPathway;
+  PathwayLanguages: OfPathway;
+  TranslationForm: { draft: Draft; text: PathwayText };
+  TranslationReview: OfPathway & { rows: FileRow[] };
   PathwayPreview: OfPathway;
   PathwayPublish: OfPathway;
   PathwayNameForm: { draft: Draft };

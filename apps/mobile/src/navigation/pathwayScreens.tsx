@@ -25,6 +25,9 @@ import { PathwayPublishScreen } from '#features/pathways/screens/PathwayPublishS
 import { PathwayRulesScreen } from '#features/pathways/screens/PathwayRulesScreen.tsx';
 import { PathwaysScreen } from '#features/pathways/screens/PathwaysScreen.tsx';
 import { PathwayStageScreen } from '#features/pathways/screens/PathwayStageScreen.tsx';
+import { PathwayLanguagesScreen } from '#features/pathways/translating/PathwayLanguagesScreen.tsx';
+import { TranslationForm } from '#features/pathways/translating/TranslationForm.tsx';
+import { TranslationReviewScreen } from '#features/pathways/translating/TranslationReviewScreen.tsx';
 import { underHeaderLayout } from './layouts';
 import type { StaffRoutes } from './routes';
 
@@ -63,6 +66,21 @@ export function pathwayScreens(t: TFunction): ReactElement {
         name="PathwayRules"
         component={PathwayRulesScreen}
         options={{ title: t('pathways.rules') }}
+      />
+      <Stack.Screen
+        name="PathwayLanguages"
+        component={PathwayLanguagesScreen}
+        options={{ title: t('translating.title') }}
+      />
+      <Stack.Screen
+        name="TranslationForm"
+        component={TranslationForm}
+        options={{ title: t('translating.translation') }}
+      />
+      <Stack.Screen
+        name="TranslationReview"
+        component={TranslationReviewScreen}
+        options={{ title: t('translating.review.title') }}
       />
       <Stack.Screen
         name="PathwayOptions"

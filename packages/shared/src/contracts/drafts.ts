@@ -26,6 +26,7 @@ const pathwayPartSchema = z.object({
     'rule',
     'option',
     'target',
+    'languages',
   ]),
   /** Null for the pathway as a whole. */
   id: idSchema.nullable(),
@@ -45,6 +46,8 @@ const pathwayProblemSchema = pathwayPartSchema.extend({
   problem: z.string(),
   questionId: idSchema.optional(),
   scaleId: idSchema.optional(),
+  /** The key of the text whose translation is at fault. */
+  textKey: z.string().optional(),
   /** The sums that a conversion table lacks, or repeats. */
   sums: z.array(z.number()).optional(),
   /** The first day that has too many tasks. */

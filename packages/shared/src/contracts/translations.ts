@@ -3,15 +3,15 @@ import { problem, textSchema } from './fields';
 
 export const MOST_TRANSLATIONS = 10_000;
 
-const wordsSchema = textSchema.max(20_000, problem('articleTooLong'));
+export const translatedWordsSchema = textSchema.max(20_000, problem('articleTooLong'));
 
 /** One text of a pathway in its second language. */
 export const translationSchema = z.object({
   /** Names the text by the ids of what holds it, and its field: `<assessment>/<question>/text`. */
   key: z.string().max(200),
-  text: wordsSchema,
+  text: translatedWordsSchema,
   /** The original as it was when it was translated. */
-  original: wordsSchema,
+  original: translatedWordsSchema,
 });
 export type Translation = z.infer<typeof translationSchema>;
 

@@ -1,8 +1,6 @@
 import type { Problem } from '../text/problems';
 import { parseCaptions } from './captions';
-import { holdsTimes, linesOf, type Caption } from './webVtt';
-
-const MEANT_AS_TIMES = /^\S*\d:\d\S*[:.,]\S+\s*[-–—]+\s*>/;
+import { lineWithUnreadableTimes, type Caption } from './webVtt';
 
 /** Too short for anyone to read. */
 const FLASH_SECONDS = 0.05;
@@ -11,7 +9,7 @@ const FLASH_SECONDS = 0.05;
 export function importCaptions(
   file: string
 ): { captions: Caption[] } | { problem: Problem; line?: string } {
-  const line = linesOf(file).find((text) => MEANT_AS_TIMES.test(text) && !holdsTimes(text));
+  const line = lineWithUnreadableTimes(file);
   if (line) return { problem: 'captionTimesUnreadable', line };
 
   const captions = withoutRolling(parseCaptions(file));

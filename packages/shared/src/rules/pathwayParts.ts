@@ -20,6 +20,11 @@ export function wholePart(name: string): PathwayPart {
   return { kind: 'pathway', id: null, title: name };
 }
 
+/** The pathway's language and all its translations, as one part. */
+export function languagesPart(name: string): PathwayPart {
+  return { kind: 'languages', id: null, title: name };
+}
+
 export function stagePart({ id, name }: Stage): PathwayPart {
   return { kind: 'stage', id, title: name };
 }

@@ -8,6 +8,7 @@ export interface Caption {
 /** `01:02.500`, with or without hours. SubRip has a decimal comma. */
 const TIME = String.raw`\d{1,4}(?::\d{1,2}){0,2}(?:[.,]\d+)?`;
 const TIMES = new RegExp(String.raw`^\s*(${TIME})\s*-->\s*(${TIME})(?:\s|$)`);
+const MEANT_AS_TIMES = /^\S*\d:\d\S*[:.,]\S+\s*[-–—]+\s*>/;
 const CUE_NUMBER = /^\d+$/;
 const NOTE = /\n\nNOTE( .*)?(\n.+)*$/gm;
 
@@ -39,12 +40,16 @@ export function toStrictWebVtt(file: string): string {
   return ['WEBVTT', '', ...strictLines].join('\n');
 }
 
-export function linesOf(file: string): string[] {
+function linesOf(file: string): string[] {
   return file.split(/\r*\n|\r/).map((line) => line.trim());
 }
 
-export function holdsTimes(line: string): boolean {
+function holdsTimes(line: string): boolean {
   return TIMES.test(line);
+}
+
+export function lineWithUnreadableTimes(file: string): string | undefined {
+  return linesOf(file).find((line) => MEANT_AS_TIMES.test(line) && !holdsTimes(line));
 }
 
 export function hasCues(file: string): boolean {

@@ -12,6 +12,7 @@ import { providerProblems } from './problems/provider';
 import { questionnaireImportProblems } from './problems/questionnaireImport';
 import { questionnaireProblems } from './problems/questionnaires';
 import { taskProblems } from './problems/tasks';
+import { translationProblems } from './problems/translations';
 
 const problems = {
   ...commonProblems,
@@ -23,6 +24,7 @@ const problems = {
   ...providerProblems,
   ...questionnaireImportProblems,
   ...taskProblems,
+  ...translationProblems,
   ...appointmentProblems,
 };
 const problemsByName = new Map<string, Translated>(Object.entries(problems));

@@ -11,4 +11,5 @@ export const PART_ICONS: Record<PathwayPart['kind'], IconName> = {
   rule: 'notifications-outline',
   option: 'options-outline',
   target: 'locate-outline',
+  languages: 'language-outline',
 };

@@ -150,6 +150,7 @@ export class VersionsRepository {
                 ordinal - 1 as position, document
          from jsonb_each($2) as lists (list, documents),
               jsonb_array_elements(documents) with ordinality as item (document, ordinal)
+         where jsonb_typeof(documents) = 'array'
        ), new_stages as (
          insert into stages (version_id, id, start_day_offset, document)
          select $1, id, (document ->> 'startDayOffset')::integer, document from items where list = 'stages'

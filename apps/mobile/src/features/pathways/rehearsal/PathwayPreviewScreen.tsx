@@ -1,3 +1,5 @@
+import { originalLanguageOf } from '@mendalong/shared/rules/translations';
+import type { Language } from '@mendalong/shared/text/language';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +9,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { WithDraft } from '../components/WithDraft';
 import { DayField } from '../forms/DayField';
 import { toTypedDay, typedDaySchema } from '../forms/typedValues';
+import { LanguageChips } from '../translating/LanguageChips';
 import { PLAIN_PATIENT } from './previewDay';
 import { PreviewedDay } from './PreviewedDay';
 import { SamplePatientFields } from './SamplePatientFields';
@@ -18,6 +21,7 @@ export function PathwayPreviewScreen({ route }: Props): ReactElement {
   const format = useFormat();
   const [typedDay, setTypedDay] = useState(toTypedDay(1));
   const [patient, setPatient] = useState(PLAIN_PATIENT);
+  const [language, setLanguage] = useState<Language>();
   const stageDay = typedDaySchema.safeParse(typedDay).data;
   const step = (days: number): void => setTypedDay(toTypedDay((stageDay ?? 1) + days));
 
@@ -54,13 +58,26 @@ export function PathwayPreviewScreen({ route }: Props): ReactElement {
             onChange={setTypedDay}
             error={stageDay === undefined ? format.problem('dayOutOfRange') : undefined}
           />
+          {Boolean(draft.definition.translations?.length) && (
+            <LanguageChips
+              label={t('translating.readIn')}
+              value={language ?? originalLanguageOf(draft.definition)}
+              onChange={setLanguage}
+            />
+          )}
           <SamplePatientFields
             definition={draft.definition}
             value={patient}
             onChange={setPatient}
           />
           {stageDay !== undefined && (
-            <PreviewedDay key={stageDay} draft={draft} stageDay={stageDay} patient={patient} />
+            <PreviewedDay
+              key={stageDay}
+              draft={draft}
+              stageDay={stageDay}
+              patient={patient}
+              language={language ?? originalLanguageOf(draft.definition)}
+            />
           )}
         </>
       )}

@@ -3,6 +3,8 @@ import { isSameTask } from '@mendalong/shared/contracts/taskKey';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { isForPatient } from '@mendalong/shared/rules/patientOptions';
 import { groupByTemplate } from '@mendalong/shared/rules/taskTimes';
+import { inLanguage } from '@mendalong/shared/rules/translations';
+import type { Language } from '@mendalong/shared/text/language';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,10 +30,11 @@ interface Props {
   draft: Draft;
   stageDay: number;
   patient: SamplePatient;
+  language: Language;
 }
 
 /** The patient's own Today components, with ticks that stay on this screen. */
-export function PreviewedDay({ draft, stageDay, patient }: Props): ReactElement {
+export function PreviewedDay({ draft, stageDay, patient, language }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = useOpenPart(draft);
@@ -39,10 +42,12 @@ export function PreviewedDay({ draft, stageDay, patient }: Props): ReactElement 
   const [ticked, setTicked] = useState<Task[]>([]);
   const [opened, setOpened] = useState<Task | null>(null);
 
-  const schedule = sampleSchedule(draft.definition, today, patient);
-  const day = previewDay(draft.definition, schedule, stageDay);
+  // Only for showing. A form that was opened on it would save translations as the originals.
+  const definition = inLanguage(draft.definition, language);
+  const schedule = sampleSchedule(definition, today, patient);
+  const day = previewDay(definition, schedule, stageDay);
   if (!day) return <RemovedFromDraft />;
-  const released = draft.definition.contentItems.filter(
+  const released = definition.contentItems.filter(
     (item) => item.releaseDayOffset === stageDay && isForPatient(item, schedule)
   );
   const anyTime = draft.definition.assessments.find(
@@ -56,11 +61,13 @@ export function PreviewedDay({ draft, stageDay, patient }: Props): ReactElement 
 
   return (
     <>
-      <StageHero day={day} stages={draft.definition.stages} />
+      <StageHero day={day} stages={definition.stages} />
       {day.assessments.length === 0 && done.length === day.tasks.length && <AllSetView />}
       <PendingAssessmentsView
         assessments={day.assessments}
-        onOpen={(assessment) => navigation.navigate('AssessmentTrial', { draft, assessment })}
+        onOpen={(assessment) =>
+          navigation.navigate('AssessmentTrial', { draft: { ...draft, definition }, assessment })
+        }
       />
       {day.tasks.length > 0 && (
         <TaskListView count={<DoneCountView done={done.length} total={day.tasks.length} />}>

@@ -15,6 +15,7 @@ import { removeItem } from '../edits';
 import { OnlyForCaption } from '../options/OnlyForCaption';
 import { PART_ICONS } from '../partIcons';
 import { ScoreList } from '../scores/ScoreList';
+import { TranslatedTrialRow } from '../translating/TranslatedTrialRow';
 import { usePathwayWording } from '../usePathwayWording';
 import { useSaveAndLeave } from '../useSaveAndLeave';
 
@@ -75,6 +76,9 @@ function AssessmentOverview({ draft, assessmentId }: OverviewProps): ReactElemen
                 })
               }
             />
+            {Boolean(draft.definition.translations?.length) && (
+              <TranslatedTrialRow draft={draft} assessmentId={assessmentId} />
+            )}
           </RowGroup>
         </>
       )}

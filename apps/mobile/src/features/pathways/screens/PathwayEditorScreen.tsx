@@ -15,6 +15,7 @@ import { StageList } from '../components/StageList';
 import { StatusBadges } from '../components/StatusBadges';
 import { WithDraft } from '../components/WithDraft';
 import { PART_ICONS } from '../partIcons';
+import { LanguagesRow } from '../translating/LanguagesRow';
 
 type Props = StaticScreenProps<{ pathwayId: string }>;
 
@@ -77,6 +78,7 @@ function Overview({ draft }: { draft: Draft }): ReactElement {
             }
           />
         </Stack>
+        <LanguagesRow draft={draft} />
         {definition.stages.length > 0 && (
           <Row
             icon="eye-outline"

@@ -1,5 +1,6 @@
 import type { Draft, PathwayProblem } from '@mendalong/shared/contracts/drafts';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { textsOf } from '@mendalong/shared/rules/translations';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
@@ -17,6 +18,8 @@ import { SmallCorrectionChoice } from '../components/SmallCorrectionChoice';
 import { TailoredPatients } from '../components/TailoredPatients';
 import { WithDraft } from '../components/WithDraft';
 import { PART_ICONS } from '../partIcons';
+import { TextRow } from '../translating/TextRow';
+import { TextsToCheck } from '../translating/TextsToCheck';
 import { useOpenPart } from '../useOpenPart';
 import { usePathwayWording } from '../usePathwayWording';
 import { useSmallCorrections, type SmallCorrections } from '../useSmallCorrections';
@@ -57,7 +60,13 @@ function Review({ draft, corrections }: ReviewProps): ReactElement {
   const { t } = useTranslation();
   const wording = usePathwayWording();
   const open = useOpenPart(draft);
+  const navigation = useNavigation();
   const { problems, changes } = draft;
+  const openLanguages = (): void =>
+    navigation.navigate('PathwayLanguages', { pathwayId: draft.id });
+  const wronglyTranslated = textsOf(draft.name, draft.definition).filter(({ key }) =>
+    problems.some(({ textKey }) => textKey === key)
+  );
 
   if (!draft.hasChanges) {
     return (
@@ -74,17 +83,22 @@ function Review({ draft, corrections }: ReviewProps): ReactElement {
       <Text variant="title">{draft.name}</Text>
       {problems.length > 0 && (
         <RowGroup label={t('publishing.problems', { count: problems.length })}>
-          {problems.map((problem, position) => (
-            <Stack key={position} $gap="xxs">
-              <Row
-                icon={PART_ICONS[problem.kind]}
-                tone="error"
-                title={wording.title(problem)}
-                caption={problem.askedIn ?? placeInAssessment(draft, problem)}
-                onPress={open(problem.id)}
-              />
-              <ProblemNotes problems={[problem]} />
-            </Stack>
+          {problems
+            .filter(({ kind }) => kind !== 'languages')
+            .map((problem, position) => (
+              <Stack key={position} $gap="xxs">
+                <Row
+                  icon={PART_ICONS[problem.kind]}
+                  tone="error"
+                  title={wording.title(problem)}
+                  caption={problem.askedIn ?? placeInAssessment(draft, problem)}
+                  onPress={open(problem.id)}
+                />
+                <ProblemNotes problems={[problem]} />
+              </Stack>
+            ))}
+          {wronglyTranslated.map((text) => (
+            <TextRow key={text.key} draft={draft} text={text} />
           ))}
         </RowGroup>
       )}
@@ -100,11 +114,15 @@ function Review({ draft, corrections }: ReviewProps): ReactElement {
       <RowGroup label={t('publishing.changes')}>
         {changes.map((part, position) => (
           <Stack key={position} $gap="xs">
-            <ChangeRow part={part} onPress={open(part.id)} />
+            <ChangeRow
+              part={part}
+              onPress={part.kind === 'languages' ? openLanguages : open(part.id)}
+            />
             <SmallCorrectionChoice draft={draft} part={part} corrections={corrections} />
           </Stack>
         ))}
       </RowGroup>
+      <TextsToCheck draft={draft} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { builtInLimitsFor } from '@mendalong/shared/rules/builtInLimits';
 import {
   assessmentPart,
   contentPart,
+  languagesPart,
   optionPart,
   rulePart,
   stagePart,
@@ -15,6 +16,7 @@ import {
   taskPart,
   wholePart,
 } from '@mendalong/shared/rules/pathwayParts';
+import { originalLanguageOf } from '@mendalong/shared/rules/translations';
 import { isDeepStrictEqual } from 'node:util';
 import { rewrittenIds } from './contentEdits';
 import { editOf } from './ruleEdits';
@@ -49,10 +51,10 @@ export function changesBetween(
   for (const { key, part, content } of after.values()) {
     const earlier = before.get(key);
     const effects = effectsOnRule(part, draft, published, ownThresholds);
+    const isRewritten = rewritten.some((id) => id === part.id);
     if (!earlier) {
       changes.push({ ...part, change: 'added', restoredThresholds: patientsWithOwn(part) });
-    } else if (effects.isRescored || !isDeepStrictEqual(earlier.content, content)) {
-      const isRewritten = rewritten.some((id) => id === part.id);
+    } else if (isRewritten || effects.isRescored || !isDeepStrictEqual(earlier.content, content)) {
       changes.push({ ...part, ...effects, change: 'changed', isRewritten });
     } else if (orderBefore.indexOf(key) !== orderAfter.indexOf(key)) {
       changes.push({ ...part, change: 'moved' });
@@ -86,6 +88,7 @@ function effectsOnRule(
 function entriesOf({ name, treatment, definition }: PathwayDocument): Entry[] {
   return [
     { key: 'naming', part: wholePart(name), content: { name, treatment } },
+    ...languagesEntry(name, definition),
     ...listed('stages', definition.stages, stagePart),
     ...listed('options', definition.options ?? [], optionPart),
     ...listed('targets', definition.targets ?? [], targetPart),
@@ -97,6 +100,14 @@ function entriesOf({ name, treatment, definition }: PathwayDocument): Entry[] {
       rulePart(definition, rule)
     ),
   ];
+}
+
+/** One entry, however many translations there are. A pathway in English alone has none. */
+function languagesEntry(name: string, definition: PathwayDefinition): Entry[] {
+  const { translations = [] } = definition;
+  const language = originalLanguageOf(definition);
+  if (language === 'en' && translations.length === 0) return [];
+  return [{ key: 'languages', part: languagesPart(name), content: { language, translations } }];
 }
 
 function listed<Item extends { id: string }>(

@@ -5,13 +5,18 @@ import {
   type PathwayDefinition,
 } from '@mendalong/shared/contracts/pathways';
 import { isDeepStrictEqual } from 'node:util';
+import { retranslatedIds } from './translationEdits';
 
-/** The published articles and videos whose words, video or captions differ in the draft. */
+/** The published articles and videos whose words, video, captions or translation differ in the draft. */
 export function rewrittenIds(draft: PathwayDefinition, published?: PathwayDefinition): string[] {
+  const retranslated = published ? retranslatedIds(draft, published) : [];
   return draft.contentItems
     .filter((item) => {
       const before = published?.contentItems.find(({ id }) => id === item.id);
-      return before !== undefined && !isDeepStrictEqual(whatItSays(before), whatItSays(item));
+      if (!before) return false;
+      return (
+        retranslated.includes(item.id) || !isDeepStrictEqual(whatItSays(before), whatItSays(item))
+      );
     })
     .map(({ id }) => id);
 }

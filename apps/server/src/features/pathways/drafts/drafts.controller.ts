@@ -82,13 +82,16 @@ export class DraftsController {
   ): Promise<Draft> {
     const draft = await this.drafts.get(admin, pathwayId);
     if (!mayBeFirstApp) return draft;
-    const changes = draft.changes.filter(({ rule }) => !rule || !isLimitUnknownToFirstApp(rule));
+    const changes = draft.changes.filter(
+      ({ kind, rule }) => kind !== 'languages' && !(rule && isLimitUnknownToFirstApp(rule))
+    );
     return { ...draft, changes };
   }
 
   @Put(':pathwayId/draft')
   @Allow(ADMINS)
-  @BodyLimit(5 * MEGABYTE)
+  // A translated text travels three times: itself, its translation, and the original beside that.
+  @BodyLimit(16 * MEGABYTE)
   @RepliesWithNothing()
   save(
     @CurrentUser() admin: SignedInUser,

@@ -9,6 +9,7 @@ import type {
   SaveDraftRequest,
 } from '@mendalong/shared/contracts/drafts';
 import { draftProblems, isNameTaken } from '@mendalong/shared/rules/draftProblems';
+import { translationProblems } from '@mendalong/shared/rules/translationChecks';
 import { Injectable } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
 import type { SignedInUser } from '#access/signedInUser';
@@ -36,6 +37,7 @@ import { DraftsRepository, type EditedPathway } from './drafts.repository';
 import { withFreshIds } from './freshIds';
 import { withRepurposedRulesRenewed } from './ruleEdits';
 import { tidyDefinition } from './tidyDefinition';
+import { tidyTranslations, withoutOtherName, withStoredLanguages } from './translationEdits';
 
 @Injectable()
 export class DraftsService {
@@ -87,7 +89,8 @@ export class DraftsService {
   ): Promise<void> {
     return this.edit(admin, pathwayId, revision, async (tx, pathway) => {
       refuseNewlyBrokenLimits(sent, pathway.document);
-      const document = { ...sent, definition: tidyDefinition(sent.definition) };
+      const whole = withStoredLanguages(sent.definition, pathway.document.definition);
+      const document = { ...sent, definition: tidyTranslations(sent.name, tidyDefinition(whole)) };
       if (isDeepStrictEqual(pathway.published, document)) await this.drafts.remove(tx, pathwayId);
       else await this.drafts.save(tx, { ...pathway, document });
     });
@@ -146,7 +149,7 @@ export class DraftsService {
     { clientId, ...source }: PathwayDocument & DuplicateRequest,
     isSample: boolean
   ): Promise<CreatedPathway> {
-    const document = { ...source, definition: withFreshIds(source.definition) };
+    const document = { ...source, definition: withFreshIds(withoutOtherName(source)) };
     return this.database.transaction(async (tx) => {
       const id = await this.pathways.insert(tx, admin.providerId, document, clientId);
       if (await this.drafts.isUnedited(tx, id)) {
@@ -191,6 +194,7 @@ export class DraftsService {
       problems: [
         ...brokenLimits(document),
         ...draftProblems(document, { mediaIds, pictures, heldStages, otherNames }),
+        ...translationProblems(document),
       ],
       changes,
       heldStageIds,

@@ -1,6 +1,7 @@
 import type { Watch } from '@mendalong/shared/contracts/alertRules';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { randomUUID } from 'node:crypto';
+import { withKeysRenamed } from './translationEdits';
 
 type Renaming = (id: string) => string;
 
@@ -36,11 +37,7 @@ export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
       watch: renamedWatch(rule.watch, fresh),
     })),
   };
-  const translations = definition.translations?.map((translation) => ({
-    ...translation,
-    key: translation.key.replace(/^[^/]+/, (id) => freshIds.get(id) ?? id),
-  }));
-  return { ...copy, translations };
+  return withKeysRenamed(copy, freshIds);
 }
 
 function renamedWatch(watch: Watch, fresh: Renaming): Watch {

@@ -6,6 +6,7 @@ import { watchedBy } from '@mendalong/shared/rules/pathwayParts';
 import { isScoredAlike } from '@mendalong/shared/rules/rescoring';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { withKeysRenamed } from './translationEdits';
 
 interface RuleEdit {
   before: AlertRule;
@@ -52,10 +53,15 @@ export function withRepurposedRulesRenewed(
   draft: PathwayDefinition,
   published: PathwayDefinition
 ): PathwayDefinition {
-  const alertRules = draft.alertRules.map((rule) =>
-    editOf(rule, draft, published)?.isRepurposed ? { ...rule, id: randomUUID() } : rule
+  const repurposed = draft.alertRules.filter(
+    (rule) => editOf(rule, draft, published)?.isRepurposed
   );
-  return { ...draft, alertRules };
+  const newIds = new Map(repurposed.map(({ id }) => [id, randomUUID()]));
+  const alertRules = draft.alertRules.map((rule) => ({
+    ...rule,
+    id: newIds.get(rule.id) ?? rule.id,
+  }));
+  return withKeysRenamed({ ...draft, alertRules }, newIds);
 }
 
 /** Which way the rule compares, and which choices break it. */
