@@ -1,5 +1,4 @@
 import type { Draft, PathwayProblem } from '@mendalong/shared/contracts/drafts';
-import { textsOf } from '@mendalong/shared/rules/translations';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +17,7 @@ import { SmallCorrectionChoice } from '../components/SmallCorrectionChoice';
 import { TailoredPatients } from '../components/TailoredPatients';
 import { WithDraft } from '../components/WithDraft';
 import { PART_ICONS } from '../partIcons';
-import { TextRow } from '../translating/TextRow';
+import { TextRow, textsWithProblems } from '../translating/TextRow';
 import { TextsToCheck } from '../translating/TextsToCheck';
 import { useOpenPart } from '../useOpenPart';
 import { usePathwayWording } from '../usePathwayWording';
@@ -64,9 +63,6 @@ function Review({ draft, corrections }: ReviewProps): ReactElement {
   const { problems, changes } = draft;
   const openLanguages = (): void =>
     navigation.navigate('PathwayLanguages', { pathwayId: draft.id });
-  const wronglyTranslated = textsOf(draft.name, draft.definition).filter(({ key }) =>
-    problems.some(({ textKey }) => textKey === key)
-  );
 
   if (!draft.hasChanges) {
     return (
@@ -97,7 +93,7 @@ function Review({ draft, corrections }: ReviewProps): ReactElement {
                 <ProblemNotes problems={[problem]} />
               </Stack>
             ))}
-          {wronglyTranslated.map((text) => (
+          {textsWithProblems(draft).map((text) => (
             <TextRow key={text.key} draft={draft} text={text} />
           ))}
         </RowGroup>

@@ -9,6 +9,7 @@ import { Card } from '#components/ui/Card.tsx';
 import { Chips } from '#components/ui/Chips.tsx';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { ListScreen } from '#components/ui/ListScreen.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { PendingScreen } from '#components/ui/Screen.tsx';
 import type { Source } from '#components/ui/Pending.tsx';
 import { ProgressBar } from '#components/ui/ProgressBar.tsx';
@@ -18,11 +19,11 @@ import { useSearchWords } from '#components/ui/useSearchWords.ts';
 import { draftQuery } from '#services/api/drafts.ts';
 import { useServerData } from '#store/useServerData.ts';
 import { FileButtons } from './FileButtons';
-import { TextRow } from './TextRow';
+import { TextRow, textsWithProblems } from './TextRow';
 import { usePlaceOf } from './usePlaceOf';
 import { WrittenIn } from './WrittenIn';
 
-const FILTERS = ['all', 'missing', 'outdated', 'translated'] as const;
+const FILTERS = ['all', 'missing', 'outdated'] as const;
 type Filter = (typeof FILTERS)[number];
 
 type Props = StaticScreenProps<{ pathwayId: string }>;
@@ -41,13 +42,14 @@ function Texts({ draft, source }: { draft: Draft; source: Source }): ReactElemen
   const search = useSearchWords(typed);
 
   const texts = textsOf(draft.name, draft.definition);
-  const textsIn = (state: Filter): PathwayText[] =>
+  const textsIn = (state: Filter | 'translated'): PathwayText[] =>
     texts.filter((text) => state === 'all' || stateOf(text) === state);
   const found = searchIn(textsIn(filter), search, ({ key, original, translation }) => [
     placeOf(key),
     original,
     translation?.text ?? '',
   ]);
+  const faulty = textsWithProblems(draft);
   const done = textsIn('translated').length;
   const progress = t('translating.progress', {
     done,
@@ -66,6 +68,13 @@ function Texts({ draft, source }: { draft: Draft; source: Source }): ReactElemen
         </Text>
         <FileButtons draft={draft} />
       </Card>
+      {faulty.length > 0 && (
+        <RowGroup label={t('publishing.problems', { count: faulty.length })}>
+          {faulty.map((text) => (
+            <TextRow key={text.key} draft={draft} text={text} />
+          ))}
+        </RowGroup>
+      )}
       <SearchField label={t('translating.search')} value={typed} onChange={setTyped} />
       <Chips
         label={t('translating.show')}

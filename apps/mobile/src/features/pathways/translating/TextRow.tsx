@@ -1,10 +1,11 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { hasOtherNumbers, stateOf } from '@mendalong/shared/rules/translationChecks';
-import type { PathwayText } from '@mendalong/shared/rules/translations';
+import { textsOf, type PathwayText } from '@mendalong/shared/rules/translations';
 import { cleanLine } from '@mendalong/shared/text/cleanLine';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
 import { Badge } from '#components/ui/Badge.tsx';
 import { Stack, Wrap } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
@@ -21,11 +22,19 @@ export function excerptOf(text: string): string {
   return letters.length > EXCERPT_LENGTH ? `${start}…` : start;
 }
 
+/** The texts whose translations stand in the way of publishing. */
+export function textsWithProblems({ name, definition, problems }: Draft): PathwayText[] {
+  return textsOf(name, definition).filter(({ key }) =>
+    problems.some(({ textKey }) => textKey === key)
+  );
+}
+
 /** One text with its translation. It opens the form that edits the translation. */
 export function TextRow({ draft, text }: { draft: Draft; text: PathwayText }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const placeOf = usePlaceOf(draft.definition);
+  const { space } = useTheme();
   const state = stateOf(text);
 
   return (
@@ -34,7 +43,7 @@ export function TextRow({ draft, text }: { draft: Draft; text: PathwayText }): R
       caption={placeOf(text.key)}
       onPress={() => navigation.navigate('TranslationForm', { draft, text })}
     >
-      <Stack $gap="xxs">
+      <Stack $gap="xxs" style={{ marginTop: space.xxs }}>
         {text.translation && <Text>{excerptOf(text.translation.text)}</Text>}
         <Wrap $gap="xxs">
           {state !== 'translated' && (
