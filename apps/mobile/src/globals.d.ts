@@ -1,7 +1,7 @@
 // Hermes has the encoder and Expo's runtime adds the decoder, but React Native's types name neither.
 
 declare class TextEncoder {
-  encode(text: string): Uint8Array<ArrayBuffer>;
+  encode(text: string): Uint8Array;
 }
 
 declare class TextDecoder {

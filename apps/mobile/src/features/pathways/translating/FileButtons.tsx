@@ -29,7 +29,9 @@ export function FileButtons({ draft }: { draft: Draft }): ReactElement {
     device.share.offer({
       name: exportFileName('translations', draft.name, format.language),
       mimeType: 'text/csv',
-      bytes: new TextEncoder().encode(writeTranslationFile(draft, placeOf, format.language)),
+      bytes: new Uint8Array(
+        new TextEncoder().encode(writeTranslationFile(draft, placeOf, format.language))
+      ),
     })
   );
 
