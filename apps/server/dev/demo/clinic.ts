@@ -8,6 +8,7 @@ import { addPathway, addProvider, addStaffMember } from '../clinicShortcuts';
 import { DEMO_PASSWORD, demoAdmin, demoNurse } from './logins';
 import type { DemoPathway } from './patients';
 import { withClips } from './withClips';
+import { withPictures } from './withPictures';
 
 export const DEMO_TIME_ZONE = 'America/New_York';
 
@@ -44,7 +45,8 @@ export async function foundDemoClinic(
     password: DEMO_PASSWORD,
   });
 
-  const definition = await withClips(server, providerId, kneeReplacement.definition);
+  const filmed = await withClips(server, providerId, kneeReplacement.definition);
+  const definition = await withPictures(server, providerId, filmed);
   return {
     kneeReplacement: await addPathway(server, { ...kneeReplacement, providerId, definition }),
     heartFailure: await addPathway(server, { ...heartFailure, providerId }),
