@@ -18,6 +18,7 @@ import { nativeStorage } from './src/services/storage/nativeStorage';
 import { nativeSystem } from './src/services/system/nativeSystem';
 import { nativeMediaFiles } from './src/services/mediaFiles/nativeMediaFiles';
 import { NativeVideoPlayer } from './src/services/videoPlayer/NativeVideoPlayer';
+import { createStores } from './src/store/createStores';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
@@ -42,4 +43,6 @@ const device = {
   VideoPlayer: NativeVideoPlayer,
 };
 
-registerRootComponent(() => createElement(App, { device }));
+const stores = createStores(device);
+
+registerRootComponent(() => createElement(App, { stores }));

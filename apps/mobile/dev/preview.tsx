@@ -8,6 +8,7 @@ import type { DeviceServices } from '../src/services/deviceServices';
 import { createNativeNetwork } from '../src/services/network/nativeNetwork';
 import { nativeSockets } from '../src/services/sockets/nativeSockets';
 import { nativeSystem } from '../src/services/system/nativeSystem';
+import { createStores } from '../src/store/createStores';
 import { StandInBluetooth } from './standIns/bluetooth';
 import { BrowserVideoPlayer } from './standIns/BrowserVideoPlayer';
 import { browserDocuments } from './standIns/documents';
@@ -68,9 +69,11 @@ const device: DeviceServices = {
   },
 };
 
+const stores = createStores(device);
+
 registerRootComponent(() => (
   <>
-    <App device={device} />
+    <App stores={stores} />
     <NotificationBanner notifications={notifications} />
   </>
 ));

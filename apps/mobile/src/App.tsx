@@ -1,5 +1,5 @@
 import type { InitialState } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,21 +13,21 @@ import { CrashScreen } from '#features/accounts/start/screens/CrashScreen.tsx';
 import { keepRemindersInStep } from '#features/notifications/reminders/keepRemindersInStep.ts';
 import { LanguageProvider } from '#localization/LanguageProvider.tsx';
 import { RootNavigator } from '#navigation/RootNavigator.tsx';
-import type { DeviceServices } from '#services/deviceServices.ts';
-import { createStores } from '#store/createStores.ts';
+import type { Stores } from '#store/createStores.ts';
 import { StoresContext } from '#store/hooks.ts';
 import { listenToPhone } from '#store/listenToPhone.ts';
 import { listenToServer } from '#store/listenToServer.ts';
 import { BrandTheme } from '#theme/BrandTheme.tsx';
 
 interface Props {
-  device: DeviceServices;
+  /** The entry point builds them once. They may have been in use before any screen was. */
+  stores: Stores;
   /** The screens to open on, in place of the home screen. */
   initialState?: InitialState;
 }
 
-export function App({ device, initialState }: Props): ReactElement {
-  const [stores] = useState(() => createStores(device));
+export function App({ stores, initialState }: Props): ReactElement {
+  const { device } = stores;
   const language = useStore(stores.session, (session) => session.language);
   const thisYear = useStore(stores.connection, ({ lastTick }) => new Date(lastTick).getFullYear());
   const brandColor = useStore(stores.session, (session) => session.profile?.provider.primaryColor);

@@ -51,16 +51,19 @@ export class Phone {
     system: new StandInSystem(),
   };
   private app?: RenderResult;
+  /** Set while the app's process lives, with or without screens. */
+  private stores?: Stores;
 
   constructor(readonly signal: Signal) {}
 
   launch(initialState?: InitialState): void {
-    this.app = render(<App device={this.device} initialState={initialState} />);
+    this.app = render(<App stores={this.startProcess()} initialState={initialState} />);
   }
 
   kill(): void {
     this.app?.unmount();
     this.app = undefined;
+    this.stores = undefined;
   }
 
   relaunch(): void {
@@ -120,6 +123,12 @@ export class Phone {
     const stores = createStores(this.device);
     await stores.session.getState().restore();
     return stores;
+  }
+
+  /** What the entry point does as the bundle loads. */
+  private startProcess(): Stores {
+    this.stores ??= createStores(this.device);
+    return this.stores;
   }
 }
 

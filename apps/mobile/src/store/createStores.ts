@@ -38,6 +38,7 @@ export interface Stores {
   unsavedInput: UnsavedInputStore;
 }
 
+/** Call it once in a process: two outboxes on one disk would each send the same entries. */
 export function createStores(device: DeviceServices): Stores {
   const vault = new Vault(device);
   const connection = createConnectionStore(device, vault);

@@ -44,6 +44,7 @@ export interface Session {
   inviteCode: string | null;
   /** Set once the date of birth has been given. It waits here while its holder signs in. */
   provenInvite: ProvenInvite | null;
+  /** Reads the phone once, however many ask. After a failure, the next call tries again. */
   restore: () => Promise<void>;
   begin: (signedIn: SignedIn) => Promise<void>;
   /** For a new sign-in of the same user. Everything on the phone stays as it is. */
@@ -101,6 +102,24 @@ export function createSessionStore(
   // A slow reply must not replace a newer profile, or a space that it lacks would be wiped.
   let profilesAsked = 0;
   let newestTaken = 0;
+  let restoring: Promise<void> | undefined;
+
+  async function readEarlierSignIn(): Promise<void> {
+    const { getState: get, setState: set } = store;
+    await Promise.all([vault.unlock(), share.clear()]);
+    const token = await secureStore.get('sessionToken');
+    const [profile] = await vault.readAll(PROFILE_NAME, profileSchema);
+    const [chosenSpaceId = null] = await vault.readAll(CHOSEN_SPACE_NAME, z.string());
+    const [keptLanguage] = await vault.readAll(LANGUAGE_NAME, keptLanguageSchema);
+    if (keptLanguage) set(keptLanguage);
+    if (token && profile) {
+      set({ token, chosenSpaceId, language: profile.user.language });
+      await belongings.open(profile.user.id);
+      if (get().token === token) set({ profile });
+      void get().refreshProfile();
+    }
+    set({ isRestored: true });
+  }
 
   const store: SessionStore = createStore((set, get) => ({
     isRestored: false,
@@ -115,20 +134,12 @@ export function createSessionStore(
     inviteCode: null,
     provenInvite: null,
 
-    async restore() {
-      await Promise.all([vault.unlock(), share.clear()]);
-      const token = await secureStore.get('sessionToken');
-      const [profile] = await vault.readAll(PROFILE_NAME, profileSchema);
-      const [chosenSpaceId = null] = await vault.readAll(CHOSEN_SPACE_NAME, z.string());
-      const [keptLanguage] = await vault.readAll(LANGUAGE_NAME, keptLanguageSchema);
-      if (keptLanguage) set(keptLanguage);
-      if (token && profile) {
-        set({ token, chosenSpaceId, language: profile.user.language });
-        await belongings.open(profile.user.id);
-        if (get().token === token) set({ profile });
-        void get().refreshProfile();
-      }
-      set({ isRestored: true });
+    restore() {
+      restoring ??= readEarlierSignIn().catch((error: unknown) => {
+        restoring = undefined;
+        throw error;
+      });
+      return restoring;
     },
 
     async begin({ token, profile }) {
