@@ -35,6 +35,8 @@ export const taskSchema = taskKeySchema.extend({
   dueAt: instantSchema.nullable().default(null),
   /** It counts from the procedure's time, which is not set or has moved it into the past. */
   needsCall: z.boolean().optional(),
+  /** Only for a task that counts from the procedure's time. Negative before it. */
+  minutesFromProcedure: z.int().optional(),
   content: linkedContentSchema.nullable(),
   state: taskStateSchema,
   /** Added after midday, so it is withdrawn and not missed if it is still due at midnight. */

@@ -3,6 +3,7 @@ import { taskWordsSchema, type TaskTemplate } from '../contracts/pathways';
 import { linkedContentSchema, type Task } from '../contracts/tasks';
 import { asOfRevision } from './ownChanges';
 import { findTemplate } from './patientTemplates';
+import { countsFromProcedure } from './procedureTasks';
 import type { Schedule } from './stages';
 import { taskKindOf, withNotes } from './taskNotes';
 import type { PathwayVersion } from './versions';
@@ -17,7 +18,14 @@ export function buildTask(
 ): Task {
   const template = templateAsIssued(version, schedule, instance);
   if (!template) throw new Error(`The plan has no task ${instance.templateId}.`);
-  return withNotes({ ...instance, ...wordingOf(version, template) }, instance.notes);
+  const task = { ...instance, ...wordingOf(version, template) };
+  const offset = countsFromProcedure(template)
+    ? template.offsets?.find(({ slot }) => slot === instance.slot)
+    : undefined;
+  return withNotes(
+    offset ? { ...task, minutesFromProcedure: offset.minutes } : task,
+    instance.notes
+  );
 }
 
 /** What a template gives each of its tasks to show. */

@@ -3,7 +3,13 @@ import { offerOf } from './taskOffer';
 
 const at = (time, date = '2027-03-01') => `${date}T${time}:00Z`;
 const tomorrowAt = (time) => at(time, '2027-03-02');
-const dose = (dueAt, fields) => ({ templateId: 'aspirin', kind: 'medicine', dueAt, ...fields });
+const dose = (dueAt, fields) => ({
+  templateId: 'aspirin',
+  kind: 'medicine',
+  dueDate: dueAt?.slice(0, 10),
+  dueAt,
+  ...fields,
+});
 const offersAt = (now, doses) => doses.map((one) => offerOf(one, doses, Date.parse(now)));
 
 describe('doses at 11:00, 15:00 and 19:00', () => {
@@ -36,8 +42,33 @@ it('stops offering a daily dose halfway to tomorrow’s', () => {
   expect(offersAt(at('20:00'), doses)).toEqual(['late', 'early']);
 });
 
-it('goes on offering the last dose of a course', () => {
-  expect(offersAt(at('23:00'), [dose(at('08:00'))])).toEqual(['open']);
+describe('the last dose that is known ends as if its day were repeated', () => {
+  it.each([
+    ['19:59', 'open'],
+    ['20:00', 'late'],
+  ])('so at %s, one at 08:00 is %s', (time, offer) => {
+    expect(offersAt(at(time), [dose(at('08:00'))])).toEqual([offer]);
+  });
+
+  it.each([
+    ['01:59', 'open'],
+    ['02:00', 'late'],
+  ])('so at %s, the second of 08:00 and 20:00 is %s', (time, offer) => {
+    expect(offersAt(tomorrowAt(time), [dose(at('08:00')), dose(at('20:00'))])[1]).toBe(offer);
+  });
+
+  it('and takes no notice of the day before, which the clocks may have shortened', () => {
+    const doses = [dose(at('13:00')), dose(tomorrowAt('12:00'))];
+
+    expect(offersAt(tomorrowAt('23:00'), doses)[1]).toBe('open');
+  });
+});
+
+it.each([
+  ['09:29', 'open'],
+  ['09:30', 'late'],
+])('at %s, a dose five hours before a procedure at 12:00 is %s', (time, offer) => {
+  expect(offersAt(at(time), [dose(at('07:00'), { minutesFromProcedure: -300 })])).toEqual([offer]);
 });
 
 it('takes no notice of another medicine’s times', () => {

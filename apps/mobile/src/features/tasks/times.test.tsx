@@ -151,6 +151,33 @@ it('does not offer last night’s dose, with no signal, once the medicine is sto
   expect(screen.queryByRole('checkbox')).toBeNull();
 });
 
+it('does not move the screen of a medicine with no time on to tomorrow’s dose', async () => {
+  await join({ ...aspirinAt(), times: undefined });
+  await openAt(march(1, '23:50'));
+  await press('Aspirin');
+
+  await offlineAt(march(2, '00:05'));
+
+  await screen.findByText(/^This was for an earlier day/);
+  expect(screen.queryByRole('button', { name: 'Taken' })).toBeNull();
+});
+
+it('does not offer a stopped medicine when a weak signal brought Today without the week', async () => {
+  const aspirin = aspirinAt('11:00');
+  await join(aspirin);
+  await openAt(march(1, '10:30'));
+  phone.signal.lostRequest = 'GET /plan';
+  const stop = { action: 'stop_task', templateId: aspirin.id, from: '2027-03-02', until: null };
+  await clinic.nurse.decide(patient, stop);
+  phone.returnToApp();
+  await screen.findByText('I have read this');
+
+  await offlineAt(march(2, '11:00'));
+
+  await screen.findByText('Call first');
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
 it('delivers a week of ticks made with no signal, each to its own day and time', async () => {
   await join(aspirinAt('11:00', '23:30'));
   await openAt(march(1, '10:30'));

@@ -2,7 +2,7 @@ import type { PendingAssessment, ResponseRecord } from '@mendalong/shared/contra
 import type { RecordOfKind, SyncRecord } from '@mendalong/shared/contracts/sync';
 import { isSameTask } from '@mendalong/shared/contracts/taskKey';
 import type { Task, TaskState } from '@mendalong/shared/contracts/tasks';
-import type { Day } from '@mendalong/shared/contracts/today';
+import type { Day, DaySpan } from '@mendalong/shared/contracts/today';
 import { correctedTime } from '@mendalong/shared/rules/clockSkew';
 import { readingAskedBy, withReadings } from '@mendalong/shared/rules/readingTasks';
 import { withRecord } from '@mendalong/shared/rules/taskNotes';
@@ -77,7 +77,7 @@ export function isDayDone(day: Day, records: SyncRecord[], responses: ResponseRe
 }
 
 /** The provider's day in which an instant falls. A traveller's phone may be on another date. */
-export function dayAt(instantMs: number, days: Day[]): Day | undefined {
+export function dayAt<Span extends DaySpan>(instantMs: number, days: Span[]): Span | undefined {
   return days.find(
     ({ startsAt, endsAt }) => Date.parse(startsAt) <= instantMs && instantMs < Date.parse(endsAt)
   );

@@ -1,10 +1,11 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
-import type { Day, Plan, Today } from '@mendalong/shared/contracts/today';
+import type { Day, Today } from '@mendalong/shared/contracts/today';
 import { useEffect } from 'react';
 import { planQuery, todayQuery } from '#services/api/today.ts';
 import { useConnection, useSpace, useStores } from '../hooks';
 import { useKeptData, useServerData } from '../useServerData';
 import { dayAt } from './dayProgress';
+import { useDaysAhead } from './useDaysAhead';
 
 interface CurrentDay {
   /** Undefined when the phone holds no plan for the day that it now is. */
@@ -24,9 +25,10 @@ export function useCurrentDay(): CurrentDay {
   const { enrolmentId } = useSpace();
   const today = useServerData(todayQuery(enrolmentId));
   const plan = useKeptData(planQuery(enrolmentId));
+  const laterDays = useDaysAhead();
 
   const day = useConnection(
-    ({ lastTick }) => today.data && currentDayOf(lastTick, today.data, plan.data)
+    ({ lastTick }) => today.data && currentDayOf(lastTick, today.data, laterDays)
   );
 
   const hasDayTurned = day !== today.data;
@@ -52,7 +54,7 @@ export function useCurrentDay(): CurrentDay {
   };
 }
 
-function currentDayOf(now: number, today: Today, plan: Plan | undefined): Day | undefined {
+function currentDayOf(now: number, today: Today, laterDays: Day[]): Day | undefined {
   if (now < Date.parse(today.endsAt)) return today;
-  return dayAt(now, plan?.days ?? []);
+  return dayAt(now, laterDays);
 }

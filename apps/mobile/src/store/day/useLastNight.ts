@@ -5,6 +5,7 @@ import { tasksOfNight } from '@mendalong/shared/rules/lastNight';
 import { planQuery, todayQuery } from '#services/api/today.ts';
 import { useConnection, useSpace } from '../hooks';
 import { useKeptData } from '../useServerData';
+import { useDaysAhead } from './useDaysAhead';
 
 interface LastNight {
   /** Empty once the night is over. It includes those that were settled in the evening. */
@@ -18,6 +19,7 @@ export function useLastNight(day: Day | undefined): LastNight {
   const { enrolmentId } = useSpace();
   const today = useKeptData(todayQuery(enrolmentId));
   const plan = useKeptData(planQuery(enrolmentId));
+  const laterDays = useDaysAhead();
   const night = useConnection(({ lastTick }) =>
     day?.nightBefore && lastTick < Date.parse(day.nightBefore.until) ? day.nightBefore : undefined
   );
@@ -30,7 +32,7 @@ export function useLastNight(day: Day | undefined): LastNight {
   if (today.data.date === yesterday) {
     return { tasks: tasksOfNight(today.data.tasks, night), askedAt: today.askedAt };
   }
-  const held = plan.data?.days.find(({ date }) => date === yesterday);
+  const held = laterDays.find(({ date }) => date === yesterday);
   return { tasks: tasksOfNight(held?.tasks ?? [], night), askedAt: plan.askedAt };
 }
 

@@ -3,6 +3,7 @@ import type { TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import type { Task, TaskChange, TaskRecord } from '@mendalong/shared/contracts/tasks';
 import { buildTask, templateAsIssued, type TaskInstance } from '@mendalong/shared/rules/buildTask';
 import { revisionOf } from '@mendalong/shared/rules/ownChanges';
+import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
 import { stageDayOn } from '@mendalong/shared/rules/stages';
 import { slotsOf } from '@mendalong/shared/rules/taskPlan';
 import { Injectable } from '@nestjs/common';
@@ -59,9 +60,7 @@ export class TasksRepository {
     if (!template) return;
     const stageDay = stageDayOn(enrolment.schedule.startDate, record.dueDate);
     const isOnlyTurn = template.frequency === 'once' && stageDay >= template.dayFrom;
-    const time = template.times?.find(({ slot }) => slot === record.slot);
-    const dueAt =
-      time && new Date(zoneNamed(enrolment.timeZone).instantAt(record.dueDate, time.at));
+    const dueAt = timeOfDay(template, record, enrolment);
     await tx.run(
       `insert into task_instances (enrolment_id, due_date, template_id, slot, version_id, revision,
                                    due_at, is_only_turn, is_withdrawn)
@@ -88,18 +87,28 @@ export class TasksRepository {
     return changed > 0;
   }
 
-  /** A phone with no signal still shows the dose from before a change, and that is what was taken. */
+  /** A phone with no signal still shows the dose and time from before a change, and that is what was taken. */
   async keepWordingShown(tx: Queryable, enrolment: Enrolment, record: TaskRecord): Promise<void> {
-    const { state, revision, versionId } = record;
-    if (state === 'due' || revision === undefined || revision >= revisionOf(enrolment.schedule)) {
-      return;
-    }
-    if (!(await this.templateWithSlot(tx, enrolment, record))) return;
-    await tx.run(`update task_instances set version_id = $5, revision = $6 where ${IS_TASK}`, [
-      ...keyOf(record),
-      versionId,
-      revision,
-    ]);
+    const latestRevision = revisionOf(enrolment.schedule);
+    // Release 0.1.0 of the app sends no revision.
+    const { state, versionId, revision = latestRevision } = record;
+    const isOnLatestPlan = versionId === enrolment.versionId && revision >= latestRevision;
+    if (state === 'due' || isOnLatestPlan) return;
+    const shown = await this.templateWithSlot(tx, enrolment, { ...record, revision });
+    if (!shown) return;
+
+    await tx.run(
+      `update task_instances
+       set version_id = $5, revision = $6, due_at = case when $7 then due_at else $8 end
+       where ${IS_TASK}`,
+      [
+        ...keyOf(record),
+        versionId,
+        revision,
+        countsFromProcedure(shown),
+        timeOfDay(shown, record, enrolment),
+      ]
+    );
   }
 
   /** Undefined if the version and the revision that the phone names gave no such task. */
@@ -121,6 +130,15 @@ export class TasksRepository {
     const template = await this.templateAsShown(db, enrolment, record);
     return template && slotsOf(template).includes(record.slot) ? template : undefined;
   }
+}
+
+function timeOfDay(
+  { times }: TaskTemplate,
+  { slot, dueDate }: TaskChange,
+  { timeZone }: Enrolment
+): Date | undefined {
+  const time = times?.find((each) => each.slot === slot);
+  return time && new Date(zoneNamed(timeZone).instantAt(dueDate, time.at));
 }
 
 function keyOf({ enrolmentId, dueDate, templateId, slot }: TaskChange): unknown[] {

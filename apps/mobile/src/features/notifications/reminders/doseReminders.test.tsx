@@ -1,9 +1,11 @@
 import { book, cancel } from '@mendalong/server/dev/people/appointments';
 import { bodyOf } from '@mendalong/server/dev/people/client';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { pathwayOf } from '@mendalong/server/dev/testing/doses';
+import { taskTemplate } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { press, tick } from '#dev/testing/actions.ts';
+import { press, tick, type } from '#dev/testing/actions.ts';
 import { newPhone, openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
@@ -157,4 +159,18 @@ it('takes back the reminder of a cancelled appointment', async () => {
   phone.returnToApp();
 
   await expectRings('Appointment tomorrow', []);
+});
+
+it('takes back the reminder of a reading that is made with no signal', async () => {
+  const fields = { kind: 'reading', reading: 'weight', dayTo: 1, times: timesAt('10:30', '20:00') };
+  clinic = await openClinic(server, { pathway: pathwayOf(taskTemplate('Weigh yourself', fields)) });
+  phone = await openApp(server, await clinic.patient());
+  await expectRings('It is time', ['2027-03-01T15:30:00.000Z', '2027-03-02T01:00:00.000Z']);
+  await phone.setReception('none');
+
+  await press('0 of 2 done');
+  await type(/^Weight \(/, '150');
+  await press('Save entry');
+
+  await expectRings('It is time', ['2027-03-02T01:00:00.000Z']);
 });

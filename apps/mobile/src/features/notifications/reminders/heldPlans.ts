@@ -1,5 +1,6 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import type { Day } from '@mendalong/shared/contracts/today';
+import { daysAhead } from '@mendalong/shared/rules/daysAhead';
 import { canMakeEntries } from '@mendalong/shared/rules/roles';
 import { planQuery, todayQuery } from '#services/api/today.ts';
 import type { Stores } from '#store/createStores.ts';
@@ -36,14 +37,15 @@ function heldPlan({ cache, outbox }: Stores, { enrolmentId, role }: SpaceSummary
 
   const planCopy = copies[planQuery(enrolmentId).url];
   const plan = planCopy && planQuery(enrolmentId).read(planCopy.reply);
-  const laterDays = plan ? plan.days.map((day) => whatIsLeft(day, planCopy.askedAt)) : [];
+  const laterDays = plan
+    ? daysAhead(today, plan.days).map((day) => whatIsLeft(day, planCopy.askedAt))
+    : [];
   // A dose from just before midnight rings again just after it.
   const lastNight = { ...today, tasks: today.lastNight.map(asStillDue), assessments: [] };
   const days = [
     whatIsLeft(lastNight, todayCopy.askedAt),
     whatIsLeft(today, todayCopy.askedAt),
-    // An older plan may still hold a forecast of today, which Today replaces.
-    ...laterDays.filter((day) => day.date > today.date),
+    ...laterDays,
   ];
   return { role, appointments, days };
 }

@@ -59,6 +59,13 @@ describe('a time', () => {
     ]);
   });
 
+  it('does not ring again after midnight for a medicine that is stopped by then', () => {
+    const monday = day(MONDAY, { ...dose('23:45'), templateId: 'aspirin' });
+    const tuesday = { ...day('2027-03-02'), nightBefore: { stoppedTemplateIds: ['aspirin'] } };
+
+    expect(workRingsOf([plan(monday, tuesday)])).toEqual(['03-01 23:45 due']);
+  });
+
   it('rings once where a second ring and the daily reminder fall on it', () => {
     const plans = [plan(day(MONDAY, dose('08:30'), exercise('09:00'), exercise()))];
 

@@ -1,10 +1,11 @@
 import type { Appointment } from '@mendalong/shared/contracts/appointments';
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import type { Task } from '@mendalong/shared/contracts/tasks';
-import type { DaySpan } from '@mendalong/shared/contracts/today';
+import type { DaySpan, Night } from '@mendalong/shared/contracts/today';
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS } from '@mendalong/shared/rules/calendar';
 import { reminderInstant } from '@mendalong/shared/rules/reminderTime';
 import { calendarDateOf, momentAt } from '#localization/localDates.ts';
+import { dayAt } from '#store/day/dayProgress.ts';
 import type { ReminderSetting } from '#store/reminders.ts';
 
 const SECOND_RING_AFTER_MS = 30 * MINUTE_MS;
@@ -13,6 +14,7 @@ const APPOINTMENT_EVE_TIME = '18:00';
 const LATEST_RING_MS = HOUR_MS;
 
 export interface HeldDay extends DaySpan {
+  nightBefore?: Night;
   dueTasks: Task[];
   hasCheckIn: boolean;
 }
@@ -51,7 +53,7 @@ export function reminderQueue(held: HeldPlan[], setting: ReminderSetting, phone:
   const daily = (setting.isOn ? days.filter(hasUntimedWork) : [])
     .map((day) => reminderInstant(day, setting))
     .filter((at) => !due.includes(at));
-  const again = timesOf(tasks.filter(isMedicine), phone)
+  const again = timesOf(setting.isTimedOn ? plans.flatMap(dosesToRingAgain) : [], phone)
     .map((at) => at + SECOND_RING_AFTER_MS)
     .filter((at) => !due.includes(at) && !daily.includes(at));
 
@@ -70,8 +72,16 @@ export function reminderQueue(held: HeldPlan[], setting: ReminderSetting, phone:
   return inOrder([...kept, ...closing]);
 }
 
-function isMedicine({ kind }: Task): boolean {
-  return kind === 'medicine';
+/** A second ring can fall after midnight, on a day by which staff have stopped the medicine. */
+function dosesToRingAgain({ days }: HeldPlan): Task[] {
+  return days
+    .flatMap((day) => day.dueTasks)
+    .filter((task) => {
+      const time = timeOf(task);
+      if (task.kind !== 'medicine' || time === null) return false;
+      const night = dayAt(time + SECOND_RING_AFTER_MS, days)?.nightBefore;
+      return !night?.stoppedTemplateIds.includes(task.templateId);
+    });
 }
 
 /** A task that says "Call your care team" must not be rung in as if its time stood. */

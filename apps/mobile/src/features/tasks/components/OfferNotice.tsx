@@ -14,7 +14,7 @@ export function OfferNotice({ offer }: { offer: Offer }): ReactElement | null {
     case 'early':
       return <Notice tone="info" message={t('dose.early')} />;
     case 'late':
-      return <Notice tone="warning" message={t('dose.late')} />;
+      return <NoticeWithCall message={t('dose.late')} />;
     case 'call':
       return <CallAboutTask />;
   }
@@ -22,9 +22,14 @@ export function OfferNotice({ offer }: { offer: Offer }): ReactElement | null {
 
 export function CallAboutTask(): ReactElement {
   const { t } = useTranslation();
+  return <NoticeWithCall message={t('taskTimes.call')} />;
+}
+
+function NoticeWithCall({ message }: { message: string }): ReactElement {
+  const { t } = useTranslation();
   const { provider } = useProfile();
   return (
-    <Notice tone="warning" message={t('taskTimes.call')}>
+    <Notice tone="warning" message={message}>
       <CallButton label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
     </Notice>
   );

@@ -30,8 +30,8 @@ import { useCanMakeEntries } from '#store/hooks.ts';
 type Props = StaticScreenProps<TaskKey>;
 
 /**
- * Left open past midnight, a task with no time moves on to the same task of the new day. One with a
- * time never does, or tonight's dose would use up tomorrow's.
+ * Left open past midnight, a task with no time moves on to the same task of the new day. A medicine,
+ * or a task with a time, never does: tonight's dose would use up tomorrow's.
  */
 export function TaskDetailScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +46,8 @@ export function TaskDetailScreen({ route }: Props): ReactElement {
   const [opened, setOpened] = useState(named ?? untimedToday);
   if (!opened) return <GoneScreen />;
 
-  const planned = named ?? (opened.dueAt === null ? untimedToday : undefined);
+  const movesOn = opened.dueAt === null && opened.kind !== 'medicine';
+  const planned = named ?? (movesOn ? untimedToday : undefined);
   const task = planned ?? opened;
   const isOfEarlierDay = day !== undefined && task.dueDate < day.date;
   const isLastNight = isOfEarlierDay && planned !== undefined;
@@ -61,7 +62,7 @@ export function TaskDetailScreen({ route }: Props): ReactElement {
 
   function whyNotPlanned(): string {
     if (!day) return t('today.notDownloaded');
-    return isOfEarlierDay && task.dueAt ? t('taskTimes.dayOver') : t('task.notPlanned');
+    return isOfEarlierDay && !movesOn ? t('taskTimes.dayOver') : t('task.notPlanned');
   }
 
   return (

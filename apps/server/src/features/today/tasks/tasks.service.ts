@@ -107,9 +107,10 @@ function altersToday(
 ): boolean {
   if (record.kind !== 'task' || space.status !== 'active') return false;
   const isFromEarlierVersion = record.versionId !== space.versionId;
-  if (space.planChangedOn === space.today && (record.state === 'due' || isFromEarlierVersion)) {
-    return true;
-  }
+  const followsChange =
+    space.planChangedOn === space.today ||
+    (record.dueDate === space.today && mayBeFromEarlierPlan(space, record));
+  if (followsChange && (record.state === 'due' || isFromEarlierVersion)) return true;
   const template = taskTemplates.find(({ id }) => id === record.templateId);
   return template !== undefined && countsFromProcedure(template);
 }
