@@ -74,6 +74,18 @@ describe('with doses at 11:00, 15:00 and 19:00, first opened at 19:34', () => {
   });
 });
 
+it('says on Today how much the next dose is, once staff have changed it', async () => {
+  const aspirin = aspirinAt('11:00', '15:00');
+  await join(aspirin);
+  await patient.sync(await patient.taskRecord(await patient.task('Aspirin')));
+  const change = { action: 'amend_task', templateId: aspirin.id, from: '2027-03-01', until: null };
+  await clinic.nurse.decide(patient, { ...change, instructions: 'Half a tablet.' });
+
+  await openAt(march(1, '14:30'));
+
+  expect(await screen.findByText('Half a tablet.')).toBeOnTheScreen();
+});
+
 it('stops offering a dose as time passes with the screen open', async () => {
   await join(aspirinAt('11:00', '15:00'));
   await openAt(march(1, '12:50'));

@@ -14,6 +14,7 @@ import { Chevron } from '#components/ui/Icon.tsx';
 import { Inline, Stack } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { useOpenSheet } from '#components/ui/SheetHost.tsx';
+import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useCanMakeEntries, useStores } from '#store/hooks.ts';
@@ -98,6 +99,8 @@ export function TaskCardView(props: ViewProps): ReactElement | null {
   const labelOf = useTimeLabel();
   const [first] = tasks;
   if (!first) return null;
+  // A settled dose keeps the wording that it had, which may be from before a change.
+  const latestWorded = tasks.find(({ state }) => state === 'due') ?? tasks.at(-1) ?? first;
 
   const spoken = (name: string): string =>
     isLastNight ? t('taskTimes.ofLastNight', { name }) : name;
@@ -113,16 +116,20 @@ export function TaskCardView(props: ViewProps): ReactElement | null {
   return (
     <Frame>
       {tasks.length === 1 ? (
-        <OnlyTime
-          task={first}
-          offer={offerOf(first)}
-          name={spoken(nameOf(first))}
-          onOpen={() => onOpen(first)}
-          onToggle={toggleOf(first)}
-        />
+        <>
+          <OnlyTime
+            task={first}
+            offer={offerOf(first)}
+            name={spoken(nameOf(first))}
+            onOpen={() => onOpen(first)}
+            onToggle={toggleOf(first)}
+          />
+          <Dose task={first} />
+        </>
       ) : (
         <>
           <Heading first={first} tasks={tasks} onOpen={() => onOpen()} />
+          <Dose task={latestWorded} />
           <Inset>
             <TimeGrid>
               {tasks.map((task, position) => (
@@ -205,6 +212,16 @@ function Heading(props: { first: Task; tasks: Task[]; onOpen: () => void }): Rea
         trailing={<Chevron />}
       />
     </Touchable>
+  );
+}
+
+/** A medicine is ticked on its card, so the card says how much to take. */
+function Dose({ task: { kind, instructions, needsCall } }: { task: Task }): ReactElement | null {
+  if (kind !== 'medicine' || instructions === '' || needsCall) return null;
+  return (
+    <Inset>
+      <Text>{instructions}</Text>
+    </Inset>
   );
 }
 
