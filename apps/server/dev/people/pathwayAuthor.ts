@@ -1,3 +1,4 @@
+import { APP_VERSION_HEADER, OLDEST_APP_VERSION } from '@mendalong/shared/contracts/appVersion';
 import type {
   CreatedPathway,
   Draft,
@@ -53,7 +54,8 @@ export class PathwayAuthor {
   }
 
   save(draft: Draft): Promise<Reply> {
-    return this.admin.put(`${this.path}/draft`, draft);
+    const currentApp = this.admin.withHeaders({ [APP_VERSION_HEADER]: OLDEST_APP_VERSION });
+    return currentApp.put(`${this.path}/draft`, draft);
   }
 
   /** The latest revision, unless `fields` say otherwise. */

@@ -21,7 +21,7 @@ const TABLES_BY_OWNER = {
   people: 'consents invites providers terms users',
   planning: 'content_releases task_instances',
   privacy: 'deletion_requests',
-  readings: 'devices measurements',
+  readings: 'devices measurements unrepeated_readings',
   spaces: 'audit_log',
   sync: 'sync_receipts',
   today: 'advice_dismissals change_confirmations assessment_responses task_notes task_uses',

@@ -1,8 +1,10 @@
 import { APP_VERSION_HEADER, OLDEST_APP_VERSION } from '@mendalong/shared/contracts/appVersion';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { PathwayAuthor } from '#dev/people/pathwayAuthor';
 import { openClinic } from '#dev/testing/clinic';
+import { aspirinAt, timesAt } from '#dev/testing/doses';
 import { serverForTests } from '#dev/testing/serverForTests';
+import { taskTemplate, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 const NEWER_KINDS = /temperature|oxygen/;
@@ -30,4 +32,36 @@ it('names no newer kind of reading in a new draft, for an app that sends no vers
   const author = await PathwayAuthor.create(await clinic.addStaff({ role: 'admin' }));
 
   expect(JSON.stringify(await author.draft())).not.toMatch(NEWER_KINDS);
+});
+
+describe('a draft that is saved with no version', () => {
+  const aspirin = aspirinAt('08:00', '20:00');
+  const bareAspirin = taskTemplate('Aspirin', { id: aspirin.id });
+
+  async function saveOver(storedTask, sentTask) {
+    const clinic = await openClinic(server);
+    const author = await PathwayAuthor.create(await clinic.addStaff({ role: 'admin' }));
+    const draft = await author.edit({ ...testPathway, taskTemplates: [storedTask] });
+    const definition = { ...draft.definition, taskTemplates: [sentTask] };
+    const reply = await author.admin.put(`${author.path}/draft`, { ...draft, definition });
+    return { reply, tasks: (await author.draft()).definition.taskTemplates };
+  }
+
+  it('is refused where a medicine would lose its times', async () => {
+    const { reply, tasks } = await saveOver(aspirin, bareAspirin);
+
+    expect([reply.body.code, tasks]).toEqual(['draft_needs_newer_app', [aspirin]]);
+  });
+
+  it('is saved where the pathway uses nothing new', async () => {
+    const { tasks } = await saveOver(bareAspirin, { ...bareAspirin, dayTo: 9 });
+
+    expect(tasks[0].dayTo).toBe(9);
+  });
+
+  it('is saved where the caller sends the newer fields back', async () => {
+    const { tasks } = await saveOver(aspirin, { ...aspirin, times: timesAt('09:00') });
+
+    expect(tasks[0].times).toEqual(timesAt('09:00'));
+  });
 });

@@ -27,8 +27,11 @@ export const dashboardFilterSchema = z.object({
   pathwayId: idSchema.optional(),
   stageId: idSchema.optional(),
   alert: z.enum(['any', ...severitySchema.options, 'none']).optional(),
-  /** `gaps` lists patients whose plan lacks something that staff must supply. */
-  plan: z.enum(['gaps']).optional(),
+  /**
+   * `gaps` lists patients whose plan lacks something that staff must supply, and `unrepeated` those who
+   * were asked to measure again and have not.
+   */
+  plan: z.enum(['gaps', 'unrepeated']).optional(),
 });
 export type DashboardFilter = z.infer<typeof dashboardFilterSchema>;
 
@@ -52,6 +55,7 @@ export const dashboardRowSchema = z.object({
   isPaused: z.boolean(),
   hasHoldRunOut: z.boolean(),
   hasPlanGaps: z.boolean(),
+  hasUnrepeatedReading: z.boolean(),
   adherencePct: z.int().nullable(),
   /** Alerts that are open or acknowledged. */
   openAlerts: z.record(severitySchema, z.int()),

@@ -13,6 +13,7 @@ import {
   timeSchema,
 } from './fields';
 import { channelSchema, inviteStatusSchema } from './invites';
+import { savedMeasurementSchema } from './measurements';
 import { stageSchema } from './pathways';
 import { optionAnswersSchema } from './patientOptions';
 import { planGapSchema } from './planGaps';
@@ -95,6 +96,8 @@ export const patientDetailSchema = z.object({
   gaps: z.array(planGapSchema),
   /** When staff made the latest change that the patient has yet to confirm. */
   unconfirmedChangeAt: instantSchema.nullable(),
+  /** Each broke a rule that needs more in a row, and is still the latest of its kind. */
+  unrepeatedReadings: z.array(savedMeasurementSchema),
 });
 export type PatientDetail = z.infer<typeof patientDetailSchema>;
 

@@ -72,6 +72,8 @@ export const ownChangeRequestSchema = z.object({
   clientId: idSchema.optional(),
   /** The plan's revision on the nurse's screen. If it has changed since, the request is refused. */
   seenRevision: planRevisionSchema.optional(),
+  /** The same for the pathway's version, since a dose is written for how often it was then taken. */
+  seenVersionId: idSchema.optional(),
   decision: decisionSchema,
 });
 export type OwnChangeRequest = z.infer<typeof ownChangeRequestSchema>;

@@ -50,6 +50,7 @@ export type TailoredTarget = z.infer<typeof tailoredTargetSchema>;
 /** One patient's plan with all that staff have decided for them, as staff read it. */
 export const tailoredPlanSchema = z.object({
   revision: planRevisionSchema,
+  versionId: idSchema,
   today: dateSchema,
   /** False after discharge, or a request for deletion. */
   canChange: z.boolean(),

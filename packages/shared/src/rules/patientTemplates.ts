@@ -4,7 +4,7 @@ import { fieldsIn } from '../contracts/fieldsIn';
 import { taskTimingSchema } from '../contracts/taskTiming';
 import { standingChanges } from './ownChanges';
 import { isForPatient } from './patientOptions';
-import { isOutdated, regimenOf, withRegimen } from './regimens';
+import { isAsOften, isOutdated, regimenOf, withRegimen } from './regimens';
 import { stageDayOn, type Schedule } from './stages';
 import { taskKindOf } from './taskNotes';
 
@@ -76,14 +76,17 @@ export function withMadeFor(
   return { ...decision, madeFor };
 }
 
+/** A change that was made on another regimen than the latest one gives way to it entirely. */
 function amendmentsOn(
   templateId: string,
   schedule: Schedule,
   date: string
 ): OwnChangeOf<'amend_task'>[] {
-  return standingChanges(schedule, 'amend_task').filter(
+  const amendments = standingChanges(schedule, 'amend_task').filter(
     (change) => change.templateId === templateId && covers(change, date)
   );
+  const latest = amendments.at(-1)?.madeFor;
+  return amendments.filter(({ madeFor }) => !madeFor || !latest || isAsOften(madeFor, latest));
 }
 
 export function isStoppedOn(templateId: string, schedule: Schedule, date: string): boolean {

@@ -18,7 +18,11 @@ export function withRegimen(template: TaskTemplate, regimen: Regimen): TaskTempl
  * two times. A task that counts from the procedure takes no times from staff, so it is never outdated.
  */
 export function isOutdated(madeFor: Regimen, template: TaskTemplate): boolean {
-  return !template.offsets?.length && howOften(madeFor) !== howOften(template);
+  return !template.offsets?.length && !isAsOften(madeFor, template);
+}
+
+export function isAsOften(first: Regimen, second: Regimen): boolean {
+  return howOften(first) === howOften(second);
 }
 
 function howOften({ frequency, daysOfWeek = [], cycle, limits, times = [] }: Regimen): string {

@@ -29,6 +29,9 @@ export const ownPlan = translated({
     checkTime: 'Check the procedure time',
     openPlan: 'Open the plan',
     unconfirmed: 'The patient has not confirmed the change of plan made on {{when}}.',
+    unrepeated:
+      '{{reading}} ({{when}}) has not been measured again. The rule that it breaks alerts only at several in a row.',
+    unrepeatedBadge: 'Reading not repeated',
     gapsBadge: 'Plan needs attention',
     filter: 'Plan',
     gapsFilter: 'Needs attention',
@@ -64,6 +67,9 @@ export const ownPlan = translated({
     checkTime: 'Revisar la hora',
     openPlan: 'Abrir el plan',
     unconfirmed: 'El paciente no ha confirmado el último cambio de plan ({{when}}).',
+    unrepeated:
+      '{{reading}} ({{when}}): no se ha vuelto a medir. La regla que incumple solo alerta con varias seguidas.',
+    unrepeatedBadge: 'Medición sin repetir',
     gapsBadge: 'Plan por revisar',
     filter: 'Plan',
     gapsFilter: 'Por revisar',

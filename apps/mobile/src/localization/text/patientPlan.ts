@@ -18,6 +18,10 @@ export const patientPlan = translated({
     },
     added: 'Added for this patient',
     changed: 'Changed for this patient',
+    otherSteps_one:
+      'This plan has another task of this name, which will still go ahead. Change it too if it should not.',
+    otherSteps_other:
+      'This plan has {{count}} more tasks of this name, which will still go ahead. Change each one that should not.',
     oldRegimen: 'The pathway has changed',
     oldRegimenHelp:
       'The pathway now asks for this more or less often. This patient keeps the earlier instructions and timing until their changes end or are taken back.',
@@ -109,6 +113,10 @@ export const patientPlan = translated({
     },
     added: 'Añadida para este paciente',
     changed: 'Cambiada para este paciente',
+    otherSteps_one:
+      'Este plan tiene otra tarea con este nombre, que sigue en pie. Cámbiela también si no debe seguir.',
+    otherSteps_other:
+      'Este plan tiene {{count}} tareas más con este nombre, que siguen en pie. Cambie cada una que no deba seguir.',
     oldRegimen: 'El programa ha cambiado',
     oldRegimenHelp:
       'El programa pide ahora esta tarea con otra frecuencia. Este paciente mantiene las instrucciones y el horario anteriores hasta que sus cambios terminen o se anulen.',

@@ -11,6 +11,7 @@ import { MeasurementsController } from './measurements/measurements.controller';
 import { MeasurementsRepository } from './measurements/measurements.repository';
 import { MeasurementsService } from './measurements/measurements.service';
 import { ReadingAlertsService } from './measurements/readingAlerts.service';
+import { UnrepeatedReadingsRepository } from './measurements/unrepeatedReadings.repository';
 import { ProgressController } from './progress/progress.controller';
 import { ProgressRepository } from './progress/progress.repository';
 import { ProgressService } from './progress/progress.service';
@@ -30,6 +31,7 @@ import { TargetsRepository } from './progress/targets.repository';
     TargetsRepository,
     ProgressService,
     ReadingAlertsService,
+    UnrepeatedReadingsRepository,
   ],
   exports: [DevicesService, MeasurementsService, ProgressRepository, ReadingAlertsService],
 })

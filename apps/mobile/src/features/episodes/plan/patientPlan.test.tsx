@@ -1,9 +1,9 @@
 import { planOf } from '@mendalong/server/dev/people/tailoring';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { tabletChange, tabletPathway } from '@mendalong/server/dev/testing/tailoring';
-import { screen } from '@testing-library/react-native';
+import { extraTablet, tabletChange, tabletPathway } from '@mendalong/server/dev/testing/tailoring';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { choose, press, type } from '#dev/testing/actions.ts';
+import { choose, pickDate, press, select, type } from '#dev/testing/actions.ts';
 import { openAppAt } from '#dev/testing/phone.tsx';
 import { recordOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
@@ -49,6 +49,46 @@ it('adds three days of another medicine', async () => {
     firstDate: '2027-03-01',
     lastDate: '2027-03-03',
   });
+});
+
+it('adds a task that is done as needed', async () => {
+  const { stored } = await openPlan();
+  await press('Add a task');
+  await type('Title', 'Pain tablet');
+  await choose('As needed');
+  await type(/^Least hours between uses/, '4');
+  await choose('3 days');
+  await press('Review change');
+
+  await confirm();
+
+  expect((await stored()).tasks[1]).toMatchObject({ limits: { leastGapMinutes: 240 } });
+});
+
+it('adds a task that takes a reading', async () => {
+  const { stored } = await openPlan();
+  await press('Add a task');
+  await type('Title', 'Check for fever');
+  await choose(/reading/i);
+  await select('Which reading', 'Temperature');
+  await choose('3 days');
+  await press('Review change');
+
+  await confirm();
+
+  expect((await stored()).tasks[1]).toMatchObject({ kind: 'reading', reading: 'temperature' });
+});
+
+it('gives a task a new last day', async () => {
+  const { stored } = await openPlan();
+  await press(/Water tablet/);
+  await press('Change first or last day');
+  await pickDate('Last day', '2027-03-10');
+  await press('Review change');
+
+  await confirm();
+
+  expect((await stored()).tasks[0].lastDate).toBe('2027-03-10');
 });
 
 it('asks how long a new task lasts', async () => {
@@ -97,6 +137,28 @@ it('takes a colleague’s hold back', async () => {
   await confirm();
 
   expect((await stored()).tasks[0].standing).toBe('running');
+});
+
+it('stops a task for good', async () => {
+  const { stored } = await openPlan();
+  await press(/Water tablet/);
+  await press('Stop the task');
+  await press('Review change');
+
+  await confirm();
+
+  expect((await stored()).tasks[0].standing).toBe('stopped');
+});
+
+it('warns that stopping one step of a taper leaves the next', async () => {
+  const nextStep = extraTablet({ title: 'Water tablet', from: '2027-06-01', until: '2027-06-07' });
+  await openPlan((colleague, patient) => colleague.decide(patient, nextStep));
+  const [firstStep] = await screen.findAllByRole('button', { name: /Water tablet/ });
+  fireEvent.press(firstStep);
+
+  await press('Stop the task');
+
+  expect(await screen.findByText(/another task of this name/)).toBeOnTheScreen();
 });
 
 it('stores a target that was typed in pounds in kilograms', async () => {

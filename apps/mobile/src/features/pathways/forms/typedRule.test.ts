@@ -106,3 +106,32 @@ describe('a typed rule about a question with choices', () => {
     expect(data.optionIds).toBeUndefined();
   });
 });
+
+describe('a typed rule on a target, a fall, a task or an unanswered assessment', () => {
+  const [, task] = testPathway.taskTemplates;
+  const { assessmentId } = painRule.watch;
+  const targets = [{ id: task.id, label: 'Dry weight', field: 'weight', defaultValue: null }];
+
+  it.each([
+    { kind: 'target', field: 'weight', direction: 'down' },
+    { kind: 'rise', field: 'weight', days: 3, direction: 'down' },
+    { kind: 'task', templateId: task.id },
+    { kind: 'unanswered', assessmentId },
+  ])('comes back unchanged for $kind', (watch) => {
+    const rule = { ...painRule, watch, operator: 'gte', threshold: 2, advice: '' };
+
+    expect(readIn({ ...testPathway, targets, alertRules: [rule] }, rule).data).toEqual(rule);
+  });
+});
+
+it('keeps a fever of 38.3 °C when it is shown in °F and saved again', () => {
+  const watch = { kind: 'reading', field: 'temperature' };
+  const rule = { ...painRule, watch, threshold: 38.3, inARow: 2, advice: '' };
+  const definition = { ...testPathway, alertRules: [rule] };
+  const fahrenheit = { ...units, temperatureUnit: '°F' };
+  const typed = toTypedRule(rule, definition, fahrenheit);
+
+  const saved = typedRuleSchema(rule, definition, fahrenheit).parse(typed);
+
+  expect([typed.threshold, saved]).toEqual(['100.9', rule]);
+});

@@ -37,11 +37,14 @@ export class OwnChangesService {
   ) {}
 
   make(staff: SignedInUser, enrolmentId: string, request: OwnChangeRequest): Promise<void> {
-    const { clientId: id = randomUUID(), seenRevision, decision } = request;
+    const { clientId: id = randomUUID(), seenRevision, seenVersionId, decision } = request;
     return this.spaces.change(staff, enrolmentId, 'plan', async (tx, space) => {
       const { schedule } = space;
       if (schedule.ownChanges?.some((change) => change.id === id)) return;
       if (seenRevision !== undefined && seenRevision !== revisionOf(schedule)) {
+        throw new Refusal(planChangedMeanwhile);
+      }
+      if (seenVersionId !== undefined && seenVersionId !== space.versionId) {
         throw new Refusal(planChangedMeanwhile);
       }
       const change = { id, decision: await this.check(tx, space, id, decision), staffId: staff.id };

@@ -193,3 +193,34 @@ describe('the publish review', () => {
     expect(logged).toHaveLength(1);
   });
 });
+
+it('refuses a dose that was written before a publish changed how often it is taken', async () => {
+  const clinic = await openClinic(server, { pathway: tabletPathway });
+  const patient = await clinic.patient();
+  const seen = await planOf(clinic.nurse, patient);
+  const author = await addAuthor(clinic);
+  await author.editAndPublish(tabletWith({ times: timesAt('11:00', '15:00', '19:00', '23:00') }));
+
+  const { body } = await clinic.nurse.post(`/enrolments/${patient.enrolmentId}/plan/changes`, {
+    seenRevision: seen.revision,
+    seenVersionId: seen.versionId,
+    decision: tabletChange('amend_task', { instructions: 'Two tablets.' }),
+  });
+
+  expect(body.code).toBe('plan_changed_meanwhile');
+});
+
+it('never gives a dose that was written for twice a day at four times', async () => {
+  const { clinic, patient } = await tailoredBy(
+    tabletChange('amend_task', { instructions: 'Two tablets.', from: '2027-03-02' })
+  );
+  const author = await addAuthor(clinic);
+  await author.editAndPublish(tabletWith({ times: timesAt('11:00', '15:00', '19:00', '23:00') }));
+  const times = timesAt('12:00', '16:00', '20:00', '23:30');
+  await clinic.nurse.decide(patient, tabletChange('amend_task', { times }));
+
+  await clinic.daysLater(1);
+
+  const { tasks } = await patient.today();
+  expect(tasks.map(({ instructions }) => instructions)).toEqual(Array(4).fill('One tablet.'));
+});

@@ -30,6 +30,7 @@ export class TailoredPlansService {
     const answers = optionAnswersOf(schedule);
     return {
       revision: revisionOf(schedule),
+      versionId: space.versionId,
       today,
       canChange: space.status !== 'discharged' && !space.purgeAt,
       tasks: tailoredTasks(pathway, schedule, today, givenTasks),

@@ -15,11 +15,12 @@ type Particulars = Pick<
   | 'dischargedOn'
   | 'needsAnswer'
   | 'needsTelling'
+  | 'unrepeatedReadings'
 >;
 
 @Injectable()
 export class PatientsRepository {
-  particulars(db: Queryable, enrolmentId: string): Promise<Particulars> {
+  particulars(db: Queryable, enrolmentId: string, today: string): Promise<Particulars> {
     return db.one(
       `select patient.name, patient.date_of_birth as "dateOfBirth", patient.email, patient.phone,
               patient.record_number as "recordNumber", patient.language,
@@ -27,13 +28,19 @@ export class PatientsRepository {
               (enrolment.discharged_at at time zone provider.time_zone)::date as "dischargedOn",
               exists (select from awaited_answers where enrolment_id = $1) as "needsAnswer",
               enrolment.status <> 'invited'
-                and exists (select from unreached_patients where enrolment_id = $1) as "needsTelling"
+                and exists (select from unreached_patients where enrolment_id = $1) as "needsTelling",
+              array(
+                select reading.entry from unrepeated_readings waiting
+                join measurement_history reading on (reading.enrolment_id, reading.id) = ($1, entry_id)
+                where waiting.enrolment_id = $1 and shown_through >= $2
+                order by reading.started_at
+              ) as "unrepeatedReadings"
        from enrolments enrolment
        join users patient on patient.id = enrolment.patient_id
        join users staff on staff.id = enrolment.assigned_staff_id
        join providers provider on provider.id = enrolment.provider_id
        where enrolment.id = $1`,
-      [enrolmentId]
+      [enrolmentId, today]
     );
   }
 }

@@ -36,7 +36,7 @@ export class PatientsService {
 
   async detail(staff: SignedInUser, enrolmentId: string): Promise<PatientDetail> {
     const space = await this.spaces.read(staff, enrolmentId, 'details');
-    const particulars = await this.patients.particulars(this.database, enrolmentId);
+    const particulars = await this.patients.particulars(this.database, enrolmentId, space.today);
     const { schedule } = space;
     const date = particulars.dischargedOn ?? space.today;
     const pathway = await this.versions.getFor(this.database, space);

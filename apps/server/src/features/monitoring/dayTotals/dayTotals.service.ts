@@ -1,5 +1,5 @@
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
-import { typeOfField } from '@mendalong/shared/readings/catalogue';
+import { isOnePerDay, typeOfField } from '@mendalong/shared/readings/catalogue';
 import { readingBreaches, waitsForEndOfDay } from '@mendalong/shared/rules/readingBreaches';
 import { isPartOfRunningTotal } from '@mendalong/shared/rules/readings';
 import { Injectable } from '@nestjs/common';
@@ -27,6 +27,8 @@ export class DayTotalsService {
     for (const pathwayRule of pathway.alertRules.filter(waitsForEndOfDay)) {
       const { watch, inARow = 1 } = pathwayRule;
       if (!('field' in watch)) continue;
+      // Imported steps are only those up to the last import. The next one brings the day's real total.
+      if (isOnePerDay(typeOfField(watch.field))) continue;
 
       const watched = watchedUnder(pathwayRule, pathway, patients);
       const entriesByPatient = await this.totals.entries(

@@ -96,9 +96,10 @@ export class DraftsController {
   save(
     @CurrentUser() admin: SignedInUser,
     @IdParam('pathwayId') pathwayId: string,
-    @Body({ schema: draftBodySchema }) request: SaveDraftRequest
+    @Body({ schema: draftBodySchema }) request: SaveDraftRequest,
+    @MayBeFirstApp() mayBeFirstApp: boolean
   ): Promise<void> {
-    return this.drafts.save(admin, pathwayId, request);
+    return this.drafts.save(admin, pathwayId, request, mayBeFirstApp);
   }
 
   @Post(':pathwayId/discard')

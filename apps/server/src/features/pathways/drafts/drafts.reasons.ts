@@ -34,3 +34,10 @@ export const nameTakenSinceRetiring: Reason = {
   en: 'Another published pathway now has this name. Rename one of the two and publish it, then try again.',
   es: 'Otro programa publicado tiene ahora este nombre. Cambie el nombre de uno de los dos, publíquelo y vuelva a intentarlo.',
 };
+
+export const draftNeedsNewerApp: Reason = {
+  status: 409,
+  code: 'draft_needs_newer_app',
+  en: 'This pathway uses settings that this version of the app would erase, so nothing was saved. Update the app to edit it.',
+  es: 'Este programa usa ajustes que esta versión de la aplicación borraría, así que no se ha guardado nada. Actualice la aplicación para editarlo.',
+};

@@ -29,10 +29,12 @@ import { sameEditionIds } from './contentEdits';
 import {
   draftChanged,
   draftHasProblems,
+  draftNeedsNewerApp,
   nameTakenSinceRetiring,
   nothingToPublish,
   reviewNeeded,
 } from './drafts.reasons';
+import { dropsEveryNewerField } from './firstAppFields';
 import { DraftsRepository, type EditedPathway } from './drafts.repository';
 import { withFreshIds } from './freshIds';
 import { withRepurposedRulesRenewed } from './ruleEdits';
@@ -85,9 +87,13 @@ export class DraftsService {
   save(
     admin: SignedInUser,
     pathwayId: string,
-    { revision, ...sent }: SaveDraftRequest
+    { revision, ...sent }: SaveDraftRequest,
+    mayBeFirstApp = false
   ): Promise<void> {
     return this.edit(admin, pathwayId, revision, async (tx, pathway) => {
+      if (mayBeFirstApp && dropsEveryNewerField(sent.definition, pathway.document.definition)) {
+        throw new Refusal(draftNeedsNewerApp);
+      }
       refuseNewlyBrokenLimits(sent, pathway.document);
       const whole = withStoredLanguages(sent.definition, pathway.document.definition);
       const document = { ...sent, definition: tidyTranslations(sent.name, tidyDefinition(whole)) };

@@ -11,6 +11,7 @@ import { standingRevisions, type Revision } from '@mendalong/shared/rules/measur
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
 import { isPartOfRunningTotal } from '@mendalong/shared/rules/readings';
+import { asksForRepeat, unrepeatedReadings } from '@mendalong/shared/rules/repeatReadings';
 import { needsRun } from '@mendalong/shared/rules/runs';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
@@ -26,6 +27,7 @@ import type { Space } from '#features/spaces/space';
 import type { SyncContext } from '#features/spaces/syncedRecords';
 import { MeasurementsRepository, type Stretch } from './measurements.repository';
 import type { Settlement } from './settle';
+import { UnrepeatedReadingsRepository } from './unrepeatedReadings.repository';
 
 /** What measurements mean for alerts. The caller holds the enrolment's lock. */
 @Injectable()
@@ -35,6 +37,7 @@ export class ReadingAlertsService {
     private readonly breaches: ReadingBreachesRepository,
     private readonly live: LiveService,
     private readonly measurements: MeasurementsRepository,
+    private readonly unrepeated: UnrepeatedReadingsRepository,
     private readonly versions: VersionsRepository
   ) {}
 
@@ -57,6 +60,10 @@ export class ReadingAlertsService {
     const changed = [...toJudge, ...former];
     if (changed.some(({ type }) => rulesOn(type, rules).some(needsRun))) {
       await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
+    }
+
+    for (const type of new Set(changed.map((entry) => entry.type))) {
+      await this.noteUnrepeated(tx, space, type, rulesOn(type, rules).filter(asksForRepeat));
     }
 
     const around = await this.entriesAround(tx, space, changed, rules);
@@ -94,6 +101,28 @@ export class ReadingAlertsService {
       enteredAt: report.changedAt,
     }));
     return this.alerting.raiseOnce(tx, space.enrolmentId, breaches);
+  }
+
+  /** A reading that waits for its repeat opens no alert. Staff are shown it, in case none comes. */
+  private async noteUnrepeated(
+    tx: Queryable,
+    { enrolmentId, providerId, today }: Space,
+    type: MeasurementType,
+    rules: AlertRule[]
+  ): Promise<void> {
+    if (rules.length === 0) return;
+    const longestRun = Math.max(...rules.map(({ inARow = 1 }) => inARow));
+    const days = Math.max(...rules.map((rule) => daysLookedAround(rule, type) ?? 0));
+    const todayOnly = { type, first: today, last: today };
+    const latest = await this.measurements.widened(tx, enrolmentId, todayOnly, longestRun);
+    const entries = await this.measurements.within(tx, enrolmentId, [
+      { ...latest, first: addDays(latest.first, -days) },
+    ]);
+
+    const [waiting] = unrepeatedReadings(rules, standingRevisions(entries));
+    const wasWaiting = await this.unrepeated.remove(tx, enrolmentId, type);
+    if (waiting) await this.unrepeated.add(tx, enrolmentId, waiting);
+    if (waiting || wasWaiting) await this.live.refreshStaff(tx, providerId);
   }
 
   /** The other entries that the rules need: the rest of a total or of a run, and both ends of a rise. */

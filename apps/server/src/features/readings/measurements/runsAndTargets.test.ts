@@ -218,3 +218,13 @@ describe('a rule on a day’s total', () => {
     expect(await alerts()).toMatchObject([{ breaches: [{ value: 300, entryChange: 'edited' }] }]);
   });
 });
+
+it('does not take the steps that were imported in the morning for the whole day’s', async () => {
+  const fewSteps = rule({ kind: 'reading', field: 'steps' }, 'lt', 1000);
+  const { clinic, patient, values } = await patientUnder(fewSteps);
+  await log(patient, { type: 'steps', value: 300, source: 'health_store' });
+
+  await clinic.daysLater(1);
+
+  expect(await values()).toEqual([]);
+});

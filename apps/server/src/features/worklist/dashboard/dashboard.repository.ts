@@ -6,7 +6,6 @@ import {
   type DashboardRow,
 } from '@mendalong/shared/contracts/dashboard';
 import type { Page } from '@mendalong/shared/contracts/paging';
-import { addDays } from '@mendalong/shared/rules/calendar';
 import type { Schedule } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
@@ -47,7 +46,13 @@ const MATCHING = `
     and ($4 is null or search_text like all (search_patterns($4[2:])))
     and ($5::uuid is null or pathway_id = $5)
     and ($6::uuid is null or current_stage_id = $6)
-    and ($10::text is null or has_plan_gaps and enrolment.status <> 'discharged')
+    and case $10::text
+          when 'gaps' then has_plan_gaps and enrolment.status <> 'discharged'
+          when 'unrepeated' then enrolment.id = any(array(
+            select enrolment_id from unrepeated_readings where shown_through >= $9::date
+          ))
+          else true
+        end
     and case $7::text
           when 'high' then has_alerts and high_alerts > 0
           when 'medium' then has_alerts and medium_alerts > 0
@@ -61,7 +66,8 @@ const MATCHING = `
           when 'unanswered' then exists (select from awaited_answers where enrolment_id = enrolment.id)
           when 'unreached' then enrolment.id = any(array(select enrolment_id from unreached_patients))
           when 'invited' then enrolment.status = 'invited'
-          when 'silent' then enrolment.status = 'active' and not is_paused and quiet_since <= $9
+          when 'silent' then enrolment.status = 'active' and not is_paused
+            and quiet_since <= $9::date - ${SILENT_AFTER_DAYS}
           else true
         end`;
 
@@ -80,7 +86,7 @@ function matchingValues(viewpoint: Viewpoint, filter: DashboardFilter): unknown[
     filter.stageId,
     filter.alert,
     filter.tile,
-    addDays(viewpoint.today, -SILENT_AFTER_DAYS),
+    viewpoint.today,
     filter.plan,
   ];
 }
@@ -160,6 +166,9 @@ export class DashboardRepository {
               json_build_object('high', high_alerts, 'medium', medium_alerts, 'low', low_alerts) as "openAlerts",
               has_unacknowledged_high as "hasUnacknowledgedHigh",
               has_plan_gaps and enrolment.status <> 'discharged' as "hasPlanGaps",
+              exists (
+                select from unrepeated_readings where enrolment_id = enrolment.id and shown_through >= $2
+              ) as "hasUnrepeatedReading",
               exists (select from awaited_answers where enrolment_id = enrolment.id) as "needsAnswer",
               case when enrolment.status = 'active' and not is_paused and $2::date - quiet_since >= $3
                 then $2::date - quiet_since end as "silentDays",

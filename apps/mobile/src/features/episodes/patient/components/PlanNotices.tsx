@@ -2,6 +2,7 @@ import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '#components/ui/Notice.tsx';
+import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import { GapNotices } from './GapNotices';
 
@@ -9,6 +10,7 @@ import { GapNotices } from './GapNotices';
 export function PlanNotices({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const amounts = useAmounts();
   if (patient.purgeAt !== null) {
     const date = format.dateOf(patient.purgeAt);
     return <Notice tone="warning" message={t('deletion.patientNotice', { date })} />;
@@ -25,6 +27,16 @@ export function PlanNotices({ patient }: { patient: PatientDetail }): ReactEleme
   const titles = patient.passedOverTasks.map((task) => task.title).join(', ');
   return (
     <>
+      {patient.unrepeatedReadings.map((reading) => (
+        <Notice
+          key={reading.id}
+          tone="warning"
+          message={t('ownPlan.unrepeated', {
+            reading: amounts.named(reading),
+            when: format.dateTime(reading.start),
+          })}
+        />
+      ))}
       {patient.isPaused && <Notice tone="warning" message={t('patient.paused')} />}
       {patient.hasHoldRunOut && <Notice tone="warning" message={t('patient.holdRunOut')} />}
       {patient.isHeld && !patient.hasHoldRunOut && (

@@ -43,7 +43,7 @@ export function AmendTaskForm({ enrolmentId, plan, task }: PlanTaskProps): React
         ...spanOf(typed),
       })}
     >
-      <TaskHeading task={task} />
+      <TaskHeading plan={plan} task={task} />
       <PatientLanguageNotice enrolmentId={enrolmentId} />
       <FormText
         control={control}

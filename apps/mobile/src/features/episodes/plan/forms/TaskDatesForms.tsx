@@ -22,7 +22,7 @@ export function StopTaskForm({ enrolmentId, plan, task }: PlanTaskProps): ReactE
       form={form}
       toDecision={({ from }) => ({ action: 'stop_task', templateId, from, until: null })}
     >
-      <TaskHeading task={task} />
+      <TaskHeading plan={plan} task={task} />
       <FormDate
         control={form.control}
         name="from"
@@ -47,7 +47,7 @@ export function HoldTaskForm({ enrolmentId, plan, task }: PlanTaskProps): ReactE
       form={form}
       toDecision={(span) => ({ action: 'stop_task', templateId, ...spanOf(span) })}
     >
-      <TaskHeading task={task} />
+      <TaskHeading plan={plan} task={task} />
       <SpanFields fromLabel={t('patientPlan.firstDayWithout')} lengths={[1, 3, 5, 7, 'until']} />
     </DecisionForm>
   );
@@ -74,7 +74,7 @@ export function RedateTaskForm({ enrolmentId, plan, task }: PlanTaskProps): Reac
       needsEdit
       toDecision={(span) => ({ action: 'redate_task', templateId, ...spanOf(span) })}
     >
-      <TaskHeading task={task} />
+      <TaskHeading plan={plan} task={task} />
       <SpanFields fromLabel={t('patientPlan.firstDay')} lengths={['until', 'no_end']} />
     </DecisionForm>
   );

@@ -48,7 +48,10 @@ export function DashboardFilters({ filter, onChange }: Props): ReactElement {
       />
       <Filter
         label={t('ownPlan.filter')}
-        options={[{ value: 'gaps', label: t('ownPlan.gapsFilter') }]}
+        options={[
+          { value: 'gaps', label: t('ownPlan.gapsFilter') },
+          { value: 'unrepeated', label: t('ownPlan.unrepeatedBadge') },
+        ]}
         value={filter.plan}
         onChange={(plan) => onChange({ plan })}
       />

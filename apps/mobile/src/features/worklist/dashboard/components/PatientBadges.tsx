@@ -27,6 +27,9 @@ export function PatientBadges({ patient }: { patient: DashboardRow }): ReactElem
       {patient.hasUnacknowledgedHigh && (
         <Badge tone="error" icon="notifications" label={t('dashboard.unacknowledged')} />
       )}
+      {patient.hasUnrepeatedReading && (
+        <Badge tone="warning" icon="repeat" label={t('ownPlan.unrepeatedBadge')} />
+      )}
       {patient.needsAnswer && (
         <Badge tone="info" icon="chatbubble-ellipses" label={t('dashboard.needsAnswer')} />
       )}
