@@ -10,10 +10,12 @@ import { nativeHaptics } from './src/services/haptics/nativeHaptics';
 import { nativeHealthStore } from './src/services/healthStore/nativeHealthStore';
 import { createNativeNetwork } from './src/services/network/nativeNetwork';
 import { createNativeNotifications } from './src/services/notifications/nativeNotifications';
+import { nativePhotoPicker } from './src/services/photoPicker/nativePhotoPicker';
 import { nativeReminders } from './src/services/reminders/nativeReminders';
 import { nativeSecureStore } from './src/services/secureStore/nativeSecureStore';
 import { nativeShare } from './src/services/share/nativeShare';
 import { nativeSockets } from './src/services/sockets/nativeSockets';
+import { nativeFileStorage } from './src/services/storage/nativeFileStorage';
 import { nativeStorage } from './src/services/storage/nativeStorage';
 import { nativeSystem } from './src/services/system/nativeSystem';
 import { nativeMediaFiles } from './src/services/mediaFiles/nativeMediaFiles';
@@ -29,10 +31,12 @@ const device = {
   crypto: nativeCrypto,
   DatePicker: NativeDatePicker,
   documents: nativeDocuments,
+  fileStorage: nativeFileStorage,
   haptics: nativeHaptics,
   healthStore: nativeHealthStore,
   network: createNativeNetwork(apiUrl),
   notifications: createNativeNotifications(),
+  photoPicker: nativePhotoPicker,
   reminders: nativeReminders,
   secureStore: nativeSecureStore,
   share: nativeShare,

@@ -16,9 +16,10 @@ import { StandInHaptics } from './standIns/haptics';
 import { householdDevices } from './standIns/householdDevices';
 import { NotificationBanner } from './standIns/NotificationBanner';
 import { StandInNotifications } from './standIns/notifications';
+import { browserPhotoPicker } from './standIns/photoPicker';
 import { StandInReminders } from './standIns/reminders';
 import { browserShare } from './standIns/share';
-import { StandInSecureStore, StandInStorage } from './standIns/storage';
+import { StandInFileStorage, StandInSecureStore, StandInStorage } from './standIns/storage';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
 import { StandInMediaFiles } from './standIns/mediaFiles';
 import { watchWearersHealthStore } from './standIns/watchWearer';
@@ -47,10 +48,12 @@ const device: DeviceServices = {
   crypto: nativeCrypto,
   DatePicker: TypedDatePicker,
   documents: browserDocuments,
+  fileStorage: new StandInFileStorage(sessionStorage),
   haptics: new StandInHaptics(),
   healthStore,
   network: createNativeNetwork(apiUrl),
   notifications,
+  photoPicker: browserPhotoPicker,
   reminders: new StandInReminders(),
   secureStore: new StandInSecureStore(sessionStorage),
   share: browserShare,

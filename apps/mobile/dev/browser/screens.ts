@@ -58,6 +58,11 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   EditEntry: { who: 'patient', taps: [...logEntry, '1,200 steps'], title: 'Edit entry' },
   EntryHistory: { who: 'patient', taps: [...logEntry, 'See all entries'], title: 'History' },
   Updates: { who: 'patient', taps: ['Updates'] },
+  WriteMessage: {
+    who: 'patient',
+    taps: ['Updates', 'Write to my care team'],
+    title: 'New message',
+  },
   UpdateThread: { who: 'patient', taps: ['Updates', 'Your X-ray'], title: 'Update' },
   Account: { who: 'patient', taps: ['Account'] },
   Profile: { who: 'patient', taps: ['Account', 'Walter Brandt'], title: 'Profile' },

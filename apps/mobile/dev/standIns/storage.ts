@@ -1,5 +1,5 @@
 import type { SecretName, SecureStore } from '../../src/services/secureStore/secureStore';
-import type { Storage } from '../../src/services/storage/storage';
+import type { FileStorage, Storage } from '../../src/services/storage/storage';
 
 /** A plain object in tests, and the tab's `sessionStorage` in the preview. */
 type Items = Record<string, string>;
@@ -25,6 +25,25 @@ export class StandInStorage implements Storage {
 
   remove(keys: string[]): Promise<void> {
     for (const key of keys) delete this.items[key];
+    return Promise.resolve();
+  }
+}
+
+export class StandInFileStorage implements FileStorage {
+  constructor(readonly items: Items = {}) {}
+
+  read(name: string): Promise<string> {
+    const base64 = this.items[name];
+    return base64 ? Promise.resolve(base64) : Promise.reject(new Error('There is no such file'));
+  }
+
+  write(name: string, base64: string): Promise<void> {
+    this.items[name] = base64;
+    return Promise.resolve();
+  }
+
+  remove(name: string): Promise<void> {
+    delete this.items[name];
     return Promise.resolve();
   }
 }

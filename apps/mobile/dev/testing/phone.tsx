@@ -17,9 +17,10 @@ import { StandInHealthStore } from '../standIns/healthStore';
 import { StandInNetwork } from '../standIns/network';
 import { nodeCrypto } from '../standIns/nodeCrypto';
 import { StandInNotifications } from '../standIns/notifications';
+import { StandInPhotoPicker } from '../standIns/photoPicker';
 import { StandInReminders } from '../standIns/reminders';
 import { StandInShare } from '../standIns/share';
-import { StandInSecureStore, StandInStorage } from '../standIns/storage';
+import { StandInFileStorage, StandInSecureStore, StandInStorage } from '../standIns/storage';
 import { StandInSystem } from '../standIns/system';
 import { TypedDatePicker } from '../standIns/TypedDatePicker';
 import { StandInMediaFiles } from '../standIns/mediaFiles';
@@ -37,10 +38,12 @@ export class Phone {
     crypto: nodeCrypto,
     DatePicker: TypedDatePicker,
     documents: new StandInDocuments(),
+    fileStorage: new StandInFileStorage(),
     haptics: new StandInHaptics(),
     healthStore: new StandInHealthStore(),
     network: new StandInNetwork(),
     notifications: new StandInNotifications(),
+    photoPicker: new StandInPhotoPicker(),
     reminders: new StandInReminders(),
     secureStore: new StandInSecureStore(),
     share: new StandInShare(),

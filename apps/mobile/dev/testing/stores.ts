@@ -6,3 +6,10 @@ export async function attemptSending({ sender }: Stores, attempts = 1): Promise<
   for (let made = 0; made < attempts; made += 1) await sender.sendNow();
   stop();
 }
+
+/** Ends with no photo left that can be sent, or at the first failure. */
+export async function attemptSendingPhotos({ photoSender }: Stores): Promise<void> {
+  const stop = photoSender.start();
+  await photoSender.sendNow();
+  stop();
+}

@@ -65,3 +65,4 @@ export { updates } from './text/updates';
 export { upload } from './text/upload';
 export { video } from './text/video';
 export { whose } from './text/whose';
+export { writing } from './text/writing';

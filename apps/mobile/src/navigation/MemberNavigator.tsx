@@ -18,6 +18,7 @@ import { UnsentEntriesScreen } from '#features/sync/screens/UnsentEntriesScreen.
 import { AssessmentScreen } from '#features/today/assessments/screens/AssessmentScreen.tsx';
 import { TaskDetailScreen } from '#features/today/screens/TaskDetailScreen.tsx';
 import { UpdateThreadScreen } from '#features/updates/screens/UpdateThreadScreen.tsx';
+import { WriteMessageScreen } from '#features/updates/screens/WriteMessageScreen.tsx';
 import { SpaceContext } from '#store/hooks.ts';
 import { useOfflineCopies } from '#store/useOfflineCopies.ts';
 import { accountScreens } from './accountScreens';
@@ -98,6 +99,11 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             component={UnsentEntriesScreen}
             layout={outsideSpaceLayout}
             options={{ title: t('outbox.title') }}
+          />
+          <Stack.Screen
+            name="WriteMessage"
+            component={WriteMessageScreen}
+            options={{ title: t('writing.screenTitle') }}
           />
           <Stack.Screen
             name="UpdateThread"

@@ -54,6 +54,7 @@ export type MemberRoutes = {
   WaitingReadings: { deviceId: string };
   UnsentEntries: undefined;
   CareCircle: undefined;
+  WriteMessage: undefined;
   UpdateThread: { updateId: string };
   NotificationSettings: undefined;
 };

@@ -13,9 +13,11 @@ import { createNotificationStore, type NotificationStore } from './notifications
 import { createOutboxStore, type OutboxStore } from './outbox';
 import { isUnsent } from './outboxEntry';
 import { OutboxSender } from './outboxSender';
+import { PhotoSender } from './photoSender';
 import { createReminderStore, type ReminderStore } from './reminders';
 import { createSessionStore, type SessionStore } from './session';
 import { createStartedAssessmentsStore, type StartedAssessmentsStore } from './startedAssessments';
+import { createUnfinishedMessagesStore, type UnfinishedMessagesStore } from './unfinishedMessages';
 import { createUnsavedInputStore, type UnsavedInputStore } from './unsavedInput';
 import { withWarnings } from './withWarnings';
 
@@ -31,10 +33,12 @@ export interface Stores {
   lostSpaces: LostSpacesStore;
   notifications: NotificationStore;
   outbox: OutboxStore;
+  photoSender: PhotoSender;
   reminders: ReminderStore;
   sender: OutboxSender;
   session: SessionStore;
   startedAssessments: StartedAssessmentsStore;
+  unfinishedMessages: UnfinishedMessagesStore;
   unsavedInput: UnsavedInputStore;
 }
 
@@ -64,6 +68,8 @@ export function createStores(device: DeviceServices): Stores {
   const lostSpaces = createLostSpacesStore(vault);
   const startedAssessments = createStartedAssessmentsStore(vault);
   const sender = new OutboxSender(device, api, connection, outbox);
+  const photoSender = new PhotoSender(api, connection, outbox, vault);
+  const unfinishedMessages = createUnfinishedMessagesStore(device, vault, outbox);
 
   const session: SessionStore = createSessionStore(device, api, vault, {
     async open(userId) {
@@ -78,18 +84,23 @@ export function createStores(device: DeviceServices): Stores {
         outbox.getState().load(userId),
         startedAssessments.getState().load(userId),
       ]);
+      await unfinishedMessages.getState().load(userId);
     },
     async forgetSpace(space) {
       const { enrolmentId } = space;
       const entries = outbox
         .getState()
         .entries.filter(({ record }) => record.enrolmentId === enrolmentId);
+      const unfinished = unfinishedMessages
+        .getState()
+        .all.filter((message) => message.enrolmentId === enrolmentId);
       if (space.role === 'carer') lostSpaces.getState().add(space, entries.filter(isUnsent));
       await Promise.all([
         cache.getState().forgetSpace(enrolmentId),
         healthImport.getState().disconnect(enrolmentId),
         outbox.getState().remove(entries),
         startedAssessments.getState().forgetSpace(enrolmentId),
+        unfinishedMessages.getState().discard(unfinished),
       ]);
       // A held device record belongs to no space yet, so it stays until the last space has gone.
       if (session.getState().profile?.spaces.length === 0) await deviceRecords.getState().erase();
@@ -98,6 +109,7 @@ export function createStores(device: DeviceServices): Stores {
       deviceRecords.getState().unload();
       outbox.getState().unload();
       startedAssessments.getState().unload();
+      unfinishedMessages.getState().unload();
       await Promise.all([
         cache.getState().clear(),
         connection.getState().clear(),
@@ -130,10 +142,12 @@ export function createStores(device: DeviceServices): Stores {
     lostSpaces,
     notifications: createNotificationStore(device, session),
     outbox,
+    photoSender,
     reminders,
     sender,
     session,
     startedAssessments,
+    unfinishedMessages,
     unsavedInput: createUnsavedInputStore(),
   };
 }

@@ -10,11 +10,13 @@ const TICK_MS = 30_000;
 /** Connects the stores to the phone's network, clock and links. Returns a function that undoes it. */
 export function listenToPhone(stores: Stores): () => void {
   const { device, cache, connection, downloads, outbox, sender, session, unsavedInput } = stores;
+  const { photoSender, unfinishedMessages } = stores;
 
   const catchUp = (): void => {
     connection.getState().tick();
     cache.getState().markStale();
     void sender.sendNow();
+    void photoSender.sendNow();
     void endRetiredToken(stores);
     void session.getState().refreshProfile();
   };
@@ -24,7 +26,15 @@ export function listenToPhone(stores: Stores): () => void {
     if (code) unsavedInput.getState().askBefore(() => session.getState().setInviteCode(code));
   };
 
+  // If the photo cannot be recovered, the words are still there, and it can be taken again.
+  const recoverPhoto = (): void =>
+    void unfinishedMessages
+      .getState()
+      .recoverPhoto()
+      .catch(() => undefined);
+
   void endRetiredToken(stores);
+  if (session.getState().isRestored) recoverPhoto();
 
   const ticker = setInterval(() => {
     connection.getState().tick();
@@ -37,6 +47,10 @@ export function listenToPhone(stores: Stores): () => void {
   const undoings = [
     () => clearInterval(ticker),
     sender.start(),
+    photoSender.start(),
+    session.subscribe(({ isRestored }, before) => {
+      if (isRestored && !before.isRestored) recoverPhoto();
+    }),
     device.system.onReturnToApp(catchUp),
     device.system.onReturnToApp(() => session.getState().setConsentTiming('whenFree')),
     device.system.onLink(openLink),

@@ -8,15 +8,19 @@ import {
   isRefused,
   isWaiting,
   outboxEntrySchema,
+  photosOf,
   salvage,
   type Draft,
   type OutboxEntry,
+  type SealedPhoto,
   type UnreadableEntry,
 } from './outboxEntry';
 
 interface Addition {
   title: string;
   draft: Draft;
+  /** The photos that the record names. From now on they are deleted with the entry. */
+  photos?: SealedPhoto[];
   /** The assessment that a response answers, which Today may no longer hold. Only `add` uses it. */
   answered?: OpenedAssessment;
 }
@@ -43,7 +47,12 @@ export interface Outbox {
   add: (addition: Addition) => Promise<string>;
   addAll: (additions: Addition[]) => Promise<void>;
   noteAnswers: (results: SyncResult[]) => void;
+  notePhotoAnswer: (photoId: string, answer: OutboxEntry['answer']) => void;
+  /** Sends whatever was refused again: the record, or its photos. */
   sendAgain: (entry: OutboxEntry) => void;
+  /** The words, and the other photos, stay. */
+  removeRefusedPhotos: (entry: OutboxEntry) => Promise<void>;
+  readPhoto: (photoId: string) => Promise<Uint8Array>;
   /** Puts each in place of the entry with its client id. */
   replace: (changed: OutboxEntry[]) => void;
   remove: (entries: OutboxEntry[]) => Promise<void>;
@@ -71,6 +80,11 @@ export function createOutboxStore(
       if (get().userId === userId) set({ entries: [...get().entries, ...added] });
     }
 
+    /** The photos go first, so that a crash leaves no file that nothing names. */
+    async function erase(names: string[], photoIds: string[]): Promise<void> {
+      await Promise.all([vault.removeFiles(photoIds), vault.remove(names)]);
+    }
+
     /** Turning the phone's clock back must not date a change before the one that it follows. */
     function nextChangeTime(): string {
       const now = new Date(system.now()).toISOString();
@@ -78,14 +92,20 @@ export function createOutboxStore(
       return latest > now ? latest : now;
     }
 
-    function newEntry({ title, draft }: Addition, changedAt: string): OutboxEntry {
+    function newEntry({ title, draft, photos }: Addition, changedAt: string): OutboxEntry {
       const record = syncRecordSchema.parse({
         ...draft,
         clientId: crypto.newId(),
         changedAt,
         lastHeardAt: new Date(connection.getState().lastHeardAt).toISOString(),
       });
-      return { sequence: ++lastSequence, record, title, answer: null };
+      return {
+        sequence: ++lastSequence,
+        record,
+        title,
+        answer: null,
+        photos: photos?.map((photo) => ({ ...photo, answer: null })),
+      };
     }
 
     return {
@@ -129,7 +149,29 @@ export function createOutboxStore(
         );
       },
 
-      sendAgain: (entry) => get().replace([{ ...entry, answer: null }]),
+      notePhotoAnswer(photoId, answer) {
+        const entry = get().entries.find((each) => photosOf(each).some(({ id }) => id === photoId));
+        if (!entry) return;
+        const photos = photosOf(entry).map((photo) =>
+          photo.id === photoId ? { ...photo, answer } : photo
+        );
+        get().replace([{ ...entry, photos }]);
+      },
+
+      sendAgain(entry) {
+        const photos = entry.photos?.map(withoutRefusal);
+        get().replace([{ ...withoutRefusal(entry), photos }]);
+      },
+
+      removeRefusedPhotos(entry) {
+        const refused = photosOf(entry).filter(({ answer }) => answer?.status === 'refused');
+        const removal = vault.removeFiles(refused.map(({ id }) => id));
+        const photos = photosOf(entry).filter((photo) => !refused.includes(photo));
+        get().replace([{ ...entry, photos }]);
+        return removal;
+      },
+
+      readPhoto: (photoId) => vault.readFile(photoId),
 
       replace(changed) {
         const byClientId = new Map(changed.map((entry) => [entry.record.clientId, entry]));
@@ -151,15 +193,24 @@ export function createOutboxStore(
             ...entries.filter((entry) => isRefused(entry) || entry.warning),
           ],
         });
-        return vault.remove(entries.map(nameOf));
+        const photoIds = entries.flatMap(photosOf).map(({ id }) => id);
+        return erase(entries.map(nameOf), photoIds);
       },
 
       removeUnreadable(entries) {
         set({ unreadable: get().unreadable.filter((entry) => !entries.includes(entry)) });
-        return vault.remove(entries.map(({ name }) => name));
+        const photoIds = entries.flatMap(({ record }) => record.photoIds ?? []);
+        return erase(
+          entries.map(({ name }) => name),
+          photoIds
+        );
       },
     };
   });
+}
+
+function withoutRefusal<Sent extends Pick<OutboxEntry, 'answer'>>(sent: Sent): Sent {
+  return sent.answer?.status === 'refused' ? { ...sent, answer: null } : sent;
 }
 
 function answerOf(result: SyncResult, at: number): OutboxEntry['answer'] {

@@ -13,19 +13,37 @@ import { z } from 'zod';
 const helpPhonesSchema = providerSchema.pick({ careTeamPhone: true, emergencyPhone: true });
 export type HelpPhones = z.infer<typeof helpPhonesSchema>;
 
+/** Null until the server has answered. `at` is by the server's clock. */
+const answerSchema = z
+  .discriminatedUnion('status', [
+    z.object({ status: z.literal('saved'), at: z.number() }),
+    z.object({ status: z.literal('refused'), code: z.string().optional(), reason: z.string() }),
+  ])
+  .nullable();
+
+/** A photo on this phone. It is a file in the vault, named by its id. */
+export const sealedPhotoSchema = z.object({
+  id: z.string(),
+  size: z.object({ width: z.number(), height: z.number() }),
+});
+export type SealedPhoto = z.infer<typeof sealedPhotoSchema>;
+
+const entryPhotoSchema = sealedPhotoSchema.extend({ answer: answerSchema });
+type EntryPhoto = z.infer<typeof entryPhotoSchema>;
+
+/** The phone's own refusal of a photo whose file it can no longer read. */
+export const PHOTO_LOST = 'photo_lost';
+
 /** The format on disk. Every later release has to read it. */
 export const outboxEntrySchema = z.object({
   sequence: z.int(),
   record: syncRecordSchema,
   /** What the user would call the entry, such as the task's title. */
   title: z.string(),
-  /** Null until the server has answered for the record. `at` is by the server's clock. */
-  answer: z
-    .discriminatedUnion('status', [
-      z.object({ status: z.literal('saved'), at: z.number() }),
-      z.object({ status: z.literal('refused'), code: z.string().optional(), reason: z.string() }),
-    ])
-    .nullable(),
+  /** For the record alone. */
+  answer: answerSchema,
+  /** Each is sent after the record, and gets an answer of its own. */
+  photos: z.array(entryPhotoSchema).optional(),
   /**
    * What the rules said as the entry was made, and whom to call. It is kept here, because the plan
    * and the profile may be gone before the entry is sent. If it cannot be read, the entry still opens.
@@ -49,6 +67,7 @@ const remainsSchema = z
         note: textIfAny,
         body: textIfAny,
         words: textIfAny,
+        photoIds: z.array(z.string()).optional().catch(undefined),
       })
       .catch({}),
   })
@@ -66,17 +85,35 @@ export type Draft = {
   [Kind in RecordKind]: Omit<RecordOfKind<Kind>, 'clientId' | 'changedAt'>;
 }[RecordKind];
 
+export function photosOf({ photos = [] }: OutboxEntry): EntryPhoto[] {
+  return photos;
+}
+
+export function waitingPhotosOf(entry: OutboxEntry): EntryPhoto[] {
+  return photosOf(entry).filter(({ answer }) => answer === null);
+}
+
+/** Whether the record itself is still to be sent. Its photos may wait longer. */
 export function isWaiting({ answer }: OutboxEntry): boolean {
   return answer === null;
 }
 
-export function isRefused({ answer }: OutboxEntry): boolean {
-  return answer?.status === 'refused';
+/** Whether the record was refused, or one of its photos. */
+export function isRefused(entry: OutboxEntry): boolean {
+  return [entry, ...photosOf(entry)].some(({ answer }) => answer?.status === 'refused');
+}
+
+/** Whether the record or a photo is still to be sent, with nothing for the user to decide. */
+export function isOnItsWay(entry: OutboxEntry): boolean {
+  return !isRefused(entry) && (isWaiting(entry) || waitingPhotosOf(entry).length > 0);
 }
 
 /** Whether a copy of the server's data that was requested at `askedAt` may lack this entry. */
-export function isMissingFromCopy({ answer }: OutboxEntry, askedAt: number): boolean {
-  return answer === null || (answer.status === 'saved' && answer.at > askedAt);
+export function isMissingFromCopy(entry: OutboxEntry, askedAt: number): boolean {
+  if (entry.answer?.status === 'refused') return false;
+  return [entry, ...photosOf(entry)].some(
+    ({ answer }) => answer === null || (answer.status === 'saved' && answer.at > askedAt)
+  );
 }
 
 /** Whether this is something that the user entered and the care team has not received. */
@@ -84,7 +121,7 @@ export function isUnsent(entry: OutboxEntry): boolean {
   const { record } = entry;
   if (isReadMark(record) || isImportAfterDischarge(entry)) return false;
   if (record.kind === 'advice_dismissal' && !record.hasCalled) return false;
-  return isWaiting(entry) || isRefused(entry);
+  return isOnItsWay(entry) || isRefused(entry);
 }
 
 /** The entries that can leave the outbox, once every copy was asked for at that time or later. */

@@ -65,9 +65,11 @@ export class OutboxSender {
 
   /** An entry that cannot get through goes to the back, so that it holds no other up. */
   private nextBatch(): OutboxEntry[] {
-    return this.outbox
-      .getState()
-      .entries.filter(isWaiting)
+    const waiting = this.outbox.getState().entries.filter(isWaiting);
+    const waitingIds = new Set(waiting.map(({ record }) => record.clientId));
+    // A reply that overtook the message which begins its thread would be refused.
+    return waiting
+      .filter(({ record }) => record.kind !== 'reply' || !waitingIds.has(record.updateId))
       .sort(
         (first, second) =>
           this.failuresOf(first) - this.failuresOf(second) || first.sequence - second.sequence

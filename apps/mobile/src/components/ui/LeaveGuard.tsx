@@ -5,8 +5,14 @@ import { DiscardQuestion } from './DiscardQuestion';
 import { Sheet } from './Sheet';
 import { useHoldInput } from './unsavedInput';
 
+interface Props {
+  when: boolean;
+  /** For input that is also kept outside the screen, and has to be discarded with it. */
+  onLeave?: () => void;
+}
+
 /** Asks before a screen is left with unsaved input. `useLeaving` gets a saved form past it. */
-export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
+export function LeaveGuard({ when, onLeave }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
@@ -17,6 +23,7 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
   const leave = (): void => {
     setHeldBack(null);
     navigation.dispatch(heldBack);
+    onLeave?.();
   };
   const stay = (): void => setHeldBack(null);
   return (

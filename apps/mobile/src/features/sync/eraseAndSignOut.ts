@@ -12,10 +12,11 @@ export function countUnsent(stores: Stores): number {
 
 /** Also erases unsent entries. A sign-in that merely expires keeps them. */
 export async function eraseAndSignOut(stores: Stores): Promise<void> {
-  const { deviceRecords, outbox, session, startedAssessments } = stores;
+  const { deviceRecords, outbox, session, startedAssessments, unfinishedMessages } = stores;
   await outbox.getState().remove(outbox.getState().entries);
   await outbox.getState().removeUnreadable(outbox.getState().unreadable);
   await deviceRecords.getState().erase();
   await startedAssessments.getState().erase();
+  await unfinishedMessages.getState().discard(unfinishedMessages.getState().all);
   await session.getState().end();
 }

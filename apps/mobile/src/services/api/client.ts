@@ -12,6 +12,7 @@ import { ApiError } from './apiError';
 
 const TIMEOUT_MS = 15_000;
 const DOWNLOAD_TIMEOUT_MS = 2 * 60_000;
+const BYTES_TIMEOUT_MS = 5 * 60_000;
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
 
 interface UploadWatch {
@@ -62,6 +63,19 @@ export class ApiClient {
 
   put<Reply = void>(url: string, data: object, schema?: ZodType<Reply>): Promise<NoInfer<Reply>> {
     return this.request({ method: 'PUT', url, data }, schema);
+  }
+
+  /** For a small file that is in memory. */
+  putBytes(url: string, bytes: Uint8Array, signal: AbortSignal): Promise<void> {
+    return this.request({
+      method: 'PUT',
+      url,
+      // axios sends the whole of an array's buffer, which may hold more than the array.
+      data: new Uint8Array(bytes).buffer,
+      headers: { 'Content-Type': UPLOAD_CONTENT_TYPE },
+      timeout: BYTES_TIMEOUT_MS,
+      signal,
+    });
   }
 
   /** `body` comes from a picked document. */

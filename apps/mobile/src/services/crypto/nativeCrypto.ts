@@ -19,16 +19,22 @@ export const nativeCrypto: Crypto = {
 
   async cipherFor(hexKey) {
     const key = await AESEncryptionKey.import(hexKey, 'hex');
+
+    async function sealBytes(bytes: Uint8Array): Promise<string> {
+      const sealed = await aesEncryptAsync(bytes, key);
+      return sealed.combined('base64');
+    }
+
+    async function openBytes(sealed: string): Promise<Uint8Array> {
+      // The types also allow base64 here, but Android's module takes only bytes.
+      return aesDecryptAsync(AESSealedData.fromCombined(toByteArray(sealed)), key);
+    }
+
     return {
-      async seal(text) {
-        const sealed = await aesEncryptAsync(new TextEncoder().encode(text), key);
-        return sealed.combined('base64');
-      },
-      async open(sealed) {
-        // The types also allow base64 here, but Android's module takes only bytes.
-        const data = AESSealedData.fromCombined(toByteArray(sealed));
-        return new TextDecoder().decode(await aesDecryptAsync(data, key));
-      },
+      sealBytes,
+      openBytes,
+      seal: (text) => sealBytes(new TextEncoder().encode(text)),
+      open: async (sealed) => new TextDecoder().decode(await openBytes(sealed)),
     };
   },
 };

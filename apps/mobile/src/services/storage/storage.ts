@@ -5,3 +5,12 @@ export interface Storage {
   write(items: [key: string, value: string][]): Promise<void>;
   remove(keys: string[]): Promise<void>;
 }
+
+/** Like `Storage`, for values that are too large for it. */
+export interface FileStorage {
+  /** Rejects if there is no such file. */
+  read(name: string): Promise<string>;
+  write(name: string, base64: string): Promise<void>;
+  /** Does nothing if there is no such file. */
+  remove(name: string): Promise<void>;
+}

@@ -10,13 +10,16 @@ interface Opened<Value> {
   unreadable: { name: string; json: unknown }[];
 }
 
-/** JSON on disk, encrypted with a key that stays in the secure store. */
+/** JSON and files on disk, encrypted with a key that stays in the secure store. */
 export class Vault {
   private cipher?: Cipher;
   private lastWork: Promise<unknown> = Promise.resolve();
 
   constructor(
-    private readonly device: Pick<DeviceServices, 'crypto' | 'secureStore' | 'storage'>
+    private readonly device: Pick<
+      DeviceServices,
+      'crypto' | 'fileStorage' | 'secureStore' | 'storage'
+    >
   ) {}
 
   async unlock(): Promise<void> {
@@ -79,6 +82,25 @@ export class Vault {
 
   removeAll(prefix: string): Promise<void> {
     return this.inTurn(async () => this.device.storage.remove(await this.namesUnder(prefix)));
+  }
+
+  writeFile(name: string, bytes: Uint8Array): Promise<void> {
+    return this.inTurn(async (cipher) =>
+      this.device.fileStorage.write(name, await cipher.sealBytes(bytes))
+    );
+  }
+
+  /** Rejects if the file is missing or cannot be decrypted. */
+  readFile(name: string): Promise<Uint8Array> {
+    return this.inTurn(async (cipher) =>
+      cipher.openBytes(await this.device.fileStorage.read(name))
+    );
+  }
+
+  removeFiles(names: string[]): Promise<void> {
+    return this.inTurn(async () => {
+      for (const name of names) await this.device.fileStorage.remove(name);
+    });
   }
 
   private async namesUnder(prefix: string): Promise<string[]> {

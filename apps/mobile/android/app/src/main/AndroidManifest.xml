@@ -26,16 +26,21 @@
   <uses-permission android:name="android.permission.health.READ_BODY_TEMPERATURE" />
   <uses-permission android:name="android.permission.health.READ_OXYGEN_SATURATION" />
 
+  <uses-permission android:name="android.permission.CAMERA" />
+  <!-- Up to Android 9, the picker does not open the camera without this. -->
+  <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28" tools:node="replace" />
+
   <!-- Libraries bring these in for features that the app does not use. -->
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
-  <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
   <uses-permission-sdk-23 android:name="android.permission.ACCESS_COARSE_LOCATION" tools:node="remove" />
   <uses-permission-sdk-23 android:name="android.permission.ACCESS_FINE_LOCATION" tools:node="remove" />
 
-  <!-- Readings can be typed, so Google Play must not hide the app from phones without these. -->
+  <!-- Readings can be typed and photos are optional, so Google Play must not hide the app from phones without these. -->
   <uses-feature android:name="android.hardware.bluetooth" android:required="false" />
   <uses-feature android:name="android.hardware.bluetooth_le" android:required="false" />
+  <uses-feature android:name="android.hardware.camera" android:required="false" />
+  <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
   <uses-feature android:name="android.hardware.location" android:required="false" />
 
   <!-- React Native's Gradle plugin sets usesCleartextTraffic: true in debug, false in release. -->

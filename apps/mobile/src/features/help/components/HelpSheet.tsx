@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '#components/ui/Sheet.tsx';
-import { useAnyTime } from '../useAnyTime';
 import { CareTeamCard } from './CareTeamCard';
 import { EmergencyCard } from './EmergencyCard';
 import { SomethingWrongCard } from './SomethingWrongCard';
@@ -14,13 +13,11 @@ interface Props {
 
 export function HelpSheet({ onClose, onSomethingWrong }: Props): ReactElement {
   const { t } = useTranslation();
-  // With no questions, "Something's wrong" has only the numbers that are here already.
-  const hasQuestions = useAnyTime() !== undefined;
 
   return (
     <Sheet title={t('help.title')} onClose={onClose}>
       <EmergencyCard />
-      {onSomethingWrong && hasQuestions && (
+      {onSomethingWrong && (
         <SomethingWrongCard
           onPress={() => {
             onClose();

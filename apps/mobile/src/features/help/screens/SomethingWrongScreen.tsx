@@ -10,6 +10,7 @@ import { Screen } from '#components/ui/Screen.tsx';
 import { useResumable } from '#store/useStartedAssessments.ts';
 import { CareTeamCard } from '../components/CareTeamCard';
 import { EmergencyCard } from '../components/EmergencyCard';
+import { WriteCard } from '../components/WriteCard';
 import { useAnyTime } from '../useAnyTime';
 
 /** It waits for nothing: the numbers and the questions are already on the phone. */
@@ -19,7 +20,8 @@ export function SomethingWrongScreen(): ReactElement {
     <Screen>
       <Stack>
         <EmergencyCard />
-        {anyTime && <QuestionsCard assessment={anyTime} />}
+        {/* Only the questions can give advice and raise an alert, so writing is offered after them. */}
+        {anyTime ? <QuestionsCard assessment={anyTime} /> : <WriteCard />}
         <CareTeamCard />
       </Stack>
     </Screen>

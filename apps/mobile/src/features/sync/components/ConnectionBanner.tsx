@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '#components/ui/Banner.tsx';
 import { useConnection, useIsInSpace, useOutbox } from '#store/hooks.ts';
-import { isRefused, isUnsent, isWaiting } from '#store/outboxEntry.ts';
+import { isOnItsWay, isRefused, isUnsent, isWaiting } from '#store/outboxEntry.ts';
 import { useWithOwners } from '../useWithOwners';
 
 export function ConnectionBanner(): ReactElement {
@@ -14,7 +14,9 @@ export function ConnectionBanner(): ReactElement {
   const isStalled = useOutbox((outbox) => outbox.isStalled);
   const unsent = useOutbox(useShallow(({ entries }) => entries.filter(isUnsent)));
   const unreadableCount = useOutbox(({ unreadable }) => unreadable.length);
-  const waiting = unsent.filter(isWaiting);
+  const waiting = unsent.filter(isOnItsWay);
+  // Words go in a moment, but a photo may take minutes.
+  const isSendingPhotos = waiting.some((entry) => !isWaiting(entry));
   const refused = unsent.filter(isRefused);
   const withOwners = useWithOwners();
   const isOnTheList = useRoute().name === 'UnsentEntries';
@@ -26,7 +28,7 @@ export function ConnectionBanner(): ReactElement {
       {isOffline && waiting.length === 0 && (
         <Banner tone="warning" icon="cloud-offline-outline" message={t('outbox.offline')} />
       )}
-      {(isOffline || isStalled) && waiting.length > 0 && (
+      {(isOffline || isStalled || isSendingPhotos) && waiting.length > 0 && (
         <Banner
           tone="warning"
           icon="cloud-offline-outline"

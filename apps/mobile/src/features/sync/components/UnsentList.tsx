@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { ListScreen } from '#components/ui/ListScreen.tsx';
 import { useOutbox } from '#store/hooks.ts';
-import { isRefused, isUnsent, isWaiting } from '#store/outboxEntry.ts';
+import { isOnItsWay, isRefused, isUnsent } from '#store/outboxEntry.ts';
 import { UnreadableEntryCard } from './UnreadableEntryCard';
 import { UnsentEntryCard } from './UnsentEntryCard';
 
@@ -19,7 +19,7 @@ interface Props {
 export function UnsentList({ onRefresh, label, ...frame }: Props): ReactElement {
   const unreadable = useOutbox((outbox) => outbox.unreadable);
   const unsent = useOutbox(useShallow(({ entries }) => entries.filter(isUnsent)));
-  const data = [...unreadable, ...unsent.filter(isRefused), ...unsent.filter(isWaiting)];
+  const data = [...unreadable, ...unsent.filter(isRefused), ...unsent.filter(isOnItsWay)];
 
   return (
     <ListScreen

@@ -4,23 +4,27 @@ import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
 import { useOutbox, useStores } from '#store/hooks.ts';
-import { isUnsent, isWaiting } from '#store/outboxEntry.ts';
+import { isOnItsWay, isUnsent } from '#store/outboxEntry.ts';
 import { useAction } from '#store/useAction.ts';
 import { UnsentList } from '../components/UnsentList';
 
 export function UnsentEntriesScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { outbox, sender } = useStores();
-  const isAnyWaiting = useOutbox(({ entries }) => entries.filter(isUnsent).some(isWaiting));
-  const sendNow = useAction(async () => {
+  const { outbox, photoSender, sender } = useStores();
+  const isAnyWaiting = useOutbox(({ entries }) => entries.filter(isUnsent).some(isOnItsWay));
+  async function sendAll(): Promise<void> {
     await sender.sendNow();
-    if (outbox.getState().isStalled) showToast(t('outbox.stillWaiting'), 'error');
+    await photoSender.sendNow();
+  }
+  const sendNow = useAction(async () => {
+    await sendAll();
+    if (outbox.getState().entries.some(isOnItsWay)) showToast(t('outbox.stillWaiting'), 'error');
   });
 
   return (
     <UnsentList
-      onRefresh={() => sender.sendNow()}
+      onRefresh={sendAll}
       footer={isAnyWaiting && <ActionButton label={t('outbox.tryNow')} action={sendNow} />}
       empty={
         <EmptyState

@@ -18,6 +18,7 @@ import { ImportedWarnings } from '#features/readings/healthStore/components/Impo
 import { useOutOfRangeImport } from '#features/readings/healthStore/useHealthImport.ts';
 import { OwnRecordRows } from '#features/records/components/OwnRecordRows.tsx';
 import { NewestUpdate } from '#features/updates/components/NewestUpdate.tsx';
+import { UnfinishedMessages } from '#features/updates/components/UnfinishedMessages.tsx';
 import { UnreadUpdate } from '#features/updates/components/UnreadUpdate.tsx';
 import { useLogViewOfUpdates } from '#features/updates/useLogViewOfUpdates.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
@@ -81,6 +82,7 @@ export function TodayScreen(): ReactElement {
       <TodayAdvice advised={advised} />
       {unsentCards}
       <ImportedWarnings />
+      <UnfinishedMessages />
       <WaitingNotices />
       <MeasureAgainCards readings={toRepeat} />
       <LateRemindersNotice canDismiss />

@@ -1,4 +1,4 @@
-import type { Update } from '@mendalong/shared/contracts/updates';
+import type { Update, UpdateReply } from '@mendalong/shared/contracts/updates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/ui/Badge.tsx';
@@ -6,13 +6,17 @@ import { Centered } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { CallButton } from '#features/help/components/CallButton.tsx';
+import { useIsMonitored } from '#features/help/useIsMonitored.ts';
+import { Refusal } from '#features/sync/components/Refusal.tsx';
 import { useMonitoringHours } from '#hooks/useMonitoringHours.ts';
 import { useProfile, useSpace, useUnsentEntry } from '#store/hooks.ts';
+import { isRefused } from '#store/outboxEntry.ts';
+import { useWithOwnReplies } from '../ownWriting';
 import { useMarkRead } from '../readState';
-import { useWithOwnReplies } from '../useWithOwnReplies';
 import { ReplyBubble } from './ReplyBubble';
 import { ReplyForm } from './ReplyForm';
 import { ThreadLayout } from './ThreadLayout';
+import { UnsentBadge } from './UnsentBadge';
 
 interface Props {
   update: Update;
@@ -21,8 +25,7 @@ interface Props {
 
 export function MemberThread({ update, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
-  const { user } = useProfile();
-  const canReply = useSpace().status === 'active';
+  const canReply = useIsMonitored();
   const isPrivate = update.audience === 'patient' && update.carerName === null;
   const thread = useWithOwnReplies(update);
   useMarkRead(update);
@@ -35,24 +38,28 @@ export function MemberThread({ update, onRefresh }: Props): ReactElement {
       onRefresh={onRefresh}
     >
       {thread.replies.map((reply) => (
-        <ReplyBubble
-          key={reply.id}
-          update={thread}
-          reply={reply}
-          badge={reply.author?.id === user.id && <SentBadge replyId={reply.id} />}
-        />
+        <MemberBubble key={reply.id} update={thread} reply={reply} />
       ))}
       {canReply ? <WhoReadsReplies /> : <Notice tone="neutral" message={t('updates.closed')} />}
     </ThreadLayout>
   );
 }
 
-function SentBadge({ replyId }: { replyId: string }): ReactElement {
+function MemberBubble({ update, reply }: { update: Update; reply: UpdateReply }): ReactElement {
   const { t } = useTranslation();
-  return useUnsentEntry(replyId) ? (
-    <Badge tone="warning" icon="time-outline" label={t('updates.notSentYet')} />
-  ) : (
-    <Badge tone="accent" icon="checkmark" label={t('updates.sent')} />
+  const { enrolmentId } = useSpace();
+  const isOwn = reply.author?.id === useProfile().user.id;
+  const unsent = useUnsentEntry(reply.id);
+  const sentBadge = isOwn && <Badge tone="accent" icon="checkmark" label={t('updates.sent')} />;
+  return (
+    <ReplyBubble
+      enrolmentId={enrolmentId}
+      update={update}
+      reply={reply}
+      badge={unsent ? <UnsentBadge entry={unsent} /> : sentBadge}
+    >
+      {unsent && isRefused(unsent) && <Refusal entry={unsent} />}
+    </ReplyBubble>
   );
 }
 

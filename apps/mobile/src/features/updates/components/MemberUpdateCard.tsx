@@ -4,8 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/ui/Badge.tsx';
+import { useUnsentEntry } from '#store/hooks.ts';
+import { useWithOwnReplies } from '../ownWriting';
 import { useIsUnread } from '../readState';
-import { useWithOwnReplies } from '../useWithOwnReplies';
+import { UnsentBadge } from './UnsentBadge';
 import { UpdateCard } from './UpdateCard';
 
 export function MemberUpdateCard({ update }: { update: Update }): ReactElement {
@@ -14,11 +16,13 @@ export function MemberUpdateCard({ update }: { update: Update }): ReactElement {
   const isUnread = useIsUnread(update);
   const thread = useWithOwnReplies(update);
   const news = t(answerCount(update) > 0 ? 'updates.hasNewAnswer' : 'updates.isNew');
+  const unsent = useUnsentEntry(...thread.replies.map(({ id }) => id));
+  const unsentBadge = unsent && <UnsentBadge entry={unsent} />;
   return (
     <UpdateCard
       update={thread}
       quoted={thread.replies.at(-1)}
-      badge={isUnread && <Badge tone="info" icon="mail-unread" label={news} />}
+      badge={isUnread ? <Badge tone="info" icon="mail-unread" label={news} /> : unsentBadge}
       onPress={() => navigation.navigate('UpdateThread', { updateId: update.id })}
     />
   );

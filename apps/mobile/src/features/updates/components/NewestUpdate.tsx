@@ -1,3 +1,4 @@
+import { hasStaffWords } from '@mendalong/shared/rules/threads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '#components/ui/layout.ts';
@@ -7,7 +8,7 @@ import { MemberUpdateCard } from './MemberUpdateCard';
 
 export function NewestUpdate(): ReactElement | null {
   const { t } = useTranslation();
-  const [newest] = useRecentUpdates();
+  const newest = useRecentUpdates().find(hasStaffWords);
   const [shownAbove] = useUnreadUpdates();
 
   if (!newest || newest.id === shownAbove?.id) return null;

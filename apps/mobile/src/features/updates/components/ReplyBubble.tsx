@@ -8,8 +8,10 @@ import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useProfile } from '#store/hooks.ts';
 import { useAuthorName } from '../useAuthorName';
+import { ReplyPhotos } from './ReplyPhotos';
 
 interface Props {
+  enrolmentId: string;
   update: Update;
   reply: UpdateReply;
   badge: ReactNode;
@@ -17,7 +19,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ReplyBubble({ update, reply, badge, children }: Props): ReactElement {
+export function ReplyBubble({ enrolmentId, update, reply, badge, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { user } = useProfile();
@@ -32,7 +34,8 @@ export function ReplyBubble({ update, reply, badge, children }: Props): ReactEle
           ? t('updates.answerTo', { author, name: addressee.name })
           : author}
       </Text>
-      <Text selectable>{reply.body}</Text>
+      {reply.body !== '' && <Text selectable>{reply.body}</Text>}
+      <ReplyPhotos enrolmentId={enrolmentId} reply={reply} />
       <Wrap $gap="xs">
         <Text variant="small" ink="secondary">
           {format.dateTime(reply.writtenAt)}

@@ -17,7 +17,10 @@ interface Props {
   onRefresh: () => Promise<void>;
 }
 
-/** An update in full, over its replies. Once there are any, it opens at the latest. */
+/**
+ * An update in full, over its replies. Once there are any, it opens at the latest. A thread that a
+ * patient or carer began has only replies.
+ */
 export function ThreadLayout({ update, badge, children, footer, onRefresh }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const showLatest = (): void => {
@@ -34,11 +37,13 @@ export function ThreadLayout({ update, badge, children, footer, onRefresh }: Pro
         onContentSizeChange={showLatest}
       >
         <Stack>
-          <Card>
-            <UpdateHeading update={update} />
-            <Text selectable>{update.body}</Text>
-            {Boolean(badge) && <Wrap $gap="xs">{badge}</Wrap>}
-          </Card>
+          {!update.isFromMember && (
+            <Card>
+              <UpdateHeading update={update} />
+              <Text selectable>{update.body}</Text>
+              {Boolean(badge) && <Wrap $gap="xs">{badge}</Wrap>}
+            </Card>
+          )}
           {children}
         </Stack>
       </ScrollView>

@@ -1,4 +1,5 @@
 import type { Update, UpdateReply } from '@mendalong/shared/contracts/updates';
+import { openingMessage } from '@mendalong/shared/rules/threads';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
@@ -9,6 +10,7 @@ import { Wrap } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
 import { useAuthorName } from '../useAuthorName';
+import { useGist } from '../useGist';
 import { UpdateHeading } from './UpdateHeading';
 
 interface Props {
@@ -23,25 +25,33 @@ interface Props {
 export function UpdateCard({ update, quoted, badge, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const authorName = useAuthorName();
-  const count = update.replies.length;
+  const gistOf = useGist();
+  const opening = openingMessage(update);
+  const replies = update.replies.filter((reply) => reply !== opening);
+  const quote = replies.find(({ id }) => id === quoted?.id);
+  const count = replies.length;
+  const photoCount = update.replies.flatMap(({ photos = [] }) => photos).length;
   return (
     <Touchable onPress={onPress}>
       <Card>
         <UpdateHeading update={update} trailing={<Chevron />} />
-        <Text numberOfLines={quoted ? 2 : 3}>{update.body}</Text>
-        {quoted && (
+        <Text numberOfLines={quote ? 2 : 3}>{opening ? gistOf(opening) : update.body}</Text>
+        {quote && (
           <Quote>
-            <Text variant="label">{authorName(quoted)}</Text>
+            <Text variant="label">{authorName(quote)}</Text>
             <Text variant="small" ink="secondary" numberOfLines={2}>
-              {quoted.body}
+              {gistOf(quote)}
             </Text>
           </Quote>
         )}
-        {(Boolean(badge) || count > 0) && (
+        {(Boolean(badge) || count > 0 || photoCount > 0) && (
           <Wrap $gap="xs">
             {badge}
             {count > 0 && (
               <Badge icon="chatbubbles-outline" label={t('updates.replies', { count })} />
+            )}
+            {photoCount > 0 && (
+              <Badge icon="image-outline" label={t('writing.photos', { count: photoCount })} />
             )}
           </Wrap>
         )}

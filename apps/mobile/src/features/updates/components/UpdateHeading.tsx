@@ -5,6 +5,8 @@ import { Avatar } from '#components/ui/Avatar.tsx';
 import { Fill, Inline } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
+import { useAuthorName } from '../useAuthorName';
+import { openingMessage } from '@mendalong/shared/rules/threads';
 
 interface Props {
   update: Update;
@@ -14,12 +16,14 @@ interface Props {
 export function UpdateHeading({ update, trailing }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const author = update.authorName ?? t('updates.careTeam');
+  const authorName = useAuthorName();
+  const opening = openingMessage(update);
+  const author = opening ? authorName(opening) : (update.authorName ?? t('updates.careTeam'));
   return (
     <Inline>
-      <Avatar name={author} />
+      <Avatar name={opening?.author?.name ?? author} />
       <Fill>
-        <Text variant="strong">{author}</Text>
+        <Text variant="strong">{opening ? t('writing.toCareTeam', { author }) : author}</Text>
         <Text variant="small" ink="secondary">
           {format.dateTime(update.createdAt)}
         </Text>

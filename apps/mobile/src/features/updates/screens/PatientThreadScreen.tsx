@@ -45,6 +45,7 @@ export function PatientThreadScreen({ route }: Props): ReactElement {
       {update.replies.map((reply) => (
         <ReplyBubble
           key={reply.id}
+          enrolmentId={enrolmentId}
           update={update}
           reply={reply}
           badge={reply.needsAnswer && <NeedsAnswerBadge />}

@@ -9,6 +9,7 @@ import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { Advice } from '#features/help/components/Advice.tsx';
 import { CareTeamCard } from '#features/help/components/CareTeamCard.tsx';
+import { WriteCard } from '#features/help/components/WriteCard.tsx';
 import { useAdviceOn } from '#features/help/useAdviceOn.ts';
 import { useUnsentEntry } from '#store/hooks.ts';
 import { Scores } from './Scores';
@@ -43,6 +44,7 @@ export function AssessmentResult({ assessment, answers, clientId }: Props): Reac
       {unsent?.answer?.status === 'refused' && (
         <Notice tone="error" message={unsent.answer.reason} />
       )}
+      {assessment.isAnyTime && <WriteCard followsAnswers />}
       {assessment.isAnyTime && advice.length === 0 && (
         <>
           <Text>{t('assessment.stillWorried')}</Text>
