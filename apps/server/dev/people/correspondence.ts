@@ -3,6 +3,7 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { SyncResult } from '@mendalong/shared/contracts/sync';
 import type {
   AnswerReplyRequest,
+  MessageRecord,
   ReplyRecord,
   SendUpdateRequest,
   Update,
@@ -60,9 +61,26 @@ export async function sendReply(
   return record;
 }
 
+/** It is not sent yet. */
+export async function messageRecord(
+  member: Member,
+  fields: Partial<MessageRecord> = {}
+): Promise<MessageRecord> {
+  return { ...(await member.newChange()), kind: 'message', body: 'My calf is swollen.', ...fields };
+}
+
+export async function sendMessage(
+  member: Member,
+  fields: Partial<MessageRecord> = {}
+): Promise<MessageRecord> {
+  const record = await messageRecord(member, fields);
+  await member.sync(record);
+  return record;
+}
+
 export function answerReply(
   staff: StaffMember,
-  reply: ReplyRecord,
+  reply: MessageRecord | ReplyRecord,
   fields: Partial<AnswerReplyRequest> = {}
 ): Promise<Reply> {
   const request = { clientId: randomUUID(), body: 'Yes, from tomorrow.', ...fields };

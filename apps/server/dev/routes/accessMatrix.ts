@@ -57,6 +57,9 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     ok      403   403     404       ok    ok    404        404      GET /enrolments/{enrolmentId}/summary
 401     ok      403   403     404       ok    ok    404        404      GET /enrolments/{enrolmentId}/fhir
 401     ok      ok    403     404       ok    ok    404        404      GET /enrolments/{enrolmentId}/updates
+401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/photos
+401     ok      404   403     404       ok    ok    404        404      GET /enrolments/{enrolmentId}/photos/{photoId}
+401     ok      404   403     404       403   403   404        403      PUT /enrolments/{enrolmentId}/photos/{photoId}
 401     ok      ok    403     404       ok    ok    404        404      GET /enrolments/{enrolmentId}/circle
 401     ok      403   403     404       403   403   404        403      POST /enrolments/{enrolmentId}/circle
 401     403     ok    403     404       403   403   404        403      POST /enrolments/{enrolmentId}/circle/leave

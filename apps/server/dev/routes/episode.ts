@@ -5,10 +5,17 @@ import type { Update } from '@mendalong/shared/contracts/updates';
 import { randomUUID } from 'node:crypto';
 import { dismissalRecord } from '../people/advice';
 import { bodyOf, type Client } from '../people/client';
-import { replyRecord, sendReply, sendUpdate } from '../people/correspondence';
+import {
+  messageRecord,
+  replyRecord,
+  sendMessage,
+  sendReply,
+  sendUpdate,
+} from '../people/correspondence';
 import { pairingRecord } from '../people/devices';
 import type { Member } from '../people/member';
 import { mp4Of, PathwayAuthor, uploadVideo } from '../people/pathwayAuthor';
+import { sendPhoto } from '../people/photos';
 import { markRecord } from '../people/reading';
 import { measurementRecords } from '../people/readings';
 import { taskUseRecord } from '../people/taskUses';
@@ -34,6 +41,9 @@ export interface Episode {
   questionId: string;
   noteId: string;
   replyId: string;
+  photoId: string;
+  /** Its message has arrived, and the photo has not. */
+  awaitedPhotoId: string;
   /** One of every kind. */
   unsentRecords: SyncRecord[];
 }
@@ -59,6 +69,8 @@ export async function liveEpisode(clinic: Clinic, admin: Client, phone: string):
   const note = await patient.noteRecord(await patient.task('Ankle pumps'), 'My calf aches.');
   await patient.sync(question, note);
   const update = await sendUpdate(clinic.nurse, patient);
+  const awaitedPhotoId = randomUUID();
+  await sendMessage(patient, { photoIds: [awaitedPhotoId] });
 
   return {
     patient,
@@ -69,6 +81,8 @@ export async function liveEpisode(clinic: Clinic, admin: Client, phone: string):
     questionId: question.clientId,
     noteId: note.clientId,
     replyId: (await sendReply(patient, update)).clientId,
+    photoId: await sendPhoto(patient),
+    awaitedPhotoId,
     unsentRecords: await unsentRecords(patient, video, update),
   };
 }
@@ -105,7 +119,7 @@ async function unsentRecords(
       meterSays: null,
       measuredAt: report.changedAt,
     },
-    { ...(await patient.newChange()), kind: 'message', body: 'My calf is swollen.' },
+    await messageRecord(patient, { photoIds: [randomUUID()] }),
     await taskUseRecord(patient),
     { ...(await patient.newChange()), kind: 'change_confirmation', revision: 0 },
     await dismissalRecord(patient, { entryId: randomUUID(), rule: painRule, value: 9 }),

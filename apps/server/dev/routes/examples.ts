@@ -50,6 +50,7 @@ function usualPathValues(cast: Cast): Record<string, string> {
     noteId: cast.noteId,
     pathwayId: cast.draft.id,
     patientId: cast.patient.id,
+    photoId: cast.photoId,
     questionId: cast.questionId,
     replyId: cast.replyId,
     requestId: cast.deletionRequestId,
@@ -97,7 +98,8 @@ function accountExamples(): Examples {
   };
 }
 
-function spaceExamples({ patient, unsentRecords, videoFileName, pictureFileName }: Cast): Examples {
+function spaceExamples(cast: Cast): Examples {
+  const { patient, unsentRecords, videoFileName, pictureFileName } = cast;
   const query = { enrolmentId: patient.enrolmentId };
   const { name, channel, email, phone } = NEWCOMER;
   return {
@@ -108,6 +110,10 @@ function spaceExamples({ patient, unsentRecords, videoFileName, pictureFileName 
     'GET /videos/{fileName}': { path: { fileName: videoFileName } },
     'GET /pictures/{fileName}': { path: { fileName: pictureFileName } },
     'POST /sync': { body: { sentAt: unsentRecords[0]?.changedAt, records: unsentRecords } },
+    'PUT /enrolments/{enrolmentId}/photos/{photoId}': {
+      path: { photoId: cast.awaitedPhotoId },
+      body: LOGO,
+    },
     'POST /enrolments/{enrolmentId}/circle': {
       body: { name, channel, email, phone, relation: 'friend', canCompleteTasks: false },
     },

@@ -25,7 +25,7 @@ const TABLES_BY_OWNER = {
   spaces: 'audit_log',
   sync: 'sync_receipts',
   today: 'advice_dismissals change_confirmations assessment_responses task_notes task_uses',
-  updates: 'photos updates update_reads update_replies',
+  updates: 'loose_photo_files photos updates update_reads update_replies',
 };
 const owners = new Map(
   Object.entries(TABLES_BY_OWNER).flatMap(([owner, tables]) =>

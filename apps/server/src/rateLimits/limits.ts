@@ -10,6 +10,10 @@ export const LIMITS = {
   invitesByInvitee: { uses: 5, windowMs: HOUR_MS },
   carerInvitesBySpace: { uses: 20, windowMs: DAY_MS },
   exportsByUser: { uses: 100, windowMs: HOUR_MS },
+  messagesByUser: { uses: 30, windowMs: DAY_MS },
+  photosByUser: { uses: 60, windowMs: DAY_MS },
+  pushesByWait: { uses: 1, windowMs: 15 * MINUTE_MS },
+  replyPushesByStaff: { uses: 20, windowMs: HOUR_MS },
 };
 
 export type LimitName = keyof typeof LIMITS;

@@ -45,7 +45,7 @@ export class MediaFiles {
     kind: FileKind,
     record: (file: StoredFile) => Promise<Result>
   ): Promise<Result> {
-    const file = await this.store(upload, kind);
+    const file = await this.store(upload, kind, randomUUID());
     try {
       return await record(file);
     } catch (error) {
@@ -80,7 +80,8 @@ export class MediaFiles {
     }
   }
 
-  private async store(upload: IncomingMessage, kind: FileKind): Promise<StoredFile> {
+  /** For a caller that keeps track of the file itself. `name` has no extension. */
+  async store(upload: IncomingMessage, kind: FileKind, name: string): Promise<StoredFile> {
     const arriving = await this.newArrivingPath();
     try {
       await writeFile(arriving, chunksOf(upload, kind), { flush: true });
@@ -90,7 +91,7 @@ export class MediaFiles {
       }
       if (kind.rewrite) await writeFile(arriving, await kind.rewrite(arriving), { flush: true });
 
-      const fileName = `${randomUUID()}.${kind.storedExtension ?? type.ext}`;
+      const fileName = `${name}.${kind.storedExtension ?? type.ext}`;
       const file = { fileName, bytes: (await stat(arriving)).size };
       await rename(arriving, join(await this.folder(kind.folder), file.fileName));
       return file;

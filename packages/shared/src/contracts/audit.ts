@@ -19,6 +19,7 @@ export const auditSubjectSchema = z.enum([
   'entries',
   'export',
   'invite',
+  'photos',
   'plan',
   'progress',
   'readings',
@@ -50,6 +51,7 @@ export const auditDeedSchema = z.enum([
   'resolvedAlert',
   'sentEntries',
   'sentInvite',
+  'sentPhoto',
   'sentUpdate',
 ]);
 export type AuditDeed = z.infer<typeof auditDeedSchema>;

@@ -24,7 +24,14 @@ import { UpdateNoticesService } from './updateNotices/updateNotices.service';
     UpdateNoticesRepository,
     UpdateNoticesService,
   ],
-  exports: [LiveService, MessagingService, NoticesService, PushesRepository, UpdateNoticesService],
+  exports: [
+    LiveService,
+    MessagingService,
+    NoticesService,
+    PushesRepository,
+    RecipientsRepository,
+    UpdateNoticesService,
+  ],
 })
 export class NotificationsModule implements OnModuleInit {
   constructor(

@@ -7,6 +7,7 @@ import { PeopleModule } from '#features/people/people.module';
 import { PlanningModule } from '#features/planning/planning.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { StaffModule } from '#features/staff/staff.module';
+import { UpdatesModule } from '#features/updates/updates.module';
 import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import { AuditLogController } from './auditLog/auditLog.controller';
 import { AuditLogRepository } from './auditLog/auditLog.repository';
@@ -31,6 +32,7 @@ import { SuspensionService } from './deletion/suspension.service';
     PlanningModule,
     SpacesModule,
     StaffModule,
+    UpdatesModule,
   ],
   controllers: [AuditLogController, CancellationController, DeletionController],
   providers: [

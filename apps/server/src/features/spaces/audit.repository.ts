@@ -48,6 +48,22 @@ export class AuditRepository {
     );
   }
 
+  /** The index `audit_log_photo_viewings` drops a repeat, even one that is made at the same moment. */
+  async appendPhotoViewing(
+    db: Queryable,
+    reader: SignedInUser,
+    enrolmentId: string,
+    now: Date
+  ): Promise<void> {
+    await db.run(
+      `insert into audit_log
+         (provider_id, actor_id, enrolment_id, action, subject, is_automatic, occurred_at)
+       values ($1, $2, $3, 'read', 'photos', $4, $5)
+       on conflict do nothing`,
+      [reader.providerId, reader.id, enrolmentId, reader.isAutomatic ?? false, now]
+    );
+  }
+
   async appendChanges(
     db: Queryable,
     actor: Actor,

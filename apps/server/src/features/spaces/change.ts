@@ -22,6 +22,7 @@ const SUBJECT_OF: Record<AuditDeed, AuditSubject> = {
   resolvedAlert: 'alerts',
   sentEntries: 'entries',
   sentInvite: 'invite',
+  sentPhoto: 'photos',
   sentUpdate: 'updates',
 };
 

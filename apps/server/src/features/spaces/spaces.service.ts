@@ -81,6 +81,25 @@ export class SpacesService {
     return this.inReadersWords(await this.upToDate({ ...space, language }));
   }
 
+  /** Each photo is a request of its own, so the log keeps one viewing in ten minutes. */
+  async readPhotos<Result>(
+    user: SignedInUser,
+    enrolmentId: string,
+    find: (space: Space) => Promise<Result>
+  ): Promise<Result> {
+    const space = await this.enter(this.database, user, enrolmentId);
+    const found = await find(space);
+    if (space.role !== 'patient') {
+      await this.audit.appendPhotoViewing(this.database, user, enrolmentId, this.clock.now());
+    }
+    return found;
+  }
+
+  /** Refuses an outsider before slow work that ends in a `change`. It reads nothing, so logs nothing. */
+  async requireAccess(user: SignedInUser, enrolmentId: string): Promise<void> {
+    await this.enter(this.database, user, enrolmentId);
+  }
+
   /** The list refreshes all day, so each patient in it is logged once for a reader's shift. */
   recordListing(staff: SignedInUser, enrolmentIds: string[]): Promise<void> {
     return this.recordOnceAShift(staff, enrolmentIds, 'worklist');

@@ -61,7 +61,8 @@ export class SaversService {
       if (reason) refused.push({ clientId: record.clientId, reason });
       else allowed.push(record);
     }
-    for (const kind of new Set(allowed.map((record) => record.kind))) {
+    // Messages go first, because a reply in the same batch may be to one of them.
+    for (const kind of new Set<RecordKind>(['message', ...allowed.map((record) => record.kind)])) {
       refused.push(...(await this.saveKind(context, kind, allowed)));
     }
     return refused;

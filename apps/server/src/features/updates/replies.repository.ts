@@ -67,6 +67,24 @@ export class RepliesRepository {
     return added > 0;
   }
 
+  /** False if it was waiting already. */
+  async reopen(tx: Queryable, enrolmentId: string, replyId: string): Promise<boolean> {
+    const reopened = await tx.run(
+      'update update_replies set needs_answer = true where enrolment_id = $1 and id = $2 and not needs_answer',
+      [enrolmentId, replyId]
+    );
+    return reopened > 0;
+  }
+
+  /** At least one reply must be waiting. */
+  async longestWaitingId(db: Queryable, enrolmentId: string): Promise<string> {
+    const { id } = await db.one<{ id: string }>(
+      'select id from update_replies where enrolment_id = $1 and needs_answer order by sequence limit 1',
+      [enrolmentId]
+    );
+    return id;
+  }
+
   /** Also marks the same person's earlier replies, but not later ones, which staff may not have seen. */
   async markAnswered(tx: Queryable, reply: StoredReply): Promise<void> {
     await tx.run(

@@ -13,9 +13,11 @@ import { UpdateNoticesService } from '#features/notifications/updateNotices/upda
 import { episodeEnded } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
 import type { SyncContext } from '#features/spaces/syncedRecords';
+import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
 import { RepliesRepository, type StoredReply } from './replies.repository';
-import { tooManyReplies } from './updates.reasons';
+import { StaffPushesService } from './staffPushes/staffPushes.service';
+import { tooManyMessages, tooManyReplies } from './updates.reasons';
 import { UpdatesRepository } from './updates.repository';
 
 /** An update is sent with all of its replies, to be read offline, so their number needs a limit. */
@@ -27,24 +29,29 @@ export class RepliesService {
     private readonly clock: Clock,
     private readonly live: LiveService,
     private readonly notices: UpdateNoticesService,
+    private readonly rateLimits: RateLimitsService,
     private readonly replies: RepliesRepository,
     private readonly spaces: SpacesService,
+    private readonly staffPushes: StaffPushesService,
     private readonly updates: UpdatesRepository
   ) {}
 
   async begin(context: SyncContext, record: MessageRecord): Promise<Reason | null> {
     const { tx, user, space } = context;
+    if (await this.rateLimits.count(tx, 'messagesByUser', user.id)) return tooManyMessages;
+
     await this.updates.addFromMember(tx, record, space.role === 'carer' ? user.id : null);
-    return this.save(context, { ...record, kind: 'reply', updateId: record.clientId });
+    await this.add(context, { ...record, kind: 'reply', updateId: record.clientId }, 'message');
+    return null;
   }
 
-  async save({ tx, user, space }: SyncContext, record: ReplyRecord): Promise<Reason | null> {
+  async save(context: SyncContext, record: ReplyRecord): Promise<Reason | null> {
+    const { tx, user, space } = context;
     if (!(await this.updates.isVisible(tx, space, user.id, record.updateId))) return notFound;
     const earlier = await this.replies.countBy(tx, record.updateId, user.id);
     if (earlier >= MOST_REPLIES_PER_PERSON) return tooManyReplies;
 
-    await this.replies.add(tx, user.id, record);
-    await this.live.refreshStaff(tx, space.providerId);
+    await this.add(context, record, 'reply');
     return null;
   }
 
@@ -72,6 +79,17 @@ export class RepliesService {
       await this.replies.markAnswered(tx, await this.requireReply(tx, enrolmentId, replyId));
       await this.live.refreshStaff(tx, staff.providerId);
     });
+  }
+
+  private async add(
+    { tx, user, space }: SyncContext,
+    record: ReplyRecord,
+    about: 'message' | 'reply'
+  ): Promise<void> {
+    const { enrolmentId, updateId } = record;
+    await this.replies.add(tx, user.id, record);
+    await this.staffPushes.announce(tx, { about, enrolmentId, updateId });
+    await this.live.refreshStaff(tx, space.providerId);
   }
 
   private async requireReply(

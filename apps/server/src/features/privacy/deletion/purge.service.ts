@@ -10,6 +10,7 @@ import { InvitesRepository } from '#features/people/invites/invites.repository';
 import { ProvidersRepository } from '#features/people/providers/providers.repository';
 import { UsersRepository } from '#features/people/users/users.repository';
 import { RosterService } from '#features/staff/roster.service';
+import { PhotoFilesService } from '#features/updates/photos/photoFiles.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
@@ -29,6 +30,7 @@ export class PurgeService {
     private readonly invites: InvitesRepository,
     private readonly jobs: JobsRepository,
     private readonly logger: Logger,
+    private readonly photoFiles: PhotoFilesService,
     private readonly providers: ProvidersRepository,
     private readonly purges: PurgeRepository,
     private readonly requests: DeletionRepository,
@@ -43,6 +45,7 @@ export class PurgeService {
         .longTransaction((tx) => this.purge(tx, requestId))
         .catch((error: unknown) => this.logger.error('Purge failed', error, { requestId }));
     }
+    await this.photoFiles.removeLoose();
   }
 
   private async purge(tx: Queryable, requestId: string): Promise<void> {
@@ -55,6 +58,7 @@ export class PurgeService {
     await this.requests.markDone(tx, requestId, this.clock.now());
     if (isOnStaff(user.role)) await this.handOverRemainingPatients(tx, user);
     await this.deleteCircleInvitesTo(tx, user.id);
+    await this.photoFiles.loosenAllOf(tx, user.id);
     const enrolmentIds = await this.enrolments.deleteAllOf(tx, user.id);
     await this.blankMentions(tx, user);
     await this.deleteAccount(tx, user.id);
