@@ -2,6 +2,7 @@ import fastifyStatic from '@fastify/static';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { SessionsService } from '#access/sessions.service';
 import { ErrorFilter } from '#errors/error.filter';
 import { InvalidInput } from '#errors/refusal';
 import { acceptLargeBodies } from '#http/bodies';
@@ -24,7 +25,7 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
   );
 
   const fastify = app.getHttpAdapter().getInstance();
-  acceptLargeBodies(fastify);
+  acceptLargeBodies(fastify, app.get(SessionsService));
   addReplyHeaders(fastify, parts.clock);
   logRequests(fastify, parts.logger);
   addSecurityHeaders(fastify);

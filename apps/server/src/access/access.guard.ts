@@ -4,7 +4,8 @@ import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/com
 import { Reflector } from '@nestjs/core';
 import { Refusal } from '#errors/refusal';
 import { Access, AllowOldApps } from './access';
-import { consentNeeded, notAllowed, signInExpired, updateNeeded } from './access.reasons';
+import { consentNeeded, notAllowed, updateNeeded } from './access.reasons';
+import { requireSender } from './requireSender';
 import { SessionsService } from './sessions.service';
 import type { SignedInRequest, SignedInUser } from './signedInUser';
 
@@ -27,10 +28,7 @@ export class AccessGuard implements CanActivate {
     }
     if (rule === 'public') return true;
 
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const user = token ? await this.sessions.userFor(token) : undefined;
-    if (!user) throw new Refusal(signInExpired);
-    if (!rule.roles.includes(user.role)) throw new Refusal(notAllowed);
+    const user = await requireSender(this.sessions, request, rule.roles);
     if (rule.needsConsent && !hasConsentFor(request.method, user)) throw new Refusal(consentNeeded);
 
     request.user = { isAutomatic: request.headers[AUTOMATIC_HEADER] === 'true', ...user };

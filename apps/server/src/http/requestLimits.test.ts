@@ -14,6 +14,19 @@ it('refuses a body of more than 1 MiB', async () => {
   expect([reply.statusCode, reply.json().code]).toEqual([413, 'request_too_large']);
 });
 
+it('refuses a large draft from a visitor without parsing it', async () => {
+  const { pathwayId } = await openClinic(server);
+
+  const reply = await server.running.app.inject({
+    method: 'PUT',
+    url: `/pathways/${pathwayId}/draft`,
+    headers: { 'content-type': 'application/json' },
+    body: 'This is not JSON. '.repeat(100_000),
+  });
+
+  expect(reply.statusCode).toBe(401);
+});
+
 it('refuses a time whose offset no place has', async () => {
   const patient = await (await openClinic(server)).patient();
 
