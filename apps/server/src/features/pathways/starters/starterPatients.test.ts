@@ -38,6 +38,18 @@ describe('the knee starter', () => {
     expect(await actions()).toEqual(expected);
   });
 
+  it('says to call about a wound that is getting redder, as its article does', async () => {
+    const { patient, actions } = await patientOn(starters.kneeReplacement);
+
+    await patient.answer('First days check-in', {
+      [question('pain')]: 2,
+      [question('wound')]: choice('redder'),
+      [question('signs')]: [NONE_OF_THESE_ID],
+    });
+
+    expect(await actions()).toEqual(['call_today']);
+  });
+
   it.each([
     [[37.9], []],
     [[37.9, 38], ['call_today']],
@@ -52,6 +64,19 @@ describe('the knee starter', () => {
 });
 
 describe('the heart starter', () => {
+  it('says to call about worse breathing alone, as its article does', async () => {
+    const { patient, actions } = await patientOn(starters.heartFailure);
+
+    await patient.answer('First week check-in', {
+      [question('signs')]: [NONE_OF_THESE_ID],
+      [question('breathing')]: choice('moving'),
+      [question('swelling')]: choice('usualSwelling'),
+      [question('energy')]: choice('usualEnergy'),
+    });
+
+    expect(await actions()).toEqual(['call_today']);
+  });
+
   it.each([
     [81.8, ['call_today']],
     [81.7, []],

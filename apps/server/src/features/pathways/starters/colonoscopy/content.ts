@@ -49,14 +49,14 @@ Si no puede venir, o si se enferma, llame a su equipo de atención en cuanto lo 
 They will give you a plan that says what to take, what to leave out, and when to start again. Call them today if you need one and do not have it.`,
       `Algunos medicamentos deben cambiarse una semana o más antes de la prueba. **Nunca deje ni cambie ninguno por su cuenta.**
 
-## Su equipo de atención necesita saber de
+## Avise a su equipo de atención si toma o tiene
 
 - anticoagulantes o antiagregantes
 - medicamentos para la diabetes o para bajar de peso, también los inyectables
 - hierro y diuréticos
 - cualquier enfermedad del corazón o de los riñones
 
-Le dará un plan que indica qué tomar, qué suspender y cuándo volver a empezar. Llame hoy si necesita un plan y no lo tiene.`
+Su equipo le dará un plan que indica qué tomar, qué suspender y cuándo volver a empezar. Llame hoy si necesita un plan y no lo tiene.`
     ),
   }),
   article('warningSigns', {
@@ -173,14 +173,14 @@ Beba a menudo durante el día. Quien tenga un límite de líquidos debe pregunta
 
 - Follow the pack, or your care team's letter, for **how much** to drink and how fast.
 - It is easier cold, and through a straw.
-- If you feel sick, rest for half an hour, then go on more slowly.
+- If you feel that you may vomit, rest for half an hour, then go on more slowly.
 - Stand up slowly, and leave a light on at night.
 
 The second half may fall in the night. **Set an alarm**, and take it even if what you pass already looks clear.`,
       `Causa diarrea líquida, por lo general en pocas horas. Quédese cerca de un baño.
 
-- Siga el envase, o la carta de su equipo de atención, para saber **cuánto** beber y a qué ritmo.
-- Es más fácil tomarla fría y con pajita.
+- Siga las instrucciones del envase, o la carta de su equipo de atención, para saber **cuánto** beber y a qué ritmo.
+- Es más fácil tomarla fría y con pajilla (popote).
 - Si siente náuseas, descanse media hora y siga más despacio.
 - Levántese despacio y deje una luz encendida por la noche.
 
@@ -192,7 +192,7 @@ La segunda mitad puede tocarle de madrugada. **Ponga una alarma** y tómela aunq
     releaseDayOffset: 1,
     title: say('After your test', 'Después de su prueba'),
     body: say(
-      `Wind, mild cramps and a streak of blood are common for a day.
+      `Gas, mild cramps and a streak of blood are common for a day.
 
 - Start with a light meal, and drink plenty.
 - For **24 hours** after sedation, do not drive, drink alcohol or sign anything important. Have an adult stay with you.

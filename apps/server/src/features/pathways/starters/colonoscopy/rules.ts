@@ -22,7 +22,7 @@ const lowSugar = (say: Say): Outcome =>
   callNow(
     say(
       'Your blood sugar may be low. Have a clear sugary drink, such as apple juice, even after the time to stop drinking. Then call your care team now.',
-      'Puede que tenga el azúcar bajo. Tome una bebida clara azucarada, como jugo de manzana, aunque ya sea la hora de dejar de beber. Después, llame ahora a su equipo de atención.'
+      'Puede que tenga el azúcar bajo. Tome una bebida clara azucarada, como jugo de manzana, aunque ya sea la hora de dejar de beber. Después, llame enseguida a su equipo de atención.'
     )
   );
 

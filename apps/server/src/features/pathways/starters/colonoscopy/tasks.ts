@@ -18,7 +18,7 @@ const steps = (say: Say): TaskTemplate[] => [
     ),
     instructions: say(
       'Blood thinners, iron, and medicines for diabetes or weight loss each need a plan. Call today for any plan that you do not have. Never stop a medicine by yourself.',
-      'Los anticoagulantes, el hierro y los medicamentos para la diabetes o para bajar de peso necesitan un plan. Llame hoy si le falta alguno. Nunca deje un medicamento por su cuenta.'
+      'Los anticoagulantes, el hierro y los medicamentos para la diabetes o para bajar de peso necesitan un plan. Llame hoy si le falta algún plan. Nunca deje un medicamento por su cuenta.'
     ),
   }),
   task('collect', {
@@ -39,8 +39,8 @@ const steps = (say: Say): TaskTemplate[] => [
     days: [-5, 0],
     title: say('Ask someone to take you home', 'Pida a alguien que le lleve a casa'),
     instructions: say(
-      'After sedation you cannot drive or travel alone.',
-      'Tras la sedación no puede conducir ni viajar sin compañía.'
+      'After sedation you must not drive, and you cannot go home alone.',
+      'Tras la sedación no debe conducir. Tampoco puede volver a casa sin compañía.'
     ),
   }),
   task('bloodThinner', {

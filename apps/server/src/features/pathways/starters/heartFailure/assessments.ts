@@ -21,7 +21,7 @@ const checkIn = (say: Say): Question[] => [
     type: 'single',
     required: true,
     weight: 1,
-    text: say('How is your breathing?', '¿Cómo respira?'),
+    text: say('How is your breathing?', '¿Cómo está su respiración?'),
     options: rankedChoices({
       usualBreathing: say('As usual, or better', 'Como siempre, o mejor'),
       moving: say('Worse when I move about', 'Peor cuando me muevo'),

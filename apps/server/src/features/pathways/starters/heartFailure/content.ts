@@ -145,8 +145,8 @@ Si un resultado le sorprende, descanse cinco minutos y vuelva a medir.`
     releaseDayOffset: 3,
     title: say('Seated marching', 'Marcha en la silla'),
     body: say(
-      'This wakes up your legs without tiring your heart. Stop if you feel dizzy, have chest pain or are too breathless to talk.',
-      'Activa las piernas sin cansar el corazón. Pare si se marea, le duele el pecho o le falta el aire para hablar.'
+      'This wakes up your legs without tiring your heart. Stop if you feel dizzy or are too breathless to talk. With chest pain, stop and call the emergency number.',
+      'Activa las piernas sin cansar el corazón. Pare si se marea o le falta el aire para hablar. Si le duele el pecho, pare y llame al número de emergencias.'
     ),
     steps: [
       say(
@@ -194,8 +194,8 @@ Pregunte a su equipo de atención **cuánto debe beber**, y consulte antes de us
     releaseDayOffset: 10,
     title: say('Sit to stand', 'Levantarse de la silla'),
     body: say(
-      'Stronger legs make everyday tasks easier on your heart. Stop if you feel dizzy, have chest pain or are too breathless to talk.',
-      'Con piernas más fuertes, el corazón se esfuerza menos en el día a día. Pare si se marea, le duele el pecho o le falta el aire para hablar.'
+      'Stronger legs make everyday tasks easier on your heart. Stop if you feel dizzy or are too breathless to talk. With chest pain, stop and call the emergency number.',
+      'Con piernas más fuertes, el corazón se esfuerza menos en el día a día. Pare si se marea o le falta el aire para hablar. Si le duele el pecho, pare y llame al número de emergencias.'
     ),
     steps: [
       say(
@@ -247,14 +247,14 @@ Al ritmo adecuado, todavía puede decir frases completas.`
 - Let family and friends take on a job or two.
 - Plan one thing that you enjoy each day.
 
-If **breathlessness** is what wakes you, call your care team the same day.`,
+If **breathlessness** is what wakes you, call your care team the same day. If you think of harming yourself, call the emergency number.`,
       `Muchas personas sienten tristeza o ansiedad después de estar en el hospital. Dígaselo a su equipo de atención, porque puede ayudarle.
 
 - Levántese cada día a la misma hora y procure que las siestas sean cortas.
 - Deje que su familia y sus amigos se encarguen de alguna tarea.
 - Planee cada día algo que le guste.
 
-Si lo que le despierta es la **falta de aire**, llame a su equipo de atención el mismo día.`
+Si lo que le despierta es la **falta de aire**, llame a su equipo de atención el mismo día. Si piensa en hacerse daño, llame al número de emergencias.`
     ),
   }),
   article('stayingWell', {

@@ -61,6 +61,7 @@ const emergencyRule = (say: Say, key: string): AlertRule =>
 const checkInRules = (say: Say, key: string): AlertRule[] => [
   emergencyRule(say, key),
   choiceRule(key, 'breathing', choiceIds('lyingFlat'), shortOfBreath(say)),
+  choiceRule(key, 'breathing', choiceIds('moving'), symptomsChanged(say)),
   choiceRule(
     key,
     'slept',

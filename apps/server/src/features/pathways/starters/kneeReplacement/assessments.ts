@@ -37,7 +37,7 @@ const checkIn = (say: Say): Question[] => [
     showIf: { questionId: idOf('question', 'pain'), operator: 'gte', threshold: 6 },
     text: say(
       'Does it ease with rest and your pain relief?',
-      '¿Se alivia con el reposo y el calmante?'
+      '¿Se alivia con el reposo y el medicamento para el dolor?'
     ),
     options: rankedChoices({
       eases: say('Yes, it eases', 'Sí, se alivia'),
@@ -57,7 +57,7 @@ const checkIn = (say: Say): Question[] => [
     options: rankedChoices({
       clean: say('Clean and dry, or healed', 'Limpia y seca, o ya cerrada'),
       redder: say('A little redder than before', 'Un poco más roja que antes'),
-      leaking: say('Leaking, opening or very red', 'Supura, se abre o está muy roja'),
+      leaking: say('Leaking, opening or very red', 'Le sale líquido, se abre o está muy roja'),
     }),
   },
   warningSigns(say, urgentSigns(say)),
@@ -101,7 +101,7 @@ export const assessments = (say: Say): Assessment[] => [
       ...urgentSigns(say),
       leaking: say(
         'A wound that is leaking, opening or getting redder',
-        'Una herida que supura, se abre o está más roja'
+        'Una herida que suelta líquido, se abre o está más roja'
       ),
       worsePain: say('Pain that keeps getting worse', 'Un dolor que no deja de empeorar'),
     }

@@ -114,7 +114,7 @@ Pida a alguien que se quede con usted, o que le visite a diario, durante la **pr
 
 ## Qué ayuda
 
-- Tome el calmante como se lo recetó su equipo de atención.
+- Tome el medicamento para el dolor como se lo recetó su equipo de atención.
 - Descanse con **toda la pierna** en alto. No ponga una almohada solo bajo la rodilla.
 - Use una compresa fría envuelta en una toalla, hasta 20 minutos cada vez.`
     ),
@@ -154,7 +154,7 @@ Pida a alguien que se quede con usted, o que le visite a diario, durante la **pr
 
 ## Llame a su equipo de atención el mismo día
 
-- una herida que supura, se abre o está más roja
+- una herida que suelta líquido, se abre o está más roja
 - un dolor que no deja de empeorar`
     ),
   }),
@@ -204,7 +204,7 @@ No sumerja la rodilla en la bañera ni en la piscina hasta que la herida haya ce
     title: say('Heel slides', 'Deslizamientos de talón'),
     body: say(
       'This brings the bend back to your knee. A firm stretch is normal; sharp pain is not.',
-      'Así la rodilla vuelve a doblarse. Es normal sentir un estiramiento firme, pero no un dolor agudo.'
+      'Así la rodilla vuelve a doblarse. Es normal sentir bastante tirantez, pero no un dolor punzante.'
     ),
     steps: [
       say(

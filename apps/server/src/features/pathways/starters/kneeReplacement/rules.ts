@@ -22,7 +22,7 @@ const badPain = (say: Say): Outcome =>
   callToday(
     say(
       'Call your care team today about your pain. Do not take more pain relief than was prescribed.',
-      'Llame hoy a su equipo de atención por el dolor. No tome más calmante del que le recetaron.'
+      'Llame hoy a su equipo de atención por el dolor. No tome más medicamento del que le recetaron.'
     )
   );
 
@@ -56,7 +56,7 @@ const checkInRules = (say: Say, key: string): AlertRule[] => [
     { ...badPain(say), severity: 'high' }
   ),
   choiceRule(key, 'eases', choiceIds('staysBad'), badPain(say)),
-  choiceRule(key, 'wound', choiceIds('leaking'), woundTrouble(say)),
+  choiceRule(key, 'wound', choiceIds('redder', 'leaking'), woundTrouble(say)),
 ];
 
 export const rules = (say: Say): AlertRule[] => [

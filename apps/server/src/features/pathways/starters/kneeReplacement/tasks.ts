@@ -72,7 +72,7 @@ export const tasks = (say: Say): TaskTemplate[] => [
     limits: { leastGapMinutes: 360, mostIn24Hours: 4 },
     keepsDates: true,
     content: 'pain',
-    title: say('Extra pain relief', 'Calmante adicional'),
+    title: say('Extra pain relief', 'Medicamento adicional para el dolor'),
     instructions: say(
       'Only what was prescribed for when you need it. Where its label says to wait longer or take less, follow the label. In hospital, ask a nurse.',
       'Solo el que le recetaron para cuando lo necesite. Si la etiqueta indica esperar más o tomar menos, siga la etiqueta. En el hospital, pídalo al personal de enfermería.'
