@@ -3,7 +3,7 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { spanish, withSpanish } from '@mendalong/server/dev/testing/languages';
 import { painRule, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, press } from '#dev/testing/actions.ts';
+import { choose, press, type } from '#dev/testing/actions.ts';
 import { openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 import { libraryQuery } from '#services/api/library.ts';
@@ -53,6 +53,18 @@ it('shows a Spanish reader the hours in Spanish', async () => {
   await openAppAt(server, await clinic.patient({ language: 'es' }), ['Account']);
 
   expect(await screen.findByText('Por la mañana')).toBeOnTheScreen();
+});
+
+it('lets an administrator give the hours in Spanish', async () => {
+  const admin = await (await openClinic(server)).addStaff({ role: 'admin' });
+  await openAppAt(server, admin, ['Dashboard', 'ProviderDetails']);
+  await type('Monitoring hours in Spanish', 'Por la mañana');
+
+  await press('Save');
+
+  await waitFor(async () => {
+    expect((await admin.get('/profile')).body.provider.spanishHours).toBe('Por la mañana');
+  });
 });
 
 it.each([

@@ -12,12 +12,12 @@ export function spanish(text: string): string {
   return `${text.toUpperCase()} (ES)`;
 }
 
-/** With every text translated by `spanish`. The name is that of the pathway in `openClinic`. */
+/** With every text translated by `spanish`. `openClinic` gives this name, and it is the treatment too. */
 export function withSpanish(
   definition: PathwayDefinition,
   name = 'Knee replacement'
 ): PathwayDefinition {
-  const translations = textsOf(name, definition).map(({ key, original }) => ({
+  const translations = textsOf({ name, treatment: name, definition }).map(({ key, original }) => ({
     key,
     original,
     text: spanish(original),
@@ -32,7 +32,7 @@ export function withSpanish(
 export async function liveWholeDay(member: Member): Promise<unknown[]> {
   const morning = await member.today();
   for (const task of morning.tasks) await member.sync(await member.taskRecord(task));
-  for (const assessment of morning.assessments) {
+  for (const assessment of [morning.assessments, morning.anyTime ?? []].flat()) {
     const answers = assessment.questions.map((each) => [each.id, worstAnswer(each)] as const);
     await member.sync(await member.responseRecord(assessment, Object.fromEntries(answers)));
   }
@@ -52,7 +52,7 @@ export function originalsIn(
   name: string,
   definition: PathwayDefinition
 ): string[] {
-  const texts = textsOf(name, definition);
+  const texts = textsOf({ name, treatment: '', definition });
   const translations = texts.flatMap(({ translation, original }) =>
     isUpToDate(translation, original) ? translation.text : []
   );

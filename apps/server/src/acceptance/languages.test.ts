@@ -23,8 +23,6 @@ import { VersionsRepository } from '#features/pathways/versions.repository';
 const server = serverForTests();
 
 const NAME = 'Knee replacement';
-/** It is written for staff and has no translation. The test clinic's is the same as the name. */
-const TREATMENT = NAME;
 const wound = contentItem('Your wound', { body: 'Keep it dry.' });
 const english = {
   ...testPathway,
@@ -225,16 +223,16 @@ describe('staff', () => {
       const inSpanish = await fhirBundleOf(askingIn('es'), patient);
       const inEnglish = await fhirBundleOf(askingIn('en'), patient);
 
-      expect(originalsIn(inSpanish, NAME, bilingual)).toEqual([TREATMENT]);
+      expect(originalsIn(inSpanish, NAME, bilingual)).toEqual([]);
       expect(JSON.stringify(inEnglish)).not.toContain('(ES)');
     });
 
-    it('get a summary with no English but the treatment', async () => {
+    it('get a summary with no English', async () => {
       const text = pagesOf(await summaryOf(askingIn('es'), patient)).join(' ');
 
       const originals = bilingual.translations.map(({ original }) => original);
       expect(text).toContain(spanish(NAME));
-      expect(originals.filter((original) => text.includes(original))).toEqual([TREATMENT]);
+      expect(originals.filter((original) => text.includes(original))).toEqual([]);
     });
 
     it('store a stage move under the original name', async () => {

@@ -114,5 +114,6 @@ function translationsOf(assessment: Assessment, translated: Assessment): Transla
 
 function textsIn(assessment: Assessment): PathwayText[] {
   const nothingElse = { stages: [], contentItems: [], taskTemplates: [], alertRules: [] };
-  return textsOf('', { ...nothingElse, assessments: [assessment] });
+  const definition = { ...nothingElse, assessments: [assessment] };
+  return textsOf({ name: '', treatment: '', definition });
 }

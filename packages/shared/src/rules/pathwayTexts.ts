@@ -2,8 +2,9 @@ import type { Assessment, ContentItem, PathwayDefinition } from '../contracts/pa
 import type { Question } from '../contracts/questions';
 import { isNoneOfThese } from './choices';
 
-/** The key of the pathway's own name, which is not part of its definition. */
+/** The keys of the pathway's own name and treatment, which are not part of its definition. */
 export const NAME_KEY = 'name';
+export const TREATMENT_KEY = 'treatment';
 
 /** Gives the words to put in place of one text. */
 type Rewording = (key: string, text: string) => string;

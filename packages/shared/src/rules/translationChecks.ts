@@ -12,7 +12,8 @@ type TranslationState = 'translated' | 'outdated' | 'missing';
 const NOTE_FIELDS = ['advice', 'instructions', 'introduction', 'text', 'step'];
 const LONG_FIELDS = ['body', 'captions'];
 
-const NUMBER = /\d+(?:[.,]\d+)*/g;
+/** Doses are also written as .5 and as ½. */
+const NUMBER = /\d+(?:[.,]\d+)*|\B\.\d+|[¼-¾⅐-⅞]/g;
 const IN_THOUSANDS = /^[1-9]\d{0,2}([.,]\d{3})+$/;
 
 export function stateOf({ original, translation }: PathwayText): TranslationState {
@@ -44,11 +45,11 @@ export function cleanTranslation(key: string, text: string): string {
 }
 
 /** An outdated translation reaches no patient, and so stands in nobody's way. */
-export function translationProblems({ name, definition }: PathwayDocument): PathwayProblem[] {
-  return textsOf(name, definition).flatMap(({ key, original, translation }) => {
+export function translationProblems(document: PathwayDocument): PathwayProblem[] {
+  return textsOf(document).flatMap(({ key, original, translation }) => {
     if (!isUpToDate(translation, original)) return [];
     const [issue] = translatedTextSchema(key).safeParse(translation.text).error?.issues ?? [];
-    return issue ? { ...languagesPart(name), problem: issue.message, textKey: key } : [];
+    return issue ? { ...languagesPart(document.name), problem: issue.message, textKey: key } : [];
   });
 }
 

@@ -44,7 +44,11 @@ it('offers the same choices in both languages', () => {
 });
 
 it('lists every text that is not empty, with advice first', () => {
-  expect(textsOf('Knee', pathwayWith()).map(({ original }) => original)).toEqual([
+  expect(
+    textsOf({ name: 'Knee', treatment: 'Surgery', definition: pathwayWith() }).map(
+      ({ original }) => original
+    )
+  ).toEqual([
     'Call us.',
     'First week',
     'Take two tablets',
@@ -52,5 +56,6 @@ it('lists every text that is not empty, with advice first', () => {
     'Any of these?',
     'None',
     'Knee',
+    'Surgery',
   ]);
 });

@@ -1,7 +1,8 @@
+import type { PathwayDocument } from '../contracts/drafts';
 import type { PathwayDefinition } from '../contracts/pathways';
 import type { Translation } from '../contracts/translations';
 import type { Language } from '../text/language';
-import { NAME_KEY, rewordPathway } from './pathwayTexts';
+import { NAME_KEY, rewordPathway, TREATMENT_KEY } from './pathwayTexts';
 
 type Translatable = Pick<PathwayDefinition, 'language' | 'translations'>;
 
@@ -20,7 +21,7 @@ export function secondLanguageOf(definition: Translatable): Language {
 }
 
 /** Every text that a patient can read, with advice first. */
-export function textsOf(name: string, definition: PathwayDefinition): PathwayText[] {
+export function textsOf({ name, treatment, definition }: PathwayDocument): PathwayText[] {
   const byKey = translationsByKey(definition);
   const texts: PathwayText[] = [];
   const note = (key: string, original: string): string => {
@@ -29,6 +30,7 @@ export function textsOf(name: string, definition: PathwayDefinition): PathwayTex
   };
   rewordPathway(definition, note);
   note(NAME_KEY, name);
+  if (treatment) note(TREATMENT_KEY, treatment);
   return texts;
 }
 

@@ -29,6 +29,12 @@ export function fromCell(cell: string): string {
   return text.startsWith("'") && NOT_TAKEN_AS_TEXT.test(text) ? text.slice(1) : text;
 }
 
+/** A translator may copy the apostrophe of "'1-2" into "'1 a 2", which needs none. */
+export function withoutCopiedApostrophe(translated: string, original: string): string {
+  const wasGuarded = toCell(original) !== original && !original.startsWith("'");
+  return wasGuarded ? translated.replace(/^'/, '') : translated;
+}
+
 /** Whether the cell holds the text, as it is or as a spreadsheet may have rewritten it. */
 export function holdsText(cell: string, text: string): boolean {
   return (

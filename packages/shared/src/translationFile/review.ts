@@ -1,6 +1,6 @@
 import type { PathwayDocument } from '../contracts/drafts';
 import { translatedWordsSchema, type Translation } from '../contracts/translations';
-import { NAME_KEY } from '../rules/pathwayTexts';
+import { NAME_KEY, TREATMENT_KEY } from '../rules/pathwayTexts';
 import { stateOf, translatedTextSchema } from '../rules/translationChecks';
 import { textsOf, type PathwayText } from '../rules/translations';
 import { hasLostSymbolsOf, holdsText, isConvertedFrom, looksConverted } from './cells';
@@ -35,17 +35,18 @@ export interface Finding extends Verdict {
   text?: PathwayText;
 }
 
-/** A copy of a pathway shares the keys of its name and its targets, so those prove nothing. */
-export function isForOtherPathway({ name, definition }: PathwayDocument, rows: FileRow[]): boolean {
-  const keys = new Set(textsOf(name, definition).map(({ key }) => key));
-  const sharedIds = [NAME_KEY, ...(definition.targets ?? []).map(({ id }) => id)];
+/** A copy of a pathway shares the keys of its name, treatment and targets, so those prove nothing. */
+export function isForOtherPathway(document: PathwayDocument, rows: FileRow[]): boolean {
+  const keys = new Set(textsOf(document).map(({ key }) => key));
+  const { targets = [] } = document.definition;
+  const sharedIds = [NAME_KEY, TREATMENT_KEY, ...targets.map(({ id }) => id)];
   const telling = rows.filter(({ key }) => !sharedIds.some((id) => key.startsWith(id)));
   return telling.length > 0 && !telling.some(({ key }) => keys.has(key));
 }
 
 /** What the file would change, and what is wrong with it. Rows that change nothing are left out. */
-export function reviewRows({ name, definition }: PathwayDocument, rows: FileRow[]): Finding[] {
-  const texts = textsOf(name, definition);
+export function reviewRows(document: PathwayDocument, rows: FileRow[]): Finding[] {
+  const texts = textsOf(document);
   const rowsByKey = new Map(texts.map(({ key }): [string, FileRow[]] => [key, []]));
   const findings: Finding[] = [];
   for (const row of rows) {

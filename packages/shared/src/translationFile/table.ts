@@ -4,7 +4,7 @@ import { stateOf } from '../rules/translationChecks';
 import { originalLanguageOf, secondLanguageOf, textsOf } from '../rules/translations';
 import type { Language, Translated } from '../text/language';
 import type { Problem } from '../text/problems';
-import { fromCell, toCell } from './cells';
+import { fromCell, toCell, withoutCopiedApostrophe } from './cells';
 
 export interface FileRow {
   /** As a spreadsheet numbers it. */
@@ -60,10 +60,11 @@ const NEEDED_HEADINGS = [
 
 /** The CSV file for a translator, with its headings in the reader's language. */
 export function writeTranslationFile(
-  { name, definition }: PathwayDocument,
+  document: PathwayDocument,
   placeOf: (key: string) => string,
   language: Language
 ): string {
+  const { definition } = document;
   const words = WORDS[language];
   const headings = [
     words.key,
@@ -72,7 +73,7 @@ export function writeTranslationFile(
     `${words.original} (${LANGUAGE_NAMES[originalLanguageOf(definition)][language]})`,
     `${words.translation} (${LANGUAGE_NAMES[secondLanguageOf(definition)][language]})`,
   ];
-  const rows = textsOf(name, definition).map((text) => {
+  const rows = textsOf(document).map((text) => {
     const { key, original, translation } = text;
     const note = stateOf(text) === 'outdated' ? `${words.outdated} ${translation?.original}` : '';
     return [key, placeOf(key), note, original, translation?.text ?? ''].map(toCell);
@@ -127,7 +128,13 @@ function rowsUnder(headings: string[], table: string[][]): { rows: FileRow[] } |
     const [key = '', original = '', text = ''] = columns.map((column) => cells[column]);
     if (position <= top || holdsHeadings(cells) || key + original + text === '') return [];
     const isSplit = cells.slice(headings.length).some((cell) => cell !== '');
-    return { number: position + 1, key, original, text, isSplit };
+    return {
+      number: position + 1,
+      key,
+      original,
+      text: withoutCopiedApostrophe(text, original),
+      isSplit,
+    };
   });
   return rows.length > 0 ? { rows } : { problem: 'fileHasNoTexts' };
 }

@@ -55,6 +55,10 @@ describe('reading a file', () => {
     ]);
   });
 
+  it('drops an apostrophe that the translator copied from the original', () => {
+    expect(rowsOf(`${NOTE},'1-2,'1 a 2`)).toMatchObject([{ original: '1-2', text: '1 a 2' }]);
+  });
+
   it('numbers rows as a spreadsheet does, whatever lines a cell holds', () => {
     const { rows } = read('Title', HEADINGS, 'one,"A\r\nB",', '', 'two,C,');
 

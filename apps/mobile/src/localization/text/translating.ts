@@ -42,6 +42,7 @@ export const translating = translated({
     question: 'Question {{number}}',
     fields: {
       pathwayName: 'The pathway’s name',
+      treatment: 'The treatment',
       advice: 'Advice',
       name: 'Name',
       title: 'Title',
@@ -140,6 +141,7 @@ export const translating = translated({
     question: 'Pregunta {{number}}',
     fields: {
       pathwayName: 'Nombre del programa',
+      treatment: 'Tratamiento',
       advice: 'Consejo',
       name: 'Nombre',
       title: 'Título',

@@ -1,9 +1,6 @@
+import type { PathwayDocument } from '@mendalong/shared/contracts/drafts';
 import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
-import {
-  pathwaySummarySchema,
-  type PathwayDefinition,
-  type PathwaySummary,
-} from '@mendalong/shared/contracts/pathways';
+import { pathwaySummarySchema, type PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
 import { isUpToDate, secondLanguageOf, textsOf } from '@mendalong/shared/rules/translations';
 import { Injectable } from '@nestjs/common';
@@ -19,10 +16,8 @@ export class PathwaysRepository {
     db: Queryable,
     { providerId, language }: SignedInUser
   ): Promise<PathwaySummary[]> {
-    const rows = await db.rows<
-      Pick<PathwaySummary, 'id' | 'treatment' | 'isRetired'> & { versionId: string }
-    >(
-      `select id, treatment, is_retired as "isRetired", version_id as "versionId"
+    const rows = await db.rows<Pick<PathwaySummary, 'id' | 'isRetired'> & { versionId: string }>(
+      `select id, is_retired as "isRetired", version_id as "versionId"
        from pathways where provider_id = $1 and version_id is not null order by name`,
       [providerId]
     );
@@ -31,7 +26,7 @@ export class PathwaysRepository {
         ...(await this.versions.getFor(db, { versionId: version.versionId, language })),
         ...pathway,
         countsFromProcedure: version.taskTemplates.some(countsFromProcedure),
-        secondLanguage: secondLanguageIn(version.name, version),
+        secondLanguage: secondLanguageIn({ ...version, definition: version }),
       })
     );
   }
@@ -60,16 +55,13 @@ export class PathwaysRepository {
   }
 }
 
-function secondLanguageIn(
-  name: string,
-  definition: PathwayDefinition
-): PathwaySummary['secondLanguage'] {
-  const texts = textsOf(name, definition);
+function secondLanguageIn(document: PathwayDocument): PathwaySummary['secondLanguage'] {
+  const texts = textsOf(document);
   const untranslated = texts.filter(
     ({ translation, original }) => !isUpToDate(translation, original)
   );
   return {
-    language: secondLanguageOf(definition),
+    language: secondLanguageOf(document.definition),
     texts: texts.length,
     untranslated: untranslated.length,
   };

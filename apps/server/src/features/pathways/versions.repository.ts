@@ -4,7 +4,7 @@ import {
 } from '@mendalong/shared/contracts/pathways';
 import { readStored } from '@mendalong/shared/contracts/stored';
 import type { Translation } from '@mendalong/shared/contracts/translations';
-import { NAME_KEY, rewordPathway } from '@mendalong/shared/rules/pathwayTexts';
+import { NAME_KEY, rewordPathway, TREATMENT_KEY } from '@mendalong/shared/rules/pathwayTexts';
 import { phrasebookOf, type Phrasebook } from '@mendalong/shared/rules/phrasebook';
 import { isUpToDate, originalLanguageOf, textsOf } from '@mendalong/shared/rules/translations';
 import type { PathwayVersion } from '@mendalong/shared/rules/versions';
@@ -19,6 +19,7 @@ const CACHE_SIZE = 30_000_000;
 interface PublishedVersion extends PathwayVersion {
   pathwayId: string;
   name: string;
+  treatment: string;
   publishedAt: string;
 }
 
@@ -58,6 +59,7 @@ export class VersionsRepository {
       ...version,
       ...rewordPathway(version, (key, original) => translate(original, key)),
       name: translate(version.name, NAME_KEY),
+      treatment: translate(version.treatment, TREATMENT_KEY),
     };
     this.parsed.set(cacheKey, translated, { size: JSON.stringify(translated).length });
     return translated;
@@ -184,7 +186,7 @@ export class VersionsRepository {
     if (known) return known;
 
     const row = await db.first<Omit<PublishedVersion, keyof PathwayVersion> & { json: string }>(
-      `select pathway_id as "pathwayId", name, published_at as "publishedAt", (pathway_versions.document || jsonb_build_object(
+      `select pathway_id as "pathwayId", name, treatment, published_at as "publishedAt", (pathway_versions.document || jsonb_build_object(
          'stages', array(select document from stages where version_id = $1 order by start_day_offset),
          'contentItems', array(select document from content_items where version_id = $1 order by position),
          'taskTemplates', array(select document from task_templates where version_id = $1 order by position),
@@ -211,7 +213,7 @@ function keyOf({ versionId, language }: Reader): string {
 /** Each text of a version, with the words that a reader of that language gets for it. */
 function phrasesOf(version: PublishedVersion, language: Language): Translation[] {
   if (originalLanguageOf(version) === language) return [];
-  return textsOf(version.name, version).map(({ key, original, translation }) => ({
+  return textsOf({ ...version, definition: version }).map(({ key, original, translation }) => ({
     key,
     original,
     text: isUpToDate(translation, original) ? translation.text : original,

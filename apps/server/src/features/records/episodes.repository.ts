@@ -56,7 +56,10 @@ export class EpisodesRepository {
     changes: ListedChange[]
   ): Promise<Episode> {
     const details = await db.one<
-      Omit<Episode, keyof Space | 'pathwayName' | 'stages' | 'history' | keyof OwnPlan>
+      Omit<
+        Episode,
+        keyof Space | 'pathwayName' | 'treatment' | 'stages' | 'history' | keyof OwnPlan
+      >
     >(
       `select json_build_object(
                 'name', patient.name, 'dateOfBirth', patient.date_of_birth,
@@ -67,7 +70,7 @@ export class EpisodesRepository {
                 'name', provider.name, 'logoFile', logo_file, 'primaryColor', primary_color,
                 'country', country, 'careTeamPhone', care_team_phone
               ) as provider,
-              version.treatment, staff.name as "assignedStaffName",
+              staff.name as "assignedStaffName",
               (enrolment.created_at at time zone time_zone)::date as "enrolledOn",
               (enrolment.joined_at at time zone time_zone)::date as "joinedOn",
               (enrolment.discharged_at at time zone time_zone)::date as "dischargedOn"
@@ -75,9 +78,8 @@ export class EpisodesRepository {
        join users patient on patient.id = enrolment.patient_id
        join users staff on staff.id = enrolment.assigned_staff_id
        join providers provider on provider.id = enrolment.provider_id
-       join pathway_versions version on version.id = $2
        where enrolment.id = $1`,
-      [space.enrolmentId, space.versionId]
+      [space.enrolmentId]
     );
     const discharge = history.find(({ event }) => event.kind === 'discharged');
     const assignedStaffName = discharge
@@ -90,6 +92,7 @@ export class EpisodesRepository {
       ...ownPlanOf(space, pathway, changes),
       assignedStaffName,
       pathwayName: pathway.name,
+      treatment: pathway.treatment,
       stages: pathway.stages,
       history: translateHistory(history, await this.versions.phrasebookFor(db, space)),
     };

@@ -17,8 +17,8 @@ import { PART_ICONS } from '../partIcons';
 export function LanguagesRow({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: pathwayId, name, definition, problems } = draft;
-  const texts = textsOf(name, definition);
+  const { id: pathwayId, definition, problems } = draft;
+  const texts = textsOf(draft);
   const caption = definition.translations?.length
     ? t('translating.progress', {
         done: texts.filter((text) => stateOf(text) === 'translated').length,

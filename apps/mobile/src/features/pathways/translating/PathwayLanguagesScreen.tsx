@@ -41,7 +41,7 @@ function Texts({ draft, source }: { draft: Draft; source: Source }): ReactElemen
   const [typed, setTyped] = useState('');
   const search = useSearchWords(typed);
 
-  const texts = textsOf(draft.name, draft.definition);
+  const texts = textsOf(draft);
   const textsIn = (state: Filter | 'translated'): PathwayText[] =>
     texts.filter((text) => state === 'all' || stateOf(text) === state);
   const found = searchIn(textsIn(filter), search, ({ key, original, translation }) => [

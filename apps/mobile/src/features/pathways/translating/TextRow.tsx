@@ -23,10 +23,8 @@ export function excerptOf(text: string): string {
 }
 
 /** The texts whose translations stand in the way of publishing. */
-export function textsWithProblems({ name, definition, problems }: Draft): PathwayText[] {
-  return textsOf(name, definition).filter(({ key }) =>
-    problems.some(({ textKey }) => textKey === key)
-  );
+export function textsWithProblems(draft: Draft): PathwayText[] {
+  return textsOf(draft).filter(({ key }) => draft.problems.some(({ textKey }) => textKey === key));
 }
 
 /** One text with its translation. It opens the form that edits the translation. */

@@ -20,7 +20,7 @@ const MOST_LISTED = 10;
 export function TextsToCheck({ draft }: { draft: Draft }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: pathwayId, name, definition } = draft;
+  const { id: pathwayId, definition } = draft;
 
   if (!definition.translations?.length) {
     const language = t(`translating.names.${originalLanguageOf(definition)}`);
@@ -32,7 +32,7 @@ export function TextsToCheck({ draft }: { draft: Draft }): ReactElement | null {
   }
 
   const language = t(`translating.names.${secondLanguageOf(definition)}`);
-  const texts = textsOf(name, definition).filter(
+  const texts = textsOf(draft).filter(
     (text) => stateOf(text) !== 'translated' || hasOtherNumbers(text)
   );
   if (texts.length === 0) return null;

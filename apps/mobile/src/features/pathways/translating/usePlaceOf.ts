@@ -1,5 +1,6 @@
 import type { Assessment, PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { rulePart } from '@mendalong/shared/rules/pathwayParts';
+import { TREATMENT_KEY } from '@mendalong/shared/rules/pathwayTexts';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { usePathwayWording } from '../usePathwayWording';
@@ -35,6 +36,7 @@ export function usePlaceOf(definition: PathwayDefinition): (key: string) => stri
     if (assessment) return namesInAssessment(assessment, path, t);
     if (stages.some(hasId)) return [t('pathways.kind.stage'), t('translating.fields.name')];
     if (targets?.some(hasId)) return [t('pathways.kind.target'), t('translating.fields.name')];
+    if (itemId === TREATMENT_KEY) return [t('translating.fields.treatment')];
     return [t('translating.fields.pathwayName')];
   }
 

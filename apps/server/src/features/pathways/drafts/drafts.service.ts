@@ -39,7 +39,12 @@ import { DraftsRepository, type EditedPathway } from './drafts.repository';
 import { withFreshIds } from './freshIds';
 import { withRepurposedRulesRenewed } from './ruleEdits';
 import { tidyDefinition } from './tidyDefinition';
-import { tidyTranslations, withoutOtherName, withStoredLanguages } from './translationEdits';
+import {
+  tidyTranslations,
+  withOriginalNaming,
+  withoutOtherNaming,
+  withStoredLanguages,
+} from './translationEdits';
 
 @Injectable()
 export class DraftsService {
@@ -68,11 +73,8 @@ export class DraftsService {
   }
 
   create(admin: SignedInUser, { starter, ...request }: NewPathwayRequest): Promise<CreatedPathway> {
-    return this.createFrom(
-      admin,
-      { ...request, definition: starters[starter] },
-      starter !== 'blank'
-    );
+    const document = withOriginalNaming({ ...request, definition: starters[starter] });
+    return this.createFrom(admin, { ...request, ...document }, starter !== 'blank');
   }
 
   async duplicate(
@@ -96,7 +98,8 @@ export class DraftsService {
       }
       refuseNewlyBrokenLimits(sent, pathway.document);
       const whole = withStoredLanguages(sent.definition, pathway.document.definition);
-      const document = { ...sent, definition: tidyTranslations(sent.name, tidyDefinition(whole)) };
+      const definition = tidyTranslations({ ...sent, definition: tidyDefinition(whole) });
+      const document = { ...sent, definition };
       if (isDeepStrictEqual(pathway.published, document)) await this.drafts.remove(tx, pathwayId);
       else await this.drafts.save(tx, { ...pathway, document });
     });
@@ -155,7 +158,7 @@ export class DraftsService {
     { clientId, ...source }: PathwayDocument & DuplicateRequest,
     isSample: boolean
   ): Promise<CreatedPathway> {
-    const document = { ...source, definition: withFreshIds(withoutOtherName(source)) };
+    const document = { ...source, definition: withFreshIds(withoutOtherNaming(source)) };
     return this.database.transaction(async (tx) => {
       const id = await this.pathways.insert(tx, admin.providerId, document, clientId);
       if (await this.drafts.isUnedited(tx, id)) {

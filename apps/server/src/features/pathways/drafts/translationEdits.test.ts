@@ -147,6 +147,26 @@ describe('an article’s edition', () => {
     expect(await edition()).toBe(2);
   });
 
+  describe('whose original has changed since', () => {
+    const changed = { ...wound, body: 'You may shower.' };
+
+    beforeEach(() => author.editAndPublish({ contentItems: [changed] }));
+
+    it('is new again once the translation says the same', async () => {
+      const translations = [{ ...body, original: changed.body, text: 'Puede ducharse.' }];
+
+      await author.editAndPublish({ translations });
+
+      expect(await edition()).toBe(3);
+    });
+
+    it('stays where the translation is still right', async () => {
+      await author.editAndPublish({ translations: [{ ...body, original: changed.body }] });
+
+      expect(await edition()).toBe(2);
+    });
+  });
+
   it('is offered as a small correction', async () => {
     const { changes } = await author.edit(reworded);
 
@@ -163,8 +183,7 @@ describe('an article’s edition', () => {
 describe('a duplicate', () => {
   it('keeps every translation but that of the name', async () => {
     const targets = [{ id: randomUUID(), label: 'Dry weight', field: 'weight', defaultValue: 70 }];
-    const { name, definition } = await author.edit({ targets });
-    const translations = textsOf(name, definition).map(({ key, original }) => ({
+    const translations = textsOf(await author.edit({ targets })).map(({ key, original }) => ({
       key,
       original,
       text: 'Traducido',
@@ -177,7 +196,7 @@ describe('a duplicate', () => {
     });
 
     const copy = await new PathwayAuthor(author.admin, reply.body.pathwayId).draft();
-    const untranslated = textsOf(copy.name, copy.definition).filter((text) => !text.translation);
+    const untranslated = textsOf(copy).filter((text) => !text.translation);
     expect(untranslated.map(({ key }) => key)).toEqual([NAME_KEY]);
   });
 });

@@ -1,7 +1,7 @@
 import type { PathwayDocument } from '@mendalong/shared/contracts/drafts';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import type { Translation } from '@mendalong/shared/contracts/translations';
-import { NAME_KEY } from '@mendalong/shared/rules/pathwayTexts';
+import { NAME_KEY, TREATMENT_KEY } from '@mendalong/shared/rules/pathwayTexts';
 import { cleanTranslation, fieldOf } from '@mendalong/shared/rules/translationChecks';
 import { isUpToDate, originalLanguageOf, textsOf } from '@mendalong/shared/rules/translations';
 
@@ -19,8 +19,9 @@ export function withStoredLanguages(
 }
 
 /** Cleans each translation like its field, and drops those that are empty or whose text is gone. */
-export function tidyTranslations(name: string, definition: PathwayDefinition): PathwayDefinition {
-  const originals = new Map(textsOf(name, definition).map(({ key, original }) => [key, original]));
+export function tidyTranslations(document: PathwayDocument): PathwayDefinition {
+  const { definition } = document;
+  const originals = new Map(textsOf(document).map(({ key, original }) => [key, original]));
   const byKey = new Map<string, Translation>();
   for (const sent of definition.translations ?? []) {
     const key = keyAfterMove(sent, definition);
@@ -37,10 +38,31 @@ export function tidyTranslations(name: string, definition: PathwayDefinition): P
   return tidy;
 }
 
-/** A copy that has a name of its own does not take the translation of its source's name. */
-export function withoutOtherName({ name, definition }: PathwayDocument): PathwayDefinition {
+/** The app suggests a starter's name and treatment in the reader's language. The originals are stored. */
+export function withOriginalNaming(document: PathwayDocument): PathwayDocument {
+  const { name, treatment, definition } = document;
+  const originalOf = (key: string, typed: string): string =>
+    definition.translations?.find((each) => each.key === key && each.text === typed)?.original ??
+    typed;
+  return {
+    definition,
+    name: originalOf(NAME_KEY, name),
+    treatment: originalOf(TREATMENT_KEY, treatment),
+  };
+}
+
+/** A copy with a name or a treatment of its own does not take the translation of its source's. */
+export function withoutOtherNaming({
+  name,
+  treatment,
+  definition,
+}: PathwayDocument): PathwayDefinition {
+  const naming = new Map([
+    [NAME_KEY, name],
+    [TREATMENT_KEY, treatment],
+  ]);
   const translations = definition.translations?.filter(
-    ({ key, original }) => key !== NAME_KEY || original === name
+    ({ key, original }) => !naming.has(key) || naming.get(key) === original
   );
   return { ...definition, translations: translations?.length ? translations : undefined };
 }
@@ -58,10 +80,13 @@ export function withKeysRenamed(
   return { ...definition, translations };
 }
 
-/** The items with a translation that patients can read now, and that the draft words differently. */
+/**
+ * The items with a published translation that the draft words differently. An outdated one counts,
+ * because its readers have yet to see the change in their own language.
+ */
 export function retranslatedIds(draft: PathwayDefinition, published: PathwayDefinition): string[] {
   if (originalLanguageOf(draft) !== originalLanguageOf(published)) return [];
-  const before = shownTranslations(published);
+  const before = new Map(published.translations?.map(({ key, text }) => [key, text]));
   return [...shownTranslations(draft)]
     .filter(([key, text]) => before.has(key) && before.get(key) !== text)
     .map(([key]) => key.replace(/\/.*/, ''));
@@ -69,7 +94,7 @@ export function retranslatedIds(draft: PathwayDefinition, published: PathwayDefi
 
 function shownTranslations(definition: PathwayDefinition): Map<string, string> {
   return new Map(
-    textsOf('', definition).flatMap(({ key, original, translation }) =>
+    textsOf({ name: '', treatment: '', definition }).flatMap(({ key, original, translation }) =>
       isUpToDate(translation, original) ? [[key, translation.text]] : []
     )
   );

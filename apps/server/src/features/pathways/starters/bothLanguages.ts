@@ -10,10 +10,8 @@ export type Say = (english: string, spanish: string) => string;
 export function inBothLanguages(write: (say: Say) => PathwayDocument): PathwayDocument {
   const english = write((text) => text);
   const spanish = write((_english, text) => text);
-  const spanishByKey = new Map(
-    textsOf(spanish.name, spanish.definition).map(({ key, original }) => [key, original])
-  );
-  const translations = textsOf(english.name, english.definition).map(({ key, original }) => ({
+  const spanishByKey = new Map(textsOf(spanish).map(({ key, original }) => [key, original]));
+  const translations = textsOf(english).map(({ key, original }) => ({
     key,
     original,
     text: spanishByKey.get(key),

@@ -24,9 +24,9 @@ async function patientOn(pathway) {
 
 describe.each([kneeReplacement, heartFailure, colonoscopy])(
   'the starter $name',
-  ({ name, definition: starter }) => {
+  ({ name, treatment, definition: starter }) => {
     it('has Spanish words for every text', () => {
-      const untranslated = textsOf(name, starter).filter(
+      const untranslated = textsOf({ name, treatment, definition: starter }).filter(
         ({ original, translation }) =>
           !isUpToDate(translation, original) || translation.text === original
       );

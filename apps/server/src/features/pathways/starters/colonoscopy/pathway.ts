@@ -7,7 +7,7 @@ import { tasks } from './tasks';
 
 export const colonoscopy = inBothLanguages((say) => ({
   name: say('Colonoscopy preparation', 'Preparación para la colonoscopia'),
-  treatment: 'Colonoscopy',
+  treatment: say('Colonoscopy', 'Colonoscopia'),
   definition: {
     stages: [
       stage('planning', -9, say('Planning ahead', 'Primeros pasos')),

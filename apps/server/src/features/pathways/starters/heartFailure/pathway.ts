@@ -7,7 +7,7 @@ import { tasks } from './tasks';
 
 export const heartFailure = inBothLanguages((say) => ({
   name: say('Heart failure at home', 'Insuficiencia cardíaca en casa'),
-  treatment: 'Heart failure, after a hospital stay',
+  treatment: say('Heart failure, after a hospital stay', 'Insuficiencia cardíaca, tras un ingreso'),
   definition: {
     stages: [
       stage('firstWeek', 1, say('First week at home', 'Primera semana en casa')),

@@ -7,7 +7,7 @@ import { tasks } from './tasks';
 
 export const kneeReplacement = inBothLanguages((say) => ({
   name: say('Knee replacement', 'Prótesis de rodilla'),
-  treatment: 'Total knee replacement',
+  treatment: say('Total knee replacement', 'Artroplastia total de rodilla'),
   definition: {
     stages: [
       stage('ready', -13, say('Getting ready', 'Preparación')),
