@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { version } from './package.json';
 import { App } from './src/App';
+import { runInBackground } from './src/features/sync/runInBackground';
+import { nativeBackgroundRuns } from './src/services/backgroundRuns/nativeBackgroundRuns';
 import { nativeBluetooth } from './src/services/bluetooth/nativeBluetooth';
 import { nativeCrypto } from './src/services/crypto/nativeCrypto';
 import { NativeDatePicker } from './src/services/datePicker/NativeDatePicker';
@@ -27,6 +29,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const device = {
   apiUrl,
   appVersion: version,
+  backgroundRuns: nativeBackgroundRuns,
   bluetooth: nativeBluetooth,
   crypto: nativeCrypto,
   DatePicker: NativeDatePicker,
@@ -48,5 +51,6 @@ const device = {
 };
 
 const stores = createStores(device);
+device.backgroundRuns.define(() => runInBackground(stores));
 
 registerRootComponent(() => createElement(App, { stores }));

@@ -3,12 +3,14 @@ import 'expo-font';
 import { registerRootComponent } from 'expo';
 import { version } from '../package.json';
 import { App } from '../src/App';
+import { runInBackground } from '../src/features/sync/runInBackground';
 import { nativeCrypto } from '../src/services/crypto/nativeCrypto';
 import type { DeviceServices } from '../src/services/deviceServices';
 import { createNativeNetwork } from '../src/services/network/nativeNetwork';
 import { nativeSockets } from '../src/services/sockets/nativeSockets';
 import { nativeSystem } from '../src/services/system/nativeSystem';
 import { createStores } from '../src/store/createStores';
+import { StandInBackgroundRuns } from './standIns/backgroundRuns';
 import { StandInBluetooth } from './standIns/bluetooth';
 import { BrowserVideoPlayer } from './standIns/BrowserVideoPlayer';
 import { browserDocuments } from './standIns/documents';
@@ -38,12 +40,15 @@ const notifications = new StandInNotifications();
 // To see a fault, type `bluetooth.fault = 'off'` in the browser's console.
 const bluetooth = new StandInBluetooth(householdDevices, 1200);
 const healthStore = watchWearersHealthStore(Date.now());
-Object.assign(globalThis, { bluetooth, healthStore });
+// To give the app a background run, type `backgroundRuns.start()` there.
+const backgroundRuns = new StandInBackgroundRuns();
+Object.assign(globalThis, { backgroundRuns, bluetooth, healthStore });
 
 // Each browser tab is a phone of its own, so a nurse and a patient can be open side by side.
 const device: DeviceServices = {
   apiUrl,
   appVersion: sessionStorage.getItem('appVersion') ?? version,
+  backgroundRuns,
   bluetooth,
   crypto: nativeCrypto,
   DatePicker: TypedDatePicker,
@@ -73,6 +78,7 @@ const device: DeviceServices = {
 };
 
 const stores = createStores(device);
+backgroundRuns.define(() => runInBackground(stores));
 
 registerRootComponent(() => (
   <>

@@ -2,7 +2,8 @@ import { isTooOld } from '@mendalong/shared/contracts/appVersion';
 import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { createRequire } from 'node:module';
+import { dirname, join, resolve } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { version } from '../../package.json';
 
@@ -50,6 +51,22 @@ describe('the iOS project', () => {
 
     expect(paths).toContain('Mendalong/PrivacyInfo.xcprivacy');
     expect(paths.filter((path) => !existsSync(join(APP_DIR, 'ios', path)))).toEqual([]);
+  });
+
+  it('permits the background task that the library schedules', () => {
+    const library = dirname(
+      createRequire(import.meta.url).resolve('expo-background-task/package.json')
+    );
+    const listed = (key) =>
+      matchesIn(
+        'ios/Mendalong/Info.plist',
+        new RegExp(`${key}</key>\\s*<array>\\s*<string>(.*)<`, 'g')
+      );
+
+    expect(listed('UIBackgroundModes')).toEqual(['processing']);
+    expect(listed('BGTaskSchedulerPermittedIdentifiers')).toEqual(
+      matchesIn(join(library, 'ios/BackgroundTaskConstants.swift'), /WorkerIdentifier = "(.*)"/g)
+    );
   });
 
   it.each(['en', 'es'])('has every usage text in %s', (language) => {

@@ -8,6 +8,7 @@ export class StandInSystem implements System {
   hasOpenedSettings = false;
   readonly openedUrls: string[] = [];
   readonly returns = new Listeners();
+  readonly leavings = new Listeners();
   readonly links = new Listeners<string>();
 
   now(): number {
@@ -16,6 +17,10 @@ export class StandInSystem implements System {
 
   onReturnToApp(listener: () => void): () => void {
     return this.returns.add(listener);
+  }
+
+  onLeaveApp(listener: () => void): () => void {
+    return this.leavings.add(listener);
   }
 
   onLink(listener: (url: string) => void): () => void {

@@ -7,9 +7,11 @@ import { setTimeout } from 'node:timers/promises';
 import { WebSocket } from 'ws';
 import { version } from '../../package.json';
 import { App } from '../../src/App';
+import { runInBackground } from '../../src/features/sync/runInBackground';
 import { Vault } from '../../src/services/storage/vault';
 import { NativeVideoPlayer } from '../../src/services/videoPlayer/NativeVideoPlayer';
 import { createStores, type Stores } from '../../src/store/createStores';
+import { StandInBackgroundRuns } from '../standIns/backgroundRuns';
 import { StandInBluetooth } from '../standIns/bluetooth';
 import { StandInDocuments } from '../standIns/documents';
 import { StandInHaptics } from '../standIns/haptics';
@@ -34,6 +36,7 @@ export class Phone {
   readonly device = {
     apiUrl: '',
     appVersion: version,
+    backgroundRuns: new StandInBackgroundRuns(),
     bluetooth: new StandInBluetooth(),
     crypto: nodeCrypto,
     DatePicker: TypedDatePicker,
@@ -72,6 +75,16 @@ export class Phone {
   relaunch(): void {
     this.kill();
     this.launch();
+  }
+
+  /** Starts the app's process if it is not running, and mounts no screen. */
+  runInBackground(): Promise<void> {
+    this.startProcess();
+    return this.device.backgroundRuns.start();
+  }
+
+  leaveApp(): void {
+    act(() => this.device.system.leavings.tell());
   }
 
   returnToApp(): void {
@@ -125,13 +138,16 @@ export class Phone {
   async openStores(): Promise<Stores> {
     const stores = createStores(this.device);
     await stores.session.getState().restore();
+    void stores.session.getState().refreshProfile();
     return stores;
   }
 
   /** What the entry point does as the bundle loads. */
   private startProcess(): Stores {
-    this.stores ??= createStores(this.device);
-    return this.stores;
+    const stores = this.stores ?? createStores(this.device);
+    this.device.backgroundRuns.define(() => runInBackground(stores));
+    this.stores = stores;
+    return stores;
   }
 }
 

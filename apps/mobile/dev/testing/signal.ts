@@ -1,5 +1,5 @@
 import { portOf } from '@mendalong/server/dev/ports';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
 
 /** `oneWay` delivers each request and loses its reply. `stalled` takes requests and never answers. */
@@ -14,6 +14,7 @@ export class Signal {
   /** A request that holds these words never reaches the server, as behind a firewall. */
   forbiddenWords?: string;
   private reception: Reception = 'good';
+  private readonly arrivals = new EventEmitter();
   private readonly sockets = new Set<Socket>();
   private readonly relay = createServer((socket) => this.carry(socket));
 
@@ -27,6 +28,11 @@ export class Signal {
   set(reception: Reception): void {
     this.reception = reception;
     this.sockets.forEach((socket) => socket.destroy());
+  }
+
+  /** Resolves as the next such request passes, before it has a reply. */
+  async untilRequest(request: string): Promise<void> {
+    await once(this.arrivals, request);
   }
 
   close(): void {
@@ -49,6 +55,7 @@ export class Signal {
       const [request] = bytes.toString().match(/^[A-Z]+ \/[^\s?]*/) ?? [];
       if (!request) return;
       this.requests.push(request);
+      this.arrivals.emit(request);
       if (request === this.lostRequest) phone.destroy();
     });
     phone.pipe(server);

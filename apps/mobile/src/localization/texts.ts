@@ -11,6 +11,7 @@ export { availability } from './text/availability';
 export { bluetooth } from './text/bluetooth';
 export { circle } from './text/circle';
 export { clinic } from './text/clinic';
+export { closedApp } from './text/closedApp';
 export { common } from './text/common';
 export { consent } from './text/consent';
 export { dashboard } from './text/dashboard';

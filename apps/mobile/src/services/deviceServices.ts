@@ -1,3 +1,4 @@
+import type { BackgroundRuns } from './backgroundRuns/backgroundRuns';
 import type { Bluetooth } from './bluetooth/bluetooth';
 import type { Crypto } from './crypto/crypto';
 import type { DatePicker } from './datePicker/datePicker';
@@ -20,6 +21,7 @@ import type { VideoPlayer } from './videoPlayer/videoPlayer';
 export interface DeviceServices {
   apiUrl: string;
   appVersion: string;
+  backgroundRuns: BackgroundRuns;
   bluetooth: Bluetooth;
   crypto: Crypto;
   DatePicker: DatePicker;

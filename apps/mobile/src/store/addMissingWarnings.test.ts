@@ -86,7 +86,8 @@ describe('an entry that release 0.1.0 left unsent', () => {
     await enrol();
 
     const outbox = await upgradeWithUnsent(await pulses({ value: 150 }));
+    outbox.unload();
 
-    expect(advisedValues(await outbox.readEveryOutbox())).toEqual([150]);
+    expect(advisedValues(await outbox.readOtherOutboxes())).toEqual([150]);
   });
 });

@@ -15,10 +15,11 @@ import { isUnsent } from './outboxEntry';
 import { OutboxSender } from './outboxSender';
 import { PhotoSender } from './photoSender';
 import { createReminderStore, type ReminderStore } from './reminders';
-import { createSessionStore, type SessionStore } from './session';
+import { createSessionStore, isMemberSession, type SessionStore } from './session';
 import { createStartedAssessmentsStore, type StartedAssessmentsStore } from './startedAssessments';
 import { createUnfinishedMessagesStore, type UnfinishedMessagesStore } from './unfinishedMessages';
 import { createUnsavedInputStore, type UnsavedInputStore } from './unsavedInput';
+import { createUrgentUnsentStore, type UrgentUnsentStore } from './urgentUnsent';
 import { withWarnings } from './withWarnings';
 
 export interface Stores {
@@ -40,6 +41,8 @@ export interface Stores {
   startedAssessments: StartedAssessmentsStore;
   unfinishedMessages: UnfinishedMessagesStore;
   unsavedInput: UnsavedInputStore;
+  urgentUnsent: UrgentUnsentStore;
+  vault: Vault;
 }
 
 /** Call it once in a process: two outboxes on one disk would each send the same entries. */
@@ -130,6 +133,14 @@ export function createStores(device: DeviceServices): Stores {
     }
   });
 
+  session.subscribe((state, before) => {
+    const isMember = isMemberSession(state);
+    if (!state.isRestored || (before.isRestored && isMember === isMemberSession(before))) return;
+    device.backgroundRuns.setWanted(isMember).catch(() => {
+      // The app promises no background run, and asks again at its next start.
+    });
+  });
+
   return {
     device,
     api,
@@ -149,5 +160,7 @@ export function createStores(device: DeviceServices): Stores {
     startedAssessments,
     unfinishedMessages,
     unsavedInput: createUnsavedInputStore(),
+    urgentUnsent: createUrgentUnsentStore(device, vault, outbox, session),
+    vault,
   };
 }

@@ -26,6 +26,18 @@ export function listenToPhone(stores: Stores): () => void {
     if (code) unsavedInput.getState().askBefore(() => session.getState().setInviteCode(code));
   };
 
+  const afterReturning = (): void => {
+    catchUp();
+    session.getState().setConsentTiming('whenFree');
+  };
+
+  const beforeLeaving = (): void => {
+    void sender.sendNow();
+    void photoSender.sendNow();
+    // The phone may stop the app before that attempt has ended.
+    void stores.urgentUnsent.getState().announce();
+  };
+
   // If the photo cannot be recovered, the words are still there, and it can be taken again.
   const recoverPhoto = (): void =>
     void unfinishedMessages
@@ -33,7 +45,6 @@ export function listenToPhone(stores: Stores): () => void {
       .recoverPhoto()
       .catch(() => undefined);
 
-  void endRetiredToken(stores);
   if (session.getState().isRestored) recoverPhoto();
 
   const ticker = setInterval(() => {
@@ -51,8 +62,8 @@ export function listenToPhone(stores: Stores): () => void {
     session.subscribe(({ isRestored }, before) => {
       if (isRestored && !before.isRestored) recoverPhoto();
     }),
-    device.system.onReturnToApp(catchUp),
-    device.system.onReturnToApp(() => session.getState().setConsentTiming('whenFree')),
+    device.system.onReturnToApp(afterReturning),
+    device.system.onLeaveApp(beforeLeaving),
     device.system.onLink(openLink),
     device.network.watch((isOnline) => connection.getState().setOffline(!isOnline)),
     session.subscribe(({ profile }) => {
@@ -78,5 +89,10 @@ export function listenToPhone(stores: Stores): () => void {
       else if (before.needsUpdate && !state.needsUpdate) catchUp();
     }),
   ];
+
+  // The stores outlive the screens, and a background run may have used them first.
+  if (session.getState().isRestored) afterReturning();
+  else void endRetiredToken(stores);
+
   return () => undoings.forEach((undo) => undo());
 }

@@ -41,8 +41,8 @@ export interface Outbox {
   isStalled: boolean;
   load: (userId: string) => Promise<void>;
   unload: () => void;
-  /** What is on disk for all users of this phone, signed in or not. */
-  readEveryOutbox: () => Promise<OutboxEntry[]>;
+  /** What is on disk for the users of this phone who are not signed in. */
+  readOtherOutboxes: () => Promise<OutboxEntry[]>;
   /** Resolves, with the record's client id, once the entry is on disk. */
   add: (addition: Addition) => Promise<string>;
   addAll: (additions: Addition[]) => Promise<void>;
@@ -125,7 +125,14 @@ export function createOutboxStore(
       unload: () =>
         set({ userId: null, entries: [], unreadable: [], departed: [], isStalled: false }),
 
-      readEveryOutbox: () => vault.readAll('outbox/', outboxEntrySchema),
+      async readOtherOutboxes() {
+        const { userId } = get();
+        const userIds = (await vault.namesUnder('outbox/')).map((name) => name.split('/')[1]);
+        const outboxes = [...new Set(userIds)]
+          .filter((otherId) => otherId !== userId)
+          .map((otherId) => vault.readAll(`outbox/${otherId}/`, outboxEntrySchema));
+        return (await Promise.all(outboxes)).flat();
+      },
 
       async add(addition) {
         const entry = newEntry(addition, nextChangeTime());

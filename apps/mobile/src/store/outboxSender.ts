@@ -8,10 +8,14 @@ import type { OutboxStore } from './outbox';
 import { isWaiting, type OutboxEntry } from './outboxEntry';
 
 const LONGEST_RETRY_MS = 120_000;
+/** Each attempt after a failure carries half as much, which a weak signal may manage. */
+const ATTEMPTS_WITHOUT_WAITING = 3;
 
 /** Sends waiting entries, oldest first, one batch at a time. */
 export class OutboxSender {
   private isStarted = false;
+  /** By the phone's clock: until when it sends even though it has not been started. */
+  private deadline = 0;
   private failuresInARow = 0;
   private batchSize = SYNC_BATCH_SIZE;
   /** The connection's `lastHeardAt` when a batch last failed, unless one has gone through since. */
@@ -45,8 +49,16 @@ export class OutboxSender {
     return this.sending ?? Promise.resolve();
   }
 
+  /** For a background run, which cannot wait on a timer. It shares any sending that is under way. */
+  async sendUntil(deadline: number): Promise<void> {
+    this.deadline = deadline;
+    for (let made = 0; made < ATTEMPTS_WITHOUT_WAITING; made += 1) await this.sendNow();
+    this.deadline = 0;
+  }
+
   private hasWork(): boolean {
-    return this.isStarted && this.outbox.getState().entries.some(isWaiting);
+    const maySend = this.isStarted || this.device.system.now() < this.deadline;
+    return maySend && this.outbox.getState().entries.some(isWaiting);
   }
 
   private async sendAll(): Promise<void> {

@@ -81,6 +81,10 @@ export function isStaffSession({ profile }: Session): boolean {
   return profile !== null && isOnStaff(profile.user.role);
 }
 
+export function isMemberSession(session: Session): boolean {
+  return session.profile !== null && !isStaffSession(session);
+}
+
 /** Whether the terms have changed since the user accepted them. */
 export function hasNewTerms({ profile }: Session): boolean {
   return profile !== null && profile.needsConsent && profile.hasAcceptedEarlierTerms;
@@ -116,7 +120,6 @@ export function createSessionStore(
       set({ token, chosenSpaceId, language: profile.user.language });
       await belongings.open(profile.user.id);
       if (get().token === token) set({ profile });
-      void get().refreshProfile();
     }
     set({ isRestored: true });
   }

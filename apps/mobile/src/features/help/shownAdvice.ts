@@ -1,13 +1,8 @@
 import type { AdviceKey, StandingAdvice } from '@mendalong/shared/contracts/advice';
-import {
-  hasAdvice,
-  latestOfEachRule,
-  mostUrgentFirst,
-  urgencyOf,
-} from '@mendalong/shared/rules/advice';
-import { isByPerson } from '@mendalong/shared/rules/measurementChanges';
+import { hasAdvice, latestOfEachRule, mostUrgentFirst } from '@mendalong/shared/rules/advice';
 import type { Outbox } from '#store/outbox.ts';
 import { isMissingFromCopy, isRefused, isUnsent, type OutboxEntry } from '#store/outboxEntry.ts';
+import { typedReadingId } from '#store/urgentEntries.ts';
 
 export interface ShownAdvice extends StandingAdvice {
   /** The care team has not received its entry. */
@@ -54,10 +49,6 @@ export function bearsOnAdvice(entry: OutboxEntry): boolean {
   );
 }
 
-export function isUrgent({ rule }: StandingAdvice): boolean {
-  return rule.severity === 'high' || urgencyOf(rule) !== 'self_care';
-}
-
 export function keyOf({ entryId, rule, value }: StandingAdvice): AdviceKey {
   return { entryId, ruleId: rule.id, value };
 }
@@ -90,11 +81,6 @@ function ownAdvice({ entries, isStalled }: OwnEntries): ShownAdvice[] {
       // If a reading and its correction are sent together, the server judges only the correction.
       .filter((advice) => !(advice.isCorrected && advice.isUnsent))
   );
-}
-
-/** The reading that a person entered, edited or deleted with this entry. */
-function typedReadingId({ record }: OutboxEntry): string | null {
-  return record.kind === 'measurement' && isByPerson(record) ? record.id : null;
 }
 
 function isAmong(advice: StandingAdvice, others: StandingAdvice[]): boolean {

@@ -9,9 +9,10 @@ import { keptData } from '#store/cache.ts';
 import type { Stores } from '#store/createStores.ts';
 import { heldMeasurements } from '#store/heldMeasurements.ts';
 import { useCanMakeEntries, useConnection, useSpace } from '#store/hooks.ts';
+import { isUrgent } from '#store/urgentEntries.ts';
 import { ownRecords, useOwnRecords } from '#store/useOwnRecords.ts';
 import { useKeptData } from '#store/useServerData.ts';
-import { isUrgent, type ShownAdvice } from './shownAdvice';
+import type { ShownAdvice } from './shownAdvice';
 
 /** Someone who has been told to call about a reading, or for an ambulance, is not sent to measure. */
 export function useReadingsToRepeat(advice: ShownAdvice[]): SavedMeasurement[] {

@@ -2,7 +2,8 @@ import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { useShallow } from 'zustand/react/shallow';
 import { todayQuery } from '#services/api/today.ts';
 import { useCache, useOutbox, useProfile, useSpace } from '#store/hooks.ts';
-import { bearsOnAdvice, isUrgent, standingAdvice, type ShownAdvice } from './shownAdvice';
+import { isUrgent } from '#store/urgentEntries.ts';
+import { bearsOnAdvice, standingAdvice, type ShownAdvice } from './shownAdvice';
 
 export interface AdvisedSpace {
   space: SpaceSummary;

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useProfile, useSpace, useStores } from '#store/hooks.ts';
 
 const HOME = { screen: 'home' } as const;
+const UNSENT_ENTRIES = { screen: 'unsentEntries' } as const;
 
 // Screens are pushed, because navigating would reuse one that is open for another patient or
 // update, with whatever has been typed into it.
@@ -53,6 +54,8 @@ export function useMemberNotifications(): void {
         session.getState().chooseSpace(space.enrolmentId);
         notifications.setState({ tap });
       });
+    } else if (target.screen === 'unsentEntries') {
+      navigation.navigate('UnsentEntries');
     } else if (space && target.screen === 'update') {
       navigation.dispatch(StackActions.push('UpdateThread', { updateId: target.updateId }));
     } else if (space && target.screen === 'libraryItem') {
@@ -65,10 +68,11 @@ export function useMemberNotifications(): void {
 }
 
 /** A reminder, or a push that was left over from another account, opens the home screen. */
-function useTappedTarget(): PushTarget | typeof HOME | null {
+function useTappedTarget(): PushTarget | typeof HOME | typeof UNSENT_ENTRIES | null {
   const { user } = useProfile();
   const tap = useStore(useStores().notifications, (state) => state.tap);
   if (!tap) return null;
+  if (tap.isOnUrgentUnsent) return UNSENT_ENTRIES;
   return tap.push?.userId === user.id ? tap.push.target : HOME;
 }
 

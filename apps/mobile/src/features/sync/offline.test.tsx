@@ -53,7 +53,9 @@ it('says so when a try at sending now does not get through', async () => {
 
   await press('Try sending now');
 
-  expect(await screen.findByText('Not sent yet. The app keeps trying.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Not sent yet. The app keeps trying while it is open.')
+  ).toBeOnTheScreen();
 });
 
 describe('Today with no signal', () => {

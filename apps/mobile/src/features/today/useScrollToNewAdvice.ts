@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
-import { isUrgent, keyOf } from '#features/help/shownAdvice.ts';
+import { keyOf } from '#features/help/shownAdvice.ts';
 import type { AdvisedSpace } from '#features/help/useTodayAdvice.ts';
 import type { StartedAssessment } from '#store/startedAssessments.ts';
+import { isUrgent } from '#store/urgentEntries.ts';
 
 /** Today stays where it was scrolled to, so urgent advice would otherwise arrive out of sight. */
 export function useScrollToNewAdvice(

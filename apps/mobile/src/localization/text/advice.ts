@@ -37,10 +37,6 @@ export const advice = translated({
       body: 'This is outside the range that your care team set, so they need another reading. If you feel unwell, call them now.',
       button: 'Enter a new reading',
     },
-    signedOut: {
-      headline: 'Urgent entry not sent',
-      body: 'An urgent entry on this phone has not reached the care team. Sign in to send it. If help is needed now, call.',
-    },
   },
   es: {
     headline: {
@@ -77,10 +73,6 @@ export const advice = translated({
       headline: 'Repita la medición',
       body: 'Está fuera del margen que fijó su equipo de atención, así que hace falta otra. Si se encuentra mal, llame ahora.',
       button: 'Anotar otra medición',
-    },
-    signedOut: {
-      headline: 'Registro urgente sin enviar',
-      body: 'Un registro urgente de este teléfono no ha llegado al equipo de atención. Inicie sesión para enviarlo. Si hace falta ayuda ahora, llame.',
     },
   },
 });

@@ -13,7 +13,8 @@ export const assessment = translated({
     submit: 'Submit',
     thanks: 'Thank you',
     sent: 'Your answers have reached your care team.',
-    saved: 'Your answers are saved on this phone, and will be sent when there is a connection.',
+    saved:
+      'Your answers are saved on this phone. To be sure that they are sent, have the app open with a signal.',
     score: 'Your score',
     outOf: 'out of {{highest}}',
     between: 'on a scale of {{lowest}} to {{highest}}',
@@ -48,7 +49,8 @@ export const assessment = translated({
     submit: 'Enviar',
     thanks: 'Gracias',
     sent: 'Sus respuestas han llegado a su equipo de atención.',
-    saved: 'Sus respuestas están guardadas en este teléfono y se enviarán cuando haya conexión.',
+    saved:
+      'Sus respuestas están guardadas en este teléfono. Para asegurar el envío, tenga la aplicación abierta con señal.',
     score: 'Su puntuación',
     outOf: 'de {{highest}}',
     between: 'en una escala de {{lowest}} a {{highest}}',

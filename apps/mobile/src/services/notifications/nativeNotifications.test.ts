@@ -77,3 +77,48 @@ it('reports a tap made while the app was in the background', async () => {
 
   expect(taps).toEqual([{ push }]);
 });
+
+describe('the notification of an urgent entry', () => {
+  async function shownLocally(rings) {
+    const local = { id: 'urgentUnsent', title: 'Not sent', body: 'Call.', rings };
+    await createNativeNotifications().showLocal(local, { id: 'attention', name: 'Attention' });
+    return notifee.displayNotification.mock.lastCall[0];
+  }
+
+  it.each([
+    [true, 'default'],
+    [false, undefined],
+  ])('with rings set to %s, has the sound %s on both phones', async (rings, sound) => {
+    const { ios } = await shownLocally(rings);
+
+    expect([ios.sound, notifee.createChannel.mock.lastCall[0].sound]).toEqual([sound, sound]);
+  });
+
+  it.each([true, false])('is valid to notifee with rings set to %s', async (rings) => {
+    const { default: validate } = jest.requireActual(
+      '@notifee/react-native/dist/validators/validateNotification'
+    );
+    const notification = await shownLocally(rings);
+
+    expect(() => validate(notification)).not.toThrow();
+  });
+
+  it('can be tapped again once it has been shown again', async () => {
+    const first = await shownLocally(true);
+    const second = { ...first, data: { shownAt: 'later' } };
+    const taps = await tapsAfterStartingWith({ notification: first });
+
+    const [onEvent] = notifee.onForegroundEvent.mock.lastCall;
+    onEvent({ type: EventType.PRESS, detail: { notification: second } });
+
+    expect(taps).toEqual([{ isOnUrgentUnsent: true }, { isOnUrgentUnsent: true }]);
+  });
+
+  it('stays when the others are cleared', async () => {
+    notifee.getDisplayedNotifications.mockResolvedValue([{ id: 'urgentUnsent' }, { id: 'due-1' }]);
+
+    await createNativeNotifications().clear();
+
+    expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([['due-1']]);
+  });
+});

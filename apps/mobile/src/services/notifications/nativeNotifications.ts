@@ -2,28 +2,34 @@ import { readJson } from '@mendalong/shared/contracts/live';
 import { pushSchema } from '@mendalong/shared/contracts/pushes';
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   IOSNotificationSetting,
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import type { Notifications, Tap } from './notifications';
+import type { LocalNotification, Notifications, Tap } from './notifications';
+
+const URGENT_UNSENT: LocalNotification['id'] = 'urgentUnsent';
+const ANDROID_BASICS = { smallIcon: 'ic_notification', pressAction: { id: 'default' } };
 
 /** Call it as the bundle loads: notifee needs its background handler before any screen exists. */
 export function createNativeNotifications(): Notifications {
   let tapListener: ((tap: Tap) => void) | undefined;
-  let lastTappedId: string | undefined;
+  let lastTapped: string | undefined;
   // iOS reports the tap that starts the app only as an event, which may come before any listener.
   let earlyTap: Tap | undefined;
 
   function reportTap({ id, data }: Notification): void {
     // The tap that starts the app can arrive both as an event and as the initial notification.
-    if (id === lastTappedId) return;
-    lastTappedId = id;
+    const tapped = JSON.stringify([id, data?.shownAt]);
+    if (tapped === lastTapped) return;
+    lastTapped = tapped;
     const push = typeof data?.push === 'string' ? readJson(pushSchema, data.push) : undefined;
-    if (tapListener) tapListener({ push });
-    else earlyTap = { push };
+    const tap = id === URGENT_UNSENT ? { isOnUrgentUnsent: true } : { push };
+    if (tapListener) tapListener(tap);
+    else earlyTap = tap;
   }
 
   function onEvent({ type, detail }: Event): void {
@@ -59,12 +65,44 @@ export function createNativeNotifications(): Notifications {
         title: push.title,
         body: push.body,
         data: { push: JSON.stringify(push) },
-        android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+        android: { ...ANDROID_BASICS, channelId },
         ios: { sound: 'default' },
       });
     },
 
-    clear: () => notifee.cancelDisplayedNotifications(),
+    async showLocal({ id, title, body, rings }, channel) {
+      const channelId = await notifee.createChannel(
+        rings
+          ? { ...channel, importance: AndroidImportance.HIGH, sound: 'default' }
+          : { ...channel, importance: AndroidImportance.DEFAULT, vibration: false }
+      );
+      await notifee.displayNotification({
+        id,
+        title,
+        body,
+        // The id is used again, so this tells a new tap from one that is reported twice.
+        data: { shownAt: String(Date.now()) },
+        android: {
+          ...ANDROID_BASICS,
+          channelId,
+          style: { type: AndroidStyle.BIGTEXT, text: body },
+        },
+        ios: rings
+          ? { sound: 'default' }
+          : {
+              interruptionLevel: 'passive',
+              foregroundPresentationOptions: { banner: false, sound: false, list: true },
+            },
+      });
+    },
+
+    removeLocal: (id) => notifee.cancelDisplayedNotification(id),
+
+    async clear() {
+      for (const { id } of await notifee.getDisplayedNotifications()) {
+        if (id && id !== URGENT_UNSENT) await notifee.cancelDisplayedNotification(id);
+      }
+    },
 
     onTap(listener) {
       tapListener = listener;

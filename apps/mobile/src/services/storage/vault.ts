@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { Cipher } from '../crypto/crypto';
 import type { DeviceServices } from '../deviceServices';
+import { Turns } from '../turns';
 
 const INSTALLED_MARKER = 'installed';
 
@@ -13,7 +14,7 @@ interface Opened<Value> {
 /** JSON and files on disk, encrypted with a key that stays in the secure store. */
 export class Vault {
   private cipher?: Cipher;
-  private lastWork: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
 
   constructor(
     private readonly device: Pick<
@@ -22,10 +23,15 @@ export class Vault {
     >
   ) {}
 
+  /** Whether `unlock` would find its key, and so would neither erase nor make one. */
+  async hasKey(): Promise<boolean> {
+    return (await this.isInstalled()) && (await this.device.secureStore.get('storageKey')) !== null;
+  }
+
   async unlock(): Promise<void> {
     const { crypto, secureStore, storage } = this.device;
     // iOS keeps the secure store when an app is deleted, so a fresh install has to empty it.
-    if (!(await storage.keys()).includes(INSTALLED_MARKER)) {
+    if (!(await this.isInstalled())) {
       await secureStore.remove('sessionToken');
       await secureStore.remove('storageKey');
       await storage.write([[INSTALLED_MARKER, 'yes']]);
@@ -103,17 +109,24 @@ export class Vault {
     });
   }
 
-  private async namesUnder(prefix: string): Promise<string[]> {
+  /** Resolves once every write that was asked for has landed or failed. */
+  untilWritten(): Promise<void> {
+    return this.turns.take(() => Promise.resolve());
+  }
+
+  async namesUnder(prefix: string): Promise<string[]> {
     return (await this.device.storage.keys()).filter((name) => name.startsWith(prefix));
+  }
+
+  private async isInstalled(): Promise<boolean> {
+    return (await this.device.storage.keys()).includes(INSTALLED_MARKER);
   }
 
   /** One at a time, in the order asked: a slow write must not land after a later removal. */
   private inTurn<Result>(work: (cipher: Cipher) => Promise<Result>): Promise<Result> {
     const { cipher } = this;
     if (!cipher) return Promise.reject(new Error('The vault is locked'));
-    const result = this.lastWork.then(() => work(cipher));
-    this.lastWork = result.catch(() => undefined);
-    return result;
+    return this.turns.take(() => work(cipher));
   }
 }
 

@@ -1,17 +1,21 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, type AppStateStatus } from 'react-native';
 import type { System } from './system';
+
+function onAppState(wanted: AppStateStatus, listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === wanted) listener();
+  });
+  return () => subscription.remove();
+}
 
 export const nativeSystem: System = {
   locale: new Intl.DateTimeFormat().resolvedOptions().locale,
 
   now: () => Date.now(),
 
-  onReturnToApp(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') listener();
-    });
-    return () => subscription.remove();
-  },
+  onReturnToApp: (listener) => onAppState('active', listener),
+
+  onLeaveApp: (listener) => onAppState('background', listener),
 
   onLink(listener) {
     void Linking.getInitialURL().then((url) => url && listener(url));

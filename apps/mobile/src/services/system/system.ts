@@ -5,6 +5,8 @@ export interface System {
   /** The phone's own clock, in milliseconds. It may be wrong. */
   now(): number;
   onReturnToApp(listener: () => void): () => void;
+  /** The app has only a few seconds left, and its timers may already have stopped. */
+  onLeaveApp(listener: () => void): () => void;
   /** Also reports the link that started the app. */
   onLink(listener: (url: string) => void): () => void;
   /** Rejects where no app on the phone can open it. */

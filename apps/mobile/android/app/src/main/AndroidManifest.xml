@@ -4,7 +4,7 @@
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <uses-permission android:name="android.permission.VIBRATE" />
-  <!-- Reminders are set again after a restart. -->
+  <!-- Reminders and background runs are set again after a restart. -->
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
   <!-- A dose reminder rings on the minute, if the user allows it. -->
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />

@@ -1,8 +1,8 @@
 import type { Language } from '@mendalong/shared/text/language';
-import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { reminders as text } from '#localization/texts.ts';
 import type { Reminder } from '#services/reminders/reminders.ts';
 import type { Stores } from '#store/createStores.ts';
+import { isMemberSession } from '#store/session.ts';
 import { heldPlans } from './heldPlans';
 import { reminderQueue, type Ring } from './reminderQueue';
 
@@ -10,19 +10,7 @@ import { reminderQueue, type Ring } from './reminderQueue';
 export function keepRemindersInStep(stores: Stores): () => void {
   const { device, cache, connection, notifications, outbox, reminders, session } = stores;
 
-  const listWanted = (): Reminder[] => {
-    const queue = reminderQueue(heldPlans(stores), reminders.getState().setting, {
-      now: device.system.now(),
-      skewMs: connection.getState().skewMs,
-      limit: device.reminders.limit,
-    });
-    return queue.map((ring) => worded(ring, session.getState().language));
-  };
-
-  const reschedule = (): void => {
-    const { profile } = session.getState();
-    if (profile && !isOnStaff(profile.user.role)) void reminders.getState().schedule(listWanted);
-  };
+  const reschedule = (): void => void renewReminders(stores);
 
   const unsubscribers = [
     ...[cache, notifications, outbox, session].map((store) => store.subscribe(reschedule)),
@@ -36,6 +24,22 @@ export function keepRemindersInStep(stores: Stores): () => void {
     device.system.onReturnToApp(reschedule),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Resolves once the phone's reminders are true to the plans that it holds now. */
+export async function renewReminders(stores: Stores): Promise<void> {
+  const { device, connection, reminders, session } = stores;
+
+  const listWanted = (): Reminder[] => {
+    const queue = reminderQueue(heldPlans(stores), reminders.getState().setting, {
+      now: device.system.now(),
+      skewMs: connection.getState().skewMs,
+      limit: device.reminders.limit,
+    });
+    return queue.map((ring) => worded(ring, session.getState().language));
+  };
+
+  if (isMemberSession(session.getState())) await reminders.getState().schedule(listWanted);
 }
 
 /** The words come from the kind alone, so a locked screen shows nothing about anyone's health. */

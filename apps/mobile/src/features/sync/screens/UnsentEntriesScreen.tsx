@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
+import { UrgentUnsentNotice } from '#features/help/components/UrgentUnsentNotice.tsx';
 import { useOutbox, useStores } from '#store/hooks.ts';
 import { isOnItsWay, isUnsent } from '#store/outboxEntry.ts';
 import { useAction } from '#store/useAction.ts';
@@ -25,6 +26,7 @@ export function UnsentEntriesScreen(): ReactElement {
   return (
     <UnsentList
       onRefresh={sendAll}
+      header={<UrgentUnsentNotice />}
       footer={isAnyWaiting && <ActionButton label={t('outbox.tryNow')} action={sendNow} />}
       empty={
         <EmptyState

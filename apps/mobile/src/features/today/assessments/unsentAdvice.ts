@@ -2,8 +2,9 @@ import { hasAdvice, mostUrgentFirst } from '@mendalong/shared/rules/advice';
 import { askedQuestions } from '@mendalong/shared/rules/conditions';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
 import { needsRun } from '@mendalong/shared/rules/runs';
-import { isUrgent, type ShownAdvice } from '#features/help/shownAdvice.ts';
+import type { ShownAdvice } from '#features/help/shownAdvice.ts';
 import type { StartedAssessment } from '#store/startedAssessments.ts';
+import { isUrgent } from '#store/urgentEntries.ts';
 import { answersOf } from './checkInput';
 
 /** The urgent advice that these answers would bring if they were sent as they stand. */

@@ -8,11 +8,12 @@ import { CenteredPage } from '../components/CenteredPage';
 /** Continues the launch screen for the moment that it takes to read the phone's own storage. */
 export function StartScreen(): ReactElement {
   const restore = useSession((session) => session.restore);
+  const refreshProfile = useSession((session) => session.refreshProfile);
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    restore().catch(showBoundary);
-  }, [restore, showBoundary]);
+    restore().then(refreshProfile, showBoundary);
+  }, [refreshProfile, restore, showBoundary]);
 
   return (
     <CenteredPage>

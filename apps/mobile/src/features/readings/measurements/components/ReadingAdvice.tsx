@@ -4,10 +4,10 @@ import { Button } from '#components/ui/Button.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Advice } from '#features/help/components/Advice.tsx';
 import { MeasureAgain } from '#features/help/components/MeasureAgain.tsx';
-import { isUrgent } from '#features/help/shownAdvice.ts';
 import { useAdviceOn } from '#features/help/useAdviceOn.ts';
 import { useReadingsToRepeat } from '#features/help/useReadingsToRepeat.ts';
 import { useUnsentEntry } from '#store/hooks.ts';
+import { isUrgent } from '#store/urgentEntries.ts';
 
 interface Props {
   /** The outbox entries of the readings. */
