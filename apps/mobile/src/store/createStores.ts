@@ -71,7 +71,7 @@ export function createStores(device: DeviceServices): Stores {
   const lostSpaces = createLostSpacesStore(vault);
   const startedAssessments = createStartedAssessmentsStore(vault);
   const sender = new OutboxSender(device, api, connection, outbox);
-  const photoSender = new PhotoSender(api, connection, outbox, vault);
+  const photoSender = new PhotoSender(device, api, connection, outbox, vault);
   const unfinishedMessages = createUnfinishedMessagesStore(device, vault, outbox);
 
   const session: SessionStore = createSessionStore(device, api, vault, {

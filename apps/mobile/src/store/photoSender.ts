@@ -2,6 +2,7 @@ import { ApiError } from '#services/api/apiError.ts';
 import type { ApiClient } from '#services/api/client.ts';
 import { uploadPhoto } from '#services/api/photos.ts';
 import { retryWaitMs } from '#services/api/retryWait.ts';
+import type { DeviceServices } from '#services/deviceServices.ts';
 import type { Vault } from '#services/storage/vault.ts';
 import type { ConnectionStore } from './connection';
 import type { OutboxStore } from './outbox';
@@ -29,6 +30,8 @@ interface Upload {
 /** Uploads the photos of saved entries one at a time, beside the outbox's batches, so that it delays none. */
 export class PhotoSender {
   private isStarted = false;
+  /** By the phone's clock: until when it begins uploads even though it has not been started. */
+  private deadline = 0;
   private failuresInARow = 0;
   private readonly failuresById = new Map<string, number>();
   private sending: Promise<void> | null = null;
@@ -36,6 +39,7 @@ export class PhotoSender {
   private retry?: ReturnType<typeof setTimeout>;
 
   constructor(
+    private readonly device: DeviceServices,
     private readonly api: ApiClient,
     private readonly connection: ConnectionStore,
     private readonly outbox: OutboxStore,
@@ -65,9 +69,16 @@ export class PhotoSender {
     return this.sending ?? Promise.resolve();
   }
 
+  /** For a background run, which cannot wait on a timer. It shares any upload that is under way. */
+  async sendUntil(deadline: number): Promise<void> {
+    this.deadline = deadline;
+    await this.sendNow();
+    this.deadline = 0;
+  }
+
   /** The server takes a photo only after its words. One that has failed goes behind the others. */
   private queue(): Upload[] {
-    if (!this.isStarted) return [];
+    if (!this.isStarted && this.device.system.now() >= this.deadline) return [];
     return this.outbox
       .getState()
       .entries.filter(({ answer }) => answer?.status === 'saved')

@@ -17,7 +17,7 @@ const COPIES_LAST_MS = 60 * MINUTE_MS;
  * be stopped, and the phone may cut it short at any step: the next run or start takes up the rest.
  */
 export async function runInBackground(stores: Stores): Promise<void> {
-  const { device, sender, session, urgentUnsent, vault } = stores;
+  const { device, photoSender, sender, session, urgentUnsent, vault } = stores;
   const deadline = device.system.now() + RUN_MS;
   if (!(await canReadSignIn(stores))) return;
   await session.getState().restore();
@@ -26,6 +26,7 @@ export async function runInBackground(stores: Stores): Promise<void> {
     await sender.sendUntil(deadline);
     await refreshCopies(stores, deadline);
     await renewReminders(stores);
+    await photoSender.sendUntil(deadline);
     if (session.getState().hasExpired) await tellOfSignOut(stores);
   }
   await urgentUnsent.getState().announce();
