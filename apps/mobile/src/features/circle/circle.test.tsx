@@ -189,6 +189,8 @@ describe('a revoked carer', () => {
     await removeCarer(father, invitation);
 
     await screen.findByText('Caring for Margaret Okafor');
-    expect(screen.queryByText('Take your time.')).toBeNull();
+    // On Today, only the medicine's card has these instructions.
+    expect(await screen.findByText('Take your medicine')).toBeOnTheScreen();
+    expect(screen.getAllByText('Take your time.')).toHaveLength(1);
   });
 });
