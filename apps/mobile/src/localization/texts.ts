@@ -35,6 +35,7 @@ export { pathwayForms } from './text/pathwayForms';
 export { pathwayOptions } from './text/pathwayOptions';
 export { pathways } from './text/pathways';
 export { patient } from './text/patient';
+export { patientPhotos } from './text/patientPhotos';
 export { patientPlan } from './text/patientPlan';
 export { pictures } from './text/pictures';
 export { planChange } from './text/planChange';

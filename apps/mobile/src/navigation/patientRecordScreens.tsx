@@ -11,6 +11,7 @@ import { PlanChangeScreen } from '#features/episodes/plan/screens/PlanChangeScre
 import { PatientEducationScreen } from '#features/library/education/screens/PatientEducationScreen.tsx';
 import { PatientReadingsScreen } from '#features/readings/measurements/screens/PatientReadingsScreen.tsx';
 import { PatientProgressScreen } from '#features/readings/progress/screens/PatientProgressScreen.tsx';
+import { PatientPhotosScreen } from '#features/updates/screens/PatientPhotosScreen.tsx';
 import { PatientThreadScreen } from '#features/updates/screens/PatientThreadScreen.tsx';
 import { PatientUpdatesScreen } from '#features/updates/screens/PatientUpdatesScreen.tsx';
 import { AlertHistoryScreen } from '#features/worklist/alerts/screens/AlertHistoryScreen.tsx';
@@ -55,9 +56,14 @@ export function patientRecordScreens(t: TFunction): ReactElement {
         options={{ title: t('updates.title') }}
       />
       <Stack.Screen
+        name="PatientPhotos"
+        component={PatientPhotosScreen}
+        options={{ title: t('patientPhotos.title') }}
+      />
+      <Stack.Screen
         name="PatientThread"
         component={PatientThreadScreen}
-        options={{ title: t('updates.thread') }}
+        options={{ title: t('updates.message') }}
       />
       <Stack.Screen
         name="PatientEducation"

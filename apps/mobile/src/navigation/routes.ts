@@ -80,6 +80,7 @@ export type PatientRecordRoutes = {
   PatientReadings: OfPatient & { type?: MeasurementType };
   PatientThresholds: OfPatient;
   PatientEducation: OfPatient;
+  PatientPhotos: OfPatient;
   PatientUpdates: OfPatient;
   PatientThread: OfPatient & { updateId: string };
   AlertHistory: OfPatient;

@@ -1,7 +1,9 @@
 import type { UpdateForm } from '@mendalong/shared/contracts/updates';
 import { answerReply, feedOf, markRead, sendReply, sendUpdate } from '../people/correspondence';
 import type { Member } from '../people/member';
+import { sendPhoto } from '../people/photos';
 import type { StaffMember } from '../people/staffMember';
+import { dressingPicture } from './dressingPicture';
 import { demoPatient, demoSpanishPatient } from './logins';
 
 interface DemoThread extends UpdateForm {
@@ -62,6 +64,12 @@ const demoThreads: DemoThread[] = [
   },
 ];
 
+const demoPhoto = {
+  patientName: demoSpanishPatient.name,
+  daysAgo: 1,
+  body: 'Así está el apósito hoy.',
+};
+
 export async function exchangeUpdates(
   nurse: StaffMember,
   patients: Member[],
@@ -70,6 +78,10 @@ export async function exchangeUpdates(
   for (const thread of demoThreads.filter((candidate) => candidate.daysAgo === daysAgo)) {
     const patient = patients.find(({ name }) => name === thread.patientName);
     if (patient) await exchange(nurse, patient, thread);
+  }
+  const sender = patients.find(({ name }) => name === demoPhoto.patientName);
+  if (sender && daysAgo === demoPhoto.daysAgo) {
+    await sendPhoto(sender, { body: demoPhoto.body, file: await dressingPicture() });
   }
 }
 

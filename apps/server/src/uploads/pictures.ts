@@ -45,6 +45,11 @@ export function jpegsWithin(longestSide: number): PictureKind {
   };
 }
 
+/** A smaller copy of a stored JPEG. */
+export function shrunkCopy(path: string, longestSide: number): Promise<Buffer> {
+  return inTurn(() => redraw(path, longestSide, (picture) => picture.jpeg()));
+}
+
 export async function sizeOfPicture(path: string): Promise<PictureSize> {
   const { width, height } = await (await openPicture(path)).metadata();
   return { width, height };

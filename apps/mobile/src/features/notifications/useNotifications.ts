@@ -23,6 +23,9 @@ export function useStaffNotifications(): void {
     notifications.setState({ tap: null });
     if (target.screen === 'patient') {
       navigation.dispatch(StackActions.push('PatientDetail', { enrolmentId: target.enrolmentId }));
+    } else if (target.screen === 'update') {
+      const { enrolmentId, updateId } = target;
+      navigation.dispatch(StackActions.push('PatientThread', { enrolmentId, updateId }));
     } else if (target.screen === 'availability') {
       navigation.navigate('Availability');
     } else {

@@ -29,10 +29,11 @@ export const updates = translated({
     readEntry: 'Update marked as read',
     answerTo: '{{author}}, to {{name}}',
     needsAnswer: 'Needs an answer',
-    unanswered: 'Replies to answer',
+    unanswered: 'Messages to answer',
     readBy: 'Read by {{names}}',
     notRead: 'Not read yet',
-    noneSentBody: 'What you send appears here, with who has read it and any replies.',
+    noneSentBody:
+      'What you send appears here, with who has read it. So does what the patient or a carer writes.',
     answer: 'Answer',
     answerTitle: 'Answer {{name}}',
     yourAnswer: 'Your answer',
@@ -102,7 +103,8 @@ export const updates = translated({
     unanswered: 'Pendientes de respuesta',
     readBy: 'Leído por {{names}}',
     notRead: 'Aún sin leer',
-    noneSentBody: 'Lo que envíe aparecerá aquí, con quién lo ha leído y las respuestas.',
+    noneSentBody:
+      'Aquí aparecerá lo que envíe, con quién lo ha leído, y lo que escriba el paciente o un cuidador.',
     answer: 'Responder',
     answerTitle: 'Responder a {{name}}',
     yourAnswer: 'Su respuesta',

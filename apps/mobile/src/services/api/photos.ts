@@ -1,5 +1,13 @@
+import { datedPhotoSchema, type DatedPhoto } from '@mendalong/shared/contracts/photos';
 import type { FileSource } from '../mediaFiles/mediaFiles';
 import type { ApiClient } from './client';
+import { defineList } from './query';
+
+export const patientPhotosQuery = defineList({
+  item: datedPhotoSchema,
+  keyOf: (photo: DatedPhoto) => photo.id,
+  url: (enrolmentId: string) => `/enrolments/${enrolmentId}/photos`,
+});
 
 function photoUrl(enrolmentId: string, photoId: string): string {
   return `/enrolments/${enrolmentId}/photos/${photoId}`;

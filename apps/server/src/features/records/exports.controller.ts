@@ -5,7 +5,7 @@ import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam, RequestLanguage } from '#http/parameters';
 import { RepliesWithFile } from '#http/replies';
-import { ExportsService, type ExportedFile } from './exports.service';
+import { ExportsService } from './exports.service';
 
 const PDF = 'application/pdf';
 const FHIR_JSON = 'application/fhir+json';
@@ -22,7 +22,8 @@ export class ExportsController {
     @IdParam('enrolmentId') enrolmentId: string,
     @RequestLanguage() language: Language
   ): Promise<StreamableFile> {
-    return asAttachment(await this.records.summary(user, enrolmentId, language), PDF);
+    const { name, bytes } = await this.records.summary(user, enrolmentId, language);
+    return new StreamableFile(bytes, { type: PDF, disposition: contentDisposition(name) });
   }
 
   @Get('fhir')
@@ -33,11 +34,10 @@ export class ExportsController {
     @IdParam('enrolmentId') enrolmentId: string,
     @RequestLanguage() language: Language
   ): Promise<StreamableFile> {
-    const bundle = await this.records.bundle(user, enrolmentId, language);
-    return asAttachment(bundle, `${FHIR_JSON}; charset=utf-8`);
+    const { name, bytes } = await this.records.bundle(user, enrolmentId, language);
+    return new StreamableFile(bytes, {
+      type: `${FHIR_JSON}; charset=utf-8`,
+      disposition: contentDisposition(name),
+    });
   }
-}
-
-function asAttachment({ name, bytes }: ExportedFile, type: string): StreamableFile {
-  return new StreamableFile(bytes, { type, disposition: contentDisposition(name) });
 }

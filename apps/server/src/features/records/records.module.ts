@@ -5,6 +5,7 @@ import { PathwaysModule } from '#features/pathways/pathways.module';
 import { ReadingsModule } from '#features/readings/readings.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { TodayModule } from '#features/today/today.module';
+import { UpdatesModule } from '#features/updates/updates.module';
 import { WorklistModule } from '#features/worklist/worklist.module';
 import { RateLimitsModule } from '#rateLimits/rateLimits.module';
 import { EpisodesRepository } from './episodes.repository';
@@ -23,6 +24,7 @@ import { SummaryService } from './summary/summary.service';
     ReadingsModule,
     SpacesModule,
     TodayModule,
+    UpdatesModule,
     WorklistModule,
   ],
   controllers: [ExportsController],

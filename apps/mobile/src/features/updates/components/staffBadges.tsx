@@ -1,4 +1,5 @@
 import type { Update } from '@mendalong/shared/contracts/updates';
+import { hasStaffWords } from '@mendalong/shared/rules/threads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/ui/Badge.tsx';
@@ -12,14 +13,9 @@ export function NeedsAnswerBadge(): ReactElement {
 export function ReadershipBadges({ update }: { update: Update }): ReactElement {
   const { t } = useTranslation();
   const { carerName } = update;
-  const names = update.readBy.map((reader) => reader.name).join(', ');
   return (
     <>
-      {names === '' ? (
-        <Badge icon="mail-outline" label={t('updates.notRead')} />
-      ) : (
-        <Badge tone="success" icon="checkmark-done" label={t('updates.readBy', { names })} />
-      )}
+      {hasStaffWords(update) && <ReadBadge update={update} />}
       {update.audience === 'patient' && (
         <Badge
           icon="lock-closed-outline"
@@ -29,5 +25,15 @@ export function ReadershipBadges({ update }: { update: Update }): ReactElement {
         />
       )}
     </>
+  );
+}
+
+function ReadBadge({ update }: { update: Update }): ReactElement {
+  const { t } = useTranslation();
+  const names = update.readBy.map((reader) => reader.name).join(', ');
+  return names === '' ? (
+    <Badge icon="mail-outline" label={t('updates.notRead')} />
+  ) : (
+    <Badge tone="success" icon="checkmark-done" label={t('updates.readBy', { names })} />
   );
 }

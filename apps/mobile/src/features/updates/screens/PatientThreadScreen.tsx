@@ -2,6 +2,7 @@ import type { UpdateReply } from '@mendalong/shared/contracts/updates';
 import { latestReplies } from '@mendalong/shared/rules/threads';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Wrap } from '#components/ui/layout.ts';
 import { OutOfDateNotice } from '#components/ui/OutOfDateNotice.tsx';
 import { useOpenSheet } from '#components/ui/SheetHost.tsx';
 import { answerReply, staffUpdatesQuery } from '#services/api/updates.ts';
@@ -13,12 +14,14 @@ import { ReplyBubble } from '../components/ReplyBubble';
 import { NeedsAnswerBadge, ReadershipBadges } from '../components/staffBadges';
 import { ThreadLayout } from '../components/ThreadLayout';
 import { useAuthorName } from '../useAuthorName';
+import { useGist } from '../useGist';
 
 type Props = StaticScreenProps<{ enrolmentId: string; updateId: string }>;
 
 export function PatientThreadScreen({ route }: Props): ReactElement {
   const { enrolmentId, updateId } = route.params;
   const authorName = useAuthorName();
+  const gistOf = useGist();
   const openSheet = useOpenSheet();
   const feed = usePagedData(staffUpdatesQuery(enrolmentId));
   const update = feed.data?.find(({ id }) => id === updateId);
@@ -27,7 +30,7 @@ export function PatientThreadScreen({ route }: Props): ReactElement {
     openSheet((close) => (
       <AnswerSheet
         enrolmentId={enrolmentId}
-        message={{ id: reply.id, authorName: authorName(reply), words: reply.body }}
+        message={{ id: reply.id, authorName: authorName(reply), words: gistOf(reply) }}
         send={(api, request) => answerReply(api, enrolmentId, reply.id, request)}
         onClose={close}
       />
@@ -55,6 +58,11 @@ export function PatientThreadScreen({ route }: Props): ReactElement {
           )}
         </ReplyBubble>
       ))}
+      {update.isFromMember && (
+        <Wrap $gap="xs">
+          <ReadershipBadges update={update} />
+        </Wrap>
+      )}
       <OutOfDateNotice failure={feed.failure} />
     </ThreadLayout>
   );

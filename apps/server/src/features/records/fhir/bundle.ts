@@ -1,4 +1,4 @@
-import type { Bundle } from '@medplum/fhirtypes';
+import type { BundleEntry, Resource } from '@medplum/fhirtypes';
 import { appointmentsOf } from '@mendalong/shared/rules/appointments';
 import { zoneNamed } from '#services/zones';
 import type { Episode } from '../episodes.repository';
@@ -12,10 +12,10 @@ import { patientOf } from './patient';
 import { questionnaireResponseOf } from './questionnaireResponse';
 import { scoreObservationsOf } from './scoreObservations';
 
-/** `publicUrl` only says whose resources these are. Nothing is served at their addresses. */
-export function bundleOf(episode: Episode, entries: Entries, publicUrl: string, now: Date): Bundle {
+/** All but the photos. */
+export function resourcesOf(episode: Episode, entries: Entries): Resource[] {
   const appointments = appointmentsOf(episode.schedule, zoneNamed(episode.timeZone));
-  const resources = [
+  return [
     patientOf(episode),
     carePlanOf(episode),
     ...entries.tasks.map((task) => taskOf(episode, task)),
@@ -28,13 +28,24 @@ export function bundleOf(episode: Episode, entries: Entries, publicUrl: string, 
     ...entries.messages.map((message) => communicationOf(episode, message)),
     ...entries.understood.map((wording) => instructionOf(episode, wording)),
   ];
-  return {
-    resourceType: 'Bundle',
-    type: 'collection',
-    timestamp: now.toISOString(),
-    entry: resources.map((resource) => ({
-      fullUrl: `${publicUrl}/fhir/${resource.resourceType}/${resource.id}`,
-      resource,
-    })),
+}
+
+/**
+ * The bundle's JSON, piece by piece, so that no more than one photo is in memory at a time.
+ * `publicUrl` only says whose resources these are. Nothing is served at their addresses.
+ */
+export async function* bundleJson(
+  resources: Resource[],
+  photos: AsyncIterable<Resource>,
+  publicUrl: string,
+  now: Date
+): AsyncGenerator<string> {
+  const entryJson = (resource: Resource): string => {
+    const fullUrl = `${publicUrl}/fhir/${resource.resourceType}/${resource.id}`;
+    return JSON.stringify({ fullUrl, resource } satisfies BundleEntry);
   };
+  yield `{"resourceType":"Bundle","type":"collection","timestamp":"${now.toISOString()}","entry":[`;
+  yield resources.map(entryJson).join(',');
+  for await (const photo of photos) yield `,${entryJson(photo)}`;
+  yield ']}';
 }

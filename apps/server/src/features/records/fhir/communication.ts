@@ -1,9 +1,10 @@
-import type { Communication } from '@medplum/fhirtypes';
+import type { Attachment, Binary, Communication } from '@medplum/fhirtypes';
 import type { Episode } from '../episodes.repository';
 import { personOf, referenceTo, unlessEmpty } from './elements';
-import type { MessageEntry, UnderstoodEntry } from './entries.repository';
+import type { MessageEntry, PhotoEntry, UnderstoodEntry } from './entries.repository';
 
 const CATEGORIES = 'http://terminology.hl7.org/CodeSystem/communication-category';
+const JPEG = 'image/jpeg';
 
 export function communicationOf(episode: Episode, message: MessageEntry): Communication {
   const patient = referenceTo('Patient', episode.patientId);
@@ -19,8 +20,20 @@ export function communicationOf(episode: Episode, message: MessageEntry): Commun
     sent: message.sentAt,
     sender: personOf(episode, message.author),
     recipient: [message.isFromStaff ? patient : { display: episode.provider.name }],
-    payload: message.body ? [{ contentString: message.body }] : undefined,
+    payload: unlessEmpty([
+      ...(message.body ? [{ contentString: message.body }] : []),
+      ...message.photos.map((photo) => ({ contentAttachment: attachmentOf(photo) })),
+    ]),
   };
+}
+
+export function binaryOf({ id }: PhotoEntry, jpeg: Buffer | null): Binary {
+  return { resourceType: 'Binary', id, contentType: JPEG, data: jpeg?.toString('base64') };
+}
+
+function attachmentOf({ id, fileName }: PhotoEntry): Attachment {
+  if (!fileName) return { title: 'Photo that has not arrived' };
+  return { title: 'Photo', contentType: JPEG, url: referenceTo('Binary', id).reference };
 }
 
 /** An article or video, in the wording that the patient said they understood. */

@@ -28,6 +28,12 @@ export interface MeasurementEntry extends Omit<HistoryEntry, 'carerName' | 'devi
   author: Author;
 }
 
+export interface PhotoEntry {
+  id: string;
+  /** Null until it has arrived. */
+  fileName: string | null;
+}
+
 export interface MessageEntry {
   id: string;
   answersId: string | null;
@@ -36,6 +42,7 @@ export interface MessageEntry {
   /** The task that a note is on. */
   taskId: string | null;
   body: string;
+  photos: PhotoEntry[];
   sentAt: string;
   isFromStaff: boolean;
   author: Author;
@@ -154,11 +161,16 @@ export class EntriesRepository {
        ),
        messages (key, answers_key, topic, body, sent_at, is_from_staff, author_id, topic_id) as (
          select id::text, null, null, body, created_at, true, author_id, null::uuid
-         from updates where enrolment_id = $1
+         from updates where enrolment_id = $1 and not is_from_member
          union all
-         select 'reply' || id, coalesce('reply' || answers_id, update_id::text), null, body, written_at,
-                answers_id is not null, author_id, null
-         from update_replies where enrolment_id = $1
+         -- A thread that a patient or carer began has the id of its first reply.
+         select 'reply' || reply.id,
+                case when answers_id is not null then 'reply' || answers_id
+                     when not thread.is_from_member then update_id::text
+                     when reply.id <> update_id then 'reply' || update_id end,
+                null, reply.body, written_at, answers_id is not null, reply.author_id, null
+         from update_replies reply join updates thread on thread.id = update_id
+         where reply.enrolment_id = $1
          union all
          select 'question' || id, null, title, words, asked_at, false, $2::uuid, content_item_id
          from questions
@@ -172,6 +184,12 @@ export class EntriesRepository {
          join titled_tasks task using (enrolment_id, due_date, template_id, slot)
          where enrolment_id = $1
        ),
+       attached (key, photos) as (
+         select 'reply' || reply_id,
+                json_agg(json_build_object('id', md5(concat('photo', enrolment_id, id))::uuid,
+                                           'fileName', file_name) order by position)
+         from photos where enrolment_id = $1 group by reply_id
+       ),
        noted_tasks (key, id) as (
          select 'note' || note.id, ${taskIdSql('template_id')}
          from task_notes note
@@ -179,10 +197,11 @@ export class EntriesRepository {
          where enrolment_id = $1 and not (task.is_withdrawn and task.state = 'due')
        )
        select md5($1::text || key)::uuid as id, md5($1::text || answers_key)::uuid as "answersId",
-              topic, topic_id as "topicId", noted_tasks.id as "taskId", body,
+              topic, topic_id as "topicId", noted_tasks.id as "taskId", body, coalesce(photos, '[]') as photos,
               sent_at as "sentAt", is_from_staff as "isFromStaff",
               (select json_build_object('id', id, 'name', name) from users where id = author_id) as author
-       from messages left join noted_tasks using (key) order by sent_at`,
+       from messages left join noted_tasks using (key) left join attached using (key)
+       order by sent_at`,
       [space.enrolmentId, space.patientId]
     );
     const phrasebook = await this.versions.phrasebookFor(db, space);

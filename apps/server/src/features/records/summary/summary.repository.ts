@@ -25,6 +25,12 @@ export interface PrintedNote
   authorName: string | null;
 }
 
+export interface SentPhoto {
+  fileName: string;
+  writtenAt: string;
+  authorName: string | null;
+}
+
 @Injectable()
 export class SummaryRepository {
   constructor(private readonly versions: VersionsRepository) {}
@@ -61,6 +67,19 @@ export class SummaryRepository {
       return { ...row, template, hasOwnInstructions };
     });
     return tallyByWording(days);
+  }
+
+  /** Those that have arrived, the earliest first. */
+  photos(db: Queryable, enrolmentId: string): Promise<SentPhoto[]> {
+    return db.rows(
+      `select photo.file_name as "fileName", reply.written_at as "writtenAt",
+              (select name from users where id = reply.author_id) as "authorName"
+       from photos photo
+       join update_replies reply on reply.enrolment_id = $1 and reply.id = photo.reply_id
+       where photo.enrolment_id = $1 and photo.arrived_at is not null
+       order by reply.written_at, reply.sequence, photo.position`,
+      [enrolmentId]
+    );
   }
 
   async taskNotes(db: Queryable, space: Space): Promise<PrintedNote[]> {

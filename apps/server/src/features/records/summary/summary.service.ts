@@ -7,6 +7,7 @@ import { EducationRepository } from '#features/library/education.repository';
 import { ProgressRepository } from '#features/readings/progress/progress.repository';
 import { ResponsesRepository } from '#features/today/responses/responses.repository';
 import { TaskUsesRepository } from '#features/today/tasks/taskUses.repository';
+import { PhotoFilesService } from '#features/updates/photos/photoFiles.service';
 import { AlertsRepository } from '#features/worklist/alerts/alerts.repository';
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
@@ -21,9 +22,10 @@ import { writeEducation } from './educationSection';
 import { writeHistory } from './historySection';
 import { writeOverview } from './overviewSection';
 import { writeOwnPlan } from './ownPlanSection';
+import { PRINTED_PHOTOS, writePhotos, type PrintedPhoto } from './photoSection';
 import { writeAdherence, writeStages } from './planSections';
 import { writeTimePoints, writeUncounted, writeWrittenAnswers } from './responseSections';
-import { SummaryRepository } from './summary.repository';
+import { SummaryRepository, type SentPhoto } from './summary.repository';
 import { writeTaskNotes } from './taskNoteSection';
 import { wordingFor } from './wording';
 
@@ -36,6 +38,7 @@ export class SummaryService {
     private readonly logger: Logger,
     private readonly alerts: AlertsRepository,
     private readonly education: EducationRepository,
+    private readonly photoFiles: PhotoFilesService,
     private readonly progress: ProgressRepository,
     private readonly responses: ResponsesRepository,
     private readonly summaries: SummaryRepository,
@@ -50,6 +53,7 @@ export class SummaryService {
     const uses = await this.uses.all(this.database, episode);
     const alerts = await this.alerts.oldestFirst(this.database, episode);
     const notes = await this.summaries.taskNotes(this.database, episode);
+    const photos = await this.summaries.photos(this.database, enrolmentId);
     const responses = await this.responses.all(this.database, episode);
     const progress = await this.progress.dayByDay(this.database, episode);
     const education = await this.education.list(this.database, episode);
@@ -77,6 +81,7 @@ export class SummaryService {
     writeAdherence(paper, wording, tasks);
     writeAsNeeded(paper, wording, uses);
     writeTaskNotes(paper, wording, notes);
+    writePhotos(paper, wording, await this.latestToPrint(photos), photos.length);
     writeAppointments(paper, wording, episode);
     writeEducation(paper, wording, education);
     writeHistory(paper, wording, episode);
@@ -87,6 +92,16 @@ export class SummaryService {
       numbering: words.page,
       misprintWarning: words.misprintWarning,
     });
+  }
+
+  /** One after another, so that an upload never waits for more than one of them. */
+  private async latestToPrint(photos: SentPhoto[]): Promise<PrintedPhoto[]> {
+    const printed: PrintedPhoto[] = [];
+    for (const photo of photos.slice(-PRINTED_PHOTOS.most)) {
+      const jpeg = await this.photoFiles.readForExport(photo.fileName, PRINTED_PHOTOS.longestSide);
+      printed.push({ ...photo, jpeg });
+    }
+    return printed;
   }
 
   /** The provider's name and colour still head a summary whose logo has gone from the disk. */

@@ -50,6 +50,12 @@ const en = {
   },
   ownPlan: { title: 'Options and targets', targets: 'Targets', item: 'What', value: 'Set to' },
   history: { title: 'Episode history', date: 'Date', event: 'What happened', by: 'By' },
+  photos: {
+    title: 'Photos',
+    unreadable: 'This photo could not be read.',
+    onlyLatest: (shown: number, total: number): string =>
+      `These are the latest ${shown} of ${total} photos. The FHIR export has them all.`,
+  },
   taskNotes: {
     title: 'Notes on tasks',
     written: 'Written',
@@ -192,6 +198,12 @@ const es: SummaryWords = {
   },
   ownPlan: { title: 'Opciones y objetivos', targets: 'Objetivos', item: 'Qué', value: 'Valor' },
   history: { title: 'Historial del episodio', date: 'Fecha', event: 'Qué ocurrió', by: 'Quién' },
+  photos: {
+    title: 'Fotos',
+    unreadable: 'No se pudo leer esta foto.',
+    onlyLatest: (shown, total) =>
+      `Estas son las últimas ${shown} de ${total} fotos. La exportación FHIR las contiene todas.`,
+  },
   taskNotes: {
     title: 'Notas de las tareas',
     written: 'Escrita',

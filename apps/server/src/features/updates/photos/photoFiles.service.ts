@@ -2,12 +2,13 @@ import { PHOTO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/photos';
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { Database, type Queryable } from '#database/database';
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
 import { MediaFiles, type FileKind } from '#uploads/mediaFiles';
-import { jpegsWithin, sizeOfPicture } from '#uploads/pictures';
+import { jpegsWithin, shrunkCopy, sizeOfPicture } from '#uploads/pictures';
 import { PhotosRepository, type PhotoFile } from './photos.repository';
 
 /** Enough to zoom in on a wound. */
@@ -50,6 +51,17 @@ export class PhotoFilesService {
       await attach({ fileName, ...(await sizeOfPicture(this.files.pathOf(PHOTO, fileName))) });
     } finally {
       if (await this.photos.isLoose(this.database, fileName)) await this.remove(fileName);
+    }
+  }
+
+  /** Null if the file has gone from the disk, so that the rest of a record can still be exported. */
+  async readForExport(fileName: string, longestSide?: number): Promise<Buffer | null> {
+    const path = this.files.pathOf(PHOTO, fileName);
+    try {
+      return await (longestSide ? shrunkCopy(path, longestSide) : readFile(path));
+    } catch (error) {
+      this.logger.error('A photo was left out of an export', error, { fileName });
+      return null;
     }
   }
 

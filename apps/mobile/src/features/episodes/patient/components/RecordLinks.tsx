@@ -44,6 +44,11 @@ export function RecordLinks({ patient }: { patient: PatientDetail }): ReactEleme
         onPress={() => navigation.navigate('PatientUpdates', { enrolmentId })}
       />
       <Row
+        icon="images-outline"
+        title={t('patientPhotos.title')}
+        onPress={() => navigation.navigate('PatientPhotos', { enrolmentId })}
+      />
+      <Row
         icon="notifications-outline"
         title={t('alerts.history')}
         onPress={() => navigation.navigate('AlertHistory', { enrolmentId })}
