@@ -1,16 +1,20 @@
 import type { Zone } from '@mendalong/shared/rules/zone';
+import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 
-/** It remembers each instant, because a cohort's patients nearly all have the same few times. */
+/** Working an instant out is slow, and a provider's patients nearly all have the same few times. */
+const instants = new LRUCache<string, number>({ max: 10_000 });
+
 export function zoneNamed(timeZone: string): Zone {
-  const instants = new Map<string, number>();
   return {
     instantAt(date, time) {
-      const local = `${date}T${time}`;
-      const instant =
-        instants.get(local) ??
-        Temporal.PlainDateTime.from(local).toZonedDateTime(timeZone).epochMilliseconds;
-      instants.set(local, instant);
+      const key = `${date} ${time} ${timeZone}`;
+      const known = instants.get(key);
+      if (known !== undefined) return known;
+
+      const local = Temporal.PlainDateTime.from(`${date}T${time}`);
+      const instant = local.toZonedDateTime(timeZone).epochMilliseconds;
+      instants.set(key, instant);
       return instant;
     },
     dateAt(instantMs) {

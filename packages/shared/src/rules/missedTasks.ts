@@ -1,6 +1,5 @@
 import type { AlertRule } from '../contracts/alertRules';
-import { isBreachedBy } from './breaches';
-import { isTimeToBreach } from './lapses';
+import { isTimeToBreach, longestBreach } from './lapses';
 import { runsIn } from './runs';
 
 /** Names an instance among those of one template. */
@@ -36,11 +35,8 @@ export function alertingTaskRuns(
   today: string
 ): TaskTurn[][] {
   return runsIn(turns, ({ isUndone }) => isUndone).flatMap((run) => {
-    // Each length is tried, because a day of several doses can step over "exactly 3".
-    const length =
-      run
-        .map(({ dueDate }, position) => dueDate >= since && isBreachedBy(rule, position + 1))
-        .lastIndexOf(true) + 1;
+    const dates = run.map(({ dueDate }) => dueDate);
+    const length = longestBreach(rule, dates, since);
     const keys = new Set(run.map(keyOf));
     const last = noticed.filter((each) => each.turns.some((turn) => keys.has(keyOf(turn)))).at(-1);
     if (length === 0 || !isTimeToBreach(rule, last?.noticedOn ?? null, today)) return [];

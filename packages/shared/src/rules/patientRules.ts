@@ -24,13 +24,18 @@ export interface RuledPatient {
  * each with their own threshold and target. A rule whose target nobody has set is left out.
  */
 export function rulesForPatient(pathway: RulePathway, patient: RuledPatient): AlertRule[] {
-  const { schedule, thresholds } = patient;
-  return rulesInForce(pathway, schedule).flatMap((inForce) => {
-    const rule = withOwnThreshold(inForce, thresholds[inForce.id]);
-    if (rule.watch.kind !== 'target') return [rule];
-    const target = targetFor(pathway, schedule, rule.watch.field);
-    return target === null ? [] : [{ ...rule, target }];
-  });
+  return rulesInForce(pathway, patient.schedule).flatMap(
+    (rule) => ownCopyOf(rule, pathway, patient) ?? []
+  );
+}
+
+/** One of the pathway's rules as `rulesForPatient` gives it, or null where that leaves it out. */
+export function ruleForPatient(
+  rule: AlertRule,
+  pathway: RulePathway,
+  patient: RuledPatient
+): AlertRule | null {
+  return mayBeForPatient(rule, patient.schedule) ? ownCopyOf(rule, pathway, patient) : null;
 }
 
 /**
@@ -50,4 +55,15 @@ export function rulesInForce({ alertRules }: RulePathway, schedule: Schedule): A
 
 export function withOwnThreshold(rule: AlertRule, own: OwnThreshold | undefined): AlertRule {
   return typeof own === 'number' ? { ...rule, threshold: own } : { ...rule, ...own };
+}
+
+function ownCopyOf(
+  inForce: AlertRule,
+  pathway: RulePathway,
+  { schedule, thresholds }: RuledPatient
+): AlertRule | null {
+  const rule = withOwnThreshold(inForce, thresholds[inForce.id]);
+  if (rule.watch.kind !== 'target') return rule;
+  const target = targetFor(pathway, schedule, rule.watch.field);
+  return target === null ? null : { ...rule, target };
 }

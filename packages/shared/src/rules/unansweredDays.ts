@@ -1,9 +1,8 @@
 import type { AlertRule } from '../contracts/alertRules';
 import type { Stage } from '../contracts/pathways';
 import { pendingTurn, type AssessmentTiming } from './assessmentTurns';
-import { isBreachedBy } from './breaches';
 import { addDays, datesFromTo } from './calendar';
-import { isTimeToBreach } from './lapses';
+import { isTimeToBreach, longestBreach } from './lapses';
 import { scheduleAtEndOf, type ScheduleHistory } from './pastSchedules';
 
 /** How one version of the pathway asks an assessment. */
@@ -46,12 +45,12 @@ export function alertingUnansweredDays(
   today: string
 ): number | null {
   const { versions, history, since, breachedOn, noticedOn } = judged;
+  // Most patients have no new unanswered day, and their earlier days need not be gone through.
+  if (unansweredDates(versions, history, today, since).length === 0) return null;
+
   const dates = unansweredDates(versions, history, today);
   const [firstDate] = dates;
-  const count =
-    dates
-      .map((date, position) => date >= since && isBreachedBy(rule, position + 1))
-      .lastIndexOf(true) + 1;
+  const count = longestBreach(rule, dates, since);
   if (firstDate === undefined || count === 0) return null;
 
   const isNoticed = breachedOn !== null && breachedOn > firstDate;
@@ -65,10 +64,12 @@ export function alertingUnansweredDays(
 function unansweredDates(
   versions: AskedVersion[],
   history: AnswerHistory,
-  today: string
+  today: string,
+  notBefore = ''
 ): string[] {
   const responses = history.responses.filter(({ madeOn }) => madeOn < today);
-  const firstDate = responses.at(-1)?.madeOn ?? history.joinedOn;
+  const lastHeardOn = responses.at(-1)?.madeOn ?? history.joinedOn;
+  const firstDate = lastHeardOn > notBefore ? lastHeardOn : notBefore;
 
   return datesFromTo(firstDate, addDays(today, -1)).filter((date) => {
     const schedule = scheduleAtEndOf(date, history);

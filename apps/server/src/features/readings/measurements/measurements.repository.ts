@@ -21,6 +21,14 @@ export interface Stretch {
   last: string;
 }
 
+/** A stretch, and how far beyond it a rule looks. */
+export interface Reach extends Stretch {
+  /** This many more days with entries, at each end. */
+  moreDates: number;
+  /** And then this many calendar days before the first. */
+  daysBefore: number;
+}
+
 /** The entries of a stretch that start from one instant to another. */
 export interface Neighbourhood extends Stretch {
   since: Date;
@@ -125,35 +133,32 @@ export class MeasurementsRepository {
     );
   }
 
-  /** The stretch, made long enough to hold `dates` more days with entries at each end. */
-  widened(db: Queryable, enrolmentId: string, stretch: Stretch, dates: number): Promise<Stretch> {
-    return db.one(
-      `with dates as not materialized (
-         select distinct date from measurements where enrolment_id = $1 and type = $2 and not is_deleted
-       )
-       select $2 as type,
-              least($3::date, (select min(date) from (
-                select date from dates where date < $3 order by date desc limit $5
-              ) earlier)) as first,
-              greatest($4::date, (select max(date) from (
-                select date from dates where date > $4 order by date limit $5
-              ) later)) as last`,
-      [enrolmentId, stretch.type, stretch.first, stretch.last, dates]
-    );
-  }
-
-  async within(db: Queryable, enrolmentId: string, stretches: Stretch[]): Promise<Revision[]> {
-    if (stretches.length === 0) return [];
+  async within(db: Queryable, enrolmentId: string, reaches: Reach[]): Promise<Revision[]> {
+    if (reaches.length === 0) return [];
     return db.rows(
       `select revision.*
-       from json_to_recordset($2) as stretch (type text, first date, last date)
+       from json_to_recordset($2)
+         as reach (type text, first date, last date, "moreDates" integer, "daysBefore" integer)
        cross join lateral (
-         -- The offset keeps this a look-up by date. As a plain join it reads the whole history.
+         select least(reach.first, (select min(date) from (
+                  select distinct date from measurements
+                  where enrolment_id = $1 and type = reach.type and not is_deleted and date < reach.first
+                  order by date desc limit "moreDates"
+                ) earlier)) - "daysBefore" as first,
+                greatest(reach.last, (select max(date) from (
+                  select distinct date from measurements
+                  where enrolment_id = $1 and type = reach.type and not is_deleted and date > reach.last
+                  order by date limit "moreDates"
+                ) later)) as last
+         offset 0
+       ) stretch
+       cross join lateral (
+         -- The offsets keep this a look-up by date. As a plain join it reads the whole history.
          select ${REVISION_COLUMNS} from measurements
-         where enrolment_id = $1 and type = stretch.type and not is_deleted
+         where enrolment_id = $1 and type = reach.type and not is_deleted
            and date between stretch.first and stretch.last offset 0
        ) revision`,
-      [enrolmentId, JSON.stringify(stretches)]
+      [enrolmentId, JSON.stringify(reaches)]
     );
   }
 

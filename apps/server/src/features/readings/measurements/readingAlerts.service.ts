@@ -1,12 +1,6 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
-import type {
-  MeasurementType,
-  OutOfRangeRecord,
-  SavedMeasurement,
-} from '@mendalong/shared/contracts/measurements';
-import { isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
+import type { OutOfRangeRecord, SavedMeasurement } from '@mendalong/shared/contracts/measurements';
 import { outOfRangeBreach } from '@mendalong/shared/rules/builtInLimits';
-import { addDays } from '@mendalong/shared/rules/calendar';
 import { standingRevisions, type Revision } from '@mendalong/shared/rules/measurementChanges';
 import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { readingBreaches } from '@mendalong/shared/rules/readingBreaches';
@@ -25,7 +19,8 @@ import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import type { SyncContext } from '#features/spaces/syncedRecords';
-import { MeasurementsRepository, type Stretch } from './measurements.repository';
+import { MeasurementsRepository } from './measurements.repository';
+import { reachesAround, reachOfLatestRun, rulesOn } from './reaches';
 import type { Settlement } from './settle';
 import { UnrepeatedReadingsRepository } from './unrepeatedReadings.repository';
 
@@ -62,11 +57,9 @@ export class ReadingAlertsService {
       await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
     }
 
-    for (const type of new Set(changed.map((entry) => entry.type))) {
-      await this.noteUnrepeated(tx, space, type, rulesOn(type, rules).filter(asksForRepeat));
-    }
-
-    const around = await this.entriesAround(tx, space, changed, rules);
+    await this.noteUnrepeated(tx, space, changed, rules.filter(asksForRepeat));
+    const reaches = reachesAround(changed, rules);
+    const around = await this.measurements.within(tx, space.enrolmentId, reaches);
     const breaches = readingBreaches(rules, {
       entries: standingRevisions([...around, ...toJudge]),
       changedIds: new Set(toJudge.map(({ id }) => id)),
@@ -107,70 +100,23 @@ export class ReadingAlertsService {
   private async noteUnrepeated(
     tx: Queryable,
     { enrolmentId, providerId, today }: Space,
-    type: MeasurementType,
-    rules: AlertRule[]
-  ): Promise<void> {
-    if (rules.length === 0) return;
-    const longestRun = Math.max(...rules.map(({ inARow = 1 }) => inARow));
-    const days = Math.max(...rules.map((rule) => daysLookedAround(rule, type) ?? 0));
-    const todayOnly = { type, first: today, last: today };
-    const latest = await this.measurements.widened(tx, enrolmentId, todayOnly, longestRun);
-    const entries = await this.measurements.within(tx, enrolmentId, [
-      { ...latest, first: addDays(latest.first, -days) },
-    ]);
-
-    const [waiting] = unrepeatedReadings(rules, standingRevisions(entries));
-    const wasWaiting = await this.unrepeated.remove(tx, enrolmentId, type);
-    if (waiting) await this.unrepeated.add(tx, enrolmentId, waiting);
-    if (waiting || wasWaiting) await this.live.refreshStaff(tx, providerId);
-  }
-
-  /** The other entries that the rules need: the rest of a total or of a run, and both ends of a rise. */
-  private async entriesAround(
-    tx: Queryable,
-    { enrolmentId }: Space,
     changed: SavedMeasurement[],
     rules: AlertRule[]
-  ): Promise<Revision[]> {
-    const stretches: Stretch[] = [];
-    for (const span of spansOf(changed)) {
-      const { type } = span;
-      const watching = rulesOn(type, rules);
-      const reaches = watching.flatMap((rule) => daysLookedAround(rule, type) ?? []);
-      if (reaches.length === 0) continue;
-      const days = Math.max(...reaches);
+  ): Promise<void> {
+    const types = [...new Set(changed.map(({ type }) => type))].filter(
+      (type) => rulesOn(type, rules).length > 0
+    );
+    if (types.length === 0) return;
 
-      // A run has no limit in days. Each of its readings may be a rise, with a baseline of its own.
-      const others = Math.max(...watching.map(({ inARow = 1 }) => inARow - 1));
-      const affected = { ...span, last: addDays(span.last, days) };
-      const judged =
-        others > 0 ? await this.measurements.widened(tx, enrolmentId, affected, others) : affected;
-      stretches.push({ ...judged, first: addDays(judged.first, -days) });
-    }
-    return this.measurements.within(tx, enrolmentId, stretches);
+    const reaches = types.map((type) => reachOfLatestRun(type, rules, today));
+    const entries = standingRevisions(await this.measurements.within(tx, enrolmentId, reaches));
+    const waiting = types.flatMap((type) =>
+      unrepeatedReadings(rulesOn(type, rules), entries).slice(0, 1)
+    );
+    const wasWaiting = await this.unrepeated.remove(tx, enrolmentId, types);
+    for (const entry of waiting) await this.unrepeated.add(tx, enrolmentId, entry);
+    if (waiting.length > 0 || wasWaiting) await this.live.refreshStaff(tx, providerId);
   }
-}
-
-/** From the first to the last of the entries of each type. */
-function spansOf(entries: SavedMeasurement[]): Stretch[] {
-  const spans = new Map<MeasurementType, Stretch>();
-  const oldestFirst = entries.toSorted((first, second) => first.date.localeCompare(second.date));
-  for (const { type, date } of oldestFirst) {
-    spans.set(type, { type, first: spans.get(type)?.first ?? date, last: date });
-  }
-  return [...spans.values()];
-}
-
-function rulesOn(type: MeasurementType, rules: AlertRule[]): AlertRule[] {
-  return rules.filter(({ watch }) => 'field' in watch && typeOfField(watch.field) === type);
-}
-
-/** Null where the rule needs no other entry. */
-function daysLookedAround(rule: AlertRule, type: MeasurementType): number | null {
-  // A sleep may be replaced by one that counts on the date before or after its own.
-  const margin = type === 'sleep' ? 1 : 0;
-  if (rule.watch.kind === 'rise') return rule.watch.days + margin;
-  return isVitalSign(type) && !needsRun(rule) ? null : margin;
 }
 
 /** The watched running totals that a correction has changed, or an entry after their day was over. */

@@ -14,11 +14,11 @@ export class UnrepeatedReadingsRepository {
     );
   }
 
-  /** Resolves to whether there was one. */
-  async remove(tx: Queryable, enrolmentId: string, type: MeasurementType): Promise<boolean> {
+  /** Resolves to whether there was any. */
+  async remove(tx: Queryable, enrolmentId: string, types: MeasurementType[]): Promise<boolean> {
     const removed = await tx.run(
-      'delete from unrepeated_readings where enrolment_id = $1 and type = $2',
-      [enrolmentId, type]
+      'delete from unrepeated_readings where enrolment_id = $1 and type = any($2)',
+      [enrolmentId, types]
     );
     return removed > 0;
   }
