@@ -27,6 +27,10 @@ export const responseRecordSchema = changeSchema.extend({
   ...turnSchema.shape,
   kind: z.literal('response'),
   answers: answersSchema,
+  /** It was sent before its last questions, so that an urgent answer would not wait for them. */
+  isUnfinished: z.boolean().optional(),
+  /** By the server's clock. Set where the answers lay on the phone before the user sent them. */
+  answeredAt: instantSchema.optional(),
 });
 export type ResponseRecord = z.infer<typeof responseRecordSchema>;
 
@@ -36,6 +40,8 @@ const placementSchema = z.object({
   timePoint: z.object({ id: idSchema, name: z.string() }).nullable(),
   /** An earlier response was made in the same window. Only that one counts for the time point. */
   isRepeat: z.boolean(),
+  /** It was sent early, or its faults left it with no score. The time point is asked again. */
+  isUnfinished: z.boolean().optional(),
 });
 export type Placement = z.infer<typeof placementSchema>;
 

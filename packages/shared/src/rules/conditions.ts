@@ -1,14 +1,20 @@
 import type { Answer, Answers, Condition, Question } from '../contracts/questions';
-import { answerValue } from './answers';
+import { answerProblem, answerValue } from './answers';
 import { isBreachedBy } from './breaches';
 
-/** The questions that these answers lead to, in order. A hidden question hides its own followers. */
+/** A question is in doubt where the answer that it follows is missing or has a fault. */
+type Standing = 'asked' | 'hidden' | 'inDoubt';
+
+/**
+ * The questions that these answers lead to, in order. One in doubt counts as asked if it has an
+ * answer, so that a fault before it cannot silence its alert.
+ */
 export function askedQuestions(questions: Question[], answers: Answers): Question[] {
-  const asked: Question[] = [];
-  for (const question of questions) {
-    if (!question.showIf || isMet(question.showIf, asked, answers)) asked.push(question);
-  }
-  return asked;
+  const standings = standingsOf(questions, answers);
+  return questions.filter(({ id }) => {
+    const standing = standings.get(id);
+    return standing === 'asked' || (standing === 'inDoubt' && answers[id] !== undefined);
+  });
 }
 
 /** Drops the answers to questions that were not asked, such as one that a changed answer has hidden. */
@@ -17,9 +23,24 @@ export function askedAnswers(questions: Question[], answers: Answers): Answers {
   return Object.fromEntries(Object.entries(answers).filter(([id]) => askedIds.includes(id)));
 }
 
-function isMet(condition: Condition, asked: Question[], answers: Answers): boolean {
-  const earlier = asked.find(({ id }) => id === condition.questionId);
-  return earlier !== undefined && leadsOn(condition, earlier, answers[earlier.id]);
+/** By question id. A hidden question hides its own followers. */
+export function standingsOf(questions: Question[], answers: Answers): Map<string, Standing> {
+  const standings = new Map<string, Standing>();
+
+  function standingAfter(condition: Condition): Standing {
+    const earlier = questions.find(({ id }) => id === condition.questionId);
+    const standing = standings.get(condition.questionId) ?? 'hidden';
+    if (!earlier || standing === 'hidden') return 'hidden';
+
+    const answer = answers[earlier.id];
+    if (answerProblem(earlier, answer)) return 'inDoubt';
+    return leadsOn(condition, earlier, answer) ? standing : 'hidden';
+  }
+
+  for (const { id, showIf } of questions) {
+    standings.set(id, showIf ? standingAfter(showIf) : 'asked');
+  }
+  return standings;
 }
 
 /** Whether this answer to the earlier question is one that the condition names. */

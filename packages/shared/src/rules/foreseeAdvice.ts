@@ -26,6 +26,7 @@ import { readingBreaches } from './readingBreaches';
 import { responseBreaches, responsesInARow } from './responseBreaches';
 import { idsOf } from './sameMeasurement';
 import { withArrivals } from './withArrivals';
+import { timeAnswered } from './timeAnswered';
 
 /** An assessment with the rules that applied when it was opened. A new version may arrive meanwhile. */
 export interface OpenedAssessment extends PendingAssessment {
@@ -81,7 +82,7 @@ function findingsIn(record: SyncRecord, { answered, responses }: Held): Finding[
     ];
   }
   if (record.kind !== 'response' || !answered) return [];
-  const cause = { record, entryId: record.clientId, occurredAt: record.changedAt };
+  const cause = { record, entryId: record.clientId, occurredAt: timeAnswered(record) };
   return responseBreaches(answered.rules, answered, record.answers)
     .filter(({ rule }) => runBefore(rule, answered, responses) + 1 >= (rule.inARow ?? 1))
     .map((breach) => ({ ...breach, ...cause }));

@@ -4,15 +4,16 @@ import { hasTimePoints, timePointOn } from './timePoints';
 
 export interface ResponseDates {
   date: string;
-  /** Of the response to the same assessment that was made before this one. */
+  /** Of the finished response to the same assessment that was made before this one. */
   previousDate: string | null;
+  isUnfinished: boolean;
 }
 
 /** Undefined for an assessment that has no time points. */
 export function placementOf(
   assessment: Pick<Assessment, 'timePoints'>,
   startDate: string,
-  { date, previousDate }: ResponseDates
+  { date, previousDate, isUnfinished }: ResponseDates
 ): Placement | undefined {
   if (!hasTimePoints(assessment)) return undefined;
   const point = timePointOn(assessment, startDate, date);
@@ -20,10 +21,11 @@ export function placementOf(
   return {
     timePoint: { id: point.id, name: point.name },
     isRepeat: previousDate !== null && timePointOn(assessment, startDate, previousDate) === point,
+    isUnfinished,
   };
 }
 
 /** The time point that a response counts for, if any. */
 export function countedPointOf(placement?: Placement): Placement['timePoint'] {
-  return placement && !placement.isRepeat ? placement.timePoint : null;
+  return placement && !placement.isRepeat && !placement.isUnfinished ? placement.timePoint : null;
 }

@@ -93,6 +93,13 @@ describe('a question that an earlier answer has hidden', () => {
     expect(scoreOf(questionnaireOf(questions), answers)).toBe(0);
   });
 
+  it('leaves no total where the answer that would lead to it is missing', () => {
+    const [pain, ...followers] = questions;
+    const uncounted = { ...pain, weight: 0, required: true };
+
+    expect(scoreOf(questionnaireOf([uncounted, ...followers]), {})).toBeNull();
+  });
+
   it('counts again once it is asked', () => {
     expect(scoreOf(questionnaireOf(questions), { ...answers, pain: 'yes' })).toBe(10);
   });

@@ -6,7 +6,7 @@ import type {
   Subscale,
 } from '../contracts/questions';
 import { answerProblem, answerValue, countsTowardsTotal } from './answers';
-import { askedQuestions } from './conditions';
+import { standingsOf } from './conditions';
 import { roundTo } from './numbers';
 
 /** Between an assessment's title and the name of one of its scales. */
@@ -31,9 +31,10 @@ type Scored = Pick<Questionnaire, 'questions' | 'scales'>;
 export function scoreOf({ questions, conversion }: Questionnaire, answers: Answers): number | null {
   if (!questions.some(countsTowardsTotal)) return null;
 
+  const members = membersOf({ questions }, answers);
   let sum = 0;
-  for (const question of askedQuestions(questions, answers).filter(countsTowardsTotal)) {
-    const member = memberOf(question, answers);
+  for (const question of questions.filter(countsTowardsTotal)) {
+    const member = members.get(question.id);
     if (member === 'faulty') return null;
     if (typeof member === 'number') sum += question.weight * member;
   }
@@ -61,6 +62,13 @@ export function whyNoScore(questionnaire: Scored, answers: Answers, scaleId?: st
   return counted.some(({ id }) => members.get(id) === 'faulty') ? 'faulty' : 'unlisted';
 }
 
+/** Whether a missing or faulty answer has left the response with no score at all. */
+export function isSpoiltByFaults(questionnaire: Questionnaire, answers: Answers): boolean {
+  const scaleScores = Object.values(scaleScoresOf(questionnaire, answers));
+  if (scoreOf(questionnaire, answers) !== null || scaleScores.length > 0) return false;
+  return [...membersOf(questionnaire, answers).values()].includes('faulty');
+}
+
 /** Names the total by its questionnaire, and a scale by both: "Knee survey: Pain". */
 export function scoreTitleOf(
   { title, scales }: Pick<Questionnaire, 'title' | 'scales'>,
@@ -72,9 +80,14 @@ export function scoreTitleOf(
 
 /** By question or scale id. A scale that is a member of another gives it its unrounded score. */
 function membersOf({ questions, scales = [] }: Scored, answers: Answers): Map<string, Member> {
-  const members = new Map(
-    askedQuestions(questions, answers).map((question) => [question.id, memberOf(question, answers)])
-  );
+  const standings = standingsOf(questions, answers);
+  const members = new Map<string, Member>();
+  for (const question of questions) {
+    const standing = standings.get(question.id);
+    if (standing === 'asked') members.set(question.id, memberOf(question, answers));
+    // Leaving it out would give the score of a patient who has no such symptom.
+    if (standing === 'inDoubt') members.set(question.id, 'faulty');
+  }
   for (const scale of scales) {
     const own = scale.memberIds.flatMap((id) => members.get(id) ?? []);
     members.set(scale.id, scaleScore(scale, own));

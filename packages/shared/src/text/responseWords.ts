@@ -16,6 +16,7 @@ const en = {
   lowerIsBetter: 'Lower is better',
   outsideWindow: 'Made outside its window, so it counts for no time point',
   repeated: (name: string): string => `“${name}” was already answered, and the first answer counts`,
+  unfinished: (name: string): string => `Not finished, so it does not count for “${name}”`,
   noScore: {
     blank: 'No score: too few of its questions were answered',
     faulty: 'No score: an answer that it needs is missing or has a fault',
@@ -36,6 +37,7 @@ export const responseWords: Translated<typeof en> = {
     lowerIsBetter: 'Más bajo es mejor',
     outsideWindow: 'Respondido fuera de plazo, así que no cuenta para ningún momento',
     repeated: (name) => `«${name}» ya estaba respondido, y cuenta la primera respuesta`,
+    unfinished: (name) => `Sin terminar, así que no cuenta para «${name}»`,
     noScore: {
       blank: 'Sin puntuación: se respondieron muy pocas de sus preguntas',
       faulty: 'Sin puntuación: una respuesta necesaria falta o tiene un error',
@@ -92,6 +94,7 @@ export function describeUncounted(
   if (!placement) return null;
   const words = responseWords[language];
   if (!placement.timePoint) return words.outsideWindow;
+  if (placement.isUnfinished) return words.unfinished(placement.timePoint.name);
   return placement.isRepeat ? words.repeated(placement.timePoint.name) : null;
 }
 

@@ -64,10 +64,13 @@ export function unansweredAssessments(
   { assessments }: Day,
   records: ResponseRecord[]
 ): PendingAssessment[] {
-  return assessments.filter(
-    ({ assessmentId, dueDate }) =>
-      !records.some((record) => record.assessmentId === assessmentId && record.dueDate >= dueDate)
-  );
+  return assessments.filter((turn) => !records.some((record) => closesTurn(record, turn)));
+}
+
+/** A time point is asked until it has a finished response. */
+function closesTurn(record: ResponseRecord, turn: PendingAssessment): boolean {
+  if (turn.timePoint && record.isUnfinished) return false;
+  return record.assessmentId === turn.assessmentId && record.dueDate >= turn.dueDate;
 }
 
 export function isDayDone(day: Day, records: SyncRecord[], responses: ResponseRecord[]): boolean {

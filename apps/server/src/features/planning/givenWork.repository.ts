@@ -30,7 +30,7 @@ export class GivenWorkRepository {
               ))
        from assessment_responses response
        join assessments assessment on (assessment.version_id, assessment.id) = (response.version_id, assessment_id)
-       where enrolment_id = $1
+       where enrolment_id = $1 and not is_unfinished
        union all
        select 'content', content_item_id, released_on, 0, not is_withdrawn, false, false,
               to_json(coalesce(former_start_dates, '{}'))

@@ -1,6 +1,8 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { Answers, Questionnaire } from '@mendalong/shared/contracts/questions';
+import type { Breach } from '@mendalong/shared/rules/breaches';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
+import { needsRun } from '@mendalong/shared/rules/runs';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +42,19 @@ export function AssessmentTrialScreen({ route }: Props): ReactElement {
   }
 
   const breaches = responseBreaches(draft.definition.alertRules, assessment, answers);
+  const atOnce = breaches.filter(({ rule }) => !needsRun(rule));
+  const inRuns = breaches.filter(({ rule }) => needsRun(rule));
+  const cardOf = ({ rule }: Breach): ReactElement => (
+    <Card key={rule.id}>
+      <Row {...ruleRow(rule)}>
+        <OnlyForCaption definition={draft.definition} onlyFor={rule.onlyFor} />
+      </Row>
+      {rule.advice !== '' && (
+        <Notice tone="neutral" message={t('rehearsal.advice', { advice: rule.advice })} />
+      )}
+    </Card>
+  );
+
   return (
     <Screen
       footer={
@@ -51,17 +66,10 @@ export function AssessmentTrialScreen({ route }: Props): ReactElement {
       }
     >
       <Scores questionnaire={assessment} answers={answers} />
-      <Text variant="strong">{t('rehearsal.wouldRaise', { count: breaches.length })}</Text>
-      {breaches.map(({ rule }) => (
-        <Card key={rule.id}>
-          <Row {...ruleRow(rule)}>
-            <OnlyForCaption definition={draft.definition} onlyFor={rule.onlyFor} />
-          </Row>
-          {rule.advice !== '' && (
-            <Notice tone="neutral" message={t('rehearsal.advice', { advice: rule.advice })} />
-          )}
-        </Card>
-      ))}
+      <Text variant="strong">{t('rehearsal.wouldRaise', { count: atOnce.length })}</Text>
+      {atOnce.map(cardOf)}
+      {inRuns.length > 0 && <Text variant="strong">{t('rehearsal.wouldRaiseIfRepeated')}</Text>}
+      {inRuns.map(cardOf)}
     </Screen>
   );
 }

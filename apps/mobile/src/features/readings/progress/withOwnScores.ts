@@ -9,6 +9,7 @@ import {
   type ScoreHeading,
 } from '@mendalong/shared/rules/scoreSeries';
 import { scaleScoresOf, scoreOf } from '@mendalong/shared/rules/scoring';
+import { timeAnswered } from '@mendalong/shared/rules/timeAnswered';
 import { calendarDateOf } from '#localization/localDates.ts';
 import { dayAt } from '#store/day/dayProgress.ts';
 
@@ -28,8 +29,9 @@ export function withOwnScores(
   let lines: Scores = { scores: stored.scores, earlierScores: stored.earlierScores };
 
   for (const record of records) {
-    const { assessmentId, answers, changedAt } = record;
-    const date = dayAt(Date.parse(changedAt), days)?.date ?? calendarDateOf(new Date(changedAt));
+    const { assessmentId, answers } = record;
+    const madeAt = new Date(timeAnswered(record));
+    const date = dayAt(madeAt.getTime(), days)?.date ?? calendarDateOf(madeAt);
     const assessment = asked.find((each) => isAnsweredBy(each, record, date));
     if (!assessment || hasFirstAnswer(lines, assessment)) continue;
 
@@ -57,7 +59,7 @@ function isAnsweredBy(
   return (
     assessment.assessmentId === record.assessmentId &&
     assessment.versionId === record.versionId &&
-    (!assessment.timePoint || isInWindow(assessment, date))
+    (!assessment.timePoint || (isInWindow(assessment, date) && !record.isUnfinished))
   );
 }
 

@@ -1,7 +1,7 @@
 import { noteSchema } from '@mendalong/shared/contracts/fields';
 import type { Answer, Answers, Question } from '@mendalong/shared/contracts/questions';
 import { answerProblem } from '@mendalong/shared/rules/answers';
-import { askedAnswers } from '@mendalong/shared/rules/conditions';
+import { askedQuestions } from '@mendalong/shared/rules/conditions';
 import { readDecimal } from '@mendalong/shared/rules/numbers';
 import type { Problem } from '@mendalong/shared/text/problems';
 
@@ -28,10 +28,11 @@ export function checkInput(question: Question, input: Answer | undefined): Check
 export function answersOf(questions: Question[], inputs: Inputs): Answers {
   const answers: Answers = {};
   for (const question of questions) {
+    if (!askedQuestions(questions, answers).includes(question)) continue;
     const checked = checkInput(question, inputs[question.id]);
     if ('answer' in checked && checked.answer !== undefined) answers[question.id] = checked.answer;
   }
-  return askedAnswers(questions, answers);
+  return answers;
 }
 
 function checkText(typed: string): Checked {

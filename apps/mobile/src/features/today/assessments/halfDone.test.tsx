@@ -159,6 +159,41 @@ describe('a dangerous answer that is not submitted', () => {
     await waitFor(async () => expect(await clinic.nurse.alertsOf(patient)).toHaveLength(1));
   });
 
+  it('is warned of on signing out', async () => {
+    await restartApp();
+    await press('Account');
+
+    await press('Sign out');
+
+    expect(await screen.findByText('1 entry has not reached your care team')).toBeOnTheScreen();
+  });
+
+  describe('and is sent the next day', () => {
+    beforeEach(async () => {
+      await phone.returnNextDay(server);
+      await restartApp();
+      await press('Send these answers');
+      await clinic.signNurseIn();
+      await waitFor(async () => expect(await clinic.nurse.responsesOf(patient)).toHaveLength(1));
+    });
+
+    it('raises its alert', async () => {
+      const alerts = await clinic.nurse.alertsOf(patient);
+
+      expect(alerts.map(({ rule }) => rule.id)).toContain(emergencyRule.id);
+    });
+
+    it('is recorded on the day that it was given', async () => {
+      const [{ submittedAt }] = await clinic.nurse.responsesOf(patient);
+
+      expect(submittedAt).toMatch(/^2027-03-01/);
+    });
+
+    it('leaves the new day’s check-in to be answered', async () => {
+      expect(await screen.findByText('Pain check')).toBeOnTheScreen();
+    });
+  });
+
   it('is still on Today the next day, but cannot be sent as new', async () => {
     await restartNextDay();
 

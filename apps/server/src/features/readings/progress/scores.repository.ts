@@ -82,7 +82,8 @@ export class ScoresRepository {
     if (assessmentIds.length === 0) return [];
     return db.rows(
       `select assessment_id as "assessmentId", version_id as "versionId", score,
-              scale_scores as "scaleScores", due_date as date, previous_date as "previousDate"
+              scale_scores as "scaleScores", due_date as date, previous_date as "previousDate",
+              is_unfinished as "isUnfinished"
        from dated_responses where enrolment_id = $1 and assessment_id = any($2) order by due_date`,
       [enrolmentId, assessmentIds]
     );

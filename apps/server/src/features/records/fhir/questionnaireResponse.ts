@@ -4,6 +4,7 @@ import type {
   QuestionnaireResponseItemAnswer,
 } from '@medplum/fhirtypes';
 import type { Answer, Question } from '@mendalong/shared/contracts/questions';
+import { answerProblem } from '@mendalong/shared/rules/answers';
 import { chosenOptions } from '@mendalong/shared/rules/choices';
 import { askedQuestions } from '@mendalong/shared/rules/conditions';
 import { countedPointOf } from '@mendalong/shared/rules/placement';
@@ -41,7 +42,7 @@ export function questionnaireResponseOf(
     basedOn: [referenceTo('CarePlan', episode.enrolmentId)],
     questionnaire: `${urnOf(response.assessmentId)}|${response.versionId}`,
     _questionnaire: { extension: [{ url: `${EXTENSIONS}/display`, valueString: response.title }] },
-    status: 'completed',
+    status: wasStopped(response) ? 'stopped' : 'completed',
     subject: referenceTo('Patient', episode.patientId),
     authored: response.submittedAt,
     author: personOf(episode, response.author),
@@ -51,6 +52,13 @@ export function questionnaireResponseOf(
       answer: unlessEmpty(answersTo(question, response.answers[question.id])),
     })),
   };
+}
+
+function wasStopped({ questions, answers, placement }: StoredResponse): boolean {
+  const lacksAnswer = askedQuestions(questions, answers).some(
+    (question) => answerProblem(question, answers[question.id]) === 'answerRequired'
+  );
+  return lacksAnswer || placement?.isUnfinished === true;
 }
 
 /** An answer that does not fit its question goes out as it came, in a type that can hold it. */

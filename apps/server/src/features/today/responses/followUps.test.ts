@@ -92,3 +92,21 @@ it('keeps free text as it was written', async () => {
 
   expect(response.answers[wordsQuestion.id]).toBe('Dizzy.\nSince 3 o’clock.');
 });
+
+describe.each([
+  ['missing', {}],
+  ['no choice of the question', { [inPainQuestion.id]: randomUUID() }],
+])('a pain of 9 that follows an answer which is %s', (_fault, earlier) => {
+  const afterFault = () =>
+    answered(yes, { [inPainQuestion.id]: undefined, ...earlier, ...pain(9) });
+
+  it('raises its alert', async () => {
+    expect((await afterFault()).ruleIds).toEqual([painRule.id]);
+  });
+
+  it('is stored, with no score', async () => {
+    const { response } = await afterFault();
+
+    expect([response.answers[painQuestion.id], response.scaleScores]).toEqual([9, {}]);
+  });
+});

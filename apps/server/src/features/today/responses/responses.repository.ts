@@ -19,7 +19,7 @@ import type { Space } from '#features/spaces/space';
 
 const RESPONSE_COLUMNS = `id, version_id as "versionId", assessment_id as "assessmentId", answers, score,
   coalesce(scale_scores, '{}') as "scaleScores", submitted_at as "submittedAt",
-  due_date as date, previous_date as "previousDate",
+  due_date as date, previous_date as "previousDate", is_unfinished as "isUnfinished",
   (select json_build_object('id', id, 'name', name) from users where id = submitted_by) as author`;
 
 export interface StoredResponse extends AssessmentResponse {
@@ -47,6 +47,7 @@ interface NewResponse extends ResponseRecord {
   score: number | null;
   scaleScores: ScaleScores;
   closesTurn: boolean;
+  isUnfinished: boolean;
   hasText: boolean;
 }
 
@@ -103,8 +104,8 @@ export class ResponsesRepository {
     await tx.run(
       `insert into assessment_responses (enrolment_id, id, version_id, assessment_id, due_date,
                                          answers, score, submitted_at, submitted_by, closes_turn,
-                                         scale_scores, has_text, needs_answer)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, nullif($11::jsonb, '{}'), $12, $12)`,
+                                         scale_scores, has_text, needs_answer, is_unfinished)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, nullif($11::jsonb, '{}'), $12, $12, $13)`,
       [
         record.enrolmentId,
         record.clientId,
@@ -118,6 +119,7 @@ export class ResponsesRepository {
         record.closesTurn,
         record.scaleScores,
         record.hasText,
+        record.isUnfinished,
       ]
     );
   }
@@ -132,7 +134,7 @@ export class ResponsesRepository {
       `update assessment_responses
        set former_start_dates = former_start_dates || case when closes_turn then array[$2::date] end,
            closes_turn = (assessment_id, due_date) in (select * from unnest($3::uuid[], $4::date[]))
-       where enrolment_id = $1`,
+       where enrolment_id = $1 and not is_unfinished`,
       [
         enrolmentId,
         schedule.startDate,

@@ -3,8 +3,9 @@ import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import type { AssessmentResponse, ResponseRecord } from '@mendalong/shared/contracts/responses';
 import { askedAnswers } from '@mendalong/shared/rules/conditions';
 import { writtenAnswersOf } from '@mendalong/shared/rules/responseResults';
-import { scaleScoresOf, scoreOf } from '@mendalong/shared/rules/scoring';
+import { isSpoiltByFaults, scaleScoresOf, scoreOf } from '@mendalong/shared/rules/scoring';
 import { stageDayOn, type Schedule } from '@mendalong/shared/rules/stages';
+import { timeAnswered } from '@mendalong/shared/rules/timeAnswered';
 import { hasTimePoints } from '@mendalong/shared/rules/timePoints';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
@@ -41,7 +42,9 @@ export class ResponsesService {
   }
 
   async save(context: SyncContext, records: ResponseRecord[]): Promise<RefusedRecord[]> {
-    const refused = await saveEach(records, (record) => this.saveOne(context, record));
+    const refused = await saveEach(records, (record) =>
+      this.saveOne(context, { ...record, changedAt: timeAnswered(record) })
+    );
 
     const { tx, user, space } = context;
     await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
@@ -57,9 +60,15 @@ export class ResponsesService {
 
     // A fault in an answer withholds the scores that depend on it, and nothing else.
     const answers = askedAnswers(assessment.questions, record.answers);
+    const isUnfinished =
+      hasTimePoints(assessment) &&
+      (record.isUnfinished === true || isSpoiltByFaults(assessment, answers));
+    const { dueDate, closesTurn } = turnAnswered(space, assessment, record);
     const response = {
       ...record,
-      ...turnAnswered(space, assessment, record),
+      dueDate,
+      closesTurn: closesTurn && !isUnfinished,
+      isUnfinished,
       answers,
       score: scoreOf(assessment, answers),
       scaleScores: scaleScoresOf(assessment, answers),

@@ -12,7 +12,9 @@ import { useConnection, useSpace, useStores } from '#store/hooks.ts';
 import { isOutdated, type StartedAssessment } from '#store/startedAssessments.ts';
 import { useAction } from '#store/useAction.ts';
 import { answersOf } from '../checkInput';
+import { isUnfinished } from '../isUnfinished';
 import { emergencySoFar } from '../unsentAdvice';
+import type { Circumstances } from '../useTurn';
 import { QuestionSteps, type Place } from './QuestionSteps';
 import { TimePointLine } from './TimePointLine';
 
@@ -21,7 +23,7 @@ interface Props {
   /** What is asked now, which may be a later turn than was opened, or none. */
   turn: OpenedAssessment | undefined;
   resumed: StartedAssessment | undefined;
-  onSubmit: (answers: Answers) => Promise<void>;
+  onSubmit: (answers: Answers, circumstances?: Circumstances) => Promise<void>;
 }
 
 /** A patient's or carer's questions. Each answer is kept on the phone as it is given. */
@@ -32,7 +34,9 @@ export function Answering({ opened, turn, resumed, onSubmit }: Props): ReactElem
   const { enrolmentId } = useSpace();
   const [started, setStarted] = useState(resumed);
   const sendNow = useAction(async () =>
-    onSubmit(answersOf(opened.questions, started?.inputs ?? {}))
+    onSubmit(answersOf(opened.questions, started?.inputs ?? {}), {
+      isUnfinished: started && isUnfinished(started),
+    })
   );
 
   // Emergency advice takes the whole screen, once. Today has shown any that was there on resuming.

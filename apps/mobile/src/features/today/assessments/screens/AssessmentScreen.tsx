@@ -30,7 +30,9 @@ export function AssessmentScreen({ route }: Props): ReactElement {
       opened={opened}
       turn={turn}
       resumed={resumed}
-      onSubmit={async (answers) => setSubmitted({ clientId: await send(opened, answers), answers })}
+      onSubmit={async (answers, circumstances) =>
+        setSubmitted({ clientId: await send(opened, answers, circumstances), answers })
+      }
     />
   );
 }
