@@ -1,12 +1,13 @@
 import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { householdOf } from '#features/readings/devices/household.ts';
 import { waitingIn } from '#features/readings/devices/ownership.ts';
+import { hasUrgentAnswer } from '#features/today/assessments/unsentAdvice.ts';
 import { refusalCode } from '#services/api/apiError.ts';
 import { leaveCircle } from '#services/api/circle.ts';
 import type { Stores } from '#store/createStores.ts';
 import { isUnsent } from '#store/outboxEntry.ts';
 
-/** What leaving would lose: unsent entries, and a device's readings that wait for an answer. */
+/** What leaving would lose: unsent entries, a device's waiting readings, and urgent answers. */
 export function countUnsentIn(stores: Stores, { enrolmentId }: SpaceSummary): number {
   const entries = stores.outbox
     .getState()
@@ -15,7 +16,10 @@ export function countUnsentIn(stores: Stores, { enrolmentId }: SpaceSummary): nu
   const readings = household.pairings
     .filter(({ space }) => space.enrolmentId === enrolmentId)
     .flatMap((pairing) => waitingIn(pairing, household));
-  return entries.length + readings.length;
+  const urgent = stores.startedAssessments
+    .getState()
+    .all.filter((started) => started.enrolmentId === enrolmentId && hasUrgentAnswer(started));
+  return entries.length + readings.length + urgent.length;
 }
 
 /** Takes the carer out of the circle, and the space off the phone. */

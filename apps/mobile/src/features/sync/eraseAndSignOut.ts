@@ -1,16 +1,13 @@
 import { householdOf } from '#features/readings/devices/household.ts';
 import { waitingAnywhere } from '#features/readings/devices/ownership.ts';
-import { unsentAdvice } from '#features/today/assessments/unsentAdvice.ts';
 import type { Stores } from '#store/createStores.ts';
 import { isUnsent } from '#store/outboxEntry.ts';
 
-/** What signing out would lose: unsent entries, a device's waiting readings, and urgent answers. */
+/** What signing out would lose: unsent entries, and a device's readings that need an answer. */
 export function countUnsent(stores: Stores): number {
   const { entries, unreadable } = stores.outbox.getState();
   const readings = waitingAnywhere(householdOf(stores));
-  const { all } = stores.startedAssessments.getState();
-  const urgent = all.filter((started) => unsentAdvice(started).length > 0);
-  return entries.filter(isUnsent).length + unreadable.length + readings.length + urgent.length;
+  return entries.filter(isUnsent).length + unreadable.length + readings.length;
 }
 
 /** Also erases unsent entries. A sign-in that merely expires keeps them. */

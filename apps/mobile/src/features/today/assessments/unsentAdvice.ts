@@ -41,3 +41,7 @@ export function emergencySoFar(started: StartedAssessment): ShownAdvice[] {
   const inputs = Object.fromEntries(passed.map(({ id }) => [id, started.inputs[id]]));
   return unsentAdvice({ ...started, inputs }).filter(({ rule }) => rule.action === 'emergency');
 }
+
+export function hasUrgentAnswer(started: StartedAssessment): boolean {
+  return unsentAdvice(started).length > 0;
+}

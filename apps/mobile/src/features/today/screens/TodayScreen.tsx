@@ -25,7 +25,7 @@ import { useCurrentDay } from '#store/day/useCurrentDay.ts';
 import { useStartedAssessments } from '#store/useStartedAssessments.ts';
 import { NextAppointment } from '../appointments/components/NextAppointment';
 import { UnsentAnswers } from '../assessments/components/UnsentAnswers';
-import { unsentAdvice } from '../assessments/unsentAdvice';
+import { hasUrgentAnswer } from '../assessments/unsentAdvice';
 import { AllSet } from '../components/AllSet';
 import { AsNeededList } from '../components/AsNeededList';
 import { CareTeamChanges } from '../components/CareTeamChanges';
@@ -46,7 +46,7 @@ export function TodayScreen(): ReactElement {
   useLogViewOfUpdates();
   const { day, askedAt, latest } = current;
   const advised = useTodayAdvice();
-  const unsent = useStartedAssessments().filter((started) => unsentAdvice(started).length > 0);
+  const unsent = useStartedAssessments().filter(hasUrgentAnswer);
   const scrollRef = useScrollToNewAdvice(advised, unsent);
   const hasImportedWarning = useOutOfRangeImport() !== undefined;
   const isReadingWaiting = useIsAnyWaiting();

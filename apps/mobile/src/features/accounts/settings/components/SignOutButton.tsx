@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
-import { countUnsent, eraseAndSignOut } from '#features/sync/eraseAndSignOut.ts';
+import { eraseAndSignOut } from '#features/sync/eraseAndSignOut.ts';
 import { useStores } from '#store/hooks.ts';
 import { retireToken } from '#store/retiredToken.ts';
 import { useAction } from '#store/useAction.ts';
+import { countLostBySigningOut } from '../countLostBySigningOut';
 
 interface Props {
   variant?: 'tinted' | 'plain';
@@ -23,7 +24,7 @@ export function SignOutButton({ variant = 'tinted' }: Props): ReactElement {
 
   const sendThenSignOut = useAction(async () => {
     await stores.sender.sendNow();
-    const count = countUnsent(stores);
+    const count = countLostBySigningOut(stores);
     if (count > 0) setUnsentCount(count);
     else await signOut();
   });

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '#components/ui/ConfirmSheet.tsx';
-import { countUnsent, eraseAndSignOut } from '#features/sync/eraseAndSignOut.ts';
+import { eraseAndSignOut } from '#features/sync/eraseAndSignOut.ts';
 import { endAllSessions } from '#services/api/account.ts';
 import { useOutbox, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
+import { countLostBySigningOut } from '../countLostBySigningOut';
 
 export function SignOutEverywhereSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
-  const unsentCount = useOutbox(() => countUnsent(stores));
+  const unsentCount = useOutbox(() => countLostBySigningOut(stores));
 
   const signOut = useAction(async () => {
     await stores.sender.sendNow();
