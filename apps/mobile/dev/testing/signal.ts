@@ -11,6 +11,8 @@ export class Signal {
   readonly requests: string[] = [];
   /** One such request, which never gets its reply even while the others do. */
   lostRequest?: string;
+  /** One such request, which hangs with no reply while the others get theirs. */
+  stalledRequest?: string;
   /** A request that holds these words never reaches the server, as behind a firewall. */
   forbiddenWords?: string;
   private reception: Reception = 'good';
@@ -57,6 +59,7 @@ export class Signal {
       this.requests.push(request);
       this.arrivals.emit(request);
       if (request === this.lostRequest) phone.destroy();
+      if (request === this.stalledRequest) server.unpipe(phone);
     });
     phone.pipe(server);
     if (this.reception === 'good') server.pipe(phone);

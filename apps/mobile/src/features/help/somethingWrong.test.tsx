@@ -53,7 +53,20 @@ it('does not offer the answers that were begun two hours ago', async () => {
   expect(await screen.findByRole('radio', { name: '2' })).not.toBeChecked();
 });
 
-it('gives only the numbers to a carer who may not complete tasks', async () => {
+it('offers words and photos only once the answers are saved, beside their advice', async () => {
+  await openOffline();
+  await openQuestions();
+  await choose('9');
+  expect(screen.queryByText('Add words or photos')).toBeNull();
+
+  await press('Submit');
+
+  await screen.findByText(painRule.advice);
+  await press(/Add words or photos/);
+  expect(await screen.findByLabelText('Your message')).toBeOnTheScreen();
+});
+
+it('gives the numbers and a way to write to a carer who may not complete tasks', async () => {
   await openApp(server, await clinic.carer(patient, { canCompleteTasks: false }));
   await screen.findByText('Ankle pumps');
 
@@ -61,4 +74,5 @@ it('gives only the numbers to a carer who may not complete tasks', async () => {
 
   expect(await screen.findAllByRole('button', { name: /^Call / })).toHaveLength(2);
   expect(screen.queryByText('Answer the questions')).toBeNull();
+  expect(screen.getByText('Write to my care team')).toBeOnTheScreen();
 });

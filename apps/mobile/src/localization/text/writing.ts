@@ -4,6 +4,7 @@ export const writing = translated({
   en: {
     title: 'Write to my care team',
     screenTitle: 'New message',
+    thread: 'Message',
     summary: 'Ask a question or send a photo',
     addToAnswers: 'Add words or photos',
     addToAnswersBody: 'Optional. They go to your care team as a message.',
@@ -22,7 +23,7 @@ export const writing = translated({
     addPhoto: 'Add a photo',
     takePhoto: 'Take a photo',
     choosePhoto: 'Choose a photo',
-    photoHint: 'Up to {{most}} photos. Photos taken here are not saved to your gallery.',
+    photoHint: 'Up to {{most}} photos. The app does not save them to your gallery.',
     photosFull: 'You can send {{most}} photos at a time.',
     removePhoto: 'Remove photo {{number}}',
     photo: 'Photo {{number}}',
@@ -47,6 +48,7 @@ export const writing = translated({
   es: {
     title: 'Escribir a mi equipo',
     screenTitle: 'Nuevo mensaje',
+    thread: 'Mensaje',
     summary: 'Haga una pregunta o envíe una foto',
     addToAnswers: 'Añadir texto o fotos',
     addToAnswersBody: 'Es opcional. Su equipo los recibe como un mensaje.',
@@ -66,7 +68,7 @@ export const writing = translated({
     addPhoto: 'Añadir una foto',
     takePhoto: 'Tomar una foto',
     choosePhoto: 'Elegir una foto',
-    photoHint: 'Hasta {{most}} fotos. Las que tome aquí no se guardan en su galería.',
+    photoHint: 'Hasta {{most}} fotos. La aplicación no las guarda en su galería.',
     photosFull: 'Puede enviar {{most}} fotos cada vez.',
     removePhoto: 'Quitar la foto {{number}}',
     photo: 'Foto {{number}}',

@@ -149,7 +149,10 @@ export class ApiClient {
       if (response.status < 400) return schema ? readStored(schema, response.data) : response.data;
     }
     const error = new ApiError(errorReplySchema.safeParse(response?.data).data ?? null);
-    this.caller.onFailure(error, token);
+    // A photo that is cut off does not mean that the phone is offline. Coming back online would
+    // also send it again at once, and so use up data without a pause.
+    const isCutOffFile = error.reply === null && config.data instanceof ArrayBuffer;
+    if (!isCutOffFile) this.caller.onFailure(error, token);
     throw error;
   }
 }

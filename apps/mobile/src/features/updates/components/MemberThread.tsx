@@ -1,5 +1,6 @@
 import type { Update, UpdateReply } from '@mendalong/shared/contracts/updates';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/ui/Badge.tsx';
 import { Centered } from '#components/ui/layout.ts';
@@ -29,6 +30,10 @@ export function MemberThread({ update, onRefresh }: Props): ReactElement {
   const isPrivate = update.audience === 'patient' && update.carerName === null;
   const thread = useWithOwnReplies(update);
   useMarkRead(update);
+
+  const navigation = useNavigation();
+  const title = t(update.isFromMember ? 'writing.thread' : 'updates.thread');
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <ThreadLayout
