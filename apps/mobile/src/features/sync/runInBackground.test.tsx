@@ -1,12 +1,13 @@
 import { bodyOf } from '@mendalong/server/dev/people/client';
-import { sendUpdate } from '@mendalong/server/dev/people/correspondence';
+import { feedOf, sendUpdate } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { newPhone } from '#dev/testing/phone.tsx';
+import { photoOfSide } from '#dev/testing/photos.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
-import { memberUpdatesQuery } from '#services/api/updates.ts';
 import { pageAt } from '#services/api/query.ts';
+import { memberUpdatesQuery } from '#services/api/updates.ts';
 import { keptData } from '#store/cache.ts';
 import { listenToPhone } from '#store/listenToPhone.ts';
 
@@ -208,6 +209,22 @@ describe('a background run with nothing to send', () => {
     );
     expect(reads).toEqual([{ is_automatic: true }]);
   });
+});
+
+it('uploads a waiting photo, after everything else', async () => {
+  const { outbox, unfinishedMessages } = await phone.openStores();
+  const { enrolmentId } = patient;
+  phone.device.photoPicker.next = await photoOfSide(40);
+  await unfinishedMessages.getState().addPhoto({ enrolmentId, updateId: null }, 'camera');
+  const [{ photos }] = unfinishedMessages.getState().all;
+  const draft = { kind: 'message', enrolmentId, body: 'Red.', photoIds: [photos[0].id] };
+  await outbox.getState().add({ title: 'Message', draft, photos });
+
+  await phone.runInBackground();
+
+  const [{ replies }] = await feedOf(clinic.nurse, patient);
+  expect(replies[0].photos).toMatchObject([{ size: { width: 40 } }]);
+  expect(phone.signal.requests.at(-1)).toMatch(/^PUT .*\/photos\//);
 });
 
 it('asks for no runs while staff are signed in', async () => {
