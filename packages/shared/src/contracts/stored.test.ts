@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { lineSchema } from './fields';
-import { videoFileSchema } from './library';
+import { mediaFileSchema } from './uploads';
 import { readStored } from './stored';
 
 it.each([
@@ -19,7 +19,7 @@ it.each([
   ['a field of another type', { fileName: 'walk.mp4', bytes: 'many' }],
   ['a text in another format', { fileName: '../walk.mp4', bytes: 1 }],
 ])('refuses %s', (_idea, stored) => {
-  expect(() => readStored(videoFileSchema, stored)).toThrow(z.ZodError);
+  expect(() => readStored(mediaFileSchema, stored)).toThrow(z.ZodError);
 });
 
 describe('beside a broken limit', () => {
