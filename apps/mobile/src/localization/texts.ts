@@ -24,6 +24,7 @@ export { education } from './text/education';
 export { enrol } from './text/enrol';
 export { entry } from './text/entry';
 export { healthStore } from './text/healthStore';
+export { followUps } from './text/followUps';
 export { help } from './text/help';
 export { join } from './text/join';
 export { languages } from './text/languages';

@@ -4,6 +4,7 @@ import { keptData } from './cache';
 import type { Stores } from './createStores';
 import { isRefused } from './outboxEntry';
 import { endRetiredToken } from './retiredToken';
+import { readAppLink } from '@mendalong/shared/rules/appLinks';
 
 const TICK_MS = 30_000;
 
@@ -24,6 +25,8 @@ export function listenToPhone(stores: Stores): () => void {
   const openLink = (url: string): void => {
     const code = /\/join\/([\w-]+)/.exec(url)?.[1];
     if (code) unsavedInput.getState().askBefore(() => session.getState().setInviteCode(code));
+    const link = readAppLink(url);
+    if (link) stores.notifications.setState({ tap: { link } });
   };
 
   const afterReturning = (): void => {

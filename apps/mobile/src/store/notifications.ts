@@ -5,12 +5,13 @@ import { notifications as text } from '#localization/texts.ts';
 import type { DeviceServices } from '#services/deviceServices.ts';
 import type { NotificationChannel, Tap } from '#services/notifications/notifications.ts';
 import type { SessionStore } from './session';
+import type { AppLink } from '@mendalong/shared/rules/appLinks';
 
 interface NotificationState {
   /** Whether the phone's settings keep this user's notifications from appearing. */
   areBlocked: boolean;
-  /** Waits here until there are screens to open, which may be after a sign-in. */
-  tap: Tap | null;
+  /** A tapped notification or link. It waits here for screens to open, which may be after a sign-in. */
+  tap: (Tap & { link?: AppLink }) | null;
   askPermission: () => Promise<void>;
   checkPermission: () => Promise<void>;
   /** Resolves to whether the push really appeared. */

@@ -14,6 +14,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       HEAD /re
 404     404     404   404     404       404   404   404        404      GET /.well-known/assetlinks.json
 ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /logos/{fileName}
 ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /join/{code}
+ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /open/{place}
 ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /keep-account/{token}
 ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /keep-account/{token}
 

@@ -65,6 +65,7 @@ function entranceExamples({ openInvite, patient, resetCode, signInCode }: Cast):
   const providerId = patient.signedIn.profile.provider.id;
   const identifier = PATIENT_PHONE;
   return {
+    'GET /open/{place}': { path: { place: 'updates-0123abcd' } },
     'GET /logos/{fileName}': { path: { fileName: LOGO_FILE_NAME } },
     'POST /invites/preview': { body: { code } },
     'POST /invites/verify': { body: { code, dateOfBirth } },

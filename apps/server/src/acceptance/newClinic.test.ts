@@ -144,7 +144,10 @@ it('New clinic: iPhones are told that invite links belong to the app', async () 
   const { body } = await visitor.get('/.well-known/apple-app-site-association');
 
   expect(body.applinks.details).toEqual([
-    { appIDs: ['ABCDE12345.com.mendalong.app'], components: [{ '/': '/join/*' }] },
+    {
+      appIDs: ['ABCDE12345.com.mendalong.app'],
+      components: [{ '/': '/join/*' }, { '/': '/open/*' }],
+    },
   ]);
 });
 

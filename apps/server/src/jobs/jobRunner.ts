@@ -18,7 +18,7 @@ import { Config } from '#config/config';
 import { createJobQueuePool } from '#database/connections';
 import { Database } from '#database/database';
 import { Logger } from '#services/logger';
-import type { Job } from './job';
+import { onChannel, type Job } from './job';
 import { JobsRepository } from './jobs.repository';
 import { oneAtATime } from './oneAtATime';
 import { RunnersRepository } from './runners.repository';
@@ -71,19 +71,15 @@ export class JobRunner implements OnModuleInit, OnApplicationBootstrap, OnModule
     job: Job<Payload>,
     send: (payload: Payload, channel: Channel) => Promise<void>
   ): void {
-    const jobOn = (channel: Channel): Job<Payload> => ({
-      ...job,
-      name: `${job.name}_by_${channel}`,
-    });
     this.handle(job, (payload) =>
       this.database.transaction(async (tx) => {
         for (const channel of channelSchema.options) {
-          await this.jobs.add(tx, jobOn(channel), payload);
+          await this.jobs.add(tx, onChannel(job, channel), payload);
         }
       })
     );
     for (const channel of channelSchema.options) {
-      this.handleIn(channel, jobOn(channel), (payload) => send(payload, channel));
+      this.handleIn(channel, onChannel(job, channel), (payload) => send(payload, channel));
     }
   }
 

@@ -22,7 +22,10 @@ export const dashboardFilterSchema = z.object({
   scope: dashboardScopeSchema.optional(),
   /** Parts of a name or a record number, in any order. */
   search: lineSchema.optional(),
-  /** `unreached` lists patients whose invite or change of plan could not be sent. It has no count. */
+  /**
+   * `unreached` lists patients whose invite or change of plan could not be sent, or who have not read an
+   * urgent update. It has no count.
+   */
   tile: z.enum([...dashboardTileSchema.options, 'unreached']).optional(),
   pathwayId: idSchema.optional(),
   stageId: idSchema.optional(),

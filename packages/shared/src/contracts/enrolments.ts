@@ -90,6 +90,8 @@ export const patientDetailSchema = z.object({
   needsAnswer: z.boolean(),
   /** The message about a change of plan, or the discharge, could not be sent to the patient. */
   needsTelling: z.boolean(),
+  /** When staff wrote the urgent update that they are now asked to call the patient about. */
+  unreadUrgentAt: instantSchema.nullable().default(null),
   adherencePct: z.int().nullable(),
   invite: inviteStatusSchema.nullable(),
   passedOverTasks: z.array(passedOverTaskSchema),

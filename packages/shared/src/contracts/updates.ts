@@ -24,8 +24,24 @@ const updateReplySchema = z.object({
   photos: z.array(photoSchema).optional(),
   writtenAt: instantSchema,
   needsAnswer: z.boolean(),
+  isUrgent: z.boolean().optional(),
 });
 export type UpdateReply = z.infer<typeof updateReplySchema>;
+
+/** What became of a text or an e-mail about a thread. `told` is staff's word that they reached the patient. */
+const followUpSchema = z.object({
+  readerName: z.string(),
+  outcome: z.enum([
+    'texted',
+    'emailed',
+    'textFailed',
+    'emailFailed',
+    'failed',
+    'unconfirmed',
+    'told',
+  ]),
+  at: instantSchema,
+});
 
 /** An update as one reader sees it. A carer gets no other person's replies. */
 export const updateSchema = z.object({
@@ -37,7 +53,11 @@ export const updateSchema = z.object({
   /** The patient or a carer began the thread. It has no body, and their message is its first reply. */
   isFromMember: z.boolean().default(false),
   body: z.string(),
+  /** Each of staff's answers has a mark of its own. */
+  isUrgent: z.boolean().default(false),
   createdAt: instantSchema,
+  /** Oldest first, and empty unless the reader is on the staff. */
+  followUps: z.array(followUpSchema).default([]),
   /** Empty unless the reader is on the staff. */
   readBy: z.array(personSchema),
   /** How many of staff's answers this reader has seen. Null until they open the update. */
@@ -49,14 +69,17 @@ export type Update = z.infer<typeof updateSchema>;
 
 export const messageFormSchema = z.object({ body: requiredNoteSchema });
 
-export const updateFormSchema = messageFormSchema.extend({ audience: audienceSchema });
+/** What is urgent is announced by text and e-mail at once. Left out, it is not urgent. */
+export const answerFormSchema = messageFormSchema.extend({ isUrgent: z.boolean().optional() });
+
+export const updateFormSchema = answerFormSchema.extend({ audience: audienceSchema });
 export type UpdateForm = z.infer<typeof updateFormSchema>;
 
 /** The server drops a second request with the same client id. */
 export const sendUpdateRequestSchema = updateFormSchema.extend({ clientId: idSchema });
 export type SendUpdateRequest = z.infer<typeof sendUpdateRequestSchema>;
 
-export const answerReplyRequestSchema = messageFormSchema.extend({ clientId: idSchema });
+export const answerReplyRequestSchema = answerFormSchema.extend({ clientId: idSchema });
 export type AnswerReplyRequest = z.infer<typeof answerReplyRequestSchema>;
 
 /** What a patient or carer writes needs words, a photo or both. */

@@ -34,7 +34,7 @@ export function useStaffNotifications(): void {
   }, [navigation, notifications, target, unsavedInput]);
 }
 
-/** The same for a patient or a carer, whose notification may be about another of their spaces. */
+/** The same for a patient or a carer, whose notification or link may be about another of their spaces. */
 export function useMemberNotifications(): void {
   const navigation = useNavigation();
   const { notifications, session, unsavedInput } = useStores();
@@ -45,11 +45,13 @@ export function useMemberNotifications(): void {
 
   useEffect(() => {
     if (!target) return;
-    const space = spaces.find(
-      (own) => 'enrolmentId' in target && own.enrolmentId === target.enrolmentId
-    );
     const { askBefore } = unsavedInput.getState();
     const { tap } = notifications.getState();
+    const space = spaces.find((own) =>
+      tap?.link
+        ? own.enrolmentId.startsWith(tap.link.spacePrefix)
+        : 'enrolmentId' in target && own.enrolmentId === target.enrolmentId
+    );
     notifications.setState({ tap: null });
     if (space && space.enrolmentId !== enrolmentId) {
       askBefore(() => {
@@ -65,12 +67,13 @@ export function useMemberNotifications(): void {
       const { itemId, kind } = target;
       navigation.dispatch(StackActions.push('LibraryItem', { itemId, kind }));
     } else {
-      askBefore(() => navigation.navigate('MemberTabs', { screen: 'Today' }, { pop: true }));
+      const screen = tap?.link?.tab === 'updates' ? 'Updates' : 'Today';
+      askBefore(() => navigation.navigate('MemberTabs', { screen }, { pop: true }));
     }
   }, [enrolmentId, navigation, notifications, session, spaces, target, unsavedInput]);
 }
 
-/** A reminder, or a push that was left over from another account, opens the home screen. */
+/** A reminder, a link, or a push that was left over from another account, has no screen of its own. */
 function useTappedTarget(): PushTarget | typeof HOME | typeof UNSENT_ENTRIES | null {
   const { user } = useProfile();
   const tap = useStore(useStores().notifications, (state) => state.tap);

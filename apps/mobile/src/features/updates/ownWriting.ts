@@ -48,6 +48,8 @@ export function useWithOwnThreads(feed: Update[] | undefined): Update[] | undefi
       audience: 'patient',
       carerName: isCarer ? user.name : null,
       isFromMember: true,
+      isUrgent: false,
+      followUps: [],
       body: '',
       createdAt: record.changedAt,
       readBy: [],

@@ -1,5 +1,5 @@
 import type { Update, UpdateReadRecord } from '@mendalong/shared/contracts/updates';
-import { answerCount, isUnread } from '@mendalong/shared/rules/threads';
+import { answerCount, hasUnreadUrgent, isUnread } from '@mendalong/shared/rules/threads';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pageAt } from '#services/api/query.ts';
@@ -27,6 +27,17 @@ export function useRecentUpdates(): Update[] {
 export function useUnreadUpdates(): Update[] {
   const reads = useOwnReads();
   return useRecentUpdates().filter((update) => isUnread(update, reads));
+}
+
+export function useUrgentUpdates(): Update[] {
+  const reads = useOwnReads();
+  return useRecentUpdates().filter((update) => hasUnreadUrgent(update, reads));
+}
+
+/** The newest unread update that is not among the urgent ones. */
+export function useNextUnreadUpdate(): Update | undefined {
+  const urgent = useUrgentUpdates();
+  return useUnreadUpdates().find((update) => !urgent.some(({ id }) => id === update.id));
 }
 
 /** Marks the update as read on opening, and again when an answer arrives while it is open. */

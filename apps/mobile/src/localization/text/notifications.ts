@@ -9,7 +9,8 @@ export const notifications = translated({
     title: 'Notifications',
     summary: 'Reminders and updates',
     tellMe: 'Tell me when the care team writes',
-    tellMeCaption: 'While Mendalong is running. Everything also waits for you in Updates.',
+    tellMeCaption:
+      'Also by text or e-mail, at most once a day, if something stays unread or we have not heard from you. Urgent messages and changes of plan are always sent.',
   },
   es: {
     channel: { alerts: 'Alertas de pacientes', updates: 'Mensajes de su equipo' },
@@ -21,6 +22,7 @@ export const notifications = translated({
     title: 'Notificaciones',
     summary: 'Recordatorios y mensajes',
     tellMe: 'Avisarme cuando el equipo escriba',
-    tellMeCaption: 'Mientras Mendalong esté abierta. Además, todo le espera en Mensajes.',
+    tellMeCaption:
+      'También por SMS o correo, como mucho una vez al día, si algo sigue sin leer o no tenemos noticias suyas. Los mensajes urgentes y los cambios de plan se envían siempre.',
   },
 });

@@ -8,6 +8,7 @@ import { SpacesModule } from '#features/spaces/spaces.module';
 import { EVERY_HOUR, JobRunner } from '#jobs/jobRunner';
 import { RateLimitsModule } from '#rateLimits/rateLimits.module';
 import { InvitePageController } from './appLinks/invitePage.controller';
+import { OpenPageController } from './appLinks/openPage.controller';
 import { WellKnownController } from './appLinks/wellKnown.controller';
 import { InviteProofsService } from './join/inviteProofs.service';
 import { JoinController } from './join/join.controller';
@@ -47,6 +48,7 @@ import { SignInService } from './signIn/signIn.service';
   controllers: [
     AccountController,
     InvitePageController,
+    OpenPageController,
     JoinController,
     PasswordResetController,
     ProfileController,

@@ -26,6 +26,7 @@ import { IssuedWorkRepository, type TaskToIssue } from './issuedWork.repository'
 import { PlanningRepository } from './planning.repository';
 import { ReadingTasksService } from './readingTasks.service';
 import { stagesChanged, stagesEntered } from './stageChanges';
+import { OwedNoticesService } from '#features/notifications/owedNotices/owedNotices.service';
 
 /** Turns the shared rules' plan into stored tasks, content and stages, for many patients at once. */
 @Injectable()
@@ -38,6 +39,7 @@ export class CohortsService {
     private readonly history: HistoryRepository,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly midnightRules: MidnightRulesService,
+    private readonly owedNotices: OwedNoticesService,
     private readonly readingTasks: ReadingTasksService,
     private readonly standings: StandingsRepository,
     private readonly versions: VersionsRepository
@@ -93,6 +95,7 @@ export class CohortsService {
     await this.issuedWork.issueTasks(tx, tasks, { isAddedLate: false });
     await this.readingTasks.completeIssued(tx, tasks, today);
     await this.standings.restartSilentDays(tx, idsOf(askedNothing(cohort, tasks)), today);
+    await this.owedNotices.followSilences(tx, joined(cohort), today);
     await this.issuedWork.markMissed(tx, idsOf(cohort.enrolments), today);
     await this.issuedWork.release(tx, newReleases(cohort), today);
     const adherence = await this.adherence.judge(tx, joined(cohort), pathway, today);

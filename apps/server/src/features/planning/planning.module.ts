@@ -15,9 +15,10 @@ import { PlanningJobsService } from './planningJobs.service';
 import { ReadingTasksRepository } from './readingTasks.repository';
 import { ReadingTasksService } from './readingTasks.service';
 import { TasksRepository } from './tasks.repository';
+import { NotificationsModule } from '#features/notifications/notifications.module';
 
 @Module({
-  imports: [EnrolmentsModule, MonitoringModule, PathwaysModule],
+  imports: [EnrolmentsModule, MonitoringModule, NotificationsModule, PathwaysModule],
   providers: [
     CohortsService,
     CrossedTasksRepository,

@@ -54,15 +54,15 @@ export class RepliesRepository {
     tx: Queryable,
     reply: StoredReply,
     staffId: string,
-    { clientId, body }: AnswerReplyRequest,
+    { clientId, body, isUrgent = false }: AnswerReplyRequest,
     now: Date
   ): Promise<boolean> {
     const added = await tx.run(
       `insert into update_replies
-         (enrolment_id, id, update_id, answers_id, author_id, body, written_at, needs_answer)
-       values ($1, $2, $3, $4, $5, $6, $7, false)
+         (enrolment_id, id, update_id, answers_id, author_id, body, written_at, needs_answer, is_urgent)
+       values ($1, $2, $3, $4, $5, $6, $7, false, $8)
        on conflict do nothing`,
-      [reply.enrolmentId, clientId, reply.updateId, reply.id, staffId, body, now]
+      [reply.enrolmentId, clientId, reply.updateId, reply.id, staffId, body, now, isUrgent]
     );
     return added > 0;
   }

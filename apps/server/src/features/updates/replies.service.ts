@@ -69,7 +69,9 @@ export class RepliesService {
 
       await this.replies.markAnswered(tx, reply);
       await this.live.refreshStaff(tx, staff.providerId);
-      if (reply.authorId) await this.notices.announceAnswer(tx, reply.updateId, reply.authorId);
+      // Where the author's account is gone, only the patient is left to read the answer.
+      const readerId = reply.authorId ?? space.patientId;
+      await this.notices.announceAnswer(tx, reply.updateId, readerId, request.isUrgent);
     });
   }
 

@@ -21,10 +21,14 @@ import { StaffPushesService } from './staffPushes/staffPushes.service';
 import { UpdatesController } from './updates.controller';
 import { UpdatesRepository } from './updates.repository';
 import { UpdatesService } from './updates.service';
+import { FollowUpsService } from './followUps/followUps.service';
+import { PeopleModule } from '#features/people/people.module';
+import { sendOwedNoticeJob } from '#features/notifications/owedNotices/owedNotices.jobs';
 
 @Module({
   imports: [
     NotificationsModule,
+    PeopleModule,
     RateLimitsModule,
     SpacesModule,
     TodayModule,
@@ -40,6 +44,7 @@ import { UpdatesService } from './updates.service';
   ],
   providers: [
     BroadcastsService,
+    FollowUpsService,
     PhotoFilesService,
     PhotosRepository,
     PhotosService,
@@ -54,10 +59,14 @@ import { UpdatesService } from './updates.service';
 export class UpdatesModule implements OnModuleInit {
   constructor(
     private readonly runner: JobRunner,
+    private readonly followUps: FollowUpsService,
     private readonly staffPushes: StaffPushesService
   ) {}
 
   onModuleInit(): void {
     this.runner.handle(pushToStaffJob, (push) => this.staffPushes.push(push));
+    this.runner.handleOnEachChannel(sendOwedNoticeJob, ({ noticeId }, channel) =>
+      this.followUps.send({ noticeId, channel })
+    );
   }
 }

@@ -28,7 +28,12 @@ export class UpdatesRepository {
     const rows = await db.rows<Update>(
       `select updates.id, sender.name as "authorName", updates.audience, updates.body,
               updates.is_from_member as "isFromMember", updates.created_at as "createdAt",
-              thread.replies,
+              thread.replies, updates.is_urgent as "isUrgent",
+              (select coalesce(json_agg(sent order by at, "readerName", outcome), '[]') from (
+                 select distinct reader.name as "readerName", tried_at as at, outcome
+                 from notice_outcomes join users reader on reader.id = user_id
+                 where update_id = updates.id and $3 = 'staff'
+               ) sent) as "followUps",
               (select name from users where id = updates.carer_id) as "carerName",
               (select seen_answers from update_reads
                where update_id = updates.id and user_id = $2) as "seenAnswers",
@@ -50,7 +55,7 @@ export class UpdatesRepository {
                       then json_build_object('width', width, 'height', height) end)
                     from photos where enrolment_id = $1 and reply_id = reply.id order by position
                   ),
-                  'writtenAt', reply.written_at,
+                  'writtenAt', reply.written_at, 'isUrgent', reply.is_urgent,
                   'needsAnswer', reply.needs_answer
                 ) order by reply.sequence), '[]') as replies
          from update_replies reply
@@ -82,15 +87,15 @@ export class UpdatesRepository {
     tx: Queryable,
     enrolmentIds: string[],
     authorId: string,
-    { clientId, audience, body, carerId }: Sending,
+    { clientId, audience, body, carerId, isUrgent = false }: Sending,
     now: Date
   ): Promise<NewUpdate[]> {
     return tx.rows(
-      `insert into updates (enrolment_id, client_id, author_id, audience, body, created_at, carer_id)
-       select unnest($1::uuid[]), $2, $3, $4, $5, $6, $7
+      `insert into updates (enrolment_id, client_id, author_id, audience, body, created_at, carer_id, is_urgent)
+       select unnest($1::uuid[]), $2, $3, $4, $5, $6, $7, $8
        on conflict (client_id, enrolment_id) do nothing
        returning id, enrolment_id as "enrolmentId"`,
-      [enrolmentIds, clientId, authorId, audience, body, now, carerId]
+      [enrolmentIds, clientId, authorId, audience, body, now, carerId, isUrgent]
     );
   }
 

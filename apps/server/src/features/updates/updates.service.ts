@@ -65,7 +65,7 @@ export class UpdatesService {
   ): Promise<string[]> {
     const added = await this.updates.add(tx, enrolmentIds, staff.id, sending, this.clock.now());
     const updateIds = added.map((update) => update.id);
-    await this.notices.announceUpdates(tx, updateIds);
+    await this.notices.announceUpdates(tx, updateIds, sending.isUrgent);
     return added.map((update) => update.enrolmentId);
   }
 

@@ -75,6 +75,7 @@
         <category android:name="android.intent.category.DEFAULT" />
         <category android:name="android.intent.category.BROWSABLE" />
         <data android:scheme="https" android:host="${inviteHost}" android:pathPrefix="/join/" />
+        <data android:scheme="https" android:host="${inviteHost}" android:pathPrefix="/open/" />
       </intent-filter>
     </activity>
 

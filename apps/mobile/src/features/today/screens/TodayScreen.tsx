@@ -38,6 +38,8 @@ import { StageHero } from '../components/StageHero';
 import { TaskList } from '../components/TaskList';
 import { useScrollToNewAdvice } from '../useScrollToNewAdvice';
 import { useUnconfirmedChanges } from '../useUnconfirmedChanges';
+import { UrgentUpdates } from '#features/updates/components/UrgentUpdates.tsx';
+import { useUrgentUpdates } from '#features/updates/readState.ts';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
@@ -52,8 +54,9 @@ export function TodayScreen(): ReactElement {
   const isReadingWaiting = useIsAnyWaiting();
   const changes = useUnconfirmedChanges();
   const toRepeat = useReadingsToRepeat(advised.flatMap(({ advice }) => advice));
+  const urgent = useUrgentUpdates();
   const needsAttention =
-    [advised, unsent, changes, toRepeat].some((list) => list.length > 0) ||
+    [advised, unsent, changes, toRepeat, urgent].some((list) => list.length > 0) ||
     hasImportedWarning ||
     isReadingWaiting;
   const unsentCards = unsent.map((started) => (
@@ -69,6 +72,7 @@ export function TodayScreen(): ReactElement {
         <Greeting />
         <TodayAdvice advised={advised} />
         {unsentCards}
+        <UrgentUpdates updates={urgent} />
         <DischargedCard archivesAt={latest.archivesAt} />
         <UnreadUpdate />
         <OwnRecordRows />
@@ -81,6 +85,7 @@ export function TodayScreen(): ReactElement {
       <Greeting />
       <TodayAdvice advised={advised} />
       {unsentCards}
+      <UrgentUpdates updates={urgent} />
       <ImportedWarnings />
       <UnfinishedMessages />
       <WaitingNotices />

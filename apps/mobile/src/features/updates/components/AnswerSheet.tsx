@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { messageFormSchema, type AnswerReplyRequest } from '@mendalong/shared/contracts/updates';
+import { answerFormSchema, type AnswerReplyRequest } from '@mendalong/shared/contracts/updates';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
-import { FormText } from '#components/ui/formFields.tsx';
+import { FormSwitch, FormText } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
@@ -29,7 +29,10 @@ export function AnswerSheet({ enrolmentId, message, send, onClose }: Props): Rea
   const showToast = useToast();
   const clientIdFor = useClientId();
 
-  const form = useForm({ resolver: zodResolver(messageFormSchema), defaultValues: { body: '' } });
+  const form = useForm({
+    resolver: zodResolver(answerFormSchema),
+    defaultValues: { body: '', isUrgent: false },
+  });
   useKeptTyping(form, `answer to ${message.id}`);
   const submit = useSubmit(form, async (answer) => {
     await send(api, { ...answer, clientId: clientIdFor(answer) });
@@ -52,6 +55,12 @@ export function AnswerSheet({ enrolmentId, message, send, onClose }: Props): Rea
         label={t('updates.yourAnswer')}
         hint={t('updates.answerHint')}
         multiline
+      />
+      <FormSwitch
+        control={form.control}
+        name="isUrgent"
+        title={t('followUps.urgent')}
+        caption={t('followUps.urgentHint')}
       />
       <ActionButton label={t('updates.sendAnswer')} action={submit} />
     </Sheet>

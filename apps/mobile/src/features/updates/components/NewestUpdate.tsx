@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
-import { useRecentUpdates, useUnreadUpdates } from '../readState';
+import { useNextUnreadUpdate, useRecentUpdates, useUrgentUpdates } from '../readState';
 import { MemberUpdateCard } from './MemberUpdateCard';
 
 export function NewestUpdate(): ReactElement | null {
   const { t } = useTranslation();
   const newest = useRecentUpdates().find(hasStaffWords);
-  const [shownAbove] = useUnreadUpdates();
+  const shownAbove = [...useUrgentUpdates(), useNextUnreadUpdate()];
 
-  if (!newest || newest.id === shownAbove?.id) return null;
+  if (!newest || shownAbove.some((update) => update?.id === newest.id)) return null;
   return (
     <Stack>
       <Text variant="subheading">{t('updates.newest')}</Text>

@@ -9,6 +9,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { useProfile } from '#store/hooks.ts';
 import { useAuthorName } from '../useAuthorName';
 import { ReplyPhotos } from './ReplyPhotos';
+import { UrgentBadge } from './UrgentBadge';
 
 interface Props {
   enrolmentId: string;
@@ -40,6 +41,7 @@ export function ReplyBubble({ enrolmentId, update, reply, badge, children }: Pro
         <Text variant="small" ink="secondary">
           {format.dateTime(reply.writtenAt)}
         </Text>
+        {reply.isUrgent && <UrgentBadge />}
         {badge}
       </Wrap>
       {children}

@@ -12,6 +12,7 @@ import { Touchable } from '#components/ui/Touchable.tsx';
 import { useAuthorName } from '../useAuthorName';
 import { useGist } from '../useGist';
 import { UpdateHeading } from './UpdateHeading';
+import { UrgentBadge } from './UrgentBadge';
 
 interface Props {
   update: Update;
@@ -46,6 +47,7 @@ export function UpdateCard({ update, quoted, badge, onPress }: Props): ReactElem
         )}
         {(Boolean(badge) || count > 0 || photoCount > 0) && (
           <Wrap $gap="xs">
+            {quote?.isUrgent && !update.isUrgent && <UrgentBadge />}
             {badge}
             {count > 0 && (
               <Badge icon="chatbubbles-outline" label={t('updates.replies', { count })} />

@@ -8,7 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
-import { FormChips, FormText } from '#components/ui/formFields.tsx';
+import { FormChips, FormSwitch, FormText } from '#components/ui/formFields.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { PatientLanguageNotice } from '#features/people/components/PatientLanguageNotice.tsx';
 import { useClientId } from '#hooks/useClientId.ts';
@@ -17,7 +17,7 @@ import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { useSubmit } from '#store/useSubmit.ts';
 
 // The family reads an update only when staff choose so.
-const EMPTY_FORM: UpdateForm = { audience: 'patient', body: '' };
+const EMPTY_FORM: UpdateForm = { audience: 'patient', body: '', isUrgent: false };
 
 interface Props {
   /** Left out for an update to a whole list. */
@@ -69,6 +69,12 @@ export function UpdateFormSheet({
         label={t('updates.message')}
         hint={enrolmentId ? undefined : t('languages.sentAsTyped')}
         multiline
+      />
+      <FormSwitch
+        control={form.control}
+        name="isUrgent"
+        title={t('followUps.urgent')}
+        caption={t('followUps.urgentHint')}
       />
       <ActionButton label={sendLabel} disabled={!canSend} action={submit} />
     </Sheet>

@@ -2,11 +2,12 @@ import type { Update } from '@mendalong/shared/contracts/updates';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '#components/ui/Avatar.tsx';
-import { Fill, Inline } from '#components/ui/layout.ts';
+import { Fill, Inline, Wrap } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useAuthorName } from '../useAuthorName';
 import { openingMessage } from '@mendalong/shared/rules/threads';
+import { UrgentBadge } from './UrgentBadge';
 
 interface Props {
   update: Update;
@@ -27,6 +28,11 @@ export function UpdateHeading({ update, trailing }: Props): ReactElement {
         <Text variant="small" ink="secondary">
           {format.dateTime(update.createdAt)}
         </Text>
+        {update.isUrgent && (
+          <Wrap>
+            <UrgentBadge />
+          </Wrap>
+        )}
       </Fill>
       {trailing}
     </Inline>

@@ -15,6 +15,7 @@ import { NeedsAnswerBadge, ReadershipBadges } from '../components/staffBadges';
 import { ThreadLayout } from '../components/ThreadLayout';
 import { useAuthorName } from '../useAuthorName';
 import { useGist } from '../useGist';
+import { FollowUps } from '../components/FollowUps';
 
 type Props = StaticScreenProps<{ enrolmentId: string; updateId: string }>;
 
@@ -63,6 +64,7 @@ export function PatientThreadScreen({ route }: Props): ReactElement {
           <ReadershipBadges update={update} />
         </Wrap>
       )}
+      <FollowUps update={update} />
       <OutOfDateNotice failure={feed.failure} />
     </ThreadLayout>
   );

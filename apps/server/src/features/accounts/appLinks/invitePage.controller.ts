@@ -10,7 +10,7 @@ import { sendBrandedPage } from '#http/brandedPage';
 import { RequestLanguage } from '#http/parameters';
 import { CallerNetwork } from '#rateLimits/network';
 import { InviteProofsService } from '../join/inviteProofs.service';
-import { invitePage, unusableInvitePage } from './invite.pages';
+import { invitePage, unusableInvitePage } from './appLinks.pages';
 
 @Controller('join')
 @ApiProduces('text/html')

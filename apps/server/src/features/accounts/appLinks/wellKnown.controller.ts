@@ -4,7 +4,7 @@ import { Config } from '#config/config';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
 
-/** The files by which each phone learns that this server's invite links belong to the app. */
+/** The files by which each phone learns that this server's links belong to the app. */
 @Controller('.well-known')
 export class WellKnownController {
   constructor(private readonly config: Config) {}
@@ -14,7 +14,8 @@ export class WellKnownController {
   ios(): object {
     const app = this.config.iosApp;
     if (!app?.id) throw new Refusal(notFound);
-    return { applinks: { details: [{ appIDs: [app.id], components: [{ '/': '/join/*' }] }] } };
+    const components = [{ '/': '/join/*' }, { '/': '/open/*' }];
+    return { applinks: { details: [{ appIDs: [app.id], components }] } };
   }
 
   @Get('assetlinks.json')

@@ -39,7 +39,7 @@ export class JoinRepository {
        left join care_circle_members member on member.id = invite.member_id
        join users subject on subject.id = coalesce(enrolment.patient_id, invite.user_id)
        join provider_brandings branding on branding.id = subject.provider_id
-       where invite.code_hash = $1`,
+       where invite.code_hash = $1 or invite.second_code_hash = $1`,
       [codeHash]
     );
   }

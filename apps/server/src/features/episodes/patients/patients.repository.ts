@@ -16,6 +16,7 @@ type Particulars = Pick<
   | 'needsAnswer'
   | 'needsTelling'
   | 'unrepeatedReadings'
+  | 'unreadUrgentAt'
 >;
 
 @Injectable()
@@ -27,14 +28,17 @@ export class PatientsRepository {
               staff.id as "assignedStaffId", staff.name as "assignedStaffName",
               (enrolment.discharged_at at time zone provider.time_zone)::date as "dischargedOn",
               exists (select from awaited_answers where enrolment_id = $1) as "needsAnswer",
-              enrolment.status <> 'invited'
-                and exists (select from unreached_patients where enrolment_id = $1) as "needsTelling",
               array(
                 select reading.entry from unrepeated_readings waiting
                 join measurement_history reading on (reading.enrolment_id, reading.id) = ($1, entry_id)
                 where waiting.enrolment_id = $1 and shown_through >= $2
                 order by reading.started_at
-              ) as "unrepeatedReadings"
+              ) as "unrepeatedReadings",
+              patient.status <> 'deleted'
+                and exists (select from owed_plan_notices where enrolment_id = $1 and has_failed) as "needsTelling",
+              (select min(created_at) from unread_update_notices
+               where enrolment_id = $1 and channel = 'call' and state = 'listed'
+                 and patient.status <> 'deleted') as "unreadUrgentAt"
        from enrolments enrolment
        join users patient on patient.id = enrolment.patient_id
        join users staff on staff.id = enrolment.assigned_staff_id

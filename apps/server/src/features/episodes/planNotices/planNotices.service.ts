@@ -19,6 +19,7 @@ import {
   planPausedMessage,
 } from './planNotices.messages';
 import { PlanNoticesRepository, type PlanStanding } from './planNotices.repository';
+import { OwedNoticesService } from '#features/notifications/owedNotices/owedNotices.service';
 
 /**
  * A push makes a running app fetch the new plan. An offline phone still shows the old one, so an SMS
@@ -32,6 +33,7 @@ export class PlanNoticesService {
     private readonly live: LiveService,
     private readonly messaging: MessagingService,
     private readonly notices: PlanNoticesRepository,
+    private readonly owedNotices: OwedNoticesService,
     private readonly spaces: SpacesService,
     private readonly staffNotices: NoticesService
   ) {}
@@ -65,9 +67,10 @@ export class PlanNoticesService {
 
   /** For when staff have told the patient themselves. The message is still sent if it can be. */
   markTold(staff: SignedInUser, enrolmentId: string): Promise<void> {
-    return this.spaces.change(staff, enrolmentId, 'markedTold', (tx) =>
-      this.clearOwedNotice(tx, enrolmentId)
-    );
+    return this.spaces.change(staff, enrolmentId, 'markedTold', async (tx) => {
+      await this.clearOwedNotice(tx, enrolmentId);
+      await this.owedNotices.markTold(tx, enrolmentId);
+    });
   }
 
   private async sendToPatient(

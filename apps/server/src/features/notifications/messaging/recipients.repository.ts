@@ -35,12 +35,16 @@ export class RecipientsRepository {
     );
   }
 
-  onDutyFor(db: Queryable, enrolmentId: string): Promise<string[]> {
-    return db.ids(
-      `select duty.user_id as id
+  /** Each person who is on duty for any of the patients, with one of those patients. */
+  onDutyFor(
+    db: Queryable,
+    enrolmentIds: string[]
+  ): Promise<{ userId: string; enrolmentId: string }[]> {
+    return db.rows(
+      `select distinct on (duty.user_id) duty.user_id as "userId", enrolment.id as "enrolmentId"
        from enrolments enrolment join staff_on_duty duty using (assigned_staff_id)
-       where enrolment.id = $1`,
-      [enrolmentId]
+       where enrolment.id = any($1)`,
+      [enrolmentIds]
     );
   }
 }

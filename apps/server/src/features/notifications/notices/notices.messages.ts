@@ -12,6 +12,7 @@ export const noticeSchema = z.enum([
   'patientStaying',
   'patientUnreached',
   'patientsHandedOver',
+  'urgentUpdateUnread',
 ]);
 export type Notice = z.infer<typeof noticeSchema>;
 
@@ -114,6 +115,16 @@ export const noticeMessages: Record<Notice, Message> = {
     es: {
       title: 'Tiene pacientes nuevos',
       body: 'Se le han traspasado los pacientes de un colega. Abra Mendalong para revisar sus alertas.',
+    },
+  },
+  urgentUpdateUnread: {
+    en: {
+      title: 'A patient needs a call',
+      body: 'One or more of your patients have not read an urgent update. Open Mendalong to see who.',
+    },
+    es: {
+      title: 'Hay que llamar a un paciente',
+      body: 'Uno o más de sus pacientes no han leído un mensaje urgente. Abra Mendalong para ver quién.',
     },
   },
 };

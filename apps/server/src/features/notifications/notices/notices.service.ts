@@ -32,9 +32,14 @@ export class NoticesService {
   }
 
   /** Notifies whoever is on duty for the patient. */
-  async queueAboutPatient(tx: Queryable, enrolmentId: string, notice: Notice): Promise<void> {
-    for (const userId of await this.recipients.onDutyFor(tx, enrolmentId)) {
-      await this.queueWithPush(tx, { userId, enrolmentId, notice });
+  queueAboutPatient(tx: Queryable, enrolmentId: string, notice: Notice): Promise<void> {
+    return this.queueAboutPatients(tx, [enrolmentId], notice);
+  }
+
+  /** Each person is told once, however many of the patients are theirs. */
+  async queueAboutPatients(tx: Queryable, enrolmentIds: string[], notice: Notice): Promise<void> {
+    for (const onDuty of await this.recipients.onDutyFor(tx, enrolmentIds)) {
+      await this.queueWithPush(tx, { ...onDuty, notice });
     }
   }
 

@@ -5,6 +5,7 @@ const noticeSchema = z.object({
   about: z.enum(['update', 'answer']),
   updateId: z.uuid(),
   userId: z.uuid(),
+  isUrgent: z.boolean().optional(),
 });
 export type UpdateNotice = z.infer<typeof noticeSchema>;
 

@@ -12,8 +12,8 @@ export interface Reader {
 
 @Injectable()
 export class UpdateNoticesRepository {
-  /** Those who may read each update and want to be told of it. */
-  readersToNotify(db: Queryable, updateIds: string[]): Promise<Reader[]> {
+  /** Those who may read each update and want to be told of it. If it is urgent, all who may read it. */
+  readersToNotify(db: Queryable, updateIds: string[], isUrgent = false): Promise<Reader[]> {
     return db.rows(
       `select updates.enrolment_id as "enrolmentId", updates.id as "updateId", reader.id as "userId"
        from updates
@@ -25,8 +25,8 @@ export class UpdateNoticesRepository {
        where updates.id = any($1::uuid[])
          and (member.role = 'patient' or updates.audience = 'circle' or updates.carer_id = reader.id)
          and reader.status = 'active'
-         and not exists (select from update_opt_outs where user_id = reader.id)`,
-      [updateIds]
+         and ($2 or not exists (select from update_opt_outs where user_id = reader.id))`,
+      [updateIds, isUrgent]
     );
   }
 

@@ -19,3 +19,22 @@ export function inviteMessage(link: string, code: string, invitedBy: string | nu
     },
   };
 }
+
+export function inviteFollowUpMessage(
+  link: string,
+  code: string,
+  invitedBy: string | null
+): Message {
+  const name = invitedBy && firstNameOf(invitedBy);
+  const from = name ? { en: ` from ${name}`, es: ` de ${name}` } : { en: '', es: '' };
+  return {
+    en: {
+      title: 'Your invite to Mendalong expires soon',
+      body: `Your invite${from.en} to the Mendalong app expires soon. Open this link on your phone:\n${link}\n\nOr open the app and type this code: ${spacedCode(code)}`,
+    },
+    es: {
+      title: 'Su invitación a Mendalong caduca pronto',
+      body: `Su invitación${from.es} a la aplicación Mendalong caduca pronto. Abra este enlace en su teléfono:\n${link}\n\nO abra la aplicación y escriba este código: ${spacedCode(code)}`,
+    },
+  };
+}

@@ -98,6 +98,10 @@ export class InvitesRepository {
     return changed === 1;
   }
 
+  async setSecondCode(db: Queryable, inviteId: string, codeHash: Buffer): Promise<void> {
+    await db.run('update invites set second_code_hash = $2 where id = $1', [inviteId, codeHash]);
+  }
+
   /** A carer has no account yet, so they are written to in the patient's language. */
   envelope(db: Queryable, inviteId: string): Promise<InviteEnvelope> {
     return db.one(

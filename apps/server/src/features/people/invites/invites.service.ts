@@ -5,11 +5,12 @@ import { hashSecret, newLongCode } from '#access/secrets';
 import { Config } from '#config/config';
 import { Database, type Queryable } from '#database/database';
 import { MessagingService } from '#features/notifications/messaging/messaging.service';
+import { OwedNoticesService } from '#features/notifications/owedNotices/owedNotices.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
 import { sendInviteJob } from './invites.jobs';
-import { inviteMessage } from './invites.messages';
+import { inviteFollowUpMessage, inviteMessage } from './invites.messages';
 import {
   InvitesRepository,
   type InviteTarget,
@@ -28,7 +29,8 @@ export class InvitesService {
     private readonly invites: InvitesRepository,
     private readonly jobs: JobsRepository,
     private readonly limits: RateLimitsService,
-    private readonly messaging: MessagingService
+    private readonly messaging: MessagingService,
+    private readonly owed: OwedNoticesService
   ) {}
 
   /** Revokes the person's earlier codes for the same thing. */
@@ -38,6 +40,7 @@ export class InvitesService {
     await this.invites.revokeUnused(tx, invite);
     const inviteId = await this.invites.insert(tx, invite, this.clock.after(LIFETIME_MS));
     await this.jobs.add(tx, sendInviteJob, { inviteId });
+    await this.owed.followInvite(tx, inviteId);
   }
 
   /** The rate limits are counted for each patient, so that one cannot use up another's invites. */
@@ -49,6 +52,7 @@ export class InvitesService {
     await this.cancelForCarer(tx, memberId);
     const inviteId = await this.invites.insertForCarer(tx, invite, this.clock.after(LIFETIME_MS));
     await this.jobs.add(tx, sendInviteJob, { inviteId });
+    await this.owed.followInvite(tx, inviteId);
   }
 
   cancelForCarer(tx: Queryable, memberId: string): Promise<void> {
@@ -71,11 +75,7 @@ export class InvitesService {
     if (!isUnsent) return;
 
     const envelope = await this.invites.envelope(this.database, inviteId);
-    const message = inviteMessage(
-      `${this.config.publicUrl}/join/${code}`,
-      code,
-      envelope.invitedBy
-    );
+    const message = inviteMessage(this.linkWith(code), code, envelope.invitedBy);
     try {
       await this.messaging.sendTo(envelope, message);
     } catch (error) {
@@ -83,5 +83,20 @@ export class InvitesService {
       throw error;
     }
     await this.invites.setDelivery(this.database, inviteId, 'delivered');
+  }
+
+  /** The first code is stored only as a hash, so this brings a second. The first goes on working. */
+  async sendFollowUp(inviteId: string): Promise<void> {
+    const code = newLongCode();
+    await this.invites.setSecondCode(this.database, inviteId, hashSecret(code));
+    const envelope = await this.invites.envelope(this.database, inviteId);
+    await this.messaging.sendTo(
+      envelope,
+      inviteFollowUpMessage(this.linkWith(code), code, envelope.invitedBy)
+    );
+  }
+
+  private linkWith(code: string): string {
+    return `${this.config.publicUrl}/join/${code}`;
   }
 }

@@ -23,7 +23,7 @@ export class StaffPushesService {
   /** A burst gets one push of each kind. Once staff have answered, a new wait and a new count begin. */
   async announce(tx: Queryable, news: Omit<StaffPush, 'userId'>): Promise<void> {
     const waitingId = await this.replies.longestWaitingId(tx, news.enrolmentId);
-    for (const userId of await this.recipients.onDutyFor(tx, news.enrolmentId)) {
+    for (const { userId } of await this.recipients.onDutyFor(tx, [news.enrolmentId])) {
       const wait = [userId, news.enrolmentId, waitingId, news.about].join(' ');
       if (await this.rateLimits.count(tx, 'pushesByWait', wait)) continue;
       await this.jobs.add(tx, pushToStaffJob, { ...news, userId });

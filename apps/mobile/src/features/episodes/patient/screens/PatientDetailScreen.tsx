@@ -42,7 +42,11 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
   // Oldest first, so that a new note never slides under a thumb on its way to "Mark as seen".
   const waitingNotes = notes.data?.filter((note) => note.needsAnswer).reverse() ?? [];
   const otherNotes = notes.data?.filter((note) => !note.needsAnswer) ?? [];
-  const hasOtherWork = patient.needsAnswer || patient.needsTelling || waitingNotes.length > 0;
+  const hasOtherWork =
+    patient.needsAnswer ||
+    patient.needsTelling ||
+    patient.unreadUrgentAt !== null ||
+    waitingNotes.length > 0;
   const refreshAll = (): Promise<void> => {
     markStale();
     return detail.refresh();

@@ -28,17 +28,30 @@ const inviteWording = {
   },
 };
 
+const openWording = {
+  en: {
+    title: 'Continue in the Mendalong app',
+    intro:
+      'To keep it private, what your care team sends can be read only in the app, on your phone.',
+    open: 'Open Mendalong',
+    noApp: 'Not on this phone?',
+  },
+  es: {
+    title: 'Continúe en la aplicación Mendalong',
+    intro:
+      'Por privacidad, lo que envía su equipo de atención solo se puede leer en la aplicación, en su teléfono.',
+    open: 'Abrir Mendalong',
+    noApp: '¿No la tiene en este teléfono?',
+  },
+};
+
 /** Names nobody, because link previews and mail scanners read it too. */
 export function invitePage(code: string, config: Config, language: Language): BrandedPage {
   const wording = inviteWording[language];
-  const stores = [
-    { url: config.iosApp?.storeUrl, label: wording.appStore },
-    { url: config.androidApp?.storeUrl, label: wording.playStore },
-  ].flatMap(({ url, label }) => (url ? linkButton(url, label) : []));
 
   const controls = [
     `<h2>${wording.getApp}</h2>`,
-    stores.length > 0 ? stores.join('\n') : `<p>${wording.noStores}</p>`,
+    storeLinks(config, language),
     `<h2>${wording.useCode}</h2>`,
     `<code translate="no">${escapeHtml(spacedCode(code))}</code>`,
     linkButton(`mendalong://join/${code}`, wording.open),
@@ -51,6 +64,25 @@ export function unusableInvitePage(reason: Reason, language: Language): BrandedP
   const paragraphs = [reason[language]];
   if (reason.detail) paragraphs.push(reason.detail[language]);
   return { language, title: title[language], paragraphs };
+}
+
+export function openAppPage(place: string, config: Config, language: Language): BrandedPage {
+  const wording = openWording[language];
+  const controls = [
+    linkButton(`mendalong://open/${encodeURIComponent(place)}`, wording.open),
+    `<h2>${wording.noApp}</h2>`,
+    storeLinks(config, language),
+  ].join('\n');
+  return { language, title: wording.title, paragraphs: [wording.intro], controls };
+}
+
+function storeLinks(config: Config, language: Language): string {
+  const wording = inviteWording[language];
+  const stores = [
+    { url: config.iosApp?.storeUrl, label: wording.appStore },
+    { url: config.androidApp?.storeUrl, label: wording.playStore },
+  ].flatMap(({ url, label }) => (url ? linkButton(url, label) : []));
+  return stores.length > 0 ? stores.join('\n') : `<p>${wording.noStores}</p>`;
 }
 
 function linkButton(url: string, label: string): string {

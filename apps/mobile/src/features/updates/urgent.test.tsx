@@ -1,0 +1,71 @@
+import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
+import { signIn } from '@mendalong/server/dev/people/client';
+import { feedOf, sendUpdate } from '@mendalong/server/dev/people/correspondence';
+import { Member } from '@mendalong/server/dev/people/member';
+import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
+import { appLinkPath } from '@mendalong/shared/rules/appLinks';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { press } from '#dev/testing/actions.ts';
+import { newPhone, openApp, openAppAt } from '#dev/testing/phone.tsx';
+import { serverForTests } from '#dev/testing/serverForTests.ts';
+
+const server = serverForTests();
+const NO_UPDATES = 'No updates yet';
+
+let clinic, patient;
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  patient = await clinic.patient();
+});
+
+const linkTo = ({ enrolmentId }) =>
+  `https://care.mendalong.test${appLinkPath('updates', enrolmentId)}`;
+
+it('opens Updates from a link that starts the app, once the patient has signed in', async () => {
+  const phone = await newPhone(server);
+  phone.device.system.startingLink = linkTo(patient);
+  phone.launch();
+
+  fireEvent.changeText(await screen.findByLabelText(/^E-mail/), patient.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+  await press('Sign in');
+
+  expect(await screen.findByText(NO_UPDATES)).toBeOnTheScreen();
+});
+
+it('opens the Updates of the patient that a carer’s link is about', async () => {
+  const carer = await clinic.carer(patient);
+  const other = await clinic.patient({ name: 'Henry Walsh' });
+  await acceptAsCarer(carer, await clinic.carerInvite(other, { email: carer.email }));
+  const signedIn = await signIn(server.url, carer.email, PASSWORD);
+  const [first, second] = signedIn.profile.spaces;
+  await sendUpdate(clinic.nurse, first);
+  const phone = await openApp(server, new Member(server.url, signedIn, first.enrolmentId));
+  await screen.findByText('Your X-ray looks good.');
+
+  phone.openLink(linkTo(second));
+
+  expect(await screen.findByText(NO_UPDATES)).toBeOnTheScreen();
+});
+
+it('asks on Today for an urgent update to be read, although a newer one has come', async () => {
+  await sendUpdate(clinic.nurse, patient, { body: 'Please stop the aspirin.', isUrgent: true });
+  await sendUpdate(clinic.nurse, patient);
+
+  await openApp(server, patient);
+
+  expect(await screen.findByText(/Please read it now/)).toBeOnTheScreen();
+  expect(screen.getByText('Please stop the aspirin.')).toBeOnTheScreen();
+});
+
+it('lets a nurse mark an update as urgent', async () => {
+  await openAppAt(server, clinic.nurse, [['PatientDetail', { enrolmentId: patient.enrolmentId }]]);
+  await press('Send an update');
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Please stop the aspirin.');
+  fireEvent(screen.getByLabelText('Urgent'), 'valueChange', true);
+
+  await press('Send update');
+
+  await screen.findByText('Update sent');
+  expect(await feedOf(patient, patient)).toMatchObject([{ isUrgent: true }]);
+});
