@@ -5,9 +5,11 @@ import { Member } from '@mendalong/server/dev/people/member';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { appLinkPath } from '@mendalong/shared/rules/appLinks';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press } from '#dev/testing/actions.ts';
+import { press, type } from '#dev/testing/actions.ts';
 import { newPhone, openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
+import { signIn } from '#dev/testing/journeys.ts';
+import { recordOf } from '#dev/testing/screenStack.ts';
 
 const server = serverForTests();
 const NO_UPDATES = 'No updates yet';
@@ -26,9 +28,7 @@ it('opens Updates from a link that starts the app, once the patient has signed i
   phone.device.system.startingLink = linkTo(patient);
   phone.launch();
 
-  fireEvent.changeText(await screen.findByLabelText(/^E-mail/), patient.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
-  await press('Sign in');
+  await signIn(patient.email, PASSWORD);
 
   expect(await screen.findByText(NO_UPDATES)).toBeOnTheScreen();
 });
@@ -59,9 +59,9 @@ it('asks on Today for an urgent update to be read, although a newer one has come
 });
 
 it('lets a nurse mark an update as urgent', async () => {
-  await openAppAt(server, clinic.nurse, [['PatientDetail', { enrolmentId: patient.enrolmentId }]]);
+  await openAppAt(server, clinic.nurse, recordOf(patient));
   await press('Send an update');
-  fireEvent.changeText(await screen.findByLabelText('Message'), 'Please stop the aspirin.');
+  await type('Message', 'Please stop the aspirin.');
   fireEvent(screen.getByLabelText('Urgent'), 'valueChange', true);
 
   await press('Send update');

@@ -560,8 +560,9 @@ describe('a notice that is not urgent', () => {
 it('texts a nurse about an alert while every worker is held up by a broadcast’s texts', async () => {
   const onCall = await clinic.addStaff({ phone: '+12025550199' });
   await nurse.reassign(patient, onCall);
-  for (const digit of [1, 2, 3, 4, 5, 6])
+  for (const digit of [1, 2, 3, 4, 5, 6]) {
     await clinic.patient({ channel: 'sms', phone: `+1202555015${digit}` });
+  }
   await server.setChannelsDown(['push']);
   await server.messages();
   const taken = hangChannel(server.running.inbox, 'sms');
