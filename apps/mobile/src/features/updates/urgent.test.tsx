@@ -1,5 +1,5 @@
 import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
-import { signIn } from '@mendalong/server/dev/people/client';
+import { signIn as signInToServer } from '@mendalong/server/dev/people/client';
 import { feedOf, sendUpdate } from '@mendalong/server/dev/people/correspondence';
 import { Member } from '@mendalong/server/dev/people/member';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
@@ -37,7 +37,7 @@ it('opens the Updates of the patient that a carer’s link is about', async () =
   const carer = await clinic.carer(patient);
   const other = await clinic.patient({ name: 'Henry Walsh' });
   await acceptAsCarer(carer, await clinic.carerInvite(other, { email: carer.email }));
-  const signedIn = await signIn(server.url, carer.email, PASSWORD);
+  const signedIn = await signInToServer(server.url, carer.email, PASSWORD);
   const [first, second] = signedIn.profile.spaces;
   await sendUpdate(clinic.nurse, first);
   const phone = await openApp(server, new Member(server.url, signedIn, first.enrolmentId));
