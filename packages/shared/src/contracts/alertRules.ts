@@ -15,7 +15,7 @@ export type ReadingField = z.infer<typeof readingFieldSchema>;
 /** How long a rule may look back for a rise, or wait for a reading. */
 export const MOST_RULE_DAYS = 90;
 
-export const MOST_IN_A_ROW = 10;
+const MOST_IN_A_ROW = 10;
 
 const directionSchema = z.enum(['up', 'down']);
 

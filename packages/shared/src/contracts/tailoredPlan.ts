@@ -20,7 +20,7 @@ export const taskStandingSchema = z.enum([
 export type TaskStanding = z.infer<typeof taskStandingSchema>;
 
 /** One of a patient's tasks as it reads today, or on its first day if that is still to come. */
-export const tailoredTaskSchema = z.object({
+const tailoredTaskSchema = z.object({
   templateId: idSchema,
   ...taskWordsSchema.shape,
   kind: taskKindSchema,
@@ -41,7 +41,6 @@ export const tailoredTaskSchema = z.object({
 export type TailoredTask = z.infer<typeof tailoredTaskSchema>;
 
 const answeredOptionSchema = patientOptionSchema.extend({ answer: z.boolean().nullable() });
-export type AnsweredOption = z.infer<typeof answeredOptionSchema>;
 
 /** `ownValue` is in the stored unit, and null where the pathway's default applies. */
 const tailoredTargetSchema = targetSchema.extend({ ownValue: z.number().nullable() });

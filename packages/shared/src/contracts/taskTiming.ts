@@ -3,12 +3,12 @@ import { problem, timeSchema } from './fields';
 import { slotSchema } from './taskKey';
 
 export const MOST_TIMES = 16;
-export const MOST_CYCLE_DAYS = 365;
+const MOST_CYCLE_DAYS = 365;
 /** Two weeks. */
-export const FURTHEST_OFFSET_MINUTES = 20_160;
+const FURTHEST_OFFSET_MINUTES = 20_160;
 /** One week. */
 export const LONGEST_GAP_MINUTES = 10_080;
-export const MOST_USES_IN_A_DAY = 48;
+const MOST_USES_IN_A_DAY = 48;
 
 export const timesSchema = z
   .array(z.object({ slot: slotSchema, at: timeSchema }))

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { problem, textSchema } from './fields';
 
-export const MOST_TRANSLATIONS = 10_000;
+const MOST_TRANSLATIONS = 10_000;
 
 export const translatedWordsSchema = textSchema.max(20_000, problem('articleTooLong'));
 
 /** One text of a pathway in its second language. */
-export const translationSchema = z.object({
+const translationSchema = z.object({
   /** Names the text by the ids of what holds it, and its field: `<assessment>/<question>/text`. */
   key: z.string().max(200),
   text: translatedWordsSchema,

@@ -13,6 +13,10 @@ export function countsTowardsTotal({ type, weight }: Question): boolean {
   return type !== 'text' && weight !== 0;
 }
 
+export function hasTotal({ questions }: { questions: Question[] }): boolean {
+  return questions.some(countsTowardsTotal);
+}
+
 export function answerProblem(question: Question, answer: Answer | undefined): Problem | null {
   if (!isGiven(answer)) return isRequired(question) ? 'answerRequired' : null;
   if (!fitsType(question, answer)) return 'answerDoesNotFit';

@@ -4,7 +4,7 @@ import { countsFromProcedure, possibleDays } from './procedureTasks';
 import { fitsFrequency } from './taskDays';
 import { slotsOf } from './taskPlan';
 
-export const MOST_TASKS_IN_A_DAY = 100;
+const MOST_TASKS_IN_A_DAY = 100;
 
 /** A day can fall on any day of the week, depending on the patient's start date. */
 const ANY_WEEK = [0, 1, 2, 3, 4, 5, 6].map((days) => addDays('2001-01-01', days));
@@ -32,7 +32,7 @@ function crowdedDays(templates: TaskTemplate[], date: string): number[] {
   for (const template of templates) {
     if (countsFromProcedure(template)) {
       template.offsets
-        ?.flatMap((offset) => daysBetween(possibleDays([offset])))
+        ?.flatMap((offset) => everyDayOf(possibleDays([offset])))
         .forEach((day) => add(day, 1));
     } else {
       const count = slotsOf(template).length;
@@ -46,11 +46,11 @@ function daysOf(template: TaskTemplate, date: string): number[] {
   const { frequency, dayFrom } = template;
   if (frequency === 'once') return [dayFrom];
   if (frequency === 'cycle') {
-    return daysBetween(template).filter((day) => fitsFrequency(template, day, date));
+    return everyDayOf(template).filter((day) => fitsFrequency(template, day, date));
   }
-  return fitsFrequency(template, dayFrom, date) ? daysBetween(template) : [];
+  return fitsFrequency(template, dayFrom, date) ? everyDayOf(template) : [];
 }
 
-function daysBetween({ dayFrom, dayTo }: Pick<TaskTemplate, 'dayFrom' | 'dayTo'>): number[] {
+function everyDayOf({ dayFrom, dayTo }: Pick<TaskTemplate, 'dayFrom' | 'dayTo'>): number[] {
   return Array.from({ length: dayTo - dayFrom + 1 }, (_unused, index) => dayFrom + index);
 }

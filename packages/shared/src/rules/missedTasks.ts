@@ -8,7 +8,7 @@ export interface TaskTurn {
   slot: number;
 }
 
-export interface JudgedTurn extends TaskTurn {
+interface JudgedTurn extends TaskTurn {
   /** It was skipped, or was missed and can no longer be ticked as last night's. */
   isUndone: boolean;
 }

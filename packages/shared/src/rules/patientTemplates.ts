@@ -10,7 +10,8 @@ import { taskKindOf } from './taskNotes';
 
 export type TaskPathway = Pick<PathwayDefinition, 'stages' | 'taskTemplates'>;
 
-interface Span {
+/** Both dates are included. With no `until`, it has no end. */
+export interface DateSpan {
   from: string;
   until: string | null;
 }
@@ -96,7 +97,7 @@ export function isStoppedOn(templateId: string, schedule: Schedule, date: string
 }
 
 /** The first and last day that staff gave one of the patient's tasks, if they did. */
-export function ownDatesOf(templateId: string, schedule: Schedule): Span | undefined {
+export function ownDatesOf(templateId: string, schedule: Schedule): DateSpan | undefined {
   return standingChanges(schedule, 'redate_task')
     .filter((change) => change.templateId === templateId)
     .at(-1);
@@ -131,7 +132,7 @@ function ownTemplate(change: OwnChangeOf<'add_task'>, schedule: Schedule): TaskT
 }
 
 function onCalendar(
-  { from, until }: Span,
+  { from, until }: DateSpan,
   { startDate }: Schedule
 ): Pick<TaskTemplate, 'dayFrom' | 'dayTo' | 'keepsDates'> {
   return {
@@ -141,6 +142,6 @@ function onCalendar(
   };
 }
 
-export function covers({ from, until }: Span, date: string): boolean {
+export function covers({ from, until }: DateSpan, date: string): boolean {
   return from <= date && (until === null || date <= until);
 }

@@ -1,5 +1,5 @@
 import type { Answer, Question, Questionnaire, Subscale } from '../contracts/questions';
-import { answerValue, countsTowardsTotal, isRequired, SCALE_STEPS } from './answers';
+import { answerValue, countsTowardsTotal, hasTotal, isRequired, SCALE_STEPS } from './answers';
 import { offeredOptions, pointsOf } from './choices';
 import { leadsOn } from './conditions';
 import { SCALE_DECIMALS, SCORE_DECIMALS } from './scoring';
@@ -66,7 +66,7 @@ export function possibleScores(questionnaire: Questionnaire, scaleId?: string): 
 }
 
 function totalSums(questions: Question[]): ValueSet {
-  if (!questions.some(countsTowardsTotal)) return [];
+  if (!hasTotal({ questions })) return [];
   const alwaysAsked = questions.filter(({ showIf }) => !showIf);
   return rounded(sumOf(alwaysAsked.map((each) => sumsFrom(each, questions))), SCORE_DECIMALS);
 }

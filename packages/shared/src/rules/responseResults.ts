@@ -1,6 +1,6 @@
 import type { AssessmentResponse } from '../contracts/responses';
 import type { WrittenAnswer } from '../contracts/taskNotes';
-import { countsTowardsTotal } from './answers';
+import { hasTotal } from './answers';
 import { whyNoScore, type NoScore } from './scoring';
 
 export interface Result {
@@ -14,14 +14,14 @@ export interface Result {
 
 /** The total, if any question counts towards one, and then each scale. */
 export function resultsOf(response: AssessmentResponse): Result[] {
-  const { questions, scales = [], answers, score, scaleScores } = response;
+  const { scales = [], answers, score, scaleScores } = response;
   const ofScales = scales.map(({ id, name, isHigherBetter }) => ({
     scaleId: id,
     name,
     isHigherBetter,
     score: scaleScores[id] ?? whyNoScore(response, answers, id),
   }));
-  if (!questions.some(countsTowardsTotal)) return ofScales;
+  if (!hasTotal(response)) return ofScales;
 
   const { isHigherBetter } = response;
   return [{ isHigherBetter, score: score ?? whyNoScore(response, answers) }, ...ofScales];

@@ -4,7 +4,7 @@ import type { Assessment, PathwayDefinition, TaskTemplate } from '../contracts/p
 import type { Question } from '../contracts/questions';
 import { fieldOf } from '../readings/catalogue';
 import type { Problem } from '../text/problems';
-import { countsTowardsTotal } from './answers';
+import { hasTotal } from './answers';
 import { DAYS_BETWEEN_TURNS } from './assessmentTurns';
 import { isBreachedBy } from './breaches';
 import { offeredOptions } from './choices';
@@ -32,7 +32,7 @@ export function ruleProblem(definition: PathwayDefinition, rule: AlertRule): Pro
     case 'score':
       if (!assessment) return 'ruleAssessmentRemoved';
       if (rule.watch.scaleId && !scale) return 'ruleScaleRemoved';
-      if (!scale && !assessment.questions.some(countsTowardsTotal)) return 'ruleWithoutScore';
+      if (!scale && !hasTotal(assessment)) return 'ruleWithoutScore';
       return reachProblem(rule, possibleScores(assessment, scale?.id));
     case 'adherence':
       return reachProblem(rule, PERCENTAGES);

@@ -4,8 +4,6 @@ import { possibleScores } from './possibleScores';
 import { SCALE_DECIMALS } from './scoring';
 import { rangeOf, type ScoreRange } from './valueSets';
 
-export type { ScoreRange };
-
 /** The lowest and highest that the total, or one scale, can be. Null where nothing limits it. */
 export function scoreRangeOf(questionnaire: Questionnaire, scaleId?: string): ScoreRange | null {
   const range = rangeOf(possibleScores(questionnaire, scaleId));

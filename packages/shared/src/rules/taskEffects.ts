@@ -10,6 +10,7 @@ import type { IssuedTask } from './restOfToday';
 import { fallsOn } from './taskDays';
 import { taskKindOf } from './taskNotes';
 import { planTemplate } from './taskPlan';
+import { clockTimesOf } from './taskTimes';
 import type { Zone } from './zone';
 
 const DAYS_COMPARED = 730;
@@ -132,7 +133,7 @@ function templateIn(
 function wordingOf(asked: Asked | null): string {
   if (!asked) return 'null';
   const { instructions, frequency, daysOfWeek, cycle, limits, times = [] } = asked;
-  const clockTimes = times.map(({ at }) => at).sort();
+  const clockTimes = clockTimesOf(times);
   return JSON.stringify([instructions, frequency, daysOfWeek, cycle, limits, clockTimes]);
 }
 

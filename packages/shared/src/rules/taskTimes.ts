@@ -1,9 +1,15 @@
 import type { Task } from '../contracts/tasks';
+import type { Times } from '../contracts/taskTiming';
 
 type Timed = Pick<Task, 'dueAt' | 'needsCall'>;
 
 /** One day's tasks of one template, earliest first. */
-export type TaskTimes<Item = Task> = [Item, ...Item[]];
+type TaskTimes<Item = Task> = [Item, ...Item[]];
+
+/** Such as `08:00`, earliest first. */
+export function clockTimesOf(times: Times): string[] {
+  return times.map(({ at }) => at).sort();
+}
 
 /** Null for a task with no time, and for one that needs a call, whose time cannot be trusted. */
 export function knownTimeOf({ dueAt, needsCall }: Timed): string | null {

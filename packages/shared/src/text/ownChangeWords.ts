@@ -1,10 +1,11 @@
 import type { Confirmation, ListedChange, ToldChange } from '../contracts/listedChanges';
 import type { Decision } from '../contracts/ownChanges';
+import type { DateSpan } from '../rules/patientTemplates';
 import type { Language, Translated } from './language';
 import type { Reader } from './reader';
 import { describeTimes, describeTiming, type TimeReader } from './timingWords';
 
-export type ChangeReader = TimeReader & Pick<Reader, 'date' | 'withUnit'>;
+type ChangeReader = TimeReader & Pick<Reader, 'date' | 'withUnit'>;
 
 type DecisionOf<Action extends Decision['action']> = Extract<Decision, { action: Action }>;
 
@@ -140,10 +141,7 @@ export function describeAnswer(answer: boolean | null, language: Language): stri
   return answer ? words.yes : words.no;
 }
 
-function describeDates(
-  { from, until }: { from: string; until: string | null },
-  { language, date }: ChangeReader
-): string {
+function describeDates({ from, until }: DateSpan, { language, date }: ChangeReader): string {
   const words = changeWords[language];
   if (until === null) return words.from(date(from));
   return from === until ? words.on(date(from)) : words.between(date(from), date(until));
@@ -166,13 +164,13 @@ function describeAnswers(
   { language }: ChangeReader
 ): string {
   const words = changeWords[language];
-  const listOf = (titles: string[]): string => titles.map(words.quoted).join(', ');
+  const quoteAll = (titles: string[]): string => titles.map(words.quoted).join(', ');
   const described = sentences([
     ...answers.map(
       ({ label, answer }) => `${words.quoted(label)}: ${describeAnswer(answer, language)}`
     ),
-    starts.length > 0 ? words.starts(listOf(starts)) : '',
-    stops.length > 0 ? words.stops(listOf(stops)) : '',
+    starts.length > 0 ? words.starts(quoteAll(starts)) : '',
+    stops.length > 0 ? words.stops(quoteAll(stops)) : '',
   ]);
   return described || words.noEffect;
 }

@@ -1,5 +1,7 @@
 import type { TaskTemplate } from '../contracts/pathways';
 import type { TaskTiming, Times, UseLimits } from '../contracts/taskTiming';
+import { countsFromProcedure } from '../rules/procedureTasks';
+import { clockTimesOf } from '../rules/taskTimes';
 import type { Language, Translated } from './language';
 
 const en = {
@@ -57,7 +59,7 @@ export function describeTiming(task: Timed, reader: TimeReader): string {
   if (frequency === 'as_needed') {
     return [words.asNeeded, ...describeLimits(limits, reader.language)].join(', ');
   }
-  if (frequency === 'once' && offsets.length > 0) {
+  if (countsFromProcedure(task)) {
     return describeOffsets(
       offsets.map(({ minutes }) => minutes),
       reader.language
@@ -69,8 +71,7 @@ export function describeTiming(task: Timed, reader: TimeReader): string {
 
 /** For example: "at 8:00 and 20:00". */
 export function describeTimes(times: Times, { language, clockTime }: TimeReader): string {
-  const inOrder = times.map(({ at }) => at).sort();
-  return timingWords[language].at(listOf(inOrder.map(clockTime), language));
+  return timingWords[language].at(listOf(clockTimesOf(times).map(clockTime), language));
 }
 
 function describeDays({ frequency, daysOfWeek = [], cycle }: Timed, language: Language): string {

@@ -16,7 +16,7 @@ export interface FileRow {
   isSplit: boolean;
 }
 
-export interface FileRefusal {
+interface FileRefusal {
   problem: Problem;
   detail?: string;
 }

@@ -3,7 +3,7 @@ import { clockMoment, clockTimeOf } from '#localization/localDates.ts';
 import type { FieldProps } from './Field';
 import { MomentField } from './MomentField';
 
-export interface TimeFieldProps extends FieldProps {
+interface TimeFieldProps extends FieldProps {
   /** A time of day such as `08:00`, or empty. */
   value: string;
   onChange: (time: string) => void;

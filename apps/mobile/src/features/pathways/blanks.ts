@@ -9,7 +9,7 @@ import type {
 } from '@mendalong/shared/contracts/pathways';
 import type { PatientOption } from '@mendalong/shared/contracts/patientOptions';
 import type { Question, Subscale } from '@mendalong/shared/contracts/questions';
-import { hasTotal } from './scores/scoreEdits';
+import { hasTotal } from '@mendalong/shared/rules/answers';
 import { lastDayOf } from './stageEdits';
 
 // What each form opens with for a new item.

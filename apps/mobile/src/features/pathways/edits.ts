@@ -20,6 +20,11 @@ export function without<Item extends Identified>(items: Item[], id: string): Ite
   return items.filter((item) => item.id !== id);
 }
 
+/** The ticked ids, after a tap on one of their boxes. */
+export function toggled(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+}
+
 export function swapped<Item extends Identified>(
   items: Item[],
   oneId: string,

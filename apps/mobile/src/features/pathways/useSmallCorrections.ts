@@ -1,5 +1,6 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import { useState } from 'react';
+import { toggled } from './edits';
 
 export interface SmallCorrections {
   idsIn: (draft: Draft) => string[];
@@ -15,9 +16,7 @@ export function useSmallCorrections(): SmallCorrections {
   }
 
   function toggle(draft: Draft, id: string): void {
-    const before = idsIn(draft);
-    const ids = before.includes(id) ? before.filter((other) => other !== id) : [...before, id];
-    setTicked({ revision: draft.revision, ids });
+    setTicked({ revision: draft.revision, ids: toggled(idsIn(draft), id) });
   }
 
   return { idsIn, toggle };

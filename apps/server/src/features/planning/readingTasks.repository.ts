@@ -7,7 +7,7 @@ export interface PatientDay {
   dueDate: string;
 }
 
-export interface LinkedTask extends ReadingTask, PatientDay {
+interface LinkedTask extends ReadingTask, PatientDay {
   /** The reading that completes it. */
   measurementId: string | null;
 }

@@ -5,6 +5,7 @@ import { READING_FIELDS } from '@mendalong/shared/readings/catalogue';
 import { readAmount, unitOf } from '@mendalong/shared/readings/units';
 import { isWithinLimits } from '@mendalong/shared/rules/measurementLimits';
 import { z } from 'zod';
+import { refuseField } from '#components/ui/refuseField.ts';
 
 const typedEnrolmentSchema = enrolRequestSchema.safeExtend({
   /** Empty while it is not known. */
@@ -28,11 +29,10 @@ export function enrolFormSchema(
       const typed = typedTargets[field]?.trim();
       if (!typed) continue;
       const read = readAmount(typed, unitOf(field, units));
-      if ('value' in read && isWithinLimits(field, read.value)) targets[field] = read.value;
-      else {
-        const message = 'problem' in read ? read.problem : `${field}OutOfRange`;
-        context.addIssue({ code: 'custom', path: ['typedTargets', field], message });
-      }
+      const path = ['typedTargets', field];
+      if ('problem' in read) refuseField(context, path, read.problem);
+      else if (!isWithinLimits(field, read.value)) refuseField(context, path, `${field}OutOfRange`);
+      else targets[field] = read.value;
     }
     const answers = (pathway?.options ?? []).map(
       ({ id }) => [id, request.options?.[id] ?? null] as const

@@ -1,7 +1,7 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import type { Question } from '@mendalong/shared/contracts/questions';
-import { countsTowardsTotal, isRequired } from '@mendalong/shared/rules/answers';
+import { countsTowardsTotal, hasTotal, isRequired } from '@mendalong/shared/rules/answers';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { blankQuestion } from '../blanks';
 import { editAssessment, swapped } from '../edits';
-import { hasTotal } from '../scores/scoreEdits';
 import { usePathwayWording } from '../usePathwayWording';
 import { AddButton } from './AddButton';
 import { EditorList, type EditorRow } from './EditorList';

@@ -11,6 +11,7 @@ import { FormChips, FormSelect, FormText, useBoundField } from '#components/ui/f
 import { Stack } from '#components/ui/layout.ts';
 import { SIGNED_KEYBOARD } from '#components/ui/signedKeyboard.ts';
 import { useFormat } from '#localization/useFormat.ts';
+import { toggled } from '../edits';
 import { usePathwayWording } from '../usePathwayWording';
 import { ALWAYS, typedConditionSchema, type TypedCondition } from './typedCondition';
 
@@ -85,8 +86,7 @@ function LeadingChoices({ question }: { question: Question }): ReactElement {
   const { control } = useFormContext<Fields>();
   const optionIds = useWatch({ control, name: 'showIf.optionIds' });
   const { onChange, error } = useBoundField({ control, name: 'showIf.optionIds' });
-  const toggle = (id: string): void =>
-    onChange(optionIds.includes(id) ? optionIds.filter((each) => each !== id) : [...optionIds, id]);
+  const toggle = (id: string): void => onChange(toggled(optionIds, id));
 
   return (
     <Field label={t('assessmentForms.whenAnswerIs')} error={error}>

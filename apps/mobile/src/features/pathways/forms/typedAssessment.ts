@@ -7,6 +7,7 @@ import {
 } from '@mendalong/shared/contracts/pathways';
 import { hasTimePoints, windowProblem } from '@mendalong/shared/rules/timePoints';
 import { z } from 'zod';
+import { refuseField } from '#components/ui/refuseField.ts';
 import { lastDayOf } from '../stageEdits';
 import { suggestedLastDay, toTypedDay, typedDaySchema } from './typedValues';
 
@@ -20,7 +21,7 @@ const timePointsSchema = z
     points.forEach((point, position) => {
       const message = windowProblem(points, point);
       const field = message === 'windowBackwards' ? 'closesDay' : 'opensDay';
-      if (message) context.addIssue({ code: 'custom', path: [position, field], message });
+      if (message) refuseField(context, [position, field], message);
     });
     return [...points].sort((earlier, later) => earlier.opensDay - later.opensDay);
   });

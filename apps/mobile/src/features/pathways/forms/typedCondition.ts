@@ -9,6 +9,7 @@ import { leadsOn } from '@mendalong/shared/rules/conditions';
 import { readDecimal } from '@mendalong/shared/rules/numbers';
 import type { Problem } from '@mendalong/shared/text/problems';
 import { z } from 'zod';
+import { refuseField } from '#components/ui/refuseField.ts';
 
 /** In place of a question's id, where there is no condition. */
 export const ALWAYS = 'always';
@@ -45,20 +46,18 @@ export function typedConditionSchema(
   id: string
 ): z.ZodType<Condition | undefined, TypedCondition> {
   return fieldsSchema.transform(({ questionId, optionIds, operator, threshold }, context) => {
-    function refuse(field: keyof TypedCondition, problem: Problem): never {
-      context.addIssue({ code: 'custom', path: [field], message: problem });
-      return z.NEVER;
-    }
     function checked(showIf: Condition): Condition {
       const problem = conditionProblem(questions, { id, showIf });
-      return problem ? refuse(FIELD_WITH[problem] ?? 'questionId', problem) : showIf;
+      return problem
+        ? refuseField(context, [FIELD_WITH[problem] ?? 'questionId'], problem)
+        : showIf;
     }
 
     if (questionId === ALWAYS) return undefined;
     const named = questions.find((question) => question.id === questionId);
     if (named?.type === 'scale' || named?.type === 'number') {
       const read = readDecimal(threshold);
-      if ('problem' in read) return refuse('threshold', read.problem);
+      if ('problem' in read) return refuseField(context, ['threshold'], read.problem);
       return checked({ questionId, operator, threshold: read.value });
     }
     const chosen = hasChoices(named) ? chosenOptions(named, optionIds) : [];

@@ -2,6 +2,7 @@ import { MOST_TIMES, offsetsSchema, type Offsets } from '@mendalong/shared/contr
 import { readWholeNumber } from '@mendalong/shared/rules/numbers';
 import type { Problem } from '@mendalong/shared/text/problems';
 import { z } from 'zod';
+import { refuseField } from '#components/ui/refuseField.ts';
 import { optionalTypedNumber } from '#components/ui/typedNumbers.ts';
 import { freeSlot, repeatGaps, type Repeat } from '#features/tasks/timing/slots.ts';
 import { readHoursAsMinutes } from '#features/tasks/timing/typedTiming.ts';
@@ -17,9 +18,9 @@ const typedOffsetSchema = z
     const span = (hoursAsMinutes ?? 0) + (minutes ?? 0);
     const offset = { slot, minutes: isBefore && span > 0 ? -span : span };
     if (hoursAsMinutes === null && minutes === null) {
-      context.addIssue({ code: 'custom', path: ['hours'], message: 'offsetRequired' });
+      refuseField(context, ['hours'], 'offsetRequired');
     } else if ((hoursAsMinutes ?? 0) < 0 || !offsetsSchema.safeParse([offset]).success) {
-      context.addIssue({ code: 'custom', path: ['hours'], message: 'offsetOutOfRange' });
+      refuseField(context, ['hours'], 'offsetOutOfRange');
     }
     return offset;
   });
@@ -30,7 +31,7 @@ export const typedOffsetsSchema = z.array(typedOffsetSchema).transform((offsets,
     offsets.slice(0, position).some((earlier) => earlier.minutes === minutes)
   );
   if (repeated >= 0) {
-    context.addIssue({ code: 'custom', path: [repeated, 'hours'], message: 'offsetRepeated' });
+    refuseField(context, [repeated, 'hours'], 'offsetRepeated');
   }
   return offsets;
 });

@@ -23,6 +23,7 @@ import { ruleProblem } from '@mendalong/shared/rules/ruleProblem';
 import { takesRun } from '@mendalong/shared/rules/runs';
 import type { Problem } from '@mendalong/shared/text/problems';
 import { z } from 'zod';
+import { refuseField } from '#components/ui/refuseField.ts';
 import { isListed } from '../edits';
 
 export const WATCH_KINDS = [
@@ -152,7 +153,7 @@ export function typedRuleSchema(
     .transform((typed, context): unknown => {
       checkWatch(typed.watch, context);
       if (needsAction(typed) && !typed.action) {
-        context.addIssue({ code: 'custom', path: ['action'], message: 'choiceRequired' });
+        refuseField(context, ['action'], 'choiceRequired');
       }
       const rule = {
         ...typed,
@@ -164,22 +165,13 @@ export function typedRuleSchema(
       if (question) return { ...rule, ...choicesOf(typed, question) };
 
       const threshold = thresholdOf(typed);
-      if ('problem' in threshold) {
-        context.addIssue({ code: 'custom', path: ['threshold'], message: threshold.problem });
-        return z.NEVER;
-      }
+      if ('problem' in threshold) return refuseField(context, ['threshold'], threshold.problem);
       return { ...rule, threshold: threshold.value, optionIds: undefined };
     })
     .pipe(alertRuleSchema)
     .transform((rule, context) => {
       const problem = ruleProblem(definition, rule);
-      if (problem) {
-        context.addIssue({
-          code: 'custom',
-          path: fieldWith(problem, definition, rule),
-          message: problem,
-        });
-      }
+      if (problem) refuseField(context, fieldWith(problem, definition, rule), problem);
       return rule;
     });
 }
@@ -213,7 +205,7 @@ function inARowOf({ watch, inARow }: TypedRule, context: z.RefinementCtx): numbe
   const count = inARow.trim() === '' ? 1 : Number(inARow);
   if (!takesRun(watch) || count === 1) return undefined;
   if (!alertRuleSchema.shape.inARow.safeParse(count).success) {
-    context.addIssue({ code: 'custom', path: ['inARow'], message: 'runOutOfRange' });
+    refuseField(context, ['inARow'], 'runOutOfRange');
   }
   return count;
 }
@@ -221,22 +213,18 @@ function inARowOf({ watch, inARow }: TypedRule, context: z.RefinementCtx): numbe
 function checkWatch(watch: TypedRule['watch'], context: z.RefinementCtx): void {
   const { kind, assessmentId, questionId, templateId, days } = watch;
   if (kind === 'task' && templateId === '') {
-    context.addIssue({ code: 'custom', path: ['watch', 'templateId'], message: 'choiceRequired' });
+    refuseField(context, ['watch', 'templateId'], 'choiceRequired');
   }
   if (watchesAssessment(watch) && assessmentId === '') {
-    context.addIssue({
-      code: 'custom',
-      path: ['watch', 'assessmentId'],
-      message: 'choiceRequired',
-    });
+    refuseField(context, ['watch', 'assessmentId'], 'choiceRequired');
   }
   if (kind === 'answer' && questionId === '') {
-    context.addIssue({ code: 'custom', path: ['watch', 'questionId'], message: 'choiceRequired' });
+    refuseField(context, ['watch', 'questionId'], 'choiceRequired');
   }
   if (kind === 'score' && assessmentId !== '' && watch.scaleId === '') {
-    context.addIssue({ code: 'custom', path: ['watch', 'scaleId'], message: 'choiceRequired' });
+    refuseField(context, ['watch', 'scaleId'], 'choiceRequired');
   }
   if (kind === 'rise' && !ruleDaysSchema.safeParse(Number(days)).success) {
-    context.addIssue({ code: 'custom', path: ['watch', 'days'], message: 'daysOutOfRange' });
+    refuseField(context, ['watch', 'days'], 'daysOutOfRange');
   }
 }

@@ -16,6 +16,7 @@ import { Screen } from '#components/ui/Screen.tsx';
 import { ScreenFrame, useContentPadding } from '#components/ui/ScreenFrame.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useTheme } from 'styled-components/native';
+import { toggled } from '../edits';
 import { ImportedQuestionCard } from './ImportedQuestionCard';
 import { ImportSummary } from './ImportSummary';
 import { TotalChoice } from './TotalChoice';
@@ -39,7 +40,7 @@ export function ImportReviewScreen({ route }: Props): ReactElement {
   const areAllTicked = tickedIds.length === countableIds.length;
 
   function toggle(id: string): void {
-    setTickedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+    setTickedIds((ids) => toggled(ids, id));
   }
 
   const summary = (

@@ -8,6 +8,7 @@ import { readAmount, toShown, unitOf } from '@mendalong/shared/readings/units';
 import type { TypedNumber } from '@mendalong/shared/rules/numbers';
 import { targetProblem } from '@mendalong/shared/rules/optionProblems';
 import { z } from 'zod';
+import { refuseField } from '#components/ui/refuseField.ts';
 
 const fieldsSchema = targetSchema.extend({ defaultValue: z.string().trim() });
 type TypedTarget = z.input<typeof fieldsSchema>;
@@ -39,7 +40,7 @@ export function typedTargetSchema(
     const problem = 'problem' in read ? read.problem : targetProblem(definition, target);
     if (problem) {
       const field = problem === 'targetFieldTaken' ? 'field' : 'defaultValue';
-      context.addIssue({ code: 'custom', path: [field], message: problem });
+      refuseField(context, [field], problem);
     }
     return target;
   });

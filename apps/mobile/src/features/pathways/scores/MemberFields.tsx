@@ -7,6 +7,7 @@ import { Choice } from '#components/ui/Choice.tsx';
 import { Fold } from '#components/ui/Fold.tsx';
 import { useBoundField } from '#components/ui/formFields.tsx';
 import { SelectField } from '#components/ui/SelectField.tsx';
+import { toggled } from '../edits';
 import { scorableQuestions, type TypedScale } from './typedScale';
 import { useScoreWording } from './useScoreWording';
 
@@ -48,8 +49,7 @@ export function MemberFields({ questionnaire, scaleId }: Props): ReactElement {
     change([...run, ...memberIds.filter((id) => !questionIds.includes(id))]);
   }
 
-  const toggle = (id: string): void =>
-    change(memberIds.includes(id) ? memberIds.filter((each) => each !== id) : [...memberIds, id]);
+  const toggle = (id: string): void => change(toggled(memberIds, id));
 
   return (
     <>

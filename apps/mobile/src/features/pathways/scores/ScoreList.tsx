@@ -1,6 +1,7 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import { MOST_SCALES, type Subscale } from '@mendalong/shared/contracts/questions';
+import { hasTotal } from '@mendalong/shared/rules/answers';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import { AddButton } from '../components/AddButton';
 import { EditorList, type EditorRow } from '../components/EditorList';
 import { ProblemNotes } from '../components/ProblemNotes';
 import { editAssessment, swapped } from '../edits';
-import { hasTotal } from './scoreEdits';
 import { useScoreWording } from './useScoreWording';
 
 interface Props {

@@ -1,5 +1,6 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
+import { hasTotal } from '@mendalong/shared/rules/answers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -10,7 +11,7 @@ import { editAssessment } from '../edits';
 import { DraftForm } from '../forms/DraftForm';
 import { DirectionField } from './DirectionField';
 import { isHigherBetterIn, toDirection } from './directions';
-import { hasTotal, withoutTotal, withTotal } from './scoreEdits';
+import { withoutTotal, withTotal } from './scoreEdits';
 
 type Props = StaticScreenProps<{ draft: Draft; assessment: Assessment }>;
 

@@ -1,10 +1,10 @@
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
+import { hasTotal } from '@mendalong/shared/rules/answers';
 import { useEffect, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSelect } from '#components/ui/formFields.tsx';
 import { THE_TOTAL, type TypedRule } from '../forms/typedRule';
-import { hasTotal } from './scoreEdits';
 import { useScoreWording } from './useScoreWording';
 
 /** Which of an assessment's scores a rule watches. It is hidden while the total is the only one. */

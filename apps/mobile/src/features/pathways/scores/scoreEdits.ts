@@ -1,5 +1,5 @@
 import type { Question, Questionnaire } from '@mendalong/shared/contracts/questions';
-import { countsTowardsTotal, isRequired } from '@mendalong/shared/rules/answers';
+import { countsTowardsTotal, hasTotal, isRequired } from '@mendalong/shared/rules/answers';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import { possibleAnswers } from '@mendalong/shared/rules/possibleScores';
 import { rangeOf } from '@mendalong/shared/rules/valueSets';
@@ -13,10 +13,6 @@ export interface MemberChanges {
   /** Null leaves each question as it is. */
   maySkip: boolean | null;
   evensPoints: boolean;
-}
-
-export function hasTotal({ questions }: Questionnaire): boolean {
-  return questions.some(countsTowardsTotal);
 }
 
 /** A question that had to be answered because it counted must still be answered. */

@@ -11,6 +11,7 @@ import { possibleRawScores, rawRange } from '@mendalong/shared/rules/possibleSco
 import { scaleProblem } from '@mendalong/shared/rules/scaleProblem';
 import type { Problem } from '@mendalong/shared/text/problems';
 import { z } from 'zod';
+import { refuseField } from '#components/ui/refuseField.ts';
 import { typedNumber } from '#components/ui/typedNumbers.ts';
 import { including, isListed } from '../edits';
 import { DIRECTIONS, isHigherBetterIn, toDirection } from './directions';
@@ -120,11 +121,8 @@ export function typedScaleSchema(
   scaleId: string
 ): z.ZodType<CheckedScale, TypedScale> {
   return fieldsSchema.transform((typed, context) => {
-    function refuse(field: string, problem: Problem): never {
-      context.addIssue({ code: 'custom', path: [field], message: problem });
-      return z.NEVER;
-    }
-
+    const refuse = (field: string, problem: Problem): never =>
+      refuseField(context, [field], problem);
     const { scale, changes } = unscaled(scaleId, typed);
     const changed = withScale(questionnaire, { scale, changes });
     const problem = scaleProblem(changed, scale);

@@ -2,7 +2,7 @@ import type { TaskTemplate } from '@mendalong/shared/contracts/pathways';
 import { totalOf, type TaskCounts } from '@mendalong/shared/rules/adherence';
 
 /** What became of one template's tasks on one date. */
-export interface DayTally extends TaskCounts {
+interface DayTally extends TaskCounts {
   dueDate: string;
   /** As it read on that date. */
   template: TaskTemplate;

@@ -1,7 +1,6 @@
 import type { Appointment } from '@mendalong/shared/contracts/appointments';
-import type { TailoredPlan } from '@mendalong/shared/contracts/tailoredPlan';
 import { isStillToCome } from '@mendalong/shared/rules/appointments';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { ButtonRow } from '#components/ui/ButtonRow.tsx';
@@ -10,21 +9,18 @@ import { GroupLabel } from '#components/ui/GroupLabel.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Pending } from '#components/ui/Pending.tsx';
 import { useOpenSheet } from '#components/ui/SheetHost.tsx';
+import { ShowMore } from '#components/ui/ShowMore.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { AppointmentCard } from '#features/today/appointments/components/AppointmentCard.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { appointmentsQuery } from '#services/api/appointments.ts';
 import { useConnection } from '#store/hooks.ts';
 import { useServerData } from '#store/useServerData.ts';
+import type { PlanProps } from '../planProps';
 import { AppointmentSheet } from './AppointmentSheet';
 import { CancelAppointmentSheet } from './CancelAppointmentSheet';
 
-interface Props {
-  enrolmentId: string;
-  plan: TailoredPlan;
-}
-
-export function PlanAppointments({ enrolmentId, plan }: Props): ReactElement {
+export function PlanAppointments({ enrolmentId, plan }: PlanProps): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const source = useServerData(appointmentsQuery(enrolmentId));
@@ -56,7 +52,13 @@ export function PlanAppointments({ enrolmentId, plan }: Props): ReactElement {
       {plan.canChange && (
         <Button variant="tinted" icon="add" label={t('appointments.add')} onPress={add} />
       )}
-      {earlier.length > 0 && <Earlier appointments={earlier} />}
+      {earlier.length > 0 && (
+        <ShowMore label={t('appointments.showEarlier', { total: earlier.length })}>
+          {earlier.map((appointment) => (
+            <AppointmentCard key={appointment.id} appointment={appointment} />
+          ))}
+        </ShowMore>
+      )}
     </Stack>
   );
 }
@@ -65,7 +67,7 @@ function Actions({
   enrolmentId,
   plan,
   appointment,
-}: Props & { appointment: Appointment }): ReactElement {
+}: PlanProps & { appointment: Appointment }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const openSheet = useOpenSheet();
@@ -103,25 +105,5 @@ function Actions({
         onPress={cancel}
       />
     </ButtonRow>
-  );
-}
-
-function Earlier({ appointments }: { appointments: Appointment[] }): ReactElement {
-  const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <Button
-        small
-        variant="plain"
-        icon={isOpen ? 'chevron-up' : 'chevron-down'}
-        label={t('appointments.showEarlier', { total: appointments.length })}
-        onPress={() => setOpen(!isOpen)}
-      />
-      {isOpen &&
-        appointments.map((appointment) => (
-          <AppointmentCard key={appointment.id} appointment={appointment} />
-        ))}
-    </>
   );
 }

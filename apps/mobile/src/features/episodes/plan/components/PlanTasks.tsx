@@ -1,6 +1,6 @@
 import type { TailoredTask, TaskStanding } from '@mendalong/shared/contracts/tailoredPlan';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { Badge } from '#components/ui/Badge.tsx';
@@ -10,6 +10,7 @@ import { Stack, Wrap } from '#components/ui/layout.ts';
 import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { useOpenSheet } from '#components/ui/SheetHost.tsx';
+import { ShowMore } from '#components/ui/ShowMore.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { KIND_ICONS } from '#features/tasks/useTaskStatus.ts';
 import type { PlanProps, PlanTaskProps } from '../planProps';
@@ -22,7 +23,6 @@ const NEEDING_ATTENTION: TaskStanding[] = ['on_hold', 'stopped', 'awaits_answer'
 export function PlanTasks({ enrolmentId, plan }: PlanProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [showsOthers, setShowsOthers] = useState(false);
   const current = plan.tasks.filter(({ standing }) => CURRENT.includes(standing));
   const coming = plan.tasks.filter(({ standing }) => standing === 'coming');
   const others = plan.tasks.filter((task) => !current.includes(task) && !coming.includes(task));
@@ -48,15 +48,10 @@ export function PlanTasks({ enrolmentId, plan }: PlanProps): ReactElement {
         <RowGroup label={t('patientPlan.comingTasks')}>{coming.map(rowOf)}</RowGroup>
       )}
       {others.length > 0 && (
-        <Button
-          small
-          variant="plain"
-          icon={showsOthers ? 'chevron-up' : 'chevron-down'}
-          label={t('patientPlan.otherTasks', { number: others.length })}
-          onPress={() => setShowsOthers(!showsOthers)}
-        />
+        <ShowMore label={t('patientPlan.otherTasks', { number: others.length })}>
+          <RowGroup>{others.map(rowOf)}</RowGroup>
+        </ShowMore>
       )}
-      {others.length > 0 && showsOthers && <RowGroup>{others.map(rowOf)}</RowGroup>}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { TailoredTask } from '@mendalong/shared/contracts/tailoredPlan';
 import type { Times } from '@mendalong/shared/contracts/taskTiming';
+import { clockTimesOf } from '@mendalong/shared/rules/taskTimes';
 
 interface Amendment {
   instructions?: string;
@@ -15,7 +16,7 @@ export function amendmentOf(
   { instructions, times }: Required<Amendment>
 ): Amendment {
   const hasNewInstructions = instructions !== task.instructions;
-  const hasNewTimes = clockTimesOf(times) !== clockTimesOf(task.times ?? []);
+  const hasNewTimes = clockTimesOf(times).join() !== clockTimesOf(task.times ?? []).join();
   if (hasNewInstructions || hasNewTimes) {
     return { ...(hasNewInstructions && { instructions }), ...(hasNewTimes && { times }) };
   }
@@ -27,11 +28,4 @@ export function amendmentOf(
     ...(earlier?.instructions !== undefined && { instructions }),
     ...(earlier?.times && { times }),
   };
-}
-
-function clockTimesOf(times: Times): string {
-  return times
-    .map(({ at }) => at)
-    .sort()
-    .join();
 }

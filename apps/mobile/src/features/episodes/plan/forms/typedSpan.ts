@@ -1,5 +1,6 @@
 import { dateSchema, problem } from '@mendalong/shared/contracts/fields';
 import { addDays } from '@mendalong/shared/rules/calendar';
+import type { DateSpan } from '@mendalong/shared/rules/patientTemplates';
 import { z } from 'zod';
 
 /** `lasts` is a number of days, up to the date in `until`, or without an end. The server checks their order. */
@@ -15,7 +16,7 @@ export const typedSpanSchema = z
   });
 export type TypedSpan = z.infer<typeof typedSpanSchema>;
 
-export function spanOf({ from, lasts, until }: TypedSpan): { from: string; until: string | null } {
+export function spanOf({ from, lasts, until }: TypedSpan): DateSpan {
   if (lasts === 'no_end') return { from, until: null };
   return { from, until: lasts === 'until' ? until : addDays(from, lasts - 1) };
 }

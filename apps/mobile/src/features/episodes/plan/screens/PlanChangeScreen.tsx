@@ -36,8 +36,9 @@ function OpenedForm({
   if (form === 'add') return <AddTaskForm {...props} />;
   if (form === 'options') return <OptionsForm {...props} />;
   if (form === 'undo' && itemId) return <UndoForm enrolmentId={enrolmentId} changeId={itemId} />;
-  if (form === 'target' && target)
-    {return <OwnTargetForm enrolmentId={enrolmentId} target={target} />;}
+  if (form === 'target' && target) {
+    return <OwnTargetForm enrolmentId={enrolmentId} target={target} />;
+  }
   if (form === 'amend' && task) return <AmendTaskForm {...props} task={task} />;
   if (form === 'hold' && task) return <HoldTaskForm {...props} task={task} />;
   if (form === 'stop' && task) return <StopTaskForm {...props} task={task} />;

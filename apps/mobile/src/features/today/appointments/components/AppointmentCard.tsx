@@ -10,7 +10,7 @@ import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { calendarDateOf, clockTimeOf } from '#localization/localDates.ts';
 import { useFormat } from '#localization/useFormat.ts';
-import { useConnection } from '#store/hooks.ts';
+import { usePhoneDate } from '#store/usePhoneDate.ts';
 
 interface Props {
   appointment: Appointment;
@@ -48,7 +48,7 @@ export function AppointmentCard({ appointment, children }: Props): ReactElement 
 
 function StatusBadge({ appointment }: { appointment: Appointment }): ReactElement | null {
   const { t } = useTranslation();
-  const phoneDate = useConnection(({ lastTick }) => calendarDateOf(new Date(lastTick)));
+  const phoneDate = usePhoneDate();
   const date = calendarDateOf(new Date(appointment.startsAt));
 
   if (appointment.isCancelled) return <Badge tone="error" label={t('appointments.cancelled')} />;

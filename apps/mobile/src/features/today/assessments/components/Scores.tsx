@@ -1,7 +1,8 @@
 import type { Answers, Questionnaire } from '@mendalong/shared/contracts/questions';
-import { countsTowardsTotal } from '@mendalong/shared/rules/answers';
-import { scoreRangeOf, type ScoreRange } from '@mendalong/shared/rules/scoreRanges';
+import { hasTotal } from '@mendalong/shared/rules/answers';
+import { scoreRangeOf } from '@mendalong/shared/rules/scoreRanges';
 import { scaleScoresOf, scoreOf } from '@mendalong/shared/rules/scoring';
+import type { ScoreRange } from '@mendalong/shared/rules/valueSets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/ui/Card.tsx';
@@ -17,14 +18,13 @@ interface Props {
 /** The total and each scale. A questionnaire that has neither shows nothing. */
 export function Scores({ questionnaire, answers }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { questions, scales = [] } = questionnaire;
-  const hasTotal = questions.some(countsTowardsTotal);
-  if (!hasTotal && scales.length === 0) return null;
+  const { scales = [] } = questionnaire;
+  if (!hasTotal(questionnaire) && scales.length === 0) return null;
 
   const scaleScores = scaleScoresOf(questionnaire, answers);
   return (
     <Card $gap="xl">
-      {hasTotal && (
+      {hasTotal(questionnaire) && (
         <Score
           name={t('assessment.score')}
           value={scoreOf(questionnaire, answers)}
