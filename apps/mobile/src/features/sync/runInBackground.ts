@@ -39,7 +39,7 @@ async function canReadSignIn({ device, vault }: Stores): Promise<boolean> {
 }
 
 async function refreshCopies(stores: Stores, deadline: number): Promise<void> {
-  const { connection, device, session } = stores;
+  const { cache, connection, device, session } = stores;
   const hasTime = (): boolean => device.system.now() < deadline;
   const spacesBehind = (): string[] =>
     (session.getState().profile?.spaces ?? [])
@@ -53,6 +53,8 @@ async function refreshCopies(stores: Stores, deadline: number): Promise<void> {
     const { isOffline, needsUpdate } = connection.getState();
     const { profile } = session.getState();
     if (!hasTime() || isOffline || needsUpdate || !profile || profile.needsConsent) return;
+    // The screens may have a fetch under way that began before the entries were saved.
+    cache.getState().markStale();
     await downloadCopies(stores, enrolmentId);
   }
 }
