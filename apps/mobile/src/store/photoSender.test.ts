@@ -1,12 +1,14 @@
 import { removeCarer } from '@mendalong/server/dev/people/circle';
 import { feedOf } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { waitFor } from '@testing-library/react-native';
 import { newPhone } from '#dev/testing/phone.tsx';
 import { notAPicture, photoOfSide } from '#dev/testing/photos.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 import { attemptSending, attemptSendingPhotos } from '#dev/testing/stores.ts';
 import { finishedEntries, isRefused, isUnsent } from './outboxEntry';
+import { downloadCopies } from './useOfflineCopies';
 
 const server = serverForTests();
 let clinic, patient, phone, stores;
@@ -118,6 +120,40 @@ it('sends an entry while a photo is stuck on its way', async () => {
 
   expect(entries().map(isUnsent)).toEqual([true, false]);
   stop();
+});
+
+describe('an urgent answer given while a photo is stuck on its way', () => {
+  let stop;
+  beforeEach(async () => {
+    const { enrolmentId } = patient;
+    await downloadCopies(stores, enrolmentId);
+    const [photoId] = await writeWith(await photoOfSide(40));
+    await attemptSending(stores);
+    phone.signal.stalledRequest = uploadOf(photoId);
+    stop = stores.photoSender.start();
+    await waitFor(() => expect(phone.signal.requests).toContain(uploadOf(photoId)));
+    phone.signal.stalledRequest = undefined;
+
+    const assessment = await patient.assessment('Pain check');
+    await stores.outbox.getState().add({
+      title: 'Pain check',
+      draft: { ...assessment, kind: 'response', answers: pain(9), enrolmentId },
+      answered: { ...assessment, rules: (await patient.today()).rules },
+    });
+  });
+  afterEach(() => stop());
+
+  it('stops the upload, to have the signal to itself', async () => {
+    await stores.photoSender.sendNow();
+
+    expect(entries().map(isUnsent)).toEqual([true, true]);
+  });
+
+  it('is followed by the photo', async () => {
+    await attemptSending(stores);
+
+    await waitFor(() => expect(entries().map(isUnsent)).toEqual([false, false]));
+  });
 });
 
 it('does not take a photo that is cut off for a lost signal', async () => {

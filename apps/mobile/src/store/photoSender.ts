@@ -6,7 +6,8 @@ import type { DeviceServices } from '#services/deviceServices.ts';
 import type { Vault } from '#services/storage/vault.ts';
 import type { ConnectionStore } from './connection';
 import type { OutboxStore } from './outbox';
-import { PHOTO_LOST, waitingPhotosOf, type OutboxEntry } from './outboxEntry';
+import { isWaiting, PHOTO_LOST, waitingPhotosOf, type OutboxEntry } from './outboxEntry';
+import { urgentAndUnsent } from './urgentEntries';
 
 const LONGEST_RETRY_MS = 120_000;
 
@@ -79,9 +80,11 @@ export class PhotoSender {
   /** The server takes a photo only after its words. One that has failed goes behind the others. */
   private queue(): Upload[] {
     if (!this.isStarted && this.device.system.now() >= this.deadline) return [];
-    return this.outbox
-      .getState()
-      .entries.filter(({ answer }) => answer?.status === 'saved')
+    const { entries } = this.outbox.getState();
+    // An upload can fill a weak signal for minutes.
+    if (urgentAndUnsent(entries).some(isWaiting)) return [];
+    return entries
+      .filter(({ answer }) => answer?.status === 'saved')
       .flatMap((entry) =>
         waitingPhotosOf(entry).map(({ id }) => ({
           enrolmentId: entry.record.enrolmentId,
@@ -131,7 +134,7 @@ export class PhotoSender {
     }
   }
 
-  /** A photo that has been discarded, or whose sender has signed out, must not go on uploading. */
+  /** An upload stops when its photo is discarded, its sender signs out, or an urgent entry waits. */
   private cancelIfUnwanted(): void {
     const isWanted = this.queue().some(({ photoId }) => photoId === this.current?.photoId);
     if (!isWanted) this.current?.cancellation.abort();

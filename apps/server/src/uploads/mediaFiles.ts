@@ -1,5 +1,5 @@
 import { MEGABYTE } from '@mendalong/shared/contracts/uploads';
-import { DAY_MS } from '@mendalong/shared/rules/calendar';
+import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { fileTypeFromFile } from 'file-type';
 import { randomUUID } from 'node:crypto';
@@ -30,6 +30,9 @@ export interface StoredFile {
 }
 
 const ARRIVING = 'arriving';
+
+/** Well past the time after which the server gives up on a request. */
+export const LONGEST_UPLOAD_MS = 2 * HOUR_MS;
 
 /** The files under the media folder. None is in its place until it is whole and has been checked. */
 @Injectable()
@@ -76,7 +79,9 @@ export class MediaFiles {
     const folder = await this.folder(ARRIVING);
     for (const name of await readdir(folder)) {
       const begunAt = new Date(Number.parseInt(name, 10));
-      if (begunAt < this.clock.ago(DAY_MS)) await rm(join(folder, name), { force: true });
+      if (begunAt < this.clock.ago(LONGEST_UPLOAD_MS)) {
+        await rm(join(folder, name), { force: true });
+      }
     }
   }
 

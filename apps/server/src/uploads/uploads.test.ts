@@ -152,12 +152,12 @@ it('keeps a video that has been published', async () => {
   expect(await filesOnDisk()).toHaveLength(1);
 });
 
-it('removes half a file that a killed server left', async () => {
+it('removes half a file that a killed server left, within three hours', async () => {
   await server.advance({ minutes: 1 });
   const begunAt = Date.parse(await admin.serverTime());
   await writeFile(join(server.running.mediaDir, 'arriving', `${begunAt}-half`), mp4Of(100));
 
-  await server.advance({ days: 2 });
+  await server.advance({ minutes: 180 });
 
   expect(await filesOnDisk()).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { bodyOf } from '#dev/people/client';
 import {
   answerReply,
   feedOf,
@@ -8,6 +9,7 @@ import {
   sendMessage,
   sendReply,
   sendUpdate,
+  updateRequest,
 } from '#dev/people/correspondence';
 import { photoPath, uploadPhoto } from '#dev/people/photos';
 import { atOnce } from '#dev/testing/atOnce';
@@ -175,14 +177,28 @@ describe('the push to staff', () => {
 
     expect(await pushesTo(nurse)).toContain('New photo');
   });
+});
 
-  it('stops after twenty replies in an hour', async () => {
-    const update = await sendUpdate(nurse, patient);
-
+describe('after twenty-one replies in an hour to an update to a list', () => {
+  let listUpdate;
+  beforeEach(async () => {
+    await clinic.patient();
+    await bodyOf(nurse.post('/broadcasts', { ...updateRequest(), filter: {}, patients: 2 }));
+    [listUpdate] = await feedOf(patient, patient);
     for (let turn = 0; turn < 21; turn++) {
-      await answerReply(nurse, await sendReply(patient, update));
+      await answerReply(nurse, await sendReply(patient, listUpdate));
     }
+  });
 
+  it('staff have had twenty pushes', async () => {
     expect(await pushesTo(nurse)).toHaveLength(20);
+  });
+
+  it('a reply in another thread is still pushed, even just after one more to the list', async () => {
+    await sendReply(patient, listUpdate);
+
+    await sendReply(patient, await sendUpdate(nurse, patient, { body: 'How is the calf?' }));
+
+    expect(await pushesTo(nurse)).toHaveLength(21);
   });
 });

@@ -16,6 +16,7 @@ import type { SyncContext } from '#features/spaces/syncedRecords';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
 import { RepliesRepository, type StoredReply } from './replies.repository';
+import type { StaffPush } from './staffPushes/staffPushes.jobs';
 import { StaffPushesService } from './staffPushes/staffPushes.service';
 import { tooManyMessages, tooManyReplies } from './updates.reasons';
 import { UpdatesRepository } from './updates.repository';
@@ -51,7 +52,8 @@ export class RepliesService {
     const earlier = await this.replies.countBy(tx, record.updateId, user.id);
     if (earlier >= MOST_REPLIES_PER_PERSON) return tooManyReplies;
 
-    await this.add(context, record, 'reply');
+    const isToList = await this.updates.wentToList(tx, record.updateId);
+    await this.add(context, record, isToList ? 'listReply' : 'reply');
     return null;
   }
 
@@ -86,7 +88,7 @@ export class RepliesService {
   private async add(
     { tx, user, space }: SyncContext,
     record: ReplyRecord,
-    about: 'message' | 'reply'
+    about: StaffPush['about']
   ): Promise<void> {
     const { enrolmentId, updateId } = record;
     await this.replies.add(tx, user.id, record);

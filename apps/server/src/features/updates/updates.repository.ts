@@ -82,6 +82,15 @@ export class UpdatesRepository {
     );
   }
 
+  /** Each patient of a list gets an update of their own, under the same client id. */
+  wentToList(db: Queryable, updateId: string): Promise<boolean> {
+    return db.exists(
+      `select other.id from updates join updates other using (client_id)
+       where updates.id = $1 and other.id <> $1 limit 1`,
+      [updateId]
+    );
+  }
+
   /** Returns the updates that are new. A repeated request makes none. */
   add(
     tx: Queryable,

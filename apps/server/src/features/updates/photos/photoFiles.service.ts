@@ -1,5 +1,4 @@
 import { PHOTO_LIMIT_MEGABYTES } from '@mendalong/shared/contracts/photos';
-import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
@@ -7,15 +6,12 @@ import type { IncomingMessage } from 'node:http';
 import { Database, type Queryable } from '#database/database';
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
-import { MediaFiles, type FileKind } from '#uploads/mediaFiles';
+import { LONGEST_UPLOAD_MS, MediaFiles, type FileKind } from '#uploads/mediaFiles';
 import { jpegsWithin, shrunkCopy, sizeOfPicture } from '#uploads/pictures';
 import { PhotosRepository, type PhotoFile } from './photos.repository';
 
 /** Enough to zoom in on a wound. */
 const LONGEST_SIDE = 1600;
-
-/** Well past the time after which the server gives up on a request. */
-const LONGEST_UPLOAD_MS = 2 * HOUR_MS;
 
 export const PHOTO: FileKind = {
   folder: 'photos',

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { Job } from '#jobs/job';
 
 const staffPushSchema = z.object({
-  about: z.enum(['message', 'reply', 'photo']),
+  /** A `listReply` is a reply to an update that went to a list of patients. */
+  about: z.enum(['message', 'reply', 'listReply', 'photo']),
   enrolmentId: z.uuid(),
   updateId: z.uuid(),
   userId: z.uuid(),

@@ -32,7 +32,7 @@ export class StaffPushesService {
 
   /** An update to a whole list may bring hundreds of replies, so only so many of those are pushed. */
   async push({ about, enrolmentId, updateId, userId }: StaffPush): Promise<void> {
-    if (about === 'reply') {
+    if (about === 'listReply') {
       const isPastLimit = await this.rateLimits.count(this.database, 'replyPushesByStaff', userId);
       if (isPastLimit) return;
     }
