@@ -6,6 +6,7 @@ export class StandInSystem implements System {
   clockOffsetMs = 0;
   startingLink: string | null = null;
   hasOpenedSettings = false;
+  isInBackground = false;
   readonly openedUrls: string[] = [];
   readonly returns = new Listeners();
   readonly leavings = new Listeners();
@@ -13,6 +14,10 @@ export class StandInSystem implements System {
 
   now(): number {
     return Date.now() + this.clockOffsetMs;
+  }
+
+  isOnScreen(): boolean {
+    return !this.isInBackground;
   }
 
   onReturnToApp(listener: () => void): () => void {

@@ -63,6 +63,7 @@ export class Phone {
   constructor(readonly signal: Signal) {}
 
   launch(initialState?: InitialState): void {
+    this.device.system.isInBackground = false;
     this.app = render(<App stores={this.startProcess()} initialState={initialState} />);
   }
 
@@ -84,10 +85,12 @@ export class Phone {
   }
 
   leaveApp(): void {
+    this.device.system.isInBackground = true;
     act(() => this.device.system.leavings.tell());
   }
 
   returnToApp(): void {
+    this.device.system.isInBackground = false;
     act(() => this.device.system.returns.tell());
   }
 

@@ -1,5 +1,4 @@
 import { APP_VERSION_HEADER, isTooOld } from '@mendalong/shared/contracts/appVersion';
-import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { Refusal } from '#errors/refusal';
@@ -31,7 +30,7 @@ export class AccessGuard implements CanActivate {
     const user = await requireSender(this.sessions, request, rule.roles);
     if (rule.needsConsent && !hasConsentFor(request.method, user)) throw new Refusal(consentNeeded);
 
-    request.user = { isAutomatic: request.headers[AUTOMATIC_HEADER] === 'true', ...user };
+    request.user = user;
     return true;
   }
 }

@@ -1,3 +1,4 @@
+import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import type { Role } from '@mendalong/shared/contracts/profile';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '#errors/refusal';
@@ -12,8 +13,9 @@ export async function requireSender(
   roles: Role[]
 ): Promise<SignedInUser> {
   const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
-  const user = token ? await sessions.userFor(token) : undefined;
+  const isAutomatic = headers[AUTOMATIC_HEADER] === 'true';
+  const user = token ? await sessions.userFor(token, { isAutomatic }) : undefined;
   if (!user) throw new Refusal(signInExpired);
   if (!roles.includes(user.role)) throw new Refusal(notAllowed);
-  return user;
+  return { ...user, isAutomatic };
 }

@@ -30,9 +30,10 @@ export class SessionsService {
     return token;
   }
 
-  async userFor(token: string): Promise<SignedInUser | undefined> {
+  /** A request that the app made by itself is not use, so it does not make the sign-in last longer. */
+  async userFor(token: string, { isAutomatic = false } = {}): Promise<SignedInUser | undefined> {
     const user = await this.sessions.findLive(this.database, hashSecret(token), this.clock.now());
-    if (!user || isOnStaff(user.role)) return user;
+    if (!user || isOnStaff(user.role) || isAutomatic) return user;
 
     // The session is extended at most once an hour, so that most requests write nothing.
     const expiresAt = this.clock.after(MEMBER_IDLE_LIMIT_MS);

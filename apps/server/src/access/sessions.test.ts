@@ -1,3 +1,4 @@
+import { AUTOMATIC_HEADER } from '@mendalong/shared/contracts/audit';
 import { describe, expect, it } from 'vitest';
 import { openClinic } from '#dev/testing/clinic';
 import { serverForTests } from '#dev/testing/serverForTests';
@@ -19,6 +20,16 @@ describe('a sign-in', () => {
     const patient = await (await openClinic(server)).patient();
 
     await server.advance({ days: 30 });
+
+    expect((await patient.get('/today')).status).toBe(401);
+  });
+
+  it('ends although the phone has gone on fetching by itself', async () => {
+    const patient = await (await openClinic(server)).patient();
+    await server.advance({ days: 29 });
+    await patient.withHeaders({ [AUTOMATIC_HEADER]: 'true' }).get('/profile');
+
+    await server.advance({ days: 1 });
 
     expect((await patient.get('/today')).status).toBe(401);
   });

@@ -36,7 +36,10 @@ async function giveMedicineAt(at) {
     from: '2027-03-01',
     until: '2027-03-01',
   };
-  const decision = { action: 'add_task', ...words, ...timing };
+  await changePlan({ action: 'add_task', ...words, ...timing });
+}
+
+async function changePlan(decision) {
   const path = `/enrolments/${patient.enrolmentId}/plan/changes`;
   await bodyOf(clinic.nurse.post(path, { clientId: randomUUID(), decision }));
 }
@@ -176,6 +179,28 @@ describe('a background run with nothing to send', () => {
     await phone.runInBackground();
 
     expect(phone.device.reminders.titled('It is time')).toEqual(['2027-03-01T21:00:00.000Z']);
+  });
+
+  it('cancels the reminder for a dose that staff stopped since a fetch within the hour', async () => {
+    await giveMedicineAt('11:00');
+    await phone.runInBackground();
+    const { templateId } = await patient.task('Heart tablet');
+    await changePlan({ action: 'stop_task', templateId, from: '2027-03-01', until: null });
+    await letPass({ minutes: 45 });
+
+    await phone.runInBackground();
+
+    expect(phone.device.reminders.titled('It is time')).toEqual([]);
+  });
+
+  it('does not keep a sign-in alive that nobody has used for 30 days', async () => {
+    await letPass({ days: 29 });
+    await phone.runInBackground();
+    await letPass({ days: 2 });
+
+    await phone.runInBackground();
+
+    expect(phone.device.notifications.local.has('signedOut')).toBe(true);
   });
 
   it('stores a new update for when there is no signal', async () => {

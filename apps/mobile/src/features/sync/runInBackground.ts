@@ -1,5 +1,8 @@
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
-import { renewReminders } from '#features/notifications/reminders/keepRemindersInStep.ts';
+import {
+  renewReminders,
+  ringsForTaskWithin,
+} from '#features/notifications/reminders/keepRemindersInStep.ts';
 import { closedApp as text } from '#localization/texts.ts';
 import { todayQuery } from '#services/api/today.ts';
 import type { Stores } from '#store/createStores.ts';
@@ -41,10 +44,12 @@ async function canReadSignIn({ device, vault }: Stores): Promise<boolean> {
 async function refreshCopies(stores: Stores, deadline: number): Promise<void> {
   const { cache, connection, device, session } = stores;
   const hasTime = (): boolean => device.system.now() < deadline;
+  // Staff may have stopped a medicine since the last fetch, and this may be the last run before it rings.
+  const ringsSoon = ringsForTaskWithin(stores, COPIES_LAST_MS);
   const spacesBehind = (): string[] =>
     (session.getState().profile?.spaces ?? [])
       .map(({ enrolmentId }) => enrolmentId)
-      .filter((enrolmentId) => areCopiesBehind(stores, enrolmentId));
+      .filter((enrolmentId) => ringsSoon || areCopiesBehind(stores, enrolmentId));
 
   if (!hasTime() || spacesBehind().length === 0) return;
   await session.getState().refreshProfile();

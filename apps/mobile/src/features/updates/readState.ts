@@ -1,5 +1,6 @@
 import type { Update, UpdateReadRecord } from '@mendalong/shared/contracts/updates';
 import { answerCount, hasUnreadUrgent, isUnread } from '@mendalong/shared/rules/threads';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pageAt } from '#services/api/query.ts';
@@ -40,10 +41,14 @@ export function useNextUnreadUpdate(): Update | undefined {
   return useUnreadUpdates().find((update) => !urgent.some(({ id }) => id === update.id));
 }
 
-/** Marks the update as read on opening, and again when an answer arrives while it is open. */
+/**
+ * Marks the update as read on opening, and again when an answer arrives, but only while it is in view.
+ * A mark calls off the text and staff's call, so a thread left open in a pocket must make none.
+ */
 export function useMarkRead(update: Update): void {
   const { t } = useTranslation();
-  const { outbox } = useStores();
+  const { device, outbox } = useStores();
+  const isFocused = useIsFocused();
   const { enrolmentId } = useSpace();
   const needsMark = useIsUnread(update);
   const seenAnswers = answerCount(update);
@@ -54,8 +59,11 @@ export function useMarkRead(update: Update): void {
       draft: { kind: 'update_read', enrolmentId, updateId: update.id, seenAnswers },
     })
   );
-  const markIfUnread = useEffectEvent(() => {
-    if (needsMark) mark.run();
+  const markIfInView = useEffectEvent(() => {
+    if (needsMark && isFocused && device.system.isOnScreen()) mark.run();
   });
-  useEffect(() => markIfUnread(), [update.id, seenAnswers]);
+  useEffect(() => {
+    markIfInView();
+    return device.system.onReturnToApp(() => markIfInView());
+  }, [device, isFocused, update.id, seenAnswers]);
 }

@@ -1,10 +1,15 @@
 import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
 import { signIn as signInToServer } from '@mendalong/server/dev/people/client';
-import { feedOf, sendUpdate } from '@mendalong/server/dev/people/correspondence';
+import {
+  answerReply,
+  feedOf,
+  sendMessage,
+  sendUpdate,
+} from '@mendalong/server/dev/people/correspondence';
 import { Member } from '@mendalong/server/dev/people/member';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { appLinkPath } from '@mendalong/shared/rules/appLinks';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press, type } from '#dev/testing/actions.ts';
 import { newPhone, openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
@@ -68,4 +73,37 @@ it('lets a nurse mark an update as urgent', async () => {
 
   await screen.findByText('Update sent');
   expect(await feedOf(patient, patient)).toMatchObject([{ isUrgent: true }]);
+});
+
+describe('an urgent answer that reaches a thread left open in the background', () => {
+  const answersSeen = async () => (await feedOf(patient, patient))[0].seenAnswers;
+  let phone;
+
+  beforeEach(async () => {
+    const message = await sendMessage(patient, { body: 'My gums are bleeding.' });
+    phone = await openAppAt(server, patient, [
+      'Updates',
+      { name: 'UpdateThread', params: { updateId: message.clientId } },
+    ]);
+    await screen.findByText('My gums are bleeding.');
+    phone.leaveApp();
+
+    await answerReply(clinic.nurse, message, { body: 'Please stop the aspirin.', isUrgent: true });
+    await server.advance({ minutes: 61 });
+    phone.setClock(await server.visitor.serverTime());
+    await act(() => phone.runInBackground());
+    await screen.findByText('Please stop the aspirin.');
+    // This run would send a read mark, if the thread had made one.
+    await act(() => phone.runInBackground());
+  });
+
+  it('stays unread', async () => {
+    expect(await answersSeen()).toBeNull();
+  });
+
+  it('is read once the patient returns', async () => {
+    phone.returnToApp();
+
+    await waitFor(async () => expect(await answersSeen()).toBe(1));
+  });
 });

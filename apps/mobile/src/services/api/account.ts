@@ -52,6 +52,7 @@ export function saveNotificationSettings(
   return api.put(NOTIFICATIONS_URL, settings);
 }
 
+/** Automatic, so that a background run's fetch does not keep an unused sign-in alive. */
 export function fetchProfile(api: ApiClient): Promise<Profile> {
-  return api.get('/profile', profileSchema);
+  return api.getAutomatically('/profile', profileSchema);
 }

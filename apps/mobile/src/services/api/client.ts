@@ -43,7 +43,7 @@ export class ApiClient {
     return this.request({ method: 'GET', url }, schema);
   }
 
-  /** For what the app fetches by itself, which the audit log does not count as viewed. */
+  /** For what the app fetches by itself, which counts neither as viewed nor as use of the sign-in. */
   getAutomatically<Reply>(url: string, schema: ZodType<Reply>): Promise<Reply> {
     return this.request({ method: 'GET', url, headers: { [AUTOMATIC_HEADER]: 'true' } }, schema);
   }

@@ -13,6 +13,8 @@ export const nativeSystem: System = {
 
   now: () => Date.now(),
 
+  isOnScreen: () => AppState.currentState !== 'background',
+
   onReturnToApp: (listener) => onAppState('active', listener),
 
   onLeaveApp: (listener) => onAppState('background', listener),

@@ -4,6 +4,8 @@ export interface System {
   locale: string;
   /** The phone's own clock, in milliseconds. It may be wrong. */
   now(): number;
+  /** False in the background, where mounted screens still render and nobody sees them. */
+  isOnScreen(): boolean;
   onReturnToApp(listener: () => void): () => void;
   /** The app has only a few seconds left, and its timers may already have stopped. */
   onLeaveApp(listener: () => void): () => void;

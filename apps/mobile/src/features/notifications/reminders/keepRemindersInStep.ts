@@ -28,24 +28,39 @@ export function keepRemindersInStep(stores: Stores): () => void {
 
 /** Resolves once the phone's reminders are true to the plans that it holds now. */
 export async function renewReminders(stores: Stores): Promise<void> {
-  const { device, connection, reminders, session } = stores;
+  const { reminders, session } = stores;
 
-  const listWanted = (): Reminder[] => {
-    const queue = reminderQueue(heldPlans(stores), reminders.getState().setting, {
-      now: device.system.now(),
-      skewMs: connection.getState().skewMs,
-      limit: device.reminders.limit,
-    });
-    return queue.map((ring) => worded(ring, session.getState().language));
-  };
+  const listWanted = (): Reminder[] =>
+    wantedRings(stores).map((ring) => worded(ring, session.getState().language));
 
   if (isMemberSession(session.getState())) await reminders.getState().schedule(listWanted);
+}
+
+/** Whether the phone is about to ring for a dose, or for another task with a set time. */
+export function ringsForTaskWithin(stores: Stores, durationMs: number): boolean {
+  const now = stores.device.system.now();
+  return wantedRings(stores).some(
+    ({ kind, at }) => isForTimedTask(kind) && at > now && at <= now + durationMs
+  );
+}
+
+function wantedRings(stores: Stores): Ring[] {
+  const { device, connection, reminders } = stores;
+  return reminderQueue(heldPlans(stores), reminders.getState().setting, {
+    now: device.system.now(),
+    skewMs: connection.getState().skewMs,
+    limit: device.reminders.limit,
+  });
+}
+
+function isForTimedTask(kind: Ring['kind']): boolean {
+  return kind === 'due' || kind === 'again';
 }
 
 /** The words come from the kind alone, so a locked screen shows nothing about anyone's health. */
 function worded({ kind, at }: Ring, language: Language): Reminder {
   const { notification, channel } = text[language];
-  const channelId = kind === 'due' || kind === 'again' ? 'timed' : 'reminders';
+  const channelId = isForTimedTask(kind) ? 'timed' : 'reminders';
   return {
     id: `${kind}-${at}`,
     at,

@@ -44,6 +44,14 @@ export class NoticeQueueRepository {
     );
   }
 
+  /** A job finds its own urgent notice claimed only if an earlier attempt died before it could finish. */
+  async releaseIfUrgent(tx: Queryable, noticeId: string): Promise<void> {
+    await tx.run(
+      `update owed_notices set state = 'waiting' where id = $1 and is_urgent and state = 'sending'`,
+      [noticeId]
+    );
+  }
+
   /** Drops whatever waits for this notice's reader and is no longer true, or no longer wanted. */
   async dropUntrue(tx: Queryable, noticeId: string, now: Date): Promise<void> {
     await tx.run(

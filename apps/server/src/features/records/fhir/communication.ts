@@ -14,6 +14,7 @@ export function communicationOf(episode: Episode, message: MessageEntry): Commun
     basedOn: [referenceTo('CarePlan', episode.enrolmentId)],
     inResponseTo: message.answersId ? [referenceTo('Communication', message.answersId)] : undefined,
     status: 'completed',
+    priority: message.isUrgent ? 'urgent' : undefined,
     subject: patient,
     topic: message.topic ? { text: message.topic } : undefined,
     about: message.taskId ? [referenceTo('Task', message.taskId)] : undefined,

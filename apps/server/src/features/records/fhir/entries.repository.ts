@@ -45,6 +45,7 @@ export interface MessageEntry {
   photos: PhotoEntry[];
   sentAt: string;
   isFromStaff: boolean;
+  isUrgent: boolean;
   author: Author;
 }
 
@@ -190,6 +191,11 @@ export class EntriesRepository {
                                            'fileName', file_name) order by position)
          from photos where enrolment_id = $1 group by reply_id
        ),
+       urgent (key) as (
+         select id::text from updates where enrolment_id = $1 and is_urgent
+         union all
+         select 'reply' || id from update_replies where enrolment_id = $1 and is_urgent
+       ),
        noted_tasks (key, id) as (
          select 'note' || note.id, ${taskIdSql('template_id')}
          from task_notes note
@@ -199,6 +205,7 @@ export class EntriesRepository {
        select md5($1::text || key)::uuid as id, md5($1::text || answers_key)::uuid as "answersId",
               topic, topic_id as "topicId", noted_tasks.id as "taskId", body, coalesce(photos, '[]') as photos,
               sent_at as "sentAt", is_from_staff as "isFromStaff",
+              key in (select key from urgent) as "isUrgent",
               (select json_build_object('id', id, 'name', name) from users where id = author_id) as author
        from messages left join noted_tasks using (key) left join attached using (key)
        order by sent_at`,

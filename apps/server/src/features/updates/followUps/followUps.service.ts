@@ -53,11 +53,15 @@ export class FollowUpsService {
     } else await this.tryAgain(queued, leading, ids);
   }
 
-  /** The claim is committed before the sending, so a server that dies in between never sends twice. */
+  /**
+   * The claim is committed before the sending, so a server that dies in between does not send twice.
+   * An urgent notice is the exception: it is better sent twice than not at all.
+   */
   private claim(queued: QueuedNotice): Promise<OwedNotice[]> {
     return this.database.transaction(async (tx) => {
       await this.queue.lockReader(tx, queued.noticeId);
       const now = this.clock.now();
+      await this.queue.releaseIfUrgent(tx, queued.noticeId);
       await this.queue.dropUntrue(tx, queued.noticeId, now);
       await this.queue.holdUntilMorning(tx, queued.noticeId, now);
       return this.queue.claim(tx, queued, now);

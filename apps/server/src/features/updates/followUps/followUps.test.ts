@@ -278,6 +278,19 @@ describe('an urgent update', () => {
     expect(await sent(URGENT)).toHaveLength(1);
   });
 
+  it('is sent again if the server died while sending it', async () => {
+    await sendUrgent();
+    await server.messages();
+    const [claimed] = await server.sql(
+      `update owed_notices set state = 'sending' where is_urgent and channel = 'email'
+       returning id as "noticeId", channel`
+    );
+
+    await server.running.app.get(FollowUpsService).send(claimed);
+
+    expect(await sent(URGENT)).toHaveLength(2);
+  });
+
   it('is marked for its reader', async () => {
     await sendUrgent();
 
