@@ -17,11 +17,7 @@ export function CareTeamCard(): ReactElement {
       <Row
         icon="people-outline"
         title={t('help.careTeam')}
-        caption={
-          isMonitored
-            ? t('help.hours', { hours })
-            : t('discharge.notMonitored')
-        }
+        caption={isMonitored ? t('help.hours', { hours }) : t('discharge.notMonitored')}
       />
       <CallButton phone={provider.careTeamPhone} />
     </Card>

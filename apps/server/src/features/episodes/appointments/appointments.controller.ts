@@ -1,7 +1,4 @@
-import {
-  appointmentListSchema,
-  type Appointment,
-} from '@mendalong/shared/contracts/appointments';
+import { appointmentListSchema, type Appointment } from '@mendalong/shared/contracts/appointments';
 import { Controller, Get } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';

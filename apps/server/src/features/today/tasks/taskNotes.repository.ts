@@ -123,7 +123,11 @@ export class TaskNotesRepository {
     );
   }
 
-  private async build(db: Queryable, space: Space, { response, ...note }: NoteRow): Promise<ListedNote> {
+  private async build(
+    db: Queryable,
+    space: Space,
+    { response, ...note }: NoteRow
+  ): Promise<ListedNote> {
     if (!response) return { ...note, writtenAnswers: [] };
     const { assessments } = await this.versions.getFor(db, space, response.versionId);
     const { title, questions } = itemOf(assessments, response.assessmentId);
