@@ -21,7 +21,7 @@ function tap(push = null) {
   act(() => phone.device.notifications.taps.tell({ push }));
 }
 
-describe('in the middle of a check-in', () => {
+describe('in the middle of a note on a task', () => {
   let father, daughter;
 
   beforeEach(async () => {
@@ -29,8 +29,8 @@ describe('in the middle of a check-in', () => {
     daughter = await clinic.carer(father, { canCompleteTasks: true });
     await acceptAsCarer(daughter, await clinic.carerInvite(mother, { email: daughter.email }));
     phone = await openApp(server, daughter);
-    await press('Pain check');
-    await choose('9');
+    await press(/Ankle pumps/);
+    await type('Note for your care team (optional)', 'His calf aches.');
   });
 
   async function tapUpdateAbout(patient) {
@@ -49,12 +49,12 @@ describe('in the middle of a check-in', () => {
   it.each([
     ['the other parent’s update', () => tapUpdateAbout(mother)],
     ['an invite link', openInvite],
-  ])('keeps the answers of a carer who stays when %s asks', async (_what, interrupt) => {
+  ])('keeps the words of a carer who stays when %s asks', async (_what, interrupt) => {
     await interrupt();
 
     await press('Stay');
 
-    expect(await screen.findByRole('radio', { name: '9', checked: true })).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue('His calf aches.')).toBeOnTheScreen();
   });
 
   it('opens the other parent’s update once she agrees to leave', async () => {
@@ -74,7 +74,7 @@ describe('in the middle of a check-in', () => {
     expect(await screen.findByText('The patient’s date of birth')).toBeOnTheScreen();
   });
 
-  it('asks once about a check-in that another screen covers', async () => {
+  it('asks once about a note that another screen covers', async () => {
     await tapUpdateAbout(father);
     await screen.findByLabelText('Your reply');
     tap();
@@ -83,6 +83,17 @@ describe('in the middle of a check-in', () => {
 
     expect(await screen.findByText('Ankle pumps')).toBeOnTheScreen();
   });
+});
+
+it('keeps a half-done check-in that a reminder closes, without asking', async () => {
+  phone = await openApp(server, mother);
+  await press('Pain check');
+  await choose('3');
+
+  tap();
+
+  await press(/Continue/);
+  expect(await screen.findByRole('radio', { name: '3' })).toBeChecked();
 });
 
 describe('when a notification would close a nurse’s typed update', () => {

@@ -37,7 +37,7 @@ it('names a time that was not chosen under the list of times', async () => {
 
   await press('Save to draft');
 
-  expect(await screen.findByText('Choose a time of day.')).toBeVisible();
+  expect(await screen.findByText('Please choose a time.')).toBeVisible();
 });
 
 it('saves a task that counts from the procedure', async () => {
