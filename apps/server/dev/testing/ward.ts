@@ -1,14 +1,14 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { SyncResult } from '@mendalong/shared/contracts/sync';
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { AlertingService } from '#features/monitoring/alerting.service';
-import { AlertDeliveryService } from '#features/monitoring/delivery/alertDelivery.service';
 import type { DevServer } from '../devServer';
 import { LiveClient } from '../people/liveClient';
 import type { Member } from '../people/member';
 import type { StaffMember } from '../people/staffMember';
 import { openClinic, type Clinic } from './clinic';
-import { pain } from './testPathway';
+import { pain, painRule } from './testPathway';
 import type { TestServer } from './testServer';
 
 interface Ward {
@@ -50,16 +50,16 @@ export function openHighAlerts(
   patient: Member,
   total: number
 ): Promise<void> {
-  return database.transaction(async (tx) => {
-    const alerts = await tx.rows<{ id: string }>(
-      `insert into alerts (enrolment_id, rule, created_at)
-       select $1, jsonb_build_object('id', gen_random_uuid(), 'severity', 'high'), $2
-       from generate_series(1, $3) returning id`,
-      [patient.enrolmentId, clock.now(), total]
-    );
-    for (const { id } of alerts) await app.get(AlertDeliveryService).begin(tx, id);
-    await app.get(AlertingService).recount(tx, patient.enrolmentId);
-  });
+  const breaches = Array.from({ length: total }, () => ({
+    rule: { ...painRule, id: randomUUID() },
+    value: 9,
+    valueLabel: null,
+    subject: null,
+  }));
+  const cause = { entryId: null, occurredAt: clock.now().toISOString() };
+  return database.transaction((tx) =>
+    app.get(AlertingService).raise(tx, patient.enrolmentId, breaches, cause)
+  );
 }
 
 /** Their phone shows the push and says so, whether or not anyone looks. */

@@ -81,6 +81,7 @@ it.each(['kneeReplacement', 'heartFailure'])(
     expect(await new VersionsRepository().get(database, id)).toEqual({
       ...before,
       name: 'Knee',
+      treatment: 'Surgery',
       pathwayId: expect.any(String),
       publishedAt: expect.any(String),
     });

@@ -3,6 +3,7 @@ import { LiveClient } from '#dev/people/liveClient';
 import { openClinic } from '#dev/testing/clinic';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { showPushTo, wardWithAlert } from '#dev/testing/ward';
+import { AlertDeliveryService } from './alertDelivery.service';
 
 const server = serverForTests();
 
@@ -15,6 +16,20 @@ async function letEscalate(times) {
 }
 
 describe('Alert escalation', () => {
+  it('does not wait for an alert that is being deleted', async () => {
+    const { admin } = await wardWithAlert(server);
+    await server.messages();
+
+    await server.running.database.transaction(async (tx) => {
+      await tx.run('select from alerts for update');
+      await server.setClock('2027-03-01T15:16:00Z');
+      await server.running.app.get(AlertDeliveryService).escalateDue();
+    });
+
+    await server.advance({ seconds: 1 });
+    expect(await server.messagesTo(admin.id)).toHaveLength(1);
+  });
+
   it('tells the admins after 15 minutes unacknowledged', async () => {
     const { admin } = await wardWithAlert(server);
 

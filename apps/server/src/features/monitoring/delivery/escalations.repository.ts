@@ -11,13 +11,18 @@ export class EscalationsRepository {
     );
   }
 
-  /** Removes every escalation that is due, and returns the alerts that are still open. */
+  /**
+   * Removes every escalation that is due, and returns the alerts that are still open. It skips an alert
+   * that a purge is deleting, or the two would wait for each other.
+   */
   takeDue(tx: Queryable, now: Date): Promise<string[]> {
     return tx.ids(
       `with due as (
          delete from alert_escalations
          where alert_id in (
-           select alert_id from alert_escalations where due_at <= $1 for update skip locked
+           select alert_id from alert_escalations escalation join alerts alert on alert.id = alert_id
+           where due_at <= $1
+           for update of escalation skip locked for key share of alert skip locked
          )
          returning alert_id
        )
