@@ -1,5 +1,5 @@
 /** Long enough for a slow hand. */
-export const DOUBLE_TAP_MS = 900;
+const DOUBLE_TAP_MS = 900;
 /** Two taps this close are on the same spot. It is the size of the smallest touch target. */
 const DOUBLE_TAP_REACH = 44;
 
