@@ -11,6 +11,7 @@ import typescript from 'typescript-eslint';
 const SERVER_DOMAINS = [
   'privacy',
   'sync',
+  'results',
   'records',
   'updates',
   'worklist',
@@ -35,6 +36,7 @@ const APP_DOMAINS = [
   'accounts',
   'episodes',
   'worklist',
+  'results',
   'privacy',
   'staff',
   'clinic',

@@ -10,7 +10,7 @@ const TABLES_BY_OWNER = {
   uploads: 'media',
   accounts: 'address_changes familiar_networks one_time_codes sign_in_attempts',
   circle: 'care_circle_members',
-  enrolments: 'enrolments episode_events own_changes',
+  enrolments: 'enrolments episode_events own_changes readmissions',
   episodes: 'owed_plan_notices',
   library: 'content_questions content_reads content_standings',
   monitoring: `alerts alert_breaches dispatches alert_escalations alert_events alert_messages
@@ -18,14 +18,16 @@ const TABLES_BY_OWNER = {
   notifications: 'owed_notices pushes update_opt_outs',
   pathways: `pathways pathway_drafts pathway_versions alert_rules assessments content_items stages
     task_templates`,
-  people: 'consents invites providers terms users',
+  people: 'consents invites opening_hours providers terms users',
   planning: 'content_releases task_instances',
   privacy: 'deletion_requests',
   readings: 'devices measurements unrepeated_readings',
+  results: 'meaningful_changes',
   spaces: 'audit_log',
   sync: 'sync_receipts',
   today: 'advice_dismissals change_confirmations assessment_responses task_notes task_uses',
   updates: 'loose_photo_files photos updates update_reads update_replies',
+  worklist: 'contact_notes',
 };
 const owners = new Map(
   Object.entries(TABLES_BY_OWNER).flatMap(([owner, tables]) =>

@@ -62,3 +62,19 @@ export type AcknowledgeAlertRequest = z.infer<typeof acknowledgeAlertRequestSche
 
 export const alertNoteRequestSchema = resolveAlertRequestSchema.pick({ note: true });
 export type AlertNoteRequest = z.infer<typeof alertNoteRequestSchema>;
+
+export const MOST_ALERTS_AT_ONCE = 200;
+
+/** All of them are handled, or none is. An alert that is not listed stays as it is. */
+export const acknowledgeAlertsRequestSchema = z.object({
+  alerts: z
+    .array(acknowledgeAlertRequestSchema.extend({ alertId: idSchema }))
+    .min(1)
+    .max(MOST_ALERTS_AT_ONCE),
+});
+export type AcknowledgeAlertsRequest = z.infer<typeof acknowledgeAlertsRequestSchema>;
+
+export const resolveAlertsRequestSchema = acknowledgeAlertsRequestSchema.extend(
+  alertNoteRequestSchema.shape
+);
+export type ResolveAlertsRequest = z.infer<typeof resolveAlertsRequestSchema>;

@@ -12,7 +12,7 @@ export const dispatchSchema = z.object({
   id: idSchema,
   /** Null once that member of staff has been purged. */
   name: z.string().nullable(),
-  reason: z.enum(['assigned', 'cover', 'stand_in', 'escalation', 'test']),
+  reason: z.enum(['assigned', 'cover', 'on_call', 'stand_in', 'escalation', 'test']),
   /** Counts this person's dispatches from 1. An alert lists only their first and their latest. */
   attempt: z.int().min(1),
   /** How the push went, and the SMS and e-mail if they were needed. Oldest first. */

@@ -28,6 +28,8 @@ export const enrolRequestSchema = inviteeSchema.safeExtend({
   /** Left out, a new patient gets English, and a returning one keeps their own. */
   language: languageSchema.optional(),
   pathwayId: idSchema,
+  /** Left out, the patient is assigned to whoever enrols them. */
+  assigneeId: idSchema.optional(),
   startDate: dateSchema,
   /** The procedure's time, on the start date. */
   startTime: timeSchema.optional(),

@@ -3,6 +3,7 @@ import { UNIT_CHOICES, type Unit } from '../readings/units';
 import { languageSchema } from '../text/language';
 import type { ReadingField } from './alertRules';
 import { idSchema } from './fields';
+import { outOfHoursSchema } from './openingHours';
 import { spaceSummarySchema } from './spaces';
 
 export const roleSchema = z.enum(['patient', 'carer', 'staff', 'admin']);
@@ -26,6 +27,8 @@ export const providerSchema = brandingSchema.extend({
   /** For everyone who has no `spanishHours` to read. */
   monitoringHours: z.string(),
   spanishHours: z.string().optional(),
+  /** Left out unless the provider has both opening hours and a number for other times. */
+  outOfHours: outOfHoursSchema.optional(),
 });
 export type Provider = z.infer<typeof providerSchema>;
 

@@ -9,6 +9,7 @@ export const dispatches = translated({
     reason: {
       assigned: '{{name}}, assigned',
       cover: '{{name}}, covering',
+      on_call: '{{name}}, on call',
       stand_in: '{{name}}, standing in',
       escalation: '{{name}}, because nobody had acknowledged it',
       test: '{{name}}, as a test',
@@ -30,6 +31,7 @@ export const dispatches = translated({
     reason: {
       assigned: '{{name}}, responsable',
       cover: '{{name}}, en sustitución',
+      on_call: '{{name}}, de guardia',
       stand_in: '{{name}}, a falta de sustituto',
       escalation: '{{name}}, porque nadie la había atendido',
       test: '{{name}}, como prueba',

@@ -20,6 +20,17 @@ const colleaguesAlert: Message = {
   },
 };
 
+const onCallAlert: Message = {
+  en: {
+    title: 'High alert',
+    body: 'It is out of hours, and a patient needs your attention. Open Mendalong to see who.',
+  },
+  es: {
+    title: 'Alerta alta',
+    body: 'Un paciente necesita su atención fuera de horario. Abra Mendalong para ver quién es.',
+  },
+};
+
 const unansweredAlert: Message = {
   en: {
     title: 'High alert not acknowledged',
@@ -39,6 +50,7 @@ const testAlert: Message = {
 export const dispatchMessages: Record<DispatchReason, Message> = {
   assigned: highAlert,
   cover: colleaguesAlert,
+  on_call: onCallAlert,
   stand_in: colleaguesAlert,
   escalation: unansweredAlert,
   test: testAlert,

@@ -47,9 +47,8 @@ export class AlertDeliveryService {
 
   /** Sends each open high alert to whoever is now on duty for it. No escalation is delayed. */
   async handOver(tx: Queryable, providerId: string): Promise<void> {
-    for (const alertId of await this.responders.alertsThatChangedHands(tx, providerId)) {
-      await this.dispatchToOnDuty(tx, alertId);
-    }
+    const alertIds = await this.responders.alertsThatChangedHands(tx, providerId, this.clock.now());
+    for (const alertId of alertIds) await this.dispatchToOnDuty(tx, alertId);
   }
 
   /** A test is delivered like a real alert, but never escalates. */
@@ -71,7 +70,7 @@ export class AlertDeliveryService {
   }
 
   private async dispatchToOnDuty(tx: Queryable, alertId: string): Promise<void> {
-    for (const responder of await this.responders.onDuty(tx, alertId)) {
+    for (const responder of await this.responders.onDuty(tx, alertId, this.clock.now())) {
       await this.dispatch(tx, { alertId, ...responder });
     }
   }
@@ -79,7 +78,9 @@ export class AlertDeliveryService {
   /** Whoever is on duty is told again too: their phone may have shown the push to an empty room. */
   private async escalate(tx: Queryable, alertId: string): Promise<void> {
     const userIds = new Set(await this.responders.adminIds(tx, alertId));
-    for (const { userId } of await this.responders.onDuty(tx, alertId)) userIds.add(userId);
+    for (const { userId } of await this.responders.onDuty(tx, alertId, this.clock.now())) {
+      userIds.add(userId);
+    }
     for (const userId of userIds) {
       await this.dispatch(tx, { alertId, userId, reason: 'escalation' });
     }

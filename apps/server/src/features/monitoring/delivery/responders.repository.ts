@@ -3,24 +3,24 @@ import type { Queryable } from '#database/database';
 
 interface Responder {
   userId: string;
-  reason: 'assigned' | 'cover' | 'stand_in';
+  reason: 'assigned' | 'cover' | 'on_call' | 'stand_in';
 }
 
 @Injectable()
 export class RespondersRepository {
-  onDuty(db: Queryable, alertId: string): Promise<Responder[]> {
+  onDuty(db: Queryable, alertId: string, now: Date): Promise<Responder[]> {
     return db.rows(
       `select duty.user_id as "userId", duty.reason
        from alerts alert
        join enrolments enrolment on enrolment.id = alert.enrolment_id
-       join staff_on_duty duty using (assigned_staff_id)
+       join staff_on_duty($2) duty using (assigned_staff_id)
        where alert.id = $1`,
-      [alertId]
+      [alertId, now]
     );
   }
 
   /** Unacknowledged high alerts whose latest dispatch was not to whoever is on duty now. */
-  alertsThatChangedHands(db: Queryable, providerId: string): Promise<string[]> {
+  alertsThatChangedHands(db: Queryable, providerId: string, now: Date): Promise<string[]> {
     return db.ids(
       `select alert.id
        from enrolments enrolment
@@ -29,14 +29,14 @@ export class RespondersRepository {
          and alert.state = 'open' and alert.severity = 'high'
          -- On both sides, null means that the administrators stand in.
          and (
-           select user_id from staff_on_duty
+           select user_id from staff_on_duty($2)
            where assigned_staff_id = enrolment.assigned_staff_id and reason <> 'stand_in'
          ) is distinct from (
            select case when reason <> 'stand_in' then user_id end from dispatches
            where alert_id = alert.id and reason <> 'escalation'
            order by began_at desc limit 1
          )`,
-      [providerId]
+      [providerId, now]
     );
   }
 

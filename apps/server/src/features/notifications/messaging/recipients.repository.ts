@@ -38,13 +38,14 @@ export class RecipientsRepository {
   /** Each person who is on duty for any of the patients, with one of those patients. */
   onDutyFor(
     db: Queryable,
-    enrolmentIds: string[]
+    enrolmentIds: string[],
+    now: Date
   ): Promise<{ userId: string; enrolmentId: string }[]> {
     return db.rows(
       `select distinct on (duty.user_id) duty.user_id as "userId", enrolment.id as "enrolmentId"
-       from enrolments enrolment join staff_on_duty duty using (assigned_staff_id)
+       from enrolments enrolment join staff_on_duty($2) duty using (assigned_staff_id)
        where enrolment.id = any($1)`,
-      [enrolmentIds]
+      [enrolmentIds, now]
     );
   }
 }

@@ -2,6 +2,7 @@ import type { Channel } from '@mendalong/shared/contracts/invites';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { JobsRepository } from '#jobs/jobs.repository';
+import { Clock } from '#services/clock';
 import { MessagingService } from '../messaging/messaging.service';
 import { RecipientsRepository } from '../messaging/recipients.repository';
 import {
@@ -16,6 +17,7 @@ import { noticeMessages, type Notice } from './notices.messages';
 @Injectable()
 export class NoticesService {
   constructor(
+    private readonly clock: Clock,
     private readonly jobs: JobsRepository,
     private readonly messaging: MessagingService,
     private readonly recipients: RecipientsRepository
@@ -38,7 +40,7 @@ export class NoticesService {
 
   /** Each person is told once, however many of the patients are theirs. */
   async queueAboutPatients(tx: Queryable, enrolmentIds: string[], notice: Notice): Promise<void> {
-    for (const onDuty of await this.recipients.onDutyFor(tx, enrolmentIds)) {
+    for (const onDuty of await this.recipients.onDutyFor(tx, enrolmentIds, this.clock.now())) {
       await this.queueWithPush(tx, { ...onDuty, notice });
     }
   }

@@ -4,6 +4,7 @@ import { MessagingService } from '#features/notifications/messaging/messaging.se
 import { RecipientsRepository } from '#features/notifications/messaging/recipients.repository';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
+import { Clock } from '#services/clock';
 import { RepliesRepository } from '../replies.repository';
 import { pushToStaffJob, type StaffPush } from './staffPushes.jobs';
 import { staffPushMessages } from './staffPushes.messages';
@@ -13,6 +14,7 @@ import { staffPushMessages } from './staffPushes.messages';
 export class StaffPushesService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly jobs: JobsRepository,
     private readonly messaging: MessagingService,
     private readonly rateLimits: RateLimitsService,
@@ -23,7 +25,8 @@ export class StaffPushesService {
   /** A burst gets one push of each kind. Once staff have answered, a new wait and a new count begin. */
   async announce(tx: Queryable, news: Omit<StaffPush, 'userId'>): Promise<void> {
     const waitingId = await this.replies.longestWaitingId(tx, news.enrolmentId);
-    for (const { userId } of await this.recipients.onDutyFor(tx, [news.enrolmentId])) {
+    const onDuty = await this.recipients.onDutyFor(tx, [news.enrolmentId], this.clock.now());
+    for (const { userId } of onDuty) {
       const wait = [userId, news.enrolmentId, waitingId, news.about].join(' ');
       if (await this.rateLimits.count(tx, 'pushesByWait', wait)) continue;
       await this.jobs.add(tx, pushToStaffJob, { ...news, userId });

@@ -97,8 +97,8 @@ export class DashboardRepository {
     return db.one(
       `select id as "providerId", today_at(providers, $3) as today,
               $2::uuid || array(
-                select assigned_staff_id from staff_on_duty
-                where provider_id = $1 and is_assigned_away and user_id = $2
+                select assigned_staff_id from staff_on_duty($3)
+                where provider_id = $1 and assigned_staff_id <> $2 and user_id = $2
               ) as "staffIds"
        from providers where id = $1`,
       [staff.providerId, staff.id, now]

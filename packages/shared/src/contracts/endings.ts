@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { dateSchema } from './fields';
+
+export const dischargeReasonSchema = z.enum([
+  'completed',
+  'readmitted',
+  'transferred',
+  'withdrew',
+  'died',
+]);
+export type DischargeReason = z.infer<typeof dischargeReasonSchema>;
+
+/** A request with no body gives no reason. */
+export const dischargeRequestSchema = z
+  .object({ reason: dischargeReasonSchema.optional() })
+  .default({});
+export type DischargeRequest = z.infer<typeof dischargeRequestSchema>;
+
+export const readmissionSchema = z.object({ admittedOn: dateSchema });
+export type Readmission = z.infer<typeof readmissionSchema>;
