@@ -9,6 +9,7 @@ export const LIMITS = {
   addressChangesByUser: { uses: 5, windowMs: HOUR_MS },
   invitesByInvitee: { uses: 5, windowMs: HOUR_MS },
   carerInvitesBySpace: { uses: 20, windowMs: DAY_MS },
+  enrolmentNoticesByAssignee: { uses: 1, windowMs: 15 * MINUTE_MS },
   exportsByUser: { uses: 100, windowMs: HOUR_MS },
   messagesByUser: { uses: 30, windowMs: DAY_MS },
   photosByUser: { uses: 60, windowMs: DAY_MS },

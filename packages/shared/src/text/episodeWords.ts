@@ -8,6 +8,8 @@ type DateReader = Pick<Reader, 'language' | 'date'>;
 const en = {
   recordingBegan: 'Changes are recorded from this day on',
   enrolled: (date: string): string => `Enrolled, with a start date of ${date}`,
+  enrolledFor: (date: string, name: string): string =>
+    `Enrolled, with a start date of ${date}, and assigned to ${name}`,
   joined: (stage: string): string => `Joined the app, in “${stage}”`,
   entered: (stage: string): string => `Entered “${stage}”`,
   renamed: (from: string, to: string): string => `“${from}” was renamed “${to}”`,
@@ -32,6 +34,7 @@ const en = {
 const es: typeof en = {
   recordingBegan: 'Los cambios se registran a partir de este día',
   enrolled: (date) => `Inscripción, con fecha de inicio el ${date}`,
+  enrolledFor: (date, name) => `Inscripción, con fecha de inicio el ${date}, a cargo de ${name}`,
   joined: (stage) => `Entró en la aplicación, en «${stage}»`,
   entered: (stage) => `Empezó «${stage}»`,
   renamed: (from, to) => `«${from}» pasó a llamarse «${to}»`,
@@ -56,15 +59,18 @@ const es: typeof en = {
 const episodeWords: Translated<typeof en> = { en, es };
 
 export function describeEntry(
-  { event, assigneeName }: EpisodeEntry,
+  { event, actorName, assigneeName }: EpisodeEntry,
   reader: DateReader & TimeReader
 ): string {
   const words = episodeWords[reader.language];
   switch (event.kind) {
     case 'recording_began':
       return words.recordingBegan;
-    case 'enrolled':
-      return words.enrolled(describeStart(event.startDate, event.startTime, reader));
+    case 'enrolled': {
+      const start = describeStart(event.startDate, event.startTime, reader);
+      const isForColleague = assigneeName && actorName && assigneeName !== actorName;
+      return isForColleague ? words.enrolledFor(start, assigneeName) : words.enrolled(start);
+    }
     case 'joined':
       return words.joined(event.stage.name);
     case 'stage_entered':

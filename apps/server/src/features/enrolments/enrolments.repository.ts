@@ -1,7 +1,6 @@
 import type { EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import type { EnrolmentStatus } from '@mendalong/shared/contracts/spaces';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 
 export interface HandOver {
@@ -25,10 +24,10 @@ export interface Episode {
 /** An enrolment from its beginning to its end, and who looks after it. */
 @Injectable()
 export class EnrolmentsRepository {
-  /** Assigns the patient to whoever enrols them. Returns nothing if they are enrolled already. */
+  /** Returns nothing if the patient is enrolled already. */
   async insert(
     tx: Queryable,
-    staff: SignedInUser,
+    assignee: { id: string; providerId: string },
     patientId: string,
     { pathwayId, startDate, startTime }: EnrolRequest,
     now: Date
@@ -39,7 +38,7 @@ export class EnrolmentsRepository {
        select id, $2, $3, $4, $5, $6, today_at(providers, $6), $7
        from providers where id = $1
        on conflict do nothing returning id`,
-      [staff.providerId, staff.id, patientId, pathwayId, startDate, now, startTime]
+      [assignee.providerId, assignee.id, patientId, pathwayId, startDate, now, startTime]
     );
     return enrolment?.id;
   }

@@ -9,6 +9,7 @@ import { SpacesModule } from '#features/spaces/spaces.module';
 import { StaffModule } from '#features/staff/staff.module';
 import { TodayModule } from '#features/today/today.module';
 import { JobRunner } from '#jobs/jobRunner';
+import { RateLimitsModule } from '#rateLimits/rateLimits.module';
 import { AppointmentsController } from './appointments/appointments.controller';
 import { AppointmentsService } from './appointments/appointments.service';
 import { DischargeController } from './discharge/discharge.controller';
@@ -49,6 +50,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     PathwaysModule,
     PeopleModule,
     PlanningModule,
+    RateLimitsModule,
     SpacesModule,
     StaffModule,
     TodayModule,

@@ -1,4 +1,8 @@
 export const accountProblems = {
+  assigneeNotActive: {
+    en: 'That colleague is no longer on the staff list. Choose someone else.',
+    es: 'Ese colega ya no está en la lista del personal. Elija a otra persona.',
+  },
   emailInvalid: {
     en: 'Enter an e-mail address, such as name@example.com.',
     es: 'Escriba un correo electrónico, como nombre@example.com.',

@@ -20,6 +20,7 @@ import {
 } from '#features/enrolments/enrolments.reasons';
 import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
 import { OwnChangesRepository } from '#features/enrolments/ownChanges.repository';
+import { NoticesService } from '#features/notifications/notices/notices.service';
 import { PathwaysRepository } from '#features/pathways/pathways.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
@@ -32,6 +33,7 @@ import { PlanningService } from '#features/planning/planning.service';
 import type { Space } from '#features/spaces/space';
 import { awaitingDeletion } from '#features/spaces/spaces.reasons';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
 import { firstDecisions } from './firstDecisions';
 import { MatchesRepository } from './matches.repository';
@@ -49,9 +51,11 @@ export class EnrolmentsService {
     private readonly enrolments: EnrolmentsRepository,
     private readonly invites: InvitesService,
     private readonly matches: MatchesRepository,
+    private readonly notices: NoticesService,
     private readonly ownChanges: OwnChangesRepository,
     private readonly pathways: PathwaysRepository,
     private readonly planning: PlanningService,
+    private readonly rateLimits: RateLimitsService,
     private readonly spaces: SpacesService,
     private readonly users: UsersRepository,
     private readonly versions: VersionsRepository
@@ -62,8 +66,8 @@ export class EnrolmentsService {
     return this.database.transaction(async (tx) => {
       const isOffered = await this.pathways.takesPatients(tx, staff.providerId, request.pathwayId);
       if (!isOffered) throw new Refusal(notFound);
-      const isStillActive = await this.colleagues.lockActive(tx, staff.providerId, staff.id);
-      if (!isStillActive) throw new Refusal(signInExpired);
+      const assignee = { providerId: staff.providerId, id: request.assigneeId ?? staff.id };
+      await this.lockAssignee(tx, staff, assignee.id);
 
       const userId = await this.accountFor(tx, staff.providerId, request);
       if (request.recordNumber) {
@@ -71,7 +75,7 @@ export class EnrolmentsService {
       }
       const enrolmentId = await this.enrolments.insert(
         tx,
-        staff,
+        assignee,
         userId,
         request,
         this.clock.now()
@@ -82,6 +86,7 @@ export class EnrolmentsService {
       await this.planning.planEnrolled(tx, enrolmentId, staff.id);
       await this.tailor(tx, staff, space, request);
       await this.invites.issue(tx, { userId, enrolmentId, channel: request.channel });
+      if (assignee.id !== staff.id) await this.tellAssignee(tx, assignee.id, enrolmentId);
       return { enrolmentId };
     });
   }
@@ -125,6 +130,25 @@ export class EnrolmentsService {
       episodes.map(({ enrolmentId }) => enrolmentId)
     );
     return { isReturning: returning !== undefined, episodes };
+  }
+
+  /** A deactivation waits for this lock, and then hands the new patient over with the rest. */
+  private async lockAssignee(
+    tx: Queryable,
+    staff: SignedInUser,
+    assigneeId: string
+  ): Promise<void> {
+    const isActive = await this.colleagues.lockActive(tx, staff.providerId, assigneeId);
+    if (isActive) return;
+    if (assigneeId === staff.id) throw new Refusal(signInExpired);
+    throw InvalidInput.at('assigneeId', 'assigneeNotActive');
+  }
+
+  /** One notice stands for all the patients who follow within the limit's window, as a roster's do. */
+  private async tellAssignee(tx: Queryable, userId: string, enrolmentId: string): Promise<void> {
+    const wasJustTold = await this.rateLimits.count(tx, 'enrolmentNoticesByAssignee', userId);
+    if (wasJustTold) return;
+    await this.notices.queueWithPush(tx, { userId, enrolmentId, notice: 'patientsEnrolled' });
   }
 
   private async tailor(

@@ -11,6 +11,7 @@ export const noticeSchema = z.enum([
   'patientLeaving',
   'patientStaying',
   'patientUnreached',
+  'patientsEnrolled',
   'patientsHandedOver',
   'urgentUpdateUnread',
 ]);
@@ -105,6 +106,16 @@ export const noticeMessages: Record<Notice, Message> = {
     es: {
       title: 'Hay que llamar a un paciente',
       body: 'No se pudo enviar un aviso a uno de sus pacientes. Abra Mendalong para ver quién es.',
+    },
+  },
+  patientsEnrolled: {
+    en: {
+      title: 'Newly enrolled for you',
+      body: 'A colleague has enrolled one or more patients and assigned them to you. They are on your list in Mendalong.',
+    },
+    es: {
+      title: 'Nuevas inscripciones a su cargo',
+      body: 'Un colega ha inscrito a uno o más pacientes y se los ha asignado. Están en su lista de Mendalong.',
     },
   },
   patientsHandedOver: {
