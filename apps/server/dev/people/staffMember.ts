@@ -1,5 +1,6 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { DashboardFilter, DashboardRow } from '@mendalong/shared/contracts/dashboard';
+import type { DischargeReason } from '@mendalong/shared/contracts/endings';
 import type { Enrolled, PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { ListedChange } from '@mendalong/shared/contracts/listedChanges';
@@ -85,8 +86,16 @@ export class StaffMember extends Person {
     return this.put(`/enrolments/${enrolmentId}/assignment`, { staffId: colleague.id });
   }
 
-  discharge({ enrolmentId }: Enrolled): Promise<Reply> {
-    return this.post(`/enrolments/${enrolmentId}/discharge`);
+  discharge({ enrolmentId }: Enrolled, reason?: DischargeReason): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/discharge`, reason && { reason });
+  }
+
+  recordReadmission({ enrolmentId }: Enrolled, admittedOn: string): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/readmissions`, { admittedOn });
+  }
+
+  takeBackReadmission({ enrolmentId }: Enrolled, admittedOn: string): Promise<Reply> {
+    return this.delete(`/enrolments/${enrolmentId}/readmissions/${admittedOn}`);
   }
 
   async firstPage<Item>(path: string, query?: object): Promise<Item[]> {

@@ -127,6 +127,7 @@ function staffExamples(cast: Cast): Examples {
   const move = { stageId: gettingStronger.id };
   const newStart = { startDate: '2027-03-08' };
   const enrolment = { ...details, ...newStart, pathwayId: cast.draft.id };
+  const readmission = { admittedOn: '2027-03-01' };
   const paused = { enrolmentId: cast.pausedEnrolmentId };
   return {
     'PUT /availability': { body: { isAway: true, coverId: null } },
@@ -169,6 +170,9 @@ function staffExamples(cast: Cast): Examples {
     },
     'GET /enrolments/{enrolmentId}/resume/preview': { path: paused },
     'POST /enrolments/{enrolmentId}/resume': { path: paused },
+    'POST /enrolments/{enrolmentId}/discharge': { body: { reason: 'completed' } },
+    'POST /enrolments/{enrolmentId}/readmissions': { body: readmission },
+    'DELETE /enrolments/{enrolmentId}/readmissions/{admittedOn}': { path: readmission },
   };
 }
 

@@ -47,11 +47,13 @@ export const auditDeedSchema = z.enum([
   'markedNoteSeen',
   'markedRead',
   'markedTold',
+  'recordedReadmission',
   'requestedDeletion',
   'resolvedAlert',
   'sentEntries',
   'sentInvite',
   'sentPhoto',
   'sentUpdate',
+  'tookBackReadmission',
 ]);
 export type AuditDeed = z.infer<typeof auditDeedSchema>;

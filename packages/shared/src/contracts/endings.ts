@@ -16,5 +16,9 @@ export const dischargeRequestSchema = z
   .default({});
 export type DischargeRequest = z.infer<typeof dischargeRequestSchema>;
 
+/** Null takes the reason away. */
+export const reasonCorrectionSchema = z.object({ reason: dischargeReasonSchema.nullable() });
+export type ReasonCorrection = z.infer<typeof reasonCorrectionSchema>;
+
 export const readmissionSchema = z.object({ admittedOn: dateSchema });
 export type Readmission = z.infer<typeof readmissionSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { languageSchema } from '../text/language';
 import { readingFieldSchema } from './alertRules';
+import { dischargeReasonSchema } from './endings';
 import { inviteeSchema } from './invitee';
 import {
   dateSchema,
@@ -74,6 +75,11 @@ export const patientDetailSchema = z.object({
   /** When the record will be erased, if the patient has asked for that. */
   purgeAt: instantSchema.nullable(),
   dischargedOn: dateSchema.nullable(),
+  dischargeReason: dischargeReasonSchema.nullable().default(null),
+  /** A death is recorded, in this episode or in another of the patient's. */
+  hasDied: z.boolean().default(false),
+  /** The days on which the patient went back into hospital, earliest first. */
+  readmittedOn: z.array(dateSchema).default([]),
   pathwayName: z.string(),
   assignedStaffId: idSchema,
   assignedStaffName: z.string(),

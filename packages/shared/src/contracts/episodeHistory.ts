@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { dischargeReasonSchema, readmissionSchema, reasonCorrectionSchema } from './endings';
 import { dateSchema, idSchema, timeSchema } from './fields';
 import { planRevisionSchema } from './ownChanges';
 import { stageSchema } from './pathways';
@@ -48,7 +49,10 @@ const episodeEventSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('paused'), isForDeletion: z.boolean() }),
   z.object({ kind: z.literal('resumed') }),
   z.object({ kind: z.literal('handed_over') }),
-  z.object({ kind: z.literal('discharged') }),
+  z.object({ kind: z.literal('discharged'), reason: dischargeReasonSchema.optional() }),
+  reasonCorrectionSchema.extend({ kind: z.literal('discharge_reason_changed') }),
+  readmissionSchema.extend({ kind: z.literal('readmitted') }),
+  readmissionSchema.extend({ kind: z.literal('readmission_taken_back') }),
 ]);
 export type EpisodeEvent = z.infer<typeof episodeEventSchema>;
 

@@ -1,4 +1,5 @@
 import type { EpisodeEntry, StageSpan } from '../contracts/episodeHistory';
+import { dischargeReasonNames } from './dischargeWords';
 import type { Translated } from './language';
 import type { Reader } from './reader';
 import { describeTimes, type TimeReader } from './timingWords';
@@ -26,6 +27,11 @@ const en = {
   handedOver: (name: string): string => `Handed over to ${name}`,
   formerStaff: 'a former member of staff',
   discharged: 'Discharged',
+  dischargedFor: (reason: string): string => `Discharged: ${reason}`,
+  reasonSet: (reason: string): string => `Discharge reason set to “${reason}”`,
+  reasonRemoved: 'Discharge reason removed',
+  readmitted: (date: string): string => `Readmitted to hospital on ${date}`,
+  readmissionTakenBack: (date: string): string => `Readmission of ${date} taken back`,
   since: (date: string): string => `Since ${date}`,
   recordedFrom: (date: string): string =>
     `Changes are recorded from ${date}. Before that day, stages go by their planned dates.`,
@@ -51,6 +57,11 @@ const es: typeof en = {
   handedOver: (name) => `Traspaso a ${name}`,
   formerStaff: 'un antiguo miembro del equipo',
   discharged: 'Recibió el alta',
+  dischargedFor: (reason) => `Alta: ${reason}`,
+  reasonSet: (reason) => `Motivo del alta fijado: «${reason}»`,
+  reasonRemoved: 'Se quitó el motivo del alta',
+  readmitted: (date) => `Reingresó en el hospital el ${date}`,
+  readmissionTakenBack: (date) => `Se anuló el reingreso del ${date}`,
   since: (date) => `Desde el ${date}`,
   recordedFrom: (date) =>
     `Los cambios se registran desde el ${date}. Antes de ese día, las etapas siguen sus fechas previstas.`,
@@ -63,6 +74,7 @@ export function describeEntry(
   reader: DateReader & TimeReader
 ): string {
   const words = episodeWords[reader.language];
+  const reasons = dischargeReasonNames[reader.language];
   switch (event.kind) {
     case 'recording_began':
       return words.recordingBegan;
@@ -102,7 +114,13 @@ export function describeEntry(
     case 'handed_over':
       return words.handedOver(assigneeName ?? words.formerStaff);
     case 'discharged':
-      return words.discharged;
+      return event.reason ? words.dischargedFor(reasons[event.reason]) : words.discharged;
+    case 'discharge_reason_changed':
+      return event.reason ? words.reasonSet(reasons[event.reason]) : words.reasonRemoved;
+    case 'readmitted':
+      return words.readmitted(reader.date(event.admittedOn));
+    case 'readmission_taken_back':
+      return words.readmissionTakenBack(reader.date(event.admittedOn));
   }
 }
 

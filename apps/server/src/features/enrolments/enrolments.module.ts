@@ -3,6 +3,7 @@ import { EnrolmentsRepository } from './enrolments.repository';
 import { HistoryRepository } from './history.repository';
 import { OwnChangesRepository } from './ownChanges.repository';
 import { PlanChangesRepository } from './planChanges.repository';
+import { ReadmissionsRepository } from './readmissions.repository';
 import { StandingsRepository } from './standings.repository';
 
 @Module({
@@ -11,6 +12,7 @@ import { StandingsRepository } from './standings.repository';
     HistoryRepository,
     OwnChangesRepository,
     PlanChangesRepository,
+    ReadmissionsRepository,
     StandingsRepository,
   ],
   exports: [
@@ -18,6 +20,7 @@ import { StandingsRepository } from './standings.repository';
     HistoryRepository,
     OwnChangesRepository,
     PlanChangesRepository,
+    ReadmissionsRepository,
     StandingsRepository,
   ],
 })

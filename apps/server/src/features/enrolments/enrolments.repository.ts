@@ -1,3 +1,4 @@
+import type { DischargeReason } from '@mendalong/shared/contracts/endings';
 import type { EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import type { EnrolmentStatus } from '@mendalong/shared/contracts/spaces';
 import { Injectable } from '@nestjs/common';
@@ -80,10 +81,17 @@ export class EnrolmentsRepository {
     );
   }
 
-  async markDischarged(tx: Queryable, enrolmentId: string, now: Date): Promise<void> {
+  async markDischarged(
+    tx: Queryable,
+    enrolmentId: string,
+    reason: DischargeReason | undefined,
+    now: Date
+  ): Promise<void> {
     await tx.run(
-      `update enrolments set status = 'discharged', discharged_at = $2, is_paused = false where id = $1`,
-      [enrolmentId, now]
+      `update enrolments
+       set status = 'discharged', discharge_reason = $2, discharged_at = $3, is_paused = false
+       where id = $1`,
+      [enrolmentId, reason, now]
     );
   }
 

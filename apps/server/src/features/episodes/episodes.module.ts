@@ -41,6 +41,8 @@ import { PlanNoticesController } from './planNotices/planNotices.controller';
 import { pushPlanNoticeJob, sendPlanNoticeJob } from './planNotices/planNotices.jobs';
 import { PlanNoticesRepository } from './planNotices/planNotices.repository';
 import { PlanNoticesService } from './planNotices/planNotices.service';
+import { ReadmissionsController } from './readmissions/readmissions.controller';
+import { ReadmissionsService } from './readmissions/readmissions.service';
 
 @Module({
   imports: [
@@ -66,6 +68,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     PlanChangesController,
     PlanNoticesController,
     PlanPreviewsController,
+    ReadmissionsController,
     TailoredPatientsController,
     TailoredPlansController,
   ],
@@ -85,6 +88,7 @@ import { PlanNoticesService } from './planNotices/planNotices.service';
     PlanNoticesRepository,
     PlanNoticesService,
     PlanPreviewsService,
+    ReadmissionsService,
     TailoredPatientsRepository,
     TailoredPatientsService,
     TailoredPlansService,

@@ -18,12 +18,14 @@ const SUBJECT_OF: Record<AuditDeed, AuditSubject> = {
   markedNoteSeen: 'tasks',
   markedRead: 'entries',
   markedTold: 'plan',
+  recordedReadmission: 'enrolment',
   requestedDeletion: 'deletion',
   resolvedAlert: 'alerts',
   sentEntries: 'entries',
   sentInvite: 'invite',
   sentPhoto: 'photos',
   sentUpdate: 'updates',
+  tookBackReadmission: 'enrolment',
 };
 
 export function isDeed(change: Change): change is AuditDeed {

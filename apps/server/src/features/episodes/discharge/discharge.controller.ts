@@ -1,4 +1,5 @@
-import { Controller, Post } from '@nestjs/common';
+import { dischargeRequestSchema, type DischargeRequest } from '@mendalong/shared/contracts/endings';
+import { Body, Controller, Post } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam } from '#http/parameters';
@@ -14,8 +15,9 @@ export class DischargeController {
   @RepliesWithNothing()
   discharge(
     @CurrentUser() staff: SignedInUser,
-    @IdParam('enrolmentId') enrolmentId: string
+    @IdParam('enrolmentId') enrolmentId: string,
+    @Body({ schema: dischargeRequestSchema }) request: DischargeRequest
   ): Promise<void> {
-    return this.discharges.discharge(staff, enrolmentId);
+    return this.discharges.discharge(staff, enrolmentId, request);
   }
 }

@@ -1,3 +1,4 @@
+import type { DischargeRequest } from '@mendalong/shared/contracts/endings';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Refusal } from '#errors/refusal';
@@ -25,7 +26,7 @@ export class DischargeService {
   ) {}
 
   /** No job archives the space: the `space_members` view closes it 90 days after this. */
-  discharge(staff: SignedInUser, enrolmentId: string): Promise<void> {
+  discharge(staff: SignedInUser, enrolmentId: string, { reason }: DischargeRequest): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'discharged', async (tx, space) => {
       if (space.status === 'discharged') throw new Refusal(alreadyDischarged);
       if (await this.alerts.hasUnresolvedHigh(tx, enrolmentId)) {
@@ -33,8 +34,8 @@ export class DischargeService {
       }
       await this.issuedWork.withdrawTasks(tx, [enrolmentId], space.today);
       await this.invites.revokeAllInto(tx, enrolmentId);
-      await this.enrolments.markDischarged(tx, enrolmentId, this.clock.now());
-      await this.history.record(tx, space, staff.id, { kind: 'discharged' });
+      await this.enrolments.markDischarged(tx, enrolmentId, reason, this.clock.now());
+      await this.history.record(tx, space, staff.id, { kind: 'discharged', reason });
       await this.notices.announce(tx, enrolmentId);
     });
   }

@@ -13,6 +13,9 @@ type Particulars = Pick<
   | 'assignedStaffId'
   | 'assignedStaffName'
   | 'dischargedOn'
+  | 'dischargeReason'
+  | 'hasDied'
+  | 'readmittedOn'
   | 'needsAnswer'
   | 'needsTelling'
   | 'unrepeatedReadings'
@@ -27,6 +30,10 @@ export class PatientsRepository {
               patient.record_number as "recordNumber", patient.language,
               staff.id as "assignedStaffId", staff.name as "assignedStaffName",
               (enrolment.discharged_at at time zone provider.time_zone)::date as "dischargedOn",
+              enrolment.discharge_reason as "dischargeReason", has_died(patient.id) as "hasDied",
+              to_json(array(
+                select admitted_on from readmissions where enrolment_id = $1 order by admitted_on
+              )) as "readmittedOn",
               exists (select from awaited_answers where enrolment_id = $1) as "needsAnswer",
               array(
                 select reading.entry from unrepeated_readings waiting

@@ -30,6 +30,9 @@ const ICONS: Record<EpisodeEvent['kind'], IconName> = {
   paused: 'pause-outline',
   resumed: 'play-outline',
   handed_over: 'swap-horizontal-outline',
+  readmitted: 'bed-outline',
+  readmission_taken_back: 'arrow-undo-outline',
+  discharge_reason_changed: 'create-outline',
   discharged: 'exit-outline',
 };
 
