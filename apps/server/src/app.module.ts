@@ -15,6 +15,7 @@ import { PlanningModule } from '#features/planning/planning.module';
 import { PrivacyModule } from '#features/privacy/privacy.module';
 import { ReadingsModule } from '#features/readings/readings.module';
 import { RecordsModule } from '#features/records/records.module';
+import { ResultsModule } from '#features/results/results.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { StaffModule } from '#features/staff/staff.module';
 import { SyncModule } from '#features/sync/sync.module';
@@ -45,6 +46,7 @@ import { UploadsModule } from '#uploads/uploads.module';
     RateLimitsModule,
     ReadingsModule,
     RecordsModule,
+    ResultsModule,
     SpacesModule,
     StaffModule,
     SyncModule,

@@ -143,6 +143,8 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       403   ok    403        404      POST /pathways/{pathwayId}/publish
 401     403     403   403     403       403   ok    403        404      PUT /pathways/{pathwayId}/retirement
 401     403     403   403     403       403   ok    403        404      GET /pathways/{pathwayId}/rehearsal
+401     403     403   403     403       ok    ok    403        404      GET /pathways/{pathwayId}/results
+401     403     403   403     403       403   ok    403        404      PUT /pathways/{pathwayId}/results/meaningful-change
 401     403     403   403     403       403   ok    403        ok       POST /uploads/videos
 401     403     403   403     403       403   ok    403        ok       POST /uploads/pictures
 

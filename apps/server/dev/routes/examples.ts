@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { updateRequest } from '../people/correspondence';
 import { mp4Of } from '../people/pathwayAuthor';
 import { PASSWORD } from '../testing/clinic';
-import { gettingStronger, painRule } from '../testing/testPathway';
+import { gettingStronger, painCheck, painRule } from '../testing/testPathway';
 import { ADDRESS_CODE, PATIENT_PHONE, type Cast } from './cast';
 
 export const LOGO = readFileSync(new URL('../demo/riverside.png', import.meta.url));
@@ -197,6 +197,9 @@ function adminExamples(cast: Cast): Examples {
     'PUT /pathways/{pathwayId}/retirement': { body: { isRetired: true } },
     'GET /pathways/{pathwayId}/rehearsal': {
       query: { kind: 'rise', field: 'weight', days: '3', operator: 'gt', threshold: '2' },
+    },
+    'PUT /pathways/{pathwayId}/results/meaningful-change': {
+      body: { assessmentId: painCheck.id, scaleId: null, change: null },
     },
     'POST /uploads/videos': { body: mp4Of(1000) },
     'POST /uploads/pictures': { body: LOGO },

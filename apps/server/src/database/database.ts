@@ -34,6 +34,11 @@ function takeRows<Row extends object>(result: pg.QueryResult<Row>): Row[] {
   return result.rows.splice(0);
 }
 
+function required<Row>(row: Row | undefined): Row {
+  if (!row) throw new Error('The statement returned no row');
+  return row;
+}
+
 /** The pool, or one transaction. SQL is constant text: every value goes in as a parameter. */
 export class Queryable {
   constructor(
@@ -51,15 +56,17 @@ export class Queryable {
     return takeRows(await this.query<Row>(sql, values));
   }
 
+  async onePlannedAfresh<Row extends object>(sql: string, values: unknown[]): Promise<Row> {
+    return required((await this.rowsPlannedAfresh<Row>(sql, values))[0]);
+  }
+
   async first<Row extends object>(sql: string, values: unknown[] = []): Promise<Row | undefined> {
     const [row] = await this.rows<Row>(sql, values);
     return row;
   }
 
   async one<Row extends object>(sql: string, values: unknown[] = []): Promise<Row> {
-    const row = await this.first<Row>(sql, values);
-    if (!row) throw new Error('The statement returned no row');
-    return row;
+    return required(await this.first<Row>(sql, values));
   }
 
   /** The `id` of each row. */
