@@ -1,4 +1,5 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
+import type { ContactNote, ContactNoteRequest } from '@mendalong/shared/contracts/contactNotes';
 import type { DashboardFilter, DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import type { DischargeReason } from '@mendalong/shared/contracts/endings';
 import type { Enrolled, PatientDetail } from '@mendalong/shared/contracts/enrolments';
@@ -9,6 +10,7 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import { randomUUID } from 'node:crypto';
 import { bodyOf, Person, type Reply } from './client';
 
 export class StaffMember extends Person {
@@ -42,6 +44,19 @@ export class StaffMember extends Person {
 
   markSeen({ enrolmentId }: Enrolled, note: ListedNote): Promise<Reply> {
     return this.post(`/enrolments/${enrolmentId}/task-notes/${note.id}/seen`);
+  }
+
+  contactNotesOf({ enrolmentId }: Enrolled): Promise<ContactNote[]> {
+    return this.firstPage(`/enrolments/${enrolmentId}/contact-notes`);
+  }
+
+  noteContact({ enrolmentId }: Enrolled, note: Partial<ContactNoteRequest> = {}): Promise<Reply> {
+    const request = { id: randomUUID(), outcome: 'no_answer', words: '', ...note };
+    return this.post(`/enrolments/${enrolmentId}/contact-notes`, request);
+  }
+
+  markFollowedUp({ enrolmentId }: Enrolled, note: Pick<ContactNote, 'id'>): Promise<Reply> {
+    return this.post(`/enrolments/${enrolmentId}/contact-notes/${note.id}/followed-up`);
   }
 
   responsesOf({ enrolmentId }: Enrolled): Promise<AssessmentResponse[]> {

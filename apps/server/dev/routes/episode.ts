@@ -40,6 +40,7 @@ export interface Episode {
   alertId: string;
   questionId: string;
   noteId: string;
+  contactNoteId: string;
   replyId: string;
   photoId: string;
   /** Its message has arrived, and the photo has not. */
@@ -69,6 +70,8 @@ export async function liveEpisode(clinic: Clinic, admin: Client, phone: string):
   const note = await patient.noteRecord(await patient.task('Ankle pumps'), 'My calf aches.');
   await patient.sync(question, note);
   const update = await sendUpdate(clinic.nurse, patient);
+  const contactNoteId = randomUUID();
+  await clinic.nurse.noteContact(patient, { id: contactNoteId, followUp: 'in_two_hours' });
   const awaitedPhotoId = randomUUID();
   await sendMessage(patient, { photoIds: [awaitedPhotoId] });
 
@@ -80,6 +83,7 @@ export async function liveEpisode(clinic: Clinic, admin: Client, phone: string):
     alertId: alert.id,
     questionId: question.clientId,
     noteId: note.clientId,
+    contactNoteId,
     replyId: (await sendReply(patient, update)).clientId,
     photoId: await sendPhoto(patient),
     awaitedPhotoId,

@@ -45,6 +45,7 @@ function usualPathValues(cast: Cast): Record<string, string> {
   return {
     alertId: cast.alertId,
     code: cast.openInvite.code,
+    contactNoteId: cast.contactNoteId,
     enrolmentId: cast.patient.enrolmentId,
     memberId: cast.pendingMemberId,
     noteId: cast.noteId,
@@ -147,6 +148,9 @@ function staffExamples(cast: Cast): Examples {
       body: { note: 'Phoned the patient.', seenBreaches: 1 },
     },
     'POST /enrolments/{enrolmentId}/alerts/{alertId}/notes': { body: { note: 'Phoned too.' } },
+    'POST /enrolments/{enrolmentId}/contact-notes': {
+      body: { id: randomUUID(), outcome: 'spoke', words: 'Walking well.' },
+    },
     'PUT /enrolments/{enrolmentId}/thresholds/{ruleId}': { body: { threshold: 8 } },
     'POST /enrolments/{enrolmentId}/education/questions/{questionId}/answer': {
       body: { words: 'As far as is comfortable.' },

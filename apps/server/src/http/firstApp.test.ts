@@ -34,6 +34,35 @@ it('names no newer kind of reading in a new draft, for an app that sends no vers
   expect(JSON.stringify(await author.draft())).not.toMatch(NEWER_KINDS);
 });
 
+describe.each([
+  ['no version', {}, 'enrolment'],
+  ['its version', version, 'contacts'],
+])('a view of contact notes, for an app that sends %s', (_sent, headers, subject) => {
+  async function viewNotes() {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    await clinic.nurse.contactNotesOf(patient);
+    return { clinic, patient };
+  }
+
+  it(`is shown to the patient as ${subject}`, async () => {
+    const { patient } = await viewNotes();
+
+    const { body } = await patient.withHeaders(headers).get('/account/viewers');
+
+    expect(body.items).toMatchObject([{ subjects: [subject] }]);
+  });
+
+  it(`is in the audit log as ${subject}`, async () => {
+    const { clinic, patient } = await viewNotes();
+    const admin = await clinic.addStaff({ role: 'admin' });
+
+    const { body } = await admin.withHeaders(headers).get(`/audit/patients/${patient.id}`);
+
+    expect(body.items).toContainEqual(expect.objectContaining({ action: 'read', subject }));
+  });
+});
+
 describe('a draft that is saved with no version', () => {
   const aspirin = aspirinAt('08:00', '20:00');
   const bareAspirin = taskTemplate('Aspirin', { id: aspirin.id });

@@ -1,5 +1,6 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
 import { APP_VERSION_HEADER } from '@mendalong/shared/contracts/appVersion';
+import type { AuditSubject } from '@mendalong/shared/contracts/audit';
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import { typeWatched } from '@mendalong/shared/readings/readingsInUse';
 import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
@@ -15,6 +16,12 @@ const TYPES_OF_FIRST_APP: MeasurementType[] = [
   'glucose',
 ];
 
+/** Each newer part of a record, with the nearest one that app 0.1.0 knows. */
+const SUBJECTS_FOR_FIRST_APP: Partial<Record<AuditSubject, AuditSubject>> = {
+  contacts: 'enrolment',
+  photos: 'replies',
+};
+
 /** App 0.1.0 is the only one that sends no version, so it cannot be asked to update. */
 export const MayBeFirstApp = createParamDecorator(
   (_data, context) =>
@@ -26,4 +33,9 @@ export function isLimitUnknownToFirstApp(rule: AlertRule): boolean {
   return (
     isBuiltInLimit(rule) && !TYPES_OF_FIRST_APP.some((type) => type === typeWatched(rule.watch))
   );
+}
+
+/** That app also refuses a whole page of a log that names a newer part of the record. */
+export function subjectForFirstApp(subject: AuditSubject): AuditSubject {
+  return SUBJECTS_FOR_FIRST_APP[subject] ?? subject;
 }

@@ -10,6 +10,7 @@ export const auditSubjectSchema = z.enum([
   'assignment',
   'audit',
   'circle',
+  'contacts',
   'deletion',
   'details',
   'devices',
@@ -44,6 +45,7 @@ export const auditDeedSchema = z.enum([
   'joined',
   'joinedCircle',
   'leftCircle',
+  'markedFollowedUp',
   'markedNoteSeen',
   'markedRead',
   'markedTold',
@@ -55,5 +57,6 @@ export const auditDeedSchema = z.enum([
   'sentPhoto',
   'sentUpdate',
   'tookBackReadmission',
+  'wroteContactNote',
 ]);
 export type AuditDeed = z.infer<typeof auditDeedSchema>;

@@ -15,6 +15,7 @@ const SUBJECT_OF: Record<AuditDeed, AuditSubject> = {
   joined: 'enrolment',
   joinedCircle: 'circle',
   leftCircle: 'circle',
+  markedFollowedUp: 'contacts',
   markedNoteSeen: 'tasks',
   markedRead: 'entries',
   markedTold: 'plan',
@@ -26,6 +27,7 @@ const SUBJECT_OF: Record<AuditDeed, AuditSubject> = {
   sentPhoto: 'photos',
   sentUpdate: 'updates',
   tookBackReadmission: 'enrolment',
+  wroteContactNote: 'contacts',
 };
 
 export function isDeed(change: Change): change is AuditDeed {

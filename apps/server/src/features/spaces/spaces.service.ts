@@ -25,7 +25,14 @@ type SpaceLists = Pick<Profile, 'spaces' | 'archivedSpaces'>;
 const SHIFT_MS = 12 * HOUR_MS;
 
 /** Staff may still change these after a deletion request, to close open alerts and questions. */
-const OPEN_UNTIL_PURGE: AuditSubject[] = ['alerts', 'assignment', 'education', 'replies', 'tasks'];
+const OPEN_UNTIL_PURGE: AuditSubject[] = [
+  'alerts',
+  'assignment',
+  'contacts',
+  'education',
+  'replies',
+  'tasks',
+];
 
 /**
  * The one way into a patient's record. It checks that the user belongs there, brings the plan up

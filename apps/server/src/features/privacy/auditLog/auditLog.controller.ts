@@ -13,6 +13,7 @@ import { pageSchema, type Page, type PageQuery } from '@mendalong/shared/contrac
 import { Controller, Get, Query } from '@nestjs/common';
 import { ADMINS, Allow } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { MayBeFirstApp, subjectForFirstApp } from '#http/firstApp';
 import { IdParam } from '#http/parameters';
 import { Replies } from '#http/replies';
 import { AuditLogService } from './auditLog.service';
@@ -34,32 +35,54 @@ export class AuditLogController {
   @Get('audit/patients/:patientId')
   @Allow(ADMINS)
   @Replies(pageSchema(auditEntrySchema))
-  aboutPatient(
+  async aboutPatient(
     @CurrentUser() admin: SignedInUser,
     @IdParam('patientId') patientId: string,
-    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery
+    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery,
+    @MayBeFirstApp() mayBeFirstApp: boolean
   ): Promise<Page<AuditEntry>> {
-    return this.log.aboutPatient(admin, patientId, offset);
+    const page = await this.log.aboutPatient(admin, patientId, offset);
+    return mayBeFirstApp ? entriesForFirstApp(page) : page;
   }
 
   @Get('audit/staff/:staffId')
   @Allow(ADMINS)
   @Replies(pageSchema(auditEntrySchema))
-  byStaffMember(
+  async byStaffMember(
     @CurrentUser() admin: SignedInUser,
     @IdParam('staffId') staffId: string,
-    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery
+    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery,
+    @MayBeFirstApp() mayBeFirstApp: boolean
   ): Promise<Page<AuditEntry>> {
-    return this.log.byStaffMember(admin, staffId, offset);
+    const page = await this.log.byStaffMember(admin, staffId, offset);
+    return mayBeFirstApp ? entriesForFirstApp(page) : page;
   }
 
   @Get('account/viewers')
   @Allow(['patient'])
   @Replies(pageSchema(recordVisitSchema))
-  visits(
+  async visits(
     @CurrentUser() patient: SignedInUser,
-    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery
+    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery,
+    @MayBeFirstApp() mayBeFirstApp: boolean
   ): Promise<Page<RecordVisit>> {
-    return this.log.visits(patient, offset);
+    const page = await this.log.visits(patient, offset);
+    return mayBeFirstApp ? visitsForFirstApp(page) : page;
   }
+}
+
+function entriesForFirstApp(page: Page<AuditEntry>): Page<AuditEntry> {
+  const items = page.items.map((entry) => ({
+    ...entry,
+    subject: subjectForFirstApp(entry.subject),
+  }));
+  return { ...page, items };
+}
+
+function visitsForFirstApp(page: Page<RecordVisit>): Page<RecordVisit> {
+  const items = page.items.map((visit) => ({
+    ...visit,
+    subjects: [...new Set(visit.subjects.map(subjectForFirstApp))],
+  }));
+  return { ...page, items };
 }

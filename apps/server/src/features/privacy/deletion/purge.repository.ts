@@ -5,6 +5,7 @@ import type { Leaver } from './mentions';
 /** Everything that people type into a patient's record, by table. */
 const FREE_TEXT = [
   { table: 'alert_events', column: 'note' },
+  { table: 'contact_notes', column: 'words' },
   { table: 'content_questions', column: 'answer' },
   { table: 'content_questions', column: 'words' },
   { table: 'devices', column: 'name' },

@@ -61,6 +61,7 @@ async function busyEpisode() {
   await sendReply(carer, update, `I will drive. Write to Grace Okafor at ${carer.email}`);
   const alert = (await clinic.nurse.alertsOf(patient)).find(({ rule }) => rule.severity === 'high');
   await bodyOf(clinic.nurse.resolve(patient, alert, 'Advised ice; spoke to Grace Okafor.'));
+  await bodyOf(clinic.nurse.noteContact(patient, { words: 'Tried Grace Okafor too.' }));
   return { clinic, patient, carer };
 }
 
@@ -80,6 +81,7 @@ it('leaves nothing of a patient in any table', async () => {
       'assessment_responses',
       'audit_log',
       'care_circle_members',
+      'contact_notes',
       'content_questions',
       'devices',
       'measurements',

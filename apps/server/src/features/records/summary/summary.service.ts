@@ -9,6 +9,7 @@ import { ResponsesRepository } from '#features/today/responses/responses.reposit
 import { TaskUsesRepository } from '#features/today/tasks/taskUses.repository';
 import { PhotoFilesService } from '#features/updates/photos/photoFiles.service';
 import { AlertsRepository } from '#features/worklist/alerts/alerts.repository';
+import { ContactNotesRepository } from '#features/worklist/contactNotes/contactNotes.repository';
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
 import type { Episode } from '../episodes.repository';
@@ -18,6 +19,7 @@ import { withoutNotes, writeAlerts } from './alertSection';
 import { writeAppointments } from './appointmentSection';
 import { writeAsNeeded } from './asNeededSection';
 import { writeReadings, writeScores } from './chartSections';
+import { writeContactNotes } from './contactSection';
 import { writeEducation } from './educationSection';
 import { writeHistory } from './historySection';
 import { writeOverview } from './overviewSection';
@@ -37,6 +39,7 @@ export class SummaryService {
     private readonly config: Config,
     private readonly logger: Logger,
     private readonly alerts: AlertsRepository,
+    private readonly contacts: ContactNotesRepository,
     private readonly education: EducationRepository,
     private readonly photoFiles: PhotoFilesService,
     private readonly progress: ProgressRepository,
@@ -52,6 +55,8 @@ export class SummaryService {
     const tasks = await this.summaries.settledTasks(this.database, episode);
     const uses = await this.uses.all(this.database, episode);
     const alerts = await this.alerts.oldestFirst(this.database, episode);
+    const contacts =
+      episode.role === 'staff' ? await this.contacts.oldestFirst(this.database, episode) : [];
     const notes = await this.summaries.taskNotes(this.database, episode);
     const photos = await this.summaries.photos(this.database, enrolmentId);
     const responses = await this.responses.all(this.database, episode);
@@ -73,6 +78,7 @@ export class SummaryService {
     writeOwnPlan(paper, wording, episode);
     writeStages(paper, wording, episode, days);
     writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNotes) : alerts);
+    writeContactNotes(paper, wording, contacts);
     writeScores(paper, wording, progress);
     writeTimePoints(paper, wording, progress);
     writeUncounted(paper, wording, responses);

@@ -56,6 +56,12 @@ const en = {
     onlyLatest: (shown: number, total: number): string =>
       `These are the latest ${shown} of ${total} photos. The FHIR export has them all.`,
   },
+  contacts: {
+    title: 'Contact notes',
+    followUp: 'Follow-up',
+    notDone: 'Not done yet',
+    done: (when: string): string => `Done ${when}`,
+  },
   taskNotes: {
     title: 'Notes on tasks',
     written: 'Written',
@@ -203,6 +209,12 @@ const es: SummaryWords = {
     unreadable: 'No se pudo leer esta foto.',
     onlyLatest: (shown, total) =>
       `Estas son las últimas ${shown} de ${total} fotos. La exportación FHIR las contiene todas.`,
+  },
+  contacts: {
+    title: 'Notas de contacto',
+    followUp: 'Seguimiento',
+    notDone: 'Aún sin hacer',
+    done: (when) => `Hecho: ${when}`,
   },
   taskNotes: {
     title: 'Notas de las tareas',
