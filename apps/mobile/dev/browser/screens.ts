@@ -95,6 +95,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PatientUpdates: { who: 'nurse', taps: [...record, 'Updates'] },
   PatientPhotos: { who: 'nurse', taps: [...record, 'Photos'] },
   PatientThread: { who: 'nurse', taps: [...record, 'Updates', 'Your X-ray'], title: 'Message' },
+  ContactNotes: { who: 'nurse', taps: [...record, 'Contact notes'] },
   AlertHistory: { who: 'nurse', taps: [...record, 'Alert history'] },
   PatientThresholds: { who: 'nurse', taps: [...record, 'Alert thresholds'] },
   PatientCircle: { who: 'nurse', taps: [...record, 'Care Circle'] },
@@ -154,6 +155,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
 
 /** One sheet for each kind of control that sheets hold. */
 export const sheets: Way[] = [
+  { who: 'nurse', taps: [...record, 'Add a contact note'], title: 'Contact note' },
   { who: 'patient', taps: ['Today', 'Help'], title: 'Get help' },
   { who: 'patient', taps: ['Today', 'See journey'], title: 'The journey' },
   { who: 'patient', taps: ['Account', 'Care Circle', 'Invite someone'] },

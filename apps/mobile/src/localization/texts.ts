@@ -14,6 +14,7 @@ export { clinic } from './text/clinic';
 export { closedApp } from './text/closedApp';
 export { common } from './text/common';
 export { consent } from './text/consent';
+export { contactNotes } from './text/contactNotes';
 export { dashboard } from './text/dashboard';
 export { deletion } from './text/deletion';
 export { devices } from './text/devices';

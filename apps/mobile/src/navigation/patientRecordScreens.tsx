@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { PatientCircleScreen } from '#features/circle/screens/PatientCircleScreen.tsx';
 import { PatientBanner } from '#features/episodes/patient/components/PatientBanner.tsx';
 import { EpisodeHistoryScreen } from '#features/episodes/patient/screens/EpisodeHistoryScreen.tsx';
 import { PatientAnswersScreen } from '#features/episodes/patient/screens/PatientAnswersScreen.tsx';
+import { PatientCircleScreen } from '#features/episodes/patient/screens/PatientCircleScreen.tsx';
 import { PatientTasksScreen } from '#features/episodes/patient/screens/PatientTasksScreen.tsx';
 import { PatientPlanScreen } from '#features/episodes/plan/screens/PatientPlanScreen.tsx';
 import { PlanChangeScreen } from '#features/episodes/plan/screens/PlanChangeScreen.tsx';
@@ -15,6 +15,7 @@ import { PatientPhotosScreen } from '#features/updates/screens/PatientPhotosScre
 import { PatientThreadScreen } from '#features/updates/screens/PatientThreadScreen.tsx';
 import { PatientUpdatesScreen } from '#features/updates/screens/PatientUpdatesScreen.tsx';
 import { AlertHistoryScreen } from '#features/worklist/alerts/screens/AlertHistoryScreen.tsx';
+import { ContactNotesScreen } from '#features/worklist/contactNotes/screens/ContactNotesScreen.tsx';
 import { PatientThresholdsScreen } from '#features/worklist/thresholds/screens/PatientThresholdsScreen.tsx';
 import { underHeaderLayout } from './layouts';
 import type { PatientRecordRoutes } from './routes';
@@ -94,6 +95,11 @@ export function patientRecordScreens(t: TFunction): ReactElement {
         name="AlertHistory"
         component={AlertHistoryScreen}
         options={{ title: t('alerts.history') }}
+      />
+      <Stack.Screen
+        name="ContactNotes"
+        component={ContactNotesScreen}
+        options={{ title: t('contactNotes.title') }}
       />
     </Stack.Group>
   );

@@ -84,6 +84,7 @@ export type PatientRecordRoutes = {
   PatientUpdates: OfPatient;
   PatientThread: OfPatient & { updateId: string };
   AlertHistory: OfPatient;
+  ContactNotes: OfPatient;
 };
 
 export type StaffRoutes = PathwayRoutes & PatientRecordRoutes & OtherStaffRoutes;

@@ -9,6 +9,7 @@ import { StaffMember } from '../people/staffMember';
 import { gatherCircles } from './circles';
 import { DEMO_TIME_ZONE, foundDemoClinic, type DemoPathwayIds } from './clinic';
 import { addComingsAndGoings } from './comingsAndGoings';
+import { noteContacts } from './contacts';
 import { enrol } from './enrol';
 import { readLibraries } from './library';
 import { liveOneDay } from './liveOneDay';
@@ -66,6 +67,7 @@ async function liveHistory(server: DevServer, pathwayIds: DemoPathwayIds): Promi
     }
     await tailorPlans(nurse, [...members.values()], date, daysAgo);
     await exchangeUpdates(nurse, [...members.values()], daysAgo);
+    await noteContacts(nurse, [...members.values()], daysAgo);
     if (daysAgo > 0) await markNotesSeen(nurse);
 
     await stopAt(daysAgo > 0 ? zone.instantAt(date, EVENING) : Date.now());

@@ -1,4 +1,4 @@
-import type { Circle } from '@mendalong/shared/contracts/circle';
+import type { Circle, CircleMember } from '@mendalong/shared/contracts/circle';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '#components/ui/Badge.tsx';
@@ -13,12 +13,13 @@ import { MemberHeading } from './MemberHeading';
 
 interface Props {
   circle: ServerData<Circle>;
+  renderAction?: (member: CircleMember) => ReactNode;
   /** Shown under the members. */
   children?: ReactNode;
 }
 
 /** The circle as staff and carers see it. */
-export function ReadOnlyCircle({ circle, children }: Props): ReactElement {
+export function ReadOnlyCircle({ circle, renderAction, children }: Props): ReactElement {
   const { t } = useTranslation();
   if (!circle.data) return <PendingScreen source={circle} />;
   const { members, closedAccounts } = circle.data;
@@ -48,6 +49,7 @@ export function ReadOnlyCircle({ circle, children }: Props): ReactElement {
                 <Badge tone="warning" icon="time-outline" label={t('circle.inviteEnded')} />
               )}
             </MemberHeading>
+            {renderAction?.(member)}
           </Card>
         )}
       />

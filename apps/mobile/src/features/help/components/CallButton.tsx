@@ -9,14 +9,16 @@ interface Props extends Partial<
   Pick<ComponentProps<typeof ActionButton>, 'label' | 'tone' | 'variant' | 'small'>
 > {
   phone: string;
+  /** Once the phone's dialler has taken the number. */
+  onDialled?: () => void;
 }
 
-export function CallButton({ phone, label, ...look }: Props): ReactElement {
+export function CallButton({ phone, label, onDialled, ...look }: Props): ReactElement {
   const { t } = useTranslation();
   const { system } = useStores().device;
   const country = useSession(({ profile }) => profile?.provider.country);
   const number = formatPhone(phone, country);
-  const call = useAction(() => system.openUrl(`tel:${phone}`));
+  const call = useAction(() => system.openUrl(`tel:${phone}`).then(onDialled));
 
   return (
     <ActionButton

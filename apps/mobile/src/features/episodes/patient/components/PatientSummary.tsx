@@ -7,8 +7,8 @@ import { Card } from '#components/ui/Card.tsx';
 import { Fact } from '#components/ui/Fact.tsx';
 import { Fill, Inline, Stack } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
-import { CallButton } from '#features/help/components/CallButton.tsx';
 import { SendUpdateButton } from '#features/updates/components/SendUpdateButton.tsx';
+import { CallAndNoteButton } from '#features/worklist/contactNotes/components/CallAndNoteButton.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { PlanNotices } from './PlanNotices';
 import { UntoldNotice } from './UntoldNotice';
@@ -46,7 +46,7 @@ export function PatientSummary({ patient }: { patient: PatientDetail }): ReactEl
       <Fact label={t('languages.ofPatient')} value={t(`enrol.languages.${patient.language}`)} />
       <ButtonRow>
         {patient.phone !== null && (
-          <CallButton small variant="tinted" label={t('patient.call')} phone={patient.phone} />
+          <CallAndNoteButton enrolmentId={patient.enrolmentId} phone={patient.phone} />
         )}
         {patient.status === 'active' && patient.purgeAt === null && (
           <SendUpdateButton enrolmentId={patient.enrolmentId} />

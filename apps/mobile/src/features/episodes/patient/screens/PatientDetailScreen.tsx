@@ -6,11 +6,13 @@ import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
 import { WaitingQuestions } from '#features/library/education/components/WaitingQuestions.tsx';
 import { UnansweredReplies } from '#features/updates/components/UnansweredReplies.tsx';
 import { OpenAlerts } from '#features/worklist/alerts/components/OpenAlerts.tsx';
+import { PatientContacts } from '#features/worklist/contactNotes/components/PatientContacts.tsx';
+import { contactSummaryQuery } from '#services/api/contactNotes.ts';
 import { patientDetailQuery } from '#services/api/enrolments.ts';
 import { taskNotesQuery } from '#services/api/taskNotes.ts';
 import { useCache } from '#store/hooks.ts';
 import { usePagedData } from '#store/usePagedData.ts';
-import { useServerData } from '#store/useServerData.ts';
+import { useKeptData, useServerData } from '#store/useServerData.ts';
 import { HistoryCard } from '../components/HistoryCard';
 import { InviteCard } from '../components/InviteCard';
 import { PatientActions } from '../components/PatientActions';
@@ -30,6 +32,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
   const markStale = useCache((cache) => cache.markStale);
   const detail = useServerData(patientDetailQuery(enrolmentId));
   const notes = usePagedData(taskNotesQuery(enrolmentId));
+  const toFollowUp = useKeptData(contactSummaryQuery(enrolmentId)).data?.toFollowUp ?? [];
   const patient = detail.data;
 
   // The actions are a long scroll below the card that names the patient.
@@ -46,6 +49,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
     patient.needsAnswer ||
     patient.needsTelling ||
     patient.unreadUrgentAt !== null ||
+    toFollowUp.length > 0 ||
     waitingNotes.length > 0;
   const refreshAll = (): Promise<void> => {
     markStale();
@@ -64,6 +68,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
       <TaskNotes enrolmentId={enrolmentId} label={t('task.waitingNotes')} notes={waitingNotes} />
       <UnansweredReplies enrolmentId={enrolmentId} />
       <WaitingQuestions enrolmentId={enrolmentId} />
+      <PatientContacts enrolmentId={enrolmentId} />
       <TaskNotes
         enrolmentId={enrolmentId}
         label={t('task.latestNotes')}
