@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { PICKER_LABELS } from '../standIns/TypedDatePicker';
 
 type Name = string | RegExp;
@@ -55,6 +56,12 @@ export function touchAt(pageX: number, pageY: number, { afterMs = 60_000 } = {})
 export async function doubleTap(first: Name, second: Name): Promise<void> {
   fireEvent.press(await findButton(first), touchAt(200, 700));
   fireEvent.press(await findButton(second), touchAt(210, 690, { afterMs: 400 }));
+}
+
+/** The header's back button is the phone's own, and reports that the top screen was dismissed. */
+export function goBack(): void {
+  const top = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  act(() => top.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
 }
 
 export function pullToRefresh(): void {

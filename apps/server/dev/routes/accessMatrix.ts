@@ -93,6 +93,8 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/task-notes/{noteId}/answer
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/responses
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/alerts
+401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/acknowledge
+401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/resolve
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/acknowledge
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/resolve
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/notes

@@ -143,6 +143,12 @@ function staffExamples(cast: Cast): Examples {
       path: { enrolmentId: cast.invitedEnrolmentId },
       body: { channel: 'email' },
     },
+    'POST /enrolments/{enrolmentId}/alerts/acknowledge': {
+      body: { alerts: [{ alertId: cast.alertId, seenBreaches: 1 }] },
+    },
+    'POST /enrolments/{enrolmentId}/alerts/resolve': {
+      body: { note: 'Phoned the patient.', alerts: [{ alertId: cast.alertId, seenBreaches: 1 }] },
+    },
     'POST /enrolments/{enrolmentId}/alerts/{alertId}/acknowledge': { body: { seenBreaches: 1 } },
     'POST /enrolments/{enrolmentId}/alerts/{alertId}/resolve': {
       body: { note: 'Phoned the patient.', seenBreaches: 1 },

@@ -65,7 +65,7 @@ export type AlertNoteRequest = z.infer<typeof alertNoteRequestSchema>;
 
 export const MOST_ALERTS_AT_ONCE = 200;
 
-/** All of them are handled, or none is. An alert that is not listed stays as it is. */
+/** If one is refused, none is handled. An alert that is not listed stays as it is. */
 export const acknowledgeAlertsRequestSchema = z.object({
   alerts: z
     .array(acknowledgeAlertRequestSchema.extend({ alertId: idSchema }))
@@ -78,3 +78,7 @@ export const resolveAlertsRequestSchema = acknowledgeAlertsRequestSchema.extend(
   alertNoteRequestSchema.shape
 );
 export type ResolveAlertsRequest = z.infer<typeof resolveAlertsRequestSchema>;
+
+/** What is left afterwards, so that the nurse hears at once of an alert that arrived meanwhile. */
+export const alertsLeftSchema = z.object({ unresolvedIds: z.array(idSchema) });
+export type AlertsLeft = z.infer<typeof alertsLeftSchema>;

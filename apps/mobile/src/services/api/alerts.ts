@@ -1,4 +1,10 @@
-import { alertSchema, type Alert } from '@mendalong/shared/contracts/alerts';
+import {
+  alertSchema,
+  alertsLeftSchema,
+  type AcknowledgeAlertsRequest,
+  type Alert,
+  type AlertsLeft,
+} from '@mendalong/shared/contracts/alerts';
 import type { ApiClient } from './client';
 import { defineList } from './query';
 
@@ -8,19 +14,26 @@ export const alertsQuery = defineList({
   url: (enrolmentId: string) => `/enrolments/${enrolmentId}/alerts`,
 });
 
-export function acknowledgeAlert(api: ApiClient, enrolmentId: string, alert: Alert): Promise<void> {
-  const request = { seenBreaches: alert.breaches.length };
-  return api.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/acknowledge`, request);
-}
-
-export function resolveAlert(
+export function acknowledgeAlerts(
   api: ApiClient,
   enrolmentId: string,
-  alert: Alert,
+  alerts: Alert[]
+): Promise<AlertsLeft> {
+  return api.post(
+    `/enrolments/${enrolmentId}/alerts/acknowledge`,
+    asSeen(alerts),
+    alertsLeftSchema
+  );
+}
+
+export function resolveAlerts(
+  api: ApiClient,
+  enrolmentId: string,
+  alerts: Alert[],
   note: string
-): Promise<void> {
-  const request = { note, seenBreaches: alert.breaches.length };
-  return api.post(`/enrolments/${enrolmentId}/alerts/${alert.id}/resolve`, request);
+): Promise<AlertsLeft> {
+  const request = { ...asSeen(alerts), note };
+  return api.post(`/enrolments/${enrolmentId}/alerts/resolve`, request, alertsLeftSchema);
 }
 
 export function addAlertNote(
@@ -30,4 +43,10 @@ export function addAlertNote(
   note: string
 ): Promise<void> {
   return api.post(`/enrolments/${enrolmentId}/alerts/${alertId}/notes`, { note });
+}
+
+function asSeen(alerts: Alert[]): AcknowledgeAlertsRequest {
+  return {
+    alerts: alerts.map(({ id, breaches }) => ({ alertId: id, seenBreaches: breaches.length })),
+  };
 }

@@ -1,12 +1,18 @@
 import {
   acknowledgeAlertRequestSchema,
+  acknowledgeAlertsRequestSchema,
   alertNoteRequestSchema,
   alertSchema,
+  alertsLeftSchema,
   resolveAlertRequestSchema,
+  resolveAlertsRequestSchema,
   type AcknowledgeAlertRequest,
+  type AcknowledgeAlertsRequest,
   type Alert,
   type AlertNoteRequest,
+  type AlertsLeft,
   type ResolveAlertRequest,
+  type ResolveAlertsRequest,
 } from '@mendalong/shared/contracts/alerts';
 import {
   pageQuerySchema,
@@ -36,28 +42,50 @@ export class AlertsController {
     return this.alerts.list(staff, enrolmentId, offset);
   }
 
+  @Post('acknowledge')
+  @Allow(STAFF)
+  @Replies(alertsLeftSchema)
+  acknowledgeSeveral(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string,
+    @Body({ schema: acknowledgeAlertsRequestSchema }) request: AcknowledgeAlertsRequest
+  ): Promise<AlertsLeft> {
+    return this.alerts.acknowledge(staff, enrolmentId, request);
+  }
+
+  @Post('resolve')
+  @Allow(STAFF)
+  @Replies(alertsLeftSchema)
+  resolveSeveral(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string,
+    @Body({ schema: resolveAlertsRequestSchema }) request: ResolveAlertsRequest
+  ): Promise<AlertsLeft> {
+    return this.alerts.resolve(staff, enrolmentId, request);
+  }
+
   @Post(':alertId/acknowledge')
   @Allow(STAFF)
   @RepliesWithNothing()
-  acknowledge(
+  async acknowledge(
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
     @IdParam('alertId') alertId: string,
-    @Body({ schema: acknowledgeAlertRequestSchema }) request: AcknowledgeAlertRequest
+    @Body({ schema: acknowledgeAlertRequestSchema }) { seenBreaches }: AcknowledgeAlertRequest
   ): Promise<void> {
-    return this.alerts.acknowledge(staff, enrolmentId, alertId, request);
+    await this.alerts.acknowledge(staff, enrolmentId, { alerts: [{ alertId, seenBreaches }] });
   }
 
   @Post(':alertId/resolve')
   @Allow(STAFF)
   @RepliesWithNothing()
-  resolve(
+  async resolve(
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
     @IdParam('alertId') alertId: string,
-    @Body({ schema: resolveAlertRequestSchema }) request: ResolveAlertRequest
+    @Body({ schema: resolveAlertRequestSchema }) { note, seenBreaches }: ResolveAlertRequest
   ): Promise<void> {
-    return this.alerts.resolve(staff, enrolmentId, alertId, request);
+    await this.alerts.resolve(staff, enrolmentId, { note, alerts: [{ alertId, seenBreaches }] });
   }
 
   @Post(':alertId/notes')

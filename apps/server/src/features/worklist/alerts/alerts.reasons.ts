@@ -10,6 +10,6 @@ export const alreadyResolved: Reason = {
 export const unseenBreach: Reason = {
   status: 409,
   code: 'unseen_breach',
-  en: 'A new report arrived for this alert. Please look at it, and then try again.',
-  es: 'Ha llegado un nuevo dato para esta alerta. Revíselo y vuelva a intentarlo.',
+  en: 'A new report arrived. Please look at it, and then try again.',
+  es: 'Ha llegado un nuevo dato. Revíselo y vuelva a intentarlo.',
 };

@@ -47,6 +47,7 @@ const ALERTS_OF_ENROLMENT = `
   where alert.enrolment_id = $1`;
 
 export interface AlertStanding {
+  id: string;
   state: Alert['state'];
   breachCount: number;
   hasUnseenBreach: boolean;
@@ -85,7 +86,7 @@ export class AlertsRepository {
     alertId: string
   ): Promise<AlertStanding | undefined> {
     return db.first(
-      `select state, (select count(*) from alert_breaches where alert_id = $2) as "breachCount",
+      `select id, state, (select count(*) from alert_breaches where alert_id = $2) as "breachCount",
               exists (
                 select from alert_breaches where alert_id = $2 and seen_at is null
               ) as "hasUnseenBreach",
@@ -96,6 +97,14 @@ export class AlertsRepository {
        from alerts where enrolment_id = $1 and id = $2`,
       [enrolmentId, alertId]
     );
+  }
+
+  async unresolvedIds(db: Queryable, enrolmentId: string): Promise<string[]> {
+    const rows = await db.rows<{ id: string }>(
+      `select id from alerts where enrolment_id = $1 and state <> 'resolved'`,
+      [enrolmentId]
+    );
+    return rows.map(({ id }) => id);
   }
 
   private async translate(db: Queryable, space: Space, alerts: Alert[]): Promise<Alert[]> {

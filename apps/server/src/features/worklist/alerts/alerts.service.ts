@@ -1,8 +1,9 @@
 import type {
-  AcknowledgeAlertRequest,
+  AcknowledgeAlertsRequest,
   Alert,
   AlertNoteRequest,
-  ResolveAlertRequest,
+  AlertsLeft,
+  ResolveAlertsRequest,
 } from '@mendalong/shared/contracts/alerts';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { Injectable } from '@nestjs/common';
@@ -14,6 +15,11 @@ import { AlertingService } from '#features/monitoring/alerting.service';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { alreadyResolved, unseenBreach } from './alerts.reasons';
 import { AlertsRepository, type AlertStanding } from './alerts.repository';
+
+interface SeenAlert extends AlertStanding {
+  /** How many breaches were on the nurse's screen. */
+  seenBreaches: number;
+}
 
 /** A step that is sent again, after a lost reply, succeeds and adds nothing to the history. */
 @Injectable()
@@ -33,35 +39,35 @@ export class AlertsService {
   acknowledge(
     staff: SignedInUser,
     enrolmentId: string,
-    alertId: string,
-    { seenBreaches }: AcknowledgeAlertRequest
-  ): Promise<void> {
+    request: AcknowledgeAlertsRequest
+  ): Promise<AlertsLeft> {
     return this.spaces.change(staff, enrolmentId, 'acknowledgedAlert', async (tx) => {
-      const alert = await this.requireAlert(tx, enrolmentId, alertId);
-      requireUnresolvedAndSeen(alert, seenBreaches);
-      if (hasAcknowledged(staff, alert)) return;
-      await this.alerting.markHandled(tx, enrolmentId, alertId, {
-        kind: 'acknowledged',
-        staffId: staff.id,
-      });
+      const listed = await this.requireListed(tx, enrolmentId, request);
+      for (const alert of requireUnresolvedAndSeen(listed)) {
+        if (hasAcknowledged(staff, alert)) continue;
+        await this.alerting.markHandled(tx, enrolmentId, alert.id, {
+          kind: 'acknowledged',
+          staffId: staff.id,
+        });
+      }
+      return { unresolvedIds: await this.alerts.unresolvedIds(tx, enrolmentId) };
     });
   }
 
+  /** If some of the alerts were closed meanwhile, the note is added to those as well. */
   resolve(
     staff: SignedInUser,
     enrolmentId: string,
-    alertId: string,
-    { note, seenBreaches }: ResolveAlertRequest
-  ): Promise<void> {
+    request: ResolveAlertsRequest
+  ): Promise<AlertsLeft> {
+    const { note } = request;
     return this.spaces.change(staff, enrolmentId, 'resolvedAlert', async (tx) => {
-      const alert = await this.requireAlert(tx, enrolmentId, alertId);
-      if (alert.state === 'resolved' && hasWritten(staff, note, alert)) return;
-      requireUnresolvedAndSeen(alert, seenBreaches);
-      await this.alerting.markHandled(tx, enrolmentId, alertId, {
-        kind: 'resolved',
-        staffId: staff.id,
-        note,
-      });
+      const listed = await this.requireListed(tx, enrolmentId, request);
+      const remaining = listed.filter(
+        (alert) => !(isResolved(alert) && hasWritten(staff, note, alert))
+      );
+      if (remaining.length > 0) await this.resolveWithNote(tx, staff, enrolmentId, remaining, note);
+      return { unresolvedIds: await this.alerts.unresolvedIds(tx, enrolmentId) };
     });
   }
 
@@ -78,6 +84,35 @@ export class AlertsService {
     });
   }
 
+  private async resolveWithNote(
+    tx: Queryable,
+    { id: staffId }: SignedInUser,
+    enrolmentId: string,
+    alerts: SeenAlert[],
+    note: string
+  ): Promise<void> {
+    for (const { id } of requireUnresolvedAndSeen(alerts)) {
+      await this.alerting.markHandled(tx, enrolmentId, id, { kind: 'resolved', staffId, note });
+    }
+    for (const { id } of alerts.filter(isResolved)) {
+      await this.alerting.addNote(tx, id, staffId, note);
+    }
+  }
+
+  /** An alert that is listed twice counts once. */
+  private async requireListed(
+    tx: Queryable,
+    enrolmentId: string,
+    { alerts }: AcknowledgeAlertsRequest
+  ): Promise<SeenAlert[]> {
+    const byId = new Map<string, SeenAlert>();
+    for (const { alertId, seenBreaches } of alerts) {
+      const alert = await this.requireAlert(tx, enrolmentId, alertId);
+      byId.set(alert.id, { ...alert, seenBreaches });
+    }
+    return [...byId.values()];
+  }
+
   private async requireAlert(
     tx: Queryable,
     enrolmentId: string,
@@ -89,9 +124,18 @@ export class AlertsService {
   }
 }
 
-function requireUnresolvedAndSeen(alert: AlertStanding, seenBreaches: number): void {
-  if (alert.state === 'resolved') throw new Refusal(alreadyResolved);
-  if (alert.breachCount !== seenBreaches) throw new Refusal(unseenBreach);
+function isResolved({ state }: AlertStanding): boolean {
+  return state === 'resolved';
+}
+
+/** Returns the unresolved ones. Refuses if there are none, or if one has a breach that was not seen. */
+function requireUnresolvedAndSeen(alerts: SeenAlert[]): SeenAlert[] {
+  const unresolved = alerts.filter((alert) => !isResolved(alert));
+  if (unresolved.length === 0) throw new Refusal(alreadyResolved);
+  if (unresolved.some(({ breachCount, seenBreaches }) => breachCount !== seenBreaches)) {
+    throw new Refusal(unseenBreach);
+  }
+  return unresolved;
 }
 
 /** Only since the last breach or reopening, because each of those needs a new acknowledgement. */

@@ -5,7 +5,7 @@ import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Button } from '#components/ui/Button.tsx';
 import { ButtonRow } from '#components/ui/ButtonRow.tsx';
 import { useOpenSheet } from '#components/ui/SheetHost.tsx';
-import { acknowledgeAlert } from '#services/api/alerts.ts';
+import { acknowledgeAlerts } from '#services/api/alerts.ts';
 import { useCache, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 import { ResolveSheet } from './ResolveSheet';
@@ -20,11 +20,13 @@ export function AlertActions({ enrolmentId, alert }: Props): ReactElement {
   const { api } = useStores();
   const markStale = useCache((cache) => cache.markStale);
   const openSheet = useOpenSheet();
-  const acknowledge = useAction(() => acknowledgeAlert(api, enrolmentId, alert).finally(markStale));
+  const acknowledge = useAction(() =>
+    acknowledgeAlerts(api, enrolmentId, [alert]).finally(markStale)
+  );
 
   function resolve(): void {
     openSheet((close) => (
-      <ResolveSheet enrolmentId={enrolmentId} asOpened={alert} onClose={close} />
+      <ResolveSheet enrolmentId={enrolmentId} asOpened={[alert]} onClose={close} />
     ));
   }
 

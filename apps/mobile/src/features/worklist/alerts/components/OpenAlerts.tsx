@@ -7,6 +7,7 @@ import { Pending } from '#components/ui/Pending.tsx';
 import { alertsQuery } from '#services/api/alerts.ts';
 import { usePagedData } from '#store/usePagedData.ts';
 import { AlertCard } from './AlertCard';
+import { AllAlertsActions } from './AllAlertsActions';
 
 interface Props {
   enrolmentId: string;
@@ -27,6 +28,7 @@ export function OpenAlerts({ enrolmentId, hasOtherWork }: Props): ReactElement |
       <GroupLabel>{t('alerts.title')}</GroupLabel>
       {!unresolved?.length && !isAllClear && <Pending source={alerts} />}
       {isAllClear && <Notice tone="success" message={t('alerts.none')} />}
+      {unresolved && <AllAlertsActions enrolmentId={enrolmentId} unresolved={unresolved} />}
       {unresolved?.map((alert) => (
         <AlertCard key={alert.id} enrolmentId={enrolmentId} alert={alert} />
       ))}

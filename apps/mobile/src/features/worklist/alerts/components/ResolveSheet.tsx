@@ -6,20 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { FormText } from '#components/ui/formFields.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
-import { Sheet } from '#components/ui/Sheet.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
-import { addAlertNote, alertsQuery, resolveAlert } from '#services/api/alerts.ts';
+import { addAlertNote, resolveAlerts } from '#services/api/alerts.ts';
 import { refusalCode } from '#services/api/apiError.ts';
 import { useCache, useProfile, useStores } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
-import { usePagedData } from '#store/usePagedData.ts';
 import { useSubmit } from '#store/useSubmit.ts';
-import { AlertBreaches } from './AlertBreaches';
-import { AlertStep } from './AlertStep';
+import { useChosenAlerts } from '../useChosenAlerts';
+import { AlertsSheet } from './AlertsSheet';
 
 interface Props {
   enrolmentId: string;
-  asOpened: Alert;
+  asOpened: Alert[];
   onClose: () => void;
 }
 
@@ -29,31 +27,32 @@ export function ResolveSheet({ enrolmentId, asOpened, onClose }: Props): ReactEl
   const { user } = useProfile();
   const showToast = useToast();
   const markStale = useCache((cache) => cache.markStale);
-  const alerts = usePagedData(alertsQuery(enrolmentId));
-  const alert = alerts.data?.find(({ id }) => id === asOpened.id) ?? asOpened;
-  // A breach that arrives during typing counts as seen only after the server has warned of it.
-  const [wasWarned, setWarned] = useState(false);
-  const [wasTooLate, setTooLate] = useState(false);
+  const alerts = useChosenAlerts(enrolmentId, asOpened, onClose);
+  const { chosen } = alerts;
+  const [refusedIds, setRefusedIds] = useState<string[]>([]);
   // The nurse's own resolving does not count: its reply was lost, and sending it again succeeds.
-  const isClosed = wasTooLate || (alert.state === 'resolved' && alert.handledByName !== user.name);
-  const closing = alert.history
-    .filter(({ kind }) => kind === 'resolved' || kind === 'recovered')
-    .at(-1);
+  const closed = chosen.filter(
+    ({ id, state, handledByName }) =>
+      refusedIds.includes(id) || (state === 'resolved' && handledByName !== user.name)
+  );
+  const count = chosen.length - closed.length;
+  const isAllClosed = closed.length > 0 && count === 0;
 
   async function resolve(note: string): Promise<void> {
     try {
-      await resolveAlert(api, enrolmentId, wasWarned ? alert : asOpened, note);
+      await alerts.send(
+        (seen) => resolveAlerts(api, enrolmentId, seen, note),
+        t('alerts.resolved', { count })
+      );
     } catch (error) {
-      if (refusalCode(error) === 'alert_resolved') return setTooLate(true);
-      if (refusalCode(error) === 'unseen_breach') setWarned(true);
-      throw error;
+      if (refusalCode(error) !== 'alert_resolved') throw error;
+      setRefusedIds([...refusedIds, ...chosen.map(({ id }) => id)]);
     }
-    showToast(t('alerts.resolved'));
-    onClose();
   }
 
   async function addNote(note: string): Promise<void> {
-    await addAlertNote(api, enrolmentId, alert.id, note);
+    for (const { id } of closed) await addAlertNote(api, enrolmentId, id, note);
+    markStale();
     showToast(t('alerts.noteAdded'));
     onClose();
   }
@@ -62,14 +61,16 @@ export function ResolveSheet({ enrolmentId, asOpened, onClose }: Props): ReactEl
     resolver: zodResolver(alertNoteRequestSchema),
     defaultValues: { note: '' },
   });
-  useKeptTyping(form, `note on ${alert.id}`);
-  const submit = useSubmit(form, ({ note }) =>
-    (isClosed ? addNote(note) : resolve(note)).finally(markStale)
-  );
+  useKeptTyping(form, `note on the alerts of ${enrolmentId}`);
+  const submit = useSubmit(form, ({ note }) => (isAllClosed ? addNote(note) : resolve(note)));
 
   return (
-    <Sheet title={t('alerts.resolveTitle')} holdsInput={form.formState.isDirty} onClose={onClose}>
-      <AlertBreaches alert={alert} />
+    <AlertsSheet
+      title={t('alerts.resolveTitle', { count: asOpened.length })}
+      alerts={alerts}
+      holdsInput={form.formState.isDirty}
+      onClose={onClose}
+    >
       <FormText
         control={form.control}
         name="note"
@@ -77,15 +78,14 @@ export function ResolveSheet({ enrolmentId, asOpened, onClose }: Props): ReactEl
         hint={t('records.noteIsShared')}
         multiline
       />
-      {isClosed && (
-        <Notice tone="info" message={t('alerts.closedMeanwhile')}>
-          {closing && <AlertStep alert={alert} event={closing} />}
-        </Notice>
+      {closed.length > 0 && (
+        <Notice tone="info" message={t('alerts.closedMeanwhile', { count: closed.length })} />
       )}
       <ActionButton
-        label={t(isClosed ? 'alerts.addNote' : 'alerts.confirmResolve')}
+        label={isAllClosed ? t('alerts.addNote') : t('alerts.confirmResolve', { count })}
+        disabled={chosen.length === 0}
         action={submit}
       />
-    </Sheet>
+    </AlertsSheet>
   );
 }
