@@ -113,6 +113,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   AuditLog: { who: 'admin', taps: ['Clinic', 'Audit log', 'Margaret Okafor'] },
   Provider: { who: 'admin', taps: provider },
   ProviderDetails: { who: 'admin', taps: [...provider, 'Name, phones and hours'] },
+  OpeningHours: { who: 'admin', taps: [...provider, 'Opening hours'] },
   ProviderColor: { who: 'admin', taps: [...provider, 'Colour'] },
   ProviderTimeZone: { who: 'admin', taps: [...provider, 'Time zone'] },
   ProviderCountry: { who: 'admin', taps: [...provider, 'Country'] },

@@ -31,6 +31,7 @@ export { join } from './text/join';
 export { languages } from './text/languages';
 export { library } from './text/library';
 export { notifications } from './text/notifications';
+export { openingHours } from './text/openingHours';
 export { outbox } from './text/outbox';
 export { ownPlan } from './text/ownPlan';
 export { pathwayForms } from './text/pathwayForms';

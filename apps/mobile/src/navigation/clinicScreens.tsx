@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
+import { OpeningHoursScreen } from '#features/clinic/openingHours/screens/OpeningHoursScreen.tsx';
 import { ProviderColorScreen } from '#features/clinic/settings/screens/ProviderColorScreen.tsx';
 import { ProviderCountryScreen } from '#features/clinic/settings/screens/ProviderCountryScreen.tsx';
 import { ProviderDetailsScreen } from '#features/clinic/settings/screens/ProviderDetailsScreen.tsx';
@@ -33,6 +34,11 @@ export function clinicScreens(t: TFunction): ReactElement {
         name="ProviderDetails"
         component={ProviderDetailsScreen}
         options={{ title: t('provider.details') }}
+      />
+      <Stack.Screen
+        name="OpeningHours"
+        component={OpeningHoursScreen}
+        options={{ title: t('openingHours.title') }}
       />
       <Stack.Screen
         name="ProviderColor"

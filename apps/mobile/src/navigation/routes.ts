@@ -104,6 +104,7 @@ type OtherStaffRoutes = {
   AuditLog: AuditLogParams;
   Provider: undefined;
   ProviderDetails: undefined;
+  OpeningHours: undefined;
   ProviderColor: undefined;
   ProviderTimeZone: undefined;
   ProviderCountry: undefined;

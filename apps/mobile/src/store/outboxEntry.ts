@@ -10,7 +10,11 @@ import { isHealthStoreImport } from '@mendalong/shared/rules/measurementChanges'
 import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import { z } from 'zod';
 
-const helpPhonesSchema = providerSchema.pick({ careTeamPhone: true, emergencyPhone: true });
+const helpPhonesSchema = providerSchema.pick({
+  careTeamPhone: true,
+  emergencyPhone: true,
+  outOfHours: true,
+});
 export type HelpPhones = z.infer<typeof helpPhonesSchema>;
 
 /** Null until the server has answered. `at` is by the server's clock. */

@@ -53,8 +53,8 @@ export function withWarnings(
     }
   );
 
-  const { careTeamPhone, emergencyPhone } = profile.provider;
-  const phones = { careTeamPhone, emergencyPhone };
+  const { careTeamPhone, emergencyPhone, outOfHours } = profile.provider;
+  const phones = { careTeamPhone, emergencyPhone, outOfHours };
   return added.map((entry) => {
     const advice = adviceByClientId.get(entry.record.clientId);
     return advice ? { ...entry, warning: { advice, phones } } : entry;

@@ -1,5 +1,6 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
+import { OpeningHoursService } from '#features/clinic/settings/openingHours.service';
 import { colonoscopy } from '#features/pathways/starters/colonoscopy/pathway';
 import { heartFailure } from '#features/pathways/starters/heartFailure/pathway';
 import { kneeReplacement } from '#features/pathways/starters/kneeReplacement/pathway';
@@ -32,7 +33,7 @@ export async function foundDemoClinic(
     providerId,
   ]);
 
-  await addStaffMember(server, {
+  const nurseId = await addStaffMember(server, {
     ...demoNurse,
     providerId,
     role: 'staff',
@@ -43,6 +44,12 @@ export async function foundDemoClinic(
     providerId,
     role: 'admin',
     password: DEMO_PASSWORD,
+  });
+  // The nurse is on call too, so that the demo's alerts reach her at any hour.
+  await server.app.get(OpeningHoursService).set(providerId, {
+    spans: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, opensAt: '08:00', closesAt: '18:00' })),
+    onCallId: nurseId,
+    outOfHoursPhone: '+12025550177',
   });
 
   const filmed = await withClips(server, providerId, kneeReplacement.definition);

@@ -155,6 +155,8 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       403   ok    403        ok       POST /uploads/pictures
 
 401     403     403   403     403       403   ok    403        ok       PUT /provider/details
+401     403     403   403     403       403   ok    403        ok       GET /provider/opening-hours
+401     403     403   403     403       403   ok    403        ok       PUT /provider/opening-hours
 401     403     403   403     403       403   ok    403        ok       PUT /provider/color
 401     403     403   403     403       403   ok    403        ok       PUT /provider/country
 401     403     403   403     403       403   ok    403        ok       PUT /provider/time-zone

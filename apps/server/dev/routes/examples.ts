@@ -221,6 +221,13 @@ function adminExamples(cast: Cast): Examples {
         monitoringHours: 'Day and night',
       },
     },
+    'PUT /provider/opening-hours': {
+      body: {
+        spans: [{ weekday: 1, opensAt: '08:00', closesAt: '17:00' }],
+        onCallId: null,
+        outOfHoursPhone: '(202) 555-0102',
+      },
+    },
     'PUT /provider/color': { body: { primaryColor: '#1D4ED8' } },
     'PUT /provider/country': { body: { country: 'CA' } },
     'PUT /provider/time-zone': { body: { timeZone: 'America/Chicago' } },

@@ -13,7 +13,7 @@ const TABLES_BY_OWNER = {
   enrolments: 'enrolments episode_events own_changes readmissions',
   episodes: 'owed_plan_notices',
   library: 'content_questions content_reads content_standings',
-  monitoring: `alerts alert_breaches dispatches alert_escalations alert_events alert_messages
+  monitoring: `alerts alert_breaches dispatches duty_checks alert_escalations alert_events alert_messages
     alert_message_turns task_rechecks`,
   notifications: 'owed_notices pushes update_opt_outs',
   pathways: `pathways pathway_drafts pathway_versions alert_rules assessments content_items stages

@@ -1,6 +1,8 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type { Alert } from '@mendalong/shared/contracts/alerts';
 import { APP_VERSION_HEADER } from '@mendalong/shared/contracts/appVersion';
 import type { AuditSubject } from '@mendalong/shared/contracts/audit';
+import type { Dispatch } from '@mendalong/shared/contracts/dispatches';
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import { typeWatched } from '@mendalong/shared/readings/readingsInUse';
 import { isBuiltInLimit } from '@mendalong/shared/rules/builtInLimits';
@@ -38,4 +40,12 @@ export function isLimitUnknownToFirstApp(rule: AlertRule): boolean {
 /** That app also refuses a whole page of a log that names a newer part of the record. */
 export function subjectForFirstApp(subject: AuditSubject): AuditSubject {
   return SUBJECTS_FOR_FIRST_APP[subject] ?? subject;
+}
+
+/** That app refuses a reason that it does not know, so it shows the colleague on call as covering. */
+export function alertForFirstApp(alert: Alert): Alert {
+  const calls = alert.calls.map((call): Dispatch =>
+    call.reason === 'on_call' ? { ...call, reason: 'cover' } : call
+  );
+  return { ...alert, calls };
 }

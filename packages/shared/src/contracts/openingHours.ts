@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, lineSchema, timeSchema } from './fields';
+import { spanFault } from '../rules/openSpans';
+import { idSchema, instantSchema, lineSchema, problem, timeSchema } from './fields';
 
 export const MOST_OPEN_SPANS = 21;
 
@@ -15,7 +16,15 @@ export type OpenSpan = z.infer<typeof openSpanSchema>;
 
 export const openingHoursSchema = z.object({
   /** With none, the provider is always open. */
-  spans: z.array(openSpanSchema).max(MOST_OPEN_SPANS),
+  spans: z
+    .array(openSpanSchema)
+    .max(MOST_OPEN_SPANS, problem('hoursTooMany'))
+    .superRefine((spans, context) => {
+      const fault = spanFault(spans);
+      if (!fault) return;
+      const path = [spans.indexOf(fault.span), 'closesAt'];
+      context.addIssue({ code: 'custom', path, message: fault.problem });
+    }),
   /** Who is on duty for every patient at other times. */
   onCallId: idSchema.nullable(),
   /** What patients dial at other times, as typed. Empty if that is the care team's usual number. */

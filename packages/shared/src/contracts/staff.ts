@@ -22,6 +22,7 @@ export const staffDetailSchema = staffSummarySchema.extend({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   invite: inviteStatusSchema.nullable(),
+  isOnCall: z.boolean(),
 });
 export type StaffDetail = z.infer<typeof staffDetailSchema>;
 
@@ -38,6 +39,9 @@ export type StaffInvited = z.infer<typeof staffInvitedSchema>;
 export const roleChangeSchema = z.object({ role: staffRoleSchema });
 export type RoleChange = z.infer<typeof roleChangeSchema>;
 
-/** With no successor, the patients go to the leaver's cover or else to an administrator. */
+/**
+ * The successor takes the patients, and the leaver's place on call. With none named, it is the leaver's
+ * cover or else an administrator.
+ */
 export const deactivationSchema = z.object({ successorId: idSchema.optional() });
 export type Deactivation = z.infer<typeof deactivationSchema>;

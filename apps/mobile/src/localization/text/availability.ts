@@ -12,6 +12,19 @@ export const availability = translated({
     toAdmins: 'High alerts for your patients go to the administrators.',
     coverIsAway: '{{name}} is away too, so high alerts for your patients go to the administrators.',
     coveringFor: 'You also get the high alerts of colleagues who are away: {{names}}.',
+    coveringInHours:
+      'In opening hours you also get the high alerts of colleagues who are away: {{names}}.',
+    byHours:
+      'In opening hours, high alerts for your patients go to {{inHours}}. Out of hours they go to {{outOfHours}}.',
+    you: 'you',
+    theAdmins: 'the administrators',
+    openNow: 'The clinic is open now.',
+    closedNow: 'It is out of hours now.',
+    onCallNow:
+      'You are on call now. Every patient’s high alerts come to you, and they are all under Mine.',
+    onCallLater: 'You are on call out of hours. Every patient’s high alerts come to you then.',
+    coverIsOnCall:
+      'You are the colleague on call, so out of hours they get every patient’s high alerts.',
     goAway: 'I am going away',
     changeCover: 'Change who covers',
     comeBack: 'I am back',
@@ -47,6 +60,20 @@ export const availability = translated({
     coverIsAway:
       '{{name}} también está ausente, así que las alertas altas de sus pacientes van a los administradores.',
     coveringFor: 'También recibe las alertas altas de colegas ausentes: {{names}}.',
+    coveringInHours:
+      'En horario de atención también recibe las alertas altas de colegas ausentes: {{names}}.',
+    byHours:
+      'En horario de atención, las alertas altas de sus pacientes van a {{inHours}}. Fuera de horario van a {{outOfHours}}.',
+    you: 'usted',
+    theAdmins: 'los administradores',
+    openNow: 'Ahora el centro está abierto.',
+    closedNow: 'Ahora el centro está cerrado.',
+    onCallNow:
+      'Ahora está de guardia. Le llegan las alertas altas de todos los pacientes, y los encuentra en Míos.',
+    onCallLater:
+      'Está de guardia fuera de horario. Entonces le llegan las alertas altas de todos los pacientes.',
+    coverIsOnCall:
+      'Usted es la persona de guardia, así que fuera de horario su sustituto recibirá las alertas altas de todos los pacientes.',
     goAway: 'Me voy a ausentar',
     changeCover: 'Cambiar quién me sustituye',
     comeBack: 'Ya he vuelto',

@@ -9,7 +9,8 @@ export const deletion = translated({
       patient:
         'You are signed out on every phone. Your care team stops monitoring you here, and your care circle loses access.',
       carer: 'You are signed out on every phone, and can no longer follow anyone’s care.',
-      staff: 'You are signed out on every phone, and your patients go to a colleague.',
+      staff:
+        'You are signed out on every phone, and your patients go to a colleague. If you are on call, so does that duty.',
     },
     meanwhile: 'You have {{days}} days to change your mind',
     meanwhileBody:
@@ -51,7 +52,8 @@ export const deletion = translated({
         'Se cierra su sesión en todos los teléfonos. Su equipo deja de hacerle el seguimiento aquí y su círculo de cuidado pierde el acceso.',
       carer:
         'Se cierra su sesión en todos los teléfonos y deja de seguir la atención de otras personas.',
-      staff: 'Se cierra su sesión en todos los teléfonos y sus pacientes pasan a un colega.',
+      staff:
+        'Se cierra su sesión en todos los teléfonos y sus pacientes pasan a un colega. Si está de guardia, la guardia también.',
     },
     meanwhile: 'Tiene {{days}} días para cambiar de idea',
     meanwhileBody:

@@ -36,6 +36,9 @@ export const staff = translated({
       'They are signed out at once and cannot sign in. What they wrote stays in patients’ records.',
     successor_one: 'Who takes over their patient?',
     successor_other: 'Who takes over their {{count}} patients?',
+    leaverIsOnCall:
+      '{{name}} is on call out of hours. Whoever you choose will be on call instead, and will be told.',
+    onCallSuccessor: 'Who will be on call?',
     deactivateConfirm: 'Deactivate the account',
     deactivated: '{{name}} is deactivated',
     reactivate: 'Reactivate',
@@ -79,6 +82,9 @@ export const staff = translated({
       'Su sesión se cierra al instante y no podrá iniciarla. Lo que escribió queda en los historiales.',
     successor_one: '¿Quién se hace cargo de su paciente?',
     successor_other: '¿Quién se hace cargo de sus {{count}} pacientes?',
+    leaverIsOnCall:
+      '{{name}} está de guardia fuera de horario. La persona que elija asumirá la guardia y recibirá un aviso.',
+    onCallSuccessor: '¿Quién estará de guardia?',
     deactivateConfirm: 'Desactivar la cuenta',
     deactivated: 'Se ha desactivado a {{name}}',
     reactivate: 'Reactivar',

@@ -1,3 +1,4 @@
+import { openingHoursSchema, type OpeningHours } from '@mendalong/shared/contracts/openingHours';
 import { providerSchema, type Provider } from '@mendalong/shared/contracts/profile';
 import {
   placesSchema,
@@ -14,6 +15,11 @@ export const timeZonesQuery = defineQuery({ schema: placesSchema, url: () => '/t
 
 export const countriesQuery = defineQuery({ schema: placesSchema, url: () => '/countries' });
 
+export const openingHoursQuery = defineQuery({
+  schema: openingHoursSchema,
+  url: () => '/provider/opening-hours',
+});
+
 export const termsVersionsQuery = defineList({
   item: termsVersionSchema,
   keyOf: (terms) => terms.version,
@@ -22,6 +28,10 @@ export const termsVersionsQuery = defineList({
 
 export function saveDetails(api: ApiClient, details: ProviderDetails): Promise<Provider> {
   return api.put('/provider/details', details, providerSchema);
+}
+
+export function saveOpeningHours(api: ApiClient, hours: OpeningHours): Promise<Provider> {
+  return api.put('/provider/opening-hours', hours, providerSchema);
 }
 
 export function saveColor(api: ApiClient, primaryColor: string): Promise<Provider> {

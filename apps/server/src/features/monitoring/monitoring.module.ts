@@ -11,6 +11,8 @@ import { AlertDeliveryService } from './delivery/alertDelivery.service';
 import { DeliveryRounds } from './delivery/deliveryRounds';
 import { DispatchesRepository } from './delivery/dispatches.repository';
 import { DispatchesService } from './delivery/dispatches.service';
+import { DutyChecksRepository } from './delivery/dutyChecks.repository';
+import { DutyChecksService } from './delivery/dutyChecks.service';
 import { EscalationsRepository } from './delivery/escalations.repository';
 import { FallbacksRepository } from './delivery/fallbacks.repository';
 import { FallbacksService } from './delivery/fallbacks.service';
@@ -37,6 +39,8 @@ import { ReadingBreachesRepository } from './readingBreaches.repository';
     DeliveryRounds,
     DispatchesRepository,
     DispatchesService,
+    DutyChecksRepository,
+    DutyChecksService,
     EscalationsRepository,
     FallbacksRepository,
     FallbacksService,
@@ -55,6 +59,7 @@ import { ReadingBreachesRepository } from './readingBreaches.repository';
     AlertDeliveryService,
     AlertingRepository,
     AlertingService,
+    DutyChecksService,
     MidnightRulesService,
     MissedTasksRepository,
     MissedTasksService,

@@ -11,6 +11,7 @@ import { ConsentService } from './consent/consent.service';
 import { sendInviteJob } from './invites/invites.jobs';
 import { InvitesRepository } from './invites/invites.repository';
 import { InvitesService } from './invites/invites.service';
+import { OpeningHoursRepository } from './providers/openingHours.repository';
 import { ProvidersRepository } from './providers/providers.repository';
 import { ContactsService } from './users/contacts.service';
 import { DetailsRepository } from './users/details.repository';
@@ -29,6 +30,7 @@ import { UsersRepository } from './users/users.repository';
     DetailsRepository,
     InvitesRepository,
     InvitesService,
+    OpeningHoursRepository,
     PasswordsService,
     ProvidersRepository,
     UsersRepository,
@@ -40,6 +42,7 @@ import { UsersRepository } from './users/users.repository';
     DetailsRepository,
     InvitesRepository,
     InvitesService,
+    OpeningHoursRepository,
     PasswordsService,
     ProvidersRepository,
     UsersRepository,

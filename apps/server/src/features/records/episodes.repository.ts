@@ -27,6 +27,7 @@ export interface Episode extends Space {
     primaryColor: string;
     country: string;
     careTeamPhone: string;
+    outOfHoursPhone: string | null;
   };
   pathwayName: string;
   treatment: string;
@@ -68,7 +69,8 @@ export class EpisodesRepository {
               ) as patient,
               json_build_object(
                 'name', provider.name, 'logoFile', logo_file, 'primaryColor', primary_color,
-                'country', country, 'careTeamPhone', care_team_phone
+                'country', country, 'careTeamPhone', care_team_phone,
+                'outOfHoursPhone', out_of_hours_phone_in_use(provider)
               ) as provider,
               staff.name as "assignedStaffName",
               (enrolment.created_at at time zone time_zone)::date as "enrolledOn",

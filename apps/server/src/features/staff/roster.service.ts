@@ -13,6 +13,7 @@ import { AlertDeliveryService } from '#features/monitoring/delivery/alertDeliver
 import { LiveService } from '#features/notifications/live/live.service';
 import { NoticesService } from '#features/notifications/notices/notices.service';
 import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
+import { OpeningHoursRepository } from '#features/people/providers/openingHours.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
@@ -32,6 +33,7 @@ export class RosterService {
     private readonly jobs: JobsRepository,
     private readonly live: LiveService,
     private readonly notices: NoticesService,
+    private readonly openingHours: OpeningHoursRepository,
     private readonly spaces: SpacesService
   ) {}
 
@@ -61,6 +63,13 @@ export class RosterService {
   async announceDutyChange(tx: Queryable, providerId: string): Promise<void> {
     await this.delivery.handOver(tx, providerId);
     await this.live.refreshStaff(tx, providerId);
+  }
+
+  /** For someone who leaves. Their successor takes their patients, and any place on call. */
+  async handOverEverything(tx: Queryable, actor: Actor, handOver: HandOver): Promise<string[]> {
+    const wasOnCall = await this.openingHours.passOnCall(tx, handOver.fromId, handOver.toId);
+    if (wasOnCall) await this.notices.queue(tx, handOver.toId, 'onCallBegun');
+    return this.handOver(tx, actor, handOver);
   }
 
   /** Returns the enrolments that move. Any that are locked follow by a job. */

@@ -99,7 +99,7 @@ export class StaffService {
       const toId = successorId ?? (await this.roster.defaultSuccessor(tx, providerId, staffId));
       const canTakeOver = await this.colleagues.lockActive(tx, providerId, toId);
       if (!canTakeOver) throw new Refusal(successorUnavailable);
-      await this.roster.handOver(tx, admin, { fromId: staffId, toId });
+      await this.roster.handOverEverything(tx, admin, { fromId: staffId, toId });
     });
   }
 

@@ -15,6 +15,22 @@ export const providerProblems = {
     en: 'Enter one number, such as 911 or 112.',
     es: 'Escriba un solo número, como 911 o 112.',
   },
+  hoursBackwards: {
+    en: 'The closing time must be after the opening time. For a night, add hours on each side of midnight.',
+    es: 'El cierre debe ser posterior a la apertura. Para una noche, añada un horario a cada lado de la medianoche.',
+  },
+  hoursOverlap: {
+    en: 'These hours overlap others on the same day.',
+    es: 'Este horario se solapa con otro del mismo día.',
+  },
+  hoursTooMany: {
+    en: 'A week can have at most 21 opening times.',
+    es: 'Una semana puede tener como máximo 21 aperturas.',
+  },
+  onCallInactive: {
+    en: 'Choose an active member of staff to be on call.',
+    es: 'Elija a un miembro activo del personal para la guardia.',
+  },
   phoneHasExtension: {
     en: 'Enter a direct number. The app cannot dial an extension.',
     es: 'Escriba un número directo. La aplicación no puede marcar extensiones.',

@@ -9,16 +9,18 @@ interface Props extends Partial<
   Pick<ComponentProps<typeof ActionButton>, 'label' | 'tone' | 'variant' | 'small'>
 > {
   phone: string;
+  /** For a number that may have changed since it was shown. */
+  phoneAtTap?: () => string;
   /** Once the phone's dialler has taken the number. */
   onDialled?: () => void;
 }
 
-export function CallButton({ phone, label, onDialled, ...look }: Props): ReactElement {
+export function CallButton({ phone, phoneAtTap, label, onDialled, ...look }: Props): ReactElement {
   const { t } = useTranslation();
   const { system } = useStores().device;
   const country = useSession(({ profile }) => profile?.provider.country);
   const number = formatPhone(phone, country);
-  const call = useAction(() => system.openUrl(`tel:${phone}`).then(onDialled));
+  const call = useAction(() => system.openUrl(`tel:${phoneAtTap?.() ?? phone}`).then(onDialled));
 
   return (
     <ActionButton

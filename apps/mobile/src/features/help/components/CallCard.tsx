@@ -6,9 +6,11 @@ import { LeadingIcon, type IconName } from '#components/ui/Icon.tsx';
 import { Inline, Stack } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { useAnnouncement } from '#components/ui/useAnnouncement.ts';
+import { useCareTeamLine } from '#hooks/useCareTeamLine.ts';
 import type { HelpPhones } from '#store/outboxEntry.ts';
 import type { Tone } from '#theme/theme.ts';
 import { CallButton } from './CallButton';
+import { CareTeamButton } from './CareTeamButton';
 import { EmergencyButton } from './EmergencyButton';
 
 const LOOKS: Record<Urgency, { tone: Tone; icon: IconName }> = {
@@ -44,6 +46,7 @@ export function CallCard({ headline, children, footer, ...call }: Props): ReactE
       </Inline>
       <MainCalls {...call} />
       {children}
+      <NightNote {...call} />
       <OtherCall {...call} />
       {footer}
     </Frame>
@@ -52,7 +55,7 @@ export function CallCard({ headline, children, footer, ...call }: Props): ReactE
 
 function MainCalls({ urgency, phones }: CallProps): ReactElement | null {
   const { t } = useTranslation();
-  const { careTeamPhone, emergencyPhone } = phones;
+  const { emergencyPhone } = phones;
   switch (urgency) {
     case 'emergency':
       return <CallButton tone="error" phone={emergencyPhone} />;
@@ -60,24 +63,32 @@ function MainCalls({ urgency, phones }: CallProps): ReactElement | null {
       return (
         <>
           <EmergencyButton phone={emergencyPhone} />
-          <CallButton tone="error" label={t('help.callCareTeam')} phone={careTeamPhone} />
+          <CareTeamButton tone="error" label={t('help.callCareTeam')} phones={phones} />
         </>
       );
     case 'call_now':
     case 'call_today':
-      return <CallButton label={t('help.callCareTeam')} phone={careTeamPhone} />;
+      return <CareTeamButton label={t('help.callCareTeam')} phones={phones} />;
     case 'self_care':
       return null;
   }
 }
 
+/** Out of hours, someone who is told to call might otherwise wait for the morning. */
+function NightNote({ urgency, phones }: CallProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { isOutOfHours } = useCareTeamLine(phones);
+  if (!isOutOfHours || urgency === 'emergency' || urgency === 'self_care') return null;
+  return <Text>{t('help.callEvenAtNight')}</Text>;
+}
+
 function OtherCall({ urgency, phones }: CallProps): ReactElement | null {
   const { t } = useTranslation();
-  const { careTeamPhone, emergencyPhone } = phones;
+  const { emergencyPhone } = phones;
   switch (urgency) {
     case 'emergency':
     case 'self_care':
-      return <CallButton variant="tinted" label={t('help.callCareTeam')} phone={careTeamPhone} />;
+      return <CareTeamButton variant="tinted" label={t('help.callCareTeam')} phones={phones} />;
     case 'call_now':
     case 'call_today':
       return <EmergencyButton variant="plain" phone={emergencyPhone} />;

@@ -10,7 +10,7 @@ import { useAnnouncement } from '#components/ui/useAnnouncement.ts';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import { useProfile } from '#store/hooks.ts';
-import { CallButton } from './CallButton';
+import { CareTeamButton } from './CareTeamButton';
 
 interface Props {
   reading: SavedMeasurement;
@@ -35,7 +35,7 @@ export function MeasureAgain({ reading, children }: Props): ReactElement {
       <Row icon="repeat" tone="warning" title={headline} caption={caption} />
       <Text>{t('advice.repeat.body')}</Text>
       {children}
-      <CallButton variant="plain" label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+      <CareTeamButton variant="plain" label={t('help.callCareTeam')} phones={provider} />
     </Card>
   );
 }

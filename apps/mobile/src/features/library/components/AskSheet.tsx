@@ -7,7 +7,7 @@ import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { FormText } from '#components/ui/formFields.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
-import { CallButton } from '#features/help/components/CallButton.tsx';
+import { CareTeamButton } from '#features/help/components/CareTeamButton.tsx';
 import { useMonitoringHours } from '#hooks/useMonitoringHours.ts';
 import { useProfile } from '#store/hooks.ts';
 import { useSubmit } from '#store/useSubmit.ts';
@@ -20,7 +20,7 @@ interface Props {
 
 export function AskSheet({ item, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { careTeamPhone } = useProfile().provider;
+  const { provider } = useProfile();
   const hours = useMonitoringHours();
   const mark = useMark(item);
   const form = useForm({ resolver: zodResolver(wordsSchema), defaultValues: { words: '' } });
@@ -40,7 +40,7 @@ export function AskSheet({ item, onClose }: Props): ReactElement {
       />
       <ActionButton label={t('library.askConfirm')} action={submit} />
       <Notice tone="neutral" message={t('library.askNotUrgent', { hours })}>
-        <CallButton small variant="tinted" phone={careTeamPhone} />
+        <CareTeamButton small variant="tinted" phones={provider} />
       </Notice>
     </Sheet>
   );

@@ -2,7 +2,7 @@ import type { Offer } from '@mendalong/shared/rules/taskOffer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '#components/ui/Notice.tsx';
-import { CallButton } from '#features/help/components/CallButton.tsx';
+import { CareTeamButton } from '#features/help/components/CareTeamButton.tsx';
 import { useProfile } from '#store/hooks.ts';
 
 /** Why a task is not to be done now. */
@@ -30,7 +30,7 @@ function NoticeWithCall({ message }: { message: string }): ReactElement {
   const { provider } = useProfile();
   return (
     <Notice tone="warning" message={message}>
-      <CallButton label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+      <CareTeamButton label={t('help.callCareTeam')} phones={provider} />
     </Notice>
   );
 }

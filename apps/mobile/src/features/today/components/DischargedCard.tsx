@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '#components/ui/Card.tsx';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
-import { CallButton } from '#features/help/components/CallButton.tsx';
+import { CareTeamButton } from '#features/help/components/CareTeamButton.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useProfile, useSession, useSpace } from '#store/hooks.ts';
 
@@ -28,7 +28,7 @@ export function DischargedCard({ archivesAt }: { archivesAt: string }): ReactEle
         body={t('discharge.readableUntil', { date })}
       />
       <Notice tone="warning" message={t('discharge.notMonitored')} />
-      <CallButton variant="tinted" phone={provider.careTeamPhone} />
+      <CareTeamButton variant="tinted" phones={provider} />
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { Badge } from '#components/ui/Badge.tsx';
 import { Centered } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { CallButton } from '#features/help/components/CallButton.tsx';
+import { CareTeamButton } from '#features/help/components/CareTeamButton.tsx';
 import { useIsMonitored } from '#features/help/useIsMonitored.ts';
 import { Refusal } from '#features/sync/components/Refusal.tsx';
 import { useMonitoringHours } from '#hooks/useMonitoringHours.ts';
@@ -83,12 +83,7 @@ function WhoReadsReplies(): ReactElement {
       <Text variant="small" ink="secondary" centered>
         {t('updates.replyHours', { hours })}
       </Text>
-      <CallButton
-        small
-        variant="plain"
-        label={t('help.callCareTeam')}
-        phone={provider.careTeamPhone}
-      />
+      <CareTeamButton small variant="plain" label={t('help.callCareTeam')} phones={provider} />
     </Centered>
   );
 }

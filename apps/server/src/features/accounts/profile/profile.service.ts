@@ -12,11 +12,13 @@ import { ProvidersRepository } from '#features/people/providers/providers.reposi
 import { DetailsRepository } from '#features/people/users/details.repository';
 import { UsersRepository } from '#features/people/users/users.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
+import { Clock } from '#services/clock';
 
 @Injectable()
 export class ProfileService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly details: DetailsRepository,
     private readonly messaging: MessagingService,
     private readonly providers: ProvidersRepository,
@@ -28,7 +30,7 @@ export class ProfileService {
   async get(user: SignedInUser): Promise<Profile> {
     return {
       user: await this.users.get(this.database, user.id),
-      provider: await this.providers.get(this.database, user.providerId),
+      provider: await this.providers.get(this.database, user.providerId, this.clock.now()),
       offersSms: this.messaging.offersSms,
       needsConsent: !user.hasConsented,
       hasAcceptedEarlierTerms: user.hasAcceptedEarlierTerms,

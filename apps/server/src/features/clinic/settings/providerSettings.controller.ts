@@ -1,3 +1,4 @@
+import { openingHoursSchema, type OpeningHours } from '@mendalong/shared/contracts/openingHours';
 import { providerSchema, type Provider } from '@mendalong/shared/contracts/profile';
 import {
   colorChangeSchema,
@@ -9,15 +10,19 @@ import {
   type ProviderDetails,
   type TimeZoneChange,
 } from '@mendalong/shared/contracts/providerSettings';
-import { Body, Controller, Put } from '@nestjs/common';
+import { Body, Controller, Get, Put } from '@nestjs/common';
 import { ADMINS, Allow } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { Replies } from '#http/replies';
+import { OpeningHoursService } from './openingHours.service';
 import { ProviderSettingsService } from './providerSettings.service';
 
 @Controller('provider')
 export class ProviderSettingsController {
-  constructor(private readonly settings: ProviderSettingsService) {}
+  constructor(
+    private readonly openingHours: OpeningHoursService,
+    private readonly settings: ProviderSettingsService
+  ) {}
 
   @Put('details')
   @Allow(ADMINS)
@@ -27,6 +32,23 @@ export class ProviderSettingsController {
     @Body({ schema: providerDetailsSchema }) details: ProviderDetails
   ): Promise<Provider> {
     return this.settings.setDetails(admin.providerId, details);
+  }
+
+  @Get('opening-hours')
+  @Allow(ADMINS)
+  @Replies(openingHoursSchema)
+  getOpeningHours(@CurrentUser() admin: SignedInUser): Promise<OpeningHours> {
+    return this.openingHours.get(admin.providerId);
+  }
+
+  @Put('opening-hours')
+  @Allow(ADMINS)
+  @Replies(providerSchema)
+  setOpeningHours(
+    @CurrentUser() admin: SignedInUser,
+    @Body({ schema: openingHoursSchema }) hours: OpeningHours
+  ): Promise<Provider> {
+    return this.settings.setOpeningHours(admin.providerId, hours);
   }
 
   @Put('color')

@@ -1,14 +1,12 @@
 import type { Channel } from '@mendalong/shared/contracts/invites';
-import type { Provider } from '@mendalong/shared/contracts/profile';
 import type { EnrolmentStatus } from '@mendalong/shared/contracts/spaces';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import type { CareTeamNumbers } from '#features/notifications/messaging/numbersToCall';
 import type { PlanNotice } from './planNotices.jobs';
 
-export interface PlanStanding extends Pick<
-  Provider,
-  'country' | 'careTeamPhone' | 'emergencyPhone'
-> {
+export interface PlanStanding extends CareTeamNumbers {
+  emergencyPhone: string;
   patientId: string;
   status: EnrolmentStatus;
   isPaused: boolean;
@@ -32,6 +30,7 @@ export class PlanNoticesRepository {
     return db.first(
       `select enrolment.patient_id as "patientId", enrolment.status, enrolment.is_paused as "isPaused",
               provider.country, provider.care_team_phone as "careTeamPhone",
+              out_of_hours_phone_in_use(provider) as "outOfHoursPhone",
               provider.emergency_phone as "emergencyPhone"
        from enrolments enrolment
        join providers provider on provider.id = enrolment.provider_id

@@ -8,6 +8,7 @@ import {
   MessagingService,
   type Message,
 } from '#features/notifications/messaging/messaging.service';
+import { numbersToCall } from '#features/notifications/messaging/numbersToCall';
 import { NoticesService } from '#features/notifications/notices/notices.service';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { JobsRepository } from '#jobs/jobs.repository';
@@ -101,10 +102,10 @@ export class PlanNoticesService {
 }
 
 function messageFor(standing: PlanStanding, topic: PlanNotice['topic']): Message {
-  const careTeamPhone = formatPhone(standing.careTeamPhone, standing.country);
+  const careTeam = numbersToCall(standing);
   if (standing.status === 'discharged') {
-    return planEndedMessage(careTeamPhone, formatPhone(standing.emergencyPhone, standing.country));
+    return planEndedMessage(careTeam, formatPhone(standing.emergencyPhone, standing.country));
   }
-  if (topic === 'appointment') return appointmentMessage(careTeamPhone);
-  return standing.isPaused ? planPausedMessage(careTeamPhone) : planChangedMessage(careTeamPhone);
+  if (topic === 'appointment') return appointmentMessage(careTeam);
+  return standing.isPaused ? planPausedMessage(careTeam) : planChangedMessage(careTeam);
 }

@@ -12,11 +12,11 @@ const highAlert: Message = {
 const colleaguesAlert: Message = {
   en: {
     title: 'High alert',
-    body: 'A colleague is away, and their patient needs your attention. Open Mendalong to see who.',
+    body: 'A colleague is away, and a patient needs your attention. Open Mendalong to see who.',
   },
   es: {
     title: 'Alerta alta',
-    body: 'Un paciente de un colega ausente necesita su atención. Abra Mendalong para ver quién es.',
+    body: 'Un colega está ausente y un paciente necesita su atención. Abra Mendalong para ver quién es.',
   },
 };
 

@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { Logger } from '#services/logger';
 import { AlertDeliveryService } from './alertDelivery.service';
 import { DispatchesService } from './dispatches.service';
+import { DutyChecksService } from './dutyChecks.service';
 import { FallbacksService } from './fallbacks.service';
 
 const BETWEEN_LOOKS_MS = 100;
@@ -23,6 +24,7 @@ export class DeliveryRounds implements OnApplicationBootstrap, OnModuleDestroy {
     private readonly logger: Logger,
     private readonly delivery: AlertDeliveryService,
     private readonly dispatches: DispatchesService,
+    private readonly dutyChecks: DutyChecksService,
     private readonly fallbacks: FallbacksService
   ) {}
 
@@ -37,11 +39,12 @@ export class DeliveryRounds implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   /**
-   * Rounds overlap, and so do their two halves, so that a slow sender holds up nothing else. This one
+   * Rounds overlap, and so do their parts, so that a slow sender holds up nothing else. This one
    * ends with the others, which may have claimed some of what is due.
    */
   async deliverAllDue(): Promise<void> {
     this.track(this.delivery.escalateDue().finally(() => this.dispatches.pushAllDue()));
+    this.track(this.dutyChecks.checkAllDue().finally(() => this.dispatches.pushAllDue()));
     this.track(this.fallbacks.sendDue());
     while (this.underWay.size > 0) await Promise.all(this.underWay);
   }

@@ -43,12 +43,13 @@ export class DispatchesRepository {
     );
   }
 
-  /** A push, an escalation, or an SMS or e-mail whose reader's turn has come. */
+  /** A push, an escalation, a check of duty, or an SMS or e-mail whose reader's turn has come. */
   isAnythingDue(db: Queryable, now: Date): Promise<boolean> {
     return db.exists(
       `select where $1 >= least(
          (select min(push_due_at) from dispatches),
          (select min(due_at) from alert_escalations),
+         (select min(due_at) from duty_checks),
          (select min(greatest(message.due_at, turn.next_at))
           from alert_messages message
           join dispatches dispatch on dispatch.id = message.dispatch_id

@@ -6,6 +6,7 @@ export const noticeSchema = z.enum([
   'addressChanging',
   'coverBegun',
   'deletionRequested',
+  'onCallBegun',
   'passwordChanged',
   'patientAssigned',
   'patientLeaving',
@@ -56,6 +57,16 @@ export const noticeMessages: Record<Notice, Message> = {
     es: {
       title: 'Nueva solicitud de eliminación',
       body: 'Alguien ha pedido que se eliminen sus datos. La solicitud está en Mendalong, en Centro.',
+    },
+  },
+  onCallBegun: {
+    en: {
+      title: 'You are the colleague on call',
+      body: 'Whenever the clinic is closed, the high alerts of every patient come to you. Open Mendalong to check your availability.',
+    },
+    es: {
+      title: 'Usted es la persona de guardia',
+      body: 'Siempre que el centro esté cerrado, le llegarán las alertas altas de todos los pacientes. Abra Mendalong para revisar su disponibilidad.',
     },
   },
   passwordChanged: {

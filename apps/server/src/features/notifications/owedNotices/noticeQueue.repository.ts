@@ -1,7 +1,7 @@
 import type { Channel } from '@mendalong/shared/contracts/invites';
-import type { Provider } from '@mendalong/shared/contracts/profile';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import type { CareTeamNumbers } from '../messaging/numbersToCall';
 import type { QueuedNotice } from './owedNotices.repository';
 
 type Subject =
@@ -9,7 +9,7 @@ type Subject =
   | { topic: 'update' | 'library_answer' | 'silence'; userId: string; enrolmentId: string };
 
 export type OwedNotice = Subject &
-  Pick<Provider, 'country' | 'careTeamPhone'> & {
+  CareTeamNumbers & {
     id: string;
     isUrgent: boolean;
     failures: number;
@@ -131,7 +131,8 @@ export class NoticeQueueRepository {
          returning notice.*, due.failures as due_failures
        )
        select claimed.id, topic, user_id as "userId", enrolment_id as "enrolmentId", invite_id as "inviteId",
-              is_urgent as "isUrgent", due_failures as failures, country, care_team_phone as "careTeamPhone"
+              is_urgent as "isUrgent", due_failures as failures, country, care_team_phone as "careTeamPhone",
+              out_of_hours_phone_in_use(provider) as "outOfHoursPhone"
        from claimed join providers provider on provider.id = claimed.provider_id
        order by array_position(array['update', 'library_answer', 'silence'], topic), claimed.created_at`,
       [noticeId, channel, now]

@@ -1,10 +1,16 @@
+import type { OutOfHours } from '@mendalong/shared/contracts/openingHours';
 import type { Provider } from '@mendalong/shared/contracts/profile';
 import type { ProviderDetails } from '@mendalong/shared/contracts/providerSettings';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { sampleTerms } from './sampleTerms';
 
-export type NewProvider = Omit<Provider, 'id' | 'logoUrl' | 'primaryColor'>;
+/** How far ahead a phone is given the opening hours as instants, with any change of the clocks. */
+const DAYS_OF_HOURS = 28;
+
+export type NewProvider = Omit<Provider, 'id' | 'logoUrl' | 'primaryColor' | 'outOfHours'>;
+
+type ProviderRow = Omit<Provider, 'outOfHours'> & { outOfHours: OutOfHours | null };
 
 interface Namesake {
   id: string;
@@ -14,15 +20,36 @@ interface Namesake {
 
 @Injectable()
 export class ProvidersRepository {
-  get(db: Queryable, providerId: string): Promise<Provider> {
-    return db.one(
+  async get(db: Queryable, providerId: string, now: Date): Promise<Provider> {
+    const { outOfHours, ...provider } = await db.one<ProviderRow>(
       `select branding.*, time_zone as "timeZone", country, care_team_phone as "careTeamPhone",
               emergency_phone as "emergencyPhone", monitoring_hours as "monitoringHours",
-              coalesce(spanish_hours, '') as "spanishHours"
+              coalesce(spanish_hours, '') as "spanishHours",
+              (select json_build_object(
+                 'phone', phone,
+                 'from', first_day::timestamp at time zone time_zone,
+                 'until', (first_day + $3::integer)::timestamp at time zone time_zone,
+                 'open', (
+                   select json_agg(json_build_object('opensAt', opens_at, 'closesAt', closes_at) order by opens_at)
+                   from generate_series(0, $3::integer - 1) as days, open_spans(providers, first_day + days)
+                 )
+               )
+               from out_of_hours_phone_in_use(providers) as phone,
+                    lateral (select ($2::timestamptz at time zone time_zone)::date as first_day) as today
+               where phone is not null) as "outOfHours"
        from providers join provider_brandings branding using (id)
        where id = $1`,
+      [providerId, now, DAYS_OF_HOURS]
+    );
+    return outOfHours ? { ...provider, outOfHours } : provider;
+  }
+
+  async country(db: Queryable, providerId: string): Promise<string> {
+    const { country } = await db.one<{ country: string }>(
+      'select country from providers where id = $1',
       [providerId]
     );
+    return country;
   }
 
   async countriesInUse(db: Queryable): Promise<string[]> {

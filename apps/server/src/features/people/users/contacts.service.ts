@@ -33,7 +33,7 @@ export class ContactsService {
     typed: string,
     field = 'phone'
   ): Promise<string> {
-    const { country } = await this.providers.get(db, providerId);
+    const country = await this.providers.country(db, providerId);
     const phone = phoneToStore(typed, country);
     if (!phone) throw InvalidInput.at(field, 'phoneInvalid');
     return phone;

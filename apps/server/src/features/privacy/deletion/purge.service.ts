@@ -80,7 +80,7 @@ export class PurgeService {
   }
 
   private async blankMentions(tx: Queryable, user: Actor): Promise<void> {
-    const { country } = await this.providers.get(tx, user.providerId);
+    const country = await this.providers.country(tx, user.providerId);
     const pattern = mentionPattern(await this.purges.leaver(tx, user.id), country);
     await this.purges.blankMentions(tx, user.id, pattern);
   }

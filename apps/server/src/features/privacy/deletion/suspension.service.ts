@@ -45,7 +45,7 @@ export class SuspensionService {
     await this.roster.requireAnotherAdmin(tx, user.providerId, user.id);
     await this.closeAccount(tx, user.id);
     const successorId = await this.roster.defaultSuccessor(tx, user.providerId, user.id);
-    const enrolmentIds = await this.roster.handOver(tx, user, {
+    const enrolmentIds = await this.roster.handOverEverything(tx, user, {
       fromId: user.id,
       toId: successorId,
     });

@@ -23,8 +23,7 @@ export function writeOverview(
   { episode, tasks, alerts, education }: Overview
 ): void {
   const { overview: words, someOf, source } = wording.words;
-  const { patient, provider, joinedOn, schedule } = episode;
-  const careTeamPhone = formatPhone(provider.careTeamPhone, provider.country);
+  const { patient, joinedOn, schedule } = episode;
   const unresolved = alerts.filter(({ state }) => state !== 'resolved');
   const { understood, total } = countUnderstood(education);
 
@@ -36,7 +35,7 @@ export function writeOverview(
   drawFacts(paper, [
     { label: words.pathway, value: episode.pathwayName },
     { label: words.treatment, value: episode.treatment || NO_VALUE },
-    { label: words.careTeam, value: `${episode.assignedStaffName} · ${careTeamPhone}` },
+    { label: words.careTeam, value: careTeamOf(episode, wording) },
   ]);
   drawFacts(paper, [
     {
@@ -53,6 +52,13 @@ export function writeOverview(
     { label: words.understood, value: someOf(understood, total) },
   ]);
   paper.note(source);
+}
+
+function careTeamOf({ assignedStaffName, provider }: Episode, wording: Wording): string {
+  const { careTeamPhone, outOfHoursPhone, country } = provider;
+  const usual = `${assignedStaffName} · ${formatPhone(careTeamPhone, country)}`;
+  if (!outOfHoursPhone) return usual;
+  return `${usual}\n${wording.words.overview.outOfHours(formatPhone(outOfHoursPhone, country))}`;
 }
 
 function statusOf({ status, schedule, dischargedOn }: Episode, wording: Wording): string {

@@ -5,6 +5,7 @@ import { Database, type Queryable } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { NoticesService } from '#features/notifications/notices/notices.service';
 import { ColleaguesRepository } from '#features/people/colleagues/colleagues.repository';
+import { Clock } from '#services/clock';
 import { RosterService } from '../roster.service';
 import { StaffRepository } from '../staff.repository';
 import { coverNotAvailable } from './availability.reasons';
@@ -13,14 +14,18 @@ import { coverNotAvailable } from './availability.reasons';
 export class AvailabilityService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly staff: StaffRepository,
     private readonly colleagues: ColleaguesRepository,
     private readonly notices: NoticesService,
     private readonly roster: RosterService
   ) {}
 
-  get(staff: SignedInUser): Promise<Availability> {
-    return this.staff.availability(this.database, staff.id);
+  async get(staff: SignedInUser): Promise<Availability> {
+    return {
+      ...(await this.staff.availability(this.database, staff.id)),
+      outOfHours: (await this.staff.nightDuty(this.database, staff.id, this.clock.now())) ?? null,
+    };
   }
 
   set(staff: SignedInUser, request: AvailabilityRequest): Promise<void> {

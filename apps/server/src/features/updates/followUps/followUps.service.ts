@@ -1,11 +1,11 @@
 import type { Channel } from '@mendalong/shared/contracts/invites';
 import { appLinkPath } from '@mendalong/shared/rules/appLinks';
 import { MINUTE_MS } from '@mendalong/shared/rules/calendar';
-import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { Injectable } from '@nestjs/common';
 import { Config } from '#config/config';
 import { Database } from '#database/database';
 import { MessagingService } from '#features/notifications/messaging/messaging.service';
+import { numbersToCall } from '#features/notifications/messaging/numbersToCall';
 import {
   NoticeQueueRepository,
   type OwedNotice,
@@ -77,10 +77,10 @@ export class FollowUpsService {
     // The answer to a question about the library is shown on Today.
     const tab = notice.topic === 'update' ? 'updates' : 'today';
     const link = this.config.publicUrl + appLinkPath(tab, notice.enrolmentId);
-    const phone = formatPhone(notice.careTeamPhone, notice.country);
+    const careTeam = numbersToCall(notice);
     let message = unreadMessage(link);
-    if (notice.isUrgent) message = urgentMessage(link, phone);
-    if (notice.topic === 'silence') message = silenceMessage(link, phone);
+    if (notice.isUrgent) message = urgentMessage(link, careTeam);
+    if (notice.topic === 'silence') message = silenceMessage(link, careTeam);
 
     const wasSent = await this.messaging.sendIfReachable(notice.userId, channel, message);
     return wasSent ? 'sent' : 'noAddress';

@@ -23,6 +23,7 @@ import {
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { alertForFirstApp, MayBeFirstApp } from '#http/firstApp';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { AlertsService } from './alerts.service';
@@ -34,12 +35,14 @@ export class AlertsController {
   @Get()
   @Allow(STAFF)
   @Replies(pageSchema(alertSchema))
-  list(
+  async list(
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
-    @Query({ schema: pageQuerySchema }) { offset }: PageQuery
+    @Query({ schema: pageQuerySchema }) { offset }: PageQuery,
+    @MayBeFirstApp() mayBeFirstApp: boolean
   ): Promise<Page<Alert>> {
-    return this.alerts.list(staff, enrolmentId, offset);
+    const page = await this.alerts.list(staff, enrolmentId, offset);
+    return mayBeFirstApp ? { ...page, items: page.items.map(alertForFirstApp) } : page;
   }
 
   @Post('acknowledge')

@@ -5,7 +5,7 @@ import { Button } from '#components/ui/Button.tsx';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
-import { CallButton } from '#features/help/components/CallButton.tsx';
+import { CareTeamButton } from '#features/help/components/CareTeamButton.tsx';
 import { OwnRecordRows } from '#features/records/components/OwnRecordRows.tsx';
 import { useProfile, useSession } from '#store/hooks.ts';
 import { LanguageRow } from '../components/LanguageRow';
@@ -29,7 +29,7 @@ export function NoSpaceScreen(): ReactElement {
       >
         <Button label={t('signIn.haveCode')} onPress={() => navigation.navigate('InviteCode')} />
       </EmptyState>
-      <CallButton variant="plain" label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+      <CareTeamButton variant="plain" label={t('help.callCareTeam')} phones={provider} />
       <OwnRecordRows />
       <ProfileCard />
       <RowGroup label={t('account.settings')}>

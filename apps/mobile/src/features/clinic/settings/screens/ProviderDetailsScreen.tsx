@@ -10,6 +10,7 @@ import { FormName, FormText } from '#components/ui/formFields.tsx';
 import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { useLeaving } from '#components/ui/useLeaving.ts';
+import { OpeningHoursReminder } from '#features/clinic/openingHours/components/SavedHours.tsx';
 import { saveDetails } from '#services/api/providerSettings.ts';
 import { useProfile, useStores } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
@@ -69,6 +70,7 @@ export function ProviderDetailsScreen(): ReactElement {
         hint={t('provider.emergencyPhoneHint')}
         inputMode="tel"
       />
+      <OpeningHoursReminder />
       <FormText
         control={control}
         name="monitoringHours"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
+import { OpeningHoursRow } from '#features/clinic/openingHours/components/SavedHours.tsx';
 import { countriesQuery, timeZonesQuery } from '#services/api/providerSettings.ts';
 import { useProfile, useSession } from '#store/hooks.ts';
 import { LogoCard } from '../components/LogoCard';
@@ -29,6 +30,7 @@ export function ProviderScreen(): ReactElement {
           caption={formatPhone(provider.careTeamPhone, provider.country)}
           onPress={() => navigation.navigate('ProviderDetails')}
         />
+        <OpeningHoursRow />
         <Row
           icon="color-palette-outline"
           title={t('provider.color')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '#components/ui/ButtonRow.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { CallButton } from '#features/help/components/CallButton.tsx';
+import { CareTeamButton } from '#features/help/components/CareTeamButton.tsx';
 import { EmergencyButton } from '#features/help/components/EmergencyButton.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
@@ -32,12 +32,7 @@ export function DangerNotice({ dangerous, children }: Props): ReactElement | nul
       {children}
       <ButtonRow>
         <EmergencyButton small phone={provider.emergencyPhone} />
-        <CallButton
-          small
-          tone="error"
-          label={t('help.callCareTeam')}
-          phone={provider.careTeamPhone}
-        />
+        <CareTeamButton small tone="error" label={t('help.callCareTeam')} phones={provider} />
       </ButtonRow>
       <Text variant="small">{t('help.notADiagnosis')}</Text>
     </Notice>

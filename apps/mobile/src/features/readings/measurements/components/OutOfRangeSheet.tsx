@@ -6,7 +6,7 @@ import { Button } from '#components/ui/Button.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { CallButton } from '#features/help/components/CallButton.tsx';
+import { CareTeamButton } from '#features/help/components/CareTeamButton.tsx';
 import { EmergencyButton } from '#features/help/components/EmergencyButton.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useProfile } from '#store/hooks.ts';
@@ -53,7 +53,7 @@ export function OutOfRangeSheet({ report, onReported, onClose }: Props): ReactEl
         label={t('entry.tellCareTeam')}
         action={sendReport}
       />
-      <CallButton variant="tinted" label={t('help.callCareTeam')} phone={provider.careTeamPhone} />
+      <CareTeamButton variant="tinted" label={t('help.callCareTeam')} phones={provider} />
       <EmergencyButton variant="plain" phone={provider.emergencyPhone} />
     </Sheet>
   );

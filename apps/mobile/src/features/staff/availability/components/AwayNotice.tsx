@@ -6,20 +6,27 @@ import { useServerData } from '#store/useServerData.ts';
 import { whereAlertsGo } from '../whereAlertsGo';
 import { ComeBackButton } from './ComeBackButton';
 import { CoveringNotice } from './CoveringNotice';
+import { OnCallNotice } from './OnCallNotice';
 
-/** Reminds staff that they are marked as away, or that they are covering for a colleague. */
+/** Reminds staff that they are marked as away, covering for a colleague, or on call at present. */
 export function AwayNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { data: availability } = useServerData(availabilityQuery());
 
   if (!availability) return null;
-  if (!availability.isAway) return <CoveringNotice availability={availability} />;
+  const { isAway, outOfHours } = availability;
   return (
-    <Notice
-      tone="warning"
-      message={t('availability.awayNotice', { where: whereAlertsGo(availability, t) })}
-    >
-      <ComeBackButton />
-    </Notice>
+    <>
+      {outOfHours?.isNow && <OnCallNotice duty={outOfHours} />}
+      <CoveringNotice availability={availability} />
+      {isAway && (
+        <Notice
+          tone="warning"
+          message={t('availability.awayNotice', { where: whereAlertsGo(availability, t) })}
+        >
+          <ComeBackButton />
+        </Notice>
+      )}
+    </>
   );
 }

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Choice } from '#components/ui/Choice.tsx';
 import { Stack } from '#components/ui/layout.ts';
+import { Notice } from '#components/ui/Notice.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { setAvailability } from '#services/api/availability.ts';
-import { useStores } from '#store/hooks.ts';
+import { useProfile, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 export function CoverSheet({ availability, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { api, cache } = useStores();
+  const { user } = useProfile();
   const [chosenId, setChosenId] = useState(availability.coverId);
   const candidates = availability.colleagues.filter(({ isAway }) => !isAway);
   const coverId = candidates.find(({ id }) => id === chosenId)?.id ?? null;
@@ -30,6 +32,9 @@ export function CoverSheet({ availability, onClose }: Props): ReactElement {
   return (
     <Sheet title={t('availability.coverTitle')} onClose={onClose}>
       <Text ink="secondary">{t('availability.coverBody')}</Text>
+      {availability.outOfHours?.onCallId === user.id && (
+        <Notice tone="warning" message={t('availability.coverIsOnCall')} />
+      )}
       <Stack $gap="xs" role="radiogroup" aria-label={t('availability.coverTitle')}>
         {candidates.map(({ id, name }) => (
           <Choice

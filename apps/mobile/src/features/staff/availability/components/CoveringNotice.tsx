@@ -15,5 +15,6 @@ export function CoveringNotice({
   if (covered.length === 0 || availability.isAway) return null;
 
   const names = covered.map(({ name }) => name).join(', ');
-  return <Notice tone="info" message={t('availability.coveringFor', { names })} />;
+  const words = availability.outOfHours ? 'coveringInHours' : 'coveringFor';
+  return <Notice tone="info" message={t(`availability.${words}`, { names })} />;
 }

@@ -5,6 +5,7 @@ import { availabilityQuery } from '#services/api/availability.ts';
 import { useServerData } from '#store/useServerData.ts';
 import { AwayCard } from '../components/AwayCard';
 import { CoveringNotice } from '../components/CoveringNotice';
+import { OnCallNotice } from '../components/OnCallNotice';
 import { TestAlertCard } from '../components/TestAlertCard';
 
 export function AvailabilityScreen(): ReactElement {
@@ -14,6 +15,7 @@ export function AvailabilityScreen(): ReactElement {
   return (
     <Screen onRefresh={availability.refresh}>
       <NotificationsOffNotice />
+      {availability.data.outOfHours && <OnCallNotice duty={availability.data.outOfHours} />}
       <CoveringNotice availability={availability.data} />
       <AwayCard availability={availability.data} />
       <TestAlertCard lastTest={availability.data.lastTest} />

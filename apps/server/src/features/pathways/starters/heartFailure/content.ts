@@ -44,7 +44,7 @@ Tome sus medicamentos, pésese cada mañana, haga actividad suave y **avise pron
 - fainting, or new confusion
 - coughing up pink froth
 
-## Call your care team the same day
+## Call your care team the same day, even at night
 
 - a gain of 1.8 kg (4 lb) in 3 days, or of 2.3 kg (5 lb) in a week
 - a weight 1.8 kg (4 lb) above or below your dry weight
@@ -58,7 +58,7 @@ Tome sus medicamentos, pésese cada mañana, haga actividad suave y **avise pron
 - desmayo, o confusión que antes no tenía
 - tos con espuma rosada
 
-## Llame a su equipo de atención el mismo día
+## Llame a su equipo de atención el mismo día, incluso de noche
 
 - un aumento de 1.8 kg (4 lb) en 3 días, o de 2.3 kg (5 lb) en una semana
 - un peso 1.8 kg (4 lb) por encima o por debajo de su peso seco
