@@ -1,4 +1,4 @@
-import { bytesToText } from '../../src/services/documents/bytesToText';
+import { bytesToText } from '@mendalong/shared/text/bytesToText';
 import type { Documents, PickedDocument } from '../../src/services/documents/documents';
 
 function pickedFrom(file: Blob | undefined): PickedDocument | null {

@@ -79,6 +79,9 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        409      POST /broadcasts
 401     403     403   403     403       ok    ok    403        404      POST /enrolments
 401     403     403   403     403       ok    ok    403        ok       POST /enrolments/matches
+401     403     403   403     403       ok    ok    403        404      POST /rosters/read
+401     403     403   403     403       ok    ok    403        404      POST /rosters/preview
+401     403     403   403     403       ok    ok    403        404      POST /rosters/enrol
 
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/history

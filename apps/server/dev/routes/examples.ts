@@ -137,6 +137,21 @@ function staffExamples(cast: Cast): Examples {
     },
     'POST /enrolments': { body: enrolment },
     'POST /enrolments/matches': { body: enrolment },
+    'POST /rosters/read': {
+      query: { pathwayId: enrolment.pathwayId },
+      body: Buffer.from('Name,Born,E-mail\nAda Roy,1960-01-02,ada@example.test'),
+    },
+    'POST /rosters/preview': {
+      body: {
+        headings: ['Name', 'Born', 'E-mail'],
+        columns: ['name', 'dateOfBirth', 'email'].map((field) => ({ kind: 'field', field })),
+        rows: [{ number: 2, cells: [NEWCOMER.name, NEWCOMER.dateOfBirth, NEWCOMER.email] }],
+        pathwayId: enrolment.pathwayId,
+        startDate: enrolment.startDate,
+        channel: 'email',
+      },
+    },
+    'POST /rosters/enrol': { body: { rows: [{ number: 2, request: enrolment }] } },
     'PUT /enrolments/{enrolmentId}/details': { body: details },
     'PUT /enrolments/{enrolmentId}/assignment': { body: { staffId: cast.adminId } },
     'POST /enrolments/{enrolmentId}/invite': {

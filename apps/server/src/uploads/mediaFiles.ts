@@ -1,4 +1,3 @@
-import { MEGABYTE } from '@mendalong/shared/contracts/uploads';
 import { HOUR_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { fileTypeFromFile } from 'file-type';
@@ -9,7 +8,7 @@ import { join } from 'node:path';
 import { Config } from '#config/config';
 import { Refusal, type Reason } from '#errors/refusal';
 import { Clock } from '#services/clock';
-import { fileTooLarge, uploadInterrupted } from './uploads.reasons';
+import { abandonUpload, chunksOf } from './uploadStream';
 
 export interface FileKind {
   /** Under the media folder. */
@@ -89,7 +88,7 @@ export class MediaFiles {
   async store(upload: IncomingMessage, kind: FileKind, name: string): Promise<StoredFile> {
     const arriving = await this.newArrivingPath();
     try {
-      await writeFile(arriving, chunksOf(upload, kind), { flush: true });
+      await writeFile(arriving, chunksOf(upload, kind.limitMegabytes), { flush: true });
       const type = await fileTypeFromFile(arriving);
       if (!type || !kind.extensions.includes(type.ext)) {
         throw new Refusal(kind.wrongType(type?.ext));
@@ -102,9 +101,7 @@ export class MediaFiles {
       return file;
     } catch (error) {
       await rm(arriving, { force: true });
-      // A phone reads the refusal only once it has sent the rest.
-      upload.resume();
-      throw upload.errored ? new Refusal(uploadInterrupted) : error;
+      return abandonUpload(upload, error);
     }
   }
 
@@ -116,24 +113,5 @@ export class MediaFiles {
     const path = join(this.config.mediaDir, name);
     await mkdir(path, { recursive: true });
     return path;
-  }
-}
-
-async function* chunksOf(
-  upload: IncomingMessage,
-  { limitMegabytes }: FileKind
-): AsyncGenerator<Buffer> {
-  const requireRoomFor = (bytes: number): void => {
-    if (bytes > limitMegabytes * MEGABYTE) throw new Refusal(fileTooLarge(limitMegabytes));
-  };
-  requireRoomFor(Number(upload.headers['content-length'] ?? 0));
-
-  // Destroying the stream would cut the connection that a refusal has to go back on.
-  const chunks: AsyncIterable<Buffer> = upload.iterator({ destroyOnReturn: false });
-  let received = 0;
-  for await (const chunk of chunks) {
-    received += chunk.length;
-    requireRoomFor(received);
-    yield chunk;
   }
 }

@@ -20,7 +20,19 @@ function wordsOf(name: string): string[] {
   const [beforeComma = '', ...parts] = cleanLine(name).split(/ ?, ?/);
   const givenNames = parts.find((part) => !isSuffix(part, beforeComma));
   const inOrder = givenNames ? `${givenNames} ${beforeComma}` : beforeComma;
-  return inOrder.replace(TITLE, '').split(' ');
+  return withoutTitle(inOrder).split(' ');
+}
+
+/** Turns a chart's "Moss, Edith" round, and keeps any title or suffix. */
+export function givenNameFirst(name: string): string {
+  const [surname = '', ...parts] = cleanLine(name).split(/ ?, ?/).filter(Boolean);
+  const givenNames = parts.find((part) => !GENERATION_OR_DEGREE.test(part));
+  const suffixes = parts.filter((part) => part !== givenNames);
+  return [givenNames ? `${givenNames} ${surname}` : surname, ...suffixes].join(', ');
+}
+
+export function withoutTitle(name: string): string {
+  return name.replace(TITLE, '');
 }
 
 export function firstNameOf(name: string): string {

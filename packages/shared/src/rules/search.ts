@@ -11,6 +11,11 @@ function fold(text: string): string {
   return cleanLine(text).normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, '').toLowerCase();
 }
 
+/** A text's words, without their case, accents or punctuation. */
+export function plainWordsOf(text: string): string[] {
+  return fold(text).split(BETWEEN_WORDS).filter(Boolean);
+}
+
 /** The items that hold every word, in any order, whatever its case, accents or ending. */
 export function searchIn<Item>(
   items: Item[],
@@ -18,9 +23,7 @@ export function searchIn<Item>(
   textsOf: (item: Item) => string[]
 ): Item[] {
   if (search.trim() === '') return items;
-  const stems = fold(search)
-    .split(BETWEEN_WORDS)
-    .map((word) => word.replace(ENDING, ''));
+  const stems = plainWordsOf(search).map((word) => word.replace(ENDING, ''));
   return items.filter((item) => {
     const text = fold(textsOf(item).join(' '));
     return stems.every((stem) => text.includes(stem));

@@ -1,3 +1,4 @@
+import { bytesToText } from '@mendalong/shared/text/bytesToText';
 import { readFile, unlink } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
@@ -7,7 +8,6 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { toByteArray } from 'base64-js';
-import { bytesToText } from './bytesToText';
 import type { Documents } from './documents';
 
 // Phones disagree about the types of caption and JSON files, and would grey out good ones.

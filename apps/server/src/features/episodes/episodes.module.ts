@@ -43,6 +43,11 @@ import { PlanNoticesRepository } from './planNotices/planNotices.repository';
 import { PlanNoticesService } from './planNotices/planNotices.service';
 import { ReadmissionsController } from './readmissions/readmissions.controller';
 import { ReadmissionsService } from './readmissions/readmissions.service';
+import { KnownPeopleRepository } from './rosters/knownPeople.repository';
+import { RosterEnrolmentsService } from './rosters/rosterEnrolments.service';
+import { RosterPreviewsService } from './rosters/rosterPreviews.service';
+import { RostersController } from './rosters/rosters.controller';
+import { RosterSettingService } from './rosters/rosterSetting.service';
 
 @Module({
   imports: [
@@ -69,6 +74,7 @@ import { ReadmissionsService } from './readmissions/readmissions.service';
     PlanNoticesController,
     PlanPreviewsController,
     ReadmissionsController,
+    RostersController,
     TailoredPatientsController,
     TailoredPlansController,
   ],
@@ -79,6 +85,7 @@ import { ReadmissionsService } from './readmissions/readmissions.service';
     DecisionPreviewsService,
     DischargeService,
     EnrolmentsService,
+    KnownPeopleRepository,
     MatchesRepository,
     OwnChangesService,
     PastWorkService,
@@ -89,6 +96,9 @@ import { ReadmissionsService } from './readmissions/readmissions.service';
     PlanNoticesService,
     PlanPreviewsService,
     ReadmissionsService,
+    RosterEnrolmentsService,
+    RosterPreviewsService,
+    RosterSettingService,
     TailoredPatientsRepository,
     TailoredPatientsService,
     TailoredPlansService,

@@ -31,12 +31,22 @@ export class PathwaysRepository {
     );
   }
 
-  takesPatients(db: Queryable, providerId: string, pathwayId: string): Promise<boolean> {
-    return db.exists(
-      `select id from pathways
+  async takesPatients(db: Queryable, providerId: string, pathwayId: string): Promise<boolean> {
+    return (await this.versionOnOffer(db, providerId, pathwayId)) !== undefined;
+  }
+
+  /** The version that a new patient would get. A retired or unpublished pathway has none. */
+  async versionOnOffer(
+    db: Queryable,
+    providerId: string,
+    pathwayId: string
+  ): Promise<string | undefined> {
+    const [versionId] = await db.ids(
+      `select version_id as id from pathways
        where provider_id = $1 and id = $2 and version_id is not null and not is_retired`,
       [providerId, pathwayId]
     );
+    return versionId;
   }
 
   /** Returns the id of the new pathway, or of the one that this `clientId` has already made. */

@@ -62,33 +62,35 @@ export class EnrolmentsService {
   ) {}
 
   enrol(staff: SignedInUser, request: EnrolRequest): Promise<Enrolled> {
+    return this.database.transaction((tx) => this.enrolWithin(tx, staff, request));
+  }
+
+  async enrolWithin(tx: Queryable, staff: SignedInUser, request: EnrolRequest): Promise<Enrolled> {
     refuseFutureBirthDate(request.dateOfBirth, this.clock.now());
-    return this.database.transaction(async (tx) => {
-      const isOffered = await this.pathways.takesPatients(tx, staff.providerId, request.pathwayId);
-      if (!isOffered) throw new Refusal(notFound);
-      const assignee = { providerId: staff.providerId, id: request.assigneeId ?? staff.id };
-      await this.lockAssignee(tx, staff, assignee.id);
+    const isOffered = await this.pathways.takesPatients(tx, staff.providerId, request.pathwayId);
+    if (!isOffered) throw new Refusal(notFound);
+    const assignee = { providerId: staff.providerId, id: request.assigneeId ?? staff.id };
+    await this.lockAssignee(tx, staff, assignee.id);
 
-      const userId = await this.accountFor(tx, staff.providerId, request);
-      if (request.recordNumber) {
-        await this.details.setRecordNumber(tx, userId, request.recordNumber);
-      }
-      const enrolmentId = await this.enrolments.insert(
-        tx,
-        assignee,
-        userId,
-        request,
-        this.clock.now()
-      );
-      if (!enrolmentId) throw new Refusal(alreadyEnrolled);
+    const userId = await this.accountFor(tx, staff.providerId, request);
+    if (request.recordNumber) {
+      await this.details.setRecordNumber(tx, userId, request.recordNumber);
+    }
+    const enrolmentId = await this.enrolments.insert(
+      tx,
+      assignee,
+      userId,
+      request,
+      this.clock.now()
+    );
+    if (!enrolmentId) throw new Refusal(alreadyEnrolled);
 
-      const space = await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolled');
-      await this.planning.planEnrolled(tx, enrolmentId, staff.id);
-      await this.tailor(tx, staff, space, request);
-      await this.invites.issue(tx, { userId, enrolmentId, channel: request.channel });
-      if (assignee.id !== staff.id) await this.tellAssignee(tx, assignee.id, enrolmentId);
-      return { enrolmentId };
-    });
+    const space = await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolled');
+    await this.planning.planEnrolled(tx, enrolmentId, staff.id);
+    await this.tailor(tx, staff, space, request);
+    await this.invites.issue(tx, { userId, enrolmentId, channel: request.channel });
+    if (assignee.id !== staff.id) await this.tellAssignee(tx, assignee.id, enrolmentId);
+    return { enrolmentId };
   }
 
   resendInvite(
@@ -194,7 +196,7 @@ export class EnrolmentsService {
 }
 
 /** Whether this account is the patient's. A carer's has no date of birth, so the name decides. */
-function isSamePerson(user: KnownUser, { name, dateOfBirth }: EnrolRequest): boolean {
+export function isSamePerson(user: KnownUser, { name, dateOfBirth }: EnrolRequest): boolean {
   if (isOnStaff(user.role)) return false;
   return (
     nameOrder.compare(user.name, name) === 0 && (user.dateOfBirth ?? dateOfBirth) === dateOfBirth

@@ -6,7 +6,7 @@ type Episode = EnrolmentMatches['episodes'][number];
 type Episodes = (Omit<Episode, 'pathwayName'> & { versionId: string })[];
 
 /** pg_trgm's default threshold. It allows for a typo, a middle name and any order of words. */
-const SIMILAR_NAME = 0.3;
+export const SIMILAR_NAME = 0.3;
 
 const EPISODES = `
   enrolment.id as "enrolmentId", patient.name, patient.record_number as "recordNumber",

@@ -91,7 +91,7 @@ export class DraftsController {
   @Put(':pathwayId/draft')
   @Allow(ADMINS)
   // A translated text travels three times: itself, its translation, and the original beside that.
-  @BodyLimit(16 * MEGABYTE)
+  @BodyLimit(16 * MEGABYTE, ADMINS)
   @RepliesWithNothing()
   save(
     @CurrentUser() admin: SignedInUser,

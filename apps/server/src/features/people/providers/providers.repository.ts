@@ -52,6 +52,14 @@ export class ProvidersRepository {
     return country;
   }
 
+  async today(db: Queryable, providerId: string, now: Date): Promise<string> {
+    const { today } = await db.one<{ today: string }>(
+      'select today_at(providers, $2) as today from providers where id = $1',
+      [providerId, now]
+    );
+    return today;
+  }
+
   async countriesInUse(db: Queryable): Promise<string[]> {
     const rows = await db.rows<{ country: string }>('select distinct country from providers');
     return rows.map((row) => row.country);

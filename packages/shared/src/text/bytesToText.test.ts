@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { bytesToText } from './bytesToText';
 
 const text = '¿Dolor? Ольга 🙂\r\n';
