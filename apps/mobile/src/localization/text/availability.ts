@@ -16,6 +16,7 @@ export const availability = translated({
       'In opening hours you also get the high alerts of colleagues who are away: {{names}}.',
     byHours:
       'In opening hours, high alerts for your patients go to {{inHours}}. Out of hours they go to {{outOfHours}}.',
+    dayAndNight: 'High alerts for your patients go to {{who}}, day and night.',
     you: 'you',
     theAdmins: 'the administrators',
     openNow: 'The clinic is open now.',
@@ -64,6 +65,7 @@ export const availability = translated({
       'En horario de atención también recibe las alertas altas de colegas ausentes: {{names}}.',
     byHours:
       'En horario de atención, las alertas altas de sus pacientes van a {{inHours}}. Fuera de horario van a {{outOfHours}}.',
+    dayAndNight: 'Las alertas altas de sus pacientes van a {{who}}, de día y de noche.',
     you: 'usted',
     theAdmins: 'los administradores',
     openNow: 'Ahora el centro está abierto.',

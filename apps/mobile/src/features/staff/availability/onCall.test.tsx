@@ -35,6 +35,13 @@ describe('Out of hours duty', () => {
     expect(await screen.findByText(/Out of hours they go to the administrators/)).toBeOnTheScreen();
   });
 
+  it('is shown to the colleague on call during the day too', async () => {
+    await openAppAt(server, onCall, ['Dashboard', 'Availability']);
+
+    expect(await screen.findByText(/You are on call out of hours/)).toBeOnTheScreen();
+    expect(screen.getByText(/go to you, day and night/)).toBeOnTheScreen();
+  });
+
   it('is announced on the dashboard of the colleague on call', async () => {
     await server.travelTo('2027-03-01T23:00:00Z');
 

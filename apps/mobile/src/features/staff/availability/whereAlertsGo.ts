@@ -13,10 +13,10 @@ export function whereAlertsGo(availability: Availability, t: TFunction): string 
 }
 
 function whereByHours(availability: Availability, night: NightDuty, t: TFunction): string {
-  const where = t('availability.byHours', {
-    inHours: whoInHours(availability, t),
-    outOfHours: whoOutOfHours(availability, night, t),
-  });
+  const inHours = whoInHours(availability, t);
+  const outOfHours = whoOutOfHours(availability, night, t);
+  if (inHours === outOfHours) return t('availability.dayAndNight', { who: inHours });
+  const where = t('availability.byHours', { inHours, outOfHours });
   return `${where} ${t(night.isNow ? 'availability.closedNow' : 'availability.openNow')}`;
 }
 
