@@ -1,8 +1,10 @@
 import { NONE_OF_THESE_ID } from '@mendalong/shared/contracts/questions';
 import { mostUrgentFirst } from '@mendalong/shared/rules/advice';
+import { careTeamLineAt } from '@mendalong/shared/rules/careTeamLine';
 import { describe, expect, it } from 'vitest';
 import { log } from '#dev/people/readings';
 import { openClinic } from '#dev/testing/clinic';
+import { NIGHT_PHONE, setOpeningHours } from '#dev/testing/openingHours';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { choiceIds, idOf } from './parts';
 import { starters } from './starters';
@@ -115,4 +117,24 @@ describe('the colonoscopy starter', () => {
 
     expect(await actions()).toEqual(['call_today']);
   });
+});
+
+it('Out of hours: a heart patient who is breathless at night reaches the colleague on call', async () => {
+  const night = '2027-03-02T02:00:00Z';
+  const clinic = await openClinic(server, { pathway: starters.heartFailure });
+  const onCall = await clinic.addStaff({ role: 'admin' });
+  const patient = await clinic.patient();
+  await setOpeningHours(onCall, { onCallId: onCall.id });
+  const { provider } = (await patient.get('/profile')).body;
+  await server.travelTo(night);
+
+  await patient.answer('First week check-in', {
+    [question('signs')]: [NONE_OF_THESE_ID],
+    [question('breathing')]: choice('lyingFlat'),
+    [question('swelling')]: choice('usualSwelling'),
+    [question('energy')]: choice('usualEnergy'),
+  });
+
+  expect(await server.messagesTo(onCall.id)).toMatchObject([{ title: 'High alert' }]);
+  expect(careTeamLineAt(provider, Date.parse(night)).phone).toBe(NIGHT_PHONE);
 });
