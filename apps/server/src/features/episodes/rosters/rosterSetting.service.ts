@@ -43,7 +43,7 @@ export class RosterSettingService {
   async load({ providerId }: SignedInUser, pathwayId: string): Promise<RosterSetting> {
     const versionId = await this.pathways.versionOnOffer(this.database, providerId, pathwayId);
     if (!versionId) throw new Refusal(notFound);
-    const { country } = await this.providers.get(this.database, providerId);
+    const country = await this.providers.country(this.database, providerId);
     return {
       today: await this.providers.today(this.database, providerId, this.clock.now()),
       country,
