@@ -4,7 +4,7 @@ import { alertEventSchema } from './alertHistory';
 import { alertRuleSchema } from './alertRules';
 import { dateSchema, idSchema, instantSchema, requiredNoteSchema } from './fields';
 
-const alertBreachSchema = z.object({
+export const alertBreachSchema = z.object({
   id: idSchema,
   /** Null if a meter gave only `high` or `low`. That word is then in `valueLabel`. */
   value: z.number().nullable(),

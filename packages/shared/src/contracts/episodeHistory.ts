@@ -56,7 +56,7 @@ const episodeEventSchema = z.discriminatedUnion('kind', [
 ]);
 export type EpisodeEvent = z.infer<typeof episodeEventSchema>;
 
-const episodeEntrySchema = z.object({
+export const episodeEntrySchema = z.object({
   id: z.int(),
   event: episodeEventSchema,
   date: dateSchema,

@@ -11,6 +11,7 @@ import {
   requiredNoteSchema,
   textSchema,
 } from './fields';
+import { keyMeasureSchema, MOST_KEY_MEASURES } from './keyMeasures';
 import { measurementTypeSchema } from './measurements';
 import { MOST_PATIENT_OPTIONS, onlyForSchema, patientOptionSchema } from './patientOptions';
 import { amountSchema, questionnaireSchema } from './questions';
@@ -133,6 +134,7 @@ export const pathwayDefinitionSchema = z.object({
   alertRules: listWithIds(alertRuleSchema, 100, 'pathwayFull'),
   options: listWithIds(patientOptionSchema, MOST_PATIENT_OPTIONS, 'tooManyOptions').optional(),
   targets: listWithIds(targetSchema, 20, 'itemRepeated').optional(),
+  keyMeasures: listWithIds(keyMeasureSchema, MOST_KEY_MEASURES, 'pathwayFull').optional(),
   /** What the pathway is written in. Left out, it is English. */
   language: languageSchema.optional(),
   /** Into the other language. */

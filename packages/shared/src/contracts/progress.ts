@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { readingFieldSchema } from './alertRules';
 import { dateSchema, idSchema } from './fields';
+import { keyMeasureSchema } from './keyMeasures';
 import { historyEntrySchema, measurementTypeSchema } from './measurements';
+import { operatorSchema } from './questions';
 
 /** Charts have one point a day for this many days back, which is as far as a rule looks for a rise. */
 export const DAILY_POINT_DAYS = 90;
@@ -48,6 +50,29 @@ const scoreLineSchema = z.object({
 });
 export type ScoreLine = z.infer<typeof scoreLineSchema>;
 
+/** The answers to one key question, from every assessment that asks it. */
+const answerLineSchema = z.object({
+  measureId: idSchema,
+  /** Empty for a 0 to 10 scale. */
+  unit: z.string(),
+  /** The lowest and highest answer that the question takes, if it has both. */
+  range: z.object({ min: z.number(), max: z.number() }).optional(),
+  points: pointsSchema,
+});
+export type AnswerLine = z.infer<typeof answerLineSchema>;
+
+/** A value that breaks one of this patient's rules, in the stored unit. */
+const limitSchema = z.object({
+  on: z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('reading'), field: readingFieldSchema }),
+    // A key score or a key question.
+    z.object({ kind: z.literal('measure'), measureId: idSchema }),
+  ]),
+  operator: operatorSchema,
+  threshold: z.number(),
+});
+export type Limit = z.infer<typeof limitSchema>;
+
 const patientTargetSchema = z.object({
   label: z.string(),
   field: readingFieldSchema,
@@ -76,6 +101,11 @@ export const progressSchema = z.object({
   typesInUse: z.array(measurementTypeSchema).default([]),
   /** Only those that have a value. */
   targets: z.array(patientTargetSchema).default([]),
+  /** Those that apply to this patient, named in the reader's language. */
+  keyMeasures: z.array(keyMeasureSchema).default([]),
+  answers: z.array(answerLineSchema).default([]),
+  /** A patient or carer gets only those of rules that give them advice. */
+  limits: z.array(limitSchema).default([]),
 });
 export type Progress = z.infer<typeof progressSchema>;
 export type Scores = Pick<Progress, 'scores' | 'earlierScores'>;
