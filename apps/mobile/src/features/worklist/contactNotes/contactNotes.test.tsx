@@ -92,6 +92,16 @@ describe('Contact note sheet', () => {
     expect(await screen.findByText(/^That time has passed/)).toBeOnTheScreen();
   });
 
+  it('stops asking for a date once a quick choice is made', async () => {
+    await beginNote('No answer');
+    await choose('Pick a time');
+    await press('Save the note');
+
+    expect(
+      await gone(/^Please check the fields/, { after: () => choose('In 2 hours') })
+    ).toBeNull();
+  });
+
   it('stores one note when the first reply is lost', async () => {
     await beginNote('Spoke');
     await phone.setReception('oneWay');

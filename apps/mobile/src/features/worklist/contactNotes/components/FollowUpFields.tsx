@@ -1,5 +1,5 @@
 import { FOLLOW_UP_MORNING } from '@mendalong/shared/contracts/contactNotes';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChips, FormDate, useBoundField } from '#components/ui/formFields.tsx';
@@ -8,13 +8,20 @@ import { useFormat } from '#localization/useFormat.ts';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
 import { FOLLOW_UP_CHOICES, type NoteForm } from '../typedNote';
 
-export function FollowUpFields({ form: { control } }: { form: NoteForm }): ReactElement {
+export function FollowUpFields({
+  form: { control, clearErrors },
+}: {
+  form: NoteForm;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = usePhoneDate();
-  const [choice, time] = useWatch({ control, name: ['followUp', 'time'] });
+  const [choice, date, time] = useWatch({ control, name: ['followUp', 'date', 'time'] });
   const timeField = useBoundField({ control, name: 'time' });
   const morningHint = t('contactNotes.morningHint', { time: format.clockTime(FOLLOW_UP_MORNING) });
+
+  // The three fields make one answer, so a change to any of them outdates its problems.
+  useEffect(() => clearErrors(['followUp', 'date', 'time']), [choice, date, time, clearErrors]);
 
   return (
     <>

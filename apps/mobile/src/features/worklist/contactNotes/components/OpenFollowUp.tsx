@@ -42,7 +42,6 @@ export function OpenFollowUp({ enrolmentId, noteId, followUp }: Props): ReactEle
         <Button
           small
           variant="tinted"
-          icon="checkmark"
           label={t('contactNotes.done')}
           spokenLabel={t('contactNotes.markDone', { when })}
           isBusy={markDone.isBusy}
