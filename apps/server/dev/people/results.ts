@@ -16,3 +16,14 @@ export function setMeaningfulChange(
 ): Promise<Reply> {
   return admin.put(`/pathways/${pathwayId}/results/meaningful-change`, request);
 }
+
+/** The file's text, with its byte-order mark. */
+export async function resultsFile(
+  admin: Client,
+  pathwayId: string,
+  file: 'figures' | 'patients'
+): Promise<string> {
+  const path = `/pathways/${pathwayId}/results/${file}.csv`;
+  const bytes = await bodyOf<Buffer>(admin.request('GET', path, { responseType: 'arraybuffer' }));
+  return bytes.toString();
+}

@@ -154,6 +154,8 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       403   ok    403        404      GET /pathways/{pathwayId}/rehearsal
 401     403     403   403     403       ok    ok    403        404      GET /pathways/{pathwayId}/results
 401     403     403   403     403       403   ok    403        404      PUT /pathways/{pathwayId}/results/meaningful-change
+401     403     403   403     403       403   ok    403        404      GET /pathways/{pathwayId}/results/figures.csv
+401     403     403   403     403       403   ok    403        404      GET /pathways/{pathwayId}/results/patients.csv
 401     403     403   403     403       403   ok    403        ok       POST /uploads/videos
 401     403     403   403     403       403   ok    403        ok       POST /uploads/pictures
 

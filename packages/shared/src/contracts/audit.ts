@@ -42,6 +42,8 @@ export const auditDeedSchema = z.enum([
   'confirmedChanges',
   'discharged',
   'enrolled',
+  'exportedFigures',
+  'exportedRow',
   'joined',
   'joinedCircle',
   'leftCircle',

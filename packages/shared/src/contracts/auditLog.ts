@@ -29,7 +29,7 @@ export type AuditActivity = z.infer<typeof auditActivitySchema>;
 const visitSchema = actorSchema.extend({
   id: z.int(),
   date: dateSchema,
-  /** Null once the patient has been purged. */
+  /** Null once the patient has been purged, and for an export of a pathway's figures. */
   patientName: z.string().nullable(),
   activities: z.array(auditActivitySchema),
 });

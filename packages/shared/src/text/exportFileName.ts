@@ -2,10 +2,12 @@ import type { Language, Translated } from './language';
 
 export type ExportKind = 'summary' | 'fhir';
 
-const ENDINGS: Record<ExportKind | 'translations', Translated> = {
+const ENDINGS: Record<ExportKind | 'translations' | 'figures' | 'patients', Translated> = {
   summary: { en: 'episode-summary.pdf', es: 'resumen-del-episodio.pdf' },
   fhir: { en: 'episode.fhir.json', es: 'episodio.fhir.json' },
   translations: { en: 'translations.csv', es: 'traducciones.csv' },
+  figures: { en: 'figures.csv', es: 'cifras.csv' },
+  patients: { en: 'patients.csv', es: 'pacientes.csv' },
 };
 
 /** A file's name may have 255 bytes. At up to four bytes a letter, this leaves room for the ending. */

@@ -2,9 +2,10 @@ import Papa from 'papaparse';
 import type { PathwayDocument } from '../contracts/drafts';
 import { stateOf } from '../rules/translationChecks';
 import { originalLanguageOf, secondLanguageOf, textsOf } from '../rules/translations';
+import { BYTE_ORDER_MARK, csvOf } from '../text/csv';
 import type { Language, Translated } from '../text/language';
 import type { Problem } from '../text/problems';
-import { fromCell, toCell, withoutCopiedApostrophe } from './cells';
+import { fromCell, withoutCopiedApostrophe } from './cells';
 
 export interface FileRow {
   /** As a spreadsheet numbers it. */
@@ -20,9 +21,6 @@ interface FileRefusal {
   problem: Problem;
   detail?: string;
 }
-
-/** Without it, Excel does not read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\ufeff';
 
 /** How .xlsx, .ods and Numbers files begin, and the older .xls as Windows-1252 reads it. */
 const WORKBOOK_STARTS = ['PK\u0003\u0004', 'ÐÏ\u0011à'];
@@ -76,10 +74,9 @@ export function writeTranslationFile(
   const rows = textsOf(document).map((text) => {
     const { key, original, translation } = text;
     const note = stateOf(text) === 'outdated' ? `${words.outdated} ${translation?.original}` : '';
-    return [key, placeOf(key), note, original, translation?.text ?? ''].map(toCell);
+    return [key, placeOf(key), note, original, translation?.text ?? ''];
   });
-  // Every cell is quoted, because a spreadsheet may also split on semicolons and tabs.
-  return BYTE_ORDER_MARK + Papa.unparse([headings, ...rows], { quotes: true });
+  return BYTE_ORDER_MARK + csvOf([headings, ...rows]);
 }
 
 /** The rows under the headings, wherever a spreadsheet or a person has moved those. */

@@ -17,6 +17,7 @@ export const audit = translated({
     emptyTitle: 'Nothing is logged yet',
     emptyBody: 'An entry is made each time a record is viewed or changed.',
     deletedAccount: 'A deleted account',
+    figures: 'Results',
     roles: { patient: 'Patient', carer: 'Care circle', staff: 'Care team' },
     verbs: {
       viewed: 'Viewed: {{subjects}}',
@@ -33,6 +34,8 @@ export const audit = translated({
       confirmedChanges: 'Confirmed a change of plan',
       discharged: 'Recorded the discharge',
       enrolled: 'Made the enrolment',
+      exportedFigures: 'Exported a pathway’s figures, which name no patient',
+      exportedRow: 'Exported a list of results that includes this record',
       joined: 'Accepted the invite',
       joinedCircle: 'Joined the care circle',
       leftCircle: 'Left the care circle',
@@ -94,6 +97,7 @@ export const audit = translated({
     emptyTitle: 'Aún no hay nada registrado',
     emptyBody: 'Se anota una entrada cada vez que se ve o se cambia un historial.',
     deletedAccount: 'Una cuenta eliminada',
+    figures: 'Resultados',
     roles: { patient: 'Paciente', carer: 'Círculo de cuidado', staff: 'Equipo de atención' },
     verbs: {
       viewed: 'Consultó: {{subjects}}',
@@ -110,6 +114,8 @@ export const audit = translated({
       confirmedChanges: 'Confirmó un cambio de plan',
       discharged: 'Registró el alta',
       enrolled: 'Hizo la inscripción',
+      exportedFigures: 'Exportó las cifras de un programa, que no nombran a ningún paciente',
+      exportedRow: 'Exportó una lista de resultados que incluye este historial',
       joined: 'Aceptó la invitación',
       joinedCircle: 'Se unió al círculo de cuidado',
       leftCircle: 'Salió del círculo de cuidado',

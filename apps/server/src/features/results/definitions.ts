@@ -13,9 +13,12 @@ export function cohortValues(programme: Programme, enrolmentIds?: string[]): unk
 export const IN_SPAN = `
   pathway_id = $1 and ($2::date is null or start_date >= $2) and ($3::date is null or start_date <= $3)`;
 
-/** A row for each enrolment. `last_day` is the last on which it could be asked anything. */
+/**
+ * A row for each enrolment. `last_day` is the last on which it could be asked anything. It is not
+ * materialized, so that each use is planned with the table's statistics and works out only what it needs.
+ */
 export const COHORT = `
-  cohort as (
+  cohort as not materialized (
     select id, patient_id, start_date, adherence_pct, discharge_reason,
            coalesce(case when status = 'discharged' then planned_version_id end,
                     (select version_id from pathways where id = $1)) as version_id,

@@ -3,10 +3,15 @@ import pLimit from 'p-limit';
 import { Database, type Queryable } from '#database/database';
 
 /** Of the pool's ten connections. The rest stay free for patients' entries and their alerts. */
-const STATEMENTS_AT_ONCE = 2;
+const STATEMENTS_AT_ONCE = 3;
 
-/** Enough to join and sort 100,000 patients' rows without writing them to disk. */
-const WORKING_MEMORY = '64MB';
+/**
+ * The memory is enough to join 100,000 patients' rows without writing them to disk. A statement keeps
+ * to one core. PostgreSQL cannot estimate the definitions' rows, and would sort them for merge joins.
+ */
+const SETTINGS = `
+  select set_config('work_mem', '64MB', true), set_config('max_parallel_workers_per_gather', '0', true),
+         set_config('enable_mergejoin', 'off', true)`;
 
 /** Statements over a whole cohort take turns, and hold no connection while they wait. */
 @Injectable()
@@ -18,7 +23,7 @@ export class ReportQueue {
   run<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result> {
     return this.inTurn(() =>
       this.database.transaction(async (tx) => {
-        await tx.run(`select set_config('work_mem', $1, true)`, [WORKING_MEMORY]);
+        await tx.run(SETTINGS);
         return work(tx);
       })
     );

@@ -14,7 +14,8 @@ const ANSWERS = `
   windows as materialized (
     select version.id as version_id, assessment.id as assessment_id, point.id as point_id,
            "opensDay" as opens_day, "closesDay" as closes_day,
-           nullif(assessment.document -> 'onlyFor', 'null') as only_for,
+           assessment.document #>> '{onlyFor,match}' as match,
+           array(select jsonb_array_elements_text(assessment.document #> '{onlyFor,optionIds}')) as option_ids,
            (min(published_at) over (partition by assessment.id, point.id) at time zone $5)::date as published_on
     from pathway_versions version
     join assessments assessment on assessment.version_id = version.id,
@@ -22,38 +23,42 @@ const ANSWERS = `
     where pathway_id = $1
   ),
   responses as (
-    select enrolment_id, assessment_id, response.version_id, score, scale_scores, due_date,
-           due_date - start_date + 1 as day,
-           lag(due_date - start_date + 1) over (
-             partition by enrolment_id, assessment_id order by due_date, submitted_at
-           ) as previous_day
-    from assessment_responses response join cohort on cohort.id = enrolment_id
-    where assessment_id = any($8) and not is_unfinished
+    select enrolment_id, response.assessment_id, response.version_id, score, scale_scores, due_date,
+           point_id, start_date + opens_day - 1 as opens_on,
+           lag(due_date, 1, '-infinity') over (
+             partition by enrolment_id, response.assessment_id order by due_date, submitted_at
+           ) as previous_date
+    from assessment_responses response
+    join cohort on cohort.id = enrolment_id
+    left join windows on (windows.version_id, windows.assessment_id) = (response.version_id, response.assessment_id)
+      and due_date - start_date + 1 between opens_day and closes_day
+    where response.assessment_id = any($8) and not is_unfinished
   ),
   answers as (
     -- A publish that moves a window can leave a response in the old one and another in the new.
     select distinct on (enrolment_id, assessment_id, point_id)
            enrolment_id, assessment_id, point_id, version_id, score, scale_scores, due_date
-    from responses join windows using (version_id, assessment_id)
-    where day between opens_day and closes_day and (previous_day is null or previous_day < opens_day)
+    from responses where previous_date < opens_on
     order by enrolment_id, assessment_id, point_id, due_date
   )`;
 
-/** `isForPatient`, for `cohort` and `windows`. */
-const IS_FOR_PATIENT = `
-  only_for is null or (
-    select case only_for ->> 'match'
-      when 'any' then count(*) filter (where answer = 'true') > 0
-      else count(*) filter (where answer = 'false') = count(*)
-    end
-    from jsonb_array_elements_text(only_for -> 'optionIds') as option_id
-    left join lateral (
-      select decision -> 'answers' -> option_id as answer from own_changes change
-      where enrolment_id = cohort.id and decision -> 'answers' ? option_id and not exists (
-        select from own_changes where enrolment_id = cohort.id and decision ->> 'changeId' = change.id::text
-      )
-      order by revision desc limit 1
-    ) latest on true
+/** Staff's standing answers, as `optionAnswersOf` has them, to the options that limit a questionnaire. */
+const OPTIONS = `
+  options as (
+    select enrolment_id, array_agg(key) filter (where value = 'true') as has_ids,
+           array_agg(key) filter (where value = 'false') as lacks_ids
+    from (
+      select distinct on (enrolment_id, key) enrolment_id, key, value
+      from own_changes change join cohort on cohort.id = enrolment_id, jsonb_each(decision -> 'answers')
+      where exists (select from windows where match is not null) and decision ->> 'action' = 'answer_options'
+        and key in (select unnest(option_ids) from windows)
+        and not exists (
+          select from own_changes undoing
+          where undoing.enrolment_id = change.enrolment_id and undoing.decision ->> 'changeId' = change.id::text
+        )
+      order by enrolment_id, key, revision desc
+    ) latest
+    group by enrolment_id
   )`;
 
 /** Each time point that a patient was shown on at least one day, and has not answered. */
@@ -70,7 +75,7 @@ const UNANSWERED = `
   unanswered as (
     select cohort.id as enrolment_id, assessment_id, point_id,
            not has_ended and start_date + closes_day - 1 >= $6 as is_open
-    from cohort join windows using (version_id),
+    from cohort join windows using (version_id) left join options on options.enrolment_id = cohort.id,
     lateral (
       select greatest(start_date + opens_day - 1, joined_on, published_on) as first_asked_on,
              least(start_date + closes_day - 1, last_day) as last_asked_on
@@ -84,7 +89,11 @@ const UNANSWERED = `
         select from pauses
         where enrolment_id = cohort.id and paused_on <= first_asked_on and resumed_on > last_asked_on
       )
-      and (${IS_FOR_PATIENT})
+      and case match
+        when 'any' then option_ids && has_ids
+        when 'none' then option_ids <@ coalesce(lacks_ids, '{}')
+        else true
+      end
   )`;
 
 /** Null for an answer that was scored in another way than the latest version's. */
@@ -116,4 +125,4 @@ const CHANGES = `
   )`;
 
 /** Gives `answers`, `unanswered` and `changes`. Those who were asked are in one of the first two. */
-export const TIME_POINTS = [ANSWERS, UNANSWERED, CHANGES].join();
+export const TIME_POINTS = [ANSWERS, OPTIONS, UNANSWERED, CHANGES].join();

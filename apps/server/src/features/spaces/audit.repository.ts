@@ -1,4 +1,4 @@
-import type { AuditSubject } from '@mendalong/shared/contracts/audit';
+import type { AuditDeed, AuditSubject } from '@mendalong/shared/contracts/audit';
 import { Injectable } from '@nestjs/common';
 import type { Actor, SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
@@ -61,6 +61,21 @@ export class AuditRepository {
        values ($1, $2, $3, 'read', 'photos', $4, $5)
        on conflict do nothing`,
       [reader.providerId, reader.id, enrolmentId, reader.isAutomatic ?? false, now]
+    );
+  }
+
+  /** A null in place of an id logs an export that holds no patient's record. */
+  async appendExports(
+    db: Queryable,
+    reader: Actor,
+    enrolmentIds: (string | null)[],
+    deed: AuditDeed,
+    now: Date
+  ): Promise<void> {
+    await db.run(
+      `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, deed, occurred_at)
+       select $1, $2, unnest($3::uuid[]), 'read', $4, $5, $6`,
+      [reader.providerId, reader.id, enrolmentIds, subjectOf(deed), deed, now]
     );
   }
 

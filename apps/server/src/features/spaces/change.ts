@@ -12,6 +12,8 @@ const SUBJECT_OF: Record<AuditDeed, AuditSubject> = {
   confirmedChanges: 'plan',
   discharged: 'discharge',
   enrolled: 'enrolment',
+  exportedFigures: 'export',
+  exportedRow: 'export',
   joined: 'enrolment',
   joinedCircle: 'circle',
   leftCircle: 'circle',

@@ -112,6 +112,22 @@ export class SpacesService {
     return this.recordOnceAShift(staff, enrolmentIds, 'worklist');
   }
 
+  /** For the patients in a list of results. */
+  recordExportedRows(tx: Queryable, admin: Actor, enrolmentIds: string[]): Promise<void> {
+    return this.audit.appendExports(tx, admin, enrolmentIds, 'exportedRow', this.clock.now());
+  }
+
+  /** The figures name no patient, so they show only in the administrator's own log. */
+  recordExportedFigures(admin: Actor): Promise<void> {
+    return this.audit.appendExports(
+      this.database,
+      admin,
+      [null],
+      'exportedFigures',
+      this.clock.now()
+    );
+  }
+
   /** A patient's log covers all of their episodes. */
   async recordLogReading(admin: SignedInUser, patientId: string): Promise<void> {
     const enrolmentIds = await this.audit.enrolmentIdsOf(this.database, patientId);

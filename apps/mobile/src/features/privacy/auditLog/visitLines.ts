@@ -40,7 +40,8 @@ export function linesOf(activities: AuditActivity[]): VisitLine[] {
 }
 
 function verbOf({ action, subject, deed, isAutomatic }: AuditActivity): Verb {
-  if (action === 'change') return deed ?? 'changed';
+  if (deed) return deed;
+  if (action === 'change') return 'changed';
   if (isAutomatic) return 'copied';
   if (subject === 'export') return 'exported';
   if (subject === 'worklist') return 'listed';

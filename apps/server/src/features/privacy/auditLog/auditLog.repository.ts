@@ -70,6 +70,8 @@ export class AuditLogRepository {
                 patient_name as "patientName", json_agg(activity order by id) as activities
          from (
            select min(id) as id, actor_id, actor_name, actor_role, patient_id, patient_name,
+                  -- Figures belong to no record, and must not pass for a purged patient's.
+                  deed is not distinct from 'exportedFigures' as is_of_figures,
                   json_build_object(
                     'id', min(id), 'action', action, 'subject', subject, 'deed', deed,
                     'isAutomatic', is_automatic, 'occurredAt', max(occurred_at),
@@ -81,7 +83,7 @@ export class AuditLogRepository {
            group by actor_id, actor_name, actor_role, patient_id, patient_name,
                     action, subject, deed, is_automatic
          ) activities
-         group by actor_id, actor_name, actor_role, patient_id, patient_name
+         group by actor_id, actor_name, actor_role, patient_id, patient_name, is_of_figures
        ) visit
        where $3 = 0 or day.place > 1 or visit.id < $3
        order by day.place, visit.id desc limit $4`,

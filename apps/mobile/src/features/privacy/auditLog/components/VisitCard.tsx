@@ -18,13 +18,18 @@ export function VisitCard({ visit, naming }: Props): ReactElement {
   const { t } = useTranslation();
   const name = naming === 'patient' ? visit.patientName : visit.actorName;
   const role = naming === 'patient' ? null : visit.actorRole;
+  const isOfFigures = visit.activities.some(({ deed }) => deed === 'exportedFigures');
   return (
     <Card accessible $gap="xs">
-      <Row
-        icon={role === 'staff' ? 'medkit-outline' : 'person-outline'}
-        title={name ?? t('audit.deletedAccount')}
-        caption={role ? t(`audit.roles.${role}`) : undefined}
-      />
+      {isOfFigures ? (
+        <Row icon="stats-chart-outline" title={t('audit.figures')} />
+      ) : (
+        <Row
+          icon={role === 'staff' ? 'medkit-outline' : 'person-outline'}
+          title={name ?? t('audit.deletedAccount')}
+          caption={role ? t(`audit.roles.${role}`) : undefined}
+        />
+      )}
       {linesOf(visit.activities).map((line) => (
         <Line key={line.verb} line={line} />
       ))}
