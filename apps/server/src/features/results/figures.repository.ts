@@ -2,9 +2,10 @@ import type { Severity } from '@mendalong/shared/contracts/alertRules';
 import type { DischargeReason } from '@mendalong/shared/contracts/endings';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import { COHORT, cohortValues, EDUCATION, WAITS } from './definitions';
+import { CHANGES, changesValue } from './definitions/changes';
+import { COHORT, cohortValues, EDUCATION, WAITS } from './definitions/cohort';
+import { ANSWERS, answersValue, TURNS } from './definitions/timePoints';
 import type { AtTimePoint, Programme } from './programme';
-import { TIME_POINTS, timePointValues } from './timePointDefinitions';
 
 export interface Headcount {
   enrolled: number;
@@ -31,7 +32,7 @@ export interface AlertCounts {
   longestMinutes: number | null;
 }
 
-interface ChangeCounts extends AtTimePoint {
+export interface ChangeCounts extends AtTimePoint {
   scaleId: string | null;
   patients: number;
   meanBefore: number;
@@ -40,10 +41,10 @@ interface ChangeCounts extends AtTimePoint {
   reached: number;
 }
 
-export interface TimePointCounts {
-  answered: (AtTimePoint & { patients: number })[];
-  unanswered: (AtTimePoint & { patients: number; stillOpen: number })[];
-  changes: ChangeCounts[];
+export interface CompletionCounts extends AtTimePoint {
+  asked: number;
+  answered: number;
+  stillOpen: number;
 }
 
 /** Adds the definitions up. Each statement is planned afresh, because a span may hold few or all. */
@@ -86,26 +87,24 @@ export class FiguresRepository {
     );
   }
 
-  timePoints(db: Queryable, programme: Programme): Promise<TimePointCounts> {
-    return db.onePlannedAfresh(
-      `with ${COHORT}, ${TIME_POINTS}
-       select
-         array(select to_json(counts) from (
-           select assessment_id as "assessmentId", point_id as "pointId", count(*) as patients
-           from answers group by assessment_id, point_id
-         ) counts) as answered,
-         array(select to_json(counts) from (
-           select assessment_id as "assessmentId", point_id as "pointId", count(*) as patients,
-                  count(*) filter (where is_open) as "stillOpen"
-           from unanswered group by assessment_id, point_id
-         ) counts) as unanswered,
-         array(select to_json(counts) from (
-           select assessment_id as "assessmentId", point_id as "pointId", scale_id as "scaleId",
-                  count(*) as patients, count(*) filter (where has_reached) as reached,
-                  avg(before) as "meanBefore", avg(after) as "meanAfter", avg(change) as "meanChange"
-           from changes group by assessment_id, point_id, scale_id
-         ) counts) as changes`,
-      [...cohortValues(programme), ...timePointValues(programme)]
+  completion(db: Queryable, programme: Programme): Promise<CompletionCounts[]> {
+    return db.rowsPlannedAfresh(
+      `with ${COHORT}, ${ANSWERS}, ${TURNS}
+       select assessment_id as "assessmentId", point_id as "pointId", count(*) as asked,
+              count(answered_on) as answered, count(*) filter (where is_open) as "stillOpen"
+       from turns group by assessment_id, point_id`,
+      [...cohortValues(programme), answersValue(programme)]
+    );
+  }
+
+  changes(db: Queryable, programme: Programme): Promise<ChangeCounts[]> {
+    return db.rowsPlannedAfresh(
+      `with ${COHORT}, ${ANSWERS}, ${CHANGES}
+       select assessment_id as "assessmentId", point_id as "pointId", scale_id as "scaleId",
+              count(*) as patients, count(*) filter (where has_reached) as reached,
+              avg(before) as "meanBefore", avg(after) as "meanAfter", avg(after) - avg(before) as "meanChange"
+       from changes group by assessment_id, point_id, scale_id`,
+      [...cohortValues(programme), answersValue(programme), changesValue(programme)]
     );
   }
 }

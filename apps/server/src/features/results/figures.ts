@@ -10,7 +10,8 @@ import type {
   AlertCounts,
   EducationCounts,
   Headcount,
-  TimePointCounts,
+  ChangeCounts,
+  CompletionCounts,
 } from './figures.repository';
 import { findAt, type Programme, type Score, type TimedQuestionnaire } from './programme';
 
@@ -20,7 +21,8 @@ interface Counts {
   headcount: Headcount;
   education: EducationCounts;
   alerts: AlertCounts[];
-  timePoints: TimePointCounts;
+  completion: CompletionCounts[];
+  changes: ChangeCounts[];
 }
 
 /** Sets each count beside its denominator. Whatever has no row is 0 of 0. */
@@ -34,7 +36,7 @@ export function figuresOf(programme: Programme, counts: Counts): Results {
     adherencePct: { value: rounded(meanAdherence), of: withAdherence },
     understood: { count: counts.education.understood, of: counts.education.released },
     questionnaires: programme.questionnaires.map((questionnaire) =>
-      questionnaireResult(questionnaire, counts.timePoints)
+      questionnaireResult(questionnaire, counts)
     ),
     alerts: {
       high: alertResult('high', counts),
@@ -70,22 +72,25 @@ function alertResult(severity: Severity, { alerts, headcount }: Counts): AlertRe
 
 function questionnaireResult(
   { assessmentId, title, timePoints, scores }: TimedQuestionnaire,
-  counts: TimePointCounts
+  counts: Counts
 ): QuestionnaireResult {
   const laterPointIds = timePoints.slice(1).map(({ id }) => id);
   return {
     assessmentId,
     title,
     timePoints: timePoints.map(({ id, name }) => {
-      const answered = findAt(counts.answered, assessmentId, id)?.patients ?? 0;
-      const { patients = 0, stillOpen = 0 } = findAt(counts.unanswered, assessmentId, id) ?? {};
-      return { id, name, answered: { count: answered, of: answered + patients }, stillOpen };
+      const {
+        asked = 0,
+        answered = 0,
+        stillOpen = 0,
+      } = findAt(counts.completion, assessmentId, id) ?? {};
+      return { id, name, answered: { count: answered, of: asked }, stillOpen };
     }),
     scores: scores.map((score) => scoreResult(score, laterPointIds, counts)),
   };
 }
 
-function scoreResult(score: Score, laterPointIds: string[], counts: TimePointCounts): ScoreResult {
+function scoreResult(score: Score, laterPointIds: string[], counts: Counts): ScoreResult {
   const { assessmentId, scaleId, name, isHigherBetter, meaningfulChange } = score;
   const changes = laterPointIds.map((toPointId) => {
     const counted = findAt(counts.changes, assessmentId, toPointId, scaleId);

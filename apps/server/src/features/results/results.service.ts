@@ -40,13 +40,14 @@ export class ResultsService {
 
   /** The slowest statements start first. */
   async resultsOf(programme: Programme): Promise<Results> {
-    const [timePoints, education, alerts, headcount] = await Promise.all([
-      this.queue.run((tx) => this.figures.timePoints(tx, programme)),
+    const [changes, completion, education, alerts, headcount] = await Promise.all([
+      this.queue.run((tx) => this.figures.changes(tx, programme)),
+      this.queue.run((tx) => this.figures.completion(tx, programme)),
       this.queue.run((tx) => this.figures.education(tx, programme)),
       this.queue.run((tx) => this.figures.alerts(tx, programme)),
       this.queue.run((tx) => this.figures.headcount(tx, programme)),
     ]);
-    return figuresOf(programme, { timePoints, education, alerts, headcount });
+    return figuresOf(programme, { changes, completion, education, alerts, headcount });
   }
 
   async setMeaningfulChange(

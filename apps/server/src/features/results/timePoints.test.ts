@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { bodyOf } from '#dev/people/client';
 import { resultsOf } from '#dev/people/results';
 import { openClinic } from '#dev/testing/clinic';
 import { addAuthor } from '#dev/testing/publishing';
 import { checkAtPoints, pathwayAsking } from '#dev/testing/questionnaires';
 import { serverForTests } from '#dev/testing/serverForTests';
-import { pain } from '#dev/testing/testPathway';
+import { pain, testPathway } from '#dev/testing/testPathway';
 
 const server = serverForTests();
 
@@ -66,6 +67,27 @@ describe('Programme results at a time point', () => {
     expect(await completion(clinic)).toEqual(['0 of 1, 0 open', '0 of 0, 0 open']);
   });
 
+  it('leave out someone whose death another episode records', async () => {
+    const clinic = await clinicAsking();
+    const { email } = await clinic.patient();
+    const pathwayId = await clinic.addPathway('Heart failure', testPathway);
+    const request = await clinic.enrolRequest({ email, pathwayId });
+    await clinic.nurse.discharge(await bodyOf(clinic.nurse.post('/enrolments', request)), 'died');
+
+    await clinic.daysLater(1);
+
+    expect((await completion(clinic))[0]).toBe('0 of 0, 0 open');
+  });
+
+  it('count no response that was sent unfinished', async () => {
+    const clinic = await clinicAsking();
+    await (await clinic.patient({ stageDay: 2 })).answer('Pain check', pain(4));
+
+    await server.sql('update assessment_responses set is_unfinished = true');
+
+    expect((await completion(clinic))[0]).toBe('0 of 1, 1 open');
+  });
+
   it('leave out someone whose plan was paused for all of the window', async () => {
     const clinic = await clinicAsking();
     const patient = await clinic.patient();
@@ -95,6 +117,21 @@ describe('Programme results at a time point', () => {
     await (
       await addAuthor(clinic)
     ).editAndPublish({ assessments: [{ ...checkAtPoints, timePoints }] });
+
+    expect((await completion(clinic))[0]).toBe('1 of 1, 0 open');
+  });
+
+  it('count a patient once who answers again in the moved window', async () => {
+    const clinic = await clinicAsking();
+    const patient = await clinic.patient({ stageDay: 2 });
+    await patient.answer('Pain check', pain(4));
+    const timePoints = [{ ...firstDays, opensDay: 3, closesDay: 5 }, oneWeek];
+    await (
+      await addAuthor(clinic)
+    ).editAndPublish({ assessments: [{ ...checkAtPoints, timePoints }] });
+    await clinic.daysLater(1);
+
+    await patient.answer('Pain check', pain(2));
 
     expect((await completion(clinic))[0]).toBe('1 of 1, 0 open');
   });

@@ -1,5 +1,6 @@
 import { acceptAsCarer } from '@mendalong/server/dev/people/circle';
 import { updateRequest } from '@mendalong/server/dev/people/correspondence';
+import { resultsFile } from '@mendalong/server/dev/people/results';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -48,6 +49,24 @@ it('tells a patient that an update was sent, and not that it was viewed', async 
 
   expect(await screen.findByText('Sent an update')).toBeOnTheScreen();
   expect(screen.queryByText(/^Viewed/)).toBeNull();
+});
+
+it('shows both exports of results in the administrator’s log', async () => {
+  const clinic = await openClinic(server);
+  await clinic.invite();
+  const admin = await clinic.addStaff({ role: 'admin', name: 'Alma Reyes' });
+  await resultsFile(admin, clinic.pathwayId, 'figures');
+  await resultsFile(admin, clinic.pathwayId, 'patients');
+  await openApp(server, admin);
+  await press('Clinic');
+  await press('Audit log');
+
+  await press('Member of staff');
+  await press('Alma Reyes');
+
+  expect(await screen.findByText(/^Exported a pathway’s figures/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Exported a list of results/)).toBeOnTheScreen();
+  expect(screen.queryByText('A deleted account')).toBeNull();
 });
 
 const readsOf = ({ enrolmentId }) =>

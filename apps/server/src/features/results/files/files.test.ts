@@ -72,8 +72,10 @@ describe('Programme results as CSV', () => {
          select $1, 'patient', 'invited', 'Patient ' || number, number || '@example.test', '1950-01-01', 'en', now()
          from generate_series(1, $2) as number returning id
        )
-       insert into enrolments (provider_id, patient_id, pathway_id, assigned_staff_id, status, start_date, created_at)
-       select $1, patients.id, pathway_id, assigned_staff_id, status, start_date, created_at from patients, enrolments`,
+       insert into enrolments (provider_id, patient_id, pathway_id, assigned_staff_id, status, start_date, created_at,
+                               planned_through)
+       select $1, patients.id, pathway_id, assigned_staff_id, status, start_date, created_at, planned_through
+       from patients, enrolments`,
       [clinic.providerId, PATIENTS_A_BATCH]
     );
 

@@ -1,10 +1,11 @@
 import type { DischargeReason } from '@mendalong/shared/contracts/endings';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
-import { COHORT, cohortValues, EDUCATION, IN_SPAN, WAITS } from '../definitions';
+import { CHANGES, changesValue, scoreIn } from '../definitions/changes';
+import { COHORT, cohortValues, EDUCATION, IN_SPAN, WAITS } from '../definitions/cohort';
+import { ANSWERS, answersValue, TURNS } from '../definitions/timePoints';
 import type { AlertCounts, EducationCounts } from '../figures.repository';
 import type { AtTimePoint, Programme } from '../programme';
-import { scoreIn, TIME_POINTS, timePointValues } from '../timePointDefinitions';
 
 export interface PatientRow extends EducationCounts {
   enrolmentId: string;
@@ -45,25 +46,17 @@ export class PatientRowsRepository {
     );
     const enrolmentIds = enrolments.map(({ id }) => id);
     return db.rowsPlannedAfresh(
-      `with ${COHORT}, ${EDUCATION}, ${WAITS}, ${TIME_POINTS},
-       own_education as (
-         select enrolment_id as id, sum(released) as released, sum(understood) as understood
-         from education group by enrolment_id
-       ),
+      `with ${COHORT}, ${EDUCATION}, ${WAITS}, ${ANSWERS}, ${TURNS}, ${CHANGES},
        own_turns as (
          select enrolment_id as id, json_agg(json_build_object(
-           'assessmentId', assessment_id, 'pointId', point_id, 'answeredOn', due_date, 'isOpen', is_open
+           'assessmentId', assessment_id, 'pointId', point_id, 'answeredOn', answered_on, 'isOpen', is_open
          )) as turns
-         from (
-           select enrolment_id, assessment_id, point_id, due_date, false as is_open from answers
-           union all select enrolment_id, assessment_id, point_id, null, is_open from unanswered
-         ) asked
-         group by enrolment_id
+         from turns group by enrolment_id
        ),
        own_scores as (
          select answers.enrolment_id as id, json_agg(json_build_object(
            'assessmentId', "assessmentId", 'pointId', answers.point_id, 'scaleId', "scaleId",
-           'score', ${scoreIn('answers')}, 'change', change, 'hasReached', has_reached
+           'score', ${scoreIn()}, 'change', change, 'hasReached', has_reached
          )) as scores
          from answers join scores on "assessmentId" = assessment_id
          left join changes
@@ -85,16 +78,16 @@ export class PatientRowsRepository {
               is_readmitted as "isReadmitted", discharged_on as "dischargedOn",
               discharge_reason as "dischargeReason",
               coalesce(released, 0) as released, coalesce(understood, 0) as understood,
-              coalesce(turns, '[]') as turns, coalesce(own_scores.scores, '[]') as scores,
+              coalesce(own_turns.turns, '[]') as turns, coalesce(own_scores.scores, '[]') as scores,
               coalesce(own_alerts.alerts, '[]') as alerts
        from cohort
-       left join own_education using (id)
        left join own_turns using (id)
        left join own_scores using (id)
        left join own_alerts using (id)
+       left join education on education.enrolment_id = cohort.id
        join users on users.id = patient_id
        order by start_date, cohort.id`,
-      [...cohortValues(programme, enrolmentIds), ...timePointValues(programme)]
+      [...cohortValues(programme, enrolmentIds), answersValue(programme), changesValue(programme)]
     );
   }
 }

@@ -1,6 +1,6 @@
-import type { Programme } from './programme';
+import type { Programme } from '../programme';
 
-// What each result means, as parts of a `with` clause. The figures add these rows up over the whole
+// This folder says what each result means, as parts of a `with` clause. The figures add these rows up over the whole
 // cohort, and the patients' file lists them by patient. docs/results.md says the same in words.
 
 /** The parameters of `COHORT`. With ids, it holds only those enrolments. */
@@ -39,30 +39,35 @@ export const COHORT = `
   )`;
 
 /**
- * Rows whose sums are the dashboard's counts: what is in the library, and what was understood before
- * it left. `education_of` gives the same for one patient, and is too slow for a cohort.
+ * The dashboard's counts for each patient: what is in their library, and what they understood before it
+ * left. `education_of` is too slow for a cohort. This reads two indexes alone, in their own order.
  */
 export const EDUCATION = `
   education as (
-    select enrolment_id, 1 as released, 0 as understood
-    from content_releases release
-    join cohort on cohort.id = enrolment_id and has_joined
-    join content_items held on (held.version_id, held.id) = (cohort.version_id, content_item_id)
-    where not is_withdrawn
-    union all
-    select standing.enrolment_id, (held.id is null)::integer, 1
-    from content_standings standing
-    join cohort on cohort.id = standing.enrolment_id and has_joined
-    left join content_releases withdrawn
-      on (withdrawn.enrolment_id, withdrawn.content_item_id) = (standing.enrolment_id, standing.content_item_id)
-      and withdrawn.is_withdrawn
-    left join content_items held
-      on (held.version_id, held.id) = (cohort.version_id, standing.content_item_id)
-      and withdrawn.enrolment_id is null
-    where status = 'understood' and standing.edition = coalesce(held.edition, (
-      select max(edition) from content_standings
-      where (enrolment_id, content_item_id) = (standing.enrolment_id, standing.content_item_id)
-    ))
+    select patient.id as enrolment_id, coalesce(cardinality(library.ids), 0) + marks.of_former_items as released,
+           marks.understood
+    from (select id, version_id from cohort where has_joined order by id) patient
+    left join (
+      select version_id, array_agg(item.id) as ids, array_agg(edition) as editions
+      from content_items item join pathway_versions version on version.id = version_id
+      where pathway_id = $1 group by version_id
+    ) held using (version_id),
+    lateral (
+      select array_agg(content_item_id) filter (where content_item_id = any(held.ids)) as ids
+      from content_releases where enrolment_id = patient.id and not is_withdrawn
+    ) library,
+    lateral (
+      select count(*) as understood,
+             count(*) - count(*) filter (where content_item_id = any(library.ids)) as of_former_items
+      from content_standings standing
+      where enrolment_id = patient.id and status = 'understood' and edition = case
+        when content_item_id = any(library.ids) then held.editions[array_position(held.ids, content_item_id)]
+        else (
+          select max(edition) from content_standings
+          where enrolment_id = patient.id and content_item_id = standing.content_item_id
+        )
+      end
+    ) marks
   )`;
 
 /** A row for each alert. Its wait ends at the step that `firstSeen` marks on its card. */
