@@ -62,35 +62,17 @@ export class EnrolmentsService {
   ) {}
 
   enrol(staff: SignedInUser, request: EnrolRequest): Promise<Enrolled> {
-    return this.database.transaction((tx) => this.enrolWithin(tx, staff, request));
+    return this.database.transaction(async (tx) => {
+      const { userId, enrolmentId } = await this.startEpisode(tx, staff, request);
+      await this.invites.issue(tx, { userId, enrolmentId, channel: request.channel });
+      return { enrolmentId };
+    });
   }
 
-  async enrolWithin(tx: Queryable, staff: SignedInUser, request: EnrolRequest): Promise<Enrolled> {
-    refuseFutureBirthDate(request.dateOfBirth, this.clock.now());
-    const isOffered = await this.pathways.takesPatients(tx, staff.providerId, request.pathwayId);
-    if (!isOffered) throw new Refusal(notFound);
-    const assignee = { providerId: staff.providerId, id: request.assigneeId ?? staff.id };
-    await this.lockAssignee(tx, staff, assignee.id);
-
-    const userId = await this.accountFor(tx, staff.providerId, request);
-    if (request.recordNumber) {
-      await this.details.setRecordNumber(tx, userId, request.recordNumber);
-    }
-    const enrolmentId = await this.enrolments.insert(
-      tx,
-      assignee,
-      userId,
-      request,
-      this.clock.now()
-    );
-    if (!enrolmentId) throw new Refusal(alreadyEnrolled);
-
-    const space = await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolled');
-    await this.planning.planEnrolled(tx, enrolmentId, staff.id);
-    await this.tailor(tx, staff, space, request);
-    await this.invites.issue(tx, { userId, enrolmentId, channel: request.channel });
-    if (assignee.id !== staff.id) await this.tellAssignee(tx, assignee.id, enrolmentId);
-    return { enrolmentId };
+  /** As `enrol`, in the caller's transaction, for one row of a roster. */
+  async enrolInBulk(tx: Queryable, staff: SignedInUser, request: EnrolRequest): Promise<void> {
+    const { userId, enrolmentId } = await this.startEpisode(tx, staff, request);
+    await this.invites.issueInBulk(tx, { userId, enrolmentId, channel: request.channel });
   }
 
   resendInvite(
@@ -132,6 +114,37 @@ export class EnrolmentsService {
       episodes.map(({ enrolmentId }) => enrolmentId)
     );
     return { isReturning: returning !== undefined, episodes };
+  }
+
+  private async startEpisode(
+    tx: Queryable,
+    staff: SignedInUser,
+    request: EnrolRequest
+  ): Promise<{ userId: string; enrolmentId: string }> {
+    refuseFutureBirthDate(request.dateOfBirth, this.clock.now());
+    const isOffered = await this.pathways.takesPatients(tx, staff.providerId, request.pathwayId);
+    if (!isOffered) throw new Refusal(notFound);
+    const assignee = { providerId: staff.providerId, id: request.assigneeId ?? staff.id };
+    await this.lockAssignee(tx, staff, assignee.id);
+
+    const userId = await this.accountFor(tx, staff.providerId, request);
+    if (request.recordNumber) {
+      await this.details.setRecordNumber(tx, userId, request.recordNumber);
+    }
+    const enrolmentId = await this.enrolments.insert(
+      tx,
+      assignee,
+      userId,
+      request,
+      this.clock.now()
+    );
+    if (!enrolmentId) throw new Refusal(alreadyEnrolled);
+
+    const space = await this.spaces.lockForChange(tx, staff, enrolmentId, 'enrolled');
+    await this.planning.planEnrolled(tx, enrolmentId, staff.id);
+    await this.tailor(tx, staff, space, request);
+    if (assignee.id !== staff.id) await this.tellAssignee(tx, assignee.id, enrolmentId);
+    return { userId, enrolmentId };
   }
 
   /** A deactivation waits for this lock, and then hands the new patient over with the rest. */

@@ -60,12 +60,9 @@ export class KnownPeopleRepository {
        join users person on person.id = found.id`,
       [providerId, JSON.stringify(listed), SIMILAR_NAME]
     );
-    return new Map(
-      requests.map((request, index) => [
-        request,
-        people.filter(({ position }) => position === index),
-      ])
-    );
+    const byPosition = requests.map((): KnownPerson[] => []);
+    for (const person of people) byPosition[person.position]?.push(person);
+    return new Map(requests.map((request, position) => [request, byPosition[position] ?? []]));
   }
 
   /** Two rosters that list one patient take turns, even if they give different addresses. */

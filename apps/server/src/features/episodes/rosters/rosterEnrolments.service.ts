@@ -76,7 +76,7 @@ export class RosterEnrolmentsService {
       await this.knownPeople.lockBirthDate(tx, staff.providerId, request.dateOfBirth);
       const known = await this.knownPeople.find(tx, staff.providerId, [asStored]);
       const earlier = episodeFromRow(asStored, known.get(asStored) ?? []);
-      if (!earlier) await this.enrolments.enrolWithin(tx, staff, request);
+      if (!earlier) await this.enrolments.enrolInBulk(tx, staff, request);
       return earlier;
     });
   }

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { bodyOf } from '#dev/people/client';
 import { longRoster } from '#dev/people/rosters';
 import { openClinic } from '#dev/testing/clinic';
+import { hangChannel } from '#dev/testing/hangChannel';
 import { enrolRows, previewFile } from '#dev/testing/rosters';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { stoma, tailoredPathway } from '#dev/testing/tailoredPathway';
@@ -76,6 +77,16 @@ describe('Roster import: enrolling', () => {
       },
       { number: 3, outcome: 'enrolled', reasons: [] },
     ]);
+  });
+
+  it('queues its invites behind sign-in codes, which have priority 0', async () => {
+    const clinic = await openClinic(server);
+    hangChannel(server.running.inbox, 'email');
+
+    await enrolRows(clinic.nurse, (await previewFile(clinic, FILE)).rows);
+
+    const queued = `select priority from graphile_worker.jobs where task_identifier like 'send_invite%'`;
+    expect(await server.sql(queued)).toEqual([{ priority: 1 }, { priority: 1 }]);
   });
 
   it('sends more invites than any rate limit allows one person', async () => {

@@ -6,6 +6,7 @@ import { Config } from '#config/config';
 import { Database, type Queryable } from '#database/database';
 import { MessagingService } from '#features/notifications/messaging/messaging.service';
 import { OwedNoticesService } from '#features/notifications/owedNotices/owedNotices.service';
+import { onChannel } from '#jobs/job';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
@@ -33,14 +34,14 @@ export class InvitesService {
     private readonly owed: OwedNoticesService
   ) {}
 
-  /** Revokes the person's earlier codes for the same thing. */
   async issue(tx: Queryable, invite: NewInvite): Promise<void> {
-    this.messaging.requireOffered(invite.channel);
-    await this.limits.countOrRefuse(tx, 'invitesByInvitee', invite.userId);
-    await this.invites.revokeUnused(tx, invite);
-    const inviteId = await this.invites.insert(tx, invite, this.clock.after(LIFETIME_MS));
-    await this.jobs.add(tx, sendInviteJob, { inviteId });
-    await this.owed.followInvite(tx, inviteId);
+    await this.jobs.add(tx, sendInviteJob, { inviteId: await this.store(tx, invite) });
+  }
+
+  /** For one invite of many. It is sent behind sign-in codes and other single messages. */
+  async issueInBulk(tx: Queryable, invite: NewInvite): Promise<void> {
+    const inviteId = await this.store(tx, invite);
+    await this.jobs.addInBulk(tx, onChannel(sendInviteJob, invite.channel), [{ inviteId }]);
   }
 
   /** The rate limits are counted for each patient, so that one cannot use up another's invites. */
@@ -94,6 +95,16 @@ export class InvitesService {
       envelope,
       inviteFollowUpMessage(this.linkWith(code), code, envelope.invitedBy)
     );
+  }
+
+  /** Revokes the person's earlier codes for the same thing. */
+  private async store(tx: Queryable, invite: NewInvite): Promise<string> {
+    this.messaging.requireOffered(invite.channel);
+    await this.limits.countOrRefuse(tx, 'invitesByInvitee', invite.userId);
+    await this.invites.revokeUnused(tx, invite);
+    const inviteId = await this.invites.insert(tx, invite, this.clock.after(LIFETIME_MS));
+    await this.owed.followInvite(tx, inviteId);
+    return inviteId;
   }
 
   private linkWith(code: string): string {

@@ -9,7 +9,7 @@ const HEADINGS: Record<RosterField, string> = {
   surname:
     'surname, last name, family name, last, apellidos, apellido, primer apellido, apellido 1, apellido paterno, segundo apellido, apellido 2, apellido materno',
   dateOfBirth:
-    'date of birth, dob, birth date, birthday, born, birth, fecha de nacimiento, nacimiento, f nacimiento, fecha nac, f nac',
+    'date of birth, dateofbirth, dob, birth date, birthday, born, birth, fecha de nacimiento, fechadenacimiento, nacimiento, f nacimiento, fecha nac, f nac',
   recordNumber:
     'record number, medical record number, mrn, hospital number, chart number, patient number, patient id, nhs number, número de historia, número de historia clínica, nhc, número de expediente',
   email: 'e-mail, e-mail address, mail, correo electrónico, correo, dirección de correo',

@@ -16,6 +16,15 @@ export type MatchedColumns = (PathwayColumn & { index: number; heading: string }
 const NAME_PARTS: RosterField[] = ['firstName', 'surname'];
 /** What people write where they have nothing to give. */
 const NOTHING = /^([-–—?]+|n\/?a|n\/d|none|null|unknown|tbc|tbd|ningun[oa]|no tiene)$/i;
+/** "Na" is a name, and a start date of "TBC" must not become the date chosen for the whole list. */
+const MAY_SAY_NOTHING: RosterField[] = [
+  'recordNumber',
+  'email',
+  'phone',
+  'language',
+  'startTime',
+  'assignee',
+];
 
 /** The columns that staff matched. Refuses a matching that no row could be enrolled with. */
 export function matchColumns(
@@ -44,17 +53,17 @@ export function matchColumns(
   if (!has('name') && !NAME_PARTS.some(has)) throw new Refusal(columnMissing(FIELD_LABELS.name));
   if (!has('dateOfBirth')) throw new Refusal(columnMissing(FIELD_LABELS.dateOfBirth));
   if (!has('email') && !has('phone')) throw new Refusal(columnMissing(ADDRESS_LABEL));
-  if (!has('startDate') && !roster.startDate)
-    {throw new Refusal(columnMissing(FIELD_LABELS.startDate));}
+  if (!has('startDate') && !roster.startDate) {
+    throw new Refusal(columnMissing(FIELD_LABELS.startDate));
+  }
   return matched;
 }
 
 /** Empty where the row gives nothing for that field. */
 export function cellOf(field: RosterField, cells: string[], columns: MatchedColumns): string {
-  const isName = field === 'name' || NAME_PARTS.includes(field);
   return columnsOf(field, columns)
     .map(({ index }) => cells[index]?.trim() ?? '')
-    .filter((cell) => cell !== '' && (isName ? cell !== '-' : !NOTHING.test(cell)))
+    .filter((cell) => cell !== '' && !(MAY_SAY_NOTHING.includes(field) && NOTHING.test(cell)))
     .join(' ');
 }
 

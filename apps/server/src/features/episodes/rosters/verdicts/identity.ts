@@ -8,9 +8,8 @@ interface Person {
 }
 
 /** The same whatever the order of the words, their case or their accents. */
-export function hasSameName(one: Person, other: Person): boolean {
-  const keyOf = ({ name }: Person): string => plainWordsOf(withoutTitle(name)).sort().join(' ');
-  return keyOf(one) === keyOf(other);
+export function nameKeyOf({ name }: Person): string {
+  return plainWordsOf(withoutTitle(name)).sort().join(' ');
 }
 
 /** Spreadsheets drop a number's leading zeros, so those do not tell two patients apart. */
@@ -23,7 +22,8 @@ export function hasOtherRecordNumber(one: Person, other: Person): boolean {
 /** Any two of the name, date of birth and record number agree, and the record numbers do not differ. */
 export function isSamePatient(one: Person, other: Person): boolean {
   if (hasOtherRecordNumber(one, other)) return false;
+  const hasSameName = nameKeyOf(one) === nameKeyOf(other);
   const isBornSameDay = one.dateOfBirth === other.dateOfBirth;
-  if (one.recordNumber && other.recordNumber) return isBornSameDay || hasSameName(one, other);
-  return isBornSameDay && hasSameName(one, other);
+  if (one.recordNumber && other.recordNumber) return isBornSameDay || hasSameName;
+  return isBornSameDay && hasSameName;
 }

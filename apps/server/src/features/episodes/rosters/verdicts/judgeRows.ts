@@ -4,8 +4,8 @@ import { isUnlikelyBirthDate, isUnlikelyStartDate } from '@mendalong/shared/rule
 import type { Translated } from '@mendalong/shared/text/language';
 import type { KnownPeople } from '../knownPeople.repository';
 import type { ReadRow } from '../rows/readRow';
-import { clashesWith, namesakesAmong, type EarlierRow } from './againstEarlierRows';
 import { doubtsFor, episodeFromRow, keepingZeros, refusalsFor } from './againstRecords';
+import { EarlierRows } from './earlierRows';
 import { enrolledBefore, farStart, unlikelyAge } from './verdictWords';
 
 interface JudgedRow extends Omit<PreviewedRow, 'reasons'> {
@@ -15,10 +15,10 @@ interface JudgedRow extends Omit<PreviewedRow, 'reasons'> {
 }
 
 export function judgeRows(rows: ReadRow[], known: KnownPeople, today: string): JudgedRow[] {
-  const earlierRows: EarlierRow[] = [];
+  const earlierRows = new EarlierRows();
   return rows.map((row) => {
     const judged = judgeRow(row, known, earlierRows, today);
-    if (judged.request) earlierRows.push({ number: row.number, request: judged.request });
+    if (judged.request) earlierRows.add({ number: row.number, request: judged.request });
     return judged;
   });
 }
@@ -26,7 +26,7 @@ export function judgeRows(rows: ReadRow[], known: KnownPeople, today: string): J
 function judgeRow(
   row: ReadRow,
   known: KnownPeople,
-  earlierRows: EarlierRow[],
+  earlierRows: EarlierRows,
   today: string
 ): JudgedRow {
   const { number, name, request } = row;
@@ -40,7 +40,7 @@ function judgeRow(
     return { ...leftOut, verdict: 'already_enrolled', reasons, revealedIds: [episode.enrolmentId] };
   }
 
-  const refusals = [...refusalsFor(request, people), ...clashesWith(request, earlierRows)];
+  const refusals = [...refusalsFor(request, people), ...earlierRows.clashesWith(request)];
   if (refusals.length > 0) return { ...leftOut, verdict: 'refused', reasons: refusals };
 
   const onRecord = doubtsFor(request, people);
@@ -48,7 +48,7 @@ function judgeRow(
     ...row.doubts,
     ...unlikelyDatesIn(request, today),
     ...onRecord.map(({ reason }) => reason),
-    ...namesakesAmong(request, earlierRows),
+    ...earlierRows.doubtsAbout(request),
   ];
   return {
     number,
@@ -62,8 +62,9 @@ function judgeRow(
 
 function unlikelyDatesIn({ dateOfBirth, startDate }: EnrolRequest, today: string): Translated[] {
   const reasons: Translated[] = [];
-  if (isUnlikelyBirthDate(dateOfBirth, 'patient', today))
-    {reasons.push(unlikelyAge(dateOfBirth, today));}
+  if (isUnlikelyBirthDate(dateOfBirth, 'patient', today)) {
+    reasons.push(unlikelyAge(dateOfBirth, today));
+  }
   if (isUnlikelyStartDate(startDate, today)) reasons.push(farStart(startDate, today));
   return reasons;
 }
