@@ -102,6 +102,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   ExportRecord: { who: 'nurse', taps: [...record, 'Summary and export'] },
   StartDate: { who: 'nurse', taps: [...record, 'Change start date'] },
   CorrectDetails: { who: 'nurse', taps: [...record, 'Correct details'] },
+  Results: { who: 'admin', taps: ['Results'] },
   Availability: { who: 'nurse', taps: ['Account', 'Availability'] },
 
   Clinic: { who: 'admin', taps: ['Clinic'] },

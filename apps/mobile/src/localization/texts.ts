@@ -52,6 +52,7 @@ export { readingTask } from './text/readingTask';
 export { records } from './text/records';
 export { rehearsal } from './text/rehearsal';
 export { reminders } from './text/reminders';
+export { results } from './text/results';
 export { ruleForm } from './text/ruleForm';
 export { scoreForms } from './text/scoreForms';
 export { seenReports } from './text/seenReports';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '#features/accounts/settings/screens/AccountScreen.tsx';
 import { ClinicScreen } from '#features/clinic/screens/ClinicScreen.tsx';
 import { useStaffNotifications } from '#features/notifications/useNotifications.ts';
+import { ResultsScreen } from '#features/results/screens/ResultsScreen.tsx';
 import { DashboardScreen } from '#features/worklist/dashboard/screens/DashboardScreen.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { headerlessLayout } from './layouts';
@@ -24,6 +25,11 @@ export function StaffTabs(): ReactElement {
         name="Dashboard"
         component={DashboardScreen}
         options={tab(t('dashboard.title'), 'people-outline', 'people')}
+      />
+      <Tabs.Screen
+        name="Results"
+        component={ResultsScreen}
+        options={tab(t('results.title'), 'stats-chart-outline', 'stats-chart')}
       />
       {user.role === 'admin' && (
         <Tabs.Screen

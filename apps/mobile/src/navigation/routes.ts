@@ -61,6 +61,7 @@ export type MemberRoutes = {
 
 export type StaffTabRoutes = {
   Dashboard: undefined;
+  Results: undefined;
   Clinic: undefined;
   Account: undefined;
 };

@@ -11,6 +11,7 @@ import type { Member } from '../people/member';
 import type { StaffMember } from '../people/staffMember';
 import { pairScaleAndCuff } from './devices';
 import { DEMO_PASSWORD } from './logins';
+import { pastPatients } from './pastPatients';
 import { demoPatients, emailOf, type DemoPatient } from './patients';
 
 /** Resolves to null for a patient who never joins. */
@@ -20,7 +21,7 @@ export async function enrol(
   patient: DemoPatient,
   episode: Pick<EnrolRequest, 'pathwayId' | 'startDate'>
 ): Promise<Member | null> {
-  const position = demoPatients.indexOf(patient);
+  const position = [...demoPatients, ...pastPatients].indexOf(patient);
   const request = {
     ...episode,
     name: patient.name,

@@ -19,6 +19,8 @@ export interface DemoPatient {
   procedureTime?: string;
   /** Their answer to today's pain question, where they have given one. */
   painToday?: number;
+  /** Their pain on earlier days, where it does not follow the usual course. */
+  usualPain?: number;
   /** How many days ago they last used the app, where they have gone silent. */
   silentDays?: number;
   dryKg?: number;

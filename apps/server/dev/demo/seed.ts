@@ -1,11 +1,10 @@
-import { addDays } from '@mendalong/shared/rules/calendar';
+import { addDays, DAY_MS } from '@mendalong/shared/rules/calendar';
 import { starters } from '#features/pathways/starters/starters';
 import { zoneNamed } from '#services/zones';
 import { finishDueWork, travelTo } from '../clock/travel';
 import { createDevServer, type DevServer, type DevSettings } from '../devServer';
-import { signIn } from '../people/client';
 import type { Member } from '../people/member';
-import { StaffMember } from '../people/staffMember';
+import type { StaffMember } from '../people/staffMember';
 import { gatherCircles } from './circles';
 import { DEMO_TIME_ZONE, foundDemoClinic, type DemoPathwayIds } from './clinic';
 import { addComingsAndGoings } from './comingsAndGoings';
@@ -13,13 +12,17 @@ import { noteContacts } from './contacts';
 import { enrol } from './enrol';
 import { readLibraries } from './library';
 import { liveOneDay } from './liveOneDay';
-import { DEMO_PASSWORD, demoNurse } from './logins';
+import { demoNurse } from './logins';
+import { livePastProgramme } from './pastProgramme';
 import { demoPatients, type DemoPatient } from './patients';
 import { changePlans } from './planChanges';
 import { logPastReadings } from './readings';
+import { signInStaff } from './signInStaff';
 import { tailorPlans } from './tailoring';
 import { exchangeUpdates } from './updates';
 
+/** Before the first patient, because nobody counts as asked until the pathway is published. */
+const FOUNDED_DAYS_AGO = 120;
 const LONGEST_HISTORY_DAYS = 21;
 /** Each day has two stops: the nurse works in the morning, and the phones sync after the last task. */
 const MORNING = '09:30';
@@ -32,6 +35,7 @@ export async function seedDemoClinicOnce(settings: DevSettings): Promise<void> {
   try {
     if (await server.database.first('select id from providers limit 1')) return;
     console.log('Seeding the demo clinic…');
+    await server.clock.set(new Date(Date.now() - FOUNDED_DAYS_AGO * DAY_MS));
     await liveHistory(server, await foundDemoClinic(server, settings.mediaDir));
     await finishDueWork(server.app);
     // No phone was connected, and the past should not ring on the first one that signs in.
@@ -54,10 +58,11 @@ async function liveHistory(server: DevServer, pathwayIds: DemoPathwayIds): Promi
   const stopAt = (instant: number): Promise<void> =>
     travelTo(server.app, server.clock, new Date(instant));
 
+  await livePastProgramme(server, pathwayIds.kneeReplacement, today);
   for (let daysAgo = LONGEST_HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
     const date = addDays(today, -daysAgo);
     await stopAt(Math.min(zone.instantAt(date, MORNING), seededAt));
-    const nurse = await signInNurse(apiUrl);
+    const nurse = await signInStaff(apiUrl, demoNurse);
     for (const patient of demoPatients.filter((each) => enrolledDaysAgo(each) === daysAgo)) {
       const member = await enrol(server, nurse, patient, {
         pathwayId: pathwayIds[patient.pathway],
@@ -74,16 +79,12 @@ async function liveHistory(server: DevServer, pathwayIds: DemoPathwayIds): Promi
     const heardFrom = [...members].filter(([{ silentDays = 0 }]) => daysAgo >= silentDays);
     await Promise.all(heardFrom.map(([patient, member]) => liveOneDay(member, patient)));
   }
-  const nurse = await signInNurse(apiUrl);
+  const nurse = await signInStaff(apiUrl, demoNurse);
   await readLibraries(nurse, members);
   await logPastReadings(members);
   await gatherCircles(server, [...members.values()]);
   await addComingsAndGoings(server, [...members.values()]);
   await changePlans(nurse, [...members.values()]);
-}
-
-async function signInNurse(apiUrl: string): Promise<StaffMember> {
-  return new StaffMember(apiUrl, await signIn(apiUrl, demoNurse.email, DEMO_PASSWORD)).consent();
 }
 
 /** On the pathway's first day, where the history reaches that far. */

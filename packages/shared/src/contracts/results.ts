@@ -43,6 +43,8 @@ const scoreResultSchema = z.object({
   scaleId: idSchema.nullable(),
   name: z.string(),
   isHigherBetter: z.boolean().nullable(),
+  /** The lowest and highest that the score can be. Null where nothing limits it. */
+  range: z.object({ min: z.number(), max: z.number() }).nullable(),
   meaningfulChange: z.number().nullable(),
   changes: z.array(scoreChangeSchema),
 });

@@ -91,7 +91,7 @@ function questionnaireResult(
 }
 
 function scoreResult(score: Score, laterPointIds: string[], counts: Counts): ScoreResult {
-  const { assessmentId, scaleId, name, isHigherBetter, meaningfulChange } = score;
+  const { assessmentId, scaleId, name, isHigherBetter, range, meaningfulChange } = score;
   const changes = laterPointIds.map((toPointId) => {
     const counted = findAt(counts.changes, assessmentId, toPointId, scaleId);
     const of = counted?.patients ?? 0;
@@ -104,5 +104,5 @@ function scoreResult(score: Score, laterPointIds: string[], counts: Counts): Sco
       reached: meaningfulChange === null ? null : { count: counted?.reached ?? 0, of },
     };
   });
-  return { scaleId, name, isHigherBetter, meaningfulChange, changes };
+  return { scaleId, name, isHigherBetter, range, meaningfulChange, changes };
 }

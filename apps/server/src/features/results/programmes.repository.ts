@@ -1,5 +1,6 @@
 import type { Assessment } from '@mendalong/shared/contracts/pathways';
 import type { MeaningfulChangeRequest, ResultsQuery } from '@mendalong/shared/contracts/results';
+import { scoreRangeOf } from '@mendalong/shared/rules/scoreRanges';
 import { hasTotal } from '@mendalong/shared/rules/answers';
 import { isScoredAlike } from '@mendalong/shared/rules/rescoring';
 import { Injectable } from '@nestjs/common';
@@ -91,6 +92,7 @@ function questionnaireOf(
       scaleId,
       name,
       isHigherBetter,
+      range: scoreRangeOf(assessment, scaleId ?? undefined),
       firstPointId,
       versionIds: versionsScoringAlike(stored, assessmentId, scaleId ?? undefined),
       meaningfulChange:

@@ -1,4 +1,8 @@
 export const questionnaireProblems = {
+  changeNotAboveZero: {
+    en: 'Type a number above 0, and choose above whether it is a rise or a fall.',
+    es: 'Escriba un número mayor que 0 y elija arriba si es una subida o una bajada.',
+  },
   conditionQuestionRemoved: {
     en: 'The question that its condition names has been removed. Choose another, or always ask it.',
     es: 'La pregunta de la que depende se ha quitado. Elija otra o pregúntela siempre.',
