@@ -98,6 +98,7 @@ function responsesOf({ patient, today, nowMs, isLast }: Day): object[] {
   if (pain === undefined) return [];
   const answeredMs = Date.parse(today.startsAt) + (10 + chance(name, stageDay, 'hour')) * HOUR_MS;
   return today.assessments
+    .filter(({ timePoint }) => !timePoint || !patient.skipsTimePoints)
     .filter(({ assessmentId }) => isLast || chance(name, stageDay, assessmentId) < diligence)
     .map(({ assessmentId, versionId, dueDate, questions }) => ({
       kind: 'response',

@@ -23,6 +23,8 @@ export interface DemoPatient {
   usualPain?: number;
   /** How many days ago they last used the app, where they have gone silent. */
   silentDays?: number;
+  /** They answer their check-ins, and leave what is asked at time points. */
+  skipsTimePoints?: boolean;
   dryKg?: number;
   /** Whether their readings come from a Bluetooth scale and cuff. */
   hasDevices?: boolean;
@@ -38,7 +40,7 @@ const kneePatients: Listed[] = [
   { name: demoPatient.name, stageDay: 9, diligence: 0.96, options: ['staples', 'stairs'] },
   { name: 'Walter Brandt', stageDay: 3, diligence: 0.85, painToday: 9, options: ['staples'] },
   { name: demoSpanishPatient.name, stageDay: 6, diligence: 0.9, painToday: 8, language: 'es' },
-  { name: 'Henry Whitlock', stageDay: 18, diligence: 0.3 },
+  { name: 'Henry Whitlock', stageDay: 18, diligence: 0.3, skipsTimePoints: true },
   { name: 'Mei-Ling Chao', stageDay: 12, diligence: 1, painToday: 3 },
   { name: 'Dorothy Abernathy', stageDay: 24, diligence: 0.88, options: ['stairs', 'measuresBend'] },
   { name: 'Łukasz Kowalczyk', stageDay: 2, diligence: 0.8, painToday: 6 },
@@ -70,6 +72,7 @@ const kneePatients: Listed[] = [
   { name: 'Norma Castellano', stageDay: -12, diligence: 0 },
   { name: 'Eugene Hartley', stageDay: -11, diligence: 0 },
   { name: 'Agnes Thibodeaux', stageDay: -4, diligence: 0 },
+  { name: 'Rosalind Achterberg', stageDay: 50, diligence: 0.85, skipsTimePoints: true },
 ];
 
 const heartPatients: Listed[] = [

@@ -11,7 +11,7 @@ const LONGEST_PAUSE_MS = 400;
 const { builtins } = pg.types;
 
 /** Rows come back as the contracts have them: numbers, `2027-01-31`, and ISO instants. */
-const types = new pg.TypeOverrides();
+export const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 types.setTypeParser(builtins.DATE, String);

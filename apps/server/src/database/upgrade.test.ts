@@ -34,6 +34,14 @@ describe('a database that release 0.1.0 left', () => {
     });
   });
 
+  it('lists a patient whose questionnaire is open, within a minute', async () => {
+    await server.advance({ minutes: 1 });
+
+    expect(await admin.dashboard({ questionnaire: 'open' })).toMatchObject([
+      { enrolmentId: margaret.enrolmentId, owed: [{ title: 'Pain check' }] },
+    ]);
+  });
+
   it('serves the library', async () => {
     expect(await libraryOf(margaret)).toMatchObject([
       { questions: [{ words: 'How long for?', answer: { words: 'Ten days.' } }] },

@@ -10,11 +10,11 @@ export const SILENT_AFTER_DAYS = 3;
 /**
  * `mine` includes the patients of colleagues whom the user stands in for. Both it and `all` hold
  * a discharged patient only while an alert is unresolved, when a search finds them, or as one of
- * the `unanswered` or `unreached`.
+ * the `unanswered`, `followUps` or `unreached`.
  */
 export const dashboardScopeSchema = z.enum(['mine', 'all', 'discharged']);
 
-const dashboardTileSchema = z.enum(['alerts', 'unanswered', 'invited', 'silent']);
+const dashboardTileSchema = z.enum(['alerts', 'unanswered', 'followUps', 'invited', 'silent']);
 export type DashboardTile = z.infer<typeof dashboardTileSchema>;
 
 export const dashboardFilterSchema = z.object({
@@ -35,6 +35,15 @@ export const dashboardFilterSchema = z.object({
    * were asked to measure again and have not.
    */
   plan: z.enum(['gaps', 'unrepeated']).optional(),
+  /**
+   * `open` lists patients who can answer an assessment today and have not. `overdue` lists those
+   * whose assessment is past its due day, or whose time point closed unanswered.
+   */
+  questionnaire: z.enum(['open', 'overdue']).optional(),
+  /** Narrows `questionnaire`, and is ignored without it. */
+  assessmentId: idSchema.optional(),
+  /** Narrows `questionnaire`, and is ignored without it. */
+  timePointId: idSchema.optional(),
 });
 export type DashboardFilter = z.infer<typeof dashboardFilterSchema>;
 
@@ -42,8 +51,24 @@ export const dashboardQuerySchema = dashboardFilterSchema.extend(pageQuerySchema
 export type DashboardQuery = z.infer<typeof dashboardQuerySchema>;
 
 /** How many patients each tile would leave in the list. */
-export const tileCountsSchema = z.record(dashboardTileSchema, z.int());
+export const tileCountsSchema = z.object({
+  alerts: z.int(),
+  unanswered: z.int(),
+  /** Left out unless the request names its app's version. */
+  followUps: z.int().optional(),
+  invited: z.int(),
+  silent: z.int(),
+});
 export type TileCounts = z.infer<typeof tileCountsSchema>;
+
+const owedAssessmentSchema = z.object({
+  title: z.string(),
+  daysSinceDue: z.int(),
+  /** `daysLeft` is 0 on the window's last day, and negative once it has closed. */
+  timePoint: z.object({ name: z.string(), daysLeft: z.int() }).nullable(),
+  isOverdue: z.boolean(),
+});
+export type OwedAssessment = z.infer<typeof owedAssessmentSchema>;
 
 export const dashboardRowSchema = z.object({
   enrolmentId: idSchema,
@@ -65,6 +90,10 @@ export const dashboardRowSchema = z.object({
   hasUnacknowledgedHigh: z.boolean(),
   /** A reply to an update, a question about the library or a note on a task waits for staff. */
   needsAnswer: z.boolean(),
+  /** A contact note's follow-up is due, and not done. */
+  hasFollowUpDue: z.boolean(),
+  /** What the `questionnaire` filter matched, the earliest due first. Left out without that filter. */
+  owed: z.array(owedAssessmentSchema).optional(),
   /** Null unless the patient is silent. */
   silentDays: z.int().nullable(),
   education: z.object({ released: z.int(), understood: z.int() }),

@@ -150,6 +150,16 @@ export const pathwaySummarySchema = z.object({
   isRetired: z.boolean(),
   stages: z.array(stageSchema),
   ...pathwayDefinitionSchema.pick({ options: true, targets: true }).shape,
+  /** The assessments that can come due. */
+  questionnaires: z
+    .array(
+      z.object({
+        id: idSchema,
+        title: z.string(),
+        timePoints: z.array(z.object({ id: idSchema, name: z.string() })),
+      })
+    )
+    .optional(),
   /** Some of its tasks count from the procedure's time, so enrolling asks for that. */
   countsFromProcedure: z.boolean().optional(),
   /** How many of its texts a reader of its second language gets in the first. */

@@ -1,5 +1,5 @@
 import { fieldsIn } from '../contracts/fieldsIn';
-import type { Assessment, PathwayDefinition, Stage } from '../contracts/pathways';
+import type { PathwayDefinition, Stage } from '../contracts/pathways';
 import {
   pendingAssessmentSchema,
   type DatedTimePoint,
@@ -7,19 +7,12 @@ import {
 } from '../contracts/responses';
 import { addDays } from './calendar';
 import { isForPatient } from './patientOptions';
-import { reachedDay, runningDay, type Schedule } from './stages';
-import { hasTimePoints, timePointOn } from './timePoints';
-
-export const DAYS_BETWEEN_TURNS = { day: 1, week: 7 };
+import { stageDayOn, type Schedule } from './stages';
+import { timePointOn } from './timePoints';
+import { waitingSpans, type AssessmentTiming } from './waitingSpans';
 
 /** The due date of the latest answered turn, by assessment id. At a time point, it is the date of the answer. */
 export type AnsweredTurns = Record<string, string>;
-
-/** When an assessment is asked, and of whom. */
-export type AssessmentTiming = Pick<
-  Assessment,
-  'stageId' | 'dueDayOffset' | 'repeat' | 'timePoints' | 'isAnyTime' | 'onlyFor'
->;
 
 export function pendingAssessments(
   pathway: Pick<PathwayDefinition, 'stages' | 'assessments'> & { versionId: string },
@@ -87,36 +80,11 @@ export function pendingTurn(
   date: string,
   lastAnswered: string | undefined
 ): string | null {
-  if (schedule.isPaused || assessment.isAnyTime || !isForPatient(assessment, schedule)) return null;
-  const dueDate = currentTurn(stages, schedule, assessment, date);
-  return dueDate === null || isAnswered(assessment, dueDate, lastAnswered) ? null : dueDate;
-}
-
-/** A stage move changes a one-off's due date, but must not ask for it a second time. */
-function isAnswered(assessment: AssessmentTiming, dueDate: string, lastAnswered?: string): boolean {
-  if (lastAnswered === undefined) return false;
-  const isOneOff = assessment.repeat === null && !hasTimePoints(assessment);
-  return isOneOff || lastAnswered >= dueDate;
-}
-
-/** The due date of the turn that is open on `date`. A last turn ends when another would have begun. */
-function currentTurn(
-  stages: Stage[],
-  schedule: Schedule,
-  assessment: AssessmentTiming,
-  date: string
-): string | null {
-  if (hasTimePoints(assessment)) {
-    const point = timePointOn(assessment, schedule.startDate, date);
-    return point ? addDays(schedule.startDate, point.opensDay - 1) : null;
-  }
-  const { stageId, dueDayOffset, repeat } = assessment;
-  const day = repeat
-    ? runningDay(stages, schedule, stageId, date)
-    : reachedDay(stages, schedule, stageId, date);
-  if (day === null || day < dueDayOffset) return null;
-  if (!repeat) return addDays(date, dueDayOffset - day);
-
-  const daysIntoTurn = (day - dueDayOffset) % DAYS_BETWEEN_TURNS[repeat.every];
-  return day - daysIntoTurn <= repeat.lastDay ? addDays(date, -daysIntoTurn) : null;
+  const day = stageDayOn(schedule.startDate, date);
+  const span = waitingSpans(stages, schedule, assessment, lastAnswered).find(
+    ({ opensDay, closesDay }) => opensDay <= day && day <= (closesDay ?? day)
+  );
+  if (!span) return null;
+  const daysOpen = day - span.opensDay;
+  return addDays(date, -(span.turnDays ? daysOpen % span.turnDays : daysOpen));
 }

@@ -11,6 +11,10 @@ export interface ScheduleHistory {
   ownChangeDates: string[];
 }
 
+export interface JoinedHistory extends ScheduleHistory {
+  joinedOn: string;
+}
+
 /** The schedule with which a day ended. Null for a day before the history begins. */
 export function scheduleAtEndOf(date: string, history: ScheduleHistory): Schedule | null {
   const events = history.events.filter((event) => event.date <= date);

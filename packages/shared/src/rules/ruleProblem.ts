@@ -5,7 +5,7 @@ import type { Question } from '../contracts/questions';
 import { fieldOf } from '../readings/catalogue';
 import type { Problem } from '../text/problems';
 import { hasTotal } from './answers';
-import { DAYS_BETWEEN_TURNS } from './assessmentTurns';
+import { DAYS_BETWEEN_TURNS } from './waitingSpans';
 import { isBreachedBy } from './breaches';
 import { offeredOptions } from './choices';
 import { watchedBy } from './pathwayParts';

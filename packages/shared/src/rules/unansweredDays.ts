@@ -1,9 +1,10 @@
 import type { AlertRule } from '../contracts/alertRules';
 import type { Stage } from '../contracts/pathways';
-import { pendingTurn, type AssessmentTiming } from './assessmentTurns';
+import { pendingTurn } from './assessmentTurns';
 import { addDays, datesFromTo } from './calendar';
 import { isTimeToBreach, longestBreach } from './lapses';
-import { scheduleAtEndOf, type ScheduleHistory } from './pastSchedules';
+import { scheduleAtEndOf, type JoinedHistory, type ScheduleHistory } from './pastSchedules';
+import type { AssessmentTiming } from './waitingSpans';
 
 /** How one version of the pathway asks an assessment. */
 export interface AskedVersion {
@@ -20,8 +21,7 @@ interface PastResponse {
   closesTurn: boolean;
 }
 
-export interface AnswerHistory extends ScheduleHistory {
-  joinedOn: string;
+export interface AnswerHistory extends JoinedHistory {
   /** Oldest first. */
   responses: PastResponse[];
 }
@@ -72,17 +72,26 @@ function unansweredDates(
   const firstDate = lastHeardOn > notBefore ? lastHeardOn : notBefore;
 
   return datesFromTo(firstDate, addDays(today, -1)).filter((date) => {
-    const schedule = scheduleAtEndOf(date, history);
-    const version = versions.filter(({ publishedOn }) => publishedOn <= date).at(-1);
-    if (!schedule || !version?.assessment) return false;
-
     const lastAnswered = responses
       .filter((response) => countedOn(date, response, history))
       .map(({ dueDate }) => dueDate)
       .sort()
       .at(-1);
-    return pendingTurn(version.stages, schedule, version.assessment, date, lastAnswered) !== null;
+    return endedWaiting(date, versions, history, lastAnswered);
   });
+}
+
+/** Whether the assessment was waiting as a past day ended, by the plan of that day. */
+export function endedWaiting(
+  date: string,
+  versions: AskedVersion[],
+  history: ScheduleHistory,
+  lastAnswered?: string
+): boolean {
+  const schedule = scheduleAtEndOf(date, history);
+  const version = versions.filter(({ publishedOn }) => publishedOn <= date).at(-1);
+  if (!schedule || !version?.assessment) return false;
+  return pendingTurn(version.stages, schedule, version.assessment, date, lastAnswered) !== null;
 }
 
 /** A response that a new start date set aside still counted until the day of that change. */

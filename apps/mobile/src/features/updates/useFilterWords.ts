@@ -5,7 +5,7 @@ import { useKeptData } from '#store/useServerData.ts';
 
 /** Such as "All patients · Stage: First week · Silent 3+ days". */
 export function useFilterWords(filter: DashboardFilter): string {
-  const { scope = 'all', pathwayId, stageId, alert, tile, search } = filter;
+  const { scope = 'all', pathwayId, stageId, alert, plan, questionnaire, tile, search } = filter;
   const { t } = useTranslation();
   const pathways = useKeptData(pathwaysQuery()).data ?? [];
   // Two pathways may have a stage of the same name, so a stage always comes with its pathway.
@@ -13,12 +13,22 @@ export function useFilterWords(filter: DashboardFilter): string {
     ({ id, stages }) => id === pathwayId || stages.some((stage) => stage.id === stageId)
   );
   const stage = pathway?.stages.find(({ id }) => id === stageId);
+  // An assessment is chosen with no pathway only where the provider has just one.
+  const assessment = (pathway ?? pathways[0])?.questionnaires?.find(
+    ({ id }) => id === filter.assessmentId
+  );
+  const timePoint = assessment?.timePoints.find(({ id }) => id === filter.timePointId);
 
   return [
     t(scope === 'mine' ? 'updates.filter.mine' : 'updates.filter.all'),
     pathway && `${t('dashboard.pathway')}: ${pathway.name}`,
     stage && `${t('dashboard.stage')}: ${stage.name}`,
     alert && `${t('dashboard.alert')}: ${t(`dashboard.alertFilter.${alert}`)}`,
+    plan && t(plan === 'gaps' ? 'ownPlan.gapsFilter' : 'ownPlan.unrepeatedBadge'),
+    questionnaire &&
+      `${t('dashboard.questionnaire')}: ${t(`dashboard.questionnaireFilter.${questionnaire}`)}`,
+    assessment?.title,
+    timePoint?.name,
     tile && tile !== 'unreached' && t(`dashboard.tiles.${tile}`),
     search && t('updates.filter.search', { search }),
   ]

@@ -1,6 +1,10 @@
 import type { PathwayDocument } from '@mendalong/shared/contracts/drafts';
 import { fieldsIn } from '@mendalong/shared/contracts/fieldsIn';
-import { pathwaySummarySchema, type PathwaySummary } from '@mendalong/shared/contracts/pathways';
+import {
+  pathwaySummarySchema,
+  type Assessment,
+  type PathwaySummary,
+} from '@mendalong/shared/contracts/pathways';
 import { countsFromProcedure } from '@mendalong/shared/rules/procedureTasks';
 import { isUpToDate, secondLanguageOf, textsOf } from '@mendalong/shared/rules/translations';
 import { Injectable } from '@nestjs/common';
@@ -21,14 +25,16 @@ export class PathwaysRepository {
        from pathways where provider_id = $1 and version_id is not null order by name`,
       [providerId]
     );
-    return this.versions.buildEach(db, rows, async (version, pathway) =>
-      fieldsIn(pathwaySummarySchema, {
-        ...(await this.versions.getFor(db, { versionId: version.versionId, language })),
+    return this.versions.buildEach(db, rows, async (version, pathway) => {
+      const asRead = await this.versions.getFor(db, { versionId: version.versionId, language });
+      return fieldsIn(pathwaySummarySchema, {
+        ...asRead,
         ...pathway,
+        questionnaires: questionnairesIn(asRead.assessments),
         countsFromProcedure: version.taskTemplates.some(countsFromProcedure),
         secondLanguage: secondLanguageIn({ ...version, definition: version }),
-      })
-    );
+      });
+    });
   }
 
   async takesPatients(db: Queryable, providerId: string, pathwayId: string): Promise<boolean> {
@@ -63,6 +69,16 @@ export class PathwaysRepository {
     );
     return id;
   }
+}
+
+function questionnairesIn(assessments: Assessment[]): PathwaySummary['questionnaires'] {
+  return assessments
+    .filter(({ isAnyTime }) => !isAnyTime)
+    .map(({ id, title, timePoints = [] }) => ({
+      id,
+      title,
+      timePoints: timePoints.map((point) => ({ id: point.id, name: point.name })),
+    }));
 }
 
 function secondLanguageIn(document: PathwayDocument): PathwaySummary['secondLanguage'] {

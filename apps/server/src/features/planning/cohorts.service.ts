@@ -23,6 +23,7 @@ import {
 } from './cohort';
 import { DueTasksService } from './dueTasks.service';
 import { IssuedWorkRepository, type TaskToIssue } from './issuedWork.repository';
+import { OwedAssessmentsService } from './owedAssessments.service';
 import { PlanningRepository } from './planning.repository';
 import { ReadingTasksService } from './readingTasks.service';
 import { stagesChanged, stagesEntered } from './stageChanges';
@@ -39,6 +40,7 @@ export class CohortsService {
     private readonly history: HistoryRepository,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly midnightRules: MidnightRulesService,
+    private readonly owedAssessments: OwedAssessmentsService,
     private readonly owedNotices: OwedNoticesService,
     private readonly readingTasks: ReadingTasksService,
     private readonly standings: StandingsRepository,
@@ -81,6 +83,7 @@ export class CohortsService {
     await this.issuedWork.issueTasks(tx, tasks, { isAddedLate });
     await this.issuedWork.release(tx, releasesSoFar(cohort), cohort.today);
     await this.issuedWork.withdrawContent(tx, contentForOthers(cohort));
+    await this.owedAssessments.store(tx, cohort.enrolments);
     await this.markPlanned(tx, cohort, tasks, await this.countEarlierReadings(tx, cohort, tasks));
 
     const latest = await this.history.latestAboutStage(tx, idsOf(joined(cohort)));

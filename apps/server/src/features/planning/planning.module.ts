@@ -9,6 +9,8 @@ import { CrossedTasksRepository } from './crossedTasks.repository';
 import { DueTasksService } from './dueTasks.service';
 import { GivenWorkRepository } from './givenWork.repository';
 import { IssuedWorkRepository } from './issuedWork.repository';
+import { OwedAssessmentsRepository } from './owedAssessments.repository';
+import { OwedAssessmentsService } from './owedAssessments.service';
 import { PlanningRepository } from './planning.repository';
 import { PlanningService } from './planning.service';
 import { PlanningJobsService } from './planningJobs.service';
@@ -25,6 +27,8 @@ import { NotificationsModule } from '#features/notifications/notifications.modul
     DueTasksService,
     GivenWorkRepository,
     IssuedWorkRepository,
+    OwedAssessmentsRepository,
+    OwedAssessmentsService,
     PlanningJobsService,
     PlanningRepository,
     PlanningService,
@@ -37,6 +41,7 @@ import { NotificationsModule } from '#features/notifications/notifications.modul
     DueTasksService,
     GivenWorkRepository,
     IssuedWorkRepository,
+    OwedAssessmentsService,
     PlanningService,
     ReadingTasksService,
     TasksRepository,
@@ -52,6 +57,9 @@ export class PlanningModule implements OnModuleInit {
     // Every minute, because each provider has a midnight of its own.
     this.runner.repeat('begin_new_days', EVERY_MINUTE, () => this.jobs.beginNewDays());
     this.runner.repeat('judge_last_night', EVERY_MINUTE, () => this.jobs.judgeLastNight());
+    this.runner.repeat('store_owed_assessments', EVERY_MINUTE, () =>
+      this.jobs.storeOwedAssessments()
+    );
     // Publishing queues this job. It also runs every minute, for patients whom that run did not reach.
     this.runner.repeat(replanAfterPublishJob.name, EVERY_MINUTE, () =>
       this.jobs.replanAfterPublish()

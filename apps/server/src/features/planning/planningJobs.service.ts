@@ -5,6 +5,8 @@ import { MissedTasksService } from '#features/monitoring/lapses/missedTasks.serv
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { Clock } from '#services/clock';
 import { CohortsService } from './cohorts.service';
+import { OwedAssessmentsRepository } from './owedAssessments.repository';
+import { OwedAssessmentsService } from './owedAssessments.service';
 import { PlanningRepository } from './planning.repository';
 
 const COHORT_SIZE = 500;
@@ -18,6 +20,8 @@ export class PlanningJobsService {
     private readonly cohorts: CohortsService,
     private readonly enrolments: PlanningRepository,
     private readonly missedTasks: MissedTasksService,
+    private readonly owed: OwedAssessmentsRepository,
+    private readonly owedAssessments: OwedAssessmentsService,
     private readonly versions: VersionsRepository
   ) {}
 
@@ -40,6 +44,18 @@ export class PlanningJobsService {
     let hasMore = true;
     while (hasMore) {
       hasMore = await this.database.longTransaction((tx) => this.judgeNextRechecks(tx));
+    }
+  }
+
+  /** Works out what is owed by the patients whom an earlier release enrolled. */
+  async storeOwedAssessments(): Promise<void> {
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = await this.database.longTransaction(async (tx) => {
+        const ids = await this.owed.takeBacklog(tx, COHORT_SIZE);
+        await this.owedAssessments.store(tx, await this.enrolments.list(tx, ids, this.clock.now()));
+        return ids.length > 0;
+      });
     }
   }
 

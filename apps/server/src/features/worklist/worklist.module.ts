@@ -13,6 +13,8 @@ import { ContactNotesService } from './contactNotes/contactNotes.service';
 import { DashboardController } from './dashboard/dashboard.controller';
 import { DashboardRepository } from './dashboard/dashboard.repository';
 import { DashboardService } from './dashboard/dashboard.service';
+import { DueFollowUpsRepository } from './dashboard/dueFollowUps.repository';
+import { DueFollowUpsService } from './dashboard/dueFollowUps.service';
 import { ThresholdsController } from './thresholds/thresholds.controller';
 import { ThresholdsService } from './thresholds/thresholds.service';
 
@@ -31,6 +33,8 @@ import { ThresholdsService } from './thresholds/thresholds.service';
     ContactNotesService,
     DashboardRepository,
     DashboardService,
+    DueFollowUpsRepository,
+    DueFollowUpsService,
     ThresholdsService,
   ],
   exports: [AlertsRepository, ContactNotesRepository, DashboardService],

@@ -1,5 +1,6 @@
 import { sendReply, sendUpdate } from '@mendalong/server/dev/people/correspondence';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
+import { checkAtPoints, pathwayAsking } from '@mendalong/server/dev/testing/questionnaires';
 import { pain, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
 import { gone, press, select, tick, type } from '#dev/testing/actions.ts';
@@ -71,6 +72,34 @@ it('filters by alert', async () => {
   expect(screen.queryByText('Ada Byron')).toBeNull();
 });
 
+it('narrows to those who owe one time point, and says when it closes', async () => {
+  const clinic = await openClinic(server, { pathway: pathwayAsking(checkAtPoints) });
+  await clinic.patient({ name: 'Ben Ito', stageDay: 6 });
+  await clinic.patient({ name: 'Ada Byron', stageDay: 3 });
+  await openApp(server, clinic.nurse);
+
+  await press('Filters');
+  await select('Questionnaire', 'Open');
+  await screen.findByText('Pain check, First days · closes today');
+  await select('Which one', 'Pain check');
+  await select('Time point', '1 week');
+
+  expect(await screen.findByText('Pain check, 1 week · closes in 2 days')).toBeOnTheScreen();
+  expect(screen.queryByText('Ada Byron')).toBeNull();
+});
+
+it('says how long ago an overdue time point closed', async () => {
+  const clinic = await openClinic(server, { pathway: pathwayAsking(checkAtPoints) });
+  await clinic.patient({ stageDay: 3 });
+  await clinic.daysLater(2);
+  await openApp(server, clinic.nurse);
+
+  await press('Filters');
+  await select('Questionnaire', 'Overdue');
+
+  expect(await screen.findByText('Pain check, First days · closed 2 days ago')).toBeOnTheScreen();
+});
+
 it('filters to the patients who wait for an answer, from their tile', async () => {
   const clinic = await openClinic(server);
   const ben = await clinic.patient({ name: 'Ben Ito' });
@@ -81,6 +110,19 @@ it('filters to the patients who wait for an answer, from their tile', async () =
 
   expect(await screen.findByText('Ben Ito')).toBeOnTheScreen();
   expect(screen.queryByText('Ada Byron')).toBeNull();
+});
+
+it('Contact note: a follow-up that comes due reaches the open dashboard', async () => {
+  const clinic = await openClinic(server);
+  const ben = await clinic.patient({ name: 'Ben Ito' });
+  await clinic.nurse.noteContact(ben, { followUp: 'in_two_hours' });
+  await openDashboardWithAda(clinic);
+  await screen.findByLabelText('Follow-ups: 0');
+
+  await server.advance({ minutes: 121 });
+
+  expect(await screen.findByText('Follow-up due')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Follow-ups: 1')).toBeOnTheScreen();
 });
 
 it('leads from a search of my patients to a colleague’s patient', async () => {

@@ -1,3 +1,4 @@
+import type { JoinedHistory } from '@mendalong/shared/rules/pastSchedules';
 import type { AnswerHistory, AskedVersion } from '@mendalong/shared/rules/unansweredDays';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
@@ -8,6 +9,17 @@ interface StoredAnswerHistory extends Omit<AnswerHistory, 'schedule'> {
   breachedOn: string | null;
   noticedOn: string | null;
 }
+
+const SCHEDULE_HISTORY = `
+  (enrolment.joined_at at time zone provider.time_zone)::date as "joinedOn",
+  array(
+    select json_build_object('event', event, 'date', date)
+    from episode_events where enrolment_id = enrolment.id order by date, id
+  ) as events,
+  to_json(array(
+    select (made_at at time zone provider.time_zone)::date
+    from own_changes where enrolment_id = enrolment.id
+  )) as "ownChangeDates"`;
 
 @Injectable()
 export class UnansweredRepository {
@@ -29,6 +41,22 @@ export class UnansweredRepository {
     );
   }
 
+  /** By enrolment. */
+  async scheduleHistories(
+    db: Queryable,
+    enrolmentIds: string[]
+  ): Promise<Map<string, JoinedHistory>> {
+    const histories = await db.rows<JoinedHistory & { enrolmentId: string }>(
+      `select "enrolmentId", state.schedule, ${SCHEDULE_HISTORY}
+       from enrolments enrolment
+       join enrolment_states state on state."enrolmentId" = enrolment.id
+       join providers provider on provider.id = enrolment.provider_id
+       where enrolment.id = any($1)`,
+      [enrolmentIds]
+    );
+    return new Map(histories.map((history) => [history.enrolmentId, history]));
+  }
+
   /** Of the responses before `since`, only the last one and the last that closed a turn are needed. */
   async histories(
     db: Queryable,
@@ -36,16 +64,7 @@ export class UnansweredRepository {
     { ruleId, assessmentId, since }: { ruleId: string; assessmentId: string; since: string }
   ): Promise<Map<string, StoredAnswerHistory>> {
     const histories = await db.rows<StoredAnswerHistory>(
-      `select enrolment.id as "enrolmentId", notices.*,
-              (enrolment.joined_at at time zone provider.time_zone)::date as "joinedOn",
-              array(
-                select json_build_object('event', event, 'date', date)
-                from episode_events where enrolment_id = enrolment.id order by date, id
-              ) as events,
-              to_json(array(
-                select (made_at at time zone provider.time_zone)::date
-                from own_changes where enrolment_id = enrolment.id
-              )) as "ownChangeDates",
+      `select enrolment.id as "enrolmentId", notices.*, ${SCHEDULE_HISTORY},
               array(
                 select json_build_object(
                   'madeOn', (submitted_at at time zone provider.time_zone)::date,

@@ -13,6 +13,7 @@ import { Database } from '#database/database';
 import type { Reason } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
+import { OwedAssessmentsService } from '#features/planning/owedAssessments.service';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { saveEach, type SyncContext, type RefusedRecord } from '#features/spaces/syncedRecords';
@@ -27,6 +28,7 @@ export class ResponsesService {
     private readonly database: Database,
     private readonly alerts: ResponseAlertsService,
     private readonly live: LiveService,
+    private readonly owedAssessments: OwedAssessmentsService,
     private readonly responses: ResponsesRepository,
     private readonly spaces: SpacesService,
     private readonly versions: VersionsRepository
@@ -47,6 +49,7 @@ export class ResponsesService {
     );
 
     const { tx, user, space } = context;
+    await this.owedAssessments.store(tx, [space]);
     await this.live.refreshOtherMembers(tx, space.enrolmentId, user.id);
     return refused;
   }

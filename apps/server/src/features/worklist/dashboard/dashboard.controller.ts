@@ -12,6 +12,7 @@ import { pageSchema, type Page } from '@mendalong/shared/contracts/paging';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { MayBeFirstApp } from '#http/firstApp';
 import { Replies } from '#http/replies';
 import { DashboardService } from './dashboard.service';
 
@@ -32,10 +33,13 @@ export class DashboardController {
   @Get('tiles')
   @Allow(STAFF)
   @Replies(tileCountsSchema)
-  tileCounts(
+  async tileCounts(
     @CurrentUser() staff: SignedInUser,
-    @Query({ schema: dashboardFilterSchema }) filter: DashboardFilter
+    @Query({ schema: dashboardFilterSchema }) filter: DashboardFilter,
+    @MayBeFirstApp() mayBeFirstApp: boolean
   ): Promise<TileCounts> {
-    return this.dashboard.tileCounts(staff, filter);
+    const counts = await this.dashboard.tileCounts(staff, filter);
+    // That app refuses the counts if they name a tile that it lacks.
+    return mayBeFirstApp ? { ...counts, followUps: undefined } : counts;
   }
 }

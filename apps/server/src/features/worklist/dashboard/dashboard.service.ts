@@ -4,10 +4,11 @@ import type {
   DashboardQuery,
   DashboardRow,
   DashboardTile,
+  OwedAssessment,
   TileCounts,
 } from '@mendalong/shared/contracts/dashboard';
 import type { Page } from '@mendalong/shared/contracts/paging';
-import type { Stage } from '@mendalong/shared/contracts/pathways';
+import type { Assessment, Stage } from '@mendalong/shared/contracts/pathways';
 import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
@@ -15,7 +16,7 @@ import { Database, type Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
-import { DashboardRepository, type ListedPatient } from './dashboard.repository';
+import { DashboardRepository, type ListedPatient, type OwedTurn } from './dashboard.repository';
 
 @Injectable()
 export class DashboardService {
@@ -32,14 +33,21 @@ export class DashboardService {
     const page = await this.dashboard.page(this.database, viewpoint, query);
     await this.spaces.recordListing(staff, page.items);
 
-    const patients = await this.dashboard.patients(this.database, page.items, viewpoint.today);
+    const patients = await this.dashboard.patients(this.database, page.items, viewpoint);
+    const owed =
+      query.questionnaire &&
+      (await this.dashboard.owed(this.database, page.items, viewpoint, query));
     const items: DashboardRow[] = [];
     for (const { versionId, ...patient } of patients) {
       const version = await this.versions.getFor(this.database, {
         versionId,
         language: staff.language,
       });
-      items.push(toRow(patient, version, viewpoint.today));
+      const row = toRow(patient, version, viewpoint.today);
+      row.owed = owed
+        ?.filter(({ enrolmentId }) => enrolmentId === patient.enrolmentId)
+        .flatMap((turn) => describeOwed(turn, version.assessments) ?? []);
+      items.push(row);
     }
     return { ...page, items };
   }
@@ -51,6 +59,7 @@ export class DashboardService {
     return {
       alerts: await count('alerts'),
       unanswered: await count('unanswered'),
+      followUps: await count('followUps'),
       invited: await count('invited'),
       silent: await count('silent'),
     };
@@ -71,6 +80,16 @@ export class DashboardService {
     const viewpoint = await this.dashboard.viewpoint(this.database, staff, this.clock.now());
     return this.dashboard.countReachable(this.database, viewpoint, filter);
   }
+}
+
+/** Null if a publish has removed the assessment, and its job has not reached this patient yet. */
+function describeOwed(turn: OwedTurn, assessments: Assessment[]): OwedAssessment | null {
+  const { assessmentId, timePointId, daysSinceDue, daysLeft, isOverdue } = turn;
+  const assessment = assessments.find(({ id }) => id === assessmentId);
+  if (!assessment) return null;
+  const point = assessment.timePoints?.find(({ id }) => id === timePointId);
+  const timePoint = point && daysLeft !== null ? { name: point.name, daysLeft } : null;
+  return { title: assessment.title, daysSinceDue, timePoint, isOverdue };
 }
 
 function toRow(

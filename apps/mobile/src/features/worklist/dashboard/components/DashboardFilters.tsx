@@ -2,12 +2,12 @@ import { dashboardFilterSchema, type DashboardFilter } from '@mendalong/shared/c
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 import type { Option } from '#components/ui/Choice.tsx';
 import { Wrap } from '#components/ui/layout.ts';
-import { SelectField } from '#components/ui/SelectField.tsx';
 import { pathwaysQuery } from '#services/api/pathways.ts';
 import { useServerData } from '#store/useServerData.ts';
+import { Filter } from './Filter';
+import { QuestionnaireFilters } from './QuestionnaireFilters';
 
 const ALERT_FILTERS = dashboardFilterSchema.shape.alert.unwrap().options;
 
@@ -29,7 +29,14 @@ export function DashboardFilters({ filter, onChange }: Props): ReactElement {
         label={t('dashboard.pathway')}
         options={pathways.map(({ id, name }) => ({ value: id, label: name }))}
         value={filter.pathwayId}
-        onChange={(pathwayId) => onChange({ pathwayId, stageId: undefined })}
+        onChange={(pathwayId) =>
+          onChange({
+            pathwayId,
+            stageId: undefined,
+            assessmentId: undefined,
+            timePointId: undefined,
+          })
+        }
       />
       <Filter
         label={t('dashboard.stage')}
@@ -55,6 +62,11 @@ export function DashboardFilters({ filter, onChange }: Props): ReactElement {
         value={filter.plan}
         onChange={(plan) => onChange({ plan })}
       />
+      <QuestionnaireFilters
+        pathway={shownPathways.length === 1 ? shownPathways[0] : undefined}
+        filter={filter}
+        onChange={onChange}
+      />
     </Wrap>
   );
 }
@@ -65,34 +77,5 @@ function stageOptions(pathways: PathwaySummary[]): Option<string>[] {
       value: id,
       label: pathways.length === 1 ? name : `${name} · ${pathway.name}`,
     }))
-  );
-}
-
-interface FilterProps<Value> {
-  label: string;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-function Filter<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: FilterProps<Value>): ReactElement {
-  const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  // A chosen value is longer than "All", and pushes the other filters on to the next line.
-  const flexBasis = (value === undefined ? 84 : 220) * fontScale;
-  return (
-    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
-      <SelectField<Value | 'all'>
-        label={label}
-        options={[{ value: 'all', label: t('dashboard.all') }, ...options]}
-        value={value ?? 'all'}
-        onChange={(chosen) => onChange(chosen === 'all' ? undefined : chosen)}
-      />
-    </View>
   );
 }

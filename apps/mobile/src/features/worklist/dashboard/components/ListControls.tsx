@@ -1,4 +1,4 @@
-import { dashboardScopeSchema } from '@mendalong/shared/contracts/dashboard';
+import { dashboardScopeSchema, type DashboardFilter } from '@mendalong/shared/contracts/dashboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '#components/ui/Chips.tsx';
@@ -10,6 +10,16 @@ import { showsTiles, type FilterControls } from '../useDashboardFilter';
 import { CountTiles } from './CountTiles';
 import { DashboardFilters } from './DashboardFilters';
 
+const NO_DROPDOWNS: DashboardFilter = {
+  pathwayId: undefined,
+  stageId: undefined,
+  alert: undefined,
+  plan: undefined,
+  questionnaire: undefined,
+  assessmentId: undefined,
+  timePointId: undefined,
+};
+
 export function ListControls({ controls }: { controls: FilterControls }): ReactElement {
   const { filter, typed, setTyped, change } = controls;
   const { t } = useTranslation();
@@ -17,7 +27,7 @@ export function ListControls({ controls }: { controls: FilterControls }): ReactE
 
   // Closing clears the filters, because a hidden filter would hide patients from the nurse.
   const closeDropdowns = (): void => {
-    change({ pathwayId: undefined, stageId: undefined, alert: undefined, plan: undefined });
+    change(NO_DROPDOWNS);
     setShowsDropdowns(false);
   };
 

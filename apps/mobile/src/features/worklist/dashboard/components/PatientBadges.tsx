@@ -30,6 +30,9 @@ export function PatientBadges({ patient }: { patient: DashboardRow }): ReactElem
       {patient.hasUnrepeatedReading && (
         <Badge tone="warning" icon="repeat" label={t('ownPlan.unrepeatedBadge')} />
       )}
+      {patient.hasFollowUpDue && (
+        <Badge tone="warning" icon="call" label={t('dashboard.followUpDue')} />
+      )}
       {patient.needsAnswer && (
         <Badge tone="info" icon="chatbubble-ellipses" label={t('dashboard.needsAnswer')} />
       )}

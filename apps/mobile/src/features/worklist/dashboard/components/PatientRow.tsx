@@ -9,6 +9,7 @@ import { Spread } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
 import { useFormat } from '#localization/useFormat.ts';
+import { OwedLine } from './OwedLine';
 import { PatientBadges } from './PatientBadges';
 
 const WIDTH_FOR_TWO_COLUMNS = 390;
@@ -56,6 +57,9 @@ export const PatientRow = memo(function PatientRow({ patient }: Props): ReactEle
             )}
           </Figures>
         </View>
+        {patient.owed?.map((owed, position) => (
+          <OwedLine key={position} owed={owed} />
+        ))}
       </Face>
     </Touchable>
   );
