@@ -20,6 +20,9 @@ const NOTHING_YET = {
   recent: [],
   typesInUse: [],
   targets: [],
+  keyMeasures: [],
+  answers: [],
+  limits: [],
 };
 
 interface OwnProgress extends Pick<ServerData<Progress>, 'failure' | 'refresh'> {
@@ -57,6 +60,9 @@ export function useOwnProgress(): OwnProgress {
     ...measured,
     typesInUse: stored.typesInUse,
     targets: stored.targets,
+    keyMeasures: stored.keyMeasures,
+    answers: stored.answers,
+    limits: stored.limits,
   };
 
   const isDownloaded = data !== undefined;
