@@ -83,6 +83,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
 
   Dashboard: { who: 'nurse', taps: ['Patients'] },
   EnrolPatient: { who: 'nurse', taps: ['Patients', 'Enrol'], title: 'Enrol patient' },
+  ImportRoster: { who: 'nurse', taps: ['Patients', 'Enrol', 'Import a list'] },
   PatientDetail: { who: 'nurse', taps: record },
   PatientProgress: { who: 'nurse', taps: [...record, 'Progress charts'] },
   PatientReadings: { who: 'nurse', taps: [...record, 'Readings'] },

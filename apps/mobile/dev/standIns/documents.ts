@@ -7,6 +7,7 @@ function pickedFrom(file: Blob | undefined): PickedDocument | null {
     bytes: file.size,
     readText: async () => bytesToText(new Uint8Array(await file.arrayBuffer())),
     withBody: (send) => send(file),
+    discard: () => Promise.resolve(),
   };
 }
 
@@ -24,7 +25,7 @@ export const browserDocuments: Documents = {
     new Promise((resolve) => {
       const input = document.createElement('input');
       input.type = 'file';
-      input.accept = kind === 'text' ? '' : `${kind}/*`;
+      input.accept = kind === 'video' || kind === 'image' ? `${kind}/*` : '';
       input.onchange = () => resolve(pickedFrom(input.files?.[0]));
       input.oncancel = () => resolve(null);
       input.click();

@@ -53,6 +53,7 @@ export { records } from './text/records';
 export { rehearsal } from './text/rehearsal';
 export { reminders } from './text/reminders';
 export { results } from './text/results';
+export { roster } from './text/roster';
 export { ruleForm } from './text/ruleForm';
 export { scoreForms } from './text/scoreForms';
 export { seenReports } from './text/seenReports';

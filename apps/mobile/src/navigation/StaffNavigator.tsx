@@ -5,6 +5,7 @@ import { EnrolPatientScreen } from '#features/episodes/enrolling/screens/EnrolPa
 import { CorrectDetailsScreen } from '#features/episodes/patient/screens/CorrectDetailsScreen.tsx';
 import { PatientDetailScreen } from '#features/episodes/patient/screens/PatientDetailScreen.tsx';
 import { StartDateScreen } from '#features/episodes/patient/screens/StartDateScreen.tsx';
+import { ImportRosterScreen } from '#features/episodes/roster/screens/ImportRosterScreen.tsx';
 import { AvailabilityScreen } from '#features/staff/availability/screens/AvailabilityScreen.tsx';
 import { useProfile } from '#store/hooks.ts';
 import { accountScreens } from './accountScreens';
@@ -29,6 +30,11 @@ export function StaffNavigator(): ReactElement {
           name="EnrolPatient"
           component={EnrolPatientScreen}
           options={{ title: t('enrol.title') }}
+        />
+        <Stack.Screen
+          name="ImportRoster"
+          component={ImportRosterScreen}
+          options={{ title: t('roster.title') }}
         />
         <Stack.Screen
           name="PatientDetail"

@@ -93,6 +93,7 @@ export type StaffRoutes = PathwayRoutes & PatientRecordRoutes & OtherStaffRoutes
 type OtherStaffRoutes = {
   StaffTabs: NavigatorScreenParams<StaffTabRoutes>;
   EnrolPatient: { earlierEnrolmentId: string } | undefined;
+  ImportRoster: undefined;
   PatientDetail: OfPatient;
   StartDate: OfPatient;
   CorrectDetails: OfPatient;

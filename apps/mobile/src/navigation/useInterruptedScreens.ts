@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { useStores } from '#store/hooks.ts';
 import { onExpiry } from '#store/interruptedWork.ts';
 
-/** Leads back to a form that held unsaved typing when the sign-in expired. */
+/** Leads back to a form that held unsaved typing, or to a roster under way, when the sign-in expired. */
 export function useInterruptedScreens(): void {
   const navigation = useNavigation();
-  const { interruptedWork, session } = useStores();
+  const { interruptedWork, rosterImport, session } = useStores();
   const { screens, typing } = interruptedWork;
 
   useEffect(
@@ -20,9 +20,10 @@ export function useInterruptedScreens(): void {
 
   useEffect(() => {
     const interrupted = screens.splice(0);
-    if (typing.size === 0) return;
+    const isImporting = rosterImport.getState().roster !== null;
+    if (typing.size === 0 && !isImporting) return;
     for (const { name, params } of interrupted) {
       navigation.dispatch(StackActions.push(name, params));
     }
-  }, [navigation, screens, typing]);
+  }, [navigation, rosterImport, screens, typing]);
 }

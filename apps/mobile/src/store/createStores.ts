@@ -15,6 +15,7 @@ import { isUnsent } from './outboxEntry';
 import { OutboxSender } from './outboxSender';
 import { PhotoSender } from './photoSender';
 import { createReminderStore, type ReminderStore } from './reminders';
+import { createRosterImportStore, type RosterImportStore } from './rosterImport';
 import { createSessionStore, isMemberSession, type SessionStore } from './session';
 import { createStartedAssessmentsStore, type StartedAssessmentsStore } from './startedAssessments';
 import { createUnfinishedMessagesStore, type UnfinishedMessagesStore } from './unfinishedMessages';
@@ -36,6 +37,7 @@ export interface Stores {
   outbox: OutboxStore;
   photoSender: PhotoSender;
   reminders: ReminderStore;
+  rosterImport: RosterImportStore;
   sender: OutboxSender;
   session: SessionStore;
   startedAssessments: StartedAssessmentsStore;
@@ -155,6 +157,7 @@ export function createStores(device: DeviceServices): Stores {
     outbox,
     photoSender,
     reminders,
+    rosterImport: createRosterImportStore(api, cache, session),
     sender,
     session,
     startedAssessments,

@@ -14,15 +14,21 @@ export interface InterruptedWork {
 
 export function createInterruptedWork(session: SessionStore): InterruptedWork {
   const work: InterruptedWork = { screens: [], typing: new Map() };
-  let ownerId: string | undefined;
-
-  session.subscribe(({ profile, hasExpired }) => {
-    if (hasExpired || profile?.user.id === ownerId) return;
-    ownerId = profile?.user.id;
+  onChangeOfUser(session, () => {
     work.screens.length = 0;
     work.typing.clear();
   });
   return work;
+}
+
+/** Calls the listener on a sign-out, or when someone else signs in. An expired sign-in is neither. */
+export function onChangeOfUser(session: SessionStore, listener: () => void): void {
+  let ownerId: string | undefined;
+  session.subscribe(({ profile, hasExpired }) => {
+    if (hasExpired || profile?.user.id === ownerId) return;
+    ownerId = profile?.user.id;
+    listener();
+  });
 }
 
 /** Calls the listener as the sign-in expires, before the screens close. Returns a function to stop it. */

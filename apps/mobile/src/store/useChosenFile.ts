@@ -23,8 +23,12 @@ export function useChosenFile(
     setTooLarge(false);
     const file = await device.documents.pick(kind);
     if (!file) return;
-    if ((file.bytes ?? 0) > limitMegabytes * MEGABYTE) setTooLarge(true);
-    else await work(file);
+    if ((file.bytes ?? 0) > limitMegabytes * MEGABYTE) {
+      setTooLarge(true);
+      await file.discard();
+      return;
+    }
+    await work(file);
   });
   return isTooLarge ? { ...action, failure: t('upload.tooLarge', { limitMegabytes }) } : action;
 }

@@ -8,15 +8,22 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
+  disabled?: boolean;
   upload: ButtonAction & { fraction: number | null; cancel: () => void };
 }
 
 /** A button that turns into the upload's progress, with a way to stop it. */
-export function UploadButton({ label, upload }: Props): ReactElement {
+export function UploadButton({ label, disabled, upload }: Props): ReactElement {
   const { t } = useTranslation();
   if (upload.fraction === null) {
     return (
-      <ActionButton variant="tinted" icon="cloud-upload-outline" label={label} action={upload} />
+      <ActionButton
+        variant="tinted"
+        icon="cloud-upload-outline"
+        label={label}
+        disabled={disabled}
+        action={upload}
+      />
     );
   }
   const progress = t('upload.progress', { percent: Math.round(upload.fraction * 100) });

@@ -19,6 +19,10 @@ export const enrol = translated({
     returningHelp:
       'If they have been a patient here before, find their record and press “Enrol again”.',
     submit: 'Enrol and send invite',
+    another: 'Send invite and enrol another',
+    assignee: 'Assign to',
+    me: '{{name}} (me)',
+    away: '{{name}} (away)',
     enrolled: '{{name}} is enrolled',
     noPathwaysTitle: 'No pathway is ready',
     noPathwaysBody: 'An administrator has to publish one before patients can be enrolled.',
@@ -41,6 +45,10 @@ export const enrol = translated({
     returningHelp:
       'Si ya fue paciente del centro, busque su historial y pulse «Inscribir de nuevo».',
     submit: 'Inscribir y enviar invitación',
+    another: 'Enviar invitación e inscribir a otro',
+    assignee: 'Asignar a',
+    me: '{{name}} (yo)',
+    away: '{{name}} (ausente)',
     enrolled: 'Se ha inscrito a {{name}}',
     noPathwaysTitle: 'No hay ningún programa listo',
     noPathwaysBody: 'Un administrador debe publicar uno antes de inscribir pacientes.',

@@ -8,10 +8,16 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import type { Documents } from './documents';
 
-// Phones disagree about the types of caption and JSON files, and would grey out good ones.
-const FILE_TYPES = { video: types.video, image: types.images, text: types.allFiles };
+// Phones disagree about the types of caption, JSON and CSV files, and would grey out good ones.
+const FILE_TYPES = {
+  video: types.video,
+  image: types.images,
+  text: types.allFiles,
+  spreadsheet: types.allFiles,
+};
 
 export const nativeDocuments: Documents = {
   async pick(kind) {
@@ -22,6 +28,10 @@ export const nativeDocuments: Documents = {
         readText: () => withLocalCopy(uri, textOf),
         // React Native's networking reads a body of this shape from disk, outside JavaScript.
         withBody: (send) => withLocalCopy(uri, (copy) => send({ uri: copy })),
+        async discard() {
+          // Only iOS copies a file as it is picked.
+          if (Platform.OS === 'ios') await withLocalCopy(uri, () => Promise.resolve());
+        },
       };
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

@@ -17,6 +17,11 @@ export type TypedEnrolment = z.input<typeof typedEnrolmentSchema>;
 
 export const NO_TARGETS = Object.fromEntries(READING_FIELDS.map(({ field }) => [field, '']));
 
+/** Empty where staff have to choose. */
+export function onlyPathwayId([first, second]: PathwaySummary[]): string {
+  return first && !second ? first.id : '';
+}
+
 /** Leaves out whatever was filled in for another pathway before this one was chosen. */
 export function enrolFormSchema(
   pathways: PathwaySummary[],

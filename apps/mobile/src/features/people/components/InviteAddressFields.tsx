@@ -1,14 +1,18 @@
 import type { Invitee } from '@mendalong/shared/contracts/invitee';
-import { channelSchema } from '@mendalong/shared/contracts/invites';
+import type { Channel } from '@mendalong/shared/contracts/invites';
 import { useEffect, type ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { FormChips } from '#components/ui/formFields.tsx';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useProfile } from '#store/hooks.ts';
+import { ChannelChips } from './ChannelChips';
 import { ContactFields } from './ContactFields';
 
+interface Props {
+  /** Chosen as soon as both addresses are typed. */
+  preferredChannel?: Channel;
+}
+
 /** Where to send an invite, inside the `FormProvider` of any form that invites someone. */
-export function InviteAddressFields(): ReactElement {
+export function InviteAddressFields({ preferredChannel }: Props): ReactElement {
   const { control, setValue, clearErrors } = useFormContext<Omit<Invitee, 'name'>>();
   const [email, phone, channel] = useWatch({ control, name: ['email', 'phone', 'channel'] });
   const hasEmail = email !== '';
@@ -17,7 +21,8 @@ export function InviteAddressFields(): ReactElement {
   // With only one address typed, the invite goes to that one.
   useEffect(() => {
     if (hasEmail !== canText) setValue('channel', hasEmail ? 'email' : 'sms');
-  }, [hasEmail, canText, setValue]);
+    else if (preferredChannel) setValue('channel', preferredChannel);
+  }, [hasEmail, canText, preferredChannel, setValue]);
 
   useEffect(() => clearErrors(['email', 'phone']), [channel, clearErrors]);
 
@@ -30,19 +35,7 @@ export function InviteAddressFields(): ReactElement {
 }
 
 export function ChannelField(): ReactElement | null {
-  const { t } = useTranslation();
   const { control } = useFormContext<Pick<Invitee, 'channel'>>();
-  const { offersSms } = useProfile();
-  if (!offersSms) return null;
-  return (
-    <FormChips
-      control={control}
-      name="channel"
-      label={t('enrol.channel')}
-      options={channelSchema.options.map((value) => ({
-        value,
-        label: t(`enrol.channels.${value}`),
-      }))}
-    />
-  );
+  const { value, onChange } = useController({ control, name: 'channel' }).field;
+  return <ChannelChips value={value} onChange={onChange} />;
 }

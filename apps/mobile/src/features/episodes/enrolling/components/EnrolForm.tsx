@@ -1,13 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { EnrolmentMatches, PatientDetail } from '@mendalong/shared/contracts/enrolments';
+import type {
+  EnrolmentMatches,
+  EnrolRequest,
+  PatientDetail,
+} from '@mendalong/shared/contracts/enrolments';
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { StackActions } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
-import { FormDate, FormSelect } from '#components/ui/formFields.tsx';
+import { Button } from '#components/ui/Button.tsx';
+import { FormDate, FormSelect, useBoundField } from '#components/ui/formFields.tsx';
 import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
@@ -22,7 +27,8 @@ import { useProfile, useStores } from '#store/hooks.ts';
 import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
 import { useSubmit } from '#store/useSubmit.ts';
-import { enrolFormSchema, NO_TARGETS } from '../typedEnrolment';
+import { enrolFormSchema, NO_TARGETS, onlyPathwayId } from '../typedEnrolment';
+import { AssigneeField } from './AssigneeField';
 import { IdentityFields } from './IdentityFields';
 import { MatchingEpisodes } from './MatchingEpisodes';
 import { MissingLanguageNotice } from './MissingLanguageNotice';
@@ -32,9 +38,13 @@ interface Props {
   pathways: PathwaySummary[];
   /** A patient who is being enrolled again. The same details let them keep their account. */
   returning?: PatientDetail;
+  /** The patient just enrolled. The next one keeps what a theatre list has in common. */
+  previous?: EnrolRequest;
+  /** With this, the form offers to go on to another patient. */
+  onEnrolAnother?: (enrolled: EnrolRequest) => void;
 }
 
-export function EnrolForm({ pathways, returning }: Props): ReactElement {
+export function EnrolForm({ pathways, returning, previous, onEnrolAnother }: Props): ReactElement {
   const { t } = useTranslation();
   const { isLeaving, leave } = useLeaving();
   const showToast = useToast();
@@ -44,6 +54,7 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
   const doubleCheck = useDoubleCheck(t('doubleCheck.enrol'));
   const { aboutBirth, aboutStart } = useDateDoubts();
   const [isTaken, setTaken] = useState(false);
+  const wantsAnother = useRef(false);
 
   const form = useForm({
     resolver: zodResolver(enrolFormSchema(pathways, user)),
@@ -52,11 +63,12 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
       dateOfBirth: returning?.dateOfBirth ?? '',
       recordNumber: returning?.recordNumber ?? '',
       language: returning?.language ?? user.language,
-      channel: 'email',
+      channel: previous?.channel ?? 'email',
       email: returning?.email ?? '',
       phone: formatPhone(returning?.phone ?? '', provider.country),
-      pathwayId: pathways.length === 1 ? pathways[0]?.id : '',
-      startDate: today,
+      pathwayId: previous?.pathwayId ?? onlyPathwayId(pathways),
+      assigneeId: previous?.assigneeId ?? user.id,
+      startDate: previous?.startDate ?? today,
       typedTime: '',
       options: {},
       typedTargets: NO_TARGETS,
@@ -65,6 +77,7 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
   useKeptTyping(form, returning ? `new episode after ${returning.enrolmentId}` : 'new patient');
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
+  const assignee = useBoundField({ control, name: 'assigneeId' });
 
   function aboutMatches({ isReturning, episodes }: EnrolmentMatches): Doubt | null {
     if (episodes.length === 0) return null;
@@ -90,9 +103,23 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
       setTaken(refusalCode(error)?.endsWith('_taken') === true);
       throw error;
     });
+    if (wantsAnother.current) {
+      onEnrolAnother?.(request);
+      return;
+    }
     showToast(t('enrol.enrolled', { name: request.name }));
     leave(StackActions.replace('PatientDetail', enrolled));
   });
+
+  function enrolThenOpenRecord(): void {
+    wantsAnother.current = false;
+    submit.run();
+  }
+
+  function enrolThenClear(): void {
+    wantsAnother.current = true;
+    submit.run();
+  }
 
   return (
     <FormProvider {...form}>
@@ -111,11 +138,20 @@ export function EnrolForm({ pathways, returning }: Props): ReactElement {
         opensAt={today}
       />
       <PathwayFields pathways={pathways} />
-      <InviteAddressFields />
+      <AssigneeField value={assignee.value} error={assignee.error} onChange={assignee.onChange} />
+      <InviteAddressFields preferredChannel={previous?.channel} />
       <LanguageField label={t('enrol.language')} />
       <MissingLanguageNotice pathways={pathways} />
       {isTaken && !returning && <Notice tone="info" message={t('enrol.returningHelp')} />}
-      <ActionButton label={t('enrol.submit')} action={submit} />
+      <ActionButton label={t('enrol.submit')} action={{ ...submit, run: enrolThenOpenRecord }} />
+      {onEnrolAnother && (
+        <Button
+          variant="tinted"
+          label={t('enrol.another')}
+          disabled={submit.isBusy}
+          onPress={enrolThenClear}
+        />
+      )}
       {doubleCheck.sheet}
       <LeaveGuard when={isDirty && !isLeaving} />
     </FormProvider>

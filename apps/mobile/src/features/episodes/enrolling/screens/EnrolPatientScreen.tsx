@@ -1,42 +1,53 @@
+import type { EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '#components/ui/EmptyState.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
 import { Pending } from '#components/ui/Pending.tsx';
-import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { Screen } from '#components/ui/Screen.tsx';
+import { useAnnouncement } from '#components/ui/useAnnouncement.ts';
+import { RosterLink } from '#features/episodes/roster/components/RosterLink.tsx';
 import { patientDetailQuery } from '#services/api/enrolments.ts';
-import { pathwaysQuery } from '#services/api/pathways.ts';
 import { useServerData } from '#store/useServerData.ts';
 import { EnrolForm } from '../components/EnrolForm';
+import { WithOfferedPathways } from '../components/WithOfferedPathways';
 
 interface Props {
   route: { params?: { earlierEnrolmentId: string } };
 }
 
 export function EnrolPatientScreen({ route }: Props): ReactElement {
-  const { t } = useTranslation();
-  const pathways = useServerData(pathwaysQuery());
-  if (!pathways.data) return <PendingScreen source={pathways} />;
-
-  const offered = pathways.data.filter((pathway) => !pathway.isRetired);
-  if (offered.length === 0) {
-    return (
-      <Screen>
-        <EmptyState
-          icon="map-outline"
-          title={t('enrol.noPathwaysTitle')}
-          body={t('enrol.noPathwaysBody')}
-        />
-      </Screen>
-    );
-  }
   return (
-    <Screen>
-      {route.params ? (
-        <ReturningForm pathways={offered} enrolmentId={route.params.earlierEnrolmentId} />
-      ) : (
-        <EnrolForm pathways={offered} />
-      )}
+    <WithOfferedPathways>
+      {(pathways) =>
+        route.params ? (
+          <Screen>
+            <ReturningForm pathways={pathways} enrolmentId={route.params.earlierEnrolmentId} />
+          </Screen>
+        ) : (
+          <NewPatients pathways={pathways} />
+        )
+      }
+    </WithOfferedPathways>
+  );
+}
+
+/** Each patient gets a fresh form, so nothing about one can stay behind for the next. */
+function NewPatients({ pathways }: { pathways: PathwaySummary[] }): ReactElement {
+  const { t } = useTranslation();
+  const [enrolled, setEnrolled] = useState<EnrolRequest[]>([]);
+  const previous = enrolled.at(-1);
+  const confirmation = previous && t('enrol.enrolled', { name: previous.name });
+  useAnnouncement(confirmation);
+
+  return (
+    <Screen key={enrolled.length}>
+      {confirmation ? <Notice tone="success" message={confirmation} /> : <RosterLink />}
+      <EnrolForm
+        pathways={pathways}
+        previous={previous}
+        onEnrolAnother={(request) => setEnrolled([...enrolled, request])}
+      />
     </Screen>
   );
 }
