@@ -8,11 +8,11 @@ import type { PathwaySummary } from '@mendalong/shared/contracts/pathways';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
 import { StackActions } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
 import { Button } from '#components/ui/Button.tsx';
-import { FormDate, FormSelect, useBoundField } from '#components/ui/formFields.tsx';
+import { FormDate, FormSelect } from '#components/ui/formFields.tsx';
 import { LeaveGuard } from '#components/ui/LeaveGuard.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { useToast } from '#components/ui/Toast.tsx';
@@ -77,7 +77,7 @@ export function EnrolForm({ pathways, returning, previous, onEnrolAnother }: Pro
   useKeptTyping(form, returning ? `new episode after ${returning.enrolmentId}` : 'new patient');
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
-  const assignee = useBoundField({ control, name: 'assigneeId' });
+  const assignee = useController({ control, name: 'assigneeId' });
 
   function aboutMatches({ isReturning, episodes }: EnrolmentMatches): Doubt | null {
     if (episodes.length === 0) return null;
@@ -138,7 +138,11 @@ export function EnrolForm({ pathways, returning, previous, onEnrolAnother }: Pro
         opensAt={today}
       />
       <PathwayFields pathways={pathways} />
-      <AssigneeField value={assignee.value} error={assignee.error} onChange={assignee.onChange} />
+      <AssigneeField
+        value={assignee.field.value}
+        error={assignee.fieldState.error?.message}
+        onChange={assignee.field.onChange}
+      />
       <InviteAddressFields preferredChannel={previous?.channel} />
       <LanguageField label={t('enrol.language')} />
       <MissingLanguageNotice pathways={pathways} />
