@@ -1,4 +1,4 @@
-import type { RosterPreviewRequest } from '@mendalong/shared/contracts/rosters';
+import type { RosterColumn, RosterPreviewRequest } from '@mendalong/shared/contracts/rosters';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
@@ -11,7 +11,6 @@ import { AssigneeField } from '#features/episodes/enrolling/components/AssigneeF
 import { ChannelChips } from '#features/people/components/ChannelChips.tsx';
 import { useAction } from '#store/useAction.ts';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
-import { withColumn } from '../columns';
 import { useRosterImport } from '../useRosterImport';
 import { useRosterPathway } from '../useRosterPathway';
 import { ColumnCard } from './ColumnCard';
@@ -29,6 +28,11 @@ export function ColumnsStep({ roster }: Props): ReactElement {
   const pathway = source.data;
   if (!pathway) return <PendingScreen source={source} />;
 
+  function match(position: number, chosen: RosterColumn): void {
+    const columns = roster.columns.map((column, index) => (index === position ? chosen : column));
+    setRoster({ ...roster, columns });
+  }
+
   return (
     <Screen footer={<ActionButton label={t('roster.checkRows')} action={check} />}>
       <StepHeading
@@ -42,9 +46,7 @@ export function ColumnsStep({ roster }: Props): ReactElement {
             roster={roster}
             position={position}
             pathway={pathway}
-            onChange={(column) =>
-              setRoster({ ...roster, columns: withColumn(roster.columns, position, column) })
-            }
+            onChange={(column) => match(position, column)}
           />
         ))}
       </Stack>
