@@ -16,10 +16,8 @@ describe('"Enrol another"', () => {
     await openAppAt(server, nurse, ['Dashboard', 'EnrolPatient']);
     await type('Full name', 'Ada Byron');
     await pickDate('Date of birth', '1950-12-10');
-    await press('Done');
     await type('Record number (optional)', 'A-1');
     await pickDate('Start date', '2027-03-09');
-    await press('Done');
     await pickTime('Procedure time', '18:00');
     await choose('Yes');
     await type(/^Dry weight/, '71');
