@@ -10,7 +10,7 @@ export const roster = translated({
     chooseFile: 'Choose a file',
     fileHint:
       'A CSV or .xlsx file of up to {{rows}} patients, one a row. Each needs a name, a date of birth, and an e-mail address or phone number.',
-    anotherFile: 'Choose another file',
+    anotherFile: 'Change file',
     columnsTitle: 'Match the columns',
     columnsBody_one: '1 row for {{pathway}}. Check what each column holds.',
     columnsBody_other: '{{count}} rows for {{pathway}}. Check what each column holds.',
@@ -35,7 +35,7 @@ export const roster = translated({
     removeStartDate: 'Remove the date',
     channelHint: 'For patients who have both addresses.',
     checkRows: 'Check the rows',
-    backToColumns: 'Back to the columns',
+    backToColumns: 'Edit columns',
     dateTitle: 'Which date is {{written}}?',
     dateBody: 'The dates in this file can be read two ways. Your answer applies to all of them.',
     dateOrders: { day_first: 'The day comes first', month_first: 'The month comes first' },
@@ -91,7 +91,7 @@ export const roster = translated({
     chooseFile: 'Elegir un archivo',
     fileHint:
       'Un archivo CSV o .xlsx de hasta {{rows}} pacientes, uno por fila. Cada uno necesita nombre, fecha de nacimiento y un correo o un teléfono.',
-    anotherFile: 'Elegir otro archivo',
+    anotherFile: 'Cambiar archivo',
     columnsTitle: 'Asigne las columnas',
     columnsBody_one: '1 fila para {{pathway}}. Revise qué contiene cada columna.',
     columnsBody_other: '{{count}} filas para {{pathway}}. Revise qué contiene cada columna.',
@@ -116,7 +116,7 @@ export const roster = translated({
     removeStartDate: 'Quitar la fecha',
     channelHint: 'Para los pacientes que tengan correo y teléfono.',
     checkRows: 'Revisar las filas',
-    backToColumns: 'Volver a las columnas',
+    backToColumns: 'Editar columnas',
     dateTitle: '¿Qué fecha es {{written}}?',
     dateBody:
       'Las fechas de este archivo pueden leerse de dos formas. Su respuesta vale para todas.',

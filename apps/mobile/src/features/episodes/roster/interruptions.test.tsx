@@ -1,6 +1,6 @@
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { press } from '#dev/testing/actions.ts';
+import { goBack, press } from '#dev/testing/actions.ts';
 import { signIn } from '#dev/testing/journeys.ts';
 import { openAppAt } from '#dev/testing/phone.tsx';
 import { chooseRoster, confirmRoster, patientRows, ROSTER_HEADER } from '#dev/testing/roster.ts';
@@ -79,7 +79,7 @@ describe('Roster import of 27 rows, which go in two parts', () => {
   it('goes on when the nurse leaves the screen', async () => {
     await confirmRoster();
 
-    await press('Back');
+    goBack();
     await press('Enrol');
     await press(/Import a list/);
 

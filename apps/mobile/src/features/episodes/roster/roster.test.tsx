@@ -111,12 +111,12 @@ describe('Roster import', () => {
   });
 
   it('lets the nurse match a column to one of the pathway’s targets', async () => {
-    await openFile([`${ROSTER_HEADER},DW`, `${ADA},71`], { pathway: tailoredPathway });
+    await openFile([`${ROSTER_HEADER},DW`, `${ADA},150 lb`], { pathway: tailoredPathway });
 
     await select('DW', /^Dry weight/);
     await press('Check the rows');
 
-    expect(await screen.findByText(/Dry weight: 71/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Dry weight: 150 lb/)).toBeOnTheScreen();
   });
 
   it('gives the chosen start date and assignee to a row that has neither', async () => {

@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '#components/ui/Card.tsx';
 import type { Option } from '#components/ui/Choice.tsx';
 import { SelectField } from '#components/ui/SelectField.tsx';
-import { useAmounts } from '#hooks/useAmounts.ts';
 import { columnKey, samplesOf } from '../columns';
 
 interface Props {
@@ -40,7 +39,6 @@ export function ColumnCard({ roster, position, pathway, onChange }: Props): Reac
 
 function useColumnChoices({ options = [], targets = [] }: PathwaySummary): Option<RosterColumn>[] {
   const { t } = useTranslation();
-  const amounts = useAmounts();
   return [
     { value: null, label: t('roster.leaveOut') },
     ...rosterFieldSchema.options.map<Option<RosterColumn>>((field) => ({
@@ -53,7 +51,7 @@ function useColumnChoices({ options = [], targets = [] }: PathwaySummary): Optio
     })),
     ...targets.map<Option<RosterColumn>>(({ field, label }) => ({
       value: { kind: 'target', field },
-      label: `${label} (${amounts.unit(field)})`,
+      label,
     })),
   ];
 }
