@@ -110,13 +110,26 @@ describe('Roster import', () => {
     expect(await screen.findByText(/Born Apr 3, 1950/)).toBeOnTheScreen();
   });
 
-  it('lets the nurse match a column to one of the pathway’s targets', async () => {
-    await openFile([`${ROSTER_HEADER},DW`, `${ADA},150 lb`], { pathway: tailoredPathway });
+  it('lets the nurse correct what a column holds', async () => {
+    await openFile(['Name,DOB,Email,Date,Listed for', `${ADA},2027-03-20`]);
 
-    await select('DW', /^Dry weight/);
+    await select('Date', 'Leave out');
+    await select('Listed for', 'Start date');
     await press('Check the rows');
 
-    expect(await screen.findByText(/Dry weight: 150 lb/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Starts Mar 20, 2027/)).toBeOnTheScreen();
+  });
+
+  it('shows the time, the option and the target that a row gives', async () => {
+    await openFile([`${ROSTER_HEADER},Time,Stoma,Dry weight`, `${ADA},08:00,yes,150 lb`], {
+      pathway: tailoredPathway,
+    });
+
+    await press('Check the rows');
+
+    expect(
+      await screen.findByText(/8:00.*Has a stoma: Yes\sDry weight: 150 lb/s)
+    ).toBeOnTheScreen();
   });
 
   it('gives the chosen start date and assignee to a row that has neither', async () => {
