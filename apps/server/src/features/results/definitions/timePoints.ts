@@ -46,13 +46,15 @@ const OPTIONS = `
     select enrolment_id, array_agg(key) filter (where value = 'true') as has_ids,
            array_agg(key) filter (where value = 'false') as lacks_ids
     from (
-      select distinct on (enrolment_id, key) enrolment_id, key, value
-      from own_changes change join cohort on cohort.id = enrolment_id, jsonb_each(decision -> 'answers')
-      where exists (select from windows where match is not null) and decision ->> 'action' = 'answer_options'
-        and key in (select unnest(option_ids) from windows)
+      select distinct on (enrolment_id, key) enrolment_id, key, decision -> 'answers' -> key as value
+      from own_changes change
+      join cohort on cohort.id = enrolment_id
+      join (select distinct unnest(option_ids) as key from windows) limiting on decision -> 'answers' ? key
+      where exists (select from windows where match is not null)
         and not exists (
           select from own_changes undoing
-          where undoing.enrolment_id = change.enrolment_id and undoing.decision ->> 'changeId' = change.id::text
+          where undoing.decision ->> 'action' = 'undo' and undoing.enrolment_id = change.enrolment_id
+            and undoing.decision ->> 'changeId' = change.id::text
         )
       order by enrolment_id, key, revision desc
     ) latest
