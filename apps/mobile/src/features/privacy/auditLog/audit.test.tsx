@@ -4,7 +4,7 @@ import { resultsFile } from '@mendalong/server/dev/people/results';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
-import { gone, press, type } from '#dev/testing/actions.ts';
+import { choose, gone, press, type } from '#dev/testing/actions.ts';
 import { signIn } from '#dev/testing/journeys.ts';
 import { openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
@@ -61,7 +61,7 @@ it('shows both exports of results in the administrator’s log', async () => {
   await press('Clinic');
   await press('Audit log');
 
-  await press('Member of staff');
+  await choose('Member of staff');
   await press('Alma Reyes');
 
   expect(await screen.findByText(/^Exported a pathway’s figures/)).toBeOnTheScreen();
@@ -139,7 +139,16 @@ it('logs nothing more while a nurse’s phone lies open on a patient', async () 
   const patient = await clinic.patient();
   await openApp(server, clinic.nurse);
   await press(/Margaret Okafor/);
-  const opened = ['alerts', 'details', 'education', 'plan', 'tasks', 'updates', 'worklist'];
+  const opened = [
+    'alerts',
+    'contacts',
+    'details',
+    'education',
+    'plan',
+    'tasks',
+    'updates',
+    'worklist',
+  ];
   await waitFor(async () => expect(await viewsOf(patient)).toEqual(opened));
 
   await patient.answer('Pain check', pain(9));
