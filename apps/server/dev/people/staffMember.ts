@@ -105,6 +105,10 @@ export class StaffMember extends Person {
     return this.post(`/enrolments/${enrolmentId}/discharge`, reason && { reason });
   }
 
+  correctReason({ enrolmentId }: Enrolled, reason: DischargeReason | null): Promise<Reply> {
+    return this.put(`/enrolments/${enrolmentId}/discharge/reason`, { reason });
+  }
+
   recordReadmission({ enrolmentId }: Enrolled, admittedOn: string): Promise<Reply> {
     return this.post(`/enrolments/${enrolmentId}/readmissions`, { admittedOn });
   }

@@ -125,6 +125,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/mark-told
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/appointments
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/discharge
+401     403     403   403     403       ok    ok    403        404      PUT /enrolments/{enrolmentId}/discharge/reason
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/readmissions
 401     403     403   403     403       ok    ok    403        404      DELETE /enrolments/{enrolmentId}/readmissions/{admittedOn}
 

@@ -19,6 +19,7 @@ export interface Cast extends Episode, StaffInFlux, Leaver {
   pendingMemberId: string;
   invitedEnrolmentId: string;
   pausedEnrolmentId: string;
+  dischargedEnrolmentId: string;
   /** Into a circle that none of the callers is in. */
   openInvite: CarerInvitation;
   signInCode: string;
@@ -42,6 +43,8 @@ export async function assembleCast(server: TestServer): Promise<Cast> {
   const { patient } = episode;
   const paused = await clinic.patient({ name: 'Ines Duarte' });
   await bodyOf(clinic.nurse.pause(paused));
+  const discharged = await clinic.invite({ name: 'Vera Lund' });
+  await bodyOf(clinic.nurse.discharge(discharged));
 
   const farClinic = await openClinic(server, { name: 'Birch Clinic' });
   const callers = {
@@ -72,6 +75,7 @@ export async function assembleCast(server: TestServer): Promise<Cast> {
     pendingMemberId: (await clinic.carerInvite(patient)).memberId,
     invitedEnrolmentId: (await clinic.invite({ name: 'Omar Haddad' })).enrolmentId,
     pausedEnrolmentId: paused.enrolmentId,
+    dischargedEnrolmentId: discharged.enrolmentId,
     openInvite: await clinic.carerInvite(paused),
   };
 }

@@ -196,6 +196,10 @@ function staffExamples(cast: Cast): Examples {
     'GET /enrolments/{enrolmentId}/resume/preview': { path: paused },
     'POST /enrolments/{enrolmentId}/resume': { path: paused },
     'POST /enrolments/{enrolmentId}/discharge': { body: { reason: 'completed' } },
+    'PUT /enrolments/{enrolmentId}/discharge/reason': {
+      path: { enrolmentId: cast.dischargedEnrolmentId },
+      body: { reason: 'transferred' },
+    },
     'POST /enrolments/{enrolmentId}/readmissions': { body: readmission },
     'DELETE /enrolments/{enrolmentId}/readmissions/{admittedOn}': { path: readmission },
   };

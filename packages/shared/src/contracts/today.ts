@@ -44,6 +44,8 @@ export const todaySchema = daySchema.extend({
   isPaused: z.boolean(),
   /** After a discharge nobody is monitoring, and the space can be read until this instant. */
   archivesAt: instantSchema.nullable(),
+  /** The patient has died, so nothing is advised or asked. The app must not be the one to say why. */
+  isQuiet: z.boolean().default(false),
   adherencePct: z.int().nullable(),
   /** For showing advice, with the patient's own thresholds. A built-in limit is here only if it has one. */
   rules: z.array(alertRuleSchema),

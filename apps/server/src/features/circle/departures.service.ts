@@ -61,6 +61,7 @@ export class DeparturesService {
           userId: carerId,
           news: 'noRoom',
           aboutId: place.patientId,
+          enrolmentId: place.enrolmentId,
         });
       }
     }
@@ -68,9 +69,13 @@ export class DeparturesService {
     await this.notifyPatients(tx, regained, 'back', carerId);
   }
 
-  async sendNotice({ userId, news, aboutId }: CircleNotice, channel: Channel): Promise<void> {
+  async sendNotice(
+    { userId, news, aboutId, enrolmentId }: CircleNotice,
+    channel: Channel
+  ): Promise<void> {
     const { name } = await this.users.get(this.database, aboutId);
-    await this.messaging.sendIfReachable(userId, channel, circleMessage(news, firstNameOf(name)));
+    const message = circleMessage(news, firstNameOf(name));
+    await this.messaging.sendIfReachable({ userId, enrolmentId }, channel, message);
   }
 
   private async recordChanges(tx: Queryable, actor: Actor, places: CarersPlace[]): Promise<void> {

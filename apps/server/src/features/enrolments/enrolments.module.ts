@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { EndingsRepository } from './endings.repository';
 import { EnrolmentsRepository } from './enrolments.repository';
 import { HistoryRepository } from './history.repository';
 import { OwnChangesRepository } from './ownChanges.repository';
@@ -8,6 +9,7 @@ import { StandingsRepository } from './standings.repository';
 
 @Module({
   providers: [
+    EndingsRepository,
     EnrolmentsRepository,
     HistoryRepository,
     OwnChangesRepository,
@@ -16,6 +18,7 @@ import { StandingsRepository } from './standings.repository';
     StandingsRepository,
   ],
   exports: [
+    EndingsRepository,
     EnrolmentsRepository,
     HistoryRepository,
     OwnChangesRepository,

@@ -20,3 +20,12 @@ export const noAddress: Reason = {
   en: 'This patient cannot be reached that way. Correct their details first.',
   es: 'No se puede contactar con este paciente por esa vía. Corrija antes sus datos.',
 };
+
+export function patientDied(name: string): Reason {
+  return {
+    status: 409,
+    code: 'patient_died',
+    en: `${name} is recorded as having died. If that is a mistake, change the discharge reason in their record.`,
+    es: `Consta el fallecimiento de ${name}. Si es un error, cambie el motivo del alta en su historial.`,
+  };
+}

@@ -1,3 +1,4 @@
+import type { DischargeReason } from '@mendalong/shared/contracts/endings';
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
 import type { ListedChange, ToldChange } from '@mendalong/shared/contracts/listedChanges';
 import type { PathwayDefinition, Stage, Target } from '@mendalong/shared/contracts/pathways';
@@ -20,6 +21,7 @@ export interface Episode extends Space {
     email: string | null;
     phone: string | null;
     language: Language;
+    hasDied: boolean;
   };
   provider: {
     name: string;
@@ -42,6 +44,10 @@ export interface Episode extends Space {
   enrolledOn: string;
   joinedOn: string | null;
   dischargedOn: string | null;
+  dischargeReason: DischargeReason | null;
+  /** It ended for a reason other than its completion. The patient's own copy says this much too. */
+  wasCutShort: boolean;
+  readmittedOn: string[];
 }
 
 type OwnPlan = Pick<Episode, 'changes' | 'options' | 'targets'>;
@@ -65,7 +71,8 @@ export class EpisodesRepository {
       `select json_build_object(
                 'name', patient.name, 'dateOfBirth', patient.date_of_birth,
                 'recordNumber', patient.record_number,
-                'email', patient.email, 'phone', patient.phone, 'language', patient.language
+                'email', patient.email, 'phone', patient.phone, 'language', patient.language,
+                'hasDied', has_died(patient.id)
               ) as patient,
               json_build_object(
                 'name', provider.name, 'logoFile', logo_file, 'primaryColor', primary_color,
@@ -75,7 +82,12 @@ export class EpisodesRepository {
               staff.name as "assignedStaffName",
               (enrolment.created_at at time zone time_zone)::date as "enrolledOn",
               (enrolment.joined_at at time zone time_zone)::date as "joinedOn",
-              (enrolment.discharged_at at time zone time_zone)::date as "dischargedOn"
+              (enrolment.discharged_at at time zone time_zone)::date as "dischargedOn",
+              enrolment.discharge_reason as "dischargeReason",
+              (enrolment.discharge_reason <> 'completed') is true as "wasCutShort",
+              to_json(array(
+                select admitted_on from readmissions where enrolment_id = $1 order by admitted_on
+              )) as "readmittedOn"
        from enrolments enrolment
        join users patient on patient.id = enrolment.patient_id
        join users staff on staff.id = enrolment.assigned_staff_id
@@ -88,7 +100,7 @@ export class EpisodesRepository {
       ? (discharge.assigneeName ?? details.provider.name)
       : details.assignedStaffName;
     const pathway = await this.versions.getFor(db, space);
-    return {
+    const episode = {
       ...space,
       ...details,
       ...ownPlanOf(space, pathway, changes),
@@ -98,7 +110,19 @@ export class EpisodesRepository {
       stages: pathway.stages,
       history: translateHistory(history, await this.versions.phrasebookFor(db, space)),
     };
+    return space.role === 'staff' ? episode : withoutReasons(episode);
   }
+}
+
+/** The family may take the patient's own copy, and must not learn of a death from it. */
+function withoutReasons(episode: Episode): Episode {
+  const history = episode.history
+    .filter(({ event }) => event.kind !== 'discharge_reason_changed')
+    .map((entry): EpisodeEntry =>
+      entry.event.kind === 'discharged' ? { ...entry, event: { kind: 'discharged' } } : entry
+    );
+  const patient = { ...episode.patient, hasDied: false };
+  return { ...episode, patient, history, dischargeReason: null };
 }
 
 function ownPlanOf(

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { EnrolmentsModule } from '#features/enrolments/enrolments.module';
 import { MonitoringModule } from '#features/monitoring/monitoring.module';
 import { NotificationsModule } from '#features/notifications/notifications.module';
 import { PathwaysModule } from '#features/pathways/pathways.module';
@@ -26,7 +27,14 @@ import { TodayRepository } from './today.repository';
 import { TodayService } from './today.service';
 
 @Module({
-  imports: [MonitoringModule, NotificationsModule, PathwaysModule, PlanningModule, SpacesModule],
+  imports: [
+    EnrolmentsModule,
+    MonitoringModule,
+    NotificationsModule,
+    PathwaysModule,
+    PlanningModule,
+    SpacesModule,
+  ],
   controllers: [
     ResponsesController,
     SeenReportsController,

@@ -21,6 +21,7 @@ import { asCarerSeesIt } from '@mendalong/shared/rules/taskNotes';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
+import { EndingsRepository } from '#features/enrolments/endings.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { IssuedWorkRepository } from '#features/planning/issuedWork.repository';
 import { TasksRepository } from '#features/planning/tasks.repository';
@@ -40,6 +41,7 @@ export class TodayService {
     private readonly database: Database,
     private readonly changes: ChangesService,
     private readonly days: TodayRepository,
+    private readonly endings: EndingsRepository,
     private readonly issuedWork: IssuedWorkRepository,
     private readonly responseAlerts: ResponseAlertsService,
     private readonly spaces: SpacesService,
@@ -63,8 +65,9 @@ export class TodayService {
         this.clock.ago(LONGEST_GAP_MINUTES * MINUTE_MS)
       );
     const isDischarged = space.status === 'discharged';
+    const isQuiet = isDischarged && (await this.endings.hasDied(this.database, space.patientId));
     const phrasebook = await this.versions.phrasebookFor(this.database, space);
-    const advised = breaches.map((breach) => translateAdvice(breach, phrasebook));
+    const advised = isQuiet ? [] : breaches.map((breach) => translateAdvice(breach, phrasebook));
     const evening = await this.tasksFor(user, space, lastNight);
     return {
       enrolmentId: space.enrolmentId,
@@ -73,6 +76,7 @@ export class TodayService {
       stages: pathway.stages,
       isPaused: space.schedule.isPaused,
       archivesAt,
+      isQuiet,
       startTime: schedule.startTime ?? null,
       changes: await this.changes.tellMember(this.database, space, unconfirmed),
       adherencePct: space.adherencePct,

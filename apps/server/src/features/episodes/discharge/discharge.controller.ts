@@ -1,5 +1,10 @@
-import { dischargeRequestSchema, type DischargeRequest } from '@mendalong/shared/contracts/endings';
-import { Body, Controller, Post } from '@nestjs/common';
+import {
+  dischargeRequestSchema,
+  reasonCorrectionSchema,
+  type DischargeRequest,
+  type ReasonCorrection,
+} from '@mendalong/shared/contracts/endings';
+import { Body, Controller, Post, Put } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam } from '#http/parameters';
@@ -19,5 +24,16 @@ export class DischargeController {
     @Body({ schema: dischargeRequestSchema }) request: DischargeRequest
   ): Promise<void> {
     return this.discharges.discharge(staff, enrolmentId, request);
+  }
+
+  @Put('reason')
+  @Allow(STAFF)
+  @RepliesWithNothing()
+  correctReason(
+    @CurrentUser() staff: SignedInUser,
+    @IdParam('enrolmentId') enrolmentId: string,
+    @Body({ schema: reasonCorrectionSchema }) correction: ReasonCorrection
+  ): Promise<void> {
+    return this.discharges.correctReason(staff, enrolmentId, correction);
   }
 }

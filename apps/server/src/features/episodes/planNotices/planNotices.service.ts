@@ -10,6 +10,7 @@ import {
 } from '#features/notifications/messaging/messaging.service';
 import { numbersToCall } from '#features/notifications/messaging/numbersToCall';
 import { NoticesService } from '#features/notifications/notices/notices.service';
+import { NoticeQueueRepository } from '#features/notifications/owedNotices/noticeQueue.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { pushPlanNoticeJob, sendPlanNoticeJob, type PlanNotice } from './planNotices.jobs';
@@ -35,6 +36,7 @@ export class PlanNoticesService {
     private readonly messaging: MessagingService,
     private readonly notices: PlanNoticesRepository,
     private readonly owedNotices: OwedNoticesService,
+    private readonly queue: NoticeQueueRepository,
     private readonly spaces: SpacesService,
     private readonly staffNotices: NoticesService
   ) {}
@@ -63,7 +65,7 @@ export class PlanNoticesService {
     const message = messageFor(standing, topic);
     if (userId === standing.patientId) {
       await this.sendToPatient({ enrolmentId, userId }, channel, message);
-    } else await this.messaging.sendIfReachable(userId, channel, message);
+    } else await this.messaging.sendIfReachable({ userId, enrolmentId }, channel, message);
   }
 
   /** For when staff have told the patient themselves. The message is still sent if it can be. */
@@ -74,6 +76,13 @@ export class PlanNoticesService {
     });
   }
 
+  /** Takes the patient off the list of those whom staff need to call, and keeps them off it. */
+  async dropCalls(tx: Queryable, enrolmentId: string): Promise<void> {
+    await this.notices.markTold(tx, enrolmentId);
+    await this.queue.dropCallsAbout(tx, enrolmentId);
+    await this.live.refreshStaffOf(tx, enrolmentId);
+  }
+
   private async sendToPatient(
     { enrolmentId, userId }: PlanNotice,
     channel: Channel,
@@ -81,7 +90,7 @@ export class PlanNoticesService {
   ): Promise<void> {
     let wasSent = false;
     try {
-      wasSent = await this.messaging.sendIfReachable(userId, channel, message);
+      wasSent = await this.messaging.sendIfReachable({ userId, enrolmentId }, channel, message);
     } finally {
       if (wasSent) await this.clearOwedNotice(this.database, enrolmentId);
       else await this.database.transaction((tx) => this.noteFailure(tx, enrolmentId, channel));

@@ -48,6 +48,7 @@ export class DispatchesService {
       : { screen: 'availability' };
     try {
       const pushId = await this.messaging.push(userId, dispatchMessages[dispatch.reason], target);
+      if (!pushId) return await this.dispatches.endPush(this.database, id);
       await this.dispatches.notePushSent(this.database, id, pushId, this.clock.now());
     } catch (error) {
       this.logger.error('Alert push failed', error, { dispatchId: id });

@@ -56,11 +56,15 @@ export class LiveRepository {
     );
   }
 
-  /** Leaves out a push whose alert has since been acknowledged, or pushed to them again. */
+  /**
+   * Leaves out a push whose alert has since been acknowledged, or pushed to them again, and one that a
+   * death has silenced.
+   */
   unshownPushes(db: Queryable, userIds: string[], sentSince: Date): Promise<Push[]> {
     return db.rows(
       `select id, user_id as "userId", title, body, target from pushes
        where user_id = any($1) and sent_at > $2 and shown_at is null
+         and not is_silenced(user_id, (target ->> 'enrolmentId')::uuid)
          and (
            select bool_or(alert.state = 'open' and later.id is null) from dispatches dispatch
            join alerts alert on alert.id = dispatch.alert_id

@@ -7,7 +7,12 @@ import { Refusal } from '#errors/refusal';
 import { MailSender, PushSender, SmsSender } from '#services/senders';
 import { smsNotOffered } from './messaging.reasons';
 import { PushesRepository } from './pushes.repository';
-import { RecipientsRepository, type Envelope, type Recipient } from './recipients.repository';
+import {
+  RecipientsRepository,
+  type Addressee,
+  type Envelope,
+  type Recipient,
+} from './recipients.repository';
 
 /** Others may read it on a lock screen or in a shared inbox, so it holds no health details. */
 export type Message = Translated<{ title: string; body: string }>;
@@ -15,7 +20,10 @@ export type Message = Translated<{ title: string; body: string }>;
 /** The reader has no address on the channel, or there is no gateway to text their number. */
 export class NoAddress extends Error {}
 
-/** Sends a message in its reader's language. Call it from a job, which retries a failure. */
+/**
+ * Sends a message in its reader's language. Call it from a job, which retries a failure. An automatic
+ * message goes through `push` or `sendIfReachable`, which send nothing to or about someone who has died.
+ */
 @Injectable()
 export class MessagingService {
   constructor(
@@ -35,8 +43,11 @@ export class MessagingService {
     if (channel === 'sms' && !this.offersSms) throw new Refusal(smsNotOffered);
   }
 
-  /** Reaches only an app that is running. Returns the id by which a phone confirms the push. */
-  async push(userId: string, message: Message, target: PushTarget): Promise<string> {
+  /** Reaches only an app that is running. Returns the id by which a phone confirms it, if it went. */
+  async push(userId: string, message: Message, target: PushTarget): Promise<string | null> {
+    const enrolmentId = 'enrolmentId' in target ? target.enrolmentId : undefined;
+    if (await this.recipients.isSilenced(this.database, { userId, enrolmentId })) return null;
+
     const { language } = await this.recipients.get(this.database, userId);
     const { title, body } = message[language];
     // `PushSender` takes only the text. So the target is stored first, and the sender finds it by
@@ -55,11 +66,9 @@ export class MessagingService {
    * For a message that goes on both channels, because a gateway also accepts texts that never arrive.
    * Returns false if the reader cannot be reached on this one.
    */
-  async sendIfReachable(userId: string, channel: Channel, message: Message): Promise<boolean> {
-    const envelope = envelopeFor(await this.recipients.get(this.database, userId), channel);
-    if (!envelope.address || (channel === 'sms' && !this.offersSms)) return false;
-    await this.sendTo(envelope, message);
-    return true;
+  async sendIfReachable(to: Addressee, channel: Channel, message: Message): Promise<boolean> {
+    if (await this.recipients.isSilenced(this.database, to)) return false;
+    return this.sendIfAddressed(to.userId, channel, message);
   }
 
   /**
@@ -74,10 +83,10 @@ export class MessagingService {
     if (!isWanted) return;
 
     try {
-      await this.sendIfReachable(userId, channel, message);
+      await this.sendIfAddressed(userId, channel, message);
     } catch (error) {
       if (channel === lastResort || isProven.email) throw error;
-      await this.sendIfReachable(userId, lastResort, message);
+      await this.sendIfAddressed(userId, lastResort, message);
     }
   }
 
@@ -114,6 +123,17 @@ export class MessagingService {
     } else {
       throw new NoAddress(`The user cannot be reached by ${channel}`);
     }
+  }
+
+  private async sendIfAddressed(
+    userId: string,
+    channel: Channel,
+    message: Message
+  ): Promise<boolean> {
+    const envelope = envelopeFor(await this.recipients.get(this.database, userId), channel);
+    if (!envelope.address || (channel === 'sms' && !this.offersSms)) return false;
+    await this.sendTo(envelope, message);
+    return true;
   }
 }
 

@@ -12,6 +12,12 @@ export interface Recipient {
   providerName: string;
 }
 
+export interface Addressee {
+  userId: string;
+  /** The episode that the message is about. Undefined if it is about none. */
+  enrolmentId: string | undefined;
+}
+
 export interface Envelope {
   channel: Channel;
   /** Null where the reader has none on that channel, and so cannot be reached. */
@@ -33,6 +39,11 @@ export class RecipientsRepository {
        where users.id = $1`,
       [userId]
     );
+  }
+
+  /** Whether the reader has died, or the patient whom the message is about. */
+  isSilenced(db: Queryable, { userId, enrolmentId }: Addressee): Promise<boolean> {
+    return db.exists('select 1 where is_silenced($1, $2)', [userId, enrolmentId]);
   }
 
   /** Each person who is on duty for any of the patients, with one of those patients. */

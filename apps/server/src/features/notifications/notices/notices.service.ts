@@ -29,7 +29,7 @@ export class NoticesService {
 
   /** A message may not name the patient, so a push opens their record. */
   async queueWithPush(tx: Queryable, about: PatientNotice): Promise<void> {
-    await this.queue(tx, about.userId, about.notice);
+    await this.jobs.add(tx, sendNoticeJob, about);
     await this.jobs.add(tx, pushNoticeJob, about);
   }
 
@@ -45,8 +45,8 @@ export class NoticesService {
     }
   }
 
-  async send({ userId, notice }: AddressedNotice, channel: Channel): Promise<void> {
-    await this.messaging.sendIfReachable(userId, channel, noticeMessages[notice]);
+  async send({ userId, notice, enrolmentId }: AddressedNotice, channel: Channel): Promise<void> {
+    await this.messaging.sendIfReachable({ userId, enrolmentId }, channel, noticeMessages[notice]);
   }
 
   async push({ userId, notice, enrolmentId }: PatientNotice): Promise<void> {

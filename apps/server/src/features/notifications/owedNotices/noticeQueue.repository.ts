@@ -60,6 +60,7 @@ export class NoticeQueueRepository {
          and state = 'waiting' and channel <> 'call'
          and not (
            (is_urgent or not exists (select from update_opt_outs where user_id = notice.user_id))
+           and not has_died(notice.user_id)
            and not exists (
              select from users where id = notice.user_id and status in ('deactivated', 'deleted')
            )
@@ -186,6 +187,14 @@ export class NoticeQueueRepository {
          ))
        returning provider_id as "providerId", enrolment_id as "enrolmentId"`,
       [now]
+    );
+  }
+
+  async dropCallsAbout(tx: Queryable, enrolmentId: string): Promise<void> {
+    await tx.run(
+      `update owed_notices set state = 'dropped'
+       where enrolment_id = $1 and channel = 'call' and state in ('waiting', 'listed')`,
+      [enrolmentId]
     );
   }
 

@@ -1,4 +1,4 @@
-import type { CarePlan, Task } from '@medplum/fhirtypes';
+import type { Annotation, CarePlan, Task } from '@medplum/fhirtypes';
 import type { ListedUse } from '@mendalong/shared/contracts/asNeeded';
 import { knownTimeOf } from '@mendalong/shared/rules/taskTimes';
 import type { Episode } from '../episodes.repository';
@@ -34,7 +34,7 @@ export function carePlanOf(episode: Episode): CarePlan {
     author: { display: episode.provider.name },
     contributor: [{ display: episode.assignedStaffName }],
     goal: unlessEmpty(goals.map(({ id }) => ({ reference: `#${id}` }))),
-    note: [{ text: startNoteOf(episode) }, ...changeNotesOf(episode)],
+    note: [{ text: startNoteOf(episode) }, ...changeNotesOf(episode), ...reasonNotesOf(episode)],
   };
 }
 
@@ -86,13 +86,18 @@ function startNoteOf({ schedule, timeZone }: Episode): string {
   return `${day} The procedure's time is ${schedule.startTime} (${timeZone}).`;
 }
 
-function carePlanStatus({ status, schedule, joinedOn }: Episode): CarePlan['status'] {
+/** A CarePlan has no element for why it ended. */
+function reasonNotesOf({ dischargeReason }: Episode): Annotation[] {
+  return dischargeReason ? [{ text: `Reason for discharge: ${dischargeReason}.` }] : [];
+}
+
+function carePlanStatus({ status, schedule, joinedOn, wasCutShort }: Episode): CarePlan['status'] {
   switch (status) {
     case 'invited':
       return 'draft';
     case 'active':
       return schedule.isPaused ? 'on-hold' : 'active';
     case 'discharged':
-      return joinedOn ? 'completed' : 'revoked';
+      return joinedOn && !wasCutShort ? 'completed' : 'revoked';
   }
 }

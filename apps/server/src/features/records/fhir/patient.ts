@@ -25,6 +25,8 @@ export function patientOf({ patientId, providerId, patient, provider }: Episode)
     name: [{ text: patient.name }],
     telecom,
     birthDate: patient.dateOfBirth,
+    // Only the day on which staff recorded a death is known, so no date is given.
+    deceasedBoolean: patient.hasDied ? true : undefined,
     communication: [
       {
         language: { coding: [{ system: 'urn:ietf:bcp:47', code: patient.language }] },

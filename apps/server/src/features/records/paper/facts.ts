@@ -4,7 +4,7 @@ import { caption, strong } from './styles';
 const GAP = 8;
 const FIGURE_HEIGHT = 44;
 
-interface Fact {
+export interface Fact {
   label: string;
   value: string;
 }

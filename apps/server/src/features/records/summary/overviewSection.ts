@@ -3,9 +3,10 @@ import type { EducationItem } from '@mendalong/shared/contracts/library';
 import { adherencePercent, totalOf } from '@mendalong/shared/rules/adherence';
 import { countUnderstood } from '@mendalong/shared/rules/library';
 import { formatPhone } from '@mendalong/shared/rules/phoneNumbers';
+import { dischargeReasonNames } from '@mendalong/shared/text/dischargeWords';
 import { describeStart } from '@mendalong/shared/text/episodeWords';
 import type { Episode } from '../episodes.repository';
-import { drawFacts, drawFigures } from '../paper/facts';
+import { drawFacts, drawFigures, type Fact } from '../paper/facts';
 import type { Paper } from '../paper/paper';
 import type { TaskTally } from './taskTallies';
 import { NO_VALUE, type Wording } from './wording';
@@ -45,6 +46,8 @@ export function writeOverview(
     { label: words.joined, value: joinedOn ? wording.date(joinedOn) : NO_VALUE },
     { label: words.status, value: statusOf(episode, wording) },
   ]);
+  const endingFacts = endingFactsOf(episode, wording);
+  if (endingFacts.length > 0) drawFacts(paper, endingFacts);
   drawFigures(paper, [
     { label: words.adherence, value: wording.percent(adherencePercent(totalOf(tasks))) },
     { label: words.alerts, value: wording.number(alerts.length) },
@@ -59,6 +62,20 @@ function careTeamOf({ assignedStaffName, provider }: Episode, wording: Wording):
   const usual = `${assignedStaffName} · ${formatPhone(careTeamPhone, country)}`;
   if (!outOfHoursPhone) return usual;
   return `${usual}\n${wording.words.overview.outOfHours(formatPhone(outOfHoursPhone, country))}`;
+}
+
+function endingFactsOf({ dischargeReason, readmittedOn }: Episode, wording: Wording): Fact[] {
+  const words = wording.words.overview;
+  const facts: Fact[] = [];
+  if (dischargeReason) {
+    const value = dischargeReasonNames[wording.language][dischargeReason];
+    facts.push({ label: words.dischargeReason, value });
+  }
+  if (readmittedOn.length > 0) {
+    const value = readmittedOn.map((date) => wording.date(date)).join(' · ');
+    facts.push({ label: words.readmitted, value });
+  }
+  return facts;
 }
 
 function statusOf({ status, schedule, dischargedOn }: Episode, wording: Wording): string {

@@ -82,7 +82,7 @@ export class FollowUpsService {
     if (notice.isUrgent) message = urgentMessage(link, careTeam);
     if (notice.topic === 'silence') message = silenceMessage(link, careTeam);
 
-    const wasSent = await this.messaging.sendIfReachable(notice.userId, channel, message);
+    const wasSent = await this.messaging.sendIfReachable(notice, channel, message);
     return wasSent ? 'sent' : 'noAddress';
   }
 

@@ -1,0 +1,104 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import { pain } from '#dev/testing/testPathway';
+
+const server = serverForTests();
+
+let clinic, nurse, patient;
+beforeEach(async () => {
+  clinic = await openClinic(server);
+  nurse = clinic.nurse;
+  patient = await clinic.patient();
+});
+
+const enrolAgain = async () =>
+  nurse.post('/enrolments', await clinic.enrolRequest({ email: patient.email, stageDay: -9 }));
+
+describe('a death', () => {
+  it('ends the person’s other running episode', async () => {
+    const { body: other } = await enrolAgain();
+
+    await nurse.discharge(patient, 'died');
+
+    expect(await nurse.detailOf(other)).toMatchObject({
+      status: 'discharged',
+      dischargeReason: 'died',
+    });
+  });
+
+  it('ends it too when it is recorded on an episode that had ended', async () => {
+    await nurse.discharge(patient, 'completed');
+    const { body: other } = await enrolAgain();
+
+    await nurse.correctReason(patient, 'died');
+
+    expect((await nurse.detailOf(other)).status).toBe('discharged');
+  });
+
+  it('waits for a high alert in another episode to be resolved', async () => {
+    const { body: other } = await enrolAgain();
+    await patient.answer('Pain check', pain(9));
+
+    const reply = await nurse.discharge(other, 'died');
+
+    expect(reply.body.code).toBe('high_alert_unresolved');
+    expect((await nurse.detailOf(other)).status).toBe('invited');
+  });
+
+  it('refuses another enrolment, and names the person', async () => {
+    await nurse.discharge(patient, 'died');
+
+    const { body } = await enrolAgain();
+
+    expect(body.code).toBe('patient_died');
+    expect(body.reason).toContain('Margaret Okafor');
+  });
+});
+
+describe('an entry from before a death that syncs after it', () => {
+  beforeEach(async () => {
+    const unsent = await patient.responseRecord(await patient.assessment('Pain check'), pain(9));
+    await nurse.discharge(patient, 'died');
+    await patient.sync(unsent);
+  });
+
+  it('is kept with its alert, which wakes nobody', async () => {
+    await server.advance({ minutes: 16 });
+
+    expect(await nurse.alertsOf(patient)).toMatchObject([{ state: 'open' }]);
+    expect(await server.messagesTo(nurse.id)).toEqual([]);
+    expect(await server.messagesTo(nurse.email)).toEqual([]);
+  });
+
+  it('gives the family no advice', async () => {
+    expect(await patient.today()).toMatchObject({ isQuiet: true, advice: [] });
+  });
+
+  it('reaches the nurse if the death is taken back', async () => {
+    await nurse.correctReason(patient, 'completed');
+
+    await server.advance({ minutes: 16 });
+
+    expect(await server.messagesTo(nurse.id)).not.toEqual([]);
+  });
+});
+
+describe('a death that is taken back', () => {
+  it('leaves the other episodes too', async () => {
+    const { body: other } = await enrolAgain();
+    await nurse.discharge(patient, 'died');
+
+    await nurse.correctReason(patient, 'withdrew');
+
+    expect(await nurse.detailOf(other)).toMatchObject({ hasDied: false, dischargeReason: null });
+  });
+
+  it('is followed by the discharge notice that was held back', async () => {
+    await nurse.discharge(patient, 'died');
+
+    await nurse.correctReason(patient, 'withdrew');
+
+    expect((await server.messagesTo(patient.email)).at(-1).body).toContain('nobody is monitoring');
+  });
+});
