@@ -159,6 +159,8 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
 /** One sheet for each kind of control that sheets hold. */
 export const sheets: Way[] = [
   { who: 'nurse', taps: [...record, 'Add a contact note'], title: 'Contact note' },
+  { who: 'nurse', taps: [...record, 'Discharge'], title: 'Discharge Margaret Okafor?' },
+  { who: 'nurse', taps: [...record, 'Record a readmission'] },
   { who: 'patient', taps: ['Today', 'Help'], title: 'Get help' },
   { who: 'patient', taps: ['Today', 'See journey'], title: 'The journey' },
   { who: 'patient', taps: ['Account', 'Care Circle', 'Invite someone'] },

@@ -26,6 +26,7 @@ export function useTodayAdvice(): AdvisedSpace[] {
   return spaces.flatMap((space, position) => {
     const copy = copies[position];
     const today = copy && todayQuery(space.enrolmentId).read(copy.reply);
+    if (today?.isQuiet) return [];
     const advice = standingAdvice(today?.advice ?? [], copy?.askedAt ?? 0, {
       entries: entries.filter(({ record }) => record.enrolmentId === space.enrolmentId),
       isStalled,

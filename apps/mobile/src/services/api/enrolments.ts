@@ -81,10 +81,6 @@ export function reassignPatient(
   return api.put(`/enrolments/${enrolmentId}/assignment`, { staffId });
 }
 
-export function dischargePatient(api: ApiClient, enrolmentId: string): Promise<void> {
-  return api.post(`/enrolments/${enrolmentId}/discharge`);
-}
-
 export function fetchExport(
   api: ApiClient,
   enrolmentId: string,

@@ -12,7 +12,14 @@ import type { HeldDay, HeldPlan } from './reminderQueue';
 /** The phone's copies with the outbox laid over them, for each space in which the user may tick. */
 export function heldPlans(stores: Stores): HeldPlan[] {
   const spaces = stores.session.getState().profile?.spaces ?? [];
+  // Someone who has died is not reminded of the patients whom they cared for, either.
+  if (spaces.some((space) => space.role === 'patient' && isQuiet(stores, space))) return [];
   return spaces.filter(canMakeEntries).flatMap((space) => heldPlan(stores, space) ?? []);
+}
+
+function isQuiet({ cache }: Stores, { enrolmentId }: SpaceSummary): boolean {
+  const copy = cache.getState().copies[todayQuery(enrolmentId).url];
+  return copy !== undefined && todayQuery(enrolmentId).read(copy.reply)?.isQuiet === true;
 }
 
 function heldPlan({ cache, outbox }: Stores, { enrolmentId, role }: SpaceSummary): HeldPlan | null {

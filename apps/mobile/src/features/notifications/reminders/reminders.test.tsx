@@ -70,6 +70,12 @@ describe('reminders', () => {
     await expectNoneOfAnyKind();
   });
 
+  it('stop at a death, with no push and no return to the app', async () => {
+    await clinic.nurse.discharge(patient, 'died');
+
+    await expectNoneOfAnyKind();
+  });
+
   it('do not outlive an expired sign-in', async () => {
     await server.sql('delete from sessions where user_id = $1', [patient.id]);
 

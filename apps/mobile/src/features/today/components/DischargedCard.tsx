@@ -7,7 +7,13 @@ import { CareTeamButton } from '#features/help/components/CareTeamButton.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { useProfile, useSession, useSpace } from '#store/hooks.ts';
 
-export function DischargedCard({ archivesAt }: { archivesAt: string }): ReactElement {
+interface Props {
+  archivesAt: string;
+  /** After a death. The words are true, and leave the news to a person. */
+  isQuiet: boolean;
+}
+
+export function DischargedCard({ archivesAt, isQuiet }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { provider } = useProfile();
@@ -19,14 +25,18 @@ export function DischargedCard({ archivesAt }: { archivesAt: string }): ReactEle
     if (status !== 'discharged') void refreshProfile();
   }, [status, refreshProfile]);
 
-  const date = format.dateOf(archivesAt);
+  const readableUntil = t('discharge.readableUntil', { date: format.dateOf(archivesAt) });
+  if (isQuiet) {
+    const body = `${t('discharge.nothingToDo')} ${readableUntil}`;
+    return (
+      <Card>
+        <EmptyState icon="leaf-outline" title={t('discharge.ended')} body={body} />
+      </Card>
+    );
+  }
   return (
     <Card>
-      <EmptyState
-        icon="flag-outline"
-        title={t('discharge.ended')}
-        body={t('discharge.readableUntil', { date })}
-      />
+      <EmptyState icon="flag-outline" title={t('discharge.ended')} body={readableUntil} />
       <Notice tone="warning" message={t('discharge.notMonitored')} />
       <CareTeamButton variant="tinted" phones={provider} />
     </Card>

@@ -66,6 +66,16 @@ export function TodayScreen(): ReactElement {
     <SomethingWrongCard onPress={() => navigation.navigate('SomethingWrong')} />
   );
 
+  if (latest?.archivesAt && latest.isQuiet) {
+    return (
+      <Screen scrollRef={scrollRef} onRefresh={current.refresh}>
+        {/* Only a carer's other patients can have any. */}
+        <TodayAdvice advised={advised} />
+        <DischargedCard archivesAt={latest.archivesAt} isQuiet />
+        <OwnRecordRows />
+      </Screen>
+    );
+  }
   if (latest?.archivesAt) {
     return (
       <Screen scrollRef={scrollRef} onRefresh={current.refresh}>
@@ -73,7 +83,7 @@ export function TodayScreen(): ReactElement {
         <TodayAdvice advised={advised} />
         {unsentCards}
         <UrgentUpdates updates={urgent} />
-        <DischargedCard archivesAt={latest.archivesAt} />
+        <DischargedCard archivesAt={latest.archivesAt} isQuiet={false} />
         <UnreadUpdate />
         <OwnRecordRows />
         <GetHelpCard />

@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { acceptAsCarer } from '#dev/people/circle';
 import { sendUpdate } from '#dev/people/correspondence';
+import { LiveClient } from '#dev/people/liveClient';
 import { openClinic } from '#dev/testing/clinic';
 import { serverForTests } from '#dev/testing/serverForTests';
 
@@ -22,6 +24,16 @@ async function sentAfter(recordDeath) {
   await server.advance({ minutes: 61 });
   await server.advance({ days: 4 });
   return (await server.messages()).slice(length);
+}
+
+async function carersOtherPatient() {
+  const other = await clinic.patient({ name: 'Ines Duarte' });
+  const invitation = await clinic.carerInvite(other, {
+    email: carer.email,
+    canCompleteTasks: true,
+  });
+  await acceptAsCarer(carer, invitation);
+  return other;
 }
 
 const dischargeAsDied = () => nurse.discharge(patient, 'died');
@@ -54,6 +66,20 @@ describe('after a death', () => {
     expect(await sentAfter(dischargeAsDied)).toEqual([]);
   });
 
+  it('a phone that connects gets no push about them, but gets those about another patient', async () => {
+    const other = await carersOtherPatient();
+    await nurse.pause(patient);
+    await server.advance({ minutes: 1 });
+    await nurse.pause(other);
+    await server.messages();
+    await dischargeAsDied();
+
+    const phone = await LiveClient.connect(carer);
+
+    expect((await phone.firstPush()).target.enrolmentId).toBe(other.enrolmentId);
+    phone.socket.close();
+  });
+
   it('staff are no longer asked to call', async () => {
     const listed = () => nurse.dashboard({ scope: 'mine', tile: 'unreached' });
     await takeChannelsDown();
@@ -76,11 +102,11 @@ describe('after a death', () => {
     expect(await server.messagesTo(PHONE)).toHaveLength(length + 1);
   });
 
-  it('a carer still hears of their own plan', async () => {
-    const own = await clinic.patient({ name: carer.name, email: carer.email });
+  it('a carer still hears of their other patient', async () => {
+    const other = await carersOtherPatient();
     await dischargeAsDied();
 
-    await nurse.discharge(own);
+    await nurse.discharge(other);
 
     expect((await server.messagesTo(carer.email)).at(-1).body).toContain('nobody is monitoring');
   });

@@ -17,6 +17,7 @@ import {
   alreadyEnrolled,
   noAddress,
   noInviteNeeded,
+  patientDied,
 } from '#features/enrolments/enrolments.reasons';
 import { EnrolmentsRepository } from '#features/enrolments/enrolments.repository';
 import { OwnChangesRepository } from '#features/enrolments/ownChanges.repository';
@@ -196,6 +197,7 @@ export class EnrolmentsService {
 
     const returning = holders.find((holder) => isSamePerson(holder, request));
     if (returning?.status === 'deleted') throw new Refusal(awaitingDeletion);
+    if (returning?.hasDied) throw new Refusal(patientDied(returning.name));
     if (returning) {
       await this.users.makePatient(tx, returning.id, request, contact);
       return returning.id;

@@ -32,6 +32,7 @@ export class KnownPeopleRepository {
       `select listed.position, person.id, person.role, person.status, person.name, person.email,
               person.phone, person.date_of_birth as "dateOfBirth",
               person.record_number as "recordNumber", found."isNamesake",
+              has_died(person.id) as "hasDied",
               (select coalesce(json_agg(json_build_object(
                  'enrolmentId', enrolment.id, 'pathwayId', pathway_id, 'startDate', start_date,
                  'isDischarged', enrolment.status = 'discharged',

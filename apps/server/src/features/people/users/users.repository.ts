@@ -26,6 +26,7 @@ export interface KnownUser {
   status: 'invited' | 'active' | 'deactivated' | 'deleted';
   name: string;
   dateOfBirth: string | null;
+  hasDied: boolean;
 }
 
 const STORED_UNITS = Object.fromEntries(UNIT_CHOICES.map((row) => [row.setting, row.units[0]]));
@@ -44,7 +45,7 @@ export class UsersRepository {
   /** May return two accounts, if the e-mail address is one person's and the phone number another's. */
   findByContact(db: Queryable, providerId: string, contact: Contact): Promise<KnownUser[]> {
     return db.rows(
-      `select id, role, status, name, date_of_birth as "dateOfBirth"
+      `select id, role, status, name, date_of_birth as "dateOfBirth", has_died(id) as "hasDied"
        from users where provider_id = $1 and (email = $2 or phone = $3)`,
       [providerId, contact.email, contact.phone]
     );

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { SheetRow } from '#components/ui/SheetRow.tsx';
+import { DischargeReasonSheet } from './DischargeReasonSheet';
 import { DischargeSheet } from './DischargeSheet';
 import { MoveStageSheet } from './MoveStageSheet';
 import { PauseSheet } from './PauseSheet';
+import { ReadmissionSheet } from './ReadmissionSheet';
 import { ReassignSheet } from './ReassignSheet';
 import { ResumeSheet } from './ResumeSheet';
 
@@ -34,6 +36,11 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
           onPress={() => navigation.navigate('StartDate', { enrolmentId })}
         />
       )}
+      <SheetRow
+        icon="bed-outline"
+        title={t('discharge.readmission.record')}
+        sheet={(close) => <ReadmissionSheet patient={patient} onClose={close} />}
+      />
       {isActive && !patient.isPaused && (
         <SheetRow
           icon="pause-outline"
@@ -60,7 +67,7 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
         title={t('patient.correctDetails')}
         onPress={() => navigation.navigate('CorrectDetails', { enrolmentId })}
       />
-      {patient.status !== 'invited' && (
+      {patient.status !== 'invited' && !patient.hasDied && (
         <Row
           icon="add-circle-outline"
           title={t('enrol.again')}
@@ -73,6 +80,13 @@ export function PatientActions({ patient }: { patient: PatientDetail }): ReactEl
           tone="error"
           title={t('discharge.action')}
           sheet={(close) => <DischargeSheet patient={patient} onClose={close} />}
+        />
+      )}
+      {!isEnrolled && (
+        <SheetRow
+          icon="exit-outline"
+          title={t('discharge.changeReason')}
+          sheet={(close) => <DischargeReasonSheet patient={patient} onClose={close} />}
         />
       )}
     </RowGroup>

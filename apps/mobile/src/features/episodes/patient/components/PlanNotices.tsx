@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '#components/ui/Notice.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
+import { DischargeNotice } from './DischargeNotice';
 import { GapNotices } from './GapNotices';
 
 /** Each way in which the patient is off the ordinary schedule. */
@@ -16,12 +17,7 @@ export function PlanNotices({ patient }: { patient: PatientDetail }): ReactEleme
     return <Notice tone="warning" message={t('deletion.patientNotice', { date })} />;
   }
   if (patient.dischargedOn !== null) {
-    return (
-      <Notice
-        tone="neutral"
-        message={t('discharge.since', { date: format.date(patient.dischargedOn) })}
-      />
-    );
+    return <DischargeNotice patient={patient} dischargedOn={patient.dischargedOn} />;
   }
 
   const titles = patient.passedOverTasks.map((task) => task.title).join(', ');

@@ -18,6 +18,7 @@ import { InviteCard } from '../components/InviteCard';
 import { PatientActions } from '../components/PatientActions';
 import { PatientFacts } from '../components/PatientFacts';
 import { PatientSummary } from '../components/PatientSummary';
+import { Readmissions } from '../components/Readmissions';
 import { RecordLinks } from '../components/RecordLinks';
 import { TaskNotes } from '../components/TaskNotes';
 
@@ -74,6 +75,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
         label={t('task.latestNotes')}
         notes={otherNotes.slice(0, LATEST_NOTES_SHOWN)}
       />
+      <Readmissions patient={patient} />
       <RecordLinks patient={patient} />
       <HistoryCard enrolmentId={enrolmentId} />
       {patient.purgeAt === null && <PatientActions patient={patient} />}

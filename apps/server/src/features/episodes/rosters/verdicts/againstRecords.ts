@@ -1,5 +1,6 @@
 import type { EnrolRequest } from '@mendalong/shared/contracts/enrolments';
 import type { Translated } from '@mendalong/shared/text/language';
+import { patientDied } from '#features/enrolments/enrolments.reasons';
 import { emailTaken, phoneTaken } from '#features/people/users/users.reasons';
 import { awaitingDeletion } from '#features/spaces/spaces.reasons';
 import { isSamePerson } from '#features/episodes/enrolling/enrolments.service';
@@ -33,6 +34,7 @@ export function episodeFromRow(
 export function refusalsFor(request: EnrolRequest, known: KnownPerson[]): Translated[] {
   const returning = returningPatient(request, known);
   if (returning?.status === 'deleted') return [awaitingDeletion];
+  if (returning?.hasDied) return [patientDied(returning.name)];
 
   const others = known.filter((person) => person !== returning);
   const refusals: Translated[] = [];
