@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { openClinic } from '#dev/testing/clinic';
+import { previewFile } from '#dev/testing/rosters';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { pain } from '#dev/testing/testPathway';
 
@@ -53,6 +54,15 @@ describe('a death', () => {
 
     expect(body.code).toBe('patient_died');
     expect(body.reason).toContain('Margaret Okafor');
+  });
+
+  it('refuses the person’s row of a roster too', async () => {
+    await nurse.discharge(patient, 'died');
+    const file = `Name,DOB,Email,Start date\nMargaret Okafor,1952-04-17,${patient.email},2027-03-10`;
+
+    const { rows } = await previewFile(clinic, file);
+
+    expect(JSON.stringify(rows)).toContain('Margaret Okafor is recorded as having died');
   });
 });
 
