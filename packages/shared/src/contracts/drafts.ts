@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { alertRuleSchema, MOST_RULE_DAYS } from './alertRules';
 import { idSchema, lineSchema, problem, requiredLineSchema } from './fields';
+import { measurementTypeSchema } from './measurements';
 import { MOST_CONTENT_ITEMS, pathwayDefinitionSchema } from './pathways';
 import { uploadedVideoSchema } from './uploads';
 
@@ -26,6 +27,7 @@ const pathwayPartSchema = z.object({
     'rule',
     'option',
     'target',
+    'keyMeasure',
     'languages',
   ]),
   /** Null for the pathway as a whole. */
@@ -33,6 +35,8 @@ const pathwayPartSchema = z.object({
   /** For a rule, the question or the assessment that it watches, if that exists. */
   title: z.string().nullable(),
   rule: alertRuleSchema.optional(),
+  /** For a key measure that is a reading, in place of a title. */
+  reading: measurementTypeSchema.optional(),
   /** For a rule about one question, its assessment: several may ask the same question. */
   askedIn: z.string().optional(),
   /** For a rule about a question with choices, those that break it. Empty if it adds up their points. */

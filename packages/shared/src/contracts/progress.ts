@@ -44,7 +44,7 @@ const scoreLineSchema = z.object({
   scaleId: idSchema.optional(),
   title: z.string(),
   isHigherBetter: z.boolean().optional(),
-  /** A scale's lowest and highest score, if it has both. */
+  /** The lowest and highest score that is possible, if it has both. */
   range: z.object({ min: z.number(), max: z.number() }).optional(),
   points: pointsSchema,
 });

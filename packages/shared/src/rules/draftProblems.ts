@@ -11,6 +11,7 @@ import type {
 import type { UploadedPicture } from '../contracts/uploads';
 import type { Problem } from '../text/problems';
 import { firstCrowdedDay } from './crowdedDay';
+import { keyMeasureProblem } from './keyMeasureProblem';
 import {
   areKeptApart,
   onlyForProblem,
@@ -21,6 +22,7 @@ import {
 import {
   assessmentPart,
   contentPart,
+  keyMeasurePart,
   optionPart,
   rulePart,
   stagePart,
@@ -54,7 +56,7 @@ interface ClinicFacts {
 export function draftProblems(document: PathwayDocument, facts: ClinicFacts): PathwayProblem[] {
   const { definition } = document;
   const { stages, contentItems, taskTemplates, assessments, alertRules } = definition;
-  const { options = [], targets = [] } = definition;
+  const { options = [], targets = [], keyMeasures = [] } = definition;
   const lostStages = facts.heldStages.filter((held) => !hasStage(definition, held.id));
   return [
     ...named(wholePart(document.name), wholeProblem(document, facts)),
@@ -77,6 +79,9 @@ export function draftProblems(document: PathwayDocument, facts: ClinicFacts): Pa
     ...onlyForProblems(definition),
     ...options.flatMap((option) => named(optionPart(option), optionProblem(definition, option))),
     ...targets.flatMap((target) => named(targetPart(target), targetProblem(definition, target))),
+    ...keyMeasures.flatMap((measure) =>
+      named(keyMeasurePart(definition, measure), keyMeasureProblem(definition, measure))
+    ),
   ];
 }
 

@@ -1,5 +1,6 @@
 import type { AlertRule, Watch } from '../contracts/alertRules';
 import type { PathwayPart } from '../contracts/drafts';
+import type { KeyMeasure } from '../contracts/keyMeasures';
 import type {
   Assessment,
   ContentItem,
@@ -47,6 +48,13 @@ export function optionPart({ id, label }: PatientOption): PathwayPart {
 
 export function targetPart({ id, label }: Target): PathwayPart {
   return { kind: 'target', id, title: label };
+}
+
+export function keyMeasurePart(definition: PathwayDefinition, measure: KeyMeasure): PathwayPart {
+  const part = { kind: 'keyMeasure', id: measure.id } as const;
+  if (measure.kind === 'reading') return { ...part, title: null, reading: measure.type };
+  const title = measure.kind === 'question' ? measure.name : subjectOf(definition, measure);
+  return { ...part, title };
 }
 
 export function rulePart(definition: PathwayDefinition, rule: AlertRule): PathwayPart {

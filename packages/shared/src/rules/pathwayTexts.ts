@@ -34,6 +34,11 @@ export function rewordPathway(definition: PathwayDefinition, reword: Rewording):
       ...target,
       label: within(target.id)('label', target.label),
     })),
+    keyMeasures: definition.keyMeasures?.map((measure) =>
+      measure.kind === 'question'
+        ? { ...measure, name: within(measure.id)('name', measure.name) }
+        : measure
+    ),
   };
 }
 

@@ -2,10 +2,9 @@ import type { Point, ScoreLine } from '../contracts/progress';
 import type { Questionnaire } from '../contracts/questions';
 import { roundTo } from './numbers';
 import { summaryOfValue } from './points';
-import { possibleScores } from './possibleScores';
 import { scoringIdOf } from './rescoring';
+import { scoreRangeOf } from './scoreRanges';
 import { SCALE_DECIMALS, scoreTitleOf } from './scoring';
-import { rangeOf } from './valueSets';
 
 /** All that a line says of itself. */
 export interface ScoreHeading extends Omit<ScoreLine, 'points'> {
@@ -32,6 +31,7 @@ export function scoreHeadingsOf(
     scoringId: scoringIdOf(assessmentId, questionnaire),
     title: questionnaire.title,
     isHigherBetter: questionnaire.isHigherBetter,
+    range: scoreRangeOf(questionnaire) ?? undefined,
   };
   const ofScales = (questionnaire.scales ?? []).map(({ id, isHigherBetter }) => ({
     assessmentId,
@@ -39,7 +39,7 @@ export function scoreHeadingsOf(
     scoringId: scoringIdOf(assessmentId, questionnaire, id),
     title: scoreTitleOf(questionnaire, id),
     isHigherBetter,
-    range: rangeOfScale(questionnaire, id),
+    range: scoreRangeOf(questionnaire, id) ?? undefined,
   }));
   return [total, ...ofScales];
 }
@@ -63,10 +63,4 @@ export function timePointScoresOf({ points }: Pick<ScoreLine, 'points'>): TimePo
     return { name: timePoint, date, score: last, change };
   });
   return scores.length === points.length ? scores : [];
-}
-
-/** A number with no limit leaves its scale with no end to draw. */
-function rangeOfScale(questionnaire: Questionnaire, scaleId: string): ScoreLine['range'] {
-  const range = rangeOf(possibleScores(questionnaire, scaleId));
-  return range && Number.isFinite(range.max - range.min) ? range : undefined;
 }

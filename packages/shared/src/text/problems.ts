@@ -5,6 +5,7 @@ import { describeLimits } from '../readings/describeLimits';
 import type { Language, Translated } from './language';
 import { accountProblems } from './problems/account';
 import { commonProblems } from './problems/common';
+import { keyMeasureProblems } from './problems/keyMeasures';
 import { measurementProblems } from './problems/measurements';
 import { optionProblems } from './problems/options';
 import { pathwayProblems } from './problems/pathways';
@@ -17,6 +18,7 @@ import { translationProblems } from './problems/translations';
 const problems = {
   ...commonProblems,
   ...accountProblems,
+  ...keyMeasureProblems,
   ...measurementProblems,
   ...optionProblems,
   ...pathwayProblems,

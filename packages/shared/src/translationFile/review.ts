@@ -35,11 +35,11 @@ export interface Finding extends Verdict {
   text?: PathwayText;
 }
 
-/** A copy of a pathway shares the keys of its name, treatment and targets, so those prove nothing. */
+/** A copy of a pathway shares the keys of its name, treatment, targets and key measures, so those prove nothing. */
 export function isForOtherPathway(document: PathwayDocument, rows: FileRow[]): boolean {
   const keys = new Set(textsOf(document).map(({ key }) => key));
-  const { targets = [] } = document.definition;
-  const sharedIds = [NAME_KEY, TREATMENT_KEY, ...targets.map(({ id }) => id)];
+  const { targets = [], keyMeasures = [] } = document.definition;
+  const sharedIds = [NAME_KEY, TREATMENT_KEY, ...[...targets, ...keyMeasures].map(({ id }) => id)];
   const telling = rows.filter(({ key }) => !sharedIds.some((id) => key.startsWith(id)));
   return telling.length > 0 && !telling.some(({ key }) => keys.has(key));
 }

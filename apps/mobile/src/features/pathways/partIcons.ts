@@ -11,5 +11,6 @@ export const PART_ICONS: Record<PathwayPart['kind'], IconName> = {
   rule: 'notifications-outline',
   option: 'options-outline',
   target: 'locate-outline',
+  keyMeasure: 'trending-up-outline',
   languages: 'language-outline',
 };

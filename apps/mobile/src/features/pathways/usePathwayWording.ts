@@ -39,7 +39,8 @@ export function usePathwayWording(): PathwayWording {
 
   return {
     days,
-    title({ title, rule, choices }) {
+    title({ title, rule, choices, reading }) {
+      if (reading) return t(`readings.type.${reading}`);
       const name = title ?? t('pathways.removedSubject');
       return rule ? describeRule({ rule, subject: name, choices }, reader) : name;
     },

@@ -12,6 +12,7 @@ import { MeasurementsRepository } from './measurements/measurements.repository';
 import { MeasurementsService } from './measurements/measurements.service';
 import { ReadingAlertsService } from './measurements/readingAlerts.service';
 import { UnrepeatedReadingsRepository } from './measurements/unrepeatedReadings.repository';
+import { KeyAnswersRepository } from './progress/keyAnswers.repository';
 import { ProgressController } from './progress/progress.controller';
 import { ProgressRepository } from './progress/progress.repository';
 import { ProgressService } from './progress/progress.service';
@@ -28,6 +29,7 @@ import { TargetsRepository } from './progress/targets.repository';
     MeasurementsService,
     ProgressRepository,
     ScoresRepository,
+    KeyAnswersRepository,
     TargetsRepository,
     ProgressService,
     ReadingAlertsService,

@@ -36,6 +36,9 @@ export function usePlaceOf(definition: PathwayDefinition): (key: string) => stri
     if (assessment) return namesInAssessment(assessment, path, t);
     if (stages.some(hasId)) return [t('pathways.kind.stage'), t('translating.fields.name')];
     if (targets?.some(hasId)) return [t('pathways.kind.target'), t('translating.fields.name')];
+    if (definition.keyMeasures?.some(hasId)) {
+      return [t('pathways.kind.keyMeasure'), t('translating.fields.name')];
+    }
     if (itemId === TREATMENT_KEY) return [t('translating.fields.treatment')];
     return [t('translating.fields.pathwayName')];
   }

@@ -7,6 +7,7 @@ import {
 import {
   assessmentPart,
   contentPart,
+  keyMeasurePart,
   optionPart,
   rulePart,
   stagePart,
@@ -29,6 +30,7 @@ export function brokenLimits(document: PathwayDocument): PathwayProblem[] {
     alertRules: definition.alertRules.map((rule) => rulePart(definition, rule)),
     options: (definition.options ?? []).map(optionPart),
     targets: (definition.targets ?? []).map(targetPart),
+    keyMeasures: (definition.keyMeasures ?? []).map((each) => keyMeasurePart(definition, each)),
   };
 
   return issuesIn(document).map(({ path, message }) => {

@@ -8,6 +8,7 @@ import { builtInLimitsFor } from '@mendalong/shared/rules/builtInLimits';
 import {
   assessmentPart,
   contentPart,
+  keyMeasurePart,
   languagesPart,
   optionPart,
   rulePart,
@@ -92,6 +93,9 @@ function entriesOf({ name, treatment, definition }: PathwayDocument): Entry[] {
     ...listed('stages', definition.stages, stagePart),
     ...listed('options', definition.options ?? [], optionPart),
     ...listed('targets', definition.targets ?? [], targetPart),
+    ...listed('keyMeasures', definition.keyMeasures ?? [], (measure) =>
+      keyMeasurePart(definition, measure)
+    ),
     ...listed('taskTemplates', definition.taskTemplates, taskPart),
     ...listed('contentItems', definition.contentItems, contentPart),
     ...listed('assessments', definition.assessments, assessmentPart),

@@ -1,4 +1,5 @@
 import type { Watch } from '@mendalong/shared/contracts/alertRules';
+import type { KeyMeasure } from '@mendalong/shared/contracts/keyMeasures';
 import type { PathwayDefinition } from '@mendalong/shared/contracts/pathways';
 import { randomUUID } from 'node:crypto';
 import { withKeysRenamed } from './translationEdits';
@@ -7,7 +8,8 @@ type Renaming = (id: string) => string;
 
 /**
  * A copy in which every item has a new id, so that a filter by stage never mixes two pathways.
- * Questions, choices, options and targets keep theirs, because no list mixes those of two pathways.
+ * Questions, choices, options, targets and key measures keep theirs, because no list mixes those of
+ * two pathways.
  */
 export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
   const freshIds = new Map<string, string>();
@@ -36,8 +38,19 @@ export function withFreshIds(definition: PathwayDefinition): PathwayDefinition {
       id: fresh(rule.id),
       watch: renamedWatch(rule.watch, fresh),
     })),
+    keyMeasures: definition.keyMeasures?.map((measure) => renamedMeasure(measure, fresh)),
   };
   return withKeysRenamed(copy, freshIds);
+}
+
+function renamedMeasure(measure: KeyMeasure, fresh: Renaming): KeyMeasure {
+  if (measure.kind === 'reading') return measure;
+  if (measure.kind === 'score') return { ...measure, assessmentId: fresh(measure.assessmentId) };
+  const questions = measure.questions.map((link) => ({
+    ...link,
+    assessmentId: fresh(link.assessmentId),
+  }));
+  return { ...measure, questions };
 }
 
 function renamedWatch(watch: Watch, fresh: Renaming): Watch {

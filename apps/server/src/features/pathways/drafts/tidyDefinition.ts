@@ -24,6 +24,7 @@ export function tidyDefinition(definition: PathwayDefinition): PathwayDefinition
   // An empty list would make the draft differ from a published pathway that never had the list.
   if (tidy.options?.length === 0) delete tidy.options;
   if (tidy.targets?.length === 0) delete tidy.targets;
+  if (tidy.keyMeasures?.length === 0) delete tidy.keyMeasures;
   return tidy;
 }
 

@@ -1,4 +1,6 @@
 import type { AlertRule } from '@mendalong/shared/contracts/alertRules';
+import type { KeyMeasure } from '@mendalong/shared/contracts/keyMeasures';
+import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type {
   Assessment,
   ContentItem,
@@ -23,6 +25,7 @@ type PartKind =
   | 'timePoint'
   | 'option'
   | 'target'
+  | 'keyMeasure'
   | 'rule';
 
 /** The key of a stage, the fields that must be given, and any of the others. */
@@ -44,6 +47,10 @@ export function stage(key: string, startDayOffset: number, name: string): Stage 
 
 export function option(key: string, label: string): PatientOption {
   return { id: idOf('option', key), label };
+}
+
+export function keyReading(type: MeasurementType): KeyMeasure {
+  return { id: idOf('keyMeasure', type), kind: 'reading', type };
 }
 
 export function withOption(key: string): OnlyFor {

@@ -4,34 +4,39 @@ import {
   OLDER_POINTS,
   RECENT_DELETIONS,
   RECENT_ENTRIES_OF_A_TYPE,
+  type Point,
   type Progress,
-  type Scores,
 } from '@mendalong/shared/contracts/progress';
-import { isAddedUp, isVitalSign } from '@mendalong/shared/readings/catalogue';
+import { isAddedUp, isVitalSign, typeOfField } from '@mendalong/shared/readings/catalogue';
 import { readingsInUse } from '@mendalong/shared/readings/readingsInUse';
+import { hasAdvice } from '@mendalong/shared/rules/advice';
 import { addDays } from '@mendalong/shared/rules/calendar';
 import { completionPoints, type CountedPeriod } from '@mendalong/shared/rules/completion';
+import { limitsOf } from '@mendalong/shared/rules/patientLimits';
+import { keyMeasuresFor } from '@mendalong/shared/rules/patientMeasures';
+import { rulesForPatient } from '@mendalong/shared/rules/patientRules';
 import { SENSOR_TYPES } from '@mendalong/shared/rules/vitalPoints';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
+import { answerLines, KeyAnswersRepository } from './keyAnswers.repository';
 import { ScoresRepository, type VersionScores } from './scores.repository';
 import { TargetsRepository } from './targets.repository';
 
 const BEFORE_ANY_ENTRY = '1900-01-01';
 
-interface StoredProgress extends Omit<
-  Progress,
-  'completion' | 'typesInUse' | 'targets' | keyof Scores
-> {
+interface StoredProgress extends Pick<Progress, 'today' | 'readings' | 'recent' | 'deleted'> {
   completion: CountedPeriod[];
   scores: VersionScores[];
+  /** By key measure. */
+  answers: Record<string, Point[]>;
 }
 
 @Injectable()
 export class ProgressRepository {
   constructor(
+    private readonly keyAnswers: KeyAnswersRepository,
     private readonly scores: ScoresRepository,
     private readonly targets: TargetsRepository,
     private readonly versions: VersionsRepository
@@ -48,6 +53,7 @@ export class ProgressRepository {
 
   private async groupedBefore(db: Queryable, space: Space, date: string): Promise<Progress> {
     const { enrolmentId, today, timeZone } = space;
+    const keyAnswers = await this.keyAnswers.of(db, space);
     const stored = await db.one<StoredProgress>(
       `with entries (kind, name, date, at, changed_at, value, other, samples, mean, is_uncounted) as (
          -- For tasks, "value" counts those done, "other" those still due, and "samples" all of them.
@@ -66,6 +72,9 @@ export class ProgressRepository {
                 (submitted_at at time zone $3)::date, submitted_at, null, scale.value::float, null, 1, null, false
          from assessment_responses, jsonb_each(scale_scores) scale
          where enrolment_id = $1 and scale_scores is not null
+         union all
+         select 'answer', "measureId", (at at time zone $3)::date, at, null, value, null, 1, null, false
+         from jsonb_to_recordset($12) as answer ("measureId" text, at timestamptz, value float)
          union all
          select 'reading', type, date, max(started_at), null, sum(value), null, 1, null, false
          from counted_measurements where enrolment_id = $1 and type = any($10)
@@ -130,6 +139,8 @@ export class ProgressRepository {
                ) order by latest_at), '[]') from series where kind = 'score') as scores,
               (select coalesce(json_object_agg(name, points), '{}')
                from series where kind = 'reading') as readings,
+              (select coalesce(json_object_agg(name, points), '{}')
+               from series where kind = 'answer') as answers,
               (select coalesce(json_agg(entry order by date desc, started_at desc, changed_at desc), '[]')
                from (
                  select latest.* from unnest($6::text[]) as wanted (type), lateral (
@@ -161,15 +172,33 @@ export class ProgressRepository {
         SENSOR_TYPES,
         measurementTypeSchema.options.filter((type) => !isVitalSign(type)),
         measurementTypeSchema.options.filter(isAddedUp),
+        JSON.stringify(keyAnswers),
       ]
     );
     const pathway = await this.versions.getFor(db, space);
-    return {
+    const recorded = {
       ...stored,
       completion: completionPoints(stored.completion),
       ...(await this.scores.linesOf(db, space, stored.scores)),
-      typesInUse: readingsInUse(pathway, space.schedule),
+      answers: answerLines(pathway, stored.answers),
+    };
+    const typesInUse = readingsInUse(pathway, space.schedule);
+    const rules = rulesForPatient(pathway, space).filter(
+      (rule) => space.role === 'staff' || hasAdvice({ rule })
+    );
+    // Every vital sign has built-in limits, which only one with a chart needs.
+    const limits = limitsOf(rules, pathway, space).filter(
+      ({ on }) =>
+        on.kind === 'measure' ||
+        on.field in stored.readings ||
+        typesInUse.includes(typeOfField(on.field))
+    );
+    return {
+      ...recorded,
+      typesInUse,
       targets: await this.targets.of(db, space, pathway),
+      keyMeasures: keyMeasuresFor(pathway, space.schedule, recorded),
+      limits,
     };
   }
 }

@@ -24,6 +24,9 @@ it('has no points, rather than zeros, for a patient who has just joined', async 
     deleted: [],
     typesInUse: [],
     targets: [],
+    keyMeasures: [],
+    answers: [],
+    limits: [],
   });
 });
 

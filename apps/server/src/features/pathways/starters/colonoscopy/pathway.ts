@@ -1,5 +1,5 @@
 import { inBothLanguages } from '../bothLanguages';
-import { option, stage } from '../parts';
+import { keyReading, option, stage } from '../parts';
 import { assessments } from './assessments';
 import { content } from './content';
 import { rules } from './rules';
@@ -20,6 +20,7 @@ export const colonoscopy = inBothLanguages((say) => ({
       option('diabetes', 'Takes medicine for diabetes'),
       option('meter', 'Checks their blood sugar at home'),
     ],
+    keyMeasures: [keyReading('glucose')],
     contentItems: content(say),
     taskTemplates: tasks(say),
     assessments: assessments(say),

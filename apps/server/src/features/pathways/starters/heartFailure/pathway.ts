@@ -1,5 +1,5 @@
 import { inBothLanguages } from '../bothLanguages';
-import { idOf, option, stage } from '../parts';
+import { idOf, keyReading, option, stage } from '../parts';
 import { assessments } from './assessments';
 import { content } from './content';
 import { rules } from './rules';
@@ -32,6 +32,7 @@ export const heartFailure = inBothLanguages((say) => ({
         defaultValue: null,
       },
     ],
+    keyMeasures: [keyReading('weight'), keyReading('blood_pressure'), keyReading('fluid_in')],
     contentItems: content(say),
     taskTemplates: tasks(say),
     assessments: assessments(say),

@@ -5,6 +5,9 @@ import { anythingElse, anyTimeCheck, warningSigns } from '../common';
 import { assessment, idOf, rankedChoices } from '../parts';
 import { outcome } from './outcome';
 
+/** The keys of the assessments that ask about pain and the wound. */
+export const CHECK_INS = ['firstDays', 'daily', 'weekly', 'recovery'];
+
 const urgentSigns = (say: Say): Record<string, string> => ({
   chest: say('Chest pain or shortness of breath', 'Dolor en el pecho o falta de aire'),
   calf: say('A painful, hot or swollen calf', 'Una pantorrilla dolorida, caliente o hinchada'),

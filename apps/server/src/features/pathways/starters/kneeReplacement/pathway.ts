@@ -1,6 +1,6 @@
 import { inBothLanguages } from '../bothLanguages';
-import { idOf, option, stage } from '../parts';
-import { assessments } from './assessments';
+import { idOf, keyReading, option, stage } from '../parts';
+import { assessments, CHECK_INS } from './assessments';
 import { content } from './content';
 import { rules } from './rules';
 import { tasks } from './tasks';
@@ -33,6 +33,26 @@ export const kneeReplacement = inBothLanguages((say) => ({
         label: say('Daily steps goal', 'Meta de pasos al día'),
         field: 'steps',
         defaultValue: null,
+      },
+    ],
+    keyMeasures: [
+      {
+        id: idOf('keyMeasure', 'pain'),
+        kind: 'question',
+        name: say('Pain', 'Dolor'),
+        questions: CHECK_INS.map((key) => ({
+          assessmentId: idOf('assessment', key),
+          questionId: idOf('question', 'pain'),
+        })),
+        isHigherBetter: false,
+      },
+      keyReading('joint_range'),
+      keyReading('steps'),
+      {
+        id: idOf('keyMeasure', 'activity'),
+        kind: 'score',
+        assessmentId: idOf('assessment', 'outcome'),
+        scaleId: idOf('scale', 'activity'),
       },
     ],
     contentItems: content(say),

@@ -9,6 +9,7 @@ import {
   unlistedWorryRule,
 } from '../common';
 import { choiceIds, choiceRule, idOf, rule, unansweredRule, type Outcome } from '../parts';
+import { CHECK_INS } from './assessments';
 
 const woundTrouble = (say: Say): Outcome =>
   callToday(
@@ -60,7 +61,7 @@ const checkInRules = (say: Say, key: string): AlertRule[] => [
 ];
 
 export const rules = (say: Say): AlertRule[] => [
-  ...['firstDays', 'daily', 'weekly', 'recovery'].flatMap((key) => checkInRules(say, key)),
+  ...CHECK_INS.flatMap((key) => checkInRules(say, key)),
   ...urgentSignRules(say, 'anyTime'),
   choiceRule('anyTime', 'signs', choiceIds('leaking'), woundTrouble(say)),
   choiceRule('anyTime', 'signs', choiceIds('worsePain'), badPain(say)),

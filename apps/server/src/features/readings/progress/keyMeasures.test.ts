@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { PathwayAuthor } from '#dev/people/pathwayAuthor';
+import { progressOf } from '#dev/people/readings';
+import { openClinic } from '#dev/testing/clinic';
+import { serverForTests } from '#dev/testing/serverForTests';
+import {
+  gettingStronger,
+  pain,
+  painCheck,
+  painQuestion,
+  painRule,
+  testPathway,
+} from '#dev/testing/testPathway';
+
+const server = serverForTests();
+const laterCheck = {
+  ...painCheck,
+  id: randomUUID(),
+  stageId: gettingStronger.id,
+  title: 'Later check',
+  dueDayOffset: 8,
+  repeat: { every: 'day', lastDay: 21 },
+};
+const laterRule = {
+  ...painRule,
+  id: randomUUID(),
+  watch: { ...painRule.watch, assessmentId: laterCheck.id },
+  threshold: 5,
+  advice: '',
+};
+const keyPain = {
+  id: randomUUID(),
+  kind: 'question',
+  name: 'Pain',
+  questions: [painCheck, laterCheck].map(({ id }) => ({
+    assessmentId: id,
+    questionId: painQuestion.id,
+  })),
+};
+const unmarked = {
+  ...testPathway,
+  assessments: [painCheck, laterCheck],
+  alertRules: [painRule, laterRule],
+};
+
+async function joinedPatient(pathway = { ...unmarked, keyMeasures: [keyPain] }) {
+  const clinic = await openClinic(server, { pathway });
+  const author = new PathwayAuthor(await clinic.addStaff({ role: 'admin' }), clinic.pathwayId);
+  return { clinic, author, patient: await clinic.patient() };
+}
+
+describe('a key question', () => {
+  it('is one line across the check-ins of two stages', async () => {
+    const { clinic, patient } = await joinedPatient();
+    await patient.answer('Pain check', pain(6));
+    await clinic.daysLater(7);
+
+    await patient.answer('Later check', pain(0));
+
+    expect((await progressOf(patient)).answers).toMatchObject([
+      {
+        measureId: keyPain.id,
+        unit: '',
+        range: { min: 0, max: 10 },
+        points: [
+          { date: '2027-03-01', last: 6 },
+          { date: '2027-03-08', last: 0 },
+        ],
+      },
+    ]);
+  });
+
+  it('counts answers from before it was marked', async () => {
+    const { author, patient } = await joinedPatient(unmarked);
+    await patient.answer('Pain check', pain(6));
+
+    await author.editAndPublish({ keyMeasures: [keyPain] });
+
+    expect((await progressOf(patient)).answers).toMatchObject([{ points: [{ last: 6 }] }]);
+  });
+
+  it('leaves out answers that were given on an earlier scale', async () => {
+    const { author, patient } = await joinedPatient();
+    await patient.answer('Pain check', pain(6));
+    const questions = [{ ...painQuestion, type: 'number', unit: '', min: 0, max: 100 }];
+
+    await author.editAndPublish({
+      assessments: unmarked.assessments.map((each) => ({ ...each, questions })),
+    });
+
+    expect((await progressOf(patient)).answers).toEqual([
+      { measureId: keyPain.id, unit: '', range: { min: 0, max: 100 }, points: [] },
+    ]);
+  });
+
+  it('is named in the reader’s language', async () => {
+    const translations = [{ key: `${keyPain.id}/name`, original: 'Pain', text: 'Dolor' }];
+    const { patient } = await joinedPatient({ ...unmarked, keyMeasures: [keyPain], translations });
+    await server.sql(`update users set language = 'es'`);
+
+    expect((await progressOf(patient)).keyMeasures).toMatchObject([{ name: 'Dolor' }]);
+  });
+});
+
+describe('limits', () => {
+  const on = { kind: 'measure', measureId: keyPain.id };
+
+  it('are those of the patient’s own stage', async () => {
+    const { patient } = await joinedPatient();
+
+    expect((await progressOf(patient)).limits).toEqual([{ on, operator: 'gt', threshold: 7 }]);
+  });
+
+  it('reach only staff where the rule gives no advice', async () => {
+    const { clinic, patient } = await joinedPatient();
+    await clinic.daysLater(7);
+
+    const { body } = await clinic.nurse.get('/progress', { enrolmentId: patient.enrolmentId });
+
+    expect(body.limits).toEqual([{ on, operator: 'gt', threshold: 5 }]);
+    expect((await progressOf(patient)).limits).toEqual([]);
+  });
+});
