@@ -14,6 +14,7 @@ import { useImportOnReturn } from '#features/readings/healthStore/useImportOnRet
 import { EditEntryScreen } from '#features/readings/measurements/screens/EditEntryScreen.tsx';
 import { EntryHistoryScreen } from '#features/readings/measurements/screens/EntryHistoryScreen.tsx';
 import { LogEntryScreen } from '#features/readings/measurements/screens/LogEntryScreen.tsx';
+import { MeasureScreen } from '#features/readings/progress/screens/MeasureScreen.tsx';
 import { UnsentEntriesScreen } from '#features/sync/screens/UnsentEntriesScreen.tsx';
 import { AssessmentScreen } from '#features/today/assessments/screens/AssessmentScreen.tsx';
 import { TaskDetailScreen } from '#features/today/screens/TaskDetailScreen.tsx';
@@ -58,6 +59,11 @@ export function MemberNavigator({ space }: { space: SpaceSummary }): ReactElemen
             name="LibraryItem"
             component={LibraryItemScreen}
             options={({ route }) => ({ title: t(`library.kind.${route.params.kind}`) })}
+          />
+          <Stack.Screen
+            name="Measure"
+            component={MeasureScreen}
+            options={{ title: t('progress.chart') }}
           />
           <Stack.Screen
             name="LogEntry"

@@ -10,6 +10,7 @@ import { PatientPlanScreen } from '#features/episodes/plan/screens/PatientPlanSc
 import { PlanChangeScreen } from '#features/episodes/plan/screens/PlanChangeScreen.tsx';
 import { PatientEducationScreen } from '#features/library/education/screens/PatientEducationScreen.tsx';
 import { PatientReadingsScreen } from '#features/readings/measurements/screens/PatientReadingsScreen.tsx';
+import { PatientMeasureScreen } from '#features/readings/progress/screens/PatientMeasureScreen.tsx';
 import { PatientProgressScreen } from '#features/readings/progress/screens/PatientProgressScreen.tsx';
 import { PatientPhotosScreen } from '#features/updates/screens/PatientPhotosScreen.tsx';
 import { PatientThreadScreen } from '#features/updates/screens/PatientThreadScreen.tsx';
@@ -75,6 +76,11 @@ export function patientRecordScreens(t: TFunction): ReactElement {
         name="PatientProgress"
         component={PatientProgressScreen}
         options={{ title: t('progress.charts') }}
+      />
+      <Stack.Screen
+        name="PatientMeasure"
+        component={PatientMeasureScreen}
+        options={{ title: t('progress.chart') }}
       />
       <Stack.Screen
         name="PatientReadings"

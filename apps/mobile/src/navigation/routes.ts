@@ -3,6 +3,7 @@ import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { TaskKey } from '@mendalong/shared/contracts/taskKey';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AuditLogParams } from '#features/privacy/auditLog/screens/AuditLogScreen.tsx';
+import type { MeasureParams } from '#features/readings/progress/components/ProgressOverview.tsx';
 import type { ExportRecordParams } from '#features/records/screens/ExportRecordScreen.tsx';
 import type { PathwayRoutes } from './pathwayRoutes';
 
@@ -45,6 +46,7 @@ export type MemberRoutes = {
   Assessment: { assessmentId: string };
   SomethingWrong: undefined;
   LibraryItem: { itemId: string; kind: LibraryItem['kind'] };
+  Measure: MeasureParams;
   LogEntry: { type: MeasurementType };
   EditEntry: { type: MeasurementType; entryId: string };
   EntryHistory: { type: MeasurementType };
@@ -78,6 +80,7 @@ export type PatientRecordRoutes = {
   PatientAnswers: OfPatient;
   PatientCircle: OfPatient;
   PatientProgress: OfPatient;
+  PatientMeasure: OfPatient & MeasureParams;
   PatientReadings: OfPatient & { type?: MeasurementType };
   PatientThresholds: OfPatient;
   PatientEducation: OfPatient;

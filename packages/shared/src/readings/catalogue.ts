@@ -27,6 +27,8 @@ interface Kind {
   outOfRangeRule?: number;
   /** The smallest step on a device's display. Imports that differ by less may be the same reading. */
   displayStep?: number;
+  /** A chart's axis covers at least this much, in the stored unit, so that a wobble looks small. */
+  leastSpan: number;
   /** The category is `vital-signs` unless it is given. */
   fhir: {
     category?: string;
@@ -51,6 +53,7 @@ export const READING_KINDS = [
     type: 'steps',
     counted: 'latest_of_day',
     fields: [{ field: 'steps', units: ['steps'], min: 0, max: 100_000 }],
+    leastSpan: 1000,
     fhir: {
       category: 'activity',
       name: 'Steps in a day',
@@ -63,6 +66,7 @@ export const READING_KINDS = [
     type: 'sleep',
     counted: 'added_up',
     fields: [{ field: 'sleep', units: ['hours'], min: 0, max: 16 }],
+    leastSpan: 8,
     fhir: {
       category: 'activity',
       name: 'Sleep duration',
@@ -81,6 +85,7 @@ export const READING_KINDS = [
     ],
     outOfRangeRule: 101,
     displayStep: 1,
+    leastSpan: 40,
     fhir: { name: 'Heart rate', codes: ['8867-4'], ucum: ['beats/minute', '/min'] },
     icon: 'heart-outline',
   },
@@ -98,6 +103,7 @@ export const READING_KINDS = [
     ],
     outOfRangeRule: 102,
     displayStep: 1,
+    leastSpan: 40,
     fhir: { name: 'Blood pressure', codes: ['85354-9'], ucum: ['mmHg', 'mm[Hg]'] },
     icon: 'pulse-outline',
   },
@@ -108,6 +114,7 @@ export const READING_KINDS = [
     builtInLimits: [],
     outOfRangeRule: 103,
     displayStep: 0.1,
+    leastSpan: 5,
     fhir: { name: 'Body weight', codes: ['29463-7'], ucum: ['kg', 'kg'] },
     icon: 'scale-outline',
   },
@@ -121,6 +128,7 @@ export const READING_KINDS = [
     ],
     outOfRangeRule: 104,
     displayStep: 1.8, // 0.1 mmol/L
+    leastSpan: 80,
     fhir: {
       category: 'laboratory',
       name: 'Glucose by meter',
@@ -139,6 +147,7 @@ export const READING_KINDS = [
     ],
     outOfRangeRule: 105,
     displayStep: 0.1,
+    leastSpan: 2,
     fhir: { name: 'Body temperature', codes: ['8310-5'], ucum: ['°C', 'Cel'] },
     icon: 'thermometer-outline',
   },
@@ -149,6 +158,7 @@ export const READING_KINDS = [
     builtInLimits: [{ rule: 210, field: 'oxygen', operator: 'lt', threshold: 88 }],
     outOfRangeRule: 106,
     displayStep: 1,
+    leastSpan: 10,
     fhir: {
       name: 'Oxygen saturation by pulse oximetry',
       codes: ['2708-6', '59408-5'],
@@ -163,6 +173,7 @@ export const READING_KINDS = [
     builtInLimits: [],
     displayStep: 1,
     // Each of LOINC's codes names one joint and one movement, which an entry does not.
+    leastSpan: 40,
     fhir: {
       category: 'exam',
       name: 'Range of joint movement',
@@ -176,6 +187,7 @@ export const READING_KINDS = [
     type: 'fluid_in',
     counted: 'added_up',
     fields: [{ field: 'fluid_in', units: ['mL'], min: 0, max: 10_000 }],
+    leastSpan: 1000,
     fhir: {
       category: 'exam',
       name: 'Fluid intake',
@@ -189,6 +201,7 @@ export const READING_KINDS = [
     type: 'fluid_out',
     counted: 'added_up',
     fields: [{ field: 'fluid_out', units: ['mL'], min: 0, max: 10_000 }],
+    leastSpan: 1000,
     fhir: {
       category: 'exam',
       name: 'Fluid output',

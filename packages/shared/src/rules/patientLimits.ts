@@ -37,7 +37,8 @@ export function limitsOf(
   return [...new Map(limits.map((limit) => [JSON.stringify(limit), limit])).values()];
 }
 
-function readingLimit({ watch, operator, threshold, target }: AlertRule): Limit[] {
+/** Empty unless the rule watches a reading, or its distance from a target. */
+export function readingLimit({ watch, operator, threshold, target }: AlertRule): Limit[] {
   if (watch.kind !== 'reading' && watch.kind !== 'target') return [];
   const on = { kind: 'reading', field: watch.field } as const;
   if (watch.kind === 'reading') return [{ on, operator, threshold }];

@@ -75,6 +75,7 @@ describe('Progress', () => {
     );
 
     await openAppAt(server, patient, ['Progress']);
+    await press(/^Heart rate/);
 
     expect(await screen.findByText(/^There is no average/)).toBeOnTheScreen();
     expect(screen.queryByText('Average')).toBeNull();

@@ -9,6 +9,7 @@ import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
 import { useKeptData, type ServerData } from '#store/useServerData.ts';
 import { useOwnChanges } from '../measurements/ownChanges';
+import { withOwnAnswers } from './withOwnAnswers';
 import { withOwnMeasurements, withOwnTicks } from './withOwnEntries';
 import { withOwnScores } from './withOwnScores';
 
@@ -61,7 +62,7 @@ export function useOwnProgress(): OwnProgress {
     typesInUse: stored.typesInUse,
     targets: stored.targets,
     keyMeasures: stored.keyMeasures,
-    answers: stored.answers,
+    answers: withOwnAnswers(stored, days, responses),
     limits: stored.limits,
   };
 

@@ -14,7 +14,7 @@ import { calendarDateOf } from '#localization/localDates.ts';
 import { dayAt } from '#store/day/dayProgress.ts';
 
 /** Today also has the assessment that can be answered at any time. */
-type AskingDay = Day & Partial<Pick<Today, 'anyTime'>>;
+export type AskingDay = Day & Partial<Pick<Today, 'anyTime'>>;
 type AddScore = (points: Point[]) => Point[];
 
 /** The server's lines, with the responses that this phone has made since laid over them. */
@@ -23,15 +23,12 @@ export function withOwnScores(
   days: AskingDay[],
   records: ResponseRecord[]
 ): Scores {
-  const asked = days.flatMap(({ assessments, anyTime }) =>
-    anyTime ? [...assessments, anyTime] : assessments
-  );
+  const asked = assessmentsOf(days);
   let lines: Scores = { scores: stored.scores, earlierScores: stored.earlierScores };
 
   for (const record of records) {
     const { assessmentId, answers } = record;
-    const madeAt = new Date(timeAnswered(record));
-    const date = dayAt(madeAt.getTime(), days)?.date ?? calendarDateOf(madeAt);
+    const date = dateAnswered(record, days);
     const assessment = asked.find((each) => isAnsweredBy(each, record, date));
     if (!assessment || hasFirstAnswer(lines, assessment)) continue;
 
@@ -48,6 +45,15 @@ export function withOwnScores(
     }
   }
   return lines;
+}
+
+export function assessmentsOf(days: AskingDay[]): PendingAssessment[] {
+  return days.flatMap(({ assessments, anyTime }) => anyTime ? [...assessments, anyTime] : assessments);
+}
+
+export function dateAnswered(record: ResponseRecord, days: Day[]): string {
+  const madeAt = new Date(timeAnswered(record));
+  return dayAt(madeAt.getTime(), days)?.date ?? calendarDateOf(madeAt);
 }
 
 /** Another version might score the same answers differently. */

@@ -4,14 +4,14 @@ import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 import { useTheme } from 'styled-components/native';
 import { useFormat } from '#localization/useFormat.ts';
 
-const HEIGHT = 180;
+const USUAL_HEIGHT = 180;
 const NARROWEST = 240;
 /** Beyond this, the axis labels would leave no room for the drawing. */
 const LARGEST_FONT_SCALE = 1.4;
 // Text in a drawing does not inherit the system font.
 const FONT_FAMILY = Platform.OS === 'ios' ? 'System' : 'sans-serif';
 
-interface Look {
+export interface Look {
   width: number;
   height: number;
   theme: CartesianChartTheme;
@@ -21,17 +21,19 @@ interface Look {
 interface Props {
   /** What a screen reader says in place of the drawing. */
   summary: string;
+  /** At the ordinary size of text. */
+  height?: number;
   children: (look: Look) => ReactElement;
 }
 
 /** Gives a chart its size and the app's look. */
-export function ChartFrame({ summary, children }: Props): ReactElement {
+export function ChartFrame({ summary, height = USUAL_HEIGHT, children }: Props): ReactElement {
   const format = useFormat();
-  const { colors, type } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { colors, type, space } = useTheme();
+  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
   const [width, setWidth] = useState(NARROWEST);
   const theme = {
-    background: colors.card,
+    background: 'transparent',
     plotBackground: colors.card,
     grid: colors.divider,
     axis: colors.divider,
@@ -39,7 +41,7 @@ export function ChartFrame({ summary, children }: Props): ReactElement {
     mutedText: colors.secondary,
     typography: {
       fontFamily: FONT_FAMILY,
-      axisLabelSize: type.caption.size * Math.min(fontScale, LARGEST_FONT_SCALE),
+      axisLabelSize: type.caption.size * textScale,
     },
   };
 
@@ -48,10 +50,12 @@ export function ChartFrame({ summary, children }: Props): ReactElement {
       accessible
       role="img"
       aria-label={summary}
+      // The library leaves a margin of its own on every side.
+      style={{ marginHorizontal: -space.sm, marginVertical: -space.xs }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || NARROWEST)}
     >
       <View aria-hidden>
-        {children({ width, height: HEIGHT, theme, formatYLabel: format.number })}
+        {children({ width, height: height * textScale, theme, formatYLabel: format.number })}
       </View>
     </View>
   );

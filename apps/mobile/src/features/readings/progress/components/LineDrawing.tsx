@@ -1,24 +1,59 @@
 import type { ReactElement } from 'react';
-import { LineChart, type LineChartProps } from 'react-native-chart-kit/v2';
-import { ChartFrame } from './ChartFrame';
+import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
+import { useTheme } from 'styled-components/native';
+import type { Bounds } from '../axis';
+import { numberAt, type ChartRow } from '../chartRows';
+import type { Measure } from '../measure';
+import type { Guide } from '../useGuides';
+import type { Look } from './ChartFrame';
 
-/** A place on the time axis, with the values that are drawn there. Null is a gap. */
-export type ChartRow = Record<string, Date | string | number | null>;
+const MOST_LARGE_DOTS = 14;
 
-interface Props extends Pick<
-  LineChartProps<ChartRow>,
-  'data' | 'xKey' | 'series' | 'yDomain' | 'referenceLines' | 'formatXLabel'
-> {
-  /** What a screen reader says in place of the drawing. */
-  summary: string;
+export interface DrawingProps {
+  look: Look;
+  measure: Measure;
+  rows: ChartRow[];
+  guides: Guide[];
+  bounds: Bounds;
+  labelOf: (date: string) => string;
 }
 
-export function LineDrawing({ summary, ...chart }: Props): ReactElement {
+export function LineDrawing(props: DrawingProps): ReactElement {
+  const { look, measure, rows, guides, bounds, labelOf } = props;
+  const { colors, tones } = useTheme();
+  const countOf = (key: string): number => rows.filter((row) => numberAt(row, key) !== null).length;
+
+  const ofGuides = guides.map(({ color, dashes }, index): LineChartSeries<ChartRow> => {
+    const yKey = `guide${index}`;
+    // A target that was set today has no length yet.
+    const dot = countOf(yKey) === 1 && { stroke: color, strokeWidth: 1.5, fill: 'none', radius: 6 };
+    return { yKey, color, strokeWidth: 1.5, strokeDasharray: dashes, strokeLinecap: 'butt', dot };
+  });
+  const radius = countOf('mean0') > MOST_LARGE_DOTS ? 2.5 : 4;
+  const ofValues = measure.lines.flatMap((_points, index): LineChartSeries<ChartRow>[] => {
+    const color = index === 0 ? tones.accent.ink : colors.secondary;
+    const dot = { fill: color, strokeWidth: 0 };
+    const extreme = { color, strokeOpacity: 0, dot: { ...dot, radius: 1.5 } };
+    return [
+      { yKey: `mean${index}`, color, strokeWidth: 2.5, dot: { ...dot, radius } },
+      { yKey: `low${index}`, ...extreme },
+      { yKey: `high${index}`, ...extreme },
+    ];
+  });
+
   return (
-    <ChartFrame summary={summary}>
-      {(look) => (
-        <LineChart {...chart} {...look} labelMinGap={16} showHorizontalGridLines legend={false} />
-      )}
-    </ChartFrame>
+    <LineChart
+      {...look}
+      data={rows}
+      xKey="date"
+      series={[...ofGuides, ...ofValues].filter(({ yKey }) => countOf(yKey) > 0)}
+      yDomain={bounds}
+      formatXLabel={(date) => labelOf(String(date))}
+      labelStrategy="skip"
+      labelMinGap={16}
+      connectNulls
+      showHorizontalGridLines
+      legend={false}
+    />
   );
 }

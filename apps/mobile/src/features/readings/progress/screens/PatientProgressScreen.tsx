@@ -4,7 +4,7 @@ import { OutOfDateNotice } from '#components/ui/OutOfDateNotice.tsx';
 import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
 import { patientProgressQuery } from '#services/api/progress.ts';
 import { useServerData } from '#store/useServerData.ts';
-import { ProgressCharts } from '../components/ProgressCharts';
+import { ProgressOverview } from '../components/ProgressOverview';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;
 
@@ -17,9 +17,9 @@ export function PatientProgressScreen({ route }: Props): ReactElement {
   return (
     <Screen onRefresh={progress.refresh}>
       <OutOfDateNotice failure={progress.failure} />
-      <ProgressCharts
+      <ProgressOverview
         progress={progress.data}
-        onOpenEntries={(type) => navigation.navigate('PatientReadings', { enrolmentId, type })}
+        onOpen={(params) => navigation.navigate('PatientMeasure', { enrolmentId, ...params })}
       />
     </Screen>
   );

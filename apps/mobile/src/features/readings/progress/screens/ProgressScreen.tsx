@@ -1,4 +1,3 @@
-import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useCanMakeEntries } from '#store/hooks.ts';
 import { useRefreshInView } from '#store/useServerData.ts';
-import { ProgressCharts } from '../components/ProgressCharts';
+import { ProgressOverview } from '../components/ProgressOverview';
 import { useOwnProgress } from '../useOwnProgress';
 
 export function ProgressScreen(): ReactElement {
@@ -19,9 +18,6 @@ export function ProgressScreen(): ReactElement {
   const { progress, isDownloaded, failure, refresh } = useOwnProgress();
   useRefreshInView(refresh);
 
-  const openEntries = (type: MeasurementType): void =>
-    navigation.navigate(canMakeEntries ? 'LogEntry' : 'EntryHistory', { type });
-
   return (
     <Screen
       onRefresh={refresh}
@@ -30,7 +26,9 @@ export function ProgressScreen(): ReactElement {
           <Button
             icon="add"
             label={t('entry.title')}
-            onPress={() => openEntries(progress.typesInUse[0] ?? 'steps')}
+            onPress={() =>
+              navigation.navigate('LogEntry', { type: progress.typesInUse[0] ?? 'steps' })
+            }
           />
         )
       }
@@ -38,7 +36,10 @@ export function ProgressScreen(): ReactElement {
       <Text variant="title">{t('progress.title')}</Text>
       {isDownloaded && <OutOfDateNotice failure={failure} />}
       {isDownloaded ? (
-        <ProgressCharts progress={progress} onOpenEntries={openEntries} />
+        <ProgressOverview
+          progress={progress}
+          onOpen={(params) => navigation.navigate('Measure', params)}
+        />
       ) : (
         <Pending source={{ failure, refresh }} />
       )}

@@ -1,0 +1,57 @@
+import { datedValuesOf } from '@mendalong/shared/rules/trend';
+import { describeOutOf } from '@mendalong/shared/text/trendWords';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fill, Inline, Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
+import { useIsCramped } from '#components/ui/useIsCramped.ts';
+import { useFormat } from '#localization/useFormat.ts';
+import { rangeOf, within, type MeasureView } from '../period';
+import { useDayName } from '../useDayName';
+import { GuideKey } from './GuideKey';
+import { MeasureHeading } from './MeasureHeading';
+import { Sparkline } from './Sparkline';
+
+interface Props extends MeasureView {
+  onPress: () => void;
+}
+
+export function MeasureRow({ measure, days, today, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const isCramped = useIsCramped();
+  const dayName = useDayName(measure, today);
+  const range = rangeOf(measure, days, today);
+  const latest = datedValuesOf(measure.lines).at(-1);
+
+  return (
+    <Touchable onPress={onPress}>
+      <Stack $gap="xxs">
+        <MeasureHeading measure={measure} />
+        {latest ? (
+          <Inline>
+            <Fill>
+              <Text role="none" variant="heading">
+                {describeOutOf(measure.describe(latest.values), measure.outOf, language)}
+              </Text>
+              <Text variant="small" ink="secondary">
+                {measure.isEarlierScoring
+                  ? `${dayName(latest)} · ${t('progress.earlierScoreUnit')}`
+                  : dayName(latest)}
+              </Text>
+            </Fill>
+            {!isCramped && <Sparkline measure={within(measure, range)} range={range} />}
+          </Inline>
+        ) : (
+          <>
+            <Text variant="small" ink="secondary">
+              {t('progress.noneYet')}
+            </Text>
+            <GuideKey measure={{ ...measure, limits: [] }} />
+          </>
+        )}
+      </Stack>
+    </Touchable>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import Svg, { Circle, G, Path, Polyline } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import { boundsOf } from '../axis';
+import { numberAt, rowsOf } from '../chartRows';
+import type { Measure } from '../measure';
+import type { DateRange } from '../period';
+
+const WIDTH = 84;
+const HEIGHT = 36;
+const DOT_RADIUS = 3;
+const BAR_SHARE = 0.65;
+
+interface Props {
+  /** With only its points in the range. */
+  measure: Measure;
+  range: DateRange;
+}
+
+/** A trend with no axes, which the chart library cannot draw. Its row gives the value in words. */
+export function Sparkline({ measure, range }: Props): ReactElement | null {
+  const { colors, tones } = useTheme();
+  const rows = rowsOf(measure, range, []);
+  const lines = measure.lines.map((_points, index) =>
+    rows.flatMap((row, place) => {
+      const value = numberAt(row, `mean${index}`);
+      return value === null ? [] : { place, value };
+    })
+  );
+  const values = lines.flat().map(({ value }) => value);
+  if (values.length === 0) return null;
+
+  const { min, max } = boundsOf(measure.axis, values);
+  const step = (WIDTH - 2 * DOT_RADIUS) / rows.length;
+  const xOf = (place: number): number => DOT_RADIUS + (place + 0.5) * step;
+  const yOf = (value: number): number =>
+    DOT_RADIUS + ((HEIGHT - 2 * DOT_RADIUS) * (max - value)) / (max - min);
+
+  return (
+    <Svg aria-hidden width={WIDTH} height={HEIGHT}>
+      {lines.map((line, index) => {
+        const color = index === 0 ? tones.accent.ink : colors.secondary;
+        if (measure.isOfDays) {
+          const bars = line.map(({ place, value }) => `M${xOf(place)} ${HEIGHT}V${yOf(value)}`);
+          return (
+            <Path key={index} d={bars.join('')} stroke={color} strokeWidth={step * BAR_SHARE} />
+          );
+        }
+        const last = line.at(-1);
+        return (
+          <G key={index}>
+            <Polyline
+              points={line.map(({ place, value }) => `${xOf(place)},${yOf(value)}`).join(' ')}
+              fill="none"
+              stroke={color}
+              strokeWidth={2}
+              strokeLinejoin="round"
+              strokeLinecap="round"
+            />
+            {last && (
+              <Circle cx={xOf(last.place)} cy={yOf(last.value)} r={DOT_RADIUS} fill={color} />
+            )}
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}
