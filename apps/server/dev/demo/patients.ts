@@ -72,7 +72,7 @@ const kneePatients: Listed[] = [
   { name: 'Norma Castellano', stageDay: -12, diligence: 0 },
   { name: 'Eugene Hartley', stageDay: -11, diligence: 0 },
   { name: 'Agnes Thibodeaux', stageDay: -4, diligence: 0 },
-  { name: 'Rosalind Achterberg', stageDay: 50, diligence: 0.85, skipsTimePoints: true },
+  { name: 'Marjorie Vandermolen', stageDay: 50, diligence: 0.85, skipsTimePoints: true },
 ];
 
 const heartPatients: Listed[] = [
