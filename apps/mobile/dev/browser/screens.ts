@@ -138,6 +138,12 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PathwayOptions: { who: 'admin', taps: options },
   PatientOptionForm: { who: 'admin', taps: [...options, 'Add an option'], title: 'Option' },
   TargetForm: { who: 'admin', taps: [...options, 'Add a target'], title: 'Target' },
+  KeyMeasures: { who: 'admin', taps: [...pathway, 'Key measures'] },
+  KeyMeasureForm: {
+    who: 'admin',
+    taps: [...pathway, 'Key measures', 'Add a key measure'],
+    title: 'Key measure',
+  },
   PathwayLanguages: { who: 'admin', taps: languages },
   TranslationForm: { who: 'admin', taps: [...languages, 'Getting ready'], title: 'Translation' },
   TranslationReview: {

@@ -35,6 +35,7 @@ export { openingHours } from './text/openingHours';
 export { outbox } from './text/outbox';
 export { ownPlan } from './text/ownPlan';
 export { pathwayForms } from './text/pathwayForms';
+export { keyMeasures } from './text/keyMeasures';
 export { pathwayOptions } from './text/pathwayOptions';
 export { pathways } from './text/pathways';
 export { patient } from './text/patient';

@@ -25,6 +25,7 @@ export type PathwayRoutes = {
   PathwayAssessment: OfPathway & { assessmentId: string };
   PathwayRules: OfPathway;
   PathwayOptions: OfPathway;
+  KeyMeasures: OfPathway;
   PathwayLanguages: OfPathway;
   TranslationForm: { draft: Draft; text: PathwayText };
   TranslationReview: OfPathway & { rows: FileRow[] };
@@ -35,6 +36,7 @@ export type PathwayRoutes = {
   TaskTemplateForm: { draft: Draft; task: TaskTemplate };
   PatientOptionForm: { draft: Draft; option: PatientOption };
   TargetForm: { draft: Draft; target: Target };
+  KeyMeasureForm: { draft: Draft; measureId: string };
   ArticleForm: { draft: Draft; item: ContentItem };
   VideoForm: { draft: Draft; item: ContentItem };
   AssessmentForm: { draft: Draft; assessment: Assessment; translations?: Translation[] };

@@ -10,6 +10,8 @@ import { StageForm } from '#features/pathways/forms/StageForm.tsx';
 import { TaskTemplateForm } from '#features/pathways/forms/TaskTemplateForm.tsx';
 import { VideoForm } from '#features/pathways/forms/VideoForm.tsx';
 import { ImportReviewScreen } from '#features/pathways/importing/ImportReviewScreen.tsx';
+import { KeyMeasureForm } from '#features/pathways/keyMeasures/KeyMeasureForm.tsx';
+import { KeyMeasuresScreen } from '#features/pathways/keyMeasures/KeyMeasuresScreen.tsx';
 import { PathwayOptionsScreen } from '#features/pathways/options/PathwayOptionsScreen.tsx';
 import { PatientOptionForm } from '#features/pathways/options/PatientOptionForm.tsx';
 import { TargetForm } from '#features/pathways/options/TargetForm.tsx';
@@ -96,6 +98,16 @@ export function pathwayScreens(t: TFunction): ReactElement {
         name="TargetForm"
         component={TargetForm}
         options={{ title: t('pathways.kind.target') }}
+      />
+      <Stack.Screen
+        name="KeyMeasures"
+        component={KeyMeasuresScreen}
+        options={{ title: t('keyMeasures.title') }}
+      />
+      <Stack.Screen
+        name="KeyMeasureForm"
+        component={KeyMeasureForm}
+        options={{ title: t('pathways.kind.keyMeasure') }}
       />
       <Stack.Screen
         name="PathwayPublish"

@@ -18,6 +18,7 @@ const keyQuestionSchema = z.object({
   isHigherBetter: z.boolean().optional(),
 });
 export type KeyQuestion = z.infer<typeof keyQuestionSchema>;
+export type QuestionLink = KeyQuestion['questions'][number];
 
 /** Something that shows whether a patient is getting better. Progress leads with these, in their order. */
 export const keyMeasureSchema = z.discriminatedUnion('kind', [
@@ -32,3 +33,4 @@ export const keyMeasureSchema = z.discriminatedUnion('kind', [
   keyQuestionSchema,
 ]);
 export type KeyMeasure = z.infer<typeof keyMeasureSchema>;
+export type ScoreLink = Omit<Extract<KeyMeasure, { kind: 'score' }>, 'id' | 'kind'>;

@@ -1,4 +1,4 @@
-import type { KeyMeasure, KeyQuestion } from '../contracts/keyMeasures';
+import type { KeyMeasure, KeyQuestion, QuestionLink, ScoreLink } from '../contracts/keyMeasures';
 import type { PathwayDefinition } from '../contracts/pathways';
 import type { Problem } from '../text/problems';
 import { hasTotal } from './answers';
@@ -21,15 +21,23 @@ export function keyMeasureProblem(
   return isScored ? null : 'keyScoreRemoved';
 }
 
+export function keyOfScore({ assessmentId, scaleId }: ScoreLink): string {
+  return `${assessmentId} ${scaleId ?? 'total'}`;
+}
+
+export function keyOfQuestion({ assessmentId, questionId }: QuestionLink): string {
+  return `${assessmentId} ${questionId}`;
+}
+
 /** A key for each reading, score or question that the measure charts. */
-export function chartedBy(measure: KeyMeasure): string[] {
+function chartedBy(measure: KeyMeasure): string[] {
   switch (measure.kind) {
     case 'reading':
       return [measure.type];
     case 'score':
-      return [`${measure.assessmentId} ${measure.scaleId ?? 'total'}`];
+      return [keyOfScore(measure)];
     case 'question':
-      return measure.questions.map((link) => `${link.assessmentId} ${link.questionId}`);
+      return measure.questions.map(keyOfQuestion);
   }
 }
 

@@ -37,6 +37,10 @@ export function useOpenPart(draft: Draft): (id: string | null) => (() => void) |
     const target = draft.definition.targets?.find(hasId);
     if (target) return () => navigation.navigate('TargetForm', { draft, target });
 
+    if (draft.definition.keyMeasures?.some(hasId)) {
+      return () => navigation.navigate('KeyMeasureForm', { draft, measureId: id });
+    }
+
     const rule = alertRules.find(hasId);
     return rule && (() => navigation.navigate('RuleForm', { draft, rule }));
   };

@@ -117,6 +117,7 @@ export const pathways = translated({
       rule: 'Remove this rule',
       option: 'Remove this option',
       target: 'Remove this target',
+      keyMeasure: 'Remove this key measure',
     },
     removeBody:
       'It leaves the draft now. Nothing changes for patients until you publish, and their history is kept.',
@@ -268,6 +269,7 @@ export const pathways = translated({
       rule: 'Quitar esta regla',
       option: 'Quitar esta opción',
       target: 'Quitar este objetivo',
+      keyMeasure: 'Quitar esta medida clave',
     },
     removeBody:
       'Se quita ahora del borrador. Para los pacientes no cambia nada hasta que publique, y su historial se conserva.',

@@ -1,4 +1,8 @@
 export const keyMeasureProblems = {
+  keyMeasureNotChosen: {
+    en: 'Choose what this key measure shows.',
+    es: 'Elija qué muestra esta medida clave.',
+  },
   keyMeasureRepeated: {
     en: 'Another key measure already shows this.',
     es: 'Otra medida clave ya muestra esto.',

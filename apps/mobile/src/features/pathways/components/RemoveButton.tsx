@@ -16,7 +16,8 @@ export type Removable =
   | 'scale'
   | 'rule'
   | 'option'
-  | 'target';
+  | 'target'
+  | 'keyMeasure';
 
 interface Props {
   kind: Removable;

@@ -78,6 +78,16 @@ function Overview({ draft }: { draft: Draft }): ReactElement {
             }
           />
         </Stack>
+        <Stack $gap="xxs">
+          <Row
+            icon={PART_ICONS.keyMeasure}
+            tone="success"
+            title={t('keyMeasures.title')}
+            caption={t('keyMeasures.caption')}
+            onPress={() => navigation.navigate('KeyMeasures', { pathwayId })}
+          />
+          <ProblemCount count={draft.problems.filter(({ kind }) => kind === 'keyMeasure').length} />
+        </Stack>
         <LanguagesRow draft={draft} />
         {definition.stages.length > 0 && (
           <Row
