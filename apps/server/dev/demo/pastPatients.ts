@@ -13,7 +13,7 @@ const listed: Pick<PastPatient, 'name' | 'diligence' | 'pains' | 'ending'>[] = [
   { name: 'Howard Osei', diligence: 0.9, pains: [6, 9, 4, 2] },
   { name: 'Helga Lindgren', diligence: 0.95, pains: [7, 5, 2, 0] },
   { name: 'Vincent Moreau', diligence: 0.75, pains: [5, 6, 5, 5] },
-  { name: 'Rosalind Achterberg', diligence: 0.9, pains: [7, 9, 6, 3], ending: 'readmitted' },
+  { name: 'Cordelia Vance', diligence: 0.9, pains: [7, 9, 6, 3], ending: 'readmitted' },
   { name: 'Kenji Watanabe', diligence: 1, pains: [6, 4, 2, 1] },
   { name: 'Maureen Gallagher', diligence: 0.85, pains: [6, 8, 3, 0] },
   { name: 'Desmond Clarke', diligence: 0.7, pains: [4, 5, 4, 3], ending: 'withdrew' },
