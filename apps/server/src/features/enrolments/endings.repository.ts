@@ -26,10 +26,12 @@ export class EndingsRepository {
     enrolmentId: string,
     reason: DischargeReason | null
   ): Promise<void> {
-    await tx.run('update enrolments set discharge_reason = $2 where id = $1', [
-      enrolmentId,
-      reason,
-    ]);
+    await tx.run(
+      `update enrolments
+       set discharge_reason = $2, reason_before_death = case when $2 = 'died' then discharge_reason end
+       where id = $1`,
+      [enrolmentId, reason]
+    );
   }
 
   hasDied(db: Queryable, userId: string): Promise<boolean> {

@@ -176,6 +176,19 @@ describe('Programme results', () => {
     });
   });
 
+  it.each([
+    ['keep', 'died', 1],
+    ['drop', 'transferred', 0],
+  ])('%s a readmission whose discharge reason is changed to %s', async (_verb, reason, count) => {
+    const clinic = await openClinic(server);
+    const patient = await clinic.patient();
+    await clinic.nurse.discharge(patient, 'readmitted');
+
+    await clinic.nurse.correctReason(patient, reason);
+
+    expect((await figuresAt(clinic)).readmitted).toEqual({ count, of: 1 });
+  });
+
   it('count a patient once, who was readmitted twice and discharged for it', async () => {
     const clinic = await openClinic(server);
     const patient = await clinic.patient({ stageDay: 5 });

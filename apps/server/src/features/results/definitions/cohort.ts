@@ -28,7 +28,7 @@ export const COHORT = `
            (discharged_at at time zone $5)::date as discharged_on,
            status = 'discharged' or died_at is not null as has_ended,
            least($6::date, (least(discharged_at, died_at) at time zone $5)::date) as last_day,
-           discharge_reason is not distinct from 'readmitted'
+           coalesce(reason_before_death, discharge_reason) is not distinct from 'readmitted'
              or id in (select enrolment_id from readmissions) as is_readmitted
     from enrolments
     left join (
