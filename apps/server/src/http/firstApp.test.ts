@@ -1,4 +1,5 @@
 import { APP_VERSION_HEADER, OLDEST_APP_VERSION } from '@mendalong/shared/contracts/appVersion';
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { PathwayAuthor } from '#dev/people/pathwayAuthor';
 import { openClinic } from '#dev/testing/clinic';
@@ -32,6 +33,15 @@ it('names no newer kind of reading in a new draft, for an app that sends no vers
   const author = await PathwayAuthor.create(await clinic.addStaff({ role: 'admin' }));
 
   expect(JSON.stringify(await author.draft())).not.toMatch(NEWER_KINDS);
+});
+
+it('lists no key measure among a draft’s changes, for an app that sends no version', async () => {
+  const clinic = await openClinic(server);
+  const author = await PathwayAuthor.create(await clinic.addStaff({ role: 'admin' }));
+
+  await author.edit({ keyMeasures: [{ id: randomUUID(), kind: 'reading', type: 'weight' }] });
+
+  expect((await author.draft()).changes.map(({ kind }) => kind)).not.toContain('keyMeasure');
 });
 
 describe.each([

@@ -24,7 +24,8 @@ import { Body, Controller, Get, Post, Put } from '@nestjs/common';
 import { ADMINS, Allow } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { BodyLimit } from '#http/bodies';
-import { isLimitUnknownToFirstApp, MayBeFirstApp } from '#http/firstApp';
+import { ForFirstApp, MayBeFirstApp } from '#http/firstApp';
+import { withoutNewerChanges } from '#http/firstAppReplies';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { DraftsService } from './drafts.service';
@@ -75,17 +76,9 @@ export class DraftsController {
   @Get(':pathwayId/draft')
   @Allow(ADMINS)
   @Replies(draftSchema)
-  async get(
-    @CurrentUser() admin: SignedInUser,
-    @IdParam('pathwayId') pathwayId: string,
-    @MayBeFirstApp() mayBeFirstApp: boolean
-  ): Promise<Draft> {
-    const draft = await this.drafts.get(admin, pathwayId);
-    if (!mayBeFirstApp) return draft;
-    const changes = draft.changes.filter(
-      ({ kind, rule }) => kind !== 'languages' && !(rule && isLimitUnknownToFirstApp(rule))
-    );
-    return { ...draft, changes };
+  @ForFirstApp(withoutNewerChanges)
+  get(@CurrentUser() admin: SignedInUser, @IdParam('pathwayId') pathwayId: string): Promise<Draft> {
+    return this.drafts.get(admin, pathwayId);
   }
 
   @Put(':pathwayId/draft')

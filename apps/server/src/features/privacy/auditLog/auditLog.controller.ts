@@ -13,7 +13,8 @@ import { pageSchema, type Page, type PageQuery } from '@mendalong/shared/contrac
 import { Controller, Get, Query } from '@nestjs/common';
 import { ADMINS, Allow } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
-import { MayBeFirstApp, subjectForFirstApp } from '#http/firstApp';
+import { ForFirstApp } from '#http/firstApp';
+import { entriesWithKnownSubjects, visitsWithKnownSubjects } from '#http/firstAppReplies';
 import { IdParam } from '#http/parameters';
 import { Replies } from '#http/replies';
 import { AuditLogService } from './auditLog.service';
@@ -35,54 +36,35 @@ export class AuditLogController {
   @Get('audit/patients/:patientId')
   @Allow(ADMINS)
   @Replies(pageSchema(auditEntrySchema))
-  async aboutPatient(
+  @ForFirstApp(entriesWithKnownSubjects)
+  aboutPatient(
     @CurrentUser() admin: SignedInUser,
     @IdParam('patientId') patientId: string,
-    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery,
-    @MayBeFirstApp() mayBeFirstApp: boolean
+    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery
   ): Promise<Page<AuditEntry>> {
-    const page = await this.log.aboutPatient(admin, patientId, offset);
-    return mayBeFirstApp ? entriesForFirstApp(page) : page;
+    return this.log.aboutPatient(admin, patientId, offset);
   }
 
   @Get('audit/staff/:staffId')
   @Allow(ADMINS)
   @Replies(pageSchema(auditEntrySchema))
-  async byStaffMember(
+  @ForFirstApp(entriesWithKnownSubjects)
+  byStaffMember(
     @CurrentUser() admin: SignedInUser,
     @IdParam('staffId') staffId: string,
-    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery,
-    @MayBeFirstApp() mayBeFirstApp: boolean
+    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery
   ): Promise<Page<AuditEntry>> {
-    const page = await this.log.byStaffMember(admin, staffId, offset);
-    return mayBeFirstApp ? entriesForFirstApp(page) : page;
+    return this.log.byStaffMember(admin, staffId, offset);
   }
 
   @Get('account/viewers')
   @Allow(['patient'])
   @Replies(pageSchema(recordVisitSchema))
-  async visits(
+  @ForFirstApp(visitsWithKnownSubjects)
+  visits(
     @CurrentUser() patient: SignedInUser,
-    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery,
-    @MayBeFirstApp() mayBeFirstApp: boolean
+    @Query({ schema: logPageQuerySchema }) { offset }: PageQuery
   ): Promise<Page<RecordVisit>> {
-    const page = await this.log.visits(patient, offset);
-    return mayBeFirstApp ? visitsForFirstApp(page) : page;
+    return this.log.visits(patient, offset);
   }
-}
-
-function entriesForFirstApp(page: Page<AuditEntry>): Page<AuditEntry> {
-  const items = page.items.map((entry) => ({
-    ...entry,
-    subject: subjectForFirstApp(entry.subject),
-  }));
-  return { ...page, items };
-}
-
-function visitsForFirstApp(page: Page<RecordVisit>): Page<RecordVisit> {
-  const items = page.items.map((visit) => ({
-    ...visit,
-    subjects: [...new Set(visit.subjects.map(subjectForFirstApp))],
-  }));
-  return { ...page, items };
 }

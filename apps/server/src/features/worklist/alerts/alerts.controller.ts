@@ -23,7 +23,8 @@ import {
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
-import { alertForFirstApp, MayBeFirstApp } from '#http/firstApp';
+import { ForFirstApp } from '#http/firstApp';
+import { withOnCallAsCover } from '#http/firstAppReplies';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { AlertsService } from './alerts.service';
@@ -35,14 +36,13 @@ export class AlertsController {
   @Get()
   @Allow(STAFF)
   @Replies(pageSchema(alertSchema))
-  async list(
+  @ForFirstApp(withOnCallAsCover)
+  list(
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
-    @Query({ schema: pageQuerySchema }) { offset }: PageQuery,
-    @MayBeFirstApp() mayBeFirstApp: boolean
+    @Query({ schema: pageQuerySchema }) { offset }: PageQuery
   ): Promise<Page<Alert>> {
-    const page = await this.alerts.list(staff, enrolmentId, offset);
-    return mayBeFirstApp ? { ...page, items: page.items.map(alertForFirstApp) } : page;
+    return this.alerts.list(staff, enrolmentId, offset);
   }
 
   @Post('acknowledge')

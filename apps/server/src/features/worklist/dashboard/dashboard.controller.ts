@@ -12,7 +12,8 @@ import { pageSchema, type Page } from '@mendalong/shared/contracts/paging';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
-import { MayBeFirstApp } from '#http/firstApp';
+import { ForFirstApp } from '#http/firstApp';
+import { withoutNewerTiles } from '#http/firstAppReplies';
 import { Replies } from '#http/replies';
 import { DashboardService } from './dashboard.service';
 
@@ -33,13 +34,11 @@ export class DashboardController {
   @Get('tiles')
   @Allow(STAFF)
   @Replies(tileCountsSchema)
-  async tileCounts(
+  @ForFirstApp(withoutNewerTiles)
+  tileCounts(
     @CurrentUser() staff: SignedInUser,
-    @Query({ schema: dashboardFilterSchema }) filter: DashboardFilter,
-    @MayBeFirstApp() mayBeFirstApp: boolean
+    @Query({ schema: dashboardFilterSchema }) filter: DashboardFilter
   ): Promise<TileCounts> {
-    const counts = await this.dashboard.tileCounts(staff, filter);
-    // That app refuses the counts if they name a tile that it lacks.
-    return mayBeFirstApp ? { ...counts, followUps: undefined } : counts;
+    return this.dashboard.tileCounts(staff, filter);
   }
 }

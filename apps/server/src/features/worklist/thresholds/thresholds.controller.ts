@@ -7,7 +7,8 @@ import {
 import { Body, Controller, Get, Put } from '@nestjs/common';
 import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
-import { isLimitUnknownToFirstApp, MayBeFirstApp } from '#http/firstApp';
+import { ForFirstApp } from '#http/firstApp';
+import { withoutNewerLimits } from '#http/firstAppReplies';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { ThresholdsService } from './thresholds.service';
@@ -19,16 +20,12 @@ export class ThresholdsController {
   @Get()
   @Allow(STAFF)
   @Replies(patientRulesSchema)
-  async list(
+  @ForFirstApp(withoutNewerLimits)
+  list(
     @CurrentUser() staff: SignedInUser,
-    @IdParam('enrolmentId') enrolmentId: string,
-    @MayBeFirstApp() mayBeFirstApp: boolean
+    @IdParam('enrolmentId') enrolmentId: string
   ): Promise<PatientRule[]> {
-    const rules = await this.thresholds.list(staff, enrolmentId);
-    if (!mayBeFirstApp) return rules;
-    return rules.filter(
-      ({ rule, ownThreshold }) => ownThreshold !== null || !isLimitUnknownToFirstApp(rule)
-    );
+    return this.thresholds.list(staff, enrolmentId);
   }
 
   @Put(':ruleId')
