@@ -26,7 +26,7 @@ export const records = translated({
     patientCaution:
       'You choose next whether to save, print or send the file. Anyone who has it can read your health details.',
     staffCaution:
-      'Each export is logged under your name. The file has no password, so send it only where your clinic allows.',
+      'Your copy holds the staff’s notes, so it is not for the patient or their family. Patients can download their own. Each export is logged under your name. The file has no password, so send it only where your clinic allows.',
   },
   es: {
     title: 'Resumen y exportación',
@@ -54,6 +54,6 @@ export const records = translated({
     patientCaution:
       'Después elegirá si guarda, imprime o envía el archivo. Quien lo tenga podrá leer sus datos de salud.',
     staffCaution:
-      'Cada exportación queda registrada a su nombre. El archivo no lleva contraseña: envíelo solo adonde su centro permita.',
+      'Su copia incluye las notas del personal, así que no es para el paciente ni su familia. Los pacientes pueden descargar la suya. Cada exportación queda registrada a su nombre. El archivo no lleva contraseña: envíelo solo adonde su centro permita.',
   },
 });
