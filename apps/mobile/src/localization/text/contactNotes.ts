@@ -58,10 +58,10 @@ export const contactNotes = translated({
       tomorrow_morning: 'Mañana por la mañana',
       picked: 'Elegir la hora',
     },
-    morningHint: 'A las {{time}} según el reloj de la clínica.',
+    morningHint: 'A las {{time}} según el reloj del centro.',
     date: 'Fecha',
     time: 'Hora',
-    timeHint: 'Según el reloj de la clínica.',
+    timeHint: 'Según el reloj del centro.',
     completes: 'Dar por hecho el seguimiento del {{when}}',
     nothingLeft:
       'No ha logrado hablar con nadie y no quedará ningún seguimiento. Elija otra hora si hay que volver a intentarlo.',

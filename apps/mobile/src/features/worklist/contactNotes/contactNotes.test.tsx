@@ -127,6 +127,29 @@ describe('Contact note sheet', () => {
   });
 });
 
+describe('Contact note, with a follow-up that is not due yet', () => {
+  beforeEach(async () => {
+    await nurse.noteContact(patient, { followUp: { date: '2027-03-22', time: '09:00' } });
+    await openRecord();
+    await screen.findByText('Follow up on Mar 22, 9:00 AM');
+    await beginNote('Spoke');
+  });
+
+  it('leaves it open, although they spoke', async () => {
+    const [, earlier] = await save();
+
+    expect(earlier.followUp.doneAt).toBeNull();
+  });
+
+  it('completes it when the nurse says so', async () => {
+    await tick(/^Mark the follow-up/);
+
+    const [, earlier] = await save();
+
+    expect(earlier.followUp.doneByName).toBe(nurse.name);
+  });
+});
+
 describe('Contact note, with a follow-up that is due', () => {
   const DUE = 'Follow-up due since Mar 1, 12:00 PM';
 

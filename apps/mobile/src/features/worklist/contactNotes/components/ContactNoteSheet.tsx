@@ -21,6 +21,7 @@ import { useKeptTyping } from '#store/useKeptTyping.ts';
 import { useKeptData, useServerData } from '#store/useServerData.ts';
 import { useSubmit } from '#store/useSubmit.ts';
 import { noteOf, typedNoteSchema, type NoteForm } from '../typedNote';
+import { useIsDue } from '../useIsDue';
 import { EarlierFollowUps } from './EarlierFollowUps';
 import { FollowUpFields } from './FollowUpFields';
 
@@ -35,6 +36,7 @@ export function ContactNoteSheet({ enrolmentId, firstWords = '', onClose }: Prop
   const { api } = useStores();
   const showToast = useToast();
   const idFor = useClientId();
+  const isDue = useIsDue();
   const markStale = useCache((cache) => cache.markStale);
   const patient = useKeptData(patientDetailQuery(enrolmentId)).data;
   const toFollowUp = useServerData(contactSummaryQuery(enrolmentId)).data?.toFollowUp ?? [];
@@ -54,11 +56,12 @@ export function ContactNoteSheet({ enrolmentId, firstWords = '', onClose }: Prop
   const outcome = useWatch({ control: form.control, name: 'outcome' });
   const outcomeField = useBoundField({ control: form.control, name: 'outcome' });
 
-  // Only those on screen now, so that one which a colleague adds during typing stays open.
+  // Speaking completes the follow-ups that are due now. A later one may be about something else.
   function chooseOutcome(chosen: ContactOutcome): void {
     if (chosen === outcome) return;
     outcomeField.onChange(chosen);
-    form.setValue('followsUp', chosen === 'spoke' ? toFollowUp.map(({ id }) => id) : []);
+    const dueIds = toFollowUp.filter(({ followUp }) => isDue(followUp)).map(({ id }) => id);
+    form.setValue('followsUp', chosen === 'spoke' ? dueIds : []);
   }
 
   const save = useSubmit(form, async (typed) => {

@@ -7,9 +7,10 @@ import { FailureNotice } from '#components/ui/FailureNotice.tsx';
 import { Spread } from '#components/ui/layout.ts';
 import { useToast } from '#components/ui/Toast.tsx';
 import { markFollowedUp } from '#services/api/contactNotes.ts';
-import { useCache, useConnection, useStores } from '#store/hooks.ts';
+import { useCache, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 import { useContactWords } from '../useContactWords';
+import { useIsDue } from '../useIsDue';
 
 interface Props {
   enrolmentId: string;
@@ -22,7 +23,7 @@ export function OpenFollowUp({ enrolmentId, noteId, followUp }: Props): ReactEle
   const { api } = useStores();
   const showToast = useToast();
   const markStale = useCache((cache) => cache.markStale);
-  const isDue = useConnection(({ lastTick }) => Date.parse(followUp.dueAt) <= lastTick);
+  const isDue = useIsDue()(followUp);
   const when = useContactWords().when(followUp);
 
   const markDone = useAction(async () => {
