@@ -273,4 +273,10 @@ describe('Roster import: the whole request', () => {
       previewFile(await openClinic(server), 'Name,Email\nAda Roy,a@example.test')
     ).rejects.toThrow('Choose a column for “Date of birth”.');
   });
+
+  it('offers one start date for the whole list when no column gives one', async () => {
+    await expect(
+      previewFile(await openClinic(server), bornOn('1948-05-15'), { startDate: undefined })
+    ).rejects.toThrow('or give one date for the whole list');
+  });
 });

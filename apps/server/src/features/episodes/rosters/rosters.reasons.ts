@@ -81,6 +81,12 @@ export function columnMissing(label: Translated): Reason {
   };
 }
 
+export const noStartDate: Reason = {
+  ...unmatched,
+  en: 'Choose a column for “Start date”, or give one date for the whole list, below the columns.',
+  es: 'Elija una columna para «Fecha de inicio», o indique una fecha para toda la lista, debajo de las columnas.',
+};
+
 export function columnRepeated(label: Translated): Reason {
   return {
     ...unmatched,

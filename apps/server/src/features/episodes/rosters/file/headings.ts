@@ -7,17 +7,17 @@ const HEADINGS: Record<RosterField, string> = {
   firstName:
     'first name, first names, given name, given names, forename, forenames, first, nombres, nombre de pila, primer nombre',
   surname:
-    'surname, last name, family name, last, apellidos, apellido, primer apellido, apellido 1, apellido paterno, segundo apellido, apellido 2, apellido materno',
+    'surname, last name, family name, last, apellidos, apellido, primer apellido, 1er apellido, 1º apellido, apellido 1, apellido paterno, segundo apellido, 2º apellido, 2do apellido, 2 apellido, apellido 2, apellido materno',
   dateOfBirth:
     'date of birth, dateofbirth, dob, birth date, birthday, born, birth, fecha de nacimiento, fechadenacimiento, nacimiento, f nacimiento, fecha nac, f nac',
   recordNumber:
-    'record number, medical record number, mrn, hospital number, chart number, patient number, patient id, nhs number, número de historia, número de historia clínica, nhc, número de expediente',
+    'record number, medical record number, mrn, hospital number, hosp number, chart number, patient number, patient id, nhs number, número de historia, número de historia clínica, nhc, número de expediente',
   email: 'e-mail, e-mail address, mail, correo electrónico, correo, dirección de correo',
   phone:
     'mobile, mobile phone, cell, cell phone, móvil, teléfono móvil, celular, teléfono celular, phone, telephone, tel, contact number, teléfono, tfno, tlf',
   language: 'language, preferred language, lang, idioma, idioma preferido, lengua',
   startDate:
-    'start date, start, procedure date, date of procedure, surgery date, date of surgery, operation date, date of operation, op date, theatre date, fecha de inicio, inicio, fecha de cirugía, fecha de intervención, fecha de operación, fecha del procedimiento, date and time, date time, fecha y hora, date, fecha',
+    'start date, start, procedure date, date of procedure, surgery date, date of surgery, operation date, date of operation, op date, date of op, dos, theatre date, fecha de inicio, inicio, fecha de cirugía, fecha de intervención, fecha iq, fecha de operación, fecha del procedimiento, date and time, date time, fecha y hora, date, fecha',
   startTime:
     'procedure time, time of procedure, surgery time, time of surgery, operation time, op time, start time, hora del procedimiento, hora de cirugía, hora de intervención, hora de inicio, time, hora',
   assignee:
@@ -26,10 +26,12 @@ const HEADINGS: Record<RosterField, string> = {
 
 /** Words that a heading means the same without. */
 const FILLERS = new Set(
-  'patient patients paciente pt number no num numero nº n of the a an has is takes target de del la el un una tiene es toma objetivo'.split(
+  'patient patients paciente pt number no num numero n of the a an has is takes target de del la el un una tiene es toma objetivo'.split(
     ' '
   )
 );
+
+const BRACKETED = /\p{Open_Punctuation}.*?\p{Close_Punctuation}/gu;
 
 interface NamedField {
   field: RosterField;
@@ -45,9 +47,9 @@ const FIELDS_BY_KEY = new Map(
   )
 );
 
-/** The same for "Patient's e-mail (home)" and "EMAIL". */
+/** The same for "Patient's e-mail (home)", "EMAIL" and "Ｅｍａｉｌ（home）". */
 export function headingKey(heading: string): string {
-  const words = plainWordsOf(heading.replace(/\(.*?\)|\[.*?\]/g, ' ').replace(/°/g, ' '));
+  const words = plainWordsOf(heading.normalize('NFKC').replace(BRACKETED, ' ').replace(/°/g, ' '));
   const telling = words.filter((word) => !FILLERS.has(word));
   return (telling.length > 0 ? telling : words).join('');
 }

@@ -99,6 +99,18 @@ describe('Roster import: proposed columns', () => {
       'Name,Born,Next of kin phone,Surgeon name,Discharge date',
       ['name', 'dateOfBirth', null, null, null],
     ],
+    [
+      'Name（as on passport）,ＤＯＢ,E-mail［home］,Mobile【own】,ＭＲＮ',
+      ['name', 'dateOfBirth', 'email', 'phone', 'recordNumber'],
+    ],
+    [
+      'Nombre,F. Nac.,1er Apellido,2º Apellido,Fecha IQ',
+      ['firstName', 'dateOfBirth', 'surname', 'surname', 'startDate'],
+    ],
+    [
+      'Name,DOB,Email,Hosp No,Date of Op',
+      ['name', 'dateOfBirth', 'email', 'recordNumber', 'startDate'],
+    ],
   ])('reads the headings %s', async (header, fields) => {
     expect(fieldsOf(await read(withHeader(header)))).toEqual(fields);
   });

@@ -6,7 +6,7 @@ import type {
 import type { Translated } from '@mendalong/shared/text/language';
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '#errors/refusal';
-import { columnMissing, columnNotInPathway, columnRepeated } from '../rosters.reasons';
+import { columnMissing, columnNotInPathway, columnRepeated, noStartDate } from '../rosters.reasons';
 import type { PathwayColumn } from '../rosterSetting.service';
 import { ADDRESS_LABEL, FIELD_LABELS } from './rowWords';
 
@@ -53,9 +53,7 @@ export function matchColumns(
   if (!has('name') && !NAME_PARTS.some(has)) throw new Refusal(columnMissing(FIELD_LABELS.name));
   if (!has('dateOfBirth')) throw new Refusal(columnMissing(FIELD_LABELS.dateOfBirth));
   if (!has('email') && !has('phone')) throw new Refusal(columnMissing(ADDRESS_LABEL));
-  if (!has('startDate') && !roster.startDate) {
-    throw new Refusal(columnMissing(FIELD_LABELS.startDate));
-  }
+  if (!has('startDate') && !roster.startDate) throw new Refusal(noStartDate);
   return matched;
 }
 
