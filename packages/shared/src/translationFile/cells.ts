@@ -1,8 +1,12 @@
 // What spreadsheets do to a cell, and how that is prevented or recognised.
 
+export const FORMULA_START = /^'*[=+\-@\t\r]/;
+
 /** What a spreadsheet would take for a formula, a number, a date, a time or a truth value. */
-const NOT_TAKEN_AS_TEXT =
-  /^'*(?:[=+\-@\t\r]|[^\p{L}]*\d[^\p{L}]*(?:[ap]\.?m\.?)?$|(?:true|false|verdadero|falso)$)/iu;
+const NOT_TAKEN_AS_TEXT = new RegExp(
+  String.raw`${FORMULA_START.source}|^'*(?:[^\p{L}]*\d[^\p{L}]*(?:[ap]\.?m\.?)?|true|false|verdadero|falso)$`,
+  'iu'
+);
 
 const FORMULA_OR_ERROR = /^(?:=|#[¿¡]?[A-Z/0]+[?!]$|Err:\d+$)/;
 

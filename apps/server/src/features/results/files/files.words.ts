@@ -68,7 +68,7 @@ const es: FileWords = {
   meanAt: (point) => `Media en «${point}»`,
   meanChange: 'Cambio medio',
   change: 'Cambio',
-  reached: (change) => `Con un cambio de ${change} o mayor`,
+  reached: (change) => `Alcanzó un cambio de ${change}`,
   alerts: { high: 'Alertas altas', medium: 'Alertas medias', low: 'Alertas bajas' },
   alertedPatients: 'Pacientes con alguna',
   acknowledged: 'Vistas',

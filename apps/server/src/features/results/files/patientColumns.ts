@@ -18,7 +18,10 @@ export function patientColumns({ questionnaires }: Programme, language: Language
   const reasons = dischargeReasonNames[language];
   return [
     { heading: words.name, cellOf: (patient) => patient.name },
-    { heading: words.recordNumber, cellOf: (patient) => patient.recordNumber },
+    {
+      heading: words.recordNumber,
+      cellOf: ({ recordNumber }) => recordNumber && { code: recordNumber },
+    },
     { heading: words.dateOfBirth, cellOf: (patient) => dateCell(patient.dateOfBirth) },
     { heading: words.startDate, cellOf: (patient) => dateCell(patient.startDate) },
     { heading: words.joined, cellOf: (patient) => yesOrNo(patient.hasJoined, words) },
