@@ -19,7 +19,8 @@ const TABLES_BY_OWNER = {
   pathways: `pathways pathway_drafts pathway_versions alert_rules assessments content_items stages
     task_templates`,
   people: 'consents invites opening_hours providers terms users',
-  planning: 'content_releases owed_assessments owed_assessments_backlog task_instances',
+  planning:
+    'content_releases owed_assessments owed_assessments_backlog task_instances task_tallies',
   privacy: 'deletion_requests',
   readings: 'devices measurements unrepeated_readings',
   results: 'meaningful_changes',

@@ -4,6 +4,7 @@ import { feedOf } from '#dev/people/correspondence';
 import { fhirBundleOf, summaryOf } from '#dev/people/exports';
 import { Member } from '#dev/people/member';
 import { libraryOf } from '#dev/people/reading';
+import { resultsOf } from '#dev/people/results';
 import { StaffMember } from '#dev/people/staffMember';
 import { PASSWORD } from '#dev/testing/clinic';
 import { pagesOf } from '#dev/testing/pdfText';
@@ -40,6 +41,12 @@ describe('a database that release 0.1.0 left', () => {
     expect(await admin.dashboard({ questionnaire: 'open' })).toMatchObject([
       { enrolmentId: margaret.enrolmentId, owed: [{ title: 'Pain check' }] },
     ]);
+  });
+
+  it('counts the earlier tasks in a pathway’s adherence', async () => {
+    const [pathway] = await bodyOf(admin.get('/pathways'));
+
+    expect((await resultsOf(admin, pathway.id)).adherencePct).toEqual({ value: 0, of: 2 });
   });
 
   it('serves the library', async () => {

@@ -30,8 +30,8 @@ export const results = translated({
     enrolled: 'Enrolled',
     joined: 'Joined the app',
     adherence: 'Mean adherence',
-    adherenceBasis_one: 'From 1 patient who has a figure',
-    adherenceBasis_other: 'From {{count, number}} patients who have a figure',
+    adherenceBasis_one: 'Tasks done over the whole episode, for 1 patient',
+    adherenceBasis_other: 'Tasks done over the whole episode, for {{count, number}} patients',
     understood: 'Information understood',
     among: {
       enrolled_one: '{{part, number}} of 1 patient enrolled',
@@ -131,8 +131,8 @@ export const results = translated({
     enrolled: 'Inscritos',
     joined: 'Entraron en la aplicación',
     adherence: 'Adherencia media',
-    adherenceBasis_one: 'De 1 paciente con dato',
-    adherenceBasis_other: 'De {{count, number}} pacientes con dato',
+    adherenceBasis_one: 'Tareas hechas en todo el episodio, de 1 paciente',
+    adherenceBasis_other: 'Tareas hechas en todo el episodio, de {{count, number}} pacientes',
     understood: 'Información comprendida',
     among: {
       enrolled_one: '{{part, number}} de 1 paciente inscrito',

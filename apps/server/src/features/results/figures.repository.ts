@@ -3,7 +3,7 @@ import type { DischargeReason } from '@mendalong/shared/contracts/endings';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { CHANGES, changesValue } from './definitions/changes';
-import { COHORT, cohortValues, EDUCATION, WAITS } from './definitions/cohort';
+import { ADHERENCE, COHORT, cohortValues, EDUCATION, WAITS } from './definitions/cohort';
 import { ANSWERS, answersValue, TURNS } from './definitions/timePoints';
 import type { AtTimePoint, Programme } from './programme';
 
@@ -52,7 +52,7 @@ export interface CompletionCounts extends AtTimePoint {
 export class FiguresRepository {
   headcount(db: Queryable, programme: Programme): Promise<Headcount> {
     return db.onePlannedAfresh(
-      `with ${COHORT}
+      `with ${COHORT}, ${ADHERENCE}
        select count(*) as enrolled, count(*) filter (where has_joined) as joined,
               count(adherence_pct) as "withAdherence", avg(adherence_pct) as "meanAdherence",
               count(*) filter (where is_readmitted) as readmitted,
@@ -61,7 +61,7 @@ export class FiguresRepository {
                  select discharge_reason, count(*) from cohort
                  where discharge_reason is not null group by discharge_reason
                ) given) as reasons
-       from cohort`,
+       from cohort left join adherence using (id)`,
       cohortValues(programme)
     );
   }

@@ -19,7 +19,7 @@ export const IN_SPAN = `
  */
 export const COHORT = `
   cohort as not materialized (
-    select id, patient_id, start_date, adherence_pct, discharge_reason,
+    select id, patient_id, start_date, discharge_reason,
            coalesce(case when status = 'discharged' then planned_version_id end,
                     (select version_id from pathways where id = $1)) as version_id,
            joined_at is not null as has_joined,
@@ -36,6 +36,13 @@ export const COHORT = `
       where discharge_reason = 'died' group by patient_id
     ) deaths using (patient_id)
     where ${IN_SPAN} and ($4::uuid[] is null or id = any($4))
+  )`;
+
+/** `adherencePercent` over the whole episode, for each patient who has a settled task. */
+export const ADHERENCE = `
+  adherence as (
+    select enrolment_id as id, round(100.0 * done / settled) as adherence_pct
+    from task_tallies where settled > 0
   )`;
 
 /**

@@ -40,22 +40,17 @@ export const ANSWERS = `
     where point_id is distinct from previous_point_id
   )`;
 
-/** Staff's standing answers, as `optionAnswersOf` has them, to the options that limit a questionnaire. */
+/** Staff's latest answers, as `optionAnswersOf` has them, to the options that limit a questionnaire. */
 const OPTIONS = `
   options as (
     select enrolment_id, array_agg(key) filter (where value = 'true') as has_ids,
            array_agg(key) filter (where value = 'false') as lacks_ids
     from (
       select distinct on (enrolment_id, key) enrolment_id, key, decision -> 'answers' -> key as value
-      from own_changes change
+      from own_changes
       join cohort on cohort.id = enrolment_id
       join (select distinct unnest(option_ids) as key from windows) limiting on decision -> 'answers' ? key
       where exists (select from windows where match is not null)
-        and not exists (
-          select from own_changes undoing
-          where undoing.decision ->> 'action' = 'undo' and undoing.enrolment_id = change.enrolment_id
-            and undoing.decision ->> 'changeId' = change.id::text
-        )
       order by enrolment_id, key, revision desc
     ) latest
     group by enrolment_id

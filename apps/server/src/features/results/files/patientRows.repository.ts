@@ -2,7 +2,7 @@ import type { DischargeReason } from '@mendalong/shared/contracts/endings';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
 import { CHANGES, changesValue, scoreIn } from '../definitions/changes';
-import { COHORT, cohortValues, EDUCATION, IN_SPAN, WAITS } from '../definitions/cohort';
+import { ADHERENCE, COHORT, cohortValues, EDUCATION, IN_SPAN, WAITS } from '../definitions/cohort';
 import { ANSWERS, answersValue, TURNS } from '../definitions/timePoints';
 import type { AlertCounts, EducationCounts } from '../figures.repository';
 import type { AtTimePoint, Programme } from '../programme';
@@ -46,7 +46,7 @@ export class PatientRowsRepository {
     );
     const enrolmentIds = enrolments.map(({ id }) => id);
     return db.rowsPlannedAfresh(
-      `with ${COHORT}, ${EDUCATION}, ${WAITS}, ${ANSWERS}, ${TURNS}, ${CHANGES},
+      `with ${COHORT}, ${ADHERENCE}, ${EDUCATION}, ${WAITS}, ${ANSWERS}, ${TURNS}, ${CHANGES},
        own_turns as (
          select enrolment_id as id, json_agg(json_build_object(
            'assessmentId', assessment_id, 'pointId', point_id, 'answeredOn', answered_on, 'isOpen', is_open
@@ -81,6 +81,7 @@ export class PatientRowsRepository {
               coalesce(own_turns.turns, '[]') as turns, coalesce(own_scores.scores, '[]') as scores,
               coalesce(own_alerts.alerts, '[]') as alerts
        from cohort
+       left join adherence using (id)
        left join own_turns using (id)
        left join own_scores using (id)
        left join own_alerts using (id)
