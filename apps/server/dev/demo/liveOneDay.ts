@@ -94,7 +94,8 @@ function responsesOf({ patient, today, nowMs, isLast }: Day): object[] {
   const { name, diligence, painToday } = patient;
   const { stageDay } = today;
   const usualPain = Math.min(7, Math.max(1, Math.round(6 - stageDay / 5 + chance(name, stageDay))));
-  const pain = isLast ? painToday : (patient.usualPain ?? usualPain);
+  const earlierPain = patient.painByDay?.[stageDay - 1] ?? patient.usualPain ?? usualPain;
+  const pain = isLast ? painToday : earlierPain;
   if (pain === undefined) return [];
   const answeredMs = Date.parse(today.startsAt) + (10 + chance(name, stageDay, 'hour')) * HOUR_MS;
   return today.assessments

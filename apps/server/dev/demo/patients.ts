@@ -21,6 +21,8 @@ export interface DemoPatient {
   painToday?: number;
   /** Their pain on earlier days, where it does not follow the usual course. */
   usualPain?: number;
+  /** Their pain on each day from day 1, in place of the usual course. */
+  painByDay?: number[];
   /** How many days ago they last used the app, where they have gone silent. */
   silentDays?: number;
   /** They answer their check-ins, and leave what is asked at time points. */
@@ -37,7 +39,13 @@ export interface DemoPatient {
 type Listed = Omit<DemoPatient, 'pathway'>;
 
 const kneePatients: Listed[] = [
-  { name: demoPatient.name, stageDay: 9, diligence: 0.96, options: ['staples', 'stairs'] },
+  {
+    name: demoPatient.name,
+    stageDay: 9,
+    diligence: 0.96,
+    options: ['staples', 'stairs', 'measuresBend'],
+    painByDay: [6, 7, 6, 5, 5, 4, 4, 3],
+  },
   { name: 'Walter Brandt', stageDay: 3, diligence: 0.85, painToday: 9, options: ['staples'] },
   { name: demoSpanishPatient.name, stageDay: 6, diligence: 0.9, painToday: 8, language: 'es' },
   { name: 'Henry Whitlock', stageDay: 18, diligence: 0.3, skipsTimePoints: true },

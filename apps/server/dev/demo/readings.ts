@@ -4,10 +4,13 @@ import type { Member } from '../people/member';
 import { log, type MeasurementFields } from '../people/readings';
 import { chance } from './chance';
 import type { DemoPatient } from './patients';
+import { readingFor } from './taskReadings';
 
 /** At up to six entries a day, a patient's history fits in one batch. */
 const HISTORY_DAYS = 16;
 const LEAST_DILIGENCE = 0.85;
+/** The pathway asks for the bend from this day. Before it, a physiotherapist measures it. */
+const FIRST_BEND_TASK_DAY = 15;
 
 /** The days up to yesterday, for the knee patients who keep up with their plan. */
 export async function logPastReadings(members: Map<DemoPatient, Member>): Promise<void> {
@@ -29,10 +32,11 @@ export async function logPastReadings(members: Map<DemoPatient, Member>): Promis
 
 /** Steps and sleep drop with the operation on day 1, and recover over the following weeks. */
 function entriesOfDay(
-  { name, diligence }: DemoPatient,
+  patient: DemoPatient,
   stageDay: number,
   midnight: number
 ): MeasurementFields[] {
+  const { name, diligence, options = [] } = patient;
   const at = (hour: number): string => new Date(midnight + hour * HOUR_MS).toISOString();
   const around = (middle: number, spread: number): number =>
     middle + spread * (2 * chance(name, stageDay, spread) - 1);
@@ -67,5 +71,9 @@ function entriesOfDay(
       start: at(7.5),
     },
   ];
+  const isPhysioDay = stageDay > 0 && stageDay < FIRST_BEND_TASK_DAY && stageDay % 2 === 0;
+  const bend =
+    isPhysioDay && options.includes('measuresBend') && readingFor(patient, 'joint_range', stageDay);
+  if (bend) entries.push({ ...bend, start: at(11) });
   return entries.filter(({ type }) => chance(name, stageDay, type) < diligence);
 }

@@ -37,7 +37,7 @@ export function readingFor(
     case 'temperature':
       return { type, value: roundTo(36.9 + 0.8 * wobble, 1) };
     case 'joint_range':
-      return { type, value: 5 * Math.round((62 + stageDay + 6 * wobble) / 5) };
+      return { type, value: 5 * Math.round((usualBendOn(stageDay) + 4 * wobble) / 5) };
     case 'glucose':
       return { type, value: Math.round(120 + 40 * wobble) };
     case 'fluid_in':
@@ -45,4 +45,9 @@ export function readingFor(
     default:
       return null;
   }
+}
+
+/** In degrees. It comes quickly at first, and reaches 90 after two weeks. */
+function usualBendOn(stageDay: number): number {
+  return 57 + 9 * Math.sqrt(stageDay);
 }

@@ -1,10 +1,10 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { Limit, PatientTarget } from '@mendalong/shared/contracts/progress';
+import type { AxisRule } from '@mendalong/shared/readings/axis';
 import type { TimePointScore } from '@mendalong/shared/rules/scoreSeries';
 import type { Series } from '@mendalong/shared/rules/trend';
 import type { IconName } from '#components/ui/Icon.tsx';
-import type { AxisRule } from './axis';
 
 export const COMPLETION_KEY = 'completion';
 

@@ -1,8 +1,8 @@
 import type { KeyQuestion } from '@mendalong/shared/contracts/keyMeasures';
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { Progress, ScoreLine } from '@mendalong/shared/contracts/progress';
+import { axisOfReading, axisOfScale, type Bounds } from '@mendalong/shared/readings/axis';
 import {
-  fieldOf,
   isVitalSign,
   kindOf,
   mainFieldOf,
@@ -10,7 +10,7 @@ import {
 } from '@mendalong/shared/readings/catalogue';
 import { targetsOfType } from '@mendalong/shared/readings/chartTargets';
 import { inUseFirst } from '@mendalong/shared/readings/readingsInUse';
-import { showThreshold, toShown, unitOf, type Unit } from '@mendalong/shared/readings/units';
+import { toShown, unitOf } from '@mendalong/shared/readings/units';
 import { isKeyQuestion } from '@mendalong/shared/rules/keyQuestions';
 import { roundTo } from '@mendalong/shared/rules/numbers';
 import { isStillGrowing, reachesToday } from '@mendalong/shared/rules/points';
@@ -21,14 +21,11 @@ import { useTranslation } from 'react-i18next';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import { useProfile } from '#store/hooks.ts';
-import type { AxisRule, Bounds } from './axis';
 import { nearestLimits } from './limits';
 import { COMPLETION_KEY, hasValues, type Measure, type MeasureLimit } from './measure';
 import { keyOfKeyMeasure, keyOfLine } from './measureKeys';
 
 const PLAIN = { timePoints: [], targets: [], limits: [], isOfDays: false, isUnfinished: false };
-/** Keeps the marks on the axis of a small score to whole numbers. */
-const LEAST_SCORE_SPAN = 4;
 const ANSWER_DECIMALS = 2;
 
 /** Everything that has ever had a value, and what the plan asks for or marks as key. */
@@ -151,18 +148,4 @@ function limitsOf(key: string, progress: Progress): MeasureLimit[] {
     return keyMeasure && keyOfKeyMeasure(keyMeasure, progress) === key ? [limit] : [];
   });
   return nearestLimits(limits);
-}
-
-function axisOfScale(range: Bounds | undefined): AxisRule {
-  return range && range.min < range.max
-    ? { kind: 'scale', range }
-    : { kind: 'from_zero', leastSpan: LEAST_SCORE_SPAN };
-}
-
-function axisOfReading(type: MeasurementType, unit: Unit): AxisRule {
-  const leastSpan = showThreshold(kindOf(type).leastSpan, 'rise', unit);
-  if (!isVitalSign(type)) return { kind: 'from_zero', leastSpan };
-  const { min, max } = fieldOf(mainFieldOf(type));
-  const possible = { min: toShown(min, unit), max: toShown(max, unit) };
-  return { kind: 'around_values', leastSpan, possible };
 }

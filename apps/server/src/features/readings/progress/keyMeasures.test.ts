@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { summaryOf } from '#dev/people/exports';
 import { PathwayAuthor } from '#dev/people/pathwayAuthor';
-import { progressOf } from '#dev/people/readings';
+import { log, progressOf } from '#dev/people/readings';
 import { openClinic } from '#dev/testing/clinic';
+import { pagesOf } from '#dev/testing/pdfText';
 import { serverForTests } from '#dev/testing/serverForTests';
 import {
   gettingStronger,
@@ -10,6 +12,7 @@ import {
   painCheck,
   painQuestion,
   painRule,
+  taskTemplate,
   testPathway,
 } from '#dev/testing/testPathway';
 
@@ -38,6 +41,7 @@ const keyPain = {
     questionId: painQuestion.id,
   })),
 };
+const keyWeight = { id: randomUUID(), kind: 'reading', type: 'weight' };
 const unmarked = {
   ...testPathway,
   assessments: [painCheck, laterCheck],
@@ -100,6 +104,44 @@ describe('a key question', () => {
     await server.sql(`update users set language = 'es'`);
 
     expect((await progressOf(patient)).keyMeasures).toMatchObject([{ name: 'Dolor' }]);
+  });
+});
+
+it('leaves out a reading that only other patients are asked for, until there is one', async () => {
+  const option = { id: randomUUID(), label: 'Has scales' };
+  const onlyFor = { match: 'any', optionIds: [option.id] };
+  const { patient } = await joinedPatient({
+    ...testPathway,
+    options: [option],
+    taskTemplates: [
+      taskTemplate('Weigh yourself', { kind: 'reading', reading: 'weight', onlyFor }),
+    ],
+    keyMeasures: [keyWeight],
+  });
+  expect((await progressOf(patient)).keyMeasures).toEqual([]);
+
+  await log(patient, { type: 'weight', value: 70 });
+
+  expect((await progressOf(patient)).keyMeasures).toEqual([keyWeight]);
+});
+
+describe('the summary', () => {
+  it('charts a key question on its own scale, on the first page', async () => {
+    const { clinic, patient } = await joinedPatient();
+    await patient.answer('Pain check', pain(3));
+
+    const [firstPage] = pagesOf(await summaryOf(clinic.nurse, patient));
+
+    expect(firstPage).toMatch(/Key measures\s+Pain\s+Latest 3 · 1 entry\s+0\s+5\s+10/);
+  });
+
+  it('has no section of readings when the only one is a key measure', async () => {
+    const { clinic, patient } = await joinedPatient({ ...unmarked, keyMeasures: [keyWeight] });
+    await log(patient, { type: 'weight', value: 70 });
+
+    const text = pagesOf(await summaryOf(clinic.nurse, patient)).join(' ');
+
+    expect(text.match(/Weight \(|Readings/g)).toEqual(['Weight (']);
   });
 });
 

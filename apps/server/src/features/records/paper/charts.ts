@@ -1,4 +1,5 @@
 import type { Point } from '@mendalong/shared/contracts/progress';
+import { boundsOf, type AxisRule } from '@mendalong/shared/readings/axis';
 import { daysBetween } from '@mendalong/shared/rules/calendar';
 import { hasMean } from '@mendalong/shared/rules/points';
 import type { Box, Paper, Section } from './paper';
@@ -25,9 +26,7 @@ export interface Chart {
   figures: string;
   /** Each is oldest first, with a point a day. Blood pressure has two. */
   lines: Point[][];
-  includesZero: boolean;
-  /** The axis reaches both ends of this. */
-  range?: { min: number; max: number };
+  axis: AxisRule;
   targets?: TargetLine[];
 }
 
@@ -95,13 +94,11 @@ function drawValueAxis(paper: Paper, chart: Chart, format: Format, plot: Box): S
     ...chart.lines.flat().flatMap(({ low, high }) => [low, high]),
     ...(chart.targets ?? []).map(({ value }) => value),
   ];
-  if (chart.range) values.push(chart.range.min, chart.range.max);
-  const ticks = ticksAround(chart.includesZero ? [0, ...values] : values);
-  const [lowest, highest] = [Math.min(...ticks), Math.max(...ticks)];
+  const { min: lowest, max: highest } = boundsOf(chart.axis, values);
   const topOf = (value: number): number =>
     plot.top + (PLOT.height * (highest - value)) / (highest - lowest);
 
-  for (const tick of ticks) {
+  for (const tick of [lowest, (lowest + highest) / 2, highest]) {
     paper.rule({ ...plot, top: topOf(tick) });
     paper.write([caption(format.number(tick))], {
       left: plot.left - AXIS_WIDTH - GAP,
@@ -129,17 +126,6 @@ function drawTimeAxis(paper: Paper, chart: Chart, format: Format, plot: Box): Sc
   paper.write([caption(format.date(last))], { ...labels, align: 'right' });
   const dayWidth = (plot.width - 2 * PLOT.inset) / daysBetween(first, last);
   return (date) => plot.left + PLOT.inset + dayWidth * daysBetween(first, date);
-}
-
-/** Round numbers, evenly spaced, that enclose the values. There are at least two. */
-function ticksAround(values: number[]): number[] {
-  const [low, high] = [Math.min(...values), Math.max(...values)];
-  const roughStep = (high - low) / 4 || 1;
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
-  const first = Math.floor(low / step);
-  const steps = Math.max(1, Math.ceil(high / step) - first);
-  return Array.from({ length: steps + 1 }, (_unused, index) => (first + index) * step);
 }
 
 /** The line begins where the target did, so that earlier points are not held against it. */

@@ -1,9 +1,12 @@
 import type { ReadingField } from '@mendalong/shared/contracts/alertRules';
+import type { KeyMeasure } from '@mendalong/shared/contracts/keyMeasures';
 import type { MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { Point, Progress, ScoreLine } from '@mendalong/shared/contracts/progress';
+import { axisOfReading, axisOfScale } from '@mendalong/shared/readings/axis';
 import { fieldsOfType, isVitalSign, mainFieldOf } from '@mendalong/shared/readings/catalogue';
 import { targetsOfType } from '@mendalong/shared/readings/chartTargets';
 import { inUseFirst } from '@mendalong/shared/readings/readingsInUse';
+import { unitOf } from '@mendalong/shared/readings/units';
 import {
   combine,
   combineUnfinished,
@@ -12,6 +15,7 @@ import {
   isStillGrowing,
   type Summary,
 } from '@mendalong/shared/rules/points';
+import { isOfSameScore } from '@mendalong/shared/rules/scoreSeries';
 import { describeDirection } from '@mendalong/shared/text/responseWords';
 import { drawCharts, type Chart, type TargetLine } from '../paper/charts';
 import type { Paper } from '../paper/paper';
@@ -25,14 +29,20 @@ interface Series extends Omit<Chart, 'figures'> {
   isHigherBetter?: boolean;
 }
 
+/** Left out if no key measure has a value. The later sections do not repeat these charts. */
+export function writeKeyMeasures(paper: Paper, wording: Wording, progress: Progress): void {
+  const charts = progress.keyMeasures.flatMap((measure) => keyCharts(measure, progress, wording));
+  if (charts.length > 0) writeCharts(paper, wording, wording.words.charts.keyMeasures, charts);
+}
+
 export function writeScores(paper: Paper, wording: Wording, progress: Progress): void {
-  const charts = [...progress.scores, ...progress.earlierScores].map((line) => ({
-    title: scoreLineTitle(line, progress, wording),
-    lines: [line.points],
-    includesZero: true,
-    range: line.range,
-    isHigherBetter: line.isHigherBetter,
-  }));
+  const { scores, earlierScores, keyMeasures } = progress;
+  const isKey = (line: ScoreLine): boolean =>
+    keyMeasures.some((measure) => measure.kind === 'score' && isOfSameScore(measure, line));
+  const others = [...scores.filter((line) => !isKey(line)), ...earlierScores];
+  // The section must not say "None" when its only charts are among the key measures.
+  if (others.length === 0 && scores.length > 0) return;
+  const charts = others.map((line) => scoreChart(line, progress, wording));
   writeCharts(paper, wording, wording.words.charts.scores, charts);
 }
 
@@ -41,23 +51,58 @@ export function scoreLineTitle(line: ScoreLine, { scores }: Progress, { words }:
 }
 
 export function writeReadings(paper: Paper, wording: Wording, progress: Progress): void {
-  const { today, readings, typesInUse } = progress;
-  const charts = inUseFirst(typesInUse)
-    .filter((type) => readings[mainFieldOf(type)])
-    .map((type) => {
-      return {
-        title: `${wording.readings.type[type]} (${axisUnitOf(type, wording)})`,
-        lines: fieldsOfType(type).map((field) =>
-          inReadersUnit(field, readings[field] ?? [], wording)
-        ),
-        // A gain of 2 kg would vanish on an axis from zero.
-        includesZero: !isVitalSign(type),
-        isUnfinished: isStillGrowing(type, readings, today),
-        isOfDays: !isVitalSign(type),
-        targets: targetLinesOf(type, progress, wording),
-      };
-    });
+  const { readings, typesInUse, keyMeasures } = progress;
+  const logged = inUseFirst(typesInUse).filter((type) => readings[mainFieldOf(type)]);
+  const others = logged.filter(
+    (type) => !keyMeasures.some((measure) => measure.kind === 'reading' && measure.type === type)
+  );
+  if (others.length === 0 && logged.length > 0) return;
+  const charts = others.map((type) => readingChart(type, progress, wording));
   writeCharts(paper, wording, wording.words.charts.readings, charts);
+}
+
+/** One chart, or none if the measure has no value. */
+function keyCharts(measure: KeyMeasure, progress: Progress, wording: Wording): Series[] {
+  switch (measure.kind) {
+    case 'reading':
+      return progress.readings[mainFieldOf(measure.type)]
+        ? [readingChart(measure.type, progress, wording)]
+        : [];
+    case 'score':
+      return progress.scores
+        .filter((line) => isOfSameScore(measure, line))
+        .map((line) => scoreChart(line, progress, wording));
+    case 'question':
+      return progress.answers
+        .filter(({ measureId, points }) => measureId === measure.id && points.length > 0)
+        .map(({ unit, range, points }) => ({
+          title: unit ? `${measure.name} (${unit})` : measure.name,
+          lines: [points],
+          axis: axisOfScale(range),
+          isHigherBetter: measure.isHigherBetter,
+        }));
+  }
+}
+
+function scoreChart(line: ScoreLine, progress: Progress, wording: Wording): Series {
+  return {
+    title: scoreLineTitle(line, progress, wording),
+    lines: [line.points],
+    axis: axisOfScale(line.range),
+    isHigherBetter: line.isHigherBetter,
+  };
+}
+
+function readingChart(type: MeasurementType, progress: Progress, wording: Wording): Series {
+  const { today, readings } = progress;
+  return {
+    title: `${wording.readings.type[type]} (${axisUnitOf(type, wording)})`,
+    lines: fieldsOfType(type).map((field) => inReadersUnit(field, readings[field] ?? [], wording)),
+    axis: axisOfReading(type, unitOf(mainFieldOf(type), wording.units)),
+    isUnfinished: isStillGrowing(type, readings, today),
+    isOfDays: !isVitalSign(type),
+    targets: targetLinesOf(type, progress, wording),
+  };
 }
 
 function axisUnitOf(type: MeasurementType, { unit, words }: Wording): string {

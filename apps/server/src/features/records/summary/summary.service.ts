@@ -18,7 +18,7 @@ import { Paper } from '../paper/paper';
 import { withoutNotes, writeAlerts } from './alertSection';
 import { writeAppointments } from './appointmentSection';
 import { writeAsNeeded } from './asNeededSection';
-import { writeReadings, writeScores } from './chartSections';
+import { writeKeyMeasures, writeReadings, writeScores } from './chartSections';
 import { writeContactNotes } from './contactSection';
 import { writeEducation } from './educationSection';
 import { writeHistory } from './historySection';
@@ -75,6 +75,7 @@ export class SummaryService {
       caption: words.madeBy(reader.name, wording.dateTime(now.toISOString()), wording.timeZone),
     });
     writeOverview(paper, wording, { episode, tasks, alerts, education });
+    writeKeyMeasures(paper, wording, progress);
     writeOwnPlan(paper, wording, episode);
     writeStages(paper, wording, episode, days);
     writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNotes) : alerts);

@@ -101,6 +101,7 @@ const en = {
   uncounted: { title: 'Answers with a score withheld or left out', column: 'Why' },
   writtenAnswers: { title: 'Written answers', column: 'Question and answer' },
   charts: {
+    keyMeasures: 'Key measures',
     scores: 'Assessment scores',
     readings: 'Readings',
     perDay: 'each day',
@@ -260,6 +261,7 @@ const es: SummaryWords = {
   uncounted: { title: 'Respuestas sin puntuación o que no cuentan', column: 'Motivo' },
   writtenAnswers: { title: 'Respuestas escritas', column: 'Pregunta y respuesta' },
   charts: {
+    keyMeasures: 'Medidas clave',
     scores: 'Puntuaciones de los cuestionarios',
     readings: 'Mediciones',
     perDay: 'al día',

@@ -21,6 +21,7 @@ export interface Wording extends Reader, TimeReader {
   /** A stored value, in the reader's unit. */
   shown: (field: ReadingField, stored: number) => number;
   unit: (field: ReadingField) => string;
+  units: Units;
 }
 
 export function wordingFor(episode: Episode, language: Language, units: Units): Wording {
@@ -62,6 +63,7 @@ export function wordingFor(episode: Episode, language: Language, units: Units): 
     percent: (percent) => (percent === null ? NO_VALUE : percents.format(percent / 100)),
     shown: (field, stored) => toShown(stored, unitOf(field, units)),
     unit,
+    units,
     withUnit: (field, stored, kind = 'reading') =>
       `${numbers.format(showThreshold(stored, kind, unitOf(field, units)))} ${unit(field)}`,
   };

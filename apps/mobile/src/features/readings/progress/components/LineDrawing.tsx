@@ -1,7 +1,7 @@
+import type { Bounds } from '@mendalong/shared/readings/axis';
 import type { ReactElement } from 'react';
 import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import { useTheme } from 'styled-components/native';
-import type { Bounds } from '../axis';
 import { numberAt, type ChartRow } from '../chartRows';
 import type { Measure } from '../measure';
 import type { Guide } from '../useGuides';

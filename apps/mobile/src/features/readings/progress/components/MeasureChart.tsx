@@ -1,9 +1,9 @@
+import { boundsOf } from '@mendalong/shared/readings/axis';
 import { periodDays } from '@mendalong/shared/rules/points';
 import { datedValuesOf } from '@mendalong/shared/rules/trend';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '#localization/useFormat.ts';
-import { boundsOf } from '../axis';
 import { rowsOf } from '../chartRows';
 import { isAtTimePoints, type Measure } from '../measure';
 import type { DateRange } from '../period';

@@ -1,7 +1,7 @@
+import { boundsOf } from '@mendalong/shared/readings/axis';
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Polyline } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { boundsOf } from '../axis';
 import { numberAt, rowsOf } from '../chartRows';
 import type { Measure } from '../measure';
 import type { DateRange } from '../period';

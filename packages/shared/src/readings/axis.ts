@@ -1,7 +1,12 @@
-import { roundTo } from '@mendalong/shared/rules/numbers';
+import type { MeasurementType } from '../contracts/measurements';
+import { roundTo } from '../rules/numbers';
+import { fieldOf, isVitalSign, kindOf, mainFieldOf } from './catalogue';
+import { showThreshold, toShown, type Unit } from './units';
 
 const MOST_STEPS = 5;
 const ROUND_STEPS = [1, 2, 5];
+/** Keeps the marks on the axis of a small score to whole numbers. */
+const LEAST_SCORE_SPAN = 4;
 
 export interface Bounds {
   min: number;
@@ -14,6 +19,20 @@ export type AxisRule =
   | { kind: 'from_zero'; leastSpan: number }
   // A gain of 2 kg would vanish on an axis from zero.
   | { kind: 'around_values'; leastSpan: number; possible: Bounds };
+
+export function axisOfScale(range: Bounds | undefined): AxisRule {
+  return range && range.min < range.max
+    ? { kind: 'scale', range }
+    : { kind: 'from_zero', leastSpan: LEAST_SCORE_SPAN };
+}
+
+export function axisOfReading(type: MeasurementType, unit: Unit): AxisRule {
+  const leastSpan = showThreshold(kindOf(type).leastSpan, 'rise', unit);
+  if (!isVitalSign(type)) return { kind: 'from_zero', leastSpan };
+  const { min, max } = fieldOf(mainFieldOf(type));
+  const possible = { min: toShown(min, unit), max: toShown(max, unit) };
+  return { kind: 'around_values', leastSpan, possible };
+}
 
 /** The ends of an axis that holds all the values. There must be at least one. */
 export function boundsOf(rule: AxisRule, values: number[]): Bounds {
