@@ -87,13 +87,8 @@ export class AlertDeliveryService {
     await this.escalations.schedule(tx, alertId, this.clock.after(ESCALATE_EVERY_MS));
   }
 
-  /**
-   * An entry from before a death may sync after it. Its alert waits on the dashboard and wakes nobody.
-   * Escalations stay scheduled, so the next one goes out if the death is taken back.
-   */
-  private async dispatch(tx: Queryable, dispatch: NewDispatch): Promise<void> {
-    if (dispatch.alertId && (await this.responders.hasPatientDied(tx, dispatch.alertId))) return;
+  private dispatch(tx: Queryable, dispatch: NewDispatch): Promise<void> {
     const fallbackAt = this.clock.after(FALL_BACK_AFTER_MS);
-    await this.dispatches.insert(tx, dispatch, this.clock.now(), fallbackAt);
+    return this.dispatches.insert(tx, dispatch, this.clock.now(), fallbackAt);
   }
 }

@@ -47,7 +47,11 @@ export class DispatchesService {
       ? { screen: 'patient', enrolmentId }
       : { screen: 'availability' };
     try {
-      const pushId = await this.messaging.push(userId, dispatchMessages[dispatch.reason], target);
+      const pushId = await this.messaging.pushAlert(
+        userId,
+        dispatchMessages[dispatch.reason],
+        target
+      );
       if (!pushId) return await this.dispatches.endPush(this.database, id);
       await this.dispatches.notePushSent(this.database, id, pushId, this.clock.now());
     } catch (error) {

@@ -40,14 +40,6 @@ export class RespondersRepository {
     );
   }
 
-  hasPatientDied(db: Queryable, alertId: string): Promise<boolean> {
-    return db.exists(
-      `select alert.id from alerts alert join enrolments enrolment on enrolment.id = alert.enrolment_id
-       where alert.id = $1 and has_died(enrolment.patient_id)`,
-      [alertId]
-    );
-  }
-
   /** Includes those who are away, because there is nobody else to escalate to. */
   adminIds(db: Queryable, alertId: string): Promise<string[]> {
     return db.ids(

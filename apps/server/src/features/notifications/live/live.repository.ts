@@ -57,22 +57,21 @@ export class LiveRepository {
   }
 
   /**
-   * Leaves out a push whose alert has since been acknowledged, or pushed to them again, and one that a
-   * death has silenced.
+   * Leaves out a push whose alert has since been acknowledged, or pushed to them again, and any other
+   * that a death has silenced.
    */
   unshownPushes(db: Queryable, userIds: string[], sentSince: Date): Promise<Push[]> {
     return db.rows(
       `select id, user_id as "userId", title, body, target from pushes
        where user_id = any($1) and sent_at > $2 and shown_at is null
-         and not is_silenced(user_id, (target ->> 'enrolmentId')::uuid)
-         and (
+         and coalesce((
            select bool_or(alert.state = 'open' and later.id is null) from dispatches dispatch
            join alerts alert on alert.id = dispatch.alert_id
            left join dispatches later
              on later.alert_id = dispatch.alert_id and later.user_id = dispatch.user_id
              and later.began_at > dispatch.began_at and later.push_id <> dispatch.push_id
            where dispatch.push_id = pushes.id
-         ) is not false
+         ), not is_silenced(user_id, (target ->> 'enrolmentId')::uuid))
        order by sent_at`,
       [userIds, sentSince]
     );

@@ -47,7 +47,11 @@ export class MessagingService {
   async push(userId: string, message: Message, target: PushTarget): Promise<string | null> {
     const enrolmentId = 'enrolmentId' in target ? target.enrolmentId : undefined;
     if (await this.recipients.isSilenced(this.database, { userId, enrolmentId })) return null;
+    return this.pushAlert(userId, message, target);
+  }
 
+  /** A high alert goes to staff even after a death, which may have been recorded by mistake. */
+  async pushAlert(userId: string, message: Message, target: PushTarget): Promise<string> {
     const { language } = await this.recipients.get(this.database, userId);
     const { title, body } = message[language];
     // `PushSender` takes only the text. So the target is stored first, and the sender finds it by
