@@ -10,7 +10,7 @@ import { inviteCodeIn, redeem } from '../people/invitee';
 import type { Member } from '../people/member';
 import type { StaffMember } from '../people/staffMember';
 import { pairScaleAndCuff } from './devices';
-import { DEMO_PASSWORD } from './logins';
+import { DEMO_PASSWORD, demoAdmin } from './logins';
 import { pastPatients } from './pastPatients';
 import { demoPatients, emailOf, type DemoPatient } from './patients';
 
@@ -31,6 +31,7 @@ export async function enrol(
     channel: 'sms',
     email: emailOf(patient),
     phone: `+120255501${20 + position}`,
+    assigneeId: patient.isAdministrators ? await administratorId(server) : undefined,
     startTime: patient.procedureTime,
     options: optionAnswersOf(patient),
     targets: targetsOf(patient),
@@ -49,6 +50,13 @@ export async function enrol(
   await member.consent();
   if (patient.hasDevices) await pairScaleAndCuff(member);
   return member;
+}
+
+async function administratorId({ database }: DevServer): Promise<string> {
+  const { id } = await database.one<{ id: string }>('select id from users where email = $1', [
+    demoAdmin.email,
+  ]);
+  return id;
 }
 
 function optionAnswersOf({ pathway, options = [], awaitsAnswers }: DemoPatient): OptionAnswers {

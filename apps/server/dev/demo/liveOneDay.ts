@@ -97,6 +97,7 @@ function responsesOf({ patient, today, nowMs, isLast }: Day): object[] {
   const earlierPain = patient.painByDay?.[stageDay - 1] ?? patient.usualPain ?? usualPain;
   const pain = isLast ? painToday : earlierPain;
   if (pain === undefined) return [];
+  const isAnsweringNow = isLast && patient.syncedMinutesAgo !== undefined;
   const answeredMs = Date.parse(today.startsAt) + (10 + chance(name, stageDay, 'hour')) * HOUR_MS;
   return today.assessments
     .filter(({ timePoint }) => !timePoint || !patient.skipsTimePoints)
@@ -107,7 +108,7 @@ function responsesOf({ patient, today, nowMs, isLast }: Day): object[] {
       versionId,
       dueDate,
       answers: answersOf(patient, questions, pain),
-      changedAt: new Date(Math.min(answeredMs, nowMs)).toISOString(),
+      changedAt: new Date(isAnsweringNow ? nowMs : Math.min(answeredMs, nowMs)).toISOString(),
     }));
 }
 

@@ -19,6 +19,10 @@ export interface DemoPatient {
   procedureTime?: string;
   /** Their answer to today's pain question, where they have given one. */
   painToday?: number;
+  /** How long before seeding their phone sends today's entries, so that their alert has waited. */
+  syncedMinutesAgo?: number;
+  /** They are assigned to the administrator, and not to the nurse. */
+  isAdministrators?: boolean;
   /** Their pain on earlier days, where it does not follow the usual course. */
   usualPain?: number;
   /** Their pain on each day from day 1, in place of the usual course. */
@@ -46,9 +50,29 @@ const kneePatients: Listed[] = [
     options: ['staples', 'stairs', 'measuresBend'],
     painByDay: [6, 7, 6, 5, 5, 4, 4, 3],
   },
-  { name: 'Walter Brandt', stageDay: 3, diligence: 0.85, painToday: 9, options: ['staples'] },
-  { name: demoSpanishPatient.name, stageDay: 6, diligence: 0.9, painToday: 8, language: 'es' },
-  { name: 'Henry Whitlock', stageDay: 18, diligence: 0.3, skipsTimePoints: true },
+  {
+    name: 'Walter Brandt',
+    stageDay: 3,
+    diligence: 0.85,
+    painToday: 9,
+    syncedMinutesAgo: 12,
+    options: ['staples'],
+  },
+  {
+    name: demoSpanishPatient.name,
+    stageDay: 6,
+    diligence: 0.9,
+    painToday: 8,
+    syncedMinutesAgo: 25,
+    language: 'es',
+  },
+  {
+    name: 'Henry Whitlock',
+    stageDay: 18,
+    diligence: 0.3,
+    isAdministrators: true,
+    skipsTimePoints: true,
+  },
   { name: 'Mei-Ling Chao', stageDay: 12, diligence: 1, painToday: 3 },
   { name: 'Dorothy Abernathy', stageDay: 24, diligence: 0.88, options: ['stairs', 'measuresBend'] },
   { name: 'Łukasz Kowalczyk', stageDay: 2, diligence: 0.8, painToday: 6 },
@@ -57,7 +81,13 @@ const kneePatients: Listed[] = [
   { name: 'Amina Yusuf', stageDay: 45, diligence: 0.95, options: ['measuresBend'] },
   { name: 'Frank Delgado', stageDay: 10, diligence: 0.35 },
   { name: 'Irene Novak', stageDay: 5, diligence: 0.92, painToday: 5, options: ['staples'] },
-  { name: 'Thomas Nguyễn', stageDay: 16, diligence: 0.97, options: ['stairs'] },
+  {
+    name: 'Thomas Nguyễn',
+    stageDay: 16,
+    isAdministrators: true,
+    diligence: 0.97,
+    options: ['stairs'],
+  },
   { name: 'Gloria Mensah', stageDay: 1, diligence: 0.9 },
   {
     name: 'Arthur Pennington',
@@ -67,18 +97,24 @@ const kneePatients: Listed[] = [
   },
   { name: 'Sunita Raman', stageDay: -5, diligence: 0.95 },
   { name: 'Leonard Baptiste', stageDay: 8, diligence: 0.82, painToday: 4 },
-  { name: 'Joan MacAllister', stageDay: 21, diligence: 0.9, options: ['stairs', 'measuresBend'] },
+  {
+    name: 'Joan MacAllister',
+    stageDay: 21,
+    isAdministrators: true,
+    diligence: 0.9,
+    options: ['stairs', 'measuresBend'],
+  },
   { name: 'Victor Petrov', stageDay: 13, diligence: 0.8, silentDays: 4 },
   { name: 'Esther Goldberg', stageDay: 4, diligence: 1, painToday: 5 },
-  { name: 'Raymond Tanaka', stageDay: 27, diligence: 0.85 },
+  { name: 'Raymond Tanaka', stageDay: 27, isAdministrators: true, diligence: 0.85 },
   { name: 'Carmen Ortega', stageDay: 0, diligence: 0.9 },
   { name: 'Douglas Fairbanks', stageDay: 15, diligence: 0.8 },
   { name: 'Patricia Oyelaran', stageDay: 7, diligence: 0.96, painToday: 4 },
-  { name: 'Hassan Karimi', stageDay: 19, diligence: 0.9 },
-  { name: 'Lillian Sørensen', stageDay: -7, diligence: 1 },
+  { name: 'Hassan Karimi', stageDay: 19, isAdministrators: true, diligence: 0.9 },
+  { name: 'Lillian Sørensen', stageDay: -7, isAdministrators: true, diligence: 1 },
   { name: 'Clifford Yazzie', stageDay: 11, diligence: 0.86, options: ['staples'] },
   { name: 'Norma Castellano', stageDay: -12, diligence: 0 },
-  { name: 'Eugene Hartley', stageDay: -11, diligence: 0 },
+  { name: 'Eugene Hartley', stageDay: -11, isAdministrators: true, diligence: 0 },
   { name: 'Agnes Thibodeaux', stageDay: -4, diligence: 0 },
   { name: 'Marjorie Vandermolen', stageDay: 50, diligence: 0.85, skipsTimePoints: true },
 ];
@@ -91,6 +127,7 @@ const heartPatients: Listed[] = [
     dryKg: 84,
     options: ['cuff'],
     gainingDays: 4,
+    syncedMinutesAgo: 40,
     hasDevices: true,
   },
   { name: 'Odette Laurent', stageDay: 7, diligence: 0.85, dryKg: 61, unweighedDays: 4 },

@@ -50,6 +50,16 @@ export const alertSchema = z.object({
 });
 export type Alert = z.infer<typeof alertSchema>;
 
+/** As much of an alert as it takes to say what raised it. */
+export const alertGistSchema = alertSchema.pick({
+  rule: true,
+  subject: true,
+  state: true,
+  breaches: true,
+  currentAdherencePct: true,
+});
+export type AlertGist = z.infer<typeof alertGistSchema>;
+
 export const resolveAlertRequestSchema = z.object({
   note: requiredNoteSchema,
   /** How many breaches were on the nurse's screen. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { severitySchema } from './alertRules';
-import { dateSchema, idSchema, lineSchema } from './fields';
+import { alertGistSchema } from './alerts';
+import { dateSchema, idSchema, instantSchema, lineSchema } from './fields';
 import { pageQuerySchema } from './paging';
 import { enrolmentStatusSchema } from './spaces';
 
@@ -70,6 +71,15 @@ const owedAssessmentSchema = z.object({
 });
 export type OwedAssessment = z.infer<typeof owedAssessmentSchema>;
 
+/** It comes with its latest breach alone. */
+const urgentAlertSchema = alertGistSchema.extend({
+  /** When it opened or, if it has been reopened or has become high, when that last happened. */
+  waitingSince: instantSchema,
+  /** The name of the key measure that the watched question belongs to, such as "Pain". */
+  shortName: z.string().optional(),
+});
+export type UrgentAlert = z.infer<typeof urgentAlertSchema>;
+
 export const dashboardRowSchema = z.object({
   enrolmentId: idSchema,
   name: z.string(),
@@ -88,6 +98,8 @@ export const dashboardRowSchema = z.object({
   /** Alerts that are open or acknowledged. */
   openAlerts: z.record(severitySchema, z.int()),
   hasUnacknowledgedHigh: z.boolean(),
+  /** The most severe of those. Among equals, one that is unacknowledged, then the longest wait. */
+  urgentAlert: urgentAlertSchema.optional(),
   /** A reply to an update, a question about the library or a note on a task waits for staff. */
   needsAnswer: z.boolean(),
   /** A contact note's follow-up is due, and not done. */

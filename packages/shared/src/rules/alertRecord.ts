@@ -1,16 +1,16 @@
 import type { AlertEvent } from '../contracts/alertHistory';
 import type { AlertRule } from '../contracts/alertRules';
-import type { Alert } from '../contracts/alerts';
+import type { Alert, AlertGist } from '../contracts/alerts';
 import { isBreachedBy } from './breaches';
 import { MINUTE_MS } from './calendar';
 
 /** Such an alert is described by the chosen answers, because their points mean nothing to a reader. */
-export function isAboutChoices({ rule, breaches }: Alert): boolean {
+export function isAboutChoices({ rule, breaches }: AlertGist): boolean {
   return rule.watch.kind === 'answer' && Boolean(rule.optionIds ?? breaches[0]?.valueLabel);
 }
 
 /** Adherence goes on changing after it has raised an alert. */
-export function showsCurrentAdherence({ rule, state }: Alert): boolean {
+export function showsCurrentAdherence({ rule, state }: AlertGist): boolean {
   return rule.watch.kind === 'adherence' && state !== 'resolved';
 }
 
@@ -18,7 +18,7 @@ export function showsCurrentAdherence({ rule, state }: Alert): boolean {
  * Whether the alert's threshold fails to fit one of the figures shown under it, as after a change of
  * threshold. The heading then leaves it out, and each breach states its own.
  */
-export function needsThresholdOnEachBreach(alert: Alert): boolean {
+export function needsThresholdOnEachBreach(alert: AlertGist): boolean {
   const { rule, breaches, currentAdherencePct } = alert;
   if (isAboutChoices(alert) || rule.watch.kind === 'out_of_range') return false;
   if (showsCurrentAdherence(alert) && !isTrueOf(rule, currentAdherencePct)) return true;

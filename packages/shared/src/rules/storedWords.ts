@@ -1,5 +1,5 @@
 import type { AlertRule, Watch } from '../contracts/alertRules';
-import type { Alert } from '../contracts/alerts';
+import type { AlertGist } from '../contracts/alerts';
 import type { DatedEvent, EpisodeEvent } from '../contracts/episodeHistory';
 import type { OwnChange } from '../contracts/ownChanges';
 import type { Stage } from '../contracts/pathways';
@@ -17,7 +17,10 @@ export function translateAdvice<Advised extends { rule: AlertRule }>(
   return { ...advised, rule: { ...rule, advice: phrasebook(rule.advice, rule.id) } };
 }
 
-export function translateAlert(alert: Alert, phrasebook: Phrasebook): Alert {
+export function translateAlert<Stored extends AlertGist>(
+  alert: Stored,
+  phrasebook: Phrasebook
+): Stored {
   const { watch } = alert.rule;
   const translate = (words: string): string => phrasebook(words, keyWatchedBy(watch));
   const translateSubject = (words: string): string =>

@@ -1,6 +1,6 @@
 import type { AlertEvent } from '../contracts/alertHistory';
 import type { AlertRule } from '../contracts/alertRules';
-import type { Alert, AlertBreach } from '../contracts/alerts';
+import type { Alert, AlertBreach, AlertGist } from '../contracts/alerts';
 import { readingWords } from '../readings/readingWords';
 import {
   firstSeen,
@@ -73,7 +73,7 @@ const es: typeof en = {
 
 export const alertWords: Translated<typeof en> = { en, es };
 
-export function describeAlert(alert: Alert, reader: Reader): string {
+export function describeAlert(alert: AlertGist, reader: Reader): string {
   return isAboutChoices(alert) || needsThresholdOnEachBreach(alert)
     ? describeTopic(alert, reader)
     : describeRule(alert, reader);

@@ -81,7 +81,7 @@ const es: typeof en = {
   days: (count) => (count === 1 ? '1 día' : `${count} días`),
 };
 
-const ruleWords: Translated<typeof en> = { en, es };
+export const ruleWords: Translated<typeof en> = { en, es };
 
 interface NamedRule {
   rule: AlertRule;

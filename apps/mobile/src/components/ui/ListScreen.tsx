@@ -18,7 +18,9 @@ interface Props<Item> {
   keyOf: (item: Item) => string;
   /** Neighbours with the same label stand together under it. */
   groupOf?: (item: Item) => string;
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, position: number) => ReactElement;
+  /** The rows touch, as parts of one card, and the header is close-set to leave them room. */
+  isDense?: boolean;
   /** Left out only for a list that cannot be empty. */
   empty?: ReactElement;
   header?: ReactNode;
@@ -36,6 +38,7 @@ export function ListScreen<Item>({
   keyOf,
   groupOf,
   renderItem,
+  isDense = false,
   empty,
   header,
   footer,
@@ -46,17 +49,18 @@ export function ListScreen<Item>({
 
   function renderInGroup({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const previous = data?.[index - 1];
-    if (!groupOf || (previous && groupOf(previous) === groupOf(item))) return renderItem(item);
+    if (!groupOf || (previous && groupOf(previous) === groupOf(item)))
+      return renderItem(item, index);
     return (
       <Stack $gap="xs" style={{ marginTop: space.xs }}>
         <GroupLabel>{groupOf(item)}</GroupLabel>
-        {renderItem(item)}
+        {renderItem(item, index)}
       </Stack>
     );
   }
 
   const top = (
-    <Stack $gap="md">
+    <Stack $gap={isDense ? 'xxs' : 'md'}>
       {header}
       {isOutOfDate && <OutOfDateNotice failure={failure} />}
     </Stack>
@@ -69,8 +73,8 @@ export function ListScreen<Item>({
         keyExtractor={keyOf}
         renderItem={renderInGroup}
         ListHeaderComponent={header || isOutOfDate ? top : null}
-        ListHeaderComponentStyle={{ paddingBottom: space.sm }}
-        ItemSeparatorComponent={RowSpacing}
+        ListHeaderComponentStyle={{ paddingBottom: isDense ? space.xs : space.sm }}
+        ItemSeparatorComponent={isDense ? null : RowSpacing}
         ListEmptyComponent={data ? empty : <Pending source={source} />}
         ListFooterComponent={loadMore && <Pending source={{ failure, refresh: loadMore }} />}
         onEndReached={() => void loadMore?.()}

@@ -12,9 +12,11 @@ interface Props {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  /** For a field that a button has just opened. */
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange }: Props): ReactElement {
+export function SearchField({ label, value, onChange, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, size, space, type } = useTheme();
   const isCramped = useIsCramped();
@@ -28,6 +30,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         placeholder={isCramped ? t('common.search') : label}
         placeholderTextColor={colors.secondary}
         value={value}
+        autoFocus={autoFocus}
         maxLength={200}
         autoCapitalize="none"
         autoComplete="off"

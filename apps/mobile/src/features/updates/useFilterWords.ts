@@ -5,7 +5,14 @@ import { useKeptData } from '#store/useServerData.ts';
 
 /** Such as "All patients · Stage: First week · Silent 3+ days". */
 export function useFilterWords(filter: DashboardFilter): string {
-  const { scope = 'all', pathwayId, stageId, alert, plan, questionnaire, tile, search } = filter;
+  const { t } = useTranslation();
+  const scope = t(filter.scope === 'mine' ? 'updates.filter.mine' : 'updates.filter.all');
+  return [scope, ...useNarrowingWords(filter)].join(' · ');
+}
+
+/** A few words for each filter that is on, apart from the scope. */
+export function useNarrowingWords(filter: DashboardFilter): string[] {
+  const { pathwayId, stageId, alert, plan, questionnaire, tile, search } = filter;
   const { t } = useTranslation();
   const pathways = useKeptData(pathwaysQuery()).data ?? [];
   // Two pathways may have a stage of the same name, so a stage always comes with its pathway.
@@ -20,7 +27,6 @@ export function useFilterWords(filter: DashboardFilter): string {
   const timePoint = assessment?.timePoints.find(({ id }) => id === filter.timePointId);
 
   return [
-    t(scope === 'mine' ? 'updates.filter.mine' : 'updates.filter.all'),
     pathway && `${t('dashboard.pathway')}: ${pathway.name}`,
     stage && `${t('dashboard.stage')}: ${stage.name}`,
     alert && `${t('dashboard.alert')}: ${t(`dashboard.alertFilter.${alert}`)}`,
@@ -31,7 +37,5 @@ export function useFilterWords(filter: DashboardFilter): string {
     timePoint?.name,
     tile && tile !== 'unreached' && t(`dashboard.tiles.${tile}`),
     search && t('updates.filter.search', { search }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter((words) => typeof words === 'string');
 }

@@ -58,11 +58,11 @@ export class StandingsRepository {
 
   async recountAlerts(tx: Queryable, enrolmentId: string): Promise<void> {
     await tx.run(
-      `update enrolments set (high_alerts, medium_alerts, low_alerts, has_unacknowledged_high) = (
+      `update enrolments set (high_alerts, medium_alerts, low_alerts, high_waiting_since) = (
          select count(*) filter (where severity = 'high'),
                 count(*) filter (where severity = 'medium'),
                 count(*) filter (where severity = 'low'),
-                count(*) filter (where severity = 'high' and state = 'open') > 0
+                min(coalesce(reopened_at, created_at)) filter (where severity = 'high' and state = 'open')
          from alerts where enrolment_id = $1 and state <> 'resolved'
        )
        where id = $1`,

@@ -79,13 +79,13 @@ export class AlertingRepository {
   }
 
   /** A high alert keeps its original rule. Any other takes the current one, which may be high. */
-  async reopen(tx: Queryable, alertId: string, rule: AlertRule): Promise<void> {
+  async reopen(tx: Queryable, alertId: string, rule: AlertRule, now: Date): Promise<void> {
     await tx.run(
       `update alerts
-       set state = 'open', handled_by = null, handled_at = null,
+       set state = 'open', handled_by = null, handled_at = null, reopened_at = $3,
            rule = case severity when 'high' then rule else $2 end
        where id = $1`,
-      [alertId, rule]
+      [alertId, rule, now]
     );
   }
 

@@ -106,7 +106,7 @@ export class AlertingService {
       await this.delivery.repeat(tx, id);
     } else if (isHigh || state === 'resolved') {
       // It was acknowledged, or had closed itself, or its rule has become high since it opened.
-      await this.alerts.reopen(tx, id, breach.rule);
+      await this.alerts.reopen(tx, id, breach.rule, this.clock.now());
       if (state !== 'open') {
         await this.alerts.addEvent(tx, id, { kind: 'reopened' }, this.clock.now());
       }

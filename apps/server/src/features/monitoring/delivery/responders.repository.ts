@@ -25,7 +25,7 @@ export class RespondersRepository {
       `select alert.id
        from enrolments enrolment
        join alerts alert on alert.enrolment_id = enrolment.id
-       where enrolment.provider_id = $1 and enrolment.has_alerts and enrolment.has_unacknowledged_high
+       where enrolment.provider_id = $1 and enrolment.has_alerts and enrolment.high_waiting_since is not null
          and alert.state = 'open' and alert.severity = 'high'
          -- On both sides, null means that the administrators stand in.
          and (

@@ -1,3 +1,4 @@
+import { educationCounts } from '#features/library/educationCounts';
 import type { Programme } from '../programme';
 
 // This folder says what each result means, as parts of a `with` clause. The figures add these rows up over the whole
@@ -45,37 +46,12 @@ export const ADHERENCE = `
     from task_tallies where settled > 0
   )`;
 
-/**
- * The dashboard's counts for each patient: what is in their library, and what they understood before it
- * left. `education_of` is too slow for a cohort. This reads two indexes alone, in their own order.
- */
+/** The dashboard's counts for each patient. In order of id, the indexes are read in their own order. */
 export const EDUCATION = `
-  education as (
-    select patient.id as enrolment_id, coalesce(cardinality(library.ids), 0) + marks.of_former_items as released,
-           marks.understood
-    from (select id, version_id from cohort where has_joined order by id) patient
-    left join (
-      select version_id, array_agg(item.id) as ids, array_agg(edition) as editions
-      from content_items item join pathway_versions version on version.id = version_id
-      where pathway_id = $1 group by version_id
-    ) held using (version_id),
-    lateral (
-      select array_agg(content_item_id) filter (where content_item_id = any(held.ids)) as ids
-      from content_releases where enrolment_id = patient.id and not is_withdrawn
-    ) library,
-    lateral (
-      select count(*) as understood,
-             count(*) - count(*) filter (where content_item_id = any(library.ids)) as of_former_items
-      from content_standings standing
-      where enrolment_id = patient.id and status = 'understood' and edition = case
-        when content_item_id = any(library.ids) then held.editions[array_position(held.ids, content_item_id)]
-        else (
-          select max(edition) from content_standings
-          where enrolment_id = patient.id and content_item_id = standing.content_item_id
-        )
-      end
-    ) marks
-  )`;
+  education as (${educationCounts(
+    'select id, version_id from cohort where has_joined order by id',
+    'select id from pathway_versions where pathway_id = $1'
+  )})`;
 
 /** A row for each alert. Its wait ends at the step that `firstSeen` marks on its card. */
 export const WAITS = `

@@ -7,6 +7,7 @@ import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { StoredEvent } from '#features/monitoring/alerting.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
+import { BREACHES } from './alertSql';
 
 const ALERTS_OF_ENROLMENT = `
   select alert.id, alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",
@@ -14,17 +15,7 @@ const ALERTS_OF_ENROLMENT = `
          alert.has_whole_history as "hasWholeHistory",
          (select adherence_pct from enrolments where id = $1) as "currentAdherencePct",
          (select note from alert_events where alert_id = alert.id and kind = 'resolved') as note,
-         (select json_agg(json_build_object(
-            'id', id, 'value', value, 'valueLabel', value_label, 'pressure', pressure,
-            'threshold', breach.rule -> 'threshold', 'target', breach.rule -> 'target',
-            'occurredAt', occurred_at,
-            'entryChange', entry_change, 'date', (
-              select date from measurements
-              where enrolment_id = $1 and id = breach.entry_id
-                and (breach.entry_change is null or coalesce(ended_at, started_at) = breach.occurred_at)
-            )
-          ) order by occurred_at desc)
-          from alert_breaches breach where alert_id = alert.id) as breaches,
+         to_json(array(${BREACHES})) as breaches,
          (select coalesce(json_agg(report order by began_at, user_id), '[]')
           from dispatch_reports where alert_id = alert.id) as calls,
          (select coalesce(json_agg(json_build_object(

@@ -4,6 +4,7 @@ import {
   type DashboardFilter,
   type DashboardQuery,
   type DashboardRow,
+  type UrgentAlert,
 } from '@mendalong/shared/contracts/dashboard';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Schedule } from '@mendalong/shared/rules/stages';
@@ -11,14 +12,30 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
+import { educationCounts } from '#features/library/educationCounts';
+import { BREACHES, MOST_URGENT_FIRST, WAITING_SINCE } from '../alerts/alertSql';
 import { MATCHING, matchingValues, REACHABLE, type Viewpoint } from './matching';
+
+const URGENT_ALERT = `
+  select json_build_object(
+    'rule', alert.rule, 'subject', alert.subject, 'state', alert.state, 'waitingSince', ${WAITING_SINCE},
+    'currentAdherencePct', enrolment.adherence_pct, 'breaches', array(${BREACHES} limit 1)
+  )
+  from alerts alert where alert.enrolment_id = enrolment.id and alert.state <> 'resolved'
+  order by ${MOST_URGENT_FIRST} limit 1`;
+
+const EDUCATION = educationCounts(
+  'select "enrolmentId" as id, "versionId" as version_id from state',
+  'select "versionId" from state'
+);
 
 export interface ListedPatient extends Omit<
   DashboardRow,
-  'pathwayName' | 'stageName' | 'stageDay' | 'isPaused' | 'hasHoldRunOut'
+  'pathwayName' | 'stageName' | 'stageDay' | 'isPaused' | 'hasHoldRunOut' | 'urgentAlert'
 > {
   versionId: string;
   schedule: Schedule;
+  urgentAlert: UrgentAlert | null;
 }
 
 export interface OwedTurn {
@@ -49,7 +66,7 @@ export class DashboardRepository {
   async page(db: Queryable, viewpoint: Viewpoint, query: DashboardQuery): Promise<Page<string>> {
     const rows = await db.rowsPlannedAfresh<{ id: string }>(
       `select enrolment.id ${MATCHING}
-       order by has_unacknowledged_high desc, high_alerts desc, medium_alerts desc, low_alerts desc,
+       order by high_waiting_since, high_alerts desc, medium_alerts desc, low_alerts desc,
                 discharged_at desc, adherence_pct, enrolment.id
        limit $15 offset $16`,
       [...matchingValues(viewpoint, query), PAGE_LIMIT, query.offset]
@@ -102,13 +119,18 @@ export class DashboardRepository {
     { today, now }: Viewpoint
   ): Promise<ListedPatient[]> {
     return db.rows(
-      `select enrolment.id as "enrolmentId", patient.name, patient.record_number as "recordNumber",
+      `with state as (
+         select "enrolmentId", "versionId", "timeZone", schedule
+         from enrolment_states where "enrolmentId" = any($1)
+       ), education as (${EDUCATION})
+       select enrolment.id as "enrolmentId", patient.name, patient.record_number as "recordNumber",
               enrolment.status, patient.status = 'deleted' as "hasAskedForDeletion", state.schedule,
               (enrolment.discharged_at at time zone state."timeZone")::date as "dischargedOn",
               state."versionId",
               enrolment.adherence_pct as "adherencePct",
               json_build_object('high', high_alerts, 'medium', medium_alerts, 'low', low_alerts) as "openAlerts",
-              has_unacknowledged_high as "hasUnacknowledgedHigh",
+              high_waiting_since is not null as "hasUnacknowledgedHigh",
+              case when has_alerts then (${URGENT_ALERT}) end as "urgentAlert",
               has_plan_gaps and enrolment.status <> 'discharged' as "hasPlanGaps",
               exists (
                 select from unrepeated_readings where enrolment_id = enrolment.id and shown_through >= $2
@@ -119,14 +141,11 @@ export class DashboardRepository {
               ) as "hasFollowUpDue",
               case when enrolment.status = 'active' and not is_paused and $2::date - quiet_since >= $3
                 then $2::date - quiet_since end as "silentDays",
-              -- As a join, PostgreSQL may count this for every patient before it picks the listed ones.
-              (select json_build_object(
-                 'released', count(*), 'understood', count(*) filter (where item.status = 'understood'))
-               from education_of(enrolment.id, state."versionId") item
-               where item.is_in_library or item.status = 'understood') as education
+              json_build_object('released', released, 'understood', understood) as education
        from unnest($1::uuid[]) with ordinality as listed (id, position)
        join enrolments enrolment on enrolment.id = listed.id
-       join enrolment_states state on state."enrolmentId" = listed.id
+       join state on state."enrolmentId" = listed.id
+       join education on education.enrolment_id = listed.id
        join users patient on patient.id = enrolment.patient_id
        order by listed.position`,
       [enrolmentIds, today, SILENT_AFTER_DAYS, now]

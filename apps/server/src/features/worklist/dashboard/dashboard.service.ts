@@ -4,19 +4,18 @@ import type {
   DashboardQuery,
   DashboardRow,
   DashboardTile,
-  OwedAssessment,
   TileCounts,
 } from '@mendalong/shared/contracts/dashboard';
 import type { Page } from '@mendalong/shared/contracts/paging';
-import type { Assessment, Stage } from '@mendalong/shared/contracts/pathways';
-import { hasHoldRunOut, stageDayOn, stageOn } from '@mendalong/shared/rules/stages';
+import { translateAlert } from '@mendalong/shared/rules/storedWords';
 import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
-import { DashboardRepository, type ListedPatient, type OwedTurn } from './dashboard.repository';
+import { DashboardRepository } from './dashboard.repository';
+import { describeOwed, shortNameOf, toRow } from './rows';
 
 @Injectable()
 export class DashboardService {
@@ -38,12 +37,15 @@ export class DashboardService {
       query.questionnaire &&
       (await this.dashboard.owed(this.database, page.items, viewpoint, query));
     const items: DashboardRow[] = [];
-    for (const { versionId, ...patient } of patients) {
-      const version = await this.versions.getFor(this.database, {
-        versionId,
-        language: staff.language,
-      });
+    for (const { versionId, urgentAlert, ...patient } of patients) {
+      const reader = { versionId, language: staff.language };
+      const version = await this.versions.getFor(this.database, reader);
       const row = toRow(patient, version, viewpoint.today);
+      if (urgentAlert) {
+        const phrasebook = await this.versions.phrasebookFor(this.database, reader);
+        row.urgentAlert = translateAlert(urgentAlert, phrasebook);
+        row.urgentAlert.shortName = shortNameOf(urgentAlert.rule.watch, version);
+      }
       row.owed = owed
         ?.filter(({ enrolmentId }) => enrolmentId === patient.enrolmentId)
         .flatMap((turn) => describeOwed(turn, version.assessments) ?? []);
@@ -80,32 +82,4 @@ export class DashboardService {
     const viewpoint = await this.dashboard.viewpoint(this.database, staff, this.clock.now());
     return this.dashboard.countReachable(this.database, viewpoint, filter);
   }
-}
-
-/** Null if a publish has removed the assessment, and its job has not reached this patient yet. */
-function describeOwed(turn: OwedTurn, assessments: Assessment[]): OwedAssessment | null {
-  const { assessmentId, timePointId, daysSinceDue, daysLeft, isOverdue } = turn;
-  const assessment = assessments.find(({ id }) => id === assessmentId);
-  if (!assessment) return null;
-  const point = assessment.timePoints?.find(({ id }) => id === timePointId);
-  const timePoint = point && daysLeft !== null ? { name: point.name, daysLeft } : null;
-  return { title: assessment.title, daysSinceDue, timePoint, isOverdue };
-}
-
-function toRow(
-  { schedule, ...patient }: Omit<ListedPatient, 'versionId'>,
-  { name, stages }: { name: string; stages: Stage[] },
-  today: string
-): DashboardRow {
-  const date = patient.dischargedOn ?? today;
-  const isActive = patient.status === 'active';
-  return {
-    pathwayName: name,
-    stageName: stageOn(stages, schedule, date).name,
-    stageDay: stageDayOn(schedule.startDate, date),
-    isPaused: isActive && schedule.isPaused,
-    hasHoldRunOut: isActive && hasHoldRunOut(stages, schedule, date),
-    // Last, because V8 makes a new hidden class for every field that follows a leading spread.
-    ...patient,
-  };
 }

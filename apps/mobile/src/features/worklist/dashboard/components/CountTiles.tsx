@@ -1,7 +1,6 @@
 import type { DashboardFilter, DashboardTile } from '@mendalong/shared/contracts/dashboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon } from '#components/ui/Icon.tsx';
 import { Inline, Wrap } from '#components/ui/layout.ts';
@@ -16,12 +15,9 @@ const TILES: { tile: DashboardTile; tone: Tone }[] = [
   { tile: 'alerts', tone: 'error' },
   { tile: 'unanswered', tone: 'info' },
   { tile: 'followUps', tone: 'warning' },
-  { tile: 'invited', tone: 'accent' },
+  { tile: 'invited', tone: 'neutral' },
   { tile: 'silent', tone: 'warning' },
 ];
-
-/** Room for the longest word of a label. Three to a line fit the narrowest phone. */
-const TILE_WIDTH = 90;
 
 interface Props {
   filter: DashboardFilter;
@@ -32,29 +28,30 @@ interface Props {
 export function CountTiles({ filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
-  const counts = useServerData(tileCountsQuery(filter)).data;
+  const { data: counts, failure } = useServerData(tileCountsQuery(filter));
 
   return (
-    <Wrap $gap="xs" style={{ alignItems: 'stretch' }}>
+    <Strip>
       {TILES.map(({ tile, tone }) => {
         const isChosen = tile === filter.tile;
         const label = t(`dashboard.tiles.${tile}`);
         const total = counts?.[tile];
-        const count = total === undefined ? '—' : format.number(total);
+        // A zero that could not be refreshed would be a false all-clear.
+        const isKnown = total !== undefined && (total > 0 || failure === undefined);
+        const count = isKnown ? format.number(total) : '—';
         return (
           <Touchable
             key={tile}
             role="checkbox"
             aria-checked={isChosen}
             aria-label={`${label}: ${count}`}
-            style={{ flexGrow: 1, flexBasis: '30%', minWidth: TILE_WIDTH * fontScale }}
+            style={{ flexGrow: 1 }}
             onPress={() => onChange(isChosen ? undefined : tile)}
           >
             <Face $tone={tone} $isChosen={isChosen}>
               <Inline $gap="xxs">
                 {isChosen && <Icon name="checkmark" ink={tone} size={16} />}
-                <Text variant="label" ink={total ? tone : 'secondary'}>
+                <Text variant="strong" ink={total ? tone : 'secondary'}>
                   {count}
                 </Text>
               </Inline>
@@ -63,24 +60,30 @@ export function CountTiles({ filter, onChange }: Props): ReactElement {
                 ink={isChosen ? tone : 'secondary'}
                 style={{ textAlign: 'center' }}
               >
-                {label}
+                {t(`dashboard.tileNames.${tile}`)}
               </Text>
             </Face>
           </Touchable>
         );
       })}
-    </Wrap>
+    </Strip>
   );
 }
+
+const Strip = styled(Wrap)`
+  gap: 0;
+  align-items: stretch;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  border: 1px solid ${({ theme }) => theme.colors.divider};
+  background-color: ${({ theme }) => theme.colors.card};
+`;
 
 const Face = styled.View<{ $tone: Tone; $isChosen: boolean }>`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
+  min-width: ${({ theme }) => theme.size.target}px;
   min-height: ${({ theme }) => theme.size.target}px;
-  padding: 0 ${({ theme }) => theme.space.xxs}px;
   border-radius: ${({ theme }) => theme.radius.control}px;
-  border: 1px solid
-    ${({ theme, $tone, $isChosen }) => ($isChosen ? theme.tones[$tone].ink : theme.colors.divider)};
-  background-color: ${({ theme, $tone, $isChosen }) => ($isChosen ? theme.tones[$tone].tint : theme.colors.card)};
+  background-color: ${({ theme, $tone, $isChosen }) => ($isChosen ? theme.tones[$tone].tint : 'transparent')};
 `;

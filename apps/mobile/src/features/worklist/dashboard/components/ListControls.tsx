@@ -1,64 +1,46 @@
-import { dashboardScopeSchema, type DashboardFilter } from '@mendalong/shared/contracts/dashboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '#components/ui/Chips.tsx';
 import { IconButton } from '#components/ui/IconButton.tsx';
-import { Fill, Inline, Stack } from '#components/ui/layout.ts';
+import { Inline, Stack } from '#components/ui/layout.ts';
 import { SearchField } from '#components/ui/SearchField.tsx';
-import { BroadcastButton } from '#features/updates/components/BroadcastButton.tsx';
 import { showsTiles, type FilterControls } from '../useDashboardFilter';
+import { ActiveFilters } from './ActiveFilters';
 import { CountTiles } from './CountTiles';
 import { DashboardFilters } from './DashboardFilters';
-
-const NO_DROPDOWNS: DashboardFilter = {
-  pathwayId: undefined,
-  stageId: undefined,
-  alert: undefined,
-  plan: undefined,
-  questionnaire: undefined,
-  assessmentId: undefined,
-  timePointId: undefined,
-};
+import { ScopeSwitch } from './ScopeSwitch';
 
 export function ListControls({ controls }: { controls: FilterControls }): ReactElement {
   const { filter, typed, setTyped, change } = controls;
   const { t } = useTranslation();
+  const [showsSearch, setShowsSearch] = useState(false);
   const [showsDropdowns, setShowsDropdowns] = useState(false);
 
-  // Closing clears the filters, because a hidden filter would hide patients from the nurse.
-  const closeDropdowns = (): void => {
-    change(NO_DROPDOWNS);
-    setShowsDropdowns(false);
+  const toggleSearch = (): void => {
+    setTyped('');
+    setShowsSearch(!showsSearch);
   };
 
   return (
     <Stack $gap="xs">
-      <Inline $gap="xxs">
-        <Fill>
-          <SearchField label={t('dashboard.search')} value={typed} onChange={setTyped} />
-        </Fill>
-        {showsDropdowns ? (
-          <IconButton icon="close" label={t('dashboard.closeFilters')} onPress={closeDropdowns} />
-        ) : (
-          <IconButton
-            icon="options-outline"
-            label={t('dashboard.filters')}
-            onPress={() => setShowsDropdowns(true)}
-          />
-        )}
-        <BroadcastButton filter={filter} />
+      <Inline style={{ gap: 0 }}>
+        <ScopeSwitch scope={filter.scope} onChange={(scope) => change({ scope })} />
+        <IconButton
+          icon={showsSearch ? 'close' : 'search-outline'}
+          label={t(showsSearch ? 'dashboard.closeSearch' : 'common.search')}
+          onPress={toggleSearch}
+        />
+        <IconButton
+          icon={showsDropdowns ? 'chevron-up' : 'options-outline'}
+          label={t(showsDropdowns ? 'dashboard.closeFilters' : 'dashboard.filters')}
+          onPress={() => setShowsDropdowns(!showsDropdowns)}
+        />
       </Inline>
+      {showsSearch && (
+        <SearchField autoFocus label={t('dashboard.search')} value={typed} onChange={setTyped} />
+      )}
       {showsDropdowns && <DashboardFilters filter={filter} onChange={change} />}
-      <Chips
-        label={t('dashboard.scope')}
-        options={dashboardScopeSchema.options.map((value) => ({
-          value,
-          label: t(`dashboard.scopes.${value}`),
-        }))}
-        value={filter.scope}
-        onChange={(scope) => change({ scope })}
-      />
       {showsTiles(filter) && <CountTiles filter={filter} onChange={(tile) => change({ tile })} />}
+      <ActiveFilters controls={controls} />
     </Stack>
   );
 }

@@ -2,80 +2,122 @@ import type { DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
-import { Card } from '#components/ui/Card.tsx';
-import { Spread } from '#components/ui/layout.ts';
+import styled from 'styled-components/native';
+import { Badge } from '#components/ui/Badge.tsx';
+import { LeadingIcon } from '#components/ui/Icon.tsx';
+import { Inline, Spread, Wrap } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
-import { useFormat } from '#localization/useFormat.ts';
-import { OwedLine } from './OwedLine';
-import { PatientBadges } from './PatientBadges';
-
-const WIDTH_FOR_TWO_COLUMNS = 390;
+import { SEVERITY_LOOKS } from '#features/worklist/alerts/severityLooks.ts';
+import type { Reason } from '../rowWords';
+import { useRowWords } from '../useRowWords';
 
 interface Props {
   patient: DashboardRow;
+  /** A search must tell apart two people with one name. */
+  isSearchResult: boolean;
 }
 
-export const PatientRow = memo(function PatientRow({ patient }: Props): ReactElement {
+/** Who, then why, then where they stand. */
+export const PatientRow = memo(function PatientRow({
+  patient,
+  isSearchResult,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
-  const { space, tones } = useTheme();
-  const { enrolmentId, education } = patient;
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= WIDTH_FOR_TWO_COLUMNS;
-  const Figures = isWide ? EndColumn : Line;
+  const { alert, reasons, owed, day, identity, figures, spoken } = useRowWords(patient);
+  const mainReason = alert ? undefined : reasons[0];
+  const otherReasons = reasons.filter((reason) => reason !== mainReason);
+  const hasNoReason = !alert && !mainReason;
 
   return (
-    <Touchable onPress={() => navigation.navigate('PatientDetail', { enrolmentId })}>
-      <Face style={patient.hasUnacknowledgedHigh && { borderColor: tones.error.ink }}>
-        <Line style={{ marginBottom: space.xxs }}>
-          <Text variant="strong">{patient.name}</Text>
-          <PatientBadges patient={patient} />
+    <Touchable
+      aria-label={spoken}
+      onPress={() => navigation.navigate('PatientDetail', { enrolmentId: patient.enrolmentId })}
+    >
+      <Face>
+        <Line>
+          <Naming>
+            <Text variant="strong">{patient.name}</Text>
+            <Text variant="small" ink="secondary">
+              {day}
+            </Text>
+          </Naming>
+          {alert && <Badge {...SEVERITY_LOOKS[alert.severity]} label={alert.counts} />}
         </Line>
-        <View style={{ flexDirection: isWide ? 'row' : 'column', gap: space.xxs }}>
-          <View style={isWide && { flex: 1 }}>
-            <Text variant="small" ink="secondary">
-              {patient.stageName} · {format.stageDay(patient.stageDay)}
+        <Line>
+          {alert && (
+            <Text
+              variant={patient.hasUnacknowledgedHigh ? 'subheading' : 'strong'}
+              role="none"
+              ink={SEVERITY_LOOKS[alert.severity].tone}
+            >
+              {alert.line}
             </Text>
-            <Text variant="small" ink="secondary">
-              {[patient.pathwayName, patient.recordNumber].filter(Boolean).join(' · ')}
+          )}
+          {mainReason && <MainReason reason={mainReason} />}
+          {patient.urgentAlert?.state === 'acknowledged' && (
+            <Text variant="caption" ink="secondary">
+              {t('dashboard.acknowledged')}
             </Text>
-          </View>
-          <Figures>
-            {patient.status === 'active' && (
-              <Text variant="caption" ink="secondary">
-                {t('dashboard.adherence')} {format.percent(patient.adherencePct)}
-              </Text>
-            )}
-            {education.released > 0 && (
-              <Text variant="caption" ink="caption">
-                {t('dashboard.understood', education)}
-              </Text>
-            )}
-          </Figures>
-        </View>
-        {patient.owed?.map((owed, position) => (
-          <OwedLine key={position} owed={owed} />
+          )}
+          {otherReasons.map(({ words, tone }) => (
+            <Text key={words} variant="caption" ink={tone}>
+              {words}
+            </Text>
+          ))}
+        </Line>
+        {alert?.details.map((detail) => (
+          <Text key={detail} variant="small" ink="secondary">
+            {detail}
+          </Text>
         ))}
+        {owed.map(({ words, isOverdue }, position) => (
+          <Text key={position} variant="label" ink={isOverdue ? 'warning' : 'info'}>
+            {words}
+          </Text>
+        ))}
+        {(hasNoReason || isSearchResult) && (
+          <Text variant="small" ink="secondary">
+            {identity}
+          </Text>
+        )}
+        <Line>
+          <Text variant="caption" ink="caption">
+            {patient.stageName}
+          </Text>
+          <Text variant="caption" ink="caption">
+            {figures}
+          </Text>
+        </Line>
       </Face>
     </Touchable>
   );
 });
 
-const Face = styled(Card)`
-  gap: 0;
-  padding: ${({ theme }) => theme.space.sm}px;
-`;
+function MainReason({ reason: { words, tone, icon } }: { reason: Reason }): ReactElement {
+  return (
+    <Inline $gap="xxs" style={{ maxWidth: '100%' }}>
+      <LeadingIcon name={icon} ink={tone} size={16} />
+      <Text variant={tone === 'neutral' ? 'small' : 'strong'} ink={tone}>
+        {words}
+      </Text>
+    </Inline>
+  );
+}
 
-const EndColumn = styled.View`
-  align-items: flex-end;
-  justify-content: space-around;
+const Face = styled.View`
+  padding: ${({ theme }) => theme.space.xs}px ${({ theme }) => theme.space.sm}px;
 `;
 
 const Line = styled(Spread)`
+  row-gap: 0;
+  column-gap: ${({ theme }) => theme.space.xs}px;
+`;
+
+const Naming = styled(Wrap)`
+  max-width: 100%;
+  align-items: baseline;
   row-gap: 0;
   column-gap: ${({ theme }) => theme.space.xs}px;
 `;

@@ -9,12 +9,14 @@ import { Text } from '#components/ui/Text.tsx';
 import { NotificationsOffNotice } from '#features/notifications/components/NotificationsOffNotice.tsx';
 import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
 import { AwayNotice } from '#features/staff/availability/components/AwayNotice.tsx';
+import { BroadcastButton } from '#features/updates/components/BroadcastButton.tsx';
 import { dashboardQuery } from '#services/api/dashboard.ts';
 import { useCache, useProfile } from '#store/hooks.ts';
 import { usePagedData } from '#store/usePagedData.ts';
 import { ListControls } from '../components/ListControls';
 import { NoPatients } from '../components/NoPatients';
 import { PatientRow } from '../components/PatientRow';
+import { RowFrame } from '../components/RowFrame';
 import { UnreachedNotice } from '../components/UnreachedNotice';
 import { useDashboardFilter } from '../useDashboardFilter';
 
@@ -34,19 +36,38 @@ export function DashboardScreen(): ReactElement {
     return patients.refresh();
   };
 
+  const renderRow = (patient: DashboardRow, position: number): ReactElement => {
+    const isLeading = patient.hasUnacknowledgedHigh;
+    const sharesCard = (other?: DashboardRow): boolean =>
+      other?.hasUnacknowledgedHigh === isLeading;
+    return (
+      <RowFrame
+        isLeading={isLeading}
+        isFirst={!sharesCard(patients.data?.[position - 1])}
+        isLast={!sharesCard(patients.data?.[position + 1])}
+      >
+        <PatientRow patient={patient} isSearchResult={filter.search !== undefined} />
+      </RowFrame>
+    );
+  };
+
   const header = (
     <>
-      <Spread>
+      <Spread $gap="xxs">
         <Inline $gap="xs">
           <ProviderLogo provider={provider} size={36} />
           <Text variant="title">{t('dashboard.title')}</Text>
         </Inline>
-        <Button
-          small
-          icon="add"
-          label={t('dashboard.enrol')}
-          onPress={() => navigation.navigate('EnrolPatient')}
-        />
+        <Inline $gap="xxs">
+          <BroadcastButton filter={filter} />
+          <Button
+            small
+            variant="tinted"
+            icon="add"
+            label={t('dashboard.enrol')}
+            onPress={() => navigation.navigate('EnrolPatient')}
+          />
+        </Inline>
       </Spread>
       <NotificationsOffNotice />
       <AwayNotice />
@@ -59,9 +80,11 @@ export function DashboardScreen(): ReactElement {
     <ListScreen
       source={{ ...patients, refresh: refreshWithTiles }}
       keyOf={keyOf}
-      renderItem={(patient) => <PatientRow patient={patient} />}
+      renderItem={renderRow}
+      isDense
       header={header}
-      empty={<NoPatients controls={controls} />}
+      // An empty list that could not be refreshed must not read as "nobody needs you".
+      empty={patients.failure === undefined ? <NoPatients controls={controls} /> : undefined}
     />
   );
 }
