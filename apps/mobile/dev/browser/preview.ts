@@ -34,10 +34,10 @@ export class Preview {
     return page;
   }
 
-  async signIn({ email }: Pick<Person, 'email'>): Promise<Page> {
+  async signIn({ email }: Pick<Person, 'email'>, password = PASSWORD): Promise<Page> {
     const page = await this.open();
     await page.getByLabel('E-mail or phone number').fill(email ?? '');
-    await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+    await page.getByLabel('Password', { exact: true }).fill(password);
     await tap(page.getByRole('button', { name: 'Sign in', exact: true }));
     return page;
   }

@@ -36,6 +36,14 @@ describe('the record of an alert from before the upgrade', () => {
     });
   });
 
+  it('keeps an unacknowledged high alert at the top of the dashboard, with its wait', async () => {
+    const database = await upgradeWith(laterBreach);
+
+    expect(await database.rows('select high_waiting_since as since from enrolments')).toEqual(
+      await database.rows('select created_at as since from alerts')
+    );
+  });
+
   it('counts as seen only the breaches that it had when it was acknowledged', async () => {
     const database = await upgradeWith(handled('acknowledged') + laterBreach);
 
