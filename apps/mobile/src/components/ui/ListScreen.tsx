@@ -78,7 +78,7 @@ export function ListScreen<Item>({
         ListEmptyComponent={data ? empty : <Pending source={source} />}
         ListFooterComponent={loadMore && <Pending source={{ failure, refresh: loadMore }} />}
         onEndReached={() => void loadMore?.()}
-        contentContainerStyle={useContentPadding()}
+        contentContainerStyle={[useContentPadding(), isDense && { paddingTop: space.sm }]}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(source.refresh)}
       />

@@ -23,7 +23,7 @@ export const dashboard = translated({
       low_one: '1 low',
       low_other: '{{count}} low',
     },
-    leading: 'Not acknowledged, longest wait first',
+    onCall: 'You are on call now',
     wait: {
       none: 'just now',
       minutes: '{{total}}\u00a0min',
@@ -130,7 +130,7 @@ export const dashboard = translated({
       low_one: '1 baja',
       low_other: '{{count}} bajas',
     },
-    leading: 'Alertas sin ver, la más antigua primero',
+    onCall: 'Está de guardia',
     wait: {
       none: 'ahora',
       minutes: '{{total}}\u00a0min',

@@ -9,6 +9,8 @@ export interface Reason {
   words: string;
   tone: Tone;
   icon: IconName;
+  /** A tile lists these patients, so beside an alert the icon is enough. */
+  hasTile?: boolean;
 }
 
 export const MOST_SEVERE_FIRST: Severity[] = ['high', 'medium', 'low'];
@@ -41,16 +43,23 @@ export function reasonsOf(
       tone: 'warning',
       icon: 'repeat',
     },
-    patient.hasFollowUpDue && { words: t('dashboard.followUpDue'), tone: 'warning', icon: 'call' },
+    patient.hasFollowUpDue && {
+      words: t('dashboard.followUpDue'),
+      tone: 'warning',
+      icon: 'call',
+      hasTile: true,
+    },
     patient.needsAnswer && {
       words: t('dashboard.needsAnswer'),
       tone: 'info',
       icon: 'chatbubble-ellipses',
+      hasTile: true,
     },
     silentDays !== null && {
       words: t('dashboard.silent', { days: silentDays }),
       tone: 'warning',
       icon: 'time',
+      hasTile: true,
     },
     patient.hasPlanGaps && {
       words: t('ownPlan.gapsBadge'),

@@ -6,18 +6,16 @@ import { useServerData } from '#store/useServerData.ts';
 import { whereAlertsGo } from '../whereAlertsGo';
 import { ComeBackButton } from './ComeBackButton';
 import { CoveringNotice } from './CoveringNotice';
-import { OnCallNotice } from './OnCallNotice';
 
-/** Reminds staff that they are marked as away, covering for a colleague, or on call at present. */
+/** Reminds staff that they are marked as away, or are covering for a colleague. */
 export function AwayNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { data: availability } = useServerData(availabilityQuery());
 
   if (!availability) return null;
-  const { isAway, outOfHours } = availability;
+  const { isAway } = availability;
   return (
     <>
-      {outOfHours?.isNow && <OnCallNotice duty={outOfHours} />}
       <CoveringNotice availability={availability} />
       {isAway && (
         <Notice

@@ -1,6 +1,7 @@
 import type { DashboardFilter, DashboardTile } from '@mendalong/shared/contracts/dashboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon } from '#components/ui/Icon.tsx';
 import { Inline, Wrap } from '#components/ui/layout.ts';
@@ -19,6 +20,9 @@ const TILES: { tile: DashboardTile; tone: Tone }[] = [
   { tile: 'silent', tone: 'warning' },
 ];
 
+/** On a narrower phone, or in larger text, the five go on to two lines. */
+const WIDTH_FOR_ONE_LINE = 375;
+
 interface Props {
   filter: DashboardFilter;
   onChange: (tile: DashboardTile | undefined) => void;
@@ -28,6 +32,8 @@ interface Props {
 export function CountTiles({ filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = width / fontScale < WIDTH_FOR_ONE_LINE ? '30%' : undefined;
   const { data: counts, failure } = useServerData(tileCountsQuery(filter));
 
   return (
@@ -45,7 +51,7 @@ export function CountTiles({ filter, onChange }: Props): ReactElement {
             role="checkbox"
             aria-checked={isChosen}
             aria-label={`${label}: ${count}`}
-            style={{ flexGrow: 1 }}
+            style={{ flexGrow: 1, minWidth }}
             onPress={() => onChange(isChosen ? undefined : tile)}
           >
             <Face $tone={tone} $isChosen={isChosen}>

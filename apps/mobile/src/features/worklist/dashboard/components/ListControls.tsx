@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '#components/ui/IconButton.tsx';
-import { Inline, Stack } from '#components/ui/layout.ts';
+import { Inline, Spread, Stack } from '#components/ui/layout.ts';
 import { SearchField } from '#components/ui/SearchField.tsx';
 import { showsTiles, type FilterControls } from '../useDashboardFilter';
 import { ActiveFilters } from './ActiveFilters';
@@ -22,19 +22,21 @@ export function ListControls({ controls }: { controls: FilterControls }): ReactE
 
   return (
     <Stack $gap="xs">
-      <Inline style={{ gap: 0 }}>
+      <Spread style={{ gap: 0 }}>
         <ScopeSwitch scope={filter.scope} onChange={(scope) => change({ scope })} />
-        <IconButton
-          icon={showsSearch ? 'close' : 'search-outline'}
-          label={t(showsSearch ? 'dashboard.closeSearch' : 'common.search')}
-          onPress={toggleSearch}
-        />
-        <IconButton
-          icon={showsDropdowns ? 'chevron-up' : 'options-outline'}
-          label={t(showsDropdowns ? 'dashboard.closeFilters' : 'dashboard.filters')}
-          onPress={() => setShowsDropdowns(!showsDropdowns)}
-        />
-      </Inline>
+        <Inline style={{ gap: 0 }}>
+          <IconButton
+            icon={showsSearch ? 'close' : 'search-outline'}
+            label={t(showsSearch ? 'dashboard.closeSearch' : 'common.search')}
+            onPress={toggleSearch}
+          />
+          <IconButton
+            icon={showsDropdowns ? 'chevron-up' : 'options-outline'}
+            label={t(showsDropdowns ? 'dashboard.closeFilters' : 'dashboard.filters')}
+            onPress={() => setShowsDropdowns(!showsDropdowns)}
+          />
+        </Inline>
+      </Spread>
       {showsSearch && (
         <SearchField autoFocus label={t('dashboard.search')} value={typed} onChange={setTyped} />
       )}

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Badge } from '#components/ui/Badge.tsx';
-import { LeadingIcon } from '#components/ui/Icon.tsx';
+import { Icon, LeadingIcon } from '#components/ui/Icon.tsx';
 import { Inline, Spread, Wrap } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
@@ -27,8 +27,9 @@ export const PatientRow = memo(function PatientRow({
   const navigation = useNavigation();
   const { alert, reasons, owed, day, identity, figures, spoken } = useRowWords(patient);
   const mainReason = alert ? undefined : reasons[0];
-  const otherReasons = reasons.filter((reason) => reason !== mainReason);
-  const hasNoReason = !alert && !mainReason;
+  const asIcons = alert ? reasons.filter(({ hasTile }) => hasTile) : [];
+  const asNotes = reasons.filter((reason) => reason !== mainReason && !asIcons.includes(reason));
+  const isQuiet = !alert && reasons.every(({ tone }) => tone === 'neutral');
 
   return (
     <Touchable
@@ -43,7 +44,14 @@ export const PatientRow = memo(function PatientRow({
               {day}
             </Text>
           </Naming>
-          {alert && <Badge {...SEVERITY_LOOKS[alert.severity]} label={alert.counts} />}
+          {alert && (
+            <Wrap $gap="xxs" style={{ maxWidth: '100%' }}>
+              {asIcons.map(({ icon, tone }) => (
+                <Icon key={icon} name={icon} ink={tone} size={16} />
+              ))}
+              <Badge {...SEVERITY_LOOKS[alert.severity]} label={alert.counts} />
+            </Wrap>
+          )}
         </Line>
         <Line>
           {alert && (
@@ -56,12 +64,17 @@ export const PatientRow = memo(function PatientRow({
             </Text>
           )}
           {mainReason && <MainReason reason={mainReason} />}
+          {patient.hasUnacknowledgedHigh && (
+            <Text variant="caption" ink="error">
+              {t('dashboard.unacknowledged')}
+            </Text>
+          )}
           {patient.urgentAlert?.state === 'acknowledged' && (
             <Text variant="caption" ink="secondary">
               {t('dashboard.acknowledged')}
             </Text>
           )}
-          {otherReasons.map(({ words, tone }) => (
+          {asNotes.map(({ words, tone }) => (
             <Text key={words} variant="caption" ink={tone}>
               {words}
             </Text>
@@ -77,7 +90,7 @@ export const PatientRow = memo(function PatientRow({
             {words}
           </Text>
         ))}
-        {(hasNoReason || isSearchResult) && (
+        {(isQuiet || isSearchResult) && (
           <Text variant="small" ink="secondary">
             {identity}
           </Text>
@@ -106,8 +119,9 @@ function MainReason({ reason: { words, tone, icon } }: { reason: Reason }): Reac
   );
 }
 
+/** With any more padding, the sixth patient would be out of view. */
 const Face = styled.View`
-  padding: ${({ theme }) => theme.space.xs}px ${({ theme }) => theme.space.sm}px;
+  padding: 6px ${({ theme }) => theme.space.sm}px;
 `;
 
 const Line = styled(Spread)`

@@ -1,10 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { LeadingIcon } from '#components/ui/Icon.tsx';
-import { Inline } from '#components/ui/layout.ts';
-import { Text } from '#components/ui/Text.tsx';
 
 interface Props {
   /** Patients with an unacknowledged high alert share the leading card, and all others a plain one. */
@@ -16,7 +12,6 @@ interface Props {
 
 /** One row's slice of its card. The list is virtualised, so no card can wrap all of its rows. */
 export function RowFrame({ isLeading, isFirst, isLast, children }: Props): ReactElement {
-  const { t } = useTranslation();
   const { colors, radius, space, tones } = useTheme();
   const outline = isLeading ? 2 : 1;
   const sides: ViewStyle = {
@@ -40,25 +35,12 @@ export function RowFrame({ isLeading, isFirst, isLast, children }: Props): React
   return (
     <View style={isLast && { paddingBottom: space.xs }}>
       <View style={[sides, isFirst && top, isLast && bottom]}>
-        {isLeading && isFirst && (
-          <Heading $gap="xxs">
-            <LeadingIcon name="notifications" ink="error" size={14} />
-            <Text variant="caption" ink="error" role="heading">
-              {t('dashboard.leading')}
-            </Text>
-          </Heading>
-        )}
         {!isFirst && <Divider />}
         {children}
       </View>
     </View>
   );
 }
-
-const Heading = styled(Inline)`
-  padding: ${({ theme }) => theme.space.xxs}px ${({ theme }) => theme.space.sm}px;
-  background-color: ${({ theme }) => theme.tones.error.tint};
-`;
 
 const Divider = styled.View`
   height: 1px;

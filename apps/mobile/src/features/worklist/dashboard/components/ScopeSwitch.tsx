@@ -15,7 +15,7 @@ interface Props {
 export function ScopeSwitch({ scope, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Wrap role="radiogroup" aria-label={t('dashboard.scope')} style={{ flex: 1, gap: 0 }}>
+    <Wrap role="radiogroup" aria-label={t('dashboard.scope')} style={{ maxWidth: '100%', gap: 0 }}>
       {dashboardScopeSchema.options.map((value) => (
         <Touchable
           key={value}
@@ -39,7 +39,7 @@ const Face = styled.View<{ $isChosen: boolean }>`
   justify-content: center;
   min-width: ${({ theme }) => theme.size.target}px;
   min-height: ${({ theme }) => theme.size.target}px;
-  padding: 0 ${({ theme }) => theme.space.sm}px;
+  padding: 0 ${({ theme }) => theme.space.xs}px;
   border-bottom-width: 3px;
   border-bottom-color: ${({ theme, $isChosen }) => ($isChosen ? theme.tones.accent.ink : 'transparent')};
 `;

@@ -2,6 +2,7 @@ import type { DashboardRow } from '@mendalong/shared/contracts/dashboard';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '#components/ui/Button.tsx';
 import { Inline, Spread } from '#components/ui/layout.ts';
 import { ListScreen } from '#components/ui/ListScreen.tsx';
@@ -9,6 +10,7 @@ import { Text } from '#components/ui/Text.tsx';
 import { NotificationsOffNotice } from '#features/notifications/components/NotificationsOffNotice.tsx';
 import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
 import { AwayNotice } from '#features/staff/availability/components/AwayNotice.tsx';
+import { OnCallLine } from '#features/staff/availability/components/OnCallLine.tsx';
 import { BroadcastButton } from '#features/updates/components/BroadcastButton.tsx';
 import { dashboardQuery } from '#services/api/dashboard.ts';
 import { useCache, useProfile } from '#store/hooks.ts';
@@ -56,7 +58,10 @@ export function DashboardScreen(): ReactElement {
       <Spread $gap="xxs">
         <Inline $gap="xs">
           <ProviderLogo provider={provider} size={36} />
-          <Text variant="title">{t('dashboard.title')}</Text>
+          <View style={{ flexShrink: 1 }}>
+            <Text variant="title">{t('dashboard.title')}</Text>
+            <OnCallLine />
+          </View>
         </Inline>
         <Inline $gap="xxs">
           <BroadcastButton filter={filter} />
