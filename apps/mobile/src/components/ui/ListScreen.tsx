@@ -49,8 +49,9 @@ export function ListScreen<Item>({
 
   function renderInGroup({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const previous = data?.[index - 1];
-    if (!groupOf || (previous && groupOf(previous) === groupOf(item)))
+    if (!groupOf || (previous && groupOf(previous) === groupOf(item))) {
       return renderItem(item, index);
+    }
     return (
       <Stack $gap="xs" style={{ marginTop: space.xs }}>
         <GroupLabel>{groupOf(item)}</GroupLabel>

@@ -1,7 +1,6 @@
 import type { DashboardFilter, DashboardTile } from '@mendalong/shared/contracts/dashboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon } from '#components/ui/Icon.tsx';
 import { Inline, Wrap } from '#components/ui/layout.ts';
@@ -11,6 +10,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { tileCountsQuery } from '#services/api/dashboard.ts';
 import { useServerData } from '#store/useServerData.ts';
 import type { Tone } from '#theme/theme.ts';
+import { useIsNarrow } from '../useIsNarrow';
 
 const TILES: { tile: DashboardTile; tone: Tone }[] = [
   { tile: 'alerts', tone: 'error' },
@@ -19,9 +19,6 @@ const TILES: { tile: DashboardTile; tone: Tone }[] = [
   { tile: 'invited', tone: 'neutral' },
   { tile: 'silent', tone: 'warning' },
 ];
-
-/** On a narrower phone, or in larger text, the five go on to two lines. */
-const WIDTH_FOR_ONE_LINE = 375;
 
 interface Props {
   filter: DashboardFilter;
@@ -32,8 +29,7 @@ interface Props {
 export function CountTiles({ filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const minWidth = width / fontScale < WIDTH_FOR_ONE_LINE ? '30%' : undefined;
+  const minWidth = useIsNarrow() ? '30%' : undefined;
   const { data: counts, failure } = useServerData(tileCountsQuery(filter));
 
   return (

@@ -21,6 +21,7 @@ import { PatientRow } from '../components/PatientRow';
 import { RowFrame } from '../components/RowFrame';
 import { UnreachedNotice } from '../components/UnreachedNotice';
 import { useDashboardFilter } from '../useDashboardFilter';
+import { useIsNarrow } from '../useIsNarrow';
 
 const keyOf = (patient: DashboardRow): string => patient.enrolmentId;
 
@@ -28,6 +29,7 @@ export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { provider } = useProfile();
+  const isNarrow = useIsNarrow();
   const markStale = useCache((cache) => cache.markStale);
   const controls = useDashboardFilter();
   const { filter } = controls;
@@ -57,7 +59,7 @@ export function DashboardScreen(): ReactElement {
     <>
       <Spread $gap="xxs">
         <Inline $gap="xs">
-          <ProviderLogo provider={provider} size={36} />
+          {!isNarrow && <ProviderLogo provider={provider} size={36} />}
           <View style={{ flexShrink: 1 }}>
             <Text variant="title">{t('dashboard.title')}</Text>
             <OnCallLine />
