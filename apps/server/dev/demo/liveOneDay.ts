@@ -7,6 +7,7 @@ import type { Member } from '../people/member';
 import { measurementRecords, type MeasurementFields } from '../people/readings';
 import { answersOf } from './answers';
 import { chance } from './chance';
+import { demoPatient } from './logins';
 import type { DemoPatient } from './patients';
 import { readingFor } from './taskReadings';
 
@@ -38,9 +39,13 @@ export async function liveOneDay(member: Member, patient: DemoPatient): Promise<
   if (refusal) throw new Error(`The server refused an entry of ${patient.name}: ${refusal.reason}`);
 }
 
-/** When the patient turns to the task. Null if that is still to come. */
+/**
+ * When the patient turns to the task. Null if that is still to come. The demo patient leaves today's
+ * exercises, so that there is something to tick at whatever hour the demo is seeded.
+ */
 function momentOf({ patient, today, nowMs, isLast }: Day, task: Task): string | null {
   if (task.state !== 'due' || (isLast && !task.dueAt)) return null;
+  if (isLast && task.kind === 'exercise' && patient.name === demoPatient.name) return null;
   const delay = chance(patient.name, today.stageDay, task.templateId, task.slot, 'delay');
   const momentMs = task.dueAt
     ? Date.parse(task.dueAt) + delay * MOST_MINUTES_LATE * MINUTE_MS

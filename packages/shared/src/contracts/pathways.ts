@@ -111,6 +111,8 @@ export const assessmentSchema = questionnaireSchema.extend({
   timePoints: listWithIds(timePointSchema, MOST_TIME_POINTS, 'tooManyTimePoints').optional(),
   /** The patient opens it whenever something is wrong, and it is never due. */
   isAnyTime: z.boolean().optional(),
+  /** What the patient is told when their answers break no rule. */
+  reassurance: noteSchema.optional(),
   onlyFor: onlyForSchema.optional(),
 });
 export type Assessment = z.infer<typeof assessmentSchema>;

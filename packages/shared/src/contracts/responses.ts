@@ -9,6 +9,7 @@ export const pendingAssessmentSchema = questionnaireSchema.extend({
   ...turnSchema.shape,
   timePoint: z.object({ name: z.string(), closesOn: dateSchema }).optional(),
   isAnyTime: z.boolean().optional(),
+  reassurance: z.string().optional(),
 });
 export type PendingAssessment = z.infer<typeof pendingAssessmentSchema>;
 

@@ -38,6 +38,10 @@ const daySchema = daySpanSchema.extend({
 });
 export type Day = z.infer<typeof daySchema>;
 
+/** `words` is the `reassurance` of the latest assessment with one that was answered today. */
+const allClearSchema = z.object({ words: z.string().nullable() });
+export type AllClear = z.infer<typeof allClearSchema>;
+
 export const todaySchema = daySchema.extend({
   enrolmentId: idSchema,
   stages: z.array(stageSchema),
@@ -56,6 +60,8 @@ export const todaySchema = daySchema.extend({
   advice: z.array(standingAdviceSchema).default([]),
   /** For a carer: someone else's entry has emergency advice. Its cause is not theirs to see. */
   hasEmergencyAdvice: z.boolean().default(false),
+  /** For the patient alone. Null while an alert or an answer could contradict a reassurance. */
+  allClear: allClearSchema.nullable().default(null),
   /** The last week's uses of as-needed tasks, latest first. No limit looks further back. */
   uses: z.array(taskUseSchema).default([]),
   /** Until `nightBefore.until`, the times of yesterday's evening, settled or not. */

@@ -58,6 +58,7 @@ function rewordAssessment(assessment: Assessment, reword: Rewording): Assessment
     timePoints: assessment.timePoints?.map(renamed),
     questions: assessment.questions.map((each) => rewordQuestion(each, inside(reword, each.id))),
     scales: assessment.scales?.map(renamed),
+    reassurance: assessment.reassurance && reword('reassurance', assessment.reassurance),
   };
 }
 

@@ -11,10 +11,12 @@ interface Props {
 
 /** Always beside a name in words, so screen readers pass over it. */
 export function Logo({ uri, size }: Props): ReactElement {
-  const { colors, hero } = useTheme();
+  const { colors, hero, isDark } = useTheme();
   const [failedUri, setFailedUri] = useState<string>();
   if (uri && uri !== failedUri) {
-    const style = { width: size, height: size, borderRadius: size * 0.25 };
+    // A logo is drawn for white paper, and a dark one would vanish on a dark page.
+    const backgroundColor = isDark ? colors.onHero : undefined;
+    const style = { width: size, height: size, borderRadius: size * 0.25, backgroundColor };
     return (
       <Image
         source={{ uri }}

@@ -63,7 +63,7 @@ describe('with doses at 11:00, 15:00 and 19:00, first opened at 19:34', () => {
   });
 
   it('skips the time that is chosen on the task’s screen', async () => {
-    await press('0 of 3 taken');
+    await press('Aspirin');
     await select('Which one', new RegExp(clock('11:00')));
 
     await press('Skip');

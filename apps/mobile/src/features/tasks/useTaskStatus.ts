@@ -1,5 +1,6 @@
 import type { TaskKind } from '@mendalong/shared/contracts/pathways';
 import type { Task, TaskState } from '@mendalong/shared/contracts/tasks';
+import { kindOf } from '@mendalong/shared/readings/catalogue';
 import type { Offer } from '@mendalong/shared/rules/taskOffer';
 import { useTranslation } from 'react-i18next';
 import { CONTENT_ICONS } from '#components/contentIcons.ts';
@@ -39,7 +40,9 @@ const UNOFFERED_LOOKS: Record<Exclude<Offer, 'open'>, Look> = {
   call: { icon: 'call-outline', tone: 'warning' },
 };
 
-export function iconOfKind({ kind = 'other', content }: Pick<Task, 'kind' | 'content'>): IconName {
+export function iconOfKind(task: Pick<Task, 'kind' | 'content' | 'reading'>): IconName {
+  const { kind = 'other', content, reading } = task;
+  if (kind === 'reading' && reading) return kindOf(reading).icon;
   return kind === 'other' && content ? CONTENT_ICONS[content.kind] : KIND_ICONS[kind];
 }
 

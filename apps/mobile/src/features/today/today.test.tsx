@@ -1,11 +1,11 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { choose, press, pullToRefresh, tick } from '#dev/testing/actions.ts';
 import { openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
-import { TaskCardView } from '#features/tasks/components/TaskCard.tsx';
-import { DoneCountView, TaskListView } from './components/TaskList';
+import { TaskRowView } from '#features/tasks/components/TaskRowView.tsx';
+import { StageHero } from './components/StageHero';
 
 const server = serverForTests();
 
@@ -50,7 +50,7 @@ it('does not move a paused patient on to the stages after the operation', async 
   expect(screen.queryByText('First week')).toBeNull();
 });
 
-it('re-renders a ticked task’s card and the day’s count, and not the list', async () => {
+it('re-renders a ticked task’s row, and neither the other rows nor the screen', async () => {
   const { phone } = await openToday();
   await phone.untilStored('/today');
   await phone.setReception('stalled');
@@ -58,10 +58,9 @@ it('re-renders a ticked task’s card and the day’s count, and not the list', 
   await screen.findByText('0 of 2 done');
   // A view gets a new props object each time that the component around it renders.
   const propsOfViews = () => ({
-    list: screen.UNSAFE_getByType(TaskListView).props,
-    count: screen.UNSAFE_getByType(DoneCountView).props,
-    tickedCard: screen.UNSAFE_getAllByType(TaskCardView)[0].props,
-    otherCard: screen.UNSAFE_getAllByType(TaskCardView)[1].props,
+    hero: screen.UNSAFE_getByType(StageHero).props,
+    tickedRow: screen.UNSAFE_getAllByType(TaskRowView)[0].props,
+    otherRow: screen.UNSAFE_getAllByType(TaskRowView)[1].props,
   });
   const before = propsOfViews();
 
@@ -69,10 +68,56 @@ it('re-renders a ticked task’s card and the day’s count, and not the list', 
   await screen.findByText('1 of 2 done');
 
   const after = propsOfViews();
-  expect(Object.keys(after).filter((view) => after[view] !== before[view])).toEqual([
-    'count',
-    'tickedCard',
-  ]);
+  expect(Object.keys(after).filter((view) => after[view] !== before[view])).toEqual(['tickedRow']);
+});
+
+it('leaves a ticked task in its place for a moment, and then folds it away', async () => {
+  await openToday();
+
+  await tick('Ankle pumps');
+
+  await screen.findByRole('checkbox', { name: 'Ankle pumps', checked: true });
+  expect(screen.queryByText('Done today')).toBeNull();
+  await screen.findByText('Done today');
+  expect(screen.queryByText('Ankle pumps')).toBeNull();
+});
+
+it('undoes a task that has been folded away', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await patient.sync(await patient.taskRecord(await patient.task('Ankle pumps')));
+  await openApp(server, patient);
+  await press('Done today');
+
+  await tick('Ankle pumps');
+
+  expect(await screen.findByText('0 of 2 done')).toBeOnTheScreen();
+});
+
+describe('finishing the day', () => {
+  async function patientWithAllDoneBut(title) {
+    const patient = await (await openClinic(server)).patient();
+    await patient.answer('Pain check', pain(2));
+    const others = (await patient.today()).tasks.filter((task) => task.title !== title);
+    for (const task of others) await patient.sync(await patient.taskRecord(task));
+    return patient;
+  }
+
+  it('is felt at the last tick', async () => {
+    const phone = await openApp(server, await patientWithAllDoneBut('Ankle pumps'));
+
+    await tick('Ankle pumps');
+
+    await waitFor(() => expect(phone.device.haptics.successes).toBe(1));
+  });
+
+  it('is not felt again when the app is opened later', async () => {
+    const phone = await openApp(server, await patientWithAllDoneBut(null));
+
+    await screen.findByText("You're all set for today.");
+
+    expect(phone.device.haptics.successes).toBe(0);
+  });
 });
 
 it('calls the care team from Get help with no signal', async () => {

@@ -8,6 +8,7 @@ export const asNeeded = translated({
       earlier: 'Taken earlier',
       when: 'When was it taken?',
       recent: 'Last taken',
+      last: 'Last taken: {{when}}',
       entry: 'Taken: {{title}}',
       warning:
         'If it has not been taken yet, wait or call your care team. If it has, record it, and your care team will see that it was too soon.',
@@ -17,6 +18,7 @@ export const asNeeded = translated({
       earlier: 'Done earlier',
       when: 'When was it done?',
       recent: 'Last done',
+      last: 'Last done: {{when}}',
       entry: 'Done: {{title}}',
       warning:
         'If it has not been done yet, wait or call your care team. If it has, record it, and your care team will see that it was too soon.',
@@ -56,6 +58,7 @@ export const asNeeded = translated({
       earlier: 'Tomado antes',
       when: '¿Cuándo se tomó?',
       recent: 'Últimas tomas',
+      last: 'Última toma: {{when}}',
       entry: 'Tomado: {{title}}',
       warning:
         'Si aún no se ha tomado, espere o llame a su equipo de atención. Si ya se tomó, anótelo, y su equipo verá que fue antes de tiempo.',
@@ -65,6 +68,7 @@ export const asNeeded = translated({
       earlier: 'Hecho antes',
       when: '¿Cuándo se hizo?',
       recent: 'Últimas veces',
+      last: 'Última vez: {{when}}',
       entry: 'Hecho: {{title}}',
       warning:
         'Si aún no se ha hecho, espere o llame a su equipo de atención. Si ya se hizo, anótelo, y su equipo verá que fue antes de tiempo.',

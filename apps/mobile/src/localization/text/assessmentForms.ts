@@ -21,6 +21,9 @@ export const assessmentForms = translated({
     opens: 'Opens on',
     closes: 'Last day it is open',
     addTimePoint: 'Add a time point',
+    reassurance: 'When no rule is broken (optional)',
+    reassuranceHint:
+      'The patient reads this after answering, and on Today for that day. It is left out while they have any advice or an unresolved alert.',
     askOnlyIf: 'Ask only if…',
     alwaysAsked: 'Always asked',
     earlierQuestion: 'Earlier question',
@@ -56,6 +59,9 @@ export const assessmentForms = translated({
     opens: 'Se abre el',
     closes: 'Último día abierto',
     addTimePoint: 'Añadir un momento',
+    reassurance: 'Si no se activa ninguna regla (opcional)',
+    reassuranceHint:
+      'El paciente lo lee al responder, y en Hoy durante ese día. No aparece mientras tenga algún consejo o una alerta sin resolver.',
     askOnlyIf: 'Preguntar solo si…',
     alwaysAsked: 'Se pregunta siempre',
     earlierQuestion: 'Pregunta anterior',

@@ -33,7 +33,8 @@ export const taskTimes = translated({
 export const dose = translated({
   en: {
     state: { done: 'Taken', skipped: 'Skipped', missed: 'Missed' },
-    count: '{{done}} of {{total}} taken',
+    tick: 'Mark as taken',
+    ticked: 'Taken. Tap to undo',
     done: 'Taken',
     alreadyDone: 'Already taken',
     saved: {
@@ -46,7 +47,8 @@ export const dose = translated({
   },
   es: {
     state: { done: 'Tomada', skipped: 'Omitida', missed: 'Sin tomar' },
-    count: '{{done}} de {{total}} tomadas',
+    tick: 'Marcar como tomada',
+    ticked: 'Tomada. Toque para deshacer',
     done: 'Tomada',
     alreadyDone: 'Ya se tomó',
     saved: {

@@ -1,3 +1,5 @@
 export interface Haptics {
   tap(): void;
+  /** For finishing something, such as the day's tasks. */
+  success(): void;
 }

@@ -7,6 +7,7 @@ import { PlanningModule } from '#features/planning/planning.module';
 import { SpacesModule } from '#features/spaces/spaces.module';
 import { AdviceRepository } from './advice/advice.repository';
 import { AdviceService } from './advice/advice.service';
+import { AllClearService } from './advice/allClear.service';
 import { SeenReportsController } from './advice/seenReports.controller';
 import { ChangesRepository } from './changes/changes.repository';
 import { ChangesService } from './changes/changes.service';
@@ -46,6 +47,7 @@ import { TodayService } from './today.service';
   providers: [
     AdviceRepository,
     AdviceService,
+    AllClearService,
     ChangesRepository,
     ChangesService,
     ResponseAlertsService,

@@ -30,6 +30,7 @@ import { SpacesService } from '#features/spaces/spaces.service';
 import { Clock } from '#services/clock';
 import { zoneNamed } from '#services/zones';
 import { adviceFor } from './advice/adviceFor';
+import { AllClearService } from './advice/allClear.service';
 import { ChangesService } from './changes/changes.service';
 import { ResponseAlertsService } from './responses/responseAlerts.service';
 import { TodayRepository } from './today.repository';
@@ -39,6 +40,7 @@ export class TodayService {
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
+    private readonly allClear: AllClearService,
     private readonly changes: ChangesService,
     private readonly days: TodayRepository,
     private readonly endings: EndingsRepository,
@@ -90,6 +92,7 @@ export class TodayService {
       anyTime: isDischarged ? null : anyTimeAssessment(pathway, schedule, space.today),
       appointments: comingAppointments(space, this.clock.now()),
       ...adviceFor(user.id, space.patientId, advised),
+      allClear: await this.allClear.of(this.database, space, span),
       responseRuns: await this.responseAlerts.openRuns(this.database, space),
       ...span,
     };

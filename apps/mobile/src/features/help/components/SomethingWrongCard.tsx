@@ -11,7 +11,6 @@ export function SomethingWrongCard({ onPress }: { onPress: () => void }): ReactE
   return (
     <LinkCard
       icon="shield-outline"
-      tone="warning"
       title={t('help.somethingWrong')}
       caption={t(hasQuestions ? 'help.tellUs' : withoutQuestions)}
       onPress={onPress}

@@ -76,6 +76,15 @@ export function AssessmentForm({ route }: Props): ReactElement {
         </>
       )}
       {every === 'timePoints' && <TimePointFields />}
+      {every !== 'anyTime' && (
+        <FormText
+          control={control}
+          name="reassurance"
+          label={t('assessmentForms.reassurance')}
+          hint={t('assessmentForms.reassuranceHint')}
+          multiline
+        />
+      )}
       <StageField draft={draft} />
       <OnlyForField definition={draft.definition} />
     </DraftForm>

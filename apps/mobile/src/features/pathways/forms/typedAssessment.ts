@@ -13,7 +13,12 @@ import { suggestedLastDay, toTypedDay, typedDaySchema } from './typedValues';
 
 export const TIMINGS = ['never', 'day', 'week', 'timePoints', 'anyTime'] as const;
 
-const commonSchema = assessmentSchema.pick({ title: true, stageId: true, onlyFor: true });
+const commonSchema = assessmentSchema.pick({
+  title: true,
+  stageId: true,
+  onlyFor: true,
+  reassurance: true,
+});
 
 const timePointsSchema = z
   .array(timePointSchema.extend({ opensDay: typedDaySchema, closesDay: typedDaySchema }))
@@ -50,6 +55,7 @@ export const typedAssessmentSchema = fieldsSchema.transform((typed): Partial<Ass
     title,
     onlyFor,
     stageId,
+    reassurance: typed.reassurance || undefined,
     repeat: null,
     timePoints: undefined,
     isAnyTime: undefined,
@@ -65,7 +71,7 @@ export const typedAssessmentSchema = fieldsSchema.transform((typed): Partial<Ass
     case 'timePoints':
       return { ...common, timePoints: typed.timePoints };
     case 'anyTime':
-      return { ...common, isAnyTime: true };
+      return { ...common, isAnyTime: true, reassurance: undefined };
   }
 });
 
@@ -92,6 +98,7 @@ export function toTypedAssessment(
     title,
     onlyFor,
     stageId,
+    reassurance: assessment.reassurance ?? '',
     every: timingOf(assessment),
     dueDayOffset: toTypedDay(dueDayOffset),
     lastDay: repeat ? toTypedDay(repeat.lastDay) : suggestedLastDay(dueDayOffset, lastDayOfStage),

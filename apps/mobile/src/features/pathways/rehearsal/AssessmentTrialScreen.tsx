@@ -1,5 +1,6 @@
 import type { Draft } from '@mendalong/shared/contracts/drafts';
 import type { Answers, Questionnaire } from '@mendalong/shared/contracts/questions';
+import { allClearAfter } from '@mendalong/shared/rules/allClear';
 import type { Breach } from '@mendalong/shared/rules/breaches';
 import { responseBreaches } from '@mendalong/shared/rules/responseBreaches';
 import { needsRun } from '@mendalong/shared/rules/runs';
@@ -44,6 +45,8 @@ export function AssessmentTrialScreen({ route }: Props): ReactElement {
   const breaches = responseBreaches(draft.definition.alertRules, assessment, answers);
   const atOnce = breaches.filter(({ rule }) => !needsRun(rule));
   const inRuns = breaches.filter(({ rule }) => needsRun(rule));
+  const answered = [{ assessment, answers }];
+  const words = allClearAfter({ words: null }, answered, draft.definition.alertRules)?.words;
   const cardOf = ({ rule }: Breach): ReactElement => (
     <Card key={rule.id}>
       <Row {...ruleRow(rule)}>
@@ -68,6 +71,7 @@ export function AssessmentTrialScreen({ route }: Props): ReactElement {
       <Scores questionnaire={assessment} answers={answers} />
       <Text variant="strong">{t('rehearsal.wouldRaise', { count: atOnce.length })}</Text>
       {atOnce.map(cardOf)}
+      {words && <Notice tone="neutral" message={t('rehearsal.advice', { advice: words })} />}
       {inRuns.length > 0 && <Text variant="strong">{t('rehearsal.wouldRaiseIfRepeated')}</Text>}
       {inRuns.map(cardOf)}
     </Screen>

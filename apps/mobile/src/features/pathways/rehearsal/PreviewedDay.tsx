@@ -12,14 +12,15 @@ import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
-import { AsNeededCardView } from '#features/tasks/asNeeded/AsNeededCardView.tsx';
+import { AsNeededRowView } from '#features/tasks/asNeeded/AsNeededRowView.tsx';
 import { ExerciseSteps } from '#features/tasks/components/ExerciseSteps.tsx';
-import { TaskCardView } from '#features/tasks/components/TaskCard.tsx';
+import { offerWithNoClock, TaskRowView } from '#features/tasks/components/TaskRowView.tsx';
+import { arrangeDay } from '#features/today/arrangeDay.ts';
 import { AllSetView } from '#features/today/components/AllSet.tsx';
-import { AsNeededListView } from '#features/today/components/AsNeededList.tsx';
-import { PendingAssessmentsView } from '#features/today/components/PendingAssessments.tsx';
+import { AssessmentRow } from '#features/today/components/AssessmentRow.tsx';
+import { DayListView } from '#features/today/components/DayListView.tsx';
+import { DayProgressView } from '#features/today/components/DayProgress.tsx';
 import { StageHero } from '#features/today/components/StageHero.tsx';
-import { DoneCountView, TaskListView } from '#features/today/components/TaskList.tsx';
 import { usePhoneDate } from '#store/usePhoneDate.ts';
 import { RemovedFromDraft } from '../components/RemovedFromDraft';
 import { PART_ICONS } from '../partIcons';
@@ -59,34 +60,48 @@ export function PreviewedDay({ draft, stageDay, patient, language }: Props): Rea
       task.state === 'done' ? done.filter((other) => !isSameTask(other, task)) : [...done, task]
     );
 
+  const tasks = day.tasks.map((task): Task =>
+    done.includes(task) ? { ...task, state: 'done' } : task
+  );
+  // It is arranged as at the start of the day, so a tick moves nothing.
+  const midnight = new Date(`${day.date}T00:00`).getTime();
+  const arrangement = arrangeDay({ ...day, offerOf: offerWithNoClock, nowMs: midnight });
+  const { lead } = arrangement;
+
+  const rowOf = (id: string): ReactElement => {
+    const isLead = id === lead?.id;
+    const assessment = day.assessments.find(({ assessmentId }) => assessmentId === id);
+    if (assessment) {
+      const tryOut = (): void =>
+        navigation.navigate('AssessmentTrial', { draft: { ...draft, definition }, assessment });
+      return <AssessmentRow key={id} assessment={assessment} isLead={isLead} onOpen={tryOut} />;
+    }
+    const times = groupByTemplate(tasks).find(([{ templateId }]) => templateId === id) ?? [];
+    return (
+      <TaskRowView
+        key={id}
+        tasks={times}
+        leadSlot={isLead ? lead.slot : undefined}
+        onOpen={() => setOpened(times[0] ?? null)}
+        onToggle={toggle}
+      />
+    );
+  };
+
   return (
     <>
-      <StageHero day={day} stages={definition.stages} />
-      {day.assessments.length === 0 && done.length === day.tasks.length && <AllSetView />}
-      <PendingAssessmentsView
-        assessments={day.assessments}
-        onOpen={(assessment) =>
-          navigation.navigate('AssessmentTrial', { draft: { ...draft, definition }, assessment })
-        }
-      />
-      {day.tasks.length > 0 && (
-        <TaskListView count={<DoneCountView done={done.length} total={day.tasks.length} />}>
-          {groupByTemplate(day.tasks).map((times) => (
-            <TaskCardView
-              key={times[0].templateId}
-              tasks={times.map((task) => (done.includes(task) ? { ...task, state: 'done' } : task))}
-              onOpen={() => setOpened(times[0])}
-              onToggle={toggle}
-            />
-          ))}
-        </TaskListView>
-      )}
+      <StageHero day={day} stages={definition.stages}>
+        <DayProgressView states={tasks.map(({ state }) => state)} />
+      </StageHero>
+      <DayListView arrangement={arrangement} rowOf={rowOf}>
+        {day.assessments.length === 0 && done.length === day.tasks.length && <AllSetView />}
+      </DayListView>
       {day.asNeeded.length > 0 && (
-        <AsNeededListView>
+        <RowGroup label={t('asNeeded.heading')}>
           {day.asNeeded.map((task) => (
-            <AsNeededCardView key={task.templateId} task={task} />
+            <AsNeededRowView key={task.templateId} task={task} />
           ))}
-        </AsNeededListView>
+        </RowGroup>
       )}
       {anyTime && (
         <RowGroup label={t('assessmentForms.timings.anyTime')}>

@@ -16,6 +16,7 @@ const NAMED_FIELDS = [
   'repetitions',
   'captions',
   'description',
+  'reassurance',
 ] as const;
 
 /** Gives a function that says where a text appears, such as "Pain check · Question 2 · Choice". */

@@ -38,12 +38,20 @@ it('As-needed doses pass the limit: at 02:30 the card says that the next is allo
   await openApp(server, patient);
 
   expect(await screen.findByText(/^Next allowed at 10:00\sAM$/)).toBeOnTheScreen();
-  expect(screen.getByText('Ada Okafor')).toBeOnTheScreen();
+});
+
+it('says who recorded each use', async () => {
+  await recordUse(await clinic.carer(patient, { name: 'Ada Okafor', canCompleteTasks: true }));
+  await openApp(server, patient);
+
+  await press('Pain relief');
+
+  expect(await screen.findByText('Ada Okafor')).toBeOnTheScreen();
 });
 
 it('says when the next is allowed as soon as one is taken, with no signal', async () => {
   const phone = await openApp(server, patient);
-  await screen.findByText('Pain relief');
+  await press('Pain relief');
   await phone.setReception('none');
 
   await press(TAKEN_NOW);
@@ -53,6 +61,7 @@ it('says when the next is allowed as soon as one is taken, with no signal', asyn
 
 it('records one for two taps, and asks about the second', async () => {
   await openApp(server, patient);
+  await press('Pain relief');
   await press(TAKEN_NOW);
   await screen.findByText('Last taken');
 
@@ -65,6 +74,7 @@ it('records one for two taps, and asks about the second', async () => {
 it('records one that is too soon after a warning', async () => {
   await recordUse(patient, { usedAt: AT_NINE });
   await openApp(server, patient);
+  await press('Pain relief');
   await press(TAKEN_NOW);
   await screen.findByText('It is too soon');
 
@@ -75,6 +85,7 @@ it('records one that is too soon after a warning', async () => {
 
 it('records one at an earlier time', async () => {
   await openApp(server, patient);
+  await press('Pain relief');
   await press('Taken earlier: Pain relief');
   await pickTime('When was it taken?', '07:15');
 
@@ -85,6 +96,7 @@ it('records one at an earlier time', async () => {
 
 it('will not record one at a time that has not come', async () => {
   await openApp(server, patient);
+  await press('Pain relief');
   await press('Taken earlier: Pain relief');
   await pickTime('When was it taken?', '23:00');
 
@@ -96,6 +108,7 @@ it('will not record one at a time that has not come', async () => {
 it('undoes one', async () => {
   await recordUse(patient, { usedAt: AT_NINE });
   await openApp(server, patient);
+  await press('Pain relief');
   await press(/^Undo Pain relief/);
 
   await press('Remove it');

@@ -2,16 +2,15 @@ import type { Task } from '@mendalong/shared/contracts/tasks';
 import type { Offer } from '@mendalong/shared/rules/taskOffer';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { Icon } from '#components/ui/Icon.tsx';
 import { Fill, Inline, Wrap } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
-import type { Tone } from '#theme/theme.ts';
 import { useTaskStatus } from '../useTaskStatus';
 
-/** Below this width at ordinary text size, "10:00 AM" does not fit beside a box in half a card. */
-const NARROWEST_FOR_TWO = 320;
+/** At ordinary text size, "10:00 AM" and its box fit in this. A tick never changes a tile's width. */
+const NARROWEST_TILE = 98;
 
 interface Props {
   task: Task;
@@ -19,55 +18,68 @@ interface Props {
   time: string;
   /** For screen readers. */
   name: string;
+  /** It is filled while it waits. */
+  isLead: boolean;
   onOpen: () => void;
   /** Without it, the tile opens the task. */
   onToggle: (() => void) | undefined;
 }
 
-export function TimeGrid({ children }: { children: ReactNode }): ReactElement {
-  return <Grid $gap="xs">{children}</Grid>;
+export function TimeTiles({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Wrap $gap="xs" style={{ alignItems: 'stretch' }}>
+      {children}
+    </Wrap>
+  );
 }
 
 /** One of a task's times. The whole tile is its checkbox. */
-export function TimeTile({ task, offer, time, name, onOpen, onToggle }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+export function TimeTile(props: Props): ReactElement {
+  const { task, offer, time, name, isLead, onOpen, onToggle } = props;
+  const { fontScale } = useWindowDimensions();
+  const { colors, tones } = useTheme();
   const { icon, tone, word, label } = useTaskStatus(task, offer);
   const isDone = task.state === 'done';
+  const isWaiting = task.state === 'due' && offer === 'open';
+  const isFilled = isLead && isWaiting;
   const box = isDone ? 'checkbox' : 'square-outline';
+  const ground = isWaiting ? colors.card : tones[tone].tint;
 
   return (
     <Touchable
       role={onToggle ? 'checkbox' : 'button'}
-      aria-label={`${name}, ${label}`}
+      aria-label={isWaiting ? name : `${name}, ${label}`}
       aria-checked={onToggle && isDone}
-      style={{ width: width / fontScale < NARROWEST_FOR_TWO ? '100%' : '48%' }}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_TILE * fontScale }}
       onPress={onToggle ?? onOpen}
     >
-      <Face $gap="xxs" $tone={tone}>
-        <Icon name={onToggle ? box : icon} ink={tone} size={24} />
+      <Face
+        $gap="xxs"
+        style={{
+          backgroundColor: isFilled ? tones.accent.ink : ground,
+          borderColor: isWaiting ? tones.accent.ink : ground,
+        }}
+      >
+        <Icon name={onToggle ? box : icon} ink={isFilled ? 'onAccent' : tone} size={20} />
         <Fill>
-          <Text variant="strong">{time}</Text>
-          <Text variant="small" ink={tone}>
-            {word}
+          <Text variant="label" ink={isFilled ? 'onAccent' : 'text'}>
+            {time}
           </Text>
+          {!isWaiting && (
+            <Text variant="caption" ink={tone}>
+              {word}
+            </Text>
+          )}
         </Fill>
       </Face>
     </Touchable>
   );
 }
 
-const Grid = styled(Wrap)`
-  align-items: stretch;
-  justify-content: space-between;
-`;
-
-const Face = styled(Inline)<{ $tone: Tone }>`
+const Face = styled(Inline)`
   flex-grow: 1;
-  min-height: ${({ theme }) => theme.size.row}px;
-  padding: ${({ theme }) => theme.space.xs}px;
-  padding-right: 0;
+  min-height: 48px;
+  padding: ${({ theme: { space } }) => `${space.xxs}px 0 ${space.xxs}px 6px`};
   border-radius: ${({ theme }) => theme.radius.control}px;
-  border: 1px solid
-    ${({ theme, $tone }) => ($tone === 'accent' ? theme.tones.accent.ink : theme.tones[$tone].tint)};
-  background-color: ${({ theme, $tone }) => ($tone === 'accent' ? theme.colors.card : theme.tones[$tone].tint)};
+  border-width: 1px;
 `;

@@ -10,13 +10,14 @@ import { useIsCramped } from '#components/ui/useIsCramped.ts';
 import { HelpButton } from '#features/help/components/HelpButton.tsx';
 import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
 import { useConnection, useProfile } from '#store/hooks.ts';
+import { partOfDayAt } from '../arrangeDay';
 
 export function Greeting(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, provider } = useProfile();
   const isCramped = useIsCramped();
-  const partOfDay = useConnection(({ lastTick }) => partOfDayAt(new Date(lastTick).getHours()));
+  const partOfDay = useConnection(({ lastTick }) => partOfDayAt(lastTick));
 
   return (
     <Inline $gap="xs">
@@ -40,9 +41,4 @@ export function Greeting(): ReactElement {
       )}
     </Inline>
   );
-}
-
-function partOfDayAt(hour: number): 'morning' | 'afternoon' | 'evening' {
-  if (hour < 12) return 'morning';
-  return hour < 18 ? 'afternoon' : 'evening';
 }

@@ -3,9 +3,8 @@ import { isLeftFromLastNight } from '@mendalong/shared/rules/lastNight';
 import { groupByTemplate } from '@mendalong/shared/rules/taskTimes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '#components/ui/layout.ts';
-import { Text } from '#components/ui/Text.tsx';
-import { TaskCard } from '#features/tasks/components/TaskCard.tsx';
+import { RowGroup } from '#components/ui/RowGroup.tsx';
+import { TaskRow } from '#features/tasks/components/TaskRow.tsx';
 import { useLiveTasks } from '#features/tasks/useTask.ts';
 import { useLastNight } from '#store/day/useLastNight.ts';
 
@@ -19,11 +18,10 @@ export function LastNight({ day }: { day: Day }): ReactElement | null {
   if (left.length === 0) return null;
 
   return (
-    <Stack>
-      <Text variant="subheading">{t('taskTimes.lastNight')}</Text>
+    <RowGroup label={t('taskTimes.lastNight')}>
       {groupByTemplate(left).map((times) => (
-        <TaskCard key={times[0].templateId} tasks={times} askedAt={askedAt} isLastNight />
+        <TaskRow key={times[0].templateId} tasks={times} askedAt={askedAt} isLastNight />
       ))}
-    </Stack>
+    </RowGroup>
   );
 }

@@ -1,13 +1,13 @@
 import type { Stage } from '@mendalong/shared/contracts/pathways';
 import type { Day } from '@mendalong/shared/contracts/today';
 import { addDays } from '@mendalong/shared/rules/calendar';
-import { useId, useState, type ReactElement } from 'react';
+import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon } from '#components/ui/Icon.tsx';
-import { Inline, Spread, Stack } from '#components/ui/layout.ts';
+import { Inline, Spread } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
 import { useFormat } from '#localization/useFormat.ts';
@@ -19,6 +19,8 @@ interface Props {
   startTime?: string | null;
   /** A paused plan shows no day and no stage: its operation may have been put off. */
   isPaused?: boolean;
+  /** The day's progress. */
+  children?: ReactNode;
 }
 
 export function StageHero({
@@ -26,24 +28,28 @@ export function StageHero({
   stages,
   startTime = null,
   isPaused = false,
+  children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [isJourneyOpen, setJourneyOpen] = useState(false);
-  const current = stages.findIndex(({ id }) => id === day.stage.id);
   const startDate = addDays(day.date, 1 - day.stageDay);
+
+  const date = (
+    <Text variant="small" ink="onHero">
+      {format.weekday(day.date)}
+    </Text>
+  );
 
   if (isPaused) {
     return (
       <Hero>
         <Gradient />
-        <Content $gap="xxs">
-          <Text variant="small" ink="onHero">
-            {format.weekday(day.date)}
-          </Text>
-          <Text variant="display" ink="onHero">
+        <Content>
+          <Text variant="title" ink="onHero">
             {t('today.onHold')}
           </Text>
+          {date}
         </Content>
       </Hero>
     );
@@ -54,33 +60,9 @@ export function StageHero({
         <Hero>
           <Gradient />
           <Content>
-            <View>
-              <Text variant="small" ink="onHero">
-                {format.weekday(day.date)}
-              </Text>
-              <Text variant="display" ink="onHero">
+            <Line>
+              <Text variant="title" ink="onHero">
                 {format.stageDay(day.stageDay)}
-              </Text>
-              {day.date < startDate && (
-                <Text ink="onHero">{t('today.until', { date: format.weekday(startDate) })}</Text>
-              )}
-              {startTime !== null && day.date <= startDate && (
-                <Text ink="onHero">
-                  {t('ownPlan.procedureAt', { when: format.clockTime(startTime) })}
-                </Text>
-              )}
-              <Text variant="subheading" ink="onHero">
-                {day.stage.name}
-              </Text>
-            </View>
-            <Inline $gap="xxs">
-              {stages.map((stage, position) => (
-                <Segment key={stage.id} $isReached={position <= current} />
-              ))}
-            </Inline>
-            <Spread $gap="xxs">
-              <Text variant="small" ink="onHero">
-                {t('today.stagePosition', { position: current + 1, total: stages.length })}
               </Text>
               <Inline $gap="xxs">
                 <Text variant="label" ink="onHero">
@@ -88,7 +70,22 @@ export function StageHero({
                 </Text>
                 <Icon name="chevron-forward" ink="onHero" size={16} />
               </Inline>
-            </Spread>
+            </Line>
+            {day.date < startDate && (
+              <Text ink="onHero">{t('today.until', { date: format.weekday(startDate) })}</Text>
+            )}
+            {startTime !== null && day.date <= startDate && (
+              <Text ink="onHero">
+                {t('ownPlan.procedureAt', { when: format.clockTime(startTime) })}
+              </Text>
+            )}
+            <Line>
+              <Text variant="label" ink="onHero">
+                {day.stage.name}
+              </Text>
+              {date}
+            </Line>
+            {children}
           </Content>
         </Hero>
       </Touchable>
@@ -130,14 +127,11 @@ const Hero = styled.View`
   background-color: ${({ theme }) => theme.hero[1]};
 `;
 
-const Content = styled(Stack)`
-  padding: ${({ theme }) => theme.space.lg}px;
+const Content = styled.View`
+  gap: 2px;
+  padding: ${({ theme: { space } }) => `${space.xs}px ${space.lg}px ${space.sm}px`};
 `;
 
-const Segment = styled.View<{ $isReached: boolean }>`
-  flex: 1;
-  height: 6px;
-  border-radius: 3px;
-  background-color: ${({ theme }) => theme.colors.onHero};
-  opacity: ${({ $isReached }) => ($isReached ? 1 : 0.3)};
+const Line = styled(Spread)`
+  row-gap: 0;
 `;

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Stack } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Pending } from '#components/ui/Pending.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { GetHelpCard } from '#features/help/components/GetHelpCard.tsx';
 import { MeasureAgainCards } from '#features/help/components/MeasureAgain.tsx';
-import { SomethingWrongCard } from '#features/help/components/SomethingWrongCard.tsx';
+import { SomethingWrongLine } from '#features/help/components/SomethingWrongLine.tsx';
 import { TodayAdvice } from '#features/help/components/TodayAdvice.tsx';
 import { useReadingsToRepeat } from '#features/help/useReadingsToRepeat.ts';
 import { useTodayAdvice } from '#features/help/useTodayAdvice.ts';
@@ -24,18 +25,19 @@ import { useLogViewOfUpdates } from '#features/updates/useLogViewOfUpdates.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
 import { useStartedAssessments } from '#store/useStartedAssessments.ts';
 import { NextAppointment } from '../appointments/components/NextAppointment';
+import { ReassuranceLine } from '../assessments/components/Reassurance';
 import { UnsentAnswers } from '../assessments/components/UnsentAnswers';
 import { hasUrgentAnswer } from '../assessments/unsentAdvice';
 import { AllSet } from '../components/AllSet';
 import { AsNeededList } from '../components/AsNeededList';
 import { CareTeamChanges } from '../components/CareTeamChanges';
+import { DayList } from '../components/DayList';
+import { DayProgress } from '../components/DayProgress';
 import { DischargedCard } from '../components/DischargedCard';
 import { Greeting } from '../components/Greeting';
 import { LastNight } from '../components/LastNight';
-import { PendingAssessments } from '../components/PendingAssessments';
 import { SeenReports } from '../components/SeenReports';
 import { StageHero } from '../components/StageHero';
-import { TaskList } from '../components/TaskList';
 import { useScrollToNewAdvice } from '../useScrollToNewAdvice';
 import { useUnconfirmedChanges } from '../useUnconfirmedChanges';
 import { UrgentUpdates } from '#features/updates/components/UrgentUpdates.tsx';
@@ -62,9 +64,6 @@ export function TodayScreen(): ReactElement {
   const unsentCards = unsent.map((started) => (
     <UnsentAnswers key={started.assessment.assessmentId} started={started} />
   ));
-  const somethingWrong = (
-    <SomethingWrongCard onPress={() => navigation.navigate('SomethingWrong')} />
-  );
 
   if (latest?.archivesAt && latest.isQuiet) {
     return (
@@ -92,40 +91,47 @@ export function TodayScreen(): ReactElement {
   }
   return (
     <Screen scrollRef={scrollRef} onRefresh={current.refresh}>
-      <Greeting />
-      <TodayAdvice advised={advised} />
-      {unsentCards}
-      <UrgentUpdates updates={urgent} />
-      <ImportedWarnings />
-      <UnfinishedMessages />
-      <WaitingNotices />
-      <MeasureAgainCards readings={toRepeat} />
-      <LateRemindersNotice canDismiss />
-      <CareTeamChanges changes={changes} />
-      {day && latest ? (
-        <>
-          <StageHero
-            day={day}
-            stages={latest.stages}
-            startTime={latest.startTime}
-            isPaused={latest.isPaused}
-          />
-          {latest.isPaused && <Notice tone="info" message={t('today.paused')} />}
-          {somethingWrong}
+      <Stack>
+        <Stack $gap="xs">
+          <Greeting />
+          <TodayAdvice advised={advised} />
+          {unsentCards}
+          <UrgentUpdates updates={urgent} />
+          <ImportedWarnings />
+          <UnfinishedMessages />
+          <WaitingNotices />
+          <MeasureAgainCards readings={toRepeat} />
+          <LateRemindersNotice canDismiss />
+          <CareTeamChanges changes={changes} />
+          {day && latest ? (
+            <StageHero
+              day={day}
+              stages={latest.stages}
+              startTime={latest.startTime}
+              isPaused={latest.isPaused}
+            >
+              <DayProgress day={day} askedAt={askedAt} />
+            </StageHero>
+          ) : (
+            <Pending source={current} title={t('today.notDownloaded')} />
+          )}
+          {day && latest?.isPaused && <Notice tone="info" message={t('today.paused')} />}
+          <SomethingWrongLine onPress={() => navigation.navigate('SomethingWrong')} />
           <UnreadUpdate />
-          {!latest.isPaused && !needsAttention && <AllSet day={day} askedAt={askedAt} />}
-          <SeenReports />
-          <LastNight day={day} />
-          <PendingAssessments day={day} askedAt={askedAt} />
-          <TaskList day={day} askedAt={askedAt} />
-          <AsNeededList tasks={day.asNeeded} />
-        </>
-      ) : (
-        <>
-          <Pending source={current} title={t('today.notDownloaded')} />
-          {somethingWrong}
-        </>
-      )}
+        </Stack>
+        {day && latest && (
+          // Two patients can share a template, and nothing that is open for one may stay for the other.
+          <Fragment key={latest.enrolmentId}>
+            <SeenReports />
+            <LastNight day={day} />
+            <DayList key={day.date} day={day} askedAt={askedAt}>
+              {!latest.isPaused && !needsAttention && <AllSet day={day} askedAt={askedAt} />}
+              {!needsAttention && <ReassuranceLine />}
+            </DayList>
+            <AsNeededList tasks={day.asNeeded} />
+          </Fragment>
+        )}
+      </Stack>
       <NextAppointment />
       <NewestUpdate />
       <NewContent />

@@ -1,8 +1,8 @@
 import { hasStaffWords } from '@mendalong/shared/rules/threads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
 import { Stack } from '#components/ui/layout.ts';
-import { Text } from '#components/ui/Text.tsx';
 import { useNextUnreadUpdate, useRecentUpdates, useUrgentUpdates } from '../readState';
 import { MemberUpdateCard } from './MemberUpdateCard';
 
@@ -13,8 +13,8 @@ export function NewestUpdate(): ReactElement | null {
 
   if (!newest || shownAbove.some((update) => update?.id === newest.id)) return null;
   return (
-    <Stack>
-      <Text variant="subheading">{t('updates.newest')}</Text>
+    <Stack $gap="xs">
+      <GroupLabel>{t('updates.newest')}</GroupLabel>
       <MemberUpdateCard update={newest} />
     </Stack>
   );

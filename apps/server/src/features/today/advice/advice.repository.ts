@@ -1,7 +1,13 @@
 import type { AdviceDismissalRecord } from '@mendalong/shared/contracts/advice';
+import type { ResponseRecord } from '@mendalong/shared/contracts/responses';
 import type { SeenReport } from '@mendalong/shared/contracts/seenReports';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+
+interface Happened {
+  hasAlert: boolean;
+  responses: Pick<ResponseRecord, 'assessmentId' | 'versionId' | 'answers' | 'isUnfinished'>[];
+}
 
 @Injectable()
 export class AdviceRepository {
@@ -18,6 +24,23 @@ export class AdviceRepository {
          "clientId" uuid, "entryId" uuid, "ruleId" uuid, value double precision, "hasCalled" boolean,
          "changedAt" timestamptz)`,
       [enrolmentId, userId, JSON.stringify(records)]
+    );
+  }
+
+  /** Whether an alert has stood at any moment since that instant, and the responses since, oldest first. */
+  since(db: Queryable, enrolmentId: string, instant: string): Promise<Happened> {
+    return db.one(
+      `select exists (
+                select from alerts where enrolment_id = $1
+                  and (state <> 'resolved' or greatest(created_at, handled_at) >= $2)
+              ) as "hasAlert",
+              array(
+                select json_build_object('assessmentId', assessment_id, 'versionId', version_id,
+                  'answers', answers, 'isUnfinished', is_unfinished)
+                from assessment_responses where enrolment_id = $1 and submitted_at >= $2
+                order by submitted_at
+              ) as responses`,
+      [enrolmentId, instant]
     );
   }
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Sheet } from '#components/ui/Sheet.tsx';
-import { Text } from '#components/ui/Text.tsx';
 import { useComingAppointments } from '../useComingAppointments';
 import { AppointmentCard } from './AppointmentCard';
 
@@ -16,8 +16,8 @@ export function NextAppointment(): ReactElement | null {
 
   if (!next) return null;
   return (
-    <Stack>
-      <Text variant="subheading">{t('appointments.next')}</Text>
+    <Stack $gap="xs">
+      <GroupLabel>{t('appointments.next')}</GroupLabel>
       <AppointmentCard appointment={next}>
         {appointments.length > 1 && (
           <Button

@@ -12,6 +12,7 @@ import { CareTeamCard } from '#features/help/components/CareTeamCard.tsx';
 import { WriteCard } from '#features/help/components/WriteCard.tsx';
 import { useAdviceOn } from '#features/help/useAdviceOn.ts';
 import { useUnsentEntry } from '#store/hooks.ts';
+import { ReassuranceNotice } from './Reassurance';
 import { Scores } from './Scores';
 
 interface Props {
@@ -38,6 +39,7 @@ export function AssessmentResult({ assessment, answers, clientId }: Props): Reac
     >
       <Advice advice={advice} />
       <Text variant="title">{t('assessment.thanks')}</Text>
+      {Boolean(assessment.reassurance) && <ReassuranceNotice />}
       <Scores questionnaire={assessment} answers={answers} />
       {!unsent && <Notice tone="success" message={t('assessment.sent')} />}
       {unsent?.answer === null && <Notice tone="info" message={t('assessment.saved')} />}

@@ -70,6 +70,12 @@ const checkIn = (say: Say): Question[] => [
   },
 ];
 
+const greenZone = (say: Say): string =>
+  say(
+    'Today’s answers are in the green zone. Keep taking your medicines, and weigh yourself each morning. If you feel worse, call your care team.',
+    'Las respuestas de hoy están en la zona verde. Siga tomando sus medicamentos y pésese cada mañana. Si se encuentra peor, llame a su equipo de atención.'
+  );
+
 const howSure = (say: Say, key: string, text: string): Question => ({
   id: idOf('question', key),
   type: 'scale',
@@ -89,6 +95,7 @@ export const assessments = (say: Say): Assessment[] => [
     isHigherBetter: false,
     title: say('First week check-in', 'Control de la primera semana'),
     questions: checkIn(say),
+    reassurance: greenZone(say),
   }),
   assessment('managing', {
     stage: 'firstWeek',
@@ -122,6 +129,7 @@ export const assessments = (say: Say): Assessment[] => [
     isHigherBetter: false,
     title: say('Daily heart check-in', 'Control diario del corazón'),
     questions: checkIn(say),
+    reassurance: greenZone(say),
   }),
   assessment('weekly', {
     stage: 'livingWell',
@@ -130,6 +138,7 @@ export const assessments = (say: Say): Assessment[] => [
     isHigherBetter: false,
     title: say('Weekly heart check-in', 'Control semanal del corazón'),
     questions: [...checkIn(say), anythingElse(say)],
+    reassurance: greenZone(say),
   }),
   anyTimeCheck(
     say,

@@ -13,14 +13,14 @@ import { Row } from '#components/ui/Row.tsx';
 import { useCanMakeEntries, useConnection } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 import { wordsFor } from '../taskWords';
-import { AsNeededCardView } from './AsNeededCardView';
+import { AsNeededRowView } from './AsNeededRowView';
 import { EarlierUseSheet } from './EarlierUseSheet';
 import { useAsNeededWords } from './useAsNeededWords';
 import { useTaskUses } from './useTaskUses';
 
 type Question = { about: 'tooSoon' | 'again' | 'earlier' } | { about: 'undo'; use: TaskUse };
 
-export function AsNeededCard({ task }: { task: AsNeededTask }): ReactElement {
+export function AsNeededRow({ task }: { task: AsNeededTask }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canRecord = useCanMakeEntries();
@@ -45,7 +45,7 @@ export function AsNeededCard({ task }: { task: AsNeededTask }): ReactElement {
 
   return (
     <>
-      <AsNeededCardView
+      <AsNeededRowView
         task={task}
         uses={uses}
         nowMs={nowMs}
@@ -67,7 +67,7 @@ export function AsNeededCard({ task }: { task: AsNeededTask }): ReactElement {
             <Button
               small
               icon="checkmark"
-              variant={wait ? 'tinted' : 'filled'}
+              variant="tinted"
               label={t(`asNeeded.${wording}.now`)}
               spokenLabel={`${t(`asNeeded.${wording}.now`)}: ${task.title}`}
               onPress={recordNow.run}
@@ -81,7 +81,7 @@ export function AsNeededCard({ task }: { task: AsNeededTask }): ReactElement {
             />
           </ButtonRow>
         )}
-      </AsNeededCardView>
+      </AsNeededRowView>
       {(question?.about === 'tooSoon' || question?.about === 'again') && (
         <ConfirmSheet
           title={t(`asNeeded.${question.about}Title`)}

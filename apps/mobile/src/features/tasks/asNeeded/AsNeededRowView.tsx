@@ -4,12 +4,12 @@ import { describeTiming } from '@mendalong/shared/text/timingWords';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
-import { Card } from '#components/ui/Card.tsx';
 import { GroupLabel } from '#components/ui/GroupLabel.tsx';
+import { Icon } from '#components/ui/Icon.tsx';
 import { Stack } from '#components/ui/layout.ts';
-import { Notice } from '#components/ui/Notice.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
+import { Touchable } from '#components/ui/Touchable.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { wordsFor } from '../taskWords';
 import { iconOfKind } from '../useTaskStatus';
@@ -28,8 +28,11 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Needs no space and no outbox, so the preview of a draft pathway draws the same card. */
-export function AsNeededCardView({
+/**
+ * One line, which opens to the dose, the buttons and the latest uses. It needs no space and no outbox,
+ * so the preview of a draft pathway draws the same row.
+ */
+export function AsNeededRowView({
   task,
   uses = [],
   nowMs = 0,
@@ -39,23 +42,45 @@ export function AsNeededCardView({
   const { t } = useTranslation();
   const format = useFormat();
   const words = useAsNeededWords(nowMs);
-  const [isUnfolded, setUnfolded] = useState(false);
+  const [isOpen, setOpen] = useState(false);
+  const [showsAll, setShowsAll] = useState(false);
   const wait = words.wait(task, uses);
   const recent = uses.filter(
     ({ usedAt }, position) => position === 0 || Date.parse(usedAt) > nowMs - DAY_MS
   );
-  const shown = isUnfolded ? recent : recent.slice(0, USES_SHOWN);
+  const shown = showsAll ? recent : recent.slice(0, USES_SHOWN);
 
-  return (
-    <Card>
+  const limits = describeTiming({ frequency: 'as_needed', limits: task.limits }, format);
+  const [last] = uses;
+  const lastUse = last && t(`asNeeded.${wordsFor(task)}.last`, { when: words.when(last) });
+
+  const heading = (
+    <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
       <Row
         icon={iconOfKind(task)}
-        tone="accent"
         title={task.title}
-        caption={describeTiming({ frequency: 'as_needed', limits: task.limits }, format)}
-      />
+        caption={wait === undefined ? (lastUse ?? limits) : undefined}
+        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} ink="caption" size={20} />}
+      >
+        {wait !== undefined && (
+          <Text variant="label" ink="warning">
+            {wait}
+          </Text>
+        )}
+      </Row>
+    </Touchable>
+  );
+  if (!isOpen) return heading;
+
+  return (
+    <Stack>
+      {heading}
       {task.instructions !== '' && <Text>{task.instructions}</Text>}
-      {wait !== undefined && <Notice tone="warning" message={wait} />}
+      {last && (
+        <Text variant="small" ink="secondary">
+          {limits}
+        </Text>
+      )}
       {children}
       {shown.length > 0 && (
         <Stack $gap="xs">
@@ -88,9 +113,9 @@ export function AsNeededCardView({
           small
           variant="plain"
           label={t('asNeeded.showAll', { total: recent.length })}
-          onPress={() => setUnfolded(true)}
+          onPress={() => setShowsAll(true)}
         />
       )}
-    </Card>
+    </Stack>
   );
 }
