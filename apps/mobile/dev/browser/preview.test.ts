@@ -35,6 +35,7 @@ it('keeps a tick through a reload while the server is out of reach', async () =>
 
   await page.reload();
 
+  await tap(page.getByRole('button', { name: 'Done today' }));
   expect(await page.getByRole('checkbox', { name: 'Ankle pumps' }).isChecked()).toBe(true);
 });
 

@@ -118,9 +118,7 @@ describe('a carer', () => {
 
     await mother.complete('Take your medicine');
 
-    expect(
-      await screen.findByRole('checkbox', { name: /Take your medicine/, checked: true })
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('1 of 2 done')).toBeOnTheScreen();
   });
 
   it('can tick as soon as the patient allows it', async () => {

@@ -48,6 +48,7 @@ it('shows the value and that all is set, with no signal', async () => {
 
   await weigh('71.4');
 
+  await press('Done today');
   expect(await screen.findByText('Completed · 71.4 kg')).toBeOnTheScreen();
   expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
   expect(screen.getByText("You're all set for today.")).toBeOnTheScreen();
@@ -60,6 +61,7 @@ it('completes only one of two cards that ask for a weight, with no signal', asyn
 
   await weigh('71.4');
 
+  await press('Done today');
   expect(await screen.findAllByText('Completed · 71.4 kg')).toHaveLength(1);
 });
 
@@ -101,6 +103,7 @@ it('is due again once its reading is deleted, with no signal', async () => {
   const patient = await patientWith(weighing(WEIGH));
   await log(patient, { type: 'weight', value: 70 });
   const phone = await openApp(server, patient);
+  await press('Done today');
   await press(WEIGH);
   await press('Change or delete the reading');
   await press('Delete entry');

@@ -63,7 +63,7 @@ it('undoes a mistaken tick', async () => {
 it('still shows a note after an untick and a tick with no signal', async () => {
   await patient.complete('Ankle pumps', NOTE);
   phone.returnToApp();
-  await screen.findByText('Completed');
+  await press('Done today');
   await phone.setReception('none');
   await gone('Completed', { after: () => tick('Ankle pumps') });
 

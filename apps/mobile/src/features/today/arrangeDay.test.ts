@@ -36,6 +36,12 @@ it('leads with the check-in while no task’s time has come', () => {
   expect(arrangedAt('08:00', [task('slides', '10:00')], [checkIn]).lead.id).toBe('checkIn');
 });
 
+it('leads with nothing while advice stands above', () => {
+  const day = { tasks: [task('walk')], assessments: [], offerOf: () => 'open', nowMs: 0 };
+
+  expect(arrangeDay({ ...day, needsAttention: true }).lead).toBeUndefined();
+});
+
 it('places a task by its next open time', () => {
   const tasks = [dose('08:00', { state: 'done' }), dose('20:00', { slot: 1 })];
 

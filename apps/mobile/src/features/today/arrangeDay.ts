@@ -22,6 +22,8 @@ interface DayAsItStands {
   assessments: Pick<PendingAssessment, 'assessmentId'>[];
   offerOf: (task: Task) => Offer;
   nowMs: number;
+  /** Something above the list, such as advice, comes first. Nothing in the list then leads. */
+  needsAttention?: boolean;
 }
 
 /** By the phone's own clock, as the times are shown. */
@@ -36,7 +38,7 @@ export function arrangeDay(day: DayAsItStands): Arrangement {
   const waiting = templates
     .flatMap((times) => nextTimeOf(times, day) ?? [])
     .sort((first, second) => instantOf(first) - instantOf(second));
-  const lead = leadOf(waiting, day);
+  const lead = day.needsAttention ? undefined : leadOf(waiting, day);
   const isEarly = (task: Task): boolean => day.offerOf(task) === 'early';
   const earlyLast = [...waiting.filter((task) => !isEarly(task)), ...waiting.filter(isEarly)];
   const listed = [

@@ -64,7 +64,7 @@ it('re-renders a ticked task’s row, and neither the other rows nor the screen'
   });
   const before = propsOfViews();
 
-  await tick('Ankle pumps');
+  await tick('Take your medicine');
   await screen.findByText('1 of 2 done');
 
   const after = propsOfViews();

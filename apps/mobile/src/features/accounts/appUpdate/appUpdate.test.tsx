@@ -90,9 +90,7 @@ describe('a patient whose app is too old', () => {
     phone.device.appVersion = OLDEST_APP_VERSION;
     pullToRefresh();
 
-    expect(
-      await screen.findByRole('checkbox', { name: 'Ankle pumps', checked: true })
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('1 of 2 done')).toBeOnTheScreen();
   });
 });
 

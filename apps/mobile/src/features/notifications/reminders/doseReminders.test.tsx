@@ -168,7 +168,7 @@ it('takes back the reminder of a reading that is made with no signal', async () 
   await expectRings('It is time', ['2027-03-01T15:30:00.000Z', '2027-03-02T01:00:00.000Z']);
   await phone.setReception('none');
 
-  await press('0 of 2 done');
+  await press('Weigh yourself');
   await type(/^Weight \(/, '150');
   await press('Save entry');
 

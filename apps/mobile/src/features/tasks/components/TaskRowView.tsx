@@ -85,6 +85,7 @@ export function TaskRowView(props: Props): ReactElement | null {
               name={spoken(
                 t('taskTimes.name', { title: task.title, time: labelOf(task, position) })
               )}
+              perLine={tasks.length === 4 ? 2 : 3}
               isLead={onToggle !== undefined && task.slot === leadSlot}
               onOpen={() => onOpen(task)}
               onToggle={toggleOf(task)}

@@ -11,6 +11,8 @@ import { useTaskStatus } from '../useTaskStatus';
 
 /** At ordinary text size, "10:00 AM" and its box fit in this. A tick never changes a tile's width. */
 const NARROWEST_TILE = 98;
+/** No tile is wider than a small phone's card, whatever the text size. */
+const WIDEST_TILE = 240;
 
 interface Props {
   task: Task;
@@ -18,6 +20,8 @@ interface Props {
   time: string;
   /** For screen readers. */
   name: string;
+  /** Where there is room for that many. */
+  perLine: 2 | 3;
   /** It is filled while it waits. */
   isLead: boolean;
   onOpen: () => void;
@@ -35,7 +39,7 @@ export function TimeTiles({ children }: { children: ReactNode }): ReactElement {
 
 /** One of a task's times. The whole tile is its checkbox. */
 export function TimeTile(props: Props): ReactElement {
-  const { task, offer, time, name, isLead, onOpen, onToggle } = props;
+  const { task, offer, time, name, perLine, isLead, onOpen, onToggle } = props;
   const { fontScale } = useWindowDimensions();
   const { colors, tones } = useTheme();
   const { icon, tone, word, label } = useTaskStatus(task, offer);
@@ -50,7 +54,11 @@ export function TimeTile(props: Props): ReactElement {
       role={onToggle ? 'checkbox' : 'button'}
       aria-label={isWaiting ? name : `${name}, ${label}`}
       aria-checked={onToggle && isDone}
-      style={{ flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_TILE * fontScale }}
+      style={{
+        flexGrow: 1,
+        flexBasis: perLine === 2 ? '40%' : '30%',
+        minWidth: Math.min(NARROWEST_TILE * fontScale, WIDEST_TILE),
+      }}
       onPress={onToggle ?? onOpen}
     >
       <Face

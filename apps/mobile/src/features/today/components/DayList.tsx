@@ -13,12 +13,13 @@ import { useHeldStill } from '../useHeldStill';
 import { AssessmentRow } from './AssessmentRow';
 import { DayListView } from './DayListView';
 
+interface Props extends DayProps {
+  needsAttention: boolean;
+  children: ReactNode;
+}
+
 /** The day's tasks and assessments. After a tick, they keep their places for a moment. */
-export function DayList({
-  day,
-  askedAt,
-  children,
-}: DayProps & { children: ReactNode }): ReactElement {
+export function DayList({ day, askedAt, needsAttention, children }: Props): ReactElement {
   const navigation = useNavigation();
   const canAnswer = useCanMakeEntries();
   const templates = useMemo(() => groupByTemplate(day.tasks), [day.tasks]);
@@ -27,7 +28,9 @@ export function DayList({
   const nowMs = useConnection(({ lastTick }) => lastTick);
   const assessments = unansweredAssessments(day, useOwnRecords('response', askedAt));
   const startedIds = useResumable(assessments).map(({ assessment }) => assessment.assessmentId);
-  const [arrangement, holdStill] = useHeldStill(arrangeDay({ tasks, assessments, offerOf, nowMs }));
+  const [arrangement, holdStill] = useHeldStill(
+    arrangeDay({ tasks, assessments, offerOf, nowMs, needsAttention })
+  );
   const { lead } = arrangement;
 
   function rowOf(id: string): ReactElement | undefined {

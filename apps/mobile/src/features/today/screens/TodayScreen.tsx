@@ -124,7 +124,7 @@ export function TodayScreen(): ReactElement {
           <Fragment key={latest.enrolmentId}>
             <SeenReports />
             <LastNight day={day} />
-            <DayList key={day.date} day={day} askedAt={askedAt}>
+            <DayList key={day.date} day={day} askedAt={askedAt} needsAttention={needsAttention}>
               {!latest.isPaused && !needsAttention && <AllSet day={day} askedAt={askedAt} />}
               {!needsAttention && <ReassuranceLine />}
             </DayList>

@@ -8,7 +8,9 @@ const WORDS = 'You are in the green zone.';
 const assessments = [{ ...painCheck, reassurance: WORDS }];
 
 async function join(alertRules = [painRule]) {
-  const clinic = await openClinic(server, { pathway: { ...testPathway, assessments, alertRules } });
+  // With no tasks, no alert about adherence gets in the way.
+  const pathway = { ...testPathway, taskTemplates: [], assessments, alertRules };
+  const clinic = await openClinic(server, { pathway });
   return { clinic, patient: await clinic.patient() };
 }
 
