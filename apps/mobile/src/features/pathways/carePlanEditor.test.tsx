@@ -88,3 +88,13 @@ it('keeps who a task is for while that field stays folded', async () => {
 
   expect((await saveToDraft(author)).taskTemplates[0].onlyFor).toEqual(onlyFor);
 });
+
+it('saves an assessment’s words for when no rule is broken', async () => {
+  await openFirstWeek(server, author, /^Pain check/, /^Pain check/);
+
+  await type(/^When no rule is broken/, 'You are in the green zone.');
+
+  expect((await saveToDraft(author)).assessments).toMatchObject([
+    { reassurance: 'You are in the green zone.' },
+  ]);
+});

@@ -7,6 +7,7 @@ import { Chevron, LeadingIcon } from '#components/ui/Icon.tsx';
 import { Fill, Inline, Wrap } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
+import { useIsCramped } from '#components/ui/useIsCramped.ts';
 import { useNextUnreadUpdate } from '../readState';
 import { useAuthorName } from '../useAuthorName';
 import { useGist } from '../useGist';
@@ -17,6 +18,7 @@ export function UnreadUpdate(): ReactElement | null {
   const navigation = useNavigation();
   const authorName = useAuthorName();
   const gistOf = useGist();
+  const isCramped = useIsCramped();
   const update = useNextUnreadUpdate();
   if (!update) return null;
   const answer = update.replies.filter(({ answersId }) => answersId !== null).at(-1);
@@ -34,11 +36,11 @@ export function UnreadUpdate(): ReactElement | null {
               {t(answerCount(update) > 0 ? 'updates.hasNewAnswer' : 'updates.isNew')}
             </Text>
           </Wrap>
-          <Text variant="small" numberOfLines={1}>
+          <Text variant="small" numberOfLines={isCramped ? 3 : 1}>
             {answer ? gistOf(answer) : update.body}
           </Text>
         </Fill>
-        <Chevron />
+        {!isCramped && <Chevron />}
       </Strip>
     </Touchable>
   );
