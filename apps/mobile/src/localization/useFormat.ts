@@ -12,6 +12,8 @@ interface Format extends Omit<Reader, 'withUnit'> {
   dateOf: (instant: string) => string;
   /** Mar 1. This, `weekday` and `dateTime` add the year if it is not the present one. */
   dayAndMonth: (calendarDate: string) => string;
+  /** Mar 1, in any year. For a chart's axis. */
+  withoutYear: (calendarDate: string) => string;
   /** Monday, March 1 */
   weekday: (calendarDate: string) => string;
   time: (instant: string | Date) => string;
@@ -48,6 +50,7 @@ export function createFormat(locale: string, t: TFunction, thisYear: number): Fo
   const dayAndMonth = withOtherYears({ day: 'numeric', month: 'short' });
   const weekday = withOtherYears({ weekday: 'long', day: 'numeric', month: 'long' });
   const dateTime = withOtherYears({ day: 'numeric', month: 'short', ...clock });
+  const withoutYear = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
   const times = new Intl.DateTimeFormat(locale, clock);
   const numbers = new Intl.NumberFormat(locale);
   const language = languageOf(locale);
@@ -57,6 +60,7 @@ export function createFormat(locale: string, t: TFunction, thisYear: number): Fo
     date: (calendarDate) => dates.format(dateAtNoon(calendarDate)),
     dateOf: (instant) => dates.format(new Date(instant)),
     dayAndMonth: (calendarDate) => dayAndMonth(dateAtNoon(calendarDate)),
+    withoutYear: (calendarDate) => withoutYear.format(dateAtNoon(calendarDate)),
     weekday: (calendarDate) => weekday(dateAtNoon(calendarDate)),
     dateTime: (instant) => dateTime(new Date(instant)),
     readingTime(calendarDate, instant) {

@@ -18,6 +18,7 @@ export interface Measure extends Series {
   title: string;
   /** Its unit or its range, and which way is better if the pathway says so. */
   caption: string;
+  isHigherBetter?: boolean;
   icon: IconName;
   /** Begins its sentence. */
   subject: string;

@@ -11,6 +11,8 @@ export interface Guide {
   level: number;
   /** The line begins on this date. */
   since: string | null;
+  /** Otherwise it is only named. */
+  isDrawn: boolean;
   color: string;
   dashes: number[];
 }
@@ -30,6 +32,7 @@ export function useGuides({ key, targets, limits, toAxis, describe }: Measure): 
     amount: describe([value]),
     level: toAxis(value),
     since,
+    isDrawn: true,
     color: colors.text,
     dashes: [6, 4],
   }));
@@ -38,6 +41,8 @@ export function useGuides({ key, targets, limits, toAxis, describe }: Measure): 
     amount: t(`progress.limitAt.${limit.operator}`, { amount: describe([limit.threshold]) }),
     level: toAxis(limit.threshold),
     since: null,
+    // The bottom number's limit would lie on the top number's line, and seem to be broken.
+    isDrawn: limit.field !== 'diastolic' || !limits.some(({ field }) => field === 'systolic'),
     color: tones.warning.ink,
     dashes: [2, 3],
   }));

@@ -33,7 +33,7 @@ export function AlertTrend({ progress, rule }: Props): ReactElement | null {
   return (
     <Stack $gap="xs">
       <MeasureChart measure={measure} range={range} height={HEIGHT} />
-      <GuideKey measure={measure} />
+      <GuideKey measure={measure} hasChart />
     </Stack>
   );
 }

@@ -41,12 +41,18 @@ export function BarDrawing(props: DrawingProps): ReactElement {
         {guides.map(({ level, color, dashes }, index) => {
           if (numberAt(raw, `guide${index}`) === null) return null;
           const at = y + height - heightOf(level);
-          const line = { x1: x, x2: x + width, y1: at, y2: at };
+          const isOnBar = value !== null && value > level;
           return (
-            <G key={index}>
-              <Line {...line} stroke={colors.card} strokeWidth={3.5} />
-              <Line {...line} stroke={color} strokeWidth={1.5} strokeDasharray={dashes} />
-            </G>
+            <Line
+              key={index}
+              x1={x}
+              x2={x + width}
+              y1={at}
+              y2={at}
+              stroke={isOnBar ? colors.card : color}
+              strokeWidth={1.5}
+              strokeDasharray={dashes}
+            />
           );
         })}
       </G>

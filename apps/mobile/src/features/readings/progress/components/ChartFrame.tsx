@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 import { useTheme } from 'styled-components/native';
@@ -32,6 +32,9 @@ export function ChartFrame({ summary, height = USUAL_HEIGHT, children }: Props):
   const { colors, type, space } = useTheme();
   const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
   const [width, setWidth] = useState(NARROWEST);
+  // A screen shows its words at once, and React draws its charts between the next frames.
+  const isDrawn = useDeferredValue(true, false);
+  const size = { width, height: height * textScale };
   const theme = {
     background: 'transparent',
     plotBackground: colors.card,
@@ -54,8 +57,8 @@ export function ChartFrame({ summary, height = USUAL_HEIGHT, children }: Props):
       style={{ marginHorizontal: -space.sm, marginVertical: -space.xs }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || NARROWEST)}
     >
-      <View aria-hidden>
-        {children({ width, height: height * textScale, theme, formatYLabel: format.number })}
+      <View aria-hidden style={{ height: size.height }}>
+        {isDrawn && children({ ...size, theme, formatYLabel: format.number })}
       </View>
     </View>
   );

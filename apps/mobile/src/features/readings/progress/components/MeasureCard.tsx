@@ -1,8 +1,11 @@
+import { describeDirection } from '@mendalong/shared/text/responseWords';
 import type { ReactElement } from 'react';
 import { Card } from '#components/ui/Card.tsx';
 import { LeadCard } from '#components/ui/LeadCard.tsx';
 import { Stack } from '#components/ui/layout.ts';
+import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
+import { useFormat } from '#localization/useFormat.ts';
 import type { MeasureView } from '../period';
 import { MeasureHeading } from './MeasureHeading';
 import { MeasureStory } from './MeasureStory';
@@ -15,6 +18,11 @@ interface Props extends MeasureView {
 }
 
 export function MeasureCard({ isFirst, onPress, ...view }: Props): ReactElement {
+  const { language } = useFormat();
+  const { timePoints, isHigherBetter } = view.measure;
+  const note = [timePoints.at(-1)?.name, describeDirection(isHigherBetter, language)]
+    .filter(Boolean)
+    .join(' · ');
   const Frame = isFirst ? LeadCard : Card;
   return (
     <Touchable onPress={onPress}>
@@ -22,6 +30,11 @@ export function MeasureCard({ isFirst, onPress, ...view }: Props): ReactElement 
         <Stack $gap="xs">
           <MeasureHeading measure={view.measure} />
           <MeasureStory {...view} chartHeight={CHART_HEIGHT} />
+          {note !== '' && (
+            <Text variant="small" ink="secondary">
+              {note}
+            </Text>
+          )}
         </Stack>
       </Frame>
     </Touchable>

@@ -23,7 +23,7 @@ interface Props {
 export function MeasureChart({ measure, range, height }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const guides = useGuides(measure);
+  const guides = useGuides(measure).filter(({ isDrawn }) => isDrawn);
   const figures = useFigures(measure);
   const { title, lines, timePoints, toAxis, describe } = measure;
   const latest = datedValuesOf(lines).at(-1);
@@ -35,7 +35,7 @@ export function MeasureChart({ measure, range, height }: Props): ReactElement | 
     ...guides.map(({ level }) => level),
     ...points.flatMap(({ low, high }) => [toAxis(low), toAxis(high)]),
   ]);
-  const formatDate = periodDays(points) > 1 ? format.date : format.dayAndMonth;
+  const formatDate = periodDays(points) > 1 ? format.date : format.withoutYear;
   const labelOf = (date: string): string =>
     timePoints.find((timePoint) => timePoint.date === date)?.name ?? formatDate(date);
 

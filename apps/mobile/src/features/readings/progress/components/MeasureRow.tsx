@@ -2,7 +2,8 @@ import { datedValuesOf } from '@mendalong/shared/rules/trend';
 import { describeOutOf } from '@mendalong/shared/text/trendWords';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fill, Inline, Stack } from '#components/ui/layout.ts';
+import styled from 'styled-components/native';
+import { Inline, Stack, Wrap } from '#components/ui/layout.ts';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
 import { useIsCramped } from '#components/ui/useIsCramped.ts';
@@ -31,7 +32,7 @@ export function MeasureRow({ measure, days, today, onPress }: Props): ReactEleme
         <MeasureHeading measure={measure} />
         {latest ? (
           <Inline>
-            <Fill>
+            <Value $gap="xs">
               <Text role="none" variant="heading">
                 {describeOutOf(measure.describe(latest.values), measure.outOf, language)}
               </Text>
@@ -40,7 +41,7 @@ export function MeasureRow({ measure, days, today, onPress }: Props): ReactEleme
                   ? `${dayName(latest)} · ${t('progress.earlierScoreUnit')}`
                   : dayName(latest)}
               </Text>
-            </Fill>
+            </Value>
             {!isCramped && <Sparkline measure={within(measure, range)} range={range} />}
           </Inline>
         ) : (
@@ -48,10 +49,16 @@ export function MeasureRow({ measure, days, today, onPress }: Props): ReactEleme
             <Text variant="small" ink="secondary">
               {t('progress.noneYet')}
             </Text>
-            <GuideKey measure={{ ...measure, limits: [] }} />
+            <GuideKey measure={{ ...measure, limits: [] }} hasChart={false} />
           </>
         )}
       </Stack>
     </Touchable>
   );
 }
+
+const Value = styled(Wrap)`
+  flex: 1;
+  row-gap: 0;
+  align-items: baseline;
+`;

@@ -24,6 +24,8 @@ export function MeasureStory({ measure, days, today, chartHeight }: Props): Reac
   const { subject, outOf, describe } = measure;
   const wording = { subject, outOf, describe, dayAndMonth, language, today };
   const sentence = describeTrend(trendOf(measure, since), wording);
+  // One time point is no trend, and the next may be months away.
+  const hasChart = hasValues(shown) && measure.timePoints.length !== 1;
 
   return (
     <>
@@ -36,13 +38,13 @@ export function MeasureStory({ measure, days, today, chartHeight }: Props): Reac
           {sentence.ending}
         </Text>
       )}
-      <MeasureChart measure={shown} range={range} height={chartHeight} />
+      {hasChart && <MeasureChart measure={shown} range={range} height={chartHeight} />}
       {!hasValues(shown) && (
         <Text variant="small" ink="secondary">
           {t(hasValues(measure) ? 'progress.noneInRange' : 'progress.noneYet')}
         </Text>
       )}
-      <GuideKey measure={shown} />
+      <GuideKey measure={shown} hasChart={hasChart} />
     </>
   );
 }

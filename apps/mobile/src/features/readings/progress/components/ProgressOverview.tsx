@@ -1,5 +1,5 @@
 import type { Progress } from '@mendalong/shared/contracts/progress';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { Stack } from '#components/ui/layout.ts';
@@ -24,12 +24,8 @@ export function ProgressOverview({ progress, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const [days, setDays] = useState<Days>(7);
   const measures = useMeasures(progress);
-  const list = useMemo(
-    () => <MeasureList {...{ measures, progress, days, onOpen }} />,
-    [measures, progress, days, onOpen]
-  );
-  // Drawing every chart at once would freeze the screen, so React does it between frames.
-  const drawnList = useDeferredValue<ReactElement | null>(list, null);
+  // Redrawing every chart at once would hold up a tap, so React does it between frames.
+  const list = useDeferredValue(<MeasureList {...{ measures, progress, days, onOpen }} />);
 
   return (
     <Stack>
@@ -42,7 +38,7 @@ export function ProgressOverview({ progress, onOpen }: Props): ReactElement {
           body={t('progress.emptyBody')}
         />
       )}
-      {drawnList}
+      {list}
     </Stack>
   );
 }

@@ -6,8 +6,8 @@ import { numberAt, rowsOf } from '../chartRows';
 import type { Measure } from '../measure';
 import type { DateRange } from '../period';
 
-const WIDTH = 84;
-const HEIGHT = 36;
+const WIDTH = 76;
+const HEIGHT = 32;
 const DOT_RADIUS = 3;
 const BAR_SHARE = 0.65;
 
@@ -28,7 +28,7 @@ export function Sparkline({ measure, range }: Props): ReactElement | null {
     })
   );
   const values = lines.flat().map(({ value }) => value);
-  if (values.length === 0) return null;
+  if (lines.every((line) => line.length < 2)) return null;
 
   const { min, max } = boundsOf(measure.axis, values);
   const step = (WIDTH - 2 * DOT_RADIUS) / rows.length;
