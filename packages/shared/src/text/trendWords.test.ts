@@ -80,7 +80,7 @@ describe('the sentence about a measure', () => {
     const group = { date: '2026-10-01', days: 10, ...summaryOfValue(8) };
 
     expect(sentence(pain, [group, ...line({ 0: 3 })])).toBe(
-      'Pain is 3 out of 10, down from 8 between 10-01 and 10-10.'
+      'Pain is 3 out of 10, down from 8 on a day between 10-01 and 10-10.'
     );
   });
 
