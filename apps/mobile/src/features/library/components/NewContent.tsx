@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
+import { GroupLabel } from '#components/ui/GroupLabel.tsx';
 import { Stack } from '#components/ui/layout.ts';
-import { Text } from '#components/ui/Text.tsx';
 import { useSpace } from '#store/hooks.ts';
 import { useLibrary } from '../useLibrary';
 import { LibraryRow } from './LibraryRow';
@@ -19,8 +19,8 @@ export function NewContent(): ReactElement | null {
 
   if (unread.length === 0 || status !== 'active') return null;
   return (
-    <Stack>
-      <Text variant="subheading">{t('library.newForYou')}</Text>
+    <Stack $gap="xs">
+      <GroupLabel>{t('library.newForYou')}</GroupLabel>
       {unread.slice(0, SHOWN_ON_TODAY).map((item) => (
         <LibraryRow key={item.id} item={item} />
       ))}
