@@ -52,7 +52,6 @@ export class DispatchesService {
         dispatchMessages[dispatch.reason],
         target
       );
-      if (!pushId) return await this.dispatches.endPush(this.database, id);
       await this.dispatches.notePushSent(this.database, id, pushId, this.clock.now());
     } catch (error) {
       this.logger.error('Alert push failed', error, { dispatchId: id });

@@ -43,14 +43,17 @@ export class MessagingService {
     if (channel === 'sms' && !this.offersSms) throw new Refusal(smsNotOffered);
   }
 
-  /** Reaches only an app that is running. Returns the id by which a phone confirms it, if it went. */
-  async push(userId: string, message: Message, target: PushTarget): Promise<string | null> {
+  /** Reaches only an app that is running. */
+  async push(userId: string, message: Message, target: PushTarget): Promise<void> {
     const enrolmentId = 'enrolmentId' in target ? target.enrolmentId : undefined;
-    if (await this.recipients.isSilenced(this.database, { userId, enrolmentId })) return null;
-    return this.pushAlert(userId, message, target);
+    if (await this.recipients.isSilenced(this.database, { userId, enrolmentId })) return;
+    await this.pushAlert(userId, message, target);
   }
 
-  /** A high alert goes to staff even after a death, which may have been recorded by mistake. */
+  /**
+   * A high alert goes to staff even after a death, which may have been recorded by mistake. Returns the
+   * id by which a phone confirms it.
+   */
   async pushAlert(userId: string, message: Message, target: PushTarget): Promise<string> {
     const { language } = await this.recipients.get(this.database, userId);
     const { title, body } = message[language];
