@@ -4,15 +4,11 @@ import { createSecureContext } from 'node:tls';
 import { DEADLINES, type Deadlines } from '#database/deadlines';
 import { readEnvironment, type Environment } from './environment';
 import { SetupProblem } from './setupProblem';
+import type { SmsGateway } from './smsGateway';
 
 export interface TlsKeys {
   cert: Buffer;
   key: Buffer;
-}
-
-export interface SmsGateway {
-  url: string;
-  token?: string;
 }
 
 /** A class, so that Nest can inject it. */
@@ -48,9 +44,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     // Otherwise smtp:// would go on in the clear with a server that offers no STARTTLS.
     smtpUrl: `${settings.SMTP_URL}?requireTLS=true`,
     mailFrom: settings.MAIL_FROM,
-    smsGateway: settings.SMS_GATEWAY_URL
-      ? { url: settings.SMS_GATEWAY_URL, token: settings.SMS_GATEWAY_TOKEN }
-      : undefined,
+    smsGateway: settings.smsGateway,
     mediaDir: resolve(settings.MEDIA_DIR),
     iosApp: { id: settings.IOS_APP_ID, storeUrl: settings.APP_STORE_URL },
     androidApp: {

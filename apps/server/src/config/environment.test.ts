@@ -24,6 +24,25 @@ it.each([
   [{ PUBLIC_URL: 'http://care.example.test' }, 'begins https://'],
   [{ PUBLIC_URL: 'https://example.test/care' }, 'Leave out any path'],
   [{ PORT: 'https' }, 'Give a port number'],
+  [{ SMS_GATEWAY_TOKEN: 'one\ntwo' }, 'on one line'],
+  [{ SMS_GATEWAY_METHOD: 'SEND' }, 'Give GET, POST or PUT'],
+  [{ SMS_GATEWAY_METHOD: 'get' }, 'set SMS_GATEWAY_ENCODING to query'],
+  [{ SMS_GATEWAY_ENCODING: 'xml' }, 'Give json, form or query'],
+  [{ SMS_GATEWAY_HEADERS: 'X-Api-Key: secret' }, 'their values as JSON'],
+  [{ SMS_GATEWAY_HEADERS: '{"Api key":"secret"}' }, 'their values as JSON'],
+  [{ SMS_GATEWAY_HEADERS: '{"Authorization":"Basic a"}', SMS_GATEWAY_TOKEN: 'b' }, 'not both'],
+  [{ SMS_GATEWAY_FIELDS: 'to={number}&text={text}' }, 'Give JSON'],
+  [{ SMS_GATEWAY_FIELDS: '{"to":"{number}"}' }, '{text} in another'],
+  [{ SMS_GATEWAY_FIELDS: '{"to":"{phone}","text":"{text}"}' }, 'The only placeholders'],
+  [{ SMS_GATEWAY_FIELDS: '{"to":"{{number}}","text":"{{text}}"}' }, 'The only placeholders'],
+  [
+    { SMS_GATEWAY_FIELDS: '{"to":["{number}"],"text":"{text}"}', SMS_GATEWAY_ENCODING: 'form' },
+    'only if SMS_GATEWAY_ENCODING is json',
+  ],
+  [{ SMS_GATEWAY_SUCCESS_STATUS: 'OK' }, 'from 200 to 299'],
+  [{ SMS_GATEWAY_SUCCESS_PATTERN: '(OK' }, 'a regular expression'],
+  [{ SMS_GATEWAY_SUCCESS_FIELD: 'status' }, 'and its value'],
+  [{ SMS_GATEWAY_SUCCESS_FIELD: 'messages[0].status=0' }, 'such as messages.0.status=0'],
 ])('refuses %j', (changes, advice) => {
   expect(() => readConfig({ ...settings, ...changes })).toThrow(advice);
 });
@@ -64,3 +83,13 @@ it.each(['http://sms.example.test', 'https://user:secret@sms.example.test', 'sms
     expect(() => gatewayFor(url)).toThrow('SMS_GATEWAY_URL');
   }
 );
+
+it.each([
+  ['SMS_GATEWAY_HEADERS', '{"X-Api-Key":"hunter2\\n!"}'],
+  ['SMS_GATEWAY_FIELDS', '{"password":hunter2}'],
+  ['SMS_GATEWAY_FIELDS', '{"password":"{hunter2}"}'],
+])('does not quote the secret in a wrong %s', (name, value) => {
+  expect(() => readConfig({ ...settings, [name]: value })).toThrow(
+    expect.objectContaining({ message: expect.not.stringContaining('hunter2') })
+  );
+});

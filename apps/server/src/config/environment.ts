@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SetupProblem } from './setupProblem';
+import { smsGatewaySchema } from './smsGateway';
 
 const httpsUrlSchema = z.url({
   protocol: /^https$/,
@@ -23,11 +24,6 @@ function isOnThisMachine({ hostname, searchParams }: URL): boolean {
   const host = searchParams.get('host') ?? hostname;
   return ['', 'localhost', '127.0.0.1', '[::1]'].includes(host) || /^(\/|%2f)/i.test(host);
 }
-
-const gatewayUrlSchema = z
-  .url()
-  .regex(/^(https:|http:\/\/(localhost|127\.0\.0\.1)([:/]|$))/, 'Use https, except on localhost')
-  .regex(/^[^@]*$/, 'Put the secret in SMS_GATEWAY_TOKEN, not in the address');
 
 const proxySchema = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
@@ -61,8 +57,6 @@ const environmentSchema = z
       .url({ protocol: /^smtps?$/, error: 'Give an address such as smtps://user:password@host' })
       .regex(/^[^?#]*$/, 'Options after “?” could turn TLS off. In a password, write %3F or %23'),
     MAIL_FROM: z.email('Give the e-mail address that mail is sent from'),
-    SMS_GATEWAY_URL: gatewayUrlSchema.optional(),
-    SMS_GATEWAY_TOKEN: z.string().optional(),
     MEDIA_DIR: z.string('Give the folder for uploaded videos and logos'),
     IOS_APP_ID: z
       .string()
@@ -81,14 +75,18 @@ const environmentSchema = z
       'The server does not run without TLS. Set TLS_CERT_FILE and TLS_KEY_FILE, or set TLS_PROXY to the address of a proxy that speaks TLS for it',
   });
 
-export type Environment = z.infer<typeof environmentSchema>;
+const settingsSchema = environmentSchema.and(
+  smsGatewaySchema.transform((smsGateway) => ({ smsGateway }))
+);
+
+export type Environment = z.infer<typeof settingsSchema>;
 
 /** A setting that is left empty counts as not set. */
 export function readEnvironment(environment: NodeJS.ProcessEnv): Environment {
   const filledIn = Object.entries(environment)
     .map(([name, value]) => [name, value?.trim()])
     .filter(([, value]) => value);
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(filledIn));
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(filledIn));
   if (!error) return data;
   throw new SetupProblem(
     `The server's settings are not right. They are described in .env.example.\n${z.prettifyError(error)}`

@@ -1,7 +1,11 @@
-import type { SmsGateway } from '#config/config';
+import { fillFields, flatFieldsSchema } from '#config/smsFields';
+import type { SmsGateway, SmsSuccess } from '#config/smsGateway';
 import type { SmsSender } from './senders';
 
 const TIMEOUT_MS = 10_000;
+const MAX_REPLY_BYTES = 64 * 1024;
+
+const CONTENT_TYPES = { json: 'application/json', form: 'application/x-www-form-urlencoded' };
 
 class SmsRefused extends Error {
   /** The log keeps an error's code and drops its message. */
@@ -10,21 +14,85 @@ class SmsRefused extends Error {
   }
 }
 
+/** It holds nothing of the reply, which may quote the number, the text or a secret. */
+class SmsNotConfirmed extends Error {
+  constructor(readonly code: number) {
+    super(`The SMS gateway answered ${code}, but its reply does not show success`);
+  }
+}
+
 export class GatewaySmsSender implements SmsSender {
   constructor(private readonly gateway: SmsGateway) {}
 
   async send(phone: string, text: string): Promise<void> {
-    const headers = new Headers({ 'content-type': 'application/json' });
-    if (this.gateway.token) headers.set('authorization', `Bearer ${this.gateway.token}`);
-    const reply = await fetch(this.gateway.url, {
-      method: 'POST',
-      headers,
-      body: JSON.stringify({ to: phone, text }),
+    const { success } = this.gateway;
+    const reply = await fetch(this.requestFor(phone, text), {
       // A redirect to a sign-in page would otherwise end in a 200, and count as sent.
       redirect: 'manual',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
+
+    const hasGoodStatus = success.statuses?.includes(reply.status) ?? reply.ok;
+    if (hasGoodStatus && (success.pattern || success.field)) {
+      if (!showsSuccess(await readStart(reply), success)) throw new SmsNotConfirmed(reply.status);
+      return;
+    }
     await reply.body?.cancel();
-    if (!reply.ok) throw new SmsRefused(reply.status);
+    if (!hasGoodStatus) throw new SmsRefused(reply.status);
+  }
+
+  private requestFor(phone: string, text: string): Request {
+    const { method, encoding, headers } = this.gateway;
+    const url = new URL(this.gateway.url);
+    const fields = fillFields(this.gateway.fields, phone, text);
+
+    if (encoding === 'query') {
+      for (const [name, value] of Object.entries(flatFieldsSchema.parse(fields))) {
+        url.searchParams.set(name, value);
+      }
+      return new Request(url, { method, headers });
+    }
+    return new Request(url, {
+      method,
+      headers: { 'content-type': CONTENT_TYPES[encoding], ...headers },
+      body:
+        encoding === 'json'
+          ? JSON.stringify(fields)
+          : new URLSearchParams(flatFieldsSchema.parse(fields)),
+    });
+  }
+}
+
+async function readStart(reply: Response): Promise<string> {
+  if (!reply.body) return '';
+  const chunks: AsyncIterable<Uint8Array> = reply.body;
+  let bytes = Buffer.alloc(0);
+  for await (const chunk of chunks) {
+    bytes = Buffer.concat([bytes, chunk]);
+    if (bytes.length >= MAX_REPLY_BYTES) break;
+  }
+  return new TextDecoder().decode(bytes.subarray(0, MAX_REPLY_BYTES));
+}
+
+function showsSuccess(body: string, { pattern, field }: SmsSuccess): boolean {
+  if (pattern && !pattern.test(body.trim())) return false;
+  return !field || valueAt(body, field.path) === field.value;
+}
+
+/** As text, so that a setting of 0 matches both 0 and "0". Undefined if the body has no such field. */
+function valueAt(body: string, path: string[]): string | undefined {
+  let value = parseJson(body);
+  for (const name of path) {
+    if (typeof value !== 'object' || value === null) return undefined;
+    value = Reflect.get(value, name);
+  }
+  return typeof value === 'string' ? value : JSON.stringify(value);
+}
+
+function parseJson(body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return undefined;
   }
 }
