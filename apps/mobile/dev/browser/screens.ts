@@ -89,7 +89,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PatientProgress: { who: 'nurse', taps: [...record, 'Progress charts'] },
   PatientMeasure: {
     who: 'nurse',
-    taps: [...record, 'Progress charts', 'Tasks completed'],
+    taps: [...record, 'Progress charts', 'Pain check'],
     title: 'Chart',
   },
   PatientReadings: { who: 'nurse', taps: [...record, 'Readings'] },
