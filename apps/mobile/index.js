@@ -10,6 +10,7 @@ import { NativeDatePicker } from './src/services/datePicker/NativeDatePicker';
 import { nativeDocuments } from './src/services/documents/nativeDocuments';
 import { nativeHaptics } from './src/services/haptics/nativeHaptics';
 import { nativeHealthStore } from './src/services/healthStore/nativeHealthStore';
+import { nativeKeepAwake } from './src/services/keepAwake/nativeKeepAwake';
 import { createNativeNetwork } from './src/services/network/nativeNetwork';
 import { createNativeNotifications } from './src/services/notifications/nativeNotifications';
 import { nativePhotoPicker } from './src/services/photoPicker/nativePhotoPicker';
@@ -37,6 +38,7 @@ const device = {
   fileStorage: nativeFileStorage,
   haptics: nativeHaptics,
   healthStore: nativeHealthStore,
+  keepAwake: nativeKeepAwake,
   network: createNativeNetwork(apiUrl),
   notifications: createNativeNotifications(),
   photoPicker: nativePhotoPicker,

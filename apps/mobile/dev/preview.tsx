@@ -15,6 +15,7 @@ import { StandInBluetooth } from './standIns/bluetooth';
 import { BrowserVideoPlayer } from './standIns/BrowserVideoPlayer';
 import { browserDocuments } from './standIns/documents';
 import { StandInHaptics } from './standIns/haptics';
+import { StandInKeepAwake } from './standIns/keepAwake';
 import { householdDevices } from './standIns/householdDevices';
 import { NotificationBanner } from './standIns/NotificationBanner';
 import { StandInNotifications } from './standIns/notifications';
@@ -55,6 +56,7 @@ const device: DeviceServices = {
   documents: browserDocuments,
   fileStorage: new StandInFileStorage(sessionStorage),
   haptics: new StandInHaptics(),
+  keepAwake: new StandInKeepAwake(),
   healthStore,
   network: createNativeNetwork(apiUrl),
   notifications,

@@ -170,6 +170,7 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
 
 /** One sheet for each kind of control that sheets hold. */
 export const sheets: Way[] = [
+  { who: 'patient', taps: ['Library', 'Downloads'] },
   { who: 'nurse', taps: [...record, 'Add a contact note'], title: 'Contact note' },
   { who: 'nurse', taps: [...record, 'Discharge'], title: 'Discharge Margaret Okafor?' },
   { who: 'nurse', taps: [...record, 'Record a readmission'] },

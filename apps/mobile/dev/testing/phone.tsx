@@ -15,6 +15,7 @@ import { StandInBackgroundRuns } from '../standIns/backgroundRuns';
 import { StandInBluetooth } from '../standIns/bluetooth';
 import { StandInDocuments } from '../standIns/documents';
 import { StandInHaptics } from '../standIns/haptics';
+import { StandInKeepAwake } from '../standIns/keepAwake';
 import { StandInHealthStore } from '../standIns/healthStore';
 import { StandInNetwork } from '../standIns/network';
 import { nodeCrypto } from '../standIns/nodeCrypto';
@@ -43,6 +44,7 @@ export class Phone {
     documents: new StandInDocuments(),
     fileStorage: new StandInFileStorage(),
     haptics: new StandInHaptics(),
+    keepAwake: new StandInKeepAwake(),
     healthStore: new StandInHealthStore(),
     network: new StandInNetwork(),
     notifications: new StandInNotifications(),

@@ -5,6 +5,7 @@ import type { DatePicker } from './datePicker/datePicker';
 import type { Documents } from './documents/documents';
 import type { Haptics } from './haptics/haptics';
 import type { HealthStore } from './healthStore/healthStore';
+import type { KeepAwake } from './keepAwake/keepAwake';
 import type { Network } from './network/network';
 import type { Notifications } from './notifications/notifications';
 import type { PhotoPicker } from './photoPicker/photoPicker';
@@ -29,6 +30,7 @@ export interface DeviceServices {
   fileStorage: FileStorage;
   haptics: Haptics;
   healthStore: HealthStore;
+  keepAwake: KeepAwake;
   network: Network;
   notifications: Notifications;
   photoPicker: PhotoPicker;

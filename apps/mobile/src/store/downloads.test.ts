@@ -63,6 +63,38 @@ it('keeps nothing of a cancelled download, and does not call it failed', async (
   expect([status(), files.size]).toEqual([undefined, 0]);
 });
 
+describe('the screen', () => {
+  it('stays awake while a video downloads, also after a second press', async () => {
+    const { phone, download } = await patientsPhone();
+    await phone.setReception('stalled');
+    void download();
+
+    await download();
+
+    expect(phone.device.keepAwake.isHeld).toBe(true);
+  });
+
+  it.each([
+    ['finished', {}],
+    ['failed', { fileName: 'unknown.mp4' }],
+  ])('may lock again once the download has %s', async (_how, fields) => {
+    const { phone, download } = await patientsPhone();
+
+    await download(fields);
+
+    expect(phone.device.keepAwake.isHeld).toBe(false);
+  });
+
+  it('may lock again once the download is cancelled', async () => {
+    const { phone, download, remove } = await patientsPhone();
+    await phone.setReception('stalled');
+
+    await Promise.all([download(), remove()]);
+
+    expect(phone.device.keepAwake.isHeld).toBe(false);
+  });
+});
+
 it('sweeps up a download that was running when the app was killed', async () => {
   const { phone, download, files } = await patientsPhone();
   await phone.setReception('stalled');

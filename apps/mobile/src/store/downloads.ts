@@ -35,7 +35,7 @@ export function downloadName(enrolmentId: string, { fileName }: MediaFile): stri
 
 /** Nothing is stored but the files: each gets its proper name only once all of it has arrived. */
 export function createDownloadsStore(
-  { crypto, mediaFiles }: DeviceServices,
+  { crypto, keepAwake, mediaFiles }: DeviceServices,
   api: ApiClient
 ): DownloadsStore {
   const running = new Map<string, { cancel: () => void; ended: Promise<void> }>();
@@ -118,8 +118,16 @@ export function createDownloadsStore(
         }
       },
 
-      start: (enrolmentId, video) =>
-        fetchFile(downloadName(enrolmentId, video), videoOnServer(api, video), video.bytes),
+      async start(enrolmentId, video) {
+        // A locked iPhone stops the download, which would then have to begin again.
+        const hold = crypto.newId();
+        keepAwake.hold(hold);
+        try {
+          await fetchFile(downloadName(enrolmentId, video), videoOnServer(api, video), video.bytes);
+        } finally {
+          keepAwake.release(hold);
+        }
+      },
 
       remove: (enrolmentId, video) => removeNamed(downloadName(enrolmentId, video)),
 

@@ -69,7 +69,7 @@ export type Tone = 'accent' | keyof typeof lightTones;
 
 export type Theme = typeof measures & {
   isDark: boolean;
-  colors: typeof lightColors & { onHero: string };
+  colors: typeof lightColors & { onHero: string; behindVideo: string };
   /** Each ink can be read on its own tint, on a card and on the page. */
   tones: Record<Tone, { ink: string; tint: string }>;
   /** The ends of Today's gradient. White can be read on both. */
@@ -82,7 +82,7 @@ export function buildTheme(brandColor: string, isDark: boolean): Theme {
   return {
     ...measures,
     isDark,
-    colors: { ...(isDark ? darkColors : lightColors), onHero: '#FFFFFF' },
+    colors: { ...(isDark ? darkColors : lightColors), onHero: '#FFFFFF', behindVideo: '#000000' },
     tones: isDark ? { ...darkTones, accent: darkAccent(brand) } : { ...lightTones, accent: light },
     hero: [colord(light.ink).darken(0.1).toHex(), light.ink],
   };

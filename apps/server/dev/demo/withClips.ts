@@ -4,6 +4,7 @@ import { cp, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Config } from '#config/config';
 import { MediaRepository } from '#uploads/media.repository';
+import { lengthOfVideo } from '#uploads/videoLength';
 import type { DevServer } from '../devServer';
 
 /** Gives each exercise the clip that is named after it, and its captions in both languages. */
@@ -44,9 +45,11 @@ async function storeClip(
 ): Promise<string> {
   const source = new URL(`clips/${clip}.mp4`, import.meta.url);
   const file = { fileName: `${randomUUID()}.mp4`, bytes: (await stat(source)).size };
-  await cp(source, join(app.get(Config).mediaDir, 'videos', file.fileName));
+  const path = join(app.get(Config).mediaDir, 'videos', file.fileName);
+  await cp(source, path);
+  const video = { ...file, seconds: await lengthOfVideo(path) };
 
   const media = app.get(MediaRepository);
-  const { mediaId } = await media.insertVideo(database, providerId, file, clock.now());
+  const { mediaId } = await media.insertVideo(database, providerId, video, clock.now());
   return mediaId;
 }

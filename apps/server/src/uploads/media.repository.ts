@@ -14,14 +14,27 @@ export class MediaRepository {
   insertVideo(
     db: Queryable,
     providerId: string,
-    file: StoredFile,
+    file: StoredFile & { seconds: number | null },
     now: Date
   ): Promise<UploadedVideo> {
     return db.one(
-      `insert into media (kind, provider_id, file_name, bytes, created_at) values ('video', $1, $2, $3, $4)
+      `insert into media (kind, provider_id, file_name, bytes, seconds, created_at)
+       values ('video', $1, $2, $3, $4, $5)
        returning id as "mediaId", file_name as "fileName", bytes`,
-      [providerId, file.fileName, file.bytes, now]
+      [providerId, file.fileName, file.bytes, file.seconds, now]
     );
+  }
+
+  async fileNameOf(db: Queryable, mediaId: string): Promise<string | undefined> {
+    const [media] = await db.rows<{ fileName: string }>(
+      'select file_name as "fileName" from media where id = $1',
+      [mediaId]
+    );
+    return media?.fileName;
+  }
+
+  async setLength(db: Queryable, mediaId: string, seconds: number | null): Promise<void> {
+    await db.run('update media set seconds = $2 where id = $1', [mediaId, seconds]);
   }
 
   insertPicture(

@@ -14,6 +14,7 @@ import { MediaRepository } from './media.repository';
 import { MediaFiles, type FileKind } from './mediaFiles';
 import { jpegsWithin, sizeOfPicture } from './pictures';
 import { notAVideo } from './uploads.reasons';
+import { lengthOfVideo } from './videoLength';
 
 const VIDEO: FileKind = {
   folder: 'videos',
@@ -43,9 +44,18 @@ export class MediaService {
   ) {}
 
   receiveVideo(admin: SignedInUser, upload: IncomingMessage): Promise<UploadedVideo> {
-    return this.files.receive(upload, VIDEO, (file) =>
-      this.media.insertVideo(this.database, admin.providerId, file, this.clock.now())
-    );
+    return this.files.receive(upload, VIDEO, async (file) => {
+      const seconds = await lengthOfVideo(this.files.pathOf(VIDEO, file.fileName));
+      const video = { ...file, seconds };
+      return this.media.insertVideo(this.database, admin.providerId, video, this.clock.now());
+    });
+  }
+
+  async measureVideo(mediaId: string): Promise<void> {
+    const fileName = await this.media.fileNameOf(this.database, mediaId);
+    if (!fileName) return;
+    const seconds = await lengthOfVideo(this.files.pathOf(VIDEO, fileName));
+    await this.media.setLength(this.database, mediaId, seconds);
   }
 
   receivePicture(admin: SignedInUser, upload: IncomingMessage): Promise<UploadedPicture> {

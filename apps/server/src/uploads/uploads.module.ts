@@ -4,6 +4,7 @@ import { MediaRepository } from './media.repository';
 import { MediaService } from './media.service';
 import { MediaFiles } from './mediaFiles';
 import { UploadsController } from './uploads.controller';
+import { measureVideoJob } from './uploads.jobs';
 
 @Module({
   controllers: [UploadsController],
@@ -18,5 +19,6 @@ export class UploadsModule implements OnModuleInit {
 
   onModuleInit(): void {
     this.runner.repeat('remove_unused_uploads', EVERY_HOUR, () => this.media.removeUnused());
+    this.runner.handle(measureVideoJob, ({ mediaId }) => this.media.measureVideo(mediaId));
   }
 }

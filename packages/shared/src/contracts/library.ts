@@ -41,7 +41,8 @@ const releasedItemSchema = contentItemSchema.pick({ id: true, kind: true }).exte
 /** The marks and questions are the reader's own, so a carer sees none of the patient's. */
 export const libraryItemSchema = releasedItemSchema.extend({
   stage: stageSchema,
-  video: mediaFileSchema.nullable(),
+  /** `seconds` is left out where the file does not give its length. */
+  video: mediaFileSchema.extend({ seconds: z.int().positive().optional() }).nullable(),
   captions: contentItemSchema.shape.captions,
   /** Unknown only in a copy that release 0.1.0 of the app stored. */
   edition: editionSchema.optional(),

@@ -3,6 +3,7 @@ import {
   countUnderstood,
   isSafeLink,
   latestStageFirst,
+  readingMinutes,
   searchLibrary,
   unreadNewestFirst,
   withMarks,
@@ -158,5 +159,19 @@ describe('withMarks', () => {
     const asked = item('Stairs', { questions: [{ id: 'question', answer: null }] });
 
     expect(withMarks(asked, [record('question')]).questions).toHaveLength(1);
+  });
+});
+
+describe('a reading time', () => {
+  it('is one minute for up to 120 words, with the title', () => {
+    expect(readingMinutes(item('Stairs', { body: 'step '.repeat(119) }))).toBe(1);
+  });
+
+  it('is rounded up', () => {
+    expect(readingMinutes(item('Stairs', { body: 'step '.repeat(120) }))).toBe(2);
+  });
+
+  it('does not count Markdown signs as words', () => {
+    expect(readingMinutes(item('Escaleras', { body: '- sí\n## | \n'.repeat(119) }))).toBe(1);
   });
 });

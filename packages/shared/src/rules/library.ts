@@ -9,15 +9,26 @@ import type { MediaFile } from '../contracts/uploads';
 import { searchIn } from './search';
 
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)\S/i;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+/** About half the usual pace of silent reading, for an older reader who is unwell and must follow it. */
+const WORDS_A_MINUTE = 120;
 
 export function searchLibrary(items: LibraryItem[], search: string): LibraryItem[] {
-  return searchIn(items, search, (item) => [
-    item.title,
-    item.body,
-    ...item.steps,
-    ...picturesIn([item]).map(({ description }) => description),
-    searchTagsOf(item),
-  ]);
+  return searchIn(items, search, (item) => [...textsOf(item), searchTagsOf(item)]);
+}
+
+function textsOf(item: LibraryItem): string[] {
+  const descriptions = picturesIn([item]).map(({ description }) => description);
+  return [item.title, item.body, ...item.steps, ...descriptions];
+}
+
+/** Rounded up. A library arrives in its reader's language, so those are the words that count. */
+export function readingMinutes(item: LibraryItem): number {
+  const words = textsOf(item)
+    .flatMap((text) => text.split(/\s+/))
+    .filter((word) => LETTER_OR_DIGIT.test(word));
+  return Math.max(1, Math.ceil(words.length / WORDS_A_MINUTE));
 }
 
 /** Lets a search for "exercise" or "ejercicio" find a video that is only titled "Heel slides". */

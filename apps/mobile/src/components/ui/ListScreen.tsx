@@ -5,6 +5,7 @@ import { GroupLabel } from './GroupLabel';
 import { Stack } from './layout';
 import { OutOfDateNotice } from './OutOfDateNotice';
 import { Pending, type Source } from './Pending';
+import { RowGroupSlice } from './RowGroup';
 import { ScreenFrame, useContentPadding } from './ScreenFrame';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -18,6 +19,8 @@ interface Props<Item> {
   keyOf: (item: Item) => string;
   /** Neighbours with the same label stand together under it. */
   groupOf?: (item: Item) => string;
+  /** Each group's rows stand in one card, as in a `RowGroup`. */
+  sharesCards?: boolean;
   renderItem: (item: Item, position: number) => ReactElement;
   /** The rows touch, as parts of one card, and the header is close-set to leave them room. */
   isDense?: boolean;
@@ -37,6 +40,7 @@ export function ListScreen<Item>({
   source,
   keyOf,
   groupOf,
+  sharesCards = false,
   renderItem,
   isDense = false,
   empty,
@@ -48,14 +52,21 @@ export function ListScreen<Item>({
   const isOutOfDate = data !== undefined && failure !== undefined;
 
   function renderInGroup({ item, index }: ListRenderItemInfo<Item>): ReactElement {
-    const previous = data?.[index - 1];
-    if (!groupOf || (previous && groupOf(previous) === groupOf(item))) {
-      return renderItem(item, index);
-    }
-    return (
-      <Stack $gap="xs" style={{ marginTop: space.xs }}>
-        <GroupLabel>{groupOf(item)}</GroupLabel>
+    const isInGroup = (neighbour: Item | undefined): boolean =>
+      neighbour !== undefined && groupOf?.(neighbour) === groupOf?.(item);
+    const isFirst = !isInGroup(data?.[index - 1]);
+    const row = sharesCards ? (
+      <RowGroupSlice isFirst={isFirst} isLast={!isInGroup(data?.[index + 1])}>
         {renderItem(item, index)}
+      </RowGroupSlice>
+    ) : (
+      renderItem(item, index)
+    );
+    if (!groupOf || !isFirst) return row;
+    return (
+      <Stack $gap="xs" style={{ marginTop: sharesCards && index > 0 ? space.lg : space.xs }}>
+        <GroupLabel>{groupOf(item)}</GroupLabel>
+        {row}
       </Stack>
     );
   }
@@ -75,7 +86,7 @@ export function ListScreen<Item>({
         renderItem={renderInGroup}
         ListHeaderComponent={header || isOutOfDate ? top : null}
         ListHeaderComponentStyle={{ paddingBottom: isDense ? space.xs : space.sm }}
-        ItemSeparatorComponent={isDense ? null : RowSpacing}
+        ItemSeparatorComponent={isDense || sharesCards ? null : RowSpacing}
         ListEmptyComponent={data ? empty : <Pending source={source} />}
         ListFooterComponent={loadMore && <Pending source={{ failure, refresh: loadMore }} />}
         onEndReached={() => void loadMore?.()}

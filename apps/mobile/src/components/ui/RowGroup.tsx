@@ -26,6 +26,44 @@ export function RowGroup({ label, children }: Props): ReactElement {
   );
 }
 
+interface SliceProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row with its part of the card, for a virtualised list, where no view can hold a whole group. */
+export function RowGroupSlice({ isFirst, isLast, children }: SliceProps): ReactElement {
+  return (
+    <Slice $isFirst={isFirst} $isLast={isLast}>
+      <Slot $isFirst={isFirst}>{children}</Slot>
+    </Slice>
+  );
+}
+
+const Slice = styled.View<{ $isFirst: boolean; $isLast: boolean }>(
+  ({ theme: { colors, radius, space }, $isFirst, $isLast }) => ({
+    paddingLeft: space.md,
+    paddingRight: space.md,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+    ...($isFirst && {
+      paddingTop: space.xs,
+      borderTopWidth: 1,
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+    }),
+    ...($isLast && {
+      paddingBottom: space.xs,
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    }),
+  })
+);
+
 const Rows = styled(Card)`
   gap: 0;
   padding-top: ${({ theme }) => theme.space.xs}px;

@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 import { downloadName, type Download } from '#store/downloads.ts';
 import { useSpace, useStores } from '#store/hooks.ts';
 
-export function useDownload(video: MediaFile | null): Download | undefined {
+export function useDownload(file: MediaFile | null): Download | undefined {
   const { enrolmentId } = useSpace();
   return useStore(useStores().downloads, ({ byName }) =>
-    video ? byName[downloadName(enrolmentId, video)] : undefined
+    file ? byName[downloadName(enrolmentId, file)] : undefined
   );
 }

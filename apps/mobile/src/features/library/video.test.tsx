@@ -1,6 +1,7 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { addVideoPathway } from '@mendalong/server/dev/testing/videoPathway';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import Video from 'react-native-video';
 import { press } from '#dev/testing/actions.ts';
 import { openApp } from '#dev/testing/phone.tsx';
@@ -18,7 +19,23 @@ async function openToday() {
 
 async function play() {
   await press('Play video');
-  return waitFor(() => screen.UNSAFE_getByType(Video));
+  return loadPlayer();
+}
+
+async function loadPlayer() {
+  const player = await waitFor(() => screen.UNSAFE_getByType(Video));
+  fireEvent(player, 'load', { duration: 15 });
+  return player;
+}
+
+const openModal = () => screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+
+async function playInFullScreenFrom(seconds) {
+  await openToday();
+  await press(/Heel slides/);
+  fireEvent(await play(), 'progress', { currentTime: seconds });
+  await press('Full screen');
+  await screen.findByText('Exit full screen');
 }
 
 it('gives the player an address that the server accepts', async () => {
@@ -37,6 +54,51 @@ it('shows the caption for the moment that is playing', async () => {
   fireEvent(await play(), 'progress', { currentTime: 7 });
 
   expect(await screen.findByText('Hold for a count of five.')).toBeOnTheScreen();
+});
+
+it('keeps its place and its caption in full screen', async () => {
+  await playInFullScreenFrom(7);
+
+  fireEvent(screen.UNSAFE_getByType(Video), 'progress', { currentTime: 0 });
+
+  expect(within(openModal()).getByText('Hold for a count of five.')).toBeOnTheScreen();
+});
+
+it("leaves full screen with Android's back button", async () => {
+  await playInFullScreenFrom(7);
+
+  fireEvent(openModal(), 'requestClose');
+
+  expect(await screen.findByText('Full screen')).toBeOnTheScreen();
+});
+
+it('pauses when the headphones are pulled out', async () => {
+  await openToday();
+  await press(/Heel slides/);
+
+  fireEvent(await play(), 'audioBecomingNoisy');
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(Video).props.paused).toBe(true));
+});
+
+it('gives its length in the Library, and says that it needs a signal', async () => {
+  await openToday();
+
+  await press('Library');
+
+  expect(
+    await screen.findByRole('button', { name: /Video · 15 sec.*Needs a signal/ })
+  ).toBeOnTheScreen();
+});
+
+it('plays offline after "Download all" in the Library', async () => {
+  await openToday();
+  await press('Library');
+  await press('Downloads');
+
+  await press('Download all (43 kB)');
+
+  expect(await screen.findByText(/Every video is on this phone/)).toBeOnTheScreen();
 });
 
 it('completes the linked task with "Mark exercise done"', async () => {

@@ -15,7 +15,7 @@ export const pictures = translated({
     descriptionHint: 'Shown under it, and read aloud by screen readers.',
     add: 'Add a picture',
     limits:
-      'Up to {{most}} PNG or JPEG pictures, of up to {{limit}} MB each. They follow the text.',
+      'Up to {{most}} PNG or JPEG pictures, of up to {{limit}} MB each. They follow the text. The first is also the cover in the Library, cropped to fit.',
   },
   es: {
     open: 'Imagen: {{description}}. Verla en grande',
@@ -31,6 +31,6 @@ export const pictures = translated({
     descriptionHint: 'Aparece debajo, y los lectores de pantalla lo leen en voz alta.',
     add: 'Añadir una imagen',
     limits:
-      'Hasta {{most}} imágenes PNG o JPEG, de hasta {{limit}} MB cada una. Van después del texto.',
+      'Hasta {{most}} imágenes PNG o JPEG, de hasta {{limit}} MB cada una. Van después del texto. La primera es también la portada en la biblioteca, recortada para que quepa.',
   },
 });

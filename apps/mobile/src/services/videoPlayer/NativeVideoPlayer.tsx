@@ -1,17 +1,39 @@
-import type { ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Video from 'react-native-video';
+import Video, { type VideoRef } from 'react-native-video';
 import type { VideoPlayerProps } from './videoPlayer';
 
-export function NativeVideoPlayer({ source, onTime, onError }: VideoPlayerProps): ReactElement {
+/**
+ * The phones' own controls are left off. Each has a full-screen button that cannot be hidden, and
+ * that opens a window of its own above the app's captions.
+ */
+export function NativeVideoPlayer({
+  ref,
+  source,
+  isPaused,
+  onLoad,
+  onTime,
+  onWaiting,
+  onInterrupted,
+  onEnd,
+  onError,
+}: VideoPlayerProps): ReactElement {
+  const video = useRef<VideoRef>(null);
+  useImperativeHandle(ref, () => ({ seek: (seconds) => video.current?.seek(seconds) }), []);
   return (
     <Video
+      ref={video}
       source={source}
-      controls
+      paused={isPaused}
       resizeMode="contain"
       // The patient pressed Play, so spoken instructions should be heard on a silenced iPhone too.
       ignoreSilentSwitch="ignore"
+      onLoad={({ duration }) => onLoad(duration)}
       onProgress={({ currentTime }) => onTime(currentTime)}
+      onBuffer={({ isBuffering }) => onWaiting(isBuffering)}
+      onAudioBecomingNoisy={onInterrupted}
+      onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || onInterrupted()}
+      onEnd={onEnd}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

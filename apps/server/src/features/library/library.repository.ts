@@ -19,7 +19,7 @@ export class LibraryRepository {
   async list(db: Queryable, space: Space, readerId: string): Promise<LibraryItem[]> {
     const releases = await db.rows<Release>(
       `select item.id, item.edition,
-              (select json_build_object('fileName', file_name, 'bytes', bytes)
+              (select json_strip_nulls(json_build_object('fileName', file_name, 'bytes', bytes, 'seconds', seconds))
                from media where id = item.media_id) as video,
               release.released_on as "releasedOn",
               (reader.edition = item.edition) is true as "isRead",

@@ -12,10 +12,10 @@ import { videoOnServer } from '#services/api/library.ts';
 import type { VideoSource } from '#services/videoPlayer/videoPlayer.ts';
 import { downloadName } from '#store/downloads.ts';
 import { useConnection, useSpace, useStores } from '#store/hooks.ts';
+import { Playback } from '../player/Playback';
 import { useDownload } from '../useDownload';
 import { useMarkOpened } from '../useMark';
 import { DownloadControl } from './DownloadControl';
-import { Playback } from './Playback';
 import { VideoPoster } from './VideoPoster';
 
 /** Uses no data until Play is pressed, and none at all once the video is downloaded. */
@@ -49,7 +49,7 @@ export function VideoCard({ item, video }: { item: LibraryItem; video: MediaFile
   return (
     <Frame>
       {source && <Playback source={source} webVtt={item.captions} onError={fail} />}
-      {!source && canPlay && <VideoPoster onPlay={play} />}
+      {!source && canPlay && <VideoPoster item={item} onPlay={play} />}
       <Below>
         {!source && !canPlay && <Notice tone="info" message={t('video.needsSignal')} />}
         {hasFailed && canPlay && <Notice tone="error" message={t('video.playFailed')} />}

@@ -1,27 +1,33 @@
+import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Icon } from '#components/ui/Icon.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { Touchable } from '#components/ui/Touchable.tsx';
+import { useLength } from '../useLength';
+import { Cover } from './Cover';
 
-export function VideoPoster({ onPlay }: { onPlay: () => void }): ReactElement {
+interface Props {
+  item: LibraryItem;
+  onPlay: () => void;
+}
+
+export function VideoPoster({ item, onPlay }: Props): ReactElement {
   const { t } = useTranslation();
+  const length = useLength(item);
   return (
     <Touchable aria-label={t('video.play')} onPress={onPlay}>
-      <Picture>
-        <Icon name="play-circle" ink="onHero" size={72} />
+      <Cover item={item} playSize={72} style={{ aspectRatio: 16 / 9 }} />
+      <Strip>
         <Text variant="strong" ink="onHero" centered>
-          {t('video.play')}
+          {length ? `${t('video.play')} · ${length}` : t('video.play')}
         </Text>
-      </Picture>
+      </Strip>
     </Touchable>
   );
 }
 
-export const Picture = styled.View`
-  aspect-ratio: ${16 / 9};
-  align-items: center;
-  justify-content: center;
+const Strip = styled.View`
+  padding: ${({ theme }) => theme.space.sm}px;
   background-color: ${({ theme }) => theme.hero[0]};
 `;

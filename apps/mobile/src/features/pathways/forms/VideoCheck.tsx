@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/ui/Button.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
-import { Playback } from '#features/library/components/Playback.tsx';
+import { Playback } from '#features/library/player/Playback.tsx';
 import { videoOnServer } from '#services/api/library.ts';
 import type { VideoSource } from '#services/videoPlayer/videoPlayer.ts';
 import { useStores } from '#store/hooks.ts';

@@ -3,15 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ActionButton } from '#components/ui/ActionButton.tsx';
-import { Card } from '#components/ui/Card.tsx';
+import { Notice } from '#components/ui/Notice.tsx';
+import { Sheet } from '#components/ui/Sheet.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
 import { downloadName } from '#store/downloads.ts';
 import { useSpace, useStores } from '#store/hooks.ts';
 import { DownloadProgress } from './DownloadProgress';
 
+interface Props {
+  videos: MediaFile[];
+  onClose: () => void;
+}
+
 /** One press puts every released video on the phone, before the signal goes. */
-export function DownloadAllCard({ videos }: { videos: MediaFile[] }): ReactElement | null {
+export function DownloadsSheet({ videos, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { enrolmentId } = useSpace();
@@ -20,7 +26,13 @@ export function DownloadAllCard({ videos }: { videos: MediaFile[] }): ReactEleme
   const missing = videos.filter(
     (video) => byName[downloadName(enrolmentId, video)]?.status !== 'saved'
   );
-  if (missing.length === 0) return null;
+  if (missing.length === 0) {
+    return (
+      <Sheet title={t('video.downloads')} onClose={onClose}>
+        <Notice tone="success" message={t('video.allSaved')} />
+      </Sheet>
+    );
+  }
 
   const attempts = missing.map((video) => byName[downloadName(enrolmentId, video)]);
   const running = attempts.filter((download) => download?.status === 'running');
@@ -28,8 +40,9 @@ export function DownloadAllCard({ videos }: { videos: MediaFile[] }): ReactEleme
   const bytes = missing.reduce((total, video) => total + video.bytes, 0);
 
   return (
-    <Card>
-      <Text variant="label">{t('video.missing', { count: missing.length })}</Text>
+    <Sheet title={t('video.downloads')} onClose={onClose}>
+      <Text variant="strong">{t('video.missing', { count: missing.length })}</Text>
+      <Text ink="secondary">{t('video.whyDownload')}</Text>
       {running.length === missing.length ? (
         <DownloadProgress
           receivedBytes={running.reduce((total, download) => total + download.receivedBytes, 0)}
@@ -38,8 +51,6 @@ export function DownloadAllCard({ videos }: { videos: MediaFile[] }): ReactEleme
         />
       ) : (
         <ActionButton
-          small
-          variant="tinted"
           icon="download-outline"
           label={t('video.downloadAll', { size: format.fileSize(bytes) })}
           action={{
@@ -48,6 +59,6 @@ export function DownloadAllCard({ videos }: { videos: MediaFile[] }): ReactEleme
           }}
         />
       )}
-    </Card>
+    </Sheet>
   );
 }

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { Fill } from '#components/ui/layout.ts';
+import { useSheetTurn } from '#components/ui/SheetQueue.tsx';
+
+interface Props {
+  picture: ReactNode;
+  caption: ReactNode;
+  controls: ReactNode;
+  onClose: () => void;
+}
+
+/** Turns with the phone. On its side there is little height, so the controls stand beside the picture. */
+export function FullScreen({ picture, caption, controls, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isOnItsSide = width > height;
+  const hasTurn = useSheetTurn();
+  return (
+    <Modal
+      visible={hasTurn}
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={t('video.fullScreen')}
+      onRequestClose={onClose}
+    >
+      <Page
+        $isOnItsSide={isOnItsSide}
+        onAccessibilityEscape={onClose}
+        style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      >
+        <Fill>
+          <Stage>{picture}</Stage>
+          <ScrollView style={{ flexGrow: 0, maxHeight: '50%' }}>{caption}</ScrollView>
+        </Fill>
+        <Controls $isOnItsSide={isOnItsSide} contentContainerStyle={CENTRED}>
+          {controls}
+        </Controls>
+      </Page>
+    </Modal>
+  );
+}
+
+const CENTRED = { flexGrow: 1, justifyContent: 'center' } as const;
+
+const Page = styled.View<{ $isOnItsSide: boolean }>`
+  flex: 1;
+  flex-direction: ${({ $isOnItsSide }) => ($isOnItsSide ? 'row' : 'column')};
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+const Stage = styled(Fill)`
+  justify-content: center;
+  background-color: ${({ theme }) => theme.colors.behindVideo};
+`;
+
+const Controls = styled.ScrollView<{ $isOnItsSide: boolean }>`
+  flex-grow: 0;
+  width: ${({ $isOnItsSide }) => ($isOnItsSide ? '28%' : '100%')};
+  margin-bottom: ${({ theme }) => theme.space.sm}px;
+`;
