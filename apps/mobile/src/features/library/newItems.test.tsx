@@ -7,7 +7,7 @@ import { openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
 const server = serverForTests();
-const [{ name: stageName }] = testPathway.stages;
+const stageName = 'First week';
 
 /** "Topic 1" is released on day 1, and so on. */
 async function openLibrary({ topics, opened = [] }) {
@@ -23,6 +23,7 @@ async function openLibrary({ topics, opened = [] }) {
   await screen.findByText('Topic 1');
 }
 
+/** The headings and titles from top to bottom. The leading card's own mention of its stage is left out. */
 const outline = () =>
   screen
     .getAllByText(new RegExp(`^(Topic \\d|Up next|Also new|Just opened|${stageName})$`))

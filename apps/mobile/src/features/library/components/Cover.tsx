@@ -57,6 +57,7 @@ const PlaySign = styled.View<{ $size: number }>`
   height: ${({ $size }) => $size}px;
   padding-left: ${({ $size }) => $size / 16}px;
   border-radius: ${({ $size }) => $size / 2}px;
+  border: 2px solid ${({ theme }) => theme.colors.onHero};
   align-items: center;
   justify-content: center;
   background-color: ${({ theme }) => theme.hero[0]};

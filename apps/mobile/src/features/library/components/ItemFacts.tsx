@@ -3,6 +3,7 @@ import type { MediaFile } from '@mendalong/shared/contracts/uploads';
 import { hasComeBack, isUnanswered } from '@mendalong/shared/rules/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { Badge } from '#components/ui/Badge.tsx';
 import { LeadingIcon, type IconName } from '#components/ui/Icon.tsx';
@@ -12,19 +13,21 @@ import { useFormat } from '#localization/useFormat.ts';
 import { useDownload } from '../useDownload';
 import { useLength } from '../useLength';
 
-/** How long an item takes, whether it plays offline, and how far its reader has got with it. */
+/** How long an item takes, how far its reader has got with it, and whether it plays offline. */
 export function ItemFacts({ item }: { item: LibraryItem }): ReactElement {
   const { t } = useTranslation();
   const length = useLength(item);
   const kind = item.kind === 'video' ? t('library.kind.video') : null;
   return (
-    <Facts>
-      <Text variant="small" ink="secondary">
-        {[kind, length].filter(Boolean).join(' · ')}
-      </Text>
+    <View>
+      <Facts>
+        <Text variant="small" ink="secondary">
+          {[kind, length].filter(Boolean).join(' · ')}
+        </Text>
+        <Standing item={item} />
+      </Facts>
       {item.video && <Availability video={item.video} />}
-      <Standing item={item} />
-    </Facts>
+    </View>
   );
 }
 
@@ -81,6 +84,7 @@ function QuietFact({ icon, label }: { icon: IconName; label: string }): ReactEle
 }
 
 const Facts = styled(Wrap)`
+  margin-bottom: ${({ theme }) => theme.space.xxs / 2}px;
   row-gap: ${({ theme }) => theme.space.xxs / 2}px;
   column-gap: ${({ theme }) => theme.space.sm}px;
 `;

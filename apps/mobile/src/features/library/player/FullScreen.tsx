@@ -6,6 +6,9 @@ import styled from 'styled-components/native';
 import { Fill } from '#components/ui/layout.ts';
 import { useSheetTurn } from '#components/ui/SheetQueue.tsx';
 
+/** Room for the three playing buttons in one row. */
+const SIDE_WIDTH = 232;
+
 interface Props {
   picture: ReactNode;
   caption: ReactNode;
@@ -62,6 +65,6 @@ const Stage = styled(Fill)`
 
 const Controls = styled.ScrollView<{ $isOnItsSide: boolean }>`
   flex-grow: 0;
-  width: ${({ $isOnItsSide }) => ($isOnItsSide ? '28%' : '100%')};
+  width: ${({ $isOnItsSide }) => ($isOnItsSide ? `${SIDE_WIDTH}px` : '100%')};
   margin-bottom: ${({ theme }) => theme.space.sm}px;
 `;

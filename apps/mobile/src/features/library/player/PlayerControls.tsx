@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Button } from '#components/ui/Button.tsx';
 import type { IconName } from '#components/ui/Icon.tsx';
 import { IconButton } from '#components/ui/IconButton.tsx';
-import { Fill, Inline, Stack, Wrap } from '#components/ui/layout.ts';
+import { Fill, Grow, Inline, Stack, Wrap } from '#components/ui/layout.ts';
 import { ProgressBar } from '#components/ui/ProgressBar.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import type { Playhead } from './usePlayhead';
@@ -47,27 +47,29 @@ export function PlayerControls({ playhead, isFullScreen, onResize }: Props): Rea
           label={t('video.back', { seconds: SKIP_SECONDS })}
           onPress={() => playhead.skip(-SKIP_SECONDS)}
         />
-        <Button
-          small
-          variant="tinted"
-          icon={NEXT_ACTION_ICONS[state]}
-          label={t(`video.nextAction.${state}`)}
-          onPress={playhead.playOrPause}
-        />
+        <Grow>
+          <Button
+            small
+            variant="tinted"
+            icon={NEXT_ACTION_ICONS[state]}
+            label={t(`video.nextAction.${state}`)}
+            onPress={playhead.playOrPause}
+          />
+        </Grow>
         <IconButton
           repeats
           icon="play-forward"
           label={t('video.forward', { seconds: SKIP_SECONDS })}
           onPress={() => playhead.skip(SKIP_SECONDS)}
         />
-        <Button
-          small
-          variant="plain"
-          icon={isFullScreen ? 'contract' : 'expand'}
-          label={t(isFullScreen ? 'video.leaveFullScreen' : 'video.fullScreen')}
-          onPress={onResize}
-        />
       </Buttons>
+      <Button
+        small
+        variant="plain"
+        icon={isFullScreen ? 'contract' : 'expand'}
+        label={t(isFullScreen ? 'video.leaveFullScreen' : 'video.fullScreen')}
+        onPress={onResize}
+      />
     </Bar>
   );
 }
