@@ -14,7 +14,7 @@ async function patientWithVideo() {
 }
 
 async function upgradeFromBeforeLengths() {
-  const migration = await readFile('migrations/069_video_lengths.sql', 'utf8');
+  const migration = await readFile('migrations/073_video_lengths.sql', 'utf8');
   await server.sql(`do $$ begin
     alter table media drop column seconds;
     ${migration.replace(/^select/m, 'perform')}
