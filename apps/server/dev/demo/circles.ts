@@ -12,8 +12,9 @@ import type { Member } from '../people/member';
 import { DEMO_PASSWORD, demoCarer, demoPatient } from './logins';
 
 const FATHER_NAME = 'Walter Brandt';
+const HUSBAND_NAME = 'Harold Kinsella';
 
-/** A daughter who follows her mother, and completes tasks for her father. */
+/** A daughter who follows her mother, and completes tasks for her father, and a wife to call. */
 export async function gatherCircles(server: DevServer, patients: Member[]): Promise<void> {
   const mother = patients.find(({ name }) => name === demoPatient.name);
   const father = patients.find(({ name }) => name === FATHER_NAME);
@@ -31,6 +32,17 @@ export async function gatherCircles(server: DevServer, patients: Member[]): Prom
     email: 'joyce.whitfield@example.test',
     relation: 'friend',
   });
+
+  const husband = patients.find(({ name }) => name === HUSBAND_NAME);
+  if (!husband) throw new Error(`${HUSBAND_NAME} has not joined`);
+  const toWife = await invite(server, husband, {
+    name: 'Maureen Kinsella',
+    relation: 'partner',
+    channel: 'sms',
+    email: '',
+    phone: '+12025550119',
+  });
+  await (await redeem(husband.apiUrl, toWife)).consent();
 }
 
 async function invite(
@@ -44,6 +56,6 @@ async function invite(
     'select date_of_birth as "dateOfBirth" from users where id = $1',
     [patient.id]
   );
-  const code = inviteCodeIn(inbox.messages, carer.email);
+  const code = inviteCodeIn(inbox.messages, carer.phone ?? carer.email);
   return { enrolmentId: patient.enrolmentId, memberId, code, dateOfBirth, password: DEMO_PASSWORD };
 }

@@ -19,6 +19,12 @@ const demoContacts: DemoContact[] = [
       'First call since going home. Managing the stairs with one crutch, and the dressing is dry.',
   },
   {
+    patientName: 'Harold Kinsella',
+    daysAgo: 4,
+    outcome: 'spoke',
+    words: 'Weighs himself before breakfast. His wife lays out the tablets.',
+  },
+  {
     patientName: 'Victor Petrov',
     daysAgo: 1,
     outcome: 'left_message',

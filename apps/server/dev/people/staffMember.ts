@@ -10,6 +10,7 @@ import type { Page } from '@mendalong/shared/contracts/paging';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
 import type { ListedNote } from '@mendalong/shared/contracts/taskNotes';
 import type { Task } from '@mendalong/shared/contracts/tasks';
+import type { TimelineItem } from '@mendalong/shared/contracts/timeline';
 import { randomUUID } from 'node:crypto';
 import { bodyOf, Person, type Reply } from './client';
 
@@ -28,6 +29,10 @@ export class StaffMember extends Person {
 
   historyOf({ enrolmentId }: Enrolled): Promise<EpisodeEntry[]> {
     return bodyOf(this.get(`/enrolments/${enrolmentId}/history`));
+  }
+
+  timelineOf({ enrolmentId }: Enrolled): Promise<TimelineItem[]> {
+    return this.firstPage(`/enrolments/${enrolmentId}/timeline`);
   }
 
   alertsOf({ enrolmentId }: Enrolled): Promise<Alert[]> {

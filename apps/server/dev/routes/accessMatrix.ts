@@ -101,6 +101,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/acknowledge
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/resolve
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/alerts/{alertId}/notes
+401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/timeline
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/contact-notes
 401     403     403   403     403       ok    ok    403        404      GET /enrolments/{enrolmentId}/contact-notes/summary
 401     403     403   403     403       ok    ok    403        404      POST /enrolments/{enrolmentId}/contact-notes

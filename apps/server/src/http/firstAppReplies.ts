@@ -27,6 +27,7 @@ const KNOWN_READINGS: MeasurementType[] = [
 const NEAREST_SUBJECTS: Partial<Record<AuditSubject, AuditSubject>> = {
   contacts: 'enrolment',
   photos: 'replies',
+  timeline: 'enrolment',
 };
 
 /** Neither changes a patient's plan, so that app may publish without listing them. */

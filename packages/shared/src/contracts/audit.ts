@@ -27,6 +27,7 @@ export const auditSubjectSchema = z.enum([
   'replies',
   'tasks',
   'thresholds',
+  'timeline',
   'updates',
   'worklist',
 ]);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { languageSchema } from '../text/language';
 import { readingFieldSchema } from './alertRules';
+import { relationSchema } from './circle';
 import { dischargeReasonSchema } from './endings';
 import { inviteeSchema } from './invitee';
 import {
@@ -63,6 +64,15 @@ export const enrolmentMatchesSchema = z.object({
 });
 export type EnrolmentMatches = z.infer<typeof enrolmentMatchesSchema>;
 
+/** A carer who has joined. */
+const carerContactSchema = z.object({
+  memberId: idSchema,
+  name: z.string(),
+  relation: relationSchema,
+  phone: z.string().nullable(),
+});
+export type CarerContact = z.infer<typeof carerContactSchema>;
+
 export const patientDetailSchema = z.object({
   enrolmentId: idSchema,
   name: z.string(),
@@ -108,6 +118,12 @@ export const patientDetailSchema = z.object({
   unconfirmedChangeAt: instantSchema.nullable(),
   /** Each broke a rule that needs more in a row, and is still the latest of its kind. */
   unrepeatedReadings: z.array(savedMeasurementSchema),
+  /** Null unless the patient is silent. */
+  silentDays: z.int().nullable(),
+  /** The titles of the assessments that are open or overdue, and unanswered. */
+  unansweredAssessments: z.array(z.string()),
+  /** In the order in which they were invited. */
+  carers: z.array(carerContactSchema),
 });
 export type PatientDetail = z.infer<typeof patientDetailSchema>;
 

@@ -32,7 +32,7 @@ const confirmationSchema = z.object({
 });
 export type Confirmation = z.infer<typeof confirmationSchema>;
 
-const listedChangeSchema = toldChangeSchema.extend({
+export const listedChangeSchema = toldChangeSchema.extend({
   /** Null once that member of staff has been purged. */
   madeByName: z.string().nullable(),
   /** Oldest first. Nobody confirms a change from before they joined, or one with nothing to tell. */

@@ -10,18 +10,22 @@ export interface EnrolmentEvent extends DatedEvent {
   enrolmentId: string;
 }
 
+const ENTRIES_OF_ENROLMENT = `
+  select entry.id, event, date, actor.name as "actorName", assignee.name as "assigneeName"
+  from episode_events entry
+  left join users actor on actor.id = actor_id
+  left join users assignee on assignee.id = assignee_id
+  where enrolment_id = $1`;
+
 /** Each event is added by the transaction that brings it about. */
 @Injectable()
 export class HistoryRepository {
   of(db: Queryable, enrolmentId: string): Promise<EpisodeEntry[]> {
-    return db.rows(
-      `select entry.id, event, date, actor.name as "actorName", assignee.name as "assigneeName"
-       from episode_events entry
-       left join users actor on actor.id = actor_id
-       left join users assignee on assignee.id = assignee_id
-       where enrolment_id = $1 order by date, entry.id`,
-      [enrolmentId]
-    );
+    return db.rows(`${ENTRIES_OF_ENROLMENT} order by date, entry.id`, [enrolmentId]);
+  }
+
+  withIds(db: Queryable, enrolmentId: string, ids: string[]): Promise<EpisodeEntry[]> {
+    return db.rows(`${ENTRIES_OF_ENROLMENT} and entry.id = any($2)`, [enrolmentId, ids]);
   }
 
   /** For each enrolment, the latest event that says which stage the patient is in. */

@@ -63,20 +63,26 @@ export class AlertingService {
     await this.raiseEach(tx, enrolmentId, unknown);
   }
 
+  /** The alerts share one instant, by which the timeline knows that this was one step. */
   async markHandled(
     tx: Queryable,
     enrolmentId: string,
-    alertId: string,
+    alertIds: string[],
     handling: Handling
   ): Promise<void> {
     const now = this.clock.now();
-    await this.alerts.markHandled(tx, alertId, handling, now);
-    await this.alerts.addEvent(tx, alertId, handling, now);
+    for (const alertId of alertIds) {
+      await this.alerts.markHandled(tx, alertId, handling, now);
+      await this.alerts.addEvent(tx, alertId, handling, now);
+    }
     await this.recount(tx, enrolmentId);
   }
 
-  addNote(tx: Queryable, alertId: string, staffId: string, note: string): Promise<void> {
-    return this.alerts.addEvent(tx, alertId, { kind: 'noted', staffId, note }, this.clock.now());
+  async addNote(tx: Queryable, alertIds: string[], staffId: string, note: string): Promise<void> {
+    const now = this.clock.now();
+    for (const alertId of alertIds) {
+      await this.alerts.addEvent(tx, alertId, { kind: 'noted', staffId, note }, now);
+    }
   }
 
   async closeAsRecovered(tx: Queryable, enrolmentId: string, alertId: string): Promise<void> {

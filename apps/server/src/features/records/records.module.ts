@@ -14,6 +14,9 @@ import { ExportsService } from './exports.service';
 import { EntriesRepository } from './fhir/entries.repository';
 import { SummaryRepository } from './summary/summary.repository';
 import { SummaryService } from './summary/summary.service';
+import { TimelineController } from './timeline/timeline.controller';
+import { TimelineRepository } from './timeline/timeline.repository';
+import { TimelineService } from './timeline/timeline.service';
 
 @Module({
   imports: [
@@ -27,13 +30,15 @@ import { SummaryService } from './summary/summary.service';
     UpdatesModule,
     WorklistModule,
   ],
-  controllers: [ExportsController],
+  controllers: [ExportsController, TimelineController],
   providers: [
     EntriesRepository,
     EpisodesRepository,
     ExportsService,
     SummaryRepository,
     SummaryService,
+    TimelineRepository,
+    TimelineService,
   ],
 })
 export class RecordsModule {}

@@ -66,6 +66,7 @@ import { TodayService } from './today.service';
     ChangesService,
     ResponsesRepository,
     ResponsesService,
+    TaskNotesRepository,
     TaskNotesService,
     TasksService,
     TaskUsesRepository,

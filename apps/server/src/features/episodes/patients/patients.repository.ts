@@ -1,6 +1,7 @@
 import type { PatientDetail } from '@mendalong/shared/contracts/enrolments';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { silentDaysOn } from '#features/enrolments/silentDays';
 
 type Particulars = Pick<
   PatientDetail,
@@ -20,6 +21,8 @@ type Particulars = Pick<
   | 'needsTelling'
   | 'unrepeatedReadings'
   | 'unreadUrgentAt'
+  | 'silentDays'
+  | 'carers'
 >;
 
 @Injectable()
@@ -35,6 +38,15 @@ export class PatientsRepository {
                 select admitted_on from readmissions where enrolment_id = $1 order by admitted_on
               )) as "readmittedOn",
               exists (select from awaited_answers where enrolment_id = $1) as "needsAnswer",
+              ${silentDaysOn('$2')} as "silentDays",
+              array(
+                select json_build_object(
+                  'memberId', member.id, 'name', carer.name, 'relation', relation,
+                  'phone', coalesce(carer.phone, case when channel = 'sms' then address end))
+                from care_circle_members member join users carer on carer.id = member.user_id
+                where member.enrolment_id = $1 and member.state = 'active' and carer.status = 'active'
+                order by member.sequence
+              ) as carers,
               array(
                 select reading.entry from unrepeated_readings waiting
                 join measurement_history reading on (reading.enrolment_id, reading.id) = ($1, entry_id)
@@ -53,5 +65,15 @@ export class PatientsRepository {
        where enrolment.id = $1`,
       [enrolmentId, today]
     );
+  }
+
+  async owedAssessmentIds(db: Queryable, enrolmentId: string, today: string): Promise<string[]> {
+    const rows = await db.rows<{ id: string }>(
+      `select assessment_id as id from assessments_owed($2, 'open', null, null) where enrolment_id = $1
+       union
+       select assessment_id from assessments_owed($2, 'overdue', null, null) where enrolment_id = $1`,
+      [enrolmentId, today]
+    );
+    return rows.map(({ id }) => id);
   }
 }

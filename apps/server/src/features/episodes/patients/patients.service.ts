@@ -60,6 +60,7 @@ export class PatientsService {
       passedOverTasks: await this.passedOverTasks(space, pathway),
       gaps: await this.gaps(space, pathway),
       unconfirmedChangeAt: await this.unconfirmedChangeAt(space),
+      unansweredAssessments: await this.unansweredAssessments(space, pathway),
     };
   }
 
@@ -81,6 +82,16 @@ export class PatientsService {
       .filter(({ needsCall, state }) => needsCall && state === 'due')
       .map(({ templateId }) => templateId);
     return planGaps(pathway, schedule, today, callIds);
+  }
+
+  private async unansweredAssessments(space: Space, pathway: PathwayVersion): Promise<string[]> {
+    if (space.status !== 'active') return [];
+    const ids = await this.patients.owedAssessmentIds(
+      this.database,
+      space.enrolmentId,
+      space.today
+    );
+    return pathway.assessments.filter(({ id }) => ids.includes(id)).map(({ title }) => title);
   }
 
   private async unconfirmedChangeAt(space: Space): Promise<string | null> {

@@ -62,11 +62,15 @@ export class ResponsesRepository {
        order by submitted_at desc, id limit $2 offset $3`,
       [space.enrolmentId, PAGE_LIMIT, offset]
     );
-    const responses = await this.build(db, space, rows);
-    return toPage(
-      responses.map((response) => fieldsIn(assessmentResponseSchema, response)),
-      offset
+    return toPage(await this.buildForStaff(db, space, rows), offset);
+  }
+
+  async withIds(db: Queryable, space: Space, ids: string[]): Promise<AssessmentResponse[]> {
+    const rows = await db.rows<ResponseRow>(
+      `select ${RESPONSE_COLUMNS} from dated_responses where enrolment_id = $1 and id = any($2)`,
+      [space.enrolmentId, ids]
     );
+    return this.buildForStaff(db, space, rows);
   }
 
   /** Oldest first. */
@@ -142,6 +146,15 @@ export class ResponsesRepository {
         counted.map(({ date }) => date),
       ]
     );
+  }
+
+  private async buildForStaff(
+    db: Queryable,
+    space: Space,
+    rows: ResponseRow[]
+  ): Promise<AssessmentResponse[]> {
+    const responses = await this.build(db, space, rows);
+    return responses.map((response) => fieldsIn(assessmentResponseSchema, response));
   }
 
   private build(db: Queryable, space: Space, rows: ResponseRow[]): Promise<StoredResponse[]> {

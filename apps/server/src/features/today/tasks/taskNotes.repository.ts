@@ -22,8 +22,37 @@ interface NewNote extends Omit<TaskNote, 'author'> {
 }
 
 interface NoteRow extends Omit<ListedNote, 'writtenAnswers'> {
+  /** The task's template, or the assessment. */
+  itemId: string;
   response: Pick<ResponseRecord, 'versionId' | 'assessmentId' | 'answers'> | null;
 }
+
+const NOTES_OF_PATIENT = `
+  with notes as (
+    select note.id, note.state, words, written_at, written_by, task.title, due_date, sequence,
+           case when not needs_call then due_at end as due_at,
+           false as is_use, needs_answer, seen_by, seen_at, null::json as response, template_id as item_id
+    from task_notes note
+    join titled_tasks task using (enrolment_id, due_date, template_id, slot)
+    where enrolment_id = $1
+    union all
+    select id, null, '', used_at, changed_by, title, date, 0, null, true, needs_answer, seen_by, seen_at,
+           null, template_id
+    from standing_uses where enrolment_id = $1 and is_too_soon
+    union all
+    select id, null, '', submitted_at, submitted_by, '', due_date, 0, null, false, needs_answer,
+           seen_by, seen_at,
+           json_build_object('versionId', version_id, 'assessmentId', assessment_id, 'answers', answers),
+           assessment_id
+    from assessment_responses where enrolment_id = $1 and has_text
+  )
+  select id, state, words, written_at as "writtenAt",
+         (select json_build_object('id', id, 'name', name) from users where id = written_by) as author,
+         title as "taskTitle", due_date as "dueDate", due_at as "dueAt", is_use as "isUseTooSoon",
+         needs_answer as "needsAnswer",
+         (select name from users where id = seen_by) as "seenByName", seen_at as "seenAt", response,
+         item_id as "itemId"
+  from notes`;
 
 /**
  * To staff, a use of an as-needed task that came too soon is one more note, with the use's id. So is a
@@ -35,42 +64,20 @@ export class TaskNotesRepository {
 
   /** Notes that need an answer come first, however old they are. */
   async page(db: Queryable, space: Space, offset: number): Promise<Page<ListedNote>> {
-    const rows = await db.rows<NoteRow & { itemId: string }>(
-      `with notes as (
-         select note.id, note.state, words, written_at, written_by, task.title, due_date, sequence,
-                case when not needs_call then due_at end as due_at,
-                false as is_use, needs_answer, seen_by, seen_at, null::json as response, template_id as item_id
-         from task_notes note
-         join titled_tasks task using (enrolment_id, due_date, template_id, slot)
-         where enrolment_id = $1
-         union all
-         select id, null, '', used_at, changed_by, title, date, 0, null, true, needs_answer, seen_by, seen_at,
-                null, template_id
-         from standing_uses where enrolment_id = $1 and is_too_soon
-         union all
-         select id, null, '', submitted_at, submitted_by, '', due_date, 0, null, false, needs_answer,
-                seen_by, seen_at,
-                json_build_object('versionId', version_id, 'assessmentId', assessment_id, 'answers', answers),
-                assessment_id
-         from assessment_responses where enrolment_id = $1 and has_text
-       )
-       select id, state, words, written_at as "writtenAt",
-              (select json_build_object('id', id, 'name', name) from users where id = written_by) as author,
-              title as "taskTitle", due_date as "dueDate", due_at as "dueAt", is_use as "isUseTooSoon",
-              needs_answer as "needsAnswer",
-              (select name from users where id = seen_by) as "seenByName", seen_at as "seenAt", response,
-              item_id as "itemId"
-       from notes
+    const rows = await db.rows<NoteRow>(
+      `${NOTES_OF_PATIENT}
        order by needs_answer desc, written_at desc, sequence desc, id limit $2 offset $3`,
       [space.enrolmentId, PAGE_LIMIT, offset]
     );
-    const phrasebook = await this.versions.phrasebookFor(db, space);
-    const notes: ListedNote[] = [];
-    for (const { itemId, ...row } of rows) {
-      const taskTitle = phrasebook(row.taskTitle, itemId);
-      notes.push(await this.build(db, space, { ...row, taskTitle }));
-    }
-    return toPage(notes, offset);
+    return toPage(await this.buildEach(db, space, rows), offset);
+  }
+
+  async withIds(db: Queryable, space: Space, ids: string[]): Promise<ListedNote[]> {
+    const rows = await db.rows<NoteRow>(`${NOTES_OF_PATIENT} where id = any($2)`, [
+      space.enrolmentId,
+      ids,
+    ]);
+    return this.buildEach(db, space, rows);
   }
 
   find(db: Queryable, enrolmentId: string, noteId: string): Promise<StoredNote | undefined> {
@@ -123,10 +130,20 @@ export class TaskNotesRepository {
     );
   }
 
+  private async buildEach(db: Queryable, space: Space, rows: NoteRow[]): Promise<ListedNote[]> {
+    const phrasebook = await this.versions.phrasebookFor(db, space);
+    const notes: ListedNote[] = [];
+    for (const { itemId, ...row } of rows) {
+      const taskTitle = phrasebook(row.taskTitle, itemId);
+      notes.push(await this.build(db, space, { ...row, taskTitle }));
+    }
+    return notes;
+  }
+
   private async build(
     db: Queryable,
     space: Space,
-    { response, ...note }: NoteRow
+    { response, ...note }: Omit<NoteRow, 'itemId'>
   ): Promise<ListedNote> {
     if (!response) return { ...note, writtenAnswers: [] };
     const { assessments } = await this.versions.getFor(db, space, response.versionId);

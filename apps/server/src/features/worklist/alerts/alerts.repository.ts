@@ -21,18 +21,9 @@ const ALERTS_OF_ENROLMENT = `
          (select coalesce(json_agg(json_build_object(
             'kind', event.kind, 'name', users.name, 'at', event.occurred_at, 'note', event.note
           ) order by event.occurred_at, event.id), '[]')
-          from (
-            select id, kind, user_id, occurred_at, note from alert_events where alert_id = alert.id
-            union all
-            select null, 'called', user_id, dismissed_at, null from advice_dismissals dismissal
-            where enrolment_id = $1 and rule_id = alert.rule_id and has_called and exists (
-              select from alert_breaches breach
-              where breach.alert_id = alert.id
-                and coalesce(breach.entry_id, breach.id) = dismissal.entry_id
-                and breach.value is not distinct from dismissal.value
-            )
-          ) event
-          left join users on users.id = event.user_id) as history
+          from alert_steps event
+          left join users on users.id = event.user_id
+          where event.enrolment_id = $1 and event.alert_id = alert.id) as history
   from alerts alert
   left join users handler on handler.id = alert.handled_by
   where alert.enrolment_id = $1`;
@@ -67,6 +58,14 @@ export class AlertsRepository {
     const rows = await db.rows<Alert>(
       `${ALERTS_OF_ENROLMENT} order by alert.created_at, alert.id`,
       [space.enrolmentId]
+    );
+    return this.translate(db, space, rows);
+  }
+
+  async withIds(db: Queryable, space: Space, ids: string[]): Promise<Alert[]> {
+    const rows = await db.rows<Alert>(
+      `${ALERTS_OF_ENROLMENT} and alert.id = any($2) order by alert.created_at, alert.id`,
+      [space.enrolmentId, ids]
     );
     return this.translate(db, space, rows);
   }

@@ -43,13 +43,13 @@ export class AlertsService {
   ): Promise<AlertsLeft> {
     return this.spaces.change(staff, enrolmentId, 'acknowledgedAlert', async (tx) => {
       const listed = await this.requireListed(tx, enrolmentId, request);
-      for (const alert of requireUnresolvedAndSeen(listed)) {
-        if (hasAcknowledged(staff, alert)) continue;
-        await this.alerting.markHandled(tx, enrolmentId, alert.id, {
-          kind: 'acknowledged',
-          staffId: staff.id,
-        });
-      }
+      const fresh = requireUnresolvedAndSeen(listed).filter(
+        (alert) => !hasAcknowledged(staff, alert)
+      );
+      await this.alerting.markHandled(tx, enrolmentId, idsOf(fresh), {
+        kind: 'acknowledged',
+        staffId: staff.id,
+      });
       return { unresolvedIds: await this.alerts.unresolvedIds(tx, enrolmentId) };
     });
   }
@@ -80,7 +80,7 @@ export class AlertsService {
   ): Promise<void> {
     return this.spaces.change(staff, enrolmentId, 'alerts', async (tx) => {
       if (hasWritten(staff, note, await this.requireAlert(tx, enrolmentId, alertId))) return;
-      await this.alerting.addNote(tx, alertId, staff.id, note);
+      await this.alerting.addNote(tx, [alertId], staff.id, note);
     });
   }
 
@@ -91,12 +91,13 @@ export class AlertsService {
     alerts: SeenAlert[],
     note: string
   ): Promise<void> {
-    for (const { id } of requireUnresolvedAndSeen(alerts)) {
-      await this.alerting.markHandled(tx, enrolmentId, id, { kind: 'resolved', staffId, note });
-    }
-    for (const { id } of alerts.filter(isResolved)) {
-      await this.alerting.addNote(tx, id, staffId, note);
-    }
+    const unresolvedIds = idsOf(requireUnresolvedAndSeen(alerts));
+    await this.alerting.markHandled(tx, enrolmentId, unresolvedIds, {
+      kind: 'resolved',
+      staffId,
+      note,
+    });
+    await this.alerting.addNote(tx, idsOf(alerts.filter(isResolved)), staffId, note);
   }
 
   /** An alert that is listed twice counts once. */
@@ -122,6 +123,10 @@ export class AlertsService {
     if (!alert) throw new Refusal(notFound);
     return alert;
   }
+}
+
+function idsOf(alerts: AlertStanding[]): string[] {
+  return alerts.map(({ id }) => id);
 }
 
 function isResolved({ state }: AlertStanding): boolean {

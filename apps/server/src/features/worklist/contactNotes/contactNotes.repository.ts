@@ -41,6 +41,10 @@ export class ContactNotesRepository {
     return db.rows(`${NOTES_OF_PATIENT} order by sequence`, [enrolmentId, timeZone]);
   }
 
+  withIds(db: Queryable, { enrolmentId, timeZone }: Space, ids: string[]): Promise<ContactNote[]> {
+    return db.rows(`${NOTES_OF_PATIENT} and id = any($3)`, [enrolmentId, timeZone, ids]);
+  }
+
   latest(db: Queryable, { enrolmentId, timeZone }: Space): Promise<ContactNote | undefined> {
     return db.first(`${NOTES_OF_PATIENT} order by sequence desc limit 1`, [enrolmentId, timeZone]);
   }

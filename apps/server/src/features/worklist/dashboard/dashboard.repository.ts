@@ -1,10 +1,9 @@
 import type { Reach } from '@mendalong/shared/contracts/broadcasts';
-import {
-  SILENT_AFTER_DAYS,
-  type DashboardFilter,
-  type DashboardQuery,
-  type DashboardRow,
-  type UrgentAlert,
+import type {
+  DashboardFilter,
+  DashboardQuery,
+  DashboardRow,
+  UrgentAlert,
 } from '@mendalong/shared/contracts/dashboard';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { Schedule } from '@mendalong/shared/rules/stages';
@@ -12,6 +11,7 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
+import { silentDaysOn } from '#features/enrolments/silentDays';
 import { educationCounts } from '#features/library/educationCounts';
 import { BREACHES, MOST_URGENT_FIRST, WAITING_SINCE } from '../alerts/alertSql';
 import { MATCHING, matchingValues, REACHABLE, type Viewpoint } from './matching';
@@ -137,10 +137,9 @@ export class DashboardRepository {
               ) as "hasUnrepeatedReading",
               exists (select from awaited_answers where enrolment_id = enrolment.id) as "needsAnswer",
               exists (
-                select from open_follow_ups where enrolment_id = enrolment.id and follow_up_at <= $4
+                select from open_follow_ups where enrolment_id = enrolment.id and follow_up_at <= $3
               ) as "hasFollowUpDue",
-              case when enrolment.status = 'active' and not is_paused and $2::date - quiet_since >= $3
-                then $2::date - quiet_since end as "silentDays",
+              ${silentDaysOn('$2')} as "silentDays",
               json_build_object('released', released, 'understood', understood) as education
        from unnest($1::uuid[]) with ordinality as listed (id, position)
        join enrolments enrolment on enrolment.id = listed.id
@@ -148,7 +147,7 @@ export class DashboardRepository {
        join education on education.enrolment_id = listed.id
        join users patient on patient.id = enrolment.patient_id
        order by listed.position`,
-      [enrolmentIds, today, SILENT_AFTER_DAYS, now]
+      [enrolmentIds, today, now]
     );
   }
 
