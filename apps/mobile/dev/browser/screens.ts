@@ -27,6 +27,7 @@ export interface Way {
 const logEntry = ['Progress', 'Log an entry'];
 const devices = ['Account', 'Devices'];
 const record = ['Patients', 'Margaret Okafor'];
+const actions = [...record, 'Actions'];
 const staff = ['Clinic', 'Staff'];
 const provider = ['Clinic', 'Provider'];
 const pathway = ['Clinic', 'Pathways', 'Knee replacement'];
@@ -94,7 +95,6 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   },
   PatientReadings: { who: 'nurse', taps: [...record, 'Readings'] },
   PatientEducation: { who: 'nurse', taps: [...record, 'Information'] },
-  EpisodeHistory: { who: 'nurse', taps: [...record, 'Episode history'] },
   PatientPlan: { who: 'nurse', taps: [...record, 'Plan'] },
   PlanChange: { who: 'nurse', taps: [...record, 'Plan', 'Add a task'] },
   PatientTasks: { who: 'nurse', taps: [...record, 'Tasks'] },
@@ -107,8 +107,8 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
   PatientThresholds: { who: 'nurse', taps: [...record, 'Alert thresholds'] },
   PatientCircle: { who: 'nurse', taps: [...record, 'Care Circle'] },
   ExportRecord: { who: 'nurse', taps: [...record, 'Summary and export'] },
-  StartDate: { who: 'nurse', taps: [...record, 'Change start date'] },
-  CorrectDetails: { who: 'nurse', taps: [...record, 'Correct details'] },
+  StartDate: { who: 'nurse', taps: [...actions, 'Change start date'] },
+  CorrectDetails: { who: 'nurse', taps: [...actions, 'Correct details'] },
   Results: { who: 'admin', taps: ['Results'] },
   Availability: { who: 'nurse', taps: ['Account', 'Availability'] },
 
@@ -171,13 +171,15 @@ export const screens: Record<Exclude<keyof Routes, NavigatorName>, Way> = {
 /** One sheet for each kind of control that sheets hold. */
 export const sheets: Way[] = [
   { who: 'patient', taps: ['Library', 'Downloads'] },
+  { who: 'nurse', taps: actions },
+  { who: 'nurse', taps: [...record, 'Details'] },
   { who: 'nurse', taps: [...record, 'Add a contact note'], title: 'Contact note' },
-  { who: 'nurse', taps: [...record, 'Discharge'], title: 'Discharge Margaret Okafor?' },
-  { who: 'nurse', taps: [...record, 'Record a readmission'] },
+  { who: 'nurse', taps: [...actions, 'Discharge'], title: 'Discharge Margaret Okafor?' },
+  { who: 'nurse', taps: [...actions, 'Record a readmission'] },
   { who: 'patient', taps: ['Today', 'Help'], title: 'Get help' },
   { who: 'patient', taps: ['Today', 'See journey'], title: 'The journey' },
   { who: 'patient', taps: ['Account', 'Care Circle', 'Invite someone'] },
   { who: 'nurse', taps: [...record, 'Resolve'], title: 'Resolve alert' },
-  { who: 'nurse', taps: [...record, 'Move stage'] },
+  { who: 'nurse', taps: [...actions, 'Move stage'] },
   { who: 'admin', taps: [...pathway, 'Retire this pathway'] },
 ];

@@ -2,6 +2,9 @@ import type { Locator, Page } from 'playwright-core';
 import { assert, vi } from 'vitest';
 import type { Way } from './screens';
 
+/** This sheet closes as soon as something in it is chosen, so there is no going back to it. */
+const MENU = 'Actions';
+
 /** Moves through the app by its tabs and buttons, going back no further than it has to. */
 export class Tour {
   private trail: string[] = [];
@@ -27,6 +30,7 @@ export class Tour {
     while (this.trail.some((words, position) => words !== taps[position])) {
       await this.stepBack();
       this.trail.pop();
+      if (this.trail.at(-1) === MENU) this.trail.pop();
     }
     for (const words of taps.slice(this.trail.length)) {
       await this.tap(words);

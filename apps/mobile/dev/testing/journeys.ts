@@ -13,6 +13,12 @@ export async function signOut(): Promise<void> {
   await press('Sign out');
 }
 
+/** From Patient Detail. */
+export async function startAction(name: string): Promise<void> {
+  await press('Actions');
+  await press(name);
+}
+
 /** From Account or Consent. The first press opens the screen, and the second is its button. */
 export async function requestDeletion(): Promise<void> {
   await press('Request data deletion');

@@ -2,7 +2,7 @@ import { historyOf } from '@mendalong/server/dev/people/readings';
 import { openClinic, PASSWORD } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, gone, pickDate, pickTime, press, type } from '#dev/testing/actions.ts';
-import { requestDeletion, signIn } from '#dev/testing/journeys.ts';
+import { requestDeletion, signIn, startAction } from '#dev/testing/journeys.ts';
 import { openLogEntry } from '#dev/testing/logEntry.ts';
 import { openApp, openInviteLink } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
@@ -149,7 +149,7 @@ it('Staff stage change: after a move, the patientâ€™s Today shows the new stageâ
   await openApp(server, clinic.nurse);
   await press('Margaret Okafor');
 
-  await press('Move stage');
+  await startAction('Move stage');
   await choose('Getting stronger');
   await press('Move patient');
   await screen.findByText('The plan has changed');

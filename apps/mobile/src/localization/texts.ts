@@ -66,6 +66,7 @@ export { dose, taskTimes } from './text/taskTimes';
 export { taskTiming } from './text/taskTiming';
 export { terms } from './text/terms';
 export { thresholds } from './text/thresholds';
+export { timeline } from './text/timeline';
 export { today } from './text/today';
 export { transfer } from './text/transfer';
 export { translating } from './text/translating';

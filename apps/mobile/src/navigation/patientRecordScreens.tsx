@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { PatientBanner } from '#features/episodes/patient/components/PatientBanner.tsx';
-import { EpisodeHistoryScreen } from '#features/episodes/patient/screens/EpisodeHistoryScreen.tsx';
 import { PatientAnswersScreen } from '#features/episodes/patient/screens/PatientAnswersScreen.tsx';
 import { PatientCircleScreen } from '#features/episodes/patient/screens/PatientCircleScreen.tsx';
 import { PatientTasksScreen } from '#features/episodes/patient/screens/PatientTasksScreen.tsx';
@@ -27,11 +26,6 @@ const Stack = createNativeStackNavigator<PatientRecordRoutes>();
 export function patientRecordScreens(t: TFunction): ReactElement {
   return (
     <Stack.Group screenLayout={recordLayout}>
-      <Stack.Screen
-        name="EpisodeHistory"
-        component={EpisodeHistoryScreen}
-        options={{ title: t('patient.history') }}
-      />
       <Stack.Screen
         name="PatientPlan"
         component={PatientPlanScreen}

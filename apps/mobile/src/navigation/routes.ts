@@ -69,7 +69,6 @@ export type StaffTabRoutes = {
 };
 
 export type PatientRecordRoutes = {
-  EpisodeHistory: OfPatient;
   PatientPlan: OfPatient;
   PlanChange: OfPatient & {
     form: 'add' | 'amend' | 'hold' | 'stop' | 'redate' | 'undo' | 'options' | 'target';
@@ -87,7 +86,7 @@ export type PatientRecordRoutes = {
   PatientPhotos: OfPatient;
   PatientUpdates: OfPatient;
   PatientThread: OfPatient & { updateId: string };
-  AlertHistory: OfPatient;
+  AlertHistory: OfPatient & { alertIds?: string[] };
   ContactNotes: OfPatient;
 };
 

@@ -68,6 +68,7 @@ describe('High alert delivery', () => {
     phone.device.notifications.isAllowed = false;
     await press(new RegExp(patient.name));
     await patient.answer('Pain check', pain(9));
+    await press('Who was told');
     await screen.findByText(/^Sent to the app, not confirmed/);
 
     await server.advance({ seconds: 45 });

@@ -93,7 +93,7 @@ describe('a nurse', () => {
     await sendReply(patient, await sendUpdate(nurse, patient), 'May I shower?');
     await openAppAt(server, nurse, recordOf(patient));
 
-    await press(/May I shower/);
+    await press(/Needs an answer/);
     await press('Answer');
     await type('Your answer', 'Yes, from tomorrow.');
     await gone('No answer needed', { after: () => press('Send answer') });

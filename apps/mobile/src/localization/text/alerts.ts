@@ -4,7 +4,9 @@ import { translated } from '../translated';
 export const alerts = translated({
   en: {
     ...alertWords.en.labels,
-    title: 'Alerts',
+    mostUrgentOf: 'Most urgent of {{total, number}}',
+    others: 'Other alerts',
+    noTrend: 'The trend could not be loaded.',
     history: 'Alert history',
     none: 'No open alerts.',
     emptyTitle: 'No alerts',
@@ -49,7 +51,9 @@ export const alerts = translated({
   },
   es: {
     ...alertWords.es.labels,
-    title: 'Alertas',
+    mostUrgentOf: 'La más urgente de {{total, number}}',
+    others: 'Otras alertas',
+    noTrend: 'No se pudo cargar la evolución.',
     history: 'Historial de alertas',
     none: 'No hay alertas abiertas.',
     emptyTitle: 'No hay alertas',

@@ -3,7 +3,6 @@ import { translated } from '../translated';
 
 export const contactNotes = translated({
   en: {
-    group: 'Calls and follow-ups',
     title: 'Contact notes',
     add: 'Add a contact note',
     sheetTitle: 'Contact note',
@@ -36,12 +35,12 @@ export const contactNotes = translated({
     markedDone: 'Follow-up done',
     wasDone: 'Follow-up for {{when}} done on {{doneAt}}',
     last: 'Last contact: {{outcome}}',
-    none: 'None yet',
+    none: 'No contact has been noted yet.',
+    notLoaded: 'The last contact has not loaded.',
     emptyTitle: 'No contact notes yet',
     emptyBody: 'Write one after a call, so that the team knows what was said.',
   },
   es: {
-    group: 'Llamadas y seguimientos',
     title: 'Notas de contacto',
     add: 'Añadir nota de contacto',
     sheetTitle: 'Nota de contacto',
@@ -74,7 +73,8 @@ export const contactNotes = translated({
     markedDone: 'Seguimiento hecho',
     wasDone: 'Seguimiento del {{when}} hecho el {{doneAt}}',
     last: 'Último contacto: {{outcome}}',
-    none: 'Aún no hay ninguna',
+    none: 'Aún no se ha anotado ningún contacto.',
+    notLoaded: 'El último contacto no se ha cargado.',
     emptyTitle: 'Aún no hay notas de contacto',
     emptyBody: 'Escriba una después de llamar, para que el equipo sepa qué se dijo.',
   },

@@ -3,7 +3,6 @@ import { translated } from '../translated';
 export const dispatches = translated({
   en: {
     title: 'Who was told',
-    showOthers: 'Show {{total}} more',
     latestOf: 'The latest of {{total, number}} attempts',
     formerStaff: 'A former member of staff',
     reason: {
@@ -25,7 +24,6 @@ export const dispatches = translated({
   },
   es: {
     title: 'A quién se avisó',
-    showOthers: 'Ver {{total}} más',
     latestOf: 'El último de {{total, number}} intentos',
     formerStaff: 'Un antiguo miembro del equipo',
     reason: {

@@ -29,7 +29,6 @@ export const updates = translated({
     readEntry: 'Update marked as read',
     answerTo: '{{author}}, to {{name}}',
     needsAnswer: 'Needs an answer',
-    unanswered: 'Messages to answer',
     readBy: 'Read by {{names}}',
     notRead: 'Not read yet',
     noneSentBody:
@@ -100,7 +99,6 @@ export const updates = translated({
     readEntry: 'Mensaje marcado como leído',
     answerTo: '{{author}}, para {{name}}',
     needsAnswer: 'Espera respuesta',
-    unanswered: 'Pendientes de respuesta',
     readBy: 'Leído por {{names}}',
     notRead: 'Aún sin leer',
     noneSentBody:

@@ -1,6 +1,7 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, pickDate, press, type } from '#dev/testing/actions.ts';
+import { startAction } from '#dev/testing/journeys.ts';
 import { openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 
@@ -44,7 +45,7 @@ it('enrols a discharged patient again, on the account that they have', async () 
   await choose('Discharged');
   await press('Margaret Okafor');
 
-  await press('Enrol again');
+  await startAction('Enrol again');
   await press('Enrol and send invite');
   await screen.findByText('Margaret Okafor is enrolled');
 

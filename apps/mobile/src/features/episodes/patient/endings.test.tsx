@@ -2,6 +2,7 @@ import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
 import { choose, doubleTap, gone, pickDate, press } from '#dev/testing/actions.ts';
+import { startAction } from '#dev/testing/journeys.ts';
 import { openApp, openAppAt } from '#dev/testing/phone.tsx';
 import { recordOf } from '#dev/testing/screenStack.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
@@ -19,7 +20,7 @@ beforeEach(async () => {
 
 async function openAction(action) {
   await openAppAt(server, nurse, recordOf(patient));
-  await press(action);
+  await startAction(action);
 }
 
 it('discharges with a reason, and shows it', async () => {
@@ -60,6 +61,8 @@ it('records a death that becomes known after the discharge', async () => {
   await press('Record the death');
 
   expect(await screen.findByText(DEATH_NOTICE)).toBeOnTheScreen();
+  await press('Actions');
+  await screen.findByText('Correct details');
   expect(screen.queryByText('Enrol again')).toBeNull();
 });
 
@@ -86,7 +89,8 @@ it('records a readmission and offers a pause, which it does not make unasked', a
 
 it('takes a readmission back', async () => {
   await nurse.recordReadmission(patient, '2027-02-28');
-  await openAction(/^Readmitted on/);
+  await openAppAt(server, nurse, recordOf(patient));
+  await press(/^Readmitted on/);
 
   await press('Take it back');
 

@@ -6,7 +6,7 @@ import { useSession, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 
 interface Props extends Partial<
-  Pick<ComponentProps<typeof ActionButton>, 'label' | 'tone' | 'variant' | 'small'>
+  Pick<ComponentProps<typeof ActionButton>, 'label' | 'spokenLabel' | 'tone' | 'variant' | 'small'>
 > {
   phone: string;
   /** For a number that may have changed since it was shown. */

@@ -141,11 +141,13 @@ it('logs nothing more while a nurse’s phone lies open on a patient', async () 
   await press(/Margaret Okafor/);
   const opened = [
     'alerts',
+    'answers',
     'contacts',
     'details',
     'education',
-    'plan',
+    'progress',
     'tasks',
+    'timeline',
     'updates',
     'worklist',
   ];

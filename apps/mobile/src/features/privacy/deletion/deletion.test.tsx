@@ -48,5 +48,5 @@ it('tells a nurse on Patient Detail that the patient has asked for deletion', as
   await press('Margaret Okafor');
 
   expect(await screen.findByText(/will be erased on Mar 29, 2027/)).toBeOnTheScreen();
-  expect(screen.queryByText('Move stage')).toBeNull();
+  expect(screen.queryByText('Actions')).toBeNull();
 });

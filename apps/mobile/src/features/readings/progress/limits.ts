@@ -17,8 +17,8 @@ export function nearestLimits(limits: MeasureLimit[]): MeasureLimit[] {
   return [...nearest.values()];
 }
 
-/** The value at which a rule is broken. A rise or a silence has none, and keeps the measure's limits. */
-export function limitsOfRule(rule: AlertRule, { targets, limits }: Measure): MeasureLimit[] {
+/** The value at which a rule is broken. A rise or a silence has none. */
+export function limitsOfRule(rule: AlertRule, { targets }: Measure): MeasureLimit[] {
   const { watch, operator, threshold } = rule;
   switch (watch.kind) {
     case 'score':
@@ -32,6 +32,6 @@ export function limitsOfRule(rule: AlertRule, { targets, limits }: Measure): Mea
       return readingLimit({ ...rule, target }).map((limit) => ({ ...limit, field: watch.field }));
     }
     default:
-      return limits;
+      return [];
   }
 }

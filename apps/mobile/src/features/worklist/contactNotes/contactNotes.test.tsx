@@ -60,10 +60,20 @@ describe('Contact note after a call', () => {
   it('names the carer who was called', async () => {
     await clinic.carer(patient, { name: 'Grace Okafor', channel: 'sms', phone: '+12025550177' });
 
-    await callAndReturn(await openRecord('PatientCircle'), 'Call Grace Okafor');
+    await callAndReturn(await openRecord(), 'Call Grace Okafor');
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue(/^Called Grace Okafor\./);
   });
+});
+
+it('offers a carer’s number in the care circle too', async () => {
+  await clinic.carer(patient, { name: 'Grace Okafor', channel: 'sms', phone: '+12025550177' });
+  const phone = await openRecord();
+  await press('Care Circle');
+
+  await press('Call Grace Okafor');
+
+  await waitFor(() => expect(phone.device.system.openedUrls).toEqual(['tel:+12025550177']));
 });
 
 describe('Contact note sheet', () => {

@@ -4,25 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '#components/ui/Notice.tsx';
 import { useAmounts } from '#hooks/useAmounts.ts';
 import { useFormat } from '#localization/useFormat.ts';
-import { DischargeNotice } from './DischargeNotice';
 import { GapNotices } from './GapNotices';
 
-/** Each way in which the patient is off the ordinary schedule. */
+/** What is missing from a running plan, or from what the patient has sent. */
 export function PlanNotices({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const amounts = useAmounts();
-  if (patient.purgeAt !== null) {
-    const date = format.dateOf(patient.purgeAt);
-    return <Notice tone="warning" message={t('deletion.patientNotice', { date })} />;
-  }
-  if (patient.dischargedOn !== null) {
-    return <DischargeNotice patient={patient} dischargedOn={patient.dischargedOn} />;
-  }
-
   const titles = patient.passedOverTasks.map((task) => task.title).join(', ');
   return (
     <>
+      {patient.silentDays !== null && (
+        <Notice tone="warning" message={t('patient.silent', { days: patient.silentDays })} />
+      )}
       {patient.unrepeatedReadings.map((reading) => (
         <Notice
           key={reading.id}
@@ -33,11 +27,7 @@ export function PlanNotices({ patient }: { patient: PatientDetail }): ReactEleme
           })}
         />
       ))}
-      {patient.isPaused && <Notice tone="warning" message={t('patient.paused')} />}
       {patient.hasHoldRunOut && <Notice tone="warning" message={t('patient.holdRunOut')} />}
-      {patient.isHeld && !patient.hasHoldRunOut && (
-        <Notice tone="info" message={t('patient.held')} />
-      )}
       {titles !== '' && <Notice tone="warning" message={t('patient.passedOver', { titles })} />}
       <GapNotices patient={patient} />
       {patient.unconfirmedChangeAt !== null && (

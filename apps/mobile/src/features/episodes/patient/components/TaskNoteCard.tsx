@@ -55,7 +55,7 @@ export function TaskNoteCard({ enrolmentId, note }: Props): ReactElement {
   return (
     <Card>
       <Row
-        icon={iconOf(note)}
+        icon={iconOfNote(note)}
         tone={note.needsAnswer ? 'warning' : 'neutral'}
         title={note.taskTitle}
         caption={caption()}
@@ -105,7 +105,7 @@ function NoteWords({ note, authorName }: { note: ListedNote; authorName: string 
   );
 }
 
-function iconOf({ isUseTooSoon, writtenAnswers, state }: ListedNote): IconName {
+export function iconOfNote({ isUseTooSoon, writtenAnswers, state }: ListedNote): IconName {
   if (writtenAnswers.length > 0) return 'clipboard-outline';
   if (isUseTooSoon) return 'timer-outline';
   return state === 'skipped' ? 'play-skip-forward-outline' : 'chatbox-outline';

@@ -1,85 +1,116 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '#components/ui/Button.tsx';
+import { IconButton } from '#components/ui/IconButton.tsx';
+import { ListScreen } from '#components/ui/ListScreen.tsx';
 import { OutOfDateNotice } from '#components/ui/OutOfDateNotice.tsx';
-import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
-import { WaitingQuestions } from '#features/library/education/components/WaitingQuestions.tsx';
-import { UnansweredReplies } from '#features/updates/components/UnansweredReplies.tsx';
-import { OpenAlerts } from '#features/worklist/alerts/components/OpenAlerts.tsx';
-import { PatientContacts } from '#features/worklist/contactNotes/components/PatientContacts.tsx';
-import { contactSummaryQuery } from '#services/api/contactNotes.ts';
-import { patientDetailQuery } from '#services/api/enrolments.ts';
-import { taskNotesQuery } from '#services/api/taskNotes.ts';
-import { useCache } from '#store/hooks.ts';
-import { usePagedData } from '#store/usePagedData.ts';
-import { useKeptData, useServerData } from '#store/useServerData.ts';
-import { HistoryCard } from '../components/HistoryCard';
-import { InviteCard } from '../components/InviteCard';
-import { PatientActions } from '../components/PatientActions';
-import { PatientFacts } from '../components/PatientFacts';
-import { PatientSummary } from '../components/PatientSummary';
+import { PendingScreen } from '#components/ui/Screen.tsx';
+import { useOpenSheet } from '#components/ui/SheetHost.tsx';
+import { Text } from '#components/ui/Text.tsx';
+import { useIsCramped } from '#components/ui/useIsCramped.ts';
+import { OtherAlerts } from '#features/worklist/alerts/components/OtherAlerts.tsx';
+import { LeadAlert } from '#features/worklist/alerts/components/LeadAlert.tsx';
+import { mostUrgentFirst } from '#features/worklist/alerts/mostUrgentFirst.ts';
+import { useCache, useConnection } from '#store/hooks.ts';
+import { isAllClear } from '../allClear';
+import { ActionsSheet } from '../components/ActionsSheet';
+import { CallBriefing } from '../components/CallBriefing';
+import { NeedsAttention } from '../components/NeedsAttention';
+import { NoAlerts } from '../components/NoAlerts';
+import { PatientIdentity } from '../components/PatientIdentity';
+import { PlanStanding } from '../components/PlanStanding';
 import { Readmissions } from '../components/Readmissions';
 import { RecordLinks } from '../components/RecordLinks';
-import { TaskNotes } from '../components/TaskNotes';
-
-const LATEST_NOTES_SHOWN = 3;
+import { TimelineRow } from '../timeline/TimelineRow';
+import { useDayLabel } from '../timeline/useDayLabel';
+import { usePatientParts } from '../usePatientParts';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;
 
 export function PatientDetailScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const markStale = useCache((cache) => cache.markStale);
-  const detail = useServerData(patientDetailQuery(enrolmentId));
-  const notes = usePagedData(taskNotesQuery(enrolmentId));
-  const toFollowUp = useKeptData(contactSummaryQuery(enrolmentId)).data?.toFollowUp ?? [];
+  const isOffline = useConnection((connection) => connection.isOffline);
+  const dayLabel = useDayLabel();
+  const parts = usePatientParts(enrolmentId);
+  const { timeline, ...aboveTimeline } = parts;
+  const { detail, alerts, contacts, responses, education } = aboveTimeline;
   const patient = detail.data;
-
-  // The actions are a long scroll below the card that names the patient.
-  useLayoutEffect(() => {
-    if (patient) navigation.setOptions({ title: patient.name });
-  }, [navigation, patient]);
+  useHeader(enrolmentId, patient?.name, patient?.purgeAt === null);
 
   if (!patient) return <PendingScreen source={detail} />;
 
-  // Oldest first, so that a new note never slides under a thumb on its way to "Mark as seen".
-  const waitingNotes = notes.data?.filter((note) => note.needsAnswer).reverse() ?? [];
-  const otherNotes = notes.data?.filter((note) => !note.needsAnswer) ?? [];
-  const hasOtherWork =
-    patient.needsAnswer ||
-    patient.needsTelling ||
-    patient.unreadUrgentAt !== null ||
-    toFollowUp.length > 0 ||
-    waitingNotes.length > 0;
-  const refreshAll = (): Promise<void> => {
+  const unresolved = mostUrgentFirst(alerts.data ?? []);
+  const [mostUrgent] = unresolved;
+  const isClear = isAllClear(parts, isOffline);
+  // The list tells of the timeline's own failure, beside the timeline.
+  const failure = Object.values(aboveTimeline).find((part) => part.failure)?.failure;
+  const briefing = (
+    <CallBriefing patient={patient} contacts={contacts.data} responses={responses.data} />
+  );
+  const refresh = (): Promise<void> => {
     markStale();
     return detail.refresh();
   };
 
-  return (
-    <Screen onRefresh={refreshAll}>
-      <OutOfDateNotice failure={detail.failure ?? notes.failure} />
-      <PatientSummary patient={patient} />
-      {patient.status === 'invited' && patient.invite ? (
-        <InviteCard patient={patient} invite={patient.invite} />
+  const overview = (
+    <>
+      <PatientIdentity patient={patient} />
+      <OutOfDateNotice failure={failure} />
+      <PlanStanding patient={patient} />
+      {mostUrgent ? (
+        <>
+          <LeadAlert enrolmentId={enrolmentId} alert={mostUrgent} total={unresolved.length} />
+          {briefing}
+          <OtherAlerts enrolmentId={enrolmentId} unresolved={unresolved} />
+        </>
       ) : (
-        <OpenAlerts enrolmentId={enrolmentId} hasOtherWork={hasOtherWork} />
+        patient.status !== 'invited' && <NoAlerts alerts={alerts} isAllClear={isClear} />
       )}
-      <TaskNotes enrolmentId={enrolmentId} label={t('task.waitingNotes')} notes={waitingNotes} />
-      <UnansweredReplies enrolmentId={enrolmentId} />
-      <WaitingQuestions enrolmentId={enrolmentId} />
-      <PatientContacts enrolmentId={enrolmentId} />
-      <TaskNotes
-        enrolmentId={enrolmentId}
-        label={t('task.latestNotes')}
-        notes={otherNotes.slice(0, LATEST_NOTES_SHOWN)}
-      />
+      <NeedsAttention patient={patient} parts={parts} />
+      {!mostUrgent && briefing}
       <Readmissions patient={patient} />
-      <RecordLinks patient={patient} />
-      <HistoryCard enrolmentId={enrolmentId} />
-      {patient.purgeAt === null && <PatientActions patient={patient} />}
-      <PatientFacts patient={patient} />
-    </Screen>
+      <RecordLinks patient={patient} education={education.data ?? []} />
+      <Text variant="subheading">{t('timeline.title')}</Text>
+    </>
   );
+
+  return (
+    <ListScreen
+      source={{ ...timeline, refresh }}
+      header={overview}
+      keyOf={(item) => item.key}
+      groupOf={(item) => dayLabel(item.date)}
+      sharesCards
+      renderItem={(item) => <TimelineRow enrolmentId={enrolmentId} item={item} />}
+    />
+  );
+}
+
+/** The name and the actions stay in view, however far the timeline is scrolled. */
+function useHeader(enrolmentId: string, name: string | undefined, hasActions: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const isCramped = useIsCramped();
+
+  useLayoutEffect(() => {
+    if (name === undefined) return;
+    const openActions = (): void =>
+      openSheet((close) => <ActionsSheet enrolmentId={enrolmentId} onClose={close} />);
+    const actionsButton = (): ReactElement =>
+      isCramped ? (
+        <IconButton
+          icon="ellipsis-horizontal"
+          ink="accent"
+          label={t('patient.actions')}
+          onPress={openActions}
+        />
+      ) : (
+        <Button small variant="plain" label={t('patient.actions')} onPress={openActions} />
+      );
+    navigation.setOptions({ title: name, headerRight: hasActions ? actionsButton : undefined });
+  }, [enrolmentId, hasActions, isCramped, name, navigation, openSheet, t]);
 }

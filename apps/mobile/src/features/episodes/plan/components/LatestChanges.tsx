@@ -1,10 +1,9 @@
 import { describeChange, describeConfirmations } from '@mendalong/shared/text/ownChangeWords';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '#components/ui/Button.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Pending } from '#components/ui/Pending.tsx';
-import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useReader } from '#hooks/useReader.ts';
@@ -13,12 +12,11 @@ import { useServerData } from '#store/useServerData.ts';
 
 const LATEST_SHOWN = 10;
 
-/** The episode history lists them all. */
 export function LatestChanges({ enrolmentId }: { enrolmentId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const reader = useReader();
   const source = useServerData(ownChangesQuery(enrolmentId));
+  const [showsAll, setShowsAll] = useState(false);
   const changes = source.data;
   if (!changes) return <Pending source={source} />;
   if (changes.length === 0) return null;
@@ -26,7 +24,7 @@ export function LatestChanges({ enrolmentId }: { enrolmentId: string }): ReactEl
   return (
     <RowGroup label={t('patientPlan.changes')}>
       {changes
-        .slice(-LATEST_SHOWN)
+        .slice(showsAll ? 0 : -LATEST_SHOWN)
         .reverse()
         .map((change) => (
           <Stack key={change.id} accessible $gap="xxs">
@@ -41,11 +39,12 @@ export function LatestChanges({ enrolmentId }: { enrolmentId: string }): ReactEl
             ))}
           </Stack>
         ))}
-      {changes.length > LATEST_SHOWN && (
-        <Row
-          icon="time-outline"
-          title={t('patientPlan.earlierChanges')}
-          onPress={() => navigation.navigate('EpisodeHistory', { enrolmentId })}
+      {!showsAll && changes.length > LATEST_SHOWN && (
+        <Button
+          small
+          variant="plain"
+          label={t('patientPlan.earlierChanges')}
+          onPress={() => setShowsAll(true)}
         />
       )}
     </RowGroup>

@@ -1,15 +1,18 @@
+import type { EducationItem } from '@mendalong/shared/contracts/library';
 import { isUnanswered } from '@mendalong/shared/rules/library';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkCard } from '#components/ui/LinkCard.tsx';
-import { educationQuery } from '#services/api/library.ts';
-import { useServerData } from '#store/useServerData.ts';
 
-export function WaitingQuestions({ enrolmentId }: { enrolmentId: string }): ReactElement | null {
+interface Props {
+  enrolmentId: string;
+  items: EducationItem[];
+}
+
+export function WaitingQuestions({ enrolmentId, items }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: items = [] } = useServerData(educationQuery(enrolmentId));
   const askedAbout = items.filter(({ questions }) => questions.some(isUnanswered));
   const count = askedAbout.flatMap(({ questions }) => questions).filter(isUnanswered).length;
 

@@ -11,7 +11,7 @@ import { GuideKey } from './GuideKey';
 import { MeasureChart } from './MeasureChart';
 
 const FEWEST_DAYS = 14;
-const HEIGHT = 140;
+const HEIGHT = 116;
 
 interface Props {
   progress: Progress;
@@ -31,7 +31,7 @@ export function AlertTrend({ progress, rule }: Props): ReactElement | null {
   if (!hasValues(measure)) return null;
 
   return (
-    <Stack $gap="xs">
+    <Stack $gap="xxs">
       <MeasureChart measure={measure} range={range} height={HEIGHT} />
       <GuideKey measure={measure} hasChart />
     </Stack>

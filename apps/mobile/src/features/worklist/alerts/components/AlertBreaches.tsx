@@ -1,4 +1,4 @@
-import type { Alert } from '@mendalong/shared/contracts/alerts';
+import type { Alert, AlertBreach } from '@mendalong/shared/contracts/alerts';
 import {
   needsThresholdOnEachBreach,
   showsCurrentAdherence,
@@ -20,24 +20,21 @@ import { Text } from '#components/ui/Text.tsx';
 import { useReader } from '#hooks/useReader.ts';
 import { SEVERITY_LOOKS } from '../severityLooks';
 
+/** More would push the alert's buttons out of sight. */
+const EARLIER_SHOWN_AT_FIRST = 2;
 /** A watch can break one rule a thousand times in an afternoon. */
 const SHOWN_AT_A_TIME = 20;
 
-interface Props {
-  alert: Alert;
-}
-
-/** The rule that was broken, and each time that it was. */
-export function AlertBreaches({ alert }: Props): ReactElement {
-  const { rule, breaches } = alert;
+/** The latest cause, the rule that it broke, and each earlier time that it was broken. */
+export function AlertBreaches({ alert }: { alert: Alert }): ReactElement {
+  const [latest, ...earlier] = alert.breaches;
   const { t } = useTranslation();
   const reader = useReader();
-  const [shown, setShown] = useState(SHOWN_AT_A_TIME);
-  const showsThresholds = needsThresholdOnEachBreach(alert);
+  const [shown, setShown] = useState(EARLIER_SHOWN_AT_FIRST);
 
   return (
-    <Stack $gap="xs">
-      <Text variant="strong">{describeAlert(alert, reader)}</Text>
+    <Stack $gap="xxs">
+      <Text variant="label">{describeAlert(alert, reader)}</Text>
       {showsCurrentAdherence(alert) && (
         <Spread accessible $gap="xxs">
           <Text variant="subheading" role="none">
@@ -48,34 +45,49 @@ export function AlertBreaches({ alert }: Props): ReactElement {
           </Text>
         </Spread>
       )}
-      {breaches.slice(0, shown).map((breach) => (
-        <Stack key={breach.id} $gap="xxs">
-          <View accessible>
-            <Spread $gap="xxs">
-              <Text variant="subheading" role="none" ink={SEVERITY_LOOKS[rule.severity].tone}>
-                {describeBreach(rule, breach, reader)}
-              </Text>
-              <Text variant="small" ink="secondary">
-                {describeBreachTime(rule, breach, reader)}
-              </Text>
-            </Spread>
-            {showsThresholds && (
-              <Text variant="small" ink="secondary">
-                {describeThreshold(rule, breach, reader)}
-              </Text>
-            )}
-          </View>
-          <EntryChange label={describeEntryChange(rule, breach, reader)} />
-        </Stack>
+      {latest && <Breach alert={alert} breach={latest} variant="heading" />}
+      {earlier.slice(0, shown).map((breach) => (
+        <Breach key={breach.id} alert={alert} breach={breach} variant="label" />
       ))}
-      {breaches.length > shown && (
+      {earlier.length > shown && (
         <Button
           small
           variant="plain"
-          label={t('alerts.showEarlier', { total: breaches.length - shown })}
+          label={t('alerts.showEarlier', { total: earlier.length - shown })}
           onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
         />
       )}
+    </Stack>
+  );
+}
+
+interface BreachProps {
+  alert: Alert;
+  breach: AlertBreach;
+  variant: 'heading' | 'label';
+}
+
+function Breach({ alert, breach, variant }: BreachProps): ReactElement {
+  const { rule } = alert;
+  const reader = useReader();
+  return (
+    <Stack $gap="xxs">
+      <View accessible>
+        <Spread $gap="xxs">
+          <Text variant={variant} role="none" ink={SEVERITY_LOOKS[rule.severity].tone}>
+            {describeBreach(rule, breach, reader)}
+          </Text>
+          <Text variant="small" ink="secondary">
+            {describeBreachTime(rule, breach, reader)}
+          </Text>
+        </Spread>
+        {needsThresholdOnEachBreach(alert) && (
+          <Text variant="small" ink="secondary">
+            {describeThreshold(rule, breach, reader)}
+          </Text>
+        )}
+      </View>
+      <EntryChange label={describeEntryChange(rule, breach, reader)} />
     </Stack>
   );
 }

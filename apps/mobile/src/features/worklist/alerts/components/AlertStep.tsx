@@ -7,7 +7,7 @@ import { Fill, Inline } from '#components/ui/layout.ts';
 import { Text, type Ink } from '#components/ui/Text.tsx';
 import { useReader } from '#hooks/useReader.ts';
 
-const LOOKS: Record<AlertEvent['kind'], { name: IconName; ink: Ink }> = {
+export const STEP_LOOKS: Record<AlertEvent['kind'], { name: IconName; ink: Ink }> = {
   acknowledged: { name: 'eye-outline', ink: 'secondary' },
   reopened: { name: 'refresh-outline', ink: 'warning' },
   resolved: { name: 'checkmark-circle-outline', ink: 'success' },
@@ -20,7 +20,7 @@ export function AlertStep({ alert, event }: { alert: Alert; event: AlertEvent })
   const reader = useReader();
   return (
     <Inline accessible $gap="xs" style={{ alignItems: 'flex-start' }}>
-      <LeadingIcon {...LOOKS[event.kind]} size={20} />
+      <LeadingIcon {...STEP_LOOKS[event.kind]} size={20} />
       <Fill>
         <Text variant="label">{describeStep(event, reader)}</Text>
         <Text variant="small" ink="secondary">

@@ -12,11 +12,10 @@ interface Props {
   unresolved: Alert[];
 }
 
-export function AllAlertsActions({ enrolmentId, unresolved }: Props): ReactElement | null {
+export function AllAlertsActions({ enrolmentId, unresolved }: Props): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const open = unresolved.filter(({ state }) => state === 'open');
-  if (unresolved.length < 2) return null;
 
   function acknowledge(): void {
     openSheet((close) => (
@@ -32,7 +31,9 @@ export function AllAlertsActions({ enrolmentId, unresolved }: Props): ReactEleme
 
   return (
     <ButtonRow>
-      {open.length > 1 && <Button small label={t('alerts.acknowledgeAll')} onPress={acknowledge} />}
+      {open.length > 1 && (
+        <Button small variant="tinted" label={t('alerts.acknowledgeAll')} onPress={acknowledge} />
+      )}
       <Button small variant="tinted" label={t('alerts.resolveAll')} onPress={resolve} />
     </ButtonRow>
   );

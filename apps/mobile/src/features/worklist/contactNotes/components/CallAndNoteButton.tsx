@@ -20,7 +20,7 @@ export function CallAndNoteButton({ enrolmentId, phone, carerName }: Props): Rea
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const isCalling = useRef(false);
-  const label = carerName ? t('contactNotes.callCarer', { name: carerName }) : t('patient.call');
+  const spokenLabel = carerName && t('contactNotes.callCarer', { name: carerName });
   const firstWords = carerName && `${t('contactNotes.calledCarer', { name: carerName })} `;
 
   useEffect(() => {
@@ -38,7 +38,8 @@ export function CallAndNoteButton({ enrolmentId, phone, carerName }: Props): Rea
     <CallButton
       small
       variant="tinted"
-      label={label}
+      label={t('patient.call')}
+      spokenLabel={spokenLabel}
       phone={phone}
       onDialled={() => {
         isCalling.current = true;

@@ -9,7 +9,7 @@ import { useFormat } from '#localization/useFormat.ts';
 import { useContactWords } from '../useContactWords';
 import { OpenFollowUp } from './OpenFollowUp';
 
-const ICONS: Record<ContactOutcome, IconName> = {
+export const OUTCOME_ICONS: Record<ContactOutcome, IconName> = {
   spoke: 'call-outline',
   no_answer: 'close-circle-outline',
   left_message: 'recording-outline',
@@ -29,7 +29,7 @@ export function ContactNoteCard({ enrolmentId, note }: Props): ReactElement {
   return (
     <Card>
       <Row
-        icon={ICONS[outcome]}
+        icon={OUTCOME_ICONS[outcome]}
         tone={outcome === 'spoke' ? 'accent' : 'neutral'}
         title={t(`contactNotes.outcomes.${outcome}`)}
         caption={byline(note)}
