@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -16,7 +16,7 @@ const libraries = Object.keys(dependencies)
     const places = load.resolve.paths(name).map((modules) => join(modules, name));
     const dir = places.find(existsSync);
     const { codegenConfig } = load(join(dir, 'package.json'));
-    return { name, codegenConfig, files: readdirSync(dir, { recursive: true }) };
+    return { name, dir, codegenConfig, files: readdirSync(dir, { recursive: true }) };
   });
 
 function librariesWith(pattern) {
@@ -44,6 +44,38 @@ it('links every library that has iOS code', () => {
 
   expect(native).toContain('@kingstinct/react-native-healthkit');
   expect(autolinked('ios')).toEqual(expect.arrayContaining(native));
+});
+
+// The App Store refuses an upload whose code names one of these with no text, even if it never runs.
+const USAGE_KEYS = {
+  NSBluetoothAlwaysUsageDescription: /CBCentralManager|CBPeripheralManager|BleAdapter/,
+  NSCalendarsFullAccessUsageDescription: /EKEventStore/,
+  NSCameraUsageDescription: /AVCaptureDevice/,
+  NSContactsUsageDescription: /CNContactStore/,
+  NSFaceIDUsageDescription: /LAContext/,
+  NSHealthShareUsageDescription: /HKHealthStore/,
+  NSHealthUpdateUsageDescription: /HKHealthStore/,
+  NSLocationWhenInUseUsageDescription: /CLLocationManager/,
+  NSMicrophoneUsageDescription: /AVAudioRecorder|requestRecordPermission/,
+  NSMotionUsageDescription: /CMMotionActivityManager|CMPedometer/,
+  NSPhotoLibraryAddUsageDescription: /PHAssetCreationRequest|UIImageWriteToSavedPhotosAlbum/,
+  NSPhotoLibraryUsageDescription: /PHPhotoLibrary/,
+  NSSpeechRecognitionUsageDescription: /SFSpeechRecognizer/,
+};
+
+it('has a usage text for each protected part of iOS that a library names, and for no other', () => {
+  const sources = libraries.flatMap(({ dir, files }) =>
+    files
+      .filter((file) => /\.(swift|mm?)$/.test(file))
+      .map((file) => readFileSync(join(dir, file), 'utf8'))
+  );
+  const plist = readFileSync(join(APP_DIR, 'ios/Mendalong/Info.plist'), 'utf8');
+
+  const needed = Object.entries(USAGE_KEYS)
+    .filter(([, api]) => sources.some((source) => api.test(source)))
+    .map(([key]) => key);
+
+  expect(plist.match(/\w+UsageDescription/g)).toEqual(needed);
 });
 
 it('links every library that has Android code', () => {

@@ -69,6 +69,12 @@ describe('the iOS project', () => {
     );
   });
 
+  it('declares that its encryption is exempt from export documents', () => {
+    const declared = /ITSAppUsesNonExemptEncryption<\/key>\s*<(\w+)\/>/g;
+
+    expect(matchesIn('ios/Mendalong/Info.plist', declared)).toEqual(['false']);
+  });
+
   it.each(['en', 'es'])('has every usage text in %s', (language) => {
     const asked = matchesIn('ios/Mendalong/Info.plist', /<key>(\w+UsageDescription)</g);
     const worded = matchesIn(`ios/Mendalong/${language}.lproj/InfoPlist.strings`, /^"(\w+)"/gm);
@@ -91,6 +97,14 @@ describe('the Android project', () => {
       matchesIn(`android/app/src/main/res/${folder}/strings.xml`, /name="(\w+)">/g);
 
     expect(namesIn('values-es')).toEqual(namesIn('values'));
+  });
+
+  it('drops the permission to read photos, which Google Play keeps for gallery apps', () => {
+    const removed = /name="android\.permission\.(\w+)" tools:node="remove"/g;
+
+    expect(matchesIn('android/app/src/main/AndroidManifest.xml', removed)).toContain(
+      'READ_MEDIA_IMAGES'
+    );
   });
 
   it('keeps its data out of backups', async () => {
