@@ -3,9 +3,11 @@ import { UPLOAD_CONTENT_TYPE } from '@mendalong/shared/contracts/uploads';
 import { applyDecorators, createParamDecorator } from '@nestjs/common';
 import { RouteConfig } from '@nestjs/platform-fastify';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { finished } from 'node:stream/promises';
 import { requireSender } from '#access/requireSender';
 import type { SessionsService } from '#access/sessions.service';
+import { largeBodyTurns } from '#turns/queues';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -17,9 +19,21 @@ const USUAL_BODY_LIMIT = 2 ** 20;
 
 export function acceptLargeBodies(fastify: FastifyInstance, sessions: SessionsService): void {
   // Nest's guard runs after the JSON is parsed, which can take many times its size in memory.
-  async function admitLargeBody(request: FastifyRequest, senders: Role[]): Promise<void> {
-    const isUsual = Number(request.headers['content-length']) <= USUAL_BODY_LIMIT;
-    if (!isUsual) await requireSender(sessions, request, senders);
+  async function admitLargeBody(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    senders: Role[]
+  ): Promise<void> {
+    if (Number(request.headers['content-length']) <= USUAL_BODY_LIMIT) return;
+    const sender = await requireSender(sessions, request, senders);
+    await new Promise<void>((admit, refuse) => {
+      const holdUntilAnswered = (): Promise<void> => {
+        admit();
+        return finished(reply.raw);
+      };
+      const caller = { key: sender.id, hasGone: (): boolean => request.socket.destroyed };
+      largeBodyTurns.take(holdUntilAnswered, caller).catch(refuse);
+    });
   }
 
   // An upload is left unread, so that its route can stream it once the guard has let it in.
@@ -29,7 +43,7 @@ export function acceptLargeBodies(fastify: FastifyInstance, sessions: SessionsSe
     if (!route.config?.largeBody) return;
     const { bytes, senders } = route.config.largeBody;
     route.bodyLimit = bytes;
-    route.onRequest = (request) => admitLargeBody(request, senders);
+    route.onRequest = (request, reply) => admitLargeBody(request, reply, senders);
   });
 }
 

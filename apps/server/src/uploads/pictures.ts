@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import pLimit from 'p-limit';
 import type { Sharp } from 'sharp';
 import { Refusal } from '#errors/refusal';
+import { Turns } from '#turns/turns';
 import type { FileKind } from './mediaFiles';
 import { damagedPicture, heicPicture, notAPicture, tooManyPixels } from './uploads.reasons';
 
@@ -17,7 +17,7 @@ type PictureKind = Omit<FileKind, 'folder' | 'limitMegabytes'>;
 const LIMIT_MEGAPIXELS = 25;
 
 /** One picture at a time, because an unpacked photo can take 100 MB. */
-const inTurn = pLimit(1);
+const turns = Turns.atOnce(1);
 
 const PNG_OR_JPEG: PictureKind = {
   // What a PDF can hold. sharp would also take an SVG, which can hold a script.
@@ -30,7 +30,7 @@ export function picturesWithin(longestSide: number): PictureKind {
   const inOwnFormat = (picture: Sharp): Sharp => picture.jpeg({ quality: 85, force: false });
   return {
     ...PNG_OR_JPEG,
-    rewrite: (path) => inTurn(() => redraw(path, longestSide, inOwnFormat)),
+    rewrite: (path) => turns.take(() => redraw(path, longestSide, inOwnFormat)),
   };
 }
 
@@ -40,14 +40,14 @@ export function jpegsWithin(longestSide: number): PictureKind {
     picture.flatten({ background: 'white' }).jpeg({ quality: 80 });
   return {
     ...PNG_OR_JPEG,
-    rewrite: (path) => inTurn(() => redraw(path, longestSide, asJpeg)),
+    rewrite: (path) => turns.take(() => redraw(path, longestSide, asJpeg)),
     storedExtension: 'jpg',
   };
 }
 
 /** A smaller copy of a stored JPEG. */
 export function shrunkCopy(path: string, longestSide: number): Promise<Buffer> {
-  return inTurn(() => redraw(path, longestSide, (picture) => picture.jpeg()));
+  return turns.take(() => redraw(path, longestSide, (picture) => picture.jpeg()));
 }
 
 export async function sizeOfPicture(path: string): Promise<PictureSize> {

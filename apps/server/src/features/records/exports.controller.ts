@@ -5,6 +5,8 @@ import { Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam, RequestLanguage } from '#http/parameters';
 import { RepliesWithFile } from '#http/replies';
+import { exportTurns } from '#turns/queues';
+import { TakesTurns } from '#turns/takesTurns';
 import { ExportsService } from './exports.service';
 
 const PDF = 'application/pdf';
@@ -16,6 +18,7 @@ export class ExportsController {
 
   @Get('summary')
   @Allow(['patient', ...STAFF])
+  @TakesTurns(exportTurns)
   @RepliesWithFile(PDF)
   async summary(
     @CurrentUser() user: SignedInUser,
@@ -28,6 +31,7 @@ export class ExportsController {
 
   @Get('fhir')
   @Allow(['patient', ...STAFF])
+  @TakesTurns(exportTurns)
   @RepliesWithFile(FHIR_JSON)
   async fhir(
     @CurrentUser() user: SignedInUser,

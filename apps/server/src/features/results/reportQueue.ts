@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import pLimit from 'p-limit';
 import { Database, type Queryable } from '#database/database';
+import { Turns } from '#turns/turns';
 
 /** Of the pool's ten connections. The rest stay free for patients' entries and their alerts. */
 const STATEMENTS_AT_ONCE = 3;
@@ -16,12 +16,12 @@ const SETTINGS = `
 /** Statements over a whole cohort take turns, and hold no connection while they wait. */
 @Injectable()
 export class ReportQueue {
-  private readonly inTurn = pLimit(STATEMENTS_AT_ONCE);
+  private readonly turns = Turns.atOnce(STATEMENTS_AT_ONCE);
 
   constructor(private readonly database: Database) {}
 
   run<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result> {
-    return this.inTurn(() =>
+    return this.turns.take(() =>
       this.database.transaction(async (tx) => {
         await tx.run(SETTINGS);
         return work(tx);

@@ -11,6 +11,8 @@ import { ADMINS, Allow, STAFF } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
+import { cohortTurns } from '#turns/queues';
+import { TakesTurns } from '#turns/takesTurns';
 import { ResultsService } from './results.service';
 
 @Controller('pathways/:pathwayId/results')
@@ -19,6 +21,7 @@ export class ResultsController {
 
   @Get()
   @Allow(STAFF)
+  @TakesTurns(cohortTurns)
   @Replies(resultsSchema)
   async figures(
     @CurrentUser() staff: SignedInUser,

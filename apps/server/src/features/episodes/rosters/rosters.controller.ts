@@ -22,6 +22,8 @@ import { BodyLimit, TakesUpload, Upload } from '#http/bodies';
 import { RequestLanguage } from '#http/parameters';
 import { Replies } from '#http/replies';
 import { bytesOf } from '#uploads/uploadStream';
+import { documentTurns } from '#turns/queues';
+import { TakesTurns } from '#turns/takesTurns';
 import { LARGEST_ROSTER_BYTES } from './file/readRosterFile';
 import { RosterEnrolmentsService } from './rosterEnrolments.service';
 import { RosterPreviewsService } from './rosterPreviews.service';
@@ -42,11 +44,16 @@ export class RostersController {
     @Query({ schema: rosterFileQuerySchema }) { pathwayId }: RosterFileQuery,
     @Upload() upload: IncomingMessage
   ): Promise<Roster> {
-    return this.previews.read(staff, pathwayId, await bytesOf(upload, ROSTER_LIMIT_MEGABYTES));
+    const { socket } = upload;
+    // The turn is taken once the file has arrived, so that a slow upload holds nobody up.
+    const file = await bytesOf(upload, ROSTER_LIMIT_MEGABYTES);
+    const caller = { key: staff.id, hasGone: (): boolean => socket.destroyed };
+    return documentTurns.take(() => this.previews.read(staff, pathwayId, file), caller);
   }
 
   @Post('preview')
   @Allow(STAFF)
+  @TakesTurns(documentTurns)
   @BodyLimit(2 * LARGEST_ROSTER_BYTES, STAFF)
   @Replies(rosterPreviewSchema)
   preview(

@@ -28,6 +28,8 @@ import { ForFirstApp, MayBeFirstApp } from '#http/firstApp';
 import { withoutNewerChanges } from '#http/firstAppReplies';
 import { IdParam } from '#http/parameters';
 import { Replies, RepliesWithNothing } from '#http/replies';
+import { documentTurns } from '#turns/queues';
+import { TakesTurns } from '#turns/takesTurns';
 import { DraftsService } from './drafts.service';
 
 /**
@@ -54,6 +56,7 @@ export class DraftsController {
 
   @Post()
   @Allow(ADMINS)
+  @TakesTurns(documentTurns)
   @Replies(createdPathwaySchema)
   create(
     @CurrentUser() admin: SignedInUser,
@@ -64,6 +67,7 @@ export class DraftsController {
 
   @Post(':pathwayId/duplicate')
   @Allow(ADMINS)
+  @TakesTurns(documentTurns)
   @Replies(createdPathwaySchema)
   duplicate(
     @CurrentUser() admin: SignedInUser,
@@ -75,6 +79,7 @@ export class DraftsController {
 
   @Get(':pathwayId/draft')
   @Allow(ADMINS)
+  @TakesTurns(documentTurns)
   @Replies(draftSchema)
   @ForFirstApp(withoutNewerChanges)
   get(@CurrentUser() admin: SignedInUser, @IdParam('pathwayId') pathwayId: string): Promise<Draft> {
@@ -83,6 +88,7 @@ export class DraftsController {
 
   @Put(':pathwayId/draft')
   @Allow(ADMINS)
+  @TakesTurns(documentTurns)
   // A translated text travels three times: itself, its translation, and the original beside that.
   @BodyLimit(16 * MEGABYTE, ADMINS)
   @RepliesWithNothing()
@@ -97,6 +103,7 @@ export class DraftsController {
 
   @Post(':pathwayId/discard')
   @Allow(ADMINS)
+  @TakesTurns(documentTurns)
   @RepliesWithNothing()
   discard(
     @CurrentUser() admin: SignedInUser,
@@ -108,6 +115,7 @@ export class DraftsController {
 
   @Post(':pathwayId/publish')
   @Allow(ADMINS)
+  @TakesTurns(documentTurns)
   @RepliesWithNothing()
   publish(
     @CurrentUser() admin: SignedInUser,

@@ -9,6 +9,8 @@ import { ADMINS, Allow } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam } from '#http/parameters';
 import { Replies } from '#http/replies';
+import { cohortTurns } from '#turns/queues';
+import { TakesTurns } from '#turns/takesTurns';
 import { RehearsalService } from './rehearsal.service';
 
 @Controller('pathways/:pathwayId/rehearsal')
@@ -17,6 +19,7 @@ export class RehearsalController {
 
   @Get()
   @Allow(ADMINS)
+  @TakesTurns(cohortTurns)
   @Replies(rehearsalSchema)
   rehearse(
     @CurrentUser() admin: SignedInUser,

@@ -6,6 +6,8 @@ import { ADMINS, Allow } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam, RequestLanguage } from '#http/parameters';
 import { RepliesWithFile } from '#http/replies';
+import { cohortTurns } from '#turns/queues';
+import { TakesTurns } from '#turns/takesTurns';
 import { FilesService, type CsvFile } from './files.service';
 
 const CSV = 'text/csv';
@@ -16,6 +18,7 @@ export class FilesController {
 
   @Get('figures.csv')
   @Allow(ADMINS)
+  @TakesTurns(cohortTurns)
   @RepliesWithFile(CSV)
   async figures(
     @CurrentUser() admin: SignedInUser,
@@ -28,6 +31,7 @@ export class FilesController {
 
   @Get('patients.csv')
   @Allow(ADMINS)
+  @TakesTurns(cohortTurns)
   @RepliesWithFile(CSV)
   async patients(
     @CurrentUser() admin: SignedInUser,

@@ -1,0 +1,27 @@
+import { Turns } from './turns';
+
+// Each kind of heavy request has its own queue in each process, so that one kind holds up no other.
+
+/** PDF summaries and FHIR exports. */
+export const exportTurns = new Turns({
+  running: { all: 2, each: 1 },
+  waiting: { all: 60, each: 5 },
+});
+
+/** Programme results, their files, and rehearsals of a rule. Each reads a whole cohort. */
+export const cohortTurns = new Turns({
+  running: { all: 3, each: 1 },
+  waiting: { all: 30, each: 12 },
+});
+
+/** Reviewing, saving and publishing a draft, and reading or previewing a roster. */
+export const documentTurns = new Turns({
+  running: { all: 2, each: 1 },
+  waiting: { all: 30, each: 10 },
+});
+
+/** JSON of more than 1 MiB. It is left unread while it waits, and so takes no memory. */
+export const largeBodyTurns = new Turns({
+  running: { all: 2, each: 1 },
+  waiting: { all: 20, each: 2 },
+});
