@@ -53,7 +53,7 @@ export function App({ stores, initialState }: Props): ReactElement {
               <BrandTheme color={brandColor}>
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <ToastProvider>
-                    <SheetQueue>
+                    <SheetQueue queue={stores.modals}>
                       <UnsavedInputContext value={unsavedInput}>
                         <RootNavigator initialState={initialState} />
                       </UnsavedInputContext>

@@ -3,6 +3,7 @@ import { Listeners } from './listeners';
 
 export class StandInSystem implements System {
   locale = 'en-US';
+  modalGapMs = 0;
   clockOffsetMs = 0;
   startingLink: string | null = null;
   hasOpenedSettings = false;

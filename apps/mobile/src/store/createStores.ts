@@ -1,5 +1,7 @@
 import { ApiClient } from '#services/api/client.ts';
 import type { DeviceServices } from '#services/deviceServices.ts';
+import { ModalQueue } from '#services/modalQueue.ts';
+import { presentingInTurn } from '#services/presentingInTurn.ts';
 import { Vault } from '#services/storage/vault.ts';
 import { addMissingWarnings } from './addMissingWarnings';
 import { createCacheStore, type CacheStore } from './cache';
@@ -33,6 +35,7 @@ export interface Stores {
   healthImport: HealthImportStore;
   interruptedWork: InterruptedWork;
   lostSpaces: LostSpacesStore;
+  modals: ModalQueue;
   notifications: NotificationStore;
   outbox: OutboxStore;
   photoSender: PhotoSender;
@@ -48,11 +51,13 @@ export interface Stores {
 }
 
 /** Call it once in a process: two outboxes on one disk would each send the same entries. */
-export function createStores(device: DeviceServices): Stores {
+export function createStores(phone: DeviceServices): Stores {
+  const modals = new ModalQueue(phone.system.modalGapMs);
+  const device = presentingInTurn(phone, modals);
   const vault = new Vault(device);
   const connection = createConnectionStore(device, vault);
 
-  const api: ApiClient = new ApiClient(device, {
+  const api: ApiClient = new ApiClient(phone, {
     identity: () => session.getState(),
     onAnswer: connection.getState().noteAnswer,
     onFailure: ({ reply }, token) => {
@@ -153,6 +158,7 @@ export function createStores(device: DeviceServices): Stores {
     healthImport,
     interruptedWork: createInterruptedWork(session),
     lostSpaces,
+    modals,
     notifications: createNotificationStore(device, session),
     outbox,
     photoSender,

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Button } from './Button';
 import { Stack } from './layout';
-import { useSheetTurn } from './SheetQueue';
+import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
 import { ZoomablePicture, type ShownPicture } from './ZoomablePicture';
 
@@ -19,17 +19,8 @@ interface Props {
 export function PictureViewer({ picture, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const hasTurn = useSheetTurn();
   return (
-    <Modal
-      visible={hasTurn}
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={picture.description}
-      onRequestClose={onClose}
-    >
+    <QueuedModal label={picture.description} onClose={onClose}>
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Page
@@ -49,7 +40,7 @@ export function PictureViewer({ picture, onClose }: Props): ReactElement {
           </Margins>
         </Page>
       </GestureHandlerRootView>
-    </Modal>
+    </QueuedModal>
   );
 }
 

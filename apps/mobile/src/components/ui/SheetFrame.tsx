@@ -1,17 +1,19 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView } from 'react-native';
+import { Animated, KeyboardAvoidingView, Platform, Pressable, ScrollView } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { acceptTap } from './doubleTap';
 import { IconButton } from './IconButton';
 import { Fill, Inline, Stack } from './layout';
-import { useSheetTurn } from './SheetQueue';
+import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
 import { useIsCramped } from './useIsCramped';
 
 const DRAG_TO_CLOSE = 80;
+/** A modal does not fade in on iOS, so the panel rises a little instead. */
+const RISE = Platform.OS === 'ios' ? 32 : 0;
 
 interface Props {
   title: string;
@@ -27,10 +29,9 @@ export function SheetFrame({ title, onClose, onDismiss, step, children }: Props)
   const { t } = useTranslation();
   const { colors, space } = useTheme();
   const insets = useSafeAreaInsets();
-  const hasTurn = useSheetTurn();
   // A large title that stayed in view would leave no room above the keyboard.
   const doesTitleScroll = useIsCramped();
-  const [translateY] = useState(() => new Animated.Value(0));
+  const [translateY] = useState(() => new Animated.Value(RISE));
 
   const drag = useMemo(
     () =>
@@ -39,7 +40,7 @@ export function SheetFrame({ title, onClose, onDismiss, step, children }: Props)
         .onUpdate(({ translationY }) => translateY.setValue(Math.max(0, translationY)))
         .onEnd(({ translationY }) => {
           if (translationY > DRAG_TO_CLOSE) onDismiss();
-          Animated.spring(translateY, { toValue: 0, useNativeDriver: true }).start();
+          settle(translateY);
         }),
     [onDismiss, translateY]
   );
@@ -47,16 +48,7 @@ export function SheetFrame({ title, onClose, onDismiss, step, children }: Props)
   const heading = <Text variant="heading">{title}</Text>;
 
   return (
-    <Modal
-      visible={hasTurn}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <QueuedModal transparent label={title} onShow={() => settle(translateY)} onClose={onClose}>
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
@@ -97,8 +89,16 @@ export function SheetFrame({ title, onClose, onDismiss, step, children }: Props)
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </QueuedModal>
   );
+}
+
+function settle(translateY: Animated.Value): void {
+  Animated.spring(translateY, {
+    toValue: 0,
+    overshootClamping: true,
+    useNativeDriver: true,
+  }).start();
 }
 
 const Panel = styled.View`

@@ -4,43 +4,45 @@ import {
   useCallback,
   useContext,
   useId,
-  useState,
-  type Dispatch,
+  useSyncExternalStore,
   type ReactElement,
   type ReactNode,
-  type SetStateAction,
 } from 'react';
+import { View } from 'react-native';
+import type { ModalQueue } from '#services/modalQueue.ts';
 
-type Queue = [sheetIds: string[], setSheetIds: Dispatch<SetStateAction<string[]>>];
+const QueueContext = createContext<ModalQueue | null>(null);
 
-const QueueContext = createContext<Queue | null>(null);
-
-/** The sheets inside take turns, because iOS never shows a modal that is opened beside another. */
-export function SheetQueue({ children }: { children: ReactNode }): ReactElement {
-  const queue = useState<string[]>([]);
-  return <QueueContext value={queue}>{children}</QueueContext>;
+interface Props {
+  queue: ModalQueue;
+  children: ReactNode;
 }
 
-/** Whether this sheet may show. It leaves the queue while its screen is covered, or iOS keeps it on top. */
-export function useSheetTurn(): boolean {
-  const id = useId();
-  const [sheetIds, setSheetIds] = useQueue();
-
-  useFocusEffect(
-    useCallback(() => {
-      setSheetIds((ids) => [...ids, id]);
-      return () => setSheetIds((ids) => ids.filter((other) => other !== id));
-    }, [id, setSheetIds])
+/** The sheets and other modals inside take turns. */
+export function SheetQueue({ queue, children }: Props): ReactElement {
+  return (
+    <QueueContext value={queue}>
+      <View style={{ flex: 1 }} onTouchStart={() => queue.noteUncovered()}>
+        {children}
+      </View>
+    </QueueContext>
   );
-  return sheetIds[0] === id;
+}
+
+/** Whether this modal may show. It leaves the queue while its screen is covered, or iOS keeps it on top. */
+export function useSheetTurn(isWanted = true): boolean {
+  const id = useId();
+  const queue = useQueue();
+  useFocusEffect(useCallback(() => (isWanted ? queue.join(id) : undefined), [id, isWanted, queue]));
+  return useSyncExternalStore(queue.subscribe, () => queue.hasTurn(id));
 }
 
 export function useIsSheetOpen(): boolean {
-  const [sheetIds] = useQueue();
-  return sheetIds.length > 0;
+  const queue = useQueue();
+  return useSyncExternalStore(queue.subscribe, () => !queue.isEmpty());
 }
 
-function useQueue(): Queue {
+function useQueue(): ModalQueue {
   const queue = useContext(QueueContext);
   if (!queue) throw new Error('A sheet needs a SheetQueue');
   return queue;

@@ -1,4 +1,4 @@
-import { AppState, Linking, type AppStateStatus } from 'react-native';
+import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
 import type { System } from './system';
 
 function onAppState(wanted: AppStateStatus, listener: () => void): () => void {
@@ -10,6 +10,8 @@ function onAppState(wanted: AppStateStatus, listener: () => void): () => void {
 
 export const nativeSystem: System = {
   locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+
+  modalGapMs: Platform.OS === 'ios' ? 300 : 0,
 
   now: () => Date.now(),
 

@@ -2,6 +2,8 @@
 export interface System {
   /** Such as `es-MX`. */
   locale: string;
+  /** How long the phone needs between closing one modal and opening the next. */
+  modalGapMs: number;
   /** The phone's own clock, in milliseconds. It may be wrong. */
   now(): number;
   /** False in the background, where mounted screens still render and nobody sees them. */

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Fill } from '#components/ui/layout.ts';
-import { useSheetTurn } from '#components/ui/SheetQueue.tsx';
+import { QueuedModal } from '#components/ui/QueuedModal.tsx';
 
 /** Room for the three playing buttons in one row. */
 const SIDE_WIDTH = 232;
@@ -22,17 +22,8 @@ export function FullScreen({ picture, caption, controls, onClose }: Props): Reac
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isOnItsSide = width > height;
-  const hasTurn = useSheetTurn();
   return (
-    <Modal
-      visible={hasTurn}
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={t('video.fullScreen')}
-      onRequestClose={onClose}
-    >
+    <QueuedModal label={t('video.fullScreen')} onClose={onClose}>
       <Page
         $isOnItsSide={isOnItsSide}
         onAccessibilityEscape={onClose}
@@ -46,7 +37,7 @@ export function FullScreen({ picture, caption, controls, onClose }: Props): Reac
           {controls}
         </Controls>
       </Page>
-    </Modal>
+    </QueuedModal>
   );
 }
 
