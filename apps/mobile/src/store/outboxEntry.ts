@@ -6,7 +6,7 @@ import {
   type RecordKind,
   type RecordOfKind,
 } from '@mendalong/shared/contracts/sync';
-import { isHealthStoreImport } from '@mendalong/shared/rules/measurementChanges';
+import { isByPerson, isHealthStoreImport } from '@mendalong/shared/rules/measurementChanges';
 import { isReadMark } from '@mendalong/shared/rules/readMarks';
 import { z } from 'zod';
 
@@ -130,17 +130,19 @@ export function isUnsent(entry: OutboxEntry): boolean {
 
 /** The entries that can leave the outbox, once every copy was asked for at that time or later. */
 export function finishedEntries(entries: OutboxEntry[], askedAt: number): OutboxEntry[] {
+  // The latest is enough to tell the user. The others are still in the health store or the device.
+  const surplus = new Set(entries.filter(isHarmlessImportPastCap).slice(0, -1));
   const stays = (entry: OutboxEntry): boolean =>
-    isUnsent(entry) || isMissingFromCopy(entry, askedAt);
+    !surplus.has(entry) && (isUnsent(entry) || isMissingFromCopy(entry, askedAt));
   // Without its dismissal, the advice on a refused entry would come back.
-  const advisedIds = entries
-    .filter(stays)
-    .flatMap(({ warning }) => warning?.advice.map(({ entryId }) => entryId) ?? []);
+  const advisedIds = new Set(
+    entries
+      .filter(stays)
+      .flatMap(({ warning }) => warning?.advice.map(({ entryId }) => entryId) ?? [])
+  );
   return entries
     .filter((entry) => !stays(entry))
-    .filter(
-      ({ record }) => record.kind !== 'advice_dismissal' || !advisedIds.includes(record.entryId)
-    );
+    .filter(({ record }) => record.kind !== 'advice_dismissal' || !advisedIds.has(record.entryId));
 }
 
 /** An offline phone goes on importing after a discharge. The user is not told of those refusals. */
@@ -148,4 +150,9 @@ function isImportAfterDischarge({ record, answer }: OutboxEntry): boolean {
   return (
     isHealthStoreImport(record) && answer?.status === 'refused' && answer.code === 'episode_ended'
   );
+}
+
+function isHarmlessImportPastCap({ record, answer, warning }: OutboxEntry): boolean {
+  if (record.kind !== 'measurement' || isByPerson(record) || warning) return false;
+  return answer?.status === 'refused' && answer.code === 'too_many_entries';
 }

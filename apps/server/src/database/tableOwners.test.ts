@@ -25,7 +25,7 @@ const TABLES_BY_OWNER = {
   readings: 'devices measurements unrepeated_readings',
   results: 'meaningful_changes',
   spaces: 'audit_log',
-  sync: 'sync_receipts',
+  sync: 'sync_receipts sync_tallies',
   today: 'advice_dismissals change_confirmations assessment_responses task_notes task_uses',
   updates: 'loose_photo_files photos updates update_reads update_replies',
   worklist: 'contact_notes',

@@ -24,6 +24,8 @@ export const alertBreachSchema = z.object({
 });
 export type AlertBreach = z.infer<typeof alertBreachSchema>;
 
+export const LATEST_BREACHES_LISTED = 200;
+
 export const alertSchema = z.object({
   id: idSchema,
   /** The rule as it stood when the alert opened. */
@@ -32,8 +34,10 @@ export const alertSchema = z.object({
   subject: z.string().nullable(),
   state: z.enum(['open', 'acknowledged', 'resolved']),
   createdAt: instantSchema,
-  /** Newest first. */
+  /** Newest first: the latest 200, and the lowest and the highest of all. */
   breaches: z.array(alertBreachSchema),
+  /** Counts those that are not listed too. */
+  breachCount: z.int(),
   /** Dispatches, not phone calls: who was notified and how, oldest first. Only a high alert has any. */
   calls: z.array(dispatchSchema),
   /** Oldest first. */
@@ -64,10 +68,15 @@ export const resolveAlertRequestSchema = z.object({
   note: requiredNoteSchema,
   /** How many breaches were on the nurse's screen. */
   seenBreaches: z.int32().min(0),
+  /** The alert's `breachCount` at that time. Without it, only listed breaches can be compared. */
+  seenBreachCount: z.int32().min(0).optional(),
 });
 export type ResolveAlertRequest = z.infer<typeof resolveAlertRequestSchema>;
 
-export const acknowledgeAlertRequestSchema = resolveAlertRequestSchema.pick({ seenBreaches: true });
+export const acknowledgeAlertRequestSchema = resolveAlertRequestSchema.pick({
+  seenBreaches: true,
+  seenBreachCount: true,
+});
 export type AcknowledgeAlertRequest = z.infer<typeof acknowledgeAlertRequestSchema>;
 
 export const alertNoteRequestSchema = resolveAlertRequestSchema.pick({ note: true });

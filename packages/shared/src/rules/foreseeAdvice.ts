@@ -122,9 +122,10 @@ function findingsInReadings(records: MeasurementRecord[], held: Held): Finding[]
     changedIds: new Set(newsById.keys()),
     today: held.today,
   });
+  const standIns = new Set(extremes);
   return breaches.flatMap(({ entry, baseline, ...breach }) => {
     const record = newsById.get(entry.id) ?? (baseline && newsById.get(baseline.id));
-    if (!record || extremes.includes(entry)) return [];
+    if (!record || standIns.has(entry)) return [];
     const occurredAt = new Date(timeMeasured(entry)).toISOString();
     return { ...breach, record, entryId: entry.id, occurredAt };
   });

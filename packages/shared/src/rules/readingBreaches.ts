@@ -1,13 +1,18 @@
 import type { AlertRule, Watch } from '../contracts/alertRules';
 import type { SavedMeasurement } from '../contracts/measurements';
+import { typeOfField } from '../readings/catalogue';
 import { STORED_DECIMALS } from '../readings/units';
 import { isBreachedBy, sideOf, type Breach } from './breaches';
 import { isBuiltInLimit, isIgnoredByBuiltInLimits } from './builtInLimits';
 import { addDays } from './calendar';
+import { firstWhere } from './firstWhere';
 import { timeMeasured } from './measurementLimits';
 import { roundTo } from './numbers';
 import { isPartOfRunningTotal, readingsOf, watchesDayTotal, type Reading } from './readings';
 import { alertingPartOf, needsRun, runsIn } from './runs';
+
+/** Across time zones, a later reading can count on an earlier date. */
+const MOST_DAYS_OUT_OF_ORDER = 2;
 
 /** A reading, its distance from the target, or its rise or fall from the `baseline` entry. */
 interface Watched {
@@ -46,8 +51,9 @@ function alertingReadings(rule: AlertRule, judged: Judged): Watched[] {
     changedIds.has(entry.id) || (baseline !== null && changedIds.has(baseline.id));
   const isBreach = (watched: Watched): boolean => breaksRuleBy(today, rule, watched);
   // Taking a good reading from between two bad ones makes a run of them.
+  const formerTimes = needsRun(rule) ? timesWatched(rule, former) : [];
   const followsFormer = ({ entry }: Watched, before: Watched | undefined): boolean =>
-    needsRun(rule) && former.some((gone) => before && isBetween(gone, before.entry, entry));
+    before !== undefined && isAnyBetween(formerTimes, before.entry, entry);
 
   return runsIn(watchedReadings(rule, entries, changedIds), isBreach).flatMap((run) =>
     alertingPartOf(
@@ -121,13 +127,17 @@ function oneForEachDay(readings: Reading[], changedIds: Set<string>): Reading[] 
   return [...byDate.values()];
 }
 
-function isBetween(
-  entry: SavedMeasurement,
-  first: SavedMeasurement,
-  last: SavedMeasurement
-): boolean {
-  const time = timeMeasured(entry);
-  return entry.type === first.type && timeMeasured(first) <= time && time <= timeMeasured(last);
+/** When the entries of the rule's type were measured, oldest first. */
+function timesWatched({ watch }: AlertRule, entries: SavedMeasurement[]): number[] {
+  return entries
+    .filter(({ type }) => 'field' in watch && type === typeOfField(watch.field))
+    .map(timeMeasured)
+    .sort((first, second) => first - second);
+}
+
+function isAnyBetween(times: number[], first: SavedMeasurement, last: SavedMeasurement): boolean {
+  const earliest = times[firstWhere(times, (time) => time >= timeMeasured(first))];
+  return earliest !== undefined && earliest <= timeMeasured(last);
 }
 
 /**
@@ -140,6 +150,8 @@ function risesWithin(days: number, readings: Reading[]): Watched[] {
   for (const reading of readings) {
     const { value, entry } = reading;
     const firstDate = addDays(entry.date, -days);
+    const outOfReach = addDays(firstDate, -MOST_DAYS_OUT_OF_ORDER);
+    for (const date of lowestByDate.keys()) if (date < outOfReach) lowestByDate.delete(date);
     const [lowest] = [...lowestByDate.values()]
       .filter((earlier) => earlier.entry.date >= firstDate)
       .sort((first, second) => first.value - second.value);

@@ -34,3 +34,17 @@ it('keeps sleeps that only touch', () => {
 
   expect(replacedIds([before, typedNight, after])).toEqual(new Set());
 });
+
+it('replaces a sleep that overlaps only one that is itself replaced', () => {
+  const lieIn = sleep('lie-in', 'health_store', '02T06:00', '02T10:00');
+  const doze = sleep('doze', 'health_store', '02T08:00', '02T09:00');
+
+  expect(replacedIds([doze, lieIn, typedNight])).toEqual(new Set(['lie-in', 'doze']));
+});
+
+it('keeps a sleep in the gap between two others', () => {
+  const nap = sleep('nap', 'manual', '02T14:00', '02T15:00');
+  const between = sleep('between', 'health_store', '02T09:00', '02T10:00');
+
+  expect(replacedIds([nap, between, typedNight])).toEqual(new Set());
+});

@@ -1,5 +1,6 @@
 import type { SavedMeasurement } from '../contracts/measurements';
 import { isOnePerDay } from '../readings/catalogue';
+import { firstWhere } from './firstWhere';
 import { timeMeasured } from './measurementLimits';
 
 /**
@@ -31,13 +32,20 @@ function replacedTotals(inPrecedence: SavedMeasurement[]): SavedMeasurement[] {
   return replaced;
 }
 
-function replacedSleeps(inPrecedence: SavedMeasurement[]): { id: string }[] {
-  const sleeps = inPrecedence.map((entry) => ({
-    id: entry.id,
-    start: Date.parse(entry.start),
-    end: timeMeasured(entry),
-  }));
-  return sleeps.filter((sleep, place) =>
-    sleeps.slice(0, place).some(({ start, end }) => start < sleep.end && sleep.start < end)
-  );
+function replacedSleeps(inPrecedence: SavedMeasurement[]): SavedMeasurement[] {
+  const replaced: SavedMeasurement[] = [];
+  // The time that the sleeps so far cover, as spans that are in order and do not overlap.
+  const covered: { start: number; end: number }[] = [];
+  for (const entry of inPrecedence) {
+    const [start, end] = [Date.parse(entry.start), timeMeasured(entry)];
+    const first = firstWhere(covered, (span) => span.end > start);
+    const next = firstWhere(covered, (span) => span.start >= end);
+    const overlapped = covered.slice(first, next);
+    if (overlapped.length > 0) replaced.push(entry);
+    covered.splice(first, overlapped.length, {
+      start: Math.min(start, overlapped[0]?.start ?? start),
+      end: Math.max(end, overlapped.at(-1)?.end ?? end),
+    });
+  }
+  return replaced;
 }

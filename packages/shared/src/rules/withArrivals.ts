@@ -58,7 +58,7 @@ class Entries<Entry extends Revision> {
 
   put(entry: Entry): void {
     for (const id of idsOf(entry)) this.byAnyId.set(id, entry);
-    const period = periodOf(entry, 0);
+    const period = periodOf(entry, importOf(entry)?.source, 0);
     this.idsByPeriod.set(period, (this.idsByPeriod.get(period) ?? new Set<string>()).add(entry.id));
   }
 
@@ -67,9 +67,13 @@ class Entries<Entry extends Revision> {
   }
 
   sameAs(arrival: Entry): Entry | undefined {
-    if (arrival.source === 'manual') return undefined;
+    const { type, source } = arrival;
+    if (source === 'manual' || !(isVitalSign(type) || type === 'sleep')) return undefined;
+    const otherSource = source === 'device' ? 'health_store' : 'device';
     return [-1, 0, 1]
-      .flatMap((offset) => [...(this.idsByPeriod.get(periodOf(arrival, offset)) ?? [])])
+      .flatMap((offset) => [
+        ...(this.idsByPeriod.get(periodOf(arrival, otherSource, offset)) ?? []),
+      ])
       .flatMap((id) => this.withId(id) ?? [])
       .filter((known) => isSameMeasurement(arrival, known))
       .sort(oldestFirst)[0];
@@ -80,8 +84,13 @@ class Entries<Entry extends Revision> {
   }
 }
 
-/** Two arrivals of one measurement fall in the same period, or in neighbouring ones. */
-function periodOf(entry: Revision, offset: number): string {
-  const lengthMs = isVitalSign(entry.type) ? CLOCK_GAP_MS : DAY_MS;
-  return `${entry.type} ${Math.floor(timeImported(entry) / lengthMs) + offset}`;
+/**
+ * Two arrivals of one measurement fall in the same period, or in neighbouring ones. Each source of
+ * vital signs has its own periods, since a meter with no clock dates its whole memory alike.
+ */
+function periodOf(entry: Revision, source: Revision['source'] | undefined, offset: number): string {
+  const numberOf = (lengthMs: number): number =>
+    Math.floor(timeImported(entry) / lengthMs) + offset;
+  if (!isVitalSign(entry.type)) return `${entry.type} ${numberOf(DAY_MS)}`;
+  return `${entry.type} ${source} ${numberOf(CLOCK_GAP_MS)}`;
 }

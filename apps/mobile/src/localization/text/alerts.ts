@@ -47,6 +47,7 @@ export const alerts = translated({
     worth_one: '1 point',
     worth_other: '{{count, number}} points',
     silenced: '{{choices}} will no longer raise this alert, or show its advice.',
+    someListed: '{{total, number}} in all. The latest, the lowest and the highest are listed.',
     showEarlier: 'Show earlier ({{total, number}} more)',
   },
   es: {
@@ -94,6 +95,8 @@ export const alerts = translated({
     worth_one: '1 punto',
     worth_other: '{{count, number}} puntos',
     silenced: '{{choices}} ya no dará esta alerta ni mostrará su consejo.',
+    someListed:
+      '{{total, number}} en total. Se muestran los últimos valores, el más bajo y el más alto.',
     showEarlier: 'Ver anteriores ({{total, number}} más)',
   },
 });

@@ -47,6 +47,10 @@ export function addAlertNote(
 
 function asSeen(alerts: Alert[]): AcknowledgeAlertsRequest {
   return {
-    alerts: alerts.map(({ id, breaches }) => ({ alertId: id, seenBreaches: breaches.length })),
+    alerts: alerts.map(({ id, breaches, breachCount }) => ({
+      alertId: id,
+      seenBreaches: breaches.length,
+      seenBreachCount: breachCount,
+    })),
   };
 }

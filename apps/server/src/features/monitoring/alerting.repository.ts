@@ -5,6 +5,7 @@ import type { Breach } from '@mendalong/shared/rules/breaches';
 import type { TaskTurn } from '@mendalong/shared/rules/missedTasks';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import { LISTED_BREACH_IDS } from './listedBreaches';
 
 export interface Cause {
   /** The response or measurement that breached the rule, if one did. */
@@ -18,6 +19,8 @@ export interface Cause {
   /** Who made the entry, and when. */
   enteredBy?: string;
   enteredAt?: string;
+  /** The entry was past a cap, and so is not stored. */
+  isEntryRefused?: boolean;
 }
 
 export type CausedBreach = Breach & Cause;
@@ -90,15 +93,35 @@ export class AlertingRepository {
   }
 
   async attachBreaches(tx: Queryable, alertId: string, breaches: CausedBreach[]): Promise<void> {
-    const dated = breaches.map((breach) => ({ enteredAt: breach.occurredAt, ...breach }));
+    const dated = breaches.map((breach) => ({
+      enteredAt: breach.occurredAt,
+      isEntryRefused: false,
+      ...breach,
+    }));
     await tx.run(
       `insert into alert_breaches (alert_id, entry_id, baseline_entry_id, value, value_label, occurred_at,
-                                   rule, entered_by, entered_at, pressure, task_turns)
+                                   rule, entered_by, entered_at, pressure, task_turns, is_entry_refused)
        select $1, * from json_to_recordset($2) as breach (
          "entryId" uuid, "baselineEntryId" uuid, value double precision, "valueLabel" text,
          "occurredAt" timestamptz, rule jsonb, "enteredBy" uuid, "enteredAt" timestamptz,
-         pressure jsonb, "taskTurns" jsonb)`,
+         pressure jsonb, "taskTurns" jsonb, "isEntryRefused" boolean)`,
       [alertId, JSON.stringify(dated)]
+    );
+  }
+
+  /** The alert goes on counting the breaches that it drops. */
+  async dropUnlistedRefused(tx: Queryable, alertId: string): Promise<void> {
+    await tx.run(
+      `with dropped as (
+         delete from alert_breaches
+         where alert_id = $1 and is_entry_refused and id not in (
+           select listed.id from alerts alert, lateral (${LISTED_BREACH_IDS}) listed where alert.id = $1
+         )
+         returning id
+       )
+       update alerts set dropped_breaches = dropped_breaches + (select count(*) from dropped)
+       where id = $1 and exists (select from dropped)`,
+      [alertId]
     );
   }
 

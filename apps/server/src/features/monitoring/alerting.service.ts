@@ -42,6 +42,7 @@ export class AlertingService {
     for (const [ruleId, breach] of byRule) {
       const alertId = await this.alertFor(tx, enrolmentId, breach);
       const ofRule = breaches.filter(({ rule }) => rule.id === ruleId);
+      if (breach.isEntryRefused) await this.alerts.dropUnlistedRefused(tx, alertId);
       await this.alerts.attachBreaches(tx, alertId, ofRule);
     }
     await this.recount(tx, enrolmentId);
@@ -54,13 +55,15 @@ export class AlertingService {
     if (breaches.length === 0) return;
     const entryIds = breaches.map(({ entryId }) => entryId);
     const known = await this.breaches.known(tx, enrolmentId, entryIds);
-    const unknown = breaches.filter(
-      (breach) =>
-        !known.some(
-          ({ ruleId, entryId }) => ruleId === breach.rule.id && entryId === breach.entryId
-        )
-    );
+    const knownKeys = new Set(known.map(({ ruleId, entryId }) => `${ruleId} ${entryId}`));
+    const unknown = breaches.filter(({ rule, entryId }) => !knownKeys.has(`${rule.id} ${entryId}`));
     await this.raiseEach(tx, enrolmentId, unknown);
+  }
+
+  /** For entries that were past a cap. Their breaches alert like any other, but do not pile up. */
+  raiseForRefused(tx: Queryable, enrolmentId: string, breaches: CausedBreach[]): Promise<void> {
+    const marked = breaches.map((breach) => ({ ...breach, isEntryRefused: true }));
+    return this.raiseOnce(tx, enrolmentId, marked);
   }
 
   /** The alerts share one instant, by which the timeline knows that this was one step. */

@@ -27,8 +27,8 @@ export class ReadingBreachesRepository {
       `select alert.rule_id as "ruleId", breach.entry_id as "entryId"
        from alerts alert
        join alert_breaches breach on breach.alert_id = alert.id
-       where alert.enrolment_id = $1 and breach.entry_id = any($2) and breach.entry_change is null
-         and not ${IS_OF_ANOTHER_SAMPLE}`,
+       where alert.enrolment_id = $1 and breach.entry_id in (select unnest($2::uuid[]))
+         and breach.entry_change is null and not ${IS_OF_ANOTHER_SAMPLE}`,
       [enrolmentId, entryIds]
     );
   }
@@ -62,16 +62,19 @@ export class ReadingBreachesRepository {
     corrections: Revision[]
   ): Promise<string[]> {
     const marked = await tx.rows<{ entryId: string }>(
-      `update alert_breaches breach set entry_change = correction.change
-       from alerts alert, unnest($2::uuid[], $3::text[]) as correction (id, change)
+      `update alert_breaches breach
+       set entry_change = case
+         when entry_id in (select unnest($3::uuid[])) or baseline_entry_id in (select unnest($3::uuid[]))
+         then 'deleted' else 'edited' end
+       from alerts alert
        where alert.enrolment_id = $1 and breach.alert_id = alert.id
-         and correction.id in (breach.entry_id, breach.baseline_entry_id)
+         and (entry_id in (select unnest($2::uuid[])) or baseline_entry_id in (select unnest($2::uuid[])))
          and not ${IS_OF_ANOTHER_SAMPLE}
        returning breach.entry_id as "entryId"`,
       [
         enrolmentId,
         corrections.map(({ id }) => id),
-        corrections.map(({ isDeleted }) => (isDeleted ? 'deleted' : 'edited')),
+        corrections.filter(({ isDeleted }) => isDeleted).map(({ id }) => id),
       ]
     );
     return marked.map(({ entryId }) => entryId);

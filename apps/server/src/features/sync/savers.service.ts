@@ -23,7 +23,8 @@ import { TasksService } from '#features/today/tasks/tasks.service';
 import { TaskUsesService } from '#features/today/tasks/taskUses.service';
 import { RepliesService } from '#features/updates/replies.service';
 import { UpdatesService } from '#features/updates/updates.service';
-import { noTaskPermission } from './sync.reasons';
+import { recordsPastCap, type Held } from './caps';
+import { noTaskPermission, tooManyEntries } from './sync.reasons';
 
 /** A carer needs "can complete tasks" to send any other kind. */
 const OPEN_TO_EVERY_CARER: RecordKind[] = [
@@ -53,7 +54,7 @@ export class SaversService {
   ) {}
 
   /** Takes only new records, in the phone's order and with corrected times. Returns those refused. */
-  async save(context: SyncContext, records: SyncRecord[]): Promise<RefusedRecord[]> {
+  async save(context: SyncContext, records: SyncRecord[], held: Held): Promise<RefusedRecord[]> {
     const refused: RefusedRecord[] = [];
     const allowed: SyncRecord[] = [];
     for (const record of records) {
@@ -61,11 +62,26 @@ export class SaversService {
       if (reason) refused.push({ clientId: record.clientId, reason });
       else allowed.push(record);
     }
+    const pastCap = recordsPastCap(allowed, held);
+    const fitting = allowed.filter((record) => !pastCap.has(record));
+
     // Messages go first, because a reply in the same batch may be to one of them.
-    for (const kind of new Set<RecordKind>(['message', ...allowed.map((record) => record.kind)])) {
-      refused.push(...(await this.saveKind(context, kind, allowed)));
+    for (const kind of new Set<RecordKind>(['message', ...fitting.map((record) => record.kind)])) {
+      refused.push(...(await this.saveKind(context, kind, fitting)));
     }
-    return refused;
+    return [...refused, ...(await this.refusePastCap(context, [...pastCap]))];
+  }
+
+  /** None of them is stored, but one that breaks a rule still raises its alert. */
+  private async refusePastCap(
+    context: SyncContext,
+    records: SyncRecord[]
+  ): Promise<RefusedRecord[]> {
+    if (records.length === 0) return [];
+    await this.measurements.judgeRefused(context, ofKind('measurement', records));
+    await this.readingAlerts.reportRefused(context, ofKind('out_of_range', records));
+    await this.responses.judgeRefused(context, ofKind('response', records));
+    return records.map(({ clientId }) => ({ clientId, reason: tooManyEntries }));
   }
 
   private async saveKind(

@@ -13,3 +13,10 @@ export const recordUnstorable: Reason = {
   en: 'This entry could not be stored. Please enter it again.',
   es: 'No se pudo guardar este registro. Anótelo de nuevo.',
 };
+
+export const tooManyEntries: Reason = {
+  status: 409,
+  code: 'too_many_entries',
+  en: 'This was not saved, because the plan already has too many entries like it. If you feel unwell, call your care team.',
+  es: 'No se guardó porque el plan ya tiene demasiados registros como este. Si se siente mal, llame a su equipo de atención.',
+};

@@ -111,8 +111,8 @@ export class SyncService {
   private async saveUnseen(context: SyncContext, records: SyncRecord[]): Promise<RefusedRecord[]> {
     const { tx, space } = context;
     const byId = new Map(records.map((record) => [record.clientId, record]));
-    const unseenIds = await this.receipts.claim(tx, space.enrolmentId, [...byId.keys()]);
-    const unseen = [...byId.values()].filter((record) => unseenIds.has(record.clientId));
+    const { unseenIds, ...held } = await this.receipts.claim(tx, space, [...byId.values()]);
+    const unseen = [...byId.values()].filter((record) => unseenIds.includes(record.clientId));
 
     // A carer who only reads something does not count as hearing from the patient.
     const isHeardFrom = unseen.some((record) => space.role === 'patient' || !isOnlyReading(record));
@@ -120,13 +120,10 @@ export class SyncService {
       await this.standings.markHeardFrom(tx, space.enrolmentId, space.today);
     }
 
-    const refused = await this.savers.save(context, unseen);
+    const refused = await this.savers.save(context, unseen, held);
     if (refused.length > 0) {
-      await this.receipts.release(
-        tx,
-        space.enrolmentId,
-        refused.map(({ clientId }) => clientId)
-      );
+      const released = refused.flatMap(({ clientId }) => byId.get(clientId) ?? []);
+      await this.receipts.release(tx, space.enrolmentId, released);
     }
     return refused;
   }

@@ -7,6 +7,9 @@ import type { DatedAnswers, PastPatient } from './alertDates';
 /** Each patient's rows, by enrolment id. */
 type Histories<Row> = Map<string, Row[]>;
 
+/** Only a patient's latest entries are tried, so that no one record makes a rehearsal slow. */
+const MOST_TRIED = { responses: 500, measurements: 2000 };
+
 @Injectable()
 export class RehearsalRepository {
   /** Ids are random, so the first few by id are a fair sample, and the same one each time. */
@@ -44,13 +47,16 @@ export class RehearsalRepository {
   ): Promise<Histories<DatedAnswers>> {
     return byEnrolment(
       db,
-      `select enrolment_id as id, json_agg(json_build_object('date', date, 'answers', answers) order by submitted_at) as rows
-       from assessment_responses
-       join enrolment_states on "enrolmentId" = enrolment_id
-       cross join lateral cast(submitted_at at time zone "timeZone" as date) as date
-       where enrolment_id = any($1) and date >= $2 and assessment_id = $3
-       group by enrolment_id`,
-      [enrolmentIds, since, assessmentId]
+      `select "enrolmentId" as id, json_agg(json_build_object('date', date, 'answers', answers) order by submitted_at) as rows
+       from enrolment_states, lateral (
+         select date, answers, submitted_at
+         from assessment_responses, cast(submitted_at at time zone "timeZone" as date) as date
+         where enrolment_id = "enrolmentId" and date >= $2 and assessment_id = $3
+         order by submitted_at desc limit $4
+       ) latest
+       where "enrolmentId" = any($1)
+       group by "enrolmentId"`,
+      [enrolmentIds, since, assessmentId, MOST_TRIED.responses]
     );
   }
 
@@ -62,10 +68,14 @@ export class RehearsalRepository {
   ): Promise<Histories<SavedMeasurement>> {
     return byEnrolment(
       db,
-      `select enrolment_id as id, json_agg(entry) as rows from measurement_history
-       where enrolment_id = any($1) and date >= $2 and type = $3
-       group by enrolment_id`,
-      [enrolmentIds, since, type]
+      `select patient.id, json_agg(entry) as rows
+       from unnest($1::uuid[]) as patient (id), lateral (
+         select entry from measurement_history
+         where enrolment_id = patient.id and date >= $2 and type = $3
+         order by date desc, started_at desc limit $4
+       ) latest
+       group by patient.id`,
+      [enrolmentIds, since, type, MOST_TRIED.measurements]
     );
   }
 

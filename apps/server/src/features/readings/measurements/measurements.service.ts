@@ -9,6 +9,8 @@ import { DAY_MS, HOUR_MS } from '@mendalong/shared/rules/calendar';
 import {
   isHealthStoreImport,
   isOfDeviceUser,
+  isSameReading,
+  standingRevisions,
   type Revision,
 } from '@mendalong/shared/rules/measurementChanges';
 import { timeMeasured } from '@mendalong/shared/rules/measurementLimits';
@@ -64,6 +66,26 @@ export class MeasurementsService {
 
     await this.apply(context, await this.withWithdrawnDeleted(context, arrivals));
     return refused;
+  }
+
+  /** For records that were past a cap. One that would be refused anyway, or is stored already, is left out. */
+  async judgeRefused(context: SyncContext, records: MeasurementRecord[]): Promise<void> {
+    const { tx, space } = context;
+    const now = this.clock.now();
+    const sound = records.filter((record) => !record.isDeleted && !whyRefused(record, space, now));
+    if (sound.length === 0) return;
+
+    const ids = sound.map(({ id }) => id);
+    const stored = await this.measurements.withIds(tx, space.enrolmentId, ids);
+    const news = standingRevisions(sound).filter(
+      (record) => !stored.some((kept) => kept.id === record.id && isSameReading(kept, record))
+    );
+    // Each goes by its client id, or a breach by an earlier form of the entry would hide its own.
+    const unstored = news.map((record) => ({
+      ...measuredNoLaterThan(record, now, space.today),
+      id: record.clientId,
+    }));
+    await this.alerts.judgeRefused(context, unstored, new Set(news.map(({ id }) => id)));
   }
 
   /** Deletes the user's readings, which marks their alerts as any deletion does. */

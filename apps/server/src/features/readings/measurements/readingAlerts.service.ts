@@ -9,6 +9,7 @@ import { asksForRepeat, unrepeatedReadings } from '@mendalong/shared/rules/repea
 import { needsRun } from '@mendalong/shared/rules/runs';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '#database/database';
+import type { CausedBreach } from '#features/monitoring/alerting.repository';
 import { AlertingService } from '#features/monitoring/alerting.service';
 import {
   ReadingBreachesRepository,
@@ -74,6 +75,37 @@ export class ReadingAlertsService {
   }
 
   /**
+   * Judges entries that were past a cap, as if they stood in place of the stored ones with `formerIds`.
+   * No later entry could complete their run, so one breach is enough.
+   */
+  async judgeRefused(
+    { tx, user, space }: SyncContext,
+    entries: Revision[],
+    formerIds: Set<string>
+  ): Promise<void> {
+    const pathway = await this.versions.get(tx, space.versionId);
+    const rules = rulesForPatient(pathway, space);
+    const around = await this.measurements.within(
+      tx,
+      space.enrolmentId,
+      reachesAround(entries, rules)
+    );
+    const judged = {
+      entries: [...around.filter(({ id }) => !formerIds.has(id)), ...entries],
+      changedIds: new Set(entries.map(({ id }) => id)),
+      today: space.today,
+    };
+    const breaches = rules.flatMap((rule) =>
+      readingBreaches([{ ...rule, inARow: 1 }], judged).map((breach) => ({ ...breach, rule }))
+    );
+    await this.alerting.raiseForRefused(
+      tx,
+      space.enrolmentId,
+      breaches.map((breach) => ({ ...withReadingAsCause(breach, pathway), enteredBy: user.id }))
+    );
+  }
+
+  /**
    * The alert stays as it is: only a member of staff can say that it needs nothing more. Returns the
    * entries whose breaches are now in doubt, since a rise may still be one from another reading.
    */
@@ -85,15 +117,11 @@ export class ReadingAlertsService {
   }
 
   reportOutOfRange({ tx, user, space }: SyncContext, records: OutOfRangeRecord[]): Promise<void> {
-    const reports = new Map(records.map((record) => [record.id, record]));
-    const breaches = [...reports.values()].map((report) => ({
-      ...outOfRangeBreach(report),
-      entryId: report.id,
-      occurredAt: earlierOf(report.measuredAt, report.changedAt),
-      enteredBy: user.id,
-      enteredAt: report.changedAt,
-    }));
-    return this.alerting.raiseOnce(tx, space.enrolmentId, breaches);
+    return this.alerting.raiseOnce(tx, space.enrolmentId, reportedBreaches(records, user.id));
+  }
+
+  reportRefused({ tx, user, space }: SyncContext, records: OutOfRangeRecord[]): Promise<void> {
+    return this.alerting.raiseForRefused(tx, space.enrolmentId, reportedBreaches(records, user.id));
   }
 
   /** A reading that waits for its repeat opens no alert. Staff are shown it, in case none comes. */
@@ -130,6 +158,17 @@ function changedTotals(
     .filter((entry) => isPartOfRunningTotal(entry) && rulesOn(entry.type, rules).length > 0)
     .map(({ id, type, date }) => ({ type, date, isCorrected: correctedIds.has(id) }))
     .filter(({ date, isCorrected }) => isCorrected || date < today);
+}
+
+function reportedBreaches(records: OutOfRangeRecord[], userId: string): CausedBreach[] {
+  const reports = new Map(records.map((record) => [record.id, record]));
+  return [...reports.values()].map((report) => ({
+    ...outOfRangeBreach(report),
+    entryId: report.id,
+    occurredAt: earlierOf(report.measuredAt, report.changedAt),
+    enteredBy: userId,
+    enteredAt: report.changedAt,
+  }));
 }
 
 function earlierOf(first: string, second: string): string {

@@ -84,8 +84,8 @@ export function neighbourhoods(entries: Revision[]): Neighbourhood[] {
       type,
       first: addDays(first, -days),
       last: addDays(last, days),
-      since: new Date(Math.min(...starts) - ms),
-      until: new Date(Math.max(...starts) + ms),
+      since: new Date(starts.reduce((one, other) => Math.min(one, other)) - ms),
+      until: new Date(starts.reduce((one, other) => Math.max(one, other)) + ms),
     };
   });
 }

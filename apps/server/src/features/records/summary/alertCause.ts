@@ -44,7 +44,7 @@ function breachLine(alert: Alert, breach: AlertBreach, wording: Wording): string
 /** All the choices or the whole range, so that the worst is never hidden. */
 function allBreachesLine(alert: Alert, wording: Wording): string {
   const { rule, breaches } = alert;
-  const inAll = wording.words.alerts.inAll(breaches.length);
+  const inAll = wording.words.alerts.inAll(alert.breachCount);
   const inWords = (breach: AlertBreach): string => describeBreach(rule, breach, wording);
   if (isAboutChoices(alert)) {
     return `${inAll}: ${[...new Set(breaches.map(inWords))].sort().join(' · ')}`;

@@ -11,8 +11,9 @@ export function writeAsNeeded(paper: Paper, wording: Wording, uses: ListedUse[])
   const days = new Map<string, { first: ListedUse; all: ListedUse[] }>();
   for (const use of uses) {
     const key = [use.date, use.templateId, use.task.title, use.task.instructions].join('\n');
-    const { first, all } = days.get(key) ?? { first: use, all: [] };
-    days.set(key, { first, all: [...all, use] });
+    const day = days.get(key) ?? { first: use, all: [] };
+    day.all.push(use);
+    days.set(key, day);
   }
   const timeOf = ({ usedAt, isTooSoon }: ListedUse): string =>
     isTooSoon ? words.tooSoon(wording.time(usedAt)) : wording.time(usedAt);

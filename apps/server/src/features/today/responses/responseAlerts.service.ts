@@ -29,8 +29,8 @@ export class ResponseAlertsService {
 
   /** Judges a response once it is stored. The caller holds the enrolment's lock. */
   async judge({ tx, user, space }: SyncContext, record: ResponseRecord): Promise<void> {
-    const { clientId: id, changedAt: submittedAt } = record;
-    const response = { ...record, id, submittedAt, submittedBy: user.id };
+    const response = madeBy(user.id, record);
+    const { id, submittedAt } = response;
     const breaches = await this.breachesBy(tx, space, response);
     const atOnce = breaches.filter(({ rule }) => !needsRun(rule));
     await this.alerting.raiseEach(tx, space.enrolmentId, atOnce);
@@ -43,6 +43,15 @@ export class ResponseAlertsService {
       );
       await this.alerting.raiseOnce(tx, space.enrolmentId, alerting);
     }
+  }
+
+  /** No later response could complete the run of one that is not stored, so one breach is enough. */
+  async judgeRefused({ tx, user, space }: SyncContext, records: ResponseRecord[]): Promise<void> {
+    const breaches: CausedBreach[] = [];
+    for (const record of records) {
+      breaches.push(...(await this.breachesBy(tx, space, madeBy(user.id, record))));
+    }
+    await this.alerting.raiseForRefused(tx, space.enrolmentId, breaches);
   }
 
   /** With these, a phone with no signal can tell that its next response completes a run. */
@@ -101,6 +110,10 @@ export class ResponseAlertsService {
       withResponseAsCause(breach, response)
     );
   }
+}
+
+function madeBy(userId: string, record: ResponseRecord): MadeResponse {
+  return { ...record, id: record.clientId, submittedAt: record.changedAt, submittedBy: userId };
 }
 
 function withResponseAsCause(breach: Breach, response: MadeResponse): CausedBreach {

@@ -54,12 +54,31 @@ export class ResponsesService {
     return refused;
   }
 
+  /** For responses that were past a cap. */
+  async judgeRefused(context: SyncContext, records: ResponseRecord[]): Promise<void> {
+    const judged: ResponseRecord[] = [];
+    for (const record of records) {
+      const assessment = await this.assessmentOf(context, record);
+      if (!assessment) continue;
+      const answers = askedAnswers(assessment.questions, record.answers);
+      judged.push({ ...record, answers, changedAt: timeAnswered(record) });
+    }
+    await this.alerts.judgeRefused(context, judged);
+  }
+
+  private async assessmentOf(
+    { tx, space }: SyncContext,
+    record: ResponseRecord
+  ): Promise<Assessment | undefined> {
+    const version = await this.versions.findOnPathway(tx, space.pathwayId, record.versionId);
+    return version?.assessments.find(({ id }) => id === record.assessmentId);
+  }
+
   /** A second response to one turn, from a carer's phone say, is kept beside the first. */
   private async saveOne(context: SyncContext, record: ResponseRecord): Promise<Reason | null> {
     const { tx, user, space } = context;
-    const version = await this.versions.findOnPathway(tx, space.pathwayId, record.versionId);
-    const assessment = version?.assessments.find(({ id }) => id === record.assessmentId);
-    if (!version || !assessment) return assessmentNotInPlan;
+    const assessment = await this.assessmentOf(context, record);
+    if (!assessment) return assessmentNotInPlan;
 
     // A fault in an answer withholds the scores that depend on it, and nothing else.
     const answers = askedAnswers(assessment.questions, record.answers);

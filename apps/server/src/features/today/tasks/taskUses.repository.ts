@@ -83,7 +83,8 @@ export class TaskUsesRepository {
   ): Promise<boolean> {
     const changed = await tx.run(
       `update task_uses set is_too_soon = not is_too_soon
-       where enrolment_id = $1 and template_id = $2 and is_too_soon <> (id = any($3))`,
+       where enrolment_id = $1 and template_id = $2
+         and is_too_soon <> (id in (select unnest($3::uuid[])))`,
       [enrolmentId, templateId, ids]
     );
     return changed > 0;

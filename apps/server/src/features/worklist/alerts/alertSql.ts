@@ -1,5 +1,7 @@
-/** The breaches of `alert`, newest first, each in the shape of the shared contract. */
-export const BREACHES = `
+import { LISTED_BREACH_IDS } from '#features/monitoring/listedBreaches';
+
+/** Breaches of `alert`, each in the shape of the shared contract. */
+const BREACHES = `
   select json_build_object(
     'id', id, 'value', value, 'valueLabel', value_label, 'pressure', pressure,
     'threshold', breach.rule -> 'threshold', 'target', breach.rule -> 'target',
@@ -10,7 +12,14 @@ export const BREACHES = `
         and (breach.entry_change is null or coalesce(ended_at, started_at) = breach.occurred_at)
     )
   )
-  from alert_breaches breach where alert_id = alert.id order by occurred_at desc`;
+  from alert_breaches breach where alert_id = alert.id`;
+
+export const LATEST_BREACH = `${BREACHES} order by occurred_at desc limit 1`;
+
+export const LISTED_BREACHES = `${BREACHES} and id in (${LISTED_BREACH_IDS}) order by occurred_at desc`;
+
+export const BREACH_COUNT = `
+  alert.dropped_breaches + (select count(*) from alert_breaches where alert_id = alert.id)`;
 
 export const WAITING_SINCE = 'coalesce(alert.reopened_at, alert.created_at)';
 

@@ -74,9 +74,9 @@ export class AlertsController {
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
     @IdParam('alertId') alertId: string,
-    @Body({ schema: acknowledgeAlertRequestSchema }) { seenBreaches }: AcknowledgeAlertRequest
+    @Body({ schema: acknowledgeAlertRequestSchema }) seen: AcknowledgeAlertRequest
   ): Promise<void> {
-    await this.alerts.acknowledge(staff, enrolmentId, { alerts: [{ alertId, seenBreaches }] });
+    await this.alerts.acknowledge(staff, enrolmentId, { alerts: [{ alertId, ...seen }] });
   }
 
   @Post(':alertId/resolve')
@@ -86,9 +86,9 @@ export class AlertsController {
     @CurrentUser() staff: SignedInUser,
     @IdParam('enrolmentId') enrolmentId: string,
     @IdParam('alertId') alertId: string,
-    @Body({ schema: resolveAlertRequestSchema }) { note, seenBreaches }: ResolveAlertRequest
+    @Body({ schema: resolveAlertRequestSchema }) { note, ...seen }: ResolveAlertRequest
   ): Promise<void> {
-    await this.alerts.resolve(staff, enrolmentId, { note, alerts: [{ alertId, seenBreaches }] });
+    await this.alerts.resolve(staff, enrolmentId, { note, alerts: [{ alertId, ...seen }] });
   }
 
   @Post(':alertId/notes')

@@ -7,7 +7,7 @@ import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { StoredEvent } from '#features/monitoring/alerting.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
-import { BREACHES } from './alertSql';
+import { BREACH_COUNT, LISTED_BREACHES } from './alertSql';
 
 const ALERTS_OF_ENROLMENT = `
   select alert.id, alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",
@@ -15,7 +15,7 @@ const ALERTS_OF_ENROLMENT = `
          alert.has_whole_history as "hasWholeHistory",
          (select adherence_pct from enrolments where id = $1) as "currentAdherencePct",
          (select note from alert_events where alert_id = alert.id and kind = 'resolved') as note,
-         to_json(array(${BREACHES})) as breaches,
+         to_json(array(${LISTED_BREACHES})) as breaches, ${BREACH_COUNT} as "breachCount",
          (select coalesce(json_agg(report order by began_at, user_id), '[]')
           from dispatch_reports where alert_id = alert.id) as calls,
          (select coalesce(json_agg(json_build_object(
@@ -76,7 +76,7 @@ export class AlertsRepository {
     alertId: string
   ): Promise<AlertStanding | undefined> {
     return db.first(
-      `select id, state, (select count(*) from alert_breaches where alert_id = $2) as "breachCount",
+      `select id, state, ${BREACH_COUNT} as "breachCount",
               exists (
                 select from alert_breaches where alert_id = $2 and seen_at is null
               ) as "hasUnseenBreach",
@@ -84,7 +84,7 @@ export class AlertsRepository {
                 select json_build_object('kind', kind, 'staffId', user_id, 'note', note)
                 from alert_events where alert_id = $2 order by id
               ) as events
-       from alerts where enrolment_id = $1 and id = $2`,
+       from alerts alert where enrolment_id = $1 and id = $2`,
       [enrolmentId, alertId]
     );
   }

@@ -1,9 +1,11 @@
-import type {
-  AcknowledgeAlertsRequest,
-  Alert,
-  AlertNoteRequest,
-  AlertsLeft,
-  ResolveAlertsRequest,
+import {
+  LATEST_BREACHES_LISTED,
+  type AcknowledgeAlertRequest,
+  type AcknowledgeAlertsRequest,
+  type Alert,
+  type AlertNoteRequest,
+  type AlertsLeft,
+  type ResolveAlertsRequest,
 } from '@mendalong/shared/contracts/alerts';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { Injectable } from '@nestjs/common';
@@ -16,10 +18,7 @@ import { SpacesService } from '#features/spaces/spaces.service';
 import { alreadyResolved, unseenBreach } from './alerts.reasons';
 import { AlertsRepository, type AlertStanding } from './alerts.repository';
 
-interface SeenAlert extends AlertStanding {
-  /** How many breaches were on the nurse's screen. */
-  seenBreaches: number;
-}
+type SeenAlert = AlertStanding & AcknowledgeAlertRequest;
 
 /** A step that is sent again, after a lost reply, succeeds and adds nothing to the history. */
 @Injectable()
@@ -107,9 +106,9 @@ export class AlertsService {
     { alerts }: AcknowledgeAlertsRequest
   ): Promise<SeenAlert[]> {
     const byId = new Map<string, SeenAlert>();
-    for (const { alertId, seenBreaches } of alerts) {
+    for (const { alertId, ...seen } of alerts) {
       const alert = await this.requireAlert(tx, enrolmentId, alertId);
-      byId.set(alert.id, { ...alert, seenBreaches });
+      byId.set(alert.id, { ...alert, ...seen });
     }
     return [...byId.values()];
   }
@@ -137,10 +136,15 @@ function isResolved({ state }: AlertStanding): boolean {
 function requireUnresolvedAndSeen(alerts: SeenAlert[]): SeenAlert[] {
   const unresolved = alerts.filter((alert) => !isResolved(alert));
   if (unresolved.length === 0) throw new Refusal(alreadyResolved);
-  if (unresolved.some(({ breachCount, seenBreaches }) => breachCount !== seenBreaches)) {
-    throw new Refusal(unseenBreach);
-  }
+  if (!unresolved.every(isAsSeen)) throw new Refusal(unseenBreach);
   return unresolved;
+}
+
+function isAsSeen({ breachCount, seenBreaches, seenBreachCount }: SeenAlert): boolean {
+  if (seenBreachCount !== undefined) return seenBreachCount === breachCount;
+  return (
+    Math.min(seenBreaches, LATEST_BREACHES_LISTED) === Math.min(breachCount, LATEST_BREACHES_LISTED)
+  );
 }
 
 /** Only since the last breach or reopening, because each of those needs a new acknowledgement. */

@@ -13,13 +13,13 @@ import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 import { silentDaysOn } from '#features/enrolments/silentDays';
 import { educationCounts } from '#features/library/educationCounts';
-import { BREACHES, MOST_URGENT_FIRST, WAITING_SINCE } from '../alerts/alertSql';
+import { LATEST_BREACH, MOST_URGENT_FIRST, WAITING_SINCE } from '../alerts/alertSql';
 import { MATCHING, matchingValues, REACHABLE, type Viewpoint } from './matching';
 
 const URGENT_ALERT = `
   select json_build_object(
     'rule', alert.rule, 'subject', alert.subject, 'state', alert.state, 'waitingSince', ${WAITING_SINCE},
-    'currentAdherencePct', enrolment.adherence_pct, 'breaches', array(${BREACHES} limit 1)
+    'currentAdherencePct', enrolment.adherence_pct, 'breaches', array(${LATEST_BREACH})
   )
   from alerts alert where alert.enrolment_id = enrolment.id and alert.state <> 'resolved'
   order by ${MOST_URGENT_FIRST} limit 1`;

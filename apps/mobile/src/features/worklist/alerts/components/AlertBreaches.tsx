@@ -57,6 +57,11 @@ export function AlertBreaches({ alert }: { alert: Alert }): ReactElement {
           onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
         />
       )}
+      {alert.breachCount > alert.breaches.length && (
+        <Text variant="small" ink="secondary">
+          {t('alerts.someListed', { total: alert.breachCount })}
+        </Text>
+      )}
     </Stack>
   );
 }
