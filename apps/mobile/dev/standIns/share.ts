@@ -1,4 +1,5 @@
-import type { Share, SharedFile } from '../../src/services/share/share';
+import axios from 'axios';
+import type { FileLabel, FileToShare, Share, SharedFile } from '../../src/services/share/share';
 
 /** As if the app were killed each time with the sheet open, files stay until they are cleared. */
 export class StandInShare implements Share {
@@ -7,6 +8,10 @@ export class StandInShare implements Share {
   offer(file: SharedFile): Promise<void> {
     this.files.push(file);
     return Promise.resolve();
+  }
+
+  withFile(label: FileLabel, work: (file: FileToShare) => Promise<void>): Promise<void> {
+    return work(fileInMemory(label, this));
   }
 
   clear(): Promise<void> {
@@ -23,5 +28,22 @@ export const browserShare: Share = {
     link.click();
     return Promise.resolve();
   },
+  withFile: (label, work) => work(fileInMemory(label, browserShare)),
   clear: () => Promise.resolve(),
 };
+
+function fileInMemory(label: FileLabel, share: Share): FileToShare {
+  let bytes = new Uint8Array();
+  return {
+    async download({ uri, headers }) {
+      const reply = await axios
+        .get<ArrayBuffer>(uri, { headers, responseType: 'arraybuffer', validateStatus: null })
+        .catch(() => null);
+      if (!reply) return null;
+      bytes = new Uint8Array(reply.data);
+      const body = reply.status === 200 ? undefined : new TextDecoder().decode(bytes);
+      return { status: reply.status, headers: reply.headers, body };
+    },
+    offer: () => share.offer({ ...label, bytes }),
+  };
+}

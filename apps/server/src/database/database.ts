@@ -7,6 +7,7 @@ import { asDatabaseFailure, DatabaseUnavailable, LockUnavailable } from './failu
 
 const FIRST_PAUSE_MS = 20;
 const LONGEST_PAUSE_MS = 400;
+const ROWS_IN_A_PAGE = 500;
 
 const { builtins } = pg.types;
 
@@ -58,6 +59,17 @@ export class Queryable {
 
   async onePlannedAfresh<Row extends object>(sql: string, values: unknown[]): Promise<Row> {
     return required((await this.rowsPlannedAfresh<Row>(sql, values))[0]);
+  }
+
+  /** Reads a result of any size through a cursor. Only in a transaction, and one result at a time. */
+  async *pages<Row extends object>(sql: string, values: unknown[]): AsyncGenerator<Row[]> {
+    await this.query(`declare pages no scroll cursor for ${sql}`, values);
+    for (;;) {
+      const rows = takeRows(await this.query<Row>(`fetch ${ROWS_IN_A_PAGE} from pages`, []));
+      if (rows.length === 0) break;
+      yield rows;
+    }
+    await this.query('close pages', []);
   }
 
   async first<Row extends object>(sql: string, values: unknown[] = []): Promise<Row | undefined> {
@@ -123,6 +135,14 @@ export class Database extends Queryable {
       }
       await setTimeout(Math.random() * Math.min(FIRST_PAUSE_MS * 2 ** failures, LONGEST_PAUSE_MS));
     }
+  }
+
+  /** Every statement of the work sees the database as it was when the first one ran. */
+  snapshot<Result>(work: Work<Result>): Promise<Result> {
+    return this.attempt(async (tx) => {
+      await tx.run('set transaction isolation level repeatable read, read only');
+      return work(tx);
+    });
   }
 
   /** For a job whose statements may take minutes. */

@@ -8,6 +8,7 @@ import type { Language } from '@mendalong/shared/text/language';
 import axios, { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 import type { DeviceServices } from '../deviceServices';
+import type { FileToShare } from '../share/share';
 import { ApiError } from './apiError';
 
 const TIMEOUT_MS = 15_000;
@@ -119,6 +120,19 @@ export class ApiClient {
     });
   }
 
+  /** Straight to the disk, so that no size of file is too large for the phone's memory. */
+  async downloadTo(file: FileToShare, url: string): Promise<void> {
+    const { token } = this.caller.identity();
+    const { uri, headers } = this.addressOf(url);
+    const reply = await file.download({ uri, headers: { ...headers, ...this.appHeaders() } });
+    if (reply && this.noteAnswer(reply.headers) && reply.status === 200) return;
+
+    const isJson = String(reply?.headers['content-type']).startsWith('application/json');
+    const error = errorFrom(isJson && reply?.body ? JSON.parse(reply.body) : null);
+    this.caller.onFailure(error, token);
+    throw error;
+  }
+
   /** For the phone's own player and downloader, which make their requests themselves. */
   addressOf(url: string): { uri: string; headers: Record<string, string> } {
     const { token } = this.caller.identity();
@@ -130,12 +144,7 @@ export class ApiClient {
     schema?: ZodType<Reply>,
     token = this.caller.identity().token
   ): Promise<Reply> {
-    const { language } = this.caller.identity();
-    const headers = {
-      'Accept-Language': language,
-      Authorization: token && `Bearer ${token}`,
-      [APP_VERSION_HEADER]: this.device.appVersion,
-    };
+    const headers = { ...this.appHeaders(), Authorization: token && `Bearer ${token}` };
     const response = await this.http
       .request<Reply>({ ...config, headers: { ...config.headers, ...headers } })
       .catch((error: unknown) => {
@@ -143,16 +152,33 @@ export class ApiClient {
         throw error;
       });
 
-    const serverTime: unknown = response?.headers[SERVER_TIME_HEADER];
-    if (response && typeof serverTime === 'string') {
-      this.caller.onAnswer(serverTime, response.headers[UPDATE_NEEDED_HEADER] === 'true');
-      if (response.status < 400) return schema ? readStored(schema, response.data) : response.data;
+    if (response && this.noteAnswer(response.headers) && response.status < 400) {
+      return schema ? readStored(schema, response.data) : response.data;
     }
-    const error = new ApiError(errorReplySchema.safeParse(response?.data).data ?? null);
+    const error = errorFrom(response?.data);
     // A photo that is cut off does not mean that the phone is offline. Coming back online would
     // also send it again at once, and so use up data without a pause.
     const isCutOffFile = error.reply === null && config.data instanceof ArrayBuffer;
     if (!isCutOffFile) this.caller.onFailure(error, token);
     throw error;
   }
+
+  private appHeaders(): Record<string, string> {
+    return {
+      'Accept-Language': this.caller.identity().language,
+      [APP_VERSION_HEADER]: this.device.appVersion,
+    };
+  }
+
+  /** Returns whether the answer is our server's, and not a proxy's or a hotel's own page. */
+  private noteAnswer(headers: Record<string, unknown>): boolean {
+    const serverTime = headers[SERVER_TIME_HEADER];
+    if (typeof serverTime !== 'string') return false;
+    this.caller.onAnswer(serverTime, headers[UPDATE_NEEDED_HEADER] === 'true');
+    return true;
+  }
+}
+
+function errorFrom(body: unknown): ApiError {
+  return new ApiError(errorReplySchema.safeParse(body).data ?? null);
 }

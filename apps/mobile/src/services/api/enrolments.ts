@@ -15,6 +15,7 @@ import { assessmentResponseSchema } from '@mendalong/shared/contracts/responses'
 import { taskKeyText } from '@mendalong/shared/contracts/taskKey';
 import { taskSchema } from '@mendalong/shared/contracts/tasks';
 import type { ExportKind } from '@mendalong/shared/text/exportFileName';
+import type { FileToShare } from '../share/share';
 import type { ApiClient } from './client';
 import { defineList, defineQuery } from './query';
 
@@ -81,10 +82,11 @@ export function reassignPatient(
   return api.put(`/enrolments/${enrolmentId}/assignment`, { staffId });
 }
 
-export function fetchExport(
+export function downloadExport(
   api: ApiClient,
   enrolmentId: string,
-  kind: ExportKind
-): Promise<ArrayBuffer> {
-  return api.download(`/enrolments/${enrolmentId}/${kind}`);
+  kind: ExportKind,
+  file: FileToShare
+): Promise<void> {
+  return api.downloadTo(file, `/enrolments/${enrolmentId}/${kind}`);
 }

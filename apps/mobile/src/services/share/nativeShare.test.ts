@@ -1,10 +1,11 @@
-import { unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { downloadFile, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { nativeShare } from './nativeShare';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
+  downloadFile: jest.fn(),
   exists: async () => true,
   mkdir: jest.fn(),
   unlink: jest.fn(),
@@ -50,4 +51,47 @@ it('removes the file even if the sheet could not open', async () => {
   await jest.runAllTimersAsync();
 
   expect(unlink).toHaveBeenCalledWith('/caches/shared/once');
+});
+
+describe('A download', () => {
+  const from = { uri: 'https://clinic.test/summary', headers: { Authorization: 'Bearer token' } };
+
+  async function replyTo(downloader) {
+    jest.mocked(downloadFile).mockImplementation((options) => ({ promise: downloader(options) }));
+    let reply;
+    await nativeShare.withFile(file, async ({ download }) => {
+      reply = await download(from);
+    });
+    return reply;
+  }
+
+  it('goes straight to the file that is to be shared', async () => {
+    await replyTo(async () => ({ statusCode: 200 }));
+
+    expect(downloadFile.mock.calls[0][0]).toMatchObject({
+      fromUrl: from.uri,
+      headers: from.headers,
+      toFile: '/caches/shared/once/a.pdf',
+    });
+  });
+
+  it('gives a refusal’s text, and its headers however the phone spells them', async () => {
+    const headers = { 'Content-Type': 'application/json' };
+
+    const reply = await replyTo(async () => ({ statusCode: 429, headers, body: '{}' }));
+
+    expect(reply).toEqual({
+      status: 429,
+      headers: { 'content-type': 'application/json' },
+      body: '{}',
+    });
+  });
+
+  it('has no reply when the signal is lost', async () => {
+    expect(await replyTo(() => Promise.reject(new Error('timeout')))).toBeNull();
+  });
+
+  it('has no reply when iOS only says that it could be resumed', async () => {
+    expect(await replyTo(({ resumable }) => new Promise(() => resumable()))).toBeNull();
+  });
 });

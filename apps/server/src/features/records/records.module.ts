@@ -11,6 +11,7 @@ import { RateLimitsModule } from '#rateLimits/rateLimits.module';
 import { EpisodesRepository } from './episodes.repository';
 import { ExportsController } from './exports.controller';
 import { ExportsService } from './exports.service';
+import { BundleService } from './fhir/bundle.service';
 import { EntriesRepository } from './fhir/entries.repository';
 import { SummaryRepository } from './summary/summary.repository';
 import { SummaryService } from './summary/summary.service';
@@ -32,6 +33,7 @@ import { TimelineService } from './timeline/timeline.service';
   ],
   controllers: [ExportsController, TimelineController],
   providers: [
+    BundleService,
     EntriesRepository,
     EpisodesRepository,
     ExportsService,

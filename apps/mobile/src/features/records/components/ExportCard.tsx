@@ -7,7 +7,7 @@ import { Card } from '#components/ui/Card.tsx';
 import { Row } from '#components/ui/Row.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { useFormat } from '#localization/useFormat.ts';
-import { fetchExport } from '#services/api/enrolments.ts';
+import { downloadExport } from '#services/api/enrolments.ts';
 import { useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 
@@ -26,16 +26,14 @@ export function ExportCard({ enrolmentId, patientName, kind }: Props): ReactElem
   const navigation = useNavigation();
   const { api, device } = useStores();
 
-  const share = useAction(async () => {
-    const bytes = new Uint8Array(await fetchExport(api, enrolmentId, kind));
-    // On a slow link, a nurse may be looking at another patient by now.
-    if (!navigation.isFocused()) return;
-    await device.share.offer({
-      name: exportFileName(kind, patientName, language),
-      mimeType: MIME_TYPES[kind],
-      bytes,
-    });
-  });
+  const label = { name: exportFileName(kind, patientName, language), mimeType: MIME_TYPES[kind] };
+  const share = useAction(() =>
+    device.share.withFile(label, async (file) => {
+      await downloadExport(api, enrolmentId, kind, file);
+      // On a slow link, a nurse may be looking at another patient by now.
+      if (navigation.isFocused()) await file.offer();
+    })
+  );
 
   return (
     <Card>

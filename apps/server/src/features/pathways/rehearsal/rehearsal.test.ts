@@ -4,7 +4,12 @@ import { rehearse } from '#dev/people/pathwayAuthor';
 import { log } from '#dev/people/readings';
 import { openClinic } from '#dev/testing/clinic';
 import { addAuthor, oneTaskPathway, pumps } from '#dev/testing/publishing';
-import { noWeightRule, pathwayWatching, weightGainRule } from '#dev/testing/readingRules';
+import {
+  fastHeartRule,
+  noWeightRule,
+  pathwayWatching,
+  weightGainRule,
+} from '#dev/testing/readingRules';
 import { serverForTests } from '#dev/testing/serverForTests';
 import {
   chestPain,
@@ -163,4 +168,18 @@ it.each([
   });
 
   expect(rehearsal.alerts).toBe(2);
+});
+
+it('tries only a patient’s latest 2,000 readings', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await log(patient, { type: 'heart_rate', value: 125, start: '2027-02-27T12:00:00Z' });
+  await server.sql(
+    `insert into measurements (enrolment_id, id, type, value, started_at, date, source, changed_at)
+     select $1, gen_random_uuid(), 'heart_rate', 125, '2027-02-28T12:00Z', '2027-02-28', 'manual', now()
+     from generate_series(1, 2000)`,
+    [patient.enrolmentId]
+  );
+
+  expect(await rehearse(await addAuthor(clinic), fastHeartRule)).toMatchObject({ alerts: 1 });
 });

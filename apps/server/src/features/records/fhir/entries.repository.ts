@@ -1,6 +1,6 @@
 import type { ListedUse } from '@mendalong/shared/contracts/asNeeded';
 import type { ContentWording } from '@mendalong/shared/contracts/library';
-import type { HistoryEntry } from '@mendalong/shared/contracts/measurements';
+import type { HistoryEntry, MeasurementType } from '@mendalong/shared/contracts/measurements';
 import type { Task } from '@mendalong/shared/contracts/tasks';
 import { buildTask, type TaskInstance } from '@mendalong/shared/rules/buildTask';
 import { itemOf } from '@mendalong/shared/rules/versions';
@@ -14,6 +14,7 @@ import {
   type StoredResponse,
 } from '#features/today/responses/responses.repository';
 import { TaskUsesRepository } from '#features/today/tasks/taskUses.repository';
+import { hashedId } from './elements';
 
 /** Null once their account has been purged. */
 export type Author = Task['completedBy'];
@@ -32,6 +33,10 @@ export interface PhotoEntry {
   id: string;
   /** Null until it has arrived. */
   fileName: string | null;
+}
+
+export interface ArrivedPhoto extends PhotoEntry {
+  fileName: string;
 }
 
 export interface MessageEntry {
@@ -54,14 +59,14 @@ export interface UnderstoodEntry extends Omit<ContentWording, 'edition'> {
   understoodAt: string;
 }
 
-export interface Entries {
-  tasks: TaskEntry[];
-  uses: ListedUse[];
-  responses: StoredResponse[];
-  measurements: MeasurementEntry[];
-  messages: MessageEntry[];
-  understood: UnderstoodEntry[];
+/** A day's entries of one kind, added up. */
+export interface DayTotal extends Pick<MeasurementEntry, 'type' | 'date'> {
+  total: number;
+  entryIds: string[];
 }
+
+const PHOTO_ID = `md5(concat('photo', photo.enrolment_id, photo.id))::uuid`;
+const MEASUREMENT_ID = `md5(concat('measurement', enrolment_id, id))::uuid`;
 
 /** Slot 0 is left out, so a task keeps the id that it had in exports from before tasks had times. */
 function taskIdSql(templateId: string): string {
@@ -72,66 +77,68 @@ function taskIdSql(templateId: string): string {
 /**
  * A task has no id, and an id that a phone chose is unique only within its episode. So each exported
  * id is a hash of the row's key: the same in every export, and never shared by two patients.
+ * What a patient can add to comes in pages.
  */
 @Injectable()
 export class EntriesRepository {
   constructor(
-    private readonly responses: ResponsesRepository,
+    private readonly storedResponses: ResponsesRepository,
     private readonly taskUses: TaskUsesRepository,
     private readonly versions: VersionsRepository
   ) {}
 
-  async of(db: Queryable, space: Space): Promise<Entries> {
-    return {
-      tasks: await this.tasks(db, space),
-      uses: await this.uses(db, space),
-      responses: await this.responses.all(db, space),
-      measurements: await this.measurements(db, space),
-      messages: await this.messages(db, space),
-      understood: await this.understood(db, space),
-    };
-  }
-
-  private async tasks(db: Queryable, space: Space): Promise<TaskEntry[]> {
+  async *tasks(tx: Queryable, space: Space): AsyncGenerator<TaskEntry[]> {
     const { enrolmentId, schedule } = space;
-    const rows = await db.rows<{ id: string; versionId: string; instance: TaskInstance }>(
+    const pages = tx.pages<{ id: string; versionId: string; instance: TaskInstance }>(
       `select ${taskIdSql("instance ->> 'templateId'")} as id, instance ->> 'versionId' as "versionId", instance
        from visible_tasks where enrolment_id = $1 order by due_date, position, due_at, slot`,
       [enrolmentId]
     );
-    return this.versions.buildEachFor(db, space, rows, (version, { id, instance }) => ({
-      id,
-      task: buildTask(version, schedule, instance),
-    }));
+    for await (const rows of pages) {
+      yield await this.versions.buildEachFor(tx, space, rows, (version, { id, instance }) => ({
+        id,
+        task: buildTask(version, schedule, instance),
+      }));
+    }
   }
 
-  private async uses(db: Queryable, space: Space): Promise<ListedUse[]> {
-    const rows = await db.rows<{ id: string; exportedId: string }>(
-      `select id, md5(concat('use', enrolment_id, id))::uuid as "exportedId"
-       from task_uses where enrolment_id = $1`,
-      [space.enrolmentId]
-    );
-    const exportedIds = new Map(rows.map(({ id, exportedId }) => [id, exportedId]));
-    return (await this.taskUses.all(db, space)).flatMap((use) => {
-      const id = exportedIds.get(use.id);
-      return id ? { ...use, id } : [];
-    });
+  async *uses(tx: Queryable, space: Space): AsyncGenerator<ListedUse[]> {
+    for await (const uses of this.taskUses.allInPages(tx, space)) {
+      yield uses.map((use) => ({ ...use, id: hashedId(`use${space.enrolmentId}${use.id}`) }));
+    }
   }
 
-  private measurements(db: Queryable, { enrolmentId }: Space): Promise<MeasurementEntry[]> {
-    return db.rows(
-      `select md5(concat('measurement', enrolment_id, id))::uuid as id, type, value, value2,
+  responses(tx: Queryable, space: Space): AsyncGenerator<StoredResponse[]> {
+    return this.storedResponses.allInPages(tx, space);
+  }
+
+  measurements(tx: Queryable, { enrolmentId }: Space): AsyncGenerator<MeasurementEntry[]> {
+    return tx.pages(
+      `select ${MEASUREMENT_ID} as id, type, value, value2,
               started_at as start, ended_at as "end", date, quality, source, changed_at as "changedAt",
               is_amended as "isAmended",
               (select json_build_object('id', id, 'name', name) from users where id = changed_by) as author
-       from measurements
-       where enrolment_id = $1 and id in (select id from counted_measurements where enrolment_id = $1)
+       from counted_measurements where enrolment_id = $1
        order by started_at, type`,
       [enrolmentId]
     );
   }
 
-  private async understood(db: Queryable, { enrolmentId }: Space): Promise<UnderstoodEntry[]> {
+  dayTotals(
+    tx: Queryable,
+    { enrolmentId }: Space,
+    types: MeasurementType[]
+  ): AsyncGenerator<DayTotal[]> {
+    return tx.pages(
+      `select type, date, sum(value) as total,
+              json_agg(${MEASUREMENT_ID} order by started_at) as "entryIds"
+       from counted_measurements where enrolment_id = $1 and type = any($2)
+       group by type, date order by type, date`,
+      [enrolmentId, types]
+    );
+  }
+
+  async understood(db: Queryable, { enrolmentId }: Space): Promise<UnderstoodEntry[]> {
     const rows = await db.rows<{
       id: string;
       versionId: string;
@@ -151,8 +158,9 @@ export class EntriesRepository {
     });
   }
 
-  private async messages(db: Queryable, space: Space): Promise<MessageEntry[]> {
-    const messages = await db.rows<MessageEntry & { topicId: string }>(
+  async *messages(tx: Queryable, space: Space): AsyncGenerator<MessageEntry[]> {
+    const phrasebook = await this.versions.phrasebookFor(tx, space);
+    const pages = tx.pages<MessageEntry & { topicId: string }>(
       `with questions as (
          select question.*, item.document ->> 'title' as title
          from content_questions question
@@ -187,9 +195,9 @@ export class EntriesRepository {
        ),
        attached (key, photos) as (
          select 'reply' || reply_id,
-                json_agg(json_build_object('id', md5(concat('photo', enrolment_id, id))::uuid,
+                json_agg(json_build_object('id', ${PHOTO_ID},
                                            'fileName', file_name) order by position)
-         from photos where enrolment_id = $1 group by reply_id
+         from photos photo where enrolment_id = $1 group by reply_id
        ),
        urgent (key) as (
          select id::text from updates where enrolment_id = $1 and is_urgent
@@ -211,10 +219,23 @@ export class EntriesRepository {
        order by sent_at`,
       [space.enrolmentId, space.patientId]
     );
-    const phrasebook = await this.versions.phrasebookFor(db, space);
-    return messages.map(({ topicId, ...message }) => ({
-      ...message,
-      topic: message.topic && phrasebook(message.topic, topicId),
-    }));
+    for await (const messages of pages) {
+      yield messages.map(({ topicId, ...message }) => ({
+        ...message,
+        topic: message.topic && phrasebook(message.topic, topicId),
+      }));
+    }
+  }
+
+  /** Those that have arrived. An id and a name are all that is held of each. */
+  photos(db: Queryable, { enrolmentId }: Space): Promise<ArrivedPhoto[]> {
+    return db.rows(
+      `select ${PHOTO_ID} as id, file_name as "fileName"
+       from photos photo
+       join update_replies reply on reply.enrolment_id = $1 and reply.id = photo.reply_id
+       where photo.enrolment_id = $1 and file_name is not null
+       order by reply.written_at, photo.position`,
+      [enrolmentId]
+    );
   }
 }

@@ -82,7 +82,8 @@ export class SummaryRepository {
     );
   }
 
-  async taskNotes(db: Queryable, space: Space): Promise<PrintedNote[]> {
+  /** The earliest of them first. */
+  async latestTaskNotes(db: Queryable, space: Space, most: number): Promise<PrintedNote[]> {
     const notes = await db.rows<PrintedNote & { templateId: string }>(
       `select task.title, template_id as "templateId",
               due_date as "dueDate", case when not needs_call then due_at end as "dueAt",
@@ -90,10 +91,12 @@ export class SummaryRepository {
               (select name from users where id = written_by) as "authorName"
        from task_notes note
        join titled_tasks task using (enrolment_id, due_date, template_id, slot)
-       where enrolment_id = $1 order by written_at, sequence`,
-      [space.enrolmentId]
+       where enrolment_id = $1 order by written_at desc, sequence desc limit $2`,
+      [space.enrolmentId, most]
     );
     const phrasebook = await this.versions.phrasebookFor(db, space);
-    return notes.map((note) => ({ ...note, title: phrasebook(note.title, note.templateId) }));
+    return notes
+      .reverse()
+      .map((note) => ({ ...note, title: phrasebook(note.title, note.templateId) }));
   }
 }

@@ -31,6 +31,9 @@ import { SummaryRepository, type SentPhoto } from './summary.repository';
 import { writeTaskNotes } from './taskNoteSection';
 import { wordingFor } from './wording';
 
+/** A summary is made in memory, so it holds the latest so many of each. */
+const MOST_PRINTED = { notes: 500, responses: 1000, uses: 5000 };
+
 @Injectable()
 export class SummaryService {
   constructor(
@@ -53,13 +56,13 @@ export class SummaryService {
     const reader = await this.summaries.reader(this.database, readerId);
     const days = await this.summaries.settledByDay(this.database, enrolmentId);
     const tasks = await this.summaries.settledTasks(this.database, episode);
-    const uses = await this.uses.all(this.database, episode);
+    const uses = await this.uses.latest(this.database, episode, MOST_PRINTED.uses);
     const alerts = await this.alerts.oldestFirst(this.database, episode);
     const contacts =
       episode.role === 'staff' ? await this.contacts.oldestFirst(this.database, episode) : [];
-    const notes = await this.summaries.taskNotes(this.database, episode);
+    const notes = await this.summaries.latestTaskNotes(this.database, episode, MOST_PRINTED.notes);
     const photos = await this.summaries.photos(this.database, enrolmentId);
-    const responses = await this.responses.all(this.database, episode);
+    const responses = await this.responses.latest(this.database, episode, MOST_PRINTED.responses);
     const progress = await this.progress.dayByDay(this.database, episode);
     const education = await this.education.list(this.database, episode);
 
@@ -84,10 +87,14 @@ export class SummaryService {
     writeTimePoints(paper, wording, progress);
     writeUncounted(paper, wording, responses);
     writeWrittenAnswers(paper, wording, responses);
+    if (responses.length === MOST_PRINTED.responses)
+      paper.note(words.onlyLatest.responses(responses.length));
     writeReadings(paper, wording, progress);
     writeAdherence(paper, wording, tasks);
     writeAsNeeded(paper, wording, uses);
+    if (uses.length === MOST_PRINTED.uses) paper.note(words.onlyLatest.uses(uses.length));
     writeTaskNotes(paper, wording, notes);
+    if (notes.length === MOST_PRINTED.notes) paper.note(words.onlyLatest.notes(notes.length));
     writePhotos(paper, wording, await this.latestToPrint(photos), photos.length);
     writeAppointments(paper, wording, episode);
     writeEducation(paper, wording, education);

@@ -53,6 +53,14 @@ const en = {
   },
   ownPlan: { title: 'Options and targets', targets: 'Targets', item: 'What', value: 'Set to' },
   history: { title: 'Episode history', date: 'Date', event: 'What happened', by: 'By' },
+  onlyLatest: {
+    notes: (shown: number): string =>
+      `These are the latest ${shown} notes. The FHIR export has any earlier ones.`,
+    uses: (shown: number): string =>
+      `These are the latest ${shown} uses. The FHIR export has any earlier ones.`,
+    responses: (shown: number): string =>
+      `Answers are listed from the latest ${shown} responses. The FHIR export has any earlier ones.`,
+  },
   photos: {
     title: 'Photos',
     unreadable: 'This photo could not be read.',
@@ -211,6 +219,14 @@ const es: SummaryWords = {
   },
   ownPlan: { title: 'Opciones y objetivos', targets: 'Objetivos', item: 'Qué', value: 'Valor' },
   history: { title: 'Historial del episodio', date: 'Fecha', event: 'Qué ocurrió', by: 'Quién' },
+  onlyLatest: {
+    notes: (shown) =>
+      `Estas son las últimas ${shown} notas. Si hay anteriores, están en la exportación FHIR.`,
+    uses: (shown) =>
+      `Estos son los últimos ${shown} usos. Si hay anteriores, están en la exportación FHIR.`,
+    responses: (shown) =>
+      `Se muestran respuestas de los últimos ${shown} cuestionarios. Si hay anteriores, están en la exportación FHIR.`,
+  },
   photos: {
     title: 'Fotos',
     unreadable: 'No se pudo leer esta foto.',

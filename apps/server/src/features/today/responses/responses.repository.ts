@@ -22,6 +22,9 @@ const RESPONSE_COLUMNS = `id, version_id as "versionId", assessment_id as "asses
   due_date as date, previous_date as "previousDate", is_unfinished as "isUnfinished",
   (select json_build_object('id', id, 'name', name) from users where id = submitted_by) as author`;
 
+const LATEST_FIRST = `select ${RESPONSE_COLUMNS} from dated_responses where enrolment_id = $1
+  order by submitted_at desc, id limit $2 offset $3`;
+
 export interface StoredResponse extends AssessmentResponse {
   versionId: string;
   assessmentId: string;
@@ -58,8 +61,7 @@ export class ResponsesRepository {
   /** Latest first. */
   async page(db: Queryable, space: Space, offset: number): Promise<Page<AssessmentResponse>> {
     const rows = await db.rows<ResponseRow>(
-      `select ${RESPONSE_COLUMNS} from dated_responses where enrolment_id = $1
-       order by submitted_at desc, id limit $2 offset $3`,
+LATEST_FIRST,
       [space.enrolmentId, PAGE_LIMIT, offset]
     );
     return toPage(await this.buildForStaff(db, space, rows), offset);
@@ -73,13 +75,19 @@ export class ResponsesRepository {
     return this.buildForStaff(db, space, rows);
   }
 
+  /** The latest so many, oldest first. */
+  async latest(db: Queryable, space: Space, most: number): Promise<StoredResponse[]> {
+    const rows = await db.rows<ResponseRow>(LATEST_FIRST, [space.enrolmentId, most, 0]);
+    return this.build(db, space, rows.reverse());
+  }
+
   /** Oldest first. */
-  async all(db: Queryable, space: Space): Promise<StoredResponse[]> {
-    const rows = await db.rows<ResponseRow>(
+  async *allInPages(tx: Queryable, space: Space): AsyncGenerator<StoredResponse[]> {
+    const pages = tx.pages<ResponseRow>(
       `select ${RESPONSE_COLUMNS} from dated_responses where enrolment_id = $1 order by submitted_at, id`,
       [space.enrolmentId]
     );
-    return this.build(db, space, rows);
+    for await (const rows of pages) yield await this.build(tx, space, rows);
   }
 
   /** Oldest first: an assessment's responses at an instant, and up to `reach` on each side of it. */

@@ -12,6 +12,9 @@ import type { Space } from '#features/spaces/space';
 
 const USE_COLUMNS = 'use, date, version_id as "versionId", revision, is_too_soon as "isTooSoon"';
 
+const LATEST_FIRST = `select ${USE_COLUMNS} from standing_uses where enrolment_id = $1
+  order by used_at desc, id desc limit $2 offset $3`;
+
 interface UseRow extends Pick<ListedUse, 'date' | 'isTooSoon'> {
   use: TaskUse;
   versionId: string;
@@ -24,19 +27,30 @@ export class TaskUsesRepository {
 
   /** Latest first. */
   async page(db: Queryable, space: Space, offset: number): Promise<Page<ListedUse>> {
-    const rows = await db.rows<UseRow>(
-      `select ${USE_COLUMNS} from standing_uses where enrolment_id = $1
-       order by used_at desc, id desc limit $2 offset $3`,
-      [space.enrolmentId, PAGE_LIMIT, offset]
-    );
+    const rows = await db.rows<UseRow>(LATEST_FIRST, [space.enrolmentId, PAGE_LIMIT, offset]);
     return toPage(await this.build(db, space, rows), offset);
   }
 
-  /** Oldest first: the uses of one task or, with no `templateId`, of them all. */
-  async all(db: Queryable, space: Space, templateId?: string): Promise<ListedUse[]> {
+  /** The latest so many, oldest first. */
+  async latest(db: Queryable, space: Space, most: number): Promise<ListedUse[]> {
+    const rows = await db.rows<UseRow>(LATEST_FIRST, [space.enrolmentId, most, 0]);
+    return this.build(db, space, rows.reverse());
+  }
+
+  /** Oldest first. */
+  async *allInPages(tx: Queryable, space: Space): AsyncGenerator<ListedUse[]> {
+    const pages = tx.pages<UseRow>(
+      `select ${USE_COLUMNS} from standing_uses where enrolment_id = $1 order by used_at, id`,
+      [space.enrolmentId]
+    );
+    for await (const rows of pages) yield await this.build(tx, space, rows);
+  }
+
+  /** Oldest first. */
+  async ofTask(db: Queryable, space: Space, templateId: string): Promise<ListedUse[]> {
     const rows = await db.rows<UseRow>(
       `select ${USE_COLUMNS} from standing_uses
-       where enrolment_id = $1 and ($2::uuid is null or template_id = $2) order by used_at, id`,
+       where enrolment_id = $1 and template_id = $2 order by used_at, id`,
       [space.enrolmentId, templateId]
     );
     return this.build(db, space, rows);

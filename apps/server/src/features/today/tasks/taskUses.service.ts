@@ -49,7 +49,7 @@ export class TaskUsesService {
 
   /** Judges all of the task's uses again, since one that arrives late or is undone alters the next. */
   private async judge({ tx, space }: SyncContext, templateId: string): Promise<void> {
-    const uses = await this.uses.all(tx, space, templateId);
+    const uses = await this.uses.ofTask(tx, space, templateId);
     const ids = usesTooSoon(uses, ({ task }) => task.limits).map(({ id }) => id);
     if (await this.uses.markTooSoon(tx, space.enrolmentId, templateId, ids)) {
       await this.live.refreshStaff(tx, space.providerId);
