@@ -237,3 +237,15 @@ describe('An alert that 501 refused readings have broken', () => {
     expect(await alerts()).toMatchObject([{ state: 'acknowledged' }]);
   });
 });
+
+it('keeps a breach in the timeline once its alert no longer lists it', async () => {
+  const { nurse, patient, send } = await patientWith('measurement', 1);
+  await send(pulse(150, { start: '2027-02-27T12:00:00Z' }));
+  await send(pulse(140), pulse(160));
+  for (let batch = 0; batch < 2; batch += 1) await send(...Array(100).fill(pulse(150)));
+
+  const { body } = await nurse.get(`/enrolments/${patient.enrolmentId}/timeline`);
+
+  const days = body.items.filter(({ kind }) => kind === 'breach').map(({ date }) => date);
+  expect(days).toEqual(['2027-03-01', '2027-02-27']);
+});

@@ -53,9 +53,10 @@ function hasRecordOn({ date, tasks }: Day, records: SyncRecord[]): boolean {
 
 function revisedPoints(field: ReadingField, stored: Point[], { before, after }: Revised): Point[] {
   const changed = [...missingFrom(after, before), ...missingFrom(before, after)];
+  const [beforeByDate, afterByDate] = [byDate(before), byDate(after)];
   let points = stored;
   for (const date of new Set(changed.map(({ entry }) => entry.date))) {
-    const day = { date, before: readingsOn(date, before), after: readingsOn(date, after) };
+    const day = { date, before: beforeByDate.get(date) ?? [], after: afterByDate.get(date) ?? [] };
     // For steps or sleep, every reading of a day holds the day's total, so one is enough.
     const total = day.after.slice(0, 1).map(({ value }) => value);
     points = isVitalSign(typeOfField(field))
@@ -80,6 +81,12 @@ function missingFrom(others: Reading[], readings: Reading[]): Reading[] {
   return readings.filter((reading) => !otherKeys.has(keyOf(reading)));
 }
 
-function readingsOn(date: string, readings: Reading[]): Reading[] {
-  return readings.filter(({ entry }) => entry.date === date);
+function byDate(readings: Reading[]): Map<string, Reading[]> {
+  const days = new Map<string, Reading[]>();
+  for (const reading of readings) {
+    const ofDay = days.get(reading.entry.date) ?? [];
+    ofDay.push(reading);
+    days.set(reading.entry.date, ofDay);
+  }
+  return days;
 }

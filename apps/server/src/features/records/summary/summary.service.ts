@@ -87,8 +87,9 @@ export class SummaryService {
     writeTimePoints(paper, wording, progress);
     writeUncounted(paper, wording, responses);
     writeWrittenAnswers(paper, wording, responses);
-    if (responses.length === MOST_PRINTED.responses)
+    if (responses.length === MOST_PRINTED.responses) {
       paper.note(words.onlyLatest.responses(responses.length));
+    }
     writeReadings(paper, wording, progress);
     writeAdherence(paper, wording, tasks);
     writeAsNeeded(paper, wording, uses);

@@ -68,7 +68,7 @@ export class TimelineService {
     return {
       entries: translateHistory(entries, await this.versions.phrasebookFor(db, space)),
       changes: namesChanges ? await this.changes.list(db, space) : [],
-      alerts: await this.alerts.withIds(db, space, moments.flatMap(alertIdsOf)),
+      alerts: await this.alerts.withIds(db, space, moments.flatMap(alertIdsOf), idsOf('breach')),
       contactNotes: await this.contactNotes.withIds(db, space, idsOf('contact')),
       responses: await this.responses.withIds(db, space, idsOf('response')),
       taskNotes: await this.taskNotes.withIds(db, space, idsOf('task_note')),

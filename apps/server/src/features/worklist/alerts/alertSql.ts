@@ -18,6 +18,10 @@ export const LATEST_BREACH = `${BREACHES} order by occurred_at desc limit 1`;
 
 export const LISTED_BREACHES = `${BREACHES} and id in (${LISTED_BREACH_IDS}) order by occurred_at desc`;
 
+/** Also those whose ids are in $3, however old they are. */
+export const LISTED_AND_NAMED_BREACHES = `${BREACHES}
+  and id in (${LISTED_BREACH_IDS} union select unnest($3::uuid[])) order by occurred_at desc`;
+
 export const BREACH_COUNT = `
   alert.dropped_breaches + (select count(*) from alert_breaches where alert_id = alert.id)`;
 

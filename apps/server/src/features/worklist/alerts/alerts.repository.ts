@@ -7,15 +7,15 @@ import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { StoredEvent } from '#features/monitoring/alerting.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
-import { BREACH_COUNT, LISTED_BREACHES } from './alertSql';
+import { BREACH_COUNT, LISTED_AND_NAMED_BREACHES, LISTED_BREACHES } from './alertSql';
 
-const ALERTS_OF_ENROLMENT = `
+const alertsWith = (breaches: string): string => `
   select alert.id, alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",
          handler.name as "handledByName", alert.handled_at as "handledAt",
          alert.has_whole_history as "hasWholeHistory",
          (select adherence_pct from enrolments where id = $1) as "currentAdherencePct",
          (select note from alert_events where alert_id = alert.id and kind = 'resolved') as note,
-         to_json(array(${LISTED_BREACHES})) as breaches, ${BREACH_COUNT} as "breachCount",
+         to_json(array(${breaches})) as breaches, ${BREACH_COUNT} as "breachCount",
          (select coalesce(json_agg(report order by began_at, user_id), '[]')
           from dispatch_reports where alert_id = alert.id) as calls,
          (select coalesce(json_agg(json_build_object(
@@ -27,6 +27,8 @@ const ALERTS_OF_ENROLMENT = `
   from alerts alert
   left join users handler on handler.id = alert.handled_by
   where alert.enrolment_id = $1`;
+
+const ALERTS_OF_ENROLMENT = alertsWith(LISTED_BREACHES);
 
 export interface AlertStanding {
   id: string;
@@ -62,10 +64,10 @@ export class AlertsRepository {
     return this.translate(db, space, rows);
   }
 
-  async withIds(db: Queryable, space: Space, ids: string[]): Promise<Alert[]> {
+  async withIds(db: Queryable, space: Space, ids: string[], breachIds: string[]): Promise<Alert[]> {
     const rows = await db.rows<Alert>(
-      `${ALERTS_OF_ENROLMENT} and alert.id = any($2) order by alert.created_at, alert.id`,
-      [space.enrolmentId, ids]
+      `${alertsWith(LISTED_AND_NAMED_BREACHES)} and alert.id = any($2) order by alert.created_at, alert.id`,
+      [space.enrolmentId, ids, breachIds]
     );
     return this.translate(db, space, rows);
   }
