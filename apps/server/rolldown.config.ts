@@ -4,6 +4,7 @@ export default defineConfig({
   input: {
     main: 'src/main.ts',
     createProvider: 'src/createProvider.ts',
+    requestDeletion: 'src/requestDeletion.ts',
     sendTrialSms: 'src/sendTrialSms.ts',
   },
   platform: 'node',

@@ -15,6 +15,8 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       HEAD /re
 ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /logos/{fileName}
 ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /join/{code}
 ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /open/{place}
+ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /privacy
+ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /delete-account
 ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /keep-account/{token}
 ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /keep-account/{token}
 

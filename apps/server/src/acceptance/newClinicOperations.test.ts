@@ -106,3 +106,17 @@ it('New clinic: a request that is under way is answered before the server stops'
   expect(reply.resume().statusCode).toBe(401);
   expect(await stopped).toBe(0);
 });
+
+it('New clinic: the operator closes the account of someone who has no app', async () => {
+  const email = 'nora@example.test';
+  const code = await createProvider(installation, { name: 'Alder Clinic' });
+  const server = await installation.startServer();
+  await bodyOf(inviteNurse(await joinAsStaff(server.url, code), email));
+  const nurse = await joinAsStaff(server.url, await codeSentTo(installation, email));
+
+  const args = ['--address', email, '--provider', 'Alder Clinic'];
+  const command = installation.run('requestDeletion', args);
+
+  expect(await command.exitCode).toBe(0);
+  expect((await nurse.get('/consent')).status).toBe(401);
+});

@@ -11,6 +11,12 @@ export interface TlsKeys {
   key: Buffer;
 }
 
+/** Whoever runs the server, as the public pages name them. */
+export interface Operator {
+  name?: string;
+  email?: string;
+}
+
 /** A class, so that Nest can inject it. */
 export abstract class Config {
   abstract readonly databaseUrl: string;
@@ -27,6 +33,7 @@ export abstract class Config {
   /** With none, the app does not offer SMS. */
   abstract readonly smsGateway?: SmsGateway;
   abstract readonly mediaDir: string;
+  abstract readonly operator?: Operator;
   abstract readonly iosApp?: { id?: string; storeUrl?: string };
   abstract readonly androidApp?: { packageName: string; fingerprints: string[]; storeUrl?: string };
 }
@@ -46,6 +53,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     mailFrom: settings.MAIL_FROM,
     smsGateway: settings.smsGateway,
     mediaDir: resolve(settings.MEDIA_DIR),
+    operator: { name: settings.OPERATOR_NAME, email: settings.OPERATOR_EMAIL },
     iosApp: { id: settings.IOS_APP_ID, storeUrl: settings.APP_STORE_URL },
     androidApp: {
       packageName: settings.ANDROID_PACKAGE,

@@ -58,6 +58,10 @@ const environmentSchema = z
       .regex(/^[^?#]*$/, 'Options after “?” could turn TLS off. In a password, write %3F or %23'),
     MAIL_FROM: z.email('Give the e-mail address that mail is sent from'),
     MEDIA_DIR: z.string('Give the folder for uploaded videos and logos'),
+    OPERATOR_NAME: z.string().optional(),
+    OPERATOR_EMAIL: z
+      .email('Give the e-mail address that takes questions about privacy')
+      .optional(),
     IOS_APP_ID: z
       .string()
       .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'Give the team id and bundle id, joined by a dot')

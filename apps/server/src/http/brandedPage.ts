@@ -30,6 +30,7 @@ const STYLE = `
   h1 { margin: 0; font-size: min(1.5rem, 11vw); line-height: 1.3 }
   h2 { margin: 28px 0 0; font-size: 1em }
   p { margin: 12px 0 0; color: var(--secondary) }
+  p a { display: inline-block; padding: 10px 0; color: var(--text) }
   code { display: block; margin-top: 12px; padding: 16px 8px; border-radius: 12px; background: var(--page);
     font: 700 min(1.875rem, 11vw)/1.2 ui-monospace, monospace; letter-spacing: 0.08em; text-align: center;
     -webkit-user-select: all; user-select: all }
@@ -60,4 +61,8 @@ ${page.controls ?? ''}
 </main>
 </body>
 </html>`);
+}
+
+export function linkButton(url: string, label: string): string {
+  return `<a class="button" href="${escapeHtml(url)}">${escapeHtml(label)}</a>`;
 }

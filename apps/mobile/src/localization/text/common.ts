@@ -36,6 +36,7 @@ export const common = translated({
     keepEditing: 'Stay',
     crashTitle: 'Something went wrong',
     crashBody: 'What you saved is still on this phone.',
+    linkFailed: 'This phone could not open that link.',
   },
   es: {
     back: 'Atrás',
@@ -72,5 +73,6 @@ export const common = translated({
     keepEditing: 'Quedarme',
     crashTitle: 'Algo ha fallado',
     crashBody: 'Lo que guardó sigue en este teléfono.',
+    linkFailed: 'Este teléfono no pudo abrir el enlace.',
   },
 });

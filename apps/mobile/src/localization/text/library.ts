@@ -24,7 +24,6 @@ export const library = translated({
     newForYou: 'New for you',
     moreNew_one: '1 more in the library',
     moreNew_other: '{{count}} more in the library',
-    linkFailed: 'This phone could not open that link.',
     mark: {
       new: 'New',
       updated: 'Updated',
@@ -79,7 +78,6 @@ export const library = translated({
     newForYou: 'Nuevo para usted',
     moreNew_one: '1 más en la biblioteca',
     moreNew_other: '{{count}} más en la biblioteca',
-    linkFailed: 'Este teléfono no pudo abrir el enlace.',
     mark: {
       new: 'Nuevo',
       updated: 'Actualizado',

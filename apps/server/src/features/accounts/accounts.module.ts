@@ -74,7 +74,7 @@ import { SignInService } from './signIn/signIn.service';
     ProfileService,
     SignInService,
   ],
-  exports: [AttemptsRepository],
+  exports: [AccountLookupService, AttemptsRepository],
 })
 export class AccountsModule implements OnModuleInit {
   constructor(

@@ -20,7 +20,9 @@ import { DeletionRepository } from './deletion/deletion.repository';
 import { DeletionService } from './deletion/deletion.service';
 import { PurgeRepository } from './deletion/purge.repository';
 import { PurgeService } from './deletion/purge.service';
+import { RelayedRequestsService } from './deletion/relayedRequests.service';
 import { SuspensionService } from './deletion/suspension.service';
+import { PublicPagesController } from './publicPages/publicPages.controller';
 
 @Module({
   imports: [
@@ -34,7 +36,12 @@ import { SuspensionService } from './deletion/suspension.service';
     StaffModule,
     UpdatesModule,
   ],
-  controllers: [AuditLogController, CancellationController, DeletionController],
+  controllers: [
+    AuditLogController,
+    CancellationController,
+    DeletionController,
+    PublicPagesController,
+  ],
   providers: [
     AuditLogRepository,
     AuditLogService,
@@ -43,6 +50,7 @@ import { SuspensionService } from './deletion/suspension.service';
     DeletionService,
     PurgeRepository,
     PurgeService,
+    RelayedRequestsService,
     SuspensionService,
   ],
 })

@@ -1,11 +1,9 @@
 import { isSafeLink } from '@mendalong/shared/rules/library';
 import type { MarkedToken, Token, Tokens } from 'marked';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { acceptTap } from '#components/ui/doubleTap.ts';
-import { useToast } from '#components/ui/Toast.tsx';
-import { useStores } from '#store/hooks.ts';
+import { useOpenLink } from '#hooks/useOpenLink.ts';
 import { visibleTokens } from '../visibleTokens';
 
 /** The inside of a paragraph or a heading. It belongs in a `Text`, whose look it inherits. */
@@ -41,12 +39,7 @@ function Phrase({ token }: { token: MarkedToken }): ReactNode {
 }
 
 function Link({ link }: { link: Tokens.Link }): ReactElement {
-  const { t } = useTranslation();
-  const { system } = useStores().device;
-  const showToast = useToast();
-  const open = (): void => {
-    system.openUrl(link.href).catch(() => showToast(t('library.linkFailed'), 'error'));
-  };
+  const open = useOpenLink(link.href);
   return (
     <Underlined role="link" onPress={(event) => acceptTap(event) && open()}>
       <Phrases tokens={link.tokens} />

@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 import { spacedCode } from '#access/secrets';
 import type { Config } from '#config/config';
 import type { Reason } from '#errors/refusal';
-import type { BrandedPage } from '#http/brandedPage';
+import { linkButton, type BrandedPage } from '#http/brandedPage';
 
 const inviteWording = {
   en: {
@@ -83,8 +83,4 @@ function storeLinks(config: Config, language: Language): string {
     { url: config.androidApp?.storeUrl, label: wording.playStore },
   ].flatMap(({ url, label }) => (url ? linkButton(url, label) : []));
   return stores.length > 0 ? stores.join('\n') : `<p>${wording.noStores}</p>`;
-}
-
-function linkButton(url: string, label: string): string {
-  return `<a class="button" href="${escapeHtml(url)}">${label}</a>`;
 }

@@ -6,7 +6,7 @@ import {
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '#access/signedInUser';
+import type { Actor, SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { DeparturesService } from '#features/circle/departures.service';
 import { NoticesService } from '#features/notifications/notices/notices.service';
@@ -32,7 +32,7 @@ export class DeletionService {
     private readonly spaces: SpacesService
   ) {}
 
-  request(user: SignedInUser): Promise<DeletionReceipt> {
+  request(user: Actor): Promise<DeletionReceipt> {
     return this.database.transaction(async (tx) => {
       const receipt = await this.requests.insert(tx, user, {
         ...(await this.suspensions.suspend(tx, user)),

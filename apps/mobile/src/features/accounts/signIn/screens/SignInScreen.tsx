@@ -16,6 +16,7 @@ import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
 import { UrgentUnsentNotice } from '#features/help/components/UrgentUnsentNotice.tsx';
 import { DeletionRequestedNotice } from '#features/privacy/deletion/components/DeletionRequestedNotice.tsx';
+import { useOpenPrivacyPolicy } from '#features/privacy/useOpenPrivacyPolicy.ts';
 import { logIn, signInOptionsQuery } from '#services/api/auth.ts';
 import { useSession } from '#store/hooks.ts';
 import { useServerData } from '#store/useServerData.ts';
@@ -28,6 +29,7 @@ export function SignInScreen(): ReactElement {
   const options = useServerData(signInOptionsQuery());
   const hasExpired = useSession((session) => session.hasExpired);
   const invite = useSession((session) => session.provenInvite);
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
 
   const form = useForm({
     resolver: zodResolver(loginRequestSchema),
@@ -94,6 +96,7 @@ export function SignInScreen(): ReactElement {
           onPress={() => navigation.navigate('InviteCode')}
         />
       </Card>
+      <Button variant="plain" label={t('account.privacyPolicy')} onPress={openPrivacyPolicy} />
       {questionSheet}
     </Screen>
   );

@@ -28,6 +28,16 @@
       android:textSize="16sp" />
 
     <Button
+      android:id="@+id/policy"
+      style="@style/Widget.AppCompat.Button.Borderless.Colored"
+      android:layout_width="match_parent"
+      android:layout_height="wrap_content"
+      android:minHeight="52dp"
+      android:text="@string/health_privacy_policy"
+      android:textAllCaps="false"
+      android:textSize="16sp" />
+
+    <Button
       android:id="@+id/close"
       style="@style/Widget.AppCompat.Button.Borderless.Colored"
       android:layout_width="match_parent"
