@@ -13,6 +13,8 @@ export function presentingInTurn(device: DeviceServices, modals: ModalQueue): De
     },
     share: {
       offer: (file) => modals.present(() => share.offer(file)),
+      withFile: (label, work) =>
+        share.withFile(label, (file) => work({ ...file, offer: () => modals.present(file.offer) })),
       clear: () => share.clear(),
     },
   };
