@@ -7,6 +7,7 @@ import {
   extremesOf,
   hasMean,
   summaryOfValue,
+  unbrokenRuns,
   withValuesAdded,
 } from './points';
 
@@ -100,4 +101,12 @@ it('ranks pressures with the same top number by their bottom one', () => {
     low: '140/70',
     high: '140/90',
   });
+});
+
+it.each([
+  ['2027-03-09', 1, 1],
+  ['2027-03-10', 1, 2],
+  ['2027-03-19', 18, 1],
+])('draws 1 March and %s, each of %i days, in %i runs', (date, days, runs) => {
+  expect(unbrokenRuns([{ date: '2027-03-01' }, { date }], days)).toHaveLength(runs);
 });

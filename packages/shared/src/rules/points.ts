@@ -5,6 +5,8 @@ import { addDays, daysBetween } from './calendar';
 
 /** A phone's chart has no room for more, and is slow to draw them. */
 const MOST_PERIODS = 150;
+/** A weekly measure stays one line, even when it is a day late. */
+const LONGEST_JOINED_GAP_DAYS = 7;
 
 export type Summary = Omit<Point, 'date' | 'days'>;
 
@@ -149,4 +151,20 @@ export function evenPeriods(points: Point[], first: string, last: string): Perio
     date: addDays(first, index * days),
     summary: combine(group),
   }));
+}
+
+/**
+ * Splits a line where more than a week has no value, so that a long gap is not drawn as if it had
+ * been measured. Each item covers `days` days.
+ */
+export function unbrokenRuns<Item extends { date: string }>(items: Item[], days: number): Item[][] {
+  const runs: Item[][] = [];
+  for (const item of items) {
+    const run = runs.at(-1) ?? [];
+    const previous = run.at(-1);
+    const emptyDays = previous ? daysBetween(previous.date, item.date) - days : Infinity;
+    if (emptyDays > LONGEST_JOINED_GAP_DAYS) runs.push([item]);
+    else run.push(item);
+  }
+  return runs;
 }

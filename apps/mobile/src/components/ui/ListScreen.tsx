@@ -19,11 +19,12 @@ interface Props<Item> {
   keyOf: (item: Item) => string;
   /** Neighbours with the same label stand together under it. */
   groupOf?: (item: Item) => string;
-  /** Each group's rows stand in one card, as in a `RowGroup`. */
-  sharesCards?: boolean;
   renderItem: (item: Item, position: number) => ReactElement;
-  /** The rows touch, as parts of one card, and the header is close-set to leave them room. */
-  isDense?: boolean;
+  /**
+   * How the rows stand: apart, in one card a group as in a `RowGroup`, or touching under a close-set
+   * header, where each draws its own part of a card.
+   */
+  layout?: 'apart' | 'grouped' | 'dense';
   /** Left out only for a list that cannot be empty. */
   empty?: ReactElement;
   header?: ReactNode;
@@ -40,22 +41,23 @@ export function ListScreen<Item>({
   source,
   keyOf,
   groupOf,
-  sharesCards = false,
   renderItem,
-  isDense = false,
+  layout = 'apart',
   empty,
   header,
   footer,
 }: Props<Item>): ReactElement {
   const { space } = useTheme();
   const { data, failure, loadMore } = source;
+  const isGrouped = layout === 'grouped';
+  const isDense = layout === 'dense';
   const isOutOfDate = data !== undefined && failure !== undefined;
 
   function renderInGroup({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const isInGroup = (neighbour: Item | undefined): boolean =>
       neighbour !== undefined && groupOf?.(neighbour) === groupOf?.(item);
     const isFirst = !isInGroup(data?.[index - 1]);
-    const row = sharesCards ? (
+    const row = isGrouped ? (
       <RowGroupSlice isFirst={isFirst} isLast={!isInGroup(data?.[index + 1])}>
         {renderItem(item, index)}
       </RowGroupSlice>
@@ -64,7 +66,7 @@ export function ListScreen<Item>({
     );
     if (!groupOf || !isFirst) return row;
     return (
-      <Stack $gap="xs" style={{ marginTop: sharesCards && index > 0 ? space.lg : space.xs }}>
+      <Stack $gap="xs" style={{ marginTop: isGrouped && index > 0 ? space.lg : space.xs }}>
         <GroupLabel>{groupOf(item)}</GroupLabel>
         {row}
       </Stack>
@@ -86,7 +88,7 @@ export function ListScreen<Item>({
         renderItem={renderInGroup}
         ListHeaderComponent={header || isOutOfDate ? top : null}
         ListHeaderComponentStyle={{ paddingBottom: isDense ? space.xs : space.sm }}
-        ItemSeparatorComponent={isDense || sharesCards ? null : RowSpacing}
+        ItemSeparatorComponent={layout === 'apart' ? RowSpacing : null}
         ListEmptyComponent={data ? empty : <Pending source={source} />}
         ListFooterComponent={loadMore && <Pending source={{ failure, refresh: loadMore }} />}
         onEndReached={() => void loadMore?.()}

@@ -1,5 +1,5 @@
 /** Long enough for a slow hand. */
-const DOUBLE_TAP_MS = 900;
+export const DOUBLE_TAP_MS = 900;
 /** Two taps this close are on the same spot. It is the size of the smallest touch target. */
 const DOUBLE_TAP_REACH = 44;
 
@@ -20,13 +20,19 @@ interface Tap {
 let lastTap: Tap | undefined;
 
 /**
- * Remembers a tap, or returns false for the second half of a double tap. `repeats` is for a control
- * that is meant to be tapped again and again, such as a stepper.
+ * Remembers a tap. Returns false for the second half of a double tap, and for a control that has
+ * only just come under the finger. `repeats` is for a control that is meant to be tapped again and
+ * again, such as a stepper.
  */
-export function acceptTap(event: PressEvent | undefined, repeats = false): boolean {
+export function acceptTap(
+  event: PressEvent | undefined,
+  repeats = false,
+  hasJustMoved = false
+): boolean {
   const { pageX, pageY } = event?.nativeEvent ?? {};
   // A keyboard or a screen reader presses without touching a place.
   if (!event || !pageX || !pageY) return true;
+  if (hasJustMoved) return false;
 
   const tap = { time: event.timeStamp, pageX, pageY, repeats };
   if (lastTap && isDoubleTap(lastTap, tap)) return false;

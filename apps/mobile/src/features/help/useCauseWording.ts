@@ -27,13 +27,16 @@ export function useCauseWording(): (advice: StandingAdvice) => string {
       case 'unanswered':
         return t(`advice.cause.${watch.kind}`);
       case 'reading':
-      case 'rise': {
-        const isFall = watch.kind === 'rise' && watch.direction === 'down';
-        return t(`advice.cause.${isFall ? 'fall' : watch.kind}`, {
+        return t('advice.cause.reading', {
           type: nameOf(watch.field),
           amount: amounts.withUnit(watch.field, value ?? 0, watch.kind),
         });
-      }
+      case 'rise':
+        return t(watch.direction === 'down' ? 'advice.cause.fall' : 'advice.cause.rise', {
+          type: nameOf(watch.field),
+          amount: amounts.withUnit(watch.field, value ?? 0, watch.kind),
+          count: watch.days,
+        });
       case 'target':
         return t('advice.cause.target', {
           type: nameOf(watch.field),

@@ -39,7 +39,7 @@ export const task = translated({
   },
   es: {
     title: 'Tarea',
-    state: { due: 'Pendiente', done: 'Completada', skipped: 'Omitida', missed: 'Sin hacer' },
+    state: { due: 'Pendiente', done: 'Hecha', skipped: 'Omitida', missed: 'Sin hacer' },
     stateBy: '{{state}} por {{name}}',
     steps: 'Cómo se hace',
     note: 'Nota para su equipo (opcional)',

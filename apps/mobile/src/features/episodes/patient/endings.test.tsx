@@ -108,3 +108,14 @@ it('shows the family a quiet Today after a death, which does not break the news'
   expect(await screen.findByText(/nothing that you need to do here/)).toBeOnTheScreen();
   expect(screen.queryByText(/call|care team|died|death|good morning/i)).toBeNull();
 });
+
+it('still gives a number to a patient who was marked as dead by mistake', async () => {
+  await nurse.discharge(patient, 'died');
+  const phone = await openApp(server, patient);
+  await screen.findByText(/nothing that you need to do here/);
+
+  await press('Get help');
+  await press('Call (202) 555-0100');
+
+  expect(phone.device.system.openedUrls).toEqual(['tel:+12025550100']);
+});

@@ -4,7 +4,7 @@ import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { useOpenItem } from '../useOpenItem';
 import { ItemRow } from './ItemRow';
 
-/** An item in a card of its own, for screens other than the Library. */
+/** An item in a card of its own, as on a task's screen. */
 export function LibraryRow({ item }: { item: LibraryItem }): ReactElement {
   const open = useOpenItem();
   return (

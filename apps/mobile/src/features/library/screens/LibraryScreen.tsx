@@ -77,7 +77,7 @@ export function LibraryScreen(): ReactElement {
       empty={isSearching ? noMatch : nothingYet}
       keyOf={(item) => item.id}
       groupOf={(item) => item.stage.name}
-      sharesCards
+      layout="grouped"
       renderItem={(item) => <ItemRow item={item} onOpen={open} />}
     />
   );

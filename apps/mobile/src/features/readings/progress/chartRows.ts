@@ -1,5 +1,5 @@
 import { addDays } from '@mendalong/shared/rules/calendar';
-import { evenPeriods, hasMean, periodDays } from '@mendalong/shared/rules/points';
+import { evenPeriods, hasMean, periodDays, unbrokenRuns } from '@mendalong/shared/rules/points';
 import { isAtTimePoints, type Measure } from './measure';
 import type { DateRange } from './period';
 import type { Guide } from './useGuides';
@@ -41,6 +41,13 @@ function valueRowsOf(measure: Measure, { first, last }: DateRange): ChartRow[] {
     }
   }
   return [...rows.values()];
+}
+
+/** The rows that have a value on that line, in the stretches that are drawn joined. */
+export function runsOf(measure: Measure, rows: ChartRow[], lineIndex: number): ChartRow[][] {
+  const measured = rows.filter((row) => numberAt(row, `mean${lineIndex}`) !== null);
+  if (isAtTimePoints(measure)) return [measured];
+  return unbrokenRuns(measured, periodDays(measure.lines.flat()));
 }
 
 export function numberAt(row: ChartRow | undefined, key: string): number | null {

@@ -108,3 +108,14 @@ it('leads with a score where the pathway marks no key measure', async () => {
 
   expect(await screen.findByText('The score is 6 out of 10.')).toBeOnTheScreen();
 });
+
+it('begins the chart on the day that its sentence calls a week ago', async () => {
+  await enrolWith([]);
+  const weekAgo = { type: 'heart_rate', value: 80, start: '2027-02-22T15:00:00Z' };
+  await log(patient, weekAgo, { type: 'heart_rate', value: 70 });
+
+  await openAppAt(server, patient, ['Progress']);
+
+  await screen.findByText(/down from 80 bpm a week ago/);
+  expect(screen.getByRole('img', { name: /Feb 22, 2027 to Mar 1, 2027/ })).toBeOnTheScreen();
+});

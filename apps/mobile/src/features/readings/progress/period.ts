@@ -15,10 +15,13 @@ export interface DateRange {
   last: string;
 }
 
-/** At least a week. It runs past the clinic's today for a patient who is further east. */
+/**
+ * At least a week. "7 days" reaches back to a week ago, the day that its sentence compares with. A
+ * range runs past the clinic's today for a patient who is further east.
+ */
 export function rangeOf({ lines }: Measure, days: Days, today: string): DateRange {
-  const dates = [addDays(today, -6), today, ...lines.flat().map(({ date }) => date)].sort();
-  const first = days === 'all' ? (dates[0] ?? today) : addDays(today, 1 - days);
+  const dates = [addDays(today, -7), today, ...lines.flat().map(({ date }) => date)].sort();
+  const first = days === 'all' ? (dates[0] ?? today) : addDays(today, -days);
   return { first, last: dates.at(-1) ?? today };
 }
 

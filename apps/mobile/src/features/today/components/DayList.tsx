@@ -1,6 +1,7 @@
 import { groupByTemplate } from '@mendalong/shared/rules/taskTimes';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { MovingRows } from '#components/ui/MovingRows.tsx';
 import { TaskRow } from '#features/tasks/components/TaskRow.tsx';
 import { useOfferOf } from '#features/tasks/useOfferOf.ts';
 import { useLiveTasks } from '#features/tasks/useTask.ts';
@@ -64,12 +65,14 @@ export function DayList({ day, askedAt, needsAttention, children }: Props): Reac
   }
 
   return (
-    <DayListView
-      arrangement={arrangement}
-      rowOf={rowOf}
-      hasSkipped={tasks.some(({ state }) => state === 'skipped')}
-    >
-      {children}
-    </DayListView>
+    <MovingRows order={JSON.stringify(arrangement)}>
+      <DayListView
+        arrangement={arrangement}
+        rowOf={rowOf}
+        hasSkipped={tasks.some(({ state }) => state === 'skipped')}
+      >
+        {children}
+      </DayListView>
+    </MovingRows>
   );
 }

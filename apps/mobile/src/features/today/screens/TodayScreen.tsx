@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '#components/ui/layout.ts';
+import { MovingRows } from '#components/ui/MovingRows.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Pending } from '#components/ui/Pending.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { GetHelpCard } from '#features/help/components/GetHelpCard.tsx';
 import { MeasureAgainCards } from '#features/help/components/MeasureAgain.tsx';
+import { QuietHelpButton } from '#features/help/components/QuietHelpButton.tsx';
 import { SomethingWrongLine } from '#features/help/components/SomethingWrongLine.tsx';
 import { TodayAdvice } from '#features/help/components/TodayAdvice.tsx';
 import { useReadingsToRepeat } from '#features/help/useReadingsToRepeat.ts';
@@ -21,6 +23,8 @@ import { OwnRecordRows } from '#features/records/components/OwnRecordRows.tsx';
 import { NewestUpdate } from '#features/updates/components/NewestUpdate.tsx';
 import { UnfinishedMessages } from '#features/updates/components/UnfinishedMessages.tsx';
 import { UnreadUpdate } from '#features/updates/components/UnreadUpdate.tsx';
+import { UrgentUpdates } from '#features/updates/components/UrgentUpdates.tsx';
+import { useUrgentUpdates } from '#features/updates/readState.ts';
 import { useLogViewOfUpdates } from '#features/updates/useLogViewOfUpdates.ts';
 import { useCurrentDay } from '#store/day/useCurrentDay.ts';
 import { useStartedAssessments } from '#store/useStartedAssessments.ts';
@@ -40,8 +44,6 @@ import { SeenReports } from '../components/SeenReports';
 import { StageHero } from '../components/StageHero';
 import { useScrollToNewAdvice } from '../useScrollToNewAdvice';
 import { useUnconfirmedChanges } from '../useUnconfirmedChanges';
-import { UrgentUpdates } from '#features/updates/components/UrgentUpdates.tsx';
-import { useUrgentUpdates } from '#features/updates/readState.ts';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
@@ -72,6 +74,7 @@ export function TodayScreen(): ReactElement {
         <TodayAdvice advised={advised} />
         <DischargedCard archivesAt={latest.archivesAt} isQuiet />
         <OwnRecordRows />
+        <QuietHelpButton />
       </Screen>
     );
   }
@@ -121,7 +124,7 @@ export function TodayScreen(): ReactElement {
         </Stack>
         {day && latest && (
           // Two patients can share a template, and nothing that is open for one may stay for the other.
-          <Fragment key={latest.enrolmentId}>
+          <MovingRows key={latest.enrolmentId} order={day.date}>
             <SeenReports />
             <LastNight day={day} />
             <DayList key={day.date} day={day} askedAt={askedAt} needsAttention={needsAttention}>
@@ -129,7 +132,7 @@ export function TodayScreen(): ReactElement {
               {!needsAttention && <ReassuranceLine />}
             </DayList>
             <AsNeededList tasks={day.asNeeded} />
-          </Fragment>
+          </MovingRows>
         )}
       </Stack>
       <NextAppointment />

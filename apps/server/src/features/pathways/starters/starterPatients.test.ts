@@ -66,14 +66,21 @@ describe('the knee starter', () => {
 });
 
 describe('the heart starter', () => {
-  it('says to call about worse breathing alone, as its article does', async () => {
+  it.each([
+    ['breathing', 'moving'],
+    ['swelling', 'littleMore'],
+    ['swelling', 'muchMore'],
+    ['energy', 'tired'],
+    ['energy', 'exhausted'],
+  ])('says to call about worse %s alone (%s), as its article does', async (sign, answer) => {
     const { patient, actions } = await patientOn(starters.heartFailure);
 
     await patient.answer('First week check-in', {
       [question('signs')]: [NONE_OF_THESE_ID],
-      [question('breathing')]: choice('moving'),
+      [question('breathing')]: choice('usualBreathing'),
       [question('swelling')]: choice('usualSwelling'),
       [question('energy')]: choice('usualEnergy'),
+      [question(sign)]: choice(answer),
     });
 
     expect(await actions()).toEqual(['call_today']);

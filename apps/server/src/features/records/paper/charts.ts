@@ -1,7 +1,8 @@
 import type { Point } from '@mendalong/shared/contracts/progress';
 import { boundsOf, type AxisRule } from '@mendalong/shared/readings/axis';
 import { daysBetween } from '@mendalong/shared/rules/calendar';
-import { hasMean } from '@mendalong/shared/rules/points';
+import { hasMean, periodDays, unbrokenRuns } from '@mendalong/shared/rules/points';
+import { timePointScoresOf } from '@mendalong/shared/rules/scoreSeries';
 import type { Box, Paper, Section } from './paper';
 import { caption, INKS, strong, type Paragraph } from './styles';
 
@@ -149,12 +150,13 @@ function drawLine({ pdf, accent }: Paper, points: Point[], { leftOf, topOf }: Sc
 
   const means = points.filter(hasMean);
   if (means.length === 0) return;
-  const corners = means.map(({ date, mean }) => `${leftOf(date)} ${topOf(mean)}`);
-  pdf
-    .path(`M ${corners.join(' L ')}`)
-    .lineJoin('round')
-    .lineWidth(weight)
-    .stroke(accent);
+  const isAtTimePoints = timePointScoresOf({ points }).length > 0;
+  const runs = isAtTimePoints ? [means] : unbrokenRuns(means, periodDays(points));
+  const strokes = runs.map((run) => {
+    const corners = run.map(({ date, mean }) => `${leftOf(date)} ${topOf(mean)}`);
+    return `M ${corners.join(' L ')}`;
+  });
+  pdf.path(strokes.join(' ')).lineJoin('round').lineWidth(weight).stroke(accent);
 
   for (const { date, mean } of means) pdf.circle(leftOf(date), topOf(mean), 1.5 * weight);
   pdf.fill(INKS.text);

@@ -2,7 +2,7 @@ import type { Bounds } from '@mendalong/shared/readings/axis';
 import type { ReactElement } from 'react';
 import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import { useTheme } from 'styled-components/native';
-import { numberAt, type ChartRow } from '../chartRows';
+import { numberAt, runsOf, type ChartRow } from '../chartRows';
 import type { Measure } from '../measure';
 import type { Guide } from '../useGuides';
 import type { Look } from './ChartFrame';
@@ -21,7 +21,22 @@ export interface DrawingProps {
 export function LineDrawing(props: DrawingProps): ReactElement {
   const { look, measure, rows, guides, bounds, labelOf } = props;
   const { colors, tones } = useTheme();
-  const countOf = (key: string): number => rows.filter((row) => numberAt(row, key) !== null).length;
+  // The library joins all of a series or none of it, so each run is a series of its own.
+  const runs = measure.lines.flatMap((_points, index) =>
+    runsOf(measure, rows, index).map((run, position) => ({
+      index,
+      run,
+      yKey: `run${index}_${position}`,
+    }))
+  );
+  const data = rows.map((row): ChartRow => {
+    const means = runs.map(({ index, run, yKey }): [string, number | null] => [
+      yKey,
+      run.includes(row) ? numberAt(row, `mean${index}`) : null,
+    ]);
+    return { ...Object.fromEntries(means), ...row };
+  });
+  const countOf = (key: string): number => data.filter((row) => numberAt(row, key) !== null).length;
 
   const ofGuides = guides.map(({ color, dashes }, index): LineChartSeries<ChartRow> => {
     const yKey = `guide${index}`;
@@ -35,7 +50,9 @@ export function LineDrawing(props: DrawingProps): ReactElement {
     const dot = { fill: color, strokeWidth: 0 };
     const extreme = { color, strokeOpacity: 0, dot: { ...dot, radius: 1.5 } };
     return [
-      { yKey: `mean${index}`, color, strokeWidth: 2.5, dot: { ...dot, radius } },
+      ...runs
+        .filter((run) => run.index === index)
+        .map(({ yKey }) => ({ yKey, color, strokeWidth: 2.5, dot: { ...dot, radius } })),
       { yKey: `low${index}`, ...extreme },
       { yKey: `high${index}`, ...extreme },
     ];
@@ -44,7 +61,7 @@ export function LineDrawing(props: DrawingProps): ReactElement {
   return (
     <LineChart
       {...look}
-      data={rows}
+      data={data}
       xKey="date"
       series={[...ofGuides, ...ofValues].filter(({ yKey }) => countOf(yKey) > 0)}
       yDomain={bounds}

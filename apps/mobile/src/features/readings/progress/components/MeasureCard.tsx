@@ -20,7 +20,9 @@ interface Props extends MeasureView {
 export function MeasureCard({ isFirst, onPress, ...view }: Props): ReactElement {
   const { language } = useFormat();
   const { timePoints, isHigherBetter } = view.measure;
-  const note = [timePoints.at(-1)?.name, describeDirection(isHigherBetter, language)]
+  // Several time points are named on their chart.
+  const onlyTimePoint = timePoints.length === 1 && timePoints[0]?.name;
+  const note = [onlyTimePoint, describeDirection(isHigherBetter, language)]
     .filter(Boolean)
     .join(' · ');
   const Frame = isFirst ? LeadCard : Card;

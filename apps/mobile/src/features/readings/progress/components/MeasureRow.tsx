@@ -1,4 +1,5 @@
 import { datedValuesOf } from '@mendalong/shared/rules/trend';
+import { describeDirection } from '@mendalong/shared/text/responseWords';
 import { describeOutOf } from '@mendalong/shared/text/trendWords';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,11 @@ export function MeasureRow({ measure, days, today, onPress }: Props): ReactEleme
   const dayName = useDayName(measure, today);
   const range = rangeOf(measure, days, today);
   const latest = datedValuesOf(measure.lines).at(-1);
+  const notes = [
+    measure.isEarlierScoring && t('progress.earlierScoreUnit'),
+    // Without it, a good "0 out of 6" reads as a bad mark.
+    describeDirection(measure.isHigherBetter, language),
+  ];
 
   return (
     <Touchable onPress={onPress}>
@@ -37,9 +43,7 @@ export function MeasureRow({ measure, days, today, onPress }: Props): ReactEleme
                 {describeOutOf(measure.describe(latest.values), measure.outOf, language)}
               </Text>
               <Text variant="small" ink="secondary">
-                {measure.isEarlierScoring
-                  ? `${dayName(latest)} · ${t('progress.earlierScoreUnit')}`
-                  : dayName(latest)}
+                {[dayName(latest), ...notes].filter(Boolean).join(' · ')}
               </Text>
             </Value>
             {!isCramped && <Sparkline measure={within(measure, range)} range={range} />}

@@ -1,4 +1,3 @@
-import { addDays } from '@mendalong/shared/rules/calendar';
 import { trendOf } from '@mendalong/shared/rules/trend';
 import { describeTrend } from '@mendalong/shared/text/trendWords';
 import type { ReactElement } from 'react';
@@ -20,7 +19,7 @@ export function MeasureStory({ measure, days, today, chartHeight }: Props): Reac
   const { dayAndMonth, language } = useFormat();
   const range = rangeOf(measure, days, today);
   const shown = within(measure, range);
-  const since = days === 'all' || isAtTimePoints(measure) ? undefined : addDays(today, -days);
+  const since = days === 'all' || isAtTimePoints(measure) ? undefined : range.first;
   const { subject, outOf, describe } = measure;
   const wording = { subject, outOf, describe, dayAndMonth, language, today };
   const sentence = describeTrend(trendOf(measure, since), wording);

@@ -1,8 +1,8 @@
 import { boundsOf } from '@mendalong/shared/readings/axis';
 import type { ReactElement } from 'react';
-import Svg, { Circle, G, Path, Polyline } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { numberAt, rowsOf } from '../chartRows';
+import { numberAt, rowsOf, runsOf } from '../chartRows';
 import type { Measure } from '../measure';
 import type { DateRange } from '../period';
 
@@ -22,13 +22,12 @@ export function Sparkline({ measure, range }: Props): ReactElement | null {
   const { colors, tones } = useTheme();
   const rows = rowsOf(measure, range, []);
   const lines = measure.lines.map((_points, index) =>
-    rows.flatMap((row, place) => {
-      const value = numberAt(row, `mean${index}`);
-      return value === null ? [] : { place, value };
-    })
+    runsOf(measure, rows, index).map((run) =>
+      run.map((row) => ({ place: rows.indexOf(row), value: numberAt(row, `mean${index}`) ?? 0 }))
+    )
   );
-  const values = lines.flat().map(({ value }) => value);
-  if (lines.every((line) => line.length < 2)) return null;
+  const values = lines.flat(2).map(({ value }) => value);
+  if (lines.every((runs) => runs.flat().length < 2)) return null;
 
   const { min, max } = boundsOf(measure.axis, values);
   const step = (WIDTH - 2 * DOT_RADIUS) / rows.length;
@@ -38,7 +37,8 @@ export function Sparkline({ measure, range }: Props): ReactElement | null {
 
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-      {lines.map((line, index) => {
+      {lines.map((runs, index) => {
+        const line = runs.flat();
         const color = index === 0 ? tones.accent.ink : colors.secondary;
         if (measure.isOfDays) {
           const bars = line.map(({ place, value }) => `M${xOf(place)} ${HEIGHT}V${yOf(value)}`);
@@ -47,10 +47,15 @@ export function Sparkline({ measure, range }: Props): ReactElement | null {
           );
         }
         const last = line.at(-1);
+        const strokes = runs.map((run) => {
+          const corners = run.map(({ place, value }) => `${xOf(place)} ${yOf(value)}`);
+          // Ending with a step of no length makes a lone value show as a dot.
+          return `M${corners.join('L')}h0`;
+        });
         return (
           <G key={index}>
-            <Polyline
-              points={line.map(({ place, value }) => `${xOf(place)},${yOf(value)}`).join(' ')}
+            <Path
+              d={strokes.join('')}
               fill="none"
               stroke={color}
               strokeWidth={2}

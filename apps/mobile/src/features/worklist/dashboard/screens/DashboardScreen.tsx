@@ -88,7 +88,7 @@ export function DashboardScreen(): ReactElement {
       source={{ ...patients, refresh: refreshWithTiles }}
       keyOf={keyOf}
       renderItem={renderRow}
-      isDense
+      layout="dense"
       header={header}
       // An empty list that could not be refreshed must not read as "nobody needs you".
       empty={patients.failure === undefined ? <NoPatients controls={controls} /> : undefined}

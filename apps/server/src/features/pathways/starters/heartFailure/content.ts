@@ -48,9 +48,11 @@ Tome sus medicamentos, pésese cada mañana, haga actividad suave y **avise pron
 
 - a gain of 1.8 kg (4 lb) in 3 days, or of 2.3 kg (5 lb) in a week
 - a weight 1.8 kg (4 lb) above or below your dry weight
-- more breathless or more swollen than usual
+- more breathless, more swollen or more tired than usual
 - waking up short of breath, or needing more pillows
-- dizziness, vomiting or diarrhoea`,
+- dizziness, vomiting or diarrhoea
+
+On a day with none of these, you are in the **green zone**.`,
       `## Llame de inmediato al número de emergencias
 
 - dolor o presión en el pecho
@@ -62,9 +64,11 @@ Tome sus medicamentos, pésese cada mañana, haga actividad suave y **avise pron
 
 - un aumento de 1.8 kg (4 lb) en 3 días, o de 2.3 kg (5 lb) en una semana
 - un peso 1.8 kg (4 lb) por encima o por debajo de su peso seco
-- más falta de aire o más hinchazón que de costumbre
+- más falta de aire, más hinchazón o más cansancio que de costumbre
 - despertarse sin aire, o necesitar más almohadas
-- mareo, vómitos o diarrea`
+- mareo, vómitos o diarrea
+
+Si hoy no tiene nada de esto, está en la **zona verde**.`
     ),
   }),
   article('weight', {

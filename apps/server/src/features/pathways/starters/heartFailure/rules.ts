@@ -73,14 +73,9 @@ const checkInRules = (say: Say, key: string): AlertRule[] => [
       )
     )
   ),
-  rule(
-    {
-      watch: { kind: 'score', assessmentId: idOf('assessment', key) },
-      operator: 'gte',
-      threshold: 2,
-    },
-    symptomsChanged(say)
-  ),
+  // Any answer that is worse than usual has a rule, or it would be told that it is in the green zone.
+  choiceRule(key, 'swelling', choiceIds('littleMore', 'muchMore'), symptomsChanged(say)),
+  choiceRule(key, 'energy', choiceIds('tired', 'exhausted'), symptomsChanged(say)),
 ];
 
 export const rules = (say: Say): AlertRule[] => [
