@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { TextProps } from 'react-native';
+import { Dimensions, type TextProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Theme, Tone } from '#theme/theme.ts';
 
@@ -11,6 +11,13 @@ const HEADINGS: Variant[] = ['title', 'heading', 'subheading'];
 
 /** As the phones do with their own text styles, big text grows less than small text. */
 const LARGEST_SIZE = 40;
+/** Text taller than this share of the phone's width would break a long word in a card's row. */
+const LARGEST_SHARE_OF_WIDTH = 0.1;
+
+function largestSize(): number {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(LARGEST_SIZE, LARGEST_SHARE_OF_WIDTH * Math.min(width, height));
+}
 
 export function inkColor(theme: Theme, ink: Ink): string {
   switch (ink) {
@@ -42,7 +49,7 @@ export function Text({
   return (
     <Words
       role={role}
-      maxFontSizeMultiplier={LARGEST_SIZE / type[variant].size}
+      maxFontSizeMultiplier={largestSize() / type[variant].size}
       $variant={variant}
       $ink={ink}
       $centered={centered}

@@ -18,7 +18,7 @@ async function openToday() {
 }
 
 async function play() {
-  await press('Play video');
+  await press(/^Play video/);
   return loadPlayer();
 }
 

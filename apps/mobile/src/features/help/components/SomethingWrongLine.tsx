@@ -16,10 +16,7 @@ export function SomethingWrongLine({ onPress }: { onPress: () => void }): ReactE
       <Line>
         <LeadingIcon name="shield-outline" ink="accent" />
         <Fill>
-          {/* Any larger, and its first word would break on a narrow phone. */}
-          <Text variant="strong" maxFontSizeMultiplier={2}>
-            {t('help.somethingWrong')}
-          </Text>
+          <Text variant="strong">{t('help.somethingWrong')}</Text>
         </Fill>
         {!isCramped && <Chevron />}
       </Line>

@@ -15,12 +15,13 @@ interface Props {
 export function VideoPoster({ item, onPlay }: Props): ReactElement {
   const { t } = useTranslation();
   const length = useLength(item);
+  const label = length ? `${t('video.play')} · ${length}` : t('video.play');
   return (
-    <Touchable aria-label={t('video.play')} onPress={onPlay}>
+    <Touchable aria-label={label} onPress={onPlay}>
       <Cover item={item} playSize={72} style={{ aspectRatio: 16 / 9 }} />
       <Strip>
         <Text variant="strong" ink="onHero" centered>
-          {length ? `${t('video.play')} · ${length}` : t('video.play')}
+          {label}
         </Text>
       </Strip>
     </Touchable>

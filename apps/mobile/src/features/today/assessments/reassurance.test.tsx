@@ -1,6 +1,6 @@
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain, painCheck, testPathway } from '@mendalong/server/dev/testing/testPathway';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { choose, gone, press } from '#dev/testing/actions.ts';
 import { openApp } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
@@ -31,6 +31,23 @@ it('says the pathway’s words, and that they are no diagnosis, with no signal',
 
   expect(screen.getByText(WORDS)).toBeOnTheScreen();
   expect(screen.getByText(/not a diagnosis/)).toBeOnTheScreen();
+});
+
+it('keeps them on the result when Today hears of the answers before their reply comes', async () => {
+  const phone = await openApp(server, patient);
+  await phone.untilStored('/plan');
+  phone.signal.lostRequest = 'POST /sync';
+  await press('Pain check');
+  await choose('2');
+  await press('Submit');
+  await waitFor(async () => expect((await patient.today()).assessments).toEqual([]));
+
+  const asked = phone.signal.untilRequest('GET /today');
+  phone.returnToApp();
+  await asked;
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+
+  expect(screen.getByText(WORDS)).toBeOnTheScreen();
 });
 
 it('does not say them when a rule is broken', async () => {

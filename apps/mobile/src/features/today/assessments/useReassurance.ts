@@ -1,3 +1,4 @@
+import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import { allClearAfter, type Answered } from '@mendalong/shared/rules/allClear';
 import { timeAnswered } from '@mendalong/shared/rules/timeAnswered';
 import { useReadingsToRepeat } from '#features/help/useReadingsToRepeat.ts';
@@ -9,15 +10,19 @@ import { useOutbox } from '#store/hooks.ts';
 import { isMissingFromCopy } from '#store/outboxEntry.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
 
-/** The pathway's words for answers that broke no rule today, unless something could contradict them. */
-export function useReassurance(): string | null {
+/**
+ * The pathway's words for answers that broke no rule today, unless something could contradict them.
+ * Today may drop an assessment before the reply to its answers comes, so the result hands its own in.
+ */
+export function useReassurance(justAnswered?: PendingAssessment): string | null {
   const { day, askedAt, rules, latest } = useCurrentDay();
   const records = useOwnRecords('response', askedAt);
   const isInDoubt = useIsInDoubt(askedAt);
   if (!day || !latest?.allClear || isInDoubt) return null;
 
+  const atHand = justAnswered ? [...day.assessments, justAnswered] : day.assessments;
   const answered = records.map((record): Answered => {
-    const asked = day.assessments.find(
+    const asked = atHand.find(
       ({ assessmentId, versionId }) =>
         assessmentId === record.assessmentId && versionId === record.versionId
     );

@@ -83,7 +83,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
       header={overview}
       keyOf={(item) => item.key}
       groupOf={(item) => dayLabel(item.date)}
-      sharesCards
+      layout="grouped"
       renderItem={(item) => <TimelineRow enrolmentId={enrolmentId} item={item} />}
     />
   );

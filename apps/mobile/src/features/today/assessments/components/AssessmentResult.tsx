@@ -39,7 +39,7 @@ export function AssessmentResult({ assessment, answers, clientId }: Props): Reac
     >
       <Advice advice={advice} />
       <Text variant="title">{t('assessment.thanks')}</Text>
-      {Boolean(assessment.reassurance) && <ReassuranceNotice />}
+      {Boolean(assessment.reassurance) && <ReassuranceNotice assessment={assessment} />}
       <Scores questionnaire={assessment} answers={answers} />
       {!unsent && <Notice tone="success" message={t('assessment.sent')} />}
       {unsent?.answer === null && <Notice tone="info" message={t('assessment.saved')} />}

@@ -1,3 +1,4 @@
+import type { PendingAssessment } from '@mendalong/shared/contracts/responses';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LeadingIcon } from '#components/ui/Icon.tsx';
@@ -7,9 +8,13 @@ import { Text } from '#components/ui/Text.tsx';
 import { useReassurance } from '../useReassurance';
 
 /** For the result of an assessment. */
-export function ReassuranceNotice(): ReactElement | null {
+export function ReassuranceNotice({
+  assessment,
+}: {
+  assessment: PendingAssessment;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const words = useReassurance();
+  const words = useReassurance(assessment);
   if (words === null) return null;
   return (
     <Notice tone="success" message={words}>

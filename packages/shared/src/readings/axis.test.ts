@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { boundsOf } from './axis';
 
 const around = (leastSpan, min, max) => ({
