@@ -6,7 +6,7 @@ import { createContext, useContext } from 'react';
 import { calendarDateOf, clockMoment, dateAtNoon } from './localDates';
 
 /** `date` gives "Apr 17, 1952", and `dateTime` gives "Mar 1, 9:30 AM". */
-interface Format extends Omit<Reader, 'withUnit'> {
+export interface Format extends Omit<Reader, 'withUnit'> {
   locale: string;
   /** Like `date`, for the day on which an instant falls. */
   dateOf: (instant: string) => string;

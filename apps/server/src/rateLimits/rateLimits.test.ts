@@ -69,6 +69,33 @@ describe('a network with 100 failed sign-ins', () => {
   });
 });
 
+describe('150 at once from one network', () => {
+  const statusesOf = async (replies) => (await replies).map(({ status }) => status);
+
+  it('all get in with a right password', async () => {
+    const { nurse } = await openClinic(server);
+    await server.sql('delete from familiar_networks');
+
+    const replies = atOnce(150, () => server.visitor.trySignIn(nurse.email, PASSWORD));
+
+    expect(await statusesOf(replies)).toEqual(Array(150).fill(200));
+  });
+
+  it('all find a right invite', async () => {
+    const { code } = await (await openClinic(server)).invite();
+
+    const replies = atOnce(150, () => server.visitor.post('/invites/preview', { code }));
+
+    expect(await statusesOf(replies)).toEqual(Array(150).fill(200));
+  });
+
+  it('get only 100 guesses', async () => {
+    const statuses = await statusesOf(failSignIns(150));
+
+    expect(statuses.filter((status) => status === 429)).toHaveLength(50);
+  });
+});
+
 it('does not count a sign-in that succeeds against its network', async () => {
   const { nurse } = await openClinic(server);
   await failSignIns(99);

@@ -1,4 +1,5 @@
 import { argon2id, hash, verify } from 'argon2';
+import { Turns } from '#turns/turns';
 
 export interface Argon2Cost {
   /** In KiB. */
@@ -10,14 +11,19 @@ export interface Argon2Cost {
 export const FULL_COST: Argon2Cost = { memoryCost: 19_456, timeCost: 2 };
 
 export class PasswordHasher {
+  /** Each hash takes 19 MB and one of Node's four threads, which files and DNS need too. */
+  private readonly turns = Turns.atOnce(2);
+
   constructor(private readonly cost: Argon2Cost) {}
 
   hash(password: string): Promise<string> {
-    return hash(normalised(password), { ...this.cost, type: argon2id, parallelism: 1 });
+    return this.turns.take(() =>
+      hash(normalised(password), { ...this.cost, type: argon2id, parallelism: 1 })
+    );
   }
 
   isRight(passwordHash: string, password: string): Promise<boolean> {
-    return verify(passwordHash, normalised(password));
+    return this.turns.take(() => verify(passwordHash, normalised(password)));
   }
 }
 

@@ -11,7 +11,7 @@ export const exportTurns = new Turns({
 /** Programme results, their files, and rehearsals of a rule. Each reads a whole cohort. */
 export const cohortTurns = new Turns({
   running: { all: 3, each: 1 },
-  waiting: { all: 30, each: 12 },
+  waiting: { all: 60, each: 20 },
 });
 
 /** Reviewing, saving and publishing a draft, and reading or previewing a roster. */
@@ -24,4 +24,14 @@ export const documentTurns = new Turns({
 export const largeBodyTurns = new Turns({
   running: { all: 2, each: 1 },
   waiting: { all: 20, each: 2 },
+});
+
+/**
+ * Checks of a password, a code or an invite, by network. Each counts as a failure until it has proved
+ * right, so that guesses sent at once cannot outrun a limit. With so few under way, right ones sent at
+ * once reach neither the network's limit nor the five tries that lock an account.
+ */
+export const proofTurns = new Turns({
+  running: { all: 4, each: 2 },
+  waiting: { all: 2000, each: 300 },
 });

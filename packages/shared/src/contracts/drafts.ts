@@ -54,8 +54,10 @@ const pathwayProblemSchema = pathwayPartSchema.extend({
   textKey: z.string().optional(),
   /** The sums that a conversion table lacks, or repeats. */
   sums: z.array(z.number()).optional(),
-  /** The first day that has too many tasks. */
+  /** The first day that has too many tasks, or the day that has the most words. */
   day: z.int().optional(),
+  /** How far a part is past the size that a phone keeps. */
+  excessKilobytes: z.int().optional(),
 });
 export type PathwayProblem = z.infer<typeof pathwayProblemSchema>;
 

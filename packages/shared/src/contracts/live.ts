@@ -12,6 +12,9 @@ export const NOT_SIGNED_IN = 4401;
 /** The close code for an app that has to be updated. */
 export const APP_TOO_OLD = 4426;
 
+/** The close code for the oldest connection of a session or a user who has too many. */
+export const TOO_MANY_CONNECTIONS = 4429;
+
 export const phoneFrameSchema = z.discriminatedUnion('kind', [
   // The token travels in the first frame, because proxies log addresses.
   z.object({ kind: z.literal('hello'), token: z.string(), appVersion: z.string().optional() }),

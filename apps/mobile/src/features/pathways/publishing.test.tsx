@@ -5,6 +5,7 @@ import {
   painCheck,
   painQuestion,
   painRule,
+  taskTemplate,
   testPathway,
 } from '@mendalong/server/dev/testing/testPathway';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -67,6 +68,17 @@ describe('Publishing a pathway', () => {
     await openPathway(server, author, 'Review and publish');
 
     expect(await screen.findByText(/^Until now: .* is above 7 .* High alert$/)).toBeVisible();
+  });
+
+  it('says which day is too large for a phone, and by how much', async () => {
+    const taskTemplates = Array.from({ length: 60 }, () =>
+      taskTemplate('Walk', { instructions: 'x'.repeat(2000) })
+    );
+    await author.edit({ taskTemplates, assessments: [], alertRules: [] });
+
+    await openPathway(server, author, 'Review and publish');
+
+    expect(await screen.findByText(/Over the limit by: 5 KB \(Day 1\)$/)).toBeVisible();
   });
 
   it('waits while a rule is about a removed question, and says so', async () => {

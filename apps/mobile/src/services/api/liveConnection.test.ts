@@ -1,4 +1,4 @@
-import { HEARTBEAT_MS } from '@mendalong/shared/contracts/live';
+import { HEARTBEAT_MS, TOO_MANY_CONNECTIONS } from '@mendalong/shared/contracts/live';
 import { LiveConnection } from './liveConnection';
 
 beforeEach(() => jest.useFakeTimers());
@@ -49,6 +49,17 @@ it('dials again after the server hangs up', () => {
   opened[0].onclose({ code: 1006 });
 
   jest.advanceTimersByTime(2000);
+  expect(opened).toHaveLength(2);
+});
+
+it('waits 30 seconds after a newer connection has taken its place', () => {
+  const { opened } = connect();
+
+  opened[0].onclose({ code: TOO_MANY_CONNECTIONS });
+
+  jest.advanceTimersByTime(29_999);
+  expect(opened).toHaveLength(1);
+  jest.advanceTimersByTime(1);
   expect(opened).toHaveLength(2);
 });
 

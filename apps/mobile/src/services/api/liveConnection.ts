@@ -5,6 +5,7 @@ import {
   NOT_SIGNED_IN,
   readJson,
   serverFrameSchema,
+  TOO_MANY_CONNECTIONS,
   type PhoneFrame,
   type ServerFrame,
 } from '@mendalong/shared/contracts/live';
@@ -66,7 +67,11 @@ export class LiveConnection {
     socket.onerror = () => undefined;
     socket.onclose = ({ code }) => {
       this.isOpen = false;
-      this.reconnectAfter(retryWaitMs(this.failuresInARow, LONGEST_RETRY_MS));
+      // Coming straight back would push out another of this user's phones, which would do the same.
+      const wasPushedOut = code === TOO_MANY_CONNECTIONS;
+      this.reconnectAfter(
+        wasPushedOut ? LONGEST_RETRY_MS : retryWaitMs(this.failuresInARow, LONGEST_RETRY_MS)
+      );
       this.failuresInARow += 1;
       if (code === NOT_SIGNED_IN || code === APP_TOO_OLD) this.listener.onTurnedAway();
     };

@@ -3,6 +3,7 @@ import { spaceQuerySchema, type SpaceQuery } from '@mendalong/shared/contracts/s
 import { Controller, Get, Query } from '@nestjs/common';
 import { Allow, MEMBERS } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { StreamsIfLarge } from '#http/largeReplies';
 import { Replies } from '#http/replies';
 import { LibraryService } from './library.service';
 
@@ -13,6 +14,7 @@ export class LibraryController {
   @Get()
   @Allow(MEMBERS)
   @Replies(librarySchema)
+  @StreamsIfLarge()
   list(
     @CurrentUser() user: SignedInUser,
     @Query({ schema: spaceQuerySchema }) { enrolmentId }: SpaceQuery

@@ -12,6 +12,7 @@ import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '#database/database';
+import { SharedReads } from '#database/sharedReads';
 
 /** In characters of JSON. A starter pathway has up to about 90,000. */
 const CACHE_SIZE = 30_000_000;
@@ -34,6 +35,8 @@ export interface Reader {
 export class VersionsRepository {
   private readonly parsed = new LRUCache<string, PublishedVersion>({ maxSize: CACHE_SIZE });
   private readonly phrasebooks = new LRUCache<string, Phrasebook>({ maxSize: CACHE_SIZE });
+  private readonly versionReads = new SharedReads<PublishedVersion | undefined>();
+  private readonly phrasebookReads = new SharedReads<Phrasebook>();
 
   /** In the original words, as everything is stored and judged. */
   async get(db: Queryable, versionId: string): Promise<PublishedVersion> {
@@ -50,18 +53,20 @@ export class VersionsRepository {
   ): Promise<PublishedVersion> {
     const version = await this.get(db, versionId);
     if (originalLanguageOf(version) === reader.language) return version;
+    const translate = await this.phrasebookFor(db, reader);
     const cacheKey = `${versionId} ${keyOf(reader)}`;
     const known = this.parsed.get(cacheKey);
     if (known) return known;
 
-    const translate = await this.phrasebookFor(db, reader);
     const translated = {
       ...version,
       ...rewordPathway(version, (key, original) => translate(original, key)),
       name: translate(version.name, NAME_KEY),
       treatment: translate(version.treatment, TREATMENT_KEY),
     };
-    this.parsed.set(cacheKey, translated, { size: JSON.stringify(translated).length });
+    // Its list of translations is the original's, and takes no more memory.
+    const size = JSON.stringify({ ...translated, translations: [] }).length;
+    this.parsed.set(cacheKey, translated, { size });
     return translated;
   }
 
@@ -75,24 +80,11 @@ export class VersionsRepository {
 
   /** Every translation up to the reader's version, for words that were stored at any time since. */
   async phrasebookFor(db: Queryable, reader: Reader): Promise<Phrasebook> {
-    const known = this.phrasebooks.get(keyOf(reader));
-    if (known) return known;
-
-    const version = await this.get(db, reader.versionId);
-    const published = await db.rows<Translation>(
-      `select distinct on (key, original) key, original, text
-       from pathway_versions version,
-            jsonb_to_recordset(document -> 'translations') as (key text, original text, text text)
-       where pathway_id = $1 and coalesce(document ->> 'language', 'en') <> $2
-         and published_at <= (select published_at from pathway_versions where id = $3)
-       order by key, original, published_at desc`,
-      [version.pathwayId, reader.language, reader.versionId]
+    const key = keyOf(reader);
+    return (
+      this.phrasebooks.get(key) ??
+      this.phrasebookReads.of(db, key, () => this.readPhrasebook(db, reader))
     );
-    // The reader's version comes first, so that a translation which it has dropped stays dropped.
-    const translations = [...phrasesOf(version, reader.language), ...published];
-    const phrasebook = phrasebookOf(translations);
-    this.phrasebooks.set(keyOf(reader), phrasebook, { size: JSON.stringify(translations).length });
-    return phrasebook;
   }
 
   /** For an id that a phone sent, which may be unknown or another pathway's. */
@@ -181,10 +173,32 @@ export class VersionsRepository {
     return id;
   }
 
-  private async find(db: Queryable, versionId: string): Promise<PublishedVersion | undefined> {
-    const known = this.parsed.get(versionId);
-    if (known) return known;
+  private async readPhrasebook(db: Queryable, reader: Reader): Promise<Phrasebook> {
+    const version = await this.get(db, reader.versionId);
+    const published = await db.rows<Translation>(
+      `select distinct on (key, original) key, original, text
+       from pathway_versions version,
+            jsonb_to_recordset(document -> 'translations') as (key text, original text, text text)
+       where pathway_id = $1 and coalesce(document ->> 'language', 'en') <> $2
+         and published_at <= (select published_at from pathway_versions where id = $3)
+       order by key, original, published_at desc`,
+      [version.pathwayId, reader.language, reader.versionId]
+    );
+    // The reader's version comes first, so that a translation which it has dropped stays dropped.
+    const translations = [...phrasesOf(version, reader.language), ...published];
+    const phrasebook = phrasebookOf(translations);
+    this.phrasebooks.set(keyOf(reader), phrasebook, { size: JSON.stringify(translations).length });
+    return phrasebook;
+  }
 
+  private async find(db: Queryable, versionId: string): Promise<PublishedVersion | undefined> {
+    return (
+      this.parsed.get(versionId) ??
+      this.versionReads.of(db, versionId, () => this.read(db, versionId))
+    );
+  }
+
+  private async read(db: Queryable, versionId: string): Promise<PublishedVersion | undefined> {
     const row = await db.first<Omit<PublishedVersion, keyof PathwayVersion> & { json: string }>(
       `select pathway_id as "pathwayId", name, treatment, published_at as "publishedAt", (pathway_versions.document || jsonb_build_object(
          'stages', array(select document from stages where version_id = $1 order by start_day_offset),

@@ -3,6 +3,7 @@ import { planSchema, todaySchema, type Plan, type Today } from '@mendalong/share
 import { Controller, Get, Query } from '@nestjs/common';
 import { Allow, MEMBERS } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
+import { StreamsIfLarge } from '#http/largeReplies';
 import { Replies } from '#http/replies';
 import { TodayService } from './today.service';
 
@@ -13,6 +14,7 @@ export class TodayController {
   @Get('today')
   @Allow(MEMBERS)
   @Replies(todaySchema)
+  @StreamsIfLarge()
   today(
     @CurrentUser() user: SignedInUser,
     @Query({ schema: spaceQuerySchema }) { enrolmentId }: SpaceQuery
@@ -23,6 +25,7 @@ export class TodayController {
   @Get('plan')
   @Allow(MEMBERS)
   @Replies(planSchema)
+  @StreamsIfLarge()
   plan(
     @CurrentUser() user: SignedInUser,
     @Query({ schema: spaceQuerySchema }) { enrolmentId }: SpaceQuery

@@ -19,6 +19,18 @@ export const pathwayProblems = {
     en: 'A pathway holds up to 30 stages, 200 tasks, 200 articles and videos, 50 assessments and 100 rules.',
     es: 'Un programa admite hasta 30 etapas, 200 tareas, 200 artículos y vídeos, 50 cuestionarios y 100 reglas.',
   },
+  dayTooLarge: {
+    en: 'One day’s tasks and all the assessments can hold up to 140 KB of text, so that a phone can keep them. Shorten the instructions and video steps, which count at each time of day, or remove questions. Over the limit by:',
+    es: 'Las tareas de un día y todos los cuestionarios admiten hasta 140 KB de texto, para que el teléfono pueda guardarlos. Acorte las instrucciones y los pasos de los vídeos, que cuentan en cada hora, o quite preguntas. Se supera el límite en:',
+  },
+  rulesTooLarge: {
+    en: 'The rules can hold up to 100 KB of text, so that a phone can keep them. Shorten their advice. Over the limit by:',
+    es: 'Las reglas admiten hasta 100 KB de texto, para que el teléfono pueda guardarlas. Acorte sus consejos. Se supera el límite en:',
+  },
+  libraryTooLarge: {
+    en: 'Articles and videos can hold up to 1,200 KB of text and captions, so that a phone can keep them. Shorten or remove some. Over the limit by:',
+    es: 'Los artículos y vídeos admiten hasta 1200 KB de texto y subtítulos, para que el teléfono pueda guardarlos. Acorte o quite algunos. Se supera el límite en:',
+  },
   tooManyOptions: {
     en: 'A pathway holds up to 30 options.',
     es: 'Un programa admite hasta 30 opciones.',

@@ -7,6 +7,7 @@ import { InvitesRepository } from '#features/people/invites/invites.repository';
 import { PlanningService } from '#features/planning/planning.service';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
+import { proofTurns } from '#turns/queues';
 import type { Invite } from './invite';
 import { inviteEnded, type InviteEnding } from './inviteEnded';
 import { codeUnknown, inviteUsed, networkPastLimit, wrongBirthDate } from './join.reasons';
@@ -27,11 +28,9 @@ export class InviteProofsService {
   ) {}
 
   async lookUp(code: string, network: string): Promise<Invite> {
-    const pastLimit = await this.limits.count(this.database, 'guessedCodesByNetwork', network);
-    // Past the limit even a right code is refused, or guessing could simply go on.
-    if (pastLimit) throw new Refusal(networkPastLimit);
-    const invite = await this.joins.findByCode(this.database, hashSecret(code));
-    if (invite) await this.limits.giveBack(this.database, 'guessedCodesByNetwork', network);
+    const invite = await proofTurns.take(() => this.findOrCountGuess(code, network), {
+      key: network,
+    });
     return this.requireUsable(invite);
   }
 
@@ -59,6 +58,15 @@ export class InviteProofsService {
     if (enrolmentId) await this.planning.lock(tx, enrolmentId);
     await this.joins.lock(tx, id);
     return this.requireUsable(await this.joins.findByCode(tx, hashSecret(code)));
+  }
+
+  private async findOrCountGuess(code: string, network: string): Promise<Invite | undefined> {
+    const pastLimit = await this.limits.count(this.database, 'guessedCodesByNetwork', network);
+    // Past the limit even a right code is refused, or guessing could simply go on.
+    if (pastLimit) throw new Refusal(networkPastLimit);
+    const invite = await this.joins.findByCode(this.database, hashSecret(code));
+    if (invite) await this.limits.giveBack(this.database, 'guessedCodesByNetwork', network);
+    return invite;
   }
 
   private requireUsable(invite: Invite | undefined): Invite {

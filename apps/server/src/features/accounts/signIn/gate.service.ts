@@ -6,6 +6,7 @@ import { Database } from '#database/database';
 import { Refusal, type Reason } from '#errors/refusal';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
+import { proofTurns } from '#turns/queues';
 import type { Account } from './accountLookup.repository';
 import { AccountLookupService } from './accountLookup.service';
 import { AttemptsService } from './attempts.service';
@@ -24,7 +25,7 @@ interface Tries {
   triesLeft: number;
 }
 
-interface Attempt extends Tries {
+export interface Attempt extends Tries {
   network: string;
   /** Set while the network is past its limit. It is then the answer to any failure. */
   networkRefusal?: Promise<Reason>;
@@ -42,8 +43,35 @@ export class GateService {
     private readonly networks: FamiliarNetworksRepository
   ) {}
 
+  /** Returns the accounts that `check` proves, and refuses with `failure` if it proves none. */
+  async prove(
+    identifier: string,
+    network: string,
+    failure: Reason,
+    check: (attempt: Attempt) => Promise<Account[]>
+  ): Promise<Account[]> {
+    const { attempt, proven } = await proofTurns.take(
+      async () => {
+        const attempt = await this.begin(identifier, network);
+        const proven = await check(attempt);
+        if (proven.length > 0) await this.takeCountsBack(attempt, proven);
+        return { attempt, proven };
+      },
+      { key: network }
+    );
+    if (proven.length > 0) return proven;
+
+    // This wait comes after the turn, so that it holds up nobody else on the network.
+    if (attempt.networkRefusal) throw new Refusal(await attempt.networkRefusal);
+    throw new Refusal(attempt.triesLeft === 1 ? lastTryFailed : failure);
+  }
+
+  forgetOldNetworks(): Promise<void> {
+    return this.networks.deleteBefore(this.database, this.clock.ago(FAMILIAR_FOR_MS));
+  }
+
   /** Counts the attempt as a failure first, so that guesses sent at once cannot outrun a limit. */
-  async begin(identifier: string, network: string): Promise<Attempt> {
+  private async begin(identifier: string, network: string): Promise<Attempt> {
     const { spelling = identifier, accounts } = await this.accounts.match(identifier);
     const pastLimit = await this.limits.count(this.database, 'failedSignInsByNetwork', network);
     if (pastLimit) {
@@ -62,22 +90,11 @@ export class GateService {
     return { ...tries, network };
   }
 
-  /** Refuses with `failure` if no account was proven, and otherwise takes the counts back. */
-  async finish(attempt: Attempt, proven: Account[], failure: Reason): Promise<void> {
-    const { network, accounts, triesLeft, networkRefusal } = attempt;
-    if (proven.length === 0) {
-      if (networkRefusal) throw new Refusal(await networkRefusal);
-      throw new Refusal(triesLeft === 1 ? lastTryFailed : failure);
-    }
-
+  private async takeCountsBack({ network, accounts }: Attempt, proven: Account[]): Promise<void> {
     await this.attempts.settle(accounts, proven);
     await this.limits.giveBack(this.database, 'failedSignInsByNetwork', network);
     const userIds = proven.map((account) => account.id);
     await this.networks.remember(this.database, userIds, hashSecret(network), this.clock.now());
-  }
-
-  forgetOldNetworks(): Promise<void> {
-    return this.networks.deleteBefore(this.database, this.clock.ago(FAMILIAR_FOR_MS));
   }
 
   private async familiarWith(network: string, accounts: Account[]): Promise<Account[]> {

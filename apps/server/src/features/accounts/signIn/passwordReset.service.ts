@@ -8,7 +8,9 @@ import { NoticesService } from '#features/notifications/notices/notices.service'
 import { PasswordsService } from '#features/people/users/passwords.service';
 import { UsersRepository } from '#features/people/users/users.repository';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
+import { proofTurns } from '#turns/queues';
 import { ProfileService } from '../profile/profile.service';
+import type { Account } from './accountLookup.repository';
 import { AccountLookupService } from './accountLookup.service';
 import { AttemptsService } from './attempts.service';
 import { CodesService } from './codes.service';
@@ -35,12 +37,8 @@ export class PasswordResetService {
   ) {}
 
   async reset(request: ResetPasswordRequest, network: string): Promise<LoginReply> {
-    const { identifier, code, password, providerId } = request;
-    await this.limits.countOrRefuse(this.database, 'guessedCodesByNetwork', network);
-    const { accounts } = await this.accounts.match(identifier);
-    const proven = await this.codes.provenAmong(accounts, 'password_reset', code);
-    if (proven.length === 0) throw new Refusal(wrongCode);
-    await this.limits.giveBack(this.database, 'guessedCodesByNetwork', network);
+    const { code, password, providerId } = request;
+    const proven = await proofTurns.take(() => this.prove(request, network), { key: network });
 
     const account = chosenAccount(proven, providerId);
     if (!account) return askWhichProvider(proven);
@@ -55,5 +53,17 @@ export class PasswordResetService {
     });
     await this.attempts.clear(account.id);
     return this.profiles.signedInReply(token, request.language);
+  }
+
+  private async prove(
+    { identifier, code }: ResetPasswordRequest,
+    network: string
+  ): Promise<Account[]> {
+    await this.limits.countOrRefuse(this.database, 'guessedCodesByNetwork', network);
+    const { accounts } = await this.accounts.match(identifier);
+    const proven = await this.codes.provenAmong(accounts, 'password_reset', code);
+    if (proven.length === 0) throw new Refusal(wrongCode);
+    await this.limits.giveBack(this.database, 'guessedCodesByNetwork', network);
+    return proven;
   }
 }

@@ -8,7 +8,7 @@ import { PasswordsService } from '#features/people/users/passwords.service';
 import { ProfileService } from '../profile/profile.service';
 import { AccountLookupRepository, type Account } from './accountLookup.repository';
 import { CodesService } from './codes.service';
-import { GateService } from './gate.service';
+import { GateService, type Attempt } from './gate.service';
 import { askWhichProvider, chosenAccount } from './providerChoice';
 import { wrongCode, wrongCredentials } from './signIn.reasons';
 
@@ -26,16 +26,9 @@ export class SignInService {
 
   async withPassword(request: LoginRequest, network: string): Promise<LoginReply> {
     const { identifier, password, providerId } = request;
-    const attempt = await this.gate.begin(identifier, network);
-    if (attempt.accounts.length === 0 && !attempt.networkRefusal) {
-      await this.passwords.imitateCheck(password);
-    }
-
-    const proven: Account[] = [];
-    for (const candidate of attempt.accounts) {
-      if (await this.passwords.isRight(candidate.passwordHash, password)) proven.push(candidate);
-    }
-    await this.gate.finish(attempt, proven, wrongCredentials);
+    const proven = await this.gate.prove(identifier, network, wrongCredentials, (attempt) =>
+      this.provenByPassword(attempt, password)
+    );
 
     const account = chosenAccount(proven, providerId);
     if (!account) return askWhichProvider(proven);
@@ -49,9 +42,9 @@ export class SignInService {
 
   async withCode(request: VerifyCodeRequest, network: string): Promise<LoginReply> {
     const { phone, code, providerId } = request;
-    const attempt = await this.gate.begin(phone, network);
-    const proven = await this.codes.provenAmong(attempt.accounts, 'sign_in', code);
-    await this.gate.finish(attempt, proven, wrongCode);
+    const proven = await this.gate.prove(phone, network, wrongCode, ({ accounts }) =>
+      this.codes.provenAmong(accounts, 'sign_in', code)
+    );
 
     const account = chosenAccount(proven, providerId);
     if (!account) return askWhichProvider(proven);
@@ -61,5 +54,17 @@ export class SignInService {
       return this.sessions.start(tx, account);
     });
     return this.profiles.signedInReply(token, request.language);
+  }
+
+  private async provenByPassword(
+    { accounts, networkRefusal }: Attempt,
+    password: string
+  ): Promise<Account[]> {
+    if (accounts.length === 0 && !networkRefusal) await this.passwords.imitateCheck(password);
+    const proven: Account[] = [];
+    for (const candidate of accounts) {
+      if (await this.passwords.isRight(candidate.passwordHash, password)) proven.push(candidate);
+    }
+    return proven;
   }
 }

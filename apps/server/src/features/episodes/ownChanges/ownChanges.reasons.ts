@@ -13,3 +13,10 @@ export const tooManyChanges: Reason = {
   en: 'One episode holds up to 500 changes of plan. Enrol the patient again to make more.',
   es: 'Un episodio admite hasta 500 cambios de plan. Inscriba de nuevo al paciente para hacer más.',
 };
+
+export const ownTasksTooLarge: Reason = {
+  status: 409,
+  code: 'own_tasks_too_large',
+  en: 'With this, the patient’s own tasks would be too much for their phone to keep. Shorten the instructions, give fewer times, or stop another task.',
+  es: 'Con esto, las tareas propias del paciente serían demasiado para guardarlas en su teléfono. Acorte las instrucciones, indique menos horas o suspenda otra tarea.',
+};

@@ -8,6 +8,7 @@ import { appointmentFault, isAboutAppointment } from '@mendalong/shared/rules/ap
 import { decisionFault } from '@mendalong/shared/rules/decisionFault';
 import { revisionOf } from '@mendalong/shared/rules/ownChanges';
 import { withMadeFor } from '@mendalong/shared/rules/patientTemplates';
+import { overfillsOwnDay } from '@mendalong/shared/rules/phoneSizes';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import type { SignedInUser } from '#access/signedInUser';
@@ -22,7 +23,7 @@ import { Clock } from '#services/clock';
 import { zoneNamed } from '#services/zones';
 import { PlanChangesService } from '../planChanges/planChanges.service';
 import { PlanNoticesService } from '../planNotices/planNotices.service';
-import { planChangedMeanwhile, tooManyChanges } from './ownChanges.reasons';
+import { ownTasksTooLarge, planChangedMeanwhile, tooManyChanges } from './ownChanges.reasons';
 
 /** The one way in which staff tailor a patient's plan: tasks, options, targets and appointments. */
 @Injectable()
@@ -70,6 +71,7 @@ export class OwnChangesService {
       decisionFault(pathway, schedule, today, decision) ??
       appointmentFault(schedule, decision, zoneNamed(timeZone), this.clock.now().getTime());
     if (fault) throw InvalidInput.at(fault.field, fault.problem);
+    if (overfillsOwnDay(pathway, schedule, decision)) throw new Refusal(ownTasksTooLarge);
     // The id of a change that adds a task becomes that task's id.
     if (pathway.taskTemplates.some((task) => task.id === id)) {
       throw InvalidInput.at('clientId', 'invalid');

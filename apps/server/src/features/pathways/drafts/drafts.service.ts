@@ -38,6 +38,7 @@ import { dropsEveryNewerField } from './firstAppFields';
 import { DraftsRepository, type EditedPathway } from './drafts.repository';
 import { withFreshIds } from './freshIds';
 import { withRepurposedRulesRenewed } from './ruleEdits';
+import { sizeProblems } from './sizeProblems';
 import { tidyDefinition } from './tidyDefinition';
 import {
   tidyTranslations,
@@ -204,6 +205,7 @@ export class DraftsService {
         ...brokenLimits(document),
         ...draftProblems(document, { mediaIds, pictures, heldStages, otherNames }),
         ...translationProblems(document),
+        ...sizeProblems(document),
       ],
       changes,
       heldStageIds,

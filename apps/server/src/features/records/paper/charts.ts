@@ -47,12 +47,13 @@ interface Scales {
 }
 
 /** Two to a row. */
-export function drawCharts(paper: Paper, section: Charts): void {
+export async function drawCharts(paper: Paper, section: Charts): Promise<void> {
   const { charts, format } = section;
   if (charts.length === 0) return paper.emptySection(section);
 
   const width = (paper.width - GAP) / 2;
   for (let first = 0; first < charts.length; first += 2) {
+    await paper.letOthersRun();
     const pair = charts.slice(first, first + 2);
     const wordsHeight = Math.max(...pair.map((chart) => paper.heightOf(wordsOf(chart), width)));
     const height = wordsHeight + PLOT.above + PLOT.height + PLOT.below;

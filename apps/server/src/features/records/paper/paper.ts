@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { printable, printsWell } from './letters';
 import { caption, INKS, STYLES, type Paragraph } from './styles';
@@ -56,6 +57,11 @@ export class Paper {
     });
     this.accent = provider.primaryColor;
     this.width = this.pdf.page.width - MARGINS.left - MARGINS.right;
+  }
+
+  /** pdfkit never waits, so a long document has to pause for the server to answer anyone else. */
+  letOthersRun(): Promise<void> {
+    return setImmediate();
   }
 
   /** The full width, from where writing has got to. */
@@ -133,9 +139,10 @@ export class Paper {
   }
 
   /** Each page says whose it is, in case it is parted from the others. */
-  finish({ identity, numbering, misprintWarning }: Footer): Promise<Buffer> {
+  async finish({ identity, numbering, misprintWarning }: Footer): Promise<Buffer> {
     const { count } = this.pdf.bufferedPageRange();
     for (let index = 0; index < count; index++) {
+      await this.letOthersRun();
       const page = this.pdf.switchToPage(index);
       const foot = { ...this.rest(), top: page.height - MARGINS.bottom + 20 };
       // pdfkit would start a new page for text in the margin.

@@ -12,7 +12,7 @@ it('keeps a footnote on the page of its table’s last row', async () => {
   const paper = new Paper({ title: 'Summary', language: 'en', now: new Date(), provider });
   paper.moveTo(paper.pdf.page.maxY() - ROOM_FOR_TWO_ROWS);
 
-  drawTable(paper, {
+  await drawTable(paper, {
     title: 'Education',
     columns: [{ label: 'Article', share: 100 }],
     rows: [[[body('Your wound')]], [[body('Using stairs')]]],

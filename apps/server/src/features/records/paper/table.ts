@@ -24,14 +24,19 @@ interface MeasuredRow {
 }
 
 /** pdfkit's own tables neither repeat their header nor let a long note run on to the next page. */
-export function drawTable(paper: Paper, table: Table): void {
+export async function drawTable(paper: Paper, table: Table): Promise<void> {
   const { columns } = table;
   const header = measure(
     paper,
     columns,
     columns.map(({ label }) => [caption(label)])
   );
-  const [first, ...others] = table.rows.map((row) => measure(paper, columns, row));
+  const measured: MeasuredRow[] = [];
+  for (const row of table.rows) {
+    await paper.letOthersRun();
+    measured.push(measure(paper, columns, row));
+  }
+  const [first, ...others] = measured;
   if (!first) return paper.emptySection(table);
 
   // Keep the footnote with the last row. Alone on a page, it would seem to belong to the next section.
@@ -42,6 +47,7 @@ export function drawTable(paper: Paper, table: Table): void {
   drawHeader(paper, header);
   drawRow(paper, first);
   for (const row of others) {
+    await paper.letOthersRun();
     if (!paper.hasRoomFor(row.height)) {
       paper.pdf.addPage();
       drawHeader(paper, header);

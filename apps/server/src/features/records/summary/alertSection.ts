@@ -7,9 +7,9 @@ import { drawTable } from '../paper/table';
 import { causeOf } from './alertCause';
 import type { Wording } from './wording';
 
-export function writeAlerts(paper: Paper, wording: Wording, alerts: Alert[]): void {
+export async function writeAlerts(paper: Paper, wording: Wording, alerts: Alert[]): Promise<void> {
   const { alerts: words, none } = wording.words;
-  drawTable(paper, {
+  await drawTable(paper, {
     title: words.title,
     whenEmpty: none,
     columns: [

@@ -7,12 +7,16 @@ import { drawTable } from '../paper/table';
 import { NO_VALUE, type Wording } from './wording';
 
 /** Left out where staff have given none, since many providers keep appointments elsewhere. */
-export function writeAppointments(paper: Paper, wording: Wording, episode: Episode): void {
+export async function writeAppointments(
+  paper: Paper,
+  wording: Wording,
+  episode: Episode
+): Promise<void> {
   const appointments = appointmentsOf(episode.schedule, zoneNamed(episode.timeZone));
   if (appointments.length === 0) return;
 
   const { appointments: words, none } = wording.words;
-  drawTable(paper, {
+  await drawTable(paper, {
     title: words.title,
     whenEmpty: none,
     footnote: words.explained,

@@ -5,7 +5,11 @@ import { drawTable } from '../paper/table';
 import type { Wording } from './wording';
 
 /** A row for each task and day, from uses that come oldest first. With none, there is no section. */
-export function writeAsNeeded(paper: Paper, wording: Wording, uses: ListedUse[]): void {
+export async function writeAsNeeded(
+  paper: Paper,
+  wording: Wording,
+  uses: ListedUse[]
+): Promise<void> {
   if (uses.length === 0) return;
   const { asNeeded: words, adherence, none } = wording.words;
   const days = new Map<string, { first: ListedUse; all: ListedUse[] }>();
@@ -17,7 +21,7 @@ export function writeAsNeeded(paper: Paper, wording: Wording, uses: ListedUse[])
   }
   const timeOf = ({ usedAt, isTooSoon }: ListedUse): string =>
     isTooSoon ? words.tooSoon(wording.time(usedAt)) : wording.time(usedAt);
-  drawTable(paper, {
+  await drawTable(paper, {
     title: words.title,
     whenEmpty: none,
     footnote: words.explained,

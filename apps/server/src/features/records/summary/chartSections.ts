@@ -30,12 +30,21 @@ interface Series extends Omit<Chart, 'figures'> {
 }
 
 /** Left out if no key measure has a value. The later sections do not repeat these charts. */
-export function writeKeyMeasures(paper: Paper, wording: Wording, progress: Progress): void {
+export async function writeKeyMeasures(
+  paper: Paper,
+  wording: Wording,
+  progress: Progress
+): Promise<void> {
   const charts = progress.keyMeasures.flatMap((measure) => keyCharts(measure, progress, wording));
-  if (charts.length > 0) writeCharts(paper, wording, wording.words.charts.keyMeasures, charts);
+  if (charts.length > 0)
+    await writeCharts(paper, wording, wording.words.charts.keyMeasures, charts);
 }
 
-export function writeScores(paper: Paper, wording: Wording, progress: Progress): void {
+export async function writeScores(
+  paper: Paper,
+  wording: Wording,
+  progress: Progress
+): Promise<void> {
   const { scores, earlierScores, keyMeasures } = progress;
   const isKey = (line: ScoreLine): boolean =>
     keyMeasures.some((measure) => measure.kind === 'score' && isOfSameScore(measure, line));
@@ -43,14 +52,18 @@ export function writeScores(paper: Paper, wording: Wording, progress: Progress):
   // The section must not say "None" when its only charts are among the key measures.
   if (others.length === 0 && scores.length > 0) return;
   const charts = others.map((line) => scoreChart(line, progress, wording));
-  writeCharts(paper, wording, wording.words.charts.scores, charts);
+  await writeCharts(paper, wording, wording.words.charts.scores, charts);
 }
 
 export function scoreLineTitle(line: ScoreLine, { scores }: Progress, { words }: Wording): string {
   return scores.includes(line) ? line.title : words.charts.earlierScoring(line.title);
 }
 
-export function writeReadings(paper: Paper, wording: Wording, progress: Progress): void {
+export async function writeReadings(
+  paper: Paper,
+  wording: Wording,
+  progress: Progress
+): Promise<void> {
   const { readings, typesInUse, keyMeasures } = progress;
   const logged = inUseFirst(typesInUse).filter((type) => readings[mainFieldOf(type)]);
   const others = logged.filter(
@@ -58,7 +71,7 @@ export function writeReadings(paper: Paper, wording: Wording, progress: Progress
   );
   if (others.length === 0 && logged.length > 0) return;
   const charts = others.map((type) => readingChart(type, progress, wording));
-  writeCharts(paper, wording, wording.words.charts.readings, charts);
+  await writeCharts(paper, wording, wording.words.charts.readings, charts);
 }
 
 /** One chart, or none if the measure has no value. */
@@ -122,8 +135,13 @@ function targetLinesOf(type: MeasurementType, progress: Progress, wording: Wordi
   });
 }
 
-function writeCharts(paper: Paper, wording: Wording, title: string, charts: Series[]): void {
-  drawCharts(paper, {
+async function writeCharts(
+  paper: Paper,
+  wording: Wording,
+  title: string,
+  charts: Series[]
+): Promise<void> {
+  await drawCharts(paper, {
     title,
     whenEmpty: wording.words.none,
     footnote: footnoteFor(charts, wording),

@@ -5,10 +5,14 @@ import { body, caption } from '../paper/styles';
 import { drawTable } from '../paper/table';
 import type { Wording } from './wording';
 
-export function writeContactNotes(paper: Paper, wording: Wording, notes: ContactNote[]): void {
+export async function writeContactNotes(
+  paper: Paper,
+  wording: Wording,
+  notes: ContactNote[]
+): Promise<void> {
   if (notes.length === 0) return;
   const { contacts, taskNotes, none } = wording.words;
-  drawTable(paper, {
+  await drawTable(paper, {
     title: contacts.title,
     whenEmpty: none,
     columns: [

@@ -4,9 +4,13 @@ import { body, caption, strong, type Paragraph } from '../paper/styles';
 import { drawTable } from '../paper/table';
 import type { Wording } from './wording';
 
-export function writeEducation(paper: Paper, wording: Wording, items: EducationItem[]): void {
+export async function writeEducation(
+  paper: Paper,
+  wording: Wording,
+  items: EducationItem[]
+): Promise<void> {
   const { education: words, none } = wording.words;
-  drawTable(paper, {
+  await drawTable(paper, {
     title: words.title,
     whenEmpty: none,
     footnote: words.explained,

@@ -9,9 +9,13 @@ import { body, caption, type Paragraph } from '../paper/styles';
 import { drawTable } from '../paper/table';
 import { NO_VALUE, type Wording } from './wording';
 
-export function writeHistory(paper: Paper, wording: Wording, { history, changes }: Episode): void {
+export async function writeHistory(
+  paper: Paper,
+  wording: Wording,
+  { history, changes }: Episode
+): Promise<void> {
   const { history: words, none } = wording.words;
-  drawTable(paper, {
+  await drawTable(paper, {
     title: words.title,
     whenEmpty: none,
     columns: [

@@ -6,10 +6,14 @@ import { drawTable } from '../paper/table';
 import { NO_VALUE, type Wording } from './wording';
 
 /** The options and targets as they stand. The history says when each was set. */
-export function writeOwnPlan(paper: Paper, wording: Wording, { options, targets }: Episode): void {
+export async function writeOwnPlan(
+  paper: Paper,
+  wording: Wording,
+  { options, targets }: Episode
+): Promise<void> {
   const { ownPlan: words, none } = wording.words;
   if (options.length + targets.length === 0) return;
-  drawTable(paper, {
+  await drawTable(paper, {
     title: options.length > 0 ? words.title : words.targets,
     whenEmpty: none,
     columns: [

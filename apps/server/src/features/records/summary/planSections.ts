@@ -17,18 +17,18 @@ import { drawTable, type Column } from '../paper/table';
 import { needsInstructions, type TaskTally } from './taskTallies';
 import type { Wording } from './wording';
 
-export function writeStages(
+export async function writeStages(
   paper: Paper,
   wording: Wording,
   episode: Episode,
   days: DayCounts[]
-): void {
+): Promise<void> {
   const { stages: words, none } = wording.words;
   const soFar = journeySoFar(episode.history);
   const countsIn = ({ stage }: JourneyStage): TaskCounts =>
     totalOf(days.filter(({ date }) => spanOn(soFar.spans, date)?.stage.id === stage.id));
 
-  drawTable(paper, {
+  await drawTable(paper, {
     title: words.title,
     whenEmpty: none,
     footnote: stagesFootnote(episode, wording),
@@ -46,9 +46,13 @@ export function writeStages(
   });
 }
 
-export function writeAdherence(paper: Paper, wording: Wording, tasks: TaskTally[]): void {
+export async function writeAdherence(
+  paper: Paper,
+  wording: Wording,
+  tasks: TaskTally[]
+): Promise<void> {
   const { adherence: words, none } = wording.words;
-  drawTable(paper, {
+  await drawTable(paper, {
     title: words.title,
     whenEmpty: none,
     columns: [

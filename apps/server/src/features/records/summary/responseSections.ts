@@ -19,7 +19,11 @@ import { NO_VALUE, type Wording } from './wording';
 
 // Each of these sections is left out where it would be empty.
 
-export function writeTimePoints(paper: Paper, wording: Wording, progress: Progress): void {
+export async function writeTimePoints(
+  paper: Paper,
+  wording: Wording,
+  progress: Progress
+): Promise<void> {
   const { timePoints: words, none } = wording.words;
   const nameCell = (line: ScoreLine): Paragraph[] => {
     const direction = describeDirection(line.isHigherBetter, wording.language);
@@ -40,7 +44,7 @@ export function writeTimePoints(paper: Paper, wording: Wording, progress: Progre
   );
   if (rows.length === 0) return;
 
-  drawTable(paper, {
+  await drawTable(paper, {
     title: words.title,
     whenEmpty: none,
     footnote: words.explained,
@@ -56,32 +60,34 @@ export function writeTimePoints(paper: Paper, wording: Wording, progress: Progre
 }
 
 /** Responses with a withheld score or a faulty answer, and those that count for no time point. */
-export function writeUncounted(
+export async function writeUncounted(
   paper: Paper,
   wording: Wording,
   responses: AssessmentResponse[]
-): void {
+): Promise<void> {
   const { uncounted: words } = wording.words;
-  writeResponses(paper, wording, words, responses, (response) => remarksOn(response, wording));
+  await writeResponses(paper, wording, words, responses, (response) =>
+    remarksOn(response, wording)
+  );
 }
 
-export function writeWrittenAnswers(
+export async function writeWrittenAnswers(
   paper: Paper,
   wording: Wording,
   responses: AssessmentResponse[]
-): void {
-  writeResponses(paper, wording, wording.words.writtenAnswers, responses, (response) =>
+): Promise<void> {
+  await writeResponses(paper, wording, wording.words.writtenAnswers, responses, (response) =>
     writtenAnswersOf(response).flatMap(({ question, words }) => [caption(question), body(words)])
   );
 }
 
-function writeResponses(
+async function writeResponses(
   paper: Paper,
   wording: Wording,
   labels: { title: string; column: string },
   responses: AssessmentResponse[],
   cellOf: (response: AssessmentResponse) => Paragraph[]
-): void {
+): Promise<void> {
   const { timePoints: words, none } = wording.words;
   const rows = responses.flatMap((response) => {
     const { title, submittedAt, submittedByName } = response;
@@ -93,7 +99,7 @@ function writeResponses(
   });
   if (rows.length === 0) return;
 
-  drawTable(paper, {
+  await drawTable(paper, {
     title: labels.title,
     whenEmpty: none,
     columns: [

@@ -78,28 +78,32 @@ export class SummaryService {
       caption: words.madeBy(reader.name, wording.dateTime(now.toISOString()), wording.timeZone),
     });
     writeOverview(paper, wording, { episode, tasks, alerts, education });
-    writeKeyMeasures(paper, wording, progress);
-    writeOwnPlan(paper, wording, episode);
-    writeStages(paper, wording, episode, days);
-    writeAlerts(paper, wording, episode.role === 'patient' ? alerts.map(withoutNotes) : alerts);
-    writeContactNotes(paper, wording, contacts);
-    writeScores(paper, wording, progress);
-    writeTimePoints(paper, wording, progress);
-    writeUncounted(paper, wording, responses);
-    writeWrittenAnswers(paper, wording, responses);
+    await writeKeyMeasures(paper, wording, progress);
+    await writeOwnPlan(paper, wording, episode);
+    await writeStages(paper, wording, episode, days);
+    await writeAlerts(
+      paper,
+      wording,
+      episode.role === 'patient' ? alerts.map(withoutNotes) : alerts
+    );
+    await writeContactNotes(paper, wording, contacts);
+    await writeScores(paper, wording, progress);
+    await writeTimePoints(paper, wording, progress);
+    await writeUncounted(paper, wording, responses);
+    await writeWrittenAnswers(paper, wording, responses);
     if (responses.length === MOST_PRINTED.responses) {
       paper.note(words.onlyLatest.responses(responses.length));
     }
-    writeReadings(paper, wording, progress);
-    writeAdherence(paper, wording, tasks);
-    writeAsNeeded(paper, wording, uses);
+    await writeReadings(paper, wording, progress);
+    await writeAdherence(paper, wording, tasks);
+    await writeAsNeeded(paper, wording, uses);
     if (uses.length === MOST_PRINTED.uses) paper.note(words.onlyLatest.uses(uses.length));
-    writeTaskNotes(paper, wording, notes);
+    await writeTaskNotes(paper, wording, notes);
     if (notes.length === MOST_PRINTED.notes) paper.note(words.onlyLatest.notes(notes.length));
     writePhotos(paper, wording, await this.latestToPrint(photos), photos.length);
-    writeAppointments(paper, wording, episode);
-    writeEducation(paper, wording, education);
-    writeHistory(paper, wording, episode);
+    await writeAppointments(paper, wording, episode);
+    await writeEducation(paper, wording, education);
+    await writeHistory(paper, wording, episode);
 
     const identity = words.identity(patient.name, wording.date(patient.dateOfBirth));
     return paper.finish({

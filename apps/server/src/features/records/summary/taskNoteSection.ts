@@ -4,10 +4,14 @@ import { drawTable } from '../paper/table';
 import type { PrintedNote } from './summary.repository';
 import type { Wording } from './wording';
 
-export function writeTaskNotes(paper: Paper, wording: Wording, notes: PrintedNote[]): void {
+export async function writeTaskNotes(
+  paper: Paper,
+  wording: Wording,
+  notes: PrintedNote[]
+): Promise<void> {
   if (notes.length === 0) return;
   const { taskNotes: words, adherence, none } = wording.words;
-  drawTable(paper, {
+  await drawTable(paper, {
     title: words.title,
     whenEmpty: none,
     columns: [
