@@ -8,7 +8,7 @@ export const exportTurns = new Turns({
   waiting: { all: 60, each: 5 },
 });
 
-/** Programme results, their files, and rehearsals of a rule. Each reads a whole cohort. */
+/** Programme results, their files, rehearsals, and whose own changes a draft affects. Each reads a whole cohort. */
 export const cohortTurns = new Turns({
   running: { all: 3, each: 1 },
   waiting: { all: 60, each: 20 },

@@ -7,6 +7,8 @@ import { ADMINS, Allow } from '#access/access';
 import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { IdParam } from '#http/parameters';
 import { Replies } from '#http/replies';
+import { cohortTurns } from '#turns/queues';
+import { TakesTurns } from '#turns/takesTurns';
 import { TailoredPatientsService } from './tailoredPatients.service';
 
 @Controller('pathways/:pathwayId/draft')
@@ -15,6 +17,7 @@ export class TailoredPatientsController {
 
   @Get('tailored-patients')
   @Allow(ADMINS)
+  @TakesTurns(cohortTurns)
   @Replies(tailoredPatientsSchema)
   list(
     @CurrentUser() admin: SignedInUser,

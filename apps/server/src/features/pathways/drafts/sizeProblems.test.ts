@@ -99,7 +99,7 @@ describe('the largest pathway that can be published', () => {
     const from = await clinic.today();
     const words = { title: 'Stretch', instructions: 'x'.repeat(2000), frequency: 'daily' };
     const decision = { action: 'add_task', ...words, from, until: null };
-    return clinic.nurse.post(`/enrolments/${patient.enrolmentId}/changes`, { decision });
+    return clinic.nurse.post(`/enrolments/${patient.enrolmentId}/plan/changes`, { decision });
   }
 
   it('has a plan that a phone can store, with all the own tasks that fit', async () => {

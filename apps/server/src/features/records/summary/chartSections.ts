@@ -36,8 +36,9 @@ export async function writeKeyMeasures(
   progress: Progress
 ): Promise<void> {
   const charts = progress.keyMeasures.flatMap((measure) => keyCharts(measure, progress, wording));
-  if (charts.length > 0)
+  if (charts.length > 0) {
     await writeCharts(paper, wording, wording.words.charts.keyMeasures, charts);
+  }
 }
 
 export async function writeScores(
