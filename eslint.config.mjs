@@ -9,6 +9,7 @@ import typescript from 'typescript-eslint';
 
 // Each domain may import only those after it. A folder that is not listed may import none.
 const SERVER_DOMAINS = [
+  'operations',
   'privacy',
   'sync',
   'results',

@@ -9,6 +9,7 @@ import { LibraryModule } from '#features/library/library.module';
 import { MonitoringModule } from '#features/monitoring/monitoring.module';
 import { LiveGateway } from '#features/notifications/live/live.gateway';
 import { NotificationsModule } from '#features/notifications/notifications.module';
+import { OperationsModule } from '#features/operations/operations.module';
 import { PathwaysModule } from '#features/pathways/pathways.module';
 import { PeopleModule } from '#features/people/people.module';
 import { PlanningModule } from '#features/planning/planning.module';
@@ -22,7 +23,6 @@ import { SyncModule } from '#features/sync/sync.module';
 import { TodayModule } from '#features/today/today.module';
 import { UpdatesModule } from '#features/updates/updates.module';
 import { WorklistModule } from '#features/worklist/worklist.module';
-import { HealthModule } from '#health/health.module';
 import { RateLimitsModule } from '#rateLimits/rateLimits.module';
 import { UploadsModule } from '#uploads/uploads.module';
 
@@ -35,10 +35,10 @@ import { UploadsModule } from '#uploads/uploads.module';
     ClinicModule,
     EnrolmentsModule,
     EpisodesModule,
-    HealthModule,
     LibraryModule,
     MonitoringModule,
     NotificationsModule,
+    OperationsModule,
     PathwaysModule,
     PeopleModule,
     PlanningModule,

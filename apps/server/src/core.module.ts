@@ -1,4 +1,5 @@
 import { Module, type DynamicModule, type OnApplicationShutdown } from '@nestjs/common';
+import { Registry } from 'prom-client';
 import { Config } from '#config/config';
 import { Database } from '#database/database';
 import { JobRunner } from '#jobs/jobRunner';
@@ -37,6 +38,7 @@ export class CoreModule implements OnApplicationShutdown {
       { provide: MailSender, useValue: parts.mailSender },
       { provide: PushSender, useValue: parts.pushSender },
       { provide: SmsSender, useValue: parts.smsSender },
+      { provide: Registry, useValue: new Registry() },
       JobRunner,
       JobsRepository,
       RunnersRepository,

@@ -2,11 +2,12 @@ import fastifyStatic from '@fastify/static';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { Registry } from 'prom-client';
 import { SessionsService } from '#access/sessions.service';
 import { ErrorFilter } from '#errors/error.filter';
 import { InvalidInput } from '#errors/refusal';
 import { acceptLargeBodies } from '#http/bodies';
-import { addReplyHeaders, logRequests } from '#http/hooks';
+import { addReplyHeaders, logRequests, measureRequests } from '#http/hooks';
 import { serveOpenApi } from '#http/openApi';
 import { addSecurityHeaders } from '#http/securityHeaders';
 import { createAdapter } from '#http/transport';
@@ -28,6 +29,7 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
   acceptLargeBodies(fastify, app.get(SessionsService));
   addReplyHeaders(fastify, parts.clock);
   logRequests(fastify, parts.logger);
+  measureRequests(fastify, app.get(Registry));
   addSecurityHeaders(fastify);
   // No file has an address of its own: a route checks access and then calls `sendFile`.
   await app.register(fastifyStatic, { root: parts.config.mediaDir, serve: false });

@@ -58,6 +58,7 @@ export { roster } from './text/roster';
 export { ruleForm } from './text/ruleForm';
 export { scoreForms } from './text/scoreForms';
 export { seenReports } from './text/seenReports';
+export { sending } from './text/sending';
 export { signIn } from './text/signIn';
 export { spaces } from './text/spaces';
 export { staff } from './text/staff';

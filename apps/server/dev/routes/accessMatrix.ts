@@ -9,6 +9,7 @@
 const TABLE = `
 visitor patient carer revoked neighbour nurse admin farPatient farAdmin route
 ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /health
+ok      ok      ok    ok      ok        ok    ok    ok         ok       GET /ready
 ok      ok      ok    ok      ok        ok    ok    ok         ok       HEAD /reachable
 404     404     404   404     404       404   404   404        404      GET /.well-known/apple-app-site-association
 404     404     404   404     404       404   404   404        404      GET /.well-known/assetlinks.json
@@ -164,6 +165,7 @@ ok      ok      ok    ok      ok        ok    ok    ok         ok       POST /au
 401     403     403   403     403       403   ok    403        ok       POST /uploads/pictures
 
 401     403     403   403     403       403   ok    403        ok       PUT /provider/details
+401     403     403   403     403       403   ok    403        ok       GET /failing-channels
 401     403     403   403     403       403   ok    403        ok       GET /provider/opening-hours
 401     403     403   403     403       403   ok    403        ok       PUT /provider/opening-hours
 401     403     403   403     403       403   ok    403        ok       PUT /provider/color

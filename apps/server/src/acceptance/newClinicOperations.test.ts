@@ -76,6 +76,24 @@ it('New clinic: health fails while the database is away in mid-job, and then rec
   await expectHealthOf(server).toBe(200);
 });
 
+it('New clinic: a server that is finishing a job before it stops is no longer ready', async () => {
+  const { server } = await serverInMidJob('nora@example.test');
+  const check = async () => (await new Client(server.url).get('/ready')).status;
+
+  void server.stop();
+
+  await expect.poll(check, { timeout: 5000 }).toBe(503);
+});
+
+it('New clinic: a metrics port that is taken is explained, with no stack', async () => {
+  const { port } = new URL((await installation.startServer()).url);
+
+  const second = installation.run('main', [], { METRICS_PORT: port });
+
+  expect(await second.exitCode).toBe(1);
+  expect(second.output).toMatch(/^The metrics cannot be served\. .+\n.+\n$/);
+});
+
 it('New clinic: a job that a killed server left locked is taken up within a minute', async () => {
   const { server } = await serverInMidJob('nora@example.test');
 

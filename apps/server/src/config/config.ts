@@ -23,6 +23,8 @@ export abstract class Config {
   abstract readonly databaseDeadlines: Deadlines;
   abstract readonly host?: string;
   abstract readonly port: number;
+  /** Where Prometheus reads the metrics. With none, they are not served. */
+  abstract readonly metrics?: { host: string; port: number };
   /** Where the links in invites lead, with no slash at the end. */
   abstract readonly publicUrl: string;
   abstract readonly tls?: TlsKeys;
@@ -45,6 +47,10 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     databaseDeadlines: DEADLINES,
     host: settings.HOST,
     port: settings.PORT,
+    metrics:
+      settings.METRICS_PORT === undefined
+        ? undefined
+        : { host: settings.METRICS_HOST, port: settings.METRICS_PORT },
     publicUrl: new URL(settings.PUBLIC_URL).origin,
     tls: readTlsKeys(settings),
     tlsProxies: settings.TLS_PROXY.length > 0 ? settings.TLS_PROXY : undefined,

@@ -24,6 +24,7 @@ it.each([
   [{ PUBLIC_URL: 'http://care.example.test' }, 'begins https://'],
   [{ PUBLIC_URL: 'https://example.test/care' }, 'Leave out any path'],
   [{ PORT: 'https' }, 'Give a port number'],
+  [{ METRICS_PORT: '3000' }, 'a port of their own'],
   [{ SMS_GATEWAY_TOKEN: 'one\ntwo' }, 'on one line'],
   [{ SMS_GATEWAY_METHOD: 'SEND' }, 'Give GET, POST or PUT'],
   [{ SMS_GATEWAY_METHOD: 'get' }, 'set SMS_GATEWAY_ENCODING to query'],
@@ -45,6 +46,16 @@ it.each([
   [{ SMS_GATEWAY_SUCCESS_FIELD: 'messages[0].status=0' }, 'such as messages.0.status=0'],
 ])('refuses %j', (changes, advice) => {
   expect(() => readConfig({ ...settings, ...changes })).toThrow(advice);
+});
+
+it('serves no metrics unless they are given a port', () => {
+  expect(readConfig(settings).metrics).toBeUndefined();
+});
+
+it('keeps the metrics on this machine, wherever the API listens', () => {
+  const { metrics } = readConfig({ ...settings, HOST: '0.0.0.0', METRICS_PORT: '9464' });
+
+  expect(metrics).toEqual({ host: '127.0.0.1', port: 9464 });
 });
 
 it.each([

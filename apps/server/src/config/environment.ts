@@ -25,6 +25,8 @@ function isOnThisMachine({ hostname, searchParams }: URL): boolean {
   return ['', 'localhost', '127.0.0.1', '[::1]'].includes(host) || /^(\/|%2f)/i.test(host);
 }
 
+const portSchema = z.coerce.number('Give a port number').int().min(0).max(65_535);
+
 const proxySchema = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
     error: 'Give the proxy’s IP address or range, such as 127.0.0.1 or 10.0.0.0/24',
@@ -48,7 +50,9 @@ const environmentSchema = z
   .object({
     DATABASE_URL: databaseUrlSchema,
     HOST: z.string().default('0.0.0.0'),
-    PORT: z.coerce.number('Give a port number').int().min(0).max(65_535).default(3000),
+    PORT: portSchema.default(3000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
     PUBLIC_URL: httpsUrlSchema.regex(/^[^/]*\/\/[^/?#]+\/?$/, 'Leave out any path'),
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
@@ -70,6 +74,9 @@ const environmentSchema = z
     ANDROID_PACKAGE: z.string().default('com.mendalong.app'),
     ANDROID_FINGERPRINTS: commaSeparated(fingerprintSchema),
     PLAY_STORE_URL: httpsUrlSchema.optional(),
+  })
+  .refine(({ PORT, METRICS_PORT }) => !METRICS_PORT || METRICS_PORT !== PORT, {
+    error: 'The metrics need a port of their own. Set METRICS_PORT to another than PORT',
   })
   .refine(({ TLS_CERT_FILE, TLS_KEY_FILE }) => !TLS_CERT_FILE === !TLS_KEY_FILE, {
     error: 'Set TLS_CERT_FILE and TLS_KEY_FILE together',

@@ -15,7 +15,7 @@ const TABLES_BY_OWNER = {
   library: 'content_questions content_reads content_standings',
   monitoring: `alerts alert_breaches dispatches duty_checks alert_escalations alert_events alert_messages
     alert_message_turns task_rechecks`,
-  notifications: 'owed_notices pushes update_opt_outs',
+  notifications: 'owed_notices pushes send_failures update_opt_outs',
   pathways: `pathways pathway_drafts pathway_versions alert_rules assessments content_items stages
     task_templates`,
   people: 'consents invites opening_hours providers terms users',

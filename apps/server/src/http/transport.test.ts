@@ -66,6 +66,7 @@ it('answers a health check that comes direct', async () => {
   const direct = await behindProxyAt('192.0.2.1');
 
   expect((await direct.get('/health')).status).toBe(200);
+  expect((await direct.get('/ready')).status).toBe(200);
 });
 
 it('refuses a live connection that reached the proxy without TLS', async () => {

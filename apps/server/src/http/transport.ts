@@ -11,6 +11,8 @@ import type { Reason } from '#errors/refusal';
 /** Time for the largest video to arrive over a slow link. */
 const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
+const HEALTH_CHECKS = new Set<string | undefined>(['/health', '/ready']);
+
 export function createAdapter({ tls, tlsProxies }: Config): FastifyAdapter {
   const options = {
     trustProxy: tlsProxies,
@@ -27,7 +29,7 @@ export function createAdapter({ tls, tlsProxies }: Config): FastifyAdapter {
 /** Fastify believes X-Forwarded-Proto from a declared proxy alone. Health checks come direct. */
 function refusePlainHttp(fastify: FastifyInstance): void {
   fastify.addHook('onRequest', (request, reply, done) => {
-    if (request.protocol === 'https' || request.routeOptions.url === '/health') return done();
+    if (request.protocol === 'https' || HEALTH_CHECKS.has(request.routeOptions.url)) return done();
     refuse(reply, tlsNeeded);
   });
 }

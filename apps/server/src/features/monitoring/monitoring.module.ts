@@ -59,6 +59,7 @@ import { ReadingBreachesRepository } from './readingBreaches.repository';
     AlertDeliveryService,
     AlertingRepository,
     AlertingService,
+    DeliveryRounds,
     DutyChecksService,
     MidnightRulesService,
     MissedTasksRepository,

@@ -10,13 +10,16 @@ import { NoticesService } from './notices/notices.service';
 import { NoticeQueueRepository } from './owedNotices/noticeQueue.repository';
 import { OwedNoticesRepository } from './owedNotices/owedNotices.repository';
 import { OwedNoticesService } from './owedNotices/owedNotices.service';
+import { SendFailuresRepository } from './sending/sendFailures.repository';
+import { SendingController } from './sending/sending.controller';
+import { SendOutcomesService } from './sending/sendOutcomes.service';
 import { NotificationSettingsController } from './updateNotices/notificationSettings.controller';
 import { pushLibraryAnswerJob, pushUpdateNoticeJob } from './updateNotices/updateNotices.jobs';
 import { UpdateNoticesRepository } from './updateNotices/updateNotices.repository';
 import { UpdateNoticesService } from './updateNotices/updateNotices.service';
 
 @Module({
-  controllers: [NotificationSettingsController],
+  controllers: [NotificationSettingsController, SendingController],
   providers: [
     LiveRepository,
     LiveService,
@@ -27,6 +30,8 @@ import { UpdateNoticesService } from './updateNotices/updateNotices.service';
     OwedNoticesService,
     PushesRepository,
     RecipientsRepository,
+    SendFailuresRepository,
+    SendOutcomesService,
     UpdateNoticesRepository,
     UpdateNoticesService,
   ],
@@ -38,6 +43,7 @@ import { UpdateNoticesService } from './updateNotices/updateNotices.service';
     OwedNoticesService,
     PushesRepository,
     RecipientsRepository,
+    SendOutcomesService,
     UpdateNoticesService,
   ],
 })

@@ -6,6 +6,7 @@ import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
 import { Text } from '#components/ui/Text.tsx';
+import { FailingMessagesNotice } from '#features/notifications/components/FailingMessagesNotice.tsx';
 import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
 import { useProfile, useSession } from '#store/hooks.ts';
 import { SampleTermsNotice } from '../terms/components/SampleTermsNotice';
@@ -24,6 +25,7 @@ export function ClinicScreen(): ReactElement {
           <Text variant="title">{provider.name}</Text>
         </Fill>
       </Inline>
+      <FailingMessagesNotice />
       <SampleTermsNotice />
       <RowGroup label={t('clinic.manage')}>
         <Row

@@ -26,6 +26,14 @@ export class LiveRepository {
     await db.run('select pg_notify($1, $2)', [LIVE_CHANNEL, event]);
   }
 
+  async announceToAllStaff(db: Queryable): Promise<void> {
+    await db.run(
+      `select pg_notify($1, json_build_object('kind', 'changed', 'providerId', id)::text)
+       from providers`,
+      [LIVE_CHANNEL]
+    );
+  }
+
   async announceChangeTo(db: Queryable, enrolmentId: string): Promise<void> {
     await db.run(
       `select pg_notify($1, json_build_object('kind', 'changed', 'providerId', provider_id)::text)

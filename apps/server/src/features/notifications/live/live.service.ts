@@ -44,6 +44,11 @@ export class LiveService {
     return this.live.announce(db, { kind: 'changed', providerId });
   }
 
+  /** The same, at every provider. */
+  refreshAllStaff(db: Queryable): Promise<void> {
+    return this.live.announceToAllStaff(db);
+  }
+
   /** The same, for the provider that has this enrolment. */
   refreshStaffOf(db: Queryable, enrolmentId: string): Promise<void> {
     return this.live.announceChangeTo(db, enrolmentId);

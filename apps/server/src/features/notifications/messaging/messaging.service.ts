@@ -5,6 +5,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { MailSender, PushSender, SmsSender } from '#services/senders';
+import { SendOutcomesService } from '../sending/sendOutcomes.service';
 import { smsNotOffered } from './messaging.reasons';
 import { PushesRepository } from './pushes.repository';
 import {
@@ -28,6 +29,7 @@ export class NoAddress extends Error {}
 export class MessagingService {
   constructor(
     private readonly database: Database,
+    private readonly outcomes: SendOutcomesService,
     private readonly pushes: PushesRepository,
     private readonly recipients: RecipientsRepository,
     private readonly mailSender: MailSender,
@@ -61,7 +63,7 @@ export class MessagingService {
     // that text.
     const pushId = await this.pushes.prepare(this.database, { userId, title, body, target });
     try {
-      await this.pushSender.send(userId, title, body);
+      await this.outcomes.watchPush(this.pushSender.send(userId, title, body));
     } catch (error) {
       await this.pushes.discardUnsent(this.database, pushId);
       throw error;
@@ -112,21 +114,18 @@ export class MessagingService {
     await this.sendTo({ channel, address, language, providerName }, message);
   }
 
-  /** Also reaches someone who has no account yet. */
+  /** Also reaches someone who has no account yet. Every SMS and e-mail passes through here. */
   async sendTo(
     { channel, address, language, providerName }: Envelope,
     message: Message
   ): Promise<void> {
     const { title, body } = message[language];
     if (channel === 'email' && address) {
-      await this.mailSender.send({
-        to: address,
-        fromName: providerName,
-        subject: title,
-        text: body,
-      });
+      const mail = { to: address, fromName: providerName, subject: title, text: body };
+      await this.outcomes.watchMessage(channel, address, this.mailSender.send(mail));
     } else if (channel === 'sms' && address && this.smsSender) {
-      await this.smsSender.send(address, `${providerName}: ${body}`);
+      const text = `${providerName}: ${body}`;
+      await this.outcomes.watchMessage(channel, address, this.smsSender.send(address, text));
     } else {
       throw new NoAddress(`The user cannot be reached by ${channel}`);
     }

@@ -7,6 +7,7 @@ import { Button } from '#components/ui/Button.tsx';
 import { Inline, Spread } from '#components/ui/layout.ts';
 import { ListScreen } from '#components/ui/ListScreen.tsx';
 import { Text } from '#components/ui/Text.tsx';
+import { FailingMessagesNotice } from '#features/notifications/components/FailingMessagesNotice.tsx';
 import { NotificationsOffNotice } from '#features/notifications/components/NotificationsOffNotice.tsx';
 import { ProviderLogo } from '#features/people/components/ProviderLogo.tsx';
 import { AwayNotice } from '#features/staff/availability/components/AwayNotice.tsx';
@@ -28,7 +29,7 @@ const keyOf = (patient: DashboardRow): string => patient.enrolmentId;
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { provider } = useProfile();
+  const { provider, user } = useProfile();
   const isNarrow = useIsNarrow();
   const markStale = useCache((cache) => cache.markStale);
   const controls = useDashboardFilter();
@@ -76,6 +77,7 @@ export function DashboardScreen(): ReactElement {
           />
         </Inline>
       </Spread>
+      {user.role === 'admin' && <FailingMessagesNotice />}
       <NotificationsOffNotice />
       <AwayNotice />
       <UnreachedNotice scope={filter.scope} />

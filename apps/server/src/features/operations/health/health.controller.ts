@@ -4,15 +4,26 @@ import { AllowPublic } from '#access/access';
 import { Replies, RepliesWithNothing } from '#http/replies';
 import { HealthService } from './health.service';
 
+const okSchema = z.object({ status: z.literal('ok') });
+
 @Controller()
 export class HealthController {
   constructor(private readonly health: HealthService) {}
 
   @Get('health')
   @AllowPublic()
-  @Replies(z.object({ status: z.literal('ok') }))
+  @Replies(okSchema)
   async check(): Promise<{ status: 'ok' }> {
     await this.health.requireHealthy();
+    return { status: 'ok' };
+  }
+
+  /** The proxy routes on this. */
+  @Get('ready')
+  @AllowPublic()
+  @Replies(okSchema)
+  async ready(): Promise<{ status: 'ok' }> {
+    await this.health.requireReady();
     return { status: 'ok' };
   }
 
