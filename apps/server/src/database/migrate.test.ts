@@ -12,6 +12,7 @@ const MOVED_COLUMNS = {
   alerts: ['note', 'seen_through'],
   task_instances: ['note'],
   content_releases: ['status', 'status_changed_at'],
+  enrolments: ['has_unacknowledged_high'],
   stages: ['name'],
   content_items: [
     'kind',
