@@ -15,6 +15,7 @@ import { createNativeNetwork } from './src/services/network/nativeNetwork';
 import { createNativeNotifications } from './src/services/notifications/nativeNotifications';
 import { nativePhotoPicker } from './src/services/photoPicker/nativePhotoPicker';
 import { nativeReminders } from './src/services/reminders/nativeReminders';
+import { nativeScreenLock } from './src/services/screenLock/nativeScreenLock';
 import { nativeSecureStore } from './src/services/secureStore/nativeSecureStore';
 import { nativeShare } from './src/services/share/nativeShare';
 import { nativeSockets } from './src/services/sockets/nativeSockets';
@@ -43,6 +44,7 @@ const device = {
   notifications: createNativeNotifications(),
   photoPicker: nativePhotoPicker,
   reminders: nativeReminders,
+  screenLock: nativeScreenLock,
   secureStore: nativeSecureStore,
   share: nativeShare,
   sockets: nativeSockets,

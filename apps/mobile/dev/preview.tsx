@@ -21,6 +21,7 @@ import { NotificationBanner } from './standIns/NotificationBanner';
 import { StandInNotifications } from './standIns/notifications';
 import { browserPhotoPicker } from './standIns/photoPicker';
 import { StandInReminders } from './standIns/reminders';
+import { StandInScreenLock } from './standIns/screenLock';
 import { browserShare } from './standIns/share';
 import { StandInFileStorage, StandInSecureStore, StandInStorage } from './standIns/storage';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
@@ -43,7 +44,9 @@ const bluetooth = new StandInBluetooth(householdDevices, 1200);
 const healthStore = watchWearersHealthStore(Date.now());
 // To give the app a background run, type `backgroundRuns.start()` there.
 const backgroundRuns = new StandInBackgroundRuns();
-Object.assign(globalThis, { backgroundRuns, bluetooth, healthStore });
+// To stay on the lock screen, type `screenLock.outcome = 'refused'` there before the app locks.
+const screenLock = new StandInScreenLock();
+Object.assign(globalThis, { backgroundRuns, bluetooth, healthStore, screenLock });
 
 // Each browser tab is a phone of its own, so a nurse and a patient can be open side by side.
 const device: DeviceServices = {
@@ -62,6 +65,7 @@ const device: DeviceServices = {
   notifications,
   photoPicker: browserPhotoPicker,
   reminders: new StandInReminders(),
+  screenLock,
   secureStore: new StandInSecureStore(sessionStorage),
   share: browserShare,
   sockets: nativeSockets,

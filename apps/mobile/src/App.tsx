@@ -9,6 +9,7 @@ import { DatePickerContext } from '#components/ui/MomentField.tsx';
 import { SheetQueue } from '#components/ui/SheetQueue.tsx';
 import { ToastProvider } from '#components/ui/Toast.tsx';
 import { UnsavedInputContext } from '#components/ui/unsavedInput.ts';
+import { AppLockGate } from '#features/accounts/lock/components/AppLockGate.tsx';
 import { CrashScreen } from '#features/accounts/start/screens/CrashScreen.tsx';
 import { keepRemindersInStep } from '#features/notifications/reminders/keepRemindersInStep.ts';
 import { LanguageProvider } from '#localization/LanguageProvider.tsx';
@@ -52,13 +53,13 @@ export function App({ stores, initialState }: Props): ReactElement {
             >
               <BrandTheme color={brandColor}>
                 <ErrorBoundary FallbackComponent={CrashScreen}>
-                  <ToastProvider>
+                  <AppLockGate><ToastProvider>
                     <SheetQueue queue={stores.modals}>
                       <UnsavedInputContext value={unsavedInput}>
                         <RootNavigator initialState={initialState} />
                       </UnsavedInputContext>
                     </SheetQueue>
-                  </ToastProvider>
+                  </ToastProvider></AppLockGate>
                 </ErrorBoundary>
               </BrandTheme>
             </LanguageProvider>

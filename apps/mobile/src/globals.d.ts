@@ -7,3 +7,6 @@ declare class TextEncoder {
 declare class TextDecoder {
   decode(bytes: Uint8Array): string;
 }
+
+// React Native has this too.
+declare const performance: { now(): number };

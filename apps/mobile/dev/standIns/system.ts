@@ -5,16 +5,22 @@ export class StandInSystem implements System {
   locale = 'en-US';
   modalGapMs = 0;
   clockOffsetMs = 0;
+  steadyOffsetMs = 0;
   startingLink: string | null = null;
   hasOpenedSettings = false;
   isInBackground = false;
   readonly openedUrls: string[] = [];
   readonly returns = new Listeners();
+  readonly interruptions = new Listeners();
   readonly leavings = new Listeners();
   readonly links = new Listeners<string>();
 
   now(): number {
     return Date.now() + this.clockOffsetMs;
+  }
+
+  steadyNow(): number {
+    return Date.now() + this.steadyOffsetMs;
   }
 
   isOnScreen(): boolean {
@@ -23,6 +29,10 @@ export class StandInSystem implements System {
 
   onReturnToApp(listener: () => void): () => void {
     return this.returns.add(listener);
+  }
+
+  onInterruption(listener: () => void): () => void {
+    return this.interruptions.add(listener);
   }
 
   onLeaveApp(listener: () => void): () => void {

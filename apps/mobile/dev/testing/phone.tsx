@@ -22,6 +22,7 @@ import { nodeCrypto } from '../standIns/nodeCrypto';
 import { StandInNotifications } from '../standIns/notifications';
 import { StandInPhotoPicker } from '../standIns/photoPicker';
 import { StandInReminders } from '../standIns/reminders';
+import { StandInScreenLock } from '../standIns/screenLock';
 import { StandInShare } from '../standIns/share';
 import { StandInFileStorage, StandInSecureStore, StandInStorage } from '../standIns/storage';
 import { StandInSystem } from '../standIns/system';
@@ -50,6 +51,7 @@ export class Phone {
     notifications: new StandInNotifications(),
     photoPicker: new StandInPhotoPicker(),
     reminders: new StandInReminders(),
+    screenLock: new StandInScreenLock(),
     secureStore: new StandInSecureStore(),
     share: new StandInShare(),
     sockets: { open: (url: string) => new WebSocket(url) },
@@ -94,6 +96,13 @@ export class Phone {
   returnToApp(): void {
     this.device.system.isInBackground = false;
     act(() => this.device.system.returns.tell());
+  }
+
+  /** The phone sleeps meanwhile, so only its wall clock moves. */
+  returnAfter(minutes: number): void {
+    this.leaveApp();
+    this.device.system.clockOffsetMs += minutes * 60_000;
+    this.returnToApp();
   }
 
   openLink(url: string): void {

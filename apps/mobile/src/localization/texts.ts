@@ -1,6 +1,7 @@
 export { account } from './text/account';
 export { advice } from './text/advice';
 export { alerts } from './text/alerts';
+export { appLock } from './text/appLock';
 export { appointments } from './text/appointments';
 export { appUpdate } from './text/appUpdate';
 export { asNeeded } from './text/asNeeded';

@@ -27,6 +27,9 @@ import { StaffNavigator } from './StaffNavigator';
 
 const Stack = createNativeStackNavigator<EntranceRoutes>();
 
+/** Sliding away would show these screens to whoever signs out from the lock screen. */
+const GONE_AT_ONCE = { animation: 'none' } as const;
+
 type Area = 'join' | 'signIn' | 'consent' | 'staff' | 'member';
 
 function areaFor({ inviteCode, profile }: Session): Area {
@@ -82,9 +85,11 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
               </Stack.Group>
             </>
           )}
-          {area === 'staff' && <Stack.Screen name="Staff" component={StaffNavigator} />}
+          {area === 'staff' && (
+            <Stack.Screen name="Staff" component={StaffNavigator} options={GONE_AT_ONCE} />
+          )}
           {area === 'member' && space && (
-            <Stack.Screen name="Member" navigationKey={space.enrolmentId}>
+            <Stack.Screen name="Member" navigationKey={space.enrolmentId} options={GONE_AT_ONCE}>
               {() => <MemberNavigator space={space} />}
             </Stack.Screen>
           )}

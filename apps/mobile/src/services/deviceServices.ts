@@ -10,6 +10,7 @@ import type { Network } from './network/network';
 import type { Notifications } from './notifications/notifications';
 import type { PhotoPicker } from './photoPicker/photoPicker';
 import type { Reminders } from './reminders/reminders';
+import type { ScreenLock } from './screenLock/screenLock';
 import type { SecureStore } from './secureStore/secureStore';
 import type { Share } from './share/share';
 import type { Sockets } from './sockets/sockets';
@@ -35,6 +36,7 @@ export interface DeviceServices {
   notifications: Notifications;
   photoPicker: PhotoPicker;
   reminders: Reminders;
+  screenLock: ScreenLock;
   secureStore: SecureStore;
   share: Share;
   sockets: Sockets;

@@ -4,6 +4,7 @@ import { ModalQueue } from '#services/modalQueue.ts';
 import { presentingInTurn } from '#services/presentingInTurn.ts';
 import { Vault } from '#services/storage/vault.ts';
 import { addMissingWarnings } from './addMissingWarnings';
+import { createAppLockStore, type AppLockStore } from './appLock';
 import { createCacheStore, type CacheStore } from './cache';
 import { createConnectionStore, type ConnectionStore } from './connection';
 import { createDeviceRecordsStore, type DeviceRecordsStore } from './deviceRecords';
@@ -28,6 +29,7 @@ import { withWarnings } from './withWarnings';
 export interface Stores {
   device: DeviceServices;
   api: ApiClient;
+  appLock: AppLockStore;
   cache: CacheStore;
   connection: ConnectionStore;
   deviceRecords: DeviceRecordsStore;
@@ -84,6 +86,7 @@ export function createStores(phone: DeviceServices): Stores {
   const session: SessionStore = createSessionStore(device, api, vault, {
     async open(userId) {
       await Promise.all([
+        appLock.getState().load(userId),
         connection.getState().load(),
         cache.getState().load(),
         reminders.getState().load(userId),
@@ -133,6 +136,9 @@ export function createStores(phone: DeviceServices): Stores {
     },
   });
 
+  const notifications = createNotificationStore(device, session);
+  const appLock = createAppLockStore(device, vault, connection, notifications, session);
+
   session.subscribe(({ profile }, before) => {
     if (!profile || before.profile) return;
     for (const { enrolmentId } of profile.spaces) {
@@ -151,6 +157,7 @@ export function createStores(phone: DeviceServices): Stores {
   return {
     device,
     api,
+    appLock,
     cache,
     connection,
     deviceRecords,
@@ -159,7 +166,7 @@ export function createStores(phone: DeviceServices): Stores {
     interruptedWork: createInterruptedWork(session),
     lostSpaces,
     modals,
-    notifications: createNotificationStore(device, session),
+    notifications,
     outbox,
     photoSender,
     reminders,

@@ -3,6 +3,7 @@ import type { SpaceSummary } from '@mendalong/shared/contracts/spaces';
 import { canMakeEntries } from '@mendalong/shared/rules/roles';
 import { createContext, useContext, type Context } from 'react';
 import { useStore } from 'zustand';
+import type { AppLock } from './appLock';
 import type { Cache } from './cache';
 import type { Connection } from './connection';
 import type { Stores } from './createStores';
@@ -45,6 +46,10 @@ export function useCanMakeEntries(): boolean {
 
 export function useSession<Part>(select: (session: Session) => Part): Part {
   return useStore(useStores().session, select);
+}
+
+export function useAppLock<Part>(select: (appLock: AppLock) => Part): Part {
+  return useStore(useStores().appLock, select);
 }
 
 export function useCache<Part>(select: (cache: Cache) => Part): Part {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Query } from '#services/api/query.ts';
 import type { Asker } from './cache';
 import { describeFailure } from './describeFailure';
-import { useCache, useStores } from './hooks';
+import { useAppLock, useCache, useStores } from './hooks';
 
 export interface ServerData<Data> {
   data: Data | undefined;
@@ -42,20 +42,26 @@ export function useKeptData<Data>({ url, keepOffline, read }: Query<Data>): Serv
 
 /**
  * Refreshes for the person when they open the screen or return to it, and for the app when the
- * cache is marked stale: on a live signal, on reconnecting, or after an action.
+ * cache is marked stale: on a live signal, on reconnecting, or after an action. Nobody sees a locked
+ * screen, so it waits to be unlocked.
  */
 export function useRefreshInView(refresh: (asker: Asker) => Promise<unknown>): void {
-  const { cache, device } = useStores();
+  const { appLock, cache, device } = useStores();
+  const isLocked = useAppLock((lock) => lock.isLocked);
   useFocusEffect(
     useCallback(() => {
+      if (isLocked) return undefined;
       void refresh('person');
       const undoings = [
-        device.system.onReturnToApp(() => void refresh('person')),
+        device.system.onReturnToApp(() => {
+          // This very return may have locked the app.
+          if (!appLock.getState().isLocked) void refresh('person');
+        }),
         cache.subscribe((state, before) => {
           if (state.staleness !== before.staleness) void refresh('app');
         }),
       ];
       return () => undoings.forEach((undo) => undo());
-    }, [cache, device, refresh])
+    }, [appLock, cache, device, isLocked, refresh])
   );
 }

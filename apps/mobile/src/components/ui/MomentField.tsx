@@ -6,6 +6,7 @@ import { calendarDateOf } from '#localization/localDates.ts';
 import { useFormat } from '#localization/useFormat.ts';
 import type { DatePicker } from '#services/datePicker/datePicker.ts';
 import { Button } from './Button';
+import { useIsLocked } from './Cover';
 import { Field, FieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Wrap } from './layout';
@@ -39,6 +40,8 @@ export function MomentField({
   const { DatePicker } = useContext(DatePickerContext);
   const { space } = useTheme();
   const [openHalf, setOpenHalf] = useState<Half | null>(null);
+  // Android's picker is a dialog, which would stay over the lock.
+  const isLocked = useIsLocked();
   const halves: Half[] = mode === 'dateAndTime' ? ['date', 'time'] : [mode];
 
   const shown = (half: Half): string => {
@@ -77,7 +80,7 @@ export function MomentField({
           </Touchable>
         ))}
       </Wrap>
-      {openHalf && (
+      {openHalf && !isLocked && (
         <DatePicker
           key={openHalf}
           mode={openHalf}

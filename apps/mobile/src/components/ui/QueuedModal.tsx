@@ -1,5 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
+import { Coverable } from './Cover';
 import { useSheetTurn } from './SheetQueue';
 
 const InsideContext = createContext(false);
@@ -27,7 +28,7 @@ export function QueuedModal({ label, onClose, children, ...modal }: Props): Reac
       aria-label={label}
       onRequestClose={onClose}
     >
-      <InsideContext value>{children}</InsideContext>
+      <InsideContext value><Coverable>{children}</Coverable></InsideContext>
     </Modal>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Button } from './Button';
 import { Choice, type Option } from './Choice';
+import { useIsCovered } from './Cover';
 import { acceptTap } from './doubleTap';
 import { Field, fieldBorder, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -51,6 +52,10 @@ export function SelectField<Value extends string>({
   const hasTurn = useSheetTurn(isOpen && !unfolds);
   const { colors, radius, size, space, type } = theme;
   const chosen = options.find((option) => option.value === value);
+
+  // The list is a modal of the library's, which would show in the app switcher.
+  const isCovered = useIsCovered();
+  if (isOpen && isCovered) setOpen(false);
 
   const close = (): void => setOpen(false);
   const choose = (picked: string): void => {

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
   useCallback,
@@ -10,6 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import type { ModalQueue } from '#services/modalQueue.ts';
+import { useEffectInView } from './Cover';
 
 const QueueContext = createContext<ModalQueue | null>(null);
 
@@ -33,7 +33,7 @@ export function SheetQueue({ queue, children }: Props): ReactElement {
 export function useSheetTurn(isWanted = true): boolean {
   const id = useId();
   const queue = useQueue();
-  useFocusEffect(useCallback(() => (isWanted ? queue.join(id) : undefined), [id, isWanted, queue]));
+  useEffectInView(useCallback(() => (isWanted ? queue.join(id) : undefined), [id, isWanted, queue]));
   return useSyncExternalStore(queue.subscribe, () => queue.hasTurn(id));
 }
 

@@ -10,6 +10,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useIsLocked } from './Cover';
 import { NoticeView } from './Notice';
 
 const SHOWN_FOR_MS = 4000;
@@ -25,18 +26,20 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { top } = useSafeAreaInsets();
+  const isLocked = useIsLocked();
   const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
 
-  const show = useCallback<ShowToast>((message, tone = 'success') => {
-    setToast({ message, tone });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const show = useCallback<ShowToast>(
+    (message, tone = 'success') => setToast({ message, tone }),
+    []
+  );
 
   useEffect(() => {
-    if (!toast) return undefined;
+    if (!toast || isLocked) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [isLocked, toast]);
 
   return (
     <ToastContext value={show}>

@@ -2,7 +2,7 @@ import type { PushTarget } from '@mendalong/shared/contracts/pushes';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useProfile, useSpace, useStores } from '#store/hooks.ts';
+import { useAppLock, useProfile, useSpace, useStores } from '#store/hooks.ts';
 
 const HOME = { screen: 'home' } as const;
 const UNSENT_ENTRIES = { screen: 'unsentEntries' } as const;
@@ -77,7 +77,8 @@ export function useMemberNotifications(): void {
 function useTappedTarget(): PushTarget | typeof HOME | typeof UNSENT_ENTRIES | null {
   const { user } = useProfile();
   const tap = useStore(useStores().notifications, (state) => state.tap);
-  if (!tap) return null;
+  const isLocked = useAppLock((lock) => lock.isLocked);
+  if (!tap || isLocked) return null;
   if (tap.isOnUrgentUnsent) return UNSENT_ENTRIES;
   return tap.push?.userId === user.id ? tap.push.target : HOME;
 }

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pageAt } from '#services/api/query.ts';
 import { memberUpdatesQuery } from '#services/api/updates.ts';
-import { useSpace, useStores } from '#store/hooks.ts';
+import { useAppLock, useSpace, useStores } from '#store/hooks.ts';
 import { useAction } from '#store/useAction.ts';
 import { useOwnRecords } from '#store/useOwnRecords.ts';
 import { useKeptData } from '#store/useServerData.ts';
@@ -47,7 +47,8 @@ export function useNextUnreadUpdate(): Update | undefined {
  */
 export function useMarkRead(update: Update): void {
   const { t } = useTranslation();
-  const { device, outbox } = useStores();
+  const { appLock, device, outbox } = useStores();
+  const isLocked = useAppLock((lock) => lock.isLocked);
   const isFocused = useIsFocused();
   const { enrolmentId } = useSpace();
   const needsMark = useIsUnread(update);
@@ -60,10 +61,11 @@ export function useMarkRead(update: Update): void {
     })
   );
   const markIfInView = useEffectEvent(() => {
-    if (needsMark && isFocused && device.system.isOnScreen()) mark.run();
+    const canBeSeen = device.system.isOnScreen() && !appLock.getState().isLocked;
+    if (needsMark && isFocused && canBeSeen) mark.run();
   });
   useEffect(() => {
     markIfInView();
     return device.system.onReturnToApp(() => markIfInView());
-  }, [device, isFocused, update.id, seenAnswers]);
+  }, [device, isFocused, isLocked, update.id, seenAnswers]);
 }

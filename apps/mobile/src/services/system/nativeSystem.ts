@@ -15,9 +15,13 @@ export const nativeSystem: System = {
 
   now: () => Date.now(),
 
+  steadyNow: () => performance.now(),
+
   isOnScreen: () => AppState.currentState !== 'background',
 
   onReturnToApp: (listener) => onAppState('active', listener),
+
+  onInterruption: (listener) => onAppState('inactive', listener),
 
   onLeaveApp: (listener) => onAppState('background', listener),
 

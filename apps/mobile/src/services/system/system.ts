@@ -6,9 +6,13 @@ export interface System {
   modalGapMs: number;
   /** The phone's own clock, in milliseconds. It may be wrong. */
   now(): number;
+  /** Milliseconds from an arbitrary start. Nobody can set it, but it may stop while the phone sleeps. */
+  steadyNow(): number;
   /** False in the background, where mounted screens still render and nobody sees them. */
   isOnScreen(): boolean;
   onReturnToApp(listener: () => void): () => void;
+  /** iOS only: the app switcher, a call or a prompt has come in front of the app, which still runs. */
+  onInterruption(listener: () => void): () => void;
   /** The app has only a few seconds left, and its timers may already have stopped. */
   onLeaveApp(listener: () => void): () => void;
   /** Also reports the link that started the app. */

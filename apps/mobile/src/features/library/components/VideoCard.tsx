@@ -1,11 +1,11 @@
 import type { LibraryItem } from '@mendalong/shared/contracts/library';
 import type { MediaFile } from '@mendalong/shared/contracts/uploads';
 import { hasComeBack } from '@mendalong/shared/rules/library';
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Card } from '#components/ui/Card.tsx';
+import { useEffectInView } from '#components/ui/Cover.tsx';
 import { Stack } from '#components/ui/layout.ts';
 import { Notice } from '#components/ui/Notice.tsx';
 import { videoOnServer } from '#services/api/library.ts';
@@ -30,8 +30,8 @@ export function VideoCard({ item, video }: { item: LibraryItem; video: MediaFile
   const [source, setSource] = useState<VideoSource | null>(null);
   const [hasFailed, setFailed] = useState(false);
 
-  // Stops the sound when another screen covers this one.
-  useFocusEffect(useCallback(() => () => setSource(null), []));
+  // Stops the sound when another screen, or the lock, covers this one.
+  useEffectInView(useCallback(() => () => setSource(null), []));
 
   function play(): void {
     // An item with a new answer or new text stays unread, because playing shows neither.

@@ -24,14 +24,14 @@ export function ExportCard({ enrolmentId, patientName, kind }: Props): ReactElem
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation();
-  const { api, device } = useStores();
+  const { api, appLock, device } = useStores();
 
   const label = { name: exportFileName(kind, patientName, language), mimeType: MIME_TYPES[kind] };
   const share = useAction(() =>
     device.share.withFile(label, async (file) => {
       await downloadExport(api, enrolmentId, kind, file);
       // On a slow link, a nurse may be looking at another patient by now.
-      if (navigation.isFocused()) await file.offer();
+      if (navigation.isFocused() && !appLock.getState().isLocked) await file.offer();
     })
   );
 

@@ -23,13 +23,13 @@ export function ShareResults({ cohort, pathwayName }: Props): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation();
-  const { api, device } = useStores();
+  const { api, appLock, device } = useStores();
   const [isAsking, setAsking] = useState(false);
 
   async function share(file: ResultsFile): Promise<void> {
     const bytes = new Uint8Array(await fetchResultsFile(api, cohort, file));
     // On a slow link, the administrator may have moved on by now.
-    if (!navigation.isFocused()) return;
+    if (!navigation.isFocused() || appLock.getState().isLocked) return;
     await device.share.offer({
       name: exportFileName(file, pathwayName, language),
       mimeType: 'text/csv',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '#components/ui/Row.tsx';
 import { RowGroup } from '#components/ui/RowGroup.tsx';
 import { SheetRow } from '#components/ui/SheetRow.tsx';
+import { AppLockRow } from '#features/accounts/lock/components/AppLockRow.tsx';
 import { SignOutEverywhereSheet } from './SignOutEverywhereSheet';
 
 export function SecurityRows(): ReactElement {
@@ -11,6 +12,7 @@ export function SecurityRows(): ReactElement {
   const navigation = useNavigation();
   return (
     <RowGroup label={t('account.security')}>
+      <AppLockRow />
       <Row
         icon="key-outline"
         title={t('account.changePassword')}
