@@ -119,6 +119,8 @@ describe('With a record open', () => {
   });
 
   it('stays unlocked when a slow prompt answers before the app is back', async () => {
+    // A reply would bring the server's time, which this test does not move.
+    await phone.setReception('none');
     await comeBackLocked();
     let answer;
     phone.device.screenLock.outcome = new Promise((resolve) => (answer = resolve));
@@ -183,7 +185,7 @@ describe('On a phone with no passcode', () => {
     await type('Password', 'not the password');
     await press('Unlock with password');
 
-    await screen.findByText(/wrong|not right|incorrect|not match/i);
+    await screen.findByText(/^Those details do not match/);
     expect(screen.getByText(LOCKED)).toBeOnTheScreen();
   });
 });
