@@ -28,7 +28,7 @@ async function loadPlayer() {
   return player;
 }
 
-const openModal = () => screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+const openModal = () => screen.UNSAFE_getByType(Modal);
 
 async function playInFullScreenFrom(seconds) {
   await openToday();
