@@ -88,6 +88,8 @@ export const patientDetailSchema = z.object({
   dischargeReason: dischargeReasonSchema.nullable().default(null),
   /** A death is recorded, in this episode or in another of the patient's. */
   hasDied: z.boolean().default(false),
+  /** A high alert is unresolved, in this episode or in another of the patient's. */
+  hasUnresolvedHigh: z.boolean(),
   /** The days on which the patient went back into hospital, earliest first. */
   readmittedOn: z.array(dateSchema).default([]),
   pathwayName: z.string(),

@@ -8,7 +8,7 @@ import { mediaFileSchema } from './uploads';
 /** Goes up when a publication changes what an item says, unless that is only a small correction. */
 const editionSchema = z.int32().positive();
 
-const contentQuestionSchema = z.object({
+export const contentQuestionSchema = z.object({
   /** The client id of the record that asked it. */
   id: idSchema,
   edition: editionSchema.optional(),

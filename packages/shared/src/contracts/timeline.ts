@@ -4,6 +4,7 @@ import { alertBreachSchema, alertSchema } from './alerts';
 import { contactNoteSchema } from './contactNotes';
 import { episodeEntrySchema } from './episodeHistory';
 import { dateSchema, idSchema, instantSchema } from './fields';
+import { contentQuestionSchema } from './library';
 import { listedChangeSchema } from './listedChanges';
 import { assessmentResponseSchema } from './responses';
 import { listedNoteSchema } from './taskNotes';
@@ -55,6 +56,12 @@ export const timelineItemSchema = z.discriminatedUnion('kind', [
   momentSchema.extend({ kind: z.literal('contact'), note: contactNoteSchema }),
   momentSchema.extend({ kind: z.literal('response'), response: assessmentResponseSchema }),
   momentSchema.extend({ kind: z.literal('message'), message: timelineMessageSchema }),
+  // A question about a library item has one line for its asking, and one for its answer.
+  momentSchema.extend({
+    kind: z.enum(['question', 'question_answer']),
+    itemTitle: z.string(),
+    question: contentQuestionSchema,
+  }),
   momentSchema.extend({ kind: z.literal('task_note'), note: listedNoteSchema }),
 ]);
 export type TimelineItem = z.infer<typeof timelineItemSchema>;

@@ -72,6 +72,16 @@ describe('a carer', () => {
     expect(await screen.findByText('Caring for Margaret Okafor')).toBeOnTheScreen();
   });
 
+  it('is told before joining that the care team can see their number', async () => {
+    const clinic = await openClinic(server);
+    const invitation = await clinic.carerInvite(await clinic.patient());
+    await openInviteLink(server, invitation);
+
+    await giveBirthDate(invitation);
+
+    expect(await screen.findByText(/^The care team can see your name and phone/)).toBeOnTheScreen();
+  });
+
   it('who has an account signs in to accept a second invite', async () => {
     const { invitation } = await inviteFromFather(await family());
     await openInviteLink(server, invitation);

@@ -7,6 +7,8 @@ export const circle = translated({
     introduction:
       'Up to {{size}} people can see your tasks, appointments, library, progress and family updates.',
     managedByPatient: 'The patient decides who is in this circle, and what each person may do.',
+    staffMayCall:
+      'The care team can see your name and phone number, and may call you about the patient.',
     joined: 'Members: {{joined}} of {{size}}',
     waiting: 'Invited',
     accountClosed: 'Account closed',
@@ -73,6 +75,8 @@ export const circle = translated({
       'Hasta {{size}} personas pueden ver sus tareas, sus citas, su biblioteca, su progreso y los mensajes para la familia.',
     managedByPatient:
       'El paciente decide quién está en este círculo y qué puede hacer cada persona.',
+    staffMayCall:
+      'El equipo de atención puede ver su nombre y su teléfono, y llamarle en relación con el paciente.',
     joined: 'Miembros: {{joined}} de {{size}}',
     waiting: 'Invitaciones',
     accountClosed: 'Cuenta cerrada',

@@ -27,7 +27,10 @@ export const discharge = translated({
         'Every episode of this patient ends, and every reminder and automatic message stops. Nobody is sent a notice. You confirm this in the next step.',
       next: 'Continue',
       question: 'Record that {{name}} has died?',
-      help: '{{name}}, born {{born}}. All their episodes end, and cannot be reopened. Every reminder and automatic message stops, for their carers too. The app does not tell the family.',
+      highAlertFirst:
+        'A high alert is still unresolved, in this episode or in another of theirs. Resolve it first, and then record the death.',
+      checkWho: 'Check that this is the right patient: {{who}}',
+      help: 'All their episodes end, and cannot be reopened. Every reminder and automatic message stops, for their carers too. The app does not tell the family.',
       confirm: 'Record the death',
       done: 'The death is recorded',
       recorded: 'This patient has died. No automatic messages are sent.',
@@ -77,7 +80,10 @@ export const discharge = translated({
         'Terminan todos los episodios de este paciente y se detienen todos los recordatorios y mensajes automáticos. No se avisa a nadie. Lo confirmará en el paso siguiente.',
       next: 'Continuar',
       question: '¿Registrar que {{name}} ha fallecido?',
-      help: '{{name}}, con fecha de nacimiento {{born}}. Todos sus episodios terminan y no se pueden reabrir. Se detienen todos los recordatorios y mensajes automáticos, también para sus cuidadores. La aplicación no se lo comunica a la familia.',
+      highAlertFirst:
+        'Queda una alerta alta sin resolver, en este episodio o en otro suyo. Resuélvala antes de registrar el fallecimiento.',
+      checkWho: 'Compruebe que es el paciente correcto: {{who}}',
+      help: 'Todos sus episodios terminan y no se pueden reabrir. Se detienen todos los recordatorios y mensajes automáticos, también para sus cuidadores. La aplicación no se lo comunica a la familia.',
       confirm: 'Registrar el fallecimiento',
       done: 'Se ha registrado el fallecimiento',
       recorded: 'Este paciente ha fallecido. No se envían mensajes automáticos.',

@@ -5,6 +5,7 @@ import { EmptyState } from '#components/ui/EmptyState.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { OutOfDateNotice } from '#components/ui/OutOfDateNotice.tsx';
 import { PendingScreen, Screen } from '#components/ui/Screen.tsx';
+import { Text } from '#components/ui/Text.tsx';
 import { circleQuery } from '#services/api/circle.ts';
 import { useSpace } from '#store/hooks.ts';
 import { useServerData } from '#store/useServerData.ts';
@@ -23,6 +24,7 @@ export function CareCircleScreen(): ReactElement {
   if (role === 'carer') {
     return (
       <ReadOnlyCircle circle={circle}>
+        <Text ink="secondary">{t('circle.staffMayCall')}</Text>
         <LeaveCircleButton />
       </ReadOnlyCircle>
     );

@@ -11,7 +11,7 @@ const wellPatient = {
   hasHoldRunOut: false,
   unconfirmedChangeAt: null,
   unrepeatedReadings: [],
-  passedOverTasks: [],
+  hasUnresolvedHigh: false,
   gaps: [],
   unansweredAssessments: [],
 };
@@ -27,6 +27,12 @@ it('is clear when nothing waits and nothing is missing', () => {
   expect(isAllClear(calm, false)).toBe(true);
 });
 
+it('is clear though a task was never given, since nobody can give it now', () => {
+  const lateJoiner = { ...wellPatient, passedOverTasks: [{}] };
+
+  expect(isAllClear({ ...calm, detail: { data: lateJoiner } }, false)).toBe(true);
+});
+
 it.each([
   ['has not joined', { status: 'invited' }],
   ['is discharged', { status: 'discharged' }],
@@ -39,7 +45,7 @@ it.each([
   ['has not confirmed a change', { unconfirmedChangeAt: AN_INSTANT }],
   ['is held in a stage that has run out', { hasHoldRunOut: true }],
   ['has not repeated a reading', { unrepeatedReadings: [{}] }],
-  ['was never given a task', { passedOverTasks: [{}] }],
+  ['has a high alert in another episode', { hasUnresolvedHigh: true }],
   ['has a gap in their plan', { gaps: [{}] }],
   ['has not answered an assessment', { unansweredAssessments: ['Pain check'] }],
 ])('is not clear while the patient %s', (_state, fields) => {

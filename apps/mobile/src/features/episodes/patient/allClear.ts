@@ -25,6 +25,7 @@ export function isAllClear(parts: PatientParts, isOffline: boolean): boolean {
   return (
     hasRunningPlan(patient) &&
     !patient.isPaused &&
+    !patient.hasUnresolvedHigh &&
     !needsAttention(patient) &&
     patient.unansweredAssessments.length === 0 &&
     contacts.data?.toFollowUp.length === 0 &&
@@ -39,7 +40,6 @@ function isPlanInDoubt(patient: PatientDetail): boolean {
     patient.hasHoldRunOut ||
     patient.unconfirmedChangeAt !== null ||
     patient.unrepeatedReadings.length > 0 ||
-    patient.passedOverTasks.length > 0 ||
     patient.gaps.length > 0
   );
 }

@@ -11,9 +11,9 @@ const server = serverForTests();
 const DEATH_QUESTION = 'Record that Margaret Okafor has died?';
 const DEATH_NOTICE = /^This patient has died/;
 
-let nurse, patient;
+let clinic, nurse, patient;
 beforeEach(async () => {
-  const clinic = await openClinic(server);
+  clinic = await openClinic(server);
   nurse = clinic.nurse;
   patient = await clinic.patient({ stageDay: 5 });
 });
@@ -41,6 +41,27 @@ it('asks by name before it records a death', async () => {
 
   expect(await screen.findByText(DEATH_QUESTION)).toBeOnTheScreen();
   expect((await nurse.detailOf(patient)).status).toBe('active');
+});
+
+it('gives the date of birth and the record number before it records a death', async () => {
+  patient = await clinic.patient({ name: 'Ada Byron', recordNumber: 'RH-7' });
+  await openAction('Discharge');
+  await choose('Died');
+
+  await press('Continue');
+
+  expect(await screen.findByText(/patient: Ada Byron · Born .+ · RH-7$/)).toBeOnTheScreen();
+});
+
+it('asks for a high alert to be resolved before it offers to record a death', async () => {
+  await patient.answer('Pain check', pain(9));
+  await openAction('Discharge');
+  await choose('Died');
+
+  await press('Continue');
+
+  expect(await screen.findByText(/^A high alert is still unresolved/)).toBeOnTheScreen();
+  expect(screen.queryByText('Record the death')).toBeNull();
 });
 
 it('records no death for a double tap on Continue', async () => {

@@ -14,19 +14,21 @@ interface AlertWords {
   details: string[];
   /** Such as "1 high, 2 medium". */
   counts: string;
-  spoken: string[];
+  spokenWait: string;
 }
 
 export interface RowWords {
   alert: AlertWords | undefined;
   reasons: Reason[];
+  /** The reasons that an icon stands for. */
+  asIcons: Reason[];
   owed: { words: string; isOverdue: boolean }[];
   day: string;
   /** The pathway and the record number. */
   identity: string;
   figures: string;
-  /** The whole row for a screen reader: who, then why, then the rest. */
-  spoken: string;
+  /** For a screen reader, what the row shortens or shows as an icon. */
+  hint: string;
 }
 
 export function useRowWords(patient: DashboardRow): RowWords {
@@ -36,11 +38,11 @@ export function useRowWords(patient: DashboardRow): RowWords {
   const { education, pathwayName, recordNumber } = patient;
 
   const reasons = reasonsOf(patient, t, format.date);
+  const asIcons = alert ? reasons.filter(({ hasTile }) => hasTile) : [];
   const owed = (patient.owed ?? []).map((each) => ({
     words: describeOwed(each, t),
     isOverdue: each.isOverdue,
   }));
-  const day = format.stageDay(patient.stageDay);
   const adherence =
     patient.status === 'active' &&
     `${t('dashboard.adherence')} ${format.percent(patient.adherencePct)}`;
@@ -49,22 +51,12 @@ export function useRowWords(patient: DashboardRow): RowWords {
   return {
     alert,
     reasons,
+    asIcons,
     owed,
-    day,
+    day: format.stageDay(patient.stageDay),
     identity: joined([pathwayName, recordNumber], ' · '),
-    figures: joined([adherence, hasLibrary && t('dashboard.understoodShort', education)], ' · '),
-    spoken: joined(
-      [
-        patient.name,
-        ...(alert?.spoken ?? []),
-        ...[...reasons, ...owed].map(({ words }) => words),
-        `${pathwayName}, ${patient.stageName}, ${day}`,
-        adherence,
-        hasLibrary && t('dashboard.understood', education),
-        recordNumber,
-      ],
-      '. '
-    ),
+    figures: joined([adherence, hasLibrary && t('dashboard.understood', education)], ' · '),
+    hint: joined([alert?.spokenWait ?? false, ...asIcons.map(({ words }) => words)], '. '),
   };
 }
 
@@ -82,21 +74,18 @@ function useAlertWords(
   const { unit, count } = waitBetween(alert.waitingSince, nowMs);
   const wait =
     count === 0 ? t('dashboard.wait.none') : t(`dashboard.wait.${unit}`, { total: count });
+  // These causes end in a number of days, so a bare wait would seem to contradict them.
+  const namesWait = count > 0 && ['unanswered', 'no_reading'].includes(alert.rule.watch.kind);
   const counts = MOST_SEVERE_FIRST.filter((severity) => openAlerts[severity] > 0)
     .map((severity) => t(`dashboard.alertCount.${severity}`, { count: openAlerts[severity] }))
     .join(', ');
   return {
     severity: alert.rule.severity,
-    line: `${headline} · ${wait}`,
+    line: `${headline} · ${namesWait ? t('dashboard.wait.named', { wait }) : wait}`,
     details,
     counts,
-    spoken: [
-      headline,
-      ...details,
+    spokenWait:
       count === 0 ? t('dashboard.spokenWait.none') : t(`dashboard.spokenWait.${unit}`, { count }),
-      t(alert.state === 'open' ? 'dashboard.unacknowledged' : 'dashboard.acknowledged'),
-      `${t('dashboard.alert')}: ${counts}`,
-    ],
   };
 }
 

@@ -47,6 +47,14 @@ describe('a death', () => {
     expect((await nurse.detailOf(other)).status).toBe('invited');
   });
 
+  it('is warned of a high alert in another episode beforehand', async () => {
+    const { body: other } = await enrolAgain();
+
+    await patient.answer('Pain check', pain(9));
+
+    expect((await nurse.detailOf(other)).hasUnresolvedHigh).toBe(true);
+  });
+
   it('refuses another enrolment, and names the person', async () => {
     await nurse.discharge(patient, 'died');
 

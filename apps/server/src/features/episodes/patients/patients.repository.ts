@@ -21,6 +21,7 @@ type Particulars = Pick<
   | 'needsTelling'
   | 'unrepeatedReadings'
   | 'unreadUrgentAt'
+  | 'hasUnresolvedHigh'
   | 'silentDays'
   | 'carers'
 >;
@@ -38,6 +39,10 @@ export class PatientsRepository {
                 select admitted_on from readmissions where enrolment_id = $1 order by admitted_on
               )) as "readmittedOn",
               exists (select from awaited_answers where enrolment_id = $1) as "needsAnswer",
+              exists (
+                select from enrolments episode
+                where episode.patient_id = enrolment.patient_id and episode.high_alerts > 0
+              ) as "hasUnresolvedHigh",
               ${silentDaysOn('$2')} as "silentDays",
               array(
                 select json_build_object(

@@ -1,4 +1,5 @@
 import type { AlertEvent } from '@mendalong/shared/contracts/alertHistory';
+import type { Severity } from '@mendalong/shared/contracts/alertRules';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { TimelineItem, TimelineMessage } from '@mendalong/shared/contracts/timeline';
 import { Injectable } from '@nestjs/common';
@@ -8,8 +9,8 @@ import type { Space } from '#features/spaces/space';
 
 /** A place in the timeline. `id` names a row that its own domain reads in full. */
 export type Moment = Pick<TimelineItem, 'key' | 'date' | 'at'> & { id: string } & (
-    | { kind: 'episode' | 'contact' | 'response' | 'task_note' }
-    | { kind: 'breach'; facts: { alertId: string; timesThatDay: number } }
+    | { kind: 'episode' | 'contact' | 'response' | 'task_note' | 'question' | 'question_answer' }
+    | { kind: 'breach'; facts: { alertId: string; severity: Severity; timesThatDay: number } }
     | { kind: 'alert_step'; facts: { alertIds: string[]; step: AlertEvent } }
     | { kind: 'message'; facts: TimelineMessage }
   );
@@ -26,18 +27,26 @@ const EPISODE_EVENTS = `
   where entry.enrolment_id = $1
   order by date desc, made_at desc nulls last, entry.id desc limit $3`;
 
+/** An alert becomes high if its rule does, and stays so. Its earlier days keep the severity that they had. */
+const SEVERITY_THEN = `
+  case when alert.severity = 'high' and not exists (
+    select from alert_breaches so_far
+    where so_far.alert_id = alert.id and so_far.occurred_at <= breach.occurred_at
+      and coalesce(so_far.rule ->> 'severity', 'high') = 'high'
+  ) then breach.rule ->> 'severity' else alert.severity end`;
+
 /** Of the alerts that one entry raised, the most severe comes first. */
 const BREACHES = `
   select 'breach', breach.id::text, array_position('{low,medium,high}', severity) as sequence,
          day, occurred_at, json_build_object(
-           'alertId', alert.id, 'timesThatDay', (
+           'alertId', alert.id, 'severity', ${SEVERITY_THEN}, 'timesThatDay', (
              select count(*) from alert_breaches same_day
              where alert_id = alert.id
                and same_day.occurred_at between (day::timestamp at time zone $2) and breach.occurred_at
            ))
   from alerts alert
   cross join lateral (
-    select id, occurred_at, day
+    select id, occurred_at, day, last.rule
     from alert_breaches last, lateral (select (occurred_at at time zone $2)::date as day) its
     where alert_id = alert.id and not exists (
       select from alert_breaches later
@@ -95,6 +104,17 @@ const USES_TOO_SOON = `
   from standing_uses where enrolment_id = $1 and is_too_soon
   order by used_at desc, standing_uses.id limit $3`;
 
+/** An episode has few questions, so these two need no index by time. */
+const QUESTIONS = `
+  select 'question', id::text, 0, null::date, asked_at, null::json
+  from content_questions question where enrolment_id = $1
+  order by asked_at desc, question.id limit $3`;
+
+const QUESTION_ANSWERS = `
+  select 'question_answer', id::text, 0, null::date, answered_at, null::json
+  from content_questions question where enrolment_id = $1 and answered_at is not null
+  order by answered_at desc, question.id limit $3`;
+
 const SOURCES = [
   EPISODE_EVENTS,
   BREACHES,
@@ -105,6 +125,8 @@ const SOURCES = [
   REPLIES,
   TASK_NOTES,
   USES_TOO_SOON,
+  QUESTIONS,
+  QUESTION_ANSWERS,
 ];
 
 @Injectable()
@@ -116,7 +138,9 @@ export class TimelineRepository {
               coalesce(date, (at at time zone $2)::date) as date
        from (${SOURCES.map((source) => `(${source})`).join(' union all ')}) moment
        order by date desc, at desc nulls last,
-                array_position(array['alert_step', 'contact', 'episode', 'message', 'breach'], kind),
+                array_position(
+                  array['alert_step', 'contact', 'episode', 'message', 'question_answer', 'breach'], kind
+                ),
                 kind, sequence desc, id collate "C"
        limit $4 offset $5`,
       [space.enrolmentId, space.timeZone, offset + PAGE_LIMIT, PAGE_LIMIT, offset]

@@ -1,6 +1,7 @@
 import type { Alert } from '@mendalong/shared/contracts/alerts';
 import type { ContactNote } from '@mendalong/shared/contracts/contactNotes';
 import type { EpisodeEntry } from '@mendalong/shared/contracts/episodeHistory';
+import type { EducationItem } from '@mendalong/shared/contracts/library';
 import type { ListedChange } from '@mendalong/shared/contracts/listedChanges';
 import type { Page } from '@mendalong/shared/contracts/paging';
 import type { AssessmentResponse } from '@mendalong/shared/contracts/responses';
@@ -12,6 +13,7 @@ import { Injectable } from '@nestjs/common';
 import type { SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { HistoryRepository } from '#features/enrolments/history.repository';
+import { EducationRepository } from '#features/library/education.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
 import { SpacesService } from '#features/spaces/spaces.service';
@@ -30,6 +32,7 @@ interface Named {
   contactNotes: ContactNote[];
   responses: AssessmentResponse[];
   taskNotes: ListedNote[];
+  education: EducationItem[];
 }
 
 @Injectable()
@@ -39,6 +42,7 @@ export class TimelineService {
     private readonly alerts: AlertsRepository,
     private readonly changes: ChangesService,
     private readonly contactNotes: ContactNotesRepository,
+    private readonly education: EducationRepository,
     private readonly history: HistoryRepository,
     private readonly responses: ResponsesRepository,
     private readonly spaces: SpacesService,
@@ -65,6 +69,7 @@ export class TimelineService {
 
     const entries = await this.history.withIds(db, space.enrolmentId, idsOf('episode'));
     const namesChanges = entries.some(({ event }) => event.kind === 'plan_changed');
+    const namesQuestions = idsOf('question').length + idsOf('question_answer').length > 0;
     return {
       entries: translateHistory(entries, await this.versions.phrasebookFor(db, space)),
       changes: namesChanges ? await this.changes.list(db, space) : [],
@@ -72,6 +77,7 @@ export class TimelineService {
       contactNotes: await this.contactNotes.withIds(db, space, idsOf('contact')),
       responses: await this.responses.withIds(db, space, idsOf('response')),
       taskNotes: await this.taskNotes.withIds(db, space, idsOf('task_note')),
+      education: namesQuestions ? await this.education.list(db, space) : [],
     };
   }
 }
@@ -99,8 +105,9 @@ function itemAt(moment: Moment, named: Named): TimelineItem | undefined {
       const [alert] = alerts;
       const breach = alert?.breaches.find(isNamed);
       if (!alert || !breach) return undefined;
-      const { timesThatDay } = moment.facts;
-      return { ...place, kind: 'breach', alert: nameOf(alert), breach, timesThatDay };
+      const { severity, timesThatDay } = moment.facts;
+      const asItStood = { ...nameOf(alert), rule: { ...alert.rule, severity } };
+      return { ...place, kind: 'breach', alert: asItStood, breach, timesThatDay };
     }
     case 'alert_step':
       return { ...place, kind: 'alert_step', alerts: alerts.map(nameOf), step: moment.facts.step };
@@ -114,6 +121,12 @@ function itemAt(moment: Moment, named: Named): TimelineItem | undefined {
     }
     case 'message':
       return { ...place, kind: 'message', message: moment.facts };
+    case 'question':
+    case 'question_answer': {
+      const item = named.education.find(({ questions }) => questions.some(isNamed));
+      const question = item?.questions.find(isNamed);
+      return item && question && { ...place, kind: moment.kind, itemTitle: item.title, question };
+    }
     case 'task_note': {
       const note = named.taskNotes.find(isNamed);
       return note && { ...place, kind: 'task_note', note };

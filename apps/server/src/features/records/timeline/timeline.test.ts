@@ -1,10 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
 import { bodyOf } from '#dev/people/client';
 import { answerReply, sendMessage, sendUpdate } from '#dev/people/correspondence';
+import { answerQuestion, sendMark } from '#dev/people/reading';
 import { openClinic } from '#dev/testing/clinic';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { pain } from '#dev/testing/testPathway';
 import { threeAlertsPathway } from '#dev/testing/threeAlerts';
+import { VersionsRepository } from '#features/pathways/versions.repository';
 
 const server = serverForTests();
 
@@ -70,6 +72,23 @@ it('gives each day of an alert its last breach, and how many there were', async 
   ]);
 });
 
+it('keeps a day’s alert medium, though its rule was made high later', async () => {
+  const medium = threeAlertsPathway.alertRules[1];
+  await patient.answer('Pain check', pain(6));
+  const { app, database, clock } = server.running;
+  const stricter = { ...threeAlertsPathway, alertRules: [{ ...medium, severity: 'high' }] };
+  await app.get(VersionsRepository).publish(database, clinic.pathwayId, stricter, clock.now());
+  await clinic.daysLater(1);
+
+  await patient.answer('Pain check', pain(6));
+
+  const items = await clinic.nurse.timelineOf(patient);
+  expect(items.filter(({ alert }) => alert?.rule.id === medium.id)).toMatchObject([
+    { date: '2027-03-02', alert: { rule: { severity: 'high' } } },
+    { date: '2027-03-01', alert: { rule: { severity: 'medium' } } },
+  ]);
+});
+
 it('puts an event with no time into its own day, and gives it none', async () => {
   await clinic.nurse.noteContact(patient);
   await clinic.daysLater(1);
@@ -105,6 +124,18 @@ it('shows a patient’s message once, with the answer in the same thread', async
   expect(await itemsOf('message')).toMatchObject([
     { message: { updateId, isFromStaff: true, authorName: 'Nora Lindqvist' } },
     { message: { updateId, isFromStaff: false, words: 'My calf is swollen.' } },
+  ]);
+});
+
+it('lists a question about the library, and its answer above it', async () => {
+  const [article] = threeAlertsPathway.contentItems;
+  const { clientId } = await sendMark(patient, article, 'question', 'May I shower?');
+
+  await answerQuestion(clinic.nurse, patient, { id: clientId }, 'From day three.');
+
+  expect((await clinic.nurse.timelineOf(patient)).slice(0, 2)).toMatchObject([
+    { kind: 'question_answer', question: { answer: { words: 'From day three.' } } },
+    { kind: 'question', itemTitle: article.title, question: { words: 'May I shower?' } },
   ]);
 });
 

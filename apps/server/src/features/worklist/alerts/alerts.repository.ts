@@ -7,7 +7,12 @@ import { PAGE_LIMIT, toPage } from '#database/paging';
 import type { StoredEvent } from '#features/monitoring/alerting.repository';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import type { Space } from '#features/spaces/space';
-import { BREACH_COUNT, LISTED_AND_NAMED_BREACHES, LISTED_BREACHES } from './alertSql';
+import {
+  BREACH_COUNT,
+  LISTED_AND_NAMED_BREACHES,
+  LISTED_BREACHES,
+  MOST_URGENT_FIRST,
+} from './alertSql';
 
 const alertsWith = (breaches: string): string => `
   select alert.id, alert.rule, alert.subject, alert.state, alert.created_at as "createdAt",
@@ -43,13 +48,12 @@ export interface AlertStanding {
 export class AlertsRepository {
   constructor(private readonly versions: VersionsRepository) {}
 
-  /** Unresolved alerts come first, the most severe at the top. */
+  /** The unresolved alerts, the most urgent first, and then the resolved ones, the newest first. */
   async page(db: Queryable, space: Space, offset: number): Promise<Page<Alert>> {
     const rows = await db.rows<Alert>(
       `${ALERTS_OF_ENROLMENT}
-       order by case when alert.state <> 'resolved'
-                  then array_position(array['high', 'medium', 'low'], alert.severity) end,
-                alert.created_at desc, alert.id
+       order by case when alert.state = 'resolved' then alert.created_at end desc nulls first,
+                ${MOST_URGENT_FIRST}
        limit $2 offset $3`,
       [space.enrolmentId, PAGE_LIMIT, offset]
     );

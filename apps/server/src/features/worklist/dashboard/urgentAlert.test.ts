@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { log } from '#dev/people/readings';
 import { openClinic } from '#dev/testing/clinic';
 import { serverForTests } from '#dev/testing/serverForTests';
 import { pain, painCheck, painQuestion, testPathway } from '#dev/testing/testPathway';
@@ -56,6 +57,18 @@ describe('a row’s alert', () => {
       rule: { severity: 'high' },
       state: 'acknowledged',
     });
+  });
+
+  it('is the one that the patient’s own list of alerts begins with', async () => {
+    const clinic = await openClinic(server);
+    const patient = await patientInPain(clinic);
+    await server.advance({ minutes: 5 });
+
+    await log(patient, { type: 'blood_pressure', value: 190, value2: 90 });
+
+    const [first, second] = await clinic.nurse.alertsOf(patient);
+    expect(second.rule.severity).toBe('high');
+    expect((await urgentAlertFor(clinic.nurse)).rule).toEqual(first.rule);
   });
 
   it('gives the latest breach, and has waited since the first', async () => {

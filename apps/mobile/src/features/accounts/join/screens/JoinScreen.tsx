@@ -77,6 +77,7 @@ export function JoinScreen({ code }: { code: string }): ReactElement {
         {invite && !proven && <BirthDateStep code={code} invitedBy={invite.invitedBy} />}
         {invite && proven && (
           <>
+            {invite.purpose === 'carer' && <Text ink="secondary">{t('circle.staffMayCall')}</Text>}
             {profile && <AcceptStep invite={invite} proven={proven} profile={profile} />}
             {!profile && proven.hasAccount && <SignInStep />}
             {!profile && !proven.hasAccount && (

@@ -11,7 +11,6 @@ export function PlanNotices({ patient }: { patient: PatientDetail }): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const amounts = useAmounts();
-  const titles = patient.passedOverTasks.map((task) => task.title).join(', ');
   return (
     <>
       {patient.silentDays !== null && (
@@ -28,7 +27,6 @@ export function PlanNotices({ patient }: { patient: PatientDetail }): ReactEleme
         />
       ))}
       {patient.hasHoldRunOut && <Notice tone="warning" message={t('patient.holdRunOut')} />}
-      {titles !== '' && <Notice tone="warning" message={t('patient.passedOver', { titles })} />}
       <GapNotices patient={patient} />
       {patient.unconfirmedChangeAt !== null && (
         <Notice

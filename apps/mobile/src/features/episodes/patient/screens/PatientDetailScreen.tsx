@@ -11,13 +11,13 @@ import { Text } from '#components/ui/Text.tsx';
 import { useIsCramped } from '#components/ui/useIsCramped.ts';
 import { OtherAlerts } from '#features/worklist/alerts/components/OtherAlerts.tsx';
 import { LeadAlert } from '#features/worklist/alerts/components/LeadAlert.tsx';
-import { mostUrgentFirst } from '#features/worklist/alerts/mostUrgentFirst.ts';
 import { useCache, useConnection } from '#store/hooks.ts';
 import { isAllClear } from '../allClear';
 import { ActionsSheet } from '../components/ActionsSheet';
 import { CallBriefing } from '../components/CallBriefing';
 import { NeedsAttention } from '../components/NeedsAttention';
 import { NoAlerts } from '../components/NoAlerts';
+import { PassedOverNotice } from '../components/PassedOverNotice';
 import { PatientIdentity } from '../components/PatientIdentity';
 import { PlanStanding } from '../components/PlanStanding';
 import { Readmissions } from '../components/Readmissions';
@@ -42,7 +42,8 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
 
   if (!patient) return <PendingScreen source={detail} />;
 
-  const unresolved = mostUrgentFirst(alerts.data ?? []);
+  // The server lists the most urgent first, by the rule that the dashboard's row follows.
+  const unresolved = (alerts.data ?? []).filter(({ state }) => state !== 'resolved');
   const [mostUrgent] = unresolved;
   const isClear = isAllClear(parts, isOffline);
   // The list tells of the timeline's own failure, beside the timeline.
@@ -71,6 +72,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
       )}
       <NeedsAttention patient={patient} parts={parts} />
       {!mostUrgent && briefing}
+      <PassedOverNotice tasks={patient.passedOverTasks} />
       <Readmissions patient={patient} />
       <RecordLinks patient={patient} education={education.data ?? []} />
       <Text variant="subheading">{t('timeline.title')}</Text>

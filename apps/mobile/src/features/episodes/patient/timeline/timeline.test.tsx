@@ -1,7 +1,8 @@
 import { sendUpdate } from '@mendalong/server/dev/people/correspondence';
+import { sendMark } from '@mendalong/server/dev/people/reading';
 import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
-import { gettingStronger, pain } from '@mendalong/server/dev/testing/testPathway';
+import { gettingStronger, pain, testPathway } from '@mendalong/server/dev/testing/testPathway';
 import { screen } from '@testing-library/react-native';
 import { press } from '#dev/testing/actions.ts';
 import { openAppAt } from '#dev/testing/phone.tsx';
@@ -64,6 +65,15 @@ it('opens the answers of a check-in', async () => {
   await press(/^Answered “Pain check”/);
 
   expect(await screen.findByText('How bad is your pain?')).toBeOnTheScreen();
+});
+
+it('opens the information that a question was about', async () => {
+  await sendMark(patient, testPathway.contentItems[0], 'question', 'May I shower?');
+  await openDetail();
+
+  await press(/^Asked about/);
+
+  expect(await screen.findByText('Does the patient hold the information?')).toBeOnTheScreen();
 });
 
 it('opens the thread of an update', async () => {

@@ -32,6 +32,9 @@ export function useOpenItem(enrolmentId: string, item: TimelineItem): (() => voi
     case 'message':
       return () =>
         navigation.navigate('PatientThread', { enrolmentId, updateId: item.message.updateId });
+    case 'question':
+    case 'question_answer':
+      return () => navigation.navigate('PatientEducation', { enrolmentId });
     case 'task_note':
       return () => navigation.navigate('PatientTasks', { enrolmentId });
   }

@@ -97,6 +97,22 @@ export function useTimelineLine(item: TimelineItem): TimelineLine {
         words,
       };
     }
+    case 'question':
+      return {
+        icon: 'help-circle-outline',
+        title: t('timeline.asked', { title: item.itemTitle }),
+        facts: [],
+        words: item.question.words,
+      };
+    case 'question_answer': {
+      const { answer } = item.question;
+      return {
+        icon: 'paper-plane-outline',
+        title: t('timeline.questionAnswered', { title: item.itemTitle }),
+        facts: [answer?.staffName ?? t('updates.careTeam')],
+        words: answer?.words,
+      };
+    }
     case 'task_note': {
       const { note } = item;
       const seenBy = t('task.seenBy', { name: note.seenByName ?? t('updates.careTeam') });

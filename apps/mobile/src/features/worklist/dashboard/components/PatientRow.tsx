@@ -25,15 +25,14 @@ export const PatientRow = memo(function PatientRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { alert, reasons, owed, day, identity, figures, spoken } = useRowWords(patient);
+  const { alert, reasons, asIcons, owed, day, identity, figures, hint } = useRowWords(patient);
   const mainReason = alert ? undefined : reasons[0];
-  const asIcons = alert ? reasons.filter(({ hasTile }) => hasTile) : [];
   const asNotes = reasons.filter((reason) => reason !== mainReason && !asIcons.includes(reason));
   const isQuiet = !alert && reasons.every(({ tone }) => tone === 'neutral');
 
   return (
     <Touchable
-      aria-label={spoken}
+      accessibilityHint={hint}
       onPress={() => navigation.navigate('PatientDetail', { enrolmentId: patient.enrolmentId })}
     >
       <Face>
