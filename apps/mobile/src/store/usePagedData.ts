@@ -12,7 +12,7 @@ export interface PagedData<Item> {
   /** Every page loaded so far. */
   data: Item[] | undefined;
   failure: string | undefined;
-  refresh: () => Promise<void>;
+  refresh: (asker?: Asker) => Promise<void>;
   /** Undefined once the last page is in. */
   loadMore: (() => Promise<void>) | undefined;
 }

@@ -25,7 +25,6 @@ export const dashboard = translated({
     },
     onCall: 'You are on call now',
     wait: {
-      named: 'alert open {{wait}}',
       none: 'just now',
       minutes: '{{total}}\u00a0min',
       hours: '{{total}}\u00a0h',
@@ -132,7 +131,6 @@ export const dashboard = translated({
     },
     onCall: 'Está de guardia',
     wait: {
-      named: 'alerta de hace {{wait}}',
       none: 'ahora',
       minutes: '{{total}}\u00a0min',
       hours: '{{total}}\u00a0h',

@@ -35,6 +35,19 @@ it('asks the nurse to tell a patient whose discharge could not be sent, until th
   ).toBeNull();
 });
 
+it('takes the all-clear back until a return to the app has been answered', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  await patient.answer('Pain check', pain(2));
+  const phone = await openDetail(clinic, patient);
+  await screen.findByText('No open alerts, and nothing is waiting.');
+  phone.signal.stalledRequest = `GET /enrolments/${patient.enrolmentId}/alerts`;
+
+  phone.returnToApp();
+
+  expect(await screen.findByText('No open alerts.')).toBeOnTheScreen();
+});
+
 describe('a note on a task', () => {
   let patient;
   beforeEach(async () => {

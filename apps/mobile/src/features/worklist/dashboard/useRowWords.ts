@@ -74,14 +74,12 @@ function useAlertWords(
   const { unit, count } = waitBetween(alert.waitingSince, nowMs);
   const wait =
     count === 0 ? t('dashboard.wait.none') : t(`dashboard.wait.${unit}`, { total: count });
-  // These causes end in a number of days, so a bare wait would seem to contradict them.
-  const namesWait = count > 0 && ['unanswered', 'no_reading'].includes(alert.rule.watch.kind);
   const counts = MOST_SEVERE_FIRST.filter((severity) => openAlerts[severity] > 0)
     .map((severity) => t(`dashboard.alertCount.${severity}`, { count: openAlerts[severity] }))
     .join(', ');
   return {
     severity: alert.rule.severity,
-    line: `${headline} · ${namesWait ? t('dashboard.wait.named', { wait }) : wait}`,
+    line: `${headline} · ${wait}`,
     details,
     counts,
     spokenWait:

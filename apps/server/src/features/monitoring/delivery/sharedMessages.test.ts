@@ -76,10 +76,11 @@ describe('An alert that opens just after a message', () => {
   });
 
   it('sends nothing if it is acknowledged while it waits', async () => {
-    const { nurse, patient, alert, reportPain } = await nurseWhoWasJustTold();
+    const { nurse, patient, reportPain } = await nurseWhoWasJustTold();
     await reportPain();
     await server.advance({ minutes: 1 });
-    await nurse.acknowledge(patient, await alert());
+    const [, later] = await nurse.alertsOf(patient);
+    await nurse.acknowledge(patient, later);
 
     await server.advance({ minutes: 1 });
 

@@ -11,8 +11,7 @@ import { Text } from '#components/ui/Text.tsx';
 import { useIsCramped } from '#components/ui/useIsCramped.ts';
 import { OtherAlerts } from '#features/worklist/alerts/components/OtherAlerts.tsx';
 import { LeadAlert } from '#features/worklist/alerts/components/LeadAlert.tsx';
-import { useCache, useConnection } from '#store/hooks.ts';
-import { isAllClear } from '../allClear';
+import { useCache } from '#store/hooks.ts';
 import { ActionsSheet } from '../components/ActionsSheet';
 import { CallBriefing } from '../components/CallBriefing';
 import { NeedsAttention } from '../components/NeedsAttention';
@@ -24,6 +23,7 @@ import { Readmissions } from '../components/Readmissions';
 import { RecordLinks } from '../components/RecordLinks';
 import { TimelineRow } from '../timeline/TimelineRow';
 import { useDayLabel } from '../timeline/useDayLabel';
+import { useIsAllClear } from '../useIsAllClear';
 import { usePatientParts } from '../usePatientParts';
 
 type Props = StaticScreenProps<{ enrolmentId: string }>;
@@ -32,9 +32,9 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
   const { enrolmentId } = route.params;
   const { t } = useTranslation();
   const markStale = useCache((cache) => cache.markStale);
-  const isOffline = useConnection((connection) => connection.isOffline);
   const dayLabel = useDayLabel();
   const parts = usePatientParts(enrolmentId);
+  const isAllClear = useIsAllClear(parts);
   const { timeline, ...aboveTimeline } = parts;
   const { detail, alerts, contacts, responses, education } = aboveTimeline;
   const patient = detail.data;
@@ -45,7 +45,6 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
   // The server lists the most urgent first, by the rule that the dashboard's row follows.
   const unresolved = (alerts.data ?? []).filter(({ state }) => state !== 'resolved');
   const [mostUrgent] = unresolved;
-  const isClear = isAllClear(parts, isOffline);
   // The list tells of the timeline's own failure, beside the timeline.
   const failure = Object.values(aboveTimeline).find((part) => part.failure)?.failure;
   const briefing = (
@@ -68,7 +67,7 @@ export function PatientDetailScreen({ route }: Props): ReactElement {
           <OtherAlerts enrolmentId={enrolmentId} unresolved={unresolved} />
         </>
       ) : (
-        patient.status !== 'invited' && <NoAlerts alerts={alerts} isAllClear={isClear} />
+        patient.status !== 'invited' && <NoAlerts alerts={alerts} isAllClear={isAllClear} />
       )}
       <NeedsAttention patient={patient} parts={parts} />
       {!mostUrgent && briefing}
