@@ -118,6 +118,12 @@ const importDirections = [
   oneWay('apps/server/src', '**/*.controller.ts', ['**/*.repository.ts']),
 ];
 
+const bareModal = {
+  name: 'react-native',
+  importNames: ['Modal'],
+  message: 'Use QueuedModal: two modals at once can freeze iOS.',
+};
+
 const farImports = { group: ['../../*'], message: 'Import it from the root, as "#folder/file".' };
 
 const missingFromHermes = [
@@ -177,7 +183,10 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': ['error', 'Buffer', 'crypto', 'document', 'Temporal', 'window'],
       'no-restricted-properties': ['error', ...missingFromHermes],
-      'no-restricted-imports': ['error', { patterns: [farImports, { group: ['node:*'] }] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [bareModal], patterns: [farImports, { group: ['node:*'] }] },
+      ],
     },
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },

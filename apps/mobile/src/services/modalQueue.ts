@@ -52,6 +52,8 @@ export class ModalQueue {
       return await open();
     } finally {
       this.noteUncovered();
+      // The caller may go on to close the sheet underneath, which iOS cannot do until this has gone.
+      await this.gap;
     }
   }
 

@@ -1,9 +1,8 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+// eslint-disable-next-line no-restricted-imports -- This is the one place that opens a modal.
 import { Modal, Platform, type ModalProps } from 'react-native';
 import { Coverable } from './Cover';
 import { useSheetTurn } from './SheetQueue';
-
-const InsideContext = createContext(false);
 
 interface Props extends Pick<ModalProps, 'transparent' | 'onShow'> {
   label: string;
@@ -28,11 +27,7 @@ export function QueuedModal({ label, onClose, children, ...modal }: Props): Reac
       aria-label={label}
       onRequestClose={onClose}
     >
-      <InsideContext value><Coverable>{children}</Coverable></InsideContext>
+      <Coverable>{children}</Coverable>
     </Modal>
   );
-}
-
-export function useIsInsideModal(): boolean {
-  return useContext(InsideContext);
 }

@@ -10,7 +10,6 @@ import { useIsCovered } from './Cover';
 import { acceptTap } from './doubleTap';
 import { Field, fieldBorder, type FieldProps } from './Field';
 import { Icon } from './Icon';
-import { useIsInsideModal } from './QueuedModal';
 import { useSheetTurn } from './SheetQueue';
 
 export interface SelectFieldProps<Value extends string> extends FieldProps {
@@ -20,7 +19,6 @@ export interface SelectFieldProps<Value extends string> extends FieldProps {
 }
 
 interface ListActions {
-  unfolds: boolean;
   choose: (value: string) => void;
   close: () => void;
 }
@@ -28,15 +26,7 @@ interface ListActions {
 /** Passes actions to the picker's rows. Row components made in each render would lose a tap under way. */
 const ListContext = createContext<ListActions | null>(null);
 
-/** It takes its whole height, and scrolls with the sheet. */
-const UNFOLDED_LIST = {
-  position: 'relative',
-  top: 0,
-  maxHeight: undefined,
-  borderWidth: 0,
-  backgroundColor: 'transparent',
-} as const;
-
+/** For screens. Its list is a modal, which would wait for ever behind a sheet that held it. */
 export function SelectField<Value extends string>({
   options,
   value,
@@ -47,9 +37,7 @@ export function SelectField<Value extends string>({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
-  // In a sheet the list unfolds in place, because iOS cannot close two modals at once.
-  const unfolds = useIsInsideModal();
-  const hasTurn = useSheetTurn(isOpen && !unfolds);
+  const hasTurn = useSheetTurn(isOpen);
   const { colors, radius, size, space, type } = theme;
   const chosen = options.find((option) => option.value === value);
 
@@ -65,16 +53,16 @@ export function SelectField<Value extends string>({
 
   return (
     <Field {...field}>
-      <ListContext value={{ unfolds, choose, close }}>
+      <ListContext value={{ choose, close }}>
         <DropDownPicker<string>
           // The default list would sit inside the screen's own scrolling, and behind its siblings.
-          listMode={unfolds ? 'SCROLLVIEW' : 'MODAL'}
+          listMode="MODAL"
           dropDownDirection="BOTTOM"
           items={options}
           value={value}
           // Each row reports its own press.
           setValue={() => undefined}
-          open={isOpen && (unfolds || hasTurn)}
+          open={isOpen && hasTurn}
           setOpen={setOpen}
           placeholder={t('common.choose')}
           modalTitle={field.label}
@@ -86,7 +74,7 @@ export function SelectField<Value extends string>({
           props={{
             accessibilityRole: 'button',
             'aria-label': `${field.label}, ${chosen?.label ?? t('common.choose')}`,
-            onPress: (event) => acceptTap(event) && setOpen(!isOpen),
+            onPress: (event) => acceptTap(event) && setOpen(true),
           }}
           renderListItem={ListRow}
           ArrowDownIconComponent={Arrow}
@@ -101,8 +89,6 @@ export function SelectField<Value extends string>({
             ...fieldBorder(theme, { $isActive: isOpen, $hasError: field.error !== undefined }),
           }}
           textStyle={{ fontSize: type.body.size, color: chosen ? colors.text : colors.secondary }}
-          dropDownContainerStyle={UNFOLDED_LIST}
-          scrollViewProps={{ scrollEnabled: false, keyboardShouldPersistTaps: 'handled' }}
           modalTitleStyle={{ fontWeight: '600' }}
           flatListProps={{ contentContainerStyle: { paddingBottom: space.lg } }}
           modalContentContainerStyle={{
@@ -124,7 +110,7 @@ function ListRow({ label, value, isSelected }: RenderListItemPropsInterface<stri
   const { space } = useTheme();
   const list = useContext(ListContext);
   return (
-    <View style={{ paddingHorizontal: list?.unfolds ? 0 : space.lg, paddingTop: space.sm }}>
+    <View style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
       <Choice
         role="radio"
         label={label}

@@ -97,7 +97,8 @@ it('keeps a half-done check-in that a reminder closes, without asking', async ()
 });
 
 describe('when a notification would close a nurse’s typed update', () => {
-  const openModals = () => screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible);
+  const openModals = () =>
+    screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible !== false);
 
   beforeEach(async () => {
     phone = await openApp(server, clinic.nurse);
