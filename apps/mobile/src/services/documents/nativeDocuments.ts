@@ -25,7 +25,12 @@ export const nativeDocuments: Documents = {
       const [{ uri, size }] = await pick({ type: FILE_TYPES[kind] });
       return {
         bytes: size,
-        readText: () => withLocalCopy(uri, textOf),
+        readText: () =>
+          withLocalCopy(uri, textOf).catch((error: unknown) => {
+            // Android's side of the library takes an empty file for a failed copy.
+            if (size === 0) return '';
+            throw error;
+          }),
         // React Native's networking reads a body of this shape from disk, outside JavaScript.
         withBody: (send) => withLocalCopy(uri, (copy) => send({ uri: copy })),
         async discard() {
@@ -57,6 +62,7 @@ async function withLocalCopy<Result>(
   try {
     return await work(copy.localUri);
   } finally {
-    await unlink(copy.localUri);
+    // Each copy has a folder of its own. Failing to remove it must not undo a finished upload.
+    await unlink(copy.localUri.slice(0, copy.localUri.lastIndexOf('/'))).catch(() => undefined);
   }
 }

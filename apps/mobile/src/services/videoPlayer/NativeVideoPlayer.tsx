@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
 import type { VideoPlayerProps } from './videoPlayer';
 
@@ -19,7 +19,25 @@ export function NativeVideoPlayer({
   onError,
 }: VideoPlayerProps): ReactElement {
   const video = useRef<VideoRef>(null);
-  useImperativeHandle(ref, () => ({ seek: (seconds) => video.current?.seek(seconds) }), []);
+  // iOS stops to seek, and the library's own `isSeeking` may be false again by the time it says so.
+  const isSeeking = useRef(false);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      seek(seconds) {
+        isSeeking.current = true;
+        video.current?.seek(seconds);
+      },
+    }),
+    []
+  );
+
+  /** iOS reports a call only as a stop of its player. Android also reports one while it buffers. */
+  function noteStop(): void {
+    if (Platform.OS === 'ios' && !isPaused && !isSeeking.current) onInterrupted();
+  }
+
   return (
     <Video
       ref={video}
@@ -33,6 +51,8 @@ export function NativeVideoPlayer({
       onBuffer={({ isBuffering }) => onWaiting(isBuffering)}
       onAudioBecomingNoisy={onInterrupted}
       onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || onInterrupted()}
+      onSeek={() => (isSeeking.current = false)}
+      onPlaybackStateChanged={({ isPlaying }) => isPlaying || noteStop()}
       onEnd={onEnd}
       onError={onError}
       style={StyleSheet.absoluteFill}
