@@ -46,12 +46,20 @@ export class StandInFileStorage implements FileStorage {
     delete this.items[name];
     return Promise.resolve();
   }
+
+  async removeAll(): Promise<void> {
+    for (const name of Object.keys(this.items)) await this.remove(name);
+  }
 }
 
 export class StandInSecureStore implements SecureStore {
+  /** These fail until they are removed, as when Android's keystore has lost their key. */
+  readonly unreadable = new Set<SecretName>();
+
   constructor(readonly items: Items = {}) {}
 
   get(name: SecretName): Promise<string | null> {
+    if (this.unreadable.has(name)) return Promise.reject(new Error('Decryption failed'));
     return Promise.resolve(this.items[name] ?? null);
   }
 
@@ -61,6 +69,7 @@ export class StandInSecureStore implements SecureStore {
   }
 
   remove(name: SecretName): Promise<void> {
+    this.unreadable.delete(name);
     delete this.items[name];
     return Promise.resolve();
   }

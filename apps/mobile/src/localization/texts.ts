@@ -53,6 +53,7 @@ export { readings } from './text/readings';
 export { readingTask } from './text/readingTask';
 export { records } from './text/records';
 export { rehearsal } from './text/rehearsal';
+export { recovery } from './text/recovery';
 export { reminders } from './text/reminders';
 export { results } from './text/results';
 export { roster } from './text/roster';

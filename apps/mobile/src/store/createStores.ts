@@ -17,6 +17,7 @@ import { createOutboxStore, type OutboxStore } from './outbox';
 import { isUnsent } from './outboxEntry';
 import { OutboxSender } from './outboxSender';
 import { PhotoSender } from './photoSender';
+import { createRecoveryStore, type RecoveryStore } from './recovery';
 import { createReminderStore, type ReminderStore } from './reminders';
 import { createRosterImportStore, type RosterImportStore } from './rosterImport';
 import { createSessionStore, isMemberSession, type SessionStore } from './session';
@@ -41,6 +42,7 @@ export interface Stores {
   notifications: NotificationStore;
   outbox: OutboxStore;
   photoSender: PhotoSender;
+  recovery: RecoveryStore;
   reminders: ReminderStore;
   rosterImport: RosterImportStore;
   sender: OutboxSender;
@@ -169,6 +171,7 @@ export function createStores(phone: DeviceServices): Stores {
     notifications,
     outbox,
     photoSender,
+    recovery: createRecoveryStore(device, vault, session),
     reminders,
     rosterImport: createRosterImportStore(api, cache, session),
     sender,

@@ -11,7 +11,8 @@ export async function retireToken(stores: Stores): Promise<void> {
 }
 
 export async function endRetiredToken({ api, device }: Stores): Promise<void> {
-  const token = await device.secureStore.get('retiredToken');
+  // One that the phone cannot read expires on the server by itself.
+  const token = await device.secureStore.get('retiredToken').catch(() => null);
   if (token === null) return;
   try {
     await logOut(api, token);

@@ -25,4 +25,8 @@ export const nativeFileStorage: FileStorage = {
   async remove(name) {
     if (await exists(pathOf(name))) await unlink(pathOf(name));
   },
+
+  async removeAll() {
+    if (await exists(FOLDER)) await unlink(FOLDER);
+  },
 };

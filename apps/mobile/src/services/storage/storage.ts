@@ -1,4 +1,4 @@
-/** Plain text on the phone's disk. The app writes to it only through the vault. */
+/** Plain text on the phone's disk. Anything personal is written through the vault. */
 export interface Storage {
   keys(): Promise<readonly string[]>;
   read(keys: string[]): Promise<readonly (readonly [key: string, value: string | null])[]>;
@@ -13,4 +13,5 @@ export interface FileStorage {
   write(name: string, base64: string): Promise<void>;
   /** Does nothing if there is no such file. */
   remove(name: string): Promise<void>;
+  removeAll(): Promise<void>;
 }

@@ -45,6 +45,14 @@ export class Vault {
     this.cipher = await crypto.cipherFor(key);
   }
 
+  /** For a key that cannot be read. It goes first, so that nothing is lost if the phone will not let it go. */
+  async destroy(): Promise<void> {
+    const { fileStorage, secureStore, storage } = this.device;
+    await secureStore.remove('storageKey');
+    await fileStorage.removeAll();
+    await storage.remove([...(await storage.keys())]);
+  }
+
   write(items: [name: string, value: unknown][]): Promise<void> {
     return this.inTurn(async (cipher) => {
       const sealed = items.map(async ([name, value]): Promise<[string, string]> => [
