@@ -31,6 +31,7 @@ export function App({ stores, initialState }: Props): ReactElement {
   const { device } = stores;
   const language = useStore(stores.session, (session) => session.language);
   const thisYear = useStore(stores.connection, ({ lastTick }) => new Date(lastTick).getFullYear());
+  const timeZone = useStore(stores.connection, (connection) => connection.timeZone);
   const brandColor = useStore(stores.session, (session) => session.profile?.provider.primaryColor);
   const unsavedInput = useStore(
     stores.unsavedInput,
@@ -50,6 +51,7 @@ export function App({ stores, initialState }: Props): ReactElement {
               language={language}
               phoneLocale={device.system.locale}
               thisYear={thisYear}
+              timeZone={timeZone}
             >
               <BrandTheme color={brandColor}>
                 <ErrorBoundary FallbackComponent={CrashScreen}>

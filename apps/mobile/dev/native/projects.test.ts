@@ -29,6 +29,15 @@ it('has only well-formed XML in both projects', async () => {
   await expect(parsed).resolves.not.toContain(null);
 });
 
+it.each([
+  ['android/app/src/main/jni/CMakeLists.txt', /PRIVATE (\S+\.cpp)/g, 'android/app/src/main/jni'],
+  ['ios/Mendalong.xcodeproj/project.pbxproj', /path = (\S+\.cpp);/g, 'ios'],
+])('has all of the app’s C++ in %s', (file, pattern, baseDir) => {
+  const compiled = matchesIn(file, pattern).map((path) => join(APP_DIR, baseDir, path));
+
+  expect(compiled).toEqual(filesUnder('cpp', /\.cpp$/));
+});
+
 describe('the version that the app sends', () => {
   it.each([
     ['android/app/build.gradle', /versionName "(.*)"/g],

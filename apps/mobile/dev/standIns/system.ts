@@ -23,6 +23,10 @@ export class StandInSystem implements System {
     return Date.now() + this.steadyOffsetMs;
   }
 
+  refreshTimeZone(): string {
+    return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  }
+
   isOnScreen(): boolean {
     return !this.isInBackground;
   }

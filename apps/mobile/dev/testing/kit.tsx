@@ -26,7 +26,12 @@ function OnScreen({
 }): ReactElement {
   return (
     <SafeAreaProvider>
-      <LanguageProvider language="en" phoneLocale="en-US" thisYear={2027}>
+      <LanguageProvider
+        language="en"
+        phoneLocale="en-US"
+        thisYear={2027}
+        timeZone="America/New_York"
+      >
         <BrandTheme>
           <SheetQueue queue={modals}>
             <NavigationContainer ref={navigation}>

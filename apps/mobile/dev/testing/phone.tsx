@@ -127,6 +127,12 @@ export class Phone {
     return profile;
   }
 
+  /** The stores hold a copy of the device, so a running app is told too. */
+  setAppVersion(appVersion: string): void {
+    this.device.appVersion = appVersion;
+    if (this.stores) this.stores.device.appVersion = appVersion;
+  }
+
   setClock(instant: string): void {
     this.device.system.clockOffsetMs = Date.parse(instant) - Date.now();
   }

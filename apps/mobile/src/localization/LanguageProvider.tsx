@@ -19,6 +19,7 @@ interface Props {
   language: Language;
   phoneLocale: string;
   thisYear: number;
+  timeZone: string;
   children: ReactNode;
 }
 
@@ -26,14 +27,15 @@ export function LanguageProvider({
   language,
   phoneLocale,
   thisYear,
+  timeZone,
   children,
 }: Props): ReactElement {
   // The phone's region decides the order of dates, as long as it speaks the user's language.
   const locale = phoneLocale.startsWith(language) ? phoneLocale : language;
   const translator = useMemo(() => createTranslator(locale), [locale]);
   const format = useMemo(
-    () => createFormat(locale, translator.t, thisYear),
-    [locale, translator, thisYear]
+    () => createFormat(locale, translator.t, thisYear, timeZone),
+    [locale, translator, thisYear, timeZone]
   );
   return (
     <I18nextProvider i18n={translator}>

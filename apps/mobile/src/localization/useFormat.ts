@@ -8,6 +8,8 @@ import { calendarDateOf, clockMoment, dateAtNoon } from './localDates';
 /** `date` gives "Apr 17, 1952", and `dateTime` gives "Mar 1, 9:30 AM". */
 export interface Format extends Omit<Reader, 'withUnit'> {
   locale: string;
+  /** The phone's zone when this was made. A formatter keeps that zone, so a new one needs a new format. */
+  timeZone: string;
   /** Like `date`, for the day on which an instant falls. */
   dateOf: (instant: string) => string;
   /** Mar 1. This, `weekday` and `dateTime` add the year if it is not the present one. */
@@ -35,7 +37,12 @@ export function useFormat(): Format {
   return format;
 }
 
-export function createFormat(locale: string, t: TFunction, thisYear: number): Format {
+export function createFormat(
+  locale: string,
+  t: TFunction,
+  thisYear: number,
+  timeZone: string
+): Format {
   const clock = { hour: 'numeric', minute: '2-digit' } as const;
   const dates = new Intl.DateTimeFormat(locale, {
     day: 'numeric',
@@ -56,6 +63,7 @@ export function createFormat(locale: string, t: TFunction, thisYear: number): Fo
   const language = languageOf(locale);
   return {
     locale,
+    timeZone,
     language,
     date: (calendarDate) => dates.format(dateAtNoon(calendarDate)),
     dateOf: (instant) => dates.format(new Date(instant)),

@@ -17,6 +17,8 @@ export interface Connection {
   lastHeardAt: number;
   /** `now()` as of the last tick, for screens that follow the time. */
   lastTick: number;
+  /** The phone's zone as of the last tick. It only marks a change: named zones are unreliable on Hermes. */
+  timeZone: string;
   /** The phone's time, corrected against the server's. */
   now: () => number;
   tick: () => void;
@@ -38,10 +40,11 @@ export function createConnectionStore({ system }: DeviceServices, vault: Vault):
     skewMs: 0,
     lastHeardAt: 0,
     lastTick: system.now(),
+    timeZone: system.refreshTimeZone(),
 
     now: () => system.now() + get().skewMs,
 
-    tick: () => set({ lastTick: get().now() }),
+    tick: () => set({ lastTick: get().now(), timeZone: system.refreshTimeZone() }),
 
     async load() {
       isKeptOnDisk = true;

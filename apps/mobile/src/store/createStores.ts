@@ -61,7 +61,7 @@ export function createStores(phone: DeviceServices): Stores {
   const vault = new Vault(device);
   const connection = createConnectionStore(device, vault);
 
-  const api: ApiClient = new ApiClient(phone, {
+  const api: ApiClient = new ApiClient(device, {
     identity: () => session.getState(),
     onAnswer: connection.getState().noteAnswer,
     onFailure: ({ reply }, token) => {

@@ -82,7 +82,8 @@ export function MomentField({
       </Wrap>
       {openHalf && !isLocked && (
         <DatePicker
-          key={openHalf}
+          // Open wheels keep the zone that they opened in.
+          key={`${openHalf} ${format.timeZone}`}
           mode={openHalf}
           label={field.label}
           locale={format.locale}

@@ -70,7 +70,7 @@ describe('a background run with an entry waiting', () => {
     await untilThen();
 
     phone.launch();
-    await screen.findByText('Ankle pumps');
+    await screen.findByText('1 of 2 done');
     await waitFor(() => run);
 
     await waitFor(() => expect(phone.storedNames()).not.toContain('outbox/'));
@@ -120,7 +120,7 @@ describe('a background run with an entry waiting', () => {
 
   it.each([
     ['the terms are new', () => clinic.publishTerms()],
-    ['the app is too old', () => (phone.device.appVersion = '0.1.9')],
+    ['the app is too old', () => phone.setAppVersion('0.1.9')],
   ])('sends the entry and fetches nothing when %s', async (_when, arrange) => {
     await arrange();
 

@@ -20,10 +20,12 @@ const COPIES_LAST_MS = 60 * MINUTE_MS;
  * be stopped, and the phone may cut it short at any step: the next run or start takes up the rest.
  */
 export async function runInBackground(stores: Stores): Promise<void> {
-  const { device, photoSender, sender, session, urgentUnsent, vault } = stores;
+  const { connection, device, photoSender, sender, session, urgentUnsent, vault } = stores;
   const deadline = device.system.now() + RUN_MS;
   if (!(await canReadSignIn(stores))) return;
   await session.getState().restore();
+  // The process may have lived through a flight, and reminders follow the phone's zone.
+  connection.getState().tick();
 
   if (isMemberSession(session.getState())) {
     await sender.sendUntil(deadline);

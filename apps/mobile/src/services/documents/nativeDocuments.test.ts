@@ -12,7 +12,7 @@ const FOLDER = 'file:///caches/1F2E';
 const COPY = `${FOLDER}/picked`;
 
 function choose(size) {
-  native.pick.mockResolvedValue([{ uri: 'content://drive/7', size, type: 'text/csv' }]);
+  native.pick.mockResolvedValue([{ uri: 'content://drive/7', size, nativeType: 'text/csv' }]);
   return nativeDocuments.pick('spreadsheet');
 }
 
@@ -26,7 +26,7 @@ beforeEach(() => {
 });
 
 it('asks for videos by the phone’s own name for them', async () => {
-  native.pick.mockResolvedValue([{ uri: 'content://drive/7', size: 1, type: 'video/mp4' }]);
+  native.pick.mockResolvedValue([{ uri: 'content://drive/7', size: 1, nativeType: 'video/mp4' }]);
 
   await nativeDocuments.pick('video');
 

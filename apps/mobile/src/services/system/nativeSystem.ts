@@ -1,5 +1,8 @@
-import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
+import { AppState, Linking, NativeModules, Platform, type AppStateStatus } from 'react-native';
 import type { System } from './system';
+
+/** From `cpp/TimeZoneCache.cpp`. Without it, `Date` keeps the zone that the app started in. */
+const timeZoneCache: { reset(): void } | undefined = NativeModules.TimeZoneCache;
 
 function onAppState(wanted: AppStateStatus, listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {
@@ -16,6 +19,11 @@ export const nativeSystem: System = {
   now: () => Date.now(),
 
   steadyNow: () => performance.now(),
+
+  refreshTimeZone() {
+    timeZoneCache?.reset();
+    return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  },
 
   isOnScreen: () => AppState.currentState !== 'background',
 

@@ -8,6 +8,8 @@ export interface System {
   now(): number;
   /** Milliseconds from an arbitrary start. Nobody can set it, but it may stop while the phone sleeps. */
   steadyNow(): number;
+  /** Such as `Europe/Madrid`. From this call on, `Date` and any new formatter work in that zone. */
+  refreshTimeZone(): string;
   /** False in the background, where mounted screens still render and nobody sees them. */
   isOnScreen(): boolean;
   onReturnToApp(listener: () => void): () => void;

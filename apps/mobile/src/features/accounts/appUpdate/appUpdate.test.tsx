@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 // The server's limit is fixed, so the phone's version moves instead.
 function becomeTooOld() {
-  phone.device.appVersion = '0.1.9';
+  phone.setAppVersion('0.1.9');
   phone.returnToApp();
 }
 
@@ -87,7 +87,7 @@ describe('a patient whose app is too old', () => {
     await screen.findByText(UPDATE);
     await patient.complete('Ankle pumps');
 
-    phone.device.appVersion = OLDEST_APP_VERSION;
+    phone.setAppVersion(OLDEST_APP_VERSION);
     pullToRefresh();
 
     expect(await screen.findByText('1 of 2 done')).toBeOnTheScreen();

@@ -17,10 +17,10 @@ export function keepRemindersInStep(stores: Stores): () => void {
     reminders.subscribe(({ setting }, before) => {
       if (setting !== before.setting) reschedule();
     }),
-    connection.subscribe(({ skewMs }, before) => {
-      if (skewMs !== before.skewMs) reschedule();
+    connection.subscribe(({ skewMs, timeZone }, before) => {
+      if (skewMs !== before.skewMs || timeZone !== before.timeZone) reschedule();
     }),
-    // The exact-alarm permission or the time zone may have changed meanwhile.
+    // The exact-alarm permission may have changed meanwhile.
     device.system.onReturnToApp(reschedule),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
