@@ -74,6 +74,8 @@ const device: DeviceServices = {
   VideoPlayer: BrowserVideoPlayer,
   system: {
     ...nativeSystem,
+    // A browser follows the time zone by itself.
+    refreshTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
     // A link opens once, as on a phone, rather than again on every reload.
     onLink(listener) {
       listener(location.href);

@@ -46,14 +46,14 @@ export class ModalQueue {
     if (this.gapMs === 0) return open();
     // The press that asked for this may also have closed a sheet, which React has yet to remove.
     if (this.shownId !== null) this.startGap();
-    while (this.gap) await this.gap;
+    await this.untilGapEnds();
     this.isCoveredByPhone = true;
     try {
       return await open();
     } finally {
       this.noteUncovered();
       // The caller may go on to close the sheet underneath, which iOS cannot do until this has gone.
-      await this.gap;
+      await this.untilGapEnds();
     }
   }
 
@@ -73,6 +73,10 @@ export class ModalQueue {
       this.advance();
     });
     this.gap = gap;
+  }
+
+  private async untilGapEnds(): Promise<void> {
+    while (this.gap) await this.gap;
   }
 
   private advance(): void {

@@ -1,8 +1,17 @@
-import { AppState, Linking, NativeModules, Platform, type AppStateStatus } from 'react-native';
+import {
+  AppState,
+  Linking,
+  Platform,
+  TurboModuleRegistry,
+  type AppStateStatus,
+  type TurboModule,
+} from 'react-native';
 import type { System } from './system';
 
 /** From `cpp/TimeZoneCache.cpp`. Without it, `Date` keeps the zone that the app started in. */
-const timeZoneCache: { reset(): void } | undefined = NativeModules.TimeZoneCache;
+interface TimeZoneCache extends TurboModule {
+  reset(): void;
+}
 
 function onAppState(wanted: AppStateStatus, listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {
@@ -21,7 +30,7 @@ export const nativeSystem: System = {
   steadyNow: () => performance.now(),
 
   refreshTimeZone() {
-    timeZoneCache?.reset();
+    TurboModuleRegistry.get<TimeZoneCache>('TimeZoneCache')?.reset();
     return new Intl.DateTimeFormat().resolvedOptions().timeZone;
   },
 
