@@ -44,9 +44,11 @@ export class ModalQueue {
   /** For the phone's own modals, such as the camera. They open over a sheet that stays open. */
   async present<Result>(open: () => Promise<Result>): Promise<Result> {
     if (this.gapMs === 0) return open();
+    this.isCoveredByPhone = true;
     // The press that asked for this may also have closed a sheet, which React has yet to remove.
     if (this.shownId !== null) this.startGap();
-    await this.untilGapEnds();
+    if (this.gap) await this.untilGapEnds();
+    // A touch during the wait will have cleared it.
     this.isCoveredByPhone = true;
     try {
       return await open();
