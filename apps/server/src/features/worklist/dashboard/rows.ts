@@ -12,13 +12,12 @@ export function toRow(
   const date = patient.dischargedOn ?? today;
   const isActive = patient.status === 'active';
   return {
+    ...patient,
     pathwayName: name,
     stageName: stageOn(stages, schedule, date).name,
     stageDay: stageDayOn(schedule.startDate, date),
     isPaused: isActive && schedule.isPaused,
     hasHoldRunOut: isActive && hasHoldRunOut(stages, schedule, date),
-    // Last, because V8 makes a new hidden class for every field that follows a leading spread.
-    ...patient,
   };
 }
 
