@@ -73,7 +73,7 @@ export async function createDevServer({
   app.enableCors({
     origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: [SERVER_TIME_HEADER, UPDATE_NEEDED_HEADER],
+    exposedHeaders: [SERVER_TIME_HEADER, UPDATE_NEEDED_HEADER, 'etag'],
   });
 
   const server = { app, database, clock, inbox };

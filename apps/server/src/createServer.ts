@@ -10,6 +10,7 @@ import { acceptLargeBodies } from '#http/bodies';
 import { addReplyHeaders, logRequests, measureRequests } from '#http/hooks';
 import { serveOpenApi } from '#http/openApi';
 import { addSecurityHeaders } from '#http/securityHeaders';
+import { keepRepliesSmall } from '#http/smallReplies';
 import { createAdapter } from '#http/transport';
 import { AppModule } from './app.module';
 import { CoreModule, type ServerParts } from './core.module';
@@ -31,6 +32,7 @@ export async function createServer(parts: ServerParts): Promise<NestFastifyAppli
   logRequests(fastify, parts.logger);
   measureRequests(fastify, app.get(Registry));
   addSecurityHeaders(fastify);
+  await keepRepliesSmall(fastify);
   // No file has an address of its own: a route checks access and then calls `sendFile`.
   await app.register(fastifyStatic, { root: parts.config.mediaDir, serve: false });
   serveOpenApi(app);

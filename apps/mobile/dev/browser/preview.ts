@@ -34,8 +34,11 @@ export class Preview {
     return page;
   }
 
-  async signIn({ email }: Pick<Person, 'email'>, password = PASSWORD): Promise<Page> {
-    const page = await this.open();
+  async signIn(person: Pick<Person, 'email'>, password = PASSWORD): Promise<Page> {
+    return this.signInOn(await this.open(), person, password);
+  }
+
+  async signInOn(page: Page, { email }: Pick<Person, 'email'>, password = PASSWORD): Promise<Page> {
     await page.getByLabel('E-mail or phone number').fill(email ?? '');
     await page.getByLabel('Password', { exact: true }).fill(password);
     await tap(page.getByRole('button', { name: 'Sign in', exact: true }));

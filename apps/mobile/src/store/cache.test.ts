@@ -24,8 +24,12 @@ beforeEach(async () => {
   const vault = new Vault(device);
   await vault.unlock();
   requests = [];
-  const send = (asker) => (url) => new Promise((resolve) => requests.push({ url, asker, resolve }));
-  const api = { get: send('person'), getAutomatically: send('app') };
+  const api = {
+    async getLatest(url, _schema, { isAutomatic }) {
+      const asker = isAutomatic ? 'app' : 'person';
+      return { reply: await new Promise((resolve) => requests.push({ url, asker, resolve })) };
+    },
+  };
   store = createCacheStore(createConnectionStore(device, vault), api, vault);
   cache = store.getState();
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { ApiClient } from '#services/api/client.ts';
 import { pageAt, type Query } from '#services/api/query.ts';
+import { replyTagSchema } from '#services/api/replyTag.ts';
 import type { Vault } from '#services/storage/vault.ts';
 import type { ConnectionStore } from './connection';
 import { SharedFetches } from './sharedFetches';
@@ -11,9 +12,11 @@ const PREFIX = 'cache/';
 // Android cannot read back a value above 2 MB, and encrypting one adds a third to its size.
 const LARGEST_STORED_BYTES = 1_400_000;
 
+const replySchema = z.union([z.array(z.unknown()), z.looseObject({})]);
 const copySchema = z.object({
   url: z.string(),
-  reply: z.union([z.array(z.unknown()), z.looseObject({})]),
+  reply: replySchema,
+  tag: replyTagSchema.optional(),
   /** The connection's `lastHeardAt` when the request was sent. Anything saved later may be missing. */
   askedAt: z.number(),
 });
@@ -49,22 +52,18 @@ export function createCacheStore(
   // Addresses that the person has opened, and whose view the server has not yet logged.
   const opened = new Set<string>();
 
-  async function fetchReply({ url, fetchFrom = url }: Query<unknown>): Promise<Copy['reply']> {
+  async function fetchCopy({ url, fetchFrom = url, read }: Query<unknown>): Promise<Copy> {
+    const askedAt = connection.getState().lastHeardAt;
     // On a pull or a return, the app and the person both ask. A short wait makes that one request.
     if (!opened.has(url)) await Promise.resolve();
-    if (!opened.has(url)) return api.getAutomatically(fetchFrom, copySchema.shape.reply);
+    const isAutomatic = !opened.has(url);
+    const kept = store.getState().copies[url];
+    const held = kept && read(kept.reply) !== undefined ? kept : undefined;
 
-    const reply = await api.get(fetchFrom, copySchema.shape.reply);
-    opened.delete(url);
-    return reply;
-  }
-
-  async function fetchCopy(query: Query<unknown>): Promise<Copy> {
-    const { url, read } = query;
-    const askedAt = connection.getState().lastHeardAt;
-    const reply = await fetchReply(query);
+    const { reply, tag } = await api.getLatest(fetchFrom, replySchema, { held, isAutomatic });
+    if (!isAutomatic) opened.delete(url);
     if (read(reply) === undefined) throw new Error('The reply does not fit its contract');
-    return { url, reply, askedAt };
+    return { url, reply, tag, askedAt };
   }
 
   async function fetchAndKeep(query: Query<unknown>, signal: AbortSignal): Promise<void> {

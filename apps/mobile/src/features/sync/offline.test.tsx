@@ -245,7 +245,7 @@ describe('stored data', () => {
     ['leaves out, as too large for Android,', 700_000, false],
   ])('%s a reply of %i two-byte letters', async (_verdict, letters, isKept) => {
     const { api, cache } = await (await newPhone(server)).openStores();
-    jest.spyOn(api, 'get').mockResolvedValue({ body: 'ñ'.repeat(letters) });
+    jest.spyOn(api, 'getLatest').mockResolvedValue({ reply: { body: 'ñ'.repeat(letters) } });
     await cache.getState().refresh({ url: '/long', keepOffline: true, read: (reply) => reply });
 
     await cache.getState().load();

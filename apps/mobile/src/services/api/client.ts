@@ -5,16 +5,26 @@ import { readStored } from '@mendalong/shared/contracts/stored';
 import { UPLOAD_CONTENT_TYPE } from '@mendalong/shared/contracts/uploads';
 import { SERVER_TIME_HEADER } from '@mendalong/shared/rules/clockSkew';
 import type { Language } from '@mendalong/shared/text/language';
-import axios, { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axios, {
+  isAxiosError,
+  isCancel,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import type { ZodType } from 'zod';
 import type { DeviceServices } from '../deviceServices';
 import type { FileToShare } from '../share/share';
 import { ApiError } from './apiError';
+import { etagToSend, type Tagged } from './replyTag';
 
 const TIMEOUT_MS = 15_000;
 const DOWNLOAD_TIMEOUT_MS = 2 * 60_000;
 const BYTES_TIMEOUT_MS = 5 * 60_000;
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
+
+const AUTOMATIC = { [AUTOMATIC_HEADER]: 'true' };
+const NOT_MODIFIED = 304;
 
 interface UploadWatch {
   signal: AbortSignal;
@@ -46,7 +56,29 @@ export class ApiClient {
 
   /** For what the app fetches by itself, which counts neither as viewed nor as use of the sign-in. */
   getAutomatically<Reply>(url: string, schema: ZodType<Reply>): Promise<Reply> {
-    return this.request({ method: 'GET', url, headers: { [AUTOMATIC_HEADER]: 'true' } }, schema);
+    return this.request({ method: 'GET', url, headers: AUTOMATIC }, schema);
+  }
+
+  /** Gives `held` back if the server says that it is unchanged, and so sends no body. */
+  async getLatest<Reply>(
+    url: string,
+    schema: ZodType<Reply>,
+    { held, isAutomatic }: { held: Tagged<Reply> | undefined; isAutomatic: boolean }
+  ): Promise<Tagged<Reply>> {
+    const reader = {
+      appVersion: this.device.appVersion,
+      language: this.caller.identity().language,
+    };
+    const { status, data, headers } = await this.send({
+      method: 'GET',
+      url,
+      headers: { ...(isAutomatic && AUTOMATIC), 'If-None-Match': etagToSend(held?.tag, reader) },
+    });
+    if (held && status === NOT_MODIFIED) return held;
+
+    const etag: unknown = headers.etag;
+    const tag = typeof etag === 'string' ? { ...reader, etag } : undefined;
+    return { reply: readStored(schema, data), tag };
   }
 
   post<Reply = void>(
@@ -142,8 +174,16 @@ export class ApiClient {
   private async request<Reply>(
     config: AxiosRequestConfig,
     schema?: ZodType<Reply>,
-    token = this.caller.identity().token
+    token?: string
   ): Promise<Reply> {
+    const { data } = await this.send<Reply>(config, token);
+    return schema ? readStored(schema, data) : data;
+  }
+
+  private async send<Reply>(
+    config: AxiosRequestConfig,
+    token = this.caller.identity().token
+  ): Promise<AxiosResponse<Reply>> {
     const headers = { ...this.appHeaders(), Authorization: token && `Bearer ${token}` };
     const response = await this.http
       .request<Reply>({ ...config, headers: { ...config.headers, ...headers } })
@@ -152,9 +192,7 @@ export class ApiClient {
         throw error;
       });
 
-    if (response && this.noteAnswer(response.headers) && response.status < 400) {
-      return schema ? readStored(schema, response.data) : response.data;
-    }
+    if (response && this.noteAnswer(response.headers) && response.status < 400) return response;
     const error = errorFrom(response?.data);
     // A photo that is cut off does not mean that the phone is offline. Coming back online would
     // also send it again at once, and so use up data without a pause.
