@@ -37,5 +37,5 @@ await runProgram(async () => {
     await app.close();
   }
   console.log(`The account is closed, and will be erased in ${DAYS_BEFORE_PURGE} days.`);
-  console.log('The server sends its owner a link that cancels this.');
+  console.log('An administrator can cancel this. If its owner could sign in, they get a link too.');
 });

@@ -10,6 +10,12 @@ export interface Actor {
   role: Role;
 }
 
+/** Whom the record names for a change. With no id it is the operator, who has no account. */
+export interface Author {
+  id: string | null;
+  providerId: string;
+}
+
 export interface SignedInUser extends Actor {
   language: Language;
   /** Whether they have accepted the current terms. */

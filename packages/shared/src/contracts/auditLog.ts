@@ -4,10 +4,11 @@ import { dateSchema, idSchema, instantSchema, lineSchema } from './fields';
 import { pageQuerySchema } from './paging';
 import { roleSchema } from './profile';
 
-/** Both are null once that person's account has been purged. */
+/** The name and the role are null for the operator, and once that person's account has been purged. */
 const actorSchema = z.object({
   actorName: z.string().nullable(),
   actorRole: z.enum(['patient', 'carer', 'staff']).nullable(),
+  isByOperator: z.boolean().optional(),
 });
 
 /** One thing that a person did in a record, however often they did it that day. */

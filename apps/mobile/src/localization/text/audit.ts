@@ -17,6 +17,7 @@ export const audit = translated({
     emptyTitle: 'Nothing is logged yet',
     emptyBody: 'An entry is made each time a record is viewed or changed.',
     deletedAccount: 'A deleted account',
+    operator: 'The operator of this service',
     figures: 'Results',
     roles: { patient: 'Patient', carer: 'Care circle', staff: 'Care team' },
     verbs: {
@@ -98,6 +99,7 @@ export const audit = translated({
     emptyTitle: 'Aún no hay nada registrado',
     emptyBody: 'Se anota una entrada cada vez que se ve o se cambia un historial.',
     deletedAccount: 'Una cuenta eliminada',
+    operator: 'Quien gestiona este servicio',
     figures: 'Resultados',
     roles: { patient: 'Paciente', carer: 'Círculo de cuidado', staff: 'Equipo de atención' },
     verbs: {

@@ -3,7 +3,7 @@ import type { Channel } from '@mendalong/shared/contracts/invites';
 import { firstNameOf } from '@mendalong/shared/rules/names';
 import { Injectable } from '@nestjs/common';
 import { notAllowed } from '#access/access.reasons';
-import type { Actor, SignedInUser } from '#access/signedInUser';
+import type { Actor, Author, SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { LiveService } from '#features/notifications/live/live.service';
@@ -42,10 +42,10 @@ export class DeparturesService {
   }
 
   /** The carer's places are kept in case the deletion is cancelled. Until then they do not count. */
-  async noteAccountClosed(tx: Queryable, carer: Actor): Promise<void> {
-    const places = await this.circle.lockPlacesOf(tx, carer.id);
-    await this.recordChanges(tx, carer, places);
-    await this.notifyPatients(tx, places, 'left', carer.id);
+  async noteAccountClosed(tx: Queryable, author: Author, carerId: string): Promise<void> {
+    const places = await this.circle.lockPlacesOf(tx, carerId);
+    await this.recordChanges(tx, author, places, carerId);
+    await this.notifyPatients(tx, places, 'left', carerId);
   }
 
   /** Call it once the account is active again, so that each circle's count includes the carer. */
@@ -65,7 +65,7 @@ export class DeparturesService {
         });
       }
     }
-    await this.recordChanges(tx, actor, places);
+    await this.recordChanges(tx, actor, places, carerId);
     await this.notifyPatients(tx, regained, 'back', carerId);
   }
 
@@ -78,11 +78,16 @@ export class DeparturesService {
     await this.messaging.sendIfReachable({ userId, enrolmentId }, channel, message);
   }
 
-  private async recordChanges(tx: Queryable, actor: Actor, places: CarersPlace[]): Promise<void> {
+  private async recordChanges(
+    tx: Queryable,
+    author: Author,
+    places: CarersPlace[],
+    carerId: string
+  ): Promise<void> {
     const enrolmentIds = places.map((place) => place.enrolmentId);
-    await this.spaces.recordChangeToMany(tx, actor, enrolmentIds, 'circle');
+    await this.spaces.recordChangeToMany(tx, author, enrolmentIds, 'circle');
     for (const enrolmentId of enrolmentIds) {
-      await this.live.refreshOtherMembers(tx, enrolmentId, actor.id);
+      await this.live.refreshOtherMembers(tx, enrolmentId, carerId);
     }
   }
 

@@ -45,7 +45,7 @@ export class HistoryRepository {
   async record(
     tx: Queryable,
     { enrolmentId, today }: { enrolmentId: string; today: string },
-    actorId: string,
+    actorId: string | null,
     event: EpisodeEvent
   ): Promise<void> {
     await tx.run(
@@ -69,7 +69,7 @@ export class HistoryRepository {
   async recordHandOvers(
     tx: Queryable,
     enrolmentIds: string[],
-    actorId: string,
+    actorId: string | null,
     now: Date
   ): Promise<void> {
     await tx.run(

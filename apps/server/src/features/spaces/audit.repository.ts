@@ -1,6 +1,6 @@
 import type { AuditDeed, AuditSubject } from '@mendalong/shared/contracts/audit';
 import { Injectable } from '@nestjs/common';
-import type { Actor, SignedInUser } from '#access/signedInUser';
+import type { Actor, Author, SignedInUser } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 import { isDeed, subjectOf, type Change } from './change';
 
@@ -81,16 +81,17 @@ export class AuditRepository {
 
   async appendChanges(
     db: Queryable,
-    actor: Actor,
+    { id, providerId }: Author,
     enrolmentIds: string[],
     change: Change,
     now: Date
   ): Promise<void> {
     const deed = isDeed(change) ? change : null;
     await db.run(
-      `insert into audit_log (provider_id, actor_id, enrolment_id, action, subject, deed, occurred_at)
-       select $1, $2, unnest($3::uuid[]), 'change', $4, $5, $6`,
-      [actor.providerId, actor.id, enrolmentIds, subjectOf(change), deed, now]
+      `insert into audit_log
+         (provider_id, actor_id, is_by_operator, enrolment_id, action, subject, deed, occurred_at)
+       select $1, $2, $3, unnest($4::uuid[]), 'change', $5, $6, $7`,
+      [providerId, id, id === null, enrolmentIds, subjectOf(change), deed, now]
     );
   }
 

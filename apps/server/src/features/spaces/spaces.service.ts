@@ -5,7 +5,7 @@ import { translateOwnChange } from '@mendalong/shared/rules/storedWords';
 import type { Language } from '@mendalong/shared/text/language';
 import { Injectable } from '@nestjs/common';
 import { notAllowed } from '#access/access.reasons';
-import type { Actor, SignedInUser } from '#access/signedInUser';
+import type { Actor, Author, SignedInUser } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { notFound } from '#errors/reasons';
 import { Refusal } from '#errors/refusal';
@@ -137,23 +137,23 @@ export class SpacesService {
   /** For one change to a whole list of the provider's patients, which takes no locks. */
   async recordChangeToMany(
     tx: Queryable,
-    staff: Actor,
+    author: Author,
     enrolmentIds: string[],
     change: Change
   ): Promise<void> {
-    await this.audit.appendChanges(tx, staff, enrolmentIds, change, this.clock.now());
+    await this.audit.appendChanges(tx, author, enrolmentIds, change, this.clock.now());
     await this.live.refreshMembers(tx, enrolmentIds);
   }
 
   /** For a change to all of a patient's episodes. Nothing is written for anyone else's account. */
   async recordForPatient(
     tx: Queryable,
-    user: Actor,
+    author: Author,
     patientId: string,
     change: Change
   ): Promise<void> {
     const enrolmentIds = await this.audit.enrolmentIdsOf(tx, patientId);
-    await this.audit.appendChanges(tx, user, enrolmentIds, change, this.clock.now());
+    await this.audit.appendChanges(tx, author, enrolmentIds, change, this.clock.now());
   }
 
   /** Runs the work in a transaction. Changes to one enrolment take turns. */

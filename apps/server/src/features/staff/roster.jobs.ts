@@ -1,18 +1,17 @@
-import { roleSchema } from '@mendalong/shared/contracts/profile';
 import { z } from 'zod';
-import type { Actor } from '#access/signedInUser';
+import type { Author } from '#access/signedInUser';
 import type { HandOver } from '#features/enrolments/enrolments.repository';
 import type { Job } from '#jobs/job';
 
 export interface UnfinishedHandOver extends Required<HandOver> {
-  actor: Actor;
+  actor: Author;
 }
 
 /** Moves the patients whom a hand-over passed over because they were locked. */
 export const finishHandOverJob: Job<UnfinishedHandOver> = {
   name: 'finish_hand_over',
   payload: z.object({
-    actor: z.object({ id: z.uuid(), providerId: z.uuid(), role: roleSchema }),
+    actor: z.object({ id: z.uuid().nullable(), providerId: z.uuid() }),
     fromId: z.uuid(),
     toId: z.uuid(),
     enrolmentIds: z.array(z.uuid()),

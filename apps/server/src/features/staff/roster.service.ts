@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Actor } from '#access/signedInUser';
+import type { Author } from '#access/signedInUser';
 import { Database, type Queryable } from '#database/database';
 import { LockUnavailable } from '#database/failures';
 import { Refusal } from '#errors/refusal';
@@ -66,20 +66,20 @@ export class RosterService {
   }
 
   /** For someone who leaves. Their successor takes their patients, and any place on call. */
-  async handOverEverything(tx: Queryable, actor: Actor, handOver: HandOver): Promise<string[]> {
+  async handOverEverything(tx: Queryable, actor: Author, handOver: HandOver): Promise<string[]> {
     const wasOnCall = await this.openingHours.passOnCall(tx, handOver.fromId, handOver.toId);
     if (wasOnCall) await this.notices.queue(tx, handOver.toId, 'onCallBegun');
     return this.handOver(tx, actor, handOver);
   }
 
   /** Returns the enrolments that move. Any that are locked follow by a job. */
-  async handOver(tx: Queryable, actor: Actor, handOver: HandOver): Promise<string[]> {
+  async handOver(tx: Queryable, actor: Author, handOver: HandOver): Promise<string[]> {
     const { movedIds, lockedIds } = await this.moveUnlocked(tx, actor, handOver);
     if (lockedIds.length > 0) {
       await this.jobs.add(tx, finishHandOverJob, {
         ...handOver,
         enrolmentIds: lockedIds,
-        actor: { id: actor.id, providerId: actor.providerId, role: actor.role },
+        actor: { id: actor.id, providerId: actor.providerId },
       });
     }
     const enrolmentIds = [...movedIds, ...lockedIds];
@@ -108,7 +108,7 @@ export class RosterService {
 
   private async moveUnlocked(
     tx: Queryable,
-    actor: Actor,
+    actor: Author,
     handOver: HandOver
   ): Promise<Reassignment> {
     const reassignment = await this.enrolments.handOver(tx, handOver);

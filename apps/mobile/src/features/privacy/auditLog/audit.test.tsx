@@ -25,6 +25,21 @@ it('finds out who viewed a patient’s record', async () => {
   expect(await screen.findByText('Viewed: Tasks')).toBeOnTheScreen();
 });
 
+it('names the operator, and not a deleted account, for what the operator did', async () => {
+  const patient = await (await openClinic(server)).patient();
+  await server.sql(
+    `insert into audit_log (provider_id, enrolment_id, action, subject, is_by_operator, occurred_at)
+     select provider_id, id, 'change', 'circle', true, $1 from enrolments`,
+    [await patient.serverTime()]
+  );
+  await openApp(server, patient);
+  await press('Account');
+
+  await press('Who has viewed my record');
+
+  expect(await screen.findByText('The operator of this service')).toBeOnTheScreen();
+});
+
 it('shows a patient whose space has been archived who viewed their record', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();

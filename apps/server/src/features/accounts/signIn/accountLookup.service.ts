@@ -25,7 +25,7 @@ export class AccountLookupService {
   }
 
   /** The provider is not known yet, so a national number is tried with every provider's country code. */
-  private async storedSpellings(identifier: string): Promise<string[]> {
+  async storedSpellings(identifier: string): Promise<string[]> {
     if (identifier.includes('@')) return [identifier.toLowerCase()];
     const countries = await this.providers.countriesInUse(this.database);
     return countries.flatMap((country) => normalisePhone(identifier, country) ?? []).sort();

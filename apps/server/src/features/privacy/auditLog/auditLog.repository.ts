@@ -67,9 +67,10 @@ export class AuditLogRepository {
        ) with ordinality as day (date, place),
        lateral (
          select min(id) as id, actor_name as "actorName", actor_role as "actorRole",
-                patient_name as "patientName", json_agg(activity order by id) as activities
+                is_by_operator as "isByOperator", patient_name as "patientName",
+                json_agg(activity order by id) as activities
          from (
-           select min(id) as id, actor_id, actor_name, actor_role, patient_id, patient_name,
+           select min(id) as id, actor_id, actor_name, actor_role, is_by_operator, patient_id, patient_name,
                   -- Figures belong to no record, and must not pass for a purged patient's.
                   deed is not distinct from 'exportedFigures' as is_of_figures,
                   json_build_object(
@@ -80,10 +81,10 @@ export class AuditLogRepository {
            from entries, date_trunc('minute', occurred_at) as minute
            where occurred_at >= day.date at time zone $1
              and occurred_at < (day.date + '1 day') at time zone $1
-           group by actor_id, actor_name, actor_role, patient_id, patient_name,
+           group by actor_id, actor_name, actor_role, is_by_operator, patient_id, patient_name,
                     action, subject, deed, is_automatic
          ) activities
-         group by actor_id, actor_name, actor_role, patient_id, patient_name, is_of_figures
+         group by actor_id, actor_name, actor_role, is_by_operator, patient_id, patient_name, is_of_figures
        ) visit
        where $3 = 0 or day.place > 1 or visit.id < $3
        order by day.place, visit.id desc limit $4`,

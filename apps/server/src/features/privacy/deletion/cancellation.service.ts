@@ -32,7 +32,8 @@ export class CancellationService {
     const token = newToken();
     await this.requests.setToken(this.database, userId, channel, hashSecret(token));
     const request = await this.requestFor(token);
-    if (!request) return;
+    // The link's page promises a sign-in, which someone who was invited or deactivated would not get.
+    if (request?.user.status !== 'active') return;
     const link = `${this.config.publicUrl}/keep-account/${token}`;
     await this.messaging.sendSecret(userId, channel, cancellationLinkMessage(request, link));
   }
@@ -63,6 +64,8 @@ export class CancellationService {
     await this.suspensions.restore(tx, actor, request);
     await this.departures.noteAccountReopened(tx, actor, request.user.id);
     await this.spaces.recordForPatient(tx, actor, request.user.id, 'cancelledDeletion');
-    await this.notices.queue(tx, request.user.id, 'accountRestored');
+    if (request.user.status === 'active') {
+      await this.notices.queue(tx, request.user.id, 'accountRestored');
+    }
   }
 }

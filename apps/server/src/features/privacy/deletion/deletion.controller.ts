@@ -30,7 +30,7 @@ export class DeletionController {
   @AllowBeforeConsent()
   @Replies(deletionReceiptSchema)
   request(@CurrentUser() user: SignedInUser): Promise<DeletionReceipt> {
-    return this.deletions.request(user);
+    return this.deletions.requestOwn(user);
   }
 
   @Get('deletion-requests')

@@ -8,6 +8,11 @@ import type { Actor } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 import { PAGE_LIMIT, toPage } from '#database/paging';
 
+/** Someone whose account is to be closed, and its status until then. */
+export interface Leaver extends Actor {
+  status: 'invited' | 'active' | 'deactivated';
+}
+
 /** A patient's plans that were paused, or a nurse's patients and who has them now. */
 export interface Suspension {
   enrolmentIds: string[];
@@ -16,7 +21,7 @@ export interface Suspension {
 
 export interface PendingRequest extends Suspension {
   id: string;
-  user: Actor;
+  user: Leaver;
   purgeAt: string;
   language: Language;
   provider: Branding;
@@ -26,7 +31,8 @@ export interface PendingRequest extends Suspension {
 const PENDING_REQUESTS = `
   select request.id, request.purge_at as "purgeAt", request.enrolment_ids as "enrolmentIds",
          request.successor_id as "successorId", users.language, providers.time_zone as "timeZone",
-         json_build_object('id', users.id, 'providerId', users.provider_id, 'role', users.role) as "user",
+         json_build_object('id', users.id, 'providerId', users.provider_id, 'role', users.role,
+                           'status', request.earlier_status) as "user",
          to_json(branding) as provider
   from deletion_requests request
   join users on users.id = request.user_id
@@ -38,12 +44,13 @@ const PENDING_REQUESTS = `
 export class DeletionRepository {
   insert(
     tx: Queryable,
-    user: Actor,
+    user: Leaver,
     request: Suspension & { requestedAt: Date; purgeAt: Date }
   ): Promise<DeletionReceipt> {
     return tx.one(
-      `insert into deletion_requests (provider_id, user_id, requested_at, purge_at, enrolment_ids, successor_id)
-       values ($1, $2, $3, $4, $5, $6)
+      `insert into deletion_requests
+         (provider_id, user_id, requested_at, purge_at, enrolment_ids, successor_id, earlier_status)
+       values ($1, $2, $3, $4, $5, $6, $7)
        returning id, state, requested_at as "requestedAt", purge_at as "purgeAt"`,
       [
         user.providerId,
@@ -52,7 +59,19 @@ export class DeletionRepository {
         request.purgeAt,
         request.enrolmentIds,
         request.successorId,
+        user.status,
       ]
+    );
+  }
+
+  /** Everyone at one of the addresses whose deletion has not been asked for yet. */
+  leaversAt(db: Queryable, addresses: string[]): Promise<(Leaver & { providerName: string })[]> {
+    return db.rows(
+      `select users.id, provider_id as "providerId", role, status, providers.name as "providerName"
+       from users join providers on providers.id = provider_id
+       where (users.email = any($1) or users.phone = any($1)) and status <> 'deleted'
+       order by providers.name`,
+      [addresses]
     );
   }
 

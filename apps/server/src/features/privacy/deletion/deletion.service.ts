@@ -6,7 +6,7 @@ import {
 import type { Page } from '@mendalong/shared/contracts/paging';
 import { DAY_MS } from '@mendalong/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import type { Actor, SignedInUser } from '#access/signedInUser';
+import type { Author, SignedInUser } from '#access/signedInUser';
 import { Database } from '#database/database';
 import { DeparturesService } from '#features/circle/departures.service';
 import { NoticesService } from '#features/notifications/notices/notices.service';
@@ -15,7 +15,7 @@ import { RosterService } from '#features/staff/roster.service';
 import { JobsRepository } from '#jobs/jobs.repository';
 import { Clock } from '#services/clock';
 import { sendCancellationLinkJob } from './deletion.jobs';
-import { DeletionRepository } from './deletion.repository';
+import { DeletionRepository, type Leaver } from './deletion.repository';
 import { SuspensionService } from './suspension.service';
 
 @Injectable()
@@ -32,15 +32,19 @@ export class DeletionService {
     private readonly spaces: SpacesService
   ) {}
 
-  request(user: Actor): Promise<DeletionReceipt> {
+  requestOwn(user: SignedInUser): Promise<DeletionReceipt> {
+    return this.request(user, { ...user, status: 'active' });
+  }
+
+  request(author: Author, user: Leaver): Promise<DeletionReceipt> {
     return this.database.transaction(async (tx) => {
       const receipt = await this.requests.insert(tx, user, {
-        ...(await this.suspensions.suspend(tx, user)),
+        ...(await this.suspensions.suspend(tx, author, user)),
         requestedAt: this.clock.now(),
         purgeAt: this.clock.after(DAYS_BEFORE_PURGE * DAY_MS),
       });
-      await this.departures.noteAccountClosed(tx, user);
-      await this.spaces.recordForPatient(tx, user, user.id, 'requestedDeletion');
+      await this.departures.noteAccountClosed(tx, author, user.id);
+      await this.spaces.recordForPatient(tx, author, user.id, 'requestedDeletion');
       await this.jobs.add(tx, sendCancellationLinkJob, { userId: user.id });
       for (const adminId of await this.roster.activeAdminIds(tx, user.providerId)) {
         await this.notices.queue(tx, adminId, 'deletionRequested');

@@ -2,7 +2,7 @@ import { isOnStaff } from '@mendalong/shared/rules/roles';
 import { Injectable } from '@nestjs/common';
 import { signInExpired } from '#access/access.reasons';
 import { SessionsService } from '#access/sessions.service';
-import type { Actor } from '#access/signedInUser';
+import type { Actor, Author } from '#access/signedInUser';
 import type { Queryable } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { EnrolmentsRepository, type Episode } from '#features/enrolments/enrolments.repository';
@@ -13,7 +13,7 @@ import { NoticesService } from '#features/notifications/notices/notices.service'
 import { UsersRepository } from '#features/people/users/users.repository';
 import { PlanningService } from '#features/planning/planning.service';
 import { RosterService } from '#features/staff/roster.service';
-import type { PendingRequest, Suspension } from './deletion.repository';
+import type { Leaver, PendingRequest, Suspension } from './deletion.repository';
 
 /** Closes an account, and pauses its plans or hands over its patients. `restore` undoes all of that. */
 @Injectable()
@@ -30,8 +30,10 @@ export class SuspensionService {
     private readonly users: UsersRepository
   ) {}
 
-  suspend(tx: Queryable, user: Actor): Promise<Suspension> {
-    return isOnStaff(user.role) ? this.suspendStaff(tx, user) : this.suspendMember(tx, user);
+  suspend(tx: Queryable, author: Author, user: Leaver): Promise<Suspension> {
+    return isOnStaff(user.role)
+      ? this.suspendStaff(tx, author, user)
+      : this.suspendMember(tx, author, user);
   }
 
   restore(tx: Queryable, actor: Actor, request: PendingRequest): Promise<void> {
@@ -40,12 +42,12 @@ export class SuspensionService {
       : this.restoreMember(tx, actor, request);
   }
 
-  private async suspendStaff(tx: Queryable, user: Actor): Promise<Suspension> {
+  private async suspendStaff(tx: Queryable, author: Author, user: Leaver): Promise<Suspension> {
     await this.roster.lock(tx, user.providerId);
     await this.roster.requireAnotherAdmin(tx, user.providerId, user.id);
-    await this.closeAccount(tx, user.id);
+    await this.closeAccount(tx, user);
     const successorId = await this.roster.defaultSuccessor(tx, user.providerId, user.id);
-    const enrolmentIds = await this.roster.handOverEverything(tx, user, {
+    const enrolmentIds = await this.roster.handOverEverything(tx, author, {
       fromId: user.id,
       toId: successorId,
     });
@@ -59,17 +61,17 @@ export class SuspensionService {
     { user, enrolmentIds, successorId }: PendingRequest
   ): Promise<void> {
     await this.roster.lock(tx, user.providerId);
-    await this.users.setStatus(tx, user.id, 'active');
-    if (!successorId) return;
+    await this.users.setStatus(tx, user.id, user.status);
+    if (!successorId || user.status !== 'active') return;
     await this.roster.handOver(tx, actor, { fromId: successorId, toId: user.id, enrolmentIds });
   }
 
   /** A plan that staff had paused already is not noted, so that a cancellation leaves it paused. */
-  private async suspendMember(tx: Queryable, user: Actor): Promise<Suspension> {
+  private async suspendMember(tx: Queryable, author: Author, user: Leaver): Promise<Suspension> {
     const episodes = await this.enrolments.lockRunningEpisodes(tx, user.id);
     // Before closing the account, because its carers then stop being members.
     await this.refreshCarers(tx, user, episodes);
-    await this.closeAccount(tx, user.id);
+    await this.closeAccount(tx, user);
 
     const enrolmentIds = episodes
       .filter(({ status, isPaused }) => status === 'active' && !isPaused)
@@ -77,7 +79,7 @@ export class SuspensionService {
     for (const enrolmentId of enrolmentIds) {
       const enrolment = await this.planning.lockUpToDate(tx, enrolmentId);
       await this.planChanges.pause(tx, enrolmentId);
-      await this.history.record(tx, enrolment, user.id, { kind: 'paused', isForDeletion: true });
+      await this.history.record(tx, enrolment, author.id, { kind: 'paused', isForDeletion: true });
       await this.planning.replan(tx, enrolmentId);
     }
     for (const { enrolmentId } of episodes) {
@@ -92,7 +94,7 @@ export class SuspensionService {
     { user, enrolmentIds }: PendingRequest
   ): Promise<void> {
     const episodes = await this.enrolments.lockRunningEpisodes(tx, user.id);
-    await this.users.setStatus(tx, user.id, 'active');
+    await this.users.setStatus(tx, user.id, user.status);
     await this.refreshCarers(tx, user, episodes);
 
     for (const enrolmentId of enrolmentIds) {
@@ -112,11 +114,11 @@ export class SuspensionService {
     }
   }
 
-  private async closeAccount(tx: Queryable, userId: string): Promise<void> {
+  private async closeAccount(tx: Queryable, user: Leaver): Promise<void> {
     // Another request, or a deactivation, may have closed the account since the guard checked it.
-    const status = await this.users.lockStatus(tx, userId);
-    if (status !== 'active') throw new Refusal(signInExpired);
-    await this.users.setStatus(tx, userId, 'deleted');
-    await this.sessions.endAll(tx, userId);
+    const status = await this.users.lockStatus(tx, user.id);
+    if (status !== user.status) throw new Refusal(signInExpired);
+    await this.users.setStatus(tx, user.id, 'deleted');
+    await this.sessions.endAll(tx, user.id);
   }
 }

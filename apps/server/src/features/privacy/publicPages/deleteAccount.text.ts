@@ -20,7 +20,7 @@ function inEnglish({ name, email }: Operator): PublicText {
       {
         heading: 'Without the app',
         paragraphs: [
-          'Ask the care provider that invited you. Give your name, and the e-mail address or phone number that you signed in with. Send no password or health details. You may be asked to show that the account is yours.',
+          'Ask the care provider that invited you. Give your name, and the e-mail address or phone number that your provider has for you. Send no password or health details. You may be asked to show that the account is yours.',
           ...(email
             ? [`Or write to ${name ?? 'us'} with the same details and your provider’s name:`]
             : []),
@@ -31,7 +31,7 @@ function inEnglish({ name, email }: Operator): PublicText {
         heading: 'What happens',
         paragraphs: [
           'Once the request is entered, your account is closed. For a patient, the care team stops following you in Mendalong.',
-          `Your data is erased ${DAYS_BEFORE_PURGE} days later. Until then you can cancel, with the link that we send you or by asking your provider.`,
+          `Your data is erased ${DAYS_BEFORE_PURGE} days later. Until then you can cancel, by asking your provider. If you could sign in, we also send you a link that cancels it.`,
         ],
       },
       {
@@ -66,7 +66,7 @@ function inSpanish({ name, email }: Operator): PublicText {
       {
         heading: 'Sin la aplicación',
         paragraphs: [
-          'Pídalo al centro que le invitó. Indique su nombre y el correo o teléfono con el que iniciaba sesión. No envíe contraseñas ni datos de salud. Es posible que le pidan demostrar que la cuenta es suya.',
+          'Pídalo al centro que le invitó. Indique su nombre y el correo o teléfono que su centro tiene de usted. No envíe contraseñas ni datos de salud. Es posible que le pidan demostrar que la cuenta es suya.',
           ...(email
             ? [
                 `O escriba a ${name ?? 'esta dirección'} con los mismos datos y el nombre de su centro:`,
@@ -79,7 +79,7 @@ function inSpanish({ name, email }: Operator): PublicText {
         heading: 'Qué ocurre',
         paragraphs: [
           'Una vez registrada la solicitud, su cuenta se cierra. Si es paciente, el equipo de atención deja de hacerle seguimiento en Mendalong.',
-          `Sus datos se borran ${DAYS_BEFORE_PURGE} días después. Hasta entonces puede cancelarlo, con el enlace que le enviamos o pidiéndolo a su centro.`,
+          `Sus datos se borran ${DAYS_BEFORE_PURGE} días después. Hasta entonces puede cancelarlo pidiéndolo a su centro. Si podía iniciar sesión, también le enviamos un enlace para cancelarlo.`,
         ],
       },
       {

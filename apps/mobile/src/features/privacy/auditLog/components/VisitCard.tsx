@@ -16,7 +16,8 @@ interface Props {
 
 export function VisitCard({ visit, naming }: Props): ReactElement {
   const { t } = useTranslation();
-  const name = naming === 'patient' ? visit.patientName : visit.actorName;
+  const visitor = visit.isByOperator ? t('audit.operator') : visit.actorName;
+  const name = naming === 'patient' ? visit.patientName : visitor;
   const role = naming === 'patient' ? null : visit.actorRole;
   const isOfFigures = visit.activities.some(({ deed }) => deed === 'exportedFigures');
   return (
