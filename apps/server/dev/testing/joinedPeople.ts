@@ -39,7 +39,7 @@ interface Invitee {
 export async function joinStaff(server: DevServer, member: NewStaffMember): Promise<SignedIn> {
   await addStaffMember(server, member);
   const login = { identifier: member.email, password: member.password };
-  const reply = await server.app.get(SignInService).withPassword(login, NETWORK);
+  const reply = await server.app.get(SignInService).withPassword(login, { key: NETWORK });
   return consent(server, signedInSchema.parse(reply));
 }
 

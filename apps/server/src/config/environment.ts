@@ -61,7 +61,7 @@ const environmentSchema = z
       .url({ protocol: /^smtps?$/, error: 'Give an address such as smtps://user:password@host' })
       .regex(/^[^?#]*$/, 'Options after “?” could turn TLS off. In a password, write %3F or %23'),
     MAIL_FROM: z.email('Give the e-mail address that mail is sent from'),
-    MEDIA_DIR: z.string('Give the folder for uploaded videos and logos'),
+    MEDIA_DIR: z.string('Give the folder for photos, videos, pictures and logos'),
     OPERATOR_NAME: z.string().optional(),
     OPERATOR_EMAIL: z
       .email('Give the e-mail address that takes questions about privacy')

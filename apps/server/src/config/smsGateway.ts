@@ -8,6 +8,8 @@ export interface SmsGateway {
   headers: Record<string, string>;
   fields: SmsFields;
   success: SmsSuccess;
+  /** Matches the body of a refusal that blames the number. */
+  badNumberPattern?: RegExp;
 }
 
 /** A reply has to meet each of these that is set. */
@@ -85,6 +87,10 @@ const settingsSchema = z.object({
       return { path: path.trim().split('.'), value: value.join('=').trim() };
     })
     .optional(),
+  SMS_GATEWAY_BAD_NUMBER_PATTERN: readWith(
+    (text) => new RegExp(text),
+    'Give a regular expression, such as invalid number'
+  ).optional(),
 });
 type SmsSettings = z.infer<typeof settingsSchema>;
 
@@ -102,6 +108,7 @@ function toGateway(settings: SmsSettings): SmsGateway | undefined {
       pattern: settings.SMS_GATEWAY_SUCCESS_PATTERN,
       field: settings.SMS_GATEWAY_SUCCESS_FIELD,
     },
+    badNumberPattern: settings.SMS_GATEWAY_BAD_NUMBER_PATTERN,
   };
 }
 

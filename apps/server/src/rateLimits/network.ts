@@ -1,6 +1,7 @@
 import { createParamDecorator } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import { isIPv6 } from 'node:net';
+import { callerOn } from '#turns/turns';
 
 const IPV6_GROUPS = 8;
 
@@ -16,3 +17,9 @@ export function networkOf(ip: string): string {
 export const CallerNetwork = createParamDecorator((_data, context) =>
   networkOf(context.switchToHttp().getRequest<FastifyRequest>().ip)
 );
+
+/** A `Caller` whose key is their network, for a visitor's work that waits for a turn. */
+export const NetworkCaller = createParamDecorator((_data, context) => {
+  const { socket, ip } = context.switchToHttp().getRequest<FastifyRequest>();
+  return callerOn(socket, networkOf(ip));
+});

@@ -6,6 +6,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { smsGatewaySchema } from '#config/smsGateway';
 import { portOf } from '#dev/ports';
 import { GatewaySmsSender } from './gatewaySmsSender';
+import { AddressRefused } from './senders';
 
 const PHONE = '+12025550142';
 const AWKWARD_TEXT = 'Clínica "Río" & Co: ¿sí?\n1+1=2, 100% #1 \\ $& {number}';
@@ -115,6 +116,22 @@ describe('The reply', () => {
     const sending = sendAnswered({ SMS_GATEWAY_SUCCESS_STATUS: '201, 202' }, answering(200));
 
     await expect(sending).rejects.toThrow('answered 200');
+  });
+
+  it.each([200, 400])('blames the number if a %i matches the pattern for that', async (status) => {
+    const settings = { ...byPattern, SMS_GATEWAY_BAD_NUMBER_PATTERN: 'invalid number' };
+
+    const sending = sendAnswered(settings, answering(status, 'ERR: invalid number'));
+
+    await expect(sending).rejects.toBeInstanceOf(AddressRefused);
+  });
+
+  it('does not blame the number for any other refusal', async () => {
+    const settings = { SMS_GATEWAY_BAD_NUMBER_PATTERN: 'invalid number' };
+
+    const sending = sendAnswered(settings, answering(400, 'ERR: no credit'));
+
+    await expect(sending).rejects.not.toBeInstanceOf(AddressRefused);
   });
 
   it('is a failure if its status is bad, whatever its body says', async () => {

@@ -1,6 +1,6 @@
 import { fillFields, flatFieldsSchema } from '#config/smsFields';
 import type { SmsGateway, SmsSuccess } from '#config/smsGateway';
-import type { SmsSender } from './senders';
+import { AddressRefused, type SmsSender } from './senders';
 
 const TIMEOUT_MS = 10_000;
 const MAX_REPLY_BYTES = 64 * 1024;
@@ -25,7 +25,7 @@ export class GatewaySmsSender implements SmsSender {
   constructor(private readonly gateway: SmsGateway) {}
 
   async send(phone: string, text: string): Promise<void> {
-    const { success } = this.gateway;
+    const { success, badNumberPattern } = this.gateway;
     const reply = await fetch(this.requestFor(phone, text), {
       // A redirect to a sign-in page would otherwise end in a 200, and count as sent.
       redirect: 'manual',
@@ -33,12 +33,13 @@ export class GatewaySmsSender implements SmsSender {
     });
 
     const hasGoodStatus = success.statuses?.includes(reply.status) ?? reply.ok;
-    if (hasGoodStatus && (success.pattern || success.field)) {
-      if (!showsSuccess(await readStart(reply), success)) throw new SmsNotConfirmed(reply.status);
-      return;
-    }
-    await reply.body?.cancel();
-    if (!hasGoodStatus) throw new SmsRefused(reply.status);
+    const isBodyNeeded = hasGoodStatus ? (success.pattern ?? success.field) : badNumberPattern;
+    if (!isBodyNeeded) await reply.body?.cancel();
+    const body = isBodyNeeded ? await readStart(reply) : '';
+    if (hasGoodStatus && showsSuccess(body, success)) return;
+
+    if (badNumberPattern?.test(body)) throw new AddressRefused(reply.status);
+    throw hasGoodStatus ? new SmsNotConfirmed(reply.status) : new SmsRefused(reply.status);
   }
 
   private requestFor(phone: string, text: string): Request {

@@ -17,3 +17,10 @@ export abstract class SmsSender {
 export abstract class PushSender {
   abstract send(userId: string, title: string, body: string): Promise<void>;
 }
+
+/** The mail server or gateway is working, and says that the fault is in this address. */
+export class AddressRefused extends Error {
+  constructor(readonly code: string | number) {
+    super(`The recipient's address was refused with ${code}`);
+  }
+}

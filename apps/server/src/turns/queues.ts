@@ -20,11 +20,14 @@ export const documentTurns = new Turns({
   waiting: { all: 30, each: 10 },
 });
 
-/** JSON of more than 1 MiB. It is left unread while it waits, and so takes no memory. */
-export const largeBodyTurns = new Turns({
-  running: { all: 2, each: 1 },
+/** Receiving JSON of more than 1 MiB. It is left unread while it waits, and so takes no memory. */
+export const largeUploadTurns = new Turns({
+  running: { all: 6, each: 1 },
   waiting: { all: 20, each: 2 },
 });
+
+/** The same JSON once all of it has arrived. Parsed, it takes many times its size in memory. */
+export const largeJsonTurns = Turns.atOnce(2);
 
 /**
  * Checks of a password, a code or an invite, by network. Each counts as a failure until it has proved

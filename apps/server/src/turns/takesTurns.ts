@@ -1,7 +1,7 @@
 import { UseInterceptors, type CallHandler, type ExecutionContext } from '@nestjs/common';
 import { defer, lastValueFrom } from 'rxjs';
 import type { SignedInRequest } from '#access/signedInUser';
-import type { Turns } from './turns';
+import { callerOn, type Turns } from './turns';
 
 /**
  * For a signed-in route whose work is heavy. It waits after the access check and before the handler,
@@ -13,7 +13,7 @@ export function TakesTurns(turns: Turns): MethodDecorator {
     intercept(context: ExecutionContext, next: CallHandler<unknown>) {
       const { user, socket } = context.switchToHttp().getRequest<SignedInRequest>();
       if (!user) throw new Error('A route that takes turns needs a signed-in user.');
-      const caller = { key: user.id, hasGone: (): boolean => socket.destroyed };
+      const caller = callerOn(socket, user.id);
       return defer(() => turns.take(() => lastValueFrom(next.handle()), caller));
     },
   });

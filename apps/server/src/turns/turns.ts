@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { Refusal } from '#errors/refusal';
 import { busy } from './turns.reasons';
 
@@ -13,11 +14,15 @@ export interface TurnLimits {
   waiting?: Share;
 }
 
-interface Caller {
+export interface Caller {
   /** A user's id, or a network. */
   key: string;
   /** Whether they have hung up, so that the work is no longer wanted. */
   hasGone?: () => boolean;
+}
+
+export function callerOn(socket: Socket, key: string): Caller {
+  return { key, hasGone: () => socket.destroyed };
 }
 
 interface Line {

@@ -73,15 +73,22 @@ describe('On iOS', () => {
 });
 
 describe.each([
-  ['documents', 'pick'],
-  ['photoPicker', 'pick'],
-  ['share', 'offer'],
-])('The phone’s own modal for %s', (service, method) => {
+  ['a document', ({ documents }) => documents.pick()],
+  ['a photo', ({ photoPicker }) => photoPicker.pick()],
+  ['sharing', ({ share }) => share.offer()],
+  ['sharing a download', ({ share }) => share.withFile({}, (file) => file.offer())],
+])('The phone’s own modal for %s', (_purpose, openOn) => {
   let open;
   let close;
 
-  const present = () =>
-    presentingInTurn({ [service]: { [method]: open } }, modals)[service][method]();
+  function present() {
+    const device = {
+      documents: { pick: open },
+      photoPicker: { pick: open },
+      share: { offer: open, withFile: (_label, work) => work({ offer: open }) },
+    };
+    return openOn(presentingInTurn(device, modals));
+  }
 
   beforeEach(() => {
     open = jest.fn(() => new Promise((resolve) => (close = resolve)));

@@ -7,6 +7,7 @@ import { Refusal, type Reason } from '#errors/refusal';
 import { RateLimitsService } from '#rateLimits/rateLimits.service';
 import { Clock } from '#services/clock';
 import { proofTurns } from '#turns/queues';
+import type { Caller } from '#turns/turns';
 import type { Account } from './accountLookup.repository';
 import { AccountLookupService } from './accountLookup.service';
 import { AttemptsService } from './attempts.service';
@@ -46,19 +47,17 @@ export class GateService {
   /** Returns the accounts that `check` proves, and refuses with `failure` if it proves none. */
   async prove(
     identifier: string,
-    network: string,
+    caller: Caller,
     failure: Reason,
     check: (attempt: Attempt) => Promise<Account[]>
   ): Promise<Account[]> {
-    const { attempt, proven } = await proofTurns.take(
-      async () => {
-        const attempt = await this.begin(identifier, network);
-        const proven = await check(attempt);
-        if (proven.length > 0) await this.takeCountsBack(attempt, proven);
-        return { attempt, proven };
-      },
-      { key: network }
-    );
+    const network = caller.key;
+    const { attempt, proven } = await proofTurns.take(async () => {
+      const attempt = await this.begin(identifier, network);
+      const proven = await check(attempt);
+      if (proven.length > 0) await this.takeCountsBack(attempt, proven);
+      return { attempt, proven };
+    }, caller);
     if (proven.length > 0) return proven;
 
     // This wait comes after the turn, so that it holds up nobody else on the network.

@@ -19,7 +19,8 @@ import { CurrentUser, type SignedInUser } from '#access/signedInUser';
 import { Config } from '#config/config';
 import { MessagingService } from '#features/notifications/messaging/messaging.service';
 import { Replies, RepliesWithNothing } from '#http/replies';
-import { CallerNetwork } from '#rateLimits/network';
+import { CallerNetwork, NetworkCaller } from '#rateLimits/network';
+import type { Caller } from '#turns/turns';
 import { CodesService } from './codes.service';
 import { SignInService } from './signIn.service';
 
@@ -50,9 +51,9 @@ export class SignInController {
   @Replies(loginReplySchema)
   login(
     @Body({ schema: loginRequestSchema }) request: LoginRequest,
-    @CallerNetwork() network: string
+    @NetworkCaller() caller: Caller
   ): Promise<LoginReply> {
-    return this.signIn.withPassword(request, network);
+    return this.signIn.withPassword(request, caller);
   }
 
   @Post('sms-code')
@@ -70,9 +71,9 @@ export class SignInController {
   @Replies(loginReplySchema)
   verifyCode(
     @Body({ schema: verifyCodeRequestSchema }) request: VerifyCodeRequest,
-    @CallerNetwork() network: string
+    @NetworkCaller() caller: Caller
   ): Promise<LoginReply> {
-    return this.signIn.withCode(request, network);
+    return this.signIn.withCode(request, caller);
   }
 
   @Post('logout')

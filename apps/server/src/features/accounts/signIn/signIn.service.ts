@@ -5,6 +5,7 @@ import { SessionsService } from '#access/sessions.service';
 import { Database } from '#database/database';
 import { Refusal } from '#errors/refusal';
 import { PasswordsService } from '#features/people/users/passwords.service';
+import type { Caller } from '#turns/turns';
 import { ProfileService } from '../profile/profile.service';
 import { AccountLookupRepository, type Account } from './accountLookup.repository';
 import { CodesService } from './codes.service';
@@ -24,9 +25,9 @@ export class SignInService {
     private readonly sessions: SessionsService
   ) {}
 
-  async withPassword(request: LoginRequest, network: string): Promise<LoginReply> {
+  async withPassword(request: LoginRequest, caller: Caller): Promise<LoginReply> {
     const { identifier, password, providerId } = request;
-    const proven = await this.gate.prove(identifier, network, wrongCredentials, (attempt) =>
+    const proven = await this.gate.prove(identifier, caller, wrongCredentials, (attempt) =>
       this.provenByPassword(attempt, password)
     );
 
@@ -40,9 +41,9 @@ export class SignInService {
     return this.profiles.signedInReply(token, request.language);
   }
 
-  async withCode(request: VerifyCodeRequest, network: string): Promise<LoginReply> {
+  async withCode(request: VerifyCodeRequest, caller: Caller): Promise<LoginReply> {
     const { phone, code, providerId } = request;
-    const proven = await this.gate.prove(phone, network, wrongCode, ({ accounts }) =>
+    const proven = await this.gate.prove(phone, caller, wrongCode, ({ accounts }) =>
       this.codes.provenAmong(accounts, 'sign_in', code)
     );
 

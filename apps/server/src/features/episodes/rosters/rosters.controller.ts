@@ -24,6 +24,7 @@ import { Replies } from '#http/replies';
 import { bytesOf } from '#uploads/uploadStream';
 import { documentTurns } from '#turns/queues';
 import { TakesTurns } from '#turns/takesTurns';
+import { callerOn } from '#turns/turns';
 import { LARGEST_ROSTER_BYTES } from './file/readRosterFile';
 import { RosterEnrolmentsService } from './rosterEnrolments.service';
 import { RosterPreviewsService } from './rosterPreviews.service';
@@ -47,7 +48,7 @@ export class RostersController {
     const { socket } = upload;
     // The turn is taken once the file has arrived, so that a slow upload holds nobody up.
     const file = await bytesOf(upload, ROSTER_LIMIT_MEGABYTES);
-    const caller = { key: staff.id, hasGone: (): boolean => socket.destroyed };
+    const caller = callerOn(socket, staff.id);
     return documentTurns.take(() => this.previews.read(staff, pathwayId, file), caller);
   }
 

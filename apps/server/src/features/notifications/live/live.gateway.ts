@@ -11,9 +11,9 @@ import { Logger } from '#services/logger';
 import { LiveService } from './live.service';
 import { LIVE_CHANNEL } from './liveEvents';
 import { PhoneSocket } from './phoneSocket';
+import { SilentSockets } from './silentSockets';
 
 const LARGEST_FRAME_BYTES = 1024;
-const MOST_BEFORE_HELLO = 500;
 
 /** Joins the phones' WebSockets to the database channel that all server processes share. */
 @Injectable()
@@ -24,8 +24,7 @@ export class LiveGateway implements OnApplicationBootstrap, OnModuleDestroy {
     maxPayload: LARGEST_FRAME_BYTES,
   });
   private readonly awaitingPong = new WeakSet<WebSocket>();
-  /** Oldest first. */
-  private readonly beforeHello = new Set<WebSocket>();
+  private readonly silent = new SilentSockets();
   private readonly listener: DatabaseListener;
   private heartbeat?: NodeJS.Timeout;
 
@@ -61,21 +60,8 @@ export class LiveGateway implements OnApplicationBootstrap, OnModuleDestroy {
 
   private accept(socket: WebSocket): void {
     socket.on('pong', () => this.awaitingPong.delete(socket));
-    this.countUntilHello(socket);
+    this.silent.add(socket);
     new PhoneSocket(socket, this.live, this.sessions, this.logger).serve();
-  }
-
-  /** Past the cap the oldest is dropped. That is not a phone's, because a phone says hello at once. */
-  private countUntilHello(socket: WebSocket): void {
-    const [oldest] = this.beforeHello;
-    if (oldest && this.beforeHello.size >= MOST_BEFORE_HELLO) {
-      this.beforeHello.delete(oldest);
-      oldest.terminate();
-    }
-    this.beforeHello.add(socket);
-    // A first frame that is not a hello closes the socket.
-    socket.once('message', () => this.beforeHello.delete(socket));
-    socket.once('close', () => this.beforeHello.delete(socket));
   }
 
   /** A ping shows the server that the phone is there. The app cannot see pings, so it gets a frame. */

@@ -6,7 +6,7 @@ import { hashSecret } from '#access/secrets';
 import { Database } from '#database/database';
 import { Clock } from '#services/clock';
 import { Logger } from '#services/logger';
-import { SmsSender } from '#services/senders';
+import { AddressRefused, SmsSender } from '#services/senders';
 import { LiveService } from '../live/live.service';
 import { SendFailuresRepository } from './sendFailures.repository';
 
@@ -14,7 +14,8 @@ const DIGEST_BYTES = 2;
 
 /**
  * Keeps track of how sends end. A channel is failing once sends to two different addresses have failed
- * with no success in between, so one mistyped address is not enough, however often it is tried.
+ * with no success in between, so one mistyped address is not enough, however often it is tried. A refusal
+ * that blames the address does not count at all.
  */
 @Injectable()
 export class SendOutcomesService {
@@ -46,6 +47,7 @@ export class SendOutcomesService {
     try {
       await this.count(channel, sending);
     } catch (error) {
+      if (error instanceof AddressRefused) throw error;
       const digest = hashSecret(address).subarray(0, DIGEST_BYTES);
       await this.announce(this.failures.add(this.database, channel, digest, this.clock.now()));
       throw error;

@@ -3,6 +3,7 @@ import { LiveClient } from '#dev/people/liveClient';
 import { openClinic } from '#dev/testing/clinic';
 import { secondServerFor, startSecondServer } from '#dev/testing/secondServer';
 import { serverForTests } from '#dev/testing/serverForTests';
+import { AddressRefused } from '#services/senders';
 import { MessagingService } from '../messaging/messaging.service';
 
 const server = serverForTests();
@@ -41,6 +42,15 @@ describe('A channel', () => {
 
   it('is not failing because of one address, however often it is tried', async () => {
     await failToText([PHONES[0], PHONES[0], PHONES[0]]);
+
+    expect(await failing()).toEqual([]);
+  });
+
+  it('is not failing because of numbers that the gateway says are bad', async () => {
+    const smsSender = { send: () => Promise.reject(new AddressRefused(400)) };
+    const app = await startSecondServer(server.running, { smsSender });
+
+    for (const phone of PHONES) await expect(text(phone, app)).rejects.toThrow(AddressRefused);
 
     expect(await failing()).toEqual([]);
   });
