@@ -1,4 +1,4 @@
-import { steadySkew } from '@mendalong/shared/rules/clockSkew';
+import { latestHeard, steadySkew } from '@mendalong/shared/rules/clockSkew';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { DeviceServices } from '#services/deviceServices.ts';
@@ -13,7 +13,7 @@ export interface Connection {
   needsUpdate: boolean;
   /** How far the server's clock is ahead of the phone's. */
   skewMs: number;
-  /** The server's time in its last reply. No change to the phone's clock can move it. */
+  /** The server's time in the newest reply. No change to the phone's clock can move it. */
   lastHeardAt: number;
   /** `now()` as of the last tick, for screens that follow the time. */
   lastTick: number;
@@ -61,8 +61,9 @@ export function createConnectionStore({ system }: DeviceServices, vault: Vault):
     setOffline: (isOffline) => set({ isOffline }),
 
     noteAnswer(serverTime, needsUpdate) {
-      const lastHeardAt = Date.parse(serverTime);
-      const skewMs = steadySkew(get().skewMs, lastHeardAt - system.now());
+      const repliedAt = Date.parse(serverTime);
+      const lastHeardAt = latestHeard(get().lastHeardAt, repliedAt);
+      const skewMs = steadySkew(get().skewMs, repliedAt - system.now());
       if (isKeptOnDisk) vault.writeIfRoom([[CLOCK_NAME, { skewMs, lastHeardAt }]]);
       set({ isOffline: false, needsUpdate, skewMs, lastHeardAt, lastTick: system.now() + skewMs });
     },

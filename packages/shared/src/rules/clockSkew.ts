@@ -16,6 +16,14 @@ export function steadySkew(knownMs: number, measuredMs: number): number {
 }
 
 /**
+ * The latest time that a phone has heard from the server. Replies overtake each other, so an earlier
+ * time replaces a later one only if it is so much earlier that the server's clock was set back.
+ */
+export function latestHeard(knownMs: number, replyMs: number): number {
+  return knownMs - replyMs > TRANSIT_ALLOWANCE_MS ? replyMs : Math.max(knownMs, replyMs);
+}
+
+/**
  * A change's time by the server's clock. It is never before the last reply that the phone had
  * received, so an edit stays later than the entry it edits, even if the phone's clock was reset.
  */
