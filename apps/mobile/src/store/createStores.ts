@@ -171,7 +171,7 @@ export function createStores(phone: DeviceServices): Stores {
     notifications,
     outbox,
     photoSender,
-    recovery: createRecoveryStore(device, vault, session),
+    recovery: createRecoveryStore(device, api, vault, session),
     reminders,
     rosterImport: createRosterImportStore(api, cache, session),
     sender,

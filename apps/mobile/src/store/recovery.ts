@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { ApiClient } from '#services/api/client.ts';
 import type { DeviceServices } from '#services/deviceServices.ts';
 import type { SecretName } from '#services/secureStore/secureStore.ts';
 import type { Vault } from '#services/storage/vault.ts';
+import { retireToken } from './retiredToken';
 import type { SessionStore } from './session';
 
 const TRIES_BEFORE_RESET = 3;
@@ -28,10 +30,12 @@ export type RecoveryStore = StoreApi<Recovery>;
 
 /** The way out when the phone's secure store can no longer read the app's secrets. */
 export function createRecoveryStore(
-  { secureStore, storage, system }: DeviceServices,
+  device: DeviceServices,
+  api: ApiClient,
   vault: Vault,
   session: SessionStore
 ): RecoveryStore {
+  const { secureStore, storage, system } = device;
   let failedStarts = 0;
 
   async function readPlain(name: string): Promise<string | null> {
@@ -57,6 +61,11 @@ export function createRecoveryStore(
       return { of: 'everything', mostUnsent: (await vault.namesUnder('outbox/')).length };
     }
     return (await isUnreadable('sessionToken')) ? { of: 'signIn' } : null;
+  }
+
+  /** Until the server has ended the sign-in, it goes on sending pushes to this phone. */
+  async function retireSignIn(): Promise<void> {
+    await retireToken({ api, device }, await secureStore.get('sessionToken'));
   }
 
   async function noteFailure(): Promise<void> {
@@ -85,9 +94,12 @@ export function createRecoveryStore(
     async reset() {
       const loss = await findLoss();
       if (!loss || loss.of !== get().loss?.of) return;
-      await secureStore.remove('sessionToken');
       // Android would store the next one under the same broken key.
       if (await isUnreadable('retiredToken')) await secureStore.remove('retiredToken');
+      await retireSignIn().catch(() => {
+        // One that the phone cannot read or keep expires on the server by itself.
+      });
+      await secureStore.remove('sessionToken');
       if (loss.of === 'everything') await vault.destroy();
       await get().start();
       // The reminders, notifications and downloads of the lost sign-in are still on the phone.

@@ -101,6 +101,14 @@ describe('With a storage key that the phone cannot read,', () => {
     expect(await screen.findByText('Ankle pumps')).toBeOnTheScreen();
   });
 
+  it('the reset ends the sign-in on the server, which would go on sending pushes to it', async () => {
+    await failToStart(3);
+
+    await reset();
+
+    await waitFor(async () => expect((await patient.get('/profile')).status).toBe(401));
+  });
+
   it('the reset erases nothing if the key can be read after all', async () => {
     await failToStart(3);
     phone.device.secureStore.unreadable.clear();

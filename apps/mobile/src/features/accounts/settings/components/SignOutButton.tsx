@@ -18,7 +18,7 @@ export function SignOutButton({ variant = 'tinted' }: Props): ReactElement {
   const [unsentCount, setUnsentCount] = useState(0);
 
   async function signOut(): Promise<void> {
-    await retireToken(stores);
+    await retireToken(stores, stores.session.getState().token);
     await eraseAndSignOut(stores);
   }
 
