@@ -178,11 +178,12 @@ describe('when the sign-in expires', () => {
 });
 
 it('drains 5,000 waiting entries in 50 batches', async () => {
-  const pulses = await measurementRecords(
-    patient,
-    Array(5000).fill({ type: 'heart_rate', value: 70 })
-  );
-  await add(...pulses.map(addition));
+  // The server takes 2,500 readings of a type on one date.
+  const readings = await measurementRecords(patient, [
+    ...Array(2500).fill({ type: 'heart_rate', value: 70 }),
+    ...Array(2500).fill({ type: 'oxygen', value: 97 }),
+  ]);
+  await add(...readings.map(addition));
 
   await attemptSending(stores);
 
