@@ -14,7 +14,7 @@ const choiceName = (userId: string): string => `appLock/${userId}`;
 export interface AppLock {
   /** Whether this patient or carer has turned the lock on, on this phone. */
   isChosen: boolean;
-  /** As of the last password that staff typed. Anyone could have set a passcode since. */
+  /** Set once staff's phone is found with no passcode. Anyone could have set one since. */
   hadNoPasscode: boolean;
   isLocked: boolean;
   /** Set while the app is not in front. */
@@ -23,6 +23,7 @@ export interface AppLock {
   choose: (userId: string, isChosen: boolean) => Promise<void>;
   /** Call it when the account's password, or a sign-in code, has just been accepted. */
   notePassword: () => Promise<void>;
+  noteNoPasscode: () => void;
   unlock: () => void;
 }
 
@@ -64,11 +65,10 @@ export function createAppLockStore(
 
     async notePassword() {
       if (!isStaffSession(session.getState())) return;
-      const hadNoPasscode = !(await screenLock.hasPasscode().catch(() => false));
-      if (hadNoPasscode === get().hadNoPasscode) return;
-      set({ hadNoPasscode });
-      vault.writeIfRoom([[NO_PASSCODE_NAME, hadNoPasscode]]);
+      keepHadNoPasscode(!(await screenLock.hasPasscode().catch(() => false)));
     },
+
+    noteNoPasscode: () => keepHadNoPasscode(true),
 
     unlock() {
       unchecked = null;
@@ -76,6 +76,12 @@ export function createAppLockStore(
       set({ isLocked: false, leftAt: get().leftAt && now() });
     },
   }));
+
+  function keepHadNoPasscode(hadNoPasscode: boolean): void {
+    if (hadNoPasscode === store.getState().hadNoPasscode) return;
+    store.setState({ hadNoPasscode });
+    vault.writeIfRoom([[NO_PASSCODE_NAME, hadNoPasscode]]);
+  }
 
   function lock(): void {
     if (isLockOn(session.getState(), store.getState().isChosen)) store.setState({ isLocked: true });

@@ -52,6 +52,16 @@ describe('Episode summary', () => {
     expect(phone.device.share.files).toEqual([]);
   });
 
+  it('says that the server cannot be reached when it is cut off, and shares nothing', async () => {
+    const phone = await openOwnRecord();
+    phone.signal.lostRequest = `GET /enrolments/${patient.enrolmentId}/summary`;
+
+    await press('Share the summary');
+
+    expect(await screen.findByText(/^We cannot reach the server/)).toBeVisible();
+    expect(phone.device.share.files).toEqual([]);
+  });
+
   it('that was left on the phone is removed when the app next starts', async () => {
     const phone = await newPhone(server, patient);
     await phone.device.share.offer({ name: 'episode-summary.pdf' });

@@ -13,6 +13,11 @@ export const appLock = translated({
       'Mendalong found no passcode on this phone, so it needs your password. Set a passcode first, and next time that will do.',
     forgotten: 'This needs a signal. If you have forgotten your password, sign out to reset it.',
     urgentAdvice: 'Urgent advice is waiting. Unlock to read it now.',
+    signOut: {
+      title: 'Sign out?',
+      body: 'Reminders and notifications stop on this phone until you sign in again. Any entries that have not been sent will wait until then.',
+      confirm: 'Sign out now',
+    },
     setting: 'App lock',
     settingCaption:
       'Asks for your face, fingerprint or passcode after {{minutes}} minutes away. Get help is never locked.',
@@ -35,6 +40,11 @@ export const appLock = translated({
       'Mendalong no encontró un código de bloqueo en este teléfono, así que necesita su contraseña. Cree antes un código, y la próxima vez bastará con él.',
     forgotten: 'Hace falta señal. Si olvidó su contraseña, cierre la sesión para restablecerla.',
     urgentAdvice: 'Hay indicaciones urgentes. Desbloquee para leerlas ahora.',
+    signOut: {
+      title: '¿Cerrar la sesión?',
+      body: 'Los recordatorios y las notificaciones se detienen en este teléfono hasta que vuelva a iniciar sesión. Los registros sin enviar esperarán hasta entonces.',
+      confirm: 'Cerrar la sesión ahora',
+    },
     setting: 'Bloqueo de la aplicación',
     settingCaption:
       'Pide su rostro, huella o código tras {{minutes}} minutos fuera de la aplicación. La ayuda nunca se bloquea.',

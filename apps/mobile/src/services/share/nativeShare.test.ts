@@ -91,6 +91,12 @@ describe('A download', () => {
     expect(await replyTo(() => Promise.reject(new Error('timeout')))).toBeNull();
   });
 
+  it('leaves no part of a file that was cut off', async () => {
+    await replyTo(() => Promise.reject(new Error('unexpected end of stream')));
+
+    expect(unlink).toHaveBeenCalledWith('/caches/shared/once');
+  });
+
   it('has no reply when iOS only says that it could be resumed', async () => {
     expect(await replyTo(({ resumable }) => new Promise(() => resumable()))).toBeNull();
   });

@@ -42,13 +42,15 @@ async function withPath(
 ): Promise<void> {
   // An app that was allowed to read one export must not find the next at the same address.
   const folder = `${FOLDER}/${randomUUID()}`;
+  let mayStillBeRead = false;
   try {
     await mkdir(folder);
-    await work(`${folder}/${name}`, () =>
-      shareAsync(`file://${folder}/${encodeURIComponent(name)}`, { mimeType })
-    );
+    await work(`${folder}/${name}`, () => {
+      mayStillBeRead = Platform.OS === 'android';
+      return shareAsync(`file://${folder}/${encodeURIComponent(name)}`, { mimeType });
+    });
   } finally {
-    if (Platform.OS === 'android') setTimeout(() => void remove(folder), ANDROID_READING_TIME_MS);
+    if (mayStillBeRead) setTimeout(() => void remove(folder), ANDROID_READING_TIME_MS);
     else await remove(folder);
   }
 }

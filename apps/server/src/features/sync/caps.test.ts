@@ -166,6 +166,15 @@ describe('Past a cap', () => {
     expect(await alerts()).toMatchObject([{ state: 'open', breaches: [{ value: 9 }] }]);
   });
 
+  it('a dangerous answer is stored when it is sent again with room for it', async () => {
+    const { patient } = await patientWith('response', 900);
+    const record = await patient.answerRecord('Pain check', pain(9));
+    expect(await patient.sync(record)).toMatchObject([PAST_CAP]);
+    await server.advance({ days: 1 });
+
+    expect(await patient.sync(record)).toMatchObject([SAVED]);
+  });
+
   it('a report of a reading outside the limits opens its alert', async () => {
     const { patient, alerts } = await patientWith('out_of_range 2027-03-01', 100);
     const change = await patient.newChange();

@@ -134,10 +134,22 @@ describe('With a record open', () => {
     expect(screen.queryByText(LOCKED)).toBeNull();
   });
 
+  it('does not accept a passcode that was set after it found none', async () => {
+    phone.device.screenLock.outcome = 'noPasscode';
+    phone.returnAfter(5);
+    await screen.findByText(NO_PASSCODE);
+    phone.device.screenLock.outcome = 'confirmed';
+
+    phone.relaunch();
+
+    expect(await screen.findByText(NO_PASSCODE)).toBeOnTheScreen();
+  });
+
   it('signs out from the lock screen', async () => {
     await comeBackLocked();
 
     await press('Sign out');
+    await press('Sign out now');
 
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
     expect(phone.device.screenLock.isHiddenInSwitcher).toBe(false);

@@ -20,6 +20,7 @@ export function useUnlock(): { unlock: Action; outcome?: OwnerCheck } {
     const needsPassword = isStaff && appLock.getState().hadNoPasscode;
     const checked = needsPassword ? 'noPasscode' : await device.screenLock.checkOwner(prompt);
     setOutcome(checked);
+    if (checked === 'noPasscode' && isStaff) appLock.getState().noteNoPasscode();
     // Only its owner can remove a phone's passcode, and a patient must not be shut out for it.
     const endsOwnLock = checked === 'noPasscode' && !isStaff;
     if (checked === 'confirmed' || endsOwnLock) appLock.getState().unlock();

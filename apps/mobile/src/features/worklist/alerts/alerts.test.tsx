@@ -33,6 +33,17 @@ it('acknowledges an alert in the nurse’s name', async () => {
   );
 });
 
+it('says how many breaches an alert has, when it lists only some', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  const fastPulses = Array(70).fill({ type: 'heart_rate', value: 150 });
+  for (let batch = 0; batch < 3; batch += 1) await log(patient, ...fastPulses);
+
+  await openDetail(clinic, patient);
+
+  expect(await screen.findByText(/^210 in all/)).toBeOnTheScreen();
+});
+
 it('resolves an alert with a note', async () => {
   const { clinic, patient } = await openPainAlert();
 

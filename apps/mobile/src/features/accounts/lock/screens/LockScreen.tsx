@@ -9,10 +9,10 @@ import { Logo } from '#components/ui/Logo.tsx';
 import { Masthead } from '#components/ui/Masthead.tsx';
 import { Notice } from '#components/ui/Notice.tsx';
 import { Screen } from '#components/ui/Screen.tsx';
-import { SignOutButton } from '#features/accounts/settings/components/SignOutButton.tsx';
 import { HelpButton } from '#features/help/components/HelpButton.tsx';
 import { UrgentUnsentNotice } from '#features/help/components/UrgentUnsentNotice.tsx';
 import { useIsInSpace, useProfile } from '#store/hooks.ts';
+import { LockedSignOut } from '../components/LockedSignOut';
 import { PasswordUnlock } from '../components/PasswordUnlock';
 import { UrgentAdviceNotice } from '../components/UrgentAdviceNotice';
 import { useUnlock } from '../useUnlock';
@@ -71,7 +71,7 @@ export function LockScreen(): ReactElement {
               onPress={() => setPrefersPassword(true)}
             />
           )}
-          <SignOutButton variant="plain" />
+          <LockedSignOut />
         </Stack>
       </Screen>
     </SafeAreaView>
