@@ -111,10 +111,11 @@ describe('Publishing a pathway', () => {
 describe('A rewritten article that is ticked as a small correction', () => {
   const rewrite = (body) =>
     author.edit({ contentItems: [{ ...testPathway.contentItems[0], body }] });
+  let phone;
 
   beforeEach(async () => {
     await rewrite('Keep your dressing dry.');
-    await openPathway(server, author, 'Review and publish');
+    phone = await openPathway(server, author, 'Review and publish');
     await tick(/Only a small correction/);
   });
 
@@ -126,7 +127,10 @@ describe('A rewritten article that is ticked as a small correction', () => {
   });
 
   it('loses its tick if a colleague has edited the draft meanwhile', async () => {
+    // With a signal, the screen might fetch the colleague's edit before the press.
+    await phone.setReception('none');
     await rewrite('Wash it daily.');
+    phone.signal.set('good');
 
     await press('Publish');
 
