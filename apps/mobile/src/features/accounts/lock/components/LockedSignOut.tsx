@@ -14,7 +14,7 @@ export function LockedSignOut(): ReactElement {
 
   const signOut = useAction(async () => {
     await stores.sender.sendNow();
-    await retireToken(stores);
+    await retireToken(stores, stores.session.getState().token);
     await stores.session.getState().end();
   });
 
