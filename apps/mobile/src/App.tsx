@@ -55,13 +55,15 @@ export function App({ stores, initialState }: Props): ReactElement {
             >
               <BrandTheme color={brandColor}>
                 <ErrorBoundary FallbackComponent={CrashScreen}>
-                  <AppLockGate><ToastProvider>
-                    <SheetQueue queue={stores.modals}>
-                      <UnsavedInputContext value={unsavedInput}>
-                        <RootNavigator initialState={initialState} />
-                      </UnsavedInputContext>
-                    </SheetQueue>
-                  </ToastProvider></AppLockGate>
+                  <AppLockGate>
+                    <ToastProvider>
+                      <SheetQueue queue={stores.modals}>
+                        <UnsavedInputContext value={unsavedInput}>
+                          <RootNavigator initialState={initialState} />
+                        </UnsavedInputContext>
+                      </SheetQueue>
+                    </ToastProvider>
+                  </AppLockGate>
                 </ErrorBoundary>
               </BrandTheme>
             </LanguageProvider>

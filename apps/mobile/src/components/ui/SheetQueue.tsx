@@ -33,7 +33,9 @@ export function SheetQueue({ queue, children }: Props): ReactElement {
 export function useSheetTurn(isWanted = true): boolean {
   const id = useId();
   const queue = useQueue();
-  useEffectInView(useCallback(() => (isWanted ? queue.join(id) : undefined), [id, isWanted, queue]));
+  useEffectInView(
+    useCallback(() => (isWanted ? queue.join(id) : undefined), [id, isWanted, queue])
+  );
   return useSyncExternalStore(queue.subscribe, () => queue.hasTurn(id));
 }
 

@@ -48,7 +48,9 @@ export function withOwnScores(
 }
 
 export function assessmentsOf(days: AskingDay[]): PendingAssessment[] {
-  return days.flatMap(({ assessments, anyTime }) => anyTime ? [...assessments, anyTime] : assessments);
+  return days.flatMap(({ assessments, anyTime }) =>
+    anyTime ? [...assessments, anyTime] : assessments
+  );
 }
 
 export function dateAnswered(record: ResponseRecord, days: Day[]): string {

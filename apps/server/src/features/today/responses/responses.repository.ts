@@ -60,10 +60,7 @@ export class ResponsesRepository {
 
   /** Latest first. */
   async page(db: Queryable, space: Space, offset: number): Promise<Page<AssessmentResponse>> {
-    const rows = await db.rows<ResponseRow>(
-LATEST_FIRST,
-      [space.enrolmentId, PAGE_LIMIT, offset]
-    );
+    const rows = await db.rows<ResponseRow>(LATEST_FIRST, [space.enrolmentId, PAGE_LIMIT, offset]);
     return toPage(await this.buildForStaff(db, space, rows), offset);
   }
 

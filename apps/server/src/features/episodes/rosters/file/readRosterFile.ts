@@ -31,16 +31,18 @@ export async function readRosterFile(
     .map((table) => ({ ...table, columns: proposeColumns(table, pathwayColumns) }));
 
   const ofPatients = lists.filter(hasBirthDates);
-  if (ofPatients.length > 1)
-    {throw new Refusal(reasons.severalLists(ofPatients.map(({ name }) => name)));}
+  if (ofPatients.length > 1) {
+    throw new Refusal(reasons.severalLists(ofPatients.map(({ name }) => name)));
+  }
   const list = ofPatients[0] ?? lists.find(({ headings }) => headings.length > 1);
   if (!list) throw new Refusal(reasons.noPatients);
 
   const { headings, columns, rows } = list;
   if (rows.length > MOST_ROSTER_ROWS) throw new Refusal(reasons.tooManyRows);
   if (headings.length > MOST_ROSTER_COLUMNS) throw new Refusal(reasons.tooManyColumns);
-  if (Buffer.byteLength(JSON.stringify(rows)) > LARGEST_ROSTER_BYTES)
-    {throw new Refusal(reasons.tooMuchInside);}
+  if (Buffer.byteLength(JSON.stringify(rows)) > LARGEST_ROSTER_BYTES) {
+    throw new Refusal(reasons.tooMuchInside);
+  }
   return { headings, columns, rows };
 }
 
@@ -60,7 +62,8 @@ async function sheetsIn(file: Buffer): Promise<Sheet[]> {
 
   // Other formats are known by two or three bytes, with which a name such as "BMI" may begin too.
   const text = bytesToText(file);
-  if (text.includes('\0') || /^\s*<(!doctype|html|table)/i.test(text))
-    {throw new Refusal(reasons.notARoster);}
+  if (text.includes('\0') || /^\s*<(!doctype|html|table)/i.test(text)) {
+    throw new Refusal(reasons.notARoster);
+  }
   return [{ name: '', rows: readCsv(text) }];
 }

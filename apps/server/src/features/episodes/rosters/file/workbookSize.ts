@@ -43,8 +43,9 @@ function partStartsIn(file: Buffer): number[] {
 /** Goes by what the part really holds, since the size in its header may be untrue or missing. */
 function unpack(fromHeader: Buffer, bytesToNextPart: number): Buffer {
   try {
-    if (fromHeader.readUInt16LE(HEADER.methodAt) !== DEFLATED)
-      {return fromHeader.subarray(0, bytesToNextPart);}
+    if (fromHeader.readUInt16LE(HEADER.methodAt) !== DEFLATED) {
+      return fromHeader.subarray(0, bytesToNextPart);
+    }
     const contentAt =
       HEADER.bytes +
       fromHeader.readUInt16LE(HEADER.nameLengthAt) +

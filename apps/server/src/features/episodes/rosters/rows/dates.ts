@@ -81,8 +81,9 @@ function readDatePart(text: string, latest: string): Record<DateOrder, string | 
   // The month comes after any weekday, which matters because "mar" is both in Spanish.
   const month =
     MONTHS.findIndex((names) => names.some((name) => abbreviates(words.at(-1), name))) + 1;
-  if (numbers.length !== 2 || month === 0 || !words.slice(0, -1).every(isWeekday))
-    {return eitherWay(null);}
+  if (numbers.length !== 2 || month === 0 || !words.slice(0, -1).every(isWeekday)) {
+    return eitherWay(null);
+  }
   const [year, day] = first.length === 4 ? [first, second] : [second, first];
   return eitherWay(dateOf(year, String(month), day, latest));
 }

@@ -93,8 +93,9 @@ class RowReader {
     const parts = first && surname ? [first, surname] : [first, givenNameFirst(whole), surname];
     const name = parts.filter(Boolean).join(' ');
     if (name === '') this.faults.push(missing(FIELD_LABELS.name));
-    else if (/\ufffd|\p{L}\?|\?\p{L}|Ã[\u0080-\u00bf]/u.test(name))
-      {this.doubt('name', name, doubts.spoiledLetters);}
+    else if (/\ufffd|\p{L}\?|\?\p{L}|Ã[\u0080-\u00bf]/u.test(name)) {
+      this.doubt('name', name, doubts.spoiledLetters);
+    }
     return name;
   }
 
@@ -108,8 +109,9 @@ class RowReader {
     const { today, dates } = this.context;
     const cell = this.cell(field);
     if (cell === '' && !fallback) this.faults.push(missing(FIELD_LABELS[field]));
-    if (dates.halfConverted.includes(field) && isSwappable(cell))
-      {this.doubt(field, cell, doubts.maybeSwapped);}
+    if (dates.halfConverted.includes(field) && isSwappable(cell)) {
+      this.doubt(field, cell, doubts.maybeSwapped);
+    }
     return (
       this.field(field, () => readInOrder(readDateOf(field, cell, today), dates.order)) ?? fallback
     );
