@@ -144,7 +144,9 @@ describe('with doses at 08:00 and 16:00', () => {
 
       phone.returnToApp();
 
-      await waitFor(() => expect(screen.queryByText(/^Reminders may come late/)).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByText(/^Reminders may come late/)).not.toBeOnTheScreen()
+      );
     });
   });
 });

@@ -56,7 +56,7 @@ it('sends an open check-in’s answers beside those that a carer gave meanwhile'
   const carer = await clinic.carer(patient, { canCompleteTasks: true });
   await carer.answer('Pain check', pain(5));
   phone.returnToApp();
-  await waitFor(() => expect(onToday('1 question')).toBeNull());
+  await waitFor(() => expect(onToday('1 question')).not.toBeOnTheScreen());
 
   await press('Submit');
 
