@@ -66,12 +66,14 @@ export class GatewaySmsSender implements SmsSender {
 
 async function readStart(reply: Response): Promise<string> {
   if (!reply.body) return '';
-  const chunks: AsyncIterable<Uint8Array> = reply.body;
+  const reader = reply.body.getReader();
   let bytes = Buffer.alloc(0);
-  for await (const chunk of chunks) {
-    bytes = Buffer.concat([bytes, chunk]);
-    if (bytes.length >= MAX_REPLY_BYTES) break;
+  while (bytes.length < MAX_REPLY_BYTES) {
+    const { done, value } = await reader.read();
+    if (done) break;
+    bytes = Buffer.concat([bytes, value]);
   }
+  await reader.cancel();
   return new TextDecoder().decode(bytes.subarray(0, MAX_REPLY_BYTES));
 }
 
