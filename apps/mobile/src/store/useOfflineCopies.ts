@@ -6,6 +6,7 @@ import { progressQuery } from '#services/api/progress.ts';
 import { pageAt, type Query } from '#services/api/query.ts';
 import { planQuery, todayQuery } from '#services/api/today.ts';
 import { memberUpdatesQuery } from '#services/api/updates.ts';
+import type { CacheStore } from './cache';
 import type { Stores } from './createStores';
 import { useSession, useStores } from './hooks';
 import { finishedEntries } from './outboxEntry';
@@ -19,6 +20,13 @@ function otherQueries(enrolmentId: string): Query<unknown>[] {
     devicesQuery(enrolmentId),
     pageAt(memberUpdatesQuery(enrolmentId), 0),
   ];
+}
+
+/** An entry that was saved after this time is missing from one of the space's offline copies. */
+export function oldestCopyAskedAt(cache: CacheStore, enrolmentId: string): number {
+  const { copies } = cache.getState();
+  const queries = [todayQuery(enrolmentId), planQuery(enrolmentId), ...otherQueries(enrolmentId)];
+  return Math.min(...queries.map(({ url }) => copies[url]?.askedAt ?? 0));
 }
 
 /** Downloads copies for every space, because a carer of two may switch between them with no signal. */
@@ -43,7 +51,6 @@ export async function downloadCopies(
   const refresh = (query: Query<unknown>): Promise<void> => cache.getState().refresh(query, 'app');
   const today = todayQuery(enrolmentId);
   const plan = planQuery(enrolmentId);
-  const others = otherQueries(enrolmentId);
 
   // The plan starts tomorrow, so a new plan with yesterday's Today would leave today out.
   async function refreshDays(): Promise<void> {
@@ -53,15 +60,11 @@ export async function downloadCopies(
   }
   // A new update pushes another off the first page, and onto the next if that is kept.
   void cache.getState().refreshPages(memberUpdatesQuery(enrolmentId), 'app');
-  await Promise.all([refreshDays(), ...others.map(refresh)]);
+  await Promise.all([refreshDays(), ...otherQueries(enrolmentId).map(refresh)]);
 
-  const { copies } = cache.getState();
-  const oldestCopy = Math.min(
-    ...[today, plan, ...others].map(({ url }) => copies[url]?.askedAt ?? 0)
-  );
   const entries = outbox
     .getState()
     .entries.filter(({ record }) => record.enrolmentId === enrolmentId);
-  const finished = finishedEntries(entries, oldestCopy);
+  const finished = finishedEntries(entries, oldestCopyAskedAt(cache, enrolmentId));
   if (finished.length > 0) await outbox.getState().remove(finished);
 }

@@ -7,6 +7,7 @@ import { newPhone } from '#dev/testing/phone.tsx';
 import { photoOfSide } from '#dev/testing/photos.ts';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
 import { pageAt } from '#services/api/query.ts';
+import { todayQuery } from '#services/api/today.ts';
 import { memberUpdatesQuery } from '#services/api/updates.ts';
 import { keptData } from '#store/cache.ts';
 import { listenToPhone } from '#store/listenToPhone.ts';
@@ -76,6 +77,17 @@ describe('a background run with an entry waiting', () => {
     await waitFor(() => expect(phone.storedNames()).not.toContain('outbox/'));
     expect(await taskState()).toBe('done');
     expect(requestsEndingIn('/sync')).toHaveLength(1);
+  });
+
+  it('empties the outbox when only Today was fetched since the entry was saved', async () => {
+    const { cache, sender, vault } = await phone.openStores();
+    await sender.sendUntil(Infinity);
+    await cache.getState().refresh(todayQuery(patient.enrolmentId));
+    await vault.untilWritten();
+
+    await phone.runInBackground();
+
+    expect(phone.storedNames()).not.toContain('outbox/');
   });
 
   it('keeps the entry when there is no signal', async () => {

@@ -4,11 +4,10 @@ import {
   ringsForTaskWithin,
 } from '#features/notifications/reminders/keepRemindersInStep.ts';
 import { closedApp as text } from '#localization/texts.ts';
-import { todayQuery } from '#services/api/today.ts';
 import type { Stores } from '#store/createStores.ts';
 import { isMissingFromCopy } from '#store/outboxEntry.ts';
 import { isMemberSession } from '#store/session.ts';
-import { downloadCopies } from '#store/useOfflineCopies.ts';
+import { downloadCopies, oldestCopyAskedAt } from '#store/useOfflineCopies.ts';
 
 /** No step begins after this long. Android allows ten minutes, and iOS a few. */
 const RUN_MS = MINUTE_MS;
@@ -67,7 +66,7 @@ async function refreshCopies(stores: Stores, deadline: number): Promise<void> {
 }
 
 function areCopiesBehind({ cache, connection, outbox }: Stores, enrolmentId: string): boolean {
-  const askedAt = cache.getState().copies[todayQuery(enrolmentId).url]?.askedAt ?? 0;
+  const askedAt = oldestCopyAskedAt(cache, enrolmentId);
   const lacksAnEntry = outbox
     .getState()
     .entries.some(
