@@ -149,8 +149,9 @@ export class Phone {
 
   async setReception(reception: Reception): Promise<void> {
     this.signal.set(reception);
-    // Gives the HTTP client a moment to notice that its open connections were cut.
-    await setTimeout(20);
+    // Lets the HTTP client notice that its connections were cut, and unzip any reply that had arrived.
+    // That takes several turns of the event loop, which one long wait does not give a busy process.
+    for (let turn = 0; turn < 10; turn++) await setTimeout(5);
     act(() => this.device.network.setOnline(reception !== 'none'));
   }
 

@@ -126,6 +126,7 @@ it("plays a task's downloaded video after a cold start with no signal", async ()
 it('shows the written steps of a task whose video is not downloaded', async () => {
   const { phone } = await openToday();
   await screen.findByText('Bend your knee');
+  await phone.untilStored('/library');
   await phone.setReception('none');
 
   await press('Bend your knee');

@@ -2,7 +2,8 @@ import { log } from '@mendalong/server/dev/people/readings';
 import { openClinic } from '@mendalong/server/dev/testing/clinic';
 import { pain } from '@mendalong/server/dev/testing/testPathway';
 import { threeAlertsPathway } from '@mendalong/server/dev/testing/threeAlerts';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { goBack, press, tick, type } from '#dev/testing/actions.ts';
 import { newPhone } from '#dev/testing/phone.tsx';
 import { serverForTests } from '#dev/testing/serverForTests.ts';
@@ -101,7 +102,8 @@ describe('Several alerts at once', () => {
     await patient.sync(await patient.responseRecord(painCheck, pain(4)));
     await press('Mark 3 as resolved');
     await screen.findByText(/A new report arrived/);
-    await screen.findAllByText(/^4\b/);
+    // The page behind the sheet shows the answer too, and may have it first.
+    await within(screen.UNSAFE_getByType(Modal)).findByText('4');
 
     await press('Mark 3 as resolved');
 
