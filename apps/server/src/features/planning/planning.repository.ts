@@ -31,9 +31,12 @@ export class PlanningRepository {
     await tx.run('select from enrolments where id = $1 for no key update nowait', [enrolmentId]);
   }
 
-  pathwaysBehind(db: Queryable, now: Date): Promise<{ pathwayId: string; today: string }[]> {
+  pathwaysBehind(
+    db: Queryable,
+    now: Date
+  ): Promise<{ pathwayId: string; providerId: string; today: string }[]> {
     return db.rows(
-      `select pathway.id as "pathwayId", today
+      `select pathway.id as "pathwayId", provider.id as "providerId", today
        from pathways pathway
        join providers provider on provider.id = pathway.provider_id
        cross join lateral today_at(provider, $1) as today

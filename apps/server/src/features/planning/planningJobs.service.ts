@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '#database/database';
 import { isBehind } from '#features/enrolments/enrolment';
 import { MissedTasksService } from '#features/monitoring/lapses/missedTasks.service';
+import { LiveService } from '#features/notifications/live/live.service';
 import { VersionsRepository } from '#features/pathways/versions.repository';
 import { Clock } from '#services/clock';
 import { CohortsService } from './cohorts.service';
@@ -19,6 +20,7 @@ export class PlanningJobsService {
     private readonly clock: Clock,
     private readonly cohorts: CohortsService,
     private readonly enrolments: PlanningRepository,
+    private readonly live: LiveService,
     private readonly missedTasks: MissedTasksService,
     private readonly owed: OwedAssessmentsRepository,
     private readonly owedAssessments: OwedAssessmentsService,
@@ -27,8 +29,9 @@ export class PlanningJobsService {
 
   async beginNewDays(): Promise<void> {
     const pathways = await this.enrolments.pathwaysBehind(this.database, this.clock.now());
-    for (const { pathwayId, today } of pathways) {
+    for (const { pathwayId, providerId, today } of pathways) {
       await this.inCohorts((tx) => this.enrolments.lockBehind(tx, pathwayId, today, COHORT_SIZE));
+      await this.live.refreshStaff(this.database, providerId);
     }
   }
 

@@ -83,6 +83,18 @@ it('signals to staff that a patient has joined', async () => {
   expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
 });
 
+it('signals a new day to staff, whose open screens still show yesterday', async () => {
+  const clinic = await openClinic(server);
+  const patient = await clinic.patient();
+  for (const { title } of (await patient.today()).tasks) await patient.complete(title);
+  await server.travelTo('2027-03-01T23:58:00-05:00');
+  const phone = await LiveClient.connect(await clinic.addStaff({}));
+
+  await server.advance({ minutes: 3 });
+
+  expect(await phone.frame('changed')).toEqual({ kind: 'changed' });
+});
+
 it('signals a question about an article to staff', async () => {
   const clinic = await openClinic(server);
   const patient = await clinic.patient();
